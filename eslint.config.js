@@ -1,0 +1,79 @@
+import eslint from '@eslint/js';
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**'];
+
+const NO_DEV_OR_TEST_IMPORT = {
+  regex: '^(@blinkbench/dev|(\\.\\./)+(dev|test)/)|/testing(/|$)',
+  message: 'Product code imports nothing from dev/, test/ or a testing/ directory.',
+};
+
+function restrictImports(files, ...patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [NO_DEV_OR_TEST_IMPORT, ...patterns] }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'mobile/{android,ios}/', 'test-results/', 'playwright-report/']),
+  eslint.configs.recommended,
+  {
+    files: ['{mobile,dev}/**/*.{js,ts,tsx}'],
+    extends: [expoConfig],
+    // The type checker resolves imports, and does so much faster than these rules.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((ruleName) => [`import/${ruleName}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescriptEslint.configs.recommended],
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  restrictImports(['packages/engine/**/*.ts'], {
+    regex: '^[^.]',
+    message: 'The engine has no dependencies and uses no Node API.',
+  }),
+  restrictImports(['packages/contracts/**/*.ts'], {
+    regex: '^(node:|@blinkbench/(cli|mobile|server))',
+    message: 'Contracts import only the engine and zod.',
+  }),
+  restrictImports(['packages/cli/**/*.ts'], {
+    regex: '^@blinkbench/(mobile|server)',
+    message: 'The command line imports only contracts and the engine.',
+  }),
+  restrictImports(['server/**/*.ts'], {
+    regex: '^@blinkbench/(cli|mobile)',
+    message: 'The server imports only contracts and the engine.',
+  }),
+  restrictImports(
+    ['mobile/**/*.{ts,tsx}'],
+    { regex: '^(node:|@blinkbench/(cli|server))', message: 'The app imports only contracts and the engine.' },
+    { regex: '/features/[^/]+/.', message: 'Import another feature only through its index.ts.' },
+    { regex: '^\\.\\./\\.\\./', message: 'Import from outside this feature or directory as @blinkbench/mobile/PATH.' },
+  ),
+);
