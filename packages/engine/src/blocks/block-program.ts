@@ -1,0 +1,70 @@
+export const BLOCKS_FORMAT_VERSION = 1;
+
+export const MAX_BLOCK_COUNT = 2000;
+/** Blocks inside blocks, statements and values together. The generated C stays within the compiler's nesting limit. */
+export const MAX_BLOCK_DEPTH = 32;
+export const MAX_VARIABLE_COUNT = 100;
+export const MAX_NAME_LENGTH = 30;
+export const MAX_TEXT_LENGTH = 200;
+/** The largest magnitude of a number literal: an Uno's `long`. */
+export const MAX_NUMBER_MAGNITUDE = 2147483647;
+
+export type RootBlockType = 'setup' | 'loop' | 'function';
+export type BranchBlockType = 'elseIf' | 'else';
+export type ControlBlockType =
+  RootBlockType | BranchBlockType | 'wait' | 'if' | 'repeat' | 'while' | 'count' | 'waitUntil' | 'call' | 'millis';
+export type PinBlockType =
+  | 'digitalWrite'
+  | 'analogWrite'
+  | 'digitalRead'
+  | 'analogRead'
+  | 'digitalReadPullup'
+  | 'tone'
+  | 'noTone'
+  | 'distance'
+  | 'temperature';
+export type MathBlockType =
+  'arithmetic' | 'compare' | 'logic' | 'not' | 'map' | 'constrain' | 'random' | 'round' | 'abs';
+export type VariableBlockType = 'set' | 'change' | 'variable';
+export type SerialBlockType =
+  'print' | 'join' | 'serialAvailable' | 'readLine' | 'readCommand' | 'command' | 'commandValue';
+export type ServoBlockType = 'servoWrite';
+export type RobotBlockType = 'forward' | 'turnLeft' | 'turnRight' | 'collect' | 'path' | 'atGoal' | 'onItem';
+
+export type BlockType =
+  | ControlBlockType
+  | PinBlockType
+  | MathBlockType
+  | VariableBlockType
+  | SerialBlockType
+  | ServoBlockType
+  | RobotBlockType;
+
+/** A number, true/false (also HIGH/LOW), or a string: text, a pin name, an operator, a variable or function name. */
+export type Literal = number | string | boolean;
+export type SlotValue = Literal | Block;
+
+export interface Block {
+  /** Unique within the program. */
+  id: string;
+  type: BlockType;
+  slots?: Record<string, SlotValue>;
+  /** The statements inside a C-shaped block. */
+  body?: Block[];
+  /** An `if` block's `elseIf` blocks, then at most one `else`. */
+  branches?: Block[];
+}
+
+/** The stored block tree: a circuit's `program.blocks`. */
+export interface BlockProgram {
+  formatVersion: typeof BLOCKS_FORMAT_VERSION;
+  variables: string[];
+  /** At most one `setup` and one `loop`, and any number of `function` blocks. */
+  roots: Block[];
+}
+
+export const EMPTY_BLOCK_PROGRAM: BlockProgram = { formatVersion: BLOCKS_FORMAT_VERSION, variables: [], roots: [] };
+
+export function isBlock(value: SlotValue | undefined): value is Block {
+  return typeof value === 'object';
+}

@@ -1,0 +1,2 @@
+export * from './block-program';
+export * from './source-map';

@@ -1,0 +1,33 @@
+/** 1-based and inclusive. */
+export interface LineRange {
+  firstLine: number;
+  lastLine: number;
+}
+
+export interface BlockSourceMap {
+  /**
+   * By 1-based line, the root, statement or branch block that starts there. A line holds at most one block. Inferred
+   * set-up, helper functions and closing braces have `null`.
+   */
+  blockIdByLine: (string | null)[];
+  /** Every block's lines, with those of the blocks inside it. A value block has the first line of its statement. */
+  linesByBlockId: Map<string, LineRange>;
+}
+
+export type ValueType = 'boolean' | 'integer' | 'decimal' | 'text';
+
+export interface GeneratedVariable {
+  /** As the learner wrote it. */
+  name: string;
+  /** The global that holds it in the sketch. */
+  identifier: string;
+  valueType: ValueType;
+}
+
+export interface GeneratedSketch {
+  source: string;
+  sourceMap: BlockSourceMap;
+  variables: GeneratedVariable[];
+  /** Without a `loop` block the run idles after `setup`. An empty `loop` block never pauses. */
+  hasLoopBlock: boolean;
+}
