@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/lib/chromium';
+import { PHONE_DEVICE } from './test/e2e/support/devices';
+import type { WorkerOptions } from './test/e2e/support/fixtures';
+
+const DEV_ENTRY_SPECS = '**/*.dev-entry.spec.ts';
+
+export default defineConfig<object, WorkerOptions>({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE_DEVICE,
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--enable-features=WebBluetooth'] },
+  },
+  // An entry is exported only when a selected test runs on it.
+  projects: [
+    { name: 'export-production', testMatch: 'setup/production.setup.ts' },
+    { name: 'export-dev', testMatch: 'setup/dev.setup.ts', dependencies: ['export-production'] },
+    { name: 'production', testIgnore: DEV_ENTRY_SPECS, dependencies: ['export-production'] },
+    { name: 'dev', testMatch: DEV_ENTRY_SPECS, dependencies: ['export-dev'], use: { workspace: 'dev' } },
+  ],
+});
