@@ -1,0 +1,130 @@
+import type { Diagnostic } from '../diagnostics';
+
+export interface UnoState {
+  type: 'uno';
+  /** 0 to 1. The LED marked L follows pin 13. */
+  builtInLedBrightness: number;
+}
+
+export interface LedState {
+  type: 'led';
+  /** 0 to 1, in proportion to `currentMa`, and 1 from 20 mA. */
+  brightness: number;
+  /** Mean current, averaged over PWM and over switching that is too fast to see. */
+  currentMa: number;
+}
+
+export interface PushButtonState {
+  type: 'pushButton';
+  isPressed: boolean;
+}
+
+export interface PotentiometerState {
+  type: 'potentiometer';
+  /** 0 to 1. */
+  value: number;
+}
+
+export interface BuzzerState {
+  type: 'buzzer';
+  /** 0 while silent. */
+  frequencyHz: number;
+}
+
+export interface ServoState {
+  type: 'servo';
+  angleDegrees: number;
+  isPowered: boolean;
+}
+
+export interface SensorState {
+  type: 'lightSensor' | 'temperatureSensor' | 'ultrasonicSensor';
+  /** The input value: a light level from 0 to 1, degrees Celsius or centimetres. */
+  value: number;
+  isPowered: boolean;
+  /** Voltage of the `out` pin. The ultrasonic sensor has none. */
+  outputVoltage?: number;
+}
+
+export interface BluetoothModuleState {
+  type: 'bluetoothModule';
+  isPowered: boolean;
+  /** True while the module is powered and its `tx` pin reaches the receive pin of an open serial port. */
+  isLinked: boolean;
+}
+
+export type PartState =
+  | UnoState
+  | LedState
+  | PushButtonState
+  | PotentiometerState
+  | BuzzerState
+  | ServoState
+  | SensorState
+  | BluetoothModuleState;
+
+export interface SerialLine {
+  /** Position in the whole run's output. It stays the same when older lines are dropped. */
+  index: number;
+  /** Virtual time of the line's first byte. */
+  atMs: number;
+  /** Without the line ending. */
+  text: string;
+  /** False for a last line whose line ending has not been printed. */
+  isComplete: boolean;
+}
+
+export type PinMode = 'input' | 'inputPullup' | 'output';
+
+export type PinLevel = 0 | 1;
+
+/** A timer output, described by its parameters instead of its edges. */
+export type PinWaveform =
+  | { kind: 'pwm'; /** 1 to 254. */ duty: number; frequencyHz: number }
+  | { kind: 'tone'; frequencyHz: number }
+  | { kind: 'servo'; pulseWidthUs: number; frequencyHz: number };
+
+export interface PinState {
+  /** `0` to `13` or `A0` to `A5`. */
+  name: string;
+  mode: PinMode;
+  level: PinLevel;
+  /** Mean voltage, or null while the pin floats. */
+  voltage: number | null;
+  waveform: PinWaveform | null;
+}
+
+export interface VariableState {
+  name: string;
+  typeName: string;
+  /** The value as C would write it. */
+  text: string;
+  scope: 'global' | 'local';
+}
+
+export interface DebugState {
+  variables: readonly VariableState[];
+  /** The pins that are wired or that the program has used. */
+  pins: readonly PinState[];
+  canStepBack: boolean;
+}
+
+/** Every array and object in a frame keeps its identity for as long as its content is unchanged. */
+export interface SimulationFrame {
+  timeMs: number;
+  /** True once an error diagnostic has ended the run. */
+  isStopped: boolean;
+  /** While running, the statement in progress. While paused, the statement that runs next. */
+  line: number | null;
+  blockId: string | null;
+  /** By component id. Breadboards and resistors have no state. */
+  parts: Readonly<Record<string, PartState>>;
+  /** Those found before the run, then those raised during it. */
+  diagnostics: readonly Diagnostic[];
+  /** The latest lines printed on `Serial`. */
+  serialLines: readonly SerialLine[];
+  /** The latest lines that a Bluetooth module received from the board. */
+  bluetoothLines: readonly SerialLine[];
+  /** Set after `step`, `stepBack`, `pause`, a breakpoint or an error; null while running. */
+  debug: DebugState | null;
+}

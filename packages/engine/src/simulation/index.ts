@@ -1,0 +1,3 @@
+export type * from './frame';
+export * from './trace';
+export type * from './types';

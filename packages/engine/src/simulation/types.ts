@@ -1,0 +1,80 @@
+import type { PinId } from '../circuit';
+import type { Diagnostic } from '../diagnostics';
+import type { PartState, PinLevel, PinWaveform, SimulationFrame } from './frame';
+
+export type SimulationInput =
+  /** A button (0 or 1), potentiometer or sensor value, or a line of text for a Bluetooth module. */
+  | { componentId: string; value: number | string }
+  /** An ideal source on a board pin such as `2` or `A0`. It applies while the pin is an input. */
+  | { pin: string; voltage: number }
+  /** Text typed in the serial monitor, with its line ending if it has one. */
+  | { serial: string };
+
+export type SimulationEvent = SimulationInput & { atMs: number };
+
+/** Receives every change at its exact virtual time. Steps back are not reported. */
+export interface SimulationObserver {
+  /** The output level of a pin changed. Every pin starts at level 0. */
+  onPinLevel?(atMs: number, pinName: string, level: PinLevel): void;
+  onPinWaveform?(atMs: number, pinName: string, waveform: PinWaveform | null): void;
+  /** Also called once per part at time 0. */
+  onPartState?(atMs: number, componentId: string, state: PartState): void;
+  onSerialText?(atMs: number, text: string): void;
+  /** Text that a Bluetooth module received from the board. */
+  onBluetoothText?(atMs: number, text: string): void;
+}
+
+export interface SimulationOptions {
+  /** Inputs that apply at exact times. Those at 0 apply before `setup` runs. */
+  events?: readonly SimulationEvent[];
+  observer?: SimulationObserver;
+  /** Keeps the history that `stepBack` needs. */
+  isReversible?: boolean;
+}
+
+export type AdvanceResult =
+  /** The clock is at the requested time. */
+  | 'reached'
+  /** The slice's work budget is spent: call again to continue. */
+  | 'yielded'
+  | 'breakpoint'
+  | 'stopped';
+
+export interface Breakpoints {
+  lines?: readonly number[];
+  blockIds?: readonly string[];
+}
+
+export type ProbeTarget =
+  { kind: 'component'; componentId: string } | { kind: 'pin'; pinId: PinId } | { kind: 'wire'; wireId: string };
+
+/** Means over PWM, as a multimeter shows them. */
+export interface ProbeReading {
+  /** Against ground for a pin or wire, across the terminals for a component. Null if floating or not applicable. */
+  voltage: number | null;
+  /** For a wire, positive from `fromPin` to `toPin`; otherwise a magnitude. Null if not applicable. */
+  currentMa: number | null;
+}
+
+/** One run of a circuit. It has no real-time clock: the caller paces it, and stops it by no longer calling it. */
+export interface Simulation {
+  readonly timeMs: number;
+  /** Runs one slice of bounded work towards `targetMs`. */
+  advanceSlice(targetMs: number): AdvanceResult;
+  /** Runs slices until `targetMs`, a breakpoint or an error. */
+  advanceTo(targetMs: number): Exclude<AdvanceResult, 'yielded'>;
+  /** Adds the debug state to the frame, without advancing. */
+  pause(): void;
+  /** Runs to the start of the next block or statement. A wait passes in one step. */
+  step(): void;
+  /** Returns to the start of the previous block or statement. Returns false if the history holds none. */
+  stepBack(): boolean;
+  setBreakpoints(breakpoints: Breakpoints): void;
+  setInput(input: SimulationInput): void;
+  getFrame(): SimulationFrame;
+  probe(target: ProbeTarget): ProbeReading;
+}
+
+export type PreparedSimulation =
+  | { status: 'blocked'; diagnostics: Diagnostic[] }
+  | { status: 'ready'; diagnostics: Diagnostic[]; start(options?: SimulationOptions): Simulation };
