@@ -1,0 +1,15 @@
+import type { BlockProgram } from '../blocks';
+import type { Schematic } from '../circuit';
+
+/** Either `blocks` with the `generatedC` derived from them, or a typed `source`. */
+export interface Program {
+  blocks: BlockProgram | null;
+  generatedC: string;
+  source?: string | null;
+}
+
+export interface Circuit extends Schematic {
+  formatVersion: number;
+  title: string;
+  program: Program;
+}
