@@ -1,0 +1,101 @@
+import type { Expression } from './expressions';
+
+/** 1-based position in the source. A token that comes from a macro has the position of the macro's use. */
+export interface SourcePosition {
+  line: number;
+  column: number;
+}
+
+export type BuiltinTypeName =
+  | 'void'
+  | 'bool'
+  | 'char'
+  | 'signed char'
+  | 'unsigned char'
+  | 'short'
+  | 'unsigned short'
+  | 'int'
+  | 'unsigned int'
+  | 'long'
+  | 'unsigned long'
+  | 'long long'
+  | 'unsigned long long'
+  | 'float'
+  | 'double'
+  | 'long double';
+
+export type RecordKeyword = 'struct' | 'class' | 'union';
+
+/** `A::B::name` has the scope `['A', 'B']`, `::name` has `['']` and a plain name has `[]`. */
+export interface QualifiedName {
+  scope: readonly string[];
+  name: string;
+}
+
+interface TypeNodeBase extends SourcePosition {
+  isConst: boolean;
+  isVolatile: boolean;
+}
+
+export interface BuiltinTypeNode extends TypeNodeBase {
+  kind: 'builtin';
+  name: BuiltinTypeName;
+}
+
+/** A typedef, library, record or enum name. `keyword` is set for `struct Node` and `enum Color`. */
+export interface NamedTypeNode extends TypeNodeBase, QualifiedName {
+  kind: 'named';
+  keyword: RecordKeyword | 'enum' | null;
+}
+
+export interface AutoTypeNode extends TypeNodeBase {
+  kind: 'auto';
+}
+
+/** `decltype(operand)` or `typeof(operand)`. */
+export interface TypeofTypeNode extends TypeNodeBase {
+  kind: 'typeof';
+  operand: Expression;
+}
+
+export interface PointerTypeNode extends TypeNodeBase {
+  kind: 'pointer';
+  target: TypeNode;
+}
+
+export interface ReferenceTypeNode extends TypeNodeBase {
+  kind: 'reference';
+  target: TypeNode;
+}
+
+export interface ArrayTypeNode extends TypeNodeBase {
+  kind: 'array';
+  element: TypeNode;
+  length: Expression | null;
+}
+
+/** `type` is as written: an array or a function has not yet decayed to a pointer. */
+export interface Parameter extends SourcePosition {
+  name: string | null;
+  type: TypeNode;
+  defaultValue: Expression | null;
+}
+
+/** `isConst` marks a const method. `(void)` has no parameters. */
+export interface FunctionTypeNode extends TypeNodeBase {
+  kind: 'function';
+  returnType: TypeNode;
+  parameters: Parameter[];
+  isVariadic: boolean;
+}
+
+/** A whole type: the parser has already applied the declarator to the specifiers. */
+export type TypeNode =
+  | BuiltinTypeNode
+  | NamedTypeNode
+  | AutoTypeNode
+  | TypeofTypeNode
+  | PointerTypeNode
+  | ReferenceTypeNode
+  | ArrayTypeNode
+  | FunctionTypeNode;

@@ -1,0 +1,19 @@
+/** In `c`, the C++ keywords are plain identifiers and a tag needs its `struct`, `union` or `enum`. */
+export type Dialect = 'c' | 'c++';
+
+/** The names that the parser must know. Macros are tokenised once per `macros` object, so keep it constant. */
+export interface HeaderSymbols {
+  /** Replacement text by macro head: `{ HIGH: '0x1', 'sq(x)': '((x)*(x))' }`. */
+  macros: Readonly<Record<string, string>>;
+  typeNames: readonly string[];
+}
+
+export interface SyntaxEnvironment {
+  dialect: Dialect;
+  /** What is in scope before the first line. */
+  predefined: readonly HeaderSymbols[];
+  /** Returns the symbols of `headerName` and of the headers that it includes, or undefined if it is unavailable. */
+  resolveHeader(headerName: string): readonly HeaderSymbols[] | undefined;
+  /** Returns the header that declares the type or macro `name`, so that an error can suggest the `#include`. */
+  findDeclaringHeader?(name: string): string | undefined;
+}
