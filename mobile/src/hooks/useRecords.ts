@@ -1,0 +1,23 @@
+import type { RecordByKind, RecordKind } from '@blinkbench/contracts/records';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { PartitionState } from '@blinkbench/mobile/src/services/records/partition-state';
+import { listLiveRecords } from '@blinkbench/mobile/src/services/records/record-reads';
+import { getLiveRecord } from '@blinkbench/mobile/src/services/records/stored-formats';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+
+export function usePartitionState<Selection>(selector: (state: PartitionState) => Selection): Selection {
+  const partition = useSessionStore((session) => session.partition);
+  return useStore(partition.store, selector);
+}
+
+/** Returns the current user's records of `kind`, newest first. A record keeps its identity until it changes. */
+export function useRecords<Kind extends RecordKind>(kind: Kind): RecordByKind[Kind][] {
+  const entries = usePartitionState((state) => state.entries[kind]);
+  return useMemo(() => listLiveRecords<RecordByKind[Kind]>(entries), [entries]);
+}
+
+/** The id of a progress record is its `lessonId`. */
+export function useRecord<Kind extends RecordKind>(kind: Kind, id: string): RecordByKind[Kind] | undefined {
+  return usePartitionState((state) => getLiveRecord<RecordByKind[Kind]>(state.entries[kind].get(id)));
+}

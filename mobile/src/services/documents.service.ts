@@ -1,0 +1,41 @@
+import type { z } from 'zod';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { parseBeforeSave } from './records/save-error';
+import { parseDocument, serializeDocument } from './records/stored-formats';
+
+/**
+ * A named set of values that belong to the current user but never sync, such as drafts. They move with the guest merge
+ * and are deleted with the account. `name` is part of the storage key: it has no slash, and never changes.
+ */
+export interface DocumentCollection<Value> {
+  name: string;
+  schema: z.ZodType<Value>;
+}
+
+export function getDocumentPath(collection: DocumentCollection<unknown>, id: string): string {
+  return `${collection.name}/${id}`;
+}
+
+export function getDocument<Value>(collection: DocumentCollection<Value>, id: string): Value | undefined {
+  const text = useSessionStore.getState().partition.store.getState().documents.get(getDocumentPath(collection, id));
+  return text === undefined ? undefined : parseDocument(collection.schema, text);
+}
+
+/** Rejects with a SaveError if `value` could not be stored. */
+export async function saveDocument<Value>(
+  collection: DocumentCollection<Value>,
+  id: string,
+  value: NoInfer<Value>,
+): Promise<void> {
+  await writeDocument(collection, id, serializeDocument(parseBeforeSave(collection.schema, value)));
+}
+
+export function deleteDocument(collection: DocumentCollection<unknown>, id: string): Promise<void> {
+  return writeDocument(collection, id, null);
+}
+
+function writeDocument(collection: DocumentCollection<unknown>, id: string, text: string | null): Promise<void> {
+  const { partition } = useSessionStore.getState();
+  const path = getDocumentPath(collection, id);
+  return partition.runTransaction((transaction) => transaction.writeDocument(collection.schema, path, text));
+}

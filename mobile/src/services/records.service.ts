@@ -1,0 +1,71 @@
+import {
+  appendToTitle,
+  type Circuit,
+  type ControllerLayout,
+  type Progress,
+  type RecordByKind,
+  type RecordKind,
+  type Submission,
+} from '@blinkbench/contracts/records';
+import { randomUUID } from 'expo-crypto';
+import i18next from 'i18next';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { useSyncStore } from '@blinkbench/mobile/src/stores/sync.store';
+import type { Partition } from './records/partition';
+import {
+  writeCircuit,
+  writeDeletion,
+  writeLayout,
+  writeProgress,
+  writeSubmission,
+  type CircuitInput,
+  type LayoutInput,
+  type ProgressInput,
+  type SaveCircuitOptions,
+  type SubmissionInput,
+  type WriteContext,
+} from './records/record-writes';
+import { getLiveRecord } from './records/stored-formats';
+
+export { getSaveErrorKey } from './records/save-error';
+
+export function createWriteContext(partition: Partition = useSessionStore.getState().partition): WriteContext {
+  return {
+    partition,
+    getTimeMs: () => Date.now(),
+    createId: randomUUID,
+    formatCopyTitle: (title) => appendToTitle(title, i18next.t('account:conflict.titleSuffix')),
+    onConflictCopy: (conflictCopy) => useSyncStore.setState({ conflictCopy }),
+  };
+}
+
+/** Reads one of the current user's records. The id of a progress record is its `lessonId`. */
+export function getRecord<Kind extends RecordKind>(kind: Kind, id: string): RecordByKind[Kind] | undefined {
+  return getLiveRecord<RecordByKind[Kind]>(useSessionStore.getState().partition.store.getState().entries[kind].get(id));
+}
+
+// Each write resolves once it is in storage, and rejects with a SaveError if it is not.
+
+export function saveCircuit(input: CircuitInput, options?: SaveCircuitOptions): Promise<Circuit> {
+  return writeCircuit(createWriteContext(), input, options);
+}
+
+export function deleteCircuit(id: string): Promise<void> {
+  return writeDeletion(createWriteContext(), 'circuits', id);
+}
+
+export function saveProgress(input: ProgressInput): Promise<Progress> {
+  return writeProgress(createWriteContext(), input);
+}
+
+export function saveSubmission(input: SubmissionInput): Promise<Submission> {
+  return writeSubmission(createWriteContext(), input);
+}
+
+export function saveLayout(input: LayoutInput): Promise<ControllerLayout> {
+  return writeLayout(createWriteContext(), input);
+}
+
+export function deleteLayout(id: string): Promise<void> {
+  return writeDeletion(createWriteContext(), 'layouts', id);
+}

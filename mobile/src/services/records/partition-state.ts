@@ -1,0 +1,68 @@
+import type { RecordKind } from '@blinkbench/contracts/records';
+import { z } from 'zod';
+import type { Section, StorageAddress } from './storage-keys';
+import { parseDocument, parseEntry, type RecordEntry } from './stored-formats';
+
+export type EntryMaps = { [Kind in RecordKind]: ReadonlyMap<string, RecordEntry<Kind>> };
+
+export interface PartitionState {
+  entries: EntryMaps;
+  /** Serialised documents by `collection/id`. The collection's schema parses one when it is read. */
+  documents: ReadonlyMap<string, string>;
+  /** `section/id` of each stored value that this version cannot read. Such values stay in storage. */
+  unreadablePaths: ReadonlySet<string>;
+}
+
+/** A key's value, or null if the key was removed. */
+export interface StoredValue extends StorageAddress {
+  text: string | null;
+}
+
+export const EMPTY_PARTITION_STATE: PartitionState = {
+  entries: { progress: new Map(), circuits: new Map(), submissions: new Map(), layouts: new Map() },
+  documents: new Map(),
+  unreadablePaths: new Set(),
+};
+
+const anyValueSchema = z.unknown();
+
+/** Returns `state` with `values` parsed into it. A section that `values` does not touch keeps its identity. */
+export function applyStoredValues(state: PartitionState, values: StoredValue[]): PartitionState {
+  const unreadablePaths = new Set(state.unreadablePaths);
+
+  function updateSection<Value>(
+    section: Section,
+    current: ReadonlyMap<string, Value>,
+    parse: (text: string) => Value | undefined,
+  ): ReadonlyMap<string, Value> {
+    const sectionValues = values.filter((value) => value.section === section);
+    if (sectionValues.length === 0) return current;
+    const updated = new Map(current);
+    for (const { id, text } of sectionValues) {
+      const parsed = text === null ? undefined : parse(text);
+      if (parsed === undefined) updated.delete(id);
+      else updated.set(id, parsed);
+      if (parsed === undefined && text !== null) unreadablePaths.add(`${section}/${id}`);
+      else unreadablePaths.delete(`${section}/${id}`);
+    }
+    return updated;
+  }
+
+  function updateEntries<Kind extends RecordKind>(kind: Kind): ReadonlyMap<string, RecordEntry<Kind>> {
+    return updateSection(kind, state.entries[kind], (text) => parseEntry(kind, text));
+  }
+
+  updateSection('backups', new Map(), () => undefined);
+  return {
+    entries: {
+      progress: updateEntries('progress'),
+      circuits: updateEntries('circuits'),
+      submissions: updateEntries('submissions'),
+      layouts: updateEntries('layouts'),
+    },
+    documents: updateSection('documents', state.documents, (text) =>
+      parseDocument(anyValueSchema, text) === undefined ? undefined : text,
+    ),
+    unreadablePaths,
+  };
+}

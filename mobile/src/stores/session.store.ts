@@ -1,0 +1,25 @@
+import type { User } from '@blinkbench/contracts/records';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { Partition } from '@blinkbench/mobile/src/services/records/partition';
+import { GUEST_OWNER_ID } from '@blinkbench/mobile/src/services/records/storage-keys';
+
+interface SessionState {
+  /** Welcome is shown while the status is `signedOut`. */
+  status: 'loading' | 'signedOut' | 'guest' | 'signedIn';
+  /** Null unless the status is `signedIn`. */
+  user: User | null;
+  /**
+   * The local data that screens read and write. It outlasts a sign-out, so that a screen that saves its draft while it
+   * unmounts writes to its own user's partition.
+   */
+  partition: Partition;
+}
+
+export const guestPartition = new Partition(AsyncStorage, GUEST_OWNER_ID);
+
+export const useSessionStore = create<SessionState>(() => ({
+  status: 'loading',
+  user: null,
+  partition: guestPartition,
+}));

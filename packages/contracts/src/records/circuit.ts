@@ -1,0 +1,66 @@
+import type { BlockProgram } from '@blinkbench/engine/blocks';
+import { LED_COLORS, PART_TYPES, ROTATIONS } from '@blinkbench/engine/circuit';
+import { z } from 'zod';
+import { timestampSchema, uuidSchema } from './primitives';
+
+export const MAX_TITLE_LENGTH = 60;
+const MAX_ID_LENGTH = 64;
+const MAX_COLOR_LENGTH = 32;
+
+export const circuitTitleSchema = z.string().trim().min(1).max(MAX_TITLE_LENGTH);
+
+const elementIdSchema = z.string().min(1).max(MAX_ID_LENGTH);
+
+const componentSchema = z.object({
+  id: elementIdSchema,
+  type: z.enum(PART_TYPES),
+  x: z.number(),
+  y: z.number(),
+  props: z
+    .object({
+      rotation: z.literal(ROTATIONS).optional(),
+      resistanceOhms: z.number().optional(),
+      color: z.enum(LED_COLORS).optional(),
+    })
+    .default({}),
+});
+
+const wireSchema = z.object({
+  id: elementIdSchema,
+  fromPin: z.string(),
+  toPin: z.string(),
+  color: z.string().max(MAX_COLOR_LENGTH).optional(),
+});
+
+export const blockProgramSchema = z.custom<BlockProgram>((value) => typeof value === 'object');
+
+export const programSchema = z.object({
+  blocks: blockProgramSchema.nullable().default(null),
+  generatedC: z.string().default(''),
+  source: z.string().nullish(),
+});
+
+/** What the learner edits: a circuit without its identity and timestamp. */
+export const circuitContentSchema = z.object({
+  title: circuitTitleSchema,
+  components: z.array(componentSchema),
+  wires: z.array(wireSchema),
+  program: programSchema,
+});
+export type CircuitContent = z.infer<typeof circuitContentSchema>;
+
+export const circuitSchema = circuitContentSchema.safeExtend({
+  id: uuidSchema,
+  updatedAt: timestampSchema,
+  deleted: z.literal(false).default(false),
+});
+export type Circuit = z.infer<typeof circuitSchema>;
+
+export function getCircuitContent({ title, components, wires, program }: CircuitContent): CircuitContent {
+  return { title, components, wires, program };
+}
+
+/** Appends `suffix`, shortening `title` by whole code points so that the result fits `MAX_TITLE_LENGTH`. */
+export function appendToTitle(title: string, suffix: string): string {
+  return [...title].slice(0, MAX_TITLE_LENGTH - suffix.length).join('') + suffix;
+}
