@@ -1,5 +1,6 @@
 import diagnosticsEn from '../../locales/en/diagnostics.json';
 import circuitEn from '../../locales/en/circuit.json';
+import circuitFileEn from '../../locales/en/circuit-file.json';
 import syntaxEn from '../../locales/en/syntax.json';
 import compilerEn from '../../locales/en/compiler.json';
 import runtimeEn from '../../locales/en/runtime.json';
@@ -10,6 +11,7 @@ import gradingEn from '../../locales/en/grading.json';
 import robotEn from '../../locales/en/robot.json';
 import diagnosticsEs from '../../locales/es/diagnostics.json';
 import circuitEs from '../../locales/es/circuit.json';
+import circuitFileEs from '../../locales/es/circuit-file.json';
 import syntaxEs from '../../locales/es/syntax.json';
 import compilerEs from '../../locales/es/compiler.json';
 import runtimeEs from '../../locales/es/runtime.json';
@@ -24,6 +26,7 @@ export const ENGINE_MESSAGES = {
   en: {
     diagnostics: diagnosticsEn,
     circuit: circuitEn,
+    circuitFile: circuitFileEn,
     syntax: syntaxEn,
     compiler: compilerEn,
     runtime: runtimeEn,
@@ -36,6 +39,7 @@ export const ENGINE_MESSAGES = {
   es: {
     diagnostics: diagnosticsEs,
     circuit: circuitEs,
+    circuitFile: circuitFileEs,
     syntax: syntaxEs,
     compiler: compilerEs,
     runtime: runtimeEs,
