@@ -34,7 +34,7 @@ export interface ComponentProps {
 export interface Component {
   id: string;
   type: PartType;
-  /** Top left corner in canvas units. Ten units are one 0.1 inch hole pitch. */
+  /** Top left corner of the rotated bounding box, in canvas units. Ten units are one 0.1 inch hole pitch. */
   x: number;
   y: number;
   props: ComponentProps;
@@ -51,4 +51,33 @@ export interface Wire {
 export interface Schematic {
   components: Component[];
   wires: Wire[];
+}
+
+export const MAX_COMPONENT_COUNT = 60;
+export const MAX_WIRE_COUNT = 500;
+export const MAX_WIRES_PER_PIN = 4;
+export const MIN_RESISTANCE_OHMS = 1;
+export const MAX_RESISTANCE_OHMS = 10_000_000;
+
+export function createPinId(componentId: string, pinName: string): PinId {
+  return `${componentId}:${pinName}`;
+}
+
+/** Splits at the last colon, because a component id from a file may contain one. */
+export function parsePinId(pinId: PinId): { componentId: string; pinName: string } {
+  const separatorIndex = pinId.lastIndexOf(':');
+  return { componentId: pinId.slice(0, Math.max(separatorIndex, 0)), pinName: pinId.slice(separatorIndex + 1) };
+}
+
+export function findComponent(schematic: Schematic, componentId: string): Component | undefined {
+  return schematic.components.find((component) => component.id === componentId);
+}
+
+/** Returns the board that runs the program. */
+export function findBoard(schematic: Schematic): Component | undefined {
+  return schematic.components.find((component) => component.type === 'uno');
+}
+
+export function findWiresAtPin(schematic: Schematic, pinId: PinId): Wire[] {
+  return schematic.wires.filter((wire) => wire.fromPin === pinId || wire.toPin === pinId);
 }

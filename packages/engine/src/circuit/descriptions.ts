@@ -1,0 +1,29 @@
+import type { Message } from '../diagnostics';
+import { createMessage } from './circuit-message';
+import { getLedColor, getResistanceOhms, IO_PIN_NAMES } from './parts';
+import { getHoleColumn } from './parts/breadboard';
+import { formatResistance } from './resistance';
+import type { Component } from './schematic';
+
+/** Names a component by its type and its most visible prop, such as "Red LED" or "220 Ω resistor". */
+export function describeComponent(component: Component): Message {
+  if (component.type === 'led') return createMessage(`leds.${getLedColor(component)}`);
+  if (component.type !== 'resistor') return createMessage(`parts.${component.type}.name`);
+  return createMessage('parts.resistor.withValue', { resistance: formatResistance(getResistanceOhms(component)) });
+}
+
+/** Returns the text printed beside a pin: the board's three ground pins all read `GND`. */
+export function getPinMarking(pinName: string): string {
+  return pinName.startsWith('GND') ? 'GND' : pinName.toUpperCase();
+}
+
+/** Names a pin within its component, such as "long leg (+)", "pin 13" or "hole e5". */
+export function describePin({ type }: Component, pinName: string): Message {
+  if (type === 'uno') {
+    return createMessage(IO_PIN_NAMES.includes(pinName) ? 'pins.io' : 'pins.marked', { pin: getPinMarking(pinName) });
+  }
+  if (type !== 'breadboard') return createMessage(`pins.${pinName}`);
+  return getHoleColumn(pinName) === null
+    ? createMessage(`pins.${pinName.slice(0, 2)}`, { index: pinName.slice(2) })
+    : createMessage('pins.hole', { hole: pinName });
+}

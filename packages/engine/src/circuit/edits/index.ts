@@ -1,0 +1,3 @@
+export * from './component-edits';
+export type { EditResult } from './edit-result';
+export * from './wire-edits';

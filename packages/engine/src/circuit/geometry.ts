@@ -1,0 +1,94 @@
+import { getPartDefinition, type Point, type Size } from './parts';
+import type { Component, Rotation, Schematic } from './schematic';
+
+export interface Rect extends Point, Size {}
+
+/** One 0.1 inch hole pitch, in canvas units. */
+export const GRID_SIZE = 10;
+
+const PART_SPACING = 2 * GRID_SIZE;
+
+export function snapToGrid(coordinate: number): number {
+  // Adding 0 turns -0 into 0, which JSON preserves.
+  return Math.round(coordinate / GRID_SIZE) * GRID_SIZE + 0;
+}
+
+export function snapPointToGrid(point: Point): Point {
+  return { x: snapToGrid(point.x), y: snapToGrid(point.y) };
+}
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function getComponentBounds({ type, x, y, props }: Component): Rect {
+  const { width, height } = getPartDefinition(type);
+  return (props.rotation ?? 0) % 180 === 0 ? { x, y, width, height } : { x, y, width: height, height: width };
+}
+
+export function getSchematicBounds(schematic: Schematic): Rect | null {
+  if (schematic.components.length === 0) return null;
+  const rects = schematic.components.map(getComponentBounds);
+  const x = Math.min(...rects.map((rect) => rect.x));
+  const y = Math.min(...rects.map((rect) => rect.y));
+  const right = Math.max(...rects.map((rect) => rect.x + rect.width));
+  const bottom = Math.max(...rects.map((rect) => rect.y + rect.height));
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+/** Rotates a box of `size` clockwise, and returns `point` relative to the box's new top left corner. */
+export function rotatePoint({ x, y }: Point, size: Size, rotation: Rotation): Point {
+  switch (rotation) {
+    case 0:
+      return { x, y };
+    case 90:
+      return { x: size.height - y, y: x };
+    case 180:
+      return { x: size.width - x, y: size.height - y };
+    case 270:
+      return { x: y, y: size.width - x };
+  }
+}
+
+/** Converts a point of the unrotated drawing to canvas coordinates. */
+export function transformPoint(component: Component, localPoint: Point): Point {
+  const offset = rotatePoint(localPoint, getPartDefinition(component.type), component.props.rotation ?? 0);
+  return { x: component.x + offset.x, y: component.y + offset.y };
+}
+
+export function getPinPosition(component: Component, pinName: string): Point {
+  const localPoint = getPartDefinition(component.type).pins[pinName];
+  if (!localPoint) throw new RangeError(`pinName must be a pin of ${component.type}, received ${pinName}`);
+  return transformPoint(component, localPoint);
+}
+
+/** Whether the rectangles are less than `margin` apart on both axes. */
+export function areRectsOverlapping(first: Rect, second: Rect, margin = 0): boolean {
+  return (
+    first.x < second.x + second.width + margin &&
+    second.x < first.x + first.width + margin &&
+    first.y < second.y + second.height + margin &&
+    second.y < first.y + first.height + margin
+  );
+}
+
+/** Returns a grid position near `preferredPosition` where a box of `size` overlaps no component. */
+export function findFreePosition(schematic: Schematic, size: Size, preferredPosition: Point): Point {
+  const { width, height } = size;
+  const obstacles = schematic.components.map(getComponentBounds);
+  const adjacentPositions = obstacles.flatMap((obstacle) =>
+    [preferredPosition, obstacle].flatMap(({ x, y }) => [
+      { x: obstacle.x + obstacle.width + PART_SPACING, y },
+      { x, y: obstacle.y - height - PART_SPACING },
+      { x, y: obstacle.y + obstacle.height + PART_SPACING },
+      { x: obstacle.x - width - PART_SPACING, y },
+    ]),
+  );
+  const candidates = [preferredPosition, ...adjacentPositions]
+    .map(snapPointToGrid)
+    .sort((first, second) => getDistance(first, preferredPosition) - getDistance(second, preferredPosition));
+  const isFree = ({ x, y }: Point): boolean =>
+    !obstacles.some((obstacle) => areRectsOverlapping({ x, y, width, height }, obstacle, GRID_SIZE));
+  // The candidate beside the rightmost obstacle is always free.
+  return candidates.find(isFree)!;
+}

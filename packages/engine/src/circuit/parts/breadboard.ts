@@ -1,0 +1,44 @@
+import { definePart, type Point } from './part-definition';
+
+const HOLE_PITCH = 10;
+const COLUMN_COUNT = 30;
+const FIRST_COLUMN_X = 20;
+const STRIP_ROW_Y = [
+  { a: 50, b: 60, c: 70, d: 80, e: 90 },
+  { f: 120, g: 130, h: 140, i: 150, j: 160 },
+];
+const RAIL_HOLE_COUNT = 25;
+const RAIL_GROUP_SIZE = 5;
+const FIRST_RAIL_HOLE_X = 30;
+const RAIL_Y = { tp: 10, tn: 20, bp: 190, bn: 200 };
+
+type Hole = [name: string, position: Point];
+
+const strips = STRIP_ROW_Y.flatMap((rows) =>
+  Array.from({ length: COLUMN_COUNT }, (_, index) =>
+    Object.entries(rows).map(([row, y]): Hole => [`${row}${index + 1}`, { x: FIRST_COLUMN_X + HOLE_PITCH * index, y }]),
+  ),
+);
+
+const rails = Object.entries(RAIL_Y).map(([rail, y]) =>
+  Array.from({ length: RAIL_HOLE_COUNT }, (_, index): Hole => {
+    const x = FIRST_RAIL_HOLE_X + HOLE_PITCH * (index + Math.floor(index / RAIL_GROUP_SIZE));
+    return [`${rail}${index + 1}`, { x, y }];
+  }),
+);
+
+const holeGroups = [...strips, ...rails];
+
+export const BREADBOARD = definePart({
+  idPrefix: 'breadboard',
+  width: 330,
+  height: 210,
+  pins: Object.fromEntries(holeGroups.flat()),
+  hasLegs: false,
+  joinedPins: holeGroups.map((holes) => holes.map(([name]) => name)),
+});
+
+/** Returns the column of a terminal strip hole, or null for a rail hole. */
+export function getHoleColumn(holeName: string): number | null {
+  return holeName.slice(0, 2) in RAIL_Y ? null : Number(holeName.slice(1));
+}
