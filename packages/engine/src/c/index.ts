@@ -1,1 +1,2 @@
 export type * from './native-library';
+export { createByteString, decodeByteString, encodeByteString } from './byte-string';

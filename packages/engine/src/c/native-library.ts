@@ -55,6 +55,8 @@ export interface NativeClass<Context> {
   baseClass?: string;
   /** Constructors, destructor, methods and operators. With no copy constructor or `operator=`, bytes are copied. */
   members: readonly NativeFunction<Context>[];
+  /** Formats an instance for the debugger. It may not have been constructed yet, and is then all zeros. */
+  formatValue?(memory: NativeMemory, address: number): string;
 }
 
 /** A global variable, such as `Serial`. It takes memory only in programs that name it. */
