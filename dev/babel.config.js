@@ -1,0 +1,1 @@
+module.exports = require('@blinkbench/mobile/babel.config');

@@ -1,0 +1,1 @@
+module.exports = require('@blinkbench/mobile/create-metro-config')(__dirname);

@@ -1,0 +1,46 @@
+import { ErrorBoundary } from '@blinkbench/mobile/components/layout';
+import type { RootStackParamList } from '@blinkbench/mobile/src/navigation/routes';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { useTheme } from '@blinkbench/mobile/src/theme';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LINKING } from './linking';
+import { WelcomeRoute } from './routes/WelcomeRoute';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
+  const hasSession = useSessionStore((session) => session.status !== 'signedOut');
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
+      documentTitle={{ formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · ') }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ navigation, children }) => (
+          <ErrorBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+            {children}
+          </ErrorBoundary>
+        )}
+      >
+        {hasSession ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </Stack.Group>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeRoute} options={{ title: t('welcome:title') }} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,26 @@
+import '../global.css';
+
+import { ErrorBoundary } from '@blinkbench/mobile/components/layout';
+import type { Adapters } from '@blinkbench/mobile/src/adapters/adapters';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType, ReactElement } from 'react';
+
+import { AppProviders } from './AppProviders';
+import { RootNavigator } from './RootNavigator';
+import { useIsAppReady } from './useIsAppReady';
+
+/** The composition root: returns the root component, wired to `adapters`. */
+export function createApp(adapters: Adapters): ComponentType {
+  void preventAutoHideAsync();
+
+  return function App(): ReactElement | null {
+    if (!useIsAppReady()) return null;
+    return (
+      <AppProviders adapters={adapters}>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      </AppProviders>
+    );
+  };
+}

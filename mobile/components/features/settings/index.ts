@@ -1,0 +1,1 @@
+export { LanguageSheet, ThemeSheet } from './SettingsSheets';

@@ -1,0 +1,48 @@
+import WelcomeArtwork from '@blinkbench/mobile/assets/artwork/welcome.svg';
+import { ScrollScreen } from '@blinkbench/mobile/components/layout';
+import { Artwork, Button, GradientFill, Text } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { continueAsGuest } from '@blinkbench/mobile/src/services/session.service';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { WelcomeHeader } from './WelcomeHeader';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation('welcome');
+  const isWide = useIsWideLayout();
+  return (
+    <ScrollScreen
+      contentClassName="gap-0"
+      background={
+        <View className="absolute inset-x-0 top-0 h-2/3">
+          <GradientFill from="accentWash" to="page" direction="vertical" radius={0} />
+        </View>
+      }
+    >
+      <WelcomeHeader />
+      <View className={isWide ? 'grow flex-row-reverse items-center gap-16' : 'w-full max-w-[520px] grow self-center'}>
+        <Artwork source={WelcomeArtwork} className={isWide ? 'h-[580px] flex-1' : '-mx-5 min-h-[200px] grow'} />
+        <View className={isWide ? 'w-[380px] gap-2' : 'gap-2'}>
+          <Text variant="display" role="heading">
+            {t('headline')}
+            {'\n'}
+            <Text variant="span" className="text-accent-ink">
+              {t('headlineAccent')}
+            </Text>
+          </Text>
+          <Text className="font-medium text-base text-muted">{t('tagline')}</Text>
+          <Button
+            isRaised
+            size="lg"
+            trailingIcon="arrow-right"
+            className="mb-2.5 mt-3"
+            label={t('continueAsGuest')}
+            onPress={() => void continueAsGuest()}
+          />
+        </View>
+      </View>
+    </ScrollScreen>
+  );
+}

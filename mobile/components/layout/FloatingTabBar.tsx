@@ -1,0 +1,88 @@
+import { GradientFill, Icon, SpringPressable, Text, type IconName } from '@blinkbench/mobile/components/ui';
+import { useSpringValue } from '@blinkbench/mobile/src/hooks/useSpringValue';
+import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
+import { BottomTabBarHeightContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { useContext, useState, type ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const BAR_HEIGHT = 70;
+const BAR_MARGIN = 12;
+const CONTENT_GAP = 16;
+
+/** Returns the padding that the end of a list needs to scroll clear of the tab bar, or of the home indicator. */
+export function useBottomClearance(): number {
+  const { bottom } = useSafeAreaInsets();
+  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  return CONTENT_GAP + (isInsideTabs ? BAR_HEIGHT + Math.max(bottom, BAR_MARGIN) : bottom);
+}
+
+interface FloatingTabBarProps extends BottomTabBarProps {
+  iconsByRouteName: Record<string, IconName>;
+}
+
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+  iconsByRouteName,
+}: FloatingTabBarProps): ReactElement {
+  const { scheme } = useTheme();
+  const [rowWidth, setRowWidth] = useState(0);
+  const tabWidth = rowWidth / state.routes.length;
+  const translateX = Animated.multiply(useSpringValue(state.index), tabWidth);
+
+  return (
+    <View
+      role="navigation"
+      pointerEvents="box-none"
+      className="absolute inset-x-3 items-center"
+      style={{ bottom: Math.max(insets.bottom, BAR_MARGIN) }}
+    >
+      <View className="w-full max-w-[480px] rounded-full p-1.5" style={[SHADOWS.floating, { height: BAR_HEIGHT }]}>
+        <View className="absolute inset-0 overflow-hidden rounded-full border border-line">
+          <BlurView intensity={40} tint={scheme} style={StyleSheet.absoluteFill} />
+          <View className="flex-1 bg-card/90" />
+        </View>
+        <View className="flex-1" onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
+          <Animated.View style={{ position: 'absolute', width: tabWidth, height: '100%', transform: [{ translateX }] }}>
+            <View className="flex-1 rounded-full bg-primary" style={SHADOWS.accent}>
+              <GradientFill />
+            </View>
+          </Animated.View>
+          <View role="tablist" className="flex-1 flex-row">
+            {state.routes.map((route, index) => {
+              const isSelected = index === state.index;
+              const { title } = descriptors[route.key].options;
+              const selectTab = (): void => {
+                const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+              };
+              return (
+                <SpringPressable
+                  key={route.key}
+                  role="tab"
+                  aria-label={title}
+                  aria-selected={isSelected}
+                  className="flex-1 items-center justify-center gap-0.5 rounded-full"
+                  onPress={selectTab}
+                >
+                  <Icon name={iconsByRouteName[route.name]} size={22} color={isSelected ? 'white' : 'muted'} />
+                  <Text
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.1}
+                    className={isSelected ? 'font-bold text-xs text-white' : 'font-semibold text-xs text-muted'}
+                  >
+                    {title}
+                  </Text>
+                </SpringPressable>
+              );
+            })}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+export { ErrorBoundary } from './ErrorBoundary';
+export { FloatingTabBar, useBottomClearance } from './FloatingTabBar';
+export { Screen, ScrollScreen } from './Screen';
+export { PageHeader, ScreenHeader } from './ScreenHeader';

@@ -1,0 +1,47 @@
+import AppIcon from '@blinkbench/mobile/assets/artwork/app-icon.svg';
+import RobotCheer from '@blinkbench/mobile/assets/artwork/robot-cheer.svg';
+import RobotPuzzled from '@blinkbench/mobile/assets/artwork/robot-puzzled.svg';
+import Robot from '@blinkbench/mobile/assets/artwork/robot.svg';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { memo, type FC, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { SvgProps } from 'react-native-svg';
+
+const MASCOT_SOURCES = { happy: Robot, cheering: RobotCheer, puzzled: RobotPuzzled };
+
+export type MascotMood = keyof typeof MASCOT_SOURCES;
+
+interface ArtworkProps {
+  /** An imported `.svg` file. */
+  source: FC<SvgProps>;
+  fit?: 'contain' | 'cover';
+  /** Gives the size of the box that the drawing fills. */
+  className: string;
+}
+
+/** A decorative drawing, hidden from screen readers. */
+export const Artwork = memo(function Artwork({
+  source: Drawing,
+  fit = 'contain',
+  className,
+}: ArtworkProps): ReactElement {
+  return (
+    <View aria-hidden className={mergeClasses('overflow-hidden', className)}>
+      <View className="absolute inset-0">
+        <Drawing
+          width="100%"
+          height="100%"
+          preserveAspectRatio={fit === 'cover' ? 'xMidYMid slice' : 'xMidYMid meet'}
+        />
+      </View>
+    </View>
+  );
+});
+
+export function Mascot({ mood = 'happy', className }: { mood?: MascotMood; className: string }): ReactElement {
+  return <Artwork source={MASCOT_SOURCES[mood]} className={className} />;
+}
+
+export function AppLogo(): ReactElement {
+  return <Artwork source={AppIcon} className="h-9 w-9 rounded-xl" />;
+}

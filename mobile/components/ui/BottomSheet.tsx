@@ -1,0 +1,34 @@
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ModalFrame } from './ModalFrame';
+import { Panel, type PanelProps } from './Panel';
+
+interface BottomSheetProps extends Pick<PanelProps, 'subtitle' | 'leading' | 'trailing' | 'children'> {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+/** A modal sheet whose content scrolls. In the wide layout it is centred. */
+export function BottomSheet({ isOpen, children, ...panelProps }: BottomSheetProps): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  if (!isOpen) return null;
+  return (
+    <ModalFrame label={panelProps.title} placement={isWide ? 'center' : 'bottom'} onClose={panelProps.onClose}>
+      <Panel
+        {...panelProps}
+        className={isWide ? 'rounded-sheet' : 'rounded-t-sheet'}
+        contentClassName="p-0"
+        style={{ paddingBottom: insets.bottom }}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4 pt-1">
+          {children}
+        </ScrollView>
+      </Panel>
+    </ModalFrame>
+  );
+}

@@ -1,0 +1,59 @@
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { ThemeScope } from '@blinkbench/mobile/src/theme';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FadeIn } from './FadeIn';
+
+const CONTENT_STYLE = { width: '100%', maxWidth: 480, flexShrink: 1 } as const;
+
+interface ModalFrameProps extends PropsWithChildren {
+  label: string;
+  placement: 'center' | 'bottom';
+  onClose: () => void;
+}
+
+/** The backdrop, focus trap and keyboard avoidance that dialogs and bottom sheets share. */
+export function ModalFrame({ label, placement, onClose, children }: ModalFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <ThemeScope>
+          <View
+            className="absolute inset-0 bg-black/60"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={(event) => {
+              // On web, the click that follows a touch would otherwise reach the control under the backdrop.
+              event.preventDefault();
+              onClose();
+            }}
+          />
+          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+            <View
+              pointerEvents="box-none"
+              className={mergeClasses(
+                'flex-1 items-center',
+                placement === 'center' ? 'justify-center p-5' : 'justify-end pt-5',
+              )}
+              style={{ marginTop: insets.top }}
+            >
+              <FadeIn offsetY={placement === 'center' ? 12 : 80} style={CONTENT_STYLE}>
+                {children}
+              </FadeIn>
+            </View>
+          </KeyboardAvoidingView>
+        </ThemeScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,73 @@
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { SHADOWS } from '@blinkbench/mobile/src/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const SWIPE_DISTANCE = 24;
+
+export interface PanelProps extends ViewProps {
+  title?: string;
+  subtitle?: string;
+  /** Content before and after the title. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Adds a close button beside the title. A downward swipe on the header calls it too. */
+  onClose?: () => void;
+  contentClassName?: string;
+}
+
+/** A non-modal sheet that takes its place in the layout, above a bottom bar. */
+export function Panel({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onClose,
+  className,
+  contentClassName,
+  style,
+  children,
+  ...viewProps
+}: PanelProps): ReactElement {
+  const { t } = useTranslation();
+  const swipeDown = Gesture.Pan()
+    .enabled(Boolean(onClose))
+    .activeOffsetY(SWIPE_DISTANCE)
+    .runOnJS(true)
+    .onEnd(({ translationY }) => {
+      if (translationY > 0) onClose?.();
+    });
+
+  return (
+    <View
+      className={mergeClasses('shrink rounded-t-card bg-card', className)}
+      style={[SHADOWS.sheet, style]}
+      {...viewProps}
+    >
+      <GestureDetector gesture={swipeDown}>
+        <View collapsable={false}>
+          <View className="my-1.5 h-1 w-9 self-center rounded-full bg-track" />
+          {title !== undefined && (
+            <View className="min-h-11 flex-row items-center gap-2 px-4 pb-2">
+              {leading}
+              <View className="flex-1">
+                <Text variant="heading" role="heading" aria-level={2}>
+                  {title}
+                </Text>
+                {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+              </View>
+              {trailing}
+              {onClose && <IconButton icon="x" label={t('actions.close')} onPress={onClose} />}
+            </View>
+          )}
+        </View>
+      </GestureDetector>
+      <View className={mergeClasses('shrink gap-2 px-4 pb-3', contentClassName)}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { SpringPressable } from './SpringPressable';
+import { Text } from './Text';
+
+const SELECTED_STYLES = {
+  raised: { surfaceClass: 'bg-raised', inkColor: 'ink' },
+  primary: { surfaceClass: 'bg-primary', inkColor: 'white' },
+} as const;
+
+export interface SelectOption<Value extends string> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface SegmentedTabsProps<Value extends string> {
+  options: readonly SelectOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  variant?: keyof typeof SELECTED_STYLES;
+  className?: string;
+}
+
+export function SegmentedTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+  variant = 'raised',
+  className,
+}: SegmentedTabsProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const selectedStyle = SELECTED_STYLES[variant];
+  return (
+    <View role="tablist" className={mergeClasses('flex-row rounded-full bg-inset', className)}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const inkColor = isSelected ? selectedStyle.inkColor : 'muted';
+        return (
+          <SpringPressable
+            key={option.value}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={isSelected}
+            className="h-11 flex-1 flex-row items-center justify-center gap-1.5 px-2"
+            onPress={() => onChange(option.value)}
+          >
+            {isSelected && (
+              <View
+                className={mergeClasses('absolute inset-1 rounded-full', selectedStyle.surfaceClass)}
+                style={SHADOWS.soft}
+              />
+            )}
+            {option.icon && <Icon name={option.icon} size={15} color={inkColor} />}
+            <Text variant="label" numberOfLines={1} className="shrink text-caption" style={{ color: colors[inkColor] }}>
+              {option.label}
+            </Text>
+          </SpringPressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { startSpring } from '@blinkbench/mobile/src/lib/animation';
+import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
+import { useState, type ReactElement, type Ref } from 'react';
+import { Animated, Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export interface SpringPressableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  pressedScale?: number;
+}
+
+// NativeWind ignores `className` on an animated component, so the animated one hands it on to a plain Pressable.
+function StyledPressable(props: SpringPressableProps & { ref?: Ref<View> }): ReactElement {
+  return <Pressable {...props} />;
+}
+
+const AnimatedPressable = Animated.createAnimatedComponent(StyledPressable);
+
+/** The base of every control: it shrinks while pressed, and plays a light haptic. */
+export function SpringPressable({
+  pressedScale = 0.96,
+  style,
+  onPress,
+  onPressIn,
+  onPressOut,
+  ...pressableProps
+}: SpringPressableProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [scale] = useState(() => new Animated.Value(1));
+  const feedbackStyle = isMotionReduced
+    ? { opacity: scale.interpolate({ inputRange: [pressedScale, 1], outputRange: [0.6, 1] }) }
+    : { transform: [{ scale }] };
+
+  return (
+    <AnimatedPressable
+      role="button"
+      {...pressableProps}
+      style={[style, feedbackStyle]}
+      onPressIn={(event) => {
+        startSpring(scale, pressedScale);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        startSpring(scale, 1);
+        onPressOut?.(event);
+      }}
+      onPress={(event) => {
+        playLightHaptic();
+        onPress?.(event);
+      }}
+    />
+  );
+}

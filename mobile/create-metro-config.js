@@ -1,0 +1,15 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** Returns the Metro configuration for the Expo project in `projectRoot`. */
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  // Metro inlines this variable into cached transforms without keying them on it.
+  config.cacheVersion = `api-url=${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+  config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
+  config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');
+  config.resolver.sourceExts.push('svg');
+  // NativeWind's rem is 14 on native by default, and 16 on web.
+  return withNativeWind(config, { input: path.relative(projectRoot, require.resolve('./global.css')), inlineRem: 16 });
+};

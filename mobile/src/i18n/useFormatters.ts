@@ -1,0 +1,47 @@
+import type { Message } from '@blinkbench/engine/diagnostics';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSettingsStore } from '../stores/settings.store';
+
+const DATE_LOCALES = { en: enUS, es };
+const MINUTE_MS = 60_000;
+
+// Constructing a format is slow on Hermes, and a running simulation formats numbers on every frame.
+const numberFormatCache: Record<string, Intl.NumberFormat> = {};
+
+function getNumberFormat(language: string, fractionDigits: number | undefined): Intl.NumberFormat {
+  return (numberFormatCache[`${language}:${fractionDigits}`] ??= new Intl.NumberFormat(language, {
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  }));
+}
+
+interface Formatters {
+  /** Words an engine `Message` or `Diagnostic`. */
+  formatMessage: (message: Message) => string;
+  /** Formats `value` with exactly `fractionDigits` decimals, or with up to three when that is omitted. */
+  formatNumber: (value: number, fractionDigits?: number) => string;
+  /** Formats a past time, such as "2 minutes ago". */
+  formatTimeAgo: (time: string | number) => string;
+}
+
+/** Returns formatters for the user's language. */
+export function useFormatters(): Formatters {
+  const { t } = useTranslation();
+  const language = useSettingsStore((settings) => settings.language);
+  return useMemo(
+    () => ({
+      formatMessage: ({ messageKey, params }) => t(messageKey, { ...params }),
+      formatNumber: (value, fractionDigits) => getNumberFormat(language, fractionDigits).format(value),
+      formatTimeAgo: (time) =>
+        Date.now() - new Date(time).getTime() < MINUTE_MS
+          ? t('justNow')
+          : formatDistanceStrict(time, Date.now(), { addSuffix: true, locale: DATE_LOCALES[language] }),
+    }),
+    [t, language],
+  );
+}

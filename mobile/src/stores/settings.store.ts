@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { getDeviceLanguage, i18n } from '../i18n/i18n';
+import { LANGUAGES } from '../i18n/resources';
+import { showToast } from './toast.store';
+
+const STORAGE_KEY = 'blinkbench.settings';
+const FORMAT_VERSION = 1;
+
+const settingsSchema = z.object({
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  language: z.enum(LANGUAGES).catch(getDeviceLanguage),
+  isMuted: z.boolean().catch(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Preferences of this device, shared by everyone who signs in on it. */
+export const useSettingsStore = create<Settings>(() => settingsSchema.parse({}));
+
+useSettingsStore.subscribe(({ language }) => {
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+});
+
+/** Loads the stored settings. Unreadable settings leave the defaults in place. */
+export async function loadSettings(): Promise<void> {
+  try {
+    const storedJson = await AsyncStorage.getItem(STORAGE_KEY);
+    useSettingsStore.setState(settingsSchema.parse(JSON.parse(storedJson ?? '{}')));
+  } catch (error) {
+    console.warn(`Failed to read ${STORAGE_KEY}`, error);
+  }
+}
+
+export function updateSettings(changes: Partial<Settings>): void {
+  useSettingsStore.setState(changes);
+  const storedJson = JSON.stringify({ formatVersion: FORMAT_VERSION, ...useSettingsStore.getState() });
+  AsyncStorage.setItem(STORAGE_KEY, storedJson).catch(() =>
+    showToast({ message: i18n.t('common:errors.settingsNotSaved'), tone: 'danger' }),
+  );
+}
