@@ -1,0 +1,9 @@
+export * from './hit-test';
+export { getBodyBounds, getOutlineBounds, isBoardType, listPinNames, sortByDrawOrder } from './part-shapes';
+export * from './pin-groups';
+export * from './placement';
+export * from './rects';
+export { routeMovedWires, type RoutedSchematic, type WireRoute } from './routing/route-wires';
+export * from './schematic-layout';
+export * from './viewport';
+export { WIRE_COLORS, type WireColor } from './wire-colors';

@@ -1,0 +1,73 @@
+import {
+  getPartDefinition,
+  getPinPosition,
+  GRID_SIZE,
+  transformPoint,
+  type Component,
+  type PartType,
+  type Point,
+  type Rect,
+} from '../circuit';
+import { getEnclosingRect } from './rects';
+
+/** The solid region of each unrotated drawing, without its legs. The servo's includes the sweep of its horn. */
+const BODY_RECTS: Record<PartType, Rect> = {
+  uno: { x: 0, y: 0, width: 290, height: 210 },
+  breadboard: { x: 0, y: 0, width: 330, height: 210 },
+  led: { x: 4, y: 2, width: 23, height: 31 },
+  resistor: { x: 16, y: 4, width: 28, height: 12 },
+  pushButton: { x: 6, y: 12, width: 28, height: 26 },
+  potentiometer: { x: 3, y: 2, width: 54, height: 60 },
+  buzzer: { x: 1, y: 1, width: 48, height: 48 },
+  servo: { x: 5, y: 5, width: 170, height: 117 },
+  ultrasonicSensor: { x: 0, y: 0, width: 170, height: 80 },
+  lightSensor: { x: 1, y: 0, width: 38, height: 63 },
+  temperatureSensor: { x: 7, y: 2, width: 26, height: 28 },
+  bluetoothModule: { x: 3, y: 0, width: 64, height: 141 },
+};
+
+export function isBoardType(type: PartType): boolean {
+  return !getPartDefinition(type).hasLegs;
+}
+
+/** Orders components from the bottom of the drawing to its top: boards lie under the other parts. */
+export function sortByDrawOrder(components: readonly Component[]): Component[] {
+  return [
+    ...components.filter((component) => isBoardType(component.type)),
+    ...components.filter((component) => !isBoardType(component.type)),
+  ];
+}
+
+export function listPinNames(component: Component): string[] {
+  return Object.keys(getPartDefinition(component.type).pins);
+}
+
+export function getBodyBounds(component: Component): Rect {
+  const { x, y, width, height } = BODY_RECTS[component.type];
+  return getEnclosingRect([
+    transformPoint(component, { x, y }),
+    transformPoint(component, { x: x + width, y: y + height }),
+  ]);
+}
+
+/** Returns the bounds of the body and the legs, without the blank margin of the drawing. */
+export function getOutlineBounds(component: Component): Rect {
+  const legNames = isBoardType(component.type) ? [] : listPinNames(component);
+  return getEnclosingRect([getBodyBounds(component), ...legNames.map((name) => getPinPosition(component, name))]);
+}
+
+/** Returns the first grid point clear of the part on the way out from a pin. A hole is its own exit point. */
+export function getPinExitPoint(component: Component, pinName: string): Point {
+  const { width, height, pins } = getPartDefinition(component.type);
+  const { x, y } = pins[pinName];
+  switch (component.type) {
+    case 'breadboard':
+      return transformPoint(component, { x, y });
+    case 'resistor':
+      return transformPoint(component, { x: x + Math.sign(x - width / 2) * GRID_SIZE, y });
+    case 'uno':
+      return transformPoint(component, { x, y: y < height / 2 ? -GRID_SIZE : height + GRID_SIZE });
+    default:
+      return transformPoint(component, { x, y: y + Math.sign(y - height / 2) * GRID_SIZE });
+  }
+}

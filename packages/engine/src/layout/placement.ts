@@ -1,0 +1,59 @@
+import {
+  areRectsOverlapping,
+  findBoard,
+  findFreePosition,
+  getComponentBounds,
+  getDistance,
+  getPartDefinition,
+  getPinPosition,
+  GRID_SIZE,
+  snapPointToGrid,
+  type PartType,
+  type Point,
+  type Rect,
+  type Schematic,
+} from '../circuit';
+import { containsRect, getEnclosingRect, getRectCenter } from './rects';
+
+/** Room beside a part for a fingertip, and above or below it for three wires. */
+const HORIZONTAL_GAP = 3 * GRID_SIZE;
+const VERTICAL_GAP = 4 * GRID_SIZE;
+/** A phone fits a circuit to its width, so each unit of extra width makes every pin smaller. */
+const WIDENING_PENALTY = 4;
+const OFF_SCREEN_PENALTY = 120;
+
+/**
+ * Returns the position for a part that is added with a tap: clear of the other parts, near the board's digital header,
+ * and inside `visibleRect` where that has room.
+ */
+export function findPlacement(schematic: Schematic, type: PartType, visibleRect: Rect): Point {
+  const { width, height } = getPartDefinition(type);
+  const viewCenter = getRectCenter(visibleRect);
+  const centeredPosition = { x: viewCenter.x - width / 2, y: viewCenter.y - height / 2 };
+  const obstacles = schematic.components.map(getComponentBounds);
+  if (obstacles.length === 0) return snapPointToGrid(centeredPosition);
+
+  const bounds = getEnclosingRect(obstacles);
+  const board = findBoard(schematic);
+  const alignedX = getRectCenter(bounds).x - width / 2;
+  if (!board && type === 'uno') return snapPointToGrid({ x: alignedX, y: bounds.y + bounds.height + VERTICAL_GAP });
+
+  const isBoardVisible = board && areRectsOverlapping(getComponentBounds(board), visibleRect);
+  const anchor = isBoardVisible ? getPinPosition(board, '11') : viewCenter;
+  const getScore = (rect: Rect): number =>
+    getDistance(getRectCenter(rect), anchor) +
+    WIDENING_PENALTY * Math.max(getEnclosingRect([bounds, rect]).width, getPartDefinition('breadboard').width) +
+    (containsRect(visibleRect, rect) ? 0 : OFF_SCREEN_PENALTY);
+
+  const adjacentPositions = obstacles.flatMap((obstacle) => [
+    { x: obstacle.x + obstacle.width + HORIZONTAL_GAP, y: obstacle.y + obstacle.height - height },
+    { x: obstacle.x - HORIZONTAL_GAP - width, y: obstacle.y + obstacle.height - height },
+    { x: anchor.x - width / 2, y: obstacle.y - VERTICAL_GAP - height },
+    { x: anchor.x - width / 2, y: obstacle.y + obstacle.height + VERTICAL_GAP },
+  ]);
+  const [best] = [...adjacentPositions, centeredPosition]
+    .map((position) => ({ ...snapPointToGrid(position), width, height }))
+    .filter((rect) => !obstacles.some((obstacle) => areRectsOverlapping(rect, obstacle, HORIZONTAL_GAP)))
+    .sort((first, second) => getScore(first) - getScore(second));
+  return best ? { x: best.x, y: best.y } : findFreePosition(schematic, { width, height }, centeredPosition);
+}

@@ -1,0 +1,175 @@
+import type { Point } from '../../circuit';
+import { getCellIndex, getCellPoint, type RoutingGrid } from './routing-grid';
+
+const STEP_COST = 10;
+const BEND_COST = 40;
+const CROSSING_COST = 24;
+const OVERLAP_COST = 200;
+/** Wires from one pin may share a trunk for a few cells, as a spliced wire does. */
+const SIBLING_OVERLAP_COST = 14;
+const OWN_BREADBOARD_COST = 2;
+const FOREIGN_BREADBOARD_COST = 40;
+/** Priorities above this share the last bucket of the queue. */
+const MAX_PRIORITY = 0x7fff;
+
+export interface Terminal {
+  position: Point;
+  exitPoint: Point;
+}
+
+export interface SearchOptions {
+  /** The estimated cost of one step. Above `STEP_COST`, the search is faster and its paths can be longer. */
+  stepEstimate: number;
+  /** Bounds the work of all searches together. */
+  maxExpansionCount: number;
+}
+
+/** Returns the axis along which a wire leaves `terminal`, or -1 for a hole, which has no direction. */
+function getExitAxis({ position, exitPoint }: Terminal): number {
+  if (position.x !== exitPoint.x) return 0;
+  return position.y !== exitPoint.y ? 1 : -1;
+}
+
+/**
+ * A* over states `2 * cellIndex + axis`, where the axis is that of the step into the cell. Costs are small integers,
+ * so the open set is a bucket queue of linked entries in typed arrays, and a search allocates nothing but its result.
+ */
+export class PathFinder {
+  private readonly costs: Int32Array;
+  private readonly parents: Int32Array;
+  /** Per state: `searchMark` once reached in this search, and `searchMark + 1` once expanded. */
+  private readonly marks: Int32Array;
+  private readonly bucketHeads = new Int32Array(MAX_PRIORITY + 1);
+  private readonly entryStates: Int32Array;
+  private readonly entryLinks: Int32Array;
+  private readonly stepEstimate: number;
+  private remainingExpansionCount: number;
+  private searchMark = 0;
+
+  constructor(
+    private readonly grid: RoutingGrid,
+    options: SearchOptions,
+  ) {
+    const stateCount = grid.edgeOwners.length;
+    this.costs = new Int32Array(stateCount);
+    this.parents = new Int32Array(stateCount);
+    this.marks = new Int32Array(stateCount);
+    // An expansion adds at most four entries. Entry 0 ends a list, and the start cell takes two.
+    const entryCount = 4 * Math.min(stateCount, options.maxExpansionCount) + 3;
+    this.entryStates = new Int32Array(entryCount);
+    this.entryLinks = new Int32Array(entryCount);
+    this.stepEstimate = options.stepEstimate;
+    this.remainingExpansionCount = options.maxExpansionCount;
+  }
+
+  /**
+   * Returns the corners of a cheap path between two exit points, or null once `maxExpansionCount` is spent.
+   * `siblingFlags` is 1 at each owner index whose wire shares a pin with this one.
+   */
+  findPath(start: Terminal, end: Terminal, siblingFlags: Uint8Array): Point[] | null {
+    const endState = this.searchGrid(start, end, siblingFlags);
+    if (endState < 0) return null;
+    const points = [getCellPoint(this.grid, endState >> 1)];
+    for (let state = endState; this.parents[state] >= 0; state = this.parents[state]) {
+      const parent = this.parents[state];
+      const isCorner = (parent & 1) !== (state & 1) || this.parents[parent] < 0;
+      if (isCorner) points.push(getCellPoint(this.grid, parent >> 1));
+    }
+    return points.reverse();
+  }
+
+  private searchGrid(start: Terminal, end: Terminal, siblingFlags: Uint8Array): number {
+    const { costs, parents, marks, bucketHeads, entryStates, entryLinks, stepEstimate } = this;
+    const { columnCount, rowCount, partCosts, wireCosts, surfaces, cellOwners, edgeOwners } = this.grid;
+    const startCell = getCellIndex(this.grid, start.exitPoint);
+    const endCell = getCellIndex(this.grid, end.exitPoint);
+    const endColumn = endCell % columnCount;
+    const endRow = (endCell / columnCount) | 0;
+    const endAxis = getExitAxis(end);
+    const startSurface = surfaces[startCell];
+    const endSurface = surfaces[endCell];
+    const reachedMark = (this.searchMark += 2);
+    const expandedMark = reachedMark + 1;
+    let remainingCount = this.remainingExpansionCount;
+    let entryCount = 0;
+    let minPriority = 0;
+    let maxPriority = 0;
+    let endState = -1;
+
+    for (let axis = 0; axis < 2; axis++) {
+      const state = 2 * startCell + axis;
+      costs[state] = getExitAxis(start) === 1 - axis ? BEND_COST : 0;
+      parents[state] = -1;
+      marks[state] = reachedMark;
+      entryStates[++entryCount] = state;
+      entryLinks[entryCount] = bucketHeads[0];
+      bucketHeads[0] = entryCount;
+    }
+
+    while (remainingCount > 0) {
+      while (minPriority <= maxPriority && bucketHeads[minPriority] === 0) minPriority++;
+      if (minPriority > maxPriority) break;
+      const entry = bucketHeads[minPriority];
+      bucketHeads[minPriority] = entryLinks[entry];
+      const state = entryStates[entry];
+      if (marks[state] === expandedMark) continue;
+      marks[state] = expandedMark;
+      const cell = state >> 1;
+      if (cell === endCell) {
+        endState = state;
+        break;
+      }
+      remainingCount--;
+      const column = cell % columnCount;
+      const row = (cell / columnCount) | 0;
+      const baseCost = costs[state] + STEP_COST;
+
+      for (let direction = 0; direction < 4; direction++) {
+        const axis = direction & 1;
+        const sign = (direction & 2) - 1;
+        const nextColumn = axis === 0 ? column + sign : column;
+        const nextRow = axis === 0 ? row : row + sign;
+        if (nextColumn < 0 || nextRow < 0 || nextColumn >= columnCount || nextRow >= rowCount) continue;
+        const nextCell = nextRow * columnCount + nextColumn;
+        const nextState = 2 * nextCell + axis;
+        const nextMark = marks[nextState];
+        if (nextMark === expandedMark) continue;
+
+        let cost = axis === (state & 1) ? baseCost : baseCost + BEND_COST;
+        const edgeOwner = edgeOwners[sign > 0 ? 2 * cell + axis : nextState];
+        if (edgeOwner !== 0) cost += siblingFlags[edgeOwner] === 1 ? SIBLING_OVERLAP_COST : OVERLAP_COST;
+        if (nextCell === endCell) {
+          if (endAxis === 1 - axis) cost += BEND_COST;
+        } else {
+          cost += partCosts[nextCell];
+          const cellOwner = cellOwners[nextCell];
+          if (cellOwner !== 0 && siblingFlags[cellOwner] === 0) cost += wireCosts[nextCell];
+          if (edgeOwners[nextState ^ 1] !== 0) cost += CROSSING_COST;
+          const surface = surfaces[nextCell];
+          if (surface !== 0) {
+            cost += surface === startSurface || surface === endSurface ? OWN_BREADBOARD_COST : FOREIGN_BREADBOARD_COST;
+          }
+        }
+        if (nextMark === reachedMark && costs[nextState] <= cost) continue;
+
+        const columnDistance = nextColumn > endColumn ? nextColumn - endColumn : endColumn - nextColumn;
+        const rowDistance = nextRow > endRow ? nextRow - endRow : endRow - nextRow;
+        let priority = cost + (columnDistance + rowDistance) * stepEstimate;
+        if ((axis === 0 ? rowDistance : columnDistance) > 0) priority += BEND_COST;
+        if (priority > MAX_PRIORITY) priority = MAX_PRIORITY;
+        if (priority < minPriority) minPriority = priority;
+        if (priority > maxPriority) maxPriority = priority;
+        costs[nextState] = cost;
+        parents[nextState] = state;
+        marks[nextState] = reachedMark;
+        entryStates[++entryCount] = nextState;
+        entryLinks[entryCount] = bucketHeads[priority];
+        bucketHeads[priority] = entryCount;
+      }
+    }
+
+    bucketHeads.fill(0, 0, maxPriority + 1);
+    this.remainingExpansionCount = remainingCount;
+    return endState;
+  }
+}

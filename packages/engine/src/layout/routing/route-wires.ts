@@ -1,0 +1,167 @@
+import {
+  areRectsOverlapping,
+  getDistance,
+  getPinPosition,
+  getSchematicBounds,
+  GRID_SIZE,
+  parsePinId,
+  type Component,
+  type PinId,
+  type Point,
+  type Rect,
+  type Schematic,
+  type Wire,
+} from '../../circuit';
+import { getOutlineBounds, getPinExitPoint } from '../part-shapes';
+import { formatRoundedPath, listSegmentRects, normalizePolyline } from '../polyline';
+import { expandRect, getEnclosingRect } from '../rects';
+import { PathFinder, type SearchOptions, type Terminal } from './path-finder';
+import { createRoutingGrid, reservePolyline, reserveTerminal, WIRE_CLEARANCE } from './routing-grid';
+
+/** Up to this many wires, an edit routes them all again, so the drawing depends on the schematic alone. */
+const MAX_FULL_ROUTE_WIRE_COUNT = 30;
+/** The area of 250,000 cells. Parts that are spread wider than this get elbow routes. */
+const MAX_GRID_AREA = 250_000 * GRID_SIZE * GRID_SIZE;
+const MIN_MARGIN_TRACK_COUNT = 4;
+const MAX_MARGIN_TRACK_COUNT = 20;
+
+const THOROUGH_SEARCH: SearchOptions = { stepEstimate: 12, maxExpansionCount: 300_000 };
+const FAST_SEARCH: SearchOptions = { stepEstimate: 32, maxExpansionCount: 1_000_000 };
+const PREVIEW_SEARCH: SearchOptions = { stepEstimate: 32, maxExpansionCount: 6000 };
+
+export interface WireRoute {
+  /** The corners of an orthogonal polyline, from the wire's `fromPin` to its `toPin`. */
+  points: Point[];
+  /** The polyline as SVG path data, with rounded corners. */
+  pathData: string;
+  bounds: Rect;
+}
+
+export interface RoutedSchematic {
+  schematic: Schematic;
+  /** By wire id. */
+  routes: ReadonlyMap<string, WireRoute>;
+}
+
+interface Connection {
+  wire: Wire;
+  /** 1-based index of the wire, as the routing grid stores it. */
+  owner: number;
+  start: Terminal;
+  end: Terminal;
+}
+
+function listConnections({ components, wires }: Schematic): Connection[] {
+  const componentsById = new Map(components.map((component) => [component.id, component]));
+  const createTerminal = (pinId: PinId): Terminal => {
+    const { componentId, pinName } = parsePinId(pinId);
+    const component = componentsById.get(componentId);
+    if (!component) throw new RangeError(`pinId must belong to a component of the schematic, received ${pinId}`);
+    return { position: getPinPosition(component, pinName), exitPoint: getPinExitPoint(component, pinName) };
+  };
+  return wires.map((wire, index) => ({
+    wire,
+    owner: index + 1,
+    start: createTerminal(wire.fromPin),
+    end: createTerminal(wire.toPin),
+  }));
+}
+
+function createRoute({ start, end }: Connection, corners: readonly Point[]): WireRoute {
+  const points = normalizePolyline([start.position, start.exitPoint, ...corners, end.exitPoint, end.position]);
+  return { points, pathData: formatRoundedPath(points), bounds: getEnclosingRect(points) };
+}
+
+/** Adds a route to `routes` for each connection that has none. Short wires go first, and long ones nest around them. */
+function completeRoutes(
+  schematic: Schematic,
+  connections: readonly Connection[],
+  routes: Map<string, WireRoute>,
+  options: SearchOptions,
+): Map<string, WireRoute> {
+  const getLength = ({ start, end }: Connection): number => getDistance(start.exitPoint, end.exitPoint);
+  const unrouted = connections
+    .filter(({ wire }) => !routes.has(wire.id))
+    .sort((first, second) => getLength(first) - getLength(second));
+  const partBounds = getSchematicBounds(schematic);
+  if (unrouted.length === 0 || !partBounds) return routes;
+
+  const trackCount = Math.min(MIN_MARGIN_TRACK_COUNT + (connections.length >> 1), MAX_MARGIN_TRACK_COUNT);
+  const routeBounds = Array.from(routes.values(), (route) => expandRect(route.bounds, GRID_SIZE));
+  const bounds = getEnclosingRect([expandRect(partBounds, trackCount * GRID_SIZE), ...routeBounds]);
+  if (bounds.width * bounds.height > MAX_GRID_AREA) {
+    for (const connection of unrouted) routes.set(connection.wire.id, createRoute(connection, []));
+    return routes;
+  }
+
+  const grid = createRoutingGrid(schematic.components, bounds);
+  const ownersByPin = new Map<PinId, number[]>();
+  for (const { wire, owner, start, end } of connections) {
+    reserveTerminal(grid, start.exitPoint, owner);
+    reserveTerminal(grid, end.exitPoint, owner);
+    reservePolyline(grid, routes.get(wire.id)?.points ?? [], owner);
+    for (const pinId of [wire.fromPin, wire.toPin]) ownersByPin.set(pinId, [...(ownersByPin.get(pinId) ?? []), owner]);
+  }
+
+  const pathFinder = new PathFinder(grid, options);
+  const siblingFlags = new Uint8Array(connections.length + 1);
+  for (const connection of unrouted) {
+    const { wire, owner, start, end } = connection;
+    siblingFlags.fill(0);
+    for (const pinId of [wire.fromPin, wire.toPin]) {
+      for (const sibling of ownersByPin.get(pinId) ?? []) siblingFlags[sibling] = 1;
+    }
+    const route = createRoute(connection, pathFinder.findPath(start, end, siblingFlags) ?? []);
+    reservePolyline(grid, route.points, owner);
+    routes.set(wire.id, route);
+  }
+  return routes;
+}
+
+/** Returns the routes of `previous` that still join their pins and pass through none of `obstacles`. */
+function collectValidRoutes(
+  connections: readonly Connection[],
+  previous: RoutedSchematic,
+  obstacles: readonly Rect[],
+): Map<string, WireRoute> {
+  const routes = new Map<string, WireRoute>();
+  const isBlocked = (rect: Rect): boolean =>
+    obstacles.some((obstacle) => areRectsOverlapping(rect, obstacle, WIRE_CLEARANCE));
+  for (const { wire, start, end } of connections) {
+    const route = previous.routes.get(wire.id);
+    if (!route) continue;
+    const { points, bounds } = route;
+    if (getDistance(points[0], start.position) > 0 || getDistance(points[points.length - 1], end.position) > 0)
+      continue;
+    if (!isBlocked(bounds) || !listSegmentRects(points).some(isBlocked)) routes.set(wire.id, route);
+  }
+  return routes;
+}
+
+function listChangedComponents(schematic: Schematic, previous: Schematic): Component[] {
+  const previousComponents = new Set(previous.components);
+  return schematic.components.filter((component) => !previousComponents.has(component));
+}
+
+/** Routes every wire. In a large schematic, the routes of `previous` that the edit did not affect are kept. */
+export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Map<string, WireRoute> {
+  const connections = listConnections(schematic);
+  if (connections.length <= MAX_FULL_ROUTE_WIRE_COUNT) {
+    return completeRoutes(schematic, connections, new Map(), THOROUGH_SEARCH);
+  }
+  if (!previous) return completeRoutes(schematic, connections, new Map(), FAST_SEARCH);
+  const previousWires = new Set(previous.schematic.wires);
+  const obstacles = [
+    ...listChangedComponents(schematic, previous.schematic).map(getOutlineBounds),
+    ...connections
+      .filter(({ wire }) => !previousWires.has(wire))
+      .flatMap(({ start, end }) => [getEnclosingRect([start.exitPoint]), getEnclosingRect([end.exitPoint])]),
+  ];
+  return completeRoutes(schematic, connections, collectValidRoutes(connections, previous, obstacles), FAST_SEARCH);
+}
+
+/** Routes only the wires whose pins moved, with a work limit that fits one frame of a drag. */
+export function routeMovedWires(schematic: Schematic, previous: RoutedSchematic): Map<string, WireRoute> {
+  const connections = listConnections(schematic);
+  return completeRoutes(schematic, connections, collectValidRoutes(connections, previous, []), PREVIEW_SEARCH);
+}

@@ -1,0 +1,97 @@
+import { GRID_SIZE, snapToGrid, type Component, type Point, type Rect } from '../../circuit';
+import { getOutlineBounds } from '../part-shapes';
+import { expandRect } from '../rects';
+
+/** Half the width of a wire and a small gap. */
+export const WIRE_CLEARANCE = 4;
+
+const PART_BODY_COST = 500;
+/** Entering the cell where another wire starts or ends. */
+const TERMINAL_COST = 160;
+/** Entering the cell where another wire turns, which would look like a junction. */
+const CORNER_COST = 60;
+
+/** Costs and occupancy at each grid point. An edge's index is twice the index of its top or left cell, plus its axis. */
+export interface RoutingGrid {
+  origin: Point;
+  columnCount: number;
+  rowCount: number;
+  /** Cost of entering each cell, from parts. */
+  partCosts: Uint16Array;
+  /** Cost of entering each cell, from the wire in `cellOwners`. */
+  wireCosts: Uint8Array;
+  /** 1-based index of the breadboard under each cell, or 0. */
+  surfaces: Uint8Array;
+  /** 1-based index of the wire that ends or turns in each cell, or 0. */
+  cellOwners: Uint16Array;
+  /** 1-based index of the wire on each edge, or 0. Axis 0 is horizontal. */
+  edgeOwners: Uint16Array;
+}
+
+export function getCellIndex(grid: RoutingGrid, point: Point): number {
+  const column = Math.round((point.x - grid.origin.x) / GRID_SIZE);
+  const row = Math.round((point.y - grid.origin.y) / GRID_SIZE);
+  return row * grid.columnCount + column;
+}
+
+export function getCellPoint({ origin, columnCount }: RoutingGrid, cellIndex: number): Point {
+  return {
+    x: origin.x + (cellIndex % columnCount) * GRID_SIZE,
+    y: origin.y + Math.floor(cellIndex / columnCount) * GRID_SIZE,
+  };
+}
+
+function fillRect(grid: RoutingGrid, cells: Uint8Array | Uint16Array, rect: Rect, value: number): void {
+  const left = (rect.x - grid.origin.x) / GRID_SIZE;
+  const top = (rect.y - grid.origin.y) / GRID_SIZE;
+  const endColumn = Math.floor(left + rect.width / GRID_SIZE) + 1;
+  for (let row = Math.ceil(top); row <= top + rect.height / GRID_SIZE; row++) {
+    cells.fill(value, row * grid.columnCount + Math.ceil(left), row * grid.columnCount + endColumn);
+  }
+}
+
+/** `bounds` must hold every component with a margin of at least two cells. */
+export function createRoutingGrid(components: readonly Component[], bounds: Rect): RoutingGrid {
+  const columnCount = Math.ceil(bounds.width / GRID_SIZE) + 1;
+  const rowCount = Math.ceil(bounds.height / GRID_SIZE) + 1;
+  const cellCount = columnCount * rowCount;
+  const grid: RoutingGrid = {
+    origin: { x: snapToGrid(bounds.x), y: snapToGrid(bounds.y) },
+    columnCount,
+    rowCount,
+    partCosts: new Uint16Array(cellCount),
+    wireCosts: new Uint8Array(cellCount),
+    surfaces: new Uint8Array(cellCount),
+    cellOwners: new Uint16Array(cellCount),
+    edgeOwners: new Uint16Array(2 * cellCount),
+  };
+  components.forEach((component, index) => {
+    const rect = expandRect(getOutlineBounds(component), WIRE_CLEARANCE);
+    if (component.type === 'breadboard') fillRect(grid, grid.surfaces, rect, index + 1);
+    else fillRect(grid, grid.partCosts, rect, PART_BODY_COST);
+  });
+  return grid;
+}
+
+function reserveCell(grid: RoutingGrid, cellIndex: number, owner: number, cost: number): void {
+  if (grid.wireCosts[cellIndex] >= cost) return;
+  grid.wireCosts[cellIndex] = cost;
+  grid.cellOwners[cellIndex] = owner;
+}
+
+export function reserveTerminal(grid: RoutingGrid, exitPoint: Point, owner: number): void {
+  reserveCell(grid, getCellIndex(grid, exitPoint), owner, TERMINAL_COST);
+}
+
+export function reservePolyline(grid: RoutingGrid, points: readonly Point[], owner: number): void {
+  for (let index = 1; index < points.length; index++) {
+    const fromCell = getCellIndex(grid, points[index - 1]);
+    const toCell = getCellIndex(grid, points[index]);
+    const axis = points[index - 1].y === points[index].y ? 0 : 1;
+    const stride = axis === 0 ? 1 : grid.columnCount;
+    const endCell = Math.max(fromCell, toCell);
+    for (let cell = Math.min(fromCell, toCell); cell < endCell; cell += stride)
+      grid.edgeOwners[2 * cell + axis] = owner;
+    reserveCell(grid, toCell, owner, CORNER_COST);
+  }
+}

@@ -1,0 +1,60 @@
+import {
+  getNet,
+  getPartDefinition,
+  IO_PIN_NAMES,
+  parsePinId,
+  type Net,
+  type Netlist,
+  type Schematic,
+} from '../circuit';
+
+const SIGNAL_WIRE_COLORS = ['orange', 'violet', 'green', 'blue', 'yellow', 'pink', 'cyan', 'brown'] as const;
+
+export const WIRE_COLORS = ['red', 'black', ...SIGNAL_WIRE_COLORS] as const;
+export type WireColor = (typeof WIRE_COLORS)[number];
+
+const SUPPLY_PIN_PATTERN = /^(vcc$|[tb]p\d)/;
+const GROUND_PIN_PATTERN = /^(gnd$|[tb]n\d)/;
+
+/** A board's pin decides. Until the net reaches one, a power rail or a part's power pin does. */
+function findPowerColor(netlist: Netlist, net: Net): WireColor | undefined {
+  let intendedColor: WireColor | undefined;
+  let hasIoPin = false;
+  for (const junctionId of net.junctionIds) {
+    const { componentId, pinName } = parsePinId(junctionId);
+    if (netlist.componentsById.get(componentId)?.type === 'uno') {
+      const supplyVoltage = getPartDefinition('uno').supplyVoltages[pinName];
+      if (supplyVoltage !== undefined) return supplyVoltage > 0 ? 'red' : 'black';
+      hasIoPin ||= IO_PIN_NAMES.includes(pinName);
+    } else if (SUPPLY_PIN_PATTERN.test(pinName)) {
+      intendedColor = 'red';
+    } else if (GROUND_PIN_PATTERN.test(pinName)) {
+      intendedColor = 'black';
+    }
+  }
+  return hasIoPin ? undefined : intendedColor;
+}
+
+/**
+ * Returns the colour of each wire by id: its own `color` if that is one of `WIRE_COLORS`, or else its net's. A signal
+ * net starts from the number in its first wire's id, so that it keeps its colour when other wires come and go, and
+ * takes the next colour that the fewest nets use.
+ */
+export function assignWireColors(schematic: Schematic, netlist: Netlist): Map<string, WireColor> {
+  const colorsByNet = new Map<Net, WireColor>();
+  const useCounts = SIGNAL_WIRE_COLORS.map(() => 0);
+  const takeSignalColor = (wireId: string): WireColor => {
+    const minUseCount = Math.min(...useCounts);
+    let index = Math.max(Number(/\d{0,6}$/.exec(wireId)?.[0]) - 1, 0) % useCounts.length;
+    while (useCounts[index] > minUseCount) index = (index + 1) % useCounts.length;
+    useCounts[index]++;
+    return SIGNAL_WIRE_COLORS[index];
+  };
+  const entries = schematic.wires.map((wire): [string, WireColor] => {
+    const net = getNet(netlist, wire.fromPin);
+    const netColor = colorsByNet.get(net) ?? findPowerColor(netlist, net) ?? takeSignalColor(wire.id);
+    colorsByNet.set(net, netColor);
+    return [wire.id, WIRE_COLORS.find((color) => color === wire.color) ?? netColor];
+  });
+  return new Map(entries);
+}
