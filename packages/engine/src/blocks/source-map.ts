@@ -6,11 +6,11 @@ export interface LineRange {
 
 export interface BlockSourceMap {
   /**
-   * By 1-based line, the root, statement or branch block that starts there. A line holds at most one block. Inferred
+   * By 1-based line, the root, statement or branch block that runs there. A line holds at most one block. Inferred
    * set-up, helper functions and closing braces have `null`.
    */
   blockIdByLine: (string | null)[];
-  /** Every block's lines, with those of the blocks inside it. A value block has the first line of its statement. */
+  /** Every block's lines, with those of the blocks inside it. A value block has the line on which its statement runs. */
   linesByBlockId: Map<string, LineRange>;
 }
 

@@ -1,0 +1,98 @@
+import type { Block, BlockType, Literal } from '../block-program';
+import type { Expression } from '../generator/expression';
+import type { SketchWriter } from '../generator/sketch-writer';
+
+export type BlockCategory = 'control' | 'pins' | 'math' | 'variables' | 'serial' | 'servo' | 'robot';
+
+/** What a block does with a pin, which decides the pins that suit it. */
+export type PinRole =
+  | 'digitalOutput'
+  | 'pwmOutput'
+  | 'tone'
+  | 'servo'
+  | 'trigger'
+  | 'digitalInput'
+  | 'analogInput'
+  | 'temperature'
+  | 'echo';
+
+export type NameKind = 'variable' | 'function';
+
+/** A slot that holds a literal of its kind, or any value block. */
+export interface ValueSlotDefinition {
+  kind: 'number' | 'condition' | 'level' | 'any';
+  defaultValue: Literal;
+  /** Common numbers, which the editor offers in one tap. */
+  presets?: number[];
+}
+
+export interface PinSlotDefinition {
+  kind: 'pin';
+  defaultValue: string;
+  role: PinRole;
+  /** Whether a value block may compute the pin number. */
+  isComputable?: boolean;
+}
+
+export interface OptionSlotDefinition {
+  kind: 'option';
+  defaultValue: string;
+  options: string[];
+}
+
+export interface NameSlotDefinition {
+  kind: NameKind;
+  defaultValue: '';
+}
+
+export type SlotDefinition = ValueSlotDefinition | PinSlotDefinition | OptionSlotDefinition | NameSlotDefinition;
+
+interface CommonDefinition {
+  /** In the order of the notation's arguments. */
+  slots?: Record<string, SlotDefinition>;
+  hasBody?: boolean;
+  /** Whether running it lets time pass. */
+  isWait?: boolean;
+}
+
+export interface RootDefinition extends CommonDefinition {
+  shape: 'root';
+}
+
+export interface StatementDefinition extends CommonDefinition {
+  shape: 'statement' | 'branch';
+  generate(block: Block, writer: SketchWriter): void;
+}
+
+export interface ValueDefinition extends CommonDefinition {
+  shape: 'value';
+  /** The kind of slot that it suits best. Any value converts to any kind. */
+  output: 'number' | 'condition' | 'text' | 'any';
+  generate(block: Block, writer: SketchWriter): Expression;
+}
+
+export type BlockDefinition = RootDefinition | StatementDefinition | ValueDefinition;
+export type BlockShape = BlockDefinition['shape'];
+
+/** A category's blocks, in the order of the palette. */
+export type CategoryDefinitions<Type extends BlockType> = Record<Type, BlockDefinition>;
+
+export const VARIABLE_SLOT: NameSlotDefinition = { kind: 'variable', defaultValue: '' };
+export const CONDITION_SLOT: ValueSlotDefinition = { kind: 'condition', defaultValue: true };
+
+export function defineNumberSlot(defaultValue: number, presets?: number[]): ValueSlotDefinition {
+  return { kind: 'number', defaultValue, presets };
+}
+
+export function defineAnySlot(defaultValue: Literal): ValueSlotDefinition {
+  return { kind: 'any', defaultValue };
+}
+
+export function defineOptionSlot(...options: string[]): OptionSlotDefinition {
+  return { kind: 'option', defaultValue: options[0], options };
+}
+
+export function acceptsValueBlock(slot: SlotDefinition): boolean {
+  if (slot.kind === 'pin') return slot.isComputable === true;
+  return slot.kind !== 'option' && slot.kind !== 'variable' && slot.kind !== 'function';
+}

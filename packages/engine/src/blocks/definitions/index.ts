@@ -1,0 +1,62 @@
+import type { Block, BlockType } from '../block-program';
+import { listSlotBlocks } from '../tree';
+import type { BlockCategory, BlockDefinition, SlotDefinition } from './block-definition';
+import { CONTROL_BLOCKS } from './control';
+import { MATH_BLOCKS } from './math';
+import { PIN_BLOCKS } from './pins';
+import { ROBOT_BLOCKS } from './robot';
+import { SERIAL_BLOCKS } from './serial';
+import { SERVO_BLOCKS } from './servo';
+import { VARIABLE_BLOCKS } from './variables';
+
+type CategorizedDefinitions<Type extends BlockType> = Record<Type, BlockDefinition & { category: BlockCategory }>;
+
+function assignCategory<Type extends BlockType>(
+  category: BlockCategory,
+  definitions: Record<Type, BlockDefinition>,
+): CategorizedDefinitions<Type> {
+  const entries = Object.entries<BlockDefinition>(definitions).map(([type, definition]) => [
+    type,
+    { ...definition, category },
+  ]);
+  return Object.fromEntries(entries) as CategorizedDefinitions<Type>;
+}
+
+export const BLOCK_DEFINITIONS: CategorizedDefinitions<BlockType> = {
+  ...assignCategory('control', CONTROL_BLOCKS),
+  ...assignCategory('pins', PIN_BLOCKS),
+  ...assignCategory('math', MATH_BLOCKS),
+  ...assignCategory('variables', VARIABLE_BLOCKS),
+  ...assignCategory('serial', SERIAL_BLOCKS),
+  ...assignCategory('servo', SERVO_BLOCKS),
+  ...assignCategory('robot', ROBOT_BLOCKS),
+};
+
+export const BLOCK_TYPES = Object.keys(BLOCK_DEFINITIONS) as BlockType[];
+
+/** The blocks of a circuit's program: all but the robot's. */
+export const SKETCH_BLOCK_TYPES = BLOCK_TYPES.filter((type) => BLOCK_DEFINITIONS[type].category !== 'robot');
+
+export function isBlockType(value: unknown): value is BlockType {
+  return BLOCK_TYPES.some((type) => type === value);
+}
+
+export function listSlotDefinitions(type: BlockType): [slotName: string, slot: SlotDefinition][] {
+  return Object.entries(BLOCK_DEFINITIONS[type].slots ?? {});
+}
+
+export function getSlotDefinition(type: BlockType, slotName: string): SlotDefinition {
+  const slot = BLOCK_DEFINITIONS[type].slots?.[slotName];
+  if (!slot) throw new RangeError(`slotName must be a slot of ${type}, received "${slotName}"`);
+  return slot;
+}
+
+export function isDigitalRead(block: Block): boolean {
+  return block.type === 'digitalRead' || block.type === 'digitalReadPullup';
+}
+
+/** Whether true and false read as HIGH and LOW in this slot. */
+export function isLevelSlot(block: Block, slotName: string): boolean {
+  if (block.type === 'compare') return listSlotBlocks(block).some(isDigitalRead);
+  return getSlotDefinition(block.type, slotName).kind === 'level';
+}

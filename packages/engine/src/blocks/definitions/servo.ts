@@ -1,0 +1,21 @@
+import type { ServoBlockType } from '../block-program';
+import { clampInteger } from '../generator/arithmetic';
+import type { ValueRange } from '../generator/expression';
+import { getTextSlot } from '../tree';
+import { defineNumberSlot, type CategoryDefinitions } from './block-definition';
+
+const ANGLE_RANGE_DEGREES: ValueRange = { min: 0, max: 180 };
+
+export const SERVO_BLOCKS: CategoryDefinitions<ServoBlockType> = {
+  servoWrite: {
+    shape: 'statement',
+    slots: {
+      pin: { kind: 'pin', role: 'servo', defaultValue: '9' },
+      angle: defineNumberSlot(90, [0, 45, 90, 135, 180]),
+    },
+    generate(block, writer) {
+      const angle = clampInteger(writer, writer.getInteger(block, 'angle'), ANGLE_RANGE_DEGREES);
+      writer.writeStep(block, `${writer.requireServo(getTextSlot(block, 'pin'))}.write(${angle.code});`);
+    },
+  },
+};

@@ -1,0 +1,45 @@
+import { HELPER_IDENTIFIERS } from './helper-functions';
+import { RESERVED_WORDS } from './reserved-words';
+
+function capitalizeWord(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
+/** Lower camel case also avoids the hundreds of upper-case macros for the chip's registers, such as `SP` and `B1`. */
+function convertToCamelCase(name: string): string {
+  const asciiName = name
+    .normalize('NFD')
+    // Spanish programmers write "anio" for "año": dropping the tilde would give a different word.
+    .replace(/n\u0303/g, 'ni')
+    .replace(/N\u0303/g, 'NI')
+    .replace(/[\u0300-\u036f]/g, '');
+  const words = asciiName.match(/[A-Z]+(?![a-z])|[A-Z]?[a-z]+|\d+[a-z]*/g) ?? [];
+  return words.map((word, index) => (index === 0 ? word.toLowerCase() : capitalizeWord(word.toLowerCase()))).join('');
+}
+
+/** Turns any name into a C identifier that is valid in a sketch and that it has not returned before. */
+export class IdentifierAllocator {
+  private readonly usedIdentifiers = new Set<string>();
+
+  allocateIdentifier(name: string, fallbackIdentifier = 'value'): string {
+    let stem = convertToCamelCase(name) || fallbackIdentifier;
+    if (/^\d/.test(stem) || RESERVED_WORDS.has(stem) || HELPER_IDENTIFIERS.includes(stem)) {
+      stem = `my${capitalizeWord(stem)}`;
+    }
+    let identifier = stem;
+    for (let suffix = 2; this.isUsed(identifier) || RESERVED_WORDS.has(identifier); suffix++) {
+      identifier = `${stem}${suffix}`;
+    }
+    this.usedIdentifiers.add(identifier);
+    return identifier;
+  }
+
+  isUsed(identifier: string): boolean {
+    return this.usedIdentifiers.has(identifier);
+  }
+
+  /** Makes a local identifier available again at the end of its scope. */
+  releaseIdentifier(identifier: string): void {
+    this.usedIdentifiers.delete(identifier);
+  }
+}

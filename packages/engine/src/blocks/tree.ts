@@ -1,0 +1,134 @@
+import { isBlock, type Block, type BlockProgram, type SlotValue } from './block-program';
+
+/** A gap in the body of the block `parentId`: before its statement at `index`, or after the last one. */
+export interface InsertionPoint {
+  parentId: string;
+  index: number;
+}
+
+export interface SlotReference {
+  blockId: string;
+  slotName: string;
+}
+
+export function getSlot(block: Block, slotName: string): SlotValue {
+  const value = block.slots?.[slotName];
+  if (value === undefined) throw new RangeError(`slotName must be a slot of ${block.type}, received "${slotName}"`);
+  return value;
+}
+
+/** Returns a slot that always holds a string: an option, a name or a fixed pin. */
+export function getTextSlot(block: Block, slotName: string): string {
+  const value = getSlot(block, slotName);
+  if (typeof value !== 'string') throw new TypeError(`slot ${slotName} must hold a string, received ${typeof value}`);
+  return value;
+}
+
+export function listSlotBlocks(block: Block): Block[] {
+  return Object.values(block.slots ?? {}).filter(isBlock);
+}
+
+export function listChildren(block: Block): Block[] {
+  return listSlotBlocks(block).concat(block.body ?? [], block.branches ?? []);
+}
+
+/** Returns `blocks` and every block inside them, in reading order. */
+export function listBlocks(blocks: Block[]): Block[] {
+  const result: Block[] = [];
+  const visitBlock = (block: Block): void => {
+    result.push(block);
+    listChildren(block).forEach(visitBlock);
+  };
+  blocks.forEach(visitBlock);
+  return result;
+}
+
+export function countBlocks(program: BlockProgram): number {
+  return listBlocks(program.roots).length;
+}
+
+/** Counts what a learner stacks: roots, branches and values are free. */
+export function countStatements(program: BlockProgram): number {
+  return listBlocks(program.roots).reduce((count, block) => count + (block.body?.length ?? 0), 0);
+}
+
+/** Returns the blocks from a root down to `blockId`, or an empty list if there is no such block. */
+export function findBlockPath(program: BlockProgram, blockId: string): Block[] {
+  const path: Block[] = [];
+  const containsTarget = (block: Block): boolean => {
+    const isOnPath = block.id === blockId || listChildren(block).some(containsTarget);
+    if (isOnPath) path.unshift(block);
+    return isOnPath;
+  };
+  program.roots.some(containsTarget);
+  return path;
+}
+
+export function findBlock(program: BlockProgram, blockId: string): Block | undefined {
+  return findBlockPath(program, blockId).pop();
+}
+
+export function findRoot(program: BlockProgram, type: 'setup' | 'loop'): Block | undefined {
+  return program.roots.find((root) => root.type === type);
+}
+
+/** Returns the gap just before the statement `blockId`, or null for any other kind of block. */
+export function findStatementPosition(program: BlockProgram, blockId: string): InsertionPoint | null {
+  const [block, parent] = findBlockPath(program, blockId).reverse();
+  const index = parent?.body?.indexOf(block) ?? -1;
+  return index < 0 ? null : { parentId: parent.id, index };
+}
+
+export function getBodyEnd(parent: Block): InsertionPoint {
+  return { parentId: parent.id, index: parent.body?.length ?? 0 };
+}
+
+/** Returns every gap in reading order, except those inside the block `excludedId`. */
+export function listInsertionPoints(blocks: Block[], excludedId?: string): InsertionPoint[] {
+  return blocks.flatMap((block) => {
+    if (!block.body || block.id === excludedId) return [];
+    const pointsBeforeEnd = block.body.flatMap((statement, index) => [
+      { parentId: block.id, index },
+      ...listInsertionPoints([statement], excludedId),
+    ]);
+    return [...pointsBeforeEnd, getBodyEnd(block), ...listInsertionPoints(block.branches ?? [], excludedId)];
+  });
+}
+
+export function listFunctionNames(program: BlockProgram): string[] {
+  return program.roots.filter((root) => root.type === 'function').map((root) => getTextSlot(root, 'function'));
+}
+
+/** Returns what replaces a block. In a slot, only the first replacement is kept, and there must be one. */
+export type BlockTransform = (block: Block) => SlotValue | Block[];
+
+function transformList(blocks: Block[], transform: BlockTransform): Block[] {
+  const result = blocks.flatMap((block) => transformBlock(block, transform)).filter(isBlock);
+  const isUnchanged = result.length === blocks.length && result.every((block, index) => block === blocks[index]);
+  return isUnchanged ? blocks : result;
+}
+
+export function transformChildren(block: Block, transform: BlockTransform): Block {
+  let result = block;
+  for (const [slotName, value] of Object.entries(block.slots ?? {})) {
+    if (!isBlock(value)) continue;
+    const [replacement] = [transformBlock(value, transform)].flat();
+    if (replacement !== value) result = { ...result, slots: { ...result.slots, [slotName]: replacement } };
+  }
+  for (const listName of ['body', 'branches'] as const) {
+    const blocks = block[listName];
+    const replacements = blocks && transformList(blocks, transform);
+    if (replacements !== blocks) result = { ...result, [listName]: replacements };
+  }
+  return result;
+}
+
+function transformBlock(block: Block, transform: BlockTransform): SlotValue | Block[] {
+  return transform(transformChildren(block, transform));
+}
+
+/** Applies `transform` to every block, children first. Whatever does not change keeps its identity. */
+export function transformProgram(program: BlockProgram, transform: BlockTransform): BlockProgram {
+  const roots = transformList(program.roots, transform);
+  return roots === program.roots ? program : { ...program, roots };
+}
