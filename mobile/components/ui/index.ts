@@ -19,6 +19,7 @@ export { ProgressBar } from './ProgressBar';
 export { SectionHeader, SectionLabel } from './Section';
 export { SegmentedTabs, type SelectOption } from './SegmentedTabs';
 export { Skeleton } from './Skeleton';
+export { Slider } from './Slider';
 export { SpringPressable } from './SpringPressable';
 export { Switch } from './Switch';
 export { Text } from './Text';
