@@ -7,3 +7,8 @@ export * from './parts';
 export * from './resistance';
 export * from './schematic';
 export { isKnownPin, validateSchematic } from './validation';
+export * from './board-wiring';
+export { createUnpoweredDiagnostic } from './fault-diagnostics';
+export { CircuitProbe } from './solver/circuit-probe';
+export { CircuitSolver, type CircuitSolverOptions } from './solver/circuit-solver';
+export { PinDrive } from './solver/pin-drive';

@@ -21,6 +21,7 @@ export type DiagnosticCode =
   | 'pin-not-pwm'
   | 'pin-not-connected'
   | 'serial-pin-conflict'
+  | 'serial-not-started'
   | 'serial-wiring'
   | 'wait-missing'
   | 'value-out-of-range';

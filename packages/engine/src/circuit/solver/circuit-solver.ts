@@ -1,0 +1,246 @@
+import type { Diagnostic } from '../../diagnostics';
+import { listTerminalPins, type Netlist } from '../netlist';
+import { buildNetwork, getNode, isSupplyNode, type Branch, type Network, type NetworkNode } from '../network';
+import { getPartDefinition } from '../parts';
+import { MAX_SUPPLY_CURRENT_MA } from '../parts/uno';
+import type { PinId, Schematic } from '../schematic';
+import { CURRENT_TOLERANCE_MA, FaultMonitor } from './fault-monitor';
+import { createAnalysisInputs, MIN_OPERATING_VOLTAGE, NodalAnalysis } from './nodal-analysis';
+import { getDriveKeyWeight, PinDrive } from './pin-drive';
+import { splitNetwork } from './subcircuit';
+import { SubcircuitState, type PwmChannel } from './subcircuit-state';
+
+export interface CircuitSolverOptions {
+  /** The virtual clock, over which `sampleLedCurrentsMa` averages. */
+  getTimeUs?: () => number;
+  /** Called from the constructor or a setter, once for each short circuit or excess current. */
+  onDiagnostic?: (diagnostic: Diagnostic) => void;
+  /** Initial input values by component id, in place of the parts' defaults. */
+  inputs?: Record<string, number>;
+}
+
+/** The index of a node, branch or I/O pin within its subcircuit. */
+interface StateIndex {
+  state: SubcircuitState;
+  index: number;
+}
+
+interface PinState extends StateIndex, PwmChannel {
+  drive: PinDrive;
+  nodeIndex: number;
+}
+
+const SUPPLY_OVERLOAD_MA = MAX_SUPPLY_CURRENT_MA + CURRENT_TOLERANCE_MA;
+
+/**
+ * The voltages and currents of one valid schematic during a run. Each setter updates only the affected subcircuit, and
+ * returns a bit mask of the I/O pins whose voltage may have changed.
+ */
+export class CircuitSolver {
+  readonly network: Network;
+  readonly netlist: Netlist;
+  /** Increases with every change. */
+  revision = 0;
+  private readonly getTimeUs: () => number;
+  private readonly inputs = createAnalysisInputs();
+  private readonly monitor: FaultMonitor;
+  private readonly states: SubcircuitState[];
+  private readonly pins: PinState[] = [];
+  private readonly nodeIndices = new Map<NetworkNode, StateIndex>();
+  private readonly branchIndicesByComponent = new Map<string, StateIndex[]>();
+  private supplyCurrentMa = 0;
+
+  constructor(schematic: Schematic, options: CircuitSolverOptions = {}) {
+    this.network = buildNetwork(schematic);
+    this.netlist = this.network.netlist;
+    this.getTimeUs = options.getTimeUs ?? (() => 0);
+    this.monitor = new FaultMonitor(this.network, (diagnostic) => options.onDiagnostic?.(diagnostic));
+    for (const { id, type } of schematic.components)
+      this.storePartInput(id, getPartDefinition(type).input?.defaultValue ?? 0);
+    for (const [id, value] of Object.entries(options.inputs ?? {})) this.storePartInput(id, value);
+    this.states = splitNetwork(this.network).map(
+      (subcircuit) => new SubcircuitState(new NodalAnalysis(subcircuit, this.inputs), this.monitor),
+    );
+    for (const state of this.states) this.indexSubcircuit(state);
+    this.solveAllSubcircuits();
+  }
+
+  /** Sets a constant drive, which ends any PWM on the pin. */
+  setPinDrive(pinNumber: number, drive: PinDrive): number {
+    const pin = this.pins[pinNumber];
+    return pin.drive === drive && pin.duty === 0 ? 0 : this.updatePin(pin, drive, 0);
+  }
+
+  /** Drives the pin high for the fraction `duty` of each period, and low for the rest. */
+  setPinDuty(pinNumber: number, duty: number): number {
+    if (!(duty > 0 && duty < 1)) return this.setPinDrive(pinNumber, duty >= 1 ? PinDrive.High : PinDrive.Low);
+    const pin = this.pins[pinNumber];
+    return pin.duty === duty ? 0 : this.updatePin(pin, PinDrive.High, duty);
+  }
+
+  /** Connects an ideal external source to the pin while it is not an output; null disconnects it. */
+  forcePinVoltage(pinNumber: number, voltage: number | null): number {
+    const { forcedVoltages } = this.inputs;
+    if ((forcedVoltages.get(pinNumber) ?? null) === voltage) return 0;
+    if (voltage === null) forcedVoltages.delete(pinNumber);
+    else forcedVoltages.set(pinNumber, voltage);
+    return this.updateSubcircuit(this.pins[pinNumber].state, true);
+  }
+
+  /** Clamps `value` to the part's range. Has no effect on a part that takes no input. */
+  setPartInput(componentId: string, value: number): number {
+    return this.storePartInput(componentId, value) ? this.updateComponent(componentId) : 0;
+  }
+
+  getPartInput(componentId: string): number {
+    return this.inputs.partInputs.get(componentId) ?? 0;
+  }
+
+  /** Sets the level of a part's digital output, such as `echo` or `tx`. */
+  setPartOutput(componentId: string, isHigh: boolean): number {
+    if (this.inputs.outputLevels.get(componentId) === isHigh) return 0;
+    this.inputs.outputLevels.set(componentId, isHigh);
+    return this.updateComponent(componentId);
+  }
+
+  /** Reports the faults of the present state and of later states anew, as needed after restoring a snapshot. */
+  resetFaults(): void {
+    this.monitor.resetReports();
+    this.solveAllSubcircuits();
+  }
+
+  /** Returns the mean voltage of an I/O pin, or NaN when it is floating. */
+  readPinVoltage(pinNumber: number): number {
+    const { state, nodeIndex } = this.pins[pinNumber];
+    return state.phaseCount === 1 ? state.solution.voltages[nodeIndex] : state.getMean('voltages', nodeIndex);
+  }
+
+  /** Returns the mean current out of an I/O pin. */
+  readPinCurrentMa(pinNumber: number): number {
+    const { state, index } = this.pins[pinNumber];
+    return state.getMean('pinCurrentsMa', index);
+  }
+
+  /** Returns the mean voltage of any pin or hole, or NaN when it is floating. */
+  getVoltage(pinId: PinId): number {
+    return this.getNodeVoltage(getNode(this.network, pinId));
+  }
+
+  /** Returns the mean current from the branch's `fromPinId` to its `toPinId`. */
+  getBranchCurrentMa(branch: Branch): number {
+    const [{ state }] = this.getBranchIndices(branch.component.id);
+    return state.getMean('branchCurrentsMa', state.analysis.subcircuit.branches.indexOf(branch));
+  }
+
+  /** Returns the magnitude of the largest mean current among the part's elements. */
+  getPartCurrentMa(componentId: string): number {
+    return this.getBranchIndices(componentId).reduce(
+      (largestMa, { state, index }) => Math.max(largestMa, Math.abs(state.getMean('branchCurrentsMa', index))),
+      0,
+    );
+  }
+
+  /** Returns the magnitude of the part's largest current within a PWM period. */
+  getPeakCurrentMa(componentId: string): number {
+    return Math.max(0, ...this.getBranchIndices(componentId).map(({ state, index }) => state.getPeakCurrentMa(index)));
+  }
+
+  /** Returns each LED's mean current over the virtual time since the previous call, by component id. */
+  sampleLedCurrentsMa(): Record<string, number> {
+    const currentsMa: Record<string, number> = {};
+    for (const state of this.states) {
+      if (!state.hasDiodes) continue;
+      state.advanceTime(this.getTimeUs());
+      state.sampleLedCurrentsMa(currentsMa);
+    }
+    return currentsMa;
+  }
+
+  /** Whether an active part has its operating voltage. False for a passive part. */
+  isPartPowered(componentId: string): boolean {
+    return this.getBranchIndices(componentId).some(({ state, index }) => {
+      const { element, fromNode, toNode } = state.analysis.subcircuit.branches[index];
+      return (
+        element.kind === 'load' && this.getNodeVoltage(fromNode) - this.getNodeVoltage(toNode) >= MIN_OPERATING_VOLTAGE
+      );
+    });
+  }
+
+  /** Returns a bit mask of the I/O pins that can affect a voltage at one of the part's pins. */
+  getPartPinMask(componentId: string): number {
+    const component = this.netlist.componentsById.get(componentId);
+    return (component ? listTerminalPins(component) : []).reduce(
+      (mask, pinId) => mask | (this.nodeIndices.get(getNode(this.network, pinId))?.state.pinMask ?? 0),
+      0,
+    );
+  }
+
+  private getNodeVoltage(node: NetworkNode): number {
+    const location = this.nodeIndices.get(node);
+    return location ? location.state.getMean('voltages', location.index) : (node.supplies[0]?.voltage ?? NaN);
+  }
+
+  private getBranchIndices(componentId: string): StateIndex[] {
+    return this.branchIndicesByComponent.get(componentId) ?? [];
+  }
+
+  private indexSubcircuit(state: SubcircuitState): void {
+    const { subcircuit, pinNodes } = state.analysis;
+    subcircuit.ioPins.forEach(({ pinNumber }, index) => {
+      const keyWeight = getDriveKeyWeight(index);
+      this.pins[pinNumber] = { state, index, keyWeight, drive: PinDrive.Floating, duty: 0, nodeIndex: pinNodes[index] };
+    });
+    subcircuit.nodes.forEach((node, index) => {
+      if (!isSupplyNode(node)) this.nodeIndices.set(node, { state, index });
+    });
+    subcircuit.branches.forEach(({ component }, index) => {
+      this.branchIndicesByComponent.set(component.id, [...this.getBranchIndices(component.id), { state, index }]);
+    });
+  }
+
+  /** Returns whether the stored value changed. */
+  private storePartInput(componentId: string, value: number): boolean {
+    const component = this.netlist.componentsById.get(componentId);
+    const input = component && getPartDefinition(component.type).input;
+    if (!input) return false;
+    if (Number.isNaN(value)) throw new RangeError(`value for ${componentId} must be a number, received NaN`);
+    const clampedValue = Math.min(Math.max(value, input.min), input.max);
+    if (this.inputs.partInputs.get(componentId) === clampedValue) return false;
+    this.inputs.partInputs.set(componentId, clampedValue);
+    return true;
+  }
+
+  private solveAllSubcircuits(): void {
+    this.supplyCurrentMa = 0;
+    for (const state of this.states) {
+      state.invalidateCache();
+      state.updatePhases();
+      this.supplyCurrentMa += state.solution.resistiveSupplyCurrentMa;
+    }
+    if (this.supplyCurrentMa > SUPPLY_OVERLOAD_MA) this.monitor.reportSupplyOverload(this.states, this.supplyCurrentMa);
+  }
+
+  private updatePin(pin: PinState, drive: PinDrive, duty: number): number {
+    const { state } = pin;
+    state.driveKey += (drive - pin.drive) * pin.keyWeight;
+    pin.drive = drive;
+    if (pin.duty !== duty) state.setChannelDuty(pin, duty);
+    return this.updateSubcircuit(state, false);
+  }
+
+  private updateComponent(componentId: string): number {
+    const branchIndices = this.getBranchIndices(componentId);
+    return branchIndices.length > 0 ? this.updateSubcircuit(branchIndices[0].state, true) : 0;
+  }
+
+  private updateSubcircuit(state: SubcircuitState, haveInputsChanged: boolean): number {
+    const previousCurrentMa = state.solution.resistiveSupplyCurrentMa;
+    if (state.hasDiodes) state.advanceTime(this.getTimeUs());
+    if (haveInputsChanged) state.invalidateCache();
+    state.updatePhases();
+    this.revision++;
+    this.supplyCurrentMa += state.solution.resistiveSupplyCurrentMa - previousCurrentMa;
+    if (this.supplyCurrentMa > SUPPLY_OVERLOAD_MA) this.monitor.reportSupplyOverload(this.states, this.supplyCurrentMa);
+    return state.pinMask;
+  }
+}

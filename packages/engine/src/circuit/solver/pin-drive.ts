@@ -1,0 +1,10 @@
+/** The value is the pin's DDR bit times 2 plus its PORT bit. */
+export const PinDrive = { Floating: 0, PullUp: 1, Low: 2, High: 3 } as const;
+export type PinDrive = (typeof PinDrive)[keyof typeof PinDrive];
+
+export const PIN_DRIVE_COUNT = 4;
+
+/** A drive key has one base-4 digit, a `PinDrive`, for each I/O pin of a subcircuit. 20 digits fit a double exactly. */
+export function getDriveKeyWeight(pinIndex: number): number {
+  return PIN_DRIVE_COUNT ** pinIndex;
+}

@@ -1,0 +1,152 @@
+import type { FaultMonitor } from './fault-monitor';
+import type { NodalAnalysis } from './nodal-analysis';
+import { createSolution, type Solution } from './solution';
+
+/** Holds every state of a multiplexed 7 × 7 LED matrix, in about 4 MB. */
+const MAX_CACHED_SOLUTION_COUNT = 4096;
+
+export type Quantity = 'voltages' | 'branchCurrentsMa' | 'pinCurrentsMa';
+
+export interface PwmChannel {
+  duty: number;
+  /** Subtracting this from a drive key changes the pin from high to low. */
+  keyWeight: number;
+}
+
+/**
+ * The present state of one subcircuit, with its operating points cached by drive key. All PWM pins rise together and
+ * fall in order of duty, so a period with N of them is a weighted sum of at most N + 1 DC phases.
+ */
+export class SubcircuitState {
+  readonly analysis: NodalAnalysis;
+  /** One bit for each I/O pin of the subcircuit, by pin number. */
+  readonly pinMask: number;
+  readonly hasDiodes: boolean;
+  /** PWM pins count as high. */
+  driveKey = 0;
+  /** The first phase. */
+  solution: Solution;
+  phaseCount = 0;
+  private readonly monitor: FaultMonitor;
+  /** Sorted by ascending duty. */
+  private readonly pwmChannels: PwmChannel[] = [];
+  private readonly phaseSolutions: Solution[] = [];
+  private readonly phaseWeights: number[] = [];
+  private readonly cache = new Map<number, Solution>();
+  /** The first `cachedCount` entries are in the cache; the others are reused after an invalidation. */
+  private readonly solutionPool: Solution[];
+  private cachedCount = 0;
+  private updatedAtUs = 0;
+  private integratedUs = 0;
+  /** The time integral of each branch current, in mA·µs. */
+  private readonly charges: Float64Array;
+
+  constructor(analysis: NodalAnalysis, monitor: FaultMonitor) {
+    this.analysis = analysis;
+    this.monitor = monitor;
+    this.pinMask = analysis.subcircuit.ioPins.reduce((mask, ioPin) => mask | (1 << ioPin.pinNumber), 0);
+    this.hasDiodes = analysis.diodeIndices.length > 0;
+    this.solution = createSolution(analysis.subcircuit);
+    this.solutionPool = [this.solution];
+    this.charges = new Float64Array(analysis.subcircuit.branches.length);
+  }
+
+  /** A `duty` of 0 removes the channel. */
+  setChannelDuty(channel: PwmChannel, duty: number): void {
+    const { pwmChannels } = this;
+    if (channel.duty > 0) {
+      for (let index = pwmChannels.indexOf(channel) + 1; index < pwmChannels.length; index++) {
+        pwmChannels[index - 1] = pwmChannels[index];
+      }
+      pwmChannels.pop();
+    }
+    channel.duty = duty;
+    if (duty === 0) return;
+    let index = pwmChannels.length;
+    for (; index > 0 && pwmChannels[index - 1].duty > duty; index--) pwmChannels[index] = pwmChannels[index - 1];
+    pwmChannels[index] = channel;
+  }
+
+  /** Credits the time since the previous call to the present phases. */
+  advanceTime(timeUs: number): void {
+    const elapsedUs = timeUs - this.updatedAtUs;
+    this.updatedAtUs = timeUs;
+    if (elapsedUs < 0) return this.resetIntegration();
+    for (let phase = 0; phase < this.phaseCount; phase++) {
+      this.phaseSolutions[phase].durationUs += elapsedUs * this.phaseWeights[phase];
+    }
+  }
+
+  /** Discards the cached operating points. `updatePhases` must follow. */
+  invalidateCache(): void {
+    this.integrateDurations();
+    this.cache.clear();
+    this.cachedCount = 0;
+  }
+
+  updatePhases(): void {
+    if (this.cachedCount >= MAX_CACHED_SOLUTION_COUNT) this.invalidateCache();
+    const { pwmChannels, phaseSolutions, phaseWeights, cache } = this;
+    const channelCount = pwmChannels.length;
+    let driveKey = this.driveKey;
+    let phaseCount = 0;
+    let phaseStart = 0;
+    for (let index = 0; index <= channelCount; index++) {
+      const phaseEnd = index < channelCount ? pwmChannels[index].duty : 1;
+      if (phaseEnd > phaseStart) {
+        phaseSolutions[phaseCount] = cache.get(driveKey) ?? this.computeSolution(driveKey);
+        phaseWeights[phaseCount++] = phaseEnd - phaseStart;
+        phaseStart = phaseEnd;
+      }
+      if (index < channelCount) driveKey -= pwmChannels[index].keyWeight;
+    }
+    this.phaseCount = phaseCount;
+    this.solution = phaseSolutions[0];
+  }
+
+  /** Returns the mean over one PWM period. */
+  getMean(quantity: Quantity, index: number): number {
+    let mean = 0;
+    for (let phase = 0; phase < this.phaseCount; phase++) {
+      mean += this.phaseWeights[phase] * this.phaseSolutions[phase][quantity][index];
+    }
+    return mean;
+  }
+
+  getPeakCurrentMa(branchIndex: number): number {
+    let peakMa = 0;
+    for (let phase = 0; phase < this.phaseCount; phase++) {
+      peakMa = Math.max(peakMa, Math.abs(this.phaseSolutions[phase].branchCurrentsMa[branchIndex]));
+    }
+    return peakMa;
+  }
+
+  /** Writes each LED's mean current since the previous call, or its present current if no time has passed. */
+  sampleLedCurrentsMa(currentsMa: Record<string, number>): void {
+    this.integrateDurations();
+    for (const index of this.analysis.diodeIndices) {
+      currentsMa[this.analysis.subcircuit.branches[index].component.id] =
+        this.integratedUs > 0 ? this.charges[index] / this.integratedUs : this.getMean('branchCurrentsMa', index);
+    }
+    this.resetIntegration();
+  }
+
+  private resetIntegration(): void {
+    this.integrateDurations();
+    this.charges.fill(0);
+    this.integratedUs = 0;
+  }
+
+  private integrateDurations(): void {
+    const { charges, solutionPool, cachedCount } = this;
+    for (let poolIndex = 0; poolIndex < cachedCount; poolIndex++) {
+      const solution = solutionPool[poolIndex];
+      const { durationUs, branchCurrentsMa } = solution;
+      if (durationUs === 0) continue;
+      for (let index = 0, count = charges.length; index < count; index++)
+        charges[index] += durationUs * branchCurrentsMa[index];
+      this.integratedUs += durationUs;
+      solution.durationUs = 0;
+    }
+  }
+}
