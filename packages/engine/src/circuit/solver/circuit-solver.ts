@@ -5,14 +5,15 @@ import { getPartDefinition } from '../parts';
 import { MAX_SUPPLY_CURRENT_MA } from '../parts/uno';
 import type { PinId, Schematic } from '../schematic';
 import { CURRENT_TOLERANCE_MA, FaultMonitor } from './fault-monitor';
+import type { LedCurrentListener } from './led-current-tracker';
 import { createAnalysisInputs, MIN_OPERATING_VOLTAGE, NodalAnalysis } from './nodal-analysis';
 import { getDriveKeyWeight, PinDrive } from './pin-drive';
 import { splitNetwork } from './subcircuit';
 import { SubcircuitState, type PwmChannel } from './subcircuit-state';
 
 export interface CircuitSolverOptions {
-  /** The virtual clock, over which `sampleLedCurrentsMa` averages. */
-  getTimeUs?: () => number;
+  /** Called from the constructor or a setter for each LED whose mean current changed. It must not call a setter. */
+  onLedCurrent?: LedCurrentListener;
   /** Called from the constructor or a setter, once for each short circuit or excess current. */
   onDiagnostic?: (diagnostic: Diagnostic) => void;
   /** Initial input values by component id, in place of the parts' defaults. */
@@ -41,7 +42,6 @@ export class CircuitSolver {
   readonly netlist: Netlist;
   /** Increases with every change. */
   revision = 0;
-  private readonly getTimeUs: () => number;
   private readonly inputs = createAnalysisInputs();
   private readonly monitor: FaultMonitor;
   private readonly states: SubcircuitState[];
@@ -53,13 +53,13 @@ export class CircuitSolver {
   constructor(schematic: Schematic, options: CircuitSolverOptions = {}) {
     this.network = buildNetwork(schematic);
     this.netlist = this.network.netlist;
-    this.getTimeUs = options.getTimeUs ?? (() => 0);
     this.monitor = new FaultMonitor(this.network, (diagnostic) => options.onDiagnostic?.(diagnostic));
     for (const { id, type } of schematic.components)
       this.storePartInput(id, getPartDefinition(type).input?.defaultValue ?? 0);
     for (const [id, value] of Object.entries(options.inputs ?? {})) this.storePartInput(id, value);
     this.states = splitNetwork(this.network).map(
-      (subcircuit) => new SubcircuitState(new NodalAnalysis(subcircuit, this.inputs), this.monitor),
+      (subcircuit) =>
+        new SubcircuitState(new NodalAnalysis(subcircuit, this.inputs), this.monitor, options.onLedCurrent),
     );
     for (const state of this.states) this.indexSubcircuit(state);
     this.solveAllSubcircuits();
@@ -145,17 +145,6 @@ export class CircuitSolver {
     return Math.max(0, ...this.getBranchIndices(componentId).map(({ state, index }) => state.getPeakCurrentMa(index)));
   }
 
-  /** Returns each LED's mean current over the virtual time since the previous call, by component id. */
-  sampleLedCurrentsMa(): Record<string, number> {
-    const currentsMa: Record<string, number> = {};
-    for (const state of this.states) {
-      if (!state.hasDiodes) continue;
-      state.advanceTime(this.getTimeUs());
-      state.sampleLedCurrentsMa(currentsMa);
-    }
-    return currentsMa;
-  }
-
   /** Whether an active part has its operating voltage. False for a passive part. */
   isPartPowered(componentId: string): boolean {
     return this.getBranchIndices(componentId).some(({ state, index }) => {
@@ -235,7 +224,6 @@ export class CircuitSolver {
 
   private updateSubcircuit(state: SubcircuitState, haveInputsChanged: boolean): number {
     const previousCurrentMa = state.solution.resistiveSupplyCurrentMa;
-    if (state.hasDiodes) state.advanceTime(this.getTimeUs());
     if (haveInputsChanged) state.invalidateCache();
     state.updatePhases();
     this.revision++;

@@ -246,18 +246,22 @@ export class NodalAnalysis {
     return true;
   }
 
-  private storeCurrents({ branchCurrentsMa, pinCurrentsMa }: Solution): void {
+  private storeCurrents(solution: Solution): void {
+    const { branchCurrentsMa, pinCurrentsMa } = solution;
     const { conductances, fromNodes, toNodes, pinNodes, pinDrives, driverFlags, nodeOutflowsMa } = this;
     const { voltages } = this.matrix;
     nodeOutflowsMa.fill(0);
     branchCurrentsMa.fill(0);
     pinCurrentsMa.fill(0);
+    solution.litDiodeCount = 0;
     for (let index = 0, count = fromNodes.length; index < count; index++) {
       if (conductances[index] === 0) continue;
       const voltage = voltages[fromNodes[index]] - voltages[toNodes[index]] - this.voltageDrops[index];
       const currentMa = 1000 * conductances[index] * voltage;
       if (currentMa < MIN_CURRENT_MA && currentMa > -MIN_CURRENT_MA) continue;
       branchCurrentsMa[index] = currentMa;
+      if (currentMa > 0 && this.diodeConductances[index] > 0)
+        solution.litDiodeIndices[solution.litDiodeCount++] = index;
       nodeOutflowsMa[fromNodes[index]] += currentMa;
       nodeOutflowsMa[toNodes[index]] -= currentMa;
     }

@@ -10,8 +10,9 @@ export interface Solution {
   pinCurrentsMa: Float64Array;
   /** What the supplies would deliver with every diode removed. */
   resistiveSupplyCurrentMa: number;
-  /** Virtual time spent at this operating point since it was last integrated. */
-  durationUs: number;
+  /** The first `litDiodeCount` entries are the branch indices of the diodes that carry current. */
+  litDiodeIndices: number[];
+  litDiodeCount: number;
 }
 
 export function createSolution({ nodes, branches, ioPins }: Subcircuit): Solution {
@@ -20,6 +21,7 @@ export function createSolution({ nodes, branches, ioPins }: Subcircuit): Solutio
     branchCurrentsMa: new Float64Array(branches.length),
     pinCurrentsMa: new Float64Array(ioPins.length),
     resistiveSupplyCurrentMa: 0,
-    durationUs: 0,
+    litDiodeIndices: [],
+    litDiodeCount: 0,
   };
 }

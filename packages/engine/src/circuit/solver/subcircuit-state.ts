@@ -1,4 +1,5 @@
 import type { FaultMonitor } from './fault-monitor';
+import { LedCurrentTracker, type LedCurrentListener } from './led-current-tracker';
 import type { NodalAnalysis } from './nodal-analysis';
 import { createSolution, type Solution } from './solution';
 
@@ -21,7 +22,6 @@ export class SubcircuitState {
   readonly analysis: NodalAnalysis;
   /** One bit for each I/O pin of the subcircuit, by pin number. */
   readonly pinMask: number;
-  readonly hasDiodes: boolean;
   /** PWM pins count as high. */
   driveKey = 0;
   /** The first phase. */
@@ -36,19 +36,16 @@ export class SubcircuitState {
   /** The first `cachedCount` entries are in the cache; the others are reused after an invalidation. */
   private readonly solutionPool: Solution[];
   private cachedCount = 0;
-  private updatedAtUs = 0;
-  private integratedUs = 0;
-  /** The time integral of each branch current, in mA·µs. */
-  private readonly charges: Float64Array;
+  private readonly ledTracker: LedCurrentTracker | null;
 
-  constructor(analysis: NodalAnalysis, monitor: FaultMonitor) {
+  constructor(analysis: NodalAnalysis, monitor: FaultMonitor, onLedCurrent?: LedCurrentListener) {
     this.analysis = analysis;
     this.monitor = monitor;
     this.pinMask = analysis.subcircuit.ioPins.reduce((mask, ioPin) => mask | (1 << ioPin.pinNumber), 0);
-    this.hasDiodes = analysis.diodeIndices.length > 0;
     this.solution = createSolution(analysis.subcircuit);
     this.solutionPool = [this.solution];
-    this.charges = new Float64Array(analysis.subcircuit.branches.length);
+    this.ledTracker =
+      onLedCurrent && analysis.diodeIndices.length > 0 ? new LedCurrentTracker(analysis, onLedCurrent) : null;
   }
 
   /** A `duty` of 0 removes the channel. */
@@ -67,19 +64,8 @@ export class SubcircuitState {
     pwmChannels[index] = channel;
   }
 
-  /** Credits the time since the previous call to the present phases. */
-  advanceTime(timeUs: number): void {
-    const elapsedUs = timeUs - this.updatedAtUs;
-    this.updatedAtUs = timeUs;
-    if (elapsedUs < 0) return this.resetIntegration();
-    for (let phase = 0; phase < this.phaseCount; phase++) {
-      this.phaseSolutions[phase].durationUs += elapsedUs * this.phaseWeights[phase];
-    }
-  }
-
   /** Discards the cached operating points. `updatePhases` must follow. */
   invalidateCache(): void {
-    this.integrateDurations();
     this.cache.clear();
     this.cachedCount = 0;
   }
@@ -102,6 +88,7 @@ export class SubcircuitState {
     }
     this.phaseCount = phaseCount;
     this.solution = phaseSolutions[0];
+    this.ledTracker?.reportChanges(phaseSolutions, phaseWeights, phaseCount);
   }
 
   /** Returns the mean over one PWM period. */
@@ -121,32 +108,12 @@ export class SubcircuitState {
     return peakMa;
   }
 
-  /** Writes each LED's mean current since the previous call, or its present current if no time has passed. */
-  sampleLedCurrentsMa(currentsMa: Record<string, number>): void {
-    this.integrateDurations();
-    for (const index of this.analysis.diodeIndices) {
-      currentsMa[this.analysis.subcircuit.branches[index].component.id] =
-        this.integratedUs > 0 ? this.charges[index] / this.integratedUs : this.getMean('branchCurrentsMa', index);
-    }
-    this.resetIntegration();
-  }
-
-  private resetIntegration(): void {
-    this.integrateDurations();
-    this.charges.fill(0);
-    this.integratedUs = 0;
-  }
-
-  private integrateDurations(): void {
-    const { charges, solutionPool, cachedCount } = this;
-    for (let poolIndex = 0; poolIndex < cachedCount; poolIndex++) {
-      const solution = solutionPool[poolIndex];
-      const { durationUs, branchCurrentsMa } = solution;
-      if (durationUs === 0) continue;
-      for (let index = 0, count = charges.length; index < count; index++)
-        charges[index] += durationUs * branchCurrentsMa[index];
-      this.integratedUs += durationUs;
-      solution.durationUs = 0;
-    }
+  private computeSolution(driveKey: number): Solution {
+    const solution = (this.solutionPool[this.cachedCount] ??= createSolution(this.analysis.subcircuit));
+    this.cachedCount++;
+    this.analysis.solveOperatingPoint(driveKey, solution);
+    this.cache.set(driveKey, solution);
+    this.monitor.inspectSolution(this.analysis, solution);
+    return solution;
   }
 }
