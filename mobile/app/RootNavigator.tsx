@@ -8,6 +8,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LINKING } from './linking';
+import { SignInRoute } from './routes/SignInRoute';
+import { SignUpRoute } from './routes/SignUpRoute';
 import { WelcomeRoute } from './routes/WelcomeRoute';
 import { TabNavigator } from './TabNavigator';
 
@@ -17,6 +19,7 @@ export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
   const hasSession = useSessionStore((session) => session.status !== 'signedOut');
+  const userId = useSessionStore((session) => session.user?.id);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
@@ -34,11 +37,18 @@ export function RootNavigator(): ReactElement {
         )}
       >
         {hasSession ? (
-          <Stack.Group>
+          // A change of user removes the previous user's screens.
+          <Stack.Group navigationKey={userId ?? 'guest'}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeRoute} options={{ title: t('welcome:title') }} />
+        )}
+        {userId === undefined && (
+          <Stack.Group>
+            <Stack.Screen name="SignIn" component={SignInRoute} options={{ title: t('auth:signIn.title') }} />
+            <Stack.Screen name="SignUp" component={SignUpRoute} options={{ title: t('auth:signUp.title') }} />
+          </Stack.Group>
         )}
       </Stack.Navigator>
     </NavigationContainer>

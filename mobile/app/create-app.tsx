@@ -7,6 +7,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './RootNavigator';
+import { SessionEffects } from './SessionEffects';
 import { useIsAppReady } from './useIsAppReady';
 
 /** The composition root: returns the root component, wired to `adapters`. */
@@ -14,11 +15,12 @@ export function createApp(adapters: Adapters): ComponentType {
   void preventAutoHideAsync();
 
   return function App(): ReactElement | null {
-    if (!useIsAppReady()) return null;
+    if (!useIsAppReady(adapters)) return null;
     return (
       <AppProviders adapters={adapters}>
         <ErrorBoundary>
           <RootNavigator />
+          <SessionEffects />
         </ErrorBoundary>
       </AppProviders>
     );

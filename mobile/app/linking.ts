@@ -8,6 +8,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
     initialRouteName: 'Tabs',
     screens: {
       Welcome: 'welcome',
+      SignIn: 'sign-in',
+      SignUp: 'sign-up',
       Tabs: { screens: { Learn: 'learn', Build: 'build', Play: 'play', Control: 'control', Profile: 'profile' } },
     },
   },

@@ -1,3 +1,4 @@
+import type { Adapters } from '@blinkbench/mobile/src/adapters/adapters';
 import { restoreSession } from '@blinkbench/mobile/src/services/session.service';
 import { loadSettings } from '@blinkbench/mobile/src/stores/settings.store';
 import { FONT_ASSETS } from '@blinkbench/mobile/src/theme';
@@ -6,14 +7,14 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 /** Loads what the first frame needs, and then hides the splash screen. A font that fails to load does not block the app. */
-export function useIsAppReady(): boolean {
+export function useIsAppReady(adapters: Adapters): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [isStateLoaded, setIsStateLoaded] = useState(false);
   const isReady = isStateLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void Promise.all([loadSettings(), restoreSession()]).then(() => setIsStateLoaded(true));
-  }, []);
+    void Promise.all([loadSettings(), restoreSession(adapters)]).then(() => setIsStateLoaded(true));
+  }, [adapters]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

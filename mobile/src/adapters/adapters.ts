@@ -1,10 +1,15 @@
 import { createContext, useContext } from 'react';
 
+import type { DeviceEvents } from './device-events';
 import type { SoundPlayer } from './sound-player';
+import type { TokenStorage } from './token-storage';
 
 /** The device capabilities that an entry point hands to `createApp`. */
 export interface Adapters {
+  apiUrl: string;
+  deviceEvents: DeviceEvents;
   soundPlayer: SoundPlayer;
+  tokenStorage: TokenStorage;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

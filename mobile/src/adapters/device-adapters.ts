@@ -1,8 +1,15 @@
 import type { Adapters } from './adapters';
+import { createDeviceEvents } from './device-events';
 import { createSoundPlayer } from './sound-player';
+import { createTokenStorage } from './token-storage';
+
+const DEFAULT_API_URL = 'http://localhost:3000';
 
 export function createDeviceAdapters(): Adapters {
   return {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL || DEFAULT_API_URL,
+    deviceEvents: createDeviceEvents(),
     soundPlayer: createSoundPlayer(),
+    tokenStorage: createTokenStorage(),
   };
 }

@@ -11,6 +11,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

@@ -8,9 +8,9 @@ import {
   type Submission,
 } from '@blinkbench/contracts/records';
 import { randomUUID } from 'expo-crypto';
-import i18next from 'i18next';
+import { i18n } from '@blinkbench/mobile/src/i18n';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
-import { useSyncStore } from '@blinkbench/mobile/src/stores/sync.store';
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import type { Partition } from './records/partition';
 import {
   writeCircuit,
@@ -34,8 +34,9 @@ export function createWriteContext(partition: Partition = useSessionStore.getSta
     partition,
     getTimeMs: () => Date.now(),
     createId: randomUUID,
-    formatCopyTitle: (title) => appendToTitle(title, i18next.t('account:conflict.titleSuffix')),
-    onConflictCopy: (conflictCopy) => useSyncStore.setState({ conflictCopy }),
+    formatCopyTitle: (title) => appendToTitle(title, i18n.t('account:conflict.titleSuffix')),
+    onConflictCopy: ({ title }) =>
+      showToast({ message: i18n.t('account:conflict.message', { title }), tone: 'warning' }),
   };
 }
 

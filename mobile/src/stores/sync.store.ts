@@ -1,9 +1,4 @@
-import type { Circuit } from '@blinkbench/contracts/records';
 import { create } from 'zustand';
+import type { SyncPhase } from '@blinkbench/mobile/src/services/sync/sync-scheduler';
 
-interface SyncStoreState {
-  /** The latest circuit that was kept as a copy after a conflict. */
-  conflictCopy: Circuit | null;
-}
-
-export const useSyncStore = create<SyncStoreState>(() => ({ conflictCopy: null }));
+export const useSyncStore = create<{ phase: SyncPhase }>(() => ({ phase: 'idle' }));

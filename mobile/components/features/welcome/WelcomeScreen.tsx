@@ -3,6 +3,7 @@ import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Artwork, Button, GradientFill, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { continueAsGuest } from '@blinkbench/mobile/src/services/session.service';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { WelcomeHeader } from './WelcomeHeader';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('welcome');
+  const navigation = useNavigation();
   const isWide = useIsWideLayout();
   return (
     <ScrollScreen
@@ -41,6 +43,20 @@ export function WelcomeScreen(): ReactElement {
             label={t('continueAsGuest')}
             onPress={() => void continueAsGuest()}
           />
+          <View className="flex-row gap-2.5">
+            <Button
+              variant="outline"
+              className="min-h-14 flex-1 px-2"
+              label={t('auth:signIn.title')}
+              onPress={() => navigation.navigate('SignIn')}
+            />
+            <Button
+              variant="outline"
+              className="min-h-14 flex-1 px-2"
+              label={t('auth:signUp.title')}
+              onPress={() => navigation.navigate('SignUp')}
+            />
+          </View>
         </View>
       </View>
     </ScrollScreen>

@@ -13,7 +13,9 @@ import { z } from 'zod';
 const STORAGE_FORMAT_VERSION = 1;
 
 const syncStateSchema = z.discriminatedUnion('status', [
-  z.object({ status: z.enum(['pending', 'synced']) }),
+  z.object({ status: z.literal('synced') }),
+  // Progress that came from the guest is compared with the server's by how far it is, not by its timestamp.
+  z.object({ status: z.literal('pending'), isFromGuest: z.boolean().optional() }),
   z.object({ status: z.literal('failed'), errorCode: z.string(), field: z.string().optional() }),
 ]);
 export type SyncState = z.infer<typeof syncStateSchema>;

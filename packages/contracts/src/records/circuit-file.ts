@@ -2,6 +2,7 @@ import { CIRCUIT_FORMAT_VERSION } from '@blinkbench/engine/circuit';
 import type { Diagnostic, Message } from '@blinkbench/engine/diagnostics';
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH, circuitContentSchema, getCircuitContent, type CircuitContent } from './circuit';
+import { getEngineMessage } from './engine-issue';
 import { parseJson } from './json';
 
 export const CIRCUIT_FILE_EXTENSION = '.circuit.json';
@@ -43,6 +44,8 @@ function rejectFile(message: Message): CircuitFileResult {
 }
 
 function describeIssue(issue: z.core.$ZodIssue): Message {
+  const engineMessage = getEngineMessage(issue);
+  if (engineMessage) return engineMessage;
   const field = z.core.toDotPath(issue.path);
   if (field === 'title') return { messageKey: 'circuitFile:invalidTitle', params: { maxLength: MAX_TITLE_LENGTH } };
   if (issue.input === undefined) return { messageKey: 'circuitFile:missingField', params: { field } };

@@ -1,6 +1,7 @@
-import type { BlockProgram } from '@blinkbench/engine/blocks';
-import { LED_COLORS, PART_TYPES, ROTATIONS } from '@blinkbench/engine/circuit';
+import { validateBlockProgram } from '@blinkbench/engine/blocks';
+import { LED_COLORS, PART_TYPES, ROTATIONS, validateSchematic, type Schematic } from '@blinkbench/engine/circuit';
 import { z } from 'zod';
+import { createEngineIssue } from './engine-issue';
 import { timestampSchema, uuidSchema } from './primitives';
 
 export const MAX_TITLE_LENGTH = 60;
@@ -32,7 +33,12 @@ const wireSchema = z.object({
   color: z.string().max(MAX_COLOR_LENGTH).optional(),
 });
 
-export const blockProgramSchema = z.custom<BlockProgram>((value) => typeof value === 'object');
+export const blockProgramSchema = z.unknown().transform((json, context) => {
+  const result = validateBlockProgram(json);
+  if ('program' in result) return result.program;
+  context.addIssue(createEngineIssue(result.error));
+  return z.NEVER;
+});
 
 export const programSchema = z.object({
   blocks: blockProgramSchema.nullable().default(null),
@@ -40,13 +46,23 @@ export const programSchema = z.object({
   source: z.string().nullish(),
 });
 
+/** A refinement for the rules that a shape cannot state: limits, unique ids and wires that end on real pins. */
+export function checkSchematic(schematic: Schematic, context: z.RefinementCtx): void {
+  const [violation] = validateSchematic(schematic);
+  if (!violation) return;
+  const areComponentsValid = validateSchematic({ ...schematic, wires: [] }).length === 0;
+  context.addIssue(createEngineIssue(violation, [areComponentsValid ? 'wires' : 'components']));
+}
+
 /** What the learner edits: a circuit without its identity and timestamp. */
-export const circuitContentSchema = z.object({
-  title: circuitTitleSchema,
-  components: z.array(componentSchema),
-  wires: z.array(wireSchema),
-  program: programSchema,
-});
+export const circuitContentSchema = z
+  .object({
+    title: circuitTitleSchema,
+    components: z.array(componentSchema),
+    wires: z.array(wireSchema),
+    program: programSchema,
+  })
+  .superRefine(checkSchematic);
 export type CircuitContent = z.infer<typeof circuitContentSchema>;
 
 export const circuitSchema = circuitContentSchema.safeExtend({

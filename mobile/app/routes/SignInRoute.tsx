@@ -1,0 +1,1 @@
+export { SignInScreen as SignInRoute } from '@blinkbench/mobile/components/features/auth';

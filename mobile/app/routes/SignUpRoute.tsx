@@ -1,0 +1,1 @@
+export { SignUpScreen as SignUpRoute } from '@blinkbench/mobile/components/features/auth';

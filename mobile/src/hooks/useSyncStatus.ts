@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { listEntriesByStatus, type KindedEntry } from '@blinkbench/mobile/src/services/records/record-reads';
+import type { SyncPhase } from '@blinkbench/mobile/src/services/sync/sync-scheduler';
+import { useSyncStore } from '@blinkbench/mobile/src/stores/sync.store';
+import { usePartitionState } from './useRecords';
+
+export type SyncSummary = Exclude<SyncPhase, 'idle'> | 'synced' | 'failed';
+
+interface SyncStatus {
+  summary: SyncSummary;
+  pendingCount: number;
+  failedEntries: KindedEntry[];
+  unreadableCount: number;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const phase = useSyncStore((state) => state.phase);
+  const entries = usePartitionState(useShallow((state) => state.entries));
+  const unreadableCount = usePartitionState((state) => state.unreadablePaths.size);
+  return useMemo(() => {
+    const pendingCount = listEntriesByStatus(entries, 'pending').length;
+    const failedEntries = listEntriesByStatus(entries, 'failed');
+    const summary = phase === 'idle' ? summarizeQueue(pendingCount, failedEntries.length) : phase;
+    return { summary, pendingCount, failedEntries, unreadableCount };
+  }, [entries, phase, unreadableCount]);
+}
+
+function summarizeQueue(pendingCount: number, failedCount: number): SyncSummary {
+  if (pendingCount > 0) return 'syncing';
+  return failedCount > 0 ? 'failed' : 'synced';
+}

@@ -1,0 +1,71 @@
+import type { AccountUpdate, LoginRequest, SignupRequest } from '@blinkbench/contracts/api';
+import type { AxiosInstance } from 'axios';
+import { getDeviceLanguage } from '@blinkbench/mobile/src/i18n/i18n';
+import { LANGUAGES } from '@blinkbench/mobile/src/i18n/resources';
+import { guestPartition, useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
+import {
+  requestAccountDeletion,
+  requestAccountUpdate,
+  requestLogin,
+  requestLogout,
+  requestSignup,
+} from './api/account-api';
+import { createApiClient } from './api/api-client';
+import { RequestError } from './api/request-error';
+import { closeSession, openSession, storeUser, type SessionAdapters } from './session.service';
+
+export async function signUp(
+  adapters: SessionAdapters,
+  request: Omit<SignupRequest, 'locale'>,
+  shouldMergeGuestData: boolean,
+): Promise<void> {
+  const locale = useSettingsStore.getState().language;
+  const session = await requestSignup(createApiClient(adapters.apiUrl), { ...request, locale });
+  await openSession(adapters, session, shouldMergeGuestData);
+}
+
+export async function signIn(
+  adapters: SessionAdapters,
+  request: LoginRequest,
+  shouldMergeGuestData: boolean,
+): Promise<void> {
+  const session = await requestLogin(createApiClient(adapters.apiUrl), request);
+  adoptAccountLanguage(session.user.locale);
+  await openSession(adapters, session, shouldMergeGuestData);
+}
+
+/** Works offline too: the token is deleted from the device either way, and expires if it could not be revoked. */
+export async function signOut(adapters: SessionAdapters): Promise<void> {
+  const { apiClient } = useSessionStore.getState();
+  await closeSession(adapters);
+  if (apiClient) await Promise.allSettled([requestLogout(apiClient)]);
+}
+
+export async function updateAccount(update: AccountUpdate): Promise<void> {
+  await storeUser(await requestAccountUpdate(getApiClient(), update));
+}
+
+/** Deletes the account on the server, and then its data on this device. */
+export async function deleteAccount(adapters: SessionAdapters): Promise<void> {
+  const { partition } = useSessionStore.getState();
+  await requestAccountDeletion(getApiClient());
+  await closeSession(adapters);
+  await partition.destroy();
+}
+
+export function clearGuestData(): Promise<void> {
+  return guestPartition.clear();
+}
+
+function getApiClient(): AxiosInstance {
+  const { apiClient } = useSessionStore.getState();
+  if (!apiClient) throw new RequestError('unauthorized');
+  return apiClient;
+}
+
+/** The account's language replaces the device's default, but not a language that was chosen on this device. */
+function adoptAccountLanguage(locale: string): void {
+  const language = LANGUAGES.find((candidate) => locale.startsWith(candidate));
+  if (language && useSettingsStore.getState().language === getDeviceLanguage()) updateSettings({ language });
+}
