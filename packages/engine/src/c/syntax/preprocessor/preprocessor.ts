@@ -1,0 +1,218 @@
+import { findClosestName } from '../closest-name';
+import type { HeaderSymbols, SyntaxEnvironment } from '../environment';
+import { RESERVED_WORDS, type ReservedWord } from '../lexer/keywords';
+import { createInvalidTokenError } from '../lexer/lexer';
+import { deriveToken, joinTokens, type Token } from '../lexer/token';
+import { MAX_NESTING_DEPTH, MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from '../limits';
+import { ParseError } from '../parse-error';
+import { Parser } from '../parser/parser';
+import { evaluateCondition } from './condition';
+import { MacroExpander } from './macro-expander';
+import { MacroTable, parseMacroDefinition } from './macro-table';
+
+const DIRECTIVE_NAMES = 'include define undef ifdef ifndef if elif else endif error warning pragma line'.split(' ');
+
+export interface PreprocessedSource {
+  tokens: Token[];
+  includedHeaders: string[];
+  /** The type names that the predefined symbols and the included headers declare. */
+  typeNames: string[];
+}
+
+interface Conditional {
+  directive: Token;
+  isActive: boolean;
+  /** True once no later branch may be taken. */
+  isResolved: boolean;
+  hasElse: boolean;
+}
+
+function readMacroName(directive: Token, name: Token | undefined): string {
+  if (name?.kind === 'invalid') throw createInvalidTokenError(name);
+  if (name?.kind !== 'identifier') throw new ParseError('expectedMacroName', directive, { directive: directive.text });
+  return name.text;
+}
+
+class Preprocessor {
+  private readonly output: PreprocessedSource = { tokens: [], includedHeaders: [], typeNames: [] };
+  private readonly reservedWords: ReadonlyMap<string, ReservedWord>;
+  private readonly macros: MacroTable;
+  private readonly expander: MacroExpander;
+  private readonly conditionals: Conditional[] = [];
+  private isActive = true;
+  private index = 0;
+
+  constructor(
+    private readonly sourceTokens: readonly Token[],
+    private readonly environment: SyntaxEnvironment,
+  ) {
+    this.reservedWords = RESERVED_WORDS[environment.dialect];
+    this.macros = new MacroTable(environment.dialect);
+    this.expander = new MacroExpander(this.macros, () => this.readSourceToken());
+    this.addSymbols(environment.predefined);
+  }
+
+  processSource(): PreprocessedSource {
+    const { tokens } = this.output;
+    let characterCount = 0;
+    let token: Token;
+    do {
+      token = this.convertToken(this.expander.readExpandedToken());
+      characterCount += token.text.length;
+      if (characterCount > MAX_SOURCE_BYTES)
+        throw new ParseError('expansionTooLarge', token, { limit: MAX_SOURCE_KILOBYTES });
+      tokens.push(token);
+    } while (token.kind !== 'end');
+    const directive = this.conditionals.pop()?.directive;
+    if (directive) throw new ParseError('missingEndif', directive, { directive: directive.text });
+    return this.output;
+  }
+
+  /** Turns a preprocessing token into one for the parser, in place. */
+  private convertToken(token: Token): Token {
+    if (token.kind === 'identifier') {
+      const reservedWord = this.reservedWords.get(token.text);
+      if (reservedWord !== undefined) {
+        token.kind = reservedWord.kind;
+        token.text = reservedWord.text;
+      }
+    } else if (token.kind === 'invalid') {
+      throw createInvalidTokenError(token);
+    }
+    return token;
+  }
+
+  private readSourceToken(): Token {
+    const { sourceTokens } = this;
+    for (;;) {
+      const token = sourceTokens[this.index];
+      if (token.isLineStart && token.kind === 'end') return token;
+      const nextIndex = ++this.index;
+      if (token.isLineStart && token.text === '#') {
+        while (!sourceTokens[this.index].isLineStart) this.index++;
+        if (this.index > nextIndex)
+          this.runDirective(sourceTokens[nextIndex], sourceTokens.slice(nextIndex + 1, this.index));
+      } else if (this.isActive) {
+        return token;
+      }
+    }
+  }
+
+  private runDirective(directive: Token, operands: Token[]): void {
+    const name = directive.text;
+    if (name === 'if' || name === 'ifdef' || name === 'ifndef') return this.openConditional(directive, operands);
+    if (name === 'elif' || name === 'else' || name === 'endif') return this.continueConditional(directive, operands);
+    if (!this.isActive) return;
+    switch (name) {
+      case 'include':
+        return this.includeHeader(directive, operands);
+      case 'define':
+        readMacroName(directive, operands[0]);
+        return this.macros.addMacro(parseMacroDefinition(operands, false));
+      case 'undef':
+        return this.macros.removeMacro(readMacroName(directive, operands[0]));
+      case 'error':
+        throw new ParseError('errorDirective', directive, { text: joinTokens(operands) });
+      case 'pragma':
+        // The Uno aligns nothing, so packing changes only a hosted program.
+        if (operands[0]?.text === 'pack' && this.environment.dialect === 'c') {
+          throw new ParseError('unsupported.keyword', directive, { name: '#pragma pack' });
+        }
+        return;
+      case 'warning':
+      case 'line':
+        return;
+    }
+    const suggestion = findClosestName(name, DIRECTIVE_NAMES);
+    throw suggestion
+      ? new ParseError('misspelledWord', directive, { name: `#${name}`, suggestion: `#${suggestion}` })
+      : new ParseError('unknownDirective', directive, { name });
+  }
+
+  private addSymbols(headers: readonly HeaderSymbols[]): void {
+    for (const { macros, typeNames } of headers) {
+      this.macros.addSources(macros);
+      this.output.typeNames.push(...typeNames);
+    }
+  }
+
+  private includeHeader(directive: Token, operands: Token[]): void {
+    const tokens = operands[0]?.kind === 'identifier' ? this.expander.expandTokens(operands, directive) : operands;
+    const name = /^[<"]([^>"]+)[>"]/.exec(joinTokens(tokens))?.[1];
+    if (name === undefined) throw new ParseError('invalidInclude', directive);
+    if (this.output.includedHeaders.includes(name)) return;
+    const headers = this.environment.resolveHeader(name);
+    if (!headers) throw this.createHeaderError(name, operands[0]);
+    this.output.includedHeaders.push(name);
+    this.addSymbols(headers);
+  }
+
+  /** Real headers often differ by one letter, so only a slip that no real header has counts as a misspelling. */
+  private createHeaderError(name: string, position: Token): ParseError {
+    const stem = name.replace(/\s/g, '').replace(/\.h$/i, '');
+    const lowerCaseName = `${stem.toLowerCase().replace(/^studio$/, 'stdio')}.h`;
+    const suggestion = [`${stem}.h`, lowerCaseName, lowerCaseName[0].toUpperCase() + lowerCaseName.slice(1)].find(
+      (candidate) => this.environment.resolveHeader(candidate),
+    );
+    return suggestion && name !== 'string'
+      ? new ParseError('misspelledWord', position, { name, suggestion })
+      : new ParseError('unsupported.library', position, { name: stem });
+  }
+
+  private openConditional(directive: Token, operands: Token[]): void {
+    if (this.conditionals.length >= MAX_NESTING_DEPTH)
+      throw new ParseError('nestingTooDeep', directive, { limit: MAX_NESTING_DEPTH });
+    const isActive = this.isActive && this.testCondition(directive, operands);
+    this.conditionals.push({ directive, isActive, isResolved: isActive || !this.isActive, hasElse: false });
+    this.isActive = isActive;
+  }
+
+  private continueConditional(directive: Token, operands: Token[]): void {
+    const { conditionals } = this;
+    const conditional = conditionals[conditionals.length - 1];
+    if (!conditional || (conditional.hasElse && directive.text !== 'endif')) {
+      throw new ParseError('unmatchedDirective', directive, { directive: directive.text });
+    }
+    if (directive.text === 'endif') {
+      conditionals.pop();
+    } else {
+      conditional.hasElse = directive.text === 'else';
+      conditional.isActive =
+        !conditional.isResolved && (conditional.hasElse || this.testCondition(directive, operands));
+      conditional.isResolved ||= conditional.isActive;
+    }
+    this.isActive = conditionals[conditionals.length - 1]?.isActive ?? true;
+  }
+
+  private testCondition(directive: Token, operands: Token[]): boolean {
+    if (directive.text === 'ifdef' || directive.text === 'ifndef') {
+      return this.macros.hasMacro(readMacroName(directive, operands[0])) === (directive.text === 'ifdef');
+    }
+    const expandedTokens = this.expander.expandTokens(this.replaceDefinedOperators(directive, operands), directive);
+    const tokens = [...expandedTokens.map((token) => this.convertToken(token)), deriveToken(directive, 'end', '')];
+    const expression = new Parser(tokens, this.environment, []).parseDirectiveCondition();
+    if (!expression) throw new ParseError('invalidCondition', directive);
+    return evaluateCondition(expression);
+  }
+
+  private replaceDefinedOperators(directive: Token, operands: Token[]): Token[] {
+    const tokens: Token[] = [];
+    for (let index = 0; index < operands.length; index++) {
+      const token = operands[index];
+      if (token.text !== 'defined') {
+        tokens.push(token);
+        continue;
+      }
+      const hasParentheses = operands[index + 1]?.text === '(';
+      index += hasParentheses ? 2 : 1;
+      const isDefined = this.macros.hasMacro(readMacroName(directive, operands[index]));
+      if (hasParentheses && operands[++index]?.text !== ')') throw new ParseError('invalidCondition', directive);
+      tokens.push(deriveToken(token, 'number', isDefined ? '1' : '0'));
+    }
+    return tokens;
+  }
+}
+
+export function preprocessTokens(sourceTokens: readonly Token[], environment: SyntaxEnvironment): PreprocessedSource {
+  return new Preprocessor(sourceTokens, environment).processSource();
+}
