@@ -32,6 +32,13 @@ const FIXED_COLORS = {
   blockVariables: '#D0226E',
   blockSerial: '#0E7490',
   blockServo: '#4D7C0F',
+  blockControlEdge: '#D6950B',
+  blockRootEdge: '#E3BC4A',
+  blockPinsEdge: '#1E40AF',
+  blockMathEdge: '#5B21B6',
+  blockVariablesEdge: '#9D174D',
+  blockSerialEdge: '#155E75',
+  blockServoEdge: '#365314',
 };
 
 const LIGHT_COLORS = {
