@@ -1,0 +1,12 @@
+import type { Challenge } from './challenge';
+import type { Course, Lesson } from './course';
+import type { ContentLocale } from './locale';
+
+/** All content in one language. Ids and structure are equal in every language. */
+export interface ContentSet {
+  courses: Course[];
+  lessons: Lesson[];
+  challenges: Challenge[];
+}
+
+export type ContentByLocale = Record<ContentLocale, ContentSet>;

@@ -1,0 +1,6 @@
+export * from './challenge';
+export * from './content-set';
+export * from './course';
+export * from './goal';
+export * from './locale';
+export * from './step';

@@ -1,0 +1,85 @@
+import { PART_TYPES } from '@blinkbench/engine/circuit';
+import { z } from 'zod';
+import { circuitContentSchema } from '../records';
+import { codeRequirementsShape, goalSchema } from './goal';
+
+const caption = z.string().optional();
+
+export const figureSchema = z.discriminatedUnion('kind', [
+  // Drawn by the app's canvas, and run by the engine when `isLive` is set.
+  z.object({ kind: z.literal('circuit'), caption, circuit: circuitContentSchema, isLive: z.boolean() }),
+  z.object({ kind: z.literal('diagram'), caption, svg: z.string(), aspectRatio: z.number().positive() }),
+  // The parts and wires needed to build `circuit` for real.
+  z.object({ kind: z.literal('partsList'), caption, circuit: circuitContentSchema }),
+]);
+export type Figure = z.infer<typeof figureSchema>;
+
+const stepShape = {
+  /** Unique in its lesson. The learner's work is stored under it, so it outlives added and removed steps. */
+  id: z.string().regex(/^[a-z0-9-]+$/),
+  title: z.string().min(1),
+  /** Markdown. */
+  body: z.string().min(1),
+  figure: figureSchema.optional(),
+};
+const hints = z.array(z.string()).min(1);
+
+export const infoStepSchema = z.object({ ...stepShape, type: z.literal('info') });
+export type InfoStep = z.infer<typeof infoStepSchema>;
+
+const quizOptionSchema = z.object({
+  text: z.string().min(1),
+  explanation: z.string().min(1),
+  isCorrect: z.boolean().default(false),
+});
+
+export const quizStepSchema = z.object({
+  ...stepShape,
+  type: z.literal('quiz'),
+  options: z
+    .array(quizOptionSchema)
+    .min(2)
+    .refine((options) => options.filter((option) => option.isCorrect).length === 1, 'Expected one correct option'),
+});
+export type QuizStep = z.infer<typeof quizStepSchema>;
+
+export const circuitStepSchema = z.object({
+  ...stepShape,
+  type: z.enum(['build', 'blocks']),
+  goal: goalSchema,
+  hints,
+  /** The headline shown when the goal is met. */
+  success: z.string().min(1),
+  allowedParts: z.array(z.enum(PART_TYPES)).optional(),
+  /** When absent, the step continues with the learner's circuit from the previous build or blocks step. */
+  starter: circuitContentSchema.optional(),
+  solution: circuitContentSchema,
+});
+export type CircuitStep = z.infer<typeof circuitStepSchema>;
+
+const exerciseCaseShape = { input: z.string().optional(), expectedOutput: z.string() };
+
+export const exerciseStepSchema = z.object({
+  ...stepShape,
+  ...exerciseCaseShape,
+  ...codeRequirementsShape,
+  type: z.literal('cExercise'),
+  moreCases: z.array(z.object(exerciseCaseShape)).optional(),
+  hints,
+  example: z.object({ ...exerciseCaseShape, source: z.string() }),
+  starter: z.string(),
+  solution: z.string(),
+});
+export type ExerciseStep = z.infer<typeof exerciseStepSchema>;
+
+export const stepSchema = z.discriminatedUnion('type', [
+  infoStepSchema,
+  quizStepSchema,
+  circuitStepSchema,
+  exerciseStepSchema,
+]);
+export type Step = z.infer<typeof stepSchema>;
+
+export function isCircuitStep(step: Step): step is CircuitStep {
+  return step.type === 'build' || step.type === 'blocks';
+}

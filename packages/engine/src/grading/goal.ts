@@ -1,0 +1,86 @@
+/** A value, matched within the tolerance of its quantity, or an inclusive `[min, max]` range. */
+export type Quantity = number | [min: number, max: number];
+
+/** LED brightness in percent or current in mA, a servo angle in degrees, or a tone in Hz. */
+export type Level = 'on' | 'off' | Quantity;
+
+/** `TYPE[.COLOR][@PIN][#N]`, such as `led.red`, `led@13` or `pushButton#2`. See `parsePartSelector`. */
+export type PartSelector = string;
+
+/** A part selector with an optional `:PIN`, such as `led:anode`, `uno:13` or `uno:GND`. */
+export type PinSelector = string;
+
+export interface PartTest {
+  type: 'part';
+  part: PartSelector;
+  /** The minimum. Defaults to 1. */
+  count?: number;
+  onBreadboard?: boolean;
+  resistanceOhms?: Quantity;
+}
+
+export interface ConnectionTest {
+  type: 'connection';
+  from: PinSelector;
+  to: PinSelector;
+  /** By default the path may or may not pass through resistors. */
+  through?: 'wire' | 'resistor';
+}
+
+/** Each entry is `loop`, `variable`, `function`, or a C keyword or identifier such as `if` or `millis`. */
+export interface CodeRequirements {
+  uses?: string[];
+  avoids?: string[];
+}
+
+export interface CodeTest extends CodeRequirements {
+  type: 'code';
+}
+
+export type ScriptedInput = { atMs: number } & ({ part: PartSelector; value: number | string } | { serial: string });
+
+export interface SequenceItem {
+  is: Level;
+  forMs?: Quantity;
+}
+
+export type SignalCondition =
+  | { becomes: Level }
+  | { stays: Level }
+  | { blinksEveryMs: Quantity; onMs?: Quantity }
+  | { pulseCount: Quantity }
+  | { sequence: SequenceItem[] }
+  | { ramps: 'up' | 'down' };
+
+export type TextCondition =
+  | { prints: string[] }
+  | { neverPrints: string }
+  | { printsNumbers: Quantity[] }
+  | { lastNumber: Quantity }
+  | { lineCount: Quantity };
+
+export interface TimeWindow {
+  fromMs: number;
+  toMs: number;
+}
+
+/** `of` selects an LED, a servo, a buzzer, or a board pin such as `uno:13`. */
+export type SignalExpectation = TimeWindow & SignalCondition & { of: PinSelector; measure?: 'currentMa' };
+
+export type TextExpectation = TimeWindow & TextCondition & { port: 'serial' | 'bluetooth' };
+
+export type Expectation = SignalExpectation | TextExpectation;
+
+export interface BehaviorTest {
+  type: 'behavior';
+  inputs?: ScriptedInput[];
+  expect: Expectation[];
+}
+
+/** Holds when a run raises no error and no warning. */
+export interface SafetyTest {
+  type: 'safety';
+  inputs?: ScriptedInput[];
+}
+
+export type GoalTest = PartTest | ConnectionTest | CodeTest | BehaviorTest | SafetyTest;

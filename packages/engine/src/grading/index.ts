@@ -1,0 +1,2 @@
+export type * from './goal';
+export { isPartSelector, isPinSelector } from './selectors';

@@ -1,0 +1,92 @@
+import {
+  describeBoardPins,
+  getLedColor,
+  getPartDefinition,
+  IO_PIN_NAMES,
+  LED_COLORS,
+  PART_TYPES,
+  PWM_PIN_NUMBERS,
+  type Component,
+  type LedColor,
+  type PartType,
+  type Schematic,
+} from '../circuit';
+import type { MessageParams } from '../diagnostics';
+import type { PartSelector, PinSelector } from './goal';
+
+interface ParsedPartSelector {
+  type: PartType;
+  color?: LedColor;
+  /** The board pin that the part is wired to, directly or through resistors. */
+  boardPinName?: string;
+  /** Selectors of one type with different ordinals stand for different parts, in any order. */
+  ordinal?: number;
+}
+
+const PART_SELECTOR_PATTERN = /^(\w+)(?:\.(\w+))?(?:@(\w+))?(?:#(\d+))?$/;
+
+/** Names that stand for any one of several board pins. */
+export const BOARD_PIN_GROUPS = new Map<string, readonly string[]>([
+  ['GND', ['GND1', 'GND2', 'GND3']],
+  ['5V', ['5V', 'VIN', 'IOREF']],
+  ['digital', IO_PIN_NAMES],
+  ['analog', IO_PIN_NAMES.filter((pinName) => pinName.startsWith('A'))],
+  ['pwm', [...PWM_PIN_NUMBERS].map(String)],
+]);
+
+function matchPartSelector(selector: PartSelector): ParsedPartSelector | undefined {
+  const [, typeName, colorName, boardPinName, ordinal] = PART_SELECTOR_PATTERN.exec(selector) ?? [];
+  const type = PART_TYPES.find((partType) => partType === typeName);
+  const color = LED_COLORS.find((ledColor) => ledColor === colorName);
+  if (!type || (colorName && (!color || type !== 'led'))) return undefined;
+  if (boardPinName && !IO_PIN_NAMES.includes(boardPinName)) return undefined;
+  return { type, color, boardPinName, ordinal: ordinal ? Number(ordinal) : undefined };
+}
+
+export function parsePartSelector(selector: PartSelector): ParsedPartSelector {
+  const parsedSelector = matchPartSelector(selector);
+  if (!parsedSelector) throw new RangeError(`selector must be TYPE[.COLOR][@PIN][#N], received ${selector}`);
+  return parsedSelector;
+}
+
+export function splitPinSelector(selector: PinSelector): { part: PartSelector; pinName?: string } {
+  const [part, pinName] = selector.split(':');
+  return { part, pinName };
+}
+
+/** Lists the pins of the selected part that `selector` accepts. */
+export function listSelectedPinNames(selector: PinSelector): readonly string[] {
+  const { part, pinName } = splitPinSelector(selector);
+  const { type } = parsePartSelector(part);
+  const pinNames = Object.keys(getPartDefinition(type).pins);
+  if (pinName === undefined) return pinNames;
+  return (type === 'uno' && BOARD_PIN_GROUPS.get(pinName)) || pinNames.filter((name) => name === pinName);
+}
+
+export function isPartSelector(text: string): boolean {
+  return matchPartSelector(text) !== undefined;
+}
+
+export function isPinSelector(text: string): boolean {
+  return isPartSelector(splitPinSelector(text).part) && listSelectedPinNames(text).length > 0;
+}
+
+export function listMatchingComponents(schematic: Schematic, selector: PartSelector): Component[] {
+  const { type, color, boardPinName } = parsePartSelector(selector);
+  const components = schematic.components.filter(
+    (component) => component.type === type && (!color || getLedColor(component) === color),
+  );
+  if (!boardPinName) return components;
+  const connections = describeBoardPins(schematic).find(({ pinName }) => pinName === boardPinName)?.connections ?? [];
+  return components.filter(({ id }) => connections.some(({ componentId }) => componentId === id));
+}
+
+/** Returns the params of `$t(grading:part.{{partForm}})`. */
+export function getSelectorParams(selector: PartSelector): MessageParams {
+  const { type, color, boardPinName, ordinal } = parsePartSelector(selector);
+  if (boardPinName) return { partForm: 'onPin', partType: type, boardPinName };
+  if (color) return { partForm: 'colored', partType: type, color };
+  return ordinal
+    ? { partForm: 'numbered', partType: type, partNumber: ordinal }
+    : { partForm: 'plain', partType: type };
+}
