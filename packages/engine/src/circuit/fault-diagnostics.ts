@@ -7,7 +7,7 @@ import { getLedColor, IO_PIN_NAMES, MAX_LED_CURRENT_MA } from './parts';
 import { MAX_SUPPLY_CURRENT_MA } from './parts/uno';
 import { createPinId, parsePinId, type Component, type PartType, type PinId } from './schematic';
 
-export type UnpoweredCause = 'both' | 'supply' | 'ground' | 'swapped' | 'lowVoltage';
+export type UnpoweredCause = 'both' | 'supply' | 'ground' | 'swapped' | 'rail' | 'lowVoltage';
 
 /** Rounds to 0.1 mA, but never down to the limit that the current exceeds. */
 export function roundExcessCurrentMa(currentMa: number, limitMa: number): number {

@@ -12,3 +12,6 @@ export { createUnpoweredDiagnostic } from './fault-diagnostics';
 export { CircuitProbe } from './solver/circuit-probe';
 export { CircuitSolver, type CircuitSolverOptions } from './solver/circuit-solver';
 export { PinDrive } from './solver/pin-drive';
+export { checkCircuit } from './checks/check-circuit';
+export { estimateLedCurrents, type LedCurrentEstimate } from './checks/led-checks';
+export { findCircuitFixes, type CircuitFix } from './fixes/find-fixes';

@@ -2,9 +2,8 @@ import type { Diagnostic } from '../../diagnostics';
 import { listTerminalPins, type Netlist } from '../netlist';
 import { buildNetwork, getNode, isSupplyNode, type Branch, type Network, type NetworkNode } from '../network';
 import { getPartDefinition } from '../parts';
-import { MAX_SUPPLY_CURRENT_MA } from '../parts/uno';
 import type { PinId, Schematic } from '../schematic';
-import { CURRENT_TOLERANCE_MA, FaultMonitor } from './fault-monitor';
+import { FaultMonitor, SUPPLY_OVERLOAD_MA } from './fault-monitor';
 import type { LedCurrentListener } from './led-current-tracker';
 import { createAnalysisInputs, MIN_OPERATING_VOLTAGE, NodalAnalysis } from './nodal-analysis';
 import { getDriveKeyWeight, PinDrive } from './pin-drive';
@@ -30,8 +29,6 @@ interface PinState extends StateIndex, PwmChannel {
   drive: PinDrive;
   nodeIndex: number;
 }
-
-const SUPPLY_OVERLOAD_MA = MAX_SUPPLY_CURRENT_MA + CURRENT_TOLERANCE_MA;
 
 /**
  * The voltages and currents of one valid schematic during a run. Each setter updates only the affected subcircuit, and

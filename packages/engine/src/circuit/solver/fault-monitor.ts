@@ -19,7 +19,8 @@ import type { Solution } from './solution';
 /** The smallest resistor passes 3 A through an LED. With none, even two LEDs in series pass 50 A. */
 const UNLIMITED_LED_CURRENT_MA = 25_000;
 /** Keeps a current that is exactly at a limit from exceeding it by a rounding error. */
-export const CURRENT_TOLERANCE_MA = 1e-6;
+const CURRENT_TOLERANCE_MA = 1e-6;
+export const SUPPLY_OVERLOAD_MA = MAX_SUPPLY_CURRENT_MA + CURRENT_TOLERANCE_MA;
 
 export interface OperatingPoint {
   analysis: NodalAnalysis;
@@ -54,7 +55,7 @@ export class FaultMonitor {
   inspectSolution(analysis: NodalAnalysis, solution: Solution): void {
     if (this.hasError || analysis.hasForcedPin) return;
     this.inspectOutputConflicts(analysis, solution);
-    if (!this.hasError) this.inspectResistiveCurrents(analysis);
+    this.inspectResistiveCurrents(analysis);
     if (!this.hasError) this.inspectLedCurrents(analysis, solution);
     if (!this.hasError) this.inspectPinCurrents(analysis, solution);
   }
@@ -92,7 +93,8 @@ export class FaultMonitor {
     }
   }
 
-  private inspectResistiveCurrents(analysis: NodalAnalysis): void {
+  /** Reports a short if resistors alone carry more than the supply's limit in the last operating point. */
+  inspectResistiveCurrents(analysis: NodalAnalysis): void {
     const { branchCurrentsMa, pinCurrentsMa, resistiveSupplyCurrentMa } = analysis.resistiveSolution;
     const branchIndex = findLargestCurrentIndex(branchCurrentsMa);
     const currentMa = Math.max(
@@ -100,7 +102,7 @@ export class FaultMonitor {
       Math.abs(pinCurrentsMa[findLargestCurrentIndex(pinCurrentsMa)] ?? 0),
       resistiveSupplyCurrentMa,
     );
-    if (currentMa <= MAX_SUPPLY_CURRENT_MA + CURRENT_TOLERANCE_MA) return;
+    if (this.hasError || currentMa <= SUPPLY_OVERLOAD_MA) return;
     this.reportShort(traceCurrentPath(analysis, analysis.resistiveSolution, branchIndex), currentMa);
   }
 

@@ -1,0 +1,77 @@
+import type { Diagnostic } from '../../diagnostics';
+import { createMessage } from '../circuit-message';
+import { createLedOvercurrentDiagnostic, createNoResistorDiagnostic } from '../fault-diagnostics';
+import { listBranchPins, locatePins, type CurrentPath } from '../fault-path';
+import { buildNetwork, getSourcePinId, type Branch, type Network } from '../network';
+import { getLedColor, LED_FORWARD_VOLTAGE, MAX_LED_CURRENT_MA } from '../parts';
+import { listRouteBranches } from '../routes';
+import type { Schematic } from '../schematic';
+import { canLightLed, findDrivePath, findLedRoutes, getPathResistanceOhms } from './led-paths';
+import { StaticAnalysis, type DrivePath } from './static-analysis';
+
+export interface LedCurrentEstimate {
+  ledId: string;
+  currentMa: number;
+  /** The LED and the parts in series with it. */
+  componentIds: string[];
+}
+
+function listLeds(network: Network): Branch[] {
+  return network.branches.filter((branch) => branch.element.kind === 'diode' && branch.fromNode !== branch.toNode);
+}
+
+function createCurrentPath(led: Branch, { source, sink }: DrivePath): CurrentPath {
+  return {
+    sourcePinId: getSourcePinId(source.node),
+    sinkPinId: getSourcePinId(sink.node),
+    branches: [led, ...listRouteBranches(source), ...listRouteBranches(sink)],
+  };
+}
+
+function createReversedDiagnostic({ netlist }: Network, led: Branch): Diagnostic {
+  const message = createMessage('reversed', { color: getLedColor(led.component) });
+  return { code: 'led-reversed', severity: 'warning', ...message, ...locatePins(netlist, listBranchPins([led])) };
+}
+
+function checkForwardPath(analysis: StaticAnalysis, led: Branch, drivePath: DrivePath): Diagnostic | undefined {
+  const { network } = analysis;
+  const path = createCurrentPath(led, drivePath);
+  if (getPathResistanceOhms(drivePath) === 0) return createNoResistorDiagnostic(network.netlist, path);
+  const { currentMa, voltage, isConstant } = analysis.measureBranch(led, drivePath);
+  if (currentMa > MAX_LED_CURRENT_MA) return createLedOvercurrentDiagnostic(network.netlist, path, currentMa);
+  return isConstant && -voltage > LED_FORWARD_VOLTAGE ? createReversedDiagnostic(network, led) : undefined;
+}
+
+function checkReversal(network: Network, led: Branch, darkLeds: Branch[]): Diagnostic | undefined {
+  if (!darkLeds.includes(led)) return undefined;
+  const routes = findLedRoutes(led, darkLeds);
+  if (!canLightLed(routes)) return undefined;
+  const drivePath = findDrivePath(routes);
+  return drivePath && getPathResistanceOhms(drivePath) === 0
+    ? createNoResistorDiagnostic(network.netlist, createCurrentPath(led, drivePath), true)
+    : createReversedDiagnostic(network, led);
+}
+
+/** Reports at most one of `led-no-resistor`, `led-overcurrent` and `led-reversed` for each LED. */
+export function checkLeds(analysis: StaticAnalysis): Diagnostic[] {
+  const leds = listLeds(analysis.network);
+  const routesByLed = leds.map((led) => findLedRoutes(led));
+  const darkLeds = leds.filter((_, index) => !canLightLed(routesByLed[index]));
+  return leds.flatMap((led, index) => {
+    const drivePath = findDrivePath(routesByLed[index]);
+    return (
+      (drivePath && checkForwardPath(analysis, led, drivePath)) ?? checkReversal(analysis.network, led, darkLeds) ?? []
+    );
+  });
+}
+
+/** Returns the current of each LED that has a series resistor, with its pin high and its buttons pressed. */
+export function estimateLedCurrents(schematic: Schematic): LedCurrentEstimate[] {
+  const analysis = new StaticAnalysis(buildNetwork(schematic));
+  return listLeds(analysis.network).flatMap((led) => {
+    const drivePath = findDrivePath(findLedRoutes(led));
+    if (!drivePath || getPathResistanceOhms(drivePath) === 0) return [];
+    const componentIds = createCurrentPath(led, drivePath).branches.map((branch) => branch.component.id);
+    return { ledId: led.component.id, currentMa: analysis.measureBranch(led, drivePath).currentMa, componentIds };
+  });
+}

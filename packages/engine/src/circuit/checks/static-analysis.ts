@@ -1,0 +1,74 @@
+import type { Diagnostic } from '../../diagnostics';
+import { isSupplyNode, type Branch, type Network, type NetworkNode } from '../network';
+import { getPartDefinition } from '../parts';
+import { listRouteBranches, type Route } from '../routes';
+import { FaultMonitor, SUPPLY_OVERLOAD_MA, type OperatingPoint } from '../solver/fault-monitor';
+import { createAnalysisInputs, NodalAnalysis } from '../solver/nodal-analysis';
+import { getDriveKeyWeight, PinDrive } from '../solver/pin-drive';
+import { createSolution } from '../solver/solution';
+import { splitNetwork } from '../solver/subcircuit';
+
+/** The routes from the two ends of a branch to the nodes that would drive current through it. */
+export interface DrivePath {
+  source: Route;
+  sink: Route;
+}
+
+export interface BranchMeasurement {
+  currentMa: number;
+  voltage: number;
+  /** Whether no pin or part input can change the measurement. */
+  isConstant: boolean;
+}
+
+/** Solves hypothetical states before a run. Variable resistors have their full resistance, the least harmful value. */
+export class StaticAnalysis {
+  readonly network: Network;
+  private readonly inputs = createAnalysisInputs();
+  private readonly pointsByBranch = new Map<Branch, OperatingPoint>();
+
+  constructor(network: Network) {
+    this.network = network;
+    for (const subcircuit of splitNetwork(network).filter(({ branches }) => branches.length > 0)) {
+      const point = { analysis: new NodalAnalysis(subcircuit, this.inputs), solution: createSolution(subcircuit) };
+      for (const branch of subcircuit.branches) this.pointsByBranch.set(branch, point);
+    }
+  }
+
+  /** Finds the shorts that exist with every pin an input and every button released. */
+  findShorts(): Diagnostic[] {
+    const diagnostics: Diagnostic[] = [];
+    const monitor = new FaultMonitor(this.network, (diagnostic) => diagnostics.push(diagnostic));
+    const points = [...new Set(this.pointsByBranch.values())];
+    let supplyCurrentMa = 0;
+    for (const { analysis, solution } of points) {
+      analysis.solveOperatingPoint(0, solution);
+      monitor.inspectResistiveCurrents(analysis);
+      supplyCurrentMa += solution.resistiveSupplyCurrentMa;
+    }
+    if (supplyCurrentMa > SUPPLY_OVERLOAD_MA) monitor.reportSupplyOverload(points, supplyCurrentMa);
+    return diagnostics;
+  }
+
+  /** Measures `branch` with the path's source pin high, its sink pin low, its buttons pressed, and all else idle. */
+  measureBranch(branch: Branch, { source, sink }: DrivePath): BranchMeasurement {
+    const { analysis, solution } = this.pointsByBranch.get(branch)!;
+    const { branches, ioPins } = analysis.subcircuit;
+    const getDriveDigit = (node: NetworkNode, drive: PinDrive): number =>
+      isSupplyNode(node) ? 0 : drive * getDriveKeyWeight(ioPins.indexOf(node.ioPins[0]));
+    for (const { element, component } of [source, sink].flatMap(listRouteBranches)) {
+      if (element.kind === 'switch') this.inputs.partInputs.set(component.id, 1);
+    }
+    analysis.solveOperatingPoint(
+      getDriveDigit(source.node, PinDrive.High) + getDriveDigit(sink.node, PinDrive.Low),
+      solution,
+    );
+    this.inputs.partInputs.clear();
+    const index = branches.indexOf(branch);
+    return {
+      currentMa: solution.branchCurrentsMa[index],
+      voltage: solution.voltages[analysis.fromNodes[index]] - solution.voltages[analysis.toNodes[index]],
+      isConstant: ioPins.length === 0 && branches.every(({ component }) => !getPartDefinition(component.type).input),
+    };
+  }
+}
