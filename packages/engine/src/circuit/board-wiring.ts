@@ -4,7 +4,7 @@ import { describeComponent, getPinMarking } from './descriptions';
 import { getJunctionId, getPinComponent, type Netlist } from './netlist';
 import { buildNetwork, isSupplyNode, type IoPin } from './network';
 import { getPartDefinition, IO_PIN_NAMES } from './parts';
-import { formatResistance } from './resistance';
+import { scaleResistance } from './resistance';
 import { findRoutes } from './routes';
 import { createPinId, parsePinId, type PartType, type PinId, type Schematic } from './schematic';
 
@@ -50,14 +50,14 @@ function describeConnection(netlist: Netlist, { componentId, partType, pinName, 
   const name = describeComponent(getPinComponent(netlist, createPinId(componentId, pinName)));
   const nameKey = name.messageKey;
   const pin = getPinMarking(pinName);
-  const resistance = formatResistance(seriesOhms);
+  const resistance = scaleResistance(seriesOhms);
   if (partType === 'uno') {
-    return createMessage(seriesOhms > 0 ? 'wiring.boardPinThroughResistor' : 'wiring.boardPin', { pin, resistance });
+    return createMessage(seriesOhms > 0 ? 'wiring.boardPinThroughResistor' : 'wiring.boardPin', { pin, ...resistance });
   }
   if (getPartDefinition(partType).elements.some((element) => element.kind === 'load')) {
     return createMessage('wiring.partPin', { nameKey, pin });
   }
-  return seriesOhms > 0 ? createMessage('wiring.throughResistor', { nameKey, resistance }) : name;
+  return seriesOhms > 0 ? createMessage('wiring.throughResistor', { nameKey, ...resistance }) : name;
 }
 
 /** Describes what is wired to each I/O pin, by pin number. Empty when the schematic has no board. */

@@ -2,14 +2,14 @@ import type { Message } from '../diagnostics';
 import { createMessage } from './circuit-message';
 import { getLedColor, getResistanceOhms, IO_PIN_NAMES } from './parts';
 import { getHoleColumn } from './parts/breadboard';
-import { formatResistance } from './resistance';
+import { scaleResistance } from './resistance';
 import type { Component } from './schematic';
 
 /** Names a component by its type and its most visible prop, such as "Red LED" or "220 Ω resistor". */
 export function describeComponent(component: Component): Message {
   if (component.type === 'led') return createMessage(`leds.${getLedColor(component)}`);
   if (component.type !== 'resistor') return createMessage(`parts.${component.type}.name`);
-  return createMessage('parts.resistor.withValue', { resistance: formatResistance(getResistanceOhms(component)) });
+  return createMessage('parts.resistor.withValue', scaleResistance(getResistanceOhms(component)));
 }
 
 /** Returns the text printed beside a pin: the board's three ground pins all read `GND`. */

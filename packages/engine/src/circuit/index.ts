@@ -1,8 +1,18 @@
-export { describeComponent, describePin } from './descriptions';
+export { describeComponent, describePin, getPinMarking } from './descriptions';
 export * from './edits';
 export * from './geometry';
 export * from './leg-contacts';
-export { buildNetlist, getNet, listConnectedPins, type Net, type Netlist } from './netlist';
+export {
+  buildNetlist,
+  findLegHole,
+  getNet,
+  getPinComponent,
+  listConnectedPins,
+  listJoinedPins,
+  listTerminalPins,
+  type Net,
+  type Netlist,
+} from './netlist';
 export * from './parts';
 export * from './resistance';
 export * from './schematic';

@@ -48,17 +48,23 @@ export function parseResistance(text: string): ResistanceResult {
     return createRefusal(values[0] < MIN_RESISTANCE_OHMS ? 'resistanceTooLow' : 'resistanceTooHigh');
   }
   if (validValues.length > 1) {
-    const [first, second] = validValues.map((value) => formatResistance(value));
-    return createRefusal('resistanceAmbiguous', { first, second });
+    return createRefusal('resistanceAmbiguous', { largerOhms: validValues[0], smallerOhms: validValues[1] });
   }
   return { ok: true, resistanceOhms: validValues[0] };
 }
 
-/** Formats with at most two decimals, so that `parseResistance` never finds the result ambiguous. */
-export function formatResistance(resistanceOhms: number, locale = 'en'): string {
+/**
+ * Returns the message params for a resistance, which the translation formats in the user's locale. At most two decimals
+ * remain, so that `parseResistance` never finds the text ambiguous.
+ */
+export function scaleResistance(resistanceOhms: number): { resistance: number; unit: string } {
   const [divisor, unit] = resistanceOhms >= 999_995 ? [1e6, 'MΩ'] : resistanceOhms >= 999.995 ? [1e3, 'kΩ'] : [1, 'Ω'];
-  const numberText = String(Number((resistanceOhms / divisor).toFixed(2)));
-  return `${locale.startsWith('es') ? numberText.replace('.', ',') : numberText} ${unit}`;
+  return { resistance: Number((resistanceOhms / divisor).toFixed(2)), unit };
+}
+
+export function formatResistance(resistanceOhms: number, locale = 'en'): string {
+  const { resistance, unit } = scaleResistance(resistanceOhms);
+  return `${locale.startsWith('es') ? String(resistance).replace('.', ',') : resistance} ${unit}`;
 }
 
 /** Returns the four-band colour code: two significant digits, the multiplier and 5% tolerance. */

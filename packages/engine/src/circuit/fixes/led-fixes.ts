@@ -5,13 +5,13 @@ import { buildNetlist, findLegHole, listTerminalPins } from '../netlist';
 import { buildNetwork, isSourceNode } from '../network';
 import { getResistanceOhms } from '../parts';
 import { DEFAULT_RESISTANCE_OHMS } from '../parts/resistor';
-import { formatResistance } from '../resistance';
+import { scaleResistance } from '../resistance';
 import { findComponent, type Component, type Rotation, type Schematic } from '../schematic';
 import { createProposal, createSwapStep, type FixProposal, type FixStep } from './fix-steps';
 import { insertResistor } from './insert-resistor';
 
 const OPPOSITE_ROTATIONS: Record<Rotation, Rotation> = { 0: 180, 90: 270, 180: 0, 270: 90 };
-const LABEL_PARAMS = { resistance: formatResistance(DEFAULT_RESISTANCE_OHMS) };
+const LABEL_PARAMS = scaleResistance(DEFAULT_RESISTANCE_OHMS);
 
 /** Exchanges the LED's wires. A plugged LED is also rotated so that its legs exchange holes. */
 function planReversal(schematic: Schematic, led: Component): FixStep[] {
