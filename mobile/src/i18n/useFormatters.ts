@@ -25,6 +25,8 @@ interface Formatters {
   formatMessage: (message: Message) => string;
   /** Formats `value` with exactly `fractionDigits` decimals, or with up to three when that is omitted. */
   formatNumber: (value: number, fractionDigits?: number) => string;
+  /** Formats a virtual time, such as "4.2 s". */
+  formatSeconds: (timeMs: number) => string;
   /** Formats a past time, such as "2 minutes ago". */
   formatTimeAgo: (time: string | number) => string;
 }
@@ -37,6 +39,7 @@ export function useFormatters(): Formatters {
     () => ({
       formatMessage: ({ messageKey, params }) => t(messageKey, { ...params }),
       formatNumber: (value, fractionDigits) => getNumberFormat(language, fractionDigits).format(value),
+      formatSeconds: (timeMs) => `${getNumberFormat(language, 1).format(timeMs / 1000)} s`,
       formatTimeAgo: (time) =>
         Date.now() - new Date(time).getTime() < MINUTE_MS
           ? t('justNow')
