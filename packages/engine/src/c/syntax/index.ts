@@ -3,3 +3,4 @@ export { findClosestName } from './closest-name';
 export type * from './environment';
 export * from './highlighting';
 export * from './parse-translation-unit';
+export { OPERATOR_ALIASES } from './lexer/keywords';

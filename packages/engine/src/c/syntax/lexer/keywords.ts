@@ -30,6 +30,8 @@ export const UNSUPPORTED_KEYWORDS: ReadonlyMap<string, UnsupportedFeature> = new
   ['catch', 'exceptions'],
   ['throw', 'exceptions'],
   ['asm', 'assembly'],
+  // A library defines a name as this keyword to have it refused by that name.
+  ['__builtin_unsupported', 'keyword'],
   ...'dynamic_cast typeid alignas alignof thread_local wchar_t char16_t char32_t'
     .concat(' _Alignas _Alignof _Atomic _Complex _Generic _Thread_local __int128 __int24 __uint24')
     .split(' ')

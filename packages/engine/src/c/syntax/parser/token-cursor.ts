@@ -145,6 +145,7 @@ export class TokenCursor {
   private createUnsupportedKeywordError(): ParseError | undefined {
     const { token } = this;
     const feature = token.kind === 'keyword' ? UNSUPPORTED_KEYWORDS.get(token.text) : undefined;
-    return feature && new ParseError(`unsupported.${feature}`, token, { name: token.text });
+    const name = token.macro?.isPredefined ? token.macro.name : token.text;
+    return feature && new ParseError(`unsupported.${feature}`, token, { name });
   }
 }

@@ -1,0 +1,43 @@
+import type { Library, ProfileName, StandardStreams } from '../native-library';
+import { CTYPE_LIBRARY } from './headers/ctype';
+import { ERRNO_LIBRARY } from './headers/errno';
+import { createLanguageSupportLibraries } from './headers/language-support';
+import { createMathLibrary } from './headers/math';
+import { createNumericLimitLibraries } from './headers/numeric-limits';
+import { PGMSPACE_LIBRARY } from './headers/pgmspace';
+import { AVR_STDIO_LIBRARY, HOSTED_STDIO_LIBRARY } from './headers/stdio';
+import { AVR_STDLIB_LIBRARIES, HOSTED_STDLIB_LIBRARIES } from './headers/stdlib';
+import { AVR_STRING_LIBRARY, STRING_LIBRARY } from './headers/string';
+import { HOSTED_TIME_LIBRARIES } from './headers/time';
+
+export { formatAvrFixed } from './formatting/avr-float-format';
+export { parseAvrFloat, parseAvrLong } from './formatting/number-parsing';
+export { generateAvrRandom, seedAvrRandom } from './random';
+
+function createCommonLibraries(profile: ProfileName): Library<unknown>[] {
+  return [
+    ...createLanguageSupportLibraries(profile),
+    ...createNumericLimitLibraries(profile),
+    createMathLibrary(profile),
+    CTYPE_LIBRARY,
+    ERRNO_LIBRARY,
+    STRING_LIBRARY,
+  ];
+}
+
+/** The C library of a `main` program, which behaves as glibc does. */
+export const HOSTED_LIBRARIES: Library<StandardStreams>[] = [
+  ...createCommonLibraries('hosted'),
+  ...HOSTED_STDLIB_LIBRARIES,
+  ...HOSTED_TIME_LIBRARIES,
+  HOSTED_STDIO_LIBRARY,
+];
+
+/** The C library of a sketch, which behaves as avr-libc does. */
+export const AVR_LIBRARIES: Library<unknown>[] = [
+  ...createCommonLibraries('sketch'),
+  ...AVR_STDLIB_LIBRARIES,
+  AVR_STDIO_LIBRARY,
+  AVR_STRING_LIBRARY,
+  PGMSPACE_LIBRARY,
+];
