@@ -1,4 +1,4 @@
 export type * from './frame';
-export type * from './program';
+export * from './program';
 export * from './trace';
 export type * from './types';

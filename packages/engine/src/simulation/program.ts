@@ -1,4 +1,4 @@
-import type { BlockProgram } from '../blocks';
+import { generateSketch, type BlockProgram } from '../blocks';
 import type { Schematic } from '../circuit';
 
 /** Either `blocks` with the `generatedC` derived from them, or a typed `source`. */
@@ -12,4 +12,8 @@ export interface Circuit extends Schematic {
   formatVersion: number;
   title: string;
   program: Program;
+}
+
+export function createProgram(blocks: BlockProgram): Program {
+  return { blocks, generatedC: generateSketch(blocks).source };
 }
