@@ -2,7 +2,7 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { Pressable, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from './IconButton';
@@ -18,6 +18,8 @@ export interface PanelProps extends ViewProps {
   trailing?: ReactNode;
   /** Adds a close button beside the title. A downward swipe on the header calls it too. */
   onClose?: () => void;
+  /** False makes the handle the close button, for a header with no room for one. */
+  hasCloseButton?: boolean;
   contentClassName?: string;
 }
 
@@ -28,6 +30,7 @@ export function Panel({
   leading,
   trailing,
   onClose,
+  hasCloseButton = true,
   className,
   contentClassName,
   style,
@@ -43,6 +46,8 @@ export function Panel({
       if (translationY > 0) onClose?.();
     });
 
+  const handle = <View className="my-1.5 h-1 w-9 self-center rounded-full bg-track" />;
+
   return (
     <View
       className={mergeClasses('shrink rounded-t-card bg-card', className)}
@@ -51,7 +56,18 @@ export function Panel({
     >
       <GestureDetector gesture={swipeDown}>
         <View collapsable={false}>
-          <View className="my-1.5 h-1 w-9 self-center rounded-full bg-track" />
+          {onClose && !hasCloseButton ? (
+            <Pressable
+              role="button"
+              aria-label={t('actions.close')}
+              className="-mt-7 w-16 self-center pt-7"
+              onPress={onClose}
+            >
+              {handle}
+            </Pressable>
+          ) : (
+            handle
+          )}
           {title !== undefined && (
             <View className="min-h-11 flex-row items-center gap-2 px-4 pb-2">
               {leading}
@@ -62,7 +78,7 @@ export function Panel({
                 {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
               </View>
               {trailing}
-              {onClose && <IconButton icon="x" label={t('actions.close')} onPress={onClose} />}
+              {onClose && hasCloseButton && <IconButton icon="x" label={t('actions.close')} onPress={onClose} />}
             </View>
           )}
         </View>
