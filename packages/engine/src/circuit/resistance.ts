@@ -57,14 +57,15 @@ export function parseResistance(text: string): ResistanceResult {
  * Returns the message params for a resistance, which the translation formats in the user's locale. At most two decimals
  * remain, so that `parseResistance` never finds the text ambiguous.
  */
-export function scaleResistance(resistanceOhms: number): { resistance: number; unit: string } {
-  const [divisor, unit] = resistanceOhms >= 999_995 ? [1e6, 'MΩ'] : resistanceOhms >= 999.995 ? [1e3, 'kΩ'] : [1, 'Ω'];
-  return { resistance: Number((resistanceOhms / divisor).toFixed(2)), unit };
+export function scaleResistance(resistanceOhms: number): { resistance: number; resistanceUnit: string } {
+  const [divisor, resistanceUnit] =
+    resistanceOhms >= 999_995 ? [1e6, 'MΩ'] : resistanceOhms >= 999.995 ? [1e3, 'kΩ'] : [1, 'Ω'];
+  return { resistance: Number((resistanceOhms / divisor).toFixed(2)), resistanceUnit };
 }
 
 export function formatResistance(resistanceOhms: number, locale = 'en'): string {
-  const { resistance, unit } = scaleResistance(resistanceOhms);
-  return `${locale.startsWith('es') ? String(resistance).replace('.', ',') : resistance} ${unit}`;
+  const { resistance, resistanceUnit } = scaleResistance(resistanceOhms);
+  return `${locale.startsWith('es') ? String(resistance).replace('.', ',') : resistance} ${resistanceUnit}`;
 }
 
 /** Returns the four-band colour code: two significant digits, the multiplier and 5% tolerance. */

@@ -1,0 +1,134 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import type { Diagnostic } from '../../diagnostics';
+import {
+  areRectsOverlapping,
+  checkCircuit,
+  CircuitSolver,
+  estimateLedCurrents,
+  findCircuitFixes,
+  findLegContacts,
+  findPluggedComponentIds,
+  getComponentBounds,
+  PinDrive,
+  rotateComponent,
+  validateSchematic,
+  type Schematic,
+} from '..';
+import { applyEdits, buildSchematic, editSequenceArbitrary, schematicArbitrary, unwrapEdit } from '../testing';
+import { FAULTY_CIRCUITS } from '../testing/check-cases';
+
+function applyFirstFix(schematic: Schematic) {
+  return findCircuitFixes(schematic, checkCircuit(schematic)[0])[0].schematic;
+}
+
+function collectRunDiagnostics(schematic: Schematic) {
+  const diagnostics: Diagnostic[] = [];
+  const solver = new CircuitSolver(schematic, {
+    inputs: { p: 0 },
+    onDiagnostic: (diagnostic) => diagnostics.push(diagnostic),
+  });
+  solver.setPinDrive(13, PinDrive.High);
+  return diagnostics;
+}
+
+describe('findCircuitFixes', () => {
+  it.each(Object.entries(FAULTY_CIRCUITS))('offers only a certain fix: %s', (_name, { schematic, expectedFix }) => {
+    const labelKeys = findCircuitFixes(schematic, checkCircuit(schematic)[0]).map((fix) => fix.label.messageKey);
+    expect(labelKeys).toEqual(expectedFix ? [`circuit:fixes.${expectedFix}`] : []);
+  });
+
+  it.each([
+    'LED from a pin to ground',
+    'plugged LED with no resistor',
+    'LED across the rails',
+    'reversed LED with no resistor',
+    '149 Ω',
+    'reversed plugged LED',
+    'reversed sinking LED',
+    'unbridged centre gap',
+    'ground on the other rail',
+  ])('leaves the LED at 13.6 mA: %s', (caseName) => {
+    const fixed = applyFirstFix(FAULTY_CIRCUITS[caseName].schematic);
+    expect(checkCircuit(fixed)).toEqual([]);
+    expect(estimateLedCurrents(fixed)[0].currentMa).toBeCloseTo(13.636, 3);
+  });
+
+  it('plugs the resistor into free holes of a breadboard at any rotation', () => {
+    let { schematic } = FAULTY_CIRCUITS['plugged LED with no resistor'];
+    for (let turnCount = 0; turnCount < 4; turnCount++) {
+      schematic = unwrapEdit(rotateComponent(schematic, 'b'));
+      const fixed = applyFirstFix(schematic);
+      const usedPinIds = [
+        ...findLegContacts(fixed).map((contact) => contact.holePinId),
+        ...fixed.wires.flatMap((wire) => [wire.fromPin, wire.toPin]),
+      ];
+      const [ledBounds, resistorBounds] = fixed.components.slice(2).map(getComponentBounds);
+      expect(findPluggedComponentIds(fixed, 'b')).toEqual(['d', 'r1']);
+      expect(new Set(usedPinIds).size).toBe(8);
+      expect(areRectsOverlapping(ledBounds, resistorBounds)).toBe(false);
+    }
+  });
+
+  it('takes power from a rail that carries it', () => {
+    const fixed = applyFirstFix(FAULTY_CIRCUITS['plugged sensor without supply'].schematic);
+    expect(fixed.wires.at(-1)).toMatchObject({ fromPin: 'b:bp4', toPin: 'b:e5' });
+  });
+
+  it('removes the wire that contradicts the rail marking', () => {
+    expect(applyFirstFix(FAULTY_CIRCUITS['ground wired to a + rail'].schematic).wires).toMatchObject([
+      { fromPin: 'uno:5V' },
+    ]);
+  });
+
+  it('adds a board clear of the other parts', () => {
+    const { components } = applyFirstFix({
+      components: buildSchematic({ b: 'breadboard' }).components.slice(1),
+      wires: [],
+    });
+    expect(components[1]).toMatchObject({ id: 'uno', type: 'uno' });
+    expect(areRectsOverlapping(getComponentBounds(components[0]), getComponentBounds(components[1]))).toBe(false);
+  });
+
+  it.each([
+    [
+      'led-no-resistor',
+      buildSchematic({ p: 'potentiometer', d: 'led' }, 'uno:13-p:1 p:wiper-d:anode d:cathode-uno:GND1'),
+    ],
+    ['pin-overcurrent', buildSchematic({ r: 47 }, 'uno:13-r:1 r:2-uno:GND1')],
+    ['short-circuit', buildSchematic({}, 'uno:13-uno:GND1')],
+  ])('fixes a %s that arises during a run', (code, schematic) => {
+    const [diagnostic] = collectRunDiagnostics(schematic);
+    expect(diagnostic.code).toBe(code);
+    expect(collectRunDiagnostics(findCircuitFixes(schematic, diagnostic)[0].schematic)).toEqual([]);
+  });
+
+  it('offers no resistor at the component limit, or for a diagnostic about a deleted part', () => {
+    const spares = Object.fromEntries(Array.from({ length: 58 }, (_, index) => [`spare${index}`, 220]));
+    const schematic = buildSchematic({ d: 'led', ...spares }, 'uno:13-d:anode d:cathode-uno:GND1');
+    const [diagnostic] = checkCircuit(schematic);
+    expect(findCircuitFixes(schematic, diagnostic)).toEqual([]);
+    expect(findCircuitFixes(buildSchematic(), diagnostic)).toEqual([]);
+  });
+
+  it('removes its diagnostic and keeps the schematic valid, on random circuits', () => {
+    const editedSchematics = editSequenceArbitrary.map((edits) =>
+      applyEdits(edits, FAULTY_CIRCUITS['plugged LED with no resistor'].schematic),
+    );
+    let fixCount = 0;
+    const property = fc.property(fc.oneof(schematicArbitrary, editedSchematics), (schematic) => {
+      const original = structuredClone(schematic);
+      for (const diagnostic of checkCircuit(schematic)) {
+        for (const fix of findCircuitFixes(schematic, diagnostic)) {
+          fixCount++;
+          const remaining = checkCircuit(fix.schematic).map(({ code, componentIds }) => [code, componentIds?.[0]]);
+          expect(remaining).not.toContainEqual([diagnostic.code, diagnostic.componentIds?.[0]]);
+          expect(validateSchematic(fix.schematic)).toEqual([]);
+        }
+      }
+      expect(schematic).toEqual(original);
+    });
+    fc.assert(property, { seed: 8, numRuns: 300 });
+    expect(fixCount).toBeGreaterThan(100);
+  });
+});
