@@ -11,7 +11,7 @@ import type { ProbeTarget } from '../simulation';
 import { getBodyBounds, getOutlineBounds, isBoardType, listPinNames } from './part-shapes';
 import { getDistanceToPolyline } from './polyline';
 import { getDistanceToRect } from './rects';
-import type { SchematicLayout } from './schematic-layout';
+import type { ElementIds, SchematicLayout } from './schematic-layout';
 
 export type CanvasTarget = ProbeTarget;
 
@@ -132,4 +132,9 @@ export function findDraggedComponent(layout: SchematicLayout, point: Point, radi
     .filter((component) => !isBoardType(component.type))
     .map((component) => ({ target: component, score: getDistanceToRect(point, getOutlineBounds(component)) }));
   return findBestTarget(candidates.filter(({ score }) => score <= radius)) ?? findBoardAt(layout, point);
+}
+
+export function listTargetIds(target: CanvasTarget): ElementIds {
+  if (target.kind === 'component') return { componentIds: [target.componentId] };
+  return target.kind === 'pin' ? { pinIds: [target.pinId] } : { wireIds: [target.wireId] };
 }

@@ -5,41 +5,45 @@ import {
   getPinPosition,
   parsePinId,
   type Component,
+  type PartType,
   type PinId,
   type Rect,
   type Schematic,
 } from '../circuit';
-import { isBoardType, listPinNames } from './part-shapes';
+import { listPinNames } from './part-shapes';
 import { getEnclosingRect } from './rects';
 
-/** Lists a part's pins from left to right, and a board's row by row, as in its unrotated drawing. */
-export function listPinsInDrawingOrder(component: Component): string[] {
-  const { pins } = getPartDefinition(component.type);
-  const rowWeight = isBoardType(component.type) ? 1 : 0;
-  return listPinNames(component).sort(
-    (first, second) => rowWeight * (pins[first].y - pins[second].y) || pins[first].x - pins[second].x,
+/** Groups a part's pins into the rows of its unrotated drawing, from top to bottom and from left to right. */
+export function listPinRows(type: PartType): string[][] {
+  const pins = Object.entries(getPartDefinition(type).pins).sort(
+    ([, first], [, second]) => first.y - second.y || first.x - second.x,
   );
+  const rowCoordinates = [...new Set(pins.map(([, { y }]) => y))];
+  return rowCoordinates.map((rowY) => pins.filter(([, { y }]) => y === rowY).map(([name]) => name));
 }
 
-/**
- * Lists up to `count` pins around `pinName`, itself included, in their order on the screen. On a board they are those
- * of its row or column in the unrotated drawing.
- */
-export function listNeighborPins(
-  component: Component,
-  pinName: string,
-  count: number,
-  line: 'row' | 'column' = 'row',
-): string[] {
-  const { pins } = getPartDefinition(component.type);
-  const coordinate = line === 'row' ? 'y' : 'x';
-  const pinNames = listPinNames(component)
-    .filter((name) => !isBoardType(component.type) || pins[name][coordinate] === pins[pinName][coordinate])
+function sortByScreenPosition(component: Component, pinNames: readonly string[]): string[] {
+  return pinNames
     .map((name) => ({ name, ...getPinPosition(component, name) }))
     .sort((first, second) => first.x - second.x || first.y - second.y)
     .map(({ name }) => name);
-  const startIndex = Math.max(0, Math.min(pinNames.indexOf(pinName) - (count >> 1), pinNames.length - count));
-  return pinNames.slice(startIndex, startIndex + count);
+}
+
+/**
+ * Lists the pins that a tap on `pinName` may have meant, itself included, in their order on the screen: all of a
+ * small part's, five along a header, or a hole with its neighbours in its row and its column.
+ */
+export function listNeighborPins(component: Component, pinName: string): string[] {
+  const { pins } = getPartDefinition(component.type);
+  const listPinsInLine = (coordinate: 'x' | 'y', count: number): string[] => {
+    const isInLine = (name: string): boolean => pins[name][coordinate] === pins[pinName][coordinate];
+    const line = sortByScreenPosition(component, listPinNames(component).filter(isInLine));
+    const startIndex = Math.max(0, Math.min(line.indexOf(pinName) - (count >> 1), line.length - count));
+    return line.slice(startIndex, startIndex + count);
+  };
+  if (component.type === 'uno') return listPinsInLine('y', 5);
+  if (component.type !== 'breadboard') return sortByScreenPosition(component, listPinNames(component));
+  return sortByScreenPosition(component, [...new Set([...listPinsInLine('y', 3), ...listPinsInLine('x', 3)])]);
 }
 
 /** Returns the centre line of each breadboard strip that holds one of `pinIds`, which are holes or plugged legs. */

@@ -1,5 +1,6 @@
 import {
   buildNetlist,
+  findComponent,
   getComponentBounds,
   getPinPosition,
   hasPin,
@@ -50,20 +51,20 @@ export function createLayout(schematic: Schematic, previous?: SchematicLayout): 
   return { schematic, netlist, routes, wireColors: assignWireColors(schematic, netlist), bounds };
 }
 
-export function locatePin({ netlist }: SchematicLayout, pinId: PinId): PinLocation | undefined {
+export function locatePin(schematic: Schematic, pinId: PinId): PinLocation | undefined {
   const { componentId, pinName } = parsePinId(pinId);
-  const component = netlist.componentsById.get(componentId);
+  const component = findComponent(schematic, componentId);
   if (!component || !hasPin(component.type, pinName)) return undefined;
   return { component, pinName, position: getPinPosition(component, pinName) };
 }
 
-/** Returns the bounds of the elements that exist in `layout`, or null if none does. */
-export function getElementBounds(layout: SchematicLayout, elementIds: ElementIds): Rect | null {
+/** Returns the bounds of the elements that exist in the schematic, or null if none does. */
+export function getElementBounds({ schematic, routes }: RoutedSchematic, elementIds: ElementIds): Rect | null {
   const { componentIds = [], pinIds = [], wireIds = [] } = elementIds;
   const shapes = [
-    ...componentIds.flatMap((id) => layout.netlist.componentsById.get(id) ?? []).map(getOutlineBounds),
-    ...pinIds.flatMap((id) => locatePin(layout, id)?.position ?? []),
-    ...wireIds.flatMap((id) => layout.routes.get(id)?.bounds ?? []),
+    ...componentIds.flatMap((id) => findComponent(schematic, id) ?? []).map(getOutlineBounds),
+    ...pinIds.flatMap((id) => locatePin(schematic, id)?.position ?? []),
+    ...wireIds.flatMap((id) => routes.get(id)?.bounds ?? []),
   ];
   return shapes.length > 0 ? getEnclosingRect(shapes) : null;
 }

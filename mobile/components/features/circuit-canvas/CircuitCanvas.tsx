@@ -1,0 +1,135 @@
+import type { Schematic, Size } from '@blinkbench/engine/circuit';
+import {
+  convertToCanvasPoint,
+  convertToCanvasRect,
+  findTapTarget,
+  getDistanceToRect,
+  getRectCenter,
+  zoomViewport,
+  type CanvasTarget,
+} from '@blinkbench/engine/layout';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useImperativeHandle, useLayoutEffect, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { Bubbles } from './controls/Bubbles';
+import { PartControls } from './controls/PartControls';
+import { MeasuredView } from './MeasuredView';
+import { useSceneLayers } from './scene/useSceneLayers';
+import type { CanvasGestureHandlers, CanvasHighlight, CircuitCanvasHandle, LiveCircuit } from './types';
+import { useSchematicLayout } from './useSchematicLayout';
+import { createCanvasGestures } from './viewport/canvas-gestures';
+import { fitCircuit, getVisibleArea } from './viewport/framing';
+import { useAnimatedViewport } from './viewport/useAnimatedViewport';
+import { useBrowserEvents } from './viewport/useBrowserEvents';
+import { useViewportController } from './viewport/useViewportController';
+import { ViewButtons } from './viewport/ViewButtons';
+import { ViewportLayers } from './viewport/ViewportLayers';
+
+/** The state of a gesture in progress. It is drawn, but never moves the view. */
+export interface CanvasPreview {
+  /** The schematic as it would be if the dragged part were dropped now. */
+  schematic?: Schematic;
+  highlight: CanvasHighlight;
+}
+
+export interface CircuitCanvasProps {
+  schematic: Schematic;
+  live?: LiveCircuit;
+  highlight?: CanvasHighlight;
+  /** Pixels at the bottom that a panel covers. The circuit is framed above them. */
+  bottomInset?: number;
+  /** Fixes the view, so that the page scrolls through it. Buttons and knobs still work. */
+  isFigure?: boolean;
+  onTapTarget?: (target: CanvasTarget | null) => void;
+  /** Called when a keyboard or a screen reader activates a part. Its identity should be stable. */
+  onActivatePart?: (componentId: string) => void;
+  /** The editor's gestures, which replace `onTapTarget`. */
+  editGestures?: CanvasGestureHandlers;
+  preview?: CanvasPreview;
+  ref?: Ref<CircuitCanvasHandle>;
+}
+
+function CanvasContent({
+  size,
+  schematic,
+  live,
+  highlight,
+  bottomInset = 0,
+  isFigure = false,
+  onTapTarget,
+  onActivatePart,
+  editGestures,
+  preview,
+  ref,
+}: CircuitCanvasProps & { size: Size }): ReactElement {
+  const layout = useSchematicLayout(schematic);
+  const isWideLayout = useIsWideLayout();
+  const isLive = live !== undefined;
+  const isEditable = editGestures !== undefined;
+  const framing = useMemo(
+    () => ({ layout, size, bottomInset, highlight, isLive, isEditable, isFigure }),
+    [layout, size, bottomInset, highlight, isLive, isEditable, isFigure],
+  );
+  const controller = useViewportController(framing);
+  const animatedViewport = useAnimatedViewport(controller);
+  const shownHighlight = preview?.highlight ?? highlight;
+  const layers = useSceneLayers({ layout, live, preview: preview?.schematic, highlight: shownHighlight });
+
+  const gestureViewRef = useRef<View>(null);
+  useBrowserEvents(gestureViewRef, controller, !isFigure);
+  const { gesture, setHandlers } = useMemo(() => createCanvasGestures(controller, isFigure), [controller, isFigure]);
+  useLayoutEffect(() => {
+    setHandlers(editGestures ?? { onTap: ({ point, radius }) => onTapTarget?.(findTapTarget(layout, point, radius)) });
+  });
+
+  const visibleArea = getVisibleArea(framing);
+  const fitView = (): void => controller.animateTo(fitCircuit(framing), false);
+  const zoomView = (factor: number): void =>
+    controller.animateTo(zoomViewport(controller.target, getRectCenter(visibleArea), factor), true);
+  useImperativeHandle(ref, () => ({
+    fitView,
+    getVisibleRect: () => convertToCanvasRect(controller.target, visibleArea),
+    findCanvasPoint: (viewPoint) =>
+      getDistanceToRect(viewPoint, visibleArea) > 0
+        ? null
+        : convertToCanvasPoint(controller.store.getState(), viewPoint),
+  }));
+
+  // On a phone, the top bar holds the fit button during a run.
+  const hasViewButtons = !isFigure && layout.bounds !== null && (isWideLayout || !isLive);
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction={isFigure ? 'pan-y' : 'none'}>
+        <View ref={gestureViewRef} collapsable={false} className="absolute inset-0">
+          <ViewportLayers controller={controller} animatedViewport={animatedViewport} size={size} {...layers}>
+            <PartControls components={layout.schematic.components} live={live} onActivate={onActivatePart} />
+          </ViewportLayers>
+        </View>
+      </GestureDetector>
+      <Bubbles
+        layout={layout}
+        highlight={shownHighlight}
+        live={live}
+        animatedViewport={animatedViewport}
+        viewWidth={size.width}
+      />
+      {hasViewButtons && (
+        <ViewButtons bottomInset={bottomInset} hasZoomButtons={isWideLayout} onZoom={zoomView} onFit={fitView} />
+      )}
+    </>
+  );
+}
+
+/** Draws a circuit, at rest or live, with pan and zoom. It fills its parent. */
+export function CircuitCanvas(props: CircuitCanvasProps): ReactElement {
+  const { t } = useTranslation('circuitCanvas');
+  return (
+    // A browser scrolls an `overflow: hidden` element to show a focused child, which would shift the drawing.
+    <MeasuredView role="group" aria-label={t('canvas')} className="flex-1 overflow-hidden bg-canvas web:overflow-clip">
+      {(size) => <CanvasContent {...props} size={size} />}
+    </MeasuredView>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Schematic, Size } from '@blinkbench/engine/circuit';
+import { expandRect, fitViewport } from '@blinkbench/engine/layout';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MeasuredView } from './MeasuredView';
+import { Scene } from './scene/Scene';
+import { SvgLayer } from './scene/SvgLayer';
+import { useSchematicLayout } from './useSchematicLayout';
+
+const PADDING_PX = 10;
+const MAX_SCALE = 0.8;
+
+function ThumbnailDrawing({ schematic, size }: { schematic: Schematic; size: Size }): ReactElement {
+  const layout = useSchematicLayout(schematic);
+  const area = expandRect({ x: 0, y: 0, ...size }, -PADDING_PX);
+  return (
+    <View className="absolute">
+      <SvgLayer size={size} viewport={fitViewport(layout.bounds ?? area, area, MAX_SCALE)} hasGrid>
+        <Scene layout={layout} />
+      </SvgLayer>
+    </View>
+  );
+}
+
+/** A decorative picture of a circuit on a transparent background. It fills its parent. */
+export const CircuitThumbnail = memo(function CircuitThumbnail({ schematic }: { schematic: Schematic }): ReactElement {
+  return (
+    <MeasuredView aria-hidden className="pointer-events-none flex-1 self-stretch overflow-hidden">
+      {(size) => <ThumbnailDrawing schematic={schematic} size={size} />}
+    </MeasuredView>
+  );
+});

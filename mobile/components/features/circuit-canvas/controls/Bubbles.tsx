@@ -1,0 +1,91 @@
+import type { Component } from '@blinkbench/engine/circuit';
+import { expandRect, getOutlineBounds, type SchematicLayout } from '@blinkbench/engine/layout';
+import { Icon, Text } from '@blinkbench/mobile/components/ui';
+import { useTheme } from '@blinkbench/mobile/src/theme';
+import { memo, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { HIGHLIGHT_STYLES } from '../highlight-styles';
+import type { CanvasHighlight, LiveCircuit } from '../types';
+import { usePartState } from '../usePartState';
+import { usePartText } from '../usePartText';
+import { getHighlightAnchor } from '../viewport/framing';
+import { CanvasBubble, type BubbleViewProps } from './CanvasBubble';
+import { hasReadout } from './readouts';
+
+/** More bubbles than this would cover the circuit. */
+const MAX_READOUT_COUNT = 6;
+/** Clears the highlight's outline, in canvas units. */
+const ANCHOR_MARGIN = 7;
+
+interface ReadoutProps {
+  component: Component;
+  live: LiveCircuit;
+}
+
+function ReadoutText({ component, live }: ReadoutProps): ReactElement {
+  const readout = usePartState(live, component.id, usePartText().formatReadout);
+  return (
+    <Text variant="mono" aria-hidden className="px-2.5 py-1 font-mono-bold text-caption text-white">
+      {readout}
+    </Text>
+  );
+}
+
+const ReadoutBubble = memo(function ReadoutBubble({
+  component,
+  live,
+  ...viewProps
+}: BubbleViewProps & ReadoutProps): ReactElement | null {
+  const { formatReadout } = usePartText();
+  const isShown = usePartState(live, component.id, (state) => formatReadout(state) !== undefined);
+  if (!isShown) return null;
+  return (
+    <CanvasBubble anchor={getOutlineBounds(component)} color="codeRaised" {...viewProps}>
+      <ReadoutText component={component} live={live} />
+    </CanvasBubble>
+  );
+});
+
+function HighlightBubble({
+  layout,
+  highlight,
+  ...viewProps
+}: BubbleViewProps & { layout: SchematicLayout; highlight: CanvasHighlight }): ReactElement | null {
+  const { colors } = useTheme();
+  const anchor = useMemo(() => getHighlightAnchor(layout, highlight), [layout, highlight]);
+  const { bubbleColor, inkColor, icon } = HIGHLIGHT_STYLES[highlight.tone];
+  if (!anchor || !highlight.label) return null;
+  return (
+    <CanvasBubble anchor={expandRect(anchor, ANCHOR_MARGIN)} color={bubbleColor} {...viewProps}>
+      <View className="flex-row items-center gap-1.5 px-3 py-1.5">
+        {icon && <Icon name={icon} size={15} color={inkColor} />}
+        <Text variant="label" className="shrink" style={{ color: colors[inkColor] }}>
+          {highlight.label}
+        </Text>
+      </View>
+    </CanvasBubble>
+  );
+}
+
+interface BubblesProps extends BubbleViewProps {
+  layout: SchematicLayout;
+  highlight?: CanvasHighlight;
+  live?: LiveCircuit;
+}
+
+/** The values of live parts, and the highlight's label. */
+export function Bubbles({ layout, highlight, live, ...viewProps }: BubblesProps): ReactElement {
+  const labelledId = highlight?.label ? highlight.componentIds?.[0] : undefined;
+  return (
+    <>
+      {live &&
+        layout.schematic.components
+          .filter(({ type }) => hasReadout(type))
+          .slice(0, MAX_READOUT_COUNT)
+          .filter(({ id }) => id !== labelledId)
+          .map((component) => <ReadoutBubble key={component.id} component={component} live={live} {...viewProps} />)}
+      {highlight && <HighlightBubble layout={layout} highlight={highlight} {...viewProps} />}
+    </>
+  );
+}

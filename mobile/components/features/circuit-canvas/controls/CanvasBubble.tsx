@@ -1,0 +1,83 @@
+import type { Rect, Size } from '@blinkbench/engine/circuit';
+import type { Viewport } from '@blinkbench/engine/layout';
+import { SHADOWS, useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+const ARROW_SIZE = 10;
+const ARROW_GAP = 7;
+const EDGE_MARGIN = 4;
+/** Keeps the arrow off the bubble's rounded corners. */
+const ARROW_INSET = 14;
+
+const styles = StyleSheet.create({
+  bubble: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  arrow: {
+    position: 'absolute',
+    left: -ARROW_SIZE / 2,
+    top: -ARROW_SIZE / 2,
+    width: ARROW_SIZE,
+    height: ARROW_SIZE,
+    borderRadius: 2,
+  },
+});
+
+export interface BubbleViewProps {
+  animatedViewport: SharedValue<Viewport>;
+  viewWidth: number;
+}
+
+interface CanvasBubbleProps extends PropsWithChildren<BubbleViewProps> {
+  /** What the bubble points at, in canvas units. */
+  anchor: Rect;
+  color: ColorName;
+}
+
+/** A bubble of constant size that follows its anchor: above it, or below it at the top edge of the view. */
+export function CanvasBubble({
+  anchor,
+  color,
+  animatedViewport,
+  viewWidth,
+  children,
+}: CanvasBubbleProps): ReactElement {
+  const backgroundColor = useTheme().colors[color];
+  const size = useSharedValue<Size>({ width: 0, height: 0 });
+
+  const placement = useDerivedValue(() => {
+    const { x, y, scale } = animatedViewport.get();
+    const { width, height } = size.get();
+    const anchorX = (anchor.x + anchor.width / 2) * scale + x;
+    const topAbove = anchor.y * scale + y - ARROW_GAP - height;
+    const isAbove = topAbove >= 0;
+    const left = Math.max(Math.min(anchorX - width / 2, viewWidth - EDGE_MARGIN - width), EDGE_MARGIN);
+    return {
+      left,
+      top: isAbove ? topAbove : (anchor.y + anchor.height) * scale + y + ARROW_GAP,
+      arrowX: Math.max(Math.min(anchorX - left, width - ARROW_INSET), ARROW_INSET),
+      arrowY: isAbove ? height - 1 : 1,
+      opacity: width > 0 && anchorX >= 0 && anchorX <= viewWidth ? 1 : 0,
+    };
+  });
+  const bubbleStyle = useAnimatedStyle(() => {
+    const { left, top, opacity } = placement.get();
+    return { opacity, transform: [{ translateX: left }, { translateY: top }] };
+  });
+  const arrowStyle = useAnimatedStyle(() => {
+    const { arrowX, arrowY } = placement.get();
+    return { transform: [{ translateX: arrowX }, { translateY: arrowY }, { rotate: '45deg' }] };
+  });
+
+  return (
+    <Animated.View
+      style={[styles.bubble, { maxWidth: viewWidth - 2 * EDGE_MARGIN }, bubbleStyle]}
+      onLayout={({ nativeEvent: { layout } }) => size.set({ width: layout.width, height: layout.height })}
+    >
+      <View className="rounded-panel" style={[SHADOWS.soft, { backgroundColor }]}>
+        <Animated.View style={[styles.arrow, { backgroundColor }, arrowStyle]} />
+        {children}
+      </View>
+    </Animated.View>
+  );
+}

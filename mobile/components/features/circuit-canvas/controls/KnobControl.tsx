@@ -1,0 +1,86 @@
+import { getPartDefinition, transformPoint, type Component, type Point } from '@blinkbench/engine/circuit';
+import { expandRect, getRectCenter } from '@blinkbench/engine/layout';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+
+import type { LiveCircuit } from '../types';
+import { usePartState } from '../usePartState';
+import { getKeyboardProps, getRectStyle, type LiveControlProps } from './control-props';
+import { getKnobValue } from './knob';
+
+const TOUCH_RADIUS = 36;
+/** Nearer to the centre than this, a finger has no clear direction. */
+const DEAD_ZONE_PX = 6;
+const STEP_PERCENT = 5;
+const PERCENT_CHANGES: Record<string, number | undefined> = {
+  increment: STEP_PERCENT,
+  decrement: -STEP_PERCENT,
+  ArrowUp: STEP_PERCENT,
+  ArrowRight: STEP_PERCENT,
+  ArrowDown: -STEP_PERCENT,
+  ArrowLeft: -STEP_PERCENT,
+  Home: -100,
+  End: 100,
+};
+
+function createTurnGesture(view: View | null, component: Component, live: LiveCircuit): PanGesture {
+  let center: Point | undefined;
+  let value: number | undefined;
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(1)
+    .onBegin(() => {
+      center = value = undefined;
+      view?.measureInWindow((x, y, width, height) => {
+        center = getRectCenter({ x, y, width, height });
+      });
+    })
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      if (!center) return;
+      const offset = { x: absoluteX - center.x, y: absoluteY - center.y };
+      if (Math.hypot(offset.x, offset.y) < DEAD_ZONE_PX) {
+        value = undefined;
+        return;
+      }
+      value = getKnobValue(offset, component.props.rotation ?? 0, value);
+      live.setInput(component.id, value);
+    });
+}
+
+/** Turns a potentiometer's knob to point at the finger that drags around it. */
+export function KnobControl({ component, live, label }: LiveControlProps): ReactElement {
+  const [view, setView] = useState<View | null>(null);
+  const turnGesture = useMemo(() => createTurnGesture(view, component, live), [view, component, live]);
+  const percent = usePartState(live, component.id, (state) => ('value' in state ? Math.round(state.value * 100) : 0));
+  const center = transformPoint(component, getPartDefinition('potentiometer').anchors.knob);
+
+  function applyAction(actionName: string): boolean {
+    const change = PERCENT_CHANGES[actionName];
+    if (change) live.setInput(component.id, Math.min(Math.max((percent ?? 0) + change, 0), 100) / 100);
+    return change !== undefined;
+  }
+
+  return (
+    <GestureDetector gesture={turnGesture}>
+      <View
+        ref={setView}
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent ?? 0}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) => applyAction(nativeEvent.actionName)}
+        {...getKeyboardProps({
+          onKeyDown: (event) => {
+            if (applyAction(event.key)) event.preventDefault();
+          },
+        })}
+        className="rounded-full web:cursor-grab"
+        style={getRectStyle(expandRect({ ...center, width: 0, height: 0 }, TOUCH_RADIUS))}
+      />
+    </GestureDetector>
+  );
+}

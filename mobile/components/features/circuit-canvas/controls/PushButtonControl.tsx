@@ -1,0 +1,80 @@
+import { expandRect, getBodyBounds } from '@blinkbench/engine/layout';
+import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { LiveCircuit } from '../types';
+import { getKeyboardProps, getRectStyle, type LiveControlProps } from './control-props';
+
+/** A tap on glass is shorter than a press of a real button, and a debouncing program would miss it. */
+const MIN_PRESS_MS = 150;
+const TOUCH_MARGIN = 14;
+const MAX_SLIDE_PX = 80;
+const PRESS_KEYS = [' ', 'Enter'];
+
+interface ButtonInput {
+  press: () => void;
+  release: () => void;
+}
+
+function createButtonInput(live: LiveCircuit, componentId: string): ButtonInput {
+  let pressTimeMs: number | null = null;
+  let releaseTimer: ReturnType<typeof setTimeout> | undefined;
+  return {
+    press() {
+      if (pressTimeMs !== null) return;
+      clearTimeout(releaseTimer);
+      pressTimeMs = performance.now();
+      playLightHaptic();
+      live.setInput(componentId, 1);
+    },
+    release() {
+      if (pressTimeMs === null) return;
+      const remainingMs = Math.max(pressTimeMs + MIN_PRESS_MS - performance.now(), 0);
+      pressTimeMs = null;
+      releaseTimer = setTimeout(() => live.setInput(componentId, 0), remainingMs);
+    },
+  };
+}
+
+/** Holds a push button down while it is touched. It has its own gesture, so that several can be held at once. */
+export function PushButtonControl({ component, live, label }: LiveControlProps): ReactElement {
+  const { press, release } = useMemo(() => createButtonInput(live, component.id), [live, component.id]);
+  const holdGesture = useMemo(
+    () =>
+      Gesture.LongPress()
+        .runOnJS(true)
+        .minDuration(0)
+        .maxDistance(MAX_SLIDE_PX)
+        .shouldCancelWhenOutside(false)
+        .onBegin(press)
+        .onFinalize(release),
+    [press, release],
+  );
+  useEffect(() => release, [release]);
+
+  return (
+    <GestureDetector gesture={holdGesture}>
+      <View
+        accessible
+        role="button"
+        aria-label={label}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => {
+          press();
+          release();
+        }}
+        {...getKeyboardProps({
+          onKeyDown: ({ key }) => {
+            if (PRESS_KEYS.includes(key)) press();
+          },
+          onKeyUp: release,
+        })}
+        onBlur={release}
+        className="rounded-full"
+        style={getRectStyle(expandRect(getBodyBounds(component), TOUCH_MARGIN))}
+      />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,39 @@
+import type { PartType } from '@blinkbench/engine/circuit';
+import type { ComponentType } from 'react';
+
+import { BluetoothModuleDrawing, BluetoothStatusLight } from './BluetoothModuleDrawing';
+import { BreadboardDrawing } from './BreadboardDrawing';
+import { BuzzerDrawing, BuzzerToneIcon } from './BuzzerDrawing';
+import { LedDrawing, LedLight } from './LedDrawing';
+import { LightSensorDrawing } from './LightSensorDrawing';
+import { PotentiometerDrawing, PotentiometerKnob } from './PotentiometerDrawing';
+import type { DrawingProps, OverlayProps } from './primitives';
+import { PushButtonCap, PushButtonDrawing } from './PushButtonDrawing';
+import { ResistorDrawing } from './ResistorDrawing';
+import { ServoDrawing, ServoHorn } from './ServoDrawing';
+import { TemperatureSensorDrawing } from './TemperatureSensorDrawing';
+import { UltrasonicSensorDrawing } from './UltrasonicSensorDrawing';
+import { UnoDrawing, UnoIndicators } from './UnoDrawing';
+
+interface PartDrawing {
+  /** What stays the same during a run. */
+  Body: ComponentType<DrawingProps>;
+  /** What moves or lights up. */
+  Overlay?: ComponentType<OverlayProps>;
+}
+
+/** Unrotated drawings, in canvas units from the part's top left corner. */
+export const PART_DRAWINGS: Record<PartType, PartDrawing> = {
+  uno: { Body: UnoDrawing, Overlay: UnoIndicators },
+  breadboard: { Body: BreadboardDrawing },
+  led: { Body: LedDrawing, Overlay: LedLight },
+  resistor: { Body: ResistorDrawing },
+  pushButton: { Body: PushButtonDrawing, Overlay: PushButtonCap },
+  potentiometer: { Body: PotentiometerDrawing, Overlay: PotentiometerKnob },
+  buzzer: { Body: BuzzerDrawing, Overlay: BuzzerToneIcon },
+  servo: { Body: ServoDrawing, Overlay: ServoHorn },
+  ultrasonicSensor: { Body: UltrasonicSensorDrawing },
+  lightSensor: { Body: LightSensorDrawing },
+  temperatureSensor: { Body: TemperatureSensorDrawing },
+  bluetoothModule: { Body: BluetoothModuleDrawing, Overlay: BluetoothStatusLight },
+};

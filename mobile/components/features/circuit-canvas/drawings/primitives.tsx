@@ -1,0 +1,119 @@
+import type { Component, LedColor, Point } from '@blinkbench/engine/circuit';
+import type { PartState } from '@blinkbench/engine/simulation';
+import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
+import { useId, type ReactElement } from 'react';
+import { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop, Text, type PathProps } from 'react-native-svg';
+
+import { LED_MATERIALS, MATERIALS } from './materials';
+
+export interface DrawingProps {
+  component: Component;
+}
+
+export interface OverlayProps extends DrawingProps {
+  /** Undefined outside a run. */
+  state?: PartState;
+}
+
+const GRADIENT_VECTORS = {
+  horizontal: { x1: 0, y1: 0, x2: 1, y2: 0 },
+  vertical: { x1: 0, y1: 0, x2: 0, y2: 1 },
+  diagonal: { x1: 0, y1: 0, x2: 1, y2: 1 },
+};
+
+/**
+ * Returns a gradient's definition and the `fill` that refers to it. Each instance has its own id: on web, ids are
+ * global to the page, and a gradient inside a hidden screen paints nothing.
+ */
+export function useGradient(
+  colors: readonly string[],
+  direction: keyof typeof GRADIENT_VECTORS,
+): { definition: ReactElement; fill: string } {
+  const id = useId();
+  const definition = (
+    <Defs>
+      <LinearGradient id={id} {...GRADIENT_VECTORS[direction]}>
+        {colors.map((color, index) => (
+          <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
+        ))}
+      </LinearGradient>
+    </Defs>
+  );
+  return { definition, fill: `url(#${id})` };
+}
+
+/** Returns path data for one rectangle around each of `centers`, so that hundreds of holes are a single node. */
+export function formatRectsPath(centers: readonly Point[], width: number, height = width): string {
+  return centers.map(({ x, y }) => `M${x - width / 2} ${y - height / 2}h${width}v${height}h${-width}z`).join('');
+}
+
+export function Stroke(props: PathProps): ReactElement {
+  return <Path fill="none" strokeLinecap="round" strokeLinejoin="round" {...props} />;
+}
+
+export function Legs({ d }: { d: string }): ReactElement {
+  return (
+    <>
+      <Stroke d={d} stroke={MATERIALS.metalDark} strokeWidth={2.6} />
+      <Stroke d={d} stroke={MATERIALS.metal} strokeWidth={1.3} />
+    </>
+  );
+}
+
+export type Label = readonly [text: string, x: number, y: number];
+
+interface LabelsProps {
+  labels: readonly Label[];
+  fontSize: number;
+  fill?: string;
+  textAnchor?: 'start' | 'middle' | 'end';
+  /** Turns each label to read upwards, centred on its `x`. */
+  isVertical?: boolean;
+}
+
+const CAP_CENTER_RATIO = 0.36;
+
+export function Labels({
+  labels,
+  fontSize,
+  fill = MATERIALS.white,
+  textAnchor = 'middle',
+  isVertical = false,
+}: LabelsProps): ReactElement {
+  const fontProps = { fontFamily: FONT_FAMILIES.monoBold, fontSize, textAnchor };
+  return (
+    <G fill={fill} transform={isVertical ? 'rotate(-90)' : undefined} {...fontProps}>
+      {labels.map(([text, x, y], index) => (
+        <Text key={index} x={isVertical ? -y : x} y={isVertical ? x + fontSize * CAP_CENTER_RATIO : y}>
+          {text}
+        </Text>
+      ))}
+    </G>
+  );
+}
+
+interface GlowProps {
+  center: Point;
+  radius: number;
+  color: LedColor;
+  /** 0 to 1. */
+  intensity?: number;
+}
+
+export function Glow({ center, radius, color, intensity = 1 }: GlowProps): ReactElement {
+  const id = useId();
+  const { light, core } = LED_MATERIALS[color];
+  return (
+    <>
+      <Defs>
+        <RadialGradient id={id}>
+          <Stop offset={0} stopColor={core} />
+          <Stop offset={0.28} stopColor={light} stopOpacity={0.7} />
+          <Stop offset={0.6} stopColor={light} stopOpacity={0.32} />
+          <Stop offset={1} stopColor={light} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle cx={center.x} cy={center.y} r={radius} fill={`url(#${id})`} fillOpacity={intensity} />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+/** Returns a value that follows `target`, and changes by at most `ratePerMs` each millisecond. */
+export function useSlewedValue(target: number, ratePerMs: number): number {
+  const [state, setState] = useState({ value: target, target });
+  if (state.target !== target) setState({ value: state.value, target });
+  const isMoving = state.value !== target;
+
+  useEffect(() => {
+    if (!isMoving) return;
+    let previousTimeMs = performance.now();
+    let frameId = requestAnimationFrame(function advanceFrame() {
+      const timeMs = performance.now();
+      const maxChange = (timeMs - previousTimeMs) * ratePerMs;
+      previousTimeMs = timeMs;
+      setState((current) => ({
+        target: current.target,
+        value: Math.min(Math.max(current.target, current.value - maxChange), current.value + maxChange),
+      }));
+      frameId = requestAnimationFrame(advanceFrame);
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [isMoving, ratePerMs]);
+
+  return state.value;
+}

@@ -1,0 +1,8 @@
+export { CircuitCanvas, type CanvasPreview, type CircuitCanvasProps } from './CircuitCanvas';
+export { CircuitThumbnail } from './CircuitThumbnail';
+export { LED_MATERIALS, WIRE_MATERIALS } from './drawings/materials';
+export { PartIcon } from './PartIcon';
+export { getBoardPinLabel } from './pin-labels';
+export type { CanvasGestureHandlers, CanvasHighlight, CircuitCanvasHandle, LiveCircuit } from './types';
+export { usePartName } from './usePartText';
+export { useSchematicLayout } from './useSchematicLayout';

@@ -1,0 +1,93 @@
+import type { Size } from '@blinkbench/engine/circuit';
+import { containsRect, convertToCanvasRect, expandRect, type Viewport } from '@blinkbench/engine/layout';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { SvgLayer } from '../scene/SvgLayer';
+import type { SceneLayers } from '../scene/useSceneLayers';
+import type { ViewportController } from './viewport-controller';
+
+/** How far the drawn region extends past each edge of the view. */
+const OVERSCAN_PX = 96;
+const MIN_OVERSCAN_PX = 16;
+const MAX_MAGNIFICATION = 1.6;
+const SETTLE_DELAY_MS = 90;
+
+const styles = StyleSheet.create({
+  transformed: { position: 'absolute', inset: 0, transformOrigin: 'top left', pointerEvents: 'box-none' },
+});
+
+/**
+ * Returns the viewport at which the layers are drawn. It trails the live one, and catches up when the view rests,
+ * nears the edge of the drawn region, or is magnified enough to blur.
+ */
+function useDrawnViewport({ store }: ViewportController, size: Size): Viewport {
+  const [drawnViewport, setDrawnViewport] = useState(store.getState);
+  useEffect(() => {
+    const view = { x: 0, y: 0, ...size };
+    const drawnRect = convertToCanvasRect(drawnViewport, expandRect(view, OVERSCAN_PX - MIN_OVERSCAN_PX));
+    const redraw = (): void => setDrawnViewport(store.getState());
+    let settleTimer = setTimeout(redraw, SETTLE_DELAY_MS);
+    const unsubscribe = store.subscribe((viewport) => {
+      clearTimeout(settleTimer);
+      const isSharp = viewport.scale < drawnViewport.scale * MAX_MAGNIFICATION;
+      if (isSharp && containsRect(drawnRect, convertToCanvasRect(viewport, view))) {
+        settleTimer = setTimeout(redraw, SETTLE_DELAY_MS);
+      } else {
+        redraw();
+      }
+    });
+    return () => {
+      clearTimeout(settleTimer);
+      unsubscribe();
+    };
+  }, [store, size, drawnViewport]);
+  return drawnViewport;
+}
+
+interface ViewportLayersProps extends PropsWithChildren<SceneLayers> {
+  controller: ViewportController;
+  animatedViewport: SharedValue<Viewport>;
+  size: Size;
+}
+
+/**
+ * Shows the layers, and children that are positioned in canvas units, through the viewport. A gesture transforms the
+ * drawn layers as a whole. The inner view undoes the drawn viewport in the commit that draws it, so nothing flickers.
+ */
+export function ViewportLayers({
+  controller,
+  animatedViewport,
+  size,
+  staticLayer,
+  dynamicLayer,
+  children,
+}: ViewportLayersProps): ReactElement {
+  const { x, y, scale } = useDrawnViewport(controller, size);
+  const layerProps = {
+    viewport: { x: x + OVERSCAN_PX, y: y + OVERSCAN_PX, scale },
+    size: { width: size.width + 2 * OVERSCAN_PX, height: size.height + 2 * OVERSCAN_PX },
+  };
+  const inverseTransform = [{ scale: 1 / scale }, { translateX: -x - OVERSCAN_PX }, { translateY: -y - OVERSCAN_PX }];
+  const viewportStyle = useAnimatedStyle(() => {
+    const viewport = animatedViewport.get();
+    return { transform: [{ translateX: viewport.x }, { translateY: viewport.y }, { scale: viewport.scale }] };
+  });
+
+  return (
+    <Animated.View style={[styles.transformed, viewportStyle]}>
+      <View aria-hidden style={[styles.transformed, { transform: inverseTransform, pointerEvents: 'none' }]}>
+        <View className="absolute">
+          <SvgLayer {...layerProps} hasGrid>
+            {staticLayer}
+          </SvgLayer>
+        </View>
+        <View className="absolute">
+          <SvgLayer {...layerProps}>{dynamicLayer}</SvgLayer>
+        </View>
+      </View>
+      {children}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,141 @@
+import { getComponentBounds, type Rect, type Size } from '@blinkbench/engine/circuit';
+import {
+  containsRect,
+  convertToScreenRect,
+  expandRect,
+  fitViewport,
+  getElementBounds,
+  getEnclosingRect,
+  getFitScale,
+  getOutlineBounds,
+  isBoardType,
+  revealBounds,
+  type RoutedSchematic,
+  type SchematicLayout,
+  type Viewport,
+} from '@blinkbench/engine/layout';
+
+import { hasReadout } from '../controls/readouts';
+import type { CanvasHighlight } from '../types';
+
+const PADDING_PX = 16;
+const MAX_FIT_SCALE = 1.6;
+/** Below this scale, the view shows the parts that matter now instead of the whole circuit. */
+const MIN_LEGIBLE_SCALE = 0.62;
+/** The height of the wiring panel. A fitted circuit stays above it if it can, so wiring does not move the view. */
+const SHORT_PANEL_HEIGHT_PX = 196;
+/** Room for a highlight's outline, and for the bubble above a live part, in canvas units. */
+const OUTLINE_MARGIN = 10;
+const READOUT_HEIGHT = 36;
+
+/** What the automatic moves of the view depend on. */
+export interface Framing {
+  layout: SchematicLayout;
+  size: Size;
+  /** Pixels covered by a bottom panel. */
+  bottomInset: number;
+  highlight?: CanvasHighlight;
+  isLive: boolean;
+  isEditable: boolean;
+  /** A figure cannot be panned, so it always shows the whole circuit. */
+  isFigure: boolean;
+}
+
+export function getVisibleArea({ size, bottomInset }: Framing): Rect {
+  return { x: 0, y: 0, width: size.width, height: size.height - bottomInset };
+}
+
+function getPaddedArea(framing: Framing): Rect {
+  const area = expandRect(getVisibleArea(framing), -PADDING_PX);
+  return { ...area, height: Math.max(area.height, 4 * PADDING_PX) };
+}
+
+/** Returns the bounds of the element that carries a highlight's label. */
+export function getHighlightAnchor(layout: RoutedSchematic, highlight: CanvasHighlight): Rect | null {
+  const wirePoints = layout.routes.get(highlight.wireIds?.[0] ?? '')?.points;
+  const middleIndex = Math.max((wirePoints?.length ?? 0) >> 1, 1);
+  return (
+    getElementBounds(layout, { componentIds: highlight.componentIds?.slice(0, 1) }) ??
+    getElementBounds(layout, { pinIds: highlight.pinIds?.slice(0, 1) }) ??
+    (wirePoints ? getEnclosingRect(wirePoints.slice(middleIndex - 1, middleIndex + 1)) : null)
+  );
+}
+
+function listLiveRects({ layout, isLive }: Framing): Rect[] {
+  if (!isLive) return [];
+  return layout.schematic.components
+    .filter(({ type }) => !isBoardType(type) && type !== 'resistor')
+    .map((component) => {
+      const rect = getOutlineBounds(component);
+      const headroom = hasReadout(component.type) ? READOUT_HEIGHT : OUTLINE_MARGIN;
+      return { ...rect, y: rect.y - headroom, height: rect.height + headroom };
+    });
+}
+
+function getContentBounds(framing: Framing): Rect | null {
+  return framing.layout.bounds && getEnclosingRect([framing.layout.bounds, ...listLiveRects(framing)]);
+}
+
+/** Returns the view of the whole circuit. */
+export function fitCircuit(framing: Framing): Viewport {
+  const bounds = getContentBounds(framing);
+  const area = getPaddedArea(framing);
+  if (!bounds) return { x: 0, y: 0, scale: 1 };
+  const { scale } = fitViewport(bounds, area, MAX_FIT_SCALE);
+  const reservedHeight = framing.isEditable ? Math.max(SHORT_PANEL_HEIGHT_PX - framing.bottomInset, 0) : 0;
+  return fitViewport(bounds, { ...area, height: Math.max(area.height - reservedHeight, bounds.height * scale) }, scale);
+}
+
+/** Returns the view to open with. Where a run's whole circuit would be too small, it frames the live parts. */
+export function frameCircuit(framing: Framing): Viewport {
+  const fitted = fitCircuit(framing);
+  const bounds = getContentBounds(framing);
+  const liveRects = listLiveRects(framing);
+  if (!bounds || liveRects.length === 0 || framing.isFigure || fitted.scale >= MIN_LEGIBLE_SCALE) return fitted;
+  const area = getPaddedArea(framing);
+  const scale = Math.min(area.width / bounds.width, MAX_FIT_SCALE);
+  const fittedToWidth = fitViewport(bounds, { ...area, height: bounds.height * scale }, scale);
+  return revealBounds(fittedToWidth, getEnclosingRect(liveRects), area);
+}
+
+/** Lists what should be in view after a change, from the most inclusive choice to the least. */
+function listFocusRects(previous: Framing | null, framing: Framing, shouldShowAll: boolean): Rect[] {
+  const { layout, highlight } = framing;
+  const addedRects = layout.schematic.components
+    .filter(({ id }) => previous && !previous.layout.netlist.componentsById.has(id))
+    .map(getComponentBounds);
+  const isSameScene =
+    previous?.bottomInset === framing.bottomInset &&
+    previous.size === framing.size &&
+    previous.isLive === framing.isLive;
+  const detailRects = [...addedRects, ...(isSameScene ? [] : listLiveRects(framing))];
+  const isPartSelected = highlight?.tone === 'selection' && highlight.componentIds !== undefined;
+  const highlightRects = highlight ? [getElementBounds(layout, highlight), getHighlightAnchor(layout, highlight)] : [];
+  return [
+    shouldShowAll && !isPartSelected && !(framing.isLive && isSameScene) ? getContentBounds(framing) : null,
+    !highlight && detailRects.length > 0 ? getEnclosingRect(detailRects) : null,
+    ...highlightRects.map((rect) => rect && expandRect(rect, OUTLINE_MARGIN)),
+  ].filter((rect) => rect !== null);
+}
+
+export function isTallPanelOpen({ bottomInset }: Framing): boolean {
+  return bottomInset > SHORT_PANEL_HEIGHT_PX;
+}
+
+/** Returns the least move from `viewport` that keeps what matters from being hidden by the change to `framing`. */
+export function revealFocus(
+  viewport: Viewport,
+  previous: Framing | null,
+  framing: Framing,
+  isUserAdjusted: boolean,
+): Viewport {
+  const previousBounds = previous?.layout.bounds;
+  const wasAllVisible =
+    previousBounds && containsRect(getVisibleArea(previous), convertToScreenRect(viewport, previousBounds));
+  const focusRects = listFocusRects(previous, framing, !isUserAdjusted || Boolean(wasAllVisible));
+  const area = getPaddedArea(framing);
+  const minScale = Math.min(viewport.scale * 0.95, MIN_LEGIBLE_SCALE);
+  const focusRect = focusRects.find((rect) => getFitScale(rect, area) >= minScale) ?? focusRects.at(-1);
+  if (!focusRect || containsRect(getVisibleArea(framing), convertToScreenRect(viewport, focusRect))) return viewport;
+  return revealBounds(viewport, focusRect, area);
+}

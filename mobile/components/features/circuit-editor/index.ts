@@ -1,0 +1,1 @@
+export { CircuitEditor, type CircuitEditorHandle } from './CircuitEditor';

@@ -1,0 +1,107 @@
+import {
+  duplicateComponent,
+  getLedColor,
+  getResistanceOhms,
+  getResistorBands,
+  findBoard,
+  LED_COLORS,
+  rotateComponent,
+  setComponentProps,
+  type Component,
+  type ComponentProps,
+  type PartType,
+} from '@blinkbench/engine/circuit';
+import { LED_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { Banner, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { ColorSwatch } from '../ColorSwatch';
+import type { Editor } from '../useEditor';
+import { capitalizeText } from '../usePinText';
+import { PinPicker } from '../wiring/PinPicker';
+import { LedCurrentNote } from './LedCurrentNote';
+import { ResistanceField } from './ResistanceField';
+
+const RESISTANCE_PRESETS_OHMS: Partial<Record<PartType, number[]>> = {
+  resistor: [220, 330, 1000, 10_000],
+  potentiometer: [1000, 10_000, 100_000],
+};
+
+export function Inspector({ editor, component }: { editor: Editor; component: Component }): ReactElement {
+  const { t } = useTranslation('circuitEditor');
+  const { schematic, layout, applyEdit, setSelection } = editor;
+  const { id, type } = component;
+  const presetsOhms = RESISTANCE_PRESETS_OHMS[type];
+  const bands = type === 'resistor' ? getResistorBands(getResistanceOhms(component)) : [];
+
+  function changeProps(props: ComponentProps): void {
+    applyEdit(setComponentProps(schematic, id, props));
+  }
+
+  function duplicatePart(): void {
+    const componentId = applyEdit(duplicateComponent(schematic, id));
+    if (componentId) setSelection({ kind: 'component', componentId });
+  }
+
+  return (
+    <Panel
+      title={t(`circuit:parts.${type}.name`)}
+      subtitle={capitalizeText(bands.map((band) => t(`circuit:colors.${band}`)).join(', '))}
+      trailing={
+        <>
+          <IconButton
+            icon="rotate-cw"
+            label={t('inspector.rotate')}
+            onPress={() => applyEdit(rotateComponent(schematic, id))}
+          />
+          <IconButton icon="copy" label={t('common:actions.duplicate')} onPress={duplicatePart} />
+          <IconButton
+            icon="trash-2"
+            variant="dangerTint"
+            label={t('common:actions.delete')}
+            onPress={() => editor.deleteTarget({ kind: 'component', componentId: id })}
+          />
+        </>
+      }
+    >
+      <ScrollView className="-mx-4" contentContainerClassName="gap-2 px-4" keyboardShouldPersistTaps="handled">
+        <Text variant="caption">{t(`circuit:parts.${type}.description`)}</Text>
+        {presetsOhms && (
+          <ResistanceField
+            resistanceOhms={getResistanceOhms(component)}
+            presetsOhms={presetsOhms}
+            onChange={(resistanceOhms) => changeProps({ resistanceOhms })}
+          />
+        )}
+        {type === 'led' && (
+          <>
+            <Text variant="overline">{t('inspector.color')}</Text>
+            <View className="flex-row gap-1.5">
+              {LED_COLORS.map((color) => (
+                <ColorSwatch
+                  key={color}
+                  colorName={color}
+                  fill={LED_MATERIALS[color].lens[0]}
+                  isSelected={color === getLedColor(component)}
+                  onPress={() => changeProps({ color })}
+                />
+              ))}
+            </View>
+          </>
+        )}
+        {(type === 'led' || type === 'resistor') && <LedCurrentNote schematic={schematic} componentId={id} />}
+        {type === 'uno' && component !== findBoard(schematic) && (
+          <Banner tone="info" message={t('circuit:board.multiple')} />
+        )}
+        <Text variant="overline">{t('inspector.pins')}</Text>
+        <PinPicker
+          layout={layout}
+          component={component}
+          onPick={(pinId) => setSelection({ kind: 'pin', pinId, picker: {} })}
+        />
+      </ScrollView>
+    </Panel>
+  );
+}

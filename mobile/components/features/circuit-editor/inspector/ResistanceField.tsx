@@ -1,0 +1,83 @@
+import { formatResistance, parseResistance } from '@blinkbench/engine/circuit';
+import { Chip, ConfirmDialog, Text, TextField } from '@blinkbench/mobile/components/ui';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface ResistanceFieldProps {
+  resistanceOhms: number;
+  presetsOhms: readonly number[];
+  onChange: (resistanceOhms: number) => void;
+}
+
+/** Common values as chips, and a dialog for any other. */
+export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: ResistanceFieldProps): ReactElement {
+  const { t, i18n } = useTranslation('circuitEditor');
+  const { formatMessage } = useFormatters();
+  const [draft, setDraft] = useState<{ text: string; error?: string } | null>(null);
+  const isCustom = !presetsOhms.includes(resistanceOhms);
+  const currentText = formatResistance(resistanceOhms, i18n.language);
+  const parsed = parseResistance(draft?.text ?? '');
+
+  function changeResistance(nextOhms: number): void {
+    setDraft(null);
+    if (nextOhms !== resistanceOhms) onChange(nextOhms);
+  }
+
+  function submitDraft(): void {
+    if (parsed.ok) changeResistance(parsed.resistanceOhms);
+    else setDraft({ text: draft?.text ?? '', error: formatMessage(parsed.refusal) });
+  }
+
+  return (
+    <>
+      <Text variant="overline">{t('resistance.label')}</Text>
+      <View className="flex-row gap-1.5">
+        {presetsOhms.map((presetOhms) => (
+          <Chip
+            key={presetOhms}
+            isMono
+            label={formatResistance(presetOhms, i18n.language)}
+            isSelected={presetOhms === resistanceOhms}
+            className="shrink grow px-1"
+            onPress={() => changeResistance(presetOhms)}
+          />
+        ))}
+        <Chip
+          icon="edit-2"
+          label={isCustom ? currentText : t('resistance.other')}
+          aria-label={isCustom ? `${t('resistance.other')}, ${currentText}` : t('resistance.other')}
+          isMono={isCustom}
+          isSelected={isCustom}
+          className="grow gap-1 px-2"
+          onPress={() => setDraft({ text: isCustom ? currentText : '' })}
+        />
+      </View>
+      <ConfirmDialog
+        isOpen={draft !== null}
+        icon="edit-2"
+        title={t('resistance.dialogTitle')}
+        confirmLabel={t('common:actions.done')}
+        onConfirm={submitDraft}
+        onClose={() => setDraft(null)}
+      >
+        <TextField
+          isMono
+          autoFocus
+          selectTextOnFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+          submitBehavior="submit"
+          label={t('resistance.label')}
+          value={draft?.text ?? ''}
+          error={draft?.error}
+          hint={parsed.ok ? `= ${formatResistance(parsed.resistanceOhms, i18n.language)}` : t('resistance.hint')}
+          onChangeText={(text) => setDraft({ text })}
+          onSubmitEditing={submitDraft}
+        />
+      </ConfirmDialog>
+    </>
+  );
+}

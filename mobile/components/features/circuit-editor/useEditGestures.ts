@@ -1,0 +1,96 @@
+import {
+  getComponentBounds,
+  getDistance,
+  moveComponent,
+  snapPointToGrid,
+  type Point,
+} from '@blinkbench/engine/circuit';
+import {
+  findDraggedComponent,
+  findElementTarget,
+  findNearestPin,
+  findTapTarget,
+  listTargetIds,
+} from '@blinkbench/engine/layout';
+import type { CanvasGestureHandlers, CircuitCanvasHandle } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
+import type { RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { clearPreview, previewPlacement, type PreviewStore } from './preview.store';
+import type { Selection } from './selection';
+import type { Editor } from './useEditor';
+
+/** Moving and deleting need better aim than a tap, which is cheap to correct. */
+const PRECISE_RADIUS_FRACTION = 0.6;
+
+/** Returns what a tap, a drag and a long press do to the schematic. `onTap` is called for every tap. */
+export function useEditGestures(
+  editor: Editor,
+  previewStore: PreviewStore,
+  canvasRef: RefObject<CircuitCanvasHandle | null>,
+  onTap: () => void,
+): CanvasGestureHandlers {
+  const { t } = useTranslation('circuitEditor');
+  const { layout, schematic, selection } = editor;
+  const cancel = (): void => clearPreview(previewStore);
+
+  function findSelection(point: Point, radius: number): Selection | null {
+    const target = findTapTarget(layout, point, radius);
+    if (target?.kind !== 'wire') return target;
+    const points = layout.routes.get(target.wireId)?.points ?? [point];
+    const isNearerToStart = getDistance(point, points[0]) < getDistance(point, points[points.length - 1]);
+    return { ...target, end: isNearerToStart ? 'fromPin' : 'toPin', isNew: false };
+  }
+
+  return {
+    onTap({ point, radius }) {
+      onTap();
+      const tapped = findSelection(point, radius);
+      if (tapped) playLightHaptic();
+      if (selection?.kind !== 'pin') return editor.setSelection(tapped);
+      const pinId = findNearestPin(layout, point, radius);
+      if (pinId && pinId !== selection.pinId) return editor.connectPins(selection.pinId, pinId);
+      // A tap on the first pin or on empty canvas cancels the wire. A near miss does not.
+      if (pinId || !tapped) editor.setSelection(null);
+    },
+
+    startDrag({ point, radius }) {
+      const component = findDraggedComponent(layout, point, radius * PRECISE_RADIUS_FRACTION);
+      if (!component) return undefined;
+      // A board that is wider than the view leaves no background to pan by.
+      const isSelected = selection?.kind === 'component' && selection.componentId === component.id;
+      const visibleWidth = canvasRef.current?.getVisibleRect().width ?? Infinity;
+      if (!isSelected && getComponentBounds(component).width > visibleWidth) return undefined;
+      let position: Point = component;
+      return {
+        update(offset) {
+          position = snapPointToGrid({ x: component.x + offset.x, y: component.y + offset.y });
+          previewPlacement(previewStore, moveComponent(schematic, component.id, position), component.id);
+        },
+        finish() {
+          if (getDistance(position, component) > 0) editor.applyEdit(moveComponent(schematic, component.id, position));
+          cancel();
+        },
+        cancel,
+      };
+    },
+
+    // The deletion waits for the release, so that holding a part and then dragging it is safe.
+    startLongPress({ point, radius }) {
+      const target = findElementTarget(layout, point, radius * PRECISE_RADIUS_FRACTION);
+      if (!target || selection?.kind === 'pin') return undefined;
+      playLightHaptic();
+      previewStore.setState({
+        preview: { highlight: { tone: 'error', label: t('releaseToDelete'), ...listTargetIds(target) } },
+      });
+      return {
+        finish() {
+          editor.deleteTarget(target);
+          cancel();
+        },
+        cancel,
+      };
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { createPinId, type PinId, type Schematic } from '@blinkbench/engine/circuit';
+import { listNeighborPins, locatePin } from '@blinkbench/engine/layout';
+import { Chip } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { capitalizeText, getPinSymbol, usePinText } from '../usePinText';
+
+/** Up to this many chips have room for a pin's whole name. */
+const MAX_NAMED_CHIP_COUNT = 3;
+
+interface NeighborChipsProps {
+  schematic: Schematic;
+  pinId: PinId;
+  onChange: (pinId: PinId) => void;
+}
+
+/** The tapped pin among its neighbours, in their order on the screen, so that one tap corrects a miss. */
+export function NeighborChips({ schematic, pinId, onChange }: NeighborChipsProps): ReactElement | null {
+  const { t } = useTranslation('circuitEditor');
+  const { formatPin } = usePinText(schematic);
+  const location = locatePin(schematic, pinId);
+  if (!location) return null;
+  const pinNames = listNeighborPins(location.component, location.pinName);
+  const hasSymbols = pinNames.length > MAX_NAMED_CHIP_COUNT;
+
+  return (
+    <View role="group" aria-label={t('wiring.otherPin')} className="flex-row gap-1.5">
+      {pinNames.map((pinName) => {
+        const neighborId = createPinId(location.component.id, pinName);
+        const name = capitalizeText(formatPin(neighborId));
+        return (
+          <Chip
+            key={pinName}
+            label={hasSymbols ? getPinSymbol(location.component, pinName) : name}
+            aria-label={name}
+            isMono={hasSymbols}
+            isSelected={neighborId === pinId}
+            className="flex-1 px-1"
+            onPress={() => {
+              if (neighborId !== pinId) onChange(neighborId);
+            }}
+          />
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,155 @@
+import {
+  getComponentBounds,
+  getPinPosition,
+  type Component,
+  type PartType,
+  type Rotation,
+} from '@blinkbench/engine/circuit';
+import { getBodyBounds, getRectCenter } from '@blinkbench/engine/layout';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { Point, Pointer } from '../support/pointer';
+
+/** A part by its type, or the `index`-th of its type in the order in which they were added. */
+export type PartReference = PartType | { type: PartType; index?: number; rotation?: Rotation };
+export type PinReference = [part: PartReference, pinName: string];
+
+const PALETTE_NAMES: Record<PartType, string> = {
+  uno: 'Uno board',
+  breadboard: 'Breadboard',
+  led: 'LED',
+  resistor: 'Resistor',
+  pushButton: 'Push button',
+  potentiometer: 'Potentiometer',
+  buzzer: 'Buzzer',
+  servo: 'Servo',
+  ultrasonicSensor: 'Distance sensor',
+  lightSensor: 'Light sensor',
+  temperatureSensor: 'Temperature sensor',
+  bluetoothModule: 'Bluetooth module',
+};
+
+/** A panel is measured a frame after it opens, and the view starts to move a frame after that. */
+const STABLE_FRAME_COUNT = 6;
+
+function createComponent(part: PartReference): Component {
+  const { type, rotation } = typeof part === 'string' ? { type: part, rotation: undefined } : part;
+  return { id: type, type, x: 0, y: 0, props: { rotation } };
+}
+
+/** Returns the box of `locator` once the view has stopped moving. */
+function waitForStableBox(locator: Locator) {
+  return locator.evaluate(async (element, stableFrameCount) => {
+    let box = element.getBoundingClientRect();
+    for (let frameCount = 0; frameCount < stableFrameCount;) {
+      await new Promise(requestAnimationFrame);
+      const nextBox = element.getBoundingClientRect();
+      frameCount = JSON.stringify(nextBox) === JSON.stringify(box) ? frameCount + 1 : 0;
+      box = nextBox;
+    }
+    return { x: box.x, y: box.y, width: box.width, height: box.height };
+  }, STABLE_FRAME_COUNT);
+}
+
+/** Operates the circuit editor, in English, at the on-screen positions of its parts and pins. */
+export class CircuitEditorPage {
+  readonly canvas: Locator;
+  readonly palette: Locator;
+
+  constructor(
+    private readonly page: Page,
+    private readonly pointer: Pointer,
+  ) {
+    this.canvas = page.getByRole('group', { name: 'Circuit', exact: true });
+    this.palette = page.getByRole('group', { name: 'Add a part' });
+  }
+
+  /** During a run, a part's accessible name ends with its state, as in "Red LED, on". */
+  getParts(type: PartType) {
+    return this.canvas.getByLabel(new RegExp(`\\b${PALETTE_NAMES[type]}(,|$)`, 'i'));
+  }
+
+  getPart(part: PartReference) {
+    return typeof part === 'string' ? this.getParts(part).first() : this.getParts(part.type).nth(part.index ?? 0);
+  }
+
+  getPartBox(part: PartReference) {
+    return waitForStableBox(this.getPart(part));
+  }
+
+  getPinPoint([part, pinName]: PinReference) {
+    return this.convertToScreenPoint(part, getPinPosition(createComponent(part), pinName));
+  }
+
+  getBodyPoint(part: PartReference) {
+    return this.convertToScreenPoint(part, getRectCenter(getBodyBounds(createComponent(part))));
+  }
+
+  async openPalette() {
+    await expect(this.canvas).toBeVisible();
+    if (await this.palette.isVisible()) return;
+    await this.pointer.tap(this.page.getByRole('button', { name: 'Parts', exact: true }));
+    await waitForStableBox(this.palette);
+  }
+
+  /** Closes the palette, the inspector or a wire's panel. */
+  async closePanel() {
+    await this.pointer.tap(this.page.getByRole('button', { name: 'Close', exact: true }));
+  }
+
+  /** Adds parts by tapping their palette tiles, and closes the palette. */
+  async addParts(...types: PartType[]) {
+    await this.openPalette();
+    for (const type of types) {
+      const count = await this.getParts(type).count();
+      await this.pointer.tap(this.getTile(type));
+      await expect(this.getParts(type)).toHaveCount(count + 1);
+    }
+    await this.closePanel();
+  }
+
+  /** Drags a part out of the palette, so that its centre lands on `destination`. The palette stays open. */
+  async dragPartFromPalette(type: PartType, destination: Point) {
+    await this.openPalette();
+    await this.pointer.drag(this.getTile(type), destination);
+  }
+
+  /** Drags a part until its pin `leg` lies on `hole`. */
+  async plugPart(leg: PinReference, hole: PinReference) {
+    const start = await this.getBodyPoint(leg[0]);
+    const legPoint = await this.getPinPoint(leg);
+    const holePoint = await this.getPinPoint(hole);
+    await this.pointer.drag(start, { x: start.x + holePoint.x - legPoint.x, y: start.y + holePoint.y - legPoint.y });
+  }
+
+  async selectPart(part: PartReference) {
+    await this.pointer.tap(await this.getBodyPoint(part));
+    await expect(this.page.getByRole('button', { name: 'Rotate' })).toBeVisible();
+  }
+
+  async tapPin(pin: PinReference) {
+    await this.pointer.tap(await this.getPinPoint(pin));
+  }
+
+  async startWire(pin: PinReference) {
+    await this.tapPin(pin);
+    await expect(this.page.getByRole('heading', { name: /^Wire from/ })).toBeVisible();
+  }
+
+  /** Taps one pin and then the other: `addWire(['uno', '13'], ['resistor', '1'])`. */
+  async addWire(fromPin: PinReference, toPin: PinReference) {
+    await this.startWire(fromPin);
+    await this.tapPin(toPin);
+    await expect(this.page.getByRole('heading', { name: 'Wire added' })).toBeVisible();
+  }
+
+  getTile(type: PartType) {
+    return this.palette.getByRole('button', { name: PALETTE_NAMES[type], exact: true });
+  }
+
+  private async convertToScreenPoint(part: PartReference, localPoint: Point): Promise<Point> {
+    const box = await this.getPartBox(part);
+    const scale = box.width / getComponentBounds(createComponent(part)).width;
+    return { x: box.x + localPoint.x * scale, y: box.y + localPoint.y * scale };
+  }
+}
