@@ -1,6 +1,8 @@
 import type { NativeCall } from '../../native-library';
 import { DATA_MODELS } from '../data-model';
 
+const VARIADIC_SLOT_SIZE = 8;
+
 /** The values after a format string. `directive`, such as `%d`, is for error messages. */
 export interface FormatArguments {
   /** Returns a bigint only for a `size` of 8. The caller truncates the value to `size`. */
@@ -82,29 +84,18 @@ export function createCallArguments(call: NativeCall, firstIndex: number): Forma
   return call.profile === 'hosted' ? new HostedArguments(call, firstIndex) : new AvrArguments(call, firstIndex);
 }
 
-/** Reads a `va_list`: values in memory, each padded to a multiple of the pointer size. */
+/** Reads a `va_list`, which points to one slot per value. */
 export function createListArguments({ memory, profile }: NativeCall, listAddress: number): FormatArguments {
-  const { pointerSize, doubleSize } = DATA_MODELS[profile];
-  let nextAddress = listAddress;
-
-  function takeAddress(size: number): number {
-    const address = nextAddress;
-    nextAddress += Math.max(size, pointerSize);
-    return address;
-  }
-
-  function readUnsigned(address: number, size: number): number {
-    return memory.readInteger(address, size, false);
-  }
-
+  let slotIndex = 0;
+  const takeAddress = (): number => listAddress + VARIADIC_SLOT_SIZE * slotIndex++;
+  const readUnsigned = (address: number, size: number): number => memory.readInteger(address, size, false);
   return {
     readInteger(size) {
-      const address = takeAddress(size);
-      return size < 8
-        ? readUnsigned(address, size)
-        : BigInt(readUnsigned(address, 4)) | (BigInt(readUnsigned(address + 4, 4)) << 32n);
+      const address = takeAddress();
+      if (size < 8) return readUnsigned(address, size);
+      return BigInt(readUnsigned(address, 4)) | (BigInt(readUnsigned(address + 4, 4)) << 32n);
     },
-    readFloat: () => memory.readFloat(takeAddress(doubleSize), doubleSize),
-    readStringAddress: () => readUnsigned(takeAddress(pointerSize), pointerSize),
+    readFloat: () => memory.readFloat(takeAddress(), DATA_MODELS[profile].doubleSize),
+    readStringAddress: () => readUnsigned(takeAddress(), memory.pointerSize),
   };
 }

@@ -21,7 +21,7 @@ const STDARG_LIBRARY: Library<unknown> = {
   headers: ['stdarg.h'],
   typedefs: { va_list: 'char *' },
   macros: {
-    'va_start(list, lastParameter)': '((void)((list) = __builtin_va_start()))',
+    'va_start(list, lastParameter)': '((void)((list) = __builtin_va_arguments))',
     'va_arg(list, type)': '__builtin_va_arg(list, type)',
     'va_copy(target, source)': '((void)((target) = (source)))',
     'va_end(list)': '((void)0)',
