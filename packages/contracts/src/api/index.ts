@@ -1,4 +1,5 @@
 export * from './account';
+export * from './content';
 export * from './errors';
 export * from './request-validation';
 export * from './sync';

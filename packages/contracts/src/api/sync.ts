@@ -44,13 +44,14 @@ export const RECORD_WRITE_SCHEMAS = {
 } satisfies Record<RecordKind, z.ZodType>;
 export type RecordWrite = z.infer<(typeof RECORD_WRITE_SCHEMAS)[RecordKind]>;
 
-export const RECORD_REPLY_SCHEMAS = {
+const replySchemas = {
   progress: progressSchema.extend({ userId: uuidSchema }),
   circuits: z.union([transferredCircuitSchema.extend({ ownerId: uuidSchema }), tombstoneSchema]),
   submissions: submissionSchema.extend({ userId: uuidSchema }),
   layouts: z.union([controllerLayoutSchema.extend({ ownerId: uuidSchema }), tombstoneSchema]),
-} satisfies Record<RecordKind, z.ZodType>;
-export type RecordReply = z.infer<(typeof RECORD_REPLY_SCHEMAS)[RecordKind]>;
+};
+export type RecordReply = z.infer<(typeof replySchemas)[RecordKind]>;
+export const RECORD_REPLY_SCHEMAS: Record<RecordKind, z.ZodType<RecordReply>> = replySchemas;
 
 export const deleteQuerySchema = deletionSchema.omit({ deleted: true });
 

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { appendToTitle, type Circuit, type RecordByKind, type RecordKind } from '@blinkbench/contracts/records';
+import { Partition } from '../records/partition';
+import { listEntriesByStatus, listLiveRecords } from '../records/record-reads';
+import type { SyncState } from '../records/stored-formats';
+
+export class MemoryStorage {
+  readonly values = new Map<string, string>();
+  /** Once this reaches zero, every write that adds a key is rejected, as by a full localStorage. */
+  freeKeyCount = Infinity;
+
+  getAllKeys = async () => [...this.values.keys()];
+  getItem = async (key: string) => this.values.get(key) ?? null;
+  multiGet = async (keys: readonly string[]) =>
+    keys.map((key): [string, string | null] => [key, this.values.get(key) ?? null]);
+  multiRemove = async (keys: readonly string[]) => keys.forEach((key) => this.values.delete(key));
+  setItem = async (key: string, value: string) => {
+    if (!this.values.has(key) && this.freeKeyCount-- <= 0) throw new Error('QuotaExceededError');
+    this.values.set(key, value);
+  };
+}
+
+/** Starts the record layer on `storage`, as a launch of the app or a new browser tab does. */
+export async function openTestDevice({ ownerId = 'user', storage = new MemoryStorage(), getTimeMs = Date.now } = {}) {
+  const partition = new Partition(storage, ownerId);
+  await partition.load();
+  const conflictCopies: Circuit[] = [];
+  return {
+    storage,
+    partition,
+    conflictCopies,
+    getTimeMs,
+    createId: (): string => randomUUID(),
+    formatCopyTitle: (title: string) => appendToTitle(title, ' (copy)'),
+    onConflictCopy: (copy: Circuit) => void conflictCopies.push(copy),
+    listRecords: <Kind extends RecordKind>(kind: Kind) =>
+      listLiveRecords<RecordByKind[Kind]>(partition.store.getState().entries[kind]),
+    listCircuitTitles: () =>
+      listLiveRecords<Circuit>(partition.store.getState().entries.circuits)
+        .map(({ title }) => title)
+        .sort(),
+    listEntries: (status: SyncState['status']) => listEntriesByStatus(partition.store.getState().entries, status),
+  };
+}

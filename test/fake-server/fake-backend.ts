@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import {
+  ApiError,
+  RECORD_WRITE_METHODS,
+  RECORD_WRITE_SCHEMAS,
+  accountUpdateSchema,
+  assertSubmittedInWindow,
+  contentQuerySchema,
+  deleteQuerySchema,
+  lessonParamsSchema,
+  loginRequestSchema,
+  parseRequest,
+  pullQuerySchema,
+  signupRequestSchema,
+  type RecordWrite,
+} from '@blinkbench/contracts/api';
+import type { ContentByLocale } from '@blinkbench/contracts/content';
+import {
+  RECORD_KINDS,
+  getRecordId,
+  getRecordTimestamp,
+  isTombstone,
+  type RecordKind,
+  type User,
+} from '@blinkbench/contracts/records';
+
+/** Small, so that most tests cross a page boundary. */
+const PAGE_SIZE = 5;
+
+interface Account {
+  user: User;
+  password: string;
+  changeSequence: number;
+  /** The latest version of each record, in the order written. */
+  changes: { kind: RecordKind; sequence: number; record: RecordWrite }[];
+}
+
+export interface FakeRequest {
+  method: string;
+  path: string;
+  query: Record<string, string>;
+  token: string;
+  body: unknown;
+}
+
+/** The API's routes over data in memory. `handleRequest` returns the reply's body, or throws an ApiError. */
+export class FakeBackend {
+  private readonly accountsByEmail = new Map<string, Account>();
+  private readonly accountsByToken = new Map<string, Account>();
+
+  constructor(private readonly content: ContentByLocale) {}
+
+  revokeSessions(isRevoked: (account: Account, token: string) => boolean = () => true) {
+    for (const [token, account] of this.accountsByToken) {
+      if (isRevoked(account, token)) this.accountsByToken.delete(token);
+    }
+  }
+
+  handleRequest(request: FakeRequest): unknown {
+    const { method, path, query, token, body } = request;
+    const route = `${method} ${path.replace(/^\/lessons\/.+/, '/lessons/:id')}`;
+    if (route === 'GET /health') return { status: 'ok' };
+    if (route === 'POST /auth/signup') return this.signUp(body);
+    if (route === 'POST /auth/login') return this.logIn(body);
+
+    const account = this.accountsByToken.get(token);
+    if (!account) throw new ApiError('unauthorized', 'Unknown token');
+    for (const kind of RECORD_KINDS) {
+      if (route === `GET /${kind}`) return this.pullRecords(account, kind, query);
+      if (route === `${RECORD_WRITE_METHODS[kind]} /${kind}`) {
+        return this.writeRecord(account, kind, parseRequest<RecordWrite>(RECORD_WRITE_SCHEMAS[kind], body));
+      }
+    }
+    switch (route) {
+      case 'DELETE /circuits':
+        return this.writeRecord(account, 'circuits', { ...parseRequest(deleteQuerySchema, query), deleted: true });
+      case 'POST /auth/logout':
+        return this.revokeSessions((_owner, candidate) => candidate === token);
+      case 'GET /account':
+        return account.user;
+      case 'PATCH /account':
+        return this.updateAccount(account, request);
+      case 'DELETE /account':
+        this.accountsByEmail.delete(account.user.email);
+        return this.revokeSessions((owner) => owner === account);
+      case 'GET /courses':
+        return this.getContent(query).courses.filter((course) => course.published);
+      case 'GET /lessons/:id':
+        return this.getLesson(request);
+      case 'GET /challenges':
+        return this.getContent(query).challenges;
+      default:
+        throw new ApiError('not-found', `No route matches ${route}`);
+    }
+  }
+
+  private createSession(account: Account) {
+    const token = randomUUID();
+    this.accountsByToken.set(token, account);
+    return { token, user: account.user };
+  }
+
+  private signUp(body: unknown) {
+    const { password, ...profile } = parseRequest(signupRequestSchema, body);
+    if (this.accountsByEmail.has(profile.email)) throw new ApiError('email-taken', 'email: Taken', { field: 'email' });
+    const user = { ...profile, id: randomUUID(), createdAt: new Date().toISOString() };
+    const account = { user, password, changeSequence: 0, changes: [] };
+    this.accountsByEmail.set(user.email, account);
+    return this.createSession(account);
+  }
+
+  private logIn(body: unknown) {
+    const { email, password } = parseRequest(loginRequestSchema, body);
+    const account = this.accountsByEmail.get(email);
+    if (account?.password !== password) throw new ApiError('invalid-credentials', 'Incorrect email or password');
+    return this.createSession(account);
+  }
+
+  private updateAccount(account: Account, { body, token }: FakeRequest) {
+    const { currentPassword, newPassword, ...profile } = parseRequest(accountUpdateSchema, body);
+    if (newPassword) {
+      if (currentPassword !== account.password) {
+        throw new ApiError('wrong-password', 'currentPassword: Incorrect', { field: 'currentPassword' });
+      }
+      account.password = newPassword;
+      this.revokeSessions((owner, candidate) => owner === account && candidate !== token);
+    }
+    return Object.assign(account.user, profile);
+  }
+
+  private pullRecords(account: Account, kind: RecordKind, query: unknown) {
+    const cursor = Number(parseRequest(pullQuerySchema, query).cursor);
+    const changes = account.changes.filter((change) => change.kind === kind && change.sequence > cursor);
+    const hasMore = changes.length > PAGE_SIZE;
+    return {
+      records: changes.slice(0, PAGE_SIZE).map((change) => change.record),
+      cursor: String(hasMore ? changes[PAGE_SIZE - 1].sequence : account.changeSequence),
+      hasMore,
+    };
+  }
+
+  private writeRecord(account: Account, kind: RecordKind, write: RecordWrite) {
+    const stored = account.changes.find(
+      (change) => change.kind === kind && getRecordId(change.record) === getRecordId(write),
+    );
+    if (stored && (kind === 'submissions' || getRecordTimestamp(write) <= getRecordTimestamp(stored.record))) {
+      return stored.record;
+    }
+    if ('challengeId' in write) {
+      const challenge = this.content.en.challenges.find(({ id }) => id === write.challengeId);
+      if (challenge) assertSubmittedInWindow(write, challenge);
+    }
+    const { id } = account.user;
+    const ownerFields = kind === 'circuits' || kind === 'layouts' ? { ownerId: id, deleted: false } : { userId: id };
+    const record = isTombstone(write) ? write : Object.assign(write, ownerFields);
+    const otherChanges = account.changes.filter((change) => change !== stored);
+    account.changes = [...otherChanges, { kind, sequence: ++account.changeSequence, record }];
+    return record;
+  }
+
+  private getContent(query: unknown) {
+    return this.content[parseRequest(contentQuerySchema, query).locale];
+  }
+
+  private getLesson({ path, query }: FakeRequest) {
+    const { id } = parseRequest(lessonParamsSchema, { id: path.split('/')[2] });
+    const { courses, lessons } = this.getContent(query);
+    const lesson = lessons.find((candidate) => candidate.id === id);
+    if (courses.some((course) => course.id === lesson?.courseId && course.published)) return lesson;
+    throw new ApiError('not-found', `id: No published lesson has the id ${id}`, { field: 'id' });
+  }
+}
