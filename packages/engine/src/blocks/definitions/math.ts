@@ -53,9 +53,8 @@ function generateRandom(block: Block, writer: SketchWriter): Expression {
   const limit =
     highValue === null
       ? createArithmetic(high, '+', createLiteral(1))
-      : createLiteral(Math.min(Math.trunc(highValue) + 1, LONG_RANGE.max));
-  const range = roundRangeOutward(mergeRanges(low.range, high.range));
-  return createVolatile(formatCall('random', [low, limit]), 'long', range);
+      : createLiteral(Math.min(highValue + 1, LONG_RANGE.max));
+  return createVolatile(formatCall('random', [low, limit]), 'long', mergeRanges(low.range, high.range));
 }
 
 function generateRound(block: Block, writer: SketchWriter): Expression {

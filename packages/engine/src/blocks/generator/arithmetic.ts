@@ -12,6 +12,7 @@ import {
   LONG_RANGE,
   mergeRanges,
   Precedence,
+  truncateRange,
   UNBOUNDED_RANGE,
   type CType,
   type Expression,
@@ -56,8 +57,8 @@ function createQuotient(dividend: Expression, divisor: Expression): Expression {
   if (hasDecimalOperand([dividend, divisor])) return createBinary(dividend, '/', divisor, result);
 
   const cType = getPromotedType([dividend, divisor]);
-  const truncated = createBinary(dividend, '/', divisor, { ...result, cType, range: roundRangeOutward(range) });
-  const isExact = getConstantValue(truncated) !== null;
+  const truncated = createBinary(dividend, '/', divisor, { ...result, cType, range: truncateRange(range) });
+  const isExact = range.min === range.max && Number.isInteger(range.min);
   if (isExact) return truncated;
   const quotient =
     getConstantValue(divisor) === null

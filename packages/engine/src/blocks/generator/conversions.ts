@@ -6,6 +6,7 @@ import {
   formatOperand,
   getValueType,
   Precedence,
+  truncateRange,
   type CType,
   type Expression,
 } from './expression';
@@ -14,7 +15,8 @@ const LITERAL_SUFFIXES = { long: 'L', float: '.0' };
 
 export function castNumber(expression: Expression, cType: 'long' | 'float'): Expression {
   if (expression.cType === cType) return expression;
-  const { code, precedence, range, isVolatile } = expression;
+  const { code, precedence, isVolatile } = expression;
+  const range = cType === 'long' ? truncateRange(expression.range) : expression.range;
   if (/^-?\d+$/.test(code)) return { code: code + LITERAL_SUFFIXES[cType], precedence, cType, range, isVolatile };
   const castCode = `(${cType})${formatOperand(expression, Precedence.Unary)}`;
   return { code: castCode, precedence: Precedence.Unary, cType, range, isVolatile };

@@ -66,6 +66,10 @@ export function mergeRanges(...ranges: ValueRange[]): ValueRange {
   return encloseValues(ranges.flatMap(({ min, max }) => [min, max]));
 }
 
+export function truncateRange({ min, max }: ValueRange): ValueRange {
+  return { min: Math.trunc(min), max: Math.trunc(max) };
+}
+
 export function getMaxMagnitude({ min, max }: ValueRange): number {
   return Math.max(Math.abs(min), Math.abs(max));
 }
