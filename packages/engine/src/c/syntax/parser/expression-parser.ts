@@ -222,13 +222,18 @@ export abstract class ExpressionParser extends PrimaryParser {
         this.expectClosingBracket(']');
       } else if (text === '.' || text === '->') {
         expression = this.parseMemberAccess(expression);
-      } else if (text === '++' || text === '--') {
+      } else if ((text === '++' || text === '--') && !this.isAtNextStatement()) {
         this.readOperator();
         expression = { kind: 'update', operator: text, isPrefix: false, operand: expression, line, column };
       } else {
         return expression;
       }
     }
+  }
+
+  /** `++count` on a new line starts a statement, even if the line before lacks its semicolon. */
+  private isAtNextStatement(): boolean {
+    return this.token.isLineStart && this.peekToken(1).kind === 'identifier';
   }
 
   private parseMemberAccess(object: Expression): Expression {

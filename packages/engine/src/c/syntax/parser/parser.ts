@@ -37,18 +37,19 @@ export class Parser extends StatementParser {
     if (token.text === 'extern' && this.peekToken(1).kind === 'string')
       return this.parseLinkageSpecification(declarations);
     if (token.text === '}') throw new ParseError('extraClosingBrace', token);
-    if (this.isAtStatement()) throw new ParseError('statementOutsideFunction', token);
+    if (this.isAtStatement(declarations)) throw new ParseError('statementOutsideFunction', token);
     if (token.kind !== 'identifier' && token.kind !== 'keyword')
       throw this.createUnexpectedTokenError('unexpectedToken');
     this.parseDeclaration(declarations, 'file');
   }
 
-  private isAtStatement(): boolean {
+  private isAtStatement(declarations: readonly Declaration[]): boolean {
     const { token } = this;
     if (token.kind !== 'identifier') return token.text === '{' || STATEMENT_KEYWORDS.includes(token.text);
     const next = this.peekToken(1);
     if (this.typeNames.isType(token.text)) return next.text === '.';
-    if (next.text !== '(') return next.kind === 'punctuator' && !['*', '&', '::', '<'].includes(next.text);
+    if (next.text === '=') return declarations.some((item) => item.kind === 'variable' && item.name === token.text);
+    if (next.text !== '(') return next.kind === 'punctuator' && !['*', '&', '::', '<', ';'].includes(next.text);
     if (token.text === 'ISR') throw new ParseError('unsupported.interruptVectors', token);
     return this.peekAfterBrackets(1).text !== '{';
   }

@@ -6,6 +6,8 @@ import type { MacroTable } from './macro-table';
 
 /** Nested macros copy a token several times on its way to the output, so the work may exceed the output's limit. */
 const MAX_COPIED_CHARACTERS = 3 * MAX_SOURCE_BYTES;
+/** A short token takes as long to copy as a long one. */
+const MIN_TOKEN_COST = 3;
 
 /** Tokens that are read before the rest of the source. While they last, `macro` is not expanded again. */
 interface ExpansionContext {
@@ -74,7 +76,7 @@ export class MacroExpander {
   }
 
   private chargeCopy(token: Token, use: Token): void {
-    this.copiedCharacterCount += token.text.length;
+    this.copiedCharacterCount += Math.max(token.text.length, MIN_TOKEN_COST);
     if (this.copiedCharacterCount > MAX_COPIED_CHARACTERS) {
       throw new ParseError('expansionTooLarge', use, { limit: MAX_SOURCE_KILOBYTES });
     }
