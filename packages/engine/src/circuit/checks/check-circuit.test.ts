@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { translateMessage } from '@blinkbench/cli/messages';
 import { describe, expect, it } from 'vitest';
 import { buildSchematic } from '../testing';
-import { CORRECT_CIRCUITS, FAULTY_CIRCUITS } from '../testing/check-cases';
+import { CORRECT_CIRCUITS } from '../testing/correct-circuits';
+import { FAULTY_CIRCUITS } from '../testing/faulty-circuits';
 import { checkCircuit } from './check-circuit';
 import { estimateLedCurrents } from './led-checks';
 

@@ -6,13 +6,13 @@ import { validateSchematic } from '../validation';
 import { checkLeds } from './led-checks';
 import { checkOpenPaths } from './open-checks';
 import { checkPower } from './power-checks';
-import { StaticAnalysis } from './static-analysis';
+import { WIPER_SETTINGS, StaticAnalysis } from './static-analysis';
 
 function checkWiring(schematic: Schematic): Diagnostic[] {
   const analysis = new StaticAnalysis(buildNetwork(schematic));
   // With two supplies joined, no node has a meaningful voltage for the other checks.
-  const shorts = analysis.findShorts();
-  if (shorts.length > 0) return shorts;
+  if (WIPER_SETTINGS.every((setting) => analysis.findShorts(setting).length > 0))
+    return analysis.findShorts('defaultValue');
   const diagnostics = [...checkLeds(analysis), ...checkPower(analysis), ...checkOpenPaths(analysis.network)];
   const errors = diagnostics.filter(isErrorDiagnostic);
   const explainedIds = new Set<string | undefined>(errors.flatMap((error) => error.componentIds ?? []));

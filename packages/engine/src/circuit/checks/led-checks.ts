@@ -7,7 +7,7 @@ import { getLedColor, LED_FORWARD_VOLTAGE, MAX_LED_CURRENT_MA } from '../parts';
 import { listRouteBranches } from '../routes';
 import type { Schematic } from '../schematic';
 import { canLightLed, findDrivePath, findLedRoutes, getPathResistanceOhms } from './led-paths';
-import { StaticAnalysis, type DrivePath } from './static-analysis';
+import { WIPER_SETTINGS, StaticAnalysis, type DrivePath } from './static-analysis';
 
 export interface LedCurrentEstimate {
   ledId: string;
@@ -38,7 +38,10 @@ function checkForwardPath(analysis: StaticAnalysis, led: Branch, drivePath: Driv
   const path = createCurrentPath(led, drivePath);
   if (getPathResistanceOhms(drivePath) === 0) return createNoResistorDiagnostic(network.netlist, path);
   const { currentMa, voltage, isConstant } = analysis.measureBranch(led, drivePath);
-  if (currentMa > MAX_LED_CURRENT_MA) return createLedOvercurrentDiagnostic(network.netlist, path, currentMa);
+  const isOvercurrent =
+    currentMa > MAX_LED_CURRENT_MA &&
+    WIPER_SETTINGS.every((setting) => analysis.measureBranch(led, drivePath, setting).currentMa > MAX_LED_CURRENT_MA);
+  if (isOvercurrent) return createLedOvercurrentDiagnostic(network.netlist, path, currentMa);
   return isConstant && -voltage > LED_FORWARD_VOLTAGE ? createReversedDiagnostic(network, led) : undefined;
 }
 

@@ -1,10 +1,10 @@
 import type { Diagnostic } from '../../diagnostics';
 import { createUnpoweredDiagnostic, type UnpoweredCause } from '../fault-diagnostics';
-import { isSourceNode, type Branch, type NetworkNode } from '../network';
+import { isSourceNode, isSupplyNode, type Branch, type NetworkNode } from '../network';
 import { findRoutes, type Route } from '../routes';
 import { MIN_OPERATING_VOLTAGE } from '../solver/nodal-analysis';
 import { canConduct, canDrive, type Side } from './conduction';
-import type { StaticAnalysis } from './static-analysis';
+import { WIPER_SETTINGS, type StaticAnalysis } from './static-analysis';
 import { findRail, isComponentWired } from './wiring-queries';
 
 function findPowerRoute(load: Branch, side: Side, start: NetworkNode): Route | undefined {
@@ -21,7 +21,17 @@ function findUnpoweredCause(analysis: StaticAnalysis, load: Branch): UnpoweredCa
   const sink = findPowerRoute(load, 'sink', toNode);
   if (source && sink) {
     if (source.node === sink.node) return 'both';
-    return analysis.measureBranch(load, { source, sink }).voltage >= MIN_OPERATING_VOLTAGE ? null : 'lowVoltage';
+    // An output on a supply beside a power pin on an I/O pin means that the two wires are exchanged.
+    const hasOutputOnSupply = fromNode.branches.some(
+      (branch) =>
+        branch.component === load.component && branch.element.kind === 'output' && isSupplyNode(branch.toNode),
+    );
+    if (hasOutputOnSupply && !isSupplyNode(source.node)) return 'supply';
+    if (hasOutputOnSupply && !isSupplyNode(sink.node)) return 'ground';
+    const canOperate = WIPER_SETTINGS.some(
+      (setting) => analysis.measureBranch(load, { source, sink }, setting).voltage >= MIN_OPERATING_VOLTAGE,
+    );
+    return canOperate ? null : 'lowVoltage';
   }
   const deadNodes = [...(source ? [] : [fromNode]), ...(sink ? [] : [toNode])];
   if (deadNodes.every((node) => !isSourceNode(node) && findRail(analysis.network.netlist, node.net))) return 'rail';

@@ -2,11 +2,18 @@ import type { Diagnostic } from '../../diagnostics';
 import { isSupplyNode, type Branch, type Network, type NetworkNode } from '../network';
 import { getPartDefinition } from '../parts';
 import { listRouteBranches, type Route } from '../routes';
+import type { Component } from '../schematic';
 import { FaultMonitor, SUPPLY_OVERLOAD_MA, type OperatingPoint } from '../solver/fault-monitor';
 import { createAnalysisInputs, NodalAnalysis } from '../solver/nodal-analysis';
 import { getDriveKeyWeight, PinDrive } from '../solver/pin-drive';
 import { createSolution } from '../solver/solution';
 import { splitNetwork } from '../solver/subcircuit';
+
+/** The field of `PartInput` that every variable resistor is set to. */
+export type WiperSetting = 'defaultValue' | 'min' | 'max';
+
+/** A fault is certain before a run only if it occurs at all of these settings. */
+export const WIPER_SETTINGS: WiperSetting[] = ['defaultValue', 'min', 'max'];
 
 /** The routes from the two ends of a branch to the nodes that would drive current through it. */
 export interface DrivePath {
@@ -21,14 +28,18 @@ export interface BranchMeasurement {
   isConstant: boolean;
 }
 
-/** Solves hypothetical states before a run. Variable resistors have their full resistance, the least harmful value. */
+/** Solves hypothetical states before a run. */
 export class StaticAnalysis {
   readonly network: Network;
   private readonly inputs = createAnalysisInputs();
+  private readonly inputComponents: Component[];
   private readonly pointsByBranch = new Map<Branch, OperatingPoint>();
 
   constructor(network: Network) {
     this.network = network;
+    this.inputComponents = [...network.netlist.componentsById.values()].filter(
+      ({ type }) => getPartDefinition(type).input,
+    );
     for (const subcircuit of splitNetwork(network).filter(({ branches }) => branches.length > 0)) {
       const point = { analysis: new NodalAnalysis(subcircuit, this.inputs), solution: createSolution(subcircuit) };
       for (const branch of subcircuit.branches) this.pointsByBranch.set(branch, point);
@@ -36,7 +47,8 @@ export class StaticAnalysis {
   }
 
   /** Finds the shorts that exist with every pin an input and every button released. */
-  findShorts(): Diagnostic[] {
+  findShorts(setting: WiperSetting): Diagnostic[] {
+    this.resetInputs(setting);
     const diagnostics: Diagnostic[] = [];
     const monitor = new FaultMonitor(this.network, (diagnostic) => diagnostics.push(diagnostic));
     const points = [...new Set(this.pointsByBranch.values())];
@@ -51,7 +63,12 @@ export class StaticAnalysis {
   }
 
   /** Measures `branch` with the path's source pin high, its sink pin low, its buttons pressed, and all else idle. */
-  measureBranch(branch: Branch, { source, sink }: DrivePath): BranchMeasurement {
+  measureBranch(
+    branch: Branch,
+    { source, sink }: DrivePath,
+    setting: WiperSetting = 'defaultValue',
+  ): BranchMeasurement {
+    this.resetInputs(setting);
     const { analysis, solution } = this.pointsByBranch.get(branch)!;
     const { branches, ioPins } = analysis.subcircuit;
     const getDriveDigit = (node: NetworkNode, drive: PinDrive): number =>
@@ -63,12 +80,18 @@ export class StaticAnalysis {
       getDriveDigit(source.node, PinDrive.High) + getDriveDigit(sink.node, PinDrive.Low),
       solution,
     );
-    this.inputs.partInputs.clear();
     const index = branches.indexOf(branch);
     return {
       currentMa: solution.branchCurrentsMa[index],
       voltage: solution.voltages[analysis.fromNodes[index]] - solution.voltages[analysis.toNodes[index]],
-      isConstant: ioPins.length === 0 && branches.every(({ component }) => !getPartDefinition(component.type).input),
+      isConstant: ioPins.length === 0 && branches.every(({ component }) => !this.inputComponents.includes(component)),
     };
+  }
+
+  private resetInputs(setting: WiperSetting): void {
+    for (const { id, type } of this.inputComponents) {
+      const { input, elements } = getPartDefinition(type);
+      if (input) this.inputs.partInputs.set(id, input[elements[0].kind === 'resistor' ? setting : 'defaultValue']);
+    }
   }
 }

@@ -1,7 +1,7 @@
 import type { Message, MessageParams } from '../../diagnostics';
 import { createMessage } from '../circuit-message';
 import type { EditResult } from '../edits';
-import { createPinId, type PinId, type Schematic } from '../schematic';
+import type { PinId, Schematic } from '../schematic';
 
 export type FixStep = (schematic: Schematic) => EditResult;
 
@@ -35,8 +35,7 @@ export function createRewireStep(replacements: Map<PinId, PinId>): FixStep {
   };
 }
 
-/** Exchanges the wires of two pins of one component. */
-export function createSwapStep(componentId: string, pinNames: [string, string]): FixStep {
-  const [first, second] = pinNames.map((pinName) => createPinId(componentId, pinName));
+/** Exchanges the wires of two pins. */
+export function createSwapStep([first, second]: PinId[]): FixStep {
   return createRewireStep(new Map<PinId, PinId>().set(first, second).set(second, first));
 }

@@ -1,6 +1,6 @@
-import { listJunctionLinks } from '../checks/wiring-queries';
+import { isRailHole, listJunctionLinks } from '../checks/wiring-queries';
 import { areRectsOverlapping, getComponentBounds, getDistance, getPinPosition, type Rect } from '../geometry';
-import { getPinComponent, listJoinedPins, type Netlist } from '../netlist';
+import { findLegHole, getPinComponent, listJoinedPins, type Netlist } from '../netlist';
 import type { Point } from '../parts';
 import { parsePinId, type PinId } from '../schematic';
 
@@ -10,8 +10,10 @@ export function locatePin(netlist: Netlist, pinId: PinId): Point {
 
 export function sortPinsByDistance(netlist: Netlist, pinIds: PinId[], targetPinId: PinId): PinId[] {
   const target = locatePin(netlist, targetPinId);
-  const measureDistance = (pinId: PinId): number => getDistance(locatePin(netlist, pinId), target);
-  return [...pinIds].sort((first, second) => measureDistance(first) - measureDistance(second));
+  return pinIds
+    .map((pinId) => ({ pinId, distance: getDistance(locatePin(netlist, pinId), target) }))
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ pinId }) => pinId);
 }
 
 /** Whether a part other than a breadboard overlaps `rect`. */
@@ -30,4 +32,12 @@ export function listFreeHoles(netlist: Netlist, holePinId: PinId, targetPinId: P
     (pinId) => !isCoveredByPart(netlist, { ...locatePin(netlist, pinId), width: 0, height: 0 }),
   );
   return [...new Set([...visiblePinIds, ...sortedPinIds])];
+}
+
+/** Returns the hole of a leg that is plugged into a terminal strip with no other leg in it. */
+export function findUnsharedHole(netlist: Netlist, legPinId: PinId): PinId | undefined {
+  const holePinId = findLegHole(netlist, legPinId);
+  if (!holePinId || isRailHole(netlist, holePinId)) return undefined;
+  const legLinks = listJunctionLinks(netlist, holePinId).filter((link) => link.wireId === undefined);
+  return legLinks.length === 1 ? holePinId : undefined;
 }

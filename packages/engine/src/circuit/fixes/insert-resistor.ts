@@ -23,7 +23,7 @@ import { BREADBOARD } from '../parts/breadboard';
 import { RESISTOR } from '../parts/resistor';
 import { createPinId, findWiresAtPin, type Component, type PinId, type Schematic } from '../schematic';
 import { applySteps, createRewireStep, type FixStep } from './fix-steps';
-import { isCoveredByPart, listFreeHoles, locatePin, sortPinsByDistance } from './free-holes';
+import { findUnsharedHole, isCoveredByPart, listFreeHoles, locatePin, sortPinsByDistance } from './free-holes';
 
 /** A resistor along a breadboard row. `nearPinId` is the hole on the LED's side, and `farPinId` the other. */
 interface Placement {
@@ -40,8 +40,13 @@ function createAddStep(resistor: Component): FixStep {
   return (schematic) => addComponent(schematic, 'resistor', resistor, resistor.props);
 }
 
-/** Lists the placements that cover no part or wire end, in ascending distance from `legHolePinId`. */
-function listPlacements(schematic: Schematic, netlist: Netlist, legHolePinId: PinId): Placement[] {
+/** Finds the placement nearest to `legHolePinId` that covers no part or wire end. */
+function findPlacement(
+  schematic: Schematic,
+  netlist: Netlist,
+  legHolePinId: PinId,
+  usesJumper: boolean,
+): Placement | undefined {
   const breadboard = getPinComponent(netlist, legHolePinId);
   const template = { ...createResistor(schematic), props: { rotation: breadboard.props.rotation ?? 0 } };
   const legOffset = getPinPosition(template, '1');
@@ -51,20 +56,21 @@ function listPlacements(schematic: Schematic, netlist: Netlist, legHolePinId: Pi
   const holePinIds = Object.keys(BREADBOARD.pins)
     .map((holeName) => createPinId(breadboard.id, holeName))
     .filter((pinId) => !isRailHole(netlist, pinId));
-  return sortPinsByDistance(netlist, holePinIds, legHolePinId).flatMap((firstPinId) => {
+  const isEmptyStrip = (pinId: PinId): boolean => listJunctionLinks(netlist, pinId).length === 0;
+  const isLegStrip = (pinId: PinId): boolean => getJunctionId(netlist, pinId) === getJunctionId(netlist, legHolePinId);
+  for (const firstPinId of sortPinsByDistance(netlist, holePinIds, legHolePinId)) {
     const { x, y } = locatePin(netlist, firstPinId);
     const resistor = { ...template, x: x - legOffset.x, y: y - legOffset.y };
-    const bounds = getComponentBounds(resistor);
     const secondHoleName = findHoleAt(breadboard, getPinPosition(resistor, '2'));
-    if (!secondHoleName || isCoveredByPart(netlist, bounds)) return [];
-    if (wireEnds.some((wireEnd) => areRectsOverlapping(wireEnd, bounds))) return [];
-    const [nearPinId, farPinId] = sortPinsByDistance(
-      netlist,
-      [firstPinId, createPinId(breadboard.id, secondHoleName)],
-      legHolePinId,
-    );
+    if (!secondHoleName) continue;
+    const legHoles = [firstPinId, createPinId(breadboard.id, secondHoleName)];
+    const [nearPinId, farPinId] = sortPinsByDistance(netlist, legHoles, legHolePinId);
+    if (!(usesJumper ? isEmptyStrip : isLegStrip)(nearPinId) || !isEmptyStrip(farPinId)) continue;
+    const bounds = getComponentBounds(resistor);
+    if (isCoveredByPart(netlist, bounds) || wireEnds.some((wireEnd) => areRectsOverlapping(wireEnd, bounds))) continue;
     return { resistor, nearPinId, farPinId };
-  });
+  }
+  return undefined;
 }
 
 /** Plugs a resistor in between the strip of a leg and an empty strip, and moves the first strip's wires to the second. */
@@ -74,16 +80,9 @@ function planPluggedResistor(
   legPinId: PinId,
   usesJumper: boolean,
 ): FixStep[] | undefined {
-  const legHolePinId = findLegHole(netlist, legPinId);
-  if (!legHolePinId || isRailHole(netlist, legHolePinId) || findWiresAtPin(schematic, legPinId).length > 0)
-    return undefined;
-  const legCount = listJunctionLinks(netlist, legHolePinId).filter((link) => link.wireId === undefined).length;
-  if (legCount > 1) return undefined;
-  const isEmptyStrip = (pinId: PinId): boolean => listJunctionLinks(netlist, pinId).length === 0;
-  const isLegStrip = (pinId: PinId): boolean => getJunctionId(netlist, pinId) === getJunctionId(netlist, legHolePinId);
-  const placement = listPlacements(schematic, netlist, legHolePinId).find(
-    ({ nearPinId, farPinId }) => (usesJumper ? isEmptyStrip : isLegStrip)(nearPinId) && isEmptyStrip(farPinId),
-  );
+  const legHolePinId = findUnsharedHole(netlist, legPinId);
+  if (!legHolePinId || findWiresAtPin(schematic, legPinId).length > 0) return undefined;
+  const placement = findPlacement(schematic, netlist, legHolePinId, usesJumper);
   if (!placement) return undefined;
 
   const { resistor, nearPinId, farPinId } = placement;

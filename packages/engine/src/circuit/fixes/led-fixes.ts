@@ -1,23 +1,28 @@
 import type { Diagnostic } from '../../diagnostics';
 import { moveComponent, setComponentProps } from '../edits';
 import { getPinPosition } from '../geometry';
-import { buildNetlist, findLegHole, listTerminalPins } from '../netlist';
+import { buildNetlist, findLegHole, listJoinedPins, listTerminalPins } from '../netlist';
 import { buildNetwork, isSourceNode } from '../network';
 import { getResistanceOhms } from '../parts';
 import { DEFAULT_RESISTANCE_OHMS } from '../parts/resistor';
 import { scaleResistance } from '../resistance';
 import { findComponent, type Component, type Rotation, type Schematic } from '../schematic';
 import { createProposal, createSwapStep, type FixProposal, type FixStep } from './fix-steps';
+import { findUnsharedHole } from './free-holes';
 import { insertResistor } from './insert-resistor';
 
 const OPPOSITE_ROTATIONS: Record<Rotation, Rotation> = { 0: 180, 90: 270, 180: 0, 270: 90 };
 const LABEL_PARAMS = scaleResistance(DEFAULT_RESISTANCE_OHMS);
 
-/** Exchanges the LED's wires. A plugged LED is also rotated so that its legs exchange holes. */
+/** Exchanges the wires of the LED's legs and strips. In a rail or a shared strip, the LED is rotated instead. */
 function planReversal(schematic: Schematic, led: Component): FixStep[] {
-  const swapStep = createSwapStep(led.id, ['anode', 'cathode']);
+  const swapStep = createSwapStep(listTerminalPins(led));
   const netlist = buildNetlist(schematic);
   if (!listTerminalPins(led).some((pinId) => findLegHole(netlist, pinId))) return [swapStep];
+  const [firstHoles, secondHoles] = listTerminalPins(led)
+    .flatMap((legPinId) => findUnsharedHole(netlist, legPinId) ?? [])
+    .map((holePinId) => listJoinedPins(netlist, holePinId));
+  if (secondHoles) return [swapStep, ...firstHoles.map((pinId, index) => createSwapStep([pinId, secondHoles[index]]))];
   const rotation = OPPOSITE_ROTATIONS[led.props.rotation ?? 0];
   const cathode = getPinPosition(led, 'cathode');
   const anodeOffset = getPinPosition({ ...led, x: 0, y: 0, props: { rotation } }, 'anode');

@@ -55,7 +55,7 @@ function createSupplyStep(pinId: PinId, supplyPinName: string): FixStep {
 
 export function proposePower(schematic: Schematic, part: Component, diagnostic: Diagnostic): FixProposal[] {
   if (diagnostic.messageKey === 'circuit:unpowered.swapped') {
-    return [createProposal('swapPower', [createSwapStep(part.id, ['vcc', 'gnd'])])];
+    return [createProposal('swapPower', [createSwapStep([createPinId(part.id, 'vcc'), createPinId(part.id, 'gnd')])])];
   }
   const network = buildNetwork(schematic);
   const steps = Object.entries(SUPPLY_PIN_NAMES).flatMap(([pinName, supplyPinName]) => {

@@ -1,5 +1,4 @@
 import { isSupplyNode, type Branch } from '../network';
-import { getPartDefinition } from '../parts';
 import { PULL_UP_OHMS, SUPPLY_VOLTAGE } from '../parts/uno';
 import { ConductanceMatrix, NO_ISLAND } from './conductance-matrix';
 import { PIN_DRIVE_COUNT, PinDrive } from './pin-drive';
@@ -8,7 +7,7 @@ import type { Subcircuit } from './subcircuit';
 
 /** Everything besides the pin drives that an operating point depends on. */
 export interface AnalysisInputs {
-  /** By component id. With no entry, a switch is open and a variable resistor has its full resistance. */
+  /** By component id; every part that takes an input has an entry. */
   partInputs: Map<string, number>;
   /** The level of a part's digital output, by component id. */
   outputLevels: Map<string, boolean>;
@@ -34,10 +33,9 @@ export function createAnalysisInputs(): AnalysisInputs {
   return { partInputs: new Map(), outputLevels: new Map(), forcedVoltages: new Map() };
 }
 
-function getLinearConductance({ element, resistanceOhms }: Branch, inputValue: number | undefined): number {
-  if (element.kind === 'switch') return inputValue !== undefined && inputValue >= 0.5 ? MAX_CONDUCTANCE : 0;
-  const fraction =
-    element.kind === 'resistor' && inputValue !== undefined ? (element.getFraction?.(inputValue) ?? 1) : 1;
+function getLinearConductance({ element, resistanceOhms }: Branch, inputValue = 0): number {
+  if (element.kind === 'switch') return inputValue >= 0.5 ? MAX_CONDUCTANCE : 0;
+  const fraction = element.kind === 'resistor' ? (element.getFraction?.(inputValue) ?? 1) : 1;
   return Math.min(1 / (resistanceOhms * fraction), MAX_CONDUCTANCE);
 }
 
@@ -206,8 +204,7 @@ export class NodalAnalysis {
       let conductance = 0;
       let voltageDrop = 0;
       if (element.kind === 'output' && supplyVoltage >= MIN_OPERATING_VOLTAGE) {
-        const inputValue =
-          inputs.partInputs.get(component.id) ?? getPartDefinition(component.type).input?.defaultValue ?? 0;
+        const inputValue = inputs.partInputs.get(component.id) ?? 0;
         conductance = MAX_CONDUCTANCE;
         voltageDrop =
           supplyVoltage - element.getVoltage(supplyVoltage, inputValue, inputs.outputLevels.get(component.id));

@@ -1,99 +1,6 @@
 import type { Schematic } from '../schematic';
-import { buildLedMatrix, buildSchematic, type PartSpec } from './build-schematic';
-
-/** With this breadboard, hole `a1` is at (1020, 50). */
-const b: PartSpec = ['breadboard', { x: 1000, y: 0 }];
-/** The cathode is in `a5` and the anode in `a6`. */
-const PLUGGED_LED: PartSpec = ['led', { x: 1050, y: 0 }];
-const LED = { r: 220, d: 'led' } as const;
-const LED_PAIR = { ...LED, e: 'led' } as const;
-const BLINK = 'uno:13-r:1 r:2-d:anode d:cathode-uno:GND1';
-const POWER = 'uno:5V-s:vcc uno:GND2-s:gnd';
-
-export const CORRECT_CIRCUITS: Record<string, Schematic> = {
-  'bare board': buildSchematic(),
-  'unwired spare parts': buildSchematic({ ...LED, e: 'led', q: 10, m: 'servo', s: 'pushButton', b }, BLINK),
-  'plugged but unwired LED': buildSchematic({ b, d: PLUGGED_LED }),
-  'unwired button with two legs in each strip': buildSchematic({ b, s: ['pushButton', { x: 1050, y: 40 }] }),
-  '7 × 7 LED matrix': buildLedMatrix(7),
-  'three-pin charlieplexing': buildSchematic(
-    { r: 100, s: 100, t: 100, d: 'led', e: 'led', f: 'led', g: 'led', h: 'led', i: 'led' },
-    `uno:2-r:1 uno:3-s:1 uno:4-t:1 r:2-d:anode s:2-d:cathode d:anode-e:cathode d:cathode-e:anode
-     s:2-f:anode t:2-f:cathode f:anode-g:cathode f:cathode-g:anode
-     r:2-h:anode t:2-h:cathode h:anode-i:cathode h:cathode-i:anode`,
-  ),
-  'anti-parallel LEDs with one resistor': buildSchematic(
-    LED_PAIR,
-    'uno:2-r:1 r:2-d:anode r:2-e:cathode uno:3-d:cathode uno:3-e:anode',
-  ),
-  'shared cathode resistor': buildSchematic(
-    LED_PAIR,
-    'uno:2-d:anode uno:3-e:anode d:cathode-r:1 e:cathode-r:1 r:2-uno:GND1',
-  ),
-  'shared anode resistor': buildSchematic(
-    LED_PAIR,
-    'uno:5V-r:1 r:2-d:anode r:2-e:anode d:cathode-uno:2 e:cathode-uno:3',
-  ),
-  'parallel LEDs that share 30 mA': buildSchematic(
-    { ...LED_PAIR, r: 100 },
-    `${BLINK} d:anode-e:anode d:cathode-e:cathode`,
-  ),
-  'series LEDs with 68 Ω': buildSchematic(
-    { ...LED_PAIR, r: 68 },
-    'uno:2-r:1 r:2-d:anode d:cathode-e:anode e:cathode-uno:GND1',
-  ),
-  'complementary LEDs on one pin': buildSchematic(
-    { ...LED_PAIR, q: 220 },
-    `${BLINK} uno:5V-q:1 q:2-e:anode e:cathode-uno:13`,
-  ),
-  '100 Ω on 3.3 V': buildSchematic({ ...LED, r: 100 }, 'uno:3V3-r:1 r:2-d:anode d:cathode-uno:GND1'),
-  'pin measuring the anode': buildSchematic(LED, `${BLINK} uno:A0-d:anode`),
-  'pin measuring the cathode': buildSchematic(LED, 'uno:8-d:anode d:cathode-r:1 r:2-uno:GND1 uno:A0-d:cathode'),
-  'pin measuring between two resistors': buildSchematic(
-    { ...LED, q: 47 },
-    'uno:5V-r:1 r:2-q:1 q:2-d:anode d:cathode-uno:GND1 uno:A0-q:1',
-  ),
-  'pin measuring between series LEDs': buildSchematic(
-    LED_PAIR,
-    'uno:5V-r:1 r:2-d:anode d:cathode-e:anode e:cathode-uno:GND1 uno:A0-e:anode',
-  ),
-  'button in series with an LED': buildSchematic(
-    { ...LED, s: 'pushButton' },
-    'uno:5V-s:1a s:2b-r:1 r:2-d:anode d:cathode-uno:GND1',
-  ),
-  'button across a protected LED': buildSchematic({ ...LED, s: 'pushButton' }, `${BLINK} s:1a-d:anode s:2a-d:cathode`),
-  'button with a pull-down': buildSchematic(
-    { r: 10_000, s: 'pushButton' },
-    'uno:5V-s:1a s:2a-uno:2 s:2b-r:1 r:2-uno:GND1',
-  ),
-  'reset button': buildSchematic({ s: 'pushButton' }, 'uno:RESET-s:1a s:2a-uno:GND1'),
-  'resistor to AREF': buildSchematic({ r: 4700 }, 'uno:3V3-r:1 r:2-uno:AREF'),
-  'rheostat with a free pin': buildSchematic(
-    { ...LED, p: 'potentiometer' },
-    'uno:5V-p:1 p:wiper-r:1 r:2-d:anode d:cathode-uno:GND1',
-  ),
-  'rheostat with the wiper tied to an end': buildSchematic(
-    { p: 'potentiometer', r: 1000 },
-    'uno:5V-p:1 p:wiper-p:2 p:2-r:1 r:2-uno:GND1',
-  ),
-  'LED in series with a buzzer': buildSchematic(
-    { z: 'buzzer', d: 'led' },
-    'uno:8-z:positive z:negative-d:anode d:cathode-uno:GND1',
-  ),
-  'exactly 500 mA': buildSchematic({ r: 10 }, 'uno:5V-r:1 r:2-uno:GND1'),
-  'equal supplies joined': buildSchematic({}, 'uno:5V-uno:VIN uno:GND1-uno:GND2'),
-  'sensor powered from two pins': buildSchematic({ s: 'temperatureSensor' }, 'uno:A0-s:vcc uno:A1-s:out uno:A2-s:gnd'),
-  'sensor on 3.3 V': buildSchematic({ s: 'lightSensor' }, 'uno:3V3-s:vcc uno:A1-s:out uno:GND1-s:gnd'),
-  'sensor output driving an LED': buildSchematic(
-    { ...LED, s: 'lightSensor' },
-    `${POWER} s:out-r:1 r:2-d:anode d:cathode-uno:GND1`,
-  ),
-  'servo signal through a resistor': buildSchematic({ s: 'servo', r: 220 }, `${POWER} uno:9-r:1 r:2-s:signal`),
-  'Bluetooth module with a divider': buildSchematic(
-    { s: 'bluetoothModule', r: 1000, q: 2000 },
-    `${POWER} s:tx-uno:0 uno:1-r:1 r:2-s:rx s:rx-q:1 q:2-uno:GND1`,
-  ),
-};
+import { buildSchematic, type PartSpec } from './build-schematic';
+import { BLINK, BREADBOARD, LED, LED_PAIR, PLUGGED_LED, POWER } from './circuit-fragments';
 
 export interface FaultCase {
   schematic: Schematic;
@@ -122,13 +29,13 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   'ground wired to a + rail': defineFault(
     'short-circuit/short.direct',
     'removeWire',
-    { b },
+    { b: BREADBOARD },
     'uno:5V-b:tp1 uno:GND1-b:tp9',
   ),
   'both supplies in one strip': defineFault(
     'short-circuit/short.direct',
     undefined,
-    { b },
+    { b: BREADBOARD },
     'uno:5V-b:a1 uno:GND1-b:b1',
   ),
   'supplies on joined button legs': defineFault(
@@ -166,13 +73,13 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   'plugged LED with no resistor': defineFault(
     NO_RESISTOR,
     'insertResistor',
-    { b, d: PLUGGED_LED },
+    { b: BREADBOARD, d: PLUGGED_LED },
     'uno:13-b:e6 b:e5-uno:GND1',
   ),
   'LED across the rails': defineFault(
     NO_RESISTOR,
     'insertResistor',
-    { b, d: ['led', { x: 1000, y: 0, rotation: 270 }] },
+    { b: BREADBOARD, d: ['led', { x: 1000, y: 0, rotation: 270 }] },
     'uno:5V-b:tp9 b:tn9-uno:GND1',
   ),
   'series LEDs with no resistor': defineFault(
@@ -196,13 +103,13 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   'resistor with both legs in one strip': defineFault(
     'led-no-resistor/noResistor.bypassed',
     'insertResistor',
-    { b, d: 'led', r: ['resistor', { x: 1010, y: 40, rotation: 90 }] },
+    { b: BREADBOARD, d: 'led', r: ['resistor', { x: 1010, y: 40, rotation: 90 }] },
     'uno:13-b:b1 b:c1-d:anode d:cathode-uno:GND1',
   ),
   'reversed LED with no resistor': defineFault(
     'led-no-resistor/noResistor.reversed',
     'reverseAndInsertResistor',
-    { b, d: PLUGGED_LED },
+    { b: BREADBOARD, d: PLUGGED_LED },
     'uno:13-b:e5 b:e6-uno:GND1',
   ),
   '149 Ω': defineFault(OVERCURRENT, 'raiseResistance', { ...LED, r: 149 }, BLINK),
@@ -223,8 +130,14 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   'reversed plugged LED': defineFault(
     REVERSED,
     'reverseLed',
-    { b, d: PLUGGED_LED, r: 220 },
+    { b: BREADBOARD, d: PLUGGED_LED, r: 220 },
     'uno:13-r:1 r:2-b:e5 b:e6-uno:GND1',
+  ),
+  'reversed LED beside a plugged resistor': defineFault(
+    REVERSED,
+    'reverseLed',
+    { b: BREADBOARD, d: PLUGGED_LED, r: ['resistor', { x: 1050, y: 60 }] },
+    'uno:13-b:e9 b:e6-uno:GND1',
   ),
   'reversed LED that a pin measures': defineFault(
     REVERSED,
@@ -272,13 +185,13 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   'unbridged centre gap': defineFault(
     'open-circuit/open.centerGap',
     'bridgeGap',
-    { ...LED, b },
+    { ...LED, b: BREADBOARD },
     'uno:13-b:a5 b:j5-r:1 r:2-d:anode d:cathode-uno:GND1',
   ),
   'ground on the other rail': defineFault(
     'open-circuit/open.rail',
     'connectPower',
-    { ...LED, b },
+    { ...LED, b: BREADBOARD },
     'uno:13-r:1 r:2-d:anode d:cathode-b:tn3 b:bn1-uno:GND1',
   ),
   'button wired across its joined legs': defineFault(
@@ -290,19 +203,19 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   'plugged button wired across its joined legs': defineFault(
     'open-circuit/open.joinedLegs',
     undefined,
-    { b, s: ['pushButton', { x: 1050, y: 80 }] },
+    { b: BREADBOARD, s: ['pushButton', { x: 1050, y: 80 }] },
     'uno:2-b:a5 b:j5-uno:GND1',
   ),
   'signal wire that ends in an empty strip': defineFault(
     'open-circuit/open.signal',
     undefined,
-    { b, s: 'servo' },
+    { b: BREADBOARD, s: 'servo' },
     `${POWER} s:signal-b:a1 b:a2-uno:9`,
   ),
   'LED with both legs in one strip': defineFault(
     'part-bypassed/bypassed.sameStrip',
     undefined,
-    { b, r: 220, d: ['led', { x: 1050, y: 50, rotation: 90 }] },
+    { b: BREADBOARD, r: 220, d: ['led', { x: 1050, y: 50, rotation: 90 }] },
     'uno:13-r:1 r:2-b:a5 b:e5-uno:GND1',
   ),
   'wire across an LED': defineFault('part-bypassed/bypassed.wire', undefined, LED, `${BLINK} d:anode-d:cathode`),
@@ -321,14 +234,26 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   'plugged sensor without supply': defineFault(
     'part-unpowered/unpowered.supply',
     'connectPower',
-    { b, s: ['temperatureSensor', { x: 1050, y: 0 }] },
+    { b: BREADBOARD, s: ['temperatureSensor', { x: 1050, y: 0 }] },
     'uno:5V-b:bp1 uno:A0-b:e6 uno:GND1-b:e7',
   ),
   'sensor on unwired rails': defineFault(
     'part-unpowered/unpowered.rail',
     'connectPower',
-    { b, s: 'lightSensor' },
+    { b: BREADBOARD, s: 'lightSensor' },
     's:vcc-b:tp5 s:gnd-b:tn5 uno:A0-s:out',
+  ),
+  'swapped output and ground wires': defineFault(
+    'part-unpowered/unpowered.ground',
+    undefined,
+    { s: 'lightSensor' },
+    'uno:5V-s:vcc uno:GND1-s:out uno:A0-s:gnd',
+  ),
+  '8 Ω potentiometer across the supply': defineFault(
+    'short-circuit/short.potentiometer',
+    undefined,
+    { p: ['potentiometer', { resistanceOhms: 8 }] },
+    'uno:5V-p:1 p:2-uno:GND1',
   ),
   'swapped power wires': defineFault(
     'part-unpowered/unpowered.swapped',
