@@ -25,26 +25,22 @@ const PERCENT_CHANGES: Record<string, number | undefined> = {
 };
 
 function createTurnGesture(view: View | null, component: Component, live: LiveCircuit): PanGesture {
-  let center: Point | undefined;
-  let value: number | undefined;
+  const turn: { center?: Point; value?: number } = {};
   return Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
     .onBegin(() => {
-      center = value = undefined;
+      turn.center = turn.value = undefined;
       view?.measureInWindow((x, y, width, height) => {
-        center = getRectCenter({ x, y, width, height });
+        turn.center = getRectCenter({ x, y, width, height });
       });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
-      if (!center) return;
-      const offset = { x: absoluteX - center.x, y: absoluteY - center.y };
-      if (Math.hypot(offset.x, offset.y) < DEAD_ZONE_PX) {
-        value = undefined;
-        return;
-      }
-      value = getKnobValue(offset, component.props.rotation ?? 0, value);
-      live.setInput(component.id, value);
+      if (!turn.center) return;
+      const offset = { x: absoluteX - turn.center.x, y: absoluteY - turn.center.y };
+      const hasDirection = Math.hypot(offset.x, offset.y) >= DEAD_ZONE_PX;
+      turn.value = hasDirection ? getKnobValue(offset, component.props.rotation ?? 0, turn.value) : undefined;
+      if (turn.value !== undefined) live.setInput(component.id, turn.value);
     });
 }
 

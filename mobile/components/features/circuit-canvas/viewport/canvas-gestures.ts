@@ -10,6 +10,16 @@ const MOUSE_RADIUS_PX = 12;
 const DRAG_THRESHOLD_PX = 8;
 const LONG_PRESS_MS = 500;
 
+interface GestureState {
+  handlers?: CanvasGestureHandlers;
+  /** A gesture reports its start only past its activation distance, so hit tests use this point. */
+  touchDown: CanvasTouch;
+  focalPoint: Point;
+  isTapPossible: boolean;
+  drag?: CanvasInteraction;
+  longPress?: CanvasInteraction;
+}
+
 export interface CanvasGestures {
   gesture: ComposedGesture;
   setHandlers: (handlers: CanvasGestureHandlers) => void;
@@ -17,19 +27,18 @@ export interface CanvasGestures {
 
 /** Creates the canvas's gestures. With `isViewFixed` only taps remain, so that a drag scrolls the page. */
 export function createCanvasGestures(controller: ViewportController, isViewFixed: boolean): CanvasGestures {
-  let handlers: CanvasGestureHandlers | undefined;
-  // A gesture reports its start only past its activation distance, so hit tests use the touch-down point.
-  let touchDown: CanvasTouch = { point: { x: 0, y: 0 }, radius: 0 };
-  let isTapPossible = false;
-  let drag: CanvasInteraction | undefined;
-  let longPress: CanvasInteraction | undefined;
-  let focalPoint: Point = { x: 0, y: 0 };
+  // The worklets plugin copies the variables that a gesture callback captures, so what changes is kept in an object.
+  const state: GestureState = {
+    touchDown: { point: { x: 0, y: 0 }, radius: 0 },
+    focalPoint: { x: 0, y: 0 },
+    isTapPossible: false,
+  };
 
   function cancelInteractions(): void {
-    isTapPossible = false;
-    drag?.cancel();
-    longPress?.cancel();
-    drag = longPress = undefined;
+    state.isTapPossible = false;
+    state.drag?.cancel();
+    state.longPress?.cancel();
+    state.drag = state.longPress = undefined;
   }
 
   const tapGesture = Gesture.Tap()
@@ -40,24 +49,24 @@ export function createCanvasGestures(controller: ViewportController, isViewFixed
     .onBegin((event) => {
       const viewport = controller.store.getState();
       const radiusPx = event.pointerType === PointerType.MOUSE ? MOUSE_RADIUS_PX : FINGER_RADIUS_PX;
-      touchDown = { point: convertToCanvasPoint(viewport, event), radius: radiusPx / viewport.scale };
-      isTapPossible = true;
+      state.touchDown = { point: convertToCanvasPoint(viewport, event), radius: radiusPx / viewport.scale };
+      state.isTapPossible = true;
     })
     .onEnd((_event, isSuccess) => {
-      if (isSuccess && isTapPossible) handlers?.onTap(touchDown);
+      if (isSuccess && state.isTapPossible) state.handlers?.onTap(state.touchDown);
     });
 
   const longPressGesture = Gesture.LongPress()
     .runOnJS(true)
     .minDuration(LONG_PRESS_MS)
     .onStart(() => {
-      if (!isTapPossible) return;
-      longPress = handlers?.startLongPress?.(touchDown);
-      isTapPossible = !longPress;
+      if (!state.isTapPossible) return;
+      state.longPress = state.handlers?.startLongPress?.(state.touchDown);
+      state.isTapPossible = !state.longPress;
     })
     .onEnd((_event, isSuccess) => {
-      longPress?.[isSuccess ? 'finish' : 'cancel']();
-      longPress = undefined;
+      state.longPress?.[isSuccess ? 'finish' : 'cancel']();
+      state.longPress = undefined;
     });
 
   const panGesture = Gesture.Pan()
@@ -70,37 +79,37 @@ export function createCanvasGestures(controller: ViewportController, isViewFixed
     })
     // A pinch reports its focal point in page coordinates on web, and in view coordinates elsewhere.
     .onTouchesMove(({ allTouches: [first, second = first] }) => {
-      focalPoint = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+      state.focalPoint = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
     })
     .onStart(({ numberOfPointers }) => {
-      const isSingleTouch = numberOfPointers === 1 && (isTapPossible || longPress !== undefined);
+      const isSingleTouch = numberOfPointers === 1 && (state.isTapPossible || state.longPress !== undefined);
       cancelInteractions();
-      if (isSingleTouch) drag = handlers?.startDrag?.(touchDown);
+      if (isSingleTouch) state.drag = state.handlers?.startDrag?.(state.touchDown);
     })
     .onChange((event) => {
-      if (drag) {
+      if (state.drag) {
         const point = convertToCanvasPoint(controller.store.getState(), event);
-        drag.update?.({ x: point.x - touchDown.point.x, y: point.y - touchDown.point.y });
+        state.drag.update?.({ x: point.x - state.touchDown.point.x, y: point.y - state.touchDown.point.y });
       } else {
         controller.adjustViewport(({ x, y, scale }) => ({ x: x + event.changeX, y: y + event.changeY, scale }));
       }
     })
     .onFinalize((_event, isSuccess) => {
-      drag?.[isSuccess ? 'finish' : 'cancel']();
-      drag = undefined;
+      state.drag?.[isSuccess ? 'finish' : 'cancel']();
+      state.drag = undefined;
       controller.setTouched(false);
     });
 
   const pinchGesture = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) => {
-      controller.adjustViewport((viewport) => zoomViewport(viewport, focalPoint, scaleChange));
+      controller.adjustViewport((viewport) => zoomViewport(viewport, state.focalPoint, scaleChange));
     });
 
   return {
     gesture: Gesture.Simultaneous(tapGesture, ...(isViewFixed ? [] : [longPressGesture, panGesture, pinchGesture])),
-    setHandlers: (latestHandlers) => {
-      handlers = latestHandlers;
+    setHandlers: (handlers) => {
+      state.handlers = handlers;
     },
   };
 }

@@ -49,6 +49,8 @@ export function Inspector({ editor, component }: { editor: Editor; component: Co
     <Panel
       title={t(`circuit:parts.${type}.name`)}
       subtitle={capitalizeText(bands.map((band) => t(`circuit:colors.${band}`)).join(', '))}
+      hasCloseButton={false}
+      onClose={() => setSelection(null)}
       trailing={
         <>
           <IconButton
