@@ -5,4 +5,5 @@ export { default as circuitCanvas } from './circuit-canvas.json';
 export { default as circuitEditor } from './circuit-editor.json';
 export { default as codeView } from './code-view.json';
 export { default as common } from './common.json';
+export { default as profile } from './profile.json';
 export { default as welcome } from './welcome.json';
