@@ -1,4 +1,4 @@
-import type { MessageParams } from '../diagnostics';
+import type { Message, MessageParams } from '../diagnostics';
 
 /** `sketch` has the Uno's type sizes and runs `setup` and `loop`; `hosted` has a desktop's and runs `main`. */
 export type ProfileName = 'sketch' | 'hosted';
@@ -24,6 +24,8 @@ export interface Library<Context> {
   objects?: readonly NativeObject[];
   registers?: readonly NativeRegister<Context>[];
   loopHooks?: readonly LoopHook<Context>[];
+  /** The error for each name of the real library that is not simulated. It also receives the param `name`. */
+  unsupportedNames?: Readonly<Record<string, Message>>;
 }
 
 /** The machine converts a result to the declared return type. Only a 64-bit result may be a `bigint`. */

@@ -1,0 +1,136 @@
+import type { Diagnostic, MessageParams } from '../../diagnostics';
+import { throwCompileError } from '../compile-error';
+import type { Expression, Label, Return, Statement, Switch, Variable } from '../ir';
+import type * as ast from '../syntax';
+import type { ArithmeticTypes, EnumInfo, Profile, RecordInfo } from '../types';
+import type { AnyLibrary, LibraryIndex } from './library-index';
+import { type ClassInfo, createScope, type FunctionSymbol, type Scope } from './scope';
+
+/** Bounds the work on constructs that expand: default arguments, nested class members and `constexpr` calls. */
+const MAX_WORK_COUNT = 400_000;
+const MAX_WARNING_COUNT = 20;
+
+/** A point that a jump leaves or reaches, with the destructible variables in scope there. */
+export interface JumpPoint {
+  position: ast.SourcePosition;
+  destructibles: readonly Variable[];
+}
+
+export interface LabelEntry {
+  label: Label;
+  destination: JumpPoint | null;
+  origins: JumpPoint[];
+}
+
+export interface FunctionContext {
+  symbol: FunctionSymbol;
+  thisObject: Expression | null;
+  /** The object in which a function that returns a record builds it. */
+  resultObject: Expression | null;
+  loopDepth: number;
+  enclosingSwitch: { statement: Switch; origin: JumpPoint } | null;
+  labels: Map<string, LabelEntry>;
+  destructibles: readonly Variable[];
+  /** The declarators of one line are one step. */
+  lastStepDeclarationLine: number;
+  returns: { statement: Return; variable: Variable | null }[];
+}
+
+export interface CheckContext {
+  profile: Profile;
+  types: ArithmeticTypes;
+  isCpp: boolean;
+  libraryIndex: LibraryIndex;
+  visibleLibraries: ReadonlySet<AnyLibrary>;
+  /** The parent of the global scope, filled as library names are used. */
+  libraryScope: Scope;
+  globalScope: Scope;
+  scope: Scope;
+  function: FunctionContext | null;
+  classes: Map<RecordInfo, ClassInfo>;
+  enumScopes: Map<EnumInfo, Scope>;
+  /** The top-level functions that the checker has not reached, by name. */
+  laterFunctions: Map<string, ast.FunctionDeclaration[]>;
+  /** Method bodies, which are checked once the outermost class is complete; null outside a class. */
+  deferredChecks: (() => void)[] | null;
+  /** The line of the latest local variable of each name, to explain a use outside its scope. */
+  localLines: Map<string, number>;
+  literals: Map<string, Variable>;
+  globals: Variable[];
+  initializedGlobals: Set<Variable>;
+  constantInitializers: Statement[];
+  dynamicInitializers: Statement[];
+  warnings: Diagnostic[];
+  destructibleTemporaryCount: number;
+  workCount: number;
+}
+
+export function createCheckContext(
+  profile: Profile,
+  libraryIndex: LibraryIndex,
+  headers: readonly string[],
+): CheckContext {
+  const libraryScope = createScope(null);
+  const globalScope = createScope(libraryScope);
+  return {
+    profile,
+    types: profile.types,
+    isCpp: profile.dialect === 'c++',
+    libraryIndex,
+    visibleLibraries: libraryIndex.getVisibleLibraries(headers),
+    libraryScope,
+    globalScope,
+    scope: globalScope,
+    function: null,
+    classes: new Map(),
+    enumScopes: new Map(),
+    laterFunctions: new Map(),
+    deferredChecks: null,
+    localLines: new Map(),
+    literals: new Map(),
+    globals: [],
+    initializedGlobals: new Set(),
+    constantInitializers: [],
+    dynamicInitializers: [],
+    warnings: [],
+    destructibleTemporaryCount: 0,
+    workCount: 0,
+  };
+}
+
+export function runInScope<Result>(context: CheckContext, scope: Scope, check: () => Result): Result {
+  const outerScope = context.scope;
+  context.scope = scope;
+  try {
+    return check();
+  } finally {
+    context.scope = outerScope;
+  }
+}
+
+/** `messageName` is a key of the `compiler` namespace. A line gets one warning at most. */
+export function reportWarning(
+  context: CheckContext,
+  { line, column }: ast.SourcePosition,
+  messageName: string,
+  params?: MessageParams,
+): void {
+  if (context.warnings.length >= MAX_WARNING_COUNT || context.warnings.some((warning) => warning.line === line)) return;
+  const messageKey = `compiler:${messageName}`;
+  context.warnings.push({ code: 'compile-warning', severity: 'warning', messageKey, params, line, column });
+}
+
+export function countWork(context: CheckContext, position: ast.SourcePosition): void {
+  if (++context.workCount > MAX_WORK_COUNT) throwCompileError(position, 'programTooComplex');
+}
+
+export function getClassInfo(context: CheckContext, record: RecordInfo): ClassInfo {
+  const info = context.classes.get(record);
+  if (!info) throw new TypeError(`The record ${record.name} belongs to another compilation`);
+  return info;
+}
+
+export function getFunctionContext(context: CheckContext): FunctionContext {
+  if (!context.function) throw new TypeError('Expected to be inside a function body');
+  return context.function;
+}

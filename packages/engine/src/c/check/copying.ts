@@ -1,0 +1,62 @@
+import type { Expression } from '../ir';
+import type { SourcePosition } from '../syntax';
+import { createRecordType, type CType, getInnermostElement } from '../types';
+import { accessField, accessMember, createAssignment, createSequence } from './builders';
+import { buildCall } from './calls';
+import { type CheckContext, countWork, getClassInfo } from './context';
+import { accessElement, callConstructor, findSpecialMethods, repeatForIndexes } from './lifetimes';
+import { takesOwnClass } from './overloads';
+import { CONSTRUCTOR_NAME } from './scope';
+import { storeVirtualTablePointer } from './virtual-methods';
+
+/** A copy builds a new object or assigns to an existing one. */
+type CopyMethodName = typeof CONSTRUCTOR_NAME | 'operator=';
+
+function isTriviallyCopied(
+  context: CheckContext,
+  methodName: CopyMethodName,
+  type: CType,
+  position: SourcePosition,
+): boolean {
+  const element = getInnermostElement(type);
+  if (element.kind !== 'record' || !context.isCpp) return true;
+  countWork(context, position);
+  const { record } = element;
+  return (
+    !getClassInfo(context, record).virtualTable &&
+    !findSpecialMethods(context, element, methodName).some(takesOwnClass) &&
+    (!record.base || isTriviallyCopied(context, methodName, createRecordType(record.base), position)) &&
+    record.fields.every((field) => isTriviallyCopied(context, methodName, field.type, position))
+  );
+}
+
+/** Copies `source` to `target`. They have the same type and no side effects. */
+export function buildCopy(
+  context: CheckContext,
+  methodName: CopyMethodName,
+  target: Expression,
+  source: Expression,
+  position: SourcePosition,
+): Expression {
+  const { type } = target;
+  const copyPart = (accessPart: (object: Expression) => Expression): Expression =>
+    buildCopy(context, methodName, accessPart(target), accessPart(source), position);
+
+  const isTrivial = isTriviallyCopied(context, methodName, type, position);
+  if (type.kind === 'array' && !isTrivial) {
+    return repeatForIndexes(context, type, false, (index) =>
+      copyPart((array) => accessElement(context, array, type, index)),
+    );
+  }
+  if (type.kind !== 'record' || isTrivial) return createAssignment(target, source);
+
+  const isConstruction = methodName === CONSTRUCTOR_NAME;
+  const method = findSpecialMethods(context, type, methodName).find(takesOwnClass);
+  if (method) return (isConstruction ? callConstructor : buildCall)(context, method, target, [source], position);
+  const { base, fields } = type.record;
+  return createSequence([
+    base && copyPart((object) => accessMember(object, createRecordType(base), 0)),
+    isConstruction ? storeVirtualTablePointer(context, getClassInfo(context, type.record), target) : null,
+    ...fields.map((field) => copyPart((object) => accessField(object, field))),
+  ]);
+}

@@ -1,0 +1,116 @@
+import { throwCompileError } from '../compile-error';
+import type { Block, Expression, Statement } from '../ir';
+import type * as ast from '../syntax';
+import { formatType } from '../types';
+import {
+  accessVariable,
+  createAddress,
+  createAssignment,
+  createDereference,
+  createVariable,
+  isLvalue,
+} from './builders';
+import { buildCall } from './calls';
+import { createComparison, createConstant } from './constants';
+import { type CheckContext, getClassInfo, getFunctionContext } from './context';
+import { decayValue } from './conversions';
+import { checkExpression } from './expressions';
+import { findMember, getOverloads } from './names';
+import { resolveOverload } from './overloads';
+import { buildArrayLength, dereferencePointer, offsetPointer } from './pointers';
+import { describeExpression } from './source-text';
+import { buildBlock, checkBody, checkDiscardedExpression, checkFullCondition, checkStatement } from './statements';
+import { requireCompleteType } from './type-resolution';
+import { declareLocalVariable } from './variables';
+
+function checkLoopBody(context: CheckContext, node: ast.Statement): Block {
+  const current = getFunctionContext(context);
+  current.loopDepth++;
+  const body = checkBody(context, node);
+  current.loopDepth--;
+  return body;
+}
+
+export function checkLoop(
+  context: CheckContext,
+  node: ast.WhileStatement | ast.DoWhileStatement | ast.ForStatement,
+): Statement {
+  if (node.kind === 'doWhile') {
+    const body = checkLoopBody(context, node.body);
+    const condition = checkFullCondition(context, node.condition);
+    return { kind: 'loop', line: node.condition.line, condition, update: null, body, isTestedFirst: false };
+  }
+  return buildBlock(context, (statements) => {
+    if (node.kind === 'for' && node.initializer) checkStatement(context, node.initializer, statements);
+    // The debugger stops once on the header of a `for`: at its condition.
+    for (const statement of statements) if ('isStep' in statement) statement.isStep = false;
+    const condition = node.condition
+      ? checkFullCondition(context, node.condition)
+      : createConstant(1, context.types.int);
+    const update = node.kind === 'for' && node.update ? checkDiscardedExpression(context, node.update) : null;
+    const body = checkLoopBody(context, node.body);
+    statements.push({ kind: 'loop', line: node.line, condition, update, body, isTestedFirst: true });
+  });
+}
+
+/** Walks a pointer over an array, or from an object's `begin()` to its `end()`. */
+export function checkRangeFor(context: CheckContext, node: ast.RangeForStatement): Statement {
+  const { line } = node;
+  return buildBlock(context, (statements) => {
+    function storeValue(value: Expression): Expression {
+      const variable = createVariable(value.type);
+      const operand = createAssignment(accessVariable(variable), value);
+      const initializer: Expression = { kind: 'fullExpression', type: value.type, operand };
+      statements.push({ kind: 'declaration', line, isStep: false, variable, initializer, destructor: null });
+      return accessVariable(variable);
+    }
+
+    let range = checkExpression(context, node.range);
+    if (range.kind === 'temporary') {
+      const { variable, destructor, type } = range;
+      const initializer: Expression = { kind: 'fullExpression', type, operand: range.initializer };
+      statements.push({ kind: 'declaration', line, isStep: false, variable, initializer, destructor });
+      const current = getFunctionContext(context);
+      if (destructor) current.destructibles = current.destructibles.concat(variable);
+      range = accessVariable(variable);
+    } else if (range.type.kind === 'record' && isLvalue(range)) {
+      range = createDereference(storeValue(createAddress(context, range)), range.type, null);
+    }
+
+    const { type } = range;
+    requireCompleteType(context, type, node.range);
+    const cursor = storeValue(
+      type.kind === 'array' ? decayValue(context, range) : callRangeMethod(context, range, 'begin', node.range),
+    );
+    const end = storeValue(
+      type.kind === 'array'
+        ? offsetPointer(context, '+', cursor, buildArrayLength(context, type), node)
+        : callRangeMethod(context, range, 'end', node.range),
+    );
+    const body = buildBlock(context, (bodyStatements) => {
+      declareLocalVariable(context, node.variable, bodyStatements, dereferencePointer(cursor, node.range));
+      bodyStatements.push(checkLoopBody(context, node.body));
+    });
+    const condition = createComparison('!=', cursor, end, context.types.bool);
+    const update = createAssignment(
+      cursor,
+      offsetPointer(context, '+', cursor, createConstant(1, context.types.int), node),
+    );
+    statements.push({ kind: 'loop', line, condition, update, body, isTestedFirst: true });
+  });
+}
+
+function callRangeMethod(
+  context: CheckContext,
+  range: Expression,
+  methodName: string,
+  node: ast.Expression,
+): Expression {
+  const { type } = range;
+  const methods =
+    type.kind === 'record' ? getOverloads(findMember(context, getClassInfo(context, type.record), methodName)) : [];
+  if (methods.length === 0)
+    throwCompileError(node, 'notRange', { name: describeExpression(node), typeName: formatType(type) });
+  const result = buildCall(context, resolveOverload(context, methods, range, [], node), range, [], node);
+  return result.type.kind === 'pointer' && isLvalue(range) ? result : throwCompileError(node, 'unsupportedIterator');
+}

@@ -1,0 +1,84 @@
+import { throwCompileError } from '../compile-error';
+import type { Expression } from '../ir';
+import type * as ast from '../syntax';
+import { formatType, getInheritanceDepth } from '../types';
+import { accessField, accessVariable, followReference } from './builders';
+import { createFunctionAddress } from './calls';
+import { type CheckContext, getClassInfo } from './context';
+import { decayValue } from './conversions';
+import { checkExpression } from './expressions';
+import { checkAccess, findMember, resolveQualifier, throwUnknownMember } from './names';
+import { findOperatorCall } from './operator-overloads';
+import { dereferencePointer } from './pointers';
+import type { ClassInfo, NameSymbol } from './scope';
+import { describeExpression } from './source-text';
+import { requireCompleteType } from './type-resolution';
+
+/** Returns `*this` if it is an object of `owner`. */
+export function findImplicitObject(context: CheckContext, owner: ClassInfo): Expression | null {
+  const object = context.function?.thisObject;
+  return object?.type.kind === 'record' && getInheritanceDepth(object.type.record, owner.record) >= 0 ? object : null;
+}
+
+/** Returns what a name stands for. `object` is the expression before the dot, if there is one. */
+export function accessSymbol(
+  context: CheckContext,
+  symbol: NameSymbol,
+  object: Expression | null,
+  node: ast.NameExpression | ast.MemberExpression,
+): Expression {
+  const { name } = node;
+  const { membership } = symbol;
+  if (membership) checkAccess(context, membership, name, node);
+  switch (symbol.kind) {
+    case 'variable': {
+      const { variable, functionSymbol } = symbol;
+      const isOfOuterFunction = functionSymbol && functionSymbol !== context.function?.symbol;
+      if (isOfOuterFunction && variable.constantValue === null) {
+        throwCompileError(node, 'outOfScope', { name, declarationLine: variable.position.line });
+      }
+      return followReference(accessVariable(variable), name);
+    }
+    case 'value':
+      return symbol.value;
+    case 'field': {
+      const owner = object ?? (membership && findImplicitObject(context, membership.owner));
+      return owner
+        ? followReference(accessField(owner, symbol.field), name)
+        : throwCompileError(node, 'objectRequired', { name });
+    }
+    case 'functions':
+      return createFunctionAddress(context, symbol.overloads, node);
+    case 'type':
+      return throwCompileError(node, 'typeAsValue', { name });
+  }
+}
+
+export function resolveMember(
+  context: CheckContext,
+  node: ast.MemberExpression,
+): { symbol: NameSymbol; object: Expression } {
+  const operand = checkExpression(context, node.object);
+  const object = node.isArrow ? followArrow(context, operand, node) : operand;
+  const { type } = object;
+  if (type.kind !== 'record') {
+    const params = { name: describeExpression(node.object), memberName: node.name, typeName: formatType(type) };
+    if (type.kind === 'pointer' && type.target.kind === 'record') throwCompileError(node, 'arrowExpected', params);
+    throwCompileError(node, type.kind === 'array' ? 'arrayHasNoMembers' : 'notObject', params);
+  }
+  requireCompleteType(context, type, node);
+  const info = resolveQualifier(context, node)?.owner ?? getClassInfo(context, type.record);
+  const symbol = getInheritanceDepth(type.record, info.record) < 0 ? undefined : findMember(context, info, node.name);
+  if (symbol) return { symbol, object };
+  const isLibraryObject = object.kind === 'variable' && object.variable.storage === 'library';
+  return throwUnknownMember(context, node, isLibraryObject ? object.variable.name : type.record.name, info.scope);
+}
+
+function followArrow(context: CheckContext, operand: Expression, node: ast.MemberExpression): Expression {
+  if (node.object.kind === 'this' && context.function?.thisObject) return context.function.thisObject;
+  const pointer = findOperatorCall(context, '->', operand, [], node) ?? operand;
+  if (pointer.type.kind === 'record') {
+    throwCompileError(node, 'dotExpected', { name: describeExpression(node.object), memberName: node.name });
+  }
+  return dereferencePointer(decayValue(context, pointer), node.object);
+}

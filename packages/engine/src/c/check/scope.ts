@@ -1,0 +1,68 @@
+import type { Callable, Expression, Variable } from '../ir';
+import type * as ast from '../syntax';
+import type { CType, Field, FunctionType, RecordInfo } from '../types';
+
+/** The member names under which special functions are declared. */
+export const CONSTRUCTOR_NAME = '(constructor)';
+export const DESTRUCTOR_NAME = '(destructor)';
+export const CONVERSION_NAME = 'operator';
+
+export interface Membership {
+  owner: ClassInfo;
+  access: ast.MemberAccess;
+}
+
+export interface FunctionSymbol extends Callable {
+  type: FunctionType;
+  position: ast.SourcePosition;
+  membership: Membership | null;
+  hasThis: boolean;
+  /** The scope in which default arguments are checked. */
+  scope: Scope;
+  defaultArguments: (ast.Expression | null)[];
+  /** The index in the class's virtual table, or -1. */
+  virtualIndex: number;
+  isExplicit: boolean;
+  /** The function that a pointer to a native function leads to. */
+  wrapper: Callable | null;
+  specialDefinition: ast.FunctionDeclaration['specialDefinition'];
+}
+
+/** A `value` is an enumerator, a library constant or a register. `functionSymbol` owns a local variable. */
+export type NameSymbol = { membership?: Membership } & (
+  | { kind: 'variable'; variable: Variable; functionSymbol?: FunctionSymbol }
+  | { kind: 'value'; value: Expression }
+  | { kind: 'field'; field: Field }
+  | { kind: 'functions'; overloads: FunctionSymbol[] }
+  | { kind: 'type'; type: CType }
+);
+
+export interface Scope {
+  parent: Scope | null;
+  symbols: Map<string, NameSymbol>;
+  /** Struct, union, class and enum names. Most scopes have none. */
+  tags: Map<string, CType> | null;
+  /** The class whose members these are. */
+  owner: ClassInfo | null;
+}
+
+export interface ClassInfo {
+  record: RecordInfo;
+  scope: Scope;
+  base: ClassInfo | null;
+  friendNames: readonly string[];
+  /** A braced list initializes its fields directly. */
+  isAggregate: boolean;
+  fieldInitializers: Map<Field, ast.Initializer>;
+  virtualMethods: FunctionSymbol[];
+  /** The table of `virtualMethods`, and the offset of each object's pointer to it. */
+  virtualTable: { variable: Variable; pointerOffset: number } | null;
+}
+
+export function createScope(parent: Scope | null): Scope {
+  return { parent, symbols: new Map(), tags: null, owner: null };
+}
+
+export function declareTag(scope: Scope, name: string, type: CType): void {
+  (scope.tags ??= new Map()).set(name, type);
+}

@@ -1,0 +1,121 @@
+import type { Expression } from '../ir';
+import type * as ast from '../syntax';
+import { formatType, getByteSize, isBoolType, setConst } from '../types';
+import { computeUnwrapped, createConstant, getIntegerRange } from './constants';
+import { type CheckContext, reportWarning } from './context';
+import { isNullPointerConstant } from './conversion-ranks';
+import { getLiteralBytes } from './literals';
+import { describeExpression } from './source-text';
+
+const CLOCK_FUNCTION_NAMES = ['millis', 'micros'];
+const ORDERING_OPERATORS = ['<', '<=', '>', '>='];
+
+export function warnAboutCondition(context: CheckContext, node: ast.Expression, condition: Expression): void {
+  if (node.kind === 'assignment' && node.operator === null && !node.isParenthesized) {
+    reportWarning(context, node, 'assignmentInCondition', { name: describeExpression(node.target) });
+  }
+  warnAboutUncalledFunction(context, condition, node);
+}
+
+function warnAboutUncalledFunction(context: CheckContext, value: Expression, position: ast.SourcePosition): void {
+  if (value.kind === 'functionAddress')
+    reportWarning(context, position, 'functionNotCalled', { name: value.callable.name });
+}
+
+/** An empty loop is a common way to wait, so it is suspect only when a block follows it. */
+export function warnAboutEmptyBody(
+  context: CheckContext,
+  node: ast.Statement,
+  nextNode: ast.Statement | undefined,
+): void {
+  const isLoopBeforeBlock = (node.kind === 'for' || node.kind === 'while') && nextNode?.kind === 'block';
+  const body = node.kind === 'if' && !node.alternate ? node.consequent : isLoopBeforeBlock ? node.body : null;
+  if (body?.kind === 'empty') reportWarning(context, body, 'emptyBody', { keyword: node.kind });
+}
+
+export function warnAboutUnusedValue(context: CheckContext, node: ast.Expression, expression: Expression): void {
+  if (node.kind === 'binary' && node.operator === '==') {
+    reportWarning(context, node, 'unusedComparison', { name: describeExpression(node.left) });
+  } else if (node.kind === 'binary' && expression.kind === 'arithmetic') {
+    reportWarning(context, node, 'unusedResult', { text: describeExpression(node) });
+  }
+  warnAboutUncalledFunction(context, expression, node);
+}
+
+export function warnAboutComparison(
+  context: CheckContext,
+  node: ast.BinaryExpression,
+  left: Expression,
+  right: Expression,
+): void {
+  if (getLiteralBytes(left) || getLiteralBytes(right)) {
+    const hasNumber = left.type.kind === 'integer' || right.type.kind === 'integer';
+    reportWarning(context, node, hasNumber ? 'textAsNumber' : 'textComparison');
+  } else if (
+    node.left.kind === 'binary' &&
+    [node.operator, node.left.operator].every((operator) => ORDERING_OPERATORS.includes(operator))
+  ) {
+    reportWarning(context, node, 'chainedComparison');
+  } else if (right.type.kind === 'integer' && !isNullPointerConstant(right)) {
+    warnAboutUncalledFunction(context, left, node);
+  }
+}
+
+/** Warns about a signed constant operation, such as `1000 * 60`, whose result does not fit its type. */
+export function warnAboutOverflow(
+  context: CheckContext,
+  operator: ast.ArithmeticOperator,
+  left: Expression,
+  right: Expression,
+  position: ast.SourcePosition,
+): void {
+  const { type } = left;
+  if (left.kind !== 'constant' || right.kind !== 'constant' || type.kind !== 'integer' || !type.isSigned) return;
+  if (operator !== '+' && operator !== '-' && operator !== '*' && operator !== '<<') return;
+  const exactValue = computeUnwrapped(operator, left.value, right.value);
+  const { min, max } = getIntegerRange(type);
+  // Shifting into the sign bit is the usual way to write that bit's mask.
+  if (exactValue >= min && exactValue <= (operator === '<<' ? max - min : max)) return;
+  const suffix = type.rank > context.types.int.rank ? 'LL' : 'L';
+  reportWarning(context, position, 'constantOverflow', {
+    text: `${left.value} ${operator} ${right.value}`,
+    typeName: type.name,
+    value: String(createConstant(exactValue, type).value),
+    suggestion: `${left.value}${suffix} ${operator} ${right.value}`,
+  });
+}
+
+/** Warns about an implicit conversion of `value` to `converted` that loses its meaning. */
+export function warnAboutConversion(
+  context: CheckContext,
+  value: Expression,
+  converted: Expression,
+  position: ast.SourcePosition,
+): void {
+  const source = value.type;
+  const target = converted.type;
+  if (value === converted || isBoolType(target) || isNullPointerConstant(value)) return;
+  const getTypeName = (): string => formatType(setConst(target, false));
+  if ((source.kind === 'pointer') !== (target.kind === 'pointer')) {
+    warnAboutUncalledFunction(context, value, position);
+    const isText = value.kind === 'address' && getLiteralBytes(value.operand) !== null;
+    reportWarning(context, position, isText ? 'textAsNumber' : 'pointerNumberMix', {
+      sourceType: formatType(source),
+      targetType: getTypeName(),
+    });
+  }
+  if (source.kind !== 'integer' || target.kind !== 'integer' || getByteSize(target) >= getByteSize(source)) return;
+  const { min, max } = getIntegerRange(target);
+  if (value.kind === 'call' && value.callee.kind === 'callable' && CLOCK_FUNCTION_NAMES.includes(value.callee.name)) {
+    reportWarning(context, position, 'clockTruncated', { name: value.callee.name, typeName: getTypeName(), max });
+  }
+  // A value that fits the same bits with the other sign, as `char c = 0xFF` or `byte mask = ~0x80` does, is meant.
+  if (
+    value.kind === 'constant' &&
+    converted.kind === 'constant' &&
+    (value.value > max - min || value.value < min - max - 1)
+  ) {
+    const params = { text: String(value.value), typeName: getTypeName(), min, max, value: String(converted.value) };
+    reportWarning(context, position, 'constantTruncated', params);
+  }
+}

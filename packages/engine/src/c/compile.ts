@@ -1,0 +1,55 @@
+import type { Diagnostic } from '../diagnostics';
+import { checkProgram } from './check/check-program';
+import { getLibraryIndex } from './check/library-index';
+import { CompileError } from './compile-error';
+import type { CostModel } from './emit/assembler';
+import { emitProgram } from './emit/emit-program';
+import { convertToCycles } from './machine/processor';
+import type { Program } from './machine/program';
+import type { Library, ProfileName } from './native-library';
+import { parseTranslationUnit } from './syntax';
+import { PROFILES } from './types';
+
+export interface CompileOptions<Context> {
+  profile: ProfileName;
+  /** Keep this array constant: its index is cached by identity. */
+  libraries: readonly Library<Context>[];
+  /** The statements on `lines` each cost `costUs` apart from their waits, and no others are steps. */
+  fixedCost?: { lines: ReadonlySet<number>; costUs: number };
+}
+
+export interface CompileResult<Context> {
+  /** Null if `diagnostics` holds an error. */
+  program: Program<Context> | null;
+  diagnostics: Diagnostic[];
+}
+
+/** The clock of a hosted program counts its statements. */
+const STATEMENT_COUNT_MODEL: CostModel = { getFixedCost: () => 1, isStepLine: () => true };
+
+function createCostModel({ profile, fixedCost }: Omit<CompileOptions<never>, 'libraries'>): CostModel {
+  if (profile === 'hosted') return STATEMENT_COUNT_MODEL;
+  return {
+    getFixedCost: (line) => (fixedCost?.lines.has(line) ? convertToCycles(fixedCost.costUs) : null),
+    isStepLine: (line) => fixedCost?.lines.has(line) ?? true,
+  };
+}
+
+/** Compiles `source`, and returns its warnings or its first error. */
+export function compileProgram<Context>(source: string, options: CompileOptions<Context>): CompileResult<Context> {
+  const profile = PROFILES[options.profile];
+  const libraryIndex = getLibraryIndex(options.libraries, profile);
+  const parsed = parseTranslationUnit(source, libraryIndex.environment);
+  if (!parsed.ok) return { program: null, diagnostics: [parsed.diagnostic] };
+  try {
+    const { program, warnings } = checkProgram(parsed.unit, profile, libraryIndex);
+    // The program's native functions all come from `options.libraries`, or take no context.
+    return {
+      program: emitProgram(program, profile, createCostModel(options)) as Program<Context>,
+      diagnostics: warnings,
+    };
+  } catch (error) {
+    if (error instanceof CompileError) return { program: null, diagnostics: [error.diagnostic] };
+    throw error;
+  }
+}

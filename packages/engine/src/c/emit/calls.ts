@@ -1,0 +1,75 @@
+import { type Call, type Expression, hasSideEffects, type NativeImplementation } from '../ir';
+import { CYCLES_PER_US, Opcode } from '../machine/opcodes';
+import { type CType, getScalarKind, isWideType, VOID_TYPE } from '../types';
+import type { FunctionBuilder } from './function-builder';
+import { emitStableValue, emitValue } from './values';
+
+interface TypedRegister {
+  register: number;
+  type: CType;
+}
+
+/** Evaluates from right to left, as gcc does on both targets. */
+function emitArguments(builder: FunctionBuilder, args: readonly Expression[]): TypedRegister[] {
+  const firstEffectIndex = args.findIndex(hasSideEffects);
+  const values: TypedRegister[] = [];
+  for (let index = args.length - 1; index >= 0; index--) {
+    const precedesEffect = firstEffectIndex >= 0 && index > firstEffectIndex;
+    const register = precedesEffect ? emitStableValue(builder, args[index]) : emitValue(builder, args[index]);
+    values.push({ register, type: args[index].type });
+  }
+  return values.reverse();
+}
+
+export function emitCall(builder: FunctionBuilder, call: Call, preferredTarget?: number): number {
+  const { callee, thisAddress, resultAddress, type } = call;
+  const hiddenArguments = [thisAddress, resultAddress].filter((argument) => argument !== null);
+  const pointer = callee.kind === 'callable' ? 0 : emitStableValue(builder, callee);
+  const values = emitArguments(builder, hiddenArguments.concat(call.args));
+  const target = preferredTarget ?? builder.allocateRegister(type);
+
+  if (callee.kind === 'callable' && callee.native && !callee.definition) {
+    const hiddenValues = values.splice(0, hiddenArguments.length);
+    const result = resultAddress
+      ? { register: hiddenValues[hiddenValues.length - 1].register, type: VOID_TYPE }
+      : { register: target, type };
+    builder.assembler.nameNextOperand(callee.name);
+    emitNativeCall(builder, callee.native, values, result, thisAddress ? hiddenValues[0].register : 0);
+    return target;
+  }
+
+  const registers = values.flatMap((value) =>
+    isWideType(value.type) ? [value.register, value.register + 1] : value.register,
+  );
+  let addressRegister: number;
+  if (callee.kind === 'callable') {
+    addressRegister = builder.program.getFunctionEntry(callee, call.position).addressRegister;
+  } else {
+    addressRegister = builder.allocateRegister();
+    builder.assembler.emit(Opcode.ResolveFunction, [addressRegister, pointer, registers.length]);
+  }
+  builder.callCount++;
+  builder.assembler.emit(Opcode.Call, [addressRegister, registers.length].concat(registers, target));
+  return target;
+}
+
+export function emitNativeCall(
+  builder: FunctionBuilder,
+  native: NativeImplementation,
+  values: readonly TypedRegister[],
+  result: TypedRegister | null,
+  thisRegister = 0,
+): void {
+  const siteCount = builder.program.nativeCallSites.push({
+    run: native.run,
+    isIdempotent: native.isIdempotent ?? false,
+    argumentRegisters: values.map((value) => value.register),
+    argumentTypes: values.map((value) => value.type),
+    thisRegister,
+    resultRegister: result?.register ?? 0,
+    resultKind: result && result.type.kind !== 'void' ? getScalarKind(result.type) : null,
+  });
+  builder.callCount++;
+  builder.assembler.emit(Opcode.CallNative, [siteCount - 1]);
+  builder.assembler.addCost(Math.round((native.costUs ?? 0) * CYCLES_PER_US));
+}

@@ -1,0 +1,125 @@
+import type { Assignment, Binding, Expression, Modification, Repetition } from '../ir';
+import { Opcode } from '../machine/opcodes';
+import { getByteSize, isCompositeType } from '../types';
+import { createCodeLabel } from './assembler';
+import type { FunctionBuilder } from './function-builder';
+import {
+  emitAddress,
+  emitLoad,
+  emitLocation,
+  emitMemoryLocation,
+  emitStore,
+  type Location,
+  type MemoryLocation,
+} from './locations';
+import { emitConditional, emitStableValue, emitValue } from './values';
+
+/** Evaluates an expression of any type and discards its result. */
+export function emitEffect(builder: FunctionBuilder, expression: Expression): void {
+  switch (expression.kind) {
+    case 'sequence':
+      for (const effect of expression.effects) emitEffect(builder, effect);
+      if (expression.result) emitEffect(builder, expression.result);
+      return;
+    case 'binding':
+      emitBinding(builder, expression);
+      return emitEffect(builder, expression.body);
+    case 'conditional':
+      return emitConditional(builder, expression, (branch) => emitEffect(builder, branch));
+    case 'fullExpression': {
+      const temporaryCount = builder.temporaries.length;
+      emitEffect(builder, expression.operand);
+      return emitTemporaryDestructors(builder, temporaryCount);
+    }
+    case 'clear': {
+      const address = emitAddress(builder, emitMemoryLocation(builder, expression.operand));
+      const size = builder.program.getConstantRegister(getByteSize(expression.operand.type));
+      return builder.assembler.emit(Opcode.ClearBytes, [address, size]);
+    }
+    case 'repetition':
+      return emitRepetition(builder, expression);
+    case 'dereference':
+      return emitEffect(builder, expression.pointer);
+  }
+  if (isCompositeType(expression.type)) emitLocation(builder, expression);
+  else if (expression.kind === 'assignment') emitAssignment(builder, expression, false);
+  else if (expression.kind === 'modification') emitModification(builder, expression, false);
+  else emitValue(builder, expression);
+}
+
+export function emitBinding(builder: FunctionBuilder, { variable, value }: Binding): void {
+  builder.bindVariable(variable, emitStableValue(builder, value));
+}
+
+export function emitAssignment(builder: FunctionBuilder, { target, value }: Assignment, isResultUsed: boolean): number {
+  // The value comes first, so that an address is never computed before a call that could invalidate it.
+  const variableLocation = target.kind === 'variable' ? emitLocation(builder, target) : null;
+  const register = emitValue(
+    builder,
+    value,
+    variableLocation?.kind === 'register' ? variableLocation.register : undefined,
+  );
+  return emitStoredValue(builder, target, variableLocation ?? emitLocation(builder, target), register, isResultUsed);
+}
+
+export function emitModification(builder: FunctionBuilder, modification: Modification, isResultUsed: boolean): number {
+  const { target, current, value, isPostfix } = modification;
+  const location = emitLocation(builder, target);
+  const ownRegister = location.kind === 'register' ? location.register : undefined;
+  const currentRegister = emitLoad(builder, location, target.type);
+  builder.bindVariable(current, currentRegister);
+  const oldValue = isPostfix && isResultUsed ? builder.emitCopy(currentRegister, target.type) : null;
+  const newValue = emitStoredValue(builder, target, location, emitValue(builder, value, ownRegister), isResultUsed);
+  return oldValue ?? newValue;
+}
+
+/** Stores `register`, and returns a register with what the target now holds: a bit-field drops the upper bits. */
+function emitStoredValue(
+  builder: FunctionBuilder,
+  { type }: Expression,
+  location: Location,
+  register: number,
+  isResultUsed: boolean,
+): number {
+  emitStore(builder, location, type, register);
+  return isResultUsed && location.kind === 'memory' && location.bits ? emitLoad(builder, location, type) : register;
+}
+
+export function emitObjectAssignment(builder: FunctionBuilder, { target, value }: Assignment): MemoryLocation {
+  const sourceAddress = emitAddress(builder, emitMemoryLocation(builder, value));
+  const location = emitMemoryLocation(builder, target);
+  const size = builder.program.getConstantRegister(getByteSize(target.type));
+  builder.assembler.emit(Opcode.CopyBytes, [emitAddress(builder, location), sourceAddress, size]);
+  return location;
+}
+
+function emitRepetition(builder: FunctionBuilder, { index, count, body }: Repetition): void {
+  const { assembler, program } = builder;
+  const countRegister = emitStableValue(builder, count);
+  const indexRegister = builder.emitCopy(program.getConstantRegister(0), index.type);
+  const startLabel = createCodeLabel();
+  const endLabel = createCodeLabel();
+  builder.bindVariable(index, indexRegister);
+  assembler.bindLabel(startLabel);
+  assembler.emitJump(Opcode.JumpIfNotLess, endLabel, [indexRegister, countRegister]);
+  emitEffect(builder, { kind: 'fullExpression', type: body.type, operand: body });
+  assembler.emit(Opcode.AddInt32, [indexRegister, indexRegister, program.getConstantRegister(1)]);
+  assembler.emitJump(Opcode.Jump, startLabel);
+  assembler.bindLabel(endLabel);
+}
+
+/** Destroys, newest first, the temporaries beyond the first `keptCount`. */
+export function emitTemporaryDestructors(builder: FunctionBuilder, keptCount: number): void {
+  const { assembler, program, frameRegister } = builder;
+  for (const { destructor, flagOffset } of builder.temporaries.splice(keptCount).reverse()) {
+    const endLabel = createCodeLabel();
+    if (flagOffset !== null) {
+      const flag = builder.allocateRegister();
+      assembler.emit(Opcode.LoadUint8, [flag, frameRegister, flagOffset]);
+      assembler.emitJump(Opcode.JumpIfZero, endLabel, [flag]);
+      assembler.emit(Opcode.Store8, [program.getConstantRegister(0), frameRegister, flagOffset]);
+    }
+    emitEffect(builder, destructor);
+    if (flagOffset !== null) assembler.bindLabel(endLabel);
+  }
+}

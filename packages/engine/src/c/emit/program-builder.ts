@@ -1,0 +1,114 @@
+import { throwCompileError } from '../compile-error';
+import type { Callable, FunctionDefinition, Variable } from '../ir';
+import { FIRST_ADDRESS, GUARD_SIZE } from '../machine/address-space';
+import type { MemoryObject, NativeCallSite, VariableInfo } from '../machine/program';
+import type { SourcePosition } from '../syntax';
+import { type CType, getByteSize, isCompositeType, isWideType, type Profile } from '../types';
+import { Assembler, type CostModel } from './assembler';
+
+export type Allocation = Pick<VariableInfo, 'storage' | 'index'>;
+
+export interface FunctionEntry {
+  callable: Callable;
+  definition: FunctionDefinition;
+  index: number;
+  /** Holds the function's code address. */
+  addressRegister: number;
+}
+
+export function getRegisterCount(type: CType): number {
+  if (type.kind === 'void') return 0;
+  return isWideType(type) ? 2 : 1;
+}
+
+export function fitsRegister(variable: Variable): boolean {
+  return !variable.isAddressTaken && !isCompositeType(variable.type) && variable.initialBytes === null;
+}
+
+export function createVariableInfo({ name, type }: Variable, allocation: Allocation, scopeStart: number): VariableInfo {
+  const { storage, index } = allocation;
+  return { name, type, storage, index, scopeStart, scopeEnd: Infinity };
+}
+
+/** What all functions of a program share: the code, the constants, the static variables and the function table. */
+export class ProgramBuilder {
+  readonly profile: Profile;
+  readonly assembler: Assembler;
+  readonly registers: number[] = [];
+  readonly globalRegisters: number[] = [];
+  readonly usedStatics = new Set<Variable>();
+  readonly staticObjects: MemoryObject[] = [];
+  staticEndAddress = FIRST_ADDRESS;
+  /** The functions that emitted code refers to, in order of first use. */
+  readonly functionEntries: FunctionEntry[] = [];
+  readonly nativeCallSites: NativeCallSite<never>[] = [];
+  private readonly staticAllocations = new Map<Variable, Allocation>();
+  private readonly constantRegisters = new Map<number | string, number>();
+  private readonly entriesByCallable = new Map<Callable, FunctionEntry>();
+
+  constructor(profile: Profile, costModel: CostModel) {
+    this.profile = profile;
+    this.assembler = new Assembler(costModel);
+  }
+
+  addRegister(value = 0): number {
+    return this.registers.push(value) - 1;
+  }
+
+  getConstantRegister(value: number | bigint, isWide = false): number {
+    // A Map does not tell -0 from 0.
+    const key = isWide ? `${value}L` : Object.is(value, -0) ? '-0' : Number(value);
+    let register = this.constantRegisters.get(key);
+    if (register === undefined) {
+      register = this.addRegister(Number(value));
+      if (isWide) this.addRegister(typeof value === 'bigint' ? Number(value - BigInt(Number(value))) : 0);
+      this.constantRegisters.set(key, register);
+    }
+    return register;
+  }
+
+  getStaticAllocation(variable: Variable): Allocation {
+    this.usedStatics.add(variable);
+    return this.reserveStatic(variable);
+  }
+
+  /** Gives `variable` its storage without counting it as used. */
+  reserveStatic(variable: Variable): Allocation {
+    let allocation = this.staticAllocations.get(variable);
+    if (!allocation) {
+      allocation = this.allocateStatic(variable);
+      this.staticAllocations.set(variable, allocation);
+    }
+    return allocation;
+  }
+
+  getFunctionEntry(callable: Callable, position: SourcePosition): FunctionEntry {
+    let entry = this.entriesByCallable.get(callable);
+    if (!entry) {
+      const definition =
+        callable.definition ?? throwCompileError(position, 'undefinedFunction', { name: callable.name });
+      // Index 0 is the startup code.
+      entry = { callable, definition, index: this.functionEntries.length + 1, addressRegister: this.addRegister() };
+      this.functionEntries.push(entry);
+      this.entriesByCallable.set(callable, entry);
+    }
+    return entry;
+  }
+
+  private allocateStatic(variable: Variable): Allocation {
+    if (variable.storage === 'extern')
+      throwCompileError(variable.position, 'undefinedVariable', { name: variable.name });
+    if (fitsRegister(variable)) {
+      const index = this.registers.length;
+      for (let count = getRegisterCount(variable.type); count > 0; count--)
+        this.globalRegisters.push(this.addRegister());
+      return { storage: 'register', index };
+    }
+    const object = { offset: this.staticEndAddress, size: getByteSize(variable.type) };
+    this.staticObjects.push(object);
+    this.staticEndAddress += object.size + GUARD_SIZE;
+    // The rest of the address space is for the stack and the heap.
+    if (this.staticEndAddress > this.profile.addressLimit * 0.6) throwCompileError(variable.position, 'dataTooLarge');
+    return { storage: 'static', index: object.offset };
+  }
+}

@@ -1,0 +1,28 @@
+import type { Diagnostic } from '../../diagnostics';
+import { Opcode } from './opcodes';
+import type { Processor } from './processor';
+import type { RuntimeFault } from './runtime-fault';
+import { findVariableName } from './variables';
+
+/** Where a native function faults on memory that has no name, these messages name the function. */
+const ARGUMENT_MESSAGE_KEYS: Partial<Record<string, string>> = {
+  'runtime:nullPointer': 'runtime:nullArgument',
+  'runtime:badPointer': 'runtime:badArgument',
+  'runtime:pastObjectEnd': 'runtime:pastArgumentEnd',
+  'runtime:unterminatedString': 'runtime:unterminatedArgument',
+};
+
+/** Returns the error for `fault` at the current instruction. */
+export function describeFault(processor: Processor, fault: RuntimeFault): Diagnostic {
+  const { program, programCounter } = processor;
+  const objectName = fault.objectAddress === undefined ? undefined : findVariableName(processor, fault.objectAddress);
+  const namesFunction = !objectName && (program.code[programCounter] & 0xff) === Opcode.CallNative;
+  return {
+    code: 'runtime-error',
+    severity: 'error',
+    messageKey: (namesFunction && ARGUMENT_MESSAGE_KEYS[fault.messageKey]) || fault.messageKey,
+    params: { name: objectName ?? program.operandNames.get(programCounter) ?? '', ...fault.params },
+    // The startup code has no line, but can overflow the stack by calling a function.
+    line: program.lines[programCounter] || program.lines[processor.registers[program.code[programCounter + 1]]],
+  };
+}

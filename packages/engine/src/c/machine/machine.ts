@@ -1,0 +1,322 @@
+import type { Diagnostic } from '../../diagnostics';
+import type { NativeMemory } from '../native-library';
+import type { AddressSpaceSnapshot } from './address-space';
+import { dispatchInstructions } from './dispatch';
+import { describeFault } from './fault-report';
+import { IdleDetector } from './idle-detector';
+import { NativeInvoker } from './native-invoker';
+import { BREAKPOINT_FLAG, STEP_FLAG } from './opcodes';
+import { convertToCycles, Processor } from './processor';
+import type { Program } from './program';
+import { RuntimeFault } from './runtime-fault';
+import { listVariables, type VariableView } from './variables';
+
+/**
+ * The time limit was reached while computing (`running`), inside a blocking call (`waiting`), or in an empty `loop()` or
+ * empty endless loop (`idle`); execution stopped before a statement (`step`, `breakpoint`); or the program has ended.
+ */
+export type RunStatus = 'running' | 'waiting' | 'idle' | 'step' | 'breakpoint' | 'finished' | 'failed';
+
+/** Where execution continues when a function that the host called returns. */
+interface Continuation {
+  readonly address: number;
+  readonly suspendedState: readonly number[] | null;
+  readonly isInterrupt: boolean;
+}
+
+/** Its arrays are replaced and never changed, so that a shallow copy is a snapshot. */
+interface ControlState {
+  /** The state of the native call at the program counter, if that call is suspended. */
+  suspendedState: readonly number[] | null;
+  continuations: readonly Continuation[];
+  pendingInterrupts: readonly number[];
+  areInterruptsEnabled: boolean;
+  exitCode: number | null;
+  error: Diagnostic | null;
+}
+
+export interface MachineSnapshot {
+  readonly control: ControlState;
+  readonly programCounter: number;
+  readonly reportedStopAddress: number;
+  readonly cycle: number;
+  readonly stepCount: number;
+  readonly lastStepAddress: number;
+  readonly freeStackByteCount: number;
+  readonly registers: Float64Array;
+  readonly savedRegisters: readonly number[];
+  readonly statics: ReadonlyMap<string, number>;
+  readonly space: AddressSpaceSnapshot;
+}
+
+/** Saving and restoring the registers around a handler, as the Arduino core's `attachInterrupt` vectors do. */
+const INTERRUPT_COST_CYCLES = 80;
+const CALL_NATIVE_LENGTH = 2;
+
+/** Runs a program in slices of virtual time. */
+export class Machine<Context> {
+  private readonly processor: Processor;
+  private readonly invoker: NativeInvoker<Context>;
+  private readonly idleDetector: IdleDetector;
+  private control: ControlState = {
+    suspendedState: null,
+    continuations: [],
+    pendingInterrupts: [],
+    areInterruptsEnabled: true,
+    exitCode: null,
+    error: null,
+  };
+
+  constructor(program: Program<Context>, context: Context) {
+    this.processor = new Processor(program);
+    this.invoker = new NativeInvoker(program, this.processor, context);
+    this.idleDetector = new IdleDetector(this.processor);
+  }
+
+  get timeUs(): number {
+    return this.invoker.timeUs;
+  }
+
+  /** Moves the clock forward, as after a reset to the first snapshot. */
+  set timeUs(timeUs: number) {
+    this.processor.advanceTo(convertToCycles(timeUs));
+  }
+
+  /** The line of the statement that is about to run or in progress, or 0. */
+  get line(): number {
+    return this.invoker.line;
+  }
+
+  /** The statements that have begun, without those of fast-forwarded passes. */
+  get stepCount(): number {
+    return this.processor.stepCount;
+  }
+
+  /** The line of the last step that has begun, or 0. */
+  get stepLine(): number {
+    return this.processor.program.lines[this.processor.lastStepAddress];
+  }
+
+  /** True if the next instruction begins a step. */
+  get isAtStep(): boolean {
+    const { code, programCounter } = this.processor;
+    return code[programCounter] >= STEP_FLAG && !this.control.suspendedState && !this.control.error;
+  }
+
+  get memory(): NativeMemory {
+    return this.invoker.memory;
+  }
+
+  get error(): Diagnostic | null {
+    return this.control.error;
+  }
+
+  get exitCode(): number | null {
+    return this.control.exitCode;
+  }
+
+  get isInInterrupt(): boolean {
+    return this.control.continuations.some((continuation) => continuation.isInterrupt);
+  }
+
+  /** Runs to the first statement at or after `untilUs`, or exactly to `untilUs` inside a wait. */
+  run(untilUs: number): RunStatus {
+    return this.advance(untilUs, BREAKPOINT_FLAG);
+  }
+
+  /** As `run`, but also stops before the next statement. */
+  step(untilUs: number): RunStatus {
+    if (!this.control.suspendedState) this.processor.reportedStopAddress = this.processor.programCounter;
+    return this.advance(untilUs, STEP_FLAG);
+  }
+
+  /** Lets a native function end the current run by `timeUs`. */
+  shortenRun(timeUs: number): void {
+    const { processor } = this;
+    processor.runEndCycle = Math.min(processor.runEndCycle, convertToCycles(timeUs));
+    processor.setSliceEnd(Math.min(processor.sliceEndCycle, processor.runEndCycle));
+  }
+
+  /** Queues a handler, once. It runs when interrupts are enabled and no other handler is active. */
+  requestInterrupt(functionPointer: number): void {
+    const { control } = this;
+    if (control.pendingInterrupts.includes(functionPointer)) return;
+    control.pendingInterrupts = [...control.pendingInterrupts, functionPointer];
+    this.processor.setSliceEnd(0);
+  }
+
+  setInterruptsEnabled(isEnabled: boolean): void {
+    this.control.areInterruptsEnabled = isEnabled;
+    if (this.control.pendingInterrupts.length > 0) this.processor.setSliceEnd(0);
+  }
+
+  setBreakpoints(lines: Iterable<number>): void {
+    const { code, program } = this.processor;
+    const lineSet = new Set(lines);
+    for (const address of program.stepAddresses) {
+      code[address] = program.code[address] | (lineSet.has(program.lines[address]) ? BREAKPOINT_FLAG : 0);
+    }
+  }
+
+  /** Returns the globals and the locals in scope, with their values as text. */
+  listVariables(): VariableView[] {
+    return listVariables(this.processor, this.memory);
+  }
+
+  takeSnapshot(): MachineSnapshot {
+    const { processor } = this;
+    return {
+      control: { ...this.control },
+      programCounter: processor.programCounter,
+      reportedStopAddress: processor.reportedStopAddress,
+      cycle: processor.getCycle(),
+      stepCount: processor.stepCount,
+      lastStepAddress: processor.lastStepAddress,
+      freeStackByteCount: processor.freeStackByteCount,
+      registers: processor.registers.slice(),
+      savedRegisters: processor.savedRegisters.slice(0, processor.savedRegisterCount),
+      statics: new Map(this.invoker.statics),
+      space: processor.space.takeSnapshot(),
+    };
+  }
+
+  restoreSnapshot(snapshot: MachineSnapshot): void {
+    const { processor } = this;
+    this.control = { ...snapshot.control };
+    processor.programCounter = snapshot.programCounter;
+    processor.reportedStopAddress = snapshot.reportedStopAddress;
+    processor.sliceEndCycle = snapshot.cycle;
+    processor.budgetCycles = 0;
+    processor.stepCount = snapshot.stepCount;
+    processor.lastStepAddress = snapshot.lastStepAddress;
+    processor.freeStackByteCount = snapshot.freeStackByteCount;
+    processor.registers.set(snapshot.registers);
+    processor.savedRegisters = snapshot.savedRegisters.slice();
+    processor.savedRegisterCount = snapshot.savedRegisters.length;
+    processor.space.restoreSnapshot(snapshot.space);
+    this.invoker.statics = new Map(snapshot.statics);
+  }
+
+  private advance(untilUs: number, stopThreshold: number): RunStatus {
+    const { processor, control, invoker } = this;
+    if (control.error) return 'failed';
+    if (control.exitCode !== null) return 'finished';
+    processor.runEndCycle = convertToCycles(untilUs);
+    processor.stopThreshold = stopThreshold;
+    try {
+      let status: RunStatus | null = null;
+      while (status === null) status = this.runSlice();
+      if (processor.reportedStopAddress !== processor.programCounter) processor.reportedStopAddress = -1;
+      return status;
+    } catch (error) {
+      if (!(error instanceof RuntimeFault)) throw error;
+      control.error = describeFault(processor, error);
+      invoker.isResumed = false;
+      invoker.state = [];
+      return 'failed';
+    }
+  }
+
+  /** Returns null if the run goes on. */
+  private runSlice(): RunStatus | null {
+    const { processor, control } = this;
+    // The host or an interrupt may have changed what the program polls.
+    processor.stableUntilCycle = 0;
+    if (this.isInterruptDue()) this.enterInterrupt();
+    processor.setSliceEnd(processor.runEndCycle);
+    if (control.suspendedState && !this.resumeNativeCall(control.suspendedState)) return this.handleSuspension();
+
+    switch (dispatchInstructions(processor, this.invoker, this.idleDetector)) {
+      case 'sliceEnd':
+        return processor.getCycle() >= processor.runEndCycle ? 'running' : null;
+      case 'stop':
+        processor.reportedStopAddress = processor.programCounter;
+        return processor.stopThreshold === STEP_FLAG ? 'step' : 'breakpoint';
+      case 'suspended':
+        return this.handleSuspension();
+      case 'idle':
+        return this.waitUntil(Infinity) ? null : 'idle';
+      case 'returned':
+        return this.leaveFunction();
+      case 'finished':
+        control.exitCode = processor.registers[processor.code[processor.programCounter + 1]];
+        return 'finished';
+    }
+  }
+
+  /** Returns true if the call is now complete. */
+  private resumeNativeCall(suspendedState: readonly number[]): boolean {
+    const { processor, invoker } = this;
+    this.control.suspendedState = null;
+    invoker.state = suspendedState.slice();
+    invoker.isResumed = true;
+    const isComplete = invoker.invoke(processor.code[processor.programCounter + 1]);
+    invoker.isResumed = false;
+    if (isComplete) processor.programCounter += CALL_NATIVE_LENGTH;
+    return isComplete;
+  }
+
+  private handleSuspension(): RunStatus | null {
+    const { invoker, control } = this;
+    const { suspension } = invoker;
+    control.suspendedState = invoker.state;
+    invoker.state = [];
+    invoker.suspension = null;
+    if (suspension?.kind === 'exit') {
+      control.exitCode = suspension.exitCode;
+      return 'finished';
+    }
+    if (suspension?.kind === 'wait') return this.waitUntil(suspension.wakeCycle) ? null : 'waiting';
+    if (suspension) this.enterFunction(suspension.functionPointer, suspension.argumentValues, false);
+    return null;
+  }
+
+  /** Lets time pass. Returns true if the wait ends, or an interrupt breaks into it, within the current run. */
+  private waitUntil(wakeCycle: number): boolean {
+    if (this.isInterruptDue()) return true;
+    const { processor } = this;
+    const reachedCycle = Math.min(wakeCycle, processor.runEndCycle);
+    if (reachedCycle === Infinity) return false;
+    processor.advanceTo(reachedCycle);
+    return processor.getCycle() < processor.runEndCycle;
+  }
+
+  private isInterruptDue(): boolean {
+    const { control, processor } = this;
+    if (control.pendingInterrupts.length === 0 || !control.areInterruptsEnabled) return false;
+    // At the trampoline, its registers hold a call that has not been made yet.
+    return !this.isInInterrupt && processor.programCounter !== processor.program.trampoline.address;
+  }
+
+  private enterInterrupt(): void {
+    const [functionPointer, ...remaining] = this.control.pendingInterrupts;
+    this.control.pendingInterrupts = remaining;
+    this.processor.advanceTo(this.processor.getCycle() + INTERRUPT_COST_CYCLES);
+    this.enterFunction(functionPointer, [], true);
+  }
+
+  private enterFunction(functionPointer: number, argumentValues: readonly number[], isInterrupt: boolean): void {
+    const { processor, control } = this;
+    const { trampoline } = processor.program;
+    processor.registers[trampoline.functionRegister] = processor.resolveFunction(functionPointer).address;
+    trampoline.argumentRegisters.forEach((register, index) => {
+      processor.registers[register] = argumentValues[index] ?? 0;
+    });
+    const continuation = { address: processor.programCounter, suspendedState: control.suspendedState, isInterrupt };
+    control.continuations = [...control.continuations, continuation];
+    control.suspendedState = null;
+    processor.programCounter = trampoline.address;
+  }
+
+  private leaveFunction(): RunStatus | null {
+    const { processor, control } = this;
+    const { address, suspendedState, isInterrupt } = control.continuations[control.continuations.length - 1];
+    control.continuations = control.continuations.slice(0, -1);
+    control.suspendedState = suspendedState;
+    processor.programCounter = address;
+    if (isInterrupt || !suspendedState) return null;
+    // The callback's result is used at once, before an interrupt can overwrite it.
+    this.invoker.callbackResult = processor.registers[processor.program.trampoline.resultRegister];
+    return this.resumeNativeCall(suspendedState) ? null : this.handleSuspension();
+  }
+}

@@ -1,0 +1,145 @@
+import type { MessageParams } from '../../diagnostics';
+import type { ArgumentType, NativeCall, NativeMemory, ProfileName } from '../native-library';
+import { type CType, formatType, getByteSize, isWideType } from '../types';
+import { CheckedMemory } from './checked-memory';
+import { CYCLES_PER_US } from './opcodes';
+import { convertToCycles, type Processor } from './processor';
+import type { NativeCallSite, Program } from './program';
+import { RuntimeFault } from './runtime-fault';
+import { NUMBER_CONVERTERS } from './scalar-kind';
+import { readWide, writeWide } from './wide-integer';
+
+/** What a native function asked for in place of returning. */
+export type Suspension =
+  | { kind: 'wait'; wakeCycle: number }
+  | { kind: 'callback'; functionPointer: number; argumentValues: readonly number[] }
+  | { kind: 'exit'; exitCode: number };
+
+function describeArgumentType(type: CType): ArgumentType {
+  const name = formatType(type);
+  const size = getByteSize(type);
+  if (type.kind === 'pointer') return { kind: 'pointer', name, size, target: describeArgumentType(type.target) };
+  return { kind: type.kind === 'integer' || type.kind === 'float' ? type.kind : 'other', name, size };
+}
+
+/** Calls native functions, and is the `NativeCall` that they receive. */
+export class NativeInvoker<Context> implements NativeCall {
+  readonly profile: ProfileName;
+  readonly memory: NativeMemory;
+  isResumed = false;
+  callbackResult = 0;
+  state: number[] = [];
+  statics = new Map<string, number>();
+  suspension: Suspension | null = null;
+  private site: NativeCallSite<Context>;
+  private readonly sites: readonly NativeCallSite<Context>[];
+  private readonly processor: Processor;
+  private readonly registers: Float64Array;
+  private readonly context: Context;
+
+  constructor(program: Program<Context>, processor: Processor, context: Context) {
+    this.profile = program.profile.name;
+    this.memory = new CheckedMemory(processor.space, program);
+    this.sites = program.nativeCallSites;
+    this.site = this.sites[0];
+    this.processor = processor;
+    this.registers = processor.registers;
+    this.context = context;
+  }
+
+  /** Returns true if the call is complete, and false if it set `suspension`. */
+  invoke(siteIndex: number): boolean {
+    const site = this.sites[siteIndex];
+    this.site = site;
+    const result = site.run(this, this.context);
+    if (!site.isIdempotent) this.processor.stableUntilCycle = 0;
+    if (this.suspension !== null) return false;
+    if (this.state.length > 0) this.state = [];
+    const kind = site.resultKind;
+    if (kind === null) return true;
+    const value = typeof result === 'number' ? result : Number(result ?? 0);
+    if (kind === 'int64' || kind === 'uint64') {
+      writeWide(this.registers, site.resultRegister, typeof result === 'bigint' ? result : value, kind === 'int64');
+    } else {
+      this.registers[site.resultRegister] = NUMBER_CONVERTERS[kind](value);
+    }
+    return true;
+  }
+
+  get timeUs(): number {
+    return this.processor.getCycle() / CYCLES_PER_US;
+  }
+
+  get line(): number {
+    return this.processor.program.lines[this.processor.programCounter];
+  }
+
+  get argumentCount(): number {
+    return this.site.argumentRegisters.length;
+  }
+
+  get thisAddress(): number {
+    return this.registers[this.site.thisRegister];
+  }
+
+  get resultAddress(): number {
+    return this.registers[this.site.resultRegister];
+  }
+
+  getNumber(index: number): number {
+    return this.registers[this.site.argumentRegisters[index]];
+  }
+
+  getBigInt(index: number): bigint {
+    const { argumentTypes, argumentRegisters } = this.site;
+    if (isWideType(argumentTypes[index])) return readWide(this.registers, argumentRegisters[index]);
+    const value = this.getNumber(index);
+    return BigInt(Number.isFinite(value) ? Math.trunc(value) : 0);
+  }
+
+  getString(index: number): string {
+    return this.memory.readString(this.getNumber(index));
+  }
+
+  getArgumentType(index: number): ArgumentType {
+    return describeArgumentType(this.site.argumentTypes[index]);
+  }
+
+  getStatic(key: string): number | undefined {
+    return this.statics.get(key);
+  }
+
+  setStatic(key: string, value: number): void {
+    this.statics.set(key, value);
+    this.markChanged();
+  }
+
+  chargeTime(durationUs: number): void {
+    this.processor.advanceTo(this.processor.getCycle() + Math.round(durationUs * CYCLES_PER_US));
+  }
+
+  waitUntil(wakeTimeUs: number): void {
+    this.suspension = { kind: 'wait', wakeCycle: convertToCycles(wakeTimeUs) };
+  }
+
+  callFunction(functionPointer: number, argumentValues: readonly number[]): void {
+    this.suspension = { kind: 'callback', functionPointer, argumentValues };
+  }
+
+  exit(exitCode: number): void {
+    this.suspension = { kind: 'exit', exitCode };
+  }
+
+  markChanged(): void {
+    this.processor.stableUntilCycle = 0;
+  }
+
+  markValidUntil(timeUs: number): void {
+    const cycle = timeUs * CYCLES_PER_US;
+    if (cycle < this.processor.stableUntilCycle) this.processor.stableUntilCycle = cycle;
+  }
+
+  fail(messageKey: string, params?: MessageParams): never {
+    throw new RuntimeFault(messageKey, params);
+  }
+}

@@ -1,0 +1,84 @@
+import type { NativeHandler } from '../native-library';
+import type { CType, Profile } from '../types';
+import type { ScalarKind } from './scalar-kind';
+
+export interface NativeCallSite<Context> {
+  run: NativeHandler<Context>;
+  isIdempotent: boolean;
+  argumentRegisters: number[];
+  argumentTypes: CType[];
+  thisRegister: number;
+  /** Receives a scalar result, or holds the address at which an object result is built. */
+  resultRegister: number;
+  /** Null when the function returns nothing or an object. */
+  resultKind: ScalarKind | null;
+}
+
+/** A range of memory that pointers may not leave. */
+export interface MemoryObject {
+  offset: number;
+  size: number;
+}
+
+export interface VariableInfo {
+  name: string;
+  type: CType;
+  /** `index` is a register, an address, or an offset in the function's frame. */
+  storage: 'register' | 'static' | 'frame';
+  index: number;
+  /** The code addresses at which a local is in scope, with the end excluded. */
+  scopeStart: number;
+  scopeEnd: number;
+}
+
+/** Every function has registers of its own, its window. A recursive call saves the window and a return restores it. */
+export interface FunctionInfo {
+  name: string;
+  /** Code address of its `FunctionHeader`. */
+  address: number;
+  windowStart: number;
+  windowSize: number;
+  /** Holds the address of the frame: the memory of those locals that do not fit a register. */
+  frameRegister: number;
+  frameSize: number;
+  frameObjects: MemoryObject[];
+  variables: VariableInfo[];
+}
+
+/** Code through which the host calls a function: a `Call` instruction and then `ResumeHost`. */
+export interface Trampoline {
+  address: number;
+  functionRegister: number;
+  argumentRegisters: number[];
+  resultRegister: number;
+}
+
+/** Compiled, immutable and reusable by any number of machines. */
+export interface Program<Context> {
+  profile: Profile;
+  code: Int32Array;
+  /** Execution begins here, with a call of the startup code. */
+  trampoline: Trampoline;
+  /** The initial registers: constants, globals and the functions' windows. */
+  registers: Float64Array;
+  globalRegisters: number[];
+  /** The initial memory up to the stack. */
+  staticBytes: Uint8Array;
+  staticObjects: MemoryObject[];
+  /** String literals lie below this address. */
+  literalEndAddress: number;
+  /** The RAM that globals and strings take on the real target. */
+  globalByteCount: number;
+  /** A function pointer is an index in this list, plus 1. */
+  functions: FunctionInfo[];
+  functionPointers: ReadonlyMap<string, number>;
+  nativeCallSites: NativeCallSite<Context>[];
+  globals: VariableInfo[];
+  /** The source line of each code address, or 0. */
+  lines: Int32Array;
+  /** The lines at which a step or a breakpoint can stop. */
+  stepLines: ReadonlySet<number>;
+  stepAddresses: number[];
+  /** The source text of the operand that a runtime error names, by code address. */
+  operandNames: ReadonlyMap<number, string>;
+}

@@ -1,0 +1,3 @@
+export * from './c-type';
+export * from './profile';
+export * from './type-queries';
