@@ -119,7 +119,7 @@ export interface SimulationFrame {
   blockId: string | null;
   /** By component id. Breadboards and resistors have no state. */
   parts: Readonly<Record<string, PartState>>;
-  /** Those found before the run, then those raised during it. */
+  /** The error that stopped the run, if any, then the rest in the order in which they were found. */
   diagnostics: readonly Diagnostic[];
   /** The latest lines printed on `Serial`. */
   serialLines: readonly SerialLine[];

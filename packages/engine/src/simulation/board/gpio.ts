@@ -1,0 +1,112 @@
+import { IO_PIN_NAMES, PinDrive } from '../../circuit';
+import { US_PER_MS } from '../core/clock';
+import { hasPin, PIN_COUNT, SERIAL_RECEIVE_PIN, SERIAL_TRANSMIT_PIN, type PinMask } from '../core/pins';
+import type { RunContext } from '../core/run-context';
+import type { PinLevel, PinMode, PinWaveform } from '../frame';
+import { getDutyCycle } from './waveform';
+
+/** The data direction and port registers of the 20 I/O pins, and the units that override them. */
+export class Gpio {
+  private readonly state;
+  /** What the observer was last told. A reset or a step back does not change it. */
+  private reportedLevels: PinMask = 0;
+  private readonly reportedWaveforms = new Array<PinWaveform | null>(PIN_COUNT).fill(null);
+
+  constructor(private readonly context: RunContext) {
+    this.state = context.states.register({
+      directionBits: 0,
+      portBits: 0,
+      waveforms: new Array<PinWaveform | null>(PIN_COUNT).fill(null),
+      isUartEnabled: false,
+    });
+  }
+
+  /** A set bit marks an output. */
+  get directionBits(): PinMask {
+    return this.state.directionBits;
+  }
+
+  /** A set bit drives an output high, or enables the pull-up of an input. */
+  get portBits(): PinMask {
+    return this.state.portBits;
+  }
+
+  getMode(pin: number): PinMode {
+    if (hasPin(this.state.directionBits, pin)) return 'output';
+    return hasPin(this.state.portBits, pin) ? 'inputPullup' : 'input';
+  }
+
+  /** Returns the waveform that reaches the pin, which needs the pin to be an output. */
+  getWaveform(pin: number): PinWaveform | null {
+    return (this.state.directionBits >> pin) & 1 ? this.state.waveforms[pin] : null;
+  }
+
+  /** Returns whether anything changed, as do `writePortBit` and `writeRegisters`. */
+  setMode(pin: number, mode: PinMode): boolean {
+    const { directionBits, portBits } = this.state;
+    const bit = 1 << pin;
+    if (mode === 'output') return this.writeRegisters(directionBits | bit, portBits);
+    return this.writeRegisters(directionBits & ~bit, mode === 'inputPullup' ? portBits | bit : portBits & ~bit);
+  }
+
+  writePortBit(pin: number, level: PinLevel): boolean {
+    const { state } = this;
+    if (((state.portBits >> pin) & 1) === level) return false;
+    state.portBits ^= 1 << pin;
+    this.drivePin(pin);
+    return true;
+  }
+
+  writeRegisters(directionBits: PinMask, portBits: PinMask): boolean {
+    const { state } = this;
+    const changedMask = (state.directionBits ^ directionBits) | (state.portBits ^ portBits);
+    state.directionBits = directionBits;
+    state.portBits = portBits;
+    this.drivePins(changedMask);
+    return changedMask !== 0;
+  }
+
+  setWaveform(pin: number, waveform: PinWaveform | null): void {
+    this.state.waveforms[pin] = waveform;
+    this.drivePin(pin);
+  }
+
+  /** While the UART is enabled it owns pins 0 and 1, whatever their registers say. */
+  setUartEnabled(isEnabled: boolean): void {
+    this.state.isUartEnabled = isEnabled;
+    this.drivePin(SERIAL_RECEIVE_PIN);
+    this.drivePin(SERIAL_TRANSMIT_PIN);
+  }
+
+  drivePins(pinMask: PinMask): void {
+    for (let pin = 0; pinMask >> pin !== 0; pin++) if ((pinMask >> pin) & 1) this.drivePin(pin);
+  }
+
+  /** Tells the observer of an output level, without applying it to the circuit. */
+  reportLevel(pin: number, level: PinLevel, timeUs: number): void {
+    if (((this.reportedLevels >> pin) & 1) === level) return;
+    this.reportedLevels ^= 1 << pin;
+    this.context.observer.onPinLevel?.(timeUs / US_PER_MS, IO_PIN_NAMES[pin], level);
+  }
+
+  private drivePin(pin: number): void {
+    const { state } = this;
+    const { electrical, machine, observer, clock } = this.context;
+    const isOutput = (state.directionBits >> pin) & 1;
+    const level = (state.portBits >> pin) & 1 ? 1 : 0;
+    const waveform = isOutput ? state.waveforms[pin] : null;
+    if (isOutput) this.reportLevel(pin, level, machine.timeUs);
+    if (waveform !== this.reportedWaveforms[pin]) {
+      this.reportedWaveforms[pin] = waveform;
+      observer.onPinWaveform?.(clock.timeMs, IO_PIN_NAMES[pin], waveform);
+    }
+    if (pin <= SERIAL_TRANSMIT_PIN && state.isUartEnabled) {
+      electrical.setPinDrive(pin, pin === SERIAL_TRANSMIT_PIN ? PinDrive.High : PinDrive.PullUp);
+    } else if (waveform) {
+      electrical.setPinDutyCycle(pin, getDutyCycle(waveform));
+    } else {
+      // PinDrive is numbered by the direction bit, then the port bit.
+      electrical.setPinDrive(pin, (isOutput * 2 + level) as PinDrive);
+    }
+  }
+}

@@ -1,0 +1,72 @@
+import type { Timer } from '../core/clock';
+import type { RunContext } from '../core/run-context';
+
+/** The core's 64-byte ring buffer leaves one slot unused. */
+const BUFFER_CAPACITY = 63;
+/** Bounds the memory of a sender that is faster than the line. */
+const MAX_INCOMING_BYTE_COUNT = 1 << 20;
+
+/** The receiving half of a serial port: bytes arrive at the baud rate, and are lost while the buffer is full. */
+export class UartReceiver {
+  private readonly state;
+  private readonly arrivalTimer: Timer;
+
+  constructor(private readonly context: RunContext) {
+    const { states, clock } = context;
+    this.state = states.register({ byteUs: 0, incomingBytes: '', incomingIndex: 0, buffer: '', hasOverflowed: false });
+    this.arrivalTimer = clock.createTimer(states, (dueUs) => this.storeNextByte(dueUs));
+  }
+
+  get isOpen(): boolean {
+    return this.state.byteUs > 0;
+  }
+
+  get availableCount(): number {
+    return this.state.buffer.length;
+  }
+
+  open(byteUs: number): void {
+    this.state.byteUs = byteUs;
+  }
+
+  close(): void {
+    Object.assign(this.state, { byteUs: 0, incomingBytes: '', incomingIndex: 0, buffer: '', hasOverflowed: false });
+    this.arrivalTimer.cancel();
+  }
+
+  /** Starts the transfer of a byte string. A closed port discards it. */
+  receiveBytes(bytes: string): void {
+    const { state } = this;
+    if (!this.isOpen || bytes === '') return;
+    state.incomingBytes = (state.incomingBytes.slice(state.incomingIndex) + bytes).slice(0, MAX_INCOMING_BYTE_COUNT);
+    state.incomingIndex = 0;
+    if (!this.arrivalTimer.isScheduled()) this.arrivalTimer.schedule(this.context.clock.timeUs + state.byteUs);
+  }
+
+  /** Returns -1 if the buffer is empty. */
+  peekByte(): number {
+    const { buffer } = this.state;
+    return buffer === '' ? -1 : buffer.charCodeAt(0);
+  }
+
+  readByte(): number {
+    const byte = this.peekByte();
+    if (byte >= 0) this.state.buffer = this.state.buffer.slice(1);
+    return byte;
+  }
+
+  /** Returns whether a byte was lost since the previous call. */
+  takeOverflowFlag(): boolean {
+    const { hasOverflowed } = this.state;
+    this.state.hasOverflowed = false;
+    return hasOverflowed;
+  }
+
+  private storeNextByte(dueUs: number): void {
+    const { state } = this;
+    const character = state.incomingBytes[state.incomingIndex++];
+    if (state.buffer.length < BUFFER_CAPACITY) state.buffer += character;
+    else state.hasOverflowed = true;
+    if (state.incomingIndex < state.incomingBytes.length) this.arrivalTimer.schedule(dueUs + state.byteUs);
+  }
+}

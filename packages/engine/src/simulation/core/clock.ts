@@ -1,0 +1,84 @@
+import type { StateStore } from './state-store';
+
+export const US_PER_MS = 1000;
+export const US_PER_SECOND = 1_000_000;
+
+/** The part of the virtual machine that keeps virtual time. */
+export interface TimeSource {
+  readonly timeUs: number;
+  shortenRun(timeUs: number): void;
+}
+
+interface TimerEntry {
+  state: { dueUs: number };
+  callback: (dueUs: number) => void;
+}
+
+export interface Timer {
+  /** Replaces the previous due time. */
+  schedule(dueUs: number): void;
+  cancel(): void;
+  isScheduled(): boolean;
+}
+
+/** Virtual time, and the one-shot timers that fire between statements. */
+export class Clock {
+  /** No timer is due before this time. It can be early, because a postponed timer does not raise it. */
+  nextDueUs = Infinity;
+  private readonly entries: TimerEntry[] = [];
+
+  constructor(private readonly source: TimeSource) {}
+
+  get timeUs(): number {
+    return this.source.timeUs;
+  }
+
+  get timeMs(): number {
+    return this.source.timeUs / US_PER_MS;
+  }
+
+  /** `callback` receives the due time, which the clock may have passed by the cost of one statement. */
+  createTimer(states: StateStore, callback: (dueUs: number) => void): Timer {
+    const state = states.register({ dueUs: Infinity });
+    this.entries.push({ state, callback });
+    return {
+      schedule: (dueUs) => {
+        state.dueUs = dueUs;
+        if (dueUs >= this.nextDueUs) return;
+        this.nextDueUs = dueUs;
+        this.source.shortenRun(dueUs);
+      },
+      cancel: () => {
+        state.dueUs = Infinity;
+      },
+      isScheduled: () => state.dueUs !== Infinity,
+    };
+  }
+
+  /** Fires the timers that are due, earliest first. */
+  fireDueTimers(): void {
+    while (this.nextDueUs <= this.timeUs) {
+      const entry = this.findEarliestEntry();
+      if (!entry || this.nextDueUs > this.timeUs) return;
+      entry.state.dueUs = Infinity;
+      entry.callback(this.nextDueUs);
+    }
+  }
+
+  /** Call after the timers' states were restored from a snapshot. */
+  synchronize(): void {
+    this.findEarliestEntry();
+  }
+
+  private findEarliestEntry(): TimerEntry | undefined {
+    let earliestEntry: TimerEntry | undefined;
+    this.nextDueUs = Infinity;
+    for (let index = 0; index < this.entries.length; index++) {
+      const entry = this.entries[index];
+      if (entry.state.dueUs >= this.nextDueUs) continue;
+      earliestEntry = entry;
+      this.nextDueUs = entry.state.dueUs;
+    }
+    return earliestEntry;
+  }
+}

@@ -1,0 +1,112 @@
+import { CircuitSolver, PinDrive, type Schematic } from '../../circuit';
+import type { Diagnostic } from '../../diagnostics';
+import { PIN_COUNT, type PinMask } from './pins';
+import type { StateStore } from './state-store';
+
+interface Subscription {
+  pinMask: PinMask;
+  listener: () => void;
+}
+
+/** Stands for the part inputs in a pin mask. Every subscriber hears of their changes. */
+const PART_INPUT_BIT = 1 << PIN_COUNT;
+
+/** Holds the solver's drives and inputs as snapshot state, and tells subscribers when the solution changes. */
+export class ElectricalModel {
+  readonly solver: CircuitSolver;
+  private readonly state;
+  private readonly componentIds: string[];
+  private readonly subscriptions: Subscription[] = [];
+  private readonly ledListeners = new Map<string, (currentMa: number) => void>();
+  private changeSource: 'program' | 'input' | 'snapshot' = 'input';
+
+  constructor(
+    states: StateStore,
+    schematic: Schematic,
+    inputs: Record<string, number>,
+    onFault: (diagnostic: Diagnostic, isCausedByProgram: boolean) => void,
+  ) {
+    this.componentIds = schematic.components.map(({ id }) => id);
+    this.solver = new CircuitSolver(schematic, {
+      inputs,
+      onDiagnostic: (diagnostic) => {
+        if (this.changeSource !== 'snapshot') onFault(diagnostic, this.changeSource === 'program');
+      },
+      onLedCurrent: (componentId, currentMa) => {
+        if (this.changeSource !== 'snapshot') this.ledListeners.get(componentId)?.(currentMa);
+      },
+    });
+    this.state = states.register({
+      pinDrives: new Array<PinDrive>(PIN_COUNT).fill(PinDrive.Floating),
+      dutyCycles: new Array<number | null>(PIN_COUNT).fill(null),
+      forcedVoltages: new Array<number | null>(PIN_COUNT).fill(null),
+      partInputs: this.componentIds.map((id) => this.solver.getPartInput(id)),
+      partOutputs: this.componentIds.map((): boolean | null => null),
+    });
+  }
+
+  /** Calls `listener` after a change that can affect a pin in `pinMask`, and after every change of a part input. */
+  subscribe(pinMask: PinMask, listener: () => void): void {
+    this.subscriptions.push({ pinMask: pinMask | PART_INPUT_BIT, listener });
+  }
+
+  subscribeToLed(componentId: string, listener: (currentMa: number) => void): void {
+    this.ledListeners.set(componentId, listener);
+  }
+
+  setPinDrive(pin: number, drive: PinDrive): void {
+    this.state.pinDrives[pin] = drive;
+    this.state.dutyCycles[pin] = null;
+    this.changeSource = 'program';
+    this.notifySubscribers(this.solver.setPinDrive(pin, drive));
+  }
+
+  setPinDutyCycle(pin: number, dutyCycle: number): void {
+    this.state.dutyCycles[pin] = dutyCycle;
+    this.changeSource = 'program';
+    this.notifySubscribers(this.solver.setPinDuty(pin, dutyCycle));
+  }
+
+  forcePinVoltage(pin: number, voltage: number): void {
+    this.state.forcedVoltages[pin] = voltage;
+    this.changeSource = 'input';
+    this.notifySubscribers(this.solver.forcePinVoltage(pin, voltage));
+  }
+
+  setPartInput(componentId: string, value: number): void {
+    this.state.partInputs[this.componentIds.indexOf(componentId)] = value;
+    this.changeSource = 'input';
+    this.notifySubscribers(this.solver.setPartInput(componentId, value) | PART_INPUT_BIT);
+  }
+
+  /** A part that uses this must first call it at time 0, so that every snapshot holds its level. */
+  setPartOutput(componentId: string, isHigh: boolean): void {
+    this.state.partOutputs[this.componentIds.indexOf(componentId)] = isHigh;
+    this.changeSource = 'input';
+    this.notifySubscribers(this.solver.setPartOutput(componentId, isHigh));
+  }
+
+  /** Brings the solver into line with a restored state, without notifying anyone. */
+  synchronize(): void {
+    const { solver } = this;
+    const { pinDrives, dutyCycles, forcedVoltages, partInputs, partOutputs } = this.state;
+    this.changeSource = 'snapshot';
+    dutyCycles.forEach((dutyCycle, pin) => {
+      if (dutyCycle === null) solver.setPinDrive(pin, pinDrives[pin]);
+      else solver.setPinDuty(pin, dutyCycle);
+      solver.forcePinVoltage(pin, forcedVoltages[pin]);
+    });
+    partOutputs.forEach((isHigh, index) => {
+      solver.setPartInput(this.componentIds[index], partInputs[index]);
+      if (isHigh !== null) solver.setPartOutput(this.componentIds[index], isHigh);
+    });
+    solver.resetFaults();
+  }
+
+  private notifySubscribers(changedMask: PinMask): void {
+    const { subscriptions } = this;
+    for (let index = 0; index < subscriptions.length; index++) {
+      if (subscriptions[index].pinMask & changedMask) subscriptions[index].listener();
+    }
+  }
+}

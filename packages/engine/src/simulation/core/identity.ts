@@ -1,0 +1,22 @@
+/** Compares the fields of two flat objects of one shape, or the elements of two arrays. */
+export function isShallowEqual<Value extends object>(left: Value, right: Value): boolean {
+  if (left === right) return true;
+  const keys = Object.keys(left) as (keyof Value)[];
+  return keys.length === Object.keys(right).length && keys.every((key) => left[key] === right[key]);
+}
+
+/** Returns `previous` if it has the content of `next`, so that a renderer can compare by identity. */
+export function reuseIfEqual<Value extends object>(previous: Value | null | undefined, next: Value): Value {
+  return previous && isShallowEqual(previous, next) ? previous : next;
+}
+
+/** Applies `reuseIfEqual` to each element, and then to the array. */
+export function reuseElementsIfEqual<Element extends object>(
+  previous: readonly Element[] | undefined,
+  next: readonly Element[],
+): readonly Element[] {
+  return reuseIfEqual(
+    previous,
+    next.map((element, index) => reuseIfEqual(previous?.[index], element)),
+  );
+}

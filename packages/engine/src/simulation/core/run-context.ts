@@ -1,0 +1,86 @@
+import type { Machine } from '../../c';
+import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
+import type { SimulationEvent, SimulationObserver, SimulationOptions } from '../types';
+import { Clock } from './clock';
+import { DiagnosticLog, type SourceLocation } from './diagnostic-log';
+import { ElectricalModel } from './electrical-model';
+import type { RunPlan } from './run-plan';
+import { SerialLog } from './serial-log';
+import { StateStore } from './state-store';
+
+type Processor = Pick<
+  Machine<unknown>,
+  'timeUs' | 'line' | 'stepLine' | 'isAtStep' | 'shortenRun' | 'requestInterrupt'
+>;
+
+/** The services that the board's units and the peripherals share during one run. */
+export interface RunContext {
+  plan: RunPlan;
+  machine: Processor;
+  states: StateStore;
+  clock: Clock;
+  electrical: ElectricalModel;
+  diagnostics: DiagnosticLog;
+  serialLog: SerialLog;
+  bluetoothLog: SerialLog;
+  observer: SimulationObserver;
+}
+
+function getInitialInputs(events: readonly SimulationEvent[]): Record<string, number> {
+  return Object.fromEntries(
+    events.flatMap((event) =>
+      event.atMs <= 0 && 'componentId' in event && typeof event.value === 'number'
+        ? [[event.componentId, event.value]]
+        : [],
+    ),
+  );
+}
+
+/** Returns `line` with, for a block program, its block. */
+export function locateLine(plan: RunPlan, line: number): SourceLocation {
+  if (line === 0) return {};
+  const blockId = plan.generatedSketch?.sourceMap.blockIdByLine[line];
+  return blockId ? { line, blockId } : { line };
+}
+
+/** Locates the statement in progress. Generated helper code counts as the block that called it. */
+export function getSourceLocation({ machine, plan }: Pick<RunContext, 'machine' | 'plan'>): SourceLocation {
+  return locateLine(plan, plan.generatedSketch && !machine.isAtStep ? machine.stepLine : machine.line);
+}
+
+export function createRunContext(plan: RunPlan, machine: Processor, options: SimulationOptions): RunContext {
+  const { observer = {}, events = [] } = options;
+  const states = new StateStore();
+  const clock = new Clock(machine);
+  const diagnostics = new DiagnosticLog(states, machine, plan.diagnostics);
+  const electrical = new ElectricalModel(states, plan.schematic, getInitialInputs(events), (fault, isCausedByProgram) =>
+    diagnostics.report(isCausedByProgram ? { ...fault, ...getSourceLocation({ machine, plan }) } : fault),
+  );
+  const serialLog = new SerialLog(states, clock, observer.onSerialText?.bind(observer));
+  const bluetoothLog = new SerialLog(states, clock, observer.onBluetoothText?.bind(observer));
+  return { plan, machine, states, clock, electrical, diagnostics, serialLog, bluetoothLog, observer };
+}
+
+export interface WarningDetails extends Pick<Partial<Diagnostic>, 'severity' | 'componentIds'> {
+  /** Pin numbers. The first is the pin at fault, and its name is the `pin` parameter. */
+  pins?: readonly number[];
+  params?: MessageParams;
+  /** Defaults to the statement in progress. */
+  location?: SourceLocation;
+}
+
+/** Reports a diagnostic whose body is `messageName` in the `simulation` namespace. */
+export function reportWarning(
+  context: RunContext,
+  code: DiagnosticCode,
+  messageName: string,
+  { pins, params, location = getSourceLocation(context), ...overrides }: WarningDetails = {},
+): void {
+  const diagnostic: Diagnostic = { code, severity: 'warning', messageKey: `simulation:${messageName}`, params };
+  if (pins?.length) {
+    const { pinWirings } = context.plan;
+    diagnostic.pinIds = pins.map((pin) => pinWirings[pin].pinId);
+    diagnostic.params = { pin: pinWirings[pins[0]].pinName, ...params };
+  }
+  context.diagnostics.report(Object.assign(diagnostic, location, overrides));
+}

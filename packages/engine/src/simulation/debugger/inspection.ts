@@ -1,0 +1,33 @@
+import { IO_PIN_NAMES } from '../../circuit';
+import type { Board } from '../board/board';
+import { hasPin, isHighVoltage } from '../core/pins';
+import type { PinState, VariableState } from '../frame';
+import { convertFloatingToNull } from './probe';
+
+export function listPinStates({ context, gpio, pinUsage }: Board): PinState[] {
+  return context.plan.pinWirings
+    .filter(({ pinNumber, isWired }) => isWired || hasPin(pinUsage.usedPins, pinNumber))
+    .map(({ pinNumber }) => {
+      const voltage = context.electrical.solver.readPinVoltage(pinNumber);
+      return {
+        name: IO_PIN_NAMES[pinNumber],
+        mode: gpio.getMode(pinNumber),
+        level: isHighVoltage(voltage) ? 1 : 0,
+        voltage: convertFloatingToNull(voltage),
+        waveform: gpio.getWaveform(pinNumber),
+      };
+    });
+}
+
+/** A block program shows only the learner's variables, under the names that the learner gave them. */
+export function listVariableStates({ machine, context }: Board): VariableState[] {
+  const variables = machine
+    .listVariables()
+    .map(({ name, typeName, value, scope }) => ({ name, typeName, text: value, scope }));
+  const { generatedSketch } = context.plan;
+  if (!generatedSketch) return variables;
+  return generatedSketch.variables.flatMap(({ name, identifier }) => {
+    const variable = variables.find((candidate) => candidate.name === identifier && candidate.scope === 'global');
+    return variable ? { ...variable, name } : [];
+  });
+}

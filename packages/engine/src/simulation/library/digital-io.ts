@@ -1,0 +1,141 @@
+import type { NativeCall } from '../../c';
+import type { Board } from '../board/board';
+import { BUILT_IN_LED_PIN, isHighVoltage, PIN_COUNT } from '../core/pins';
+import type { PinLevel, PinMode } from '../frame';
+import { blockUntil, defineCoreLibrary, samplePinVoltage, validatePin } from './arduino-library';
+
+const PIN_MODE_US = 3.5;
+const DIGITAL_WRITE_US = 4.7;
+const DIGITAL_READ_US = 4.2;
+
+/** By the value of INPUT, OUTPUT and INPUT_PULLUP. The core takes any other value for OUTPUT. */
+const PIN_MODES: readonly PinMode[] = ['input', 'output', 'inputPullup'];
+const LSB_FIRST = 0;
+const BYTE_BIT_COUNT = 8;
+
+function setPinMode(call: NativeCall, board: Board, pin: number, mode: PinMode): void {
+  if (!validatePin(board, pin) || !board.gpio.setMode(pin, mode)) return;
+  call.markChanged();
+  board.pinUsage.recordModeChange();
+}
+
+function writePin(call: NativeCall, board: Board, pin: number, value: number): void {
+  if (!validatePin(board, pin)) return;
+  const hasChanged = board.pwm.writeLevel(pin, value === 0 ? 0 : 1);
+  if (hasChanged) call.markChanged();
+  board.pinUsage.recordWrite(pin, value !== 0);
+  board.missingWait.recordWrite(pin, hasChanged);
+}
+
+function readPin(call: NativeCall, board: Board, pin: number): PinLevel {
+  if (!validatePin(board, pin)) return 0;
+  if (board.pwm.disconnectPin(pin)) call.markChanged();
+  return isHighVoltage(samplePinVoltage(call, board, pin, 'digital')) ? 1 : 0;
+}
+
+function getBitPosition(bitOrder: number, index: number): number {
+  return bitOrder === LSB_FIRST ? index : BYTE_BIT_COUNT - 1 - index;
+}
+
+function writePinWithCost(call: NativeCall, board: Board, pin: number, value: number): void {
+  call.chargeTime(DIGITAL_WRITE_US);
+  writePin(call, board, pin, value);
+}
+
+function shiftByteOut(call: NativeCall, board: Board): void {
+  const clockPin = call.getNumber(1);
+  for (let index = 0; index < BYTE_BIT_COUNT; index++) {
+    const bit = (call.getNumber(3) >> getBitPosition(call.getNumber(2), index)) & 1;
+    writePinWithCost(call, board, call.getNumber(0), bit);
+    writePinWithCost(call, board, clockPin, 1);
+    writePinWithCost(call, board, clockPin, 0);
+  }
+}
+
+function shiftByteIn(call: NativeCall, board: Board): number {
+  const clockPin = call.getNumber(1);
+  let value = 0;
+  for (let index = 0; index < BYTE_BIT_COUNT; index++) {
+    writePinWithCost(call, board, clockPin, 1);
+    call.chargeTime(DIGITAL_READ_US);
+    value |= readPin(call, board, call.getNumber(0)) << getBitPosition(call.getNumber(2), index);
+    writePinWithCost(call, board, clockPin, 0);
+  }
+  return value;
+}
+
+// Indices into the resumable state of `measurePulse`.
+const DEADLINE_US = 0;
+const PHASE = 1;
+const PHASE_START_US = 2;
+
+enum PulsePhase {
+  AwaitIdle,
+  AwaitStart,
+  AwaitEnd,
+}
+
+/** The machine resumes a waiting call after every event, so each edge is seen at its own time. */
+function measurePulse(call: NativeCall, board: Board): number {
+  const { state, timeUs } = call;
+  if (!call.isResumed) state.push(timeUs + call.getNumber(2), PulsePhase.AwaitIdle, timeUs);
+  const isActive = readPin(call, board, call.getNumber(0)) === (call.getNumber(1) === 0 ? 0 : 1);
+  if (isActive === (state[PHASE] === PulsePhase.AwaitStart)) {
+    if (state[PHASE] === PulsePhase.AwaitEnd) return Math.round(timeUs - state[PHASE_START_US]);
+    state[PHASE]++;
+    state[PHASE_START_US] = timeUs;
+  }
+  blockUntil(call, state[DEADLINE_US]);
+  return 0;
+}
+
+export const DIGITAL_IO_LIBRARY = defineCoreLibrary({
+  macros: {
+    HIGH: '0x1',
+    LOW: '0x0',
+    INPUT: '0x0',
+    OUTPUT: '0x1',
+    INPUT_PULLUP: '0x2',
+    LSBFIRST: '0',
+    MSBFIRST: '1',
+    LED_BUILTIN: String(BUILT_IN_LED_PIN),
+    NUM_DIGITAL_PINS: String(PIN_COUNT),
+    NOT_A_PIN: '0',
+  },
+  constants: Object.fromEntries(
+    Object.entries({ SS: 10, MOSI: 11, MISO: 12, SCK: 13, SDA: 18, SCL: 19 }).map(([name, value]) => [
+      name,
+      { type: 'uint8_t', value },
+    ]),
+  ),
+  functions: [
+    {
+      signature: 'void pinMode(uint8_t pin, uint8_t mode)',
+      costUs: PIN_MODE_US,
+      isIdempotent: true,
+      run: (call, board) => setPinMode(call, board, call.getNumber(0), PIN_MODES[call.getNumber(1)] ?? 'output'),
+    },
+    {
+      signature: 'void digitalWrite(uint8_t pin, uint8_t value)',
+      costUs: DIGITAL_WRITE_US,
+      isIdempotent: true,
+      run: (call, board) => writePin(call, board, call.getNumber(0), call.getNumber(1)),
+    },
+    {
+      signature: 'int digitalRead(uint8_t pin)',
+      costUs: DIGITAL_READ_US,
+      isIdempotent: true,
+      run: (call, board) => readPin(call, board, call.getNumber(0)),
+    },
+    {
+      signature: 'void shiftOut(uint8_t dataPin, uint8_t clockPin, uint8_t bitOrder, uint8_t value)',
+      run: shiftByteOut,
+    },
+    { signature: 'uint8_t shiftIn(uint8_t dataPin, uint8_t clockPin, uint8_t bitOrder)', run: shiftByteIn },
+    ...['pulseIn', 'pulseInLong'].map((name) => ({
+      signature: `unsigned long ${name}(uint8_t pin, uint8_t level, unsigned long timeout = 1000000)`,
+      costUs: 10,
+      run: measurePulse,
+    })),
+  ],
+});

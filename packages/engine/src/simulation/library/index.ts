@@ -1,0 +1,56 @@
+import { AVR_LIBRARIES } from '../../c';
+import { ANALOG_IO_LIBRARY } from './analog-io';
+import { defineCoreLibrary, type ArduinoLibrary } from './arduino-library';
+import { BITS_LIBRARY } from './bits';
+import { CHARACTER_LIBRARY } from './characters';
+import { DIGITAL_IO_LIBRARY } from './digital-io';
+import { INTERRUPT_LIBRARY } from './interrupts';
+import { MATH_LIBRARY } from './math';
+import { PORT_REGISTER_LIBRARY } from './port-registers';
+import { PRINT_LIBRARY } from './print';
+import { SERIAL_LIBRARY } from './serial';
+import { SERVO_LIBRARY } from './servo';
+import { SOFTWARE_SERIAL_LIBRARY } from './software-serial';
+import { STREAM_LIBRARY } from './stream';
+import { STRING_LIBRARY } from './string';
+import { BUSY_WAIT_LIBRARY, TIME_LIBRARY } from './time';
+import { TONE_LIBRARY } from './tone';
+import { UNSUPPORTED_NAME_LIBRARY } from './unsupported-names';
+
+/** What the Arduino IDE defines and includes for an Uno. */
+const PLATFORM_LIBRARY = defineCoreLibrary({
+  includes:
+    'stdlib.h string.h math.h ctype.h stdio.h stddef.h stdint.h inttypes.h stdbool.h stdarg.h avr/pgmspace.h'.split(
+      ' ',
+    ),
+  macros: {
+    ARDUINO: '10819',
+    ARDUINO_AVR_UNO: '1',
+    ARDUINO_ARCH_AVR: '1',
+    __AVR__: '1',
+    __AVR_ATmega328P__: '1',
+  },
+});
+
+/** Everything that a sketch can use. */
+export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
+  ...AVR_LIBRARIES,
+  PLATFORM_LIBRARY,
+  DIGITAL_IO_LIBRARY,
+  ANALOG_IO_LIBRARY,
+  TIME_LIBRARY,
+  BUSY_WAIT_LIBRARY,
+  TONE_LIBRARY,
+  INTERRUPT_LIBRARY,
+  PORT_REGISTER_LIBRARY,
+  MATH_LIBRARY,
+  BITS_LIBRARY,
+  CHARACTER_LIBRARY,
+  STRING_LIBRARY,
+  PRINT_LIBRARY,
+  STREAM_LIBRARY,
+  SERIAL_LIBRARY,
+  SERVO_LIBRARY,
+  SOFTWARE_SERIAL_LIBRARY,
+  UNSUPPORTED_NAME_LIBRARY,
+];

@@ -1,0 +1,83 @@
+import type { NativeCall, NativeRegister } from '../../c';
+import type { Board } from '../board/board';
+import { FIRST_ANALOG_PIN, isHighVoltage, type PinMask } from '../core/pins';
+import { samplePinVoltage, type ArduinoLibrary } from './arduino-library';
+
+interface Port {
+  letter: string;
+  firstPin: number;
+  pinCount: number;
+}
+
+const PORTS: readonly Port[] = [
+  { letter: 'D', firstPin: 0, pinCount: 8 },
+  { letter: 'B', firstPin: 8, pinCount: 6 },
+  { letter: 'C', firstPin: FIRST_ANALOG_PIN, pinCount: 6 },
+];
+const BIT_POSITIONS = [0, 1, 2, 3, 4, 5, 6, 7];
+
+function definePortRegisters({ letter, firstPin, pinCount }: Port): NativeRegister<Board>[] {
+  const portMask = ((1 << pinCount) - 1) << firstPin;
+  const extractBits = (bits: PinMask): number => (bits & portMask) >> firstPin;
+  const getWrittenBits = (call: NativeCall): PinMask => (call.getNumber(0) << firstPin) & portMask;
+
+  function writeRegisters(
+    call: NativeCall,
+    { gpio, pinUsage }: Board,
+    directionBits: PinMask,
+    portBits: PinMask,
+  ): void {
+    if (!gpio.writeRegisters(directionBits, portBits)) return;
+    call.markChanged();
+    pinUsage.recordPortWrite(portMask);
+  }
+
+  function readLevels(call: NativeCall, board: Board): number {
+    let levels = 0;
+    for (let index = 0; index < pinCount; index++) {
+      if (isHighVoltage(samplePinVoltage(call, board, firstPin + index))) levels |= 1 << index;
+    }
+    return levels;
+  }
+
+  return [
+    {
+      name: `DDR${letter}`,
+      type: 'uint8_t',
+      read: (_call, board) => extractBits(board.gpio.directionBits),
+      write: (call, board) =>
+        writeRegisters(call, board, (board.gpio.directionBits & ~portMask) | getWrittenBits(call), board.gpio.portBits),
+    },
+    {
+      name: `PORT${letter}`,
+      type: 'uint8_t',
+      read: (_call, board) => extractBits(board.gpio.portBits),
+      write: (call, board) =>
+        writeRegisters(call, board, board.gpio.directionBits, (board.gpio.portBits & ~portMask) | getWrittenBits(call)),
+    },
+    {
+      name: `PIN${letter}`,
+      type: 'uint8_t',
+      read: readLevels,
+      // Writing a one to a PIN bit toggles the PORT bit.
+      write: (call, board) =>
+        writeRegisters(call, board, board.gpio.directionBits, board.gpio.portBits ^ getWrittenBits(call)),
+    },
+  ];
+}
+
+const BIT_NAME_MACROS = PORTS.flatMap(({ letter }) =>
+  ['P', 'PORT', 'PIN', 'DD'].flatMap((prefix) => BIT_POSITIONS.map((bit) => [`${prefix}${letter}${bit}`, String(bit)])),
+);
+
+export const PORT_REGISTER_LIBRARY: ArduinoLibrary = {
+  headers: ['avr/io.h'],
+  isImplicit: true,
+  macros: {
+    ...Object.fromEntries(BIT_NAME_MACROS),
+    '_BV(position)': '(1 << (position))',
+    'bit_is_set(value, position)': '((value) & _BV(position))',
+    'bit_is_clear(value, position)': '(!bit_is_set(value, position))',
+  },
+  registers: PORTS.flatMap(definePortRegisters),
+};

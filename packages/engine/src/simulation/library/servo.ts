@@ -1,0 +1,121 @@
+import type { NativeCall } from '../../c';
+import type { Board } from '../board/board';
+import { MAX_SERVO_ANGLE_DEGREES, MAX_SERVO_PULSE_US, MIN_SERVO_PULSE_US } from '../board/servo-outputs';
+import { clampNumber } from '../core/numbers';
+import { reportWarning } from '../core/run-context';
+import { validatePin, type ArduinoLibrary } from './arduino-library';
+import { readField, writeField, type Field } from './instance-fields';
+import { mapRange } from './math';
+
+const DEFAULT_PULSE_US = 1500;
+
+const FIELDS = {
+  /** The pin number plus one, or 0 while detached. */
+  pinPlusOne: { offset: 0, size: 1 },
+  pulseWidthUs: { offset: 2, size: 2 },
+  minPulseUs: { offset: 4, size: 2 },
+  maxPulseUs: { offset: 6, size: 2 },
+} satisfies Record<string, Field>;
+const SERVO_OBJECT_SIZE = 8;
+
+function writePulseRange(call: NativeCall, minPulseUs: number, maxPulseUs: number): void {
+  // The library stores each limit as a count of 4 µs steps from its default.
+  const quantizeLimit = (limitUs: number, defaultUs: number): number =>
+    defaultUs - 4 * Math.trunc((defaultUs - limitUs) / 4);
+  writeField(call, FIELDS.minPulseUs, quantizeLimit(minPulseUs, MIN_SERVO_PULSE_US));
+  writeField(call, FIELDS.maxPulseUs, quantizeLimit(maxPulseUs, MAX_SERVO_PULSE_US));
+}
+
+function writePulseWidth(call: NativeCall, board: Board, requestedUs: number): void {
+  const pulseWidthUs = clampNumber(requestedUs, readField(call, FIELDS.minPulseUs), readField(call, FIELDS.maxPulseUs));
+  if (pulseWidthUs === readField(call, FIELDS.pulseWidthUs)) return;
+  call.markChanged();
+  writeField(call, FIELDS.pulseWidthUs, pulseWidthUs);
+  const pin = readField(call, FIELDS.pinPlusOne) - 1;
+  if (pin >= 0) board.servos.setPulseWidth(pin, pulseWidthUs);
+}
+
+/** A value below the shortest pulse is an angle; any other is a pulse width. */
+function writeAngle(call: NativeCall, board: Board): void {
+  const value = call.getNumber(0);
+  if (value >= MIN_SERVO_PULSE_US) return writePulseWidth(call, board, value);
+  const angle = clampNumber(value, 0, MAX_SERVO_ANGLE_DEGREES);
+  if (angle !== value) {
+    // The library clamps the angle, so nothing fails: the learner gets a note and no warning.
+    const params = { value, angle };
+    reportWarning(board.context, 'value-out-of-range', 'outOfRange.angle', { severity: 'info', params });
+  }
+  const minPulseUs = readField(call, FIELDS.minPulseUs);
+  const maxPulseUs = readField(call, FIELDS.maxPulseUs);
+  writePulseWidth(call, board, mapRange(angle, 0, MAX_SERVO_ANGLE_DEGREES, minPulseUs, maxPulseUs));
+}
+
+function readAngle(call: NativeCall): number {
+  const minPulseUs = readField(call, FIELDS.minPulseUs);
+  const maxPulseUs = readField(call, FIELDS.maxPulseUs);
+  return mapRange(readField(call, FIELDS.pulseWidthUs) + 1, minPulseUs, maxPulseUs, 0, MAX_SERVO_ANGLE_DEGREES);
+}
+
+function detachServo(call: NativeCall, board: Board): void {
+  const pin = readField(call, FIELDS.pinPlusOne) - 1;
+  if (pin >= 0) board.servos.detachPin(pin);
+  writeField(call, FIELDS.pinPlusOne, 0);
+}
+
+function attachServo(call: NativeCall, board: Board): number {
+  const pin = call.getNumber(0);
+  if (!validatePin(board, pin)) return 0;
+  if (readField(call, FIELDS.pinPlusOne) !== pin + 1) detachServo(call, board);
+  writeField(call, FIELDS.pinPlusOne, pin + 1);
+  writePulseRange(call, call.getNumber(1), call.getNumber(2));
+  board.servos.attachPin(pin, readField(call, FIELDS.pulseWidthUs));
+  board.pinUsage.recordModeChange();
+  board.pinUsage.recordWrite(pin, true);
+  return 0;
+}
+
+export const SERVO_LIBRARY: ArduinoLibrary = {
+  headers: ['Servo.h'],
+  macros: {
+    MIN_PULSE_WIDTH: String(MIN_SERVO_PULSE_US),
+    MAX_PULSE_WIDTH: String(MAX_SERVO_PULSE_US),
+    DEFAULT_PULSE_WIDTH: String(DEFAULT_PULSE_US),
+    REFRESH_INTERVAL: '20000',
+    INVALID_SERVO: '255',
+  },
+  classes: [
+    {
+      name: 'Servo',
+      size: SERVO_OBJECT_SIZE,
+      members: [
+        {
+          signature: 'Servo()',
+          run(call) {
+            writePulseRange(call, MIN_SERVO_PULSE_US, MAX_SERVO_PULSE_US);
+            writeField(call, FIELDS.pulseWidthUs, DEFAULT_PULSE_US);
+          },
+        },
+        {
+          signature: `uint8_t attach(int pin, int minUs = ${MIN_SERVO_PULSE_US}, int maxUs = ${MAX_SERVO_PULSE_US})`,
+          costUs: 15,
+          run: attachServo,
+        },
+        { signature: 'void detach()', costUs: 10, run: detachServo },
+        { signature: 'void write(int angle)', costUs: 45, isIdempotent: true, run: writeAngle },
+        {
+          signature: 'void writeMicroseconds(int us)',
+          costUs: 3,
+          isIdempotent: true,
+          run: (call, board) => writePulseWidth(call, board, call.getNumber(0)),
+        },
+        { signature: 'int read()', costUs: 45, isIdempotent: true, run: readAngle },
+        {
+          signature: 'int readMicroseconds()',
+          isIdempotent: true,
+          run: (call) => readField(call, FIELDS.pulseWidthUs),
+        },
+        { signature: 'bool attached()', isIdempotent: true, run: (call) => readField(call, FIELDS.pinPlusOne) !== 0 },
+      ],
+    },
+  ],
+};

@@ -1,0 +1,25 @@
+import type { NativeCall } from '../../c';
+import type { Board } from '../board/board';
+import type { UartReceiver } from '../board/uart-receiver';
+import { readField, type Field } from './instance-fields';
+
+export const DEFAULT_STREAM_TIMEOUT_MS = 1000;
+
+/** The fields of `Serial` and of a `SoftwareSerial`, which `Print &` and `Stream &` tell apart by `isSoftware`. */
+export const STREAM_FIELDS = {
+  timeoutMs: { offset: 0, size: 4 },
+  isSoftware: { offset: 4, size: 1 },
+  receivePin: { offset: 5, size: 1 },
+  transmitPin: { offset: 6, size: 1 },
+  /** 0 until `begin`. */
+  cyclesPerBit: { offset: 8, size: 4 },
+} satisfies Record<string, Field>;
+export const STREAM_OBJECT_SIZE = 12;
+
+/** Returns the receiver of the stream whose method is running, or null for a `SoftwareSerial` that is not listening. */
+export function pollReceiver(call: NativeCall, board: Board): UartReceiver | null {
+  board.recordPoll();
+  if (readField(call, STREAM_FIELDS.isSoftware) === 0) return board.hardwareSerial.receiver;
+  const { receivePin, receiver } = board.softwareSerial;
+  return readField(call, STREAM_FIELDS.receivePin) === receivePin ? receiver : null;
+}

@@ -1,0 +1,51 @@
+import type { ExternalInterrupt } from '../board/external-interrupt';
+import { US_PER_SECOND } from '../core/clock';
+import { reportWarning, type RunContext } from '../core/run-context';
+
+const LOOP_TIMEOUT_SECONDS = 5;
+
+/** Stops a program that runs for 5 s without a pause. In a typed sketch, polling and idling count as pauses. */
+export class LoopWatchdog {
+  private readonly state;
+  private readonly isTypedSketch: boolean;
+
+  constructor(
+    private readonly context: RunContext,
+    private readonly interrupts: readonly ExternalInterrupt[],
+  ) {
+    this.state = context.states.register({ pauseEndUs: 0 });
+    this.isTypedSketch = context.plan.generatedSketch === null;
+  }
+
+  /** The end of the latest wait, which may still be in progress. */
+  get pauseEndUs(): number {
+    return this.state.pauseEndUs;
+  }
+
+  get deadlineUs(): number {
+    return this.state.pauseEndUs + LOOP_TIMEOUT_SECONDS * US_PER_SECOND;
+  }
+
+  recordWait(endUs: number): void {
+    if (endUs > this.state.pauseEndUs) this.state.pauseEndUs = endUs;
+  }
+
+  recordPoll(): void {
+    if (this.isTypedSketch) this.recordWait(this.context.machine.timeUs);
+  }
+
+  /** Call after each run of the machine. */
+  checkDeadline(isIdle: boolean): void {
+    const { machine } = this.context;
+    if (isIdle) this.recordWait(machine.timeUs);
+    if (machine.timeUs < this.deadlineUs) return;
+    if (this.interrupts.some((interrupt) => interrupt.isAttached)) {
+      this.recordWait(machine.timeUs);
+      return;
+    }
+    reportWarning(this.context, 'loop-timeout', this.isTypedSketch ? 'loopTimeout.sketch' : 'loopTimeout.blocks', {
+      severity: 'error',
+      params: { seconds: LOOP_TIMEOUT_SECONDS },
+    });
+  }
+}

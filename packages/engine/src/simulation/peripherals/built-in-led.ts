@@ -1,0 +1,38 @@
+import type { Board } from '../board/board';
+import { getDutyCycle } from '../board/waveform';
+import { BUILT_IN_LED_PIN, isHighVoltage } from '../core/pins';
+import type { UnoState } from '../frame';
+import { FlickerFilter } from './flicker-filter';
+import { Peripheral } from './peripheral';
+
+const FULL_CURRENT_MA = 4;
+
+function createUnoState(currentMa: number): UnoState {
+  return { type: 'uno', builtInLedBrightness: currentMa / FULL_CURRENT_MA };
+}
+
+/** The LED marked L. An amplifier buffers it, so it follows the level of pin 13 without loading the pin. */
+export class BuiltInLed extends Peripheral<UnoState> {
+  private readonly filter: FlickerFilter;
+
+  constructor(board: Board, componentId: string) {
+    super(board, componentId, createUnoState(0));
+    this.filter = new FlickerFilter(board.context, (currentMa) => this.publishState(createUnoState(currentMa)));
+  }
+
+  override get instantState(): UnoState {
+    return createUnoState(this.filter.currentMa);
+  }
+
+  protected override subscribe(): void {
+    this.context.electrical.subscribe(1 << BUILT_IN_LED_PIN, () => this.update());
+  }
+
+  protected update(): void {
+    const { plan, electrical } = this.context;
+    if (this.componentId !== plan.boardId) return;
+    const waveform = this.board.gpio.getWaveform(BUILT_IN_LED_PIN);
+    const level = isHighVoltage(electrical.solver.readPinVoltage(BUILT_IN_LED_PIN)) ? 1 : 0;
+    this.filter.setCurrent(FULL_CURRENT_MA * (waveform ? getDutyCycle(waveform) : level));
+  }
+}

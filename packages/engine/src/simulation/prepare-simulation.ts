@@ -1,0 +1,52 @@
+import { EMPTY_BLOCK_PROGRAM, generateSketch, type GeneratedSketch } from '../blocks';
+import { compileProgram, type CompileResult } from '../c';
+import { checkCircuit, describeBoardPins, findBoard, type Schematic } from '../circuit';
+import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
+import type { Board } from './board/board';
+import { SKETCH_LIBRARIES } from './library';
+import type { Program } from './program';
+import { SimulationRun } from './simulation-run';
+import type { PreparedSimulation } from './types';
+
+/** At this cost, a run that keeps to the clock executes at most 10,000 blocks a second. */
+const STATEMENT_BLOCK_US = 100;
+
+/** Compiles a typed sketch against the Arduino library. */
+export function compileSketch(source: string): CompileResult<Board> {
+  return compileProgram(source, { profile: 'sketch', libraries: SKETCH_LIBRARIES });
+}
+
+function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): CompileResult<Board> {
+  const lines = new Set(sourceMap.blockIdByLine.flatMap((blockId, line) => (blockId ? line : [])));
+  const { program, diagnostics } = compileProgram(source, {
+    profile: 'sketch',
+    libraries: SKETCH_LIBRARIES,
+    fixedCost: { lines, costUs: STATEMENT_BLOCK_US },
+  });
+  const addBlockId = (diagnostic: Diagnostic): Diagnostic => ({
+    ...diagnostic,
+    blockId: sourceMap.blockIdByLine[diagnostic.line ?? 0] ?? undefined,
+  });
+  return { program, diagnostics: diagnostics.map(addBlockId) };
+}
+
+/** Checks the circuit and compiles its program. A block program runs the C generated from it, never a stored copy. */
+export function prepareSimulation(circuit: Schematic & { program: Program }): PreparedSimulation {
+  const schematic = { components: circuit.components, wires: circuit.wires };
+  const { blocks, source: typedSource } = circuit.program;
+  const generatedSketch = typeof typedSource === 'string' ? null : generateSketch(blocks ?? EMPTY_BLOCK_PROGRAM);
+  const source = typedSource ?? generatedSketch?.source ?? '';
+  const { program, diagnostics: programDiagnostics } = generatedSketch
+    ? compileGeneratedSketch(generatedSketch)
+    : compileSketch(source);
+
+  const allDiagnostics = [...checkCircuit(schematic), ...programDiagnostics];
+  const errors = allDiagnostics.filter(isErrorDiagnostic);
+  const diagnostics = [...errors, ...allDiagnostics.filter((diagnostic) => !isErrorDiagnostic(diagnostic))];
+  const board = findBoard(schematic);
+  if (errors.length > 0 || !program || !board) return { status: 'blocked', diagnostics };
+
+  const pinWirings = describeBoardPins(schematic);
+  const plan = { schematic, boardId: board.id, pinWirings, source, program, generatedSketch, diagnostics };
+  return { status: 'ready', diagnostics, start: (options = {}) => new SimulationRun(plan, options) };
+}

@@ -1,0 +1,132 @@
+import { encodeByteString, type MachineSnapshot, type RunStatus } from '../c';
+import { IO_PIN_NAMES } from '../circuit';
+import { Board } from './board/board';
+import { roundToCycles } from './board/cpu';
+import { US_PER_MS, US_PER_SECOND, type Timer } from './core/clock';
+import { getSourceLocation } from './core/run-context';
+import type { RunPlan } from './core/run-plan';
+import type { StateSnapshot } from './core/state-store';
+import { BluetoothModule, createPeripheral, type Peripheral } from './peripherals';
+import type { SimulationEvent, SimulationInput, SimulationOptions } from './types';
+
+export interface Snapshot {
+  timeUs: number;
+  machine: MachineSnapshot;
+  states: StateSnapshot;
+}
+
+/** `busy` and `waiting` both mean that the time was reached; the latter, that reaching it took almost no work. */
+export type SchedulerStatus = 'busy' | 'waiting' | 'step' | 'breakpoint' | 'stopped';
+
+/** Fast-forward skips the polls that the watchdog counts, but each run of the machine executes at least one pass. */
+const MAX_MACHINE_RUN_US = US_PER_SECOND;
+
+export function convertToClockTime(timeMs: number): number {
+  return roundToCycles(timeMs * US_PER_MS);
+}
+
+/** Alternates between the program and the timed events around it. */
+export class Scheduler {
+  readonly board: Board;
+  readonly peripherals: readonly Peripheral[];
+  private readonly events: readonly SimulationEvent[];
+  private readonly state: { eventIndex: number; isIdle: boolean };
+  private readonly eventTimer: Timer;
+
+  constructor(plan: RunPlan, options: SimulationOptions) {
+    this.board = new Board(plan, options);
+    this.peripherals = plan.schematic.components.flatMap((component) => createPeripheral(this.board, component) ?? []);
+    for (const peripheral of this.peripherals) peripheral.start();
+
+    const { states, clock } = this.board.context;
+    this.events = [...(options.events ?? [])].sort((left, right) => left.atMs - right.atMs);
+    this.state = states.register({ eventIndex: 0, isIdle: false });
+    this.eventTimer = clock.createTimer(states, () => {
+      this.applyInput(this.events[this.state.eventIndex++]);
+      this.scheduleNextEvent();
+    });
+    this.scheduleNextEvent();
+    clock.fireDueTimers();
+  }
+
+  get timeUs(): number {
+    return this.board.machine.timeUs;
+  }
+
+  /** Whether the program is at the start of a statement, or of a block in a block program. */
+  get isAtStep(): boolean {
+    return this.board.machine.isAtStep;
+  }
+
+  /** Whether the program has nothing left to run. An empty `loop` block does not count: it never pauses. */
+  get isIdle(): boolean {
+    return this.state.isIdle;
+  }
+
+  /** Runs until `targetUs`, a breakpoint or an error; with `isStepping`, also until the next statement. */
+  runUntil(targetUs: number, isStepping = false): SchedulerStatus {
+    const { machine, watchdog, context } = this.board;
+    const { clock, diagnostics } = context;
+    let status: RunStatus = 'waiting';
+    while (machine.timeUs < targetUs && !diagnostics.hasError && status !== 'step' && status !== 'breakpoint') {
+      const untilUs = Math.min(targetUs, clock.nextDueUs, watchdog.deadlineUs, machine.timeUs + MAX_MACHINE_RUN_US);
+      status = this.runMachine(untilUs, isStepping);
+      if (machine.error) diagnostics.report({ ...getSourceLocation(context), ...machine.error });
+      this.state.isIdle = status === 'idle' && !context.plan.generatedSketch?.hasLoopBlock;
+      watchdog.checkDeadline(this.state.isIdle);
+      if (!diagnostics.hasError) clock.fireDueTimers();
+    }
+    if (diagnostics.hasError) return 'stopped';
+    if (status === 'step' || status === 'breakpoint') return status;
+    return status === 'running' ? 'busy' : 'waiting';
+  }
+
+  applyInput(input: SimulationInput): void {
+    const { electrical } = this.board.context;
+    if ('serial' in input) {
+      this.board.hardwareSerial.receiver.receiveBytes(encodeByteString(input.serial));
+    } else if ('pin' in input) {
+      const pin = IO_PIN_NAMES.indexOf(input.pin);
+      if (pin < 0) throw new RangeError(`input.pin must be 0 to 13 or A0 to A5, received ${input.pin}`);
+      electrical.forcePinVoltage(pin, input.voltage);
+    } else {
+      const peripheral = this.peripherals.find(({ componentId }) => componentId === input.componentId);
+      if (!peripheral) throw new RangeError(`input.componentId must name an input part, received ${input.componentId}`);
+      if (peripheral instanceof BluetoothModule) peripheral.sendLine(String(input.value));
+      else electrical.setPartInput(input.componentId, Number(input.value));
+    }
+  }
+
+  takeSnapshot(): Snapshot {
+    const { machine, context } = this.board;
+    return { timeUs: machine.timeUs, machine: machine.takeSnapshot(), states: context.states.takeSnapshot() };
+  }
+
+  restoreSnapshot(snapshot: Snapshot): void {
+    const { machine, context } = this.board;
+    machine.restoreSnapshot(snapshot.machine);
+    context.states.restoreSnapshot(snapshot.states);
+    context.clock.synchronize();
+    context.electrical.synchronize();
+  }
+
+  private scheduleNextEvent(): void {
+    const event = this.events.at(this.state.eventIndex);
+    if (event) this.eventTimer.schedule(convertToClockTime(event.atMs));
+  }
+
+  private runMachine(untilUs: number, isStepping: boolean): RunStatus {
+    const { board } = this;
+    if (board.resetLine.isAsserted) {
+      board.reset(untilUs);
+      return 'waiting';
+    }
+    const status = isStepping ? board.machine.step(untilUs) : board.machine.run(untilUs);
+    // A run that ends for an event can end exactly where a step would.
+    if (isStepping && status === 'running' && board.machine.isAtStep) return 'step';
+    if (status !== 'finished') return status;
+    // After `exit` the processor halts and the circuit goes on.
+    board.machine.timeUs = Math.max(untilUs, board.machine.timeUs);
+    return 'idle';
+  }
+}
