@@ -1,0 +1,107 @@
+import { createPinId, getPartDefinition, type Schematic } from '@blinkbench/engine/circuit';
+import {
+  createTraceRecorder,
+  prepareSimulation,
+  type Program,
+  type Simulation,
+  type Trace,
+} from '@blinkbench/engine/simulation';
+import { parseInputFile } from './input-file';
+import {
+  measureDuration,
+  roundToDecimals,
+  translateDiagnostics,
+  type ResultDiagnostic,
+  type RunOutcome,
+  type SimulationResult,
+} from './result';
+
+const MAX_PWM_DUTY = 255;
+/** Bounds the memory of the report: pin changes, PWM changes and printed pieces of text together. */
+const MAX_TRACE_ENTRY_COUNT = 5_000_000;
+const TRACE_CHECK_INTERVAL_MS = 1000;
+
+const TRACE_LIMIT_DIAGNOSTIC: ResultDiagnostic = {
+  code: 'runtime-error',
+  severity: 'error',
+  message: `The run passed the limit of ${MAX_TRACE_ENTRY_COUNT} pin changes and prints. Use a shorter durationMs.`,
+};
+
+function countTraceEntries({ serial, pinLevels, pinWaveforms }: Trace): number {
+  return [serial, ...pinLevels.values(), ...pinWaveforms.values()].reduce((count, { length }) => count + length, 0);
+}
+
+/** Returns false if the run had to end because its trace passed the limit. */
+function advanceWithinLimit(simulation: Simulation, trace: Trace, durationMs: number): boolean {
+  for (let targetMs = 0; targetMs < durationMs;) {
+    if (countTraceEntries(trace) > MAX_TRACE_ENTRY_COUNT) return false;
+    targetMs = Math.min(durationMs, targetMs + TRACE_CHECK_INTERVAL_MS);
+    if (simulation.advanceTo(targetMs) === 'stopped') break;
+  }
+  return true;
+}
+
+type PinSummary = Pick<SimulationResult, 'pinChanges' | 'finalPwmDuty' | 'finalToneHz'>;
+
+function summarizePins({ pinLevels, pinWaveforms }: Trace): PinSummary {
+  const summary: PinSummary = { pinChanges: {}, finalPwmDuty: {}, finalToneHz: {} };
+  for (const [pinName, changes] of pinLevels) {
+    if (pinWaveforms.has(pinName)) continue;
+    summary.pinChanges[pinName] = changes.map(([atMs, level]) => [roundToDecimals(atMs, 3), level]);
+  }
+  for (const [pinName, changes] of pinWaveforms) {
+    const finalWaveform = changes.at(-1)?.[1];
+    if (finalWaveform?.kind === 'tone') summary.finalToneHz[pinName] = Math.round(finalWaveform.frequencyHz);
+    if (!changes.some(([, waveform]) => waveform?.kind === 'pwm')) continue;
+    const finalLevel = pinLevels.get(pinName)?.at(-1)?.[1] ?? 0;
+    summary.finalPwmDuty[pinName] = finalWaveform?.kind === 'pwm' ? finalWaveform.duty : finalLevel * MAX_PWM_DUTY;
+  }
+  return summary;
+}
+
+type PartSummary = Pick<SimulationResult, 'voltages' | 'currentsMa' | 'servoAngles'>;
+
+function summarizeParts(simulation: Simulation, { components }: Schematic): PartSummary {
+  const summary: PartSummary = { voltages: {}, currentsMa: {}, servoAngles: {} };
+  const { parts } = simulation.getFrame();
+  for (const { id, type } of components) {
+    for (const pinName of Object.keys(getPartDefinition(type).pins)) {
+      const pinId = createPinId(id, pinName);
+      const { voltage } = simulation.probe({ kind: 'pin', pinId });
+      if (voltage !== null || type !== 'breadboard') summary.voltages[pinId] = voltage && roundToDecimals(voltage, 4);
+    }
+    const state = parts[id];
+    if (state?.type === 'servo') summary.servoAngles[id] = state.angleDegrees;
+    if (type !== 'led' && type !== 'resistor') continue;
+    const { currentMa } = state?.type === 'led' ? state : simulation.probe({ kind: 'component', componentId: id });
+    summary.currentsMa[id] = roundToDecimals(currentMa ?? 0, 4);
+  }
+  return summary;
+}
+
+export function runCircuit(circuit: Schematic & { program: Program }, inputText: string): RunOutcome {
+  const [prepared, compileMs] = measureDuration(() => prepareSimulation(circuit));
+  if (prepared.status === 'blocked') {
+    return { status: 'blocked', diagnostics: translateDiagnostics(prepared.diagnostics), compileMs };
+  }
+  const inputResult = parseInputFile(inputText, circuit);
+  if ('refusal' in inputResult) return inputResult.refusal;
+
+  const { durationMs, events } = inputResult.input;
+  const { trace, observer } = createTraceRecorder();
+  const [{ simulation, isWithinLimit }, wallMs] = measureDuration(() => {
+    const simulation = prepared.start({ events, observer: { ...observer, onPartState: undefined } });
+    return { simulation, isWithinLimit: advanceWithinLimit(simulation, trace, durationMs) };
+  });
+  const { isStopped, diagnostics, timeMs } = simulation.getFrame();
+  return {
+    status: isStopped || !isWithinLimit ? 'stopped' : 'completed',
+    diagnostics: [...translateDiagnostics(diagnostics), ...(isWithinLimit ? [] : [TRACE_LIMIT_DIAGNOSTIC])],
+    serial: trace.serial.map(([, text]) => text).join(''),
+    ...summarizePins(trace),
+    ...summarizeParts(simulation, circuit),
+    simulatedMs: roundToDecimals(Math.min(timeMs, durationMs), 3),
+    wallMs,
+    compileMs,
+  };
+}

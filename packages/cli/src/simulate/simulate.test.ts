@@ -1,0 +1,66 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, describe, expect, it } from 'vitest';
+import { formatReport } from './report';
+import { FILE_SUFFIX_PATTERN, simulateFile } from './simulate-file';
+
+const BLINK_SOURCE = `void setup() { Serial.begin(9600); pinMode(13, OUTPUT); Serial.println("¡hola!"); }
+void loop() { digitalWrite(13, !digitalRead(13)); delay(600); }`;
+
+const directory = mkdtempSync(join(tmpdir(), 'simulate-test-'));
+afterAll(() => rmSync(directory, { recursive: true }));
+
+function writeCase(fileName: string, text: string, inputText?: string) {
+  const file = join(directory, fileName);
+  writeFileSync(file, text);
+  if (inputText) writeFileSync(file.replace(FILE_SUFFIX_PATTERN, '.input.json'), inputText);
+  return file;
+}
+
+describe('simulateFile', () => {
+  it('reads a sketch saved on Windows and reports it', () => {
+    const report = formatReport(simulateFile(writeCase('Blink.INO', `\ufeff${BLINK_SOURCE.replace('\n', '\r\n')}`)));
+    expect(report).toContain('completed after 2000 ms');
+    expect(report).toContain('  Output\n    ¡hola!\n');
+    expect(report).toMatch(/13: HIGH at 0\.1 ms, LOW at 600\.1 ms/);
+  });
+
+  it('gives a main program its serial events as standard input', () => {
+    const source = '#include <stdio.h>\nint main() { int n; scanf("%d", &n); printf("%d\\n", n * 2); return 3; }';
+    const file = writeCase('double.c', source, '{ "events": [{ "atMs": 0, "serial": "21\\n" }] }');
+    expect(simulateFile(file)).toMatchObject({ status: 'completed', serial: '42\n', exitCode: 3 });
+  });
+
+  it('blocks a circuit file that is not JSON', () => {
+    expect(simulateFile(writeCase('broken.circuit.json', '{'))).toMatchObject({
+      status: 'blocked',
+      diagnostics: [{ code: 'invalid-circuit', message: expect.stringContaining(' ') }],
+    });
+  });
+
+  it.each([
+    ['{', 'not JSON'],
+    ['{ "durationMs": -1 }', 'durationMs'],
+    ['{ "events": [{ "atMs": 0, "pin": "A9", "voltage": 1 }] }', 'events[0]'],
+    ['{ "events": [{ "atMs": 0, "componentId": "s1", "value": 1 }] }', 'no component "s1"'],
+    ['{ "events": [{ "atMs": 0, "componentId": "uno", "value": 1 }] }', 'takes no input'],
+  ])('names the fault of the input file %s', (inputText, expectedText) => {
+    expect(simulateFile(writeCase('bad-input.ino', BLINK_SOURCE, inputText))).toMatchObject({
+      status: 'blocked',
+      diagnostics: [{ message: expect.stringContaining(expectedText) }],
+    });
+  });
+});
+
+describe('the simulate command', () => {
+  it('prints a JSON line for each file that opens, and fails for the rest', () => {
+    const file = writeCase('blink.ino', BLINK_SOURCE);
+    const commandArguments = ['--import', 'tsx', join(import.meta.dirname, 'main.ts'), '--json', 'missing.ino', file];
+    const { status, stdout, stderr } = spawnSync(process.execPath, commandArguments, { encoding: 'utf8' });
+    expect(JSON.parse(stdout)).toMatchObject({ file, status: 'completed', simulatedMs: 2000 });
+    expect(stderr).toContain('Cannot open missing.ino');
+    expect(status).toBe(1);
+  });
+});
