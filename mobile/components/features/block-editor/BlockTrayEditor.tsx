@@ -1,0 +1,46 @@
+import type { BlockProgram, BlockType } from '@blinkbench/engine/blocks';
+import { useState, type ReactElement } from 'react';
+
+import type { RunningBlockSource } from './blocks/block-view.store';
+import { BlockActions } from './editing/BlockActions';
+import { EditorSurface } from './editing/EditorSurface';
+import { useBlockEditing, type ProgramChangeHandler } from './editing/useBlockEditing';
+import { BlockTray } from './palette/BlockTray';
+
+interface BlockTrayEditorProps {
+  /** Its statements are those of its `setup` block, which is not drawn. */
+  program: BlockProgram;
+  onChange: ProgramChangeHandler;
+  /** The tray's statements in order, the values that slots offer, and `else` for an if / else block. */
+  blockTypes: readonly BlockType[];
+  maxStatementCount?: number;
+  runningBlock?: RunningBlockSource;
+  errorBlockId?: string | null;
+  isReadOnly?: boolean;
+}
+
+/** The editor of the coding games: a compact program beside a tray in which one tap appends a block. */
+export function BlockTrayEditor({
+  runningBlock,
+  errorBlockId,
+  isReadOnly = false,
+  ...editingOptions
+}: BlockTrayEditorProps): ReactElement {
+  const [selectedBlockId, onSelectBlock] = useState<string | null>(null);
+  const editing = useBlockEditing({ ...editingOptions, selectedBlockId, onSelectBlock, defaultRootType: 'setup' });
+  return (
+    <EditorSurface
+      editing={editing}
+      size="tray"
+      isReadOnly={isReadOnly}
+      isInsertionPointShown={!isReadOnly && !editing.selectedBlock}
+      errorBlockId={errorBlockId}
+      runningBlock={runningBlock}
+      sidebar={
+        <BlockTray editing={editing} maxStatementCount={editingOptions.maxStatementCount} isDisabled={isReadOnly} />
+      }
+    >
+      {editing.selectedBlock && !isReadOnly && <BlockActions editing={editing} block={editing.selectedBlock} />}
+    </EditorSurface>
+  );
+}

@@ -1,0 +1,98 @@
+import { BLOCK_DEFINITIONS, type BlockCategory, type BlockType } from '@blinkbench/engine/blocks';
+import type { IconName } from '@blinkbench/mobile/components/ui';
+import type { ColorName } from '@blinkbench/mobile/src/theme';
+
+export interface BlockTone {
+  fill: ColorName;
+  edge: ColorName;
+  ink: ColorName;
+}
+
+export const ROOT_TONE: BlockTone = { fill: 'blockRoot', edge: 'blockRootEdge', ink: 'blockControlInk' };
+
+export const CATEGORY_TONES: Record<BlockCategory, BlockTone> = {
+  control: { fill: 'blockControl', edge: 'blockControlEdge', ink: 'blockControlInk' },
+  pins: { fill: 'blockPins', edge: 'blockPinsEdge', ink: 'white' },
+  math: { fill: 'blockMath', edge: 'blockMathEdge', ink: 'white' },
+  variables: { fill: 'blockVariables', edge: 'blockVariablesEdge', ink: 'white' },
+  serial: { fill: 'blockSerial', edge: 'blockSerialEdge', ink: 'white' },
+  servo: { fill: 'blockServo', edge: 'blockServoEdge', ink: 'white' },
+  robot: { fill: 'blockMath', edge: 'blockMathEdge', ink: 'white' },
+};
+
+/** A game has few blocks, so each kind of action gets a colour of its own. */
+const ROBOT_ACTION_TONES: Partial<Record<BlockType, BlockTone>> = {
+  forward: CATEGORY_TONES.pins,
+  turnLeft: CATEGORY_TONES.serial,
+  turnRight: CATEGORY_TONES.serial,
+  collect: CATEGORY_TONES.variables,
+};
+
+export const CATEGORY_ICONS: Record<BlockCategory, IconName> = {
+  control: 'git-branch',
+  pins: 'cpu',
+  math: 'percent',
+  variables: 'box',
+  serial: 'terminal',
+  servo: 'compass',
+  robot: 'navigation',
+};
+
+const BLOCK_ICONS: Partial<Record<BlockType, IconName>> = {
+  setup: 'flag',
+  loop: 'repeat',
+  function: 'package',
+  call: 'play',
+  wait: 'clock',
+  waitUntil: 'clock',
+  repeat: 'repeat',
+  while: 'refresh-cw',
+  count: 'hash',
+  tone: 'volume-2',
+  noTone: 'volume-x',
+  readCommand: 'bluetooth',
+  forward: 'arrow-up',
+  turnLeft: 'corner-up-left',
+  turnRight: 'corner-up-right',
+  collect: 'zap',
+};
+
+export function getBlockTone(type: BlockType): BlockTone {
+  const { shape, category } = BLOCK_DEFINITIONS[type];
+  return shape === 'root' ? ROOT_TONE : (ROBOT_ACTION_TONES[type] ?? CATEGORY_TONES[category]);
+}
+
+export function getBlockIcon(type: BlockType): IconName | null {
+  const { shape, category } = BLOCK_DEFINITIONS[type];
+  return shape === 'value' || shape === 'branch' ? null : (BLOCK_ICONS[type] ?? CATEGORY_ICONS[category]);
+}
+
+/** `compact` is for reading only; `tray` is the smallest size that a finger can edit. */
+export const BLOCK_METRICS = {
+  regular: { rowHeight: 48, headerHeight: 44, slotHeight: 32, slotPadding: 10, textClass: 'text-sm' },
+  tray: { rowHeight: 44, headerHeight: 44, slotHeight: 30, slotPadding: 8, textClass: 'text-caption' },
+  compact: { rowHeight: 36, headerHeight: 30, slotHeight: 24, slotPadding: 8, textClass: 'text-caption' },
+};
+
+export type BlockSize = keyof typeof BLOCK_METRICS;
+export type BlockMetrics = (typeof BLOCK_METRICS)[BlockSize];
+
+export const FOOTER_HEIGHT = 14;
+
+const SPINE_WIDTH = 14;
+const NARROW_SPINE_WIDTH = 4;
+const MAX_WIDE_SPINE_COUNT = 6;
+
+/** Returns the left edge of a block at `depth`. Deep levels are narrower, so that nothing scrolls sideways. */
+export function getIndent(depth: number): number {
+  const wideCount = Math.min(depth, MAX_WIDE_SPINE_COUNT);
+  return wideCount * SPINE_WIDTH + (depth - wideCount) * NARROW_SPINE_WIDTH;
+}
+
+export function getSpineWidth(depth: number): number {
+  return getIndent(depth + 1) - getIndent(depth);
+}
+
+export function getMinBlockHeight(type: BlockType, metrics: BlockMetrics): number {
+  return type === 'setup' || type === 'loop' || type === 'else' ? metrics.headerHeight : metrics.rowHeight;
+}

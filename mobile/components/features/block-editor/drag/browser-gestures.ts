@@ -1,0 +1,28 @@
+import { Platform, type View } from 'react-native';
+
+/**
+ * On web, keeps the browser from scrolling, opening a menu or clicking inside `view` because of a drag, until the
+ * returned function is called. The native gesture system does that by itself.
+ */
+export function suppressBrowserGestures(view: View, isDragging: () => boolean): () => void {
+  if (Platform.OS !== 'web' || !(view instanceof HTMLElement)) return () => undefined;
+  const controller = new AbortController();
+  const options = { capture: true, passive: false, signal: controller.signal };
+  let wasDragReleased = false;
+
+  const preventDuringDrag = (event: Event): void => {
+    if (isDragging() && event.cancelable) event.preventDefault();
+  };
+  view.addEventListener('touchmove', preventDuringDrag, options);
+  view.addEventListener('contextmenu', preventDuringDrag, options);
+  view.addEventListener('pointerup', () => (wasDragReleased = isDragging()), options);
+  view.addEventListener(
+    'click',
+    (event) => {
+      // A click from the keyboard has a `detail` of 0.
+      if (wasDragReleased && event.detail > 0) event.stopPropagation();
+    },
+    options,
+  );
+  return () => controller.abort();
+}

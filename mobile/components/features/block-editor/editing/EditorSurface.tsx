@@ -1,0 +1,128 @@
+import { BLOCK_DEFINITIONS, createBlock, findBlockPath } from '@blinkbench/engine/blocks';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BLOCK_METRICS } from '../blocks/block-appearance';
+import {
+  BlockViewContext,
+  useBlockViewStore,
+  type BlockViewHandlers,
+  type RunningBlockSource,
+} from '../blocks/block-view.store';
+import { BlockDrag } from '../drag/block-drag';
+import { suppressBrowserGestures } from '../drag/browser-gestures';
+import { DragOverlay } from '../drag/DragOverlay';
+import { SlotPicker } from '../pickers/SlotPicker';
+import { INSERTION_ROW_KEY } from '../program/program-rows';
+import { ProgramViewport } from '../program/program-viewport';
+import { ProgramList } from '../program/ProgramList';
+import type { BlockEditing } from './useBlockEditing';
+
+interface EditorSurfaceProps {
+  editing: BlockEditing;
+  size: 'regular' | 'tray';
+  isReadOnly?: boolean;
+  isInsertionPointShown: boolean;
+  /** Called when the learner points at a gap (true) or at anything else (false). */
+  onInsertionRequest?: (isRequested: boolean) => void;
+  errorBlockId?: string | null;
+  runningBlock?: RunningBlockSource;
+  listFooter?: ReactNode;
+  /** Beside the program. */
+  sidebar?: ReactNode;
+  /** Below the program, while no picker is open. */
+  children?: ReactNode;
+}
+
+function getFocusedRowKey(
+  { program, activeSlot, selectedBlock }: BlockEditing,
+  isInsertionPointShown: boolean,
+): string | undefined {
+  if (!activeSlot) return isInsertionPointShown ? INSERTION_ROW_KEY : selectedBlock?.id;
+  return findBlockPath(program, activeSlot.blockId)
+    .filter(({ type }) => BLOCK_DEFINITIONS[type].shape !== 'value')
+    .pop()?.id;
+}
+
+/** The editable program, with its pickers and the layer on which blocks are dragged. */
+export function EditorSurface({
+  editing,
+  size,
+  isReadOnly = false,
+  isInsertionPointShown,
+  onInsertionRequest,
+  errorBlockId,
+  runningBlock,
+  listFooter,
+  sidebar,
+  children,
+}: EditorSurfaceProps): ReactElement {
+  const [drag] = useState(() => new BlockDrag(new ProgramViewport()));
+  const activeSlot = isReadOnly ? null : editing.activeSlot;
+
+  const selectBlock = (blockId: string | null): void => {
+    editing.selectBlock(blockId);
+    onInsertionRequest?.(false);
+  };
+  const handlers: BlockViewHandlers = {
+    onPressBlock: (blockId) =>
+      selectBlock(blockId === editing.selectedBlock?.id && !isInsertionPointShown ? null : blockId),
+    onPressBackground: () => selectBlock(null),
+    onPressSlot: editing.selectSlot,
+    onPressGap: (point) => {
+      editing.selectInsertionPoint(point);
+      onInsertionRequest?.(true);
+    },
+    onAddRoot: (type) => editing.addBlock(createBlock(type)),
+    onDrop: editing.dropBlock,
+  };
+  const store = useBlockViewStore(
+    {
+      metrics: BLOCK_METRICS[size],
+      drag: isReadOnly ? undefined : drag,
+      handlers: isReadOnly ? {} : handlers,
+      selectedBlockId: isReadOnly ? null : editing.selectedBlock?.id,
+      errorBlockId,
+      activeSlot,
+      isPlacingValue: editing.pendingValue !== null,
+    },
+    runningBlock,
+  );
+  const attachView = useCallback(
+    (view: View | null) => {
+      drag.attachEditorView(view);
+      return view ? suppressBrowserGestures(view, () => drag.isActive()) : undefined;
+    },
+    [drag],
+  );
+
+  return (
+    <BlockViewContext value={store}>
+      <View ref={attachView} collapsable={false} className="flex-1 overflow-hidden bg-canvas">
+        <View className="flex-1 flex-row">
+          <ProgramList
+            program={editing.program}
+            viewport={drag.viewport}
+            isEditable={!isReadOnly}
+            areRootsHidden={size === 'tray'}
+            insertionPoint={isInsertionPointShown ? editing.insertionPoint : null}
+            focusedRowKey={getFocusedRowKey(editing, isInsertionPointShown) ?? errorBlockId}
+            footer={listFooter}
+          />
+          {sidebar}
+        </View>
+        {activeSlot ? (
+          <SlotPicker
+            key={`${activeSlot.blockId}:${activeSlot.slotName}`}
+            editing={editing}
+            block={activeSlot.block}
+            slotName={activeSlot.slotName}
+          />
+        ) : (
+          children
+        )}
+        <DragOverlay drag={drag} size={size} />
+      </View>
+    </BlockViewContext>
+  );
+}

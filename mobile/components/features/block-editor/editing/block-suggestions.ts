@@ -1,0 +1,154 @@
+import {
+  BLOCK_DEFINITIONS,
+  createBlock,
+  findBlockPath,
+  findRoot,
+  isBlock,
+  listBlocks,
+  listNames,
+  listSlotDefinitions,
+  wrapValue,
+  type Block,
+  type BlockProgram,
+  type BlockType,
+  type InsertionPoint,
+  type SlotDefinition,
+  type SlotValue,
+} from '@blinkbench/engine/blocks';
+import type { BoardPinWiring } from '@blinkbench/engine/circuit';
+
+import { hasPartForRole, suggestPin } from './pin-suggestions';
+
+/** What decides the starting values of the blocks on offer. */
+export interface SuggestionContext {
+  program: BlockProgram;
+  blockTypes: readonly BlockType[];
+  boardPins: BoardPinWiring[];
+  insertionPoint: InsertionPoint | null;
+  /** Translated names for a first variable, and for the function on offer. */
+  defaultNames: { variable: string; function: string };
+}
+
+const VALUE_CATEGORY_ORDER = ['variables', 'pins', 'robot', 'math', 'serial', 'control'];
+const COUNTER_NAMES = ['i', 'j', 'k'];
+
+/** Returns the blocks of the same root that come before the insertion point, nearest first. */
+function listPrecedingBlocks({ program, insertionPoint }: SuggestionContext): Block[] {
+  const path = findBlockPath(program, insertionPoint?.parentId ?? '');
+  const parent = path[path.length - 1];
+  if (!parent) return [];
+  const blocks = listBlocks([path[0]]);
+  return [
+    ...blocks.slice(0, blocks.indexOf(parent) + 1),
+    ...listBlocks(parent.body?.slice(0, insertionPoint?.index) ?? []),
+  ].reverse();
+}
+
+function suggestVariable(type: BlockType, { program, insertionPoint, defaultNames }: SuggestionContext): string {
+  if (type !== 'count')
+    return program.variables.filter((name) => !COUNTER_NAMES.includes(name)).pop() ?? defaultNames.variable;
+  const outerCounters = findBlockPath(program, insertionPoint?.parentId ?? '').map(({ slots }) => slots?.variable);
+  return COUNTER_NAMES.find((name) => !outerCounters.includes(name)) ?? defaultNames.variable;
+}
+
+function suggestCondition(type: BlockType, context: SuggestionContext): SlotValue {
+  const { blockTypes, boardPins, program } = context;
+  const isAllowed = (...types: BlockType[]): boolean => types.every((candidate) => blockTypes.includes(candidate));
+  if (type === 'while' && isAllowed('not', 'atGoal')) return createBlock('not', { condition: createBlock('atGoal') });
+  const robotSensor = (['path', 'onItem', 'atGoal'] as const).find((sensor) => isAllowed(sensor));
+  if (robotSensor) return createBlock(robotSensor);
+
+  const variable = program.variables[program.variables.length - 1];
+  if (!hasPartForRole('digitalInput', boardPins)) {
+    if (variable !== undefined && isAllowed('compare', 'variable')) {
+      return createBlock('compare', { left: createBlock('variable', { variable }) });
+    }
+    if (hasPartForRole('analogInput', boardPins) && isAllowed('compare', 'analogRead')) {
+      return createBlock('compare', { left: suggestBlock('analogRead', context), right: 500 });
+    }
+    if (hasPartForRole('echo', boardPins) && isAllowed('compare', 'distance')) {
+      return createBlock('compare', { left: suggestBlock('distance', context), right: 20 });
+    }
+  }
+  if (!isAllowed('digitalRead')) return true;
+  const read = suggestBlock('digitalRead', context);
+  return (isAllowed('compare') && wrapValue(read, createBlock('compare'))) || read;
+}
+
+/** Creates a block whose slots already fit the circuit and the program around the insertion point. */
+export function suggestBlock(type: BlockType, context: SuggestionContext): Block {
+  const slots: Record<string, SlotValue> = {};
+  for (const [slotName, slot] of listSlotDefinitions(type)) {
+    if (slot.kind === 'pin') {
+      const previous = listPrecedingBlocks(context).find((block) => block.type === type)?.slots;
+      const recentPin = previous?.[slotName];
+      slots[slotName] = suggestPin(slot, context.boardPins, typeof recentPin === 'string' ? recentPin : undefined);
+      // After HIGH, a learner nearly always needs LOW.
+      if (slots[slotName] === recentPin && typeof previous?.level === 'boolean') slots.level = !previous.level;
+    }
+    if (slot.kind === 'variable') slots[slotName] = suggestVariable(type, context);
+    if (slot.kind === 'function') slots[slotName] = context.defaultNames.function;
+    if (slot.kind === 'condition' && type !== 'logic') slots[slotName] = suggestCondition(type, context);
+  }
+  return createBlock(type, slots);
+}
+
+function listVariants(type: BlockType, context: SuggestionContext): Block[] {
+  const { program, blockTypes } = context;
+  if (BLOCK_DEFINITIONS[type].shape === 'branch') return [];
+  if ((type === 'setup' || type === 'loop') && findRoot(program, type)) return [];
+  if (type === 'variable') return program.variables.map((variable) => createBlock(type, { variable }));
+  if (type === 'call') return listNames(program, 'function').map((name) => createBlock(type, { function: name }));
+  const block = suggestBlock(type, context);
+  return type === 'if' && blockTypes.includes('else')
+    ? [block, { ...block, branches: [createBlock('else')] }]
+    : [block];
+}
+
+/** Returns the blocks on offer among `types`. A missing `setup` or `loop` comes last, as the program offers it too. */
+export function listBlockSuggestions(context: SuggestionContext, types = context.blockTypes): Block[] {
+  const blocks = types.flatMap((type) => listVariants(type, context));
+  const isFixedRoot = ({ type }: Block): boolean => type === 'setup' || type === 'loop';
+  return [...blocks.filter((block) => !isFixedRoot(block)), ...blocks.filter(isFixedRoot)];
+}
+
+function getOutput(type: BlockType): string | undefined {
+  const definition = BLOCK_DEFINITIONS[type];
+  return definition.shape === 'value' ? definition.output : undefined;
+}
+
+function isUsefulOperand(value: Block, wrapper: Block): boolean {
+  const output = getOutput(value.type);
+  if (wrapper.type === 'join' || output === 'any') return true;
+  if (wrapper.type === 'logic' || wrapper.type === 'not') return output === 'condition';
+  if (wrapper.type === 'compare') return output !== 'condition' || BLOCK_DEFINITIONS[value.type].category === 'pins';
+  return output === 'number';
+}
+
+function fitsSlot(type: BlockType, { kind }: SlotDefinition): boolean {
+  const output = getOutput(type);
+  if (output === undefined) return false;
+  return (
+    kind === 'any' || output === 'any' || output === (kind === 'condition' || kind === 'level' ? 'condition' : 'number')
+  );
+}
+
+export function hasValueSuggestions({ blockTypes }: SuggestionContext, slot: SlotDefinition): boolean {
+  return blockTypes.some((type) => fitsSlot(type, slot));
+}
+
+/**
+ * Returns the value blocks for a slot that holds `current`, the best fits first. A block that can use `current` as its
+ * operand is offered around it, so that an expression grows without being rebuilt.
+ */
+export function listValueSuggestions(context: SuggestionContext, slot: SlotDefinition, current: SlotValue): Block[] {
+  const valueTypes = VALUE_CATEGORY_ORDER.flatMap((category) =>
+    context.blockTypes.filter(
+      (type) => BLOCK_DEFINITIONS[type].shape === 'value' && BLOCK_DEFINITIONS[type].category === category,
+    ),
+  );
+  const rankedTypes = [true, false].flatMap((isFit) => valueTypes.filter((type) => fitsSlot(type, slot) === isFit));
+  return listBlockSuggestions(context, rankedTypes).map(
+    (block) => (isBlock(current) && isUsefulOperand(current, block) && wrapValue(current, block)) || block,
+  );
+}

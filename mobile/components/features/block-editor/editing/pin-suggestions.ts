@@ -1,0 +1,62 @@
+import type { PinRole, PinSlotDefinition } from '@blinkbench/engine/blocks';
+import { IO_PIN_NAMES, PWM_PIN_NUMBERS, type BoardPinWiring, type PinConnection } from '@blinkbench/engine/circuit';
+
+/** The parts that each role works with, best first, as `partType` or `partType:pinName`. */
+const PARTS_BY_ROLE: Record<PinRole, string[]> = {
+  digitalOutput: ['led', 'buzzer'],
+  pwmOutput: ['led', 'buzzer'],
+  tone: ['buzzer'],
+  servo: ['servo:signal'],
+  trigger: ['ultrasonicSensor:trig'],
+  digitalInput: ['pushButton'],
+  analogInput: ['lightSensor:out', 'potentiometer:wiper', 'temperatureSensor:out'],
+  temperature: ['temperatureSensor:out'],
+  echo: ['ultrasonicSensor:echo'],
+};
+
+const INPUT_ROLES: PinRole[] = ['digitalInput', 'analogInput', 'temperature', 'echo'];
+const OUTPUT_ROLES: PinRole[] = ['digitalOutput', 'servo', 'trigger'];
+
+function isPwmPin(pinName: string): boolean {
+  return PWM_PIN_NUMBERS.includes(IO_PIN_NAMES.indexOf(pinName));
+}
+
+/** Returns a pin as the board marks it: `~9` where it has PWM. */
+export function formatPwmPin(pinName: string): string {
+  return isPwmPin(pinName) ? `~${pinName}` : pinName;
+}
+
+/** Only the analog inputs can measure. Every other role may use any pin, since a wrong one is a mistake to learn from. */
+export function listSelectablePins(role: PinRole): readonly string[] {
+  const isAnalog = role === 'analogInput' || role === 'temperature';
+  return isAnalog ? IO_PIN_NAMES.filter((pinName) => pinName.startsWith('A')) : IO_PIN_NAMES;
+}
+
+function matchesPart(connection: PinConnection | undefined, part: string): boolean {
+  return connection?.partType === part || `${connection?.partType}:${connection?.pinName}` === part;
+}
+
+/** Returns the pin that a new block starts with: one wired to a fitting part, and of those `recentPinName`. */
+export function suggestPin(slot: PinSlotDefinition, boardPins: BoardPinWiring[], recentPinName?: string): string {
+  const wiredPinNames = PARTS_BY_ROLE[slot.role]
+    .flatMap((part) => boardPins.filter(({ connections }) => matchesPart(connections[0], part)))
+    .map(({ pinName }) => pinName)
+    .filter((pinName) => listSelectablePins(slot.role).includes(pinName));
+  const bestPinNames =
+    slot.role === 'pwmOutput' && wiredPinNames.some(isPwmPin) ? wiredPinNames.filter(isPwmPin) : wiredPinNames;
+  if (recentPinName !== undefined && (bestPinNames.length === 0 || bestPinNames.includes(recentPinName)))
+    return recentPinName;
+  return bestPinNames[0] ?? slot.defaultValue;
+}
+
+export function hasPartForRole(role: PinRole, boardPins: BoardPinWiring[]): boolean {
+  return boardPins.some(({ connections }) => PARTS_BY_ROLE[role].some((part) => matchesPart(connections[0], part)));
+}
+
+/** Returns why a wired pin is a poor choice for `role`, as a key under `pins`, or null if it is not. */
+export function findPinMismatch(role: PinRole, pin: BoardPinWiring): 'isInput' | 'isOutput' | 'noPwm' | null {
+  const suitsAny = (roles: PinRole[]): boolean => roles.some((candidate) => hasPartForRole(candidate, [pin]));
+  if (INPUT_ROLES.includes(role)) return suitsAny(OUTPUT_ROLES) ? 'isOutput' : null;
+  if (suitsAny(INPUT_ROLES)) return 'isInput';
+  return role === 'pwmOutput' && !isPwmPin(pin.pinName) ? 'noPwm' : null;
+}

@@ -1,0 +1,6 @@
+export { BlockEditor } from './BlockEditor';
+export { BlockProgramView } from './BlockProgramView';
+export { describeBlock } from './blocks/block-labels';
+export type { RunningBlockSource } from './blocks/block-view.store';
+export { BlockTrayEditor } from './BlockTrayEditor';
+export { GeneratedCodeView } from './GeneratedCodeView';

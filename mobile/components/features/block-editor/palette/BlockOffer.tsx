@@ -1,0 +1,48 @@
+import type { Block } from '@blinkbench/engine/blocks';
+import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeBlock } from '../blocks/block-labels';
+import { BlockPreview } from '../blocks/BlockPreview';
+import { DragSource } from '../drag/DragSource';
+
+/** Returns the accessible name of the button that adds `block`. */
+function describeOffer(block: Block, t: TFunction): string {
+  const name = [block, ...(block.branches ?? [])].map((arm) => describeBlock(arm, t)).join(' ');
+  return t('blockEditor:actions.add', { name });
+}
+
+interface BlockOfferProps {
+  block: Block;
+  isDraggable?: boolean;
+  onPress: () => void;
+}
+
+/** A block that can be added, with a line on what it does. */
+export function BlockOffer({ block, isDraggable = false, onPress }: BlockOfferProps): ReactElement {
+  const { t } = useTranslation('blockEditor');
+  const hint = t(`hints.${block.branches ? 'ifElse' : block.type}`);
+  const preview = <BlockPreview block={block} background="card" />;
+  return (
+    <SpringPressable
+      aria-label={describeOffer(block, t)}
+      accessibilityHint={hint}
+      pressedScale={0.98}
+      className="min-h-12 flex-row flex-wrap items-center gap-x-2 py-1"
+      onPress={onPress}
+    >
+      {isDraggable ? (
+        <DragSource block={block} competesWithScroll onTap={onPress}>
+          {preview}
+        </DragSource>
+      ) : (
+        preview
+      )}
+      <Text variant="caption" className="grow basis-[72px] text-right text-xs">
+        {hint}
+      </Text>
+    </SpringPressable>
+  );
+}

@@ -1,0 +1,61 @@
+import { BLOCK_DEFINITIONS, countStatements } from '@blinkbench/engine/blocks';
+import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { getLabelParts } from '../blocks/block-labels';
+import { BlockPreview } from '../blocks/BlockPreview';
+import { DragSource } from '../drag/DragSource';
+import { listBlockSuggestions } from '../editing/block-suggestions';
+import type { BlockEditing } from '../editing/useBlockEditing';
+
+interface BlockTrayProps {
+  editing: BlockEditing;
+  maxStatementCount?: number;
+  isDisabled: boolean;
+}
+
+/** A game's few blocks, beside its program. */
+export function BlockTray({ editing, maxStatementCount, isDisabled }: BlockTrayProps): ReactElement {
+  const { t } = useTranslation('blockEditor');
+  const statementTypes = editing.blockTypes.filter((type) => BLOCK_DEFINITIONS[type].shape === 'statement');
+  const statementCount = countStatements(editing.program);
+
+  return (
+    <View role="region" aria-label={t('tray.title')} className="w-[130px] border-l border-line bg-card">
+      <Text variant="overline" className="pt-2 text-center tracking-[0.5px]">
+        {t('tray.title')}
+      </Text>
+      <ScrollView contentContainerClassName="gap-1 px-2.5 py-1.5">
+        {listBlockSuggestions(editing, statementTypes).map((block) => {
+          const [firstPart] = getLabelParts(block.type, t);
+          const name = 'text' in firstPart && !block.branches ? firstPart.text : t('ifElse');
+          const addBlock = (): void => editing.addBlock(block);
+          return (
+            <SpringPressable
+              key={name}
+              aria-label={t('actions.add', { name })}
+              disabled={isDisabled}
+              className={isDisabled ? 'opacity-50' : 'opacity-100'}
+              onPress={addBlock}
+            >
+              <DragSource block={block} competesWithScroll onTap={addBlock}>
+                <BlockPreview block={block} size="tray" background="card" shortLabel={name} />
+              </DragSource>
+            </SpringPressable>
+          );
+        })}
+      </ScrollView>
+      <Text
+        variant="caption"
+        aria-live="polite"
+        className="border-t border-line py-1 text-center font-semibold text-xs"
+      >
+        {maxStatementCount === undefined
+          ? t('tray.count', { count: statementCount })
+          : t('tray.countOfLimit', { used: statementCount, limit: maxStatementCount })}
+      </Text>
+    </View>
+  );
+}

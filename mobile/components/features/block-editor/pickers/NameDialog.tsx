@@ -1,0 +1,56 @@
+import { findNameError, listNames, normalizeName, type BlockProgram, type NameKind } from '@blinkbench/engine/blocks';
+import { ConfirmDialog, TextField } from '@blinkbench/mobile/components/ui';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface NameDialogProps {
+  program: BlockProgram;
+  kind: NameKind;
+  /** The name to replace. Without it, the dialog asks for a new one. */
+  currentName?: string;
+  onSubmit: (name: string) => void;
+  onClose: () => void;
+}
+
+export function NameDialog({ program, kind, currentName, onSubmit, onClose }: NameDialogProps): ReactElement {
+  const { t } = useTranslation('blockEditor');
+  const { formatMessage } = useFormatters();
+  const [text, setText] = useState(currentName ?? '');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const name = normalizeName(text);
+  const error = findNameError(
+    name,
+    listNames(program, kind).filter((other) => other !== currentName),
+  );
+
+  function submitName(): void {
+    setWasSubmitted(true);
+    if (error) return;
+    onSubmit(name);
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title={currentName === undefined ? t(`names.${kind}.new`) : t('names.rename', { name: currentName })}
+      confirmLabel={t(currentName === undefined ? 'names.create' : 'common:actions.rename')}
+      onConfirm={submitName}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('names.label')}
+        value={text}
+        error={error && wasSubmitted ? formatMessage(error) : undefined}
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={setText}
+        onSubmitEditing={submitName}
+      />
+    </ConfirmDialog>
+  );
+}

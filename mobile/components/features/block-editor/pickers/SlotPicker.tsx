@@ -1,0 +1,115 @@
+import {
+  acceptsValueBlock,
+  deleteBlock,
+  findParentSlot,
+  getSlot,
+  getSlotDefinition,
+  isBlock,
+  isLevelSlot,
+  replaceName,
+  type SlotDefinition,
+  type SlotValue,
+} from '@blinkbench/engine/blocks';
+import { Button, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { hasValueSuggestions } from '../editing/block-suggestions';
+import { NameDialog } from './NameDialog';
+import { SlotEditor, type EntryMode, type SlotEditorProps } from './SlotEditor';
+
+const LITERAL_MODES: Partial<Record<SlotDefinition['kind'], EntryMode[]>> = {
+  number: ['number'],
+  condition: ['boolean'],
+  level: ['boolean'],
+  any: ['number', 'text', 'boolean'],
+};
+
+function getInitialMode(slot: SlotDefinition, value: SlotValue, modes: EntryMode[]): EntryMode {
+  const valueMode = typeof value === 'string' ? 'text' : typeof value;
+  const preferredMode = isBlock(value) || slot.kind === 'condition' ? 'block' : valueMode;
+  return modes.find((mode) => mode === preferredMode) ?? modes[0];
+}
+
+/** The panel that a tapped slot opens. */
+export function SlotPicker({ editing, block, slotName }: SlotEditorProps): ReactElement {
+  const { t } = useTranslation('blockEditor');
+  const { program, commitProgram, closePicker } = editing;
+  const slot = getSlotDefinition(block.type, slotName);
+  const value = getSlot(block, slotName);
+  const literalModes = LITERAL_MODES[slot.kind] ?? ['fixed'];
+  const modes: EntryMode[] =
+    acceptsValueBlock(slot) && hasValueSuggestions(editing, slot) ? [...literalModes, 'block'] : literalModes;
+  const [mode, setMode] = useState(() => getInitialMode(slot, value, modes));
+
+  if (block.type === 'function') {
+    const name = String(value);
+    return (
+      <NameDialog
+        program={program}
+        kind="function"
+        currentName={name}
+        onSubmit={(newName) => commitProgram(replaceName(program, 'function', name, newName))}
+        onClose={closePicker}
+      />
+    );
+  }
+
+  const title = slotName === 'pin' ? t('pins.title') : t(`slots.${slotName}`);
+  const parentSlot = findParentSlot(program, block.id);
+  const getModeLabel = (candidate: EntryMode): string =>
+    t(`picker.tabs.${candidate === 'boolean' && isLevelSlot(block, slotName) ? 'level' : candidate}`);
+
+  return (
+    <Panel
+      role="region"
+      aria-label={t('picker.title')}
+      title={title}
+      onClose={closePicker}
+      className={mode === 'block' ? 'max-h-[64%]' : 'max-h-[80%]'}
+      contentClassName="px-0 pb-0"
+      trailing={
+        <>
+          {parentSlot && (
+            <IconButton icon="maximize" label={t('picker.outerBlock')} onPress={() => editing.selectSlot(parentSlot)} />
+          )}
+          {isBlock(value) && (
+            <IconButton
+              variant="dangerTint"
+              icon="trash-2"
+              label={t('picker.removeBlock')}
+              onPress={() => {
+                commitProgram(deleteBlock(program, value.id));
+                closePicker();
+              }}
+            />
+          )}
+        </>
+      }
+    >
+      {modes.length > 1 && mode !== 'fixed' && (
+        <SegmentedTabs
+          className="mx-4"
+          options={modes.map((candidate) => ({ value: candidate, label: getModeLabel(candidate) }))}
+          value={mode}
+          onChange={setMode}
+        />
+      )}
+      <ScrollView key={mode} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-1.5 px-4 pb-3">
+        <SlotEditor editing={editing} block={block} slotName={slotName} mode={mode} />
+        {modes.length > 1 && mode === 'fixed' && (
+          <Button variant="link" size="sm" label={t('pins.compute')} onPress={() => setMode('block')} />
+        )}
+        {parentSlot && slot.kind === 'option' && (
+          <Button
+            variant="link"
+            size="sm"
+            label={t('picker.replaceBlock')}
+            onPress={() => editing.selectSlot(parentSlot)}
+          />
+        )}
+      </ScrollView>
+    </Panel>
+  );
+}

@@ -1,0 +1,5 @@
+export { CodeLines, NO_LIGATURES_STYLE } from './CodeLines';
+export { CodePanel } from './CodePanel';
+export { CodeTokens } from './CodeTokens';
+export { CopyCodeButton } from './CopyCodeButton';
+export { highlightSource } from './highlight-source';
