@@ -10,6 +10,8 @@ module.exports = function createMetroConfig(projectRoot) {
   config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');
   config.resolver.sourceExts.push('svg');
+  // The C compiler's passes are mutually recursive functions, and none of them runs while modules load.
+  config.resolver.requireCycleIgnorePatterns.push(/packages[\\/]engine[\\/]/);
   // NativeWind's rem is 14 on native by default, and 16 on web.
   return withNativeWind(config, { input: path.relative(projectRoot, require.resolve('./global.css')), inlineRem: 16 });
 };

@@ -1,6 +1,6 @@
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomClearance } from './FloatingTabBar';
@@ -28,7 +28,7 @@ export function Screen({ background, children }: ScreenProps): ReactElement {
   );
 }
 
-interface ScrollScreenProps extends ScreenProps {
+interface ScrollScreenProps extends ScreenProps, Pick<ScrollViewProps, 'refreshControl'> {
   /** Fixed above and below the scrolling content. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -41,6 +41,7 @@ export function ScrollScreen({
   header,
   footer,
   contentClassName,
+  refreshControl,
   children,
 }: ScrollScreenProps): ReactElement {
   const bottomClearance = useBottomClearance();
@@ -49,6 +50,7 @@ export function ScrollScreen({
       {header}
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomClearance }}
       >
         <View
