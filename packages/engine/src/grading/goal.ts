@@ -1,3 +1,5 @@
+import type { PartType } from '../circuit';
+
 /** A value, matched within the tolerance of its quantity, or an inclusive `[min, max]` range. */
 export type Quantity = number | [min: number, max: number];
 
@@ -83,4 +85,10 @@ export interface SafetyTest {
   inputs?: ScriptedInput[];
 }
 
-export type GoalTest = PartTest | ConnectionTest | CodeTest | BehaviorTest | SafetyTest;
+/** Holds when the circuit has no part of another type. */
+export interface AllowedPartsTest {
+  type: 'allowedParts';
+  partTypes: readonly PartType[];
+}
+
+export type GoalTest = PartTest | AllowedPartsTest | ConnectionTest | CodeTest | BehaviorTest | SafetyTest;
