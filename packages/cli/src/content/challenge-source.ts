@@ -1,0 +1,31 @@
+import { circuitChallengeSchema, type CircuitChallenge } from '@blinkbench/contracts/content';
+import { z } from 'zod';
+import type { BuildContext } from './build-context';
+import { createEmptyCircuit } from './circuit-source';
+import { verifyGradedTask } from './circuit-verification';
+import { FieldLocation } from './content-error';
+import { getFileOrder } from './content-reader';
+import { buildGradedCircuits, gradedCircuitsSourceSchema } from './graded-circuits';
+
+const challengeSourceSchema = z.strictObject({
+  ...circuitChallengeSchema.omit({ kind: true, order: true, isCompetition: true }).shape,
+  ...gradedCircuitsSourceSchema.shape,
+});
+
+/** Reads a challenge. The result leaves out its solution and wrong circuits, which only `content:check` uses. */
+export function readCircuitChallenge(path: string, isCompetition: boolean, context: BuildContext): CircuitChallenge {
+  const location = new FieldLocation(path);
+  const source = context.reader.readYaml(path, challengeSourceSchema, context.locale);
+  const { solution: _solution, wrong: _wrong, ...fields } = source;
+  const emptyCircuit = createEmptyCircuit(source.title);
+  const { starter, solution, failingCircuits } = buildGradedCircuits(source, emptyCircuit, location, context);
+  const { tests, allowedParts } = source;
+  const task = {
+    tests,
+    allowedParts,
+    solution,
+    failingCircuits: { ...failingCircuits, 'An empty circuit': emptyCircuit },
+  };
+  verifyGradedTask(task, location, context);
+  return { ...fields, kind: 'challenge', order: getFileOrder(path), isCompetition, starter };
+}

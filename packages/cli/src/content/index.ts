@@ -1,0 +1,2 @@
+export { ContentError } from './content-error';
+export { checkContent, loadContent } from './content-loader';
