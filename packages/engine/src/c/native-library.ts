@@ -141,6 +141,8 @@ export interface NativeCall {
   getString(index: number): string;
   /** For a variadic argument, its type after the default promotions. */
   getArgumentType(index: number): ArgumentType;
+  /** True if the argument is known at compile time, so that gcc would fold a call such as `pow(2, 3)`. */
+  isConstantArgument(index: number): boolean;
   /** The object of a method, constructor or destructor. */
   readonly thisAddress: number;
   /** The zeroed storage in which a function that returns a class by value builds its result. */

@@ -5,7 +5,7 @@ import { createRecordType } from '../types';
 import { accessField, accessMember, createSequence, createVariable } from './builders';
 import { type CheckContext, runInScope } from './context';
 import { checkFullExpression } from './expressions';
-import { declareFunction } from './functions';
+import { createPrototypeNode, declareFunction } from './functions';
 import { initializeObject } from './initializers';
 import { buildDefaultConstruction, buildDestruction, findSpecialMethods } from './lifetimes';
 import { findOwnMethods, findType, throwUnknownMember } from './names';
@@ -13,11 +13,7 @@ import { type ClassInfo, CONSTRUCTOR_NAME, DESTRUCTOR_NAME } from './scope';
 import { storeVirtualTablePointer } from './virtual-methods';
 
 /** Declares the default constructor and the destructor of a class that needs them and has none of its own. */
-export function declareImplicitMethods(
-  context: CheckContext,
-  info: ClassInfo,
-  { line, column }: ast.SourcePosition,
-): void {
+export function declareImplicitMethods(context: CheckContext, info: ClassInfo, position: ast.SourcePosition): void {
   const { record } = info;
   const partTypes = record.fields.map((field) => field.type).concat(record.base ? createRecordType(record.base) : []);
   const needsMethod = (name: string, hasOwnWork: boolean): boolean =>
@@ -25,24 +21,10 @@ export function declareImplicitMethods(
     (hasOwnWork || partTypes.some((type) => findSpecialMethods(context, type, name).length > 0));
 
   function declareDefault(role: 'constructor' | 'destructor', name: string): void {
-    const typeBase = { line, column, isConst: false, isVolatile: false };
-    const returnType: ast.TypeNode = { ...typeBase, kind: 'builtin', name: 'void' };
     const node: ast.FunctionDeclaration = {
-      kind: 'function',
-      line,
-      column,
-      scope: [],
-      name,
+      ...createPrototypeNode(name, position),
       role,
-      type: { ...typeBase, kind: 'function', returnType, parameters: [], isVariadic: false },
-      storage: null,
-      isConstexpr: false,
-      isExplicit: false,
-      isVirtual: false,
-      isOverride: false,
       specialDefinition: 'default',
-      memberInitializers: [],
-      body: null,
     };
     declareFunction(context, node, { owner: info, access: 'public' });
   }

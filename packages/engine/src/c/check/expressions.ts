@@ -5,14 +5,14 @@ import { createPointerType, isCompositeType, removeReference, VOID_TYPE } from '
 import { checkDelete, checkNew } from './allocation';
 import { checkVariadicArgument } from './arguments';
 import { checkAssignment, checkUpdate } from './assignments';
-import { createAddress } from './builders';
+import { createAddress, createDereference } from './builders';
 import { checkCall } from './calls';
 import { checkConditional } from './conditionals';
 import { createConstant } from './constants';
 import { type CheckContext, countWork } from './context';
 import type { Argument } from './conversion-ranks';
 import { convertExplicitly, convertImplicitly, convertToCondition, convertToOperand } from './conversions';
-import { initializeWithArguments } from './initializers';
+import { initializeFrom, initializeWithArguments } from './initializers';
 import { createTemporary } from './lifetimes';
 import { checkCharacterLiteral, checkIntegerLiteral, createStringLiteral } from './literals';
 import { accessSymbol, resolveMember } from './members';
@@ -67,7 +67,7 @@ export function checkExpression(context: CheckContext, node: ast.Expression): Ex
     case 'construct':
       return checkConstruct(context, node);
     case 'compoundLiteral':
-      return convertImplicitly(context, node.initializer, removeReference(resolveType(context, node.type)), node);
+      return checkCompoundLiteral(context, node);
     case 'sizeof':
       return buildSizeOf(context, removeReference(resolveType(context, node.type)), node);
     case 'new':
@@ -135,4 +135,14 @@ function checkConstruct(context: CheckContext, node: ast.ConstructExpression): E
   if (operand && operand.kind !== 'initializerList') return convertExplicitly(context, operand, type, node);
   requireCompleteType(context, type, node);
   return operand ? convertImplicitly(context, operand, removeReference(type), node) : createConstant(0, type);
+}
+
+function checkCompoundLiteral(context: CheckContext, node: ast.CompoundLiteral): Expression {
+  const type = removeReference(resolveType(context, node.type));
+  if (context.isCpp) return convertImplicitly(context, node.initializer, type, node);
+  // In C it is an lvalue. Its storage lasts until the function returns.
+  const literal = createTemporary(context, type, node, (object) =>
+    initializeFrom(context, object, node.initializer, node),
+  );
+  return createDereference(createAddress(context, literal), literal.type, null);
 }

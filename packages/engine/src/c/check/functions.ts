@@ -1,6 +1,6 @@
 import { CompileError, throwCompileError } from '../compile-error';
 import type * as ast from '../syntax';
-import { hasSameParameters, isSameType } from '../types';
+import { type FunctionType, hasSameParameters, isSameType } from '../types';
 import { getResultType } from './calls';
 import { type CheckContext, countWork, runInScope } from './context';
 import { checkFunctionBody } from './function-bodies';
@@ -22,12 +22,35 @@ function getSymbolName({ role, name }: ast.FunctionDeclaration): string {
   return role === 'destructor' ? DESTRUCTOR_NAME : name;
 }
 
+/** Returns the syntax of `void name();`. */
+export function createPrototypeNode(name: string, { line, column }: ast.SourcePosition): ast.FunctionDeclaration {
+  const typeBase = { line, column, isConst: false, isVolatile: false };
+  const returnType: ast.TypeNode = { ...typeBase, kind: 'builtin', name: 'void' };
+  return {
+    kind: 'function',
+    line,
+    column,
+    scope: [],
+    name,
+    role: 'function',
+    type: { ...typeBase, kind: 'function', returnType, parameters: [], isVariadic: false },
+    storage: null,
+    isConstexpr: false,
+    isExplicit: false,
+    isVirtual: false,
+    isOverride: false,
+    specialDefinition: null,
+    memberInitializers: [],
+    body: null,
+  };
+}
+
 export function createFunctionSymbol(
   context: CheckContext,
   node: ast.FunctionDeclaration,
   membership: Membership | null,
+  type = resolveFunctionType(context, node.type),
 ): FunctionSymbol {
-  const type = resolveFunctionType(context, node.type);
   return {
     kind: 'callable',
     name: node.name,
@@ -80,6 +103,12 @@ export function declareFunction(
   else checkBody();
 }
 
+export function declareFunctionOfType(context: CheckContext, node: ast.VariableDeclaration, type: FunctionType): void {
+  runInScope(context, context.globalScope, () =>
+    declarePrototype(context, createPrototypeNode(node.name, node), null, type),
+  );
+}
+
 /** Returns false if `check` reports a compile error. */
 function tryCheck(check: () => void): boolean {
   try {
@@ -122,8 +151,9 @@ function declarePrototype(
   context: CheckContext,
   node: ast.FunctionDeclaration,
   membership: Membership | null,
+  type?: FunctionType,
 ): FunctionSymbol {
-  const symbol = createFunctionSymbol(context, node, membership);
+  const symbol = createFunctionSymbol(context, node, membership, type);
   // The checker copies member by member wherever a class has no copy method of its own.
   if (node.specialDefinition === 'default' && takesOwnClass(symbol)) return symbol;
   const overloads = getOverloadList(context, node, membership);

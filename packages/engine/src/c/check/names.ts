@@ -1,7 +1,7 @@
 import { CompileError, throwCompileError } from '../compile-error';
 import { findClosestName, type QualifiedName, type SourcePosition } from '../syntax';
 import { type CType, getInheritanceDepth } from '../types';
-import { type CheckContext, getClassInfo } from './context';
+import { type CheckContext, getClassInfo, reportWarning } from './context';
 import { declareLaterFunctions } from './functions';
 import { listMacroNames } from './library-index';
 import { declareNativeMembers, findLibrarySymbol } from './library-symbols';
@@ -97,7 +97,18 @@ export function resolveName(context: CheckContext, node: PositionedName): NameSy
   if (symbol) return symbol;
   if (qualifier && qualifier !== context.globalScope)
     throwUnknownMember(context, node, node.scope.join('::'), qualifier);
-  return throwUndeclaredName(context, node);
+  return declareImplicitly(context, node) ?? throwUndeclaredName(context, node);
+}
+
+/** As gcc does in C, accepts a library function whose header is not included, with a warning. */
+function declareImplicitly(context: CheckContext, node: PositionedName): NameSymbol | undefined {
+  const { name } = node;
+  const entry = context.libraryIndex.entries.get(name)?.[0];
+  if (context.isCpp || entry?.kind !== 'function' || context.laterFunctions.has(name)) return undefined;
+  const symbol = findLibrarySymbol(context, name);
+  if (symbol) context.globalScope.symbols.set(name, symbol);
+  reportWarning(context, node, 'missingInclude', { name, header: entry.library.headers[0] });
+  return symbol;
 }
 
 export function checkAccess(

@@ -1,13 +1,17 @@
-import { type CType, type Field, getByteSize, getInnermostElement, type Profile, type RecordInfo } from '../types';
+import {
+  type CType,
+  type Field,
+  getByteSize,
+  getInnermostElement,
+  type Profile,
+  type RecordInfo,
+  roundUp,
+} from '../types';
 
 const BITS_PER_BYTE = 8;
 
 /** The machine reads a bit-field with one 32-bit access. */
 export const MAX_BIT_FIELD_WIDTH = 32;
-
-function roundUp(value: number, multiple: number): number {
-  return Math.ceil(value / multiple) * multiple;
-}
 
 /** Places the fields of a record as gcc does: with no padding on the AVR, and naturally aligned on a desktop. */
 export class RecordLayout {

@@ -7,6 +7,7 @@ import { emitStableValue, emitValue } from './values';
 interface TypedRegister {
   register: number;
   type: CType;
+  isConstant?: boolean;
 }
 
 /** Evaluates from right to left, as gcc does on both targets. */
@@ -16,7 +17,7 @@ function emitArguments(builder: FunctionBuilder, args: readonly Expression[]): T
   for (let index = args.length - 1; index >= 0; index--) {
     const precedesEffect = firstEffectIndex >= 0 && index > firstEffectIndex;
     const register = precedesEffect ? emitStableValue(builder, args[index]) : emitValue(builder, args[index]);
-    values.push({ register, type: args[index].type });
+    values.push({ register, type: args[index].type, isConstant: args[index].kind === 'constant' });
   }
   return values.reverse();
 }
@@ -64,7 +65,7 @@ export function emitNativeCall(
     run: native.run,
     isIdempotent: native.isIdempotent ?? false,
     argumentRegisters: values.map((value) => value.register),
-    argumentTypes: values.map((value) => value.type),
+    argumentInfos: values,
     thisRegister,
     resultRegister: result?.register ?? 0,
     resultKind: result && result.type.kind !== 'void' ? getScalarKind(result.type) : null,

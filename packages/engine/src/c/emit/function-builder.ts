@@ -2,7 +2,7 @@ import type { Expression, Label, Variable } from '../ir';
 import { GUARD_SIZE } from '../machine/address-space';
 import { Opcode } from '../machine/opcodes';
 import type { MemoryObject, VariableInfo } from '../machine/program';
-import { type CType, getByteSize } from '../types';
+import { type CType, getByteSize, roundUp } from '../types';
 import { type Assembler, type CodeLabel, createCodeLabel } from './assembler';
 import { type Allocation, fitsRegister, getRegisterCount, type ProgramBuilder } from './program-builder';
 
@@ -70,18 +70,15 @@ export class FunctionBuilder {
 
   /** Returns a frame offset. Adjacent unnamed objects share their bounds, which makes entering the frame cheaper. */
   allocateFrameBytes(size: number, isNamed: boolean): number {
-    if (!isNamed && this.lastTemporaryObject) {
-      this.lastTemporaryObject.size += size;
-      this.frameSize += size;
-    } else {
-      const object = { offset: this.frameSize, size };
-      this.frameObjects.push(object);
-      this.lastTemporaryObject = isNamed ? null : object;
-      this.frameSize += size + GUARD_SIZE;
-    }
+    const { maxAlignment } = this.program.profile;
+    const object = (!isNamed && this.lastTemporaryObject) || { offset: this.frameSize, size: 0 };
+    if (object !== this.lastTemporaryObject) this.frameObjects.push(object);
+    this.lastTemporaryObject = isNamed ? null : object;
+    object.size = roundUp(object.size, maxAlignment) + size;
+    this.frameSize = roundUp(object.offset + object.size + GUARD_SIZE, maxAlignment);
     if (isNamed) this.namedByteCount += size;
     this.maxNamedByteCount = Math.max(this.maxNamedByteCount, this.namedByteCount);
-    return this.frameSize - GUARD_SIZE - size;
+    return object.offset + object.size - size;
   }
 
   allocateVariable(variable: Variable): Allocation {

@@ -91,8 +91,8 @@ export class NativeInvoker<Context> implements NativeCall {
   }
 
   getBigInt(index: number): bigint {
-    const { argumentTypes, argumentRegisters } = this.site;
-    if (isWideType(argumentTypes[index])) return readWide(this.registers, argumentRegisters[index]);
+    const { argumentInfos, argumentRegisters } = this.site;
+    if (isWideType(argumentInfos[index].type)) return readWide(this.registers, argumentRegisters[index]);
     const value = this.getNumber(index);
     return BigInt(Number.isFinite(value) ? Math.trunc(value) : 0);
   }
@@ -102,7 +102,11 @@ export class NativeInvoker<Context> implements NativeCall {
   }
 
   getArgumentType(index: number): ArgumentType {
-    return describeArgumentType(this.site.argumentTypes[index]);
+    return describeArgumentType(this.site.argumentInfos[index].type);
+  }
+
+  isConstantArgument(index: number): boolean {
+    return this.site.argumentInfos[index].isConstant ?? false;
   }
 
   getStatic(key: string): number | undefined {

@@ -6,7 +6,7 @@ export interface NativeCallSite<Context> {
   run: NativeHandler<Context>;
   isIdempotent: boolean;
   argumentRegisters: number[];
-  argumentTypes: CType[];
+  argumentInfos: readonly { type: CType; isConstant?: boolean }[];
   thisRegister: number;
   /** Receives a scalar result, or holds the address at which an object result is built. */
   resultRegister: number;

@@ -97,6 +97,10 @@ export const PROFILES: Record<ProfileName, Profile> = {
   },
 };
 
+export function roundUp(value: number, multiple: number): number {
+  return Math.ceil(value / multiple) * multiple;
+}
+
 export function createPointerType(profile: Profile, target: CType): PointerType {
   return { kind: 'pointer', target, size: profile.pointerSize, isConst: false };
 }
