@@ -12,12 +12,20 @@ export interface ProgramTrace {
 }
 
 /** Compiles a `main` program with gcc and runs it. Throws `CompileError` if gcc rejects it. */
-export function runWithGcc(source: string, stdin = ''): Promise<ProgramTrace> {
+export function runWithGcc(source: string, stdin = '', compilerFlags: readonly string[] = []): Promise<ProgramTrace> {
   return runInTemporaryDirectory(async (directory) => {
     const sourcePath = path.join(directory, 'main.c');
     const executablePath = path.join(directory, 'main');
     await writeFile(sourcePath, source);
-    const build = await runProcess('gcc', ['-w', ...PORTABILITY_FLAGS, sourcePath, '-o', executablePath, '-lm']);
+    const build = await runProcess('gcc', [
+      '-w',
+      ...PORTABILITY_FLAGS,
+      ...compilerFlags,
+      sourcePath,
+      '-o',
+      executablePath,
+      '-lm',
+    ]);
     if (build.exitCode !== 0) throw new CompileError(build.stderr);
     const { stdout, exitCode } = await runProcess(executablePath, [], stdin);
     return { status: 'completed', serial: stdout, exitCode };
