@@ -1,16 +1,21 @@
 import type { ProfileName } from '../native-library';
+import { PROFILES, type Profile } from '../types';
 
 /** Sizes in bytes. */
-export interface DataModel {
+interface DataModel {
   intSize: number;
   longSize: number;
   pointerSize: number;
   doubleSize: number;
 }
 
+function createDataModel({ types, pointerSize }: Profile): DataModel {
+  return { intSize: types.int.size, longSize: types.long.size, pointerSize, doubleSize: types.double.size };
+}
+
 export const DATA_MODELS: Readonly<Record<ProfileName, DataModel>> = {
-  sketch: { intSize: 2, longSize: 4, pointerSize: 2, doubleSize: 4 },
-  hosted: { intSize: 4, longSize: 8, pointerSize: 8, doubleSize: 8 },
+  sketch: createDataModel(PROFILES.sketch),
+  hosted: createDataModel(PROFILES.hosted),
 };
 
 /** Returns the size of the integer that a `printf` or `scanf` length modifier, such as `l` or `hh`, selects. */

@@ -95,7 +95,8 @@ function formatInteger(
     if (precision === 0) body = '';
   }
   if (precision !== null) body = body.padStart(precision, '0');
-  let prefix = isSigned ? formatSign(value < 0, flags) : '';
+  const takesSign = isSigned || (conversion === 'u' && profile === 'sketch');
+  let prefix = takesSign ? formatSign(value < 0, flags) : '';
   if (radix !== 10 && (isPointer || flags.includes('#'))) {
     if (radix === 8) prefix = body.startsWith('0') ? '' : '0';
     else if (!isZero) prefix = isPointer ? '0x' : `0${conversion}`;

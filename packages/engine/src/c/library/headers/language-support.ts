@@ -28,6 +28,13 @@ const STDARG_LIBRARY: Library<unknown> = {
   },
 };
 
+/** Only the "C" locale exists. Programs call `setlocale` to get UTF-8 output, which they have anyway. */
+const LOCALE_LIBRARY: Library<unknown> = {
+  headers: ['locale.h'],
+  includes: ['stddef.h'],
+  macros: { 'setlocale(category, name)': '((char *)"C")' },
+};
+
 /** Returns the headers that consist of macros over the language itself. */
 export function createLanguageSupportLibraries(profile: ProfileName): Library<unknown>[] {
   const isCpp = profile === 'sketch';
@@ -39,6 +46,7 @@ export function createLanguageSupportLibraries(profile: ProfileName): Library<un
     },
     { headers: ['stdbool.h'], macros: isCpp ? {} : { bool: '_Bool', true: '1', false: '0' } },
     { headers: ['iso646.h'], macros: isCpp ? {} : OPERATOR_ALIASES },
+    ...(isCpp ? [] : [LOCALE_LIBRARY]),
     ASSERT_LIBRARY,
     STDARG_LIBRARY,
   ];

@@ -157,6 +157,9 @@ export function createMathLibrary(profile: ProfileName): Library<unknown> {
     functions: [
       ...declareTypedFunctions(profile, 'double', '', DATA_MODELS[profile].doubleSize),
       ...declareTypedFunctions(profile, 'float', 'f', 4),
+      ...(profile === 'hosted'
+        ? declareTypedFunctions(profile, 'long double', 'l', DATA_MODELS.hosted.doubleSize)
+        : []),
       ...CLASSIFYING_FUNCTIONS,
     ],
   };

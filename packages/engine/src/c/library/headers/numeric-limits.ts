@@ -62,6 +62,14 @@ function createLimitsLibrary(types: IntegerTypes): Library<unknown> {
   };
 }
 
+/** gcc defines `__INT_MAX__` and the like without any header. */
+function createPredefinedLimits(types: IntegerTypes): Record<string, string> {
+  const limits = Object.entries(createLimitsLibrary(types).macros ?? {});
+  return Object.fromEntries(
+    limits.filter(([name]) => /^[^UC].*_MAX$/.test(name)).map(([name, value]) => [`__${name}__`, value]),
+  );
+}
+
 function createFixedWidthLibraries(types: IntegerTypes, pointerSize: number): Library<unknown>[] {
   const typedefs: Record<string, string> = {};
   const formatMacros: Record<string, string> = {};
@@ -118,6 +126,7 @@ export function createNumericLimitLibraries(profile: ProfileName): Library<unkno
   };
   return [
     createLimitsLibrary(types),
+    { headers: [], isImplicit: true, macros: createPredefinedLimits(types) },
     ...createFixedWidthLibraries(types, pointerSize),
     { headers: ['float.h'], macros: floatMacros },
   ];

@@ -4,9 +4,15 @@ import { declareFunctions, declareUnsupportedFunctions } from '../declarations';
 /** Every run starts at 2025-01-01 00:00 UTC, so that `srand(time(NULL))` gives a result that can be graded. */
 const START_TIME_SECONDS = 1_735_689_600;
 const MICROSECONDS_PER_SECOND = 1_000_000;
+const SLEPT_KEY = 'time.sleptUs';
 
+function getSleptUs(call: NativeCall): number {
+  return call.getStatic(SLEPT_KEY) ?? 0;
+}
+
+/** The machine's own clock counts statements toward the run's limit, so sleeping is counted apart from it. */
 function advanceClock(call: NativeCall, durationUs: number): number {
-  call.chargeTime(durationUs);
+  call.setStatic(SLEPT_KEY, getSleptUs(call) + durationUs);
   return 0;
 }
 
@@ -21,7 +27,7 @@ export const HOSTED_TIME_LIBRARIES: Library<unknown>[] = [
     },
     functions: declareFunctions({
       'time_t time(time_t *result)': (call) => {
-        const seconds = START_TIME_SECONDS + Math.floor(call.timeUs / MICROSECONDS_PER_SECOND);
+        const seconds = START_TIME_SECONDS + Math.floor((call.timeUs + getSleptUs(call)) / MICROSECONDS_PER_SECOND);
         if (call.getNumber(0) !== 0) call.memory.writeInteger(call.getNumber(0), 8, seconds);
         return seconds;
       },

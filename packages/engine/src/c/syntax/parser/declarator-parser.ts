@@ -1,4 +1,5 @@
 import type { Expression, FunctionTypeNode, Parameter, QualifiedName, SourcePosition, TypeNode } from '../ast';
+import { MODIFIER_KEYWORDS } from '../lexer/keywords';
 import { ParseError } from '../parse-error';
 import { SpecifierParser } from './specifier-parser';
 import { EMPTY_SCOPE } from './type-nodes';
@@ -77,6 +78,9 @@ export abstract class DeclaratorParser extends SpecifierParser {
     if (this.token.text !== '[' || this.peekToken(1).text === '[') return type;
     const { line, column } = this.readToken();
     this.enterNesting();
+    // C lets a parameter qualify the pointer that it decays to, as in `int values[static 3]` and `int values[*]`.
+    while (!this.isCpp && MODIFIER_KEYWORDS.has(this.token.text) && this.token.kind === 'keyword') this.readToken();
+    if (this.peekToken(1).text === ']') this.acceptToken('*');
     const length = this.peekToken(0).text === ']' ? null : this.parseAssignment();
     this.expectClosingBracket(']');
     const element = this.parseArrayType(type);

@@ -139,8 +139,9 @@ export abstract class StatementParser extends RecordParser {
     const { line, column } = this.readToken();
     if (kind === 'goto') return { kind, label: this.expectName().text, line, column };
     if (kind !== 'return') return { kind, line, column };
-    const hasValue = this.token.text !== ';' && this.token.text !== '}';
-    return { kind, value: hasValue ? this.parseInitializerClause() : null, line, column };
+    const { text } = this.token;
+    if (text === ';' || text === '}') return { kind, value: null, line, column };
+    return { kind, value: text === '{' ? this.parseInitializerList() : this.parseExpression(), line, column };
   }
 
   private parseSimpleStatement(): DeclarationStatement | ExpressionStatement {
