@@ -6,6 +6,7 @@ import {
   type CircuitCanvasProps,
 } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { FadeIn } from '@blinkbench/mobile/components/ui';
+import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
 import {
   useCallback,
   useImperativeHandle,
@@ -25,9 +26,9 @@ import { Palette } from './palette/Palette';
 import { usePartPlacer } from './palette/usePartPlacer';
 import { createPreviewStore, type PreviewStore } from './preview.store';
 import { SelectionPanel } from './SelectionPanel';
+import { applyShortcut } from './shortcuts';
 import { useEditGestures } from './useEditGestures';
 import { useEditor, type EditorOptions } from './useEditor';
-import { useEditorShortcuts } from './useEditorShortcuts';
 import { useSelectionHighlight } from './useSelectionHighlight';
 
 const styles = StyleSheet.create({
@@ -98,10 +99,11 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   );
   const editGestures = useEditGestures(editor, previewStore, canvasRef, closePalette);
 
-  useEditorShortcuts(viewRef, editor, () => {
+  const closePanels = (): void => {
     closePalette();
     setSelection(null);
-  });
+  };
+  useViewShortcuts(viewRef, (key) => applyShortcut(editor, key), closePanels);
   useImperativeHandle(ref, () => ({
     fitView: () => canvasRef.current?.fitView(),
     clearSelection: () => setSelection(null),

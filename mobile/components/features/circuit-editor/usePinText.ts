@@ -44,8 +44,8 @@ interface PinText {
   formatPart: (component: Component) => string;
   /** A pin within its part, such as "pin 13" or "long leg (+)". */
   formatPin: (pinId: PinId) => string;
-  /** What a board's pin is for, such as "digital", or else the pin's part. */
-  formatPinDetail: (pinId: PinId) => string;
+  /** What a board's pin is for, such as "digital". Empty for other parts. */
+  formatPinRole: (pinId: PinId) => string;
   /** A pin within the circuit, such as "pin 13" or "LED long leg (+)". */
   formatPinWithPart: (pinId: PinId) => string;
 }
@@ -72,8 +72,8 @@ export function usePinText(schematic: Schematic): PinText {
     return {
       formatPart,
       formatPin: createFormatter((component, pinName) => formatMessage(describePin(component, pinName))),
-      formatPinDetail: createFormatter((component, pinName) =>
-        component.type === 'uno' ? t(`pinRoles.${getBoardPinRole(pinName)}`) : formatPartName(component),
+      formatPinRole: createFormatter((component, pinName) =>
+        component.type === 'uno' ? t(`pinRoles.${getBoardPinRole(pinName)}`) : '',
       ),
       formatPinWithPart: createFormatter((component, pinName) => {
         const pin = formatMessage(describePin(component, pinName));

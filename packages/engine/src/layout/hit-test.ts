@@ -21,6 +21,8 @@ const HOLE_HANDICAP = 3;
 /** A wire wins over the holes that it passes, but not over the pin at its end. */
 const WIRE_HANDICAP = 2;
 const WIRE_END_RADIUS = 9;
+/** With a pin in reach, a tap means a wire only if it is on that wire. */
+const MAX_CONTESTED_WIRE_DISTANCE = 5;
 /** Inside a small part's body, only a pin nearer than this wins. */
 const BODY_HANDICAP = 7;
 /** Half the diagonal of a grid cell. Farther than this from every hole, a tap is on the breadboard itself. */
@@ -100,7 +102,8 @@ export function findTapTarget(layout: SchematicLayout, point: Point, radius: num
       return isCovered ? [] : listPinCandidates(component, point, MAX_HOLE_DISTANCE);
     })
     .map(({ target: pinId, score }) => ({ target: { kind: 'pin', pinId } as const, score }));
-  const wireCandidates = listWireCandidates(layout, point, radius).filter(({ target: wireId }) => {
+  const wireRadius = pinCandidates.length > 0 ? Math.min(radius, MAX_CONTESTED_WIRE_DISTANCE) : radius;
+  const wireCandidates = listWireCandidates(layout, point, wireRadius).filter(({ target: wireId }) => {
     const points = layout.routes.get(wireId)?.points ?? [];
     return [points[0], points[points.length - 1]].every((end) => getDistance(point, end) > WIRE_END_RADIUS);
   });

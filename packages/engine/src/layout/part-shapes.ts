@@ -8,7 +8,7 @@ import {
   type Point,
   type Rect,
 } from '../circuit';
-import { getEnclosingRect } from './rects';
+import { getEnclosingRect, getRectCenter } from './rects';
 
 /** The solid region of each unrotated drawing, without its legs. The servo's includes the sweep of its horn. */
 const BODY_RECTS: Record<PartType, Rect> = {
@@ -42,6 +42,10 @@ export function listPinNames(component: Component): string[] {
   return Object.keys(getPartDefinition(component.type).pins);
 }
 
+function listLegPositions(component: Component): Point[] {
+  return isBoardType(component.type) ? [] : listPinNames(component).map((name) => getPinPosition(component, name));
+}
+
 export function getBodyBounds(component: Component): Rect {
   const { x, y, width, height } = BODY_RECTS[component.type];
   return getEnclosingRect([
@@ -52,19 +56,26 @@ export function getBodyBounds(component: Component): Rect {
 
 /** Returns the bounds of the body and the legs, without the blank margin of the drawing. */
 export function getOutlineBounds(component: Component): Rect {
-  const legNames = isBoardType(component.type) ? [] : listPinNames(component);
-  return getEnclosingRect([getBodyBounds(component), ...legNames.map((name) => getPinPosition(component, name))]);
+  return getEnclosingRect([getBodyBounds(component), ...listLegPositions(component)]);
 }
 
-/** Returns the first grid point clear of the part on the way out from a pin. A hole is its own exit point. */
+/** Returns the regions that wires avoid: the body, and the legs from their tips to its centre. */
+export function listObstacleRects(component: Component): Rect[] {
+  const body = getBodyBounds(component);
+  return [body, getEnclosingRect([getRectCenter(body), ...listLegPositions(component)])];
+}
+
+/**
+ * Returns the first grid point clear of the part on the way out from a pin. A wire can leave a hole or a resistor's
+ * lead in any direction, so those are their own exit points.
+ */
 export function getPinExitPoint(component: Component, pinName: string): Point {
-  const { width, height, pins } = getPartDefinition(component.type);
+  const { height, pins } = getPartDefinition(component.type);
   const { x, y } = pins[pinName];
   switch (component.type) {
     case 'breadboard':
-      return transformPoint(component, { x, y });
     case 'resistor':
-      return transformPoint(component, { x: x + Math.sign(x - width / 2) * GRID_SIZE, y });
+      return transformPoint(component, { x, y });
     case 'uno':
       return transformPoint(component, { x, y: y < height / 2 ? -GRID_SIZE : height + GRID_SIZE });
     default:

@@ -15,11 +15,12 @@ import {
 } from '../circuit';
 import { containsRect, getEnclosingRect, getRectCenter } from './rects';
 
-/** Room beside a part for a fingertip, and above or below it for three wires. */
+/** Room beside a part for a fingertip, and above or below it for four wires. */
 const HORIZONTAL_GAP = 3 * GRID_SIZE;
-const VERTICAL_GAP = 4 * GRID_SIZE;
+const VERTICAL_GAP = 5 * GRID_SIZE;
 /** A phone fits a circuit to its width, so each unit of extra width makes every pin smaller. */
 const WIDENING_PENALTY = 4;
+const PHONE_ASPECT_RATIO = 0.7;
 const OFF_SCREEN_PENALTY = 120;
 
 /**
@@ -40,10 +41,12 @@ export function findPlacement(schematic: Schematic, type: PartType, visibleRect:
 
   const isBoardVisible = board && areRectsOverlapping(getComponentBounds(board), visibleRect);
   const anchor = isBoardVisible ? getPinPosition(board, '11') : viewCenter;
-  const getScore = (rect: Rect): number =>
-    getDistance(getRectCenter(rect), anchor) +
-    WIDENING_PENALTY * Math.max(getEnclosingRect([bounds, rect]).width, getPartDefinition('breadboard').width) +
-    (containsRect(visibleRect, rect) ? 0 : OFF_SCREEN_PENALTY);
+  const freeWidth = Math.max(bounds.width, bounds.height * PHONE_ASPECT_RATIO, getPartDefinition('breadboard').width);
+  const getScore = (rect: Rect): number => {
+    const extraWidth = isBoardVisible ? Math.max(getEnclosingRect([bounds, rect]).width - freeWidth, 0) : 0;
+    const visibilityPenalty = containsRect(visibleRect, rect) ? 0 : OFF_SCREEN_PENALTY;
+    return getDistance(getRectCenter(rect), anchor) + WIDENING_PENALTY * extraWidth + visibilityPenalty;
+  };
 
   const adjacentPositions = obstacles.flatMap((obstacle) => [
     { x: obstacle.x + obstacle.width + HORIZONTAL_GAP, y: obstacle.y + obstacle.height - height },

@@ -1,4 +1,4 @@
-import type { Point, Rect } from '../circuit';
+import { getDistance, type Point, type Rect } from '../circuit';
 import { getRectCenter } from './rects';
 
 export const MIN_SCALE = 0.1;
@@ -7,6 +7,12 @@ export const MAX_SCALE = 5;
 /** Maps canvas units to screen pixels: `screen = canvas * scale + (x, y)`. */
 export interface Viewport extends Point {
   scale: number;
+}
+
+/** Two fingers on the screen, in pixels. */
+export interface Pinch {
+  center: Point;
+  span: number;
 }
 
 export function convertToCanvasPoint(viewport: Viewport, screenPoint: Point): Point {
@@ -49,6 +55,22 @@ export function zoomViewport(viewport: Viewport, focalPoint: Point, factor: numb
   // A fitted view of a very wide schematic is already below `MIN_SCALE`, and must not jump.
   const minScale = Math.min(MIN_SCALE, viewport.scale);
   return scaleViewport(viewport, focalPoint, Math.min(Math.max(viewport.scale * factor, minScale), MAX_SCALE));
+}
+
+/** Returns undefined unless there are exactly two `touches`. */
+export function measurePinch(touches: readonly Point[]): Pinch | undefined {
+  if (touches.length !== 2) return undefined;
+  const [first, second] = touches;
+  return {
+    center: { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 },
+    span: Math.max(getDistance(first, second), 1),
+  };
+}
+
+/** Zooms and pans so that the canvas follows both fingers. */
+export function pinchViewport(viewport: Viewport, previous: Pinch, next: Pinch): Viewport {
+  const { x, y, scale } = zoomViewport(viewport, previous.center, next.span / previous.span);
+  return { x: x + next.center.x - previous.center.x, y: y + next.center.y - previous.center.y, scale };
 }
 
 /** Returns the least pan and zoom-out that shows `bounds` inside `area`: `viewport` itself if it already does. */

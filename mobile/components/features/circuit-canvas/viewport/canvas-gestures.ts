@@ -1,5 +1,4 @@
-import type { Point } from '@blinkbench/engine/circuit';
-import { convertToCanvasPoint, zoomViewport } from '@blinkbench/engine/layout';
+import { convertToCanvasPoint, measurePinch, pinchViewport, type Pinch } from '@blinkbench/engine/layout';
 import { Gesture, PointerType, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { CanvasGestureHandlers, CanvasInteraction, CanvasTouch } from '../types';
@@ -14,7 +13,9 @@ interface GestureState {
   handlers?: CanvasGestureHandlers;
   /** A gesture reports its start only past its activation distance, so hit tests use this point. */
   touchDown: CanvasTouch;
-  focalPoint: Point;
+  pinch?: Pinch;
+  /** Set from the second finger until the next single touch. */
+  isMultiTouch: boolean;
   isTapPossible: boolean;
   drag?: CanvasInteraction;
   longPress?: CanvasInteraction;
@@ -30,7 +31,7 @@ export function createCanvasGestures(controller: ViewportController, isViewFixed
   // The worklets plugin copies the variables that a gesture callback captures, so what changes is kept in an object.
   const state: GestureState = {
     touchDown: { point: { x: 0, y: 0 }, radius: 0 },
-    focalPoint: { x: 0, y: 0 },
+    isMultiTouch: false,
     isTapPossible: false,
   };
 
@@ -74,23 +75,30 @@ export function createCanvasGestures(controller: ViewportController, isViewFixed
     .minDistance(DRAG_THRESHOLD_PX)
     .averageTouches(true)
     .onBegin(() => controller.setTouched(true))
-    .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches > 1) cancelInteractions();
+    .onTouchesDown(({ allTouches }) => {
+      state.pinch = measurePinch(allTouches);
+      state.isMultiTouch = allTouches.length > 1;
+      if (state.isMultiTouch) cancelInteractions();
     })
-    // A pinch reports its focal point in page coordinates on web, and in view coordinates elsewhere.
-    .onTouchesMove(({ allTouches: [first, second = first] }) => {
-      state.focalPoint = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+    // A pinch gesture ignores the spread before it activates, so the canvas would slip under the fingers.
+    .onTouchesMove(({ allTouches }) => {
+      const previous = state.pinch;
+      const next = measurePinch(allTouches);
+      state.pinch = next;
+      if (previous && next) controller.adjustViewport((viewport) => pinchViewport(viewport, previous, next));
     })
-    .onStart(({ numberOfPointers }) => {
-      const isSingleTouch = numberOfPointers === 1 && (state.isTapPossible || state.longPress !== undefined);
+    .onTouchesUp(() => {
+      state.pinch = undefined;
+    })
+    .onStart(() => {
       cancelInteractions();
-      if (isSingleTouch) state.drag = state.handlers?.startDrag?.(state.touchDown);
+      if (!state.isMultiTouch) state.drag = state.handlers?.startDrag?.(state.touchDown);
     })
     .onChange((event) => {
       if (state.drag) {
         const point = convertToCanvasPoint(controller.store.getState(), event);
         state.drag.update?.({ x: point.x - state.touchDown.point.x, y: point.y - state.touchDown.point.y });
-      } else {
+      } else if (event.numberOfPointers === 1) {
         controller.adjustViewport(({ x, y, scale }) => ({ x: x + event.changeX, y: y + event.changeY, scale }));
       }
     })
@@ -100,14 +108,8 @@ export function createCanvasGestures(controller: ViewportController, isViewFixed
       controller.setTouched(false);
     });
 
-  const pinchGesture = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange }) => {
-      controller.adjustViewport((viewport) => zoomViewport(viewport, state.focalPoint, scaleChange));
-    });
-
   return {
-    gesture: Gesture.Simultaneous(tapGesture, ...(isViewFixed ? [] : [longPressGesture, panGesture, pinchGesture])),
+    gesture: Gesture.Simultaneous(tapGesture, ...(isViewFixed ? [] : [longPressGesture, panGesture])),
     setHandlers: (handlers) => {
       state.handlers = handlers;
     },

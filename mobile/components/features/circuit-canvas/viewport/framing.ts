@@ -22,8 +22,15 @@ const PADDING_PX = 16;
 const MAX_FIT_SCALE = 1.6;
 /** Below this scale, the view shows the parts that matter now instead of the whole circuit. */
 const MIN_LEGIBLE_SCALE = 0.62;
+/** Cropping the circuit is worthwhile only if it magnifies the live parts this much. */
+const MIN_CROP_GAIN = 1.15;
+/** A view at least this wide keeps the circuit clear of the zoom buttons at its left edge. */
+const WIDE_VIEW_PX = 480;
+const ZOOM_BUTTONS_WIDTH_PX = 48;
 /** The height of the wiring panel. A fitted circuit stays above it if it can, so wiring does not move the view. */
-const SHORT_PANEL_HEIGHT_PX = 196;
+const SHORT_PANEL_HEIGHT_PX = 180;
+/** How much smaller a circuit may be drawn in order to stay above the wiring panel. */
+const MIN_RESERVED_SCALE_RATIO = 0.93;
 /** Room for a highlight's outline, and for the bubble above a live part, in canvas units. */
 const OUTLINE_MARGIN = 10;
 const READOUT_HEIGHT = 36;
@@ -47,7 +54,13 @@ export function getVisibleArea({ size, bottomInset }: Framing): Rect {
 
 function getPaddedArea(framing: Framing): Rect {
   const area = expandRect(getVisibleArea(framing), -PADDING_PX);
-  return { ...area, height: Math.max(area.height, 4 * PADDING_PX) };
+  const leftInset = framing.size.width >= WIDE_VIEW_PX && !framing.isFigure ? ZOOM_BUTTONS_WIDTH_PX : 0;
+  return {
+    x: area.x + leftInset,
+    y: area.y,
+    width: area.width - leftInset,
+    height: Math.max(area.height, 4 * PADDING_PX),
+  };
 }
 
 /** Returns the bounds of the element that carries a highlight's label. */
@@ -83,7 +96,8 @@ export function fitCircuit(framing: Framing): Viewport {
   if (!bounds) return { x: 0, y: 0, scale: 1 };
   const { scale } = fitViewport(bounds, area, MAX_FIT_SCALE);
   const reservedHeight = framing.isEditable ? Math.max(SHORT_PANEL_HEIGHT_PX - framing.bottomInset, 0) : 0;
-  return fitViewport(bounds, { ...area, height: Math.max(area.height - reservedHeight, bounds.height * scale) }, scale);
+  const height = Math.max(area.height - reservedHeight, bounds.height * scale * MIN_RESERVED_SCALE_RATIO);
+  return fitViewport(bounds, { ...area, height }, scale);
 }
 
 /** Returns the view to open with. Where a run's whole circuit would be too small, it frames the live parts. */
@@ -95,7 +109,8 @@ export function frameCircuit(framing: Framing): Viewport {
   const area = getPaddedArea(framing);
   const scale = Math.min(area.width / bounds.width, MAX_FIT_SCALE);
   const fittedToWidth = fitViewport(bounds, { ...area, height: bounds.height * scale }, scale);
-  return revealBounds(fittedToWidth, getEnclosingRect(liveRects), area);
+  const framed = revealBounds(fittedToWidth, getEnclosingRect(liveRects), area);
+  return framed.scale >= fitted.scale * MIN_CROP_GAIN ? framed : fitted;
 }
 
 /** Lists what should be in view after a change, from the most inclusive choice to the least. */

@@ -9,8 +9,9 @@ const OVERLAP_COST = 200;
 const SIBLING_OVERLAP_COST = 14;
 const OWN_BREADBOARD_COST = 2;
 const FOREIGN_BREADBOARD_COST = 40;
+const MAX_ATTEMPT_COUNT = 10;
 /** Priorities above this share the last bucket of the queue. */
-const MAX_PRIORITY = 0x7fff;
+const MAX_PRIORITY = 0x3fff;
 
 export interface Terminal {
   position: Point;
@@ -20,11 +21,13 @@ export interface Terminal {
 export interface SearchOptions {
   /** The estimated cost of one step. Above `STEP_COST`, the search is faster and its paths can be longer. */
   stepEstimate: number;
+  /** An attempt that takes more expansions is repeated from the other end, and then with twice the estimate. */
+  attemptExpansionCount: number;
   /** Bounds the work of all searches together. */
-  maxExpansionCount: number;
+  totalExpansionCount: number;
 }
 
-/** Returns the axis along which a wire leaves `terminal`, or -1 for a hole, which has no direction. */
+/** Returns the axis along which a wire leaves `terminal`, or -1 if it can leave along either. */
 function getExitAxis({ position, exitPoint }: Terminal): number {
   if (position.x !== exitPoint.x) return 0;
   return position.y !== exitPoint.y ? 1 : -1;
@@ -42,44 +45,52 @@ export class PathFinder {
   private readonly bucketHeads = new Int32Array(MAX_PRIORITY + 1);
   private readonly entryStates: Int32Array;
   private readonly entryLinks: Int32Array;
-  private readonly stepEstimate: number;
   private remainingExpansionCount: number;
   private searchMark = 0;
 
   constructor(
     private readonly grid: RoutingGrid,
-    options: SearchOptions,
+    private readonly options: SearchOptions,
   ) {
     const stateCount = grid.edgeOwners.length;
     this.costs = new Int32Array(stateCount);
     this.parents = new Int32Array(stateCount);
     this.marks = new Int32Array(stateCount);
     // An expansion adds at most four entries. Entry 0 ends a list, and the start cell takes two.
-    const entryCount = 4 * Math.min(stateCount, options.maxExpansionCount) + 3;
+    const entryCount = 4 * options.attemptExpansionCount + 3;
     this.entryStates = new Int32Array(entryCount);
     this.entryLinks = new Int32Array(entryCount);
-    this.stepEstimate = options.stepEstimate;
-    this.remainingExpansionCount = options.maxExpansionCount;
+    this.remainingExpansionCount = options.totalExpansionCount;
   }
 
   /**
-   * Returns the corners of a cheap path between two exit points, or null once `maxExpansionCount` is spent.
+   * Returns the corners of a cheap path between two exit points, or null once `totalExpansionCount` is spent.
    * `siblingFlags` is 1 at each owner index whose wire shares a pin with this one.
    */
   findPath(start: Terminal, end: Terminal, siblingFlags: Uint8Array): Point[] | null {
-    const endState = this.searchGrid(start, end, siblingFlags);
-    if (endState < 0) return null;
+    // A search toward a crowded end floods the grid, whereas one that starts there soon leaves it.
+    for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && this.remainingExpansionCount > 0; attempt++) {
+      const isReversed = attempt % 2 === 1;
+      const endState = this.searchGrid(isReversed ? end : start, isReversed ? start : end, siblingFlags, attempt >> 1);
+      if (endState >= 0) return isReversed ? this.traceCorners(endState) : this.traceCorners(endState).reverse();
+    }
+    return null;
+  }
+
+  /** Lists the corners from `endState` back to the start of the latest search. */
+  private traceCorners(endState: number): Point[] {
     const points = [getCellPoint(this.grid, endState >> 1)];
     for (let state = endState; this.parents[state] >= 0; state = this.parents[state]) {
       const parent = this.parents[state];
       const isCorner = (parent & 1) !== (state & 1) || this.parents[parent] < 0;
       if (isCorner) points.push(getCellPoint(this.grid, parent >> 1));
     }
-    return points.reverse();
+    return points;
   }
 
-  private searchGrid(start: Terminal, end: Terminal, siblingFlags: Uint8Array): number {
-    const { costs, parents, marks, bucketHeads, entryStates, entryLinks, stepEstimate } = this;
+  private searchGrid(start: Terminal, end: Terminal, siblingFlags: Uint8Array, doublingCount: number): number {
+    const stepEstimate = this.options.stepEstimate << doublingCount;
+    const { costs, parents, marks, bucketHeads, entryStates, entryLinks } = this;
     const { columnCount, rowCount, partCosts, wireCosts, surfaces, cellOwners, edgeOwners } = this.grid;
     const startCell = getCellIndex(this.grid, start.exitPoint);
     const endCell = getCellIndex(this.grid, end.exitPoint);
@@ -90,7 +101,7 @@ export class PathFinder {
     const endSurface = surfaces[endCell];
     const reachedMark = (this.searchMark += 2);
     const expandedMark = reachedMark + 1;
-    let remainingCount = this.remainingExpansionCount;
+    let remainingCount = this.options.attemptExpansionCount;
     let entryCount = 0;
     let minPriority = 0;
     let maxPriority = 0;
@@ -156,6 +167,7 @@ export class PathFinder {
         const rowDistance = nextRow > endRow ? nextRow - endRow : endRow - nextRow;
         let priority = cost + (columnDistance + rowDistance) * stepEstimate;
         if ((axis === 0 ? rowDistance : columnDistance) > 0) priority += BEND_COST;
+        priority >>= doublingCount + 1;
         if (priority > MAX_PRIORITY) priority = MAX_PRIORITY;
         if (priority < minPriority) minPriority = priority;
         if (priority > maxPriority) maxPriority = priority;
@@ -169,7 +181,7 @@ export class PathFinder {
     }
 
     bucketHeads.fill(0, 0, maxPriority + 1);
-    this.remainingExpansionCount = remainingCount;
+    this.remainingExpansionCount -= this.options.attemptExpansionCount - remainingCount;
     return endState;
   }
 }

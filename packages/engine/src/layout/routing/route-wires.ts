@@ -25,9 +25,11 @@ const MAX_GRID_AREA = 250_000 * GRID_SIZE * GRID_SIZE;
 const MIN_MARGIN_TRACK_COUNT = 4;
 const MAX_MARGIN_TRACK_COUNT = 20;
 
-const THOROUGH_SEARCH: SearchOptions = { stepEstimate: 12, maxExpansionCount: 300_000 };
-const FAST_SEARCH: SearchOptions = { stepEstimate: 32, maxExpansionCount: 1_000_000 };
-const PREVIEW_SEARCH: SearchOptions = { stepEstimate: 32, maxExpansionCount: 6000 };
+const MIN_STEP_ESTIMATE = 12;
+const MAX_STEP_ESTIMATE = 64;
+const STEP_ESTIMATE_PER_WIRE = 0.45;
+const EDIT_SEARCH_LIMITS = { attemptExpansionCount: 2500, totalExpansionCount: 600_000 };
+const PREVIEW_SEARCH: SearchOptions = { stepEstimate: 32, attemptExpansionCount: 600, totalExpansionCount: 2000 };
 
 export interface WireRoute {
   /** The corners of an orthogonal polyline, from the wire's `fromPin` to its `toPin`. */
@@ -146,10 +148,15 @@ function listChangedComponents(schematic: Schematic, previous: Schematic): Compo
 /** Routes every wire. In a large schematic, the routes of `previous` that the edit did not affect are kept. */
 export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Map<string, WireRoute> {
   const connections = listConnections(schematic);
-  if (connections.length <= MAX_FULL_ROUTE_WIRE_COUNT) {
-    return completeRoutes(schematic, connections, new Map(), THOROUGH_SEARCH);
+  // The more wires there are, the more the search favours speed over the shortest path.
+  const stepEstimate = Math.min(
+    Math.max(Math.round(connections.length * STEP_ESTIMATE_PER_WIRE), MIN_STEP_ESTIMATE),
+    MAX_STEP_ESTIMATE,
+  );
+  const options = { stepEstimate, ...EDIT_SEARCH_LIMITS };
+  if (!previous || connections.length <= MAX_FULL_ROUTE_WIRE_COUNT) {
+    return completeRoutes(schematic, connections, new Map(), options);
   }
-  if (!previous) return completeRoutes(schematic, connections, new Map(), FAST_SEARCH);
   const previousWires = new Set(previous.schematic.wires);
   const obstacles = [
     ...listChangedComponents(schematic, previous.schematic).map(getOutlineBounds),
@@ -157,7 +164,7 @@ export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Ma
       .filter(({ wire }) => !previousWires.has(wire))
       .flatMap(({ start, end }) => [getEnclosingRect([start.exitPoint]), getEnclosingRect([end.exitPoint])]),
   ];
-  return completeRoutes(schematic, connections, collectValidRoutes(connections, previous, obstacles), FAST_SEARCH);
+  return completeRoutes(schematic, connections, collectValidRoutes(connections, previous, obstacles), options);
 }
 
 /** Routes only the wires whose pins moved, with a work limit that fits one frame of a drag. */

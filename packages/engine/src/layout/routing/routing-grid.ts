@@ -1,11 +1,11 @@
 import { GRID_SIZE, snapToGrid, type Component, type Point, type Rect } from '../../circuit';
-import { getOutlineBounds } from '../part-shapes';
+import { listObstacleRects } from '../part-shapes';
 import { expandRect } from '../rects';
 
 /** Half the width of a wire and a small gap. */
 export const WIRE_CLEARANCE = 4;
 
-const PART_BODY_COST = 500;
+const PART_BODY_COST = 2000;
 /** Entering the cell where another wire starts or ends. */
 const TERMINAL_COST = 160;
 /** Entering the cell where another wire turns, which would look like a junction. */
@@ -66,9 +66,11 @@ export function createRoutingGrid(components: readonly Component[], bounds: Rect
     edgeOwners: new Uint16Array(2 * cellCount),
   };
   components.forEach((component, index) => {
-    const rect = expandRect(getOutlineBounds(component), WIRE_CLEARANCE);
-    if (component.type === 'breadboard') fillRect(grid, grid.surfaces, rect, index + 1);
-    else fillRect(grid, grid.partCosts, rect, PART_BODY_COST);
+    for (const obstacle of listObstacleRects(component)) {
+      const rect = expandRect(obstacle, WIRE_CLEARANCE);
+      if (component.type === 'breadboard') fillRect(grid, grid.surfaces, rect, index + 1);
+      else fillRect(grid, grid.partCosts, rect, PART_BODY_COST);
+    }
   });
   return grid;
 }

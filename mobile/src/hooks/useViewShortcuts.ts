@@ -1,0 +1,37 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import { Platform, type View } from 'react-native';
+
+/**
+ * Handles unmodified keys on web, outside text fields and dialogs. `onKey` returns whether it used the key, and is not
+ * called once the user has turned to a control outside `viewRef`. `onEscape` is called wherever the focus is.
+ */
+export function useViewShortcuts(
+  viewRef: RefObject<View | null>,
+  onKey: (key: string) => boolean,
+  onEscape: () => void,
+): void {
+  const isActiveRef = useRef(true);
+
+  useEffect(() => {
+    const element: unknown = viewRef.current;
+    if (Platform.OS !== 'web' || !(element instanceof HTMLElement)) return;
+    const abortController = new AbortController();
+    const options = { capture: true, signal: abortController.signal };
+
+    const trackActivity = ({ target }: Event): void => {
+      if (target instanceof Element && !document.querySelector('[aria-modal]'))
+        isActiveRef.current = element.contains(target);
+    };
+    const handleKeyDown = (event: KeyboardEvent): void => {
+      const isInField = event.target instanceof Element && event.target.closest('input, textarea, [aria-modal]');
+      if (isInField || event.ctrlKey || event.metaKey || event.altKey) return;
+      if (event.key === 'Escape') onEscape();
+      else if (isActiveRef.current && onKey(event.key)) event.preventDefault();
+    };
+
+    document.addEventListener('pointerdown', trackActivity, options);
+    document.addEventListener('focusin', trackActivity, options);
+    document.addEventListener('keydown', handleKeyDown, options);
+    return () => abortController.abort();
+  }, [viewRef, onKey, onEscape]);
+}
