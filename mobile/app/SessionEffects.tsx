@@ -1,5 +1,5 @@
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
-import { useSyncStatus } from '@blinkbench/mobile/src/hooks/useSyncStatus';
+import { usePartitionState } from '@blinkbench/mobile/src/hooks/useRecords';
 import { i18n } from '@blinkbench/mobile/src/i18n';
 import { updateAccount } from '@blinkbench/mobile/src/services/account.service';
 import { applyStorageChange } from '@blinkbench/mobile/src/services/session.service';
@@ -7,22 +7,14 @@ import { startSync } from '@blinkbench/mobile/src/services/sync.service';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
-function useToastOnIncrease(count: number, messageKey: string): void {
-  const previousCount = useRef(0);
-  useEffect(() => {
-    if (count > previousCount.current) showToast({ message: i18n.t(messageKey, { count }), tone: 'warning' });
-    previousCount.current = count;
-  }, [count, messageKey]);
-}
-
-/** Keeps local data in step with the server and with other browser tabs, and reports records that need attention. */
+/** Keeps local data in step with the server and with other browser tabs, and reports unreadable records. */
 export function SessionEffects(): null {
   const adapters = useAdapters();
   const partition = useSessionStore((session) => session.partition);
   const apiClient = useSessionStore((session) => session.apiClient);
-  const { failedEntries, unreadableCount } = useSyncStatus();
+  const unreadableCount = usePartitionState((state) => state.unreadablePaths.size);
 
   useEffect(() => adapters.deviceEvents.onStorageChange?.((key) => void applyStorageChange(adapters, key)), [adapters]);
 
@@ -39,7 +31,10 @@ export function SessionEffects(): null {
     });
   }, [apiClient]);
 
-  useToastOnIncrease(failedEntries.length, 'account:failedNotice');
-  useToastOnIncrease(unreadableCount, 'account:unreadableNotice');
+  useEffect(() => {
+    if (unreadableCount === 0) return;
+    showToast({ message: i18n.t('account:unreadableNotice', { count: unreadableCount }), tone: 'warning' });
+  }, [unreadableCount]);
+
   return null;
 }

@@ -22,11 +22,16 @@ export type SessionAdapters = Pick<Adapters, 'apiUrl' | 'tokenStorage'>;
 
 /** Loads the stored session and its local data. */
 export async function restoreSession(adapters: SessionAdapters): Promise<void> {
-  const session = await readStoredSession(adapters.tokenStorage);
-  await guestPartition.load();
-  if (session === 'signedOut') activateSignedOut();
-  else if (session === 'guest') activateGuest();
-  else activateAccount(adapters, session, await loadPartition(session.user));
+  try {
+    const session = await readStoredSession(adapters.tokenStorage);
+    await guestPartition.load();
+    if (session === 'signedOut') activateSignedOut();
+    else if (session === 'guest') activateGuest();
+    else activateAccount(adapters, session, await loadPartition(session.user));
+  } catch {
+    activateSignedOut();
+    showToast({ message: i18n.t('account:storageUnavailable'), tone: 'danger' });
+  }
 }
 
 export function continueAsGuest(): Promise<void> {

@@ -2,7 +2,9 @@ import { RECORD_KINDS, type RecordKind } from '@blinkbench/contracts/records';
 import type { AxiosInstance } from 'axios';
 import { AppState } from 'react-native';
 import type { DeviceEvents } from '@blinkbench/mobile/src/adapters/device-events';
+import { i18n } from '@blinkbench/mobile/src/i18n';
 import { useSyncStore } from '@blinkbench/mobile/src/stores/sync.store';
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { requestUser } from './api/account-api';
 import { createWriteContext } from './records.service';
 import type { Partition } from './records/partition';
@@ -17,7 +19,7 @@ let activeScheduler: SyncScheduler | undefined;
 
 /** Syncs now, and then on each save, reconnect and return to the foreground. Returns the function that stops it. */
 export function startSync(partition: Partition, apiClient: AxiosInstance, deviceEvents: DeviceEvents): () => void {
-  const context = { ...createWriteContext(partition), apiClient };
+  const context = { ...createWriteContext(partition), apiClient, onRecordRefused: reportRefusedRecord };
   const scheduler = new SyncScheduler({
     async runPass(isFull) {
       await runSyncPass(context, isFull ? RECORD_KINDS : listPendingKinds(partition));
@@ -59,6 +61,10 @@ export async function syncNow(): Promise<void> {
 export async function retryFailedRecords(): Promise<void> {
   await requeueFailedEntries(createWriteContext());
   await syncNow();
+}
+
+function reportRefusedRecord(): void {
+  showToast({ message: i18n.t('account:syncRefused'), tone: 'warning' });
 }
 
 function listPendingKinds(partition: Partition): RecordKind[] {

@@ -83,6 +83,7 @@ describe('failures', () => {
     interceptNextWrite(() => 422);
     await syncInOrder(phone, phone, laptop);
     expect(phone.listEntries('failed')).toMatchObject([{ record: LED_CIRCUIT, sync: { errorCode: 'http-422' } }]);
+    expect(phone.onRecordRefused).toHaveBeenCalledOnce();
     expect(laptop.listCircuitTitles()).toEqual(['Second']);
 
     await requeueFailedEntries(phone);

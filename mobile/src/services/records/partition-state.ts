@@ -52,7 +52,6 @@ export function applyStoredValues(state: PartitionState, values: StoredValue[]):
     return updateSection(kind, state.entries[kind], (text) => parseEntry(kind, text));
   }
 
-  updateSection('backups', new Map(), () => undefined);
   return {
     entries: {
       progress: updateEntries('progress'),

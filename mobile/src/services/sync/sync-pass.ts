@@ -11,6 +11,7 @@ import { reconcileRecord } from './reconcile';
 
 export interface SyncContext extends WriteContext {
   apiClient: AxiosInstance;
+  onRecordRefused(): void;
 }
 
 const cursorSchema = z.string();
@@ -75,6 +76,7 @@ async function pushEntry(context: SyncContext, kind: RecordKind, id: string): Pr
     if (!(outcome instanceof RequestError)) return reconcileRecord(context, transaction, kind, outcome);
     if (getRecordTimestamp(current.record) !== getRecordTimestamp(sent.record)) return;
     await transaction.writeEntry(kind, id, { record: current.record, sync: createFailedState(outcome) });
+    context.onRecordRefused();
   });
 }
 
