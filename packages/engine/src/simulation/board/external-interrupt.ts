@@ -23,13 +23,7 @@ export class ExternalInterrupt {
     readonly pin: number,
   ) {
     const { states, clock, electrical } = context;
-    this.state = states.register({
-      handler: NO_HANDLER,
-      trigger: 'low' as InterruptTrigger,
-      isHigh: false,
-      /** The INTFn flag: an edge that arrives while detached runs the next handler that is attached. */
-      isPending: false,
-    });
+    this.state = states.register({ handler: NO_HANDLER, trigger: 'low' as InterruptTrigger, isHigh: false });
     this.levelTimer = clock.createTimer(states, () => this.samplePin());
     electrical.subscribe(1 << pin, () => this.samplePin());
   }
@@ -39,9 +33,7 @@ export class ExternalInterrupt {
   }
 
   attachHandler(functionPointer: number, trigger: InterruptTrigger): void {
-    this.samplePin();
-    this.state.handler = functionPointer;
-    this.state.trigger = trigger;
+    Object.assign(this.state, { handler: functionPointer, trigger, isHigh: this.readLevel() });
     this.samplePin();
   }
 
@@ -49,17 +41,20 @@ export class ExternalInterrupt {
     this.state.handler = NO_HANDLER;
   }
 
+  private readLevel(): boolean {
+    return isHighVoltage(this.context.electrical.solver.readPinVoltage(this.pin));
+  }
+
   private samplePin(): void {
-    const { state } = this;
-    const { electrical, machine } = this.context;
-    const isHigh = isHighVoltage(electrical.solver.readPinVoltage(this.pin));
-    const isTriggerEdge = state.trigger === 'change' || state.trigger === (isHigh ? 'rising' : 'falling');
-    if (isHigh !== state.isHigh && isTriggerEdge) state.isPending = true;
-    state.isHigh = isHigh;
     if (!this.isAttached) return;
+    const { state } = this;
+    const { machine } = this.context;
+    const isHigh = this.readLevel();
+    const isTriggerEdge =
+      isHigh !== state.isHigh && (state.trigger === 'change' || state.trigger === (isHigh ? 'rising' : 'falling'));
     const isTriggerLevel = state.trigger === 'low' && !isHigh;
-    if (state.isPending || isTriggerLevel) machine.requestInterrupt(state.handler);
-    state.isPending = false;
+    state.isHigh = isHigh;
+    if (isTriggerEdge || isTriggerLevel) machine.requestInterrupt(state.handler);
     if (isTriggerLevel) this.levelTimer.schedule(machine.timeUs + LEVEL_RETRIGGER_US);
   }
 }

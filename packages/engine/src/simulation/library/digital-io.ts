@@ -2,9 +2,9 @@ import type { NativeCall } from '../../c';
 import type { Board } from '../board/board';
 import { BUILT_IN_LED_PIN, isHighVoltage, PIN_COUNT } from '../core/pins';
 import type { PinLevel, PinMode } from '../frame';
-import { blockUntil, defineCoreLibrary, samplePinVoltage, validatePin } from './arduino-library';
+import { defineCoreLibrary, samplePinVoltage, validatePin } from './arduino-library';
 
-const PIN_MODE_US = 3.5;
+const PIN_MODE_US = 4;
 const DIGITAL_WRITE_US = 4.7;
 const DIGITAL_READ_US = 4.2;
 
@@ -27,7 +27,7 @@ function writePin(call: NativeCall, board: Board, pin: number, value: number): v
   board.missingWait.recordWrite(pin, hasChanged);
 }
 
-function readPin(call: NativeCall, board: Board, pin: number): PinLevel {
+export function readPin(call: NativeCall, board: Board, pin: number): PinLevel {
   if (!validatePin(board, pin)) return 0;
   if (board.pwm.disconnectPin(pin)) call.markChanged();
   return isHighVoltage(samplePinVoltage(call, board, pin, 'digital')) ? 1 : 0;
@@ -62,31 +62,6 @@ function shiftByteIn(call: NativeCall, board: Board): number {
     writePinWithCost(call, board, clockPin, 0);
   }
   return value;
-}
-
-// Indices into the resumable state of `measurePulse`.
-const DEADLINE_US = 0;
-const PHASE = 1;
-const PHASE_START_US = 2;
-
-enum PulsePhase {
-  AwaitIdle,
-  AwaitStart,
-  AwaitEnd,
-}
-
-/** The machine resumes a waiting call after every event, so each edge is seen at its own time. */
-function measurePulse(call: NativeCall, board: Board): number {
-  const { state, timeUs } = call;
-  if (!call.isResumed) state.push(timeUs + call.getNumber(2), PulsePhase.AwaitIdle, timeUs);
-  const isActive = readPin(call, board, call.getNumber(0)) === (call.getNumber(1) === 0 ? 0 : 1);
-  if (isActive === (state[PHASE] === PulsePhase.AwaitStart)) {
-    if (state[PHASE] === PulsePhase.AwaitEnd) return Math.round(timeUs - state[PHASE_START_US]);
-    state[PHASE]++;
-    state[PHASE_START_US] = timeUs;
-  }
-  blockUntil(call, state[DEADLINE_US]);
-  return 0;
 }
 
 export const DIGITAL_IO_LIBRARY = defineCoreLibrary({
@@ -132,10 +107,5 @@ export const DIGITAL_IO_LIBRARY = defineCoreLibrary({
       run: shiftByteOut,
     },
     { signature: 'uint8_t shiftIn(uint8_t dataPin, uint8_t clockPin, uint8_t bitOrder)', run: shiftByteIn },
-    ...['pulseIn', 'pulseInLong'].map((name) => ({
-      signature: `unsigned long ${name}(uint8_t pin, uint8_t level, unsigned long timeout = 1000000)`,
-      costUs: 10,
-      run: measurePulse,
-    })),
   ],
 });

@@ -8,6 +8,7 @@ import { INTERRUPT_LIBRARY } from './interrupts';
 import { MATH_LIBRARY } from './math';
 import { PORT_REGISTER_LIBRARY } from './port-registers';
 import { PRINT_LIBRARY } from './print';
+import { PULSE_LIBRARY } from './pulse';
 import { SERIAL_LIBRARY } from './serial';
 import { SERVO_LIBRARY } from './servo';
 import { SOFTWARE_SERIAL_LIBRARY } from './software-serial';
@@ -38,6 +39,7 @@ export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
   PLATFORM_LIBRARY,
   DIGITAL_IO_LIBRARY,
   ANALOG_IO_LIBRARY,
+  PULSE_LIBRARY,
   TIME_LIBRARY,
   BUSY_WAIT_LIBRARY,
   TONE_LIBRARY,

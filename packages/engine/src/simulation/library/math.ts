@@ -35,7 +35,7 @@ export const MATH_LIBRARY = defineCoreLibrary({
   functions: [
     {
       signature: 'long map(long value, long fromLow, long fromHigh, long toLow, long toHigh)',
-      costUs: 46,
+      costUs: 41,
       isIdempotent: true,
       run(call) {
         const fromLow = call.getNumber(1);

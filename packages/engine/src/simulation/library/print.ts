@@ -14,14 +14,19 @@ import {
 } from './string-operands';
 
 const QUEUE_US_PER_BYTE = 7;
-/** Each digit takes a 32-bit division, and a decimal takes float arithmetic as well. */
-const INTEGER_US_PER_DIGIT = 38;
-const FLOAT_US_PER_DIGIT = 60;
+/** Each digit takes a 32-bit division. A decimal also takes a float division, multiplication and subtraction. */
+const DIGIT_US = 40;
+const DECIMAL_US = 65;
 
 interface PrintOverload {
   parameters: string;
   format: (call: NativeCall) => string;
-  formatUsPerByte?: number;
+}
+
+/** Charges the time that formatting `text` takes, once per call, and returns `text`. */
+function chargeDigits(call: NativeCall, text: string, decimalCount: number): string {
+  if (!call.isResumed) call.chargeTime(text.length * DIGIT_US + decimalCount * DECIMAL_US);
+  return text;
 }
 
 function createTextOverload({ type, readText }: TextOperand): PrintOverload {
@@ -32,13 +37,14 @@ const PRINT_OVERLOADS: readonly PrintOverload[] = [
   ...[...TEXT_OPERANDS, CHARACTER_OPERAND].map(createTextOverload),
   ...Object.keys(INTEGER_TYPES).map((type) => ({
     parameters: `${type} value, int base = 10`,
-    format: (call: NativeCall) => formatPrintInteger(call.getNumber(0), call.getNumber(1)),
-    formatUsPerByte: INTEGER_US_PER_DIGIT,
+    format: (call: NativeCall) => chargeDigits(call, formatPrintInteger(call.getNumber(0), call.getNumber(1)), 0),
   })),
   {
     parameters: 'double value, int decimals = 2',
-    format: (call) => formatPrintFloat(call.getNumber(0), call.getNumber(1) & 0xff),
-    formatUsPerByte: FLOAT_US_PER_DIGIT,
+    format(call) {
+      const decimalCount = call.getNumber(1) & 0xff;
+      return chargeDigits(call, formatPrintFloat(call.getNumber(0), decimalCount), decimalCount);
+    },
   },
 ];
 
@@ -65,15 +71,13 @@ function transmitInSoftware(call: NativeCall, board: Board, bytes: string): numb
 }
 
 function defineOutputMethod(name: string, overload: PrintOverload, lineEnding = ''): ArduinoFunction {
-  const { parameters, format, formatUsPerByte = 0 } = overload;
+  const { parameters, format } = overload;
   return {
     signature: `size_t ${name}(${parameters})`,
     run(call, board) {
       if (readField(call, STREAM_FIELDS.isSoftware)) return transmitInSoftware(call, board, format(call) + lineEnding);
       if (!call.isResumed) {
-        const text = format(call);
-        const bytes = text + lineEnding;
-        call.chargeTime(text.length * formatUsPerByte);
+        const bytes = format(call) + lineEnding;
         board.hardwareSerial.transmitBytes(bytes);
         call.chargeTime(bytes.length * QUEUE_US_PER_BYTE);
         call.state.push(bytes.length);

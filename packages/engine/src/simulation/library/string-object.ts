@@ -6,8 +6,8 @@ const LENGTH_OFFSET = 4;
 const FIELD_SIZE = 2;
 export const STRING_OBJECT_SIZE = 6;
 
-const REALLOCATION_US = 10;
-const COPY_US_PER_BYTE = 0.5;
+const REALLOCATION_US = 20;
+const COPY_US_PER_BYTE = 1;
 
 export function getStringBuffer(memory: NativeMemory, address: number): number {
   return memory.readInteger(address, memory.pointerSize, false);
