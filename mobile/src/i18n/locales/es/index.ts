@@ -1,9 +1,15 @@
 export { default as account } from './account.json';
 export { default as auth } from './auth.json';
 export { default as blockEditor } from './block-editor.json';
+export { default as cExercise } from './c-exercise.json';
 export { default as circuitCanvas } from './circuit-canvas.json';
 export { default as circuitEditor } from './circuit-editor.json';
+export { default as codeEditor } from './code-editor.json';
 export { default as codeView } from './code-view.json';
 export { default as common } from './common.json';
+export { default as goals } from './goals.json';
+export { default as learn } from './learn.json';
+export { default as lessonPlayer } from './lesson-player.json';
+export { default as partsList } from './parts-list.json';
 export { default as profile } from './profile.json';
 export { default as welcome } from './welcome.json';

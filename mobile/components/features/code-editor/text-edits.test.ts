@@ -1,0 +1,47 @@
+import { describe, expect, it } from 'vitest';
+
+import { findTypedCharacter, getOffset, getPosition, insertText, normalizeWhitespace } from './text-edits';
+
+/** `|` marks the caret in `markedText` and in the result. */
+function insertAtCaret(markedText: string, insertion: string) {
+  const offset = markedText.indexOf('|');
+  const { text, caretOffset } = insertText(markedText.replace('|', ''), { start: offset, end: offset }, insertion);
+  return `${text.slice(0, caretOffset)}|${text.slice(caretOffset)}`;
+}
+
+describe('insertText', () => {
+  it.each([
+    ['keeps the indentation', '  a();|', '\n', '  a();\n  |'],
+    ['indents after an opening brace', '  if (a) {|', '\n', '  if (a) {\n    |'],
+    ['indents after a brace and a comment', 'if (a) { // b|', '\n', 'if (a) { // b\n  |'],
+    ['opens an empty block', '  if (a) {|}', '\n', '  if (a) {\n    |\n  }'],
+    ['aligns a closing brace with its block', '  if (a) {\n    {}\n    |', '}', '  if (a) {\n    {}\n  }|'],
+    ['leaves a closing brace after code', '  int a[] = {1|', '}', '  int a[] = {1}|'],
+    ['straightens a curly quote', 'puts(|', '“', 'puts("|'],
+  ])('%s', (_name, markedText, insertion, expected) => {
+    expect(insertAtCaret(markedText, insertion)).toBe(expected);
+  });
+
+  it('replaces the selection', () => {
+    expect(insertText('a + b', { start: 2, end: 3 }, '-')).toEqual({ text: 'a - b', caretOffset: 3 });
+  });
+});
+
+it('distinguishes a typed character from a paste and a deletion', () => {
+  const caret = { start: 1, end: 1 };
+  expect(findTypedCharacter('ab', caret, 'a\nb')).toBe('\n');
+  expect(findTypedCharacter('ab', caret, 'a\n\nb')).toBeUndefined();
+  expect(findTypedCharacter('a\n', caret, '\n')).toBeUndefined();
+  expect(findTypedCharacter('ab', { start: 1, end: 2 }, 'a')).toBeUndefined();
+});
+
+it('normalizes tabs and CRLF without changing a string', () => {
+  expect(normalizeWhitespace('{\r\n\tputs("a\tb");\r\n}')).toBe('{\n  puts("a\\tb");\n}');
+});
+
+it('converts between offsets and positions', () => {
+  expect(getPosition('ab\ncd', 4)).toEqual({ lineIndex: 1, columnIndex: 1 });
+  expect(getOffset('ab\ncd', { lineIndex: 1, columnIndex: 1 })).toBe(4);
+  expect(getOffset('ab\ncd', { lineIndex: 0, columnIndex: 9 })).toBe(2);
+  expect(getOffset('ab\ncd', { lineIndex: 7, columnIndex: 0 })).toBe(5);
+});

@@ -1,0 +1,96 @@
+import { tokenizeForHighlighting } from '@blinkbench/engine/c/syntax';
+
+export const INDENT = '  ';
+
+/** What smart punctuation types, on keyboards that ignore the request to turn it off. */
+const ASCII_BY_TYPOGRAPHIC_CHARACTER: Partial<Record<string, string>> = {
+  '“': '"',
+  '”': '"',
+  '‘': "'",
+  '’': "'",
+  '\u00a0': ' ',
+};
+
+export interface TextSelection {
+  start: number;
+  end: number;
+}
+
+export interface TextEdit {
+  text: string;
+  caretOffset: number;
+}
+
+/** Both indexes start at 0. */
+export interface TextPosition {
+  lineIndex: number;
+  columnIndex: number;
+}
+
+function expandTabs(line: string): string {
+  if (!line.includes('\t')) return line;
+  return tokenizeForHighlighting(line, false)
+    .spans.map(({ kind, text }) => text.replaceAll('\t', kind === 'string' ? '\\t' : INDENT))
+    .join('');
+}
+
+/** Returns equivalent C with no tab or carriage return, whose widths differ between platforms. */
+export function normalizeWhitespace(source: string): string {
+  if (!/[\t\r]/.test(source)) return source;
+  return source
+    .split(/\r\n?|\n/)
+    .map(expandTabs)
+    .join('\n');
+}
+
+/** Returns the single character that replaced `selection`, or undefined for any other change, such as a paste. */
+export function findTypedCharacter(previousText: string, selection: TextSelection, text: string): string | undefined {
+  const character = text.charAt(selection.start);
+  const isTyped = text === previousText.slice(0, selection.start) + character + previousText.slice(selection.end);
+  return character !== '' && isTyped ? character : undefined;
+}
+
+/** Replaces `selection` with `insertion`, indenting after a line break and outdenting a closing brace. */
+export function insertText(text: string, selection: TextSelection, insertion: string): TextEdit {
+  let prefix = text.slice(0, selection.start);
+  let suffix = text.slice(selection.end);
+  const linePrefix = prefix.slice(prefix.lastIndexOf('\n') + 1);
+  const indent = getIndent(linePrefix);
+
+  if (insertion === '\n') {
+    const opensBlock = /\{\s*(\/\/.*)?$/.test(linePrefix);
+    prefix += `\n${indent}${opensBlock ? INDENT : ''}`;
+    if (opensBlock && suffix.startsWith('}')) suffix = `\n${indent}${suffix}`;
+  } else if (insertion === '}' && linePrefix === indent) {
+    prefix = `${prefix.slice(0, prefix.length - indent.length)}${getOpenBlockIndent(prefix)}}`;
+  } else {
+    prefix += ASCII_BY_TYPOGRAPHIC_CHARACTER[insertion] ?? insertion;
+  }
+  return { text: prefix + suffix, caretOffset: prefix.length };
+}
+
+function getIndent(line: string): string {
+  return line.slice(0, line.length - line.trimStart().length);
+}
+
+/** Returns the indentation of the line with the last unclosed brace of `text`. */
+function getOpenBlockIndent(text: string): string {
+  let depth = 0;
+  for (let offset = text.length - 1; offset >= 0; offset--) {
+    if (text[offset] === '}') depth++;
+    if (text[offset] === '{' && depth-- === 0) return getIndent(text.slice(text.lastIndexOf('\n', offset) + 1));
+  }
+  return '';
+}
+
+export function getPosition(text: string, offset: number): TextPosition {
+  const lines = text.slice(0, offset).split('\n');
+  return { lineIndex: lines.length - 1, columnIndex: lines[lines.length - 1].length };
+}
+
+/** A position past the end of its line, or of the text, gives that end. */
+export function getOffset(text: string, { lineIndex, columnIndex }: TextPosition): number {
+  const lines = text.split('\n');
+  if (lineIndex >= lines.length) return text.length;
+  return [...lines.slice(0, lineIndex), lines[lineIndex].slice(0, columnIndex)].join('\n').length;
+}

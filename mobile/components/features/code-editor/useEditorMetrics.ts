@@ -1,0 +1,43 @@
+import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
+import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
+import { useMemo } from 'react';
+import { PixelRatio, useWindowDimensions, type TextStyle } from 'react-native';
+
+export const VERTICAL_PADDING = 12;
+
+const BASE_FONT_SIZE = 14;
+const MAX_FONT_SCALE = 1.6;
+const LINE_HEIGHT_EM = 1.6;
+/** The advance of each JetBrains Mono glyph. */
+const CHARACTER_WIDTH_EM = 0.6;
+
+export interface EditorMetrics {
+  lineHeight: number;
+  characterWidth: number;
+  /** Shared by the input and the coloured lines under it. It includes the font scale. */
+  textStyle: TextStyle;
+}
+
+export function useEditorMetrics(): EditorMetrics {
+  const { fontScale } = useWindowDimensions();
+  return useMemo(() => {
+    const fontSize = Math.round(BASE_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE));
+    // Android rounds each line up to whole pixels, which would shift the input against the coloured lines.
+    const lineHeight = PixelRatio.roundToNearestPixel(Math.round(fontSize * LINE_HEIGHT_EM));
+    return {
+      lineHeight,
+      characterWidth: fontSize * CHARACTER_WIDTH_EM,
+      textStyle: {
+        ...NO_LIGATURES_STYLE,
+        fontFamily: FONT_FAMILIES.mono,
+        fontSize,
+        lineHeight,
+        includeFontPadding: false,
+      },
+    };
+  }, [fontScale]);
+}
+
+export function getLineTop(lineIndex: number, { lineHeight }: EditorMetrics): number {
+  return VERTICAL_PADDING + lineIndex * lineHeight;
+}
