@@ -64,7 +64,8 @@ export class ElectricalModel {
   setPinDutyCycle(pin: number, dutyCycle: number): void {
     this.state.dutyCycles[pin] = dutyCycle;
     this.changeSource = 'program';
-    this.notifySubscribers(this.solver.setPinDuty(pin, dutyCycle));
+    // A new frequency at the same duty cycle changes nothing for the solver, but it does for a buzzer or servo.
+    this.notifySubscribers(this.solver.setPinDuty(pin, dutyCycle) | (1 << pin));
   }
 
   forcePinVoltage(pin: number, voltage: number): void {

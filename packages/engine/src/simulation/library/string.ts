@@ -84,9 +84,17 @@ function copyToBuffer(call: NativeCall): void {
   if (buffer !== 0 && size > 0) call.memory.writeString(buffer, readOwnText(call).slice(start, start + size - 1));
 }
 
+function reverseText(text: string): string {
+  return text.split('').reverse().join('');
+}
+
 function replaceOperand(text: string, call: NativeCall, { readText }: TextOperand): string {
   const target = readText(call, 0);
-  return target === '' ? text : text.split(target).join(readText(call, 1));
+  const replacement = readText(call, 1);
+  if (target === '') return text;
+  if (replacement.length <= target.length) return text.split(target).join(replacement);
+  // A String that grows is searched from its end, which shows when matches overlap.
+  return reverseText(reverseText(text).split(reverseText(target)).join(reverseText(replacement)));
 }
 
 const TRANSFORMS: Record<string, (text: string, call: NativeCall) => string> = {

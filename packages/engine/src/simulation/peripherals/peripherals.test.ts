@@ -86,10 +86,12 @@ describe('buzzer', () => {
   });
 
   it('plays a melody with no other pitch between its notes', () => {
-    const program = writeSketch('tone(9, 500, 100); delay(200); tone(9, 1000); delay(100); noTone(9);');
+    const program = writeSketch(
+      'tone(9, 500, 100); delay(200); tone(9, 1000); delay(99); tone(9, 250, 99); noTone(9);',
+    );
     const states = runProgram(program, { schematic }).trace.partStates.get('z1')!;
     expect(states.map(([, state]) => state)).toMatchObject(
-      [0, 500, 0, 1000, 0].map((frequencyHz) => ({ frequencyHz })),
+      [0, 500, 0, 1000, 250, 0].map((frequencyHz) => ({ frequencyHz })),
     );
   });
 
