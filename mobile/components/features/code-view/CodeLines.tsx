@@ -1,5 +1,5 @@
 import type { LineRange } from '@blinkbench/engine/blocks';
-import type { HighlightSpan } from '@blinkbench/engine/c/syntax';
+import type { HighlightSpan } from '@blinkbench/engine/c';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { memo, useMemo, type ReactElement, type Ref } from 'react';

@@ -1,4 +1,4 @@
-import type { HighlightKind, HighlightSpan } from '@blinkbench/engine/c/syntax';
+import type { HighlightKind, HighlightSpan } from '@blinkbench/engine/c';
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
 

@@ -49,6 +49,7 @@ class DragGestureFactory {
           if (isScroll || !drag || drag.isActive()) return;
           this.isDragging = true;
           drag.startDrag(store, block, this.downPoint, this.grabOffset);
+          drag.movePointer({ x: absoluteX, y: absoluteY });
         })
         .onUpdate(({ absoluteX, absoluteY }) => {
           if (this.isDragging) store.getState().drag?.movePointer({ x: absoluteX, y: absoluteY });

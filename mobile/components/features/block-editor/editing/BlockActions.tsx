@@ -18,7 +18,7 @@ import { suggestBlock } from './block-suggestions';
 import type { BlockEditing } from './useBlockEditing';
 
 function ActionButton(props: ComponentProps<typeof Button>): ReactElement {
-  return <Button variant="secondary" size="sm" className="grow gap-1 px-2.5" {...props} />;
+  return <Button variant="secondary" size="sm" className="grow gap-1 px-2" {...props} />;
 }
 
 interface BlockActionsProps {
@@ -65,7 +65,28 @@ export function BlockActions({ editing, block, onOpenPalette }: BlockActionsProp
           })}
         </View>
       )}
-      <View className="flex-row flex-wrap-reverse gap-1.5">
+      {block.body && (
+        <View className="flex-row flex-wrap gap-1.5">
+          <ActionButton
+            icon="log-in"
+            label={t('actions.addInside')}
+            onPress={() => {
+              editing.selectInsertionPoint(getBodyEnd(block));
+              onOpenPalette?.();
+            }}
+          />
+          {branchTypes.map((type) => (
+            <ActionButton
+              key={type}
+              icon="plus"
+              label={t(`branches.${type}`)}
+              aria-label={t('actions.add', { name: t(`branches.${type}`) })}
+              onPress={() => commitProgram(addBranch(program, conditional.id, type, suggestBlock(type, editing).slots))}
+            />
+          ))}
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-1.5">
         {isStatement && onOpenPalette && (
           <ActionButton icon="corner-down-right" label={t('actions.addBelow')} onPress={onOpenPalette} />
         )}
@@ -82,25 +103,6 @@ export function BlockActions({ editing, block, onOpenPalette }: BlockActionsProp
           label={t('common:actions.delete')}
           onPress={() => editing.deleteSelectedBlock()}
         />
-        {block.body && (
-          <ActionButton
-            icon="log-in"
-            label={t('actions.addInside')}
-            onPress={() => {
-              editing.selectInsertionPoint(getBodyEnd(block));
-              onOpenPalette?.();
-            }}
-          />
-        )}
-        {branchTypes.map((type) => (
-          <ActionButton
-            key={type}
-            icon="plus"
-            label={t(`branches.${type}`)}
-            aria-label={t('actions.add', { name: t(`branches.${type}`) })}
-            onPress={() => commitProgram(addBranch(program, conditional.id, type, suggestBlock(type, editing).slots))}
-          />
-        ))}
       </View>
     </View>
   );

@@ -3,7 +3,6 @@ import {
   createBlock,
   findBlockPath,
   findRoot,
-  isBlock,
   listBlocks,
   listNames,
   listSlotDefinitions,
@@ -12,7 +11,6 @@ import {
   type BlockProgram,
   type BlockType,
   type InsertionPoint,
-  type SlotDefinition,
   type SlotValue,
 } from '@blinkbench/engine/blocks';
 import type { BoardPinWiring } from '@blinkbench/engine/circuit';
@@ -29,7 +27,6 @@ export interface SuggestionContext {
   defaultNames: { variable: string; function: string };
 }
 
-const VALUE_CATEGORY_ORDER = ['variables', 'pins', 'robot', 'math', 'serial', 'control'];
 const COUNTER_NAMES = ['i', 'j', 'k'];
 
 /** Returns the blocks of the same root that come before the insertion point, nearest first. */
@@ -58,6 +55,9 @@ function suggestCondition(type: BlockType, context: SuggestionContext): SlotValu
   const robotSensor = (['path', 'onItem', 'atGoal'] as const).find((sensor) => isAllowed(sensor));
   if (robotSensor) return createBlock(robotSensor);
 
+  if (isAllowed('compare', 'command') && listPrecedingBlocks(context).some((block) => block.type === 'readCommand')) {
+    return createBlock('compare', { left: createBlock('command'), operator: '==', right: 'F' });
+  }
   const variable = program.variables[program.variables.length - 1];
   if (!hasPartForRole('digitalInput', boardPins)) {
     if (variable !== undefined && isAllowed('compare', 'variable')) {
@@ -88,7 +88,8 @@ export function suggestBlock(type: BlockType, context: SuggestionContext): Block
     }
     if (slot.kind === 'variable') slots[slotName] = suggestVariable(type, context);
     if (slot.kind === 'function') slots[slotName] = context.defaultNames.function;
-    if (slot.kind === 'condition' && type !== 'logic') slots[slotName] = suggestCondition(type, context);
+    if (slot.kind === 'condition' && BLOCK_DEFINITIONS[type].shape !== 'value')
+      slots[slotName] = suggestCondition(type, context);
   }
   return createBlock(type, slots);
 }
@@ -110,45 +111,4 @@ export function listBlockSuggestions(context: SuggestionContext, types = context
   const blocks = types.flatMap((type) => listVariants(type, context));
   const isFixedRoot = ({ type }: Block): boolean => type === 'setup' || type === 'loop';
   return [...blocks.filter((block) => !isFixedRoot(block)), ...blocks.filter(isFixedRoot)];
-}
-
-function getOutput(type: BlockType): string | undefined {
-  const definition = BLOCK_DEFINITIONS[type];
-  return definition.shape === 'value' ? definition.output : undefined;
-}
-
-function isUsefulOperand(value: Block, wrapper: Block): boolean {
-  const output = getOutput(value.type);
-  if (wrapper.type === 'join' || output === 'any') return true;
-  if (wrapper.type === 'logic' || wrapper.type === 'not') return output === 'condition';
-  if (wrapper.type === 'compare') return output !== 'condition' || BLOCK_DEFINITIONS[value.type].category === 'pins';
-  return output === 'number';
-}
-
-function fitsSlot(type: BlockType, { kind }: SlotDefinition): boolean {
-  const output = getOutput(type);
-  if (output === undefined) return false;
-  return (
-    kind === 'any' || output === 'any' || output === (kind === 'condition' || kind === 'level' ? 'condition' : 'number')
-  );
-}
-
-export function hasValueSuggestions({ blockTypes }: SuggestionContext, slot: SlotDefinition): boolean {
-  return blockTypes.some((type) => fitsSlot(type, slot));
-}
-
-/**
- * Returns the value blocks for a slot that holds `current`, the best fits first. A block that can use `current` as its
- * operand is offered around it, so that an expression grows without being rebuilt.
- */
-export function listValueSuggestions(context: SuggestionContext, slot: SlotDefinition, current: SlotValue): Block[] {
-  const valueTypes = VALUE_CATEGORY_ORDER.flatMap((category) =>
-    context.blockTypes.filter(
-      (type) => BLOCK_DEFINITIONS[type].shape === 'value' && BLOCK_DEFINITIONS[type].category === category,
-    ),
-  );
-  const rankedTypes = [true, false].flatMap((isFit) => valueTypes.filter((type) => fitsSlot(type, slot) === isFit));
-  return listBlockSuggestions(context, rankedTypes).map(
-    (block) => (isBlock(current) && isUsefulOperand(current, block) && wrapValue(current, block)) || block,
-  );
 }

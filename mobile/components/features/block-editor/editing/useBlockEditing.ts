@@ -5,6 +5,8 @@ import {
   deleteBlock,
   findBlock,
   getBodyEnd,
+  getSlot,
+  getSlotDefinition,
   insertRoot,
   moveStatement,
   setSlot,
@@ -31,6 +33,7 @@ import {
   resolveInsertionPoint,
   type StatementAddition,
 } from './editor-edits';
+import { adaptValueToSlot } from './value-suggestions';
 
 /** Each call is one undo step, except that consecutive calls with the same `mergeKey`, the keys of one entry, are one. */
 export type ProgramChangeHandler = (program: BlockProgram, mergeKey?: string) => void;
@@ -83,7 +86,7 @@ export function useBlockEditing(options: BlockEditingOptions): BlockEditing {
   const [chosenPoint, setChosenPoint] = useState<InsertionPoint | null>(null);
   const [chosenSlot, setChosenSlot] = useState<SlotReference | null>(null);
   const [pendingValue, setPendingValue] = useState<Block | null>(null);
-  const [lastAddition, setLastAddition] = useState<StatementAddition | null>(null);
+  const [lastAddition, setLastAddition] = useState<Omit<StatementAddition, 'nextPoint'> | null>(null);
   const boardPins = useMemo(() => (schematic ? describeBoardPins(schematic) : []), [schematic]);
   const insertionPoint = useMemo(
     () => resolveInsertionPoint(program, selectedBlockId, chosenPoint),
@@ -111,9 +114,18 @@ export function useBlockEditing(options: BlockEditingOptions): BlockEditing {
     onSelectBlock(blockId);
   }
 
+  /** Puts a value block from the palette into `slot`, and returns the resulting program. */
+  function placeValue(slot: SlotReference, block: Block): BlockProgram {
+    const owner = findSlotOwner(program, slot);
+    if (!owner) return program;
+    const definition = getSlotDefinition(owner.type, slot.slotName);
+    const next = setSlot(program, slot, adaptValueToSlot(block, definition, getSlot(owner, slot.slotName), options));
+    return commitProgram(next) ? next : program;
+  }
+
   function selectSlot(slot: SlotReference): void {
     selectBlock(null);
-    if (pendingValue) commitProgram(setSlot(program, slot, pendingValue));
+    if (pendingValue) placeValue(slot, pendingValue);
     else setChosenSlot(slot);
   }
 
@@ -124,7 +136,7 @@ export function useBlockEditing(options: BlockEditingOptions): BlockEditing {
 
   function addValue(block: Block): void {
     const slot = lastAddition?.program === program ? lastAddition.valueSlot : null;
-    if (slot) commitProgram(setSlot(program, slot, block));
+    if (slot) setLastAddition({ program: placeValue(slot, block), valueSlot: slot });
     else if (hasValueSlot(program)) setPendingValue(block);
     else showToast({ message: t('palette.noSlot') });
   }
@@ -144,7 +156,7 @@ export function useBlockEditing(options: BlockEditingOptions): BlockEditing {
   }
 
   function dropBlock(block: Block, target: DropTarget): void {
-    if ('slot' in target) commitProgram(setSlot(program, target.slot, block));
+    if ('slot' in target) placeValue(target.slot, block);
     else if (block.id === '') addBlock(block, target.point);
     else if (target.point) commitProgram(moveStatement(program, block.id, target.point));
     // The list keeps the selection in view, and would scroll away from the drop.

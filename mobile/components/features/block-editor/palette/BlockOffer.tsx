@@ -1,4 +1,4 @@
-import type { Block } from '@blinkbench/engine/blocks';
+import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
 import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
@@ -14,6 +14,12 @@ function describeOffer(block: Block, t: TFunction): string {
   return t('blockEditor:actions.add', { name });
 }
 
+/** A statement's suggested condition would make its offer too wide to scan. */
+function abbreviateCondition(block: Block): Block {
+  const hasCondition = BLOCK_DEFINITIONS[block.type].shape === 'statement' && block.slots?.condition !== undefined;
+  return hasCondition ? { ...block, slots: { condition: '…' } } : block;
+}
+
 interface BlockOfferProps {
   block: Block;
   isDraggable?: boolean;
@@ -24,10 +30,11 @@ interface BlockOfferProps {
 export function BlockOffer({ block, isDraggable = false, onPress }: BlockOfferProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const hint = t(`hints.${block.branches ? 'ifElse' : block.type}`);
-  const preview = <BlockPreview block={block} background="card" />;
+  const shownBlock = abbreviateCondition(block);
+  const preview = <BlockPreview block={shownBlock} background="card" />;
   return (
     <SpringPressable
-      aria-label={describeOffer(block, t)}
+      aria-label={describeOffer(shownBlock, t)}
       accessibilityHint={hint}
       pressedScale={0.98}
       className="min-h-12 flex-row flex-wrap items-center gap-x-2 py-1"

@@ -12,7 +12,7 @@ import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listValueSuggestions } from '../editing/block-suggestions';
+import { listValueSuggestions } from '../editing/value-suggestions';
 import type { BlockEditing } from '../editing/useBlockEditing';
 import { BlockOffer } from '../palette/BlockOffer';
 import { NameDialog } from './NameDialog';
@@ -106,6 +106,7 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
         isMono
         value={text}
         maxLength={MAX_TEXT_LENGTH}
+        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         selectTextOnFocus

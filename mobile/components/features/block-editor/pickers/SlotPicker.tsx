@@ -15,7 +15,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { hasValueSuggestions } from '../editing/block-suggestions';
+import { hasValueSuggestions } from '../editing/value-suggestions';
 import { NameDialog } from './NameDialog';
 import { SlotEditor, type EntryMode, type SlotEditorProps } from './SlotEditor';
 
@@ -70,22 +70,17 @@ export function SlotPicker({ editing, block, slotName }: SlotEditorProps): React
       className={mode === 'block' ? 'max-h-[64%]' : 'max-h-[80%]'}
       contentClassName="px-0 pb-0"
       trailing={
-        <>
-          {parentSlot && (
-            <IconButton icon="maximize" label={t('picker.outerBlock')} onPress={() => editing.selectSlot(parentSlot)} />
-          )}
-          {isBlock(value) && (
-            <IconButton
-              variant="dangerTint"
-              icon="trash-2"
-              label={t('picker.removeBlock')}
-              onPress={() => {
-                commitProgram(deleteBlock(program, value.id));
-                closePicker();
-              }}
-            />
-          )}
-        </>
+        isBlock(value) && (
+          <IconButton
+            variant="dangerTint"
+            icon="trash-2"
+            label={t('picker.removeBlock')}
+            onPress={() => {
+              commitProgram(deleteBlock(program, value.id));
+              closePicker();
+            }}
+          />
+        )
       }
     >
       {modes.length > 1 && mode !== 'fixed' && (

@@ -59,7 +59,8 @@ export class RowLayout {
   findNearestGap(offset: number, excludedIds: ReadonlySet<string>): DropGap | null {
     let nearest: DropGap | null = null;
     this.rows.forEach((row, index) => {
-      if (!row.point || excludedIds.has(row.point.parentId)) return;
+      // Both edges of a gap row are the same point.
+      if (!row.point || excludedIds.has(row.point.parentId) || this.rows[index - 1]?.kind === 'gap') return;
       const gap = {
         point: row.point,
         offset: this.getFrame(index).offset,

@@ -1,0 +1,132 @@
+import {
+  BLOCK_DEFINITIONS,
+  BLOCK_TYPES,
+  formatBlockNotation,
+  listSlotDefinitions,
+  parseBlockNotation,
+  type BlockProgram,
+} from '@blinkbench/engine/blocks';
+import { buildSchematic } from '@blinkbench/engine/circuit/testing';
+import { i18n } from '@blinkbench/mobile/src/i18n';
+import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+import { createStore } from 'zustand';
+
+import { BlockEditor, BlockProgramView, BlockTrayEditor, GeneratedCodeView } from '.';
+import { getLabelParts } from './blocks/block-labels';
+
+const schematic = buildSchematic({ r1: 220, d1: 'led' }, 'uno:8-r1:1 r1:2-d1:anode d1:cathode-uno:GND1');
+
+function renderEditor(notation: string, hasTray = false) {
+  const onChange = jest.fn();
+  function Host() {
+    const [program, setProgram] = useState(() => parseBlockNotation(notation));
+    const [selectedBlockId, onSelectBlock] = useState<string | null>(null);
+    const [isPaletteOpen, onPaletteOpenChange] = useState(false);
+    const changeProgram = (next: BlockProgram) => {
+      onChange(formatBlockNotation(next));
+      setProgram(next);
+    };
+    return hasTray ? (
+      <BlockTrayEditor
+        program={program}
+        onChange={changeProgram}
+        blockTypes={['forward', 'repeat']}
+        maxStatementCount={3}
+      />
+    ) : (
+      <BlockEditor
+        {...{ program, schematic, selectedBlockId, onSelectBlock, isPaletteOpen, onPaletteOpenChange }}
+        onChange={changeProgram}
+      />
+    );
+  }
+  renderWithProviders(<Host />);
+  return onChange;
+}
+
+async function pressButtons(...names: string[]) {
+  for (const name of names) await pressControl(name);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('block editor', () => {
+  it('adds blocks on the wired pin, and says what is wired to it', async () => {
+    const onChange = renderEditor('');
+    await pressButtons('Add loop', 'Add block to loop', 'Add digitalWrite 8 HIGH', 'Pin: 8');
+    expect(screen.getByRole('button', { name: 'Pin 8, Red LED, through 220 Ω' })).toBeSelected();
+    await pressButtons('Pin 7');
+    expect(onChange).toHaveBeenLastCalledWith('loop:\n  digitalWrite(7, HIGH)');
+  });
+
+  it('keeps a typed number without Done, and moves a block with its buttons', async () => {
+    const onChange = renderEditor('loop:\n  wait(500)\n  repeat 2:');
+    await pressButtons('Milliseconds: 500', '7', '5', 'wait 75 ms', 'Move down', 'Duplicate');
+    expect(onChange).toHaveBeenLastCalledWith('loop:\n  repeat 2:\n    wait(75)\n    wait(75)');
+  });
+
+  it('renames a variable everywhere, but not to a name that is taken', async () => {
+    const onChange = renderEditor('loop:\n  set a = 1\n  set b = a');
+    await pressButtons('Variable: a', 'Rename a');
+    await fireEventAsync.changeText(screen.getByLabelText('Name'), 'B');
+    await pressButtons('Rename');
+    expect(screen.getByText('“b” is already taken. Choose another name.')).toBeOnTheScreen();
+    await fireEventAsync.changeText(screen.getByLabelText('Name'), ' año ');
+    await pressButtons('Rename');
+    expect(onChange.mock.calls).toEqual([['loop:\n  set año = 1\n  set b = año']]);
+  });
+
+  it('appends from the tray until the block limit', async () => {
+    const onChange = renderEditor('', true);
+    await pressButtons('Add repeat', 'Add forward', 'Add block', 'Add forward', 'Add forward');
+    expect(onChange).toHaveBeenLastCalledWith('setup:\n  repeat 3:\n    forward()\n  forward()');
+    expect(screen.getByText(/This level allows 3 blocks/)).toBeOnTheScreen();
+  });
+
+  it('marks the running block and the block with an error', () => {
+    const run = createStore(() => 'b2');
+    const program = parseBlockNotation('loop:\n  wait(1)\n  wait(2)\n  wait(3)');
+    renderWithProviders(
+      <BlockProgramView
+        program={program}
+        runningBlock={{ subscribe: run.subscribe, getBlockId: run.getState }}
+        errorBlockId="b4"
+      />,
+    );
+    expect(within(screen.getByLabelText('wait 1 ms')).getByText('Now')).toBeOnTheScreen();
+    act(() => run.setState('b3'));
+    expect(within(screen.getByLabelText('wait 2 ms')).getByText('Now')).toBe(screen.getByText('Now'));
+    expect(screen.getByLabelText('wait 3 ms, Problem')).toBeOnTheScreen();
+    expect(screen.queryAllByRole('button')).toEqual([]);
+  });
+
+  it('shows the generated C', async () => {
+    const onEditAsC = jest.fn();
+    renderWithProviders(
+      <GeneratedCodeView program={parseBlockNotation('loop:\n  digitalWrite(13, LOW)')} onEditAsC={onEditAsC} />,
+    );
+    expect(screen.getByText('pinMode(13, OUTPUT);')).toBeOnTheScreen();
+    await pressButtons('Edit as C');
+    expect(onEditAsC).toHaveBeenCalledTimes(1);
+  });
+
+  it.each(['en', 'es'])('words every block, slot and option in %s', (language) => {
+    const t = i18n.getFixedT(language);
+    for (const type of BLOCK_TYPES) {
+      const slots = listSlotDefinitions(type);
+      const labelledSlotNames = getLabelParts(type, t).flatMap((part) => ('slotName' in part ? [part.slotName] : []));
+      expect(labelledSlotNames.sort()).toEqual(slots.map(([slotName]) => slotName).sort());
+      const keys = [
+        ...(BLOCK_DEFINITIONS[type].shape === 'branch' ? [] : [`hints.${type}`]),
+        ...slots.map(([slotName]) => `slots.${slotName}`),
+        ...slots.flatMap(([, slot]) =>
+          slot.kind === 'option' ? slot.options.map((option) => `optionHints.${option}`) : [],
+        ),
+      ];
+      expect(keys.filter((key) => !i18n.getResource(language, 'blockEditor', key))).toEqual([]);
+    }
+  });
+});

@@ -1,0 +1,78 @@
+import {
+  createBlock,
+  getSlotDefinition,
+  parseBlockNotation,
+  SKETCH_BLOCK_TYPES,
+  type BlockType,
+} from '@blinkbench/engine/blocks';
+import { describeBoardPins } from '@blinkbench/engine/circuit';
+import { buildSchematic } from '@blinkbench/engine/circuit/testing';
+import { describe, expect, it } from 'vitest';
+
+import { listBlockSuggestions, suggestBlock } from './block-suggestions';
+import { addStatement, resolveInsertionPoint } from './editor-edits';
+import { findPinMismatch } from './pin-suggestions';
+import { adaptValueToSlot } from './value-suggestions';
+
+const boardPins = describeBoardPins(
+  buildSchematic(
+    { r1: 220, d1: 'led', r2: 220, d2: 'led', b1: 'pushButton', l1: 'lightSensor', m1: 'servo' },
+    'uno:4-r1:1 r1:2-d1:anode uno:5-r2:1 r2:2-d2:anode uno:7-b1:1a uno:A3-l1:out uno:10-m1:signal',
+  ),
+);
+
+function createContext(notation: string, blockTypes: BlockType[] = SKETCH_BLOCK_TYPES) {
+  const program = parseBlockNotation(notation);
+  const insertionPoint = resolveInsertionPoint(program, null, null);
+  return { program, blockTypes, boardPins, insertionPoint, defaultNames: { variable: 'value', function: 'name' } };
+}
+
+describe('suggested blocks', () => {
+  it.each([
+    ['digitalWrite', '4'],
+    ['analogWrite', '5'],
+    ['digitalRead', '7'],
+    ['analogRead', 'A3'],
+    ['servoWrite', '10'],
+  ] as const)('start %s on the wired pin %s', (type, expectedPin) => {
+    expect(suggestBlock(type, createContext('loop:')).slots?.pin).toBe(expectedPin);
+  });
+
+  it('follow a write with the opposite level on the same pin', () => {
+    const context = createContext('loop:\n  digitalWrite(5, HIGH)\n  wait(500)');
+    expect(suggestBlock('digitalWrite', context).slots).toEqual({ pin: '5', level: false });
+  });
+
+  it('use only the allowed types, also in conditions', () => {
+    const blocks = listBlockSuggestions(createContext('setup:', ['forward', 'if', 'path']), ['forward', 'if']);
+    expect(blocks).toEqual([createBlock('forward'), createBlock('if', { condition: createBlock('path') })]);
+  });
+
+  it('wrap the value that a slot holds, and compare a number where a condition is expected', () => {
+    const context = createContext('loop:');
+    const read = createBlock('analogRead');
+    expect(
+      adaptValueToSlot(createBlock('map'), getSlotDefinition('wait', 'duration'), read, context).slots?.value,
+    ).toBe(read);
+    expect(adaptValueToSlot(read, getSlotDefinition('if', 'condition'), true, context)).toMatchObject({
+      type: 'compare',
+      slots: { left: read },
+    });
+  });
+
+  it('explain why a wired pin does not suit a block', () => {
+    expect(findPinMismatch('digitalOutput', boardPins[7])).toBe('isInput');
+    expect(findPinMismatch('digitalInput', boardPins[4])).toBe('isOutput');
+    expect(findPinMismatch('pwmOutput', boardPins[4])).toBe('noPwm');
+    expect(findPinMismatch('pwmOutput', boardPins[5])).toBeNull();
+  });
+
+  it('create the loop and the variable that a first statement needs', () => {
+    const context = createContext('');
+    const { program, nextPoint } = addStatement(context.program, null, suggestBlock('count', context), 'loop');
+    expect(program).toMatchObject({
+      variables: ['i'],
+      roots: [{ type: 'loop', body: [{ type: 'count', id: nextPoint.parentId }] }],
+    });
+  });
+});

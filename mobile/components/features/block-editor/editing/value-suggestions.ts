@@ -1,0 +1,70 @@
+import {
+  BLOCK_DEFINITIONS,
+  createBlock,
+  isBlock,
+  wrapValue,
+  type Block,
+  type BlockType,
+  type SlotDefinition,
+  type SlotValue,
+} from '@blinkbench/engine/blocks';
+
+import { listBlockSuggestions, type SuggestionContext } from './block-suggestions';
+
+const VALUE_CATEGORY_ORDER = ['variables', 'pins', 'robot', 'math', 'serial', 'control'];
+
+function getOutput(type: BlockType): string | undefined {
+  const definition = BLOCK_DEFINITIONS[type];
+  return definition.shape === 'value' ? definition.output : undefined;
+}
+
+function isUsefulOperand(value: Block, wrapper: Block): boolean {
+  const output = getOutput(value.type);
+  if (wrapper.type === 'join' || output === 'any') return true;
+  if (wrapper.type === 'logic' || wrapper.type === 'not') return output === 'condition';
+  if (wrapper.type === 'compare') return output !== 'condition' || BLOCK_DEFINITIONS[value.type].category === 'pins';
+  return output === 'number';
+}
+
+function isConditionSlot({ kind }: SlotDefinition): boolean {
+  return kind === 'condition' || kind === 'level';
+}
+
+function fitsSlot(type: BlockType, slot: SlotDefinition): boolean {
+  const output = getOutput(type);
+  if (output === undefined) return false;
+  return slot.kind === 'any' || output === 'any' || output === (isConditionSlot(slot) ? 'condition' : 'number');
+}
+
+export function hasValueSuggestions({ blockTypes }: SuggestionContext, slot: SlotDefinition): boolean {
+  return blockTypes.some((type) => fitsSlot(type, slot));
+}
+
+/**
+ * Returns what `block` becomes in a slot that holds `current`. It takes `current` as its operand where it can, so that an
+ * expression grows without being rebuilt, and a number becomes a comparison where a condition is expected.
+ */
+export function adaptValueToSlot(
+  block: Block,
+  slot: SlotDefinition,
+  current: SlotValue,
+  { blockTypes }: Pick<SuggestionContext, 'blockTypes'>,
+): Block {
+  const value = (isBlock(current) && isUsefulOperand(current, block) && wrapValue(current, block)) || block;
+  const needsComparison = isConditionSlot(slot) && !fitsSlot(value.type, slot) && blockTypes.includes('compare');
+  return (needsComparison && wrapValue(value, createBlock('compare'))) || value;
+}
+
+/** Returns the value blocks for a slot that holds `current`, the best fits first. */
+export function listValueSuggestions(context: SuggestionContext, slot: SlotDefinition, current: SlotValue): Block[] {
+  const valueTypes = VALUE_CATEGORY_ORDER.flatMap((category) =>
+    context.blockTypes.filter(
+      (type) => BLOCK_DEFINITIONS[type].shape === 'value' && BLOCK_DEFINITIONS[type].category === category,
+    ),
+  );
+  const rankedTypes = [true, false].flatMap((isFit) => valueTypes.filter((type) => fitsSlot(type, slot) === isFit));
+  const currentVariable = isBlock(current) ? current.slots?.variable : undefined;
+  return listBlockSuggestions(context, rankedTypes)
+    .filter((block) => block.type !== 'variable' || block.slots?.variable !== currentVariable)
+    .map((block) => adaptValueToSlot(block, slot, current, context));
+}
