@@ -1,12 +1,1 @@
-import { PageHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-export function ProfileRoute(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ScrollScreen>
-      <PageHeader title={t('tabs.profile')} />
-    </ScrollScreen>
-  );
-}
+export { ProfileScreen as ProfileRoute } from '@blinkbench/mobile/components/features/profile';

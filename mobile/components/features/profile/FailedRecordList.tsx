@@ -1,0 +1,48 @@
+import { getRecordId, type RecordKind } from '@blinkbench/contracts/records';
+import { Button, ListGroup, ListRow, type IconName } from '@blinkbench/mobile/components/ui';
+import { useChallenges, useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
+import type { KindedEntry } from '@blinkbench/mobile/src/services/records/record-reads';
+import { retryFailedRecords } from '@blinkbench/mobile/src/services/sync.service';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const ICONS_BY_KIND: Record<RecordKind, IconName> = {
+  progress: 'book-open',
+  circuits: 'cpu',
+  submissions: 'flag',
+  layouts: 'bluetooth',
+};
+
+/** The records that the server refused, each with its reason. */
+export function FailedRecordList({ entries }: { entries: KindedEntry[] }): ReactElement {
+  const { t } = useTranslation('profile', { keyPrefix: 'sync' });
+  const lessons = useCourses().items.flatMap((course) => course.lessons);
+  const challenges = useChallenges().items;
+
+  function getRecordTitle(record: KindedEntry['record']): string | undefined {
+    if ('lessonId' in record) return lessons.find(({ id }) => id === record.lessonId)?.title;
+    if ('challengeId' in record) return challenges.find(({ id }) => id === record.challengeId)?.title;
+    if (record.deleted) return t('deletedItem');
+    return 'title' in record ? record.title : record.name;
+  }
+
+  return (
+    <>
+      <ListGroup>
+        {entries.map(
+          ({ kind, record, sync }) =>
+            sync.status === 'failed' && (
+              <ListRow
+                key={getRecordId(record)}
+                icon={ICONS_BY_KIND[kind]}
+                tone="warning"
+                title={getRecordTitle(record) ?? t('unknownItem')}
+                subtitle={t([`reasons.${sync.errorCode}`, 'reasons.other'], { detail: sync.field ?? sync.errorCode })}
+              />
+            ),
+        )}
+      </ListGroup>
+      <Button variant="outline" label={t('retryFailed')} onPress={() => void retryFailedRecords()} />
+    </>
+  );
+}

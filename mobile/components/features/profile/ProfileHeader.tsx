@@ -1,0 +1,67 @@
+import type { User } from '@blinkbench/contracts/records';
+import CoverArtwork from '@blinkbench/mobile/assets/artwork/cover-profile.svg';
+import { Artwork, GradientFill, IconButton, Mascot, Text } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { DisplayNameSheet } from './AccountSheets';
+import { SyncIndicator } from './SyncIndicator';
+
+function Cover(): ReactElement {
+  const { colors } = useTheme();
+  const isWide = useIsWideLayout();
+  return (
+    <View aria-hidden className={mergeClasses('h-[108px]', !isWide && '-mx-5')}>
+      <View className={mergeClasses('mb-px flex-1 overflow-hidden', isWide && 'rounded-t-card')}>
+        <GradientFill direction="horizontal" radius={0} />
+        <Artwork source={CoverArtwork} fit="cover" className="absolute inset-x-0 bottom-0 h-[140px]" />
+      </View>
+      <View className="absolute inset-x-0 bottom-0 h-5">
+        <Svg width="100%" height="100%" viewBox="0 0 390 20" preserveAspectRatio="none">
+          <Path d="M0 20V0q195 26 390 0v20Z" fill={colors.page} />
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+export function ProfileHeader({ user, displayName }: { user: User | null; displayName: string }): ReactElement {
+  const { t } = useTranslation('profile');
+  const isWide = useIsWideLayout();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <View>
+      <Cover />
+      <View className="-mt-[72px] self-center rounded-full bg-page p-1" style={SHADOWS.soft}>
+        <View className="h-[84px] w-[84px] items-center overflow-hidden rounded-full bg-accent-wash">
+          <Mascot className="mt-0.5 h-[106px] w-[91px]" />
+        </View>
+      </View>
+      <Text variant="title" role="heading" className="mt-1 text-center">
+        {displayName}
+      </Text>
+      <View className="-mb-3 -mt-1.5 min-h-11 flex-row items-center justify-center gap-1">
+        <Text variant="caption" numberOfLines={1} className="shrink">
+          {user?.email ?? t('guest.caption')}
+        </Text>
+        {user && <SyncIndicator />}
+      </View>
+      {user && (
+        <View className={mergeClasses('absolute top-2.5', isWide ? 'right-3' : '-right-2')}>
+          <IconButton
+            variant="overlay"
+            icon="edit-2"
+            label={t('displayName.edit')}
+            onPress={() => setIsEditing(true)}
+          />
+          {isEditing && <DisplayNameSheet user={user} onClose={() => setIsEditing(false)} />}
+        </View>
+      )}
+    </View>
+  );
+}

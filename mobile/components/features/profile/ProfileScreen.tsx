@@ -1,0 +1,65 @@
+import { ScrollScreen } from '@blinkbench/mobile/components/layout';
+import { Banner, GradientFill } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
+import { useSyncStatus } from '@blinkbench/mobile/src/hooks/useSyncStatus';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AccountSection } from './AccountSection';
+import { BadgeSection } from './BadgeSection';
+import { GuestCard } from './GuestCard';
+import { ProfileHeader } from './ProfileHeader';
+import { ReportSection } from './ReportSection';
+import { SettingsSection } from './SettingsSection';
+import { TotalTiles } from './TotalTiles';
+import { useAchievements } from './useAchievements';
+
+/** Continues the cover under the status bar. */
+function StatusBarBackdrop(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="absolute inset-x-0 top-0" style={{ height: insets.top }}>
+      <GradientFill direction="horizontal" radius={0} />
+      {useIsFocused() && <StatusBar style="light" />}
+    </View>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation('profile');
+  const isWide = useIsWideLayout();
+  const user = useSessionStore((session) => session.user);
+  const achievements = useAchievements();
+  const { unreadableCount } = useSyncStatus();
+  const refreshControl = useSyncRefreshControl();
+  const displayName = user?.displayName ?? t('guest.name');
+  const columnClass = isWide ? 'flex-1 gap-4' : 'gap-4';
+  return (
+    <ScrollScreen
+      background={!isWide && <StatusBarBackdrop />}
+      refreshControl={refreshControl}
+      contentClassName={isWide ? 'flex-row items-start gap-10 pt-6' : 'pt-0'}
+    >
+      <View className={columnClass}>
+        <ProfileHeader user={user} displayName={displayName} />
+        <TotalTiles totals={achievements.totals} />
+        <BadgeSection totals={achievements.totals} />
+      </View>
+      <View className={columnClass}>
+        {unreadableCount > 0 && (
+          <Banner tone="warning" message={t('account:unreadableNotice', { count: unreadableCount })} />
+        )}
+        {!user && <GuestCard />}
+        <ReportSection displayName={displayName} achievements={achievements} />
+        <SettingsSection />
+        {user && <AccountSection user={user} />}
+      </View>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { BottomSheet, Button, ListGroup, ListRow, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { setStringAsync } from 'expo-clipboard';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, Share, View } from 'react-native';
+
+import type { Achievements } from './achievements';
+import { listBadges } from './badges';
+import { buildReportGroups, formatReportText } from './progress-report';
+
+interface ReportProps {
+  displayName: string;
+  achievements: Achievements;
+}
+
+function ReportSheet({ displayName, achievements, onClose }: ReportProps & { onClose: () => void }): ReactElement {
+  const { t, i18n } = useTranslation('profile');
+  const earnedBadgeIds = listBadges(achievements.totals).flatMap(({ id, isEarned }) => (isEarned ? [id] : []));
+  const groups = buildReportGroups(t, achievements, earnedBadgeIds);
+  const subtitle = `${displayName}\n${new Date().toLocaleDateString(i18n.language, { dateStyle: 'long' })}`;
+  const text = formatReportText(`${t('report.heading')}\n${subtitle}`, groups);
+  const canShare = Platform.OS !== 'web' || 'share' in navigator;
+
+  async function copyReport(): Promise<void> {
+    const isCopied = await setStringAsync(text);
+    onClose();
+    showToast({ message: t(isCopied ? 'report.copied' : 'report.notCopied'), tone: isCopied ? 'accent' : 'danger' });
+  }
+
+  function shareReport(): void {
+    // A browser rejects when the user dismisses its share sheet.
+    void Promise.allSettled([Share.share({ title: t('report.heading'), message: text })]);
+  }
+
+  return (
+    <BottomSheet isOpen title={t('report.title')} subtitle={subtitle} onClose={onClose}>
+      <View className="flex-row gap-2 pb-1">
+        {canShare && <Button icon="share" className="flex-1" label={t('report.share')} onPress={shareReport} />}
+        <Button
+          variant={canShare ? 'outline' : 'primary'}
+          icon="copy"
+          className="flex-1"
+          label={t('common:actions.copy')}
+          onPress={() => void copyReport()}
+        />
+      </View>
+      {groups.map(({ title, rows }) => (
+        <View key={title} className="gap-2">
+          <SectionLabel hasMarker title={title} />
+          <ListGroup className="rounded-input">
+            {rows.map(({ label, value }, index) => (
+              <View key={index} className="flex-row items-center gap-3 py-2.5">
+                <Text className="flex-1">{label}</Text>
+                <Text variant="label">{value}</Text>
+              </View>
+            ))}
+          </ListGroup>
+        </View>
+      ))}
+    </BottomSheet>
+  );
+}
+
+export function ReportSection(reportProps: ReportProps): ReactElement {
+  const { t } = useTranslation('profile');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View>
+      <ListGroup>
+        <ListRow
+          icon="file-text"
+          title={t('report.title')}
+          subtitle={t('report.hint')}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListGroup>
+      {isOpen && <ReportSheet {...reportProps} onClose={() => setIsOpen(false)} />}
+    </View>
+  );
+}

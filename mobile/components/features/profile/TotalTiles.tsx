@@ -1,0 +1,39 @@
+import { Card, IconBadge, Text, type IconName } from '@blinkbench/mobile/components/ui';
+import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Totals } from './achievements';
+
+function TotalTile({ icon, label, count }: { icon: IconName; label: string; count: number }): ReactElement {
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${count}`}
+      className="grow items-center rounded-tile px-1 py-2.5"
+    >
+      <IconBadge icon={icon} size={34} />
+      <Text variant="heading" className="mt-0.5 min-w-16 text-center text-xl">
+        {count}
+      </Text>
+      <Text variant="caption" className="text-xs">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function TotalTiles({ totals }: { totals: Totals }): ReactElement {
+  const { t } = useTranslation('profile', { keyPrefix: 'totals' });
+  const circuitCount = useRecords('circuits').length;
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <TotalTile icon="book-open" label={t('lessons')} count={totals.lessons} />
+      <TotalTile icon="cpu" label={t('circuits')} count={circuitCount} />
+      <TotalTile icon="star" label={t('stars')} count={totals.stars} />
+      <TotalTile icon="flag" label={t('challenges')} count={totals.challenges} />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Challenge, Course } from '@blinkbench/contracts/content';
+import type { Progress, Submission } from '@blinkbench/contracts/records';
+import { createTestTimestamp } from '@blinkbench/contracts/testing';
+import { createInstance } from 'i18next';
+import { expect, it } from 'vitest';
+import profile from '@blinkbench/mobile/src/i18n/locales/en/profile.json';
+
+import { computeAchievements } from './achievements';
+import { buildReportGroups, formatReportText } from './progress-report';
+
+const createCourse = (kind: string, title: string, lessonIds: string[]) =>
+  ({ kind, title, lessons: lessonIds.map((id) => ({ id })) }) as Course;
+
+const courses = [
+  createCourse('course', 'First circuits', ['a', 'b']),
+  createCourse('project', 'Night light', ['c']),
+  createCourse('project', 'Piano', ['d']),
+  createCourse('cLesson', 'Say hello', ['e']),
+];
+const challenges = [
+  { id: 'fault', kind: 'challenge', title: 'Dark LED', task: 'fault', isCompetition: false },
+  { id: 'final', kind: 'challenge', title: 'Lighthouse', task: 'code', isCompetition: true },
+] as Challenge[];
+const progress = Object.entries({ a: 'done', b: 'inProgress', c: 'done', e: 'done' }).map(
+  ([lessonId, status]) => ({ lessonId, status }) as Progress,
+);
+const submissions = [
+  { challengeId: 'fault', passed: false, score: 40, starCount: null },
+  { challengeId: 'fault', passed: true, score: 100, starCount: null },
+  { challengeId: 'final', passed: false, score: 60, starCount: null },
+  { challengeId: 'level-1', passed: true, score: 100, starCount: 3 },
+  { challengeId: 'level-1', passed: true, score: 50, starCount: 1 },
+  { challengeId: 'level-2', passed: true, score: 70, starCount: 2 },
+  { challengeId: 'level-2', passed: false, score: 0, starCount: 0 },
+]
+  .map((fields, index) => ({ ...fields, submittedAt: createTestTimestamp(index) }) as Submission)
+  .reverse();
+
+const achievements = computeAchievements({ progress, submissions }, { courses, challenges });
+
+it('counts each lesson, level and challenge once, at its best result', () => {
+  expect(achievements.totals).toEqual({
+    lessons: 3,
+    cLessons: 1,
+    projects: 1,
+    courses: 0,
+    stars: 5,
+    levels: 2,
+    threeStarLevels: 1,
+    challenges: 1,
+    faultChallenges: 1,
+    competitionChallenges: 0,
+    retriedPasses: 1,
+  });
+});
+
+it('writes the progress report as plain text', async () => {
+  const t = await createInstance().init({ lng: 'en', resources: { en: { translation: profile } } });
+  expect(formatReportText('Maker', buildReportGroups(t, achievements, ['firstLight']))).toBe(
+    [
+      'Maker',
+      'Summary\n- Lessons finished: 3\n- Game levels won: 2\n- Stars collected: 5\n- Challenges passed: 1',
+      'Courses\n- First circuits: 1 of 2',
+      'Projects\n- Night light: 1 of 1',
+      'C Lessons\n- Say hello: 1 of 1',
+      'Challenges\n- Dark LED: 100 / 100\n- Lighthouse: 60 / 100',
+      'Badges\n- First light: Earned',
+    ].join('\n\n'),
+  );
+});

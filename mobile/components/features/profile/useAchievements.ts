@@ -1,0 +1,16 @@
+import { useChallenges, useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
+import { useMemo } from 'react';
+
+import { computeAchievements, type Achievements } from './achievements';
+
+export function useAchievements(): Achievements {
+  const progress = useRecords('progress');
+  const submissions = useRecords('submissions');
+  const courses = useCourses().items;
+  const challenges = useChallenges().items;
+  return useMemo(
+    () => computeAchievements({ progress, submissions }, { courses, challenges }),
+    [progress, submissions, courses, challenges],
+  );
+}
