@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LINKING } from './linking';
+import { CircuitRoute } from './routes/CircuitRoute';
 import { SignInRoute } from './routes/SignInRoute';
 import { SignUpRoute } from './routes/SignUpRoute';
 import { WelcomeRoute } from './routes/WelcomeRoute';
@@ -40,6 +41,8 @@ export function RootNavigator(): ReactElement {
           // A change of user removes the previous user's screens.
           <Stack.Group navigationKey={userId ?? 'guest'}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            {/* A swipe back would compete with dragging on the canvas. */}
+            <Stack.Screen name="Circuit" component={CircuitRoute} options={{ gestureEnabled: false }} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeRoute} options={{ title: t('welcome:title') }} />

@@ -10,6 +10,12 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Welcome: 'welcome',
       SignIn: 'sign-in',
       SignUp: 'sign-up',
+      Circuit: {
+        path: 'circuits/:circuitId',
+        parse: { number: Number },
+        initialRouteName: 'circuit',
+        screens: { circuit: '', code: 'code' },
+      },
       Tabs: { screens: { Learn: 'learn', Build: 'build', Play: 'play', Control: 'control', Profile: 'profile' } },
     },
   },

@@ -9,10 +9,16 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+export type WorkbenchParamList = { circuit: undefined; code: undefined };
+
+/** `example` and `number` (of the default title) apply while nothing is stored under `circuitId`. */
+type CircuitParams = { circuitId: string; example?: string; number?: number };
+
 export type RootStackParamList = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  Circuit: CircuitParams & NavigatorScreenParams<WorkbenchParamList>;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

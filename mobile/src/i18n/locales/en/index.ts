@@ -1,6 +1,7 @@
 export { default as account } from './account.json';
 export { default as auth } from './auth.json';
 export { default as blockEditor } from './block-editor.json';
+export { default as build } from './build.json';
 export { default as cExercise } from './c-exercise.json';
 export { default as circuitCanvas } from './circuit-canvas.json';
 export { default as circuitEditor } from './circuit-editor.json';
@@ -12,4 +13,6 @@ export { default as learn } from './learn.json';
 export { default as lessonPlayer } from './lesson-player.json';
 export { default as partsList } from './parts-list.json';
 export { default as profile } from './profile.json';
+export { default as run } from './run.json';
 export { default as welcome } from './welcome.json';
+export { default as workbench } from './workbench.json';

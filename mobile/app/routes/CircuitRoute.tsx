@@ -1,0 +1,1 @@
+export { CircuitScreen as CircuitRoute } from '@blinkbench/mobile/components/features/build';

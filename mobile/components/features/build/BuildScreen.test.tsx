@@ -1,0 +1,64 @@
+import { pressControl, renderApp } from '@blinkbench/mobile/testing/render';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function openBuildTab() {
+  const app = await renderApp();
+  if (screen.queryByRole('button', { name: 'Continue as guest' })) await pressControl('Continue as guest');
+  await pressControl('Build', 'tab');
+  return app;
+}
+
+async function submitName(name: string) {
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await pressControl('Done');
+}
+
+it('saves an example, and then renames, duplicates, deletes and restores it', async () => {
+  await openBuildTab();
+  expect(screen.getByText('No circuits yet')).toBeOnTheScreen();
+  await pressControl('Open example Blink');
+  await pressControl('Save');
+  await screen.findByText('Saved');
+  await pressControl('Back');
+
+  await pressControl('More actions for Blink');
+  await pressControl('Rename');
+  await submitName('   ');
+  expect(screen.getByText('Type a name of 1 to 60 characters.')).toBeOnTheScreen();
+  await submitName(' Beacon ');
+
+  await pressControl('More actions for Beacon');
+  await pressControl('Duplicate');
+  await pressControl('More actions for Beacon (copy)');
+  await pressControl('Delete');
+  await screen.findByText('Saved circuits · 1');
+  await pressControl('Undo');
+  expect(await screen.findByText('Saved circuits · 2')).toBeOnTheScreen();
+});
+
+it('keeps an unsaved edit as a draft across a restart', async () => {
+  const { unmount } = await openBuildTab();
+  await pressControl('Open example Blink');
+  await pressControl('Rename Blink');
+  await submitName('Unsaved idea');
+  unmount();
+
+  await openBuildTab();
+  await pressControl('Continue');
+  expect(screen.getByRole('button', { name: 'Rename Unsaved idea' })).toBeOnTheScreen();
+  expect(screen.getByText('Draft · not saved yet')).toBeOnTheScreen();
+});
+
+it('shows a failed save, asks before leaving, and recovers on retry', async () => {
+  await openBuildTab();
+  await pressControl('Open example Blink');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+  await pressControl('Save');
+  await screen.findByText('Your changes are not saved');
+  await pressControl('Back');
+  await pressControl('Stay');
+  await pressControl('Try again');
+  await screen.findByText('Saved');
+  expect(screen.queryByText('Your changes are not saved')).toBeNull();
+});

@@ -1,0 +1,70 @@
+import { PageHeader, Screen } from '@blinkbench/mobile/components/layout';
+import { Button, EmptyState, FadeIn } from '@blinkbench/mobile/components/ui';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CircuitList } from './CircuitList';
+import { CircuitMenu } from './CircuitMenu';
+import { DraftHero } from './DraftHero';
+import { findUnusedTitleNumber, type ListEntry, type StoredEntry } from './list-entries';
+import { useStoredEntries } from './useStoredEntries';
+
+export function BuildScreen(): ReactElement {
+  const { t } = useTranslation('build');
+  const navigation = useNavigation();
+  const { drafts, savedCircuits } = useStoredEntries();
+  const [menuEntry, setMenuEntry] = useState<StoredEntry | null>(null);
+  const [latestDraft, ...olderDrafts] = drafts;
+  const isEmpty = drafts.length + savedCircuits.length === 0;
+
+  const openEntry = useCallback(
+    ({ kind, id }: ListEntry) =>
+      navigation.navigate('Circuit', {
+        screen: 'circuit',
+        ...(kind === 'example' ? { circuitId: randomUUID(), example: id } : { circuitId: id }),
+      }),
+    [navigation],
+  );
+
+  function createCircuit(): void {
+    const number = findUnusedTitleNumber([...drafts, ...savedCircuits], (candidate) =>
+      t('defaultTitle', { number: candidate }),
+    );
+    navigation.navigate('Circuit', { screen: 'circuit', circuitId: randomUUID(), number });
+  }
+
+  const newCircuitButton = (
+    <Button icon="plus" size={isEmpty ? 'md' : 'sm'} label={t('newCircuit')} onPress={createCircuit} />
+  );
+  const header = (
+    <View className="gap-3 px-[5px] pb-1 pt-3">
+      <View className="pl-1">
+        <PageHeader title={t('common:tabs.build')} trailing={!isEmpty && newCircuitButton} />
+      </View>
+      {isEmpty && (
+        <EmptyState icon="cpu" className="pb-2" title={t('empty.title')} message={t('empty.message')}>
+          {newCircuitButton}
+        </EmptyState>
+      )}
+      {latestDraft && <DraftHero entry={latestDraft} onOpen={openEntry} onOpenMenu={setMenuEntry} />}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <FadeIn style={{ flex: 1 }}>
+        <CircuitList
+          header={header}
+          drafts={olderDrafts}
+          savedCircuits={savedCircuits}
+          onOpen={openEntry}
+          onOpenMenu={setMenuEntry}
+        />
+      </FadeIn>
+      {menuEntry && <CircuitMenu entry={menuEntry} onClose={() => setMenuEntry(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { appendToTitle, getCircuitContent } from '@blinkbench/contracts/records';
+import { BottomSheet, ListGroup, ListRow } from '@blinkbench/mobile/components/ui';
+import { deleteCircuitAndDraft, discardDraft, renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
+import { getSaveErrorKey, saveCircuit } from '@blinkbench/mobile/src/services/records.service';
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StoredEntry } from './list-entries';
+import { RenameDialog } from './RenameDialog';
+
+/** The actions on one saved circuit or draft, with the dialog that renames it. */
+export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: () => void }): ReactElement {
+  const { t } = useTranslation('build');
+  const [isRenaming, setIsRenaming] = useState(false);
+  const { title } = entry.content;
+  const isDraft = entry.kind === 'draft';
+
+  function reportFailure(error: unknown): void {
+    showToast({ tone: 'danger', message: t(getSaveErrorKey(error)) });
+  }
+
+  function closeAndRun(action: () => Promise<void>): void {
+    onClose();
+    action().catch(reportFailure);
+  }
+
+  async function duplicateEntry(): Promise<void> {
+    const copy = await saveCircuit({
+      ...getCircuitContent(entry.content),
+      title: appendToTitle(title, t('copySuffix')),
+    });
+    showToast({ tone: 'accent', message: t('toasts.duplicated', { title: copy.title }) });
+  }
+
+  async function deleteEntry(): Promise<void> {
+    const restore = await (isDraft ? discardDraft(entry.id) : deleteCircuitAndDraft(entry.id));
+    showToast({
+      message: t(isDraft ? 'toasts.discarded' : 'toasts.deleted', { title }),
+      action: { label: t('common:actions.undo'), onPress: () => void restore().catch(reportFailure) },
+    });
+  }
+
+  if (isRenaming) {
+    return (
+      <RenameDialog
+        title={title}
+        onRename={(newTitle) => void renameCircuit(entry.id, newTitle).catch(reportFailure)}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <BottomSheet isOpen title={title} onClose={onClose}>
+      <ListGroup>
+        <ListRow icon="edit-2" title={t('common:actions.rename')} trailing={null} onPress={() => setIsRenaming(true)} />
+        <ListRow
+          icon="copy"
+          title={t('common:actions.duplicate')}
+          trailing={null}
+          onPress={() => closeAndRun(duplicateEntry)}
+        />
+        <ListRow
+          icon="trash-2"
+          tone="danger"
+          title={t(isDraft ? 'menu.discardDraft' : 'common:actions.delete')}
+          trailing={null}
+          onPress={() => closeAndRun(deleteEntry)}
+        />
+      </ListGroup>
+    </BottomSheet>
+  );
+}

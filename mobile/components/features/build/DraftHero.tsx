@@ -1,0 +1,56 @@
+import { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { Button, GradientFill, IconButton, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { RADII } from '@blinkbench/mobile/src/theme';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { EntryHandlers } from './CircuitCard';
+import type { StoredEntry } from './list-entries';
+
+/** The latest draft, one tap from where the learner left off. */
+export function DraftHero({ entry, onOpen, onOpenMenu }: EntryHandlers & { entry: StoredEntry }): ReactElement {
+  const { t } = useTranslation('build');
+  const { formatTimeAgo } = useFormatters();
+  const { title, components } = entry.content;
+  return (
+    <View className="min-h-[186px] flex-row rounded-hero bg-primary p-2">
+      <GradientFill radius={RADII.hero} />
+      <View className="flex-1 justify-center gap-0.5 py-3 pl-3.5 pr-2">
+        <Text variant="overline" className="text-white/90">
+          {t('yourDraft')}
+        </Text>
+        <Text variant="title" numberOfLines={2} className="text-white">
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          className="text-white/90"
+        >{`${t('partCount', { count: components.length })} · ${formatTimeAgo(entry.changedAt)}`}</Text>
+        <Button
+          variant="inverse"
+          size="sm"
+          trailingIcon="arrow-right"
+          className="mt-3 self-start"
+          label={t('common:actions.continue')}
+          onPress={() => onOpen(entry)}
+        />
+      </View>
+      <SpringPressable
+        aria-label={t('open.draft', { title })}
+        className="w-[45%] overflow-hidden rounded-sheet bg-accent-wash"
+        onPress={() => onOpen(entry)}
+      >
+        <CircuitThumbnail schematic={entry.content} />
+      </SpringPressable>
+      <IconButton
+        variant="outline"
+        icon="more-vertical"
+        label={t('menu.open', { title })}
+        className="absolute right-3.5 top-3.5"
+        onPress={() => onOpenMenu(entry)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { Banner, ConfirmDialog, IconButton } from '@blinkbench/mobile/components/ui';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Says that the latest changes are not stored, and asks before the user leaves the screen without them. */
+export function SaveFailureBanner({ errorKey, onRetry }: { errorKey: string; onRetry: () => void }): ReactElement {
+  const { t } = useTranslation('build');
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <>
+      <Banner
+        tone="danger"
+        className="m-2"
+        title={t('saveFailure.title')}
+        message={t(errorKey)}
+        trailing={
+          <IconButton variant="outline" icon="refresh-cw" label={t('common:actions.retry')} onPress={onRetry} />
+        }
+      />
+      {blockedAction && (
+        <ConfirmDialog
+          isOpen
+          tone="danger"
+          icon="alert-triangle"
+          title={t('saveFailure.leaveTitle')}
+          message={t('saveFailure.leaveMessage')}
+          confirmLabel={t('saveFailure.leave')}
+          cancelLabel={t('saveFailure.stay')}
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </>
+  );
+}

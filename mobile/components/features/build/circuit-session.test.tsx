@@ -1,0 +1,75 @@
+import { getCircuitContent } from '@blinkbench/contracts/records';
+import { getDocument } from '@blinkbench/mobile/src/services/documents.service';
+import { DRAFTS, renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
+import { getRecord } from '@blinkbench/mobile/src/services/records.service';
+import { guestPartition } from '@blinkbench/mobile/src/stores/session.store';
+import { randomUUID } from 'expo-crypto';
+import fc from 'fast-check';
+
+import { applyEdits, editSequenceArbitrary } from '../../../../packages/engine/src/circuit/testing';
+import { openCircuitSession } from './circuit-session';
+import { createExampleContent } from './examples';
+
+const flushWrites = () => new Promise((resolve) => setImmediate(resolve));
+const countCircuits = () => guestPartition.store.getState().entries.circuits.size;
+
+function openSession(circuitId: string) {
+  return openCircuitSession(circuitId, () => createExampleContent('blink', () => 'Blink')).getState();
+}
+
+beforeEach(() => guestPartition.clear());
+
+it('reopens any edit sequence unchanged, both as a draft and once saved', async () => {
+  await fc.assert(
+    fc.asyncProperty(editSequenceArbitrary, async (edits) => {
+      const circuitId = randomUUID();
+      const session = openSession(circuitId);
+      const expected = { ...session.content, ...applyEdits(edits) };
+      session.edit(expected);
+      await flushWrites();
+      await guestPartition.load();
+      expect(openSession(circuitId).content).toEqual(expected);
+
+      expect(await openSession(circuitId).save()).toBe(true);
+      await guestPartition.load();
+      expect(getCircuitContent(getRecord('circuits', circuitId))).toEqual(expected);
+      expect(getDocument(DRAFTS, circuitId)).toBeUndefined();
+    }),
+    { seed: 1, numRuns: 25 },
+  );
+});
+
+it('keeps an edit that is made while a save is in progress', async () => {
+  const circuitId = randomUUID();
+  const session = openSession(circuitId);
+  void session.save();
+  await Promise.resolve();
+  session.edit({ wires: [] });
+  await flushWrites();
+  expect(openSession(circuitId).content.wires).toEqual([]);
+  await openSession(circuitId).save();
+  expect(countCircuits()).toBe(1);
+});
+
+it('drops the draft when edits return to the saved circuit', async () => {
+  const circuitId = randomUUID();
+  const session = openSession(circuitId);
+  await session.save();
+  for (const wires of [[], session.content.wires]) {
+    session.edit({ wires });
+    await flushWrites();
+  }
+  expect(getDocument(DRAFTS, circuitId)).toBeUndefined();
+});
+
+it('does not take a rename for a conflicting edit', async () => {
+  const circuitId = randomUUID();
+  const session = openSession(circuitId);
+  await session.save();
+  session.edit({ wires: [] });
+  await flushWrites();
+  await renameCircuit(circuitId, 'Beacon');
+  await openSession(circuitId).save();
+  expect(getRecord('circuits', circuitId)).toMatchObject({ title: 'Beacon', wires: [] });
+  expect(countCircuits()).toBe(1);
+});

@@ -1,0 +1,63 @@
+import { getCircuitContent, type CircuitContent } from '@blinkbench/contracts/records';
+import { getDocument } from '@blinkbench/mobile/src/services/documents.service';
+import { discardDraft, DRAFTS, saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
+import { getRecord, getSaveErrorKey, saveCircuit } from '@blinkbench/mobile/src/services/records.service';
+import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface CircuitSession {
+  content: CircuitContent;
+  /** The i18next key that explains why the latest write failed. Null once a write succeeds. */
+  errorKey: string | null;
+  /** Applies `changes` and stores the result as a draft. */
+  edit: (changes: Partial<CircuitContent>) => void;
+  /** Resolves to whether the circuit was stored. */
+  save: () => Promise<boolean>;
+}
+
+/** Opens the draft of `circuitId`, or else the saved circuit, or else what `createContent` returns. */
+export function openCircuitSession(circuitId: string, createContent: () => CircuitContent): StoreApi<CircuitSession> {
+  const draft = getDocument(DRAFTS, circuitId);
+  const record = getRecord('circuits', circuitId);
+  let baseUpdatedAt = draft ? draft.baseUpdatedAt : record?.updatedAt;
+  let lastWrite = Promise.resolve(true);
+
+  return createStore<CircuitSession>((setState, getState) => {
+    /** Writes run one at a time, so that each sees the `baseUpdatedAt` that the previous one left. */
+    function enqueueWrite(write: (content: CircuitContent) => Promise<unknown>): Promise<boolean> {
+      lastWrite = lastWrite
+        .then(() => write(getState().content))
+        .then(() => null, getSaveErrorKey)
+        .then((errorKey) => {
+          setState({ errorKey });
+          return errorKey === null;
+        });
+      return lastWrite;
+    }
+
+    function writeDraft(content: CircuitContent): Promise<unknown> {
+      const savedCircuit = getRecord('circuits', circuitId);
+      const isRedundant = savedCircuit ? hasSameContent(content, savedCircuit) : isEmptyCircuit(content);
+      return isRedundant ? discardDraft(circuitId) : saveDraft(circuitId, content, baseUpdatedAt);
+    }
+
+    async function writeCircuit(content: CircuitContent): Promise<void> {
+      baseUpdatedAt = (await saveCircuit({ ...content, id: circuitId }, { baseUpdatedAt })).updatedAt;
+      await discardDraft(circuitId);
+    }
+
+    return {
+      content: getCircuitContent(draft?.content ?? record ?? createContent()),
+      errorKey: null,
+      edit(changes) {
+        setState({ content: { ...getState().content, ...changes } });
+        void enqueueWrite(writeDraft);
+      },
+      save: () => enqueueWrite(writeCircuit),
+    };
+  });
+}
+
+function isEmptyCircuit({ components, program }: CircuitContent): boolean {
+  return components.length === 0 && !program.blocks?.roots.length && !program.source;
+}

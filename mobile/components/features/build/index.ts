@@ -1,0 +1,2 @@
+export { BuildScreen } from './BuildScreen';
+export { CircuitScreen } from './CircuitScreen';

@@ -1,0 +1,50 @@
+import type { CircuitContent } from '@blinkbench/contracts/records';
+
+export const SORT_ORDERS = ['newest', 'oldest', 'title'] as const;
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
+export interface StoredEntry {
+  kind: 'draft' | 'saved';
+  id: string;
+  content: CircuitContent;
+  changedAt: string;
+}
+
+export type ListEntry = StoredEntry | { kind: 'example'; id: string; content: CircuitContent };
+
+export type ListRow =
+  | { type: 'heading'; key: ListEntry['kind']; entryCount: number }
+  | { type: 'cards'; key: string; entries: ListEntry[]; firstIndex: number };
+
+export function sortEntries(entries: StoredEntry[], order: SortOrder, language?: string): StoredEntry[] {
+  if (order === 'title') {
+    const collator = new Intl.Collator(language, { numeric: true });
+    return [...entries].sort((left, right) => collator.compare(left.content.title, right.content.title));
+  }
+  const direction = order === 'newest' ? -1 : 1;
+  return [...entries].sort((left, right) => direction * (Date.parse(left.changedAt) - Date.parse(right.changedAt)));
+}
+
+/** Returns a heading and rows of `columnCount` cards for `entries`, which are all of one kind. No entries give no rows. */
+export function createSectionRows(entries: ListEntry[], columnCount: number): ListRow[] {
+  if (entries.length === 0) return [];
+  const { kind } = entries[0];
+  const rows: ListRow[] = [{ type: 'heading', key: kind, entryCount: entries.length }];
+  for (let firstIndex = 0; firstIndex < entries.length; firstIndex += columnCount) {
+    rows.push({
+      type: 'cards',
+      key: `${kind}:${firstIndex}`,
+      entries: entries.slice(firstIndex, firstIndex + columnCount),
+      firstIndex,
+    });
+  }
+  return rows;
+}
+
+/** Returns the lowest number from 1 for which `formatTitle` gives a title that no entry has. */
+export function findUnusedTitleNumber(entries: ListEntry[], formatTitle: (number: number) => string): number {
+  const titles = new Set(entries.map((entry) => entry.content.title));
+  let number = 1;
+  while (titles.has(formatTitle(number))) number++;
+  return number;
+}

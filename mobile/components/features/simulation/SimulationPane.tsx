@@ -1,0 +1,101 @@
+import type { Schematic } from '@blinkbench/engine/circuit';
+import { ConsoleInput, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { hasSensorControls, SensorControls } from './SensorControls';
+import { SerialMonitor } from './SerialMonitor';
+import type { SimulationController } from './simulation-controller';
+import type { Problems } from './useProblems';
+import { WarningRow } from './WarningRow';
+
+const TABS = [
+  { value: 'program', icon: 'layers' },
+  { value: 'serial', icon: 'terminal' },
+  { value: 'sensors', icon: 'sliders' },
+] as const;
+
+type PaneTab = (typeof TABS)[number]['value'];
+
+const CONTENT_HEIGHT_FRACTION = 0.26;
+const MIN_HEIGHT_FOR_MONITOR_TITLE = 200;
+
+function useContentHeight(): number {
+  return Math.round(useWindowDimensions().height * CONTENT_HEIGHT_FRACTION);
+}
+
+interface SimulationPaneProps {
+  controller: SimulationController;
+  schematic: Schematic;
+  problems: Problems;
+  /** The running program. Omit it where the program is already visible. */
+  programView?: ReactNode;
+}
+
+/** The tabbed pane under the canvas during a run. */
+export function SimulationPane({ controller, schematic, problems, programView }: SimulationPaneProps): ReactElement {
+  const { t } = useTranslation('run');
+  const height = useContentHeight();
+  const options = TABS.filter(({ value }) => programView || value !== 'program').map((option) => ({
+    ...option,
+    label: t(`tabs.${option.value}`),
+  }));
+  const [selectedTab, setSelectedTab] = useState<PaneTab>(hasSensorControls(schematic) ? 'sensors' : 'program');
+  const tab = (options.find(({ value }) => value === selectedTab) ?? options[0]).value;
+
+  return (
+    <Panel contentClassName="p-0">
+      <WarningRow problems={problems} className="mx-4" />
+      <SegmentedTabs className="mx-4" options={options} value={tab} onChange={setSelectedTab} />
+      <View className="shrink" style={{ height }}>
+        {tab === 'program' && <View className="flex-1 border-t border-line bg-canvas">{programView}</View>}
+        {tab === 'serial' && (
+          <SerialMonitor controller={controller} className="mx-4 mb-3">
+            <ConsoleInput
+              label={t('serial.input')}
+              leading={
+                <IconButton
+                  variant="overlay"
+                  icon="trash-2"
+                  label={t('common:actions.clear')}
+                  onPress={() => controller.clearSerialLines()}
+                />
+              }
+              onSend={(text) => controller.sendSerialLine(text)}
+            />
+          </SerialMonitor>
+        )}
+        {tab === 'sensors' && (
+          <>
+            <ScrollView className="grow-0" contentContainerClassName="px-5 pt-1">
+              <SensorControls controller={controller} schematic={schematic} />
+            </ScrollView>
+            <SerialMonitor
+              controller={controller}
+              hasTitle={height >= MIN_HEIGHT_FOR_MONITOR_TITLE}
+              className="mx-4 mb-3 min-h-[68px]"
+            />
+          </>
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+/** What a finished run printed. Closing it clears the text. */
+export function SerialOutputPanel({ controller }: { controller: SimulationController }): ReactElement {
+  const { t } = useTranslation('run');
+  return (
+    <Panel
+      title={t('serial.title')}
+      subtitle={t('serial.lastRun')}
+      onClose={() => controller.clearSerialLines()}
+      style={{ height: useContentHeight() }}
+      className="min-h-44"
+      contentClassName="flex-1"
+    >
+      <SerialMonitor controller={controller} />
+    </Panel>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Schematic } from '@blinkbench/engine/circuit';
+import { Button, ConsoleInput, SectionLabel } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { hasSensorControls, SensorControls } from './SensorControls';
+import { SerialMonitor } from './SerialMonitor';
+import type { SimulationController } from './simulation-controller';
+import type { Problems } from './useProblems';
+import { WarningRow } from './WarningRow';
+
+interface SimulationSidebarProps {
+  controller: SimulationController;
+  schematic: Schematic;
+  problems: Problems;
+}
+
+/** Warnings, sensors and the serial monitor in one column, for windows with room for it. */
+export function SimulationSidebar({ controller, schematic, problems }: SimulationSidebarProps): ReactElement {
+  const { t } = useTranslation('run');
+  const isActive = useStore(controller.store, (state) => state.status !== 'stopped');
+  return (
+    <View className="w-[300px] border-l border-line bg-card px-4 pb-4 pt-2">
+      {isActive && <WarningRow problems={problems} className="my-2" />}
+      {isActive && hasSensorControls(schematic) && (
+        <ScrollView className="max-h-[50%] grow-0" contentContainerClassName="px-1">
+          <SectionLabel title={t('tabs.sensors')} className="h-11" />
+          <SensorControls controller={controller} schematic={schematic} />
+        </ScrollView>
+      )}
+      <SectionLabel
+        title={t('serial.title')}
+        className="pl-1"
+        trailing={
+          <Button
+            variant="link"
+            size="sm"
+            className="px-2"
+            label={t('common:actions.clear')}
+            onPress={() => controller.clearSerialLines()}
+          />
+        }
+      />
+      <SerialMonitor controller={controller}>
+        {isActive && <ConsoleInput label={t('serial.input')} onSend={(text) => controller.sendSerialLine(text)} />}
+      </SerialMonitor>
+    </View>
+  );
+}

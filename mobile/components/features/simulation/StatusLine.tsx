@@ -1,0 +1,52 @@
+import { Text } from '@blinkbench/mobile/components/ui';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { SimulationController } from './simulation-controller';
+
+const TONE_CLASSES = {
+  accent: { dot: 'bg-accent', label: 'text-accent-ink' },
+  warning: { dot: 'bg-warning', label: 'text-warning-ink' },
+  danger: { dot: 'bg-danger', label: 'text-danger-ink' },
+};
+
+interface StatusLineProps {
+  tone: keyof typeof TONE_CLASSES;
+  label: string;
+  detail?: string;
+}
+
+export function StatusLine({ tone, label, detail }: StatusLineProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className={mergeClasses('h-2 w-2 rounded-full', TONE_CLASSES[tone].dot)} />
+      <Text variant="caption" numberOfLines={1} className={mergeClasses('shrink font-bold', TONE_CLASSES[tone].label)}>
+        {label}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="caption" numberOfLines={1}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The status and virtual time of an active run. */
+export function ClockStatus({ controller }: { controller: SimulationController }): ReactElement {
+  const { t } = useTranslation('run');
+  const { formatSeconds } = useFormatters();
+  const isPaused = useStore(controller.store, (state) => state.status === 'paused');
+  const clockMs = useStore(controller.store, (state) => state.clockMs);
+  return (
+    <StatusLine
+      tone={isPaused ? 'warning' : 'accent'}
+      label={t(isPaused ? 'paused' : 'running')}
+      detail={formatSeconds(clockMs)}
+    />
+  );
+}

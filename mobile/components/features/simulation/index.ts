@@ -1,0 +1,7 @@
+export { ClockStatus, StatusLine } from './StatusLine';
+export { ProblemPanel } from './ProblemPanel';
+export { SimulationPane, SerialOutputPanel } from './SimulationPane';
+export { SimulationSidebar } from './SimulationSidebar';
+export type { ReplayScript, RunnableCircuit, RunStatus, SimulationController } from './simulation-controller';
+export { useProblems, type Problems } from './useProblems';
+export { useSimulationController } from './useSimulationController';

@@ -1,0 +1,150 @@
+import { findBlock, parseBlockNotation } from '@blinkbench/engine/blocks';
+import { createProgram } from '@blinkbench/engine/simulation';
+import { expect, it, vi } from 'vitest';
+
+import { createExampleContent } from '../build/examples';
+import { findProblemFixes } from './problem-fixes';
+import { SimulationController } from './simulation-controller';
+import { installFakeFrames } from './testing/fake-frames';
+
+installFakeFrames();
+
+function setUpRun(exampleId: Parameters<typeof createExampleContent>[0], notation?: string) {
+  const circuit = createExampleContent(exampleId, () => 'name');
+  if (notation) circuit.program = createProgram(parseBlockNotation(notation));
+  const controller = new SimulationController();
+  const { getState } = controller.store;
+  return { circuit, controller, getState, listSerialText: () => getState().serialLines.map((line) => line.text) };
+}
+
+it('keeps virtual time to the clock, and holds it while suspended', () => {
+  const { circuit, controller, getState } = setUpRun('blink');
+  controller.run(circuit);
+  vi.advanceTimersByTime(3200);
+  expect(getState().frame.timeMs).toBeCloseTo(3200, -1);
+
+  controller.setSuspended(true);
+  vi.advanceTimersByTime(60_000);
+  controller.setSuspended(false);
+  vi.advanceTimersByTime(500);
+  expect(getState().frame.timeMs).toBeCloseTo(3700, -1);
+
+  controller.stop();
+  expect(vi.getTimerCount()).toBe(0);
+});
+
+it('runs one block per step from a stop, and shows its effect', () => {
+  const { circuit, controller } = setUpRun('blink');
+  const steps = Array.from({ length: 5 }, () => {
+    controller.step(circuit);
+    return [
+      findBlock(circuit.program.blocks, controller.getBlockId())?.type,
+      controller.getPartState('led1').brightness > 0,
+    ];
+  });
+  expect(steps).toEqual([
+    ['digitalWrite', true],
+    ['wait', true],
+    ['digitalWrite', false],
+    ['wait', false],
+    ['digitalWrite', true],
+  ]);
+});
+
+it('pauses on the first step of a run, and resumes from there', () => {
+  const { circuit, controller, getState } = setUpRun('blink');
+  controller.run(circuit);
+  vi.advanceTimersByTime(200);
+  controller.step(circuit);
+  vi.advanceTimersByTime(10_000);
+  expect(getState()).toMatchObject({ status: 'paused', clockMs: 200 });
+
+  controller.run(circuit);
+  vi.advanceTimersByTime(100);
+  expect(getState().frame.timeMs).toBe(300);
+});
+
+it('keeps sensor values between runs, and serial text after a stop', () => {
+  const { circuit, controller, listSerialText } = setUpRun('nightLight');
+  controller.run(circuit);
+  controller.setInput('lightSensor1', 1);
+  vi.advanceTimersByTime(500);
+  controller.stop();
+  expect(listSerialText().at(-1)).toBe('1023');
+
+  controller.run(circuit);
+  vi.advanceTimersByTime(140);
+  expect(listSerialText()).toEqual(['1023']);
+});
+
+it('releases a held button between runs', () => {
+  const { circuit, controller } = setUpRun('doorbell');
+  controller.run(circuit);
+  controller.setInput('pushButton1', 1);
+  controller.stop();
+  controller.run(circuit);
+  expect(controller.getPartState('pushButton1')).toMatchObject({ isPressed: false });
+});
+
+it('lets the program see a button tap that is shorter than a frame', () => {
+  const { circuit, controller } = setUpRun('doorbell');
+  controller.run(circuit);
+  vi.advanceTimersByTime(100);
+  controller.setInput('pushButton1', 1);
+  controller.setInput('pushButton1', 0);
+  vi.advanceTimersByTime(300);
+  expect(controller.getPartState('buzzer1').frequencyHz).toBeCloseTo(659, -1);
+  expect(controller.getPartState('pushButton1')).toMatchObject({ isPressed: false });
+});
+
+it('delivers typed lines, and shows only new output after Clear', () => {
+  const { circuit, controller, listSerialText } = setUpRun(
+    'blink',
+    'loop:\n  waitUntil(serialAvailable())\n  print(readLine())',
+  );
+  controller.run(circuit);
+  vi.advanceTimersByTime(100);
+  for (const text of ['hola', 'año']) {
+    controller.clearSerialLines();
+    controller.sendSerialLine(text);
+    vi.advanceTimersByTime(300);
+    expect(listSerialText()).toEqual([text]);
+  }
+});
+
+it('replays scripted inputs and pauses at their end', () => {
+  const { circuit, controller, getState, listSerialText } = setUpRun('nightLight');
+  const events = [
+    { atMs: 0, componentId: 'lightSensor1', value: 1 },
+    { atMs: 300, componentId: 'lightSensor1', value: 0 },
+  ];
+  controller.replay(circuit, { events, durationMs: 500 });
+  vi.advanceTimersByTime(2000);
+  expect(getState()).toMatchObject({ status: 'paused', clockMs: 500 });
+  expect(listSerialText()).toEqual(['1023', '1023', '0']);
+});
+
+it('keeps a bounded amount of output in a long run', () => {
+  const { circuit, controller, getState } = setUpRun('nightLight');
+  controller.run(circuit);
+  vi.advanceTimersByTime(300_000);
+  expect(getState().serialLines.length).toBeLessThanOrEqual(500);
+  expect(getState().serialLines.at(-1).atMs).toBeGreaterThan(299_000);
+});
+
+it.each([
+  ['loop-timeout', 'blink', 'loop:\n  digitalWrite(13, HIGH)'],
+  ['floating-input', 'doorbell', 'loop:\n  print(digitalRead(2))\n  wait(100)'],
+  ['pin-not-connected', 'blink', 'loop:\n  digitalWrite(12, HIGH)\n  wait(100)'],
+] as const)('removes %s with one fix', (code, exampleId, notation) => {
+  const { circuit, controller, getState } = setUpRun(exampleId, notation);
+  controller.run(circuit);
+  vi.advanceTimersByTime(6000);
+  expect(getState().diagnostics).toMatchObject([{ code }]);
+
+  const [fix] = findProblemFixes(circuit, getState().diagnostics[0]);
+  controller.reset();
+  controller.run(fix.circuit);
+  vi.advanceTimersByTime(6000);
+  expect(getState()).toMatchObject({ status: 'running', diagnostics: [] });
+});

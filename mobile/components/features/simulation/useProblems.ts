@@ -1,0 +1,58 @@
+import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
+import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { SimulationController } from './simulation-controller';
+
+export interface Problems {
+  /** Errors first. */
+  diagnostics: Diagnostic[];
+  errorCount: number;
+  /** The problem that the panel explains. */
+  openProblem: Diagnostic | undefined;
+  /** The open problem, or else the first error, which stays marked after its panel is closed. */
+  markedProblem: Diagnostic | undefined;
+  highlight: CanvasHighlight | undefined;
+  open: (diagnostic: Diagnostic) => void;
+  close: () => void;
+}
+
+/** Tracks which diagnostic of the latest run is shown. A new error opens by itself; a warning opens on request. */
+export function useProblems(controller: SimulationController): Problems {
+  const { t } = useTranslation('diagnostics');
+  const runDiagnostics = useStore(controller.store, (state) => state.diagnostics);
+  const [selectedProblem, setSelectedProblem] = useState<Diagnostic>();
+  const [dismissedDiagnostics, setDismissedDiagnostics] = useState<readonly Diagnostic[]>();
+
+  const errors = runDiagnostics.filter(isErrorDiagnostic);
+  const diagnostics = [...errors, ...runDiagnostics.filter((diagnostic) => !isErrorDiagnostic(diagnostic))];
+  const requestedProblem = diagnostics.find((diagnostic) => diagnostic === selectedProblem);
+  const markedProblem = requestedProblem ?? errors.at(0);
+
+  const highlight = useMemo((): CanvasHighlight | undefined => {
+    if (!markedProblem) return undefined;
+    const { code, componentIds, pinIds, wireIds } = markedProblem;
+    return {
+      tone: isErrorDiagnostic(markedProblem) ? 'error' : 'warning',
+      label: t(`labels.${code}`),
+      componentIds,
+      pinIds,
+      wireIds,
+    };
+  }, [markedProblem, t]);
+
+  return {
+    diagnostics,
+    errorCount: errors.length,
+    openProblem: dismissedDiagnostics === runDiagnostics ? requestedProblem : markedProblem,
+    markedProblem,
+    highlight,
+    open: setSelectedProblem,
+    close: () => {
+      setSelectedProblem(undefined);
+      setDismissedDiagnostics(runDiagnostics);
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import type { PartType } from '@blinkbench/engine/circuit';
+import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { CircuitEditor, type CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
+import {
+  ProblemPanel,
+  SerialOutputPanel,
+  SimulationPane,
+  type RunnableCircuit,
+  type RunStatus,
+} from '@blinkbench/mobile/components/features/simulation';
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RunningProgram } from './ProgramPane';
+import type { WorkbenchState } from './useWorkbench';
+
+/** What a lesson or challenge adds to the circuit editor, or takes away. */
+export interface TaskOptions {
+  allowedParts?: PartType[];
+  /** Whether a problem offers one-tap fixes. True by default. */
+  areFixesEnabled?: boolean;
+  /** Marks the canvas while no problem does. Keep its identity stable. */
+  hint?: CanvasHighlight;
+  /** Renders a panel above the bar. During a run it shares that space with the simulation pane, so keep it short. */
+  renderGoalPanel?: (status: RunStatus) => ReactNode;
+}
+
+interface CircuitPaneProps extends TaskOptions {
+  workbench: WorkbenchState;
+  /** True when a sidebar shows the sensors and the serial monitor. */
+  hasSidebar: boolean;
+  editorRef: Ref<CircuitEditorHandle>;
+}
+
+/** The circuit editor, with the panel that fits the state of the run. */
+export function CircuitPane({
+  workbench,
+  hasSidebar,
+  editorRef,
+  allowedParts,
+  areFixesEnabled = true,
+  hint,
+  renderGoalPanel,
+}: CircuitPaneProps): ReactElement {
+  const { t } = useTranslation('workbench');
+  const { circuit, controller, history, problems, status } = workbench;
+  const isActive = status !== 'stopped';
+  // Keeps its identity across program edits, so that they do not route the wires again.
+  const schematic = useMemo(
+    () => ({ components: circuit.components, wires: circuit.wires }),
+    [circuit.components, circuit.wires],
+  );
+
+  function applyFix(fixedCircuit: RunnableCircuit): void {
+    workbench.editCircuit(fixedCircuit);
+    showToast({
+      tone: 'accent',
+      message: t('fixApplied'),
+      action: { label: t('common:actions.undo'), onPress: history.undo },
+    });
+  }
+
+  function renderPanel(): ReactNode {
+    if (problems.openProblem) {
+      return (
+        <ProblemPanel
+          diagnostic={problems.openProblem}
+          problems={problems}
+          circuit={circuit}
+          onApplyFix={areFixesEnabled ? applyFix : undefined}
+          onShowCode={() => workbench.setCodeVisible(true)}
+        />
+      );
+    }
+    const goalPanel = renderGoalPanel?.(status);
+    if (hasSidebar || !(isActive || workbench.hasSerialOutput)) return goalPanel;
+    const programView = !workbench.isCodeVisible && <RunningProgram workbench={workbench} size="compact" />;
+    return (
+      <>
+        {isActive ? (
+          <SimulationPane controller={controller} schematic={schematic} problems={problems} programView={programView} />
+        ) : (
+          <SerialOutputPanel controller={controller} />
+        )}
+        {goalPanel}
+      </>
+    );
+  }
+
+  return (
+    <CircuitEditor
+      ref={editorRef}
+      schematic={schematic}
+      onChange={workbench.editCircuit}
+      onUndo={history.undo}
+      allowedParts={allowedParts}
+      isPaletteOpen={workbench.openPalette === 'circuit'}
+      onPaletteOpenChange={(isOpen) => workbench.setPaletteOpen('circuit', isOpen)}
+      isReadOnly={isActive}
+      live={isActive ? controller : undefined}
+      highlight={problems.highlight ?? hint}
+      panel={renderPanel()}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createRef, useState, type ComponentProps } from 'react';
+import { BackHandler } from 'react-native';
+
+import { createExampleContent } from '../build/examples';
+import type { WorkbenchHandle, WorkbenchView } from './useWorkbench';
+import { Workbench } from './Workbench';
+
+const createCircuit = (exampleId: Parameters<typeof createExampleContent>[0]) =>
+  createExampleContent(exampleId, () => 'light');
+
+const LED_WITHOUT_RESISTOR = {
+  ...createCircuit('blink'),
+  components: createCircuit('blink').components.filter(({ type }) => type !== 'resistor'),
+  wires: [
+    { id: 'w1', fromPin: 'uno:13', toPin: 'led1:anode' },
+    { id: 'w2', fromPin: 'led1:cathode', toPin: 'uno:GND1' },
+  ],
+};
+
+function WorkbenchHost(props: Partial<ComponentProps<typeof Workbench>>) {
+  const [view, setView] = useState<WorkbenchView>('circuit');
+  return (
+    <Workbench
+      title="Test"
+      subtitle="Draft"
+      initialCircuit={createCircuit('blink')}
+      view={view}
+      onViewChange={setView}
+      onChange={jest.fn()}
+      onSave={jest.fn()}
+      onBack={jest.fn()}
+      {...props}
+    />
+  );
+}
+
+const advanceClock = (durationMs: number) => act(() => jest.advanceTimersByTime(durationMs));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('blocks an LED with no resistor, fixes it in one tap, and runs', async () => {
+  const onChange = jest.fn();
+  renderWithProviders(<WorkbenchHost initialCircuit={LED_WITHOUT_RESISTOR} onChange={onChange} />);
+  await pressControl('Run');
+  expect(screen.getByText('Can’t run · 1 problem')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeDisabled();
+
+  await pressControl(/Add a 220\sΩ resistor/);
+  expect(onChange.mock.lastCall[0].components).toHaveLength(3);
+  await pressControl('Run');
+  expect(screen.getByText('Running')).toBeOnTheScreen();
+
+  await pressControl('Stop');
+  await pressControl('Undo');
+  expect(onChange).toHaveBeenLastCalledWith(LED_WITHOUT_RESISTOR);
+});
+
+it('offers no fix in a task that turns fixes off', async () => {
+  renderWithProviders(<WorkbenchHost initialCircuit={LED_WITHOUT_RESISTOR} task={{ areFixesEnabled: false }} />);
+  await pressControl('Run');
+  expect(screen.getByRole('button', { name: 'Got it' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Add a 220/ })).toBeNull();
+});
+
+it('prints what the sensor slider is set to', async () => {
+  renderWithProviders(<WorkbenchHost initialCircuit={createCircuit('nightLight')} />);
+  await pressControl('Run');
+  fireEvent(screen.getByLabelText('Light level, Pin A0'), 'valueChange', 100);
+  advanceClock(400);
+  expect(screen.getAllByText('1023')).not.toHaveLength(0);
+});
+
+it('sounds the buzzer during a replay until it is muted', async () => {
+  const setTones = jest.fn();
+  const ref = createRef<WorkbenchHandle>();
+  renderWithProviders(<WorkbenchHost ref={ref} initialCircuit={createCircuit('doorbell')} />, {
+    soundPlayer: { setTones },
+  });
+  act(() => ref.current.replay({ events: [{ atMs: 100, componentId: 'pushButton1', value: 1 }], durationMs: 1000 }));
+  advanceClock(300);
+  expect(setTones.mock.lastCall[0]).toEqual([expect.closeTo(659, -1)]);
+  await pressControl('Mute');
+  expect(setTones).toHaveBeenLastCalledWith([]);
+});
+
+it('returns from the code view on a hardware back press, and then lets the navigator go back', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = () => addListener.mock.calls.some(([, listener]) => listener());
+  renderWithProviders(<WorkbenchHost />);
+  await pressControl('Code');
+  await pressControl('C view', 'tab');
+  act(() => expect(pressBack()).toBe(true));
+  expect(screen.queryByRole('tab', { name: 'C view' })).toBeNull();
+  expect(pressBack()).toBe(false);
+});

@@ -1,0 +1,107 @@
+import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
+import { SimulationSidebar } from '@blinkbench/mobile/components/features/simulation';
+import { Screen, ScreenHeader } from '@blinkbench/mobile/components/layout';
+import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { SHADOWS } from '@blinkbench/mobile/src/theme';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ActionBar } from './ActionBar';
+import { CircuitPane, type TaskOptions } from './CircuitPane';
+import { ProgramPane, ProgramTabs } from './ProgramPane';
+import { useWorkbench, type WorkbenchHandle, type WorkbenchOptions } from './useWorkbench';
+import { useWorkbenchShortcuts } from './useWorkbenchShortcuts';
+import { WorkbenchTitle, type TitleProps } from './WorkbenchTitle';
+import { WorkbenchTools } from './WorkbenchTools';
+
+const SIDEBAR_MIN_WINDOW_WIDTH = 1160;
+
+interface WorkbenchProps extends WorkbenchOptions, TitleProps {
+  onBack: () => void;
+  onSave: () => void;
+  /** Replaces the back button and title. On a phone, undo and redo then float over the canvas. */
+  header?: ReactNode;
+  /** Shown between the top bar and the editors. */
+  banner?: ReactNode;
+  task?: TaskOptions;
+  ref?: Ref<WorkbenchHandle>;
+}
+
+/** A whole screen that edits and runs one circuit. Its host decides where the circuit is stored. */
+export function Workbench({
+  title,
+  subtitle,
+  onRename,
+  onBack,
+  onSave,
+  header,
+  banner,
+  task,
+  ref,
+  ...options
+}: WorkbenchProps): ReactElement {
+  const editorRef = useRef<CircuitEditorHandle>(null);
+  const workbench = useWorkbench(options, editorRef);
+  const { isWide, isCodeInFront } = workbench;
+  const hasSidebar = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH;
+
+  useWorkbenchShortcuts(workbench, onSave);
+  useImperativeHandle(ref, () => ({ replay: workbench.replay }));
+  // A toast's action cannot outlive the editor that it acts on.
+  useEffect(() => hideToast, []);
+
+  const tools = <WorkbenchTools workbench={workbench} onFitView={() => editorRef.current?.fitView()} />;
+  const actionBar = <ActionBar workbench={workbench} onSave={onSave} />;
+  const titleBar = header ?? (
+    <ScreenHeader onBack={onBack} trailing={!isWide && tools}>
+      <WorkbenchTitle workbench={workbench} title={title} subtitle={subtitle} onRename={onRename} />
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen>
+      {(header || !isCodeInFront) && (
+        <View className="flex-row">
+          <View className="flex-1">{titleBar}</View>
+          {isWide && (
+            <View className="flex-row items-center border-b border-line pr-3">
+              {tools}
+              {actionBar}
+            </View>
+          )}
+        </View>
+      )}
+      {isCodeInFront && (
+        <ScreenHeader onBack={() => workbench.setCodeVisible(false)} trailing={tools} className="gap-1.5">
+          <ProgramTabs workbench={workbench} />
+        </ScreenHeader>
+      )}
+      {banner}
+      <View className="flex-1 flex-row overflow-hidden">
+        {/* The circuit keeps its layout behind the program, and with it its zoom and position. */}
+        <View aria-hidden={isCodeInFront} className={isCodeInFront ? 'flex-1 web:invisible' : 'flex-1'}>
+          <CircuitPane workbench={workbench} hasSidebar={hasSidebar} editorRef={editorRef} {...task} />
+          {header !== undefined && !isWide && (
+            <View className="absolute right-3 top-3 flex-row rounded-full bg-card" style={SHADOWS.soft}>
+              {tools}
+            </View>
+          )}
+        </View>
+        {workbench.isCodeVisible && (
+          <View className={isWide ? 'w-[410px] border-l border-line bg-page' : 'absolute inset-0 bg-canvas'}>
+            {isWide && <ProgramTabs workbench={workbench} className="mx-4 mb-1 mt-4" />}
+            <ProgramPane workbench={workbench} onSelectBlock={() => editorRef.current?.clearSelection()} />
+          </View>
+        )}
+        {hasSidebar && (workbench.status !== 'stopped' || workbench.hasSerialOutput) && (
+          <SimulationSidebar
+            controller={workbench.controller}
+            schematic={workbench.circuit}
+            problems={workbench.problems}
+          />
+        )}
+      </View>
+      {!isWide && actionBar}
+    </Screen>
+  );
+}

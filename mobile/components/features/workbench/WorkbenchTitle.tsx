@@ -1,0 +1,56 @@
+import { ClockStatus, StatusLine } from '@blinkbench/mobile/components/features/simulation';
+import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { WorkbenchState } from './useWorkbench';
+
+export interface TitleProps {
+  title: string;
+  /** Shown while no run and no error takes its place. */
+  subtitle: string;
+  onRename?: () => void;
+}
+
+function Subtitle({ workbench, subtitle }: { workbench: WorkbenchState; subtitle: string }): ReactElement {
+  const { t } = useTranslation('workbench');
+  const { errorCount, diagnostics } = workbench.problems;
+  if (workbench.status !== 'stopped') return <ClockStatus controller={workbench.controller} />;
+  if (errorCount > 0) return <StatusLine tone="danger" label={t('cannotRun', { count: diagnostics.length })} />;
+  return (
+    <Text variant="caption" numberOfLines={1}>
+      {subtitle}
+    </Text>
+  );
+}
+
+export function WorkbenchTitle({
+  workbench,
+  title,
+  subtitle,
+  onRename,
+}: TitleProps & { workbench: WorkbenchState }): ReactElement {
+  const { t } = useTranslation('workbench');
+  const content = (
+    <>
+      <View className="flex-row items-center gap-1.5">
+        <Text variant="heading" role="heading" numberOfLines={1} className="shrink">
+          {title}
+        </Text>
+        {onRename && <Icon name="edit-2" size={12} color="muted" />}
+      </View>
+      <Subtitle workbench={workbench} subtitle={subtitle} />
+    </>
+  );
+  if (!onRename) return content;
+  return (
+    <SpringPressable
+      aria-label={t('actions.rename', { title })}
+      className="min-h-11 max-w-full justify-center self-start"
+      onPress={onRename}
+    >
+      {content}
+    </SpringPressable>
+  );
+}

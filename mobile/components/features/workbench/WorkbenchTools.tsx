@@ -1,0 +1,53 @@
+import { IconButton } from '@blinkbench/mobile/components/ui';
+import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { WorkbenchState } from './useWorkbench';
+
+/** Undo and redo while editing; mute and fit during a run. The wide layout has fit on its canvas, and room for the rest. */
+export function WorkbenchTools({
+  workbench,
+  onFitView,
+}: {
+  workbench: WorkbenchState;
+  onFitView: () => void;
+}): ReactElement {
+  const { t } = useTranslation('workbench');
+  const isMuted = useSettingsStore((settings) => settings.isMuted);
+  const { history, isWide } = workbench;
+  const isStopped = workbench.status === 'stopped';
+  return (
+    <>
+      {(isStopped || isWide) && (
+        <>
+          <IconButton
+            variant="ghost"
+            icon="corner-up-left"
+            label={t('common:actions.undo')}
+            disabled={!history.canUndo}
+            onPress={history.undo}
+          />
+          <IconButton
+            variant="ghost"
+            icon="corner-up-right"
+            label={t('common:actions.redo')}
+            disabled={!history.canRedo}
+            onPress={history.redo}
+          />
+        </>
+      )}
+      {(!isStopped || isWide) && (
+        <IconButton
+          variant="ghost"
+          icon={isMuted ? 'volume-x' : 'volume-2'}
+          label={t(isMuted ? 'actions.unmute' : 'actions.mute')}
+          onPress={() => updateSettings({ isMuted: !isMuted })}
+        />
+      )}
+      {!isStopped && !isWide && !workbench.isCodeInFront && (
+        <IconButton variant="ghost" icon="maximize" label={t('actions.fitView')} onPress={onFitView} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export type { WorkbenchHandle, WorkbenchView } from './useWorkbench';
+export { Workbench } from './Workbench';
+export { WorkbenchViewRouter } from './WorkbenchViewRouter';

@@ -1,0 +1,134 @@
+import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
+import {
+  useProblems,
+  useSimulationController,
+  type Problems,
+  type ReplayScript,
+  type RunnableCircuit,
+  type RunStatus,
+  type SimulationController,
+} from '@blinkbench/mobile/components/features/simulation';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useUndoHistory, type UndoControls } from '@blinkbench/mobile/src/hooks/useUndoHistory';
+import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { useCallback, useState, type RefObject } from 'react';
+import { useStore } from 'zustand';
+
+/** The editor that is in front on a phone. The wide layout shows both. */
+export type WorkbenchView = 'circuit' | 'code';
+export type ProgramTab = 'blocks' | 'generatedC';
+
+export interface WorkbenchHandle {
+  /** Runs the current circuit with scripted inputs. */
+  replay: (script: ReplayScript) => void;
+}
+
+export interface WorkbenchOptions {
+  /** Read once. Change the component's `key` to load another circuit. */
+  initialCircuit: RunnableCircuit;
+  /** Follows every edit, undo and redo. */
+  onChange: (circuit: RunnableCircuit) => void;
+  view: WorkbenchView;
+  onViewChange: (view: WorkbenchView) => void;
+  /** Follows a press of Run or Step that no problem blocked. */
+  onRun?: () => void;
+}
+
+export interface WorkbenchState extends WorkbenchHandle {
+  circuit: RunnableCircuit;
+  history: UndoControls<RunnableCircuit>;
+  editCircuit: (changes: Partial<RunnableCircuit>, mergeKey?: string) => void;
+  controller: SimulationController;
+  status: RunStatus;
+  hasSerialOutput: boolean;
+  problems: Problems;
+  isWide: boolean;
+  isCodeVisible: boolean;
+  /** True while the program covers the circuit. */
+  isCodeInFront: boolean;
+  setCodeVisible: (isVisible: boolean) => void;
+  programTab: ProgramTab;
+  setProgramTab: (tab: ProgramTab) => void;
+  /** The editor whose palette is open. */
+  openPalette: WorkbenchView | null;
+  setPaletteOpen: (editor: WorkbenchView, isOpen: boolean) => void;
+  run: () => void;
+  step: () => void;
+}
+
+/** The state that the workbench's bars and editors share. */
+export function useWorkbench(
+  { initialCircuit, onChange, view, onViewChange, onRun }: WorkbenchOptions,
+  editorRef: RefObject<CircuitEditorHandle | null>,
+): WorkbenchState {
+  const isWide = useIsWideLayout();
+  const controller = useSimulationController();
+  const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(true);
+  const [programTab, setProgramTab] = useState<ProgramTab>('blocks');
+  const [openPalette, setOpenPalette] = useState<WorkbenchView | null>(null);
+
+  const history = useUndoHistory(initialCircuit, (changedCircuit) => {
+    // The Undo of an earlier toast would now revert a different edit.
+    hideToast();
+    controller.reset();
+    onChange(changedCircuit);
+  });
+  const { value: circuit, edit } = history;
+  const editCircuit = useCallback(
+    (changes: Partial<RunnableCircuit>, mergeKey?: string) => edit((current) => ({ ...current, ...changes }), mergeKey),
+    [edit],
+  );
+
+  const setPaletteOpen = useCallback(
+    (editor: WorkbenchView, isOpen: boolean) => {
+      if (!isOpen) return setOpenPalette((current) => (current === editor ? null : current));
+      controller.stop();
+      if (editor === 'code') setProgramTab('blocks');
+      setOpenPalette(editor);
+    },
+    [controller],
+  );
+
+  function setCodeVisible(isVisible: boolean): void {
+    setOpenPalette(null);
+    editorRef.current?.clearSelection();
+    if (isWide) setIsCodeColumnOpen(isVisible);
+    else onViewChange(isVisible ? 'code' : 'circuit');
+  }
+
+  function revealCanvas(): void {
+    hideToast();
+    setOpenPalette(null);
+    if (view === 'code') onViewChange('circuit');
+  }
+
+  function advanceRun(action: 'run' | 'step'): void {
+    revealCanvas();
+    controller[action](circuit);
+    if (controller.store.getState().status !== 'stopped') onRun?.();
+  }
+
+  return {
+    circuit,
+    history,
+    editCircuit,
+    controller,
+    status: useStore(controller.store, (state) => state.status),
+    hasSerialOutput: useStore(controller.store, (state) => state.serialLines.length > 0),
+    problems: useProblems(controller),
+    isWide,
+    isCodeVisible: isWide ? isCodeColumnOpen : view === 'code',
+    isCodeInFront: !isWide && view === 'code',
+    setCodeVisible,
+    programTab,
+    setProgramTab,
+    openPalette,
+    setPaletteOpen,
+    run: () => advanceRun('run'),
+    step: () => advanceRun('step'),
+    replay: (script) => {
+      revealCanvas();
+      controller.replay(circuit, script);
+    },
+  };
+}
