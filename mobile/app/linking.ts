@@ -11,8 +11,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       SignIn: 'sign-in',
       SignUp: 'sign-up',
       Circuit: {
-        path: 'circuits/:circuitId',
-        parse: { number: Number },
+        path: 'circuits/:circuitId/:example?',
         initialRouteName: 'circuit',
         screens: { circuit: '', code: 'code' },
       },

@@ -36,6 +36,13 @@ export function DraftHero({ entry, onOpen, onOpenMenu }: EntryHandlers & { entry
           label={t('common:actions.continue')}
           onPress={() => onOpen(entry)}
         />
+        <IconButton
+          variant="overlay"
+          icon="more-vertical"
+          label={t('menu.open', { title })}
+          className="absolute right-0 top-0 border-0 bg-transparent"
+          onPress={() => onOpenMenu(entry)}
+        />
       </View>
       <SpringPressable
         aria-label={t('open.draft', { title })}
@@ -44,13 +51,6 @@ export function DraftHero({ entry, onOpen, onOpenMenu }: EntryHandlers & { entry
       >
         <CircuitThumbnail schematic={entry.content} />
       </SpringPressable>
-      <IconButton
-        variant="outline"
-        icon="more-vertical"
-        label={t('menu.open', { title })}
-        className="absolute right-3.5 top-3.5"
-        onPress={() => onOpenMenu(entry)}
-      />
     </View>
   );
 }

@@ -100,27 +100,27 @@ loop:
   wait(200)`,
   },
   doorbell: {
-    components: [BOARD, placePart('buzzer1', 'buzzer', 60, -130), placePart('pushButton1', 'pushButton', 220, -120)],
+    components: [BOARD, placePart('buzzer1', 'buzzer', 210, -110), placePart('pushButton1', 'pushButton', 110, -90)],
     wires: [
-      ['uno:8', 'buzzer1:positive'],
-      ['buzzer1:negative', 'uno:GND1'],
-      ['uno:2', 'pushButton1:2b'],
+      ['uno:4', 'buzzer1:positive'],
+      ['buzzer1:negative', 'uno:GND3'],
+      ['uno:12', 'pushButton1:2b'],
       ['pushButton1:1b', 'uno:GND1'],
     ],
     getNotation: () => `
 loop:
-  waitUntil(digitalReadPullup(2) == LOW)
-  tone(8, 659)
+  waitUntil(digitalReadPullup(12) == LOW)
+  tone(4, 659)
   wait(400)
-  tone(8, 523)
+  tone(4, 523)
   wait(600)
-  noTone(8)`,
+  noTone(4)`,
   },
   servoKnob: {
-    components: [BOARD, placePart('servo1', 'servo', 0, -180), placePart('potentiometer1', 'potentiometer', 320, 90)],
+    components: [BOARD, placePart('servo1', 'servo', 0, -180), placePart('potentiometer1', 'potentiometer', 240, -160)],
     wires: [
       ['uno:9', 'servo1:signal'],
-      ['uno:5V', 'servo1:vcc'],
+      ['potentiometer1:2', 'servo1:vcc'],
       ['uno:GND1', 'servo1:gnd'],
       ['uno:GND3', 'potentiometer1:1'],
       ['uno:A0', 'potentiometer1:wiper'],

@@ -1,5 +1,7 @@
 export { ClockStatus, StatusLine } from './StatusLine';
 export { ProblemPanel } from './ProblemPanel';
+export { hasSensorControls, SensorControls } from './SensorControls';
+export { SerialMonitor } from './SerialMonitor';
 export { SimulationPane, SerialOutputPanel } from './SimulationPane';
 export { SimulationSidebar } from './SimulationSidebar';
 export type { ReplayScript, RunnableCircuit, RunStatus, SimulationController } from './simulation-controller';

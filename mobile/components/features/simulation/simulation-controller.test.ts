@@ -134,7 +134,7 @@ it('keeps a bounded amount of output in a long run', () => {
 
 it.each([
   ['loop-timeout', 'blink', 'loop:\n  digitalWrite(13, HIGH)'],
-  ['floating-input', 'doorbell', 'loop:\n  print(digitalRead(2))\n  wait(100)'],
+  ['floating-input', 'doorbell', 'loop:\n  print(digitalRead(12))\n  wait(100)'],
   ['pin-not-connected', 'blink', 'loop:\n  digitalWrite(12, HIGH)\n  wait(100)'],
 ] as const)('removes %s with one fix', (code, exampleId, notation) => {
   const { circuit, controller, getState } = setUpRun(exampleId, notation);

@@ -22,8 +22,8 @@ export interface TaskOptions {
   areFixesEnabled?: boolean;
   /** Marks the canvas while no problem does. Keep its identity stable. */
   hint?: CanvasHighlight;
-  /** Renders a panel above the bar. During a run it shares that space with the simulation pane, so keep it short. */
-  renderGoalPanel?: (status: RunStatus) => ReactNode;
+  /** Renders a panel above the bar. `isCompact` is true where it shares that space with a pane or the program. */
+  renderGoalPanel?: (status: RunStatus, isCompact: boolean) => ReactNode;
 }
 
 interface CircuitPaneProps extends TaskOptions {
@@ -73,8 +73,9 @@ export function CircuitPane({
         />
       );
     }
-    const goalPanel = renderGoalPanel?.(status);
-    if (hasSidebar || !(isActive || workbench.hasSerialOutput)) return goalPanel;
+    const hasPane = !hasSidebar && (isActive || workbench.hasSerialOutput);
+    const goalPanel = workbench.isCodeInFront ? undefined : renderGoalPanel?.(status, hasPane);
+    if (!hasPane) return goalPanel;
     const programView = !workbench.isCodeVisible && <RunningProgram workbench={workbench} size="compact" />;
     return (
       <>

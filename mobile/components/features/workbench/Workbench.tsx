@@ -91,6 +91,7 @@ export function Workbench({
           <View className={isWide ? 'w-[410px] border-l border-line bg-page' : 'absolute inset-0 bg-canvas'}>
             {isWide && <ProgramTabs workbench={workbench} className="mx-4 mb-1 mt-4" />}
             <ProgramPane workbench={workbench} onSelectBlock={() => editorRef.current?.clearSelection()} />
+            {isCodeInFront && !workbench.openPalette && task?.renderGoalPanel?.(workbench.status, true)}
           </View>
         )}
         {hasSidebar && (workbench.status !== 'stopped' || workbench.hasSerialOutput) && (
