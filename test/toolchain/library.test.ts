@@ -61,4 +61,22 @@ describe('the C library', () => {
         combineSource`Serial.println(${fc.constantFrom('itoa', 'utoa', 'ltoa', 'ultoa')}(${integer}, line, ${fc.constantFrom(2, 10, 16, 36)}));`,
       ),
     ));
+
+  it("agrees with avr-libc's mathematics to the last bit", () => {
+    const argument = fc.oneof(
+      fc.nat(10),
+      fc.integer({ min: -2000, max: 4000 }).map((value) => value / 200),
+    );
+    const unary = fc.constantFrom(...'sin cos tan atan exp log log10 sqrt floor ceil trunc lround'.split(' '));
+    const binary = fc.constantFrom('pow', 'pow', 'atan2', 'fmod', 'fmin');
+    return expectSameAsAvrGcc(
+      `${VARIABLES}volatile float x, y;\nvoid printFloat(float z) { Serial.println(isnan(z) ? "nan" : dtostre(z, line, 7, 0)); }`,
+      sampleStatements(
+        300,
+        combineSource`x = ${argument}; printFloat(${unary}(x));`,
+        combineSource`x = ${argument}; y = ${argument}; printFloat(${binary}(x, y));`,
+        combineSource`x = ${argument}; printFloat(pow(${fc.oneof(fc.constant('x'), fc.nat(10))}, ${fc.integer({ min: -2, max: 4 })}));`,
+      ),
+    );
+  });
 });

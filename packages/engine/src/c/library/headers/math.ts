@@ -1,4 +1,5 @@
 import type { Library, NativeCall, NativeFunction, ProfileName } from '../../native-library';
+import { AVR_APPROXIMATIONS } from '../avr-math';
 import { DATA_MODELS } from '../data-model';
 import { declareFunctions, declareUnsupportedFunctions } from '../declarations';
 import { decomposeDouble, hasSignBit, roundHalfToEven } from '../formatting/float-format';
@@ -81,6 +82,8 @@ const PROFILE_FUNCTIONS: Record<ProfileName, Record<string, MathFunction>> = {
   },
 };
 
+const INLINED_EXPONENTS = [-1, 1, 2];
+
 const CONSTANTS = {
   M_E: Math.E,
   M_LOG2E: Math.LOG2E,
@@ -97,6 +100,12 @@ const CONSTANTS = {
   M_SQRT1_2: Math.SQRT1_2,
 };
 
+/** avr-gcc computes a call with constant arguments itself, exactly, and turns `pow(x, 2)` into `x * x`. */
+function isOptimizedAway(call: NativeCall, name: string): boolean {
+  if (!call.isConstantArgument(call.argumentCount - 1)) return false;
+  return call.isConstantArgument(0) || (name === 'pow' && INLINED_EXPONENTS.includes(call.getNumber(1)));
+}
+
 /** Declares the functions on `type`, whose names end in `suffix`: `sin` on double and `sinf` on float. */
 function declareTypedFunctions(
   profile: ProfileName,
@@ -107,12 +116,16 @@ function declareTypedFunctions(
   const functions = Object.entries({ ...COMMON_FUNCTIONS, ...PROFILE_FUNCTIONS[profile] }).map(
     ([name, [compute, avrCostUs]]): NativeFunction<unknown> => {
       const arity = compute.length;
+      const approximate = profile === 'sketch' ? AVR_APPROXIMATIONS[name] : undefined;
       const parameters = ['x', 'y', 'z'].slice(0, arity).map((parameter) => `${type} ${parameter}`);
       return {
         signature: `${type} ${name}${suffix}(${parameters.join(', ')})`,
         costUs: profile === 'sketch' ? avrCostUs : 0,
         isIdempotent: true,
-        run: (call) => compute(call.getNumber(0), arity > 1 ? call.getNumber(1) : 0, arity > 2 ? call.getNumber(2) : 0),
+        run(call) {
+          const evaluate = approximate && !isOptimizedAway(call, name) ? approximate : compute;
+          return evaluate(call.getNumber(0), arity > 1 ? call.getNumber(1) : 0, arity > 2 ? call.getNumber(2) : 0);
+        },
       };
     },
   );
