@@ -1,4 +1,5 @@
 import type { Library, ProfileName, StandardStreams } from '../native-library';
+import { createBuiltinLibrary } from './headers/builtins';
 import { CTYPE_LIBRARY } from './headers/ctype';
 import { ERRNO_LIBRARY } from './headers/errno';
 import { createLanguageSupportLibraries } from './headers/language-support';
@@ -18,6 +19,7 @@ function createCommonLibraries(profile: ProfileName): Library<unknown>[] {
   return [
     ...createLanguageSupportLibraries(profile),
     ...createNumericLimitLibraries(profile),
+    createBuiltinLibrary(profile),
     createMathLibrary(profile),
     CTYPE_LIBRARY,
     ERRNO_LIBRARY,
@@ -31,6 +33,8 @@ export const HOSTED_LIBRARIES: Library<StandardStreams>[] = [
   ...HOSTED_STDLIB_LIBRARIES,
   ...HOSTED_TIME_LIBRARIES,
   HOSTED_STDIO_LIBRARY,
+  { headers: ['malloc.h'], includes: ['stdlib.h'] },
+  { headers: ['memory.h'], includes: ['string.h'] },
 ];
 
 /** The C library of a sketch, which behaves as avr-libc does. */

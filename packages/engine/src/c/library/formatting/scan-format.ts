@@ -12,7 +12,11 @@ const FLOAT_PREFIX_PATTERN = /^[+-]?(?:\.|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d*)?|i(?:
 const MAX_FLOAT_LENGTH = 1024;
 const INTEGER_BASES: Readonly<Record<string, number>> = { d: 10, u: 10, i: 0, o: 8, x: 16, X: 16 };
 
-export function isSpaceByte(byte: number): boolean {
+export function listBytes(byteString: string): number[] {
+  return Array.from(byteString, (character) => character.charCodeAt(0));
+}
+
+function isSpaceByte(byte: number): boolean {
   return byte === 0x20 || (byte >= 0x09 && byte <= 0x0d);
 }
 
@@ -121,11 +125,7 @@ class FormatScanner {
       const text = this.readText(directive, conversion, width);
       if (text === '') return false;
       if (suppression) return true;
-      if (conversion === 'c')
-        memory.writeBytes(
-          this.takeTarget(directive),
-          Array.from(text, (character) => character.charCodeAt(0)),
-        );
+      if (conversion === 'c') memory.writeBytes(this.takeTarget(directive), listBytes(text));
       else memory.writeString(this.takeTarget(directive), text);
     }
     if (!suppression) this.assignedCount++;

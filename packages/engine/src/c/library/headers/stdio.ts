@@ -3,12 +3,13 @@ import type { Library, NativeCall, StandardStreams } from '../../native-library'
 import { declareFunctions, declareUnsupportedFunctions } from '../declarations';
 import { createCallArguments, createListArguments } from '../formatting/format-arguments';
 import { formatText } from '../formatting/print-format';
-import { createStringInput, END_OF_FILE, scanInput, type ByteInput } from '../formatting/scan-format';
+import { createStringInput, END_OF_FILE, listBytes, scanInput, type ByteInput } from '../formatting/scan-format';
 
 /** The values of the `FILE` pointers, which no function dereferences. */
 const STANDARD_INPUT = 1;
 const STANDARD_OUTPUT = 2;
 const STANDARD_ERROR = 3;
+const LINE_FEED = 0x0a;
 const END_OF_INPUT_KEY = 'stdin.isAtEnd';
 const AVR_FORMAT_COST_US = 30;
 
@@ -54,19 +55,21 @@ function openInput(call: NativeCall, streams: StandardStreams, stream = STANDARD
   };
 }
 
-/** Returns up to `maxLength` bytes, through the next line feed. */
-function readLine(input: ByteInput, maxLength = Infinity): string {
-  let line = '';
-  for (let byte = 0; line.length < maxLength && byte !== 0x0a; line += String.fromCharCode(byte)) {
-    byte = input.readByte();
+/** Returns up to `maxLength` bytes, through the next `terminator`. */
+function readText(input: ByteInput, maxLength = Infinity, terminator = LINE_FEED): string {
+  let text = '';
+  while (text.length < maxLength) {
+    const byte = input.readByte();
     if (byte === END_OF_FILE) break;
+    text += String.fromCharCode(byte);
+    if (byte === terminator) break;
   }
-  return line;
+  return text;
 }
 
 function readAllocatedLine(call: NativeCall, streams: StandardStreams): number {
   const { memory } = call;
-  const line = readLine(openInput(call, streams, call.getNumber(2)));
+  const line = readText(openInput(call, streams, call.getNumber(2)));
   if (line === '') return END_OF_FILE;
   let address = memory.readInteger(call.getNumber(0), memory.pointerSize, false);
   if (address === 0 || memory.readInteger(call.getNumber(1), memory.pointerSize, false) <= line.length) {
@@ -126,16 +129,25 @@ const STREAM_FUNCTIONS = declareFunctions<StandardStreams>({
     return call.getNumber(0) & 0xff;
   },
   'char *fgets(char *buffer, int size, FILE *stream)': (call, streams) => {
-    const line = readLine(openInput(call, streams, call.getNumber(2)), call.getNumber(1) - 1);
+    const line = readText(openInput(call, streams, call.getNumber(2)), call.getNumber(1) - 1);
     if (line === '' && call.getNumber(1) !== 1) return 0;
     storeText(call, line);
     return call.getNumber(0);
   },
   'char *gets(char *buffer)': (call, streams) => {
-    const line = readLine(openInput(call, streams));
+    const line = readText(openInput(call, streams));
     if (line === '') return 0;
     storeText(call, line.replace('\n', ''));
     return call.getNumber(0);
+  },
+  'size_t fread(void *buffer, size_t size, size_t count, FILE *stream)': (call, streams) => {
+    const text = readText(
+      openInput(call, streams, call.getNumber(3)),
+      call.getNumber(1) * call.getNumber(2),
+      END_OF_FILE,
+    );
+    call.memory.writeBytes(call.getNumber(0), listBytes(text));
+    return text.length && Math.floor(text.length / call.getNumber(1));
   },
   'ssize_t getline(char **buffer, size_t *capacity, FILE *stream)': readAllocatedLine,
   'int feof(FILE *stream)': (call) => call.getNumber(0) === STANDARD_INPUT && call.getStatic(END_OF_INPUT_KEY) === 1,
@@ -159,7 +171,7 @@ export const HOSTED_STDIO_LIBRARY: Library<StandardStreams> = {
     stdin: `((FILE *)${STANDARD_INPUT})`,
     stdout: `((FILE *)${STANDARD_OUTPUT})`,
     stderr: `((FILE *)${STANDARD_ERROR})`,
-    ...declareUnsupportedFunctions('fopen freopen fclose fread fseek ftell rewind tmpfile popen'),
+    ...declareUnsupportedFunctions('fopen freopen fclose fseek ftell rewind tmpfile popen'),
   },
   typedefs: { ssize_t: 'long' },
   functions: [...declareFunctions(STRING_HANDLERS), ...STREAM_FUNCTIONS],

@@ -121,7 +121,8 @@ export abstract class DeclarationParser extends ExpressionParser {
         }
       }
     } while (this.acceptToken(','));
-    this.expectSemicolon();
+    // In C, gcc lets the last field of a record go without its semicolon.
+    if (this.isCpp || context !== 'member' || this.token.text !== '}') this.expectSemicolon();
   }
 
   /** A record with neither a tag nor a declarator puts its fields into the record around it. */
