@@ -34,6 +34,9 @@ import { useSelectionHighlight } from './useSelectionHighlight';
 const styles = StyleSheet.create({
   panelDock: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%', pointerEvents: 'box-none' },
   editPanelDock: { maxHeight: '66%' },
+  hostPanel: { flexShrink: 1, pointerEvents: 'box-none' },
+  // It stays mounted, so that it keeps its state.
+  hiddenHostPanel: { display: 'none' },
   editPanel: { flexShrink: 1, width: '100%', maxWidth: 640, alignSelf: 'center' },
 });
 
@@ -137,7 +140,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
         style={[styles.panelDock, hasEditPanel && styles.editPanelDock]}
         onLayout={({ nativeEvent }) => setBottomInset(nativeEvent.layout.height)}
       >
-        {hasEditPanel ? (
+        {hasEditPanel && (
           <FadeIn offsetY={24} style={styles.editPanel}>
             {selection ? (
               <SelectionPanel editor={editor} selection={selection} />
@@ -145,9 +148,8 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
               <Palette allowedParts={allowedParts} placer={placer} onClose={closePalette} />
             )}
           </FadeIn>
-        ) : (
-          panel
         )}
+        <View style={hasEditPanel ? styles.hiddenHostPanel : styles.hostPanel}>{panel}</View>
       </View>
       <DraggedPartIcon previewStore={previewStore} />
     </View>

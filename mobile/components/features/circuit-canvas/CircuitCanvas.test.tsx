@@ -1,0 +1,103 @@
+import { PART_TYPES, type Schematic } from '@blinkbench/engine/circuit';
+import type { PartState } from '@blinkbench/engine/simulation';
+import { measureCanvas } from '@blinkbench/mobile/testing/measure-canvas';
+import { renderWithProviders } from '@blinkbench/mobile/testing/render';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { LinearGradient, Rect } from 'react-native-svg';
+import { createStore } from 'zustand/vanilla';
+
+import { CircuitCanvas } from './CircuitCanvas';
+import { CircuitThumbnail } from './CircuitThumbnail';
+import { BAND_MATERIALS } from './drawings/materials';
+import { PART_DRAWINGS } from './drawings/part-drawings';
+import { MeasuredView } from './MeasuredView';
+import { PartIcon } from './PartIcon';
+
+const EVERY_PART: Schematic = {
+  components: PART_TYPES.map((type, index) => ({ id: type, type, x: 0, y: 250 * index, props: {} })),
+  wires: [{ id: 'w1', fromPin: 'uno:13', toPin: 'led:anode' }],
+};
+
+function renderLiveCanvas() {
+  const store = createStore<Record<string, PartState>>(() => ({
+    uno: { type: 'uno', builtInLedBrightness: 1 },
+    led: { type: 'led', brightness: 0, currentMa: 0 },
+    pushButton: { type: 'pushButton', isPressed: false },
+    potentiometer: { type: 'potentiometer', value: 0.5 },
+    buzzer: { type: 'buzzer', frequencyHz: 440 },
+    servo: { type: 'servo', angleDegrees: 45, isPowered: true },
+    lightSensor: { type: 'lightSensor', value: 0.18, isPowered: true, outputVoltage: 0.9 },
+    temperatureSensor: { type: 'temperatureSensor', value: 20, isPowered: false },
+  }));
+  const live = { subscribe: store.subscribe, getPartState: (id: string) => store.getState()[id], setInput: jest.fn() };
+  renderWithProviders(<CircuitCanvas schematic={EVERY_PART} live={live} />);
+  measureCanvas();
+  return { store, live };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('names each part with its live state', () => {
+  renderLiveCanvas();
+  expect(screen.getAllByRole('img').map((element) => element.props['aria-label'])).toEqual([
+    'Uno board, pin 13 light on',
+    'Breadboard',
+    'Red LED, off',
+    '220 Ω resistor',
+    'Buzzer, 440 Hz',
+    'Servo, 45°',
+    'Distance sensor',
+    'Light sensor, 0.90 V',
+    'Temperature sensor, no power',
+    'Bluetooth module',
+  ]);
+});
+
+it('renders only the light of the part whose state changed', () => {
+  const drawings = [
+    jest.spyOn(PART_DRAWINGS.led, 'Overlay'),
+    jest.spyOn(PART_DRAWINGS.led, 'Body'),
+    jest.spyOn(PART_DRAWINGS.uno, 'Overlay'),
+  ];
+  const { store } = renderLiveCanvas();
+  for (const drawing of drawings) drawing.mockClear();
+  act(() => store.setState({ led: { type: 'led', brightness: 0.68, currentMa: 13.6 } }));
+  expect(screen.getByLabelText('Red LED, on')).toBeOnTheScreen();
+  expect(drawings.map((drawing) => drawing.mock.calls.length)).toEqual([1, 0, 0]);
+});
+
+it('lets a screen reader turn a potentiometer and press a button', async () => {
+  const { live } = renderLiveCanvas();
+  const performAction = (label: string, actionName: string) =>
+    fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
+  performAction('Potentiometer, 50%', 'increment');
+  performAction('Push button, released', 'activate');
+  await waitFor(() =>
+    expect(live.setInput.mock.calls).toEqual([
+      ['potentiometer', 0.55],
+      ['pushButton', 1],
+      ['pushButton', 0],
+    ]),
+  );
+});
+
+it('gives each gradient on the screen its own id', () => {
+  renderWithProviders(
+    <>
+      <CircuitThumbnail schematic={EVERY_PART} />
+      <PartIcon type="uno" width={60} height={40} />
+    </>,
+  );
+  fireEvent(screen.UNSAFE_getByType(MeasuredView).children[0], 'layout', {
+    nativeEvent: { layout: { width: 160, height: 110 } },
+  });
+  const ids = screen.UNSAFE_getAllByType(LinearGradient).map((gradient) => gradient.props.id);
+  expect(ids.length).toBeGreaterThan(PART_TYPES.length);
+  expect(new Set(ids).size).toBe(ids.length);
+});
+
+it('draws 4.7 kΩ as yellow, violet, red and gold', () => {
+  renderWithProviders(<PartIcon type="resistor" props={{ resistanceOhms: 4700 }} width={60} height={40} />);
+  const { yellow, violet, red, gold } = BAND_MATERIALS;
+  expect(screen.UNSAFE_getAllByType(Rect).map((band) => band.props.fill)).toEqual([yellow, violet, red, gold]);
+});

@@ -1,0 +1,57 @@
+import { getComponentBounds, type Rect } from '@blinkbench/engine/circuit';
+import { containsRect, convertToScreenRect, createLayout, type Viewport } from '@blinkbench/engine/layout';
+import { expect, it } from 'vitest';
+
+import { fitCircuit, frameCircuit, getVisibleArea, revealFocus, type Framing } from './framing';
+
+const LED = { id: 'led', type: 'led', x: 70, y: -170, props: {} } as const;
+const BOARD = { id: 'uno', type: 'uno', x: 0, y: 0, props: {} } as const;
+const BREADBOARD = { id: 'b', type: 'breadboard', x: -10, y: -240, props: {} } as const;
+const layout = createLayout({ components: [BOARD, BREADBOARD, LED], wires: [] });
+const EDITING: Framing = {
+  layout,
+  size: { width: 390, height: 720 },
+  bottomInset: 0,
+  isLive: false,
+  isEditable: true,
+  isFigure: false,
+};
+
+function isVisible(rect: Rect, viewport: Viewport, framing: Framing) {
+  return containsRect(getVisibleArea(framing), convertToScreenRect(viewport, rect));
+}
+
+it('opens with header pins 10 to 13 px apart, and stays still when the wiring panel opens', () => {
+  const viewport = frameCircuit(EDITING);
+  expect(viewport.scale * 10).toBeGreaterThanOrEqual(10);
+  expect(viewport.scale * 10).toBeLessThanOrEqual(13);
+  const wiring: Framing = { ...EDITING, bottomInset: 176, highlight: { tone: 'selection', pinIds: ['uno:A0'] } };
+  expect(revealFocus(viewport, EDITING, wiring, false)).toBe(viewport);
+});
+
+it('moves for the inspector only if it would cover the selected part', () => {
+  const viewport = fitCircuit(EDITING);
+  const selectPart = (id: string): Framing => ({
+    ...EDITING,
+    bottomInset: 300,
+    highlight: { tone: 'selection', componentIds: [id] },
+  });
+  expect(revealFocus(viewport, EDITING, selectPart('led'), false)).toBe(viewport);
+  const moved = revealFocus(viewport, EDITING, selectPart('uno'), false);
+  expect(isVisible(getComponentBounds(BOARD), moved, selectPart('uno'))).toBe(true);
+  expect(moved.scale).toBe(viewport.scale);
+});
+
+it("keeps the user's zoom when a wire starts", () => {
+  const zoomed = { x: -200, y: 300, scale: 3 };
+  const wiring: Framing = { ...EDITING, bottomInset: 150, highlight: { tone: 'selection', pinIds: ['uno:13'] } };
+  expect(revealFocus(zoomed, EDITING, wiring, true)).toBe(zoomed);
+});
+
+it('frames the live parts on a small phone, but the whole circuit in a figure', () => {
+  const running = { ...EDITING, size: { width: 360, height: 520 }, bottomInset: 230, isLive: true, isEditable: false };
+  const viewport = frameCircuit(running);
+  expect(viewport.scale).toBeGreaterThan(0.95);
+  expect(isVisible(getComponentBounds(LED), viewport, running)).toBe(true);
+  expect(isVisible(layout.bounds!, frameCircuit({ ...running, isFigure: true }), running)).toBe(true);
+});

@@ -1,0 +1,126 @@
+import type { PartType, Schematic } from '@blinkbench/engine/circuit';
+import { measureCanvas } from '@blinkbench/mobile/testing/measure-canvas';
+import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { CircuitEditor, type CircuitEditorProps } from './CircuitEditor';
+
+function createSchematic(types: PartType[], wiring: string[] = []): Schematic {
+  return {
+    components: types.map((type, index) => ({ id: `p${index}`, type, x: 100, y: -100 * index, props: {} })),
+    wires: wiring.map((pair, index) => ({ id: `w${index}`, fromPin: pair.split('-')[0], toPin: pair.split('-')[1] })),
+  };
+}
+
+const BLINK = createSchematic(['uno', 'resistor', 'led'], ['p0:13-p1:1', 'p1:2-p2:anode', 'p2:cathode-p0:GND1']);
+
+/** Renders the editor in a host with an undo history, and returns a spy on its edits. */
+function renderEditor(initial: Schematic, props: Partial<CircuitEditorProps> = {}) {
+  const onChange = jest.fn<void, [Schematic]>();
+  function Host() {
+    const [history, setHistory] = useState([initial]);
+    const [isPaletteOpen, setIsPaletteOpen] = useState(props.isPaletteOpen ?? false);
+    return (
+      <CircuitEditor
+        {...props}
+        schematic={history[0]}
+        onChange={(schematic) => {
+          onChange(schematic);
+          setHistory([schematic, ...history]);
+        }}
+        onUndo={() => setHistory(history.slice(1))}
+        isPaletteOpen={isPaletteOpen}
+        onPaletteOpenChange={setIsPaletteOpen}
+      />
+    );
+  }
+  renderWithProviders(<Host />);
+  measureCanvas();
+  return onChange;
+}
+
+function activatePart(name: string) {
+  fireEvent(within(screen.getByLabelText('Circuit')).getByLabelText(name), 'accessibilityTap');
+}
+
+it('starts an empty canvas with a board', async () => {
+  const onChange = renderEditor(createSchematic([]));
+  await pressControl('Start with a board');
+  expect(onChange.mock.lastCall?.[0].components).toMatchObject([{ id: 'uno', type: 'uno' }]);
+});
+
+it('offers only the allowed parts', async () => {
+  renderEditor(createSchematic([]), { allowedParts: ['resistor', 'led'] });
+  expect(screen.queryByText('Start with a board')).toBeNull();
+  await pressControl('Browse the kit');
+  const tiles = within(screen.getByLabelText('Add a part')).getAllByText(/./);
+  expect(tiles.map((tile) => tile.props.children)).toEqual(['LED', 'Resistor']);
+});
+
+it('refuses a 61st part with the reason', async () => {
+  const onChange = renderEditor(createSchematic(Array(60).fill('resistor')), {
+    isPaletteOpen: true,
+    allowedParts: ['led'],
+  });
+  await pressControl('LED');
+  expect(screen.getByText(/can hold 60 parts/)).toBeOnTheScreen();
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+it('wires from chips alone, corrects either end, and refuses a duplicate', async () => {
+  const onChange = renderEditor(createSchematic(['led', 'buzzer']));
+  const wireLegs = async () => {
+    activatePart('Red LED');
+    await pressControl(/^Long leg/);
+    fireEvent.press(within(screen.getByLabelText('Or pick a part')).getByText('Buzzer'));
+    await pressControl(/^\+ leg/);
+  };
+  await wireLegs();
+  expect(onChange.mock.lastCall?.[0].wires).toMatchObject([{ fromPin: 'p0:anode', toPin: 'p1:positive' }]);
+  await pressControl('− leg');
+  await pressControl('LED long leg (+)', 'tab');
+  await pressControl('Short leg (−)');
+  expect(onChange.mock.lastCall?.[0].wires).toMatchObject([{ fromPin: 'p0:cathode', toPin: 'p1:negative' }]);
+
+  await wireLegs();
+  await wireLegs();
+  expect(screen.getByText(/already have a wire/)).toBeOnTheScreen();
+  expect(onChange.mock.lastCall?.[0].wires).toHaveLength(2);
+});
+
+it("shows the LED's current, and takes a typed resistance", async () => {
+  const onChange = renderEditor(BLINK);
+  activatePart('220 Ω resistor');
+  expect(screen.getByText('The LED gets 13.6 mA. Up to 20 mA is safe.')).toBeOnTheScreen();
+  await pressControl('Other');
+  fireEvent.changeText(screen.getByLabelText('Resistance'), '20M');
+  await pressControl('Done');
+  expect(screen.getByText('The largest resistance is 10 MΩ.')).toBeOnTheScreen();
+  expect(onChange).not.toHaveBeenCalled();
+  fireEvent.changeText(screen.getByLabelText('Resistance'), '0,1k');
+  await pressControl('Done');
+  expect(await screen.findByText(/gets 30.0 mA, more than the safe 20 mA/)).toBeOnTheScreen();
+});
+
+it('undoes a deletion from its toast, and withdraws the toast after another edit', async () => {
+  const onChange = renderEditor(BLINK);
+  activatePart('Red LED');
+  await pressControl('Delete');
+  expect(onChange.mock.lastCall?.[0].wires).toHaveLength(1);
+  await pressControl('Undo');
+  activatePart('Red LED');
+  await pressControl('Delete');
+  expect(screen.getByText('Red LED deleted')).toBeOnTheScreen();
+  activatePart('220 Ω resistor');
+  await pressControl('Rotate');
+  expect(screen.queryByText('Red LED deleted')).toBeNull();
+});
+
+it('probes instead of editing while read-only', () => {
+  const onProbe = jest.fn();
+  renderEditor(BLINK, { isReadOnly: true, isPaletteOpen: true, onProbe });
+  activatePart('Red LED');
+  expect(onProbe).toHaveBeenCalledWith({ kind: 'component', componentId: 'p2' });
+  expect(screen.queryAllByRole('heading')).toEqual([]);
+});
