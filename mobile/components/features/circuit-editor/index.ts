@@ -1,1 +1,2 @@
 export { CircuitEditor, type CircuitEditorHandle } from './CircuitEditor';
+export { capitalizeText, usePinText } from './usePinText';
