@@ -19,11 +19,15 @@ export function roundHalfToEven(value: number): number {
   return rounded - value === 0.5 && rounded % 2 !== 0 ? rounded - 1 : rounded;
 }
 
+function computePowerOfTen(exponent: number): bigint {
+  return BigInt(`1${'0'.repeat(exponent)}`);
+}
+
 /** Returns the digits of `magnitude * 10 ** shift`, rounded half to even as glibc does, where `toFixed` rounds up. */
 function computeScaledDigits(magnitude: number, shift: number): string {
   const { mantissa, exponent } = decomposeDouble(magnitude);
-  const numerator = (BigInt(mantissa) * 10n ** BigInt(Math.max(shift, 0))) << BigInt(Math.max(exponent, 0));
-  const denominator = (10n ** BigInt(Math.max(-shift, 0))) << BigInt(Math.max(-exponent, 0));
+  const numerator = (BigInt(mantissa) * computePowerOfTen(Math.max(shift, 0))) << BigInt(Math.max(exponent, 0));
+  const denominator = computePowerOfTen(Math.max(-shift, 0)) << BigInt(Math.max(-exponent, 0));
   const quotient = numerator / denominator;
   const excess = 2n * (numerator - quotient * denominator) - denominator;
   return String(excess > 0n || (excess === 0n && quotient % 2n === 1n) ? quotient + 1n : quotient);

@@ -3,7 +3,7 @@ import type { ProfileName } from '../../native-library';
 const INTEGER_PREFIX_PATTERN = /^[ \t-\r]*([+-]?)(0x(?=[\da-f]))?/i;
 const DECIMAL_FLOAT_PATTERN = /^[ \t-\r]*([+-]?)(?:(?=\.?\d)(\d*)(?:\.(\d*))?(?:e([+-]?\d+))?|(inf(?:inity)?)|nan)/i;
 const HEXADECIMAL_FLOAT_PATTERN = /^[ \t-\r]*([+-]?)0x(?=\.?[\da-f])([\da-f]*)(?:\.([\da-f]*))?(?:p([+-]?\d+))?/i;
-const SATURATED_MAGNITUDE = 2n ** 128n;
+const SATURATED_MAGNITUDE = 1n << 128n;
 /** avr-libc stops collecting digits at this value, before one more could overflow 32 bits. */
 const AVR_MANTISSA_LIMIT = 429496728;
 

@@ -39,7 +39,7 @@ function createLimits(
   prefix: string,
   unsignedName = `U${prefix}_MAX`,
 ): Record<string, string> {
-  const max = 2n ** BigInt(8 * type.size - 1) - 1n;
+  const max = BigInt.asUintN(8 * type.size - 1, -1n);
   return {
     [`${prefix}_MIN`]: `(-${max}${type.literalSuffix} - 1)`,
     [`${prefix}_MAX`]: `${max}${type.literalSuffix}`,

@@ -22,7 +22,7 @@ function convertToFloat(call: NativeCall): number {
 
 /** Returns a handler of the `strtol` family, which saturates at the limits of a `bitCount`-bit type. */
 function createIntegerConverter(bitCount: number, isSigned: boolean): NativeHandler<unknown> {
-  const max = 2n ** BigInt(isSigned ? bitCount - 1 : bitCount) - 1n;
+  const max = BigInt.asUintN(isSigned ? bitCount - 1 : bitCount, -1n);
   const min = isSigned ? -max - 1n : -max;
   return (call) => {
     const { value, length } = parseIntegerPrefix(call.getString(0), call.argumentCount > 1 ? call.getNumber(2) : 10);

@@ -87,6 +87,8 @@ export interface FunctionTypeNode extends TypeNodeBase {
   returnType: TypeNode;
   parameters: Parameter[];
   isVariadic: boolean;
+  /** True for `()` in C, which in a declaration without a body leaves the parameters open. */
+  hasUnspecifiedParameters: boolean;
 }
 
 /** A whole type: the parser has already applied the declarator to the specifiers. */

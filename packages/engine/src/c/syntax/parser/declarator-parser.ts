@@ -78,9 +78,10 @@ export abstract class DeclaratorParser extends SpecifierParser {
     if (this.token.text !== '[' || this.peekToken(1).text === '[') return type;
     const { line, column } = this.readToken();
     this.enterNesting();
-    // C lets a parameter qualify the pointer that it decays to, as in `int values[static 3]` and `int values[*]`.
+    // C lets a parameter qualify the pointer that it decays to, as in `int values[static 3]`.
     while (!this.isCpp && MODIFIER_KEYWORDS.has(this.token.text) && this.token.kind === 'keyword') this.readToken();
-    if (this.peekToken(1).text === ']') this.acceptToken('*');
+    if (this.peekToken(0).text === '*' && this.peekToken(1).text === ']')
+      throw new ParseError('unsupported.keyword', this.token, { name: '[*]' });
     const length = this.peekToken(0).text === ']' ? null : this.parseAssignment();
     this.expectClosingBracket(']');
     const element = this.parseArrayType(type);
@@ -94,6 +95,7 @@ export abstract class DeclaratorParser extends SpecifierParser {
     let isVariadic = false;
     this.expectToken('(');
     this.enterNesting();
+    const hasUnspecifiedParameters = !this.isCpp && this.token.text === ')';
     if (this.token.text === 'void' && this.peekToken(1).text === ')') this.readToken();
     if (this.token.text !== ')' && this.token.text !== '{') {
       do {
@@ -108,6 +110,7 @@ export abstract class DeclaratorParser extends SpecifierParser {
       returnType,
       parameters,
       isVariadic,
+      hasUnspecifiedParameters,
       isConst: false,
       isVolatile: false,
       line,
