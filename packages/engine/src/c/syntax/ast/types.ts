@@ -88,7 +88,7 @@ export interface FunctionTypeNode extends TypeNodeBase {
   parameters: Parameter[];
   isVariadic: boolean;
   /** True for `()` in C, which in a declaration without a body leaves the parameters open. */
-  hasUnspecifiedParameters: boolean;
+  hasUnspecifiedParameters?: boolean;
 }
 
 /** A whole type: the parser has already applied the declarator to the specifiers. */
