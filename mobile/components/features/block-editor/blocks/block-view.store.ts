@@ -38,6 +38,8 @@ export interface BlockViewState {
   isPlacingValue?: boolean;
   isScrollable?: boolean;
   draggedBlockIds?: ReadonlySet<string>;
+  /** How many heights of the list the current drag has scrolled. */
+  draggedPageCount?: number;
   dropSlot?: SlotReference;
 }
 

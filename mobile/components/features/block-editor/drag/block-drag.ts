@@ -21,6 +21,7 @@ interface DragSession {
   /** The pointer's position within the block. */
   grabOffset: Point;
   startPoint: Point;
+  startScrollOffset: number;
   pointer: Point;
   hasMoved: boolean;
   target: DropTarget | null;
@@ -74,6 +75,7 @@ export class BlockDrag {
       store,
       grabOffset,
       startPoint,
+      startScrollOffset: this.viewport.getScrollOffset(),
       pointer: startPoint,
       hasMoved: false,
       target: null,
@@ -109,7 +111,7 @@ export class BlockDrag {
 
   cancelDrag(): void {
     cancelAnimationFrame(this.frameRequest);
-    this.session?.store.setState({ draggedBlockIds: undefined, dropSlot: undefined });
+    this.session?.store.setState({ draggedBlockIds: undefined, draggedPageCount: 0, dropSlot: undefined });
     this.overlay.setState({ block: null, hasIndicator: false });
     this.session = null;
   }
@@ -157,6 +159,10 @@ export class BlockDrag {
       if (distance !== 0 && session.hasMoved && this.isOverList(session, bounds)) {
         this.viewport.scrollBy(distance);
         this.movePointer(session.pointer);
+        const scrolledDistance = Math.abs(this.viewport.getScrollOffset() - session.startScrollOffset);
+        const draggedPageCount = Math.floor(scrolledDistance / bounds.height);
+        if (draggedPageCount !== session.store.getState().draggedPageCount)
+          session.store.setState({ draggedPageCount });
       }
       this.scheduleAutoScroll();
     });

@@ -4,7 +4,7 @@ import { Platform, type View } from 'react-native';
  * On web, keeps the browser from scrolling, opening a menu or clicking inside `view` because of a drag, until the
  * returned function is called. The native gesture system does that by itself.
  */
-export function suppressBrowserGestures(view: View, isDragging: () => boolean): () => void {
+export function suppressBrowserGestures(view: View | null, isDragging: () => boolean): () => void {
   if (Platform.OS !== 'web' || !(view instanceof HTMLElement)) return () => undefined;
   const controller = new AbortController();
   const options = { capture: true, passive: false, signal: controller.signal };

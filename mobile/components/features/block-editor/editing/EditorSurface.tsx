@@ -1,5 +1,6 @@
-import { BLOCK_DEFINITIONS, createBlock, findBlockPath } from '@blinkbench/engine/blocks';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { BLOCK_DEFINITIONS, createBlock, findBlockPath, shiftStatement } from '@blinkbench/engine/blocks';
+import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BLOCK_METRICS } from '../blocks/block-appearance';
@@ -44,6 +45,16 @@ function getFocusedRowKey(
     .pop()?.id;
 }
 
+/** Applies the shortcut for `key` to the selected block. Returns false if there is none. */
+function applyShortcut({ program, selectedBlock, ...editing }: BlockEditing, key: string): boolean {
+  if (!selectedBlock) return false;
+  if (key === 'Delete' || key === 'Backspace') editing.deleteSelectedBlock();
+  else if (key === 'ArrowUp') editing.commitProgram(shiftStatement(program, selectedBlock.id, 'up'));
+  else if (key === 'ArrowDown') editing.commitProgram(shiftStatement(program, selectedBlock.id, 'down'));
+  else return false;
+  return true;
+}
+
 /** The editable program, with its pickers and the layer on which blocks are dragged. */
 export function EditorSurface({
   editing,
@@ -57,6 +68,7 @@ export function EditorSurface({
   sidebar,
   children,
 }: EditorSurfaceProps): ReactElement {
+  const viewRef = useRef<View>(null);
   const [drag] = useState(() => new BlockDrag(new ProgramViewport()));
   const activeSlot = isReadOnly ? null : editing.activeSlot;
 
@@ -88,17 +100,19 @@ export function EditorSurface({
     },
     runningBlock,
   );
-  const attachView = useCallback(
-    (view: View | null) => {
-      drag.attachEditorView(view);
-      return view ? suppressBrowserGestures(view, () => drag.isActive()) : undefined;
-    },
-    [drag],
+  useViewShortcuts(
+    viewRef,
+    (key) => !isReadOnly && applyShortcut(editing, key),
+    () => selectBlock(null),
   );
+  useEffect(() => {
+    drag.attachEditorView(viewRef.current);
+    return suppressBrowserGestures(viewRef.current, () => drag.isActive());
+  }, [drag]);
 
   return (
     <BlockViewContext value={store}>
-      <View ref={attachView} collapsable={false} className="flex-1 overflow-hidden bg-canvas">
+      <View ref={viewRef} collapsable={false} className="flex-1 overflow-hidden bg-canvas">
         <View className="flex-1 flex-row">
           <ProgramList
             program={editing.program}

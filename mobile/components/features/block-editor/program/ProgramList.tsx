@@ -12,6 +12,7 @@ import { LIST_PADDING } from './row-layout';
 
 /** The running block can change on every frame, and the list follows it at most this often. */
 const FOLLOW_INTERVAL_MS = 120;
+const WINDOW_PAGE_COUNT = 5;
 const CONTENT_STYLE = { flexGrow: 1, padding: LIST_PADDING };
 const FOOTER_STYLE = { flexGrow: 1 };
 
@@ -78,6 +79,7 @@ export function ProgramList({
   const { t } = useTranslation('blockEditor');
   const store = use(BlockViewContext);
   const metrics = useBlockView((state) => state.metrics);
+  const draggedPageCount = useBlockView((state) => state.draggedPageCount ?? 0);
   const { layout } = viewport;
   const rows = useMemo(
     () => listProgramRows(program, { isEditable, areRootsHidden, insertionPoint }),
@@ -109,7 +111,8 @@ export function ProgramList({
           return { ...layout.getFrame(index), index };
         }}
         initialNumToRender={20}
-        windowSize={11}
+        // Unmounting the dragged row would end its gesture, so the window grows to keep it.
+        windowSize={WINDOW_PAGE_COUNT + 2 * draggedPageCount}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
