@@ -16,7 +16,7 @@ import type { BuildContext } from './build-context';
 import { createEmptyCircuit } from './circuit-source';
 import { verifyGradedTask } from './circuit-verification';
 import type { FieldLocation } from './content-error';
-import { verifyExercise } from './exercise-verification';
+import { buildExercise } from './exercise-source';
 import { buildFigure, figureSourceSchema } from './figure-source';
 import { buildGradedCircuits, gradedCircuitsSourceSchema } from './graded-circuits';
 
@@ -51,11 +51,7 @@ function buildStep(
 ): Step {
   const figure = source.figure && buildFigure(source.figure, currentCircuit, location.getChild('figure'), context);
   if (source.type === 'info' || source.type === 'quiz') return { ...source, figure };
-  if (source.type === 'cExercise') {
-    const { wrong, ...step } = { ...source, figure };
-    verifyExercise(step, wrong, location, context);
-    return step;
-  }
+  if (source.type === 'cExercise') return buildExercise({ ...source, figure }, location, context);
   const { wrong: _wrong, ...fields } = source;
   const { starter, solution, failingCircuits } = buildGradedCircuits(source, currentCircuit, location, context);
   verifyGradedTask(
