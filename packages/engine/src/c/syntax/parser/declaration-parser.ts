@@ -3,16 +3,14 @@ import type {
   Declaration,
   FunctionDeclaration,
   FunctionTypeNode,
-  Initializer,
   MemberInitializer,
   TypeNode,
-  VariableDeclaration,
 } from '../ast';
 import { ParseError } from '../parse-error';
 import type { Declarator } from './declarator-parser';
-import { ExpressionParser } from './expression-parser';
 import { getStorageClass, type Specifiers } from './specifier-parser';
 import { createBuiltinType, EMPTY_SCOPE } from './type-nodes';
+import { VariableParser } from './variable-parser';
 
 export type DeclarationContext = 'file' | 'block' | 'member';
 
@@ -28,12 +26,8 @@ const SPECIAL_DEFINITIONS = new Map<string, FunctionDeclaration['specialDefiniti
   ['delete', 'delete'],
 ]);
 
-function addConst(type: TypeNode): TypeNode {
-  return type.kind === 'array' ? { ...type, element: addConst(type.element) } : { ...type, isConst: true };
-}
-
-/** Declarations of variables, functions and type aliases. */
-export abstract class DeclarationParser extends ExpressionParser {
+/** Whole declarations, and the parts that are specific to functions and type aliases. */
+export abstract class DeclarationParser extends VariableParser {
   protected deferredBodies: DeferredBody[] = [];
 
   protected abstract parseBlock(): BlockStatement;
@@ -47,32 +41,6 @@ export abstract class DeclarationParser extends ExpressionParser {
     if (!specifiers.type) output.push(this.parseUntypedFunction(specifiers, context));
     else if (this.acceptToken(';')) this.declareAnonymousMember(output, specifiers, context);
     else this.parseDeclarators(output, specifiers, specifiers.type, context);
-  }
-
-  protected createVariable(declarator: Declarator, specifiers: Specifiers): VariableDeclaration {
-    const { modifiers } = specifiers;
-    const isConstexpr = modifiers.includes('constexpr');
-    // In C, fields have a namespace of their own.
-    if (this.isCpp || this.recordName === null) this.typeNames.declareName(declarator.name, false);
-    return {
-      kind: 'variable',
-      scope: declarator.scope,
-      name: declarator.name,
-      type: isConstexpr ? addConst(declarator.type) : declarator.type,
-      storage: getStorageClass(specifiers),
-      isConstexpr,
-      isMutable: modifiers.includes('mutable'),
-      isProgmem: declarator.isProgmem || modifiers.includes('progmem'),
-      bitWidth: null,
-      initializer: null,
-      line: declarator.line,
-      column: declarator.column,
-    };
-  }
-
-  protected parseInitializer(): Initializer | null {
-    if (this.acceptToken('=')) return this.parseInitializerClause();
-    return this.isCpp ? this.parseDirectInitializer() : null;
   }
 
   protected parseFunctionBody(declaration: FunctionDeclaration): void {
@@ -101,7 +69,7 @@ export abstract class DeclarationParser extends ExpressionParser {
       this.operatorCount = 0;
       const isPadding = context === 'member' && this.token.text === ':';
       const declarator = this.parseDeclarator(baseType, isPadding ? 'abstract' : 'named');
-      const { name, type } = declarator;
+      const { type } = declarator;
       if (specifiers.modifiers.includes('typedef')) {
         this.declareTypedef(output, declarator);
       } else if (type.kind === 'function') {
@@ -109,16 +77,7 @@ export abstract class DeclarationParser extends ExpressionParser {
         output.push(declaration);
         if (this.parseFunctionEnd(declaration, context)) return;
       } else {
-        const isVoid = type.kind === 'builtin' && type.name === 'void';
-        if (this.token.text === '{' && (isVoid || name === 'main'))
-          throw new ParseError('missingParameterList', declarator, { name });
-        const variable = this.createVariable(declarator, specifiers);
-        if (context === 'member' && this.acceptToken(':')) variable.bitWidth = this.parseConditional();
-        variable.initializer = this.parseInitializer();
-        output.push(variable);
-        if (!variable.initializer && this.token.kind === 'identifier' && this.token.line === declarator.line) {
-          throw new ParseError('spaceInName', declarator, { first: name, second: this.token.text });
-        }
+        output.push(this.parseVariable(declarator, specifiers, context === 'member'));
       }
     } while (this.acceptToken(','));
     // In C, gcc lets the last field of a record go without its semicolon.

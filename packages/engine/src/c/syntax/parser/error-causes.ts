@@ -1,14 +1,8 @@
 import type { Token } from '../lexer/token';
 import { ParseError, type SyntaxMessageKey } from '../parse-error';
+import { countUnclosed, findBraceCause } from './brace-errors';
 
-/** The errors that an unclosed block causes, often many lines after it. */
-const UNCLOSED_BLOCK_SYMPTOMS: readonly SyntaxMessageKey[] = [
-  'unexpectedEnd',
-  'nestedFunction',
-  'unsupported.nestedFunctions',
-  'elseWithoutIf',
-  'statementsBeforeElse',
-];
+const SPECIFIC_PARENTHESIS_ERRORS: readonly SyntaxMessageKey[] = ['conditionNeedsParentheses', 'invalidForHeader'];
 
 /** Blames a `#define` that ends in `;` or starts with `=`, if the line of the error uses one. */
 function findMacroCause(error: ParseError, tokens: readonly Token[], errorIndex: number): ParseError | undefined {
@@ -27,34 +21,15 @@ function findMacroCause(error: ParseError, tokens: readonly Token[], errorIndex:
   return undefined;
 }
 
-/**
- * Returns the `{` that most likely lacks its `}`: the first that is closed by a brace indented like an outer block, or
- * else the innermost that is still open at `errorIndex`.
- */
-function findUnclosedBrace(tokens: readonly Token[], errorIndex: number): Token | undefined {
-  const openBlocks: { brace: Token; indentation: number }[] = [];
-  let indentation = 1;
-  let parenthesisDepth = 0;
-  for (const token of tokens.slice(0, errorIndex)) {
-    if (token.isLineStart && parenthesisDepth === 0) indentation = token.column;
-    if (token.text === '(') parenthesisDepth++;
-    else if (token.text === ')') parenthesisDepth--;
-    else if (token.text === '{') openBlocks.push({ brace: token, indentation });
-    if (token.text !== '}') continue;
-    const block = openBlocks.pop();
-    const outerBlock = openBlocks[openBlocks.length - 1];
-    if (block && token.isLineStart && token.column < block.indentation && token.column <= outerBlock?.indentation) {
-      return block.brace;
-    }
+/** Blames the unmatched `)` on the line of the error, which shows that a `(` before it is missing. */
+function findParenthesisCause(error: ParseError, tokens: readonly Token[]): ParseError | undefined {
+  if (SPECIFIC_PARENTHESIS_ERRORS.includes(error.key) || countUnclosed(tokens, '(', ')') >= 0) return undefined;
+  let depth = 0;
+  for (const token of tokens.filter(({ line }) => line === error.position.line)) {
+    if (token.text === '(') depth++;
+    else if (token.text === ')' && --depth < 0) return new ParseError('extraClosingBracket', token, { bracket: ')' });
   }
-  return openBlocks.pop()?.brace;
-}
-
-function findBraceCause(error: ParseError, tokens: readonly Token[], errorIndex: number): ParseError | undefined {
-  if (!UNCLOSED_BLOCK_SYMPTOMS.includes(error.key)) return undefined;
-  const balance = tokens.reduce((sum, { text }) => sum + Number(text === '{') - Number(text === '}'), 0);
-  const brace = balance > 0 ? findUnclosedBrace(tokens, errorIndex) : undefined;
-  return brace && new ParseError('missingClosingBrace', brace);
+  return undefined;
 }
 
 /** `For (int i = 0; ...)` reads as a call, and fails somewhere in its arguments. */
@@ -69,6 +44,7 @@ export function findRootCause(error: ParseError, tokens: readonly Token[], error
   return (
     findBraceCause(error, tokens, errorIndex) ??
     findMacroCause(error, tokens, errorIndex) ??
+    findParenthesisCause(error, tokens) ??
     findKeywordCause(error, tokens) ??
     error
   );

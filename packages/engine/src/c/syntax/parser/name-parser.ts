@@ -96,7 +96,7 @@ export class NameParser extends TokenCursor {
     const keyword = this.tagKeywords.get(name);
     if (keyword) return new ParseError('missingTagKeyword', token, { name, keyword });
     const header = this.environment.findDeclaringHeader?.(name);
-    if (header) return new ParseError('missingInclude', token, { name, header });
+    if (header && this.declaresType(header, name)) return new ParseError('missingInclude', token, { name, header });
     if (RESERVED_WORDS['c++'].has(name)) return new ParseError('unsupported.cppInC', token, { name });
     const candidates = [
       ...SPECIFIER_KEYWORDS,
@@ -109,5 +109,11 @@ export class NameParser extends TokenCursor {
     return suggestion
       ? new ParseError('misspelledWord', token, { name, suggestion })
       : new ParseError('unknownType', token, { name });
+  }
+
+  /** A macro counts, since `bool` is one in C. */
+  private declaresType(headerName: string, name: string): boolean {
+    const headers = this.environment.resolveHeader(headerName) ?? [];
+    return headers.some(({ macros, typeNames }) => typeNames.includes(name) || name in macros);
   }
 }

@@ -6,7 +6,6 @@ import type {
   ExpressionStatement,
   SourcePosition,
   Statement,
-  VariableDeclaration,
 } from '../ast';
 import { findClosestName } from '../closest-name';
 import { STATEMENT_KEYWORDS } from '../lexer/keywords';
@@ -83,6 +82,7 @@ export abstract class StatementParser extends RecordParser {
       return null;
     }
     this.expectToken(':');
+    if (this.isCpp && this.token.text === '}') throw new ParseError('labelWithoutStatement', this.peekToken(-1));
     return label;
   }
 
@@ -140,7 +140,13 @@ export abstract class StatementParser extends RecordParser {
     if (kind === 'goto') return { kind, label: this.expectName().text, line, column };
     if (kind !== 'return') return { kind, line, column };
     const { text } = this.token;
-    if (text === ';' || text === '}') return { kind, value: null, line, column };
+    if (
+      text === ';' ||
+      text === '}' ||
+      STATEMENT_KEYWORDS.includes(text) ||
+      (this.token.isLineStart && this.isAtDeclaration())
+    )
+      return { kind, value: null, line, column };
     return { kind, value: text === '{' ? this.parseInitializerList() : this.parseExpression(), line, column };
   }
 
@@ -165,12 +171,6 @@ export abstract class StatementParser extends RecordParser {
     const suggestion = /^(elif|elsif|elseif)$/i.test(name) ? 'else if' : findClosestName(name, STATEMENT_KEYWORDS);
     const isLikely = suggestion === name.toLowerCase() || this.token.text === '{' || this.peekToken(-1) === start;
     if (suggestion && isLikely) throw new ParseError('misspelledWord', start, { name, suggestion });
-  }
-
-  private parseSingleVariable(): VariableDeclaration {
-    const specifiers = this.parseSpecifiers(null);
-    if (!specifiers.type) throw this.createUnknownTypeError();
-    return this.createVariable(this.parseDeclarator(specifiers.type, 'named'), specifiers);
   }
 
   /** Parses a keyword and the parenthesised condition after it. */

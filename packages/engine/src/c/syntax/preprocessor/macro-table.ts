@@ -1,4 +1,4 @@
-import type { Dialect, HeaderSymbols } from '../environment';
+import type { Dialect, HeaderSymbols, SyntaxEnvironment } from '../environment';
 import { tokenizeSource } from '../lexer/lexer';
 import type { Macro, Token } from '../lexer/token';
 import { ParseError } from '../parse-error';
@@ -62,36 +62,53 @@ function getEntries(sources: MacroSources): Map<string, MacroEntry> {
   return entries;
 }
 
-export class MacroTable {
-  private readonly entries = new Map<string, MacroEntry>();
-  private readonly addedSources = new Set<MacroSources>();
+const predefinedEntries = new WeakMap<SyntaxEnvironment, Map<string, MacroEntry>>();
 
-  constructor(dialect: Dialect) {
-    this.addSources(LANGUAGE_MACROS[dialect]);
+function getPredefinedEntries(environment: SyntaxEnvironment): Map<string, MacroEntry> {
+  let entries = predefinedEntries.get(environment);
+  if (!entries) {
+    const sources = environment.predefined.map(({ macros }) => macros);
+    entries = getEntries(Object.assign({}, LANGUAGE_MACROS[environment.dialect], ...sources));
+    predefinedEntries.set(environment, entries);
+  }
+  return entries;
+}
+
+/** One program's macros, as changes over the predefined ones, which all programs share. */
+export class MacroTable {
+  private readonly predefined: ReadonlyMap<string, MacroEntry>;
+  /** Null for a macro that `#undef` removed. */
+  private readonly changes = new Map<string, MacroEntry | null>();
+  private readonly addedSources: Set<MacroSources>;
+
+  constructor(environment: SyntaxEnvironment) {
+    this.predefined = getPredefinedEntries(environment);
+    this.addedSources = new Set(environment.predefined.map(({ macros }) => macros));
   }
 
   /** Does nothing for `sources` that it has seen, as an include guard would. */
   addSources(sources: MacroSources): void {
     if (this.addedSources.has(sources)) return;
     this.addedSources.add(sources);
-    getEntries(sources).forEach((entry, name) => this.entries.set(name, entry));
+    getEntries(sources).forEach((entry, name) => this.changes.set(name, entry));
   }
 
   addMacro(macro: Macro): void {
-    this.entries.set(macro.name, { definition: '', macro });
+    this.changes.set(macro.name, { definition: '', macro });
   }
 
   removeMacro(name: string): void {
-    this.entries.delete(name);
+    this.changes.set(name, null);
   }
 
   hasMacro(name: string): boolean {
-    return this.entries.has(name);
+    return this.findMacro(name) !== undefined;
   }
 
   findMacro(name: string): Macro | undefined {
-    const entry = this.entries.get(name);
-    if (entry === undefined) return undefined;
+    const change = this.changes.get(name);
+    const entry = change === undefined ? this.predefined.get(name) : change;
+    if (!entry) return undefined;
     entry.macro ??= parseMacroDefinition(tokenizeSource(entry.definition, 'c').slice(0, -1), true);
     return entry.macro;
   }

@@ -47,7 +47,7 @@ class Preprocessor {
     private readonly environment: SyntaxEnvironment,
   ) {
     this.reservedWords = RESERVED_WORDS[environment.dialect];
-    this.macros = new MacroTable(environment.dialect);
+    this.macros = new MacroTable(environment);
     this.expander = new MacroExpander(this.macros, () => this.readSourceToken());
     this.addSymbols(environment.predefined);
   }
@@ -136,10 +136,15 @@ class Preprocessor {
     }
   }
 
-  private includeHeader(directive: Token, operands: Token[]): void {
+  private readHeaderName(directive: Token, operands: Token[]): string {
     const tokens = operands[0]?.kind === 'identifier' ? this.expander.expandTokens(operands, directive) : operands;
     const name = /^[<"]([^>"]+)[>"]/.exec(joinTokens(tokens))?.[1];
     if (name === undefined) throw new ParseError('invalidInclude', directive);
+    return name;
+  }
+
+  private includeHeader(directive: Token, operands: Token[]): void {
+    const name = this.readHeaderName(directive, operands);
     if (this.output.includedHeaders.includes(name)) return;
     const headers = this.environment.resolveHeader(name);
     if (!headers) throw this.createHeaderError(name, operands[0]);
@@ -188,17 +193,24 @@ class Preprocessor {
     if (directive.text === 'ifdef' || directive.text === 'ifndef') {
       return this.macros.hasMacro(readMacroName(directive, operands[0])) === (directive.text === 'ifdef');
     }
-    const expandedTokens = this.expander.expandTokens(this.replaceDefinedOperators(directive, operands), directive);
+    const expandedTokens = this.expander.expandTokens(this.replaceQueryOperators(directive, operands), directive);
     const tokens = [...expandedTokens.map((token) => this.convertToken(token)), deriveToken(directive, 'end', '')];
     const expression = new Parser(tokens, this.environment, []).parseDirectiveCondition();
     if (!expression) throw new ParseError('invalidCondition', directive);
     return evaluateCondition(expression);
   }
 
-  private replaceDefinedOperators(directive: Token, operands: Token[]): Token[] {
+  private replaceQueryOperators(directive: Token, operands: Token[]): Token[] {
     const tokens: Token[] = [];
     for (let index = 0; index < operands.length; index++) {
       const token = operands[index];
+      if (token.text === '__has_include') {
+        const start = index + 2;
+        while (index < operands.length && operands[index].text !== ')') index++;
+        const headers = this.environment.resolveHeader(this.readHeaderName(directive, operands.slice(start, index)));
+        tokens.push(deriveToken(token, 'number', headers ? '1' : '0'));
+        continue;
+      }
       if (token.text !== 'defined') {
         tokens.push(token);
         continue;
