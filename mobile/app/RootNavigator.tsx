@@ -8,7 +8,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LINKING } from './linking';
+import { CatalogRoute } from './routes/CatalogRoute';
 import { CircuitRoute } from './routes/CircuitRoute';
+import { LessonRoute } from './routes/LessonRoute';
 import { SignInRoute } from './routes/SignInRoute';
 import { SignUpRoute } from './routes/SignUpRoute';
 import { WelcomeRoute } from './routes/WelcomeRoute';
@@ -41,8 +43,14 @@ export function RootNavigator(): ReactElement {
           // A change of user removes the previous user's screens.
           <Stack.Group navigationKey={userId ?? 'guest'}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Catalog" component={CatalogRoute} options={{ title: t('tabs.learn') }} />
             {/* A swipe back would compete with dragging on the canvas. */}
             <Stack.Screen name="Circuit" component={CircuitRoute} options={{ gestureEnabled: false }} />
+            <Stack.Screen
+              name="Lesson"
+              component={LessonRoute}
+              options={{ gestureEnabled: false, title: t('lessonPlayer:title') }}
+            />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeRoute} options={{ title: t('welcome:title') }} />

@@ -6,6 +6,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactElement } from 'react';
 
 import { AppProviders } from './AppProviders';
+import { ContentEffects } from './ContentEffects';
 import { RootNavigator } from './RootNavigator';
 import { SessionEffects } from './SessionEffects';
 import { useIsAppReady } from './useIsAppReady';
@@ -21,6 +22,7 @@ export function createApp(adapters: Adapters): ComponentType {
         <ErrorBoundary>
           <RootNavigator />
           <SessionEffects />
+          <ContentEffects />
         </ErrorBoundary>
       </AppProviders>
     );

@@ -15,6 +15,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
         initialRouteName: 'circuit',
         screens: { circuit: '', code: 'code' },
       },
+      Catalog: 'catalog/:kind',
+      Lesson: 'lessons/:lessonId',
       Tabs: { screens: { Learn: 'learn', Build: 'build', Play: 'play', Control: 'control', Profile: 'profile' } },
     },
   },

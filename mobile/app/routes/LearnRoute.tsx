@@ -1,12 +1,16 @@
-import { PageHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
+import { LearnScreen } from '@blinkbench/mobile/components/features/learn';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function LearnRoute(): ReactElement {
-  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <ScrollScreen>
-      <PageHeader title={t('tabs.learn')} />
-    </ScrollScreen>
+    <LearnScreen
+      onSignIn={() => navigation.navigate('SignIn')}
+      onOpenLesson={(lessonId) => navigation.navigate('Lesson', { lessonId })}
+      onOpenCatalog={(kind) => navigation.navigate('Catalog', { kind })}
+      onOpenCircuit={(circuitId) => navigation.navigate('Circuit', { screen: 'circuit', circuitId })}
+      onOpenCircuitList={() => navigation.navigate('Tabs', { screen: 'Build' })}
+    />
   );
 }

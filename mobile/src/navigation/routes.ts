@@ -1,3 +1,4 @@
+import type { CourseKind } from '@blinkbench/contracts/content';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -19,6 +20,8 @@ export type RootStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
   Circuit: CircuitParams & NavigatorScreenParams<WorkbenchParamList>;
+  Catalog: { kind: CourseKind };
+  Lesson: { lessonId: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

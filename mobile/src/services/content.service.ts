@@ -52,7 +52,7 @@ export async function downloadLesson(
   locale: ContentLocale,
 ): Promise<PublishedItem[]> {
   const publishedLesson = await requestLesson(client, lessonId, locale);
-  const bundledLesson = (await loadBundledLessons(locale))[lessonId];
+  const bundledLesson = (await loadBundledLessons())[locale][lessonId];
   const changedItems = selectChangedItems(bundledLesson ? [bundledLesson] : [], [publishedLesson]);
   return cacheItems(client, getContentCacheId(lessonId, locale), changedItems);
 }

@@ -3,7 +3,6 @@ import type { ContentLocale, Lesson } from '@blinkbench/contracts/content';
 export { default as BUNDLED_CATALOG } from './bundle/catalog.json';
 
 /** On the web the lessons are a separate download, which the first screen does not wait for. */
-export async function loadBundledLessons(locale: ContentLocale): Promise<Partial<Record<string, Lesson>>> {
-  const { default: lessonsByLocale } = await import('./bundle/lessons.json');
-  return lessonsByLocale[locale];
+export async function loadBundledLessons(): Promise<Record<ContentLocale, Partial<Record<string, Lesson>>>> {
+  return (await import('./bundle/lessons.json')).default;
 }

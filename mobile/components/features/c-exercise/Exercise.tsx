@@ -1,0 +1,56 @@
+import { Button, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { ExerciseExample, ExerciseTask } from './ExerciseBrief';
+import { ExerciseWorkspace, type ExerciseWorkspaceProps } from './ExerciseWorkspace';
+
+const TABS = [
+  { value: 'task', icon: 'flag' },
+  { value: 'example', icon: 'book-open' },
+  { value: 'code', icon: 'code' },
+] as const;
+
+interface ExerciseProps extends ExerciseWorkspaceProps {
+  figure?: ReactNode;
+}
+
+/** A C exercise: its task, example and editor as tabs on a phone, and side by side in the wide layout. */
+export function Exercise({ figure, ...workspaceProps }: ExerciseProps): ReactElement {
+  const { t } = useTranslation('cExercise');
+  const { step, source } = workspaceProps;
+  const isWide = useIsWideLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>(source === step.starter ? 'task' : 'code');
+
+  return (
+    <View
+      className={isWide ? 'w-full max-w-[1200px] flex-1 flex-row gap-6 self-center p-5' : 'flex-1 gap-2.5 px-4 py-2.5'}
+    >
+      {!isWide && !isKeyboardVisible && (
+        <SegmentedTabs
+          variant="primary"
+          options={TABS.map((option) => ({ ...option, label: t(`tabs.${option.value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
+      {(isWide || tab !== 'code') && (
+        <View className={isWide ? 'w-2/5' : 'flex-1'}>
+          <ScrollView key={tab} tabIndex={0} contentContainerClassName="gap-5 px-1 pb-4 pt-1">
+            {(isWide || tab === 'task') && <ExerciseTask step={step}>{figure}</ExerciseTask>}
+            {(isWide || tab === 'example') && <ExerciseExample example={step.example} />}
+            {!isWide && <Button variant="tint" icon="code" label={t('writeCode')} onPress={() => setTab('code')} />}
+          </ScrollView>
+        </View>
+      )}
+      {/* Hidden, not unmounted, so that the result and the caret survive a look at the example. */}
+      <View className={isWide || tab === 'code' ? 'flex-1 gap-2.5' : 'hidden'}>
+        <ExerciseWorkspace {...workspaceProps} />
+      </View>
+    </View>
+  );
+}

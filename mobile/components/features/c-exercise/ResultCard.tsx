@@ -1,0 +1,126 @@
+import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
+import { describeCheck, type CaseResult, type ExerciseResult } from '@blinkbench/engine/grading';
+import { Badge, Card, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { diffOutputs, truncateOutput } from './output-diff';
+import { OutputBox } from './OutputBox';
+import { listDiagnostics } from './useExerciseCheck';
+
+const MAX_DIAGNOSTIC_COUNT = 3;
+
+interface ResultProps {
+  result: ExerciseResult;
+  onSelectDiagnostic: (diagnostic: Diagnostic) => void;
+}
+
+interface VerdictProps extends ResultProps, PropsWithChildren {
+  title: string;
+  message?: string;
+  /** The case whose input is shown above the children. */
+  caseResult?: CaseResult;
+}
+
+function Verdict({ result, title, message, caseResult, onSelectDiagnostic, children }: VerdictProps): ReactElement {
+  const { t } = useTranslation('cExercise');
+  const { formatMessage } = useFormatters();
+  const { isPassed, caseResults } = result;
+  const passedCount = caseResults.filter((other) => other.isPassed).length;
+  return (
+    <Card
+      role="status"
+      aria-label={t('result.label')}
+      tone={isPassed ? 'accent' : 'danger'}
+      className="gap-2 rounded-panel p-3.5"
+    >
+      <View className="flex-row items-center gap-2.5">
+        <View
+          className={`h-7 w-7 items-center justify-center rounded-full ${isPassed ? 'bg-primary' : 'bg-danger-fill'}`}
+        >
+          <Icon name={isPassed ? 'check' : 'x'} size={16} color="white" />
+        </View>
+        <Text variant="subheading" className="flex-1">
+          {title}
+        </Text>
+        <Text variant="overline" className={isPassed ? 'text-accent-ink' : 'text-danger-ink'}>
+          {t(isPassed ? 'result.passed' : 'result.failed')}
+        </Text>
+      </View>
+      {listDiagnostics(result)
+        .slice(0, MAX_DIAGNOSTIC_COUNT)
+        .map((diagnostic, index) => (
+          <SpringPressable
+            key={index}
+            pressedScale={0.98}
+            className="min-h-11 flex-row items-start gap-2 rounded-xl border border-line bg-card p-2.5"
+            onPress={() => onSelectDiagnostic(diagnostic)}
+          >
+            {diagnostic.line !== undefined && (
+              <Badge
+                tone={isErrorDiagnostic(diagnostic) ? 'danger' : 'warning'}
+                label={t('result.line', { line: diagnostic.line })}
+              />
+            )}
+            <Text className="flex-1 text-sm">{formatMessage(diagnostic)}</Text>
+          </SpringPressable>
+        ))}
+      {caseResult?.input !== undefined && <OutputBox kind="input" content={caseResult.input.trimEnd()} />}
+      {children}
+      {message !== undefined && <Text className="text-sm text-muted">{message}</Text>}
+      {caseResults.length > 1 && (
+        <Text variant="caption">{t('result.caseCount', { passedCount, total: caseResults.length })}</Text>
+      )}
+    </Card>
+  );
+}
+
+export const ResultCard = memo(function ResultCard(props: ResultProps): ReactElement {
+  const { t } = useTranslation('cExercise');
+  const { formatMessage } = useFormatters();
+  const { caseResults, codeChecks } = props.result;
+  const caseResult =
+    caseResults.find(({ diagnostic }) => diagnostic) ??
+    caseResults.find(({ isPassed }) => !isPassed) ??
+    caseResults.at(0);
+  if (!caseResult) return <Verdict {...props} title={t('diagnostics:titles.compile-error')} />;
+
+  const { expectedOutput, actualOutput, diagnostic } = caseResult;
+  if (diagnostic) {
+    return (
+      <Verdict {...props} caseResult={caseResult} title={t('diagnostics:titles.runtime-error')}>
+        <OutputBox kind="actual" content={truncateOutput(actualOutput, expectedOutput)} />
+      </Verdict>
+    );
+  }
+
+  if (!caseResult.isPassed) {
+    const { kind, characterCount, expectedSegments, actualSegments } = diffOutputs(expectedOutput, actualOutput);
+    const messageKey = `differences.${caseResults[0].isPassed ? 'otherInput' : kind}`;
+    return (
+      <Verdict
+        {...props}
+        caseResult={caseResult}
+        title={t(`${messageKey}.title`, { count: characterCount })}
+        message={t(`${messageKey}.message`)}
+      >
+        <OutputBox kind="expected" content={expectedSegments} />
+        <OutputBox kind="actual" content={actualSegments} />
+      </Verdict>
+    );
+  }
+
+  const failedCheck = codeChecks.find(({ isPassed }) => !isPassed);
+  if (failedCheck) {
+    return (
+      <Verdict {...props} title={t('result.codeTitle')} message={describeCheck(failedCheck, formatMessage).failure} />
+    );
+  }
+  return (
+    <Verdict {...props} caseResult={caseResult} title={t('result.passedTitle')}>
+      <OutputBox kind="actual" content={actualOutput} />
+    </Verdict>
+  );
+});

@@ -1,0 +1,68 @@
+import { describeCheck, type TestResult } from '@blinkbench/engine/grading';
+import { Icon, Text } from '@blinkbench/mobile/components/ui';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+/** What a failed test expected, what happened, and the diagnostic that explains it. */
+function FailureExplanation({ testResult: { checks, diagnostic } }: { testResult: TestResult }): ReactElement {
+  const { t } = useTranslation('goals');
+  const { formatMessage } = useFormatters();
+  const failedCheck = checks.find((check) => !check.isPassed);
+  return (
+    <View role="status" className="gap-1.5 rounded-panel border border-warning-line bg-warning-tint px-3 py-2">
+      {failedCheck && (
+        <Text className="font-semibold text-sm text-warning-ink">
+          {describeCheck(failedCheck, formatMessage).failure}
+        </Text>
+      )}
+      {diagnostic && (
+        <View>
+          <Text variant="label" className="text-caption">
+            {t(`diagnostics:titles.${diagnostic.code}`)}
+          </Text>
+          <Text className="text-caption text-muted">{formatMessage(diagnostic)}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface GoalChecklistProps {
+  titles: string[];
+  /** One per title. Undefined before the first grading. */
+  testResults: TestResult[] | undefined;
+  /** Explains the first failed test under its row. */
+  hasExplanation: boolean;
+}
+
+export function GoalChecklist({ titles, testResults = [], hasExplanation }: GoalChecklistProps): ReactElement {
+  const { t } = useTranslation('goals');
+  const explainedIndex = hasExplanation ? testResults.findIndex((testResult) => !testResult.isPassed) : -1;
+  return (
+    <View role="list" aria-label={t('title')} className="gap-2">
+      {titles.map((title, index) => {
+        const isPassed = testResults.at(index)?.isPassed ?? false;
+        return (
+          <View key={index} role="listitem" className="gap-1.5">
+            <View className="flex-row items-center gap-2.5">
+              <View
+                accessible
+                role="img"
+                aria-label={t(isPassed ? 'met' : 'notMet')}
+                className={`h-[22px] w-[22px] items-center justify-center rounded-full ${isPassed ? 'bg-accent-deep' : 'border-2 border-faint'}`}
+              >
+                {isPassed && <Icon name="check" size={14} color="white" />}
+              </View>
+              <Text variant="label" className={isPassed ? 'flex-1 font-semibold text-muted' : 'flex-1'}>
+                {title}
+              </Text>
+            </View>
+            {index === explainedIndex && <FailureExplanation testResult={testResults[index]} />}
+          </View>
+        );
+      })}
+    </View>
+  );
+}

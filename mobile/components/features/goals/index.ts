@@ -1,0 +1,2 @@
+export { GoalChecklist } from './GoalChecklist';
+export { useGoalResult } from './useGoalResult';

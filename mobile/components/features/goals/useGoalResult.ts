@@ -1,0 +1,21 @@
+import { gradeGoal, type GoalResult, type GoalTest, type GradedCircuit } from '@blinkbench/engine/grading';
+import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
+import { useEffect, useState } from 'react';
+
+const EDIT_DEBOUNCE_MS = 250;
+
+interface GoalState {
+  /** The latest result, which is of an earlier circuit while `isGrading`. */
+  result: GoalResult | undefined;
+  isGrading: boolean;
+}
+
+/** Grades `circuit` in time slices whenever it or `tests` changes identity. */
+export function useGoalResult(tests: readonly GoalTest[], circuit: GradedCircuit): GoalState {
+  const [grade, setGrade] = useState<{ tests: readonly GoalTest[]; circuit: GradedCircuit; result: GoalResult }>();
+  useEffect(
+    () => scheduleTask(gradeGoal(tests, circuit), (result) => setGrade({ tests, circuit, result }), EDIT_DEBOUNCE_MS),
+    [tests, circuit],
+  );
+  return { result: grade?.result, isGrading: grade?.circuit !== circuit || grade.tests !== tests };
+}

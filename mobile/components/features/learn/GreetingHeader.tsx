@@ -1,0 +1,32 @@
+import { Button, Mascot, Text } from '@blinkbench/mobile/components/ui';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {
+  const hour = new Date().getHours();
+  if (hour >= 5 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 19 ? 'afternoon' : 'evening';
+}
+
+export function GreetingHeader({ onSignIn }: { onSignIn: () => void }): ReactElement {
+  const { t } = useTranslation('learn');
+  const user = useSessionStore((session) => session.user);
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="h-14 w-14 items-center overflow-hidden rounded-full border-2 border-accent-line bg-accent-tint">
+        <Mascot className="mt-0.5 h-14 w-12" />
+      </View>
+      <View className="flex-1">
+        <Text variant="caption" className="text-sm">
+          {t(`greetings.${getDayPeriod()}`)}
+        </Text>
+        <Text variant="title" role="heading" numberOfLines={1}>
+          {user?.displayName ?? t('guest')}
+        </Text>
+      </View>
+      {!user && <Button variant="tint" size="sm" icon="log-in" label={t('signIn')} onPress={() => onSignIn()} />}
+    </View>
+  );
+}

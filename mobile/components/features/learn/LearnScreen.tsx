@@ -1,0 +1,70 @@
+import { COURSE_KINDS, type CourseKind } from '@blinkbench/contracts/content';
+import { ScrollScreen } from '@blinkbench/mobile/components/layout';
+import { Banner, FadeIn, SectionHeader } from '@blinkbench/mobile/components/ui';
+import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CourseCarousel, CourseGrid } from './CourseLists';
+import { GreetingHeader } from './GreetingHeader';
+import { RecentCircuits, type RecentCircuitsProps } from './RecentCircuits';
+import { SeeAllButton } from './SeeAllButton';
+import { UpNextCard } from './UpNextCard';
+
+interface LearnScreenProps extends RecentCircuitsProps {
+  /** The card of the challenge of the week. */
+  weeklyChallenge?: ReactNode;
+  onSignIn: () => void;
+  onOpenLesson: (lessonId: string) => void;
+  onOpenCatalog: (kind: CourseKind) => void;
+}
+
+export function LearnScreen({
+  weeklyChallenge,
+  onSignIn,
+  onOpenLesson,
+  onOpenCatalog,
+  ...circuitHandlers
+}: LearnScreenProps): ReactElement {
+  const { t } = useTranslation('learn');
+  const { items: courses, unsupportedCount } = useCourses();
+  const isWide = useIsWideLayout();
+  const refreshControl = useSyncRefreshControl();
+
+  return (
+    <ScrollScreen refreshControl={refreshControl}>
+      <GreetingHeader onSignIn={onSignIn} />
+      <FadeIn>
+        <View className={isWide ? 'flex-row gap-6' : 'gap-2'}>
+          <View className={isWide ? 'flex-1' : undefined}>
+            <UpNextCard courses={courses} onOpenLesson={onOpenLesson} />
+          </View>
+          <View className={isWide ? 'flex-1 justify-center gap-4' : 'gap-4'}>
+            <RecentCircuits {...circuitHandlers} />
+            {weeklyChallenge}
+          </View>
+        </View>
+      </FadeIn>
+      {unsupportedCount > 0 && (
+        <Banner tone="info" icon="download" title={t('update.title')} message={t('update.message')} />
+      )}
+      {COURSE_KINDS.map((kind) => {
+        const title = t(`kinds.${kind}.title`);
+        const listProps = { kind, courses: courses.filter((course) => course.kind === kind), onOpenLesson };
+        return (
+          <View key={kind} role="region" aria-label={title} className="gap-2.5 pt-2">
+            <SectionHeader
+              title={title}
+              subtitle={t(`kinds.${kind}.subtitle`)}
+              trailing={<SeeAllButton sectionTitle={title} onPress={() => onOpenCatalog(kind)} />}
+            />
+            {isWide ? <CourseGrid {...listProps} maxRowCount={2} /> : <CourseCarousel {...listProps} />}
+          </View>
+        );
+      })}
+    </ScrollScreen>
+  );
+}

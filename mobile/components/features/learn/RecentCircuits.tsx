@@ -1,0 +1,74 @@
+import { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { Card, IconBadge, SectionHeader, Text } from '@blinkbench/mobile/components/ui';
+import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SeeAllButton } from './SeeAllButton';
+
+const MAX_CIRCUIT_COUNT = 2;
+
+interface CircuitTileProps {
+  title: string;
+  subtitle: string;
+  picture: ReactNode;
+  onPress: () => void;
+}
+
+function CircuitTile({ title, subtitle, picture, onPress }: CircuitTileProps): ReactElement {
+  return (
+    <Card className="flex-1 flex-row items-center gap-2 rounded-tile p-1.5" onPress={onPress}>
+      <View className="h-14 w-14 overflow-hidden rounded-[18px] bg-inset">{picture}</View>
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" numberOfLines={1} className="text-xs">
+          {subtitle}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+export interface RecentCircuitsProps {
+  onOpenCircuit: (circuitId: string) => void;
+  onOpenCircuitList: () => void;
+}
+
+export function RecentCircuits({ onOpenCircuit, onOpenCircuitList }: RecentCircuitsProps): ReactElement {
+  const { t } = useTranslation('learn');
+  const { formatTimeAgo } = useFormatters();
+  const circuits = useRecords('circuits').slice(0, MAX_CIRCUIT_COUNT);
+  const title = t('recentCircuits.title');
+  return (
+    <View role="region" aria-label={title} className="gap-1">
+      <SectionHeader
+        title={title}
+        className="min-h-11"
+        trailing={circuits.length > 0 && <SeeAllButton sectionTitle={title} onPress={onOpenCircuitList} />}
+      />
+      <View className="flex-row gap-2">
+        {circuits.map((circuit) => (
+          <CircuitTile
+            key={circuit.id}
+            title={circuit.title}
+            subtitle={formatTimeAgo(circuit.updatedAt)}
+            picture={<CircuitThumbnail schematic={circuit} />}
+            onPress={() => onOpenCircuit(circuit.id)}
+          />
+        ))}
+        {circuits.length === 0 && (
+          <CircuitTile
+            title={t('recentCircuits.emptyTitle')}
+            subtitle={t('recentCircuits.emptyMessage')}
+            picture={<IconBadge icon="plus" size={56} className="rounded-none" />}
+            onPress={() => onOpenCircuitList()}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

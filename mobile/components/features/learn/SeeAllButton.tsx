@@ -1,0 +1,18 @@
+import { Button } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function SeeAllButton({ sectionTitle, onPress }: { sectionTitle: string; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="link"
+      size="sm"
+      trailingIcon="chevron-right"
+      className="gap-0.5 px-0"
+      label={t('actions.seeAll')}
+      aria-label={`${t('actions.seeAll')}: ${sectionTitle}`}
+      onPress={() => onPress()}
+    />
+  );
+}

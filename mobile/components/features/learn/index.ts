@@ -1,0 +1,2 @@
+export { CatalogScreen } from './CatalogScreen';
+export { LearnScreen } from './LearnScreen';

@@ -1,0 +1,35 @@
+import Sunburst from '@blinkbench/mobile/assets/artwork/sunburst.svg';
+import { Artwork } from '@blinkbench/mobile/components/ui';
+import { THEME_COLORS } from '@blinkbench/mobile/src/theme';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import ConfettiCannon from 'react-native-confetti-cannon';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const CONFETTI_COUNT = 50;
+const CONFETTI_COLORS = (['blockControl', 'danger', 'accentSoft', 'codeFunction', 'codeNumber'] as const).map(
+  (name) => THEME_COLORS.light[name],
+);
+
+export function CelebrationBackground(): ReactElement {
+  return <Artwork source={Sunburst} fit="cover" className="absolute inset-0" />;
+}
+
+/** Falls once over its parent, and not at all with reduced motion. */
+export function Confetti(): ReactElement | null {
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const [hasFallen, setHasFallen] = useState(false);
+  if (isMotionReduced || hasFallen) return null;
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+      <ConfettiCannon
+        fadeOut
+        count={CONFETTI_COUNT}
+        colors={CONFETTI_COLORS}
+        origin={{ x: width / 2, y: -20 }}
+        onAnimationEnd={() => setHasFallen(true)}
+      />
+    </View>
+  );
+}

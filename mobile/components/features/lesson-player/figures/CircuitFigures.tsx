@@ -1,0 +1,110 @@
+import type { CircuitContent } from '@blinkbench/contracts/records';
+import { getSchematicBounds } from '@blinkbench/engine/circuit';
+import { CircuitCanvas, type LiveCircuit } from '@blinkbench/mobile/components/features/circuit-canvas';
+import {
+  hasSensorControls,
+  SensorControls,
+  SerialMonitor,
+  useSimulationController,
+} from '@blinkbench/mobile/components/features/simulation';
+import { Badge, ConsoleInput, IconButton } from '@blinkbench/mobile/components/ui';
+import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+const MIN_CANVAS_HEIGHT = 160;
+const MAX_CANVAS_HEIGHT_FRACTION = 0.46;
+
+interface CircuitFigureProps {
+  circuit: CircuitContent;
+}
+
+/** A fitted canvas on a card. The children go under it. */
+export function CircuitFigure({
+  circuit,
+  live,
+  children,
+}: PropsWithChildren<CircuitFigureProps & { live?: LiveCircuit }>): ReactElement {
+  const window = useWindowDimensions();
+  const bounds = getSchematicBounds(circuit);
+  const fittedHeight = bounds ? (window.width * bounds.height) / bounds.width : 0;
+  const height = Math.max(MIN_CANVAS_HEIGHT, Math.min(fittedHeight, window.height * MAX_CANVAS_HEIGHT_FRACTION));
+  return (
+    <View className="overflow-hidden rounded-card border border-line bg-card">
+      <View style={{ height }}>
+        <CircuitCanvas isFigure schematic={circuit} live={live} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Runs `circuit`, with sliders for its sensors and a monitor for the serial text that its program prints or reads. */
+export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement {
+  const { t } = useTranslation('lessonPlayer');
+  const controller = useSimulationController();
+  const isRunning = useStore(controller.store, ({ status }) => status === 'running');
+  const isMuted = useSettingsStore((settings) => settings.isMuted);
+  const source = circuit.program.source ?? circuit.program.generatedC;
+  const readsSerial = /\bSerial\.(available|read|parse)/.test(source);
+  const hasMonitor = readsSerial || /\bSerial\.(print|write)/.test(source);
+
+  useEffect(() => {
+    controller.run(circuit);
+    return () => controller.stop();
+  }, [controller, circuit]);
+
+  return (
+    <CircuitFigure circuit={circuit} live={controller}>
+      <View className="border-t border-line px-3 py-1">
+        <View className="flex-row items-center pl-1">
+          <Badge
+            tone={isRunning ? 'accent' : 'neutral'}
+            icon="activity"
+            label={t(isRunning ? 'figure.live' : 'figure.paused')}
+            className="mr-auto"
+          />
+          {circuit.components.some(({ type }) => type === 'buzzer') && (
+            <IconButton
+              variant="ghost"
+              icon={isMuted ? 'volume-x' : 'volume-2'}
+              label={t(isMuted ? 'workbench:actions.unmute' : 'workbench:actions.mute')}
+              onPress={() => updateSettings({ isMuted: !isMuted })}
+            />
+          )}
+          <IconButton
+            variant="ghost"
+            icon="rotate-ccw"
+            label={t('figure.restart')}
+            onPress={() => {
+              controller.stop();
+              controller.run(circuit);
+            }}
+          />
+          <IconButton
+            variant="ghost"
+            icon={isRunning ? 'pause' : 'play'}
+            label={t(isRunning ? 'figure.pause' : 'figure.play')}
+            onPress={() => (isRunning ? controller.step(circuit) : controller.run(circuit))}
+          />
+        </View>
+        {hasSensorControls(circuit) && (
+          <View className="px-1">
+            <SensorControls controller={controller} schematic={circuit} />
+          </View>
+        )}
+        {hasMonitor && (
+          <View className={`mb-2 ${readsSerial ? 'h-44' : 'h-[120px]'}`}>
+            <SerialMonitor controller={controller}>
+              {readsSerial && (
+                <ConsoleInput label={t('run:serial.input')} onSend={(text) => controller.sendSerialLine(text)} />
+              )}
+            </SerialMonitor>
+          </View>
+        )}
+      </View>
+    </CircuitFigure>
+  );
+}

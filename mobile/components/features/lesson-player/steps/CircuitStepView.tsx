@@ -1,0 +1,87 @@
+import type { CircuitStep } from '@blinkbench/contracts/content';
+import type { CircuitContent } from '@blinkbench/contracts/records';
+import { useGoalResult } from '@blinkbench/mobile/components/features/goals';
+import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
+import { Workbench, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { useSaveToBuild } from '../useSaveToBuild';
+import { getCarriedCircuit } from '../useStepWork';
+import { CircuitSolution } from './CircuitSolution';
+import { GoalPanel } from './GoalPanel';
+import type { StepViewProps } from './step-props';
+import { CompactStepHeader } from './StepBars';
+import { StepHelp } from './StepHelp';
+
+export function CircuitStepView({ step, work, updateWork, navigation }: StepViewProps<CircuitStep>): ReactElement {
+  const { lesson, stepIndex } = navigation;
+  const [starter] = useState(() => step.starter ?? getCarriedCircuit(lesson, stepIndex));
+  const circuit = work.circuit ?? starter;
+  const { result, isGrading } = useGoalResult(step.goal, circuit);
+  const { saveToBuild } = useSaveToBuild(lesson, circuit);
+  const [view, setView] = useState<WorkbenchView>(step.type === 'blocks' ? 'code' : 'circuit');
+  const [workbenchKey, setWorkbenchKey] = useState(0);
+  const [checkedCircuit, setCheckedCircuit] = useState<CircuitContent>();
+  // The learner's choice holds only in the phase in which it was made.
+  const [panelChoice, setPanelChoice] = useState<{ phase: string; isExpanded: boolean }>();
+
+  const isGoalMet = result?.isPassed ?? false;
+  useEffect(() => {
+    if (!isGrading && isGoalMet !== work.isPassed) updateWork({ isPassed: isGoalMet });
+  }, [isGrading, isGoalMet, work.isPassed, updateWork]);
+
+  function replaceCircuit(replacement: CircuitContent | undefined): void {
+    updateWork({ circuit: replacement, isPassed: false });
+    setWorkbenchKey(workbenchKey + 1);
+  }
+
+  function recordAttempt(): void {
+    setCheckedCircuit(circuit);
+    if (!work.isPassed) updateWork({ failureCount: work.failureCount + 1 });
+  }
+
+  function renderGoalPanel(status: RunStatus, isCompact: boolean): ReactElement {
+    const phase = `${status}:${isGoalMet}:${isCompact}`;
+    const hasExplanation = checkedCircuit === circuit && !isGrading;
+    const hasUnreadText = work.circuit === undefined || hasExplanation;
+    const isExpandedByDefault = status === 'stopped' && !isGoalMet && (!isCompact || hasUnreadText);
+    return (
+      <GoalPanel
+        step={step}
+        result={result}
+        isExpanded={panelChoice?.phase === phase ? panelChoice.isExpanded : isExpandedByDefault}
+        hasExplanation={hasExplanation}
+        helpButton={
+          <StepHelp
+            isCompact={isGoalMet}
+            hints={step.hints}
+            solution={<CircuitSolution step={step} />}
+            work={work}
+            updateWork={updateWork}
+            onUseSolution={() => replaceCircuit(step.solution)}
+            onReset={() => replaceCircuit(undefined)}
+          />
+        }
+        onExpandedChange={(isExpanded) => setPanelChoice({ phase, isExpanded })}
+        onCheck={recordAttempt}
+      />
+    );
+  }
+
+  return (
+    <Workbench
+      key={workbenchKey}
+      title={step.title}
+      subtitle={lesson.title}
+      header={<CompactStepHeader {...navigation} />}
+      initialCircuit={circuit}
+      view={view}
+      task={{ allowedParts: step.allowedParts, areFixesEnabled: false, renderGoalPanel }}
+      onViewChange={setView}
+      onChange={(changes) => updateWork({ circuit: { ...starter, ...changes }, isPassed: false })}
+      onRun={recordAttempt}
+      onSave={saveToBuild}
+      onBack={navigation.onClose}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { ExerciseStep } from '@blinkbench/contracts/content';
+import { Exercise } from '@blinkbench/mobile/components/features/c-exercise';
+import { CodeBlock } from '@blinkbench/mobile/components/features/markdown';
+import { Screen } from '@blinkbench/mobile/components/layout';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FigureView } from '../figures/FigureView';
+import type { StepViewProps } from './step-props';
+import { StepFooter, StepHeader } from './StepBars';
+import { StepHelp } from './StepHelp';
+
+export function ExerciseStepView({ step, work, updateWork, navigation }: StepViewProps<ExerciseStep>): ReactElement {
+  const { t } = useTranslation('lessonPlayer');
+  const isWide = useIsWideLayout();
+  const exercises = navigation.lesson.steps.filter(({ type }) => type === 'cExercise');
+
+  function changeSource(source: string | undefined): void {
+    updateWork({ source, isPassed: false });
+  }
+
+  return (
+    <Screen>
+      <StepHeader {...navigation} />
+      <Exercise
+        step={step}
+        source={work.source ?? step.starter}
+        positionText={t('exercisePosition', { number: exercises.indexOf(step) + 1, total: exercises.length })}
+        figure={step.figure && <FigureView figure={step.figure} />}
+        actions={
+          <StepHelp
+            isCompact={!isWide}
+            hints={step.hints}
+            solution={<CodeBlock source={step.solution} />}
+            work={work}
+            updateWork={updateWork}
+            onUseSolution={() => changeSource(step.solution)}
+            onReset={() => changeSource(undefined)}
+          />
+        }
+        onChange={changeSource}
+        onGraded={(isPassed) => updateWork({ isPassed, failureCount: work.failureCount + (isPassed ? 0 : 1) })}
+      />
+      <StepFooter {...navigation} />
+    </Screen>
+  );
+}

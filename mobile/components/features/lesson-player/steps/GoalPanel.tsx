@@ -1,0 +1,113 @@
+import type { CircuitStep } from '@blinkbench/contracts/content';
+import type { GoalResult } from '@blinkbench/engine/grading';
+import { GoalChecklist } from '@blinkbench/mobile/components/features/goals';
+import { Markdown } from '@blinkbench/mobile/components/features/markdown';
+import { Button, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { FigureView } from '../figures/FigureView';
+
+const MAX_CONTENT_HEIGHT_FRACTION = 0.3;
+
+interface GoalPanelProps {
+  step: CircuitStep;
+  result: GoalResult | undefined;
+  isExpanded: boolean;
+  hasExplanation: boolean;
+  helpButton: ReactNode;
+  onExpandedChange: (isExpanded: boolean) => void;
+  onCheck: () => void;
+}
+
+/** The task and its checklist, which fold to one row. */
+export function GoalPanel({
+  step,
+  result,
+  isExpanded,
+  hasExplanation,
+  helpButton,
+  onExpandedChange,
+  onCheck,
+}: GoalPanelProps): ReactElement {
+  const { t } = useTranslation('goals');
+  const isWide = useIsWideLayout();
+  const maxHeight = useWindowDimensions().height * MAX_CONTENT_HEIGHT_FRACTION;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isPassed = result?.isPassed ?? false;
+  const counts = {
+    metCount: result?.testResults.filter((testResult) => testResult.isPassed).length ?? 0,
+    total: step.goal.length,
+  };
+  const nextTest = step.goal.find((_test, index) => !result?.testResults.at(index)?.isPassed);
+
+  return (
+    <Panel role="region" aria-label={t('title')} className="shrink-0" contentClassName="gap-0 p-0">
+      <View className="flex-row items-center gap-2 px-4 pb-2">
+        {isPassed && (
+          <View className="h-11 w-11 items-center justify-center rounded-full bg-primary">
+            <Icon name="check" size={24} color="white" />
+          </View>
+        )}
+        <View aria-live="polite" className="flex-1">
+          {isPassed ? (
+            <>
+              <Text variant="heading" className="text-base leading-5">
+                {step.success}
+              </Text>
+              <Text variant="caption">{t('allMet', { count: counts.total })}</Text>
+            </>
+          ) : (
+            <>
+              <Text variant={isExpanded ? 'heading' : 'label'} numberOfLines={isExpanded ? 1 : 2} className="leading-5">
+                {isExpanded ? t('title') : nextTest?.title}
+              </Text>
+              <Text variant="caption">{t('metCount', counts)}</Text>
+            </>
+          )}
+        </View>
+        {(!isPassed || isExpanded) && helpButton}
+        <IconButton
+          icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+          label={t(isExpanded ? 'collapse' : 'expand')}
+          onPress={() => onExpandedChange(!isExpanded)}
+        />
+      </View>
+      {isExpanded && (
+        <ScrollView
+          ref={scrollViewRef}
+          persistentScrollbar
+          tabIndex={0}
+          style={{ maxHeight }}
+          contentContainerClassName={isWide ? 'flex-row gap-8 px-4 pb-4' : 'gap-3 px-4 pb-3'}
+        >
+          <View className={isWide ? 'flex-1 gap-3' : 'gap-2'}>
+            <Markdown
+              source={step.body}
+              className="gap-2"
+              textClassName={isWide ? 'text-muted' : 'text-sm text-muted'}
+            />
+            {step.figure && <FigureView figure={step.figure} />}
+          </View>
+          <View
+            className={isWide ? 'flex-1 gap-2' : 'gap-2'}
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (hasExplanation) scrollViewRef.current?.scrollTo({ y: layout.y });
+            }}
+          >
+            <GoalChecklist
+              titles={step.goal.map(({ title }) => title)}
+              testResults={result?.testResults}
+              hasExplanation={hasExplanation}
+            />
+            {!isPassed && !hasExplanation && (
+              <Button variant="outline" size="sm" icon="check-circle" label={t('check')} onPress={() => onCheck()} />
+            )}
+          </View>
+        </ScrollView>
+      )}
+    </Panel>
+  );
+}

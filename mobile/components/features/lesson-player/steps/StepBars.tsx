@@ -1,0 +1,127 @@
+import type { Lesson } from '@blinkbench/contracts/content';
+import { ScreenHeader } from '@blinkbench/mobile/components/layout';
+import { Button, IconButton, ProgressBar, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export interface StepNavigation {
+  lesson: Lesson;
+  stepIndex: number;
+  isPassed: boolean;
+  onPrevious: () => void;
+  onNext: () => void;
+  onOpenOutline: () => void;
+  onClose: () => void;
+}
+
+function StepProgress({
+  lesson,
+  stepIndex,
+  isShort = false,
+}: Pick<StepNavigation, 'lesson' | 'stepIndex'> & { isShort?: boolean }): ReactElement {
+  const { t } = useTranslation('lessonPlayer');
+  const position = { number: stepIndex + 1, total: lesson.steps.length };
+  return (
+    <View className="max-w-[420px] flex-row items-center gap-2">
+      <ProgressBar
+        label={t('stepPosition', position)}
+        value={stepIndex / position.total}
+        segmentCount={position.total}
+        className="flex-1"
+      />
+      <Text variant="caption" className="text-xs">
+        {t(isShort ? 'shortStepPosition' : 'stepPosition', position)}
+      </Text>
+    </View>
+  );
+}
+
+function getNextLabelKey({ lesson, stepIndex }: StepNavigation): string {
+  return stepIndex === lesson.steps.length - 1 ? 'finish' : 'next';
+}
+
+export function StepHeader({ lesson, stepIndex, onOpenOutline, onClose }: StepNavigation): ReactElement {
+  const { t } = useTranslation('lessonPlayer');
+  return (
+    <ScreenHeader
+      trailing={
+        <IconButton
+          variant="tint"
+          icon="list"
+          label={t('outline.title')}
+          className="rounded-panel"
+          onPress={onOpenOutline}
+        />
+      }
+      onBack={onClose}
+    >
+      <Text variant="subheading" role="heading" numberOfLines={1}>
+        {lesson.title}
+      </Text>
+      <StepProgress lesson={lesson} stepIndex={stepIndex} />
+    </ScreenHeader>
+  );
+}
+
+export function StepFooter(navigation: StepNavigation): ReactElement | null {
+  const { t } = useTranslation('lessonPlayer');
+  const insets = useSafeAreaInsets();
+  const { stepIndex, isPassed, onPrevious, onNext } = navigation;
+  if (useIsKeyboardVisible()) return null;
+  return (
+    <View className="border-t border-line" style={{ paddingBottom: insets.bottom }}>
+      <View className="w-full max-w-[720px] flex-row gap-2.5 self-center px-5 py-2.5">
+        <Button
+          variant="outline"
+          icon="chevron-left"
+          label={t('previous')}
+          disabled={stepIndex === 0}
+          onPress={onPrevious}
+        />
+        <Button
+          className="flex-1"
+          icon={isPassed ? undefined : 'lock'}
+          trailingIcon={isPassed ? 'arrow-right' : undefined}
+          label={t(getNextLabelKey(navigation))}
+          disabled={!isPassed}
+          onPress={onNext}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** The header of a step whose bottom bar is the workbench's. Its title opens the outline. */
+export function CompactStepHeader(navigation: StepNavigation): ReactElement {
+  const { t } = useTranslation('lessonPlayer');
+  const { lesson, stepIndex, isPassed, onPrevious, onNext, onOpenOutline, onClose } = navigation;
+  const { title } = lesson.steps[stepIndex];
+  return (
+    <View className="min-h-[58px] flex-row items-center gap-1.5 border-b border-line py-1.5 pl-1 pr-3">
+      <IconButton variant="ghost" icon="x" label={t('closeLesson')} onPress={() => onClose()} />
+      <SpringPressable
+        aria-label={`${t('outline.title')}: ${title}`}
+        pressedScale={0.98}
+        className="-ml-1 min-h-11 flex-1 justify-center pr-1"
+        onPress={onOpenOutline}
+      >
+        <Text variant="subheading" numberOfLines={1}>
+          {title}
+        </Text>
+        <StepProgress isShort lesson={lesson} stepIndex={stepIndex} />
+      </SpringPressable>
+      <IconButton icon="chevron-left" label={t('previous')} disabled={stepIndex === 0} onPress={onPrevious} />
+      <Button
+        size="sm"
+        trailingIcon="chevron-right"
+        className="gap-0.5 pl-3.5 pr-2.5"
+        label={t(getNextLabelKey(navigation))}
+        disabled={!isPassed}
+        onPress={onNext}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { CodeBlock } from './CodeBlock';
+export { Markdown } from './Markdown';

@@ -1,0 +1,81 @@
+import {
+  findComponent,
+  findLegContacts,
+  getResistanceOhms,
+  getResistorBands,
+  parsePinId,
+  type Component,
+  type PinId,
+  type Schematic,
+} from '@blinkbench/engine/circuit';
+import type { WireColor } from '@blinkbench/engine/layout';
+import { usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
+import { useTranslation } from 'react-i18next';
+
+interface PartGroup {
+  /** The first of the equal parts. */
+  component: Component;
+  name: string;
+  count: number;
+  /** A resistor's colours, such as "red, red, brown, gold". */
+  bands?: string;
+}
+
+interface AssemblyInstruction {
+  title: string;
+  details: string[];
+  /** Absent for a part that is plugged into the breadboard. */
+  wireColor?: WireColor;
+}
+
+interface AssemblyGuide {
+  partGroups: PartGroup[];
+  /** The parts to plug in, and then the wires. */
+  instructions: AssemblyInstruction[];
+}
+
+/** Returns, in the user's language, what is needed to build `schematic` for real. */
+export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
+  const { t } = useTranslation('partsList');
+  const formatPartName = usePartName();
+  const { formatPart, formatPin } = usePinText(schematic);
+  const { wireColors } = useSchematicLayout(schematic);
+
+  function formatBands(component: Component): string | undefined {
+    if (component.type !== 'resistor') return undefined;
+    return getResistorBands(getResistanceOhms(component))
+      .map((color) => t(`circuit:colors.${color}`))
+      .join(', ');
+  }
+
+  function formatWireEnd(pinId: PinId): string {
+    const component = findComponent(schematic, parsePinId(pinId).componentId);
+    return [component && formatPart(component), formatPin(pinId)].join(', ');
+  }
+
+  const groupsByName = new Map<string, PartGroup>();
+  for (const component of schematic.components) {
+    const name = formatPartName(component);
+    const group = groupsByName.get(name) ?? { component, name, count: 0, bands: formatBands(component) };
+    groupsByName.set(name, { ...group, count: group.count + 1 });
+  }
+
+  const legContacts = findLegContacts(schematic);
+  const pluggedParts = schematic.components.map((component) => ({
+    title: formatPart(component),
+    details: legContacts
+      .filter(({ legPinId }) => parsePinId(legPinId).componentId === component.id)
+      .map(({ legPinId, holePinId }) => t('leg', { leg: formatPin(legPinId), hole: formatPin(holePinId) })),
+  }));
+  const wires = schematic.wires.map(({ id, fromPin, toPin }) => ({
+    title: t('wireFrom', { end: formatWireEnd(fromPin) }),
+    details: [t('wireTo', { end: formatWireEnd(toPin) })],
+    wireColor: wireColors.get(id),
+  }));
+
+  return {
+    partGroups: [...groupsByName.values()],
+    instructions: [...pluggedParts.filter(({ details }) => details.length > 0), ...wires],
+  };
+}

@@ -1,0 +1,1 @@
+export { SvgMarkup } from './SvgMarkup';
