@@ -1,5 +1,7 @@
-import type { BlockProgram, BlockType } from '@blinkbench/engine/blocks';
+import { countStatements, type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
+import { Text } from '@blinkbench/mobile/components/ui';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { RunningBlockSource } from './blocks/block-view.store';
 import { BlockActions } from './editing/BlockActions';
@@ -26,6 +28,7 @@ export function BlockTrayEditor({
   isReadOnly = false,
   ...editingOptions
 }: BlockTrayEditorProps): ReactElement {
+  const { t } = useTranslation('blockEditor');
   const [selectedBlockId, onSelectBlock] = useState<string | null>(null);
   const editing = useBlockEditing({ ...editingOptions, selectedBlockId, onSelectBlock, defaultRootType: 'setup' });
   return (
@@ -36,6 +39,13 @@ export function BlockTrayEditor({
       isInsertionPointShown={!isReadOnly && !editing.selectedBlock}
       errorBlockId={errorBlockId}
       runningBlock={runningBlock}
+      listFooter={
+        countStatements(editing.program) === 0 && (
+          <Text variant="caption" className="my-auto p-3 text-center">
+            {t('tray.empty')}
+          </Text>
+        )
+      }
       sidebar={
         <BlockTray editing={editing} maxStatementCount={editingOptions.maxStatementCount} isDisabled={isReadOnly} />
       }

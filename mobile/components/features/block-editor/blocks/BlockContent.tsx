@@ -13,7 +13,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { getBlockIcon, getBlockTone } from './block-appearance';
+import { BLOCK_METRICS, getBlockIcon, getBlockTone } from './block-appearance';
 import { describeBlock, describeSlotValue, getLabelParts } from './block-labels';
 import { useBlockHandlers, useBlockView, type BlockViewState } from './block-view.store';
 
@@ -175,7 +175,9 @@ export function BlockContent({ block, button, shortLabel }: BlockContentProps): 
   const { ink } = getBlockTone(block.type);
   const inkStyle = { color: useTheme().colors[ink] };
   const textClass = useBlockView((state) => state.metrics.textClass);
-  const icon = getBlockIcon(block.type);
+  // Beside a tray, a condition needs the icon's width to stay on one line.
+  const isNarrow = useBlockView((state) => state.metrics === BLOCK_METRICS.tray);
+  const icon = isNarrow && block.slots?.condition !== undefined && !shortLabel ? null : getBlockIcon(block.type);
   const onlyText = shortLabel ?? (block.type === 'variable' ? describeBlock(block, t) : undefined);
   const parts = onlyText === undefined ? getLabelParts(block.type, t) : [{ text: onlyText }];
 

@@ -1,6 +1,7 @@
 import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BLOCK_METRICS, getBlockTone } from './block-appearance';
@@ -23,7 +24,12 @@ interface BlockPreviewProps {
 }
 
 /** A picture of one block, without the statements inside it. */
-export function BlockPreview({ block, size = 'regular', background, shortLabel }: BlockPreviewProps): ReactElement {
+export const BlockPreview = memo(function BlockPreview({
+  block,
+  size = 'regular',
+  background,
+  shortLabel,
+}: BlockPreviewProps): ReactElement {
   const { colors } = useTheme();
   const { shape } = BLOCK_DEFINITIONS[block.type];
   const tone = getBlockTone(block.type);
@@ -68,4 +74,4 @@ export function BlockPreview({ block, size = 'regular', background, shortLabel }
       )}
     </BlockViewContext>
   );
-}
+}, isEqual);

@@ -6,104 +6,110 @@ import {
   getBodyEnd,
   shiftStatement,
   type Block,
-  type BranchBlockType,
 } from '@blinkbench/engine/blocks';
-import { Button, IconButton } from '@blinkbench/mobile/components/ui';
+import { Button, IconButton, type IconName } from '@blinkbench/mobile/components/ui';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
-import type { ComponentProps, ReactElement } from 'react';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { suggestBlock } from './block-suggestions';
 import type { BlockEditing } from './useBlockEditing';
 
-function ActionButton(props: ComponentProps<typeof Button>): ReactElement {
-  return <Button variant="secondary" size="sm" className="grow gap-1 px-2" {...props} />;
+interface BlockAction {
+  label: string;
+  'aria-label'?: string;
+  icon: IconName;
+  variant?: 'dangerTint';
+  disabled?: boolean;
+  onPress: () => void;
 }
 
 interface BlockActionsProps {
   editing: BlockEditing;
   block: Block;
-  /** Opens the palette. A tray is always open, and adds below the selected block by itself. */
+  /** Absent beside a tray, which is always open and leaves room only for a row of icons. */
   onOpenPalette?: () => void;
 }
 
-/** What can be done with the selected block. The arrows reach every position that a drag can. */
-export function BlockActions({ editing, block, onOpenPalette }: BlockActionsProps): ReactElement {
-  const { t } = useTranslation('blockEditor');
-  const { program, blockTypes, commitProgram } = editing;
-  const { shape } = BLOCK_DEFINITIONS[block.type];
-  const isStatement = shape === 'statement';
-  const conditional = findBlockPath(program, block.id).reverse()[shape === 'branch' ? 1 : 0];
-  const branchTypes = (['elseIf', 'else'] satisfies BranchBlockType[]).filter(
-    (type) =>
-      conditional.type === 'if' && blockTypes.includes(type) && addBranch(program, conditional.id, type) !== program,
-  );
+/** The arrows reach every position that a drag can. */
+function listMoveActions({ editing, block }: BlockActionsProps, t: TFunction): BlockAction[] {
+  if (BLOCK_DEFINITIONS[block.type].shape !== 'statement') return [];
+  return (['up', 'down'] as const).map((direction) => {
+    const shifted = shiftStatement(editing.program, block.id, direction);
+    return {
+      label: t(direction === 'up' ? 'actions.moveUp' : 'actions.moveDown'),
+      icon: `arrow-${direction}`,
+      disabled: shifted === editing.program,
+      onPress: () => editing.commitProgram(shifted),
+    };
+  });
+}
 
+function listBodyActions({ editing, block, onOpenPalette }: BlockActionsProps, t: TFunction): BlockAction[] {
+  if (!block.body) return [];
+  const { program, blockTypes } = editing;
+  const owner = findBlockPath(program, block.id).reverse()[BLOCK_DEFINITIONS[block.type].shape === 'branch' ? 1 : 0];
+  const branchActions = (['elseIf', 'else'] as const)
+    .filter((type) => blockTypes.includes(type) && addBranch(program, owner.id, type) !== program)
+    .map((type): BlockAction => ({
+      label: t(`branches.${type}`),
+      'aria-label': t('actions.add', { name: t(`branches.${type}`) }),
+      icon: onOpenPalette ? 'plus' : 'git-branch',
+      onPress: () => editing.commitProgram(addBranch(program, owner.id, type, suggestBlock(type, editing).slots)),
+    }));
+  const addInside = (): void => {
+    editing.selectInsertionPoint(getBodyEnd(block));
+    onOpenPalette?.();
+  };
+  return [{ label: t('actions.addInside'), icon: 'log-in', onPress: addInside }, ...branchActions];
+}
+
+function listMainActions({ editing, block, onOpenPalette }: BlockActionsProps, t: TFunction): BlockAction[] {
+  const actions: BlockAction[] = [];
+  const isStatement = BLOCK_DEFINITIONS[block.type].shape === 'statement';
+  if (isStatement && onOpenPalette)
+    actions.push({ label: t('actions.addBelow'), icon: 'corner-down-right', onPress: onOpenPalette });
+  if (isStatement || block.type === 'elseIf') {
+    const onPress = (): boolean => editing.commitProgram(duplicateBlock(editing.program, block.id));
+    actions.push({ label: t('common:actions.duplicate'), icon: 'copy', onPress });
+  }
+  return [
+    ...actions,
+    { label: t('common:actions.delete'), icon: 'trash-2', variant: 'dangerTint', onPress: editing.deleteSelectedBlock },
+  ];
+}
+
+export function BlockActions(props: BlockActionsProps): ReactElement {
+  const { t } = useTranslation('blockEditor');
+  const moveActions = listMoveActions(props, t);
+  const actionRows = [listBodyActions(props, t), listMainActions(props, t)].filter((actions) => actions.length > 0);
+  const toolbarProps = { role: 'toolbar', 'aria-label': t('actions.title'), style: SHADOWS.sheet } as const;
+
+  if (!props.onOpenPalette) {
+    return (
+      <View {...toolbarProps} className="flex-row justify-center gap-2 border-t border-line bg-card py-1.5">
+        {[...moveActions, ...actionRows.flat()].map((action) => (
+          <IconButton key={action.label} {...action} />
+        ))}
+      </View>
+    );
+  }
   return (
-    <View
-      role="toolbar"
-      aria-label={t('actions.title')}
-      className="gap-2 rounded-t-card bg-card px-3 py-3"
-      style={SHADOWS.sheet}
-    >
-      {isStatement && (
-        <View className="absolute -top-[104px] right-2 gap-2">
-          {(['up', 'down'] as const).map((direction) => {
-            const shifted = shiftStatement(program, block.id, direction);
-            return (
-              <IconButton
-                key={direction}
-                variant="outline"
-                icon={`arrow-${direction}`}
-                label={t(direction === 'up' ? 'actions.moveUp' : 'actions.moveDown')}
-                disabled={shifted === program}
-                style={SHADOWS.soft}
-                onPress={() => commitProgram(shifted)}
-              />
-            );
-          })}
-        </View>
-      )}
-      {block.body && (
-        <View className="flex-row flex-wrap gap-1.5">
-          <ActionButton
-            icon="log-in"
-            label={t('actions.addInside')}
-            onPress={() => {
-              editing.selectInsertionPoint(getBodyEnd(block));
-              onOpenPalette?.();
-            }}
-          />
-          {branchTypes.map((type) => (
-            <ActionButton
-              key={type}
-              icon="plus"
-              label={t(`branches.${type}`)}
-              aria-label={t('actions.add', { name: t(`branches.${type}`) })}
-              onPress={() => commitProgram(addBranch(program, conditional.id, type, suggestBlock(type, editing).slots))}
-            />
+    <View {...toolbarProps} className="gap-2 rounded-t-card bg-card p-3">
+      <View className="absolute -top-[104px] right-2 gap-2">
+        {moveActions.map((action) => (
+          <IconButton key={action.label} variant="outline" style={SHADOWS.soft} {...action} />
+        ))}
+      </View>
+      {actionRows.map((actions, index) => (
+        <View key={index} className="flex-row flex-wrap gap-1.5">
+          {actions.map((action) => (
+            <Button key={action.label} variant="secondary" size="sm" className="grow gap-1 px-2" {...action} />
           ))}
         </View>
-      )}
-      <View className="flex-row flex-wrap gap-1.5">
-        {isStatement && onOpenPalette && (
-          <ActionButton icon="corner-down-right" label={t('actions.addBelow')} onPress={onOpenPalette} />
-        )}
-        {(isStatement || block.type === 'elseIf') && (
-          <ActionButton
-            icon="copy"
-            label={t('common:actions.duplicate')}
-            onPress={() => commitProgram(duplicateBlock(program, block.id))}
-          />
-        )}
-        <ActionButton
-          variant="dangerTint"
-          icon="trash-2"
-          label={t('common:actions.delete')}
-          onPress={() => editing.deleteSelectedBlock()}
-        />
-      </View>
+      ))}
     </View>
   );
 }

@@ -23,11 +23,11 @@ export function BlockTray({ editing, maxStatementCount, isDisabled }: BlockTrayP
   const statementCount = countStatements(editing.program);
 
   return (
-    <View role="region" aria-label={t('tray.title')} className="w-[130px] border-l border-line bg-card">
+    <View role="region" aria-label={t('tray.title')} className="w-[124px] border-l border-line bg-card">
       <Text variant="overline" className="pt-2 text-center tracking-[0.5px]">
         {t('tray.title')}
       </Text>
-      <ScrollView contentContainerClassName="gap-1 px-2.5 py-1.5">
+      <ScrollView contentContainerClassName="gap-1 px-2 py-1.5">
         {listBlockSuggestions(editing, statementTypes).map((block) => {
           const [firstPart] = getLabelParts(block.type, t);
           const name = 'text' in firstPart && !block.branches ? firstPart.text : t('ifElse');

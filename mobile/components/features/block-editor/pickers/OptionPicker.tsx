@@ -30,7 +30,7 @@ export function OptionPicker({ block, slotName, options, onSelect }: OptionPicke
             className="grow basis-[30%] items-center justify-center px-1 py-2.5"
             onPress={() => onSelect(option)}
           >
-            <Text variant="mono" className="font-mono-bold text-lg">
+            <Text variant="mono" className={label.length > 5 ? 'font-mono-bold text-body' : 'font-mono-bold text-lg'}>
               {label}
             </Text>
             <Text variant="caption" className="text-center">

@@ -1,5 +1,5 @@
 import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
-import { Badge } from '@blinkbench/mobile/components/ui';
+import { Badge, Icon } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
@@ -80,19 +80,20 @@ function BlockMarks({ block, children }: { block: Block; children: ReactElement 
             />
           </View>
         )}
+        {hasError && (
+          <View className="pointer-events-none absolute -right-2.5 -top-2.5 h-6 w-6 items-center justify-center rounded-full border-2 border-white bg-danger-fill">
+            <Icon name="ion:alert" size={16} color="white" />
+          </View>
+        )}
         {hasBreakpoint && (
           <View className="pointer-events-none absolute -left-2.5 top-1/2 -mt-2 h-4 w-4 rounded-full border-2 border-white bg-danger-fill" />
         )}
       </View>
-      {(isRunning || hasError) && (
+      {isRunning && (
         // A badge that does not fit wraps below the empty view, where it is clipped, and so never squeezes the block.
         <View className="h-7 flex-1 flex-row flex-wrap items-center overflow-hidden">
           <View className="h-7 w-2.5" />
-          {hasError ? (
-            <Badge tone="danger" icon="alert-triangle" label={t('problem')} />
-          ) : (
-            <Badge tone="solid" icon="arrow-left" label={runningLabel ?? ''} />
-          )}
+          <Badge tone="solid" icon="arrow-left" label={runningLabel} />
         </View>
       )}
     </View>
