@@ -27,7 +27,7 @@ export function getCourseProgress(
 ): CourseProgress {
   const fractions = lessons.map((lesson) => getLessonFraction(lesson, progressByLessonId.get(lesson.id)));
   const nextLesson = lessons.find((_lesson, index) => fractions[index] < 1);
-  const percentage = Math.round((100 * fractions.reduce((sum, fraction) => sum + fraction)) / lessons.length);
+  const percentage = Math.round((100 * fractions.reduce((sum, fraction) => sum + fraction, 0)) / lessons.length);
   return {
     doneCount: fractions.filter((fraction) => fraction === 1).length,
     percentage: nextLesson ? Math.min(percentage, 99) : 100,

@@ -177,7 +177,10 @@ export function CodeEditor({
               className="absolute inset-0 pb-0 pl-1 pr-0 web:overflow-hidden web:whitespace-pre web:caret-code-ink web:outline-none web:selection:bg-info/40"
               style={[metrics.textStyle, { color: INVISIBLE_TEXT_COLOR, paddingTop: VERTICAL_PADDING }]}
               onFocus={() => setIsFocused(true)}
-              onBlur={() => setIsFocused(false)}
+              onBlur={() => {
+                setIsFocused(false);
+                revealColumns(0, 0);
+              }}
               onKeyPress={handleKeyPress}
             />
           </View>

@@ -102,7 +102,7 @@ export function GoalPanel({
               testResults={result?.testResults}
               hasExplanation={hasExplanation}
             />
-            {!isPassed && !hasExplanation && (
+            {!isPassed && (
               <Button variant="outline" size="sm" icon="check-circle" label={t('check')} onPress={() => onCheck()} />
             )}
           </View>

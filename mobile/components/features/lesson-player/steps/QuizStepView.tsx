@@ -31,6 +31,7 @@ function OptionRow({ option: { text, isCorrect }, index, isSelected, onPress }: 
   return (
     <SpringPressable
       role="radio"
+      aria-label={text}
       aria-checked={isSelected}
       pressedScale={0.98}
       className={`min-h-14 flex-row items-center gap-3 rounded-panel border-2 px-3.5 py-2 ${rowClass}`}
@@ -41,7 +42,7 @@ function OptionRow({ option: { text, isCorrect }, index, isSelected, onPress }: 
           {String.fromCharCode('A'.charCodeAt(0) + index)}
         </Text>
       </View>
-      <Markdown source={text} className="flex-1" textClassName={`font-semibold ${textClass}`} />
+      <Text className={`flex-1 font-semibold ${textClass}`}>{text}</Text>
       {isSelected && (
         <Icon name={isCorrect ? 'check-circle' : 'x-circle'} color={isCorrect ? 'accentInk' : 'dangerInk'} />
       )}
