@@ -35,6 +35,8 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
   const [session] = useState(() => openCircuitSession(params.circuitId, () => createContent(params, t)));
   const { content, errorKey, edit, save } = useStore(session);
   const [isRenaming, setIsRenaming] = useState(false);
+  // Only navigation inside the app passes `screen`. After a link or a reload there is no tab to return to.
+  const [isOpenedByUrl] = useState(params.screen === undefined);
   const record = useRecord('circuits', params.circuitId);
   const isSaved = record !== undefined && hasSameContent(record, content);
   const unsavedStatus = t(record ? 'status.changed' : 'status.draft');
@@ -65,7 +67,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
             onChange={({ components, wires, program }) => edit({ components, wires, program })}
             onSave={saveAndConfirm}
             onRename={() => setIsRenaming(true)}
-            onBack={() => navigation.pop()}
+            onBack={() => (isOpenedByUrl ? navigation.popTo('Tabs', { screen: 'Build' }) : navigation.pop())}
           />
         )}
       </WorkbenchViewRouter>
