@@ -8,7 +8,7 @@ import { createNumericLimitLibraries } from './headers/numeric-limits';
 import { PGMSPACE_LIBRARY } from './headers/pgmspace';
 import { AVR_STDIO_LIBRARY, HOSTED_STDIO_LIBRARY } from './headers/stdio';
 import { AVR_STDLIB_LIBRARIES, HOSTED_STDLIB_LIBRARIES } from './headers/stdlib';
-import { AVR_STRING_LIBRARY, STRING_LIBRARY } from './headers/string';
+import { AVR_STRING_LIBRARY, HOSTED_STRING_LIBRARY, STRING_LIBRARY } from './headers/string';
 import { HOSTED_TIME_LIBRARIES } from './headers/time';
 
 export { formatAvrFixed } from './formatting/avr-float-format';
@@ -33,6 +33,8 @@ export const HOSTED_LIBRARIES: Library<StandardStreams>[] = [
   ...HOSTED_STDLIB_LIBRARIES,
   ...HOSTED_TIME_LIBRARIES,
   HOSTED_STDIO_LIBRARY,
+  HOSTED_STRING_LIBRARY,
+  { headers: ['sys/types.h'], typedefs: { ssize_t: 'long', off_t: 'long' } },
   { headers: ['malloc.h'], includes: ['stdlib.h'] },
   { headers: ['memory.h'], includes: ['string.h'] },
 ];

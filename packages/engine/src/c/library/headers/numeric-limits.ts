@@ -83,14 +83,14 @@ function createFixedWidthLibraries(types: IntegerTypes, pointerSize: number): Li
     const type = findTypeOfSize(types, size);
     typedefs[`int${infix}_t`] = `signed ${type.name}`;
     typedefs[`uint${infix}_t`] = `unsigned ${type.name}`;
-    if (infix.startsWith('_')) continue;
     const macroInfix = infix.toUpperCase();
     Object.assign(macros, createLimits(types, type, `INT${macroInfix}`));
     macros[`INT${macroInfix}_C(value)`] = `(value + 0${type.literalSuffix})`;
     macros[`UINT${macroInfix}_C(value)`] = `(value + 0${getUnsignedSuffix(types, type)})`;
+    const formatInfix = macroInfix.replace('_', '');
     for (const conversion of 'diouxX') {
-      formatMacros[`PRI${conversion}${macroInfix}`] = `"${type.literalSuffix}${conversion}"`;
-      formatMacros[`SCN${conversion}${macroInfix}`] = `"${type.scanModifier}${conversion}"`;
+      formatMacros[`PRI${conversion}${formatInfix}`] = `"${type.literalSuffix}${conversion}"`;
+      formatMacros[`SCN${conversion}${formatInfix}`] = `"${type.scanModifier}${conversion}"`;
     }
   }
   return [

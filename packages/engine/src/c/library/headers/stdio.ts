@@ -173,7 +173,7 @@ export const HOSTED_STDIO_LIBRARY: Library<StandardStreams> = {
     stderr: `((FILE *)${STANDARD_ERROR})`,
     ...declareUnsupportedFunctions('fopen freopen fclose fseek ftell rewind tmpfile popen'),
   },
-  typedefs: { ssize_t: 'long' },
+  includes: [...COMMON_DECLARATIONS.includes, 'sys/types.h'],
   functions: [...declareFunctions(STRING_HANDLERS), ...STREAM_FUNCTIONS],
 };
 

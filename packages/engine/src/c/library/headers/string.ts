@@ -27,6 +27,14 @@ function readLimitedString(call: NativeCall, index: number): string {
   return call.memory.readString(call.getNumber(index), call.getNumber(call.argumentCount - 1));
 }
 
+/** Returns the length of argument 0 without copying it, since loops often call `strlen` in their condition. */
+function measureString(call: NativeCall): number {
+  const capacity = call.memory.getCapacity(call.getNumber(0));
+  const length = capacity > 0 ? call.memory.readBytes(call.getNumber(0), capacity).indexOf(0) : -1;
+  // Reading a string that has no terminator reports it.
+  return length >= 0 ? length : call.getString(0).length;
+}
+
 function readBlock(call: NativeCall, index: number): string {
   return createByteString(call.memory.readBytes(call.getNumber(index), call.getNumber(2)));
 }
@@ -99,7 +107,7 @@ function splitTokenAtCursor(
 
 const READING_FUNCTIONS = declareFunctions(
   {
-    'size_t strlen(const char *text)': (call) => call.getString(0).length,
+    'size_t strlen(const char *text)': (call) => measureString(call),
     'size_t strnlen(const char *text, size_t maxLength)': (call) => readLimitedString(call, 0).length,
     'int strcmp(const char *left, const char *right)': (call) => compareStrings(call.getString(0), call.getString(1)),
     'int strncmp(const char *left, const char *right, size_t maxLength)': (call) =>
@@ -143,9 +151,9 @@ const WRITING_FUNCTIONS = declareFunctions(
       return call.getNumber(0);
     },
     'char *strcat(char *target, const char *source)': (call) =>
-      writeTarget(call, call.getString(1), call.getString(0).length),
+      writeTarget(call, call.getString(1), measureString(call)),
     'char *strncat(char *target, const char *source, size_t maxLength)': (call) =>
-      writeTarget(call, readLimitedString(call, 1), call.getString(0).length),
+      writeTarget(call, readLimitedString(call, 1), measureString(call)),
     'void *memcpy(void *target, const void *source, size_t size)': copyBlock,
     'void *memmove(void *target, const void *source, size_t size)': copyBlock,
     'void *memset(void *target, int byte, size_t size)': (call) => {
@@ -170,8 +178,19 @@ const WRITING_FUNCTIONS = declareFunctions(
 export const STRING_LIBRARY: Library<unknown> = {
   headers: ['string.h', 'strings.h'],
   includes: ['stddef.h'],
-  macros: declareUnsupportedFunctions('strerror strcoll strxfrm'),
   functions: [...READING_FUNCTIONS, ...WRITING_FUNCTIONS],
+};
+
+export const HOSTED_STRING_LIBRARY: Library<unknown> = {
+  headers: STRING_LIBRARY.headers,
+  macros: { strcoll: 'strcmp', ...declareUnsupportedFunctions('strerror strxfrm') },
+  functions: declareFunctions({
+    'void bzero(void *target, size_t size)': (call) => call.memory.fillBytes(call.getNumber(0), call.getNumber(1), 0),
+    'char *stpcpy(char *target, const char *source)': (call) => {
+      const text = call.getString(1);
+      return writeTarget(call, text) + text.length;
+    },
+  }),
 };
 
 export const AVR_STRING_LIBRARY: Library<unknown> = {

@@ -37,7 +37,7 @@ export const HOSTED_TIME_LIBRARIES: Library<unknown>[] = [
   },
   {
     headers: ['unistd.h'],
-    includes: ['stddef.h'],
+    includes: ['stddef.h', 'sys/types.h'],
     macros: declareUnsupportedFunctions('fork pipe getpid getopt'),
     functions: declareFunctions({
       'unsigned int sleep(unsigned int seconds)': (call) =>
