@@ -49,12 +49,11 @@ export function emitArithmetic(builder: FunctionBuilder, expression: Arithmetic,
   const kind = getScalarKind(type);
   if (isWideKind(kind)) {
     const operands = [target, leftRegister, rightRegister, WIDE_OPERATORS.indexOf(operator), Number(kind === 'int64')];
-    assembler.emitChecked(Opcode.ComputeWide, operands, name);
+    assembler.emit(Opcode.ComputeWide, operands, name);
     return target;
   }
   const opcode = Opcode[ARITHMETIC_OPCODES[operator][OPERAND_KINDS.indexOf(kind)]];
-  if (name === '') assembler.emit(opcode, [target, leftRegister, rightRegister]);
-  else assembler.emitChecked(opcode, [target, leftRegister, rightRegister], name);
+  assembler.emit(opcode, [target, leftRegister, rightRegister], name);
   assembler.addCost(getInstructionCost(getCostEquivalent(expression, kind, opcode)) - getInstructionCost(opcode));
   return target;
 }

@@ -1,4 +1,5 @@
 import { type Call, type Expression, hasSideEffects, type NativeImplementation } from '../ir';
+import type { Instruction } from '../machine/instruction';
 import { CYCLES_PER_US, Opcode } from '../machine/opcodes';
 import { type CType, getScalarKind, isWideType, VOID_TYPE } from '../types';
 import type { FunctionBuilder } from './function-builder';
@@ -25,7 +26,7 @@ function emitArguments(builder: FunctionBuilder, args: readonly Expression[]): T
 export function emitCall(builder: FunctionBuilder, call: Call, preferredTarget?: number): number {
   const { callee, thisAddress, resultAddress, type } = call;
   const hiddenArguments = [thisAddress, resultAddress].filter((argument) => argument !== null);
-  const pointer = callee.kind === 'callable' ? 0 : emitStableValue(builder, callee);
+  let pointer = callee.kind === 'callable' ? 0 : emitStableValue(builder, callee);
   const values = emitArguments(builder, hiddenArguments.concat(call.args));
   const target = preferredTarget ?? builder.allocateRegister(type);
 
@@ -34,23 +35,27 @@ export function emitCall(builder: FunctionBuilder, call: Call, preferredTarget?:
     const result = resultAddress
       ? { register: hiddenValues[hiddenValues.length - 1].register, type: VOID_TYPE }
       : { register: target, type };
-    builder.assembler.nameNextOperand(callee.name);
-    emitNativeCall(builder, callee.native, values, result, thisAddress ? hiddenValues[0].register : 0);
+    const instruction = emitNativeCall(
+      builder,
+      callee.native,
+      values,
+      result,
+      thisAddress ? hiddenValues[0].register : 0,
+    );
+    instruction.operandName = callee.name;
     return target;
   }
 
   const registers = values.flatMap((value) =>
     isWideType(value.type) ? [value.register, value.register + 1] : value.register,
   );
-  let addressRegister: number;
   if (callee.kind === 'callable') {
-    addressRegister = builder.program.getFunctionEntry(callee, call.position).addressRegister;
+    pointer = builder.program.getConstantRegister(builder.program.getFunctionPointer(callee, call.position));
   } else {
-    addressRegister = builder.allocateRegister();
-    builder.assembler.emit(Opcode.ResolveFunction, [addressRegister, pointer, registers.length]);
+    builder.assembler.emit(Opcode.CheckFunction, [pointer, registers.length]);
   }
   builder.callCount++;
-  builder.assembler.emit(Opcode.Call, [addressRegister, registers.length].concat(registers, target));
+  builder.assembler.emit(Opcode.Call, [target, pointer]).argumentRegisters = registers;
   return target;
 }
 
@@ -60,7 +65,7 @@ export function emitNativeCall(
   values: readonly TypedRegister[],
   result: TypedRegister | null,
   thisRegister = 0,
-): void {
+): Instruction {
   const siteCount = builder.program.nativeCallSites.push({
     run: native.run,
     isIdempotent: native.isIdempotent ?? false,
@@ -71,6 +76,7 @@ export function emitNativeCall(
     resultKind: result && result.type.kind !== 'void' ? getScalarKind(result.type) : null,
   });
   builder.callCount++;
-  builder.assembler.emit(Opcode.CallNative, [siteCount - 1]);
+  const instruction = builder.assembler.emit(Opcode.CallNative, [siteCount - 1]);
   builder.assembler.addCost(Math.round((native.costUs ?? 0) * CYCLES_PER_US));
+  return instruction;
 }

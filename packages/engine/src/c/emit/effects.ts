@@ -34,7 +34,8 @@ export function emitEffect(builder: FunctionBuilder, expression: Expression): vo
     case 'clear': {
       const address = emitAddress(builder, emitMemoryLocation(builder, expression.operand));
       const size = builder.program.getConstantRegister(getByteSize(expression.operand.type));
-      return builder.assembler.emit(Opcode.ClearBytes, [address, size]);
+      builder.assembler.emit(Opcode.ClearBytes, [address, size]);
+      return;
     }
     case 'repetition':
       return emitRepetition(builder, expression);

@@ -1,7 +1,8 @@
 import { throwCompileError } from '../compile-error';
 import type { CheckedProgram, Variable } from '../ir';
+import type { Instruction } from '../machine/instruction';
 import { Opcode } from '../machine/opcodes';
-import type { FunctionInfo, Program, Trampoline } from '../machine/program';
+import type { FunctionInfo, Program } from '../machine/program';
 import { getByteSize, type Profile, VOID_TYPE } from '../types';
 import type { CostModel } from './assembler';
 import type { FunctionBuilder } from './function-builder';
@@ -23,7 +24,7 @@ export function emitProgram(checked: CheckedProgram, profile: Profile, costModel
   const globals = variables.map((variable) => createVariableInfo(variable, program.getStaticAllocation(variable), 0));
   const functionPointers = new Map<string, number>();
   checked.functions.forEach((callable, name) => {
-    functionPointers.set(name, program.getFunctionEntry(callable, { line: 1, column: 1 }).index + 1);
+    functionPointers.set(name, program.getFunctionPointer(callable, { line: 1, column: 1 }));
   });
 
   const trampoline = emitTrampoline(program);
@@ -31,10 +32,11 @@ export function emitProgram(checked: CheckedProgram, profile: Profile, costModel
   const functions = [
     emitFunction(program, { name: '', line: 0, index: 0, resultType: VOID_TYPE, parameters: [], emitBody }),
   ];
-  program.registers[trampoline.functionRegister] = functions[0].address;
   // Emitting a function adds those that it calls to the list.
-  for (let index = 0; index < functionEntries.length; index++)
-    functions.push(emitDefinition(program, functionEntries[index]));
+  while (functions.length <= functionEntries.length) {
+    functions.push(emitDefinition(program, functionEntries[functions.length - 1], functions.length));
+  }
+  assembler.linkJumps();
 
   const staticBytes = new Uint8Array(program.staticEndAddress);
   for (const variable of program.usedStatics) {
@@ -42,7 +44,7 @@ export function emitProgram(checked: CheckedProgram, profile: Profile, costModel
   }
   return {
     profile,
-    code: new Int32Array(assembler.code),
+    instructions: assembler.instructions,
     trampoline,
     registers: new Float64Array(program.registers),
     globalRegisters: program.globalRegisters,
@@ -54,10 +56,7 @@ export function emitProgram(checked: CheckedProgram, profile: Profile, costModel
     functionPointers,
     nativeCallSites: program.nativeCallSites,
     globals,
-    lines: new Int32Array(assembler.lines),
-    stepLines: new Set(assembler.stepAddresses.map((address) => assembler.lines[address])),
-    stepAddresses: assembler.stepAddresses,
-    operandNames: assembler.operandNames,
+    stepLines: assembler.stepLines,
   };
 }
 
@@ -71,20 +70,20 @@ function checkRamUse(profile: Profile, variables: readonly Variable[]): number {
   return throwCompileError(largest.position, messageName, { byteCount, limit: profile.ramByteCount });
 }
 
-function emitTrampoline(program: ProgramBuilder): Trampoline {
+function emitTrampoline(program: ProgramBuilder): Instruction {
   const { assembler } = program;
-  const address = assembler.code.length;
-  const functionRegister = program.addRegister();
+  const functionRegister = program.addRegister(1);
   const argumentRegisters = Array.from({ length: MAX_CALLBACK_ARGUMENT_COUNT }, () => program.addRegister());
   const resultRegister = program.addRegister();
   // The second register of a 64-bit result.
   program.addRegister();
   // With no cost, the machine never pauses here, where another interrupt would overwrite these registers.
   assembler.isFree = true;
-  assembler.emit(Opcode.Call, [functionRegister, argumentRegisters.length, ...argumentRegisters, resultRegister]);
+  const call = assembler.emit(Opcode.Call, [resultRegister, functionRegister]);
+  call.argumentRegisters = argumentRegisters;
   assembler.emit(Opcode.ResumeHost, []);
   assembler.isFree = false;
-  return { address, functionRegister, argumentRegisters, resultRegister };
+  return call;
 }
 
 function emitStartup(builder: FunctionBuilder, { constantInitializers, startup, exitCode }: CheckedProgram): void {
@@ -98,11 +97,8 @@ function emitStartup(builder: FunctionBuilder, { constantInitializers, startup, 
   assembler.emit(Opcode.Finish, [emitValue(builder, exitCode)]);
 }
 
-function emitDefinition(
-  program: ProgramBuilder,
-  { callable, definition, index, addressRegister }: FunctionEntry,
-): FunctionInfo {
-  const info = emitFunction(program, {
+function emitDefinition(program: ProgramBuilder, { callable, definition }: FunctionEntry, index: number): FunctionInfo {
+  return emitFunction(program, {
     name: callable.name,
     line: definition.line,
     index,
@@ -114,6 +110,4 @@ function emitDefinition(
       builder.emitReturn(program.getConstantRegister(0, true));
     },
   });
-  program.registers[addressRegister] = info.address;
-  return info;
 }

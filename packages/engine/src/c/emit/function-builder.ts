@@ -8,7 +8,7 @@ import { type Allocation, fitsRegister, getRegisterCount, type ProgramBuilder } 
 
 /**
  * A function's registers are numbered from here until its size is known, and are then moved behind the constants. No
- * instruction word or immediate is this large.
+ * immediate is this large.
  */
 export const PROVISIONAL_WINDOW_START = 0x30000000;
 
@@ -46,15 +46,15 @@ export class FunctionBuilder {
   conditionalDepth = 0;
   breakTarget: JumpTarget | null = null;
   continueTarget: JumpTarget | null = null;
-  /** The `Return` instructions, which need the address of the function's header. */
-  readonly returnAddresses: number[] = [];
   callCount = 0;
   assignmentCount = 0;
+  private readonly functionIndex: number;
   private readonly allocations = new Map<Variable, Allocation>();
   private readonly codeLabels = new Map<Label, CodeLabel>();
   private lastTemporaryObject: MemoryObject | null = null;
 
-  constructor(program: ProgramBuilder, resultType: CType) {
+  constructor(program: ProgramBuilder, functionIndex: number, resultType: CType) {
+    this.functionIndex = functionIndex;
     this.program = program;
     this.assembler = program.assembler;
     this.resultType = resultType;
@@ -119,7 +119,6 @@ export class FunctionBuilder {
   }
 
   emitReturn(valueRegister: number): void {
-    this.returnAddresses.push(this.assembler.code.length);
-    this.assembler.emit(Opcode.Return, [valueRegister, getRegisterCount(this.resultType), 0]);
+    this.assembler.emit(Opcode.Return, [valueRegister, getRegisterCount(this.resultType), this.functionIndex]);
   }
 }

@@ -1,12 +1,10 @@
 import type { FunctionDefinition } from '../ir';
-import { FunctionHeader } from '../machine/opcodes';
 import type { FunctionInfo } from '../machine/program';
 import type { CType } from '../types';
 import { FunctionBuilder, PROVISIONAL_WINDOW_START } from './function-builder';
 import { emitStore, emitVariableLocation } from './locations';
 import { createVariableInfo, fitsRegister, type ProgramBuilder } from './program-builder';
 
-const RETURN_HEADER_OPERAND = 3;
 const AVR_RETURN_ADDRESS_SIZE = 2;
 const HOSTED_BYTES_PER_REGISTER = 8;
 
@@ -17,15 +15,14 @@ interface FunctionSource extends Pick<FunctionDefinition, 'parameters' | 'line'>
   emitBody(builder: FunctionBuilder): void;
 }
 
-/** Emits a function's header and code, and gives it its window of registers. */
+/** Emits a function's code, and gives it its window of registers. */
 export function emitFunction(program: ProgramBuilder, source: FunctionSource): FunctionInfo {
   const { assembler, nativeCallSites, profile } = program;
-  const { code } = assembler;
-  const builder = new FunctionBuilder(program, source.resultType);
-  const address = code.length;
+  const { instructions } = assembler;
+  const builder = new FunctionBuilder(program, source.index, source.resultType);
+  const address = instructions.length;
   const firstSiteIndex = nativeCallSites.length;
   assembler.beginStatement(source.line, false);
-  for (let index = 0; index < FunctionHeader.Length; index++) assembler.appendWord(0);
 
   const parameterRegisters = source.parameters.map((parameter) => builder.allocateRegister(parameter.type));
   const parameterCount = builder.windowSize - 1;
@@ -35,16 +32,23 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
     else builder.allocateVariable(parameter);
     emitStore(builder, emitVariableLocation(builder, parameter), parameter.type, parameterRegisters[index]);
     if (parameter.name)
-      builder.variables.push(createVariableInfo(parameter, builder.getAllocation(parameter), code.length));
+      builder.variables.push(createVariableInfo(parameter, builder.getAllocation(parameter), instructions.length));
   });
   source.emitBody(builder);
 
   const { windowSize, frameSize, frameObjects, variables } = builder;
   const windowStart = program.registers.length;
   for (let index = 0; index < windowSize; index++) program.addRegister();
-  const relocate = (word: number): number =>
-    word >= PROVISIONAL_WINDOW_START ? word - PROVISIONAL_WINDOW_START + windowStart : word;
-  for (let index = address; index < code.length; index++) code[index] = relocate(code[index]);
+  const relocate = (operand: number): number =>
+    operand >= PROVISIONAL_WINDOW_START ? operand - PROVISIONAL_WINDOW_START + windowStart : operand;
+  for (let index = address; index < instructions.length; index++) {
+    const instruction = instructions[index];
+    instruction.a = relocate(instruction.a);
+    instruction.b = relocate(instruction.b);
+    instruction.c = relocate(instruction.c);
+    if (instruction.argumentRegisters.length > 0)
+      instruction.argumentRegisters = instruction.argumentRegisters.map(relocate);
+  }
   for (const site of nativeCallSites.slice(firstSiteIndex)) {
     site.argumentRegisters = site.argumentRegisters.map(relocate);
     site.thisRegister = relocate(site.thisRegister);
@@ -52,20 +56,22 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
   }
   for (const variable of variables) {
     variable.index = relocate(variable.index);
-    variable.scopeEnd = Math.min(variable.scopeEnd, code.length);
+    variable.scopeEnd = Math.min(variable.scopeEnd, instructions.length);
   }
-  for (const returnAddress of builder.returnAddresses) code[returnAddress + RETURN_HEADER_OPERAND] = address;
 
   // avr-gcc keeps most scalars in registers, so a sketch is charged only for what is certain to be on the stack.
   const callByteCount = profile.name === 'sketch' ? AVR_RETURN_ADDRESS_SIZE : windowSize * HOSTED_BYTES_PER_REGISTER;
-  code[address + FunctionHeader.WindowStart] = windowStart;
-  code[address + FunctionHeader.WindowSize] = windowSize;
-  code[address + FunctionHeader.ParameterCount] = parameterCount;
-  code[address + FunctionHeader.StackByteCount] = Math.min(
-    callByteCount + builder.maxNamedByteCount,
-    profile.addressLimit,
-  );
-  code[address + FunctionHeader.FrameOwner] = frameSize > 0 ? source.index + 1 : 0;
-  const frameRegister = relocate(builder.frameRegister);
-  return { name: source.name, address, windowStart, windowSize, frameRegister, frameSize, frameObjects, variables };
+  return {
+    name: source.name,
+    line: source.line,
+    entry: instructions[address],
+    windowStart,
+    windowSize,
+    parameterCount,
+    stackByteCount: callByteCount + builder.maxNamedByteCount,
+    frameRegister: relocate(builder.frameRegister),
+    frameSize,
+    frameObjects,
+    variables,
+  };
 }

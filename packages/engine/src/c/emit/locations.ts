@@ -74,7 +74,7 @@ export function emitLocation(builder: FunctionBuilder, expression: Expression): 
       const pointer = emitValue(builder, expression.pointer);
       if (expression.name !== null) {
         const size = Math.max(1, getByteSize(expression.type));
-        builder.assembler.emitChecked(Opcode.CheckPointer, [pointer, size], expression.name);
+        builder.assembler.emit(Opcode.CheckPointer, [pointer, size], expression.name);
       }
       return createMemoryLocation(pointer, 0);
     }
@@ -116,7 +116,7 @@ function emitElementLocation(builder: FunctionBuilder, { base, index, name, type
   const target = builder.allocateRegister();
   if (base.type.kind !== 'array') {
     const operands = [target, emitOperand(builder, base, index), emitValue(builder, index), elementSize];
-    builder.assembler.emitChecked(Opcode.IndexPointer, operands, name);
+    builder.assembler.emit(Opcode.IndexPointer, operands, name);
     return createMemoryLocation(target, 0);
   }
   const length = base.type.length ?? 0;
@@ -125,7 +125,7 @@ function emitElementLocation(builder: FunctionBuilder, { base, index, name, type
     return createMemoryLocation(array.base, array.offset + Number(index.value) * elementSize);
   }
   const operands = [target, emitAddress(builder, array), emitValue(builder, index), elementSize, length];
-  builder.assembler.emitChecked(Opcode.IndexArray, operands, name);
+  builder.assembler.emit(Opcode.IndexArray, operands, name);
   return createMemoryLocation(target, 0);
 }
 
@@ -154,7 +154,8 @@ export function emitLoad(builder: FunctionBuilder, location: Location, type: CTy
     emitNativeCall(builder, location.read, [], { register: target, type });
   } else if (location.bits) {
     const { base, offset, bits } = location;
-    builder.assembler.emit(Opcode.LoadBits, [target, base, offset, bits.offset, bits.width, Number(bits.isSigned)]);
+    const opcode = bits.isSigned ? Opcode.LoadSignedBits : Opcode.LoadUnsignedBits;
+    builder.assembler.emit(opcode, [target, base, offset, bits.offset, bits.width]);
   } else {
     builder.assembler.emit(LOAD_OPCODES[getScalarKind(type)], [target, location.base, location.offset]);
   }
@@ -165,10 +166,15 @@ export function emitStore(builder: FunctionBuilder, location: Location, type: CT
   const { assembler, program } = builder;
   builder.assignmentCount++;
   if (location.kind === 'register') return builder.emitMove(location.register, value, type);
-  if (location.kind === 'nativeRegister')
-    return emitNativeCall(builder, location.write, [{ register: value, type }], null);
+  if (location.kind === 'nativeRegister') {
+    emitNativeCall(builder, location.write, [{ register: value, type }], null);
+    return;
+  }
   const { base, offset, bits } = location;
-  if (bits) return assembler.emit(Opcode.StoreBits, [value, base, offset, bits.offset, bits.width]);
+  if (bits) {
+    assembler.emit(Opcode.StoreBits, [value, base, offset, bits.offset, bits.width]);
+    return;
+  }
   const opcode = STORE_OPCODES[getScalarKind(type)];
   const zeroRegister = program.getConstantRegister(0);
   const isThroughPointer = base !== zeroRegister && base !== builder.frameRegister;

@@ -11,9 +11,6 @@ export type Allocation = Pick<VariableInfo, 'storage' | 'index'>;
 export interface FunctionEntry {
   callable: Callable;
   definition: FunctionDefinition;
-  index: number;
-  /** Holds the function's code address. */
-  addressRegister: number;
 }
 
 export function getRegisterCount(type: CType): number {
@@ -44,7 +41,7 @@ export class ProgramBuilder {
   readonly nativeCallSites: NativeCallSite<never>[] = [];
   private readonly staticAllocations = new Map<Variable, Allocation>();
   private readonly constantRegisters = new Map<number | string, number>();
-  private readonly entriesByCallable = new Map<Callable, FunctionEntry>();
+  private readonly functionPointers = new Map<Callable, number>();
 
   constructor(profile: Profile, costModel: CostModel) {
     this.profile = profile;
@@ -82,17 +79,16 @@ export class ProgramBuilder {
     return allocation;
   }
 
-  getFunctionEntry(callable: Callable, position: SourcePosition): FunctionEntry {
-    let entry = this.entriesByCallable.get(callable);
-    if (!entry) {
+  getFunctionPointer(callable: Callable, position: SourcePosition): number {
+    let pointer = this.functionPointers.get(callable);
+    if (pointer === undefined) {
       const definition =
         callable.definition ?? throwCompileError(position, 'undefinedFunction', { name: callable.name });
-      // Index 0 is the startup code.
-      entry = { callable, definition, index: this.functionEntries.length + 1, addressRegister: this.addRegister() };
-      this.functionEntries.push(entry);
-      this.entriesByCallable.set(callable, entry);
+      // Pointer 1 is the startup code.
+      pointer = this.functionEntries.push({ callable, definition }) + 1;
+      this.functionPointers.set(callable, pointer);
     }
-    return entry;
+    return pointer;
   }
 
   private allocateStatic(variable: Variable): Allocation {

@@ -79,7 +79,7 @@ function emitBlock(builder: FunctionBuilder, block: Block): void {
   const variableCount = variables.length;
   for (const statement of block.statements) emitStatement(builder, statement);
   for (let index = variableCount; index < variables.length; index++) {
-    variables[index].scopeEnd = Math.min(variables[index].scopeEnd, assembler.code.length);
+    variables[index].scopeEnd = Math.min(variables[index].scopeEnd, assembler.instructions.length);
   }
   emitDestructors(builder, destructorCount);
   destructors.length = destructorCount;
@@ -96,11 +96,11 @@ function emitDeclaration(
   if (destructor) builder.destructors.push(destructor);
   if (variable.name === '') return;
   if (allocation) {
-    builder.variables.push(createVariableInfo(variable, allocation, assembler.code.length));
+    builder.variables.push(createVariableInfo(variable, allocation, assembler.instructions.length));
   } else if (variable.alias?.kind === 'dereference' && variable.alias.pointer.kind === 'variable') {
     // The variable is built in the function's result, which a reference parameter designates.
     const result = variable.alias.pointer.variable;
-    const info = createVariableInfo(variable, builder.getAllocation(result), assembler.code.length);
+    const info = createVariableInfo(variable, builder.getAllocation(result), assembler.instructions.length);
     builder.variables.push({ ...info, type: result.type });
   }
 }
@@ -126,7 +126,8 @@ function emitLoop(builder: FunctionBuilder, { line, condition, update, body, isT
   if (canIdle && condition.kind === 'constant' && condition.value !== 0 && isEmptyStatement(body)) {
     assembler.beginStatement(line, true);
     assembler.beginStatement(line, false);
-    return assembler.emit(Opcode.Idle, []);
+    assembler.emit(Opcode.Idle, []);
+    return;
   }
 
   const bodyLabel = createCodeLabel();

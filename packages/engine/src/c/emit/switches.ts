@@ -26,7 +26,7 @@ export function emitSwitchJumps(builder: FunctionBuilder, statement: Switch, end
         labels.fill(builder.getCodeLabel(label), Number(first.value) - firstValue, Number(last.value) - firstValue + 1);
       }
       assembler.emitJump(Opcode.JumpTable, defaultLabel, [register, firstValue, length]);
-      for (const label of labels) assembler.appendLabelAddress(label);
+      for (const label of labels) assembler.emitJump(Opcode.Jump, label);
       return;
     }
   }

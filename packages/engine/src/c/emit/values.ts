@@ -20,7 +20,7 @@ export function emitValue(builder: FunctionBuilder, expression: Expression, pref
     case 'constant':
       return program.getConstantRegister(expression.value, isWideType(type));
     case 'functionAddress':
-      return program.getConstantRegister(program.getFunctionEntry(expression.callable, expression.position).index + 1);
+      return program.getConstantRegister(program.getFunctionPointer(expression.callable, expression.position));
     case 'address':
       return emitAddress(builder, emitMemoryLocation(builder, expression.operand));
     case 'conversion':

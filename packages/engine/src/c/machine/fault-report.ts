@@ -14,15 +14,15 @@ const ARGUMENT_MESSAGE_KEYS: Partial<Record<string, string>> = {
 
 /** Returns the error for `fault` at the current instruction. */
 export function describeFault(processor: Processor, fault: RuntimeFault): Diagnostic {
-  const { program, programCounter } = processor;
+  const { program, instruction, registers } = processor;
   const objectName = fault.objectAddress === undefined ? undefined : findVariableName(processor, fault.objectAddress);
-  const namesFunction = !objectName && (program.code[programCounter] & 0xff) === Opcode.CallNative;
+  const namesFunction = !objectName && instruction.opcode === Opcode.CallNative;
   return {
     code: 'runtime-error',
     severity: 'error',
     messageKey: (namesFunction && ARGUMENT_MESSAGE_KEYS[fault.messageKey]) || fault.messageKey,
-    params: { name: objectName ?? program.operandNames.get(programCounter) ?? '', ...fault.params },
+    params: { name: objectName ?? instruction.operandName, ...fault.params },
     // The startup code has no line, but can overflow the stack by calling a function.
-    line: program.lines[programCounter] || program.lines[processor.registers[program.code[programCounter + 1]]],
+    line: instruction.line || program.functions[registers[instruction.b] - 1]?.line,
   };
 }

@@ -27,7 +27,7 @@ export class IdleDetector {
   checkPass(): number {
     const { processor } = this;
     const cycle = processor.getCycle();
-    const isRepeat = this.recordState() && this.recordedAddress === processor.programCounter;
+    const isRepeat = this.recordState() && this.recordedAddress === processor.instruction.address;
     const stableCycleCount = Math.min(processor.stableUntilCycle - 1, processor.sliceEndCycle - 1) - cycle;
     if (isRepeat && stableCycleCount >= 0 && processor.savedRegisterCount === 0) {
       processor.budgetCycles -= stableCycleCount - (stableCycleCount % (cycle - this.recordedCycle));
@@ -36,7 +36,7 @@ export class IdleDetector {
       this.recordedAddress = -1;
       return Math.min(this.missCount * 2, MAX_SKIPPED_CHECK_COUNT);
     }
-    this.recordedAddress = processor.programCounter;
+    this.recordedAddress = processor.instruction.address;
     this.recordedCycle = processor.getCycle();
     processor.stableUntilCycle = Infinity;
     return 0;

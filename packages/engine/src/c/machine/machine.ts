@@ -4,8 +4,8 @@ import type { AddressSpaceSnapshot } from './address-space';
 import { dispatchInstructions } from './dispatch';
 import { describeFault } from './fault-report';
 import { IdleDetector } from './idle-detector';
+import type { Instruction } from './instruction';
 import { NativeInvoker } from './native-invoker';
-import { BREAKPOINT_FLAG, STEP_FLAG } from './opcodes';
 import { convertToCycles, Processor } from './processor';
 import type { Program } from './program';
 import { RuntimeFault } from './runtime-fault';
@@ -19,7 +19,7 @@ export type RunStatus = 'running' | 'waiting' | 'idle' | 'step' | 'breakpoint' |
 
 /** Where execution continues when a function that the host called returns. */
 interface Continuation {
-  readonly address: number;
+  readonly instruction: Instruction;
   readonly suspendedState: readonly number[] | null;
   readonly isInterrupt: boolean;
 }
@@ -37,11 +37,11 @@ interface ControlState {
 
 export interface MachineSnapshot {
   readonly control: ControlState;
-  readonly programCounter: number;
-  readonly reportedStopAddress: number;
+  readonly instruction: Instruction;
+  readonly reportedStop: Instruction | null;
   readonly cycle: number;
   readonly stepCount: number;
-  readonly lastStepAddress: number;
+  readonly stepLine: number;
   readonly freeStackByteCount: number;
   readonly registers: Float64Array;
   readonly savedRegisters: readonly number[];
@@ -51,7 +51,6 @@ export interface MachineSnapshot {
 
 /** Saving and restoring the registers around a handler, as the Arduino core's `attachInterrupt` vectors do. */
 const INTERRUPT_COST_CYCLES = 80;
-const CALL_NATIVE_LENGTH = 2;
 
 /** Runs a program in slices of virtual time. */
 export class Machine<Context> {
@@ -94,13 +93,12 @@ export class Machine<Context> {
 
   /** The line of the last step that has begun, or 0. */
   get stepLine(): number {
-    return this.processor.program.lines[this.processor.lastStepAddress];
+    return this.processor.stepLine;
   }
 
   /** True if the next instruction begins a step. */
   get isAtStep(): boolean {
-    const { code, programCounter } = this.processor;
-    return code[programCounter] >= STEP_FLAG && !this.control.suspendedState && !this.control.error;
+    return this.processor.instruction.isStep && !this.control.suspendedState && !this.control.error;
   }
 
   get memory(): NativeMemory {
@@ -121,13 +119,13 @@ export class Machine<Context> {
 
   /** Runs to the first statement at or after `untilUs`, or exactly to `untilUs` inside a wait. */
   run(untilUs: number): RunStatus {
-    return this.advance(untilUs, BREAKPOINT_FLAG);
+    return this.advance(untilUs, false);
   }
 
   /** As `run`, but also stops before the next statement. */
   step(untilUs: number): RunStatus {
-    if (!this.control.suspendedState) this.processor.reportedStopAddress = this.processor.programCounter;
-    return this.advance(untilUs, STEP_FLAG);
+    if (!this.control.suspendedState) this.processor.reportedStop = this.processor.instruction;
+    return this.advance(untilUs, true);
   }
 
   /** Lets a native function end the current run by `timeUs`. */
@@ -151,11 +149,7 @@ export class Machine<Context> {
   }
 
   setBreakpoints(lines: Iterable<number>): void {
-    const { code, program } = this.processor;
-    const lineSet = new Set(lines);
-    for (const address of program.stepAddresses) {
-      code[address] = program.code[address] | (lineSet.has(program.lines[address]) ? BREAKPOINT_FLAG : 0);
-    }
+    this.processor.breakpointLines = new Set(lines);
   }
 
   /** Returns the globals and the locals in scope, with their values as text. */
@@ -167,11 +161,11 @@ export class Machine<Context> {
     const { processor } = this;
     return {
       control: { ...this.control },
-      programCounter: processor.programCounter,
-      reportedStopAddress: processor.reportedStopAddress,
+      instruction: processor.instruction,
+      reportedStop: processor.reportedStop,
       cycle: processor.getCycle(),
       stepCount: processor.stepCount,
-      lastStepAddress: processor.lastStepAddress,
+      stepLine: processor.stepLine,
       freeStackByteCount: processor.freeStackByteCount,
       registers: processor.registers.slice(),
       savedRegisters: processor.savedRegisters.slice(0, processor.savedRegisterCount),
@@ -183,12 +177,12 @@ export class Machine<Context> {
   restoreSnapshot(snapshot: MachineSnapshot): void {
     const { processor } = this;
     this.control = { ...snapshot.control };
-    processor.programCounter = snapshot.programCounter;
-    processor.reportedStopAddress = snapshot.reportedStopAddress;
+    processor.instruction = snapshot.instruction;
+    processor.reportedStop = snapshot.reportedStop;
     processor.sliceEndCycle = snapshot.cycle;
     processor.budgetCycles = 0;
     processor.stepCount = snapshot.stepCount;
-    processor.lastStepAddress = snapshot.lastStepAddress;
+    processor.stepLine = snapshot.stepLine;
     processor.freeStackByteCount = snapshot.freeStackByteCount;
     processor.registers.set(snapshot.registers);
     processor.savedRegisters = snapshot.savedRegisters.slice();
@@ -197,16 +191,16 @@ export class Machine<Context> {
     this.invoker.statics = new Map(snapshot.statics);
   }
 
-  private advance(untilUs: number, stopThreshold: number): RunStatus {
+  private advance(untilUs: number, isStepping: boolean): RunStatus {
     const { processor, control, invoker } = this;
     if (control.error) return 'failed';
     if (control.exitCode !== null) return 'finished';
     processor.runEndCycle = convertToCycles(untilUs);
-    processor.stopThreshold = stopThreshold;
+    processor.isStepping = isStepping;
     try {
       let status: RunStatus | null = null;
       while (status === null) status = this.runSlice();
-      if (processor.reportedStopAddress !== processor.programCounter) processor.reportedStopAddress = -1;
+      if (processor.reportedStop !== processor.instruction) processor.reportedStop = null;
       return status;
     } catch (error) {
       if (!(error instanceof RuntimeFault)) throw error;
@@ -230,8 +224,8 @@ export class Machine<Context> {
       case 'sliceEnd':
         return processor.getCycle() >= processor.runEndCycle ? 'running' : null;
       case 'stop':
-        processor.reportedStopAddress = processor.programCounter;
-        return processor.stopThreshold === STEP_FLAG ? 'step' : 'breakpoint';
+        processor.reportedStop = processor.instruction;
+        return processor.isStepping ? 'step' : 'breakpoint';
       case 'suspended':
         return this.handleSuspension();
       case 'idle':
@@ -239,7 +233,7 @@ export class Machine<Context> {
       case 'returned':
         return this.leaveFunction();
       case 'finished':
-        control.exitCode = processor.registers[processor.code[processor.programCounter + 1]];
+        control.exitCode = processor.registers[processor.instruction.a];
         return 'finished';
     }
   }
@@ -250,9 +244,9 @@ export class Machine<Context> {
     this.control.suspendedState = null;
     invoker.state = suspendedState.slice();
     invoker.isResumed = true;
-    const isComplete = invoker.invoke(processor.code[processor.programCounter + 1]);
+    const isComplete = invoker.invoke(processor.instruction.a);
     invoker.isResumed = false;
-    if (isComplete) processor.programCounter += CALL_NATIVE_LENGTH;
+    if (isComplete) processor.instruction = processor.instruction.next;
     return isComplete;
   }
 
@@ -285,7 +279,7 @@ export class Machine<Context> {
     const { control, processor } = this;
     if (control.pendingInterrupts.length === 0 || !control.areInterruptsEnabled) return false;
     // At the trampoline, its registers hold a call that has not been made yet.
-    return !this.isInInterrupt && processor.programCounter !== processor.program.trampoline.address;
+    return !this.isInInterrupt && processor.instruction !== processor.program.trampoline;
   }
 
   private enterInterrupt(): void {
@@ -298,25 +292,26 @@ export class Machine<Context> {
   private enterFunction(functionPointer: number, argumentValues: readonly number[], isInterrupt: boolean): void {
     const { processor, control } = this;
     const { trampoline } = processor.program;
-    processor.registers[trampoline.functionRegister] = processor.resolveFunction(functionPointer).address;
+    processor.checkFunctionPointer(functionPointer, trampoline.argumentRegisters.length);
+    processor.registers[trampoline.b] = functionPointer;
     trampoline.argumentRegisters.forEach((register, index) => {
       processor.registers[register] = argumentValues[index] ?? 0;
     });
-    const continuation = { address: processor.programCounter, suspendedState: control.suspendedState, isInterrupt };
+    const continuation = { instruction: processor.instruction, suspendedState: control.suspendedState, isInterrupt };
     control.continuations = [...control.continuations, continuation];
     control.suspendedState = null;
-    processor.programCounter = trampoline.address;
+    processor.instruction = trampoline;
   }
 
   private leaveFunction(): RunStatus | null {
     const { processor, control } = this;
-    const { address, suspendedState, isInterrupt } = control.continuations[control.continuations.length - 1];
+    const { instruction, suspendedState, isInterrupt } = control.continuations[control.continuations.length - 1];
     control.continuations = control.continuations.slice(0, -1);
     control.suspendedState = suspendedState;
-    processor.programCounter = address;
+    processor.instruction = instruction;
     if (isInterrupt || !suspendedState) return null;
     // The callback's result is used at once, before an interrupt can overwrite it.
-    this.invoker.callbackResult = processor.registers[processor.program.trampoline.resultRegister];
+    this.invoker.callbackResult = processor.registers[processor.program.trampoline.a];
     return this.resumeNativeCall(suspendedState) ? null : this.handleSuspension();
   }
 }

@@ -71,7 +71,7 @@ export class NativeInvoker<Context> implements NativeCall {
   }
 
   get line(): number {
-    return this.processor.program.lines[this.processor.programCounter];
+    return this.processor.instruction.line;
   }
 
   get argumentCount(): number {

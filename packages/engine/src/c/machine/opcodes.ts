@@ -1,6 +1,6 @@
 /**
- * An instruction is a word followed by its operands. Each comment lists the operands: a `#name` is an immediate, `@name`
- * a code address, and any other name a register index. A 64-bit value takes two registers (see `wide-integer.ts`).
+ * Each comment lists the operands `a` to `e`: a `#name` is an immediate, and any other name a register index. A 64-bit
+ * value takes two registers (see `wide-integer.ts`).
  */
 export enum Opcode {
   // target, source
@@ -59,12 +59,12 @@ export enum Opcode {
   /** target, source, #isSigned */
   Widen,
 
-  /** @target */
+  /** Every jump leads to the instruction's `jumpTarget`. */
   Jump,
-  // @target, value
+  // value
   JumpIfZero,
   JumpIfNotZero,
-  // @target, left, right
+  // left, right
   JumpIfEqual,
   JumpIfNotEqual,
   JumpIfLess,
@@ -73,7 +73,7 @@ export enum Opcode {
   JumpIfNotLessOrEqual,
   JumpIfAnyBit,
   JumpIfNoBit,
-  /** @default, value, #firstValue, #count, @targets... */
+  /** value, #firstValue, #count. One `Jump` for each value follows; `jumpTarget` is the default. */
   JumpTable,
 
   // value, base, #offset. These do not check bounds.
@@ -93,9 +93,9 @@ export enum Opcode {
   Store64,
   StoreFloat32,
   StoreFloat64,
-  /** target, base, #offset, #bitOffset, #width, #isSigned */
-  LoadBits,
-  /** value, base, #offset, #bitOffset, #width */
+  // value, base, #offset, #bitOffset, #width
+  LoadSignedBits,
+  LoadUnsignedBits,
   StoreBits,
 
   /** target, base, index, #elementSize, #length */
@@ -111,13 +111,13 @@ export enum Opcode {
   /** address, size */
   ClearBytes,
 
-  /** functionAddress, #argumentCount, arguments..., target */
+  /** target, functionPointer; and the instruction's `argumentRegisters` */
   Call,
-  /** target, functionPointer, #argumentCount */
-  ResolveFunction,
+  /** functionPointer, #argumentCount */
+  CheckFunction,
   /** #siteIndex */
   CallNative,
-  /** value, #registerCount, @functionHeader */
+  /** value, #registerCount, #functionIndex */
   Return,
 
   // No operands.
@@ -128,23 +128,5 @@ export enum Opcode {
   /** exitCode */
   Finish,
 }
-
-/** The words before a function's first instruction. */
-export enum FunctionHeader {
-  /** The function's first register, which holds its return address while it is active. Its parameters follow. */
-  WindowStart,
-  WindowSize,
-  ParameterCount,
-  StackByteCount,
-  /** The function's pointer if it has a frame, or else 0. */
-  FrameOwner,
-  Length,
-}
-
-// The first word of a statement or basic block also holds its cost in cycles, and a statement's word its stop flags.
-export const COST_SHIFT = 8;
-export const MAX_COST_CYCLES = 0xfffff;
-export const STEP_FLAG = 0x10000000;
-export const BREAKPOINT_FLAG = 0x20000000;
 
 export const CYCLES_PER_US = 16;

@@ -1,5 +1,6 @@
 import { AddressSpace } from './address-space';
-import { BREAKPOINT_FLAG, CYCLES_PER_US } from './opcodes';
+import type { Instruction } from './instruction';
+import { CYCLES_PER_US } from './opcodes';
 import type { FunctionInfo, Program } from './program';
 import { RuntimeFault } from './runtime-fault';
 
@@ -13,13 +14,12 @@ export function convertToCycles(timeUs: number): number {
 /** The state that instructions act on. */
 export class Processor {
   readonly program: Program<never>;
-  /** A copy of the program's code, in which breakpoints are set. */
-  readonly code: Int32Array;
   readonly registers: Float64Array;
   readonly space: AddressSpace;
-  programCounter: number;
+  /** The instruction that is about to run or in progress. */
+  instruction: Instruction;
   stepCount = 0;
-  lastStepAddress = 0;
+  stepLine = 0;
   /** The windows of recursive calls, up to `savedRegisterCount`. */
   savedRegisters: number[] = [];
   savedRegisterCount = 0;
@@ -30,19 +30,18 @@ export class Processor {
   budgetCycles = 0;
   /** The end of the current run, of which a slice is a part. */
   runEndCycle = 0;
-  /** Execution stops before an instruction whose word is at least this. */
-  stopThreshold = BREAKPOINT_FLAG;
+  isStepping = false;
+  breakpointLines: ReadonlySet<number> = new Set();
   /** A stop that the host has already seen, which is passed once. */
-  reportedStopAddress = -1;
+  reportedStop: Instruction | null = null;
   /** The cycle until which every native result since the last idle check stays the same; 0 after any effect. */
   stableUntilCycle = 0;
 
   constructor(program: Program<never>) {
     this.program = program;
-    this.code = program.code.slice();
     this.registers = program.registers.slice();
     this.space = new AddressSpace(program);
-    this.programCounter = program.trampoline.address;
+    this.instruction = program.trampoline;
     const { stackByteLimit, ramByteCount } = program.profile;
     this.freeStackByteCount = Math.min(stackByteLimit, ramByteCount - program.globalByteCount);
   }
@@ -68,10 +67,46 @@ export class Processor {
     this.sliceEndCycle = cycle + this.budgetCycles;
   }
 
-  resolveFunction(functionPointer: number): FunctionInfo {
-    const info: FunctionInfo | undefined = this.program.functions[functionPointer - 1];
+  /** Stores the locals of the dispatch loop as it returns or throws `outcome`. */
+  leaveDispatch<Outcome>(instruction: Instruction, budgetCycles: number, outcome: Outcome): Outcome {
+    this.instruction = instruction;
+    this.budgetCycles = budgetCycles;
+    return outcome;
+  }
+
+  /** Decides whether the debugger stops before the step `instruction`. `canRun` is false once the slice is over. */
+  shouldStop(instruction: Instruction, canRun: boolean): boolean {
+    if (instruction !== this.reportedStop) return this.isStepping || this.breakpointLines.has(instruction.line);
+    if (canRun) this.reportedStop = null;
+    return false;
+  }
+
+  checkFunctionPointer(functionPointer: number, argumentCount: number): void {
     // The first function is the startup code.
-    if (!info || functionPointer === 1) throw new RuntimeFault('runtime:badFunctionPointer');
-    return info;
+    const callee = functionPointer > 1 ? this.program.functions[functionPointer - 1] : undefined;
+    if (!callee || callee.parameterCount > argumentCount) throw new RuntimeFault('runtime:badFunctionPointer');
+  }
+
+  /** Saves the window of a function that is already active, then passes it the new arguments. */
+  saveWindow({ windowStart, windowSize, parameterCount }: FunctionInfo, argumentRegisters: readonly number[]): void {
+    const { registers, savedRegisters, savedRegisterCount } = this;
+    for (let index = 0; index < windowSize; index++) {
+      savedRegisters[savedRegisterCount + index] = registers[windowStart + index];
+    }
+    for (let index = 0; index < parameterCount; index++) {
+      // An argument inside the window may already have been overwritten by an earlier one.
+      const offset = argumentRegisters[index] - windowStart;
+      const isSaved = offset >= 0 && offset < windowSize;
+      registers[windowStart + 1 + index] = isSaved
+        ? savedRegisters[savedRegisterCount + offset]
+        : registers[windowStart + offset];
+    }
+    this.savedRegisterCount += windowSize;
+  }
+
+  restoreWindow({ windowStart, windowSize }: FunctionInfo): void {
+    const { registers, savedRegisters } = this;
+    const start = (this.savedRegisterCount -= windowSize);
+    for (let index = 0; index < windowSize; index++) registers[windowStart + index] = savedRegisters[start + index];
   }
 }

@@ -1,5 +1,6 @@
 import type { NativeHandler } from '../native-library';
 import type { CType, Profile } from '../types';
+import type { Instruction } from './instruction';
 import type { ScalarKind } from './scalar-kind';
 
 export interface NativeCallSite<Context> {
@@ -34,10 +35,15 @@ export interface VariableInfo {
 /** Every function has registers of its own, its window. A recursive call saves the window and a return restores it. */
 export interface FunctionInfo {
   name: string;
-  /** Code address of its `FunctionHeader`. */
-  address: number;
+  line: number;
+  entry: Instruction;
+  /** The first register, which holds the return address while the function is active. The parameters follow. */
   windowStart: number;
   windowSize: number;
+  /** In registers. */
+  parameterCount: number;
+  /** What a call takes of the real target's stack. */
+  stackByteCount: number;
   /** Holds the address of the frame: the memory of those locals that do not fit a register. */
   frameRegister: number;
   frameSize: number;
@@ -45,20 +51,12 @@ export interface FunctionInfo {
   variables: VariableInfo[];
 }
 
-/** Code through which the host calls a function: a `Call` instruction and then `ResumeHost`. */
-export interface Trampoline {
-  address: number;
-  functionRegister: number;
-  argumentRegisters: number[];
-  resultRegister: number;
-}
-
 /** Compiled, immutable and reusable by any number of machines. */
 export interface Program<Context> {
   profile: Profile;
-  code: Int32Array;
-  /** Execution begins here, with a call of the startup code. */
-  trampoline: Trampoline;
+  instructions: readonly Instruction[];
+  /** The `Call`, followed by `ResumeHost`, through which the host calls a function. It first calls the startup code. */
+  trampoline: Instruction;
   /** The initial registers: constants, globals and the functions' windows. */
   registers: Float64Array;
   globalRegisters: number[];
@@ -74,11 +72,6 @@ export interface Program<Context> {
   functionPointers: ReadonlyMap<string, number>;
   nativeCallSites: NativeCallSite<Context>[];
   globals: VariableInfo[];
-  /** The source line of each code address, or 0. */
-  lines: Int32Array;
   /** The lines at which a step or a breakpoint can stop. */
   stepLines: ReadonlySet<number>;
-  stepAddresses: number[];
-  /** The source text of the operand that a runtime error names, by code address. */
-  operandNames: ReadonlyMap<number, string>;
 }

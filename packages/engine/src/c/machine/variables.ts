@@ -13,7 +13,7 @@ export interface VariableView {
 }
 
 export function listVariables(processor: Processor, memory: NativeMemory): VariableView[] {
-  const { program, registers, programCounter } = processor;
+  const { program, registers, instruction } = processor;
 
   function createView(variable: VariableInfo, scope: VariableView['scope'], frameAddress: number): VariableView {
     const { name, type, storage, index } = variable;
@@ -28,7 +28,7 @@ export function listVariables(processor: Processor, memory: NativeMemory): Varia
   const views = new Map(program.globals.map((variable) => [variable.name, createView(variable, 'global', 0)]));
   for (const { variables, frameRegister } of program.functions) {
     for (const variable of variables) {
-      if (programCounter < variable.scopeStart || programCounter >= variable.scopeEnd) continue;
+      if (instruction.address < variable.scopeStart || instruction.address >= variable.scopeEnd) continue;
       views.set(variable.name, createView(variable, 'local', registers[frameRegister]));
     }
   }
