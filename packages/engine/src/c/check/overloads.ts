@@ -34,11 +34,13 @@ function rankObject({ hasThis, native, type }: FunctionSymbol, object: Expressio
   return type.isConst ? Rank.Exact + 1 : Rank.Permissive;
 }
 
-function rankCandidate(context: CheckContext, candidate: Candidate): RankedCandidate {
+function rankCandidate(context: CheckContext, candidate: Candidate, allowsUserDefined: boolean): RankedCandidate {
   const { symbol, object, args } = candidate;
   const { parameterTypes } = symbol.type;
   const ranks = args.map((argument, index) =>
-    index < parameterTypes.length ? rankConversion(context, argument, parameterTypes[index], true) : Rank.Ellipsis,
+    index < parameterTypes.length
+      ? rankConversion(context, argument, parameterTypes[index], allowsUserDefined)
+      : Rank.Ellipsis,
   );
   if (object) ranks.unshift(rankObject(symbol, object));
   return { candidate, ranks, worstRank: ranks.reduce((worst, rank) => Math.max(worst, rank), Rank.Exact) };
@@ -57,13 +59,17 @@ export function findBestCandidate(
   candidates: readonly Candidate[],
   position: SourcePosition,
 ): Candidate | null {
-  const viable: RankedCandidate[] = [];
-  for (const candidate of candidates) {
-    if (!candidate.symbol.native) countWork(context, position);
-    if (!acceptsArgumentCount(candidate.symbol, candidate.args.length)) continue;
-    const ranked = rankCandidate(context, candidate);
-    if (ranked.worstRank < Rank.None) viable.push(ranked);
-  }
+  const fitting = candidates.filter(({ symbol, args }) => {
+    if (!symbol.native) countWork(context, position);
+    return acceptsArgumentCount(symbol, args.length);
+  });
+  const listViable = (allowsUserDefined: boolean, rankLimit: Rank): RankedCandidate[] =>
+    fitting
+      .map((candidate) => rankCandidate(context, candidate, allowsUserDefined))
+      .filter(({ worstRank }) => worstRank < rankLimit);
+  // User-defined conversions are slow to find, and lose to any candidate that needs none.
+  let viable = listViable(false, Rank.UserDefined);
+  if (viable.length === 0) viable = listViable(true, Rank.None);
   if (viable.length === 0) return null;
   const best = viable.reduce((leader, ranked) => (isBetterCandidate(ranked, leader) ? ranked : leader));
   const { symbol, args } = best.candidate;

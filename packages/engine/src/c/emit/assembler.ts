@@ -1,5 +1,5 @@
 import { throwCompileError } from '../compile-error';
-import { Instruction } from '../machine/instruction';
+import { createInstruction, type Instruction } from '../machine/instruction';
 import { Opcode } from '../machine/opcodes';
 import { getInstructionCost } from './costs';
 
@@ -50,7 +50,7 @@ export class Assembler {
 
   /** `operandName` is what a runtime error of the instruction mentions. */
   emit(opcode: Opcode, operands: readonly number[], operandName = ''): Instruction {
-    const instruction = new Instruction(opcode, operands, this.instructions.length, this.line);
+    const instruction = createInstruction(opcode, operands, this.instructions.length, this.line);
     instruction.operandName = operandName;
     this.instructions.push(instruction);
     if (this.lastInstruction) this.lastInstruction.next = instruction;

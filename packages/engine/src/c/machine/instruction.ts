@@ -1,42 +1,57 @@
 import type { Opcode } from './opcodes';
 
-const NO_REGISTERS: readonly number[] = [];
-
 /**
- * Instructions are objects of one shape, and not words in a typed array: Hermes reads a cached property faster
- * than an array element. They never change while a program runs.
+ * Instructions are objects of one shape, and not words in a typed array: Hermes reads a cached property faster than an
+ * array element. They never change while a program runs.
  */
-export class Instruction {
-  readonly opcode: Opcode;
+export interface Instruction {
+  opcode: Opcode;
   /** The first instruction of a statement or basic block holds the cost of the whole block; the others hold 0. */
-  costCycles = 0;
+  costCycles: number;
   // The operands, as `Opcode` lists them.
   a: number;
   b: number;
   c: number;
-  next: Instruction = this;
-  jumpTarget: Instruction = this;
+  d: number;
+  e: number;
+  next: Instruction;
+  jumpTarget: Instruction;
   /** Whether it begins a statement at which the debugger can stop. */
-  isStep = false;
-  readonly d: number;
-  readonly e: number;
-  argumentRegisters = NO_REGISTERS;
+  isStep: boolean;
+  argumentRegisters: readonly number[];
   /** Its index in the program. */
-  readonly address: number;
+  address: number;
   /** 0 for the startup code. */
-  readonly line: number;
+  line: number;
   /** The source text of the operand that a runtime error names. */
-  operandName = '';
+  operandName: string;
+}
 
-  constructor(opcode: Opcode, operands: readonly number[], address: number, line: number) {
-    const { length } = operands;
-    this.opcode = opcode;
-    this.a = length > 0 ? operands[0] : 0;
-    this.b = length > 1 ? operands[1] : 0;
-    this.c = length > 2 ? operands[2] : 0;
-    this.d = length > 3 ? operands[3] : 0;
-    this.e = length > 4 ? operands[4] : 0;
-    this.address = address;
-    this.line = line;
-  }
+/** Stands for a successor until the assembler sets it. */
+const UNLINKED = {} as Instruction;
+const NO_REGISTERS: readonly number[] = [];
+
+export function createInstruction(
+  opcode: Opcode,
+  operands: readonly number[],
+  address: number,
+  line: number,
+): Instruction {
+  const { length } = operands;
+  return {
+    opcode,
+    costCycles: 0,
+    a: length > 0 ? operands[0] : 0,
+    b: length > 1 ? operands[1] : 0,
+    c: length > 2 ? operands[2] : 0,
+    d: length > 3 ? operands[3] : 0,
+    e: length > 4 ? operands[4] : 0,
+    next: UNLINKED,
+    jumpTarget: UNLINKED,
+    isStep: false,
+    argumentRegisters: NO_REGISTERS,
+    address,
+    line,
+    operandName: '',
+  };
 }

@@ -67,13 +67,6 @@ export class Processor {
     this.sliceEndCycle = cycle + this.budgetCycles;
   }
 
-  /** Stores the locals of the dispatch loop as it returns or throws `outcome`. */
-  leaveDispatch<Outcome>(instruction: Instruction, budgetCycles: number, outcome: Outcome): Outcome {
-    this.instruction = instruction;
-    this.budgetCycles = budgetCycles;
-    return outcome;
-  }
-
   /** Decides whether the debugger stops before the step `instruction`. `canRun` is false once the slice is over. */
   shouldStop(instruction: Instruction, canRun: boolean): boolean {
     if (instruction !== this.reportedStop) return this.isStepping || this.breakpointLines.has(instruction.line);
