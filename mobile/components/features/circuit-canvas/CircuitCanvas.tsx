@@ -4,11 +4,8 @@ import {
   convertToCanvasRect,
   findTapTarget,
   getDistanceToRect,
-  getRectCenter,
-  zoomViewport,
   type CanvasTarget,
 } from '@blinkbench/engine/layout';
-import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useImperativeHandle, useLayoutEffect, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +18,7 @@ import { useSceneLayers } from './scene/useSceneLayers';
 import type { CanvasGestureHandlers, CanvasHighlight, CircuitCanvasHandle, LiveCircuit } from './types';
 import { useSchematicLayout } from './useSchematicLayout';
 import { createCanvasGestures } from './viewport/canvas-gestures';
-import { fitCircuit, getVisibleArea } from './viewport/framing';
+import { getVisibleArea } from './viewport/framing';
 import { useAnimatedViewport } from './viewport/useAnimatedViewport';
 import { useBrowserEvents } from './viewport/useBrowserEvents';
 import { useViewportController } from './viewport/useViewportController';
@@ -66,7 +63,6 @@ function CanvasContent({
   ref,
 }: CircuitCanvasProps & { size: Size }): ReactElement {
   const layout = useSchematicLayout(schematic);
-  const isWideLayout = useIsWideLayout();
   const isLive = live !== undefined;
   const isEditable = editGestures !== undefined;
   const framing = useMemo(
@@ -86,11 +82,8 @@ function CanvasContent({
   });
 
   const visibleArea = getVisibleArea(framing);
-  const fitView = (): void => controller.animateTo(fitCircuit(framing), false);
-  const zoomView = (factor: number): void =>
-    controller.animateTo(zoomViewport(controller.target, getRectCenter(visibleArea), factor), true);
   useImperativeHandle(ref, () => ({
-    fitView,
+    fitView: () => controller.fitView(framing),
     getVisibleRect: () => convertToCanvasRect(controller.target, visibleArea),
     findCanvasPoint: (viewPoint) =>
       getDistanceToRect(viewPoint, visibleArea) > 0
@@ -98,8 +91,6 @@ function CanvasContent({
         : convertToCanvasPoint(controller.store.getState(), viewPoint),
   }));
 
-  // On a phone, the top bar holds the fit button during a run.
-  const hasViewButtons = !isFigure && layout.bounds !== null && (isWideLayout || !isLive);
   return (
     <>
       <GestureDetector gesture={gesture} touchAction={isFigure ? 'pan-y' : 'none'}>
@@ -116,9 +107,7 @@ function CanvasContent({
         animatedViewport={animatedViewport}
         viewWidth={size.width}
       />
-      {hasViewButtons && (
-        <ViewButtons bottomInset={bottomInset} hasZoomButtons={isWideLayout} onZoom={zoomView} onFit={fitView} />
-      )}
+      <ViewButtons controller={controller} framing={framing} />
     </>
   );
 }

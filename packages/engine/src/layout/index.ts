@@ -3,7 +3,7 @@ export { getBodyBounds, getOutlineBounds, isBoardType, listPinNames, sortByDrawO
 export * from './pin-groups';
 export * from './placement';
 export * from './rects';
-export { routeMovedWires, type RoutedSchematic, type WireRoute } from './routing/route-wires';
+export { isWireAttached, routeMovedWires, type RoutedSchematic, type WireRoute } from './routing/route-wires';
 export * from './schematic-layout';
 export * from './viewport';
 export { WIRE_COLORS, type WireColor } from './wire-colors';

@@ -26,6 +26,9 @@ const BODY_RECTS: Record<PartType, Rect> = {
   bluetoothModule: { x: 3, y: 0, width: 64, height: 141 },
 };
 
+// Components are immutable, and each step of a drag needs the obstacles of all of them.
+const obstacleCache = new WeakMap<Component, Rect[]>();
+
 export function isBoardType(type: PartType): boolean {
   return !getPartDefinition(type).hasLegs;
 }
@@ -61,8 +64,15 @@ export function getOutlineBounds(component: Component): Rect {
 
 /** Returns the regions that wires avoid: the body, and the legs from their tips to its centre. */
 export function listObstacleRects(component: Component): Rect[] {
-  const body = getBodyBounds(component);
-  return [body, getEnclosingRect([getRectCenter(body), ...listLegPositions(component)])];
+  let rects = obstacleCache.get(component);
+  if (!rects) {
+    const body = getBodyBounds(component);
+    rects = isBoardType(component.type)
+      ? [body]
+      : [body, getEnclosingRect([getRectCenter(body), ...listLegPositions(component)])];
+    obstacleCache.set(component, rects);
+  }
+  return rects;
 }
 
 /**

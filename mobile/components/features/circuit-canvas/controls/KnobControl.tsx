@@ -1,12 +1,12 @@
 import { getPartDefinition, transformPoint, type Component, type Point } from '@blinkbench/engine/circuit';
 import { expandRect, getRectCenter } from '@blinkbench/engine/layout';
-import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type KeyboardEvent, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import type { LiveCircuit } from '../types';
 import { usePartState } from '../usePartState';
-import { getKeyboardProps, getRectStyle, type LiveControlProps } from './control-props';
+import { getRectStyle, type LiveControlProps } from './control-props';
 import { getKnobValue } from './knob';
 
 const TOUCH_RADIUS = 36;
@@ -57,6 +57,10 @@ export function KnobControl({ component, live, label }: LiveControlProps): React
     return change !== undefined;
   }
 
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (applyAction(event.key)) event.preventDefault();
+  }
+
   return (
     <GestureDetector gesture={turnGesture}>
       <View
@@ -69,11 +73,7 @@ export function KnobControl({ component, live, label }: LiveControlProps): React
         aria-valuenow={percent ?? 0}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => applyAction(nativeEvent.actionName)}
-        {...getKeyboardProps({
-          onKeyDown: (event) => {
-            if (applyAction(event.key)) event.preventDefault();
-          },
-        })}
+        {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: handleKeyDown })}
         className="rounded-full web:cursor-grab"
         style={getRectStyle(expandRect({ ...center, width: 0, height: 0 }, TOUCH_RADIUS))}
       />

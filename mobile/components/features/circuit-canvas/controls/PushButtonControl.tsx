@@ -5,13 +5,12 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { LiveCircuit } from '../types';
-import { getKeyboardProps, getRectStyle, type LiveControlProps } from './control-props';
+import { getRectStyle, type LiveControlProps } from './control-props';
 
 /** A tap on glass is shorter than a press of a real button, and a debouncing program would miss it. */
 const MIN_PRESS_MS = 150;
 const TOUCH_MARGIN = 14;
 const MAX_SLIDE_PX = 80;
-const PRESS_KEYS = [' ', 'Enter'];
 
 interface ButtonInput {
   press: () => void;
@@ -38,7 +37,7 @@ function createButtonInput(live: LiveCircuit, componentId: string): ButtonInput 
   };
 }
 
-/** Holds a push button down while it is touched. It has its own gesture, so that several can be held at once. */
+/** Holds a push button down by touch, Space or Enter. Each has its own gesture, so several can be held at once. */
 export function PushButtonControl({ component, live, label }: LiveControlProps): ReactElement {
   const { press, release } = useMemo(() => createButtonInput(live, component.id), [live, component.id]);
   const holdGesture = useMemo(
@@ -65,13 +64,6 @@ export function PushButtonControl({ component, live, label }: LiveControlProps):
           press();
           release();
         }}
-        {...getKeyboardProps({
-          onKeyDown: ({ key }) => {
-            if (PRESS_KEYS.includes(key)) press();
-          },
-          onKeyUp: release,
-        })}
-        onBlur={release}
         className="rounded-full"
         style={getRectStyle(expandRect(getBodyBounds(component), TOUCH_MARGIN))}
       />

@@ -1,5 +1,5 @@
-import { parsePinId, type Schematic } from '@blinkbench/engine/circuit';
-import { routeMovedWires, type SchematicLayout } from '@blinkbench/engine/layout';
+import type { Schematic } from '@blinkbench/engine/circuit';
+import { isWireAttached, routeMovedWires, type SchematicLayout } from '@blinkbench/engine/layout';
 import { useMemo, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -24,10 +24,10 @@ export interface SceneLayers {
 
 /** Returns the components in `movingIds` with the wires attached to them, or else all the others. */
 function selectElements({ components, wires }: Schematic, movingIds: string[], isMoving: boolean): Schematic {
-  const isPinMoving = (pinId: string): boolean => movingIds.includes(parsePinId(pinId).componentId);
+  const ids = new Set(movingIds);
   return {
-    components: components.filter(({ id }) => movingIds.includes(id) === isMoving),
-    wires: wires.filter(({ fromPin, toPin }) => (isPinMoving(fromPin) || isPinMoving(toPin)) === isMoving),
+    components: components.filter(({ id }) => ids.has(id) === isMoving),
+    wires: wires.filter((wire) => isWireAttached(wire, ids) === isMoving),
   };
 }
 

@@ -1,33 +1,43 @@
+import { getRectCenter, zoomViewport } from '@blinkbench/engine/layout';
 import { IconButton } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { getVisibleArea, type Framing } from './framing';
+import type { ViewportController } from './viewport-controller';
 
 const ZOOM_STEP = 1.3;
 const MARGIN_PX = 12;
 
-interface ViewButtonsProps {
-  bottomInset: number;
-  hasZoomButtons: boolean;
-  onZoom: (factor: number) => void;
-  onFit: () => void;
-}
-
-export function ViewButtons({ bottomInset, hasZoomButtons, onZoom, onFit }: ViewButtonsProps): ReactElement {
+export const ViewButtons = memo(function ViewButtons({
+  controller,
+  framing,
+}: {
+  controller: ViewportController;
+  framing: Framing;
+}): ReactElement | null {
   const { t } = useTranslation('circuitCanvas');
+  const isWideLayout = useIsWideLayout();
+  // On a phone, the top bar holds the fit button during a run.
+  if (framing.isFigure || !framing.layout.bounds || (framing.isLive && !isWideLayout)) return null;
+
+  const zoomView = (factor: number): void =>
+    controller.animateTo(zoomViewport(controller.target, getRectCenter(getVisibleArea(framing)), factor), true);
   return (
     <View
       className="absolute rounded-full border border-line bg-card"
-      style={[SHADOWS.soft, { left: MARGIN_PX, bottom: bottomInset + MARGIN_PX }]}
+      style={[SHADOWS.soft, { left: MARGIN_PX, bottom: framing.bottomInset + MARGIN_PX }]}
     >
-      {hasZoomButtons && (
+      {isWideLayout && (
         <>
-          <IconButton variant="ghost" icon="plus" label={t('zoomIn')} onPress={() => onZoom(ZOOM_STEP)} />
-          <IconButton variant="ghost" icon="minus" label={t('zoomOut')} onPress={() => onZoom(1 / ZOOM_STEP)} />
+          <IconButton variant="ghost" icon="plus" label={t('zoomIn')} onPress={() => zoomView(ZOOM_STEP)} />
+          <IconButton variant="ghost" icon="minus" label={t('zoomOut')} onPress={() => zoomView(1 / ZOOM_STEP)} />
         </>
       )}
-      <IconButton variant="ghost" icon="maximize" label={t('fitView')} onPress={onFit} />
+      <IconButton variant="ghost" icon="maximize" label={t('fitView')} onPress={() => controller.fitView(framing)} />
     </View>
   );
-}
+});

@@ -14,6 +14,9 @@ const MIN_OVERSCAN_PX = 16;
 const MAX_MAGNIFICATION = 1.6;
 const SETTLE_DELAY_MS = 90;
 
+/** A browser then composites each layer on its own, and a change in one does not repaint the other. */
+const LAYER_CLASSES = 'absolute web:will-change-transform web:contain-content';
+
 const styles = StyleSheet.create({
   transformed: { position: 'absolute', inset: 0, transformOrigin: 'top left', pointerEvents: 'box-none' },
 });
@@ -78,12 +81,12 @@ export function ViewportLayers({
   return (
     <Animated.View style={[styles.transformed, viewportStyle]}>
       <View aria-hidden style={[styles.transformed, { transform: inverseTransform, pointerEvents: 'none' }]}>
-        <View className="absolute">
+        <View className={LAYER_CLASSES}>
           <SvgLayer {...layerProps} hasGrid>
             {staticLayer}
           </SvgLayer>
         </View>
-        <View className="absolute">
+        <View className={LAYER_CLASSES}>
           <SvgLayer {...layerProps}>{dynamicLayer}</SvgLayer>
         </View>
       </View>

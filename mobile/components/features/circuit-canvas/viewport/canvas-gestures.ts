@@ -51,7 +51,8 @@ export function createCanvasGestures(controller: ViewportController, isViewFixed
       const viewport = controller.store.getState();
       const radiusPx = event.pointerType === PointerType.MOUSE ? MOUSE_RADIUS_PX : FINGER_RADIUS_PX;
       state.touchDown = { point: convertToCanvasPoint(viewport, event), radius: radiusPx / viewport.scale };
-      state.isTapPossible = true;
+      // On web, Enter and Space on a focused part arrive as taps too, and the part handles those itself.
+      state.isTapPossible = event.pointerType !== PointerType.KEY;
     })
     .onEnd((_event, isSuccess) => {
       if (isSuccess && state.isTapPossible) state.handlers?.onTap(state.touchDown);

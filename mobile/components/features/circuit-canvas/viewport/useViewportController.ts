@@ -10,21 +10,24 @@ export function useViewportController(framing: Framing): ViewportController {
   const [controller] = useState(
     () => new ViewportController(revealFocus(frameCircuit(framing), null, framing, false), isMotionReduced),
   );
-  // `isDisplaced` records that a tall panel moved the view, which is then framed again once the panel has gone.
+  // `isDisplaced` records that a panel moved the view, which is then framed again once the panel has gone.
   const historyRef = useRef({ previous: framing, isDisplaced: false });
 
   useEffect(() => {
     const { previous, isDisplaced } = historyRef.current;
     if (previous === framing) return;
     const { isUserAdjusted, target } = controller;
-    const hasPanelShrunk = isDisplaced && framing.bottomInset < previous.bottomInset;
+    const hasPanelShrunk = framing.bottomInset < previous.bottomInset;
+    // The two wiring panels differ a little in height, and the view must not bounce between them.
+    const canMoveBack = isDisplaced && hasPanelShrunk && (isTallPanelOpen(previous) || framing.bottomInset === 0);
+    const hasPaneChanged = framing.isLive && framing.bottomInset !== previous.bottomInset;
     const hasModeChanged = framing.size !== previous.size || framing.isLive !== previous.isLive || framing.isFigure;
-    const shouldReframe = !isUserAdjusted && (hasModeChanged || hasPanelShrunk);
+    const shouldReframe = !isUserAdjusted && (hasModeChanged || hasPaneChanged || canMoveBack);
     const viewport = revealFocus(shouldReframe ? frameCircuit(framing) : target, previous, framing, isUserAdjusted);
     const hasNewParts = framing.layout.schematic.components.length > previous.layout.schematic.components.length;
     historyRef.current = {
       previous: framing,
-      isDisplaced: isTallPanelOpen(framing) && (isDisplaced || hasNewParts || viewport !== target),
+      isDisplaced: framing.bottomInset > 0 && (isDisplaced || hasNewParts || viewport !== target),
     };
     controller.animateTo(viewport);
   }, [controller, framing]);

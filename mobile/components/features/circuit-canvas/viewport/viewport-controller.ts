@@ -2,6 +2,8 @@ import type { Viewport } from '@blinkbench/engine/layout';
 import { Easing } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { fitCircuit, type Framing } from './framing';
+
 const TRANSITION_MS = 220;
 const easeOut = Easing.out(Easing.cubic);
 
@@ -36,6 +38,10 @@ export class ViewportController {
     if (target === this.target) return;
     this.target = target;
     this.startTransition();
+  }
+
+  fitView(framing: Framing): void {
+    this.animateTo(fitCircuit(framing), false);
   }
 
   /** The view never moves by itself under a finger: a transition waits until the finger lifts. */

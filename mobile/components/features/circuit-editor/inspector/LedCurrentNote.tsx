@@ -16,9 +16,12 @@ export function LedCurrentNote({
 }): ReactElement | null {
   const { t } = useTranslation('circuitEditor');
   const { formatNumber } = useFormatters();
-  // The estimate solves the circuit, which must not delay the edit's own frame.
-  const deferredSchematic = useDeferredValue(schematic);
-  const estimates = useMemo(() => estimateLedCurrents(deferredSchematic), [deferredSchematic]);
+  // The estimate solves the circuit, which must not delay the response to a tap.
+  const deferredSchematic = useDeferredValue<Schematic | null>(schematic, null);
+  const estimates = useMemo(
+    () => (deferredSchematic ? estimateLedCurrents(deferredSchematic) : []),
+    [deferredSchematic],
+  );
   const currentsMa = estimates
     .filter(({ ledId, componentIds }) => ledId === componentId || componentIds.includes(componentId))
     .map((estimate) => estimate.currentMa);

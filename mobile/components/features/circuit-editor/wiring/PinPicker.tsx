@@ -77,7 +77,7 @@ function LegChip({ layout, component, onPick, pinName }: PinPickerProps & { pinN
   return (
     <SpringPressable
       aria-label={`${name}, ${connection ?? t('inspector.notConnected')}`}
-      className="min-h-11 grow basis-[45%] flex-row items-center gap-1.5 rounded-full bg-inset pl-1.5 pr-2"
+      className="min-h-11 max-w-[49.5%] grow basis-[45%] flex-row items-center gap-1.5 rounded-full bg-inset pl-1.5 pr-2"
       onPress={() => onPick(pinId)}
     >
       <View className="h-8 min-w-8 items-center justify-center rounded-full bg-raised px-1.5">

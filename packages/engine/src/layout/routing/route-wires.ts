@@ -167,8 +167,22 @@ export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Ma
   return completeRoutes(schematic, connections, collectValidRoutes(connections, previous, obstacles), options);
 }
 
-/** Routes only the wires whose pins moved, with a work limit that fits one frame of a drag. */
+/**
+ * Routes only the wires whose pins moved, with a work limit that fits one frame of a drag. In a large schematic they
+ * avoid the parts and each other, but not the wires that stay.
+ */
 export function routeMovedWires(schematic: Schematic, previous: RoutedSchematic): Map<string, WireRoute> {
-  const connections = listConnections(schematic);
-  return completeRoutes(schematic, connections, collectValidRoutes(connections, previous, []), PREVIEW_SEARCH);
+  const movedIds = new Set(listChangedComponents(schematic, previous.schematic).map(({ id }) => id));
+  const isLarge = schematic.wires.length > MAX_FULL_ROUTE_WIRE_COUNT;
+  const wires = isLarge ? schematic.wires.filter((wire) => isWireAttached(wire, movedIds)) : schematic.wires;
+  const connections = listConnections({ components: schematic.components, wires });
+  const routes = new Map(previous.routes);
+  completeRoutes(schematic, connections, collectValidRoutes(connections, previous, []), PREVIEW_SEARCH).forEach(
+    (route, wireId) => routes.set(wireId, route),
+  );
+  return routes;
+}
+
+export function isWireAttached({ fromPin, toPin }: Wire, componentIds: ReadonlySet<string>): boolean {
+  return componentIds.has(parsePinId(fromPin).componentId) || componentIds.has(parsePinId(toPin).componentId);
 }
