@@ -142,7 +142,6 @@ describe('valid code that is not supported', () => {
     ['wideCharacters', 'auto a = §L"a";'],
     ['keyword', 'void f() { §TCCR1A = 0; }', { name: 'TCCR1A' }],
     ['nestedFunctions', 'int main() { int §f() {} }', {}, 'c'],
-    ['oldStyleParameters', 'int f(§a, b) int a, b; {}', {}, 'c'],
     ['keyword', 'struct __attribute__((§packed)) A { int a; };', {}, 'c'],
   ])('refuses %s in %j', (feature, source, params, dialect) => {
     expectSyntaxError(`unsupported.${feature}`, source, params, dialect);

@@ -2,7 +2,7 @@ import type { Expression, FunctionTypeNode, Parameter, QualifiedName, SourcePosi
 import { MODIFIER_KEYWORDS } from '../lexer/keywords';
 import { ParseError } from '../parse-error';
 import { SpecifierParser } from './specifier-parser';
-import { EMPTY_SCOPE } from './type-nodes';
+import { createBuiltinType, EMPTY_SCOPE } from './type-nodes';
 
 /** A parameter's name is `optional`, and a type in a cast is `abstract`. */
 type DeclaratorMode = 'named' | 'optional' | 'abstract';
@@ -91,19 +91,11 @@ export abstract class DeclaratorParser extends SpecifierParser {
 
   protected parseFunctionType(returnType: TypeNode): FunctionTypeNode {
     const { line, column } = this.token;
-    const parameters: Parameter[] = [];
-    let isVariadic = false;
     this.expectToken('(');
     this.enterNesting();
     const hasUnspecifiedParameters = !this.isCpp && this.token.text === ')';
-    if (this.token.text === 'void' && this.peekToken(1).text === ')') this.readToken();
-    if (this.token.text !== ')' && this.token.text !== '{') {
-      do {
-        if (this.token.text !== '...') parameters.push(this.parseParameter());
-        isVariadic = this.acceptToken('...');
-      } while (!isVariadic && this.acceptToken(','));
-    }
-    this.expectClosingBracket(')');
+    const parameters = this.isAtOldStyleParameters() ? this.parseOldStyleParameters() : this.parseParameters();
+    const isVariadic = this.peekToken(-2).text === '...';
     this.leaveNesting();
     const type: FunctionTypeNode = {
       kind: 'function',
@@ -129,6 +121,18 @@ export abstract class DeclaratorParser extends SpecifierParser {
     if (this.acceptToken('->')) type.returnType = this.parseTypeId();
   }
 
+  private parseParameters(): Parameter[] {
+    const parameters: Parameter[] = [];
+    if (this.token.text === 'void' && this.peekToken(1).text === ')') this.readToken();
+    if (this.token.text !== ')' && this.token.text !== '{') {
+      do {
+        if (this.token.text !== '...') parameters.push(this.parseParameter());
+      } while (!this.acceptToken('...') && this.acceptToken(','));
+    }
+    this.expectClosingBracket(')');
+    return parameters;
+  }
+
   private parseParameter(): Parameter {
     const { token } = this;
     if (
@@ -136,9 +140,7 @@ export abstract class DeclaratorParser extends SpecifierParser {
       !this.typeNames.isType(token.text) &&
       [',', ')'].includes(this.peekToken(1).text)
     ) {
-      throw this.isAtOldStyleParameters()
-        ? new ParseError('unsupported.oldStyleParameters', token)
-        : new ParseError('missingParameterType', token, { name: token.text });
+      throw new ParseError('missingParameterType', token, { name: token.text });
     }
     const { name, type, line, column } = this.parseDeclarator(this.parseRequiredType(), 'optional');
     const defaultValue = this.isCpp && this.acceptToken('=') ? this.parseInitializerClause() : null;
@@ -146,9 +148,32 @@ export abstract class DeclaratorParser extends SpecifierParser {
   }
 
   private isAtOldStyleParameters(): boolean {
-    let offset = 0;
-    while (this.peekToken(offset).kind === 'identifier' && this.peekToken(offset + 1).text === ',') offset += 2;
-    return !this.isCpp && this.peekToken(offset + 1).text === ')' && this.peekToken(offset + 2).kind === 'keyword';
+    if (this.isCpp || this.token.kind !== 'identifier' || this.typeNames.isType(this.token.text)) return false;
+    let offset = 1;
+    while (this.peekToken(offset).text === ',') offset += 2;
+    return this.peekToken(offset).text === ')' && this.isTypeStart(this.index + offset + 1, true);
+  }
+
+  /** Parses the `a, b) int a; char *b;` of a definition in the style of K&R C. */
+  private parseOldStyleParameters(): Parameter[] {
+    const parameters = new Map<string, Parameter>();
+    do {
+      const token = this.expectName();
+      const { text: name, line, column } = token;
+      parameters.set(name, { name, type: createBuiltinType('int', token), defaultValue: null, line, column });
+    } while (this.acceptToken(','));
+    this.expectClosingBracket(')');
+    while (this.token.text !== '{') {
+      const baseType = this.parseRequiredType();
+      do {
+        const { name, type } = this.parseDeclarator(baseType, 'named');
+        const parameter = parameters.get(name);
+        if (!parameter) throw new ParseError('unexpectedToken', baseType, { found: name });
+        parameter.type = type;
+      } while (this.acceptToken(','));
+      this.expectSemicolon();
+    }
+    return Array.from(parameters.values());
   }
 
   private extendDeclarator(declarator: Declarator, mode: DeclaratorMode): void {
