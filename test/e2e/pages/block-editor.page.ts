@@ -114,8 +114,9 @@ export class BlockEditorPage {
     return { x: box.x + 60, y: box.y + box.height };
   }
 
-  /** Holds `source` to lift it, and drops it on `destination`. */
-  async dragBlock(source: Locator, destination: Locator | Point) {
-    await this.pointer.drag(source, destination, { holdMs: DRAG_HOLD_MS });
+  /** Holds `source` until it lifts. The caller moves and releases the pointer. */
+  async liftBlock(source: Locator) {
+    await this.pointer.pressDown(source);
+    await this.page.waitForTimeout(DRAG_HOLD_MS);
   }
 }
