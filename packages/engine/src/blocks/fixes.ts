@@ -25,13 +25,19 @@ function listOverwrittenWrites(body: Block[]): number[] {
   });
 }
 
+/** Returns the loop that keeps `blockId` running: the innermost `while` around it, or else the `loop` block. */
+export function findEndlessLoop(program: BlockProgram, blockId: string): Block | undefined {
+  const ancestors = findBlockPath(program, blockId).reverse();
+  return ancestors.find((block) => block.type === 'while') ?? findRoot(program, 'loop');
+}
+
 /**
  * Adds the waits that the loop around `blockId` lacks: one after each pin level that is replaced at once, or else one at
- * the end of the innermost `while` or of `loop`.
+ * its end.
  */
 export function addMissingWait(program: BlockProgram, blockId = ''): BlockProgram | null {
   const ancestors = findBlockPath(program, blockId).reverse();
-  const endlessLoop = ancestors.find((block) => block.type === 'while') ?? findRoot(program, 'loop');
+  const endlessLoop = findEndlessLoop(program, blockId);
   for (const { id: parentId, body = [] } of endlessLoop ? [...ancestors, endlessLoop] : ancestors) {
     const wait = createBlock('wait', { duration: BLINK_WAIT_MS });
     const result = listOverwrittenWrites(body).reduceRight(
