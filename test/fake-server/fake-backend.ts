@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
   ApiError,
+  MAX_BODY_BYTES,
   RECORD_WRITE_METHODS,
   RECORD_WRITE_SCHEMAS,
+  STATUS_BY_ERROR_CODE,
   accountUpdateSchema,
   assertSubmittedInWindow,
   contentQuerySchema,
@@ -26,6 +28,7 @@ import {
 
 /** Small, so that most tests cross a page boundary. */
 const PAGE_SIZE = 5;
+const EMPTY_CONTENT_SET = { courses: [], lessons: [], challenges: [] };
 
 interface Account {
   user: User;
@@ -43,12 +46,12 @@ export interface FakeRequest {
   body: unknown;
 }
 
-/** The API's routes over data in memory. `handleRequest` returns the reply's body, or throws an ApiError. */
+/** The API's routes over data in memory. */
 export class FakeBackend {
   private readonly accountsByEmail = new Map<string, Account>();
   private readonly accountsByToken = new Map<string, Account>();
 
-  constructor(private readonly content: ContentByLocale) {}
+  constructor(private readonly content: ContentByLocale = { en: EMPTY_CONTENT_SET, es: EMPTY_CONTENT_SET }) {}
 
   revokeSessions(isRevoked: (account: Account, token: string) => boolean = () => true) {
     for (const [token, account] of this.accountsByToken) {
@@ -56,7 +59,19 @@ export class FakeBackend {
     }
   }
 
-  handleRequest(request: FakeRequest): unknown {
+  computeReply(request: FakeRequest, bodyByteCount = 0): { status: number; body?: unknown } {
+    try {
+      if (bodyByteCount > MAX_BODY_BYTES) throw new ApiError('body-too-large', 'body: Too large', { field: 'body' });
+      const body = this.routeRequest(request);
+      if (body === undefined) return { status: 204 };
+      return { status: request.path === '/auth/signup' ? 201 : 200, body };
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      return { status: STATUS_BY_ERROR_CODE[error.code], body: error.toReply() };
+    }
+  }
+
+  private routeRequest(request: FakeRequest): unknown {
     const { method, path, query, token, body } = request;
     const route = `${method} ${path.replace(/^\/lessons\/.+/, '/lessons/:id')}`;
     if (route === 'GET /health') return { status: 'ok' };

@@ -4,12 +4,9 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { buffer as readBuffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ApiError, MAX_BODY_BYTES, STATUS_BY_ERROR_CODE } from '@blinkbench/contracts/api';
 import type { ContentByLocale } from '@blinkbench/contracts/content';
 import { parseJson } from '@blinkbench/contracts/records';
 import { FakeBackend, type FakeRequest } from './fake-backend';
-
-const EMPTY_CONTENT_SET = { courses: [], lessons: [], challenges: [] };
 
 export interface Faults {
   /** Added between handling a request and replying to it. */
@@ -23,22 +20,10 @@ export interface Faults {
 export type FakeServer = Awaited<ReturnType<typeof startFakeServer>>;
 
 /** Serves the API from memory on a free loopback port. Set `faults` for delay and offline; revoke sessions for 401. */
-export async function startFakeServer(content: ContentByLocale = { en: EMPTY_CONTENT_SET, es: EMPTY_CONTENT_SET }) {
+export async function startFakeServer(content?: ContentByLocale) {
   const backend = new FakeBackend(content);
   const faults: Faults = { delayMs: 0, isOffline: false };
   const requests: FakeRequest[] = [];
-
-  function computeReply(request: FakeRequest, byteCount: number): { status: number; body?: unknown } {
-    try {
-      if (byteCount > MAX_BODY_BYTES) throw new ApiError('body-too-large', 'body: Too large', { field: 'body' });
-      const body = backend.handleRequest(request);
-      if (body === undefined) return { status: 204 };
-      return { status: request.path === '/auth/signup' ? 201 : 200, body };
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      return { status: STATUS_BY_ERROR_CODE[error.code], body: error.toReply() };
-    }
-  }
 
   async function serveRequest(message: IncomingMessage, response: ServerResponse) {
     if (faults.isOffline) return message.socket.destroy();
@@ -55,7 +40,7 @@ export async function startFakeServer(content: ContentByLocale = { en: EMPTY_CON
     const interceptedStatus = await faults.interceptRequest?.(request);
     if (interceptedStatus) return response.writeHead(interceptedStatus).end();
 
-    const { status, body } = computeReply(request, bodyBytes.length);
+    const { status, body } = backend.computeReply(request, bodyBytes.length);
     const json = JSON.stringify(body) ?? '';
     const etag = `"${createHash('sha1').update(json).digest('hex')}"`;
     if (faults.delayMs > 0) await sleep(faults.delayMs, undefined, { ref: false });
