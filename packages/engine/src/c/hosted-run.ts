@@ -56,12 +56,18 @@ export class HostedRun {
   resume(statementCount = MAX_STATEMENT_COUNT): HostedStatus {
     const { machine } = this;
     if (this.limitError) return 'stopped';
-    const status = machine.run(Math.min(machine.stepCount + statementCount, MAX_STATEMENT_COUNT) / CYCLES_PER_US);
-    if (status === 'running' && machine.stepCount >= MAX_STATEMENT_COUNT) {
+    const status = machine.run(
+      Math.min(this.getStatementCount() + statementCount, MAX_STATEMENT_COUNT) / CYCLES_PER_US,
+    );
+    if (status === 'running' && this.getStatementCount() >= MAX_STATEMENT_COUNT) {
       this.stopAtLimit('loop-timeout', 'runtime:statementLimit', { limit: MAX_STATEMENT_MILLIONS });
     }
     if (this.diagnostics.length > 0) return 'stopped';
     return status === 'finished' ? 'completed' : 'running';
+  }
+
+  private getStatementCount(): number {
+    return this.machine.timeUs * CYCLES_PER_US;
   }
 
   private appendOutput(text: string): void {

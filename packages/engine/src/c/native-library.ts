@@ -1,4 +1,4 @@
-import type { Message, MessageParams } from '../diagnostics';
+import type { MessageParams } from '../diagnostics';
 
 /** `sketch` has the Uno's type sizes and runs `setup` and `loop`; `hosted` has a desktop's and runs `main`. */
 export type ProfileName = 'sketch' | 'hosted';
@@ -24,8 +24,6 @@ export interface Library<Context> {
   objects?: readonly NativeObject[];
   registers?: readonly NativeRegister<Context>[];
   loopHooks?: readonly LoopHook<Context>[];
-  /** The error for each name of the real library that is not simulated. It also receives the param `name`. */
-  unsupportedNames?: Readonly<Record<string, Message>>;
 }
 
 /** The machine converts a result to the declared return type. Only a 64-bit result may be a `bigint`. */
@@ -55,6 +53,8 @@ export interface NativeClass<Context> {
   /** Bytes of an instance, which lives in the machine's memory and is zeroed before its constructor runs. */
   size: number;
   baseClass?: string;
+  /** The types of its public fields by name, laid out in order from the first byte. */
+  fields?: Readonly<Record<string, string>>;
   /** Constructors, destructor, methods and operators. With no copy constructor or `operator=`, bytes are copied. */
   members: readonly NativeFunction<Context>[];
   /** Formats an instance for the debugger. It may not have been constructed yet, and is then all zeros. */

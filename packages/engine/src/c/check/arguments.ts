@@ -1,7 +1,14 @@
 import { throwCompileError } from '../compile-error';
 import type { Expression } from '../ir';
 import type * as ast from '../syntax';
-import { createArrayType, type CType, type FunctionType, isArithmeticType, promoteType } from '../types';
+import {
+  createArrayType,
+  type CType,
+  type FunctionType,
+  isArithmeticType,
+  promoteType,
+  VARIADIC_SLOT_SIZE,
+} from '../types';
 import { buildModification } from './assignments';
 import { accessMember, createAddress, createAssignment, createDereference, createSequence } from './builders';
 import { createConstant, createConversion } from './constants';
@@ -17,8 +24,6 @@ import { requireCompleteType, resolveType } from './type-resolution';
 
 /** The hidden last parameter of a variadic function, which `va_start` copies. It points to one slot per argument. */
 export const VARIADIC_PARAMETER_NAME = '__builtin_va_arguments';
-
-const VARIADIC_SLOT_SIZE = 8;
 
 /** Converts each argument to a scalar. An object is passed as the address of a copy, which the caller destroys. */
 export function convertArguments(

@@ -1,7 +1,7 @@
 import { throwCompileError } from '../compile-error';
 import { type Expression, hasSideEffects } from '../ir';
 import type * as ast from '../syntax';
-import type { RecordType } from '../types';
+import { isBoolType, type RecordType } from '../types';
 import {
   accessVariable,
   bindObject,
@@ -50,6 +50,7 @@ export function checkAssignment(context: CheckContext, node: ast.AssignmentExpre
     };
     throwCompileError(node, 'invalidOperands', params);
   }
+  rejectEnumTarget(context, target, node.target, `${operator}=`);
   const modifyTarget = (value: Expression): Expression =>
     buildModification(context, target, node.target, false, (current) =>
       buildArithmetic(context, operator, current, value, node, node.value),
@@ -70,14 +71,23 @@ export function checkUpdate(context: CheckContext, node: ast.UpdateExpression): 
     node,
   );
   if (overloadedCall) return overloadedCall;
-  const params = { operator, name: describeExpression(node.operand), typeName: formatArgumentType(target) };
-  if (target.type.kind === 'record') throwCompileError(node, 'invalidOperand', params);
-  if (context.isCpp && target.type.kind === 'integer' && target.type.enumeration)
-    throwCompileError(node, 'enumIncrement', params);
+  if (target.type.kind === 'record' || (context.isCpp && operator === '--' && isBoolType(target.type))) {
+    throwCompileError(node, 'invalidOperand', { operator, typeName: formatArgumentType(target) });
+  }
+  rejectEnumTarget(context, target, node.operand, operator);
   const one = createConstant(1, context.types.int);
   return buildModification(context, target, node.operand, !isPrefix, (current) =>
     buildArithmetic(context, operator === '++' ? '+' : '-', current, one, node, null),
   );
+}
+
+function rejectEnumTarget(context: CheckContext, target: Expression, node: ast.Expression, operator: string): void {
+  if (!context.isCpp || target.type.kind !== 'integer' || !target.type.enumeration) return;
+  throwCompileError(node, 'enumIncrement', {
+    operator,
+    name: describeExpression(node),
+    typeName: formatArgumentType(target),
+  });
 }
 
 /** Replaces the scalar `target` with what `computeValue` makes of its current value. */
@@ -98,9 +108,8 @@ export function buildModification(
 function requireAssignable(context: CheckContext, target: Expression, node: ast.Expression): Expression {
   const messageName = findAssignmentError(target);
   if (messageName) throwCompileError(node, messageName, { name: describeExpression(node) });
-  return target.kind === 'conditional'
-    ? createDereference(createAddress(context, target, node), target.type, null)
-    : target;
+  const isComputed = target.kind === 'conditional' || target.kind === 'assignment' || target.kind === 'modification';
+  return isComputed ? createDereference(createAddress(context, target, node), target.type, null) : target;
 }
 
 function findAssignmentError(target: Expression): string | null {

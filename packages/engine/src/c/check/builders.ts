@@ -1,5 +1,5 @@
 import { throwCompileError } from '../compile-error';
-import type { Expression, Variable, VariableAccess } from '../ir';
+import { type Expression, hasSideEffects, type Variable, type VariableAccess } from '../ir';
 import type { SourcePosition } from '../syntax';
 import {
   type BitRange,
@@ -117,6 +117,10 @@ export function isLvalue(expression: Expression): boolean {
       return isLvalue(expression.object);
     case 'conditional':
       return isLvalue(expression.consequent) && isLvalue(expression.alternate);
+    case 'assignment':
+      return !hasSideEffects(expression.target);
+    case 'modification':
+      return !expression.isPostfix && !hasSideEffects(expression.target);
     default:
       return false;
   }
@@ -128,6 +132,9 @@ export function createAddress(context: CheckContext, operand: Expression, positi
   if (operand.kind === 'conditional') {
     const consequent = createAddress(context, operand.consequent, position);
     return { ...operand, type, consequent, alternate: createAddress(context, operand.alternate, position) };
+  }
+  if (operand.kind === 'assignment' || operand.kind === 'modification') {
+    return createSequence([operand], createAddress(context, operand.target, position));
   }
   if (operand.kind === 'nativeRegister') throwCompileError(position, 'unsupportedRegisterAddress');
   if (operand.kind === 'member' && operand.bits) throwCompileError(position, 'bitFieldAddress');

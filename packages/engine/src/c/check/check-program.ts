@@ -17,6 +17,7 @@ import { type CheckContext, createCheckContext } from './context';
 import { convertImplicitly, decayValue } from './conversions';
 import { checkDeclaration } from './declarations';
 import { checkFullExpression } from './expressions';
+import { checkGeneratedPrototypes } from './generated-prototypes';
 import { appendToGroup, type LibraryIndex } from './library-index';
 import { createStringLiteral } from './literals';
 import { getOverloads } from './names';
@@ -33,6 +34,7 @@ export function checkProgram(unit: TranslationUnit, profile: Profile, libraryInd
     if (node.kind === 'function' && node.scope.length === 0) appendToGroup(context.laterFunctions, node.name, node);
   }
   for (const node of unit.declarations) checkDeclaration(context, node, null);
+  if (profile.name === 'sketch') checkGeneratedPrototypes(context, unit.declarations);
 
   const functions = new Map<string, Callable>();
   for (const name of Array.from(context.globalScope.symbols.keys())) {

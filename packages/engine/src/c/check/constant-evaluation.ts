@@ -1,9 +1,11 @@
 import { throwCompileError } from '../compile-error';
 import type { Call, Callable, Constant, Expression, Variable } from '../ir';
 import type * as ast from '../syntax';
-import { createArithmetic, createComparison, createConversion, createLogical } from './constants';
+import { getByteSize, isSameType } from '../types';
+import { createArithmetic, createComparison, createConstant, createConversion, createLogical } from './constants';
 import { type CheckContext, countWork } from './context';
 import { checkValue } from './expressions';
+import { getLiteralBytes } from './literals';
 
 const MAX_CALL_COUNT = 2000;
 const MAX_CALL_DEPTH = 100;
@@ -57,6 +59,12 @@ function foldExpression(evaluation: Evaluation, expression: Expression): Express
       if (condition.kind !== 'constant') return expression;
       return fold(condition.value === 0 ? expression.alternate : expression.consequent);
     }
+    case 'member':
+    case 'element': {
+      const part = locatePart(expression, fold);
+      const constant = part && evaluation.context.constantObjects.get(part.variable)?.get(part.offset);
+      return constant && isSameType(constant.type, expression.type) ? constant : expression;
+    }
     case 'call':
       return expression.callee.kind === 'callable' ? foldCall(evaluation, expression, expression.callee) : expression;
     default:
@@ -64,8 +72,53 @@ function foldExpression(evaluation: Evaluation, expression: Expression): Express
   }
 }
 
+/** Finds the variable and the offset of an object, if `fold` makes its indexes constant. */
+function locatePart(
+  object: Expression,
+  fold: (index: Expression) => Expression,
+): { variable: Variable; offset: number } | null {
+  if (object.kind === 'variable') return { variable: object.variable, offset: 0 };
+  if (object.kind === 'member') {
+    const outer = object.bits ? null : locatePart(object.object, fold);
+    return outer && { ...outer, offset: outer.offset + object.offset };
+  }
+  if (object.kind !== 'element') return null;
+  const outer = locatePart(object.base, fold);
+  const index = fold(object.index);
+  return outer && index.kind === 'constant'
+    ? { ...outer, offset: outer.offset + Number(index.value) * getByteSize(object.type) }
+    : null;
+}
+
+/** Returns the constants that `initializer` stores, by offset. */
+export function collectConstantParts(
+  initializer: Expression,
+  parts = new Map<number, Constant>(),
+): Map<number, Constant> {
+  if (initializer.kind === 'sequence') {
+    for (const effect of initializer.effects) collectConstantParts(effect, parts);
+  } else if (initializer.kind === 'assignment' && initializer.value.kind === 'constant') {
+    const part = locatePart(initializer.target, (index) => index);
+    if (part) parts.set(part.offset, initializer.value);
+  }
+  return parts;
+}
+
+/** gcc evaluates these library calls at compile time, and sketches size their arrays with them. */
+function foldBuiltinCall(call: Call, name: string): Expression {
+  const { args, type } = call;
+  const text = name === 'strlen' && args[0].kind === 'conversion' ? args[0].operand : null;
+  const bytes = text?.kind === 'address' ? getLiteralBytes(text.operand) : null;
+  if (bytes) return createConstant(bytes.concat(0).indexOf(0), type);
+  const [first, second] = args.map((argument) => (argument.kind === 'constant' ? Number(argument.value) : NaN));
+  const value =
+    name === 'pow' ? first ** second : name === 'sqrt' || name === 'ceil' || name === 'floor' ? Math[name](first) : NaN;
+  return Number.isInteger(value) && !Number.isNaN(first) ? createConstant(value, type) : call;
+}
+
 /** As in C++11, the body of a `constexpr` function is one `return` statement. */
-function foldCall(evaluation: Evaluation, call: Call, { definition, isConstexpr }: Callable): Expression {
+function foldCall(evaluation: Evaluation, call: Call, { name, native, definition, isConstexpr }: Callable): Expression {
+  if (native && !call.thisAddress) return foldBuiltinCall(call, name);
   const statement = definition?.body.statements[0];
   if (!isConstexpr || !definition || statement?.kind !== 'return' || !statement.value) return call;
   if (call.thisAddress || call.resultAddress || evaluation.depth > MAX_CALL_DEPTH) return call;

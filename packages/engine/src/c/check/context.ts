@@ -1,8 +1,8 @@
 import type { Diagnostic, MessageParams } from '../../diagnostics';
 import { throwCompileError } from '../compile-error';
-import type { Expression, Label, Return, Statement, Switch, Variable } from '../ir';
+import type { Constant, Expression, Label, Return, Statement, Switch, Variable } from '../ir';
 import type * as ast from '../syntax';
-import type { ArithmeticTypes, EnumInfo, Profile, RecordInfo } from '../types';
+import type { ArithmeticTypes, CType, EnumInfo, Profile, RecordInfo } from '../types';
 import type { AnyLibrary, LibraryIndex } from './library-index';
 import { type ClassInfo, createScope, type FunctionSymbol, type Scope } from './scope';
 
@@ -28,9 +28,11 @@ export interface FunctionContext {
   /** The object in which a function that returns a record builds it. */
   resultObject: Expression | null;
   loopDepth: number;
-  enclosingSwitch: { statement: Switch; origin: JumpPoint } | null;
+  enclosingSwitch: { statement: Switch; type: CType; origin: JumpPoint; lastInitializedLocal: Variable | null } | null;
   labels: Map<string, LabelEntry>;
   destructibles: readonly Variable[];
+  /** The newest variable in scope that has an initializer. */
+  lastInitializedLocal: Variable | null;
   /** The declarators of one line are one step. */
   lastStepDeclarationLine: number;
   returns: { statement: Return; variable: Variable | null }[];
@@ -58,6 +60,8 @@ export interface CheckContext {
   literals: Map<string, Variable>;
   globals: Variable[];
   initializedGlobals: Set<Variable>;
+  /** The scalars of each `constexpr` array and struct, by offset. */
+  constantObjects: Map<Variable, Map<number, Constant>>;
   constantInitializers: Statement[];
   dynamicInitializers: Statement[];
   warnings: Diagnostic[];
@@ -90,6 +94,7 @@ export function createCheckContext(
     literals: new Map(),
     globals: [],
     initializedGlobals: new Set(),
+    constantObjects: new Map(),
     constantInitializers: [],
     dynamicInitializers: [],
     warnings: [],

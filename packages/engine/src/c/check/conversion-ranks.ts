@@ -107,7 +107,7 @@ function rankStandardConversion(context: CheckContext, source: CType, target: CT
     return isNull ? Math.min(rank, Rank.Conversion) : rank;
   }
   if (target.kind !== 'integer') return Rank.None;
-  return isBoolType(target) ? Rank.PointerToBool : Rank.Permissive + 1;
+  return isBoolType(target) ? Rank.PointerToBool : Rank.Permissive;
 }
 
 function rankArithmeticConversion(context: CheckContext, source: ArithmeticType, target: ArithmeticType): number {

@@ -1,3 +1,4 @@
+import { throwCompileError } from '../compile-error';
 import type { Expression } from '../ir';
 import type { SourcePosition } from '../syntax';
 import { createRecordType, type CType, getInnermostElement } from '../types';
@@ -42,6 +43,13 @@ export function buildCopy(
   const copyPart = (accessPart: (object: Expression) => Expression): Expression =>
     buildCopy(context, methodName, accessPart(target), accessPart(source), position);
 
+  const constField =
+    methodName === 'operator=' && type.kind === 'record'
+      ? type.record.fields.find((field) => field.type.isConst)
+      : undefined;
+  if (constField && !findSpecialMethods(context, type, methodName).some(takesOwnClass)) {
+    throwCompileError(position, 'assignmentToConstant', { name: constField.name });
+  }
   const isTrivial = isTriviallyCopied(context, methodName, type, position);
   if (type.kind === 'array' && !isTrivial) {
     return repeatForIndexes(context, type, false, (index) =>

@@ -36,6 +36,7 @@ export function checkFunctionBody(context: CheckContext, symbol: FunctionSymbol,
     enclosingSwitch: null,
     labels: new Map(),
     destructibles: [],
+    lastInitializedLocal: null,
     lastStepDeclarationLine: 0,
     returns: [],
   };

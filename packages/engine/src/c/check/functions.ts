@@ -17,6 +17,10 @@ export function hasSameSignature(left: FunctionSymbol, right: FunctionSymbol): b
   return left.type.isConst === right.type.isConst && hasSameParameters(left.type, right.type);
 }
 
+function isOldStylePrototype({ type, body }: ast.FunctionDeclaration): boolean {
+  return Boolean(type.hasUnspecifiedParameters) && !body;
+}
+
 function getSymbolName({ role, name }: ast.FunctionDeclaration): string {
   if (role === 'constructor') return CONSTRUCTOR_NAME;
   return role === 'destructor' ? DESTRUCTOR_NAME : name;
@@ -82,6 +86,11 @@ export function declareFunction(
     name === 'operator&' && node.type.parameters.length === (membership ? 0 : 1) && node.scope.length === 0;
   if (isAddressOperator || UNSUPPORTED_OPERATOR_PATTERN.test(name))
     throwCompileError(node, 'unsupportedOperator', { name });
+  // In C, `void swap();` says nothing of the parameters, so they come from another declaration.
+  if (isOldStylePrototype(node)) {
+    declareLaterFunctions(context, name);
+    if (context.globalScope.symbols.has(name) || isVisibleLibraryName(context, name)) return;
+  }
   const qualifier = membership ? null : resolveQualifier(context, node);
   const scope = membership?.owner.scope ?? qualifier ?? context.globalScope;
   const symbol = runInScope(context, scope, () =>
@@ -128,6 +137,8 @@ export function declareLaterFunctions(context: CheckContext, name: string): void
   // A signature may name a type that is not declared yet. Any real error is reported when the function is reached.
   const undeclared = nodes.filter((node) => {
     countWork(context, node);
+    // The IDE adds no prototype for a function with default arguments.
+    if (isOldStylePrototype(node) || node.type.parameters.some((parameter) => parameter.defaultValue)) return true;
     return !tryCheck(() => runInScope(context, context.globalScope, () => declarePrototype(context, node, null)));
   });
   if (undeclared.length > 0) context.laterFunctions.set(name, undeclared);

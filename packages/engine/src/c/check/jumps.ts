@@ -1,7 +1,7 @@
 import { throwCompileError } from '../compile-error';
 import type { Constant, Goto, Label, Switch } from '../ir';
 import type * as ast from '../syntax';
-import { promoteType } from '../types';
+import { type CType, isSameType, isScopedEnum, promoteType } from '../types';
 import { checkIntegerConstant } from './constant-evaluation';
 import { createConstant, createConversion } from './constants';
 import {
@@ -11,7 +11,7 @@ import {
   type JumpPoint,
   type LabelEntry,
 } from './context';
-import { convertToOperand, formatArgumentType } from './conversions';
+import { convertToOperand, formatArgumentType, throwConversionError } from './conversions';
 import { checkExpression, checkFullExpression } from './expressions';
 import { checkBody } from './statements';
 
@@ -26,12 +26,14 @@ function checkJump(origin: JumpPoint, destination: JumpPoint): void {
 }
 
 export function checkSwitch(context: CheckContext, node: ast.SwitchStatement): Switch {
+  let type: CType = context.types.int;
   const value = checkFullExpression(context, () => {
     const discriminant = checkExpression(context, node.discriminant);
     const operand = convertToOperand(context, discriminant, node);
     const isLibraryObject = discriminant.type.kind === 'record' && discriminant.type.record.nativeClass !== null;
     if (operand.type.kind !== 'integer' || isLibraryObject)
       throwCompileError(node, 'switchNotInteger', { typeName: formatArgumentType(discriminant) });
+    type = operand.type;
     return createConversion(operand, promoteType(context.profile, operand.type));
   });
   const statement: Switch = {
@@ -44,24 +46,39 @@ export function checkSwitch(context: CheckContext, node: ast.SwitchStatement): S
   };
   const current = getFunctionContext(context);
   const outerSwitch = current.enclosingSwitch;
-  current.enclosingSwitch = { statement, origin: createJumpPoint(context, node) };
+  current.enclosingSwitch = {
+    statement,
+    type,
+    origin: createJumpPoint(context, node),
+    lastInitializedLocal: current.lastInitializedLocal,
+  };
   statement.body = checkBody(context, node.body);
   current.enclosingSwitch = outerSwitch;
   return statement;
 }
 
 export function checkCaseLabel(context: CheckContext, node: ast.CaseLabel | ast.DefaultLabel): Label {
-  const { enclosingSwitch, destructibles } = getFunctionContext(context);
-  const { statement, origin } = enclosingSwitch ?? throwCompileError(node, 'caseOutsideSwitch', { keyword: node.kind });
-  checkJump(origin, createJumpPoint(context, node));
+  const { enclosingSwitch, destructibles, lastInitializedLocal } = getFunctionContext(context);
+  const { statement, type, origin } =
+    enclosingSwitch ?? throwCompileError(node, 'caseOutsideSwitch', { keyword: node.kind });
   const label: Label = { kind: 'label', destructorCount: destructibles.length };
+  // With -fpermissive, avr-gcc accepts a label that lies behind an initialization, and never jumps to it.
+  if (context.isCpp && lastInitializedLocal && lastInitializedLocal !== enclosingSwitch?.lastInitializedLocal) {
+    reportWarning(context, lastInitializedLocal.position, 'variableHidesCases', { name: lastInitializedLocal.name });
+    return label;
+  }
+  checkJump(origin, createJumpPoint(context, node));
   if (node.kind === 'default') {
     if (statement.defaultLabel) throwCompileError(node, 'duplicateCase', { label: 'default' });
     return (statement.defaultLabel = label);
   }
 
-  const checkCaseValue = (valueNode: ast.Expression): Constant =>
-    createConstant(checkIntegerConstant(context, valueNode, 'caseNotConstant').value, statement.value.type);
+  const checkCaseValue = (valueNode: ast.Expression): Constant => {
+    const constant = checkIntegerConstant(context, valueNode, 'caseNotConstant');
+    if ([type, constant.type].some(isScopedEnum) && !isSameType(type, constant.type))
+      throwConversionError(constant, type, valueNode);
+    return createConstant(constant.value, statement.value.type);
+  };
   const first = checkCaseValue(node.value);
   const last = node.lastValue ? checkCaseValue(node.lastValue) : first;
   if (last.value < first.value) return label;

@@ -1,4 +1,3 @@
-import type { Message } from '../../diagnostics';
 import type { Library, NativeClass, NativeFunction, NativeObject, NativeRegister } from '../native-library';
 import { type Declaration, type HeaderSymbols, parseTranslationUnit, type SyntaxEnvironment } from '../syntax';
 import type { Profile } from '../types';
@@ -73,11 +72,6 @@ export class LibraryIndex {
     return (
       this.entries.get(name)?.[0].library ?? this.libraries.find((library) => listMacroNames(library).includes(name))
     );
-  }
-
-  findUnsupportedMessage(name: string): Message | undefined {
-    const entries = this.libraries.flatMap((library) => Object.entries(library.unsupportedNames ?? {}));
-    return new Map(entries).get(name);
   }
 
   isBaseClass({ name }: NativeClass<never>): boolean {

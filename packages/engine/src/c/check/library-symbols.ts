@@ -7,6 +7,7 @@ import { type CheckContext, getClassInfo, runInScope } from './context';
 import { createFunctionSymbol, hasSameSignature } from './functions';
 import type { LibraryEntry } from './library-index';
 import { findMember } from './names';
+import { RecordLayout } from './record-layout';
 import { createClass } from './records';
 import { type ClassInfo, CONSTRUCTOR_NAME, DESTRUCTOR_NAME, type FunctionSymbol, type NameSymbol } from './scope';
 import { resolveType } from './type-resolution';
@@ -102,7 +103,14 @@ function createNativeClass(context: CheckContext, nativeClass: NativeClass<never
     info.base = getClassInfo(context, baseType.record);
     info.record.base = baseType.record;
   }
-  info.isAggregate = false;
+  const layout = new RecordLayout(context.profile, info.record, 0);
+  for (const [name, typeText] of Object.entries(nativeClass.fields ?? {})) {
+    const type = parseType(context, typeText);
+    const field = { name, type, offset: layout.addField(type), bits: null, isMutable: false };
+    info.record.fields.push(field);
+    info.scope.symbols.set(name, { kind: 'field', field, membership: { owner: info, access: 'public' } });
+  }
+  info.isAggregate = info.record.fields.length > 0 && nativeClass.members.length === 0;
   info.record.isComplete = true;
   info.record.size = nativeClass.size;
   info.record.nativeClass = nativeClass;

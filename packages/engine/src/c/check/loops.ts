@@ -31,6 +31,16 @@ function checkLoopBody(context: CheckContext, node: ast.Statement): Block {
   return body;
 }
 
+/** In C++, the variables of a `for` header belong to the outermost block of its body. */
+function rejectRedeclaredCounter(context: CheckContext, body: ast.Statement): void {
+  for (const statement of body.kind === 'block' ? body.statements : [body]) {
+    for (const node of statement.kind === 'declaration' ? statement.declarations : []) {
+      if (node.kind === 'variable' && context.scope.symbols.has(node.name))
+        throwCompileError(node, 'redeclaredName', { name: node.name });
+    }
+  }
+}
+
 export function checkLoop(
   context: CheckContext,
   node: ast.WhileStatement | ast.DoWhileStatement | ast.ForStatement,
@@ -48,6 +58,7 @@ export function checkLoop(
       ? checkFullCondition(context, node.condition)
       : createConstant(1, context.types.int);
     const update = node.kind === 'for' && node.update ? checkDiscardedExpression(context, node.update) : null;
+    if (context.isCpp) rejectRedeclaredCounter(context, node.body);
     const body = checkLoopBody(context, node.body);
     statements.push({ kind: 'loop', line: node.line, condition, update, body, isTestedFirst: true });
   });

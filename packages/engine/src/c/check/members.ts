@@ -63,13 +63,18 @@ export function resolveMember(
   const { type } = object;
   if (type.kind !== 'record') {
     const params = { name: describeExpression(node.object), memberName: node.name, typeName: formatType(type) };
+    if (object.kind === 'functionAddress') throwCompileError(node, 'functionAsObject', params);
     if (type.kind === 'pointer' && type.target.kind === 'record') throwCompileError(node, 'arrowExpected', params);
     throwCompileError(node, type.kind === 'array' ? 'arrayHasNoMembers' : 'notObject', params);
   }
   requireCompleteType(context, type, node);
   const info = resolveQualifier(context, node)?.owner ?? getClassInfo(context, type.record);
   const symbol = getInheritanceDepth(type.record, info.record) < 0 ? undefined : findMember(context, info, node.name);
-  if (symbol) return { symbol, object };
+  if (symbol) {
+    if (!info.scope.symbols.has(node.name))
+      checkAccess(context, { owner: info, access: info.baseAccess }, node.name, node);
+    return { symbol, object };
+  }
   const isLibraryObject = object.kind === 'variable' && object.variable.storage === 'library';
   return throwUnknownMember(context, node, isLibraryObject ? object.variable.name : type.record.name, info.scope);
 }

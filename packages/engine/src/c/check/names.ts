@@ -1,4 +1,4 @@
-import { CompileError, throwCompileError } from '../compile-error';
+import { throwCompileError } from '../compile-error';
 import { findClosestName, type QualifiedName, type SourcePosition } from '../syntax';
 import { type CType, getInheritanceDepth } from '../types';
 import { type CheckContext, getClassInfo, reportWarning } from './context';
@@ -100,11 +100,21 @@ export function resolveName(context: CheckContext, node: PositionedName): NameSy
   return declareImplicitly(context, node) ?? throwUndeclaredName(context, node);
 }
 
-/** As gcc does in C, accepts a library function whose header is not included, with a warning. */
+/** As gcc does in C, warns about and accepts a later `int` or `void` function, or one whose header is missing. */
 function declareImplicitly(context: CheckContext, node: PositionedName): NameSymbol | undefined {
   const { name } = node;
   const entry = context.libraryIndex.entries.get(name)?.[0];
-  if (context.isCpp || entry?.kind !== 'function' || context.laterFunctions.has(name)) return undefined;
+  if (context.isCpp) return undefined;
+  if (context.laterFunctions.has(name)) {
+    declareLaterFunctions(context, name);
+    const later = context.globalScope.symbols.get(name);
+    const returnType = getOverloads(later)[0]?.type.returnType;
+    if (returnType?.kind !== 'void' && returnType !== context.types.int)
+      throwCompileError(node, 'functionDeclaredLater', { name });
+    reportWarning(context, node, 'functionDeclaredLater', { name });
+    return later;
+  }
+  if (entry?.kind !== 'function') return undefined;
   const symbol = findLibrarySymbol(context, name);
   if (symbol) context.globalScope.symbols.set(name, symbol);
   reportWarning(context, node, 'missingInclude', { name, header: entry.library.headers[0] });
@@ -153,13 +163,8 @@ export function throwUnknownMember(context: CheckContext, node: PositionedName, 
 }
 
 function throwUndeclaredName(context: CheckContext, node: PositionedName): never {
-  const { name, line, column } = node;
+  const { name } = node;
   const { libraryIndex, visibleLibraries } = context;
-  const unsupported = libraryIndex.findUnsupportedMessage(name);
-  if (unsupported) {
-    const params = { name, ...unsupported.params };
-    throw new CompileError({ code: 'compile-error', severity: 'error', ...unsupported, params, line, column });
-  }
   if (name.startsWith('__builtin_')) throwCompileError(node, 'unsupportedBuiltin', { name });
   if (context.laterFunctions.has(name)) throwCompileError(node, 'functionDeclaredLater', { name });
   const declarationLine = context.localLines.get(name);

@@ -74,10 +74,14 @@ export function findBestCandidate(
   const best = viable.reduce((leader, ranked) => (isBetterCandidate(ranked, leader) ? ranked : leader));
   const { symbol, args } = best.candidate;
   // A library's signatures only approximate the real headers, except for which numbers they take.
-  const isAmbiguityCertain = !symbol.native || symbol.type.parameterTypes.every(isArithmeticType);
+  const isAmbiguityCertain =
+    !symbol.native || best.worstRank >= Rank.Permissive || symbol.type.parameterTypes.every(isArithmeticType);
   if (isAmbiguityCertain && viable.some((ranked) => ranked !== best && !isBetterCandidate(best, ranked))) {
-    const messageName = best.worstRank >= Rank.Permissive ? 'noMatchingOverload' : 'ambiguousCall';
-    throwCompileError(position, messageName, { name: symbol.name, typeNames: args.map(formatArgumentType).join(', ') });
+    if (best.worstRank >= Rank.Permissive) return null;
+    throwCompileError(position, 'ambiguousCall', {
+      name: symbol.name,
+      typeNames: args.map(formatArgumentType).join(', '),
+    });
   }
   return best.candidate;
 }

@@ -39,6 +39,12 @@ export function buildSizeOf(context: CheckContext, type: CType, position: ast.So
   return createArithmetic('*', buildArrayLength(context, type), buildSizeOf(context, type.element, position));
 }
 
+/** gcc accepts `millis - start` and `pinMode[13]`, but they never do what was meant. */
+function rejectFunction(operand: Expression, position: ast.SourcePosition): void {
+  if (operand.kind === 'functionAddress')
+    throwCompileError(position, 'functionNotCalled', { name: operand.callable.name });
+}
+
 function getTargetType({ type }: Expression): CType {
   return type.kind === 'pointer' ? type.target : VOID_TYPE;
 }
@@ -61,6 +67,7 @@ export function offsetPointer(
   index: Expression,
   position: ast.SourcePosition,
 ): Expression {
+  rejectFunction(pointer, position);
   const addressType = context.types['unsigned int'];
   const elementSize = createConversion(buildSizeOf(context, getTargetType(pointer), position), addressType);
   const isByteSized = elementSize.kind === 'constant' && elementSize.value === 1;
@@ -130,6 +137,7 @@ function buildElement(
   objectNode: ast.Expression,
 ): Expression {
   const name = describeExpression(objectNode);
+  rejectFunction(object, objectNode);
   const pointer = convertToOperand(context, object, objectNode);
   const type = getTargetType(pointer);
   if (type.kind === 'void' || type.kind === 'function')

@@ -29,6 +29,7 @@ export function createClass(context: CheckContext, name: string, keyword: ast.Re
     record,
     scope: createScope(context.scope),
     base: null,
+    baseAccess: 'public',
     friendNames: [],
     isAggregate: true,
     fieldInitializers: new Map(),
@@ -55,6 +56,7 @@ export function declareRecord(context: CheckContext, node: ast.RecordDeclaration
   const outerChecks = context.deferredChecks;
   const deferredChecks = (context.deferredChecks = outerChecks ?? []);
   info.record.keyword = keyword;
+  info.baseAccess = node.base?.access ?? 'public';
   info.friendNames = node.friendNames;
   if (node.base) inheritBase(context, info, node.base.type);
   const layout = new RecordLayout(

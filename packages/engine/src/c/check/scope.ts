@@ -50,6 +50,7 @@ export interface ClassInfo {
   record: RecordInfo;
   scope: Scope;
   base: ClassInfo | null;
+  baseAccess: ast.MemberAccess;
   friendNames: readonly string[];
   /** A braced list initializes its fields directly. */
   isAggregate: boolean;

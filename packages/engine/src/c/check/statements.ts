@@ -33,10 +33,11 @@ export function checkStatementList(
 /** Returns a block with a scope of its own, whose statements `checkContent` appends. */
 export function buildBlock(context: CheckContext, checkContent: (statements: Statement[]) => void): Block {
   const current = getFunctionContext(context);
-  const { destructibles } = current;
+  const { destructibles, lastInitializedLocal } = current;
   const statements: Statement[] = [];
   runInScope(context, createScope(context.scope), () => checkContent(statements));
   current.destructibles = destructibles;
+  current.lastInitializedLocal = lastInitializedLocal;
   return { kind: 'block', statements };
 }
 

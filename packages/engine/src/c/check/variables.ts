@@ -4,7 +4,7 @@ import type * as ast from '../syntax';
 import { type CType, hasDynamicSize, isCompositeType, isSameType } from '../types';
 import { allocateDynamicArray, fixArrayLengths } from './allocation';
 import { accessVariable, createAssignment, createGuardedEffect, createSequence, createVariable } from './builders';
-import { evaluateConstant, isLoadTimeConstant } from './constant-evaluation';
+import { collectConstantParts, evaluateConstant, isLoadTimeConstant } from './constant-evaluation';
 import { createComparison, createConstant } from './constants';
 import { type CheckContext, getFunctionContext, runInScope } from './context';
 import { canBindDirectly } from './conversions';
@@ -57,6 +57,9 @@ function buildInitializer(
   else initializer = createSequence([buildDefaultConstruction(context, object, node)]);
   requireConcreteType(context, variable.type, node);
 
+  if (node.isConstexpr && isCompositeType(variable.type)) {
+    context.constantObjects.set(variable, collectConstantParts(initializer));
+  }
   if (variable.type.isConst && !node.type.isVolatile && initializer.kind === 'assignment') {
     const constant = evaluateConstant(context, initializer.value);
     variable.constantValue = constant?.value ?? null;
@@ -98,6 +101,7 @@ export function declareLocalVariable(
     initializer = initializeOnce(context, initializer, line);
   } else {
     destructor ??= buildDestruction(context, accessVariable(variable), node);
+    if (!isEmpty) current.lastInitializedLocal = variable;
     // An uninitialized scalar starts at 0, so that a run never depends on an earlier call.
     if (isEmpty && !isCompositeType(variable.type))
       initializer = createAssignment(accessVariable(variable), createConstant(0, variable.type));
@@ -140,6 +144,9 @@ export function declareStaticMember(
   node: ast.VariableDeclaration,
   membership: Membership,
 ): void {
+  if (node.initializer && !node.isConstexpr && !resolveType(context, node.type, context.types.int).isConst) {
+    throwCompileError(node, 'staticMemberInitializer', { name: node.name, typeName: membership.owner.record.name });
+  }
   declareStaticVariable(context, node, node.initializer !== null, membership);
 }
 

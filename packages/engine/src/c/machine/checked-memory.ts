@@ -8,6 +8,10 @@ import { loadWide } from './wide-integer';
 const BLOCK_HEADER_SIZE = 2;
 const MIN_SIZE_CLASS = 3;
 
+/** The bytes that take about as long as one statement when handled one by one, and as a block. */
+const SCANNED_BYTES_PER_STATEMENT = 8;
+const BLOCK_BYTES_PER_STATEMENT = 256;
+
 /** Returns the base-2 logarithm of the block that holds `size` bytes and their guard. */
 function getSizeClass(size: number): number {
   return Math.max(MIN_SIZE_CLASS, 32 - Math.clz32(size + GUARD_SIZE - 1));
@@ -16,6 +20,8 @@ function getSizeClass(size: number): number {
 /** The bounds-checked accessors and the heap allocator that native functions use. */
 export class CheckedMemory implements NativeMemory {
   readonly pointerSize: number;
+  /** The work of the accesses so far, in statements. */
+  workCount = 0;
   private readonly space: AddressSpace;
   private readonly heapByteLimit: number;
   private readonly addressLimit: number;
@@ -77,6 +83,7 @@ export class CheckedMemory implements NativeMemory {
       if (byte === 0) break;
       text += String.fromCharCode(byte);
     }
+    this.workCount += text.length / SCANNED_BYTES_PER_STATEMENT;
     return text;
   }
 
@@ -89,6 +96,7 @@ export class CheckedMemory implements NativeMemory {
 
   readBytes(address: number, length: number): Uint8Array {
     this.checkRange(address, length);
+    this.workCount += length / SCANNED_BYTES_PER_STATEMENT;
     return this.space.bytes.subarray(address, address + length);
   }
 
@@ -128,8 +136,8 @@ export class CheckedMemory implements NativeMemory {
       heap.freeLists[sizeClass] = freeBlock.next;
     }
     heap.usedByteCount += size + BLOCK_HEADER_SIZE;
-    space.bytes.fill(0, address, address + size);
     space.markObject(address, size);
+    this.fillBytes(address, size, 0);
     return address;
   }
 
@@ -143,6 +151,7 @@ export class CheckedMemory implements NativeMemory {
       space.bytes.fill(0, address + oldSize, address + size);
       space.objectEnds.fill(0, address + size, address + oldSize + GUARD_SIZE);
       space.markObject(address, size);
+      this.workCount += size / BLOCK_BYTES_PER_STATEMENT;
       return address;
     }
     // A real allocator can grow a block in place, so the old and the new block never count together.
@@ -175,6 +184,7 @@ export class CheckedMemory implements NativeMemory {
 
   private checkRange(address: number, size: number): void {
     if (size > this.getCapacity(address)) throw this.space.createAccessFault(address, size);
+    this.workCount += size / BLOCK_BYTES_PER_STATEMENT;
   }
 
   private checkWritable(address: number, size: number): void {

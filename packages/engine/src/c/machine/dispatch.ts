@@ -8,6 +8,9 @@ import { computeWide, loadWide, storeWide, WIDE_OPERATORS, writeWide } from './w
 
 export type DispatchExit = 'sliceEnd' | 'stop' | 'suspended' | 'idle' | 'returned' | 'finished';
 
+/** Clearing or copying memory takes a cycle for each 256 bytes, so that a slice is always a bounded amount of work. */
+const BLOCK_COST_SHIFT = 8;
+
 function createDivisionFault(): RuntimeFault {
   return new RuntimeFault('runtime:divisionByZero');
 }
@@ -379,6 +382,7 @@ export function dispatchInstructions<Context>(
           if (registers[instruction.a] < program.literalEndAddress) throw new RuntimeFault('runtime:writeToLiteral');
           break;
         case 84 satisfies Opcode.CopyBytes:
+          budgetCycles -= registers[instruction.c] >> BLOCK_COST_SHIFT;
           bytes.copyWithin(
             registers[instruction.a],
             registers[instruction.b],
@@ -386,6 +390,7 @@ export function dispatchInstructions<Context>(
           );
           break;
         case 85 satisfies Opcode.ClearBytes:
+          budgetCycles -= registers[instruction.b] >> BLOCK_COST_SHIFT;
           bytes.fill(0, registers[instruction.a], registers[instruction.a] + registers[instruction.b]);
           break;
 
@@ -406,6 +411,7 @@ export function dispatchInstructions<Context>(
             registers[windowStart] = -(instruction.address + 1);
           }
           if (callee.frameSize > 0) {
+            budgetCycles -= callee.frameSize >> BLOCK_COST_SHIFT;
             registers[callee.frameRegister] = space.pushFrame(callee);
           }
           instruction = callee.entry;

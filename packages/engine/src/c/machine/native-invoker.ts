@@ -1,5 +1,5 @@
 import type { MessageParams } from '../../diagnostics';
-import type { ArgumentType, NativeCall, NativeMemory, ProfileName } from '../native-library';
+import type { ArgumentType, NativeCall, ProfileName } from '../native-library';
 import { type CType, formatType, getByteSize, isWideType } from '../types';
 import { CheckedMemory } from './checked-memory';
 import { CYCLES_PER_US } from './opcodes';
@@ -25,7 +25,7 @@ function describeArgumentType(type: CType): ArgumentType {
 /** Calls native functions, and is the `NativeCall` that they receive. */
 export class NativeInvoker<Context> implements NativeCall {
   readonly profile: ProfileName;
-  readonly memory: NativeMemory;
+  readonly memory: CheckedMemory;
   isResumed = false;
   callbackResult = 0;
   state: number[] = [];
@@ -52,6 +52,7 @@ export class NativeInvoker<Context> implements NativeCall {
     const site = this.sites[siteIndex];
     this.site = site;
     const result = site.run(this, this.context);
+    if (this.profile === 'hosted') this.chargeMemoryWork();
     if (!site.isIdempotent) this.processor.stableUntilCycle = 0;
     if (this.suspension !== null) return false;
     if (this.state.length > 0) this.state = [];
@@ -145,5 +146,11 @@ export class NativeInvoker<Context> implements NativeCall {
 
   fail(messageKey: string, params?: MessageParams): never {
     throw new RuntimeFault(messageKey, params);
+  }
+
+  /** A hosted program's clock counts statements, and a call that handles much memory counts as many. */
+  private chargeMemoryWork(): void {
+    this.processor.advanceTo(this.processor.getCycle() + Math.floor(this.memory.workCount));
+    this.memory.workCount = 0;
   }
 }

@@ -34,6 +34,9 @@ export interface Profile {
   addressLimit: number;
 }
 
+/** The bytes that each variadic argument takes in the list that a `va_list` points to. */
+export const VARIADIC_SLOT_SIZE = 8;
+
 const KIB = 1024;
 const MIB = 1024 * KIB;
 
@@ -42,7 +45,12 @@ function createIntegerType(name: IntegerTypeName, size: number, rank: number): I
   return { kind: 'integer', name, size, isSigned, rank, enumeration: null, isConst: false };
 }
 
-function createArithmeticTypes(intSize: number, longSize: number, doubleSize: number): ArithmeticTypes {
+function createArithmeticTypes(
+  intSize: number,
+  longSize: number,
+  doubleSize: number,
+  longDoubleSize: number,
+): ArithmeticTypes {
   return {
     bool: createIntegerType('bool', 1, 0),
     char: createIntegerType('char', 1, 1),
@@ -58,7 +66,7 @@ function createArithmeticTypes(intSize: number, longSize: number, doubleSize: nu
     'unsigned long long': createIntegerType('unsigned long long', 8, 5),
     float: { kind: 'float', name: 'float', size: 4, rank: 6, isConst: false },
     double: { kind: 'float', name: 'double', size: doubleSize, rank: 7, isConst: false },
-    'long double': { kind: 'float', name: 'long double', size: doubleSize, rank: 8, isConst: false },
+    'long double': { kind: 'float', name: 'long double', size: longDoubleSize, rank: 8, isConst: false },
   };
 }
 
@@ -66,7 +74,7 @@ export const PROFILES: Record<ProfileName, Profile> = {
   sketch: {
     name: 'sketch',
     dialect: 'c++',
-    types: createArithmeticTypes(2, 4, 4),
+    types: createArithmeticTypes(2, 4, 4, 4),
     sizeTypeName: 'unsigned int',
     pointerDifferenceTypeName: 'int',
     pointerSize: 2,
@@ -82,7 +90,7 @@ export const PROFILES: Record<ProfileName, Profile> = {
   hosted: {
     name: 'hosted',
     dialect: 'c',
-    types: createArithmeticTypes(4, 8, 8),
+    types: createArithmeticTypes(4, 8, 8, 16),
     sizeTypeName: 'unsigned long',
     pointerDifferenceTypeName: 'long',
     pointerSize: 8,
