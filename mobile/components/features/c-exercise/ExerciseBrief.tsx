@@ -14,7 +14,7 @@ interface CasePanelProps {
 
 export function CasePanel({ exerciseCase: { input, expectedOutput }, outputKind }: CasePanelProps): ReactElement {
   return (
-    <View className="gap-2 rounded-panel bg-inset p-2 pl-3.5">
+    <View className="gap-2 rounded-panel bg-inset px-3 py-2.5">
       {input !== undefined && <OutputBox kind="input" content={input.trimEnd()} />}
       <OutputBox kind={outputKind} content={expectedOutput.trimEnd()} />
     </View>

@@ -11,6 +11,9 @@ const MARK_CLASSES = {
   actual: 'bg-tile-rose font-mono-bold text-danger-ink underline',
 };
 
+/** Such a line would wrap beside the label on a small phone, which looks like a line break. */
+const LONG_LINE_PATTERN = /.{20}/;
+
 function revealWhitespace(text: string): string {
   return text.replace(/[ \t]/g, '·').replaceAll('\n', '¶\n');
 }
@@ -25,12 +28,13 @@ export function OutputBox({ kind, content }: OutputBoxProps): ReactElement {
   const { t } = useTranslation('cExercise');
   const label = t(`boxes.${kind}`);
   const segments = typeof content === 'string' ? [{ text: content, isDifferent: false }] : content;
+  const hasLongLine = LONG_LINE_PATTERN.test(segments.map(({ text }) => text).join(''));
   return (
-    <View className="flex-row gap-2">
-      <Text variant="caption" className="w-[82px] pt-2.5 font-semibold">
+    <View className={hasLongLine ? 'gap-1' : 'flex-row gap-2'}>
+      <Text variant="caption" className={hasLongLine ? 'font-semibold' : 'w-[82px] pt-2.5 font-semibold'}>
         {label}
       </Text>
-      <View role="group" aria-label={label} className="flex-1 rounded-xl border border-line bg-card px-3 py-2">
+      <View role="group" aria-label={label} className="shrink grow rounded-xl border border-line bg-card px-3 py-2">
         {content.length === 0 ? (
           <Text className="text-muted">{t('boxes.empty')}</Text>
         ) : (

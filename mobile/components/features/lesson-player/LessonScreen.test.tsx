@@ -1,0 +1,106 @@
+import { isCircuitStep, type Lesson } from '@blinkbench/contracts/content';
+import { BUNDLED_CATALOG, loadBundledLessons } from '@blinkbench/mobile/src/services/content/bundled-content';
+import { CONTENT_CACHE, getContentCacheId } from '@blinkbench/mobile/src/services/content.service';
+import { saveDocument } from '@blinkbench/mobile/src/services/documents.service';
+import { getRecord } from '@blinkbench/mobile/src/services/records.service';
+import { pressControl, renderApp, renderWithProviders } from '@blinkbench/mobile/testing/render';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { LessonPlayer } from './LessonPlayer';
+import { LessonScreen } from './LessonScreen';
+
+jest.mock('react-native-confetti-cannon', () => () => null);
+// Jest's CommonJS runtime has no dynamic import.
+jest.mock('@blinkbench/mobile/src/services/content/bundled-content', () => ({
+  ...jest.requireActual('@blinkbench/mobile/src/services/content/bundled-content'),
+  loadBundledLessons: async () => require('@blinkbench/mobile/src/services/content/bundle/lessons.json'),
+}));
+
+const handlers = { onClose: jest.fn(), onOpenLearn: jest.fn(), onOpenLesson: jest.fn(), onOpenCircuit: jest.fn() };
+
+const getButton = (name: string) => screen.getByRole('button', { name });
+
+async function startAsGuest() {
+  const app = await renderApp();
+  await pressControl('Continue as guest');
+  return app;
+}
+
+async function loadLesson(title: string): Promise<Lesson> {
+  return Object.values((await loadBundledLessons()).en).find((lesson) => lesson?.title === title)!;
+}
+
+async function checkProgram(statements: string) {
+  const source = `#include <stdio.h>\nint main(void) {\n${statements}\n}`;
+  await fireEventAsync.changeText(screen.getByLabelText('Code editor'), source);
+  await pressControl('Check');
+}
+
+it('grades a C exercise, unlocks its solution, and resumes it after a restart', async () => {
+  const { unmount } = await startAsGuest();
+  await pressControl('Say hello, Level 1, 0% complete');
+  await pressControl('Next');
+  await pressControl('Write the code');
+
+  await checkProgram('printf("hello");');
+  expect(await screen.findByText('One letter is different')).toBeOnTheScreen();
+  await checkProgram('printf("Hello")');
+  expect(await screen.findByLabelText('Error on line 3')).toBeOnTheScreen();
+  await pressControl('Hint');
+  expect(getButton('Show a solution')).toBeDisabled();
+  await pressControl('Close');
+  await checkProgram('while (1) printf("%999d", 1);');
+  expect(await screen.findByText(/a loop that never ends/)).toBeOnTheScreen();
+  expect(getButton('Next')).toBeDisabled();
+  unmount();
+
+  await renderApp();
+  await pressControl('Continue');
+  expect(await screen.findByLabelText('Code editor')).toHaveDisplayValue(/while \(1\)/);
+  for (const name of ['Hint', 'Show a solution', 'Use this solution', 'Check']) await pressControl(name);
+  expect(await screen.findByText('Passed')).toBeOnTheScreen();
+  expect(getButton('Next')).toBeEnabled();
+
+  for (const name of ['Hint', 'Reset step', 'Reset step']) await pressControl(name);
+  expect(screen.getByLabelText('Code editor')).toHaveDisplayValue(/printf\(""\)/);
+  expect(getButton('Next')).toBeDisabled();
+});
+
+it('leads through a quiz and a build step, and saves the finished project to Build', async () => {
+  (await startAsGuest()).unmount();
+  const { steps, ...lesson } = await loadLesson('Make it blink');
+  const quiz = steps.find((step) => step.type === 'quiz')!;
+  const build = steps.filter(isCircuitStep).find(({ id }) => id === 'wire-pin-13')!;
+  const course = { ...BUNDLED_CATALOG.en.courses[0], kind: 'project' as const };
+  renderWithProviders(<LessonPlayer lesson={{ ...lesson, steps: [quiz, build] }} course={course} {...handlers} />);
+
+  await pressControl(quiz.options.find(({ isCorrect }) => !isCorrect)!.text, 'radio');
+  expect(screen.getByText('Not quite. Try again!')).toBeOnTheScreen();
+  expect(getButton('Next')).toBeDisabled();
+  await pressControl(quiz.options.find(({ isCorrect }) => isCorrect)!.text, 'radio');
+  await pressControl('Next');
+
+  await pressControl('Check my work');
+  expect(await screen.findByText(/should lead to pin 13, but they aren't connected/)).toBeOnTheScreen();
+  expect(getButton('Finish')).toBeDisabled();
+  for (const name of ['Check my work', 'Check my work', 'Hint']) await pressControl(name);
+  expect(screen.queryByText(/^Hint 2 of/)).toBeNull();
+  await pressControl('Another hint');
+  expect(screen.getByText(/^Hint 2 of/)).toBeOnTheScreen();
+  for (const name of ['Show a solution', 'Use this solution']) await pressControl(name);
+  await screen.findByText(build.success);
+
+  for (const name of ['Finish', 'Save to Build', 'Open in Build']) await pressControl(name);
+  expect(getRecord('progress', lesson.id)?.status).toBe('done');
+  const savedCircuit = getRecord('circuits', handlers.onOpenCircuit.mock.calls[0][0]);
+  expect(savedCircuit).toMatchObject({ title: 'Make it blink', wires: build.solution.wires });
+});
+
+it('asks for an update when a published lesson has an unknown step type', async () => {
+  (await startAsGuest()).unmount();
+  const lesson = await loadLesson('Say hello');
+  const futureLesson = { ...lesson, steps: [{ ...lesson.steps[0], type: 'video' }] };
+  await saveDocument(CONTENT_CACHE, getContentCacheId(lesson.id, 'en'), [futureLesson]);
+  renderWithProviders(<LessonScreen lessonId={lesson.id} {...handlers} />);
+  expect(await screen.findByText('Update Blinkbench')).toBeOnTheScreen();
+});

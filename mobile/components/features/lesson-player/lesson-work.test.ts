@@ -1,0 +1,80 @@
+import type { CircuitStep, Step } from '@blinkbench/contracts/content';
+import type { CircuitContent, Progress } from '@blinkbench/contracts/records';
+import { describe, expect, it } from 'vitest';
+
+import { findCarriedCircuit, findResumeIndex, type StepWork } from './lesson-work';
+
+function createCircuit(title: string): CircuitContent {
+  return { title, components: [], wires: [], program: { blocks: null, generatedC: '' } };
+}
+
+function createBuildStep(id: string, starter?: CircuitContent): CircuitStep {
+  return {
+    id,
+    type: 'build',
+    title: id,
+    body: id,
+    goal: [],
+    hints: [],
+    success: id,
+    starter,
+    solution: createCircuit(`${id} solution`),
+  };
+}
+
+const steps: Step[] = [
+  { id: 'intro', type: 'info', title: 'Intro', body: 'Intro' },
+  createBuildStep('wire', createCircuit('starter')),
+  createBuildStep('extend'),
+];
+
+describe('findResumeIndex', () => {
+  const createProgress = (stepIndex: number, status: Progress['status'] = 'inProgress') => ({
+    lessonId: '',
+    updatedAt: '',
+    stepIndex,
+    status,
+  });
+
+  it.each([
+    ['starts a new lesson at its first step', undefined, undefined, 0],
+    [
+      'resumes at an earlier step that the learner went back to',
+      createProgress(2),
+      { stepId: 'wire', reachedIndex: 2 },
+      1,
+    ],
+    ['follows further progress from another device', createProgress(2), { stepId: 'wire', reachedIndex: 1 }, 2],
+    ['follows its step when the lesson gains a step', createProgress(1), { stepId: 'extend', reachedIndex: 1 }, 2],
+    ['stays inside a lesson that lost steps', createProgress(7), { stepId: 'removed', reachedIndex: 7 }, 2],
+    ['replays a finished lesson from its first step', createProgress(2, 'done'), undefined, 0],
+  ])('%s', (_name, progress, position, expectedIndex) => {
+    expect(findResumeIndex(steps, progress, position)).toBe(expectedIndex);
+  });
+});
+
+describe('findCarriedCircuit', () => {
+  const createWork = (isPassed: boolean, title?: string): StepWork => ({
+    isPassed,
+    hintCount: 0,
+    failureCount: 0,
+    circuit: title ? createCircuit(title) : undefined,
+  });
+
+  it.each<[string, Record<string, StepWork>, string]>([
+    ["carries the learner's passed circuit", { extend: createWork(true, 'own') }, 'own'],
+    [
+      'carries it through a step that passed with no edit',
+      { wire: createWork(true, 'own'), extend: createWork(true) },
+      'own',
+    ],
+    ['uses the solution for work done on another device', {}, 'extend solution'],
+    [
+      'uses the solution in place of a circuit that no longer passes',
+      { extend: createWork(false, 'own') },
+      'extend solution',
+    ],
+  ])('%s', (_name, workByStepId, expectedTitle) => {
+    expect(findCarriedCircuit(steps, (stepId) => workByStepId[stepId])?.title).toBe(expectedTitle);
+  });
+});
