@@ -7,7 +7,7 @@ import { getSourceLocation } from './core/run-context';
 import type { RunPlan } from './core/run-plan';
 import type { StateSnapshot } from './core/state-store';
 import { BluetoothModule, createPeripheral, type Peripheral } from './peripherals';
-import type { SimulationEvent, SimulationInput, SimulationOptions } from './types';
+import type { SimulationEvent, SimulationInput, SimulationObserver, SimulationOptions } from './types';
 
 export interface Snapshot {
   timeUs: number;
@@ -69,7 +69,8 @@ export class Scheduler {
     const { clock, diagnostics } = context;
     let status: RunStatus = 'waiting';
     while (machine.timeUs < targetUs && !diagnostics.hasError && status !== 'step' && status !== 'breakpoint') {
-      const untilUs = Math.min(targetUs, clock.nextDueUs, watchdog.deadlineUs, machine.timeUs + MAX_MACHINE_RUN_US);
+      const limitUs = Math.max(machine.timeUs, watchdog.pauseEndUs) + MAX_MACHINE_RUN_US;
+      const untilUs = Math.min(targetUs, clock.nextDueUs, watchdog.deadlineUs, limitUs);
       status = this.runMachine(untilUs, isStepping);
       if (machine.error) diagnostics.report({ ...getSourceLocation(context), ...machine.error });
       this.state.isIdle = status === 'idle' && !context.plan.generatedSketch?.hasLoopBlock;
@@ -95,6 +96,17 @@ export class Scheduler {
       if (peripheral instanceof BluetoothModule) peripheral.sendLine(String(input.value));
       else electrical.setPartInput(input.componentId, Number(input.value));
     }
+  }
+
+  /** Calls `operation`, which may run and restore freely, with no effect on the run or its observer. */
+  runInIsolation(operation: () => void): void {
+    const { observer } = this.board.context;
+    const callbacks = { ...observer };
+    const snapshot = this.takeSnapshot();
+    for (const name of Object.keys(callbacks) as (keyof SimulationObserver)[]) observer[name] = undefined;
+    operation();
+    this.restoreSnapshot(snapshot);
+    Object.assign(observer, callbacks);
   }
 
   takeSnapshot(): Snapshot {

@@ -12,16 +12,16 @@ export type SimulationInput =
 
 export type SimulationEvent = SimulationInput & { atMs: number };
 
-/** Receives every change at its exact virtual time. Steps back are not reported. */
+/** Receives every change at its exact virtual time. After a step back, the changes from that time on come again. */
 export interface SimulationObserver {
   /** The output level of a pin changed. Every pin starts at level 0. */
-  onPinLevel?(atMs: number, pinName: string, level: PinLevel): void;
-  onPinWaveform?(atMs: number, pinName: string, waveform: PinWaveform | null): void;
+  onPinLevel?: (atMs: number, pinName: string, level: PinLevel) => void;
+  onPinWaveform?: (atMs: number, pinName: string, waveform: PinWaveform | null) => void;
   /** Also called once per part at time 0. */
-  onPartState?(atMs: number, componentId: string, state: PartState): void;
-  onSerialText?(atMs: number, text: string): void;
+  onPartState?: (atMs: number, componentId: string, state: PartState) => void;
+  onSerialText?: (atMs: number, text: string) => void;
   /** Text that a Bluetooth module received from the board. */
-  onBluetoothText?(atMs: number, text: string): void;
+  onBluetoothText?: (atMs: number, text: string) => void;
 }
 
 export interface SimulationOptions {

@@ -17,17 +17,20 @@ import type { SerialDevice } from './serial-port';
 import { ServoOutputs } from './servo-outputs';
 import { SoftwareSerial } from './software-serial';
 import { ToneGenerator } from './tone-generator';
+import { WaveformLoopback } from './waveform-loopback';
 
 /** The Uno: the virtual machine and the units around it. It is the context of every Arduino library function. */
 export class Board {
   readonly machine: Machine<Board>;
   readonly context: RunContext;
   readonly gpio: Gpio;
+  readonly loopback: WaveformLoopback;
   readonly pwm: PwmOutputs;
   readonly tone: ToneGenerator;
   readonly servos: ServoOutputs;
   readonly adc: Adc;
   readonly interrupts: readonly ExternalInterrupt[];
+  readonly statusRegister: { areInterruptsEnabled: boolean };
   readonly serialDevices: SerialDevice[] = [];
   readonly hardwareSerial: HardwareSerial;
   readonly softwareSerial: SoftwareSerial;
@@ -46,12 +49,14 @@ export class Board {
     this.volatileStates = new StateStore(this.context.states);
 
     const context = { ...this.context, states: this.volatileStates };
-    this.gpio = new Gpio(context);
+    this.gpio = new Gpio(context, this.context.states);
+    this.loopback = new WaveformLoopback(context, this.gpio);
     this.pwm = new PwmOutputs(context, this.gpio);
     this.tone = new ToneGenerator(context, this.gpio, this.pwm);
     this.servos = new ServoOutputs(context, this.gpio, this.pwm);
     this.adc = new Adc(context);
-    this.interrupts = INTERRUPT_PINS.map((pin) => new ExternalInterrupt(context, pin));
+    this.interrupts = INTERRUPT_PINS.map((pin) => new ExternalInterrupt(context, this.loopback, pin));
+    this.statusRegister = context.states.register({ areInterruptsEnabled: true });
     this.hardwareSerial = new HardwareSerial(context, this.gpio, this.serialDevices);
     this.softwareSerial = new SoftwareSerial(context, this.gpio, this.serialDevices);
     this.pinUsage = new PinUsageMonitor(context, this.gpio);

@@ -1,6 +1,7 @@
 import type { Timer } from '../core/clock';
 import { isHighVoltage } from '../core/pins';
 import type { RunContext } from '../core/run-context';
+import type { WaveformLoopback } from './waveform-loopback';
 
 /** By the value of the ISCn bits, which is also the value of the core's LOW, CHANGE, FALLING and RISING. */
 export const INTERRUPT_TRIGGERS = ['low', 'change', 'falling', 'rising'] as const;
@@ -16,15 +17,16 @@ const LEVEL_RETRIGGER_US = 10;
 /** One external interrupt line. */
 export class ExternalInterrupt {
   private readonly state;
-  private readonly levelTimer: Timer;
+  private readonly sampleTimer: Timer;
 
   constructor(
     private readonly context: RunContext,
+    private readonly loopback: WaveformLoopback,
     readonly pin: number,
   ) {
     const { states, clock, electrical } = context;
     this.state = states.register({ handler: NO_HANDLER, trigger: 'low' as InterruptTrigger, isHigh: false });
-    this.levelTimer = clock.createTimer(states, () => this.samplePin());
+    this.sampleTimer = clock.createTimer(states, () => this.samplePin());
     electrical.subscribe(1 << pin, () => this.samplePin());
   }
 
@@ -42,7 +44,9 @@ export class ExternalInterrupt {
   }
 
   private readLevel(): boolean {
-    return isHighVoltage(this.context.electrical.solver.readPinVoltage(this.pin));
+    const sample = this.loopback.samplePin(this.pin);
+    if (sample) this.sampleTimer.schedule(sample.nextEdgeUs);
+    return sample?.isHigh ?? isHighVoltage(this.context.electrical.solver.readPinVoltage(this.pin));
   }
 
   private samplePin(): void {
@@ -55,6 +59,6 @@ export class ExternalInterrupt {
     const isTriggerLevel = state.trigger === 'low' && !isHigh;
     state.isHigh = isHigh;
     if (isTriggerEdge || isTriggerLevel) machine.requestInterrupt(state.handler);
-    if (isTriggerLevel) this.levelTimer.schedule(machine.timeUs + LEVEL_RETRIGGER_US);
+    if (isTriggerLevel) this.sampleTimer.schedule(machine.timeUs + LEVEL_RETRIGGER_US);
   }
 }

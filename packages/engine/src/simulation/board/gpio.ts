@@ -2,17 +2,25 @@ import { IO_PIN_NAMES, PinDrive } from '../../circuit';
 import { US_PER_MS } from '../core/clock';
 import { hasPin, PIN_COUNT, SERIAL_RECEIVE_PIN, SERIAL_TRANSMIT_PIN, type PinMask } from '../core/pins';
 import type { RunContext } from '../core/run-context';
+import type { StateStore } from '../core/state-store';
 import type { PinLevel, PinMode, PinWaveform } from '../frame';
 import { getDutyCycle } from './waveform';
 
 /** The data direction and port registers of the 20 I/O pins, and the units that override them. */
 export class Gpio {
   private readonly state;
-  /** What the observer was last told. A reset or a step back does not change it. */
-  private reportedLevels: PinMask = 0;
-  private readonly reportedWaveforms = new Array<PinWaveform | null>(PIN_COUNT).fill(null);
+  /** What the observer was last told. */
+  private readonly reported;
 
-  constructor(private readonly context: RunContext) {
+  /** `persistentStates` outlive a reset. */
+  constructor(
+    private readonly context: RunContext,
+    persistentStates: StateStore,
+  ) {
+    this.reported = persistentStates.register({
+      levels: 0,
+      waveforms: new Array<PinWaveform | null>(PIN_COUNT).fill(null),
+    });
     this.state = context.states.register({
       directionBits: 0,
       portBits: 0,
@@ -84,8 +92,8 @@ export class Gpio {
 
   /** Tells the observer of an output level, without applying it to the circuit. */
   reportLevel(pin: number, level: PinLevel, timeUs: number): void {
-    if (((this.reportedLevels >> pin) & 1) === level) return;
-    this.reportedLevels ^= 1 << pin;
+    if (((this.reported.levels >> pin) & 1) === level) return;
+    this.reported.levels ^= 1 << pin;
     this.context.observer.onPinLevel?.(timeUs / US_PER_MS, IO_PIN_NAMES[pin], level);
   }
 
@@ -95,9 +103,9 @@ export class Gpio {
     const isOutput = (state.directionBits >> pin) & 1;
     const level = (state.portBits >> pin) & 1 ? 1 : 0;
     const waveform = isOutput ? state.waveforms[pin] : null;
-    if (isOutput) this.reportLevel(pin, level, machine.timeUs);
-    if (waveform !== this.reportedWaveforms[pin]) {
-      this.reportedWaveforms[pin] = waveform;
+    if (isOutput && observer.onPinLevel) this.reportLevel(pin, level, machine.timeUs);
+    if (waveform !== this.reported.waveforms[pin]) {
+      this.reported.waveforms[pin] = waveform;
       observer.onPinWaveform?.(clock.timeMs, IO_PIN_NAMES[pin], waveform);
     }
     if (pin <= SERIAL_TRANSMIT_PIN && state.isUartEnabled) {

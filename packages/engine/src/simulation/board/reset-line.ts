@@ -1,7 +1,10 @@
 import { createPinId, getNet, type PinId } from '../../circuit';
-import type { Timer } from '../core/clock';
+import { US_PER_MS, type Timer } from '../core/clock';
 import { isHighVoltage } from '../core/pins';
 import type { RunContext } from '../core/run-context';
+
+/** However short the pulse, the program starts again no sooner than this. */
+const MIN_RESET_DURATION_US = US_PER_MS;
 
 /** The active-low RESET pin. */
 export class ResetLine {
@@ -9,6 +12,7 @@ export class ResetLine {
   private readonly pinId: PinId;
   /** A pin of the board itself can pull the line low, so the reset waits for the end of the statement. */
   private readonly resetTimer: Timer;
+  private readonly holdTimer: Timer;
 
   constructor(
     private readonly context: RunContext,
@@ -17,15 +21,19 @@ export class ResetLine {
     const { states, clock, electrical, plan } = context;
     const { solver } = electrical;
     this.pinId = createPinId(plan.boardId, 'RESET');
-    this.state = states.register({ isAsserted: false, bootTimeUs: 0 });
-    this.resetTimer = clock.createTimer(states, onReset);
+    this.state = states.register({ isLow: false, bootTimeUs: 0 });
+    this.holdTimer = clock.createTimer(states, onReset);
+    this.resetTimer = clock.createTimer(states, () => {
+      this.holdTimer.schedule(clock.timeUs + MIN_RESET_DURATION_US);
+      onReset();
+    });
     if (getNet(solver.netlist, this.pinId).links.length === 0) return;
     electrical.subscribe(solver.getPartPinMask(plan.boardId), () => this.sampleLine());
     this.sampleLine();
   }
 
   get isAsserted(): boolean {
-    return this.state.isAsserted;
+    return this.state.isLow || this.holdTimer.isScheduled();
   }
 
   /** When the program last started, which is the zero of `millis()` and `micros()`. */
@@ -39,8 +47,8 @@ export class ResetLine {
 
   private sampleLine(): void {
     const { electrical, clock } = this.context;
-    const isAsserted = !isHighVoltage(electrical.solver.getVoltage(this.pinId));
-    if (isAsserted && !this.state.isAsserted) this.resetTimer.schedule(clock.timeUs);
-    this.state.isAsserted = isAsserted;
+    const isLow = !isHighVoltage(electrical.solver.getVoltage(this.pinId));
+    if (isLow && !this.state.isLow) this.resetTimer.schedule(clock.timeUs);
+    this.state.isLow = isLow;
   }
 }

@@ -1,8 +1,12 @@
 /** Compares the fields of two flat objects of one shape, or the elements of two arrays. */
 export function isShallowEqual<Value extends object>(left: Value, right: Value): boolean {
   if (left === right) return true;
-  const keys = Object.keys(left) as (keyof Value)[];
-  return keys.length === Object.keys(right).length && keys.every((key) => left[key] === right[key]);
+  let keyCount = 0;
+  for (const key in left) {
+    if (left[key] !== right[key]) return false;
+    keyCount++;
+  }
+  return keyCount === Object.keys(right).length;
 }
 
 /** Returns `previous` if it has the content of `next`, so that a renderer can compare by identity. */

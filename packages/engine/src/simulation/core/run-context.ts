@@ -49,15 +49,16 @@ export function getSourceLocation({ machine, plan }: Pick<RunContext, 'machine' 
 }
 
 export function createRunContext(plan: RunPlan, machine: Processor, options: SimulationOptions): RunContext {
-  const { observer = {}, events = [] } = options;
+  const { events = [] } = options;
+  const observer = { ...options.observer };
   const states = new StateStore();
   const clock = new Clock(machine);
   const diagnostics = new DiagnosticLog(states, machine, plan.diagnostics);
   const electrical = new ElectricalModel(states, plan.schematic, getInitialInputs(events), (fault, isCausedByProgram) =>
     diagnostics.report(isCausedByProgram ? { ...fault, ...getSourceLocation({ machine, plan }) } : fault),
   );
-  const serialLog = new SerialLog(states, clock, observer.onSerialText?.bind(observer));
-  const bluetoothLog = new SerialLog(states, clock, observer.onBluetoothText?.bind(observer));
+  const serialLog = new SerialLog(states, clock, () => observer.onSerialText);
+  const bluetoothLog = new SerialLog(states, clock, () => observer.onBluetoothText);
   return { plan, machine, states, clock, electrical, diagnostics, serialLog, bluetoothLog, observer };
 }
 

@@ -9,6 +9,8 @@ export const MAX_SERIAL_LINE_COUNT = 500;
 const MAX_LINE_BYTE_COUNT = 1000;
 const STARTS_WITH_CONTINUATION_BYTE = /^[\x80-\xbf]/;
 
+type TextListener = (atMs: number, text: string) => void;
+
 /** The latest lines of a serial byte stream. */
 export class SerialLog {
   private readonly state;
@@ -18,14 +20,14 @@ export class SerialLog {
   constructor(
     states: StateStore,
     private readonly clock: Clock,
-    private readonly onText?: (atMs: number, text: string) => void,
+    private readonly getListener: () => TextListener | undefined,
   ) {
     this.state = states.register({ lines: [] as SerialLine[], lineCount: 0, pendingBytes: '', pendingAtMs: 0 });
   }
 
   appendBytes(bytes: string): void {
     const { state } = this;
-    if (this.onText) this.reportText(bytes, this.onText);
+    this.reportText(bytes);
     if (state.pendingBytes.length >= MAX_LINE_BYTE_COUNT && !STARTS_WITH_CONTINUATION_BYTE.test(bytes)) this.endLine();
     for (let start = 0; start < bytes.length;) {
       if (state.pendingBytes === '') state.pendingAtMs = this.clock.timeMs;
@@ -47,7 +49,9 @@ export class SerialLog {
     return this.visibleLines;
   }
 
-  private reportText(bytes: string, onText: (atMs: number, text: string) => void): void {
+  private reportText(bytes: string): void {
+    const onText = this.getListener();
+    if (!onText) return;
     const buffer = new Uint8Array(bytes.length);
     for (let index = 0; index < bytes.length; index++) buffer[index] = bytes.charCodeAt(index);
     const text = this.streamDecoder.decode(buffer, { stream: true });

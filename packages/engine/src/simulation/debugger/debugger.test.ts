@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildSchematic } from '../../circuit/testing';
 import { buildLedCircuit, runProgram, startProgram, writeBlocks, writeSketch } from '../testing/run-sketch';
+import { createTraceRecorder } from '../trace';
 import type { Simulation } from '../types';
 import { MIN_REVERSIBLE_STEP_COUNT } from './step-history';
 
@@ -120,6 +121,15 @@ describe('stepping back', () => {
     expect(simulation.getFrame()).toMatchObject({ isStopped: false, line: 4, parts: { s1: { isPressed: true } } });
     simulation.stepBack();
     expect(simulation.getFrame()).toMatchObject({ line: 3, parts: { s1: { isPressed: false } } });
+  });
+
+  it('tells the observer nothing of the replay that finds the steps', () => {
+    const { trace, observer } = createTraceRecorder();
+    const simulation = startProgram(BUSY_SKETCH, { ...BUSY_SETUP, observer });
+    simulation.advanceTo(100);
+    const expected = structuredClone(trace);
+    expect(simulation.stepBack()).toBe(true);
+    expect(trace).toEqual(expected);
   });
 
   it('refuses to go back from the first step', () => {

@@ -79,15 +79,12 @@ export class StepHistory {
 
   /** Replays spans until the last entry is a step, and returns whether there is one. */
   private expandLastSpans(): boolean {
-    let entry = this.entries.at(-1);
-    if (entry?.kind !== 'span') return entry !== undefined;
-    const presentSnapshot = this.scheduler.takeSnapshot();
-    for (; entry?.kind === 'span'; entry = this.entries.at(-1)) {
+    for (;;) {
+      const entry = this.entries.at(-1);
+      if (entry?.kind !== 'span') return entry !== undefined;
       this.popEntry();
-      this.expandSpan(entry);
+      this.scheduler.runInIsolation(() => this.expandSpan(entry));
     }
-    this.scheduler.restoreSnapshot(presentSnapshot);
-    return entry !== undefined;
   }
 
   private expandSpan(span: SpanEntry): void {

@@ -30,7 +30,10 @@ function writePin(call: NativeCall, board: Board, pin: number, value: number): v
 export function readPin(call: NativeCall, board: Board, pin: number): PinLevel {
   if (!validatePin(board, pin)) return 0;
   if (board.pwm.disconnectPin(pin)) call.markChanged();
-  return isHighVoltage(samplePinVoltage(call, board, pin, 'digital')) ? 1 : 0;
+  const voltage = samplePinVoltage(call, board, pin, 'digital');
+  const sample = board.loopback.samplePin(pin);
+  if (sample) call.markValidUntil(sample.nextEdgeUs);
+  return (sample ? sample.isHigh : isHighVoltage(voltage)) ? 1 : 0;
 }
 
 function getBitPosition(bitOrder: number, index: number): number {

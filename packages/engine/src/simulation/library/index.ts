@@ -1,6 +1,6 @@
 import { AVR_LIBRARIES } from '../../c';
 import { ANALOG_IO_LIBRARY } from './analog-io';
-import { defineCoreLibrary, type ArduinoLibrary } from './arduino-library';
+import type { ArduinoLibrary } from './arduino-library';
 import { BITS_LIBRARY } from './bits';
 import { CHARACTER_LIBRARY } from './characters';
 import { DIGITAL_IO_LIBRARY } from './digital-io';
@@ -19,7 +19,9 @@ import { TONE_LIBRARY } from './tone';
 import { UNSUPPORTED_NAME_LIBRARY } from './unsupported-names';
 
 /** What the Arduino IDE defines and includes for an Uno. */
-const PLATFORM_LIBRARY = defineCoreLibrary({
+const PLATFORM_LIBRARY: ArduinoLibrary = {
+  headers: 'Arduino.h HardwareSerial.h Print.h Stream.h WCharacter.h WString.h binary.h pins_arduino.h'.split(' '),
+  isImplicit: true,
   includes:
     'stdlib.h string.h math.h ctype.h stdio.h stddef.h stdint.h inttypes.h stdbool.h stdarg.h avr/pgmspace.h'.split(
       ' ',
@@ -31,7 +33,7 @@ const PLATFORM_LIBRARY = defineCoreLibrary({
     __AVR__: '1',
     __AVR_ATmega328P__: '1',
   },
-});
+};
 
 /** Everything that a sketch can use. */
 export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [

@@ -3,10 +3,20 @@ import { INTERRUPT_PINS, INTERRUPT_TRIGGERS, type ExternalInterrupt } from '../b
 import { reportWarning } from '../core/run-context';
 import type { ArduinoLibrary } from './arduino-library';
 
+/** The I bit of SREG. Its other bits, the arithmetic flags, read as 0. */
+const INTERRUPT_ENABLE_BIT = 0x80;
+
 function findInterrupt(board: Board, interruptNumber: number): ExternalInterrupt | undefined {
   if (interruptNumber >= INTERRUPT_PINS.length)
     reportWarning(board.context, 'value-out-of-range', 'outOfRange.interrupt');
   return board.interrupts[interruptNumber];
+}
+
+/** A handler cannot be interrupted, and its return enables interrupts again whatever it did to the flag. */
+function setInterruptsEnabled({ machine, statusRegister }: Board, isEnabled: boolean): void {
+  if (machine.isInInterrupt) return;
+  statusRegister.areInterruptsEnabled = isEnabled;
+  machine.setInterruptsEnabled(isEnabled);
 }
 
 export const INTERRUPT_LIBRARY: ArduinoLibrary = {
@@ -40,7 +50,16 @@ export const INTERRUPT_LIBRARY: ArduinoLibrary = {
     ...Object.entries({ interrupts: true, sei: true, noInterrupts: false, cli: false }).map(([name, isEnabled]) => ({
       signature: `void ${name}()`,
       isIdempotent: true,
-      run: (_call: unknown, board: Board) => board.machine.setInterruptsEnabled(isEnabled),
+      run: (_call: unknown, board: Board) => setInterruptsEnabled(board, isEnabled),
     })),
+  ],
+  registers: [
+    {
+      name: 'SREG',
+      type: 'uint8_t',
+      read: (_call, { machine, statusRegister }) =>
+        statusRegister.areInterruptsEnabled && !machine.isInInterrupt ? INTERRUPT_ENABLE_BIT : 0,
+      write: (call, board) => setInterruptsEnabled(board, (call.getNumber(0) & INTERRUPT_ENABLE_BIT) !== 0),
+    },
   ],
 };

@@ -1,7 +1,7 @@
 import type { NativeCall } from '../../c';
 import type { Board } from '../board/board';
 import { CYCLES_PER_US } from '../board/cpu';
-import { blockUntil, defineCoreLibrary } from './arduino-library';
+import { blockUntil, defineCoreLibrary, validatePin } from './arduino-library';
 import { readPin } from './digital-io';
 
 /**
@@ -20,8 +20,10 @@ const PulsePhase = { AwaitIdle: 0, AwaitStart: 1, AwaitEnd: 2 } as const;
 /** The machine resumes a waiting call after every event, so each edge is seen at its own time. */
 function measurePulse(call: NativeCall, board: Board, waitingUnitUs: number): number {
   const { state, timeUs } = call;
+  const pin = call.getNumber(0);
+  if (!validatePin(board, pin)) return 0;
   if (!call.isResumed) state.push(PulsePhase.AwaitIdle, timeUs, call.getNumber(2));
-  const isActive = readPin(call, board, call.getNumber(0)) === (call.getNumber(1) === 0 ? 0 : 1);
+  const isActive = readPin(call, board, pin) === (call.getNumber(1) === 0 ? 0 : 1);
   if (isActive === (state[PHASE] === PulsePhase.AwaitStart)) {
     const elapsedUs = timeUs - state[PHASE_START_US];
     if (state[PHASE] === PulsePhase.AwaitEnd) return Math.round(elapsedUs);
@@ -30,7 +32,8 @@ function measurePulse(call: NativeCall, board: Board, waitingUnitUs: number): nu
     state[REMAINING_TIMEOUT] -= Math.floor(elapsedUs / waitingUnitUs);
   }
   const unitUs = state[PHASE] === PulsePhase.AwaitEnd ? 1 : waitingUnitUs;
-  blockUntil(call, state[PHASE_START_US] + state[REMAINING_TIMEOUT] * unitUs);
+  const deadlineUs = state[PHASE_START_US] + state[REMAINING_TIMEOUT] * unitUs;
+  blockUntil(call, Math.min(deadlineUs, board.loopback.samplePin(pin)?.nextEdgeUs ?? Infinity));
   return 0;
 }
 

@@ -1,22 +1,28 @@
 import type { NativeCall } from '../../c';
 import type { Board } from '../board/board';
-import { MAX_SERVO_ANGLE_DEGREES, MAX_SERVO_PULSE_US, MIN_SERVO_PULSE_US } from '../board/servo-outputs';
+import {
+  DEFAULT_SERVO_PULSE_US,
+  MAX_SERVO_ANGLE_DEGREES,
+  MAX_SERVO_COUNT,
+  MAX_SERVO_PULSE_US,
+  MIN_SERVO_PULSE_US,
+} from '../board/servo-outputs';
 import { clampNumber } from '../core/numbers';
 import { reportWarning } from '../core/run-context';
 import { validatePin, type ArduinoLibrary } from './arduino-library';
 import { readField, writeField, type Field } from './instance-fields';
 import { mapRange } from './math';
 
-const DEFAULT_PULSE_US = 1500;
-
 const FIELDS = {
-  /** The pin number plus one, or 0 while detached. */
-  pinPlusOne: { offset: 0, size: 1 },
-  pulseWidthUs: { offset: 2, size: 2 },
-  minPulseUs: { offset: 4, size: 2 },
-  maxPulseUs: { offset: 6, size: 2 },
+  channel: { offset: 0, size: 1 },
+  minPulseUs: { offset: 1, size: 2 },
+  maxPulseUs: { offset: 3, size: 2 },
 } satisfies Record<string, Field>;
-const SERVO_OBJECT_SIZE = 8;
+const SERVO_OBJECT_SIZE = 5;
+
+function readPulseWidth(call: NativeCall, board: Board): number {
+  return board.servos.getPulseWidthUs(readField(call, FIELDS.channel));
+}
 
 function writePulseRange(call: NativeCall, minPulseUs: number, maxPulseUs: number): void {
   // The library stores each limit as a count of 4 µs steps from its default.
@@ -28,11 +34,9 @@ function writePulseRange(call: NativeCall, minPulseUs: number, maxPulseUs: numbe
 
 function writePulseWidth(call: NativeCall, board: Board, requestedUs: number): void {
   const pulseWidthUs = clampNumber(requestedUs, readField(call, FIELDS.minPulseUs), readField(call, FIELDS.maxPulseUs));
-  if (pulseWidthUs === readField(call, FIELDS.pulseWidthUs)) return;
+  if (pulseWidthUs === readPulseWidth(call, board)) return;
   call.markChanged();
-  writeField(call, FIELDS.pulseWidthUs, pulseWidthUs);
-  const pin = readField(call, FIELDS.pinPlusOne) - 1;
-  if (pin >= 0) board.servos.setPulseWidth(pin, pulseWidthUs);
+  board.servos.setPulseWidth(readField(call, FIELDS.channel), pulseWidthUs);
 }
 
 /** A value below the shortest pulse is an angle; any other is a pulse width. */
@@ -50,28 +54,27 @@ function writeAngle(call: NativeCall, board: Board): void {
   writePulseWidth(call, board, mapRange(angle, 0, MAX_SERVO_ANGLE_DEGREES, minPulseUs, maxPulseUs));
 }
 
-function readAngle(call: NativeCall): number {
+function readAngle(call: NativeCall, board: Board): number {
   const minPulseUs = readField(call, FIELDS.minPulseUs);
   const maxPulseUs = readField(call, FIELDS.maxPulseUs);
-  return mapRange(readField(call, FIELDS.pulseWidthUs) + 1, minPulseUs, maxPulseUs, 0, MAX_SERVO_ANGLE_DEGREES);
+  return mapRange(readPulseWidth(call, board) + 1, minPulseUs, maxPulseUs, 0, MAX_SERVO_ANGLE_DEGREES);
 }
 
-function detachServo(call: NativeCall, board: Board): void {
-  const pin = readField(call, FIELDS.pinPlusOne) - 1;
-  if (pin >= 0) board.servos.detachPin(pin);
-  writeField(call, FIELDS.pinPlusOne, 0);
+function constructServo(call: NativeCall, board: Board): void {
+  const channel = board.servos.allocateChannel() ?? call.fail('simulation:tooManyServos', { limit: MAX_SERVO_COUNT });
+  writeField(call, FIELDS.channel, channel);
+  writePulseRange(call, MIN_SERVO_PULSE_US, MAX_SERVO_PULSE_US);
 }
 
 function attachServo(call: NativeCall, board: Board): number {
   const pin = call.getNumber(0);
-  if (!validatePin(board, pin)) return 0;
-  if (readField(call, FIELDS.pinPlusOne) !== pin + 1) detachServo(call, board);
-  writeField(call, FIELDS.pinPlusOne, pin + 1);
+  const channel = readField(call, FIELDS.channel);
+  if (!validatePin(board, pin)) return channel;
   writePulseRange(call, call.getNumber(1), call.getNumber(2));
-  board.servos.attachPin(pin, readField(call, FIELDS.pulseWidthUs));
+  board.servos.attachChannel(channel, pin);
   board.pinUsage.recordModeChange();
   board.pinUsage.recordWrite(pin, true);
-  return 0;
+  return channel;
 }
 
 export const SERVO_LIBRARY: ArduinoLibrary = {
@@ -79,8 +82,9 @@ export const SERVO_LIBRARY: ArduinoLibrary = {
   macros: {
     MIN_PULSE_WIDTH: String(MIN_SERVO_PULSE_US),
     MAX_PULSE_WIDTH: String(MAX_SERVO_PULSE_US),
-    DEFAULT_PULSE_WIDTH: String(DEFAULT_PULSE_US),
+    DEFAULT_PULSE_WIDTH: String(DEFAULT_SERVO_PULSE_US),
     REFRESH_INTERVAL: '20000',
+    MAX_SERVOS: String(MAX_SERVO_COUNT),
     INVALID_SERVO: '255',
   },
   classes: [
@@ -88,19 +92,17 @@ export const SERVO_LIBRARY: ArduinoLibrary = {
       name: 'Servo',
       size: SERVO_OBJECT_SIZE,
       members: [
-        {
-          signature: 'Servo()',
-          run(call) {
-            writePulseRange(call, MIN_SERVO_PULSE_US, MAX_SERVO_PULSE_US);
-            writeField(call, FIELDS.pulseWidthUs, DEFAULT_PULSE_US);
-          },
-        },
+        { signature: 'Servo()', run: constructServo },
         {
           signature: `uint8_t attach(int pin, int minUs = ${MIN_SERVO_PULSE_US}, int maxUs = ${MAX_SERVO_PULSE_US})`,
           costUs: 15,
           run: attachServo,
         },
-        { signature: 'void detach()', costUs: 10, run: detachServo },
+        {
+          signature: 'void detach()',
+          costUs: 10,
+          run: (call, board) => board.servos.detachChannel(readField(call, FIELDS.channel)),
+        },
         { signature: 'void write(int angle)', costUs: 45, isIdempotent: true, run: writeAngle },
         {
           signature: 'void writeMicroseconds(int us)',
@@ -112,9 +114,13 @@ export const SERVO_LIBRARY: ArduinoLibrary = {
         {
           signature: 'int readMicroseconds()',
           isIdempotent: true,
-          run: (call) => readField(call, FIELDS.pulseWidthUs),
+          run: readPulseWidth,
         },
-        { signature: 'bool attached()', isIdempotent: true, run: (call) => readField(call, FIELDS.pinPlusOne) !== 0 },
+        {
+          signature: 'bool attached()',
+          isIdempotent: true,
+          run: (call, board) => board.servos.isAttached(readField(call, FIELDS.channel)),
+        },
       ],
     },
   ],

@@ -5,14 +5,16 @@ const TIMER_REGISTERS = [0, 1, 2].flatMap((timer) =>
 );
 
 const OTHER_REGISTERS = `ICR1 ASSR GTCCR ADMUX ADCSRA ADCSRB ADCL ADCH DIDR0 ACSR EICRA EIMSK EIFR PCICR PCIFR PCMSK0
-  PCMSK1 PCMSK2 UDR0 UCSR0A UCSR0B UCSR0C UBRR0 UBRR0H UBRR0L SPCR SPSR SPDR TWBR TWCR TWSR TWDR EECR EEDR EEAR SREG
+  PCMSK1 PCMSK2 UDR0 UCSR0A UCSR0B UCSR0C UBRR0 UBRR0H UBRR0L SPCR SPSR SPDR TWBR TWCR TWSR TWDR EECR EEDR EEAR
   MCUSR MCUCR SMCR WDTCSR CLKPR PRR`.split(/\s+/);
 
-const PIN_TABLE_MACROS = ['digitalPinToPort', 'digitalPinToBitMask', 'portOutputRegister', 'portInputRegister'];
+const CORE_INTERNALS =
+  `Printable StringSumHelper digitalPinToPort digitalPinToBitMask digitalPinToTimer digitalPinToPCICR
+  digitalPinToPCMSK portOutputRegister portInputRegister portModeRegister`.split(/\s+/);
 
 /** Names that a real Uno has. The compiler refuses each by name, instead of calling it undeclared. */
 export const UNSUPPORTED_NAME_LIBRARY = defineCoreLibrary({
   macros: Object.fromEntries(
-    [...TIMER_REGISTERS, ...OTHER_REGISTERS, ...PIN_TABLE_MACROS].map((name) => [name, '__builtin_unsupported']),
+    [...TIMER_REGISTERS, ...OTHER_REGISTERS, ...CORE_INTERNALS].map((name) => [name, '__builtin_unsupported']),
   ),
 });

@@ -51,6 +51,11 @@ describe('servo', () => {
     ['a pulse width', withServo('arm.attach(7); arm.writeMicroseconds(1472);'), 90],
     ['a custom range', withServo('arm.attach(7, 1008, 1936); arm.write(0);'), 45],
     ['its last angle once detached', withServo('arm.attach(7); arm.write(20); arm.detach(); arm.write(99);'), 20],
+    [
+      'a copy of its object',
+      withServo('arm.attach(7); arm.write(5); Servo copy = arm; copy.write(99); arm.write(5);'),
+      5,
+    ],
     ['hand-made pulses', writeSketch('pinMode(7, OUTPUT);', pulse(7, 1930, 16_000)), 135],
     ['a clamped block value', writeBlocks('setup:', '  servoWrite(7, 999)'), 180],
   ])('follows %s', (_name, program, angleDegrees) => {
