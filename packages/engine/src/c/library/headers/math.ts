@@ -165,7 +165,7 @@ export function createMathLibrary(profile: ProfileName): Library<unknown> {
         ...declareUnsupportedFunctions('erf erfc tgamma lgamma nextafter'),
       }),
       INFINITY: '1e999f',
-      NAN: '(INFINITY - INFINITY)',
+      NAN: '(1e999f - 1e999f)',
     },
     functions: [
       ...declareTypedFunctions(profile, 'double', '', DATA_MODELS[profile].doubleSize),
