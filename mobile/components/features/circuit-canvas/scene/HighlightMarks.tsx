@@ -41,7 +41,10 @@ export function HighlightMarks({
     .filter(({ type }) => !isBoardType(type))
     .flatMap((component) => listPinNames(component).map((pinName) => createPinId(component.id, pinName)));
   const wirePinIds = wires.flatMap((wire) => [wire.fromPin, wire.toPin]);
-  const markedPins = pinIds.filter((id) => !legPinIds.includes(id)).flatMap((id) => locatePin(schematic, id) ?? []);
+  // On a path, the outlines and the wires already show their own pins.
+  const markedPins = pinIds
+    .filter((id) => pinIds.length === 1 || !(legPinIds.includes(id) || wirePinIds.includes(id)))
+    .flatMap((id) => locatePin(schematic, id) ?? []);
 
   return (
     <>
