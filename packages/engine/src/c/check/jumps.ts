@@ -10,6 +10,7 @@ import {
   getFunctionContext,
   type JumpPoint,
   type LabelEntry,
+  reportWarning,
 } from './context';
 import { convertToOperand, formatArgumentType, throwConversionError } from './conversions';
 import { checkExpression, checkFullExpression } from './expressions';

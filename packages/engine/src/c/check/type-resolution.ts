@@ -19,7 +19,7 @@ import { createVariable } from './builders';
 import { evaluateConstant } from './constant-evaluation';
 import { type CheckContext, runInScope } from './context';
 import { checkExpression, checkValue } from './expressions';
-import { declareSymbol, findType } from './names';
+import { declareSymbol, findSymbol, findType, resolveName } from './names';
 import { createClass } from './records';
 import { createScope, declareTag } from './scope';
 
@@ -38,7 +38,7 @@ function resolveUnqualifiedType(context: CheckContext, node: ast.TypeNode, autoT
     case 'auto':
       return autoType ?? throwCompileError(node, 'autoNeedsValue');
     case 'typeof':
-      return checkExpression(context, node.operand).type;
+      return resolveOperandType(context, node.operand);
     case 'pointer':
       return createPointerType(context.profile, resolveObjectPart(context, node.target, autoType));
     case 'reference': {
@@ -52,6 +52,15 @@ function resolveUnqualifiedType(context: CheckContext, node: ast.TypeNode, autoT
     case 'function':
       return resolveFunctionType(context, node);
   }
+}
+
+/** The operand is not evaluated, so `sizeof(Frame::uptime)` needs no object. */
+function resolveOperandType(context: CheckContext, operand: ast.Expression): CType {
+  if (operand.kind === 'name') {
+    const symbol = operand.scope.length > 0 ? resolveName(context, operand) : findSymbol(context, operand.name);
+    if (symbol?.kind === 'field') return symbol.field.type;
+  }
+  return checkExpression(context, operand).type;
 }
 
 /** Resolves what a pointer points to or an array holds, which cannot be a reference. */
