@@ -24,6 +24,14 @@ export interface CompileResult<Context> {
   diagnostics: Diagnostic[];
 }
 
+const TOO_COMPLEX: Diagnostic = {
+  code: 'compile-error',
+  severity: 'error',
+  messageKey: 'compiler:programTooComplex',
+  line: 1,
+  column: 1,
+};
+
 /** The clock of a hosted program counts its statements. */
 const STATEMENT_COUNT_MODEL: CostModel = { getFixedCost: () => 1, isStepLine: () => true };
 
@@ -50,6 +58,9 @@ export function compileProgram<Context>(source: string, options: CompileOptions<
     };
   } catch (error) {
     if (error instanceof CompileError) return { program: null, diagnostics: [error.diagnostic] };
+    // The parser bounds nesting, but how much stack that takes depends on the JavaScript engine.
+    if (error instanceof RangeError && /call stack/i.test(error.message))
+      return { program: null, diagnostics: [TOO_COMPLEX] };
     throw error;
   }
 }

@@ -7,7 +7,7 @@ import type { AnyLibrary, LibraryIndex } from './library-index';
 import { type ClassInfo, createScope, type FunctionSymbol, type Scope } from './scope';
 
 /** Bounds the work on constructs that expand: default arguments, nested class members and `constexpr` calls. */
-const MAX_WORK_COUNT = 400_000;
+const MAX_WORK_COUNT = 200_000;
 const MAX_WARNING_COUNT = 20;
 
 /** A point that a jump leaves or reaches, with the destructible variables in scope there. */

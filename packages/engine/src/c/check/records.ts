@@ -1,6 +1,6 @@
 import { throwCompileError } from '../compile-error';
 import type * as ast from '../syntax';
-import { createRecordType, type CType, type Field, hasDynamicSize, type RecordInfo } from '../types';
+import { createRecordType, type CType, type Field, hasDynamicSize, measureComplexity, type RecordInfo } from '../types';
 import { checkIntegerConstant } from './constant-evaluation';
 import { declareImplicitMethods } from './constructors';
 import { type CheckContext, getClassInfo, runInScope } from './context';
@@ -9,7 +9,7 @@ import { declareFunction } from './functions';
 import { declareSymbol } from './names';
 import { MAX_BIT_FIELD_WIDTH, RecordLayout } from './record-layout';
 import { type ClassInfo, createScope, declareTag, type Membership } from './scope';
-import { requireCompleteType, resolveType } from './type-resolution';
+import { requireCompleteType, requireSimpleType, resolveType } from './type-resolution';
 import { declareStaticMember } from './variables';
 import { createVirtualTable } from './virtual-methods';
 
@@ -21,6 +21,7 @@ export function createClass(context: CheckContext, name: string, keyword: ast.Re
     isComplete: false,
     size: 0,
     alignment: 1,
+    complexity: 1,
     base: null,
     fields: [],
     nativeClass: null,
@@ -73,6 +74,10 @@ export function declareRecord(context: CheckContext, node: ast.RecordDeclaration
   createVirtualTable(context, info, layout);
   layout.completeRecord();
   requireCompleteType(context, type, node);
+  const { fields, base } = info.record;
+  info.record.complexity =
+    1 + fields.reduce((max, field) => Math.max(max, measureComplexity(field.type)), base?.complexity ?? 0);
+  requireSimpleType(type, node);
   if (info.virtualTable || info.fieldInitializers.size > 0) info.isAggregate = false;
   runInScope(context, info.scope, () => declareImplicitMethods(context, info, node));
 

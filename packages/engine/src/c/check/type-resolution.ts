@@ -11,6 +11,7 @@ import {
   type FunctionType,
   getByteSize,
   isCompleteType,
+  measureComplexity,
   removeReference,
   setConst,
   VOID_TYPE,
@@ -23,9 +24,17 @@ import { declareSymbol, findSymbol, findType, resolveName } from './names';
 import { createClass } from './records';
 import { createScope, declareTag } from './scope';
 
+/** Typedefs and classes can build on each other without nesting in the source, but are processed recursively. */
+const MAX_TYPE_COMPLEXITY = 200;
+
+export function requireSimpleType(type: CType, position: ast.SourcePosition): void {
+  if (measureComplexity(type) > MAX_TYPE_COMPLEXITY) throwCompileError(position, 'programTooComplex');
+}
+
 /** `autoType` is the type that `auto` stands for. */
 export function resolveType(context: CheckContext, node: ast.TypeNode, autoType?: CType): CType {
   const type = resolveUnqualifiedType(context, node, autoType);
+  if (node.kind !== 'builtin' && node.kind !== 'named') requireSimpleType(type, node);
   return node.isConst ? setConst(type, true) : type;
 }
 

@@ -8,13 +8,25 @@ import { getLiteralBytes } from './literals';
 import { describeExpression } from './source-text';
 
 const CLOCK_FUNCTION_NAMES = ['millis', 'micros'];
+const LITERAL_KINDS = ['integer', 'character', 'boolean'];
 const ORDERING_OPERATORS = ['<', '<=', '>', '>='];
 
 export function warnAboutCondition(context: CheckContext, node: ast.Expression, condition: Expression): void {
   if (node.kind === 'assignment' && node.operator === null && !node.isParenthesized) {
     reportWarning(context, node, 'assignmentInCondition', { name: describeExpression(node.target) });
   }
+  const operand = findConstantAssignment(node);
+  if (operand && operand !== node)
+    reportWarning(context, operand, 'assignmentInCondition', { name: describeExpression(operand.target) });
   warnAboutUncalledFunction(context, condition, node);
+}
+
+/** An operand of `&&` or `||` needs its parentheses anyway, so it is suspect if it assigns a literal. */
+function findConstantAssignment(node: ast.Expression): ast.AssignmentExpression | null {
+  if (node.kind === 'assignment')
+    return node.operator === null && LITERAL_KINDS.includes(node.value.kind) ? node : null;
+  if (node.kind !== 'binary' || (node.operator !== '&&' && node.operator !== '||')) return null;
+  return findConstantAssignment(node.left) ?? findConstantAssignment(node.right);
 }
 
 function warnAboutUncalledFunction(context: CheckContext, value: Expression, position: ast.SourcePosition): void {
@@ -109,11 +121,12 @@ export function warnAboutConversion(
   if (value.kind === 'call' && value.callee.kind === 'callable' && CLOCK_FUNCTION_NAMES.includes(value.callee.name)) {
     reportWarning(context, position, 'clockTruncated', { name: value.callee.name, typeName: getTypeName(), max });
   }
-  // A value that fits the same bits with the other sign, as `char c = 0xFF` or `byte mask = ~0x80` does, is meant.
+  // `char c = 0xFF` and `byte mask = ~0x80` are meant as bit patterns.
+  const maxMeantValue = target.size === 1 ? max - min : max;
   if (
     value.kind === 'constant' &&
     converted.kind === 'constant' &&
-    (value.value > max - min || value.value < min - max - 1)
+    (value.value > maxMeantValue || value.value < min - max - 1)
   ) {
     const params = { text: String(value.value), typeName: getTypeName(), min, max, value: String(converted.value) };
     reportWarning(context, position, 'constantTruncated', params);

@@ -4,7 +4,7 @@ import { Opcode } from '../machine/opcodes';
 import { getInstructionCost } from './costs';
 
 /** Far above what the source limit allows, except where many exits each repeat many destructors. */
-const MAX_INSTRUCTION_COUNT = 400_000;
+const MAX_INSTRUCTION_COUNT = 200_000;
 
 /** A jump target. */
 export interface CodeLabel {

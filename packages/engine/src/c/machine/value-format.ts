@@ -5,6 +5,7 @@ import { extractBits } from './bit-field';
 
 const MAX_ELEMENT_COUNT = 16;
 const MAX_TEXT_LENGTH = 80;
+const MAX_DEPTH = 3;
 
 /** Formats a value for the debugger. A reference shows what it refers to. */
 export function formatScalar(memory: NativeMemory, type: CType, value: number | bigint): string {
@@ -16,14 +17,14 @@ export function formatScalar(memory: NativeMemory, type: CType, value: number | 
   return isText ? formatText(memory, number, MAX_TEXT_LENGTH) : formatAddress(number);
 }
 
-export function formatObject(memory: NativeMemory, type: CType, address: number): string {
+export function formatObject(memory: NativeMemory, type: CType, address: number, depth = 0): string {
   const size = getByteSize(type);
   if (memory.getCapacity(address) < Math.max(1, size)) return '?';
   switch (type.kind) {
     case 'array':
-      return formatArray(memory, type, address);
+      return formatArray(memory, type, address, depth + 1);
     case 'record':
-      return formatRecord(memory, type.record, address);
+      return formatRecord(memory, type.record, address, depth + 1);
     case 'float':
       return formatScalar(memory, type, memory.readFloat(address, size));
     // Following a reference field could lead back to the object that holds it.
@@ -53,28 +54,30 @@ function formatText(memory: NativeMemory, address: number, maxLength: number): s
   return JSON.stringify(decodeByteString(memory.readString(address, length)));
 }
 
-function formatArray(memory: NativeMemory, type: ArrayType, address: number): string {
+function formatArray(memory: NativeMemory, type: ArrayType, address: number, depth: number): string {
   const elementSize = getByteSize(type.element);
   if (elementSize === 0) return '{…}';
   const length = type.length ?? Math.floor(memory.getCapacity(address) / elementSize);
   if (isPlainChar(type.element)) return formatText(memory, address, length);
+  if (depth > MAX_DEPTH) return '{…}';
   const elements = Array.from({ length: Math.min(length, MAX_ELEMENT_COUNT) }, (_, index) =>
-    formatObject(memory, type.element, address + index * elementSize),
+    formatObject(memory, type.element, address + index * elementSize, depth),
   );
   return `{${elements.join(', ')}${length > MAX_ELEMENT_COUNT ? ', …' : ''}}`;
 }
 
-function formatRecord(memory: NativeMemory, record: RecordInfo, address: number): string {
+function formatRecord(memory: NativeMemory, record: RecordInfo, address: number, depth: number): string {
   if (record.nativeClass && record.fields.length === 0)
     return record.nativeClass.formatValue?.(memory, address) ?? record.name;
+  if (depth > MAX_DEPTH) return '{…}';
   const fields: Field[] = [];
   for (let owner: RecordInfo | null = record; owner; owner = owner.base) fields.unshift(...owner.fields);
-  return `{${fields.map((field) => formatField(memory, field, address + field.offset)).join(', ')}}`;
+  return `{${fields.map((field) => formatField(memory, field, address + field.offset, depth)).join(', ')}}`;
 }
 
-function formatField(memory: NativeMemory, { name, type, bits }: Field, address: number): string {
+function formatField(memory: NativeMemory, { name, type, bits }: Field, address: number, depth: number): string {
   const label = name ? `${name}: ` : '';
-  if (!bits || type.kind !== 'integer') return label + formatObject(memory, type, address);
+  if (!bits || type.kind !== 'integer') return label + formatObject(memory, type, address, depth);
   const unit = memory.readInteger(address, Math.ceil((bits.offset + bits.width) / 8), false);
   return label + formatInteger(type, extractBits(unit, bits.offset, bits.width, bits.isSigned));
 }

@@ -90,6 +90,8 @@ export interface RecordInfo {
   isComplete: boolean;
   size: number;
   alignment: number;
+  /** See `measureComplexity`. */
+  complexity: number;
   base: RecordInfo | null;
   fields: Field[];
   nativeClass: NativeClass<never> | null;

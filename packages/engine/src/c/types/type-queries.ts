@@ -42,6 +42,17 @@ export function getByteSize(type: CType): number {
   return type.kind === 'void' || type.kind === 'function' ? 0 : type.size;
 }
 
+/** Counts the parts of a type. A record counts as its most complex field or base, plus 1. */
+export function measureComplexity(type: CType): number {
+  if (type.kind === 'record') return type.record.complexity;
+  if (type.kind === 'array') return 1 + measureComplexity(type.element);
+  if (type.kind !== 'function') return 'target' in type ? 1 + measureComplexity(type.target) : 1;
+  return type.parameterTypes.reduce(
+    (sum, part) => sum + measureComplexity(part),
+    1 + measureComplexity(type.returnType),
+  );
+}
+
 export function getInnermostElement(type: CType): CType {
   return type.kind === 'array' ? getInnermostElement(type.element) : type;
 }
