@@ -22,7 +22,7 @@ const inputFileSchema = z.object({
   durationMs: z.number().min(0).max(MAX_DURATION_MS).default(DEFAULT_DURATION_MS),
   events: z.array(eventSchema).default([]),
 });
-export type InputFile = z.infer<typeof inputFileSchema>;
+type InputFile = z.infer<typeof inputFileSchema>;
 
 export type InputFileResult = { input: InputFile } | { refusal: RunOutcome };
 

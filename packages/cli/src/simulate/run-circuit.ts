@@ -1,6 +1,7 @@
 import { createPinId, getPartDefinition, type Schematic } from '@blinkbench/engine/circuit';
 import {
   createTraceRecorder,
+  MAX_PWM_DUTY,
   prepareSimulation,
   type Program,
   type Simulation,
@@ -16,7 +17,6 @@ import {
   type SimulationResult,
 } from './result';
 
-const MAX_PWM_DUTY = 255;
 /** Bounds the memory of the report: pin changes, PWM changes and printed pieces of text together. */
 const MAX_TRACE_ENTRY_COUNT = 5_000_000;
 const TRACE_CHECK_INTERVAL_MS = 1000;

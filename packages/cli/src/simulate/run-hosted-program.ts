@@ -28,7 +28,7 @@ export function runHostedProgram(source: string, inputText: string): RunOutcome 
     status,
     diagnostics: translateDiagnostics([...run.diagnostics, ...diagnostics]),
     serial: run.output,
-    exitCode: status === 'completed' ? run.exitCode : undefined,
+    exitCode: run.exitCode ?? undefined,
     wallMs,
     compileMs,
   };

@@ -1,3 +1,4 @@
+export { MAX_PWM_DUTY } from './board/waveform';
 export type * from './frame';
 export * from './prepare-simulation';
 export * from './program';

@@ -33,8 +33,9 @@ function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): Compile
 /** Checks the circuit and compiles its program. A block program runs the C generated from it, never a stored copy. */
 export function prepareSimulation(circuit: Schematic & { program: Program }): PreparedSimulation {
   const schematic = { components: circuit.components, wires: circuit.wires };
-  const { blocks, source: typedSource } = circuit.program;
-  const generatedSketch = typeof typedSource === 'string' ? null : generateSketch(blocks ?? EMPTY_BLOCK_PROGRAM);
+  const typedSource = circuit.program.source;
+  const blocks = typeof typedSource === 'string' ? null : (circuit.program.blocks ?? EMPTY_BLOCK_PROGRAM);
+  const generatedSketch = blocks && generateSketch(blocks);
   const source = typedSource ?? generatedSketch?.source ?? '';
   const { program, diagnostics: programDiagnostics } = generatedSketch
     ? compileGeneratedSketch(generatedSketch)
@@ -47,6 +48,6 @@ export function prepareSimulation(circuit: Schematic & { program: Program }): Pr
   if (errors.length > 0 || !program || !board) return { status: 'blocked', diagnostics };
 
   const pinWirings = describeBoardPins(schematic);
-  const plan = { schematic, boardId: board.id, pinWirings, source, program, generatedSketch, diagnostics };
+  const plan = { schematic, boardId: board.id, pinWirings, source, program, blocks, generatedSketch, diagnostics };
   return { status: 'ready', diagnostics, start: (options = {}) => new SimulationRun(plan, options) };
 }

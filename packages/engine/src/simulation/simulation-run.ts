@@ -88,8 +88,8 @@ export class SimulationRun implements Simulation {
   }
 
   setBreakpoints({ lines = [], blockIds = [] }: Breakpoints): void {
-    const linesByBlockId = this.plan.generatedSketch?.sourceMap.linesByBlockId;
-    const blockLines = blockIds.flatMap((blockId) => linesByBlockId?.get(blockId)?.firstLine ?? []);
+    const blockIdByLine = this.plan.generatedSketch?.sourceMap.blockIdByLine ?? [];
+    const blockLines = blockIds.map((blockId) => blockIdByLine.indexOf(blockId));
     this.scheduler.board.machine.setBreakpoints([...lines, ...blockLines]);
   }
 

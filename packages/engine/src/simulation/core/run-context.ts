@@ -8,10 +8,7 @@ import type { RunPlan } from './run-plan';
 import { SerialLog } from './serial-log';
 import { StateStore } from './state-store';
 
-type Processor = Pick<
-  Machine<unknown>,
-  'timeUs' | 'line' | 'stepLine' | 'isAtStep' | 'shortenRun' | 'requestInterrupt'
->;
+type Processor = Pick<Machine<unknown>, 'timeUs' | 'line' | 'stepLine' | 'shortenRun' | 'requestInterrupt'>;
 
 /** The services that the board's units and the peripherals share during one run. */
 export interface RunContext {
@@ -45,7 +42,8 @@ export function locateLine(plan: RunPlan, line: number): SourceLocation {
 
 /** Locates the statement in progress. Generated helper code counts as the block that called it. */
 export function getSourceLocation({ machine, plan }: Pick<RunContext, 'machine' | 'plan'>): SourceLocation {
-  return locateLine(plan, plan.generatedSketch && !machine.isAtStep ? machine.stepLine : machine.line);
+  const location = locateLine(plan, machine.line);
+  return plan.generatedSketch && !location.blockId ? locateLine(plan, machine.stepLine) : location;
 }
 
 export function createRunContext(plan: RunPlan, machine: Processor, options: SimulationOptions): RunContext {

@@ -1,4 +1,4 @@
-import type { GeneratedSketch } from '../../blocks';
+import type { BlockProgram, GeneratedSketch } from '../../blocks';
 import type { Program } from '../../c';
 import type { BoardPinWiring, Schematic } from '../../circuit';
 import type { Diagnostic } from '../../diagnostics';
@@ -13,7 +13,8 @@ export interface RunPlan {
   pinWirings: readonly BoardPinWiring[];
   source: string;
   program: Program<Board>;
-  /** Null for a typed sketch. */
+  /** Null for a typed sketch, as is `generatedSketch`. */
+  blocks: BlockProgram | null;
   generatedSketch: GeneratedSketch | null;
   diagnostics: readonly Diagnostic[];
 }

@@ -66,6 +66,12 @@ describe('stepping', () => {
     expect(frames[9]).toMatchObject({ isStopped: false, diagnostics: [] });
   });
 
+  it('pauses at a block whose C starts with support code', () => {
+    const simulation = startProgram(writeBlocks('loop:', '  waitUntil(millis() > 5)'));
+    simulation.setBreakpoints({ blockIds: ['b2'] });
+    expect(simulation.advanceTo(10)).toBe('breakpoint');
+  });
+
   it('pauses before a breakpoint, each time that it is reached', () => {
     const simulation = startProgram(COUNTING_BLINK);
     simulation.setBreakpoints({ blockIds: ['b5'] });

@@ -1,6 +1,8 @@
+import { findEndlessLoop } from '../../blocks';
 import type { ExternalInterrupt } from '../board/external-interrupt';
 import { US_PER_SECOND } from '../core/clock';
-import { reportWarning, type RunContext } from '../core/run-context';
+import type { SourceLocation } from '../core/diagnostic-log';
+import { getSourceLocation, locateLine, reportWarning, type RunContext } from '../core/run-context';
 
 const LOOP_TIMEOUT_SECONDS = 5;
 
@@ -46,6 +48,16 @@ export class LoopWatchdog {
     reportWarning(this.context, 'loop-timeout', this.isTypedSketch ? 'loopTimeout.sketch' : 'loopTimeout.blocks', {
       severity: 'error',
       params: { seconds: LOOP_TIMEOUT_SECONDS },
+      location: this.locateLoop(),
     });
+  }
+
+  /** In a block program the loop is at fault, not the block that happens to be running. */
+  private locateLoop(): SourceLocation {
+    const { plan } = this.context;
+    const location = getSourceLocation(this.context);
+    const loop = plan.blocks && findEndlessLoop(plan.blocks, location.blockId ?? '');
+    if (!loop || !plan.generatedSketch) return location;
+    return locateLine(plan, plan.generatedSketch.sourceMap.blockIdByLine.indexOf(loop.id));
   }
 }

@@ -107,6 +107,15 @@ describe('faults of the program on its circuit', () => {
 
 describe('loop timeout', () => {
   it.each([
+    ['b1', ['loop:']],
+    ['b1', ['loop:', '  repeat 3:', '    print(1)']],
+    ['b2', ['loop:', '  while 1 < 2:', '    print(1)', '  wait(10)']],
+  ])('names the loop block %s of %j', (blockId, lines) => {
+    const { diagnostics } = runProgram(writeBlocks(...lines), { durationMs: 6000 }).frame;
+    expect(diagnostics).toMatchObject([{ code: 'loop-timeout', blockId }]);
+  });
+
+  it.each([
     ['blocks with no wait', writeBlocks('loop:', '  digitalWrite(13, HIGH)')],
     ['blocks that only poll', writeBlocks('loop:', '  digitalWrite(13, digitalReadPullup(2))')],
     ['blocks that wait 0 ms', writeBlocks('loop:', '  wait(0)')],
