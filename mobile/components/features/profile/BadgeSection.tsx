@@ -95,7 +95,8 @@ export function BadgeSection({ totals }: { totals: Totals }): ReactElement {
         subtitle={t('badges.summary', { earnedCount, totalCount: badges.length })}
         onClose={() => setIsSheetOpen(false)}
       >
-        <ListGroup>
+        {/* The rows have no controls, so the list takes focus to let a keyboard scroll it. */}
+        <ListGroup tabIndex={0}>
           {badges.map((badge) => (
             <BadgeRow key={badge.id} badge={badge} />
           ))}
