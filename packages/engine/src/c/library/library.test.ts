@@ -21,6 +21,7 @@ describe('the hosted library', () => {
     ['int n = 0; scanf("%d", n);', 'library:scanNeedsAddress', {}],
     ['double x; scanf("%f", &x);', 'library:scanTypeMismatch', { type: 'double' }],
     ['float x; scanf("%.2f", &x);', 'library:invalidScanDirective', {}],
+    ['div(1, 0);', 'library:zeroDivisor', { name: 'div' }],
     ['int n = 2; assert(n > 2);', 'library:assertionFailed', { condition: 'n > 2' }],
     ['FILE *file = fopen("a", "r");', 'syntax:unsupported.keyword', { name: 'fopen' }],
   ])('stops %s with %s', (body, messageKey, params) => {
@@ -40,6 +41,11 @@ describe('the hosted library', () => {
     expect(runMain('assert(!puts("evaluated")); puts("done");', '#define NDEBUG').output).toBe('done\n');
   });
 
+  it('reads and computes with long double', () => {
+    const body = 'long double x, whole; scanf("%Lf", &x); x = modfl(x, &whole); printf("%.1Lf %Lg", x, whole);';
+    expect(runMain(body, '#include <math.h>').output).toBe('0.5 12');
+  });
+
   it('sleeps in virtual time', () => {
     expect(runMain('time_t start = time(NULL); sleep(90); printf("%ld", time(NULL) - start);').output).toBe('90');
   });
@@ -52,6 +58,7 @@ describe('the library of a sketch', () => {
     ['sprintf(text, "%d %d", 70000L, 5);', '4464 1'],
     ['sprintf(text, "a%lldb", 1LL);', 'a'],
     ['float x = 0; itoa(sscanf("1.5", "%f", &x), text, 10);', '0'],
+    ['ldiv_t parts = ldiv(-100000, 7); sprintf(text, "%ld %ld", parts.quot, parts.rem);', '-14285 -5'],
     ['itoa(-2, text, 16);', 'fffe'],
     ['dtostrf(1234.5678, 12, 6, text);', ' 1234.567700'],
     ['volatile int exponent = 3; sprintf(text, "%d %d", int(pow(2, exponent)), int(pow(2, 3)));', '7 8'],

@@ -1,7 +1,6 @@
 import type { NativeCall } from '../../native-library';
+import { VARIADIC_SLOT_SIZE } from '../../types';
 import { DATA_MODELS } from '../data-model';
-
-const VARIADIC_SLOT_SIZE = 8;
 
 /** The values after a format string. `directive`, such as `%d`, is for error messages. */
 export interface FormatArguments {

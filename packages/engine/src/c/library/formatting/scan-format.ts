@@ -9,6 +9,8 @@ export type ByteInput = Pick<StandardStreams, 'readByte' | 'unreadByte'>;
 const DIRECTIVE_PATTERN = /%(\*?)(\d*)(hh|ll|[hlLjzt]?)(\[\^?\]?[^\]]*\]|[^]?)/y;
 /** Matches every prefix of a float, so that a byte that breaks the match ends the number. */
 const FLOAT_PREFIX_PATTERN = /^[+-]?(?:\.|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d*)?|i(?:n(?:f[inty]*)?)?|n(?:an?)?)?$/i;
+/** Counts toward the statement limit, which a loop that retries bad input forever should reach soon. */
+const FAILED_SCAN_COST_US = 10;
 const MAX_FLOAT_LENGTH = 1024;
 const INTEGER_BASES: Readonly<Record<string, number>> = { d: 10, u: 10, i: 0, o: 8, x: 16, X: 16 };
 
@@ -156,5 +158,6 @@ class FormatScanner {
 export function scanInput(call: NativeCall, input: ByteInput, formatIndex: number): number {
   const scanner = new FormatScanner(call, input, formatIndex + 1);
   const isComplete = scanner.scanFormat(call.getString(formatIndex));
+  if (!isComplete) call.chargeTime(FAILED_SCAN_COST_US);
   return !isComplete && scanner.hasReachedEnd && scanner.assignedCount === 0 ? END_OF_FILE : scanner.assignedCount;
 }

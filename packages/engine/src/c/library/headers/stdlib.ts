@@ -1,4 +1,5 @@
-import type { Library, NativeCall, NativeHandler } from '../../native-library';
+import type { Library, NativeCall, NativeHandler, ProfileName } from '../../native-library';
+import { getModifiedIntegerSize } from '../data-model';
 import { declareFunctions, declareUnsupportedFunctions } from '../declarations';
 import { DTOSTRE_FLAGS, formatAvrFixed, formatAvrScientific } from '../formatting/avr-float-format';
 import { parseAvrLong, parseFloatPrefix, parseIntegerPrefix } from '../formatting/number-parsing';
@@ -52,6 +53,27 @@ function createIntegerFormatter(bitCount: number): NativeHandler<unknown> {
 function computeWideAbsoluteValue(call: NativeCall): bigint {
   const value = call.getBigInt(0);
   return value < 0n ? -value : value;
+}
+
+/** Declares `div` and `div_t` on `type`; `prefix` starts their names and is also the type's length modifier. */
+function createDivisionLibrary(prefix: string, type: string, profile: ProfileName): Library<unknown> {
+  const size = getModifiedIntegerSize(prefix, profile);
+  return {
+    headers: ['stdlib.h'],
+    classes: [{ name: `${prefix}div_t`, size: 2 * size, fields: { quot: type, rem: type }, members: [] }],
+    functions: declareFunctions(
+      {
+        [`${prefix}div_t ${prefix}div(${type} dividend, ${type} divisor)`](call) {
+          const dividend = call.getBigInt(0);
+          const divisor = call.getBigInt(1);
+          if (divisor === 0n) call.fail('library:zeroDivisor', { name: `${prefix}div` });
+          call.memory.writeInteger(call.resultAddress, size, dividend / divisor);
+          call.memory.writeInteger(call.resultAddress + size, size, dividend % divisor);
+        },
+      },
+      { costUs: 14 },
+    ),
+  };
 }
 
 const COMMON_LIBRARY: Library<unknown> = {
@@ -142,5 +164,16 @@ const AVR_LIBC_LIBRARY: Library<unknown> = {
   ],
 };
 
-export const HOSTED_STDLIB_LIBRARIES = [COMMON_LIBRARY, GLIBC_LIBRARY];
-export const AVR_STDLIB_LIBRARIES = [COMMON_LIBRARY, AVR_LIBC_LIBRARY];
+export const HOSTED_STDLIB_LIBRARIES = [
+  COMMON_LIBRARY,
+  GLIBC_LIBRARY,
+  createDivisionLibrary('', 'int', 'hosted'),
+  createDivisionLibrary('l', 'long', 'hosted'),
+  createDivisionLibrary('ll', 'long long', 'hosted'),
+];
+export const AVR_STDLIB_LIBRARIES = [
+  COMMON_LIBRARY,
+  AVR_LIBC_LIBRARY,
+  createDivisionLibrary('', 'int', 'sketch'),
+  createDivisionLibrary('l', 'long', 'sketch'),
+];
