@@ -121,8 +121,9 @@ class FormatScanner {
       );
       const { value, length } = parseFloatPrefix(numeral, profile);
       if (length === 0) return false;
-      const size = lengthModifier === '' ? 4 : 8;
-      if (!suppression) memory.writeFloat(this.takeTarget(directive, size), size, value);
+      const size = lengthModifier === '' ? 4 : lengthModifier === 'L' ? 16 : 8;
+      // The machine keeps a long double as a double in its first 8 bytes.
+      if (!suppression) memory.writeFloat(this.takeTarget(directive, size), Math.min(size, 8), value);
     } else {
       const text = this.readText(directive, conversion, width);
       if (text === '') return false;
