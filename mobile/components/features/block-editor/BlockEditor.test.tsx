@@ -18,7 +18,7 @@ import { getLabelParts } from './blocks/block-labels';
 
 const schematic = buildSchematic({ r1: 220, d1: 'led' }, 'uno:8-r1:1 r1:2-d1:anode d1:cathode-uno:GND1');
 
-function renderEditor(notation: string, hasTray = false) {
+async function renderEditor(notation: string, hasTray = false) {
   const onChange = jest.fn();
   function Host() {
     const [program, setProgram] = useState(() => parseBlockNotation(notation));
@@ -43,6 +43,7 @@ function renderEditor(notation: string, hasTray = false) {
     );
   }
   renderWithProviders(<Host />);
+  await act(() => jest.runOnlyPendingTimersAsync());
   return onChange;
 }
 
@@ -55,7 +56,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('block editor', () => {
   it('adds blocks on the wired pin, and says what is wired to it', async () => {
-    const onChange = renderEditor('');
+    const onChange = await renderEditor('');
     await pressButtons('Add loop', 'Add block to loop', 'Add digitalWrite 8 HIGH', 'Pin: 8');
     expect(screen.getByRole('button', { name: 'Pin 8, Red LED, through 220 Ω' })).toBeSelected();
     await pressButtons('Pin 7');
@@ -63,13 +64,13 @@ describe('block editor', () => {
   });
 
   it('keeps a typed number without Done, and moves a block with its buttons', async () => {
-    const onChange = renderEditor('loop:\n  wait(500)\n  repeat 2:');
+    const onChange = await renderEditor('loop:\n  wait(500)\n  repeat 2:');
     await pressButtons('Milliseconds: 500', '7', '5', 'wait 75 ms', 'Move down', 'Duplicate');
     expect(onChange).toHaveBeenLastCalledWith('loop:\n  repeat 2:\n    wait(75)\n    wait(75)');
   });
 
   it('renames a variable everywhere, but not to a name that is taken', async () => {
-    const onChange = renderEditor('loop:\n  set a = 1\n  set b = a');
+    const onChange = await renderEditor('loop:\n  set a = 1\n  set b = a');
     await pressButtons('Variable: a', 'Rename a');
     await fireEventAsync.changeText(screen.getByLabelText('Name'), 'B');
     await pressButtons('Rename');
@@ -80,13 +81,13 @@ describe('block editor', () => {
   });
 
   it('appends from the tray until the block limit', async () => {
-    const onChange = renderEditor('', true);
+    const onChange = await renderEditor('', true);
     await pressButtons('Add repeat', 'Add forward', 'Add block', 'Add forward', 'Add forward');
     expect(onChange).toHaveBeenLastCalledWith('setup:\n  repeat 3:\n    forward()\n  forward()');
     expect(screen.getByText(/This level allows 3 blocks/)).toBeOnTheScreen();
   });
 
-  it('marks the running block and the block with an error', () => {
+  it('marks the running block and the block with an error', async () => {
     const run = createStore(() => 'b2');
     const program = parseBlockNotation('loop:\n  wait(1)\n  wait(2)\n  wait(3)');
     renderWithProviders(
@@ -96,7 +97,7 @@ describe('block editor', () => {
         errorBlockId="b4"
       />,
     );
-    expect(within(screen.getByLabelText('wait 1 ms')).getByText('Now')).toBeOnTheScreen();
+    expect(within(await screen.findByLabelText('wait 1 ms')).getByText('Now')).toBeOnTheScreen();
     act(() => run.setState('b3'));
     expect(within(screen.getByLabelText('wait 2 ms')).getByText('Now')).toBe(screen.getByText('Now'));
     expect(screen.getByLabelText('wait 3 ms, Problem')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { SKETCH_BLOCK_TYPES, type BlockCategory, type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { EmptyState, Panel } from '@blinkbench/mobile/components/ui';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlockPreview } from './blocks/BlockPreview';
@@ -21,6 +21,8 @@ interface BlockEditorProps {
   onPaletteOpenChange: (isOpen: boolean) => void;
   errorBlockId?: string | null;
   allowedBlockTypes?: readonly BlockType[];
+  /** Shown at the bottom while the editor has no panel of its own open. */
+  panel?: ReactNode;
 }
 
 export function BlockEditor({
@@ -28,6 +30,7 @@ export function BlockEditor({
   onPaletteOpenChange,
   errorBlockId,
   allowedBlockTypes = SKETCH_BLOCK_TYPES,
+  panel,
   ...editingOptions
 }: BlockEditorProps): ReactElement {
   const { t } = useTranslation('blockEditor');
@@ -69,7 +72,7 @@ export function BlockEditor({
     );
   }
 
-  const isEmpty = editing.program.roots.length === 0 && !isPaletteOpen;
+  const isEmpty = editing.program.roots.length === 0 && !isPaletteOpen && !panel;
   return (
     <EditorSurface
       editing={editing}
@@ -83,7 +86,7 @@ export function BlockEditor({
         )
       }
     >
-      {renderPanel()}
+      {renderPanel() ?? panel}
     </EditorSurface>
   );
 }

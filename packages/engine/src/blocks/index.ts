@@ -26,7 +26,6 @@ export { BlockNotationError } from './notation/line-scanner';
 export { parseBlockNotation } from './notation/parse-notation';
 export * from './source-map';
 export {
-  countBlocks,
   countStatements,
   findBlock,
   findBlockPath,

@@ -28,7 +28,7 @@ export function listSlotBlocks(block: Block): Block[] {
   return Object.values(block.slots ?? {}).filter(isBlock);
 }
 
-export function listChildren(block: Block): Block[] {
+function listChildren(block: Block): Block[] {
   return listSlotBlocks(block).concat(block.body ?? [], block.branches ?? []);
 }
 
@@ -41,10 +41,6 @@ export function listBlocks(blocks: Block[]): Block[] {
   };
   blocks.forEach(visitBlock);
   return result;
-}
-
-export function countBlocks(program: BlockProgram): number {
-  return listBlocks(program.roots).length;
 }
 
 /** Counts what a learner stacks: roots, branches and values are free. */
