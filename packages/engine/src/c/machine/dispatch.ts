@@ -423,6 +423,9 @@ export function dispatchInstructions<Context>(
         case 88 satisfies Opcode.CallNative: {
           processor.instruction = instruction;
           processor.budgetCycles = budgetCycles;
+          processor.stepLine = stepLine;
+          processor.stepCount += stepCount;
+          stepCount = 0;
           const isComplete = invoker.invoke(instruction.a);
           budgetCycles = processor.budgetCycles | 0;
           if (!isComplete) return 'suspended';
