@@ -27,7 +27,7 @@ interface KindLimits {
   maxTombstoneCount?: number;
 }
 
-export const LIMITS_BY_KIND: Record<RecordKind, KindLimits> = {
+const LIMITS_BY_KIND: Record<RecordKind, KindLimits> = {
   progress: { pageSize: 200, maxRecordCount: 5000 },
   circuits: { pageSize: 50, maxRecordCount: 2000, maxTombstoneCount: 50_000 },
   submissions: { pageSize: 200, maxRecordCount: 20_000 },

@@ -1,12 +1,12 @@
 import type { Challenge, Course, CourseKind } from '@blinkbench/contracts/content';
 import { MAX_STAR_COUNT, type Progress, type Submission } from '@blinkbench/contracts/records';
 
-export interface CourseResult {
+interface CourseResult {
   course: Course;
   doneCount: number;
 }
 
-export interface ChallengeResult {
+interface ChallengeResult {
   challenge: Challenge;
   bestScore: number;
 }

@@ -5,7 +5,7 @@ import type { Achievements } from './achievements';
 
 const REPORTED_TOTALS = ['lessons', 'levels', 'stars', 'challenges'] as const;
 
-export interface ReportGroup {
+interface ReportGroup {
   title: string;
   rows: { label: string; value: string }[];
 }

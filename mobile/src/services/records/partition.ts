@@ -7,10 +7,7 @@ import { SaveError } from './save-error';
 import { formatStorageKey, getPartitionPrefix, parseStorageKey, type StorageAddress } from './storage-keys';
 import { parseDocument, parseEntry, serializeEntry, type Entry, type RecordEntry } from './stored-formats';
 
-export type KeyValueStorage = Pick<
-  AsyncStorageStatic,
-  'getAllKeys' | 'getItem' | 'multiGet' | 'multiRemove' | 'setItem'
->;
+type KeyValueStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'getItem' | 'multiGet' | 'multiRemove' | 'setItem'>;
 
 /** Android cannot read back a row above 2 MB, and a UTF-16 code unit takes up to 3 bytes there. */
 const MAX_VALUE_LENGTH = 650_000;

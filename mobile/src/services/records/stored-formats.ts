@@ -38,10 +38,7 @@ export function serializeEntry({ record, sync }: Entry): string {
 }
 
 /** Returns undefined if `record` is neither a valid record of `kind` nor a tombstone. */
-export function parseRecord<Kind extends RecordKind>(
-  kind: Kind,
-  record: object,
-): RecordByKind[Kind] | Tombstone | undefined {
+function parseRecord<Kind extends RecordKind>(kind: Kind, record: object): RecordByKind[Kind] | Tombstone | undefined {
   return isTombstone(record) ? tombstoneSchema.safeParse(record).data : RECORD_SCHEMAS[kind].safeParse(record).data;
 }
 

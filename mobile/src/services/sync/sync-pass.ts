@@ -9,7 +9,7 @@ import { SaveError } from '../records/save-error';
 import { PENDING, parseDocument, serializeDocument, type SyncState } from '../records/stored-formats';
 import { reconcileRecord } from './reconcile';
 
-export interface SyncContext extends WriteContext {
+interface SyncContext extends WriteContext {
   apiClient: AxiosInstance;
   onRecordRefused(): void;
 }

@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { userSchema } from '../records';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
-export const MAX_DISPLAY_NAME_LENGTH = 40;
+const MAX_PASSWORD_LENGTH = 128;
+const MAX_DISPLAY_NAME_LENGTH = 40;
 /** RFC 5321's limit for a mailbox. */
 const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH, { abort: true }).check(z.email());
-export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
+const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
 export const languageTagSchema = z
   .string()
   .regex(/^[a-z]{2,3}([-_][a-z\d]{2,8}){0,3}$/i, 'Expected a language tag such as "en" or "es-MX"');
@@ -34,7 +34,6 @@ export const passwordChangeSchema = z.object({
   currentPassword: enteredPasswordSchema,
   newPassword: newPasswordSchema,
 });
-export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
 export const accountUpdateSchema = passwordChangeSchema
   .extend({ displayName: displayNameSchema, locale: languageTagSchema })

@@ -14,7 +14,7 @@ export const STATUS_BY_ERROR_CODE = {
   'internal-error': 500,
   'database-unavailable': 503,
 } as const;
-export type ApiErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+type ApiErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 export const errorReplySchema = z.object({
   code: z.string(),

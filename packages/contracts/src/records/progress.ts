@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { timestampSchema, uuidSchema } from './primitives';
 
 /** In ascending order of completion. */
-export const PROGRESS_STATUSES = ['notStarted', 'inProgress', 'done'] as const;
+const PROGRESS_STATUSES = ['notStarted', 'inProgress', 'done'] as const;
 const MAX_STEP_INDEX = 1000;
 
 export const progressSchema = z.object({
