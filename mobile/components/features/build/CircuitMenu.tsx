@@ -1,7 +1,8 @@
 import { appendToTitle, getCircuitContent } from '@blinkbench/contracts/records';
 import { BottomSheet, ListGroup, ListRow } from '@blinkbench/mobile/components/ui';
 import { deleteCircuitAndDraft, discardDraft, renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
-import { getSaveErrorKey, saveCircuit } from '@blinkbench/mobile/src/services/records.service';
+import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
+import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,13 +17,9 @@ export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: (
   const { title } = entry.content;
   const isDraft = entry.kind === 'draft';
 
-  function reportFailure(error: unknown): void {
-    showToast({ tone: 'danger', message: t(getSaveErrorKey(error)) });
-  }
-
   function closeAndRun(action: () => Promise<void>): void {
     onClose();
-    action().catch(reportFailure);
+    action().catch(showSaveError);
   }
 
   async function duplicateEntry(): Promise<void> {
@@ -37,7 +34,7 @@ export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: (
     const restore = await (isDraft ? discardDraft(entry.id) : deleteCircuitAndDraft(entry.id));
     showToast({
       message: t(isDraft ? 'toasts.discarded' : 'toasts.deleted', { title }),
-      action: { label: t('common:actions.undo'), onPress: () => void restore().catch(reportFailure) },
+      action: { label: t('common:actions.undo'), onPress: () => void restore().catch(showSaveError) },
     });
   }
 
@@ -45,7 +42,7 @@ export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: (
     return (
       <RenameDialog
         title={title}
-        onRename={(newTitle) => void renameCircuit(entry.id, newTitle).catch(reportFailure)}
+        onRename={(newTitle) => void renameCircuit(entry.id, newTitle).catch(showSaveError)}
         onClose={onClose}
       />
     );

@@ -46,7 +46,7 @@ export function DraftHero({ entry, onOpen, onOpenMenu }: EntryHandlers & { entry
       </View>
       <SpringPressable
         aria-label={t('open.draft', { title })}
-        className="w-[45%] overflow-hidden rounded-sheet bg-accent-wash"
+        className="w-[45%] max-w-72 overflow-hidden rounded-sheet bg-accent-wash"
         onPress={() => onOpen(entry)}
       >
         <CircuitThumbnail schematic={entry.content} />

@@ -6,7 +6,7 @@ import { useMemo, useState } from 'react';
 
 import { sortEntries, type StoredEntry } from './list-entries';
 
-export interface StoredEntries {
+interface StoredEntries {
   /** Newest first. */
   drafts: StoredEntry[];
   savedCircuits: StoredEntry[];

@@ -33,11 +33,19 @@ function renderLine({ item, index }: ListRenderItemInfo<SerialLine>): ReactEleme
 interface SerialMonitorProps extends PropsWithChildren {
   controller: SimulationController;
   hasTitle?: boolean;
+  /** False inside a scrolling page, where only the latest lines show. */
+  isScrollable?: boolean;
   className?: string;
 }
 
 /** The printed lines, newest at the bottom. Scrolling back holds them still. Children go below them. */
-export function SerialMonitor({ controller, hasTitle = false, className, children }: SerialMonitorProps): ReactElement {
+export function SerialMonitor({
+  controller,
+  hasTitle = false,
+  isScrollable = true,
+  className,
+  children,
+}: SerialMonitorProps): ReactElement {
   const { t } = useTranslation('run');
   const latestLines = useStore(controller.store, (state) => state.serialLines);
   const [heldLines, setHeldLines] = useState<readonly SerialLine[] | null>(null);
@@ -59,6 +67,7 @@ export function SerialMonitor({ controller, hasTitle = false, className, childre
           // Rows are keyed by position, so a burst of output updates their text and mounts nothing.
           <FlatList
             inverted
+            scrollEnabled={isScrollable}
             tabIndex={0}
             data={[...(heldLines ?? latestLines)].reverse()}
             renderItem={renderLine}

@@ -1,6 +1,6 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { ConsoleInput, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -16,7 +16,7 @@ const TABS = [
   { value: 'sensors', icon: 'sliders' },
 ] as const;
 
-type PaneTab = (typeof TABS)[number]['value'];
+export type PaneTab = (typeof TABS)[number]['value'];
 
 const CONTENT_HEIGHT_FRACTION = 0.26;
 const MIN_HEIGHT_FOR_MONITOR_TITLE = 200;
@@ -31,23 +31,32 @@ interface SimulationPaneProps {
   problems: Problems;
   /** The running program. Omit it where the program is already visible. */
   programView?: ReactNode;
+  /** Until the learner picks one, a circuit with sensors opens on Sensors. */
+  selectedTab: PaneTab | undefined;
+  onSelectTab: (tab: PaneTab) => void;
 }
 
 /** The tabbed pane under the canvas during a run. */
-export function SimulationPane({ controller, schematic, problems, programView }: SimulationPaneProps): ReactElement {
+export function SimulationPane({
+  controller,
+  schematic,
+  problems,
+  programView,
+  selectedTab = hasSensorControls(schematic) ? 'sensors' : 'program',
+  onSelectTab,
+}: SimulationPaneProps): ReactElement {
   const { t } = useTranslation('run');
   const height = useContentHeight();
   const options = TABS.filter(({ value }) => programView || value !== 'program').map((option) => ({
     ...option,
     label: t(`tabs.${option.value}`),
   }));
-  const [selectedTab, setSelectedTab] = useState<PaneTab>(hasSensorControls(schematic) ? 'sensors' : 'program');
   const tab = (options.find(({ value }) => value === selectedTab) ?? options[0]).value;
 
   return (
     <Panel contentClassName="p-0">
       <WarningRow problems={problems} className="mx-4" />
-      <SegmentedTabs className="mx-4" options={options} value={tab} onChange={setSelectedTab} />
+      <SegmentedTabs className="mx-4" options={options} value={tab} onChange={onSelectTab} />
       <View className="shrink" style={{ height }}>
         {tab === 'program' && <View className="flex-1 border-t border-line bg-canvas">{programView}</View>}
         {tab === 'serial' && (

@@ -5,11 +5,12 @@ import {
   ProblemPanel,
   SerialOutputPanel,
   SimulationPane,
+  type PaneTab,
   type RunnableCircuit,
   type RunStatus,
 } from '@blinkbench/mobile/components/features/simulation';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RunningProgram } from './ProgramPane';
@@ -45,6 +46,7 @@ export function CircuitPane({
 }: CircuitPaneProps): ReactElement {
   const { t } = useTranslation('workbench');
   const { circuit, controller, history, problems, status } = workbench;
+  const [paneTab, setPaneTab] = useState<PaneTab>();
   const isActive = status !== 'stopped';
   // Keeps its identity across program edits, so that they do not route the wires again.
   const schematic = useMemo(
@@ -80,7 +82,14 @@ export function CircuitPane({
     return (
       <>
         {isActive ? (
-          <SimulationPane controller={controller} schematic={schematic} problems={problems} programView={programView} />
+          <SimulationPane
+            controller={controller}
+            schematic={schematic}
+            problems={problems}
+            programView={programView}
+            selectedTab={paneTab}
+            onSelectTab={setPaneTab}
+          />
         ) : (
           <SerialOutputPanel controller={controller} />
         )}

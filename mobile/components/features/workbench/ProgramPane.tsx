@@ -2,17 +2,16 @@ import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
 import { BlockEditor, BlockProgramView, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
 import { Banner, SegmentedTabs } from '@blinkbench/mobile/components/ui';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { WorkbenchState } from './useWorkbench';
 
-export function ProgramTabs({ workbench, className }: { workbench: WorkbenchState; className?: string }): ReactElement {
+export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): ReactElement {
   const { t } = useTranslation('workbench');
   return (
     <SegmentedTabs
-      className={className}
       options={[
         { value: 'blocks', label: t('program.blocks'), icon: 'layers' },
         { value: 'generatedC', label: t('program.generatedC'), icon: 'code' },
@@ -38,7 +37,7 @@ export function RunningProgram({
   const { circuit, controller } = workbench;
   const { blocks } = circuit.program;
   const hasStepped = useStore(controller.store, (state) => state.steppedStatement !== null);
-  if (!blocks?.roots.length) return <Banner className="m-4" message={t('program.emptyWhileRunning')} />;
+  if (!blocks?.roots.length) return <Banner className="m-4 bg-card" message={t('program.emptyWhileRunning')} />;
   return (
     <BlockProgramView
       program={blocks}
@@ -50,13 +49,7 @@ export function RunningProgram({
 }
 
 /** The program's editor, or its read-only view while it runs. */
-export function ProgramPane({
-  workbench,
-  onSelectBlock,
-}: {
-  workbench: WorkbenchState;
-  onSelectBlock: () => void;
-}): ReactElement {
+export function ProgramPane({ workbench, panel }: { workbench: WorkbenchState; panel: ReactNode }): ReactElement {
   const { t } = useTranslation('workbench');
   const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
   const { circuit } = workbench;
@@ -68,7 +61,7 @@ export function ProgramPane({
     return (
       <>
         <RunningProgram workbench={workbench} size="regular" />
-        {blocks.roots.length > 0 && <Banner className="m-4" message={t('program.lockedWhileRunning')} />}
+        {blocks.roots.length > 0 && <Banner className="m-4 bg-card" message={t('program.lockedWhileRunning')} />}
       </>
     );
   }
@@ -80,11 +73,12 @@ export function ProgramPane({
       selectedBlockId={selectedBlockId}
       onSelectBlock={(blockId) => {
         setSelectedBlockId(blockId);
-        if (blockId) onSelectBlock();
+        if (blockId) workbench.clearSelection();
       }}
       isPaletteOpen={workbench.openPalette === 'code'}
       onPaletteOpenChange={(isOpen) => workbench.setPaletteOpen('code', isOpen)}
       errorBlockId={workbench.problems.markedProblem?.blockId}
+      panel={panel}
     />
   );
 }

@@ -46,7 +46,7 @@ export function Workbench({
   const hasSidebar = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH;
 
   useWorkbenchShortcuts(workbench, onSave);
-  useImperativeHandle(ref, () => ({ replay: workbench.replay }));
+  useImperativeHandle(ref, () => ({ replay: workbench.replay, clearSelection: workbench.clearSelection }));
   // A toast's action cannot outlive the editor that it acts on.
   useEffect(() => hideToast, []);
 
@@ -88,10 +88,16 @@ export function Workbench({
           )}
         </View>
         {workbench.isCodeVisible && (
-          <View className={isWide ? 'w-[410px] border-l border-line bg-page' : 'absolute inset-0 bg-canvas'}>
-            {isWide && <ProgramTabs workbench={workbench} className="mx-4 mb-1 mt-4" />}
-            <ProgramPane workbench={workbench} onSelectBlock={() => editorRef.current?.clearSelection()} />
-            {isCodeInFront && !workbench.openPalette && task?.renderGoalPanel?.(workbench.status, true)}
+          <View className={isWide ? 'w-[410px] border-l border-line bg-canvas' : 'absolute inset-0 bg-canvas'}>
+            {isWide && (
+              <View className="border-b border-line bg-page px-4 py-3">
+                <ProgramTabs workbench={workbench} />
+              </View>
+            )}
+            <ProgramPane
+              workbench={workbench}
+              panel={isCodeInFront && task?.renderGoalPanel?.(workbench.status, true)}
+            />
           </View>
         )}
         {hasSidebar && (workbench.status !== 'stopped' || workbench.hasSerialOutput) && (

@@ -16,11 +16,13 @@ import { useStore } from 'zustand';
 
 /** The editor that is in front on a phone. The wide layout shows both. */
 export type WorkbenchView = 'circuit' | 'code';
-export type ProgramTab = 'blocks' | 'generatedC';
+type ProgramTab = 'blocks' | 'generatedC';
 
 export interface WorkbenchHandle {
   /** Runs the current circuit with scripted inputs. */
   replay: (script: ReplayScript) => void;
+  /** Closes the panel of the selected part or wire, which uncovers the goal panel. */
+  clearSelection: () => void;
 }
 
 export interface WorkbenchOptions {
@@ -89,9 +91,13 @@ export function useWorkbench(
     [controller],
   );
 
+  function clearSelection(): void {
+    editorRef.current?.clearSelection();
+  }
+
   function setCodeVisible(isVisible: boolean): void {
     setOpenPalette(null);
-    editorRef.current?.clearSelection();
+    clearSelection();
     if (isWide) setIsCodeColumnOpen(isVisible);
     else onViewChange(isVisible ? 'code' : 'circuit');
   }
@@ -124,6 +130,7 @@ export function useWorkbench(
     setProgramTab,
     openPalette,
     setPaletteOpen,
+    clearSelection,
     run: () => advanceRun('run'),
     step: () => advanceRun('step'),
     replay: (script) => {
