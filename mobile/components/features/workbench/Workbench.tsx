@@ -4,17 +4,16 @@ import { Screen, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ActionBar } from './ActionBar';
 import { CircuitPane, type TaskOptions } from './CircuitPane';
 import { ProgramPane, ProgramTabs } from './ProgramPane';
 import { useWorkbench, type WorkbenchHandle, type WorkbenchOptions } from './useWorkbench';
+import { useWorkbenchLayout } from './useWorkbenchLayout';
 import { useWorkbenchShortcuts } from './useWorkbenchShortcuts';
 import { WorkbenchTitle, type TitleProps } from './WorkbenchTitle';
 import { WorkbenchTools } from './WorkbenchTools';
-
-const SIDEBAR_MIN_WINDOW_WIDTH = 1160;
 
 interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   onBack: () => void;
@@ -43,7 +42,7 @@ export function Workbench({
   const editorRef = useRef<CircuitEditorHandle>(null);
   const workbench = useWorkbench(options, editorRef);
   const { isWide, isCodeInFront } = workbench;
-  const hasSidebar = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH;
+  const { actionBarPlacement, hasSidebar } = useWorkbenchLayout();
 
   useWorkbenchShortcuts(workbench, onSave);
   useImperativeHandle(ref, () => ({ replay: workbench.replay, clearSelection: workbench.clearSelection }));
@@ -51,31 +50,31 @@ export function Workbench({
   useEffect(() => hideToast, []);
 
   const tools = <WorkbenchTools workbench={workbench} onFitView={() => editorRef.current?.fitView()} />;
-  const actionBar = <ActionBar workbench={workbench} onSave={onSave} />;
-  const titleBar = header ?? (
-    <ScreenHeader onBack={onBack} trailing={!isWide && tools}>
-      <WorkbenchTitle workbench={workbench} title={title} subtitle={subtitle} onRename={onRename} />
-    </ScreenHeader>
-  );
+  const actionBar = <ActionBar workbench={workbench} placement={actionBarPlacement} onSave={onSave} />;
 
   return (
     <Screen>
-      {(header || !isCodeInFront) && (
-        <View className="flex-row">
-          <View className="flex-1">{titleBar}</View>
-          {isWide && (
-            <View className="flex-row items-center border-b border-line pr-3">
-              {tools}
-              {actionBar}
-            </View>
+      <View className="flex-row">
+        <View className="flex-1">
+          {header}
+          {isCodeInFront && (
+            <ScreenHeader onBack={() => workbench.setCodeVisible(false)} trailing={tools} className="gap-1.5">
+              <ProgramTabs workbench={workbench} />
+            </ScreenHeader>
+          )}
+          {!header && !isCodeInFront && (
+            <ScreenHeader onBack={onBack} trailing={!isWide && tools}>
+              <WorkbenchTitle workbench={workbench} title={title} subtitle={subtitle} onRename={onRename} />
+            </ScreenHeader>
           )}
         </View>
-      )}
-      {isCodeInFront && (
-        <ScreenHeader onBack={() => workbench.setCodeVisible(false)} trailing={tools} className="gap-1.5">
-          <ProgramTabs workbench={workbench} />
-        </ScreenHeader>
-      )}
+        {actionBarPlacement !== 'bottom' && (
+          <View className="flex-row items-center border-b border-line pr-3">
+            {isWide && tools}
+            {actionBar}
+          </View>
+        )}
+      </View>
       {banner}
       <View className="flex-1 flex-row overflow-hidden">
         {/* The circuit keeps its layout behind the program, and with it its zoom and position. */}
@@ -108,7 +107,7 @@ export function Workbench({
           />
         )}
       </View>
-      {!isWide && actionBar}
+      {actionBarPlacement === 'bottom' && actionBar}
     </Screen>
   );
 }

@@ -1,0 +1,23 @@
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useWindowDimensions } from 'react-native';
+
+const THREE_COLUMN_MIN_WIDTH = 1160;
+const LANDSCAPE_MIN_WIDTH = 640;
+
+export type ActionBarPlacement = 'bottom' | 'compactHeader' | 'header';
+
+interface WorkbenchLayout {
+  actionBarPlacement: ActionBarPlacement;
+  /** Whether the sensors and the serial monitor go beside the circuit instead of below it. */
+  hasSidebar: boolean;
+}
+
+export function useWorkbenchLayout(): WorkbenchLayout {
+  const { width, height } = useWindowDimensions();
+  const isWide = useIsWideLayout();
+  if (width >= THREE_COLUMN_MIN_WIDTH) return { actionBarPlacement: 'header', hasSidebar: true };
+  if (isWide) return { actionBarPlacement: 'compactHeader', hasSidebar: false };
+  // A phone on its side has no height to spare.
+  if (width >= LANDSCAPE_MIN_WIDTH && width > height) return { actionBarPlacement: 'compactHeader', hasSidebar: true };
+  return { actionBarPlacement: 'bottom', hasSidebar: false };
+}
