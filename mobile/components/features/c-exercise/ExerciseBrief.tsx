@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OutputBox } from './OutputBox';
+import { OutputBoxes } from './OutputBoxes';
 
 interface CasePanelProps {
   exerciseCase: Pick<ExerciseStep, 'input' | 'expectedOutput'>;
@@ -15,8 +15,7 @@ interface CasePanelProps {
 export function CasePanel({ exerciseCase: { input, expectedOutput }, outputKind }: CasePanelProps): ReactElement {
   return (
     <View className="gap-2 rounded-panel bg-inset px-3 py-2.5">
-      {input !== undefined && <OutputBox kind="input" content={input.trimEnd()} />}
-      <OutputBox kind={outputKind} content={expectedOutput.trimEnd()} />
+      <OutputBoxes input={input} {...{ [outputKind]: expectedOutput }} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
-import { describeCheck, type CaseResult, type ExerciseResult } from '@blinkbench/engine/grading';
+import { describeCheck, type ExerciseResult } from '@blinkbench/engine/grading';
 import { Badge, Card, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { diffOutputs, truncateOutput } from './output-diff';
-import { OutputBox } from './OutputBox';
+import { OutputBoxes } from './OutputBoxes';
 import { listDiagnostics } from './useExerciseCheck';
 
 const MAX_DIAGNOSTIC_COUNT = 3;
@@ -20,11 +20,9 @@ interface ResultProps {
 interface VerdictProps extends ResultProps, PropsWithChildren {
   title: string;
   message?: string;
-  /** The case whose input is shown above the children. */
-  caseResult?: CaseResult;
 }
 
-function Verdict({ result, title, message, caseResult, onSelectDiagnostic, children }: VerdictProps): ReactElement {
+function Verdict({ result, title, message, onSelectDiagnostic, children }: VerdictProps): ReactElement {
   const { t } = useTranslation('cExercise');
   const { formatMessage } = useFormatters();
   const { isPassed, caseResults } = result;
@@ -67,7 +65,6 @@ function Verdict({ result, title, message, caseResult, onSelectDiagnostic, child
             <Text className="flex-1 text-sm">{formatMessage(diagnostic)}</Text>
           </SpringPressable>
         ))}
-      {caseResult?.input !== undefined && <OutputBox kind="input" content={caseResult.input.trimEnd()} />}
       {children}
       {message !== undefined && <Text className="text-sm text-muted">{message}</Text>}
       {caseResults.length > 1 && (
@@ -87,11 +84,11 @@ export const ResultCard = memo(function ResultCard(props: ResultProps): ReactEle
     caseResults.at(0);
   if (!caseResult) return <Verdict {...props} title={t('diagnostics:titles.compile-error')} />;
 
-  const { expectedOutput, actualOutput, diagnostic } = caseResult;
+  const { input, expectedOutput, actualOutput, diagnostic } = caseResult;
   if (diagnostic) {
     return (
-      <Verdict {...props} caseResult={caseResult} title={t('diagnostics:titles.runtime-error')}>
-        <OutputBox kind="actual" content={truncateOutput(actualOutput, expectedOutput)} />
+      <Verdict {...props} title={t('diagnostics:titles.runtime-error')}>
+        <OutputBoxes input={input} actual={truncateOutput(actualOutput, expectedOutput)} />
       </Verdict>
     );
   }
@@ -102,12 +99,10 @@ export const ResultCard = memo(function ResultCard(props: ResultProps): ReactEle
     return (
       <Verdict
         {...props}
-        caseResult={caseResult}
         title={t(`${messageKey}.title`, { count: characterCount })}
         message={t(`${messageKey}.message`)}
       >
-        <OutputBox kind="expected" content={expectedSegments} />
-        <OutputBox kind="actual" content={actualSegments} />
+        <OutputBoxes input={input} expected={expectedSegments} actual={actualSegments} />
       </Verdict>
     );
   }
@@ -119,8 +114,8 @@ export const ResultCard = memo(function ResultCard(props: ResultProps): ReactEle
     );
   }
   return (
-    <Verdict {...props} caseResult={caseResult} title={t('result.passedTitle')}>
-      <OutputBox kind="actual" content={actualOutput} />
+    <Verdict {...props} title={t('result.passedTitle')}>
+      <OutputBoxes input={input} actual={actualOutput} />
     </Verdict>
   );
 });

@@ -21,8 +21,7 @@ it('groups equal parts, names resistor bands and lists each wire', () => {
     '× 2',
     'Bands: red, red, brown, gold',
     'Bands: brown, black, orange, gold',
-    'From Uno board, pin 13',
-    /^to 220 Ω resistor \(2\)/,
+    /^Uno board: pin 13 220 Ω resistor \(2\)/,
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }

@@ -10,7 +10,7 @@ import {
 } from '@blinkbench/engine/circuit';
 import type { WireColor } from '@blinkbench/engine/layout';
 import { usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
+import { capitalizeText, usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
 import { useTranslation } from 'react-i18next';
 
 interface PartGroup {
@@ -51,7 +51,7 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
 
   function formatWireEnd(pinId: PinId): string {
     const component = findComponent(schematic, parsePinId(pinId).componentId);
-    return [component && formatPart(component), formatPin(pinId)].join(', ');
+    return [component && formatPart(component), formatPin(pinId)].join(': ');
   }
 
   const groupsByName = new Map<string, PartGroup>();
@@ -66,11 +66,11 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
     title: formatPart(component),
     details: legContacts
       .filter(({ legPinId }) => parsePinId(legPinId).componentId === component.id)
-      .map(({ legPinId, holePinId }) => t('leg', { leg: formatPin(legPinId), hole: formatPin(holePinId) })),
+      .map(({ legPinId, holePinId }) => `${capitalizeText(formatPin(legPinId))}: ${formatPin(holePinId)}`),
   }));
   const wires = schematic.wires.map(({ id, fromPin, toPin }) => ({
-    title: t('wireFrom', { end: formatWireEnd(fromPin) }),
-    details: [t('wireTo', { end: formatWireEnd(toPin) })],
+    title: t('wire'),
+    details: [fromPin, toPin].map(formatWireEnd),
     wireColor: wireColors.get(id),
   }));
 

@@ -15,7 +15,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 const MIN_CANVAS_HEIGHT = 160;
-const MAX_CANVAS_HEIGHT_FRACTION = 0.46;
+const MAX_CANVAS_HEIGHT_FRACTION = 0.5;
 
 interface CircuitFigureProps {
   circuit: CircuitContent;

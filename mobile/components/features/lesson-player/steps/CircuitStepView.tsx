@@ -44,7 +44,8 @@ export function CircuitStepView({ step, work, updateWork, navigation }: StepView
     const phase = `${status}:${isGoalMet}:${isCompact}`;
     const hasExplanation = checkedCircuit === circuit && !isGrading;
     const hasUnreadText = work.circuit === undefined || hasExplanation;
-    const isExpandedByDefault = status === 'stopped' && !isGoalMet && (!isCompact || hasUnreadText);
+    const isExpandedByDefault =
+      status === 'stopped' && !isGoalMet && (!isCompact || (view === 'code' && hasUnreadText));
     return (
       <GoalPanel
         step={step}

@@ -44,7 +44,12 @@ export function GoalPanel({
   const nextTest = step.goal.find((_test, index) => !result?.testResults.at(index)?.isPassed);
 
   return (
-    <Panel role="region" aria-label={t('title')} className="shrink-0" contentClassName="gap-0 p-0">
+    <Panel
+      role="region"
+      aria-label={t('title')}
+      className={isExpanded ? undefined : 'shrink-0'}
+      contentClassName="gap-0 p-0"
+    >
       <View className="flex-row items-center gap-2 px-4 pb-2">
         {isPassed && (
           <View className="h-11 w-11 items-center justify-center rounded-full bg-primary">

@@ -6,6 +6,11 @@ import { View } from 'react-native';
 
 import type { DiffSegment } from './output-diff';
 
+const BOX_KINDS = ['input', 'output', 'expected', 'actual'] as const;
+
+type BoxKind = (typeof BOX_KINDS)[number];
+type BoxContent = string | DiffSegment[];
+
 const MARK_CLASSES = {
   expected: 'bg-accent-wash font-mono-bold text-accent-ink underline',
   actual: 'bg-tile-rose font-mono-bold text-danger-ink underline',
@@ -18,20 +23,22 @@ function revealWhitespace(text: string): string {
   return text.replace(/[ \t]/g, '·').replaceAll('\n', '¶\n');
 }
 
-interface OutputBoxProps {
-  kind: 'input' | 'output' | 'expected' | 'actual';
-  content: string | DiffSegment[];
+function listSegments(content: BoxContent): DiffSegment[] {
+  return typeof content === 'string' ? [{ text: content, isDifferent: false }] : content;
 }
 
-/** A program's labelled input or output, with any differing characters marked. */
-export function OutputBox({ kind, content }: OutputBoxProps): ReactElement {
+interface OutputBoxProps {
+  kind: BoxKind;
+  content: BoxContent;
+  isStacked: boolean;
+}
+
+function OutputBox({ kind, content, isStacked }: OutputBoxProps): ReactElement {
   const { t } = useTranslation('cExercise');
   const label = t(`boxes.${kind}`);
-  const segments = typeof content === 'string' ? [{ text: content, isDifferent: false }] : content;
-  const hasLongLine = LONG_LINE_PATTERN.test(segments.map(({ text }) => text).join(''));
   return (
-    <View className={hasLongLine ? 'gap-1' : 'flex-row gap-2'}>
-      <Text variant="caption" className={hasLongLine ? 'font-semibold' : 'w-[82px] pt-2.5 font-semibold'}>
+    <View className={isStacked ? 'gap-1' : 'flex-row gap-2'}>
+      <Text variant="caption" className={isStacked ? 'font-semibold' : 'w-[82px] pt-2.5 font-semibold'}>
         {label}
       </Text>
       <View role="group" aria-label={label} className="shrink grow rounded-xl border border-line bg-card px-3 py-2">
@@ -39,7 +46,7 @@ export function OutputBox({ kind, content }: OutputBoxProps): ReactElement {
           <Text className="text-muted">{t('boxes.empty')}</Text>
         ) : (
           <Text variant="mono" className="text-body" style={NO_LIGATURES_STYLE}>
-            {segments.map(({ text, isDifferent }, index) =>
+            {listSegments(content).map(({ text, isDifferent }, index) =>
               isDifferent ? (
                 <Text key={index} variant="span" className={MARK_CLASSES[kind === 'actual' ? kind : 'expected']}>
                   {revealWhitespace(text)}
@@ -53,4 +60,15 @@ export function OutputBox({ kind, content }: OutputBoxProps): ReactElement {
       </View>
     </View>
   );
+}
+
+/** A program's labelled input and outputs, with any differing characters marked. */
+export function OutputBoxes(contentByKind: Partial<Record<BoxKind, BoxContent>>): ReactElement[] {
+  const boxes = BOX_KINDS.flatMap((kind) => {
+    const content = contentByKind[kind];
+    return content === undefined ? [] : { kind, content: typeof content === 'string' ? content.trimEnd() : content };
+  });
+  const texts = boxes.map(({ content }) => listSegments(content).reduce((text, segment) => text + segment.text, ''));
+  const isStacked = texts.some((text) => LONG_LINE_PATTERN.test(text));
+  return boxes.map((box) => <OutputBox key={box.kind} {...box} isStacked={isStacked} />);
 }
