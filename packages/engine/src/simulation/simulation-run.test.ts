@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { EMPTY_BLOCK_PROGRAM } from '../blocks';
-import { buildSchematic } from '../circuit/testing';
+import { blockProgramArbitrary } from '../blocks/testing/arbitraries';
+import { CORRECT_CIRCUITS } from '../circuit/testing/correct-circuits';
+import { buildSchematic, schematicArbitrary } from '../circuit/testing';
 import { createProgram, createTraceRecorder, prepareSimulation } from '.';
 import { MAX_SERIAL_LINE_COUNT } from './core/serial-log';
 import { buildLedCircuit, runProgram, startProgram, writeBlocks, writeSketch } from './testing/run-sketch';
@@ -101,6 +103,21 @@ describe('a live run', () => {
         expect(trace).toEqual(expected);
       }),
       { seed: 1, numRuns: 15 },
+    );
+  });
+
+  it('runs any blocks on any circuit to the same frame, paced or unpaced', () => {
+    const schematics = fc.oneof(schematicArbitrary, fc.constantFrom(...Object.values(CORRECT_CIRCUITS)));
+    fc.assert(
+      fc.property(schematics, blockProgramArbitrary, (schematic, blocks) => {
+        const prepared = prepareSimulation({ ...schematic, program: createProgram(blocks) });
+        fc.pre(prepared.status === 'ready');
+        const [unpaced, paced] = [prepared.start(), prepared.start({ isReversible: true })];
+        unpaced.advanceTo(160);
+        for (let timeMs = 16; timeMs <= 160; timeMs += 16) paced.advanceTo(timeMs);
+        expect({ ...paced.getFrame(), debug: null }).toEqual({ ...unpaced.getFrame(), debug: null });
+      }),
+      { seed: 2, numRuns: 60 },
     );
   });
 

@@ -23,7 +23,9 @@ function measurePulse(call: NativeCall, board: Board, waitingUnitUs: number): nu
   const pin = call.getNumber(0);
   if (!validatePin(board, pin)) return 0;
   if (!call.isResumed) state.push(PulsePhase.AwaitIdle, timeUs, call.getNumber(2));
-  const isActive = readPin(call, board, pin) === (call.getNumber(1) === 0 ? 0 : 1);
+  // Noise has no edges that would resume the call, so a floating pin counts as low.
+  const level = readPin(call, board, pin) && !Number.isNaN(board.context.electrical.solver.readPinVoltage(pin)) ? 1 : 0;
+  const isActive = level === (call.getNumber(1) === 0 ? 0 : 1);
   if (isActive === (state[PHASE] === PulsePhase.AwaitStart)) {
     const elapsedUs = timeUs - state[PHASE_START_US];
     if (state[PHASE] === PulsePhase.AwaitEnd) return Math.round(elapsedUs);

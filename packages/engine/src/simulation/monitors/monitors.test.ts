@@ -89,6 +89,11 @@ describe('faults of the program on its circuit', () => {
     expect(runProgram(program).lines).toEqual(lines);
   });
 
+  it('measures no pulse on a floating pin, in a paced run too', () => {
+    const program = writeSketch('Serial.begin(9600); Serial.print(pulseIn(2, HIGH));');
+    expect(runProgram(program, { isReversible: true })).toMatchObject({ lines: ['0'], codes: ['floating-input'] });
+  });
+
   it('keeps an LED on pin 1 lit while Serial is on', () => {
     const program = writeSketch('pinMode(1, OUTPUT); Serial.begin(9600); digitalWrite(1, LOW);');
     const { parts } = runProgram(program, { schematic: buildLedCircuit(1) }).frame;
