@@ -1,12 +1,6 @@
-import { PageHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
+import { PlayScreen } from '@blinkbench/mobile/components/features/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function PlayRoute(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ScrollScreen>
-      <PageHeader title={t('tabs.play')} />
-    </ScrollScreen>
-  );
+  return <PlayScreen />;
 }
