@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 
+import type { BluetoothLink } from './bluetooth';
 import type { DeviceEvents } from './device-events';
 import type { SoundPlayer } from './sound-player';
 import type { TokenStorage } from './token-storage';
@@ -7,6 +8,7 @@ import type { TokenStorage } from './token-storage';
 /** The device capabilities that an entry point hands to `createApp`. */
 export interface Adapters {
   apiUrl: string;
+  bluetoothLink: BluetoothLink;
   deviceEvents: DeviceEvents;
   soundPlayer: SoundPlayer;
   tokenStorage: TokenStorage;

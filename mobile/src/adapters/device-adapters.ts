@@ -1,4 +1,6 @@
 import type { Adapters } from './adapters';
+import { createSerialLink } from './bluetooth';
+import { createDeviceTransport } from './bluetooth/device-transport';
 import { createDeviceEvents } from './device-events';
 import { createSoundPlayer } from './sound-player';
 import { createTokenStorage } from './token-storage';
@@ -8,6 +10,7 @@ const DEFAULT_API_URL = 'http://localhost:3000';
 export function createDeviceAdapters(): Adapters {
   return {
     apiUrl: process.env.EXPO_PUBLIC_API_URL || DEFAULT_API_URL,
+    bluetoothLink: createSerialLink(createDeviceTransport()),
     deviceEvents: createDeviceEvents(),
     soundPlayer: createSoundPlayer(),
     tokenStorage: createTokenStorage(),

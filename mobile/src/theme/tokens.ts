@@ -39,6 +39,10 @@ const FIXED_COLORS = {
   blockVariablesEdge: '#9D174D',
   blockSerialEdge: '#155E75',
   blockServoEdge: '#365314',
+  padAmber: '#FBBF24',
+  padRose: '#FB7185',
+  padViolet: '#A78BFA',
+  padSky: '#60A5FA',
 };
 
 const LIGHT_COLORS = {

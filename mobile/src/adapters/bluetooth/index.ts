@@ -1,0 +1,10 @@
+export {
+  BluetoothAccessError,
+  NoSerialServiceError,
+  type AccessProblem,
+  type BluetoothLink,
+  type DiscoveredDevice,
+} from './bluetooth-link';
+export { runOnAbort, type GattCharacteristic, type GattTransport } from './gatt-transport';
+export { findUnsendableCharacter, MAX_LINE_LENGTH } from './line-framing';
+export { createSerialLink } from './serial-link';
