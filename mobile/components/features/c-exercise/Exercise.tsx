@@ -1,7 +1,7 @@
 import { Button, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -14,6 +14,26 @@ const TABS = [
   { value: 'code', icon: 'code' },
 ] as const;
 
+type Tab = (typeof TABS)[number]['value'];
+
+const ExerciseTabs = memo(function ExerciseTabs({
+  tab,
+  onChange,
+}: {
+  tab: Tab;
+  onChange: (tab: Tab) => void;
+}): ReactElement {
+  const { t } = useTranslation('cExercise');
+  return (
+    <SegmentedTabs
+      variant="primary"
+      options={TABS.map((option) => ({ ...option, label: t(`tabs.${option.value}`) }))}
+      value={tab}
+      onChange={onChange}
+    />
+  );
+});
+
 interface ExerciseProps extends ExerciseWorkspaceProps {
   figure?: ReactNode;
 }
@@ -24,20 +44,13 @@ export function Exercise({ figure, ...workspaceProps }: ExerciseProps): ReactEle
   const { step, source } = workspaceProps;
   const isWide = useIsWideLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>(source === step.starter ? 'task' : 'code');
+  const [tab, setTab] = useState<Tab>(source === step.starter ? 'task' : 'code');
 
   return (
     <View
       className={isWide ? 'w-full max-w-[1200px] flex-1 flex-row gap-6 self-center p-5' : 'flex-1 gap-2.5 px-4 py-2.5'}
     >
-      {!isWide && !isKeyboardVisible && (
-        <SegmentedTabs
-          variant="primary"
-          options={TABS.map((option) => ({ ...option, label: t(`tabs.${option.value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      )}
+      {!isWide && !isKeyboardVisible && <ExerciseTabs tab={tab} onChange={setTab} />}
       {(isWide || tab !== 'code') && (
         <View className={isWide ? 'w-2/5' : 'flex-1'}>
           <ScrollView key={tab} tabIndex={0} contentContainerClassName="gap-5 px-1 pb-4 pt-1">

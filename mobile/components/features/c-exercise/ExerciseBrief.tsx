@@ -1,7 +1,7 @@
 import type { ExerciseStep } from '@blinkbench/contracts/content';
 import { CodeBlock, Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Text } from '@blinkbench/mobile/components/ui';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,13 +12,16 @@ interface CasePanelProps {
   outputKind: 'output' | 'expected';
 }
 
-export function CasePanel({ exerciseCase: { input, expectedOutput }, outputKind }: CasePanelProps): ReactElement {
+export const CasePanel = memo(function CasePanel({
+  exerciseCase: { input, expectedOutput },
+  outputKind,
+}: CasePanelProps): ReactElement {
   return (
     <View className="gap-2 rounded-panel bg-inset px-3 py-2.5">
       <OutputBoxes input={input} {...{ [outputKind]: expectedOutput }} />
     </View>
   );
-}
+});
 
 /** The children go between the task's text and its expected output. */
 export function ExerciseTask({ step, children }: PropsWithChildren<{ step: ExerciseStep }>): ReactElement {
@@ -37,7 +40,7 @@ export function ExerciseTask({ step, children }: PropsWithChildren<{ step: Exerc
   );
 }
 
-export function ExerciseExample({ example }: Pick<ExerciseStep, 'example'>): ReactElement {
+export const ExerciseExample = memo(function ExerciseExample({ example }: Pick<ExerciseStep, 'example'>): ReactElement {
   const { t } = useTranslation('cExercise');
   return (
     <View className="gap-3">
@@ -51,4 +54,4 @@ export function ExerciseExample({ example }: Pick<ExerciseStep, 'example'>): Rea
       <CasePanel exerciseCase={example} outputKind="output" />
     </View>
   );
-}
+});

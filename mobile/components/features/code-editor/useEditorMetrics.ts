@@ -1,7 +1,7 @@
 import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
 import { useMemo } from 'react';
-import { PixelRatio, useWindowDimensions, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, useWindowDimensions, type TextStyle } from 'react-native';
 
 export const VERTICAL_PADDING = 12;
 
@@ -10,6 +10,8 @@ const MAX_FONT_SCALE = 1.6;
 const LINE_HEIGHT_EM = 1.6;
 /** The advance of each JetBrains Mono glyph. */
 const CHARACTER_WIDTH_EM = 0.6;
+/** Keeps a float error in Android's conversion to pixels from being rounded up to one more. */
+const LINE_HEIGHT_TOLERANCE = Platform.OS === 'android' ? 0.01 : 0;
 
 export interface EditorMetrics {
   lineHeight: number;
@@ -31,7 +33,7 @@ export function useEditorMetrics(): EditorMetrics {
         ...NO_LIGATURES_STYLE,
         fontFamily: FONT_FAMILIES.mono,
         fontSize,
-        lineHeight,
+        lineHeight: lineHeight - LINE_HEIGHT_TOLERANCE,
         includeFontPadding: false,
       },
     };

@@ -32,6 +32,8 @@ export interface WorkbenchOptions {
   onChange: (circuit: RunnableCircuit) => void;
   view: WorkbenchView;
   onViewChange: (view: WorkbenchView) => void;
+  /** Whether the wide layout starts with the program beside the circuit. True by default. */
+  isCodeColumnInitiallyOpen?: boolean;
   /** Follows a press of Run or Step that no problem blocked. */
   onRun?: () => void;
 }
@@ -60,12 +62,12 @@ export interface WorkbenchState extends WorkbenchHandle {
 
 /** The state that the workbench's bars and editors share. */
 export function useWorkbench(
-  { initialCircuit, onChange, view, onViewChange, onRun }: WorkbenchOptions,
+  { initialCircuit, onChange, view, onViewChange, isCodeColumnInitiallyOpen = true, onRun }: WorkbenchOptions,
   editorRef: RefObject<CircuitEditorHandle | null>,
 ): WorkbenchState {
   const isWide = useIsWideLayout();
   const controller = useSimulationController();
-  const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(true);
+  const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);
   const [programTab, setProgramTab] = useState<ProgramTab>('blocks');
   const [openPalette, setOpenPalette] = useState<WorkbenchView | null>(null);
 

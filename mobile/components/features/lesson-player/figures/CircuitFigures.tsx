@@ -97,7 +97,7 @@ export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement
         )}
         {hasMonitor && (
           <View className={`mb-2 ${readsSerial ? 'h-44' : 'h-[120px]'}`}>
-            <SerialMonitor controller={controller}>
+            <SerialMonitor controller={controller} isScrollable={false}>
               {readsSerial && (
                 <ConsoleInput label={t('run:serial.input')} onSend={(text) => controller.sendSerialLine(text)} />
               )}

@@ -1,9 +1,10 @@
 import type { CircuitStep } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
+import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useGoalResult } from '@blinkbench/mobile/components/features/goals';
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
-import { Workbench, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
-import { useEffect, useState, type ReactElement } from 'react';
+import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { useSaveToBuild } from '../useSaveToBuild';
 import { getCarriedCircuit } from '../useStepWork';
@@ -20,6 +21,7 @@ export function CircuitStepView({ step, work, updateWork, navigation }: StepView
   const { result, isGrading } = useGoalResult(step.goal, circuit);
   const { saveToBuild } = useSaveToBuild(lesson, circuit);
   const [view, setView] = useState<WorkbenchView>(step.type === 'blocks' ? 'code' : 'circuit');
+  const workbenchRef = useRef<WorkbenchHandle>(null);
   const [workbenchKey, setWorkbenchKey] = useState(0);
   const [checkedCircuit, setCheckedCircuit] = useState<CircuitContent>();
   // The learner's choice holds only in the phase in which it was made.
@@ -29,6 +31,18 @@ export function CircuitStepView({ step, work, updateWork, navigation }: StepView
   useEffect(() => {
     if (!isGrading && isGoalMet !== work.isPassed) updateWork({ isPassed: isGoalMet });
   }, [isGrading, isGoalMet, work.isPassed, updateWork]);
+
+  // The panel of a selected part or wire would cover the success message.
+  useEffect(() => {
+    if (isGoalMet) workbenchRef.current?.clearSelection();
+  }, [isGoalMet]);
+
+  const hasExplanation = checkedCircuit === circuit && !isGrading;
+  const diagnostic = hasExplanation ? result?.testResults.find(({ isPassed }) => !isPassed)?.diagnostic : undefined;
+  const hint = useMemo<CanvasHighlight | undefined>(
+    () => diagnostic && { ...diagnostic, tone: 'warning' },
+    [diagnostic],
+  );
 
   function replaceCircuit(replacement: CircuitContent | undefined): void {
     updateWork({ circuit: replacement, isPassed: false });
@@ -42,7 +56,6 @@ export function CircuitStepView({ step, work, updateWork, navigation }: StepView
 
   function renderGoalPanel(status: RunStatus, isCompact: boolean): ReactElement {
     const phase = `${status}:${isGoalMet}:${isCompact}`;
-    const hasExplanation = checkedCircuit === circuit && !isGrading;
     const hasUnreadText = work.circuit === undefined || hasExplanation;
     const isExpandedByDefault =
       status === 'stopped' && !isGoalMet && (!isCompact || (view === 'code' && hasUnreadText));
@@ -72,12 +85,14 @@ export function CircuitStepView({ step, work, updateWork, navigation }: StepView
   return (
     <Workbench
       key={workbenchKey}
+      ref={workbenchRef}
       title={step.title}
       subtitle={lesson.title}
       header={<CompactStepHeader {...navigation} />}
       initialCircuit={circuit}
       view={view}
-      task={{ allowedParts: step.allowedParts, areFixesEnabled: false, renderGoalPanel }}
+      isCodeColumnInitiallyOpen={step.type === 'blocks'}
+      task={{ allowedParts: step.allowedParts, areFixesEnabled: false, hint, renderGoalPanel }}
       onViewChange={setView}
       onChange={(changes) => updateWork({ circuit: { ...starter, ...changes }, isPassed: false })}
       onRun={recordAttempt}

@@ -2,7 +2,7 @@ import type { Lesson } from '@blinkbench/contracts/content';
 import { ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { Button, IconButton, ProgressBar, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,7 +43,12 @@ function getNextLabelKey({ lesson, stepIndex }: StepNavigation): string {
   return stepIndex === lesson.steps.length - 1 ? 'finish' : 'next';
 }
 
-export function StepHeader({ lesson, stepIndex, onOpenOutline, onClose }: StepNavigation): ReactElement {
+export const StepHeader = memo(function StepHeader({
+  lesson,
+  stepIndex,
+  onOpenOutline,
+  onClose,
+}: StepNavigation): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   return (
     <ScreenHeader
@@ -64,9 +69,9 @@ export function StepHeader({ lesson, stepIndex, onOpenOutline, onClose }: StepNa
       <StepProgress lesson={lesson} stepIndex={stepIndex} />
     </ScreenHeader>
   );
-}
+});
 
-export function StepFooter(navigation: StepNavigation): ReactElement | null {
+export const StepFooter = memo(function StepFooter(navigation: StepNavigation): ReactElement | null {
   const { t } = useTranslation('lessonPlayer');
   const insets = useSafeAreaInsets();
   const { stepIndex, isPassed, onPrevious, onNext } = navigation;
@@ -92,10 +97,10 @@ export function StepFooter(navigation: StepNavigation): ReactElement | null {
       </View>
     </View>
   );
-}
+});
 
 /** The header of a step whose bottom bar is the workbench's. Its title opens the outline. */
-export function CompactStepHeader(navigation: StepNavigation): ReactElement {
+export const CompactStepHeader = memo(function CompactStepHeader(navigation: StepNavigation): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   const { lesson, stepIndex, isPassed, onPrevious, onNext, onOpenOutline, onClose } = navigation;
   const { title } = lesson.steps[stepIndex];
@@ -124,4 +129,4 @@ export function CompactStepHeader(navigation: StepNavigation): ReactElement {
       />
     </View>
   );
-}
+});

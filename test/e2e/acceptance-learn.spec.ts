@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { ContentSet, Lesson } from '@blinkbench/contracts/content';
+
+import { PROJECT_DIRECTORY } from '../../scripts/lib/expo-export';
+import { signUpAccount } from '../api/support/http-client';
+import { AccountPage } from './pages/account.page';
+import { BlockEditorPage } from './pages/block-editor.page';
+import { CircuitEditorPage } from './pages/circuit-editor.page';
+import { LessonPage } from './pages/lesson.page';
+import { expect, test } from './support/api-fixtures';
+import { LAPTOP_DEVICE } from './support/devices';
+
+const SERVER_ONLY_TITLE = 'Published later';
+
+function findLesson(title: string) {
+  const path = join(PROJECT_DIRECTORY, 'mobile/src/services/content/bundle/lessons.json');
+  return Object.values<Lesson>(JSON.parse(readFileSync(path, 'utf8')).en).find((lesson) => lesson.title === title)!;
+}
+
+function createServerOnlyContent(): ContentSet {
+  const courseId = randomUUID();
+  const lesson = { id: randomUUID(), order: 1, title: SERVER_ONLY_TITLE };
+  const lessons = [{ ...lesson, stepCount: 1, exerciseCount: 0, teaches: [] }];
+  return {
+    courses: [{ ...lesson, id: courseId, kind: 'project', summary: 'Summary', level: 1, published: true, lessons }],
+    lessons: [
+      {
+        ...lesson,
+        courseId,
+        outcome: 'Outcome',
+        steps: [{ id: 'a', type: 'info', title: 'First step', body: 'Body' }],
+      },
+    ],
+    challenges: [],
+  };
+}
+
+test('check 7: meeting a build goal enables Next, and the last step completes the lesson, with no API request', async ({
+  page,
+  pointer,
+}) => {
+  const apiUrls: string[] = [];
+  page.on('request', (request) => request.url().includes('/api/') && apiUrls.push(request.url()));
+  const player = new LessonPage(page, pointer);
+  const lesson = findLesson('Make it blink');
+  const circuitEditor = new CircuitEditorPage(page, pointer);
+  await page.goto('/');
+  await player.tapButtons('Continue as guest', 'Start');
+  await page.goto(`/lessons/${lesson.id}`);
+
+  await player.completeLesson(lesson, async (step) => {
+    if (step.type === 'build' && step.id === 'wire-pin-13') {
+      await player.tapButtons('Check my work');
+      await expect(player.goals).toContainText("should lead to pin 13, but they aren't connected");
+      await circuitEditor.addWire(['uno', '13'], ['breadboard', 'j13']);
+      await expect(player.nextButton).toBeEnabled();
+      await page.reload();
+      await expect(player.goals).toContainText(step.success);
+    } else if (step.id === 'blink') {
+      await new BlockEditorPage(page, pointer).buildBlink();
+    } else {
+      await player.solveStep(step);
+    }
+  });
+
+  await player.tapButtons('Back to Learn');
+  await expect(page.getByRole('region', { name: 'Courses' })).toContainText(/1 of \d+ lesson/);
+  expect(apiUrls).toEqual([]);
+});
+
+test('check 9: a C exercise fails "hello" with the difference marked, stops an endless loop, and passes "Hello"', async ({
+  page,
+  pointer,
+}) => {
+  const player = new LessonPage(page, pointer);
+  await page.goto('/');
+  await player.tapButtons('Continue as guest');
+  await player.openCard('Say hello');
+  await player.tapButtons('Next', 'Write the code');
+
+  await player.codeEditor.fill('#include <stdio.h>\nint main(void) {');
+  await page.keyboard.type('\nprintf("hello")');
+  await player.tapButtons('Insert ;');
+  await page.keyboard.type('\n}');
+  const source = '#include <stdio.h>\nint main(void) {\n  printf("hello");\n}';
+  await expect(player.codeEditor).toHaveValue(source);
+  await player.tapButtons('Check');
+  await expect(player.result).toContainText('Failed');
+  for (const [name, letter] of [
+    ['Expected', 'H'],
+    ['Your output', 'h'],
+  ]) {
+    const output = player.result.getByRole('group', { name });
+    await expect(output).toHaveText(`${letter}ello`);
+    await expect(output.getByText(letter, { exact: true })).toHaveCSS('text-decoration-line', 'underline');
+  }
+
+  await player.checkSource('int main(void) { while (1) {} }');
+  await expect(player.result).toContainText('a loop that never ends');
+  await expect(player.nextButton).toBeDisabled();
+
+  await player.checkSource(source.replace('hello', 'Hello'));
+  await expect(player.result).toContainText('Passed');
+  await expect(player.nextButton).toBeEnabled();
+});
+
+test('check 8: a lesson opened and completed offline appears on a second device', async ({
+  api,
+  context,
+  page,
+  pointer,
+  openSecondDevice,
+}) => {
+  const { user } = await signUpAccount(api.url);
+  const lesson = findLesson('Say hello');
+  const queryProgress = () =>
+    api.database.queryRows('select lesson_id, status from progress where user_id = $1', [user.id]);
+  const player = new LessonPage(page, pointer);
+  await page.goto('/');
+  await new AccountPage(page).signIn(user.email);
+
+  await context.setOffline(true);
+  await player.openCard(lesson.title);
+  await player.completeLesson(lesson);
+  expect(await queryProgress()).toEqual([]);
+
+  await context.setOffline(false);
+  await expect.poll(queryProgress).toEqual([{ lesson_id: lesson.id, status: 'done' }]);
+
+  const laptop = await openSecondDevice(LAPTOP_DEVICE);
+  await laptop.goto('/');
+  await new AccountPage(laptop).signIn(user.email);
+  await expect(laptop.getByRole('button', { name: 'Say hello, Level 1, 100% complete' })).toBeVisible();
+});
+
+test('a newly published lesson appears, asks for a connection, and is cached once opened', async ({
+  api,
+  context,
+  page,
+  pointer,
+}) => {
+  const { user } = await signUpAccount(api.url);
+  const player = new LessonPage(page, pointer);
+  const content = createServerOnlyContent();
+  const firstStep = page.getByRole('heading', { name: 'First step' });
+  await page.goto('/');
+  await new AccountPage(page).signIn(user.email);
+  await player.tapButtons('See all: Projects');
+
+  await context.setOffline(true);
+  await api.publishContent({ en: content, es: content });
+  await expect(player.getCard(SERVER_ONLY_TITLE)).toBeHidden();
+  await context.setOffline(false);
+  await expect(player.getCard(SERVER_ONLY_TITLE)).toBeVisible();
+
+  await context.setOffline(true);
+  await player.openCard(SERVER_ONLY_TITLE);
+  await expect(page.getByText('Connect to download this lesson')).toBeVisible();
+  await context.setOffline(false);
+  await expect(firstStep).toBeVisible();
+
+  await context.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect(firstStep).toBeVisible();
+});
