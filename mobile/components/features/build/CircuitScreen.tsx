@@ -1,4 +1,4 @@
-import { uuidSchema, type CircuitContent } from '@blinkbench/contracts/records';
+import { appendToTitle, uuidSchema, type CircuitContent } from '@blinkbench/contracts/records';
 import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
 import { Workbench, WorkbenchViewRouter } from '@blinkbench/mobile/components/features/workbench';
@@ -6,8 +6,11 @@ import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState } from '@blinkbench/mobile/components/ui';
 import { useRecord } from '@blinkbench/mobile/src/hooks/useRecords';
 import type { RootRouteProps } from '@blinkbench/mobile/src/navigation/routes';
+import { saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
+import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,6 +52,14 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
     showToast({ tone: 'accent', message: t('toasts.saved'), action: record ? undefined : renameAction });
   }
 
+  async function openSketchCopy(source: string): Promise<void> {
+    const circuitId = randomUUID();
+    const title = appendToTitle(content.title, t('workbench:sketch.copySuffix'));
+    await saveDraft(circuitId, { ...content, title, program: { blocks: null, generatedC: '', source } }, undefined);
+    navigation.push('Circuit', { screen: 'code', circuitId });
+    showToast({ tone: 'accent', message: t('workbench:sketch.copied', { title }) });
+  }
+
   function rename(title: string): void {
     edit({ title });
     if (isSaved) void save();
@@ -66,6 +77,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
             initialCircuit={content}
             onChange={({ components, wires, program }) => edit({ components, wires, program })}
             onSave={saveAndConfirm}
+            onCopyAsSketch={(source) => void openSketchCopy(source).catch(showSaveError)}
             onRename={() => setIsRenaming(true)}
             onBack={() => (isOpenedByUrl ? navigation.popTo('Tabs', { screen: 'Build' }) : navigation.pop())}
           />

@@ -26,10 +26,16 @@ export function ActionBar({ workbench, placement, onSave }: ActionBarProps): Rea
   const { t } = useTranslation('workbench');
   const insets = useSafeAreaInsets();
   const { isCodeInFront, isCodeVisible, status } = workbench;
-  const editor = isCodeInFront ? 'code' : 'circuit';
+  const isTyped = typeof workbench.circuit.program.source === 'string';
+  const editor = isCodeInFront && !isTyped ? 'code' : 'circuit';
   const isPaletteOpen = workbench.openPalette === editor;
   const isInline = placement === 'header';
   const isStopped = status === 'stopped';
+
+  function togglePalette(): void {
+    if (isCodeInFront && isTyped) workbench.setCodeVisible(false);
+    workbench.setPaletteOpen(editor, !isPaletteOpen);
+  }
 
   return (
     <View
@@ -40,9 +46,9 @@ export function ActionBar({ workbench, placement, onSave }: ActionBarProps): Rea
       <ToolbarButton
         isInline={isInline}
         icon="plus-circle"
-        label={t(isCodeInFront ? 'actions.addBlock' : 'actions.parts')}
+        label={t(editor === 'code' ? 'actions.addBlock' : 'actions.parts')}
         isOn={isPaletteOpen}
-        onPress={() => workbench.setPaletteOpen(editor, !isPaletteOpen)}
+        onPress={togglePalette}
       />
       <ToolbarButton
         isInline={isInline}

@@ -2,18 +2,15 @@ import type { PartType } from '@blinkbench/engine/circuit';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { CircuitEditor, type CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
 import {
-  ProblemPanel,
   SerialOutputPanel,
   SimulationPane,
   type PaneTab,
-  type RunnableCircuit,
   type RunStatus,
 } from '@blinkbench/mobile/components/features/simulation';
-import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { RunningProgram } from './ProgramPane';
+import { OpenProblemPanel } from './OpenProblemPanel';
+import { RunningProgram } from './RunningProgram';
 import type { WorkbenchState } from './useWorkbench';
 
 /** What a lesson or challenge adds to the circuit editor, or takes away. */
@@ -40,11 +37,10 @@ export function CircuitPane({
   hasSidebar,
   editorRef,
   allowedParts,
-  areFixesEnabled = true,
+  areFixesEnabled,
   hint,
   renderGoalPanel,
 }: CircuitPaneProps): ReactElement {
-  const { t } = useTranslation('workbench');
   const { circuit, controller, history, problems, status } = workbench;
   const [paneTab, setPaneTab] = useState<PaneTab>();
   const isActive = status !== 'stopped';
@@ -54,27 +50,11 @@ export function CircuitPane({
     [circuit.components, circuit.wires],
   );
 
-  function applyFix(fixedCircuit: RunnableCircuit): void {
-    workbench.editCircuit(fixedCircuit);
-    showToast({
-      tone: 'accent',
-      message: t('fixApplied'),
-      action: { label: t('common:actions.undo'), onPress: history.undo },
-    });
-  }
-
   function renderPanel(): ReactNode {
-    if (problems.openProblem) {
+    if (problems.openProblem && !workbench.isCodeInFront)
       return (
-        <ProblemPanel
-          diagnostic={problems.openProblem}
-          problems={problems}
-          circuit={circuit}
-          onApplyFix={areFixesEnabled ? applyFix : undefined}
-          onShowCode={() => workbench.setCodeVisible(true)}
-        />
+        <OpenProblemPanel workbench={workbench} diagnostic={problems.openProblem} areFixesEnabled={areFixesEnabled} />
       );
-    }
     const hasPane = !hasSidebar && (isActive || workbench.hasSerialOutput);
     const goalPanel = workbench.isCodeInFront ? undefined : renderGoalPanel?.(status, hasPane);
     if (!hasPane) return goalPanel;

@@ -1,70 +1,65 @@
 import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
-import { BlockEditor, BlockProgramView, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
-import { Banner, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { BlockEditor, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
+import { Banner, Button } from '@blinkbench/mobile/components/ui';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
+import { RunningProgram } from './RunningProgram';
+import { SketchEditor } from './SketchEditor';
 import type { WorkbenchState } from './useWorkbench';
 
-export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): ReactElement {
-  const { t } = useTranslation('workbench');
-  return (
-    <SegmentedTabs
-      options={[
-        { value: 'blocks', label: t('program.blocks'), icon: 'layers' },
-        { value: 'generatedC', label: t('program.generatedC'), icon: 'code' },
-      ]}
-      value={workbench.programTab}
-      onChange={(tab) => {
-        workbench.setPaletteOpen('code', false);
-        workbench.setProgramTab(tab);
-      }}
-    />
-  );
-}
-
-/** The read-only program of an active run, with its current statement marked. */
-export function RunningProgram({
-  workbench,
-  size,
-}: {
+interface ProgramPaneProps {
   workbench: WorkbenchState;
-  size: 'compact' | 'regular';
-}): ReactElement {
-  const { t } = useTranslation('workbench');
-  const { circuit, controller } = workbench;
-  const { blocks } = circuit.program;
-  const hasStepped = useStore(controller.store, (state) => state.steppedStatement !== null);
-  if (!blocks?.roots.length) return <Banner className="m-4 bg-card" message={t('program.emptyWhileRunning')} />;
-  return (
-    <BlockProgramView
-      program={blocks}
-      size={size}
-      runningBlock={controller}
-      runningLabel={t(hasStepped ? 'program.justRan' : 'program.now')}
-    />
-  );
+  panel: ReactNode;
+  /** Opens `source` in a copy of the circuit. Without it, the source is added to this circuit, beside its blocks. */
+  onCopyAsSketch?: (source: string) => void;
 }
 
 /** The program's editor, or its read-only view while it runs. */
-export function ProgramPane({ workbench, panel }: { workbench: WorkbenchState; panel: ReactNode }): ReactElement {
+export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPaneProps): ReactElement {
   const { t } = useTranslation('workbench');
   const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
   const { circuit } = workbench;
+  const { source } = circuit.program;
   const blocks = circuit.program.blocks ?? EMPTY_BLOCK_PROGRAM;
+  const isTyped = typeof source === 'string';
+  const hasBlocks = blocks.roots.length > 0;
 
-  if (workbench.programTab === 'generatedC')
-    return <GeneratedCodeView program={blocks} selectedBlockId={selectedBlockId} />;
+  function editAsC(): void {
+    const program = createProgram(blocks);
+    if (onCopyAsSketch && hasBlocks) onCopyAsSketch(program.generatedC);
+    else workbench.editCircuit({ program: { ...program, source: program.generatedC } });
+  }
+
+  if (!isTyped && workbench.programTab === 'code')
+    return <GeneratedCodeView program={blocks} selectedBlockId={selectedBlockId} onEditAsC={editAsC} />;
   if (workbench.status !== 'stopped') {
     return (
       <>
         <RunningProgram workbench={workbench} size="regular" />
-        {blocks.roots.length > 0 && <Banner className="m-4 bg-card" message={t('program.lockedWhileRunning')} />}
+        {!isTyped && hasBlocks && <Banner className="m-4 bg-card" message={t('program.lockedWhileRunning')} />}
       </>
     );
   }
+  if (isTyped) {
+    return (
+      <>
+        <SketchEditor workbench={workbench} source={source} />
+        {panel}
+      </>
+    );
+  }
+  const newSketchButton = !hasBlocks && (
+    <Button
+      variant="link"
+      size="sm"
+      icon="code"
+      className="mb-2 self-center"
+      label={t('sketch.create')}
+      onPress={editAsC}
+    />
+  );
   return (
     <BlockEditor
       program={blocks}
@@ -78,7 +73,7 @@ export function ProgramPane({ workbench, panel }: { workbench: WorkbenchState; p
       isPaletteOpen={workbench.openPalette === 'code'}
       onPaletteOpenChange={(isOpen) => workbench.setPaletteOpen('code', isOpen)}
       errorBlockId={workbench.problems.markedProblem?.blockId}
-      panel={panel}
+      panel={panel || newSketchButton}
     />
   );
 }

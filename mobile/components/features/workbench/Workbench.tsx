@@ -1,6 +1,7 @@
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
 import { SimulationSidebar } from '@blinkbench/mobile/components/features/simulation';
 import { Screen, ScreenHeader } from '@blinkbench/mobile/components/layout';
+import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
@@ -8,7 +9,9 @@ import { View } from 'react-native';
 
 import { ActionBar } from './ActionBar';
 import { CircuitPane, type TaskOptions } from './CircuitPane';
-import { ProgramPane, ProgramTabs } from './ProgramPane';
+import { OpenProblemPanel } from './OpenProblemPanel';
+import { ProgramPane } from './ProgramPane';
+import { ProgramTabs } from './ProgramTabs';
 import { useWorkbench, type WorkbenchHandle, type WorkbenchOptions } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
 import { useWorkbenchShortcuts } from './useWorkbenchShortcuts';
@@ -18,6 +21,8 @@ import { WorkbenchTools } from './WorkbenchTools';
 interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   onBack: () => void;
   onSave: () => void;
+  /** Makes "Edit as C" work on a copy of the circuit, which the host opens with `source` as its program. */
+  onCopyAsSketch?: (source: string) => void;
   /** Replaces the back button and title. On a phone, undo and redo then float over the canvas. */
   header?: ReactNode;
   /** Shown between the top bar and the editors. */
@@ -33,6 +38,7 @@ export function Workbench({
   onRename,
   onBack,
   onSave,
+  onCopyAsSketch,
   header,
   banner,
   task,
@@ -43,6 +49,9 @@ export function Workbench({
   const workbench = useWorkbench(options, editorRef);
   const { isWide, isCodeInFront } = workbench;
   const { actionBarPlacement, hasSidebar } = useWorkbenchLayout();
+  // The code editor's symbol toolbar takes the place of everything between it and the keyboard.
+  const isTypingSketch =
+    useIsKeyboardVisible() && isCodeInFront && typeof workbench.circuit.program.source === 'string';
 
   useWorkbenchShortcuts(workbench, onSave);
   useImperativeHandle(ref, () => ({ replay: workbench.replay, clearSelection: workbench.clearSelection }));
@@ -52,11 +61,18 @@ export function Workbench({
   const tools = <WorkbenchTools workbench={workbench} onFitView={() => editorRef.current?.fitView()} />;
   const actionBar = <ActionBar workbench={workbench} placement={actionBarPlacement} onSave={onSave} />;
 
+  function renderProgramPanel(): ReactNode {
+    const { openProblem } = workbench.problems;
+    if (!isCodeInFront || isTypingSketch) return null;
+    if (!openProblem) return task?.renderGoalPanel?.(workbench.status, true);
+    return <OpenProblemPanel workbench={workbench} diagnostic={openProblem} areFixesEnabled={task?.areFixesEnabled} />;
+  }
+
   return (
     <Screen>
       <View className="flex-row">
         <View className="flex-1">
-          {header}
+          {!isTypingSketch && header}
           {isCodeInFront && (
             <ScreenHeader onBack={() => workbench.setCodeVisible(false)} trailing={tools} className="gap-1.5">
               <ProgramTabs workbench={workbench} />
@@ -93,10 +109,7 @@ export function Workbench({
                 <ProgramTabs workbench={workbench} />
               </View>
             )}
-            <ProgramPane
-              workbench={workbench}
-              panel={isCodeInFront && task?.renderGoalPanel?.(workbench.status, true)}
-            />
+            <ProgramPane workbench={workbench} panel={renderProgramPanel()} onCopyAsSketch={onCopyAsSketch} />
           </View>
         )}
         {hasSidebar && (workbench.status !== 'stopped' || workbench.hasSerialOutput) && (
@@ -107,7 +120,7 @@ export function Workbench({
           />
         )}
       </View>
-      {actionBarPlacement === 'bottom' && actionBar}
+      {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
 import {
   useProblems,
@@ -16,7 +17,8 @@ import { useStore } from 'zustand';
 
 /** The editor that is in front on a phone. The wide layout shows both. */
 export type WorkbenchView = 'circuit' | 'code';
-type ProgramTab = 'blocks' | 'generatedC';
+type ProgramTab = 'blocks' | 'code';
+type SourcePosition = Pick<Diagnostic, 'line' | 'column'>;
 
 export interface WorkbenchHandle {
   /** Runs the current circuit with scripted inputs. */
@@ -53,6 +55,9 @@ export interface WorkbenchState extends WorkbenchHandle {
   setCodeVisible: (isVisible: boolean) => void;
   programTab: ProgramTab;
   setProgramTab: (tab: ProgramTab) => void;
+  /** Where a typed sketch's editor is to put its caret. The editor clears it. */
+  caretTarget: SourcePosition | null;
+  setCaretTarget: (position: SourcePosition | null) => void;
   /** The editor whose palette is open. */
   openPalette: WorkbenchView | null;
   setPaletteOpen: (editor: WorkbenchView, isOpen: boolean) => void;
@@ -69,6 +74,7 @@ export function useWorkbench(
   const controller = useSimulationController();
   const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);
   const [programTab, setProgramTab] = useState<ProgramTab>('blocks');
+  const [caretTarget, setCaretTarget] = useState<SourcePosition | null>(null);
   const [openPalette, setOpenPalette] = useState<WorkbenchView | null>(null);
 
   const history = useUndoHistory(initialCircuit, (changedCircuit) => {
@@ -111,9 +117,11 @@ export function useWorkbench(
   }
 
   function advanceRun(action: 'run' | 'step'): void {
-    revealCanvas();
     controller[action](circuit);
-    if (controller.store.getState().status !== 'stopped') onRun?.();
+    const { status, diagnostics } = controller.store.getState();
+    const hasSourceError = typeof circuit.program.source === 'string' && diagnostics.at(0)?.code === 'compile-error';
+    if (!hasSourceError) revealCanvas();
+    if (status !== 'stopped') onRun?.();
   }
 
   return {
@@ -130,6 +138,8 @@ export function useWorkbench(
     setCodeVisible,
     programTab,
     setProgramTab,
+    caretTarget,
+    setCaretTarget,
     openPalette,
     setPaletteOpen,
     clearSelection,

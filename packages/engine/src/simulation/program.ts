@@ -1,7 +1,7 @@
 import { generateSketch, type BlockProgram } from '../blocks';
 import type { Schematic } from '../circuit';
 
-/** Either `blocks` with the `generatedC` derived from them, or a typed `source`. */
+/** `blocks` with the `generatedC` derived from them, or a typed `source`. Blocks beside a `source` are kept, not run. */
 export interface Program {
   blocks: BlockProgram | null;
   generatedC: string;

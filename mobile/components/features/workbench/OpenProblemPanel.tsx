@@ -1,0 +1,49 @@
+import type { Diagnostic } from '@blinkbench/engine/diagnostics';
+import { ProblemPanel, type RunnableCircuit } from '@blinkbench/mobile/components/features/simulation';
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { WorkbenchState } from './useWorkbench';
+
+interface OpenProblemPanelProps {
+  workbench: WorkbenchState;
+  diagnostic: Diagnostic;
+  areFixesEnabled?: boolean;
+}
+
+/** Connects the problem panel to the workbench's history and editors. */
+export function OpenProblemPanel({
+  workbench,
+  diagnostic,
+  areFixesEnabled = true,
+}: OpenProblemPanelProps): ReactElement {
+  const { t } = useTranslation('workbench');
+
+  function applyFix(fixedCircuit: RunnableCircuit): void {
+    workbench.editCircuit(fixedCircuit);
+    showToast({
+      tone: 'accent',
+      message: t('fixApplied'),
+      action: { label: t('common:actions.undo'), onPress: workbench.history.undo },
+    });
+  }
+
+  function showCode(): void {
+    workbench.setCodeVisible(true);
+    workbench.setProgramTab('blocks');
+    if (typeof workbench.circuit.program.source !== 'string') return;
+    workbench.controller.stop();
+    workbench.setCaretTarget(diagnostic);
+  }
+
+  return (
+    <ProblemPanel
+      diagnostic={diagnostic}
+      problems={workbench.problems}
+      circuit={workbench.circuit}
+      onApplyFix={areFixesEnabled ? applyFix : undefined}
+      onShowCode={showCode}
+    />
+  );
+}

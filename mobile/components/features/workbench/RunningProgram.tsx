@@ -1,0 +1,39 @@
+import { BlockProgramView } from '@blinkbench/mobile/components/features/block-editor';
+import { CodePanel } from '@blinkbench/mobile/components/features/code-view';
+import { Banner } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { WorkbenchState } from './useWorkbench';
+
+interface RunningProgramProps {
+  workbench: WorkbenchState;
+  size: 'compact' | 'regular';
+}
+
+function RunningSketch({ workbench, source }: { workbench: WorkbenchState; source: string }): ReactElement {
+  const { controller } = workbench;
+  const line = useStore(controller.store, ({ steppedStatement, frame }) => (steppedStatement ?? frame)?.line ?? 0);
+  return (
+    <CodePanel source={source} markedLines={{ firstLine: line, lastLine: line }} className="rounded-none border-0" />
+  );
+}
+
+/** The read-only program of an active run, with its current statement marked. */
+export function RunningProgram({ workbench, size }: RunningProgramProps): ReactElement {
+  const { t } = useTranslation('workbench');
+  const { circuit, controller } = workbench;
+  const { blocks, source } = circuit.program;
+  const hasStepped = useStore(controller.store, (state) => state.steppedStatement !== null);
+  if (typeof source === 'string') return <RunningSketch workbench={workbench} source={source} />;
+  if (!blocks?.roots.length) return <Banner className="m-4 bg-card" message={t('program.emptyWhileRunning')} />;
+  return (
+    <BlockProgramView
+      program={blocks}
+      size={size}
+      runningBlock={controller}
+      runningLabel={t(hasStepped ? 'program.justRan' : 'program.now')}
+    />
+  );
+}
