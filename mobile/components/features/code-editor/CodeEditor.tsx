@@ -20,6 +20,8 @@ const PAGE_LINE_COUNT = 20;
 /** Room for what is typed before the next render, so that the input never wraps or scrolls by itself. */
 const SPARE_COLUMN_COUNT = 4;
 const SPARE_LINE_COUNT = 1;
+/** Hinting rounds a glyph's advance, and Android rounds the font size up to whole pixels. */
+const MAX_ADVANCE_ERROR = 0.6;
 const CARET_MARGIN_COLUMN_COUNT = 3;
 /** Android reads the colour `transparent`, whose value is 0, as unset. */
 const INVISIBLE_TEXT_COLOR = '#FFFFFF00';
@@ -127,8 +129,7 @@ export function CodeEditor({
     .slice(firstLineIndex, (pageIndex + 2) * PAGE_LINE_COUNT + verticalAxis.viewLength / metrics.lineHeight)
     .map((line, index) => ({ ...line, lineIndex: firstLineIndex + index }));
   const gutterWidth = 26 + 8 * String(lines.length).length;
-  // Hinting can round each glyph's advance up to a whole pixel.
-  const textWidth = (columnCount + SPARE_COLUMN_COUNT) * Math.ceil(metrics.characterWidth);
+  const textWidth = (columnCount + SPARE_COLUMN_COUNT) * (metrics.characterWidth + MAX_ADVANCE_ERROR);
   const textHeight = getLineTop(lines.length + SPARE_LINE_COUNT, metrics);
 
   return (

@@ -1,6 +1,6 @@
 import { COURSE_KINDS, type CourseKind } from '@blinkbench/contracts/content';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { Banner, FadeIn, SectionHeader } from '@blinkbench/mobile/components/ui';
+import { Banner, FadeIn, SectionHeader, SeeAllButton } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
@@ -11,7 +11,6 @@ import { View } from 'react-native';
 import { CourseCarousel, CourseGrid } from './CourseLists';
 import { GreetingHeader } from './GreetingHeader';
 import { RecentCircuits, type RecentCircuitsProps } from './RecentCircuits';
-import { SeeAllButton } from './SeeAllButton';
 import { UpNextCard } from './UpNextCard';
 
 interface LearnScreenProps extends RecentCircuitsProps {

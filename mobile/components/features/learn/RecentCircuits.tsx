@@ -1,12 +1,10 @@
 import { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { Card, IconBadge, SectionHeader, Text } from '@blinkbench/mobile/components/ui';
+import { Card, IconBadge, SectionHeader, SeeAllButton, Text } from '@blinkbench/mobile/components/ui';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
-import { SeeAllButton } from './SeeAllButton';
 
 const MAX_CIRCUIT_COUNT = 2;
 

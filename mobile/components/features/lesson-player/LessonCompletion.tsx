@@ -1,8 +1,10 @@
 import type { Course, Lesson } from '@blinkbench/contracts/content';
+import Sunburst from '@blinkbench/mobile/assets/artwork/sunburst.svg';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { Button, FadeIn, Mascot, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
+import { Artwork, Button, Confetti, FadeIn, Mascot, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
+import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
 import { findNextLesson, getCourseProgress, listSiblingLessons } from '@blinkbench/mobile/src/lib/course-progress';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
@@ -10,8 +12,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CelebrationBackground, Confetti } from './Celebration';
-import { useSaveToBuild } from './useSaveToBuild';
 import { getCarriedCircuit } from './useStepWork';
 
 const MIN_HEIGHT_FOR_LARGE_MASCOT = 760;
@@ -59,13 +59,16 @@ export function LessonCompletion({
   const isFocused = useIsFocused();
   const hasLargeMascot = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_MASCOT;
   const next = findNextLesson(useCourses().items, useProgressByLessonId(), lesson.id);
-  const { savedCircuitId, saveToBuild } = useSaveToBuild(lesson, getCarriedCircuit(lesson, lesson.steps.length));
+  const { savedCircuitId, saveToBuild } = useSaveToBuild(lesson.title, getCarriedCircuit(lesson, lesson.steps.length));
   const isProject = course?.kind === 'project';
 
   return (
     <>
       {isFocused && <StatusBar style="light" />}
-      <ScrollScreen background={<CelebrationBackground />} contentClassName="max-w-[440px] justify-center">
+      <ScrollScreen
+        background={<Artwork source={Sunburst} fit="cover" className="absolute inset-0" />}
+        contentClassName="max-w-[440px] justify-center"
+      >
         <FadeIn offsetY={32}>
           <Mascot mood="cheering" className={`z-10 -mb-6 w-full ${hasLargeMascot ? 'h-60' : 'h-32'}`} />
           <View className="gap-3 rounded-hero bg-card px-6 pb-3 pt-9">

@@ -4,9 +4,9 @@ import type { CanvasHighlight } from '@blinkbench/mobile/components/features/cir
 import { useGoalResult } from '@blinkbench/mobile/components/features/goals';
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
+import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
-import { useSaveToBuild } from '../useSaveToBuild';
 import { getCarriedCircuit } from '../useStepWork';
 import { CircuitSolution } from './CircuitSolution';
 import { GoalPanel } from './GoalPanel';
@@ -19,7 +19,7 @@ export function CircuitStepView({ step, work, updateWork, navigation }: StepView
   const [starter] = useState(() => step.starter ?? getCarriedCircuit(lesson, stepIndex));
   const circuit = work.circuit ?? starter;
   const { result, isGrading } = useGoalResult(step.goal, circuit);
-  const { saveToBuild } = useSaveToBuild(lesson, circuit);
+  const { saveToBuild } = useSaveToBuild(lesson.title, circuit);
   const [view, setView] = useState<WorkbenchView>(step.type === 'blocks' ? 'code' : 'circuit');
   const workbenchRef = useRef<WorkbenchHandle>(null);
   const [workbenchKey, setWorkbenchKey] = useState(0);

@@ -1,5 +1,4 @@
-import type { Lesson } from '@blinkbench/contracts/content';
-import type { RunnableCircuit } from '@blinkbench/mobile/components/features/simulation';
+import { MAX_TITLE_LENGTH, type CircuitContent } from '@blinkbench/contracts/records';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
@@ -8,26 +7,27 @@ import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getCircuitTitle } from './lesson-work';
-
 interface SaveToBuild {
   /** The id of the circuit in Build that equals the given one. */
   savedCircuitId: string | undefined;
   saveToBuild: () => void;
 }
 
-/** Copies a lesson's circuit to Build. Saving again updates that copy, unless it has been edited there. */
-export function useSaveToBuild(lesson: Lesson, { components, wires, program }: RunnableCircuit): SaveToBuild {
-  const { t } = useTranslation('lessonPlayer');
+/** Copies a task's circuit to Build. Saving again updates that copy, unless it has been edited there. */
+export function useSaveToBuild(
+  title: string,
+  { components, wires, program }: Omit<CircuitContent, 'title'>,
+): SaveToBuild {
+  const { t } = useTranslation('build');
   const circuits = useRecords('circuits');
   const [lastCopy, setLastCopy] = useState<{ id: string; updatedAt: string }>();
-  const content = { title: getCircuitTitle(lesson), components, wires, program };
+  const content = { title: title.slice(0, MAX_TITLE_LENGTH).trim(), components, wires, program };
   const savedCircuitId = circuits.find((circuit) => hasSameContent(circuit, content))?.id;
 
   async function saveCopy(): Promise<void> {
     const uneditedCopy = circuits.find(({ id, updatedAt }) => id === lastCopy?.id && updatedAt === lastCopy.updatedAt);
     setLastCopy(await saveCircuit({ ...content, id: savedCircuitId ?? uneditedCopy?.id }));
-    showToast({ tone: 'accent', message: t('savedToBuild', { title: content.title }) });
+    showToast({ tone: 'accent', message: t('toasts.savedToBuild', { title: content.title }) });
   }
 
   return { savedCircuitId, saveToBuild: () => void saveCopy().catch(showSaveError) };

@@ -1,5 +1,3 @@
-import Sunburst from '@blinkbench/mobile/assets/artwork/sunburst.svg';
-import { Artwork } from '@blinkbench/mobile/components/ui';
 import { THEME_COLORS } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,10 +8,6 @@ const CONFETTI_COUNT = 50;
 const CONFETTI_COLORS = (['blockControl', 'danger', 'accentSoft', 'codeFunction', 'codeNumber'] as const).map(
   (name) => THEME_COLORS.light[name],
 );
-
-export function CelebrationBackground(): ReactElement {
-  return <Artwork source={Sunburst} fit="cover" className="absolute inset-0" />;
-}
 
 /** Falls once over its parent, and not at all with reduced motion. */
 export function Confetti(): ReactElement | null {

@@ -1,6 +1,7 @@
-import { Button } from '@blinkbench/mobile/components/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
 
 export function SeeAllButton({ sectionTitle, onPress }: { sectionTitle: string; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
