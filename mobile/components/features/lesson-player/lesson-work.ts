@@ -1,10 +1,5 @@
-import { isCircuitStep, type Lesson, type Step } from '@blinkbench/contracts/content';
-import {
-  circuitContentSchema,
-  MAX_TITLE_LENGTH,
-  type CircuitContent,
-  type Progress,
-} from '@blinkbench/contracts/records';
+import { isCircuitStep, type Step } from '@blinkbench/contracts/content';
+import { circuitContentSchema, type CircuitContent, type Progress } from '@blinkbench/contracts/records';
 import { z } from 'zod';
 
 export const stepWorkSchema = z.object({
@@ -24,10 +19,6 @@ export const lessonPositionSchema = z.object({
   reachedIndex: z.int(),
 });
 export type LessonPosition = z.infer<typeof lessonPositionSchema>;
-
-export function getCircuitTitle(lesson: Lesson): string {
-  return lesson.title.slice(0, MAX_TITLE_LENGTH);
-}
 
 /** Returns the step that was open on this device, unless another device has since gone further. */
 export function findResumeIndex(
