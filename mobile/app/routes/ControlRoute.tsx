@@ -1,12 +1,6 @@
-import { PageHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
+import { ControlScreen } from '@blinkbench/mobile/components/features/control';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function ControlRoute(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ScrollScreen>
-      <PageHeader title={t('tabs.control')} />
-    </ScrollScreen>
-  );
+  return <ControlScreen />;
 }

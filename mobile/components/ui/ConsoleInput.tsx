@@ -9,16 +9,19 @@ interface ConsoleInputProps {
   /** The accessible name and placeholder. */
   label: string;
   leading?: ReactNode;
+  /** Text that fails is not sent, and stays in the field. */
+  validateText?: (text: string) => boolean;
   onSend: (text: string) => void;
 }
 
 /** A one-line input with a send button, for the bottom of a code-coloured log. */
-export function ConsoleInput({ label, leading, onSend }: ConsoleInputProps): ReactElement {
+export function ConsoleInput({ label, leading, validateText, onSend }: ConsoleInputProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [text, setText] = useState('');
 
   function sendText(): void {
+    if (validateText?.(text) === false) return;
     onSend(text);
     setText('');
   }

@@ -39,6 +39,7 @@ const FIXED_COLORS = {
   blockVariablesEdge: '#9D174D',
   blockSerialEdge: '#155E75',
   blockServoEdge: '#365314',
+  padKey: '#3F3F46',
   padAmber: '#FBBF24',
   padRose: '#FB7185',
   padViolet: '#A78BFA',

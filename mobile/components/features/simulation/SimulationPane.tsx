@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { ModuleController, useHasLinkedModule } from './ModuleController';
 import { hasSensorControls, SensorControls } from './SensorControls';
 import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from './simulation-controller';
@@ -14,6 +15,7 @@ const TABS = [
   { value: 'program', icon: 'layers' },
   { value: 'serial', icon: 'terminal' },
   { value: 'sensors', icon: 'sliders' },
+  { value: 'controller', icon: 'ion:game-controller' },
 ] as const;
 
 export type PaneTab = (typeof TABS)[number]['value'];
@@ -31,7 +33,7 @@ interface SimulationPaneProps {
   problems: Problems;
   /** The running program. Omit it where the program is already visible. */
   programView?: ReactNode;
-  /** Until the learner picks one, a circuit with sensors opens on Sensors. */
+  /** Until the learner picks one, the pane opens on Controller or Sensors if the circuit has a use for it. */
   selectedTab: PaneTab | undefined;
   onSelectTab: (tab: PaneTab) => void;
 }
@@ -42,22 +44,36 @@ export function SimulationPane({
   schematic,
   problems,
   programView,
-  selectedTab = hasSensorControls(schematic) ? 'sensors' : 'program',
+  selectedTab,
   onSelectTab,
 }: SimulationPaneProps): ReactElement {
   const { t } = useTranslation('run');
   const height = useContentHeight();
-  const options = TABS.filter(({ value }) => programView || value !== 'program').map((option) => ({
+  const hasModule = useHasLinkedModule(controller);
+  const hasSensors = hasSensorControls(schematic);
+  const isOffered = {
+    program: Boolean(programView),
+    serial: true,
+    sensors: hasSensors || !hasModule,
+    controller: hasModule,
+  };
+  const preferredTab = selectedTab ?? (hasModule ? 'controller' : hasSensors ? 'sensors' : 'program');
+  const options = TABS.filter(({ value }) => isOffered[value]).map((option) => ({
     ...option,
     label: t(`tabs.${option.value}`),
   }));
-  const tab = (options.find(({ value }) => value === selectedTab) ?? options[0]).value;
+  const tab = (options.find(({ value }) => value === preferredTab) ?? options[0]).value;
 
   return (
     <Panel contentClassName="p-0">
       <WarningRow problems={problems} className="mx-4" />
       <SegmentedTabs className="mx-4" options={options} value={tab} onChange={onSelectTab} />
-      <View className="shrink" style={{ height }}>
+      <View className="shrink" style={tab !== 'controller' && { height }}>
+        {tab === 'controller' && (
+          <ScrollView contentContainerClassName="px-4 pb-2">
+            <ModuleController controller={controller} />
+          </ScrollView>
+        )}
         {tab === 'program' && <View className="flex-1 border-t border-line bg-canvas">{programView}</View>}
         {tab === 'serial' && (
           <SerialMonitor controller={controller} className="mx-4 mb-3">

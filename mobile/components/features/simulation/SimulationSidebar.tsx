@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ModuleController, useHasLinkedModule } from './ModuleController';
 import { hasSensorControls, SensorControls } from './SensorControls';
 import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from './simulation-controller';
@@ -21,9 +22,16 @@ interface SimulationSidebarProps {
 export function SimulationSidebar({ controller, schematic, problems }: SimulationSidebarProps): ReactElement {
   const { t } = useTranslation('run');
   const isActive = useStore(controller.store, (state) => state.status !== 'stopped');
+  const hasModule = useHasLinkedModule(controller);
   return (
     <View className="w-[300px] border-l border-line bg-card px-4 pb-4 pt-2">
       {isActive && <WarningRow problems={problems} className="my-2" />}
+      {hasModule && (
+        <View className="mb-2">
+          <SectionLabel title={t('tabs.controller')} className="h-11 pl-1" />
+          <ModuleController controller={controller} />
+        </View>
+      )}
       {isActive && hasSensorControls(schematic) && (
         <ScrollView className="max-h-[50%] grow-0" contentContainerClassName="px-1">
           <SectionLabel title={t('tabs.sensors')} className="h-11" />

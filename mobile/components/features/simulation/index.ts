@@ -1,4 +1,5 @@
 export { ClockStatus, StatusLine } from './StatusLine';
+export { ModuleController, useHasLinkedModule } from './ModuleController';
 export { ProblemPanel } from './ProblemPanel';
 export { hasSensorControls, SensorControls } from './SensorControls';
 export { SerialMonitor } from './SerialMonitor';

@@ -153,6 +153,10 @@ export class SimulationController {
     this.activeRun?.simulation.setInput({ serial: `${text}\n` });
   }
 
+  sendBluetoothLine(componentId: string, line: string): void {
+    this.activeRun?.simulation.setInput({ componentId, value: line });
+  }
+
   clearSerialLines(): void {
     const lastLine = this.activeRun?.publishedLines.at(-1);
     // An unfinished line shows again when it grows: a program may never print a line ending.

@@ -1,0 +1,142 @@
+import { Screen, useBottomClearance } from '@blinkbench/mobile/components/layout';
+import { Banner, Button, Text } from '@blinkbench/mobile/components/ui';
+import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Connection, ControlSession } from './control-session';
+import { HelpButton } from './help/HelpButton';
+import { LayoutButton } from './layouts/LayoutButton';
+import type { LineLog } from './log/line-log';
+import { LogPanel } from './log/LogPanel';
+import { GamePad } from './pad/GamePad';
+import { usePadInput } from './pad/usePadInput';
+
+const SPLIT_MIN_WIDTH = 560;
+const SPLIT_MAX_HEIGHT = 560;
+/** The header, a slider and the padding, which share the height with a cluster in the split arrangement. */
+const SPLIT_RESERVED_HEIGHT = 124;
+const CLUSTER_WIDTH_FRACTION = 0.405;
+const CLUSTER_HEIGHT_FRACTIONS = { portrait: 0.21, row: 0.26 };
+
+interface ConnectionProps {
+  session: ControlSession;
+  connection: Connection;
+}
+
+function ConnectionTitle({ device, status }: Connection): ReactElement {
+  const { t } = useTranslation('control');
+  const isConnected = status === 'connected';
+  return (
+    <View className="min-w-24 flex-1">
+      <Text variant="title" role="heading" numberOfLines={1}>
+        {device.name ?? t('scan.unnamed')}
+      </Text>
+      <View role="status" className="flex-row items-center gap-1.5">
+        <View className={mergeClasses('h-2 w-2 rounded-full', isConnected ? 'bg-accent' : 'bg-danger')} />
+        <Text className={mergeClasses('font-bold text-xs', isConnected ? 'text-accent-ink' : 'text-danger-ink')}>
+          {t(`connection.${status}`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function ReconnectBanner({ session, connection }: ConnectionProps): ReactElement {
+  const { t } = useTranslation('control');
+  const hasFailed = useStore(session.store, ({ failure }) => failure !== null);
+  return (
+    <Banner
+      tone="danger"
+      title={t('connection.lostTitle')}
+      message={t(hasFailed ? 'connection.reconnectFailed' : 'connection.lostMessage')}
+      trailing={
+        <Button
+          size="sm"
+          label={t('connection.reconnect')}
+          disabled={connection.status === 'reconnecting'}
+          onPress={() => void session.connect(connection.device)}
+        />
+      }
+    />
+  );
+}
+
+interface ConnectedViewProps extends ConnectionProps {
+  log: LineLog;
+  onOpenPicker: () => void;
+  onEdit: () => void;
+}
+
+/** The log and the pad of an established link. After the link is lost they stay, with the pad disabled. */
+export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }: ConnectedViewProps): ReactElement {
+  const { t } = useTranslation('control');
+  const { width, height } = useWindowDimensions();
+  const bottomClearance = useBottomClearance();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isConnected = connection.status === 'connected';
+  const input = usePadInput(log.sendLine, isConnected);
+  const stackedArrangement = useIsWideLayout() ? 'row' : 'portrait';
+  const arrangement = width >= SPLIT_MIN_WIDTH && height <= SPLIT_MAX_HEIGHT ? 'split' : stackedArrangement;
+  const padProps = { input, arrangement, isDisabled: !isConnected } as const;
+
+  function disconnect(): void {
+    input.releaseAllButtons();
+    void session.disconnect();
+  }
+
+  const layoutButtons = (
+    <>
+      <LayoutButton onPress={onOpenPicker} />
+      <Button variant="tint" size="sm" icon="edit-2" label={t('editor.title')} onPress={onEdit} />
+    </>
+  );
+  const logWithBanner = (
+    <>
+      {!isConnected && <ReconnectBanner session={session} connection={connection} />}
+      <LogPanel log={log} canSend={isConnected} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <View
+        className="w-full max-w-[1040px] flex-1 gap-2.5 self-center px-4 pt-2"
+        style={{ paddingBottom: isKeyboardVisible ? 8 : bottomClearance }}
+      >
+        <View className="flex-row items-center gap-2">
+          <ConnectionTitle {...connection} />
+          {arrangement !== 'portrait' && layoutButtons}
+          <Button
+            variant="outline"
+            size="sm"
+            className="border-track"
+            label={t('connection.disconnect')}
+            onPress={disconnect}
+          />
+          <HelpButton />
+        </View>
+        {arrangement === 'split' ? (
+          <GamePad {...padProps} clusterSize={height - bottomClearance - SPLIT_RESERVED_HEIGHT}>
+            {logWithBanner}
+          </GamePad>
+        ) : (
+          <>
+            {logWithBanner}
+            <View className={isKeyboardVisible ? 'hidden' : 'gap-2.5'}>
+              {arrangement === 'portrait' && <View className="flex-row justify-between gap-2">{layoutButtons}</View>}
+              <GamePad
+                {...padProps}
+                clusterSize={Math.min(width * CLUSTER_WIDTH_FRACTION, height * CLUSTER_HEIGHT_FRACTIONS[arrangement])}
+              />
+            </View>
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+}

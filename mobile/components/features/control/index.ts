@@ -1,0 +1,3 @@
+export { ControllerPane } from './ControllerPane';
+export { ControlScreen } from './ControlScreen';
+export type { LineChannel } from './log/line-log';

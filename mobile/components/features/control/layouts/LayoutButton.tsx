@@ -1,0 +1,24 @@
+import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLayouts } from './useLayouts';
+
+/** Names the selected layout, on one line however long the name is. */
+export function LayoutButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation('control');
+  const { name } = useLayouts().selectedLayout;
+  return (
+    <SpringPressable
+      aria-label={t('layouts.selected', { name })}
+      className="h-11 max-w-56 shrink flex-row items-center gap-1.5 rounded-full border border-track bg-card px-3.5"
+      onPress={onPress}
+    >
+      <Icon name="ion:game-controller" size={18} color="accentInk" />
+      <Text variant="label" numberOfLines={1} className="shrink">
+        {name}
+      </Text>
+      <Icon name="chevron-down" size={16} />
+    </SpringPressable>
+  );
+}

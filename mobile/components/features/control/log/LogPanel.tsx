@@ -1,0 +1,94 @@
+import { ConsoleInput, Icon, IconButton, Text } from '@blinkbench/mobile/components/ui';
+import { findUnsendableCharacter, MAX_LINE_LENGTH } from '@blinkbench/mobile/src/adapters/bluetooth';
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { lightFormat } from 'date-fns/lightFormat';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { LineLog, LogEntry } from './line-log';
+import { DIRECTION_ICONS, DIRECTIONS, LogLine } from './LogLine';
+
+const MIN_HEIGHT_FOR_TITLE = 150;
+
+function renderEntry({ item }: ListRenderItemInfo<LogEntry>): ReactElement {
+  return (
+    <View className="flex-row gap-3 py-px">
+      <LogLine entry={item} />
+      <Text variant="mono" className="text-xs leading-5 text-code-muted">
+        {lightFormat(item.timestampMs, 'H:mm:ss')}
+      </Text>
+    </View>
+  );
+}
+
+/** The sent and received lines, newest at the bottom, and while `canSend` a field that sends any line. */
+export function LogPanel({ log, canSend }: { log: LineLog; canSend: boolean }): ReactElement {
+  const { t } = useTranslation('control');
+  const entries = useStore(log.store, (state) => state.entries);
+  const [hasTitle, setHasTitle] = useState(true);
+
+  function validateLine(line: string): boolean {
+    const character = findUnsendableCharacter(line);
+    if (character === undefined && line.length <= MAX_LINE_LENGTH) return line !== '';
+    const message = character
+      ? t('errors.notAscii', { character })
+      : t('errors.tooLong', { maxLength: MAX_LINE_LENGTH });
+    showToast({ tone: 'danger', message });
+    return false;
+  }
+
+  return (
+    <View
+      className="flex-1 overflow-hidden rounded-tile border border-code-raised bg-code"
+      onLayout={({ nativeEvent }) => setHasTitle(nativeEvent.layout.height >= MIN_HEIGHT_FOR_TITLE)}
+    >
+      {hasTitle && (
+        <View aria-hidden className="flex-row items-center gap-3 px-4 pt-3">
+          <Text variant="overline" className="flex-1 text-code-muted">
+            {t('log.title')}
+          </Text>
+          {DIRECTIONS.map((direction) => (
+            <View key={direction} className="flex-row items-center gap-1">
+              <Icon {...DIRECTION_ICONS[direction]} />
+              <Text className="text-xs text-code-muted">{t(`log.${direction}`)}</Text>
+            </View>
+          ))}
+        </View>
+      )}
+      <View role="log" aria-label={t('log.title')} aria-live="off" className="flex-1 py-1.5">
+        {entries.length === 0 ? (
+          <Text variant="caption" className="px-4 text-code-muted">
+            {t('log.empty')}
+          </Text>
+        ) : (
+          <FlatList
+            inverted
+            tabIndex={0}
+            data={entries}
+            renderItem={renderEntry}
+            windowSize={3}
+            contentContainerClassName="grow justify-end px-4"
+          />
+        )}
+      </View>
+      {/* Hiding the field, unlike unmounting it, keeps what was typed. */}
+      <View className={canSend ? undefined : 'hidden'}>
+        <ConsoleInput
+          label={t('log.input')}
+          leading={
+            <IconButton
+              variant="overlay"
+              icon="trash-2"
+              label={t('common:actions.clear')}
+              onPress={() => log.clearEntries()}
+            />
+          }
+          validateText={validateLine}
+          onSend={log.sendLine}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,120 @@
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useLayouts } from '../layouts/useLayouts';
+import { ActionCluster, DirectionCluster } from './ButtonClusters';
+import { PadContext, usePad } from './pad-context';
+import type { PadInput } from './pad-input';
+import { PadSlider } from './PadSlider';
+
+/** The smallest touch target. */
+const MIN_CELL_SIZE = 44;
+const MAX_CELL_SIZE = 72;
+const SPACIOUS_CELL_SIZE = 52;
+
+function PadCard({ className, children }: PropsWithChildren<{ className?: string }>): ReactElement {
+  const { isDisabled } = usePad();
+  return (
+    <View className={mergeClasses('rounded-sheet border border-line bg-card', isDisabled && 'opacity-40', className)}>
+      {children}
+    </View>
+  );
+}
+
+function PortraitArrangement(): ReactElement {
+  const isSpacious = usePad().cellSize >= SPACIOUS_CELL_SIZE;
+  return (
+    <PadCard>
+      <View className={mergeClasses('border-b border-line px-5', isSpacious && 'gap-1 py-2.5')}>
+        <PadSlider id="slider1" />
+        <PadSlider id="slider2" />
+      </View>
+      <View className={mergeClasses('flex-row justify-around px-1', isSpacious ? 'py-6' : 'py-2')}>
+        <DirectionCluster />
+        <ActionCluster />
+      </View>
+    </PadCard>
+  );
+}
+
+function SplitArrangement({ children }: PropsWithChildren): ReactElement {
+  const cardClass = 'w-[28%] items-center justify-evenly px-4 pb-2';
+  return (
+    <View className="flex-1 flex-row gap-2">
+      <PadCard className={cardClass}>
+        <PadSlider id="slider1" className="self-stretch" />
+        <DirectionCluster />
+      </PadCard>
+      <View className="flex-1 gap-2">{children}</View>
+      <PadCard className={cardClass}>
+        <PadSlider id="slider2" className="self-stretch" />
+        <ActionCluster />
+      </PadCard>
+    </View>
+  );
+}
+
+function RowArrangement(): ReactElement {
+  const isSpacious = usePad().cellSize >= SPACIOUS_CELL_SIZE;
+  return (
+    <PadCard className={mergeClasses('flex-row items-center', isSpacious ? 'gap-12 p-8' : 'gap-5 border-0')}>
+      <DirectionCluster />
+      <View className="flex-1 gap-4">
+        <PadSlider id="slider1" />
+        <PadSlider id="slider2" />
+      </View>
+      <ActionCluster />
+    </PadCard>
+  );
+}
+
+function CompactArrangement(): ReactElement {
+  return (
+    <View>
+      <View className="flex-row flex-wrap gap-x-4">
+        <PadSlider id="slider1" className="grow basis-36" />
+        <PadSlider id="slider2" className="grow basis-36" />
+      </View>
+      <View className="flex-row justify-around">
+        <DirectionCluster />
+        <ActionCluster />
+      </View>
+    </View>
+  );
+}
+
+const ARRANGEMENTS = {
+  portrait: PortraitArrangement,
+  split: SplitArrangement,
+  row: RowArrangement,
+  compact: CompactArrangement,
+};
+
+interface GamePadProps extends PropsWithChildren {
+  input: PadInput;
+  /** `split` puts the children between the two halves, for a phone on its side. */
+  arrangement: keyof typeof ARRANGEMENTS;
+  /** The side of the square that is available to each of the two clusters. */
+  clusterSize?: number;
+  isDisabled?: boolean;
+}
+
+/** The D-pad, four buttons and two sliders, any number of which can be held at once. */
+export function GamePad({
+  input,
+  arrangement,
+  clusterSize = 0,
+  isDisabled = false,
+  children,
+}: GamePadProps): ReactElement {
+  const commands = useLayouts().selectedLayout.bindings;
+  const cellSize = Math.min(MAX_CELL_SIZE, Math.max(MIN_CELL_SIZE, Math.floor(clusterSize / 3)));
+  const pad = useMemo(() => ({ input, commands, cellSize, isDisabled }), [input, commands, cellSize, isDisabled]);
+  const Arrangement = ARRANGEMENTS[arrangement];
+  return (
+    <PadContext value={pad}>
+      <Arrangement>{children}</Arrangement>
+    </PadContext>
+  );
+}
