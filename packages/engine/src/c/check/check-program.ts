@@ -1,5 +1,5 @@
 import { throwCompileError } from '../compile-error';
-import { type Callable, type CheckedProgram, type Expression, isEmptyStatement, type Statement } from '../ir';
+import { type CheckedProgram, type Expression, isEmptyStatement, type Statement } from '../ir';
 import { findClosestName, type TranslationUnit } from '../syntax';
 import { createArrayType, type Profile } from '../types';
 import {
@@ -36,17 +36,13 @@ export function checkProgram(unit: TranslationUnit, profile: Profile, libraryInd
   for (const node of unit.declarations) checkDeclaration(context, node, null);
   if (profile.name === 'sketch') checkGeneratedPrototypes(context, unit.declarations);
 
-  const functions = new Map<string, Callable>();
-  for (const name of Array.from(context.globalScope.symbols.keys())) {
-    const [symbol] = findDefinitions(context, name);
-    if (symbol) functions.set(name, symbol);
-  }
   // As on the board, a sketch's own `main` replaces the one that calls `setup` and `loop`.
-  const exitCode = profile.name === 'hosted' || functions.has('main') ? buildMainCall(context) : null;
+  const exitCode =
+    profile.name === 'hosted' || findDefinitions(context, 'main').length > 0 ? buildMainCall(context) : null;
   const startup = context.dynamicInitializers.concat(exitCode ? [] : buildSketchDriver(context));
   const { globals, constantInitializers, warnings } = context;
   const literals = Array.from(context.literals.values());
-  return { program: { literals, globals, functions, constantInitializers, startup, exitCode }, warnings };
+  return { program: { literals, globals, constantInitializers, startup, exitCode }, warnings };
 }
 
 function findDefinitions(context: CheckContext, name: string): FunctionSymbol[] {

@@ -1,6 +1,6 @@
 import type { Constant, ConstantValue, Expression } from '../ir';
 import { isWideKind, NUMBER_CONVERTERS } from '../machine/scalar-kind';
-import { computeExactInteger, computeSafeInteger } from '../machine/wide-integer';
+import { computeExactInteger, computeSafeInteger, roundToNumber } from '../machine/wide-integer';
 import type { ArithmeticOperator, ComparisonOperator } from '../syntax';
 import { type CType, getScalarKind, type IntegerType } from '../types';
 
@@ -14,13 +14,14 @@ export function createConstant(value: ConstantValue, type: CType): Constant {
   const kind = getScalarKind(type);
   if (isWideKind(kind)) {
     const wrapped = kind === 'int64' ? BigInt.asIntN(64, BigInt(value)) : BigInt.asUintN(64, BigInt(value));
-    return { kind: 'constant', type, value: Number.isSafeInteger(Number(wrapped)) ? Number(wrapped) : wrapped };
+    const nearest = roundToNumber(wrapped);
+    return { kind: 'constant', type, value: Number.isSafeInteger(nearest) ? nearest : wrapped };
   }
   const keepsLowBits = typeof value === 'bigint' && type.kind !== 'float' && kind !== 'bool';
   return {
     kind: 'constant',
     type,
-    value: NUMBER_CONVERTERS[kind](Number(keepsLowBits ? BigInt.asIntN(32, value) : value)),
+    value: NUMBER_CONVERTERS[kind](roundToNumber(keepsLowBits ? BigInt.asIntN(32, value) : value)),
   };
 }
 

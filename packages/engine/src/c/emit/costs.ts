@@ -12,7 +12,6 @@ const CYCLES_BY_PATTERN: readonly (readonly [RegExp, number])[] = [
   [/^Multiply/, 5],
   [/^ComputeWide/, 30],
   [/^(Load|Store).*(32|64)/, 6],
-  [/^(Load|Store).*16/, 3],
   [/^(Load|Store)/, 2],
   [/^(Wrap|Check|Index|Narrow|NoOperation|CallNative|Idle)/, 0],
   [/32$/, 4],

@@ -22,10 +22,6 @@ export function emitProgram(checked: CheckedProgram, profile: Profile, costModel
   const variables = checked.globals.filter((variable) => !variable.type.isConst && variable.storage === 'static');
   checkRamUse(profile, variables);
   const globals = variables.map((variable) => createVariableInfo(variable, program.getStaticAllocation(variable), 0));
-  const functionPointers = new Map<string, number>();
-  checked.functions.forEach((callable, name) => {
-    functionPointers.set(name, program.getFunctionPointer(callable, { line: 1, column: 1 }));
-  });
 
   const trampoline = emitTrampoline(program);
   const emitBody = (builder: FunctionBuilder): void => emitStartup(builder, checked);
@@ -53,7 +49,6 @@ export function emitProgram(checked: CheckedProgram, profile: Profile, costModel
     literalEndAddress,
     globalByteCount: checkRamUse(profile, Array.from(program.usedStatics)),
     functions,
-    functionPointers,
     nativeCallSites: program.nativeCallSites,
     globals,
     stepLines: assembler.stepLines,

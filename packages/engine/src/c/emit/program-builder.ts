@@ -2,6 +2,7 @@ import { throwCompileError } from '../compile-error';
 import type { Callable, FunctionDefinition, Variable } from '../ir';
 import { FIRST_ADDRESS, GUARD_SIZE } from '../machine/address-space';
 import type { MemoryObject, NativeCallSite, VariableInfo } from '../machine/program';
+import { roundToNumber } from '../machine/wide-integer';
 import type { SourcePosition } from '../syntax';
 import { type CType, getByteSize, isCompositeType, isWideType, type Profile, roundUp } from '../types';
 import { Assembler, type CostModel } from './assembler';
@@ -57,8 +58,9 @@ export class ProgramBuilder {
     const key = isWide ? `${value}L` : Object.is(value, -0) ? '-0' : Number(value);
     let register = this.constantRegisters.get(key);
     if (register === undefined) {
-      register = this.addRegister(Number(value));
-      if (isWide) this.addRegister(typeof value === 'bigint' ? Number(value - BigInt(Number(value))) : 0);
+      const nearest = roundToNumber(value);
+      register = this.addRegister(nearest);
+      if (isWide) this.addRegister(typeof value === 'bigint' ? Number(value - BigInt(nearest)) : 0);
       this.constantRegisters.set(key, register);
     }
     return register;

@@ -46,8 +46,6 @@ export interface Callable {
 export interface CheckedProgram {
   literals: Variable[];
   globals: Variable[];
-  /** The user's functions by name. */
-  functions: Map<string, Callable>;
   /** These take no time, as on the real target. */
   constantInitializers: Statement[];
   /** The dynamic initializers, then the calls of `setup` and `loop`. */

@@ -67,11 +67,14 @@ describe('fast-forward', () => {
 
 describe('interrupts', () => {
   it('runs a handler inside a wait, once however often it is requested, and only when enabled', () => {
-    const { machine, program, host } = startSketch('void onEdge() { writeOutput(1); }', 'delay(10); writeOutput(2);');
+    const { machine, host } = startSketch(
+      'void onEdge() { writeOutput(1); }',
+      'setHandler(onEdge); delay(10); writeOutput(2);',
+    );
     machine.run(1000);
     machine.setInterruptsEnabled(false);
-    machine.requestInterrupt(program.functionPointers.get('onEdge'));
-    machine.requestInterrupt(program.functionPointers.get('onEdge'));
+    machine.requestInterrupt(host.handlerPointer);
+    machine.requestInterrupt(host.handlerPointer);
     machine.run(3000);
     machine.setInterruptsEnabled(true);
     machine.run(20_000);
@@ -82,12 +85,12 @@ describe('interrupts', () => {
   });
 
   it('lets a handler call the function that it interrupts', () => {
-    const { machine, program, getValues } = startSketch(
+    const { machine, host, getValues } = startSketch(
       'long sumTo(int n) { long sum = 0; while (n) sum += n--; return sum; } void onEdge() { writeOutput(sumTo(4)); }',
-      'writeOutput(sumTo(1000));',
+      'setHandler(onEdge); writeOutput(sumTo(1000));',
     );
     machine.run(100);
-    machine.requestInterrupt(program.functionPointers.get('onEdge'));
+    machine.requestInterrupt(host.handlerPointer);
     machine.run(1e6);
     expect(getValues()).toEqual([10, 500_500]);
   });

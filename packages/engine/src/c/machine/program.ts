@@ -69,7 +69,6 @@ export interface Program<Context> {
   globalByteCount: number;
   /** A function pointer is an index in this list, plus 1. */
   functions: FunctionInfo[];
-  functionPointers: ReadonlyMap<string, number>;
   nativeCallSites: NativeCallSite<Context>[];
   globals: VariableInfo[];
   /** The lines at which a step or a breakpoint can stop. */

@@ -59,6 +59,11 @@ export function computeSafeInteger(operator: ArithmeticOperator, left: number, r
   return operator === '|' ? left | right : left ^ right;
 }
 
+/** Returns the nearest double. It converts each half, since Hermes 0.12 reads bit 63 of a BigInt as its sign. */
+export function roundToNumber(value: number | bigint): number {
+  return typeof value === 'number' ? value : Number(value >> 32n) * 2 ** 32 + Number(BigInt.asUintN(32, value));
+}
+
 export function readWide(registers: Float64Array, register: number): bigint {
   return BigInt(registers[register]) + BigInt(registers[register + 1]);
 }
@@ -76,7 +81,7 @@ export function writeWide(registers: Float64Array, register: number, value: numb
   const wrapped = isSigned
     ? BigInt.asIntN(WIDE_BIT_COUNT, BigInt(value))
     : BigInt.asUintN(WIDE_BIT_COUNT, BigInt(value));
-  registers[register] = Number(wrapped);
+  registers[register] = roundToNumber(wrapped);
   registers[register + 1] = Number(wrapped - BigInt(registers[register]));
 }
 

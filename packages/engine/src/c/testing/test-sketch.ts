@@ -5,12 +5,17 @@ export interface TestHost {
   input: number;
   output: [timeUs: number, value: number][];
   pollCount: number;
+  handlerPointer: number;
 }
 
 const TEST_LIBRARY: Library<TestHost> = {
   headers: [],
   isImplicit: true,
   functions: [
+    {
+      signature: 'void setHandler(void (*handler)())',
+      run: (call, host) => void (host.handlerPointer = call.getNumber(0)),
+    },
     {
       signature: 'void writeOutput(long value)',
       run: (call, host) => void host.output.push([call.timeUs, call.getNumber(0)]),
@@ -61,6 +66,6 @@ export function compileSketch(
 export function startSketch(...args: Parameters<typeof compileSketch>) {
   const { program, diagnostics } = compileSketch(...args);
   if (!program) throw new Error(`The sketch does not compile: ${JSON.stringify(diagnostics)}`);
-  const host: TestHost = { input: 0, output: [], pollCount: 0 };
+  const host: TestHost = { input: 0, output: [], pollCount: 0, handlerPointer: 0 };
   return { program, host, machine: new Machine(program, host), getValues: () => host.output.map(([, value]) => value) };
 }
