@@ -31,3 +31,8 @@ export interface GeneratedSketch {
   /** Without a `loop` block the run idles after `setup`. An empty `loop` block never pauses. */
   hasLoopBlock: boolean;
 }
+
+/** Returns the lines on which a block runs, for the compiler's `fixedCost` option. */
+export function getStepLines({ blockIdByLine }: BlockSourceMap): Set<number> {
+  return new Set(blockIdByLine.flatMap((blockId, line) => (blockId === null ? [] : line)));
+}

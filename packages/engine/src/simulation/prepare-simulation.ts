@@ -1,4 +1,4 @@
-import { EMPTY_BLOCK_PROGRAM, generateSketch, type GeneratedSketch } from '../blocks';
+import { EMPTY_BLOCK_PROGRAM, generateSketch, getStepLines, type GeneratedSketch } from '../blocks';
 import { compileProgram, type CompileResult } from '../c';
 import { checkCircuit, describeBoardPins, findBoard, type Schematic } from '../circuit';
 import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
@@ -17,11 +17,10 @@ export function compileSketch(source: string): CompileResult<Board> {
 }
 
 function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): CompileResult<Board> {
-  const lines = new Set(sourceMap.blockIdByLine.flatMap((blockId, line) => (blockId ? line : [])));
   const { program, diagnostics } = compileProgram(source, {
     profile: 'sketch',
     libraries: SKETCH_LIBRARIES,
-    fixedCost: { lines, costUs: STATEMENT_BLOCK_US },
+    fixedCost: { lines: getStepLines(sourceMap), costUs: STATEMENT_BLOCK_US },
   });
   const addBlockId = (diagnostic: Diagnostic): Diagnostic => ({
     ...diagnostic,
