@@ -4,6 +4,7 @@ import { readCircuitChallenge } from './challenge-source';
 import { ContentError, FieldLocation } from './content-error';
 import { ContentReader, isProseField } from './content-reader';
 import { readCourseDirectory, readSingleLessonCourse, type BuiltCourse } from './course-source';
+import { readGameLevel } from './game-source';
 import { mapCollectingProblems } from './problem-collection';
 
 type EntryReader = (path: string, context: BuildContext) => BuiltCourse | Challenge;
@@ -13,6 +14,7 @@ const ENTRY_READERS: Record<string, EntryReader> = {
   courses: readCourseDirectory,
   projects: (path, context) => readSingleLessonCourse(path, 'project', context),
   'c-lessons': (path, context) => readSingleLessonCourse(path, 'cLesson', context),
+  games: readGameLevel,
   challenges: (path, context) => readCircuitChallenge(path, false, context),
   competition: (path, context) => readCircuitChallenge(path, true, context),
 };

@@ -1,6 +1,7 @@
 import { PART_TYPES } from '@blinkbench/engine/circuit';
+import { findBoardError, GAME_BLOCK_TYPES } from '@blinkbench/engine/robot';
 import { z } from 'zod';
-import { circuitContentSchema, timestampSchema, uuidSchema } from '../records';
+import { blockProgramSchema, circuitContentSchema, timestampSchema, uuidSchema } from '../records';
 import { goalSchema } from './goal';
 
 export const challengeShape = {
@@ -25,7 +26,36 @@ export const circuitChallengeSchema = z.object({
 });
 export type CircuitChallenge = z.infer<typeof circuitChallengeSchema>;
 
-export const challengeSchema = z.discriminatedUnion('kind', [circuitChallengeSchema]);
+export const GAME_WORLDS = ['sequencing', 'loops', 'conditions'] as const;
+export type GameWorld = (typeof GAME_WORLDS)[number];
+
+const MAX_BOARD_COUNT = 3;
+
+export const boardSchema = z.object({ rows: z.array(z.string()) }).superRefine((board, context) => {
+  const message = findBoardError(board);
+  if (message) context.addIssue({ code: 'custom', message });
+});
+
+export const gameLevelSchema = z.object({
+  ...challengeShape,
+  kind: z.literal('game'),
+  world: z.enum(GAME_WORLDS),
+  hints: z.array(z.string().min(1)).min(1),
+  /** The block types on offer, in the order of the tray. */
+  allowedParts: z.array(z.enum(GAME_BLOCK_TYPES)).min(1),
+  /** The boards that one program must win. */
+  tests: z.array(boardSchema).min(1).max(MAX_BOARD_COUNT),
+  blockLimits: z
+    .object({ threeStars: z.int().positive(), twoStars: z.int(), oneStar: z.int() })
+    .refine(
+      ({ threeStars, twoStars, oneStar }) => threeStars < twoStars && twoStars < oneStar,
+      'Expected threeStars < twoStars < oneStar',
+    ),
+  starter: blockProgramSchema,
+});
+export type GameLevel = z.infer<typeof gameLevelSchema>;
+
+export const challengeSchema = z.discriminatedUnion('kind', [circuitChallengeSchema, gameLevelSchema]);
 export type Challenge = z.infer<typeof challengeSchema>;
 
 export function isChallengeOpen({ startsAt, endsAt }: Pick<Challenge, 'startsAt' | 'endsAt'>, atMs: number): boolean {

@@ -1,0 +1,50 @@
+import { boardSchema, gameLevelSchema, type GameLevel } from '@blinkbench/contracts/content';
+import { EMPTY_BLOCK_PROGRAM, listBlocks, type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
+import { z } from 'zod';
+import type { BuildContext } from './build-context';
+import { parseBlocksField } from './circuit-source';
+import { FieldLocation } from './content-error';
+import { getFileOrder } from './content-reader';
+import { verifyGameLevel } from './game-verification';
+
+const boardSourceSchema = z
+  .string()
+  .transform((drawing) => ({ rows: drawing.replaceAll(' ', '').trim().split('\n') }))
+  .pipe(boardSchema);
+
+const gameSourceSchema = z.strictObject({
+  ...gameLevelSchema.pick({ id: true, title: true, body: true, hints: true, world: true, blockLimits: true }).shape,
+  blocks: gameLevelSchema.shape.allowedParts,
+  boards: z.array(boardSourceSchema).pipe(gameLevelSchema.shape.tests),
+  starter: z.string().optional(),
+  solution: z.string(),
+});
+
+function parseGameProgram(notation: string, blockTypes: BlockType[], location: FieldLocation): BlockProgram {
+  const program = parseBlocksField(notation, location);
+  const unlistedBlock = listBlocks(program.roots).find(({ type }) => type !== 'setup' && !blockTypes.includes(type));
+  if (unlistedBlock) throw location.createError(`Uses ${unlistedBlock.type}, which is not listed in blocks`);
+  return program;
+}
+
+/** Reads a game level. The result leaves out its solution, which only `content:check` uses. */
+export function readGameLevel(path: string, context: BuildContext): GameLevel {
+  const location = new FieldLocation(path);
+  const { blocks, boards, starter, solution, ...fields } = context.reader.readYaml(
+    path,
+    gameSourceSchema,
+    context.locale,
+  );
+  const level: GameLevel = {
+    ...fields,
+    kind: 'game',
+    order: getFileOrder(path),
+    startsAt: null,
+    endsAt: null,
+    allowedParts: blocks,
+    tests: boards,
+    starter: starter ? parseGameProgram(starter, blocks, location.getChild('starter')) : EMPTY_BLOCK_PROGRAM,
+  };
+  verifyGameLevel(level, parseGameProgram(solution, blocks, location.getChild('solution')), location, context);
+  return level;
+}
