@@ -1,0 +1,1 @@
+parts: { uno: { type: uno, at: [0, 120] } }

@@ -1,0 +1,182 @@
+id: 0f5d1c03-9d77-4dbf-b88e-2bd9a62876c1
+title: { en: What is a circuit?, es: ¿Qué es un circuito? }
+outcome:
+  en: Now you can wire a complete circuit and light an LED.
+  es: Ya sabes conectar un circuito completo y encender un LED.
+teaches: [open-circuit, led-reversed, short-circuit, board-missing, multiple-boards]
+steps:
+  - id: a-round-trip
+    type: info
+    title: { en: Electricity makes a round trip, es: Un viaje de ida y vuelta }
+    body:
+      en: |
+        This blue board is an **Uno**. One board powers everything you build.
+
+        Electric **current** leaves its **5V** pin, passes through the parts and comes back to **GND**. That closed path is a **circuit**.
+      es: |
+        Esta placa azul es una **Uno**. Una sola placa alimenta todo lo que construyas.
+
+        La **corriente** eléctrica sale por su pin **5V**, pasa por las piezas y vuelve a **GND**. Ese camino cerrado es un **circuito**.
+    figure:
+      diagram: circuit-loop
+      labels:
+        resistor: { en: Resistor, es: Resistencia }
+        current: { en: Current, es: Corriente }
+      caption:
+        en: The LED is a tiny light. The resistor protects it.
+        es: El LED es una lucecita. La resistencia lo protege.
+
+  - id: predict-the-gap
+    type: quiz
+    title: { en: A missing wire, es: Falta un cable }
+    body:
+      en: The wire back to GND is missing. What does the LED do?
+      es: Falta el cable de vuelta a GND. ¿Qué hace el LED?
+    figure: { diagram: open-circuit }
+    options:
+      - text: { en: It lights up, es: Se enciende }
+        explanation:
+          en: Reaching the LED is not enough. Current flows only if it can also get back to GND.
+          es: No basta con llegar al LED. La corriente solo circula si también puede volver a GND.
+      - text: { en: It glows a little, es: Brilla un poco }
+        explanation:
+          en: Half a path does not give half the light. One gap stops all the current.
+          es: Medio camino no da media luz. Un solo corte detiene toda la corriente.
+      - text: { en: It stays dark, es: Sigue apagado }
+        isCorrect: true
+        explanation:
+          en: A path with a gap is an **open circuit**. No current flows anywhere in it.
+          es: Un camino cortado es un **circuito abierto**. No circula corriente por ninguna parte.
+
+  - id: two-taps
+    type: info
+    title: { en: Two taps make a wire, es: 'Dos toques, un cable' }
+    body:
+      en: |
+        Tap where the wire starts, then tap where it ends.
+
+        Pins are small, so pinch to zoom in. If you hit the wrong one, pick the right one under **Meant another pin?**
+      es: |
+        Toca donde empieza el cable y luego donde termina.
+
+        Los pines son pequeños: separa dos dedos para acercarte. Si tocas el que no es, elige el correcto en **¿Querías otro pin?**
+    figure:
+      diagram: wiring-taps
+      labels:
+        start: { en: Tap a leg, es: Toca una pata }
+        end: { en: Tap a pin, es: Toca un pin }
+      caption: { en: 'Nothing can break here, so try things out.', es: 'Aquí nada se rompe, así que prueba sin miedo.' }
+
+  - id: close-the-circuit
+    type: build
+    title: { en: Close the circuit, es: Cierra el circuito }
+    body:
+      en: Tap the LED’s free leg, then a **GND** pin. Press **Run** to see it light up.
+      es: Toca la pata libre del LED y luego un pin **GND**. Pulsa **Ejecutar** para verlo brillar.
+    starter: { from: led-on-5v, remove: ['led:cathode uno:GND3'] }
+    goal:
+      - type: connection
+        title: { en: The LED is wired to GND, es: El LED está conectado a GND }
+        from: led:cathode
+        to: uno:GND
+      - type: behavior
+        title: { en: The LED lights up, es: El LED se enciende }
+        expect:
+          - { of: led, stays: on, fromMs: 200, toMs: 1000 }
+    hints:
+      - { en: 'The free leg is the straight one, on the left.', es: 'La pata libre es la recta, la de la izquierda.' }
+      - en: Two GND pins sit on the bottom edge of the board, just right of 5V. Either one works.
+        es: Hay dos pines GND en el borde de abajo de la placa, justo a la derecha de 5V. Sirve cualquiera.
+    success:
+      en: Your first circuit! Press Run to see it glow.
+      es: ¡Tu primer circuito! Pulsa Ejecutar y míralo brillar.
+    solution: { wires: ['led:cathode uno:GND3'] }
+    wrong:
+      - { remove: ['led:cathode uno:GND3'], wires: ['led:cathode uno:VIN'] }
+
+  - id: one-way
+    type: info
+    title: { en: An LED works one way, es: El LED tiene un solo sentido }
+    body:
+      en: Current goes in at the **long leg (+)** and out at the **short leg (−)**. Backwards, the LED blocks the current and stays dark.
+      es: La corriente entra por la **pata larga (+)** y sale por la **pata corta (−)**. Al revés, el LED no la deja pasar y no se enciende.
+    figure:
+      diagram: led-legs
+      labels:
+        short: { en: Short leg (−), es: Pata corta (−) }
+        toGround: { en: out to GND, es: sale hacia GND }
+        long: { en: Long leg (+), es: Pata larga (+) }
+        fromPower: { en: in from 5V, es: entra desde 5V }
+      caption:
+        en: On your screen, the long leg is the one with a bend.
+        es: En tu pantalla, la pata larga es la que tiene un doblez.
+
+  - id: wire-both-legs
+    type: build
+    title: { en: Wire both legs, es: Conecta las dos patas }
+    body:
+      en: 'Light this LED with two wires: one from the resistor’s free leg, and one to **GND**.'
+      es: 'Enciende este LED con dos cables: uno desde la pata libre de la resistencia y otro hasta **GND**.'
+    starter: { from: led-on-5v, remove: ['r1:2 led:anode', 'led:cathode uno:GND3'], parts: { led: { color: green } } }
+    goal:
+      - type: connection
+        title: { en: 5V reaches the long leg through the resistor, es: 5V llega a la pata larga por la resistencia }
+        from: led:anode
+        to: uno:5V
+        through: resistor
+      - type: behavior
+        title: { en: The LED lights up, es: El LED se enciende }
+        expect:
+          - { of: led, stays: on, fromMs: 200, toMs: 1000 }
+    hints:
+      - en: The current comes from the resistor. Which leg must it go in by?
+        es: La corriente viene de la resistencia. ¿Por qué pata debe entrar?
+      - en: Wire the resistor’s right leg to the bent leg. Wire the straight leg to GND.
+        es: Une la pata derecha de la resistencia con la pata doblada. Une la pata recta con GND.
+    success: { en: 'In at the long leg, out at the short one!', es: ¡Entra por la pata larga y sale por la corta! }
+    solution: { wires: ['r1:2 led:anode', 'led:cathode uno:GND3'] }
+    wrong:
+      - { remove: ['r1:2 led:anode', 'led:cathode uno:GND3'], wires: ['r1:2 led:cathode', 'led:anode uno:GND3'] }
+
+  - id: short-circuit
+    type: info
+    title: { en: The dangerous shortcut, es: El atajo peligroso }
+    body:
+      en: |
+        If only wire joins 5V to GND, nothing holds the current back. That is a **short circuit**, and it can make a real board very hot.
+
+        Here, the app stops and shows you the wire to blame.
+      es: |
+        Si entre 5V y GND solo hay cable, nada frena la corriente. Eso es un **cortocircuito**, y puede calentar mucho una placa de verdad.
+
+        Aquí, la app se detiene y te muestra el cable culpable.
+    figure:
+      diagram: short-circuit
+      labels:
+        danger: { en: Short circuit!, es: ¡Cortocircuito! }
+        reason: { en: Far too much current, es: Demasiada corriente }
+
+  - id: remove-the-short
+    type: build
+    title: { en: Remove the shortcut, es: Quita el atajo }
+    body:
+      en: One wire makes a short circuit. Tap it, then **Delete**, so that the LED can light.
+      es: Un cable causa un cortocircuito. Tócalo y pulsa **Eliminar** para que el LED se encienda.
+    starter: { from: led-on-5v, wires: ['r1:1 uno:GND2'] }
+    goal:
+      - type: safety
+        title: { en: There is no short circuit, es: No hay cortocircuito }
+      - type: behavior
+        title: { en: The LED lights up, es: El LED se enciende }
+        expect:
+          - { of: led, stays: on, fromMs: 200, toMs: 1000 }
+    hints:
+      - { en: Press **Run**. The app outlines the shortcut., es: Pulsa **Ejecutar**. La app marca el atajo. }
+      - en: Delete the wire from the resistor’s left leg to GND. The **Undo** arrow brings back a wire that you delete by mistake.
+        es: Elimina el cable que va de la pata izquierda de la resistencia a GND. La flecha **Deshacer** recupera un cable borrado por error.
+    success:
+      en: Fixed! The current goes through the LED again.
+      es: ¡Arreglado! La corriente vuelve a pasar por el LED.
+    solution: { remove: ['r1:1 uno:GND2'] }
+    wrong:
+      - { remove: ['uno:5V r1:1'] }
