@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 
 import type { BluetoothLink } from './bluetooth';
 import type { DeviceEvents } from './device-events';
+import type { FileTransfer } from './file-transfer';
 import type { SoundPlayer } from './sound-player';
 import type { TokenStorage } from './token-storage';
 
@@ -10,6 +11,7 @@ export interface Adapters {
   apiUrl: string;
   bluetoothLink: BluetoothLink;
   deviceEvents: DeviceEvents;
+  fileTransfer: FileTransfer;
   soundPlayer: SoundPlayer;
   tokenStorage: TokenStorage;
 }

@@ -2,6 +2,7 @@ import type { Adapters } from './adapters';
 import { createSerialLink } from './bluetooth';
 import { createDeviceTransport } from './bluetooth/device-transport';
 import { createDeviceEvents } from './device-events';
+import { createFileTransfer } from './file-transfer';
 import { createSoundPlayer } from './sound-player';
 import { createTokenStorage } from './token-storage';
 
@@ -12,6 +13,7 @@ export function createDeviceAdapters(): Adapters {
     apiUrl: process.env.EXPO_PUBLIC_API_URL || DEFAULT_API_URL,
     bluetoothLink: createSerialLink(createDeviceTransport()),
     deviceEvents: createDeviceEvents(),
+    fileTransfer: createFileTransfer(),
     soundPlayer: createSoundPlayer(),
     tokenStorage: createTokenStorage(),
   };

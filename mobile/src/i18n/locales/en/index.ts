@@ -9,6 +9,7 @@ export { default as codeEditor } from './code-editor.json';
 export { default as codeView } from './code-view.json';
 export { default as common } from './common.json';
 export { default as control } from './control.json';
+export { default as fileTransfer } from './file-transfer.json';
 export { default as goals } from './goals.json';
 export { default as learn } from './learn.json';
 export { default as lessonPlayer } from './lesson-player.json';
