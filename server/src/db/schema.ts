@@ -128,6 +128,7 @@ export const submissions = pgTable(
     passed: boolean().notNull(),
     score: smallint().notNull(),
     starCount: smallint(),
+    attemptStartedAt: isoTimestamp(),
     submittedAt: isoTimestamp().notNull(),
     changeSequence: bigint({ mode: 'number' }).notNull(),
   },

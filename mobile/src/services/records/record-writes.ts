@@ -31,7 +31,7 @@ export interface WriteContext {
 
 export type CircuitInput = CircuitContent & { id?: string };
 export type ProgressInput = Omit<Progress, 'updatedAt'>;
-export type SubmissionInput = Omit<z.input<typeof submissionSchema>, 'id' | 'submittedAt'>;
+export type SubmissionInput = Omit<z.input<typeof submissionSchema>, 'id' | 'submittedAt'> & { submittedAt?: string };
 export type LayoutInput = Omit<z.input<typeof controllerLayoutSchema>, 'id' | 'updatedAt'> & { id?: string };
 
 export interface SaveCircuitOptions {
@@ -97,7 +97,8 @@ export function writeProgress(context: WriteContext, input: ProgressInput): Prom
 export function writeSubmission(context: WriteContext, input: SubmissionInput): Promise<Submission> {
   return context.partition.runTransaction(async (transaction) => {
     const id = context.createId();
-    const record = parseBeforeSave(submissionSchema, { ...input, id, submittedAt: createTimestamp(context) });
+    const submittedAt = input.submittedAt ?? createTimestamp(context);
+    const record = parseBeforeSave(submissionSchema, { ...input, id, submittedAt });
     await transaction.writeEntry('submissions', id, { record, sync: PENDING });
     return record;
   });

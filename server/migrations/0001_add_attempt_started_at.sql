@@ -1,0 +1,1 @@
+ALTER TABLE "submissions" ADD COLUMN "attempt_started_at" timestamp(3) with time zone;
