@@ -9,7 +9,11 @@ import { useTranslation } from 'react-i18next';
 
 import { LINKING } from './linking';
 import { CatalogRoute } from './routes/CatalogRoute';
+import { ChallengeListRoute } from './routes/ChallengeListRoute';
+import { ChallengeRoute } from './routes/ChallengeRoute';
 import { CircuitRoute } from './routes/CircuitRoute';
+import { CompetitionRoute } from './routes/CompetitionRoute';
+import { CompetitionTaskRoute } from './routes/CompetitionTaskRoute';
 import { LessonRoute } from './routes/LessonRoute';
 import { SignInRoute } from './routes/SignInRoute';
 import { SignUpRoute } from './routes/SignUpRoute';
@@ -44,6 +48,14 @@ export function RootNavigator(): ReactElement {
           <Stack.Group navigationKey={userId ?? 'guest'}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Catalog" component={CatalogRoute} options={{ title: t('tabs.learn') }} />
+            <Stack.Screen
+              name="ChallengeList"
+              component={ChallengeListRoute}
+              options={{ title: t('challenges:title') }}
+            />
+            <Stack.Screen name="Challenge" component={ChallengeRoute} options={{ gestureEnabled: false }} />
+            <Stack.Screen name="Competition" component={CompetitionRoute} options={{ title: t('competition:title') }} />
+            <Stack.Screen name="CompetitionTask" component={CompetitionTaskRoute} options={{ gestureEnabled: false }} />
             {/* A swipe back would compete with dragging on the canvas. */}
             <Stack.Screen name="Circuit" component={CircuitRoute} options={{ gestureEnabled: false }} />
             <Stack.Screen

@@ -1,5 +1,13 @@
-import type { RootStackParamList } from '@blinkbench/mobile/src/navigation/routes';
-import type { LinkingOptions } from '@react-navigation/native';
+import type { ChallengeParamList, RootStackParamList } from '@blinkbench/mobile/src/navigation/routes';
+import type { LinkingOptions, PathConfig } from '@react-navigation/native';
+
+const CHALLENGE_PATHS: PathConfig<ChallengeParamList> = {
+  initialRouteName: 'overview',
+  screens: {
+    overview: '',
+    editor: { path: 'editor', initialRouteName: 'circuit', screens: { circuit: '', code: 'code' } },
+  },
+};
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
   prefixes: ['blinkbench://'],
@@ -17,6 +25,10 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       },
       Catalog: 'catalog/:kind',
       Lesson: 'lessons/:lessonId',
+      ChallengeList: 'challenges',
+      Challenge: { path: 'challenges/:challengeId', ...CHALLENGE_PATHS },
+      Competition: 'competition',
+      CompetitionTask: { path: 'competition/:challengeId', ...CHALLENGE_PATHS },
       Tabs: { screens: { Learn: 'learn', Build: 'build', Play: 'play', Control: 'control', Profile: 'profile' } },
     },
   },

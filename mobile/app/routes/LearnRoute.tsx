@@ -1,3 +1,4 @@
+import { WeeklyChallengeCard } from '@blinkbench/mobile/components/features/challenges';
 import { LearnScreen } from '@blinkbench/mobile/components/features/learn';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -6,6 +7,11 @@ export function LearnRoute(): ReactElement {
   const navigation = useNavigation();
   return (
     <LearnScreen
+      weeklyChallenge={
+        <WeeklyChallengeCard
+          onOpen={(challengeId) => navigation.navigate('Challenge', { screen: 'overview', challengeId })}
+        />
+      }
       onSignIn={() => navigation.navigate('SignIn')}
       onOpenLesson={(lessonId) => navigation.navigate('Lesson', { lessonId })}
       onOpenCatalog={(kind) => navigation.navigate('Catalog', { kind })}

@@ -1,6 +1,14 @@
 import { PlayScreen } from '@blinkbench/mobile/components/features/play';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 export function PlayRoute(): ReactElement {
-  return <PlayScreen />;
+  const navigation = useNavigation();
+  return (
+    <PlayScreen
+      onOpenChallenge={(challengeId) => navigation.navigate('Challenge', { screen: 'overview', challengeId })}
+      onOpenChallengeList={() => navigation.navigate('ChallengeList')}
+      onOpenCompetition={() => navigation.navigate('Competition')}
+    />
+  );
 }

@@ -1,4 +1,5 @@
 export { ErrorBoundary } from './ErrorBoundary';
 export { FloatingTabBar, useBottomClearance } from './FloatingTabBar';
 export { Screen, ScrollScreen } from './Screen';
+export { ScreenFooter } from './ScreenFooter';
 export { PageHeader, ScreenHeader } from './ScreenHeader';

@@ -1,4 +1,5 @@
 import type { Message } from '@blinkbench/engine/diagnostics';
+import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
@@ -27,6 +28,8 @@ interface Formatters {
   formatNumber: (value: number, fractionDigits?: number) => string;
   /** Formats a virtual time, such as "4.2 s". */
   formatSeconds: (timeMs: number) => string;
+  /** Formats a time in the device's time zone, such as "Jan 7, 2027, 9:30 AM". */
+  formatDateTime: (time: string) => string;
   /** Formats a past time, such as "2 minutes ago". */
   formatTimeAgo: (time: string | number) => string;
 }
@@ -40,6 +43,7 @@ export function useFormatters(): Formatters {
       formatMessage: ({ messageKey, params }) => t(messageKey, { ...params }),
       formatNumber: (value, fractionDigits) => getNumberFormat(language, fractionDigits).format(value),
       formatSeconds: (timeMs) => `${getNumberFormat(language, 1).format(timeMs / 1000)} s`,
+      formatDateTime: (time) => format(time, 'PPp', { locale: DATE_LOCALES[language] }),
       formatTimeAgo: (time) =>
         Date.now() - new Date(time).getTime() < MINUTE_MS
           ? t('justNow')

@@ -12,6 +12,10 @@ export type TabParamList = {
 
 export type WorkbenchParamList = { circuit: undefined; code: undefined };
 
+export type ChallengeParamList = { overview: undefined; editor: NavigatorScreenParams<WorkbenchParamList> };
+
+type ChallengeParams = { challengeId: string } & NavigatorScreenParams<ChallengeParamList>;
+
 /** `example` and `number` (of the default title) apply while nothing is stored under `circuitId`. */
 type CircuitParams = { circuitId: string; example?: string; number?: number };
 
@@ -22,6 +26,10 @@ export type RootStackParamList = {
   Circuit: CircuitParams & NavigatorScreenParams<WorkbenchParamList>;
   Catalog: { kind: CourseKind };
   Lesson: { lessonId: string };
+  ChallengeList: undefined;
+  Challenge: ChallengeParams;
+  Competition: undefined;
+  CompetitionTask: ChallengeParams;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

@@ -1,25 +1,48 @@
+import { ChallengeSection, UpdatePrompt } from '@blinkbench/mobile/components/features/challenges';
+import { CompetitionCard } from '@blinkbench/mobile/components/features/competition';
 import { PageHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { Banner, FadeIn } from '@blinkbench/mobile/components/ui';
-import { useChallenges } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { FadeIn } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-/** The Play tab. Its children are the sections: games, challenges and the competition. */
-export function PlayScreen({ starTotal, children }: PropsWithChildren<{ starTotal?: ReactNode }>): ReactElement {
+interface PlayScreenProps extends PropsWithChildren {
+  starTotal?: ReactNode;
+  onOpenChallenge: (challengeId: string) => void;
+  onOpenChallengeList: () => void;
+  onOpenCompetition: () => void;
+}
+
+/** The Play tab. Its child is the section of the coding games. */
+export function PlayScreen({
+  starTotal,
+  onOpenChallenge,
+  onOpenChallengeList,
+  onOpenCompetition,
+  children,
+}: PlayScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { unsupportedCount } = useChallenges();
+  const isWide = useIsWideLayout();
   const refreshControl = useSyncRefreshControl();
 
   return (
     <ScrollScreen refreshControl={refreshControl}>
       <PageHeader title={t('tabs.play')} trailing={starTotal} />
-      {unsupportedCount > 0 && (
-        <Banner tone="info" icon="download" title={t('learn:update.title')} message={t('learn:update.message')} />
-      )}
+      <UpdatePrompt />
       <FadeIn>
-        <View className="gap-4">{children}</View>
+        <View className="gap-4">
+          {children}
+          <View className={isWide ? 'flex-row items-end gap-6' : 'gap-3.5'}>
+            <View className={isWide ? 'flex-1' : undefined}>
+              <ChallengeSection onOpenChallenge={onOpenChallenge} onOpenList={onOpenChallengeList} />
+            </View>
+            <View className={isWide ? 'min-h-[190px] flex-1' : undefined}>
+              <CompetitionCard onPress={onOpenCompetition} />
+            </View>
+          </View>
+        </View>
       </FadeIn>
     </ScrollScreen>
   );

@@ -1,0 +1,41 @@
+import { MAX_SCORE } from '@blinkbench/contracts/records';
+import CoverLighthouse from '@blinkbench/mobile/assets/artwork/cover-lighthouse.svg';
+import { Badge, Text } from '@blinkbench/mobile/components/ui';
+import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { countWeeklyDaysLeft, findWeeklyChallenge } from './challenge-schedule';
+import { CoverCard } from './CoverCard';
+import { useBestScores, useCircuitChallenges } from './useChallengeCatalog';
+
+const COVER_ASPECT_RATIO = 350 / 108;
+
+export function WeeklyChallengeCard({ onOpen }: { onOpen: (challengeId: string) => void }): ReactElement | null {
+  const { t } = useTranslation('challenges', { keyPrefix: 'weekly' });
+  const challenges = useCircuitChallenges('practice');
+  const challengeId = useClockValue((nowMs) => findWeeklyChallenge(challenges, nowMs)?.id ?? '');
+  const challenge = challenges.find(({ id }) => id === challengeId);
+  const dayCount = useClockValue((nowMs) => (challenge ? countWeeklyDaysLeft(challenge, nowMs) : 0));
+  const isPassed = useBestScores().get(challengeId) === MAX_SCORE;
+  if (!challenge) return null;
+
+  const timeLeft = dayCount === 0 ? t('openNow') : t('daysLeft', { count: dayCount });
+  const status = isPassed ? t('passed') : timeLeft;
+  return (
+    <CoverCard
+      cover={CoverLighthouse}
+      coverAspectRatio={COVER_ASPECT_RATIO}
+      label={`${t('title')}: ${challenge.title}, ${status}`}
+      onPress={() => onOpen(challengeId)}
+    >
+      <Text variant="overline" className="text-block-root">
+        {t('title')}
+      </Text>
+      <Text variant="heading" className="text-white">
+        {challenge.title}
+      </Text>
+      <Badge tone="overlay" icon={isPassed ? 'check' : 'clock'} label={status} className="mt-2 bg-white/15" />
+    </CoverCard>
+  );
+}

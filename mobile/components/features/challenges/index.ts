@@ -1,0 +1,10 @@
+export { ChallengeGroup } from './ChallengeGroup';
+export { ChallengeListScreen } from './ChallengeListScreen';
+export { ChallengeScreen } from './ChallengeScreen';
+export { ChallengeSection } from './ChallengeSection';
+export { CoverCard } from './CoverCard';
+export { ChallengePlayer } from './player/ChallengePlayer';
+export { UnavailableChallenge } from './UnavailableChallenge';
+export { UpdatePrompt } from './UpdatePrompt';
+export { useCircuitChallenges } from './useChallengeCatalog';
+export { WeeklyChallengeCard } from './WeeklyChallengeCard';

@@ -1,0 +1,62 @@
+import { Workbench, WorkbenchViewRouter, type WorkbenchHandle } from '@blinkbench/mobile/components/features/workbench';
+import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChallengeTestResult } from '../challenge-grader';
+import { formatChallengeKind } from '../challenge-labels';
+import type { PlayerScreenProps } from './player-props';
+import { SubmitPanel } from './SubmitPanel';
+
+interface ChallengeEditorProps extends PlayerScreenProps {
+  /** The failed test whose inputs are replayed when the editor opens. */
+  replayedTest: ChallengeTestResult | undefined;
+}
+
+export function ChallengeEditor({
+  challenge,
+  attempt,
+  work,
+  submission,
+  replayedTest,
+  onBack,
+}: ChallengeEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const workbenchRef = useRef<WorkbenchHandle>(null);
+  const { saveToBuild } = useSaveToBuild(challenge.title, work.circuit);
+
+  useEffect(() => {
+    if (replayedTest?.replay) workbenchRef.current?.replay(replayedTest.replay);
+  }, [replayedTest]);
+
+  const renderGoalPanel = (status: string): ReactElement => (
+    <SubmitPanel
+      key={status}
+      challenge={challenge}
+      failedTest={replayedTest ?? submission.result?.testResults.find(({ isPassed }) => !isPassed)}
+      timer={attempt?.timer}
+      onSubmit={() => {
+        submission.submitCircuit();
+        onBack();
+      }}
+    />
+  );
+
+  return (
+    <WorkbenchViewRouter>
+      {(viewProps) => (
+        <Workbench
+          {...viewProps}
+          ref={workbenchRef}
+          title={challenge.title}
+          subtitle={formatChallengeKind(challenge, t)}
+          initialCircuit={work.circuit}
+          task={{ allowedParts: challenge.allowedParts, areFixesEnabled: false, renderGoalPanel }}
+          onChange={work.editCircuit}
+          onSave={saveToBuild}
+          onBack={onBack}
+        />
+      )}
+    </WorkbenchViewRouter>
+  );
+}

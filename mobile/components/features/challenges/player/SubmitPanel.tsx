@@ -1,0 +1,67 @@
+import type { CircuitChallenge } from '@blinkbench/contracts/content';
+import { Markdown } from '@blinkbench/mobile/components/features/markdown';
+import { Button, Card, IconBadge, Panel, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import type { ChallengeTestResult } from '../challenge-grader';
+import { FailureText } from '../result/FailureText';
+
+const MAX_CONTENT_HEIGHT_FRACTION = 0.3;
+
+interface SubmitPanelProps {
+  challenge: CircuitChallenge;
+  /** From the last submission. */
+  failedTest: ChallengeTestResult | undefined;
+  timer: ReactNode;
+  onSubmit: () => void;
+}
+
+/** The editor's row with Submit, which unfolds to show the goal and the last failure. */
+export function SubmitPanel({ challenge, failedTest, timer, onSubmit }: SubmitPanelProps): ReactElement {
+  const { t } = useTranslation('challenges');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const maxHeight = useWindowDimensions().height * MAX_CONTENT_HEIGHT_FRACTION;
+  const toggleLabel = t(isExpanded ? 'actions.hideGoal' : 'actions.showGoal');
+
+  return (
+    <Panel
+      role="region"
+      aria-label={t('goal')}
+      className={isExpanded ? undefined : 'shrink-0'}
+      contentClassName="gap-0 p-0"
+    >
+      <View className="flex-row items-center gap-2 px-4 pb-2">
+        <SpringPressable
+          aria-expanded={isExpanded}
+          className="min-h-11 flex-1 flex-row items-center gap-2.5"
+          onPress={() => setIsExpanded(!isExpanded)}
+        >
+          <IconBadge
+            icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+            tone={failedTest ? 'danger' : 'neutral'}
+            size={32}
+          />
+          <View className="flex-1">
+            <Text variant="label" numberOfLines={2} className="leading-[18px]">
+              {failedTest?.title ?? toggleLabel}
+            </Text>
+          </View>
+        </SpringPressable>
+        {timer}
+        <Button size="sm" icon={timer ? undefined : 'send'} label={t('actions.submit')} onPress={() => onSubmit()} />
+      </View>
+      {isExpanded && (
+        <ScrollView persistentScrollbar tabIndex={0} style={{ maxHeight }} contentContainerClassName="gap-2 px-4 pb-3">
+          {failedTest && (
+            <Card tone="danger" className="rounded-panel px-3 py-2">
+              <FailureText testResult={failedTest} />
+            </Card>
+          )}
+          <Markdown source={challenge.body} className="gap-2" textClassName="text-sm text-muted" />
+        </ScrollView>
+      )}
+    </Panel>
+  );
+}

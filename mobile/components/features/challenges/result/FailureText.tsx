@@ -1,0 +1,22 @@
+import { describeCheck, type TestResult } from '@blinkbench/engine/grading';
+import { Text } from '@blinkbench/mobile/components/ui';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** The first failed check as a sentence. A diagnostic adds only its title, because its body would give the fix away. */
+export function FailureText({ testResult: { checks, diagnostic } }: { testResult: TestResult }): ReactElement {
+  const { t } = useTranslation('challenges');
+  const { formatMessage } = useFormatters();
+  const failedCheck = checks.find(({ isPassed }) => !isPassed);
+  return (
+    <>
+      {failedCheck && <Text className="text-sm">{describeCheck(failedCheck, formatMessage).failure}</Text>}
+      {diagnostic && (
+        <Text className="font-semibold text-sm text-danger-ink">
+          {t('result.clue', { problem: t(`diagnostics:titles.${diagnostic.code}`) })}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import CoverCompetition from '@blinkbench/mobile/assets/artwork/cover-competition.svg';
+import { CoverCard } from '@blinkbench/mobile/components/features/challenges';
+import { Badge, Text } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CountdownBadge } from './Countdown';
+import { useCompetition } from './useCompetition';
+
+const COVER_ASPECT_RATIO = 350 / 116;
+
+export function CompetitionCard({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation('competition');
+  const { tasks, maxScore, attempt, isRunning, personalBest } = useCompetition();
+  const bestLabel = personalBest ? t('yourBest', { score: personalBest.totalScore, maxScore }) : t('noBest');
+
+  return (
+    <CoverCard
+      cover={CoverCompetition}
+      coverAspectRatio={COVER_ASPECT_RATIO}
+      label={`${t('title')}, ${isRunning ? t('running') : bestLabel}`}
+      onPress={onPress}
+    >
+      <Text variant="heading" className="text-xl text-white">
+        {t('title')}
+      </Text>
+      <Text variant="caption" className="mb-2.5 text-white">
+        {t('subtitle', { taskCount: tasks.length })}
+      </Text>
+      {attempt && isRunning ? (
+        <CountdownBadge attempt={attempt} />
+      ) : (
+        <Badge tone="overlay" icon="award" label={bestLabel} className="bg-white/15" />
+      )}
+    </CoverCard>
+  );
+}

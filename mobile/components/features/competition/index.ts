@@ -1,0 +1,3 @@
+export { CompetitionCard } from './CompetitionCard';
+export { CompetitionScreen } from './CompetitionScreen';
+export { CompetitionTaskScreen } from './CompetitionTaskScreen';
