@@ -1,7 +1,5 @@
-import { countStatements, type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
-import { Text } from '@blinkbench/mobile/components/ui';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { RunningBlockSource } from './blocks/block-view.store';
 import { BlockActions } from './editing/BlockActions';
@@ -18,39 +16,39 @@ interface BlockTrayEditorProps {
   maxStatementCount?: number;
   runningBlock?: RunningBlockSource;
   errorBlockId?: string | null;
-  isReadOnly?: boolean;
+  /** Clears the selection and hides the rows for adding blocks, so that more of the program is visible. */
+  isRunShown?: boolean;
+  /** Scrolls with the program, below its last block. */
+  footer?: ReactNode;
 }
 
 /** The editor of the coding games: a compact program beside a tray in which one tap appends a block. */
 export function BlockTrayEditor({
   runningBlock,
   errorBlockId,
-  isReadOnly = false,
+  isRunShown = false,
+  footer,
   ...editingOptions
 }: BlockTrayEditorProps): ReactElement {
-  const { t } = useTranslation('blockEditor');
   const [selectedBlockId, onSelectBlock] = useState<string | null>(null);
   const editing = useBlockEditing({ ...editingOptions, selectedBlockId, onSelectBlock, defaultRootType: 'setup' });
+  const [wasRunShown, setWasRunShown] = useState(isRunShown);
+  if (isRunShown !== wasRunShown) {
+    setWasRunShown(isRunShown);
+    if (isRunShown) editing.selectBlock(null);
+  }
   return (
     <EditorSurface
       editing={editing}
       size="tray"
-      isReadOnly={isReadOnly}
-      isInsertionPointShown={!isReadOnly && !editing.selectedBlock}
+      areGapsHidden={isRunShown}
+      isInsertionPointShown={!isRunShown && !editing.selectedBlock}
       errorBlockId={errorBlockId}
       runningBlock={runningBlock}
-      listFooter={
-        countStatements(editing.program) === 0 && (
-          <Text variant="caption" className="my-auto p-3 text-center">
-            {t('tray.empty')}
-          </Text>
-        )
-      }
-      sidebar={
-        <BlockTray editing={editing} maxStatementCount={editingOptions.maxStatementCount} isDisabled={isReadOnly} />
-      }
+      listFooter={footer}
+      sidebar={<BlockTray editing={editing} maxStatementCount={editingOptions.maxStatementCount} />}
     >
-      {editing.selectedBlock && !isReadOnly && <BlockActions editing={editing} block={editing.selectedBlock} />}
+      {editing.selectedBlock && <BlockActions editing={editing} block={editing.selectedBlock} />}
     </EditorSurface>
   );
 }

@@ -13,7 +13,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { BLOCK_METRICS, getBlockIcon, getBlockTone } from './block-appearance';
+import { BLOCK_METRICS, CATEGORY_TONES, getBlockIcon, getBlockTone } from './block-appearance';
 import { describeBlock, describeSlotValue, getLabelParts } from './block-labels';
 import { useBlockHandlers, useBlockView, type BlockViewState } from './block-view.store';
 
@@ -59,7 +59,9 @@ function LiteralPill({ block, slotName }: SlotProps): ReactElement {
   const isEditable = useBlockView((state) => state.drag !== undefined);
   const { kind } = getSlotDefinition(block.type, slotName);
   const text = describeSlotValue(block, slotName, t);
-  const isOption = kind === 'option';
+  const isSensor = isBlock(getSlot(block, slotName));
+  const isOption = isSensor || kind === 'option';
+  const optionColor = isSensor ? CATEGORY_TONES.robot.fill : getBlockTone(block.type).edge;
   const isSymbol = isOption && /^\W$/.test(text);
   const isCode = isSymbol || !(isOption || kind === 'variable' || kind === 'function');
   const hasChevron = isEditable && kind !== 'number' && kind !== 'any' && slotName !== 'operator';
@@ -72,7 +74,7 @@ function LiteralPill({ block, slotName }: SlotProps): ReactElement {
         paddingLeft: slotPadding,
         paddingRight: hasChevron ? slotPadding - 4 : slotPadding,
         borderRadius: slotHeight / 2,
-        backgroundColor: colors[isOption ? getBlockTone(block.type).edge : 'white'],
+        backgroundColor: colors[isOption ? optionColor : 'white'],
       }}
     >
       <Text
@@ -131,13 +133,16 @@ function Slot({ block, slotName }: SlotProps): ReactElement {
   const drag = useBlockView((state) => state.drag);
   const isActive = useBlockView((state) => isSlotActive(state, reference));
   const isCandidate = useBlockView((state) => takesValueBlock && state.isPlacingValue === true);
+  // Beside a tray, a whole condition such as "not at goal" is one choice, and is drawn as one pill.
+  const isTray = useBlockView((state) => state.metrics === BLOCK_METRICS.tray);
   const value = getSlot(block, slotName);
+  const isNested = isBlock(value) && !isTray;
   const button = drag && {
     label: t('slotLabel', { slot: t(`slots.${slotName}`), value: describeSlotValue(block, slotName, t) }),
     isSelected: isActive,
     onPress: () => getHandlers().onPressSlot?.(reference),
   };
-  const pill = isBlock(value) ? (
+  const pill = isNested ? (
     <ValueBlock block={value} button={button} />
   ) : (
     <LiteralPill block={block} slotName={slotName} />
@@ -149,7 +154,7 @@ function Slot({ block, slotName }: SlotProps): ReactElement {
       className="max-w-full"
       ref={(view) => (view && takesValueBlock ? drag?.registerSlot(view, reference) : undefined)}
     >
-      {button && !isBlock(value) ? <BlockButton {...button}>{pill}</BlockButton> : pill}
+      {button && !isNested ? <BlockButton {...button}>{pill}</BlockButton> : pill}
       {(isActive || isCandidate) && (
         <View className="pointer-events-none absolute -inset-1 rounded-tile border-2 border-white">
           <View

@@ -14,6 +14,7 @@ import { BlockDrag } from '../drag/block-drag';
 import { suppressBrowserGestures } from '../drag/browser-gestures';
 import { DragOverlay } from '../drag/DragOverlay';
 import { SlotPicker } from '../pickers/SlotPicker';
+import { TraySlotPicker } from '../pickers/TraySlotPicker';
 import { INSERTION_ROW_KEY } from '../program/program-rows';
 import { ProgramViewport } from '../program/program-viewport';
 import { ProgramList } from '../program/ProgramList';
@@ -22,7 +23,8 @@ import type { BlockEditing } from './useBlockEditing';
 interface EditorSurfaceProps {
   editing: BlockEditing;
   size: 'regular' | 'tray';
-  isReadOnly?: boolean;
+  /** Draws the blocks with no "Add block" rows between them. */
+  areGapsHidden?: boolean;
   isInsertionPointShown: boolean;
   /** Called when the learner points at a gap (true) or at anything else (false). */
   onInsertionRequest?: (isRequested: boolean) => void;
@@ -59,7 +61,7 @@ function applyShortcut({ program, selectedBlock, ...editing }: BlockEditing, key
 export function EditorSurface({
   editing,
   size,
-  isReadOnly = false,
+  areGapsHidden = false,
   isInsertionPointShown,
   onInsertionRequest,
   errorBlockId,
@@ -70,7 +72,8 @@ export function EditorSurface({
 }: EditorSurfaceProps): ReactElement {
   const viewRef = useRef<View>(null);
   const [drag] = useState(() => new BlockDrag(new ProgramViewport()));
-  const activeSlot = isReadOnly ? null : editing.activeSlot;
+  const { activeSlot } = editing;
+  const Picker = size === 'tray' ? TraySlotPicker : SlotPicker;
 
   const selectBlock = (blockId: string | null): void => {
     editing.selectBlock(blockId);
@@ -91,9 +94,9 @@ export function EditorSurface({
   const store = useBlockViewStore(
     {
       metrics: BLOCK_METRICS[size],
-      drag: isReadOnly ? undefined : drag,
-      handlers: isReadOnly ? {} : handlers,
-      selectedBlockId: isReadOnly ? null : editing.selectedBlock?.id,
+      drag,
+      handlers,
+      selectedBlockId: editing.selectedBlock?.id,
       errorBlockId,
       activeSlot,
       isPlacingValue: editing.pendingValue !== null,
@@ -102,7 +105,7 @@ export function EditorSurface({
   );
   useViewShortcuts(
     viewRef,
-    (key) => !isReadOnly && applyShortcut(editing, key),
+    (key) => applyShortcut(editing, key),
     () => selectBlock(null),
   );
   useEffect(() => {
@@ -117,7 +120,7 @@ export function EditorSurface({
           <ProgramList
             program={editing.program}
             viewport={drag.viewport}
-            isEditable={!isReadOnly}
+            isEditable={!areGapsHidden}
             areRootsHidden={size === 'tray'}
             insertionPoint={isInsertionPointShown ? editing.insertionPoint : null}
             focusedRowKey={getFocusedRowKey(editing, isInsertionPointShown) ?? errorBlockId}
@@ -126,7 +129,7 @@ export function EditorSurface({
           {sidebar}
         </View>
         {activeSlot ? (
-          <SlotPicker
+          <Picker
             key={`${activeSlot.blockId}:${activeSlot.slotName}`}
             editing={editing}
             block={activeSlot.block}

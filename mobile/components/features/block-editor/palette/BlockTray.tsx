@@ -13,11 +13,10 @@ import type { BlockEditing } from '../editing/useBlockEditing';
 interface BlockTrayProps {
   editing: BlockEditing;
   maxStatementCount?: number;
-  isDisabled: boolean;
 }
 
 /** A game's few blocks, beside its program. */
-export function BlockTray({ editing, maxStatementCount, isDisabled }: BlockTrayProps): ReactElement {
+export function BlockTray({ editing, maxStatementCount }: BlockTrayProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const statementTypes = editing.blockTypes.filter((type) => BLOCK_DEFINITIONS[type].shape === 'statement');
   const statementCount = countStatements(editing.program);
@@ -33,13 +32,7 @@ export function BlockTray({ editing, maxStatementCount, isDisabled }: BlockTrayP
           const name = 'text' in firstPart && !block.branches ? firstPart.text : t('ifElse');
           const addBlock = (): void => editing.addBlock(block);
           return (
-            <SpringPressable
-              key={name}
-              aria-label={t('actions.add', { name })}
-              disabled={isDisabled}
-              className={isDisabled ? 'opacity-50' : 'opacity-100'}
-              onPress={addBlock}
-            >
+            <SpringPressable key={name} aria-label={t('actions.add', { name })} onPress={addBlock}>
               <DragSource block={block} competesWithScroll onTap={addBlock}>
                 <BlockPreview block={block} size="tray" background="card" shortLabel={name} />
               </DragSource>

@@ -1,4 +1,5 @@
 import {
+  findBlockPath,
   findRoot,
   getBodyEnd,
   type Block,
@@ -45,6 +46,8 @@ export function closesBody(row: ProgramRow): boolean {
 export function listProgramRows(program: BlockProgram, options: RowOptions): ProgramRow[] {
   const { isEditable = false, areRootsHidden = false, insertionPoint } = options;
   const rows: ProgramRow[] = [];
+  // A tray has no "Add below" action, so each body around the insertion point ends in a gap that leaves the inner one.
+  const enclosingBlocks = areRootsHidden && insertionPoint ? findBlockPath(program, insertionPoint.parentId) : [];
 
   function appendRow(row: ProgramRow): void {
     const above = rows[rows.length - 1];
@@ -57,7 +60,10 @@ export function listProgramRows(program: BlockProgram, options: RowOptions): Pro
     for (let index = 0; index <= body.length; index++) {
       const point = { parentId: parent.id, index };
       const isActive = insertionPoint?.parentId === parent.id && insertionPoint.index === index;
-      if (isActive || (isEditable && index === body.length && (isRoot || index === 0))) {
+      if (
+        isActive ||
+        (isEditable && index === body.length && (isRoot || index === 0 || enclosingBlocks.includes(parent)))
+      ) {
         appendRow({
           kind: 'gap',
           key: isActive ? INSERTION_ROW_KEY : `${parent.id}:gap`,

@@ -1,0 +1,68 @@
+import {
+  createBlock,
+  setSlot,
+  type Block,
+  type BlockType,
+  type SlotValue,
+  listBlocks,
+} from '@blinkbench/engine/blocks';
+import { Panel, Text } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { describeSlotValue } from '../blocks/block-labels';
+import { ChoiceCard } from './ChoiceCard';
+import type { SlotEditorProps } from './SlotEditor';
+
+const REPEAT_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+const CONDITIONS = [
+  ...['left', 'right', 'ahead'].map((direction) => createBlock('path', { direction })),
+  createBlock('onItem'),
+  createBlock('not', { condition: createBlock('atGoal') }),
+  createBlock('not', { condition: createBlock('onItem') }),
+];
+
+function listConditions(blockTypes: readonly BlockType[]): Block[] {
+  return CONDITIONS.filter((condition) => listBlocks([condition]).every(({ type }) => blockTypes.includes(type)));
+}
+
+/** A game's picker, which is low enough to leave the board in view: one tap sets a count or a whole condition. */
+export function TraySlotPicker({ editing, block, slotName }: SlotEditorProps): ReactElement {
+  const { t } = useTranslation('blockEditor');
+  const isCondition = slotName === 'condition';
+  const values: SlotValue[] = isCondition ? listConditions(editing.blockTypes) : REPEAT_COUNTS;
+
+  function selectValue(value: SlotValue): void {
+    editing.commitProgram(setSlot(editing.program, { blockId: block.id, slotName }, value));
+    editing.closePicker();
+  }
+
+  return (
+    <Panel
+      role="region"
+      aria-label={t('picker.title')}
+      title={t(`slots.${slotName}`)}
+      className="max-h-[80%]"
+      onClose={editing.closePicker}
+    >
+      <ScrollView contentContainerClassName="flex-row flex-wrap gap-1.5">
+        {values.map((value) => {
+          const label = describeSlotValue(block, slotName, t, value);
+          return (
+            <ChoiceCard
+              key={label}
+              isSelected={label === describeSlotValue(block, slotName, t)}
+              className={`grow items-center justify-center px-1 ${isCondition ? 'basis-[45%]' : 'basis-[17%]'}`}
+              onPress={() => selectValue(value)}
+            >
+              <Text variant="label" className="text-center">
+                {label}
+              </Text>
+            </ChoiceCard>
+          );
+        })}
+      </ScrollView>
+    </Panel>
+  );
+}
