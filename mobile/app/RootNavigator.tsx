@@ -14,6 +14,8 @@ import { ChallengeRoute } from './routes/ChallengeRoute';
 import { CircuitRoute } from './routes/CircuitRoute';
 import { CompetitionRoute } from './routes/CompetitionRoute';
 import { CompetitionTaskRoute } from './routes/CompetitionTaskRoute';
+import { GameLevelRoute } from './routes/GameLevelRoute';
+import { GameWorldRoute } from './routes/GameWorldRoute';
 import { LessonRoute } from './routes/LessonRoute';
 import { SignInRoute } from './routes/SignInRoute';
 import { SignUpRoute } from './routes/SignUpRoute';
@@ -62,6 +64,12 @@ export function RootNavigator(): ReactElement {
               name="Lesson"
               component={LessonRoute}
               options={{ gestureEnabled: false, title: t('lessonPlayer:title') }}
+            />
+            <Stack.Screen name="GameWorld" component={GameWorldRoute} options={{ title: t('games:title') }} />
+            <Stack.Screen
+              name="GameLevel"
+              component={GameLevelRoute}
+              options={{ gestureEnabled: false, title: t('games:title') }}
             />
           </Stack.Group>
         ) : (

@@ -24,6 +24,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
         screens: { circuit: '', code: 'code' },
       },
       Catalog: 'catalog/:kind',
+      GameWorld: 'games/:world',
+      GameLevel: 'levels/:levelId',
       Lesson: 'lessons/:lessonId',
       ChallengeList: 'challenges',
       Challenge: { path: 'challenges/:challengeId', ...CHALLENGE_PATHS },

@@ -1,3 +1,4 @@
+import { GameStarTotal, GameWorldsSection } from '@blinkbench/mobile/components/features/games';
 import { PlayScreen } from '@blinkbench/mobile/components/features/play';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';

@@ -15,6 +15,7 @@ export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
 export { ListGroup, ListRow } from './List';
+export { ModalFrame } from './ModalFrame';
 export { OptionSheet } from './OptionSheet';
 export { Panel } from './Panel';
 export { ProgressBar } from './ProgressBar';

@@ -25,6 +25,8 @@ export type RootStackParamList = {
   SignUp: undefined;
   Circuit: CircuitParams & NavigatorScreenParams<WorkbenchParamList>;
   Catalog: { kind: CourseKind };
+  GameWorld: { world: string };
+  GameLevel: { levelId: string };
   Lesson: { lessonId: string };
   ChallengeList: undefined;
   Challenge: ChallengeParams;

@@ -12,6 +12,7 @@ export { default as common } from './common.json';
 export { default as competition } from './competition.json';
 export { default as control } from './control.json';
 export { default as fileTransfer } from './file-transfer.json';
+export { default as games } from './games.json';
 export { default as goals } from './goals.json';
 export { default as learn } from './learn.json';
 export { default as lessonPlayer } from './lesson-player.json';

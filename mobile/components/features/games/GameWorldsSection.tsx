@@ -1,0 +1,71 @@
+import CoverConditions from '@blinkbench/mobile/assets/artwork/cover-conditions.svg';
+import CoverLoops from '@blinkbench/mobile/assets/artwork/cover-loops.svg';
+import CoverSequencing from '@blinkbench/mobile/assets/artwork/cover-sequencing.svg';
+import type { GameWorld } from '@blinkbench/contracts/content';
+import { Artwork, Card, Icon, ProgressBar, SectionHeader, Text } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getStarTotal, type WorldProgress } from './game-progress';
+import { StarTotalBadge } from './Stars';
+import { useWorldProgress } from './useWorldProgress';
+
+const WORLD_COVERS = { sequencing: CoverSequencing, loops: CoverLoops, conditions: CoverConditions };
+
+function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => void }): ReactElement {
+  const { t } = useTranslation('games');
+  const isWide = useIsWideLayout();
+  const title = t(`worlds.${world}`);
+  const total = getStarTotal(levels);
+  return (
+    <Card
+      aria-label={`${title}, ${t('stars.totalLabel', total)}`}
+      className="flex-1 overflow-hidden rounded-tile p-0"
+      onPress={onPress}
+    >
+      <LinearGradient colors={WORLD_COLORS[world].cover}>
+        <Artwork source={WORLD_COVERS[world]} className={isWide ? 'h-40' : 'h-[88px]'} />
+      </LinearGradient>
+      <View className={isWide ? 'gap-1 p-4' : 'gap-0.5 px-2.5 pb-3.5 pt-2'}>
+        <Text
+          variant={isWide ? 'heading' : 'label'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="tracking-[-0.4px]"
+        >
+          {title}
+        </Text>
+        <View className="flex-row items-center gap-1">
+          <Icon name="ion:star" size={14} color="warning" />
+          <Text variant="caption" className="shrink">
+            {t('stars.total', total)}
+          </Text>
+        </View>
+        <ProgressBar label={title} value={total.starCount / total.maxStarCount} className="mt-1" />
+      </View>
+    </Card>
+  );
+}
+
+export function GameWorldsSection({ onOpenWorld }: { onOpenWorld: (world: GameWorld) => void }): ReactElement {
+  const { t } = useTranslation('games');
+  const worlds = useWorldProgress();
+  return (
+    <View className="gap-2.5">
+      <SectionHeader title={t('title')} subtitle={t('subtitle')} />
+      <View className="flex-row gap-2">
+        {worlds.map((progress) => (
+          <WorldCard key={progress.world} {...progress} onPress={() => onOpenWorld(progress.world)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function GameStarTotal(): ReactElement {
+  return <StarTotalBadge levels={useWorldProgress().flatMap(({ levels }) => levels)} />;
+}

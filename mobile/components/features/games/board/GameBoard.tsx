@@ -1,0 +1,61 @@
+import { getAdjacentCell, getCellKey, listCells, type Board, type RobotFrame } from '@blinkbench/engine/robot';
+import type { WorldColors } from '@blinkbench/mobile/src/theme';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { describeBoard } from './board-description';
+import { createBoardLayout, getCellStyle, type GridSize } from './board-layout';
+import { CellMarker, ItemSprite, Trail } from './BoardMarks';
+import { BoardTerrain } from './BoardTerrain';
+import { RobotSprite } from './RobotSprite';
+
+interface GameBoardProps {
+  board: Board;
+  /** From the start to the frame on show. */
+  frames: RobotFrame[];
+  frameDurationMs: number;
+  gridSize: GridSize;
+  cellSize: number;
+  colors: WorldColors;
+}
+
+export function GameBoard({
+  board,
+  frames,
+  frameDurationMs,
+  gridSize,
+  cellSize,
+  colors,
+}: GameBoardProps): ReactElement {
+  const { t } = useTranslation('games');
+  const layout = useMemo(() => createBoardLayout(board, gridSize), [board, gridSize]);
+  const frame = frames[frames.length - 1];
+  const { state, event } = frame;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeBoard(board, state, t)}
+      style={{ width: gridSize.columnCount * cellSize, height: gridSize.rowCount * cellSize }}
+    >
+      <View className="pointer-events-none" style={getCellStyle(layout.origin, cellSize)}>
+        <BoardTerrain board={board} layout={layout} cellSize={cellSize} colors={colors} />
+        <Trail board={board} frames={frames} cellSize={cellSize} color={colors.ground[1]} />
+        <RobotSprite frame={frame} cellSize={cellSize} durationMs={frameDurationMs} />
+        {event?.type === 'sensorRead' && <CellMarker cell={event.cell} cellSize={cellSize} isPositive={event.value} />}
+        {event?.type === 'collision' && (
+          <CellMarker cell={getAdjacentCell(state)} cellSize={cellSize} isPositive={false} />
+        )}
+        {event?.type === 'emptyCollect' && <CellMarker cell={state.cell} cellSize={cellSize} isPositive={false} />}
+        {listCells(board, 'item').map((cell) => {
+          const key = getCellKey(cell);
+          const uncollectedPhase = key === getCellKey(state.cell) ? 'underRobot' : 'resting';
+          const phase = state.collectedCellKeys.includes(key) ? 'collected' : uncollectedPhase;
+          return <ItemSprite key={key} cell={cell} cellSize={cellSize} phase={phase} />;
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { GameWorld } from '@blinkbench/contracts/content';
+import type { ReactElement } from 'react';
+
+import { UnavailableScreen } from '../UnavailableScreen';
+import { useWorldProgress } from '../useWorldProgress';
+import { LevelPlayer } from './LevelPlayer';
+
+interface GameLevelScreenProps {
+  levelId: string;
+  onBack: () => void;
+  onOpenLevel: (levelId: string) => void;
+  onOpenWorld: (world: GameWorld) => void;
+}
+
+export function GameLevelScreen({ levelId, onBack, onOpenLevel, onOpenWorld }: GameLevelScreenProps): ReactElement {
+  const levels = useWorldProgress().flatMap((world) => world.levels);
+  const index = levels.findIndex(({ level }) => level.id === levelId);
+  if (index < 0) return <UnavailableScreen reason="notFound" onBack={onBack} />;
+  const progress = levels[index];
+  const openMap = (): void => onOpenWorld(progress.level.world);
+  if (!progress.isUnlocked) return <UnavailableScreen reason="locked" onBack={openMap} />;
+  return (
+    <LevelPlayer
+      // A published update can replace the boards, which invalidates a run in progress.
+      key={JSON.stringify([levelId, progress.level.tests])}
+      progress={progress}
+      nextLevel={levels[index + 1]?.level}
+      onOpenLevel={({ id }) => onOpenLevel(id)}
+      onOpenMap={openMap}
+    />
+  );
+}

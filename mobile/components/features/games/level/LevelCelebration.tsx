@@ -1,0 +1,104 @@
+import type { GameLevel } from '@blinkbench/contracts/content';
+import { MAX_STAR_COUNT } from '@blinkbench/contracts/records';
+import { getStarCount } from '@blinkbench/engine/robot';
+import { Button, Confetti, Icon, Mascot, ModalFrame, Text } from '@blinkbench/mobile/components/ui';
+import { HAS_NATIVE_DRIVER } from '@blinkbench/mobile/src/lib/animation';
+import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const STAR_INTERVAL_MS = 220;
+
+function ResultStar({ index, isEarned }: { index: number; isEarned: boolean }): ReactElement {
+  const isAnimated = !useReducedMotion() && isEarned;
+  const [scale] = useState(() => new Animated.Value(isAnimated ? 0 : 1));
+  useEffect(() => {
+    const animation = Animated.spring(scale, {
+      toValue: 1,
+      friction: 4,
+      delay: (index + 1) * STAR_INTERVAL_MS,
+      useNativeDriver: HAS_NATIVE_DRIVER,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [scale, index]);
+  return (
+    <Animated.View style={{ opacity: isEarned ? 1 : 0.25, transform: [{ scale }] }}>
+      <Icon name="ion:star" size={index === 1 ? 60 : 46} color={isEarned ? 'blockControl' : 'white'} />
+    </Animated.View>
+  );
+}
+
+interface LevelCelebrationProps {
+  level: GameLevel;
+  /** Absent after the last level of the last world. */
+  nextLevel: GameLevel | undefined;
+  blockCount: number;
+  onOpenLevel: (level: GameLevel) => void;
+  onOpenMap: () => void;
+  onClose: () => void;
+}
+
+export function LevelCelebration({
+  level,
+  nextLevel,
+  blockCount,
+  onOpenLevel,
+  onOpenMap,
+  onClose,
+}: LevelCelebrationProps): ReactElement {
+  const { t } = useTranslation('games');
+  const starCount = getStarCount(level.blockLimits, blockCount);
+  const hasAllStars = starCount === MAX_STAR_COUNT;
+  const isWorldComplete = nextLevel?.world !== level.world;
+  const title = t(isWorldComplete ? 'won.worldTitle' : 'won.title');
+
+  return (
+    <ModalFrame label={title} placement="center" onClose={onClose}>
+      <View className="shrink overflow-hidden rounded-hero bg-card">
+        <ScrollView>
+          <View className="items-center pb-3 pt-4">
+            <LinearGradient colors={WORLD_COLORS[level.world].ground} style={StyleSheet.absoluteFill} />
+            <View
+              accessible
+              role="img"
+              aria-label={t('stars.count', { count: starCount })}
+              className="flex-row items-end gap-1"
+            >
+              {Array.from({ length: MAX_STAR_COUNT }, (_, index) => (
+                <ResultStar key={index} index={index} isEarned={index < starCount} />
+              ))}
+            </View>
+            <Mascot mood="cheering" className="h-32 w-32" />
+          </View>
+          <View className="gap-2 px-6 pb-3 pt-5">
+            <Text variant="title" role="heading" aria-level={2} className="text-center">
+              {title}
+            </Text>
+            <Text className="mb-2 text-center text-muted">
+              {t(hasAllStars ? 'won.allStars' : 'won.fewerStars', { blockCount, limit: level.blockLimits.threeStars })}
+            </Text>
+            {nextLevel && (
+              <Button
+                trailingIcon="arrow-right"
+                label={t(isWorldComplete ? 'won.nextWorld' : 'won.nextLevel')}
+                onPress={() => onOpenLevel(nextLevel)}
+              />
+            )}
+            {!hasAllStars && <Button variant="tint" label={t('won.retry')} onPress={() => onClose()} />}
+            <Button
+              variant={nextLevel ? 'link' : 'primary'}
+              className={nextLevel ? undefined : 'mb-3'}
+              label={t('won.map')}
+              onPress={() => onOpenMap()}
+            />
+          </View>
+        </ScrollView>
+        <Confetti />
+      </View>
+    </ModalFrame>
+  );
+}

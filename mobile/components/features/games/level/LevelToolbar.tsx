@@ -1,0 +1,43 @@
+import { ToolbarButton } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import type { LevelSession } from './useLevelSession';
+
+const MIN_BOTTOM_PADDING = 6;
+
+export function LevelToolbar({ session }: { session: LevelSession }): ReactElement {
+  const { t } = useTranslation('games');
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
+  const { history, playbackStore, status } = session;
+  const { reset, cycleSpeed } = playbackStore.getState();
+  const speed = useStore(playbackStore, (state) => state.speed);
+  const isRunning = status === 'running';
+
+  return (
+    <View role="toolbar" className="flex-row border-t border-line bg-card px-2 pt-1.5" style={{ paddingBottom }}>
+      <ToolbarButton
+        icon="ion:arrow-undo"
+        label={t('common:actions.undo')}
+        disabled={!history.canUndo}
+        onPress={history.undo}
+      />
+      <ToolbarButton icon="rotate-ccw" label={t('actions.reset')} disabled={status === 'idle'} onPress={reset} />
+      <ToolbarButton
+        variant="primary"
+        icon={isRunning ? 'ion:pause' : 'ion:play'}
+        label={t(isRunning ? 'actions.pause' : 'actions.run')}
+        onPress={session.toggleRun}
+      />
+      <ToolbarButton icon="skip-forward" label={t('actions.step')} onPress={session.stepProgram} />
+      <ToolbarButton
+        icon="ion:speedometer-outline"
+        label={`${t('actions.speed')} ${t('actions.speedValue', { speed })}`}
+        onPress={cycleSpeed}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { BlockProgram } from '@blinkbench/engine/blocks';
+import { runRobotProgram, type Board } from '@blinkbench/engine/robot';
+import { createStore, type StoreApi } from 'zustand';
+
+import {
+  advancePlayback,
+  createIdlePlayback,
+  getFrameDurationMs,
+  isAtFinalFrame,
+  isInProgress,
+  type Playback,
+} from './playback';
+
+const SPEEDS = [1, 2, 4, 0.5];
+
+export interface PlaybackState {
+  playback: Playback;
+  speed: number;
+  /** Starts a run, or resumes a paused one. */
+  run(program: BlockProgram, boards: Board[]): void;
+  /** Runs one block and pauses. */
+  step(program: BlockProgram, boards: Board[]): void;
+  pause(): void;
+  /** Puts the robot back at the start of `boardIndex`, which defaults to the board on show. */
+  reset(boardIndex?: number): void;
+  cycleSpeed(): void;
+}
+
+export type PlaybackStore = StoreApi<PlaybackState>;
+
+export function createPlaybackStore(): PlaybackStore {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  return createStore<PlaybackState>((set, get) => {
+    function setPlayback(playback: Playback): void {
+      clearTimeout(timer);
+      if (playback.status === 'running' || (playback.status === 'paused' && isAtFinalFrame(playback))) {
+        timer = setTimeout(() => setPlayback(advancePlayback(playback)), getFrameDurationMs(playback) / get().speed);
+      }
+      set({ playback });
+    }
+
+    function preparePlayback(program: BlockProgram, boards: Board[]): Playback {
+      const { playback } = get();
+      if (isInProgress(playback)) return playback;
+      return { ...createIdlePlayback(playback.boardIndex), runs: runRobotProgram(program, boards) };
+    }
+
+    return {
+      playback: createIdlePlayback(0),
+      speed: SPEEDS[0],
+      run: (program, boards) => setPlayback({ ...preparePlayback(program, boards), status: 'running' }),
+      step: (program, boards) =>
+        setPlayback(advancePlayback({ ...preparePlayback(program, boards), status: 'paused' })),
+      pause() {
+        const { playback } = get();
+        if (playback.status === 'running') setPlayback({ ...playback, status: 'paused' });
+      },
+      reset: (boardIndex = get().playback.boardIndex) => setPlayback(createIdlePlayback(boardIndex)),
+      cycleSpeed: () => set(({ speed }) => ({ speed: SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length] })),
+    };
+  });
+}

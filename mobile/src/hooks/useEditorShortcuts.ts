@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+type ActionsByKey = Record<string, (() => void) | undefined>;
+
+/** Handles Ctrl or Cmd shortcuts on web while the screen is focused: undo, redo, and `actions` by lowercase key. */
+export function useEditorShortcuts(history: { undo: () => void; redo: () => void }, actions: ActionsByKey): void {
+  const isFocused = useIsFocused();
+
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    if (!(event.ctrlKey || event.metaKey) || event.altKey) return;
+    // A text field keeps its own undo.
+    const isTyping = event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
+    const actionsByKey: ActionsByKey = {
+      ...actions,
+      ...(isTyping ? {} : { z: event.shiftKey ? history.redo : history.undo, y: history.redo }),
+    };
+    const action = actionsByKey[event.key.toLowerCase()];
+    if (!action) return;
+    event.preventDefault();
+    event.stopPropagation();
+    action();
+  });
+
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== 'web') return;
+    // In the capture phase, because a text input stops its key events from bubbling.
+    window.addEventListener('keydown', handleKeyDown, true);
+    return () => window.removeEventListener('keydown', handleKeyDown, true);
+  }, [isFocused]);
+}
