@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { parseCircuitFile } from '@blinkbench/contracts/records';
+import { parseCircuitFile, parseSketchFile } from '@blinkbench/contracts/records';
 import type { Schematic } from '@blinkbench/engine/circuit';
+import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import { createResult, translateDiagnostics, type RunOutcome, type SimulationResult } from './result';
 import { runCircuit } from './run-circuit';
 import { runHostedProgram } from './run-hosted-program';
@@ -9,14 +10,20 @@ export const FILE_SUFFIX_PATTERN = /\.(circuit\.json|ino|c)$/i;
 
 const BARE_UNO: Schematic = { components: [{ id: 'uno', type: 'uno', x: 0, y: 0, props: {} }], wires: [] };
 
+function rejectFile(diagnostic: Diagnostic): RunOutcome {
+  return { status: 'blocked', diagnostics: translateDiagnostics([diagnostic]) };
+}
+
 const RUNNERS_BY_SUFFIX: Record<string, (text: string, inputText: string) => RunOutcome> = {
   '.circuit.json'(text, inputText) {
     const result = parseCircuitFile(text);
-    if ('circuit' in result) return runCircuit(result.circuit, inputText);
-    return { status: 'blocked', diagnostics: translateDiagnostics([result.diagnostic]) };
+    return 'diagnostic' in result ? rejectFile(result.diagnostic) : runCircuit(result.circuit, inputText);
   },
-  '.ino': (source, inputText) =>
-    runCircuit({ ...BARE_UNO, program: { blocks: null, generatedC: '', source } }, inputText),
+  '.ino'(text, inputText) {
+    const result = parseSketchFile(text);
+    if ('diagnostic' in result) return rejectFile(result.diagnostic);
+    return runCircuit({ ...BARE_UNO, program: { blocks: null, generatedC: '', source: result.source } }, inputText);
+  },
   '.c': runHostedProgram,
 };
 

@@ -3,7 +3,7 @@ import { parseBlockNotation } from '@blinkbench/engine/blocks';
 import { expect, it } from 'vitest';
 import { LED_CIRCUIT } from '../testing';
 import { appendToTitle } from './circuit';
-import { createCircuitFile, parseCircuitFile } from './circuit-file';
+import { createCircuitFile, parseCircuitFile, serializeCircuitFile } from './circuit-file';
 
 const CASES_DIRECTORY = 'test/fixtures/cases/circuits';
 const FILE = createCircuitFile({
@@ -25,8 +25,17 @@ it('reads a file with a byte order mark and CRLF line ends', () => {
   expect(parseCircuitFile(text)).toEqual({ circuit: FILE });
 });
 
+it('reads back a sketch whose comment holds a replacement character', () => {
+  const circuit = { ...FILE, program: { blocks: null, generatedC: '', source: '// a\uFFFDo' } };
+  expect(parseCircuitFile(serializeCircuitFile(circuit))).toEqual({ circuit });
+});
+
 it.each([
   ['{"formatVersion":1', 'circuitFile:invalidJson', undefined],
+  ['\r\n', 'circuitFile:emptyCircuit', undefined],
+  ['{\0}\0', 'circuitFile:notText', undefined],
+  ['{\n"title":"a\uFFFDo"}', 'circuitFile:invalidCharacter', { line: 2 }],
+  [{ title: undefined }, 'circuitFile:missingField', { field: 'title' }],
   ['[]', 'circuitFile:missingFormatVersion', undefined],
   [{ formatVersion: 2, wires: 'new' }, 'circuitFile:newerFormatVersion', { formatVersion: 2 }],
   [{ title: 'x'.repeat(61) }, 'circuitFile:invalidTitle', { maxLength: 60 }],

@@ -2,6 +2,7 @@ import { CIRCUIT_FORMAT_VERSION } from '@blinkbench/engine/circuit';
 import type { Diagnostic, Message } from '@blinkbench/engine/diagnostics';
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH, circuitContentSchema, getCircuitContent, type CircuitContent } from './circuit';
+import { checkDecodedText, REPLACEMENT_CHARACTER } from './decoded-text';
 import { getEngineMessage } from './engine-issue';
 import { parseJson } from './json';
 
@@ -15,13 +16,20 @@ export type CircuitFile = z.infer<typeof circuitFileSchema>;
 
 export type CircuitFileResult = { circuit: CircuitFile } | { diagnostic: Diagnostic };
 
+/** Returns why a file of `sizeBytes` is refused, so that it need not be read. */
+export function checkCircuitFileSize(sizeBytes: number): Message | undefined {
+  if (sizeBytes <= MAX_FILE_MEGABYTES * 1_000_000) return undefined;
+  return { messageKey: 'circuitFile:tooLarge', params: { maxMegabytes: MAX_FILE_MEGABYTES } };
+}
+
 /** Parses the text of a `.circuit.json` file. Any fault gives one `invalid-circuit` diagnostic that names its cause. */
 export function parseCircuitFile(text: string): CircuitFileResult {
-  if (text.length > MAX_FILE_MEGABYTES * 1_000_000) {
-    return rejectFile({ messageKey: 'circuitFile:tooLarge', params: { maxMegabytes: MAX_FILE_MEGABYTES } });
-  }
+  const fault = checkCircuitFileSize(text.length) ?? checkDecodedText(text);
+  if (fault) return rejectFile(fault);
   // trim() also removes a byte order mark.
-  const json = parseJson(text.trim());
+  const trimmedText = text.trim();
+  if (trimmedText === '') return rejectFile({ messageKey: 'circuitFile:emptyCircuit' });
+  const json = parseJson(trimmedText);
   if (json === undefined) return rejectFile({ messageKey: 'circuitFile:invalidJson' });
 
   const formatVersion = formatVersionSchema.safeParse(json).data?.formatVersion;
@@ -39,6 +47,15 @@ export function createCircuitFile(circuit: CircuitContent): CircuitFile {
   return { formatVersion: CIRCUIT_FORMAT_VERSION, ...getCircuitContent(circuit) };
 }
 
+/** Indents the JSON, unless deeply nested blocks would then take it past the size limit. */
+export function serializeCircuitFile(circuit: CircuitContent): string {
+  const file = createCircuitFile(circuit);
+  const indentedText = `${JSON.stringify(file, null, 2)}\n`;
+  const text = checkCircuitFileSize(indentedText.length) ? JSON.stringify(file) : indentedText;
+  // Unescaped, this character would be read as a decoding error.
+  return text.replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
+}
+
 function rejectFile(message: Message): CircuitFileResult {
   return { diagnostic: { ...message, code: 'invalid-circuit', severity: 'error' } };
 }
@@ -47,8 +64,8 @@ function describeIssue(issue: z.core.$ZodIssue): Message {
   const engineMessage = getEngineMessage(issue);
   if (engineMessage) return engineMessage;
   const field = z.core.toDotPath(issue.path);
-  if (field === 'title') return { messageKey: 'circuitFile:invalidTitle', params: { maxLength: MAX_TITLE_LENGTH } };
   if (issue.input === undefined) return { messageKey: 'circuitFile:missingField', params: { field } };
+  if (field === 'title') return { messageKey: 'circuitFile:invalidTitle', params: { maxLength: MAX_TITLE_LENGTH } };
   if (issue.code === 'invalid_value' && typeof issue.input !== 'object') {
     const params = { field, value: String(issue.input).slice(0, MAX_TITLE_LENGTH), allowed: issue.values.join(', ') };
     return { messageKey: 'circuitFile:unknownValue', params };

@@ -76,6 +76,10 @@ export function getCircuitContent({ title, components, wires, program }: Circuit
   return { title, components, wires, program };
 }
 
+export function hasProgram({ program }: CircuitContent): boolean {
+  return Boolean(program.blocks?.roots.length || program.source);
+}
+
 /** Appends `suffix`, shortening `title` by whole code points so that the result fits `MAX_TITLE_LENGTH`. */
 export function appendToTitle(title: string, suffix: string): string {
   return [...title].slice(0, MAX_TITLE_LENGTH - suffix.length).join('') + suffix;

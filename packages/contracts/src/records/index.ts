@@ -5,5 +5,6 @@ export * from './json';
 export * from './primitives';
 export * from './progress';
 export * from './record-kind';
+export * from './sketch-file';
 export * from './submission';
 export * from './user';

@@ -1,0 +1,34 @@
+import { MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES, tokenizeForHighlighting } from '@blinkbench/engine/c';
+import type { Diagnostic, Message } from '@blinkbench/engine/diagnostics';
+import { checkDecodedText } from './decoded-text';
+
+export const SKETCH_FILE_EXTENSION = '.ino';
+
+/** Returns why a file of `sizeBytes` is refused, so that it need not be read. */
+export function checkSketchFileSize(sizeBytes: number): Message | undefined {
+  if (sizeBytes <= MAX_SOURCE_BYTES) return undefined;
+  return { messageKey: 'circuitFile:sketchTooLarge', params: { maxKilobytes: MAX_SOURCE_KILOBYTES } };
+}
+
+function removeComments(source: string): string {
+  let isInComment = false;
+  const lines = source.split('\n').map((line) => {
+    const { spans, endsInComment } = tokenizeForHighlighting(line, isInComment);
+    isInComment = endsInComment;
+    return spans.map(({ kind, text }) => (kind === 'comment' ? '' : text)).join('');
+  });
+  return lines.join('\n');
+}
+
+function checkSource(source: string): Message | undefined {
+  if (source.trim() === '') return { messageKey: 'circuitFile:emptySketch' };
+  // A character that was lost from a comment does not change the program, and the Arduino IDE accepts it too.
+  return checkSketchFileSize(source.length) ?? (checkDecodedText(source) && checkDecodedText(removeComments(source)));
+}
+
+/** Returns the source of an `.ino` file, with LF line ends and no byte order mark. It may still fail to compile. */
+export function parseSketchFile(text: string): { source: string } | { diagnostic: Diagnostic } {
+  const source = text.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+  const fault = checkSource(source);
+  return fault ? { diagnostic: { ...fault, code: 'compile-error', severity: 'error' } } : { source };
+}
