@@ -1,6 +1,6 @@
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalFrame } from './ModalFrame';
@@ -9,11 +9,13 @@ import { Panel, type PanelProps } from './Panel';
 interface BottomSheetProps extends Pick<PanelProps, 'subtitle' | 'leading' | 'trailing' | 'children'> {
   isOpen: boolean;
   title: string;
+  /** Fixed above the scrolling content. */
+  banner?: ReactNode;
   onClose: () => void;
 }
 
 /** A modal sheet whose content scrolls. In the wide layout it is centred. */
-export function BottomSheet({ isOpen, children, ...panelProps }: BottomSheetProps): ReactElement | null {
+export function BottomSheet({ isOpen, banner, children, ...panelProps }: BottomSheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   if (!isOpen) return null;
@@ -23,8 +25,9 @@ export function BottomSheet({ isOpen, children, ...panelProps }: BottomSheetProp
         {...panelProps}
         className={isWide ? 'rounded-sheet' : 'rounded-t-sheet'}
         contentClassName="p-0"
-        style={{ paddingBottom: insets.bottom }}
+        style={{ paddingBottom: isWide ? 0 : insets.bottom }}
       >
+        {Boolean(banner) && <View className="px-4 pb-2">{banner}</View>}
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4 pt-1">
           {children}
         </ScrollView>

@@ -45,7 +45,12 @@ export function ModalFrame({ label, placement, onClose, children }: ModalFramePr
                 'flex-1 items-center',
                 placement === 'center' ? 'justify-center p-5' : 'justify-end pt-5',
               )}
-              style={{ marginTop: insets.top }}
+              style={{
+                marginTop: insets.top,
+                marginLeft: insets.left,
+                marginRight: insets.right,
+                marginBottom: placement === 'center' ? insets.bottom : 0,
+              }}
             >
               <FadeIn offsetY={placement === 'center' ? 12 : 80} style={CONTENT_STYLE}>
                 {children}

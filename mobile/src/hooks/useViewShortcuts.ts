@@ -1,5 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
-import { Platform, type View } from 'react-native';
+import type { View } from 'react-native';
+
+import { getDomElement } from '../lib/browser';
 
 /**
  * Handles unmodified keys on web, outside text fields and dialogs. `onKey` returns whether it used the key, and is not
@@ -13,17 +15,19 @@ export function useViewShortcuts(
   const isActiveRef = useRef(true);
 
   useEffect(() => {
-    const element: unknown = viewRef.current;
-    if (Platform.OS !== 'web' || !(element instanceof HTMLElement)) return;
+    const element = getDomElement(viewRef.current);
+    if (!element) return;
+    const document = element.ownerDocument;
     const abortController = new AbortController();
     const options = { capture: true, signal: abortController.signal };
 
     const trackActivity = ({ target }: Event): void => {
-      if (target instanceof Element && !document.querySelector('[aria-modal]'))
-        isActiveRef.current = element.contains(target);
+      const targetElement = getDomElement(target);
+      if (targetElement && !document.querySelector('[aria-modal]'))
+        isActiveRef.current = element.contains(targetElement);
     };
     const handleKeyDown = (event: KeyboardEvent): void => {
-      const isInField = event.target instanceof Element && event.target.closest('input, textarea, [aria-modal]');
+      const isInField = getDomElement(event.target)?.closest('input, textarea, [aria-modal]');
       if (isInField || event.ctrlKey || event.metaKey || event.altKey) return;
       if (event.key === 'Escape') onEscape();
       else if (isActiveRef.current && onKey(event.key)) event.preventDefault();

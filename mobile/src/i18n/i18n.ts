@@ -4,8 +4,8 @@ import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { Platform } from 'react-native';
 
+import { browserWindow } from '../lib/browser';
 import { LANGUAGES, RESOURCES, type Language } from './resources';
 
 /** Returns the first of the device's preferred languages that the app supports, or English. */
@@ -18,11 +18,7 @@ export function getDeviceLanguage(): Language {
 
 export const i18n = createInstance();
 
-if (Platform.OS === 'web') {
-  i18n.on('languageChanged', (language) => {
-    document.documentElement.lang = language;
-  });
-}
+i18n.on('languageChanged', (language) => browserWindow?.document.documentElement.setAttribute('lang', language));
 
 void i18n.use(initReactI18next).init({
   resources: RESOURCES,

@@ -4,6 +4,7 @@ import { vars } from 'nativewind';
 import { createContext, useContext, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Appearance, Platform, useColorScheme, View } from 'react-native';
 
+import { browserWindow } from '../lib/browser';
 import { useSettingsStore } from '../stores/settings.store';
 import { convertToKebabCase, THEME_COLORS, type ColorScheme, type ThemeColors } from './tokens';
 
@@ -56,7 +57,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.page);
-    if (Platform.OS === 'web') document.documentElement.style.colorScheme = theme.scheme;
+    browserWindow?.document.documentElement.style.setProperty('color-scheme', theme.scheme);
   }, [theme]);
 
   return (

@@ -1,9 +1,10 @@
 import { BottomSheet, Button, ListGroup, ListRow, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
+import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Share, View } from 'react-native';
+import { Share, View } from 'react-native';
 
 import type { Achievements } from './achievements';
 import { listBadges } from './badges';
@@ -20,7 +21,7 @@ function ReportSheet({ displayName, achievements, onClose }: ReportProps & { onC
   const groups = buildReportGroups(t, achievements, earnedBadgeIds);
   const subtitle = `${displayName}\n${new Date().toLocaleDateString(i18n.language, { dateStyle: 'long' })}`;
   const text = formatReportText(`${t('report.heading')}\n${subtitle}`, groups);
-  const canShare = Platform.OS !== 'web' || 'share' in navigator;
+  const canShare = !browserWindow || 'share' in browserWindow.navigator;
 
   async function copyReport(): Promise<void> {
     const isCopied = await setStringAsync(text);
