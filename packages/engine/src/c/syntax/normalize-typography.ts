@@ -4,22 +4,26 @@ import { matchTypographicPunctuator } from './lexer/typography';
 
 const ASCII_BY_CLASS: Partial<Record<CharacterClass, string>> = { space: ' ', doubleQuote: '"', singleQuote: "'" };
 
-function normalizeSpan({ kind, text }: HighlightSpan, line: string, spanStart: number): string {
-  if (kind === 'comment') return text;
-  let normalizedText = '';
-  let offset = 0;
-  while (offset < text.length) {
-    const code = text.charCodeAt(offset);
-    const isInsideLiteral = kind === 'string' && offset > 0 && offset < text.length - 1;
-    if (code < FIRST_NON_ASCII || isInsideLiteral) {
-      normalizedText += text[offset++];
-    } else {
-      const punctuator = matchTypographicPunctuator(line, spanStart + offset);
-      normalizedText += punctuator?.text ?? ASCII_BY_CLASS[classifyCharacter(code)] ?? text[offset];
-      offset += punctuator?.length ?? 1;
+function normalizeLine(line: string, spans: HighlightSpan[]): string {
+  let normalizedLine = '';
+  let index = 0;
+  let spanEnd = 0;
+  for (const { kind, text } of spans) {
+    const spanStart = spanEnd;
+    spanEnd += text.length;
+    while (index < spanEnd) {
+      const code = line.charCodeAt(index);
+      const isVerbatim = kind === 'comment' || (kind === 'string' && index > spanStart && index < spanEnd - 1);
+      if (code < FIRST_NON_ASCII || isVerbatim) {
+        normalizedLine += line[index++];
+      } else {
+        const punctuator = matchTypographicPunctuator(line, index);
+        normalizedLine += punctuator?.text ?? ASCII_BY_CLASS[classifyCharacter(code)] ?? line[index];
+        index += punctuator?.length ?? 1;
+      }
     }
   }
-  return normalizedText;
+  return normalizedLine;
 }
 
 /**
@@ -31,13 +35,7 @@ export function normalizeTypography(source: string): string {
   const lines = source.split(/\r\n?|\n/).map((line) => {
     const { spans, endsInComment } = tokenizeForHighlighting(line, isInComment);
     isInComment = endsInComment;
-    let normalizedLine = '';
-    let spanStart = 0;
-    for (const span of spans) {
-      normalizedLine += normalizeSpan(span, line, spanStart);
-      spanStart += span.text.length;
-    }
-    return normalizedLine;
+    return normalizeLine(line, spans);
   });
   return lines.join('\n');
 }
