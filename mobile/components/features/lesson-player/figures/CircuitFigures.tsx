@@ -16,6 +16,8 @@ import { useStore } from 'zustand';
 
 const MIN_CANVAS_HEIGHT = 160;
 const MAX_CANVAS_HEIGHT_FRACTION = 0.5;
+/** Leaves room to see the circuit react while a slider under it moves. */
+const MAX_CANVAS_HEIGHT_FRACTION_WITH_SLIDERS = 0.38;
 
 interface CircuitFigureProps {
   circuit: CircuitContent;
@@ -30,7 +32,9 @@ export function CircuitFigure({
   const window = useWindowDimensions();
   const bounds = getSchematicBounds(circuit);
   const fittedHeight = bounds ? (window.width * bounds.height) / bounds.width : 0;
-  const height = Math.max(MIN_CANVAS_HEIGHT, Math.min(fittedHeight, window.height * MAX_CANVAS_HEIGHT_FRACTION));
+  const maxHeightFraction =
+    live && hasSensorControls(circuit) ? MAX_CANVAS_HEIGHT_FRACTION_WITH_SLIDERS : MAX_CANVAS_HEIGHT_FRACTION;
+  const height = Math.max(MIN_CANVAS_HEIGHT, Math.min(fittedHeight, window.height * maxHeightFraction));
   return (
     <View className="overflow-hidden rounded-card border border-line bg-card">
       <View style={{ height }}>

@@ -1,11 +1,10 @@
 import type { Lesson } from '@blinkbench/contracts/content';
-import { ScreenHeader } from '@blinkbench/mobile/components/layout';
+import { ScreenFooter, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { Button, IconButton, ProgressBar, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export interface StepNavigation {
   lesson: Lesson;
@@ -73,29 +72,26 @@ export const StepHeader = memo(function StepHeader({
 
 export const StepFooter = memo(function StepFooter(navigation: StepNavigation): ReactElement | null {
   const { t } = useTranslation('lessonPlayer');
-  const insets = useSafeAreaInsets();
   const { stepIndex, isPassed, onPrevious, onNext } = navigation;
   if (useIsKeyboardVisible()) return null;
   return (
-    <View className="border-t border-line" style={{ paddingBottom: insets.bottom }}>
-      <View className="w-full max-w-[720px] flex-row gap-2.5 self-center px-5 py-2.5">
-        <Button
-          variant="outline"
-          icon="chevron-left"
-          label={t('previous')}
-          disabled={stepIndex === 0}
-          onPress={onPrevious}
-        />
-        <Button
-          className="flex-1"
-          icon={isPassed ? undefined : 'lock'}
-          trailingIcon={isPassed ? 'arrow-right' : undefined}
-          label={t(getNextLabelKey(navigation))}
-          disabled={!isPassed}
-          onPress={onNext}
-        />
-      </View>
-    </View>
+    <ScreenFooter>
+      <Button
+        variant="outline"
+        icon="chevron-left"
+        label={t('previous')}
+        disabled={stepIndex === 0}
+        onPress={onPrevious}
+      />
+      <Button
+        className="flex-1"
+        icon={isPassed ? undefined : 'lock'}
+        trailingIcon={isPassed ? 'arrow-right' : undefined}
+        label={t(getNextLabelKey(navigation))}
+        disabled={!isPassed}
+        onPress={onNext}
+      />
+    </ScreenFooter>
   );
 });
 
