@@ -1,6 +1,7 @@
 export { CircuitCanvas, type CanvasPreview, type CircuitCanvasProps } from './CircuitCanvas';
 export { CircuitThumbnail } from './CircuitThumbnail';
 export { LED_MATERIALS, WIRE_MATERIALS } from './drawings/materials';
+export { MeasuredView } from './MeasuredView';
 export { PartIcon } from './PartIcon';
 export { getBoardPinLabel } from './pin-labels';
 export type { CanvasGestureHandlers, CanvasHighlight, CircuitCanvasHandle, LiveCircuit } from './types';

@@ -3,13 +3,15 @@ import type { ElementIds } from '@blinkbench/engine/layout';
 import type { PartState } from '@blinkbench/engine/simulation';
 import type { ReactNode } from 'react';
 
-/** A run, as the canvas sees it. Its identity must not change during the run. */
+/** A run, as the canvas sees it. Its identity must not change from frame to frame. */
 export interface LiveCircuit {
   /** Calls `listener` after each frame, until the returned function is called. */
   subscribe: (listener: () => void) => () => void;
   /** Must return the same object while the part's state is unchanged. */
   getPartState: (componentId: string) => PartState | undefined;
   setInput: (componentId: string, value: number) => void;
+  /** Positive from `fromPin` to `toPin`. With it, the canvas shows current moving along the wires. */
+  getWireCurrentMa?: (wireId: string) => number;
 }
 
 export type HighlightTone = 'error' | 'warning' | 'hint' | 'probe' | 'selection';

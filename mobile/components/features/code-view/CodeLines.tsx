@@ -1,9 +1,10 @@
 import type { LineRange } from '@blinkbench/engine/blocks';
 import type { HighlightSpan } from '@blinkbench/engine/c';
-import { Text } from '@blinkbench/mobile/components/ui';
+import { getToggleProps, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { memo, useMemo, type ReactElement, type Ref } from 'react';
-import { View, type TextStyle } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View, type TextStyle } from 'react-native';
 
 import { CodeTokens } from './CodeTokens';
 import { highlightSource } from './highlight-source';
@@ -18,10 +19,43 @@ interface CodeLineProps {
   lineNumber: string;
   spans: HighlightSpan[];
   isMarked: boolean;
+  hasBreakpoint: boolean;
+  onToggleBreakpoint?: (line: number) => void;
   ref?: Ref<View>;
 }
 
-const CodeLine = memo(function CodeLine({ lineNumber, spans, isMarked, ref }: CodeLineProps): ReactElement {
+/** Covers its line. */
+function BreakpointToggle({
+  line,
+  isOn,
+  onToggle,
+}: {
+  line: number;
+  isOn: boolean;
+  onToggle: (line: number) => void;
+}): ReactElement {
+  const { t } = useTranslation('codeView');
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('breakpoint', { line })}
+      {...getToggleProps(isOn)}
+      className="absolute inset-0"
+      onPress={() => onToggle(line)}
+    >
+      {isOn && <View className="-ml-0.5 mt-2 h-2.5 w-2.5 rounded-full bg-danger" />}
+    </Pressable>
+  );
+}
+
+const CodeLine = memo(function CodeLine({
+  lineNumber,
+  spans,
+  isMarked,
+  hasBreakpoint,
+  onToggleBreakpoint,
+  ref,
+}: CodeLineProps): ReactElement {
   // The indentation stands apart, so that a long line wraps under its own start.
   const indent = /^\s*/.exec(spans[0]?.text ?? '')?.[0] ?? '';
   const visibleSpans = spans.map((span, index) => (index === 0 ? { ...span, text: span.text.trimStart() } : span));
@@ -53,6 +87,9 @@ const CodeLine = memo(function CodeLine({ lineNumber, spans, isMarked, ref }: Co
       >
         <CodeTokens spans={visibleSpans} />
       </Text>
+      {onToggleBreakpoint && (
+        <BreakpointToggle line={Number(lineNumber)} isOn={hasBreakpoint} onToggle={onToggleBreakpoint} />
+      )}
     </View>
   );
 });
@@ -62,10 +99,19 @@ export interface CodeLinesProps {
   markedLines?: LineRange;
   /** Receives the view of the first marked line. */
   markedLineRef?: Ref<View>;
+  breakpointLines?: readonly number[];
+  /** Makes each line a toggle. Keep its identity stable. */
+  onToggleBreakpoint?: (line: number) => void;
 }
 
 /** Numbered, coloured C at its natural height, for a `bg-code` surface. Long lines wrap. */
-export function CodeLines({ source, markedLines, markedLineRef }: CodeLinesProps): ReactElement {
+export function CodeLines({
+  source,
+  markedLines,
+  markedLineRef,
+  breakpointLines = [],
+  onToggleBreakpoint,
+}: CodeLinesProps): ReactElement {
   const lines = useMemo(() => highlightSource(source), [source]);
   const { firstLine = 0, lastLine = 0 } = markedLines ?? {};
   const digitCount = Math.max(2, String(lines.length).length);
@@ -78,6 +124,8 @@ export function CodeLines({ source, markedLines, markedLineRef }: CodeLinesProps
           lineNumber={String(index + 1).padStart(digitCount)}
           spans={spans}
           isMarked={index + 1 >= firstLine && index + 1 <= lastLine}
+          hasBreakpoint={breakpointLines.includes(index + 1)}
+          onToggleBreakpoint={onToggleBreakpoint}
         />
       ))}
     </View>

@@ -5,12 +5,12 @@ import { ScrollView, View } from 'react-native';
 
 import { CodeLines, type CodeLinesProps } from './CodeLines';
 
-interface CodePanelProps extends Pick<CodeLinesProps, 'source' | 'markedLines'> {
+interface CodePanelProps extends Omit<CodeLinesProps, 'markedLineRef'> {
   className?: string;
 }
 
 /** A dark panel that fills its parent, scrolls its code, and keeps the first marked line in view. */
-export function CodePanel({ source, markedLines, className }: CodePanelProps): ReactElement {
+export function CodePanel({ markedLines, className, ...lineProps }: CodePanelProps): ReactElement {
   const { t } = useTranslation('codeView');
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -45,7 +45,7 @@ export function CodePanel({ source, markedLines, className }: CodePanelProps): R
         }}
       >
         <View ref={contentRef} collapsable={false}>
-          <CodeLines source={source} markedLines={markedLines} markedLineRef={markedLineRef} />
+          <CodeLines {...lineProps} markedLines={markedLines} markedLineRef={markedLineRef} />
         </View>
       </ScrollView>
     </View>

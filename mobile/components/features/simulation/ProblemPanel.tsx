@@ -1,13 +1,14 @@
 import { findComponent } from '@blinkbench/engine/circuit';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
+import { findProblemFixes } from '@blinkbench/engine/simulation';
 import { usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { Button, IconBadge, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
+import { Button, Chip, IconBadge, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { findProblemFixes } from './problem-fixes';
+import { LessonLink } from './LessonLink';
 import type { RunnableCircuit } from './simulation-controller';
 import type { Problems } from './useProblems';
 
@@ -65,12 +66,12 @@ export function ProblemPanel({
     [areFixesEnabled, circuit, diagnostic],
   );
   const faultyComponent = findComponent(circuit, diagnostic.componentIds?.[0] ?? '');
-  const isInProgram = !faultyComponent && (diagnostic.blockId !== undefined || diagnostic.line !== undefined);
-  const dismissLabelWithoutFix = t(isInProgram ? 'problems.showCode' : 'problems.acknowledge');
+  const isTyped = typeof circuit.program.source === 'string';
+  const isInProgram = (isTyped ? diagnostic.line : diagnostic.blockId) !== undefined;
 
-  function dismissProblem(): void {
-    problems.close();
-    if (isInProgram) onShowCode();
+  function showCode(): void {
+    problems.mark(diagnostic);
+    onShowCode();
   }
 
   return (
@@ -89,9 +90,19 @@ export function ProblemPanel({
       style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
       contentClassName="gap-1.5 pb-1"
     >
-      <ScrollView className="mb-2">
+      <ScrollView className="mb-1">
         <Text className="font-medium">{formatMessage(diagnostic)}</Text>
       </ScrollView>
+      <View className="flex-row gap-2">
+        {isInProgram && (
+          <Chip
+            icon="code"
+            label={t(isTyped ? 'problems.showLine' : 'problems.showBlock', { line: diagnostic.line })}
+            onPress={showCode}
+          />
+        )}
+        <LessonLink code={diagnostic.code} />
+      </View>
       {fixes.map((fix, index) => (
         <Button
           key={index}
@@ -107,8 +118,8 @@ export function ProblemPanel({
           variant="link"
           size="sm"
           className="flex-1"
-          label={fixes.length > 0 ? t('problems.fixManually') : dismissLabelWithoutFix}
-          onPress={dismissProblem}
+          label={t(fixes.length > 0 ? 'problems.fixManually' : 'problems.acknowledge')}
+          onPress={problems.close}
         />
       </View>
     </Panel>

@@ -22,6 +22,7 @@ export type PaneTab = (typeof TABS)[number]['value'];
 
 const CONTENT_HEIGHT_FRACTION = 0.26;
 const MIN_HEIGHT_FOR_MONITOR_TITLE = 200;
+const INSTRUMENT_EXTRA_HEIGHT = 52;
 
 function useContentHeight(): number {
   return Math.round(useWindowDimensions().height * CONTENT_HEIGHT_FRACTION);
@@ -33,6 +34,10 @@ interface SimulationPaneProps {
   problems: Problems;
   /** The running program. Omit it where the program is already visible. */
   programView?: ReactNode;
+  /** Goes under the program while the run is stepped. */
+  stepPanel?: ReactNode;
+  /** Takes the place of the serial monitor. */
+  plotter?: ReactNode;
   /** Until the learner picks one, the pane opens on Controller or Sensors if the circuit has a use for it. */
   selectedTab: PaneTab | undefined;
   onSelectTab: (tab: PaneTab) => void;
@@ -44,6 +49,8 @@ export function SimulationPane({
   schematic,
   problems,
   programView,
+  stepPanel,
+  plotter,
   selectedTab,
   onSelectTab,
 }: SimulationPaneProps): ReactElement {
@@ -63,19 +70,24 @@ export function SimulationPane({
     label: t(`tabs.${option.value}`),
   }));
   const tab = (options.find(({ value }) => value === preferredTab) ?? options[0]).value;
+  const hasInstrument = Boolean(tab === 'program' ? stepPanel : plotter);
 
   return (
     <Panel contentClassName="p-0">
       <WarningRow problems={problems} className="mx-4" />
       <SegmentedTabs className="mx-4" options={options} value={tab} onChange={onSelectTab} />
-      <View className="shrink" style={tab !== 'controller' && { height }}>
+      <View
+        className="shrink"
+        style={tab !== 'controller' && { height: hasInstrument ? height + INSTRUMENT_EXTRA_HEIGHT : height }}
+      >
         {tab === 'controller' && (
           <ScrollView contentContainerClassName="px-4 pb-2">
             <ModuleController controller={controller} />
           </ScrollView>
         )}
         {tab === 'program' && <View className="flex-1 border-t border-line bg-canvas">{programView}</View>}
-        {tab === 'serial' && (
+        {tab === 'program' && stepPanel}
+        {tab === 'serial' && !plotter && (
           <SerialMonitor controller={controller} className="mx-4 mb-3">
             <ConsoleInput
               label={t('serial.input')}
@@ -96,12 +108,17 @@ export function SimulationPane({
             <ScrollView className="grow-0" contentContainerClassName="px-5 pt-1">
               <SensorControls controller={controller} schematic={schematic} />
             </ScrollView>
-            <SerialMonitor
-              controller={controller}
-              hasTitle={height >= MIN_HEIGHT_FOR_MONITOR_TITLE}
-              className="mx-4 mb-3 min-h-[68px]"
-            />
+            {!plotter && (
+              <SerialMonitor
+                controller={controller}
+                hasTitle={height >= MIN_HEIGHT_FOR_MONITOR_TITLE}
+                className="mx-4 mb-3 min-h-[68px]"
+              />
+            )}
           </>
+        )}
+        {(tab === 'serial' || tab === 'sensors') && plotter && (
+          <View className="mx-4 mb-3 min-h-32 flex-1">{plotter}</View>
         )}
       </View>
     </Panel>

@@ -1,6 +1,6 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { Button, ConsoleInput, SectionLabel } from '@blinkbench/mobile/components/ui';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,26 +16,42 @@ interface SimulationSidebarProps {
   controller: SimulationController;
   schematic: Schematic;
   problems: Problems;
+  /** Goes below the sensors during a run. */
+  inspector: ReactNode;
+  /** Goes above the serial monitor during a run. */
+  plotter: ReactNode;
 }
 
 /** Warnings, sensors and the serial monitor in one column, for windows with room for it. */
-export function SimulationSidebar({ controller, schematic, problems }: SimulationSidebarProps): ReactElement {
+export function SimulationSidebar({
+  controller,
+  schematic,
+  problems,
+  inspector,
+  plotter,
+}: SimulationSidebarProps): ReactElement {
   const { t } = useTranslation('run');
   const isActive = useStore(controller.store, (state) => state.status !== 'stopped');
   const hasModule = useHasLinkedModule(controller);
   return (
     <View className="w-[300px] border-l border-line bg-card px-4 pb-4 pt-2">
       {isActive && <WarningRow problems={problems} className="my-2" />}
-      {hasModule && (
-        <View className="mb-2">
-          <SectionLabel title={t('tabs.controller')} className="h-11 pl-1" />
-          <ModuleController controller={controller} />
-        </View>
-      )}
-      {isActive && hasSensorControls(schematic) && (
-        <ScrollView className="max-h-[50%] grow-0" contentContainerClassName="px-1">
-          <SectionLabel title={t('tabs.sensors')} className="h-11" />
-          <SensorControls controller={controller} schematic={schematic} />
+      {isActive && (
+        <ScrollView className="max-h-[70%] grow-0">
+          {hasModule && (
+            <View className="mb-2">
+              <SectionLabel title={t('tabs.controller')} className="h-11 pl-1" />
+              <ModuleController controller={controller} />
+            </View>
+          )}
+          {hasSensorControls(schematic) && (
+            <View className="px-1">
+              <SectionLabel title={t('tabs.sensors')} className="h-11" />
+              <SensorControls controller={controller} schematic={schematic} />
+            </View>
+          )}
+          {plotter && <View className="my-2 h-60">{plotter}</View>}
+          {inspector}
         </ScrollView>
       )}
       <SectionLabel

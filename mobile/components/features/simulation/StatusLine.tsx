@@ -41,11 +41,12 @@ export function ClockStatus({ controller }: { controller: SimulationController }
   const { t } = useTranslation('run');
   const { formatSeconds } = useFormatters();
   const isPaused = useStore(controller.store, (state) => state.status === 'paused');
+  const runningKey = useStore(controller.store, (state) => (state.isSlowMotion ? 'slowMotion' : 'running'));
   const clockMs = useStore(controller.store, (state) => state.clockMs);
   return (
     <StatusLine
       tone={isPaused ? 'warning' : 'accent'}
-      label={t(isPaused ? 'paused' : 'running')}
+      label={t(isPaused ? 'paused' : runningKey)}
       detail={formatSeconds(clockMs)}
     />
   );

@@ -12,7 +12,7 @@ const MAX_FRAME_INTERVAL_MS = 1000;
 export function startRunLoop(
   simulation: Pick<Simulation, 'timeMs' | 'advanceSlice'>,
   endMs: number,
-  onFrame: (hasEnded: boolean) => void,
+  onFrame: (result: AdvanceResult) => void,
 ): () => void {
   let previousStartMs = performance.now();
   let targetMs = simulation.timeMs;
@@ -30,9 +30,9 @@ export function startRunLoop(
     // A device that cannot keep up runs slower than real time, and builds up no backlog.
     if (result === 'yielded') targetMs = simulation.timeMs;
 
-    const hasEnded = result === 'stopped' || result === 'breakpoint' || targetMs >= endMs;
+    const hasEnded = result === 'stopped' || result === 'breakpoint' || simulation.timeMs >= endMs;
     if (!hasEnded) requestId = requestAnimationFrame(runFrame);
-    onFrame(hasEnded);
+    onFrame(result);
   }
 
   return () => cancelAnimationFrame(requestId);

@@ -1,10 +1,10 @@
 import { findBlock, parseBlockNotation } from '@blinkbench/engine/blocks';
-import { createProgram } from '@blinkbench/engine/simulation';
+import { createProgram, findProblemFixes } from '@blinkbench/engine/simulation';
 import { expect, it, vi } from 'vitest';
 
 import { createExampleContent } from '../build/examples';
-import { findProblemFixes } from './problem-fixes';
-import { SimulationController } from './simulation-controller';
+import { moveBreakpoints } from './breakpoints';
+import { SimulationController, SLOW_MOTION_STEP_MS } from './simulation-controller';
 import { installFakeFrames } from './testing/fake-frames';
 
 installFakeFrames();
@@ -147,4 +147,35 @@ it.each([
   controller.run(fix.circuit);
   vi.advanceTimersByTime(6000);
   expect(getState()).toMatchObject({ status: 'running', diagnostics: [] });
+});
+
+it('runs one block per interval in slow motion, up to a breakpoint', () => {
+  const { circuit, controller, getState } = setUpRun('blink');
+  const { body } = circuit.program.blocks.roots.at(-1);
+  controller.setSlowMotion(true);
+  controller.run(circuit);
+  controller.toggleBreakpoint(body[2].id);
+  vi.advanceTimersByTime(SLOW_MOTION_STEP_MS);
+  expect(getState()).toMatchObject({ status: 'running', steppedStatement: { blockId: body[0].id } });
+  vi.advanceTimersByTime(10 * SLOW_MOTION_STEP_MS);
+  expect(getState()).toMatchObject({ status: 'paused', isAtBreakpoint: true });
+  expect(controller.getBlockId()).toBe(body[2].id);
+});
+
+it('latches a tapped button while paused, until the next tap', () => {
+  const { circuit, controller } = setUpRun('doorbell');
+  controller.step(circuit);
+  const tapButton = () => {
+    for (const value of [1, 0]) controller.setInput('pushButton1', value);
+    return controller.getPartState('pushButton1').isPressed;
+  };
+  expect([tapButton(), tapButton()]).toEqual([true, false]);
+});
+
+it.each([
+  ['a\nnew\nb\nc', [1, 3, 4]],
+  ['a\nc', [1, 2]],
+  ['a\nedited\nc', [1, 2, 3]],
+])('moves line breakpoints to fit the edited source %j', (source, expected) => {
+  expect(moveBreakpoints([1, 2, 3], { source: 'a\nb\nc' }, { source })).toEqual(expected);
 });

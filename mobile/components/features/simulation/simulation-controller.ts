@@ -1,25 +1,28 @@
 import { findComponent, type Schematic } from '@blinkbench/engine/circuit';
-import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import {
+  PinVoltageHistory,
   prepareSimulation,
+  type Breakpoint,
   type PartState,
+  type PlotPoint,
+  type ProbeReading,
+  type ProbeTarget,
   type Program,
   type SerialLine,
   type Simulation,
   type SimulationEvent,
   type SimulationFrame,
 } from '@blinkbench/engine/simulation';
+import { toggleElement } from '@blinkbench/mobile/src/lib/arrays';
 import { createStore } from 'zustand/vanilla';
 
+import { ButtonPresses } from './button-presses';
 import { startRunLoop } from './run-loop';
+import { INITIAL_SIMULATION_STATE, selectIsStepping, type RunStatus, type SimulationState } from './simulation-state';
 
 /** Text changes no faster than this while running: nobody reads faster, and laying text out is slow. */
 const READOUT_INTERVAL_MS = 100;
-
-/** A tap can start and end within one frame. A button stays down at least this long, as under a real finger. */
-const MIN_PRESS_DURATION_MS = 80;
-
-export type RunStatus = 'stopped' | 'running' | 'paused';
+export const SLOW_MOTION_STEP_MS = 1200;
 
 export interface RunnableCircuit extends Schematic {
   program: Program;
@@ -31,18 +34,6 @@ export interface ReplayScript {
   durationMs: number;
 }
 
-export interface SimulationState {
-  status: RunStatus;
-  /** Null while stopped. */
-  frame: SimulationFrame | null;
-  /** The statement that the last Step ran. Null unless the run is paused after a step. */
-  steppedStatement: Pick<SimulationFrame, 'blockId' | 'line'> | null;
-  clockMs: number;
-  /** These two outlast the run that produced them. */
-  serialLines: readonly SerialLine[];
-  diagnostics: readonly Diagnostic[];
-}
-
 interface ActiveRun {
   simulation: Simulation;
   endMs: number;
@@ -50,16 +41,28 @@ interface ActiveRun {
   publishedLines: readonly SerialLine[];
   firstLineIndex: number;
   nextReadoutMs: number;
-  /** The buttons that are down, by component id. `releaseMs` is the earliest virtual time for their release. */
-  presses: Map<string, { releaseMs: number; isHeld: boolean }>;
+  presses: ButtonPresses;
+  pinHistory: PinVoltageHistory;
 }
 
-function releaseButtons({ presses, simulation }: ActiveRun): void {
-  presses.forEach(({ releaseMs, isHeld }, componentId) => {
-    if (isHeld || simulation.timeMs < releaseMs) return;
-    presses.delete(componentId);
-    simulation.setInput({ componentId, value: 0 });
-  });
+type RunPhase = Pick<SimulationState, 'status' | 'isAtBreakpoint'>;
+
+function runStatement(simulation: Simulation): void {
+  // The first step of a run only reaches its first statement.
+  if (simulation.timeMs === 0 && simulation.getFrame().line === null) simulation.step();
+  simulation.step();
+}
+
+function takeReadout(run: ActiveRun, { timeMs, serialLines }: SimulationFrame): Partial<SimulationState> {
+  run.nextReadoutMs = performance.now() + READOUT_INTERVAL_MS;
+  const readout: Partial<SimulationState> = {
+    clockMs: timeMs,
+    globalVariables: run.simulation.readValues().variables.filter(({ scope }) => scope === 'global'),
+  };
+  if (serialLines === run.publishedLines) return readout;
+  run.publishedLines = serialLines;
+  if (serialLines.at(0)?.index === 0) readout.firstLineText = serialLines[0].text;
+  return { ...readout, serialLines: serialLines.filter((line) => line.index >= run.firstLineIndex) };
 }
 
 /**
@@ -67,14 +70,7 @@ function releaseButtons({ presses, simulation }: ActiveRun): void {
  * views subscribe to, so that a frame re-renders only the parts and blocks that changed.
  */
 export class SimulationController {
-  readonly store = createStore<SimulationState>(() => ({
-    status: 'stopped',
-    frame: null,
-    steppedStatement: null,
-    clockMs: 0,
-    serialLines: [],
-    diagnostics: [],
-  }));
+  readonly store = createStore(() => INITIAL_SIMULATION_STATE);
 
   private activeRun: ActiveRun | null = null;
   private cancelLoop: (() => void) | null = null;
@@ -95,46 +91,73 @@ export class SimulationController {
   readonly setInput = (componentId: string, value: number): void => {
     const run = this.activeRun;
     if (!run) return;
-    const press = run.presses.get(componentId);
-    if (this.getPartState(componentId)?.type !== 'pushButton') this.inputValues.set(componentId, value);
-    else if (value > 0)
-      run.presses.set(componentId, { releaseMs: run.simulation.timeMs + MIN_PRESS_DURATION_MS, isHeld: true });
-    if (press && value === 0) press.isHeld = false;
-    else run.simulation.setInput({ componentId, value });
+    if (this.getPartState(componentId)?.type === 'pushButton') {
+      run.presses.setPressed(componentId, value > 0, selectIsStepping(this.store.getState()));
+    } else {
+      this.inputValues.set(componentId, value);
+      run.simulation.setInput({ componentId, value });
+    }
     this.publishFrame(run);
   };
+
+  readProbe(target: ProbeTarget): ProbeReading | undefined {
+    return this.activeRun?.simulation.probe(target);
+  }
+
+  listPinVoltages(pinName: string, startMs: number, endMs: number): PlotPoint[] {
+    return this.activeRun?.pinHistory.listPoints(pinName, startMs, endMs) ?? [];
+  }
 
   /** Starts `circuit` unless a problem blocks it, or resumes a paused run. */
   run(circuit: RunnableCircuit): void {
     const run = this.activeRun ?? this.startRun(circuit);
-    if (run) this.publishFrame(run, 'running');
+    if (run) this.publishFrame(run, { status: 'running', isAtBreakpoint: false });
   }
 
   replay(circuit: RunnableCircuit, script: ReplayScript): void {
     this.stop();
     const run = this.startRun(circuit, script);
-    if (run) this.publishFrame(run, 'running');
+    if (run) this.publishFrame(run, { status: 'running', isAtBreakpoint: false });
   }
 
   /** Pauses a running circuit. Otherwise runs one block or statement. */
   step(circuit: RunnableCircuit): void {
     const run = this.activeRun ?? this.startRun(circuit);
     if (!run) return;
-    const { simulation } = run;
-    const { status } = this.store.getState();
-    simulation.pause();
-    if (status !== 'running') {
-      // A new run stands before its first statement.
-      if (status === 'stopped' && simulation.getFrame().line === null) simulation.step();
-      const { blockId, line } = simulation.getFrame();
-      simulation.step();
-      this.store.setState({ steppedStatement: { blockId, line } });
-    }
-    this.publishFrame(run, 'paused');
+    if (this.store.getState().status === 'running') run.simulation.pause();
+    else runStatement(run.simulation);
+    this.publishFrame(run, { status: 'paused', isAtBreakpoint: false });
+  }
+
+  stepBack(): void {
+    const run = this.activeRun;
+    if (!run) return;
+    if (run.simulation.stepBack()) run.presses.adoptRestoredPresses();
+    // A cleared line that is printed again shows again.
+    run.firstLineIndex = Math.min(run.firstLineIndex, (run.simulation.getFrame().serialLines.at(-1)?.index ?? -1) + 1);
+    this.publishFrame(run, { status: 'paused', isAtBreakpoint: false });
+  }
+
+  setBreakpoints(breakpoints: readonly Breakpoint[]): void {
+    this.store.setState({ breakpoints });
+    this.activeRun?.simulation.setBreakpoints(breakpoints);
+  }
+
+  /** A `position` with no statement, such as a comment, stands for the next statement. */
+  readonly toggleBreakpoint = (position: Breakpoint): void => {
+    const isSet = this.store.getState().breakpoints.includes(position);
+    const breakpoint = isSet ? position : this.activeRun?.simulation.resolveBreakpoint(position);
+    if (breakpoint !== undefined) this.setBreakpoints(toggleElement(this.store.getState().breakpoints, breakpoint));
+  };
+
+  setSlowMotion(isSlowMotion: boolean): void {
+    this.store.setState({ isSlowMotion });
+    this.stopLoop();
+    if (this.activeRun) this.publishFrame(this.activeRun);
   }
 
   stop(): void {
-    if (this.activeRun) this.publishFrame(this.activeRun, 'stopped');
+    if (this.activeRun) this.publishFrame(this.activeRun, { status: 'stopped', isAtBreakpoint: false });
   }
 
   /** Stops, and drops the diagnostics, which an edit has made stale. */
@@ -166,61 +189,80 @@ export class SimulationController {
 
   private startRun(circuit: RunnableCircuit, script?: ReplayScript): ActiveRun | null {
     const prepared = prepareSimulation(circuit);
-    this.store.setState({ diagnostics: prepared.diagnostics, serialLines: [] });
+    this.store.setState({ diagnostics: prepared.diagnostics, serialLines: [], firstLineText: '' });
     if (prepared.status === 'blocked') return null;
     const events =
       script?.events ??
       [...this.inputValues]
         .filter(([componentId]) => findComponent(circuit, componentId))
         .map(([componentId, value]) => ({ atMs: 0, componentId, value }));
+    const pinHistory = new PinVoltageHistory();
+    const simulation = prepared.start({
+      events,
+      isReversible: true,
+      observer: { onPinVoltage: pinHistory.recordVoltage },
+    });
     this.activeRun = {
-      simulation: prepared.start({ events }),
+      simulation,
       endMs: script?.durationMs ?? Infinity,
       publishedLines: [],
       firstLineIndex: 0,
       nextReadoutMs: 0,
-      presses: new Map(),
+      presses: new ButtonPresses(simulation),
+      pinHistory,
     };
+    this.setBreakpoints(this.store.getState().breakpoints);
     return this.activeRun;
   }
 
-  private publishFrame(run: ActiveRun, requestedStatus = this.store.getState().status): void {
-    releaseButtons(run);
+  private publishFrame(run: ActiveRun, phase: RunPhase = this.store.getState()): void {
+    const { isSlowMotion } = this.store.getState();
+    run.presses.releaseDueButtons();
+    if (isSlowMotion) run.simulation.pause();
     const frame = run.simulation.getFrame();
-    const status = frame.isStopped ? 'stopped' : requestedStatus;
-    const changes: Partial<SimulationState> = {
+    const status = frame.isStopped ? 'stopped' : phase.status;
+    const isAtFullSpeed = status === 'running' && !isSlowMotion;
+    const hasStepped = status !== 'stopped' && !isAtFullSpeed && !phase.isAtBreakpoint;
+    if (status === 'stopped') this.activeRun = null;
+    this.store.setState({
       status,
       frame: status === 'stopped' ? null : frame,
+      steppedStatement: hasStepped ? (frame.debug?.lastStep ?? null) : null,
+      isAtBreakpoint: phase.isAtBreakpoint,
       diagnostics: frame.diagnostics,
-    };
-    if (status !== 'paused') changes.steppedStatement = null;
-    if (status !== 'running' || performance.now() >= run.nextReadoutMs) {
-      run.nextReadoutMs = performance.now() + READOUT_INTERVAL_MS;
-      changes.clockMs = frame.timeMs;
-      if (frame.serialLines !== run.publishedLines) {
-        run.publishedLines = frame.serialLines;
-        changes.serialLines = frame.serialLines.filter((line) => line.index >= run.firstLineIndex);
-      }
-    }
-    if (status === 'stopped') this.activeRun = null;
-    this.store.setState(changes);
+      ...((!isAtFullSpeed || performance.now() >= run.nextReadoutMs) && takeReadout(run, frame)),
+    });
     this.updateLoop();
+  }
+
+  private stopLoop(): void {
+    this.cancelLoop?.();
+    this.cancelLoop = null;
   }
 
   /** Starts or cancels the run loop to match the status. */
   private updateLoop(): void {
     const run = this.activeRun;
-    if (!run || this.isSuspended || this.store.getState().status !== 'running') {
-      this.cancelLoop?.();
-      this.cancelLoop = null;
-      return;
-    }
-    this.cancelLoop ??= startRunLoop(run.simulation, run.endMs, (hasEnded) => {
-      if (hasEnded) {
-        run.endMs = Infinity;
-        run.simulation.pause();
-      }
-      this.publishFrame(run, hasEnded ? 'paused' : 'running');
-    });
+    const { status, isSlowMotion } = this.store.getState();
+    if (!run || this.isSuspended || status !== 'running') return this.stopLoop();
+    this.cancelLoop ??= isSlowMotion
+      ? this.startSlowMotion(run)
+      : startRunLoop(run.simulation, run.endMs, (result) => this.publishAdvance(run, result === 'breakpoint'));
+  }
+
+  private startSlowMotion(run: ActiveRun): () => void {
+    const timer = setInterval(() => {
+      runStatement(run.simulation);
+      const { blockId, line } = run.simulation.getFrame();
+      this.publishAdvance(run, this.store.getState().breakpoints.includes(blockId ?? line ?? 0));
+    }, SLOW_MOTION_STEP_MS);
+    return () => clearInterval(timer);
+  }
+
+  private publishAdvance(run: ActiveRun, isAtBreakpoint: boolean): void {
+    const isAtEnd = run.simulation.timeMs >= run.endMs;
+    if (isAtEnd) run.endMs = Infinity;
+    if (isAtEnd || isAtBreakpoint) run.simulation.pause();
+    this.publishFrame(run, { status: isAtEnd || isAtBreakpoint ? 'paused' : 'running', isAtBreakpoint });
   }
 }

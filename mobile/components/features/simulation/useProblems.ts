@@ -17,19 +17,23 @@ export interface Problems {
   highlight: CanvasHighlight | undefined;
   open: (diagnostic: Diagnostic) => void;
   close: () => void;
+  /** Closes the panel, and keeps `diagnostic` marked. */
+  mark: (diagnostic: Diagnostic) => void;
 }
 
 /** Tracks which diagnostic of the latest run is shown. A new error opens by itself; a warning opens on request. */
 export function useProblems(controller: SimulationController): Problems {
   const { t } = useTranslation('diagnostics');
   const runDiagnostics = useStore(controller.store, (state) => state.diagnostics);
-  const [selectedProblem, setSelectedProblem] = useState<Diagnostic>();
+  const [selection, setSelection] = useState<{ diagnostic: Diagnostic | undefined; isOpen: boolean }>();
   const [dismissedDiagnostics, setDismissedDiagnostics] = useState<readonly Diagnostic[]>();
 
   const errors = runDiagnostics.filter(isErrorDiagnostic);
   const diagnostics = [...errors, ...runDiagnostics.filter((diagnostic) => !isErrorDiagnostic(diagnostic))];
-  const requestedProblem = diagnostics.find((diagnostic) => diagnostic === selectedProblem);
-  const markedProblem = requestedProblem ?? errors.at(0);
+  const requestedProblem = diagnostics.find((diagnostic) => diagnostic === selection?.diagnostic);
+  const newError = dismissedDiagnostics === runDiagnostics ? undefined : errors.at(0);
+  const openProblem = (selection?.isOpen ? requestedProblem : undefined) ?? newError;
+  const markedProblem = openProblem ?? requestedProblem ?? errors.at(0);
 
   const highlight = useMemo((): CanvasHighlight | undefined => {
     if (!markedProblem) return undefined;
@@ -43,16 +47,19 @@ export function useProblems(controller: SimulationController): Problems {
     };
   }, [markedProblem, t]);
 
+  function closePanel(markedDiagnostic?: Diagnostic): void {
+    setSelection({ diagnostic: markedDiagnostic, isOpen: false });
+    setDismissedDiagnostics(runDiagnostics);
+  }
+
   return {
     diagnostics,
     errorCount: errors.length,
-    openProblem: dismissedDiagnostics === runDiagnostics ? requestedProblem : markedProblem,
+    openProblem,
     markedProblem,
     highlight,
-    open: setSelectedProblem,
-    close: () => {
-      setSelectedProblem(undefined);
-      setDismissedDiagnostics(runDiagnostics);
-    },
+    open: (diagnostic) => setSelection({ diagnostic, isOpen: true }),
+    close: () => closePanel(),
+    mark: closePanel,
   };
 }

@@ -4,7 +4,8 @@ import { useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { SimulationController, type SimulationState } from './simulation-controller';
+import { SimulationController } from './simulation-controller';
+import type { SimulationState } from './simulation-state';
 
 function listToneFrequencies({ status, frame }: SimulationState): number[] {
   if (status !== 'running' || !frame) return [];

@@ -1,16 +1,18 @@
 import type { PartType } from '@blinkbench/engine/circuit';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { CircuitEditor, type CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
+import { Plotter, StepPanel, useProbe } from '@blinkbench/mobile/components/features/debugger';
 import {
+  hasSensorControls,
   SerialOutputPanel,
   SimulationPane,
-  type PaneTab,
   type RunStatus,
 } from '@blinkbench/mobile/components/features/simulation';
-import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { RunningProgram } from './RunningProgram';
+import { usePaneTab } from './usePaneTab';
 import type { WorkbenchState } from './useWorkbench';
 
 /** What a lesson or challenge adds to the circuit editor, or takes away. */
@@ -41,14 +43,16 @@ export function CircuitPane({
   hint,
   renderGoalPanel,
 }: CircuitPaneProps): ReactElement {
-  const { circuit, controller, history, problems, status } = workbench;
-  const [paneTab, setPaneTab] = useState<PaneTab>();
+  const { circuit, controller, history, instruments, problems, status } = workbench;
+  const [paneTab, setPaneTab] = usePaneTab(workbench, hasSensorControls(circuit));
   const isActive = status !== 'stopped';
   // Keeps its identity across program edits, so that they do not route the wires again.
   const schematic = useMemo(
     () => ({ components: circuit.components, wires: circuit.wires }),
     [circuit.components, circuit.wires],
   );
+
+  const probe = useProbe(controller, schematic);
 
   function renderPanel(): ReactNode {
     if (problems.openProblem && !workbench.isCodeInFront)
@@ -67,6 +71,8 @@ export function CircuitPane({
             schematic={schematic}
             problems={problems}
             programView={programView}
+            stepPanel={workbench.isStepping && <StepPanel controller={controller} hasValues />}
+            plotter={instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />}
             selectedTab={paneTab}
             onSelectTab={setPaneTab}
           />
@@ -88,8 +94,9 @@ export function CircuitPane({
       isPaletteOpen={workbench.openPalette === 'circuit'}
       onPaletteOpenChange={(isOpen) => workbench.setPaletteOpen('circuit', isOpen)}
       isReadOnly={isActive}
-      live={isActive ? controller : undefined}
-      highlight={problems.highlight ?? hint}
+      live={isActive ? instruments.liveCircuit : undefined}
+      highlight={(problems.openProblem ? undefined : probe.highlight) ?? problems.highlight ?? hint}
+      onProbe={probe.setTarget}
       panel={renderPanel()}
     />
   );

@@ -1,6 +1,7 @@
 import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
 import { BlockEditor, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
+import { StepPanel } from '@blinkbench/mobile/components/features/debugger';
 import { Banner, Button } from '@blinkbench/mobile/components/ui';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { RunningProgram } from './RunningProgram';
 import { SketchEditor } from './SketchEditor';
 import type { WorkbenchState } from './useWorkbench';
+import { useWorkbenchLayout } from './useWorkbenchLayout';
 
 interface ProgramPaneProps {
   workbench: WorkbenchState;
@@ -20,6 +22,7 @@ interface ProgramPaneProps {
 export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPaneProps): ReactElement {
   const { t } = useTranslation('workbench');
   const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
+  const { hasSidebar } = useWorkbenchLayout();
   const { circuit } = workbench;
   const { source } = circuit.program;
   const blocks = circuit.program.blocks ?? EMPTY_BLOCK_PROGRAM;
@@ -38,7 +41,11 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
     return (
       <>
         <RunningProgram workbench={workbench} size="regular" />
-        {!isTyped && hasBlocks && <Banner className="m-4 bg-card" message={t('program.lockedWhileRunning')} />}
+        {workbench.isStepping ? (
+          <StepPanel controller={workbench.controller} hasValues={!hasSidebar} />
+        ) : (
+          !isTyped && hasBlocks && <Banner className="m-4 bg-card" message={t('program.lockedWhileRunning')} />
+        )}
       </>
     );
   }

@@ -4,6 +4,7 @@ import { Banner } from '@blinkbench/mobile/components/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { WorkbenchState } from './useWorkbench';
 
@@ -15,8 +16,15 @@ interface RunningProgramProps {
 function RunningSketch({ workbench, source }: { workbench: WorkbenchState; source: string }): ReactElement {
   const { controller } = workbench;
   const line = useStore(controller.store, ({ steppedStatement, frame }) => (steppedStatement ?? frame)?.line ?? 0);
+  const breakpoints = useStore(controller.store, (state) => state.breakpoints);
   return (
-    <CodePanel source={source} markedLines={{ firstLine: line, lastLine: line }} className="rounded-none border-0" />
+    <CodePanel
+      source={source}
+      breakpointLines={breakpoints.filter((breakpoint) => typeof breakpoint === 'number')}
+      onToggleBreakpoint={controller.toggleBreakpoint}
+      markedLines={{ firstLine: line, lastLine: line }}
+      className="rounded-none border-0"
+    />
   );
 }
 
@@ -25,7 +33,14 @@ export function RunningProgram({ workbench, size }: RunningProgramProps): ReactE
   const { t } = useTranslation('workbench');
   const { circuit, controller } = workbench;
   const { blocks, source } = circuit.program;
-  const hasStepped = useStore(controller.store, (state) => state.steppedStatement !== null);
+  const labelKey = useStore(controller.store, ({ steppedStatement, isAtBreakpoint, frame }) => {
+    if (steppedStatement) return 'program.justRan';
+    return isAtBreakpoint || frame?.debug?.canStepBack === false ? 'program.next' : 'program.now';
+  });
+  const breakpointBlockIds = useStore(
+    controller.store,
+    useShallow(({ breakpoints }) => breakpoints.filter((breakpoint) => typeof breakpoint === 'string')),
+  );
   if (typeof source === 'string') return <RunningSketch workbench={workbench} source={source} />;
   if (!blocks?.roots.length) return <Banner className="m-4 bg-card" message={t('program.emptyWhileRunning')} />;
   return (
@@ -33,7 +48,10 @@ export function RunningProgram({ workbench, size }: RunningProgramProps): ReactE
       program={blocks}
       size={size}
       runningBlock={controller}
-      runningLabel={t(hasStepped ? 'program.justRan' : 'program.now')}
+      runningLabel={t(labelKey)}
+      errorBlockId={workbench.problems.openProblem?.blockId}
+      breakpointBlockIds={breakpointBlockIds}
+      onPressBlock={controller.toggleBreakpoint}
     />
   );
 }

@@ -1,5 +1,4 @@
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
-import { SimulationSidebar } from '@blinkbench/mobile/components/features/simulation';
 import { Screen, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
@@ -12,6 +11,7 @@ import { CircuitPane, type TaskOptions } from './CircuitPane';
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { ProgramPane } from './ProgramPane';
 import { ProgramTabs } from './ProgramTabs';
+import { RunSidebar } from './RunSidebar';
 import { useWorkbench, type WorkbenchHandle, type WorkbenchOptions } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
 import { useWorkbenchShortcuts } from './useWorkbenchShortcuts';
@@ -25,6 +25,8 @@ interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   onCopyAsSketch?: (source: string) => void;
   /** Replaces the back button and title. On a phone, undo and redo then float over the canvas. */
   header?: ReactNode;
+  /** A button at the end of the title bar. On a phone, a run's tools take its place. */
+  trailing?: ReactNode;
   /** Shown between the top bar and the editors. */
   banner?: ReactNode;
   task?: TaskOptions;
@@ -40,6 +42,7 @@ export function Workbench({
   onSave,
   onCopyAsSketch,
   header,
+  trailing,
   banner,
   task,
   ref,
@@ -54,7 +57,11 @@ export function Workbench({
     useIsKeyboardVisible() && isCodeInFront && typeof workbench.circuit.program.source === 'string';
 
   useWorkbenchShortcuts(workbench, onSave);
-  useImperativeHandle(ref, () => ({ replay: workbench.replay, clearSelection: workbench.clearSelection }));
+  useImperativeHandle(ref, () => ({
+    replay: workbench.replay,
+    clearSelection: workbench.clearSelection,
+    editCircuit: workbench.editCircuit,
+  }));
   // A toast's action cannot outlive the editor that it acts on.
   useEffect(() => hideToast, []);
 
@@ -79,7 +86,15 @@ export function Workbench({
             </ScreenHeader>
           )}
           {!header && !isCodeInFront && (
-            <ScreenHeader onBack={onBack} trailing={!isWide && tools}>
+            <ScreenHeader
+              onBack={onBack}
+              trailing={
+                <>
+                  {!isWide && tools}
+                  {(isWide || workbench.status === 'stopped') && trailing}
+                </>
+              }
+            >
               <WorkbenchTitle workbench={workbench} title={title} subtitle={subtitle} onRename={onRename} />
             </ScreenHeader>
           )}
@@ -113,11 +128,7 @@ export function Workbench({
           </View>
         )}
         {hasSidebar && (workbench.status !== 'stopped' || workbench.hasSerialOutput) && (
-          <SimulationSidebar
-            controller={workbench.controller}
-            schematic={workbench.circuit}
-            problems={workbench.problems}
-          />
+          <RunSidebar workbench={workbench} />
         )}
       </View>
       {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}

@@ -1,3 +1,4 @@
+import { DebugToolsButton } from '@blinkbench/mobile/components/features/debugger';
 import { IconButton } from '@blinkbench/mobile/components/ui';
 import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import type { ReactElement } from 'react';
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkbenchState } from './useWorkbench';
 
-/** Undo and redo while editing; mute and fit during a run. The wide layout has fit on its canvas, and room for the rest. */
+/** Undo and redo while editing; debug tools, mute and fit during a run. The wide layout has fit on its canvas. */
 export function WorkbenchTools({
   workbench,
   onFitView,
@@ -37,6 +38,7 @@ export function WorkbenchTools({
           />
         </>
       )}
+      {!isStopped && <DebugToolsButton controller={workbench.controller} instruments={workbench.instruments} />}
       {(!isStopped || isWide) && (
         <IconButton
           variant="ghost"

@@ -1,6 +1,9 @@
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
+import { useInstruments, type Instruments } from '@blinkbench/mobile/components/features/debugger';
 import {
+  moveBreakpoints,
+  selectIsStepping,
   useProblems,
   useSimulationController,
   type Problems,
@@ -25,6 +28,8 @@ export interface WorkbenchHandle {
   replay: (script: ReplayScript) => void;
   /** Closes the panel of the selected part or wire, which uncovers the goal panel. */
   clearSelection: () => void;
+  /** Records one undo step, or extends the previous one if it has the same `mergeKey`. */
+  editCircuit: (changes: Partial<RunnableCircuit>, mergeKey?: string) => void;
 }
 
 export interface WorkbenchOptions {
@@ -36,16 +41,18 @@ export interface WorkbenchOptions {
   onViewChange: (view: WorkbenchView) => void;
   /** Whether the wide layout starts with the program beside the circuit. True by default. */
   isCodeColumnInitiallyOpen?: boolean;
-  /** Follows a press of Run or Step that no problem blocked. */
+  /** Follows a press of Run, or a first Step, that no problem blocked. */
   onRun?: () => void;
 }
 
 export interface WorkbenchState extends WorkbenchHandle {
   circuit: RunnableCircuit;
   history: UndoControls<RunnableCircuit>;
-  editCircuit: (changes: Partial<RunnableCircuit>, mergeKey?: string) => void;
   controller: SimulationController;
+  instruments: Instruments;
   status: RunStatus;
+  /** True while the run is paused or in slow motion. */
+  isStepping: boolean;
   hasSerialOutput: boolean;
   problems: Problems;
   isWide: boolean;
@@ -77,10 +84,13 @@ export function useWorkbench(
   const [caretTarget, setCaretTarget] = useState<SourcePosition | null>(null);
   const [openPalette, setOpenPalette] = useState<WorkbenchView | null>(null);
 
-  const history = useUndoHistory(initialCircuit, (changedCircuit) => {
+  const history: UndoControls<RunnableCircuit> = useUndoHistory(initialCircuit, (changedCircuit) => {
     // The Undo of an earlier toast would now revert a different edit.
     hideToast();
     controller.reset();
+    const { breakpoints } = controller.store.getState();
+    if (breakpoints.length > 0)
+      controller.setBreakpoints(moveBreakpoints(breakpoints, history.value.program, changedCircuit.program));
     onChange(changedCircuit);
   });
   const { value: circuit, edit } = history;
@@ -117,11 +127,12 @@ export function useWorkbench(
   }
 
   function advanceRun(action: 'run' | 'step'): void {
+    const isNextStep = action === 'step' && controller.store.getState().status !== 'stopped';
     controller[action](circuit);
     const { status, diagnostics } = controller.store.getState();
     const hasSourceError = typeof circuit.program.source === 'string' && diagnostics.at(0)?.code === 'compile-error';
-    if (!hasSourceError) revealCanvas();
-    if (status !== 'stopped') onRun?.();
+    if (!hasSourceError && !isNextStep) revealCanvas();
+    if (status !== 'stopped' && !isNextStep) onRun?.();
   }
 
   return {
@@ -130,6 +141,8 @@ export function useWorkbench(
     editCircuit,
     controller,
     status: useStore(controller.store, (state) => state.status),
+    isStepping: useStore(controller.store, selectIsStepping),
+    instruments: useInstruments(controller),
     hasSerialOutput: useStore(controller.store, (state) => state.serialLines.length > 0),
     problems: useProblems(controller),
     isWide,

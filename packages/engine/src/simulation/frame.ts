@@ -1,4 +1,4 @@
-import type { Diagnostic } from '../diagnostics';
+import type { Diagnostic, Message } from '../diagnostics';
 
 export interface UnoState {
   type: 'uno';
@@ -102,11 +102,26 @@ export interface VariableState {
   scope: 'global' | 'local';
 }
 
-export interface DebugState {
+export interface ProgramValues {
   variables: readonly VariableState[];
   /** The pins that are wired or that the program has used. */
   pins: readonly PinState[];
+}
+
+/** What one block or statement did. */
+export interface StepReport {
+  line: number | null;
+  blockId: string | null;
+  /** One sentence for a block. Null in a typed sketch. */
+  explanation: Message | null;
+  changedVariableNames: readonly string[];
+  changedPinNames: readonly string[];
+}
+
+export interface DebugState extends ProgramValues {
   canStepBack: boolean;
+  /** The step that led here. Null at the start, within a statement, and in a run that is not reversible. */
+  lastStep: StepReport | null;
 }
 
 /** Every array and object in a frame keeps its identity for as long as its content is unchanged. */

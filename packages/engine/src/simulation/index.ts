@@ -1,5 +1,9 @@
 export { MAX_PWM_DUTY } from './board/waveform';
+export * from './fixes/problem-fixes';
 export type * from './frame';
+export * from './plot/pin-voltage-history';
+export type * from './plot/plot-series';
+export * from './plot/printed-series';
 export * from './prepare-simulation';
 export * from './program';
 export * from './trace';

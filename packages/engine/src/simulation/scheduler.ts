@@ -99,14 +99,15 @@ export class Scheduler {
   }
 
   /** Calls `operation`, which may run and restore freely, with no effect on the run or its observer. */
-  runInIsolation(operation: () => void): void {
+  runInIsolation<Result>(operation: () => Result): Result {
     const { observer } = this.board.context;
     const callbacks = { ...observer };
     const snapshot = this.takeSnapshot();
     for (const name of Object.keys(callbacks) as (keyof SimulationObserver)[]) observer[name] = undefined;
-    operation();
+    const result = operation();
     this.restoreSnapshot(snapshot);
     Object.assign(observer, callbacks);
+    return result;
   }
 
   takeSnapshot(): Snapshot {

@@ -1,16 +1,18 @@
 import { CircuitProbe } from '../circuit';
 import { US_PER_MS } from './core/clock';
-import { reuseElementsIfEqual, reuseIfEqual } from './core/identity';
-import { getSourceLocation } from './core/run-context';
+import { reuseElementsIfEqual, reuseIfDeepEqual, reuseIfEqual } from './core/identity';
+import { ALL_PINS } from './core/pins';
+import { getSourceLocation, locateLine } from './core/run-context';
 import type { RunPlan } from './core/run-plan';
-import { listPinStates, listVariableStates } from './debugger/inspection';
-import { readProbe } from './debugger/probe';
+import { readProgramValues } from './debugger/inspection';
+import { readProbe, reportPinVoltages } from './debugger/probe';
 import { StepHistory } from './debugger/step-history';
-import type { DebugState, PartState, SimulationFrame } from './frame';
+import { createStepReport, observeBoard } from './debugger/step-report';
+import type { DebugState, PartState, ProgramValues, StepReport, SimulationFrame } from './frame';
 import { convertToClockTime, Scheduler, type SchedulerStatus } from './scheduler';
 import type {
   AdvanceResult,
-  Breakpoints,
+  Breakpoint,
   ProbeReading,
   ProbeTarget,
   Simulation,
@@ -25,6 +27,15 @@ const MAX_WAITING_STRETCH_COUNT = 100;
 /** A step that finds no next statement, as in an idle run or a `wait until` block, ends after this long. */
 const STEP_TIMEOUT_US = 1200 * US_PER_MS;
 
+/** Returns 0 if no statement starts at or after `breakpoint`. */
+function findStepLine({ program, generatedSketch }: RunPlan, breakpoint: Breakpoint): number {
+  const firstLine =
+    typeof breakpoint === 'number'
+      ? breakpoint
+      : (generatedSketch?.sourceMap.linesByBlockId.get(breakpoint)?.firstLine ?? Infinity);
+  return [...program.stepLines].sort((left, right) => left - right).find((line) => line >= firstLine) ?? 0;
+}
+
 export class SimulationRun implements Simulation {
   private readonly scheduler: Scheduler;
   private readonly history: StepHistory | null;
@@ -38,7 +49,11 @@ export class SimulationRun implements Simulation {
   ) {
     this.scheduler = new Scheduler(plan, options);
     this.history = options.isReversible ? new StepHistory(this.scheduler) : null;
-    this.circuitProbe = new CircuitProbe(this.scheduler.board.context.electrical.solver);
+    const { context } = this.scheduler.board;
+    this.circuitProbe = new CircuitProbe(context.electrical.solver);
+    if (!context.observer.onPinVoltage) return;
+    context.electrical.subscribe(ALL_PINS, (changedMask) => reportPinVoltages(context, changedMask));
+    reportPinVoltages(context, ALL_PINS);
   }
 
   get timeMs(): number {
@@ -84,13 +99,18 @@ export class SimulationRun implements Simulation {
 
   stepBack(): boolean {
     this.pause();
-    return this.history?.restorePreviousStep() ?? false;
+    if (!this.history?.restorePreviousStep()) return false;
+    reportPinVoltages(this.scheduler.board.context, ALL_PINS);
+    return true;
   }
 
-  setBreakpoints({ lines = [], blockIds = [] }: Breakpoints): void {
-    const blockIdByLine = this.plan.generatedSketch?.sourceMap.blockIdByLine ?? [];
-    const blockLines = blockIds.map((blockId) => blockIdByLine.indexOf(blockId));
-    this.scheduler.board.machine.setBreakpoints([...lines, ...blockLines]);
+  resolveBreakpoint(breakpoint: Breakpoint): Breakpoint | undefined {
+    const { blockId, line } = locateLine(this.plan, findStepLine(this.plan, breakpoint));
+    return blockId ?? line;
+  }
+
+  setBreakpoints(breakpoints: readonly Breakpoint[]): void {
+    this.scheduler.board.machine.setBreakpoints(breakpoints.map((breakpoint) => findStepLine(this.plan, breakpoint)));
   }
 
   setInput(input: SimulationInput): void {
@@ -120,6 +140,10 @@ export class SimulationRun implements Simulation {
     return this.previousFrame;
   }
 
+  readValues(): ProgramValues {
+    return readProgramValues(this.scheduler.board);
+  }
+
   probe(target: ProbeTarget): ProbeReading {
     return readProbe(this.scheduler.board.context, this.circuitProbe, target);
   }
@@ -143,12 +167,20 @@ export class SimulationRun implements Simulation {
   }
 
   private getDebugState(): DebugState {
-    const { board } = this.scheduler;
     const previousState = this.previousFrame?.debug;
+    const { variables, pins } = this.readValues();
     return reuseIfEqual(previousState, {
-      variables: reuseElementsIfEqual(previousState?.variables, listVariableStates(board)),
-      pins: reuseElementsIfEqual(previousState?.pins, listPinStates(board)),
+      variables: reuseElementsIfEqual(previousState?.variables, variables),
+      pins: reuseElementsIfEqual(previousState?.pins, pins),
       canStepBack: this.history?.hasSteps ?? false,
+      lastStep: reuseIfDeepEqual(previousState?.lastStep ?? null, this.reportLastStep()),
     });
+  }
+
+  private reportLastStep(): StepReport | null {
+    const { board, isAtStep, isIdle } = this.scheduler;
+    if (!(isAtStep || isIdle) || board.context.diagnostics.hasError) return null;
+    const before = this.history?.inspectPreviousStep(() => observeBoard(this.scheduler));
+    return before ? createStepReport({ board, before, after: observeBoard(this.scheduler) }) : null;
   }
 }

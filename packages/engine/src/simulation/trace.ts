@@ -22,7 +22,7 @@ function appendChange<Value>(timelines: Map<string, Timeline<Value>>, key: strin
 }
 
 /** Returns an observer and the trace that it fills. The trace is unbounded, so it suits runs of a fixed duration. */
-export function createTraceRecorder(): { trace: Trace; observer: Required<SimulationObserver> } {
+export function createTraceRecorder(): { trace: Trace; observer: Required<Omit<SimulationObserver, 'onPinVoltage'>> } {
   const trace: Trace = {
     pinLevels: new Map(),
     pinWaveforms: new Map(),

@@ -1,6 +1,6 @@
 import type { PinId } from '../circuit';
 import type { Diagnostic } from '../diagnostics';
-import type { PartState, PinLevel, PinWaveform, SimulationFrame } from './frame';
+import type { PartState, PinLevel, PinWaveform, ProgramValues, SimulationFrame } from './frame';
 
 export type SimulationInput =
   /** A button (0 or 1), potentiometer or sensor value, or a line of text for a Bluetooth module. */
@@ -17,6 +17,8 @@ export interface SimulationObserver {
   /** The output level of a pin changed. Every pin starts at level 0. */
   onPinLevel?: (atMs: number, pinName: string, level: PinLevel) => void;
   onPinWaveform?: (atMs: number, pinName: string, waveform: PinWaveform | null) => void;
+  /** The mean voltage of a pin may have changed; NaN while it floats. Also called at time 0 and after a step back. */
+  onPinVoltage?: (atMs: number, pinNumber: number, voltage: number) => void;
   /** Also called once per part at time 0. */
   onPartState?: (atMs: number, componentId: string, state: PartState) => void;
   onSerialText?: (atMs: number, text: string) => void;
@@ -40,10 +42,8 @@ export type AdvanceResult =
   | 'breakpoint'
   | 'stopped';
 
-export interface Breakpoints {
-  lines?: readonly number[];
-  blockIds?: readonly string[];
-}
+/** A block id, or a 1-based line of a typed sketch. */
+export type Breakpoint = string | number;
 
 export type ProbeTarget =
   { kind: 'component'; componentId: string } | { kind: 'pin'; pinId: PinId } | { kind: 'wire'; wireId: string };
@@ -69,9 +69,13 @@ export interface Simulation {
   step(): void;
   /** Returns to the start of the previous block or statement. Returns false if the history holds none. */
   stepBack(): boolean;
-  setBreakpoints(breakpoints: Breakpoints): void;
+  /** Returns the first block or line from `breakpoint` on at which the run can pause. */
+  resolveBreakpoint(breakpoint: Breakpoint): Breakpoint | undefined;
+  setBreakpoints(breakpoints: readonly Breakpoint[]): void;
   setInput(input: SimulationInput): void;
   getFrame(): SimulationFrame;
+  /** Reads the variables and pins without pausing. */
+  readValues(): ProgramValues;
   probe(target: ProbeTarget): ProbeReading;
 }
 

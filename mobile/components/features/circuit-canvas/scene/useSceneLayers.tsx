@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { CanvasHighlight, LiveCircuit } from '../types';
+import { CurrentFlow } from './CurrentFlow';
 import { HighlightMarks } from './HighlightMarks';
 import { LivePartOverlay } from './PartShape';
 import { Scene } from './Scene';
@@ -53,6 +54,7 @@ export function useSceneLayers({ layout, preview, highlight, live }: SceneOption
             <LivePartOverlay key={component.id} component={component} live={live} />
           ))}
         {highlight && <HighlightMarks layout={movedLayout} highlight={highlight} />}
+        {live?.getWireCurrentMa && <CurrentFlow layout={layout} live={live} />}
       </>
     );
   }, [layout, preview, movingIds, highlight, live]);

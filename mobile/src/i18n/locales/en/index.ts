@@ -11,6 +11,7 @@ export { default as codeView } from './code-view.json';
 export { default as common } from './common.json';
 export { default as competition } from './competition.json';
 export { default as control } from './control.json';
+export { default as debugger } from './debugger.json';
 export { default as fileTransfer } from './file-transfer.json';
 export { default as games } from './games.json';
 export { default as goals } from './goals.json';

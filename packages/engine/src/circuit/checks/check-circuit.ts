@@ -13,7 +13,13 @@ function checkWiring(schematic: Schematic): Diagnostic[] {
   // With two supplies joined, no node has a meaningful voltage for the other checks.
   if (WIPER_SETTINGS.every((setting) => analysis.findShorts(setting).length > 0))
     return analysis.findShorts('defaultValue');
-  const diagnostics = [...checkLeds(analysis), ...checkPower(analysis), ...checkOpenPaths(analysis.network)];
+  const powerFaults = checkPower(analysis);
+  const unpoweredIds = powerFaults.map((fault) => fault.componentIds?.[0]);
+  // A part's signal wires matter once it has power.
+  const openFaults = checkOpenPaths(analysis.network).filter(
+    (fault) => !unpoweredIds.includes(fault.componentIds?.[0]),
+  );
+  const diagnostics = [...checkLeds(analysis), ...powerFaults, ...openFaults];
   const errors = diagnostics.filter(isErrorDiagnostic);
   const explainedIds = new Set<string | undefined>(errors.flatMap((error) => error.componentIds ?? []));
   return [...errors, ...diagnostics.filter((diagnostic) => !explainedIds.has(diagnostic.componentIds?.[0]))];

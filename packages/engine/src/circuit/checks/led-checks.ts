@@ -58,10 +58,11 @@ function checkReversal(network: Network, led: Branch, darkLeds: Branch[]): Diagn
 /** Reports at most one of `led-no-resistor`, `led-overcurrent` and `led-reversed` for each LED. */
 export function checkLeds(analysis: StaticAnalysis): Diagnostic[] {
   const leds = listLeds(analysis.network);
-  const routesByLed = leds.map((led) => findLedRoutes(led));
-  const darkLeds = leds.filter((_, index) => !canLightLed(routesByLed[index]));
-  return leds.flatMap((led, index) => {
-    const drivePath = findDrivePath(routesByLed[index]);
+  // A sensor or servo with its supply reversed does not work, but it still passes current.
+  const loads = analysis.network.branches.filter((branch) => branch.element.kind === 'load');
+  const darkLeds = leds.filter((led) => !canLightLed(findLedRoutes(led, loads)));
+  return leds.flatMap((led) => {
+    const drivePath = findDrivePath(findLedRoutes(led));
     return (
       (drivePath && checkForwardPath(analysis, led, drivePath)) ?? checkReversal(analysis.network, led, darkLeds) ?? []
     );

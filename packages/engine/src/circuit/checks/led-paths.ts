@@ -7,11 +7,15 @@ import type { DrivePath } from './static-analysis';
 /** Every route from the two legs of an LED, in ascending resistance. The first route of a side is its leg. */
 export type LedRoutes = Record<Side, Route[]>;
 
-/** Searches as if the LEDs in `reversibleLeds` could face either way, and `led`, if it is among them, were reversed. */
-export function findLedRoutes(led: Branch, reversibleLeds: Branch[] = []): LedRoutes {
-  const legNodes = reversibleLeds.includes(led) ? [led.toNode, led.fromNode] : [led.fromNode, led.toNode];
+/** Searches as if `reversibleBranches` conducted both ways, and `led`, if it is among them, were reversed. */
+export function findLedRoutes(led: Branch, reversibleBranches: Branch[] = []): LedRoutes {
+  const legNodes = reversibleBranches.includes(led) ? [led.toNode, led.fromNode] : [led.fromNode, led.toNode];
   const searchSide = (side: Side, start: NetworkNode): Route[] =>
-    findRoutes(start, (branch, node) => canConduct(side, branch, node) || reversibleLeds.includes(branch), legNodes);
+    findRoutes(
+      start,
+      (branch, node) => canConduct(side, branch, node) || reversibleBranches.includes(branch),
+      legNodes,
+    );
   return { source: searchSide('source', legNodes[0]), sink: searchSide('sink', legNodes[1]) };
 }
 

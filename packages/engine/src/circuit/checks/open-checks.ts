@@ -35,11 +35,19 @@ function listSignalPins(network: Network): PinId[] {
     .flatMap((load) => listTerminalPins(load.component).filter((pinId) => !listBranchPins([load]).includes(pinId)));
 }
 
+/** A part whose power is wired needs its signal pins too. A serial module can work in one direction only. */
+function isSignalRequired({ netlist }: Network, pinId: PinId): boolean {
+  const { id, type } = getPinComponent(netlist, pinId);
+  const isPinWired = (pinName: string): boolean => isLegWired(netlist, createPinId(id, pinName));
+  return ['vcc', 'gnd'].every(isPinWired) && !(type === 'bluetoothModule' && ['tx', 'rx'].some(isPinWired));
+}
+
 function checkSignalPin(network: Network, pinId: PinId): Diagnostic[] {
-  if (!isLegWired(network.netlist, pinId) || getNode(network, pinId).net.pinIds.length > 1) return [];
+  const isWired = isLegWired(network.netlist, pinId);
+  if (getNode(network, pinId).net.pinIds.length > 1 || !(isWired || isSignalRequired(network, pinId))) return [];
   const component = getPinComponent(network.netlist, pinId);
   const cause = explainBreadboardEnd(network, pinId)[0] ?? {
-    key: 'open.signal',
+    key: isWired ? 'open.signal' : 'open.signalUnwired',
     component,
     pinIds: [pinId],
     params: { pinName: parsePinId(pinId).pinName },

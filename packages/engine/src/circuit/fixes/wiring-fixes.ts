@@ -46,7 +46,11 @@ export function proposeWireRemoval(schematic: Schematic, diagnostic: Diagnostic)
     },
     (wire) => {
       const result = removeWire(schematic, wire.id);
-      return isShortedBeforeRun && result.ok && checkCircuit(result.schematic).length === 0;
+      return (
+        isShortedBeforeRun &&
+        result.ok &&
+        checkCircuit(result.schematic).every(({ messageKey }) => messageKey === 'circuit:open.signalUnwired')
+      );
     },
   ];
   const pathWires = schematic.wires.filter((wire) => diagnostic.wireIds?.includes(wire.id));

@@ -212,6 +212,14 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
     { b: BREADBOARD, s: 'servo' },
     `${POWER} s:signal-b:a1 b:a2-uno:9`,
   ),
+  'servo with no signal wire': defineFault('open-circuit/open.signalUnwired', undefined, { s: 'servo' }, POWER),
+  'sensor with no output wire': defineFault('open-circuit/open.signalUnwired', undefined, { s: 'lightSensor' }, POWER),
+  'distance sensor with no echo wire': defineFault(
+    'open-circuit/open.signalUnwired',
+    undefined,
+    { s: 'ultrasonicSensor' },
+    `${POWER} s:trig-uno:7`,
+  ),
   'LED with both legs in one strip': defineFault(
     'part-bypassed/bypassed.sameStrip',
     undefined,

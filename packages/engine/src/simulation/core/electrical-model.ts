@@ -5,7 +5,7 @@ import type { StateStore } from './state-store';
 
 interface Subscription {
   pinMask: PinMask;
-  listener: () => void;
+  listener: (changedMask: PinMask) => void;
 }
 
 /** Stands for the part inputs in a pin mask. Every subscriber hears of their changes. */
@@ -46,7 +46,7 @@ export class ElectricalModel {
   }
 
   /** Calls `listener` after a change that can affect a pin in `pinMask`, and after every change of a part input. */
-  subscribe(pinMask: PinMask, listener: () => void): void {
+  subscribe(pinMask: PinMask, listener: Subscription['listener']): void {
     this.subscriptions.push({ pinMask: pinMask | PART_INPUT_BIT, listener });
   }
 
@@ -107,7 +107,7 @@ export class ElectricalModel {
   private notifySubscribers(changedMask: PinMask): void {
     const { subscriptions } = this;
     for (let index = 0; index < subscriptions.length; index++) {
-      if (subscriptions[index].pinMask & changedMask) subscriptions[index].listener();
+      if (subscriptions[index].pinMask & changedMask) subscriptions[index].listener(changedMask);
     }
   }
 }

@@ -24,3 +24,8 @@ export function reuseElementsIfEqual<Element extends object>(
     next.map((element, index) => reuseIfEqual(previous?.[index], element)),
   );
 }
+
+/** Like `reuseIfEqual`, for small nested JSON values outside hot paths. */
+export function reuseIfDeepEqual<Value>(previous: Value, next: Value): Value {
+  return JSON.stringify(previous) === JSON.stringify(next) ? previous : next;
+}

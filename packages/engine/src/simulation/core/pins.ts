@@ -9,6 +9,8 @@ export const FIRST_ANALOG_PIN = 14;
 /** A set of I/O pins: bit N stands for pin number N. */
 export type PinMask = number;
 
+export const ALL_PINS: PinMask = (1 << PIN_COUNT) - 1;
+
 /** Absorbs the solver's rounding, so that an exact half of the supply is on the same side of a threshold every time. */
 export const VOLTAGE_TOLERANCE = 1e-7;
 const HIGH_THRESHOLD_VOLTAGE = 2.5;

@@ -68,18 +68,18 @@ describe('stepping', () => {
 
   it('pauses at a block whose C starts with support code', () => {
     const simulation = startProgram(writeBlocks('loop:', '  waitUntil(millis() > 5)'));
-    simulation.setBreakpoints({ blockIds: ['b2'] });
+    simulation.setBreakpoints(['b2']);
     expect(simulation.advanceTo(10)).toBe('breakpoint');
   });
 
   it('pauses before a breakpoint, each time that it is reached', () => {
     const simulation = startProgram(COUNTING_BLINK);
-    simulation.setBreakpoints({ blockIds: ['b5'] });
+    simulation.setBreakpoints(['b5']);
     for (const text of ['0', '1']) {
       expect(simulation.advanceTo(10_000)).toBe('breakpoint');
       expect(simulation.getFrame()).toMatchObject({ blockId: 'b5', debug: { variables: [{ text }] } });
     }
-    simulation.setBreakpoints({});
+    simulation.setBreakpoints([]);
     expect(simulation.advanceTo(10_000)).toBe('reached');
   });
 });

@@ -1,10 +1,10 @@
 import { IO_PIN_NAMES } from '../../circuit';
 import type { Board } from '../board/board';
 import { hasPin, isHighVoltage } from '../core/pins';
-import type { PinState, VariableState } from '../frame';
+import type { PinState, ProgramValues, VariableState } from '../frame';
 import { convertFloatingToNull } from './probe';
 
-export function listPinStates({ context, gpio, pinUsage }: Board): PinState[] {
+function listPinStates({ context, gpio, pinUsage }: Board): PinState[] {
   return context.plan.pinWirings
     .filter(({ pinNumber, isWired }) => isWired || hasPin(pinUsage.usedPins, pinNumber))
     .map(({ pinNumber }) => {
@@ -20,7 +20,7 @@ export function listPinStates({ context, gpio, pinUsage }: Board): PinState[] {
 }
 
 /** A block program shows only the learner's variables, under the names that the learner gave them. */
-export function listVariableStates({ machine, context }: Board): VariableState[] {
+function listVariableStates({ machine, context }: Board): VariableState[] {
   const variables = machine
     .listVariables()
     .map(({ name, typeName, value, scope }) => ({ name, typeName, text: value, scope }));
@@ -30,4 +30,8 @@ export function listVariableStates({ machine, context }: Board): VariableState[]
     const variable = variables.find((candidate) => candidate.name === identifier && candidate.scope === 'global');
     return variable ? { ...variable, name } : [];
   });
+}
+
+export function readProgramValues(board: Board): ProgramValues {
+  return { variables: listVariableStates(board), pins: listPinStates(board) };
 }

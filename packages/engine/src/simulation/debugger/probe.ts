@@ -1,4 +1,5 @@
 import type { CircuitProbe } from '../../circuit';
+import { ALL_PINS, type PinMask } from '../core/pins';
 import type { RunContext } from '../core/run-context';
 import type { ProbeReading, ProbeTarget } from '../types';
 
@@ -28,5 +29,15 @@ export function readProbe({ plan, electrical }: RunContext, probe: CircuitProbe,
         currentMa: type === 'uno' || type === 'breadboard' ? null : solver.getPartCurrentMa(target.componentId),
       };
     }
+  }
+}
+
+export function reportPinVoltages({ observer, clock, electrical }: RunContext, pinMask: PinMask): void {
+  const { onPinVoltage } = observer;
+  if (!onPinVoltage) return;
+  for (let remainingPins = pinMask & ALL_PINS; remainingPins !== 0;) {
+    const pin = 31 - Math.clz32(remainingPins);
+    remainingPins ^= 1 << pin;
+    onPinVoltage(clock.timeMs, pin, electrical.solver.readPinVoltage(pin));
   }
 }

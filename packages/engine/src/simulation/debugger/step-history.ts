@@ -77,6 +77,16 @@ export class StepHistory {
     return !!entry;
   }
 
+  /** Returns what `read` finds at the latest recorded step, with no effect on the run. Call with no open span. */
+  inspectPreviousStep<Result>(read: () => Result): Result | undefined {
+    const entry = this.expandLastSpans() && this.entries.at(-1);
+    if (!entry) return undefined;
+    return this.scheduler.runInIsolation(() => {
+      this.scheduler.restoreSnapshot(entry.snapshot);
+      return read();
+    });
+  }
+
   /** Replays spans until the last entry is a step, and returns whether there is one. */
   private expandLastSpans(): boolean {
     for (;;) {

@@ -1,8 +1,7 @@
 import { createPinId } from '../../circuit';
 import type { Board } from '../board/board';
-import { MAX_SERVO_ANGLE_DEGREES, MAX_SERVO_PULSE_US, MIN_SERVO_PULSE_US } from '../board/servo-outputs';
+import { convertPulseToAngle } from '../board/servo-outputs';
 import { getPulseWidthUs } from '../board/waveform';
-import { clampNumber } from '../core/numbers';
 import { isHighVoltage } from '../core/pins';
 import type { ServoState } from '../frame';
 import { Peripheral } from './peripheral';
@@ -28,8 +27,7 @@ export class ServoMotor extends Peripheral<ServoState> {
     const pulseWidthUs = this.measurePulseWidth();
     let { angleDegrees } = this.state;
     if (isPowered && pulseWidthUs >= MIN_ACCEPTED_PULSE_US && pulseWidthUs <= MAX_ACCEPTED_PULSE_US) {
-      const fraction = (pulseWidthUs - MIN_SERVO_PULSE_US) / (MAX_SERVO_PULSE_US - MIN_SERVO_PULSE_US);
-      angleDegrees = Math.round(clampNumber(fraction, 0, 1) * MAX_SERVO_ANGLE_DEGREES);
+      angleDegrees = convertPulseToAngle(pulseWidthUs);
     }
     this.publishState({ type: 'servo', angleDegrees, isPowered });
   }

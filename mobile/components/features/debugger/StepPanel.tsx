@@ -1,0 +1,52 @@
+import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
+import { Button, Text } from '@blinkbench/mobile/components/ui';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ValueStrip } from './ValueViews';
+
+interface StepPanelProps {
+  controller: SimulationController;
+  /** False where a sidebar lists the variables and pins. */
+  hasValues: boolean;
+}
+
+/** Says what the last step did, and undoes it. */
+export function StepPanel({ controller, hasValues }: StepPanelProps): ReactElement {
+  const { t } = useTranslation('debugger');
+  const { formatMessage } = useFormatters();
+  const { frame, status, steppedStatement, isAtBreakpoint } = useStore(controller.store);
+  const canStepBack = frame?.debug?.canStepBack ?? false;
+
+  function formatSentence(): string {
+    if (isAtBreakpoint) return t('step.breakpoint');
+    if (steppedStatement?.explanation) return formatMessage(steppedStatement.explanation);
+    if (steppedStatement)
+      return t(frame?.line ? 'step.line' : 'step.lastLine', { line: steppedStatement.line, nextLine: frame?.line });
+    if (status === 'running') return t('tools.slowMotion.hint');
+    return t(canStepBack ? 'step.paused' : 'step.start');
+  }
+
+  return (
+    <View className="gap-1.5 border-t border-line bg-card py-2">
+      <View className="flex-row items-center gap-2 px-4">
+        <Text aria-live="polite" numberOfLines={4} className="flex-1 font-medium text-sm leading-[18px]">
+          {formatSentence()}
+        </Text>
+        <Button
+          variant="secondary"
+          size="sm"
+          icon="skip-back"
+          className="px-3"
+          label={t('step.back')}
+          disabled={!canStepBack}
+          onPress={() => controller.stepBack()}
+        />
+      </View>
+      {hasValues && <ValueStrip controller={controller} />}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+export { DebugToolsButton } from './DebugToolsButton';
+export { Plotter } from './Plotter';
+export { StepPanel } from './StepPanel';
+export { useInstruments, type Instruments } from './useInstruments';
+export { useProbe } from './useProbe';
+export { ValueSections } from './ValueViews';

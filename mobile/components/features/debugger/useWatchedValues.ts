@@ -1,0 +1,46 @@
+import { MAX_PWM_DUTY, type PinState } from '@blinkbench/engine/simulation';
+import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+export interface WatchedValue {
+  kind: 'variable' | 'pin';
+  label: string;
+  text: string;
+  /** Whether the last step changed it. */
+  isChanged: boolean;
+}
+
+/** Lists the variables and pins while the run is stepped, and the global variables at full speed. */
+export function useWatchedValues({ store }: SimulationController): WatchedValue[] {
+  const { t } = useTranslation('debugger');
+  const { formatNumber } = useFormatters();
+  const debug = useStore(store, (state) => state.frame?.debug);
+  const globalVariables = useStore(store, (state) => state.globalVariables);
+  const { changedVariableNames = [], changedPinNames = [] } = debug?.lastStep ?? {};
+
+  function formatPin({ name, mode, level, voltage, waveform }: PinState): string {
+    if (waveform?.kind === 'pwm') return `PWM ${Math.round((100 * waveform.duty) / MAX_PWM_DUTY)}%`;
+    if (waveform?.kind === 'tone') return `${Math.round(waveform.frequencyHz)} Hz`;
+    if (waveform?.kind === 'servo') return `${waveform.pulseWidthUs} µs`;
+    if (voltage === null) return t('values.floating');
+    if (name.startsWith('A') && mode === 'input') return `${formatNumber(Math.abs(voltage), 2)} V`;
+    return level ? 'HIGH' : 'LOW';
+  }
+
+  return [
+    ...(debug?.variables ?? globalVariables).map(({ name, text }): WatchedValue => ({
+      kind: 'variable',
+      label: name,
+      text,
+      isChanged: changedVariableNames.includes(name),
+    })),
+    ...(debug?.pins ?? []).map((pin): WatchedValue => ({
+      kind: 'pin',
+      label: t('values.pin', { pinName: pin.name }),
+      text: formatPin(pin),
+      isChanged: changedPinNames.includes(pin.name),
+    })),
+  ];
+}

@@ -1,0 +1,41 @@
+import type { Diagnostic } from '@blinkbench/engine/diagnostics';
+import type { Breakpoint, SerialLine, SimulationFrame, StepReport, VariableState } from '@blinkbench/engine/simulation';
+
+export type RunStatus = 'stopped' | 'running' | 'paused';
+
+export interface SimulationState {
+  status: RunStatus;
+  /** Null while stopped. */
+  frame: SimulationFrame | null;
+  /** The statement that has just run. Null at full speed, at a breakpoint, and in a pause within a statement. */
+  steppedStatement: StepReport | null;
+  isAtBreakpoint: boolean;
+  /** These two follow the frame at reading speed. */
+  clockMs: number;
+  globalVariables: readonly VariableState[];
+  /** The rest outlasts a run. */
+  serialLines: readonly SerialLine[];
+  firstLineText: string;
+  diagnostics: readonly Diagnostic[];
+  breakpoints: readonly Breakpoint[];
+  isSlowMotion: boolean;
+}
+
+export const INITIAL_SIMULATION_STATE: SimulationState = {
+  status: 'stopped',
+  frame: null,
+  steppedStatement: null,
+  isAtBreakpoint: false,
+  clockMs: 0,
+  globalVariables: [],
+  serialLines: [],
+  firstLineText: '',
+  diagnostics: [],
+  breakpoints: [],
+  isSlowMotion: false,
+};
+
+/** Whether the run advances one statement at a time. */
+export function selectIsStepping({ status, isSlowMotion }: SimulationState): boolean {
+  return status === 'paused' || (status === 'running' && isSlowMotion);
+}

@@ -1,0 +1,28 @@
+import { Plotter, StepPanel, ValueSections } from '@blinkbench/mobile/components/features/debugger';
+import { SimulationSidebar } from '@blinkbench/mobile/components/features/simulation';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { WorkbenchState } from './useWorkbench';
+
+export function RunSidebar({ workbench }: { workbench: WorkbenchState }): ReactElement {
+  const { controller, instruments } = workbench;
+  return (
+    <SimulationSidebar
+      controller={controller}
+      schematic={workbench.circuit}
+      problems={workbench.problems}
+      plotter={instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />}
+      inspector={
+        <>
+          {workbench.isStepping && !workbench.isCodeVisible && (
+            <View className="-mx-4">
+              <StepPanel controller={controller} hasValues={false} />
+            </View>
+          )}
+          <ValueSections controller={controller} />
+        </>
+      }
+    />
+  );
+}

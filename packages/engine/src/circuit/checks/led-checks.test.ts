@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { getPartDefinition } from '../parts';
+import { CircuitSolver } from '../solver/circuit-solver';
+import { PinDrive } from '../solver/pin-drive';
+import { buildSchematic } from '../testing';
+import { schematicArbitrary } from '../testing/arbitraries';
+import { checkCircuit } from './check-circuit';
+
+const DRIVES = [PinDrive.Floating, PinDrive.Low, PinDrive.High];
+
+function listReversedLedIds(schematic) {
+  return checkCircuit(schematic)
+    .filter(({ code }) => code === 'led-reversed')
+    .map(({ componentIds }) => componentIds[0]);
+}
+
+/** Tries every drive of the pins 2 to 4 that does not stop the run, with all part inputs at `inputLimit`. */
+function findMaxCurrentMa(schematic, ledId, inputLimit) {
+  const inputs = Object.fromEntries(
+    schematic.components.map(({ id, type }) => [id, getPartDefinition(type).input?.[inputLimit] ?? 0]),
+  );
+  return Math.max(
+    ...Array.from({ length: 27 }, (_, combination) => {
+      const severities = [];
+      const solver = new CircuitSolver(schematic, {
+        inputs,
+        onDiagnostic: ({ severity }) => severities.push(severity),
+      });
+      [2, 3, 4].forEach((pin, index) => solver.setPinDrive(pin, DRIVES[Math.floor(combination / 3 ** index) % 3]));
+      return severities.includes('error') ? 0 : solver.getPartCurrentMa(ledId);
+    }),
+  );
+}
+
+it('does not call an LED reversed that is lit by current running backwards through a sensor', () => {
+  const schematic = buildSchematic({ s: 'lightSensor', d: 'led' }, 'uno:2-s:gnd s:vcc-d:anode d:cathode-uno:3');
+  expect(findMaxCurrentMa(schematic, 'd', 'min')).toBeCloseTo(3000 / 20_000, 3);
+  expect(listReversedLedIds(schematic)).toEqual([]);
+});
+
+it('calls an LED reversed only if no state lights it', () => {
+  fc.assert(
+    fc.property(schematicArbitrary, fc.constantFrom('min', 'max'), (schematic, inputLimit) =>
+      listReversedLedIds(schematic).every((ledId) => findMaxCurrentMa(schematic, ledId, inputLimit) < 0.001),
+    ),
+    { seed: 8, numRuns: 300 },
+  );
+});

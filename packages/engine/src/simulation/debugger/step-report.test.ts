@@ -1,0 +1,139 @@
+import { translateMessage } from '@blinkbench/cli/messages';
+import { expect, it } from 'vitest';
+import { buildSchematic } from '../../circuit/testing';
+import { buildLedCircuit, startProgram, writeBlocks, writeSketch } from '../testing/run-sketch';
+
+function collectReports(program, stepCount: number, setup = {}) {
+  const simulation = startProgram(program, { isReversible: true, ...setup });
+  simulation.step();
+  const reports = Array.from({ length: stepCount }, () => {
+    simulation.step();
+    return simulation.getFrame().debug.lastStep;
+  });
+  return { simulation, reports };
+}
+
+const SENSOR_CIRCUIT = buildSchematic({ s: 'lightSensor' }, 'uno:5V-s:vcc uno:GND1-s:gnd s:out-uno:A0');
+
+const CASES = [
+  {
+    name: 'an LED',
+    schematic: buildLedCircuit(9),
+    lines: [
+      'digitalWrite(9, HIGH)',
+      'wait(3000)',
+      'digitalWrite(9, HIGH)',
+      'analogWrite(9, 51)',
+      'digitalWrite(9, LOW)',
+    ],
+    expected: [
+      'Pin 9 went HIGH, so 13.6 mA flows through the red LED.',
+      'The program waited 3000 ms.',
+      'Pin 9 stays HIGH, so 13.6 mA flows through the red LED.',
+      'Pin 9 is HIGH 20% of the time, so the red LED gets 2.7 mA on average.',
+      'Pin 9 went LOW, so no current flows through the red LED.',
+    ],
+  },
+  {
+    name: 'a reversed LED',
+    schematic: buildSchematic({ r: 220, d: 'led' }, 'uno:9-r:1 r:2-d:cathode d:anode-uno:GND1'),
+    lines: ['digitalWrite(9, HIGH)'],
+    expected: ['Pin 9 went HIGH, but no current flows through the red LED.'],
+  },
+  {
+    name: 'branches',
+    schematic: SENSOR_CIRCUIT,
+    lines: [
+      'set light = 612',
+      'if analogRead(A0) > 600:',
+      '  wait(1)',
+      'else if light < 300:',
+      '  wait(1)',
+      'else:',
+      '  print(light)',
+      'if not digitalReadPullup(2):',
+      '  wait(1)',
+      'if light > 1 and light > 2:',
+      '  wait(1)',
+    ],
+    expected: [
+      'light changed from 0 to 612.',
+      'Pin A0 reads 512, not above 600, so the next condition is checked.',
+      'light is 612, not below 300, so the else branch runs.',
+      'The serial monitor got the line “612”.',
+      'Pin 2 reads HIGH, so the blocks inside are skipped.',
+      'The condition is true, so the blocks inside run.',
+    ],
+  },
+  {
+    name: 'loops',
+    lines: [
+      'repeat 1:',
+      '  tone(8, 440)',
+      'count angle from 90 to 90 by 1:',
+      '  servoWrite(9, angle)',
+      'while angle <= 91:',
+      '  change angle by 1',
+      'noTone(8)',
+    ],
+    expected: [
+      'The loop has a round left, so the blocks inside run.',
+      'Pin 8 plays a tone of 440 Hz.',
+      'The loop has done all its rounds, so the program moves on.',
+      'The blocks inside run with angle at 90.',
+      'Pin 9 tells the servo to turn to 90°.',
+      'The loop has done all its rounds, so the program moves on.',
+      'angle is 91, not above 91, so the blocks inside run.',
+      'angle changed from 91 to 92.',
+      'angle is 92, above 91, so the loop ends.',
+      'Pin 8 is silent now.',
+    ],
+  },
+  {
+    name: 'waiting',
+    lines: ['waitUntil(digitalReadPullup(2) == HIGH)', 'waitUntil(digitalReadPullup(2) == LOW)'],
+    expected: ['Pin 2 reads HIGH, so the wait is over.', 'Pin 2 reads HIGH, so the program keeps waiting.'],
+  },
+  {
+    name: 'text that looks like a template',
+    lines: ['print("{{text}} $t(simulation:steps.print)")'],
+    expected: ['The serial monitor got the line “{{text}} $t(simulation:steps.print)”.'],
+  },
+];
+
+it.each(CASES)('explains each step of $name', ({ schematic, lines, expected }) => {
+  const program = writeBlocks('setup:', ...lines.map((line) => `  ${line}`));
+  const { reports } = collectReports(program, expected.length, { schematic });
+  expect(reports.map(({ explanation }) => translateMessage(explanation))).toEqual(expected);
+});
+
+it('words and formats a step in Spanish', () => {
+  const { reports } = collectReports(writeBlocks('setup:', '  digitalWrite(13, HIGH)'), 1, {
+    schematic: buildLedCircuit(13),
+  });
+  expect(translateMessage(reports[0].explanation, 'es')).toBe(
+    'El pin 13 pasó a HIGH, así que circulan 13,6 mA por el LED rojo.',
+  );
+});
+
+it('names what each line of a typed sketch changed, also after a step back', () => {
+  const program = writeSketch(
+    'pinMode(13, OUTPUT);',
+    'count++;\ndigitalWrite(13, HIGH);\ndelay(5);',
+    'int count, other;',
+  );
+  const { simulation, reports } = collectReports(program, 4);
+  expect(reports.slice(1)).toMatchObject([
+    { line: 3, changedVariableNames: ['count'], changedPinNames: [] },
+    { line: 4, changedVariableNames: [], changedPinNames: ['13'] },
+    { line: 5, changedVariableNames: [], changedPinNames: [] },
+  ]);
+  simulation.stepBack();
+  expect(simulation.getFrame().debug.lastStep).toEqual(reports[2]);
+});
+
+it('resolves a breakpoint on a comment or a root block to the next statement', () => {
+  const sketch = startProgram(writeSketch('', '\n// Wait.\ndelay(5);\n'));
+  expect([4, 5, 99].map((line) => sketch.resolveBreakpoint(line))).toEqual([5, 5, undefined]);
+  expect(startProgram(writeBlocks('loop:', '  wait(5)')).resolveBreakpoint('b1')).toBe('b2');
+});

@@ -1,0 +1,113 @@
+import { tokenizeForHighlighting } from '../../c/syntax';
+
+const PIN_CALL_PATTERN =
+  /\b(pinMode|digitalWrite|digitalRead|analogWrite|tone|noTone|attach)\s*\(\s*([^,()]*?)(?=\s*[,()])/g;
+const SETUP_START_PATTERN = /\bvoid\s+setup\s*\(\s*(?:void\s*)?\)\s*\{(?:[ \t]*(?=\r?$))?/m;
+const INDENT = '  ';
+
+interface SourceRange {
+  start: number;
+  end: number;
+}
+
+interface PinReference {
+  functionName: string;
+  /** The first argument as written, and the offset of its end. */
+  argument: string;
+  argumentEnd: number;
+  /** The literal that gives the argument its value: the argument itself, or the value of the constant that it names. */
+  literal: (SourceRange & { text: string }) | undefined;
+}
+
+/** Replaces comments and quoted text with spaces, so that offsets stay valid. */
+function maskNonCode(source: string): string {
+  let isInComment = false;
+  const maskLine = (line: string): string => {
+    const { spans, endsInComment } = tokenizeForHighlighting(line, isInComment);
+    isInComment = endsInComment;
+    return spans
+      .map(({ kind, text }) => (kind === 'comment' || kind === 'string' ? ' '.repeat(text.length) : text))
+      .join('');
+  };
+  return source.replace(/[^\r\n]+/g, maskLine);
+}
+
+function replaceRange(source: string, { start, end }: SourceRange, text: string): string {
+  return source.slice(0, start) + text + source.slice(end);
+}
+
+function insertLine(source: string, offset: number, text: string): string {
+  return replaceRange(source, { start: offset, end: offset }, (source.includes('\r\n') ? '\r\n' : '\n') + text);
+}
+
+function getMatchEnd(match: RegExpExecArray): number {
+  return match.index + match[0].length;
+}
+
+/** Finds the pin literal of a macro, or of a variable that is written only once. */
+function findConstantLiteral(code: string, name: string): PinReference['literal'] {
+  if (!/^\w+$/.test(name)) return undefined;
+  const writes = code.match(
+    new RegExp(`define\\s+${name}\\b|\\b${name}\\s*([-+*/]?=(?!=)|\\+\\+|--)|(\\+\\+|--)${name}\\b`, 'g'),
+  );
+  const definition = new RegExp(
+    `(?:define\\s+${name}\\s+|\\b${name}\\s*=\\s*)(A?\\d+)(?=[ \\t]*([;,]|\\r?$))`,
+    'm',
+  ).exec(code);
+  if (!definition || writes?.length !== 1) return undefined;
+  const end = getMatchEnd(definition);
+  return { text: definition[1], start: end - definition[1].length, end };
+}
+
+function listPinReferences(code: string): PinReference[] {
+  const literalsByName = new Map<string, PinReference['literal']>();
+  return Array.from(code.matchAll(PIN_CALL_PATTERN), (match) => {
+    const [, functionName, argument] = match;
+    const argumentEnd = getMatchEnd(match);
+    const reference = { functionName, argument, argumentEnd };
+    if (/^A?\d+$/.test(argument))
+      return { ...reference, literal: { text: argument, start: argumentEnd - argument.length, end: argumentEnd } };
+    if (!literalsByName.has(argument)) literalsByName.set(argument, findConstantLiteral(code, argument));
+    return { ...reference, literal: literalsByName.get(argument) };
+  });
+}
+
+export function prependToSetup(source: string, statement: string): string | null {
+  const setupStart = SETUP_START_PATTERN.exec(maskNonCode(source));
+  return setupStart && insertLine(source, getMatchEnd(setupStart), INDENT + statement);
+}
+
+/** Changes the pin's `pinMode(…, INPUT)`, or adds a call if it has none. Null where another call could undo that. */
+export function setPinModeInSource(source: string, pinName: string, mode: 'OUTPUT' | 'INPUT_PULLUP'): string | null {
+  const code = maskNonCode(source);
+  const allReferences = listPinReferences(code);
+  const references = allReferences.filter(({ literal }) => literal?.text === pinName);
+  const isModeCall = ({ functionName }: PinReference): boolean => functionName === 'pinMode';
+  const modeCalls = references.filter(isModeCall);
+  if (modeCalls.length > 1 || allReferences.some((reference) => isModeCall(reference) && !reference.literal))
+    return null;
+  if (modeCalls.length === 0)
+    return prependToSetup(source, `pinMode(${references.at(0)?.argument ?? pinName}, ${mode});`);
+  const start = modeCalls[0].argumentEnd;
+  const modeArgument = /^\s*,\s*INPUT\b/.exec(code.slice(start));
+  return modeArgument && replaceRange(source, { start, end: start + modeArgument[0].length }, `, ${mode}`);
+}
+
+/** Null if the sketch computes any of its pins, since that one could be `fromPinName` too. */
+export function replacePinInSource(source: string, fromPinName: string, toPinName: string): string | null {
+  const literals = listPinReferences(maskNonCode(source)).map(({ literal }) => literal);
+  const ranges = [...new Set(literals)].flatMap((literal) => (literal?.text === fromPinName ? literal : []));
+  if (ranges.length === 0 || literals.includes(undefined)) return null;
+  return ranges
+    .sort((left, right) => right.start - left.start)
+    .reduce((edited, range) => replaceRange(edited, range, toPinName), source);
+}
+
+/** Adds a delay after `line`, if that holds one unconditional `digitalWrite` and nothing else. */
+export function addDelayAfterWrite(source: string, line: number, durationMs: number): string | null {
+  const code = maskNonCode(source).split('\n').slice(0, line).join('\n').replace(/\r$/, '');
+  const lineStart = code.lastIndexOf('\n') + 1;
+  const write = /^([ \t]*)digitalWrite\s*\([^;]*;\s*$/.exec(code.slice(lineStart));
+  if (!write || !/[;{}]$/.test(code.slice(0, lineStart).trimEnd())) return null;
+  return insertLine(source, code.length, `${write[1]}delay(${durationMs});`);
+}
