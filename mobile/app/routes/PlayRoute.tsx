@@ -7,9 +7,12 @@ export function PlayRoute(): ReactElement {
   const navigation = useNavigation();
   return (
     <PlayScreen
+      starTotal={<GameStarTotal />}
       onOpenChallenge={(challengeId) => navigation.navigate('Challenge', { screen: 'overview', challengeId })}
       onOpenChallengeList={() => navigation.navigate('ChallengeList')}
       onOpenCompetition={() => navigation.navigate('Competition')}
-    />
+    >
+      <GameWorldsSection onOpenWorld={(world) => navigation.navigate('GameWorld', { world })} />
+    </PlayScreen>
   );
 }
