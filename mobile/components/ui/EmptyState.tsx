@@ -1,10 +1,13 @@
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Mascot, type MascotMood } from './Artwork';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** On a phone on its side, the illustration would push the explanation and the actions out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 480;
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;
@@ -17,9 +20,15 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** A round illustration and an explanation. The children are the actions below them. */
 export function EmptyState({ title, message, mood, icon, className, children }: EmptyStateProps): ReactElement {
+  const hasIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
   return (
     <View className={mergeClasses('w-full max-w-[400px] items-center gap-2 self-center', className)}>
-      <View className="mb-1 rounded-full border border-dashed border-accent p-2.5">
+      <View
+        className={mergeClasses(
+          'mb-1 rounded-full border border-dashed border-accent p-2.5',
+          !hasIllustration && 'hidden',
+        )}
+      >
         <View className="h-40 w-40 items-center justify-center rounded-full bg-accent-wash">
           <Mascot mood={mood} className="h-36 w-32" />
         </View>

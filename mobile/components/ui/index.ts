@@ -7,6 +7,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { Confetti } from './Confetti';
 export { ConsoleInput } from './ConsoleInput';
+export { ConsoleLog } from './ConsoleLog';
 export { ConfirmDialog, Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { FadeIn } from './FadeIn';

@@ -18,10 +18,13 @@ import { usePadInput } from './pad/usePadInput';
 
 const SPLIT_MIN_WIDTH = 560;
 const SPLIT_MAX_HEIGHT = 560;
-/** The header, a slider and the padding, which share the height with a cluster in the split arrangement. */
-const SPLIT_RESERVED_HEIGHT = 124;
-const CLUSTER_WIDTH_FRACTION = 0.405;
-const CLUSTER_HEIGHT_FRACTIONS = { portrait: 0.21, row: 0.26 };
+
+/** The largest share of the window that one cluster of buttons takes, by arrangement. */
+const CLUSTER_FRACTIONS = {
+  portrait: { width: 0.405, height: 0.21 },
+  split: { width: 0.21, height: 0.39 },
+  row: { width: 0.21, height: 0.26 },
+};
 
 interface ConnectionProps {
   session: ControlSession;
@@ -82,7 +85,9 @@ export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }
   const input = usePadInput(log.sendLine, isConnected);
   const stackedArrangement = useIsWideLayout() ? 'row' : 'portrait';
   const arrangement = width >= SPLIT_MIN_WIDTH && height <= SPLIT_MAX_HEIGHT ? 'split' : stackedArrangement;
-  const padProps = { input, arrangement, isDisabled: !isConnected } as const;
+  const fractions = CLUSTER_FRACTIONS[arrangement];
+  const clusterSize = Math.min(width * fractions.width, height * fractions.height);
+  const padProps = { input, arrangement, clusterSize, isDisabled: !isConnected } as const;
 
   function disconnect(): void {
     input.releaseAllButtons();
@@ -121,18 +126,13 @@ export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }
           <HelpButton />
         </View>
         {arrangement === 'split' ? (
-          <GamePad {...padProps} clusterSize={height - bottomClearance - SPLIT_RESERVED_HEIGHT}>
-            {logWithBanner}
-          </GamePad>
+          <GamePad {...padProps}>{logWithBanner}</GamePad>
         ) : (
           <>
             {logWithBanner}
             <View className={isKeyboardVisible ? 'hidden' : 'gap-2.5'}>
               {arrangement === 'portrait' && <View className="flex-row justify-between gap-2">{layoutButtons}</View>}
-              <GamePad
-                {...padProps}
-                clusterSize={Math.min(width * CLUSTER_WIDTH_FRACTION, height * CLUSTER_HEIGHT_FRACTIONS[arrangement])}
-              />
+              <GamePad {...padProps} />
             </View>
           </>
         )}

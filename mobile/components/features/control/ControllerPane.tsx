@@ -17,7 +17,9 @@ const ROW_MIN_WIDTH = 520;
 function LatestLines({ log }: { log: LineLog }): ReactElement {
   const { t } = useTranslation('control');
   const entries = useStore(log.store, (state) => state.entries);
-  const latestEntries = DIRECTIONS.flatMap((direction) => entries.find((entry) => entry.direction === direction) ?? []);
+  const latestEntries = DIRECTIONS.flatMap(
+    (direction) => entries.findLast((entry) => entry.direction === direction) ?? [],
+  );
   return (
     <View
       role="log"

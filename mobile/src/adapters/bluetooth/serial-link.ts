@@ -21,9 +21,9 @@ export function createSerialLink(transport: GattTransport): BluetoothLink {
   let activeConnection: Connection | null = null;
 
   function closeConnection(connection: Connection): void {
-    connection.controller.abort();
-    connection.queue?.close();
     if (connection === activeConnection) activeConnection = null;
+    connection.queue?.close();
+    connection.controller.abort();
   }
 
   async function openConnection(deviceId: string, connection: Connection): Promise<WriteQueue> {
@@ -94,7 +94,6 @@ export function createSerialLink(transport: GattTransport): BluetoothLink {
     async disconnect() {
       const connection = activeConnection;
       if (!connection) return;
-      activeConnection = null;
       if (connection.queue) await Promise.race([connection.queue.waitUntilEmpty(), waitForDuration(FLUSH_TIMEOUT_MS)]);
       closeConnection(connection);
     },

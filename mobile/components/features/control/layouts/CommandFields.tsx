@@ -28,13 +28,12 @@ function CommandField({ control, name, label, accessibleName = label }: CommandF
   const { ref, value = '', onChange } = field;
   const character = findUnsendableCharacter(value);
   const error = character
-    ? t('errors.notAscii', { character })
-    : t('errors.tooLong', { maxLength: MAX_COMMAND_LENGTH });
+    ? t('editor.notAscii', { character })
+    : t('editor.tooLong', { maxLength: MAX_COMMAND_LENGTH });
   return (
     <TextField
       ref={ref}
       isMono
-      selectTextOnFocus
       className="flex-1 gap-1"
       label={label}
       aria-label={accessibleName}
@@ -56,6 +55,9 @@ export function CommandFields({ control }: { control: LayoutFormControl }): Reac
   const { t } = useTranslation('control');
   return (
     <>
+      <Text variant="caption" className="px-2">
+        {t('editor.commandHint', { maxLength: MAX_COMMAND_LENGTH })}
+      </Text>
       {Object.entries(BUTTON_GROUPS).map(([groupName, buttonIds]) => (
         <View key={groupName} className="mt-2 gap-3">
           <SectionLabel hasMarker title={t(`editor.${groupName}`)} />

@@ -118,7 +118,6 @@ export function LayoutEditor({
         render={({ field: { ref, value, onChange }, fieldState }) => (
           <TextField
             ref={ref}
-            selectTextOnFocus
             className="gap-1"
             label={t(isCopy ? 'editor.copyName' : 'editor.name')}
             value={value}

@@ -1,10 +1,10 @@
-import { ConsoleInput, Icon, IconButton, Text } from '@blinkbench/mobile/components/ui';
+import { ConsoleInput, ConsoleLog, Icon, IconButton, Text } from '@blinkbench/mobile/components/ui';
 import { findUnsendableCharacter, MAX_LINE_LENGTH } from '@blinkbench/mobile/src/adapters/bluetooth';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+import { View, type ListRenderItemInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { LineLog, LogEntry } from './line-log';
@@ -45,7 +45,7 @@ export function LogPanel({ log, canSend }: { log: LineLog; canSend: boolean }): 
       onLayout={({ nativeEvent }) => setHasTitle(nativeEvent.layout.height >= MIN_HEIGHT_FOR_TITLE)}
     >
       {hasTitle && (
-        <View aria-hidden className="flex-row items-center gap-3 px-4 pt-3">
+        <View aria-hidden className="flex-row items-center gap-3 px-3.5 pt-3">
           <Text variant="overline" className="flex-1 text-code-muted">
             {t('log.title')}
           </Text>
@@ -57,22 +57,7 @@ export function LogPanel({ log, canSend }: { log: LineLog; canSend: boolean }): 
           ))}
         </View>
       )}
-      <View role="log" aria-label={t('log.title')} aria-live="off" className="flex-1 py-1.5">
-        {entries.length === 0 ? (
-          <Text variant="caption" className="px-4 text-code-muted">
-            {t('log.empty')}
-          </Text>
-        ) : (
-          <FlatList
-            inverted
-            tabIndex={0}
-            data={entries}
-            renderItem={renderEntry}
-            windowSize={3}
-            contentContainerClassName="grow justify-end px-4"
-          />
-        )}
-      </View>
+      <ConsoleLog label={t('log.title')} emptyText={t('log.empty')} lines={entries} renderLine={renderEntry} />
       {/* Hiding the field, unlike unmounting it, keeps what was typed. */}
       <View className={canSend ? undefined : 'hidden'}>
         <ConsoleInput

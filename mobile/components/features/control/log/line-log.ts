@@ -16,7 +16,7 @@ export interface LogEntry {
   timestampMs: number;
 }
 
-/** Sends lines through a channel, and keeps the latest ones that went either way, newest first. */
+/** Sends lines through a channel, and keeps the latest ones that went either way, oldest first. */
 export class LineLog {
   readonly store = createStore<{ entries: readonly LogEntry[] }>(() => ({ entries: [] }));
   private readonly entries: LogEntry[] = [];
@@ -43,7 +43,7 @@ export class LineLog {
   }
 
   private addEntry(direction: LogEntry['direction'], text: string): void {
-    if (this.entries.unshift({ direction, text, timestampMs: Date.now() }) > MAX_ENTRY_COUNT) this.entries.pop();
+    if (this.entries.push({ direction, text, timestampMs: Date.now() }) > MAX_ENTRY_COUNT) this.entries.shift();
     this.publishEntries();
   }
 }
