@@ -70,6 +70,12 @@ function suggestCondition(type: BlockType, context: SuggestionContext): SlotValu
       return createBlock('compare', { left: suggestBlock('distance', context), right: 20 });
     }
   }
+  const usesPullup = listBlocks(program.roots).some((block) => block.type === 'digitalReadPullup');
+  if (usesPullup && isAllowed('not', 'digitalReadPullup')) {
+    const isReleased = suggestBlock('digitalReadPullup', context);
+    // A program that already tests for a press usually waits for the release.
+    return type === 'waitUntil' ? isReleased : createBlock('not', { condition: isReleased });
+  }
   if (!isAllowed('digitalRead')) return true;
   const read = suggestBlock('digitalRead', context);
   return (isAllowed('compare') && wrapValue(read, createBlock('compare'))) || read;

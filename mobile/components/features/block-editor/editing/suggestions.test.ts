@@ -43,6 +43,13 @@ describe('suggested blocks', () => {
     expect(suggestBlock('digitalWrite', context).slots).toEqual({ pin: '5', level: false });
   });
 
+  it('read a button with its pull-up when the program already does', () => {
+    const context = createContext('loop:\n  print(digitalReadPullup(7))');
+    const read = createBlock('digitalReadPullup', { pin: '7' });
+    expect(suggestBlock('if', context).slots?.condition).toEqual(createBlock('not', { condition: read }));
+    expect(suggestBlock('waitUntil', context).slots?.condition).toEqual(read);
+  });
+
   it('use only the allowed types, also in conditions', () => {
     const blocks = listBlockSuggestions(createContext('setup:', ['forward', 'if', 'path']), ['forward', 'if']);
     expect(blocks).toEqual([createBlock('forward'), createBlock('if', { condition: createBlock('path') })]);
