@@ -10,11 +10,11 @@ steps:
     title: { en: Electricity makes a round trip, es: Un viaje de ida y vuelta }
     body:
       en: |
-        This blue board is an **Uno**. One board powers everything you build.
+        This blue board is an **Uno**. It powers everything you build.
 
         Electric **current** leaves its **5V** pin, passes through the parts and comes back to **GND**. That closed path is a **circuit**.
       es: |
-        Esta placa azul es una **Uno**. Una sola placa alimenta todo lo que construyas.
+        Esta placa azul es una **Uno**. Alimenta todo lo que construyas.
 
         La **corriente** eléctrica sale por su pin **5V**, pasa por las piezas y vuelve a **GND**. Ese camino cerrado es un **circuito**.
     figure:
@@ -162,7 +162,7 @@ steps:
     body:
       en: One wire makes a short circuit. Tap it, then **Delete**, so that the LED can light.
       es: Un cable causa un cortocircuito. Tócalo y pulsa **Eliminar** para que el LED se encienda.
-    starter: { from: led-on-5v, wires: ['r1:1 uno:GND2'] }
+    starter: { from: led-on-5v, wires: ['uno:5V uno:GND1'] }
     goal:
       - type: safety
         title: { en: There is no short circuit, es: No hay cortocircuito }
@@ -172,11 +172,11 @@ steps:
           - { of: led, stays: on, fromMs: 200, toMs: 1000 }
     hints:
       - { en: Press **Run**. The app outlines the shortcut., es: Pulsa **Ejecutar**. La app marca el atajo. }
-      - en: Delete the wire from the resistor’s left leg to GND. The **Undo** arrow brings back a wire that you delete by mistake.
-        es: Elimina el cable que va de la pata izquierda de la resistencia a GND. La flecha **Deshacer** recupera un cable borrado por error.
+      - en: Delete the long wire that goes around the board, from 5V to the top GND. The **Undo** arrow brings back a wire that you delete by mistake.
+        es: Elimina el cable largo que rodea la placa, de 5V al GND de arriba. La flecha **Deshacer** recupera un cable borrado por error.
     success:
       en: Fixed! The current goes through the LED again.
       es: ¡Arreglado! La corriente vuelve a pasar por el LED.
-    solution: { remove: ['r1:1 uno:GND2'] }
+    solution: { remove: ['uno:5V uno:GND1'] }
     wrong:
       - { remove: ['uno:5V r1:1'] }

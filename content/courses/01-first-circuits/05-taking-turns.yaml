@@ -66,24 +66,14 @@ steps:
     type: quiz
     title: { en: Read it like the board, es: Léelo como la placa }
     body:
-      en: |
-        Blocks run from top to bottom. Which LEDs are on at the end?
-
-        ```
+      en: Blocks run from top to bottom. Which LEDs are on at the end?
+      es: Los bloques se ejecutan de arriba abajo. ¿Qué LED quedan encendidos al final?
+    figure:
+      blocks: |
         setup:
-          digitalWrite 13 HIGH
-          wait 1000 ms
-          digitalWrite 8 HIGH
-        ```
-      es: |
-        Los bloques se ejecutan de arriba abajo. ¿Qué LED quedan encendidos al final?
-
-        ```
-        setup:
-          digitalWrite 13 HIGH
-          esperar 1000 ms
-          digitalWrite 8 HIGH
-        ```
+          digitalWrite(13, HIGH)
+          wait(1000)
+          digitalWrite(8, HIGH)
     options:
       - text: { en: Only the one on pin 8, es: Solo el del pin 8 }
         explanation:

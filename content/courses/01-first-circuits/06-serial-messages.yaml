@@ -63,26 +63,15 @@ steps:
     type: quiz
     title: { en: Once or forever?, es: ¿Una vez o siempre? }
     body:
-      en: |
-        What does the serial monitor show?
-
-        ```
+      en: What does the serial monitor show?
+      es: ¿Qué muestra el monitor serie?
+    figure:
+      blocks: |
         setup:
-          Serial print "A"
+          print("A")
         loop:
-          Serial print "B"
-          wait 1000 ms
-        ```
-      es: |
-        ¿Qué muestra el monitor serie?
-
-        ```
-        setup:
-          imprimir "A"
-        loop:
-          imprimir "B"
-          esperar 1000 ms
-        ```
+          print("B")
+          wait(1000)
     options:
       - text: A, B, A, B, A…
         explanation:

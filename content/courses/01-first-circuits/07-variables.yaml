@@ -91,24 +91,14 @@ steps:
     type: quiz
     title: { en: What is in the box?, es: ¿Qué hay en la caja? }
     body:
-      en: |
-        What does this program print?
-
-        ```
+      en: What does this program print?
+      es: ¿Qué imprime este programa?
+    figure:
+      blocks: |
         setup:
-          set total to 5
+          set total = 5
           change total by 2
-          Serial print total
-        ```
-      es: |
-        ¿Qué imprime este programa?
-
-        ```
-        setup:
-          fijar total a 5
-          cambiar total en 2
-          imprimir total
-        ```
+          print(total)
     options:
       - text: '7'
         isCorrect: true
@@ -130,28 +120,19 @@ steps:
         Each value in a block sits in a **slot**. A slot can hold a number, some text, or another block.
 
         To put a variable there, tap the slot, choose **Block**, and pick the variable.
-
-        ```
-        setup:
-          set total to 5
-          Serial print "total"
-          Serial print total
-        ```
-
-        The first prints the word “total”. The second prints 5.
       es: |
         Cada valor de un bloque está en un **hueco**. En un hueco cabe un número, un texto u otro bloque.
 
         Para poner ahí una variable, toca el hueco, elige **Bloque** y luego la variable.
-
-        ```
+    figure:
+      caption:
+        en: The first prints the word “total”. The second prints 5.
+        es: El primero imprime la palabra «total». El segundo imprime 5.
+      blocks: |
         setup:
-          fijar total a 5
-          imprimir "total"
-          imprimir total
-        ```
-
-        El primero imprime la palabra «total». El segundo imprime 5.
+          set total = 5
+          print("total")
+          print(total)
 
   - id: count-the-blinks
     type: blocks

@@ -12,32 +12,19 @@ steps:
         Ten flashes would take forty blocks. There is a shorter way!
 
         **repeat** runs the blocks inside it as many times as you ask, and then moves on. Blocks that go round like this are called **loops**.
-
-        ```
-        setup:
-          repeat 10 times:
-            digitalWrite 9 HIGH
-            wait 200 ms
-            digitalWrite 9 LOW
-            wait 200 ms
-        ```
-
-        Ten flashes with five blocks.
       es: |
         Diez destellos serían cuarenta bloques. ¡Hay una forma más corta!
 
         **repetir** ejecuta los bloques de su interior las veces que pidas, y luego sigue. Los bloques que dan vueltas así se llaman **bucles**.
-
-        ```
+    figure:
+      caption: { en: Ten flashes with five blocks., es: Diez destellos con cinco bloques. }
+      blocks: |
         setup:
-          repetir 10 veces:
-            digitalWrite 9 HIGH
-            esperar 200 ms
-            digitalWrite 9 LOW
-            esperar 200 ms
-        ```
-
-        Diez destellos con cinco bloques.
+          repeat 10:
+            digitalWrite(9, HIGH)
+            wait(200)
+            digitalWrite(9, LOW)
+            wait(200)
 
   - id: five-flashes
     type: blocks
@@ -94,24 +81,14 @@ steps:
     type: quiz
     title: { en: Inside or outside?, es: ¿Dentro o fuera? }
     body:
-      en: |
-        What does this program print?
-
-        ```
+      en: What does this program print?
+      es: ¿Qué imprime este programa?
+    figure:
+      blocks: |
         setup:
-          repeat 3 times:
-            Serial print "A"
-          Serial print "B"
-        ```
-      es: |
-        ¿Qué imprime este programa?
-
-        ```
-        setup:
-          repetir 3 veces:
-            imprimir "A"
-          imprimir "B"
-        ```
+          repeat 3:
+            print("A")
+          print("B")
     options:
       - text: A, B, A, B, A, B
         explanation:
@@ -189,26 +166,16 @@ steps:
         **count** is a repeat with its own variable. On each turn, the variable holds the next number.
 
         If the first number is bigger than the last, it counts down.
-
-        ```
-        setup:
-          count n from 2 to 8 by 2:
-            Serial print n
-        ```
-
-        This prints 2, 4, 6, 8.
       es: |
         **contar** es como repetir, pero con su propia variable. En cada vuelta, la variable guarda el número siguiente.
 
         Si el primer número es mayor que el último, cuenta hacia atrás.
-
-        ```
+    figure:
+      caption: { en: 'This prints 2, 4, 6, 8.', es: 'Esto imprime 2, 4, 6, 8.' }
+      blocks: |
         setup:
-          contar n de 2 a 8 paso 2:
-            imprimir n
-        ```
-
-        Esto imprime 2, 4, 6, 8.
+          count n from 2 to 8 by 2:
+            print(n)
 
   - id: countdown
     type: blocks

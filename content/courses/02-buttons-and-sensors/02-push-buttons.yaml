@@ -32,7 +32,7 @@ steps:
     starter:
       from: led-on-5v
       remove: ['uno:5V r1:1']
-      parts: { button: { type: pushButton, at: [130, 240] } }
+      parts: { button: { type: pushButton, at: [150, 220] } }
       wires: ['uno:5V button:1a']
     goal:
       - type: behavior
@@ -134,26 +134,16 @@ steps:
         Pressed reads LOW, which feels backwards. The **not** block turns LOW into HIGH, and HIGH into LOW.
 
         Read these two blocks together as “the button is pressed”.
-
-        ```
-        loop:
-          Serial print not read with pull-up 2
-          wait 300 ms
-        ```
-
-        This prints 1 while you press.
       es: |
         Presionado da LOW, y eso parece al revés. El bloque **no** convierte LOW en HIGH, y HIGH en LOW.
 
         Lee estos dos bloques juntos como «el pulsador está presionado».
-
-        ```
+    figure:
+      caption: { en: This prints 1 while you press., es: Esto imprime 1 mientras presionas. }
+      blocks: |
         loop:
-          imprimir no leer con pull-up 2
-          esperar 300 ms
-        ```
-
-        Esto imprime 1 mientras presionas.
+          print(not digitalReadPullup(2))
+          wait(300)
 
   - id: backwards-light
     type: blocks

@@ -12,28 +12,25 @@ steps:
         An **if** block asks a yes-or-no question, called a **condition**.
 
         When the answer is yes, or **true**, the blocks inside run. When it is no, or **false**, they are skipped. HIGH counts as true.
-
-        ```
-        loop:
-          if not read with pull-up 2:
-            Serial print "Ouch!"
-          wait 100 ms
-        ```
-
-        It prints only while the button is pressed.
       es: |
         Un bloque **si** hace una pregunta de sí o no, llamada **condición**.
 
         Si la respuesta es sí (**verdadero**), se ejecutan los bloques de dentro. Si es no (**falso**), se saltan. HIGH cuenta como verdadero.
-
-        ```
-        loop:
-          si no leer con pull-up 2:
-            imprimir "¡Ay!"
-          esperar 100 ms
-        ```
-
-        Solo imprime mientras el pulsador está presionado.
+    figure:
+      caption:
+        en: It prints only while the button is pressed.
+        es: Solo imprime mientras el pulsador está presionado.
+      blocks:
+        en: |
+          loop:
+            if not digitalReadPullup(2):
+              print("Ouch!")
+            wait(100)
+        es: |
+          loop:
+            if not digitalReadPullup(2):
+              print("¡Ay!")
+            wait(100)
 
   - id: stair-light
     type: blocks
@@ -84,24 +81,14 @@ steps:
     type: quiz
     title: { en: After you let go, es: Al soltar }
     body:
-      en: |
-        You press the button and let go. What does the LED on pin 9 do?
-
-        ```
+      en: You press the button and let go. What does the LED on pin 9 do?
+      es: Presionas el pulsador y lo sueltas. ¿Qué hace el LED del pin 9?
+    figure:
+      blocks: |
         loop:
-          if not read with pull-up 2:
-            digitalWrite 9 HIGH
-          wait 20 ms
-        ```
-      es: |
-        Presionas el pulsador y lo sueltas. ¿Qué hace el LED del pin 9?
-
-        ```
-        loop:
-          si no leer con pull-up 2:
-            digitalWrite 9 HIGH
-          esperar 20 ms
-        ```
+          if not digitalReadPullup(2):
+            digitalWrite(9, HIGH)
+          wait(20)
     options:
       - text: { en: It stays on, es: Se queda encendido }
         isCorrect: true
@@ -196,30 +183,19 @@ steps:
         - `<` means less than
         - `>` means more than
         - `=` means equal to
-
-        ```
-        setup:
-          set total to 12
-          if total > 10:
-            digitalWrite 9 HIGH
-        ```
-
-        12 is more than 10, so the LED lights.
       es: |
         Una condición también puede comparar dos números. El bloque está en **Cálculo**.
 
         - `<` significa menor que
         - `>` significa mayor que
         - `=` significa igual a
-
-        ```
+    figure:
+      caption: { en: '12 is more than 10, so the LED lights.', es: '12 es mayor que 10, así que el LED se enciende.' }
+      blocks: |
         setup:
-          fijar total a 12
-          si total > 10:
-            digitalWrite 9 HIGH
-        ```
-
-        12 es mayor que 10, así que el LED se enciende.
+          set total = 12
+          if total > 10:
+            digitalWrite(9, HIGH)
 
   - id: charge-it-up
     type: blocks

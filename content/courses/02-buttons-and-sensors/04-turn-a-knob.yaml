@@ -59,22 +59,13 @@ steps:
     type: quiz
     title: { en: Two different scales, es: Dos escalas distintas }
     body:
-      en: |
-        The knob gives 0 to 1023, but the LED takes 0 to 255. When does this LED reach full brightness?
-
-        ```
+      en: The knob gives 0 to 1023, but the LED takes 0 to 255. When does this LED reach full brightness?
+      es: La perilla da de 0 a 1023, pero el LED acepta de 0 a 255. ¿Cuándo llega este LED al brillo máximo?
+    figure:
+      blocks: &too-big |
         loop:
-          analogWrite 9 (analogRead A0)
-          wait 20 ms
-        ```
-      es: |
-        La perilla da de 0 a 1023, pero el LED acepta de 0 a 255. ¿Cuándo llega este LED al brillo máximo?
-
-        ```
-        loop:
-          analogWrite 9 (analogRead A0)
-          esperar 20 ms
-        ```
+          analogWrite(9, analogRead(A0))
+          wait(20)
     options:
       - text: { en: At the end of the turn, es: Al final del giro }
         explanation:
@@ -115,10 +106,7 @@ steps:
       en: Use **map** so that the whole turn of the knob takes the LED from off to fully on.
       es: Usa **convertir** para que todo el giro de la perilla lleve el LED de apagado al brillo máximo.
     starter:
-      blocks: |
-        loop:
-          analogWrite(9, analogRead(A0))
-          wait(20)
+      blocks: *too-big
     goal:
       - type: behavior
         title:

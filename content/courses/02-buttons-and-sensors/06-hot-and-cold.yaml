@@ -120,28 +120,16 @@ steps:
     type: quiz
     title: { en: Which path?, es: ¿Qué camino? }
     body:
-      en: |
-        temp is 35. What does this print?
-
-        ```
+      en: temp is 35. What does this print?
+      es: temp vale 35. ¿Qué imprime esto?
+    figure:
+      blocks: |
         setup:
-          set temp to 35
+          set temp = 35
           if temp > 20:
-            Serial print "A"
+            print("A")
           else if temp > 30:
-            Serial print "B"
-        ```
-      es: |
-        temp vale 35. ¿Qué imprime esto?
-
-        ```
-        setup:
-          fijar temp a 35
-          si temp > 20:
-            imprimir "A"
-          si no, si temp > 30:
-            imprimir "B"
-        ```
+            print("B")
     options:
       - text: { en: Only A, es: Solo A }
         isCorrect: true

@@ -56,22 +56,13 @@ steps:
     type: quiz
     title: { en: How long is the note?, es: ¿Cuánto dura la nota? }
     body:
-      en: |
-        The tone block starts a note. How long does this one sound?
-
-        ```
+      en: The tone block starts a note. How long does this one sound?
+      es: El bloque tono empieza una nota. ¿Cuánto tiempo suena esta?
+    figure:
+      blocks: |
         setup:
-          tone 8 440 Hz
-          wait 500 ms
-        ```
-      es: |
-        El bloque tono empieza una nota. ¿Cuánto tiempo suena esta?
-
-        ```
-        setup:
-          tono 8 440 Hz
-          esperar 500 ms
-        ```
+          tone(8, 440)
+          wait(500)
     options:
       - text: { en: Half a second, es: Medio segundo }
         explanation:

@@ -147,26 +147,16 @@ steps:
         **Math** has a block that adds, subtracts, multiplies or divides. Tap its sign to choose which.
 
         With it, a distance can become a time.
-
-        ```
-        setup:
-          set cm to 40
-          wait cm * 10 ms
-        ```
-
-        40 times 10: this waits 400 ms.
       es: |
         En **Cálculo** hay un bloque que suma, resta, multiplica o divide. Toca su signo para elegir.
 
         Con él, una distancia puede convertirse en un tiempo.
-
-        ```
+    figure:
+      caption: { en: '40 times 10: this waits 400 ms.', es: '40 por 10: esto espera 400 ms.' }
+      blocks: |
         setup:
-          fijar cm a 40
-          esperar cm * 10 ms
-        ```
-
-        40 por 10: esto espera 400 ms.
+          set cm = 40
+          wait(cm * 10)
 
   - id: closer-is-faster
     type: blocks

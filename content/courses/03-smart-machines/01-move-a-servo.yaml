@@ -51,24 +51,14 @@ steps:
     type: quiz
     title: { en: Where does it end up?, es: ¿Dónde termina? }
     body:
-      en: |
-        Where is the arm when this program ends?
-
-        ```
+      en: Where is the arm when this program ends?
+      es: ¿Dónde queda el brazo cuando termina este programa?
+    figure:
+      blocks: |
         setup:
-          servoWrite 9 30
-          wait 1000 ms
-          servoWrite 9 60
-        ```
-      es: |
-        ¿Dónde queda el brazo cuando termina este programa?
-
-        ```
-        setup:
-          servoWrite 9 30
-          esperar 1000 ms
-          servoWrite 9 60
-        ```
+          servoWrite(9, 30)
+          wait(1000)
+          servoWrite(9, 60)
     options:
       - text: 90°
         explanation:

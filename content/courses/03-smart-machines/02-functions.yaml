@@ -12,53 +12,41 @@ steps:
         “Brush your teeth” is a short name for many small steps. A **function** is the same: a name for a group of blocks.
 
         The **call** block runs the whole group. Then the program carries on from where it was.
-
-        ```
-        loop:
-          call flash
-        function flash:
-          digitalWrite 13 HIGH
-          wait 200 ms
-          digitalWrite 13 LOW
-          wait 200 ms
-        ```
       es: |
         «Lávate los dientes» es un nombre corto para muchos pasos pequeños. Una **función** es lo mismo: un nombre para un grupo de bloques.
 
         El bloque **llamar a** ejecuta todo el grupo. Después, el programa sigue por donde iba.
-
-        ```
-        loop:
-          call destello
-        function destello:
-          digitalWrite 13 HIGH
-          esperar 200 ms
-          digitalWrite 13 LOW
-          esperar 200 ms
-        ```
+    figure:
+      blocks:
+        en: |
+          loop:
+            call flash
+          function flash:
+            digitalWrite(13, HIGH)
+            wait(200)
+            digitalWrite(13, LOW)
+            wait(200)
+        es: |
+          loop:
+            call destello
+          function destello:
+            digitalWrite(13, HIGH)
+            wait(200)
+            digitalWrite(13, LOW)
+            wait(200)
 
   - id: never-called
     type: quiz
     title: { en: 'Written, but not called', es: 'Escrita, pero sin llamar' }
     body:
-      en: |
-        What does this program print?
-
-        ```
+      en: What does this program print?
+      es: ¿Qué imprime este programa?
+    figure:
+      blocks: |
         setup:
-          Serial print "A"
+          print("A")
         function extra:
-          Serial print "B"
-        ```
-      es: |
-        ¿Qué imprime este programa?
-
-        ```
-        setup:
-          imprimir "A"
-        function extra:
-          imprimir "B"
-        ```
+          print("B")
     options:
       - text: A, B
         explanation:
@@ -224,28 +212,16 @@ steps:
     type: quiz
     title: { en: There and back, es: Ida y vuelta }
     body:
-      en: |
-        What does this one print?
-
-        ```
+      en: What does this one print?
+      es: ¿Y qué imprime este?
+    figure:
+      blocks: |
         setup:
           call extra
-          Serial print "A"
+          print("A")
           call extra
         function extra:
-          Serial print "B"
-        ```
-      es: |
-        ¿Y qué imprime este?
-
-        ```
-        setup:
-          call extra
-          imprimir "A"
-          call extra
-        function extra:
-          imprimir "B"
-        ```
+          print("B")
     options:
       - text: B, A, B
         isCorrect: true

@@ -122,26 +122,17 @@ steps:
         **wait until** pauses until its condition is true. A released button reads HIGH, so this waits for you to let go.
 
         A real button also **bounces**: its metal rattles for a moment. A 20 ms wait lets it settle.
-
-        ```
-        loop:
-          if not read with pull-up 2:
-            wait 20 ms
-            wait until read with pull-up 2
-          wait 20 ms
-        ```
       es: |
         **esperar hasta** hace una pausa hasta que se cumple su condición. Un pulsador suelto da HIGH, así que esto espera a que sueltes.
 
         Además, un pulsador real **rebota**: su metal vibra un instante. Una espera de 20 ms deja que se calme.
-
-        ```
+    figure:
+      blocks: |
         loop:
-          si no leer con pull-up 2:
-            esperar 20 ms
-            esperar hasta leer con pull-up 2
-          esperar 20 ms
-        ```
+          if not digitalReadPullup(2):
+            wait(20)
+            waitUntil(digitalReadPullup(2))
+          wait(20)
 
   - id: one-press
     type: blocks

@@ -1,7 +1,7 @@
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { challengeSchema, courseSchema, lessonSchema } from '@blinkbench/contracts/content';
+import { challengeSchema, courseSchema, isCircuitStep, lessonSchema } from '@blinkbench/contracts/content';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { writeContentBundle } from './content-bundle';
 import { checkContent, loadContent } from './content-loader';
@@ -71,6 +71,44 @@ describe('checkContent', () => {
     expect(() => checkContent([createContentDirectory(CHALLENGE_YAML, CHALLENGE_YAML)])).toThrow(
       /02-lamp.yaml: id: .*01-lamp.yaml also uses/,
     );
+  });
+});
+
+describe('the curriculum', () => {
+  const { courses, lessons } = loadContent(['content']).en;
+
+  function listLessons(kind) {
+    return lessons.filter(({ courseId }) => courses.some((course) => course.id === courseId && course.kind === kind));
+  }
+
+  it('has 24 course lessons of 5 to 9 steps, at least two of them hands-on', () => {
+    expect(listLessons('course')).toHaveLength(24);
+    for (const { title, steps } of listLessons('course')) {
+      expect(steps.length, title).toBeGreaterThanOrEqual(5);
+      expect(steps.length, title).toBeLessThanOrEqual(9);
+      expect(steps.filter(isCircuitStep).length, title).toBeGreaterThanOrEqual(2);
+    }
+  });
+
+  it('gives every project a parts list', () => {
+    expect(listLessons('project').length).toBeGreaterThanOrEqual(12);
+    for (const { title, steps } of listLessons('project')) {
+      const figureKinds = steps.map(({ figure }) => figure?.kind);
+      expect(figureKinds, title).toContain('partsList');
+    }
+  });
+
+  it('links no diagnostic code to two lessons', () => {
+    const codes = courses.flatMap((course) => course.lessons).flatMap(({ teaches }) => teaches ?? []);
+    expect(codes).toEqual([...new Set(codes)]);
+  });
+
+  it('parses the notation of a blocks figure', () => {
+    const step = lessons.flatMap(({ steps }) => steps).find(({ id }) => id === 'inside-or-outside');
+    expect(step?.figure).toMatchObject({
+      kind: 'blocks',
+      program: { roots: [{ type: 'setup', body: [{ type: 'repeat' }, { type: 'print' }] }] },
+    });
   });
 });
 

@@ -4,7 +4,7 @@ import type { CircuitContent } from '@blinkbench/contracts/records';
 import escapeHtml from 'escape-html';
 import { z } from 'zod';
 import type { BuildContext } from './build-context';
-import { buildCircuit, circuitSourceSchema } from './circuit-source';
+import { buildCircuit, circuitSourceSchema, parseBlocksField } from './circuit-source';
 import { verifyLiveCircuit } from './circuit-verification';
 import type { FieldLocation } from './content-error';
 
@@ -19,6 +19,7 @@ const diagramSourceSchema = z.strictObject({
 export const figureSourceSchema = z.union([
   z.strictObject({ circuit: circuitSourceSchema, isLive: z.boolean().default(true), caption }),
   diagramSourceSchema,
+  z.strictObject({ blocks: z.string(), caption }),
   z.strictObject({ partsList: circuitSourceSchema, caption }),
 ]);
 
@@ -53,6 +54,10 @@ export function buildFigure(
   context: BuildContext,
 ): Figure {
   if ('diagram' in source) return buildDiagram(source, location, context);
+  if ('blocks' in source) {
+    const program = parseBlocksField(source.blocks, location.getChild('blocks'));
+    return { kind: 'blocks', caption: source.caption, program };
+  }
   const isPartsList = 'partsList' in source;
   const circuitLocation = location.getChild(isPartsList ? 'partsList' : 'circuit');
   const circuit = buildCircuit(

@@ -1,6 +1,6 @@
 import { PART_TYPES } from '@blinkbench/engine/circuit';
 import { z } from 'zod';
-import { circuitContentSchema } from '../records';
+import { blockProgramSchema, circuitContentSchema } from '../records';
 import { codeRequirementsShape, goalSchema } from './goal';
 
 const caption = z.string().optional();
@@ -9,6 +9,7 @@ export const figureSchema = z.discriminatedUnion('kind', [
   // Drawn by the app's canvas, and run by the engine when `isLive` is set.
   z.object({ kind: z.literal('circuit'), caption, circuit: circuitContentSchema, isLive: z.boolean() }),
   z.object({ kind: z.literal('diagram'), caption, svg: z.string(), aspectRatio: z.number().positive() }),
+  z.object({ kind: z.literal('blocks'), caption, program: blockProgramSchema }),
   // The parts and wires needed to build `circuit` for real.
   z.object({ kind: z.literal('partsList'), caption, circuit: circuitContentSchema }),
 ]);

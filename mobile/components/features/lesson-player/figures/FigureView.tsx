@@ -1,4 +1,5 @@
 import type { Figure } from '@blinkbench/contracts/content';
+import { BlockListing } from '@blinkbench/mobile/components/features/block-editor';
 import { PartsList } from '@blinkbench/mobile/components/features/parts-list';
 import { SvgMarkup } from '@blinkbench/mobile/components/features/svg-markup';
 import { Text } from '@blinkbench/mobile/components/ui';
@@ -15,6 +16,12 @@ function FigureContent({ figure }: { figure: Figure }): ReactElement {
         <LiveCircuitFigure circuit={figure.circuit} />
       ) : (
         <CircuitFigure circuit={figure.circuit} />
+      );
+    case 'blocks':
+      return (
+        <View className="overflow-hidden rounded-panel border border-line bg-canvas px-3 pb-0.5 pt-3">
+          <BlockListing program={figure.program} />
+        </View>
       );
     case 'partsList':
       return <PartsList schematic={figure.circuit} />;
