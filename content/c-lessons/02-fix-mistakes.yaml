@@ -40,7 +40,7 @@ steps:
     title: { en: Something is missing, es: Falta algo }
     body:
       en: Press **Check** and read the message. Then fix the program.
-      es: Pulsa **Comprobar** y lee el mensaje. Luego corrige el programa.
+      es: Pulsa **Probar** y lee el mensaje. Luego corrige el programa.
     example:
       source: |-
         printf("A\n");

@@ -38,7 +38,7 @@ steps:
 
         El `&` le dice a `scanf` dónde está la variable. No lo olvides.
 
-        Desde ahora, **Comprobar** escribe la entrada por ti y prueba varias. Tu programa debe funcionar con todas.
+        Desde ahora, **Probar** escribe la entrada por ti y prueba varias. Tu programa debe funcionar con todas.
 
   - id: double
     type: cExercise
