@@ -3,6 +3,7 @@ import { getSchematicBounds } from '@blinkbench/engine/circuit';
 import { CircuitCanvas, type LiveCircuit } from '@blinkbench/mobile/components/features/circuit-canvas';
 import {
   hasSensorControls,
+  ModuleController,
   SensorControls,
   SerialMonitor,
   useSimulationController,
@@ -45,7 +46,7 @@ export function CircuitFigure({
   );
 }
 
-/** Runs `circuit`, with sliders for its sensors and a monitor for the serial text that its program prints or reads. */
+/** Runs `circuit`, with sliders for its sensors, and a pad for its Bluetooth module or a monitor for its serial text. */
 export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   const controller = useSimulationController();
@@ -53,7 +54,8 @@ export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement
   const isMuted = useSettingsStore((settings) => settings.isMuted);
   const source = circuit.program.source ?? circuit.program.generatedC;
   const readsSerial = /\bSerial\.(available|read|parse)/.test(source);
-  const hasMonitor = readsSerial || /\bSerial\.(print|write)/.test(source);
+  const hasModule = circuit.components.some(({ type }) => type === 'bluetoothModule');
+  const hasMonitor = !hasModule && (readsSerial || /\bSerial\.(print|write)/.test(source));
 
   useEffect(() => {
     controller.run(circuit);
@@ -97,6 +99,11 @@ export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement
         {hasSensorControls(circuit) && (
           <View className="px-1">
             <SensorControls controller={controller} schematic={circuit} />
+          </View>
+        )}
+        {hasModule && (
+          <View className="mb-2">
+            <ModuleController controller={controller} />
           </View>
         )}
         {hasMonitor && (
