@@ -47,12 +47,12 @@ starter:
   parts:
     board: { type: breadboard, at: [0, 0] }
     uno: { type: uno, at: [10, 240] }
-    buzzer: { type: buzzer, at: 'board:c9' }
+    buzzer: { type: buzzer, at: 'board:d18' }
     button: { type: pushButton, at: 'board:e25' }
   wires:
     - uno:GND1 board:bn10
-    - uno:8 board:j9
-    - board:e10 board:bn8
+    - uno:8 board:j18
+    - board:e19 board:bn16
     - uno:2 board:j25
     - board:j27 board:bp22
   blocks: |
@@ -65,7 +65,7 @@ starter:
       wait(20)
 solution:
   remove: ['board:j27 board:bp22']
-  wires: ['board:j27 board:bn22', 'board:e9 board:f9']
+  wires: ['board:j27 board:bn22', 'board:e18 board:f18']
   blocks: |
     loop:
       if not digitalReadPullup(2):
@@ -84,7 +84,7 @@ wrong:
           tone(8, 520)
         noTone(8)
         wait(20)
-  - remove: ['board:e9 board:f9']
+  - remove: ['board:e18 board:f18']
   - blocks: |
       loop:
         if digitalReadPullup(2):

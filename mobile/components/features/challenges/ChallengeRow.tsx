@@ -4,10 +4,13 @@ import { Badge, Icon, IconBadge, ListRow } from '@blinkbench/mobile/components/u
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatChallengeKind } from './challenge-labels';
 import { getWindowStatus } from './challenge-schedule';
+
+/** In a narrower window, the score takes the place of the chevron. */
+const MIN_FULL_ROW_WIDTH = 380;
 
 const TASK_STYLES = {
   build: { icon: 'cpu', tileClass: 'bg-tile-sky', color: 'infoInk' },
@@ -30,6 +33,7 @@ interface ChallengeRowProps {
 
 export function ChallengeRow({ challenge, bestScore, onOpen }: ChallengeRowProps): ReactElement {
   const { t } = useTranslation('challenges');
+  const { width } = useWindowDimensions();
   const status = useClockValue((nowMs) => getWindowStatus(challenge, nowMs));
   const { icon, tileClass, color } = TASK_STYLES[challenge.task];
   const kind = formatChallengeKind(challenge, t);
@@ -49,7 +53,12 @@ export function ChallengeRow({ challenge, bestScore, onOpen }: ChallengeRowProps
       trailing={
         <View className="flex-row items-center gap-2">
           {bestScore !== undefined && <ScoreBadge score={bestScore} />}
-          <IconBadge icon={onOpen && status === 'open' ? 'chevron-right' : 'lock'} tone="neutral" size={30} />
+          <IconBadge
+            icon={onOpen && status === 'open' ? 'chevron-right' : 'lock'}
+            tone="neutral"
+            size={30}
+            className={bestScore !== undefined && width < MIN_FULL_ROW_WIDTH ? 'hidden' : undefined}
+          />
         </View>
       }
       onPress={onOpen && (() => onOpen(challenge.id))}

@@ -1,31 +1,41 @@
-import { Artwork, SpringPressable } from '@blinkbench/mobile/components/ui';
-import { useState, type FC, type PropsWithChildren, type ReactElement } from 'react';
+import { Artwork, GradientFill, SpringPressable } from '@blinkbench/mobile/components/ui';
+import type { ColorName } from '@blinkbench/mobile/src/theme';
+import type { FC, PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SvgProps } from 'react-native-svg';
 
+export interface Cover {
+  /** A transparent drawing whose subject is in its right third. */
+  source: FC<SvgProps>;
+  aspectRatio: number;
+  gradient: { from: ColorName; to: ColorName };
+}
+
 interface CoverCardProps extends PropsWithChildren {
-  /** A drawing whose subject is in its right third. */
-  cover: FC<SvgProps>;
-  coverAspectRatio: number;
+  cover: Cover;
   label: string;
   onPress: () => void;
 }
 
-/** A button with its text on a cover. Where the text needs more height, the cover is cropped on its left. */
-export function CoverCard({ cover, coverAspectRatio, label, onPress, children }: CoverCardProps): ReactElement {
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+/** A button with its text on a cover, which keeps its right edge and is cropped on its left. */
+export function CoverCard({
+  cover: { source, aspectRatio, gradient },
+  label,
+  onPress,
+  children,
+}: CoverCardProps): ReactElement {
   return (
-    <SpringPressable aria-label={label} pressedScale={0.98} className="grow" onPress={() => onPress()}>
-      <View
-        className="grow justify-center overflow-hidden rounded-card bg-code"
-        style={{ minHeight: width / coverAspectRatio }}
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      >
-        <View className="absolute inset-y-0 right-0 min-w-full" style={{ width: height * coverAspectRatio }}>
-          <Artwork source={cover} fit="cover" className="flex-1" />
-        </View>
-        <View className="w-[68%] items-start py-3 pl-5">{children}</View>
+    <SpringPressable
+      aria-label={label}
+      pressedScale={0.98}
+      className="min-h-28 grow justify-center overflow-hidden rounded-card"
+      onPress={() => onPress()}
+    >
+      <GradientFill {...gradient} radius={0} />
+      <View className="absolute bottom-0 right-0 h-full" style={{ aspectRatio }}>
+        <Artwork source={source} className="flex-1" />
       </View>
+      <View className="w-[66%] items-start py-3 pl-5">{children}</View>
     </SpringPressable>
   );
 }

@@ -6,10 +6,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countWeeklyDaysLeft, findWeeklyChallenge } from './challenge-schedule';
-import { CoverCard } from './CoverCard';
+import { CoverCard, type Cover } from './CoverCard';
 import { useBestScores, useCircuitChallenges } from './useChallengeCatalog';
 
-const COVER_ASPECT_RATIO = 350 / 108;
+const COVER: Cover = {
+  source: CoverLighthouse,
+  aspectRatio: 350 / 108,
+  gradient: { from: 'coverIndigoDeep', to: 'coverIndigo' },
+};
 
 export function WeeklyChallengeCard({ onOpen }: { onOpen: (challengeId: string) => void }): ReactElement | null {
   const { t } = useTranslation('challenges', { keyPrefix: 'weekly' });
@@ -24,8 +28,8 @@ export function WeeklyChallengeCard({ onOpen }: { onOpen: (challengeId: string) 
   const status = isPassed ? t('passed') : timeLeft;
   return (
     <CoverCard
-      cover={CoverLighthouse}
-      coverAspectRatio={COVER_ASPECT_RATIO}
+      cover={COVER}
+
       label={`${t('title')}: ${challenge.title}, ${status}`}
       onPress={() => onOpen(challengeId)}
     >

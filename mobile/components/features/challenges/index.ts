@@ -2,7 +2,7 @@ export { ChallengeGroup } from './ChallengeGroup';
 export { ChallengeListScreen } from './ChallengeListScreen';
 export { ChallengeScreen } from './ChallengeScreen';
 export { ChallengeSection } from './ChallengeSection';
-export { CoverCard } from './CoverCard';
+export { CoverCard, type Cover } from './CoverCard';
 export { ChallengePlayer } from './player/ChallengePlayer';
 export { UnavailableChallenge } from './UnavailableChallenge';
 export { UpdatePrompt } from './UpdatePrompt';

@@ -1,5 +1,5 @@
 import CoverCompetition from '@blinkbench/mobile/assets/artwork/cover-competition.svg';
-import { CoverCard } from '@blinkbench/mobile/components/features/challenges';
+import { CoverCard, type Cover } from '@blinkbench/mobile/components/features/challenges';
 import { Badge, Text } from '@blinkbench/mobile/components/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { CountdownBadge } from './Countdown';
 import { useCompetition } from './useCompetition';
 
-const COVER_ASPECT_RATIO = 350 / 116;
+const COVER: Cover = {
+  source: CoverCompetition,
+  aspectRatio: 350 / 116,
+  gradient: { from: 'coverGreen', to: 'primary' },
+};
 
 export function CompetitionCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('competition');
@@ -16,8 +20,8 @@ export function CompetitionCard({ onPress }: { onPress: () => void }): ReactElem
 
   return (
     <CoverCard
-      cover={CoverCompetition}
-      coverAspectRatio={COVER_ASPECT_RATIO}
+      cover={COVER}
+
       label={`${t('title')}, ${isRunning ? t('running') : bestLabel}`}
       onPress={onPress}
     >

@@ -1,3 +1,4 @@
+import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, WorkbenchViewRouter, type WorkbenchHandle } from '@blinkbench/mobile/components/features/workbench';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
 import { useEffect, useRef, type ReactElement } from 'react';
@@ -29,11 +30,13 @@ export function ChallengeEditor({
     if (replayedTest?.replay) workbenchRef.current?.replay(replayedTest.replay);
   }, [replayedTest]);
 
-  const renderGoalPanel = (status: string): ReactElement => (
+  // The key folds the panel when a run starts, which uncovers the circuit.
+  const renderGoalPanel = (status: RunStatus): ReactElement => (
     <SubmitPanel
       key={status}
       challenge={challenge}
       failedTest={replayedTest ?? submission.result?.testResults.find(({ isPassed }) => !isPassed)}
+      isRunning={status !== 'stopped'}
       timer={attempt?.timer}
       onSubmit={() => {
         submission.submitCircuit();

@@ -34,7 +34,6 @@ export function ChallengeOverview(props: ChallengeOverviewProps): ReactElement {
   const bestScore = useBestScores(attempt?.startedAt).get(challenge.id);
   const result = submission.isResultCurrent ? submission.result : undefined;
   const columnClass = isWide ? 'flex-1 gap-4' : 'gap-4';
-  const preview = <CircuitPreview circuit={work.circuit} />;
 
   function revealNewResult({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (isWide || revealedResultRef.current === result) return;
@@ -71,7 +70,7 @@ export function ChallengeOverview(props: ChallengeOverviewProps): ReactElement {
             textClassName="text-body text-muted"
           />
           <AllowedParts partTypes={challenge.allowedParts} />
-          {isWide && preview}
+          {!result && <TestList challenge={challenge} bestScore={bestScore} />}
         </View>
         {result ? (
           <View key="result" className={columnClass} onLayout={revealNewResult}>
@@ -79,8 +78,7 @@ export function ChallengeOverview(props: ChallengeOverviewProps): ReactElement {
           </View>
         ) : (
           <View className={columnClass}>
-            <TestList challenge={challenge} bestScore={bestScore} />
-            {!isWide && preview}
+            <CircuitPreview circuit={work.circuit} />
           </View>
         )}
       </ScrollView>

@@ -68,7 +68,7 @@ export function ResetButton({ onReset }: { onReset: () => void }): ReactElement 
         icon="rotate-ccw"
         title={t('title')}
         message={t('message')}
-        confirmLabel={t('action')}
+        confirmLabel={t('confirm')}
         onConfirm={onReset}
         onClose={() => setIsConfirming(false)}
       />

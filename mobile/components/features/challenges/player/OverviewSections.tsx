@@ -19,10 +19,10 @@ export const AllowedParts = memo(function AllowedParts({ partTypes }: { partType
           <View
             key={type}
             role="listitem"
-            className={`grow items-center gap-1 rounded-panel bg-inset px-1.5 py-2 ${partTypes.length > 4 ? 'min-w-[30%]' : 'min-w-[20%]'}`}
+            className={`grow items-center gap-1 rounded-panel bg-inset py-2 ${partTypes.length > 4 ? 'basis-[30%]' : 'basis-[20%]'}`}
           >
             <PartIcon type={type} width={48} height={36} />
-            <Text variant="label" className="text-xs text-muted">
+            <Text variant="label" className="text-center text-xs text-muted">
               {t([`circuitEditor:palette.shortNames.${type}`, `circuit:parts.${type}.name`])}
             </Text>
           </View>
@@ -60,7 +60,7 @@ export function CircuitPreview({ circuit }: { circuit: Schematic }): ReactElemen
   return (
     <View className="gap-2">
       <SectionLabel title={t('yourCircuit')} />
-      <View className="h-64 overflow-hidden rounded-tile border border-line bg-canvas">
+      <View className="aspect-[4/3] overflow-hidden rounded-tile border border-line bg-canvas">
         {isFocused && <CircuitThumbnail schematic={circuit} />}
       </View>
     </View>

@@ -1,6 +1,7 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Button, Card, IconBadge, Panel, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -9,20 +10,27 @@ import type { ChallengeTestResult } from '../challenge-grader';
 import { FailureText } from '../result/FailureText';
 
 const MAX_CONTENT_HEIGHT_FRACTION = 0.3;
+/** In a shorter window, the simulation pane and the circuit need all the room. */
+const MIN_WINDOW_HEIGHT_IN_RUN = 720;
 
 interface SubmitPanelProps {
   challenge: CircuitChallenge;
   /** From the last submission. */
   failedTest: ChallengeTestResult | undefined;
   timer: ReactNode;
+  isRunning: boolean;
   onSubmit: () => void;
 }
 
 /** The editor's row with Submit, which unfolds to show the goal and the last failure. */
-export function SubmitPanel({ challenge, failedTest, timer, onSubmit }: SubmitPanelProps): ReactElement {
+export function SubmitPanel({ challenge, failedTest, timer, isRunning, onSubmit }: SubmitPanelProps): ReactElement {
   const { t } = useTranslation('challenges');
-  const [isExpanded, setIsExpanded] = useState(false);
-  const maxHeight = useWindowDimensions().height * MAX_CONTENT_HEIGHT_FRACTION;
+  const isWide = useIsWideLayout();
+  const { height } = useWindowDimensions();
+  const [isExpanded, setIsExpanded] = useState(isWide && !isRunning);
+  if (isRunning && !isWide && height < MIN_WINDOW_HEIGHT_IN_RUN) return null;
+
+  const maxHeight = height * MAX_CONTENT_HEIGHT_FRACTION;
   const toggleLabel = t(isExpanded ? 'actions.hideGoal' : 'actions.showGoal');
 
   return (

@@ -4,7 +4,7 @@ import { useFormatters } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** The first failed check as a sentence. A diagnostic adds only its title, because its body would give the fix away. */
+/** The first failed check as a sentence. A diagnostic adds its title; the replay shows its body and its parts. */
 export function FailureText({ testResult: { checks, diagnostic } }: { testResult: TestResult }): ReactElement {
   const { t } = useTranslation('challenges');
   const { formatMessage } = useFormatters();
