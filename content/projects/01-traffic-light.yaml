@@ -37,7 +37,7 @@ steps:
 
   - id: wire-green
     type: build
-    title: { en: Wire the green light, es: Conecta la luz verde }
+    title: { en: The green light, es: La luz verde }
     body:
       en: 'Red and yellow are done. Wire green the same way: **pin 5** to its resistor, and its short leg to the **−** rail.'
       es: 'El rojo y el amarillo están listos. Conecta igual el verde: el **pin 5** a su resistencia, y su pata corta al riel **−**.'
@@ -90,7 +90,7 @@ steps:
 
   - id: yellow-phase
     type: blocks
-    title: { en: Warn the drivers, es: Avisa a los conductores }
+    title: { en: Warn the drivers, es: Avisa a tiempo }
     body:
       en: Green jumps straight to red! Between them, light only **yellow** (pin 9) for **1 second**.
       es: ¡Del verde salta directo al rojo! Entre los dos, enciende solo el **amarillo** (pin 9) durante **1 segundo**.

@@ -35,7 +35,7 @@ steps:
 
   - id: third-key
     type: build
-    title: { en: Wire the third key, es: Conecta la tercera tecla }
+    title: { en: The third key, es: La tercera tecla }
     body:
       en: Two keys are wired. Wire the last one between **pin 2** and the bottom **−** rail.
       es: Ya hay dos teclas conectadas. Conecta la última entre el **pin 2** y el riel **−** de abajo.

@@ -125,9 +125,10 @@ steps:
           - { of: led, stays: off, fromMs: 3200, toMs: 4000 }
           - { of: buzzer, stays: off, fromMs: 3200, toMs: 4000 }
     hints:
-      - en: Tap **false**, choose **Block**, and pick the block that compares.
-        es: Toca **falso**, elige **Bloque** y luego el bloque que compara.
-      - { en: Make it read `temp > 35`., es: Haz que diga `temp > 35`. }
+      - en: Tap **false**, choose **Block**, and pick **temp**.
+        es: Toca **falso**, elige **Bloque** y luego **temp**.
+      - en: Tap that **temp** and pick the block that compares. Make it read `temp > 35`.
+        es: Toca ese **temp** y elige el bloque que compara. Haz que diga `temp > 35`.
     success: { en: The plants have a guard., es: Las plantas ya tienen guardián. }
     solution:
       blocks: |

@@ -68,7 +68,7 @@ steps:
     title: { en: Roll the dice, es: Tira el dado }
     body:
       en: |
-        The **random** block picks a whole number, like a dice. **random 0 to 2** gives 0, 1 or 2.
+        The **random** block picks a whole number, like a roll of the dice. **random 0 to 2** gives 0, 1 or 2.
 
         Multiply that by 60 and add 30. You get 30°, 90° or 150°: the middle of each answer.
       es: |
@@ -149,6 +149,7 @@ steps:
     starter:
       blocks: |
         loop:
+          waitUntil(digitalReadPullup(2))
           set n = random(0, 2)
           servoWrite(9, n * 60 + 30)
           wait(2000)
@@ -166,10 +167,10 @@ steps:
           - { of: servo, stays: [27, 153], fromMs: 1700, toMs: 2800 }
           - { of: servo, stays: 0, fromMs: 4200, toMs: 6000 }
     hints:
-      - en: 'Add two blocks at the top of the loop: one to rest, and one to wait for the press.'
-        es: 'Añade dos bloques al principio del loop: uno para descansar y otro para esperar la pulsación.'
-      - en: '**Servo write 9 0**, then **wait until not read with pull-up 2**.'
-        es: '**girar servo 9 0** y luego **esperar hasta no leer con pull-up 2**.'
+      - en: '**wait until** is waiting for a released button. And no block sends the arm to 0° yet.'
+        es: '**esperar hasta** espera a que el pulsador esté suelto. Y todavía ningún bloque lleva el brazo a 0°.'
+      - en: Put **Servo write 9 0** at the top of the loop. Then tap **read with pull-up** and pick **not**.
+        es: Pon **girar servo 9 0** al principio del loop. Luego toca **leer con pull-up** y elige **no**.
     success: { en: Is your machine finished? Yes!, es: ¿Está terminada tu máquina? ¡Sí! }
     solution:
       blocks: *try-it

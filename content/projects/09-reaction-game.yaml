@@ -47,7 +47,7 @@ steps:
 
   - id: stuck-button
     type: build
-    title: { en: The button that cheats, es: El pulsador tramposo }
+    title: { en: The stuck button, es: Pulsador atascado }
     body:
       en: The board thinks that this button is always pressed. Move one wire, so that the test light is on **only while you press**.
       es: La placa cree que este pulsador siempre está presionado. Mueve un cable para que la luz de prueba se encienda **solo al presionar**.
@@ -98,7 +98,7 @@ steps:
 
   - id: score
     type: blocks
-    title: { en: Work out the score, es: Calcula el resultado }
+    title: { en: Work out the score, es: El resultado }
     body:
       en: It prints the time since the board started. Make it print the time **from the light to the press**.
       es: Imprime el tiempo desde que arrancó la placa. Haz que imprima el tiempo **desde la luz hasta la pulsación**.

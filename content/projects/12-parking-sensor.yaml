@@ -168,7 +168,7 @@ steps:
 
   - id: faster-when-closer
     type: blocks
-    title: { en: Closer is faster, es: 'Más cerca, más rápido' }
+    title: { en: Closer is faster, es: Cada vez más rápido }
     body:
       en: Make the silence after each beep last **cm × 10** milliseconds.
       es: Haz que el silencio tras cada pitido dure **cm × 10** milisegundos.
@@ -253,6 +253,8 @@ steps:
     hints:
       - en: Replace **false** with a comparison. It comes first, because 10 cm is also less than 80.
         es: Cambia **falso** por una comparación. Va primero porque 10 cm también es menos de 80.
+      - en: Tap **false**, choose **Block**, and pick **cm**. Then tap that **cm** and pick the block that compares.
+        es: Toca **falso**, elige **Bloque** y luego **cm**. Después toca ese **cm** y elige el bloque que compara.
       - en: The condition is `cm < 20`. Inside, put only **tone 13**, with no stop.
         es: La condición es `cm < 20`. Dentro, pon solo **tono 13**, sin pararlo.
     success: { en: Perfectly parked. You built the whole thing!, es: Aparcado a la perfección. ¡Y lo hiciste tú! }

@@ -65,7 +65,9 @@ steps:
       labels:
         start: { en: Tap a leg, es: Toca una pata }
         end: { en: Tap a pin, es: Toca un pin }
-      caption: { en: 'Nothing can break here, so try things out.', es: 'Aquí nada se rompe, así que prueba sin miedo.' }
+      caption:
+        en: Nothing can break here. If you get stuck, tap Hint.
+        es: Aquí nada se rompe. Si te atascas, toca Pista.
 
   - id: close-the-circuit
     type: build
@@ -113,7 +115,7 @@ steps:
 
   - id: wire-both-legs
     type: build
-    title: { en: Wire both legs, es: Conecta las dos patas }
+    title: { en: Wire both legs, es: Las dos patas }
     body:
       en: 'Light this LED with two wires: one from the resistor’s free leg, and one to **GND**.'
       es: 'Enciende este LED con dos cables: uno desde la pata libre de la resistencia y otro hasta **GND**.'

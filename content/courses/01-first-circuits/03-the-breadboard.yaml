@@ -69,8 +69,8 @@ steps:
     type: build
     title: { en: Back to the rail, es: De vuelta al riel }
     body:
-      en: The LED’s short leg is in strip 10. Light it with a wire from hole **e10** to the top **−** rail.
-      es: La pata corta del LED está en la tira 10. Enciéndelo con un cable del agujero **e10** al riel **−** de arriba.
+      en: Zoom in on the LED. Light it with a wire from hole **e10**, under its short leg, to the top **−** rail.
+      es: Acércate al LED. Enciéndelo con un cable del agujero **e10**, bajo su pata corta, al riel **−** de arriba.
     starter: { from: led-on-breadboard, remove: ['board:e10 board:tn5'] }
     goal:
       - type: connection
@@ -82,8 +82,8 @@ steps:
         expect:
           - { of: led, stays: on, fromMs: 200, toMs: 1000 }
     hints:
-      - en: Pinch to zoom in. Hole e10 is two holes below the LED’s straight leg.
-        es: Separa dos dedos para acercarte. El agujero e10 está dos por debajo de la pata recta del LED.
+      - en: For a closer look, fold **Goals** with its arrow and pinch to zoom. Hole e10 is two holes below the LED’s straight leg.
+        es: Para verlo mejor, pliega **Objetivos** con su flecha y separa dos dedos. El agujero e10 está dos por debajo de la pata recta del LED.
       - en: End the wire in any hole of the rail that already has the black wire.
         es: Termina el cable en cualquier agujero del riel que ya tiene el cable negro.
     success: { en: The strip and the rail did the rest!, es: ¡La tira y el riel hicieron el resto! }
@@ -152,7 +152,7 @@ steps:
         expect:
           - { of: led, stays: on, fromMs: 200, toMs: 1000 }
       - type: safety
-        title: { en: The LED is safe, es: El LED está protegido }
+        title: { en: No problems are left, es: No queda ningún problema }
     hints:
       - { en: Strips do not cross the gap in the middle., es: Las tiras no cruzan el canal del centro. }
       - en: The red wire ends above the gap in strip 15, but the resistor is below it.

@@ -24,7 +24,7 @@ steps:
 
   - id: one-change
     type: blocks
-    title: { en: Change it in one place, es: Cámbialo en un solo sitio }
+    title: { en: One change, es: Un solo cambio }
     body:
       en: Both waits use the variable **pause**. Change one number so that the LED is on for **200 ms** and off for 200 ms.
       es: Las dos esperas usan la variable **pausa**. Cambia un solo número para que el LED pase **200 ms** encendido y 200 ms apagado.
@@ -136,7 +136,7 @@ steps:
 
   - id: count-the-blinks
     type: blocks
-    title: { en: Count the blinks, es: Cuenta los parpadeos }
+    title: { en: Count the blinks, es: Cuenta parpadeos }
     body:
       en: After each blink, **change** total by 1 and print it. The monitor should show 1, 2, 3…
       es: Tras cada parpadeo, usa **cambiar** para sumar 1 a total, e imprímelo. El monitor debe mostrar 1, 2, 3…
@@ -183,7 +183,7 @@ steps:
 
   - id: stuck-counter
     type: blocks
-    title: { en: The stuck score, es: El marcador atascado }
+    title: { en: The stuck score, es: Marcador atascado }
     body:
       en: This score should go 10, 20, 30… but it always says 10. Move one block to fix it.
       es: Este marcador debería decir 10, 20, 30… pero siempre dice 10. Mueve un bloque para arreglarlo.

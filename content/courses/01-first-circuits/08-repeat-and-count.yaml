@@ -106,7 +106,7 @@ steps:
 
   - id: flash-and-rest
     type: blocks
-    title: { en: 'Flash, then rest', es: Destellos y descanso }
+    title: { en: 'Flash, then rest', es: Destellos y pausa }
     body:
       en: Make groups of three flashes. Add a **wait** of **2000 ms** that runs once after each group.
       es: Haz grupos de tres destellos. Añade **esperar 2000 ms** de modo que se ejecute una vez tras cada grupo.

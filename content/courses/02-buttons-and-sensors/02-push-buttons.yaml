@@ -94,7 +94,7 @@ steps:
 
   - id: wire-an-input
     type: build
-    title: { en: Let the board listen, es: Que la placa escuche }
+    title: { en: The board listens, es: La placa escucha }
     body:
       en: Wire one side of the button to **pin 2** and the other to **GND**. **Serial** will show 1 for HIGH and 0 for LOW.
       es: Une un lado del pulsador al **pin 2** y el otro a **GND**. En **Serie** verás 1 para HIGH y 0 para LOW.

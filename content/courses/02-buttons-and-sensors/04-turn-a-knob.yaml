@@ -138,7 +138,7 @@ steps:
 
   - id: speed-knob
     type: blocks
-    title: { en: A speed knob, es: Control de velocidad }
+    title: { en: A speed knob, es: A toda velocidad }
     body:
       en: Now the knob sets both waits. Change **map** so that they last **1000 ms** at 0% and **100 ms** at 100%.
       es: Ahora la perilla fija las dos esperas. Cambia **convertir** para que duren **1000 ms** al 0 % y **100 ms** al 100 %.

@@ -113,7 +113,7 @@ steps:
 
   - id: cookie-alarm
     type: blocks
-    title: { en: Guard the cookie tin, es: Vigila las galletas }
+    title: { en: Cookie guard, es: Vigila las galletas }
     body:
       en: 'Light gets in when someone opens the tin! Fix the condition: the LED is on only while **sensor** is **above 600**.'
       es: '¡Si alguien abre la lata, entra luz! Arregla la condición: el LED solo se enciende si **sensor** es **mayor que 600**.'
@@ -143,10 +143,10 @@ steps:
         expect:
           - { of: led, stays: off, fromMs: 3200, toMs: 4000 }
     hints:
-      - en: Tap **false**, choose **Block**, and pick the block that compares two values.
-        es: Toca **falso**, elige **Bloque** y luego el bloque que compara dos valores.
-      - en: Put the **sensor** variable on its left, and make it read `sensor > 600`.
-        es: Pon la variable **sensor** a su izquierda, y haz que diga `sensor > 600`.
+      - en: Tap **false**, choose **Block**, and pick **sensor**.
+        es: Toca **falso**, elige **Bloque** y luego **sensor**.
+      - en: Tap that **sensor** and pick the block that compares. Make it read `sensor > 600`.
+        es: Toca ese **sensor** y elige el bloque que compara. Haz que diga `sensor > 600`.
     success: { en: Your cookies are safe., es: Tus galletas están a salvo. }
     solution:
       blocks: |

@@ -160,7 +160,7 @@ steps:
 
   - id: closer-is-faster
     type: blocks
-    title: { en: Closer is faster, es: 'Más cerca, más rápido' }
+    title: { en: Closer is faster, es: Cada vez más rápido }
     body:
       en: Make the last wait **cm times 10**, so that the flashes speed up as something comes near.
       es: Haz que la última espera sea **cm por 10**, para que los destellos se aceleren cuando algo se acerque.

@@ -146,7 +146,7 @@ steps:
 
   - id: change-it-once
     type: blocks
-    title: { en: Change it once, es: Cámbiala una sola vez }
+    title: { en: Change it once, es: Cámbiala una vez }
     body:
       en: Edit the function so that the buzzer on pin 8 sounds while the LED is on, and only then.
       es: Cambia la función para que el zumbador del pin 8 suene mientras el LED está encendido, y solo entonces.

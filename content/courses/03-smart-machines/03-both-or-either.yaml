@@ -25,7 +25,7 @@ steps:
 
   - id: second-button
     type: build
-    title: { en: The bus bell, es: El timbre del autobús }
+    title: { en: The bus bell, es: Pide la parada }
     body:
       en: On a bus, any button lights the stop sign. Wire the new button between **pin 7** and **GND**.
       es: En un autobús, cualquier pulsador enciende el aviso de parada. Conecta el nuevo entre el **pin 7** y **GND**.

@@ -29,7 +29,7 @@ steps:
 
   - id: stopwatch
     type: blocks
-    title: { en: The built-in stopwatch, es: El cronómetro interno }
+    title: { en: The stopwatch, es: El cronómetro }
     body:
       en: '**millis** counts the milliseconds since the board started. Print it instead of the 0, and watch **Serial**.'
       es: '**millis** cuenta los milisegundos desde que arrancó la placa. Imprímelo en lugar del 0 y mira **Serie**.'
@@ -183,7 +183,7 @@ steps:
 
   - id: smarter-stair-light
     type: blocks
-    title: { en: A smarter stair light, es: Una luz de escalera mejor }
+    title: { en: A smarter light, es: Una luz más lista }
     body:
       en: A press lights the LED and notes the time. Fix the second **if** so that it goes off **3 seconds after the last press**.
       es: Al presionar, se enciende el LED y se anota el tiempo. Arregla el segundo **si** para que se apague **3 segundos tras la última pulsación**.

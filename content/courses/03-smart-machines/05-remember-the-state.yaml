@@ -25,7 +25,7 @@ steps:
 
   - id: toggle
     type: blocks
-    title: { en: 'On, off, on again', es: 'Encender, apagar y otra vez' }
+    title: { en: 'On, off, on again', es: Enciende y apaga }
     body:
       en: The LED is on when **state** is 1, but state goes 1, 2, 3… Fill the empty **if** so that every tap switches the LED.
       es: 'El LED se enciende si **estado** es 1, pero estado sigue: 1, 2, 3… Completa el **si** vacío para que cada toque cambie el LED.'
@@ -136,7 +136,7 @@ steps:
 
   - id: one-press
     type: blocks
-    title: { en: 'One press, one change', es: 'Una pulsación, un cambio' }
+    title: { en: Just once, es: Solo una vez }
     body:
       en: Add **wait until** to the first if, so that even a long press switches the LED only **once**.
       es: Añade **esperar hasta** al primer si, para que incluso una pulsación larga cambie el LED **una sola vez**.
@@ -175,7 +175,7 @@ steps:
     hints:
       - en: Select the first **wait 20** and tap **Add below**. **wait until** is in **Control**.
         es: Selecciona el primer **esperar 20** y toca **Añadir otro**. **esperar hasta** está en **Control**.
-      - en: Its condition is **read with pull-up 2**, with no **not** around it.
+      - en: Its condition should be **read with pull-up 2**, with no **not** around it.
         es: Su condición es **leer con pull-up 2**, sin el bloque **no**.
     success: { en: Now it feels like a real switch., es: Ahora funciona como un interruptor de verdad. }
     solution:

@@ -36,7 +36,7 @@ steps:
 
   - id: off-command
     type: blocks
-    title: { en: Teach it a word, es: Enséñale una palabra }
+    title: { en: Teach it a word, es: Una palabra nueva }
     body:
       en: It understands `on`. Make `off` turn the LED off. Any other word should change nothing.
       es: Ya entiende `on`. Haz que `off` apague el LED. Cualquier otra palabra no debe cambiar nada.
@@ -123,7 +123,7 @@ steps:
 
   - id: remote-dimmer
     type: blocks
-    title: { en: A remote dimmer, es: Un regulador a distancia }
+    title: { en: A remote dimmer, es: Brillo a distancia }
     body:
       en: 'Every **S1** command gives full brightness. Make its number set the level instead: `S1:64` should be dim.'
       es: 'Cualquier comando **S1** da el brillo máximo. Haz que su número fije el nivel: `S1:64` debe dar una luz suave.'
@@ -179,6 +179,9 @@ steps:
         module: { en: Module, es: Módulo }
         sends: { en: TX sends, es: TX envía }
         listens: { en: RX listens, es: RX escucha }
+      caption:
+        en: On a real board, unplug these two wires while you load a program.
+        es: En una placa real, quita estos dos cables mientras cargas un programa.
 
   - id: wire-bluetooth
     type: build

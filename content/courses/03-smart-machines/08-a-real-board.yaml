@@ -46,7 +46,7 @@ steps:
 
   - id: inspection
     type: build
-    title: { en: Safety inspection, es: Inspección de seguridad }
+    title: { en: Safety inspection, es: La inspección }
     body:
       en: Check before you plug in! This LED has a resistor, yet it would burn out. Make it blink safely.
       es: ¡Revisa antes de conectar! Este LED tiene resistencia, pero se quemaría igual. Haz que parpadee sin peligro.
@@ -82,14 +82,14 @@ steps:
     title: { en: Send your sketch, es: Envía tu sketch }
     body:
       en: |
-        1. Copy your code from **C view**, and send it to a computer.
-        2. Paste it into the free **Arduino IDE**. Plug in the board, and choose **Arduino Uno** and its port.
+        1. In **Build**, use **Export and import** to send your sketch to a computer.
+        2. Open it in the free **Arduino IDE**. Plug in the board, and choose **Arduino Uno** and its port.
         3. Press **Upload**.
 
         The board keeps the sketch even with the power off. It runs whenever you plug it in.
       es: |
-        1. Copia tu código desde **Vista C** y envíalo a una computadora.
-        2. Pégalo en el programa gratuito **Arduino IDE**. Conecta la placa y elige **Arduino Uno** y su puerto.
+        1. En **Crear**, usa **Exportar e importar** para enviar tu sketch a una computadora.
+        2. Ábrelo en el programa gratuito **Arduino IDE**. Conecta la placa y elige **Arduino Uno** y su puerto.
         3. Pulsa **Cargar**.
 
         La placa guarda el sketch aunque la apagues. Lo ejecuta cada vez que la conectas.
@@ -112,7 +112,7 @@ steps:
         expect:
           - { of: led, pulseCount: [2, 40], toMs: 4000 }
       - type: safety
-        title: { en: The LED is safe, es: El LED está protegido }
+        title: { en: No problems are left, es: No queda ningún problema }
     hints:
       - en: 'Which leg does pin 13 reach: the long one or the short one?'
         es: '¿A qué pata llega el pin 13: a la larga o a la corta?'
