@@ -1,7 +1,7 @@
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LayoutButton } from './layouts/LayoutButton';
@@ -13,6 +13,9 @@ import { GamePad } from './pad/GamePad';
 import { usePadInput } from './pad/usePadInput';
 
 const ROW_MIN_WIDTH = 520;
+
+/** In a lower window the buttons form two rows, which leaves room for the circuit. */
+const MIN_HEIGHT_FOR_CLUSTERS = 720;
 
 function LatestLines({ log }: { log: LineLog }): ReactElement {
   const { t } = useTranslation('control');
@@ -43,13 +46,15 @@ export function ControllerPane({ channel }: { channel: LineChannel }): ReactElem
   const input = usePadInput(log.sendLine);
   const { sheet, openPicker } = useLayoutSheets();
   const [isRow, setIsRow] = useState(false);
+  const clusterArrangement = isRow ? 'row' : 'compact';
+  const arrangement = useWindowDimensions().height >= MIN_HEIGHT_FOR_CLUSTERS ? clusterArrangement : 'strip';
   return (
     <View className="gap-1" onLayout={({ nativeEvent }) => setIsRow(nativeEvent.layout.width >= ROW_MIN_WIDTH)}>
       <View className="flex-row gap-2">
         <LayoutButton onPress={openPicker} />
         <LatestLines log={log} />
       </View>
-      <GamePad input={input} arrangement={isRow ? 'row' : 'compact'} />
+      <GamePad input={input} arrangement={arrangement} />
       {sheet}
     </View>
   );

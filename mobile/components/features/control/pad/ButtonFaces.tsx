@@ -20,7 +20,7 @@ const ACTION_FACES: Record<ActionId, { letter: string; colorClass: string }> = {
   buttonD: { letter: 'D', colorClass: 'bg-pad-sky' },
 };
 
-export function DirectionFace({ id, isHeld }: { id: DirectionId; isHeld: boolean }): ReactElement {
+function DirectionFace({ id, isHeld }: { id: DirectionId; isHeld: boolean }): ReactElement {
   return (
     <View
       className={mergeClasses(
@@ -35,7 +35,7 @@ export function DirectionFace({ id, isHeld }: { id: DirectionId; isHeld: boolean
   );
 }
 
-export function ActionFace({ id, isHeld }: { id: ActionId; isHeld: boolean }): ReactElement {
+function ActionFace({ id, isHeld }: { id: ActionId; isHeld: boolean }): ReactElement {
   const { letter, colorClass } = ACTION_FACES[id];
   return (
     <View
@@ -55,6 +55,10 @@ export function ActionFace({ id, isHeld }: { id: ActionId; isHeld: boolean }): R
 
 function isActionId(id: ButtonId): id is ActionId {
   return id in ACTION_FACES;
+}
+
+export function ButtonFace({ id, isHeld }: { id: ButtonId; isHeld: boolean }): ReactElement {
+  return isActionId(id) ? <ActionFace id={id} isHeld={isHeld} /> : <DirectionFace id={id} isHeld={isHeld} />;
 }
 
 /** A decorative picture of a button. */

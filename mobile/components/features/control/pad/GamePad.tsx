@@ -2,10 +2,12 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ACTION_IDS } from '../layouts/controls';
 import { useLayouts } from '../layouts/useLayouts';
 import { ActionCluster, DirectionCluster } from './ButtonClusters';
 import { PadContext, usePad } from './pad-context';
 import type { PadInput } from './pad-input';
+import { PadButton } from './PadButton';
 import { PadSlider } from './PadSlider';
 
 /** The smallest touch target. */
@@ -84,11 +86,34 @@ function CompactArrangement(): ReactElement {
   );
 }
 
+const STRIPS = [
+  { buttonIds: ['left', 'up', 'down', 'right'], sliderId: 'slider1', className: 'rounded-panel bg-pad-key' },
+  { buttonIds: ACTION_IDS, sliderId: 'slider2', className: '' },
+] as const;
+
+function StripArrangement(): ReactElement {
+  return (
+    <View className="gap-1">
+      {STRIPS.map(({ buttonIds, sliderId, className }) => (
+        <View key={sliderId} className="flex-row flex-wrap justify-center gap-x-2">
+          <View className={mergeClasses('flex-row gap-px', className)}>
+            {buttonIds.map((id) => (
+              <PadButton key={id} id={id} />
+            ))}
+          </View>
+          <PadSlider id={sliderId} className="grow basis-28 gap-1" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const ARRANGEMENTS = {
   portrait: PortraitArrangement,
   split: SplitArrangement,
   row: RowArrangement,
   compact: CompactArrangement,
+  strip: StripArrangement,
 };
 
 interface GamePadProps extends PropsWithChildren {

@@ -6,20 +6,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import type { ButtonId } from '../layouts/controls';
+import { ButtonFace } from './ButtonFaces';
 import { usePad } from './pad-context';
 
 const ACTIVATION_KEYS = ['Enter', ' '];
 
-interface PadButtonProps {
-  id: ButtonId;
-  /** The button's cell in its cluster. */
-  column: number;
-  row: number;
-  renderFace: (isHeld: boolean) => ReactElement;
-}
-
 /** A button that reports press and release. It uses a gesture because only one Pressable can be held at a time. */
-export function PadButton({ id, column, row, renderFace }: PadButtonProps): ReactElement {
+export function PadButton({ id }: { id: ButtonId }): ReactElement {
   const { t } = useTranslation('control');
   const { input, commands, cellSize, isDisabled } = usePad();
   const isHeld = useStore(input.store, ({ heldButtons }) => heldButtons.some((button) => button.id === id));
@@ -62,8 +55,8 @@ export function PadButton({ id, column, row, renderFace }: PadButtonProps): Reac
         role="button"
         aria-label={t(`controls.${id}`)}
         aria-disabled={isDisabled}
-        className="absolute rounded-panel web:cursor-pointer"
-        style={{ left: column * cellSize, top: row * cellSize, width: cellSize, height: cellSize }}
+        className="rounded-panel web:cursor-pointer"
+        style={{ width: cellSize, height: cellSize }}
         {...Platform.select<object>({
           web: {
             onKeyDown: handleKey,
@@ -78,7 +71,7 @@ export function PadButton({ id, column, row, renderFace }: PadButtonProps): Reac
           },
         })}
       >
-        {renderFace(isHeld)}
+        <ButtonFace id={id} isHeld={isHeld} />
       </View>
     </GestureDetector>
   );

@@ -38,7 +38,9 @@ export function PadSlider({ id, className }: { id: SliderId; className?: string 
         .runOnJS(true)
         // A touch sends even an unchanged value, which the board may not have yet.
         .onBegin(({ x }) => input.moveSlider(id, convertOffsetToValue(x, trackWidth)))
-        .onUpdate(({ x }) => changeValue(convertOffsetToValue(x, trackWidth))),
+        .onUpdate(({ x }) => changeValue(convertOffsetToValue(x, trackWidth)))
+        // On web, the movement that leaves the track causes no update.
+        .onTouchesUp(({ changedTouches }) => changeValue(convertOffsetToValue(changedTouches[0].x, trackWidth))),
     [changeValue, id, input, isDisabled, trackWidth],
   );
 
