@@ -1,3 +1,4 @@
+import { ImportButton } from '@blinkbench/mobile/components/features/file-transfer';
 import { PageHeader, Screen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState, FadeIn } from '@blinkbench/mobile/components/ui';
 import { useNavigation } from '@react-navigation/native';
@@ -42,7 +43,15 @@ export function BuildScreen(): ReactElement {
   const header = (
     <View className="gap-3 px-[5px] pb-1 pt-3">
       <View className="pl-1">
-        <PageHeader title={t('common:tabs.build')} trailing={!isEmpty && newCircuitButton} />
+        <PageHeader
+          title={t('common:tabs.build')}
+          trailing={
+            <>
+              <ImportButton />
+              {!isEmpty && newCircuitButton}
+            </>
+          }
+        />
       </View>
       {isEmpty && (
         <EmptyState icon="cpu" className="pb-2" title={t('empty.title')} message={t('empty.message')}>

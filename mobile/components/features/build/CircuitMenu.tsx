@@ -1,4 +1,5 @@
 import { appendToTitle, getCircuitContent } from '@blinkbench/contracts/records';
+import { TransferSheet } from '@blinkbench/mobile/components/features/file-transfer';
 import { BottomSheet, ListGroup, ListRow } from '@blinkbench/mobile/components/ui';
 import { deleteCircuitAndDraft, discardDraft, renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
 import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
@@ -10,10 +11,10 @@ import { useTranslation } from 'react-i18next';
 import type { StoredEntry } from './list-entries';
 import { RenameDialog } from './RenameDialog';
 
-/** The actions on one saved circuit or draft, with the dialog that renames it. */
+/** The actions on one saved circuit or draft, with the dialog and the sheet that they open. */
 export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: () => void }): ReactElement {
   const { t } = useTranslation('build');
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [page, setPage] = useState<'actions' | 'rename' | 'transfer'>('actions');
   const { title } = entry.content;
   const isDraft = entry.kind === 'draft';
 
@@ -38,7 +39,8 @@ export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: (
     });
   }
 
-  if (isRenaming) {
+  if (page === 'transfer') return <TransferSheet circuit={entry.content} onClose={onClose} />;
+  if (page === 'rename') {
     return (
       <RenameDialog
         title={title}
@@ -50,13 +52,14 @@ export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: (
   return (
     <BottomSheet isOpen title={title} onClose={onClose}>
       <ListGroup>
-        <ListRow icon="edit-2" title={t('common:actions.rename')} trailing={null} onPress={() => setIsRenaming(true)} />
+        <ListRow icon="edit-2" title={t('common:actions.rename')} trailing={null} onPress={() => setPage('rename')} />
         <ListRow
           icon="copy"
           title={t('common:actions.duplicate')}
           trailing={null}
           onPress={() => closeAndRun(duplicateEntry)}
         />
+        <ListRow icon="share" title={t('fileTransfer:title')} onPress={() => setPage('transfer')} />
         <ListRow
           icon="trash-2"
           tone="danger"

@@ -1,9 +1,10 @@
 import { appendToTitle, uuidSchema, type CircuitContent } from '@blinkbench/contracts/records';
 import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
-import { Workbench, WorkbenchViewRouter } from '@blinkbench/mobile/components/features/workbench';
+import { TransferSheet } from '@blinkbench/mobile/components/features/file-transfer';
+import { Workbench, WorkbenchViewRouter, type WorkbenchHandle } from '@blinkbench/mobile/components/features/workbench';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { Button, EmptyState } from '@blinkbench/mobile/components/ui';
+import { Button, EmptyState, IconButton } from '@blinkbench/mobile/components/ui';
 import { useRecord } from '@blinkbench/mobile/src/hooks/useRecords';
 import type { RootRouteProps } from '@blinkbench/mobile/src/navigation/routes';
 import { saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
@@ -12,7 +13,7 @@ import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -38,6 +39,8 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
   const [session] = useState(() => openCircuitSession(params.circuitId, () => createContent(params, t)));
   const { content, errorKey, edit, save } = useStore(session);
   const [isRenaming, setIsRenaming] = useState(false);
+  const [isTransferOpen, setIsTransferOpen] = useState(false);
+  const workbenchRef = useRef<WorkbenchHandle>(null);
   // Only navigation inside the app passes `screen`. After a link or a reload there is no tab to return to.
   const [isOpenedByUrl] = useState(params.screen === undefined);
   const record = useRecord('circuits', params.circuitId);
@@ -71,9 +74,18 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
         {(viewProps) => (
           <Workbench
             {...viewProps}
+            ref={workbenchRef}
             title={content.title}
             subtitle={isSaved ? t('status.saved') : unsavedStatus}
             banner={errorKey !== null && <SaveFailureBanner errorKey={errorKey} onRetry={saveAndConfirm} />}
+            trailing={
+              <IconButton
+                variant="ghost"
+                icon="share"
+                label={t('fileTransfer:title')}
+                onPress={() => setIsTransferOpen(true)}
+              />
+            }
             initialCircuit={content}
             onChange={({ components, wires, program }) => edit({ components, wires, program })}
             onSave={saveAndConfirm}
@@ -83,6 +95,13 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
           />
         )}
       </WorkbenchViewRouter>
+      {isTransferOpen && (
+        <TransferSheet
+          circuit={content}
+          onProgramChange={(program) => workbenchRef.current?.editCircuit({ program })}
+          onClose={() => setIsTransferOpen(false)}
+        />
+      )}
       {isRenaming && <RenameDialog title={content.title} onRename={rename} onClose={() => setIsRenaming(false)} />}
     </>
   );

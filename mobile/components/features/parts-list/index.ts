@@ -1,1 +1,2 @@
 export { PartsList } from './PartsList';
+export { useAssemblyText } from './useAssemblyText';

@@ -1,0 +1,64 @@
+import { LED_CIRCUIT } from '@blinkbench/contracts/testing';
+import { getCircuitContent } from '@blinkbench/contracts/records';
+import { parseBlockNotation } from '@blinkbench/engine/blocks';
+import { expect, it, vi } from 'vitest';
+
+import { readCircuitOrSketch, readSketch } from './input-files';
+import { createCircuitOutput, createSketchOutput } from './output-files';
+
+const BLOCK_CIRCUIT = getCircuitContent({
+  ...LED_CIRCUIT,
+  program: { blocks: parseBlockNotation('loop:\n  wait(500)'), generatedC: 'stale' },
+});
+
+function createPickedFile(name: string, text: string, sizeBytes = text.length) {
+  return { name, sizeBytes, readText: vi.fn(async () => text) };
+}
+
+it.each([
+  ['Traffic light (copy)', 'Traffic_light_copy.ino'],
+  ['¡Semáforo del niño!', 'Semaforo_del_nino.ino'],
+  ['Mum’s 5/10: "lamp".', 'Mums_5_10_lamp.ino'],
+  ['💡', 'sketch.ino'],
+  ['Aux', 'Aux_sketch.ino'],
+])('names the sketch of %j', (title, expectedName) => {
+  expect(createSketchOutput({ ...BLOCK_CIRCUIT, title }).name).toBe(expectedName);
+});
+
+it('exports the C that the blocks generate, not the stored copy', () => {
+  expect(createSketchOutput(BLOCK_CIRCUIT).text).toContain('delay(500);');
+});
+
+it('exports a typed sketch with the punctuation that gcc accepts', () => {
+  const program = { blocks: null, generatedC: '', source: 'Serial.print(“hi”);' };
+  expect(createSketchOutput({ ...BLOCK_CIRCUIT, program }).text).toBe('Serial.print("hi");');
+});
+
+it('imports an exported circuit unchanged, also as a repeated download', async () => {
+  const file = createPickedFile('Blink.circuit (1).json', createCircuitOutput(BLOCK_CIRCUIT).text);
+  expect(await readCircuitOrSketch(file)).toEqual(BLOCK_CIRCUIT);
+});
+
+it.each([
+  ['Night_light.INO', 'Night light'],
+  ['lamp.ino.txt', 'lamp'],
+  ['_.ino', '_.ino'],
+  [`${'a'.repeat(70)}.ino`, 'a'.repeat(60)],
+])('titles the sketch %s', async (name, title) => {
+  expect(await readCircuitOrSketch(createPickedFile(name, 'int a;\r\n'))).toMatchObject({
+    title,
+    components: [{ type: 'uno' }],
+    program: { source: 'int a;\n' },
+  });
+});
+
+it.each([
+  ['big.ino', 300_000, readSketch, 'circuitFile:sketchTooLarge'],
+  ['big.circuit.json', 2e9, readCircuitOrSketch, 'circuitFile:tooLarge'],
+  ['photo.png', 10, readCircuitOrSketch, 'fileTransfer:errors.unknownType'],
+  ['lamp.circuit.json', 10, readSketch, 'fileTransfer:errors.notSketch'],
+])('refuses %s without reading it', async (name, sizeBytes, readFile, messageKey) => {
+  const file = createPickedFile(name, '', sizeBytes);
+  await expect(readFile(file)).rejects.toMatchObject({ fileName: name, reason: { messageKey } });
+  expect(file.readText).not.toHaveBeenCalled();
+});

@@ -1,0 +1,47 @@
+import {
+  CIRCUIT_FILE_EXTENSION,
+  serializeCircuitFile,
+  SKETCH_FILE_EXTENSION,
+  type CircuitContent,
+} from '@blinkbench/contracts/records';
+import { EMPTY_BLOCK_PROGRAM, generateSketch } from '@blinkbench/engine/blocks';
+import { normalizeTypography } from '@blinkbench/engine/c';
+import type { OutputFile } from '@blinkbench/mobile/src/adapters/file-transfer';
+
+const FALLBACK_BASE_NAME = 'sketch';
+const MAX_BASE_NAME_LENGTH = 63;
+const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
+
+/** Returns a name that the Arduino sketch specification allows, and with it every file system. */
+function convertTitleToBaseName(title: string): string {
+  const unaccentedTitle = title.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
+  const baseName = unaccentedTitle.match(/[A-Za-z0-9]+/g)?.join('_') ?? FALLBACK_BASE_NAME;
+  if (WINDOWS_DEVICE_NAME_PATTERN.test(baseName)) return `${baseName}_${FALLBACK_BASE_NAME}`;
+  return baseName.slice(0, MAX_BASE_NAME_LENGTH);
+}
+
+export function createSketchOutput({ title, program: { source, blocks } }: CircuitContent): OutputFile {
+  return {
+    name: convertTitleToBaseName(title) + SKETCH_FILE_EXTENSION,
+    // With text/plain, Android appends .txt to the name.
+    mimeType: 'application/octet-stream',
+    text:
+      typeof source === 'string' ? normalizeTypography(source) : generateSketch(blocks ?? EMPTY_BLOCK_PROGRAM).source,
+  };
+}
+
+export function createCircuitOutput(circuit: CircuitContent): OutputFile {
+  return {
+    name: convertTitleToBaseName(circuit.title) + CIRCUIT_FILE_EXTENSION,
+    mimeType: 'application/json',
+    text: serializeCircuitFile(circuit),
+  };
+}
+
+export function createPartsListOutput(title: string, assemblyText: string): OutputFile {
+  return {
+    name: `${convertTitleToBaseName(title)}.txt`,
+    mimeType: 'text/plain',
+    text: `${title}\n\n${assemblyText}\n`,
+  };
+}
