@@ -2,7 +2,7 @@ import { circuitContentSchema, timestampSchema, type CircuitContent } from '@bli
 import { z } from 'zod';
 
 import { deleteDocument, getDocument, saveDocument, type DocumentCollection } from './documents.service';
-import { deleteCircuit, getRecord, saveCircuit } from './records.service';
+import { createWriteContext, deleteCircuit, getRecord, saveCircuit } from './records.service';
 
 const draftSchema = z.object({
   content: circuitContentSchema,
@@ -20,6 +20,14 @@ export function saveDraft(
   baseUpdatedAt: string | undefined,
 ): Promise<void> {
   return saveDocument(DRAFTS, circuitId, { content, baseUpdatedAt, editedAt: new Date().toISOString() });
+}
+
+/** Keeps `content` as the draft of a new circuit, and tells the user. */
+export async function saveConflictDraft(content: CircuitContent): Promise<void> {
+  const { createId, formatCopyTitle, onConflictCopy } = createWriteContext();
+  const copy = { ...content, title: formatCopyTitle(content.title) };
+  await saveDraft(createId(), copy, undefined);
+  onConflictCopy(copy);
 }
 
 /** Renames the saved circuit and its draft, whichever exist. The draft's other changes stay unsaved. */

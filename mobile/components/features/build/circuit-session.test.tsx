@@ -73,3 +73,18 @@ it('does not take a rename for a conflicting edit', async () => {
   expect(getRecord('circuits', circuitId)).toMatchObject({ title: 'Beacon', wires: [] });
   expect(countCircuits()).toBe(1);
 });
+
+it('keeps the draft of a second session as one copy', async () => {
+  const circuitId = randomUUID();
+  const [firstSession, secondSession] = [openSession(circuitId), openSession(circuitId)];
+  for (const [session, title] of [
+    [secondSession, 'B'],
+    [firstSession, 'A1'],
+    [firstSession, 'A2'],
+  ] as const) {
+    session.edit({ title });
+    await flushWrites();
+  }
+  const draftIds = [...guestPartition.store.getState().documents.keys()].map((path) => path.split('/')[1]);
+  expect(draftIds.map((id) => getDocument(DRAFTS, id).content.title).sort()).toEqual(['A2', 'B (copy)']);
+});

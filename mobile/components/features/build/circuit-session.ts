@@ -1,6 +1,6 @@
-import { getCircuitContent, type CircuitContent } from '@blinkbench/contracts/records';
+import { getCircuitContent, hasProgram, type CircuitContent } from '@blinkbench/contracts/records';
 import { getDocument } from '@blinkbench/mobile/src/services/documents.service';
-import { discardDraft, DRAFTS, saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
+import { discardDraft, DRAFTS, saveConflictDraft, saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
 import { getRecord, getSaveErrorKey, saveCircuit } from '@blinkbench/mobile/src/services/records.service';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -20,19 +20,33 @@ export function openCircuitSession(circuitId: string, createContent: () => Circu
   const draft = getDocument(DRAFTS, circuitId);
   const record = getRecord('circuits', circuitId);
   let baseUpdatedAt = draft ? draft.baseUpdatedAt : record?.updatedAt;
+  // The draft as this session last read or wrote it.
+  let ownDraft = draft;
   let lastWrite = Promise.resolve(true);
 
   return createStore<CircuitSession>((setState, getState) => {
     /** Writes run one at a time, so that each sees the `baseUpdatedAt` that the previous one left. */
     function enqueueWrite(write: (content: CircuitContent) => Promise<unknown>): Promise<boolean> {
       lastWrite = lastWrite
-        .then(() => write(getState().content))
+        .then(async () => {
+          await preserveForeignDraft();
+          await write(getState().content);
+          ownDraft = getDocument(DRAFTS, circuitId);
+        })
         .then(() => null, getSaveErrorKey)
         .then((errorKey) => {
           setState({ errorKey });
           return errorKey === null;
         });
       return lastWrite;
+    }
+
+    /** Another browser tab may have edited the same circuit, and the next write would replace its draft. */
+    async function preserveForeignDraft(): Promise<void> {
+      const storedDraft = getDocument(DRAFTS, circuitId);
+      if (!storedDraft || (ownDraft && hasSameContent(storedDraft.content, ownDraft.content))) return;
+      if (!hasSameContent(storedDraft.content, getState().content)) await saveConflictDraft(storedDraft.content);
+      ownDraft = storedDraft;
     }
 
     function writeDraft(content: CircuitContent): Promise<unknown> {
@@ -58,6 +72,6 @@ export function openCircuitSession(circuitId: string, createContent: () => Circu
   });
 }
 
-function isEmptyCircuit({ components, program }: CircuitContent): boolean {
-  return components.length === 0 && !program.blocks?.roots.length && !program.source;
+function isEmptyCircuit(content: CircuitContent): boolean {
+  return content.components.length === 0 && !hasProgram(content);
 }

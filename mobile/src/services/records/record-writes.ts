@@ -26,7 +26,7 @@ export interface WriteContext {
   createId(): string;
   /** Returns the title, in the user's language, for the copy of a circuit that lost a conflict. */
   formatCopyTitle(title: string): string;
-  onConflictCopy(copy: Circuit): void;
+  onConflictCopy(copy: CircuitContent): void;
 }
 
 export type CircuitInput = CircuitContent & { id?: string };
