@@ -4,6 +4,6 @@ import { Platform } from 'react-native';
 export const browserWindow = Platform.OS === 'web' ? window : undefined;
 
 /** Returns a view or an event target as a DOM element, or undefined on a phone. */
-export function getDomElement(target: unknown): (Element & GlobalEventHandlers) | undefined {
+export function getDomElement(target: unknown): (GlobalEventHandlers & Element) | undefined {
   return browserWindow && (target instanceof HTMLElement || target instanceof SVGElement) ? target : undefined;
 }

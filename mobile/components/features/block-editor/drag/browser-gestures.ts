@@ -1,11 +1,13 @@
-import { Platform, type View } from 'react-native';
+import { getDomElement } from '@blinkbench/mobile/src/lib/browser';
+import type { View } from 'react-native';
 
 /**
  * On web, keeps the browser from scrolling, opening a menu or clicking inside `view` because of a drag, until the
  * returned function is called. The native gesture system does that by itself.
  */
 export function suppressBrowserGestures(view: View | null, isDragging: () => boolean): () => void {
-  if (Platform.OS !== 'web' || !(view instanceof HTMLElement)) return () => undefined;
+  const element = getDomElement(view);
+  if (!element) return () => undefined;
   const controller = new AbortController();
   const options = { capture: true, passive: false, signal: controller.signal };
   let wasDragReleased = false;
@@ -13,10 +15,10 @@ export function suppressBrowserGestures(view: View | null, isDragging: () => boo
   const preventDuringDrag = (event: Event): void => {
     if (isDragging() && event.cancelable) event.preventDefault();
   };
-  view.addEventListener('touchmove', preventDuringDrag, options);
-  view.addEventListener('contextmenu', preventDuringDrag, options);
-  view.addEventListener('pointerup', () => (wasDragReleased = isDragging()), options);
-  view.addEventListener(
+  element.addEventListener('touchmove', preventDuringDrag, options);
+  element.addEventListener('contextmenu', preventDuringDrag, options);
+  element.addEventListener('pointerup', () => (wasDragReleased = isDragging()), options);
+  element.addEventListener(
     'click',
     (event) => {
       // A click from the keyboard has a `detail` of 0.

@@ -1,6 +1,7 @@
 import { zoomViewport } from '@blinkbench/engine/layout';
+import { getDomElement } from '@blinkbench/mobile/src/lib/browser';
 import { useEffect, type RefObject } from 'react';
-import { Platform, type View } from 'react-native';
+import type { View } from 'react-native';
 
 import type { ViewportController } from './viewport-controller';
 
@@ -16,8 +17,8 @@ export function useBrowserEvents(
   isEnabled: boolean,
 ): void {
   useEffect(() => {
-    const element: unknown = viewRef.current;
-    if (Platform.OS !== 'web' || !isEnabled || !(element instanceof HTMLElement)) return;
+    const element = getDomElement(viewRef.current);
+    if (!element || !isEnabled) return;
     const abortController = new AbortController();
     const options = { passive: false, signal: abortController.signal };
 

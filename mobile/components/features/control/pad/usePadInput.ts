@@ -1,6 +1,7 @@
+import { browserWindow, getDomElement } from '@blinkbench/mobile/src/lib/browser';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import type { ButtonId } from '../layouts/controls';
@@ -18,22 +19,22 @@ const BUTTON_ID_BY_KEY: Record<string, ButtonId | undefined> = {
   d: 'buttonD',
 };
 
-function listenToKeyboard(input: PadInput, signal: AbortSignal): void {
+function listenToKeyboard(window: Window, input: PadInput, signal: AbortSignal): void {
   function handleKey(event: KeyboardEvent): void {
     // Autofill dispatches key events that have no key.
     const id = BUTTON_ID_BY_KEY[event.key?.toLowerCase()];
     if (!id) return;
     if (event.type === 'keyup') return input.releaseButton(id);
-    const isForOtherControl =
-      event.target instanceof Element &&
-      event.target.closest('input, textarea, [role=slider], [role=log], [aria-modal]');
+    const isForOtherControl = getDomElement(event.target)?.closest(
+      'input, textarea, [role=slider], [role=log], [aria-modal]',
+    );
     if (isForOtherControl || event.ctrlKey || event.metaKey || event.altKey) return;
     event.preventDefault();
     if (!event.repeat) input.pressButton(id);
   }
 
-  document.addEventListener('keydown', handleKey, { signal, capture: true });
-  document.addEventListener('keyup', handleKey, { signal, capture: true });
+  window.addEventListener('keydown', handleKey, { signal, capture: true });
+  window.addEventListener('keyup', handleKey, { signal, capture: true });
   window.addEventListener('blur', () => input.releaseAllButtons(), { signal });
 }
 
@@ -49,7 +50,7 @@ export function usePadInput(sendLine: SendLine, isEnabled = true): PadInput {
     if (!isActive) return;
     const controller = new AbortController();
     const subscription = AppState.addEventListener('change', () => input.releaseAllButtons());
-    if (Platform.OS === 'web') listenToKeyboard(input, controller.signal);
+    if (browserWindow) listenToKeyboard(browserWindow, input, controller.signal);
     return () => {
       controller.abort();
       subscription.remove();
