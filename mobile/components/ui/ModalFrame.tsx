@@ -1,6 +1,6 @@
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { ThemeScope } from '@blinkbench/mobile/src/theme';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,11 +12,13 @@ const CONTENT_STYLE = { width: '100%', maxWidth: 480, flexShrink: 1 } as const;
 interface ModalFrameProps extends PropsWithChildren {
   label: string;
   placement: 'center' | 'bottom';
+  /** Drawn over the whole window, above the content. */
+  overlay?: ReactNode;
   onClose: () => void;
 }
 
 /** The backdrop, focus trap and keyboard avoidance that dialogs and bottom sheets share. */
-export function ModalFrame({ label, placement, onClose, children }: ModalFrameProps): ReactElement {
+export function ModalFrame({ label, placement, overlay, onClose, children }: ModalFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -57,6 +59,7 @@ export function ModalFrame({ label, placement, onClose, children }: ModalFramePr
               </FadeIn>
             </View>
           </KeyboardAvoidingView>
+          {overlay}
         </ThemeScope>
       </GestureHandlerRootView>
     </Modal>

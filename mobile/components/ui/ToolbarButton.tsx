@@ -10,7 +10,9 @@ import { getToggleProps } from './toggle-props';
 import { getButtonStyle, type ButtonVariant } from './variants';
 
 interface ToolbarButtonProps {
-  icon: IconName;
+  icon?: IconName;
+  /** A short text in place of the icon, such as the current speed. */
+  value?: string;
   label: string;
   variant?: ButtonVariant;
   /** Makes it a toggle button, tinted while on. */
@@ -24,6 +26,7 @@ interface ToolbarButtonProps {
 /** A labelled icon that shares a bottom bar's width with its siblings. */
 export function ToolbarButton({
   icon,
+  value,
   label,
   variant = 'ghost',
   isOn,
@@ -36,7 +39,7 @@ export function ToolbarButton({
   const isPrimary = variant === 'primary';
   return (
     <SpringPressable
-      aria-label={label}
+      aria-label={value ? `${label} ${value}` : label}
       {...getToggleProps(isOn)}
       disabled={disabled}
       className={mergeClasses(
@@ -47,7 +50,13 @@ export function ToolbarButton({
       onPress={() => onPress()}
     >
       {isPrimary && !disabled && <GradientFill radius={RADII.tile} />}
-      <Icon name={icon} color={inkColor} />
+      {icon ? (
+        <Icon name={icon} color={inkColor} />
+      ) : (
+        <Text variant="label" maxFontSizeMultiplier={1} className="font-extrabold">
+          {value}
+        </Text>
+      )}
       <Text
         variant="label"
         numberOfLines={1}

@@ -30,12 +30,12 @@ function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => 
       <LinearGradient colors={WORLD_COLORS[world].cover}>
         <Artwork source={WORLD_COVERS[world]} className={isWide ? 'h-40' : 'h-[88px]'} />
       </LinearGradient>
-      <View className={isWide ? 'gap-1 p-4' : 'gap-0.5 px-2.5 pb-3.5 pt-2'}>
+      <View className={isWide ? 'gap-1 p-4' : 'gap-0.5 px-2 pb-3.5 pt-2'}>
         <Text
           variant={isWide ? 'heading' : 'label'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          className="tracking-[-0.4px]"
+          className={isWide ? undefined : '-mr-2 tracking-[-0.4px]'}
         >
           {title}
         </Text>

@@ -1,5 +1,6 @@
 import { boardSchema, gameLevelSchema, type GameLevel } from '@blinkbench/contracts/content';
-import { EMPTY_BLOCK_PROGRAM, listBlocks, type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
+import { listBlocks, type BlockProgram, type BlockType, type SlotValue } from '@blinkbench/engine/blocks';
+import { listSlotChoices } from '@blinkbench/engine/robot';
 import { z } from 'zod';
 import type { BuildContext } from './build-context';
 import { parseBlocksField } from './circuit-source';
@@ -16,14 +17,25 @@ const gameSourceSchema = z.strictObject({
   ...gameLevelSchema.pick({ id: true, title: true, body: true, hints: true, world: true, blockLimits: true }).shape,
   blocks: gameLevelSchema.shape.allowedParts,
   boards: z.array(boardSourceSchema).pipe(gameLevelSchema.shape.tests),
-  starter: z.string().optional(),
+  starter: z.string().default('setup:'),
   solution: z.string(),
 });
 
+function serializeSlotValue(value: SlotValue): string {
+  return JSON.stringify(value, ['type', 'slots', 'condition', 'direction']);
+}
+
+/** Parses a program that a learner could build in a level that offers `blockTypes`. */
 function parseGameProgram(notation: string, blockTypes: BlockType[], location: FieldLocation): BlockProgram {
   const program = parseBlocksField(notation, location);
   const unlistedBlock = listBlocks(program.roots).find(({ type }) => type !== 'setup' && !blockTypes.includes(type));
   if (unlistedBlock) throw location.createError(`Uses ${unlistedBlock.type}, which is not listed in blocks`);
+  for (const { type, slots = {} } of listBlocks(program.roots).filter(({ body }) => body)) {
+    for (const [slotName, value] of Object.entries(slots)) {
+      if (listSlotChoices(slotName, blockTypes).map(serializeSlotValue).includes(serializeSlotValue(value))) continue;
+      throw location.createError(`The editor does not offer ${serializeSlotValue(value)} for ${type}.${slotName}`);
+    }
+  }
   return program;
 }
 
@@ -43,7 +55,7 @@ export function readGameLevel(path: string, context: BuildContext): GameLevel {
     endsAt: null,
     allowedParts: blocks,
     tests: boards,
-    starter: starter ? parseGameProgram(starter, blocks, location.getChild('starter')) : EMPTY_BLOCK_PROGRAM,
+    starter: parseGameProgram(starter, blocks, location.getChild('starter')),
   };
   verifyGameLevel(level, parseGameProgram(solution, blocks, location.getChild('solution')), location, context);
   return level;

@@ -67,6 +67,11 @@ describe('runRobotProgram', () => {
     expect([failure.messageKey, getBlockType(failure.blockId)]).toEqual([`robot:${reason}`, blockType]);
   });
 
+  it('records the value of a negated condition, not that of its sensor', () => {
+    const { frames } = runLines('>G', ['while not atGoal():', '  forward()']);
+    expect(frames.flatMap(({ event }) => (event?.type === 'sensorRead' ? event.value : []))).toEqual([true, false]);
+  });
+
   it('stops an endless loop after one full cycle', () => {
     const { frames } = runLines('>G', ['while not atGoal():', '  turnLeft()']);
     expect(frames.filter(({ event }) => event?.type === 'turn')).toHaveLength(4);

@@ -1,4 +1,12 @@
-import { generateSketch, getStepLines, listBlocks, type BlockProgram, type BlockSourceMap } from '../blocks';
+import {
+  generateSketch,
+  getStepLines,
+  isBlock,
+  listBlocks,
+  type Block,
+  type BlockProgram,
+  type BlockSourceMap,
+} from '../blocks';
 import { compileProgram, Machine, type Program } from '../c';
 import type { Message } from '../diagnostics';
 import { listCells, type Board } from './board';
@@ -31,7 +39,14 @@ export interface BoardRun {
 interface CompiledRobotProgram {
   program: Program<RobotContext> | null;
   sourceMap: BlockSourceMap;
-  whileBlockIds: Set<string | null>;
+  blocksById: Map<string | null, Block>;
+}
+
+/** Turns a sensor's reading into the value of the whole condition of `block`, which may negate it. */
+function applyNegations(event: RobotEvent | null, block: Block | undefined): RobotEvent | null {
+  const condition = block?.slots?.condition;
+  if (event?.type !== 'sensorRead' || !isBlock(condition) || condition.type !== 'not') return event;
+  return applyNegations({ ...event, value: !event.value }, condition);
 }
 
 /** Returns why a program that ended with no error has not won. */
@@ -46,7 +61,7 @@ function findFinalFailure(board: Board, frames: RobotFrame[]): Message | null {
   return { messageKey: frames.some((frame) => isWon(frame.state)) ? 'robot:goalPassed' : 'robot:goalNotReached' };
 }
 
-function runOnBoard({ program, sourceMap, whileBlockIds }: CompiledRobotProgram, board: Board): BoardRun {
+function runOnBoard({ program, sourceMap, blocksById }: CompiledRobotProgram, board: Board): BoardRun {
   const frames = [createStartFrame(board)];
   if (!program) return { frames, failure: { messageKey: 'robot:unsupportedBlock', blockId: null } };
   const context: RobotContext = { board, state: frames[0].state, event: null };
@@ -55,7 +70,7 @@ function runOnBoard({ program, sourceMap, whileBlockIds }: CompiledRobotProgram,
 
   /** A `while` block that is tested twice with the same world and the same `repeat` counters never ends. */
   function isLoopStateRepeated({ blockId, state }: RobotFrame): boolean {
-    if (!whileBlockIds.has(blockId)) return false;
+    if (blocksById.get(blockId)?.type !== 'while') return false;
     const key = [blockId, getStateKey(state), ...machine.listVariables().map(({ value }) => value)].join('|');
     if (loopStateKeys.has(key)) return true;
     loopStateKeys.add(key);
@@ -76,14 +91,14 @@ function runOnBoard({ program, sourceMap, whileBlockIds }: CompiledRobotProgram,
     const blockId = sourceMap.blockIdByLine[machine.line];
     context.event = null;
     status = machine.step(machine.timeUs + STEP_TIMEOUT_US);
-    const frame = { blockId, state: context.state, event: context.event };
+    const frame = { blockId, state: context.state, event: applyNegations(context.event, blocksById.get(blockId)) };
     frames.push(frame);
     const failure = findStepFailure(frame);
     if (failure) return { frames, failure: { ...failure, blockId } };
   }
   // The machine idles inside an empty loop with a constant condition, instead of stepping through it.
   const idleBlockId = sourceMap.blockIdByLine[machine.line];
-  if (whileBlockIds.has(idleBlockId))
+  if (blocksById.get(idleBlockId)?.type === 'while')
     return { frames, failure: { messageKey: 'robot:endlessLoop', blockId: idleBlockId } };
   const failure = findFinalFailure(board, frames);
   return { frames, failure: failure && { ...failure, blockId: null } };
@@ -101,7 +116,6 @@ export function runRobotProgram(blocks: BlockProgram, boards: readonly Board[]):
     libraries: ROBOT_LIBRARIES,
     fixedCost: { lines: getStepLines(sourceMap), costUs: STEP_COST_US },
   });
-  const whileBlocks = listBlocks(blocks.roots).filter(({ type }) => type === 'while');
-  const whileBlockIds = new Set(whileBlocks.map(({ id }) => id));
-  return boards.map((board) => runOnBoard({ program, sourceMap, whileBlockIds }, board));
+  const blocksById = new Map(listBlocks(blocks.roots).map((block) => [block.id, block]));
+  return boards.map((board) => runOnBoard({ program, sourceMap, blocksById }, board));
 }

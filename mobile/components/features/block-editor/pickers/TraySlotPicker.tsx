@@ -1,11 +1,5 @@
-import {
-  createBlock,
-  setSlot,
-  type Block,
-  type BlockType,
-  type SlotValue,
-  listBlocks,
-} from '@blinkbench/engine/blocks';
+import { setSlot, type SlotValue } from '@blinkbench/engine/blocks';
+import { listSlotChoices } from '@blinkbench/engine/robot';
 import { Panel, Text } from '@blinkbench/mobile/components/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,23 +9,10 @@ import { describeSlotValue } from '../blocks/block-labels';
 import { ChoiceCard } from './ChoiceCard';
 import type { SlotEditorProps } from './SlotEditor';
 
-const REPEAT_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
-const CONDITIONS = [
-  ...['left', 'right', 'ahead'].map((direction) => createBlock('path', { direction })),
-  createBlock('onItem'),
-  createBlock('not', { condition: createBlock('atGoal') }),
-  createBlock('not', { condition: createBlock('onItem') }),
-];
-
-function listConditions(blockTypes: readonly BlockType[]): Block[] {
-  return CONDITIONS.filter((condition) => listBlocks([condition]).every(({ type }) => blockTypes.includes(type)));
-}
-
 /** A game's picker, which is low enough to leave the board in view: one tap sets a count or a whole condition. */
 export function TraySlotPicker({ editing, block, slotName }: SlotEditorProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const isCondition = slotName === 'condition';
-  const values: SlotValue[] = isCondition ? listConditions(editing.blockTypes) : REPEAT_COUNTS;
 
   function selectValue(value: SlotValue): void {
     editing.commitProgram(setSlot(editing.program, { blockId: block.id, slotName }, value));
@@ -47,7 +28,7 @@ export function TraySlotPicker({ editing, block, slotName }: SlotEditorProps): R
       onClose={editing.closePicker}
     >
       <ScrollView contentContainerClassName="flex-row flex-wrap gap-1.5">
-        {values.map((value) => {
+        {listSlotChoices(slotName, editing.blockTypes).map((value) => {
           const label = describeSlotValue(block, slotName, t, value);
           return (
             <ChoiceCard

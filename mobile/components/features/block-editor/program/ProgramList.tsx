@@ -122,7 +122,7 @@ export function ProgramList({
         onScroll={({ nativeEvent }) => viewport.recordScrollOffset(nativeEvent.contentOffset.y)}
         onLayout={({ nativeEvent }) => {
           viewport.recordViewHeight(nativeEvent.layout.height);
-          viewport.focusRow(store.getState().runningBlockId ?? focusedRowKey);
+          viewport.focusRow(focusedRowKey ?? store.getState().runningBlockId);
           store.setState({ isScrollable: viewport.isScrollable() });
         }}
         onContentSizeChange={(_, height) => {

@@ -1,16 +1,16 @@
 import Battery from '@blinkbench/mobile/assets/artwork/game-battery.svg';
-import type { Board, Cell, RobotFrame } from '@blinkbench/engine/robot';
+import { getAdjacentCell, type Board, type Cell, type RobotFrame } from '@blinkbench/engine/robot';
 import { Artwork } from '@blinkbench/mobile/components/ui';
 import { useSpringValue } from '@blinkbench/mobile/src/hooks/useSpringValue';
-import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 
 import { getCellStyle } from './board-layout';
-import { OutcomeBadge } from './OutcomeBadge';
+import { OutcomeBadge, type Outcome } from './OutcomeBadge';
 
 const ITEM_PHASES = ['resting', 'underRobot', 'collected'] as const;
+const MARKER_CLASSES = { positive: 'border-accent', negative: 'border-white/70', error: 'border-danger bg-danger/20' };
 const TRAIL_DOTS_PER_CELL = 5;
 
 interface CellProps {
@@ -39,15 +39,34 @@ export function ItemSprite({
   );
 }
 
+function findMarkedCell({ state, event }: RobotFrame): { cell: Cell; outcome: Outcome } | null {
+  if (event?.type === 'sensorRead') return { cell: event.cell, outcome: event.value ? 'positive' : 'negative' };
+  if (event?.type === 'collision') return { cell: getAdjacentCell(state), outcome: 'error' };
+  return event?.type === 'emptyCollect' ? { cell: state.cell, outcome: 'error' } : null;
+}
+
 /** Outlines the square that a sensor read or an action failed on, with the outcome. */
-export function CellMarker({ cell, cellSize, isPositive }: CellProps & { isPositive: boolean }): ReactElement {
+export function EventMarker({ frame, cellSize }: { frame: RobotFrame; cellSize: number }): ReactElement | null {
+  const mark = findMarkedCell(frame);
+  if (!mark) return null;
+  const { cell, outcome } = mark;
+  const { column, row } = frame.state.cell;
+  // A blocked square can be outside the grid, so its badge stays near the robot's square.
+  const distance = outcome === 'positive' ? 1 : 0.6;
+  const badgeCell =
+    cell.column === column && cell.row === row
+      ? { column: column - 0.4, row: row - 0.4 }
+      : { column: column + (cell.column - column) * distance, row: row + (cell.row - row) * distance };
   return (
-    <View
-      className={mergeClasses('border-[3px]', isPositive ? 'border-accent bg-accent/20' : 'border-danger bg-danger/20')}
-      style={[getCellStyle(cell, cellSize), { borderRadius: cellSize * 0.25 }]}
-    >
-      <OutcomeBadge isPositive={isPositive} className="-left-2 -top-2" />
-    </View>
+    <>
+      <View
+        className={`border-[3px] ${MARKER_CLASSES[outcome]}`}
+        style={[getCellStyle(cell, cellSize), { borderRadius: cellSize * 0.25 }]}
+      />
+      <View className="items-center justify-center" style={getCellStyle(badgeCell, cellSize)}>
+        <OutcomeBadge outcome={outcome} />
+      </View>
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { getAdjacentCell, getCellKey, listCells, type Board, type RobotFrame } from '@blinkbench/engine/robot';
+import { getCellKey, listCells, type Board, type RobotFrame } from '@blinkbench/engine/robot';
 import type { WorldColors } from '@blinkbench/mobile/src/theme';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { describeBoard } from './board-description';
 import { createBoardLayout, getCellStyle, type GridSize } from './board-layout';
-import { CellMarker, ItemSprite, Trail } from './BoardMarks';
+import { EventMarker, ItemSprite, Trail } from './BoardMarks';
 import { BoardTerrain } from './BoardTerrain';
 import { RobotSprite } from './RobotSprite';
 
@@ -31,7 +31,7 @@ export function GameBoard({
   const { t } = useTranslation('games');
   const layout = useMemo(() => createBoardLayout(board, gridSize), [board, gridSize]);
   const frame = frames[frames.length - 1];
-  const { state, event } = frame;
+  const { state } = frame;
 
   return (
     <View
@@ -44,11 +44,7 @@ export function GameBoard({
         <BoardTerrain board={board} layout={layout} cellSize={cellSize} colors={colors} />
         <Trail board={board} frames={frames} cellSize={cellSize} color={colors.ground[1]} />
         <RobotSprite frame={frame} cellSize={cellSize} durationMs={frameDurationMs} />
-        {event?.type === 'sensorRead' && <CellMarker cell={event.cell} cellSize={cellSize} isPositive={event.value} />}
-        {event?.type === 'collision' && (
-          <CellMarker cell={getAdjacentCell(state)} cellSize={cellSize} isPositive={false} />
-        )}
-        {event?.type === 'emptyCollect' && <CellMarker cell={state.cell} cellSize={cellSize} isPositive={false} />}
+        <EventMarker frame={frame} cellSize={cellSize} />
         {listCells(board, 'item').map((cell) => {
           const key = getCellKey(cell);
           const uncollectedPhase = key === getCellKey(state.cell) ? 'underRobot' : 'resting';

@@ -1,6 +1,6 @@
 import { getCellKey, getCellKind, MAX_BOARD_COLUMN_COUNT, type Board, type Cell } from '@blinkbench/engine/robot';
 
-const MIN_ROW_COUNT = 4;
+const MIN_ROW_COUNT = 3;
 
 export interface GridSize {
   columnCount: number;
@@ -31,10 +31,9 @@ const DECORATION_RULES = [
 
 /** All boards of a level share one grid, so that nothing resizes between them. */
 export function getGridSize(boards: Board[]): GridSize {
-  return {
-    columnCount: MAX_BOARD_COLUMN_COUNT,
-    rowCount: Math.max(MIN_ROW_COUNT, ...boards.map(({ rows }) => rows.length)),
-  };
+  const rowCount = Math.max(...boards.map(({ rows }) => rows.length));
+  // One row above and one below keep a low board centred.
+  return { columnCount: MAX_BOARD_COLUMN_COUNT, rowCount: rowCount < MIN_ROW_COUNT ? rowCount + 2 : rowCount };
 }
 
 function listDecorations(board: Board, cells: Cell[]): Decoration[] {

@@ -48,7 +48,9 @@ function BoardTab({
       <Text variant="heading" maxFontSizeMultiplier={1.2} className={isSelected ? 'text-black' : 'text-white'}>
         {index + 1}
       </Text>
-      {(isWon || isFailed) && <OutcomeBadge isPositive={isWon} className="-right-1 -top-1" />}
+      {(isWon || isFailed) && (
+        <OutcomeBadge outcome={isWon ? 'positive' : 'error'} className="absolute -right-1 -top-1" />
+      )}
     </SpringPressable>
   );
 }

@@ -7,10 +7,11 @@ import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 const STAR_INTERVAL_MS = 220;
+const MIN_HEIGHT_FOR_MASCOT = 600;
 
 function ResultStar({ index, isEarned }: { index: number; isEarned: boolean }): ReactElement {
   const isAnimated = !useReducedMotion() && isEarned;
@@ -51,13 +52,14 @@ export function LevelCelebration({
   onClose,
 }: LevelCelebrationProps): ReactElement {
   const { t } = useTranslation('games');
+  const hasMascot = useWindowDimensions().height >= MIN_HEIGHT_FOR_MASCOT;
   const starCount = getStarCount(level.blockLimits, blockCount);
   const hasAllStars = starCount === MAX_STAR_COUNT;
   const isWorldComplete = nextLevel?.world !== level.world;
   const title = t(isWorldComplete ? 'won.worldTitle' : 'won.title');
 
   return (
-    <ModalFrame label={title} placement="center" onClose={onClose}>
+    <ModalFrame label={title} placement="center" overlay={<Confetti />} onClose={onClose}>
       <View className="shrink overflow-hidden rounded-hero bg-card">
         <ScrollView>
           <View className="items-center pb-3 pt-4">
@@ -72,7 +74,7 @@ export function LevelCelebration({
                 <ResultStar key={index} index={index} isEarned={index < starCount} />
               ))}
             </View>
-            <Mascot mood="cheering" className="h-32 w-32" />
+            {hasMascot && <Mascot mood="cheering" className="h-32 w-32" />}
           </View>
           <View className="gap-2 px-6 pb-3 pt-5">
             <Text variant="title" role="heading" aria-level={2} className="text-center">
@@ -97,7 +99,6 @@ export function LevelCelebration({
             />
           </View>
         </ScrollView>
-        <Confetti />
       </View>
     </ModalFrame>
   );

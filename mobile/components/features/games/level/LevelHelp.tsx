@@ -27,6 +27,17 @@ interface LevelDialogProps {
   onClose: () => void;
 }
 
+/** Introduces a level whose starter program pushes `LevelIntroduction` out of view. */
+export function StarterDialog({ level, isOpen, onClose }: LevelDialogProps): ReactElement {
+  const { t } = useTranslation('games');
+  return (
+    <Dialog isOpen={isOpen} title={level.title} icon="ion:bug-outline" tone="info" onClose={onClose}>
+      <Markdown source={level.body} textClassName="text-center" />
+      <Button label={t('actions.dismiss')} onPress={() => onClose()} />
+    </Dialog>
+  );
+}
+
 export function HintDialog({
   level,
   isOpen,

@@ -13,7 +13,7 @@ import type { LevelProgress } from '../game-progress';
 import { BoardPanel } from './BoardPanel';
 import { LevelCelebration } from './LevelCelebration';
 import { LevelHeader } from './LevelHeader';
-import { HintDialog, LevelIntroduction, StarRulesDialog } from './LevelHelp';
+import { HintDialog, LevelIntroduction, StarRulesDialog, StarterDialog } from './LevelHelp';
 import { LevelToolbar } from './LevelToolbar';
 import { getFailure } from './playback';
 import { useLevelLayout } from './useLevelLayout';
@@ -34,7 +34,10 @@ export function LevelPlayer({ progress, nextLevel, onOpenLevel, onOpenMap }: Lev
   const { history, playbackStore, status } = session;
   const failure = useStore(playbackStore, ({ playback }) => getFailure(playback));
   const { isSideBySide, editorWidth, boardBounds } = useLevelLayout();
-  const [openDialog, setOpenDialog] = useState<'hint' | 'starRules' | null>(null);
+  const hasStarterBlocks = history.value === level.starter && session.blockCount > 0;
+  const [openDialog, setOpenDialog] = useState<'hint' | 'starRules' | 'starter' | null>(
+    hasStarterBlocks ? 'starter' : null,
+  );
   const openHint = (): void => setOpenDialog('hint');
   const closeDialog = (): void => setOpenDialog(null);
   useEditorShortcuts(history, { enter: session.toggleRun });
@@ -83,6 +86,7 @@ export function LevelPlayer({ progress, nextLevel, onOpenLevel, onOpenMap }: Lev
           <LevelToolbar session={session} />
         </View>
       </View>
+      <StarterDialog level={level} isOpen={openDialog === 'starter'} onClose={closeDialog} />
       <HintDialog level={level} isOpen={openDialog === 'hint'} onClose={closeDialog} onStartOver={restoreStarter} />
       <StarRulesDialog level={level} isOpen={openDialog === 'starRules'} onClose={closeDialog} />
       {status === 'won' && (

@@ -33,11 +33,7 @@ export function LevelToolbar({ session }: { session: LevelSession }): ReactEleme
         onPress={session.toggleRun}
       />
       <ToolbarButton icon="skip-forward" label={t('actions.step')} onPress={session.stepProgram} />
-      <ToolbarButton
-        icon="ion:speedometer-outline"
-        label={`${t('actions.speed')} ${t('actions.speedValue', { speed })}`}
-        onPress={cycleSpeed}
-      />
+      <ToolbarButton value={t('actions.speedValue', { speed })} label={t('actions.speed')} onPress={cycleSpeed} />
     </View>
   );
 }

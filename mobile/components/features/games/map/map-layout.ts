@@ -41,7 +41,8 @@ export function createMapLayout(levelCount: number, width: number): MapLayout {
     const bendStartX = centerX + side * (halfWidth - BEND_RADIUS);
     if (index % 2 === 1) return { x: centerX, y, pathSegment: `${arc} ${bendStartX} ${y}H${centerX}` };
     const x = centerX + side * halfWidth;
-    decorationPoints.push({ x: centerX - side * halfWidth * 0.75, y });
+    // The mascot on the first level would cover the point opposite the first bend.
+    if (index > 2) decorationPoints.push({ x: centerX - side * halfWidth * 0.75, y });
     return { x, y, pathSegment: `H${bendStartX}${arc} ${x} ${y}` };
   });
   return { width, height: bottomY + BOTTOM_MARGIN, nodes, decorationPoints };
