@@ -13,7 +13,13 @@ export function PlottedPinsButton({ instruments }: { instruments: Instruments })
   const title = t('plotter.choosePins');
   return (
     <>
-      <IconButton variant="overlay" icon="plus" className="bg-code" label={title} onPress={() => setIsOpen(true)} />
+      <IconButton
+        variant="overlay"
+        icon="plus"
+        className="border-0 bg-code"
+        label={title}
+        onPress={() => setIsOpen(true)}
+      />
       <BottomSheet
         isOpen={isOpen}
         title={title}

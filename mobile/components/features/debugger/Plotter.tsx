@@ -118,7 +118,7 @@ export function Plotter({ controller, instruments }: PlotterProps): ReactElement
         <IconButton
           variant="overlay"
           icon="x"
-          className="bg-code"
+          className="border-0 bg-code"
           label={t('plotter.close')}
           onPress={() => instruments.setIsPlotterVisible(false)}
         />

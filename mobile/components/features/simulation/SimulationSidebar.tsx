@@ -18,7 +18,7 @@ interface SimulationSidebarProps {
   problems: Problems;
   /** Goes below the sensors during a run. */
   inspector: ReactNode;
-  /** Goes above the serial monitor during a run. */
+  /** Takes the place of the serial monitor during a run. */
   plotter: ReactNode;
 }
 
@@ -50,26 +50,31 @@ export function SimulationSidebar({
               <SensorControls controller={controller} schematic={schematic} />
             </View>
           )}
-          {plotter && <View className="my-2 h-60">{plotter}</View>}
           {inspector}
         </ScrollView>
       )}
-      <SectionLabel
-        title={t('serial.title')}
-        className="pl-1"
-        trailing={
-          <Button
-            variant="link"
-            size="sm"
-            className="px-2"
-            label={t('common:actions.clear')}
-            onPress={() => controller.clearSerialLines()}
+      {isActive && plotter ? (
+        <View className="mt-3 min-h-32 flex-1">{plotter}</View>
+      ) : (
+        <>
+          <SectionLabel
+            title={t('serial.title')}
+            className="pl-1"
+            trailing={
+              <Button
+                variant="link"
+                size="sm"
+                className="px-2"
+                label={t('common:actions.clear')}
+                onPress={() => controller.clearSerialLines()}
+              />
+            }
           />
-        }
-      />
-      <SerialMonitor controller={controller}>
-        {isActive && <ConsoleInput label={t('serial.input')} onSend={(text) => controller.sendSerialLine(text)} />}
-      </SerialMonitor>
+          <SerialMonitor controller={controller}>
+            {isActive && <ConsoleInput label={t('serial.input')} onSend={(text) => controller.sendSerialLine(text)} />}
+          </SerialMonitor>
+        </>
+      )}
     </View>
   );
 }

@@ -53,10 +53,11 @@ function runStatement(simulation: Simulation): void {
   simulation.step();
 }
 
-function takeReadout(run: ActiveRun, { timeMs, serialLines }: SimulationFrame): Partial<SimulationState> {
+function takeReadout(run: ActiveRun, { timeMs, line, serialLines }: SimulationFrame): Partial<SimulationState> {
   run.nextReadoutMs = performance.now() + READOUT_INTERVAL_MS;
   const readout: Partial<SimulationState> = {
     clockMs: timeMs,
+    line,
     globalVariables: run.simulation.readValues().variables.filter(({ scope }) => scope === 'global'),
   };
   if (serialLines === run.publishedLines) return readout;

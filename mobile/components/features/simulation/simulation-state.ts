@@ -10,8 +10,9 @@ export interface SimulationState {
   /** The statement that has just run. Null at full speed, at a breakpoint, and in a pause within a statement. */
   steppedStatement: StepReport | null;
   isAtBreakpoint: boolean;
-  /** These two follow the frame at reading speed. */
+  /** These three follow the frame at reading speed. */
   clockMs: number;
+  line: number | null;
   globalVariables: readonly VariableState[];
   /** The rest outlasts a run. */
   serialLines: readonly SerialLine[];
@@ -27,6 +28,7 @@ export const INITIAL_SIMULATION_STATE: SimulationState = {
   steppedStatement: null,
   isAtBreakpoint: false,
   clockMs: 0,
+  line: null,
   globalVariables: [],
   serialLines: [],
   firstLineText: '',

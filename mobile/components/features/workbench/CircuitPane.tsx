@@ -33,6 +33,12 @@ interface CircuitPaneProps extends TaskOptions {
   editorRef: Ref<CircuitEditorHandle>;
 }
 
+function hasPaneContent({ circuit, problems, instruments }: WorkbenchState): boolean {
+  const { blocks, source } = circuit.program;
+  const hasProgram = Boolean(source ?? blocks?.roots.length);
+  return hasProgram || hasSensorControls(circuit) || problems.diagnostics.length > 0 || instruments.isPlotterVisible;
+}
+
 /** The circuit editor, with the panel that fits the state of the run. */
 export function CircuitPane({
   workbench,
@@ -59,7 +65,8 @@ export function CircuitPane({
       return (
         <OpenProblemPanel workbench={workbench} diagnostic={problems.openProblem} areFixesEnabled={areFixesEnabled} />
       );
-    const hasPane = !hasSidebar && (isActive || workbench.hasSerialOutput);
+    const isPaneUseful = isActive && (!renderGoalPanel || hasPaneContent(workbench));
+    const hasPane = !hasSidebar && (isPaneUseful || workbench.hasSerialOutput);
     const goalPanel = workbench.isCodeInFront ? undefined : renderGoalPanel?.(status, hasPane);
     if (!hasPane) return goalPanel;
     const programView = !workbench.isCodeVisible && <RunningProgram workbench={workbench} size="compact" />;

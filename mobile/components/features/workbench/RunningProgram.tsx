@@ -15,7 +15,7 @@ interface RunningProgramProps {
 
 function RunningSketch({ workbench, source }: { workbench: WorkbenchState; source: string }): ReactElement {
   const { controller } = workbench;
-  const line = useStore(controller.store, ({ steppedStatement, frame }) => (steppedStatement ?? frame)?.line ?? 0);
+  const line = useStore(controller.store, (state) => (state.steppedStatement ?? state).line ?? 0);
   const breakpoints = useStore(controller.store, (state) => state.breakpoints);
   return (
     <CodePanel

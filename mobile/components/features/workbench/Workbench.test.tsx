@@ -1,7 +1,7 @@
 import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRef, useState, type ComponentProps } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { createExampleContent } from '../build/examples';
 import type { WorkbenchHandle, WorkbenchView } from './useWorkbench';
@@ -95,4 +95,32 @@ it('returns from the code view on a hardware back press, and then lets the navig
   act(() => expect(pressBack()).toBe(true));
   expect(screen.queryByRole('tab', { name: 'C view' })).toBeNull();
   expect(pressBack()).toBe(false);
+});
+
+it('puts the symbol toolbar of a typed sketch on the keyboard, and keeps its blocks', async () => {
+  const isKeyboardVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  const onChange = jest.fn();
+  renderWithProviders(<WorkbenchHost view="code" onChange={onChange} />);
+  await pressControl('C view', 'tab');
+  await pressControl('Edit as C');
+  expect(screen.getByRole('button', { name: 'Insert ;' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Run' })).toBeNull();
+  const { program } = createCircuit('blink');
+  expect(onChange.mock.lastCall[0].program).toEqual({ ...program, source: program.generatedC });
+  isKeyboardVisible.mockRestore();
+});
+
+it('explains a step and steps back, with every instrument on', async () => {
+  renderWithProviders(<WorkbenchHost />);
+  await pressControl('Step');
+  await pressControl('Debug tools');
+  await pressControl('Show current', 'switch');
+  await pressControl('Plotter', 'switch');
+  await pressControl('Close');
+  expect(screen.getByRole('button', { name: 'Plot pins' })).toBeOnTheScreen();
+  await pressControl('Program', 'tab');
+  expect(screen.getByText('Pin 13 went HIGH, so 13.6 mA flows through the red LED.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Pin 13: HIGH, just changed')).toBeOnTheScreen();
+  await pressControl('Step back');
+  expect(screen.getByLabelText('Pin 13: LOW')).toBeOnTheScreen();
 });

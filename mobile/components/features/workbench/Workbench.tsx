@@ -5,6 +5,7 @@ import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from './ActionBar';
 import { CircuitPane, type TaskOptions } from './CircuitPane';
@@ -52,9 +53,10 @@ export function Workbench({
   const workbench = useWorkbench(options, editorRef);
   const { isWide, isCodeInFront } = workbench;
   const { actionBarPlacement, hasSidebar } = useWorkbenchLayout();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   // The code editor's symbol toolbar takes the place of everything between it and the keyboard.
-  const isTypingSketch =
-    useIsKeyboardVisible() && isCodeInFront && typeof workbench.circuit.program.source === 'string';
+  const isTypingSketch = isKeyboardVisible && isCodeInFront && typeof workbench.circuit.program.source === 'string';
 
   useWorkbenchShortcuts(workbench, onSave);
   useImperativeHandle(ref, () => ({
@@ -132,6 +134,7 @@ export function Workbench({
         )}
       </View>
       {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}
+      {actionBarPlacement !== 'bottom' && !isKeyboardVisible && <View style={{ height: insets.bottom }} />}
     </Screen>
   );
 }

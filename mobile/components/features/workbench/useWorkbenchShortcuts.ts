@@ -1,3 +1,4 @@
+import { useEditorShortcuts } from '@blinkbench/mobile/src/hooks/useEditorShortcuts';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -9,20 +10,9 @@ export function useWorkbenchShortcuts(workbench: WorkbenchState, onSave: () => v
   const { history, problems, openPalette } = workbench;
   const isFocused = useIsFocused();
 
-  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (!(event.ctrlKey || event.metaKey) || event.altKey) return;
-    // A text field keeps its own undo.
-    const isTyping = event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
-    const actionsByKey: Record<string, (() => void) | undefined> = {
-      s: onSave,
-      enter: workbench.status === 'running' ? () => workbench.controller.stop() : workbench.run,
-      ...(isTyping ? {} : { z: event.shiftKey ? history.redo : history.undo, y: history.redo }),
-    };
-    const action = actionsByKey[event.key.toLowerCase()];
-    if (!action) return;
-    event.preventDefault();
-    event.stopPropagation();
-    action();
+  useEditorShortcuts(history, {
+    s: onSave,
+    enter: workbench.status === 'running' ? () => workbench.controller.stop() : workbench.run,
   });
 
   /** Closes the topmost layer. Returns false if there is none, which lets the navigator go back. */
@@ -35,13 +25,8 @@ export function useWorkbenchShortcuts(workbench: WorkbenchState, onSave: () => v
   });
 
   useEffect(() => {
-    if (!isFocused) return;
-    if (Platform.OS !== 'web') {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-      return () => subscription.remove();
-    }
-    // In the capture phase, because a text input stops its key events from bubbling.
-    window.addEventListener('keydown', handleKeyDown, true);
-    return () => window.removeEventListener('keydown', handleKeyDown, true);
+    if (!isFocused || Platform.OS === 'web') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => subscription.remove();
   }, [isFocused]);
 }
