@@ -1,23 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import type { ContentSet, Lesson } from '@blinkbench/contracts/content';
+import type { ContentSet } from '@blinkbench/contracts/content';
 
-import { PROJECT_DIRECTORY } from '../../scripts/lib/expo-export';
 import { signUpAccount } from '../api/support/http-client';
 import { AccountPage } from './pages/account.page';
 import { BlockEditorPage } from './pages/block-editor.page';
 import { CircuitEditorPage } from './pages/circuit-editor.page';
 import { LessonPage } from './pages/lesson.page';
 import { expect, test } from './support/api-fixtures';
+import { findLesson } from './support/content';
 import { LAPTOP_DEVICE } from './support/devices';
 
 const SERVER_ONLY_TITLE = 'Published later';
-
-function findLesson(title: string) {
-  const path = join(PROJECT_DIRECTORY, 'mobile/src/services/content/bundle/lessons.json');
-  return Object.values<Lesson>(JSON.parse(readFileSync(path, 'utf8')).en).find((lesson) => lesson.title === title)!;
-}
 
 function createServerOnlyContent(): ContentSet {
   const courseId = randomUUID();

@@ -1,0 +1,60 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Pointer } from '../support/pointer';
+import { BlockEditorPage } from './block-editor.page';
+import { CircuitEditorPage } from './circuit-editor.page';
+import { WorkbenchPage } from './workbench.page';
+
+/** Operates the workbench's code editor, debugger, instruments and problem panel, in English. */
+export class DebuggerPage {
+  readonly workbench: WorkbenchPage;
+  readonly circuit: CircuitEditorPage;
+  readonly blocks: BlockEditorPage;
+  readonly codeEditor: Locator;
+  readonly currentLine: Locator;
+  readonly probe: Locator;
+  readonly plotter: Locator;
+
+  constructor(
+    private readonly page: Page,
+    private readonly pointer: Pointer,
+  ) {
+    this.workbench = new WorkbenchPage(page, pointer);
+    this.circuit = new CircuitEditorPage(page, pointer);
+    this.blocks = new BlockEditorPage(page, pointer);
+    this.codeEditor = page.getByRole('textbox', { name: 'Code editor' });
+    this.currentLine = this.blocks.code.locator('[aria-current]');
+    this.probe = this.circuit.canvas.getByRole('status');
+    this.plotter = page.getByRole('figure', { name: 'Plotter' });
+  }
+
+  /** A variable or pin, by a name such as "Pin 13: HIGH, just changed". */
+  getValue(name: string) {
+    return this.page.getByRole('listitem', { name, exact: true });
+  }
+
+  async tapButtons(...names: (string | RegExp)[]) {
+    for (const name of names) await this.workbench.tapButton(name);
+  }
+
+  async openExample(title: string) {
+    await this.workbench.openBuildTab();
+    await this.tapButtons(`Open example ${title}`);
+  }
+
+  async editAsC() {
+    await this.workbench.showCode();
+    await this.workbench.selectTab('C view');
+    await this.tapButtons('Edit as C');
+  }
+
+  async toggleTool(name: string) {
+    await this.tapButtons('Debug tools');
+    await this.pointer.tap(this.page.getByRole('switch', { name }));
+    await this.closeSheet();
+  }
+
+  async closeSheet() {
+    await this.pointer.tap(this.workbench.getButton('Close').last());
+  }
+}
