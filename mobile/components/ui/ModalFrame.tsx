@@ -1,3 +1,4 @@
+import { useBrowserKeyboardPadding } from '@blinkbench/mobile/src/hooks/useBrowserKeyboardPadding';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { ThemeScope } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
@@ -20,6 +21,7 @@ interface ModalFrameProps extends PropsWithChildren {
 /** The backdrop, focus trap and keyboard avoidance that dialogs and bottom sheets share. */
 export function ModalFrame({ label, placement, overlay, onClose, children }: ModalFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardPadding = useBrowserKeyboardPadding();
   return (
     <Modal
       transparent
@@ -40,7 +42,7 @@ export function ModalFrame({ label, placement, overlay, onClose, children }: Mod
               onClose();
             }}
           />
-          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1" style={keyboardPadding}>
             <View
               pointerEvents="box-none"
               className={mergeClasses(

@@ -1,6 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useBrowserKeyboardPadding } from './useBrowserKeyboardPadding';
+
 function subscribeToKeyboard(listener: () => void): () => void {
   const subscriptions = [
     Keyboard.addListener('keyboardDidShow', listener),
@@ -9,7 +11,8 @@ function subscribeToKeyboard(listener: () => void): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-/** Returns whether the on-screen keyboard is open. Browsers do not report it. */
+/** Returns whether the on-screen keyboard is open. */
 export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const isBrowserKeyboardVisible = useBrowserKeyboardPadding() !== undefined;
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible()) || isBrowserKeyboardVisible;
 }
