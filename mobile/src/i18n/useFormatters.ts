@@ -6,6 +6,7 @@ import { es } from 'date-fns/locale/es';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinUnits } from '../lib/typography';
 import { useSettingsStore } from '../stores/settings.store';
 
 const DATE_LOCALES = { en: enUS, es };
@@ -40,7 +41,7 @@ export function useFormatters(): Formatters {
   const language = useSettingsStore((settings) => settings.language);
   return useMemo(
     () => ({
-      formatMessage: ({ messageKey, params }) => t(messageKey, { ...params }),
+      formatMessage: ({ messageKey, params }) => joinUnits(t(messageKey, { ...params })),
       formatNumber: (value, fractionDigits) => getNumberFormat(language, fractionDigits).format(value),
       formatSeconds: (timeMs) => `${getNumberFormat(language, 1).format(timeMs / 1000)} s`,
       formatDateTime: (time) => format(time, 'PPp', { locale: DATE_LOCALES[language] }),

@@ -1,6 +1,7 @@
 import { describeCheck, type TestResult } from '@blinkbench/engine/grading';
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { joinUnits } from '@blinkbench/mobile/src/lib/typography';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -56,7 +57,7 @@ export function GoalChecklist({ titles, testResults = [], hasExplanation }: Goal
                 {isPassed && <Icon name="check" size={14} color="white" />}
               </View>
               <Text variant="label" className={isPassed ? 'flex-1 font-semibold text-muted' : 'flex-1'}>
-                {title}
+                {joinUnits(title)}
               </Text>
             </View>
             {index === explainedIndex && <FailureExplanation testResult={testResults[index]} />}

@@ -1,6 +1,7 @@
 import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { joinUnits } from '@blinkbench/mobile/src/lib/typography';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Renderer } from 'react-native-marked';
@@ -125,7 +126,7 @@ export class ThemedRenderer extends Renderer {
   private renderSpan(content: InlineContent, className?: string): ReactNode {
     return (
       <Text key={this.getKey()} variant="span" className={className}>
-        {typeof content === 'string' ? content.replace(/\s*\n\s*/g, ' ') : content}
+        {typeof content === 'string' ? joinUnits(content.replace(/\s*\n\s*/g, ' ')) : content}
       </Text>
     );
   }
