@@ -124,3 +124,11 @@ it('probes instead of editing while read-only', () => {
   expect(onProbe).toHaveBeenCalledWith({ kind: 'component', componentId: 'p2' });
   expect(screen.queryAllByRole('heading')).toEqual([]);
 });
+
+it("selects a wire from its part's inspector", async () => {
+  const onChange = renderEditor(BLINK);
+  activatePart('220 Ω resistor');
+  await pressControl('Leg 1 to pin 13');
+  await pressControl('Delete');
+  expect(onChange.mock.lastCall?.[0].wires.map(({ id }) => id)).toEqual(['w1', 'w2']);
+});

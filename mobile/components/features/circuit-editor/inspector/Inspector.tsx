@@ -23,6 +23,7 @@ import { capitalizeText } from '../usePinText';
 import { PinPicker } from '../wiring/PinPicker';
 import { LedCurrentNote } from './LedCurrentNote';
 import { ResistanceField } from './ResistanceField';
+import { WireChips } from './WireChips';
 
 const RESISTANCE_PRESETS_OHMS: Partial<Record<PartType, number[]>> = {
   resistor: [220, 330, 1000, 10_000],
@@ -103,6 +104,7 @@ export function Inspector({ editor, component }: { editor: Editor; component: Co
           component={component}
           onPick={(pinId) => setSelection({ kind: 'pin', pinId, picker: {} })}
         />
+        <WireChips editor={editor} componentId={id} />
       </ScrollView>
     </Panel>
   );

@@ -1,0 +1,41 @@
+import { parsePinId } from '@blinkbench/engine/circuit';
+import { Chip, Text } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChipRow } from '../ChipRow';
+import type { Editor } from '../useEditor';
+import { capitalizeText, usePinText } from '../usePinText';
+
+/** Every wire of a part as a chip, so that a keyboard or a screen reader can select it. */
+export function WireChips({ editor, componentId }: { editor: Editor; componentId: string }): ReactElement | null {
+  const { t } = useTranslation('circuitEditor');
+  const { formatPin, formatPinWithPart } = usePinText(editor.schematic);
+  const wires = editor.schematic.wires.filter(({ fromPin, toPin }) =>
+    [fromPin, toPin].some((pinId) => parsePinId(pinId).componentId === componentId),
+  );
+  if (wires.length === 0) return null;
+
+  return (
+    <View role="group" aria-label={t('inspector.wires')} className="gap-2">
+      <Text variant="overline">{t('inspector.wires')}</Text>
+      <ChipRow>
+        {wires.map(({ id, fromPin, toPin }) => {
+          const isOutgoing = parsePinId(fromPin).componentId === componentId;
+          const [ownPin, otherPin] = isOutgoing ? [fromPin, toPin] : [toPin, fromPin];
+          const label = t('inspector.wireEnds', { ownPin: formatPin(ownPin), otherPin: formatPinWithPart(otherPin) });
+          return (
+            <Chip
+              key={id}
+              label={capitalizeText(label)}
+              onPress={() =>
+                editor.setSelection({ kind: 'wire', wireId: id, end: isOutgoing ? 'fromPin' : 'toPin', isNew: false })
+              }
+            />
+          );
+        })}
+      </ChipRow>
+    </View>
+  );
+}
