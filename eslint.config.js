@@ -10,6 +10,21 @@ const NO_DEV_OR_TEST_IMPORT = {
   message: 'Product code imports nothing from dev/, test/ or a testing/ directory.',
 };
 
+const BROWSER_AND_NODE_GLOBALS = [
+  ...['window', 'document', 'navigator', 'location', 'history', 'localStorage', 'sessionStorage', 'indexedDB'],
+  ...['Element', 'HTMLElement', 'HTMLInputElement', 'HTMLTextAreaElement', 'SVGElement', 'DOMParser'],
+  ...['addEventListener', 'getComputedStyle', 'matchMedia', 'ResizeObserver', 'IntersectionObserver'],
+  ...['BroadcastChannel', 'Worker', 'WebAssembly', 'crypto', 'Buffer', '__dirname'],
+];
+
+const MISSING_HERMES_BUILT_INS = [
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name=/^(AbortSignal|Iterator)$/]',
+  'MemberExpression[property.name=/^(toSorted|fromAsync|formatRange|formatToParts)$/]',
+  'MemberExpression[object.name!="z"][property.name=/^(union|intersection|difference|isSubsetOf|isSupersetOf)$/]',
+  'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
+];
+
 function restrictImports(files, ...patterns) {
   return {
     files,
@@ -52,6 +67,26 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',
       '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
+    files: ['{mobile,packages/contracts,packages/engine}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}', 'mobile/src/lib/browser.ts'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_AND_NODE_GLOBALS.map((name) => ({
+          name,
+          message: 'Phones lack it. Use src/lib/browser, or an adapter with a .web.ts implementation.',
+        })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...MISSING_HERMES_BUILT_INS.map((selector) => ({
+          selector,
+          message: 'Hermes lacks this built-in on iOS or Android.',
+        })),
+      ],
     },
   },
   restrictImports(['packages/engine/**/*.ts'], {

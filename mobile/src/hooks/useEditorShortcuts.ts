@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+
+import { browserWindow, getDomElement } from '../lib/browser';
 
 type ActionsByKey = Record<string, (() => void) | undefined>;
 
@@ -11,7 +12,7 @@ export function useEditorShortcuts(history: { undo: () => void; redo: () => void
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     if (!(event.ctrlKey || event.metaKey) || event.altKey) return;
     // A text field keeps its own undo.
-    const isTyping = event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
+    const isTyping = getDomElement(event.target)?.matches('input, textarea');
     const actionsByKey: ActionsByKey = {
       ...actions,
       ...(isTyping ? {} : { z: event.shiftKey ? history.redo : history.undo, y: history.redo }),
@@ -24,9 +25,9 @@ export function useEditorShortcuts(history: { undo: () => void; redo: () => void
   });
 
   useEffect(() => {
-    if (!isFocused || Platform.OS !== 'web') return;
+    if (!isFocused) return;
     // In the capture phase, because a text input stops its key events from bubbling.
-    window.addEventListener('keydown', handleKeyDown, true);
-    return () => window.removeEventListener('keydown', handleKeyDown, true);
+    browserWindow?.addEventListener('keydown', handleKeyDown, true);
+    return () => browserWindow?.removeEventListener('keydown', handleKeyDown, true);
   }, [isFocused]);
 }
