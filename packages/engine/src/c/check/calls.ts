@@ -15,7 +15,7 @@ import {
 import { type CheckContext, runInScope } from './context';
 import type { Argument } from './conversion-ranks';
 import { convertToOperand } from './conversions';
-import { checkArgument, checkExpression } from './expressions';
+import { checkArgument, checkArguments, checkExpression } from './expressions';
 import { createTemporary } from './lifetimes';
 import { accessSymbol, findImplicitObject, resolveMember } from './members';
 import { checkAccess, resolveName } from './names';
@@ -27,13 +27,12 @@ import { loadVirtualMethod } from './virtual-methods';
 
 export function checkCall(context: CheckContext, node: ast.CallExpression): Expression {
   const { callee } = node;
-  const checkArguments = (): Argument[] => node.args.map((argument) => checkArgument(context, argument));
   if (callee.kind !== 'name' && callee.kind !== 'member') {
-    return buildIndirectCall(context, checkExpression(context, callee), checkArguments(), node);
+    return buildIndirectCall(context, checkExpression(context, callee), checkArguments(context, node.args), node);
   }
   const { symbol, object } =
     callee.kind === 'member' ? resolveMember(context, callee) : { symbol: resolveName(context, callee), object: null };
-  const args = checkArguments();
+  const args = checkArguments(context, node.args);
   if (symbol.kind !== 'functions')
     return buildIndirectCall(context, accessSymbol(context, symbol, object, callee), args, node);
 

@@ -13,9 +13,8 @@ import { createTemporary } from './lifetimes';
 
 export function checkConditional(context: CheckContext, node: ast.ConditionalExpression): Expression {
   const condition = checkCondition(context, node.condition);
-  const branches = [node.consequent, node.alternate].map((branch) =>
-    decayValue(context, checkExpression(context, branch)),
-  );
+  const checkBranch = (branch: ast.Expression): Expression => decayValue(context, checkExpression(context, branch));
+  const branches = [checkBranch(node.consequent), checkBranch(node.alternate)];
   const type = findCommonType(context, branches[0], branches[1]);
   if (!type) {
     const [leftType, rightType] = branches.map(formatArgumentType);

@@ -124,7 +124,8 @@ function foldCall(evaluation: Evaluation, call: Call, { name, native, definition
   if (call.thisAddress || call.resultAddress || evaluation.depth > MAX_CALL_DEPTH) return call;
   if (evaluation.remainingCallCount-- <= 0) return call;
   countWork(evaluation.context, call.position);
-  const args = call.args.map((argument) => foldExpression(evaluation, argument));
+  const args: Expression[] = [];
+  for (const argument of call.args) args.push(foldExpression(evaluation, argument));
   if (args.some((argument) => argument.kind !== 'constant')) return call;
 
   const outerParameters = evaluation.parameters;

@@ -90,6 +90,13 @@ export function checkArgument(context: CheckContext, node: ast.Expression): Argu
   return node.kind === 'initializerList' ? node : checkExpression(context, node);
 }
 
+/** Hermes allows only about 128 nested calls through built-ins such as `map`, which is below the nesting limit. */
+export function checkArguments(context: CheckContext, nodes: readonly ast.Expression[]): Argument[] {
+  const args: Argument[] = [];
+  for (const node of nodes) args.push(checkArgument(context, node));
+  return args;
+}
+
 export function checkCondition(context: CheckContext, node: ast.Expression): Expression {
   const condition = convertToCondition(context, checkExpression(context, node), node);
   warnAboutCondition(context, node, condition);
@@ -127,7 +134,7 @@ function checkCast(context: CheckContext, node: ast.CastExpression): Expression 
 
 function checkConstruct(context: CheckContext, node: ast.ConstructExpression): Expression {
   const type = resolveType(context, node.type);
-  const args = node.args.map((argument) => checkArgument(context, argument));
+  const args = checkArguments(context, node.args);
   if (isCompositeType(type))
     return createTemporary(context, type, node, (object) => initializeWithArguments(context, object, args, node));
   if (args.length > 1) throwCompileError(node, 'tooManyInitializers');

@@ -9,7 +9,7 @@ import { type CheckContext, getClassInfo } from './context';
 import { type Argument, Rank, rankObjectView } from './conversion-ranks';
 import { convertImplicitly } from './conversions';
 import { buildCopy } from './copying';
-import { checkArgument } from './expressions';
+import { checkArgument, checkArguments } from './expressions';
 import { buildDefaultConstruction, callConstructor, findSpecialMethods } from './lifetimes';
 import { resolveOverload } from './overloads';
 import { CONSTRUCTOR_NAME } from './scope';
@@ -19,7 +19,7 @@ import { requireCompleteType } from './type-resolution';
 
 export function initializeObject(context: CheckContext, object: Expression, node: ast.Initializer): Expression {
   if (node.kind !== 'constructorArguments') return initializeFrom(context, object, checkArgument(context, node), node);
-  const args = node.args.map((argument) => checkArgument(context, argument));
+  const args = checkArguments(context, node.args);
   return initializeWithArguments(context, object, args, node);
 }
 
@@ -80,7 +80,10 @@ function initializeFromList(context: CheckContext, object: Expression, list: ast
   if (type.kind === 'record') requireCompleteType(context, type, list);
   if (isAggregateType(context, type)) return initializeAggregate(context, object, list);
   if (list.elements.some((element) => element.designators.length > 0)) throwCompileError(list, 'misplacedDesignator');
-  const args = list.elements.map((element) => checkArgument(context, element.value));
+  const args = checkArguments(
+    context,
+    list.elements.map(({ value }) => value),
+  );
   if (type.kind === 'record' && args.length > 1 && getClassInfo(context, type.record).fieldInitializers.size > 0) {
     const takesValues = findSpecialMethods(context, type, CONSTRUCTOR_NAME).some(
       (symbol) => symbol.type.parameterTypes.length > 0,

@@ -22,12 +22,18 @@ export function hasSideEffects(expression: Expression): boolean {
     case 'logical':
       return hasSideEffects(expression.right) || hasSideEffects(expression.left);
     case 'conditional':
-      return [expression.condition, expression.consequent, expression.alternate].some(hasSideEffects);
+      return (
+        hasSideEffects(expression.condition) ||
+        hasSideEffects(expression.consequent) ||
+        hasSideEffects(expression.alternate)
+      );
     default:
       return true;
   }
 }
 
 export function isEmptyStatement(statement: Statement): boolean {
-  return statement.kind === 'block' && statement.statements.every(isEmptyStatement);
+  if (statement.kind !== 'block') return false;
+  for (const child of statement.statements) if (!isEmptyStatement(child)) return false;
+  return true;
 }
