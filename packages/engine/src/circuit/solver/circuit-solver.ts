@@ -86,7 +86,8 @@ export class CircuitSolver {
 
   /** Clamps `value` to the part's range. Has no effect on a part that takes no input. */
   setPartInput(componentId: string, value: number): number {
-    return this.storePartInput(componentId, value) ? this.updateComponent(componentId) : 0;
+    const state = this.storePartInput(componentId, value) && this.findSubcircuitState(componentId);
+    return state ? this.updateSubcircuit(state, true) : 0;
   }
 
   getPartInput(componentId: string): number {
@@ -95,9 +96,13 @@ export class CircuitSolver {
 
   /** Sets the level of a part's digital output, such as `echo` or `tx`. */
   setPartOutput(componentId: string, isHigh: boolean): number {
-    if (this.inputs.outputLevels.get(componentId) === isHigh) return 0;
-    this.inputs.outputLevels.set(componentId, isHigh);
-    return this.updateComponent(componentId);
+    const { outputLevels } = this.inputs;
+    if (outputLevels.get(componentId) === isHigh) return 0;
+    outputLevels.set(componentId, isHigh);
+    const state = this.findSubcircuitState(componentId);
+    if (!state) return 0;
+    state.selectCache(state.analysis.subcircuit.branches.map(({ component }) => outputLevels.get(component.id)).join());
+    return this.updateSubcircuit(state, false);
   }
 
   /** Reports the faults of the present state and of later states anew, as needed after restoring a snapshot. */
@@ -214,9 +219,8 @@ export class CircuitSolver {
     return this.updateSubcircuit(state, false);
   }
 
-  private updateComponent(componentId: string): number {
-    const branchIndices = this.getBranchIndices(componentId);
-    return branchIndices.length > 0 ? this.updateSubcircuit(branchIndices[0].state, true) : 0;
+  private findSubcircuitState(componentId: string): SubcircuitState | undefined {
+    return this.branchIndicesByComponent.get(componentId)?.[0].state;
   }
 
   private updateSubcircuit(state: SubcircuitState, haveInputsChanged: boolean): number {

@@ -32,7 +32,8 @@ export class SubcircuitState {
   private readonly pwmChannels: PwmChannel[] = [];
   private readonly phaseSolutions: Solution[] = [];
   private readonly phaseWeights: number[] = [];
-  private readonly cache = new Map<number, Solution>();
+  private readonly cachesByOutputKey = new Map<string, Map<number, Solution>>();
+  private cache = new Map<number, Solution>();
   /** The first `cachedCount` entries are in the cache; the others are reused after an invalidation. */
   private readonly solutionPool: Solution[];
   private cachedCount = 0;
@@ -64,8 +65,15 @@ export class SubcircuitState {
     pwmChannels[index] = channel;
   }
 
+  /** Selects the cache for the levels of the parts' digital outputs that `outputKey` names. `updatePhases` must follow. */
+  selectCache(outputKey: string): void {
+    this.cache = this.cachesByOutputKey.get(outputKey) ?? new Map<number, Solution>();
+    this.cachesByOutputKey.set(outputKey, this.cache);
+  }
+
   /** Discards the cached operating points. `updatePhases` must follow. */
   invalidateCache(): void {
+    this.cachesByOutputKey.clear();
     this.cache.clear();
     this.cachedCount = 0;
   }
