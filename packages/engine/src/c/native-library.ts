@@ -168,8 +168,13 @@ export interface NativeCall {
 
   /** For an idempotent function: this call had an effect, or its result may differ next time. */
   markChanged(): void;
-  /** For an idempotent function: this result holds only before `timeUs`, as that of `millis()` does. */
+  /** For an idempotent function: this result holds only before `timeUs`. */
   markValidUntil(timeUs: number): void;
+  /**
+   * For an idempotent function such as `millis()`: the 32-bit result only counts up. It holds before `nextTickUs`, and
+   * has grown by n no sooner than `startUs + n * unitUs`.
+   */
+  markClockReading(startUs: number, unitUs: number, nextTickUs: number): void;
 
   /** Stops the program with a `runtime-error` on the calling line. */
   fail(messageKey: string, params?: MessageParams): never;

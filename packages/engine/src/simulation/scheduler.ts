@@ -15,7 +15,7 @@ export interface Snapshot {
   states: StateSnapshot;
 }
 
-/** `busy` and `waiting` both mean that the time was reached; the latter, that reaching it took almost no work. */
+/** `busy` and `waiting` both mean that the time or the work limit was reached; the latter, inside a wait. */
 export type SchedulerStatus = 'busy' | 'waiting' | 'step' | 'breakpoint' | 'stopped';
 
 /** Fast-forward skips the polls that the watchdog counts, but each run of the machine executes at least one pass. */
@@ -63,11 +63,12 @@ export class Scheduler {
     return this.state.isIdle;
   }
 
-  /** Runs until `targetUs`, a breakpoint or an error; with `isStepping`, also until the next statement. */
-  runUntil(targetUs: number, isStepping = false): SchedulerStatus {
+  /** Runs until `targetUs`, `workLimitUs` of execution, a breakpoint or an error; with `isStepping`, also the next statement. */
+  runUntil(targetUs: number, isStepping = false, workLimitUs = Infinity): SchedulerStatus {
     const { machine, watchdog, context } = this.board;
     const { clock, diagnostics } = context;
     let status: RunStatus = 'waiting';
+    machine.setWorkLimit(workLimitUs);
     while (machine.timeUs < targetUs && !diagnostics.hasError && status !== 'step' && status !== 'breakpoint') {
       const limitUs = Math.max(machine.timeUs, watchdog.pauseEndUs) + MAX_MACHINE_RUN_US;
       const untilUs = Math.min(targetUs, clock.nextDueUs, watchdog.deadlineUs, limitUs);
@@ -76,6 +77,7 @@ export class Scheduler {
       this.state.isIdle = status === 'idle' && !context.plan.generatedSketch?.hasLoopBlock;
       watchdog.checkDeadline(this.state.isIdle);
       if (!diagnostics.hasError) clock.fireDueTimers();
+      if (machine.isWorkLimitReached()) break;
     }
     if (diagnostics.hasError) return 'stopped';
     if (status === 'step' || status === 'breakpoint') return status;

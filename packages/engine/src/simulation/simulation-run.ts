@@ -6,7 +6,7 @@ import { getSourceLocation, locateLine } from './core/run-context';
 import type { RunPlan } from './core/run-plan';
 import { readProgramValues } from './debugger/inspection';
 import { readProbe, reportPinVoltages } from './debugger/probe';
-import { StepHistory } from './debugger/step-history';
+import { SPAN_DURATION_US, StepHistory } from './debugger/step-history';
 import { createStepReport, observeBoard } from './debugger/step-report';
 import type { DebugState, PartState, ProgramValues, StepReport, SimulationFrame } from './frame';
 import { convertToClockTime, Scheduler, type SchedulerStatus } from './scheduler';
@@ -22,8 +22,8 @@ import type {
 
 /** Virtual time measures work: a busy program executes a bounded number of operations in this time. */
 const SLICE_US = 2 * US_PER_MS;
-/** A slice goes on through this many stretches in which the program only waits. */
-const MAX_WAITING_STRETCH_COUNT = 100;
+/** A block takes far less work than typed code does in the same virtual time. */
+const BLOCK_SLICE_US = 20 * US_PER_MS;
 /** A step that finds no next statement, as in an idle run or a `wait until` block, ends after this long. */
 const STEP_TIMEOUT_US = 1200 * US_PER_MS;
 
@@ -62,11 +62,8 @@ export class SimulationRun implements Simulation {
 
   advanceSlice(targetMs: number): AdvanceResult {
     const targetUs = convertToClockTime(targetMs);
-    let status: SchedulerStatus;
-    let stretchCount = 0;
-    do {
-      status = this.runAtFullSpeed(Math.min(targetUs, this.scheduler.timeUs + SLICE_US));
-    } while (status === 'waiting' && this.scheduler.timeUs < targetUs && ++stretchCount < MAX_WAITING_STRETCH_COUNT);
+    const endUs = this.history ? Math.min(targetUs, this.scheduler.timeUs + SPAN_DURATION_US) : targetUs;
+    const status = this.runAtFullSpeed(endUs, this.plan.generatedSketch ? BLOCK_SLICE_US : SLICE_US);
     if (status === 'stopped' || status === 'breakpoint') return status;
     return this.scheduler.timeUs < targetUs ? 'yielded' : 'reached';
   }
@@ -148,10 +145,10 @@ export class SimulationRun implements Simulation {
     return readProbe(this.scheduler.board.context, this.circuitProbe, target);
   }
 
-  private runAtFullSpeed(targetUs: number): SchedulerStatus {
+  private runAtFullSpeed(targetUs: number, workLimitUs?: number): SchedulerStatus {
     this.isPaused = false;
     this.history?.continueSpan();
-    const status = this.scheduler.runUntil(targetUs);
+    const status = this.scheduler.runUntil(targetUs, false, workLimitUs);
     if (status === 'breakpoint') this.pause();
     return status;
   }

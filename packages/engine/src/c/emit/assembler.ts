@@ -1,7 +1,7 @@
 import { throwCompileError } from '../compile-error';
 import { createInstruction, type Instruction } from '../machine/instruction';
-import { Opcode } from '../machine/opcodes';
-import { getInstructionCost } from './costs';
+import { type MemoryAccess, Opcode } from '../machine/opcodes';
+import { getAccessCost, getInstructionCost } from './costs';
 
 /** Far above what the source limit allows, except where many exits each repeat many destructors. */
 const MAX_INSTRUCTION_COUNT = 200_000;
@@ -35,6 +35,7 @@ export class Assembler {
   /** Null if the next instruction starts a block. */
   private blockStart: Instruction | null = null;
   private isStepPending = false;
+  private deferredCycleCount = 0;
 
   constructor(costModel: CostModel) {
     this.costModel = costModel;
@@ -63,8 +64,28 @@ export class Assembler {
       // The machine stops only at an instruction with a cost.
       instruction.costCycles = this.fixedCost ?? Number(getInstructionCost(opcode) === 0);
     }
-    this.addCost(getInstructionCost(opcode));
+    this.addCost(getInstructionCost(opcode) + this.deferredCycleCount);
+    this.deferredCycleCount = 0;
     return instruction;
+  }
+
+  emitAccess(access: MemoryAccess, operands: readonly number[]): void {
+    this.setAccess(this.emit(Opcode.AccessMemory, operands), access, operands[0]);
+  }
+
+  /** Makes `instruction`, which computes an address, apply `access` to it. Returns false unless it is the last one. */
+  setAccess(instruction: Instruction, access: MemoryAccess, valueRegister: number): boolean {
+    if (instruction !== this.lastInstruction || !this.blockStart) return false;
+    instruction.access = access;
+    instruction.a = valueRegister;
+    this.addCost(getAccessCost(access));
+    return true;
+  }
+
+  /** Moves the cost of the open block to the next one, which saves the machine one check of its budget. */
+  deferBlockCost(): void {
+    this.deferredCycleCount = this.blockStart?.costCycles ?? 0;
+    this.addCost(-this.deferredCycleCount);
   }
 
   emitJump(opcode: Opcode, label: CodeLabel, operands: readonly number[] = [], extraCycleCount = 0): void {

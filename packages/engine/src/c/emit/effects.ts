@@ -1,5 +1,5 @@
 import type { Assignment, Binding, Expression, Modification, Repetition } from '../ir';
-import { Opcode } from '../machine/opcodes';
+import { MemoryAccess, Opcode } from '../machine/opcodes';
 import { getByteSize, isCompositeType } from '../types';
 import { createCodeLabel } from './assembler';
 import type { FunctionBuilder } from './function-builder';
@@ -66,6 +66,8 @@ export function emitAssignment(builder: FunctionBuilder, { target, value }: Assi
 export function emitModification(builder: FunctionBuilder, modification: Modification, isResultUsed: boolean): number {
   const { target, current, value, isPostfix } = modification;
   const location = emitLocation(builder, target);
+  // Both the load and the store need the address.
+  if (location.kind === 'memory') location.indexInstruction = null;
   const ownRegister = location.kind === 'register' ? location.register : undefined;
   const currentRegister = emitLoad(builder, location, target.type);
   builder.bindVariable(current, currentRegister);
@@ -116,9 +118,9 @@ export function emitTemporaryDestructors(builder: FunctionBuilder, keptCount: nu
     const endLabel = createCodeLabel();
     if (flagOffset !== null) {
       const flag = builder.allocateRegister();
-      assembler.emit(Opcode.LoadUint8, [flag, frameRegister, flagOffset]);
+      assembler.emitAccess(MemoryAccess.LoadUint8, [flag, frameRegister, flagOffset]);
       assembler.emitJump(Opcode.JumpIfZero, endLabel, [flag]);
-      assembler.emit(Opcode.Store8, [program.getConstantRegister(0), frameRegister, flagOffset]);
+      assembler.emitAccess(MemoryAccess.Store8, [program.getConstantRegister(0), frameRegister, flagOffset]);
     }
     emitEffect(builder, destructor);
     if (flagOffset !== null) assembler.bindLabel(endLabel);

@@ -1,5 +1,6 @@
 import type { Element, Expression, NativeRegisterAccess, Temporary, Variable } from '../ir';
-import { Opcode } from '../machine/opcodes';
+import type { Instruction } from '../machine/instruction';
+import { MemoryAccess, Opcode } from '../machine/opcodes';
 import type { ScalarKind } from '../machine/scalar-kind';
 import { type BitRange, type CType, getByteSize, getScalarKind } from '../types';
 import { emitNativeCall } from './calls';
@@ -13,41 +14,43 @@ export interface MemoryLocation {
   base: number;
   offset: number;
   bits: BitRange | null;
+  /** The instruction that computes `base`. If the location is accessed only once, it can do the access too. */
+  indexInstruction: Instruction | null;
 }
 
 /** Where an object is. Its bounds have been checked. */
 export type Location = { kind: 'register'; register: number } | MemoryLocation | NativeRegisterAccess;
 
-const LOAD_OPCODES: Record<ScalarKind, Opcode> = {
-  bool: Opcode.LoadUint8,
-  int8: Opcode.LoadInt8,
-  uint8: Opcode.LoadUint8,
-  int16: Opcode.LoadInt16,
-  uint16: Opcode.LoadUint16,
-  int32: Opcode.LoadInt32,
-  uint32: Opcode.LoadUint32,
-  int64: Opcode.LoadInt64,
-  uint64: Opcode.LoadUint64,
-  float32: Opcode.LoadFloat32,
-  float64: Opcode.LoadFloat64,
+const LOAD_ACCESSES: Record<ScalarKind, MemoryAccess> = {
+  bool: MemoryAccess.LoadUint8,
+  int8: MemoryAccess.LoadInt8,
+  uint8: MemoryAccess.LoadUint8,
+  int16: MemoryAccess.LoadInt16,
+  uint16: MemoryAccess.LoadUint16,
+  int32: MemoryAccess.LoadInt32,
+  uint32: MemoryAccess.LoadUint32,
+  int64: MemoryAccess.LoadInt64,
+  uint64: MemoryAccess.LoadUint64,
+  float32: MemoryAccess.LoadFloat32,
+  float64: MemoryAccess.LoadFloat64,
 };
 
-const STORE_OPCODES: Record<ScalarKind, Opcode> = {
-  bool: Opcode.Store8,
-  int8: Opcode.Store8,
-  uint8: Opcode.Store8,
-  int16: Opcode.Store16,
-  uint16: Opcode.Store16,
-  int32: Opcode.Store32,
-  uint32: Opcode.Store32,
-  int64: Opcode.Store64,
-  uint64: Opcode.Store64,
-  float32: Opcode.StoreFloat32,
-  float64: Opcode.StoreFloat64,
+const STORE_ACCESSES: Record<ScalarKind, MemoryAccess> = {
+  bool: MemoryAccess.Store8,
+  int8: MemoryAccess.Store8,
+  uint8: MemoryAccess.Store8,
+  int16: MemoryAccess.Store16,
+  uint16: MemoryAccess.Store16,
+  int32: MemoryAccess.Store32,
+  uint32: MemoryAccess.Store32,
+  int64: MemoryAccess.Store64,
+  uint64: MemoryAccess.Store64,
+  float32: MemoryAccess.StoreFloat32,
+  float64: MemoryAccess.StoreFloat64,
 };
 
 function createMemoryLocation(base: number, offset: number, bits: BitRange | null = null): MemoryLocation {
-  return { kind: 'memory', base, offset, bits };
+  return { kind: 'memory', base, offset, bits, indexInstruction: null };
 }
 
 export function emitVariableLocation(builder: FunctionBuilder, variable: Variable): Location {
@@ -60,7 +63,8 @@ export function emitVariableLocation(builder: FunctionBuilder, variable: Variabl
   );
 }
 
-export function emitLocation(builder: FunctionBuilder, expression: Expression): Location {
+/** With `isAccessed` false, a pointer may lead just past the end of its object, as in `(&values)[1]`. */
+export function emitLocation(builder: FunctionBuilder, expression: Expression, isAccessed = true): Location {
   switch (expression.kind) {
     case 'variable':
       return emitVariableLocation(builder, expression.variable);
@@ -73,13 +77,13 @@ export function emitLocation(builder: FunctionBuilder, expression: Expression): 
     case 'dereference': {
       const pointer = emitValue(builder, expression.pointer);
       if (expression.name !== null) {
-        const size = Math.max(1, getByteSize(expression.type));
+        const size = isAccessed ? Math.max(1, getByteSize(expression.type)) : 0;
         builder.assembler.emit(Opcode.CheckPointer, [pointer, size], expression.name);
       }
       return createMemoryLocation(pointer, 0);
     }
     case 'element':
-      return emitElementLocation(builder, expression);
+      return emitElementLocation(builder, expression, isAccessed);
     case 'temporary':
       return emitTemporary(builder, expression);
     case 'assignment':
@@ -94,8 +98,12 @@ export function emitLocation(builder: FunctionBuilder, expression: Expression): 
   throw new TypeError(`An expression of kind ${expression.kind} designates no object`);
 }
 
-export function emitMemoryLocation(builder: FunctionBuilder, expression: Expression): MemoryLocation {
-  const location = emitLocation(builder, expression);
+export function emitMemoryLocation(
+  builder: FunctionBuilder,
+  expression: Expression,
+  isAccessed = true,
+): MemoryLocation {
+  const location = emitLocation(builder, expression, isAccessed);
   if (location.kind !== 'memory') throw new TypeError(`Expected an object in memory, received ${location.kind}`);
   return location;
 }
@@ -111,13 +119,22 @@ export function emitAddress(builder: FunctionBuilder, { base, offset }: MemoryLo
   return target;
 }
 
-function emitElementLocation(builder: FunctionBuilder, { base, index, name, type }: Element): MemoryLocation {
+function emitIndex(builder: FunctionBuilder, opcode: Opcode, operands: number[], name: string): MemoryLocation {
+  const location = createMemoryLocation(operands[0], 0);
+  location.indexInstruction = builder.assembler.emit(opcode, operands, name);
+  return location;
+}
+
+function emitElementLocation(
+  builder: FunctionBuilder,
+  { base, index, name, type }: Element,
+  isAccessed: boolean,
+): MemoryLocation {
   const elementSize = getByteSize(type);
   const target = builder.allocateRegister();
   if (base.type.kind !== 'array') {
     const operands = [target, emitOperand(builder, base, index), emitValue(builder, index), elementSize];
-    builder.assembler.emit(Opcode.IndexPointer, operands, name);
-    return createMemoryLocation(target, 0);
+    return emitIndex(builder, Opcode.IndexPointer, operands.concat(isAccessed ? elementSize : 0), name);
   }
   const length = base.type.length ?? 0;
   const array = emitMemoryLocation(builder, base);
@@ -125,8 +142,7 @@ function emitElementLocation(builder: FunctionBuilder, { base, index, name, type
     return createMemoryLocation(array.base, array.offset + Number(index.value) * elementSize);
   }
   const operands = [target, emitAddress(builder, array), emitValue(builder, index), elementSize, length];
-  builder.assembler.emit(Opcode.IndexArray, operands, name);
-  return createMemoryLocation(target, 0);
+  return emitIndex(builder, Opcode.IndexArray, operands, name);
 }
 
 function emitTemporary(builder: FunctionBuilder, { variable, initializer, destructor }: Temporary): Location {
@@ -135,7 +151,7 @@ function emitTemporary(builder: FunctionBuilder, { variable, initializer, destru
   if (destructor) {
     const flagOffset = builder.conditionalDepth > 0 ? builder.allocateFrameBytes(1, false) : null;
     if (flagOffset !== null) {
-      builder.assembler.emit(Opcode.Store8, [
+      builder.assembler.emitAccess(MemoryAccess.Store8, [
         builder.program.getConstantRegister(1),
         builder.frameRegister,
         flagOffset,
@@ -146,6 +162,17 @@ function emitTemporary(builder: FunctionBuilder, { variable, initializer, destru
   return emitVariableLocation(builder, variable);
 }
 
+function emitAccess(
+  { assembler }: FunctionBuilder,
+  location: MemoryLocation,
+  access: MemoryAccess,
+  value: number,
+): void {
+  const { base, offset, indexInstruction } = location;
+  const isFused = indexInstruction !== null && assembler.setAccess(indexInstruction, access, value);
+  if (!isFused) assembler.emitAccess(access, [value, base, offset]);
+}
+
 /** Returns a register with the scalar at `location`. It is `preferredTarget` if an instruction is needed. */
 export function emitLoad(builder: FunctionBuilder, location: Location, type: CType, preferredTarget?: number): number {
   if (location.kind === 'register') return location.register;
@@ -154,10 +181,10 @@ export function emitLoad(builder: FunctionBuilder, location: Location, type: CTy
     emitNativeCall(builder, location.read, [], { register: target, type });
   } else if (location.bits) {
     const { base, offset, bits } = location;
-    const opcode = bits.isSigned ? Opcode.LoadSignedBits : Opcode.LoadUnsignedBits;
-    builder.assembler.emit(opcode, [target, base, offset, bits.offset, bits.width]);
+    const access = bits.isSigned ? MemoryAccess.LoadSignedBits : MemoryAccess.LoadUnsignedBits;
+    builder.assembler.emitAccess(access, [target, base, offset, bits.offset, bits.width]);
   } else {
-    builder.assembler.emit(LOAD_OPCODES[getScalarKind(type)], [target, location.base, location.offset]);
+    emitAccess(builder, location, LOAD_ACCESSES[getScalarKind(type)], target);
   }
   return target;
 }
@@ -172,16 +199,17 @@ export function emitStore(builder: FunctionBuilder, location: Location, type: CT
   }
   const { base, offset, bits } = location;
   if (bits) {
-    assembler.emit(Opcode.StoreBits, [value, base, offset, bits.offset, bits.width]);
+    assembler.emitAccess(MemoryAccess.StoreBits, [value, base, offset, bits.offset, bits.width]);
     return;
   }
-  const opcode = STORE_OPCODES[getScalarKind(type)];
+  const access = STORE_ACCESSES[getScalarKind(type)];
   const zeroRegister = program.getConstantRegister(0);
   const isThroughPointer = base !== zeroRegister && base !== builder.frameRegister;
-  if (program.profile.hasReadOnlyLiterals && opcode === Opcode.Store8 && isThroughPointer) {
+  if (program.profile.hasReadOnlyLiterals && access === MemoryAccess.Store8 && isThroughPointer) {
     assembler.emit(Opcode.CheckWritable, [base]);
   }
-  assembler.emit(opcode, [value, base, offset]);
+  if (access !== MemoryAccess.Store32 || getByteSize(type) !== 8) return emitAccess(builder, location, access, value);
   // An 8-byte pointer holds a 32-bit address.
-  if (opcode === Opcode.Store32 && getByteSize(type) === 8) assembler.emit(opcode, [zeroRegister, base, offset + 4]);
+  assembler.emitAccess(access, [value, base, offset]);
+  assembler.emitAccess(access, [zeroRegister, base, offset + 4]);
 }

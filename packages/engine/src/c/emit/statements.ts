@@ -1,6 +1,7 @@
 import {
   type Block,
   type Declaration,
+  type Expression,
   hasSideEffects,
   type If,
   isEmptyStatement,
@@ -16,6 +17,9 @@ import type { FunctionBuilder, JumpTarget } from './function-builder';
 import { createVariableInfo } from './program-builder';
 import { emitSwitchJumps } from './switches';
 import { emitStableValue, emitValue } from './values';
+
+/** An addition, and the conversion back to an 8-bit counter. */
+const MAX_INCREMENT_INSTRUCTION_COUNT = 2;
 
 export function emitStatement(builder: FunctionBuilder, statement: Statement): void {
   const { assembler, nextRegister, breakTarget, continueTarget } = builder;
@@ -142,7 +146,7 @@ function emitLoop(builder: FunctionBuilder, { line, condition, update, body, isT
   emitStatement(builder, body);
   assembler.bindLabel(next.label);
   assembler.beginStatement(line, false);
-  if (update) emitEffect(builder, update);
+  if (update) emitLoopUpdate(builder, update);
   // A loop that assigns and calls nothing that could read an input is computing, not polling.
   const mayPoll =
     builder.callCount > callCount || builder.assignmentCount === assignmentCount || hasSideEffects(condition);
@@ -152,6 +156,15 @@ function emitLoop(builder: FunctionBuilder, { line, condition, update, body, isT
   assembler.beginStatement(line, true);
   emitBranch(builder, condition, true, bodyLabel);
   assembler.bindLabel(end.label);
+}
+
+function emitLoopUpdate(builder: FunctionBuilder, update: Expression): void {
+  const { assembler, callCount } = builder;
+  const address = assembler.instructions.length;
+  emitEffect(builder, update);
+  if (builder.callCount === callCount && assembler.instructions.length - address <= MAX_INCREMENT_INSTRUCTION_COUNT) {
+    assembler.deferBlockCost();
+  }
 }
 
 function emitExit(builder: FunctionBuilder, line: number, target: JumpTarget | null): void {

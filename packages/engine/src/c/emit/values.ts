@@ -21,8 +21,10 @@ export function emitValue(builder: FunctionBuilder, expression: Expression, pref
       return program.getConstantRegister(expression.value, isWideType(type));
     case 'functionAddress':
       return program.getConstantRegister(program.getFunctionPointer(expression.callable, expression.position));
-    case 'address':
-      return emitAddress(builder, emitMemoryLocation(builder, expression.operand));
+    case 'address': {
+      const { operand } = expression;
+      return emitAddress(builder, emitMemoryLocation(builder, operand, operand.type.kind !== 'array'));
+    }
     case 'conversion':
       return emitConversion(builder, expression, preferredTarget);
     case 'arithmetic':

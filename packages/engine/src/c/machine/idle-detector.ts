@@ -1,6 +1,7 @@
-import type { Processor } from './processor';
+import { MAX_BUDGET_CYCLES, type Processor } from './processor';
 
 const MAX_SKIPPED_CHECK_COUNT = 255;
+const MAX_TRACE_INTERVAL = 64;
 
 /** Passes that may differ in a row before checks become rarer. A polling loop needs two after each clock tick. */
 const TOLERATED_MISS_COUNT = 3;
@@ -10,36 +11,73 @@ const TOLERATED_MISS_COUNT = 3;
  * of its inputs changes. The clock jumps by whole passes, so the program cannot tell that they were skipped.
  */
 export class IdleDetector {
+  /** How many of the following checks the dispatch loop leaves out. */
+  skippedCheckCount = 0;
   private readonly processor: Processor;
   private readonly recordedRegisters: Float64Array;
   private recordedWords = new Int32Array(0);
   /** The `CheckIdle` instruction at which the state was recorded, or -1. */
   private recordedAddress = -1;
   private recordedCycle = 0;
+  private recordedStepCount = 0;
   private missCount = 0;
+  /** In passes that only read a clock. It doubles after each trace that gains nothing. */
+  private traceInterval = 1;
+  private untracedPassCount = 0;
 
   constructor(processor: Processor) {
     this.processor = processor;
     this.recordedRegisters = new Float64Array(processor.registers.length);
   }
 
-  /** Runs at the end of a loop pass. Returns how many of the following checks to leave out. */
-  checkPass(): number {
+  /** Runs at the end of a loop pass. */
+  checkPass(): void {
     const { processor } = this;
-    const cycle = processor.getCycle();
-    const isRepeat = this.recordState() && this.recordedAddress === processor.instruction.address;
-    const stableCycleCount = Math.min(processor.stableUntilCycle - 1, processor.sliceEndCycle - 1) - cycle;
-    if (isRepeat && stableCycleCount >= 0 && processor.savedRegisterCount === 0) {
-      processor.budgetCycles -= stableCycleCount - (stableCycleCount % (cycle - this.recordedCycle));
+    const { tracer } = processor;
+    const wasTraced = tracer.isActive;
+    if (wasTraced) tracer.finishTrace(this.recordedRegisters);
+    const isEffectFree = processor.stableUntilCycle > 0 && this.recordedAddress === processor.instruction.address;
+    const isRepeat =
+      this.recordState() &&
+      isEffectFree &&
+      processor.stableUntilCycle > processor.getCycle() &&
+      processor.savedRegisterCount === 0;
+    if (wasTraced) {
+      const hasGain = isRepeat && tracer.isStableBeyondTick();
+      this.traceInterval = hasGain ? 1 : Math.min(2 * this.traceInterval, MAX_TRACE_INTERVAL);
+      this.untracedPassCount = 0;
+    }
+
+    // A requested interrupt has emptied the budget.
+    if (isRepeat && processor.budgetCycles > 0) {
+      this.skipPasses(wasTraced ? 1 : 0);
       this.missCount = 0;
     } else if (++this.missCount % (TOLERATED_MISS_COUNT + 1) === 0) {
       this.recordedAddress = -1;
-      return Math.min(this.missCount * 2, MAX_SKIPPED_CHECK_COUNT);
+      this.skippedCheckCount = Math.min(this.missCount * 2, MAX_SKIPPED_CHECK_COUNT);
+      return;
     }
+    const isTraceable = isEffectFree && tracer.hasReadClock && !wasTraced;
+    if (isTraceable && ++this.untracedPassCount >= this.traceInterval) tracer.startTrace();
+    tracer.hasReadClock = false;
     this.recordedAddress = processor.instruction.address;
     this.recordedCycle = processor.getCycle();
+    this.recordedStepCount = processor.stepCount;
     processor.stableUntilCycle = Infinity;
-    return 0;
+  }
+
+  /** Leaves `keptPassCount` equal passes to run within the slice. They renew the variables that hold clock readings. */
+  private skipPasses(keptPassCount: number): void {
+    const { processor } = this;
+    const cycle = processor.getCycle();
+    const periodCycles = cycle - this.recordedCycle;
+    const endCycle = Math.min(processor.stableUntilCycle, processor.runEndCycle, cycle + MAX_BUDGET_CYCLES);
+    const passCount = Math.floor((endCycle - 1 - cycle) / periodCycles) - keptPassCount;
+    if (passCount <= 0) return;
+    processor.stepCount += passCount * (processor.stepCount - this.recordedStepCount);
+    processor.skipTo(cycle + passCount * periodCycles);
+    processor.workEndCycle += keptPassCount * periodCycles;
+    processor.startSlice();
   }
 
   /** Records the globals, the active functions' registers and the memory in use. Returns true if none has changed. */

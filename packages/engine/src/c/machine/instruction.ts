@@ -1,4 +1,4 @@
-import type { Opcode } from './opcodes';
+import { MemoryAccess, type Opcode } from './opcodes';
 
 /**
  * Instructions are objects of one shape, and not words in a typed array: Hermes reads a cached property faster than an
@@ -16,6 +16,7 @@ export interface Instruction {
   e: number;
   next: Instruction;
   jumpTarget: Instruction;
+  access: MemoryAccess;
   /** Whether it begins a statement at which the debugger can stop. */
   isStep: boolean;
   argumentRegisters: readonly number[];
@@ -48,6 +49,7 @@ export function createInstruction(
     e: length > 4 ? operands[4] : 0,
     next: UNLINKED,
     jumpTarget: UNLINKED,
+    access: MemoryAccess.GetAddress,
     isStep: false,
     argumentRegisters: NO_REGISTERS,
     address,

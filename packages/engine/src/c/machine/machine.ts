@@ -6,6 +6,7 @@ import { describeFault } from './fault-report';
 import { IdleDetector } from './idle-detector';
 import type { Instruction } from './instruction';
 import { NativeInvoker } from './native-invoker';
+import { CYCLES_PER_US } from './opcodes';
 import { convertToCycles, Processor } from './processor';
 import type { Program } from './program';
 import { RuntimeFault } from './runtime-fault';
@@ -52,6 +53,9 @@ export interface MachineSnapshot {
 /** Saving and restoring the registers around a handler, as the Arduino core's `attachInterrupt` vectors do. */
 const INTERRUPT_COST_CYCLES = 80;
 
+/** Entering a slice takes the host about as long as executing this many cycles. */
+const SLICE_WORK_CYCLES = 200;
+
 /** Runs a program in slices of virtual time. */
 export class Machine<Context> {
   private readonly processor: Processor;
@@ -73,7 +77,7 @@ export class Machine<Context> {
   }
 
   get timeUs(): number {
-    return this.invoker.timeUs;
+    return this.processor.getCycle() / CYCLES_PER_US;
   }
 
   /** Moves the clock forward, as after a reset to the first snapshot. */
@@ -83,10 +87,10 @@ export class Machine<Context> {
 
   /** The line of the statement that is about to run or in progress, or 0. */
   get line(): number {
-    return this.invoker.line;
+    return this.processor.instruction.line;
   }
 
-  /** The statements that have begun, without those of fast-forwarded passes. */
+  /** The statements that have begun, including those of fast-forwarded passes. */
   get stepCount(): number {
     return this.processor.stepCount;
   }
@@ -128,6 +132,15 @@ export class Machine<Context> {
     return this.advance(untilUs, true);
   }
 
+  /** From now on, runs also end once they have executed `durationUs` in total. Waits and skipped passes do not count. */
+  setWorkLimit(durationUs: number): void {
+    this.processor.workEndCycle = this.processor.getCycle() + convertToCycles(durationUs);
+  }
+
+  isWorkLimitReached(): boolean {
+    return this.processor.getCycle() >= this.processor.workEndCycle;
+  }
+
   /** Lets a native function end the current run by `timeUs`. */
   shortenRun(timeUs: number): void {
     const { processor } = this;
@@ -150,6 +163,7 @@ export class Machine<Context> {
 
   setBreakpoints(lines: Iterable<number>): void {
     this.processor.breakpointLines = new Set(lines);
+    this.processor.hasBreakpoints = this.processor.breakpointLines.size > 0;
   }
 
   /** Returns the globals and the locals in scope, with their values as text. */
@@ -217,12 +231,13 @@ export class Machine<Context> {
     // The host or an interrupt may have changed what the program polls.
     processor.stableUntilCycle = 0;
     if (this.isInterruptDue()) this.enterInterrupt();
-    processor.setSliceEnd(processor.runEndCycle);
+    processor.workEndCycle -= SLICE_WORK_CYCLES;
+    processor.startSlice();
     if (control.suspendedState && !this.resumeNativeCall(control.suspendedState)) return this.handleSuspension();
 
     switch (dispatchInstructions(processor, this.invoker, this.idleDetector)) {
       case 'sliceEnd':
-        return processor.getCycle() >= processor.runEndCycle ? 'running' : null;
+        return processor.getCycle() >= processor.runEndCycle || this.isWorkLimitReached() ? 'running' : null;
       case 'stop':
         processor.reportedStop = processor.instruction;
         return processor.isStepping ? 'step' : 'breakpoint';
@@ -271,7 +286,7 @@ export class Machine<Context> {
     const { processor } = this;
     const reachedCycle = Math.min(wakeCycle, processor.runEndCycle);
     if (reachedCycle === Infinity) return false;
-    processor.advanceTo(reachedCycle);
+    processor.skipTo(reachedCycle);
     return processor.getCycle() < processor.runEndCycle;
   }
 

@@ -26,6 +26,7 @@ function describeArgumentType(type: CType): ArgumentType {
 export class NativeInvoker<Context> implements NativeCall {
   readonly profile: ProfileName;
   readonly memory: CheckedMemory;
+  timeUs = 0;
   isResumed = false;
   callbackResult = 0;
   state: number[] = [];
@@ -51,6 +52,7 @@ export class NativeInvoker<Context> implements NativeCall {
   invoke(siteIndex: number): boolean {
     const site = this.sites[siteIndex];
     this.site = site;
+    this.timeUs = this.processor.getCycle() / CYCLES_PER_US;
     const result = site.run(this, this.context);
     if (this.profile === 'hosted') this.chargeMemoryWork();
     if (!site.isIdempotent) this.processor.stableUntilCycle = 0;
@@ -65,10 +67,6 @@ export class NativeInvoker<Context> implements NativeCall {
       this.registers[site.resultRegister] = NUMBER_CONVERTERS[kind](value);
     }
     return true;
-  }
-
-  get timeUs(): number {
-    return this.processor.getCycle() / CYCLES_PER_US;
   }
 
   get line(): number {
@@ -121,6 +119,7 @@ export class NativeInvoker<Context> implements NativeCall {
 
   chargeTime(durationUs: number): void {
     this.processor.advanceTo(this.processor.getCycle() + Math.round(durationUs * CYCLES_PER_US));
+    this.timeUs = this.processor.getCycle() / CYCLES_PER_US;
   }
 
   waitUntil(wakeTimeUs: number): void {
@@ -140,8 +139,11 @@ export class NativeInvoker<Context> implements NativeCall {
   }
 
   markValidUntil(timeUs: number): void {
-    const cycle = timeUs * CYCLES_PER_US;
-    if (cycle < this.processor.stableUntilCycle) this.processor.stableUntilCycle = cycle;
+    this.processor.limitStableTime(timeUs);
+  }
+
+  markClockReading(startUs: number, unitUs: number, nextTickUs: number): void {
+    this.processor.tracer.recordReading(this.site.resultRegister, startUs, unitUs, nextTickUs);
   }
 
   fail(messageKey: string, params?: MessageParams): never {

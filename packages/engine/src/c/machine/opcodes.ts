@@ -76,32 +76,14 @@ export enum Opcode {
   /** value, #firstValue, #count. One `Jump` for each value follows; `jumpTarget` is the default. */
   JumpTable,
 
-  // value, base, #offset. These do not check bounds.
-  LoadInt8,
-  LoadUint8,
-  LoadInt16,
-  LoadUint16,
-  LoadInt32,
-  LoadUint32,
-  LoadFloat32,
-  LoadFloat64,
-  LoadInt64,
-  LoadUint64,
-  Store8,
-  Store16,
-  Store32,
-  Store64,
-  StoreFloat32,
-  StoreFloat64,
-  // value, base, #offset, #bitOffset, #width
-  LoadSignedBits,
-  LoadUnsignedBits,
-  StoreBits,
-
-  /** target, base, index, #elementSize, #length */
+  // These compute an address, and apply the instruction's `access` to it and to `value`.
+  /** value, base, #offset. It does not check bounds. */
+  AccessMemory,
+  /** value, base, index, #elementSize, #length */
   IndexArray,
-  /** target, base, index, #elementSize */
+  /** value, base, index, #elementSize, #checkedSize */
   IndexPointer,
+
   /** pointer, #size */
   CheckPointer,
   /** pointer */
@@ -127,6 +109,30 @@ export enum Opcode {
   ResumeHost,
   /** exitCode */
   Finish,
+}
+
+export enum MemoryAccess {
+  GetAddress,
+  LoadInt8,
+  LoadUint8,
+  LoadInt16,
+  LoadUint16,
+  LoadInt32,
+  LoadUint32,
+  LoadFloat32,
+  LoadFloat64,
+  LoadInt64,
+  LoadUint64,
+  Store8,
+  Store16,
+  Store32,
+  Store64,
+  StoreFloat32,
+  StoreFloat64,
+  // Only with `AccessMemory`, whose further operands are #bitOffset, #width
+  LoadSignedBits,
+  LoadUnsignedBits,
+  StoreBits,
 }
 
 export const CYCLES_PER_US = 16;

@@ -1,11 +1,12 @@
 import { AddressSpace } from './address-space';
+import { ClockTracer } from './clock-tracer';
 import type { Instruction } from './instruction';
 import { CYCLES_PER_US } from './opcodes';
 import type { FunctionInfo, Program } from './program';
 import { RuntimeFault } from './runtime-fault';
 
 /** Keeps the budget a small integer, which JavaScript engines hold unboxed. */
-const MAX_BUDGET_CYCLES = 1 << 29;
+export const MAX_BUDGET_CYCLES = 1 << 29;
 
 export function convertToCycles(timeUs: number): number {
   return Math.ceil(timeUs * CYCLES_PER_US);
@@ -16,6 +17,7 @@ export class Processor {
   readonly program: Program<never>;
   readonly registers: Float64Array;
   readonly space: AddressSpace;
+  readonly tracer: ClockTracer;
   /** The instruction that is about to run or in progress. */
   instruction: Instruction;
   stepCount = 0;
@@ -30,7 +32,10 @@ export class Processor {
   budgetCycles = 0;
   /** The end of the current run, of which a slice is a part. */
   runEndCycle = 0;
+  /** Where the work limit is reached, unless time is skipped before then. */
+  workEndCycle = Infinity;
   isStepping = false;
+  hasBreakpoints = false;
   breakpointLines: ReadonlySet<number> = new Set();
   /** A stop that the host has already seen, which is passed once. */
   reportedStop: Instruction | null = null;
@@ -41,6 +46,7 @@ export class Processor {
     this.program = program;
     this.registers = program.registers.slice();
     this.space = new AddressSpace(program);
+    this.tracer = new ClockTracer(this);
     this.instruction = program.trampoline;
     const { stackByteLimit, ramByteCount } = program.profile;
     this.freeStackByteCount = Math.min(stackByteLimit, ramByteCount - program.globalByteCount);
@@ -60,11 +66,26 @@ export class Processor {
     }
   }
 
+  /** As `advanceTo`, for time that takes no work. */
+  skipTo(cycle: number): void {
+    this.workEndCycle += Math.max(0, cycle - this.getCycle());
+    this.advanceTo(cycle);
+  }
+
+  startSlice(): void {
+    this.setSliceEnd(Math.min(this.runEndCycle, this.workEndCycle));
+  }
+
   /** Makes the dispatch loop return at the first statement at or after `endCycle`. */
   setSliceEnd(endCycle: number): void {
     const cycle = this.getCycle();
     this.budgetCycles = Math.max(0, Math.min(endCycle - cycle, MAX_BUDGET_CYCLES));
     this.sliceEndCycle = cycle + this.budgetCycles;
+  }
+
+  limitStableTime(timeUs: number): void {
+    const cycle = timeUs * CYCLES_PER_US;
+    if (cycle < this.stableUntilCycle) this.stableUntilCycle = cycle;
   }
 
   /** Decides whether the debugger stops before the step `instruction`. `canRun` is false once the slice is over. */

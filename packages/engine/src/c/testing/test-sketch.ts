@@ -35,9 +35,20 @@ const TEST_LIBRARY: Library<TestHost> = {
       isIdempotent: true,
       run(call, host) {
         const timeMs = Math.floor(call.timeUs / 1000);
-        call.markValidUntil((timeMs + 1) * 1000);
+        call.markClockReading(timeMs * 1000, 1000, (timeMs + 1) * 1000);
         host.pollCount++;
         return timeMs;
+      },
+    },
+    {
+      signature: 'unsigned long micros()',
+      costUs: 3,
+      isIdempotent: true,
+      run(call, host) {
+        const timeUs = Math.floor(call.timeUs / 4) * 4;
+        call.markClockReading(timeUs, 1, timeUs + 4);
+        host.pollCount++;
+        return timeUs;
       },
     },
     {

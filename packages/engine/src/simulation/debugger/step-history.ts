@@ -5,7 +5,7 @@ export const MIN_REVERSIBLE_STEP_COUNT = 1000;
 
 /** A span is closed once it has both this many steps and this duration, which bounds the cost of its snapshots. */
 const SPAN_STEP_COUNT = 250;
-const SPAN_DURATION_US = 20 * US_PER_MS;
+export const SPAN_DURATION_US = 20 * US_PER_MS;
 /** One replay of a span keeps snapshots of this many of its last steps. */
 const REPLAY_SNAPSHOT_COUNT = 200;
 
@@ -21,7 +21,6 @@ interface SpanEntry {
   kind: 'span';
   snapshot: Snapshot;
   endUs: number;
-  /** A lower bound, because fast-forwarded passes are not counted. */
   stepCount: number;
 }
 

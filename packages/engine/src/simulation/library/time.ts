@@ -11,13 +11,14 @@ const TIMER0_TICK_US = 4;
 /** `delayMicroseconds` counts quarter microseconds in 16 bits. */
 const DELAY_MICROSECONDS_RANGE = 16_384;
 
-/** Returns the time since the program started, rounded down to a multiple of `resolutionUs`. */
-function readUptimeUs(call: NativeCall, board: Board, resolutionUs: number): number {
+/** Returns the time since the program started in whole `unitUs`, from a clock that ticks every `resolutionUs`. */
+function readUptime(call: NativeCall, board: Board, unitUs: number, resolutionUs: number): number {
   const { bootTimeUs } = board.resetLine;
   const uptimeUs = Math.floor((call.timeUs - bootTimeUs) / resolutionUs) * resolutionUs;
-  call.markValidUntil(bootTimeUs + uptimeUs + resolutionUs);
+  const unitCount = Math.floor(uptimeUs / unitUs);
+  call.markClockReading(bootTimeUs + unitCount * unitUs, unitUs, bootTimeUs + uptimeUs + resolutionUs);
   board.recordPoll();
-  return uptimeUs;
+  return unitCount;
 }
 
 function pauseProgram(call: NativeCall, board: Board, durationUs: number, isLongWait: boolean): void {
@@ -64,13 +65,13 @@ export const TIME_LIBRARY = defineCoreLibrary({
       signature: 'unsigned long millis()',
       costUs: 1.25,
       isIdempotent: true,
-      run: (call, board) => Math.floor(readUptimeUs(call, board, TIMER0_OVERFLOW_US) / US_PER_MS),
+      run: (call, board) => readUptime(call, board, US_PER_MS, TIMER0_OVERFLOW_US),
     },
     {
       signature: 'unsigned long micros()',
       costUs: 3,
       isIdempotent: true,
-      run: (call, board) => readUptimeUs(call, board, TIMER0_TICK_US),
+      run: (call, board) => readUptime(call, board, 1, TIMER0_TICK_US),
     },
     { signature: 'void delay(unsigned long ms)', costUs: 6, run: delayMilliseconds },
     { signature: 'void delayMicroseconds(unsigned int us)', run: delayMicroseconds },
