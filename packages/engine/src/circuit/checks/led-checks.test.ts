@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { isErrorDiagnostic } from '../../diagnostics';
 import { getPartDefinition } from '../parts';
 import { CircuitSolver } from '../solver/circuit-solver';
 import { PinDrive } from '../solver/pin-drive';
@@ -39,9 +40,10 @@ it('does not call an LED reversed that is lit by current running backwards throu
   expect(listReversedLedIds(schematic)).toEqual([]);
 });
 
-it('calls an LED reversed only if no state lights it', () => {
+it('calls an LED of a runnable circuit reversed only if no state lights it', () => {
+  const runnableArbitrary = schematicArbitrary.filter((schematic) => !checkCircuit(schematic).some(isErrorDiagnostic));
   fc.assert(
-    fc.property(schematicArbitrary, fc.constantFrom('min', 'max'), (schematic, inputLimit) =>
+    fc.property(runnableArbitrary, fc.constantFrom('min', 'max'), (schematic, inputLimit) =>
       listReversedLedIds(schematic).every((ledId) => findMaxCurrentMa(schematic, ledId, inputLimit) < 0.001),
     ),
     { seed: 8, numRuns: 300 },

@@ -28,6 +28,8 @@ const VOLTAGE_STEPS_PER_VOLT = 1e7;
 const BLOCK_PIVOT_COUNT = 8;
 const MAX_PIVOT_COUNT = 5000;
 const MAX_OUTPUT_ITERATION_COUNT = 50;
+/** No part generates power, so no node is above the supply by more than rounding. */
+const MAX_NODE_VOLTAGE = SUPPLY_VOLTAGE + 0.001;
 
 export function createAnalysisInputs(): AnalysisInputs {
   return { partInputs: new Map(), outputLevels: new Map(), forcedVoltages: new Map() };
@@ -57,6 +59,8 @@ export class NodalAnalysis {
   private readonly linearIndices: number[];
   private readonly outputIndices: number[];
   /** The node of the part's ground pin, for each entry of `outputIndices`. */
+  /** By output: 1 once another source has driven it so hard that it would lift its part's own supply pin. */
+  private readonly backDrivenFlags: Uint8Array;
   private readonly outputGroundNodes: number[];
   private readonly supplyFlags: Uint8Array;
   /** 0 for a branch that does not conduct. */
@@ -81,6 +85,7 @@ export class NodalAnalysis {
     this.linearIndices = findIndices('resistor', 'switch', 'load');
     this.diodeIndices = findIndices('diode');
     this.outputIndices = findIndices('output');
+    this.backDrivenFlags = new Uint8Array(this.outputIndices.length);
     this.outputGroundNodes = this.outputIndices.map((outputIndex) => {
       const { component } = branches[outputIndex];
       return this.toNodes[
@@ -136,6 +141,7 @@ export class NodalAnalysis {
   private resetConductances(): void {
     const { conductances, linearIndices } = this;
     conductances.fill(0);
+    this.backDrivenFlags.fill(0);
     for (let index = 0; index < linearIndices.length; index++) {
       const branch = this.subcircuit.branches[linearIndices[index]];
       conductances[linearIndices[index]] = getLinearConductance(
@@ -201,9 +207,10 @@ export class NodalAnalysis {
       const branchIndex = outputIndices[index];
       const { element, component } = this.subcircuit.branches[branchIndex];
       const supplyVoltage = voltages[this.fromNodes[branchIndex]] - voltages[this.outputGroundNodes[index]];
+      if (voltages[this.fromNodes[branchIndex]] > MAX_NODE_VOLTAGE) this.backDrivenFlags[index] = 1;
       let conductance = 0;
       let voltageDrop = 0;
-      if (element.kind === 'output' && supplyVoltage >= MIN_OPERATING_VOLTAGE) {
+      if (element.kind === 'output' && supplyVoltage >= MIN_OPERATING_VOLTAGE && this.backDrivenFlags[index] === 0) {
         const inputValue = inputs.partInputs.get(component.id) ?? 0;
         conductance = MAX_CONDUCTANCE;
         voltageDrop =
