@@ -2,7 +2,7 @@ import type { Schematic } from '@blinkbench/engine/circuit';
 import { Button, ConsoleInput, SectionLabel } from '@blinkbench/mobile/components/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ModuleController, useHasLinkedModule } from './ModuleController';
@@ -11,6 +11,8 @@ import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from './simulation-controller';
 import type { Problems } from './useProblems';
 import { WarningRow } from './WarningRow';
+
+const MIN_HEIGHT_FOR_PAD_AND_MONITOR = 560;
 
 interface SimulationSidebarProps {
   controller: SimulationController;
@@ -33,11 +35,13 @@ export function SimulationSidebar({
   const { t } = useTranslation('run');
   const isActive = useStore(controller.store, (state) => state.status !== 'stopped');
   const hasModule = useHasLinkedModule(controller);
+  // The pad shows the latest reply itself.
+  const isPadAlone = useWindowDimensions().height < MIN_HEIGHT_FOR_PAD_AND_MONITOR && hasModule;
   return (
     <View className="w-[300px] border-l border-line bg-card px-4 pb-4 pt-2">
       {isActive && <WarningRow problems={problems} className="my-2" />}
       {isActive && (
-        <ScrollView className="max-h-[70%] grow-0">
+        <ScrollView className="grow-0">
           {hasModule && (
             <View className="mb-2">
               <SectionLabel title={t('tabs.controller')} className="h-11 pl-1" />
@@ -56,24 +60,28 @@ export function SimulationSidebar({
       {isActive && plotter ? (
         <View className="mt-3 min-h-32 flex-1">{plotter}</View>
       ) : (
-        <>
-          <SectionLabel
-            title={t('serial.title')}
-            className="pl-1"
-            trailing={
-              <Button
-                variant="link"
-                size="sm"
-                className="px-2"
-                label={t('common:actions.clear')}
-                onPress={() => controller.clearSerialLines()}
-              />
-            }
-          />
-          <SerialMonitor controller={controller}>
-            {isActive && <ConsoleInput label={t('serial.input')} onSend={(text) => controller.sendSerialLine(text)} />}
-          </SerialMonitor>
-        </>
+        !isPadAlone && (
+          <>
+            <SectionLabel
+              title={t('serial.title')}
+              className="pl-1"
+              trailing={
+                <Button
+                  variant="link"
+                  size="sm"
+                  className="px-2"
+                  label={t('common:actions.clear')}
+                  onPress={() => controller.clearSerialLines()}
+                />
+              }
+            />
+            <SerialMonitor controller={controller} className="min-h-28">
+              {isActive && (
+                <ConsoleInput label={t('serial.input')} onSend={(text) => controller.sendSerialLine(text)} />
+              )}
+            </SerialMonitor>
+          </>
+        )
       )}
     </View>
   );

@@ -6,7 +6,6 @@ export { SerialMonitor } from './SerialMonitor';
 export { SimulationPane, SerialOutputPanel, type PaneTab } from './SimulationPane';
 export { SimulationSidebar } from './SimulationSidebar';
 export type { ReplayScript, RunnableCircuit, SimulationController } from './simulation-controller';
-export { moveBreakpoints } from './breakpoints';
 export { selectIsStepping, type RunStatus } from './simulation-state';
 export { useProblems, type Problems } from './useProblems';
 export { useSimulationController } from './useSimulationController';

@@ -143,7 +143,7 @@ it.each([
   expect(getState().diagnostics).toMatchObject([{ code }]);
 
   const [fix] = findProblemFixes(circuit, getState().diagnostics[0]);
-  controller.reset();
+  controller.reset(circuit.program);
   controller.run(fix.circuit);
   vi.advanceTimersByTime(6000);
   expect(getState()).toMatchObject({ status: 'running', diagnostics: [] });

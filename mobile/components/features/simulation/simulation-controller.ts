@@ -16,9 +16,10 @@ import {
 import { toggleElement } from '@blinkbench/mobile/src/lib/arrays';
 import { createStore } from 'zustand/vanilla';
 
+import { moveBreakpoints } from './breakpoints';
 import { ButtonPresses } from './button-presses';
 import { startRunLoop } from './run-loop';
-import { INITIAL_SIMULATION_STATE, selectIsStepping, type RunStatus, type SimulationState } from './simulation-state';
+import { INITIAL_SIMULATION_STATE, selectIsStepping, type SimulationState } from './simulation-state';
 
 /** Text changes no faster than this while running: nobody reads faster, and laying text out is slow. */
 const READOUT_INTERVAL_MS = 100;
@@ -76,6 +77,8 @@ export class SimulationController {
   private activeRun: ActiveRun | null = null;
   private cancelLoop: (() => void) | null = null;
   private isSuspended = false;
+  /** The program that the breakpoints refer to. */
+  private program: Program | null = null;
   /** Sensor and potentiometer values by component id, which carry over to the next run. */
   private readonly inputValues = new Map<string, number>();
 
@@ -161,9 +164,13 @@ export class SimulationController {
     if (this.activeRun) this.publishFrame(this.activeRun, { status: 'stopped', isAtBreakpoint: false });
   }
 
-  /** Stops, and drops the diagnostics, which an edit has made stale. */
-  reset(): void {
+  /** Stops after an edit, drops the stale diagnostics, and carries the breakpoints over to `program`. */
+  reset(program: Program): void {
     this.stop();
+    const { breakpoints } = this.store.getState();
+    if (this.program && breakpoints.length > 0)
+      this.setBreakpoints(moveBreakpoints(breakpoints, this.program, program));
+    this.program = program;
     if (this.store.getState().diagnostics.length > 0) this.store.setState({ diagnostics: [] });
   }
 
@@ -190,6 +197,7 @@ export class SimulationController {
 
   private startRun(circuit: RunnableCircuit, script?: ReplayScript): ActiveRun | null {
     const prepared = prepareSimulation(circuit);
+    this.program = circuit.program;
     this.store.setState({ diagnostics: prepared.diagnostics, serialLines: [], firstLineText: '' });
     if (prepared.status === 'blocked') return null;
     const events =

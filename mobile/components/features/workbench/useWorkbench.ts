@@ -2,7 +2,6 @@ import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
 import { useInstruments, type Instruments } from '@blinkbench/mobile/components/features/debugger';
 import {
-  moveBreakpoints,
   selectIsStepping,
   useProblems,
   useSimulationController,
@@ -84,13 +83,10 @@ export function useWorkbench(
   const [caretTarget, setCaretTarget] = useState<SourcePosition | null>(null);
   const [openPalette, setOpenPalette] = useState<WorkbenchView | null>(null);
 
-  const history: UndoControls<RunnableCircuit> = useUndoHistory(initialCircuit, (changedCircuit) => {
+  const history = useUndoHistory(initialCircuit, (changedCircuit) => {
     // The Undo of an earlier toast would now revert a different edit.
     hideToast();
-    controller.reset();
-    const { breakpoints } = controller.store.getState();
-    if (breakpoints.length > 0)
-      controller.setBreakpoints(moveBreakpoints(breakpoints, history.value.program, changedCircuit.program));
+    controller.reset(changedCircuit.program);
     onChange(changedCircuit);
   });
   const { value: circuit, edit } = history;
