@@ -6,7 +6,7 @@ export function GameLevelRoute({ navigation, route }: RootRouteProps<'GameLevel'
   return (
     <GameLevelScreen
       levelId={route.params.levelId}
-      onBack={navigation.goBack}
+      onBack={() => navigation.popTo('Tabs', { screen: 'Play' })}
       onOpenLevel={(levelId) => navigation.setParams({ levelId })}
       onOpenWorld={(world) => navigation.popTo('GameWorld', { world })}
     />

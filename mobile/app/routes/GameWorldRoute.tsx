@@ -6,7 +6,7 @@ export function GameWorldRoute({ navigation, route }: RootRouteProps<'GameWorld'
   return (
     <GameWorldScreen
       world={route.params.world}
-      onBack={navigation.goBack}
+      onBack={() => navigation.popTo('Tabs', { screen: 'Play' })}
       onOpenLevel={(levelId) => navigation.navigate('GameLevel', { levelId })}
     />
   );
