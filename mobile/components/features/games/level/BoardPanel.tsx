@@ -15,7 +15,7 @@ import { getGridSize } from '../board/board-layout';
 import { GameBoard } from '../board/GameBoard';
 import { OutcomeBadge } from '../board/OutcomeBadge';
 import { getAnimationDurationMs, getFailure, type Playback } from './playback';
-import type { PlaybackStore } from './playback.store';
+import { usePlaybackSpeed, type PlaybackStore } from './playback.store';
 
 const PANEL_PADDING = 8;
 const TAB_COLUMN_WIDTH = 48;
@@ -79,7 +79,8 @@ interface BoardPanelProps {
 export function BoardPanel({ level, playbackStore, maxWidth, maxHeight, className }: BoardPanelProps): ReactElement {
   const { t } = useTranslation('games');
   const { formatMessage } = useFormatters();
-  const { playback, speed, reset } = useStore(playbackStore);
+  const { playback, reset } = useStore(playbackStore);
+  const speed = usePlaybackSpeed();
   const { boardIndex, frameIndex, runs } = playback;
   const boards = level.tests;
   const board = boards[boardIndex];

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
+import { cycleSpeed, usePlaybackSpeed } from './playback.store';
 import type { LevelSession } from './useLevelSession';
 
 const MIN_BOTTOM_PADDING = 6;
@@ -13,8 +13,8 @@ export function LevelToolbar({ session }: { session: LevelSession }): ReactEleme
   const { t } = useTranslation('games');
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
   const { history, playbackStore, status } = session;
-  const { reset, cycleSpeed } = playbackStore.getState();
-  const speed = useStore(playbackStore, (state) => state.speed);
+  const { reset } = playbackStore.getState();
+  const speed = usePlaybackSpeed();
   const isRunning = status === 'running';
 
   return (

@@ -1,6 +1,6 @@
 import type { BlockProgram } from '@blinkbench/engine/blocks';
 import { runRobotProgram, type Board } from '@blinkbench/engine/robot';
-import { createStore, type StoreApi } from 'zustand';
+import { create, createStore, type StoreApi } from 'zustand';
 
 import {
   advancePlayback,
@@ -13,9 +13,15 @@ import {
 
 const SPEEDS = [1, 2, 4, 0.5];
 
+/** One value for all levels, so that it carries over to the next. */
+export const usePlaybackSpeed = create(() => SPEEDS[0]);
+
+export function cycleSpeed(): void {
+  usePlaybackSpeed.setState((speed) => SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length]);
+}
+
 export interface PlaybackState {
   playback: Playback;
-  speed: number;
   /** Starts a run, or resumes a paused one. */
   run(program: BlockProgram, boards: Board[]): void;
   /** Runs one block and pauses. */
@@ -23,7 +29,6 @@ export interface PlaybackState {
   pause(): void;
   /** Puts the robot back at the start of `boardIndex`, which defaults to the board on show. */
   reset(boardIndex?: number): void;
-  cycleSpeed(): void;
 }
 
 export type PlaybackStore = StoreApi<PlaybackState>;
@@ -35,7 +40,10 @@ export function createPlaybackStore(): PlaybackStore {
     function setPlayback(playback: Playback): void {
       clearTimeout(timer);
       if (playback.status === 'running' || (playback.status === 'paused' && isAtFinalFrame(playback))) {
-        timer = setTimeout(() => setPlayback(advancePlayback(playback)), getFrameDurationMs(playback) / get().speed);
+        timer = setTimeout(
+          () => setPlayback(advancePlayback(playback)),
+          getFrameDurationMs(playback) / usePlaybackSpeed.getState(),
+        );
       }
       set({ playback });
     }
@@ -48,7 +56,6 @@ export function createPlaybackStore(): PlaybackStore {
 
     return {
       playback: createIdlePlayback(0),
-      speed: SPEEDS[0],
       run: (program, boards) => setPlayback({ ...preparePlayback(program, boards), status: 'running' }),
       step: (program, boards) =>
         setPlayback(advancePlayback({ ...preparePlayback(program, boards), status: 'paused' })),
@@ -57,7 +64,6 @@ export function createPlaybackStore(): PlaybackStore {
         if (playback.status === 'running') setPlayback({ ...playback, status: 'paused' });
       },
       reset: (boardIndex = get().playback.boardIndex) => setPlayback(createIdlePlayback(boardIndex)),
-      cycleSpeed: () => set(({ speed }) => ({ speed: SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length] })),
     };
   });
 }
