@@ -6,7 +6,15 @@ import {
   getDistanceToRect,
   type CanvasTarget,
 } from '@blinkbench/engine/layout';
-import { useImperativeHandle, useLayoutEffect, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -40,6 +48,8 @@ export interface CircuitCanvasProps {
   bottomInset?: number;
   /** Fixes the view, so that the page scrolls through it. Buttons and knobs still work. */
   isFigure?: boolean;
+  /** Icon buttons that join the view buttons at the left edge, where a board has no pins. */
+  tools?: ReactNode;
   onTapTarget?: (target: CanvasTarget | null) => void;
   /** Called when a keyboard or a screen reader activates a part. Its identity should be stable. */
   onActivatePart?: (componentId: string) => void;
@@ -56,6 +66,7 @@ function CanvasContent({
   highlight,
   bottomInset = 0,
   isFigure = false,
+  tools,
   onTapTarget,
   onActivatePart,
   editGestures,
@@ -107,7 +118,7 @@ function CanvasContent({
         animatedViewport={animatedViewport}
         viewWidth={size.width}
       />
-      <ViewButtons controller={controller} framing={framing} />
+      <ViewButtons controller={controller} framing={framing} tools={tools} />
     </>
   );
 }

@@ -45,7 +45,7 @@ export interface CircuitEditorHandle {
   clearSelection: () => void;
 }
 
-export interface CircuitEditorProps extends EditorOptions, Pick<CircuitCanvasProps, 'live' | 'highlight'> {
+export interface CircuitEditorProps extends EditorOptions, Pick<CircuitCanvasProps, 'live' | 'highlight' | 'tools'> {
   /** The parts that the palette offers. Defaults to all. */
   allowedParts?: readonly PartType[];
   isPaletteOpen: boolean;
@@ -123,6 +123,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
         live={live}
         highlight={selectionHighlight ?? highlight}
         bottomInset={bottomInset}
+        tools={props.tools}
         editGestures={isReadOnly ? undefined : editGestures}
         onTapTarget={onProbe}
         onActivatePart={isReadOnly ? probePart : selectPart}

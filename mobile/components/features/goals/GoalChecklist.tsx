@@ -6,8 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { findFailureDiagnostic } from './failure-diagnostic';
+
 /** What a failed test expected, what happened, and the diagnostic that explains it. */
-function FailureExplanation({ testResult: { checks, diagnostic } }: { testResult: TestResult }): ReactElement {
+function FailureExplanation({ checks, diagnostic }: Pick<TestResult, 'checks' | 'diagnostic'>): ReactElement {
   const { t } = useTranslation('goals');
   const { formatMessage } = useFormatters();
   const failedCheck = checks.find((check) => !check.isPassed);
@@ -30,6 +32,20 @@ function FailureExplanation({ testResult: { checks, diagnostic } }: { testResult
   );
 }
 
+export function GoalMark({ isMet }: { isMet: boolean }): ReactElement {
+  const { t } = useTranslation('goals');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(isMet ? 'met' : 'notMet')}
+      className={`h-[22px] w-[22px] items-center justify-center rounded-full ${isMet ? 'bg-accent-deep' : 'border-2 border-faint'}`}
+    >
+      {isMet && <Icon name="check" size={14} color="white" />}
+    </View>
+  );
+}
+
 interface GoalChecklistProps {
   titles: string[];
   /** One per title. Undefined before the first grading. */
@@ -48,19 +64,14 @@ export function GoalChecklist({ titles, testResults = [], hasExplanation }: Goal
         return (
           <View key={index} role="listitem" className="gap-1.5">
             <View className="flex-row items-center gap-2.5">
-              <View
-                accessible
-                role="img"
-                aria-label={t(isPassed ? 'met' : 'notMet')}
-                className={`h-[22px] w-[22px] items-center justify-center rounded-full ${isPassed ? 'bg-accent-deep' : 'border-2 border-faint'}`}
-              >
-                {isPassed && <Icon name="check" size={14} color="white" />}
-              </View>
+              <GoalMark isMet={isPassed} />
               <Text variant="label" className={isPassed ? 'flex-1 font-semibold text-muted' : 'flex-1'}>
                 {joinUnits(title)}
               </Text>
             </View>
-            {index === explainedIndex && <FailureExplanation testResult={testResults[index]} />}
+            {index === explainedIndex && (
+              <FailureExplanation checks={testResults[index].checks} diagnostic={findFailureDiagnostic(testResults)} />
+            )}
           </View>
         );
       })}

@@ -1,2 +1,3 @@
-export { GoalChecklist } from './GoalChecklist';
+export { GoalChecklist, GoalMark } from './GoalChecklist';
 export { useGoalResult } from './useGoalResult';
+export { findFailureDiagnostic } from './failure-diagnostic';

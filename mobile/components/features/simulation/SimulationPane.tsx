@@ -125,14 +125,19 @@ export function SimulationPane({
   );
 }
 
-/** What a finished run printed. Closing it clears the text. */
-export function SerialOutputPanel({ controller }: { controller: SimulationController }): ReactElement {
+interface SerialOutputPanelProps {
+  controller: SimulationController;
+  onClose: () => void;
+}
+
+/** What a finished run printed. */
+export function SerialOutputPanel({ controller, onClose }: SerialOutputPanelProps): ReactElement {
   const { t } = useTranslation('run');
   return (
     <Panel
       title={t('serial.title')}
       subtitle={t('serial.lastRun')}
-      onClose={() => controller.clearSerialLines()}
+      onClose={onClose}
       style={{ height: useContentHeight() }}
       className="min-h-44"
       contentClassName="flex-1"

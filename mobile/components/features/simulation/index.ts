@@ -1,10 +1,12 @@
 export { ClockStatus, StatusLine } from './StatusLine';
+export { LastOutputSwitch } from './LastOutputSwitch';
 export { ModuleController, useHasLinkedModule } from './ModuleController';
 export { ProblemPanel } from './ProblemPanel';
 export { hasSensorControls, SensorControls } from './SensorControls';
 export { SerialMonitor } from './SerialMonitor';
 export { SimulationPane, SerialOutputPanel, type PaneTab } from './SimulationPane';
 export { SimulationSidebar } from './SimulationSidebar';
+export { WarningRow } from './WarningRow';
 export type { ReplayScript, RunnableCircuit, SimulationController } from './simulation-controller';
 export { selectIsStepping, type RunStatus } from './simulation-state';
 export { useProblems, type Problems } from './useProblems';

@@ -4,8 +4,10 @@ import { CircuitEditor, type CircuitEditorHandle } from '@blinkbench/mobile/comp
 import { Plotter, StepPanel, useProbe } from '@blinkbench/mobile/components/features/debugger';
 import {
   hasSensorControls,
+  LastOutputSwitch,
   SerialOutputPanel,
   SimulationPane,
+  WarningRow,
   type RunStatus,
 } from '@blinkbench/mobile/components/features/simulation';
 import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
@@ -30,19 +32,22 @@ interface CircuitPaneProps extends TaskOptions {
   workbench: WorkbenchState;
   /** True when a sidebar shows the sensors and the serial monitor. */
   hasSidebar: boolean;
+  /** Buttons that float at the left edge of the canvas. */
+  tools?: ReactNode;
   editorRef: Ref<CircuitEditorHandle>;
 }
 
-function hasPaneContent({ circuit, problems, instruments }: WorkbenchState): boolean {
+function hasPaneContent({ circuit, instruments }: WorkbenchState): boolean {
   const { blocks, source } = circuit.program;
   const hasProgram = Boolean(source ?? blocks?.roots.length);
-  return hasProgram || hasSensorControls(circuit) || problems.diagnostics.length > 0 || instruments.isPlotterVisible;
+  return hasProgram || hasSensorControls(circuit) || instruments.isPlotterVisible;
 }
 
 /** The circuit editor, with the panel that fits the state of the run. */
 export function CircuitPane({
   workbench,
   hasSidebar,
+  tools,
   editorRef,
   allowedParts,
   areFixesEnabled,
@@ -60,19 +65,24 @@ export function CircuitPane({
 
   const probe = useProbe(controller, schematic);
 
+  function renderLastOutput(goalPanel: ReactNode): ReactElement {
+    if (goalPanel) return <LastOutputSwitch controller={controller}>{goalPanel}</LastOutputSwitch>;
+    return <SerialOutputPanel controller={controller} onClose={() => controller.clearSerialLines()} />;
+  }
+
   function renderPanel(): ReactNode {
     if (problems.openProblem && !workbench.isCodeInFront)
       return (
         <OpenProblemPanel workbench={workbench} diagnostic={problems.openProblem} areFixesEnabled={areFixesEnabled} />
       );
-    const isPaneUseful = isActive && (!renderGoalPanel || hasPaneContent(workbench));
-    const hasPane = !hasSidebar && (isPaneUseful || workbench.hasSerialOutput);
+    const hasPane = isActive && !hasSidebar && (!renderGoalPanel || hasPaneContent(workbench));
     const goalPanel = workbench.isCodeInFront ? undefined : renderGoalPanel?.(status, hasPane);
-    if (!hasPane) return goalPanel;
+    if (hasSidebar) return goalPanel;
+    if (!isActive) return workbench.hasSerialOutput ? renderLastOutput(goalPanel) : goalPanel;
     const programView = !workbench.isCodeVisible && <RunningProgram workbench={workbench} size="compact" />;
     return (
       <>
-        {isActive ? (
+        {hasPane ? (
           <SimulationPane
             controller={controller}
             schematic={schematic}
@@ -84,7 +94,7 @@ export function CircuitPane({
             onSelectTab={setPaneTab}
           />
         ) : (
-          <SerialOutputPanel controller={controller} />
+          <WarningRow problems={problems} className="mx-3 mb-2 rounded-panel bg-card" />
         )}
         {goalPanel}
       </>
@@ -104,6 +114,7 @@ export function CircuitPane({
       live={isActive ? instruments.liveCircuit : undefined}
       highlight={(problems.openProblem ? undefined : probe.highlight) ?? problems.highlight ?? hint}
       onProbe={probe.setTarget}
+      tools={tools}
       panel={renderPanel()}
     />
   );

@@ -67,6 +67,8 @@ export function Workbench({
   // A toast's action cannot outlive the editor that it acts on.
   useEffect(() => hideToast, []);
 
+  const areToolsFloating = header !== undefined && !isWide;
+  const isStopped = workbench.status === 'stopped';
   const tools = <WorkbenchTools workbench={workbench} onFitView={() => editorRef.current?.fitView()} />;
   const actionBar = <ActionBar workbench={workbench} placement={actionBarPlacement} onSave={onSave} />;
 
@@ -93,7 +95,7 @@ export function Workbench({
               trailing={
                 <>
                   {!isWide && tools}
-                  {(isWide || workbench.status === 'stopped') && trailing}
+                  {(isWide || isStopped) && trailing}
                 </>
               }
             >
@@ -112,8 +114,14 @@ export function Workbench({
       <View className="flex-1 flex-row overflow-hidden">
         {/* The circuit keeps its layout behind the program, and with it its zoom and position. */}
         <View aria-hidden={isCodeInFront} className={isCodeInFront ? 'flex-1 web:invisible' : 'flex-1'}>
-          <CircuitPane workbench={workbench} hasSidebar={hasSidebar} editorRef={editorRef} {...task} />
-          {header !== undefined && !isWide && (
+          <CircuitPane
+            workbench={workbench}
+            hasSidebar={hasSidebar}
+            tools={areToolsFloating && isStopped && tools}
+            editorRef={editorRef}
+            {...task}
+          />
+          {areToolsFloating && !isStopped && (
             <View className="absolute right-3 top-3 flex-row rounded-full bg-card" style={SHADOWS.soft}>
               {tools}
             </View>

@@ -2,7 +2,7 @@ import { getRectCenter, zoomViewport } from '@blinkbench/engine/layout';
 import { IconButton } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,14 +15,16 @@ const MARGIN_PX = 12;
 export const ViewButtons = memo(function ViewButtons({
   controller,
   framing,
+  tools,
 }: {
   controller: ViewportController;
   framing: Framing;
+  tools?: ReactNode;
 }): ReactElement | null {
   const { t } = useTranslation('circuitCanvas');
   const isWideLayout = useIsWideLayout();
   // On a phone, the top bar holds the fit button during a run.
-  if (framing.isFigure || !framing.layout.bounds || (framing.isLive && !isWideLayout)) return null;
+  if (framing.isFigure || !(framing.layout.bounds || tools) || (framing.isLive && !isWideLayout)) return null;
 
   const zoomView = (factor: number): void =>
     controller.animateTo(zoomViewport(controller.target, getRectCenter(getVisibleArea(framing)), factor), true);
@@ -31,6 +33,7 @@ export const ViewButtons = memo(function ViewButtons({
       className="absolute rounded-full border border-line bg-card"
       style={[SHADOWS.soft, { left: MARGIN_PX, bottom: framing.bottomInset + MARGIN_PX }]}
     >
+      {tools}
       {isWideLayout && (
         <>
           <IconButton variant="ghost" icon="plus" label={t('zoomIn')} onPress={() => zoomView(ZOOM_STEP)} />

@@ -1,7 +1,7 @@
 import type { CircuitStep } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { useGoalResult } from '@blinkbench/mobile/components/features/goals';
+import { findFailureDiagnostic, useGoalResult } from '@blinkbench/mobile/components/features/goals';
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
@@ -38,7 +38,7 @@ export function CircuitStepView({ step, work, updateWork, navigation }: StepView
   }, [isGoalMet]);
 
   const hasExplanation = checkedCircuit === circuit && !isGrading;
-  const diagnostic = hasExplanation ? result?.testResults.find(({ isPassed }) => !isPassed)?.diagnostic : undefined;
+  const diagnostic = hasExplanation && result ? findFailureDiagnostic(result.testResults) : undefined;
   const hint = useMemo<CanvasHighlight | undefined>(
     () => diagnostic && { ...diagnostic, tone: 'warning' },
     [diagnostic],

@@ -1,6 +1,6 @@
 import type { CircuitStep } from '@blinkbench/contracts/content';
 import type { GoalResult } from '@blinkbench/engine/grading';
-import { GoalChecklist } from '@blinkbench/mobile/components/features/goals';
+import { GoalChecklist, GoalMark } from '@blinkbench/mobile/components/features/goals';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Button, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
@@ -56,6 +56,7 @@ export function GoalPanel({
             <Icon name="check" size={24} color="white" />
           </View>
         )}
+        {!isPassed && !isExpanded && <GoalMark isMet={false} />}
         <View aria-live="polite" className="flex-1">
           {isPassed ? (
             <>

@@ -1,0 +1,31 @@
+import { Button } from '@blinkbench/mobile/components/ui';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SimulationController } from './simulation-controller';
+import { SerialOutputPanel } from './SimulationPane';
+
+/** Shows either the panel in `children` or what the last run printed. Both together would hide a phone's canvas. */
+export function LastOutputSwitch({
+  controller,
+  children,
+}: PropsWithChildren<{ controller: SimulationController }>): ReactElement {
+  const { t } = useTranslation('run');
+  const [isOutputOpen, setIsOutputOpen] = useState(false);
+  if (isOutputOpen) return <SerialOutputPanel controller={controller} onClose={() => setIsOutputOpen(false)} />;
+  return (
+    <>
+      <View className="absolute -top-14 right-3">
+        <Button
+          variant="outline"
+          size="sm"
+          icon="terminal"
+          label={t('tabs.serial')}
+          onPress={() => setIsOutputOpen(true)}
+        />
+      </View>
+      {children}
+    </>
+  );
+}
