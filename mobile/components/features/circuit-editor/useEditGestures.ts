@@ -1,15 +1,11 @@
-import {
-  getComponentBounds,
-  getDistance,
-  moveComponent,
-  snapPointToGrid,
-  type Point,
-} from '@blinkbench/engine/circuit';
+import { getDistance, moveComponent, snapPointToGrid, type Point } from '@blinkbench/engine/circuit';
 import {
   findDraggedComponent,
   findElementTarget,
   findNearestPin,
   findTapTarget,
+  getFitScale,
+  isBoardType,
   listTargetIds,
 } from '@blinkbench/engine/layout';
 import type { CanvasGestureHandlers, CircuitCanvasHandle } from '@blinkbench/mobile/components/features/circuit-canvas';
@@ -43,6 +39,11 @@ export function useEditGestures(
     return { ...target, end: isNearerToStart ? 'fromPin' : 'toPin', isNew: false };
   }
 
+  function isLargerThanView(): boolean {
+    const visibleRect = canvasRef.current?.getVisibleRect();
+    return Boolean(visibleRect && layout.bounds && getFitScale(layout.bounds, visibleRect) < 1);
+  }
+
   return {
     onTap({ point, radius }) {
       onTap();
@@ -58,10 +59,9 @@ export function useEditGestures(
     startDrag({ point, radius }) {
       const component = findDraggedComponent(layout, point, radius * PRECISE_RADIUS_FRACTION);
       if (!component) return undefined;
-      // A board that is wider than the view leaves no background to pan by.
+      // Where the view crops the circuit, its boards leave little background to pan by.
       const isSelected = selection?.kind === 'component' && selection.componentId === component.id;
-      const visibleWidth = canvasRef.current?.getVisibleRect().width ?? Infinity;
-      if (!isSelected && getComponentBounds(component).width > visibleWidth) return undefined;
+      if (!isSelected && isBoardType(component.type) && isLargerThanView()) return undefined;
       let position: Point = component;
       return {
         update(offset) {

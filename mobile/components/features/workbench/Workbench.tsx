@@ -69,6 +69,7 @@ export function Workbench({
 
   const areToolsFloating = header !== undefined && !isWide;
   const isStopped = workbench.status === 'stopped';
+  const hasEdits = workbench.history.canUndo || workbench.history.canRedo;
   const tools = <WorkbenchTools workbench={workbench} onFitView={() => editorRef.current?.fitView()} />;
   const actionBar = <ActionBar workbench={workbench} placement={actionBarPlacement} onSave={onSave} />;
 
@@ -117,7 +118,7 @@ export function Workbench({
           <CircuitPane
             workbench={workbench}
             hasSidebar={hasSidebar}
-            tools={areToolsFloating && isStopped && tools}
+            tools={areToolsFloating && isStopped && hasEdits && tools}
             editorRef={editorRef}
             {...task}
           />

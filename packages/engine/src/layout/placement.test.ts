@@ -28,6 +28,16 @@ it('places small parts in view above the board, without widening the circuit', (
   expect(parts.filter((rect) => rect.y + rect.height < board.y && containsRect(VISIBLE_RECT, rect))).toEqual(parts);
 });
 
+it('places a part below the board when the other parts are there', () => {
+  const components = [
+    { id: 'uno', type: 'uno', x: 0, y: 100, props: {} },
+    { id: 'led1', type: 'led', x: 300, y: 280, props: {} },
+  ] as const;
+  const schematic = placeParts(['resistor'], { components: [...components], wires: [] });
+  const [board, , resistor] = schematic.components.map(getComponentBounds);
+  expect(resistor.y).toBeGreaterThan(board.y + board.height);
+});
+
 it('places a part in view after the view has left the circuit', () => {
   const visibleRect = { ...VISIBLE_RECT, x: 2000 };
   const schematic = placeParts(['led'], placeParts(['uno']), visibleRect);

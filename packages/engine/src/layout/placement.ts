@@ -8,6 +8,7 @@ import {
   getPinPosition,
   GRID_SIZE,
   snapPointToGrid,
+  type Component,
   type PartType,
   type Point,
   type Rect,
@@ -23,8 +24,17 @@ const WIDENING_PENALTY = 4;
 const PHONE_ASPECT_RATIO = 0.7;
 const OFF_SCREEN_PENALTY = 120;
 
+/** Returns a point on the digital header, or on the analog one if every other part is nearer to that. */
+function findAnchor({ components }: Schematic, board: Component): Point {
+  const [digitalPoint, analogPoint] = ['11', 'A0'].map((pinName) => getPinPosition(board, pinName));
+  const centers = components.filter((part) => part !== board).map((part) => getRectCenter(getComponentBounds(part)));
+  const isAnalogNearer = (center: Point): boolean =>
+    getDistance(center, analogPoint) < getDistance(center, digitalPoint);
+  return centers.length > 0 && centers.every(isAnalogNearer) ? analogPoint : digitalPoint;
+}
+
 /**
- * Returns the position for a part that is added with a tap: clear of the other parts, near the board's digital header,
+ * Returns the position for a part that is added with a tap: clear of the other parts, near one of the board's headers,
  * and inside `visibleRect` where that has room.
  */
 export function findPlacement(schematic: Schematic, type: PartType, visibleRect: Rect): Point {
@@ -40,7 +50,7 @@ export function findPlacement(schematic: Schematic, type: PartType, visibleRect:
   if (!board && type === 'uno') return snapPointToGrid({ x: alignedX, y: bounds.y + bounds.height + VERTICAL_GAP });
 
   const isBoardVisible = board && areRectsOverlapping(getComponentBounds(board), visibleRect);
-  const anchor = isBoardVisible ? getPinPosition(board, '11') : viewCenter;
+  const anchor = isBoardVisible ? findAnchor(schematic, board) : viewCenter;
   const freeWidth = Math.max(bounds.width, bounds.height * PHONE_ASPECT_RATIO, getPartDefinition('breadboard').width);
   const getScore = (rect: Rect): number => {
     const extraWidth = isBoardVisible ? Math.max(getEnclosingRect([bounds, rect]).width - freeWidth, 0) : 0;

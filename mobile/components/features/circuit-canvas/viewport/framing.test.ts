@@ -1,4 +1,4 @@
-import { getComponentBounds, type Rect } from '@blinkbench/engine/circuit';
+import { getComponentBounds, getPinPosition, type Rect } from '@blinkbench/engine/circuit';
 import { containsRect, convertToScreenRect, createLayout, type Viewport } from '@blinkbench/engine/layout';
 import { expect, it } from 'vitest';
 
@@ -46,6 +46,16 @@ it("keeps the user's zoom when a wire starts", () => {
   const zoomed = { x: -200, y: 300, scale: 3 };
   const wiring: Framing = { ...EDITING, bottomInset: 150, highlight: { tone: 'selection', pinIds: ['uno:13'] } };
   expect(revealFocus(zoomed, EDITING, wiring, true)).toBe(zoomed);
+});
+
+it("keeps a breadboard's holes 10 px apart on a small phone, with the nearer header in view", () => {
+  const highlight: Framing['highlight'] = { tone: 'selection', pinIds: ['b:e10'] };
+  const wiring: Framing = { ...EDITING, size: { width: 360, height: 514 }, bottomInset: 150, highlight };
+  const viewport = revealFocus(frameCircuit(wiring), null, wiring, false);
+  expect(viewport.scale * 10).toBeCloseTo(10, 0);
+  expect(isVisible(getComponentBounds(LED), viewport, wiring)).toBe(true);
+  expect(isVisible({ ...getPinPosition(BOARD, '13'), width: 0, height: 0 }, viewport, wiring)).toBe(true);
+  expect(revealFocus(viewport, wiring, { ...wiring, bottomInset: 177 }, false)).toBe(viewport);
 });
 
 it('frames the live parts on a small phone, but the whole circuit in a figure', () => {

@@ -1,9 +1,10 @@
-import { getComponentBounds, type Rect, type Size } from '@blinkbench/engine/circuit';
+import { findBoard, getComponentBounds, getPinPosition, type Rect, type Size } from '@blinkbench/engine/circuit';
 import {
   containsRect,
   convertToScreenRect,
   expandRect,
   fitViewport,
+  getDistanceToRect,
   getElementBounds,
   getEnclosingRect,
   getFitScale,
@@ -22,7 +23,9 @@ const PADDING_PX = 16;
 const MAX_FIT_SCALE = 1.6;
 /** Below this scale, the view shows the parts that matter now instead of the whole circuit. */
 const MIN_LEGIBLE_SCALE = 0.62;
-/** Cropping the circuit is worthwhile only if it magnifies the live parts this much. */
+/** Below this scale, a breadboard's holes are too close together to tap. */
+const MIN_WIRING_SCALE = 0.9;
+/** Cropping the circuit is worthwhile only if it magnifies the rest this much. */
 const MIN_CROP_GAIN = 1.15;
 /** A view at least this wide keeps the circuit clear of the zoom buttons at its left edge. */
 const WIDE_VIEW_PX = 480;
@@ -34,6 +37,8 @@ const MIN_RESERVED_SCALE_RATIO = 0.93;
 /** Room for a highlight's outline, and for the bubble above a live part, in canvas units. */
 const OUTLINE_MARGIN = 10;
 const READOUT_HEIGHT = 36;
+/** Takes in the rest of a strip on each side of a part, in canvas units. */
+const STRIP_MARGIN = 40;
 
 /** What the automatic moves of the view depend on. */
 export interface Framing {
@@ -85,6 +90,22 @@ function listLiveRects({ layout, isLive }: Framing): Rect[] {
     });
 }
 
+/** Lists where a breadboard circuit is wired: around its small parts, and at the board's nearer header. */
+function listWiringRects({ layout: { schematic }, isEditable }: Framing): Rect[] {
+  const breadboard = schematic.components.find(({ type }) => type === 'breadboard');
+  if (!isEditable || !breadboard) return [];
+  const breadboardRect = getComponentBounds(breadboard);
+  const partRects = schematic.components
+    .filter(({ type }) => !isBoardType(type))
+    .map((component) => expandRect(getComponentBounds(component), STRIP_MARGIN));
+  const board = findBoard(schematic);
+  const headerRects = (board ? ['8', '5V'].map((pinName) => getPinPosition(board, pinName)) : [])
+    .sort((first, second) => getDistanceToRect(first, breadboardRect) - getDistanceToRect(second, breadboardRect))
+    .slice(0, 1)
+    .map((point) => expandRect({ ...point, width: 0, height: 0 }, 2 * OUTLINE_MARGIN));
+  return [...(partRects.length > 0 ? partRects : [breadboardRect]), ...headerRects];
+}
+
 function getContentBounds(framing: Framing): Rect | null {
   return framing.layout.bounds && getEnclosingRect([framing.layout.bounds, ...listLiveRects(framing)]);
 }
@@ -100,16 +121,17 @@ export function fitCircuit(framing: Framing): Viewport {
   return fitViewport(bounds, { ...area, height }, scale);
 }
 
-/** Returns the view to open with. Where a run's whole circuit would be too small, it frames the live parts. */
+/** Returns the view to open with. Where the whole circuit would be too small, it frames what is live or being wired. */
 export function frameCircuit(framing: Framing): Viewport {
   const fitted = fitCircuit(framing);
   const bounds = getContentBounds(framing);
-  const liveRects = listLiveRects(framing);
-  if (!bounds || liveRects.length === 0 || framing.isFigure || fitted.scale >= MIN_LEGIBLE_SCALE) return fitted;
+  const detailRects = framing.isLive ? listLiveRects(framing) : listWiringRects(framing);
+  const minScale = framing.isLive ? MIN_LEGIBLE_SCALE : MIN_WIRING_SCALE;
+  if (!bounds || detailRects.length === 0 || framing.isFigure || fitted.scale >= minScale) return fitted;
   const area = getPaddedArea(framing);
   const scale = Math.min(area.width / bounds.width, MAX_FIT_SCALE);
   const fittedToWidth = fitViewport(bounds, { ...area, height: bounds.height * scale }, scale);
-  const framed = revealBounds(fittedToWidth, getEnclosingRect(liveRects), area);
+  const framed = revealBounds(fittedToWidth, getEnclosingRect(detailRects), area);
   return framed.scale >= fitted.scale * MIN_CROP_GAIN ? framed : fitted;
 }
 
@@ -147,8 +169,14 @@ export function revealFocus(
   const previousBounds = previous?.layout.bounds;
   const wasAllVisible =
     previousBounds && containsRect(getVisibleArea(previous), convertToScreenRect(viewport, previousBounds));
-  const focusRects = listFocusRects(previous, framing, !isUserAdjusted || Boolean(wasAllVisible));
   const area = getPaddedArea(framing);
+  const { bounds } = framing.layout;
+  const isCroppedForWiring =
+    bounds !== null &&
+    listWiringRects(previous ?? framing).length > 0 &&
+    getFitScale(bounds, area) < Math.min(viewport.scale / MIN_CROP_GAIN, MIN_WIRING_SCALE);
+  const shouldShowAll = (!isUserAdjusted || Boolean(wasAllVisible)) && !isCroppedForWiring;
+  const focusRects = listFocusRects(previous, framing, shouldShowAll);
   const minScale = Math.min(viewport.scale * 0.95, MIN_LEGIBLE_SCALE);
   const focusRect = focusRects.find((rect) => getFitScale(rect, area) >= minScale) ?? focusRects.at(-1);
   if (!focusRect || containsRect(getVisibleArea(framing), convertToScreenRect(viewport, focusRect))) return viewport;
