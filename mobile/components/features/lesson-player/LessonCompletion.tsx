@@ -29,7 +29,9 @@ function CourseProgressCard({ course }: { course: Course }): ReactElement {
           <Text variant="caption">
             {t('lessonPlayer:completion.doneCount', {
               doneCount,
-              total: t(`kinds.${course.kind}.count`, { count: lessons.length }),
+              total: t(course.kind === 'project' ? 'kinds.project.count' : 'card.lessonCount', {
+                count: lessons.length,
+              }),
             })}
           </Text>
         </View>

@@ -16,6 +16,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 const MIN_CANVAS_HEIGHT = 160;
+const PAGE_MARGINS_WIDTH = 40;
 const MAX_CANVAS_HEIGHT_FRACTION = 0.5;
 /** Leaves room to see the circuit react while a slider under it moves. */
 const MAX_CANVAS_HEIGHT_FRACTION_WITH_SLIDERS = 0.38;
@@ -32,7 +33,7 @@ export function CircuitFigure({
 }: PropsWithChildren<CircuitFigureProps & { live?: LiveCircuit }>): ReactElement {
   const window = useWindowDimensions();
   const bounds = getSchematicBounds(circuit);
-  const fittedHeight = bounds ? (window.width * bounds.height) / bounds.width : 0;
+  const fittedHeight = bounds ? ((window.width - PAGE_MARGINS_WIDTH) * bounds.height) / bounds.width : 0;
   const maxHeightFraction =
     live && hasSensorControls(circuit) ? MAX_CANVAS_HEIGHT_FRACTION_WITH_SLIDERS : MAX_CANVAS_HEIGHT_FRACTION;
   const height = Math.max(MIN_CANVAS_HEIGHT, Math.min(fittedHeight, window.height * maxHeightFraction));

@@ -6,9 +6,10 @@ import { Button, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/compon
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { FigureView } from '../figures/FigureView';
+import { StepScrollView } from './StepScrollView';
 
 const MAX_CONTENT_HEIGHT_FRACTION = 0.3;
 
@@ -39,7 +40,7 @@ export function GoalPanel({
   const isPassed = result?.isPassed ?? false;
   const counts = {
     metCount: result?.testResults.filter((testResult) => testResult.isPassed).length ?? 0,
-    total: step.goal.length,
+    count: step.goal.length,
   };
   const nextTest = step.goal.find((_test, index) => !result?.testResults.at(index)?.isPassed);
 
@@ -63,12 +64,16 @@ export function GoalPanel({
               <Text variant="heading" className="text-base leading-5">
                 {step.success}
               </Text>
-              <Text variant="caption">{t('allMet', { count: counts.total })}</Text>
+              <Text variant="caption">{t('allMet', counts)}</Text>
             </>
           ) : (
             <>
-              <Text variant={isExpanded ? 'heading' : 'label'} numberOfLines={isExpanded ? 1 : 2} className="leading-5">
-                {isExpanded ? t('title') : nextTest?.title}
+              <Text
+                variant={isExpanded ? 'heading' : 'label'}
+                numberOfLines={2}
+                className={isExpanded ? 'text-base leading-5' : 'leading-5'}
+              >
+                {isExpanded ? step.title : nextTest?.title}
               </Text>
               <Text variant="caption">{t('metCount', counts)}</Text>
             </>
@@ -82,10 +87,9 @@ export function GoalPanel({
         />
       </View>
       {isExpanded && (
-        <ScrollView
+        <StepScrollView
           ref={scrollViewRef}
-          persistentScrollbar
-          tabIndex={0}
+          className="shrink"
           style={{ maxHeight }}
           contentContainerClassName={isWide ? 'flex-row gap-8 px-4 pb-4' : 'gap-3 px-4 pb-3'}
         >
@@ -112,7 +116,7 @@ export function GoalPanel({
               <Button variant="outline" size="sm" icon="check-circle" label={t('check')} onPress={() => onCheck()} />
             )}
           </View>
-        </ScrollView>
+        </StepScrollView>
       )}
     </Panel>
   );

@@ -4,11 +4,12 @@ import { Screen } from '@blinkbench/mobile/components/layout';
 import { Card, FadeIn, Icon, Mascot, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { FigureView } from '../figures/FigureView';
 import type { StepViewProps } from './step-props';
 import { StepFooter, StepHeader } from './StepBars';
+import { StepScrollView } from './StepScrollView';
 
 const OPTION_STYLES = {
   unselected: { rowClass: 'border-line bg-card', letterClass: 'border-2 border-track', textClass: 'text-ink' },
@@ -34,7 +35,7 @@ function OptionRow({ option: { text, isCorrect }, index, isSelected, onPress }: 
       aria-label={text}
       aria-checked={isSelected}
       pressedScale={0.98}
-      className={`min-h-14 flex-row items-center gap-3 rounded-panel border-2 px-3.5 py-2 ${rowClass}`}
+      className={`min-h-[52px] flex-row items-center gap-3 rounded-panel border-2 px-3.5 py-2 ${rowClass}`}
       onPress={onPress}
     >
       <View className={`h-8 w-8 items-center justify-center rounded-full ${letterClass}`}>
@@ -83,7 +84,7 @@ export function QuizStepView({ step, work, updateWork, navigation }: StepViewPro
   return (
     <Screen>
       <StepHeader {...navigation} />
-      <ScrollView ref={scrollViewRef}>
+      <StepScrollView ref={scrollViewRef} className="flex-1">
         <FadeIn>
           <View className="w-full max-w-[720px] gap-3.5 self-center px-5 py-4">
             <Card className="gap-1.5 rounded-panel bg-inset/50">
@@ -93,7 +94,7 @@ export function QuizStepView({ step, work, updateWork, navigation }: StepViewPro
               <Markdown source={step.body} textClassName="font-bold text-lg leading-[26px]" />
               {step.figure && <FigureView figure={step.figure} className="mt-2" />}
             </Card>
-            <View role="radiogroup" aria-label={step.title} className="gap-2.5">
+            <View role="radiogroup" aria-label={step.title} className="gap-2">
               {step.options.map((option, index) => (
                 <OptionRow
                   key={index}
@@ -114,7 +115,7 @@ export function QuizStepView({ step, work, updateWork, navigation }: StepViewPro
             )}
           </View>
         </FadeIn>
-      </ScrollView>
+      </StepScrollView>
       <StepFooter {...navigation} />
     </Screen>
   );

@@ -16,24 +16,24 @@ export interface StepNavigation {
   onClose: () => void;
 }
 
-function StepProgress({
-  lesson,
-  stepIndex,
-  isShort = false,
-}: Pick<StepNavigation, 'lesson' | 'stepIndex'> & { isShort?: boolean }): ReactElement {
+type StepPosition = Pick<StepNavigation, 'lesson' | 'stepIndex'>;
+
+function useStepPositionText({ lesson, stepIndex }: StepPosition): string {
   const { t } = useTranslation('lessonPlayer');
-  const position = { number: stepIndex + 1, total: lesson.steps.length };
+  return t('stepPosition', { number: stepIndex + 1, total: lesson.steps.length });
+}
+
+function StepProgress({ lesson, stepIndex, hasText = true }: StepPosition & { hasText?: boolean }): ReactElement {
+  const positionText = useStepPositionText({ lesson, stepIndex });
+  const stepCount = lesson.steps.length;
   return (
-    <View className="max-w-[420px] flex-row items-center gap-2">
-      <ProgressBar
-        label={t('stepPosition', position)}
-        value={stepIndex / position.total}
-        segmentCount={position.total}
-        className="flex-1"
-      />
-      <Text variant="caption" className="text-xs">
-        {t(isShort ? 'shortStepPosition' : 'stepPosition', position)}
-      </Text>
+    <View className="min-h-4 max-w-[420px] flex-row items-center gap-2">
+      <ProgressBar label={positionText} value={stepIndex / stepCount} segmentCount={stepCount} className="flex-1" />
+      {hasText && (
+        <Text variant="caption" className="text-xs">
+          {positionText}
+        </Text>
+      )}
     </View>
   );
 }
@@ -99,20 +99,20 @@ export const StepFooter = memo(function StepFooter(navigation: StepNavigation): 
 export const CompactStepHeader = memo(function CompactStepHeader(navigation: StepNavigation): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   const { lesson, stepIndex, isPassed, onPrevious, onNext, onOpenOutline, onClose } = navigation;
-  const { title } = lesson.steps[stepIndex];
+  const positionText = useStepPositionText(navigation);
   return (
     <View className="min-h-[58px] flex-row items-center gap-1.5 border-b border-line py-1.5 pl-1 pr-3">
       <IconButton variant="ghost" icon="x" label={t('closeLesson')} onPress={() => onClose()} />
       <SpringPressable
-        aria-label={`${t('outline.title')}: ${title}`}
+        aria-label={`${t('outline.title')}: ${positionText}`}
         pressedScale={0.98}
         className="-ml-1 min-h-11 flex-1 justify-center pr-1"
         onPress={onOpenOutline}
       >
         <Text variant="subheading" numberOfLines={1}>
-          {title}
+          {positionText}
         </Text>
-        <StepProgress isShort lesson={lesson} stepIndex={stepIndex} />
+        <StepProgress hasText={false} lesson={lesson} stepIndex={stepIndex} />
       </SpringPressable>
       <IconButton icon="chevron-left" label={t('previous')} disabled={stepIndex === 0} onPress={onPrevious} />
       <Button

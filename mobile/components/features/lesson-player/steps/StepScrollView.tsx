@@ -1,0 +1,55 @@
+import { IconButton } from '@blinkbench/mobile/components/ui';
+import { SHADOWS } from '@blinkbench/mobile/src/theme';
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+
+/** Less hidden content than this is only padding. */
+const MIN_HIDDEN_HEIGHT = 32;
+const PAGE_HEIGHT_FRACTION = 0.8;
+
+interface StepScrollViewProps extends Pick<
+  ScrollViewProps,
+  'children' | 'className' | 'contentContainerClassName' | 'style'
+> {
+  ref?: RefObject<ScrollView | null>;
+}
+
+/** Scrolls a step's content, with a button while more lies below. A phone shows no scrollbar at rest. */
+export function StepScrollView({ className, style, ref, ...scrollViewProps }: StepScrollViewProps): ReactElement {
+  const { t } = useTranslation('lessonPlayer');
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? defaultRef;
+  const metricsRef = useRef({ viewHeight: 0, contentHeight: 0, offset: 0 });
+  const [hasMoreBelow, setHasMoreBelow] = useState(false);
+
+  function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
+    const { viewHeight, contentHeight, offset } = Object.assign(metricsRef.current, changes);
+    setHasMoreBelow(viewHeight > 0 && contentHeight - viewHeight - offset > MIN_HIDDEN_HEIGHT);
+  }
+
+  function scrollPage(): void {
+    const { viewHeight, offset } = metricsRef.current;
+    scrollViewRef.current?.scrollTo({ y: offset + viewHeight * PAGE_HEIGHT_FRACTION });
+  }
+
+  return (
+    <View className={className} style={style}>
+      <ScrollView
+        ref={scrollViewRef}
+        {...scrollViewProps}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onLayout={({ nativeEvent }) => updateMetrics({ viewHeight: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
+        onScroll={({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y })}
+      />
+      {hasMoreBelow && (
+        <View className="absolute bottom-2 right-4 rounded-full bg-card" style={SHADOWS.soft}>
+          <IconButton variant="tint" icon="arrow-down" label={t('scrollDown')} onPress={scrollPage} />
+        </View>
+      )}
+    </View>
+  );
+}
