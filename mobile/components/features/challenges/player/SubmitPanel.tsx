@@ -23,7 +23,13 @@ interface SubmitPanelProps {
 }
 
 /** The editor's row with Submit, which unfolds to show the goal and the last failure. */
-export function SubmitPanel({ challenge, failedTest, timer, isRunning, onSubmit }: SubmitPanelProps): ReactElement {
+export function SubmitPanel({
+  challenge,
+  failedTest,
+  timer,
+  isRunning,
+  onSubmit,
+}: SubmitPanelProps): ReactElement | null {
   const { t } = useTranslation('challenges');
   const isWide = useIsWideLayout();
   const { height } = useWindowDimensions();
