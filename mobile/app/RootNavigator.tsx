@@ -7,20 +7,23 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { deferRoute } from './defer-route';
 import { LINKING } from './linking';
 import { CatalogRoute } from './routes/CatalogRoute';
-import { ChallengeListRoute } from './routes/ChallengeListRoute';
-import { ChallengeRoute } from './routes/ChallengeRoute';
-import { CircuitRoute } from './routes/CircuitRoute';
-import { CompetitionRoute } from './routes/CompetitionRoute';
-import { CompetitionTaskRoute } from './routes/CompetitionTaskRoute';
-import { GameLevelRoute } from './routes/GameLevelRoute';
-import { GameWorldRoute } from './routes/GameWorldRoute';
-import { LessonRoute } from './routes/LessonRoute';
-import { SignInRoute } from './routes/SignInRoute';
-import { SignUpRoute } from './routes/SignUpRoute';
 import { WelcomeRoute } from './routes/WelcomeRoute';
 import { TabNavigator } from './TabNavigator';
+import { useDeferredComponents } from './useDeferredComponents';
+
+const ChallengeListRoute = deferRoute((components) => components.ChallengeListRoute);
+const ChallengeRoute = deferRoute((components) => components.ChallengeRoute);
+const CircuitRoute = deferRoute((components) => components.CircuitRoute);
+const CompetitionRoute = deferRoute((components) => components.CompetitionRoute);
+const CompetitionTaskRoute = deferRoute((components) => components.CompetitionTaskRoute);
+const GameLevelRoute = deferRoute((components) => components.GameLevelRoute);
+const GameWorldRoute = deferRoute((components) => components.GameWorldRoute);
+const LessonRoute = deferRoute((components) => components.LessonRoute);
+const SignInRoute = deferRoute((components) => components.SignInRoute);
+const SignUpRoute = deferRoute((components) => components.SignUpRoute);
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -30,6 +33,8 @@ export function RootNavigator(): ReactElement {
   const hasSession = useSessionStore((session) => session.status !== 'signedOut');
   const userId = useSessionStore((session) => session.user?.id);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  // Downloads the other screens right after the first, so that going offline breaks none of them.
+  useDeferredComponents();
 
   return (
     <NavigationContainer
@@ -38,6 +43,8 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · ') }}
     >
       <Stack.Navigator
+        // A link that was opened before Welcome is followed once its route exists.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false }}
         screenLayout={({ navigation, children }) => (
           <ErrorBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>

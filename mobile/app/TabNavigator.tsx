@@ -2,14 +2,18 @@ import { ErrorBoundary, FloatingTabBar } from '@blinkbench/mobile/components/lay
 import type { IconName } from '@blinkbench/mobile/components/ui';
 import type { TabParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { BuildRoute } from './routes/BuildRoute';
-import { ControlRoute } from './routes/ControlRoute';
+import { deferRoute } from './defer-route';
 import { LearnRoute } from './routes/LearnRoute';
-import { PlayRoute } from './routes/PlayRoute';
-import { ProfileRoute } from './routes/ProfileRoute';
+
+const BuildRoute = deferRoute((components) => components.BuildRoute);
+const ControlRoute = deferRoute((components) => components.ControlRoute);
+const PlayRoute = deferRoute((components) => components.PlayRoute);
+const ProfileRoute = deferRoute((components) => components.ProfileRoute);
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -21,13 +25,22 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Profile: 'user',
 };
 
+/** On the web an inactive tab stays in the page, where the keyboard would reach its controls. */
+function TabScene({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </View>
+  );
+}
+
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} iconsByRouteName={TAB_ICONS} />}
     >
       <Tab.Screen name="Learn" component={LearnRoute} options={{ title: t('tabs.learn') }} />

@@ -1,16 +1,23 @@
-import { WeeklyChallengeCard } from '@blinkbench/mobile/components/features/challenges';
 import { LearnScreen } from '@blinkbench/mobile/components/features/learn';
+import { Skeleton } from '@blinkbench/mobile/components/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useDeferredComponents } from '../useDeferredComponents';
+
 export function LearnRoute(): ReactElement {
   const navigation = useNavigation();
+  const { components } = useDeferredComponents();
   return (
     <LearnScreen
       weeklyChallenge={
-        <WeeklyChallengeCard
-          onOpen={(challengeId) => navigation.navigate('Challenge', { screen: 'overview', challengeId })}
-        />
+        components ? (
+          <components.WeeklyChallengeCard
+            onOpen={(challengeId) => navigation.navigate('Challenge', { screen: 'overview', challengeId })}
+          />
+        ) : (
+          <Skeleton className="h-52 rounded-card" />
+        )
       }
       onSignIn={() => navigation.navigate('SignIn')}
       onOpenLesson={(lessonId) => navigation.navigate('Lesson', { lessonId })}

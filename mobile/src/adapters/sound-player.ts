@@ -1,4 +1,6 @@
-import { AudioContext, type GainNode, type OscillatorNode } from 'react-native-audio-api';
+import type { GainNode, OscillatorNode } from 'react-native-audio-api';
+
+import { AudioContext } from './audio-context';
 
 const TONE_GAIN = 0.06;
 const MAX_AUDIBLE_FREQUENCY_HZ = 20_000;

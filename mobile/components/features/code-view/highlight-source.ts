@@ -1,4 +1,4 @@
-import { tokenizeForHighlighting, type HighlightSpan } from '@blinkbench/engine/c';
+import { tokenizeForHighlighting, type HighlightSpan } from '@blinkbench/engine/c/highlighting';
 
 /** Returns the coloured spans of each line of `source`, without the empty line after a final line break. */
 export function highlightSource(source: string): HighlightSpan[][] {

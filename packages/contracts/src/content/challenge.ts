@@ -1,5 +1,5 @@
 import { PART_TYPES } from '@blinkbench/engine/circuit';
-import { findBoardError, GAME_BLOCK_TYPES } from '@blinkbench/engine/robot';
+import { findBoardError, GAME_BLOCK_TYPES } from '@blinkbench/engine/validation';
 import { z } from 'zod';
 import { blockProgramSchema, circuitContentSchema, timestampSchema, uuidSchema } from '../records';
 import { goalSchema } from './goal';

@@ -1,4 +1,5 @@
-import { isPartSelector, isPinSelector, type Expectation, type GoalTest } from '@blinkbench/engine/grading';
+import type { Expectation, GoalTest } from '@blinkbench/engine/grading';
+import { isPartSelector, isPinSelector } from '@blinkbench/engine/validation';
 import { z } from 'zod';
 
 // The objects are strict: a test with a field that this version does not know must not be graded without it.

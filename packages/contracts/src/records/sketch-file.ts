@@ -1,5 +1,6 @@
-import { MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES, tokenizeForHighlighting } from '@blinkbench/engine/c';
+import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
 import type { Diagnostic, Message } from '@blinkbench/engine/diagnostics';
+import { MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from '@blinkbench/engine/validation';
 import { checkDecodedText } from './decoded-text';
 
 export const SKETCH_FILE_EXTENSION = '.ino';

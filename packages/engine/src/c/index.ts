@@ -1,5 +1,5 @@
 export { createByteString, decodeByteString, encodeByteString } from './byte-string';
-export { MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES, normalizeTypography } from './syntax';
+export { normalizeTypography } from './syntax';
 export { type CompileOptions, compileProgram, type CompileResult } from './compile';
 export { Machine, type MachineSnapshot, type RunStatus } from './machine/machine';
 export type { Program } from './machine/program';

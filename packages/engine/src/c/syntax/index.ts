@@ -4,5 +4,4 @@ export type * from './environment';
 export * from './highlighting';
 export * from './parse-translation-unit';
 export { OPERATOR_ALIASES } from './lexer/keywords';
-export { MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from './limits';
 export { normalizeTypography } from './normalize-typography';

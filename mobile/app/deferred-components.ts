@@ -1,0 +1,16 @@
+// One separate download on the web. With several, Metro would load the code that they share before the first screen.
+export { WeeklyChallengeCard } from '@blinkbench/mobile/components/features/challenges';
+export { BuildRoute } from './routes/BuildRoute';
+export { ChallengeListRoute } from './routes/ChallengeListRoute';
+export { ChallengeRoute } from './routes/ChallengeRoute';
+export { CircuitRoute } from './routes/CircuitRoute';
+export { CompetitionRoute } from './routes/CompetitionRoute';
+export { CompetitionTaskRoute } from './routes/CompetitionTaskRoute';
+export { ControlRoute } from './routes/ControlRoute';
+export { GameLevelRoute } from './routes/GameLevelRoute';
+export { GameWorldRoute } from './routes/GameWorldRoute';
+export { LessonRoute } from './routes/LessonRoute';
+export { PlayRoute } from './routes/PlayRoute';
+export { ProfileRoute } from './routes/ProfileRoute';
+export { SignInRoute } from './routes/SignInRoute';
+export { SignUpRoute } from './routes/SignUpRoute';

@@ -1,0 +1,2 @@
+/** react-native-audio-api implements this browser API on phones, so the web bundle needs none of it. */
+export const { AudioContext } = window;
