@@ -16,6 +16,8 @@ export default defineConfig<object, WorkerOptions>({
   use: {
     ...PHONE_DEVICE,
     locale: 'en-US',
+    // A service worker would answer requests that tests intercept. web-app.spec.ts allows it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--enable-features=WebBluetooth'] },

@@ -9,6 +9,7 @@ import { AppProviders } from './AppProviders';
 import { ContentEffects } from './ContentEffects';
 import { RootNavigator } from './RootNavigator';
 import { SessionEffects } from './SessionEffects';
+import { UpdateEffects } from './UpdateEffects';
 import { useIsAppReady } from './useIsAppReady';
 
 /** The composition root: returns the root component, wired to `adapters`. */
@@ -23,6 +24,7 @@ export function createApp(adapters: Adapters): ComponentType {
           <RootNavigator />
           <SessionEffects />
           <ContentEffects />
+          <UpdateEffects />
         </ErrorBoundary>
       </AppProviders>
     );

@@ -1,4 +1,5 @@
 import type { Adapters } from '@blinkbench/mobile/src/adapters/adapters';
+import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
 import { restoreSession } from '@blinkbench/mobile/src/services/session.service';
 import { loadSettings } from '@blinkbench/mobile/src/stores/settings.store';
 import { FONT_ASSETS } from '@blinkbench/mobile/src/theme';
@@ -17,7 +18,9 @@ export function useIsAppReady(adapters: Adapters): boolean {
   }, [adapters]);
 
   useEffect(() => {
-    if (isReady) hideSplashScreen();
+    if (!isReady) return;
+    hideSplashScreen();
+    browserWindow?.document.getElementById('splash')?.remove();
   }, [isReady]);
 
   return isReady;

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 
+import type { AppUpdates } from './app-updates';
 import type { BluetoothLink } from './bluetooth';
 import type { DeviceEvents } from './device-events';
 import type { FileTransfer } from './file-transfer';
@@ -9,6 +10,8 @@ import type { TokenStorage } from './token-storage';
 /** The device capabilities that an entry point hands to `createApp`. */
 export interface Adapters {
   apiUrl: string;
+  /** Only the production web app has it. */
+  appUpdates?: AppUpdates;
   bluetoothLink: BluetoothLink;
   deviceEvents: DeviceEvents;
   fileTransfer: FileTransfer;
