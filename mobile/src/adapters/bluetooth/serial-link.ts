@@ -4,7 +4,7 @@ import { NoSerialServiceError, type BluetoothLink } from './bluetooth-link';
 import { CONNECT_TIMEOUT_MS, runOnAbort, type GattTransport } from './gatt-transport';
 import { createLineDecoder } from './line-framing';
 import { selectSerialCharacteristics } from './serial-characteristics';
-import { waitForDuration, WriteQueue } from './write-queue';
+import { WriteQueue } from './write-queue';
 
 const SCAN_TIMEOUT_MS = 10_000;
 const FLUSH_TIMEOUT_MS = 500;
@@ -94,7 +94,9 @@ export function createSerialLink(transport: GattTransport): BluetoothLink {
     async disconnect() {
       const connection = activeConnection;
       if (!connection) return;
-      if (connection.queue) await Promise.race([connection.queue.waitUntilEmpty(), waitForDuration(FLUSH_TIMEOUT_MS)]);
+      const timer = setTimeout(() => closeConnection(connection), FLUSH_TIMEOUT_MS);
+      if (connection.queue) await connection.queue.waitUntilEmpty();
+      clearTimeout(timer);
       closeConnection(connection);
     },
   };

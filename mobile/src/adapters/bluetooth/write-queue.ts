@@ -15,7 +15,7 @@ interface QueuedLine {
   resolve: (isWritten: boolean) => void;
 }
 
-export function waitForDuration(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
