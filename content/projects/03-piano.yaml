@@ -179,7 +179,7 @@ steps:
       - { en: 'Add one more **else if**, like the one for pin 7.', es: 'Añade otro **si no, si**, como el del pin 7.' }
       - en: Its condition is **not read with pull-up 2**. Inside goes **tone 13 330**.
         es: Su condición es **no leer con pull-up 2**. Dentro va **tono 13 330**.
-    success: { en: Run it and give a concert!, es: ¡Ejecútalo y da un concierto! }
+    success: { en: Time to give a concert!, es: ¡Hora de dar un concierto! }
     solution:
       blocks: *try-it
     wrong:

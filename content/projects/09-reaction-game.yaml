@@ -140,7 +140,7 @@ steps:
         es: '**inicio** guarda el momento en que se encendió la luz. No cambies la espera de 2000 ms.'
       - en: In the print block, tap **millis** and pick the **+** block. Make it `millis − start`.
         es: En imprimir, toca **millis** y elige el bloque **+**. Haz que diga `millis − inicio`.
-    success: { en: Run it and set a record!, es: ¡Ejecútalo y marca un récord! }
+    success: { en: Time to set a record!, es: ¡Hora de marcar un récord! }
     solution:
       blocks:
         en: |

@@ -82,8 +82,8 @@ steps:
       - en: Pins 0 and 1 are at the right end of the board's top row.
         es: Los pines 0 y 1 están en el extremo derecho de la fila de arriba de la placa.
     success:
-      en: Done! Run it and press A.
-      es: ¡Listo! Ejecútalo y pulsa A.
+      en: Done! Try button A.
+      es: ¡Listo! Prueba el botón A.
     starter:
       from: led-on-pin-13
       parts:

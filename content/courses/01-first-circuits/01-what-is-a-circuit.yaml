@@ -90,8 +90,8 @@ steps:
       - en: Two GND pins sit on the bottom edge of the board, just right of 5V. Either one works.
         es: Hay dos pines GND en el borde de abajo de la placa, justo a la derecha de 5V. Sirve cualquiera.
     success:
-      en: Your first circuit! Press Run to see it glow.
-      es: ¡Tu primer circuito! Pulsa Ejecutar y míralo brillar.
+      en: You built your first circuit!
+      es: ¡Hiciste tu primer circuito!
     solution: { wires: ['led:cathode uno:GND3'] }
     wrong:
       - { remove: ['led:cathode uno:GND3'], wires: ['led:cathode uno:VIN'] }
@@ -145,7 +145,7 @@ steps:
     title: { en: The dangerous shortcut, es: El atajo peligroso }
     body:
       en: |
-        If only wire joins 5V to GND, nothing holds the current back. That is a **short circuit**, and it can make a real board very hot.
+        If a wire goes straight from 5V to GND, nothing holds the current back. That is a **short circuit**, and it can make a real board very hot.
 
         Here, the app stops and shows you the wire to blame.
       es: |
@@ -162,8 +162,8 @@ steps:
     type: build
     title: { en: Remove the shortcut, es: Quita el atajo }
     body:
-      en: One wire makes a short circuit. Tap it, then **Delete**, so that the LED can light.
-      es: Un cable causa un cortocircuito. Tócalo y pulsa **Eliminar** para que el LED se encienda.
+      en: One wire makes a short circuit. Tap it, then tap the red **bin** to delete it.
+      es: Un cable causa un cortocircuito. Tócalo y elimínalo con la **papelera** roja.
     starter: { from: led-on-5v, wires: ['uno:5V uno:GND1'] }
     goal:
       - type: safety
@@ -174,8 +174,8 @@ steps:
           - { of: led, stays: on, fromMs: 200, toMs: 1000 }
     hints:
       - { en: Press **Run**. The app outlines the shortcut., es: Pulsa **Ejecutar**. La app marca el atajo. }
-      - en: Delete the long wire that goes around the board, from 5V to the top GND. The **Undo** arrow brings back a wire that you delete by mistake.
-        es: Elimina el cable largo que rodea la placa, de 5V al GND de arriba. La flecha **Deshacer** recupera un cable borrado por error.
+      - en: Delete the long wire that goes around the board, from 5V to the top GND. The **Undo** arrow on the left brings back a wire that you delete by mistake.
+        es: Elimina el cable largo que rodea la placa, de 5V al GND de arriba. La flecha **Deshacer**, a la izquierda, recupera un cable borrado por error.
     success:
       en: Fixed! The current goes through the LED again.
       es: ¡Arreglado! La corriente vuelve a pasar por el LED.

@@ -69,8 +69,8 @@ steps:
     type: build
     title: { en: Back to the rail, es: De vuelta al riel }
     body:
-      en: Zoom in on the LED. Light it with a wire from hole **e10**, under its short leg, to the top **−** rail.
-      es: Acércate al LED. Enciéndelo con un cable del agujero **e10**, bajo su pata corta, al riel **−** de arriba.
+      en: Tap hole **e10**, under the LED’s short leg. Then tap any hole of the top **−** rail, by the blue line.
+      es: Toca el agujero **e10**, bajo la pata corta del LED, y luego uno del riel **−** de arriba, junto a la línea azul.
     starter: { from: led-on-breadboard, remove: ['board:e10 board:tn5'] }
     goal:
       - type: connection
@@ -95,8 +95,8 @@ steps:
     type: build
     title: { en: Plug it in, es: Ponla en su sitio }
     body:
-      en: Drag the resistor so that its legs land in strips **11** and **15**, above the gap. The LED should light.
-      es: Arrastra la resistencia hasta que sus patas entren en las tiras **11** y **15**, sobre el canal. El LED debe encenderse.
+      en: Drag the resistor so that its legs land in strips **11** and **15**, above the gap. Strip 15 has the red wire.
+      es: Arrastra la resistencia hasta que sus patas entren en las tiras **11** y **15**, por encima del canal. La 15 tiene el cable rojo.
     starter: { from: led-on-breadboard, parts: { r1: { at: 'board:d20' } } }
     goal:
       - type: connection

@@ -49,8 +49,8 @@ steps:
       - en: A0 is the first pin of the group on the right. Run, turn the knob, and watch **Serial**.
         es: A0 es el primer pin del grupo de la derecha. Ejecuta, gira la perilla y mira **Serie**.
     success:
-      en: Run it, and drag around the knob to turn it.
-      es: Ejecútalo y arrastra alrededor de la perilla para girarla.
+      en: While it runs, drag around the knob to turn it.
+      es: En marcha, arrastra alrededor de la perilla para girarla.
     solution: { wires: ['pot:wiper uno:A0', 'pot:2 uno:5V'] }
     wrong:
       - { remove: ['pot:2 uno:5V'] }

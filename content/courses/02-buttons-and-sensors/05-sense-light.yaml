@@ -51,8 +51,8 @@ steps:
       - en: Wire the left leg, VCC, to 5V. Wire the right leg to GND.
         es: Une la pata izquierda, VCC, a 5V. Une la pata derecha a GND.
     success:
-      en: It can see! Run it, and change the light under Sensors.
-      es: ¡Ya ve! Ejecútalo y cambia la luz en Sensores.
+      en: It can see! Change the light under Sensors.
+      es: ¡Ya ve! Cambia la luz en Sensores.
     solution: { wires: ['sensor:vcc uno:5V', 'sensor:gnd uno:GND3'] }
     wrong:
       - { remove: ['sensor:gnd uno:GND3'] }

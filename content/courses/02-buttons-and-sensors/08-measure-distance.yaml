@@ -72,7 +72,7 @@ steps:
         es: Son las dos patas del centro. Acércate para leer sus nombres.
       - en: 'Each goes straight down: TRIG on the left, ECHO on the right.'
         es: 'Cada una baja en línea recta: TRIG a la izquierda y ECHO a la derecha.'
-    success: { en: 'Run it, and slide Distance under Sensors.', es: Ejecútalo y mueve Distancia en Sensores. }
+    success: { en: Ready! Slide Distance under Sensors., es: ¡Listo! Mueve Distancia en Sensores. }
     solution: { wires: ['sensor:trig uno:7', 'sensor:echo uno:6'] }
     wrong:
       - { remove: ['sensor:trig uno:7', 'sensor:echo uno:6'], wires: ['sensor:trig uno:6', 'sensor:echo uno:7'] }

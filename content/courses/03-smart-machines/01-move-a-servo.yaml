@@ -42,7 +42,7 @@ steps:
         es: Igual que un sensor, un servo necesita dos cables solo para alimentarse.
       - en: From left to right, the legs go to GND, 5V and pin 9. 5V is on the bottom edge.
         es: De izquierda a derecha, las patas van a GND, 5V y el pin 9. 5V está en el borde de abajo.
-    success: { en: Press Run and watch it move!, es: ¡Pulsa Ejecutar y mira cómo se mueve! }
+    success: { en: The servo is ready to move!, es: ¡El servo está listo para moverse! }
     solution: { wires: ['servo:gnd uno:GND1', 'servo:vcc uno:5V', 'servo:signal uno:9'] }
     wrong:
       - { remove: ['servo:vcc uno:5V'] }

@@ -117,7 +117,7 @@ steps:
     hints:
       - { en: You only need to change one word., es: Solo tienes que cambiar una palabra. }
       - { en: 'Tap **or** in the condition, and choose **and**.', es: Toca **o** en la condición y elige **y**. }
-    success: { en: 'Run it, and try it with two fingers.', es: Ejecútalo y pruébalo con dos dedos. }
+    success: { en: Now it takes two fingers!, es: ¡Ahora hacen falta dos dedos! }
     solution:
       blocks: |
         loop:

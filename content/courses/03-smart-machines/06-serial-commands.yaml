@@ -74,7 +74,7 @@ steps:
         es: Selecciona el bloque si y toca **Duplicar**, o añade un **si no, si**.
       - en: The new condition is `word = off`, with off as text. Inside, set pin 9 to LOW.
         es: La condición nueva es `palabra = off`, con off como texto. Dentro, pon el pin 9 en LOW.
-    success: { en: 'Run it, and send your orders from Serial.', es: Ejecútalo y envía tus órdenes desde Serie. }
+    success: { en: Ready! Send your orders from Serial., es: ¡Listo! Envía tus órdenes desde Serie. }
     solution:
       blocks: *both-ways
     wrong:
