@@ -27,6 +27,7 @@ import type { CanvasGestureHandlers, CanvasHighlight, CircuitCanvasHandle, LiveC
 import { useSchematicLayout } from './useSchematicLayout';
 import { createCanvasGestures } from './viewport/canvas-gestures';
 import { getVisibleArea } from './viewport/framing';
+import { PanButton } from './viewport/PanButton';
 import { useAnimatedViewport } from './viewport/useAnimatedViewport';
 import { useBrowserEvents } from './viewport/useBrowserEvents';
 import { useViewportController } from './viewport/useViewportController';
@@ -119,6 +120,7 @@ function CanvasContent({
         viewWidth={size.width}
       />
       <ViewButtons controller={controller} framing={framing} tools={tools} />
+      <PanButton controller={controller} framing={framing} />
     </>
   );
 }

@@ -54,6 +54,8 @@ export interface CircuitEditorProps extends EditorOptions, Pick<CircuitCanvasPro
   onProbe?: (target: CanvasTarget | null) => void;
   /** The host's bottom panel. The palette, the inspector and the wiring panels take its place while they are open. */
   panel?: ReactNode;
+  /** Stays in view above the wiring panels, while they hide `panel`. */
+  instructions?: ReactNode;
   ref?: Ref<CircuitEditorHandle>;
 }
 
@@ -113,6 +115,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   }));
 
   const hasEditPanel = selection !== null || isPaletteOpen;
+  const isWiring = selection !== null && selection.kind !== 'component';
   const isBoardAllowed = allowedParts?.includes('uno') ?? true;
   return (
     <View ref={viewRef} collapsable={false} className="flex-1 overflow-hidden web:overflow-clip">
@@ -143,6 +146,13 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
       >
         {hasEditPanel && (
           <FadeIn offsetY={24} style={styles.editPanel}>
+            {isWiring && props.instructions && (
+              <View className="-mb-8 rounded-t-card bg-card">
+                <View className="rounded-t-card border border-accent-line bg-accent-tint px-5 pb-9 pt-1.5">
+                  {props.instructions}
+                </View>
+              </View>
+            )}
             {selection ? (
               <SelectionPanel editor={editor} selection={selection} />
             ) : (

@@ -24,6 +24,8 @@ export interface TaskOptions {
   areFixesEnabled?: boolean;
   /** Marks the canvas while no problem does. Keep its identity stable. */
   hint?: CanvasHighlight;
+  /** The task in a few lines, shown while a wiring panel hides the goal panel. */
+  instructions?: ReactNode;
   /** Renders a panel above the bar. `isCompact` is true where it shares that space with a pane or the program. */
   renderGoalPanel?: (status: RunStatus, isCompact: boolean) => ReactNode;
 }
@@ -52,6 +54,7 @@ export function CircuitPane({
   allowedParts,
   areFixesEnabled,
   hint,
+  instructions,
   renderGoalPanel,
 }: CircuitPaneProps): ReactElement {
   const { circuit, controller, history, instruments, problems, status } = workbench;
@@ -115,6 +118,7 @@ export function CircuitPane({
       highlight={(problems.openProblem ? undefined : probe.highlight) ?? problems.highlight ?? hint}
       onProbe={probe.setTarget}
       tools={tools}
+      instructions={instructions}
       panel={renderPanel()}
     />
   );

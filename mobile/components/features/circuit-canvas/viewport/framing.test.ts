@@ -2,7 +2,15 @@ import { getComponentBounds, getPinPosition, type Rect } from '@blinkbench/engin
 import { containsRect, convertToScreenRect, createLayout, type Viewport } from '@blinkbench/engine/layout';
 import { expect, it } from 'vitest';
 
-import { fitCircuit, frameCircuit, getVisibleArea, revealFocus, type Framing } from './framing';
+import {
+  findHiddenEdge,
+  fitCircuit,
+  frameCircuit,
+  getVisibleArea,
+  revealEdge,
+  revealFocus,
+  type Framing,
+} from './framing';
 
 const LED = { id: 'led', type: 'led', x: 70, y: -170, props: {} } as const;
 const BOARD = { id: 'uno', type: 'uno', x: 0, y: 0, props: {} } as const;
@@ -56,6 +64,17 @@ it("keeps a breadboard's holes 10 px apart on a small phone, with the nearer hea
   expect(isVisible(getComponentBounds(LED), viewport, wiring)).toBe(true);
   expect(isVisible({ ...getPinPosition(BOARD, '13'), width: 0, height: 0 }, viewport, wiring)).toBe(true);
   expect(revealFocus(viewport, wiring, { ...wiring, bottomInset: 177 }, false)).toBe(viewport);
+});
+
+it('pans to the cropped header and back', () => {
+  const wiring: Framing = { ...EDITING, size: { width: 360, height: 514 }, bottomInset: 150 };
+  const viewport = frameCircuit(wiring);
+  expect(findHiddenEdge(viewport, wiring)).toBe('bottom');
+  const panned = revealEdge(viewport, wiring, 'bottom');
+  expect(isVisible(getComponentBounds(BOARD), panned, wiring)).toBe(true);
+  expect(findHiddenEdge(panned, wiring)).toBe('top');
+  expect(isVisible(getComponentBounds(BREADBOARD), revealEdge(panned, wiring, 'top'), wiring)).toBe(true);
+  expect(findHiddenEdge(fitCircuit(wiring), wiring)).toBeUndefined();
 });
 
 it('frames the live parts on a small phone, but the whole circuit in a figure', () => {

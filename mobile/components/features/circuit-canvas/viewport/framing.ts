@@ -182,3 +182,21 @@ export function revealFocus(
   if (!focusRect || containsRect(getVisibleArea(framing), convertToScreenRect(viewport, focusRect))) return viewport;
   return revealBounds(viewport, focusRect, area);
 }
+
+type Edge = 'top' | 'bottom';
+
+/** Returns an edge of the circuit that is far enough out of view to hide a pin. */
+export function findHiddenEdge(viewport: Viewport, framing: Framing): Edge | undefined {
+  if (!framing.layout.bounds) return undefined;
+  const { y, height } = convertToScreenRect(viewport, expandRect(framing.layout.bounds, -OUTLINE_MARGIN / 2));
+  if (y + height > getVisibleArea(framing).height) return 'bottom';
+  return y < 0 ? 'top' : undefined;
+}
+
+/** Returns the least vertical pan that shows the circuit's `edge`. */
+export function revealEdge(viewport: Viewport, framing: Framing, edge: Edge): Viewport {
+  if (!framing.layout.bounds) return viewport;
+  const { y, height } = convertToScreenRect(viewport, framing.layout.bounds);
+  const area = getPaddedArea(framing);
+  return { ...viewport, y: viewport.y + area.y - y + (edge === 'top' ? 0 : area.height - height) };
+}

@@ -4,6 +4,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { frameCircuit, isTallPanelOpen, revealFocus, type Framing } from './framing';
 import { ViewportController } from './viewport-controller';
 
+/** The two wiring panels differ by less than this, and the view must not bounce between them. */
+const MIN_PANEL_CHANGE_PX = 40;
+
 /** Creates the viewport, fitted to the circuit, and moves it when a change of `framing` would hide something. */
 export function useViewportController(framing: Framing): ViewportController {
   const isMotionReduced = useReducedMotion();
@@ -17,8 +20,7 @@ export function useViewportController(framing: Framing): ViewportController {
     const { previous, isDisplaced } = historyRef.current;
     if (previous === framing) return;
     const { isUserAdjusted, target } = controller;
-    const hasPanelShrunk = framing.bottomInset < previous.bottomInset;
-    // The two wiring panels differ a little in height, and the view must not bounce between them.
+    const hasPanelShrunk = previous.bottomInset - framing.bottomInset > MIN_PANEL_CHANGE_PX;
     const canMoveBack = isDisplaced && hasPanelShrunk && (isTallPanelOpen(previous) || framing.bottomInset === 0);
     const hasPaneChanged = framing.isLive && framing.bottomInset !== previous.bottomInset;
     const hasModeChanged = framing.size !== previous.size || framing.isLive !== previous.isLive || framing.isFigure;

@@ -2,6 +2,7 @@ import type { CircuitStep } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { findFailureDiagnostic, useGoalResult } from '@blinkbench/mobile/components/features/goals';
+import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
@@ -65,6 +66,7 @@ export function CircuitStepView({ step, work, updateWork, navigation }: StepView
         result={result}
         isExpanded={panelChoice?.phase === phase ? panelChoice.isExpanded : isExpandedByDefault}
         hasExplanation={hasExplanation}
+        hasRun={checkedCircuit === circuit}
         helpButton={
           <StepHelp
             isCompact={isGoalMet}
@@ -92,7 +94,13 @@ export function CircuitStepView({ step, work, updateWork, navigation }: StepView
       initialCircuit={circuit}
       view={view}
       isCodeColumnInitiallyOpen={step.type === 'blocks'}
-      task={{ allowedParts: step.allowedParts, areFixesEnabled: false, hint, renderGoalPanel }}
+      task={{
+        allowedParts: step.allowedParts,
+        areFixesEnabled: false,
+        hint,
+        instructions: <Markdown source={step.body} className="gap-1" textClassName="text-caption text-muted" />,
+        renderGoalPanel,
+      }}
       onViewChange={setView}
       onChange={(changes) => updateWork({ circuit: { ...starter, ...changes }, isPassed: false })}
       onRun={recordAttempt}

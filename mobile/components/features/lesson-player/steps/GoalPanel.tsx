@@ -18,6 +18,8 @@ interface GoalPanelProps {
   result: GoalResult | undefined;
   isExpanded: boolean;
   hasExplanation: boolean;
+  /** Whether the learner has run the circuit as it is now. */
+  hasRun: boolean;
   helpButton: ReactNode;
   onExpandedChange: (isExpanded: boolean) => void;
   onCheck: () => void;
@@ -29,6 +31,7 @@ export function GoalPanel({
   result,
   isExpanded,
   hasExplanation,
+  hasRun,
   helpButton,
   onExpandedChange,
   onCheck,
@@ -42,6 +45,8 @@ export function GoalPanel({
     metCount: result?.testResults.filter((testResult) => testResult.isPassed).length ?? 0,
     count: step.goal.length,
   };
+  // A behaviour test ticks without a run, while the LED on the canvas is still dark.
+  const shouldPromptRun = !hasRun && result?.testResults.some(({ replay }) => replay);
   const nextTest = step.goal.find((_test, index) => !result?.testResults.at(index)?.isPassed);
 
   return (
@@ -64,7 +69,7 @@ export function GoalPanel({
               <Text variant="heading" className="text-base leading-5">
                 {step.success}
               </Text>
-              <Text variant="caption">{t('allMet', counts)}</Text>
+              <Text variant="caption">{shouldPromptRun ? t('runPrompt') : t('allMet', counts)}</Text>
             </>
           ) : (
             <>
