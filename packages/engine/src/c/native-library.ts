@@ -159,6 +159,8 @@ export interface NativeCall {
    * be `Infinity`), and earlier after an interrupt or when a new run starts, so it must test its condition again.
    */
   waitUntil(wakeTimeUs: number): void;
+  /** Moves the clock to `timeUs` without blocking. Returns false, and does nothing, if anything could happen first. */
+  skipUntil(timeUs: number): boolean;
   /** Calls user code; the handler must return at once. It is invoked again with `isResumed` and `callbackResult`. */
   callFunction(functionPointer: number, argumentValues: readonly number[]): void;
   readonly isResumed: boolean;

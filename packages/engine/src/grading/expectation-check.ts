@@ -1,20 +1,16 @@
-import type { Schematic } from '../circuit';
 import type { Message } from '../diagnostics';
-import type { Trace } from '../simulation';
 import { getBoundComponent, type Binding } from './bindings';
 import { createGradingMessage, type Check } from './check';
 import type { Expectation, ScriptedInput } from './goal';
 import { roundForDisplay } from './quantity';
 import { getSelectorParams, parsePartSelector, splitPinSelector } from './selectors';
-import { readSignal } from './signal';
+import { readSignal, type SignalSource } from './signal';
 import { compareSignal } from './signal-comparison';
 import { compareText, listPrintedLines } from './text-comparison';
 
-export interface ObservedRun {
-  schematic: Schematic;
+export interface ObservedRun extends SignalSource {
   binding: Binding;
   inputs: ScriptedInput[];
-  trace: Trace;
 }
 
 function describeInput(input: ScriptedInput): Message {
@@ -39,7 +35,8 @@ function describeTiming(expectation: Expectation, causeMs: number | undefined): 
   });
 }
 
-export function checkExpectation(expectation: Expectation, { schematic, binding, inputs, trace }: ObservedRun): Check {
+export function checkExpectation(expectation: Expectation, run: ObservedRun): Check {
+  const { binding, inputs, trace } = run;
   const causeMs = Math.max(...inputs.map(({ atMs }) => atMs).filter((atMs) => atMs <= expectation.fromMs));
   const causes = inputs.filter(({ atMs }) => atMs === causeMs).map(describeInput);
   const timing = describeTiming(expectation, causes.length > 0 ? causeMs : undefined);
@@ -48,7 +45,7 @@ export function checkExpectation(expectation: Expectation, { schematic, binding,
     return { ...comparison, causes, timing, subject: createGradingMessage('subject.program') };
   }
   const { part, pinName } = splitPinSelector(expectation.of);
-  const signal = readSignal(expectation, getBoundComponent(binding, part), schematic, trace);
+  const signal = readSignal(expectation, getBoundComponent(binding, part), run);
   const subject = pinName
     ? createGradingMessage('endpoint.boardPin', { pinName })
     : createGradingMessage('subject.part', getSelectorParams(part));

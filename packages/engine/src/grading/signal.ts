@@ -18,6 +18,13 @@ export interface Signal {
   segments: Segment[];
 }
 
+export interface SignalSource {
+  schematic: Schematic;
+  trace: Trace;
+  /** A cache for `schematic`, by LED id. */
+  fullCurrentsMa: Map<string, number>;
+}
+
 /** Between the 0.09 mA that the internal pull-up gives and the 0.3 mA that a 10 kΩ resistor gives. */
 const LED_ON_CURRENT_MA = 0.2;
 
@@ -70,11 +77,15 @@ function getSignalKind({ type }: Component, { measure }: SignalExpectation): Sig
 export function readSignal(
   expectation: SignalExpectation,
   component: Component,
-  schematic: Schematic,
-  trace: Trace,
+  { schematic, trace, fullCurrentsMa }: SignalSource,
 ): Signal {
   const kind = getSignalKind(component, expectation);
-  const scale = kind === 'brightness' ? 100 / measureFullCurrentMa(schematic, component) : 1;
+  let scale = 1;
+  if (kind === 'brightness') {
+    const fullCurrentMa = fullCurrentsMa.get(component.id) ?? measureFullCurrentMa(schematic, component);
+    fullCurrentsMa.set(component.id, fullCurrentMa);
+    scale = 100 / fullCurrentMa;
+  }
   const changes: Timeline<number> =
     kind === 'pin'
       ? (trace.pinLevels.get(splitPinSelector(expectation.of).pinName ?? '') ?? [])

@@ -73,6 +73,7 @@ export class TestRunner {
   readonly netlist: Netlist;
   private readonly circuit: GradedCircuit;
   private readonly runsByScript = new Map<string, RecordedRun>();
+  private readonly fullCurrentsMa = new Map<string, number>();
   private prepared: PreparedSimulation | undefined;
 
   constructor(circuit: GradedCircuit) {
@@ -104,7 +105,7 @@ export class TestRunner {
     const { trace, diagnostics } = yield* this.recordRun({ events, durationMs });
 
     const problem = findProblem(diagnostics);
-    const run = { schematic: this.circuit, binding, inputs, trace };
+    const run = { schematic: this.circuit, binding, inputs, trace, fullCurrentsMa: this.fullCurrentsMa };
     const result = summarizeChecks(
       test.type === 'safety' || problem?.severity === 'error'
         ? [checkProblem(problem)]

@@ -69,13 +69,15 @@ export class Scheduler {
     const { clock, diagnostics } = context;
     let status: RunStatus = 'waiting';
     machine.setWorkLimit(workLimitUs);
-    while (machine.timeUs < targetUs && !diagnostics.hasError && status !== 'step' && status !== 'breakpoint') {
-      const limitUs = Math.max(machine.timeUs, watchdog.pauseEndUs) + MAX_MACHINE_RUN_US;
+    let { timeUs } = machine;
+    while (timeUs < targetUs && !diagnostics.hasError && status !== 'step' && status !== 'breakpoint') {
+      const limitUs = Math.max(timeUs, watchdog.pauseEndUs) + MAX_MACHINE_RUN_US;
       const untilUs = Math.min(targetUs, clock.nextDueUs, watchdog.deadlineUs, limitUs);
       status = this.runMachine(untilUs, isStepping);
-      if (machine.error) diagnostics.report({ ...getSourceLocation(context), ...machine.error });
+      ({ timeUs } = machine);
+      if (status === 'failed' && machine.error) diagnostics.report({ ...getSourceLocation(context), ...machine.error });
       this.state.isIdle = status === 'idle' && !context.plan.generatedSketch?.hasLoopBlock;
-      watchdog.checkDeadline(this.state.isIdle);
+      watchdog.checkDeadline(timeUs, this.state.isIdle);
       if (!diagnostics.hasError) clock.fireDueTimers();
       if (machine.isWorkLimitReached()) break;
     }

@@ -4,6 +4,7 @@ import { MemoryAccess, Opcode } from '../machine/opcodes';
 import type { ScalarKind } from '../machine/scalar-kind';
 import { type BitRange, type CType, getByteSize, getScalarKind } from '../types';
 import { emitNativeCall } from './calls';
+import { getInstructionCost } from './costs';
 import { emitBinding, emitEffect, emitObjectAssignment } from './effects';
 import type { FunctionBuilder } from './function-builder';
 import { emitOperand, emitValue } from './values';
@@ -48,6 +49,8 @@ const STORE_ACCESSES: Record<ScalarKind, MemoryAccess> = {
   float32: MemoryAccess.StoreFloat32,
   float64: MemoryAccess.StoreFloat64,
 };
+
+const SIGNED_INDEX_KINDS: readonly ScalarKind[] = ['int16', 'int32'];
 
 function createMemoryLocation(base: number, offset: number, bits: BitRange | null = null): MemoryLocation {
   return { kind: 'memory', base, offset, bits, indexInstruction: null };
@@ -119,30 +122,46 @@ export function emitAddress(builder: FunctionBuilder, { base, offset }: MemoryLo
   return target;
 }
 
-function emitIndex(builder: FunctionBuilder, opcode: Opcode, operands: number[], name: string): MemoryLocation {
-  const location = createMemoryLocation(operands[0], 0);
-  location.indexInstruction = builder.assembler.emit(opcode, operands, name);
+/** Splits an index such as `i + 1` into `i` and 1. An unsigned sum stays whole, because it may wrap around. */
+function splitIndex(index: Expression): { term: Expression; offset: number } {
+  const isSignedSum = index.kind === 'arithmetic' && SIGNED_INDEX_KINDS.includes(getScalarKind(index.type));
+  if (isSignedSum && index.right.kind === 'constant') {
+    if (index.operator === '+') return { term: index.left, offset: Number(index.right.value) };
+    if (index.operator === '-') return { term: index.left, offset: 0 - Number(index.right.value) };
+  }
+  return { term: index, offset: 0 };
+}
+
+/** `bound` is the length for `IndexArray`, and the checked size for `IndexPointer`. */
+function emitIndex(
+  builder: FunctionBuilder,
+  opcode: Opcode,
+  element: Element,
+  base: number,
+  bound: number,
+): MemoryLocation {
+  const { assembler } = builder;
+  const { term, offset } = splitIndex(element.index);
+  const location = createMemoryLocation(builder.allocateRegister(), 0);
+  const operands = [location.base, base, emitValue(builder, term), getByteSize(element.type), bound, offset];
+  location.indexInstruction = assembler.emit(opcode, operands, element.name);
+  if (offset !== 0) assembler.addCost(getInstructionCost(Opcode.AddInt16));
   return location;
 }
 
-function emitElementLocation(
-  builder: FunctionBuilder,
-  { base, index, name, type }: Element,
-  isAccessed: boolean,
-): MemoryLocation {
-  const elementSize = getByteSize(type);
-  const target = builder.allocateRegister();
+function emitElementLocation(builder: FunctionBuilder, element: Element, isAccessed: boolean): MemoryLocation {
+  const { base, index } = element;
+  const elementSize = getByteSize(element.type);
   if (base.type.kind !== 'array') {
-    const operands = [target, emitOperand(builder, base, index), emitValue(builder, index), elementSize];
-    return emitIndex(builder, Opcode.IndexPointer, operands.concat(isAccessed ? elementSize : 0), name);
+    const pointer = emitOperand(builder, base, index);
+    return emitIndex(builder, Opcode.IndexPointer, element, pointer, isAccessed ? elementSize : 0);
   }
   const length = base.type.length ?? 0;
   const array = emitMemoryLocation(builder, base);
   if (index.kind === 'constant' && index.value >= 0 && index.value < length) {
     return createMemoryLocation(array.base, array.offset + Number(index.value) * elementSize);
   }
-  const operands = [target, emitAddress(builder, array), emitValue(builder, index), elementSize, length];
-  return emitIndex(builder, Opcode.IndexArray, operands, name);
+  return emitIndex(builder, Opcode.IndexArray, element, emitAddress(builder, array), length);
 }
 
 function emitTemporary(builder: FunctionBuilder, { variable, initializer, destructor }: Temporary): Location {

@@ -302,14 +302,14 @@ function executeInstructions<Context>(
           address = (registers[instruction.b] | 0) + instruction.c;
           break;
         case 62 satisfies Opcode.IndexArray: {
-          const index = registers[instruction.c];
+          const index = registers[instruction.c] + instruction.f;
           address = (registers[instruction.b] + index * instruction.d) | 0;
           if (index >= 0 && index < instruction.e) break;
           throw new RuntimeFault('runtime:indexOutOfBounds', { index, firstIndex: 0, lastIndex: instruction.e - 1 });
         }
         case 63 satisfies Opcode.IndexPointer: {
           const base = registers[instruction.b] | 0;
-          const elementAddress = base + registers[instruction.c] * instruction.d;
+          const elementAddress = base + (registers[instruction.c] + instruction.f) * instruction.d;
           const objectEnd = objectEnds[base];
           address = elementAddress | 0;
           if (
@@ -318,7 +318,7 @@ function executeInstructions<Context>(
           ) {
             break;
           }
-          throw space.createIndexFault(base, registers[instruction.c], instruction.d);
+          throw space.createIndexFault(base, registers[instruction.c] + instruction.f, instruction.d);
         }
 
         case 64 satisfies Opcode.CheckPointer: {

@@ -14,6 +14,7 @@ export interface Instruction {
   c: number;
   d: number;
   e: number;
+  f: number;
   next: Instruction;
   jumpTarget: Instruction;
   access: MemoryAccess;
@@ -47,6 +48,7 @@ export function createInstruction(
     c: length > 2 ? operands[2] : 0,
     d: length > 3 ? operands[3] : 0,
     e: length > 4 ? operands[4] : 0,
+    f: length > 5 ? operands[5] : 0,
     next: UNLINKED,
     jumpTarget: UNLINKED,
     access: MemoryAccess.GetAddress,

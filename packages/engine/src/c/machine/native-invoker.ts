@@ -126,6 +126,16 @@ export class NativeInvoker<Context> implements NativeCall {
     this.suspension = { kind: 'wait', wakeCycle: convertToCycles(wakeTimeUs) };
   }
 
+  skipUntil(timeUs: number): boolean {
+    const { processor } = this;
+    const cycle = convertToCycles(timeUs);
+    // A requested interrupt has emptied the budget.
+    if (processor.budgetCycles <= 0 || cycle >= processor.runEndCycle) return false;
+    processor.skipWithinSlice(cycle - processor.getCycle());
+    this.timeUs = timeUs;
+    return true;
+  }
+
   callFunction(functionPointer: number, argumentValues: readonly number[]): void {
     this.suspension = { kind: 'callback', functionPointer, argumentValues };
   }

@@ -1,5 +1,5 @@
 /**
- * Each comment lists the operands `a` to `e`: a `#name` is an immediate, and any other name a register index. A 64-bit
+ * Each comment lists the operands `a` to `f`: a `#name` is an immediate, and any other name a register index. A 64-bit
  * value takes two registers (see `wide-integer.ts`).
  */
 export enum Opcode {
@@ -79,9 +79,9 @@ export enum Opcode {
   // These compute an address, and apply the instruction's `access` to it and to `value`.
   /** value, base, #offset. It does not check bounds. */
   AccessMemory,
-  /** value, base, index, #elementSize, #length */
+  /** value, base, index, #elementSize, #length, #indexOffset */
   IndexArray,
-  /** value, base, index, #elementSize, #checkedSize */
+  /** value, base, index, #elementSize, #checkedSize, #indexOffset */
   IndexPointer,
 
   /** pointer, #size */

@@ -72,6 +72,13 @@ export class Processor {
     this.advanceTo(cycle);
   }
 
+  /** Skips `cycleCount`, which must end before the run does. The slice keeps its budget, as far as the run allows. */
+  skipWithinSlice(cycleCount: number): void {
+    this.workEndCycle += cycleCount;
+    this.sliceEndCycle += cycleCount;
+    if (this.sliceEndCycle > this.runEndCycle) this.setSliceEnd(this.runEndCycle);
+  }
+
   startSlice(): void {
     this.setSliceEnd(Math.min(this.runEndCycle, this.workEndCycle));
   }

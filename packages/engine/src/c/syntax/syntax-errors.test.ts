@@ -171,6 +171,11 @@ describe('limits', () => {
     expect(getSyntaxError(source)?.messageKey).toBe(`syntax:${key}`);
   });
 
+  it('accepts a long expansion that discards an exponential macro', () => {
+    const source = doublingMacros(';').replace(/M60$/, '#define DISCARD(x)\n#define BODY M14 DISCARD((M60))\nBODY');
+    expect(getSyntaxError(source)).toBeUndefined();
+  });
+
   it('accepts deep and long code within the limits', () => {
     const nestedIfs = `${'if (a) {'.repeat(190)}${'}'.repeat(190)}`;
     expect(

@@ -85,15 +85,17 @@ export class SubcircuitState {
     let driveKey = this.driveKey;
     let phaseCount = 0;
     let phaseStart = 0;
-    for (let index = 0; index <= channelCount; index++) {
-      const phaseEnd = index < channelCount ? pwmChannels[index].duty : 1;
+    for (let index = 0; index < channelCount; index++) {
+      const phaseEnd = pwmChannels[index].duty;
       if (phaseEnd > phaseStart) {
         phaseSolutions[phaseCount] = cache.get(driveKey) ?? this.computeSolution(driveKey);
         phaseWeights[phaseCount++] = phaseEnd - phaseStart;
         phaseStart = phaseEnd;
       }
-      if (index < channelCount) driveKey -= pwmChannels[index].keyWeight;
+      driveKey -= pwmChannels[index].keyWeight;
     }
+    phaseSolutions[phaseCount] = cache.get(driveKey) ?? this.computeSolution(driveKey);
+    phaseWeights[phaseCount++] = 1 - phaseStart;
     this.phaseCount = phaseCount;
     this.solution = phaseSolutions[0];
     this.ledTracker?.reportChanges(phaseSolutions, phaseWeights, phaseCount);

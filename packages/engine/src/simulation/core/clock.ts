@@ -57,9 +57,10 @@ export class Clock {
 
   /** Fires the timers that are due, earliest first. */
   fireDueTimers(): void {
-    while (this.nextDueUs <= this.timeUs) {
+    const { timeUs } = this.source;
+    while (this.nextDueUs <= timeUs) {
       const entry = this.findEarliestEntry();
-      if (!entry || this.nextDueUs > this.timeUs) return;
+      if (!entry || this.nextDueUs > timeUs) return;
       entry.state.dueUs = Infinity;
       entry.callback(this.nextDueUs);
     }
@@ -71,14 +72,16 @@ export class Clock {
   }
 
   private findEarliestEntry(): TimerEntry | undefined {
+    const { entries } = this;
     let earliestEntry: TimerEntry | undefined;
-    this.nextDueUs = Infinity;
-    for (let index = 0; index < this.entries.length; index++) {
-      const entry = this.entries[index];
-      if (entry.state.dueUs >= this.nextDueUs) continue;
+    let nextDueUs = Infinity;
+    for (let index = 0, count = entries.length; index < count; index++) {
+      const entry = entries[index];
+      if (entry.state.dueUs >= nextDueUs) continue;
       earliestEntry = entry;
-      this.nextDueUs = entry.state.dueUs;
+      nextDueUs = entry.state.dueUs;
     }
+    this.nextDueUs = nextDueUs;
     return earliestEntry;
   }
 }

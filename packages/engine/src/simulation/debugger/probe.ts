@@ -35,9 +35,9 @@ export function readProbe({ plan, electrical }: RunContext, probe: CircuitProbe,
 export function reportPinVoltages({ observer, clock, electrical }: RunContext, pinMask: PinMask): void {
   const { onPinVoltage } = observer;
   if (!onPinVoltage) return;
-  for (let remainingPins = pinMask & ALL_PINS; remainingPins !== 0;) {
-    const pin = 31 - Math.clz32(remainingPins);
-    remainingPins ^= 1 << pin;
-    onPinVoltage(clock.timeMs, pin, electrical.solver.readPinVoltage(pin));
+  const { timeMs } = clock;
+  const { solver } = electrical;
+  for (let pin = 0, remainingPins = pinMask & ALL_PINS; remainingPins !== 0; pin++, remainingPins >>= 1) {
+    if (remainingPins & 1) onPinVoltage(timeMs, pin, solver.readPinVoltage(pin));
   }
 }

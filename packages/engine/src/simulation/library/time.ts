@@ -22,16 +22,17 @@ function readUptime(call: NativeCall, board: Board, unitUs: number, resolutionUs
 }
 
 function pauseProgram(call: NativeCall, board: Board, durationUs: number, isLongWait: boolean): void {
-  const { state } = call;
   if (!call.isResumed) {
     if (!(durationUs > 0)) return;
-    state.push(call.timeUs + roundToCycles(durationUs));
-    board.missingWait.recordWait(call.timeUs, state[0]);
+    const endUs = call.timeUs + roundToCycles(durationUs);
+    board.missingWait.recordWait(call.timeUs, endUs);
     // The distance block's trigger pulse is no wait block.
-    if (isLongWait) board.watchdog.recordWait(state[0]);
+    if (isLongWait) board.watchdog.recordWait(endUs);
     else board.watchdog.recordPoll();
+    if (call.skipUntil(endUs)) return;
+    call.state.push(endUs);
   }
-  blockUntil(call, state[0]);
+  blockUntil(call, call.state[0]);
 }
 
 function delayMilliseconds(call: NativeCall, board: Board): void {
@@ -73,8 +74,8 @@ export const TIME_LIBRARY = defineCoreLibrary({
       isIdempotent: true,
       run: (call, board) => readUptime(call, board, 1, TIMER0_TICK_US),
     },
-    { signature: 'void delay(unsigned long ms)', costUs: 6, run: delayMilliseconds },
-    { signature: 'void delayMicroseconds(unsigned int us)', run: delayMicroseconds },
+    { signature: 'void delay(unsigned long ms)', costUs: 6, isIdempotent: true, run: delayMilliseconds },
+    { signature: 'void delayMicroseconds(unsigned int us)', isIdempotent: true, run: delayMicroseconds },
     { signature: 'void yield()', isIdempotent: true, run: (_call, board) => board.watchdog.recordPoll() },
   ],
 });

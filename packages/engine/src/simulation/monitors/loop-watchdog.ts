@@ -37,12 +37,11 @@ export class LoopWatchdog {
   }
 
   /** Call after each run of the machine. */
-  checkDeadline(isIdle: boolean): void {
-    const { machine } = this.context;
-    if (isIdle) this.recordWait(machine.timeUs);
-    if (machine.timeUs < this.deadlineUs) return;
+  checkDeadline(timeUs: number, isIdle: boolean): void {
+    if (isIdle) this.recordWait(timeUs);
+    if (timeUs < this.deadlineUs) return;
     if (this.interrupts.some((interrupt) => interrupt.isAttached)) {
-      this.recordWait(machine.timeUs);
+      this.recordWait(timeUs);
       return;
     }
     reportWarning(this.context, 'loop-timeout', this.isTypedSketch ? 'loopTimeout.sketch' : 'loopTimeout.blocks', {

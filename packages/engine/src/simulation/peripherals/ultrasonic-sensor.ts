@@ -15,20 +15,22 @@ export class UltrasonicSensor extends Peripheral<SensorState> {
   private readonly trigger;
   private readonly echoStartTimer: Timer;
   private readonly echoEndTimer: Timer;
+  private isDrivingEcho = false;
 
   constructor(board: Board, componentId: string) {
     super(board, componentId, { type: 'ultrasonicSensor', value: 0, isPowered: false });
     const { states, clock, electrical } = board.context;
     this.trigger = states.register({ isHigh: false });
-    this.echoEndTimer = clock.createTimer(states, () => electrical.setPartOutput(componentId, false));
+    this.echoEndTimer = clock.createTimer(states, () => this.driveEcho(false));
     this.echoStartTimer = clock.createTimer(states, (dueUs) => {
       this.echoEndTimer.schedule(dueUs + roundToCycles(this.inputValue * ECHO_US_PER_CM));
-      electrical.setPartOutput(componentId, true);
+      this.driveEcho(true);
     });
     electrical.setPartOutput(componentId, false);
   }
 
   protected update(): void {
+    if (this.isDrivingEcho) return;
     const { electrical, clock } = this.context;
     const { isPowered } = this;
     const isHigh = isHighVoltage(electrical.solver.getVoltage(this.triggerPinId));
@@ -36,5 +38,12 @@ export class UltrasonicSensor extends Peripheral<SensorState> {
     if (isReady && this.trigger.isHigh && !isHigh) this.echoStartTimer.schedule(clock.timeUs + BURST_DURATION_US);
     this.trigger.isHigh = isHigh;
     this.publishState({ type: 'ultrasonicSensor', value: this.inputValue, isPowered });
+  }
+
+  /** The sensor does not react to its own echo. */
+  private driveEcho(isHigh: boolean): void {
+    this.isDrivingEcho = true;
+    this.context.electrical.setPartOutput(this.componentId, isHigh);
+    this.isDrivingEcho = false;
   }
 }

@@ -21,9 +21,9 @@ export class PinVoltageHistory {
   /** Fits `SimulationObserver.onPinVoltage`. An `atMs` in the past discards the pin's later changes. */
   readonly recordVoltage = (atMs: number, pinNumber: number, voltage: number): void => {
     const buckets = this.bucketsByPin[pinNumber];
-    while (buckets.length > 0 && buckets[buckets.length - 1].endMs > atMs) buckets.pop();
-    const bucket = buckets.length > 0 ? buckets[buckets.length - 1] : undefined;
-    if (bucket && Object.is(bucket.lastVoltage, voltage)) return;
+    let bucket = buckets.length > 0 ? buckets[buckets.length - 1] : undefined;
+    for (; bucket && bucket.endMs > atMs; bucket = buckets.at(-1)) buckets.pop();
+    if (bucket && (bucket.lastVoltage === voltage || Object.is(bucket.lastVoltage, voltage))) return;
     if (!bucket || atMs - bucket.startMs >= BUCKET_DURATION_MS) {
       if (buckets.length >= 2 * MIN_KEPT_BUCKET_COUNT) buckets.splice(0, MIN_KEPT_BUCKET_COUNT);
       buckets.push({ startMs: atMs, endMs: atMs, minVoltage: voltage, maxVoltage: voltage, lastVoltage: voltage });

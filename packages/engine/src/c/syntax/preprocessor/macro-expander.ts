@@ -2,12 +2,15 @@ import { quoteText, tokenizeSource } from '../lexer/lexer';
 import { deriveToken, joinTokens, type Macro, type Token } from '../lexer/token';
 import { MAX_NESTING_DEPTH, MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from '../limits';
 import { ParseError } from '../parse-error';
+import { countExpandedTokens } from './expansion-size';
 import type { MacroTable } from './macro-table';
 
 /** Nested macros copy a token several times on its way to the output, so the work may exceed the output's limit. */
 const MAX_COPIED_CHARACTERS = 3 * MAX_SOURCE_BYTES;
 /** A short token takes as long to copy as a long one. */
 const MIN_TOKEN_COST = 3;
+/** The size of the expansion in progress is estimated this often, to refuse an exponential one early. */
+const SIZE_CHECK_INTERVAL = MAX_COPIED_CHARACTERS / 32;
 
 /** Tokens that are read before the rest of the source. While they last, `macro` is not expanded again. */
 interface ExpansionContext {
@@ -28,6 +31,7 @@ export class MacroExpander {
   private readonly contexts: ExpansionContext[] = [];
   private readonly activeMacros = new Set<Macro>();
   private copiedCharacterCount = 0;
+  private nextCheckedCharacterCount = SIZE_CHECK_INTERVAL;
 
   constructor(
     private readonly macros: MacroTable,
@@ -77,7 +81,11 @@ export class MacroExpander {
 
   private chargeCopy(token: Token, use: Token): void {
     this.copiedCharacterCount += Math.max(token.text.length, MIN_TOKEN_COST);
-    if (this.copiedCharacterCount > MAX_COPIED_CHARACTERS) {
+    if (this.copiedCharacterCount <= this.nextCheckedCharacterCount) return;
+    this.nextCheckedCharacterCount += SIZE_CHECK_INTERVAL;
+    const outermostMacro = this.contexts.find(({ macro }) => macro !== null)?.macro;
+    const estimatedCount = outermostMacro ? countExpandedTokens(outermostMacro, this.macros) * MIN_TOKEN_COST : 0;
+    if (Math.max(this.copiedCharacterCount, estimatedCount) > MAX_COPIED_CHARACTERS) {
       throw new ParseError('expansionTooLarge', use, { limit: MAX_SOURCE_KILOBYTES });
     }
   }
