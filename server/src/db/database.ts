@@ -61,14 +61,19 @@ async function acquireClient(database: Database): Promise<PoolClient> {
   }
 }
 
+/** A connection keeps its Drizzle instance, under which its prepared queries are cached. */
+const connectionsByClient = new WeakMap<PoolClient, Queryable>();
+
 /** Acquires the client itself, since Drizzle's pool transaction never releases a client whose BEGIN failed. */
 export async function runTransaction<Result>(
   database: Database,
   operation: (transaction: Queryable) => Promise<Result>,
 ): Promise<Result> {
   const client = await acquireClient(database);
+  const connection = connectionsByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  connectionsByClient.set(client, connection);
   try {
-    const result = await drizzle(client, DRIZZLE_OPTIONS).transaction(operation);
+    const result = await connection.transaction(() => operation(connection));
     client.release();
     return result;
   } catch (error) {

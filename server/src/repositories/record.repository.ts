@@ -1,7 +1,9 @@
 import type { RecordReply, RecordWrite } from '@blinkbench/contracts/api';
 import type { RecordKind, Tombstone } from '@blinkbench/contracts/records';
-import { and, between, eq, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/database';
+import { prepareQueryByKind } from '../db/prepared-query';
 import { circuits, layouts, progress, submissions } from '../db/schema';
 
 const RECORD_TABLES = {
@@ -31,9 +33,55 @@ export interface ChangeRange {
   limit: number;
 }
 
-function matchScope({ kind, userId }: RecordScope, condition?: SQL): SQL | undefined {
-  return and(eq(RECORD_TABLES[kind].ownerColumn, userId), condition);
+function matchOwner(kind: RecordKind, condition?: SQL): SQL | undefined {
+  return and(eq(RECORD_TABLES[kind].ownerColumn, sql.placeholder('userId')), condition);
 }
+
+function matchRecord(kind: RecordKind): SQL | undefined {
+  return matchOwner(kind, eq(RECORD_TABLES[kind].idColumn, sql.placeholder('id')));
+}
+
+/** Takes its placeholder values from a `ChangeRange`. */
+export function matchChangeRange(sequenceColumn: Column): SQL {
+  return between(sequenceColumn, sql.placeholder('firstSequence'), sql.placeholder('lastSequence'));
+}
+
+const selectRow = prepareQueryByKind('select', (database, kind) =>
+  database.select().from(RECORD_TABLES[kind].table).where(matchRecord(kind)),
+);
+
+const selectChangedRows = prepareQueryByKind('select_changed', (database, kind) => {
+  const { table } = RECORD_TABLES[kind];
+  return database
+    .select()
+    .from(table)
+    .where(matchOwner(kind, matchChangeRange(table.changeSequence)))
+    .orderBy(table.changeSequence)
+    .limit(sql.placeholder('limit'));
+});
+
+const countRows = prepareQueryByKind('count', (database, kind) =>
+  database.select({ rowCount: count() }).from(RECORD_TABLES[kind].table).where(matchOwner(kind)),
+);
+
+const upsertRow = prepareQueryByKind('upsert', (database, kind) => {
+  const { table, ownerColumn, idColumn } = RECORD_TABLES[kind];
+  const values = Object.fromEntries(
+    Object.entries(getTableColumns(table)).map(([name, column]) => [
+      name,
+      sql`${sql.param(sql.placeholder(name), column)}`,
+    ]),
+  );
+  return database
+    .insert(table)
+    .values(values as PgInsertValue<typeof table>)
+    .onConflictDoUpdate({ target: [ownerColumn, idColumn], set: values })
+    .returning();
+});
+
+const deleteRow = prepareQueryByKind('delete', (database, kind) =>
+  database.delete(RECORD_TABLES[kind].table).where(matchRecord(kind)),
+);
 
 function convertRowToChange({ changeSequence, ...fields }: RecordRow): Change {
   return { changeSequence, record: 'ownerId' in fields ? { ...fields, deleted: false } : fields };
@@ -44,11 +92,7 @@ export async function findRecord(
   scope: RecordScope,
   id: string,
 ): Promise<RecordReply | undefined> {
-  const { table, idColumn } = RECORD_TABLES[scope.kind];
-  const [row] = await database
-    .select()
-    .from(table)
-    .where(matchScope(scope, eq(idColumn, id)));
+  const [row] = await selectRow(database, scope, { id });
   return row && convertRowToChange(row).record;
 }
 
@@ -57,38 +101,26 @@ export async function listRecordChanges(
   scope: RecordScope,
   range: ChangeRange,
 ): Promise<Change[]> {
-  const { table } = RECORD_TABLES[scope.kind];
-  const rows = await database
-    .select()
-    .from(table)
-    .where(matchScope(scope, between(table.changeSequence, range.firstSequence, range.lastSequence)))
-    .orderBy(table.changeSequence)
-    .limit(range.limit);
+  const rows = await selectChangedRows(database, scope, range);
   return rows.map(convertRowToChange);
 }
 
 export async function countRecords(database: Queryable, scope: RecordScope): Promise<number> {
-  return database.$count(RECORD_TABLES[scope.kind].table, matchScope(scope));
+  const [{ rowCount }] = await countRows(database, scope);
+  return rowCount;
 }
 
 export async function upsertRecord(
   database: Queryable,
-  { kind, userId }: RecordScope,
+  scope: RecordScope,
   record: Exclude<RecordWrite, Tombstone>,
   changeSequence: number,
 ): Promise<RecordReply> {
-  const { table, ownerColumn, idColumn } = RECORD_TABLES[kind];
-  // A table names its owner `ownerId` or `userId`, as the data model does. Drizzle ignores the other key.
-  const values = { ...record, ownerId: userId, userId, changeSequence };
-  const [row] = await database
-    .insert(table)
-    .values(values)
-    .onConflictDoUpdate({ target: [ownerColumn, idColumn], set: values })
-    .returning();
+  // A table names its owner `ownerId` or, like the scope, `userId`.
+  const [row] = await upsertRow(database, scope, { ...record, ownerId: scope.userId, changeSequence });
   return convertRowToChange(row).record;
 }
 
 export async function deleteRecord(database: Queryable, scope: RecordScope, id: string): Promise<void> {
-  const { table, idColumn } = RECORD_TABLES[scope.kind];
-  await database.delete(table).where(matchScope(scope, eq(idColumn, id)));
+  await deleteRow(database, scope, { id });
 }

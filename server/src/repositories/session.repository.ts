@@ -1,6 +1,7 @@
 import type { User } from '@blinkbench/contracts/records';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
+import { prepareQuery } from '../db/prepared-query';
 import { sessions, users } from '../db/schema';
 import { PUBLIC_USER_COLUMNS } from './user.repository';
 
@@ -16,8 +17,8 @@ export async function insertSession(database: Queryable, values: typeof sessions
   await database.insert(sessions).values(values);
 }
 
-export async function findSession(database: Queryable, tokenHash: string): Promise<Session | undefined> {
-  const [session] = await database
+const selectSession = prepareQuery('select_session', (database) =>
+  database
     .select({
       tokenHash: sessions.tokenHash,
       expiresAt: sessions.expiresAt,
@@ -26,7 +27,11 @@ export async function findSession(database: Queryable, tokenHash: string): Promi
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, sql`now()`)));
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`))),
+);
+
+export async function findSession(database: Queryable, tokenHash: string): Promise<Session | undefined> {
+  const [session] = await selectSession(database, { tokenHash });
   return session;
 }
 

@@ -1,34 +1,48 @@
 import type { Tombstone } from '@blinkbench/contracts/records';
-import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
+import { prepareQuery } from '../db/prepared-query';
 import { tombstones } from '../db/schema';
-import type { Change, ChangeRange, RecordScope } from './record.repository';
+import { matchChangeRange, type Change, type ChangeRange, type RecordScope } from './record.repository';
 
 const TOMBSTONE_COLUMNS = { id: tombstones.id, updatedAt: tombstones.updatedAt, deleted: sql<true>`true` };
 
-function matchScope({ kind, userId }: RecordScope, condition?: SQL): SQL | undefined {
+const SCOPE_PLACEHOLDERS = { kind: sql.placeholder('kind'), userId: sql.placeholder('userId') };
+
+function matchScope(
+  { kind, userId }: RecordScope | Record<keyof RecordScope, Placeholder>,
+  condition?: SQL,
+): SQL | undefined {
   return and(eq(tombstones.ownerId, userId), eq(tombstones.kind, kind), condition);
 }
+
+const selectTombstone = prepareQuery('select_tombstone', (database) =>
+  database
+    .select(TOMBSTONE_COLUMNS)
+    .from(tombstones)
+    .where(matchScope(SCOPE_PLACEHOLDERS, eq(tombstones.id, sql.placeholder('id')))),
+);
+
+const selectChangedTombstones = prepareQuery('select_changed_tombstones', (database) =>
+  database
+    .select({ changeSequence: tombstones.changeSequence, record: TOMBSTONE_COLUMNS })
+    .from(tombstones)
+    .where(matchScope(SCOPE_PLACEHOLDERS, matchChangeRange(tombstones.changeSequence)))
+    .orderBy(tombstones.changeSequence)
+    .limit(sql.placeholder('limit')),
+);
 
 export async function findTombstone(
   database: Queryable,
   scope: RecordScope,
   id: string,
 ): Promise<Tombstone | undefined> {
-  const [tombstone] = await database
-    .select(TOMBSTONE_COLUMNS)
-    .from(tombstones)
-    .where(matchScope(scope, eq(tombstones.id, id)));
+  const [tombstone] = await selectTombstone(database, { ...scope, id });
   return tombstone;
 }
 
 export function listTombstoneChanges(database: Queryable, scope: RecordScope, range: ChangeRange): Promise<Change[]> {
-  return database
-    .select({ changeSequence: tombstones.changeSequence, record: TOMBSTONE_COLUMNS })
-    .from(tombstones)
-    .where(matchScope(scope, between(tombstones.changeSequence, range.firstSequence, range.lastSequence)))
-    .orderBy(tombstones.changeSequence)
-    .limit(range.limit);
+  return selectChangedTombstones(database, { ...scope, ...range });
 }
 
 export async function countTombstones(database: Queryable, scope: RecordScope): Promise<number> {

@@ -1,6 +1,7 @@
 import type { User } from '@blinkbench/contracts/records';
 import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
+import { prepareQuery } from '../db/prepared-query';
 import { users } from '../db/schema';
 
 /** The columns that may reach a reply. */
@@ -54,15 +55,19 @@ export async function deleteUser(database: Queryable, userId: string): Promise<v
   await database.delete(users).where(eq(users.id, userId));
 }
 
+const updateChangeSequence = prepareQuery('update_change_sequence', (database) =>
+  database
+    .update(users)
+    .set({ changeSequence: sql`${users.changeSequence} + 1` })
+    .where(eq(users.id, sql.placeholder('userId')))
+    .returning({ changeSequence: users.changeSequence }),
+);
+
 /**
  * Returns the user's next change sequence, or undefined if the user does not exist. The row stays locked until
  * `transaction` ends, so one user's writes commit in sequence order and none can appear behind a cursor.
  */
 export async function incrementChangeSequence(transaction: Queryable, userId: string): Promise<number | undefined> {
-  const [user] = await transaction
-    .update(users)
-    .set({ changeSequence: sql`${users.changeSequence} + 1` })
-    .where(eq(users.id, userId))
-    .returning({ changeSequence: users.changeSequence });
+  const [user] = await updateChangeSequence(transaction, { userId });
   return user?.changeSequence;
 }
