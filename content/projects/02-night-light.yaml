@@ -160,8 +160,8 @@ steps:
     type: blocks
     title: { en: Stop the flicker, es: Sin parpadeos }
     body:
-      en: Turn on below **300**, and off only above **400**. In between, change nothing.
-      es: Enciende por debajo de **300** y apaga solo por encima de **400**. Entre los dos, no cambies nada.
+      en: The **else** is gone, so the lamp never goes off. Add an **if** that turns it off above **400**.
+      es: Sin el **si no**, la lámpara nunca se apaga. Añade un **si** que la apague por encima de **400**.
     starter:
       blocks: *on-in-the-dark
     goal:
@@ -186,8 +186,8 @@ steps:
     hints:
       - en: Turning off now needs its own question, so a plain else will not do.
         es: Apagar necesita ahora su propia pregunta, así que no basta con «si no».
-      - en: Add **else if** `sensor > 400`, and set pin 9 to LOW inside it.
-        es: Añade **si no, si** `sensor > 400` y, dentro, pon el pin 9 en LOW.
+      - en: Add **if** `sensor > 400`, and set pin 9 to LOW inside it.
+        es: Añade **si** `sensor > 400` y, dentro, pon el pin 9 en LOW.
     success: { en: Steady from dusk to dawn., es: Firme del anochecer al amanecer. }
     solution:
       blocks: *try-it

@@ -1,4 +1,4 @@
-import { IconButton, Text } from '@blinkbench/mobile/components/ui';
+import { IconButton, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,8 @@ interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
   subtitle?: ReactNode;
   trailing?: ReactNode;
+  /** Tells the back button apart from another one on the same screen. */
+  backIcon?: IconName;
   onBack: () => void;
   className?: string;
 }
@@ -17,6 +19,7 @@ export function ScreenHeader({
   title,
   subtitle,
   trailing,
+  backIcon = 'chevron-left',
   onBack,
   className,
   children,
@@ -26,7 +29,7 @@ export function ScreenHeader({
     <View
       className={mergeClasses('min-h-[58px] flex-row items-center gap-2.5 border-b border-line px-3 py-1.5', className)}
     >
-      <IconButton icon="chevron-left" label={t('actions.back')} onPress={() => onBack()} />
+      <IconButton icon={backIcon} label={t('actions.back')} onPress={() => onBack()} />
       <View className="flex-1">
         {title !== undefined && (
           <Text variant="heading" role="heading" numberOfLines={1}>

@@ -8,6 +8,7 @@ export { Chip } from './Chip';
 export { Confetti } from './Confetti';
 export { ConsoleInput } from './ConsoleInput';
 export { ConsoleLog } from './ConsoleLog';
+export { CuedScrollView } from './CuedScrollView';
 export { ConfirmDialog, Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { FadeIn } from './FadeIn';

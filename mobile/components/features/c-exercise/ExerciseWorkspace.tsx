@@ -1,11 +1,11 @@
 import type { ExerciseStep } from '@blinkbench/contracts/content';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import { CodeEditor, type CodeEditorHandle } from '@blinkbench/mobile/components/features/code-editor';
-import { Button, Text } from '@blinkbench/mobile/components/ui';
+import { Button, CuedScrollView, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { CasePanel } from './ExerciseBrief';
 import { ResultCard } from './ResultCard';
@@ -67,15 +67,13 @@ export function ExerciseWorkspace({
         <CodeEditor ref={editorRef} source={source} diagnostics={diagnostics} onChange={onChange} />
       </View>
       {!isKeyboardVisible && (
-        <View className="max-h-[42%]">
-          <ScrollView tabIndex={0}>
-            {result ? (
-              <ResultCard result={result} onSelectDiagnostic={focusDiagnostic} />
-            ) : (
-              <CasePanel exerciseCase={step} outputKind="expected" />
-            )}
-          </ScrollView>
-        </View>
+        <CuedScrollView className="max-h-[42%]">
+          {result ? (
+            <ResultCard result={result} onSelectDiagnostic={focusDiagnostic} />
+          ) : (
+            <CasePanel exerciseCase={step} outputKind="expected" />
+          )}
+        </CuedScrollView>
       )}
     </>
   );

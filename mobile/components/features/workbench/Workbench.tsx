@@ -86,7 +86,12 @@ export function Workbench({
         <View className="flex-1">
           {!isTypingSketch && header}
           {isCodeInFront && (
-            <ScreenHeader onBack={() => workbench.setCodeVisible(false)} trailing={tools} className="gap-1.5">
+            <ScreenHeader
+              backIcon={header ? 'cpu' : undefined}
+              onBack={() => workbench.setCodeVisible(false)}
+              trailing={tools}
+              className="gap-1.5"
+            >
               <ProgramTabs workbench={workbench} />
             </ScreenHeader>
           )}
@@ -123,7 +128,7 @@ export function Workbench({
             {...task}
           />
           {areToolsFloating && !isStopped && (
-            <View className="absolute right-3 top-3 flex-row rounded-full bg-card" style={SHADOWS.soft}>
+            <View className="absolute left-3 top-3 flex-row rounded-full bg-card" style={SHADOWS.soft}>
               {tools}
             </View>
           )}

@@ -6,11 +6,11 @@ import {
   type BlockCategory,
   type NameKind,
 } from '@blinkbench/engine/blocks';
-import { Button, Icon, Panel, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { Button, CuedScrollView, Icon, Panel, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CATEGORY_ICONS, CATEGORY_TONES } from '../blocks/block-appearance';
 import { listBlockSuggestions } from '../editing/block-suggestions';
@@ -95,7 +95,7 @@ export function BlockPalette({ editing, category, onSelectCategory, onClose }: B
           />
         ))}
       </View>
-      <ScrollView key={shownCategory} keyboardShouldPersistTaps="handled" contentContainerClassName="px-4 pb-3">
+      <CuedScrollView key={shownCategory} className="flex-1" contentContainerClassName="px-4 pb-3">
         {shownCategory === 'variables' && (
           <Button
             variant="tint"
@@ -115,7 +115,7 @@ export function BlockPalette({ editing, category, onSelectCategory, onClose }: B
           />
         ))}
         {shownCategory === 'variables' && <NameList editing={editing} kind="variable" />}
-      </ScrollView>
+      </CuedScrollView>
       {newNameKind && (
         <NameDialog
           program={editing.program}

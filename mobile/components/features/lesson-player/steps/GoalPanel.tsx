@@ -2,14 +2,13 @@ import type { CircuitStep } from '@blinkbench/contracts/content';
 import type { GoalResult } from '@blinkbench/engine/grading';
 import { GoalChecklist, GoalMark } from '@blinkbench/mobile/components/features/goals';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
-import { Button, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
+import { Button, CuedScrollView, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { FigureView } from '../figures/FigureView';
-import { StepScrollView } from './StepScrollView';
 
 const MAX_CONTENT_HEIGHT_FRACTION = 0.3;
 
@@ -92,7 +91,7 @@ export function GoalPanel({
         />
       </View>
       {isExpanded && (
-        <StepScrollView
+        <CuedScrollView
           ref={scrollViewRef}
           className="shrink"
           style={{ maxHeight }}
@@ -121,7 +120,7 @@ export function GoalPanel({
               <Button variant="outline" size="sm" icon="check-circle" label={t('check')} onPress={() => onCheck()} />
             )}
           </View>
-        </StepScrollView>
+        </CuedScrollView>
       )}
     </Panel>
   );

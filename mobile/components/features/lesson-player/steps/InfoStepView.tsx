@@ -1,7 +1,7 @@
 import type { InfoStep } from '@blinkbench/contracts/content';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Screen } from '@blinkbench/mobile/components/layout';
-import { FadeIn, Text } from '@blinkbench/mobile/components/ui';
+import { CuedScrollView, FadeIn, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,14 +9,13 @@ import { View } from 'react-native';
 import { FigureView } from '../figures/FigureView';
 import type { StepViewProps } from './step-props';
 import { StepFooter, StepHeader } from './StepBars';
-import { StepScrollView } from './StepScrollView';
 
 export function InfoStepView({ step, navigation }: StepViewProps<InfoStep>): ReactElement {
   const hasColumns = useIsWideLayout() && step.figure !== undefined;
   return (
     <Screen>
       <StepHeader {...navigation} />
-      <StepScrollView
+      <CuedScrollView
         className="flex-1"
         contentContainerClassName={`w-full self-center px-5 ${hasColumns ? 'max-w-[1040px] py-8' : 'max-w-[720px] py-4'}`}
       >
@@ -31,7 +30,7 @@ export function InfoStepView({ step, navigation }: StepViewProps<InfoStep>): Rea
             {step.figure && <FigureView figure={step.figure} className={hasColumns ? 'flex-1' : undefined} />}
           </View>
         </FadeIn>
-      </StepScrollView>
+      </CuedScrollView>
       <StepFooter {...navigation} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { QuizStep } from '@blinkbench/contracts/content';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Screen } from '@blinkbench/mobile/components/layout';
-import { Card, FadeIn, Icon, Mascot, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { Card, CuedScrollView, FadeIn, Icon, Mascot, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
@@ -9,7 +9,6 @@ import { View, type ScrollView } from 'react-native';
 import { FigureView } from '../figures/FigureView';
 import type { StepViewProps } from './step-props';
 import { StepFooter, StepHeader } from './StepBars';
-import { StepScrollView } from './StepScrollView';
 
 const OPTION_STYLES = {
   unselected: { rowClass: 'border-line bg-card', letterClass: 'border-2 border-track', textClass: 'text-ink' },
@@ -84,7 +83,7 @@ export function QuizStepView({ step, work, updateWork, navigation }: StepViewPro
   return (
     <Screen>
       <StepHeader {...navigation} />
-      <StepScrollView ref={scrollViewRef} className="flex-1">
+      <CuedScrollView ref={scrollViewRef} className="flex-1">
         <FadeIn>
           <View className="w-full max-w-[720px] gap-3.5 self-center px-5 py-4">
             <Card className="gap-1.5 rounded-panel bg-inset/50">
@@ -115,7 +114,7 @@ export function QuizStepView({ step, work, updateWork, navigation }: StepViewPro
             )}
           </View>
         </FadeIn>
-      </StepScrollView>
+      </CuedScrollView>
       <StepFooter {...navigation} />
     </Screen>
   );

@@ -1,23 +1,24 @@
-import { IconButton } from '@blinkbench/mobile/components/ui';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
+import { IconButton } from './IconButton';
+
 /** Less hidden content than this is only padding. */
 const MIN_HIDDEN_HEIGHT = 32;
 const PAGE_HEIGHT_FRACTION = 0.8;
 
-interface StepScrollViewProps extends Pick<
+interface CuedScrollViewProps extends Pick<
   ScrollViewProps,
   'children' | 'className' | 'contentContainerClassName' | 'style'
 > {
   ref?: RefObject<ScrollView | null>;
 }
 
-/** Scrolls a step's content, with a button while more lies below. A phone shows no scrollbar at rest. */
-export function StepScrollView({ className, style, ref, ...scrollViewProps }: StepScrollViewProps): ReactElement {
-  const { t } = useTranslation('lessonPlayer');
+/** A vertical ScrollView that shows a button while more lies below, since a phone has no scrollbar at rest. */
+export function CuedScrollView({ className, style, ref, ...scrollViewProps }: CuedScrollViewProps): ReactElement {
+  const { t } = useTranslation();
   const defaultRef = useRef<ScrollView>(null);
   const scrollViewRef = ref ?? defaultRef;
   const metricsRef = useRef({ viewHeight: 0, contentHeight: 0, offset: 0 });
@@ -47,7 +48,7 @@ export function StepScrollView({ className, style, ref, ...scrollViewProps }: St
       />
       {hasMoreBelow && (
         <View className="absolute bottom-2 right-4 rounded-full bg-card" style={SHADOWS.soft}>
-          <IconButton variant="tint" icon="arrow-down" label={t('scrollDown')} onPress={scrollPage} />
+          <IconButton variant="tint" icon="arrow-down" label={t('actions.scrollDown')} onPress={scrollPage} />
         </View>
       )}
     </View>
