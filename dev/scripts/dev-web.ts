@@ -11,7 +11,8 @@ export function startMetro(port: number, apiUrl: string): ChildProcess {
   const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   return spawn(process.execPath, [expoCliPath, 'start', '--web', '--port', String(port)], {
     cwd: join(PROJECT_DIRECTORY, 'dev'),
-    env: { ...process.env, ...EXPO_ENVIRONMENT, BROWSER: 'none', EXPO_PUBLIC_API_URL: apiUrl },
+    // Without lazy bundling the deferred screens arrive with the first bundle, and need no network afterwards.
+    env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_NO_METRO_LAZY: '1', BROWSER: 'none', EXPO_PUBLIC_API_URL: apiUrl },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }
