@@ -1,4 +1,4 @@
-import type { CircuitStep } from '@blinkbench/contracts/content';
+import { isCircuitStep, type CircuitStep } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { findFailureDiagnostic, useGoalResult } from '@blinkbench/mobile/components/features/goals';
@@ -8,6 +8,7 @@ import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
+import { chooseStarterCircuit } from '../starter-circuit';
 import { getCarriedCircuit } from '../useStepWork';
 import { CircuitSolution } from './CircuitSolution';
 import { GoalPanel } from './GoalPanel';
@@ -17,7 +18,10 @@ import { StepHelp } from './StepHelp';
 
 export function CircuitStepView({ step, work, updateWork, navigation }: StepViewProps<CircuitStep>): ReactElement {
   const { lesson, stepIndex } = navigation;
-  const [starter] = useState(() => step.starter ?? getCarriedCircuit(lesson, stepIndex));
+  const [starter] = useState(() => {
+    const previousStep = lesson.steps.slice(0, stepIndex).filter(isCircuitStep).at(-1);
+    return chooseStarterCircuit(step, previousStep, getCarriedCircuit(lesson, stepIndex));
+  });
   const circuit = work.circuit ?? starter;
   const { result, isGrading } = useGoalResult(step.goal, circuit);
   const { saveToBuild } = useSaveToBuild(lesson.title, circuit);
