@@ -45,7 +45,7 @@ export function ExerciseWorkspace({
       <View className="flex-1 overflow-hidden rounded-panel">
         <View className="flex-row items-center gap-1.5 rounded-t-panel border border-b-0 border-accent-line bg-accent-tint py-1.5 pl-3.5 pr-2">
           <View className="flex-1">
-            <Text variant="label" numberOfLines={1}>
+            <Text variant="label" numberOfLines={2} className="leading-4">
               {step.title}
             </Text>
             <Text variant="caption" numberOfLines={1} className="text-xs">

@@ -12,6 +12,7 @@ it.each([
   ['Hello', '', 'empty', '[Hello]', ''],
   ['Age: 12', 'Age:12', 'spaces', 'Age:[ ]12', 'Age:12'],
   ['a\nb', 'a b', 'lineBreaks', 'a[\n]b', 'a[ ]b'],
+  ['3\n2', '3/n2', 'slash', '3[\n]2', '3[/n]2'],
   ['Hi!', 'Hi', 'missing', 'Hi[!]', 'Hi'],
   ['1\n2', '1\n2\n3', 'extra', '1\n2', '1\n2[\n3]'],
   ['10', '1', 'characters', '1[0]', '1'],

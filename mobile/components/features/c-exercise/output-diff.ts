@@ -9,7 +9,7 @@ export interface DiffSegment {
   isDifferent: boolean;
 }
 
-type DifferenceKind = 'empty' | 'letterCase' | 'lineBreaks' | 'spaces' | 'missing' | 'extra' | 'characters';
+type DifferenceKind = 'empty' | 'letterCase' | 'lineBreaks' | 'slash' | 'spaces' | 'missing' | 'extra' | 'characters';
 
 interface OutputDiff {
   kind: DifferenceKind;
@@ -23,6 +23,7 @@ function classifyDifference(expected: string, actual: string): DifferenceKind {
   const isEqualWithout = (pattern: RegExp): boolean => expected.replace(pattern, '') === actual.replace(pattern, '');
   if (actual === '') return 'empty';
   if (expected.toLowerCase() === actual.toLowerCase()) return 'letterCase';
+  if (actual.includes('/n') && !expected.includes('/n')) return 'slash';
   if (isEqualWithout(/[ \t]/g)) return 'spaces';
   if (isEqualWithout(/\s/g)) return 'lineBreaks';
   // Comparing whole words keeps 1 for 10 from being called incomplete.

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { INDENT } from './text-edits';
 
 /** In order of how often a beginner needs them. */
-const SYMBOLS = [...';(){}"=', '\\n', ...",%&+-*/<>[]!|#'_.:\\"];
+const SYMBOLS = [...';()"', '\\n', ..."{}=,%&+-*/<>[]!|#'_.:\\"];
 
 /** On web, a mouse press on a key would otherwise take the focus, and close a phone's keyboard. */
 const KEEP_FOCUS_PROPS = { onMouseDown: (event: { preventDefault: () => void }) => event.preventDefault() };
