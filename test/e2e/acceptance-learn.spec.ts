@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ContentSet } from '@blinkbench/contracts/content';
+import type { Page } from '@playwright/test';
 
 import { signUpAccount } from '../api/support/http-client';
 import { AccountPage } from './pages/account.page';
@@ -30,6 +31,14 @@ function createServerOnlyContent(): ContentSet {
   };
 }
 
+/** Headless Chromium has no on-screen keyboard, so this shrinks the visual viewport as one does. */
+async function setKeyboardHeight(page: Page, keyboardHeight: number) {
+  await page.evaluate((coveredHeight) => {
+    Object.defineProperty(visualViewport, 'height', { configurable: true, value: innerHeight - coveredHeight });
+    visualViewport!.dispatchEvent(new Event('resize'));
+  }, keyboardHeight);
+}
+
 test('check 7: meeting a build goal enables Next, and the last step completes the lesson, with no API request', async ({
   page,
   pointer,
@@ -58,6 +67,7 @@ test('check 7: meeting a build goal enables Next, and the last step completes th
     }
   });
 
+  await expect(page.getByText('1 of 8 lessons').filter({ visible: true })).toBeVisible();
   await player.tapButtons('Back to Learn');
   await expect(page.getByRole('region', { name: 'Courses' })).toContainText(/1 of \d+ lesson/);
   expect(apiUrls).toEqual([]);
@@ -75,7 +85,12 @@ test('check 9: a C exercise fails "hello" with the difference marked, stops an e
 
   await player.codeEditor.fill('#include <stdio.h>\nint main(void) {');
   await page.keyboard.type('\nprintf("hello")');
+  await setKeyboardHeight(page, 300);
+  await expect(player.nextButton).toBeHidden();
+  const toolbarBox = (await page.getByRole('toolbar', { name: 'Symbols' }).boundingBox())!;
+  expect(toolbarBox.y + toolbarBox.height).toBeLessThanOrEqual(page.viewportSize()!.height - 300);
   await player.tapButtons('Insert ;');
+  await setKeyboardHeight(page, 0);
   await page.keyboard.type('\n}');
   const source = '#include <stdio.h>\nint main(void) {\n  printf("hello");\n}';
   await expect(player.codeEditor).toHaveValue(source);

@@ -1,7 +1,7 @@
 import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRef, useState, type ComponentProps } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Text } from 'react-native';
 
 import { createExampleContent } from '../build/examples';
 import type { WorkbenchHandle, WorkbenchView } from './useWorkbench';
@@ -71,6 +71,32 @@ it('prints what the sensor slider is set to', async () => {
   fireEvent(screen.getByLabelText('Light level, Pin A0'), 'valueChange', 100);
   advanceClock(400);
   expect(screen.getAllByText('1023')).not.toHaveLength(0);
+});
+
+describe('with a goal panel', () => {
+  const task = { renderGoalPanel: () => <Text>Goal panel</Text> };
+
+  it("swaps it with the last run's output", async () => {
+    renderWithProviders(<WorkbenchHost initialCircuit={createCircuit('nightLight')} task={task} />);
+    await pressControl('Run');
+    advanceClock(400);
+    await pressControl('Stop');
+    expect(screen.queryByText('From your last run')).toBeNull();
+    await pressControl('Serial');
+    expect(screen.getByText('From your last run')).toBeOnTheScreen();
+    expect(screen.queryByText('Goal panel')).toBeNull();
+    await pressControl('Close');
+    expect(screen.getByText('Goal panel')).toBeOnTheScreen();
+  });
+
+  it('shows only the warning for a circuit with no program', async () => {
+    const blink = createCircuit('blink');
+    const circuit = { ...blink, wires: blink.wires.slice(1), program: { blocks: null, generatedC: '' } };
+    renderWithProviders(<WorkbenchHost initialCircuit={circuit} task={task} />);
+    await pressControl('Run');
+    expect(screen.getByText(/The path isn.t complete/)).toBeOnTheScreen();
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
 });
 
 it('sounds the buzzer during a replay until it is muted', async () => {
