@@ -132,6 +132,7 @@ test.describe('laptop', () => {
     }
 
     await app.workbench.openNewCircuit();
+    await app.blocks.buildBlink();
     await circuit.addParts('uno', 'resistor', 'led', 'led', 'pushButton');
     await circuit.addWire(['uno', '8'], ['resistor', '1']);
     await circuit.addWire(['resistor', '2'], ['led', 'cathode']);
@@ -150,7 +151,6 @@ test.describe('laptop', () => {
     await applyFixTwice(/This LED is backwards/, 'Turn the LED around');
     await applyFixTwice(/Too much current/, /^Change the resistor to/);
 
-    await app.blocks.buildBlink();
     await app.tapButtons('Run', /Nothing is wired to this pin/, 'Show the block');
     await expect(app.blocks.program.getByRole('group', { name: 'digitalWrite 13 HIGH, ' })).toBeVisible();
     await applyFixTwice(/Nothing is wired to this pin/, 'Use pin 8 in the program');

@@ -32,9 +32,8 @@ export function OpenProblemPanel({
   function showCode(): void {
     workbench.setCodeVisible(true);
     workbench.setProgramTab('blocks');
-    if (typeof workbench.circuit.program.source !== 'string') return;
     workbench.controller.stop();
-    workbench.setCaretTarget(diagnostic);
+    if (typeof workbench.circuit.program.source === 'string') workbench.setCaretTarget(diagnostic);
   }
 
   return (
