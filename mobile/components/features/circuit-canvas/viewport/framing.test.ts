@@ -37,6 +37,13 @@ it('opens with header pins 10 to 13 px apart, and stays still when the wiring pa
   expect(revealFocus(viewport, EDITING, wiring, false)).toBe(viewport);
 });
 
+it('stays still on a small phone when the wiring panel opens over a circuit with no breadboard', () => {
+  const smallLayout = createLayout({ components: [BOARD, { ...LED, y: -100 }], wires: [] });
+  const editing = { ...EDITING, layout: smallLayout, size: { width: 360, height: 514 } };
+  const viewport = frameCircuit(editing);
+  expect(revealFocus(viewport, editing, { ...editing, bottomInset: 176 }, false)).toBe(viewport);
+});
+
 it('moves for the inspector only if it would cover the selected part', () => {
   const viewport = fitCircuit(EDITING);
   const selectPart = (id: string): Framing => ({

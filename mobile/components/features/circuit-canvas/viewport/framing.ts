@@ -23,7 +23,7 @@ const PADDING_PX = 16;
 const MAX_FIT_SCALE = 1.6;
 /** Below this scale, the view shows the parts that matter now instead of the whole circuit. */
 const MIN_LEGIBLE_SCALE = 0.62;
-/** Below this scale, a breadboard's holes are too close together to tap. */
+/** Below this scale, pins and holes are too close together to tap. */
 const MIN_WIRING_SCALE = 0.9;
 /** Cropping the circuit is worthwhile only if it magnifies the rest this much. */
 const MIN_CROP_GAIN = 1.15;
@@ -32,7 +32,7 @@ const WIDE_VIEW_PX = 480;
 const ZOOM_BUTTONS_WIDTH_PX = 48;
 /** The height of the wiring panel. A fitted circuit stays above it if it can, so wiring does not move the view. */
 const SHORT_PANEL_HEIGHT_PX = 180;
-/** How much smaller a circuit may be drawn in order to stay above the wiring panel. */
+/** How much smaller a circuit may be drawn to stay above the wiring panel, once it is under `MIN_WIRING_SCALE`. */
 const MIN_RESERVED_SCALE_RATIO = 0.93;
 /** Room for a highlight's outline, and for the bubble above a live part, in canvas units. */
 const OUTLINE_MARGIN = 10;
@@ -117,7 +117,8 @@ export function fitCircuit(framing: Framing): Viewport {
   if (!bounds) return { x: 0, y: 0, scale: 1 };
   const { scale } = fitViewport(bounds, area, MAX_FIT_SCALE);
   const reservedHeight = framing.isEditable ? Math.max(SHORT_PANEL_HEIGHT_PX - framing.bottomInset, 0) : 0;
-  const height = Math.max(area.height - reservedHeight, bounds.height * scale * MIN_RESERVED_SCALE_RATIO);
+  const minScale = Math.min(scale * MIN_RESERVED_SCALE_RATIO, MIN_WIRING_SCALE);
+  const height = Math.max(area.height - reservedHeight, bounds.height * minScale);
   return fitViewport(bounds, { ...area, height }, scale);
 }
 
