@@ -1,6 +1,7 @@
 import { type Call, type Expression, hasSideEffects, type NativeImplementation } from '../ir';
 import type { Instruction } from '../machine/instruction';
 import { CYCLES_PER_US, Opcode } from '../machine/opcodes';
+import { isWideKind, NUMBER_CONVERTERS } from '../machine/scalar-kind';
 import { type CType, getScalarKind, isWideType, VOID_TYPE } from '../types';
 import type { FunctionBuilder } from './function-builder';
 import { emitStableValue, emitValue } from './values';
@@ -66,6 +67,7 @@ export function emitNativeCall(
   result: TypedRegister | null,
   thisRegister = 0,
 ): Instruction {
+  const resultKind = result && result.type.kind !== 'void' ? getScalarKind(result.type) : null;
   const siteCount = builder.program.nativeCallSites.push({
     run: native.run,
     isIdempotent: native.isIdempotent ?? false,
@@ -73,7 +75,8 @@ export function emitNativeCall(
     argumentInfos: values,
     thisRegister,
     resultRegister: result?.register ?? 0,
-    resultKind: result && result.type.kind !== 'void' ? getScalarKind(result.type) : null,
+    resultKind,
+    convertResult: resultKind && !isWideKind(resultKind) ? NUMBER_CONVERTERS[resultKind] : null,
   });
   builder.callCount++;
   const instruction = builder.assembler.emit(Opcode.CallNative, [siteCount - 1]);

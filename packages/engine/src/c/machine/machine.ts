@@ -6,7 +6,6 @@ import { describeFault } from './fault-report';
 import { IdleDetector } from './idle-detector';
 import type { Instruction } from './instruction';
 import { NativeInvoker } from './native-invoker';
-import { CYCLES_PER_US } from './opcodes';
 import { convertToCycles, Processor } from './processor';
 import type { Program } from './program';
 import { RuntimeFault } from './runtime-fault';
@@ -77,7 +76,7 @@ export class Machine<Context> {
   }
 
   get timeUs(): number {
-    return this.processor.getCycle() / CYCLES_PER_US;
+    return this.processor.getTimeUs();
   }
 
   /** Moves the clock forward, as after a reset to the first snapshot. */

@@ -6,7 +6,6 @@ import { CYCLES_PER_US } from './opcodes';
 import { convertToCycles, type Processor } from './processor';
 import type { NativeCallSite, Program } from './program';
 import { RuntimeFault } from './runtime-fault';
-import { NUMBER_CONVERTERS } from './scalar-kind';
 import { readWide, writeWide } from './wide-integer';
 
 /** What a native function asked for in place of returning. */
@@ -37,9 +36,11 @@ export class NativeInvoker<Context> implements NativeCall {
   private readonly processor: Processor;
   private readonly registers: Float64Array;
   private readonly context: Context;
+  private readonly isHosted: boolean;
 
   constructor(program: Program<Context>, processor: Processor, context: Context) {
     this.profile = program.profile.name;
+    this.isHosted = this.profile === 'hosted';
     this.memory = new CheckedMemory(processor.space, program);
     this.sites = program.nativeCallSites;
     this.site = this.sites[0];
@@ -50,21 +51,22 @@ export class NativeInvoker<Context> implements NativeCall {
 
   /** Returns true if the call is complete, and false if it set `suspension`. */
   invoke(siteIndex: number): boolean {
+    const { processor } = this;
     const site = this.sites[siteIndex];
     this.site = site;
-    this.timeUs = this.processor.getCycle() / CYCLES_PER_US;
+    this.timeUs = processor.getTimeUs();
     const result = site.run(this, this.context);
-    if (this.profile === 'hosted') this.chargeMemoryWork();
-    if (!site.isIdempotent) this.processor.stableUntilCycle = 0;
+    if (this.isHosted) this.chargeMemoryWork();
+    if (!site.isIdempotent) processor.stableUntilCycle = 0;
     if (this.suspension !== null) return false;
     if (this.state.length > 0) this.state = [];
-    const kind = site.resultKind;
-    if (kind === null) return true;
+    if (site.resultKind === null) return true;
     const value = typeof result === 'number' ? result : Number(result ?? 0);
-    if (kind === 'int64' || kind === 'uint64') {
-      writeWide(this.registers, site.resultRegister, typeof result === 'bigint' ? result : value, kind === 'int64');
+    if (site.convertResult) {
+      this.registers[site.resultRegister] = site.convertResult(value);
     } else {
-      this.registers[site.resultRegister] = NUMBER_CONVERTERS[kind](value);
+      const isSigned = site.resultKind === 'int64';
+      writeWide(this.registers, site.resultRegister, typeof result === 'bigint' ? result : value, isSigned);
     }
     return true;
   }
@@ -119,7 +121,7 @@ export class NativeInvoker<Context> implements NativeCall {
 
   chargeTime(durationUs: number): void {
     this.processor.advanceTo(this.processor.getCycle() + Math.round(durationUs * CYCLES_PER_US));
-    this.timeUs = this.processor.getCycle() / CYCLES_PER_US;
+    this.timeUs = this.processor.getTimeUs();
   }
 
   waitUntil(wakeTimeUs: number): void {

@@ -56,6 +56,10 @@ export class Processor {
     return this.sliceEndCycle - this.budgetCycles;
   }
 
+  getTimeUs(): number {
+    return (this.sliceEndCycle - this.budgetCycles) / CYCLES_PER_US;
+  }
+
   /** Moves the clock forward to `cycle`, unless it is already past it. */
   advanceTo(cycle: number): void {
     if (cycle > this.sliceEndCycle) {

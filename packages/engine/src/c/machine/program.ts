@@ -13,6 +13,8 @@ export interface NativeCallSite<Context> {
   resultRegister: number;
   /** Null when the function returns nothing or an object. */
   resultKind: ScalarKind | null;
+  /** Converts to `resultKind`, unless that is 64 bits wide. */
+  convertResult: ((value: number) => number) | null;
 }
 
 /** A range of memory that pointers may not leave. */

@@ -157,13 +157,15 @@ export class CircuitSolver {
     });
   }
 
+  /** Returns a bit mask of the I/O pins that can affect the voltage at `pinId`. */
+  getPinMask(pinId: PinId): number {
+    return this.nodeIndices.get(getNode(this.network, pinId))?.state.pinMask ?? 0;
+  }
+
   /** Returns a bit mask of the I/O pins that can affect a voltage at one of the part's pins. */
   getPartPinMask(componentId: string): number {
     const component = this.netlist.componentsById.get(componentId);
-    return (component ? listTerminalPins(component) : []).reduce(
-      (mask, pinId) => mask | (this.nodeIndices.get(getNode(this.network, pinId))?.state.pinMask ?? 0),
-      0,
-    );
+    return (component ? listTerminalPins(component) : []).reduce((mask, pinId) => mask | this.getPinMask(pinId), 0);
   }
 
   private getNodeVoltage(node: NetworkNode): number {

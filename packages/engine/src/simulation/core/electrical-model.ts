@@ -106,8 +106,9 @@ export class ElectricalModel {
 
   private notifySubscribers(changedMask: PinMask): void {
     const { subscriptions } = this;
-    for (let index = 0; index < subscriptions.length; index++) {
-      if (subscriptions[index].pinMask & changedMask) subscriptions[index].listener(changedMask);
+    for (let index = 0, count = subscriptions.length; index < count; index++) {
+      const subscription = subscriptions[index];
+      if (subscription.pinMask & changedMask) subscription.listener(changedMask);
     }
   }
 }

@@ -15,35 +15,38 @@ export class UltrasonicSensor extends Peripheral<SensorState> {
   private readonly trigger;
   private readonly echoStartTimer: Timer;
   private readonly echoEndTimer: Timer;
-  private isDrivingEcho = false;
 
   constructor(board: Board, componentId: string) {
     super(board, componentId, { type: 'ultrasonicSensor', value: 0, isPowered: false });
     const { states, clock, electrical } = board.context;
     this.trigger = states.register({ isHigh: false });
-    this.echoEndTimer = clock.createTimer(states, () => this.driveEcho(false));
+    this.echoEndTimer = clock.createTimer(states, () => electrical.setPartOutput(componentId, false));
     this.echoStartTimer = clock.createTimer(states, (dueUs) => {
       this.echoEndTimer.schedule(dueUs + roundToCycles(this.inputValue * ECHO_US_PER_CM));
-      this.driveEcho(true);
+      electrical.setPartOutput(componentId, true);
     });
     electrical.setPartOutput(componentId, false);
   }
 
-  protected update(): void {
-    if (this.isDrivingEcho) return;
-    const { electrical, clock } = this.context;
-    const { isPowered } = this;
-    const isHigh = isHighVoltage(electrical.solver.getVoltage(this.triggerPinId));
-    const isReady = isPowered && !this.echoStartTimer.isScheduled() && !this.echoEndTimer.isScheduled();
-    if (isReady && this.trigger.isHigh && !isHigh) this.echoStartTimer.schedule(clock.timeUs + BURST_DURATION_US);
-    this.trigger.isHigh = isHigh;
-    this.publishState({ type: 'ultrasonicSensor', value: this.inputValue, isPowered });
+  protected override subscribe(): void {
+    const { electrical } = this.context;
+    const getPinMask = (pinName: string): number =>
+      electrical.solver.getPinMask(createPinId(this.componentId, pinName));
+    electrical.subscribe(getPinMask('vcc') | getPinMask('gnd'), () => this.update());
+    electrical.subscribe(getPinMask('trig'), () => this.sampleTrigger());
+    this.sampleTrigger();
   }
 
-  /** The sensor does not react to its own echo. */
-  private driveEcho(isHigh: boolean): void {
-    this.isDrivingEcho = true;
-    this.context.electrical.setPartOutput(this.componentId, isHigh);
-    this.isDrivingEcho = false;
+  protected update(): void {
+    this.publishState({ type: 'ultrasonicSensor', value: this.inputValue, isPowered: this.isPowered });
+  }
+
+  private sampleTrigger(): void {
+    const { electrical, clock } = this.context;
+    const wasHigh = this.trigger.isHigh;
+    this.trigger.isHigh = isHighVoltage(electrical.solver.getVoltage(this.triggerPinId));
+    if (!wasHigh || this.trigger.isHigh) return;
+    const isReady = this.state.isPowered && !this.echoStartTimer.isScheduled() && !this.echoEndTimer.isScheduled();
+    if (isReady) this.echoStartTimer.schedule(clock.timeUs + BURST_DURATION_US);
   }
 }
