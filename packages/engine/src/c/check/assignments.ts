@@ -113,6 +113,7 @@ function requireAssignable(context: CheckContext, target: Expression, node: ast.
 }
 
 function findAssignmentError(target: Expression): string | null {
+  if (target.kind === 'functionAddress') return 'assignmentToFunction';
   if (target.type.kind === 'array') return 'assignmentToArray';
   if (!isLvalue(target) && target.type.kind !== 'record') return 'assignmentToValue';
   return target.type.isConst ? 'assignmentToConstant' : null;

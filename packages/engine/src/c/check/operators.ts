@@ -19,7 +19,7 @@ import { getLiteralBytes } from './literals';
 import { findOperatorCall } from './operator-overloads';
 import { checkAddressOf, checkDereference, offsetPointer, subtractPointers } from './pointers';
 import { describeExpression } from './source-text';
-import { warnAboutComparison, warnAboutOverflow } from './warnings';
+import { warnAboutComma, warnAboutComparison, warnAboutOverflow } from './warnings';
 
 const INTEGER_OPERATORS: readonly string[] = ['%', '<<', '>>', '&', '|', '^'];
 
@@ -67,7 +67,10 @@ export function buildBinary(
   right: Expression,
 ): Expression {
   const { operator } = node;
-  if (operator === ',') return createSequence([left], decayValue(context, right));
+  if (operator === ',') {
+    warnAboutComma(context, node);
+    return createSequence([left], decayValue(context, right));
+  }
   const overloadedCall = findOperatorCall(context, operator, left, [right], node);
   if (overloadedCall) return overloadedCall;
   switch (operator) {

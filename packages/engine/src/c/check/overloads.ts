@@ -7,6 +7,8 @@ import { type Argument, Rank, rankConversion } from './conversion-ranks';
 import { formatArgumentType } from './conversions';
 import type { FunctionSymbol } from './scope';
 
+const PRINT_METHOD_NAMES = ['print', 'println'];
+
 /** A function with what it would be called on. An operator's first operand is `object` only for a method. */
 export interface Candidate {
   symbol: FunctionSymbol;
@@ -106,6 +108,8 @@ export function resolveOverload(
   const minCount = Math.min(...overloads.map(countRequiredArguments));
   const maxCount = Math.max(...overloads.map(({ type }) => (type.isVariadic ? Infinity : type.parameterTypes.length)));
   checkArgumentCount(name, args.length, { minCount, maxCount }, position);
+  if (object && PRINT_METHOD_NAMES.includes(name) && args.length === 2)
+    throwCompileError(position, 'printTakesOneValue', { name });
   return throwCompileError(position, 'noMatchingOverload', {
     name,
     typeNames: args.map(formatArgumentType).join(', '),

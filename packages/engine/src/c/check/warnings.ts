@@ -54,6 +54,17 @@ export function warnAboutUnusedValue(context: CheckContext, node: ast.Expression
   warnAboutUncalledFunction(context, expression, node);
 }
 
+/** `volts = reading * 0,5` is valid: the comma operator discards its left side's value. */
+export function warnAboutComma(context: CheckContext, node: ast.BinaryExpression): void {
+  if (findEdgeOperand(node.left, 'right').kind === 'integer' && findEdgeOperand(node.right, 'left').kind === 'integer')
+    reportWarning(context, node, 'commaInNumber');
+}
+
+function findEdgeOperand(node: ast.Expression, side: 'left' | 'right'): ast.Expression {
+  if (node.kind === 'assignment') return findEdgeOperand(side === 'left' ? node.target : node.value, side);
+  return node.kind === 'binary' ? findEdgeOperand(node[side], side) : node;
+}
+
 export function warnAboutComparison(
   context: CheckContext,
   node: ast.BinaryExpression,

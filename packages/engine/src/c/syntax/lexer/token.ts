@@ -52,6 +52,11 @@ export function getEndPosition(token: Token): SourcePosition {
   return { line: token.line, column: token.endColumn };
 }
 
+/** Returns the token as the source spells it: `HIGH` for the `0x1` that replaced that macro. */
+export function getSourceText({ text, macro }: Token): string {
+  return macro && !macro.parameters ? macro.name : text;
+}
+
 export function joinTokens(tokens: readonly Token[]): string {
   return tokens.map((token, index) => (index > 0 && token.hasLeadingSpace ? ` ${token.text}` : token.text)).join('');
 }

@@ -160,6 +160,9 @@ export abstract class StatementParser extends RecordParser {
     }
     const expression = this.parseExpression();
     if (this.token.text !== ';') this.rejectMisspelledKeyword(start);
+    const isCallee = expression.kind === 'name' || expression.kind === 'member';
+    if (isCallee && this.token.line === line && (this.token.kind === 'number' || this.token.kind === 'string'))
+      throw this.createMissingTokenError('missingCallBrackets', '(');
     this.expectSemicolon();
     return { kind: 'expression', expression, line, column };
   }

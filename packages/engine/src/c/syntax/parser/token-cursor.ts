@@ -1,5 +1,5 @@
 import { UNSUPPORTED_KEYWORDS } from '../lexer/keywords';
-import { getEndPosition, type Token } from '../lexer/token';
+import { getEndPosition, getSourceText, type Token } from '../lexer/token';
 import { MAX_NESTING_DEPTH } from '../limits';
 import { ParseError, type SyntaxMessageKey } from '../parse-error';
 
@@ -131,14 +131,14 @@ export class TokenCursor {
   /** Positions the error at the end of the previous token, which is where the learner has to type. */
   protected createMissingTokenError(key: SyntaxMessageKey, expected: string): ParseError {
     const previous = this.peekToken(-1);
-    const params = { expected, previous: previous.text, found: this.token.text };
+    const params = { expected, previous: getSourceText(previous), found: getSourceText(this.token) };
     return this.createUnsupportedKeywordError() ?? new ParseError(key, getEndPosition(previous), params);
   }
 
   protected createUnexpectedTokenError(key: SyntaxMessageKey): ParseError {
     const { token } = this;
     if (token.kind === 'end') return new ParseError('unexpectedEnd', token);
-    const params = { previous: this.peekToken(-1).text, found: token.text };
+    const params = { previous: getSourceText(this.peekToken(-1)), found: getSourceText(token) };
     return this.createUnsupportedKeywordError() ?? new ParseError(key, token, params);
   }
 

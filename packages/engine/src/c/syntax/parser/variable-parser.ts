@@ -50,8 +50,15 @@ export abstract class VariableParser extends ExpressionParser {
     const isScalar = initializer && initializer.kind !== 'initializerList' && initializer.kind !== 'string';
     if (isScalar && type.kind === 'array' && this.token.text === ',')
       throw new ParseError('listNeedsBraces', initializer);
+    if (isScalar) this.rejectDecimalComma();
     variable.initializer = initializer;
     return variable;
+  }
+
+  /** `float volts = 3,3;` reads as a second variable named `3`. */
+  private rejectDecimalComma(): void {
+    if (this.token.text !== ',' || this.peekToken(-1).kind !== 'number') return;
+    if (/^\d+[fFuUlL]*$/.test(this.peekToken(1).text)) throw new ParseError('commaInNumber', this.token);
   }
 
   /** Parses the type and name of the variable in a condition or a range-for. */
