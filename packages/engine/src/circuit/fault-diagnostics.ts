@@ -21,12 +21,10 @@ function includesPartType(path: CurrentPath, type: PartType): boolean {
 function findShortCause(netlist: Netlist, path: CurrentPath, pinIds: PinId[]): string {
   if (includesPartType(path, 'potentiometer')) return 'potentiometer';
   if (path.branches.some((branch) => branch.resistanceOhms > 0)) return 'lowResistance';
-  if (includesPartType(path, 'pushButton')) {
-    const hasIoPin = [path.sourcePinId, path.sinkPinId].some((pinId) =>
-      IO_PIN_NAMES.includes(parsePinId(pinId).pinName),
-    );
-    return hasIoPin ? 'buttonOutput' : 'button';
-  }
+  const endPinIds = [path.sourcePinId, path.sinkPinId];
+  const hasIoPin = endPinIds.some((pinId) => IO_PIN_NAMES.includes(parsePinId(pinId).pinName));
+  if (includesPartType(path, 'pushButton')) return hasIoPin ? 'buttonOutput' : 'button';
+  if (hasIoPin && endPinIds.some((pinId) => getPinComponent(netlist, pinId).type !== 'uno')) return 'partOutput';
   const crossesJoinedLegs = pinIds.some(
     (pinId) =>
       getPinComponent(netlist, pinId).type === 'pushButton' &&

@@ -80,6 +80,12 @@ function groupAdjacentBranches(branches: Branch[]): Branch[][] {
   return sets.groupKeys(branches);
 }
 
+/** The parts on both sides of one missing wire, such as at the centre gap, name the same pins. */
+function removeRepeatedCauses(diagnostics: Diagnostic[]): Diagnostic[] {
+  const causeKeys = diagnostics.map(({ messageKey, pinIds }) => `${messageKey} ${pinIds?.join()}`);
+  return diagnostics.filter((_diagnostic, index) => causeKeys.indexOf(causeKeys[index]) === index);
+}
+
 /** Reports one `open-circuit` for each group of parts with no closed path, and `part-bypassed` where a path skips one. */
 export function checkOpenPaths(network: Network): Diagnostic[] {
   const { netlist, nodes, ioPins } = network;
@@ -98,7 +104,7 @@ export function checkOpenPaths(network: Network): Diagnostic[] {
     (branch) => isBypassed(network, branch) && isOnClosedPath(branch.fromNode),
   );
   const bypassedByComponent = new Map(bypassedBranches.map((branch) => [branch.component, branch]));
-  return [
+  return removeRepeatedCauses([
     ...Array.from(bypassedByComponent.values(), (branch) =>
       createDiagnostic(network, 'part-bypassed', explainBypass(netlist, branch), listBranchPins([branch])),
     ),
@@ -106,5 +112,5 @@ export function checkOpenPaths(network: Network): Diagnostic[] {
       createDiagnostic(network, 'open-circuit', explainOpenBranches(network, group), listBranchPins(group)),
     ),
     ...signalPinIds.flatMap((pinId) => checkSignalPin(network, pinId)),
-  ];
+  ]);
 }

@@ -71,6 +71,19 @@ describe('findCircuitFixes', () => {
     }
   });
 
+  it('leaves an LED plugged in when its wires end on its legs', () => {
+    const fixed = applyFirstFix(FAULTY_CIRCUITS['plugged LED wired at its legs'].schematic);
+    expect(findPluggedComponentIds(fixed, 'b')).toEqual(['d', 'r1']);
+    expect(checkCircuit(fixed)).toEqual([]);
+  });
+
+  it('offers no wire removal when an output pin drives the output of a sensor', () => {
+    const schematic = buildSchematic({ s: 'lightSensor' }, 'uno:5V-s:vcc uno:GND1-s:gnd uno:13-s:out');
+    const [diagnostic] = collectRunDiagnostics(schematic);
+    expect(diagnostic.messageKey).toBe('circuit:short.partOutput');
+    expect(findCircuitFixes(schematic, diagnostic)).toEqual([]);
+  });
+
   it('takes power from a rail that carries it', () => {
     const fixed = applyFirstFix(FAULTY_CIRCUITS['plugged sensor without supply'].schematic);
     expect(fixed.wires.at(-1)).toMatchObject({ fromPin: 'b:bp4', toPin: 'b:e5' });

@@ -73,7 +73,7 @@ function findPlacement(
   return undefined;
 }
 
-/** Plugs a resistor in between the strip of a leg and an empty strip, and moves the first strip's wires to the second. */
+/** Plugs a resistor in between the strip of a leg and an empty strip, and moves the leg's wires to that strip. */
 function planPluggedResistor(
   schematic: Schematic,
   netlist: Netlist,
@@ -81,12 +81,12 @@ function planPluggedResistor(
   usesJumper: boolean,
 ): FixStep[] | undefined {
   const legHolePinId = findUnsharedHole(netlist, legPinId);
-  if (!legHolePinId || findWiresAtPin(schematic, legPinId).length > 0) return undefined;
+  if (!legHolePinId) return undefined;
   const placement = findPlacement(schematic, netlist, legHolePinId, usesJumper);
   if (!placement) return undefined;
 
   const { resistor, nearPinId, farPinId } = placement;
-  const wiredPinIds = listJoinedPins(netlist, legHolePinId).filter(
+  const wiredPinIds = [legPinId, ...listJoinedPins(netlist, legHolePinId)].filter(
     (pinId) => findWiresAtPin(schematic, pinId).length > 0,
   );
   const findFreeHole = (current: Schematic, holePinId: PinId, targetPinId: PinId): PinId =>

@@ -76,6 +76,12 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
     { b: BREADBOARD, d: PLUGGED_LED },
     'uno:13-b:e6 b:e5-uno:GND1',
   ),
+  'plugged LED wired at its legs': defineFault(
+    NO_RESISTOR,
+    'insertResistor',
+    { b: BREADBOARD, d: PLUGGED_LED },
+    DIRECT_LED,
+  ),
   'LED across the rails': defineFault(
     NO_RESISTOR,
     'insertResistor',
@@ -187,6 +193,12 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
     'bridgeGap',
     { ...LED, b: BREADBOARD },
     'uno:13-b:a5 b:j5-r:1 r:2-d:anode d:cathode-uno:GND1',
+  ),
+  'unbridged centre gap between two parts': defineFault(
+    'open-circuit/open.centerGap',
+    'bridgeGap',
+    { ...LED, b: BREADBOARD },
+    'uno:13-r:1 r:2-b:j5 b:a5-d:anode d:cathode-uno:GND1',
   ),
   'ground on the other rail': defineFault(
     'open-circuit/open.rail',
