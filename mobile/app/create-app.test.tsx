@@ -1,9 +1,11 @@
+import { createFakeBluetooth } from '@blinkbench/dev/bluetooth/fake-bluetooth';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../testing/render';
 
 it('leads a guest from Welcome to each of the five tabs', async () => {
-  await renderApp();
+  await renderApp({ bluetoothLink: createFakeBluetooth(AsyncStorage).link });
   await pressControl('Continue as guest');
   for (const name of ['Build', 'Play', 'Control', 'Profile', 'Learn']) {
     await pressControl(name, 'tab');
