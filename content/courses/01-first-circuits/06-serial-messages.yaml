@@ -38,7 +38,7 @@ steps:
       - type: behavior
         title: { en: It prints “Hi Uno” once, es: Imprime «Hola Uno» una vez }
         expect:
-          - { prints: [{ en: Hi, es: Hola }, Uno], toMs: 3000 }
+          - { prints: [{ en: Hi Uno, es: Hola Uno }], toMs: 3000 }
           - { lineCount: 1, toMs: 3000 }
     hints:
       - { en: Tap **Add block** and open the **Serial** group., es: Toca **Añadir bloque** y abre el grupo **Serie**. }

@@ -16,7 +16,7 @@ export function LastOutputSwitch({
   if (isOutputOpen) return <SerialOutputPanel controller={controller} onClose={() => setIsOutputOpen(false)} />;
   return (
     <>
-      <View className="absolute -top-14 right-3">
+      <View className="absolute -top-14 left-16">
         <Button
           variant="outline"
           size="sm"
