@@ -12,7 +12,7 @@ import { describe, expect, it } from 'vitest';
 import { listBlockSuggestions, suggestBlock } from './block-suggestions';
 import { addStatement, resolveInsertionPoint } from './editor-edits';
 import { findPinMismatch } from './pin-suggestions';
-import { adaptValueToSlot } from './value-suggestions';
+import { adaptValueToSlot, combineValueWithSlot } from './value-suggestions';
 
 const boardPins = describeBoardPins(
   buildSchematic(
@@ -65,6 +65,16 @@ describe('suggested blocks', () => {
       type: 'compare',
       slots: { left: read },
     });
+  });
+
+  it('build the same expression from the outside in as from the inside out', () => {
+    const context = createContext('loop:');
+    const slot = getSlotDefinition('wait', 'duration');
+    const [map, read, millis] = [createBlock('map'), createBlock('analogRead'), createBlock('millis')];
+    const expected = createBlock('map', { value: read });
+    expect(combineValueWithSlot(read, slot, map, context)).toEqual(expected);
+    expect(combineValueWithSlot(map, slot, read, context)).toEqual(expected);
+    expect(combineValueWithSlot(millis, slot, read, context)).toBe(millis);
   });
 
   it('explain why a wired pin does not suit a block', () => {

@@ -33,7 +33,7 @@ import {
   resolveInsertionPoint,
   type StatementAddition,
 } from './editor-edits';
-import { adaptValueToSlot } from './value-suggestions';
+import { adaptValueToSlot, combineValueWithSlot } from './value-suggestions';
 
 /** Each call is one undo step, except that consecutive calls with the same `mergeKey`, the keys of one entry, are one. */
 export type ProgramChangeHandler = (program: BlockProgram, mergeKey?: string) => void;
@@ -115,11 +115,11 @@ export function useBlockEditing(options: BlockEditingOptions): BlockEditing {
   }
 
   /** Puts a value block from the palette into `slot`, and returns the resulting program. */
-  function placeValue(slot: SlotReference, block: Block): BlockProgram {
+  function placeValue(slot: SlotReference, block: Block, adaptValue = adaptValueToSlot): BlockProgram {
     const owner = findSlotOwner(program, slot);
     if (!owner) return program;
     const definition = getSlotDefinition(owner.type, slot.slotName);
-    const next = setSlot(program, slot, adaptValueToSlot(block, definition, getSlot(owner, slot.slotName), options));
+    const next = setSlot(program, slot, adaptValue(block, definition, getSlot(owner, slot.slotName), options));
     return commitProgram(next) ? next : program;
   }
 
@@ -136,7 +136,7 @@ export function useBlockEditing(options: BlockEditingOptions): BlockEditing {
 
   function addValue(block: Block): void {
     const slot = lastAddition?.program === program ? lastAddition.valueSlot : null;
-    if (slot) setLastAddition({ program: placeValue(slot, block), valueSlot: slot });
+    if (slot) setLastAddition({ program: placeValue(slot, block, combineValueWithSlot), valueSlot: slot });
     else if (hasValueSlot(program)) setPendingValue(block);
     else showToast({ message: t('palette.noSlot') });
   }

@@ -26,6 +26,10 @@ function isUsefulOperand(value: Block, wrapper: Block): boolean {
   return output === 'number';
 }
 
+function wrapOperand(operand: SlotValue, wrapper: SlotValue): Block | null {
+  return isBlock(operand) && isBlock(wrapper) && isUsefulOperand(operand, wrapper) ? wrapValue(operand, wrapper) : null;
+}
+
 function isConditionSlot({ kind }: SlotDefinition): boolean {
   return kind === 'condition' || kind === 'level';
 }
@@ -50,9 +54,20 @@ export function adaptValueToSlot(
   current: SlotValue,
   { blockTypes }: Pick<SuggestionContext, 'blockTypes'>,
 ): Block {
-  const value = (isBlock(current) && isUsefulOperand(current, block) && wrapValue(current, block)) || block;
+  const value = wrapOperand(current, block) ?? block;
   const needsComparison = isConditionSlot(slot) && !fitsSlot(value.type, slot) && blockTypes.includes('compare');
   return (needsComparison && wrapValue(value, createBlock('compare'))) || value;
+}
+
+/** Like `adaptValueToSlot`, but a `block` that cannot wrap `current` becomes its operand: `map`, then `analogRead`. */
+export function combineValueWithSlot(
+  block: Block,
+  slot: SlotDefinition,
+  current: SlotValue,
+  context: Pick<SuggestionContext, 'blockTypes'>,
+): Block {
+  const nestedValue = wrapOperand(current, block) ? null : wrapOperand(block, current);
+  return nestedValue ?? adaptValueToSlot(block, slot, current, context);
 }
 
 /** Returns the value blocks for a slot that holds `current`, the best fits first. */
