@@ -41,7 +41,7 @@ const ReadoutBubble = memo(function ReadoutBubble({
   const isShown = usePartState(live, component.id, (state) => formatReadout(state) !== undefined);
   if (!isShown) return null;
   return (
-    <CanvasBubble anchor={getOutlineBounds(component)} color="codeRaised" {...viewProps}>
+    <CanvasBubble anchor={getOutlineBounds(component)} color="codeRaised" isSecondary {...viewProps}>
       <ReadoutText component={component} live={live} />
     </CanvasBubble>
   );
@@ -74,12 +74,13 @@ interface BubblesProps extends BubbleViewProps {
   live?: LiveCircuit;
 }
 
-/** The values of live parts, and the highlight's label. */
+/** The values of live parts, and the highlight's label. A probe's label is large, and replaces the values. */
 export function Bubbles({ layout, highlight, live, ...viewProps }: BubblesProps): ReactElement {
   const labelledId = highlight?.label ? highlight.componentIds?.[0] : undefined;
   return (
     <>
       {live &&
+        highlight?.tone !== 'probe' &&
         layout.schematic.components
           .filter(({ type }) => hasReadout(type))
           .slice(0, MAX_READOUT_COUNT)

@@ -10,9 +10,13 @@ const ARROW_GAP = 7;
 const EDGE_MARGIN = 4;
 /** Keeps the arrow off the bubble's rounded corners. */
 const ARROW_INSET = 14;
+/** A secondary bubble shrinks below the first viewport scale, and is hidden below the second. */
+const FULL_SIZE_SCALE = 0.55;
+const MIN_VISIBLE_SCALE = 0.22;
+const MIN_SIZE_FACTOR = 0.78;
 
 const styles = StyleSheet.create({
-  bubble: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  bubble: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none', transformOrigin: 'left top' },
   arrow: {
     position: 'absolute',
     left: -ARROW_SIZE / 2,
@@ -32,12 +36,15 @@ interface CanvasBubbleProps extends PropsWithChildren<BubbleViewProps> {
   /** What the bubble points at, in canvas units. */
   anchor: Rect;
   color: ColorName;
+  /** Whether the bubble shrinks and then hides as the view zooms out, so that it does not cover the circuit. */
+  isSecondary?: boolean;
 }
 
-/** A bubble of constant size that follows its anchor: above it, or below it at the top edge of the view. */
+/** A bubble that follows its anchor: above it, or below it at the top edge of the view. */
 export function CanvasBubble({
   anchor,
   color,
+  isSecondary = false,
   animatedViewport,
   viewWidth,
   children,
@@ -47,7 +54,10 @@ export function CanvasBubble({
 
   const placement = useDerivedValue(() => {
     const { x, y, scale } = animatedViewport.get();
-    const { width, height } = size.get();
+    const sizeFactor = isSecondary ? Math.max(Math.min(scale / FULL_SIZE_SCALE, 1), MIN_SIZE_FACTOR) : 1;
+    const width = size.get().width * sizeFactor;
+    const height = size.get().height * sizeFactor;
+    const isHidden = width === 0 || (isSecondary && scale < MIN_VISIBLE_SCALE);
     const anchorX = (anchor.x + anchor.width / 2) * scale + x;
     const topAbove = anchor.y * scale + y - ARROW_GAP - height;
     const isAbove = topAbove >= 0;
@@ -55,14 +65,15 @@ export function CanvasBubble({
     return {
       left,
       top: isAbove ? topAbove : (anchor.y + anchor.height) * scale + y + ARROW_GAP,
-      arrowX: Math.max(Math.min(anchorX - left, width - ARROW_INSET), ARROW_INSET),
-      arrowY: isAbove ? height - 1 : 1,
-      opacity: width > 0 && anchorX >= 0 && anchorX <= viewWidth ? 1 : 0,
+      arrowX: Math.max(Math.min(anchorX - left, width - ARROW_INSET), ARROW_INSET) / sizeFactor,
+      arrowY: isAbove ? height / sizeFactor - 1 : 1,
+      sizeFactor,
+      opacity: !isHidden && anchorX >= 0 && anchorX <= viewWidth ? 1 : 0,
     };
   });
   const bubbleStyle = useAnimatedStyle(() => {
-    const { left, top, opacity } = placement.get();
-    return { opacity, transform: [{ translateX: left }, { translateY: top }] };
+    const { left, top, sizeFactor, opacity } = placement.get();
+    return { opacity, transform: [{ translateX: left }, { translateY: top }, { scale: sizeFactor }] };
   });
   const arrowStyle = useAnimatedStyle(() => {
     const { arrowX, arrowY } = placement.get();
