@@ -3,6 +3,7 @@ title: { en: Hot and cold, es: Frío y calor }
 outcome:
   en: Now you can measure temperature and choose between three paths.
   es: Ya sabes medir la temperatura y elegir entre tres caminos.
+teaches: [part-unpowered/temperatureSensor]
 steps:
   - id: thermometer
     type: info

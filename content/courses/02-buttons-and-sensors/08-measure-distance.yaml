@@ -3,6 +3,7 @@ title: { en: See with sound, es: Ver con el sonido }
 outcome:
   en: Now you can measure distance, and react when something comes close.
   es: Ya sabes medir distancias y reaccionar cuando algo se acerca.
+teaches: [part-unpowered/ultrasonicSensor, open-circuit/ultrasonicSensor]
 steps:
   - id: echo
     type: info

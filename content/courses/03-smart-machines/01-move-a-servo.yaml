@@ -1,6 +1,7 @@
 id: 2ca9f087-3114-4b5a-93d4-b04c3b59d21e
 title: { en: Make it move, es: Haz que se mueva }
 outcome: { en: Now you can turn a servo to any angle., es: Ya sabes girar un servo a cualquier ángulo. }
+teaches: [part-unpowered/servo, open-circuit/servo]
 steps:
   - id: angles
     type: info

@@ -20,6 +20,9 @@ export interface PanelProps extends ViewProps {
   onClose?: () => void;
   /** False makes the handle the close button, for a header with no room for one. */
   hasCloseButton?: boolean;
+  /** Makes the handle a toggle, by tap or swipe. The caller hides its own content while `isCollapsed`. */
+  onCollapsedChange?: (isCollapsed: boolean) => void;
+  isCollapsed?: boolean;
   contentClassName?: string;
 }
 
@@ -31,6 +34,8 @@ export function Panel({
   trailing,
   onClose,
   hasCloseButton = true,
+  onCollapsedChange,
+  isCollapsed = false,
   className,
   contentClassName,
   style,
@@ -38,14 +43,22 @@ export function Panel({
   ...viewProps
 }: PanelProps): ReactElement {
   const { t } = useTranslation();
-  const swipeDown = Gesture.Pan()
-    .enabled(Boolean(onClose))
-    .activeOffsetY(SWIPE_DISTANCE)
+  const swipe = Gesture.Pan()
+    .enabled(Boolean(onClose ?? onCollapsedChange))
+    .activeOffsetY(isCollapsed ? -SWIPE_DISTANCE : SWIPE_DISTANCE)
     .runOnJS(true)
     .onEnd(({ translationY }) => {
       if (translationY > 0) onClose?.();
+      onCollapsedChange?.(translationY > 0);
     });
 
+  const closeAction = onClose && !hasCloseButton ? { label: t('actions.close'), onPress: onClose } : undefined;
+  const handleAction = onCollapsedChange
+    ? {
+        label: t(isCollapsed ? 'actions.expandPanel' : 'actions.collapsePanel'),
+        onPress: () => onCollapsedChange(!isCollapsed),
+      }
+    : closeAction;
   const handle = <View className="my-1.5 h-1 w-9 self-center rounded-full bg-track" />;
 
   return (
@@ -54,14 +67,14 @@ export function Panel({
       style={[SHADOWS.sheet, style]}
       {...viewProps}
     >
-      <GestureDetector gesture={swipeDown}>
+      <GestureDetector gesture={swipe}>
         <View collapsable={false}>
-          {onClose && !hasCloseButton ? (
+          {handleAction ? (
             <Pressable
               role="button"
-              aria-label={t('actions.close')}
+              aria-label={handleAction.label}
               className="-mt-7 w-16 self-center pt-7"
-              onPress={onClose}
+              onPress={handleAction.onPress}
             >
               {handle}
             </Pressable>

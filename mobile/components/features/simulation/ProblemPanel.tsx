@@ -1,4 +1,4 @@
-import { findComponent } from '@blinkbench/engine/circuit';
+import { findComponent, parsePinId } from '@blinkbench/engine/circuit';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import { findProblemFixes } from '@blinkbench/engine/simulation';
 import { usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
@@ -11,6 +11,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { LessonLink } from './LessonLink';
 import type { RunnableCircuit } from './simulation-controller';
 import type { Problems } from './useProblems';
+import { useWiredPins } from './useWiredPins';
 
 const TONE_BY_SEVERITY = { error: 'danger', warning: 'warning', info: 'info' } as const;
 const MAX_HEIGHT_FRACTION = 0.56;
@@ -59,6 +60,7 @@ export function ProblemPanel({
   const { t } = useTranslation('run');
   const { formatMessage } = useFormatters();
   const getPartName = usePartName();
+  const listPinNames = useWiredPins(circuit);
   const { height } = useWindowDimensions();
   const areFixesEnabled = onApplyFix !== undefined;
   const fixes = useMemo(
@@ -66,8 +68,17 @@ export function ProblemPanel({
     [areFixesEnabled, circuit, diagnostic],
   );
   const faultyComponent = findComponent(circuit, diagnostic.componentIds?.[0] ?? '');
+  const [markedPinId] = diagnostic.pinIds ?? [];
+  const markedComponent = markedPinId ? findComponent(circuit, parsePinId(markedPinId).componentId) : faultyComponent;
   const isTyped = typeof circuit.program.source === 'string';
   const isInProgram = (isTyped ? diagnostic.line : diagnostic.blockId) !== undefined;
+
+  function formatSubtitle(): string | undefined {
+    if (!faultyComponent) return undefined;
+    const partName = getPartName(faultyComponent);
+    const pinNames = faultyComponent.type === 'uno' ? [] : listPinNames(faultyComponent.id);
+    return pinNames.length === 1 ? t('problems.partOnPin', { partName, pinName: pinNames[0] }) : partName;
+  }
 
   function showCode(): void {
     problems.mark(diagnostic);
@@ -78,7 +89,7 @@ export function ProblemPanel({
     <Panel
       role="alert"
       title={t(`diagnostics:titles.${diagnostic.code}`)}
-      subtitle={faultyComponent && getPartName(faultyComponent)}
+      subtitle={formatSubtitle()}
       leading={
         <IconBadge
           icon={diagnostic.severity === 'info' ? 'info' : 'alert-triangle'}
@@ -101,7 +112,7 @@ export function ProblemPanel({
             onPress={showCode}
           />
         )}
-        <LessonLink code={diagnostic.code} />
+        <LessonLink code={diagnostic.code} partType={markedComponent?.type} isCompact={isInProgram} />
       </View>
       {fixes.map((fix, index) => (
         <Button

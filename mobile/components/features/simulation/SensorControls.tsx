@@ -1,17 +1,13 @@
-import {
-  describeBoardPins,
-  getPartDefinition,
-  type Component,
-  type PartType,
-  type Schematic,
-} from '@blinkbench/engine/circuit';
+import { getPartDefinition, type Component, type PartType, type Schematic } from '@blinkbench/engine/circuit';
 import { Icon, Slider, Text, type IconName } from '@blinkbench/mobile/components/ui';
-import { useMemo, type ReactElement } from 'react';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { SimulationController } from './simulation-controller';
+import { useWiredPins } from './useWiredPins';
 
 interface SliderDefinition {
   /** Slider units per unit of the part's input. */
@@ -27,8 +23,12 @@ const SLIDER_DEFINITIONS: Partial<Record<PartType, SliderDefinition>> = {
   potentiometer: { scale: 100, minIcon: 'rotate-ccw', maxIcon: 'rotate-cw' },
 };
 
-export function hasSensorControls({ components }: Schematic): boolean {
-  return components.some((component) => component.type in SLIDER_DEFINITIONS);
+export function countSensorControls({ components }: Schematic): number {
+  return components.filter((component) => component.type in SLIDER_DEFINITIONS).length;
+}
+
+export function hasSensorControls(schematic: Schematic): boolean {
+  return countSensorControls(schematic) > 0;
 }
 
 interface SensorSliderProps {
@@ -36,9 +36,16 @@ interface SensorSliderProps {
   component: Component;
   definition: SliderDefinition;
   pinNames: string[];
+  isHalfWidth: boolean;
 }
 
-function SensorSlider({ controller, component, definition, pinNames }: SensorSliderProps): ReactElement | null {
+function SensorSlider({
+  controller,
+  component,
+  definition,
+  pinNames,
+  isHalfWidth,
+}: SensorSliderProps): ReactElement | null {
   const { t } = useTranslation('run');
   const { scale, minIcon, maxIcon } = definition;
   const { input } = getPartDefinition(component.type);
@@ -49,44 +56,50 @@ function SensorSlider({ controller, component, definition, pinNames }: SensorSli
   if (!input || value === undefined) return null;
 
   const label = t(`sensors.${component.type}.label`);
+  const pinLabels = pinNames.map((pinName) => t('sensors.pin', { pinName }));
   const valueText = t(`sensors.${component.type}.value`, { value });
   return (
-    <View>
-      <View className="flex-row items-baseline gap-2">
-        <Text variant="subheading">{label}</Text>
-        <Text variant="caption" numberOfLines={1} className="flex-1">
-          {pinNames.join(' · ')}
+    <View className={isHalfWidth ? 'w-[47%]' : 'w-full'}>
+      <View className={mergeClasses('flex-row items-baseline', isHalfWidth ? 'gap-1' : 'gap-2')}>
+        <Text variant="subheading" className={mergeClasses('shrink', isHalfWidth && 'text-caption')}>
+          {label}
         </Text>
-        <Text variant="subheading" className="text-base text-accent-ink">
+        <Text variant="caption" numberOfLines={1} className="flex-1">
+          {(isHalfWidth ? pinNames : pinLabels).join(' · ')}
+        </Text>
+        <Text
+          variant="subheading"
+          className={mergeClasses('text-accent-ink', isHalfWidth ? 'text-caption' : 'text-base')}
+        >
           {valueText}
         </Text>
       </View>
       <View className="flex-row items-center gap-3">
-        <Icon name={minIcon} size={18} color="muted" />
+        {!isHalfWidth && <Icon name={minIcon} size={18} color="muted" />}
         <Slider
-          label={[label, ...pinNames].join(', ')}
+          label={[label, ...pinLabels].join(', ')}
           value={value}
           valueText={valueText}
           min={input.min * scale}
           max={input.max * scale}
           onChange={(sliderValue) => controller.setInput(component.id, sliderValue / scale)}
         />
-        <Icon name={maxIcon} color="muted" />
+        {!isHalfWidth && <Icon name={maxIcon} color="muted" />}
       </View>
     </View>
   );
 }
 
-/** One slider for each sensor and potentiometer of an active run. */
-export function SensorControls({
-  controller,
-  schematic,
-}: {
+interface SensorControlsProps {
   controller: SimulationController;
   schematic: Schematic;
-}): ReactElement {
+  columnCount?: 1 | 2;
+}
+
+/** One slider for each sensor and potentiometer of an active run. */
+export function SensorControls({ controller, schematic, columnCount = 1 }: SensorControlsProps): ReactElement {
   const { t } = useTranslation('run');
-  const boardPins = useMemo(() => describeBoardPins(schematic), [schematic]);
+  const listPinNames = useWiredPins(schematic);
   if (!hasSensorControls(schematic))
     return (
       <Text variant="caption" className="pb-2">
@@ -94,23 +107,21 @@ export function SensorControls({
       </Text>
     );
   return (
-    <>
+    <View className="flex-row flex-wrap justify-between">
       {schematic.components.map((component) => {
         const definition = SLIDER_DEFINITIONS[component.type];
         if (!definition) return null;
-        const pinNames = boardPins
-          .filter(({ connections }) => connections.some(({ componentId }) => componentId === component.id))
-          .map(({ pinName }) => t('sensors.pin', { pinName }));
         return (
           <SensorSlider
             key={component.id}
             controller={controller}
             component={component}
             definition={definition}
-            pinNames={pinNames}
+            pinNames={listPinNames(component.id)}
+            isHalfWidth={columnCount === 2}
           />
         );
       })}
-    </>
+    </View>
   );
 }

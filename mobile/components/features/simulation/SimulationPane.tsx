@@ -1,11 +1,11 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { ConsoleInput, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
-import { type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ModuleController, useHasLinkedModule } from './ModuleController';
-import { hasSensorControls, SensorControls } from './SensorControls';
+import { countSensorControls, SensorControls } from './SensorControls';
 import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from './simulation-controller';
 import type { Problems } from './useProblems';
@@ -23,6 +23,9 @@ export type PaneTab = (typeof TABS)[number]['value'];
 const CONTENT_HEIGHT_FRACTION = 0.26;
 const MIN_HEIGHT_FOR_MONITOR_TITLE = 200;
 const INSTRUMENT_EXTRA_HEIGHT = 52;
+const MAX_FULL_WIDTH_SLIDER_COUNT = 2;
+/** Fits two rows of sliders, the labels of a third as a cue to scroll, and one serial line. */
+const MIN_HEIGHT_FOR_SLIDER_ROWS = 216;
 
 function useContentHeight(): number {
   return Math.round(useWindowDimensions().height * CONTENT_HEIGHT_FRACTION);
@@ -55,9 +58,11 @@ export function SimulationPane({
   onSelectTab,
 }: SimulationPaneProps): ReactElement {
   const { t } = useTranslation('run');
-  const height = useContentHeight();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const sliderCount = countSensorControls(schematic);
+  const contentHeight = useContentHeight();
   const hasModule = useHasLinkedModule(controller);
-  const hasSensors = hasSensorControls(schematic);
+  const hasSensors = sliderCount > 0;
   const isOffered = {
     program: Boolean(programView),
     serial: true,
@@ -70,14 +75,25 @@ export function SimulationPane({
     label: t(`tabs.${option.value}`),
   }));
   const tab = (options.find(({ value }) => value === preferredTab) ?? options[0]).value;
+  const height =
+    tab === 'sensors' && sliderCount > 1 ? Math.max(contentHeight, MIN_HEIGHT_FOR_SLIDER_ROWS) : contentHeight;
   const hasInstrument = Boolean(tab === 'program' ? stepPanel : plotter);
 
+  function selectTab(nextTab: PaneTab): void {
+    setIsCollapsed(false);
+    onSelectTab(nextTab);
+  }
+
   return (
-    <Panel contentClassName="p-0">
+    <Panel
+      contentClassName={isCollapsed ? 'p-0 pb-2' : 'p-0'}
+      isCollapsed={isCollapsed}
+      onCollapsedChange={setIsCollapsed}
+    >
       <WarningRow problems={problems} className="mx-4" />
-      <SegmentedTabs className="mx-4" options={options} value={tab} onChange={onSelectTab} />
+      <SegmentedTabs className="mx-4" options={options} value={tab} onChange={selectTab} />
       <View
-        className="shrink"
+        className={isCollapsed ? 'hidden' : 'shrink'}
         style={tab !== 'controller' && { height: hasInstrument ? height + INSTRUMENT_EXTRA_HEIGHT : height }}
       >
         {tab === 'controller' && (
@@ -106,12 +122,16 @@ export function SimulationPane({
         {tab === 'sensors' && (
           <>
             <ScrollView className="grow-0" contentContainerClassName="px-5 pt-1">
-              <SensorControls controller={controller} schematic={schematic} />
+              <SensorControls
+                controller={controller}
+                schematic={schematic}
+                columnCount={sliderCount > MAX_FULL_WIDTH_SLIDER_COUNT ? 2 : 1}
+              />
             </ScrollView>
             {!plotter && (
               <SerialMonitor
                 controller={controller}
-                hasTitle={height >= MIN_HEIGHT_FOR_MONITOR_TITLE}
+                hasTitle={contentHeight >= MIN_HEIGHT_FOR_MONITOR_TITLE}
                 className="mx-4 mb-3 min-h-[68px]"
               />
             )}

@@ -112,6 +112,13 @@ export class SimulationController {
     return this.activeRun?.pinHistory.listPoints(pinName, startMs, endMs) ?? [];
   }
 
+  /** Checks and compiles `circuit`, and publishes its diagnostics. */
+  prepareRun(circuit: RunnableCircuit): ReturnType<typeof prepareSimulation> {
+    const prepared = prepareSimulation(circuit);
+    this.store.setState({ diagnostics: prepared.diagnostics, isBlocked: prepared.status === 'blocked' });
+    return prepared;
+  }
+
   /** Starts `circuit` unless a problem blocks it, or resumes a paused run. */
   run(circuit: RunnableCircuit): void {
     const run = this.activeRun ?? this.startRun(circuit);
@@ -196,9 +203,9 @@ export class SimulationController {
   }
 
   private startRun(circuit: RunnableCircuit, script?: ReplayScript): ActiveRun | null {
-    const prepared = prepareSimulation(circuit);
+    const prepared = this.prepareRun(circuit);
     this.program = circuit.program;
-    this.store.setState({ diagnostics: prepared.diagnostics, serialLines: [], firstLineText: '' });
+    this.store.setState({ serialLines: [], firstLineText: '' });
     if (prepared.status === 'blocked') return null;
     const events =
       script?.events ??

@@ -18,6 +18,8 @@ export interface SimulationState {
   serialLines: readonly SerialLine[];
   firstLineText: string;
   diagnostics: readonly Diagnostic[];
+  /** Whether an error in `diagnostics` prevented the run, as opposed to stopping it. */
+  isBlocked: boolean;
   breakpoints: readonly Breakpoint[];
   isSlowMotion: boolean;
 }
@@ -33,6 +35,7 @@ export const INITIAL_SIMULATION_STATE: SimulationState = {
   serialLines: [],
   firstLineText: '',
   diagnostics: [],
+  isBlocked: false,
   breakpoints: [],
   isSlowMotion: false,
 };

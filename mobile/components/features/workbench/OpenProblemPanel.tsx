@@ -1,4 +1,4 @@
-import type { Diagnostic } from '@blinkbench/engine/diagnostics';
+import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { ProblemPanel, type RunnableCircuit } from '@blinkbench/mobile/components/features/simulation';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import type { ReactElement } from 'react';
@@ -22,9 +22,13 @@ export function OpenProblemPanel({
 
   function applyFix(fixedCircuit: RunnableCircuit): void {
     workbench.editCircuit(fixedCircuit);
+    const { diagnostics } = workbench.controller.prepareRun(fixedCircuit);
+    const nextProblem =
+      diagnostics.find(isErrorDiagnostic) ?? diagnostics.find(({ severity }) => severity === 'warning');
+    if (nextProblem) workbench.problems.open(nextProblem);
     showToast({
       tone: 'accent',
-      message: t('fixApplied'),
+      message: nextProblem ? t('problemsLeft', { count: diagnostics.length }) : t('fixApplied'),
       action: { label: t('common:actions.undo'), onPress: workbench.history.undo },
     });
   }

@@ -3,6 +3,7 @@ import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { WorkbenchState } from './useWorkbench';
 
@@ -16,8 +17,9 @@ export interface TitleProps {
 function Subtitle({ workbench, subtitle }: { workbench: WorkbenchState; subtitle: string }): ReactElement {
   const { t } = useTranslation('workbench');
   const { errorCount, diagnostics } = workbench.problems;
+  const errorKey = useStore(workbench.controller.store, (state) => (state.isBlocked ? 'cannotRun' : 'stoppedByError'));
   if (workbench.status !== 'stopped') return <ClockStatus controller={workbench.controller} />;
-  if (errorCount > 0) return <StatusLine tone="danger" label={t('cannotRun', { count: diagnostics.length })} />;
+  if (errorCount > 0) return <StatusLine tone="danger" label={t(errorKey, { count: diagnostics.length })} />;
   return (
     <Text variant="caption" numberOfLines={1}>
       {subtitle}
