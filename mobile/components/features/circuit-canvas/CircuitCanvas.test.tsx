@@ -43,7 +43,7 @@ it('names each part with its live state', () => {
     'Uno board, pin 13 light on',
     'Breadboard',
     'Red LED, off',
-    '220 Ω resistor',
+    '220\u00a0Ω resistor',
     'Buzzer, 440 Hz',
     'Servo, 45°',
     'Distance sensor',

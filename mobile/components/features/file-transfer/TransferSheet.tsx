@@ -50,7 +50,8 @@ export function TransferSheet({ circuit, onProgramChange, onClose }: TransferShe
       onProgramChange(program);
       showToast({ tone: 'accent', message: t('imported', { title: file.name }) });
     } else {
-      const copy = { title: appendToTitle(title, t('workbench:sketch.copySuffix')), components, wires, program };
+      const suffix = t(typeof circuit.program.source === 'string' ? 'build:copySuffix' : 'workbench:sketch.copySuffix');
+      const copy = { title: appendToTitle(title, suffix), components, wires, program };
       await openImport(copy, t('importedIntoCopy', { title }));
     }
     onClose();
