@@ -16,7 +16,7 @@ import { deleteDocument, getDocument, saveDocument, type DocumentCollection } fr
 
 /** What the server publishes beyond the bundled copy. A document's id is `LOCALE.CATALOG` or `LOCALE.LESSON_ID`. */
 export const CONTENT_CACHE: DocumentCollection<PublishedItem[]> = {
-  name: 'content',
+  name: 'content-cache',
   schema: z.array(publishedItemSchema),
 };
 

@@ -12,7 +12,7 @@ const draftSchema = z.object({
 });
 
 /** Unsaved edits, under the id that the circuit has or will have once it is saved. */
-export const DRAFTS: DocumentCollection<z.infer<typeof draftSchema>> = { name: 'drafts', schema: draftSchema };
+export const DRAFTS: DocumentCollection<z.infer<typeof draftSchema>> = { name: 'circuit-drafts', schema: draftSchema };
 
 export function saveDraft(
   circuitId: string,

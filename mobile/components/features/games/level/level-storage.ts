@@ -7,7 +7,7 @@ import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save
 
 import type { LevelProgress } from '../game-progress';
 
-const GAME_PROGRAMS: DocumentCollection<BlockProgram> = { name: 'gamePrograms', schema: blockProgramSchema };
+const GAME_PROGRAMS: DocumentCollection<BlockProgram> = { name: 'game-programs', schema: blockProgramSchema };
 
 export function getLevelProgram(level: GameLevel): BlockProgram {
   return getDocument(GAME_PROGRAMS, level.id) ?? level.starter;
