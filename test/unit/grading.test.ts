@@ -9,13 +9,16 @@ const RESISTOR = ['resistor', { resistanceOhms: 220 }];
 const createLedSchematic = (pin = 13, resistor = RESISTOR) =>
   buildSchematic({ r1: resistor, d1: 'led' }, `uno:${pin}-r1:1 r1:2-d1:anode d1:cathode-uno:GND1`);
 
-const withBlocks = (schematic, notation) => ({ ...schematic, program: createProgram(parseBlockNotation(notation)) });
-const withSource = (schematic, source) => ({ ...schematic, program: { blocks: null, generatedC: '', source } });
+const createBlockCircuit = (schematic, notation) => ({
+  ...schematic,
+  program: createProgram(parseBlockNotation(notation)),
+});
+const createTypedCircuit = (schematic, source) => ({ ...schematic, program: { blocks: null, generatedC: '', source } });
 const createRoot = (name, ...statements) => [`${name}:`, ...statements].join('\n  ');
 const createBlink = (pin, onMs, offMs) =>
   createRoot('loop', `digitalWrite(${pin}, HIGH)`, `wait(${onMs})`, `digitalWrite(${pin}, LOW)`, `wait(${offMs})`);
 
-const grade = (tests, circuit) => runTask(gradeGoal(tests, circuit));
+const gradeCircuit = (tests, circuit) => runTask(gradeGoal(tests, circuit));
 const createBehavior = (expectation, inputs = []) => ({
   type: 'behavior',
   inputs,
@@ -23,7 +26,7 @@ const createBehavior = (expectation, inputs = []) => ({
 });
 
 function getFailure(test, circuit, locale = 'en') {
-  const check = grade([test], circuit).testResults[0].checks.find(({ isPassed }) => !isPassed);
+  const check = gradeCircuit([test], circuit).testResults[0].checks.find(({ isPassed }) => !isPassed);
   return check && describeCheck(check, (message) => translateMessage(message, locale)).failure;
 }
 
@@ -33,20 +36,23 @@ describe('a blink goal', () => {
   const parts = { r1: RESISTOR, d1: 'led' };
 
   it.each([
-    ['blocks', withBlocks(createLedSchematic(), createBlink(13, 500, 500))],
-    ['another pin', withBlocks(createLedSchematic(4), createBlink(4, 500, 500))],
-    ['typed C with millis', withSource(createLedSchematic(), millisSketch)],
+    ['blocks', createBlockCircuit(createLedSchematic(), createBlink(13, 500, 500))],
+    ['another pin', createBlockCircuit(createLedSchematic(4), createBlink(4, 500, 500))],
+    ['typed C with millis', createTypedCircuit(createLedSchematic(), millisSketch)],
     [
       'the resistor on the cathode',
-      withBlocks(buildSchematic(parts, 'uno:13-d1:anode d1:cathode-r1:1 r1:2-uno:GND2'), createBlink(13, 500, 500)),
+      createBlockCircuit(
+        buildSchematic(parts, 'uno:13-d1:anode d1:cathode-r1:1 r1:2-uno:GND2'),
+        createBlink(13, 500, 500),
+      ),
     ],
     [
       'a pin that sinks the current',
-      withBlocks(buildSchematic(parts, 'uno:5V-d1:anode d1:cathode-r1:1 r1:2-uno:7'), createBlink(7, 500, 500)),
+      createBlockCircuit(buildSchematic(parts, 'uno:5V-d1:anode d1:cathode-r1:1 r1:2-uno:7'), createBlink(7, 500, 500)),
     ],
     [
       'a breadboard',
-      withBlocks(
+      createBlockCircuit(
         buildSchematic(
           { ...parts, b: 'breadboard' },
           'uno:13-b:a5 b:c5-r1:1 r1:2-d1:anode d1:cathode-b:bn7 b:bn1-uno:GND1',
@@ -55,7 +61,7 @@ describe('a blink goal', () => {
       ),
     ],
   ])('passes with %s', (_name, circuit) => {
-    expect(grade([blinkTest], circuit)).toMatchObject({ isPassed: true, score: 100 });
+    expect(gradeCircuit([blinkTest], circuit)).toMatchObject({ isPassed: true, score: 100 });
   });
 
   it.each([
@@ -67,13 +73,13 @@ describe('a blink goal', () => {
       'The LED should turn on and off every 1 s, but it stopped after a few times.',
     ],
   ])('explains a wrong program (%#)', (notation, expectedFailure) => {
-    expect(getFailure(blinkTest, withBlocks(createLedSchematic(), notation))).toBe(expectedFailure);
+    expect(getFailure(blinkTest, createBlockCircuit(createLedSchematic(), notation))).toBe(expectedFailure);
   });
 });
 
 describe('a failed test', () => {
   const lightTest = createBehavior({ of: 'led', becomes: 'on', toMs: 2000 });
-  const wrongPinCircuit = withBlocks(createLedSchematic(), createBlink(12, 500, 500));
+  const wrongPinCircuit = createBlockCircuit(createLedSchematic(), createBlink(12, 500, 500));
 
   it('says what was expected and what happened, in both languages', () => {
     expect(getFailure(lightTest, wrongPinCircuit)).toBe('The LED should be on within 2 s, but it stayed off.');
@@ -84,10 +90,10 @@ describe('a failed test', () => {
 
   it.each([
     ['pin-not-connected', wrongPinCircuit],
-    ['led-no-resistor', withBlocks(buildSchematic({ d1: 'led' }, 'uno:5V-d1:anode d1:cathode-uno:GND1'), '')],
-    ['loop-timeout', withBlocks(createLedSchematic(), createRoot('loop', 'digitalWrite(13, HIGH)'))],
+    ['led-no-resistor', createBlockCircuit(buildSchematic({ d1: 'led' }, 'uno:5V-d1:anode d1:cathode-uno:GND1'), '')],
+    ['loop-timeout', createBlockCircuit(createLedSchematic(), createRoot('loop', 'digitalWrite(13, HIGH)'))],
   ])('carries the diagnostic %s', (code, circuit) => {
-    expect(grade([lightTest], circuit).testResults[0]).toMatchObject({ isPassed: false, diagnostic: { code } });
+    expect(gradeCircuit([lightTest], circuit).testResults[0]).toMatchObject({ isPassed: false, diagnostic: { code } });
   });
 
   it('names a missing part', () => {
@@ -103,7 +109,7 @@ describe('scripted inputs', () => {
     'uno:2-s1:1a s1:2a-uno:GND1 uno:3-s2:1a s2:2a-uno:GND2 uno:8-z:positive z:negative-uno:GND3',
   );
   const createPiano = (lowPin, highPin) =>
-    withBlocks(
+    createBlockCircuit(
       schematic,
       createRoot(
         'loop',
@@ -123,21 +129,21 @@ describe('scripted inputs', () => {
   );
 
   it('accepts equal parts in either order, and replays on the matching part', () => {
-    expect(grade(tests, createPiano(2, 3)).isPassed).toBe(true);
-    const { isPassed, testResults } = grade(tests, createPiano(3, 2));
+    expect(gradeCircuit(tests, createPiano(2, 3)).isPassed).toBe(true);
+    const { isPassed, testResults } = gradeCircuit(tests, createPiano(3, 2));
     expect(isPassed).toBe(true);
     expect(testResults[0].replay).toEqual({ events: [{ atMs: 500, componentId: 's2', value: 1 }], durationMs: 700 });
   });
 
   it('scores the share of tests that hold', () => {
-    expect(grade(tests, createPiano(2, 2))).toMatchObject({ isPassed: false, score: 50 });
+    expect(gradeCircuit(tests, createPiano(2, 2))).toMatchObject({ isPassed: false, score: 50 });
   });
 
   it('names the input in a failure', () => {
     const test = createBehavior({ of: 'buzzer', becomes: 440, fromMs: 500, toMs: 700 }, [
       { atMs: 500, part: 'pushButton', value: 1 },
     ]);
-    expect(getFailure(test, withBlocks(schematic, ''))).toBe(
+    expect(getFailure(test, createBlockCircuit(schematic, ''))).toBe(
       'After the push button is pressed, the buzzer should be at 440 Hz within 0.2 s, but it stayed silent.',
     );
   });
@@ -145,7 +151,7 @@ describe('scripted inputs', () => {
   it('accepts a melody with or without rests, and rejects a wrong note', () => {
     const test = createBehavior({ of: 'buzzer', sequence: [{ is: 262, forMs: 300 }, { is: 294 }] });
     const createMelody = (...statements) =>
-      withBlocks(schematic, createRoot('setup', 'tone(8, 262)', 'wait(300)', ...statements));
+      createBlockCircuit(schematic, createRoot('setup', 'tone(8, 262)', 'wait(300)', ...statements));
     expect(getFailure(test, createMelody('tone(8, 294)'))).toBeUndefined();
     expect(getFailure(test, createMelody('noTone(8)', 'wait(50)', 'tone(8, 294)'))).toBeUndefined();
     expect(getFailure(test, createMelody('tone(8, 500)'))).toBe(
@@ -156,7 +162,7 @@ describe('scripted inputs', () => {
 
 describe('signals', () => {
   it.each([220, 1000])('measures brightness independently of a %i Ω resistor', (resistanceOhms) => {
-    const circuit = withBlocks(
+    const circuit = createBlockCircuit(
       createLedSchematic(9, ['resistor', { resistanceOhms }]),
       createRoot('setup', 'analogWrite(9, 128)'),
     );
@@ -167,27 +173,29 @@ describe('signals', () => {
   it('tells a fade from a blink', () => {
     const test = createBehavior({ of: 'led', ramps: 'up' });
     const fade = createRoot('loop', 'count level from 0 to 255 by 5:', '  analogWrite(9, level)', '  wait(20)');
-    expect(getFailure(test, withBlocks(createLedSchematic(9), fade))).toBeUndefined();
-    expect(getFailure(test, withBlocks(createLedSchematic(9), createBlink(9, 500, 500)))).toContain('it jumped');
+    expect(getFailure(test, createBlockCircuit(createLedSchematic(9), fade))).toBeUndefined();
+    expect(getFailure(test, createBlockCircuit(createLedSchematic(9), createBlink(9, 500, 500)))).toContain(
+      'it jumped',
+    );
   });
 
   it('ignores a change that is too short to see', () => {
     const notation = createRoot('loop', 'digitalWrite(13, LOW)', 'digitalWrite(13, HIGH)', 'wait(100)');
-    const circuit = withBlocks(createLedSchematic(), notation);
+    const circuit = createBlockCircuit(createLedSchematic(), notation);
     expect(getFailure(createBehavior({ of: 'uno:13', stays: 'on' }), circuit)).toBeUndefined();
     expect(getFailure(createBehavior({ of: 'led', pulseCount: 1 }), circuit)).toBeUndefined();
   });
 
   it('reads a servo angle', () => {
     const schematic = buildSchematic({ m: 'servo' }, 'uno:9-m:signal uno:5V-m:vcc uno:GND1-m:gnd');
-    const circuit = withBlocks(schematic, createRoot('setup', 'servoWrite(9, 45)'));
+    const circuit = createBlockCircuit(schematic, createRoot('setup', 'servoWrite(9, 45)'));
     expect(getFailure(createBehavior({ of: 'servo', stays: 45, fromMs: 100 }), circuit)).toBeUndefined();
     expect(getFailure(createBehavior({ of: 'servo', stays: 120, fromMs: 100 }), circuit)).toContain('stayed at 45°');
   });
 });
 
 describe('serial text', () => {
-  const counter = withBlocks(
+  const counter = createBlockCircuit(
     buildSchematic({}, ''),
     createRoot('loop', 'change n by 1', 'print(join("A0 count: ", n))', 'wait(1000)'),
   );
@@ -202,12 +210,12 @@ describe('serial text', () => {
     [{ lastNumber: 3 }, true],
     [{ lineCount: 2, fromMs: 500 }, true],
   ])('grades %j as %s', (condition, isExpectedToPass) => {
-    expect(grade([createTextTest(condition)], counter).isPassed).toBe(isExpectedToPass);
+    expect(gradeCircuit([createTextTest(condition)], counter).isPassed).toBe(isExpectedToPass);
   });
 });
 
 describe('structure', () => {
-  const circuit = withBlocks(createLedSchematic(), createBlink(13, 500, 500));
+  const circuit = createBlockCircuit(createLedSchematic(), createBlink(13, 500, 500));
 
   it.each([
     [{ type: 'connection', from: 'led:anode', to: 'uno:digital', through: 'resistor' }, undefined],
@@ -239,11 +247,13 @@ describe('structure', () => {
     const notation = `${createRoot('setup', 'set n = 2', 'repeat n:', '  call flash')}\n${createRoot('function flash', 'wait(1)')}`;
     const source = 'void flash() {}\nvoid setup() { int n = 2; while (n--) flash(); }\nvoid loop() {}';
     const decoySource = '// for (;;) n = 1;\nvoid setup() { Serial.println("while n = 1"); }\nvoid loop() {}';
-    expect(grade(tests, withBlocks(circuit, notation)).isPassed).toBe(true);
-    expect(grade(tests, withSource(circuit, source)).isPassed).toBe(true);
-    expect(grade(tests, withSource(circuit, decoySource)).testResults[0].checks.some((check) => check.isPassed)).toBe(
-      false,
-    );
+    expect(gradeCircuit(tests, createBlockCircuit(circuit, notation)).isPassed).toBe(true);
+    expect(gradeCircuit(tests, createTypedCircuit(circuit, source)).isPassed).toBe(true);
+    expect(
+      gradeCircuit(tests, createTypedCircuit(circuit, decoySource)).testResults[0].checks.some(
+        (check) => check.isPassed,
+      ),
+    ).toBe(false);
   });
 });
 

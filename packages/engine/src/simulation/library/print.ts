@@ -24,7 +24,7 @@ interface PrintOverload {
 }
 
 /** Charges the time that formatting `text` takes, once per call, and returns `text`. */
-function chargeDigits(call: NativeCall, text: string, decimalCount: number): string {
+function chargeFormattingTime(call: NativeCall, text: string, decimalCount: number): string {
   if (!call.isResumed) call.chargeTime(text.length * DIGIT_US + decimalCount * DECIMAL_US);
   return text;
 }
@@ -37,13 +37,14 @@ const PRINT_OVERLOADS: readonly PrintOverload[] = [
   ...[...TEXT_OPERANDS, CHARACTER_OPERAND].map(createTextOverload),
   ...Object.keys(INTEGER_TYPES).map((type) => ({
     parameters: `${type} value, int base = 10`,
-    format: (call: NativeCall) => chargeDigits(call, formatPrintInteger(call.getNumber(0), call.getNumber(1)), 0),
+    format: (call: NativeCall) =>
+      chargeFormattingTime(call, formatPrintInteger(call.getNumber(0), call.getNumber(1)), 0),
   })),
   {
     parameters: 'double value, int decimals = 2',
     format(call) {
       const decimalCount = call.getNumber(1) & 0xff;
-      return chargeDigits(call, formatPrintFloat(call.getNumber(0), decimalCount), decimalCount);
+      return chargeFormattingTime(call, formatPrintFloat(call.getNumber(0), decimalCount), decimalCount);
     },
   },
 ];

@@ -54,11 +54,11 @@ export class MissingWaitMonitor {
   recordWait(startUs: number, endUs: number): void {
     const { state, gpio } = this;
     const levels = gpio.portBits & gpio.directionBits;
-    const isJudged =
+    const shouldCheckWait =
       endUs - startUs >= MIN_VISIBLE_WAIT_US &&
       startUs - state.waitEndUs <= MAX_INVISIBLE_DURATION_US &&
       !state.hasExternalValue;
-    state.suspectPins = isJudged ? this.checkPulses(levels) : 0;
+    state.suspectPins = shouldCheckWait ? this.checkPulses(levels) : 0;
     state.waitEndUs = endUs;
     state.visibleLevels = levels;
     state.toggledPins = 0;

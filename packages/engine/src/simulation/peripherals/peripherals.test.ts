@@ -6,16 +6,16 @@ import { STEADY_PITCH_HZ } from './buzzer';
 /** (5 V − 2 V) / 220 Ω. */
 const FULL_CURRENT_MA = 13.636;
 
-const pulse = (pin: number, highUs: number, lowUs: number) =>
+const createPulseCode = (pin: number, highUs: number, lowUs: number) =>
   `digitalWrite(${pin}, HIGH); delayMicroseconds(${highUs}); digitalWrite(${pin}, LOW); delayMicroseconds(${lowUs});`;
 
 describe('LED', () => {
   it.each([
     ['PWM', writeSketch('analogWrite(9, 51);'), 0.2],
-    ['software PWM', writeSketch('pinMode(9, OUTPUT);', pulse(9, 3000, 9000)), 0.25],
+    ['software PWM', writeSketch('pinMode(9, OUTPUT);', createPulseCode(9, 3000, 9000)), 0.25],
     [
       'a level that follows fast switching',
-      writeSketch(`pinMode(9, 1); ${pulse(9, 9, 9).repeat(3)} digitalWrite(9, 1);`),
+      writeSketch(`pinMode(9, 1); ${createPulseCode(9, 9, 9).repeat(3)} digitalWrite(9, 1);`),
       1,
     ],
   ])('shows the mean current of %s', (_name, program, dutyCycle) => {
@@ -43,20 +43,24 @@ describe('LED', () => {
 describe('servo', () => {
   const wiring = 'uno:7-m1:signal uno:GND1-m1:gnd';
   const schematic = buildSchematic({ m1: 'servo' }, `${wiring} uno:5V-m1:vcc`);
-  const withServo = (setup: string) => writeSketch(setup, '', '#include <Servo.h>\nServo arm;');
+  const createServoSketch = (setup: string) => writeSketch(setup, '', '#include <Servo.h>\nServo arm;');
 
   it.each([
-    ['an angle', withServo('arm.attach(7); arm.write(10);'), 10],
-    ['an angle written before attach', withServo('arm.write(170); arm.attach(7);'), 170],
-    ['a pulse width', withServo('arm.attach(7); arm.writeMicroseconds(1472);'), 90],
-    ['a custom range', withServo('arm.attach(7, 1008, 1936); arm.write(0);'), 45],
-    ['its last angle once detached', withServo('arm.attach(7); arm.write(20); arm.detach(); arm.write(99);'), 20],
+    ['an angle', createServoSketch('arm.attach(7); arm.write(10);'), 10],
+    ['an angle written before attach', createServoSketch('arm.write(170); arm.attach(7);'), 170],
+    ['a pulse width', createServoSketch('arm.attach(7); arm.writeMicroseconds(1472);'), 90],
+    ['a custom range', createServoSketch('arm.attach(7, 1008, 1936); arm.write(0);'), 45],
+    [
+      'its last angle once detached',
+      createServoSketch('arm.attach(7); arm.write(20); arm.detach(); arm.write(99);'),
+      20,
+    ],
     [
       'a copy of its object',
-      withServo('arm.attach(7); arm.write(5); Servo copy = arm; copy.write(99); arm.write(5);'),
+      createServoSketch('arm.attach(7); arm.write(5); Servo copy = arm; copy.write(99); arm.write(5);'),
       5,
     ],
-    ['hand-made pulses', writeSketch('pinMode(7, OUTPUT);', pulse(7, 1930, 16_000)), 135],
+    ['hand-made pulses', writeSketch('pinMode(7, OUTPUT);', createPulseCode(7, 1930, 16_000)), 135],
     ['a clamped block value', writeBlocks('setup:', '  servoWrite(7, 999)'), 180],
   ])('follows %s', (_name, program, angleDegrees) => {
     const { frame, codes } = runProgram(program, { schematic });
@@ -66,12 +70,12 @@ describe('servo', () => {
 
   it('reads back every angle that was written', () => {
     const setup = 'Serial.begin(9600); arm.attach(7); int n = 0; while (arm.write(n), arm.read() == n && n < 180) n++;';
-    expect(runProgram(withServo(`${setup} Serial.print(n);`), { schematic }).lines).toEqual(['180']);
+    expect(runProgram(createServoSketch(`${setup} Serial.print(n);`), { schematic }).lines).toEqual(['180']);
   });
 
   it('does not move without power', () => {
     const unpowered = buildSchematic({ m1: 'servo' }, wiring);
-    const { parts } = runProgram(withServo('arm.attach(7); arm.write(10);'), { schematic: unpowered }).frame;
+    const { parts } = runProgram(createServoSketch('arm.attach(7); arm.write(10);'), { schematic: unpowered }).frame;
     expect(parts.m1).toMatchObject({ angleDegrees: 90, isPowered: false });
   });
 });
@@ -84,8 +88,8 @@ describe('buzzer', () => {
     ['a tone that has ended', 'tone(9, 440, 100);', '', 0],
     ['PWM', 'analogWrite(9, 100);', '', 490],
     ['steady HIGH', 'pinMode(9, OUTPUT); digitalWrite(9, HIGH);', '', STEADY_PITCH_HZ],
-    ['a toggled pin', 'pinMode(9, OUTPUT);', pulse(9, 1995, 1995), 250],
-    ['a pin that is no longer toggled', `pinMode(9, OUTPUT); ${pulse(9, 500, 500).repeat(3)}`, '', 0],
+    ['a toggled pin', 'pinMode(9, OUTPUT);', createPulseCode(9, 1995, 1995), 250],
+    ['a pin that is no longer toggled', `pinMode(9, OUTPUT); ${createPulseCode(9, 500, 500).repeat(3)}`, '', 0],
   ])('sounds %s', (_name, setup, loop, frequencyHz) => {
     expect(runProgram(writeSketch(setup, loop), { schematic }).frame.parts.z1).toMatchObject({ frequencyHz });
   });
@@ -118,7 +122,7 @@ describe('ultrasonic sensor', () => {
     { u1: 'ultrasonicSensor' },
     'uno:5V-u1:vcc uno:GND1-u1:gnd uno:7-u1:trig uno:2-u1:echo',
   );
-  const trigger = `Serial.begin(9600); pinMode(7, OUTPUT); ${pulse(7, 10, 0)}`;
+  const trigger = `Serial.begin(9600); pinMode(7, OUTPUT); ${createPulseCode(7, 10, 0)}`;
 
   it.each([
     ['the distance block', writeBlocks('setup:', '  print(distance(7, 2))')],
@@ -147,11 +151,12 @@ describe('ultrasonic sensor', () => {
 describe('Bluetooth module', () => {
   const buildModuleCircuit = (wiring: string) =>
     buildSchematic({ bt: 'bluetoothModule', r1: 1000, r2: 2000 }, `uno:5V-bt:vcc uno:GND1-bt:gnd ${wiring}`);
-  const echo = (port: string) => `if (${port}.available()) ${port}.println("got " + ${port}.readStringUntil('\\n'));`;
-  const hardwareSketch = writeSketch('Serial.begin(9600);', echo('Serial'));
+  const createEchoCode = (port: string) =>
+    `if (${port}.available()) ${port}.println("got " + ${port}.readStringUntil('\\n'));`;
+  const hardwareSketch = writeSketch('Serial.begin(9600);', createEchoCode('Serial'));
   const softwareSketch = writeSketch(
     'Serial.begin(9600); link.begin(9600); link.print("");',
-    echo('link'),
+    createEchoCode('link'),
     '#include <SoftwareSerial.h>\nSoftwareSerial link(10, 11);',
   );
   const events = [{ atMs: 100, componentId: 'bt', value: 'S1:128' }];
