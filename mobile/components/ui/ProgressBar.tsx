@@ -1,3 +1,4 @@
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -20,7 +21,7 @@ function getSegmentClass(index: number, completedCount: number): string {
 }
 
 export function ProgressBar({ label, value, segmentCount, className }: ProgressBarProps): ReactElement {
-  const percentage = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  const percentage = Math.round(clampNumber(value, 0, 1) * 100);
   return (
     <View
       role="progressbar"

@@ -1,3 +1,4 @@
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import PlatformSlider from '@react-native-community/slider';
 import type { KeyboardEvent, ReactElement } from 'react';
@@ -39,7 +40,7 @@ export function Slider({ label, value, min, max, valueText, onChange }: SliderPr
     const stepCount = STEP_COUNT_BY_KEY[event.key];
     if (stepCount === undefined) return;
     event.preventDefault();
-    onChange(Math.min(max, Math.max(min, value + stepCount)));
+    onChange(clampNumber(value + stepCount, min, max));
   }
 
   return (

@@ -1,9 +1,6 @@
+import { capitalizeText } from '../../utilities';
 import { HELPER_IDENTIFIERS } from './helper-functions';
 import { RESERVED_WORDS } from './reserved-words';
-
-function capitalizeWord(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
 
 /** Lower camel case also avoids the hundreds of upper-case macros for the chip's registers, such as `SP` and `B1`. */
 function convertToCamelCase(name: string): string {
@@ -14,7 +11,7 @@ function convertToCamelCase(name: string): string {
     .replace(/N\u0303/g, 'NI')
     .replace(/[\u0300-\u036f]/g, '');
   const words = asciiName.match(/[A-Z]+(?![a-z])|[A-Z]?[a-z]+|\d+[a-z]*/g) ?? [];
-  return words.map((word, index) => (index === 0 ? word.toLowerCase() : capitalizeWord(word.toLowerCase()))).join('');
+  return words.map((word, index) => (index === 0 ? word.toLowerCase() : capitalizeText(word.toLowerCase()))).join('');
 }
 
 /** Turns any name into a C identifier that is valid in a sketch and that it has not returned before. */
@@ -24,7 +21,7 @@ export class IdentifierAllocator {
   allocateIdentifier(name: string, fallbackIdentifier = 'value'): string {
     let stem = convertToCamelCase(name) || fallbackIdentifier;
     if (/^\d/.test(stem) || RESERVED_WORDS.has(stem) || HELPER_IDENTIFIERS.includes(stem)) {
-      stem = `my${capitalizeWord(stem)}`;
+      stem = `my${capitalizeText(stem)}`;
     }
     let identifier = stem;
     for (let suffix = 2; this.isUsed(identifier) || RESERVED_WORDS.has(identifier); suffix++) {

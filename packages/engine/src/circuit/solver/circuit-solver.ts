@@ -1,4 +1,5 @@
 import type { Diagnostic } from '../../diagnostics';
+import { clampNumber } from '../../utilities';
 import { listTerminalPins, type Netlist } from '../netlist';
 import { buildNetwork, getNode, isSupplyNode, type Branch, type Network, type NetworkNode } from '../network';
 import { getPartDefinition } from '../parts';
@@ -197,7 +198,7 @@ export class CircuitSolver {
     const input = component && getPartDefinition(component.type).input;
     if (!input) return false;
     if (Number.isNaN(value)) throw new RangeError(`value for ${componentId} must be a number, received NaN`);
-    const clampedValue = Math.min(Math.max(value, input.min), input.max);
+    const clampedValue = clampNumber(value, input.min, input.max);
     if (this.inputs.partInputs.get(componentId) === clampedValue) return false;
     this.inputs.partInputs.set(componentId, clampedValue);
     return true;

@@ -1,5 +1,5 @@
 import { createPinId, SUPPLY_VOLTAGE } from '../../circuit';
-import { clampNumber } from '../core/numbers';
+import { clampNumber } from '../../utilities';
 import { VOLTAGE_TOLERANCE } from '../core/pins';
 import { reportWarning, type RunContext } from '../core/run-context';
 

@@ -1,4 +1,4 @@
-import { clampNumber } from '../core/numbers';
+import { clampNumber } from '../../utilities';
 import type { RunContext } from '../core/run-context';
 import type { Gpio } from './gpio';
 import type { PwmOutputs } from './pwm-outputs';

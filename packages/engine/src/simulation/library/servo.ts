@@ -1,4 +1,5 @@
 import type { NativeCall } from '../../c';
+import { clampNumber } from '../../utilities';
 import type { Board } from '../board/board';
 import {
   DEFAULT_SERVO_PULSE_US,
@@ -7,7 +8,6 @@ import {
   MAX_SERVO_PULSE_US,
   MIN_SERVO_PULSE_US,
 } from '../board/servo-outputs';
-import { clampNumber } from '../core/numbers';
 import { reportWarning } from '../core/run-context';
 import { validatePin, type ArduinoLibrary } from './arduino-library';
 import { readField, writeField, type Field } from './instance-fields';

@@ -1,3 +1,0 @@
-export function clampNumber(value: number, min: number, max: number): number {
-  return value < min ? min : value > max ? max : value;
-}
