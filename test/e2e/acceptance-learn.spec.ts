@@ -48,8 +48,8 @@ test('check 7: meeting a build goal enables Next, and the last step completes th
   const player = new LessonPage(page, pointer);
   const lesson = findLesson('Make it blink');
   const circuitEditor = new CircuitEditorPage(page, pointer);
-  await page.goto('/');
-  await player.tapButtons('Continue as guest', 'Start');
+  await player.startAsGuest();
+  await player.tapButton('Start');
   await page.goto(`/lessons/${lesson.id}`);
 
   await player.completeLesson(lesson, async (step) => {
@@ -78,8 +78,7 @@ test('check 9: a C exercise fails "hello" with the difference marked, stops an e
   pointer,
 }) => {
   const player = new LessonPage(page, pointer);
-  await page.goto('/');
-  await player.tapButtons('Continue as guest');
+  await player.startAsGuest();
   await player.openCard('Say hello');
   await player.tapButtons('Next', 'Write the code');
 

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { BlockEditorPage } from './pages/block-editor.page';
 import { WorkbenchPage } from './pages/workbench.page';
 import { LAPTOP_DEVICE, SMALL_PHONE_DEVICE } from './support/devices';
@@ -24,9 +23,7 @@ test('builds a program with a nested expression by touch, and shows its C', asyn
   await editor.addBlock('Pins', 'digitalWrite');
   await editor.addBlock('Serial', 'Serial print');
   await editor.addBlock('Pins', 'analogRead');
-  expect(
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).include('[role=region]').analyze()).violations,
-  ).toEqual([]);
+  await workbench.expectNoAxeViolations('[role=region]');
   await editor.closePalette();
 
   await editor.openSlot('digitalWrite 13 HIGH', 'Pin');

@@ -37,8 +37,7 @@ test('a guest fails, watches, fixes and passes a challenge, and Profile follows'
   const workbench = new WorkbenchPage(page, pointer);
   const editor = new CircuitEditorPage(page, pointer);
   const blocks = new BlockEditorPage(page, pointer);
-  await page.goto('/');
-  await workbench.tapButton('Continue as guest');
+  await workbench.startAsGuest();
   await expect(workbench.getButton(/^Challenge of the week/)).toBeVisible();
   await workbench.selectTab('Play');
   for (const name of ['See all: Challenges', 'Find the fault', /^The stubborn bike light/, 'Start'])

@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { ControlPage } from './pages/control.page';
 import { FakeBluetoothPage } from './pages/fake-bluetooth.page';
 import { LAPTOP_DEVICE } from './support/devices';
@@ -9,8 +7,7 @@ import { getCenter } from './support/pointer';
 const test = baseTest.extend<{ fake: FakeBluetoothPage; control: ControlPage }>({
   control: async ({ page, pointer }, use) => {
     const control = new ControlPage(page, pointer);
-    await page.goto('/');
-    await control.tapButton('Continue as guest');
+    await control.startAsGuest();
     await use(control);
   },
   fake: async ({ page, pointer, control: _control }, use) => {
@@ -240,9 +237,6 @@ test.describe('on a laptop', () => {
     await page.getByRole('slider', { name: 'Slider 2' }).press('ArrowRight');
     await page.getByRole('textbox', { name: 'Type a line to send' }).pressSequentially('abc\n');
     await fake.expectReceived('F\\nL\\nc\\na\\nb\\nd\\nS2:1\\nabc\\n');
-    expect(
-      (await new AxeBuilder({ page }).include('main:has([role=log])').withTags(['wcag2a', 'wcag2aa']).analyze())
-        .violations,
-    ).toEqual([]);
+    await control.expectNoAxeViolations('main:has([role=log])');
   });
 });

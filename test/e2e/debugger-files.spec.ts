@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { CircuitEditorPage } from './pages/circuit-editor.page';
@@ -40,9 +39,7 @@ test('the editor exports its sketch, code, parts list and circuit, and the circu
   const circuit = await downloadFile(page, /^Download the circuit/);
   expect(circuit.name).toBe('Traffic_light.circuit.json');
   expect(JSON.parse(circuit.text)).toMatchObject({ formatVersion: 1, title: 'Traffic light' });
-  expect((await new AxeBuilder({ page }).include('[aria-modal]').withTags(['wcag2aa']).analyze()).violations).toEqual(
-    [],
-  );
+  await workbench.expectNoAxeViolations('[aria-modal]');
 
   await workbench.tapButton(/^Parts and wiring/);
   await expect(page.getByText('Bands: red, red, brown, gold')).toBeVisible();

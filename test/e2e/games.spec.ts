@@ -5,9 +5,9 @@ import { expect, test } from './support/fixtures';
 test.use(SMALL_PHONE_DEVICE);
 
 test.beforeEach(async ({ page, pointer }) => {
-  await page.goto('/');
-  await pointer.tap(page.getByRole('button', { name: 'Continue as guest' }));
-  await pointer.tap(page.getByRole('tab', { name: 'Play' }));
+  const game = new GamePage(page, pointer);
+  await game.startAsGuest();
+  await game.selectTab('Play');
 });
 
 test('loses and wins a level, unlocks the next one, and keeps stars and programs', async ({ page, pointer }) => {

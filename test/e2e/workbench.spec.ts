@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { BlockEditorPage } from './pages/block-editor.page';
 import { CircuitEditorPage } from './pages/circuit-editor.page';
 import { WorkbenchPage } from './pages/workbench.page';
@@ -28,13 +26,9 @@ test('a draft survives a reload, and browser back leaves the code view before th
 
 test('an example survives a reload, and its run is accessible', async ({ page, pointer }) => {
   const workbench = new WorkbenchPage(page, pointer);
-  const expectNoViolations = async () => {
-    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-    expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
-  };
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await workbench.openBuildTab();
-  await expectNoViolations();
+  await workbench.expectNoAxeViolations();
   await workbench.tapButton('Open example Night light');
   await expect(page).toHaveURL(/\/circuits\//);
   await page.reload();
@@ -43,7 +37,7 @@ test('an example survives a reload, and its run is accessible', async ({ page, p
   await page.getByRole('slider', { name: 'Light level' }).press('Home');
   await expect(page.getByLabel('Red LED, on')).toBeVisible();
   await workbench.tapButton('Step');
-  await expectNoViolations();
+  await workbench.expectNoAxeViolations();
 });
 
 test.describe('on a laptop', () => {

@@ -1,12 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { Pointer } from '../support/pointer';
+import { AppPage } from './app.page';
 import { BlockEditorPage } from './block-editor.page';
 import { CircuitEditorPage } from './circuit-editor.page';
 import { WorkbenchPage } from './workbench.page';
 
 /** Operates the workbench's code editor, debugger, instruments and problem panel, in English. */
-export class DebuggerPage {
+export class DebuggerPage extends AppPage {
   readonly workbench: WorkbenchPage;
   readonly circuit: CircuitEditorPage;
   readonly blocks: BlockEditorPage;
@@ -15,10 +16,8 @@ export class DebuggerPage {
   readonly probe: Locator;
   readonly plotter: Locator;
 
-  constructor(
-    private readonly page: Page,
-    private readonly pointer: Pointer,
-  ) {
+  constructor(page: Page, pointer: Pointer) {
+    super(page, pointer);
     this.workbench = new WorkbenchPage(page, pointer);
     this.circuit = new CircuitEditorPage(page, pointer);
     this.blocks = new BlockEditorPage(page, pointer);
@@ -31,10 +30,6 @@ export class DebuggerPage {
   /** A variable or pin, by a name such as "Pin 13: HIGH, just changed". */
   getValue(name: string) {
     return this.page.getByRole('listitem', { name, exact: true });
-  }
-
-  async tapButtons(...names: (string | RegExp)[]) {
-    for (const name of names) await this.workbench.tapButton(name);
   }
 
   async openExample(title: string) {

@@ -2,6 +2,7 @@ import { parseBlockNotation, type Block } from '@blinkbench/engine/blocks';
 import type { Locator, Page } from '@playwright/test';
 
 import type { Pointer } from '../support/pointer';
+import { AppPage } from './app.page';
 
 const BLOCK_LABELS = { turnLeft: 'turn left', turnRight: 'turn right', atGoal: 'at goal', onItem: 'on a battery' };
 
@@ -11,26 +12,16 @@ function getValueLabel(value) {
 }
 
 /** Operates the level map and a game level, in English. */
-export class GamePage {
+export class GamePage extends AppPage {
   readonly board: Locator;
   readonly program: Locator;
   readonly celebration: Locator;
 
-  constructor(
-    private readonly page: Page,
-    private readonly pointer: Pointer,
-  ) {
+  constructor(page: Page, pointer: Pointer) {
+    super(page, pointer);
     this.board = page.getByRole('img', { name: 'The robot is in row' });
     this.program = page.getByRole('region', { name: 'Block program' });
     this.celebration = page.getByRole('dialog', { name: 'complete!' });
-  }
-
-  getButton(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
-  async tapButtons(...names: (string | RegExp)[]) {
-    for (const name of names) await this.pointer.tap(this.getButton(name));
   }
 
   /** Enters a program in block notation by taps alone. */

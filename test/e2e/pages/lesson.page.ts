@@ -2,20 +2,19 @@ import type { Lesson, Step } from '@blinkbench/contracts/content';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Pointer } from '../support/pointer';
+import { AppPage } from './app.page';
 
 const SOLUTION_UNLOCK_BUTTONS = [...Array(3).fill('Check my work'), 'Hint', 'Show a solution', 'Use this solution'];
 
 /** Operates the Learn tab and the lesson player, in English. */
-export class LessonPage {
+export class LessonPage extends AppPage {
   readonly nextButton: Locator;
   readonly goals: Locator;
   readonly codeEditor: Locator;
   readonly result: Locator;
 
-  constructor(
-    private readonly page: Page,
-    private readonly pointer: Pointer,
-  ) {
+  constructor(page: Page, pointer: Pointer) {
+    super(page, pointer);
     this.nextButton = page.getByRole('button', { name: /^(Next|Finish)$/ });
     this.goals = page.getByRole('region', { name: 'Goals' });
     this.codeEditor = page.getByRole('textbox', { name: 'Code editor' });
@@ -29,10 +28,6 @@ export class LessonPage {
 
   async openCard(title: string) {
     await this.pointer.tap(this.getCard(title));
-  }
-
-  async tapButtons(...names: (string | RegExp)[]) {
-    for (const name of names) await this.pointer.tap(this.page.getByRole('button', { name, exact: true }));
   }
 
   async checkSource(source: string) {

@@ -1,34 +1,20 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Pointer } from '../support/pointer';
+import { AppPage } from './app.page';
 
 /** Operates the Build tab and the frame of the workbench, in English. */
-export class WorkbenchPage {
+export class WorkbenchPage extends AppPage {
   readonly serialMonitor: Locator;
 
-  constructor(
-    private readonly page: Page,
-    private readonly pointer: Pointer,
-  ) {
+  constructor(page: Page, pointer: Pointer) {
+    super(page, pointer);
     this.serialMonitor = page.getByRole('log', { name: 'Serial monitor' });
-  }
-
-  getButton(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
-  async tapButton(name: string | RegExp) {
-    await this.pointer.tap(this.getButton(name));
-  }
-
-  async selectTab(name: string) {
-    await this.pointer.tap(this.page.getByRole('tab', { name, exact: true }));
   }
 
   /** Loads a fresh install, and goes to the Build tab as a guest. */
   async openBuildTab() {
-    await this.page.goto('/');
-    await this.tapButton('Continue as guest');
+    await this.startAsGuest();
     await this.selectTab('Build');
   }
 
