@@ -1,4 +1,4 @@
-export { AppLogo, Artwork, Mascot, type MascotMood } from './Artwork';
+export { AppLogo, Artwork, Mascot } from './Artwork';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BottomSheet } from './BottomSheet';
@@ -23,7 +23,7 @@ export { Panel } from './Panel';
 export { ProgressBar } from './ProgressBar';
 export { SectionHeader, SectionLabel } from './Section';
 export { SeeAllButton } from './SeeAllButton';
-export { SegmentedTabs, type SelectOption } from './SegmentedTabs';
+export { SegmentedTabs } from './SegmentedTabs';
 export { Skeleton } from './Skeleton';
 export { Slider } from './Slider';
 export { SpringPressable } from './SpringPressable';

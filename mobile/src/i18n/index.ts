@@ -1,3 +1,3 @@
 export { i18n } from './i18n';
-export { LANGUAGE_NAMES, LANGUAGES, type Language } from './resources';
+export { LANGUAGE_NAMES, LANGUAGES } from './resources';
 export { useFormatters } from './useFormatters';

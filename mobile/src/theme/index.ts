@@ -1,5 +1,5 @@
 export { FONT_ASSETS } from './fonts';
 export { ThemeProvider, ThemeScope, useTheme } from './ThemeProvider';
-export { FONT_FAMILIES, FONT_SIZES, RADII, SHADOWS, THEME_COLORS } from './tokens';
-export type { ColorName, ColorScheme, ThemeColors } from './tokens';
+export { FONT_FAMILIES, RADII, SHADOWS, THEME_COLORS } from './tokens';
+export type { ColorName, ThemeColors } from './tokens';
 export { WORLD_COLORS, type WorldColors } from './world-colors';

@@ -9,7 +9,7 @@ const MAX_BINDING_COUNT = 64;
 const MAX_DEVICE_NAME_LENGTH = 248;
 
 /** One line without its terminator. An empty command sends nothing. */
-export const commandSchema = z
+const commandSchema = z
   .string()
   .max(MAX_COMMAND_LENGTH)
   .regex(/^[ -~]*$/, 'Expected printable ASCII characters');

@@ -4,7 +4,6 @@ export {
   BLOCK_DEFINITIONS,
   BLOCK_TYPES,
   getSlotDefinition,
-  isBlockType,
   isLevelSlot,
   listSlotDefinitions,
   SKETCH_BLOCK_TYPES,

@@ -6,9 +6,7 @@ export {
   buildNetlist,
   findLegHole,
   getNet,
-  getPinComponent,
   listConnectedPins,
-  listJoinedPins,
   listTerminalPins,
   type Net,
   type Netlist,
@@ -20,8 +18,8 @@ export { isKnownPin, validateSchematic } from './validation';
 export * from './board-wiring';
 export { createUnpoweredDiagnostic } from './fault-diagnostics';
 export { CircuitProbe } from './solver/circuit-probe';
-export { CircuitSolver, type CircuitSolverOptions } from './solver/circuit-solver';
+export { CircuitSolver } from './solver/circuit-solver';
 export { PinDrive } from './solver/pin-drive';
 export { checkCircuit } from './checks/check-circuit';
-export { estimateLedCurrents, type LedCurrentEstimate } from './checks/led-checks';
-export { findCircuitFixes, type CircuitFix } from './fixes/find-fixes';
+export { estimateLedCurrents } from './checks/led-checks';
+export { findCircuitFixes } from './fixes/find-fixes';

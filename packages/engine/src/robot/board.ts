@@ -1,7 +1,7 @@
 export const MAX_BOARD_COLUMN_COUNT = 8;
-export const MAX_BOARD_ROW_COUNT = 5;
+const MAX_BOARD_ROW_COUNT = 5;
 /** Bounds the state space of `findShortestSequence`, which doubles with each item. */
-export const MAX_BOARD_ITEM_COUNT = 12;
+const MAX_BOARD_ITEM_COUNT = 12;
 
 /** One character per cell: `.` no path, `#` path, `B` item, `G` goal, and one of `^ > v <` for the robot's start. */
 export interface Board {

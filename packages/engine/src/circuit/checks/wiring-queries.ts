@@ -36,7 +36,7 @@ export function isComponentWired(netlist: Netlist, component: Component): boolea
   return listTerminalPins(component).some((pinId) => isLegWired(netlist, pinId));
 }
 
-export function isHole(netlist: Netlist, pinId: PinId): boolean {
+function isHole(netlist: Netlist, pinId: PinId): boolean {
   return getPinComponent(netlist, pinId).type === 'breadboard';
 }
 

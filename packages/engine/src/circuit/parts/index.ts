@@ -13,9 +13,9 @@ import { TEMPERATURE_SENSOR } from './temperature-sensor';
 import { ULTRASONIC_SENSOR } from './ultrasonic-sensor';
 import { UNO } from './uno';
 
-export type { Element, PartDefinition, PartInput, Point, Size } from './part-definition';
+export type { Element, PartDefinition, Point, Size } from './part-definition';
 export { LED_FORWARD_VOLTAGE, MAX_LED_CURRENT_MA } from './led';
-export { IO_PIN_NAMES, MAX_PIN_CURRENT_MA, PWM_PIN_NUMBERS, SUPPLY_VOLTAGE } from './uno';
+export { IO_PIN_NAMES, PWM_PIN_NUMBERS, SUPPLY_VOLTAGE } from './uno';
 
 const PART_DEFINITIONS: Record<PartType, PartDefinition> = {
   uno: UNO,
