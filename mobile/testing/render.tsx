@@ -47,3 +47,7 @@ export async function renderApp(adapterOverrides: Partial<Adapters> = {}) {
 export async function pressControl(name: string | RegExp, role = 'button') {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
+
+export async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) await pressControl(name);
+}

@@ -1,10 +1,9 @@
-import { PIN_COUNT } from '../core/pins';
+import { NO_PIN, PIN_COUNT } from '../core/pins';
 import type { RunContext } from '../core/run-context';
 import type { Gpio } from './gpio';
 import { UART_FRAME_BIT_COUNT, type SerialDevice, type SerialPins, type SerialPort } from './serial-port';
 import { UartReceiver } from './uart-receiver';
 
-const NO_PIN = -1;
 const STOP_BIT = 1 << (UART_FRAME_BIT_COUNT - 1);
 
 /** What all `SoftwareSerial` objects share: one of them listens at a time, with the only receive buffer. */

@@ -1,10 +1,10 @@
 import { US_PER_SECOND, type Timer } from '../core/clock';
+import { NO_PIN } from '../core/pins';
 import type { RunContext } from '../core/run-context';
 import { CPU_CLOCK_HZ, CYCLES_PER_US } from './cpu';
 import type { Gpio } from './gpio';
 import type { PwmOutputs } from './pwm-outputs';
 
-const NO_PIN = -1;
 const TIMER2_PRESCALERS = [1, 8, 32, 64, 128, 256, 1024];
 const MAX_PRESCALER = 1024;
 const TIMER2_STEP_COUNT = 256;

@@ -1,6 +1,7 @@
 import { IO_PIN_NAMES } from '../../circuit';
 
 export const PIN_COUNT = IO_PIN_NAMES.length;
+export const NO_PIN = -1;
 export const SERIAL_RECEIVE_PIN = 0;
 export const SERIAL_TRANSMIT_PIN = 1;
 export const BUILT_IN_LED_PIN = 13;
