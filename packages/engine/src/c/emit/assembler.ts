@@ -77,7 +77,7 @@ export class Assembler {
   setAccess(instruction: Instruction, access: MemoryAccess, valueRegister: number): boolean {
     if (instruction !== this.lastInstruction || !this.blockStart) return false;
     instruction.access = access;
-    instruction.a = valueRegister;
+    instruction.a = valueRegister | 0;
     this.addCost(getAccessCost(access));
     return true;
   }
