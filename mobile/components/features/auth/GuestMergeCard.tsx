@@ -1,5 +1,6 @@
 import { RECORD_KINDS } from '@blinkbench/contracts/records';
 import { Card, IconBadge, Switch, Text } from '@blinkbench/mobile/components/ui';
+import { getLiveRecord } from '@blinkbench/mobile/src/services/records/stored-formats';
 import { guestPartition } from '@blinkbench/mobile/src/stores/session.store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +16,10 @@ interface GuestMergeCardProps {
 export function GuestMergeCard({ shouldMerge, onChange }: GuestMergeCardProps): ReactElement | null {
   const { t } = useTranslation('auth', { keyPrefix: 'merge' });
   const { entries, documents } = useStore(guestPartition.store);
+  // A learner sees one score for each level or challenge, however many submissions it took.
+  const scoreCount = new Set([...entries.submissions.values()].map((entry) => getLiveRecord(entry)?.challengeId)).size;
   const items = RECORD_KINDS.filter((kind) => entries[kind].size > 0).map((kind) =>
-    t(kind, { count: entries[kind].size }),
+    t(kind, { count: kind === 'submissions' ? scoreCount : entries[kind].size }),
   );
   if (documents.size > 0) items.push(t('documents'));
   if (items.length === 0) return null;
