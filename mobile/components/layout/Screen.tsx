@@ -52,6 +52,8 @@ export function ScrollScreen({
       {header}
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        // The footer may hold every control, and a keyboard scrolls only what contains the focus.
+        tabIndex={footer ? 0 : undefined}
         refreshControl={refreshControl}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomClearance }}
       >
