@@ -35,7 +35,7 @@ function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => 
           variant={isWide ? 'heading' : 'label'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          className={isWide ? undefined : '-mr-2 tracking-[-0.4px]'}
+          className={isWide ? undefined : '-mr-2 text-caption tracking-[-0.2px]'}
         >
           {title}
         </Text>
