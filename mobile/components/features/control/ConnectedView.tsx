@@ -3,7 +3,7 @@ import { Banner, Button, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -25,6 +25,15 @@ const CLUSTER_FRACTIONS = {
   split: { width: 0.21, height: 0.39 },
   row: { width: 0.21, height: 0.26 },
 };
+
+const PORTRAIT_MIN_HEIGHT = 505;
+const COMPACT_MIN_HEIGHT = 440;
+
+/** Returns the largest pad that leaves room for the log in a narrow column of `contentHeight`. */
+function selectNarrowArrangement(contentHeight: number): 'portrait' | 'compact' | 'strip' {
+  if (contentHeight >= PORTRAIT_MIN_HEIGHT) return 'portrait';
+  return contentHeight >= COMPACT_MIN_HEIGHT ? 'compact' : 'strip';
+}
 
 interface ConnectionProps {
   session: ControlSession;
@@ -79,6 +88,7 @@ interface ConnectedViewProps extends ConnectionProps {
 export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }: ConnectedViewProps): ReactElement {
   const { t } = useTranslation('control');
   const { width, height } = useWindowDimensions();
+  const [measuredHeight, setMeasuredHeight] = useState(height);
   const bottomClearance = useBottomClearance();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isConnected = connection.status === 'connected';
@@ -87,7 +97,12 @@ export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }
   const arrangement = width >= SPLIT_MIN_WIDTH && height <= SPLIT_MAX_HEIGHT ? 'split' : stackedArrangement;
   const fractions = CLUSTER_FRACTIONS[arrangement];
   const clusterSize = Math.min(width * fractions.width, height * fractions.height);
-  const padProps = { input, arrangement, clusterSize, isDisabled: !isConnected } as const;
+  const padProps = {
+    input,
+    arrangement: arrangement === 'portrait' ? selectNarrowArrangement(measuredHeight - bottomClearance) : arrangement,
+    clusterSize,
+    isDisabled: !isConnected,
+  } as const;
 
   function disconnect(): void {
     input.releaseAllButtons();
@@ -97,7 +112,7 @@ export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }
   const layoutButtons = (
     <>
       <LayoutButton onPress={onOpenPicker} />
-      <Button variant="tint" size="sm" icon="edit-2" label={t('editor.title')} onPress={onEdit} />
+      <Button variant="tint" size="sm" icon="edit-2" label={t('editor.open')} onPress={onEdit} />
     </>
   );
   const logWithBanner = (
@@ -112,6 +127,7 @@ export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }
       <View
         className="w-full max-w-[1040px] flex-1 gap-2.5 self-center px-4 pt-2"
         style={{ paddingBottom: isKeyboardVisible ? 8 : bottomClearance }}
+        onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
       >
         <View className="flex-row items-center gap-2">
           <ConnectionTitle {...connection} />

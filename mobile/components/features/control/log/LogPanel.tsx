@@ -45,7 +45,7 @@ export function LogPanel({ log, canSend }: { log: LineLog; canSend: boolean }): 
       onLayout={({ nativeEvent }) => setHasTitle(nativeEvent.layout.height >= MIN_HEIGHT_FOR_TITLE)}
     >
       {hasTitle && (
-        <View aria-hidden className="flex-row items-center gap-3 px-3.5 pt-3">
+        <View aria-hidden className="flex-row items-center gap-2 px-3.5 pt-3">
           <Text variant="overline" className="flex-1 text-code-muted">
             {t('log.title')}
           </Text>

@@ -15,12 +15,16 @@ const MIN_CELL_SIZE = 44;
 const MAX_CELL_SIZE = 72;
 const SPACIOUS_CELL_SIZE = 52;
 
-function PadCard({ className, children }: PropsWithChildren<{ className?: string }>): ReactElement {
+type PadSurfaceProps = PropsWithChildren<{ className?: string }>;
+
+function PadSurface({ className, children }: PadSurfaceProps): ReactElement {
   const { isDisabled } = usePad();
+  return <View className={mergeClasses(isDisabled && 'opacity-40', className)}>{children}</View>;
+}
+
+function PadCard({ className, children }: PadSurfaceProps): ReactElement {
   return (
-    <View className={mergeClasses('rounded-sheet border border-line bg-card', isDisabled && 'opacity-40', className)}>
-      {children}
-    </View>
+    <PadSurface className={mergeClasses('rounded-sheet border border-line bg-card', className)}>{children}</PadSurface>
   );
 }
 
@@ -73,7 +77,7 @@ function RowArrangement(): ReactElement {
 
 function CompactArrangement(): ReactElement {
   return (
-    <View>
+    <PadSurface>
       <View className="flex-row flex-wrap gap-x-4">
         <PadSlider id="slider1" className="grow basis-36" />
         <PadSlider id="slider2" className="grow basis-36" />
@@ -82,7 +86,7 @@ function CompactArrangement(): ReactElement {
         <DirectionCluster />
         <ActionCluster />
       </View>
-    </View>
+    </PadSurface>
   );
 }
 
@@ -93,7 +97,7 @@ const STRIPS = [
 
 function StripArrangement(): ReactElement {
   return (
-    <View className="gap-1">
+    <PadSurface className="gap-1">
       {STRIPS.map(({ buttonIds, sliderId, className }) => (
         <View key={sliderId} className="flex-row flex-wrap justify-center gap-x-2">
           <View className={mergeClasses('flex-row gap-px', className)}>
@@ -104,7 +108,7 @@ function StripArrangement(): ReactElement {
           <PadSlider id={sliderId} className="grow basis-28 gap-1" />
         </View>
       ))}
-    </View>
+    </PadSurface>
   );
 }
 
