@@ -30,6 +30,11 @@ const EXPECTATIONS = {
     parts: { buzzer1: { frequencyHz: 0 } },
     lastLine: '300',
   },
+  remoteControl: {
+    input: { componentId: 'bluetoothModule1', value: 'S1:255' },
+    atMs: 9000,
+    parts: { servo1: { angleDegrees: 180 } },
+  },
 };
 
 describe.each(LANGUAGES)('in %s', (language) => {

@@ -29,6 +29,12 @@ it('opens Settings after a refusal, and scans when the app returns with the perm
   expect(await screen.findByText('HM-10')).toBeOnTheScreen();
 });
 
+it('offers a simulated circuit where there is no Bluetooth', async () => {
+  await openControlTab('unsupported');
+  await pressControl('Try the pad in the simulator');
+  expect(await screen.findByText('Bluetooth pad')).toBeOnTheScreen();
+});
+
 it('sends press and release commands for a screen reader, until the link is lost', async () => {
   const fake = await openControlTab('ready');
   const activateUp = () =>

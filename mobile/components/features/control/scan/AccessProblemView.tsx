@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { StepList } from '../StepList';
+import { useOpenSimulator } from '../useOpenSimulator';
 
 /** In a lower window the button goes above the steps, so that it shows without scrolling. */
 const MIN_HEIGHT_FOR_STEPS_FIRST = 800;
@@ -32,6 +33,7 @@ interface AccessProblemViewProps {
 /** Explains why no scan runs, and leads to the setting that resolves it. */
 export function AccessProblemView({ problem, onRetry, onEdit }: AccessProblemViewProps): ReactElement {
   const { t } = useTranslation('control');
+  const openSimulator = useOpenSimulator();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const hasStepsFirst = useWindowDimensions().height >= MIN_HEIGHT_FOR_STEPS_FIRST;
   const steps = <StepList stepKeys={listStepKeys(problem)} />;
@@ -58,6 +60,12 @@ export function AccessProblemView({ problem, onRetry, onEdit }: AccessProblemVie
           />
         </View>
       )}
+      <Button
+        variant={problem === 'unsupported' ? 'primary' : 'tint'}
+        icon="cpu"
+        label={t('simulator.open')}
+        onPress={openSimulator}
+      />
       <Button variant="link" label={t('editor.title')} onPress={onEdit} />
       <ConfirmDialog
         isOpen={isDialogOpen}

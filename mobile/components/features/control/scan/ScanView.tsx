@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import type { ControlSession } from '../control-session';
 import { useControlPreferences } from '../preferences';
+import { useOpenSimulator } from '../useOpenSimulator';
 import { DeviceRow } from './DeviceRow';
 import { ScanCard } from './ScanCard';
 
@@ -12,6 +13,7 @@ export function ScanView({ session, onEdit }: { session: ControlSession; onEdit:
   const { t } = useTranslation('control');
   const { scanStatus, devices } = useStore(session.store);
   const { lastDevice } = useControlPreferences();
+  const openSimulator = useOpenSimulator();
   const nearbyDevices = devices.filter(({ id }) => id !== lastDevice?.id);
 
   return (
@@ -58,6 +60,13 @@ export function ScanView({ session, onEdit }: { session: ControlSession; onEdit:
           title={t('editor.title')}
           subtitle={t('editor.offlineHint')}
           onPress={onEdit}
+        />
+        <ListRow
+          className="py-3"
+          icon="cpu"
+          title={t('simulator.open')}
+          subtitle={t('simulator.hint')}
+          onPress={openSimulator}
         />
       </ListGroup>
     </>

@@ -1,0 +1,14 @@
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+
+/** Returns a function that opens a copy of the example circuit that obeys the pad. */
+export function useOpenSimulator(): () => void {
+  const { t } = useTranslation('control');
+  const navigation = useNavigation();
+  return () => {
+    navigation.navigate('Circuit', { screen: 'circuit', circuitId: randomUUID(), example: 'remoteControl' });
+    showToast({ tone: 'info', message: t('simulator.instructions') });
+  };
+}
