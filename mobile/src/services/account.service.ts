@@ -1,9 +1,7 @@
 import type { AccountUpdate, LoginRequest, SignupRequest } from '@blinkbench/contracts/api';
 import type { AxiosInstance } from 'axios';
-import { getDeviceLanguage } from '@blinkbench/mobile/src/i18n/i18n';
-import { LANGUAGES } from '@blinkbench/mobile/src/i18n/resources';
 import { guestPartition, useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
-import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
+import { applyAccountLanguage, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import {
   requestAccountDeletion,
   requestAccountUpdate,
@@ -31,7 +29,7 @@ export async function signIn(
   shouldMergeGuestData: boolean,
 ): Promise<void> {
   const session = await requestLogin(createApiClient(adapters.apiUrl), request);
-  adoptAccountLanguage(session.user.locale);
+  applyAccountLanguage(session.user.locale);
   await openSession(adapters, session, shouldMergeGuestData);
 }
 
@@ -62,10 +60,4 @@ function getApiClient(): AxiosInstance {
   const { apiClient } = useSessionStore.getState();
   if (!apiClient) throw new RequestError('unauthorized');
   return apiClient;
-}
-
-/** The account's language replaces the device's default, but not a language that was chosen on this device. */
-function adoptAccountLanguage(locale: string): void {
-  const language = LANGUAGES.find((candidate) => locale.startsWith(candidate));
-  if (language && useSettingsStore.getState().language === getDeviceLanguage()) updateSettings({ language });
 }

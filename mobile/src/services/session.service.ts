@@ -5,6 +5,7 @@ import isDeepEqual from 'fast-deep-equal';
 import type { Adapters } from '@blinkbench/mobile/src/adapters/adapters';
 import { i18n } from '@blinkbench/mobile/src/i18n';
 import { guestPartition, useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { revertAccountLanguage } from '@blinkbench/mobile/src/stores/settings.store';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { createApiClient } from './api/api-client';
 import { createWriteContext } from './records.service';
@@ -62,6 +63,7 @@ export async function openSession(
 export async function closeSession(adapters: SessionAdapters): Promise<void> {
   const { user } = useSessionStore.getState();
   activateSignedOut();
+  revertAccountLanguage();
   if (user) await removeStoredSession(adapters.tokenStorage, user);
 }
 

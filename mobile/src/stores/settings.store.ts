@@ -12,6 +12,7 @@ const FORMAT_VERSION = 1;
 const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   language: z.enum(LANGUAGES).catch(getDeviceLanguage),
+  languageSource: z.enum(['device', 'account', 'user']).catch('device'),
   isMuted: z.boolean().catch(false),
 });
 
@@ -40,4 +41,18 @@ export function updateSettings(changes: Partial<Settings>): void {
   AsyncStorage.setItem(STORAGE_KEY, storedJson).catch(() =>
     showToast({ message: i18n.t('common:errors.settingsNotSaved'), tone: 'danger' }),
   );
+}
+
+/** The account's `locale` replaces the device's default, but not a language that was chosen on this device. */
+export function applyAccountLanguage(locale: string): void {
+  const settings = useSettingsStore.getState();
+  if (settings.languageSource === 'user' || settings.language !== getDeviceLanguage()) return;
+  const language = LANGUAGES.find((candidate) => locale.startsWith(candidate));
+  if (language) updateSettings({ language, languageSource: 'account' });
+}
+
+/** Reverts `applyAccountLanguage`, for the next user of a shared device. */
+export function revertAccountLanguage(): void {
+  if (useSettingsStore.getState().languageSource !== 'account') return;
+  updateSettings({ language: getDeviceLanguage(), languageSource: 'device' });
 }

@@ -26,7 +26,7 @@ export function LanguageSheet(sheetProps: SettingsSheetProps): ReactElement {
       title={t('settings.language')}
       options={LANGUAGE_OPTIONS}
       value={value}
-      onChange={(language) => updateSettings({ language })}
+      onChange={(language) => updateSettings({ language, languageSource: 'user' })}
     />
   );
 }
