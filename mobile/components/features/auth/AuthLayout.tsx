@@ -6,6 +6,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { setPendingEmail } from './usePendingEmail';
+
 const ALTERNATIVES = {
   signIn: { mode: 'signUp', routeName: 'SignUp' },
   signUp: { mode: 'signIn', routeName: 'SignIn' },
@@ -14,10 +16,12 @@ const ALTERNATIVES = {
 interface AuthLayoutProps extends PropsWithChildren {
   mode: keyof typeof ALTERNATIVES;
   hasError: boolean;
+  /** Returns the typed e-mail, which the other form starts with. */
+  getEmail: () => string;
 }
 
 /** The page around the sign-in and sign-up forms, with the link from each to the other. */
-export function AuthLayout({ mode, hasError, children }: AuthLayoutProps): ReactElement {
+export function AuthLayout({ mode, hasError, getEmail, children }: AuthLayoutProps): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const isGuest = useSessionStore((session) => session.status === 'guest');
@@ -26,6 +30,11 @@ export function AuthLayout({ mode, hasError, children }: AuthLayoutProps): React
   function goBack(): void {
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.dispatch(StackActions.replace(isGuest ? 'Tabs' : 'Welcome'));
+  }
+
+  function openAlternative(): void {
+    setPendingEmail(getEmail());
+    navigation.dispatch(StackActions.replace(alternative.routeName));
   }
 
   return (
@@ -55,7 +64,7 @@ export function AuthLayout({ mode, hasError, children }: AuthLayoutProps): React
           size="sm"
           className="px-2"
           label={t(`${alternative.mode}.title`)}
-          onPress={() => navigation.dispatch(StackActions.replace(alternative.routeName))}
+          onPress={openAlternative}
         />
       </View>
     </ScrollScreen>

@@ -10,17 +10,18 @@ import { AuthLayout } from './AuthLayout';
 import { GuestMergeCard } from './GuestMergeCard';
 import { SubmitButton } from './SubmitButton';
 import { useAccountForm } from './useAccountForm';
+import { usePendingEmail } from './usePendingEmail';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const adapters = useAdapters();
   const [shouldMerge, setShouldMerge] = useState(true);
-  const form = useAccountForm(loginRequestSchema, { email: '', password: '' }, (request) =>
+  const form = useAccountForm(loginRequestSchema, { email: usePendingEmail(), password: '' }, (request) =>
     signIn(adapters, request, shouldMerge),
   );
   const { errors, submitCount } = form.formState;
   return (
-    <AuthLayout mode="signIn" hasError={Object.keys(errors).length > 0}>
+    <AuthLayout mode="signIn" getEmail={() => form.getValues('email')} hasError={Object.keys(errors).length > 0}>
       <AccountField form={form} name="email" variant="email" nextName="password" />
       <AccountField form={form} name="password" variant="password" />
       <GuestMergeCard shouldMerge={shouldMerge} onChange={setShouldMerge} />

@@ -9,6 +9,7 @@ import { AuthLayout } from './AuthLayout';
 import { GuestMergeCard } from './GuestMergeCard';
 import { SubmitButton } from './SubmitButton';
 import { useAccountForm } from './useAccountForm';
+import { usePendingEmail } from './usePendingEmail';
 
 const formSchema = signupRequestSchema.omit({ locale: true });
 
@@ -16,11 +17,15 @@ export function SignUpScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const adapters = useAdapters();
   const [shouldMerge, setShouldMerge] = useState(true);
-  const form = useAccountForm(formSchema, { displayName: '', email: '', password: '' }, (request) =>
+  const form = useAccountForm(formSchema, { displayName: '', email: usePendingEmail(), password: '' }, (request) =>
     signUp(adapters, request, shouldMerge),
   );
   return (
-    <AuthLayout mode="signUp" hasError={Object.keys(form.formState.errors).length > 0}>
+    <AuthLayout
+      mode="signUp"
+      getEmail={() => form.getValues('email')}
+      hasError={Object.keys(form.formState.errors).length > 0}
+    >
       <AccountField form={form} name="displayName" variant="displayName" nextName="email" />
       <AccountField form={form} name="email" variant="email" nextName="password" />
       <AccountField form={form} name="password" variant="newPassword" />

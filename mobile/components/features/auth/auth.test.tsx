@@ -20,7 +20,7 @@ jest.mock('expo-secure-store', () => {
 const CREDENTIALS = { email: 'maker@example.com', password: 'blinkbench', displayName: 'Maker' };
 
 /** Answers the app's requests from a backend in memory that has one account. */
-function installBackend() {
+function installBackend(locale = 'en') {
   const backend = new FakeBackend();
   axios.defaults.adapter = async (config) => {
     const { status, body } = backend.computeReply({
@@ -34,7 +34,7 @@ function installBackend() {
     if (status >= 400) throw new AxiosError('Refused', undefined, config, undefined, response);
     return response;
   };
-  return axios.post('/auth/signup', CREDENTIALS).then(({ data: { token, user } }) => ({
+  return axios.post('/auth/signup', { ...CREDENTIALS, locale }).then(({ data: { token, user } }) => ({
     tokenKey: `blinkbench.token.${user.id}`,
     listCircuits: async () => (await axios.get('/circuits', { headers: { Authorization: token } })).data.records,
   }));
@@ -96,4 +96,18 @@ it('leaves the circuit with the guest when the switch is off, and deletes the to
   await pressControl('Clear guest data');
   await pressControl('Clear');
   await screen.findByLabelText('Circuits: 0');
+});
+
+it("keeps the e-mail between the two forms, and the account's language until sign-out", async () => {
+  await installBackend('es');
+  await renderApp();
+  await pressControl('Create account');
+  await fireEventAsync.changeText(screen.getByLabelText('E-mail'), CREDENTIALS.email);
+  await pressControl('Sign in');
+  await submitPassword(CREDENTIALS.password);
+
+  await pressControl('Perfil', 'tab');
+  await pressControl('Cerrar sesión');
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Cerrar sesión' })[1]);
+  expect(await screen.findByRole('button', { name: 'Continue as guest' })).toBeOnTheScreen();
 });
