@@ -1,6 +1,7 @@
 import { ErrorBoundary, FloatingTabBar } from '@blinkbench/mobile/components/layout';
 import type { IconName } from '@blinkbench/mobile/components/ui';
 import type { TabParamList } from '@blinkbench/mobile/src/navigation/routes';
+import { syncIfStale } from '@blinkbench/mobile/src/services/sync.service';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -40,6 +41,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
+      screenListeners={{ focus: syncIfStale }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} iconsByRouteName={TAB_ICONS} />}
     >

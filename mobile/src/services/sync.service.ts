@@ -37,7 +37,10 @@ export function startSync(partition: Partition, apiClient: AxiosInstance, device
       if (listPendingKinds(partition).length > 0) void scheduler.requestPass({ isFull: false });
     }, SAVE_DEBOUNCE_MS);
   });
-  const unsubscribeFromNetwork = deviceEvents.onReconnect(() => void syncNow());
+  const unsubscribeFromNetwork = deviceEvents.onReconnect(() => {
+    if (useSyncStore.getState().phase === 'offline') useSyncStore.setState({ phase: 'syncing' });
+    void syncNow();
+  });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') void syncNow();
   });
@@ -56,6 +59,11 @@ export function startSync(partition: Partition, apiClient: AxiosInstance, device
 /** Resolves when a full pass has ended or failed, and at once for a guest. */
 export async function syncNow(): Promise<void> {
   await activeScheduler?.requestPass({ isFull: true });
+}
+
+/** Fetches other devices' changes in an app that stays in the foreground. */
+export function syncIfStale(): void {
+  activeScheduler?.requestPassIfStale();
 }
 
 export async function retryFailedRecords(): Promise<void> {

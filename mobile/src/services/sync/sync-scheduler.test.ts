@@ -56,3 +56,14 @@ it('neither retries nor reports a pass that fails after it was stopped', async (
   expect(vi.getTimerCount()).toBe(0);
   expect(onPhaseChange).not.toHaveBeenCalled();
 });
+
+it('treats the last full pass as stale after 15 s', async () => {
+  const { scheduler, runPass } = createScheduler();
+  await scheduler.requestPass({ isFull: true });
+  await vi.advanceTimersByTimeAsync(14_999);
+  scheduler.requestPassIfStale();
+  await scheduler.requestPass({ isFull: false });
+  await vi.advanceTimersByTimeAsync(1);
+  scheduler.requestPassIfStale();
+  expect(runPass.mock.calls).toEqual([[true], [false], [true]]);
+});

@@ -3,6 +3,7 @@ import { SaveError } from '../records/save-error';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
+const STALE_TIME_MS = 15_000;
 
 /** The outcome of the last pass, or `syncing` until the first one has ended. */
 export type SyncPhase = 'syncing' | 'idle' | 'offline' | 'unavailable' | 'storageFull';
@@ -19,6 +20,7 @@ export class SyncScheduler {
   private isPassRequested = false;
   private isFullPassRequested = false;
   private failureCount = 0;
+  private lastFullPassAtMs = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   /** True while the server's Retry-After has not elapsed. */
   private isThrottled = false;
@@ -34,6 +36,12 @@ export class SyncScheduler {
     return (this.currentRun ??= this.runRequestedPasses());
   }
 
+  /** Requests a full pass, unless one started recently or a retry is scheduled. */
+  requestPassIfStale(): void {
+    const isStale = Date.now() - this.lastFullPassAtMs >= STALE_TIME_MS;
+    if (isStale && this.failureCount === 0) void this.requestPass({ isFull: true });
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
@@ -42,6 +50,7 @@ export class SyncScheduler {
   private async runRequestedPasses(): Promise<void> {
     while (this.isPassRequested && !this.isStopped && !this.isThrottled) {
       const isFull = this.isFullPassRequested;
+      if (isFull) this.lastFullPassAtMs = Date.now();
       this.isPassRequested = this.isFullPassRequested = false;
       clearTimeout(this.retryTimer);
       const phase = await this.options.runPass(isFull).then(
