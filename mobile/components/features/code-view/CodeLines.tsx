@@ -1,8 +1,7 @@
-import type { LineRange } from '@blinkbench/engine/blocks';
 import type { HighlightSpan } from '@blinkbench/engine/c';
 import { getToggleProps, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { memo, useMemo, type ReactElement, type Ref } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type TextStyle } from 'react-native';
 
@@ -15,13 +14,14 @@ export const NO_LIGATURES_STYLE: TextStyle = { fontVariant: ['no-contextual'] };
 const MAX_INDENT_LENGTH = 16;
 
 interface CodeLineProps {
-  /** Padded to the width of the largest one. */
-  lineNumber: string;
+  /** Starts at 1. */
+  line: number;
+  lineCount: number;
   spans: HighlightSpan[];
-  isMarked: boolean;
-  hasBreakpoint: boolean;
+  isMarked?: boolean;
+  hasBreakpoint?: boolean;
   onToggleBreakpoint?: (line: number) => void;
-  ref?: Ref<View>;
+  onHeightChange?: (line: number, height: number) => void;
 }
 
 /** Covers its line. */
@@ -48,26 +48,27 @@ function BreakpointToggle({
   );
 }
 
-const CodeLine = memo(function CodeLine({
-  lineNumber,
+export const CodeLine = memo(function CodeLine({
+  line,
+  lineCount,
   spans,
-  isMarked,
-  hasBreakpoint,
+  isMarked = false,
+  hasBreakpoint = false,
   onToggleBreakpoint,
-  ref,
+  onHeightChange,
 }: CodeLineProps): ReactElement {
+  const lineNumber = String(line).padStart(Math.max(2, String(lineCount).length));
   // The indentation stands apart, so that a long line wraps under its own start.
   const indent = /^\s*/.exec(spans[0]?.text ?? '')?.[0] ?? '';
   const visibleSpans = spans.map((span, index) => (index === 0 ? { ...span, text: span.text.trimStart() } : span));
   return (
     <View
-      ref={ref}
-      collapsable={false}
       aria-current={isMarked || undefined}
       className={mergeClasses(
         'flex-row border-l-4 py-[3px] pl-2 pr-3',
         isMarked ? 'border-code-function bg-code-mark' : 'border-code',
       )}
+      onLayout={onHeightChange && (({ nativeEvent }) => onHeightChange(line, nativeEvent.layout.height))}
     >
       <Text
         variant="mono"
@@ -88,45 +89,19 @@ const CodeLine = memo(function CodeLine({
         <CodeTokens spans={visibleSpans} />
       </Text>
       {onToggleBreakpoint && (
-        <BreakpointToggle line={Number(lineNumber)} isOn={hasBreakpoint} onToggle={onToggleBreakpoint} />
+        <BreakpointToggle line={line} isOn={hasBreakpoint} onToggle={onToggleBreakpoint} />
       )}
     </View>
   );
 });
 
-export interface CodeLinesProps {
-  source: string;
-  markedLines?: LineRange;
-  /** Receives the view of the first marked line. */
-  markedLineRef?: Ref<View>;
-  breakpointLines?: readonly number[];
-  /** Makes each line a toggle. Keep its identity stable. */
-  onToggleBreakpoint?: (line: number) => void;
-}
-
 /** Numbered, coloured C at its natural height, for a `bg-code` surface. Long lines wrap. */
-export function CodeLines({
-  source,
-  markedLines,
-  markedLineRef,
-  breakpointLines = [],
-  onToggleBreakpoint,
-}: CodeLinesProps): ReactElement {
+export function CodeLines({ source }: { source: string }): ReactElement {
   const lines = useMemo(() => highlightSource(source), [source]);
-  const { firstLine = 0, lastLine = 0 } = markedLines ?? {};
-  const digitCount = Math.max(2, String(lines.length).length);
   return (
     <View className="py-3">
       {lines.map((spans, index) => (
-        <CodeLine
-          key={index}
-          ref={index + 1 === firstLine ? markedLineRef : undefined}
-          lineNumber={String(index + 1).padStart(digitCount)}
-          spans={spans}
-          isMarked={index + 1 >= firstLine && index + 1 <= lastLine}
-          hasBreakpoint={breakpointLines.includes(index + 1)}
-          onToggleBreakpoint={onToggleBreakpoint}
-        />
+        <CodeLine key={index} line={index + 1} lineCount={lines.length} spans={spans} />
       ))}
     </View>
   );

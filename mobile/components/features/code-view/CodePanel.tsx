@@ -1,51 +1,58 @@
+import type { LineRange } from '@blinkbench/engine/blocks';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { CodeLines, type CodeLinesProps } from './CodeLines';
+import { CodeLine } from './CodeLines';
+import { highlightSource } from './highlight-source';
+import { useLineWindow } from './useLineWindow';
 
-interface CodePanelProps extends Omit<CodeLinesProps, 'markedLineRef'> {
+const NO_LINES: LineRange = { firstLine: 0, lastLine: 0 };
+
+interface CodePanelProps {
+  source: string;
+  markedLines?: LineRange;
+  breakpointLines?: readonly number[];
+  /** Makes each line a toggle. Keep its identity stable. */
+  onToggleBreakpoint?: (line: number) => void;
   className?: string;
 }
 
 /** A dark panel that fills its parent, scrolls its code, and keeps the first marked line in view. */
-export function CodePanel({ markedLines, className, ...lineProps }: CodePanelProps): ReactElement {
+export function CodePanel({
+  source,
+  markedLines = NO_LINES,
+  breakpointLines,
+  onToggleBreakpoint,
+  className,
+}: CodePanelProps): ReactElement {
   const { t } = useTranslation('codeView');
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const markedLineRef = useRef<View>(null);
-  const scrollOffsetRef = useRef(0);
-  const viewHeightRef = useRef(0);
-
-  const revealMarkedLine = useCallback(() => {
-    if (!contentRef.current || viewHeightRef.current === 0) return;
-    markedLineRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
-      const top = y - scrollOffsetRef.current;
-      if (top >= 0 && top + height <= viewHeightRef.current) return;
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - viewHeightRef.current / 3), animated: false });
-    });
-  }, []);
-  useEffect(revealMarkedLine, [revealMarkedLine, markedLines?.firstLine]);
+  const lines = useMemo(() => highlightSource(source), [source]);
+  const { firstLine, lastLine, heightAbove, heightBelow, scrollViewProps, recordLineHeight } = useLineWindow(
+    lines.length,
+    markedLines.firstLine,
+  );
 
   return (
     <View className={mergeClasses('flex-1 overflow-hidden rounded-panel border border-code-raised bg-code', className)}>
-      <ScrollView
-        ref={scrollViewRef}
-        role="region"
-        aria-label={t('title')}
-        tabIndex={0}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => {
-          scrollOffsetRef.current = nativeEvent.contentOffset.y;
-        }}
-        onLayout={({ nativeEvent }) => {
-          viewHeightRef.current = nativeEvent.layout.height;
-          revealMarkedLine();
-        }}
-      >
-        <View ref={contentRef} collapsable={false}>
-          <CodeLines {...lineProps} markedLines={markedLines} markedLineRef={markedLineRef} />
+      <ScrollView {...scrollViewProps} role="region" aria-label={t('title')} tabIndex={0}>
+        <View style={{ paddingTop: heightAbove, paddingBottom: heightBelow }}>
+          {lines.slice(firstLine - 1, lastLine).map((spans, index) => {
+            const line = firstLine + index;
+            return (
+              <CodeLine
+                key={line}
+                line={line}
+                lineCount={lines.length}
+                spans={spans}
+                isMarked={line >= markedLines.firstLine && line <= markedLines.lastLine}
+                hasBreakpoint={breakpointLines?.includes(line)}
+                onToggleBreakpoint={onToggleBreakpoint}
+                onHeightChange={recordLineHeight}
+              />
+            );
+          })}
         </View>
       </ScrollView>
     </View>

@@ -1,10 +1,9 @@
 import type { HighlightKind, HighlightSpan } from '@blinkbench/engine/c';
-import type { ReactElement, ReactNode } from 'react';
-import { Text } from 'react-native';
+import type { ReactNode } from 'react';
 
-const SPAN_CLASSES: Record<HighlightKind, string> = {
-  plain: 'text-code-ink',
-  operator: 'text-code-ink',
+import { TokenText } from './TokenText';
+
+const SPAN_CLASSES: Record<Exclude<HighlightKind, 'plain' | 'operator'>, string> = {
   keyword: 'text-code-keyword',
   type: 'text-code-keyword',
   directive: 'text-code-keyword',
@@ -21,18 +20,22 @@ function colorVariables(text: string): ReactNode[] {
     index % 2 === 0 ? (
       segment
     ) : (
-      <Text key={index} className="text-code-variable">
+      <TokenText key={index} className="text-code-variable">
         {segment}
-      </Text>
+      </TokenText>
     ),
   );
 }
 
-/** Coloured spans for the inside of a Text or a TextInput, whose font they inherit. */
-export function CodeTokens({ spans }: { spans: HighlightSpan[] }): ReactElement[] {
-  return spans.map(({ kind, text }, index) => (
-    <Text key={index} className={SPAN_CLASSES[kind]}>
-      {kind === 'plain' ? colorVariables(text) : text}
-    </Text>
-  ));
+/** Coloured spans for the inside of a `text-code-ink` Text. They inherit its font, and punctuation its colour. */
+export function CodeTokens({ spans }: { spans: HighlightSpan[] }): ReactNode[] {
+  return spans.map(({ kind, text }, index) => {
+    if (kind === 'operator') return text;
+    if (kind === 'plain') return colorVariables(text);
+    return (
+      <TokenText key={index} className={SPAN_CLASSES[kind]}>
+        {text}
+      </TokenText>
+    );
+  });
 }

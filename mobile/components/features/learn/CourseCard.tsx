@@ -21,7 +21,7 @@ const CodeCover = memo(function CodeCover({ source }: { source: string }): React
           key={index}
           variant="mono"
           allowFontScaling={false}
-          className="text-xs leading-[18px] web:whitespace-pre"
+          className="text-xs leading-[18px] text-code-ink web:whitespace-pre"
           style={NO_LIGATURES_STYLE}
         >
           <CodeTokens spans={spans} />

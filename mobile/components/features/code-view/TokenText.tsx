@@ -1,0 +1,1 @@
+export { Text as TokenText } from 'react-native';
