@@ -1,12 +1,16 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { getDocumentPath, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
-import { parseDocument } from '@blinkbench/mobile/src/services/records/stored-formats';
+import { parseCachedDocument } from '@blinkbench/mobile/src/services/records/document-cache';
 import { usePartitionState } from './useRecords';
 
 export function useDocument<Value>(collection: DocumentCollection<Value>, id: string): Value | undefined {
-  const text = usePartitionState((state) => state.documents.get(getDocumentPath(collection, id)));
-  return useMemo(() => (text === undefined ? undefined : parseDocument(collection.schema, text)), [collection, text]);
+  const path = getDocumentPath(collection, id);
+  const text = usePartitionState((state) => state.documents.get(path));
+  return useMemo(
+    () => (text === undefined ? undefined : parseCachedDocument(collection.schema, path, text)),
+    [collection, path, text],
+  );
 }
 
 export function useDocuments<Value>(collection: DocumentCollection<Value>): { id: string; value: Value }[] {
@@ -17,7 +21,7 @@ export function useDocuments<Value>(collection: DocumentCollection<Value>): { id
   return useMemo(
     () =>
       Object.entries(textByPath).flatMap(([path, text]) => {
-        const value = parseDocument(collection.schema, text);
+        const value = parseCachedDocument(collection.schema, path, text);
         return value === undefined ? [] : [{ id: path.slice(prefix.length), value }];
       }),
     [collection, prefix, textByPath],

@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { parseCachedDocument } from './records/document-cache';
 import { parseBeforeSave } from './records/save-error';
-import { parseDocument, serializeDocument } from './records/stored-formats';
+import { serializeDocument } from './records/stored-formats';
 
 /**
  * A named set of values that belong to the current user but never sync, such as drafts. They move with the guest merge
@@ -17,8 +18,9 @@ export function getDocumentPath(collection: DocumentCollection<unknown>, id: str
 }
 
 export function getDocument<Value>(collection: DocumentCollection<Value>, id: string): Value | undefined {
-  const text = useSessionStore.getState().partition.store.getState().documents.get(getDocumentPath(collection, id));
-  return text === undefined ? undefined : parseDocument(collection.schema, text);
+  const path = getDocumentPath(collection, id);
+  const text = useSessionStore.getState().partition.store.getState().documents.get(path);
+  return text === undefined ? undefined : parseCachedDocument(collection.schema, path, text);
 }
 
 /** Rejects with a SaveError if `value` could not be stored. */

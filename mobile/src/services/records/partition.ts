@@ -2,10 +2,11 @@ import type { RecordKind } from '@blinkbench/contracts/records';
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { parseCachedDocument } from './document-cache';
 import { EMPTY_PARTITION_STATE, applyStoredValues, type PartitionState, type StoredValue } from './partition-state';
 import { SaveError } from './save-error';
 import { formatStorageKey, getPartitionPrefix, parseStorageKey, type StorageAddress } from './storage-keys';
-import { parseDocument, parseEntry, serializeEntry, type Entry, type RecordEntry } from './stored-formats';
+import { parseEntry, serializeEntry, type Entry, type RecordEntry } from './stored-formats';
 
 type KeyValueStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'getItem' | 'multiGet' | 'multiRemove' | 'setItem'>;
 
@@ -40,7 +41,9 @@ export class Partition {
       await this.writeText({ section: kind, id }, entry && serializeEntry(entry));
     },
     writeDocument: async (schema, id, text) => {
-      await this.backUpUnreadableValue({ section: 'documents', id }, (oldText) => parseDocument(schema, oldText));
+      await this.backUpUnreadableValue({ section: 'documents', id }, (oldText) =>
+        parseCachedDocument(schema, id, oldText),
+      );
       await this.writeText({ section: 'documents', id }, text);
     },
   };
