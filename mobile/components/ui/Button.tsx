@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
+import { memoizePressable } from './memoize-pressable';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 import { Text } from './Text';
 import { getButtonStyle, type ButtonVariant } from './variants';
@@ -26,7 +27,7 @@ interface ButtonProps extends Omit<SpringPressableProps, 'children'> {
   isRaised?: boolean;
 }
 
-export function Button({
+export const Button = memoizePressable(function Button({
   label,
   variant = 'primary',
   size = 'md',
@@ -71,4 +72,4 @@ export function Button({
       {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={inkColor} />}
     </SpringPressable>
   );
-}
+});

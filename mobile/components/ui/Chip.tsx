@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
+import { memoizePressable } from './memoize-pressable';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 import { Text } from './Text';
 import { getToggleProps } from './toggle-props';
@@ -15,7 +16,7 @@ interface ChipProps extends Omit<SpringPressableProps, 'children'> {
   isMono?: boolean;
 }
 
-export function Chip({
+export const Chip = memoizePressable(function Chip({
   label,
   icon,
   isSelected,
@@ -50,4 +51,4 @@ export function Chip({
       </Text>
     </SpringPressable>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import Feather from '@expo/vector-icons/Feather';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 type FeatherName = keyof typeof Feather.glyphMap;
 type IoniconName = keyof typeof Ionicons.glyphMap;
@@ -22,8 +22,8 @@ function isFeatherName(name: IconName): name is FeatherName {
 }
 
 /** A decorative glyph. The control around it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactElement {
   const glyphProps = { size, color: useTheme().colors[color], 'aria-hidden': true };
   if (isFeatherName(name)) return <Feather name={name} {...glyphProps} />;
   return <Ionicons name={name.slice(IONICON_PREFIX.length) as IoniconName} {...glyphProps} />;
-}
+});

@@ -2,6 +2,7 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from './Icon';
+import { memoizePressable } from './memoize-pressable';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 import { getButtonStyle, type ButtonVariant } from './variants';
 
@@ -12,7 +13,7 @@ interface IconButtonProps extends Omit<SpringPressableProps, 'children'> {
   variant?: ButtonVariant;
 }
 
-export function IconButton({
+export const IconButton = memoizePressable(function IconButton({
   icon,
   label,
   variant = 'secondary',
@@ -29,4 +30,4 @@ export function IconButton({
       <Icon name={icon} color={inkColor} />
     </SpringPressable>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const VARIANT_CLASSES = {
@@ -38,7 +38,12 @@ function wrapMonoGlyphs(children: ReactNode): ReactNode {
   );
 }
 
-export function Text({ variant = 'body', className, children, ...textProps }: TextProps): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  className,
+  children,
+  ...textProps
+}: TextProps): ReactElement {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -48,4 +53,4 @@ export function Text({ variant = 'body', className, children, ...textProps }: Te
       {variant === 'mono' ? children : wrapMonoGlyphs(children)}
     </NativeText>
   );
-}
+});

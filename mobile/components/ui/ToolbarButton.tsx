@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
+import { memoizePressable } from './memoize-pressable';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
 import { getToggleProps } from './toggle-props';
@@ -24,7 +25,7 @@ interface ToolbarButtonProps {
 }
 
 /** A labelled icon that shares a bottom bar's width with its siblings. */
-export function ToolbarButton({
+export const ToolbarButton = memoizePressable(function ToolbarButton({
   icon,
   value,
   label,
@@ -68,4 +69,4 @@ export function ToolbarButton({
       </Text>
     </SpringPressable>
   );
-}
+});

@@ -17,6 +17,7 @@ export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
 export { ListGroup, ListRow } from './List';
+export { memoizePressable } from './memoize-pressable';
 export { ModalFrame } from './ModalFrame';
 export { OptionSheet } from './OptionSheet';
 export { Panel } from './Panel';

@@ -35,7 +35,7 @@ export function openCircuitSession(circuitId: string, createContent: () => Circu
         })
         .then(() => null, getSaveErrorKey)
         .then((errorKey) => {
-          setState({ errorKey });
+          if (errorKey !== getState().errorKey) setState({ errorKey });
           return errorKey === null;
         });
       return lastWrite;

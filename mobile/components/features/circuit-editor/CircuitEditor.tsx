@@ -8,6 +8,7 @@ import {
 import { FadeIn } from '@blinkbench/mobile/components/ui';
 import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
 import {
+  memo,
   useCallback,
   useImperativeHandle,
   useMemo,
@@ -67,7 +68,7 @@ function PreviewingCanvas({
 }
 
 /** A controlled editor for a schematic. It fills its parent. */
-export function CircuitEditor(props: CircuitEditorProps): ReactElement {
+export const CircuitEditor = memo(function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const { allowedParts, isReadOnly = false, onPaletteOpenChange, onProbe, live, highlight, panel, ref } = props;
   const viewRef = useRef<View>(null);
   const canvasRef = useRef<CircuitCanvasHandle>(null);
@@ -165,4 +166,4 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
       <DraggedPartIcon previewStore={previewStore} />
     </View>
   );
-}
+});

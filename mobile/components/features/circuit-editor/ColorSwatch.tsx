@@ -1,4 +1,4 @@
-import { getToggleProps, SpringPressable } from '@blinkbench/mobile/components/ui';
+import { getToggleProps, memoizePressable, SpringPressable } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,12 @@ interface ColorSwatchProps {
   onPress: () => void;
 }
 
-export function ColorSwatch({ colorName, fill, isSelected, onPress }: ColorSwatchProps): ReactElement {
+export const ColorSwatch = memoizePressable(function ColorSwatch({
+  colorName,
+  fill,
+  isSelected,
+  onPress,
+}: ColorSwatchProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   return (
     <SpringPressable
@@ -30,4 +35,4 @@ export function ColorSwatch({ colorName, fill, isSelected, onPress }: ColorSwatc
       <View className="h-6 w-6 rounded-full border border-track" style={{ backgroundColor: fill }} />
     </SpringPressable>
   );
-}
+});

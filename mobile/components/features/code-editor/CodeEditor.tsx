@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, ScrollView, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { ColoredLine, LineGutter, type LineMark } from './EditorLines';
+import { ColoredLines, LineGutter, type LineMark } from './EditorLines';
 import { splitSourceLines } from './source-lines';
 import { SymbolToolbar } from './SymbolToolbar';
 import { getOffset, getPosition, INDENT, normalizeWhitespace } from './text-edits';
@@ -16,7 +16,7 @@ import { useScrollAxis } from './useScrollAxis';
 import { useTextEditing } from './useTextEditing';
 
 /** Lines are rendered in pages of this size: those in view, and one more on each side. */
-const PAGE_LINE_COUNT = 20;
+const PAGE_LINE_COUNT = 12;
 /** Room for what is typed before the next render, so that the input never wraps or scrolls by itself. */
 const SPARE_COLUMN_COUNT = 4;
 const SPARE_LINE_COUNT = 1;
@@ -125,9 +125,11 @@ export function CodeEditor({
   }
 
   const firstLineIndex = Math.max(0, (pageIndex - 1) * PAGE_LINE_COUNT);
-  const visibleLines = lines
-    .slice(firstLineIndex, (pageIndex + 2) * PAGE_LINE_COUNT + verticalAxis.viewLength / metrics.lineHeight)
-    .map((line, index) => ({ ...line, lineIndex: firstLineIndex + index }));
+  const visibleLines = lines.slice(
+    firstLineIndex,
+    (pageIndex + 2) * PAGE_LINE_COUNT + verticalAxis.viewLength / metrics.lineHeight,
+  );
+  const visibleLineIndexes = visibleLines.map((_, index) => firstLineIndex + index);
   const gutterWidth = 26 + 8 * String(lines.length).length;
   const textWidth = (columnCount + SPARE_COLUMN_COUNT) * (metrics.characterWidth + MAX_ADVANCE_ERROR);
   const textHeight = getLineTop(lines.length + SPARE_LINE_COUNT, metrics);
@@ -135,7 +137,7 @@ export function CodeEditor({
   return (
     <View className={mergeClasses('flex-1 overflow-hidden bg-code', className)}>
       <ScrollView {...verticalAxis.scrollViewProps} indicatorStyle="white" className="flex-1">
-        {visibleLines.map(({ lineIndex }) => (
+        {visibleLineIndexes.map((lineIndex) => (
           <LineGutter
             key={lineIndex}
             lineIndex={lineIndex}
@@ -151,11 +153,7 @@ export function CodeEditor({
               height: Math.max(textHeight, verticalAxis.viewLength),
             }}
           >
-            <View aria-hidden className="absolute inset-0">
-              {visibleLines.map((line) => (
-                <ColoredLine key={line.lineIndex} metrics={metrics} {...line} />
-              ))}
-            </View>
+            <ColoredLines lineIndex={firstLineIndex} metrics={metrics} lines={visibleLines} />
             <TextInput
               ref={inputRef}
               {...inputProps}

@@ -5,6 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
+import type { SourceLine } from './source-lines';
 import { getLineTop, type EditorMetrics } from './useEditorMetrics';
 
 const MARK_STYLES = {
@@ -56,24 +57,32 @@ export const LineGutter = memo(function LineGutter({ lineIndex, metrics, mark, w
   );
 });
 
-interface ColoredLineProps extends LineProps {
-  text: string;
-  startsInComment: boolean;
-}
-
-export const ColoredLine = memo(function ColoredLine({
-  lineIndex,
+const ColoredLine = memo(function ColoredLine({
   metrics,
   text,
   startsInComment,
-}: ColoredLineProps): ReactElement {
+}: SourceLine & { metrics: EditorMetrics }): ReactElement {
   return (
     <Text
       allowFontScaling={false}
-      className="absolute left-1 right-0 text-code-ink web:select-none"
-      style={[metrics.textStyle, { top: getLineTop(lineIndex, metrics) }]}
+      className="text-code-ink web:select-none web:contain-layout"
+      style={[metrics.textStyle, { height: metrics.lineHeight }]}
     >
       <CodeTokens spans={tokenizeForHighlighting(text, startsInComment).spans} />
     </Text>
   );
 });
+
+/** Draws `lines` from `lineIndex` down. They are keyed by their text, so that a new line renders none of those below it. */
+export function ColoredLines({ lineIndex, metrics, lines }: LineProps & { lines: SourceLine[] }): ReactElement {
+  const countsByText = new Map<string, number>();
+  return (
+    <View aria-hidden className="absolute left-1 right-0" style={{ top: getLineTop(lineIndex, metrics) }}>
+      {lines.map((line) => {
+        const count = countsByText.get(line.text) ?? 0;
+        countsByText.set(line.text, count + 1);
+        return <ColoredLine key={`${count}:${line.text}`} metrics={metrics} {...line} />;
+      })}
+    </View>
+  );
+}

@@ -3,8 +3,13 @@ import { tokenizeForHighlighting } from '@blinkbench/engine/c/syntax';
 /** Characters beyond Latin may come from a fallback font, and be up to twice as wide. */
 const WIDE_CHARACTER_PATTERN = /[\u0250-\uffff]/g;
 
+export interface SourceLine {
+  text: string;
+  startsInComment: boolean;
+}
+
 export interface SourceLines {
-  lines: { text: string; startsInComment: boolean }[];
+  lines: SourceLine[];
   /** An upper bound of the longest line's width, in characters. */
   columnCount: number;
 }

@@ -88,9 +88,7 @@ export const CodeLine = memo(function CodeLine({
       >
         <CodeTokens spans={visibleSpans} />
       </Text>
-      {onToggleBreakpoint && (
-        <BreakpointToggle line={line} isOn={hasBreakpoint} onToggle={onToggleBreakpoint} />
-      )}
+      {onToggleBreakpoint && <BreakpointToggle line={line} isOn={hasBreakpoint} onToggle={onToggleBreakpoint} />}
     </View>
   );
 });

@@ -9,22 +9,17 @@ import { useStore } from 'zustand';
 
 import type { SimulationController } from './simulation-controller';
 
-function SerialRow({ line, isNewest }: { line: SerialLine; isNewest: boolean }): ReactElement {
-  const { formatSeconds } = useFormatters();
+function SerialRow({ time, text, isNewest }: { time: string; text: string; isNewest: boolean }): ReactElement {
   return (
     <View className="flex-row gap-3">
       <Text variant="mono" className="text-xs leading-5 text-code-muted">
-        {formatSeconds(line.atMs)}
+        {time}
       </Text>
       <Text variant="mono" selectable className={isNewest ? 'flex-1 text-code-string' : 'flex-1 text-code-ink'}>
-        {line.text}
+        {text}
       </Text>
     </View>
   );
-}
-
-function renderLine({ item, index }: ListRenderItemInfo<SerialLine>): ReactElement {
-  return <SerialRow line={item} isNewest={index === 0} />;
 }
 
 interface SerialMonitorProps extends PropsWithChildren {
@@ -45,6 +40,11 @@ export function SerialMonitor({
 }: SerialMonitorProps): ReactElement {
   const { t } = useTranslation('run');
   const lines = useStore(controller.store, (state) => state.serialLines);
+  const { formatSeconds } = useFormatters();
+
+  function renderLine({ item, index }: ListRenderItemInfo<SerialLine>): ReactElement {
+    return <SerialRow time={formatSeconds(item.atMs)} text={item.text} isNewest={index === 0} />;
+  }
 
   return (
     <View className={mergeClasses('flex-1 overflow-hidden rounded-input border border-code-raised bg-code', className)}>

@@ -10,7 +10,7 @@ import {
   WarningRow,
   type RunStatus,
 } from '@blinkbench/mobile/components/features/simulation';
-import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { RunningProgram } from './RunningProgram';
@@ -57,7 +57,7 @@ export function CircuitPane({
   instructions,
   renderGoalPanel,
 }: CircuitPaneProps): ReactElement {
-  const { circuit, controller, history, instruments, problems, status } = workbench;
+  const { circuit, controller, history, instruments, problems, status, setPaletteOpen } = workbench;
   const [paneTab, setPaneTab] = usePaneTab(workbench, hasSensorControls(circuit));
   const isActive = status !== 'stopped';
   // Keeps its identity across program edits, so that they do not route the wires again.
@@ -67,6 +67,7 @@ export function CircuitPane({
   );
 
   const probe = useProbe(controller, schematic);
+  const setPartsPaletteOpen = useCallback((isOpen: boolean) => setPaletteOpen('circuit', isOpen), [setPaletteOpen]);
 
   function renderLastOutput(goalPanel: ReactNode): ReactElement {
     if (goalPanel) return <LastOutputSwitch controller={controller}>{goalPanel}</LastOutputSwitch>;
@@ -112,7 +113,7 @@ export function CircuitPane({
       onUndo={history.undo}
       allowedParts={allowedParts}
       isPaletteOpen={workbench.openPalette === 'circuit'}
-      onPaletteOpenChange={(isOpen) => workbench.setPaletteOpen('circuit', isOpen)}
+      onPaletteOpenChange={setPartsPaletteOpen}
       isReadOnly={isActive}
       live={isActive ? instruments.liveCircuit : undefined}
       highlight={(problems.openProblem ? undefined : probe.highlight) ?? problems.highlight ?? hint}

@@ -1,5 +1,6 @@
 import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
-import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import isEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +28,11 @@ interface BlockOfferProps {
 }
 
 /** A block that can be added, with a line on what it does. */
-export function BlockOffer({ block, isDraggable = false, onPress }: BlockOfferProps): ReactElement {
+export const BlockOffer = memoizePressable(function BlockOffer({
+  block,
+  isDraggable = false,
+  onPress,
+}: BlockOfferProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const hint = t(`hints.${block.branches ? 'ifElse' : block.type}`);
   const shownBlock = abbreviateCondition(block);
@@ -52,4 +57,4 @@ export function BlockOffer({ block, isDraggable = false, onPress }: BlockOfferPr
       </Text>
     </SpringPressable>
   );
-}
+}, isEqual);

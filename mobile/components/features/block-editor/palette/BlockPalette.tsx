@@ -6,7 +6,15 @@ import {
   type BlockCategory,
   type NameKind,
 } from '@blinkbench/engine/blocks';
-import { Button, CuedScrollView, Icon, Panel, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import {
+  Button,
+  CuedScrollView,
+  Icon,
+  Panel,
+  memoizePressable,
+  SpringPressable,
+  Text,
+} from '@blinkbench/mobile/components/ui';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +33,11 @@ interface CategoryTabProps {
   onPress: () => void;
 }
 
-function CategoryTab({ category, isSelected, onPress }: CategoryTabProps): ReactElement {
+const CategoryTab = memoizePressable(function CategoryTab({
+  category,
+  isSelected,
+  onPress,
+}: CategoryTabProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { colors } = useTheme();
   const { fill, ink } = CATEGORY_TONES[category];
@@ -55,7 +67,7 @@ function CategoryTab({ category, isSelected, onPress }: CategoryTabProps): React
       </Text>
     </SpringPressable>
   );
-}
+});
 
 interface BlockPaletteProps {
   editing: BlockEditing;

@@ -1,5 +1,5 @@
 import { MAX_NUMBER_MAGNITUDE } from '@blinkbench/engine/blocks';
-import { Button, Chip, IconButton, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { Button, Chip, IconButton, memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,26 @@ import { applyNumberKey, parseNumberEntry } from './number-entry';
 
 const DIGIT_ROWS = ['12345', '67890'];
 const MAX_ENTRY_LENGTH = 14;
+
+interface NumberKeyProps {
+  label: string;
+  symbol: string;
+  onPress: () => void;
+}
+
+const NumberKey = memoizePressable(function NumberKey({ label, symbol, onPress }: NumberKeyProps): ReactElement {
+  return (
+    <SpringPressable
+      aria-label={label}
+      className="h-11 flex-1 items-center justify-center rounded-panel bg-inset"
+      onPress={onPress}
+    >
+      <Text variant="mono" className="font-mono-bold text-lg">
+        {symbol}
+      </Text>
+    </SpringPressable>
+  );
+});
 
 interface NumberPadProps {
   label: string;
@@ -42,16 +62,12 @@ export function NumberPad({ label, initialValue, presets = [], onChange, onDone 
   const pressKey = (key: string): void =>
     changeText(applyNumberKey(text, key, typedText === null).slice(0, MAX_ENTRY_LENGTH));
   const renderKey = (key: string, symbol = key): ReactElement => (
-    <SpringPressable
+    <NumberKey
       key={key}
-      aria-label={symbol === key ? key : t(`number.${key}`)}
-      className="h-11 flex-1 items-center justify-center rounded-panel bg-inset"
+      label={symbol === key ? key : t(`number.${key}`)}
+      symbol={symbol}
       onPress={() => pressKey(key)}
-    >
-      <Text variant="mono" className="font-mono-bold text-lg">
-        {symbol}
-      </Text>
-    </SpringPressable>
+    />
   );
 
   return (

@@ -1,5 +1,6 @@
 import type { BlockProgram } from '@blinkbench/engine/blocks';
-import { use, useCallback, useEffect, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, use, useCallback, useEffect, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, View, type CellRendererProps, type ListRenderItem } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -32,13 +33,21 @@ function Background({ zIndex, children }: { zIndex?: number; children: ReactNode
   );
 }
 
-/** Lifts a ringed block above its neighbours, which the ring overlaps. */
-function RowCell({ cellKey, children }: CellRendererProps<ProgramRow>): ReactElement {
-  const isRinged = useBlockView((state) =>
-    [state.selectedBlockId, state.runningBlockId, state.errorBlockId].includes(cellKey),
-  );
-  return <Background zIndex={isRinged ? 1 : 0}>{children}</Background>;
+/** An insertion shifts the drop point of every later row, which changes nothing that a block's row draws. */
+function omitDropPoint(row: ProgramRow): ProgramRow {
+  return row.kind === 'gap' ? row : { ...row, point: undefined };
 }
+
+/** Lifts a ringed block above its neighbours, which the ring overlaps. `children` depends only on the row. */
+const RowCell = memo(
+  function RowCell({ cellKey, children }: CellRendererProps<ProgramRow>): ReactElement {
+    const isRinged = useBlockView((state) =>
+      [state.selectedBlockId, state.runningBlockId, state.errorBlockId].includes(cellKey),
+    );
+    return <Background zIndex={isRinged ? 1 : 0}>{children}</Background>;
+  },
+  (previous, next) => isEqual(omitDropPoint(previous.item), omitDropPoint(next.item)),
+);
 
 function useFollowRunningBlock(viewport: ProgramViewport): void {
   const store = use(BlockViewContext);
@@ -110,7 +119,8 @@ export function ProgramList({
           layout.setRows(rows, metrics);
           return { ...layout.getFrame(index), index };
         }}
-        initialNumToRender={20}
+        initialNumToRender={16}
+        maxToRenderPerBatch={4}
         // Unmounting the dragged row would end its gesture, so the window grows to keep it.
         windowSize={WINDOW_PAGE_COUNT + 2 * draggedPageCount}
         removeClippedSubviews={false}

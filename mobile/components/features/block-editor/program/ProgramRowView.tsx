@@ -1,7 +1,6 @@
 import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -87,29 +86,21 @@ interface ProgramRowViewProps extends RowContentProps {
   layout: RowLayout;
 }
 
-/** An insertion shifts the drop point of every later row, which changes nothing that a block's row draws. */
-function omitDropPoint({ row }: ProgramRowViewProps): ProgramRow {
-  return row.kind === 'gap' ? row : { ...row, point: undefined };
-}
-
-export const ProgramRowView = memo(
-  function ProgramRowView({ row, areRootsHidden, layout }: ProgramRowViewProps): ReactElement {
-    const metrics = useBlockView((state) => state.metrics);
-    const isDragged = useBlockView((state) => 'block' in row && state.draggedBlockIds?.has(row.block.id) === true);
-    return (
-      <View
-        style={{ minHeight: getMinRowHeight(row, metrics) }}
-        onLayout={({ nativeEvent }) => layout.setRowHeight(row.key, nativeEvent.layout.height)}
-      >
-        {Array.from({ length: row.depth }, (_, depth) => (
-          <Spine key={depth} depth={depth} tone={depth === 0 && !areRootsHidden ? ROOT_TONE : CATEGORY_TONES.control} />
-        ))}
-        <View collapsable={false} style={{ marginLeft: getIndent(row.depth), opacity: isDragged ? 0.3 : 1 }}>
-          <RowContent row={row} areRootsHidden={areRootsHidden} />
-        </View>
-        <RowNotch row={row} />
+export function ProgramRowView({ row, areRootsHidden, layout }: ProgramRowViewProps): ReactElement {
+  const metrics = useBlockView((state) => state.metrics);
+  const isDragged = useBlockView((state) => 'block' in row && state.draggedBlockIds?.has(row.block.id) === true);
+  return (
+    <View
+      style={{ minHeight: getMinRowHeight(row, metrics) }}
+      onLayout={({ nativeEvent }) => layout.setRowHeight(row.key, nativeEvent.layout.height)}
+    >
+      {Array.from({ length: row.depth }, (_, depth) => (
+        <Spine key={depth} depth={depth} tone={depth === 0 && !areRootsHidden ? ROOT_TONE : CATEGORY_TONES.control} />
+      ))}
+      <View collapsable={false} style={{ marginLeft: getIndent(row.depth), opacity: isDragged ? 0.3 : 1 }}>
+        <RowContent row={row} areRootsHidden={areRootsHidden} />
       </View>
-    );
-  },
-  (previous, next) => isEqual(omitDropPoint(previous), omitDropPoint(next)),
-);
+      <RowNotch row={row} />
+    </View>
+  );
+}

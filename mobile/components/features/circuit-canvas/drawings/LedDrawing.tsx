@@ -1,6 +1,6 @@
-import { getLedColor, getPartDefinition } from '@blinkbench/engine/circuit';
-import type { ReactElement } from 'react';
-import { Path, Rect } from 'react-native-svg';
+import { getLedColor, getPartDefinition, type LedColor } from '@blinkbench/engine/circuit';
+import { memo, type ReactElement } from 'react';
+import { G, Path, Rect } from 'react-native-svg';
 
 import { LED_MATERIALS, MATERIALS } from './materials';
 import { Glow, Legs, Stroke, useGradient, type DrawingProps, type OverlayProps } from './primitives';
@@ -24,6 +24,19 @@ export function LedDrawing({ component }: DrawingProps): ReactElement {
   );
 }
 
+/** Inherits its opacity, so that a change of brightness updates one node. The colours' suffixes are alpha values. */
+const LitLens = memo(function LitLens({ color }: { color: LedColor }): ReactElement {
+  const { light, core } = LED_MATERIALS[color];
+  return (
+    <>
+      <Path d={LENS_PATH} fill={light} />
+      <Stroke d="M15 13v8" stroke={`${core}4D`} strokeWidth={14} />
+      <Stroke d="M15 13v8" stroke={`${core}80`} strokeWidth={10} />
+      <Stroke d="M15 13v8" stroke={MATERIALS.white} strokeWidth={6} />
+    </>
+  );
+});
+
 export function LedLight({ component, state }: OverlayProps): ReactElement | null {
   if (state?.type !== 'led') return null;
   const color = getLedColor(component);
@@ -33,10 +46,9 @@ export function LedLight({ component, state }: OverlayProps): ReactElement | nul
   return (
     <>
       <Glow center={GLOW_CENTER} radius={radius} color={color} intensity={intensity} />
-      <Path d={LENS_PATH} fill={LED_MATERIALS[color].light} fillOpacity={intensity} />
-      <Stroke d="M15 13v8" stroke={LED_MATERIALS[color].core} strokeWidth={14} strokeOpacity={0.3 * intensity} />
-      <Stroke d="M15 13v8" stroke={LED_MATERIALS[color].core} strokeWidth={10} strokeOpacity={0.5 * intensity} />
-      <Stroke d="M15 13v8" stroke={MATERIALS.white} strokeWidth={6} strokeOpacity={intensity} />
+      <G fillOpacity={intensity} strokeOpacity={intensity}>
+        <LitLens color={color} />
+      </G>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { Component, LedColor, Point } from '@blinkbench/engine/circuit';
 import type { PartState } from '@blinkbench/engine/simulation';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop, Text, type PathProps } from 'react-native-svg';
 
 import { LED_MATERIALS, MATERIALS } from './materials';
@@ -92,6 +92,20 @@ export function Labels({
   );
 }
 
+const GlowGradient = memo(function GlowGradient({ id, color }: { id: string; color: LedColor }): ReactElement {
+  const { light, core } = LED_MATERIALS[color];
+  return (
+    <Defs>
+      <RadialGradient id={id}>
+        <Stop offset={0} stopColor={core} />
+        <Stop offset={0.28} stopColor={light} stopOpacity={0.7} />
+        <Stop offset={0.6} stopColor={light} stopOpacity={0.32} />
+        <Stop offset={1} stopColor={light} stopOpacity={0} />
+      </RadialGradient>
+    </Defs>
+  );
+});
+
 interface GlowProps {
   center: Point;
   radius: number;
@@ -102,17 +116,9 @@ interface GlowProps {
 
 export function Glow({ center, radius, color, intensity = 1 }: GlowProps): ReactElement {
   const id = useId();
-  const { light, core } = LED_MATERIALS[color];
   return (
     <>
-      <Defs>
-        <RadialGradient id={id}>
-          <Stop offset={0} stopColor={core} />
-          <Stop offset={0.28} stopColor={light} stopOpacity={0.7} />
-          <Stop offset={0.6} stopColor={light} stopOpacity={0.32} />
-          <Stop offset={1} stopColor={light} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
+      <GlowGradient id={id} color={color} />
       <Circle cx={center.x} cy={center.y} r={radius} fill={`url(#${id})`} fillOpacity={intensity} />
     </>
   );

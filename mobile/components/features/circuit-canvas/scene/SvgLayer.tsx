@@ -1,6 +1,6 @@
 import type { Size } from '@blinkbench/engine/circuit';
 import type { Viewport } from '@blinkbench/engine/layout';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import Svg, { G } from 'react-native-svg';
 
 import { DotGrid } from './DotGrid';
@@ -12,11 +12,16 @@ interface SvgLayerProps extends PropsWithChildren {
 }
 
 /** Draws its children, which are in canvas units. Android allocates a bitmap of `size`, so the content is transformed. */
-export function SvgLayer({ size, viewport, hasGrid = false, children }: SvgLayerProps): ReactElement {
+export const SvgLayer = memo(function SvgLayer({
+  size,
+  viewport,
+  hasGrid = false,
+  children,
+}: SvgLayerProps): ReactElement {
   return (
     <Svg width={size.width} height={size.height}>
       {hasGrid && <DotGrid viewport={viewport} size={size} />}
       <G transform={[viewport.scale, 0, 0, viewport.scale, viewport.x, viewport.y]}>{children}</G>
     </Svg>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { Size } from '@blinkbench/engine/circuit';
 import { containsRect, convertToCanvasRect, expandRect, type Viewport } from '@blinkbench/engine/layout';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { SvgLayer } from '../scene/SvgLayer';
@@ -16,6 +16,9 @@ const SETTLE_DELAY_MS = 90;
 
 /** A browser then composites each layer on its own, and a change in one does not repaint the other. */
 const LAYER_CLASSES = 'absolute web:will-change-transform web:contain-content';
+
+/** A browser then hands a new transform to its compositor, without painting. NativeWind skips animated views. */
+const COMPOSITED_STYLE = Platform.select<object>({ web: { willChange: 'transform' } });
 
 const styles = StyleSheet.create({
   transformed: { position: 'absolute', inset: 0, transformOrigin: 'top left', pointerEvents: 'box-none' },
@@ -68,10 +71,13 @@ export function ViewportLayers({
   children,
 }: ViewportLayersProps): ReactElement {
   const { x, y, scale } = useDrawnViewport(controller, size);
-  const layerProps = {
-    viewport: { x: x + OVERSCAN_PX, y: y + OVERSCAN_PX, scale },
-    size: { width: size.width + 2 * OVERSCAN_PX, height: size.height + 2 * OVERSCAN_PX },
-  };
+  const layerProps = useMemo(
+    () => ({
+      viewport: { x: x + OVERSCAN_PX, y: y + OVERSCAN_PX, scale },
+      size: { width: size.width + 2 * OVERSCAN_PX, height: size.height + 2 * OVERSCAN_PX },
+    }),
+    [x, y, scale, size],
+  );
   const inverseTransform = [{ scale: 1 / scale }, { translateX: -x - OVERSCAN_PX }, { translateY: -y - OVERSCAN_PX }];
   const viewportStyle = useAnimatedStyle(() => {
     const viewport = animatedViewport.get();
@@ -79,7 +85,7 @@ export function ViewportLayers({
   });
 
   return (
-    <Animated.View style={[styles.transformed, viewportStyle]}>
+    <Animated.View style={[styles.transformed, COMPOSITED_STYLE, viewportStyle]}>
       <View aria-hidden style={[styles.transformed, { transform: inverseTransform, pointerEvents: 'none' }]}>
         <View className={LAYER_CLASSES}>
           <SvgLayer {...layerProps} hasGrid>
