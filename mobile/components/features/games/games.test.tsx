@@ -1,11 +1,7 @@
-import { pressControl, renderApp } from '@blinkbench/mobile/testing/render';
+import { pressButtons, pressControl, renderApp } from '@blinkbench/mobile/testing/render';
 import { screen } from '@testing-library/react-native';
 
 jest.mock('react-native-confetti-cannon', () => () => null);
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) await pressControl(name);
-}
 
 it('plays a loop level from the map to its celebration, and opens the next one', async () => {
   await renderApp();

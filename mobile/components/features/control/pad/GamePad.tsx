@@ -1,3 +1,4 @@
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,7 +14,7 @@ import { PadSlider } from './PadSlider';
 /** The smallest touch target. */
 const MIN_CELL_SIZE = 44;
 const MAX_CELL_SIZE = 72;
-const SPACIOUS_CELL_SIZE = 52;
+const LARGE_CELL_SIZE = 52;
 
 type PadSurfaceProps = PropsWithChildren<{ className?: string }>;
 
@@ -29,14 +30,14 @@ function PadCard({ className, children }: PadSurfaceProps): ReactElement {
 }
 
 function PortraitArrangement(): ReactElement {
-  const isSpacious = usePad().cellSize >= SPACIOUS_CELL_SIZE;
+  const hasLargeCells = usePad().cellSize >= LARGE_CELL_SIZE;
   return (
     <PadCard>
-      <View className={mergeClasses('border-b border-line px-5', isSpacious && 'gap-1 py-2.5')}>
+      <View className={mergeClasses('border-b border-line px-5', hasLargeCells && 'gap-1 py-2.5')}>
         <PadSlider id="slider1" />
         <PadSlider id="slider2" />
       </View>
-      <View className={mergeClasses('flex-row justify-around px-1', isSpacious ? 'py-6' : 'py-2')}>
+      <View className={mergeClasses('flex-row justify-around px-1', hasLargeCells ? 'py-6' : 'py-2')}>
         <DirectionCluster />
         <ActionCluster />
       </View>
@@ -62,9 +63,9 @@ function SplitArrangement({ children }: PropsWithChildren): ReactElement {
 }
 
 function RowArrangement(): ReactElement {
-  const isSpacious = usePad().cellSize >= SPACIOUS_CELL_SIZE;
+  const hasLargeCells = usePad().cellSize >= LARGE_CELL_SIZE;
   return (
-    <PadCard className={mergeClasses('flex-row items-center', isSpacious ? 'gap-12 p-8' : 'gap-5 border-0')}>
+    <PadCard className={mergeClasses('flex-row items-center', hasLargeCells ? 'gap-12 p-8' : 'gap-5 border-0')}>
       <DirectionCluster />
       <View className="flex-1 gap-4">
         <PadSlider id="slider1" />
@@ -138,7 +139,7 @@ export function GamePad({
   children,
 }: GamePadProps): ReactElement {
   const commands = useLayouts().selectedLayout.bindings;
-  const cellSize = Math.min(MAX_CELL_SIZE, Math.max(MIN_CELL_SIZE, Math.floor(clusterSize / 3)));
+  const cellSize = clampNumber(Math.floor(clusterSize / 3), MIN_CELL_SIZE, MAX_CELL_SIZE);
   const pad = useMemo(() => ({ input, commands, cellSize, isDisabled }), [input, commands, cellSize, isDisabled]);
   const Arrangement = ARRANGEMENTS[arrangement];
   return (

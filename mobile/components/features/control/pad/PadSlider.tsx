@@ -1,3 +1,4 @@
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { Slider, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
@@ -13,7 +14,7 @@ const THUMB_SIZE = 28;
 
 function convertOffsetToValue(offsetX: number, trackWidth: number): number {
   const fraction = (offsetX - THUMB_SIZE / 2) / (trackWidth - THUMB_SIZE);
-  return Math.round(Math.min(1, Math.max(0, fraction)) * MAX_SLIDER_VALUE);
+  return Math.round(clampNumber(fraction, 0, 1) * MAX_SLIDER_VALUE);
 }
 
 /** `Slider` serves the keyboard and screen readers. A gesture above it takes the touches, while others are held too. */

@@ -1,3 +1,4 @@
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,7 +26,7 @@ export function useLevelLayout(): LevelLayout {
     const boardBounds = { maxWidth: width - 2 * BOARD_MARGIN, maxHeight: height * STACKED_BOARD_FRACTION };
     return { isSideBySide: false, editorWidth: width, boardBounds };
   }
-  const editorWidth = Math.max(MIN_EDITOR_WIDTH, Math.min(width * 0.42, MAX_EDITOR_WIDTH));
+  const editorWidth = clampNumber(width * 0.42, MIN_EDITOR_WIDTH, MAX_EDITOR_WIDTH);
   const boardBounds = {
     maxWidth: width - editorWidth - 2 * BOARD_MARGIN,
     maxHeight: height - HEADER_HEIGHT - BOARD_MARGIN,
