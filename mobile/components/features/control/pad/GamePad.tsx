@@ -92,8 +92,8 @@ function CompactArrangement(): ReactElement {
 }
 
 const STRIPS = [
-  { buttonIds: ['left', 'up', 'down', 'right'], sliderId: 'slider1', className: 'rounded-panel bg-pad-key' },
-  { buttonIds: ACTION_IDS, sliderId: 'slider2', className: '' },
+  { buttonIds: ACTION_IDS, sliderId: 'slider1', className: '' },
+  { buttonIds: ['left', 'up', 'down', 'right'], sliderId: 'slider2', className: 'rounded-panel bg-pad-key' },
 ] as const;
 
 function StripArrangement(): ReactElement {
