@@ -9,6 +9,6 @@ export function useOpenSimulator(): () => void {
   const navigation = useNavigation();
   return () => {
     navigation.navigate('Circuit', { screen: 'circuit', circuitId: randomUUID(), example: 'remoteControl' });
-    showToast({ tone: 'info', message: t('simulator.instructions') });
+    showToast({ tone: 'neutral', message: t('simulator.instructions') });
   };
 }
