@@ -1,6 +1,7 @@
 import type { Challenge, ContentSet, Course, Lesson } from '@blinkbench/contracts/content';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
+import { prepareQuery } from '../db/prepared-query';
 import { challenges, courses, lessons } from '../db/schema';
 
 export async function listPublishedCourses(database: Queryable, locale: string): Promise<Course[]> {
@@ -34,11 +35,15 @@ export async function listChallenges(database: Queryable, locale: string): Promi
   return rows.map((row) => row.document);
 }
 
-export async function findChallenge(database: Queryable, locale: string, id: string): Promise<Challenge | undefined> {
-  const [row] = await database
+const selectChallenge = prepareQuery('select_challenge', (database) =>
+  database
     .select({ document: challenges.document })
     .from(challenges)
-    .where(and(eq(challenges.locale, locale), eq(challenges.id, id)));
+    .where(and(eq(challenges.locale, sql.placeholder('locale')), eq(challenges.id, sql.placeholder('id')))),
+);
+
+export async function findChallenge(database: Queryable, locale: string, id: string): Promise<Challenge | undefined> {
+  const [row] = await selectChallenge(database, { locale, id });
   return row?.document;
 }
 
