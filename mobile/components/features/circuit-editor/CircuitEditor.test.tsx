@@ -72,7 +72,7 @@ it('wires from chips alone, corrects either end, and refuses a duplicate', async
   const onChange = renderEditor(createSchematic(['led', 'buzzer']));
   const wireLegs = async () => {
     activatePart('Red LED');
-    await pressControl(/^Long leg/);
+    await pressControl(/^Long leg \(\+\),/);
     fireEvent.press(within(screen.getByLabelText('Or pick a part')).getByText('Buzzer'));
     await pressControl(/^\+ leg/);
   };
