@@ -80,7 +80,12 @@ export function defineRecordTests(server: { url: string }) {
     const circuits = Array.from({ length: 110 }, (_, index) => RECORD_BUILDERS.circuits({ deleted: index % 2 === 0 }));
     const expectedIds = circuits.map(({ id }) => id).sort();
     let pendingCount = circuits.length;
-    const writes = circuits.map((circuit) => account.writeRecord('circuits', circuit).finally(() => pendingCount--));
+    // On a slow machine, a write that waits too long for a database connection gets a 503, which a client retries.
+    async function writeCircuit(circuit: unknown): Promise<number> {
+      const { status } = await account.writeRecord('circuits', circuit);
+      return status === 503 ? writeCircuit(circuit) : status;
+    }
+    const writes = circuits.map((circuit) => writeCircuit(circuit).finally(() => pendingCount--));
     const pulledIds: string[] = [];
     for (let cursor = '', isLastPull = false; !isLastPull;) {
       isLastPull = pendingCount === 0;
@@ -88,7 +93,7 @@ export function defineRecordTests(server: { url: string }) {
       pulledIds.push(...pull.records.map(({ id }) => id));
       cursor = pull.cursor;
     }
-    await Promise.all(writes);
+    expect(new Set(await Promise.all(writes))).toEqual(new Set([200]));
     expect(pulledIds.sort()).toEqual(expectedIds);
     expect((await account.sendRequest('GET', '/circuits')).body.hasMore).toBe(true);
     expect((await account.pullAll('circuits')).records.map(({ id }) => id).sort()).toEqual(expectedIds);
