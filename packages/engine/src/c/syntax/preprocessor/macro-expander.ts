@@ -26,6 +26,12 @@ function pasteTokens(left: Token, right: Token, macro: Macro): Token {
   return deriveToken(left, tokens[0].kind, tokens[0].text);
 }
 
+function checkCopyLimit(characterCount: number, use: Token): void {
+  if (characterCount > MAX_COPIED_CHARACTERS) {
+    throw new ParseError('expansionTooLarge', use, { limit: MAX_SOURCE_KILOBYTES });
+  }
+}
+
 /** Macro replacement and rescanning, as in C11 6.10.3. */
 export class MacroExpander {
   private readonly contexts: ExpansionContext[] = [];
@@ -85,9 +91,7 @@ export class MacroExpander {
     this.nextCheckedCharacterCount += SIZE_CHECK_INTERVAL;
     const outermostMacro = this.contexts.find(({ macro }) => macro !== null)?.macro;
     const estimatedCount = outermostMacro ? countExpandedTokens(outermostMacro, this.macros) * MIN_TOKEN_COST : 0;
-    if (Math.max(this.copiedCharacterCount, estimatedCount) > MAX_COPIED_CHARACTERS) {
-      throw new ParseError('expansionTooLarge', use, { limit: MAX_SOURCE_KILOBYTES });
-    }
+    checkCopyLimit(Math.max(this.copiedCharacterCount, estimatedCount), use);
   }
 
   /** Returns false for the name of a function-like macro that no parenthesis follows. */
@@ -152,6 +156,7 @@ export class MacroExpander {
         const isVerbatim = isPasted || body[index + 1]?.text === '##';
         const argument = args[parameterIndex];
         const tokens = isVerbatim ? argument : (expandedArgs[parameterIndex] ??= this.expandTokens(argument, use));
+        checkCopyLimit(this.copiedCharacterCount + tokens.length * MIN_TOKEN_COST, use);
         for (let offset = 0; offset < tokens.length; offset++)
           this.appendCopy(output, tokens[offset], tokens[offset], use);
       }
