@@ -1,4 +1,5 @@
 import type { Course, CourseKind } from '@blinkbench/contracts/content';
+import { clampNumber } from '@blinkbench/engine/utilities';
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
@@ -48,7 +49,7 @@ export function CourseGrid({
   onOpenLesson,
 }: CourseListProps & { maxRowCount?: number }): ReactElement {
   const fittingCount = Math.floor((useWindowDimensions().width - GRID_MARGIN_WIDTH) / MIN_GRID_CELL_WIDTHS[kind]);
-  const columnCount = Math.max(1, Math.min(fittingCount, MAX_GRID_COLUMN_COUNTS[kind]));
+  const columnCount = clampNumber(fittingCount, 1, MAX_GRID_COLUMN_COUNTS[kind]);
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {courses.slice(0, columnCount * maxRowCount).map((course) => (

@@ -3,7 +3,7 @@ import { BUNDLED_CATALOG, loadBundledLessons } from '@blinkbench/mobile/src/serv
 import { CONTENT_CACHE, getContentCacheId } from '@blinkbench/mobile/src/services/content.service';
 import { saveDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { getRecord } from '@blinkbench/mobile/src/services/records.service';
-import { pressControl, renderApp, renderWithProviders } from '@blinkbench/mobile/testing/render';
+import { pressButtons, pressControl, renderApp, renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { LessonPlayer } from './LessonPlayer';
@@ -57,11 +57,11 @@ it('grades a C exercise, unlocks its solution, and resumes it after a restart', 
   await renderApp();
   await pressControl('Continue');
   expect(await screen.findByLabelText('Code editor')).toHaveDisplayValue(/while \(1\)/);
-  for (const name of ['Hint', 'Show a solution', 'Use this solution', 'Check']) await pressControl(name);
+  await pressButtons('Hint', 'Show a solution', 'Use this solution', 'Check');
   expect(await screen.findByText('Passed')).toBeOnTheScreen();
   expect(getButton('Next')).toBeEnabled();
 
-  for (const name of ['Hint', 'Reset step', 'Reset step']) await pressControl(name);
+  await pressButtons('Hint', 'Reset step', 'Reset step');
   expect(screen.getByLabelText('Code editor')).toHaveDisplayValue(/printf\(""\)/);
   expect(getButton('Next')).toBeDisabled();
 });
@@ -83,14 +83,14 @@ it('leads through a quiz and a build step, and saves the finished project to Bui
   await pressControl('Check my work');
   expect(await screen.findByText(/should lead to pin 13, but they aren't connected/)).toBeOnTheScreen();
   expect(getButton('Finish')).toBeDisabled();
-  for (const name of ['Check my work', 'Check my work', 'Hint']) await pressControl(name);
+  await pressButtons('Check my work', 'Check my work', 'Hint');
   expect(screen.queryByText(/^Hint 2 of/)).toBeNull();
   await pressControl('Another hint');
   expect(screen.getByText(/^Hint 2 of/)).toBeOnTheScreen();
-  for (const name of ['Show a solution', 'Use this solution']) await pressControl(name);
+  await pressButtons('Show a solution', 'Use this solution');
   await screen.findByText(build.success);
 
-  for (const name of ['Finish', 'Save to Build', 'Open in Build']) await pressControl(name);
+  await pressButtons('Finish', 'Save to Build', 'Open in Build');
   expect(getRecord('progress', lesson.id)?.status).toBe('done');
   const savedCircuit = getRecord('circuits', handlers.onOpenCircuit.mock.calls[0][0]);
   expect(savedCircuit).toMatchObject({ title: 'Make it blink', wires: build.solution.wires });

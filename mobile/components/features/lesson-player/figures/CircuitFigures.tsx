@@ -1,5 +1,6 @@
 import type { CircuitContent } from '@blinkbench/contracts/records';
 import { getSchematicBounds } from '@blinkbench/engine/circuit';
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { CircuitCanvas, type LiveCircuit } from '@blinkbench/mobile/components/features/circuit-canvas';
 import {
   hasSensorControls,
@@ -36,7 +37,7 @@ export function CircuitFigure({
   const fittedHeight = bounds ? ((window.width - PAGE_MARGINS_WIDTH) * bounds.height) / bounds.width : 0;
   const maxHeightFraction =
     live && hasSensorControls(circuit) ? MAX_CANVAS_HEIGHT_FRACTION_WITH_SLIDERS : MAX_CANVAS_HEIGHT_FRACTION;
-  const height = Math.max(MIN_CANVAS_HEIGHT, Math.min(fittedHeight, window.height * maxHeightFraction));
+  const height = clampNumber(fittedHeight, MIN_CANVAS_HEIGHT, window.height * maxHeightFraction);
   return (
     <View className="overflow-hidden rounded-card border border-line bg-card">
       <View style={{ height }}>
