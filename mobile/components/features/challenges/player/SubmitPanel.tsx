@@ -1,6 +1,6 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
-import { Button, Card, IconBadge, Panel, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { Button, Card, Icon, IconBadge, Panel, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +22,17 @@ interface SubmitPanelProps {
   onSubmit: () => void;
 }
 
+function FailedTestCaption({ title }: { title: string }): ReactElement {
+  return (
+    <View className="flex-row items-center justify-center gap-1.5 bg-card px-4 py-1">
+      <Icon name="x-circle" size={14} color="dangerInk" />
+      <Text variant="caption" numberOfLines={1} className="shrink font-semibold text-danger-ink">
+        {title}
+      </Text>
+    </View>
+  );
+}
+
 /** The editor's row with Submit, which unfolds to show the goal and the last failure. */
 export function SubmitPanel({
   challenge,
@@ -34,7 +45,9 @@ export function SubmitPanel({
   const isWide = useIsWideLayout();
   const { height } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(isWide && !isRunning);
-  if (isRunning && !isWide && height < MIN_WINDOW_HEIGHT_IN_RUN) return null;
+  if (isRunning && !isWide && height < MIN_WINDOW_HEIGHT_IN_RUN) {
+    return failedTest ? <FailedTestCaption title={failedTest.title} /> : null;
+  }
 
   const maxHeight = height * MAX_CONTENT_HEIGHT_FRACTION;
   const toggleLabel = t(isExpanded ? 'actions.hideGoal' : 'actions.showGoal');
