@@ -204,6 +204,7 @@ test('keeps every control at thumb size and above the tab bar, upright and on it
   const padControls = control.getButton(/^(Up|Down|Left|Right|Button .)$/).or(page.getByRole('slider'));
   for (const [width, height] of [
     [360, 640],
+    [360, 480],
     [640, 384],
     [844, 390],
   ]) {
@@ -214,6 +215,7 @@ test('keeps every control at thumb size and above the tab bar, upright and on it
         elements.map((element) => element.getBoundingClientRect()),
       );
       expect(boxes).toHaveLength(10);
+      await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeInViewport({ timeout: 500 });
       for (const box of boxes) {
         expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(44);
         expect(box.right).toBeLessThanOrEqual(width);
