@@ -2,6 +2,7 @@ import type { ControlBlockType } from '../block-program';
 import { clampInteger } from '../generator/arithmetic';
 import { createNegation, createVolatile, NON_NEGATIVE_RANGE } from '../generator/expression';
 import { writeCountLoop, writeRepeatLoop } from '../generator/loops';
+import { listBlocks } from '../tree';
 import {
   CONDITION_SLOT,
   defineNumberSlot,
@@ -9,6 +10,9 @@ import {
   type CategoryDefinitions,
   type NameSlotDefinition,
 } from './block-definition';
+
+/** Time for the previous ping's echoes to die away, which a real sensor would otherwise measure. */
+const PING_INTERVAL_MS = 60;
 
 const FUNCTION_SLOT: NameSlotDefinition = { kind: 'function', defaultValue: '' };
 
@@ -61,9 +65,10 @@ export const CONTROL_BLOCKS: CategoryDefinitions<ControlBlockType> = {
     slots: { condition: CONDITION_SLOT },
     isWait: true,
     generate(block, writer) {
+      const isPinging = listBlocks([block]).some(({ type }) => type === 'distance');
       // Waiting before the first test makes the block a wait even when its condition is already true.
       writer.writeSupportLine(block, 'do {');
-      writer.writeSupportLine(block, '  delay(1);');
+      writer.writeSupportLine(block, `  delay(${isPinging ? PING_INTERVAL_MS : 1});`);
       writer.writeStep(block, `} while (${createNegation(writer.getBoolean(block, 'condition')).code});`);
     },
   },

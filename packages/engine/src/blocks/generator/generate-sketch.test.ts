@@ -76,6 +76,11 @@ void loop() {
     );
   });
 
+  it('leaves 60 ms between the pings of "wait until"', () => {
+    expect(generateLoop('waitUntil(distance(7, 8) < 20)')).toContain('do {\n    delay(60);');
+    expect(generateLoop('waitUntil(digitalRead(2))')).toContain('do {\n    delay(1);');
+  });
+
   it.each([
     ['print((1 + 2) * 3)', 'Serial.println((1 + 2) * 3);'],
     ['print(1 - (2 - 3))', 'Serial.println(1 - (2 - 3));'],
