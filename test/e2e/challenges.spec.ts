@@ -52,7 +52,7 @@ test('a guest fails, watches, fixes and passes a challenge, and Profile follows'
   await workbench.tapButton('Submit');
   await expectResult(page, 'Not passed yet, 33 of 100');
   await expect(page.getByRole('group', { name: 'Flashes twice a second' }).getByRole('row')).toHaveText([
-    /Expected.*on and off every 0.5 s/,
+    /Expected.*on and off every 0.5\ss/,
     /Observed.*It stayed on/,
   ]);
 

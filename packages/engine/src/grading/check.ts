@@ -1,4 +1,5 @@
 import type { Message, MessageParams } from '../diagnostics';
+import { capitalizeText } from '../utilities';
 
 /** One comparison made by a test, as the clauses of "When CAUSES, SUBJECT should EXPECTED TIMING, but OBSERVED." */
 export interface Check {
@@ -23,10 +24,6 @@ export interface CheckDescription {
 
 export function createGradingMessage(key: string, params?: MessageParams): Message {
   return { messageKey: `grading:${key}`, params };
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function describeCheck(check: Check, translate: (message: Message) => string): CheckDescription {
