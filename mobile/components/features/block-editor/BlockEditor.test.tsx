@@ -8,7 +8,7 @@ import {
 } from '@blinkbench/engine/blocks';
 import { buildSchematic } from '@blinkbench/engine/circuit/testing';
 import { i18n } from '@blinkbench/mobile/src/i18n';
-import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
+import { pressButtons, renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { createStore } from 'zustand';
@@ -45,10 +45,6 @@ async function renderEditor(notation: string, hasTray = false) {
   renderWithProviders(<Host />);
   await act(() => jest.runOnlyPendingTimersAsync());
   return onChange;
-}
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) await pressControl(name);
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -15,16 +15,16 @@ import type { ElementIds, SchematicLayout } from './schematic-layout';
 
 export type CanvasTarget = ProbeTarget;
 
-// Every candidate scores its distance from the point plus a handicap in canvas units, and the lowest score wins.
+// Every candidate scores its distance from the point plus a penalty in canvas units, and the lowest score wins.
 /** A leg wins over the hole that it is plugged into, and over that hole's nearest neighbours. */
-const HOLE_HANDICAP = 3;
+const HOLE_PENALTY = 3;
 /** A wire wins over the holes that it passes, but not over the pin at its end. */
-const WIRE_HANDICAP = 2;
+const WIRE_PENALTY = 2;
 const WIRE_END_RADIUS = 9;
 /** With a pin in reach, a tap means a wire only if it is on that wire. */
 const MAX_CONTESTED_WIRE_DISTANCE = 5;
 /** Inside a small part's body, only a pin nearer than this wins. */
-const BODY_HANDICAP = 7;
+const BODY_PENALTY = 7;
 /** Half the diagonal of a grid cell. Farther than this from every hole, a tap is on the breadboard itself. */
 const MAX_HOLE_DISTANCE = 7.1;
 /** Holes this near to a part's body count as covered by it. */
@@ -47,10 +47,10 @@ function listNearbyComponents({ schematic }: SchematicLayout, point: Point, radi
 }
 
 function listPinCandidates(component: Component, point: Point, radius: number): Candidate<PinId>[] {
-  const handicap = component.type === 'breadboard' ? HOLE_HANDICAP : 0;
+  const penalty = component.type === 'breadboard' ? HOLE_PENALTY : 0;
   return listPinNames(component).flatMap((pinName) => {
     const distance = getDistance(point, getPinPosition(component, pinName));
-    return distance <= radius ? { target: createPinId(component.id, pinName), score: distance + handicap } : [];
+    return distance <= radius ? { target: createPinId(component.id, pinName), score: distance + penalty } : [];
   });
 }
 
@@ -58,7 +58,7 @@ function listWireCandidates(layout: SchematicLayout, point: Point, radius: numbe
   return Array.from(layout.routes).flatMap(([wireId, { points, bounds }]) => {
     if (getDistanceToRect(point, bounds) > radius) return [];
     const distance = getDistanceToPolyline(point, points);
-    return distance <= radius ? { target: wireId, score: distance + WIRE_HANDICAP } : [];
+    return distance <= radius ? { target: wireId, score: distance + WIRE_PENALTY } : [];
   });
 }
 
@@ -67,7 +67,7 @@ function listBodyCandidates(components: readonly Component[], point: Point): Can
     .filter((component) => !isBoardType(component.type))
     .map((component) => ({
       target: { kind: 'component', componentId: component.id },
-      score: getDistanceToRect(point, getBodyBounds(component)) + BODY_HANDICAP,
+      score: getDistanceToRect(point, getBodyBounds(component)) + BODY_PENALTY,
     }));
 }
 
@@ -95,7 +95,7 @@ function findTarget(
 export function findTapTarget(layout: SchematicLayout, point: Point, radius: number): CanvasTarget | null {
   const components = listNearbyComponents(layout, point, radius);
   const bodyCandidates = listBodyCandidates(components, point);
-  const isCovered = bodyCandidates.some(({ score }) => score <= BODY_HANDICAP + COVER_MARGIN);
+  const isCovered = bodyCandidates.some(({ score }) => score <= BODY_PENALTY + COVER_MARGIN);
   const pinCandidates = components
     .flatMap((component) => {
       if (component.type !== 'breadboard') return listPinCandidates(component, point, radius);

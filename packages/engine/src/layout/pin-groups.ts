@@ -10,6 +10,7 @@ import {
   type Rect,
   type Schematic,
 } from '../circuit';
+import { clampNumber } from '../utilities';
 import { listPinNames } from './part-shapes';
 import { getEnclosingRect } from './rects';
 
@@ -38,7 +39,7 @@ export function listNeighborPins(component: Component, pinName: string): string[
   const listPinsInLine = (coordinate: 'x' | 'y', count: number): string[] => {
     const isInLine = (name: string): boolean => pins[name][coordinate] === pins[pinName][coordinate];
     const line = sortByScreenPosition(component, listPinNames(component).filter(isInLine));
-    const startIndex = Math.max(0, Math.min(line.indexOf(pinName) - (count >> 1), line.length - count));
+    const startIndex = clampNumber(line.indexOf(pinName) - (count >> 1), 0, line.length - count);
     return line.slice(startIndex, startIndex + count);
   };
   if (component.type === 'uno') return listPinsInLine('y', 5);

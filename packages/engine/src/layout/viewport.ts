@@ -1,4 +1,5 @@
 import { getDistance, type Point, type Rect } from '../circuit';
+import { clampNumber } from '../utilities';
 import { getRectCenter } from './rects';
 
 export const MIN_SCALE = 0.1;
@@ -54,7 +55,7 @@ function scaleViewport(viewport: Viewport, focalPoint: Point, scale: number): Vi
 export function zoomViewport(viewport: Viewport, focalPoint: Point, factor: number): Viewport {
   // A fitted view of a very wide schematic is already below `MIN_SCALE`, and must not jump.
   const minScale = Math.min(MIN_SCALE, viewport.scale);
-  return scaleViewport(viewport, focalPoint, Math.min(Math.max(viewport.scale * factor, minScale), MAX_SCALE));
+  return scaleViewport(viewport, focalPoint, clampNumber(viewport.scale * factor, minScale, MAX_SCALE));
 }
 
 /** Returns undefined unless there are exactly two `touches`. */
@@ -78,8 +79,8 @@ export function revealBounds(viewport: Viewport, bounds: Rect, area: Rect): View
   const scale = Math.min(viewport.scale, getFitScale(bounds, area));
   const scaled = scaleViewport(viewport, getRectCenter(convertToScreenRect(viewport, bounds)), scale);
   const rect = convertToScreenRect(scaled, bounds);
-  const offsetX = Math.max(area.x - rect.x, Math.min(0, area.x + area.width - rect.x - rect.width));
-  const offsetY = Math.max(area.y - rect.y, Math.min(0, area.y + area.height - rect.y - rect.height));
+  const offsetX = clampNumber(0, area.x - rect.x, area.x + area.width - rect.x - rect.width);
+  const offsetY = clampNumber(0, area.y - rect.y, area.y + area.height - rect.y - rect.height);
   const isUnchanged = scale > viewport.scale * 0.999 && Math.hypot(offsetX, offsetY) < 0.5;
   return isUnchanged ? viewport : { x: scaled.x + offsetX, y: scaled.y + offsetY, scale };
 }

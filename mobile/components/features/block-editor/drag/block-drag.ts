@@ -1,5 +1,6 @@
 import { BLOCK_DEFINITIONS, listBlocks, type Block, type SlotReference } from '@blinkbench/engine/blocks';
 import type { Point } from '@blinkbench/engine/circuit';
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
 import { Animated, type View } from 'react-native';
 import { createStore } from 'zustand';
@@ -33,7 +34,7 @@ function getDistanceToRect({ x, y }: Point, rect: DOMRect): number {
 
 function getAutoScrollDistance(pointerY: number, bounds: DOMRect): number {
   const zoneHeight = Math.min(AUTO_SCROLL_ZONE_HEIGHT, bounds.height / 5);
-  const getPenetration = (distanceToEdge: number): number => Math.min(1, Math.max(0, 1 - distanceToEdge / zoneHeight));
+  const getPenetration = (distanceToEdge: number): number => clampNumber(1 - distanceToEdge / zoneHeight, 0, 1);
   return (getPenetration(bounds.bottom - pointerY) - getPenetration(pointerY - bounds.top)) * MAX_AUTO_SCROLL_PER_FRAME;
 }
 
@@ -132,7 +133,7 @@ export class BlockDrag {
       return;
     }
     const contentTop = bounds.top - this.viewport.getScrollOffset();
-    const pointerY = Math.max(bounds.top, Math.min(session.pointer.y, bounds.bottom));
+    const pointerY = clampNumber(session.pointer.y, bounds.top, bounds.bottom);
     const gap = isOverList ? this.viewport.layout.findNearestGap(pointerY - contentTop, session.blockIds) : null;
     session.target = isOverList ? { point: gap?.point ?? null } : null;
     this.overlay.setState({ hasIndicator: gap !== null });

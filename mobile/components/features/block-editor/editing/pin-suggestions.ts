@@ -55,8 +55,8 @@ export function hasPartForRole(role: PinRole, boardPins: BoardPinWiring[]): bool
 
 /** Returns why a wired pin is a poor choice for `role`, as a key under `pins`, or null if it is not. */
 export function findPinMismatch(role: PinRole, pin: BoardPinWiring): 'isInput' | 'isOutput' | 'noPwm' | null {
-  const suitsAny = (roles: PinRole[]): boolean => roles.some((candidate) => hasPartForRole(candidate, [pin]));
-  if (INPUT_ROLES.includes(role)) return suitsAny(OUTPUT_ROLES) ? 'isOutput' : null;
-  if (suitsAny(INPUT_ROLES)) return 'isInput';
+  const matchesAnyRole = (roles: PinRole[]): boolean => roles.some((candidate) => hasPartForRole(candidate, [pin]));
+  if (INPUT_ROLES.includes(role)) return matchesAnyRole(OUTPUT_ROLES) ? 'isOutput' : null;
+  if (matchesAnyRole(INPUT_ROLES)) return 'isInput';
   return role === 'pwmOutput' && !isPwmPin(pin.pinName) ? 'noPwm' : null;
 }

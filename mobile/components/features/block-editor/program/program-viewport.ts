@@ -1,3 +1,4 @@
+import { clampNumber } from '@blinkbench/engine/utilities';
 import type { FlatList, View } from 'react-native';
 
 import type { ProgramRow } from './program-rows';
@@ -49,7 +50,7 @@ export class ProgramViewport {
   }
 
   scrollBy(distance: number): void {
-    this.scrollOffset = Math.max(0, Math.min(this.scrollOffset + distance, this.contentHeight - this.viewHeight));
+    this.scrollOffset = clampNumber(this.scrollOffset + distance, 0, this.contentHeight - this.viewHeight);
     this.list?.scrollToOffset({ offset: this.scrollOffset, animated: false });
   }
 

@@ -1,4 +1,5 @@
 import type { InsertionPoint } from '@blinkbench/engine/blocks';
+import { clampNumber } from '@blinkbench/engine/utilities';
 
 import { FOOTER_HEIGHT, getMinBlockHeight, type BlockMetrics } from '../blocks/block-appearance';
 import { closesBody, type ProgramRow } from './program-rows';
@@ -76,7 +77,7 @@ export class RowLayout {
     const index = this.rows.findIndex((row) => row.key === key);
     if (index < 0 || viewHeight === 0) return scrollOffset;
     const { offset, length } = this.getFrame(index);
-    const margin = Math.min(REVEAL_MARGIN, Math.max(0, (viewHeight - length) / 2));
+    const margin = clampNumber((viewHeight - length) / 2, 0, REVEAL_MARGIN);
     return Math.max(0, Math.min(offset - margin, Math.max(scrollOffset, offset + length + margin - viewHeight)));
   }
 }

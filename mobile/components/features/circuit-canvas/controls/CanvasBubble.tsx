@@ -1,5 +1,6 @@
 import type { Rect, Size } from '@blinkbench/engine/circuit';
 import type { Viewport } from '@blinkbench/engine/layout';
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { SHADOWS, useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -61,11 +62,11 @@ export function CanvasBubble({
     const anchorX = (anchor.x + anchor.width / 2) * scale + x;
     const topAbove = anchor.y * scale + y - ARROW_GAP - height;
     const isAbove = topAbove >= 0;
-    const left = Math.max(Math.min(anchorX - width / 2, viewWidth - EDGE_MARGIN - width), EDGE_MARGIN);
+    const left = clampNumber(anchorX - width / 2, EDGE_MARGIN, viewWidth - EDGE_MARGIN - width);
     return {
       left,
       top: isAbove ? topAbove : (anchor.y + anchor.height) * scale + y + ARROW_GAP,
-      arrowX: Math.max(Math.min(anchorX - left, width - ARROW_INSET), ARROW_INSET) / sizeFactor,
+      arrowX: clampNumber(anchorX - left, ARROW_INSET, width - ARROW_INSET) / sizeFactor,
       arrowY: isAbove ? height / sizeFactor - 1 : 1,
       sizeFactor,
       opacity: !isHidden && anchorX >= 0 && anchorX <= viewWidth ? 1 : 0,

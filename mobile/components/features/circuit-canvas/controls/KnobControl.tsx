@@ -1,5 +1,6 @@
 import { getPartDefinition, transformPoint, type Component, type Point } from '@blinkbench/engine/circuit';
 import { expandRect, getRectCenter } from '@blinkbench/engine/layout';
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { useMemo, useState, type KeyboardEvent, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
@@ -53,7 +54,7 @@ export function KnobControl({ component, live, label }: LiveControlProps): React
 
   function applyAction(actionName: string): boolean {
     const change = PERCENT_CHANGES[actionName];
-    if (change) live.setInput(component.id, Math.min(Math.max((percent ?? 0) + change, 0), 100) / 100);
+    if (change) live.setInput(component.id, clampNumber((percent ?? 0) + change, 0, 100) / 100);
     return change !== undefined;
   }
 

@@ -31,8 +31,16 @@ const PartControl = memo(function PartControl({
   // Touches go to the canvas's gestures, which find the nearest pin or part.
   const style = { ...getRectStyle(getComponentBounds(component)), pointerEvents: 'none' } as const;
   if (!onActivate) return <View accessible role="img" aria-label={label} style={style} />;
-  const activate = (): void => onActivate(component.id);
-  return <Pressable role="button" aria-label={label} style={style} onPress={activate} onAccessibilityTap={activate} />;
+  const activatePart = (): void => onActivate(component.id);
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={style}
+      onPress={activatePart}
+      onAccessibilityTap={activatePart}
+    />
+  );
 });
 
 /** Invisible views over the parts, which give each one its accessible name and make the live ones operable. */

@@ -1,4 +1,5 @@
 import type { Point } from '@blinkbench/engine/circuit';
+import { clampNumber } from '@blinkbench/engine/utilities';
 
 /** A potentiometer turns through 270°, centred on pointing up. */
 const SWEEP_DEGREES = 270;
@@ -16,7 +17,7 @@ export function getKnobAngleDegrees(value: number): number {
 export function getKnobValue(offset: Point, rotationDegrees: number, previousValue?: number): number {
   const screenDegrees = (Math.atan2(offset.x, -offset.y) * 180) / Math.PI;
   const angleDegrees = ((screenDegrees - rotationDegrees + 540) % 360) - 180;
-  const value = Math.min(Math.max(angleDegrees / SWEEP_DEGREES + 0.5, 0), 1);
+  const value = clampNumber(angleDegrees / SWEEP_DEGREES + 0.5, 0, 1);
   if (previousValue !== undefined && Math.abs(value - previousValue) > MAX_VALUE_JUMP) return Math.round(previousValue);
   return Math.round(value * 100) / 100;
 }

@@ -1,3 +1,4 @@
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { useEffect, useState } from 'react';
 
 /** Returns a value that follows `target`, and changes by at most `ratePerMs` each millisecond. */
@@ -15,7 +16,7 @@ export function useSlewedValue(target: number, ratePerMs: number): number {
       previousTimeMs = timeMs;
       setState((current) => ({
         target: current.target,
-        value: Math.min(Math.max(current.target, current.value - maxChange), current.value + maxChange),
+        value: clampNumber(current.target, current.value - maxChange, current.value + maxChange),
       }));
       frameId = requestAnimationFrame(advanceFrame);
     });

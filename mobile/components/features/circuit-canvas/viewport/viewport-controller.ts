@@ -63,8 +63,9 @@ export class ViewportController {
     const advanceFrame = (): void => {
       const progress = (performance.now() - startTimeMs) / TRANSITION_MS;
       if (progress >= 1 || this.isMotionReduced) return store.setState(target, true);
-      const interpolate = (key: keyof Viewport): number => start[key] + (target[key] - start[key]) * easeOut(progress);
-      store.setState({ x: interpolate('x'), y: interpolate('y'), scale: interpolate('scale') }, true);
+      const interpolateField = (key: keyof Viewport): number =>
+        start[key] + (target[key] - start[key]) * easeOut(progress);
+      store.setState({ x: interpolateField('x'), y: interpolateField('y'), scale: interpolateField('scale') }, true);
       this.frameId = requestAnimationFrame(advanceFrame);
     };
     this.frameId = requestAnimationFrame(advanceFrame);
