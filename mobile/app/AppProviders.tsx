@@ -1,21 +1,20 @@
-import { ToastHost } from '@blinkbench/mobile/components/ui';
+import { GestureRoot, ToastHost } from '@blinkbench/mobile/components/ui';
 import { AdaptersContext, type Adapters } from '@blinkbench/mobile/src/adapters/adapters';
 import { ThemeProvider } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 export function AppProviders({ adapters, children }: PropsWithChildren<{ adapters: Adapters }>): ReactElement {
   return (
     <AdaptersContext value={adapters}>
-      <GestureHandlerRootView>
+      <GestureRoot>
         <SafeAreaProvider>
           <ThemeProvider>
             {children}
             <ToastHost />
           </ThemeProvider>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </AdaptersContext>
   );
 }

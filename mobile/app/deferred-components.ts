@@ -1,5 +1,6 @@
 // One separate download on the web. With several, Metro would load the code that they share before the first screen.
 export { WeeklyChallengeCard } from '@blinkbench/mobile/components/features/challenges';
+export { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
 export { BuildRoute } from './routes/BuildRoute';
 export { ChallengeListRoute } from './routes/ChallengeListRoute';
 export { ChallengeRoute } from './routes/ChallengeRoute';

@@ -46,6 +46,7 @@ test.describe('on a small phone', () => {
 });
 
 test('plugs a dragged part into the breadboard, and zooms under the fingers', async ({
+  page,
   pointer,
   workbench,
   editor,
@@ -63,7 +64,10 @@ test('plugs a dragged part into the breadboard, and zooms under the fingers', as
   const bodyPoint = await editor.getBodyPoint('resistor');
   await pointer.drag(bodyPoint, { x: bodyPoint.x + 90, y: bodyPoint.y }, { holdMs: 700 });
   await expect(workbench.getButton('Leg 2, not connected')).toBeVisible();
-  await editor.closePanel();
+
+  const titlePoint = await getCenter(page.getByRole('heading', { name: /resistor/i }));
+  await pointer.drag(titlePoint, { x: titlePoint.x, y: titlePoint.y + 60 });
+  await expect(workbench.getButton('Rotate')).toBeHidden();
 
   const { width } = await editor.getPartBox('uno');
   const pinPoint = await editor.getPinPoint(['uno', '13']);

@@ -19,6 +19,7 @@ export function LearnRoute(): ReactElement {
           <Skeleton className="h-52 rounded-card" />
         )
       }
+      renderThumbnail={(schematic) => components && <components.CircuitThumbnail schematic={schematic} />}
       onSignIn={() => navigation.navigate('SignIn')}
       onOpenLesson={(lessonId) => navigation.navigate('Lesson', { lessonId })}
       onOpenCatalog={(kind) => navigation.navigate('Catalog', { kind })}

@@ -1,8 +1,8 @@
+import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { THEME_COLORS } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
-import { useReducedMotion } from 'react-native-reanimated';
 
 const CONFETTI_COUNT = 50;
 const CONFETTI_COLORS = (['blockControl', 'danger', 'accentSoft', 'codeFunction', 'codeNumber'] as const).map(

@@ -3,10 +3,10 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { ThemeScope } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FadeIn } from './FadeIn';
+import { GestureRoot } from './gestures';
 
 const CONTENT_STYLE = { width: '100%', maxWidth: 480, flexShrink: 1 } as const;
 
@@ -31,7 +31,7 @@ export function ModalFrame({ label, placement, overlay, onClose, children }: Mod
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
+      <GestureRoot>
         <ThemeScope>
           <View
             className="absolute inset-0 bg-black/60"
@@ -63,7 +63,7 @@ export function ModalFrame({ label, placement, overlay, onClose, children }: Mod
           </KeyboardAvoidingView>
           {overlay}
         </ThemeScope>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

@@ -3,8 +3,8 @@ import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { SwipeArea } from './gestures';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -43,14 +43,11 @@ export function Panel({
   ...viewProps
 }: PanelProps): ReactElement {
   const { t } = useTranslation();
-  const swipe = Gesture.Pan()
-    .enabled(Boolean(onClose ?? onCollapsedChange))
-    .activeOffsetY(isCollapsed ? -SWIPE_DISTANCE : SWIPE_DISTANCE)
-    .runOnJS(true)
-    .onEnd(({ translationY }) => {
-      if (translationY > 0) onClose?.();
-      onCollapsedChange?.(translationY > 0);
-    });
+
+  function handleSwipe(translationY: number): void {
+    if (translationY > 0) onClose?.();
+    onCollapsedChange?.(translationY > 0);
+  }
 
   const closeAction = onClose && !hasCloseButton ? { label: t('actions.close'), onPress: onClose } : undefined;
   const handleAction = onCollapsedChange
@@ -67,35 +64,37 @@ export function Panel({
       style={[SHADOWS.sheet, style]}
       {...viewProps}
     >
-      <GestureDetector gesture={swipe}>
-        <View collapsable={false}>
-          {handleAction ? (
-            <Pressable
-              role="button"
-              aria-label={handleAction.label}
-              className="-mt-7 w-16 self-center pt-7"
-              onPress={handleAction.onPress}
-            >
-              {handle}
-            </Pressable>
-          ) : (
-            handle
-          )}
-          {title !== undefined && (
-            <View className="min-h-11 flex-row items-center gap-2 px-4 pb-2">
-              {leading}
-              <View className="flex-1">
-                <Text variant="heading" role="heading" aria-level={2}>
-                  {title}
-                </Text>
-                {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
-              </View>
-              {trailing}
-              {onClose && hasCloseButton && <IconButton icon="x" label={t('actions.close')} onPress={onClose} />}
+      <SwipeArea
+        isEnabled={Boolean(onClose ?? onCollapsedChange)}
+        activeOffsetY={isCollapsed ? -SWIPE_DISTANCE : SWIPE_DISTANCE}
+        onSwipe={handleSwipe}
+      >
+        {handleAction ? (
+          <Pressable
+            role="button"
+            aria-label={handleAction.label}
+            className="-mt-7 w-16 self-center pt-7"
+            onPress={handleAction.onPress}
+          >
+            {handle}
+          </Pressable>
+        ) : (
+          handle
+        )}
+        {title !== undefined && (
+          <View className="min-h-11 flex-row items-center gap-2 px-4 pb-2">
+            {leading}
+            <View className="flex-1">
+              <Text variant="heading" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
             </View>
-          )}
-        </View>
-      </GestureDetector>
+            {trailing}
+            {onClose && hasCloseButton && <IconButton icon="x" label={t('actions.close')} onPress={onClose} />}
+          </View>
+        )}
+      </SwipeArea>
       <View className={mergeClasses('shrink gap-2 px-4 pb-3', contentClassName)}>{children}</View>
     </View>
   );

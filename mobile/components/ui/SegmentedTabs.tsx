@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { memoizePressable } from './memoize-pressable';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
 
@@ -17,6 +18,38 @@ export interface SelectOption<Value extends string> {
   label: string;
   icon?: IconName;
 }
+
+interface TabProps extends Omit<SelectOption<string>, 'value'> {
+  variant: keyof typeof SELECTED_STYLES;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+const Tab = memoizePressable(function Tab({ label, icon, variant, isSelected, onPress }: TabProps): ReactElement {
+  const { colors } = useTheme();
+  const selectedStyle = SELECTED_STYLES[variant];
+  const inkColor = isSelected ? selectedStyle.inkColor : 'muted';
+  return (
+    <SpringPressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      className="h-11 flex-1 flex-row items-center justify-center gap-1.5 px-2"
+      onPress={onPress}
+    >
+      {isSelected && (
+        <View
+          className={mergeClasses('absolute inset-1 rounded-full', selectedStyle.surfaceClass)}
+          style={SHADOWS.soft}
+        />
+      )}
+      {icon && <Icon name={icon} size={15} color={inkColor} />}
+      <Text variant="label" numberOfLines={1} className="shrink text-caption" style={{ color: colors[inkColor] }}>
+        {label}
+      </Text>
+    </SpringPressable>
+  );
+});
 
 interface SegmentedTabsProps<Value extends string> {
   options: readonly SelectOption<Value>[];
@@ -33,35 +66,18 @@ export function SegmentedTabs<Value extends string>({
   variant = 'raised',
   className,
 }: SegmentedTabsProps<Value>): ReactElement {
-  const { colors } = useTheme();
-  const selectedStyle = SELECTED_STYLES[variant];
   return (
     <View role="tablist" className={mergeClasses('flex-row rounded-full bg-inset', className)}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const inkColor = isSelected ? selectedStyle.inkColor : 'muted';
-        return (
-          <SpringPressable
-            key={option.value}
-            role="tab"
-            aria-label={option.label}
-            aria-selected={isSelected}
-            className="h-11 flex-1 flex-row items-center justify-center gap-1.5 px-2"
-            onPress={() => onChange(option.value)}
-          >
-            {isSelected && (
-              <View
-                className={mergeClasses('absolute inset-1 rounded-full', selectedStyle.surfaceClass)}
-                style={SHADOWS.soft}
-              />
-            )}
-            {option.icon && <Icon name={option.icon} size={15} color={inkColor} />}
-            <Text variant="label" numberOfLines={1} className="shrink text-caption" style={{ color: colors[inkColor] }}>
-              {option.label}
-            </Text>
-          </SpringPressable>
-        );
-      })}
+      {options.map((option) => (
+        <Tab
+          key={option.value}
+          label={option.label}
+          icon={option.icon}
+          variant={variant}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }

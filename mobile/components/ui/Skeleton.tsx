@@ -1,9 +1,9 @@
+import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { HAS_NATIVE_DRIVER } from '@blinkbench/mobile/src/lib/animation';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 const PULSE_PERIOD_MS = 1400;
 

@@ -1,8 +1,8 @@
+import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { startSpring } from '@blinkbench/mobile/src/lib/animation';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
 import { useState, type ReactElement, type Ref } from 'react';
 import { Animated, Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 export interface SpringPressableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

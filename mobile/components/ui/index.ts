@@ -12,6 +12,7 @@ export { CuedScrollView } from './CuedScrollView';
 export { ConfirmDialog, Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { FadeIn } from './FadeIn';
+export { GestureRoot } from './gestures';
 export { GradientFill } from './GradientFill';
 export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';

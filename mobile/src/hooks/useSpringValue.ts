@@ -1,6 +1,6 @@
+import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { startSpring } from '../lib/animation';
 

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { getDomElement } from '../lib/browser';
 
@@ -13,6 +14,8 @@ export function useViewShortcuts(
   onEscape: () => void,
 ): void {
   const isActiveRef = useRef(true);
+  const handleKey = useLatestCallback(onKey);
+  const handleEscape = useLatestCallback(onEscape);
 
   useEffect(() => {
     const element = getDomElement(viewRef.current);
@@ -29,13 +32,13 @@ export function useViewShortcuts(
     const handleKeyDown = (event: KeyboardEvent): void => {
       const isInField = getDomElement(event.target)?.closest('input, textarea, [aria-modal]');
       if (isInField || event.ctrlKey || event.metaKey || event.altKey) return;
-      if (event.key === 'Escape') onEscape();
-      else if (isActiveRef.current && onKey(event.key)) event.preventDefault();
+      if (event.key === 'Escape') handleEscape();
+      else if (isActiveRef.current && handleKey(event.key)) event.preventDefault();
     };
 
     document.addEventListener('pointerdown', trackActivity, options);
     document.addEventListener('focusin', trackActivity, options);
     document.addEventListener('keydown', handleKeyDown, options);
     return () => abortController.abort();
-  }, [viewRef, onKey, onEscape]);
+  }, [viewRef, handleKey, handleEscape]);
 }

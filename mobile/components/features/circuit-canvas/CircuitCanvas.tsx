@@ -18,12 +18,19 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { createStore, useStore } from 'zustand';
 
+import { CanvasLayers } from './CanvasLayers';
 import { Bubbles } from './controls/Bubbles';
 import { PartControls } from './controls/PartControls';
 import { MeasuredView } from './MeasuredView';
-import { useSceneLayers } from './scene/useSceneLayers';
-import type { CanvasGestureHandlers, CanvasHighlight, CircuitCanvasHandle, LiveCircuit } from './types';
+import type {
+  CanvasGestureHandlers,
+  CanvasHighlight,
+  CanvasPreviewStore,
+  CircuitCanvasHandle,
+  LiveCircuit,
+} from './types';
 import { useSchematicLayout } from './useSchematicLayout';
 import { createCanvasGestures } from './viewport/canvas-gestures';
 import { getVisibleArea } from './viewport/framing';
@@ -32,14 +39,8 @@ import { useAnimatedViewport } from './viewport/useAnimatedViewport';
 import { useBrowserEvents } from './viewport/useBrowserEvents';
 import { useViewportController } from './viewport/useViewportController';
 import { ViewButtons } from './viewport/ViewButtons';
-import { ViewportLayers } from './viewport/ViewportLayers';
 
-/** The state of a gesture in progress. It is drawn, but never moves the view. */
-export interface CanvasPreview {
-  /** The schematic as it would be if the dragged part were dropped now. */
-  schematic?: Schematic;
-  highlight: CanvasHighlight;
-}
+const NO_PREVIEW_STORE: CanvasPreviewStore = createStore(() => ({}));
 
 export interface CircuitCanvasProps {
   schematic: Schematic;
@@ -56,7 +57,7 @@ export interface CircuitCanvasProps {
   onActivatePart?: (componentId: string) => void;
   /** The editor's gestures, which replace `onTapTarget`. */
   editGestures?: CanvasGestureHandlers;
-  preview?: CanvasPreview;
+  previewStore?: CanvasPreviewStore;
   ref?: Ref<CircuitCanvasHandle>;
 }
 
@@ -71,7 +72,7 @@ function CanvasContent({
   onTapTarget,
   onActivatePart,
   editGestures,
-  preview,
+  previewStore = NO_PREVIEW_STORE,
   ref,
 }: CircuitCanvasProps & { size: Size }): ReactElement {
   const layout = useSchematicLayout(schematic);
@@ -83,8 +84,10 @@ function CanvasContent({
   );
   const controller = useViewportController(framing);
   const animatedViewport = useAnimatedViewport(controller);
-  const shownHighlight = preview?.highlight ?? highlight;
-  const layers = useSceneLayers({ layout, live, preview: preview?.schematic, highlight: shownHighlight });
+  const bubbleHighlight = useStore(previewStore, ({ preview }) => {
+    if (!preview) return highlight;
+    return preview.highlight.label ? preview.highlight : undefined;
+  });
 
   const gestureViewRef = useRef<View>(null);
   useBrowserEvents(gestureViewRef, controller, !isFigure);
@@ -107,14 +110,14 @@ function CanvasContent({
     <>
       <GestureDetector gesture={gesture} touchAction={isFigure ? 'pan-y' : 'none'}>
         <View ref={gestureViewRef} collapsable={false} className="absolute inset-0">
-          <ViewportLayers controller={controller} animatedViewport={animatedViewport} size={size} {...layers}>
+          <CanvasLayers {...{ layout, live, highlight, previewStore, controller, animatedViewport, size }}>
             <PartControls components={layout.schematic.components} live={live} onActivate={onActivatePart} />
-          </ViewportLayers>
+          </CanvasLayers>
         </View>
       </GestureDetector>
       <Bubbles
         layout={layout}
-        highlight={shownHighlight}
+        highlight={bubbleHighlight}
         live={live}
         animatedViewport={animatedViewport}
         viewWidth={size.width}

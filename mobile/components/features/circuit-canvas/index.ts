@@ -1,9 +1,9 @@
-export { CircuitCanvas, type CanvasPreview, type CircuitCanvasProps } from './CircuitCanvas';
+export { CircuitCanvas, type CircuitCanvasProps } from './CircuitCanvas';
 export { CircuitThumbnail } from './CircuitThumbnail';
 export { LED_MATERIALS, WIRE_MATERIALS } from './drawings/materials';
 export { MeasuredView } from './MeasuredView';
 export { PartIcon } from './PartIcon';
 export { getBoardPinLabel } from './pin-labels';
-export type { CanvasGestureHandlers, CanvasHighlight, CircuitCanvasHandle, LiveCircuit } from './types';
+export type { CanvasGestureHandlers, CanvasHighlight, CanvasPreview, CircuitCanvasHandle, LiveCircuit } from './types';
 export { usePartName } from './usePartText';
 export { useSchematicLayout } from './useSchematicLayout';

@@ -1,7 +1,8 @@
-import type { Point, Rect } from '@blinkbench/engine/circuit';
+import type { Point, Rect, Schematic } from '@blinkbench/engine/circuit';
 import type { ElementIds } from '@blinkbench/engine/layout';
 import type { PartState } from '@blinkbench/engine/simulation';
 import type { ReactNode } from 'react';
+import type { StoreApi } from 'zustand';
 
 /** A run, as the canvas sees it. Its identity must not change from frame to frame. */
 export interface LiveCircuit {
@@ -52,3 +53,12 @@ export interface CircuitCanvasHandle {
   /** Converts from pixels relative to the canvas's top left corner. Returns null outside the visible region. */
   findCanvasPoint: (viewPoint: Point) => Point | null;
 }
+
+/** The state of a gesture in progress. It is drawn, but never moves the view. */
+export interface CanvasPreview {
+  /** The schematic as it would be if the dragged part were dropped now. */
+  schematic?: Schematic;
+  highlight: CanvasHighlight;
+}
+
+export type CanvasPreviewStore = Omit<StoreApi<{ preview?: CanvasPreview }>, 'setState'>;

@@ -19,13 +19,12 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { CanvasHints } from './CanvasHints';
 import { DraggedPartIcon } from './palette/DraggedPartIcon';
 import { Palette } from './palette/Palette';
 import { usePartPlacer } from './palette/usePartPlacer';
-import { createPreviewStore, type PreviewStore } from './preview.store';
+import { createPreviewStore } from './preview.store';
 import { SelectionPanel } from './SelectionPanel';
 import { applyShortcut } from './shortcuts';
 import { useEditGestures } from './useEditGestures';
@@ -58,13 +57,6 @@ export interface CircuitEditorProps extends EditorOptions, Pick<CircuitCanvasPro
   /** Stays in view above the wiring panels, while they hide `panel`. */
   instructions?: ReactNode;
   ref?: Ref<CircuitEditorHandle>;
-}
-
-function PreviewingCanvas({
-  previewStore,
-  ...canvasProps
-}: CircuitCanvasProps & { previewStore: PreviewStore }): ReactElement {
-  return <CircuitCanvas {...canvasProps} preview={useStore(previewStore, (state) => state.preview)} />;
 }
 
 /** A controlled editor for a schematic. It fills its parent. */
@@ -120,7 +112,7 @@ export const CircuitEditor = memo(function CircuitEditor(props: CircuitEditorPro
   const isBoardAllowed = allowedParts?.includes('uno') ?? true;
   return (
     <View ref={viewRef} collapsable={false} className="flex-1 overflow-hidden web:overflow-clip">
-      <PreviewingCanvas
+      <CircuitCanvas
         ref={canvasRef}
         previewStore={previewStore}
         schematic={schematic}

@@ -26,7 +26,7 @@ export function LearnScreen({
   onSignIn,
   onOpenLesson,
   onOpenCatalog,
-  ...circuitHandlers
+  ...circuitProps
 }: LearnScreenProps): ReactElement {
   const { t } = useTranslation('learn');
   const { items: courses, unsupportedCount } = useCourses();
@@ -42,7 +42,7 @@ export function LearnScreen({
             <UpNextCard courses={courses} onOpenLesson={onOpenLesson} />
           </View>
           <View className={isWide ? 'flex-1 justify-center gap-4' : 'gap-4'}>
-            <RecentCircuits {...circuitHandlers} />
+            <RecentCircuits {...circuitProps} />
             {weeklyChallenge}
           </View>
         </View>

@@ -1,4 +1,4 @@
-import { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
+import type { Schematic } from '@blinkbench/engine/circuit';
 import { Card, IconBadge, SectionHeader, SeeAllButton, Text } from '@blinkbench/mobile/components/ui';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';
@@ -32,11 +32,16 @@ function CircuitTile({ title, subtitle, picture, onPress }: CircuitTileProps): R
 }
 
 export interface RecentCircuitsProps {
+  renderThumbnail: (schematic: Schematic) => ReactNode;
   onOpenCircuit: (circuitId: string) => void;
   onOpenCircuitList: () => void;
 }
 
-export function RecentCircuits({ onOpenCircuit, onOpenCircuitList }: RecentCircuitsProps): ReactElement {
+export function RecentCircuits({
+  renderThumbnail,
+  onOpenCircuit,
+  onOpenCircuitList,
+}: RecentCircuitsProps): ReactElement {
   const { t } = useTranslation('learn');
   const { formatTimeAgo } = useFormatters();
   const circuits = useRecords('circuits').slice(0, MAX_CIRCUIT_COUNT);
@@ -54,7 +59,7 @@ export function RecentCircuits({ onOpenCircuit, onOpenCircuitList }: RecentCircu
             key={circuit.id}
             title={circuit.title}
             subtitle={formatTimeAgo(circuit.updatedAt)}
-            picture={<CircuitThumbnail schematic={circuit} />}
+            picture={renderThumbnail(circuit)}
             onPress={() => onOpenCircuit(circuit.id)}
           />
         ))}

@@ -1,9 +1,9 @@
 import type { BlockProgram } from '@blinkbench/engine/blocks';
+import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import isEqual from 'fast-deep-equal';
 import { memo, use, useCallback, useEffect, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, View, type CellRendererProps, type ListRenderItem } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { BlockViewContext, useBlockHandlers, useBlockView } from '../blocks/block-view.store';
 import { listProgramRows, type ProgramRow, type RowOptions } from './program-rows';

@@ -52,7 +52,7 @@ function useDrawnViewport({ store }: ViewportController, size: Size): Viewport {
   return drawnViewport;
 }
 
-interface ViewportLayersProps extends PropsWithChildren<SceneLayers> {
+export interface ViewportProps extends PropsWithChildren {
   controller: ViewportController;
   animatedViewport: SharedValue<Viewport>;
   size: Size;
@@ -69,7 +69,7 @@ export function ViewportLayers({
   staticLayer,
   dynamicLayer,
   children,
-}: ViewportLayersProps): ReactElement {
+}: ViewportProps & SceneLayers): ReactElement {
   const { x, y, scale } = useDrawnViewport(controller, size);
   const layerProps = useMemo(
     () => ({

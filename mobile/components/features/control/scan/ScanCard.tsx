@@ -1,9 +1,9 @@
 import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, GradientFill, Text } from '@blinkbench/mobile/components/ui';
+import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { ControlSession } from '../control-session';

@@ -2,10 +2,10 @@ import Headlight from '@blinkbench/mobile/assets/artwork/game-headlight.svg';
 import RobotTop from '@blinkbench/mobile/assets/artwork/robot-top.svg';
 import type { RobotFrame } from '@blinkbench/engine/robot';
 import { Artwork } from '@blinkbench/mobile/components/ui';
+import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { HAS_NATIVE_DRIVER } from '@blinkbench/mobile/src/lib/animation';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Animated, Easing, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { getCellStyle } from './board-layout';
 
