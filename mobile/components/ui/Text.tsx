@@ -19,7 +19,7 @@ const VARIANT_CLASSES = {
 /** Glyphs that Be Vietnam Pro lacks: both omega code points and the arrows. */
 const MONO_GLYPH_PATTERN = /([\u03A9\u2126\u2190-\u2193])/;
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;

@@ -7,7 +7,7 @@ interface SurfaceStyle {
   inkColor: ColorName;
 }
 
-export const BUTTON_STYLES = {
+const BUTTON_STYLES = {
   primary: { surfaceClass: 'bg-primary', inkColor: 'white' },
   secondary: { surfaceClass: 'bg-inset', inkColor: 'ink' },
   outline: { surfaceClass: 'border border-line bg-card', inkColor: 'ink' },

@@ -1,4 +1,5 @@
 import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
+import { MAX_FONT_SCALE } from '@blinkbench/mobile/components/ui';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
 import { useMemo } from 'react';
 import { PixelRatio, Platform, useWindowDimensions, type TextStyle } from 'react-native';
@@ -6,7 +7,6 @@ import { PixelRatio, Platform, useWindowDimensions, type TextStyle } from 'react
 export const VERTICAL_PADDING = 12;
 
 const BASE_FONT_SIZE = 14;
-const MAX_FONT_SCALE = 1.6;
 const LINE_HEIGHT_EM = 1.6;
 /** The advance of each JetBrains Mono glyph. */
 const CHARACTER_WIDTH_EM = 0.6;

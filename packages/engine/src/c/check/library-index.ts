@@ -19,7 +19,7 @@ const SIGNATURE_NAME_PATTERN = /\boperator\s*(\(\)|[^\w\s(]+)?|(~?\w+)\s*\(/;
 const indexCache = new WeakMap<readonly AnyLibrary[], Map<Profile, LibraryIndex>>();
 
 /** Returns the name that the parser gives the function, without parsing its signature. */
-export function getSignatureName(signature: string): string {
+function getSignatureName(signature: string): string {
   const match = SIGNATURE_NAME_PATTERN.exec(signature);
   if (!match) throw new SyntaxError(`signature must declare a function, received "${signature}"`);
   return match[2] ?? CONVERSION_NAME + (match[1] ?? '');

@@ -67,7 +67,7 @@ export function emitValue(builder: FunctionBuilder, expression: Expression, pref
   }
 }
 
-export function emitValueInto(builder: FunctionBuilder, expression: Expression, target: number): void {
+function emitValueInto(builder: FunctionBuilder, expression: Expression, target: number): void {
   builder.emitMove(target, emitValue(builder, expression, target), expression.type);
 }
 

@@ -155,14 +155,14 @@ describe('valid code that is not supported', () => {
 });
 
 describe('limits', () => {
-  const doublingMacros = (leaf: string) =>
+  const createDoublingMacros = (leaf: string) =>
     `#define M0 ${leaf}\n${Array.from({ length: 60 }, (_, index) => `#define M${index + 1} M${index} M${index}\n`).join('')}M60`;
 
   it.each([
     ['sourceTooLarge', 'long source', ' '.repeat(262_145)],
     ['sourceTooLarge', 'multi-byte source', `// ${'ñ'.repeat(140_000)}`],
-    ['expansionTooLarge', 'exponential macros', doublingMacros(';')],
-    ['expansionTooLarge', 'exponential empty macros', doublingMacros('')],
+    ['expansionTooLarge', 'exponential macros', createDoublingMacros(';')],
+    ['expansionTooLarge', 'exponential empty macros', createDoublingMacros('')],
     ['expansionTooLarge', 'exponential arguments', `int a = ${'max(1, '.repeat(40)}1${')'.repeat(40)};`],
     ['nestingTooDeep', 'parentheses', `int a = ${'('.repeat(50_000)}`],
     ['nestingTooDeep', 'blocks', `void f() ${'{'.repeat(50_000)}`],
@@ -178,7 +178,10 @@ describe('limits', () => {
   });
 
   it('accepts a long expansion that discards an exponential macro', () => {
-    const source = doublingMacros(';').replace(/M60$/, '#define DISCARD(x)\n#define BODY M14 DISCARD((M60))\nBODY');
+    const source = createDoublingMacros(';').replace(
+      /M60$/,
+      '#define DISCARD(x)\n#define BODY M14 DISCARD((M60))\nBODY',
+    );
     expect(getSyntaxError(source)).toBeUndefined();
   });
 

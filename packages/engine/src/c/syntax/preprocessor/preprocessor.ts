@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../../utilities';
 import { findClosestName } from '../closest-name';
 import type { HeaderSymbols, SyntaxEnvironment } from '../environment';
 import { RESERVED_WORDS, type ReservedWord } from '../lexer/keywords';
@@ -156,8 +157,8 @@ class Preprocessor {
   private createHeaderError(name: string, position: Token): ParseError {
     const stem = name.replace(/\s/g, '').replace(/\.h$/i, '');
     const lowerCaseName = `${stem.toLowerCase().replace(/^studio$/, 'stdio')}.h`;
-    const suggestion = [`${stem}.h`, lowerCaseName, lowerCaseName[0].toUpperCase() + lowerCaseName.slice(1)].find(
-      (candidate) => this.environment.resolveHeader(candidate),
+    const suggestion = [`${stem}.h`, lowerCaseName, capitalizeText(lowerCaseName)].find((candidate) =>
+      this.environment.resolveHeader(candidate),
     );
     return suggestion && name !== 'string'
       ? new ParseError('misspelledWord', position, { name, suggestion })
