@@ -148,7 +148,7 @@ describe('faults during a run', () => {
   it.each([
     ['short.direct', {}, 'uno:9-uno:GND1'],
     ['short.direct', {}, 'uno:9-uno:8'],
-    ['short.direct', { s: 'ultrasonicSensor' }, `${POWER} uno:9-s:echo`],
+    ['short.partOutput', { s: 'ultrasonicSensor' }, `${POWER} uno:9-s:echo`],
     ['short.button', { p: 'pushButton' }, 'uno:5V-p:1a p:2a-uno:GND1'],
     ['short.buttonOutput', { p: 'pushButton' }, 'uno:9-p:1a p:2a-uno:GND1'],
     ['short.potentiometer', { p: 'potentiometer' }, 'uno:5V-p:2 p:wiper-uno:GND1'],
