@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const TEST_TIMEOUT_MS = 60_000;
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle. The cap keeps the API tests within PostgreSQL's connection limit.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: TEST_TIMEOUT_MS,
     hookTimeout: TEST_TIMEOUT_MS,
     projects: [

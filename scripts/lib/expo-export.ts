@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
 
 export const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../..');
@@ -22,9 +23,18 @@ export function exportBundles({ workspace, platforms, outputDirectory, environme
   const platformArguments = platforms.flatMap((platform) => ['--platform', platform]);
   // React Native ships no Hermes compiler for Linux on Arm.
   const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  const outputArguments = ['--source-maps', '--output-dir', outputDirectory];
   const { status, stdout, stderr } = spawnSync(
     'npx',
-    ['expo', 'export', ...platformArguments, ...bytecodeArguments, '--source-maps', '--output-dir', outputDirectory],
+    [
+      'expo',
+      'export',
+      ...platformArguments,
+      ...bytecodeArguments,
+      ...outputArguments,
+      '--max-workers',
+      String(availableParallelism()),
+    ],
     {
       cwd: join(PROJECT_DIRECTORY, workspace),
       env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment, CI: '1', NODE_ENV: 'production' },
