@@ -40,8 +40,7 @@ test('a guest fails, watches, fixes and passes a challenge, and Profile follows'
   await workbench.startAsGuest();
   await expect(workbench.getButton(/^Challenge of the week/)).toBeVisible();
   await workbench.selectTab('Play');
-  for (const name of ['See all: Challenges', 'Find the fault', /^The stubborn bike light/, 'Start'])
-    await workbench.tapButton(name);
+  await workbench.tapButtons('See all: Challenges', 'Find the fault', /^The stubborn bike light/, 'Start');
 
   await editor.openPalette();
   await expect(editor.getTile('resistor')).toBeVisible();
@@ -141,8 +140,7 @@ test('the competition timer survives a reload, and the personal best reaches a s
   await page.goto('/');
   await phone.signIn(user.email);
   await workbench.selectTab('Play');
-  for (const name of [/^Competition set/, 'Start the competition', 'Start', /^Stairwell timer/])
-    await workbench.tapButton(name);
+  await workbench.tapButtons(/^Competition set/, 'Start the competition', 'Start', /^Stairwell timer/);
   await submitLoop(
     page,
     workbench,
@@ -156,7 +154,7 @@ test('the competition timer survives a reload, and the personal best reaches a s
   await expect(page.getByRole('timer')).toHaveText(/^1:1\d:\d\d$/);
   await expect(page.getByRole('group', { name: 'Total score: 100 of 800' })).toBeVisible();
 
-  for (const name of [/^Binary counter/, 'Start']) await workbench.tapButton(name);
+  await workbench.tapButtons(/^Binary counter/, 'Start');
   await page.clock.setSystemTime('2024-05-06T12:10:00Z');
   await expect(page.getByText('This attempt has ended')).toBeVisible();
   await expect(workbench.getButton('Submit')).toBeDisabled();

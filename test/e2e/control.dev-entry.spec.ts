@@ -53,8 +53,7 @@ test('check 11: D-pad up sends F and a line feed to the module, and the log show
   await fake.expectReceived('F\\n');
   await control.expectLogged('F');
 
-  for (const name of ['Down', 'Left', 'Right', 'Button A', 'Button B', 'Button C', 'Button D'])
-    await control.tapButton(name);
+  await control.tapButtons('Down', 'Left', 'Right', 'Button A', 'Button B', 'Button C', 'Button D');
   const field = page.getByRole('textbox', { name: 'Type a line to send' });
   await field.fill('año');
   await field.press('Enter');

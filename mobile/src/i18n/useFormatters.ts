@@ -1,4 +1,5 @@
 import type { Message } from '@blinkbench/engine/diagnostics';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
@@ -10,7 +11,6 @@ import { joinUnits } from '../lib/typography';
 import { useSettingsStore } from '../stores/settings.store';
 
 const DATE_LOCALES = { en: enUS, es };
-const MINUTE_MS = 60_000;
 
 // Constructing a format is slow on Hermes, and a running simulation formats numbers on every frame.
 const numberFormatCache: Record<string, Intl.NumberFormat> = {};
@@ -46,7 +46,7 @@ export function useFormatters(): Formatters {
       formatSeconds: (timeMs) => `${getNumberFormat(language, 1).format(timeMs / 1000)} s`,
       formatDateTime: (time) => format(time, 'PPp', { locale: DATE_LOCALES[language] }),
       formatTimeAgo: (time) =>
-        Date.now() - new Date(time).getTime() < MINUTE_MS
+        Date.now() - new Date(time).getTime() < millisecondsInMinute
           ? t('justNow')
           : formatDistanceStrict(time, Date.now(), { addSuffix: true, locale: DATE_LOCALES[language] }),
     }),

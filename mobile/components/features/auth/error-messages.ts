@@ -1,8 +1,7 @@
 import { i18n } from '@blinkbench/mobile/src/i18n';
 import { RequestError } from '@blinkbench/mobile/src/services/api/request-error';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { z } from 'zod';
-
-const MINUTE_MS = 60_000;
 
 /** A zod error map that words the account schemas' rules for the user. */
 export function describeFieldIssue(issue: z.core.$ZodRawIssue): string {
@@ -15,7 +14,7 @@ export function describeFieldIssue(issue: z.core.$ZodRawIssue): string {
 export function describeRequestError(error: unknown): string {
   const fallbackKey = 'account:requestErrors.other';
   if (!(error instanceof RequestError)) return i18n.t(fallbackKey);
-  const count = Math.max(1, Math.ceil(error.retryAfterMs / MINUTE_MS));
+  const count = Math.max(1, Math.ceil(error.retryAfterMs / millisecondsInMinute));
   return i18n.t([`account:requestErrors.${error.reply?.code ?? error.reason}`, fallbackKey], { count });
 }
 

@@ -63,7 +63,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
     showToast({ tone: 'accent', message: t('workbench:sketch.copied', { title }) });
   }
 
-  function rename(title: string): void {
+  function changeTitle(title: string): void {
     edit({ title });
     if (isSaved) void save();
   }
@@ -102,7 +102,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
           onClose={() => setIsTransferOpen(false)}
         />
       )}
-      {isRenaming && <RenameDialog title={content.title} onRename={rename} onClose={() => setIsRenaming(false)} />}
+      {isRenaming && <RenameDialog title={content.title} onRename={changeTitle} onClose={() => setIsRenaming(false)} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { SectionHeader, SeeAllButton } from '@blinkbench/mobile/components/ui';
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
 import type { ReactElement } from 'react';
@@ -22,7 +23,7 @@ export function ChallengeSection({ onOpenChallenge, onOpenList }: ChallengeSecti
   const bestScores = useBestScores();
   const nextId = useClockValue((nowMs) => findNextChallenge(challenges, bestScores, nowMs)?.id ?? '');
   const nextIndex = challenges.findIndex(({ id }) => id === nextId);
-  const startIndex = Math.max(0, Math.min(nextIndex - 1, challenges.length - ROW_COUNT));
+  const startIndex = clampNumber(nextIndex - 1, 0, challenges.length - ROW_COUNT);
 
   return (
     <View role="region" aria-label={t('title')} className="gap-2.5">

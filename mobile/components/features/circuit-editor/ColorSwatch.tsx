@@ -1,10 +1,9 @@
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import { getToggleProps, memoizePressable, SpringPressable } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
-import { capitalizeText } from './usePinText';
 
 interface ColorSwatchProps {
   colorName: string;

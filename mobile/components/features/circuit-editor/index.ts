@@ -1,2 +1,2 @@
 export { CircuitEditor, type CircuitEditorHandle } from './CircuitEditor';
-export { capitalizeText, usePinText } from './usePinText';
+export { usePinText } from './usePinText';

@@ -28,10 +28,6 @@ export function getPinSymbol({ type }: Component, pinName: string): string {
   return LEG_SYMBOLS[pinName] ?? (type === 'pushButton' ? pinName : pinName.toUpperCase());
 }
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 function getBoardPinRole(pinName: string): string {
   if (PWM_PIN_NUMBERS.includes(Number(pinName))) return 'pwm';
   if (IO_PIN_NAMES.includes(pinName)) return pinName.startsWith('A') ? 'analog' : 'digital';

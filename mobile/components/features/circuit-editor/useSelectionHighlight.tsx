@@ -1,9 +1,10 @@
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useMemo } from 'react';
 
 import type { Editor } from './useEditor';
-import { capitalizeText, usePinText } from './usePinText';
+import { usePinText } from './usePinText';
 
 /** Returns how the canvas marks the selection. A pin, and the active end of a wire, are named in a bubble. */
 export function useSelectionHighlight({ schematic, selection }: Editor): CanvasHighlight | undefined {

@@ -104,7 +104,7 @@ export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }
     isDisabled: !isConnected,
   } as const;
 
-  function disconnect(): void {
+  function disconnectDevice(): void {
     input.releaseAllButtons();
     void session.disconnect();
   }
@@ -137,7 +137,7 @@ export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }
             size="sm"
             className="border-track"
             label={t('connection.disconnect')}
-            onPress={disconnect}
+            onPress={disconnectDevice}
           />
           <HelpButton />
         </View>

@@ -1,7 +1,8 @@
 import { findComponent, type Schematic } from '@blinkbench/engine/circuit';
 import { isBoardType, listTargetIds, type CanvasTarget } from '@blinkbench/engine/layout';
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { capitalizeText, usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
+import { usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';

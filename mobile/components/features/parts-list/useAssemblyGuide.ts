@@ -9,8 +9,9 @@ import {
   type Schematic,
 } from '@blinkbench/engine/circuit';
 import type { WireColor } from '@blinkbench/engine/layout';
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import { usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { capitalizeText, usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
+import { usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
 import { useTranslation } from 'react-i18next';
 
 interface PartGroup {

@@ -1,7 +1,7 @@
 import { BUNDLED_CATALOG } from '@blinkbench/mobile/src/services/content/bundled-content';
 import { CONTENT_CACHE, getContentCacheId } from '@blinkbench/mobile/src/services/content.service';
 import { saveDocument } from '@blinkbench/mobile/src/services/documents.service';
-import { pressControl, renderApp } from '@blinkbench/mobile/testing/render';
+import { pressButtons, pressControl, renderApp } from '@blinkbench/mobile/testing/render';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 jest.mock('react-native-confetti-cannon', () => () => null);
@@ -27,7 +27,7 @@ async function submitLoop(statements: string) {
 
 it('grades a challenge, keeps its work across a restart, and resets it', async () => {
   const { unmount } = await openPlayTab();
-  for (const name of ['See all: Challenges', /^Street lamp/]) await pressControl(name);
+  await pressButtons('See all: Challenges', /^Street lamp/);
   await openSketchEditor();
   await submitLoop('if (analogRead(A0) < 300) digitalWrite(13, HIGH);');
   expect(await screen.findByLabelText('Not passed yet, 75 of 100')).toBeOnTheScreen();
@@ -38,12 +38,12 @@ it('grades a challenge, keeps its work across a restart, and resets it', async (
 
   await renderApp();
   await pressControl('Play', 'tab');
-  for (const name of ['See all: Challenges', /^Street lamp.*best score 75/, 'Keep working']) await pressControl(name);
+  await pressButtons('See all: Challenges', /^Street lamp.*best score 75/, 'Keep working');
   expect(await screen.findByLabelText('Code editor')).toHaveDisplayValue(/analogRead/);
   await submitLoop('digitalWrite(13, analogRead(A0) < 300);');
   expect(await screen.findByLabelText('Passed!, 100 of 100')).toBeOnTheScreen();
 
-  for (const name of ['Start over', 'Erase my work']) await pressControl(name);
+  await pressButtons('Start over', 'Erase my work');
   expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
   expect(screen.getByText('100')).toBeOnTheScreen();
 });
@@ -55,10 +55,10 @@ it('starts each competition attempt from the starters, and keeps the personal be
   await openSketchEditor();
   await submitLoop('digitalWrite(13, !digitalRead(2));');
   await screen.findByLabelText('Not passed yet, 25 of 100');
-  for (const name of ['Back', 'Finish and see my result', 'Finish']) await pressControl(name);
+  await pressButtons('Back', 'Finish and see my result', 'Finish');
   expect(await screen.findByText('Personal best')).toBeOnTheScreen();
 
-  for (const name of ['Start a new attempt', 'Start']) await pressControl(name);
+  await pressButtons('Start a new attempt', 'Start');
   expect(await screen.findByLabelText('Total score: 0 of 800')).toBeOnTheScreen();
   expect(screen.getByText('Your best: 25 of 800')).toBeOnTheScreen();
   await pressControl('Stairwell timer, Code it · Hard');

@@ -1,6 +1,6 @@
 export { ClockStatus, StatusLine } from './StatusLine';
 export { LastOutputSwitch } from './LastOutputSwitch';
-export { ModuleController, useHasLinkedModule } from './ModuleController';
+export { ModuleController } from './ModuleController';
 export { ProblemPanel } from './ProblemPanel';
 export { hasSensorControls, SensorControls } from './SensorControls';
 export { SerialMonitor } from './SerialMonitor';

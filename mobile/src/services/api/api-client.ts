@@ -1,7 +1,7 @@
 import axios, { type AxiosInstance } from 'axios';
 import { convertToRequestError } from './request-error';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 interface Credentials {
   token: string;

@@ -4,7 +4,7 @@ import { Partition } from '../records/partition';
 import { listEntriesByStatus, listLiveRecords } from '../records/record-reads';
 import type { SyncState } from '../records/stored-formats';
 
-export class MemoryStorage {
+class MemoryStorage {
   readonly values = new Map<string, string>();
   /** Once this reaches zero, every write that adds a key is rejected, as by a full localStorage. */
   freeKeyCount = Infinity;

@@ -1,5 +1,6 @@
 import type { Message } from '@blinkbench/engine/diagnostics';
 import { describeCheck, type Check } from '@blinkbench/engine/grading';
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
@@ -35,7 +36,7 @@ function Cell({ text, variant, isMismatch }: CellProps): ReactElement {
       )}
     >
       <Text variant="label" className={`shrink text-center text-xs ${textClass}`}>
-        {text.charAt(0).toUpperCase() + text.slice(1)}
+        {capitalizeText(text)}
       </Text>
       {isMismatch && <Icon name="ion:close-circle" size={16} color="dangerFill" />}
     </View>

@@ -11,6 +11,7 @@ import {
   type ComponentProps,
   type PartType,
 } from '@blinkbench/engine/circuit';
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import { LED_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Banner, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import type { ReactElement } from 'react';
@@ -19,7 +20,6 @@ import { ScrollView, View } from 'react-native';
 
 import { ColorSwatch } from '../ColorSwatch';
 import type { Editor } from '../useEditor';
-import { capitalizeText } from '../usePinText';
 import { PinPicker } from '../wiring/PinPicker';
 import { LedCurrentNote } from './LedCurrentNote';
 import { ResistanceField } from './ResistanceField';

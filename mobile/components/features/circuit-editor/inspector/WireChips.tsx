@@ -1,4 +1,5 @@
 import { parsePinId } from '@blinkbench/engine/circuit';
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import { Chip, Text } from '@blinkbench/mobile/components/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { View } from 'react-native';
 
 import { ChipRow } from '../ChipRow';
 import type { Editor } from '../useEditor';
-import { capitalizeText, usePinText } from '../usePinText';
+import { usePinText } from '../usePinText';
 
 /** Every wire of a part as a chip, so that a keyboard or a screen reader can select it. */
 export function WireChips({ editor, componentId }: { editor: Editor; componentId: string }): ReactElement | null {

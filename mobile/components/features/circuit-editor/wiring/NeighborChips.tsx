@@ -1,11 +1,12 @@
 import { createPinId, type PinId, type Schematic } from '@blinkbench/engine/circuit';
 import { listNeighborPins, locatePin } from '@blinkbench/engine/layout';
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import { Chip } from '@blinkbench/mobile/components/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { capitalizeText, getPinSymbol, usePinText } from '../usePinText';
+import { getPinSymbol, usePinText } from '../usePinText';
 
 /** Up to this many chips have room for a pin's whole name. */
 const MAX_NAMED_CHIP_COUNT = 3;

@@ -1,5 +1,6 @@
 import { createPinId, getNet, parsePinId, type Component, type PinId } from '@blinkbench/engine/circuit';
 import { listPinRows, type SchematicLayout } from '@blinkbench/engine/layout';
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import { Chip, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipRow } from '../ChipRow';
-import { capitalizeText, getPinSymbol, usePinText } from '../usePinText';
+import { getPinSymbol, usePinText } from '../usePinText';
 
 const BREADBOARD_ROWS = listPinRows('breadboard');
 

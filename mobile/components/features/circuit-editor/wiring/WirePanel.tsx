@@ -1,5 +1,6 @@
 import { moveWireEnd, setWireColor } from '@blinkbench/engine/circuit';
 import { WIRE_COLORS } from '@blinkbench/engine/layout';
+import { capitalizeText } from '@blinkbench/engine/utilities';
 import { WIRE_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { View } from 'react-native';
 import { ColorSwatch } from '../ColorSwatch';
 import type { WireEnd, WireSelection } from '../selection';
 import type { Editor } from '../useEditor';
-import { capitalizeText, usePinText } from '../usePinText';
+import { usePinText } from '../usePinText';
 import { NeighborChips } from './NeighborChips';
 
 const WIRE_ENDS: WireEnd[] = ['fromPin', 'toPin'];
