@@ -1,14 +1,17 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { getDocumentPath, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
-import { parseCachedDocument } from '@blinkbench/mobile/src/services/records/document-cache';
+import {
+  getDocumentPath,
+  parseStoredDocument,
+  type DocumentCollection,
+} from '@blinkbench/mobile/src/services/documents.service';
 import { usePartitionState } from './useRecords';
 
 export function useDocument<Value>(collection: DocumentCollection<Value>, id: string): Value | undefined {
   const path = getDocumentPath(collection, id);
   const text = usePartitionState((state) => state.documents.get(path));
   return useMemo(
-    () => (text === undefined ? undefined : parseCachedDocument(collection.schema, path, text)),
+    () => (text === undefined ? undefined : parseStoredDocument(collection, path, text)),
     [collection, path, text],
   );
 }
@@ -21,7 +24,7 @@ export function useDocuments<Value>(collection: DocumentCollection<Value>): { id
   return useMemo(
     () =>
       Object.entries(textByPath).flatMap(([path, text]) => {
-        const value = parseCachedDocument(collection.schema, path, text);
+        const value = parseStoredDocument(collection, path, text);
         return value === undefined ? [] : [{ id: path.slice(prefix.length), value }];
       }),
     [collection, prefix, textByPath],

@@ -17,10 +17,21 @@ export function getDocumentPath(collection: DocumentCollection<unknown>, id: str
   return `${collection.name}/${id}`;
 }
 
+/** Parses the current user's document at `path`. One that the collection's schema refuses is reported as unreadable. */
+export function parseStoredDocument<Value>(
+  collection: DocumentCollection<Value>,
+  path: string,
+  text: string,
+): Value | undefined {
+  const value = parseCachedDocument(collection.schema, path, text);
+  if (value === undefined) void useSessionStore.getState().partition.markDocumentUnreadable(path, text);
+  return value;
+}
+
 export function getDocument<Value>(collection: DocumentCollection<Value>, id: string): Value | undefined {
   const path = getDocumentPath(collection, id);
   const text = useSessionStore.getState().partition.store.getState().documents.get(path);
-  return text === undefined ? undefined : parseCachedDocument(collection.schema, path, text);
+  return text === undefined ? undefined : parseStoredDocument(collection, path, text);
 }
 
 /** Rejects with a SaveError if `value` could not be stored. */

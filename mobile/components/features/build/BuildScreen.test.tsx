@@ -62,3 +62,12 @@ it('shows a failed save, asks before leaving, and recovers on retry', async () =
   await screen.findByText('Saved');
   expect(screen.queryByText('Your changes are not saved')).toBeNull();
 });
+
+it('reports and keeps a draft that is valid JSON but not a circuit', async () => {
+  const key = 'blinkbench/users/guest/documents/circuit-drafts/damaged';
+  const text = JSON.stringify({ formatVersion: 1, value: { content: null } });
+  await AsyncStorage.setItem(key, text);
+  await openBuildTab();
+  expect(await screen.findByText(/1 saved item can't be opened/)).toBeOnTheScreen();
+  expect(await AsyncStorage.getItem(key)).toBe(text);
+});

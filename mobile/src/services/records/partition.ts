@@ -76,6 +76,16 @@ export class Partition {
     });
   }
 
+  /** Adds a document to `unreadablePaths` unless `text` has been replaced. It is asynchronous, so a render may call it. */
+  markDocumentUnreadable(id: string, text: string): Promise<void> {
+    return this.runTransaction(async () => {
+      const { documents, unreadablePaths } = this.store.getState();
+      const path = `documents/${id}`;
+      if (documents.get(id) !== text || unreadablePaths.has(path)) return;
+      this.store.setState({ unreadablePaths: new Set(unreadablePaths).add(path) });
+    });
+  }
+
   clear(): Promise<void> {
     return this.runTransaction(async () => {
       const keys = await this.listKeys();
