@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FadeIn } from './FadeIn';
 import { GestureRoot } from './gestures';
+import { ToastOutlet } from './ToastOutlet';
 
 const CONTENT_STYLE = { width: '100%', maxWidth: 480, flexShrink: 1 } as const;
 
@@ -62,6 +63,7 @@ export function ModalFrame({ label, placement, overlay, onClose, children }: Mod
             </View>
           </KeyboardAvoidingView>
           {overlay}
+          <ToastOutlet />
         </ThemeScope>
       </GestureRoot>
     </Modal>
