@@ -23,7 +23,7 @@ function CircuitTile({ title, subtitle, picture, onPress }: CircuitTileProps): R
         <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" numberOfLines={1} className="text-xs">
+        <Text variant="caption" className="text-xs">
           {subtitle}
         </Text>
       </View>
