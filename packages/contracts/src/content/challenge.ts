@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { blockProgramSchema, circuitContentSchema, timestampSchema, uuidSchema } from '../records';
 import { goalSchema } from './goal';
 
-export const challengeShape = {
+const challengeShape = {
   id: uuidSchema,
   order: z.int(),
   title: z.string().min(1),

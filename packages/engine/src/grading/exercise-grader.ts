@@ -35,7 +35,7 @@ export interface ExerciseResult {
 const STATEMENTS_PER_SLICE = 20_000;
 
 /** Removes whitespace at line ends and final newlines. Letter case and other spacing count. */
-export function normalizeOutput(output: string): string {
+function normalizeOutput(output: string): string {
   return output
     .split('\n')
     .map((line) => line.trimEnd())

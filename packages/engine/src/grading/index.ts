@@ -1,7 +1,6 @@
-export { describeCheck, type Check, type CheckDescription } from './check';
-export { gradeExercise, type CaseResult, type Exercise, type ExerciseResult } from './exercise-grader';
+export { describeCheck, type Check } from './check';
+export { gradeExercise, type Exercise, type ExerciseResult } from './exercise-grader';
 export type * from './goal';
 export { gradeGoal, type GoalResult } from './goal-grader';
-export { isPartSelector, isPinSelector } from './selectors';
 export { runTask, type Task } from './task';
-export type { GradedCircuit, Replay, TestResult } from './test-runner';
+export type { GradedCircuit, TestResult } from './test-runner';

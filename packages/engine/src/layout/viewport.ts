@@ -2,7 +2,7 @@ import { getDistance, type Point, type Rect } from '../circuit';
 import { clampNumber } from '../utilities';
 import { getRectCenter } from './rects';
 
-export const MIN_SCALE = 0.1;
+const MIN_SCALE = 0.1;
 export const MAX_SCALE = 5;
 
 /** Maps canvas units to screen pixels: `screen = canvas * scale + (x, y)`. */
