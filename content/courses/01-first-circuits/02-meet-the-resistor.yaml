@@ -3,7 +3,7 @@ title: { en: Meet the resistor, es: Conoce la resistencia }
 outcome:
   en: Now you can pick a resistor that keeps an LED safe.
   es: Ya sabes elegir una resistencia que proteja un LED.
-teaches: [led-no-resistor, led-overcurrent, pin-overcurrent]
+teaches: [led-undervoltage, led-no-resistor, led-overcurrent, pin-overcurrent]
 steps:
   - id: limits-current
     type: info

@@ -13,6 +13,7 @@ export type DiagnosticCode =
   | 'led-overcurrent'
   | 'pin-overcurrent'
   | 'led-reversed'
+  | 'led-undervoltage'
   | 'open-circuit'
   | 'part-unpowered'
   | 'part-bypassed'

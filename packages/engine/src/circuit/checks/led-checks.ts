@@ -3,7 +3,7 @@ import { createMessage } from '../circuit-message';
 import { createLedOvercurrentDiagnostic, createNoResistorDiagnostic } from '../fault-diagnostics';
 import { listBranchPins, locatePins, type CurrentPath } from '../fault-path';
 import { buildNetwork, getSourcePinId, type Branch, type Network } from '../network';
-import { getLedColor, LED_FORWARD_VOLTAGE, MAX_LED_CURRENT_MA } from '../parts';
+import { getLedColor, LED_FORWARD_VOLTAGE, MAX_LED_CURRENT_MA, SUPPLY_VOLTAGE } from '../parts';
 import { listRouteBranches } from '../routes';
 import type { Schematic } from '../schematic';
 import { canLightLed, findDrivePath, findLedRoutes, getPathResistanceOhms } from './led-paths';
@@ -16,8 +16,12 @@ export interface LedCurrentEstimate {
   componentIds: string[];
 }
 
+function isLed(branch: Branch): boolean {
+  return branch.element.kind === 'diode';
+}
+
 function listLeds(network: Network): Branch[] {
-  return network.branches.filter((branch) => branch.element.kind === 'diode' && branch.fromNode !== branch.toNode);
+  return network.branches.filter((branch) => isLed(branch) && branch.fromNode !== branch.toNode);
 }
 
 function createCurrentPath(led: Branch, { source, sink }: DrivePath): CurrentPath {
@@ -55,7 +59,19 @@ function checkReversal(network: Network, led: Branch, darkLeds: Branch[]): Diagn
     : createReversedDiagnostic(network, led);
 }
 
-/** Reports at most one of `led-no-resistor`, `led-overcurrent` and `led-reversed` for each LED. */
+/** Reports, on its first LED, a series chain whose forward voltages add up to more than its supply. */
+function checkSeriesVoltage({ netlist }: Network, led: Branch, drivePath: DrivePath): Diagnostic | undefined {
+  const { source, sink } = drivePath;
+  if (listRouteBranches(source).some(isLed)) return undefined;
+  const chain = [led, ...listRouteBranches(sink).filter(isLed)];
+  const requiredVoltage = chain.length * LED_FORWARD_VOLTAGE;
+  const supplyVoltage = (source.node.supplies[0]?.voltage ?? SUPPLY_VOLTAGE) - (sink.node.supplies[0]?.voltage ?? 0);
+  if (chain.length === 1 || supplyVoltage <= 0 || supplyVoltage > requiredVoltage) return undefined;
+  const message = createMessage('undervoltage', { ledCount: chain.length, requiredVoltage, supplyVoltage });
+  return { code: 'led-undervoltage', severity: 'info', ...message, ...locatePins(netlist, listBranchPins(chain)) };
+}
+
+/** Reports at most one diagnostic for each LED. */
 export function checkLeds(analysis: StaticAnalysis): Diagnostic[] {
   const leds = listLeds(analysis.network);
   // A sensor or servo with its supply reversed does not work, but it still passes current.
@@ -64,7 +80,10 @@ export function checkLeds(analysis: StaticAnalysis): Diagnostic[] {
   return leds.flatMap((led) => {
     const drivePath = findDrivePath(findLedRoutes(led));
     return (
-      (drivePath && checkForwardPath(analysis, led, drivePath)) ?? checkReversal(analysis.network, led, darkLeds) ?? []
+      (drivePath && checkForwardPath(analysis, led, drivePath)) ??
+      checkReversal(analysis.network, led, darkLeds) ??
+      (drivePath && darkLeds.includes(led) ? checkSeriesVoltage(analysis.network, led, drivePath) : undefined) ??
+      []
     );
   });
 }
