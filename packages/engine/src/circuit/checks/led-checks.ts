@@ -3,10 +3,10 @@ import { createMessage } from '../circuit-message';
 import { createLedOvercurrentDiagnostic, createNoResistorDiagnostic } from '../fault-diagnostics';
 import { listBranchPins, locatePins, type CurrentPath } from '../fault-path';
 import { buildNetwork, getSourcePinId, type Branch, type Network } from '../network';
-import { getLedColor, LED_FORWARD_VOLTAGE, MAX_LED_CURRENT_MA, SUPPLY_VOLTAGE } from '../parts';
+import { getLedColor, LED_FORWARD_VOLTAGE, MAX_LED_CURRENT_MA } from '../parts';
 import { listRouteBranches } from '../routes';
 import type { Schematic } from '../schematic';
-import { canLightLed, findDrivePath, findLedRoutes, getPathResistanceOhms } from './led-paths';
+import { canLightLed, findDrivePath, findLedRoutes, getDriveVoltage, getPathResistanceOhms, isLed } from './led-paths';
 import { WIPER_SETTINGS, StaticAnalysis, type DrivePath } from './static-analysis';
 
 export interface LedCurrentEstimate {
@@ -14,10 +14,6 @@ export interface LedCurrentEstimate {
   currentMa: number;
   /** The LED and the parts in series with it. */
   componentIds: string[];
-}
-
-function isLed(branch: Branch): boolean {
-  return branch.element.kind === 'diode';
 }
 
 function listLeds(network: Network): Branch[] {
@@ -65,7 +61,7 @@ function checkSeriesVoltage({ netlist }: Network, led: Branch, drivePath: DriveP
   if (listRouteBranches(source).some(isLed)) return undefined;
   const chain = [led, ...listRouteBranches(sink).filter(isLed)];
   const requiredVoltage = chain.length * LED_FORWARD_VOLTAGE;
-  const supplyVoltage = (source.node.supplies[0]?.voltage ?? SUPPLY_VOLTAGE) - (sink.node.supplies[0]?.voltage ?? 0);
+  const supplyVoltage = getDriveVoltage('source', source) - getDriveVoltage('sink', sink);
   if (chain.length === 1 || supplyVoltage <= 0 || supplyVoltage > requiredVoltage) return undefined;
   const message = createMessage('undervoltage', { ledCount: chain.length, requiredVoltage, supplyVoltage });
   return { code: 'led-undervoltage', severity: 'info', ...message, ...locatePins(netlist, listBranchPins(chain)) };

@@ -25,17 +25,26 @@ function isDrivenRoute({ node }: Route): boolean {
   );
 }
 
+export function isLed(branch: Branch): boolean {
+  return branch.element.kind === 'diode';
+}
+
+/** Returns the voltage of the route's supply, or else of an output that drives it from `side`. */
+export function getDriveVoltage(side: Side, { node }: Route): number {
+  return node.supplies[0]?.voltage ?? (side === 'source' ? SUPPLY_VOLTAGE : 0);
+}
+
 function getDiodeDrop(route: Route): number {
-  return LED_FORWARD_VOLTAGE * listRouteBranches(route).filter((branch) => branch.element.kind === 'diode').length;
+  return LED_FORWARD_VOLTAGE * listRouteBranches(route).filter(isLed).length;
 }
 
 /** Whether some state of the pins, buttons and sensor outputs exceeds the forward voltage of a path through the LED. */
 export function canLightLed(routes: LedRoutes): boolean {
   const sinks = routes.sink.filter(isDrivenRoute);
   return routes.source.filter(isDrivenRoute).some((source) => {
-    const anodeVoltage = (source.node.supplies[0]?.voltage ?? SUPPLY_VOLTAGE) - getDiodeDrop(source);
+    const anodeVoltage = getDriveVoltage('source', source) - getDiodeDrop(source);
     return sinks.some((sink) => {
-      const cathodeVoltage = (sink.node.supplies[0]?.voltage ?? 0) + getDiodeDrop(sink);
+      const cathodeVoltage = getDriveVoltage('sink', sink) + getDiodeDrop(sink);
       return sink.node !== source.node && anodeVoltage - cathodeVoltage > LED_FORWARD_VOLTAGE;
     });
   });
