@@ -1,11 +1,11 @@
 import { ErrorBoundary } from '@blinkbench/mobile/components/layout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { RootStackParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { deferRoute } from './defer-route';
 import { LINKING } from './linking';

@@ -1,11 +1,11 @@
 import { ErrorBoundary, FloatingTabBar } from '@blinkbench/mobile/components/layout';
 import type { IconName } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { TabParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { syncIfStale } from '@blinkbench/mobile/src/services/sync.service';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { deferRoute } from './defer-route';

@@ -1,7 +1,7 @@
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState, Skeleton } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { createElement, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDeferredComponents, type DeferredComponents } from './useDeferredComponents';
 

@@ -1,6 +1,6 @@
 import { Button, EmptyState } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScrollScreen } from './Screen';
 

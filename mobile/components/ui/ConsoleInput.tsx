@@ -1,6 +1,6 @@
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { IconButton } from './IconButton';

@@ -1,6 +1,6 @@
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useRef, useState, type ReactElement, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { IconButton } from './IconButton';

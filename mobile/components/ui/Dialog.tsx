@@ -1,5 +1,5 @@
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from './Button';

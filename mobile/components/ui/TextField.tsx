@@ -1,7 +1,7 @@
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { useId, useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon, type IconName } from './Icon';

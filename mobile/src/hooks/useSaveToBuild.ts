@@ -1,11 +1,11 @@
 import { MAX_TITLE_LENGTH, type CircuitContent } from '@blinkbench/contracts/records';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface SaveToBuild {
   /** The id of the circuit in Build that equals the given one. */

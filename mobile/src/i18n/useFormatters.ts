@@ -5,10 +5,9 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { joinUnits } from '../lib/typography';
-import { useSettingsStore } from '../stores/settings.store';
+import { useTranslation } from './useTranslation';
 
 const DATE_LOCALES = { en: enUS, es };
 
@@ -37,8 +36,7 @@ interface Formatters {
 
 /** Returns formatters for the user's language. */
 export function useFormatters(): Formatters {
-  const { t } = useTranslation();
-  const language = useSettingsStore((settings) => settings.language);
+  const { t, language } = useTranslation();
   return useMemo(
     () => ({
       formatMessage: ({ messageKey, params }) => joinUnits(t(messageKey, { ...params })),

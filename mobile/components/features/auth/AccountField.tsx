@@ -1,8 +1,8 @@
 import { MIN_PASSWORD_LENGTH } from '@blinkbench/contracts/api';
 import { TextField, type TextFieldProps } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { useController, type FieldPath } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { AccountForm, TextValues } from './useAccountForm';
 

@@ -1,9 +1,9 @@
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, GradientFill, IconButton, Mascot, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { setPendingEmail } from './usePendingEmail';

@@ -1,9 +1,9 @@
 import { RECORD_KINDS } from '@blinkbench/contracts/records';
 import { Card, IconBadge, Switch, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { getLiveRecord } from '@blinkbench/mobile/src/services/records/stored-formats';
 import { guestPartition } from '@blinkbench/mobile/src/stores/session.store';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -14,7 +14,7 @@ interface GuestMergeCardProps {
 
 /** Lists the guest's work, which on a shared device may be someone else's. Renders nothing if there is none. */
 export function GuestMergeCard({ shouldMerge, onChange }: GuestMergeCardProps): ReactElement | null {
-  const { t } = useTranslation('auth', { keyPrefix: 'merge' });
+  const { t } = useTranslation('auth', 'merge');
   const { entries, documents } = useStore(guestPartition.store);
   // A learner sees one score for each level or challenge, however many submissions it took.
   const scoreCount = new Set([...entries.submissions.values()].map((entry) => getLiveRecord(entry)?.challengeId)).size;

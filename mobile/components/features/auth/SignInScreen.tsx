@@ -1,9 +1,9 @@
 import { loginRequestSchema } from '@blinkbench/contracts/api';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { signIn } from '@blinkbench/mobile/src/services/account.service';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountField } from './AccountField';
 import { AuthLayout } from './AuthLayout';

@@ -1,8 +1,8 @@
 import { signupRequestSchema } from '@blinkbench/contracts/api';
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { signUp } from '@blinkbench/mobile/src/services/account.service';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountField } from './AccountField';
 import { AuthLayout } from './AuthLayout';

@@ -1,8 +1,8 @@
 import { SKETCH_BLOCK_TYPES, type BlockCategory, type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { EmptyState, Panel } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BlockPreview } from './blocks/BlockPreview';
 import { BlockActions } from './editing/BlockActions';

@@ -1,8 +1,8 @@
 import { generateSketch, type BlockProgram } from '@blinkbench/engine/blocks';
 import { CodePanel, CopyCodeButton } from '@blinkbench/mobile/components/features/code-view';
 import { Button, Icon, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface GeneratedCodeViewProps {

@@ -1,10 +1,10 @@
 import { ImportButton } from '@blinkbench/mobile/components/features/file-transfer';
 import { PageHeader, Screen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState, FadeIn } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CircuitList } from './CircuitList';

@@ -1,9 +1,8 @@
 import { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Card, IconButton, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ListEntry, StoredEntry } from './list-entries';

@@ -1,8 +1,8 @@
 import { useBottomClearance } from '@blinkbench/mobile/components/layout';
 import { SectionLabel } from '@blinkbench/mobile/components/ui';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { CircuitCard, type EntryHandlers } from './CircuitCard';
@@ -29,7 +29,7 @@ interface CircuitListProps extends EntryHandlers {
 
 /** Drafts, saved circuits and examples in one virtualised grid. */
 export function CircuitList({ header, drafts, savedCircuits, ...handlers }: CircuitListProps): ReactElement {
-  const { t, i18n } = useTranslation('build');
+  const { t, language } = useTranslation('build');
   const refreshControl = useSyncRefreshControl();
   const paddingBottom = useBottomClearance();
   const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
@@ -40,10 +40,7 @@ export function CircuitList({ header, drafts, savedCircuits, ...handlers }: Circ
     () => EXAMPLE_IDS.map((id): ListEntry => ({ kind: 'example', id, content: createExampleContent(id, t) })),
     [t],
   );
-  const sortedCircuits = useMemo(
-    () => sortEntries(savedCircuits, order, i18n.language),
-    [savedCircuits, order, i18n.language],
-  );
+  const sortedCircuits = useMemo(() => sortEntries(savedCircuits, order, language), [savedCircuits, order, language]);
   const rows = [drafts, sortedCircuits, examples].flatMap((entries) => createSectionRows(entries, columnCount));
 
   function renderRow({ item: row }: { item: ListRow }): ReactElement {

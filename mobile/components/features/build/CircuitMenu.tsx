@@ -1,12 +1,12 @@
 import { appendToTitle, getCircuitContent } from '@blinkbench/contracts/records';
 import { TransferSheet } from '@blinkbench/mobile/components/features/file-transfer';
 import { BottomSheet, ListGroup, ListRow } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { deleteCircuitAndDraft, discardDraft, renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
 import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { StoredEntry } from './list-entries';
 import { RenameDialog } from './RenameDialog';

@@ -6,6 +6,7 @@ import { Workbench, WorkbenchViewRouter, type WorkbenchHandle } from '@blinkbenc
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState, IconButton } from '@blinkbench/mobile/components/ui';
 import { useRecord } from '@blinkbench/mobile/src/hooks/useRecords';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { RootRouteProps } from '@blinkbench/mobile/src/navigation/routes';
 import { saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
@@ -14,7 +15,6 @@ import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { openCircuitSession } from './circuit-session';

@@ -1,9 +1,8 @@
 import { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, GradientFill, IconButton, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { RADII } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { EntryHandlers } from './CircuitCard';

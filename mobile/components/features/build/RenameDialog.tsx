@@ -1,7 +1,7 @@
 import { circuitTitleSchema, MAX_TITLE_LENGTH } from '@blinkbench/contracts/records';
 import { ConfirmDialog, TextField } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface RenameDialogProps {
   title: string;

@@ -1,7 +1,7 @@
 import { Banner, ConfirmDialog, IconButton } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Says that the latest changes are not stored, and asks before the user leaves the screen without them. */
 export function SaveFailureBanner({ errorKey, onRetry }: { errorKey: string; onRetry: () => void }): ReactElement {

@@ -1,6 +1,6 @@
 import { Button, OptionSheet } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SORT_ORDERS, type SortOrder } from './list-entries';
 

@@ -1,8 +1,8 @@
 import type { ExerciseStep } from '@blinkbench/contracts/content';
 import { CodeBlock, Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OutputBoxes } from './OutputBoxes';

@@ -3,8 +3,8 @@ import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import { CodeEditor, type CodeEditorHandle } from '@blinkbench/mobile/components/features/code-editor';
 import { Button, CuedScrollView, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { CasePanel } from './ExerciseBrief';

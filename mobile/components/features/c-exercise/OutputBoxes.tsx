@@ -1,7 +1,7 @@
 import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
 import { Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DiffSegment } from './output-diff';

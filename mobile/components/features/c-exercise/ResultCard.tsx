@@ -1,9 +1,8 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { describeCheck, type ExerciseResult } from '@blinkbench/engine/grading';
 import { Badge, Card, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { diffOutputs, truncateOutput } from './output-diff';

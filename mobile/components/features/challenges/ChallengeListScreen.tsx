@@ -3,8 +3,8 @@ import { ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout
 import { Chip, SectionLabel } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { countPassedChallenges } from './challenge-scores';

@@ -2,8 +2,8 @@ import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import { MAX_SCORE } from '@blinkbench/contracts/records';
 import { Badge, Icon, IconBadge, ListRow } from '@blinkbench/mobile/components/ui';
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { formatChallengeKind } from './challenge-labels';

@@ -1,6 +1,6 @@
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findNextChallenge } from './challenge-scores';
 import { ChallengePlayer } from './player/ChallengePlayer';

@@ -1,8 +1,8 @@
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { SectionHeader, SeeAllButton } from '@blinkbench/mobile/components/ui';
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { countPassedChallenges, findNextChallenge } from './challenge-scores';

@@ -1,8 +1,8 @@
 import { ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState } from '@blinkbench/mobile/components/ui';
 import { useChallenges } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** The screen for a link to a challenge that the catalog does not have. */
 export function UnavailableChallenge({ onBack }: { onBack: () => void }): ReactElement {

@@ -1,7 +1,7 @@
 import { Banner } from '@blinkbench/mobile/components/ui';
 import { useChallenges } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Asks for an update while the server publishes a game or challenge that this version cannot read. */
 export function UpdatePrompt(): ReactElement | null {

@@ -2,8 +2,8 @@ import { MAX_SCORE } from '@blinkbench/contracts/records';
 import CoverLighthouse from '@blinkbench/mobile/assets/artwork/cover-lighthouse.svg';
 import { Badge, Text } from '@blinkbench/mobile/components/ui';
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countWeeklyDaysLeft, findWeeklyChallenge } from './challenge-schedule';
 import { CoverCard, type Cover } from './CoverCard';
@@ -16,7 +16,7 @@ const COVER: Cover = {
 };
 
 export function WeeklyChallengeCard({ onOpen }: { onOpen: (challengeId: string) => void }): ReactElement | null {
-  const { t } = useTranslation('challenges', { keyPrefix: 'weekly' });
+  const { t } = useTranslation('challenges', 'weekly');
   const challenges = useCircuitChallenges('practice');
   const challengeId = useClockValue((nowMs) => findWeeklyChallenge(challenges, nowMs)?.id ?? '');
   const challenge = challenges.find(({ id }) => id === challengeId);

@@ -6,6 +6,7 @@ import {
   getDistanceToRect,
   type CanvasTarget,
 } from '@blinkbench/engine/layout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import {
   useImperativeHandle,
   useLayoutEffect,
@@ -15,7 +16,6 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { createStore, useStore } from 'zustand';

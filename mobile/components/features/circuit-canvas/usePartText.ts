@@ -1,8 +1,7 @@
 import { describeComponent, type Component } from '@blinkbench/engine/circuit';
 import type { PartState } from '@blinkbench/engine/simulation';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Fractions of the rated current. An LED fed through a pull-up is at 0.004. */
 const MIN_DIM_BRIGHTNESS = 0.001;

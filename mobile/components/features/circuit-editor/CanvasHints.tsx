@@ -1,9 +1,9 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, Icon, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface EmptyCanvasProps {

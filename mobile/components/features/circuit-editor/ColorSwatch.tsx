@@ -1,8 +1,8 @@
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import { getToggleProps, memoizePressable, SpringPressable } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface ColorSwatchProps {

@@ -9,9 +9,9 @@ import {
   listTargetIds,
 } from '@blinkbench/engine/layout';
 import type { CanvasGestureHandlers, CircuitCanvasHandle } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
 import type { RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { clearPreview, previewPlacement, type PreviewStore } from './preview.store';
 import type { Selection } from './selection';

@@ -9,10 +9,9 @@ import {
 } from '@blinkbench/engine/circuit';
 import type { CanvasTarget, SchematicLayout } from '@blinkbench/engine/layout';
 import { usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type Dispatch, type SetStateAction } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isSelectionValid, type Selection } from './selection';
 import { useUndoToast } from './useUndoToast';

@@ -8,9 +8,8 @@ import {
 } from '@blinkbench/engine/circuit';
 import { isBoardType, locatePin } from '@blinkbench/engine/layout';
 import { getBoardPinLabel, usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const LEG_SYMBOLS: Record<string, string | undefined> = {
   anode: '+',

@@ -1,7 +1,7 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { hideToast, showToast, useToastStore } from '@blinkbench/mobile/src/stores/toast.store';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface Deletion {
   message: string;

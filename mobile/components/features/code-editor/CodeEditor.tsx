@@ -1,9 +1,9 @@
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, ScrollView, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 

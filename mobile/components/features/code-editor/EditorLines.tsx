@@ -1,8 +1,8 @@
 import { tokenizeForHighlighting } from '@blinkbench/engine/c/syntax';
 import { CodeTokens } from '@blinkbench/mobile/components/features/code-view';
 import { Icon } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import type { SourceLine } from './source-lines';

@@ -1,8 +1,8 @@
 import type { HighlightSpan } from '@blinkbench/engine/c';
 import { getToggleProps, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View, type TextStyle } from 'react-native';
 
 import { CodeTokens } from './CodeTokens';

@@ -1,7 +1,7 @@
 import type { LineRange } from '@blinkbench/engine/blocks';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { CodeLine } from './CodeLines';

@@ -1,8 +1,7 @@
 import { MAX_SCORE } from '@blinkbench/contracts/records';
 import { Badge, Card, IconBadge, Mascot, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDuration, TIME_LIMIT_HOURS, type Attempt, type AttemptResult } from './attempt';
@@ -17,7 +16,7 @@ interface ResultProps {
 }
 
 export function RulesCard(): ReactElement {
-  const { t } = useTranslation('competition', { keyPrefix: 'rules' });
+  const { t } = useTranslation('competition', 'rules');
   return (
     <Card tone="accent" className="gap-3">
       <View className="flex-row items-center gap-3">

@@ -1,8 +1,8 @@
 import CoverCompetition from '@blinkbench/mobile/assets/artwork/cover-competition.svg';
 import { CoverCard, type Cover } from '@blinkbench/mobile/components/features/challenges';
 import { Badge, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CountdownBadge } from './Countdown';
 import { useCompetition } from './useCompetition';

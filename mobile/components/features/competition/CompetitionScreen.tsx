@@ -2,8 +2,8 @@ import { ChallengeGroup, UpdatePrompt } from '@blinkbench/mobile/components/feat
 import { ScreenFooter, ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Banner, Button, Confetti, ConfirmDialog } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TIME_LIMIT_HOURS } from './attempt';
@@ -23,7 +23,7 @@ function AttemptButton({
   action: 'start' | 'restart' | 'finish';
   onConfirm: () => void;
 }): ReactElement {
-  const { t } = useTranslation('competition', { keyPrefix: action });
+  const { t } = useTranslation('competition', action);
   const [isConfirming, setIsConfirming] = useState(false);
   const icon = action === 'finish' ? 'flag' : 'clock';
   return (

@@ -1,8 +1,8 @@
 import { ChallengePlayer, UnavailableChallenge } from '@blinkbench/mobile/components/features/challenges';
 import { ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CountdownBadge } from './Countdown';
 import { useCompetition } from './useCompetition';

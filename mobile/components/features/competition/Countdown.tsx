@@ -1,8 +1,8 @@
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDuration, getRemainingMs, type Attempt } from './attempt';

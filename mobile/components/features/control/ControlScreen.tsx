@@ -1,6 +1,6 @@
 import { PageHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { ConnectedView } from './ConnectedView';

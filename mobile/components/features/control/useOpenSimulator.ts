@@ -1,7 +1,7 @@
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useTranslation } from 'react-i18next';
 
 /** Returns a function that opens a copy of the example circuit that obeys the pad. */
 export function useOpenSimulator(): () => void {

@@ -8,8 +8,8 @@ import {
   Switch,
   type IconName,
 } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Instruments } from './useInstruments';
@@ -21,7 +21,7 @@ interface DebugToolsButtonProps {
 
 /** Opens the sheet that holds every optional tool of a run. */
 export function DebugToolsButton({ controller, instruments }: DebugToolsButtonProps): ReactElement {
-  const { t } = useTranslation('debugger', { keyPrefix: 'tools' });
+  const { t } = useTranslation('debugger', 'tools');
   const [isOpen, setIsOpen] = useState(false);
   const isSlowMotion = useStore(controller.store, (state) => state.isSlowMotion);
   const breakpointCount = useStore(controller.store, (state) => state.breakpoints.length);

@@ -1,7 +1,7 @@
 import { IO_PIN_NAMES } from '@blinkbench/engine/circuit';
 import { BottomSheet, Chip, IconButton } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_PLOTTED_PIN_COUNT, type Instruments } from './useInstruments';

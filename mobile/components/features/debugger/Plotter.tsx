@@ -2,10 +2,9 @@ import { SUPPLY_VOLTAGE } from '@blinkbench/engine/circuit';
 import { parsePrintedSeries } from '@blinkbench/engine/simulation';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { IconButton, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 

@@ -1,8 +1,8 @@
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { SectionLabel, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useWatchedValues, type WatchedValue } from './useWatchedValues';

@@ -5,9 +5,8 @@ import type { CanvasHighlight } from '@blinkbench/mobile/components/features/cir
 import { usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 

@@ -1,7 +1,6 @@
 import { MAX_PWM_DUTY, type PinState } from '@blinkbench/engine/simulation';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
-import { useTranslation } from 'react-i18next';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useStore } from 'zustand';
 
 export interface WatchedValue {

@@ -1,7 +1,7 @@
 import { Button, Dialog, IconButton } from '@blinkbench/mobile/components/ui';
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readCircuitOrSketch } from './input-files';
 import { useOpenImport } from './useOpenImport';

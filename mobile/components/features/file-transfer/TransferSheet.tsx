@@ -5,9 +5,9 @@ import { PartsList, useAssemblyText } from '@blinkbench/mobile/components/featur
 import { Banner, BottomSheet, IconButton, ListGroup, ListRow, SectionLabel } from '@blinkbench/mobile/components/ui';
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
 import type { OutputFile } from '@blinkbench/mobile/src/adapters/file-transfer';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readSketch } from './input-files';
 import { createCircuitOutput, createPartsListOutput, createSketchOutput } from './output-files';

@@ -1,7 +1,6 @@
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { getSaveErrorKey, SaveError } from '@blinkbench/mobile/src/services/records/save-error';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ImportError } from './input-files';
 

@@ -4,10 +4,10 @@ import CoverSequencing from '@blinkbench/mobile/assets/artwork/cover-sequencing.
 import type { GameWorld } from '@blinkbench/contracts/content';
 import { Artwork, Card, Icon, ProgressBar, SectionHeader, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getStarTotal, type WorldProgress } from './game-progress';

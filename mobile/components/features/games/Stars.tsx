@@ -1,7 +1,7 @@
 import { MAX_STAR_COUNT } from '@blinkbench/contracts/records';
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getStarTotal, type LevelProgress } from './game-progress';

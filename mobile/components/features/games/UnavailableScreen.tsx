@@ -1,7 +1,7 @@
 import { ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** What a link to a locked or unknown game opens. */
 export function UnavailableScreen({

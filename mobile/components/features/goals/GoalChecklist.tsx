@@ -1,9 +1,8 @@
 import { describeCheck, type TestResult } from '@blinkbench/engine/grading';
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { joinUnits } from '@blinkbench/mobile/src/lib/typography';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findFailureDiagnostic } from './failure-diagnostic';

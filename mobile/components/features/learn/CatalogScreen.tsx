@@ -3,8 +3,8 @@ import { ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout
 import { Badge, FadeIn } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CourseGrid } from './CourseLists';
 

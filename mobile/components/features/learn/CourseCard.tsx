@@ -3,9 +3,9 @@ import { CodeTokens, highlightSource, NO_LIGATURES_STYLE } from '@blinkbench/mob
 import { SvgMarkup } from '@blinkbench/mobile/components/features/svg-markup';
 import { Badge, Card, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { getCourseProgress } from '@blinkbench/mobile/src/lib/course-progress';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const COVER_ASPECT_RATIOS = { course: 280 / 112, project: 156 / 88, cLesson: 280 / 112 };

@@ -1,7 +1,7 @@
 import { Button, Mascot, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {

@@ -4,8 +4,8 @@ import { Banner, FadeIn, SectionHeader, SeeAllButton } from '@blinkbench/mobile/
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CourseCarousel, CourseGrid } from './CourseLists';

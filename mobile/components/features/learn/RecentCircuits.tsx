@@ -1,9 +1,8 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { Card, IconBadge, SectionHeader, SeeAllButton, Text } from '@blinkbench/mobile/components/ui';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const MAX_CIRCUIT_COUNT = 2;

@@ -2,10 +2,10 @@ import type { Course } from '@blinkbench/contracts/content';
 import AppIcon from '@blinkbench/mobile/assets/artwork/app-icon.svg';
 import { Artwork, Button, GradientFill, Mascot, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { findNextLesson, getCourseProgress } from '@blinkbench/mobile/src/lib/course-progress';
 import { RADII } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 function HeroSurface({ children }: PropsWithChildren): ReactElement {

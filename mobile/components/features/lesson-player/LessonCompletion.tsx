@@ -5,11 +5,11 @@ import { Artwork, Button, Confetti, FadeIn, Mascot, ProgressBar, Text } from '@b
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { findNextLesson, getCourseProgress, listSiblingLessons } from '@blinkbench/mobile/src/lib/course-progress';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { getCarriedCircuit } from './useStepWork';

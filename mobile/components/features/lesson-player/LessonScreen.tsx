@@ -2,9 +2,9 @@ import { ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout
 import { Button, EmptyState, Skeleton } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { refreshContent, useLesson } from '@blinkbench/mobile/src/hooks/useLesson';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { findCourseLesson } from '@blinkbench/mobile/src/lib/course-progress';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LessonPlayer, type LessonPlayerHandlers } from './LessonPlayer';

@@ -10,9 +10,9 @@ import {
 } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { listSiblingLessons } from '@blinkbench/mobile/src/lib/course-progress';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const STEP_ICONS: Record<Step['type'], IconName> = {
   info: 'book-open',

@@ -2,8 +2,8 @@ import type { Schematic } from '@blinkbench/engine/circuit';
 import type { WireColor } from '@blinkbench/engine/layout';
 import { PartIcon, WIRE_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Badge, ListGroup, ListRow, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAssemblyGuide } from './useAssemblyGuide';

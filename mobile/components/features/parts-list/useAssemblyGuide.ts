@@ -12,7 +12,7 @@ import type { WireColor } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import { usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 
 interface PartGroup {
   /** The first of the equal parts. */

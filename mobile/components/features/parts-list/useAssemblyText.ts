@@ -1,5 +1,5 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 
 import { useAssemblyGuide } from './useAssemblyGuide';
 

@@ -4,8 +4,8 @@ import { PageHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { FadeIn } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface PlayScreenProps extends PropsWithChildren {

@@ -2,13 +2,13 @@ import { describeRequestError } from '@blinkbench/mobile/components/features/aut
 import { Banner, ConfirmDialog } from '@blinkbench/mobile/components/ui';
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
 import { useSyncStatus } from '@blinkbench/mobile/src/hooks/useSyncStatus';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { deleteAccount, signOut } from '@blinkbench/mobile/src/services/account.service';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation('profile', { keyPrefix: 'signOut' });
+  const { t } = useTranslation('profile', 'signOut');
   const adapters = useAdapters();
   const { pendingCount, failedEntries } = useSyncStatus();
   const unsyncedCount = pendingCount + failedEntries.length;
@@ -27,7 +27,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
 }
 
 export function DeleteAccountDialog({ email, onClose }: { email: string; onClose: () => void }): ReactElement {
-  const { t } = useTranslation('profile', { keyPrefix: 'deleteAccount' });
+  const { t } = useTranslation('profile', 'deleteAccount');
   const adapters = useAdapters();
   const [isDeleting, setIsDeleting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();

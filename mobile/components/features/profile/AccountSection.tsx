@@ -1,7 +1,7 @@
 import type { User } from '@blinkbench/contracts/records';
 import { ListGroup, ListRow, SectionLabel } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DeleteAccountDialog, SignOutDialog } from './AccountDialogs';

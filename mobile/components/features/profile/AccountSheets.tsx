@@ -2,10 +2,10 @@ import { passwordChangeSchema, signupRequestSchema } from '@blinkbench/contracts
 import type { User } from '@blinkbench/contracts/records';
 import { AccountField, SubmitButton, useAccountForm } from '@blinkbench/mobile/components/features/auth';
 import { BottomSheet } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { updateAccount } from '@blinkbench/mobile/src/services/account.service';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const displayNameFormSchema = signupRequestSchema.pick({ displayName: true });
 

@@ -11,9 +11,9 @@ import {
   Text,
 } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Totals } from './achievements';
@@ -22,7 +22,7 @@ import { listBadges, type BadgeState } from './badges';
 const COLUMN_COUNT = 4;
 
 function BadgeTile({ badge, onPress }: { badge: BadgeState; onPress: () => void }): ReactElement {
-  const { t } = useTranslation('profile', { keyPrefix: 'badges' });
+  const { t } = useTranslation('profile', 'badges');
   const name = t(`${badge.id}.name`);
   return (
     <View className="w-1/4">
@@ -44,7 +44,7 @@ function BadgeTile({ badge, onPress }: { badge: BadgeState; onPress: () => void 
 }
 
 function BadgeRow({ badge }: { badge: BadgeState }): ReactElement {
-  const { t } = useTranslation('profile', { keyPrefix: 'badges' });
+  const { t } = useTranslation('profile', 'badges');
   const { id, artwork, isEarned, currentCount, targetCount } = badge;
   return (
     <ListRow

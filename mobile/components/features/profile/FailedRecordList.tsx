@@ -1,10 +1,10 @@
 import { getRecordId, type RecordKind } from '@blinkbench/contracts/records';
 import { Button, ListGroup, ListRow, type IconName } from '@blinkbench/mobile/components/ui';
 import { useChallenges, useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { KindedEntry } from '@blinkbench/mobile/src/services/records/record-reads';
 import { retryFailedRecords } from '@blinkbench/mobile/src/services/sync.service';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const ICONS_BY_KIND: Record<RecordKind, IconName> = {
   progress: 'book-open',
@@ -15,7 +15,7 @@ const ICONS_BY_KIND: Record<RecordKind, IconName> = {
 
 /** The records that the server refused, each with its reason. */
 export function FailedRecordList({ entries }: { entries: KindedEntry[] }): ReactElement {
-  const { t } = useTranslation('profile', { keyPrefix: 'sync' });
+  const { t } = useTranslation('profile', 'sync');
   const lessons = useCourses().items.flatMap((course) => course.lessons);
   const challenges = useChallenges().items;
 

@@ -2,10 +2,10 @@ import type { User } from '@blinkbench/contracts/records';
 import CoverArtwork from '@blinkbench/mobile/assets/artwork/cover-profile.svg';
 import { Artwork, GradientFill, IconButton, Mascot, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 

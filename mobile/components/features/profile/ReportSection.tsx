@@ -1,9 +1,9 @@
 import { BottomSheet, Button, ListGroup, ListRow, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Share, View } from 'react-native';
 
 import type { Achievements } from './achievements';
@@ -16,10 +16,10 @@ interface ReportProps {
 }
 
 function ReportSheet({ displayName, achievements, onClose }: ReportProps & { onClose: () => void }): ReactElement {
-  const { t, i18n } = useTranslation('profile');
+  const { t, language } = useTranslation('profile');
   const earnedBadgeIds = listBadges(achievements.totals).flatMap(({ id, isEarned }) => (isEarned ? [id] : []));
   const groups = buildReportGroups(t, achievements, earnedBadgeIds);
-  const subtitle = `${displayName}\n${new Date().toLocaleDateString(i18n.language, { dateStyle: 'long' })}`;
+  const subtitle = `${displayName}\n${new Date().toLocaleDateString(language, { dateStyle: 'long' })}`;
   const text = formatReportText(`${t('report.heading')}\n${subtitle}`, groups);
   const canShare = !browserWindow || 'share' in browserWindow.navigator;
 

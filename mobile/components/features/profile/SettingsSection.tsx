@@ -1,14 +1,13 @@
 import { RECORD_KINDS } from '@blinkbench/contracts/records';
 import { LanguageSheet, ThemeSheet } from '@blinkbench/mobile/components/features/settings';
 import { ConfirmDialog, ListGroup, ListRow, SectionLabel } from '@blinkbench/mobile/components/ui';
-import { LANGUAGE_NAMES } from '@blinkbench/mobile/src/i18n';
+import { LANGUAGE_NAMES, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { clearGuestData } from '@blinkbench/mobile/src/services/account.service';
 import type { PartitionState } from '@blinkbench/mobile/src/services/records/partition-state';
 import { guestPartition } from '@blinkbench/mobile/src/stores/session.store';
 import { useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 

@@ -10,9 +10,9 @@ import {
 } from '@blinkbench/mobile/components/ui';
 import { useManualSync } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
 import { useSyncStatus, type SyncSummary } from '@blinkbench/mobile/src/hooks/useSyncStatus';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FailedRecordList } from './FailedRecordList';
 
@@ -27,7 +27,7 @@ const STYLES_BY_SUMMARY: Record<SyncSummary, { icon: IconName; tone: Tone; color
 
 /** The sync status in one word, which opens its details. */
 export function SyncIndicator(): ReactElement {
-  const { t } = useTranslation('profile', { keyPrefix: 'sync' });
+  const { t } = useTranslation('profile', 'sync');
   const { colors } = useTheme();
   const { summary, pendingCount, failedEntries } = useSyncStatus();
   const { isSyncing, startSync } = useManualSync();

@@ -1,7 +1,7 @@
 import { Card, IconBadge, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Totals } from './achievements';
@@ -26,7 +26,7 @@ function TotalTile({ icon, label, count }: { icon: IconName; label: string; coun
 }
 
 export function TotalTiles({ totals }: { totals: Totals }): ReactElement {
-  const { t } = useTranslation('profile', { keyPrefix: 'totals' });
+  const { t } = useTranslation('profile', 'totals');
   const circuitCount = useRecords('circuits').length;
   return (
     <View className="flex-row flex-wrap gap-1.5">

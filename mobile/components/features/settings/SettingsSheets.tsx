@@ -1,8 +1,7 @@
 import { OptionSheet } from '@blinkbench/mobile/components/ui';
-import { LANGUAGE_NAMES, LANGUAGES } from '@blinkbench/mobile/src/i18n';
+import { LANGUAGE_NAMES, LANGUAGES, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }));
 

@@ -2,9 +2,9 @@ import type { PartType } from '@blinkbench/engine/circuit';
 import type { DiagnosticCode } from '@blinkbench/engine/diagnostics';
 import { Chip } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { NavigationRouteContext, StackActions, useNavigation } from '@react-navigation/native';
 import { use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface LessonLinkProps {
   code: DiagnosticCode;

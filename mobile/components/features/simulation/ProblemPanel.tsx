@@ -3,9 +3,8 @@ import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import { findProblemFixes } from '@blinkbench/engine/simulation';
 import { usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, Chip, IconBadge, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { LessonLink } from './LessonLink';

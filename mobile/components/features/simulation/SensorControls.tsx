@@ -1,8 +1,8 @@
 import { getPartDefinition, type Component, type PartType, type Schematic } from '@blinkbench/engine/circuit';
 import { Icon, Slider, Text, type IconName } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 

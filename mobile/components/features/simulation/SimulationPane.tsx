@@ -1,7 +1,7 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { ConsoleInput, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ModuleController, useHasLinkedModule } from './ModuleController';

@@ -1,6 +1,6 @@
 import { Banner, Icon, SpringPressable } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Problems } from './useProblems';
 

@@ -1,7 +1,7 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { SimulationController } from './simulation-controller';

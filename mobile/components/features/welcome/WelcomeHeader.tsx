@@ -1,10 +1,9 @@
 import { LanguageSheet } from '@blinkbench/mobile/components/features/settings';
 import { AppLogo, Button, IconButton, Text } from '@blinkbench/mobile/components/ui';
-import { LANGUAGE_NAMES } from '@blinkbench/mobile/src/i18n';
+import { LANGUAGE_NAMES, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 export function WelcomeHeader(): ReactElement {

@@ -2,10 +2,10 @@ import WelcomeArtwork from '@blinkbench/mobile/assets/artwork/welcome.svg';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Artwork, Button, GradientFill, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { continueAsGuest } from '@blinkbench/mobile/src/services/session.service';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WelcomeHeader } from './WelcomeHeader';

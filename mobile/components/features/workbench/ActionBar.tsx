@@ -1,6 +1,6 @@
 import { ToolbarButton } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

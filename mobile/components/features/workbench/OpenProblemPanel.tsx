@@ -1,8 +1,8 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { ProblemPanel, type RunnableCircuit } from '@blinkbench/mobile/components/features/simulation';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WorkbenchState } from './useWorkbench';
 

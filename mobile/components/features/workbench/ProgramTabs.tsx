@@ -1,6 +1,6 @@
 import { ConfirmDialog, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WorkbenchState } from './useWorkbench';
 

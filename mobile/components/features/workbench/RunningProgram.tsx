@@ -1,8 +1,8 @@
 import { BlockProgramView } from '@blinkbench/mobile/components/features/block-editor';
 import { CodePanel } from '@blinkbench/mobile/components/features/code-view';
 import { Banner } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 

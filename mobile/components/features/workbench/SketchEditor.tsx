@@ -1,9 +1,8 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { CodeEditor, type CodeEditorHandle } from '@blinkbench/mobile/components/features/code-editor';
 import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSketchDiagnostics } from './useSketchDiagnostics';
 import type { WorkbenchState } from './useWorkbench';

@@ -1,7 +1,7 @@
 import { ClockStatus, StatusLine } from '@blinkbench/mobile/components/features/simulation';
 import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 

@@ -1,8 +1,8 @@
 import { DebugToolsButton } from '@blinkbench/mobile/components/features/debugger';
 import { IconButton } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WorkbenchState } from './useWorkbench';
 

@@ -7,10 +7,10 @@ import {
   type SlotReference,
 } from '@blinkbench/engine/blocks';
 import { getToggleProps, Icon, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { BLOCK_METRICS, CATEGORY_TONES, getBlockIcon, getBlockTone } from './block-appearance';

@@ -8,10 +8,10 @@ import {
   type Block,
 } from '@blinkbench/engine/blocks';
 import { Button, IconButton, type IconName } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { suggestBlock } from './block-suggestions';

@@ -19,10 +19,9 @@ import {
 } from '@blinkbench/engine/blocks';
 import { describeBoardPins, type Schematic } from '@blinkbench/engine/circuit';
 import type { Message } from '@blinkbench/engine/diagnostics';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DropTarget } from '../blocks/block-view.store';
 import type { SuggestionContext } from './block-suggestions';

@@ -1,9 +1,9 @@
 import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
 import { memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import isEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describeBlock } from '../blocks/block-labels';
 import { BlockPreview } from '../blocks/BlockPreview';

@@ -15,9 +15,9 @@ import {
   SpringPressable,
   Text,
 } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CATEGORY_ICONS, CATEGORY_TONES } from '../blocks/block-appearance';

@@ -1,7 +1,7 @@
 import { BLOCK_DEFINITIONS, countStatements } from '@blinkbench/engine/blocks';
 import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { getLabelParts } from '../blocks/block-labels';

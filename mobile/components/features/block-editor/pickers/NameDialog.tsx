@@ -1,8 +1,7 @@
 import { findNameError, listNames, normalizeName, type BlockProgram, type NameKind } from '@blinkbench/engine/blocks';
 import { ConfirmDialog, TextField } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface NameDialogProps {
   program: BlockProgram;

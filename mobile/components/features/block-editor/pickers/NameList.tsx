@@ -1,7 +1,7 @@
 import { countNameUses, deleteName, listNames, replaceName, type NameKind } from '@blinkbench/engine/blocks';
 import { ConfirmDialog, Icon, IconButton, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BlockEditing } from '../editing/useBlockEditing';

@@ -1,8 +1,8 @@
 import { MAX_NUMBER_MAGNITUDE } from '@blinkbench/engine/blocks';
 import { Button, Chip, IconButton, memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 
 import { applyNumberKey, parseNumberEntry } from './number-entry';
@@ -40,16 +40,16 @@ interface NumberPadProps {
 }
 
 export function NumberPad({ label, initialValue, presets = [], onChange, onDone }: NumberPadProps): ReactElement {
-  const { t, i18n } = useTranslation('blockEditor');
+  const { t, language } = useTranslation('blockEditor');
   const [typedText, setTypedText] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const text = typedText ?? String(initialValue ?? '');
-  const result = parseNumberEntry(text, i18n.language);
+  const result = parseNumberEntry(text, language);
   const isIncomplete = /^-?[.,]?$/.test(text);
   const error = 'error' in result && (wasSubmitted || !isIncomplete) ? result.error : null;
 
   function changeText(newText: string): void {
-    const newResult = parseNumberEntry(newText, i18n.language);
+    const newResult = parseNumberEntry(newText, language);
     setTypedText(newText);
     if ('value' in newResult) onChange(newResult.value);
   }

@@ -1,7 +1,7 @@
 import { getSlot, isLevelSlot, type Block, type Literal } from '@blinkbench/engine/blocks';
 import { Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeSlotValue } from '../blocks/block-labels';

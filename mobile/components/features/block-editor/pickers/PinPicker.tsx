@@ -2,10 +2,9 @@ import type { PinRole, SlotValue } from '@blinkbench/engine/blocks';
 import { describeComponent, findComponent, formatResistance, type BoardPinWiring } from '@blinkbench/engine/circuit';
 import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, Icon, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findPinMismatch, formatPwmPin, listSelectablePins } from '../editing/pin-suggestions';
@@ -22,7 +21,7 @@ interface PinPickerProps {
 }
 
 function WiredPin({ editing, role, value, onSelect, pin }: PinPickerProps & { pin: BoardPinWiring }): ReactElement {
-  const { t, i18n } = useTranslation('blockEditor');
+  const { t, language } = useTranslation('blockEditor');
   const { formatMessage } = useFormatters();
   const [{ componentId, partType, seriesOhms }] = pin.connections;
   const component = editing.schematic && findComponent(editing.schematic, componentId);
@@ -31,7 +30,7 @@ function WiredPin({ editing, role, value, onSelect, pin }: PinPickerProps & { pi
   const titleMessage = hasSeriesResistor ? describeComponent(component) : pin.label;
   const title = titleMessage ? formatMessage(titleMessage) : '';
   const resistorNote = hasSeriesResistor
-    ? t('pins.through', { resistance: formatResistance(seriesOhms, i18n.language) })
+    ? t('pins.through', { resistance: formatResistance(seriesOhms, language) })
     : '';
   const subtitle = mismatch ? t(`pins.${mismatch}`) : resistorNote;
   const isSelected = pin.pinName === value;

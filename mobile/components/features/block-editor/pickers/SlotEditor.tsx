@@ -8,8 +8,8 @@ import {
   type SlotValue,
 } from '@blinkbench/engine/blocks';
 import { Button, TextField } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useId, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listValueSuggestions } from '../editing/value-suggestions';

@@ -11,8 +11,8 @@ import {
   type SlotValue,
 } from '@blinkbench/engine/blocks';
 import { Button, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { hasValueSuggestions } from '../editing/value-suggestions';

@@ -1,8 +1,8 @@
 import { setSlot, type SlotValue } from '@blinkbench/engine/blocks';
 import { listSlotChoices } from '@blinkbench/engine/robot';
 import { Panel, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { describeSlotValue } from '../blocks/block-labels';

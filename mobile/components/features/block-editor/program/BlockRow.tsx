@@ -1,9 +1,9 @@
 import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
 import { Badge, Icon } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { getBlockTone } from '../blocks/block-appearance';

@@ -1,8 +1,8 @@
 import type { BlockProgram } from '@blinkbench/engine/blocks';
 import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import isEqual from 'fast-deep-equal';
 import { memo, use, useCallback, useEffect, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, View, type CellRendererProps, type ListRenderItem } from 'react-native';
 
 import { BlockViewContext, useBlockHandlers, useBlockView } from '../blocks/block-view.store';

@@ -1,7 +1,7 @@
 import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { CATEGORY_TONES, getBlockTone, getIndent, ROOT_TONE } from '../blocks/block-appearance';

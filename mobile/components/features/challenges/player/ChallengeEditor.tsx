@@ -1,8 +1,8 @@
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, WorkbenchViewRouter, type WorkbenchHandle } from '@blinkbench/mobile/components/features/workbench';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ChallengeTestResult } from '../challenge-grader';
 import { formatChallengeKind } from '../challenge-labels';

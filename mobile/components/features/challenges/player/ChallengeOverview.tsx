@@ -2,8 +2,8 @@ import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Screen, ScreenFooter, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { Banner, Confetti } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import type { ChallengeResult, ChallengeTestResult } from '../challenge-grader';

@@ -1,7 +1,7 @@
 import { Button, ConfirmDialog, IconButton } from '@blinkbench/mobile/components/ui';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ChallengeResult } from '../challenge-grader';
 import type { PlayerScreenProps } from './player-props';
@@ -22,7 +22,7 @@ export function OverviewActions({
   nextAction,
   onOpenEditor,
 }: OverviewActionsProps): ReactElement {
-  const { t } = useTranslation('challenges', { keyPrefix: 'actions' });
+  const { t } = useTranslation('challenges', 'actions');
   const { saveToBuild } = useSaveToBuild(challenge.title, work.circuit);
 
   if (submission.isGrading) return <Button isLoading className="flex-1" label={t('grading')} />;
@@ -57,7 +57,7 @@ export function OverviewActions({
 }
 
 export function ResetButton({ onReset }: { onReset: () => void }): ReactElement {
-  const { t } = useTranslation('challenges', { keyPrefix: 'reset' });
+  const { t } = useTranslation('challenges', 'reset');
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

@@ -2,9 +2,9 @@ import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import type { PartType, Schematic } from '@blinkbench/engine/circuit';
 import { CircuitThumbnail, PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Card, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScoreBadge } from '../ChallengeRow';

@@ -1,8 +1,7 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import { Banner } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isDatedChallenge, type WindowStatus } from '../challenge-schedule';
 
@@ -14,7 +13,7 @@ export function WindowBanner({
   challenge: CircuitChallenge;
   status: WindowStatus;
 }): ReactElement | null {
-  const { t } = useTranslation('challenges', { keyPrefix: 'window' });
+  const { t } = useTranslation('challenges', 'window');
   const { formatDateTime } = useFormatters();
   if (!isDatedChallenge(challenge)) return null;
 

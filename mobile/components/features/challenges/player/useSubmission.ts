@@ -1,11 +1,11 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
 import { saveSubmission } from '@blinkbench/mobile/src/services/records.service';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { gradeChallenge, type ChallengeResult } from '../challenge-grader';
 

@@ -2,10 +2,9 @@ import type { Message } from '@blinkbench/engine/diagnostics';
 import { describeCheck, type Check } from '@blinkbench/engine/grading';
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listComparedChecks } from './level-comparison';

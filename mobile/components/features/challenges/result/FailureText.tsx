@@ -1,8 +1,7 @@
 import { describeCheck, type TestResult } from '@blinkbench/engine/grading';
 import { Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** The first failed check as a sentence. A diagnostic adds its title; the replay shows its body and its parts. */
 export function FailureText({ testResult: { checks, diagnostic } }: { testResult: TestResult }): ReactElement {

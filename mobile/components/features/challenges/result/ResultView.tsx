@@ -1,6 +1,6 @@
 import { Button, Card, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ChallengeResult, ChallengeTestResult } from '../challenge-grader';
@@ -14,7 +14,7 @@ interface WatchProps {
 }
 
 function FailedTestCard({ testResult, onWatch }: WatchProps & { testResult: ChallengeTestResult }): ReactElement {
-  const { t } = useTranslation('challenges', { keyPrefix: 'result' });
+  const { t } = useTranslation('challenges', 'result');
   const { title, testNumber, replay, checks } = testResult;
   return (
     <Card role="group" aria-label={title} tone="danger" className="gap-2 rounded-tile p-3.5">
@@ -44,7 +44,7 @@ function FailedTestCard({ testResult, onWatch }: WatchProps & { testResult: Chal
 }
 
 function PassedTests({ result }: { result: ChallengeResult }): ReactElement | null {
-  const { t } = useTranslation('challenges', { keyPrefix: 'result' });
+  const { t } = useTranslation('challenges', 'result');
   const [isExpanded, setIsExpanded] = useState(result.isPassed);
   const passedTests = result.testResults.filter(({ isPassed }) => isPassed);
   if (passedTests.length === 0) return null;

@@ -1,13 +1,13 @@
 import { MAX_SCORE } from '@blinkbench/contracts/records';
 import { Card, Icon, Mascot, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ChallengeResult } from '../challenge-grader';
 
 export function ScoreCard({ result: { isPassed, score, testResults } }: { result: ChallengeResult }): ReactElement {
-  const { t } = useTranslation('challenges', { keyPrefix: 'result' });
+  const { t } = useTranslation('challenges', 'result');
   const verdict = t(isPassed ? 'passed' : 'failed');
   const outOf = t('outOf', { maxScore: MAX_SCORE });
   const failedCount = testResults.filter((testResult) => !testResult.isPassed).length;

@@ -1,7 +1,7 @@
 import { IconButton } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 

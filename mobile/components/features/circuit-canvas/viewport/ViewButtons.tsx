@@ -1,9 +1,9 @@
 import { getRectCenter, zoomViewport } from '@blinkbench/engine/layout';
 import { IconButton } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getVisibleArea, type Framing } from './framing';

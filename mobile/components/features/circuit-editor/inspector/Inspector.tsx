@@ -14,8 +14,8 @@ import {
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import { LED_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Banner, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { ColorSwatch } from '../ColorSwatch';

@@ -1,8 +1,7 @@
 import { estimateLedCurrents, MAX_LED_CURRENT_MA, type Schematic } from '@blinkbench/engine/circuit';
 import { Banner } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const DIM_CURRENT_MA = 1;
 

@@ -1,8 +1,7 @@
 import { formatResistance, parseResistance } from '@blinkbench/engine/circuit';
 import { Chip, ConfirmDialog, Text, TextField } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface ResistanceFieldProps {
@@ -13,11 +12,11 @@ interface ResistanceFieldProps {
 
 /** Common values as chips, and a dialog for any other. */
 export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: ResistanceFieldProps): ReactElement {
-  const { t, i18n } = useTranslation('circuitEditor');
+  const { t, language } = useTranslation('circuitEditor');
   const { formatMessage } = useFormatters();
   const [draft, setDraft] = useState<{ text: string; error?: string } | null>(null);
   const isCustom = !presetsOhms.includes(resistanceOhms);
-  const currentText = formatResistance(resistanceOhms, i18n.language);
+  const currentText = formatResistance(resistanceOhms, language);
   const parsed = parseResistance(draft?.text ?? '');
 
   function changeResistance(nextOhms: number): void {
@@ -38,7 +37,7 @@ export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: Resis
           <Chip
             key={presetOhms}
             isMono
-            label={formatResistance(presetOhms, i18n.language)}
+            label={formatResistance(presetOhms, language)}
             isSelected={presetOhms === resistanceOhms}
             className="shrink grow px-1"
             onPress={() => changeResistance(presetOhms)}
@@ -73,7 +72,7 @@ export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: Resis
           label={t('resistance.label')}
           value={draft?.text ?? ''}
           error={draft?.error}
-          hint={parsed.ok ? `= ${formatResistance(parsed.resistanceOhms, i18n.language)}` : t('resistance.hint')}
+          hint={parsed.ok ? `= ${formatResistance(parsed.resistanceOhms, language)}` : t('resistance.hint')}
           onChangeText={(text) => setDraft({ text })}
           onSubmitEditing={submitDraft}
         />

@@ -1,8 +1,8 @@
 import { parsePinId } from '@blinkbench/engine/circuit';
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import { Chip, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipRow } from '../ChipRow';

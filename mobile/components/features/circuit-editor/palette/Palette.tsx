@@ -1,7 +1,7 @@
 import { PART_TYPES, type PartType } from '@blinkbench/engine/circuit';
 import { Panel } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PaletteTile } from './PaletteTile';

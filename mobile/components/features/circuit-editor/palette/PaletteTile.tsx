@@ -1,8 +1,8 @@
 import type { PartType } from '@blinkbench/engine/circuit';
 import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 

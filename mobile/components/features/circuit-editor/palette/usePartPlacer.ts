@@ -8,9 +8,9 @@ import {
 } from '@blinkbench/engine/circuit';
 import { findPlacement } from '@blinkbench/engine/layout';
 import type { CircuitCanvasHandle } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useRef, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type View } from 'react-native';
 
 import { clearPreview, previewPlacement, type PreviewStore } from '../preview.store';

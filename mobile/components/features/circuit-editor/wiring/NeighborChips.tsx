@@ -2,8 +2,8 @@ import { createPinId, type PinId, type Schematic } from '@blinkbench/engine/circ
 import { listNeighborPins, locatePin } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import { Chip } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getPinSymbol, usePinText } from '../usePinText';

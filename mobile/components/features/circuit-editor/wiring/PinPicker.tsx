@@ -2,9 +2,9 @@ import { createPinId, getNet, parsePinId, type Component, type PinId } from '@bl
 import { listPinRows, type SchematicLayout } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import { Chip, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipRow } from '../ChipRow';

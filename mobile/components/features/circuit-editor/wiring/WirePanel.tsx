@@ -3,8 +3,8 @@ import { WIRE_COLORS } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import { WIRE_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ColorSwatch } from '../ColorSwatch';

@@ -1,7 +1,7 @@
 import { findComponent } from '@blinkbench/engine/circuit';
 import { Button, Chip, Panel, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { ChipRow } from '../ChipRow';

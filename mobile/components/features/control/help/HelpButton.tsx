@@ -1,8 +1,8 @@
 import { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { CodeLines, CopyCodeButton } from '@blinkbench/mobile/components/features/code-view';
 import { Banner, BottomSheet, Icon, IconButton, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StepList } from '../StepList';

@@ -1,9 +1,9 @@
 import { controllerLayoutSchema, MAX_COMMAND_LENGTH } from '@blinkbench/contracts/records';
 import { SectionLabel, Text, TextField } from '@blinkbench/mobile/components/ui';
 import { findUnsendableCharacter } from '@blinkbench/mobile/src/adapters/bluetooth';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
 

@@ -1,5 +1,6 @@
 import { MAX_LAYOUT_NAME_LENGTH } from '@blinkbench/contracts/records';
 import { BottomSheet, Button, ConfirmDialog, Dialog, TextField } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { deleteLayout, saveLayout } from '@blinkbench/mobile/src/services/records.service';
 import { getSaveErrorKey } from '@blinkbench/mobile/src/services/records/save-error';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
@@ -7,7 +8,6 @@ import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { updateControlPreferences } from '../preferences';

@@ -1,6 +1,6 @@
 import { BottomSheet, Button, Icon, ListGroup, ListRow } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { updateControlPreferences } from '../preferences';
 import { useLayouts } from './useLayouts';

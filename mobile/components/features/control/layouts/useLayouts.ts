@@ -1,6 +1,6 @@
 import type { ControllerLayout } from '@blinkbench/contracts/records';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 
 import { useControlPreferences } from '../preferences';
 import { PRESET_IDS, PRESETS, type Bindings } from './controls';

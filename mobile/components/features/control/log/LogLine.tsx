@@ -1,7 +1,7 @@
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LogEntry } from './line-log';

@@ -1,9 +1,9 @@
 import { ConsoleInput, ConsoleLog, Icon, IconButton, Text } from '@blinkbench/mobile/components/ui';
 import { findUnsendableCharacter, MAX_LINE_LENGTH } from '@blinkbench/mobile/src/adapters/bluetooth';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ListRenderItemInfo } from 'react-native';
 import { useStore } from 'zustand';
 

@@ -1,6 +1,6 @@
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
 import { useEffect, useMemo, type KeyboardEvent, type MouseEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';

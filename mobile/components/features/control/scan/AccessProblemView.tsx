@@ -1,8 +1,8 @@
 import { Button, ConfirmDialog, EmptyState, type IconName } from '@blinkbench/mobile/components/ui';
 import type { AccessProblem } from '@blinkbench/mobile/src/adapters/bluetooth';
 import { getPermissionGroup, openSystemSettings } from '@blinkbench/mobile/src/adapters/bluetooth/system-access';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { StepList } from '../StepList';

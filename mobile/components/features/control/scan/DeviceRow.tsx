@@ -1,9 +1,9 @@
 import { Banner, Button, ListRow, Text } from '@blinkbench/mobile/components/ui';
 import type { DiscoveredDevice } from '@blinkbench/mobile/src/adapters/bluetooth';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 

@@ -1,8 +1,8 @@
 import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, GradientFill, Text } from '@blinkbench/mobile/components/ui';
 import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
 import { useStore } from 'zustand';
 

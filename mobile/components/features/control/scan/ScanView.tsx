@@ -1,6 +1,6 @@
 import { Banner, Card, IconBadge, ListGroup, ListRow, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { ControlSession } from '../control-session';

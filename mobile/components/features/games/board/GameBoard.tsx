@@ -1,7 +1,7 @@
 import { getCellKey, listCells, type Board, type RobotFrame } from '@blinkbench/engine/robot';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { WorldColors } from '@blinkbench/mobile/src/theme';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeBoard } from './board-description';

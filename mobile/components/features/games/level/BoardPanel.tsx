@@ -1,12 +1,11 @@
 import type { GameLevel } from '@blinkbench/contracts/content';
 import { createStartFrame } from '@blinkbench/engine/robot';
 import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 

@@ -3,11 +3,11 @@ import { MAX_STAR_COUNT } from '@blinkbench/contracts/records';
 import { getStarCount } from '@blinkbench/engine/robot';
 import { Button, Confetti, Icon, Mascot, ModalFrame, Text } from '@blinkbench/mobile/components/ui';
 import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { HAS_NATIVE_DRIVER } from '@blinkbench/mobile/src/lib/animation';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const STAR_INTERVAL_MS = 220;

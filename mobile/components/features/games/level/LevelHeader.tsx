@@ -1,9 +1,9 @@
 import { listCells, type Board } from '@blinkbench/engine/robot';
 import { ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LevelProgress } from '../game-progress';

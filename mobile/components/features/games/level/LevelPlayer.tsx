@@ -3,9 +3,8 @@ import { BlockTrayEditor } from '@blinkbench/mobile/components/features/block-ed
 import { Screen } from '@blinkbench/mobile/components/layout';
 import { Banner, IconButton } from '@blinkbench/mobile/components/ui';
 import { useEditorShortcuts } from '@blinkbench/mobile/src/hooks/useEditorShortcuts';
-import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 

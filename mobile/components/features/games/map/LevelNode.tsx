@@ -1,8 +1,8 @@
 import Glow from '@blinkbench/mobile/assets/artwork/game-glow.svg';
 import { Artwork, Icon, Mascot, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme, type WorldColors } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LevelProgress } from '../game-progress';

@@ -10,9 +10,9 @@ import {
   useSimulationController,
 } from '@blinkbench/mobile/components/features/simulation';
 import { Badge, ConsoleInput, IconButton } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 

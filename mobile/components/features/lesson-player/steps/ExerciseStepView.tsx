@@ -3,8 +3,8 @@ import { Exercise } from '@blinkbench/mobile/components/features/c-exercise';
 import { CodeBlock } from '@blinkbench/mobile/components/features/markdown';
 import { Screen } from '@blinkbench/mobile/components/layout';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FigureView } from '../figures/FigureView';
 import type { StepViewProps } from './step-props';

@@ -4,8 +4,8 @@ import { GoalChecklist, GoalMark } from '@blinkbench/mobile/components/features/
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Button, CuedScrollView, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { FigureView } from '../figures/FigureView';

@@ -2,8 +2,8 @@ import type { QuizStep } from '@blinkbench/contracts/content';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Screen } from '@blinkbench/mobile/components/layout';
 import { Card, CuedScrollView, FadeIn, Icon, Mascot, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 
 import { FigureView } from '../figures/FigureView';

@@ -2,8 +2,8 @@ import type { Lesson } from '@blinkbench/contracts/content';
 import { ScreenFooter, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { Button, IconButton, ProgressBar, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 export interface StepNavigation {

@@ -1,7 +1,7 @@
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { BottomSheet, Button, Card, ConfirmDialog, FadeIn, IconButton, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { StepWorkState } from '../useStepWork';
 
