@@ -14,6 +14,7 @@ export type DiagnosticCode =
   | 'pin-overcurrent'
   | 'led-reversed'
   | 'led-undervoltage'
+  | 'divider-incomplete'
   | 'open-circuit'
   | 'part-unpowered'
   | 'part-bypassed'

@@ -5,6 +5,7 @@ import type { Schematic } from '../schematic';
 import { validateSchematic } from '../validation';
 import { checkLeds } from './led-checks';
 import { checkOpenPaths } from './open-checks';
+import { checkPotentiometers } from './potentiometer-checks';
 import { checkPower } from './power-checks';
 import { WIPER_SETTINGS, StaticAnalysis } from './static-analysis';
 
@@ -19,7 +20,7 @@ function checkWiring(schematic: Schematic): Diagnostic[] {
   const openFaults = checkOpenPaths(analysis.network).filter(
     (fault) => !unpoweredIds.includes(fault.componentIds?.[0]),
   );
-  const diagnostics = [...checkLeds(analysis), ...powerFaults, ...openFaults];
+  const diagnostics = [...checkLeds(analysis), ...powerFaults, ...openFaults, ...checkPotentiometers(analysis.network)];
   const errors = diagnostics.filter(isErrorDiagnostic);
   const explainedIds = new Set<string | undefined>(errors.flatMap((error) => error.componentIds ?? []));
   return [...errors, ...diagnostics.filter((diagnostic) => !explainedIds.has(diagnostic.componentIds?.[0]))];

@@ -55,6 +55,14 @@ describe('findCircuitFixes', () => {
     expect(estimateLedCurrents(fixed)[0].currentMa).toBeCloseTo(13.636, 3);
   });
 
+  it.each(['potentiometer without ground', 'potentiometer on an unwired rail'])(
+    'leaves a centred wiper at 2.5 V: %s',
+    (caseName) => {
+      const fixed = applyFirstFix(FAULTY_CIRCUITS[caseName].schematic);
+      expect(new CircuitSolver(fixed).getVoltage('uno:A0')).toBeCloseTo(2.5, 3);
+    },
+  );
+
   it('plugs the resistor into free holes of a breadboard at any rotation', () => {
     let { schematic } = FAULTY_CIRCUITS['plugged LED with no resistor'];
     for (let turnCount = 0; turnCount < 4; turnCount++) {

@@ -4,7 +4,7 @@ import { findBoard, findComponent, type Schematic } from '../schematic';
 import { isKnownPin, validateSchematic } from '../validation';
 import { applySteps, type FixProposal } from './fix-steps';
 import { proposeHigherResistance, proposeResistor, proposeReversal } from './led-fixes';
-import { proposePower } from './power-fixes';
+import { proposeDividerSupply, proposePower } from './power-fixes';
 import { proposeBoard, proposeMissingWire, proposeWireRemoval } from './wiring-fixes';
 
 export interface CircuitFix {
@@ -28,6 +28,8 @@ function proposeFixes(schematic: Schematic, diagnostic: Diagnostic): FixProposal
       return proposeReversal(schematic, part);
     case 'part-unpowered':
       return proposePower(schematic, part, diagnostic);
+    case 'divider-incomplete':
+      return proposeDividerSupply(schematic, part);
     case 'open-circuit':
       return proposeMissingWire(diagnostic);
     case 'short-circuit':

@@ -1,4 +1,5 @@
 import type { Diagnostic } from '../../diagnostics';
+import { findOpenEnd } from '../checks/potentiometer-checks';
 import { findRail, isRailHole } from '../checks/wiring-queries';
 import { addWire } from '../edits';
 import { findLegHole } from '../netlist';
@@ -74,4 +75,9 @@ export function proposeRailPower(railPinId: PinId): FixProposal[] {
   return [
     createProposal('connectPower', [createSupplyStep(railPinId, getRailSupplyPinName(parsePinId(railPinId).pinName))]),
   ];
+}
+
+export function proposeDividerSupply(schematic: Schematic, potentiometer: Component): FixProposal[] {
+  const openEnd = findOpenEnd(buildNetwork(schematic), potentiometer);
+  return openEnd ? [createProposal('connectPower', [createSupplyStep(openEnd.pinId, openEnd.supplyPinName)])] : [];
 }

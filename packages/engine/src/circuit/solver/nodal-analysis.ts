@@ -58,9 +58,9 @@ export class NodalAnalysis {
   private readonly matrix: ConductanceMatrix;
   private readonly linearIndices: number[];
   private readonly outputIndices: number[];
-  /** The node of the part's ground pin, for each entry of `outputIndices`. */
   /** By output: 1 once another source has driven it so hard that it would lift its part's own supply pin. */
   private readonly backDrivenFlags: Uint8Array;
+  /** The node of the part's ground pin, for each entry of `outputIndices`. */
   private readonly outputGroundNodes: number[];
   private readonly supplyFlags: Uint8Array;
   /** 0 for a branch that does not conduct. */

@@ -19,6 +19,7 @@ function defineFault(
   return { schematic: buildSchematic(parts, wiring), expected: expected.split(' '), expectedFix };
 }
 
+const INCOMPLETE_DIVIDER = 'divider-incomplete/incompleteDivider';
 const NO_RESISTOR = 'led-no-resistor/noResistor.missing';
 const OVERCURRENT = 'led-overcurrent/overcurrent.led';
 const REVERSED = 'led-reversed/reversed';
@@ -26,6 +27,18 @@ const DIRECT_LED = 'uno:13-d:anode d:cathode-uno:GND1';
 
 export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   '5 V wired to 3.3 V': defineFault('short-circuit/short.direct', 'removeWire', {}, 'uno:VIN-uno:3V3'),
+  'potentiometer without ground': defineFault(
+    INCOMPLETE_DIVIDER,
+    'connectPower',
+    { p: 'potentiometer' },
+    'uno:5V-p:1 p:wiper-uno:A0',
+  ),
+  'potentiometer on an unwired rail': defineFault(
+    INCOMPLETE_DIVIDER,
+    'connectPower',
+    { b: BREADBOARD, p: 'potentiometer' },
+    'uno:GND1-p:2 p:wiper-uno:A0 p:1-b:tp3',
+  ),
   'ground wired to a + rail': defineFault(
     'short-circuit/short.direct',
     'removeWire',
