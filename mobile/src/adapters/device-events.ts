@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 /** Each method returns the function that unsubscribes. */
 export interface DeviceEvents {
   onReconnect(listener: () => void): () => void;
-  /** Another browser tab changed `key`, or cleared the storage if `key` is null. A phone app has no other instance. */
+  /** Another browser tab changed `key`, or possibly any key if `key` is null. A phone app has no other instance. */
   onStorageChange?(listener: (key: string | null) => void): () => void;
 }
 

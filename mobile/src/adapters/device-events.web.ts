@@ -11,6 +11,16 @@ function listenToWindow<Type extends keyof WindowEventMap>(
 export function createDeviceEvents(): DeviceEvents {
   return {
     onReconnect: (listener) => listenToWindow('online', listener),
-    onStorageChange: (listener) => listenToWindow('storage', ({ key }) => listener(key)),
+    onStorageChange(listener) {
+      const unsubscribeFromStorage = listenToWindow('storage', ({ key }) => listener(key));
+      // A page gets no storage events while it is in the back/forward cache.
+      const unsubscribeFromPageShow = listenToWindow('pageshow', ({ persisted }) => {
+        if (persisted) listener(null);
+      });
+      return () => {
+        unsubscribeFromStorage();
+        unsubscribeFromPageShow();
+      };
+    },
   };
 }

@@ -1,8 +1,15 @@
 import type { z } from 'zod';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
-import { parseCachedDocument } from './records/document-cache';
-import { parseBeforeSave } from './records/save-error';
-import { serializeDocument } from './records/stored-formats';
+import { deferWrite } from './deferred-writes';
+import {
+  applyDocumentUpdate,
+  readDocument,
+  writeDocument,
+  writeDocumentUpdates,
+  type DocumentReference,
+} from './records/documents';
+import type { DocumentUpdate } from './records/partition-state';
+import { showSaveError } from './records/show-save-error';
 
 /**
  * A named set of values that belong to the current user but never sync, such as drafts. They move with the guest merge
@@ -13,42 +20,43 @@ export interface DocumentCollection<Value> {
   schema: z.ZodType<Value>;
 }
 
-export function getDocumentPath(collection: DocumentCollection<unknown>, id: string): string {
-  return `${collection.name}/${id}`;
-}
-
-/** Parses the current user's document at `path`. One that the collection's schema refuses is reported as unreadable. */
-export function parseStoredDocument<Value>(
-  collection: DocumentCollection<Value>,
-  path: string,
-  text: string,
-): Value | undefined {
-  const value = parseCachedDocument(collection.schema, path, text);
-  if (value === undefined) void useSessionStore.getState().partition.markDocumentUnreadable(path, text);
-  return value;
+export function getDocumentReference<Value>(
+  { name, schema }: DocumentCollection<Value>,
+  id: string,
+  partition = useSessionStore.getState().partition,
+): DocumentReference<Value> {
+  return { partition, schema, path: `${name}/${id}` };
 }
 
 export function getDocument<Value>(collection: DocumentCollection<Value>, id: string): Value | undefined {
-  const path = getDocumentPath(collection, id);
-  const text = useSessionStore.getState().partition.store.getState().documents.get(path);
-  return text === undefined ? undefined : parseStoredDocument(collection, path, text);
+  return readDocument(getDocumentReference(collection, id));
+}
+
+/**
+ * Changes a document that is open in an editor. `getDocument` and `useDocument` return the result at once, the write is
+ * deferred, and a failure shows a toast. `update` must be pure, since it runs again if another browser tab writes first.
+ */
+export function editDocument<Value>(
+  collection: DocumentCollection<Value>,
+  id: string,
+  update: DocumentUpdate<NoInfer<Value>>,
+): void {
+  const reference = getDocumentReference(collection, id);
+  applyDocumentUpdate(reference, update);
+  deferWrite(`${reference.partition.ownerId}/${reference.path}`, () =>
+    writeDocumentUpdates(reference).catch(showSaveError),
+  );
 }
 
 /** Rejects with a SaveError if `value` could not be stored. */
-export async function saveDocument<Value>(
+export function saveDocument<Value>(
   collection: DocumentCollection<Value>,
   id: string,
   value: NoInfer<Value>,
 ): Promise<void> {
-  await writeDocument(collection, id, serializeDocument(parseBeforeSave(collection.schema, value)));
+  return writeDocument(getDocumentReference(collection, id), value);
 }
 
 export function deleteDocument(collection: DocumentCollection<unknown>, id: string): Promise<void> {
-  return writeDocument(collection, id, null);
-}
-
-function writeDocument(collection: DocumentCollection<unknown>, id: string, text: string | null): Promise<void> {
-  const { partition } = useSessionStore.getState();
-  const path = getDocumentPath(collection, id);
-  return partition.runTransaction((transaction) => transaction.writeDocument(collection.schema, path, text));
+  return writeDocument(getDocumentReference(collection, id), undefined);
 }

@@ -5,9 +5,14 @@ import isDeepEqual from 'fast-deep-equal';
 import type { Adapters } from '@blinkbench/mobile/src/adapters/adapters';
 import { i18n } from '@blinkbench/mobile/src/i18n';
 import { guestPartition, useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
-import { revertAccountLanguage } from '@blinkbench/mobile/src/stores/settings.store';
+import {
+  SETTINGS_STORAGE_KEY,
+  loadSettings,
+  revertAccountLanguage,
+} from '@blinkbench/mobile/src/stores/settings.store';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { createApiClient } from './api/api-client';
+import { flushDeferredWrites } from './deferred-writes';
 import { createWriteContext } from './records.service';
 import { mergeGuestData } from './records/guest-merge';
 import { Partition } from './records/partition';
@@ -23,6 +28,7 @@ export type SessionAdapters = Pick<Adapters, 'apiUrl' | 'tokenStorage'>;
 
 /** Loads the stored session and its local data. */
 export async function restoreSession(adapters: SessionAdapters): Promise<void> {
+  await flushDeferredWrites();
   try {
     const session = await readStoredSession(adapters.tokenStorage);
     await guestPartition.load();
@@ -46,6 +52,7 @@ export async function openSession(
   session: SessionReply,
   shouldMergeGuestData: boolean,
 ): Promise<void> {
+  await flushDeferredWrites();
   const partition = await loadPartition(session.user);
   if (shouldMergeGuestData) {
     await mergeGuestData(createWriteContext(partition), guestPartition).catch(() =>
@@ -63,8 +70,10 @@ export async function openSession(
 export async function closeSession(adapters: SessionAdapters): Promise<void> {
   const { user } = useSessionStore.getState();
   activateSignedOut();
+  // The session key goes first: a tab that is still signed in would save the reverted language to the account.
+  const removal = user && removeStoredSession(adapters.tokenStorage, user);
   revertAccountLanguage();
-  if (user) await removeStoredSession(adapters.tokenStorage, user);
+  await Promise.all([removal, flushDeferredWrites()]);
 }
 
 /** Stores a profile from the server, unless its user has signed out meanwhile. */
@@ -77,6 +86,7 @@ export async function storeUser(user: User): Promise<void> {
 
 /** Applies a change that another browser tab made to `key`, or to every key if it is null. */
 export async function applyStorageChange(adapters: SessionAdapters, key: string | null): Promise<void> {
+  if (key === null || key === SETTINGS_STORAGE_KEY) await loadSettings();
   if (key === null || key === SESSION_STORAGE_KEY) return restoreSession(adapters);
   for (const partition of new Set([guestPartition, useSessionStore.getState().partition])) {
     await partition.reloadKey(key);

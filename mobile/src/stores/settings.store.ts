@@ -6,7 +6,7 @@ import { getDeviceLanguage, i18n } from '../i18n/i18n';
 import { LANGUAGES } from '../i18n/resources';
 import { showToast } from './toast.store';
 
-const STORAGE_KEY = 'blinkbench.settings';
+export const SETTINGS_STORAGE_KEY = 'blinkbench.settings';
 const FORMAT_VERSION = 1;
 
 const settingsSchema = z.object({
@@ -28,17 +28,17 @@ useSettingsStore.subscribe(({ language }) => {
 /** Loads the stored settings. Unreadable settings leave the defaults in place. */
 export async function loadSettings(): Promise<void> {
   try {
-    const storedJson = await AsyncStorage.getItem(STORAGE_KEY);
+    const storedJson = await AsyncStorage.getItem(SETTINGS_STORAGE_KEY);
     useSettingsStore.setState(settingsSchema.parse(JSON.parse(storedJson ?? '{}')));
   } catch (error) {
-    console.warn(`Failed to read ${STORAGE_KEY}`, error);
+    console.warn(`Failed to read ${SETTINGS_STORAGE_KEY}`, error);
   }
 }
 
 export function updateSettings(changes: Partial<Settings>): void {
   useSettingsStore.setState(changes);
   const storedJson = JSON.stringify({ formatVersion: FORMAT_VERSION, ...useSettingsStore.getState() });
-  AsyncStorage.setItem(STORAGE_KEY, storedJson).catch(() =>
+  AsyncStorage.setItem(SETTINGS_STORAGE_KEY, storedJson).catch(() =>
     showToast({ message: i18n.t('common:errors.settingsNotSaved'), tone: 'danger' }),
   );
 }

@@ -13,6 +13,16 @@ export interface PartitionState {
   unreadablePaths: ReadonlySet<string>;
 }
 
+/** Maps a document to its next value. Undefined stands for a document that does not exist. */
+export type DocumentUpdate<Value> = (value: Value | undefined) => Value | undefined;
+
+/** A document as this instance of the app has edited it: `value` is `baseText` with `updates` applied. */
+export interface WorkingCopy<Value> {
+  baseText: string | null;
+  updates: DocumentUpdate<Value>[];
+  value: Value | undefined;
+}
+
 /** A key's value, or null if the key was removed. */
 export interface StoredValue extends StorageAddress {
   text: string | null;

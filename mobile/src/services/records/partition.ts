@@ -3,7 +3,13 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { parseCachedDocument } from './document-cache';
-import { EMPTY_PARTITION_STATE, applyStoredValues, type PartitionState, type StoredValue } from './partition-state';
+import {
+  EMPTY_PARTITION_STATE,
+  applyStoredValues,
+  type PartitionState,
+  type StoredValue,
+  type WorkingCopy,
+} from './partition-state';
 import { SaveError } from './save-error';
 import { formatStorageKey, getPartitionPrefix, parseStorageKey, type StorageAddress } from './storage-keys';
 import { parseEntry, serializeEntry, type Entry, type RecordEntry } from './stored-formats';
@@ -26,6 +32,8 @@ export interface Transaction {
 /** Everything that one user, or the guest, keeps on this device, with an observable copy in memory. */
 export class Partition {
   readonly store = createStore<PartitionState>(() => EMPTY_PARTITION_STATE);
+  /** By document path. */
+  readonly workingCopies = createStore<Partial<Record<string, WorkingCopy<unknown>>>>(() => ({}));
   private lastTransaction: Promise<unknown> = Promise.resolve();
   private isClosed = false;
 
@@ -90,6 +98,7 @@ export class Partition {
     return this.runTransaction(async () => {
       const keys = await this.listKeys();
       if (keys.length > 0) await this.storage.multiRemove(keys);
+      this.workingCopies.setState({}, true);
       this.store.setState(EMPTY_PARTITION_STATE);
     });
   }
