@@ -16,7 +16,7 @@ steps:
     title: { en: Your first C program, es: Tu primer programa en C }
     body:
       en: |
-        C is the language behind Arduino programs. A C program starts at `main` and follows the instructions between `{` and `}`, from top to bottom.
+        Arduino programs are written in C, with some extras from its relative, C++. A C program starts at `main` and follows the instructions between `{` and `}`, from top to bottom.
 
         ```c
         #include <stdio.h>
@@ -31,7 +31,7 @@ steps:
 
         The first line loads the printing tools, and `return 0` means "all went well". Leave those lines as they are.
       es: |
-        C es el lenguaje de los programas de Arduino. Un programa en C empieza en `main` y sigue las instrucciones entre `{` y `}`, de arriba abajo.
+        Los programas de Arduino se escriben en C, con algunos añadidos de su pariente C++. Un programa en C empieza en `main` y sigue las instrucciones entre `{` y `}`, de arriba abajo.
 
         ```c
         #include <stdio.h>

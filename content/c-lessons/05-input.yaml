@@ -100,8 +100,8 @@ steps:
     type: cExercise
     title: { en: Read it yourself, es: Léelo tú }
     body:
-      en: Read how many percent of a battery are used. Print how many of its 100 are left.
-      es: Lee qué porcentaje de una batería se ha gastado. Imprime cuánto queda de los 100.
+      en: Read the percentage of a battery that has been used. Print the percentage that is left.
+      es: Lee qué porcentaje de una batería se ha gastado. Imprime el porcentaje que queda.
     example:
       source: |-
         int days;
@@ -158,8 +158,8 @@ steps:
     type: cExercise
     title: { en: Resistors in a row, es: Resistencias en fila }
     body:
-      en: Two resistors in a row add up. Read two resistances and print their total.
-      es: Dos resistencias en fila se suman. Lee dos valores e imprime el total.
+      en: Resistors in a row are **in series**, and their ohms add up. Read two resistances and print their total.
+      es: Las resistencias en fila están **en serie**, y sus ohmios se suman. Lee dos valores e imprime el total.
     example:
       source: |-
         int w, h;

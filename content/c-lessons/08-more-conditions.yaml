@@ -65,6 +65,7 @@ steps:
     input: '5'
     expectedOutput: '###'
     moreCases:
+      - { input: '9', expectedOutput: '###' }
       - { input: '10', expectedOutput: '##' }
       - { input: '29', expectedOutput: '##' }
       - { input: '30', expectedOutput: '#' }
@@ -203,7 +204,8 @@ steps:
     expectedOutput: STOP
     moreCases:
       - { input: 50 1, expectedOutput: STOP }
-      - { input: 50 0, expectedOutput: GO }
+      - { input: 14 0, expectedOutput: STOP }
+      - { input: 15 0, expectedOutput: GO }
       - { input: 5 1, expectedOutput: STOP }
     starter: |+
       int cm, button;

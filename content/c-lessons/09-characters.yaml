@@ -37,7 +37,7 @@ steps:
         printf("%c", c + 2); // C
         ```
 
-        Por dentro, cada carácter es un número, y las letras van numeradas en orden. Para leer uno usa `" %c"`: el espacio se salta los blancos que haya delante.
+        Por dentro, cada carácter es un número, y las letras van numeradas en orden. Para leer uno usa `" %c"`: el espacio se salta los espacios y saltos de línea que haya delante.
 
   - id: next-letter
     type: cExercise
@@ -218,7 +218,7 @@ steps:
     type: cExercise
     title: { en: A calculator, es: Una calculadora }
     body:
-      en: The program reads a sum such as `6 * 7`. Print its result. The sign `op` can be `+`, `-` or `*`.
+      en: The program reads a calculation such as `6 * 7`. Print its result. The sign `op` can be `+`, `-` or `*`.
       es: El programa lee una operación como `6 * 7`. Imprime el resultado. El signo `op` puede ser `+`, `-` o `*`.
     example:
       source: |-

@@ -25,7 +25,7 @@ tests:
       - { of: led.red, stays: off, fromMs: 3100, toMs: 4900 }
       - { of: led.yellow, stays: off, fromMs: 3100, toMs: 4900 }
   - type: behavior
-    title: { en: Yellow shines alone for 1 s, es: El amarillo brilla solo durante 1 s }
+    title: { en: Yellow shines alone for 1 s, es: Durante 1 s solo brilla el amarillo }
     expect:
       - { of: led.yellow, stays: on, fromMs: 5100, toMs: 5900 }
       - { of: led.red, stays: off, fromMs: 5100, toMs: 5900 }

@@ -6,14 +6,14 @@ allowedParts: [uno, led, resistor, breadboard]
 body:
   en: |
     A satellite has no current to waste. Keep three LEDs lit from 5V, each with its own current. An LED takes 2 V, and
-    its resistor gets the rest.
+    its resistor gets the rest. By Ohm’s law, its ohms are its volts × 1000 ÷ its milliamps.
 
     - Red: 14 to 16 mA
     - Yellow: 5.5 to 6.5 mA
     - Green: 1.8 to 2.2 mA
   es: |
     En un satélite no sobra corriente. Mantén encendidos tres LED desde 5V, cada uno con su corriente. Un LED se queda
-    con 2 V y su resistencia, con el resto.
+    con 2 V y su resistencia, con el resto. Por la ley de Ohm, sus ohmios son sus voltios × 1000 ÷ sus miliamperios.
 
     - Rojo: de 14 a 16 mA
     - Amarillo: de 5,5 a 6,5 mA

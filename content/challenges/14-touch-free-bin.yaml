@@ -25,7 +25,7 @@ tests:
       - { of: servo, becomes: 110, fromMs: 2000, toMs: 3000 }
       - { of: servo, stays: 110, fromMs: 3000, toMs: 4000 }
   - type: behavior
-    title: { en: Ignores people walking past, es: No se abre si alguien pasa cerca }
+    title: { en: Ignores people walking past, es: No se abre si alguien pasa de largo }
     inputs:
       - { atMs: 0, part: ultrasonicSensor, value: 24 }
       - { atMs: 2000, part: ultrasonicSensor, value: 17 }

@@ -12,12 +12,12 @@ body:
     - The count never goes below 0 or above 3.
     - The LED on pin 13 is on only while there are 3 cars.
   es: |
-    Cuenta los coches de un garaje que empieza vacío. El pulsador del pin 5 suma uno y el del pin 2 resta uno. Lee los
+    Cuenta los autos de un garaje que empieza vacío. El pulsador del pin 5 suma uno y el del pin 2 resta uno. Lee los
     dos con pull-up.
 
     - Imprime la cuenta una vez por pulsación, dure lo que dure. Puede haber una por segundo.
     - La cuenta nunca baja de 0 ni pasa de 3.
-    - El LED del pin 13 solo se enciende mientras hay 3 coches.
+    - El LED del pin 13 solo se enciende mientras hay 3 autos.
 tests:
   - type: behavior
     title: { en: Counts cars in and out, es: Cuenta los que entran y salen }
@@ -33,7 +33,7 @@ tests:
     expect:
       - { printsNumbers: [1, 2, 1, 0], fromMs: 500, toMs: 4500 }
   - type: behavior
-    title: { en: A slow car counts once, es: Un coche lento cuenta una vez }
+    title: { en: A slow car counts once, es: Un auto lento cuenta una vez }
     inputs:
       - { atMs: 500, part: pushButton@5, value: 1 }
       - { atMs: 3500, part: pushButton@5, value: 0 }

@@ -14,11 +14,11 @@ body:
     Esta barrera tiene **cuatro** fallos. Esto es lo que debería hacer:
 
     - Reposar a 0°, con el LED apagado.
-    - Si hay un coche a menos de 40 cm, subir a 80° en menos de 1 s y encender el LED con entre 5 y 20 mA.
-    - Seguir arriba mientras el coche esté ahí y volver al reposo 2 s después de que se vaya.
+    - Si hay un auto a menos de 40 cm, subir a 80° en menos de 1 s y encender el LED con entre 5 y 20 mA.
+    - Seguir arriba mientras el auto esté ahí y volver al reposo 2 s después de que se vaya.
 tests:
   - type: behavior
-    title: { en: Rises only for a car, es: Solo sube si llega un coche }
+    title: { en: Rises only for a car, es: Solo sube si llega un auto }
     inputs:
       - { atMs: 0, part: ultrasonicSensor, value: 45 }
       - { atMs: 2000, part: ultrasonicSensor, value: 35 }
@@ -36,7 +36,7 @@ tests:
       - { of: led, measure: currentMa, becomes: [5, 20], fromMs: 2000, toMs: 3000 }
       - { of: led, measure: currentMa, stays: [5, 20], fromMs: 3000, toMs: 4000 }
   - type: behavior
-    title: { en: Never drops on a waiting car, es: Nunca baja sobre un coche parado }
+    title: { en: Never drops on a waiting car, es: Nunca baja sobre un auto parado }
     inputs:
       - { atMs: 0, part: ultrasonicSensor, value: 150 }
       - { atMs: 1500, part: ultrasonicSensor, value: 20 }
@@ -44,7 +44,7 @@ tests:
       - { of: servo, stays: 0, fromMs: 1000, toMs: 1500 }
       - { of: servo, stays: 80, fromMs: 2500, toMs: 8000 }
   - type: behavior
-    title: { en: Closes 2 s after the car leaves, es: Baja 2 s después de irse el coche }
+    title: { en: Closes 2 s after the car leaves, es: Baja 2 s después de irse el auto }
     inputs:
       - { atMs: 0, part: ultrasonicSensor, value: 20 }
       - { atMs: 3500, part: ultrasonicSensor, value: 150 }

@@ -4,8 +4,8 @@ title:
   en: Spiral
   es: La espiral
 body:
-  en: The sensor looks sideways too. Tap the purple part of a block to choose what it checks.
-  es: El sensor también mira a los lados. Toca la parte morada de un bloque para elegir qué comprueba.
+  en: The sensor looks sideways too. Tap the purple question inside a block to choose what it checks.
+  es: El sensor también mira a los lados. Toca la pregunta morada de un bloque para elegir qué comprueba.
 hints:
   - en: After each step, check for a path on the right. If there is one, turn.
     es: Después de cada paso, comprueba si hay camino a la derecha. Si lo hay, gira.

@@ -36,7 +36,7 @@ steps:
 
   - id: wire-the-sensor
     type: build
-    title: { en: Give it an eye, es: Dale un ojo }
+    title: { en: Give it an eye, es: Que vea la luz }
     body:
       en: 'Wire the sensor: **VCC** to the bottom **+** rail, **OUT** to **A0**, and **GND** to the bottom **−** rail.'
       es: 'Conecta el sensor: **VCC** al riel **+** de abajo, **OUT** a **A0** y **GND** al riel **−** de abajo.'
@@ -148,7 +148,7 @@ steps:
       es: |
         Usa un umbral para encender y otro más alto para apagar. Entre los dos, deja la luz como esté.
 
-        Un cambio pequeño no puede cruzar todo ese margen. Los refrigeradores y las estufas usan el mismo truco.
+        Un cambio pequeño no puede cruzar todo ese margen. Los refrigeradores y los calefactores usan el mismo truco.
     figure:
       diagram: two-thresholds
       labels:
@@ -188,7 +188,7 @@ steps:
         es: Apagar necesita ahora su propia pregunta, así que no basta con «si no».
       - en: Add **if** `sensor > 400`, and set pin 9 to LOW inside it.
         es: Añade **si** `sensor > 400` y, dentro, pon el pin 9 en LOW.
-    success: { en: Steady from dusk to dawn., es: Firme del anochecer al amanecer. }
+    success: { en: Steady from dusk to dawn., es: Sin parpadeos del anochecer al amanecer. }
     solution:
       blocks: *try-it
     wrong:
@@ -207,10 +207,10 @@ steps:
     body:
       en: |
         - Use a light sensor module with an analog output, often marked AO. Check its labels, because the order of the legs varies.
-        - Print your room’s readings by day and at night, and choose your own thresholds. Some modules read higher in the dark: then swap `<` and `>`.
+        - Print your room’s readings by day and at night, and choose your own thresholds. Some modules read higher in the dark: then turn the lamp on above the higher threshold, and off below the lower one.
         - Point the LED away from the sensor, or the lamp will switch itself off.
       es: |
         - Usa un módulo sensor de luz con salida analógica, a menudo marcada AO. Mira sus rótulos, porque el orden de las patas varía.
-        - Imprime las lecturas de tu cuarto de día y de noche, y elige tus umbrales. Algunos módulos dan más a oscuras: en ese caso, intercambia `<` y `>`.
+        - Imprime las lecturas de tu cuarto de día y de noche, y elige tus umbrales. Algunos módulos dan más a oscuras: en ese caso, enciende por encima del umbral alto y apaga por debajo del bajo.
         - No apuntes el LED al sensor, o la lámpara se apagará sola.
     figure: { partsList: {} }

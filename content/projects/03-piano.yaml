@@ -177,8 +177,8 @@ steps:
           - { of: buzzer, stays: off, fromMs: 3200, toMs: 4000 }
     hints:
       - { en: 'Add one more **else if**, like the one for pin 7.', es: 'Añade otro **si no, si**, como el del pin 7.' }
-      - en: Its condition is **not read with pull-up 2**. Inside goes **tone 13 330**.
-        es: Su condición es **no leer con pull-up 2**. Dentro va **tono 13 330**.
+      - en: Its condition is **read with pull-up 2** inside a **not**. That path plays **tone 13 330**.
+        es: Su condición es **leer con pull-up 2** dentro de un bloque **no**. En ese camino va **tono 13 330**.
     success: { en: Time to give a concert!, es: ¡Hora de dar un concierto! }
     solution:
       blocks: *try-it

@@ -110,7 +110,7 @@ steps:
           wait(200)
     goal:
       - type: behavior
-        title: { en: 'At 37 °C, the alarm goes off', es: 'A 37 °C, salta la alarma' }
+        title: { en: 'At 37 °C, the alarm sounds', es: 'A 37 °C, salta la alarma' }
         inputs:
           - { atMs: 0, part: temperatureSensor, value: 37 }
         expect:
@@ -177,7 +177,7 @@ steps:
         es: Un pitido es tono, esperar, parar, esperar. La última espera ya está puesta.
       - en: Under the tone, add **wait 200** and **stop tone 8**.
         es: Debajo del tono, añade **esperar 200** y **parar tono 8**.
-    success: { en: Nobody will sleep through that., es: Con eso no hay quien se duerma. }
+    success: { en: Nobody will sleep through that., es: Con eso no hay quien duerma. }
     solution:
       blocks: *try-it
     wrong:

@@ -190,9 +190,11 @@ steps:
       en: |
         - You need an **HC-SR04** sensor and a passive piezo buzzer.
         - Point the sensor’s two round “eyes” away from the wires.
+        - With no echo, the reading is 0 and the top note plays. To ignore that, make the condition `cm > 0 and cm < 50`.
         - A flat card echoes better than fingers. Mark your favourite notes on a paper strip, and play along it.
       es: |
         - Necesitas un sensor **HC-SR04** y un zumbador piezoeléctrico pasivo.
         - Apunta los dos «ojos» del sensor hacia donde no haya cables.
+        - Sin eco, la lectura es 0 y suena la nota más aguda. Para evitarlo, usa la condición `cm > 0 y cm < 50`.
         - Una tarjeta plana da mejor eco que los dedos. Marca tus notas favoritas en una tira de papel y toca sobre ella.
     figure: { partsList: {} }

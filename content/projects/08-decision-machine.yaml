@@ -56,7 +56,7 @@ steps:
           - { of: servo, becomes: 150, toMs: 2000 }
     hints:
       - en: The plug’s legs are in strips 15, 16 and 17.
-        es: Las patas del enchufe están en las tiras 15, 16 y 17.
+        es: Las patas del conector están en las tiras 15, 16 y 17.
       - { en: 'Wire j15 to −, j16 to +, and j17 to pin 9.', es: 'Une j15 a −, j16 a + y j17 al pin 9.' }
     success: { en: It says yes!, es: ¡Dice que sí! }
     solution: { wires: ['board:j15 board:bn12', 'board:j16 board:bp13', 'uno:9 board:j17'] }
@@ -189,9 +189,11 @@ steps:
       en: |
         - Use a small **SG90** servo. Its brown wire is −, red is + and orange is the signal. Three jumper wires join its plug to the breadboard.
         - Tape a paper arrow to the arm, and draw the answers on a half circle of card.
+        - A real board works out its random numbers, so it gives the same answers in the same order after each restart.
         - Never force the arm by hand: its gears are plastic.
       es: |
-        - Usa un servo pequeño **SG90**. Su cable marrón es −, el rojo es + y el naranja es la señal. Une su enchufe a la protoboard con tres cables.
+        - Usa un servo pequeño **SG90**. Su cable marrón es −, el rojo es + y el naranja es la señal. Une su conector a la protoboard con tres cables.
         - Pega una flecha de papel al brazo y dibuja las respuestas en un semicírculo de cartón.
+        - Una placa real calcula sus números al azar, así que tras cada reinicio repite las mismas respuestas en el mismo orden.
         - Nunca fuerces el brazo con la mano: sus engranajes son de plástico.
     figure: { partsList: {} }

@@ -1,10 +1,11 @@
 id: 06a3f3ed-b4af-4447-a91e-10bacb601559
 lessonId: e4dcfe83-078d-44c5-9047-e59fe2c2722a
 title: { en: Secret safe, es: Caja fuerte }
-summary: { en: A lock that opens only for your secret number., es: Un cierre que solo se abre con tu número secreto. }
+summary:
+  { en: A lock that opens only for your secret number., es: Una cerradura que solo se abre con tu número secreto. }
 outcome:
   en: You built a lock with a secret number and a penalty for guessing.
-  es: Construiste un cierre con número secreto y castigo para quien adivina.
+  es: Construiste una cerradura con número secreto que castiga los intentos fallidos.
 level: 4
 cover: secret-safe
 steps:
@@ -39,7 +40,7 @@ steps:
 
   - id: wire-the-dial
     type: build
-    title: { en: Wire the dial, es: Conecta la rueda }
+    title: { en: Wire the dial, es: Conecta la perilla }
     body:
       en: 'Wire the knob: left leg to the bottom **−** rail, middle leg to **A0**, right leg to the bottom **+** rail.'
       es: 'Conecta la perilla: la pata izquierda al riel **−** de abajo, la central a **A0** y la derecha al riel **+** de abajo.'
@@ -56,7 +57,7 @@ steps:
         from: potentiometer:wiper
         to: uno:A0
       - type: behavior
-        title: { en: The dial goes from 0 to 9, es: La rueda va de 0 a 9 }
+        title: { en: The dial goes from 0 to 9, es: La perilla va de 0 a 9 }
         inputs:
           - { atMs: 0, part: potentiometer, value: 0 }
           - { atMs: 2000, part: potentiometer, value: 0.5 }
@@ -68,7 +69,7 @@ steps:
     hints:
       - { en: 'Its legs are in strips 24, 26 and 28.', es: 'Sus patas están en las tiras 24, 26 y 28.' }
       - { en: 'Wire j24 to −, j26 to A0, and j28 to +.', es: 'Une j24 a −, j26 a A0 y j28 a +.' }
-    success: { en: The dial is ready., es: La rueda está lista. }
+    success: { en: The dial is ready., es: La perilla está lista. }
     solution: { wires: ['board:j24 board:bn20', 'uno:A0 board:j26', 'board:j28 board:bp23'] }
     wrong:
       - { remove: ['board:j28 board:bp23'] }
@@ -78,11 +79,11 @@ steps:
     title: { en: Two things at once, es: Dos cosas a la vez }
     body:
       en: |
-        **map** squeezes the knob’s 1024 readings into ten numbers, so that each is easy to find.
+        **map** squeezes the knob’s 1024 readings into ten numbers. It drops the decimals, so 9 comes only at the very end of the turn.
 
         If the right number alone opened the safe, a thief could just spin the knob. So it takes the number **and** a press.
       es: |
-        **convertir** reduce las 1024 lecturas de la perilla a diez números, para que sea fácil encontrar cada uno.
+        **convertir** reduce las 1024 lecturas de la perilla a diez números. Descarta los decimales, así que el 9 solo sale al final del giro.
 
         Si bastara con el número, un ladrón solo tendría que girar la perilla. Por eso hacen falta el número **y** una pulsación.
     figure:
@@ -96,7 +97,7 @@ steps:
     type: blocks
     title: { en: Set the secret, es: Pon el secreto }
     body:
-      en: Any press opens it now! Make it open only when the button is pressed **and** **n** is **7**.
+      en: Any press opens it now! Make it open only when the button is pressed **and** n is **7**.
       es: ¡Ahora se abre con cualquier pulsación! Haz que solo se abra si presionas **y** además **n** es **7**.
     starter:
       blocks: |
@@ -214,8 +215,8 @@ steps:
     hints:
       - en: Add an **else if** for “pressed”. It is reached only when the number was wrong.
         es: Añade un **si no, si** para «presionado». Solo se llega a él si el número era incorrecto.
-      - en: Its condition is **not read with pull-up 6**. Inside, **wait 5000**.
-        es: Su condición es **no leer con pull-up 6**. Dentro, **esperar 5000**.
+      - en: Its condition is **read with pull-up 6** inside a **not**. On that path, **wait 5000**.
+        es: Su condición es **leer con pull-up 6** dentro de un bloque **no**. En ese camino va **esperar 5000**.
     success:
       en: For once, a long wait is just what you want.
       es: Por una vez, una espera larga es justo lo que quieres.

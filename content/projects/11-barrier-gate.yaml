@@ -210,9 +210,11 @@ steps:
       en: |
         - Tape a drinking straw to an **SG90** servo. Run the sketch first, then fit the arm so that it lies flat at 0°.
         - Aim the **HC-SR04** at the spot under the barrier, where it cannot see the arm itself.
+        - With no echo, the reading is 0, which counts as a car. Face the sensor towards a wall that is more than 30 cm away.
         - If the board restarts when the arm moves, the servo needs more power. Try a lighter arm.
       es: |
         - Pega una pajita a un servo **SG90**. Ejecuta primero el sketch y luego coloca el brazo para que quede horizontal a 0°.
         - Apunta el **HC-SR04** al paso bajo la barrera, sin que vea el propio brazo.
+        - Sin eco, la lectura es 0, y eso cuenta como un auto. Orienta el sensor hacia una pared que esté a más de 30 cm.
         - Si la placa se reinicia al moverse el brazo, al servo le falta energía. Prueba con un brazo más ligero.
     figure: { partsList: {} }

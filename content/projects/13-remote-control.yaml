@@ -55,18 +55,18 @@ steps:
       en: |
         Give the module power: **VCC** to **5V**, and **GND** to **GND**.
 
-        **TX** sends and **RX** receives, so those wires cross: the module's **TX** goes to **pin 0** (RX), and its **RX** to **pin 1** (TX).
+        **TX** sends and **RX** receives, so those wires cross: the module’s **TX** goes to **pin 0** (RX), and its **RX** to **pin 1** (TX).
       es: |
-        Dale corriente al módulo: **VCC** a **5V** y **GND** a **GND**.
+        Alimenta el módulo: **VCC** a **5V** y **GND** a **GND**.
 
         **TX** envía y **RX** recibe, así que esos cables se cruzan: el **TX** del módulo va al **pin 0** (RX), y su **RX** al **pin 1** (TX).
     goal:
       - type: connection
-        title: { en: The module's TX goes to pin 0, es: El TX del módulo va al pin 0 }
+        title: { en: The module’s TX goes to pin 0, es: El TX del módulo va al pin 0 }
         from: bluetoothModule:tx
         to: uno:0
       - type: connection
-        title: { en: The module's RX goes to pin 1, es: El RX del módulo va al pin 1 }
+        title: { en: The module’s RX goes to pin 1, es: El RX del módulo va al pin 1 }
         from: bluetoothModule:rx
         to: uno:1
       - &lampTurnsOn
@@ -79,7 +79,7 @@ steps:
     hints:
       - en: Tap the module to list its four pins. Each one needs a wire.
         es: Toca el módulo para ver sus cuatro pines. Cada uno necesita un cable.
-      - en: Pins 0 and 1 are at the right end of the board's top row.
+      - en: Pins 0 and 1 are at the right end of the board’s top row.
         es: Los pines 0 y 1 están en el extremo derecho de la fila de arriba de la placa.
     success:
       en: Done! Try button A.
@@ -168,11 +168,11 @@ steps:
       - text: 90°
         isCorrect: true
         explanation:
-          en: 128 is halfway along the slider, and 90° is half the turn. The map block does this sum for you.
-          es: 128 es la mitad del deslizador, y 90° es la mitad del giro. El bloque «convertir» hace esa cuenta por ti.
+          en: 128 is halfway along the slider, and 90° is half the turn. The **map** block does this sum for you.
+          es: 128 es la mitad del deslizador, y 90° es la mitad del giro. El bloque **convertir** hace esa cuenta por ti.
       - text: 1°
         explanation:
-          en: The 1 belongs to the slider's name. The value comes after the colon.
+          en: The 1 belongs to the slider’s name. The value comes after the colon.
           es: El 1 es parte del nombre del deslizador. El valor va después de los dos puntos.
 
   - id: steer-the-servo
@@ -182,7 +182,7 @@ steps:
       en: |
         Add a **servo**. Wire its power to **5V** and **GND**, and its signal to **pin 9**.
 
-        In the code, when the command is `S1`, **map** the command's value from 0–255 to 0–180 and turn the servo to that angle.
+        In the code, when the command is `S1`, **map** the command’s value from 0–255 to 0–180 and turn the servo to that angle.
       es: |
         Añade un **servo**. Conecta su alimentación a **5V** y **GND**, y su señal al **pin 9**.
 
@@ -212,8 +212,8 @@ steps:
     hints:
       - en: Add a third **if** block that compares the command with `S1`. The S is a capital.
         es: Añade un tercer bloque **si** que compare el comando con `S1`. La S es mayúscula.
-      - en: Put a servo block inside it, and **map** in its angle. The **command value** block is under Serial.
-        es: Pon dentro un bloque de servo, y **convertir** en su ángulo. El bloque **valor del comando** está en Serie.
+      - en: Put a servo block inside it, and **map** in its angle. The **command value** block is under **Serial**.
+        es: Pon dentro un bloque de servo, y **convertir** en su ángulo. El bloque **valor del comando** está en **Serie**.
     success: { en: The servo follows your finger., es: El servo sigue a tu dedo. }
     solution:
       parts: { servo: *servo }
@@ -233,20 +233,20 @@ steps:
 
   - id: build-it-for-real
     type: info
-    title: { en: Build it for real, es: Móntalo de verdad }
+    title: { en: Build it for real, es: Constrúyelo de verdad }
     body:
       en: |
-        You need a **Bluetooth Low Energy** module, such as an HM-10. An HC-05 or HC-06 won't work.
+        You need a **Bluetooth Low Energy** module, such as an HM-10. An HC-05 or HC-06 won’t work.
 
-        1. Copy your program from the C view and upload it with the Arduino IDE. Leave **pins 0 and 1 empty** while you upload.
-        2. Unplug the board and wire the parts. Share the 5V pin through the breadboard's + rail.
+        1. Copy your program from **C view** and upload it with the Arduino IDE. Leave **pins 0 and 1 empty** while you upload.
+        2. Unplug the board and wire the parts. Share the 5V pin through the breadboard’s + rail.
         3. If the module says "Level 3.3V", put 1 kΩ between pin 1 and its RX, and 2 kΩ between its RX and GND.
         4. Power the board, open the **Control** tab and connect. The same pad now drives the real thing.
       es: |
         Necesitas un módulo **Bluetooth Low Energy**, como el HM-10. Un HC-05 o un HC-06 no sirven.
 
-        1. Copia tu programa desde la vista C y súbelo con el IDE de Arduino. Deja **libres los pines 0 y 1** mientras lo subes.
-        2. Desenchufa la placa y conecta las piezas. Reparte el pin de 5V con la línea + de la protoboard.
+        1. Copia tu programa desde **Vista C** y cárgalo con el Arduino IDE. Deja **libres los pines 0 y 1** mientras lo cargas.
+        2. Desenchufa la placa y conecta las piezas. Reparte el pin de 5V con el riel + de la protoboard.
         3. Si el módulo dice «Level 3.3V», pon 1 kΩ entre el pin 1 y su RX, y 2 kΩ entre su RX y GND.
         4. Enchufa la placa, abre la pestaña **Control** y conéctate. El mismo mando maneja ahora el circuito real.
     figure: { partsList: {} }

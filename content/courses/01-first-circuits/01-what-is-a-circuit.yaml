@@ -174,8 +174,8 @@ steps:
           - { of: led, stays: on, fromMs: 200, toMs: 1000 }
     hints:
       - { en: Press **Run**. The app outlines the shortcut., es: Pulsa **Ejecutar**. La app marca el atajo. }
-      - en: Delete the long wire that goes around the board, from 5V to the top GND. The **Undo** arrow on the left brings back a wire that you delete by mistake.
-        es: Elimina el cable largo que rodea la placa, de 5V al GND de arriba. La flecha **Deshacer**, a la izquierda, recupera un cable borrado por error.
+      - en: Delete the long wire that goes around the board, from 5V to the top GND. The **Undo** arrow brings back a wire that you delete by mistake.
+        es: Elimina el cable largo que rodea la placa, de 5V al GND de arriba. La flecha **Deshacer** recupera un cable borrado por error.
     success:
       en: Fixed! The current goes through the LED again.
       es: ¡Arreglado! La corriente vuelve a pasar por el LED.

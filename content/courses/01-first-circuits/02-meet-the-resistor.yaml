@@ -12,11 +12,11 @@ steps:
       en: |
         Too much current burns out an LED. A **resistor** on the same path holds the current back, so the LED glows safely.
 
-        Every LED needs one. It works either way round.
+        Every LED needs one. Unlike an LED, a resistor works either way round.
       es: |
         Demasiada corriente quema un LED. Una **resistencia** en el mismo camino frena la corriente, y el LED brilla sin peligro.
 
-        Cada LED necesita una. Funciona en los dos sentidos.
+        Cada LED necesita una. A diferencia del LED, la resistencia funciona en los dos sentidos.
     figure:
       caption: { en: The resistor is the part with stripes., es: La resistencia es la pieza con rayas. }
       circuit: { from: led-on-5v }
@@ -44,7 +44,7 @@ steps:
         es: Arrastra la resistencia nueva a un sitio libre bajo la placa.
       - en: 'You need two wires: 5V to one end of the resistor, and its other end to the LED’s bent leg.'
         es: 'Necesitas dos cables: de 5V a un extremo de la resistencia, y del otro extremo a la pata doblada del LED.'
-    success: { en: Bright and safe!, es: ¡Brillante y a salvo! }
+    success: { en: Bright and safe!, es: ¡Brilla sin peligro! }
     solution:
       parts: { r1: { type: resistor, resistanceOhms: 220, at: [210, 260] } }
       wires: ['uno:5V r1:1', 'r1:2 led:anode']
@@ -102,11 +102,11 @@ steps:
       en: |
         Current is measured in **milliamps** (mA). An LED is safe up to **20 mA**.
 
-        The board has limits too: a numbered pin can give 40 mA at most. A **220 Ω** resistor keeps both safe.
+        The board has limits too: more than 40 mA can damage a numbered pin. A **220 Ω** resistor keeps both safe.
       es: |
         La corriente se mide en **miliamperios** (mA). Un LED aguanta hasta **20 mA**.
 
-        La placa también tiene límites: un pin con número da 40 mA como mucho. Una resistencia de **220 Ω** protege a los dos.
+        La placa también tiene límites: más de 40 mA pueden dañar un pin con número. Una resistencia de **220 Ω** protege a los dos.
     figure:
       diagram: resistor-values
       labels:

@@ -82,8 +82,8 @@ steps:
         expect:
           - { of: led, stays: on, fromMs: 200, toMs: 1000 }
     hints:
-      - en: For a closer look, fold **Goals** with its arrow and pinch to zoom. Hole e10 is two holes below the LED’s straight leg.
-        es: Para verlo mejor, pliega **Objetivos** con su flecha y separa dos dedos. El agujero e10 está dos por debajo de la pata recta del LED.
+      - en: For a closer look, fold the task with its arrow and pinch to zoom. Hole e10 is two holes below the LED’s straight leg.
+        es: Para verlo mejor, pliega la tarea con su flecha y separa dos dedos. El agujero e10 está dos filas por debajo de la pata recta del LED.
       - en: End the wire in any hole of the rail that already has the black wire.
         es: Termina el cable en cualquier agujero del riel que ya tiene el cable negro.
     success: { en: The strip and the rail did the rest!, es: ¡La tira y el riel hicieron el resto! }

@@ -169,8 +169,8 @@ steps:
     type: build
     title: { en: Free pin 1, es: Libera el pin 1 }
     body:
-      en: This LED is wired to the serial pin. Move its wire to **pin 9**, the one that the program blinks.
-      es: Este LED está conectado al pin de serie. Pasa su cable al **pin 9**, el que el programa hace parpadear.
+      en: This LED is wired to a serial pin. Move its wire to **pin 9**, the one that the program blinks.
+      es: Este LED está conectado a un pin serie. Pasa su cable al **pin 9**, el que el programa hace parpadear.
     starter: { remove: ['uno:9 r1:2'], wires: ['uno:1 r1:2'] }
     goal:
       - type: behavior

@@ -191,9 +191,10 @@ steps:
             wait(1000)
     goal:
       - type: behavior
-        title: { en: It counts down from 5 to 1, es: Cuenta de 5 a 1 }
+        title: { en: 'It counts from 5 to 1, one a second', es: 'Cuenta de 5 a 1, uno por segundo' }
         expect:
           - { printsNumbers: [5, 4, 3, 2, 1], toMs: 6000 }
+          - { lineCount: 3, fromMs: 1500, toMs: 4500 }
       - type: behavior
         title: { en: The LED lights after the countdown, es: El LED se enciende tras la cuenta atrás }
         expect:
@@ -218,3 +219,9 @@ steps:
               print(n)
               wait(1000)
               digitalWrite(9, HIGH)
+      - blocks: |
+          setup:
+            count n from 5 to 1:
+              print(n)
+            wait(5000)
+            digitalWrite(9, HIGH)

@@ -10,7 +10,7 @@ steps:
     title: { en: A tiny thermometer, es: Un termómetro diminuto }
     body:
       en: |
-        This **temperature sensor** gives a few more volts as it warms up. The **temperature °C** block turns them into degrees for you.
+        This **temperature sensor** gives a slightly higher voltage as it warms up. The **temperature °C** block turns that into degrees for you.
 
         Slide **Temperature** and watch the monitor.
       es: |

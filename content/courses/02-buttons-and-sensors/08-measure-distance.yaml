@@ -16,12 +16,12 @@ steps:
       es: |
         Un **sensor de distancia** lanza un sonido tan agudo que no lo oyes, y escucha su eco.
 
-        La placa ordena el sonido por **TRIG**. El sensor responde por **ECHO**.
+        La placa dispara el sonido con **TRIG**. El sensor responde por **ECHO**.
     figure: { diagram: echo, labels: { click: { en: Click, es: Sonido }, echo: { en: Echo, es: Eco } } }
 
   - id: later-echo
     type: quiz
-    title: { en: A slower echo, es: Un eco más lento }
+    title: { en: A later echo, es: Un eco que tarda más }
     body:
       en: The echo now takes twice as long to come back. What happened?
       es: Ahora el eco tarda el doble en volver. ¿Qué ha pasado?
@@ -33,7 +33,7 @@ steps:
       - text: { en: The wall is bigger, es: La pared es más grande }
         explanation:
           en: A bigger wall makes a louder echo, but not a later one.
-          es: Una pared más grande da un eco más fuerte, pero no más tardío.
+          es: Una pared más grande da un eco más fuerte, pero no lo retrasa.
       - text: { en: The wall is twice as far, es: La pared está al doble de distancia }
         isCorrect: true
         explanation:

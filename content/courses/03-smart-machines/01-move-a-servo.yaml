@@ -22,7 +22,7 @@ steps:
     title: { en: Three wires, es: Tres cables }
     body:
       en: 'Wire the servo’s plug: **−** to **GND**, **+** to **5V**, and **S**, the signal, to **pin 9**.'
-      es: 'Conecta el enchufe del servo: **−** a **GND**, **+** a **5V** y **S**, la señal, al **pin 9**.'
+      es: 'Une el conector del servo: **−** a **GND**, **+** a **5V** y **S**, la señal, al **pin 9**.'
     starter:
       from: servo-on-pin-9
       remove: ['servo:gnd uno:GND1', 'servo:vcc uno:5V', 'servo:signal uno:9']

@@ -1,7 +1,7 @@
 id: 7ee93241-a691-4312-9737-7a8d28ccdb0a
 title: { en: Both or either, es: Las dos o alguna }
 outcome:
-  en: Now you can join two conditions with and or with or.
+  en: Now you can join two conditions with “and” and “or”.
   es: Ya sabes unir dos condiciones con «y» y con «o».
 steps:
   - id: and-or
@@ -21,7 +21,7 @@ steps:
       labels:
         and: { en: A and B, es: A y B }
         or: { en: A or B, es: A o B }
-      caption: { en: A tick means true., es: La marca verde significa verdadero. }
+      caption: { en: A tick means true., es: La marca de «correcto» significa verdadero. }
 
   - id: second-button
     type: build
@@ -164,7 +164,7 @@ steps:
     title: { en: Tune the radio, es: Sintoniza la radio }
     body:
       en: The LED should light only when **n** is **between 700 and 800**, but it is always on. Fix the condition.
-      es: El LED solo debe encenderse con **n** **entre 700 y 800**, pero está siempre encendido. Arregla la condición.
+      es: El LED solo debe encenderse cuando **n** esté **entre 700 y 800**, pero está siempre encendido. Arregla la condición.
     starter:
       from: knob-and-led
       blocks: |

@@ -6,7 +6,7 @@ outcome:
 steps:
   - id: missed-press
     type: info
-    title: { en: Asleep on the job, es: Dormida en el trabajo }
+    title: { en: Asleep on the job, es: La placa se duerme }
     body:
       en: |
         During a **wait**, the board does nothing else. If you tap a button during a long wait, it never finds out.

@@ -187,8 +187,8 @@ steps:
     type: build
     title: { en: Go wireless, es: Sin cable USB }
     body:
-      en: The module has power. Wire its **TX** and **RX** legs to the right serial pins of the Uno.
-      es: El módulo ya tiene alimentación. Une sus patas **TX** y **RX** a los pines de serie correctos de la Uno.
+      en: The module has power. Wire its **TX** and **RX** legs to the correct serial pins of the Uno.
+      es: El módulo ya tiene alimentación. Une sus patas **TX** y **RX** a los pines serie correctos de la Uno.
     starter:
       parts: { module: { type: bluetoothModule, at: [300, -60] } }
       wires: ['module:vcc uno:5V', 'module:gnd uno:GND3']

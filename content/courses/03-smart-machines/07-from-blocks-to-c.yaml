@@ -40,7 +40,7 @@ steps:
 
   - id: match-the-code
     type: blocks
-    title: { en: Match the code, es: Copia el código }
+    title: { en: Match the code, es: Haz que coincida }
     body:
       en: Open **C view** to see your sketch. Change the blocks until it says `delay(100);` after HIGH and `delay(900);` after LOW.
       es: Abre **Vista C** para ver tu sketch. Cambia los bloques hasta que diga `delay(100);` tras HIGH y `delay(900);` tras LOW.
@@ -144,7 +144,7 @@ steps:
 
   - id: type-the-setup
     type: blocks
-    title: { en: Type your first C, es: Tu primer C }
+    title: { en: Type your first C, es: Tus primeras líneas en C }
     body:
       en: Type the two missing lines in **setup**, so that the LED on pin 9 lights and the message is printed.
       es: Escribe las dos líneas que faltan en **setup**, para que se encienda el LED del pin 9 y se imprima el mensaje.

@@ -82,13 +82,13 @@ steps:
     title: { en: Send your sketch, es: Envía tu sketch }
     body:
       en: |
-        1. In **Build**, use **Export and import** to send your sketch to a computer.
+        1. **Save** your circuit and open it in **Build**. Use **Export and import** to send its sketch to a computer.
         2. Open it in the free **Arduino IDE**. Plug in the board, and choose **Arduino Uno** and its port.
         3. Press **Upload**.
 
         The board keeps the sketch even with the power off. It runs whenever you plug it in.
       es: |
-        1. En **Crear**, usa **Exportar e importar** para enviar tu sketch a una computadora.
+        1. Pulsa **Guardar** y abre tu circuito en **Crear**. Usa **Exportar e importar** para enviar su sketch a una computadora.
         2. Ábrelo en el programa gratuito **Arduino IDE**. Conecta la placa y elige **Arduino Uno** y su puerto.
         3. Pulsa **Cargar**.
 
