@@ -1,0 +1,53 @@
+import { readFileSync } from 'node:fs';
+import { expect, type Page } from '@playwright/test';
+
+const readJson = (path: string) => JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'));
+
+const GUEST_PREFIX = 'blinkbench/users/guest/';
+export const GUEST_STORAGE = Object.entries(readJson('../../fixtures/stored-data/0.1.0/device-storage.json').values)
+  .filter(([key]) => key.startsWith(GUEST_PREFIX))
+  .concat([['blinkbench/session', { formatVersion: 1, user: null }]])
+  .map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+
+/** Test options for a device on which a guest has saved work. */
+export const GUEST_DEVICE = {
+  contextOptions: { reducedMotion: 'reduce' as const },
+  storageState: ({ baseURL }, use) => use({ cookies: [], origins: [{ origin: baseURL, localStorage: GUEST_STORAGE }] }),
+};
+
+/** The path of each screen that a guest can open. */
+export function getScreenPaths() {
+  const { courses, challenges } = readJson('../../../mobile/src/services/content/bundle/catalog.json').en;
+  const getLessonPath = (kind: string) => `/lessons/${courses.find((course) => course.kind === kind).lessons[0].id}`;
+  const getChallengeId = (title: string) => challenges.find((challenge) => challenge.title === title).id;
+  const circuitKey = GUEST_STORAGE.find(({ name }) => name.includes('/circuits/')).name;
+  const circuitPath = circuitKey.replace(GUEST_PREFIX, '/');
+  return {
+    learn: '/learn',
+    catalog: '/catalog/project',
+    lesson: getLessonPath('course'),
+    project: getLessonPath('project'),
+    cLesson: getLessonPath('cLesson'),
+    build: '/build',
+    circuit: circuitPath,
+    code: `${circuitPath}/code`,
+    play: '/play',
+    gameWorld: '/games/sequencing',
+    gameLevel: `/levels/${getChallengeId('The corner')}`,
+    challengeList: '/challenges',
+    challenge: `/challenges/${getChallengeId('Doorbell')}`,
+    challengeEditor: `/challenges/${getChallengeId('Doorbell')}/editor`,
+    competition: '/competition',
+    control: '/control',
+    profile: '/profile',
+    signIn: '/sign-in',
+    signUp: '/sign-up',
+  };
+}
+
+export async function openScreen(page: Page, path: string) {
+  await page.goto(path, { waitUntil: 'networkidle' });
+  await expect(page.getByRole('button').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(page).toHaveURL(path);
+}
