@@ -9,5 +9,6 @@ export { SimulationSidebar } from './SimulationSidebar';
 export { WarningRow } from './WarningRow';
 export type { ReplayScript, RunnableCircuit, SimulationController } from './simulation-controller';
 export { selectIsStepping, type RunStatus } from './simulation-state';
+export { useBreakpoints } from './useBreakpoints';
 export { useProblems, type Problems } from './useProblems';
 export { useSimulationController } from './useSimulationController';

@@ -154,12 +154,23 @@ it('runs one block per interval in slow motion, up to a breakpoint', () => {
   const { body } = circuit.program.blocks.roots.at(-1);
   controller.setSlowMotion(true);
   controller.run(circuit);
-  controller.toggleBreakpoint(body[2].id);
+  controller.toggleBreakpoint(body[2].id, circuit.program);
   vi.advanceTimersByTime(SLOW_MOTION_STEP_MS);
   expect(getState()).toMatchObject({ status: 'running', steppedStatement: { blockId: body[0].id } });
   vi.advanceTimersByTime(10 * SLOW_MOTION_STEP_MS);
   expect(getState()).toMatchObject({ status: 'paused', isAtBreakpoint: true });
   expect(controller.getBlockId()).toBe(body[2].id);
+});
+
+it('moves a breakpoint that was set before the run across an edit, and on to its statement', () => {
+  const { circuit, controller, getState } = setUpRun('blink');
+  const source = 'void setup() {}\nvoid loop() {\n  // Waits.\n  delay(10);\n}';
+  for (const line of [3, 4]) controller.toggleBreakpoint(line, { ...circuit.program, source });
+  const program = { ...circuit.program, source: `// Title\n${source}` };
+  controller.reset(program);
+  controller.run({ ...circuit, program });
+  vi.advanceTimersByTime(100);
+  expect(getState()).toMatchObject({ status: 'paused', isAtBreakpoint: true, line: 5, breakpoints: [5] });
 });
 
 it('latches a tapped button while paused, until the next tap', () => {

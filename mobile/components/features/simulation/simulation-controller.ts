@@ -154,12 +154,16 @@ export class SimulationController {
     this.activeRun?.simulation.setBreakpoints(breakpoints);
   }
 
-  /** A `position` with no statement, such as a comment, stands for the next statement. */
-  readonly toggleBreakpoint = (position: Breakpoint): void => {
-    const isSet = this.store.getState().breakpoints.includes(position);
-    const breakpoint = isSet ? position : this.activeRun?.simulation.resolveBreakpoint(position);
+  toggleBreakpoint(position: Breakpoint, program: Program): void {
+    this.program = program;
+    const breakpoint = this.resolveBreakpoint(position);
     if (breakpoint !== undefined) this.setBreakpoints(toggleElement(this.store.getState().breakpoints, breakpoint));
-  };
+  }
+
+  /** Returns the first statement at or after `position`. Statements are known only during a run. */
+  resolveBreakpoint(position: Breakpoint): Breakpoint | undefined {
+    return this.activeRun ? this.activeRun.simulation.resolveBreakpoint(position) : position;
+  }
 
   setSlowMotion(isSlowMotion: boolean): void {
     this.store.setState({ isSlowMotion });
@@ -227,7 +231,8 @@ export class SimulationController {
       presses: new ButtonPresses(simulation),
       pinHistory,
     };
-    this.setBreakpoints(this.store.getState().breakpoints);
+    const breakpoints = this.store.getState().breakpoints.flatMap((position) => this.resolveBreakpoint(position) ?? []);
+    this.setBreakpoints([...new Set(breakpoints)]);
     return this.activeRun;
   }
 

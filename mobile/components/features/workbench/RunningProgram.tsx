@@ -1,10 +1,10 @@
 import { BlockProgramView } from '@blinkbench/mobile/components/features/block-editor';
 import { CodePanel } from '@blinkbench/mobile/components/features/code-view';
+import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
 import { Banner } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { WorkbenchState } from './useWorkbench';
 
@@ -16,12 +16,12 @@ interface RunningProgramProps {
 function RunningSketch({ workbench, source }: { workbench: WorkbenchState; source: string }): ReactElement {
   const { controller } = workbench;
   const line = useStore(controller.store, (state) => (state.steppedStatement ?? state).line ?? 0);
-  const breakpoints = useStore(controller.store, (state) => state.breakpoints);
+  const breakpoints = useBreakpoints(controller, workbench.circuit.program);
   return (
     <CodePanel
       source={source}
-      breakpointLines={breakpoints.filter((breakpoint) => typeof breakpoint === 'number')}
-      onToggleBreakpoint={controller.toggleBreakpoint}
+      breakpointLines={breakpoints.lines}
+      onToggleBreakpoint={breakpoints.toggle}
       markedLines={{ firstLine: line, lastLine: line }}
       className="rounded-none border-0"
     />
@@ -37,10 +37,7 @@ export function RunningProgram({ workbench, size }: RunningProgramProps): ReactE
     if (steppedStatement) return 'program.justRan';
     return isAtBreakpoint || frame?.debug?.canStepBack === false ? 'program.next' : 'program.now';
   });
-  const breakpointBlockIds = useStore(
-    controller.store,
-    useShallow(({ breakpoints }) => breakpoints.filter((breakpoint) => typeof breakpoint === 'string')),
-  );
+  const breakpoints = useBreakpoints(controller, circuit.program);
   if (typeof source === 'string') return <RunningSketch workbench={workbench} source={source} />;
   if (!blocks?.roots.length) return <Banner className="m-4 bg-card" message={t('program.emptyWhileRunning')} />;
   return (
@@ -50,8 +47,8 @@ export function RunningProgram({ workbench, size }: RunningProgramProps): ReactE
       runningBlock={controller}
       runningLabel={t(labelKey)}
       errorBlockId={workbench.problems.openProblem?.blockId}
-      breakpointBlockIds={breakpointBlockIds}
-      onPressBlock={controller.toggleBreakpoint}
+      breakpointBlockIds={breakpoints.blockIds}
+      onPressBlock={breakpoints.toggle}
     />
   );
 }
