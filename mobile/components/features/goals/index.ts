@@ -1,3 +1,4 @@
 export { GoalChecklist, GoalMark } from './GoalChecklist';
+export { TaskInstructions } from './TaskInstructions';
 export { useGoalResult } from './useGoalResult';
 export { findFailureDiagnostic } from './failure-diagnostic';

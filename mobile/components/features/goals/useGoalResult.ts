@@ -1,6 +1,6 @@
 import { gradeGoal, type GoalResult, type GoalTest, type GradedCircuit } from '@blinkbench/engine/grading';
 import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 const EDIT_DEBOUNCE_MS = 250;
 
@@ -11,10 +11,18 @@ interface GoalState {
 }
 
 /** Grades `circuit` in time slices whenever it or `tests` changes identity. */
-export function useGoalResult(tests: readonly GoalTest[], circuit: GradedCircuit): GoalState {
+export function useGoalResult(
+  tests: readonly GoalTest[],
+  circuit: GradedCircuit,
+  onResult: (result: GoalResult) => void,
+): GoalState {
   const [grade, setGrade] = useState<{ tests: readonly GoalTest[]; circuit: GradedCircuit; result: GoalResult }>();
+  const handleResult = useEffectEvent((result: GoalResult) => {
+    setGrade({ tests, circuit, result });
+    onResult(result);
+  });
   useEffect(
-    () => scheduleTask(gradeGoal(tests, circuit), (result) => setGrade({ tests, circuit, result }), EDIT_DEBOUNCE_MS),
+    () => scheduleTask(gradeGoal(tests, circuit), (result) => handleResult(result), EDIT_DEBOUNCE_MS),
     [tests, circuit],
   );
   return { result: grade?.result, isGrading: grade?.circuit !== circuit || grade.tests !== tests };

@@ -1,5 +1,6 @@
 import type { CircuitStep, Step } from '@blinkbench/contracts/content';
 import type { CircuitContent, Progress } from '@blinkbench/contracts/records';
+import { runTask } from '@blinkbench/engine/grading';
 import { describe, expect, it } from 'vitest';
 
 import { findCarriedCircuit, findResumeIndex, type StepWork } from './lesson-work';
@@ -104,8 +105,7 @@ describe('chooseStarterCircuit', () => {
       goal: [{ type: 'connection', title: 'On pin 9', from: 'led:anode', to: 'uno:9' }],
       solution: createWiredCircuit('9', starterLedX),
     };
-    expect(chooseStarterCircuit(step, previousStep, createWiredCircuit(ownPinName, 50))).toEqual(
-      createWiredCircuit('9', expectedLedX, '// starter'),
-    );
+    const { circuit, task } = chooseStarterCircuit(step, previousStep, createWiredCircuit(ownPinName, 50));
+    expect(circuit ?? runTask(task)).toEqual(createWiredCircuit('9', expectedLedX, '// starter'));
   });
 });

@@ -1,3 +1,4 @@
+import { TaskInstructions } from '@blinkbench/mobile/components/features/goals';
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, WorkbenchViewRouter, type WorkbenchHandle } from '@blinkbench/mobile/components/features/workbench';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
@@ -49,12 +50,18 @@ export function ChallengeEditor({
     <WorkbenchViewRouter>
       {(viewProps) => (
         <Workbench
+          key={work.externalRevision}
           {...viewProps}
           ref={workbenchRef}
           title={challenge.title}
           subtitle={formatChallengeKind(challenge, t)}
           initialCircuit={work.circuit}
-          task={{ allowedParts: challenge.allowedParts, areFixesEnabled: false, renderGoalPanel }}
+          task={{
+            allowedParts: challenge.allowedParts,
+            areFixesEnabled: false,
+            instructions: <TaskInstructions source={challenge.body} />,
+            renderGoalPanel,
+          }}
           onChange={work.editCircuit}
           onSave={saveToBuild}
           onBack={onBack}

@@ -1,13 +1,7 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import { circuitContentSchema, timestampSchema, type CircuitContent } from '@blinkbench/contracts/records';
-import {
-  deleteDocument,
-  getDocument,
-  saveDocument,
-  type DocumentCollection,
-} from '@blinkbench/mobile/src/services/documents.service';
-import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
-import { useState } from 'react';
+import { useDocument, useExternalRevision } from '@blinkbench/mobile/src/hooks/useDocuments';
+import { editDocument, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
 import { z } from 'zod';
 
 const workSchema = z.object({ circuit: circuitContentSchema, attemptStartedAt: timestampSchema.nullable() });
@@ -18,28 +12,23 @@ const CHALLENGE_WORK: DocumentCollection<z.infer<typeof workSchema>> = { name: '
 export interface ChallengeWork {
   circuit: CircuitContent;
   isEdited: boolean;
+  /** Rises when another browser tab changes `circuit`. */
+  externalRevision: number;
   editCircuit: (changes: Partial<CircuitContent>) => void;
   resetCircuit: () => void;
 }
 
-/** Holds the learner's circuit, and stores each edit at once. Work from another competition attempt is not loaded. */
+/** Follows and edits the learner's stored circuit. Work from another competition attempt is ignored. */
 export function useChallengeWork({ id, starter }: CircuitChallenge, attemptStartedAt: string | null): ChallengeWork {
-  const [editedCircuit, setEditedCircuit] = useState(() => {
-    const work = getDocument(CHALLENGE_WORK, id);
-    return work?.attemptStartedAt === attemptStartedAt ? work.circuit : undefined;
-  });
+  const work = useDocument(CHALLENGE_WORK, id);
+  const editedCircuit = work?.attemptStartedAt === attemptStartedAt ? work.circuit : undefined;
 
   return {
     circuit: editedCircuit ?? starter,
     isEdited: editedCircuit !== undefined,
-    editCircuit: (changes) => {
-      const circuit = { ...starter, ...changes };
-      setEditedCircuit(circuit);
-      saveDocument(CHALLENGE_WORK, id, { circuit, attemptStartedAt }).catch(showSaveError);
-    },
-    resetCircuit: () => {
-      setEditedCircuit(undefined);
-      deleteDocument(CHALLENGE_WORK, id).catch(showSaveError);
-    },
+    externalRevision: useExternalRevision(CHALLENGE_WORK, id),
+    editCircuit: (changes) =>
+      editDocument(CHALLENGE_WORK, id, () => ({ circuit: { ...starter, ...changes }, attemptStartedAt })),
+    resetCircuit: () => editDocument(CHALLENGE_WORK, id, () => undefined),
   };
 }

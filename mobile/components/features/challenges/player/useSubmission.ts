@@ -1,13 +1,13 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
 import { saveSubmission } from '@blinkbench/mobile/src/services/records.service';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { useState } from 'react';
 
 import { gradeChallenge, type ChallengeResult } from '../challenge-grader';
+import { runSubmissionTask } from './submission-task';
 
 export interface SubmissionState {
   /** The result of the last submission of this visit. */
@@ -30,8 +30,8 @@ export function useSubmission(
     // The press counts, even if the window closes or the learner leaves the screen before grading ends.
     const submittedAt = new Date().toISOString();
     setSubmission({ circuit });
-    scheduleTask(gradeChallenge(challenge, circuit, t('allowedPartsTest')), (result) => {
-      setSubmission({ circuit, result });
+    runSubmissionTask(gradeChallenge(challenge, circuit, t('allowedPartsTest')), (result) => {
+      setSubmission((latest) => (latest?.circuit === circuit ? { circuit, result } : latest));
       const { isPassed: passed, score } = result;
       saveSubmission({ challengeId: challenge.id, passed, score, attemptStartedAt, submittedAt }).catch(showSaveError);
     });

@@ -1,115 +1,24 @@
-import { isCircuitStep, type CircuitStep } from '@blinkbench/contracts/content';
-import type { CircuitContent } from '@blinkbench/contracts/records';
-import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { findFailureDiagnostic, useGoalResult } from '@blinkbench/mobile/components/features/goals';
-import { Markdown } from '@blinkbench/mobile/components/features/markdown';
-import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
-import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
-import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import type { CircuitStep } from '@blinkbench/contracts/content';
+import { Screen } from '@blinkbench/mobile/components/layout';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { chooseStarterCircuit } from '../starter-circuit';
-import { getCarriedCircuit } from '../useStepWork';
-import { CircuitSolution } from './CircuitSolution';
-import { GoalPanel } from './GoalPanel';
+import { useStarterCircuit } from '../useStarterCircuit';
 import type { StepViewProps } from './step-props';
 import { CompactStepHeader } from './StepBars';
-import { StepHelp } from './StepHelp';
+import { StepWorkbench } from './StepWorkbench';
 
-export function CircuitStepView({ step, work, updateWork, navigation }: StepViewProps<CircuitStep>): ReactElement {
-  const { lesson, stepIndex } = navigation;
-  const [starter] = useState(() => {
-    const previousStep = lesson.steps.slice(0, stepIndex).filter(isCircuitStep).at(-1);
-    return chooseStarterCircuit(step, previousStep, getCarriedCircuit(lesson, stepIndex));
-  });
+export function CircuitStepView(props: StepViewProps<CircuitStep>): ReactElement {
+  const { step, work, navigation } = props;
+  const { t } = useTranslation();
+  const starter = useStarterCircuit(navigation.lesson, step);
   const circuit = work.circuit ?? starter;
-  const { result, isGrading } = useGoalResult(step.goal, circuit);
-  const { saveToBuild } = useSaveToBuild(lesson.title, circuit);
-  const [view, setView] = useState<WorkbenchView>(step.type === 'blocks' ? 'code' : 'circuit');
-  const workbenchRef = useRef<WorkbenchHandle>(null);
-  const [workbenchKey, setWorkbenchKey] = useState(0);
-  const [checkedCircuit, setCheckedCircuit] = useState<CircuitContent>();
-  // The learner's choice holds only in the phase in which it was made.
-  const [panelChoice, setPanelChoice] = useState<{ phase: string; isExpanded: boolean }>();
-
-  const isGoalMet = result?.isPassed ?? false;
-  useEffect(() => {
-    if (!isGrading && isGoalMet !== work.isPassed) updateWork({ isPassed: isGoalMet });
-  }, [isGrading, isGoalMet, work.isPassed, updateWork]);
-
-  // The panel of a selected part or wire would cover the success message.
-  useEffect(() => {
-    if (isGoalMet) workbenchRef.current?.clearSelection();
-  }, [isGoalMet]);
-
-  const hasExplanation = checkedCircuit === circuit && !isGrading;
-  const diagnostic = hasExplanation && result ? findFailureDiagnostic(result.testResults) : undefined;
-  const hint = useMemo<CanvasHighlight | undefined>(
-    () => diagnostic && { ...diagnostic, tone: 'warning' },
-    [diagnostic],
-  );
-
-  function replaceCircuit(replacement: CircuitContent | undefined): void {
-    updateWork({ circuit: replacement, isPassed: false });
-    setWorkbenchKey(workbenchKey + 1);
-  }
-
-  function recordAttempt(): void {
-    setCheckedCircuit(circuit);
-    if (!work.isPassed) updateWork({ failureCount: work.failureCount + 1 });
-  }
-
-  function renderGoalPanel(status: RunStatus, isCompact: boolean): ReactElement {
-    const phase = `${status}:${isGoalMet}:${isCompact}`;
-    const hasUnreadText = work.circuit === undefined || hasExplanation;
-    const isExpandedByDefault =
-      status === 'stopped' && !isGoalMet && (!isCompact || (view === 'code' && hasUnreadText));
-    return (
-      <GoalPanel
-        step={step}
-        result={result}
-        isExpanded={panelChoice?.phase === phase ? panelChoice.isExpanded : isExpandedByDefault}
-        hasExplanation={hasExplanation}
-        hasRun={checkedCircuit === circuit}
-        helpButton={
-          <StepHelp
-            isCompact={isGoalMet}
-            hints={step.hints}
-            solution={<CircuitSolution step={step} />}
-            work={work}
-            updateWork={updateWork}
-            onUseSolution={() => replaceCircuit(step.solution)}
-            onReset={() => replaceCircuit(undefined)}
-          />
-        }
-        onExpandedChange={(isExpanded) => setPanelChoice({ phase, isExpanded })}
-        onCheck={recordAttempt}
-      />
-    );
-  }
-
+  if (circuit) return <StepWorkbench {...props} circuit={circuit} />;
   return (
-    <Workbench
-      key={workbenchKey}
-      ref={workbenchRef}
-      title={step.title}
-      subtitle={lesson.title}
-      header={<CompactStepHeader {...navigation} />}
-      initialCircuit={circuit}
-      view={view}
-      isCodeColumnInitiallyOpen={step.type === 'blocks'}
-      task={{
-        allowedParts: step.allowedParts,
-        areFixesEnabled: false,
-        hint,
-        instructions: <Markdown source={step.body} className="gap-1" textClassName="text-caption text-muted" />,
-        renderGoalPanel,
-      }}
-      onViewChange={setView}
-      onChange={(changes) => updateWork({ circuit: { ...starter, ...changes }, isPassed: false })}
-      onRun={recordAttempt}
-      onSave={saveToBuild}
-      onBack={navigation.onClose}
-    />
+    <Screen>
+      <CompactStepHeader {...navigation} />
+      <View role="progressbar" aria-label={t('loading')} className="flex-1 bg-canvas" />
+    </Screen>
   );
 }
