@@ -3,4 +3,4 @@ export { CodePanel } from './CodePanel';
 export { CodeTokens } from './CodeTokens';
 export { copyCode } from './copy-code';
 export { CopyCodeButton } from './CopyCodeButton';
-export { highlightSource } from './highlight-source';
+export { highlightSource, splitSourceLines, type SourceLine } from './highlight-source';
