@@ -1,10 +1,17 @@
-import { GradientFill, Icon, SpringPressable, Text, type IconName } from '@blinkbench/mobile/components/ui';
-import { useSpringValue } from '@blinkbench/mobile/src/hooks/useSpringValue';
+import {
+  GradientFill,
+  Icon,
+  memoizePressable,
+  Slide,
+  SpringPressable,
+  Text,
+  type IconName,
+} from '@blinkbench/mobile/components/ui';
 import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
 import { BottomTabBarHeightContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { useContext, useState, type ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { useContext, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const BAR_HEIGHT = 70;
@@ -18,6 +25,39 @@ export function useBottomClearance(): number {
   return CONTENT_GAP + (isInsideTabs ? BAR_HEIGHT + Math.max(bottom, BAR_MARGIN) : bottom);
 }
 
+interface TabButtonProps {
+  title?: string;
+  icon: IconName;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+const TabButton = memoizePressable(function TabButton({
+  title,
+  icon,
+  isSelected,
+  onPress,
+}: TabButtonProps): ReactElement {
+  return (
+    <SpringPressable
+      role="tab"
+      aria-label={title}
+      aria-selected={isSelected}
+      className="flex-1 items-center justify-center gap-0.5 rounded-full"
+      onPress={onPress}
+    >
+      <Icon name={icon} size={22} color={isSelected ? 'white' : 'muted'} />
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        className={isSelected ? 'font-bold text-xs text-white' : 'font-semibold text-xs text-muted'}
+      >
+        {title}
+      </Text>
+    </SpringPressable>
+  );
+});
+
 interface FloatingTabBarProps extends BottomTabBarProps {
   iconsByRouteName: Record<string, IconName>;
 }
@@ -30,9 +70,12 @@ export function FloatingTabBar({
   iconsByRouteName,
 }: FloatingTabBarProps): ReactElement {
   const { scheme } = useTheme();
-  const [rowWidth, setRowWidth] = useState(0);
-  const tabWidth = rowWidth / state.routes.length;
-  const translateX = Animated.multiply(useSpringValue(state.index), tabWidth);
+
+  function selectTab(index: number): void {
+    const { key, name, params } = state.routes[index];
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (index !== state.index && !event.defaultPrevented) navigation.navigate(name, params);
+  }
 
   return (
     <View
@@ -46,40 +89,25 @@ export function FloatingTabBar({
           <BlurView intensity={40} tint={scheme} style={StyleSheet.absoluteFill} />
           <View className="flex-1 bg-card/90" />
         </View>
-        <View className="flex-1" onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
-          <Animated.View style={{ position: 'absolute', width: tabWidth, height: '100%', transform: [{ translateX }] }}>
+        <View className="flex-1">
+          <Slide
+            index={state.index}
+            style={{ position: 'absolute', width: `${100 / state.routes.length}%`, height: '100%' }}
+          >
             <View className="flex-1 rounded-full bg-primary" style={SHADOWS.accent}>
               <GradientFill />
             </View>
-          </Animated.View>
+          </Slide>
           <View role="tablist" className="flex-1 flex-row">
-            {state.routes.map((route, index) => {
-              const isSelected = index === state.index;
-              const { title } = descriptors[route.key].options;
-              const selectTab = (): void => {
-                const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-                if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
-              };
-              return (
-                <SpringPressable
-                  key={route.key}
-                  role="tab"
-                  aria-label={title}
-                  aria-selected={isSelected}
-                  className="flex-1 items-center justify-center gap-0.5 rounded-full"
-                  onPress={selectTab}
-                >
-                  <Icon name={iconsByRouteName[route.name]} size={22} color={isSelected ? 'white' : 'muted'} />
-                  <Text
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1.1}
-                    className={isSelected ? 'font-bold text-xs text-white' : 'font-semibold text-xs text-muted'}
-                  >
-                    {title}
-                  </Text>
-                </SpringPressable>
-              );
-            })}
+            {state.routes.map((route, index) => (
+              <TabButton
+                key={route.key}
+                title={descriptors[route.key].options.title}
+                icon={iconsByRouteName[route.name]}
+                isSelected={index === state.index}
+                onPress={() => selectTab(index)}
+              />
+            ))}
           </View>
         </View>
       </View>

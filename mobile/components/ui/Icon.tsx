@@ -3,6 +3,8 @@ import Feather from '@expo/vector-icons/Feather';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
 
+import { Glyph } from './Glyph';
+
 type FeatherName = keyof typeof Feather.glyphMap;
 type IoniconName = keyof typeof Ionicons.glyphMap;
 
@@ -21,9 +23,16 @@ function isFeatherName(name: IconName): name is FeatherName {
   return !name.startsWith(IONICON_PREFIX);
 }
 
-/** A decorative glyph. The control around it carries the accessible name. */
+/** A decorative glyph. The control around it carries the accessible name. The app loads both fonts at start. */
 export const Icon = memo(function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactElement {
-  const glyphProps = { size, color: useTheme().colors[color], 'aria-hidden': true };
-  if (isFeatherName(name)) return <Feather name={name} {...glyphProps} />;
-  return <Ionicons name={name.slice(IONICON_PREFIX.length) as IoniconName} {...glyphProps} />;
+  const { colors } = useTheme();
+  const [iconSet, codePoint] = isFeatherName(name)
+    ? [Feather, Feather.glyphMap[name]]
+    : [Ionicons, Ionicons.glyphMap[name.slice(IONICON_PREFIX.length) as IoniconName]];
+  return (
+    <Glyph
+      character={String.fromCodePoint(Number(codePoint))}
+      style={{ fontFamily: iconSet.getFontFamily(), fontSize: size, color: colors[color] }}
+    />
+  );
 });

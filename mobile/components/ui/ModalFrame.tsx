@@ -5,8 +5,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FadeIn } from './FadeIn';
 import { GestureRoot } from './gestures';
+import { FadeIn } from './motion';
 import { ToastOutlet } from './ToastOutlet';
 
 const CONTENT_STYLE = { width: '100%', maxWidth: 480, flexShrink: 1 } as const;

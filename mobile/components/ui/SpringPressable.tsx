@@ -27,9 +27,13 @@ export function SpringPressable({
 }: SpringPressableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(1));
-  const feedbackStyle = isMotionReduced
-    ? { opacity: scale.interpolate({ inputRange: [pressedScale, 1], outputRange: [0.6, 1] }) }
-    : { transform: [{ scale }] };
+  // Most controls are never pressed, so the animated nodes are attached on the first press rather than on mount.
+  const [wasPressed, setWasPressed] = useState(false);
+  const feedbackStyle =
+    wasPressed &&
+    (isMotionReduced
+      ? { opacity: scale.interpolate({ inputRange: [pressedScale, 1], outputRange: [0.6, 1] }) }
+      : { transform: [{ scale }] });
 
   return (
     <AnimatedPressable
@@ -37,6 +41,7 @@ export function SpringPressable({
       {...pressableProps}
       style={[style, feedbackStyle]}
       onPressIn={(event) => {
+        setWasPressed(true);
         startSpring(scale, pressedScale);
         onPressIn?.(event);
       }}

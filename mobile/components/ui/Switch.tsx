@@ -1,9 +1,9 @@
-import { useSpringValue } from '@blinkbench/mobile/src/hooks/useSpringValue';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Slide } from './motion';
 import { SpringPressable } from './SpringPressable';
 
 const THUMB_TRAVEL = 20;
@@ -16,7 +16,6 @@ interface SwitchProps {
 }
 
 export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
-  const translateX = useSpringValue(value ? THUMB_TRAVEL : 0);
   return (
     <SpringPressable
       role="switch"
@@ -26,9 +25,9 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
       onPress={() => onChange(!value)}
     >
       <View className={mergeClasses('w-[52px] items-start rounded-full p-1', value ? 'bg-accent-deep' : 'bg-faint')}>
-        <Animated.View style={{ transform: [{ translateX }] }}>
+        <Slide index={Number(value)} style={{ width: THUMB_TRAVEL }}>
           <View className="h-6 w-6 rounded-full bg-white" style={SHADOWS.soft} />
-        </Animated.View>
+        </Slide>
       </View>
     </SpringPressable>
   );

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { Button } from './Button';
-import { FadeIn } from './FadeIn';
 import { IconBadge } from './IconBadge';
+import { FadeIn } from './motion';
 import { Text } from './Text';
 import { TONE_STYLES } from './variants';
 
@@ -23,7 +23,7 @@ const useOutletIds = create<string[]>(() => []);
 export function ToastOutlet(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const outletId = useId();
-  const isTopmost = useOutletIds((outletIds) => outletIds.at(-1) === outletId);
+  const isShown = useOutletIds((outletIds) => Boolean(toast) && outletIds.at(-1) === outletId);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -31,7 +31,7 @@ export function ToastOutlet(): ReactElement | null {
     return () => useOutletIds.setState((outletIds) => outletIds.filter((id) => id !== outletId), true);
   }, [outletId]);
 
-  if (!toast || !isTopmost) return null;
+  if (!toast || !isShown) return null;
   const { message, tone = 'neutral', action } = toast;
   return (
     <View pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ top: insets.top + TOP_OFFSET }}>
