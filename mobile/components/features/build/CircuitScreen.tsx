@@ -7,17 +7,19 @@ import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState, IconButton } from '@blinkbench/mobile/components/ui';
 import { useRecord } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { flushDeferredWrites } from '@blinkbench/mobile/src/services/deferred-writes';
 import type { RootRouteProps } from '@blinkbench/mobile/src/navigation/routes';
 import { saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { useFocusEffect } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 
-import { openCircuitSession } from './circuit-session';
+import { openCircuitSession, type CircuitSession } from './circuit-session';
 import { createExampleContent, isExampleId } from './examples';
 import { RenameDialog } from './RenameDialog';
 import { SaveFailureBanner } from './SaveFailureBanner';
@@ -34,20 +36,39 @@ function createContent({ example, number = 1 }: CircuitScreenProps['route']['par
   };
 }
 
+function getSaveStatus(content: CircuitContent, record: CircuitContent | undefined): 'draft' | 'saved' | 'changed' {
+  if (!record) return 'draft';
+  return hasSameContent(record, content) ? 'saved' : 'changed';
+}
+
+function SaveStatus({ session, record }: { session: StoreApi<CircuitSession>; record?: CircuitContent }): string {
+  const { t } = useTranslation('build', 'status');
+  return t(useStore(session, ({ content }) => getSaveStatus(content, record)));
+}
+
+/** Writes the last edits as the user leaves. The banner is gone by then, so a new failure gets a toast. */
+async function flushDraft(session: StoreApi<CircuitSession>, t: TFunction): Promise<void> {
+  const hadFailed = session.getState().errorKey !== null;
+  await flushDeferredWrites();
+  const { errorKey } = session.getState();
+  if (errorKey !== null && !hadFailed) showToast({ tone: 'danger', message: t(errorKey) });
+}
+
 function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreenProps): ReactElement {
   const { t } = useTranslation('build');
   const [session] = useState(() => openCircuitSession(params.circuitId, () => createContent(params, t)));
-  const { content, errorKey, edit, save } = useStore(session);
+  const { content: initialContent, edit, save } = session.getInitialState();
+  const title = useStore(session, (state) => state.content.title);
+  const errorKey = useStore(session, (state) => state.errorKey);
   const [isRenaming, setIsRenaming] = useState(false);
-  const [isTransferOpen, setIsTransferOpen] = useState(false);
+  const [sharedContent, setSharedContent] = useState<CircuitContent | null>(null);
   const workbenchRef = useRef<WorkbenchHandle>(null);
   // Only navigation inside the app passes `screen`. After a link or a reload there is no tab to return to.
   const [isOpenedByUrl] = useState(params.screen === undefined);
   const record = useRecord('circuits', params.circuitId);
-  const isSaved = record !== undefined && hasSameContent(record, content);
-  const unsavedStatus = t(record ? 'status.changed' : 'status.draft');
 
-  useEffect(() => navigation.setOptions({ title: content.title }), [navigation, content.title]);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useFocusEffect(useCallback(() => () => void flushDraft(session, t), [session, t]));
 
   async function saveAndConfirm(): Promise<void> {
     if (!(await save())) return;
@@ -57,14 +78,19 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
 
   async function openSketchCopy(source: string): Promise<void> {
     const circuitId = randomUUID();
-    const title = appendToTitle(content.title, t('workbench:sketch.copySuffix'));
-    await saveDraft(circuitId, { ...content, title, program: { blocks: null, generatedC: '', source } }, undefined);
+    const copy: CircuitContent = {
+      ...session.getState().content,
+      title: appendToTitle(title, t('workbench:sketch.copySuffix')),
+      program: { blocks: null, generatedC: '', source },
+    };
+    await saveDraft(circuitId, copy, undefined);
     navigation.push('Circuit', { screen: 'code', circuitId });
-    showToast({ tone: 'accent', message: t('workbench:sketch.copied', { title }) });
+    showToast({ tone: 'accent', message: t('workbench:sketch.copied', { title: copy.title }) });
   }
 
-  function changeTitle(title: string): void {
-    edit({ title });
+  function changeTitle(newTitle: string): void {
+    const isSaved = getSaveStatus(session.getState().content, record) === 'saved';
+    edit({ title: newTitle });
     if (isSaved) void save();
   }
 
@@ -75,18 +101,18 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
           <Workbench
             {...viewProps}
             ref={workbenchRef}
-            title={content.title}
-            subtitle={isSaved ? t('status.saved') : unsavedStatus}
+            title={title}
+            subtitle={<SaveStatus session={session} record={record} />}
             banner={errorKey !== null && <SaveFailureBanner errorKey={errorKey} onRetry={saveAndConfirm} />}
             trailing={
               <IconButton
                 variant="ghost"
                 icon="share"
                 label={t('fileTransfer:title')}
-                onPress={() => setIsTransferOpen(true)}
+                onPress={() => setSharedContent(session.getState().content)}
               />
             }
-            initialCircuit={content}
+            initialCircuit={initialContent}
             onChange={({ components, wires, program }) => edit({ components, wires, program })}
             onSave={saveAndConfirm}
             onCopyAsSketch={(source) => void openSketchCopy(source).catch(showSaveError)}
@@ -95,14 +121,14 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
           />
         )}
       </WorkbenchViewRouter>
-      {isTransferOpen && (
+      {sharedContent && (
         <TransferSheet
-          circuit={content}
+          circuit={sharedContent}
           onProgramChange={(program) => workbenchRef.current?.editCircuit({ program })}
-          onClose={() => setIsTransferOpen(false)}
+          onClose={() => setSharedContent(null)}
         />
       )}
-      {isRenaming && <RenameDialog title={content.title} onRename={changeTitle} onClose={() => setIsRenaming(false)} />}
+      {isRenaming && <RenameDialog title={title} onRename={changeTitle} onClose={() => setIsRenaming(false)} />}
     </>
   );
 }

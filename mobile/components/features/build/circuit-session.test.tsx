@@ -1,4 +1,5 @@
 import { getCircuitContent } from '@blinkbench/contracts/records';
+import { flushDeferredWrites } from '@blinkbench/mobile/src/services/deferred-writes';
 import { getDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { DRAFTS, renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
 import { getRecord } from '@blinkbench/mobile/src/services/records.service';
@@ -10,7 +11,6 @@ import { applyEdits, editSequenceArbitrary } from '../../../../packages/engine/s
 import { openCircuitSession } from './circuit-session';
 import { createExampleContent } from './examples';
 
-const flushWrites = () => new Promise((resolve) => setImmediate(resolve));
 const countCircuits = () => guestPartition.store.getState().entries.circuits.size;
 
 function openSession(circuitId: string) {
@@ -26,7 +26,7 @@ it('reopens any edit sequence unchanged, both as a draft and once saved', async 
       const session = openSession(circuitId);
       const expected = { ...session.content, ...applyEdits(edits) };
       session.edit(expected);
-      await flushWrites();
+      await flushDeferredWrites();
       await guestPartition.load();
       expect(openSession(circuitId).content).toEqual(expected);
 
@@ -45,7 +45,7 @@ it('keeps an edit that is made while a save is in progress', async () => {
   void session.save();
   await Promise.resolve();
   session.edit({ wires: [] });
-  await flushWrites();
+  await flushDeferredWrites();
   expect(openSession(circuitId).content.wires).toEqual([]);
   await openSession(circuitId).save();
   expect(countCircuits()).toBe(1);
@@ -57,7 +57,7 @@ it('drops the draft when edits return to the saved circuit', async () => {
   await session.save();
   for (const wires of [[], session.content.wires]) {
     session.edit({ wires });
-    await flushWrites();
+    await flushDeferredWrites();
   }
   expect(getDocument(DRAFTS, circuitId)).toBeUndefined();
 });
@@ -67,7 +67,7 @@ it('does not take a rename for a conflicting edit', async () => {
   const session = openSession(circuitId);
   await session.save();
   session.edit({ wires: [] });
-  await flushWrites();
+  await flushDeferredWrites();
   await renameCircuit(circuitId, 'Beacon');
   await openSession(circuitId).save();
   expect(getRecord('circuits', circuitId)).toMatchObject({ title: 'Beacon', wires: [] });
@@ -83,7 +83,7 @@ it('keeps the draft of a second session as one copy', async () => {
     [firstSession, 'A2'],
   ] as const) {
     session.edit({ title });
-    await flushWrites();
+    await flushDeferredWrites();
   }
   const draftIds = [...guestPartition.store.getState().documents.keys()].map((path) => path.split('/')[1]);
   expect(draftIds.map((id) => getDocument(DRAFTS, id).content.title).sort()).toEqual(['A2', 'B (copy)']);

@@ -1,4 +1,5 @@
 import { getCircuitContent, hasProgram, type CircuitContent } from '@blinkbench/contracts/records';
+import { deferWrite, flushDeferredWrites } from '@blinkbench/mobile/src/services/deferred-writes';
 import { getDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { discardDraft, DRAFTS, saveConflictDraft, saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
 import { getRecord, getSaveErrorKey, saveCircuit } from '@blinkbench/mobile/src/services/records.service';
@@ -9,7 +10,7 @@ export interface CircuitSession {
   content: CircuitContent;
   /** The i18next key that explains why the latest write failed. Null once a write succeeds. */
   errorKey: string | null;
-  /** Applies `changes` and stores the result as a draft. */
+  /** Applies `changes` and defers a write of the result as a draft. */
   edit: (changes: Partial<CircuitContent>) => void;
   /** Resolves to whether the circuit was stored. */
   save: () => Promise<boolean>;
@@ -65,9 +66,12 @@ export function openCircuitSession(circuitId: string, createContent: () => Circu
       errorKey: null,
       edit(changes) {
         setState({ content: { ...getState().content, ...changes } });
-        void enqueueWrite(writeDraft);
+        deferWrite(circuitId, () => enqueueWrite(writeDraft));
       },
-      save: () => enqueueWrite(writeCircuit),
+      save() {
+        void flushDeferredWrites();
+        return enqueueWrite(writeCircuit);
+      },
     };
   });
 }

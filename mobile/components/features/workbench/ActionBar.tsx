@@ -3,6 +3,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import type { WorkbenchState } from './useWorkbench';
 import type { ActionBarPlacement } from './useWorkbenchLayout';
@@ -25,10 +26,9 @@ interface ActionBarProps {
 export function ActionBar({ workbench, placement, onSave }: ActionBarProps): ReactElement {
   const { t } = useTranslation('workbench');
   const insets = useSafeAreaInsets();
-  const { isCodeInFront, isCodeVisible, status } = workbench;
-  const isTyped = typeof workbench.circuit.program.source === 'string';
+  const { isCodeInFront, isCodeVisible, isTyped, status } = workbench;
   const editor = isCodeInFront && !isTyped ? 'code' : 'circuit';
-  const isPaletteOpen = workbench.openPalette === editor;
+  const isPaletteOpen = useStore(workbench.editorStore, ({ openPalette }) => openPalette === editor);
   const isInline = placement === 'header';
   const isStopped = status === 'stopped';
 

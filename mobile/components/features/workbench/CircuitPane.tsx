@@ -10,10 +10,12 @@ import {
   WarningRow,
   type RunStatus,
 } from '@blinkbench/mobile/components/features/simulation';
-import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useStore } from 'zustand';
 
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { RunningProgram } from './RunningProgram';
+import { useSchematic } from './useCircuit';
 import { usePaneTab } from './usePaneTab';
 import type { WorkbenchState } from './useWorkbench';
 
@@ -39,12 +41,6 @@ interface CircuitPaneProps extends TaskOptions {
   editorRef: Ref<CircuitEditorHandle>;
 }
 
-function hasPaneContent({ circuit, instruments }: WorkbenchState): boolean {
-  const { blocks, source } = circuit.program;
-  const hasProgram = Boolean(source ?? blocks?.roots.length);
-  return hasProgram || hasSensorControls(circuit) || instruments.isPlotterVisible;
-}
-
 /** The circuit editor, with the panel that fits the state of the run. */
 export function CircuitPane({
   workbench,
@@ -57,14 +53,16 @@ export function CircuitPane({
   instructions,
   renderGoalPanel,
 }: CircuitPaneProps): ReactElement {
-  const { circuit, controller, history, instruments, problems, status, setPaletteOpen } = workbench;
-  const [paneTab, setPaneTab] = usePaneTab(workbench, hasSensorControls(circuit));
-  const isActive = status !== 'stopped';
-  // Keeps its identity across program edits, so that they do not route the wires again.
-  const schematic = useMemo(
-    () => ({ components: circuit.components, wires: circuit.wires }),
-    [circuit.components, circuit.wires],
+  const { controller, instruments, problems, status, setPaletteOpen } = workbench;
+  const schematic = useSchematic(workbench);
+  const hasProgram = useStore(workbench.history, ({ value }) =>
+    Boolean(value.program.source ?? value.program.blocks?.roots.length),
   );
+  const isPaletteOpen = useStore(workbench.editorStore, ({ openPalette }) => openPalette === 'circuit');
+  const hasSensors = hasSensorControls(schematic);
+  const [paneTab, setPaneTab] = usePaneTab(workbench, hasSensors);
+  const hasPaneContent = hasProgram || hasSensors || instruments.isPlotterVisible;
+  const isActive = status !== 'stopped';
 
   const probe = useProbe(controller, schematic);
   const setPartsPaletteOpen = useCallback((isOpen: boolean) => setPaletteOpen('circuit', isOpen), [setPaletteOpen]);
@@ -79,7 +77,7 @@ export function CircuitPane({
       return (
         <OpenProblemPanel workbench={workbench} diagnostic={problems.openProblem} areFixesEnabled={areFixesEnabled} />
       );
-    const hasPane = isActive && !hasSidebar && (!renderGoalPanel || hasPaneContent(workbench));
+    const hasPane = isActive && !hasSidebar && (!renderGoalPanel || hasPaneContent);
     const goalPanel = workbench.isCodeInFront ? undefined : renderGoalPanel?.(status, hasPane);
     if (hasSidebar) return goalPanel;
     if (!isActive) return workbench.hasSerialOutput ? renderLastOutput(goalPanel) : goalPanel;
@@ -110,9 +108,9 @@ export function CircuitPane({
       ref={editorRef}
       schematic={schematic}
       onChange={workbench.editCircuit}
-      onUndo={history.undo}
+      onUndo={workbench.undo}
       allowedParts={allowedParts}
-      isPaletteOpen={workbench.openPalette === 'circuit'}
+      isPaletteOpen={isPaletteOpen}
       onPaletteOpenChange={setPartsPaletteOpen}
       isReadOnly={isActive}
       live={isActive ? instruments.liveCircuit : undefined}

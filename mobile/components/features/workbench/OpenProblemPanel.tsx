@@ -4,6 +4,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import type { ReactElement } from 'react';
 
+import { useCircuit } from './useCircuit';
 import type { WorkbenchState } from './useWorkbench';
 
 interface OpenProblemPanelProps {
@@ -19,6 +20,7 @@ export function OpenProblemPanel({
   areFixesEnabled = true,
 }: OpenProblemPanelProps): ReactElement {
   const { t } = useTranslation('workbench');
+  const circuit = useCircuit(workbench);
 
   function applyFix(fixedCircuit: RunnableCircuit): void {
     workbench.editCircuit(fixedCircuit);
@@ -29,7 +31,7 @@ export function OpenProblemPanel({
     showToast({
       tone: 'accent',
       message: nextProblem ? t('problemsLeft', { count: diagnostics.length }) : t('fixApplied'),
-      action: { label: t('common:actions.undo'), onPress: workbench.history.undo },
+      action: { label: t('common:actions.undo'), onPress: workbench.undo },
     });
   }
 
@@ -37,14 +39,14 @@ export function OpenProblemPanel({
     workbench.setCodeVisible(true);
     workbench.setProgramTab('blocks');
     workbench.controller.stop();
-    if (typeof workbench.circuit.program.source === 'string') workbench.setCaretTarget(diagnostic);
+    if (workbench.isTyped) workbench.setCaretTarget(diagnostic);
   }
 
   return (
     <ProblemPanel
       diagnostic={diagnostic}
       problems={workbench.problems}
-      circuit={workbench.circuit}
+      circuit={circuit}
       onApplyFix={areFixesEnabled ? applyFix : undefined}
       onShowCode={showCode}
     />

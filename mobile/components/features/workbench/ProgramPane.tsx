@@ -1,13 +1,18 @@
-import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
+import { EMPTY_BLOCK_PROGRAM, type BlockProgram } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
 import { BlockEditor, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
 import { StepPanel } from '@blinkbench/mobile/components/features/debugger';
 import { Banner, Button } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
 
+import { RetainedView } from './RetainedView';
 import { RunningProgram } from './RunningProgram';
 import { SketchEditor } from './SketchEditor';
+import { useSchematic } from './useCircuit';
 import type { WorkbenchState } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
 
@@ -18,16 +23,34 @@ interface ProgramPaneProps {
   onCopyAsSketch?: (source: string) => void;
 }
 
-/** The program's editor, or its read-only view while it runs. */
+/** The program's editor. It is retained behind the C of its blocks, and behind the read-only view of a run. */
 export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPaneProps): ReactElement {
   const { t } = useTranslation('workbench');
-  const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
   const { hasSidebar } = useWorkbenchLayout();
-  const { circuit } = workbench;
-  const { source } = circuit.program;
-  const blocks = circuit.program.blocks ?? EMPTY_BLOCK_PROGRAM;
-  const isTyped = typeof source === 'string';
+  const { isTyped } = workbench;
+  const schematic = useSchematic(workbench);
+  const blocks = useStore(workbench.history, ({ value }) => value.program.blocks ?? EMPTY_BLOCK_PROGRAM);
+  const programTab = useStore(workbench.editorStore, (state) => state.programTab);
+  const isPaletteOpen = useStore(workbench.editorStore, (state) => state.openPalette === 'code');
+  const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
   const hasBlocks = blocks.roots.length > 0;
+  const isStopped = workbench.status === 'stopped';
+  const isGeneratedCodeShown = !isTyped && programTab === 'code';
+  const isEditable = workbench.isCodeVisible && isStopped;
+  const isEditorVisible = isEditable && !isGeneratedCodeShown;
+  if (!isEditable && selectedBlockId !== null) setSelectedBlockId(null);
+
+  // A hidden text field keeps the focus on a phone.
+  useEffect(() => (isEditorVisible ? () => Keyboard.dismiss() : undefined), [isEditorVisible]);
+
+  const editBlocks = useLatestCallback((changedBlocks: BlockProgram, mergeKey?: string) =>
+    workbench.editCircuit({ program: createProgram(changedBlocks) }, mergeKey),
+  );
+  const selectBlock = useLatestCallback((blockId: string | null) => {
+    setSelectedBlockId(blockId);
+    if (blockId) workbench.clearSelection();
+  });
+  const setPaletteOpen = useLatestCallback((isOpen: boolean) => workbench.setPaletteOpen('code', isOpen));
 
   function editAsC(): void {
     const program = createProgram(blocks);
@@ -35,9 +58,46 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
     else workbench.editCircuit({ program: { ...program, source: program.generatedC } });
   }
 
-  if (!isTyped && workbench.programTab === 'code')
-    return <GeneratedCodeView program={blocks} selectedBlockId={selectedBlockId} onEditAsC={editAsC} />;
-  if (workbench.status !== 'stopped') {
+  function renderEditor(visiblePanel: ReactNode): ReactElement {
+    if (isTyped) {
+      return (
+        <>
+          <SketchEditor workbench={workbench} />
+          {visiblePanel}
+        </>
+      );
+    }
+    const emptyProgramPanel = (
+      <>
+        <Button
+          variant="link"
+          size="sm"
+          icon="code"
+          className="mb-2 self-center"
+          label={t('sketch.create')}
+          onPress={editAsC}
+        />
+        {visiblePanel}
+      </>
+    );
+    return (
+      <BlockEditor
+        program={blocks}
+        onChange={editBlocks}
+        schematic={schematic}
+        selectedBlockId={selectedBlockId}
+        onSelectBlock={selectBlock}
+        isPaletteOpen={isPaletteOpen}
+        onPaletteOpenChange={setPaletteOpen}
+        errorBlockId={workbench.problems.markedProblem?.blockId}
+        panel={hasBlocks ? visiblePanel : emptyProgramPanel}
+      />
+    );
+  }
+
+  function renderReadOnlyView(): ReactElement {
+    if (isGeneratedCodeShown)
+      return <GeneratedCodeView program={blocks} selectedBlockId={selectedBlockId} onEditAsC={editAsC} />;
     return (
       <>
         <RunningProgram workbench={workbench} size="regular" />
@@ -49,38 +109,13 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
       </>
     );
   }
-  if (isTyped) {
-    return (
-      <>
-        <SketchEditor workbench={workbench} source={source} />
-        {panel}
-      </>
-    );
-  }
-  const newSketchButton = !hasBlocks && (
-    <Button
-      variant="link"
-      size="sm"
-      icon="code"
-      className="mb-2 self-center"
-      label={t('sketch.create')}
-      onPress={editAsC}
-    />
-  );
+
   return (
-    <BlockEditor
-      program={blocks}
-      onChange={(changedBlocks, mergeKey) => workbench.editCircuit({ program: createProgram(changedBlocks) }, mergeKey)}
-      schematic={circuit}
-      selectedBlockId={selectedBlockId}
-      onSelectBlock={(blockId) => {
-        setSelectedBlockId(blockId);
-        if (blockId) workbench.clearSelection();
-      }}
-      isPaletteOpen={workbench.openPalette === 'code'}
-      onPaletteOpenChange={(isOpen) => workbench.setPaletteOpen('code', isOpen)}
-      errorBlockId={workbench.problems.markedProblem?.blockId}
-      panel={panel || newSketchButton}
-    />
+    <View className="flex-1">
+      <RetainedView isVisible={isEditorVisible} className="absolute inset-0">
+        {renderEditor(isEditorVisible && panel)}
+      </RetainedView>
+      {workbench.isCodeVisible && !isEditorVisible && renderReadOnlyView()}
+    </View>
   );
 }

@@ -1,26 +1,29 @@
 import { ConfirmDialog, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-import type { WorkbenchState } from './useWorkbench';
+import type { ProgramTab, WorkbenchState } from './useWorkbench';
 
 /** Switches between the blocks and their C. In a typed sketch, the Blocks tab discards the source. */
 export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): ReactElement {
   const { t } = useTranslation('workbench');
   const [isConfirming, setIsConfirming] = useState(false);
-  const { source, ...blockProgram } = workbench.circuit.program;
-  const isTyped = typeof source === 'string';
+  const { history, isTyped } = workbench;
+  const programTab = useStore(workbench.editorStore, (state) => state.programTab);
 
   function discardSource(): void {
+    const { blocks, generatedC } = history.getState().value.program;
     setIsConfirming(false);
-    workbench.editCircuit({ program: blockProgram });
+    workbench.editCircuit({ program: { blocks, generatedC } });
     workbench.setProgramTab('blocks');
   }
 
-  function selectTab(tab: WorkbenchState['programTab']): void {
+  function selectTab(tab: ProgramTab): void {
+    const { source, generatedC } = history.getState().value.program;
     workbench.setPaletteOpen('code', false);
     if (!isTyped) workbench.setProgramTab(tab);
-    else if (tab === 'blocks' && source === blockProgram.generatedC) discardSource();
+    else if (tab === 'blocks' && source === generatedC) discardSource();
     else setIsConfirming(tab === 'blocks');
   }
 
@@ -31,7 +34,7 @@ export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): React
           { value: 'blocks', label: t('program.blocks'), icon: 'layers' },
           { value: 'code', label: t(isTyped ? 'sketch.tab' : 'program.generatedC'), icon: 'code' },
         ]}
-        value={isTyped ? 'code' : workbench.programTab}
+        value={isTyped ? 'code' : programTab}
         onChange={selectTab}
       />
       <ConfirmDialog

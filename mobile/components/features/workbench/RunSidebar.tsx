@@ -3,14 +3,16 @@ import { SimulationSidebar } from '@blinkbench/mobile/components/features/simula
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useSchematic } from './useCircuit';
 import type { WorkbenchState } from './useWorkbench';
 
 export function RunSidebar({ workbench }: { workbench: WorkbenchState }): ReactElement {
   const { controller, instruments } = workbench;
+  const schematic = useSchematic(workbench);
   return (
     <SimulationSidebar
       controller={controller}
-      schematic={workbench.circuit}
+      schematic={schematic}
       problems={workbench.problems}
       plotter={instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />}
       inspector={

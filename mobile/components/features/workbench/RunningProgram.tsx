@@ -6,6 +6,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useCircuit } from './useCircuit';
 import type { WorkbenchState } from './useWorkbench';
 
 interface RunningProgramProps {
@@ -16,7 +17,7 @@ interface RunningProgramProps {
 function RunningSketch({ workbench, source }: { workbench: WorkbenchState; source: string }): ReactElement {
   const { controller } = workbench;
   const line = useStore(controller.store, (state) => (state.steppedStatement ?? state).line ?? 0);
-  const breakpoints = useBreakpoints(controller, workbench.circuit.program);
+  const breakpoints = useBreakpoints(controller, useCircuit(workbench).program);
   return (
     <CodePanel
       source={source}
@@ -31,13 +32,14 @@ function RunningSketch({ workbench, source }: { workbench: WorkbenchState; sourc
 /** The read-only program of an active run, with its current statement marked. */
 export function RunningProgram({ workbench, size }: RunningProgramProps): ReactElement {
   const { t } = useTranslation('workbench');
-  const { circuit, controller } = workbench;
-  const { blocks, source } = circuit.program;
+  const { controller } = workbench;
+  const { program } = useCircuit(workbench);
+  const { blocks, source } = program;
   const labelKey = useStore(controller.store, ({ steppedStatement, isAtBreakpoint, frame }) => {
     if (steppedStatement) return 'program.justRan';
     return isAtBreakpoint || frame?.debug?.canStepBack === false ? 'program.next' : 'program.now';
   });
-  const breakpoints = useBreakpoints(controller, circuit.program);
+  const breakpoints = useBreakpoints(controller, program);
   if (typeof source === 'string') return <RunningSketch workbench={workbench} source={source} />;
   if (!blocks?.roots.length) return <Banner className="m-4 bg-card" message={t('program.emptyWhileRunning')} />;
   return (

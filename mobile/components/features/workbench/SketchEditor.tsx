@@ -3,7 +3,9 @@ import { CodeEditor, type CodeEditorHandle } from '@blinkbench/mobile/components
 import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { useCircuit } from './useCircuit';
 import { useSketchDiagnostics } from './useSketchDiagnostics';
 import type { WorkbenchState } from './useWorkbench';
 
@@ -31,8 +33,11 @@ function DiagnosticRow({ diagnostic, onPress }: { diagnostic: Diagnostic; onPres
 }
 
 /** Edits a typed sketch, under its first error or warning. */
-export function SketchEditor({ workbench, source }: { workbench: WorkbenchState; source: string }): ReactElement {
-  const { circuit, problems, caretTarget, setCaretTarget } = workbench;
+export function SketchEditor({ workbench }: { workbench: WorkbenchState }): ReactElement {
+  const { problems, setCaretTarget } = workbench;
+  const { program } = useCircuit(workbench);
+  const source = program.source ?? '';
+  const caretTarget = useStore(workbench.editorStore, (state) => state.caretTarget);
   const editorRef = useRef<CodeEditorHandle>(null);
   const undoGroupRef = useRef({ startMs: 0, lastEditMs: -Infinity });
   const compilerDiagnostics = useSketchDiagnostics(source);
@@ -52,7 +57,7 @@ export function SketchEditor({ workbench, source }: { workbench: WorkbenchState;
     const nowMs = performance.now();
     if (nowMs - undoGroup.lastEditMs > UNDO_GROUP_TIMEOUT_MS) undoGroup.startMs = nowMs;
     undoGroup.lastEditMs = nowMs;
-    workbench.editCircuit({ program: { ...circuit.program, source: editedSource } }, `source:${undoGroup.startMs}`);
+    workbench.editCircuit({ program: { ...program, source: editedSource } }, `source:${undoGroup.startMs}`);
   }
 
   return (

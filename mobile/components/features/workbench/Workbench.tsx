@@ -1,19 +1,22 @@
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
 import { Screen, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { ActionBar } from './ActionBar';
 import { CircuitPane, type TaskOptions } from './CircuitPane';
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { ProgramPane } from './ProgramPane';
 import { ProgramTabs } from './ProgramTabs';
+import { RetainedView } from './RetainedView';
 import { RunSidebar } from './RunSidebar';
-import { useWorkbench, type WorkbenchHandle, type WorkbenchOptions } from './useWorkbench';
+import { useWorkbench, type WorkbenchHandle, type WorkbenchOptions, type WorkbenchState } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
 import { useWorkbenchShortcuts } from './useWorkbenchShortcuts';
 import { WorkbenchTitle, type TitleProps } from './WorkbenchTitle';
@@ -32,6 +35,11 @@ interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   banner?: ReactNode;
   task?: TaskOptions;
   ref?: Ref<WorkbenchHandle>;
+}
+
+function getProgramClasses({ isWide, isCodeVisible }: WorkbenchState): string {
+  if (!isWide) return 'absolute inset-0 bg-canvas';
+  return mergeClasses('w-[410px] border-l border-line bg-canvas', !isCodeVisible && 'absolute inset-y-0');
 }
 
 /** A whole screen that edits and runs one circuit. Its host decides where the circuit is stored. */
@@ -56,7 +64,7 @@ export function Workbench({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   // The code editor's symbol toolbar takes the place of everything between it and the keyboard.
-  const isTypingSketch = isKeyboardVisible && isCodeInFront && typeof workbench.circuit.program.source === 'string';
+  const isTypingSketch = isKeyboardVisible && isCodeInFront && workbench.isTyped;
 
   useWorkbenchShortcuts(workbench, onSave);
   useImperativeHandle(ref, () => ({
@@ -69,9 +77,35 @@ export function Workbench({
 
   const areToolsFloating = header !== undefined && !isWide;
   const isStopped = workbench.status === 'stopped';
-  const hasEdits = workbench.history.canUndo || workbench.history.canRedo;
+  const hasFloatingUndo = useStore(
+    workbench.history,
+    ({ canUndo, canRedo }) => areToolsFloating && (canUndo || canRedo),
+  );
   const tools = <WorkbenchTools workbench={workbench} onFitView={() => editorRef.current?.fitView()} />;
   const actionBar = <ActionBar workbench={workbench} placement={actionBarPlacement} onSave={onSave} />;
+
+  function renderTitleBar(): ReactNode {
+    if (header && !isCodeInFront) return null;
+    return (
+      <ScreenHeader
+        backIcon={header ? 'cpu' : undefined}
+        onBack={isCodeInFront ? () => workbench.setCodeVisible(false) : onBack}
+        className={isCodeInFront ? 'gap-1.5' : undefined}
+        trailing={
+          <>
+            {!isWide && tools}
+            {!isCodeInFront && (isWide || isStopped) && trailing}
+          </>
+        }
+      >
+        {isCodeInFront ? (
+          <ProgramTabs workbench={workbench} />
+        ) : (
+          <WorkbenchTitle workbench={workbench} title={title} subtitle={subtitle} onRename={onRename} />
+        )}
+      </ScreenHeader>
+    );
+  }
 
   function renderProgramPanel(): ReactNode {
     const { openProblem } = workbench.problems;
@@ -85,29 +119,7 @@ export function Workbench({
       <View className="flex-row">
         <View className="flex-1">
           {!isTypingSketch && header}
-          {isCodeInFront && (
-            <ScreenHeader
-              backIcon={header ? 'cpu' : undefined}
-              onBack={() => workbench.setCodeVisible(false)}
-              trailing={tools}
-              className="gap-1.5"
-            >
-              <ProgramTabs workbench={workbench} />
-            </ScreenHeader>
-          )}
-          {!header && !isCodeInFront && (
-            <ScreenHeader
-              onBack={onBack}
-              trailing={
-                <>
-                  {!isWide && tools}
-                  {(isWide || isStopped) && trailing}
-                </>
-              }
-            >
-              <WorkbenchTitle workbench={workbench} title={title} subtitle={subtitle} onRename={onRename} />
-            </ScreenHeader>
-          )}
+          {renderTitleBar()}
         </View>
         {actionBarPlacement !== 'bottom' && (
           <View className="flex-row items-center border-b border-line pr-3">
@@ -118,12 +130,11 @@ export function Workbench({
       </View>
       {banner}
       <View className="flex-1 flex-row overflow-hidden">
-        {/* The circuit keeps its layout behind the program, and with it its zoom and position. */}
-        <View aria-hidden={isCodeInFront} className={isCodeInFront ? 'flex-1 web:invisible' : 'flex-1'}>
+        <RetainedView isVisible={!isCodeInFront} className="flex-1">
           <CircuitPane
             workbench={workbench}
             hasSidebar={hasSidebar}
-            tools={areToolsFloating && isStopped && hasEdits && tools}
+            tools={hasFloatingUndo && isStopped && tools}
             editorRef={editorRef}
             {...task}
           />
@@ -132,17 +143,15 @@ export function Workbench({
               {tools}
             </View>
           )}
-        </View>
-        {workbench.isCodeVisible && (
-          <View className={isWide ? 'w-[410px] border-l border-line bg-canvas' : 'absolute inset-0 bg-canvas'}>
-            {isWide && (
-              <View className="border-b border-line bg-page px-4 py-3">
-                <ProgramTabs workbench={workbench} />
-              </View>
-            )}
-            <ProgramPane workbench={workbench} panel={renderProgramPanel()} onCopyAsSketch={onCopyAsSketch} />
-          </View>
-        )}
+        </RetainedView>
+        <RetainedView isVisible={workbench.isCodeVisible} className={getProgramClasses(workbench)}>
+          {isWide && (
+            <View className="border-b border-line bg-page px-4 py-3">
+              <ProgramTabs workbench={workbench} />
+            </View>
+          )}
+          <ProgramPane workbench={workbench} panel={renderProgramPanel()} onCopyAsSketch={onCopyAsSketch} />
+        </RetainedView>
         {hasSidebar && (workbench.status !== 'stopped' || workbench.hasSerialOutput) && (
           <RunSidebar workbench={workbench} />
         )}

@@ -1,7 +1,7 @@
 import { ClockStatus, StatusLine } from '@blinkbench/mobile/components/features/simulation';
 import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,12 +9,12 @@ import type { WorkbenchState } from './useWorkbench';
 
 export interface TitleProps {
   title: string;
-  /** Shown while no run and no error takes its place. */
-  subtitle: string;
+  /** Text that is shown while no run and no error takes its place. */
+  subtitle: ReactNode;
   onRename?: () => void;
 }
 
-function Subtitle({ workbench, subtitle }: { workbench: WorkbenchState; subtitle: string }): ReactElement {
+function Subtitle({ workbench, subtitle }: { workbench: WorkbenchState; subtitle: ReactNode }): ReactElement {
   const { t } = useTranslation('workbench');
   const { errorCount, diagnostics } = workbench.problems;
   const errorKey = useStore(workbench.controller.store, (state) => (state.isBlocked ? 'cannotRun' : 'stoppedByError'));

@@ -3,6 +3,7 @@ import { IconButton } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import type { WorkbenchState } from './useWorkbench';
 
@@ -17,6 +18,8 @@ export function WorkbenchTools({
   const { t } = useTranslation('workbench');
   const isMuted = useSettingsStore((settings) => settings.isMuted);
   const { history, isWide } = workbench;
+  const canUndo = useStore(history, (state) => state.canUndo);
+  const canRedo = useStore(history, (state) => state.canRedo);
   const isStopped = workbench.status === 'stopped';
   return (
     <>
@@ -26,15 +29,15 @@ export function WorkbenchTools({
             variant="ghost"
             icon="corner-up-left"
             label={t('common:actions.undo')}
-            disabled={!history.canUndo}
-            onPress={history.undo}
+            disabled={!canUndo}
+            onPress={workbench.undo}
           />
           <IconButton
             variant="ghost"
             icon="corner-up-right"
             label={t('common:actions.redo')}
-            disabled={!history.canRedo}
-            onPress={history.redo}
+            disabled={!canRedo}
+            onPress={workbench.redo}
           />
         </>
       )}

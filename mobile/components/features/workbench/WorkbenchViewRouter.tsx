@@ -1,6 +1,7 @@
 import type { WorkbenchParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { getFocusedRouteNameFromRoute, useRoute } from '@react-navigation/native';
+import { memo, useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import type { WorkbenchOptions, WorkbenchView } from './useWorkbench';
 
@@ -8,20 +9,32 @@ const VIEWS: readonly WorkbenchView[] = ['circuit', 'code'];
 
 const ViewTabs = createBottomTabNavigator<WorkbenchParamList>();
 
-interface WorkbenchViewRouterProps {
-  children: (viewProps: Pick<WorkbenchOptions, 'view' | 'onViewChange'>) => ReactElement;
+type ViewProps = Pick<WorkbenchOptions, 'view' | 'onViewChange'>;
+
+interface RouteBindingProps extends ViewProps {
+  routeView: WorkbenchView;
+  onNavigate: (view: WorkbenchView) => void;
 }
 
-/**
- * Keeps the view in navigation state, which gives the code view a URL and a browser history entry. One workbench shows
- * both views, so the layout renders it in place of the routes' own screens.
- */
-export function WorkbenchViewRouter({ children }: WorkbenchViewRouterProps): ReactElement {
+/** Copies a change of `view` to the route, and a change of the route, such as the browser's Back, to `view`. */
+function RouteBinding({ view, routeView, onViewChange, onNavigate }: RouteBindingProps): null {
+  const updateRoute = useEffectEvent((nextView: WorkbenchView) => {
+    if (nextView !== routeView) onNavigate(nextView);
+  });
+  const updateView = useEffectEvent((nextView: WorkbenchView) => {
+    if (nextView !== view) onViewChange(nextView);
+  });
+  useEffect(() => updateRoute(view), [view]);
+  useEffect(() => updateView(routeView), [routeView]);
+  return null;
+}
+
+const ViewRoutes = memo(function ViewRoutes(props: ViewProps): ReactElement {
   return (
     <ViewTabs.Navigator
-      layout={({ state, navigation }) =>
-        children({ view: VIEWS[state.index], onViewChange: (view) => navigation.navigate(view) })
-      }
+      layout={({ state, navigation }) => (
+        <RouteBinding {...props} routeView={VIEWS[state.index]} onNavigate={(view) => navigation.navigate(view)} />
+      )}
     >
       {VIEWS.map((view) => (
         <ViewTabs.Screen key={view} name={view}>
@@ -29,5 +42,20 @@ export function WorkbenchViewRouter({ children }: WorkbenchViewRouterProps): Rea
         </ViewTabs.Screen>
       ))}
     </ViewTabs.Navigator>
+  );
+});
+
+/**
+ * Holds the view, and mirrors it in routes that draw nothing, which gives the code view a URL and a browser history
+ * entry. A navigation renders every navigator, so the route follows once the view has been painted.
+ */
+export function WorkbenchViewRouter({ children }: { children: (viewProps: ViewProps) => ReactElement }): ReactElement {
+  const routeName = getFocusedRouteNameFromRoute(useRoute());
+  const [view, setView] = useState<WorkbenchView>(routeName === 'code' ? 'code' : 'circuit');
+  return (
+    <>
+      {children({ view, onViewChange: setView })}
+      <ViewRoutes view={useDeferredValue(view)} onViewChange={setView} />
+    </>
   );
 }

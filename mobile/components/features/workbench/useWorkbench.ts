@@ -12,14 +12,14 @@ import {
   type SimulationController,
 } from '@blinkbench/mobile/components/features/simulation';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
-import { useUndoHistory, type UndoControls } from '@blinkbench/mobile/src/hooks/useUndoHistory';
+import { useUndoStore, type UndoStore } from '@blinkbench/mobile/src/hooks/useUndoHistory';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useCallback, useState, type RefObject } from 'react';
-import { useStore } from 'zustand';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 /** The editor that is in front on a phone. The wide layout shows both. */
 export type WorkbenchView = 'circuit' | 'code';
-type ProgramTab = 'blocks' | 'code';
+export type ProgramTab = 'blocks' | 'code';
 type SourcePosition = Pick<Diagnostic, 'line' | 'column'>;
 
 export interface WorkbenchHandle {
@@ -44,9 +44,24 @@ export interface WorkbenchOptions {
   onRun?: () => void;
 }
 
+interface EditorState {
+  programTab: ProgramTab;
+  /** Where a typed sketch's editor is to put its caret. The editor clears it. */
+  caretTarget: SourcePosition | null;
+  /** The editor whose palette is open. */
+  openPalette: WorkbenchView | null;
+}
+
+const INITIAL_EDITOR_STATE: EditorState = { programTab: 'blocks', caretTarget: null, openPalette: null };
+
+/** What changes while editing is in `history` and `editorStore`, so that only its subscribers render. */
 export interface WorkbenchState extends WorkbenchHandle {
-  circuit: RunnableCircuit;
-  history: UndoControls<RunnableCircuit>;
+  history: UndoStore<RunnableCircuit>;
+  editorStore: StoreApi<EditorState>;
+  undo: () => void;
+  redo: () => void;
+  /** True if the program is a typed sketch, and false if it is blocks. */
+  isTyped: boolean;
   controller: SimulationController;
   instruments: Instruments;
   status: RunStatus;
@@ -59,13 +74,8 @@ export interface WorkbenchState extends WorkbenchHandle {
   /** True while the program covers the circuit. */
   isCodeInFront: boolean;
   setCodeVisible: (isVisible: boolean) => void;
-  programTab: ProgramTab;
   setProgramTab: (tab: ProgramTab) => void;
-  /** Where a typed sketch's editor is to put its caret. The editor clears it. */
-  caretTarget: SourcePosition | null;
   setCaretTarget: (position: SourcePosition | null) => void;
-  /** The editor whose palette is open. */
-  openPalette: WorkbenchView | null;
   setPaletteOpen: (editor: WorkbenchView, isOpen: boolean) => void;
   run: () => void;
   step: () => void;
@@ -79,17 +89,16 @@ export function useWorkbench(
   const isWide = useIsWideLayout();
   const controller = useSimulationController();
   const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);
-  const [programTab, setProgramTab] = useState<ProgramTab>('blocks');
-  const [caretTarget, setCaretTarget] = useState<SourcePosition | null>(null);
-  const [openPalette, setOpenPalette] = useState<WorkbenchView | null>(null);
+  const [editorStore] = useState(() => createStore(() => INITIAL_EDITOR_STATE));
 
-  const history = useUndoHistory(initialCircuit, (changedCircuit) => {
+  const history = useUndoStore(initialCircuit, (changedCircuit) => {
     // The Undo of an earlier toast would now revert a different edit.
     hideToast();
     controller.reset(changedCircuit.program);
     onChange(changedCircuit);
   });
-  const { value: circuit, edit } = history;
+  const { edit, undo, redo } = history.getState();
+  const isTyped = useStore(history, ({ value }) => typeof value.program.source === 'string');
   const editCircuit = useCallback(
     (changes: Partial<RunnableCircuit>, mergeKey?: string) => edit((current) => ({ ...current, ...changes }), mergeKey),
     [edit],
@@ -97,12 +106,14 @@ export function useWorkbench(
 
   const setPaletteOpen = useCallback(
     (editor: WorkbenchView, isOpen: boolean) => {
-      if (!isOpen) return setOpenPalette((current) => (current === editor ? null : current));
-      controller.stop();
-      if (editor === 'code') setProgramTab('blocks');
-      setOpenPalette(editor);
+      if (isOpen) {
+        controller.stop();
+        editorStore.setState({ openPalette: editor, ...(editor === 'code' && { programTab: 'blocks' }) });
+      } else if (editorStore.getState().openPalette === editor) {
+        editorStore.setState({ openPalette: null });
+      }
     },
-    [controller],
+    [controller, editorStore],
   );
 
   function clearSelection(): void {
@@ -110,7 +121,7 @@ export function useWorkbench(
   }
 
   function setCodeVisible(isVisible: boolean): void {
-    setOpenPalette(null);
+    editorStore.setState({ openPalette: null });
     clearSelection();
     if (isWide) setIsCodeColumnOpen(isVisible);
     else onViewChange(isVisible ? 'code' : 'circuit');
@@ -118,22 +129,25 @@ export function useWorkbench(
 
   function revealCanvas(): void {
     hideToast();
-    setOpenPalette(null);
+    editorStore.setState({ openPalette: null });
     if (view === 'code') onViewChange('circuit');
   }
 
   function advanceRun(action: 'run' | 'step'): void {
     const isNextStep = action === 'step' && controller.store.getState().status !== 'stopped';
-    controller[action](circuit);
+    controller[action](history.getState().value);
     const { status, diagnostics } = controller.store.getState();
-    const hasSourceError = typeof circuit.program.source === 'string' && diagnostics.at(0)?.code === 'compile-error';
+    const hasSourceError = isTyped && diagnostics.at(0)?.code === 'compile-error';
     if (!hasSourceError && !isNextStep) revealCanvas();
     if (status !== 'stopped' && !isNextStep) onRun?.();
   }
 
   return {
-    circuit,
     history,
+    editorStore,
+    undo,
+    redo,
+    isTyped,
     editCircuit,
     controller,
     status: useStore(controller.store, (state) => state.status),
@@ -145,18 +159,15 @@ export function useWorkbench(
     isCodeVisible: isWide ? isCodeColumnOpen : view === 'code',
     isCodeInFront: !isWide && view === 'code',
     setCodeVisible,
-    programTab,
-    setProgramTab,
-    caretTarget,
-    setCaretTarget,
-    openPalette,
+    setProgramTab: (programTab) => editorStore.setState({ programTab }),
+    setCaretTarget: (caretTarget) => editorStore.setState({ caretTarget }),
     setPaletteOpen,
     clearSelection,
     run: () => advanceRun('run'),
     step: () => advanceRun('step'),
     replay: (script) => {
       revealCanvas();
-      controller.replay(circuit, script);
+      controller.replay(history.getState().value, script);
     },
   };
 }

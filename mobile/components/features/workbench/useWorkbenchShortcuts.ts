@@ -7,16 +7,17 @@ import type { WorkbenchState } from './useWorkbench';
 
 /** Handles keyboard shortcuts on web, and the back button on Android. */
 export function useWorkbenchShortcuts(workbench: WorkbenchState, onSave: () => void): void {
-  const { history, problems, openPalette } = workbench;
+  const { problems } = workbench;
   const isFocused = useIsFocused();
 
-  useEditorShortcuts(history, {
+  useEditorShortcuts(workbench, {
     s: onSave,
     enter: workbench.status === 'running' ? () => workbench.controller.stop() : workbench.run,
   });
 
   /** Closes the topmost layer. Returns false if there is none, which lets the navigator go back. */
   const handleBackPress = useEffectEvent((): boolean => {
+    const { openPalette } = workbench.editorStore.getState();
     if (openPalette) workbench.setPaletteOpen(openPalette, false);
     else if (workbench.isCodeInFront) workbench.setCodeVisible(false);
     else if (problems.openProblem) problems.close();

@@ -1,0 +1,19 @@
+import type { Schematic } from '@blinkbench/engine/circuit';
+import type { RunnableCircuit } from '@blinkbench/mobile/components/features/simulation';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { WorkbenchState } from './useWorkbench';
+
+/** Renders the caller after every edit. */
+export function useCircuit({ history }: WorkbenchState): RunnableCircuit {
+  return useStore(history, ({ value }) => value);
+}
+
+/** The result keeps its identity across edits of the program. */
+export function useSchematic({ history }: WorkbenchState): Schematic {
+  return useStore(
+    history,
+    useShallow(({ value: { components, wires } }) => ({ components, wires })),
+  );
+}
