@@ -110,6 +110,7 @@ test('a window closes, and an offline submission from inside it reaches a second
   await page.clock.setSystemTime('2024-03-08T17:00:01Z');
   await expect(page.getByText('This challenge has closed')).toBeVisible();
   await expect(workbench.getButton('Run')).toBeHidden();
+  await expect(page.getByRole('group', { name: 'Your program' })).toContainText('analogRead(A0) < 300');
   await expect(workbench.getButton('Submit')).toBeDisabled();
   await workbench.tapButton('Back');
   await phone.expectSyncStatus('Offline');

@@ -1,6 +1,5 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
-import { MAX_SCORE } from '@blinkbench/contracts/records';
-import { Badge, Icon, IconBadge, ListRow } from '@blinkbench/mobile/components/ui';
+import { Icon, IconBadge, ListRow } from '@blinkbench/mobile/components/ui';
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { formatChallengeKind } from './challenge-labels';
 import { getWindowStatus } from './challenge-schedule';
+import { ScoreBadge } from './ScoreBadge';
 
 /** In a narrower window, the score takes the place of the chevron. */
 const MIN_FULL_ROW_WIDTH = 380;
@@ -17,12 +17,6 @@ const TASK_STYLES = {
   code: { icon: 'code', tileClass: 'bg-tile-violet', color: 'violetInk' },
   fault: { icon: 'search', tileClass: 'bg-tile-amber', color: 'warningInk' },
 } as const;
-
-export function ScoreBadge({ score }: { score: number }): ReactElement {
-  const { t } = useTranslation('challenges');
-  if (score === MAX_SCORE) return <Badge tone="accent" icon="check" label={String(score)} />;
-  return <Badge tone="warning" label={t('bestScore', { score })} />;
-}
 
 interface ChallengeRowProps {
   challenge: CircuitChallenge;

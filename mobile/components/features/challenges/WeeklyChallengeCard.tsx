@@ -1,5 +1,9 @@
+import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import { MAX_SCORE } from '@blinkbench/contracts/records';
-import CoverLighthouse from '@blinkbench/mobile/assets/artwork/cover-lighthouse.svg';
+import CoverTaskBuild from '@blinkbench/mobile/assets/artwork/cover-task-build.svg';
+import CoverTaskCode from '@blinkbench/mobile/assets/artwork/cover-task-code.svg';
+import CoverTaskFault from '@blinkbench/mobile/assets/artwork/cover-task-fault.svg';
+import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Badge, Text } from '@blinkbench/mobile/components/ui';
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -7,13 +11,19 @@ import type { ReactElement } from 'react';
 
 import { countWeeklyDaysLeft, findWeeklyChallenge } from './challenge-schedule';
 import { CoverCard, type Cover } from './CoverCard';
+import { findFeaturedPart } from './featured-part';
 import { useBestScores, useCircuitChallenges } from './useChallengeCatalog';
 
-const COVER: Cover = {
-  source: CoverLighthouse,
-  aspectRatio: 350 / 108,
-  gradient: { from: 'coverIndigoDeep', to: 'coverIndigo' },
-};
+const COVER_SOURCES = { build: CoverTaskBuild, code: CoverTaskCode, fault: CoverTaskFault };
+const PART_ICON_SIZE = 48;
+
+function getCover({ task }: CircuitChallenge): Cover {
+  return {
+    source: COVER_SOURCES[task],
+    aspectRatio: 350 / 108,
+    gradient: { from: 'coverIndigoDeep', to: 'coverIndigo' },
+  };
+}
 
 export function WeeklyChallengeCard({ onOpen }: { onOpen: (challengeId: string) => void }): ReactElement | null {
   const { t } = useTranslation('challenges', 'weekly');
@@ -28,8 +38,8 @@ export function WeeklyChallengeCard({ onOpen }: { onOpen: (challengeId: string) 
   const status = isPassed ? t('passed') : timeLeft;
   return (
     <CoverCard
-      cover={COVER}
-
+      cover={getCover(challenge)}
+      overlay={<PartIcon {...findFeaturedPart(challenge)} width={PART_ICON_SIZE} height={PART_ICON_SIZE} />}
       label={`${t('title')}: ${challenge.title}, ${status}`}
       onPress={() => onOpen(challengeId)}
     >

@@ -19,12 +19,7 @@ export function CompetitionCard({ onPress }: { onPress: () => void }): ReactElem
   const bestLabel = personalBest ? t('yourBest', { score: personalBest.totalScore, maxScore }) : t('noBest');
 
   return (
-    <CoverCard
-      cover={COVER}
-
-      label={`${t('title')}, ${isRunning ? t('running') : bestLabel}`}
-      onPress={onPress}
-    >
+    <CoverCard cover={COVER} label={`${t('title')}, ${isRunning ? t('running') : bestLabel}`} onPress={onPress}>
       <Text variant="heading" className="text-xl text-white">
         {t('title')}
       </Text>

@@ -25,14 +25,14 @@ export function Countdown({ attempt, className }: { attempt: Attempt; className:
   );
 }
 
-/** The countdown in a pill, which turns red near the end. */
+/** The countdown in a pill, which becomes a warning near the end. */
 export function CountdownBadge({ attempt }: { attempt: Attempt }): ReactElement {
   const isEnding = useClockValue((nowMs) => getRemainingMs(attempt, nowMs) <= WARNING_THRESHOLD_MS);
   return (
     <View
       className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${isEnding ? 'bg-danger-fill' : 'bg-primary'}`}
     >
-      <Icon name="clock" size={13} color="white" />
+      <Icon name={isEnding ? 'alert-triangle' : 'clock'} size={13} color="white" />
       <Countdown attempt={attempt} className="text-xs text-white" />
     </View>
   );

@@ -43,6 +43,11 @@ describe('scores', () => {
     expect(computeAttemptResult(FIRST_START, submissions)).toMatchObject({ totalScore: 150, elapsedMs: 20 * 60_000 });
   });
 
+  it('counts a submission at the time limit, and none after it', () => {
+    const lateSubmissions = [createSubmission(FIRST_START, 120, 'a', 25), createSubmission(FIRST_START, 121, 'b', 100)];
+    expect(computeAttemptResult(FIRST_START, lateSubmissions).totalScore).toBe(25);
+  });
+
   it('never combines two attempts into a personal best', () => {
     expect(findPersonalBest(submissions)).toMatchObject({ startedAt: FIRST_START, totalScore: 150 });
   });

@@ -33,10 +33,12 @@ export function formatDuration(durationMs: number): string {
   return new Date(roundedMs).toISOString().slice('1970-01-01T0'.length, -'.000Z'.length);
 }
 
+/** Ignores a submission past the time limit, which a tap can make between a resume and the clock's next poll. */
 export function computeAttemptResult(startedAt: string, submissions: Submission[]): AttemptResult {
   const result: AttemptResult = { startedAt, bestScores: new Map(), totalScore: 0, elapsedMs: 0 };
   const oldestFirst = submissions
     .filter(({ attemptStartedAt }) => attemptStartedAt === startedAt)
+    .filter(({ submittedAt }) => Date.parse(submittedAt) - Date.parse(startedAt) <= TIME_LIMIT_MS)
     .sort((first, second) => Date.parse(first.submittedAt) - Date.parse(second.submittedAt));
   for (const { challengeId, score, submittedAt } of oldestFirst) {
     const previousScore = result.bestScores.get(challengeId) ?? 0;

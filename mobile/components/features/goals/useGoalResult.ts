@@ -17,13 +17,13 @@ export function useGoalResult(
   onResult: (result: GoalResult) => void,
 ): GoalState {
   const [grade, setGrade] = useState<{ tests: readonly GoalTest[]; circuit: GradedCircuit; result: GoalResult }>();
-  const handleResult = useEffectEvent((result: GoalResult) => {
-    setGrade({ tests, circuit, result });
-    onResult(result);
-  });
-  useEffect(
-    () => scheduleTask(gradeGoal(tests, circuit), (result) => handleResult(result), EDIT_DEBOUNCE_MS),
-    [tests, circuit],
-  );
+  const handleResult = useEffectEvent(onResult);
+  useEffect(() => {
+    function storeResult(result: GoalResult): void {
+      setGrade({ tests, circuit, result });
+      handleResult(result);
+    }
+    return scheduleTask(gradeGoal(tests, circuit), storeResult, EDIT_DEBOUNCE_MS);
+  }, [tests, circuit]);
   return { result: grade?.result, isGrading: grade?.circuit !== circuit || grade.tests !== tests };
 }

@@ -12,7 +12,7 @@ import type { WindowStatus } from '../challenge-schedule';
 import { ResultView } from '../result/ResultView';
 import { useBestScores } from '../useChallengeCatalog';
 import { OverviewActions, ResetButton } from './OverviewActions';
-import { AllowedParts, CircuitPreview, TestList } from './OverviewSections';
+import { AllowedParts, CircuitPreview, ProgramPreview, TestList } from './OverviewSections';
 import type { PlayerScreenProps } from './player-props';
 import { WindowBanner } from './WindowBanner';
 
@@ -36,7 +36,7 @@ export function ChallengeOverview(props: ChallengeOverviewProps): ReactElement {
   const columnClass = isWide ? 'flex-1 gap-4' : 'gap-4';
 
   function revealNewResult({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (isWide || revealedResultRef.current === result) return;
+    if (isWide || !result || revealedResultRef.current === result) return;
     revealedResultRef.current = result;
     scrollViewRef.current?.scrollTo({ y: layout.y - RESULT_SCROLL_MARGIN });
   }
@@ -72,15 +72,12 @@ export function ChallengeOverview(props: ChallengeOverviewProps): ReactElement {
           <AllowedParts partTypes={challenge.allowedParts} />
           {!result && <TestList challenge={challenge} bestScore={bestScore} />}
         </View>
-        {result ? (
-          <View key="result" className={columnClass} onLayout={revealNewResult}>
-            <ResultView result={result} onWatch={isReadOnly ? undefined : onOpenEditor} />
-          </View>
-        ) : (
-          <View className={columnClass}>
-            <CircuitPreview circuit={work.circuit} />
-          </View>
-        )}
+        {/* The key makes a new result report its layout. */}
+        <View key={result ? 'result' : 'work'} className={columnClass} onLayout={revealNewResult}>
+          {result && <ResultView result={result} onWatch={isReadOnly ? undefined : onOpenEditor} />}
+          {(!result || isReadOnly) && <CircuitPreview circuit={work.circuit} />}
+          {isReadOnly && <ProgramPreview program={work.circuit.program} />}
+        </View>
       </ScrollView>
       <ScreenFooter>
         <OverviewActions {...props} result={result} onOpenEditor={() => onOpenEditor()} />

@@ -1,4 +1,5 @@
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import type { ChallengeParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
@@ -22,6 +23,8 @@ export function ChallengePlayer(props: ChallengePlayerProps): ReactElement {
   const windowStatus = useClockValue((nowMs) => getWindowStatus(challenge, nowMs));
   const [replayedTest, setReplayedTest] = useState<ChallengeTestResult>();
   const isReadOnly = windowStatus !== 'open' || Boolean(attempt?.hasEnded);
+  // The wide layout shows both views, so going back from the code route would change nothing.
+  const isCodeViewFirst = !useIsWideLayout() && challenge.task === 'code';
   const screenProps = { ...props, work, submission };
 
   return (
@@ -35,9 +38,7 @@ export function ChallengePlayer(props: ChallengePlayerProps): ReactElement {
             isReadOnly={isReadOnly}
             onOpenEditor={(testToReplay) => {
               setReplayedTest(testToReplay);
-              navigation.navigate('editor', {
-                screen: challenge.task === 'code' && !testToReplay ? 'code' : 'circuit',
-              });
+              navigation.navigate('editor', { screen: isCodeViewFirst && !testToReplay ? 'code' : 'circuit' });
             }}
           />
         )}

@@ -1,13 +1,16 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import type { PartType, Schematic } from '@blinkbench/engine/circuit';
+import type { Program } from '@blinkbench/engine/simulation';
+import { BlockListing } from '@blinkbench/mobile/components/features/block-editor';
 import { CircuitThumbnail, PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { CodeBlock } from '@blinkbench/mobile/components/features/markdown';
 import { Card, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ScoreBadge } from '../ChallengeRow';
+import { ScoreBadge } from '../ScoreBadge';
 
 export const AllowedParts = memo(function AllowedParts({ partTypes }: { partTypes: PartType[] }): ReactElement {
   const { t } = useTranslation('challenges');
@@ -63,6 +66,23 @@ export function CircuitPreview({ circuit }: { circuit: Schematic }): ReactElemen
       <View className="aspect-[4/3] overflow-hidden rounded-tile border border-line bg-canvas">
         {isFocused && <CircuitThumbnail schematic={circuit} />}
       </View>
+    </View>
+  );
+}
+
+export function ProgramPreview({ program: { source, blocks } }: { program: Program }): ReactElement | null {
+  const { t } = useTranslation('challenges');
+  if (!source && !blocks?.roots.length) return null;
+  return (
+    <View role="group" aria-label={t('yourProgram')} className="gap-2">
+      <SectionLabel title={t('yourProgram')} />
+      {source ? (
+        <CodeBlock source={source} />
+      ) : (
+        <View className="overflow-hidden rounded-tile border border-line bg-canvas px-3 pb-0.5 pt-3">
+          {blocks && <BlockListing program={blocks} />}
+        </View>
+      )}
     </View>
   );
 }

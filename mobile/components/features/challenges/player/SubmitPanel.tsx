@@ -1,10 +1,19 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
-import { Button, Card, Icon, IconBadge, Panel, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import {
+  Button,
+  Card,
+  CuedScrollView,
+  Icon,
+  IconBadge,
+  Panel,
+  SpringPressable,
+  Text,
+} from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ChallengeTestResult } from '../challenge-grader';
 import { FailureText } from '../result/FailureText';
@@ -71,6 +80,11 @@ export function SubmitPanel({
             size={32}
           />
           <View className="flex-1">
+            {failedTest && (
+              <Text variant="caption" numberOfLines={1} className="font-semibold text-xs text-danger-ink">
+                {t('result.failedTest', { testNumber: failedTest.testNumber })}
+              </Text>
+            )}
             <Text variant="label" numberOfLines={2} className="leading-[18px]">
               {failedTest?.title ?? toggleLabel}
             </Text>
@@ -80,14 +94,14 @@ export function SubmitPanel({
         <Button size="sm" icon={timer ? undefined : 'send'} label={t('actions.submit')} onPress={() => onSubmit()} />
       </View>
       {isExpanded && (
-        <ScrollView persistentScrollbar tabIndex={0} style={{ maxHeight }} contentContainerClassName="gap-2 px-4 pb-3">
+        <CuedScrollView className="shrink" style={{ maxHeight }} contentContainerClassName="gap-2 px-4 pb-3">
           {failedTest && (
             <Card tone="danger" className="rounded-panel px-3 py-2">
               <FailureText testResult={failedTest} />
             </Card>
           )}
           <Markdown source={challenge.body} className="gap-2" textClassName="text-sm text-muted" />
-        </ScrollView>
+        </CuedScrollView>
       )}
     </Panel>
   );

@@ -43,7 +43,7 @@ export function ScoreCard({ result: { isPassed, score, testResults } }: { result
         {testResults.map((testResult) => (
           <View
             key={testResult.testNumber}
-            className={`h-2 flex-1 rounded-full ${testResult.isPassed ? 'bg-accent' : 'bg-danger'}`}
+            className={`h-2 flex-1 rounded-full ${testResult.isPassed ? 'bg-accent' : 'border-2 border-danger'}`}
           />
         ))}
       </View>
