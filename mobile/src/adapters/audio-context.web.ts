@@ -1,2 +1,4 @@
 /** react-native-audio-api implements this browser API on phones, so the web bundle needs none of it. */
-export const { AudioContext } = window;
+export function createAudioContext(): AudioContext {
+  return new AudioContext();
+}

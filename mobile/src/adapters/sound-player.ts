@@ -1,9 +1,13 @@
-import type { GainNode, OscillatorNode } from 'react-native-audio-api';
+import { AppState } from 'react-native';
+import type { AudioContext, GainNode, OscillatorNode } from 'react-native-audio-api';
 
-import { AudioContext } from './audio-context';
+import { createAudioContext } from './audio-context';
 
 const TONE_GAIN = 0.06;
 const MAX_AUDIBLE_FREQUENCY_HZ = 20_000;
+
+/** A running context keeps the audio hardware powered while it renders silence. */
+const IDLE_TIMEOUT_MS = 10_000;
 
 export interface SoundPlayer {
   /** Plays one square wave per frequency until the next call. An empty list is silence. */
@@ -16,7 +20,7 @@ interface AudioOutput {
 }
 
 function createAudioOutput(): AudioOutput {
-  const context = new AudioContext();
+  const context = createAudioContext();
   const gainNode = context.createGain();
   gainNode.gain.value = TONE_GAIN;
   gainNode.connect(context.destination);
@@ -27,10 +31,24 @@ export function createSoundPlayer(): SoundPlayer {
   // Created with the first tone: browsers allow audio only after a user gesture.
   let output: AudioOutput | undefined;
   const oscillators: OscillatorNode[] = [];
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+  let lastTransition: Promise<unknown> = Promise.resolve();
+
+  /** On phones both calls run on a thread pool, so they are chained. They reject during a phone call. */
+  function requestTransition(transition: 'resume' | 'suspend'): void {
+    clearTimeout(idleTimer);
+    lastTransition = lastTransition.then(() => Promise.allSettled([output?.context[transition]()]));
+  }
+
+  function scheduleSuspension(): void {
+    // Timers stop in the background.
+    if (AppState.currentState === 'background') requestTransition('suspend');
+    else idleTimer = setTimeout(() => requestTransition('suspend'), IDLE_TIMEOUT_MS);
+  }
 
   function startOscillator(frequencyHz: number): OscillatorNode {
     output ??= createAudioOutput();
-    if (output.context.state === 'suspended') void output.context.resume();
+    requestTransition('resume');
     const oscillator = output.context.createOscillator();
     oscillator.type = 'square';
     oscillator.frequency.value = frequencyHz;
@@ -42,6 +60,7 @@ export function createSoundPlayer(): SoundPlayer {
   return {
     setTones(frequenciesHz) {
       const audibleFrequenciesHz = frequenciesHz.filter((frequencyHz) => frequencyHz <= MAX_AUDIBLE_FREQUENCY_HZ);
+      if (oscillators.length > 0 && audibleFrequenciesHz.length === 0) scheduleSuspension();
       for (const oscillator of oscillators.splice(audibleFrequenciesHz.length)) {
         oscillator.stop();
         oscillator.disconnect();
