@@ -17,12 +17,21 @@ const BROWSER_AND_NODE_GLOBALS = [
   ...['BroadcastChannel', 'Worker', 'WebAssembly', 'crypto', 'Buffer', '__dirname'],
 ];
 
+// From lib/VM/JSLib and doc/IntlAPIs.md of Hermes 250829098.0.17, less the polyfills of React Native and Expo.
 const MISSING_HERMES_BUILT_INS = [
-  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
-  'MemberExpression[object.name=/^(AbortSignal|Iterator)$/]',
-  'MemberExpression[property.name=/^(toSorted|fromAsync|formatRange|formatToParts)$/]',
-  'MemberExpression[object.name!="z"][property.name=/^(union|intersection|difference|isSubsetOf|isSupersetOf)$/]',
+  'NewExpression[callee.name=/^(FinalizationRegistry|SharedArrayBuffer|Float16Array|(Async)?DisposableStack)$/]',
+  'MemberExpression[object.name=/^(Atomics|Iterator|Temporal)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]',
+  'MemberExpression[object.name=/^[A-Z][a-z]/][property.name=/^(abort|escape|fromAsync|groupBy|f16round|sumPrecise|dispose|asyncDispose)$/]',
+  'MemberExpression[property.name=/^(toSorted|getOrInsert(Computed)?|(to|from|setFrom)(Base64|Hex)|transfer(ToFixedLength)?|rawJSON)$/]',
+  'MemberExpression[property.name=/^(formatRange|formatRangeToParts|formatToParts|throwIfAborted)$/]',
+  // Iterator helpers
   'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
+  'MemberExpression[object.callee.property.name="matchAll"][property.name!="next"]',
+  'Literal[regex.flags=/v/]',
+  // Options of Intl.NumberFormat that iOS ignores
+  'Property[key.name=/^(compactDisplay|signDisplay)$/]',
+  'Property[key.name="notation"][value.value=/^(compact|engineering)$/]',
 ];
 
 function restrictImports(files, ...patterns) {
