@@ -10,6 +10,7 @@ const MODE_LABELS = new Map<FakeMode, string>([
   ['ready', 'Working'],
   ['permissionDenied', 'Permission refused'],
   ['poweredOff', 'Bluetooth off'],
+  ['locationOff', 'Location off'],
   ['emptyScan', 'Empty scan'],
   ['unsupported', 'Unsupported'],
 ]);

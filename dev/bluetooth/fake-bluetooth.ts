@@ -1,4 +1,5 @@
 import {
+  BluetoothAccessError,
   createSerialLink,
   runOnAbort,
   type AccessProblem,
@@ -54,7 +55,8 @@ export function createFakeBluetooth(storage: StateStorage): FakeBluetooth {
   async function checkAccess(): Promise<AccessProblem | null> {
     if (!store.persist.hasHydrated()) await store.persist.rehydrate();
     const { mode } = store.getState();
-    return mode === 'ready' || mode === 'emptyScan' ? null : mode;
+    // As on Android, only a scan finds out that Location is off.
+    return mode === 'ready' || mode === 'emptyScan' || mode === 'locationOff' ? null : mode;
   }
 
   async function receiveBytes(bytes: Uint8Array): Promise<void> {
@@ -85,6 +87,7 @@ export function createFakeBluetooth(storage: StateStorage): FakeBluetooth {
       }),
 
     async scan(onDevice, signal) {
+      if (store.getState().mode === 'locationOff') throw new BluetoothAccessError('locationOff');
       store.setState(({ scanCount }) => ({ scanCount: scanCount + 1 }));
       let advertisementCount = 0;
       const timer = setInterval(() => {

@@ -1,10 +1,15 @@
 import { createFakeBluetooth, type FakeMode } from '@blinkbench/dev/bluetooth/fake-bluetooth';
+import { getRecord, saveLayout } from '@blinkbench/mobile/src/services/records.service';
 import { pressControl, renderApp } from '@blinkbench/mobile/testing/render';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, type AppStateStatus } from 'react-native';
+
+import { PRESETS } from './layouts/controls';
+import { updateControlPreferences } from './preferences';
 
 async function openControlTab(mode: FakeMode) {
+  jest.mocked(AppState.addEventListener).mockClear();
   const fake = createFakeBluetooth(AsyncStorage);
   await fake.link.checkAccess();
   fake.setMode(mode);
@@ -15,7 +20,13 @@ async function openControlTab(mode: FakeMode) {
   return fake;
 }
 
-it('opens Settings after a refusal, and scans when the app returns with the permission', async () => {
+function changeAppState(appState: AppStateStatus) {
+  return act(async () => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(appState);
+  });
+}
+
+it('opens Settings after a refusal, scans when the app returns with the permission, and stops in the background', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const fake = await openControlTab('permissionDenied');
   await pressControl('Settings');
@@ -23,10 +34,39 @@ it('opens Settings after a refusal, and scans when the app returns with the perm
 
   fake.setMode('ready');
   expect(fake.store.getState().scanCount).toBe(0);
-  await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('active');
-  });
+  await changeAppState('active');
   expect(await screen.findByText('HM-10')).toBeOnTheScreen();
+
+  expect(screen.getByText('Scanning…')).toBeOnTheScreen();
+  await changeAppState('background');
+  expect(screen.getByRole('button', { name: 'Scan' })).toBeOnTheScreen();
+});
+
+it('explains a scan that failed with Location off, until the app returns with it on', async () => {
+  const fake = await openControlTab('locationOff');
+  await screen.findByRole('button', { name: 'Turn on Location' });
+  await changeAppState('active');
+  await screen.findByText('Location is off');
+
+  fake.setMode('ready');
+  await changeAppState('active');
+  expect(await screen.findByText('HM-10')).toBeOnTheScreen();
+});
+
+it('keeps what was typed in the layout editor, and what another tab saved to the same layout', async () => {
+  await openControlTab('unsupported');
+  const layout = await act(() => saveLayout({ ...PRESETS.standard, name: 'Rover' }));
+  await act(async () => updateControlPreferences({ layoutId: layout.id }));
+  await pressControl('Edit commands');
+  await fireEventAsync.changeText(screen.getByLabelText('Up: On press'), 'GO');
+
+  await act(async () => {
+    await saveLayout({ ...layout, bindings: { ...layout.bindings, down: 'BACK' } });
+    updateControlPreferences({ layoutId: 'car' });
+  });
+  await pressControl('Save');
+  await screen.findByText('Layout saved');
+  expect(getRecord('layouts', layout.id).bindings).toMatchObject({ up: 'GO', down: 'BACK', left: 'L' });
 });
 
 it('offers a simulated circuit where there is no Bluetooth', async () => {

@@ -83,6 +83,14 @@ export class ControlSession {
     this.store.setState({ scanStatus: 'idle' });
   }
 
+  /**
+   * Timers stop in the background, so a scan would outlast its timeout. A permission prompt or a browser's chooser can
+   * also send the app there, and those must go on.
+   */
+  handleBackground(): void {
+    if (this.store.getState().scanStatus === 'scanning' && !this.link.hasDeviceChooser) this.stopScan();
+  }
+
   /** Connects to `device`, or reconnects to it after a lost link. */
   async connect(device: DiscoveredDevice): Promise<void> {
     const { devices, connection } = this.store.getState();

@@ -1,6 +1,5 @@
 import { useDocument } from '@blinkbench/mobile/src/hooks/useDocuments';
-import { getDocument, saveDocument } from '@blinkbench/mobile/src/services/documents.service';
-import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
+import { editDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { z } from 'zod';
 
 const preferencesSchema = z.object({
@@ -11,13 +10,13 @@ const preferencesSchema = z.object({
 type ControlPreferences = z.infer<typeof preferencesSchema>;
 
 // A device id is valid only on the phone that scanned it, so the preferences do not sync.
-const COLLECTION = { name: 'control', schema: preferencesSchema };
+export const CONTROL_PREFERENCES = { name: 'control', schema: preferencesSchema };
 const DOCUMENT_ID = 'preferences';
 
 export function useControlPreferences(): ControlPreferences {
-  return useDocument(COLLECTION, DOCUMENT_ID) ?? {};
+  return useDocument(CONTROL_PREFERENCES, DOCUMENT_ID) ?? {};
 }
 
 export function updateControlPreferences(changes: ControlPreferences): void {
-  saveDocument(COLLECTION, DOCUMENT_ID, { ...getDocument(COLLECTION, DOCUMENT_ID), ...changes }).catch(showSaveError);
+  editDocument(CONTROL_PREFERENCES, DOCUMENT_ID, (preferences) => ({ ...preferences, ...changes }));
 }

@@ -2,7 +2,7 @@ import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
 import type { DiscoveredDevice } from '@blinkbench/mobile/src/adapters/bluetooth';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { ControlSession } from './control-session';
@@ -28,7 +28,14 @@ export function useControlSession(): ControlSession {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void session.recheckAccess();
+      else if (appState === 'background') session.handleBackground();
     });
+    return () => subscription.remove();
+  }, [session]);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    // Location has no change event, and Android's quick settings take only the window's focus.
+    const subscription = AppState.addEventListener('focus', () => void session.recheckAccess());
     return () => subscription.remove();
   }, [session]);
 

@@ -2,12 +2,13 @@ import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 
-import { useLayouts } from './useLayouts';
+import { useLayouts, type Layout } from './useLayouts';
 
-/** Names the selected layout, on one line however long the name is. */
-export function LayoutButton({ onPress }: { onPress: () => void }): ReactElement {
+/** Names `layout`, or else the selected one, on one line however long the name is. */
+export function LayoutButton({ layout, onPress }: { layout?: Layout; onPress: () => void }): ReactElement {
   const { t } = useTranslation('control');
-  const { name } = useLayouts().selectedLayout;
+  const { selectedLayout } = useLayouts();
+  const { name } = layout ?? selectedLayout;
   return (
     <SpringPressable
       aria-label={t('layouts.selected', { name })}

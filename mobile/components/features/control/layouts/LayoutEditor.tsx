@@ -1,8 +1,7 @@
 import { MAX_LAYOUT_NAME_LENGTH } from '@blinkbench/contracts/records';
-import { BottomSheet, Button, ConfirmDialog, Dialog, TextField } from '@blinkbench/mobile/components/ui';
+import { BottomSheet, Button, ConfirmDialog, TextField } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { deleteLayout, saveLayout } from '@blinkbench/mobile/src/services/records.service';
-import { getSaveErrorKey } from '@blinkbench/mobile/src/services/records/save-error';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -19,9 +18,8 @@ import { useLayouts, type Layout } from './useLayouts';
 const EMPTY_COMMANDS = Object.fromEntries([...DIRECTION_IDS, ...ACTION_IDS].map((id) => [id, '']));
 
 interface LayoutEditorProps {
-  layout: Layout;
-  /** Saves a new layout that starts from `layout`. */
-  isCopy: boolean;
+  /** Saves a new layout that starts from the selected one, as editing a preset always does. */
+  isNew: boolean;
   connectedDeviceName?: string | null;
   onOpenPicker: () => void;
   onClose: () => void;
@@ -35,30 +33,31 @@ function useUnusedName(): string {
   return t('layouts.defaultName', { number });
 }
 
-export function LayoutEditor({
-  layout,
-  isCopy,
-  connectedDeviceName,
-  onOpenPicker,
-  onClose,
-}: LayoutEditorProps): ReactElement {
+/** Returns the layout that was selected on mount, even after another browser tab selects a different one or deletes it. */
+function useEditedLayout(): Layout {
+  const { layouts, selectedLayout } = useLayouts();
+  const [initialLayout] = useState(selectedLayout);
+  return layouts.find(({ id }) => id === initialLayout.id) ?? initialLayout;
+}
+
+export function LayoutEditor({ isNew, connectedDeviceName, onOpenPicker, onClose }: LayoutEditorProps): ReactElement {
   const { t } = useTranslation('control');
+  const layout = useEditedLayout();
+  const isCopy = isNew || Boolean(layout.isPreset);
   const unusedName = useUnusedName();
   const [pendingExit, setPendingExit] = useState<(() => void) | null>(null);
-  const [saveErrorKey, setSaveErrorKey] = useState<string | null>(null);
   const { control, handleSubmit, formState } = useForm({
     mode: 'onChange',
     resolver: zodResolver(layoutFormSchema),
-    defaultValues: {
+    // A version from another tab or device replaces only the fields that were not edited here.
+    resetOptions: { keepDirtyValues: true, keepDirty: true, keepErrors: true },
+    values: {
       name: isCopy ? unusedName : layout.name,
       bindings: layout.bindings,
       releaseBindings: { ...EMPTY_COMMANDS, ...layout.releaseBindings },
     },
   });
   const { isDirty, isSubmitting } = formState;
-
-  // A toast would be hidden behind the sheet.
-  const handleSaveError = (error: unknown): void => setSaveErrorKey(getSaveErrorKey(error));
 
   function requestExit(exit: () => void): void {
     if (isDirty) setPendingExit(() => exit);
@@ -95,20 +94,20 @@ export function LayoutEditor({
           size="sm"
           label={t('common:actions.save')}
           isLoading={isSubmitting}
-          onPress={() => void submitForm().catch(handleSaveError)}
+          onPress={() => void submitForm().catch(showSaveError)}
         />
       }
       onClose={() => requestExit(onClose)}
     >
       <View className="flex-row justify-between gap-2">
-        <LayoutButton onPress={() => requestExit(onOpenPicker)} />
+        <LayoutButton layout={layout} onPress={() => requestExit(onOpenPicker)} />
         {!isCopy && (
           <Button
             variant="dangerTint"
             size="sm"
             icon="trash-2"
             label={t('common:actions.delete')}
-            onPress={() => void removeLayout().catch(handleSaveError)}
+            onPress={() => void removeLayout().catch(showSaveError)}
           />
         )}
       </View>
@@ -137,18 +136,6 @@ export function LayoutEditor({
           onConfirm={pendingExit}
           onClose={() => setPendingExit(null)}
         />
-      )}
-      {saveErrorKey !== null && (
-        <Dialog
-          isOpen
-          icon="alert-circle"
-          tone="danger"
-          title={t('editor.notSaved')}
-          message={t(saveErrorKey)}
-          onClose={() => setSaveErrorKey(null)}
-        >
-          <Button label={t('editor.keepEditing')} onPress={() => setSaveErrorKey(null)} />
-        </Dialog>
       )}
     </BottomSheet>
   );

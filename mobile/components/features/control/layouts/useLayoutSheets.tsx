@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { LayoutEditor } from './LayoutEditor';
 import { LayoutPicker } from './LayoutPicker';
-import { useLayouts } from './useLayouts';
 
 interface LayoutSheets {
   /** The open sheet, for the caller to render. */
@@ -12,7 +11,6 @@ interface LayoutSheets {
 }
 
 export function useLayoutSheets(connectedDeviceName?: string | null): LayoutSheets {
-  const { selectedLayout } = useLayouts();
   const [view, setView] = useState<'picker' | 'pickerFromEditor' | 'editor' | 'creator' | null>(null);
   const openEditor = (): void => setView('editor');
   const closeSheet = (): void => setView(null);
@@ -21,9 +19,7 @@ export function useLayoutSheets(connectedDeviceName?: string | null): LayoutShee
   if (view === 'editor' || view === 'creator') {
     sheet = (
       <LayoutEditor
-        key={selectedLayout.id}
-        layout={selectedLayout}
-        isCopy={view === 'creator' || Boolean(selectedLayout.isPreset)}
+        isNew={view === 'creator'}
         connectedDeviceName={connectedDeviceName}
         onOpenPicker={() => setView('pickerFromEditor')}
         onClose={closeSheet}
