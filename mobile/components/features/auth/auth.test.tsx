@@ -1,4 +1,7 @@
 import { LED_CIRCUIT } from '@blinkbench/contracts/testing';
+import { CONTROL_PREFERENCES } from '@blinkbench/mobile/components/features/control';
+import { saveDocument } from '@blinkbench/mobile/src/services/documents.service';
+import { saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
 import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
 import { pressControl, renderApp } from '@blinkbench/mobile/testing/render';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -75,7 +78,12 @@ it("uploads the guest's circuit, and keeps the token in secure storage across a 
 it('leaves the circuit with the guest when the switch is off, and deletes the token at sign-out', async () => {
   const { tokenKey, listCircuits } = await installBackend();
   await openSignInAsGuestWithCircuit();
+  await act(async () => {
+    await saveDraft('new', LED_CIRCUIT, undefined);
+    await saveDocument(CONTROL_PREFERENCES, 'preferences', { lastDevice: { id: 'module', name: 'HM-10' } });
+  });
   await pressControl('Move guest work into my account', 'switch');
+  expect(screen.getByText('Stays with the guest: 1 circuit, 1 draft.')).toBeOnTheScreen();
   await submitPassword(CREDENTIALS.password);
   await pressControl('Profile', 'tab');
   await screen.findByRole('button', { name: 'Sync status: Synced' });
