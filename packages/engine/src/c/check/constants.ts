@@ -2,12 +2,7 @@ import type { Constant, ConstantValue, Expression } from '../ir';
 import { isWideKind, NUMBER_CONVERTERS } from '../machine/scalar-kind';
 import { computeExactInteger, computeSafeInteger, roundToNumber } from '../machine/wide-integer';
 import type { ArithmeticOperator, ComparisonOperator } from '../syntax';
-import { type CType, getScalarKind, type IntegerType } from '../types';
-
-export function getIntegerRange({ size, isSigned }: IntegerType): { min: number; max: number } {
-  const valueCount = 2 ** (8 * size);
-  return isSigned ? { min: -valueCount / 2, max: valueCount / 2 - 1 } : { min: 0, max: valueCount - 1 };
-}
+import { type CType, getIntegerRange, getScalarKind } from '../types';
 
 /** Converts `value`, which must be an integer if `type` is 64 bits wide, to `type`. */
 export function createConstant(value: ConstantValue, type: CType): Constant {

@@ -1,7 +1,7 @@
 import type { Expression } from '../ir';
 import type * as ast from '../syntax';
-import { formatType, getByteSize, isBoolType, setConst } from '../types';
-import { computeUnwrapped, createConstant, getIntegerRange } from './constants';
+import { formatType, getByteSize, getIntegerRange, isBoolType, setConst } from '../types';
+import { computeUnwrapped, createConstant } from './constants';
 import { type CheckContext, reportWarning } from './context';
 import { isNullPointerConstant } from './conversion-ranks';
 import { getLiteralBytes } from './literals';

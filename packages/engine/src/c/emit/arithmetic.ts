@@ -1,10 +1,11 @@
-import type { Arithmetic, Conversion, Expression } from '../ir';
+import type { Arithmetic, Expression } from '../ir';
+import { MAX_IMMEDIATE } from '../machine/instruction';
 import { Opcode } from '../machine/opcodes';
 import { isWideKind, type ScalarKind } from '../machine/scalar-kind';
 import { WIDE_OPERATORS } from '../machine/wide-integer';
 import type { ArithmeticOperator } from '../syntax';
-import { getScalarKind } from '../types';
-import { FLOAT_TO_INTEGER_CYCLES, getInstructionCost } from './costs';
+import { getByteSize, getScalarKind } from '../types';
+import { getInstructionCost } from './costs';
 import type { FunctionBuilder } from './function-builder';
 import { emitOperand, emitValue } from './values';
 
@@ -25,20 +26,55 @@ const ARITHMETIC_OPCODES: Record<ArithmeticOperator, readonly (keyof typeof Opco
   '^': ['XorInt32', 'XorInt32', 'XorInt32', 'XorUint32'],
 };
 
+export const MAX_SHIFT_COUNT = 31;
+
 const COMMUTATIVE_OPERATORS: readonly ArithmeticOperator[] = ['+', '*', '&', '|', '^'];
 
-/** The instruction that converts to each kind, and the other kinds whose values it already holds. */
-const CONVERSIONS: Partial<Record<ScalarKind, { opcode: Opcode; subsets: readonly ScalarKind[] }>> = {
-  int8: { opcode: Opcode.WrapInt8, subsets: ['bool'] },
-  uint8: { opcode: Opcode.WrapUint8, subsets: ['bool'] },
-  int16: { opcode: Opcode.WrapInt16, subsets: ['bool', 'int8', 'uint8'] },
-  uint16: { opcode: Opcode.WrapUint16, subsets: ['bool', 'uint8'] },
-  int32: { opcode: Opcode.WrapInt32, subsets: ['bool', 'int8', 'uint8', 'int16', 'uint16'] },
-  uint32: { opcode: Opcode.WrapUint32, subsets: ['bool', 'uint8', 'uint16'] },
-  float32: { opcode: Opcode.RoundFloat32, subsets: [] },
+/** By the kind to which they wrap their result. */
+const NARROWING_OPCODES: Partial<Record<ArithmeticOperator, Partial<Record<ScalarKind, Opcode>>>> = {
+  '+': { uint8: Opcode.AddUint8, int16: Opcode.AddInt16, uint16: Opcode.AddUint16 },
+  '-': { uint8: Opcode.SubtractUint8, int16: Opcode.SubtractInt16, uint16: Opcode.SubtractUint16 },
+  '*': { uint8: Opcode.MultiplyUint8, int16: Opcode.MultiplyInt16, uint16: Opcode.MultiplyUint16 },
+  '<<': { uint8: Opcode.ShiftLeftUint8, int16: Opcode.ShiftLeftInt16, uint16: Opcode.ShiftLeftUint16 },
 };
 
-export function emitArithmetic(builder: FunctionBuilder, expression: Arithmetic, preferredTarget?: number): number {
+/** The instructions that take a right operand from `min` to `max` as an immediate. */
+const IMMEDIATE_FORMS: Partial<Record<Opcode, { opcode: Opcode; min: number; max: number }>> = {
+  [Opcode.AddInt16]: { opcode: Opcode.AddImmediateInt16, min: -MAX_IMMEDIATE, max: MAX_IMMEDIATE },
+  [Opcode.SubtractInt16]: { opcode: Opcode.SubtractImmediateInt16, min: -MAX_IMMEDIATE, max: MAX_IMMEDIATE },
+  [Opcode.RemainderInt32]: { opcode: Opcode.RemainderImmediateInt32, min: 1, max: MAX_IMMEDIATE },
+  [Opcode.ShiftRightInt32]: { opcode: Opcode.ShiftRightImmediateInt32, min: 0, max: MAX_SHIFT_COUNT },
+  [Opcode.AndInt32]: { opcode: Opcode.AndImmediateInt32, min: -MAX_IMMEDIATE, max: MAX_IMMEDIATE },
+};
+
+/** Returns the instruction that both computes the integer `expression` and converts its result to `targetKind`. */
+export function findNarrowingOpcode({ operator, type }: Arithmetic, targetKind: ScalarKind): Opcode | undefined {
+  // A double loses the low bits of a product of 32-bit values.
+  return operator === '*' && getByteSize(type) > 2 ? undefined : NARROWING_OPCODES[operator]?.[targetKind];
+}
+
+/** Returns the value of `expression` if it is a constant from `min` to `max`. */
+export function findConstantInRange(expression: Expression, min: number, max: number): number | undefined {
+  return expression.kind === 'constant' && expression.value >= min && expression.value <= max
+    ? Number(expression.value)
+    : undefined;
+}
+
+/** Splits a sum such as `i + 1` into `i` and 1. */
+export function splitOffset(expression: Expression): { term: Expression; offset: number } {
+  if (expression.kind === 'arithmetic' && (expression.operator === '+' || expression.operator === '-')) {
+    const value = findConstantInRange(expression.right, -MAX_IMMEDIATE, MAX_IMMEDIATE);
+    if (value !== undefined) return { term: expression.left, offset: expression.operator === '+' ? value : -value };
+  }
+  return { term: expression, offset: 0 };
+}
+
+export function emitArithmetic(
+  builder: FunctionBuilder,
+  expression: Arithmetic,
+  preferredTarget?: number,
+  narrowingOpcode?: Opcode,
+): number {
   const { operator, left, right, type, name } = expression;
   const { assembler } = builder;
   // gcc reads the variable of `total + next()` after the call, and that of `total - next()` before it.
@@ -52,9 +88,17 @@ export function emitArithmetic(builder: FunctionBuilder, expression: Arithmetic,
     assembler.emit(Opcode.ComputeWide, operands, name);
     return target;
   }
-  const opcode = Opcode[ARITHMETIC_OPCODES[operator][OPERAND_KINDS.indexOf(kind)]];
-  assembler.emit(opcode, [target, leftRegister, rightRegister], name);
-  assembler.addCost(getInstructionCost(getCostEquivalent(expression, kind, opcode)) - getInstructionCost(opcode));
+  const generalOpcode = Opcode[ARITHMETIC_OPCODES[operator][OPERAND_KINDS.indexOf(kind)]];
+  const opcode = narrowingOpcode ?? generalOpcode;
+  const form = IMMEDIATE_FORMS[opcode];
+  const immediate = form && findConstantInRange(right, form.min, form.max);
+  const instruction =
+    form && immediate !== undefined
+      ? assembler.emit(form.opcode, [target, leftRegister, rightRegister, immediate])
+      : assembler.emit(opcode, [target, leftRegister, rightRegister], name);
+  assembler.addCost(
+    getInstructionCost(getCostEquivalent(expression, kind, generalOpcode)) - getInstructionCost(instruction.opcode),
+  );
   return target;
 }
 
@@ -66,51 +110,4 @@ function getCostEquivalent({ operator, right, type }: Arithmetic, kind: ScalarKi
   if (type.kind === 'float') return isDivision && isByPowerOfTwo ? Opcode.MultiplyFloat32 : opcode;
   if (isByPowerOfTwo || (!isDivision && operator !== '*')) return is16Bit ? Opcode.AddInt16 : Opcode.AddInt32;
   return is16Bit && isDivision ? Opcode.DivideInt16 : opcode;
-}
-
-/** True if the conversion keeps every value of its operand, in the same registers. */
-export function isLosslessConversion({ type, operand }: Conversion): boolean {
-  const targetKind = getScalarKind(type);
-  const sourceKind = getScalarKind(operand.type);
-  if (targetKind === sourceKind || (targetKind === 'float64' && !isWideKind(sourceKind))) return true;
-  return CONVERSIONS[targetKind]?.subsets.includes(sourceKind) ?? false;
-}
-
-export function emitConversion(builder: FunctionBuilder, conversion: Conversion, preferredTarget?: number): number {
-  const { type, operand } = conversion;
-  if (isLosslessConversion(conversion)) return emitValue(builder, operand, preferredTarget);
-  const targetKind = getScalarKind(type);
-  if (targetKind === 'bool') {
-    const zero: Expression = { kind: 'constant', type: operand.type, value: 0 };
-    return emitValue(
-      builder,
-      { kind: 'comparison', type, operator: '!=', left: operand, right: zero },
-      preferredTarget,
-    );
-  }
-
-  const { assembler, program } = builder;
-  const source = emitValue(builder, operand);
-  const isSourceWide = isWideKind(getScalarKind(operand.type));
-  const target = preferredTarget ?? builder.allocateRegister(type);
-  const opcode = CONVERSIONS[targetKind]?.opcode ?? Opcode.Move;
-  if (isWideKind(targetKind)) {
-    const isSigned = Number(targetKind === 'int64');
-    const additionOperands = [
-      target,
-      source,
-      program.getConstantRegister(0, true),
-      WIDE_OPERATORS.indexOf('+'),
-      isSigned,
-    ];
-    if (isSourceWide) assembler.emit(Opcode.ComputeWide, additionOperands);
-    else assembler.emit(Opcode.Widen, [target, source, isSigned]);
-  } else if (isSourceWide && type.kind !== 'float') {
-    assembler.emit(Opcode.NarrowWide, [target, source]);
-    if (targetKind !== 'int32') assembler.emit(opcode, [target, target]);
-  } else {
-    assembler.emit(opcode, [target, source]);
-    if (operand.type.kind === 'float' && type.kind !== 'float') assembler.addCost(FLOAT_TO_INTEGER_CYCLES);
-  }
-  return target;
 }

@@ -1,10 +1,35 @@
 import { throwCompileError } from '../compile-error';
 import { createInstruction, type Instruction } from '../machine/instruction';
-import { type MemoryAccess, Opcode } from '../machine/opcodes';
+import { MemoryAccess, Opcode } from '../machine/opcodes';
+import type { BitRange } from '../types';
 import { getAccessCost, getInstructionCost } from './costs';
 
 /** Far above what the source limit allows, except where many exits each repeat many destructors. */
 const MAX_INSTRUCTION_COUNT = 200_000;
+
+/** By access, the opcodes that replace each indexing opcode where the access covers a whole element. */
+const SHORT_INDEX_FORMS: Partial<Record<MemoryAccess, { elementSize: number } & Partial<Record<Opcode, Opcode>>>> = {
+  [MemoryAccess.LoadUint8]: {
+    elementSize: 1,
+    [Opcode.IndexArray]: Opcode.LoadArrayUint8,
+    [Opcode.IndexPointer]: Opcode.LoadPointerUint8,
+  },
+  [MemoryAccess.Store8]: {
+    elementSize: 1,
+    [Opcode.IndexArray]: Opcode.StoreArray8,
+    [Opcode.IndexPointer]: Opcode.StorePointer8,
+  },
+  [MemoryAccess.LoadInt16]: {
+    elementSize: 2,
+    [Opcode.IndexArray]: Opcode.LoadArrayInt16,
+    [Opcode.IndexPointer]: Opcode.LoadPointerInt16,
+  },
+  [MemoryAccess.Store16]: {
+    elementSize: 2,
+    [Opcode.IndexArray]: Opcode.StoreArray16,
+    [Opcode.IndexPointer]: Opcode.StorePointer16,
+  },
+};
 
 /** A jump target. */
 export interface CodeLabel {
@@ -27,6 +52,8 @@ export class Assembler {
   readonly stepLines = new Set<number>();
   /** While set, instructions take no time. */
   isFree = false;
+  /** Counts both emitted and elided instructions. */
+  operationCount = 0;
   private readonly costModel: CostModel;
   private readonly jumps: { instruction: Instruction; label: CodeLabel }[] = [];
   private line = 0;
@@ -36,6 +63,7 @@ export class Assembler {
   private blockStart: Instruction | null = null;
   private isStepPending = false;
   private deferredCycleCount = 0;
+  private elidedCycleCount = 0;
 
   constructor(costModel: CostModel) {
     this.costModel = costModel;
@@ -46,7 +74,11 @@ export class Assembler {
     this.endBlock();
     this.line = line;
     this.fixedCost = this.costModel.getFixedCost(line);
-    this.isStepPending = isStep && line > 0 && this.costModel.isStepLine(line);
+    this.isStepPending = isStep && this.isStepLine(line);
+  }
+
+  isStepLine(line: number): boolean {
+    return line > 0 && this.costModel.isStepLine(line);
   }
 
   /** `operandName` is what a runtime error of the instruction mentions. */
@@ -54,30 +86,44 @@ export class Assembler {
     const instruction = createInstruction(opcode, operands, this.instructions.length, this.line);
     instruction.operandName = operandName;
     this.instructions.push(instruction);
+    this.operationCount++;
     if (this.lastInstruction) this.lastInstruction.next = instruction;
     this.lastInstruction = instruction;
     this.blockStart ??= instruction;
+    const cycleCount = getInstructionCost(opcode) + this.elidedCycleCount;
     if (this.isStepPending) {
       this.isStepPending = false;
       this.stepLines.add(this.line);
       instruction.isStep = true;
       // The machine stops only at an instruction with a cost.
-      instruction.costCycles = this.fixedCost ?? Number(getInstructionCost(opcode) === 0);
+      instruction.costCycles = this.fixedCost ?? Number(cycleCount === 0);
     }
-    this.addCost(getInstructionCost(opcode) + this.deferredCycleCount);
-    this.deferredCycleCount = 0;
+    this.addCost(cycleCount + this.deferredCycleCount);
+    this.deferredCycleCount = this.elidedCycleCount = 0;
     return instruction;
   }
 
-  emitAccess(access: MemoryAccess, operands: readonly number[]): void {
-    this.setAccess(this.emit(Opcode.AccessMemory, operands), access, operands[0]);
+  /** Charges an instruction whose work another one includes. */
+  elideInstruction(opcode: Opcode): void {
+    this.operationCount++;
+    this.elidedCycleCount += getInstructionCost(opcode);
   }
 
-  /** Makes `instruction`, which computes an address, apply `access` to it. Returns false unless it is the last one. */
-  setAccess(instruction: Instruction, access: MemoryAccess, valueRegister: number): boolean {
+  emitAccess(access: MemoryAccess, valueRegister: number, base: number, offset: number, bits?: BitRange): void {
+    const instruction = this.emit(Opcode.AccessMemory, bits ? [0, base, 0, bits.offset, bits.width] : [0, base]);
+    this.setAccess(instruction, access, valueRegister, offset);
+  }
+
+  /** Makes `instruction` apply `access` at `offset` from the address that it computes. Returns false unless it is the last one. */
+  setAccess(instruction: Instruction, access: MemoryAccess, valueRegister: number, offset: number): boolean {
     if (instruction !== this.lastInstruction || !this.blockStart) return false;
     instruction.access = access;
     instruction.a = valueRegister | 0;
+    instruction.g += offset | 0;
+    if (instruction.opcode === Opcode.IndexPointer) instruction.e -= offset | 0;
+    const shortForms = SHORT_INDEX_FORMS[access];
+    if (shortForms?.elementSize === instruction.d)
+      instruction.opcode = shortForms[instruction.opcode] ?? instruction.opcode;
     this.addCost(getAccessCost(access));
     return true;
   }
@@ -88,10 +134,12 @@ export class Assembler {
     this.addCost(-this.deferredCycleCount);
   }
 
-  emitJump(opcode: Opcode, label: CodeLabel, operands: readonly number[] = [], extraCycleCount = 0): void {
-    this.jumps.push({ instruction: this.emit(opcode, operands), label });
+  emitJump(opcode: Opcode, label: CodeLabel, operands: readonly number[] = [], extraCycleCount = 0): Instruction {
+    const instruction = this.emit(opcode, operands);
+    this.jumps.push({ instruction, label });
     this.addCost(extraCycleCount);
     this.endBlock();
+    return instruction;
   }
 
   bindLabel(label: CodeLabel): void {
@@ -104,9 +152,14 @@ export class Assembler {
     if (this.blockStart && !this.isFree && this.fixedCost === null) this.blockStart.costCycles += cycleCount;
   }
 
-  /** Resolves the jumps, once every label is bound. */
+  /** Resolves the jumps, once every label is bound. A block that ends in an unconditional jump bypasses it. */
   linkJumps(): void {
-    for (const { instruction, label } of this.jumps) instruction.jumpTarget = this.instructions[label.address];
+    const { instructions } = this;
+    for (const { instruction, label } of this.jumps) {
+      instruction.jumpTarget = instructions[label.address];
+      if (instruction.opcode === Opcode.Jump && instruction.costCycles === 0)
+        instructions[instruction.address - 1].next = instruction.jumpTarget;
+    }
   }
 
   private endBlock(): void {

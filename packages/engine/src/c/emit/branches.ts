@@ -2,8 +2,8 @@ import type { Comparison, Expression, Logical } from '../ir';
 import { Opcode } from '../machine/opcodes';
 import type { ComparisonOperator } from '../syntax';
 import { type CType, isBoolType, isWideType } from '../types';
-import { isLosslessConversion } from './arithmetic';
 import { type CodeLabel, createCodeLabel } from './assembler';
+import { isLosslessConversion } from './conversions';
 import { FLOAT_COMPARISON_CYCLES } from './costs';
 import type { FunctionBuilder } from './function-builder';
 import { emitOperand, emitValue } from './values';
@@ -71,8 +71,10 @@ export function emitComparisonJump(
   label: CodeLabel,
 ): void {
   const { assembler } = builder;
-  if (!isWideType(type))
-    return assembler.emitJump(opcode, label, operands, type.kind === 'float' ? FLOAT_COMPARISON_CYCLES : 0);
+  if (!isWideType(type)) {
+    assembler.emitJump(opcode, label, operands, type.kind === 'float' ? FLOAT_COMPARISON_CYCLES : 0);
+    return;
+  }
   const difference = builder.allocateRegister();
   assembler.emit(Opcode.CompareWide, [difference, ...operands]);
   assembler.emitJump(opcode, label, [difference, builder.program.getConstantRegister(0)]);

@@ -13,7 +13,7 @@ const CYCLES_BY_PATTERN: readonly (readonly [RegExp, number])[] = [
   [/^ComputeWide/, 30],
   [/^(Load|Store).*(32|64)/, 6],
   [/^(Load|Store)/, 2],
-  [/^(Wrap|Check|Access|Index|GetAddress|Narrow|NoOperation|CallNative|Idle)/, 0],
+  [/^(Wrap|Check|Access|Dereference|Index|GetAddress|Repeat|Narrow|NoOperation|CallNative|Idle)/, 0],
   [/32$/, 4],
   [/^(Call|Return|JumpTable|CompareWide|.*Frame|.*Bytes)$/, 4],
   [/^(Jump|.*16$)/, 2],

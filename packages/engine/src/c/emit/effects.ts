@@ -66,8 +66,9 @@ export function emitAssignment(builder: FunctionBuilder, { target, value }: Assi
 export function emitModification(builder: FunctionBuilder, modification: Modification, isResultUsed: boolean): number {
   const { target, current, value, isPostfix } = modification;
   const location = emitLocation(builder, target);
-  // Both the load and the store need the address.
-  if (location.kind === 'memory') location.indexInstruction = null;
+  // The store needs the address too, which an indexing instruction that also loads does not keep.
+  if (location.kind === 'memory' && location.addressInstruction?.opcode !== Opcode.Dereference)
+    location.addressInstruction = null;
   const ownRegister = location.kind === 'register' ? location.register : undefined;
   const currentRegister = emitLoad(builder, location, target.type);
   builder.bindVariable(current, currentRegister);
@@ -118,9 +119,9 @@ export function emitTemporaryDestructors(builder: FunctionBuilder, keptCount: nu
     const endLabel = createCodeLabel();
     if (flagOffset !== null) {
       const flag = builder.allocateRegister();
-      assembler.emitAccess(MemoryAccess.LoadUint8, [flag, frameRegister, flagOffset]);
+      assembler.emitAccess(MemoryAccess.LoadUint8, flag, frameRegister, flagOffset);
       assembler.emitJump(Opcode.JumpIfZero, endLabel, [flag]);
-      assembler.emitAccess(MemoryAccess.Store8, [program.getConstantRegister(0), frameRegister, flagOffset]);
+      assembler.emitAccess(MemoryAccess.Store8, program.getConstantRegister(0), frameRegister, flagOffset);
     }
     emitEffect(builder, destructor);
     if (flagOffset !== null) assembler.bindLabel(endLabel);

@@ -1,5 +1,5 @@
 import type { Expression, Label, Variable } from '../ir';
-import { GUARD_SIZE } from '../machine/address-space';
+import { getNextObjectOffset } from '../machine/address-space';
 import { Opcode } from '../machine/opcodes';
 import type { MemoryObject, VariableInfo } from '../machine/program';
 import { type CType, getByteSize, roundUp } from '../types';
@@ -70,12 +70,12 @@ export class FunctionBuilder {
 
   /** Returns a frame offset. Adjacent unnamed objects share their bounds, which makes entering the frame cheaper. */
   allocateFrameBytes(size: number, isNamed: boolean): number {
-    const { maxAlignment } = this.program.profile;
+    const { profile } = this.program;
     const object = (!isNamed && this.lastTemporaryObject) || { offset: this.frameSize, size: 0 };
     if (object !== this.lastTemporaryObject) this.frameObjects.push(object);
     this.lastTemporaryObject = isNamed ? null : object;
-    object.size = roundUp(object.size, maxAlignment) + size;
-    this.frameSize = roundUp(object.offset + object.size + GUARD_SIZE, maxAlignment);
+    object.size = roundUp(object.size, profile.maxAlignment) + size;
+    this.frameSize = getNextObjectOffset(object, profile);
     if (isNamed) this.namedByteCount += size;
     this.maxNamedByteCount = Math.max(this.maxNamedByteCount, this.namedByteCount);
     return object.offset + object.size - size;

@@ -1,8 +1,9 @@
 import type { Element, Expression, NativeRegisterAccess, Temporary, Variable } from '../ir';
-import type { Instruction } from '../machine/instruction';
+import { type Instruction, MAX_IMMEDIATE } from '../machine/instruction';
 import { MemoryAccess, Opcode } from '../machine/opcodes';
 import type { ScalarKind } from '../machine/scalar-kind';
 import { type BitRange, type CType, getByteSize, getScalarKind } from '../types';
+import { splitOffset } from './arithmetic';
 import { emitNativeCall } from './calls';
 import { getInstructionCost } from './costs';
 import { emitBinding, emitEffect, emitObjectAssignment } from './effects';
@@ -15,8 +16,8 @@ export interface MemoryLocation {
   base: number;
   offset: number;
   bits: BitRange | null;
-  /** The instruction that computes `base`. If the location is accessed only once, it can do the access too. */
-  indexInstruction: Instruction | null;
+  /** The instruction that computes or checks `base`. If the location is accessed only once, it can do the access too. */
+  addressInstruction: Instruction | null;
 }
 
 /** Where an object is. Its bounds have been checked. */
@@ -52,8 +53,12 @@ const STORE_ACCESSES: Record<ScalarKind, MemoryAccess> = {
 
 const SIGNED_INDEX_KINDS: readonly ScalarKind[] = ['int16', 'int32'];
 
-function createMemoryLocation(base: number, offset: number, bits: BitRange | null = null): MemoryLocation {
-  return { kind: 'memory', base, offset, bits, indexInstruction: null };
+function createMemoryLocation(
+  base: number,
+  offset: number,
+  addressInstruction: Instruction | null = null,
+): MemoryLocation {
+  return { kind: 'memory', base, offset, bits: null, addressInstruction };
 }
 
 export function emitVariableLocation(builder: FunctionBuilder, variable: Variable): Location {
@@ -74,16 +79,20 @@ export function emitLocation(builder: FunctionBuilder, expression: Expression, i
     case 'nativeRegister':
       return expression;
     case 'member': {
-      const { base, offset } = emitMemoryLocation(builder, expression.object);
-      return createMemoryLocation(base, offset + expression.offset, expression.bits);
+      const location = emitMemoryLocation(builder, expression.object);
+      location.offset += expression.offset;
+      location.bits = expression.bits;
+      return location;
     }
     case 'dereference': {
       const pointer = emitValue(builder, expression.pointer);
-      if (expression.name !== null) {
-        const size = isAccessed ? Math.max(1, getByteSize(expression.type)) : 0;
-        builder.assembler.emit(Opcode.CheckPointer, [pointer, size], expression.name);
-      }
-      return createMemoryLocation(pointer, 0);
+      if (expression.name === null) return createMemoryLocation(pointer, 0);
+      const size = isAccessed ? Math.max(1, getByteSize(expression.type)) : 0;
+      return createMemoryLocation(
+        pointer,
+        0,
+        builder.assembler.emit(Opcode.Dereference, [0, pointer, size], expression.name),
+      );
     }
     case 'element':
       return emitElementLocation(builder, expression, isAccessed);
@@ -122,46 +131,37 @@ export function emitAddress(builder: FunctionBuilder, { base, offset }: MemoryLo
   return target;
 }
 
-/** Splits an index such as `i + 1` into `i` and 1. An unsigned sum stays whole, because it may wrap around. */
-function splitIndex(index: Expression): { term: Expression; offset: number } {
-  const isSignedSum = index.kind === 'arithmetic' && SIGNED_INDEX_KINDS.includes(getScalarKind(index.type));
-  if (isSignedSum && index.right.kind === 'constant') {
-    if (index.operator === '+') return { term: index.left, offset: Number(index.right.value) };
-    if (index.operator === '-') return { term: index.left, offset: 0 - Number(index.right.value) };
-  }
-  return { term: index, offset: 0 };
-}
-
-/** `bound` is the length for `IndexArray`, and the checked size for `IndexPointer`. */
-function emitIndex(
-  builder: FunctionBuilder,
-  opcode: Opcode,
-  element: Element,
-  base: number,
-  bound: number,
-): MemoryLocation {
-  const { assembler } = builder;
-  const { term, offset } = splitIndex(element.index);
-  const location = createMemoryLocation(builder.allocateRegister(), 0);
-  const operands = [location.base, base, emitValue(builder, term), getByteSize(element.type), bound, offset];
-  location.indexInstruction = assembler.emit(opcode, operands, element.name);
-  if (offset !== 0) assembler.addCost(getInstructionCost(Opcode.AddInt16));
-  return location;
+/** As `splitOffset`, unless the byte offset is no immediate, or the sum is unsigned and so may wrap around. */
+function splitIndex(index: Expression, elementSize: number): { term: Expression; offset: number } {
+  const parts = splitOffset(index);
+  const isSigned = SIGNED_INDEX_KINDS.includes(getScalarKind(index.type));
+  return isSigned && Math.abs(parts.offset) * elementSize < MAX_IMMEDIATE ? parts : { term: index, offset: 0 };
 }
 
 function emitElementLocation(builder: FunctionBuilder, element: Element, isAccessed: boolean): MemoryLocation {
+  const { assembler, program } = builder;
   const { base, index } = element;
   const elementSize = getByteSize(element.type);
-  if (base.type.kind !== 'array') {
-    const pointer = emitOperand(builder, base, index);
-    return emitIndex(builder, Opcode.IndexPointer, element, pointer, isAccessed ? elementSize : 0);
+  const length = base.type.kind === 'array' ? (base.type.length ?? 0) : null;
+  const origin =
+    length === null ? createMemoryLocation(emitOperand(builder, base, index), 0) : emitMemoryLocation(builder, base);
+  if (length !== null && index.kind === 'constant' && index.value >= 0 && index.value < length) {
+    origin.offset += Number(index.value) * elementSize;
+    return origin;
   }
-  const length = base.type.length ?? 0;
-  const array = emitMemoryLocation(builder, base);
-  if (index.kind === 'constant' && index.value >= 0 && index.value < length) {
-    return createMemoryLocation(array.base, array.offset + Number(index.value) * elementSize);
-  }
-  return emitIndex(builder, Opcode.IndexArray, element, emitAddress(builder, array), length);
+  if (origin.offset !== 0 && origin.base !== program.getConstantRegister(0))
+    assembler.elideInstruction(Opcode.AddUint16);
+
+  const address = builder.allocateRegister();
+  const { term, offset } = splitIndex(index, elementSize);
+  const operands = [address, origin.base, emitValue(builder, term), elementSize];
+  if (length === null) operands.push(isAccessed ? elementSize : 0, offset);
+  else operands.push(-offset, length - offset);
+  const instruction = assembler.emit(length === null ? Opcode.IndexPointer : Opcode.IndexArray, operands, element.name);
+  instruction.access = MemoryAccess.GetAddress;
+  instruction.g = (origin.offset + offset * elementSize) | 0;
+  if (offset !== 0) assembler.addCost(getInstructionCost(Opcode.AddInt16));
+  return createMemoryLocation(address, 0, instruction);
 }
 
 function emitTemporary(builder: FunctionBuilder, { variable, initializer, destructor }: Temporary): Location {
@@ -170,11 +170,12 @@ function emitTemporary(builder: FunctionBuilder, { variable, initializer, destru
   if (destructor) {
     const flagOffset = builder.conditionalDepth > 0 ? builder.allocateFrameBytes(1, false) : null;
     if (flagOffset !== null) {
-      builder.assembler.emitAccess(MemoryAccess.Store8, [
+      builder.assembler.emitAccess(
+        MemoryAccess.Store8,
         builder.program.getConstantRegister(1),
         builder.frameRegister,
         flagOffset,
-      ]);
+      );
     }
     builder.temporaries.push({ destructor, flagOffset });
   }
@@ -187,9 +188,10 @@ function emitAccess(
   access: MemoryAccess,
   value: number,
 ): void {
-  const { base, offset, indexInstruction } = location;
-  const isFused = indexInstruction !== null && assembler.setAccess(indexInstruction, access, value);
-  if (!isFused) assembler.emitAccess(access, [value, base, offset]);
+  const { base, offset, addressInstruction } = location;
+  const isFused = addressInstruction !== null && assembler.setAccess(addressInstruction, access, value, offset);
+  if (!isFused) assembler.emitAccess(access, value, base, offset);
+  location.addressInstruction = null;
 }
 
 /** Returns a register with the scalar at `location`. It is `preferredTarget` if an instruction is needed. */
@@ -201,7 +203,7 @@ export function emitLoad(builder: FunctionBuilder, location: Location, type: CTy
   } else if (location.bits) {
     const { base, offset, bits } = location;
     const access = bits.isSigned ? MemoryAccess.LoadSignedBits : MemoryAccess.LoadUnsignedBits;
-    builder.assembler.emitAccess(access, [target, base, offset, bits.offset, bits.width]);
+    builder.assembler.emitAccess(access, target, base, offset, bits);
   } else {
     emitAccess(builder, location, LOAD_ACCESSES[getScalarKind(type)], target);
   }
@@ -218,7 +220,7 @@ export function emitStore(builder: FunctionBuilder, location: Location, type: CT
   }
   const { base, offset, bits } = location;
   if (bits) {
-    assembler.emitAccess(MemoryAccess.StoreBits, [value, base, offset, bits.offset, bits.width]);
+    assembler.emitAccess(MemoryAccess.StoreBits, value, base, offset, bits);
     return;
   }
   const access = STORE_ACCESSES[getScalarKind(type)];
@@ -229,6 +231,6 @@ export function emitStore(builder: FunctionBuilder, location: Location, type: CT
   }
   if (access !== MemoryAccess.Store32 || getByteSize(type) !== 8) return emitAccess(builder, location, access, value);
   // An 8-byte pointer holds a 32-bit address.
-  assembler.emitAccess(access, [value, base, offset]);
-  assembler.emitAccess(access, [zeroRegister, base, offset + 4]);
+  assembler.emitAccess(access, value, base, offset);
+  assembler.emitAccess(access, zeroRegister, base, offset + 4);
 }

@@ -1,10 +1,10 @@
 import { throwCompileError } from '../compile-error';
 import type { Callable, FunctionDefinition, Variable } from '../ir';
-import { FIRST_ADDRESS, GUARD_SIZE } from '../machine/address-space';
+import { FIRST_ADDRESS, getNextObjectOffset } from '../machine/address-space';
 import type { MemoryObject, NativeCallSite, VariableInfo } from '../machine/program';
 import { roundToNumber } from '../machine/wide-integer';
 import type { SourcePosition } from '../syntax';
-import { type CType, getByteSize, isCompositeType, isWideType, type Profile, roundUp } from '../types';
+import { type CType, getByteSize, isCompositeType, isWideType, type Profile } from '../types';
 import { Assembler, type CostModel } from './assembler';
 
 export type Allocation = Pick<VariableInfo, 'storage' | 'index'>;
@@ -104,7 +104,7 @@ export class ProgramBuilder {
     }
     const object = { offset: this.staticEndAddress, size: getByteSize(variable.type) };
     this.staticObjects.push(object);
-    this.staticEndAddress += roundUp(object.size + GUARD_SIZE, this.profile.maxAlignment);
+    this.staticEndAddress = getNextObjectOffset(object, this.profile);
     // The rest of the address space is for the stack and the heap.
     if (this.staticEndAddress > this.profile.addressLimit * 0.6) throwCompileError(variable.position, 'dataTooLarge');
     return { storage: 'static', index: object.offset };

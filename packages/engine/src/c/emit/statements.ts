@@ -12,6 +12,7 @@ import {
 import { Opcode } from '../machine/opcodes';
 import { createCodeLabel } from './assembler';
 import { emitBranch } from './branches';
+import { emitCountedRepetition } from './counted-loops';
 import { emitEffect } from './effects';
 import type { FunctionBuilder, JumpTarget } from './function-builder';
 import { createVariableInfo } from './program-builder';
@@ -19,7 +20,7 @@ import { emitSwitchJumps } from './switches';
 import { emitStableValue, emitValue } from './values';
 
 /** An addition, and the conversion back to an 8-bit counter. */
-const MAX_INCREMENT_INSTRUCTION_COUNT = 2;
+const MAX_INCREMENT_OPERATION_COUNT = 2;
 
 export function emitStatement(builder: FunctionBuilder, statement: Statement): void {
   const { assembler, nextRegister, breakTarget, continueTarget } = builder;
@@ -124,7 +125,8 @@ function emitIf(builder: FunctionBuilder, { line, condition, consequent, alterna
 }
 
 /** The condition follows the body, so that an iteration takes one jump. */
-function emitLoop(builder: FunctionBuilder, { line, condition, update, body, isTestedFirst }: Loop): void {
+function emitLoop(builder: FunctionBuilder, loop: Loop): void {
+  const { line, condition, update, body, isTestedFirst } = loop;
   const { assembler, callCount, assignmentCount } = builder;
   const canIdle = builder.program.profile.name === 'sketch' && !update;
   if (canIdle && condition.kind === 'constant' && condition.value !== 0 && isEmptyStatement(body)) {
@@ -146,6 +148,7 @@ function emitLoop(builder: FunctionBuilder, { line, condition, update, body, isT
   emitStatement(builder, body);
   assembler.bindLabel(next.label);
   assembler.beginStatement(line, false);
+  const repetition = emitCountedRepetition(builder, loop, bodyLabel);
   if (update) emitLoopUpdate(builder, update);
   // A loop that assigns and calls nothing that could read an input is computing, not polling.
   const mayPoll =
@@ -155,14 +158,15 @@ function emitLoop(builder: FunctionBuilder, { line, condition, update, body, isT
   assembler.bindLabel(conditionLabel);
   assembler.beginStatement(line, true);
   emitBranch(builder, condition, true, bodyLabel);
+  if (repetition) repetition.g = assembler.instructions[conditionLabel.address].costCycles;
   assembler.bindLabel(end.label);
 }
 
 function emitLoopUpdate(builder: FunctionBuilder, update: Expression): void {
   const { assembler, callCount } = builder;
-  const address = assembler.instructions.length;
+  const { operationCount } = assembler;
   emitEffect(builder, update);
-  if (builder.callCount === callCount && assembler.instructions.length - address <= MAX_INCREMENT_INSTRUCTION_COUNT) {
+  if (builder.callCount === callCount && assembler.operationCount - operationCount <= MAX_INCREMENT_OPERATION_COUNT) {
     assembler.deferBlockCost();
   }
 }

@@ -1,10 +1,11 @@
 import { type Conditional, type Expression, hasSideEffects } from '../ir';
 import { Opcode } from '../machine/opcodes';
 import { isWideType } from '../types';
-import { emitArithmetic, emitConversion } from './arithmetic';
+import { emitArithmetic } from './arithmetic';
 import { createCodeLabel } from './assembler';
 import { emitBranch } from './branches';
 import { emitCall } from './calls';
+import { emitConversion } from './conversions';
 import { emitAssignment, emitBinding, emitEffect, emitModification, emitTemporaryDestructors } from './effects';
 import type { FunctionBuilder } from './function-builder';
 import { emitAddress, emitLoad, emitLocation, emitMemoryLocation } from './locations';

@@ -1,3 +1,4 @@
+import { type Profile, roundUp } from '../types';
 import type { FunctionInfo, MemoryObject, Program } from './program';
 import { RuntimeFault } from './runtime-fault';
 
@@ -6,6 +7,11 @@ export const FIRST_ADDRESS = 0x100;
 
 /** Follows every object, so that a pointer one past its end belongs to no other. */
 export const GUARD_SIZE = 1;
+
+/** Returns where the object that follows `object` starts. Even addresses make 16-bit accesses faster. */
+export function getNextObjectOffset({ offset, size }: MemoryObject, { maxAlignment }: Profile): number {
+  return roundUp(offset + size + GUARD_SIZE, Math.max(2, maxAlignment));
+}
 
 interface FreeBlock {
   readonly address: number;
@@ -39,7 +45,8 @@ function copyHeapState(heap: HeapState): HeapState {
 /** Static objects, then the stack, then the heap, with the bounds of every live object. */
 export class AddressSpace {
   bytes: Uint8Array;
-  /** The same memory, for fast comparison. */
+  // The same memory, for fast access to aligned values.
+  halfWords: Int16Array;
   words: Int32Array;
   view: DataView;
   /** For each byte of a live object, and for its guard byte, the address of the object's end; otherwise 0. */
@@ -58,6 +65,7 @@ export class AddressSpace {
     this.heapStart = (this.stackStart + stackSize + 15) & ~7;
     this.heap = { top: this.heapStart, usedByteCount: 0, freeLists: new Array<FreeBlock | null>(32).fill(null) };
     this.bytes = new Uint8Array(this.heapStart);
+    this.halfWords = new Int16Array(this.bytes.buffer);
     this.words = new Int32Array(this.bytes.buffer);
     this.view = new DataView(this.bytes.buffer);
     this.objectEnds = new Int32Array(this.heapStart);
@@ -89,6 +97,7 @@ export class AddressSpace {
     if (endAddress <= this.bytes.length) return;
     const { bytes, objectEnds } = this;
     this.bytes = new Uint8Array(endAddress + (endAddress - this.heapStart) + 512);
+    this.halfWords = new Int16Array(this.bytes.buffer);
     this.words = new Int32Array(this.bytes.buffer);
     this.view = new DataView(this.bytes.buffer);
     this.objectEnds = new Int32Array(this.bytes.length);

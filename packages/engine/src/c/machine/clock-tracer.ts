@@ -69,9 +69,9 @@ export class ClockTracer {
 
   /** Call before `instruction` executes. Returns false if the trace has ended because the pass cannot be skipped. */
   traceInstruction(instruction: Instruction): boolean {
-    const { stableUntilCycle, savedRegisterCount } = this.processor;
+    const { processor } = this;
     const isTooLong = ++this.instructionCount > MAX_TRACED_INSTRUCTION_COUNT;
-    if (isTooLong || stableUntilCycle === 0 || savedRegisterCount > 0) this.abortTrace();
+    if (isTooLong || processor.stableUntilCycle === 0 || processor.hasSavedWindows()) this.abortTrace();
     else this.traceOperands(instruction);
     return this.isActive;
   }
@@ -105,14 +105,10 @@ export class ClockTracer {
         this.requireConstant(a);
         return this.requireConstant(b);
       case Opcode.JumpTable:
-      case Opcode.CheckPointer:
       case Opcode.CheckFunction:
         return this.requireConstant(a);
       case Opcode.AccessMemory:
-        return this.traceAccess(instruction);
-      case Opcode.IndexArray:
-      case Opcode.IndexPointer:
-        this.requireConstant(c);
+      case Opcode.Dereference:
         return this.traceAccess(instruction);
       case Opcode.Call:
         return this.traceCall(instruction);
@@ -121,9 +117,14 @@ export class ClockTracer {
       case Opcode.Return:
         return this.traceReturn(instruction);
       case Opcode.Jump:
+      case Opcode.RepeatCountedLoop:
       case Opcode.NoOperation:
       case Opcode.CheckIdle:
         return;
+    }
+    if (opcode >= Opcode.IndexArray && opcode <= Opcode.StorePointer16) {
+      this.requireConstant(c);
+      return this.traceAccess(instruction);
     }
     if (opcode >= Opcode.JumpIfEqual && opcode <= Opcode.JumpIfNotLessOrEqual) {
       const [counter, bound] = this.readRegister(a) ? [a, b] : [b, a];
@@ -151,6 +152,7 @@ export class ClockTracer {
 
   private traceAccess({ access, a, b }: Instruction): void {
     this.requireConstant(b);
+    if (access === MemoryAccess.None) return;
     if (access <= MemoryAccess.LoadFloat64) this.writeRegister(a, null);
     else if (access >= MemoryAccess.Store8 && access <= MemoryAccess.StoreFloat64) this.requireConstant(a);
     else this.abortTrace();

@@ -41,7 +41,7 @@ export class IdleDetector {
       this.recordState() &&
       isEffectFree &&
       processor.stableUntilCycle > processor.getCycle() &&
-      processor.savedRegisterCount === 0;
+      !processor.hasSavedWindows();
     if (wasTraced) {
       const hasGain = isRepeat && tracer.isStableBeyondTick();
       this.traceInterval = hasGain ? 1 : Math.min(2 * this.traceInterval, MAX_TRACE_INTERVAL);

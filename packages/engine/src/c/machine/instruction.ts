@@ -15,6 +15,7 @@ export interface Instruction {
   d: number;
   e: number;
   f: number;
+  g: number;
   next: Instruction;
   jumpTarget: Instruction;
   access: MemoryAccess;
@@ -28,6 +29,9 @@ export interface Instruction {
   /** The source text of the operand that a runtime error names. */
   operandName: string;
 }
+
+/** The sum of two immediates of this size is still a small integer. */
+export const MAX_IMMEDIATE = 2 ** 28;
 
 /** Stands for a successor until the assembler sets it. */
 const UNLINKED = {} as Instruction;
@@ -50,9 +54,10 @@ export function createInstruction(
     d: length > 3 ? operands[3] | 0 : 0,
     e: length > 4 ? operands[4] | 0 : 0,
     f: length > 5 ? operands[5] | 0 : 0,
+    g: 0,
     next: UNLINKED,
     jumpTarget: UNLINKED,
-    access: MemoryAccess.GetAddress,
+    access: MemoryAccess.None,
     isStep: false,
     argumentRegisters: NO_REGISTERS,
     address,

@@ -41,10 +41,9 @@ export interface MachineSnapshot {
   readonly reportedStop: Instruction | null;
   readonly cycle: number;
   readonly stepCount: number;
-  readonly stepLine: number;
+  readonly lastStep: Instruction;
   readonly freeStackByteCount: number;
   readonly registers: Float64Array;
-  readonly savedRegisters: readonly number[];
   readonly statics: ReadonlyMap<string, number>;
   readonly space: AddressSpaceSnapshot;
 }
@@ -96,7 +95,7 @@ export class Machine<Context> {
 
   /** The line of the last step that has begun, or 0. */
   get stepLine(): number {
-    return this.processor.stepLine;
+    return this.processor.lastStep.line;
   }
 
   /** True if the next instruction begins a step. */
@@ -178,10 +177,9 @@ export class Machine<Context> {
       reportedStop: processor.reportedStop,
       cycle: processor.getCycle(),
       stepCount: processor.stepCount,
-      stepLine: processor.stepLine,
+      lastStep: processor.lastStep,
       freeStackByteCount: processor.freeStackByteCount,
-      registers: processor.registers.slice(),
-      savedRegisters: processor.savedRegisters.slice(0, processor.savedRegisterCount),
+      registers: processor.registers.slice(0, processor.usedRegisterCount),
       statics: new Map(this.invoker.statics),
       space: processor.space.takeSnapshot(),
     };
@@ -195,11 +193,10 @@ export class Machine<Context> {
     processor.sliceEndCycle = snapshot.cycle;
     processor.budgetCycles = 0;
     processor.stepCount = snapshot.stepCount;
-    processor.stepLine = snapshot.stepLine;
+    processor.lastStep = snapshot.lastStep;
     processor.freeStackByteCount = snapshot.freeStackByteCount;
     processor.registers.set(snapshot.registers);
-    processor.savedRegisters = snapshot.savedRegisters.slice();
-    processor.savedRegisterCount = snapshot.savedRegisters.length;
+    processor.usedRegisterCount = snapshot.registers.length;
     processor.space.restoreSnapshot(snapshot.space);
     this.invoker.statics = new Map(snapshot.statics);
   }

@@ -34,7 +34,6 @@ export class NativeInvoker<Context> implements NativeCall {
   private site: NativeCallSite<Context>;
   private readonly sites: readonly NativeCallSite<Context>[];
   private readonly processor: Processor;
-  private readonly registers: Float64Array;
   private readonly context: Context;
   private readonly isHosted: boolean;
 
@@ -45,7 +44,6 @@ export class NativeInvoker<Context> implements NativeCall {
     this.sites = program.nativeCallSites;
     this.site = this.sites[0];
     this.processor = processor;
-    this.registers = processor.registers;
     this.context = context;
   }
 
@@ -63,10 +61,10 @@ export class NativeInvoker<Context> implements NativeCall {
     if (site.resultKind === null) return true;
     const value = typeof result === 'number' ? result : Number(result ?? 0);
     if (site.convertResult) {
-      this.registers[site.resultRegister] = site.convertResult(value);
+      processor.registers[site.resultRegister] = site.convertResult(value);
     } else {
       const isSigned = site.resultKind === 'int64';
-      writeWide(this.registers, site.resultRegister, typeof result === 'bigint' ? result : value, isSigned);
+      writeWide(processor.registers, site.resultRegister, typeof result === 'bigint' ? result : value, isSigned);
     }
     return true;
   }
@@ -80,20 +78,20 @@ export class NativeInvoker<Context> implements NativeCall {
   }
 
   get thisAddress(): number {
-    return this.registers[this.site.thisRegister];
+    return this.processor.registers[this.site.thisRegister];
   }
 
   get resultAddress(): number {
-    return this.registers[this.site.resultRegister];
+    return this.processor.registers[this.site.resultRegister];
   }
 
   getNumber(index: number): number {
-    return this.registers[this.site.argumentRegisters[index]];
+    return this.processor.registers[this.site.argumentRegisters[index]];
   }
 
   getBigInt(index: number): bigint {
     const { argumentInfos, argumentRegisters } = this.site;
-    if (isWideType(argumentInfos[index].type)) return readWide(this.registers, argumentRegisters[index]);
+    if (isWideType(argumentInfos[index].type)) return readWide(this.processor.registers, argumentRegisters[index]);
     const value = this.getNumber(index);
     return BigInt(Number.isFinite(value) ? Math.trunc(value) : 0);
   }

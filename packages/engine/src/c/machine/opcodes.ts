@@ -1,5 +1,5 @@
 /**
- * Each comment lists the operands `a` to `f`: a `#name` is an immediate, and any other name a register index. A 64-bit
+ * Each comment lists the operands `a` to `g`: a `#name` is an immediate, and any other name a register index. A 64-bit
  * value takes two registers (see `wide-integer.ts`).
  */
 export enum Opcode {
@@ -14,19 +14,29 @@ export enum Opcode {
   RoundFloat32,
   NarrowWide,
 
+  // target, left, right, #right. The constant is a valid divisor or shift count.
+  AddImmediateInt16,
+  SubtractImmediateInt16,
+  RemainderImmediateInt32,
+  ShiftRightImmediateInt32,
+  AndImmediateInt32,
+
   // target, left, right
+  AddUint8,
   AddInt16,
   AddUint16,
   AddInt32,
   AddUint32,
   AddFloat32,
   AddFloat64,
+  SubtractUint8,
   SubtractInt16,
   SubtractUint16,
   SubtractInt32,
   SubtractUint32,
   SubtractFloat32,
   SubtractFloat64,
+  MultiplyUint8,
   MultiplyInt16,
   MultiplyUint16,
   MultiplyInt32,
@@ -40,6 +50,7 @@ export enum Opcode {
   DivideFloat64,
   RemainderInt32,
   RemainderUint32,
+  ShiftLeftUint8,
   ShiftLeftInt16,
   ShiftLeftUint16,
   ShiftLeftInt32,
@@ -75,17 +86,31 @@ export enum Opcode {
   JumpIfNoBit,
   /** value, #firstValue, #count. One `Jump` for each value follows; `jumpTarget` is the default. */
   JumpTable,
+  /**
+   * counter, limit, subtrahend, #step, #extremeLimit, #limitOffset, #conditionCycles. It stands for a loop's update and
+   * condition where the loop goes on (see `counted-loops.ts`), and otherwise does nothing.
+   */
+  RepeatCountedLoop,
 
-  // These compute an address, and apply the instruction's `access` to it and to `value`.
-  /** value, base, #offset. It does not check bounds. */
+  // These compute an address, add the immediate `g`, and apply the instruction's `access` to it and to `value`.
+  /** value, base. It does not check bounds. */
   AccessMemory,
-  /** value, base, index, #elementSize, #length, #indexOffset */
+  /** value, pointer, #checkedSize */
+  Dereference,
+  /** value, base, index, #elementSize, #firstIndex, #endIndex */
   IndexArray,
-  /** value, base, index, #elementSize, #checkedSize, #indexOffset */
+  /** value, base, index, #elementSize, #checkedSize, #indexOffset, which `g` includes */
   IndexPointer,
+  // The most frequent forms of those two, with the element size and the access built in.
+  LoadArrayUint8,
+  LoadPointerUint8,
+  StoreArray8,
+  StorePointer8,
+  LoadArrayInt16,
+  LoadPointerInt16,
+  StoreArray16,
+  StorePointer16,
 
-  /** pointer, #size */
-  CheckPointer,
   /** pointer */
   CheckWritable,
   /** targetAddress, sourceAddress, size */
@@ -112,6 +137,7 @@ export enum Opcode {
 }
 
 export enum MemoryAccess {
+  None,
   GetAddress,
   LoadInt8,
   LoadUint8,
@@ -129,7 +155,7 @@ export enum MemoryAccess {
   Store64,
   StoreFloat32,
   StoreFloat64,
-  // Only with `AccessMemory`, whose further operands are #bitOffset, #width
+  // Only with `AccessMemory`, whose `d` and `e` are then #bitOffset, #width
   LoadSignedBits,
   LoadUnsignedBits,
   StoreBits,

@@ -15,16 +15,16 @@ export function convertToCycles(timeUs: number): number {
 /** The state that instructions act on. */
 export class Processor {
   readonly program: Program<never>;
-  readonly registers: Float64Array;
+  /** The program's registers, then the saved windows of recursive calls. Saving a window can replace the array. */
+  registers: Float64Array;
   readonly space: AddressSpace;
   readonly tracer: ClockTracer;
   /** The instruction that is about to run or in progress. */
   instruction: Instruction;
   stepCount = 0;
-  stepLine = 0;
-  /** The windows of recursive calls, up to `savedRegisterCount`. */
-  savedRegisters: number[] = [];
-  savedRegisterCount = 0;
+  /** An instruction of the last step that has begun, or the trampoline. */
+  lastStep: Instruction;
+  usedRegisterCount: number;
   /** The stack that would be left on the real target. */
   freeStackByteCount: number;
   /** The clock is `sliceEndCycle - budgetCycles`, so that a statement only has to count the budget down. */
@@ -41,13 +41,16 @@ export class Processor {
   reportedStop: Instruction | null = null;
   /** The cycle until which every native result since the last idle check stays the same; 0 after any effect. */
   stableUntilCycle = 0;
+  /** The length of `registers`, which Hermes reads through a getter. */
+  private registerCapacity: number;
 
   constructor(program: Program<never>) {
     this.program = program;
     this.registers = program.registers.slice();
+    this.usedRegisterCount = this.registerCapacity = program.registers.length;
     this.space = new AddressSpace(program);
     this.tracer = new ClockTracer(this);
-    this.instruction = program.trampoline;
+    this.instruction = this.lastStep = program.trampoline;
     const { stackByteLimit, ramByteCount } = program.profile;
     this.freeStackByteCount = Math.min(stackByteLimit, ramByteCount - program.globalByteCount);
   }
@@ -112,26 +115,45 @@ export class Processor {
     if (!callee || callee.parameterCount > argumentCount) throw new RuntimeFault('runtime:badFunctionPointer');
   }
 
-  /** Saves the window of a function that is already active, then passes it the new arguments. */
-  saveWindow({ windowStart, windowSize, parameterCount }: FunctionInfo, argumentRegisters: readonly number[]): void {
-    const { registers, savedRegisters, savedRegisterCount } = this;
-    for (let index = 0; index < windowSize; index++) {
-      savedRegisters[savedRegisterCount + index] = registers[windowStart + index];
-    }
+  /** Throws unless the element that an `IndexPointer` instruction designates lies in the object that it points into. */
+  checkElement({ b, c, d: elementSize, e: checkedSize, f: indexOffset, g: byteOffset }: Instruction): void {
+    const { registers, space } = this;
+    const objectEnd = space.objectEnds[registers[b]];
+    const address = registers[b] + registers[c] * elementSize + byteOffset;
+    if (objectEnd && address + checkedSize <= objectEnd && space.objectEnds[address] === objectEnd) return;
+    throw space.createIndexFault(registers[b], registers[c] + indexOffset, elementSize);
+  }
+
+  hasSavedWindows(): boolean {
+    return this.usedRegisterCount > this.program.registers.length;
+  }
+
+  /** Saves the window of a function that is already active, then passes it the arguments and the address of `call`. */
+  saveWindow({ windowStart, windowSize, parameterCount }: FunctionInfo, call: Instruction): void {
+    const savedStart = this.usedRegisterCount;
+    let { registers } = this;
+    if (savedStart + windowSize > this.registerCapacity) registers = this.growRegisters();
+    this.usedRegisterCount = savedStart + windowSize;
+    registers.copyWithin(savedStart, windowStart, windowStart + windowSize);
     for (let index = 0; index < parameterCount; index++) {
       // An argument inside the window may already have been overwritten by an earlier one.
-      const offset = argumentRegisters[index] - windowStart;
-      const isSaved = offset >= 0 && offset < windowSize;
-      registers[windowStart + 1 + index] = isSaved
-        ? savedRegisters[savedRegisterCount + offset]
-        : registers[windowStart + offset];
+      const offset = call.argumentRegisters[index] - windowStart;
+      registers[windowStart + 1 + index] =
+        registers[(offset >= 0 && offset < windowSize ? savedStart : windowStart) + offset];
     }
-    this.savedRegisterCount += windowSize;
+    // The sign tells `Return` to restore the window.
+    registers[windowStart] = -(call.address + 1);
   }
 
   restoreWindow({ windowStart, windowSize }: FunctionInfo): void {
-    const { registers, savedRegisters } = this;
-    const start = (this.savedRegisterCount -= windowSize);
-    for (let index = 0; index < windowSize; index++) registers[windowStart + index] = savedRegisters[start + index];
+    const savedEnd = this.usedRegisterCount;
+    this.usedRegisterCount = savedEnd - windowSize;
+    this.registers.copyWithin(windowStart, savedEnd - windowSize, savedEnd);
+  }
+
+  private growRegisters(): Float64Array {
+    const registers = new Float64Array((this.registerCapacity *= 2));
+    registers.set(this.registers);
+    return (this.registers = registers);
   }
 }

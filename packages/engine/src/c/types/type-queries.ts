@@ -26,6 +26,11 @@ export function isWideType(type: CType): boolean {
   return type.kind === 'integer' && type.size === 8;
 }
 
+/** True for the integers that wrap around within one register. */
+export function isNarrowInteger(type: CType): boolean {
+  return type.kind === 'integer' && type.size < 8 && type.name !== 'bool';
+}
+
 export function isCompleteType(type: CType): boolean {
   if (type.kind === 'array') return (type.length ?? type.dynamicLength) !== null && isCompleteType(type.element);
   return type.kind === 'record' ? type.record.isComplete : type.kind !== 'void' && type.kind !== 'function';
@@ -40,6 +45,14 @@ export function getByteSize(type: CType): number {
   if (type.kind === 'array') return (type.length ?? 0) * getByteSize(type.element);
   if (type.kind === 'record') return type.record.size;
   return type.kind === 'void' || type.kind === 'function' ? 0 : type.size;
+}
+
+/** Returns the range of an integer type, or of a pointer's address. */
+export function getIntegerRange(type: CType): { min: number; max: number } {
+  const valueCount = 2 ** (8 * getByteSize(type));
+  return type.kind === 'integer' && type.isSigned
+    ? { min: -valueCount / 2, max: valueCount / 2 - 1 }
+    : { min: 0, max: valueCount - 1 };
 }
 
 /** Counts the parts of a type. A record counts as its most complex field or base, plus 1. */
