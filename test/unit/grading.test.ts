@@ -144,8 +144,26 @@ describe('scripted inputs', () => {
       { atMs: 500, part: 'pushButton', value: 1 },
     ]);
     expect(getFailure(test, createBlockCircuit(schematic, ''))).toBe(
-      'After the push button is pressed, the buzzer should be at 440 Hz within 0.2 s, but it stayed silent.',
+      'When the push button is pressed, the buzzer should be at 440 Hz within 0.2 s, but it stayed silent.',
     );
+  });
+
+  const press = { atMs: 1000, part: 'pushButton', value: 1 };
+  const createLevel = (stays, fromMs, toMs) => ({ of: 'buzzer', stays, fromMs, toMs });
+  it.each([
+    [[createLevel(440, 200, 1000)], [], 'The buzzer should stay at 440 Hz'],
+    [[createLevel(440, 0, 3000)], [], 'The buzzer should stay at 440 Hz for 3 s'],
+    [[createLevel(440, 200, 1000)], [press], 'The buzzer should stay at 440 Hz at first'],
+    [[createLevel(440, 2200, 3000)], [press], 'When the push button is pressed, the buzzer should stay at 440 Hz'],
+    [[createLevel(440, 3000, 4000)], [], 'The buzzer should stay at 440 Hz from 3 s to 4 s into the run'],
+    [
+      [createLevel('off', 100, 400), createLevel(440, 600, 900)],
+      [],
+      'The buzzer should stay at 440 Hz from 0.6 s to 0.9 s into the run',
+    ],
+  ])('names a time window only where the expected level depends on it (%#)', (expectations, inputs, expectedClause) => {
+    const test = { type: 'behavior', inputs, expect: expectations };
+    expect(getFailure(test, createBlockCircuit(schematic, ''))).toBe(`${expectedClause}, but it stayed silent.`);
   });
 
   it('accepts a melody with or without rests, and rejects a wrong note', () => {

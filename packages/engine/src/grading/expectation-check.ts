@@ -11,7 +11,15 @@ import { compareText, listPrintedLines } from './text-comparison';
 export interface ObservedRun extends SignalSource {
   binding: Binding;
   inputs: ScriptedInput[];
+  /** Every expectation of the test. */
+  expectations: Expectation[];
 }
+
+/** The conditions whose description includes their time window. */
+const TIMED_CONDITIONS = ['becomes', 'stays', 'pulseCount', 'prints', 'lineCount'];
+
+/** A window that starts this soon after its cause only gives the program time to react. */
+const MAX_SETTLING_MS = 1500;
 
 function describeInput(input: ScriptedInput): Message {
   if ('serial' in input) return createGradingMessage('cause.serial', { value: input.serial });
@@ -21,14 +29,32 @@ function describeInput(input: ScriptedInput): Message {
   return createGradingMessage(`cause.${type}`, { ...params, percent: Math.round(Number(input.value) * 100) });
 }
 
-function describeTiming(expectation: Expectation, causeMs: number | undefined): Message | undefined {
+/** Returns the time of the last input before the window of `expectation`, or 0 if there is none. */
+function findCauseMs({ fromMs }: Expectation, inputs: ScriptedInput[]): number {
+  return Math.max(0, ...inputs.map(({ atMs }) => atMs).filter((atMs) => atMs <= fromMs));
+}
+
+/** Returns whether `expectation` asks for the only level that its part should have after its cause. */
+function isSteadyState(expectation: Expectation, { expectations, inputs }: ObservedRun): boolean {
+  const causeMs = findCauseMs(expectation, inputs);
+  if (!('stays' in expectation) || expectation.fromMs - causeMs > MAX_SETTLING_MS) return false;
+  return expectations
+    .filter((other) => 'of' in other && other.of === expectation.of && findCauseMs(other, inputs) === causeMs)
+    .map((other) => ('stays' in other ? other.stays : 'becomes' in other && other.becomes))
+    .every((level) => String(level) === String(expectation.stays));
+}
+
+function describeTiming(expectation: Expectation, run: ObservedRun): Message | undefined {
+  if (!TIMED_CONDITIONS.some((condition) => condition in expectation)) return undefined;
   const { fromMs, toMs } = expectation;
-  if ('becomes' in expectation || 'prints' in expectation) {
-    const isFromCause = fromMs === (causeMs ?? 0);
-    if (isFromCause) return createGradingMessage('timing.within', { seconds: roundForDisplay((toMs - fromMs) / 1000) });
-  } else if (!('stays' in expectation || 'pulseCount' in expectation || 'lineCount' in expectation)) {
-    return undefined;
+  const isSteady = isSteadyState(expectation, run);
+  const precedesInputs = run.inputs.length > 0 && run.inputs.every(({ atMs }) => atMs >= toMs);
+  if (isSteady && precedesInputs) return createGradingMessage('timing.initially');
+  if (fromMs === findCauseMs(expectation, run.inputs)) {
+    const seconds = roundForDisplay((toMs - fromMs) / 1000);
+    return createGradingMessage('stays' in expectation ? 'timing.during' : 'timing.within', { seconds });
   }
+  if (isSteady) return undefined;
   return createGradingMessage('timing.between', {
     fromSeconds: roundForDisplay(fromMs / 1000),
     toSeconds: roundForDisplay(toMs / 1000),
@@ -37,9 +63,9 @@ function describeTiming(expectation: Expectation, causeMs: number | undefined): 
 
 export function checkExpectation(expectation: Expectation, run: ObservedRun): Check {
   const { binding, inputs, trace } = run;
-  const causeMs = Math.max(...inputs.map(({ atMs }) => atMs).filter((atMs) => atMs <= expectation.fromMs));
+  const causeMs = findCauseMs(expectation, inputs);
   const causes = inputs.filter(({ atMs }) => atMs === causeMs).map(describeInput);
-  const timing = describeTiming(expectation, causes.length > 0 ? causeMs : undefined);
+  const timing = describeTiming(expectation, run);
   if (!('of' in expectation)) {
     const comparison = compareText(listPrintedLines(trace[expectation.port], expectation), expectation);
     return { ...comparison, causes, timing, subject: createGradingMessage('subject.program') };

@@ -105,7 +105,7 @@ export class TestRunner {
     const { trace, diagnostics } = yield* this.recordRun({ events, durationMs });
 
     const problem = findProblem(diagnostics);
-    const run = { schematic: this.circuit, binding, inputs, trace, fullCurrentsMa: this.fullCurrentsMa };
+    const run = { schematic: this.circuit, binding, inputs, expectations, trace, fullCurrentsMa: this.fullCurrentsMa };
     const result = summarizeChecks(
       test.type === 'safety' || problem?.severity === 'error'
         ? [checkProblem(problem)]
