@@ -40,8 +40,8 @@ steps:
     type: build
     title: { en: Give it a voice, es: Dale voz }
     body:
-      en: Add a **Buzzer** from **Parts**. Connect its **+** leg to **pin 8** and its **−** leg to GND.
-      es: Añade un **Zumbador** desde **Piezas**. Conecta su pata **+** al **pin 8** y su pata **−** a GND.
+      en: Drag a **Buzzer** from **Parts** onto the breadboard. Connect its **+** leg to **pin 8** and its **−** leg to GND.
+      es: Arrastra un **Zumbador** desde **Piezas** hasta la protoboard. Conecta su pata **+** al **pin 8** y su pata **−** a GND.
     allowedParts: [buzzer, led, resistor, temperatureSensor, breadboard, uno]
     starter:
       from: heat-alarm
@@ -61,8 +61,8 @@ steps:
         expect:
           - { of: buzzer, becomes: on, toMs: 2000 }
     hints:
-      - en: Drag it onto two empty strips, such as f18 and f19.
-        es: Arrástralo a dos tiras vacías, por ejemplo a f18 y f19.
+      - en: Put its legs in two empty strips, such as f18 and f19.
+        es: Pon sus patas en dos tiras vacías, por ejemplo en f18 y f19.
       - en: Wire its left strip to pin 8, and its right strip to the bottom − rail.
         es: Une su tira izquierda al pin 8, y la derecha al riel − de abajo.
     success: { en: Now it can call for help., es: Ya puede pedir ayuda. }

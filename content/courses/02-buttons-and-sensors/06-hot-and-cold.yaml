@@ -121,8 +121,8 @@ steps:
     type: quiz
     title: { en: Which path?, es: ¿Qué camino? }
     body:
-      en: temp is 35. What does this print?
-      es: temp vale 35. ¿Qué imprime esto?
+      en: '`temp` is 35. What does this print?'
+      es: '`temp` vale 35. ¿Qué imprime esto?'
     figure:
       blocks: |
         setup:

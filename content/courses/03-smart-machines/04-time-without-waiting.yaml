@@ -50,8 +50,8 @@ steps:
         uses: [millis]
     hints:
       - { en: Tap the 0 and choose **Block**., es: Toca el 0 y elige **Bloque**. }
-      - en: Pick **millis**. It is one of the Control blocks.
-        es: Elige **millis**. Es uno de los bloques de Control.
+      - en: Scroll to the end of the list, and pick **millis**.
+        es: Baja hasta el final de la lista y elige **millis**.
     success:
       en: That clock never stops, even during a wait.
       es: Ese reloj nunca se para, ni siquiera durante una espera.
@@ -91,8 +91,8 @@ steps:
     type: quiz
     title: { en: How long has it been?, es: ¿Cuánto ha pasado? }
     body:
-      en: start is 4000, and millis is now 4500. How long has it been?
-      es: inicio vale 4000, y millis vale ahora 4500. ¿Cuánto tiempo ha pasado?
+      en: '`start` is 4000, and `millis` is now 4500. How long has it been?'
+      es: '`inicio` vale 4000, y `millis` vale ahora 4500. ¿Cuánto tiempo ha pasado?'
     options:
       - text: { en: 4.5 seconds, es: '4,5 segundos' }
         explanation:

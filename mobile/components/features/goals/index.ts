@@ -1,4 +1,5 @@
+export { findFailureDiagnostic } from './failure-diagnostic';
 export { GoalChecklist, GoalMark } from './GoalChecklist';
 export { TaskInstructions } from './TaskInstructions';
 export { useGoalResult } from './useGoalResult';
-export { findFailureDiagnostic } from './failure-diagnostic';
+export { usePanelHeight } from './usePanelHeight';

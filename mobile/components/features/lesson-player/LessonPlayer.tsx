@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { LessonCompletion } from './LessonCompletion';
 import { OutlineSheet } from './OutlineSheet';
 import { LessonStep } from './steps/LessonStep';
+import { StepFocusGroup } from './steps/StepFocusGroup';
 import { useLessonPosition } from './useLessonPosition';
 
 export interface LessonPlayerHandlers {
@@ -24,18 +25,20 @@ export function LessonPlayer({ lesson, course, onClose, ...handlers }: LessonPla
   const [isOutlineOpen, setIsOutlineOpen] = useState(false);
   if (isCompleted) return <LessonCompletion lesson={lesson} course={course} {...handlers} />;
 
+  const step = lesson.steps[stepIndex];
   return (
     <>
-      <LessonStep
-        key={lesson.steps[stepIndex].id}
-        lesson={lesson}
-        stepIndex={stepIndex}
-        wasPassed={stepIndex < reachedIndex}
-        onPrevious={() => openStep(stepIndex - 1)}
-        onNext={stepIndex === lesson.steps.length - 1 ? completeLesson : () => openStep(stepIndex + 1)}
-        onOpenOutline={() => setIsOutlineOpen(true)}
-        onClose={onClose}
-      />
+      <StepFocusGroup key={step.id} title={step.title}>
+        <LessonStep
+          lesson={lesson}
+          stepIndex={stepIndex}
+          wasPassed={stepIndex < reachedIndex}
+          onPrevious={() => openStep(stepIndex - 1)}
+          onNext={stepIndex === lesson.steps.length - 1 ? completeLesson : () => openStep(stepIndex + 1)}
+          onOpenOutline={() => setIsOutlineOpen(true)}
+          onClose={onClose}
+        />
+      </StepFocusGroup>
       {isOutlineOpen && (
         <OutlineSheet
           lesson={lesson}

@@ -1,4 +1,5 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
+import { usePanelHeight } from '@blinkbench/mobile/components/features/goals';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import {
   Button,
@@ -13,14 +14,10 @@ import {
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ChallengeTestResult } from '../challenge-grader';
 import { FailureText } from '../result/FailureText';
-
-const MAX_CONTENT_HEIGHT_FRACTION = 0.3;
-/** In a shorter window, the simulation pane and the circuit need all the room. */
-const MIN_WINDOW_HEIGHT_IN_RUN = 720;
 
 interface SubmitPanelProps {
   challenge: CircuitChallenge;
@@ -52,13 +49,12 @@ export function SubmitPanel({
 }: SubmitPanelProps): ReactElement | null {
   const { t } = useTranslation('challenges');
   const isWide = useIsWideLayout();
-  const { height } = useWindowDimensions();
+  const { isShortWindow, maxContentHeight } = usePanelHeight();
   const [isExpanded, setIsExpanded] = useState(isWide && !isRunning);
-  if (isRunning && !isWide && height < MIN_WINDOW_HEIGHT_IN_RUN) {
+  if (isRunning && !isWide && isShortWindow) {
     return failedTest ? <FailedTestCaption title={failedTest.title} /> : null;
   }
 
-  const maxHeight = height * MAX_CONTENT_HEIGHT_FRACTION;
   const toggleLabel = t(isExpanded ? 'actions.hideGoal' : 'actions.showGoal');
 
   return (
@@ -94,7 +90,11 @@ export function SubmitPanel({
         <Button size="sm" icon={timer ? undefined : 'send'} label={t('actions.submit')} onPress={() => onSubmit()} />
       </View>
       {isExpanded && (
-        <CuedScrollView className="shrink" style={{ maxHeight }} contentContainerClassName="gap-2 px-4 pb-3">
+        <CuedScrollView
+          className="shrink"
+          style={{ maxHeight: maxContentHeight }}
+          contentContainerClassName="gap-2 px-4 pb-3"
+        >
           {failedTest && (
             <Card tone="danger" className="rounded-panel px-3 py-2">
               <FailureText testResult={failedTest} />

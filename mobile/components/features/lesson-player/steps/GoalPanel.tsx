@@ -1,26 +1,32 @@
 import type { CircuitStep } from '@blinkbench/contracts/content';
 import type { GoalResult } from '@blinkbench/engine/grading';
-import { GoalChecklist, GoalMark } from '@blinkbench/mobile/components/features/goals';
+import {
+  GoalChecklist,
+  GoalMark,
+  TaskInstructions,
+  usePanelHeight,
+} from '@blinkbench/mobile/components/features/goals';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Button, CuedScrollView, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { FigureView } from '../figures/FigureView';
 
-const MAX_CONTENT_HEIGHT_FRACTION = 0.3;
+/** `collapsed` is one row with the next goal, `summary` adds the task's text, and `expanded` shows everything. */
+export type GoalPanelSize = 'collapsed' | 'summary' | 'expanded';
 
 interface GoalPanelProps {
   step: CircuitStep;
   result: GoalResult | undefined;
-  isExpanded: boolean;
+  size: GoalPanelSize;
   hasExplanation: boolean;
   /** Whether the learner has run the circuit as it is now. */
   hasRun: boolean;
   helpButton: ReactNode;
-  onExpandedChange: (isExpanded: boolean) => void;
+  onSizeChange: (size: GoalPanelSize) => void;
   onCheck: () => void;
 }
 
@@ -28,17 +34,18 @@ interface GoalPanelProps {
 export function GoalPanel({
   step,
   result,
-  isExpanded,
+  size,
   hasExplanation,
   hasRun,
   helpButton,
-  onExpandedChange,
+  onSizeChange,
   onCheck,
 }: GoalPanelProps): ReactElement {
   const { t } = useTranslation('goals');
   const isWide = useIsWideLayout();
-  const maxHeight = useWindowDimensions().height * MAX_CONTENT_HEIGHT_FRACTION;
+  const { maxContentHeight } = usePanelHeight();
   const scrollViewRef = useRef<ScrollView>(null);
+  const isExpanded = size === 'expanded';
   const isPassed = result?.isPassed ?? false;
   const counts = {
     metCount: result?.testResults.filter((testResult) => testResult.isPassed).length ?? 0,
@@ -87,14 +94,19 @@ export function GoalPanel({
         <IconButton
           icon={isExpanded ? 'chevron-down' : 'chevron-up'}
           label={t(isExpanded ? 'collapse' : 'expand')}
-          onPress={() => onExpandedChange(!isExpanded)}
+          onPress={() => onSizeChange(isExpanded ? 'collapsed' : 'expanded')}
         />
       </View>
+      {size === 'summary' && (
+        <View className="-mt-1 px-4 pb-2">
+          <TaskInstructions source={step.body} />
+        </View>
+      )}
       {isExpanded && (
         <CuedScrollView
           ref={scrollViewRef}
           className="shrink"
-          style={{ maxHeight }}
+          style={{ maxHeight: maxContentHeight }}
           contentContainerClassName={isWide ? 'flex-row gap-8 px-4 pb-4' : 'gap-3 px-4 pb-3'}
         >
           <View className={isWide ? 'flex-1 gap-3' : 'gap-2'}>

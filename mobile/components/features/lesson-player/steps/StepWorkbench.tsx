@@ -1,7 +1,12 @@
 import type { CircuitStep } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { findFailureDiagnostic, TaskInstructions, useGoalResult } from '@blinkbench/mobile/components/features/goals';
+import {
+  findFailureDiagnostic,
+  TaskInstructions,
+  useGoalResult,
+  usePanelHeight,
+} from '@blinkbench/mobile/components/features/goals';
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
@@ -9,7 +14,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { useExternalCircuitRevision } from '../useStepWork';
 import { CircuitSolution } from './CircuitSolution';
-import { GoalPanel } from './GoalPanel';
+import { GoalPanel, type GoalPanelSize } from './GoalPanel';
 import type { StepViewProps } from './step-props';
 import { CompactStepHeader } from './StepBars';
 import { StepHelp } from './StepHelp';
@@ -22,6 +27,7 @@ interface StepWorkbenchProps extends StepViewProps<CircuitStep> {
 /** The workbench of a build or blocks step, graded after each edit. */
 export function StepWorkbench({ step, circuit, work, updateWork, navigation }: StepWorkbenchProps): ReactElement {
   const { lesson } = navigation;
+  const { isShortWindow } = usePanelHeight();
   const { result, isGrading } = useGoalResult(step.goal, circuit, ({ isPassed }) => {
     if (isPassed !== work.isPassed) updateWork({ isPassed });
   });
@@ -32,7 +38,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
   const [replacementCount, setReplacementCount] = useState(0);
   const [checkedCircuit, setCheckedCircuit] = useState<CircuitContent>();
   // The learner's choice holds only in the phase in which it was made.
-  const [panelChoice, setPanelChoice] = useState<{ phase: string; isExpanded: boolean }>();
+  const [panelChoice, setPanelChoice] = useState<{ phase: string; size: GoalPanelSize }>();
 
   const isGoalMet = result?.isPassed ?? false;
   // The panel of a selected part or wire would cover the success message.
@@ -58,16 +64,19 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
     if (!work.isPassed) updateWork({ failureCount: work.failureCount + 1 });
   }
 
+  function getDefaultPanelSize(status: RunStatus, isCompact: boolean): GoalPanelSize {
+    if (status !== 'stopped' || isGoalMet) return 'collapsed';
+    const hasUnreadText = work.circuit === undefined || hasExplanation;
+    return (isCompact || isShortWindow) && !hasUnreadText ? 'summary' : 'expanded';
+  }
+
   function renderGoalPanel(status: RunStatus, isCompact: boolean): ReactElement {
     const phase = `${status}:${isGoalMet}:${isCompact}`;
-    const hasUnreadText = work.circuit === undefined || hasExplanation;
-    const isExpandedByDefault =
-      status === 'stopped' && !isGoalMet && (!isCompact || (view === 'code' && hasUnreadText));
     return (
       <GoalPanel
         step={step}
         result={result}
-        isExpanded={panelChoice?.phase === phase ? panelChoice.isExpanded : isExpandedByDefault}
+        size={panelChoice?.phase === phase ? panelChoice.size : getDefaultPanelSize(status, isCompact)}
         hasExplanation={hasExplanation}
         hasRun={checkedCircuit === circuit}
         helpButton={
@@ -81,7 +90,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
             onReset={() => replaceCircuit(undefined)}
           />
         }
-        onExpandedChange={(isExpanded) => setPanelChoice({ phase, isExpanded })}
+        onSizeChange={(size) => setPanelChoice({ phase, size })}
         onCheck={recordAttempt}
       />
     );
