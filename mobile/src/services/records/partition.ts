@@ -36,6 +36,8 @@ export class Partition {
   readonly workingCopies = createStore<Partial<Record<string, WorkingCopy<unknown>>>>(() => ({}));
   private lastTransaction: Promise<unknown> = Promise.resolve();
   private isClosed = false;
+  /** It is known to be readable, which saves parsing it before the next edit replaces it. */
+  private lastDocumentText: string | null = null;
 
   private readonly transaction: Transaction = {
     readText: (address) => this.readText(address),
@@ -45,14 +47,16 @@ export class Partition {
       return text === null ? undefined : parseEntry(kind, text);
     },
     writeEntry: async (kind, id, entry) => {
-      await this.backUpUnreadableValue({ section: kind, id }, (text) => parseEntry(kind, text));
+      await this.backUpUnreadableValue({ section: kind, id }, (text) => parseEntry(kind, text) !== undefined);
       await this.writeText({ section: kind, id }, entry && serializeEntry(entry));
     },
     writeDocument: async (schema, id, text) => {
-      await this.backUpUnreadableValue({ section: 'documents', id }, (oldText) =>
-        parseCachedDocument(schema, id, oldText),
+      await this.backUpUnreadableValue(
+        { section: 'documents', id },
+        (oldText) => oldText === this.lastDocumentText || parseCachedDocument(schema, id, oldText) !== undefined,
       );
       await this.writeText({ section: 'documents', id }, text);
+      this.lastDocumentText = text;
     },
   };
 
@@ -126,9 +130,9 @@ export class Partition {
     return this.storage.getItem(formatStorageKey(this.ownerId, address));
   }
 
-  private async backUpUnreadableValue(address: StorageAddress, parse: (text: string) => unknown): Promise<void> {
+  private async backUpUnreadableValue(address: StorageAddress, isReadable: (text: string) => boolean): Promise<void> {
     const text = await this.readText(address);
-    if (text === null || parse(text) !== undefined) return;
+    if (text === null || isReadable(text)) return;
     await this.writeText({ section: 'backups', id: `${address.section}/${address.id}` }, text);
   }
 
