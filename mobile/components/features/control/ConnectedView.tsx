@@ -1,13 +1,12 @@
 import { Screen, useBottomClearance } from '@blinkbench/mobile/components/layout';
-import { Banner, Button, Text } from '@blinkbench/mobile/components/ui';
+import { Button } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 
+import { ConnectionTitle, ReconnectBanner } from './ConnectionStatus';
 import type { Connection, ControlSession } from './control-session';
 import { HelpButton } from './help/HelpButton';
 import { LayoutButton } from './layouts/LayoutButton';
@@ -35,50 +34,9 @@ function selectNarrowArrangement(contentHeight: number): 'portrait' | 'compact' 
   return contentHeight >= COMPACT_MIN_HEIGHT ? 'compact' : 'strip';
 }
 
-interface ConnectionProps {
+interface ConnectedViewProps {
   session: ControlSession;
   connection: Connection;
-}
-
-function ConnectionTitle({ device, status }: Connection): ReactElement {
-  const { t } = useTranslation('control');
-  const isConnected = status === 'connected';
-  return (
-    <View className="min-w-24 flex-1">
-      <Text variant="title" role="heading" numberOfLines={1}>
-        {device.name ?? t('scan.unnamed')}
-      </Text>
-      <View role="status" className="flex-row items-center gap-1.5">
-        <View className={mergeClasses('h-2 w-2 rounded-full', isConnected ? 'bg-accent' : 'bg-danger')} />
-        <Text className={mergeClasses('font-bold text-xs', isConnected ? 'text-accent-ink' : 'text-danger-ink')}>
-          {t(`connection.${status}`)}
-        </Text>
-      </View>
-    </View>
-  );
-}
-
-function ReconnectBanner({ session, connection }: ConnectionProps): ReactElement {
-  const { t } = useTranslation('control');
-  const hasFailed = useStore(session.store, ({ failure }) => failure !== null);
-  return (
-    <Banner
-      tone="danger"
-      title={t('connection.lostTitle')}
-      message={t(hasFailed ? 'connection.reconnectFailed' : 'connection.lostMessage')}
-      trailing={
-        <Button
-          size="sm"
-          label={t('connection.reconnect')}
-          disabled={connection.status === 'reconnecting'}
-          onPress={() => void session.connect(connection.device)}
-        />
-      }
-    />
-  );
-}
-
-interface ConnectedViewProps extends ConnectionProps {
   log: LineLog;
   onOpenPicker: () => void;
   onEdit: () => void;
@@ -117,7 +75,9 @@ export function ConnectedView({ session, connection, log, onOpenPicker, onEdit }
   );
   const logWithBanner = (
     <>
-      {!isConnected && <ReconnectBanner session={session} connection={connection} />}
+      {!isConnected && (
+        <ReconnectBanner session={session} connection={connection} isStacked={arrangement === 'split'} />
+      )}
       <LogPanel log={log} canSend={isConnected} />
     </>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { updateAccount } from '@blinkbench/mobile/src/services/account.service';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 const displayNameFormSchema = signupRequestSchema.pick({ displayName: true });
 
@@ -32,8 +33,10 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   });
   return (
     <BottomSheet isOpen title={t('password.action')} subtitle={t('password.hint')} onClose={onClose}>
-      <AccountField form={form} name="currentPassword" variant="password" nextName="newPassword" />
-      <AccountField form={form} name="newPassword" variant="newPassword" />
+      <View className="gap-4 py-2">
+        <AccountField form={form} name="currentPassword" variant="password" nextName="newPassword" />
+        <AccountField form={form} name="newPassword" variant="newPassword" />
+      </View>
       <SubmitButton form={form} label={t('common:actions.save')} />
     </BottomSheet>
   );

@@ -45,8 +45,8 @@ export function ProfileHeader({ user, displayName }: { user: User | null; displa
       <Text variant="title" role="heading" className="mt-1 text-center">
         {displayName}
       </Text>
-      <View className="-mb-3 -mt-1.5 min-h-11 flex-row items-center justify-center gap-1">
-        <Text variant="caption" numberOfLines={1} className="shrink">
+      <View className="-mb-3 -mt-1.5 min-h-11 flex-row flex-wrap content-center items-center justify-center gap-x-1">
+        <Text variant="caption" numberOfLines={1} className="shrink py-1.5">
           {user?.email ?? t('guest.caption')}
         </Text>
         {user && <SyncIndicator />}

@@ -30,10 +30,15 @@ export function TotalTiles({ totals }: { totals: Totals }): ReactElement {
   const circuitCount = useRecords('circuits').length;
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <TotalTile icon="book-open" label={t('lessons')} count={totals.lessons} />
-      <TotalTile icon="cpu" label={t('circuits')} count={circuitCount} />
-      <TotalTile icon="star" label={t('stars')} count={totals.stars} />
-      <TotalTile icon="flag" label={t('challenges')} count={totals.challenges} />
+      {/* Large text wraps the tiles in pairs. */}
+      <View className="grow flex-row gap-1.5">
+        <TotalTile icon="book-open" label={t('lessons')} count={totals.lessons} />
+        <TotalTile icon="cpu" label={t('circuits')} count={circuitCount} />
+      </View>
+      <View className="grow flex-row gap-1.5">
+        <TotalTile icon="star" label={t('stars')} count={totals.stars} />
+        <TotalTile icon="flag" label={t('challenges')} count={totals.challenges} />
+      </View>
     </View>
   );
 }

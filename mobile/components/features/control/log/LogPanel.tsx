@@ -10,7 +10,8 @@ import { useStore } from 'zustand';
 import type { LineLog, LogEntry } from './line-log';
 import { DIRECTION_ICONS, DIRECTIONS, LogLine } from './LogLine';
 
-const MIN_HEIGHT_FOR_TITLE = 150;
+const MIN_SIZE_FOR_TITLE = { width: 280, height: 150 };
+const MIN_HEIGHT_FOR_LINE = 40;
 
 function renderEntry({ item }: ListRenderItemInfo<LogEntry>): ReactElement {
   return (
@@ -27,7 +28,8 @@ function renderEntry({ item }: ListRenderItemInfo<LogEntry>): ReactElement {
 export function LogPanel({ log, canSend }: { log: LineLog; canSend: boolean }): ReactElement {
   const { t } = useTranslation('control');
   const entries = useStore(log.store, (state) => state.entries);
-  const [hasTitle, setHasTitle] = useState(true);
+  const [size, setSize] = useState(MIN_SIZE_FOR_TITLE);
+  const hasTitle = size.width >= MIN_SIZE_FOR_TITLE.width && size.height >= MIN_SIZE_FOR_TITLE.height;
 
   function validateLine(line: string): boolean {
     const character = findUnsendableCharacter(line);
@@ -42,7 +44,8 @@ export function LogPanel({ log, canSend }: { log: LineLog; canSend: boolean }): 
   return (
     <View
       className="flex-1 overflow-hidden rounded-tile border border-code-raised bg-code"
-      onLayout={({ nativeEvent }) => setHasTitle(nativeEvent.layout.height >= MIN_HEIGHT_FOR_TITLE)}
+      style={size.height < MIN_HEIGHT_FOR_LINE && { opacity: 0 }}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       {hasTitle && (
         <View aria-hidden className="flex-row items-center gap-2 px-3.5 pt-3">
