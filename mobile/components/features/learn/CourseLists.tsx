@@ -20,13 +20,15 @@ interface CourseListProps {
 /** Scrolls from edge to edge of a page with 20 px margins. */
 export function CourseCarousel({ kind, courses, onOpenLesson }: CourseListProps): ReactElement {
   const width = CAROUSEL_CELL_WIDTHS[kind];
+  const visibleCount = Math.ceil(useWindowDimensions().width / width);
   return (
     <View className="-mx-5">
       <FlatList
         horizontal
         data={courses}
-        initialNumToRender={3}
-        windowSize={5}
+        initialNumToRender={visibleCount}
+        maxToRenderPerBatch={visibleCount}
+        windowSize={3}
         showsHorizontalScrollIndicator={false}
         snapToInterval={width}
         decelerationRate="fast"

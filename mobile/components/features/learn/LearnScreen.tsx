@@ -5,13 +5,16 @@ import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CourseCarousel, CourseGrid } from './CourseLists';
 import { GreetingHeader } from './GreetingHeader';
 import { RecentCircuits, type RecentCircuitsProps } from './RecentCircuits';
 import { UpNextCard } from './UpNextCard';
+
+/** The sections after the first start below the screen's edge, so they render after the first frame. */
+const INITIAL_KINDS = COURSE_KINDS.slice(0, 1);
 
 interface LearnScreenProps extends RecentCircuitsProps {
   /** The card of the challenge of the week. */
@@ -32,6 +35,7 @@ export function LearnScreen({
   const { items: courses, unsupportedCount } = useCourses();
   const isWide = useIsWideLayout();
   const refreshControl = useSyncRefreshControl();
+  const kinds = useDeferredValue<readonly CourseKind[]>(COURSE_KINDS, INITIAL_KINDS);
 
   return (
     <ScrollScreen refreshControl={refreshControl}>
@@ -50,7 +54,7 @@ export function LearnScreen({
       {unsupportedCount > 0 && (
         <Banner tone="info" icon="download" title={t('update.title')} message={t('update.message')} />
       )}
-      {COURSE_KINDS.map((kind) => {
+      {kinds.map((kind) => {
         const title = t(`kinds.${kind}.title`);
         const listProps = { kind, courses: courses.filter((course) => course.kind === kind), onOpenLesson };
         return (
