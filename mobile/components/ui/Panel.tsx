@@ -1,7 +1,8 @@
+import { useDismissibleView } from '@blinkbench/mobile/src/hooks/useDismissibleView';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 
 import { SwipeArea } from './gestures';
@@ -16,7 +17,7 @@ export interface PanelProps extends ViewProps {
   /** Content before and after the title. */
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Adds a close button beside the title. A downward swipe on the header calls it too. */
+  /** Adds a close button beside the title. A downward swipe on the header, Escape and Android's back call it too. */
   onClose?: () => void;
   /** False makes the handle the close button, for a header with no room for one. */
   hasCloseButton?: boolean;
@@ -43,6 +44,8 @@ export function Panel({
   ...viewProps
 }: PanelProps): ReactElement {
   const { t } = useTranslation();
+  const viewRef = useRef<View>(null);
+  useDismissibleView(viewRef, onClose);
 
   function handleSwipe(translationY: number): void {
     if (translationY > 0) onClose?.();
@@ -60,6 +63,7 @@ export function Panel({
 
   return (
     <View
+      ref={viewRef}
       className={mergeClasses('shrink rounded-t-card bg-card', className)}
       style={[SHADOWS.sheet, style]}
       {...viewProps}

@@ -19,9 +19,10 @@ export interface SlideProps extends MotionProps {
   index: number;
 }
 
-/** Fades and slides its children in when it mounts. */
+/** Fades and slides its children in when it mounts, and each time that an `Activity` reveals it. */
 export function FadeIn({ offsetY = 12, style, children }: FadeInProps): ReactElement {
   const progress = useSpringValue(1, 0);
+  useEffect(() => () => progress.setValue(0), [progress]);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [offsetY, 0], extrapolate: 'clamp' });
   return <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]}>{children}</Animated.View>;
 }

@@ -5,8 +5,8 @@ import useLatestCallback from 'use-latest-callback';
 import { getDomElement } from '../lib/browser';
 
 /**
- * Handles unmodified keys on web, outside text fields and dialogs. `onKey` returns whether it used the key, and is not
- * called once the user has turned to a control outside `viewRef`. `onEscape` is called wherever the focus is.
+ * Handles unmodified keys on web while `viewRef` shows, outside text fields and dialogs. `onKey` returns whether it used
+ * the key, and is not called once the user has turned to a control outside the view. `onEscape` always is.
  */
 export function useViewShortcuts(
   viewRef: RefObject<View | null>,
@@ -31,7 +31,8 @@ export function useViewShortcuts(
     };
     const handleKeyDown = (event: KeyboardEvent): void => {
       const isInField = getDomElement(event.target)?.closest('input, textarea, [aria-modal]');
-      if (isInField || event.ctrlKey || event.metaKey || event.altKey) return;
+      const isHidden = element.closest('[aria-hidden="true"]');
+      if (isInField || isHidden || event.ctrlKey || event.metaKey || event.altKey) return;
       if (event.key === 'Escape') handleEscape();
       else if (isActiveRef.current && handleKey(event.key)) event.preventDefault();
     };
