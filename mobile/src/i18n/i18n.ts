@@ -1,15 +1,16 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
+import type { ContentLocale } from '@blinkbench/contracts/content';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { browserWindow } from '../lib/browser';
-import { LANGUAGES, RESOURCES, type Language } from './resources';
+import { LANGUAGES, RESOURCES } from './resources';
 
 /** Returns the first of the device's preferred languages that the app supports, or English. */
-export function getDeviceLanguage(): Language {
+export function getDeviceLanguage(): ContentLocale {
   const supportedLanguages = getLocales().flatMap(({ languageCode }) =>
     LANGUAGES.filter((language) => language === languageCode),
   );

@@ -1,23 +1,28 @@
+import type { ContentLocale } from '@blinkbench/contracts/content';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
 
 import { useSettingsStore } from '../stores/settings.store';
 import { i18n } from './i18n';
-import type { Language } from './resources';
 
 interface Translation {
   t: TFunction;
-  language: Language;
+  language: ContentLocale;
+}
+
+const translationCache: Record<string, Translation> = {};
+
+function getTranslation(language: ContentLocale, namespace: string, keyPrefix?: string): Translation {
+  return (translationCache[`${language}:${namespace}:${keyPrefix}`] ??= {
+    t: i18n.getFixedT(language, namespace, keyPrefix),
+    language,
+  });
 }
 
 /**
- * Returns the translation function of the user's language. All messages are bundled, so this omits the loading state of
- * react-i18next's hook, which copies the i18next instance on every mount.
+ * Returns the translation function of the user's language, with one identity for all callers that pass the same
+ * arguments. All messages are bundled, so there is no loading state.
  */
 export function useTranslation(namespace = 'common', keyPrefix?: string): Translation {
   const language = useSettingsStore((settings) => settings.language);
-  return useMemo(
-    () => ({ t: i18n.getFixedT(language, namespace, keyPrefix), language }),
-    [language, namespace, keyPrefix],
-  );
+  return getTranslation(language, namespace, keyPrefix);
 }
