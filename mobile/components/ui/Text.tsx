@@ -1,4 +1,5 @@
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { getFontScaleStyle, MAX_FONT_SCALE } from '@blinkbench/mobile/src/theme';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
@@ -18,8 +19,6 @@ const VARIANT_CLASSES = {
 
 /** Glyphs that Be Vietnam Pro lacks: both omega code points and the arrows. */
 const MONO_GLYPH_PATTERN = /([\u03A9\u2126\u2190-\u2193])/;
-
-export const MAX_FONT_SCALE = 1.6;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
@@ -41,13 +40,16 @@ function wrapMonoGlyphs(children: ReactNode): ReactNode {
 export const Text = memo(function Text({
   variant = 'body',
   className,
+  style,
   children,
   ...textProps
 }: TextProps): ReactElement {
+  const fontScaleStyle = getFontScaleStyle(textProps);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClasses(VARIANT_CLASSES[variant], className)}
+      style={fontScaleStyle ? [style, fontScaleStyle] : style}
       {...textProps}
     >
       {variant === 'mono' ? children : wrapMonoGlyphs(children)}

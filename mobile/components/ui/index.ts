@@ -31,7 +31,7 @@ export { Skeleton } from './Skeleton';
 export { Slider } from './Slider';
 export { SpringPressable } from './SpringPressable';
 export { Switch } from './Switch';
-export { MAX_FONT_SCALE, Text } from './Text';
+export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { ToastHost } from './ToastHost';
 export { getToggleProps } from './toggle-props';

@@ -6,6 +6,7 @@ import { Appearance, Platform, useColorScheme, View } from 'react-native';
 
 import { browserWindow } from '../lib/browser';
 import { useSettingsStore } from '../stores/settings.store';
+import { getFontScaleStyle } from './font-scale';
 import { convertToKebabCase, THEME_COLORS, type ColorScheme, type ThemeColors } from './tokens';
 
 interface Theme {
@@ -24,7 +25,7 @@ function createTheme(scheme: ColorScheme): Theme {
     `--color-${convertToKebabCase(name)}`,
     convertHexToChannels(hexColor),
   ]);
-  return { scheme, colors, cssVariables: vars(Object.fromEntries(variableEntries)) };
+  return { scheme, colors, cssVariables: vars({ ...Object.fromEntries(variableEntries), ...getFontScaleStyle() }) };
 }
 
 const THEMES = { light: createTheme('light'), dark: createTheme('dark') };
@@ -36,7 +37,7 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Defines the variables behind the colour classes. A modal needs its own, since on web it is outside the root. */
+/** Defines the variables behind the classes. A modal needs its own, since on web it is outside the root. */
 export function ThemeScope({ children }: PropsWithChildren): ReactElement {
   return (
     <View className="flex-1" style={useTheme().cssVariables}>

@@ -142,6 +142,8 @@ export const FONT_SIZES = {
   '3xl': { fontSize: 32, lineHeight: 40 },
 } as const;
 
+export const MAX_FONT_SCALE = 1.6;
+
 export const RADII = { panel: 16, input: 20, tile: 24, card: 28, sheet: 32, hero: 40 } as const;
 
 /** Styles rather than classes: on native, NativeWind remounts a view whose `shadow-*` class comes and goes. */

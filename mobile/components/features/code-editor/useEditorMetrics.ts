@@ -1,8 +1,7 @@
 import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
-import { MAX_FONT_SCALE } from '@blinkbench/mobile/components/ui';
-import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
+import { FONT_FAMILIES, useFontScale } from '@blinkbench/mobile/src/theme';
 import { useMemo } from 'react';
-import { PixelRatio, Platform, useWindowDimensions, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 export const VERTICAL_PADDING = 12;
 
@@ -21,9 +20,9 @@ export interface EditorMetrics {
 }
 
 export function useEditorMetrics(): EditorMetrics {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return useMemo(() => {
-    const fontSize = Math.round(BASE_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE));
+    const fontSize = Math.round(BASE_FONT_SIZE * fontScale);
     // Android rounds each line up to whole pixels, which would shift the input against the coloured lines.
     const lineHeight = PixelRatio.roundToNearestPixel(Math.round(fontSize * LINE_HEIGHT_EM));
     return {
