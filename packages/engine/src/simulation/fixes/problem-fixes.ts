@@ -3,7 +3,13 @@ import { CircuitSolver, findCircuitFixes, IO_PIN_NAMES, PinDrive, type Schematic
 import type { Diagnostic, Message } from '../../diagnostics';
 import { isHighVoltage } from '../core/pins';
 import { createProgram, type Program } from '../program';
-import { addDelayAfterWrite, prependToSetup, replacePinInSource, setPinModeInSource } from './source-edits';
+import {
+  addDelayAfterWrite,
+  appendDelayToLoop,
+  prependToSetup,
+  replacePinInSource,
+  setPinModeInSource,
+} from './source-edits';
 
 const VISIBLE_DELAY_MS = 500;
 
@@ -40,6 +46,8 @@ function fixBlocks(blocks: BlockProgram, { code, blockId, params }: Diagnostic):
 
 function fixSource(source: string, { code, line = 0, params }: Diagnostic): string | null {
   switch (code) {
+    case 'loop-timeout':
+      return appendDelayToLoop(source, line, VISIBLE_DELAY_MS);
     case 'wait-missing':
       return addDelayAfterWrite(source, line, VISIBLE_DELAY_MS);
     case 'floating-input':

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { addDelayAfterWrite, replacePinInSource, setPinModeInSource } from './source-edits';
+import { addDelayAfterWrite, appendDelayToLoop, replacePinInSource, setPinModeInSource } from './source-edits';
 
 it.each([
   ['pinMode(12, OUTPUT); delay(12); // digitalWrite(12, 1)', 'pinMode(13, OUTPUT); delay(12); // digitalWrite(12, 1)'],
@@ -31,4 +31,18 @@ it.each([
   ['if (isOff)\n  digitalWrite(13, LOW);\nelse f();', null],
 ])('adds a delay only after an unconditional write: %j', (source, expected) => {
   expect(addDelayAfterWrite(source, 2, 500)).toBe(expected);
+});
+
+it.each([
+  [
+    'void loop() {\r\n  if (a) { f("}"); } // for\r\n}',
+    'void loop() {\r\n  if (a) { f("}"); } // for\r\n  delay(500);\r\n}',
+  ],
+  ['int n;\nvoid loop() { n++; }', 'int n;\nvoid loop() { n++; delay(500); }'],
+  ['void loop() {\n  while (1) n++;\n}', null],
+  ['void loop() {\n  if (n++) return;\n}', null],
+  ['#define FOREVER for (;;)\nvoid loop() { FOREVER n++; }', null],
+  ['void spin() {\n  for (;;) n++;\n}\nvoid loop() { spin(); }', null],
+])('adds a delay to loop() only if every pass reaches its end: %j', (source, expected) => {
+  expect(appendDelayToLoop(source, 2, 500)).toBe(expected);
 });

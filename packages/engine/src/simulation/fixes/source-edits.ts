@@ -3,6 +3,10 @@ import { tokenizeForHighlighting } from '../../c/syntax';
 const PIN_CALL_PATTERN =
   /\b(pinMode|digitalWrite|digitalRead|analogWrite|tone|noTone|attach)\s*\(\s*([^,()]*?)(?=\s*[,()])/g;
 const SETUP_START_PATTERN = /\bvoid\s+setup\s*\(\s*(?:void\s*)?\)\s*\{(?:[ \t]*(?=\r?$))?/m;
+const LOOP_START_PATTERN = /\bvoid\s+loop\s*\(\s*(?:void\s*)?\)\s*\{/;
+const MACRO_PATTERN = /#\s*define(?:\\\r?\n|.)*/g;
+/** Statements that can keep a function from reaching its end. */
+const JUMP_PATTERN = /\b(for|while|goto|return)\b/;
 const INDENT = '  ';
 
 interface SourceRange {
@@ -110,4 +114,30 @@ export function addDelayAfterWrite(source: string, line: number, durationMs: num
   const write = /^([ \t]*)digitalWrite\s*\([^;]*;\s*$/.exec(code.slice(lineStart));
   if (!write || !/[;{}]$/.test(code.slice(0, lineStart).trimEnd())) return null;
   return insertLine(source, code.length, `${write[1]}delay(${durationMs});`);
+}
+
+/** Returns the offset of the brace that closes the block whose content begins at `start`, or -1. */
+function findBlockEnd(code: string, start: number): number {
+  let depth = 1;
+  for (let offset = start; offset < code.length; offset++) {
+    if (code[offset] === '{') depth++;
+    else if (code[offset] === '}' && --depth === 0) return offset;
+  }
+  return -1;
+}
+
+/** Adds a delay at the end of `loop()`, if the run stopped on `stoppedLine` in its body and every pass reaches that end. */
+export function appendDelayToLoop(source: string, stoppedLine: number, durationMs: number): string | null {
+  const code = maskNonCode(source);
+  const loopStart = LOOP_START_PATTERN.exec(code);
+  const end = loopStart ? findBlockEnd(code, getMatchEnd(loopStart)) : -1;
+  if (!loopStart || end < 0) return null;
+  const getLine = (offset: number): number => code.slice(0, offset).split('\n').length;
+  if (stoppedLine < getLine(loopStart.index) || stoppedLine > getLine(end)) return null;
+  const macros = code.match(MACRO_PATTERN) ?? [];
+  if ([code.slice(loopStart.index, end), ...macros].some((text) => JUMP_PATTERN.test(text))) return null;
+  const statement = `delay(${durationMs});`;
+  const lastLineBreak = /\r?\n[ \t]*$/.exec(source.slice(0, end));
+  if (lastLineBreak) return insertLine(source, lastLineBreak.index, INDENT + statement);
+  return replaceRange(source, { start: end, end }, `${statement} `);
 }
