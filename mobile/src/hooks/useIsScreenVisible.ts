@@ -7,8 +7,16 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** Returns whether the calling screen is focused and the app is not in the background. */
+/**
+ * iOS reports `inactive` under a call, Control Center or the app switcher. React Native then stops its display link, and
+ * animation frames fire with no pacing. The state can be unknown at launch, which counts as the foreground.
+ */
+function isAppInForeground(): boolean {
+  return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
+}
+
+/** Returns whether the calling screen is focused and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
-  const isInBackground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'background');
-  return useIsFocused() && !isInBackground;
+  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  return useIsFocused() && isInForeground;
 }
