@@ -20,6 +20,9 @@ const STEP_COUNT_BY_KEY: Record<string, number | undefined> = {
 // The platform control is 20 px high except on iOS, and takes no height: scaling it makes the whole row touchable.
 const styles = StyleSheet.create({ input: { marginHorizontal: 4, transform: [{ scaleY: 2.5 }] } });
 
+const TRACK_FILL = <GradientFill from="accent" to="accentDeep" direction="horizontal" radius={0} />;
+const THUMB = <View className="h-7 w-7 rounded-full border-[3px] border-accent-deep bg-white" style={SHADOWS.soft} />;
+
 interface SliderProps {
   /** The accessible name. */
   label: string;
@@ -34,7 +37,7 @@ interface SliderProps {
 
 /** Draws the themed track and thumb under a transparent platform slider, which handles the gestures. */
 export function Slider({ label, value, min, max, valueText, onChange }: SliderProps): ReactElement {
-  const position = `${((value - min) / (max - min)) * 100}%` as const;
+  const fraction = (value - min) / (max - min);
 
   function handleKeyDown(event: KeyboardEvent): void {
     const stepCount = STEP_COUNT_BY_KEY[event.key];
@@ -45,16 +48,20 @@ export function Slider({ label, value, min, max, valueText, onChange }: SliderPr
 
   return (
     <View className="h-11 shrink grow justify-center overflow-hidden rounded-panel web:cursor-pointer web:touch-pan-y web:select-none web:outline-2 web:outline-info web:has-[:focus-visible]:outline">
-      <View className="absolute inset-x-0 h-2 rounded-full bg-track">
-        <View className="h-2" style={{ width: position }}>
-          <GradientFill from="accent" to="accentDeep" direction="horizontal" />
+      {/* Transforms, unlike a width or an offset, need no layout and no repaint during a drag. */}
+      <View className="absolute inset-x-0 h-2 overflow-hidden rounded-full bg-track">
+        <View
+          className="h-2 web:will-change-transform"
+          style={{ transformOrigin: 'left', transform: [{ scaleX: fraction }] }}
+        >
+          {TRACK_FILL}
         </View>
       </View>
-      <View className="absolute left-0 right-7 h-7">
-        <View
-          className="h-7 w-7 rounded-full border-[3px] border-accent-deep bg-white"
-          style={[SHADOWS.soft, { left: position }]}
-        />
+      <View
+        className="absolute left-0 right-7 h-7 web:will-change-transform"
+        style={{ transform: [{ translateX: `${fraction * 100}%` }] }}
+      >
+        {THUMB}
       </View>
       <PlatformSlider
         tapToSeek
