@@ -4,8 +4,8 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { CodeLine } from './CodeLines';
-import { highlightSource } from './highlight-source';
+import { CodeLine, countLineColumns } from './CodeLine';
+import { splitListingLines } from './highlight-source';
 import { useLineWindow } from './useLineWindow';
 
 const NO_LINES: LineRange = { firstLine: 0, lastLine: 0 };
@@ -13,6 +13,8 @@ const NO_LINES: LineRange = { firstLine: 0, lastLine: 0 };
 interface CodePanelProps {
   source: string;
   markedLines?: LineRange;
+  /** Says that the mark moves faster than anyone reads. The panel then follows it at reading speed. */
+  isRunning?: boolean;
   breakpointLines?: readonly number[];
   /** Makes each line a toggle. Keep its identity stable. */
   onToggleBreakpoint?: (line: number) => void;
@@ -23,33 +25,49 @@ interface CodePanelProps {
 export function CodePanel({
   source,
   markedLines = NO_LINES,
+  isRunning = false,
   breakpointLines,
   onToggleBreakpoint,
   className,
 }: CodePanelProps): ReactElement {
   const { t } = useTranslation('codeView');
-  const lines = useMemo(() => highlightSource(source), [source]);
-  const { firstLine, lastLine, heightAbove, heightBelow, scrollViewProps, recordLineHeight } = useLineWindow(
-    lines.length,
-    markedLines.firstLine,
-  );
+  const lines = useMemo(() => splitListingLines(source), [source]);
+  const {
+    firstLine,
+    lastLine,
+    heightAbove,
+    heightBelow,
+    revealedLine,
+    columnCount,
+    scrollViewProps,
+    recordLineHeight,
+  } = useLineWindow(lines.length, markedLines.firstLine, isRunning);
+  const lastMarkedLine = revealedLine + markedLines.lastLine - markedLines.firstLine;
 
   return (
     <View className={mergeClasses('flex-1 overflow-hidden rounded-panel border border-code-raised bg-code', className)}>
-      <ScrollView {...scrollViewProps} role="region" aria-label={t('title')} tabIndex={0}>
+      <ScrollView
+        {...scrollViewProps}
+        role="region"
+        aria-label={t('title')}
+        tabIndex={0}
+        className="absolute inset-0 web:contain-strict web:[overflow-anchor:none]"
+      >
         <View style={{ paddingTop: heightAbove, paddingBottom: heightBelow }}>
-          {lines.slice(firstLine - 1, lastLine).map((spans, index) => {
+          {lines.slice(firstLine - 1, lastLine).map((sourceLine, index) => {
             const line = firstLine + index;
+            const canWrap = countLineColumns(sourceLine.text, lines.length) > columnCount;
             return (
               <CodeLine
-                key={line}
+                // A new layout needs new measurements, and react-native-web starts to measure a view only when it mounts.
+                key={canWrap ? `${line}:${columnCount}:${lines.length}` : line}
                 line={line}
                 lineCount={lines.length}
-                spans={spans}
-                isMarked={line >= markedLines.firstLine && line <= markedLines.lastLine}
+                {...sourceLine}
+                isMarked={line >= revealedLine && line <= lastMarkedLine}
                 hasBreakpoint={breakpointLines?.includes(line)}
                 onToggleBreakpoint={onToggleBreakpoint}
-                onHeightChange={recordLineHeight}
+                onHeightChange={canWrap ? recordLineHeight : undefined}
               />
             );
           })}

@@ -23,5 +23,7 @@ export function splitListingLines(source: string): SourceLine[] {
 
 /** Returns the coloured spans of each line of a listing. */
 export function highlightSource(source: string): HighlightSpan[][] {
-  return splitListingLines(source).map(({ text, startsInComment }) => tokenizeForHighlighting(text, startsInComment).spans);
+  return splitListingLines(source).map(
+    ({ text, startsInComment }) => tokenizeForHighlighting(text, startsInComment).spans,
+  );
 }

@@ -1,62 +1,115 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import { startTransition, useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { shallow } from 'zustand/shallow';
 
-import { LineLayout, type LineWindow } from './line-layout';
+import { countFittingColumns, LineLayout, type LineWindow } from './line-layout';
+
+/** How long the view stays still during a run: after it has jumped, and after the learner has touched or scrolled it. */
+const JUMP_HOLD_MS = 1000;
+const TOUCH_HOLD_MS = 4000;
 
 interface WindowedLines extends LineWindow {
+  /** The latest `targetLine` that was in view. */
+  revealedLine: number;
+  /** A line of up to this many characters has a known height. Others must call `recordLineHeight`. */
+  columnCount: number;
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   recordLineHeight: (line: number, height: number) => void;
 }
 
 /**
- * Selects the lines near the view, and scrolls to `revealedLine` when it changes; 0 stands for none. A FlatList would
- * show an empty frame after each jump, since it renders the new lines only once it has scrolled.
+ * Selects the lines near the view, and scrolls to `targetLine` when it changes; 0 stands for none. While `isRunning`, it
+ * scrolls only when no hold is active. A FlatList would show an empty frame after each jump, since it renders the new
+ * lines only once it has scrolled.
  */
-export function useLineWindow(lineCount: number, revealedLine: number): WindowedLines {
-  const layout = useMemo(() => new LineLayout(lineCount), [lineCount]);
+export function useLineWindow(lineCount: number, targetLine: number, isRunning: boolean): WindowedLines {
+  const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
+  // Android scales fonts non-linearly, so no height is known at another scale.
+  const columnCount = useWindowDimensions().fontScale === 1 ? countFittingColumns(viewSize.width) : 0;
+  const layout = useMemo(() => new LineLayout(lineCount, columnCount), [lineCount, columnCount]);
   const scrollViewRef = useRef<ScrollView>(null);
-  const viewRef = useRef({ scrollOffset: 0, height: 0 });
-  const [lineWindow, setLineWindow] = useState(() => layout.getWindow(0, 0));
+  const scrollRef = useRef({ offset: 0, holdEndMs: 0 });
+  const [lineWindow, setLineWindow] = useState(() => layout.getVisibleWindow(0, 0));
+  const [revealedLine, setRevealedLine] = useState(targetLine);
+  if (!isRunning && revealedLine !== targetLine) setRevealedLine(targetLine);
 
-  const updateWindow = useCallback(() => {
-    const nextWindow = layout.getWindow(viewRef.current.scrollOffset, viewRef.current.height);
-    setLineWindow((currentWindow) => (shallow(currentWindow, nextWindow) ? currentWindow : nextWindow));
-  }, [layout]);
-
-  function getRevealOffset(): number {
-    const { scrollOffset, height } = viewRef.current;
-    return revealedLine > 0 && height > 0 ? layout.getRevealOffset(revealedLine, scrollOffset, height) : scrollOffset;
+  /** The lines in view render at once, and those around them when there is time. */
+  function updateWindow(): void {
+    if (viewSize.height === 0) return;
+    const visibleWindow = layout.getVisibleWindow(scrollRef.current.offset, viewSize.height);
+    const fullWindow = layout.getOverscanWindow(scrollRef.current.offset, viewSize.height);
+    if (shallow(lineWindow, fullWindow)) return;
+    if (visibleWindow.firstLine < lineWindow.firstLine || visibleWindow.lastLine > lineWindow.lastLine)
+      setLineWindow(visibleWindow);
+    startTransition(() => setLineWindow(fullWindow));
   }
 
-  const revealLine = useLatestCallback(() => {
-    const y = getRevealOffset();
-    if (y !== viewRef.current.scrollOffset) scrollViewRef.current?.scrollTo({ y, animated: false });
-    viewRef.current.scrollOffset = y;
+  function isInView(line: number): boolean {
+    return line === 0 || viewSize.height === 0 || layout.isInView(line, scrollRef.current.offset, viewSize.height);
+  }
+
+  function scrollToLine(line: number): void {
+    scrollRef.current.offset = layout.getRevealOffset(line, viewSize.height);
+    scrollViewRef.current?.scrollTo({ y: scrollRef.current.offset, animated: false });
     updateWindow();
+  }
+
+  function holdView(durationMs: number): void {
+    scrollRef.current.holdEndMs = performance.now() + durationMs;
+  }
+
+  /** Returns 0, or else the rest of the hold that prevented it, in milliseconds. */
+  const revealTarget = useEffectEvent((): number => {
+    if (!isInView(targetLine)) {
+      const remainingHoldMs = scrollRef.current.holdEndMs - performance.now();
+      if (isRunning && remainingHoldMs > 0) return remainingHoldMs;
+      scrollToLine(targetLine);
+      holdView(JUMP_HOLD_MS);
+    }
+    if (revealedLine !== targetLine) setRevealedLine(targetLine);
+    return 0;
   });
-  useLayoutEffect(() => revealLine(), [revealLine, revealedLine, layout]);
+
+  useLayoutEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function revealAfterHold(): void {
+      const remainingHoldMs = revealTarget();
+      if (remainingHoldMs > 0) timer = setTimeout(revealAfterHold, remainingHoldMs);
+    }
+    revealAfterHold();
+    return () => clearTimeout(timer);
+  }, [targetLine, isRunning, layout, viewSize.height]);
+
+  const handleResize = useEffectEvent(updateWindow);
+  useLayoutEffect(() => handleResize(), [layout, viewSize.height]);
 
   // A line that turns out to wrap can push the revealed one out of view.
   const recordLineHeight = useLatestCallback((line: number, height: number) => {
-    const wasRevealed = getRevealOffset() === viewRef.current.scrollOffset;
-    if (layout.setLineHeight(line, height) && wasRevealed) revealLine();
+    const wasInView = isInView(revealedLine);
+    layout.setLineHeight(line, height);
+    if (wasInView && !isInView(revealedLine)) scrollToLine(revealedLine);
   });
 
   return {
     ...lineWindow,
+    revealedLine,
+    columnCount: layout.columnCount,
     recordLineHeight,
     scrollViewProps: {
       ref: scrollViewRef,
       scrollEventThrottle: 16,
-      onScroll: ({ nativeEvent }) => {
-        viewRef.current.scrollOffset = nativeEvent.contentOffset.y;
+      onTouchStart: () => holdView(TOUCH_HOLD_MS),
+      onScroll: ({ nativeEvent: { contentOffset } }) => {
+        // `scrollToLine` has already recorded the offset of its own scroll.
+        if (Math.abs(contentOffset.y - scrollRef.current.offset) < 1) return;
+        scrollRef.current.offset = contentOffset.y;
+        holdView(TOUCH_HOLD_MS);
         updateWindow();
       },
       onLayout: ({ nativeEvent }) => {
-        viewRef.current.height = nativeEvent.layout.height;
-        revealLine();
+        const { width, height } = nativeEvent.layout;
+        if (height > 0) setViewSize({ width, height });
       },
     },
   };

@@ -1,0 +1,108 @@
+import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
+import { getToggleProps, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View, type TextStyle } from 'react-native';
+
+import { CodeTokens } from './CodeTokens';
+import { countColumns } from './count-columns';
+import type { SourceLine } from './highlight-source';
+
+/** A learner must see `<=` and `!=` as the two characters to type, which JetBrains Mono would join into one sign. */
+export const NO_LIGATURES_STYLE: TextStyle = { fontVariant: ['no-contextual'] };
+
+const MAX_INDENT_LENGTH = 16;
+
+/** The line number, then the indentation: it stands apart so that a long line wraps under its own start. */
+function formatLinePrefix(text: string, line: number, lineCount: number): string {
+  const lineNumber = String(line).padStart(Math.max(2, String(lineCount).length));
+  const indent = text.slice(0, text.length - text.trimStart().length).replace(/\t/g, '  ');
+  return `${lineNumber} ${indent.slice(0, MAX_INDENT_LENGTH)}`.replace(/ /g, '\u00a0');
+}
+
+/** Returns the width in characters that `text` needs in a listing of `lineCount` lines. */
+export function countLineColumns(text: string, lineCount: number): number {
+  return countColumns(formatLinePrefix(text, lineCount, lineCount) + text.trimStart());
+}
+
+interface BreakpointToggleProps {
+  line: number;
+  isOn: boolean;
+  onToggle: (line: number) => void;
+}
+
+/** Covers its line. */
+const BreakpointToggle = memo(function BreakpointToggle({ line, isOn, onToggle }: BreakpointToggleProps): ReactElement {
+  const { t } = useTranslation('codeView');
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('breakpoint', { line })}
+      {...getToggleProps(isOn)}
+      className="absolute inset-0 active:bg-white/10"
+      onPress={() => onToggle(line)}
+    >
+      {isOn && <View className="-ml-0.5 mt-2 h-2.5 w-2.5 rounded-full bg-danger" />}
+    </Pressable>
+  );
+});
+
+const LineText = memo(function LineText({ text, startsInComment }: SourceLine): ReactElement {
+  return (
+    <Text
+      variant="mono"
+      selectable
+      className="flex-1 pl-1 text-caption leading-5 text-code-ink"
+      style={NO_LIGATURES_STYLE}
+    >
+      <CodeTokens spans={tokenizeForHighlighting(text.trimStart(), startsInComment).spans} />
+    </Text>
+  );
+});
+
+interface CodeLineProps extends SourceLine {
+  /** Starts at 1. */
+  line: number;
+  lineCount: number;
+  isMarked?: boolean;
+  hasBreakpoint?: boolean;
+  onToggleBreakpoint?: (line: number) => void;
+  onHeightChange?: (line: number, height: number) => void;
+}
+
+export const CodeLine = memo(function CodeLine({
+  line,
+  lineCount,
+  text,
+  startsInComment,
+  isMarked = false,
+  hasBreakpoint = false,
+  onToggleBreakpoint,
+  onHeightChange,
+}: CodeLineProps): ReactElement {
+  return (
+    <View
+      aria-current={isMarked || undefined}
+      className={mergeClasses(
+        'flex-row border-l-4 py-[3px] pl-2 pr-3',
+        isMarked ? 'border-code-function bg-code-mark' : 'border-code',
+      )}
+      onLayout={onHeightChange && (({ nativeEvent }) => onHeightChange(line, nativeEvent.layout.height))}
+    >
+      <Text
+        variant="mono"
+        aria-hidden
+        className={mergeClasses(
+          'text-caption leading-5 web:select-none web:whitespace-pre',
+          isMarked ? 'text-code-ink' : 'text-code-muted',
+        )}
+        style={NO_LIGATURES_STYLE}
+      >
+        {formatLinePrefix(text, line, lineCount)}
+      </Text>
+      <LineText text={text} startsInComment={startsInComment} />
+      {onToggleBreakpoint && <BreakpointToggle line={line} isOn={hasBreakpoint} onToggle={onToggleBreakpoint} />}
+    </View>
+  );
+});
