@@ -1,18 +1,59 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, View, type ListRenderItem } from 'react-native';
+import { createContext, memo, use, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View, type FlatListProps, type LayoutChangeEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Text } from './Text';
 
 /** Within this distance of the newest line, the log follows the output. */
 const FOLLOW_DISTANCE = 12;
+const MIN_LINE_HEIGHT = 20;
+/** A page overflows the view by this many lines, so that a scroll can start. */
+const OVERFLOW_LINE_COUNT = 2;
+/** Stands in for the view's size until that is measured. No log is narrower. */
+const INITIAL_SIZE = { width: 240, height: 140 };
+const HORIZONTAL_PADDING = 14;
+const NO_PAGES: never[] = [];
+
+/** Carries the newest page past the list, which therefore does not render while the log follows the output. */
+const NewestPageContext = createContext<ReactNode>(null);
+
+function NewestPage(): ReactNode {
+  return use(NewestPageContext);
+}
+
+const PageList = memo(function PageList(
+  props: Pick<FlatListProps<ReactElement>, 'data' | 'onScroll' | 'onLayout' | 'scrollEnabled'>,
+): ReactElement {
+  return (
+    <FlatList
+      {...props}
+      inverted
+      tabIndex={0}
+      ListHeaderComponent={NewestPage}
+      renderItem={({ item }) => item}
+      initialNumToRender={2}
+      windowSize={7}
+      contentContainerClassName="grow justify-end px-3.5"
+    />
+  );
+});
+
+export interface ConsolePageProps<Line> {
+  /** Oldest first. */
+  lines: readonly Line[];
+  /** Whether the last of `lines` is the newest of the log. */
+  isNewest: boolean;
+  width: number;
+}
 
 interface ConsoleLogProps<Line> {
   /** The accessible name. */
   label: string;
   emptyText: string;
-  /** Oldest first. `renderLine` receives index 0 for the newest. */
+  /** Oldest first. */
   lines: readonly Line[];
-  renderLine: ListRenderItem<Line>;
+  /** Draws about one screenful of consecutive lines. */
+  PageComponent: (props: ConsolePageProps<Line>) => ReactNode;
   /** False inside a scrolling page, where only the latest lines show. */
   isScrollable?: boolean;
 }
@@ -22,11 +63,29 @@ export function ConsoleLog<Line>({
   label,
   emptyText,
   lines,
-  renderLine,
+  PageComponent,
   isScrollable = true,
 }: ConsoleLogProps<Line>): ReactElement {
+  const [size, setSize] = useState(INITIAL_SIZE);
   const [heldLines, setHeldLines] = useState<readonly Line[] | null>(null);
   if (heldLines && lines.length === 0) setHeldLines(null);
+  const pageLength = Math.ceil(size.height / MIN_LINE_HEIGHT) + OVERFLOW_LINE_COUNT;
+  const width = size.width - 2 * HORIZONTAL_PADDING;
+
+  const olderPages = useMemo(() => {
+    if (!heldLines) return NO_PAGES;
+    const pages: ReactElement[] = [];
+    for (let end = heldLines.length - pageLength; end > 0; end -= pageLength)
+      pages.push(
+        <PageComponent lines={heldLines.slice(Math.max(0, end - pageLength), end)} isNewest={false} width={width} />,
+      );
+    return pages;
+  }, [PageComponent, heldLines, pageLength, width]);
+
+  const recordSize = useCallback(({ nativeEvent }: LayoutChangeEvent) => setSize(nativeEvent.layout), []);
+  const updateHold = useLatestCallback<NonNullable<FlatListProps<ReactElement>['onScroll']>>(({ nativeEvent }) =>
+    setHeldLines(nativeEvent.contentOffset.y > FOLLOW_DISTANCE ? (heldLines ?? lines) : null),
+  );
 
   return (
     <View role="log" aria-label={label} aria-live="off" className="flex-1 py-2">
@@ -35,19 +94,13 @@ export function ConsoleLog<Line>({
           {emptyText}
         </Text>
       ) : (
-        // Rows are keyed by position, so a burst of output updates their text and mounts nothing.
-        <FlatList
-          inverted
-          scrollEnabled={isScrollable}
-          tabIndex={0}
-          data={[...(heldLines ?? lines)].reverse()}
-          renderItem={renderLine}
-          windowSize={heldLines ? 7 : 2}
-          contentContainerClassName="grow justify-end px-3.5"
-          onScroll={({ nativeEvent }) =>
-            setHeldLines(nativeEvent.contentOffset.y > FOLLOW_DISTANCE ? (heldLines ?? lines) : null)
-          }
-        />
+        <NewestPageContext
+          value={<PageComponent lines={(heldLines ?? lines).slice(-pageLength)} isNewest width={width} />}
+        >
+          <View className="absolute inset-x-0 inset-y-2 web:contain-strict">
+            <PageList data={olderPages} scrollEnabled={isScrollable} onLayout={recordSize} onScroll={updateHold} />
+          </View>
+        </NewestPageContext>
       )}
     </View>
   );

@@ -7,7 +7,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { Confetti } from './Confetti';
 export { ConsoleInput } from './ConsoleInput';
-export { ConsoleLog } from './ConsoleLog';
+export { ConsoleLog, type ConsolePageProps } from './ConsoleLog';
 export { CuedScrollView } from './CuedScrollView';
 export { ConfirmDialog, Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';

@@ -3,26 +3,16 @@ import { parsePrintedSeries } from '@blinkbench/engine/simulation';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { IconButton, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getTimeRange, getValueRange } from './plot-geometry';
 import { PlotLane } from './PlotLane';
+import { PlotLegend } from './PlotLegend';
 import { PlottedPinsButton } from './PlottedPinsButton';
 import type { Instruments } from './useInstruments';
 
-const SERIES_COLORS: readonly ColorName[] = [
-  'codeString',
-  'codeKeyword',
-  'codeVariable',
-  'padSky',
-  'padViolet',
-  'padRose',
-  'codeInk',
-  'warning',
-];
 const PIN_VOLTAGE_RANGE = { min: 0, max: SUPPLY_VOLTAGE };
 
 interface PlotterProps {
@@ -32,46 +22,30 @@ interface PlotterProps {
 
 function PlotterContent({ controller, instruments: { plottedPinNames } }: PlotterProps): ReactElement {
   const { t } = useTranslation('debugger');
-  const { colors } = useTheme();
   const { formatNumber, formatSeconds } = useFormatters();
-  const clockMs = useStore(controller.store, (state) => state.clockMs);
+  const outputTimeMs = useStore(controller.store, (state) => state.outputTimeMs);
   const serialLines = useStore(controller.store, (state) => state.serialLines);
   const firstLineText = useStore(controller.store, (state) => state.firstLineText);
   const series = useMemo(() => parsePrintedSeries(serialLines, firstLineText), [serialLines, firstLineText]);
-  const timeRange = getTimeRange(series, clockMs, serialLines.at(0)?.index !== 0);
+  const timeRange = getTimeRange(series, outputTimeMs, serialLines.at(0)?.index !== 0);
   const valueRange = getValueRange(series, timeRange.min);
   const [max, min] = [valueRange.max, valueRange.min].map((value) => formatNumber(value));
-  const lines = series.map(({ label, points }, index) => ({
-    name: typeof label === 'number' ? t('plotter.column', { column: label }) : label,
-    points,
-    color: colors[SERIES_COLORS[index % SERIES_COLORS.length]],
-  }));
 
-  if (lines.length + plottedPinNames.length === 0)
+  if (series.length + plottedPinNames.length === 0)
     return (
       <Text variant="caption" className="mr-24 p-3.5 text-code-muted">
         {t('plotter.empty')}
       </Text>
     );
   return (
-    <>
-      <ScrollView
-        horizontal
-        className="mr-[88px] h-11 shrink-0 grow-0"
-        contentContainerClassName="items-center gap-4 px-3.5"
-      >
-        {lines.map(({ name, points, color }, index) => (
-          <Text key={index} variant="mono" className="font-mono-bold text-caption" style={{ color }}>
-            {`${name}: ${formatNumber(points[points.length - 1].value)}`}
-          </Text>
-        ))}
-      </ScrollView>
+    <View className="absolute inset-0 web:contain-strict">
+      <PlotLegend series={series} />
       <View className="flex-1 gap-1 pl-1 pr-3">
-        {lines.length > 0 && (
+        {series.length > 0 && (
           <PlotLane
             label={t('plotter.printedLane', { min, max })}
             axisLabels={[max, min]}
-            lines={lines}
+            lines={series.map(({ points }) => points)}
             timeRange={timeRange}
             valueRange={valueRange}
             flex={3}
@@ -82,9 +56,8 @@ function PlotterContent({ controller, instruments: { plottedPinNames } }: Plotte
             key={pinName}
             label={t('plotter.pinLane', { pinName })}
             axisLabels={[t('values.pin', { pinName })]}
-            lines={[
-              { points: controller.listPinVoltages(pinName, timeRange.min, clockMs), color: colors.codeFunction },
-            ]}
+            lines={[controller.listPinVoltages(pinName, timeRange.min, timeRange.max)]}
+            color="codeFunction"
             timeRange={timeRange}
             valueRange={PIN_VOLTAGE_RANGE}
             flex={1}
@@ -98,7 +71,7 @@ function PlotterContent({ controller, instruments: { plottedPinNames } }: Plotte
           </Text>
         ))}
       </View>
-    </>
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 export { DebugToolsButton } from './DebugToolsButton';
 export { Plotter } from './Plotter';
+export { RunningSketch } from './RunningSketch';
 export { StepPanel } from './StepPanel';
 export { useInstruments, type Instruments } from './useInstruments';
 export { useProbe } from './useProbe';

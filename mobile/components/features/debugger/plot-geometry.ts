@@ -1,4 +1,4 @@
-import type { Size } from '@blinkbench/engine/circuit';
+import type { Point, Size } from '@blinkbench/engine/circuit';
 import type { PlotPoint, PlotSeries } from '@blinkbench/engine/simulation';
 
 const WINDOW_DURATION_MS = 10_000;
@@ -6,10 +6,19 @@ const WINDOW_DURATION_MS = 10_000;
 const MIN_SAMPLE_COUNT = 10;
 /** Keeps a stroke at either extreme inside the drawing. */
 const VERTICAL_INSET = 3;
+const MARKER_SPACING = 16;
+export const STROKE_WIDTH = 2;
+/** Path data holds integers, which are much faster to format and to parse than decimals. */
+export const PATH_UNITS_PER_PIXEL = 4;
 
 export interface Range {
   min: number;
   max: number;
+}
+
+interface PlotArea extends Size {
+  timeRange: Range;
+  valueRange: Range;
 }
 
 /** `isTruncated` says that earlier samples were dropped, so the window starts no earlier than the first kept one. */
@@ -24,9 +33,15 @@ export function getTimeRange(series: readonly PlotSeries[], clockMs: number, isT
 
 /** Returns round limits around the values from `startMs` on. */
 export function getValueRange(series: readonly PlotSeries[], startMs: number): Range {
-  const values = series.flatMap(({ points }) => points.filter(({ atMs }) => atMs >= startMs).map(({ value }) => value));
-  const min = values.reduce((lowest, value) => Math.min(lowest, value), values.at(0) ?? 0);
-  const max = values.reduce((highest, value) => Math.max(highest, value), min);
+  let min = Infinity;
+  let max = -Infinity;
+  for (const { points } of series) {
+    for (let index = points.length - 1; index >= 0 && points[index].atMs >= startMs; index--) {
+      min = Math.min(min, points[index].value);
+      max = Math.max(max, points[index].value);
+    }
+  }
+  if (min > max) return { min: -1, max: 1 };
   if (min === max) return { min: min - 1, max: max + 1 };
   const step = 10 ** Math.floor(Math.log10((max - min) / 2));
   return { min: Math.floor(min / step) * step, max: Math.ceil(max / step) * step };
@@ -36,17 +51,56 @@ function getFraction(value: number, { min, max }: Range): number {
   return max > min ? (value - min) / (max - min) : 1;
 }
 
-export function createPathData(points: readonly PlotPoint[], timeRange: Range, valueRange: Range, size: Size): string {
+function getX(atMs: number, { timeRange, width }: PlotArea): number {
+  return getFraction(atMs, timeRange) * width;
+}
+
+function getY(value: number, { valueRange, height }: PlotArea): number {
+  return VERTICAL_INSET + (1 - getFraction(value, valueRange)) * (height - 2 * VERTICAL_INSET);
+}
+
+/** Samples that are closer together than the stroke is wide become one vertical stroke between their extremes. */
+export function createPathData(points: readonly PlotPoint[], area: PlotArea): string {
+  const { timeRange } = area;
+  const columnDurationMs = ((timeRange.max - timeRange.min) * STROKE_WIDTH) / area.width;
+  const getPathY = (value: number): number => Math.round(getY(value, area) * PATH_UNITS_PER_PIXEL);
   let pathData = '';
   let isLineOpen = false;
-  for (const { atMs, value } of points) {
-    const x = getFraction(atMs, timeRange) * size.width;
-    const y = VERTICAL_INSET + (1 - getFraction(value, valueRange)) * (size.height - 2 * VERTICAL_INSET);
-    const isVisible = !Number.isNaN(value) && atMs >= timeRange.min;
-    const position = `${x.toFixed(1)} ${y.toFixed(1)}`;
+  for (let index = 0; index < points.length;) {
+    const { atMs, value } = points[index++];
+    if (Number.isNaN(value) || atMs < timeRange.min) {
+      isLineOpen = false;
+      continue;
+    }
+    const position = `${Math.round(getX(atMs, area) * PATH_UNITS_PER_PIXEL)} ${getPathY(value)}`;
     // The empty segment draws a lone sample as a dot.
-    if (isVisible) pathData += isLineOpen ? `L${position}` : `M${position}h0`;
-    isLineOpen = isVisible;
+    pathData += isLineOpen ? `L${position}` : `M${position}h0`;
+    isLineOpen = true;
+
+    let min = value;
+    let max = value;
+    while (
+      index < points.length &&
+      points[index].atMs - atMs < columnDurationMs &&
+      !Number.isNaN(points[index].value)
+    ) {
+      min = Math.min(min, points[index].value);
+      max = Math.max(max, points[index++].value);
+    }
+    if (min < max) pathData += `V${getPathY(max)}V${getPathY(min)}V${getPathY(points[index - 1].value)}`;
   }
   return pathData;
+}
+
+/** Returns a visible sample near the right edge. Each series has its own distance, so that equal ones show every marker. */
+export function findMarkerPosition(
+  points: readonly PlotPoint[],
+  seriesIndex: number,
+  area: PlotArea,
+): Point | undefined {
+  const maxX = area.width - (seriesIndex + 0.5) * MARKER_SPACING;
+  const isVisible = ({ atMs }: PlotPoint): boolean => atMs >= area.timeRange.min;
+  const point =
+    points.findLast((sample) => isVisible(sample) && getX(sample.atMs, area) <= maxX) ?? points.find(isVisible);
+  return point && { x: Math.round(getX(point.atMs, area)), y: Math.round(getY(point.value, area)) };
 }

@@ -12,11 +12,12 @@ export interface WatchedValue {
 }
 
 /** Lists the variables and pins while the run is stepped, and the global variables at full speed. */
-export function useWatchedValues({ store }: SimulationController): WatchedValue[] {
+export function useWatchedValues(controller: SimulationController): WatchedValue[] {
   const { t } = useTranslation('debugger');
   const { formatNumber } = useFormatters();
-  const debug = useStore(store, (state) => state.frame?.debug);
-  const globalVariables = useStore(store, (state) => state.globalVariables);
+  const debug = useStore(controller.store, (state) => state.frame?.debug);
+  // At full speed, the variables are read again whenever the clock's text changes.
+  useStore(controller.store, (state) => state.clockMs);
   const { changedVariableNames = [], changedPinNames = [] } = debug?.lastStep ?? {};
 
   function formatPin({ name, mode, level, voltage, waveform }: PinState): string {
@@ -29,7 +30,7 @@ export function useWatchedValues({ store }: SimulationController): WatchedValue[
   }
 
   return [
-    ...(debug?.variables ?? globalVariables).map(({ name, text }): WatchedValue => ({
+    ...(debug?.variables ?? controller.listGlobalVariables()).map(({ name, text }): WatchedValue => ({
       kind: 'variable',
       label: name,
       text,

@@ -3,8 +3,8 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SerialOutputPanel } from './SerialOutputPanel';
 import type { SimulationController } from './simulation-controller';
-import { SerialOutputPanel } from './SimulationPane';
 
 /** Shows either the panel in `children` or what the last run printed. Both together would hide a phone's canvas. */
 export function LastOutputSwitch({

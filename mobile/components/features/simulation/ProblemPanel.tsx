@@ -8,11 +8,15 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { LessonLink } from './LessonLink';
-import type { RunnableCircuit } from './simulation-controller';
+import type { RunnableCircuit } from './run-cache';
 import type { Problems } from './useProblems';
 import { useWiredPins } from './useWiredPins';
 
-const TONE_BY_SEVERITY = { error: 'danger', warning: 'warning', info: 'info' } as const;
+const SEVERITY_BADGES = {
+  error: { icon: 'x-octagon', tone: 'danger' },
+  warning: { icon: 'alert-triangle', tone: 'warning' },
+  info: { icon: 'info', tone: 'info' },
+} as const;
 const MAX_HEIGHT_FRACTION = 0.56;
 
 interface ProblemPanelProps {
@@ -90,11 +94,9 @@ export function ProblemPanel({
       title={t(`diagnostics:titles.${diagnostic.code}`)}
       subtitle={formatSubtitle()}
       leading={
-        <IconBadge
-          icon={diagnostic.severity === 'info' ? 'info' : 'alert-triangle'}
-          tone={TONE_BY_SEVERITY[diagnostic.severity]}
-          size={44}
-        />
+        <View accessible role="img" aria-label={t(`problems.levels.${diagnostic.severity}`)}>
+          <IconBadge {...SEVERITY_BADGES[diagnostic.severity]} size={44} />
+        </View>
       }
       onClose={problems.close}
       style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}

@@ -1,24 +1,24 @@
-import type { SerialLine } from '@blinkbench/engine/simulation';
 import { ConsoleLog, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View, type ListRenderItemInfo } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SerialPage } from './SerialPage';
 import type { SimulationController } from './simulation-controller';
 
-function SerialRow({ time, text, isNewest }: { time: string; text: string; isNewest: boolean }): ReactElement {
-  return (
-    <View className="flex-row gap-3">
-      <Text variant="mono" className="text-xs leading-5 text-code-muted">
-        {time}
-      </Text>
-      <Text variant="mono" selectable className={isNewest ? 'flex-1 text-code-string' : 'flex-1 text-code-ink'}>
-        {text}
-      </Text>
-    </View>
-  );
+interface SerialLogProps {
+  controller: SimulationController;
+  label: string;
+  emptyText: string;
+  isScrollable: boolean;
+}
+
+/** The only part of the monitor that renders when the program prints. */
+function SerialLog({ controller, ...logProps }: SerialLogProps): ReactElement {
+  const lines = useStore(controller.store, (state) => state.serialLines);
+  return <ConsoleLog {...logProps} lines={lines} PageComponent={SerialPage} />;
 }
 
 interface SerialMonitorProps extends PropsWithChildren {
@@ -38,12 +38,6 @@ export function SerialMonitor({
   children,
 }: SerialMonitorProps): ReactElement {
   const { t } = useTranslation('run');
-  const lines = useStore(controller.store, (state) => state.serialLines);
-  const { formatSeconds } = useFormatters();
-
-  function renderLine({ item, index }: ListRenderItemInfo<SerialLine>): ReactElement {
-    return <SerialRow time={formatSeconds(item.atMs)} text={item.text} isNewest={index === 0} />;
-  }
 
   return (
     <View className={mergeClasses('flex-1 overflow-hidden rounded-input border border-code-raised bg-code', className)}>
@@ -52,11 +46,10 @@ export function SerialMonitor({
           {t('serial.title')}
         </Text>
       )}
-      <ConsoleLog
+      <SerialLog
+        controller={controller}
         label={t('serial.title')}
         emptyText={t('serial.empty')}
-        lines={lines}
-        renderLine={renderLine}
         isScrollable={isScrollable}
       />
       {children}

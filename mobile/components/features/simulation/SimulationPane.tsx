@@ -2,12 +2,13 @@ import type { Schematic } from '@blinkbench/engine/circuit';
 import { ConsoleInput, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ModuleController, useHasLinkedModule } from './ModuleController';
 import { countSensorControls, SensorControls } from './SensorControls';
 import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from './simulation-controller';
+import { usePaneContentHeight } from './usePaneContentHeight';
 import type { Problems } from './useProblems';
 import { WarningRow } from './WarningRow';
 
@@ -20,16 +21,11 @@ const TABS = [
 
 export type PaneTab = (typeof TABS)[number]['value'];
 
-const CONTENT_HEIGHT_FRACTION = 0.26;
 const MIN_HEIGHT_FOR_MONITOR_TITLE = 200;
 const INSTRUMENT_EXTRA_HEIGHT = 52;
 const MAX_FULL_WIDTH_SLIDER_COUNT = 2;
 /** Fits two rows of sliders, the labels of a third as a cue to scroll, and one serial line. */
 const MIN_HEIGHT_FOR_SLIDER_ROWS = 216;
-
-function useContentHeight(): number {
-  return Math.round(useWindowDimensions().height * CONTENT_HEIGHT_FRACTION);
-}
 
 interface SimulationPaneProps {
   controller: SimulationController;
@@ -60,7 +56,7 @@ export function SimulationPane({
   const { t } = useTranslation('run');
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sliderCount = countSensorControls(schematic);
-  const contentHeight = useContentHeight();
+  const contentHeight = usePaneContentHeight();
   const hasModule = useHasLinkedModule(controller);
   const hasSensors = sliderCount > 0;
   const isOffered = {
@@ -141,28 +137,6 @@ export function SimulationPane({
           <View className="mx-4 mb-3 min-h-32 flex-1">{plotter}</View>
         )}
       </View>
-    </Panel>
-  );
-}
-
-interface SerialOutputPanelProps {
-  controller: SimulationController;
-  onClose: () => void;
-}
-
-/** What a finished run printed. */
-export function SerialOutputPanel({ controller, onClose }: SerialOutputPanelProps): ReactElement {
-  const { t } = useTranslation('run');
-  return (
-    <Panel
-      title={t('serial.title')}
-      subtitle={t('serial.lastRun')}
-      onClose={onClose}
-      style={{ height: useContentHeight() }}
-      className="min-h-44"
-      contentClassName="flex-1"
-    >
-      <SerialMonitor controller={controller} />
     </Panel>
   );
 }

@@ -1,7 +1,7 @@
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -13,40 +13,41 @@ const TONE_CLASSES = {
   danger: { dot: 'bg-danger', label: 'text-danger-ink' },
 };
 
-interface StatusLineProps {
+interface StatusLineProps extends PropsWithChildren {
   tone: keyof typeof TONE_CLASSES;
   label: string;
-  detail?: string;
 }
 
-export function StatusLine({ tone, label, detail }: StatusLineProps): ReactElement {
+export function StatusLine({ tone, label, children }: StatusLineProps): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
       <View className={mergeClasses('h-2 w-2 rounded-full', TONE_CLASSES[tone].dot)} />
       <Text variant="caption" numberOfLines={1} className={mergeClasses('shrink font-bold', TONE_CLASSES[tone].label)}>
         {label}
       </Text>
-      {detail !== undefined && (
-        <Text variant="caption" numberOfLines={1}>
-          {detail}
-        </Text>
-      )}
+      {children}
     </View>
+  );
+}
+
+function ClockText({ controller }: { controller: SimulationController }): ReactElement {
+  const { formatSeconds } = useFormatters();
+  const clockMs = useStore(controller.store, (state) => state.clockMs);
+  return (
+    <Text variant="caption" numberOfLines={1}>
+      {formatSeconds(clockMs)}
+    </Text>
   );
 }
 
 /** The status and virtual time of an active run. */
 export function ClockStatus({ controller }: { controller: SimulationController }): ReactElement {
   const { t } = useTranslation('run');
-  const { formatSeconds } = useFormatters();
   const isPaused = useStore(controller.store, (state) => state.status === 'paused');
   const runningKey = useStore(controller.store, (state) => (state.isSlowMotion ? 'slowMotion' : 'running'));
-  const clockMs = useStore(controller.store, (state) => state.clockMs);
   return (
-    <StatusLine
-      tone={isPaused ? 'warning' : 'accent'}
-      label={t(isPaused ? 'paused' : runningKey)}
-      detail={formatSeconds(clockMs)}
-    />
+    <StatusLine tone={isPaused ? 'warning' : 'accent'} label={t(isPaused ? 'paused' : runningKey)}>
+      <ClockText controller={controller} />
+    </StatusLine>
   );
 }

@@ -149,6 +149,48 @@ it.each([
   expect(getState()).toMatchObject({ status: 'running', diagnostics: [] });
 });
 
+it.each([
+  ['serial-not-started', 'void setup() {}\nvoid loop() {\n  Serial.println("hi");\n  delay(500);\n}'],
+  ['loop-timeout', 'int n;\nvoid setup() { Serial.begin(9600); Serial.println("hi"); }\nvoid loop() {\n  n++;\n}'],
+])('removes %s from a typed sketch with one fix', (code, source) => {
+  const { circuit, controller, getState, listSerialText } = setUpRun('blink');
+  circuit.program.source = source;
+  controller.run(circuit);
+  vi.advanceTimersByTime(6000);
+  expect(getState().diagnostics).toMatchObject([{ code }]);
+
+  const [fix] = findProblemFixes(circuit, getState().diagnostics[0]);
+  controller.reset(fix.circuit.program);
+  controller.run(fix.circuit);
+  vi.advanceTimersByTime(6000);
+  expect(getState()).toMatchObject({ status: 'running', diagnostics: [] });
+  expect(listSerialText()[0]).toBe('hi');
+});
+
+it('starts a prepared run once, and only for the circuit that it was prepared for', () => {
+  const { circuit, controller, getState, listSerialText } = setUpRun('blink', 'loop:\n  print(1)\n  wait(1000)');
+  const editedCircuit = { ...circuit, program: createProgram(parseBlockNotation('loop:\n  print(2)\n  wait(1000)')) };
+  const outputs = [editedCircuit, circuit, circuit].map((startedCircuit) => {
+    Array.from(controller.runCache.prepareInSteps(circuit));
+    controller.run(startedCircuit);
+    expect(getState().frame.timeMs).toBe(0);
+    vi.advanceTimersByTime(200);
+    controller.stop();
+    return listSerialText();
+  });
+  expect(outputs).toEqual([['2'], ['1'], ['1']]);
+});
+
+it('reports a compile error as a new diagnostic on each run, so that its panel opens again', () => {
+  const { circuit, controller, getState } = setUpRun('blink');
+  circuit.program.source = 'void setup() {';
+  controller.run(circuit);
+  const [firstError] = getState().diagnostics;
+  controller.run(circuit);
+  expect(getState().diagnostics[0]).toEqual(firstError);
+  expect(getState().diagnostics[0]).not.toBe(firstError);
+});
+
 it('runs one block per interval in slow motion, up to a breakpoint', () => {
   const { circuit, controller, getState } = setUpRun('blink');
   const { body } = circuit.program.blocks.roots.at(-1);

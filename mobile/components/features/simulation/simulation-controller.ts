@@ -1,71 +1,26 @@
-import { findComponent, type Schematic } from '@blinkbench/engine/circuit';
-import {
-  PinVoltageHistory,
-  prepareSimulation,
-  type Breakpoint,
-  type PartState,
-  type PlotPoint,
-  type ProbeReading,
-  type ProbeTarget,
-  type Program,
-  type SerialLine,
-  type Simulation,
-  type SimulationEvent,
-  type SimulationFrame,
+import type { Diagnostic } from '@blinkbench/engine/diagnostics';
+import type {
+  Breakpoint,
+  PartState,
+  PlotPoint,
+  ProbeReading,
+  ProbeTarget,
+  Program,
+  VariableState,
 } from '@blinkbench/engine/simulation';
 import { toggleElement } from '@blinkbench/mobile/src/lib/arrays';
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { moveBreakpoints } from './breakpoints';
-import { ButtonPresses } from './button-presses';
+import type { LiveRun, ReplayScript } from './live-run';
+import { RunCache, type RunnableCircuit } from './run-cache';
 import { startRunLoop } from './run-loop';
 import { INITIAL_SIMULATION_STATE, selectIsStepping, type SimulationState } from './simulation-state';
 
-/** Text changes no faster than this while running: nobody reads faster, and laying text out is slow. */
-const READOUT_INTERVAL_MS = 100;
 export const SLOW_MOTION_STEP_MS = 1200;
 
-export interface RunnableCircuit extends Schematic {
-  program: Program;
-}
-
-/** Inputs that replace the learner's own. The run pauses after `durationMs`. */
-export interface ReplayScript {
-  events: readonly SimulationEvent[];
-  durationMs: number;
-}
-
-interface ActiveRun {
-  simulation: Simulation;
-  endMs: number;
-  /** The frame's serial lines when they were last published, and the index of the first that was not cleared. */
-  publishedLines: readonly SerialLine[];
-  firstLineIndex: number;
-  nextReadoutMs: number;
-  presses: ButtonPresses;
-  pinHistory: PinVoltageHistory;
-}
-
 type RunPhase = Pick<SimulationState, 'status' | 'isAtBreakpoint'>;
-
-function runStatement(simulation: Simulation): void {
-  // The first step of a run only reaches its first statement.
-  if (simulation.timeMs === 0 && simulation.getFrame().line === null) simulation.step();
-  simulation.step();
-}
-
-function takeReadout(run: ActiveRun, { timeMs, line, serialLines }: SimulationFrame): Partial<SimulationState> {
-  run.nextReadoutMs = performance.now() + READOUT_INTERVAL_MS;
-  const readout: Partial<SimulationState> = {
-    clockMs: timeMs,
-    line,
-    globalVariables: run.simulation.readValues().variables.filter(({ scope }) => scope === 'global'),
-  };
-  if (serialLines === run.publishedLines) return readout;
-  run.publishedLines = serialLines;
-  if (serialLines.at(0)?.index === 0) readout.firstLineText = serialLines[0].text;
-  return { ...readout, serialLines: serialLines.filter((line) => line.index >= run.firstLineIndex) };
-}
 
 /**
  * Owns the live run of one circuit, and publishes it in `store`. It also has the shapes that the canvas and the block
@@ -73,14 +28,13 @@ function takeReadout(run: ActiveRun, { timeMs, line, serialLines }: SimulationFr
  */
 export class SimulationController {
   readonly store = createStore(() => INITIAL_SIMULATION_STATE);
+  readonly runCache = new RunCache();
 
-  private activeRun: ActiveRun | null = null;
+  private activeRun: LiveRun | null = null;
   private cancelLoop: (() => void) | null = null;
   private isSuspended = false;
   /** The program that the breakpoints refer to. */
   private program: Program | null = null;
-  /** Sensor and potentiometer values by component id, which carry over to the next run. */
-  private readonly inputValues = new Map<string, number>();
 
   readonly subscribe = (listener: () => void): (() => void) => this.store.subscribe(listener);
 
@@ -98,7 +52,7 @@ export class SimulationController {
     if (this.getPartState(componentId)?.type === 'pushButton') {
       run.presses.setPressed(componentId, value > 0, selectIsStepping(this.store.getState()));
     } else {
-      this.inputValues.set(componentId, value);
+      this.runCache.inputValues.set(componentId, value);
       run.simulation.setInput({ componentId, value });
     }
     this.publishFrame(run);
@@ -112,11 +66,15 @@ export class SimulationController {
     return this.activeRun?.pinHistory.listPoints(pinName, startMs, endMs) ?? [];
   }
 
+  listGlobalVariables(): VariableState[] {
+    return this.activeRun?.simulation.readValues().variables.filter(({ scope }) => scope === 'global') ?? [];
+  }
+
   /** Checks and compiles `circuit`, and publishes its diagnostics. */
-  prepareRun(circuit: RunnableCircuit): ReturnType<typeof prepareSimulation> {
-    const prepared = prepareSimulation(circuit);
-    this.store.setState({ diagnostics: prepared.diagnostics, isBlocked: prepared.status === 'blocked' });
-    return prepared;
+  checkCircuit(circuit: RunnableCircuit): readonly Diagnostic[] {
+    const { diagnostics, run } = this.runCache.takeRun(circuit);
+    this.store.setState({ diagnostics, isBlocked: !run });
+    return diagnostics;
   }
 
   /** Starts `circuit` unless a problem blocks it, or resumes a paused run. */
@@ -136,16 +94,14 @@ export class SimulationController {
     const run = this.activeRun ?? this.startRun(circuit);
     if (!run) return;
     if (this.store.getState().status === 'running') run.simulation.pause();
-    else runStatement(run.simulation);
+    else run.stepForward();
     this.publishFrame(run, { status: 'paused', isAtBreakpoint: false });
   }
 
   stepBack(): void {
     const run = this.activeRun;
     if (!run) return;
-    if (run.simulation.stepBack()) run.presses.adoptRestoredPresses();
-    // A cleared line that is printed again shows again.
-    run.firstLineIndex = Math.min(run.firstLineIndex, (run.simulation.getFrame().serialLines.at(-1)?.index ?? -1) + 1);
+    run.stepBack();
     this.publishFrame(run, { status: 'paused', isAtBreakpoint: false });
   }
 
@@ -163,6 +119,15 @@ export class SimulationController {
   /** Returns the first statement at or after `position`. Statements are known only during a run. */
   resolveBreakpoint(position: Breakpoint): Breakpoint | undefined {
     return this.activeRun ? this.activeRun.simulation.resolveBreakpoint(position) : position;
+  }
+
+  /** Returns the line of the statement before or after the one on `line`, or null if there is none. */
+  findAdjacentStatement(line: number, direction: -1 | 1): number | null {
+    for (let candidateLine = line + direction; candidateLine >= 1; candidateLine += direction) {
+      const statementLine = this.resolveBreakpoint(candidateLine);
+      if (statementLine !== line) return typeof statementLine === 'number' ? statementLine : null;
+    }
+    return null;
   }
 
   setSlowMotion(isSlowMotion: boolean): void {
@@ -200,44 +165,22 @@ export class SimulationController {
   }
 
   clearSerialLines(): void {
-    const lastLine = this.activeRun?.publishedLines.at(-1);
-    // An unfinished line shows again when it grows: a program may never print a line ending.
-    if (this.activeRun && lastLine) this.activeRun.firstLineIndex = lastLine.index + (lastLine.isComplete ? 1 : 0);
+    this.activeRun?.clearSerialLines();
     this.store.setState({ serialLines: [] });
   }
 
-  private startRun(circuit: RunnableCircuit, script?: ReplayScript): ActiveRun | null {
-    const prepared = this.prepareRun(circuit);
+  private startRun(circuit: RunnableCircuit, script?: ReplayScript): LiveRun | null {
+    const { diagnostics, run } = this.runCache.takeRun(circuit, script);
     this.program = circuit.program;
-    this.store.setState({ serialLines: [], firstLineText: '' });
-    if (prepared.status === 'blocked') return null;
-    const events =
-      script?.events ??
-      [...this.inputValues]
-        .filter(([componentId]) => findComponent(circuit, componentId))
-        .map(([componentId, value]) => ({ atMs: 0, componentId, value }));
-    const pinHistory = new PinVoltageHistory();
-    const simulation = prepared.start({
-      events,
-      isReversible: true,
-      observer: { onPinVoltage: pinHistory.recordVoltage },
-    });
-    this.activeRun = {
-      simulation,
-      endMs: script?.durationMs ?? Infinity,
-      publishedLines: [],
-      firstLineIndex: 0,
-      nextReadoutMs: 0,
-      presses: new ButtonPresses(simulation),
-      pinHistory,
-    };
+    this.activeRun = run;
+    this.store.setState({ diagnostics, isBlocked: !run, outputTimeMs: 0, serialLines: [], firstLineText: '' });
     const breakpoints = this.store.getState().breakpoints.flatMap((position) => this.resolveBreakpoint(position) ?? []);
     this.setBreakpoints([...new Set(breakpoints)]);
-    return this.activeRun;
+    return run;
   }
 
-  private publishFrame(run: ActiveRun, phase: RunPhase = this.store.getState()): void {
-    const { isSlowMotion } = this.store.getState();
+  private publishFrame(run: LiveRun, phase: RunPhase = this.store.getState()): void {
+    const { isSlowMotion, diagnostics } = this.store.getState();
     run.presses.releaseDueButtons();
     if (isSlowMotion) run.simulation.pause();
     const frame = run.simulation.getFrame();
@@ -250,8 +193,9 @@ export class SimulationController {
       frame: status === 'stopped' ? null : frame,
       steppedStatement: hasStepped ? (frame.debug?.lastStep ?? null) : null,
       isAtBreakpoint: phase.isAtBreakpoint,
-      diagnostics: frame.diagnostics,
-      ...((!isAtFullSpeed || performance.now() >= run.nextReadoutMs) && takeReadout(run, frame)),
+      // A step restores snapshots, which copies the list.
+      diagnostics: shallow(diagnostics, frame.diagnostics) ? diagnostics : frame.diagnostics,
+      ...(isAtFullSpeed ? run.takeDueReadout(frame) : run.takeFullReadout(frame)),
     });
     this.updateLoop();
   }
@@ -271,16 +215,16 @@ export class SimulationController {
       : startRunLoop(run.simulation, run.endMs, (result) => this.publishAdvance(run, result === 'breakpoint'));
   }
 
-  private startSlowMotion(run: ActiveRun): () => void {
+  private startSlowMotion(run: LiveRun): () => void {
     const timer = setInterval(() => {
-      runStatement(run.simulation);
+      run.stepForward();
       const { blockId, line } = run.simulation.getFrame();
       this.publishAdvance(run, this.store.getState().breakpoints.includes(blockId ?? line ?? 0));
     }, SLOW_MOTION_STEP_MS);
     return () => clearInterval(timer);
   }
 
-  private publishAdvance(run: ActiveRun, isAtBreakpoint: boolean): void {
+  private publishAdvance(run: LiveRun, isAtBreakpoint: boolean): void {
     const isAtEnd = run.simulation.timeMs >= run.endMs;
     if (isAtEnd) run.endMs = Infinity;
     if (isAtEnd || isAtBreakpoint) run.simulation.pause();

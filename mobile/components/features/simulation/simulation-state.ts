@@ -1,5 +1,5 @@
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
-import type { Breakpoint, SerialLine, SimulationFrame, StepReport, VariableState } from '@blinkbench/engine/simulation';
+import type { Breakpoint, SerialLine, SimulationFrame, StepReport } from '@blinkbench/engine/simulation';
 
 export type RunStatus = 'stopped' | 'running' | 'paused';
 
@@ -10,10 +10,11 @@ export interface SimulationState {
   /** The statement that has just run. Null at full speed, at a breakpoint, and in a pause within a statement. */
   steppedStatement: StepReport | null;
   isAtBreakpoint: boolean;
-  /** These three follow the frame at reading speed. */
+  /** These two follow the frame at reading speed. */
   clockMs: number;
   line: number | null;
-  globalVariables: readonly VariableState[];
+  /** The virtual time up to which `serialLines` is complete. */
+  outputTimeMs: number;
   /** The rest outlasts a run. */
   serialLines: readonly SerialLine[];
   firstLineText: string;
@@ -31,7 +32,7 @@ export const INITIAL_SIMULATION_STATE: SimulationState = {
   isAtBreakpoint: false,
   clockMs: 0,
   line: null,
-  globalVariables: [],
+  outputTimeMs: 0,
   serialLines: [],
   firstLineText: '',
   diagnostics: [],

@@ -24,7 +24,7 @@ export function OpenProblemPanel({
 
   function applyFix(fixedCircuit: RunnableCircuit): void {
     workbench.editCircuit(fixedCircuit);
-    const { diagnostics } = workbench.controller.prepareRun(fixedCircuit);
+    const diagnostics = workbench.controller.checkCircuit(fixedCircuit);
     const nextProblem =
       diagnostics.find(isErrorDiagnostic) ?? diagnostics.find(({ severity }) => severity === 'warning');
     if (nextProblem) workbench.problems.open(nextProblem);

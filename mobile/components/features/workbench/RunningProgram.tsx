@@ -1,5 +1,5 @@
 import { BlockProgramView } from '@blinkbench/mobile/components/features/block-editor';
-import { CodePanel } from '@blinkbench/mobile/components/features/code-view';
+import { RunningSketch } from '@blinkbench/mobile/components/features/debugger';
 import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
 import { Banner } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -14,21 +14,6 @@ interface RunningProgramProps {
   size: 'compact' | 'regular';
 }
 
-function RunningSketch({ workbench, source }: { workbench: WorkbenchState; source: string }): ReactElement {
-  const { controller } = workbench;
-  const line = useStore(controller.store, (state) => (state.steppedStatement ?? state).line ?? 0);
-  const breakpoints = useBreakpoints(controller, useCircuit(workbench).program);
-  return (
-    <CodePanel
-      source={source}
-      breakpointLines={breakpoints.lines}
-      onToggleBreakpoint={breakpoints.toggle}
-      markedLines={{ firstLine: line, lastLine: line }}
-      className="rounded-none border-0"
-    />
-  );
-}
-
 /** The read-only program of an active run, with its current statement marked. */
 export function RunningProgram({ workbench, size }: RunningProgramProps): ReactElement {
   const { t } = useTranslation('workbench');
@@ -40,7 +25,7 @@ export function RunningProgram({ workbench, size }: RunningProgramProps): ReactE
     return isAtBreakpoint || frame?.debug?.canStepBack === false ? 'program.next' : 'program.now';
   });
   const breakpoints = useBreakpoints(controller, program);
-  if (typeof source === 'string') return <RunningSketch workbench={workbench} source={source} />;
+  if (typeof source === 'string') return <RunningSketch controller={controller} program={program} />;
   if (!blocks?.roots.length) return <Banner className="m-4 bg-card" message={t('program.emptyWhileRunning')} />;
   return (
     <BlockProgramView

@@ -4,6 +4,7 @@ import { useInstruments, type Instruments } from '@blinkbench/mobile/components/
 import {
   selectIsStepping,
   useProblems,
+  useRunPreparation,
   useSimulationController,
   type Problems,
   type ReplayScript,
@@ -97,6 +98,7 @@ export function useWorkbench(
     controller.reset(changedCircuit.program);
     onChange(changedCircuit);
   });
+  useRunPreparation(controller, history);
   const { edit, undo, redo } = history.getState();
   const isTyped = useStore(history, ({ value }) => typeof value.program.source === 'string');
   const editCircuit = useCallback(

@@ -3,6 +3,7 @@ import { compileProgram, type CompileResult } from '../c';
 import { checkCircuit, describeBoardPins, findBoard, type Schematic } from '../circuit';
 import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
 import type { Board } from './board/board';
+import type { RunPlan } from './core/run-plan';
 import { SKETCH_LIBRARIES } from './library';
 import type { Program } from './program';
 import { SimulationRun } from './simulation-run';
@@ -29,17 +30,28 @@ function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): Compile
   return { program, diagnostics: diagnostics.map(addBlockId) };
 }
 
-/** Checks the circuit and compiles its program. A block program runs the C generated from it, never a stored copy. */
-export function prepareSimulation(circuit: Schematic & { program: Program }): PreparedSimulation {
-  const schematic = { components: circuit.components, wires: circuit.wires };
-  const typedSource = circuit.program.source;
-  const blocks = typeof typedSource === 'string' ? null : (circuit.program.blocks ?? EMPTY_BLOCK_PROGRAM);
-  const generatedSketch = blocks && generateSketch(blocks);
-  const source = typedSource ?? generatedSketch?.source ?? '';
-  const { program, diagnostics: programDiagnostics } = generatedSketch
-    ? compileGeneratedSketch(generatedSketch)
-    : compileSketch(source);
+export type ProgramCompilation = CompileResult<Board> & Pick<RunPlan, 'source' | 'blocks' | 'generatedSketch'>;
 
+/** A block program compiles to the C that is generated from it, never to a stored copy. */
+export function compileCircuitProgram({ source, blocks }: Program): ProgramCompilation {
+  if (typeof source === 'string') return { ...compileSketch(source), source, blocks: null, generatedSketch: null };
+  const blockProgram = blocks ?? EMPTY_BLOCK_PROGRAM;
+  const generatedSketch = generateSketch(blockProgram);
+  return {
+    ...compileGeneratedSketch(generatedSketch),
+    source: generatedSketch.source,
+    blocks: blockProgram,
+    generatedSketch,
+  };
+}
+
+/** Checks the circuit, and compiles its program unless the caller already has its `compilation`. */
+export function prepareSimulation(
+  circuit: Schematic & { program: Program },
+  compilation = compileCircuitProgram(circuit.program),
+): PreparedSimulation {
+  const schematic = { components: circuit.components, wires: circuit.wires };
+  const { source, program, blocks, generatedSketch, diagnostics: programDiagnostics } = compilation;
   const allDiagnostics = [...checkCircuit(schematic), ...programDiagnostics];
   const errors = allDiagnostics.filter(isErrorDiagnostic);
   const diagnostics = [...errors, ...allDiagnostics.filter((diagnostic) => !isErrorDiagnostic(diagnostic))];

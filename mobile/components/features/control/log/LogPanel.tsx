@@ -1,10 +1,17 @@
-import { ConsoleInput, ConsoleLog, Icon, IconButton, Text } from '@blinkbench/mobile/components/ui';
+import {
+  ConsoleInput,
+  ConsoleLog,
+  Icon,
+  IconButton,
+  Text,
+  type ConsolePageProps,
+} from '@blinkbench/mobile/components/ui';
 import { findUnsendableCharacter, MAX_LINE_LENGTH } from '@blinkbench/mobile/src/adapters/bluetooth';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
-import { View, type ListRenderItemInfo } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { LineLog, LogEntry } from './line-log';
@@ -13,15 +20,15 @@ import { DIRECTION_ICONS, DIRECTIONS, LogLine } from './LogLine';
 const MIN_SIZE_FOR_TITLE = { width: 280, height: 150 };
 const MIN_HEIGHT_FOR_LINE = 40;
 
-function renderEntry({ item }: ListRenderItemInfo<LogEntry>): ReactElement {
-  return (
-    <View className="flex-row gap-3 py-px">
-      <LogLine entry={item} />
+function LogPage({ lines }: ConsolePageProps<LogEntry>): ReactElement[] {
+  return lines.map((entry, index) => (
+    <View key={index} className="flex-row gap-3 py-px">
+      <LogLine entry={entry} />
       <Text variant="mono" className="text-xs leading-5 text-code-muted">
-        {lightFormat(item.timestampMs, 'H:mm:ss')}
+        {lightFormat(entry.timestampMs, 'H:mm:ss')}
       </Text>
     </View>
-  );
+  ));
 }
 
 /** The sent and received lines, newest at the bottom, and while `canSend` a field that sends any line. */
@@ -60,7 +67,7 @@ export function LogPanel({ log, canSend }: { log: LineLog; canSend: boolean }): 
           ))}
         </View>
       )}
-      <ConsoleLog label={t('log.title')} emptyText={t('log.empty')} lines={entries} renderLine={renderEntry} />
+      <ConsoleLog label={t('log.title')} emptyText={t('log.empty')} lines={entries} PageComponent={LogPage} />
       {/* Hiding the field, unlike unmounting it, keeps what was typed. */}
       <View className={canSend ? undefined : 'hidden'}>
         <ConsoleInput

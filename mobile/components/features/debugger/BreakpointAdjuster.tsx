@@ -1,0 +1,55 @@
+import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
+import { IconButton, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+const HIDE_TIMEOUT_MS = 6000;
+
+interface BreakpointAdjusterProps {
+  controller: SimulationController;
+  line: number;
+  /** Receives null when the adjuster is to be hidden. Keep its identity stable. */
+  onLineChange: (line: number | null) => void;
+}
+
+/** A line is lower than a finger, so these buttons move a new breakpoint to a neighbouring statement, or remove it. */
+export function BreakpointAdjuster({ controller, line, onLineChange }: BreakpointAdjusterProps): ReactElement {
+  const { t } = useTranslation('debugger', 'adjuster');
+
+  useEffect(() => {
+    const timer = setTimeout(() => onLineChange(null), HIDE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [line, onLineChange]);
+
+  function moveBreakpoint(targetLine: number | null): void {
+    const others = controller.store.getState().breakpoints.filter((other) => other !== line && other !== targetLine);
+    controller.setBreakpoints(targetLine === null ? others : [...others, targetLine]);
+    onLineChange(targetLine);
+  }
+
+  function renderMoveButton(direction: 'up' | 'down'): ReactElement {
+    const targetLine = controller.findAdjacentStatement(line, direction === 'up' ? -1 : 1);
+    return (
+      <IconButton
+        variant="overlay"
+        icon={`arrow-${direction}`}
+        label={t(direction)}
+        disabled={targetLine === null}
+        onPress={() => moveBreakpoint(targetLine)}
+      />
+    );
+  }
+
+  return (
+    <View className="absolute bottom-1 right-2 flex-row items-center gap-1 rounded-full border border-code-muted bg-code p-0.5 pl-3">
+      <View className="h-2.5 w-2.5 rounded-full bg-danger" />
+      <Text variant="label" aria-live="polite" className="mr-1 text-code-ink">
+        {t('line', { line })}
+      </Text>
+      {renderMoveButton('up')}
+      {renderMoveButton('down')}
+      <IconButton variant="overlay" icon="trash-2" label={t('remove')} onPress={() => moveBreakpoint(null)} />
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { PlotSeries } from '@blinkbench/engine/simulation';
+import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
+import { Text } from '@blinkbench/mobile/components/ui';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useTheme } from '@blinkbench/mobile/src/theme';
+import { memo, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { SERIES_STYLES } from './series-styles';
+import { SeriesMarker } from './SeriesMarker';
+
+const SWATCH_SIZE = 14;
+
+const Swatch = memo(function Swatch({ seriesIndex }: { seriesIndex: number }): ReactElement {
+  return (
+    <Svg aria-hidden width={SWATCH_SIZE} height={SWATCH_SIZE}>
+      <SeriesMarker seriesIndex={seriesIndex} x={SWATCH_SIZE / 2} y={SWATCH_SIZE / 2} />
+    </Svg>
+  );
+});
+
+interface LegendItemProps {
+  seriesIndex: number;
+  label: PlotSeries['label'];
+  value: number;
+}
+
+const LegendItem = memo(function LegendItem({ seriesIndex, label, value }: LegendItemProps): ReactElement {
+  const { t } = useTranslation('debugger');
+  const { formatNumber } = useFormatters();
+  const color = useTheme().colors[SERIES_STYLES[seriesIndex].color];
+  const name = typeof label === 'number' ? t('plotter.column', { column: label }) : label;
+  return (
+    <>
+      <Swatch seriesIndex={seriesIndex} />
+      <Text variant="mono" className="ml-1 mr-3 font-mono-bold text-caption" style={[NO_LIGATURES_STYLE, { color }]}>
+        {`${name}: ${formatNumber(value)}`}
+      </Text>
+    </>
+  );
+});
+
+/** The marker, name and latest value of each series. */
+export function PlotLegend({ series }: { series: readonly PlotSeries[] }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      className="mr-[88px] h-11 shrink-0 grow-0"
+      contentContainerClassName="items-center pl-3.5"
+    >
+      {series.map(({ label, points }, index) => (
+        <LegendItem key={index} seriesIndex={index} label={label} value={points[points.length - 1].value} />
+      ))}
+    </ScrollView>
+  );
+}

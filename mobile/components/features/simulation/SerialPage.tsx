@@ -1,0 +1,45 @@
+import type { SerialLine } from '@blinkbench/engine/simulation';
+import { countColumns, NO_LIGATURES_STYLE, TokenText } from '@blinkbench/mobile/components/features/code-view';
+import { Text, type ConsolePageProps } from '@blinkbench/mobile/components/ui';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import type { ReactElement } from 'react';
+import { PixelRatio, View } from 'react-native';
+
+/** The font's advance is 8.4, which hinting can round up. */
+const MAX_CHARACTER_WIDTH = 9;
+/** The gap after the time, and a browser's scroll bar. */
+const RESERVED_COLUMN_COUNT = 3;
+
+/** A line that may not fit `columnCount` ends its group, since wrapping would shift later lines away from their times. */
+function groupLines(lines: readonly SerialLine[], columnCount: number): SerialLine[][] {
+  const groups: SerialLine[][] = [[]];
+  for (const line of lines) {
+    groups[groups.length - 1].push(line);
+    if (countColumns(line.text) > columnCount) groups.push([]);
+  }
+  return groups.filter((group) => group.length > 0);
+}
+
+/** Printed lines beside their times. Two texts for a group of lines cost several times less than a row for each. */
+export function SerialPage({ lines, isNewest, width }: ConsolePageProps<SerialLine>): ReactElement[] {
+  const { formatSeconds } = useFormatters();
+  const timeLength = formatSeconds(lines[lines.length - 1].atMs).length;
+  const columnCount = width / (MAX_CHARACTER_WIDTH * PixelRatio.getFontScale()) - timeLength - RESERVED_COLUMN_COUNT;
+  return groupLines(lines, columnCount).map((group, index, groups) => (
+    // Keyed by position, so that a burst of output updates the text and mounts nothing.
+    <View key={index} className="flex-row gap-3">
+      <Text variant="mono" className="text-xs leading-5 text-code-muted web:select-none" style={NO_LIGATURES_STYLE}>
+        {group.map(({ atMs }) => formatSeconds(atMs)).join('\n')}
+      </Text>
+      <Text variant="mono" selectable className="flex-1 leading-5 text-code-ink" style={NO_LIGATURES_STYLE}>
+        {group
+          .slice(0, -1)
+          .map(({ text }) => `${text}\n`)
+          .join('')}
+        <TokenText className={isNewest && index === groups.length - 1 ? 'text-code-string' : 'text-code-ink'}>
+          {group[group.length - 1].text}
+        </TokenText>
+      </Text>
+    </View>
+  ));
+}

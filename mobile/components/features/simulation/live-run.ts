@@ -1,0 +1,90 @@
+import {
+  PinVoltageHistory,
+  type SerialLine,
+  type Simulation,
+  type SimulationEvent,
+  type SimulationFrame,
+  type SimulationOptions,
+} from '@blinkbench/engine/simulation';
+
+import { ButtonPresses } from './button-presses';
+import type { SimulationState } from './simulation-state';
+
+/** Text changes no faster than this at full speed: nobody reads faster, and laying text out is slow. */
+const READOUT_INTERVAL_MS = 100;
+
+/** Inputs that replace the learner's own. The run pauses after `durationMs`. */
+export interface ReplayScript {
+  events: readonly SimulationEvent[];
+  durationMs: number;
+}
+
+type Readout = Partial<SimulationState>;
+
+/** One simulation, with the state that the app keeps until it stops. */
+export class LiveRun {
+  readonly simulation: Simulation;
+  readonly presses: ButtonPresses;
+  readonly pinHistory = new PinVoltageHistory();
+  /** The virtual time at which the run pauses by itself. */
+  endMs: number;
+  /** The frame's serial lines when they were last read, and the index of the first that was not cleared. */
+  private lastSerialLines: readonly SerialLine[] = [];
+  private firstLineIndex = 0;
+  private nextReadoutMs = 0;
+  private isOutputNext = false;
+
+  constructor(startSimulation: (options: SimulationOptions) => Simulation, { events, durationMs }: ReplayScript) {
+    const observer = { onPinVoltage: this.pinHistory.recordVoltage };
+    this.simulation = startSimulation({ events, isReversible: true, observer });
+    this.presses = new ButtonPresses(this.simulation);
+    this.endMs = durationMs;
+  }
+
+  stepForward(): void {
+    const { simulation } = this;
+    // The first step of a run only reaches its first statement.
+    if (simulation.timeMs === 0 && simulation.getFrame().line === null) simulation.step();
+    simulation.step();
+  }
+
+  stepBack(): void {
+    if (this.simulation.stepBack()) this.presses.adoptRestoredPresses();
+    // A cleared line that is printed again shows again.
+    const lineCount = (this.simulation.getFrame().serialLines.at(-1)?.index ?? -1) + 1;
+    this.firstLineIndex = Math.min(this.firstLineIndex, lineCount);
+  }
+
+  clearSerialLines(): void {
+    const lastLine = this.lastSerialLines.at(-1);
+    // An unfinished line shows again when it grows: a program may never print a line ending.
+    if (lastLine) this.firstLineIndex = lastLine.index + (lastLine.isComplete ? 1 : 0);
+  }
+
+  takeFullReadout(frame: SimulationFrame): Readout {
+    return { ...readPosition(frame), ...this.readOutput(frame) };
+  }
+
+  /** The position and the output take turns, so that no frame has to render both. */
+  takeDueReadout(frame: SimulationFrame): Readout | undefined {
+    const nowMs = performance.now();
+    if (nowMs < this.nextReadoutMs) return undefined;
+    const turnMs = READOUT_INTERVAL_MS / 2;
+    this.nextReadoutMs = nowMs + turnMs - (nowMs % turnMs);
+    const readout = this.isOutputNext ? this.readOutput(frame) : readPosition(frame);
+    this.isOutputNext = !this.isOutputNext;
+    return readout;
+  }
+
+  private readOutput({ timeMs, serialLines }: SimulationFrame): Readout {
+    const readout: Readout = { outputTimeMs: timeMs };
+    if (serialLines === this.lastSerialLines) return readout;
+    this.lastSerialLines = serialLines;
+    if (serialLines.at(0)?.index === 0) readout.firstLineText = serialLines[0].text;
+    return { ...readout, serialLines: serialLines.filter(({ index }) => index >= this.firstLineIndex) };
+  }
+}
+
+function readPosition({ timeMs, line }: SimulationFrame): Readout {
+  return { clockMs: timeMs, line };
+}
