@@ -1,3 +1,11 @@
+import type { ControlBlockType } from './definitions/control';
+import type { MathBlockType } from './definitions/math';
+import type { PinBlockType } from './definitions/pins';
+import type { RobotBlockType } from './definitions/robot';
+import type { SerialBlockType } from './definitions/serial';
+import type { ServoBlockType } from './definitions/servo';
+import type { VariableBlockType } from './definitions/variables';
+
 export const BLOCKS_FORMAT_VERSION = 1;
 
 export const MAX_BLOCK_COUNT = 2000;
@@ -8,28 +16,6 @@ export const MAX_NAME_LENGTH = 30;
 export const MAX_TEXT_LENGTH = 200;
 /** The largest magnitude of a number literal: an Uno's `long`. */
 export const MAX_NUMBER_MAGNITUDE = 2147483647;
-
-export type RootBlockType = 'setup' | 'loop' | 'function';
-export type BranchBlockType = 'elseIf' | 'else';
-export type ControlBlockType =
-  RootBlockType | BranchBlockType | 'wait' | 'if' | 'repeat' | 'while' | 'count' | 'waitUntil' | 'call' | 'millis';
-export type PinBlockType =
-  | 'digitalWrite'
-  | 'analogWrite'
-  | 'digitalRead'
-  | 'analogRead'
-  | 'digitalReadPullup'
-  | 'tone'
-  | 'noTone'
-  | 'distance'
-  | 'temperature';
-export type MathBlockType =
-  'arithmetic' | 'compare' | 'logic' | 'not' | 'map' | 'constrain' | 'random' | 'round' | 'abs';
-export type VariableBlockType = 'set' | 'change' | 'variable';
-export type SerialBlockType =
-  'print' | 'join' | 'serialAvailable' | 'readLine' | 'readCommand' | 'command' | 'commandValue';
-export type ServoBlockType = 'servoWrite';
-export type RobotBlockType = 'forward' | 'turnLeft' | 'turnRight' | 'collect' | 'path' | 'atGoal' | 'onItem';
 
 export type BlockType =
   | ControlBlockType

@@ -1,6 +1,7 @@
-import { isBlock, type Block, type BlockProgram, type BranchBlockType, type SlotValue } from './block-program';
+import { isBlock, type Block, type BlockProgram, type SlotValue } from './block-program';
 import { assignBlockIds, clearBlockIds, createBlock } from './create-block';
 import { BLOCK_DEFINITIONS, getSlotDefinition, isDigitalRead, listSlotDefinitions } from './definitions';
+import type { BranchBlockType } from './definitions/control';
 import { deleteName } from './names';
 import {
   findBlock,

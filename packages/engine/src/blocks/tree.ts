@@ -28,16 +28,21 @@ export function listSlotBlocks(block: Block): Block[] {
   return Object.values(block.slots ?? {}).filter(isBlock);
 }
 
-function listChildren(block: Block): Block[] {
-  return listSlotBlocks(block).concat(block.body ?? [], block.branches ?? []);
+/** Calls `visit` on the blocks directly inside `block`, in reading order, until it returns true. Returns whether it did. */
+function visitChildren({ slots, body, branches }: Block, visit: (child: Block) => boolean): boolean {
+  for (const slotName in slots) {
+    const value = slots[slotName];
+    if (isBlock(value) && visit(value)) return true;
+  }
+  return Boolean(body?.some(visit) || branches?.some(visit));
 }
 
 /** Returns `blocks` and every block inside them, in reading order. */
 export function listBlocks(blocks: Block[]): Block[] {
   const result: Block[] = [];
-  const visitBlock = (block: Block): void => {
+  const visitBlock = (block: Block): boolean => {
     result.push(block);
-    listChildren(block).forEach(visitBlock);
+    return visitChildren(block, visitBlock);
   };
   blocks.forEach(visitBlock);
   return result;
@@ -52,7 +57,7 @@ export function countStatements(program: BlockProgram): number {
 export function findBlockPath(program: BlockProgram, blockId: string): Block[] {
   const path: Block[] = [];
   const containsTarget = (block: Block): boolean => {
-    const isOnPath = block.id === blockId || listChildren(block).some(containsTarget);
+    const isOnPath = block.id === blockId || visitChildren(block, containsTarget);
     if (isOnPath) path.unshift(block);
     return isOnPath;
   };
@@ -99,23 +104,21 @@ export function listFunctionNames(program: BlockProgram): string[] {
 export type BlockTransform = (block: Block) => SlotValue | Block[];
 
 function transformList(blocks: Block[], transform: BlockTransform): Block[] {
-  const result = blocks.flatMap((block) => transformBlock(block, transform)).filter(isBlock);
-  const isUnchanged = result.length === blocks.length && result.every((block, index) => block === blocks[index]);
-  return isUnchanged ? blocks : result;
+  const results = blocks.map((block) => transformBlock(block, transform));
+  return results.every((result, index) => result === blocks[index]) ? blocks : results.flat().filter(isBlock);
 }
 
 export function transformChildren(block: Block, transform: BlockTransform): Block {
   let result = block;
-  for (const [slotName, value] of Object.entries(block.slots ?? {})) {
-    if (!isBlock(value)) continue;
-    const [replacement] = [transformBlock(value, transform)].flat();
-    if (replacement !== value) result = { ...result, slots: { ...result.slots, [slotName]: replacement } };
+  for (const slotName in block.slots) {
+    const value = block.slots[slotName];
+    const replacement = isBlock(value) ? transformBlock(value, transform) : value;
+    if (replacement !== value) result = { ...result, slots: { ...result.slots, [slotName]: [replacement].flat()[0] } };
   }
-  for (const listName of ['body', 'branches'] as const) {
-    const blocks = block[listName];
-    const replacements = blocks && transformList(blocks, transform);
-    if (replacements !== blocks) result = { ...result, [listName]: replacements };
-  }
+  const body = block.body && transformList(block.body, transform);
+  if (body !== block.body) result = { ...result, body };
+  const branches = block.branches && transformList(block.branches, transform);
+  if (branches !== block.branches) result = { ...result, branches };
   return result;
 }
 

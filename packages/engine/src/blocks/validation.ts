@@ -84,7 +84,7 @@ class BlockReader {
     for (const [slotName, slot] of listSlotDefinitions(type)) {
       const slotJson = isRecord(json.slots) ? json.slots[slotName] : undefined;
       const value = this.readSlot(slot, slotJson, depth) ?? rejectProgram('slot', { type, slot: slotName });
-      block.slots = { ...block.slots, [slotName]: value };
+      (block.slots ??= {})[slotName] = value;
     }
     if (BLOCK_DEFINITIONS[type].hasBody) {
       block.body = readList(json.body, 'body').map((statement) => this.readBlock(statement, 'statement', depth + 1));

@@ -1,4 +1,3 @@
-import type { ControlBlockType } from '../block-program';
 import { clampInteger } from '../generator/arithmetic';
 import { createNegation, createVolatile, NON_NEGATIVE_RANGE } from '../generator/expression';
 import { writeCountLoop, writeRepeatLoop } from '../generator/loops';
@@ -15,6 +14,21 @@ import {
 const PING_INTERVAL_MS = 60;
 
 const FUNCTION_SLOT: NameSlotDefinition = { kind: 'function', defaultValue: '' };
+
+export type BranchBlockType = 'elseIf' | 'else';
+export type ControlBlockType =
+  | 'setup'
+  | 'loop'
+  | 'function'
+  | BranchBlockType
+  | 'wait'
+  | 'if'
+  | 'repeat'
+  | 'while'
+  | 'count'
+  | 'waitUntil'
+  | 'call'
+  | 'millis';
 
 export const CONTROL_BLOCKS: CategoryDefinitions<ControlBlockType> = {
   setup: { shape: 'root', hasBody: true },

@@ -37,12 +37,18 @@ export const BLOCK_TYPES = Object.keys(BLOCK_DEFINITIONS) as BlockType[];
 /** The blocks of a circuit's program: all but the robot's. */
 export const SKETCH_BLOCK_TYPES = BLOCK_TYPES.filter((type) => BLOCK_DEFINITIONS[type].category !== 'robot');
 
+type SlotEntry = readonly [slotName: string, slot: SlotDefinition];
+
+const SLOT_ENTRIES_BY_TYPE = new Map<unknown, readonly SlotEntry[]>(
+  BLOCK_TYPES.map((type) => [type, Object.entries(BLOCK_DEFINITIONS[type].slots ?? {})]),
+);
+
 export function isBlockType(value: unknown): value is BlockType {
-  return BLOCK_TYPES.some((type) => type === value);
+  return SLOT_ENTRIES_BY_TYPE.has(value);
 }
 
-export function listSlotDefinitions(type: BlockType): [slotName: string, slot: SlotDefinition][] {
-  return Object.entries(BLOCK_DEFINITIONS[type].slots ?? {});
+export function listSlotDefinitions(type: BlockType): readonly SlotEntry[] {
+  return SLOT_ENTRIES_BY_TYPE.get(type) ?? [];
 }
 
 export function getSlotDefinition(type: BlockType, slotName: string): SlotDefinition {

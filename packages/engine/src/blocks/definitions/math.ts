@@ -1,4 +1,4 @@
-import type { Block, MathBlockType } from '../block-program';
+import type { Block } from '../block-program';
 import { createAbs, createArithmetic, createConstrain, createMap, roundRangeOutward } from '../generator/arithmetic';
 import { convertToNumber, convertToString } from '../generator/conversions';
 import {
@@ -65,6 +65,9 @@ function generateRound(block: Block, writer: SketchWriter): Expression {
   const operand = mode === 'nearest' ? value : createCall(mode === 'down' ? 'floor' : 'ceil', [value], 'float');
   return createCall('lround', [operand], 'long', roundRangeOutward(value.range));
 }
+
+export type MathBlockType =
+  'arithmetic' | 'compare' | 'logic' | 'not' | 'map' | 'constrain' | 'random' | 'round' | 'abs';
 
 export const MATH_BLOCKS: CategoryDefinitions<MathBlockType> = {
   compare: {

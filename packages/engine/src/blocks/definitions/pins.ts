@@ -1,4 +1,4 @@
-import { isBlock, type PinBlockType } from '../block-program';
+import { isBlock } from '../block-program';
 import { clampInteger } from '../generator/arithmetic';
 import { BOOLEAN_RANGE, createVolatile, type ValueRange } from '../generator/expression';
 import { defineNumberSlot, type CategoryDefinitions, type PinRole, type PinSlotDefinition } from './block-definition';
@@ -13,6 +13,17 @@ const TEMPERATURE_RANGE_C: ValueRange = { min: -50, max: 450 };
 function defineComputablePinSlot(role: PinRole, defaultValue: string): PinSlotDefinition {
   return { kind: 'pin', role, defaultValue, isComputable: true };
 }
+
+export type PinBlockType =
+  | 'digitalWrite'
+  | 'analogWrite'
+  | 'digitalRead'
+  | 'analogRead'
+  | 'digitalReadPullup'
+  | 'tone'
+  | 'noTone'
+  | 'distance'
+  | 'temperature';
 
 export const PIN_BLOCKS: CategoryDefinitions<PinBlockType> = {
   digitalWrite: {

@@ -1,4 +1,3 @@
-import type { RobotBlockType } from '../block-program';
 import { BOOLEAN_RANGE, createVolatile, type Expression } from '../generator/expression';
 import { getTextSlot } from '../tree';
 import { defineOptionSlot, type CategoryDefinitions, type StatementDefinition } from './block-definition';
@@ -16,6 +15,8 @@ function defineAction(functionName: string): StatementDefinition {
 function createSensorRead(functionName: string): Expression {
   return createVolatile(`${functionName}()`, 'bool', BOOLEAN_RANGE);
 }
+
+export type RobotBlockType = 'forward' | 'turnLeft' | 'turnRight' | 'collect' | 'path' | 'atGoal' | 'onItem';
 
 export const ROBOT_BLOCKS: CategoryDefinitions<RobotBlockType> = {
   forward: defineAction('moveForward'),

@@ -1,4 +1,3 @@
-import type { SerialBlockType } from '../block-program';
 import { convertToString } from '../generator/conversions';
 import {
   createBinary,
@@ -24,6 +23,9 @@ function requireCommandReader(writer: SketchWriter): string {
   requireLineReader(writer);
   return writer.requireHelper('readCommand');
 }
+
+export type SerialBlockType =
+  'print' | 'join' | 'serialAvailable' | 'readLine' | 'readCommand' | 'command' | 'commandValue';
 
 export const SERIAL_BLOCKS: CategoryDefinitions<SerialBlockType> = {
   print: {

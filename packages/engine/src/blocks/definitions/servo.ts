@@ -1,10 +1,11 @@
-import type { ServoBlockType } from '../block-program';
 import { clampInteger } from '../generator/arithmetic';
 import type { ValueRange } from '../generator/expression';
 import { getTextSlot } from '../tree';
 import { defineNumberSlot, type CategoryDefinitions } from './block-definition';
 
 const ANGLE_RANGE_DEGREES: ValueRange = { min: 0, max: 180 };
+
+export type ServoBlockType = 'servoWrite';
 
 export const SERVO_BLOCKS: CategoryDefinitions<ServoBlockType> = {
   servoWrite: {

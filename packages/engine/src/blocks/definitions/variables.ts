@@ -1,4 +1,4 @@
-import type { Block, VariableBlockType } from '../block-program';
+import type { Block } from '../block-program';
 import { createArithmetic } from '../generator/arithmetic';
 import { convertToNumber, convertToString } from '../generator/conversions';
 import { getValueType, type Expression } from '../generator/expression';
@@ -26,6 +26,8 @@ function writeIncrement(block: Block, writer: SketchWriter): void {
   writer.recordAssignment(name, sum);
   writer.writeStep(block, `${variable.code} ${operation};`);
 }
+
+export type VariableBlockType = 'set' | 'change' | 'variable';
 
 export const VARIABLE_BLOCKS: CategoryDefinitions<VariableBlockType> = {
   set: {
