@@ -2,11 +2,10 @@ import CoverConditions from '@blinkbench/mobile/assets/artwork/cover-conditions.
 import CoverLoops from '@blinkbench/mobile/assets/artwork/cover-loops.svg';
 import CoverSequencing from '@blinkbench/mobile/assets/artwork/cover-sequencing.svg';
 import type { GameWorld } from '@blinkbench/contracts/content';
-import { Artwork, Card, Icon, ProgressBar, SectionHeader, Text } from '@blinkbench/mobile/components/ui';
+import { Artwork, Card, Gradient, Icon, ProgressBar, SectionHeader, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -27,9 +26,9 @@ function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => 
       className="flex-1 overflow-hidden rounded-tile p-0"
       onPress={onPress}
     >
-      <LinearGradient colors={WORLD_COLORS[world].cover}>
+      <Gradient colors={WORLD_COLORS[world].cover}>
         <Artwork source={WORLD_COVERS[world]} className={isWide ? 'h-40' : 'h-[88px]'} />
-      </LinearGradient>
+      </Gradient>
       <View className={isWide ? 'gap-1 p-4' : 'gap-0.5 px-2 pb-3.5 pt-2'}>
         <Text
           variant={isWide ? 'heading' : 'label'}

@@ -1,10 +1,9 @@
 import type { GameLevel } from '@blinkbench/contracts/content';
 import { createStartFrame } from '@blinkbench/engine/robot';
-import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { Gradient, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -99,7 +98,7 @@ export function BoardPanel({ level, playbackStore, maxWidth, maxHeight, classNam
       className={mergeClasses('flex-row items-center justify-center overflow-hidden rounded-input', className)}
       style={{ padding: PANEL_PADDING }}
     >
-      <LinearGradient colors={colors.ground} style={StyleSheet.absoluteFill} />
+      <Gradient colors={colors.ground} style={StyleSheet.absoluteFill} />
       <GameBoard
         key={boardIndex}
         board={board}

@@ -1,8 +1,10 @@
 import type { GameWorld } from '@blinkbench/contracts/content';
+import { useExternalRevision } from '@blinkbench/mobile/src/hooks/useDocuments';
 import type { ReactElement } from 'react';
 
 import { UnavailableScreen } from '../UnavailableScreen';
 import { useWorldProgress } from '../useWorldProgress';
+import { GAME_PROGRAMS } from './level-storage';
 import { LevelPlayer } from './LevelPlayer';
 
 interface GameLevelScreenProps {
@@ -14,6 +16,7 @@ interface GameLevelScreenProps {
 
 export function GameLevelScreen({ levelId, onBack, onOpenLevel, onOpenWorld }: GameLevelScreenProps): ReactElement {
   const levels = useWorldProgress().flatMap((world) => world.levels);
+  const externalRevision = useExternalRevision(GAME_PROGRAMS, levelId);
   const index = levels.findIndex(({ level }) => level.id === levelId);
   if (index < 0) return <UnavailableScreen reason="notFound" onBack={onBack} />;
   const progress = levels[index];
@@ -21,8 +24,8 @@ export function GameLevelScreen({ levelId, onBack, onOpenLevel, onOpenWorld }: G
   if (!progress.isUnlocked) return <UnavailableScreen reason="locked" onBack={openMap} />;
   return (
     <LevelPlayer
-      // A published update can replace the boards, which invalidates a run in progress.
-      key={JSON.stringify([levelId, progress.level.tests])}
+      // A published update can replace the boards, and another tab the program. Either invalidates a run in progress.
+      key={JSON.stringify([levelId, externalRevision, progress.level.tests])}
       progress={progress}
       nextLevel={levels[index + 1]?.level}
       onOpenLevel={({ id }) => onOpenLevel(id)}

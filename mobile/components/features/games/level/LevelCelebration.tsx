@@ -1,12 +1,11 @@
 import type { GameLevel } from '@blinkbench/contracts/content';
 import { MAX_STAR_COUNT } from '@blinkbench/contracts/records';
 import { getStarCount } from '@blinkbench/engine/robot';
-import { Button, Confetti, Icon, Mascot, ModalFrame, Text } from '@blinkbench/mobile/components/ui';
+import { Button, Confetti, Gradient, Icon, Mascot, ModalFrame, Text } from '@blinkbench/mobile/components/ui';
 import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { HAS_NATIVE_DRIVER } from '@blinkbench/mobile/src/lib/animation';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -27,8 +26,12 @@ function ResultStar({ index, isEarned }: { index: number; isEarned: boolean }): 
     return () => animation.stop();
   }, [scale, index]);
   return (
-    <Animated.View style={{ opacity: isEarned ? 1 : 0.25, transform: [{ scale }] }}>
-      <Icon name="ion:star" size={index === 1 ? 60 : 46} color={isEarned ? 'blockControl' : 'white'} />
+    <Animated.View style={{ opacity: isEarned ? 1 : 0.6, transform: [{ scale }] }}>
+      <Icon
+        name={isEarned ? 'ion:star' : 'ion:star-outline'}
+        size={index === 1 ? 60 : 46}
+        color={isEarned ? 'blockControl' : 'white'}
+      />
     </Animated.View>
   );
 }
@@ -63,7 +66,7 @@ export function LevelCelebration({
       <View className="shrink overflow-hidden rounded-hero bg-card">
         <ScrollView>
           <View className="items-center pb-3 pt-4">
-            <LinearGradient colors={WORLD_COLORS[level.world].ground} style={StyleSheet.absoluteFill} />
+            <Gradient colors={WORLD_COLORS[level.world].ground} style={StyleSheet.absoluteFill} />
             <View
               accessible
               role="img"

@@ -1,20 +1,20 @@
 import type { GameLevel } from '@blinkbench/contracts/content';
 import { blockProgramSchema, MAX_SCORE, MAX_STAR_COUNT } from '@blinkbench/contracts/records';
 import type { BlockProgram } from '@blinkbench/engine/blocks';
-import { getDocument, saveDocument, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
+import { editDocument, getDocument, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
 import { saveSubmission } from '@blinkbench/mobile/src/services/records.service';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 
 import type { LevelProgress } from '../game-progress';
 
-const GAME_PROGRAMS: DocumentCollection<BlockProgram> = { name: 'game-programs', schema: blockProgramSchema };
+export const GAME_PROGRAMS: DocumentCollection<BlockProgram> = { name: 'game-programs', schema: blockProgramSchema };
 
 export function getLevelProgram(level: GameLevel): BlockProgram {
   return getDocument(GAME_PROGRAMS, level.id) ?? level.starter;
 }
 
 export function saveLevelProgram(levelId: string, program: BlockProgram): void {
-  saveDocument(GAME_PROGRAMS, levelId, program).catch(showSaveError);
+  editDocument(GAME_PROGRAMS, levelId, () => program);
 }
 
 /** Stores a level's first result and each better one. `starCount` is 0 for a failed run. */

@@ -1,8 +1,7 @@
-import { Button, Card, Text } from '@blinkbench/mobile/components/ui';
+import { Button, Card, Gradient, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { SHADOWS, useTheme, WORLD_COLORS } from '@blinkbench/mobile/src/theme';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -96,7 +95,7 @@ export function LevelMap({
 
   return (
     <View className="flex-1 overflow-hidden rounded-t-card">
-      <LinearGradient colors={colors.ground} style={StyleSheet.absoluteFill} />
+      <Gradient colors={colors.ground} style={StyleSheet.absoluteFill} />
       <DotPattern />
       <ScrollView
         ref={scrollViewRef}
