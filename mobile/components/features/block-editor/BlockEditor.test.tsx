@@ -14,7 +14,7 @@ import { useState } from 'react';
 import { createStore } from 'zustand';
 
 import { BlockEditor, BlockProgramView, BlockTrayEditor, GeneratedCodeView } from '.';
-import { getLabelParts } from './blocks/block-labels';
+import { getLabelPhrases } from './blocks/block-labels';
 
 const schematic = buildSchematic({ r1: 220, d1: 'led' }, 'uno:8-r1:1 r1:2-d1:anode d1:cathode-uno:GND1');
 
@@ -114,7 +114,9 @@ describe('block editor', () => {
     const t = i18n.getFixedT(language);
     for (const type of BLOCK_TYPES) {
       const slots = listSlotDefinitions(type);
-      const labelledSlotNames = getLabelParts(type, t).flatMap((part) => ('slotName' in part ? [part.slotName] : []));
+      const labelledSlotNames = getLabelPhrases(type, t)
+        .flat()
+        .flatMap((part) => ('slotName' in part ? [part.slotName] : []));
       expect(labelledSlotNames.sort()).toEqual(slots.map(([slotName]) => slotName).sort());
       const keys = [
         ...(BLOCK_DEFINITIONS[type].shape === 'branch' ? [] : [`hints.${type}`]),

@@ -1,8 +1,9 @@
-import { SKETCH_BLOCK_TYPES, type BlockCategory, type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
+import { SKETCH_BLOCK_TYPES, type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { EmptyState, Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { Activity, memo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { BlockPreview } from './blocks/BlockPreview';
 import { BlockActions } from './editing/BlockActions';
@@ -15,35 +16,42 @@ interface BlockEditorProps {
   onChange: ProgramChangeHandler;
   /** Tells the pin picker what is wired where, and gives new blocks their pins. */
   schematic?: Schematic;
+  /** True while the host keeps the editor mounted out of sight. */
+  isHidden?: boolean;
   selectedBlockId: string | null;
   onSelectBlock: (blockId: string | null) => void;
   isPaletteOpen: boolean;
   onPaletteOpenChange: (isOpen: boolean) => void;
   errorBlockId?: string | null;
+  breakpointBlockIds?: readonly string[];
+  onToggleBreakpoint?: (blockId: string) => void;
   allowedBlockTypes?: readonly BlockType[];
   /** Shown at the bottom while the editor has no panel of its own open. */
   panel?: ReactNode;
 }
 
-export function BlockEditor({
+export const BlockEditor = memo(function BlockEditor({
+  isHidden = false,
   isPaletteOpen,
   onPaletteOpenChange,
   errorBlockId,
+  breakpointBlockIds,
+  onToggleBreakpoint,
   allowedBlockTypes = SKETCH_BLOCK_TYPES,
   panel,
   ...editingOptions
 }: BlockEditorProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const editing = useBlockEditing({ ...editingOptions, blockTypes: allowedBlockTypes, defaultRootType: 'loop' });
-  const [category, setCategory] = useState<BlockCategory>('pins');
   const [wasPaletteOpen, setWasPaletteOpen] = useState(isPaletteOpen);
   if (isPaletteOpen !== wasPaletteOpen) {
     setWasPaletteOpen(isPaletteOpen);
     editing.closePicker();
     if (!isPaletteOpen) editing.resetInsertionPoint();
   }
+  if (isHidden && (editing.activeSlot || editing.pendingValue)) editing.closePicker();
 
-  function renderPanel(): ReactElement | undefined {
+  function renderPanel(): ReactNode {
     if (editing.pendingValue) {
       return (
         <Panel
@@ -52,41 +60,47 @@ export function BlockEditor({
           contentClassName="flex-row"
           onClose={editing.closePicker}
         >
-          <BlockPreview block={editing.pendingValue} background="card" />
+          <View className="shrink">
+            <BlockPreview block={editing.pendingValue} background="card" />
+          </View>
         </Panel>
       );
     }
-    if (isPaletteOpen)
-      return (
-        <BlockPalette
-          editing={editing}
-          category={category}
-          onSelectCategory={setCategory}
-          onClose={() => onPaletteOpenChange(false)}
-        />
-      );
+    if (isPaletteOpen || editing.activeSlot) return null;
+    if (!editing.selectedBlock) return panel;
     return (
-      editing.selectedBlock && (
-        <BlockActions editing={editing} block={editing.selectedBlock} onOpenPalette={() => onPaletteOpenChange(true)} />
-      )
+      <BlockActions
+        editing={editing}
+        block={editing.selectedBlock}
+        hasBreakpoint={breakpointBlockIds?.includes(editing.selectedBlock.id)}
+        onToggleBreakpoint={onToggleBreakpoint}
+        onOpenPalette={() => onPaletteOpenChange(true)}
+      />
     );
   }
 
+  const isPaletteShown = isPaletteOpen && !isHidden && !editing.activeSlot && !editing.pendingValue;
   const isEmpty = editing.program.roots.length === 0 && !isPaletteOpen && !panel;
   return (
     <EditorSurface
       editing={editing}
       size="regular"
+      isHidden={isHidden}
       isInsertionPointShown={isPaletteOpen}
       onInsertionRequest={onPaletteOpenChange}
       errorBlockId={errorBlockId}
+      breakpointBlockIds={breakpointBlockIds}
       listFooter={
         isEmpty && (
           <EmptyState className="my-auto px-4" icon="layers" title={t('start.title')} message={t('start.message')} />
         )
       }
     >
-      {renderPanel() ?? panel}
+      {renderPanel()}
+      {/* React renders the closed palette while idle, so opening it mounts nothing. */}
+      <Activity mode={isPaletteShown ? 'visible' : 'hidden'}>
+        <BlockPalette editing={editing} isHidden={!isPaletteShown} onClose={() => onPaletteOpenChange(false)} />
+      </Activity>
     </EditorSurface>
   );
-}
+});

@@ -1,10 +1,10 @@
 import type { BlockProgram } from '@blinkbench/engine/blocks';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { BLOCK_METRICS } from './blocks/block-appearance';
-import { BlockViewContext, useBlockViewStore, type RunningBlockSource } from './blocks/block-view.store';
-import { ProgramViewport } from './program/program-viewport';
+import { BlockViewContext, useBlockViewStore } from './blocks/block-view.store';
+import type { RunningBlockSource } from './program/follow-running-block';
 import { ProgramList } from './program/ProgramList';
+import { useProgramViewport } from './program/useProgramViewport';
 
 interface BlockProgramViewProps {
   program: BlockProgram;
@@ -27,14 +27,17 @@ export function BlockProgramView({
   breakpointBlockIds,
   onPressBlock,
 }: BlockProgramViewProps): ReactElement {
-  const [viewport] = useState(() => new ProgramViewport());
-  const store = useBlockViewStore(
-    { metrics: BLOCK_METRICS[size], handlers: { onPressBlock }, runningLabel, errorBlockId, breakpointBlockIds },
-    runningBlock,
-  );
+  const viewport = useProgramViewport(size);
+  const store = useBlockViewStore({ handlers: { onPressBlock }, runningLabel, errorBlockId, breakpointBlockIds });
   return (
     <BlockViewContext value={store}>
-      <ProgramList program={program} viewport={viewport} focusedRowKey={errorBlockId} />
+      <ProgramList
+        program={program}
+        size={size}
+        viewport={viewport}
+        runningBlock={runningBlock}
+        focusedRowKey={errorBlockId}
+      />
     </BlockViewContext>
   );
 }

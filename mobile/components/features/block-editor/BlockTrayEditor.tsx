@@ -1,11 +1,11 @@
 import { type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { RunningBlockSource } from './blocks/block-view.store';
 import { BlockActions } from './editing/BlockActions';
 import { EditorSurface } from './editing/EditorSurface';
 import { useBlockEditing, type ProgramChangeHandler } from './editing/useBlockEditing';
 import { BlockTray } from './palette/BlockTray';
+import type { RunningBlockSource } from './program/follow-running-block';
 
 interface BlockTrayEditorProps {
   /** Its statements are those of its `setup` block, which is not drawn. */
@@ -48,7 +48,7 @@ export function BlockTrayEditor({
       listFooter={footer}
       sidebar={<BlockTray editing={editing} maxStatementCount={editingOptions.maxStatementCount} />}
     >
-      {editing.selectedBlock && <BlockActions editing={editing} block={editing.selectedBlock} />}
+      {editing.selectedBlock && !editing.activeSlot && <BlockActions editing={editing} block={editing.selectedBlock} />}
     </EditorSurface>
   );
 }

@@ -82,6 +82,7 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
     );
     return (
       <BlockEditor
+        isHidden={!isEditorVisible}
         program={blocks}
         onChange={editBlocks}
         schematic={schematic}

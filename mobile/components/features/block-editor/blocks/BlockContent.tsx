@@ -7,214 +7,203 @@ import {
   type SlotReference,
 } from '@blinkbench/engine/blocks';
 import { getToggleProps, Icon, Text } from '@blinkbench/mobile/components/ui';
-import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useTheme } from '@blinkbench/mobile/src/theme';
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import type { TFunction } from 'i18next';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Pressable, View, type ViewStyle } from 'react-native';
 
-import { BLOCK_METRICS, CATEGORY_TONES, getBlockIcon, getBlockTone } from './block-appearance';
-import { describeBlock, describeSlotValue, getLabelParts } from './block-labels';
-import { useBlockHandlers, useBlockView, type BlockViewState } from './block-view.store';
+import type { BlockDrag } from '../drag/block-drag';
+import { BLOCK_TONES, getBlockIcon, getToneName, type BlockSize } from './block-appearance';
+import { describeBlock, describeSlotValue, getLabelPhrases, type LabelPart } from './block-labels';
+import { BLOCK_STYLES, SIZE_STYLES, TONE_STYLES } from './block-styles';
 
-const TOUCH_TARGET_SIZE = 44;
+export interface SlotControls {
+  drag: BlockDrag;
+  activeSlot?: SlotReference;
+  isPlacingValue?: boolean;
+  onPress: (slot: SlotReference) => void;
+}
 
-export interface BlockButtonProps {
+/** These components are many, so they take what they need as props and subscribe to nothing. */
+interface DrawingProps {
+  block: Block;
+  size: BlockSize;
+  t: TFunction;
+  /** Makes the slots buttons. */
+  slotControls?: SlotControls;
+}
+
+interface BlockButton {
   label: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-/** Makes a label or a slot a button as tall as a finger, without making its row taller. */
-function BlockButton({
-  label,
-  isSelected,
-  onPress,
-  children,
-}: BlockButtonProps & { children: ReactNode }): ReactElement {
-  const overhang = (TOUCH_TARGET_SIZE - useBlockView((state) => state.metrics.slotHeight)) / 2;
+interface BlockContentProps extends DrawingProps {
+  /** Makes the block's name a button. */
+  button?: BlockButton;
+  /** Shows only this text in place of the label and slots. */
+  shortLabel?: string;
+}
+
+interface SlotProps extends DrawingProps {
+  slotName: string;
+}
+
+interface PillProps {
+  ref?: Ref<View>;
+  outline?: ReactElement | false;
+}
+
+function renderButton(button: BlockButton, size: BlockSize, children: ReactNode, style?: ViewStyle): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={label}
-      {...getToggleProps(isSelected)}
-      className="max-w-full justify-center active:opacity-60"
-      style={{ minHeight: TOUCH_TARGET_SIZE, paddingVertical: overhang, marginVertical: -overhang }}
-      onPress={onPress}
+      aria-label={button.label}
+      {...getToggleProps(button.isSelected)}
+      className="active:opacity-60"
+      style={[SIZE_STYLES[size].button, style]}
+      onPress={button.onPress}
     >
       {children}
     </Pressable>
   );
 }
 
-interface SlotProps {
-  block: Block;
-  slotName: string;
-}
-
-function LiteralPill({ block, slotName }: SlotProps): ReactElement {
-  const { t } = useTranslation('blockEditor');
-  const { colors } = useTheme();
-  const { slotHeight, slotPadding, textClass } = useBlockView((state) => state.metrics);
-  const isEditable = useBlockView((state) => state.drag !== undefined);
+function LiteralPill({ block, slotName, size, t, slotControls, ref, outline }: SlotProps & PillProps): ReactElement {
+  const styles = SIZE_STYLES[size];
   const { kind } = getSlotDefinition(block.type, slotName);
   const text = describeSlotValue(block, slotName, t);
   const isSensor = isBlock(getSlot(block, slotName));
   const isOption = isSensor || kind === 'option';
-  const optionColor = isSensor ? CATEGORY_TONES.robot.fill : getBlockTone(block.type).edge;
-  const isSymbol = isOption && /^\W$/.test(text);
-  const isCode = isSymbol || !(isOption || kind === 'variable' || kind === 'function');
-  const hasChevron = isEditable && kind !== 'number' && kind !== 'any' && slotName !== 'operator';
+  const optionStyle = isSensor ? TONE_STYLES.robot.surface : TONE_STYLES[getToneName(block.type)].optionPill;
+  const hasChevron = slotControls && kind !== 'number' && kind !== 'any' && slotName !== 'operator';
+  const textStyles = isOption
+    ? [BLOCK_STYLES.optionText, /^\W$/.test(text) && BLOCK_STYLES.symbolText]
+    : [BLOCK_STYLES.literalText, kind !== 'variable' && kind !== 'function' && BLOCK_STYLES.codeText];
   return (
     <View
-      className="flex-row items-center justify-center gap-0.5"
-      style={{
-        minHeight: slotHeight,
-        minWidth: isEditable ? TOUCH_TARGET_SIZE : slotHeight + 6,
-        paddingLeft: slotPadding,
-        paddingRight: hasChevron ? slotPadding - 4 : slotPadding,
-        borderRadius: slotHeight / 2,
-        backgroundColor: colors[isOption ? optionColor : 'white'],
-      }}
+      ref={ref}
+      style={[
+        styles.pill,
+        isOption ? optionStyle : BLOCK_STYLES.literalPill,
+        slotControls && BLOCK_STYLES.editablePill,
+        hasChevron && styles.chevronPill,
+        outline && BLOCK_STYLES.outlinedSlot,
+      ]}
     >
-      <Text
-        variant="label"
-        className={mergeClasses(
-          'shrink',
-          textClass,
-          isOption ? 'text-white' : 'text-black',
-          isCode && 'font-mono-bold',
-          isSymbol && 'text-base',
-        )}
-      >
+      <Text variant="span" style={[styles.text, textStyles]}>
         {text}
       </Text>
       {hasChevron && <Icon name="chevron-down" size={14} color={isOption ? 'white' : 'codeKey'} />}
+      {outline}
     </View>
   );
 }
 
-export function ValueBlock({ block, button }: { block: Block; button?: BlockButtonProps }): ReactElement {
-  const { t } = useTranslation('blockEditor');
-  const { colors } = useTheme();
-  const { slotHeight, slotPadding } = useBlockView((state) => state.metrics);
-  const parts = getLabelParts(block.type, t);
+export function ValueBlock({ button, ref, outline, ...drawing }: BlockContentProps & PillProps): ReactElement {
+  const { block, size, t } = drawing;
+  const parts = getLabelPhrases(block.type, t).flat();
   const isLabelOnly = block.type === 'variable' || !block.slots;
-  const [paddingLeft, paddingRight] = [parts[0], parts[parts.length - 1]].map((part) =>
-    isLabelOnly || 'text' in part ? slotPadding : 2,
-  );
+  const edgeStyles = isLabelOnly
+    ? BLOCK_STYLES.labelOnlyValue
+    : [
+        'slotName' in parts[0] && BLOCK_STYLES.leadingSlotValue,
+        'slotName' in parts[parts.length - 1] && BLOCK_STYLES.trailingSlotValue,
+      ];
   const pill = (
     <View
-      className="min-w-11 max-w-full items-center justify-center border border-white/70"
-      style={{
-        minHeight: slotHeight,
-        paddingLeft,
-        paddingRight,
-        borderRadius: slotHeight / 2 + 4,
-        backgroundColor: colors[getBlockTone(block.type).fill],
-      }}
+      ref={ref}
+      style={[
+        TONE_STYLES[getToneName(block.type)].surface,
+        SIZE_STYLES[size].value,
+        edgeStyles,
+        outline && BLOCK_STYLES.outlinedSlot,
+      ]}
     >
-      <BlockContent block={block} button={isLabelOnly ? undefined : button} />
+      <BlockContent {...drawing} button={isLabelOnly ? undefined : button} />
+      {outline}
     </View>
   );
-  return button && isLabelOnly ? <BlockButton {...button}>{pill}</BlockButton> : pill;
+  return button && isLabelOnly ? renderButton(button, size, pill) : pill;
 }
 
-function isSlotActive({ activeSlot, dropSlot }: BlockViewState, { blockId, slotName }: SlotReference): boolean {
-  const slot = dropSlot ?? activeSlot;
-  return slot?.blockId === blockId && slot.slotName === slotName;
+function SlotOutline({ isActive }: { isActive: boolean }): ReactElement {
+  return (
+    <View className="pointer-events-none absolute -inset-1 rounded-tile border-2 border-white">
+      <View
+        className={mergeClasses('flex-1 rounded-[22px] border-[2.5px] border-black', !isActive && 'border-dashed')}
+      />
+    </View>
+  );
 }
 
-function Slot({ block, slotName }: SlotProps): ReactElement {
-  const { t } = useTranslation('blockEditor');
-  const reference = { blockId: block.id, slotName };
-  const takesValueBlock = acceptsValueBlock(getSlotDefinition(block.type, slotName));
-  const getHandlers = useBlockHandlers();
-  const drag = useBlockView((state) => state.drag);
-  const isActive = useBlockView((state) => isSlotActive(state, reference));
-  const isCandidate = useBlockView((state) => takesValueBlock && state.isPlacingValue === true);
-  // Beside a tray, a whole condition such as "not at goal" is one choice, and is drawn as one pill.
-  const isTray = useBlockView((state) => state.metrics === BLOCK_METRICS.tray);
+function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
+  const { block, size, t, slotControls } = drawing;
   const value = getSlot(block, slotName);
-  const isNested = isBlock(value) && !isTray;
-  const button = drag && {
-    label: t('slotLabel', { slot: t(`slots.${slotName}`), value: describeSlotValue(block, slotName, t) }),
-    isSelected: isActive,
-    onPress: () => getHandlers().onPressSlot?.(reference),
+  const reference = { blockId: block.id, slotName };
+  const isDropTarget = slotControls !== undefined && acceptsValueBlock(getSlotDefinition(block.type, slotName));
+  const isActive = slotControls?.activeSlot?.blockId === block.id && slotControls.activeSlot.slotName === slotName;
+  const pillProps: PillProps = {
+    ref: isDropTarget ? (view) => (view ? slotControls.drag.registerSlot(view, reference) : undefined) : undefined,
+    outline: (isActive || (isDropTarget && slotControls.isPlacingValue)) && <SlotOutline isActive={isActive} />,
   };
-  const pill = isNested ? (
-    <ValueBlock block={value} button={button} />
-  ) : (
-    <LiteralPill block={block} slotName={slotName} />
-  );
+  const button = slotControls && {
+    label: `${t(`slots.${slotName}`)}: ${describeSlotValue(block, slotName, t)}`,
+    isSelected: isActive,
+    onPress: () => slotControls.onPress(reference),
+  };
+  // Beside a tray, a whole condition such as "not at goal" is one choice, and is drawn as one pill.
+  if (isBlock(value) && size !== 'tray')
+    return <ValueBlock {...drawing} {...pillProps} block={value} button={button} />;
+  const pill = <LiteralPill {...drawing} {...pillProps} slotName={slotName} />;
+  return button ? renderButton(button, size, pill) : pill;
+}
 
+function Words({ block, size, text }: Pick<DrawingProps, 'block' | 'size'> & { text: string }): ReactElement {
   return (
-    <View
-      collapsable={false}
-      className="max-w-full"
-      ref={(view) => (view && takesValueBlock ? drag?.registerSlot(view, reference) : undefined)}
-    >
-      {button && !isNested ? <BlockButton {...button}>{pill}</BlockButton> : pill}
-      {(isActive || isCandidate) && (
-        <View className="pointer-events-none absolute -inset-1 rounded-tile border-2 border-white">
-          <View
-            className={mergeClasses('flex-1 rounded-[22px] border-[2.5px] border-black', !isActive && 'border-dashed')}
-          />
-        </View>
-      )}
-    </View>
+    <Text variant="span" style={[SIZE_STYLES[size].text, TONE_STYLES[getToneName(block.type)].text]}>
+      {text}
+    </Text>
   );
 }
 
-interface BlockContentProps {
-  block: Block;
-  /** Makes the block's name a button. */
-  button?: BlockButtonProps;
-  /** Shows only this text in place of the label and slots. */
-  shortLabel?: string;
-}
-
-/** A block's icon, words and slots, which wrap when they do not fit. */
-export function BlockContent({ block, button, shortLabel }: BlockContentProps): ReactElement {
-  const { t } = useTranslation('blockEditor');
-  const { ink } = getBlockTone(block.type);
-  const inkStyle = { color: useTheme().colors[ink] };
-  const textClass = useBlockView((state) => state.metrics.textClass);
+function BlockName({ block, size, t, button, shortLabel, text }: BlockContentProps & { text: string }): ReactElement {
+  const tone = getToneName(block.type);
   // Beside a tray, a condition needs the icon's width to stay on one line.
-  const isNarrow = useBlockView((state) => state.metrics === BLOCK_METRICS.tray);
-  const icon = isNarrow && block.slots?.condition !== undefined && !shortLabel ? null : getBlockIcon(block.type);
-  const onlyText = shortLabel ?? (block.type === 'variable' ? describeBlock(block, t) : undefined);
-  const parts = onlyText === undefined ? getLabelParts(block.type, t) : [{ text: onlyText }];
-
-  return (
-    <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5 gap-y-1.5 py-0.5">
-      {parts.map((part, index) => {
-        if ('slotName' in part) return <Slot key={index} block={block} slotName={part.slotName} />;
-        const text = (
-          <Text key={index} variant="label" className={`shrink ${textClass}`} style={inkStyle}>
-            {part.text}
-          </Text>
-        );
-        if (index > 0) return text;
-        const name = (
-          <View key={index} className="max-w-full flex-row items-center gap-1.5">
-            {icon && <Icon name={icon} size={16} color={ink} />}
-            {text}
-            {(block.type === 'setup' || block.type === 'loop') && (
-              <Text variant="caption" className="shrink pr-1.5 text-xs" style={inkStyle}>
-                {t(`captions.${block.type}`)}
-              </Text>
-            )}
-          </View>
-        );
-        return button ? (
-          <BlockButton key={index} {...button}>
-            {name}
-          </BlockButton>
-        ) : (
-          name
-        );
-      })}
-    </View>
+  const isCrowded = size === 'tray' && block.slots?.condition !== undefined && !shortLabel;
+  const icon = isCrowded ? null : getBlockIcon(block.type);
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={16} color={BLOCK_TONES[tone].ink} />}
+      <Words block={block} size={size} text={text} />
+      {(block.type === 'setup' || block.type === 'loop') && (
+        <Text variant="span" style={[BLOCK_STYLES.caption, TONE_STYLES[tone].text]}>
+          {t(`captions.${block.type}`)}
+        </Text>
+      )}
+    </>
   );
+  if (button) return renderButton(button, size, content, BLOCK_STYLES.name);
+  return icon ? <View style={BLOCK_STYLES.name}>{content}</View> : content;
+}
+
+/** A block's icon, words and slots, for a parent that wraps them when they do not fit. */
+export function BlockContent({ button, shortLabel, ...drawing }: BlockContentProps): ReactNode {
+  const { block, size, t } = drawing;
+  const onlyText = shortLabel ?? (block.type === 'variable' ? describeBlock(block, t) : undefined);
+  const phrases = onlyText === undefined ? getLabelPhrases(block.type, t) : [[{ text: onlyText }]];
+
+  function renderPart(part: LabelPart, index: number): ReactElement {
+    if ('slotName' in part) return <Slot key={index} {...drawing} slotName={part.slotName} />;
+    if (part !== phrases[0][0]) return <Words key={index} block={block} size={size} text={part.text} />;
+    return <BlockName key={index} {...drawing} button={button} shortLabel={shortLabel} text={part.text} />;
+  }
+
+  if (phrases.length === 1) return phrases[0].map(renderPart);
+  return phrases.map((parts, index) => (
+    <View key={index} style={BLOCK_STYLES.phrase}>
+      {parts.map(renderPart)}
+    </View>
+  ));
 }

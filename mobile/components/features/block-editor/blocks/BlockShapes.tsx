@@ -1,112 +1,70 @@
 import { BLOCK_DEFINITIONS, type BlockType } from '@blinkbench/engine/blocks';
-import { useTheme, type ColorName, type ThemeColors } from '@blinkbench/mobile/src/theme';
-import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
+import { memo, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import {
-  FOOTER_HEIGHT,
-  getBlockTone,
+  BLOCK_TONES,
   getIndent,
   getMinBlockHeight,
   getSpineWidth,
-  type BlockMetrics,
-  type BlockTone,
+  getToneName,
+  type BlockSize,
+  type ToneName,
 } from './block-appearance';
+import { BLOCK_STYLES, TONE_STYLES } from './block-styles';
 
-const BLOCK_RADIUS = 8;
-const ROOT_RADIUS = 16;
-const MIN_C_SHAPE_WIDTH = 116;
 const NOTCH_OFFSET = 13;
 
 /** Returns the outline of a statement, or of the top arm of a C-shape, which stays square where its spine joins. */
-export function getBlockStyle(
-  type: BlockType,
-  metrics: BlockMetrics,
-  colors: ThemeColors,
-  hasSpine: boolean,
-): ViewStyle {
+export function getFaceStyle(type: BlockType, size: BlockSize, hasSpine: boolean): StyleProp<ViewStyle> {
   const { shape } = BLOCK_DEFINITIONS[type];
-  const tone = getBlockTone(type);
-  const radius = shape === 'root' ? ROOT_RADIUS : BLOCK_RADIUS;
-  return {
-    flexShrink: 1,
-    justifyContent: 'center',
-    minWidth: hasSpine ? MIN_C_SHAPE_WIDTH : 0,
-    minHeight: getMinBlockHeight(type, metrics),
-    paddingLeft: type === 'else' ? 31 : 9,
-    paddingRight: 8,
-    backgroundColor: colors[tone.fill],
-    borderColor: colors[tone.edge],
-    borderWidth: 1,
-    borderRadius: radius,
-    borderTopLeftRadius: shape === 'branch' ? 0 : radius,
-    borderBottomLeftRadius: hasSpine ? 0 : radius,
-  };
+  return [
+    BLOCK_STYLES.face,
+    TONE_STYLES[getToneName(type)].surface,
+    shape === 'root' && BLOCK_STYLES.rootFace,
+    shape === 'branch' && BLOCK_STYLES.branchFace,
+    type === 'else' && BLOCK_STYLES.elseFace,
+    hasSpine && BLOCK_STYLES.armFace,
+    { minHeight: getMinBlockHeight(type, size) },
+  ];
 }
 
-interface NotchProps {
-  fill: ColorName;
-  edge: ColorName;
-  depth?: number;
+interface ShapeProps {
+  tone: ToneName;
+  depth: number;
 }
 
-/** The tab with which the block above reaches down. In the colour of the background it is an empty notch. */
-export function Notch({ fill, edge, depth = 0 }: NotchProps): ReactElement {
+/** The tab with which the block above reaches down. With the background as its `fill`, it is an empty notch. */
+export const Notch = memo(function Notch({ tone, depth, fill }: ShapeProps & { fill?: ColorName }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      aria-hidden
-      className="pointer-events-none absolute -top-px"
-      style={{ left: getIndent(depth) + NOTCH_OFFSET }}
-    >
-      <Svg width={24} height={7}>
-        <Path d="M0 0 5 5q1 1 2.5 1h9Q18 6 19 5l5-5" fill={colors[fill]} stroke={colors[edge]} />
-      </Svg>
-    </View>
+    <Svg aria-hidden width={24} height={7} style={[BLOCK_STYLES.notch, { left: getIndent(depth) + NOTCH_OFFSET }]}>
+      <Path
+        d="M0 0 5 5q1 1 2.5 1h9Q18 6 19 5l5-5"
+        fill={colors[fill ?? BLOCK_TONES[tone].fill]}
+        stroke={colors[BLOCK_TONES[tone].edge]}
+      />
+    </Svg>
   );
-}
+});
 
 /** One row's part of a C-shape's left side. It overlaps the row above, to hide the border of the top arm. */
-export function Spine({ tone, depth }: { tone: BlockTone; depth: number }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View
-      className="absolute -top-px bottom-0 border-x"
-      style={{
-        left: getIndent(depth),
-        width: getSpineWidth(depth) + 1,
-        backgroundColor: colors[tone.fill],
-        borderColor: colors[tone.edge],
-      }}
-    />
-  );
-}
+export const Spine = memo(function Spine({ tone, depth }: ShapeProps): ReactElement {
+  const frame = { left: getIndent(depth), width: getSpineWidth(depth) + 1 };
+  return <View style={[frame, BLOCK_STYLES.spine, TONE_STYLES[tone].surface]} />;
+});
 
 /** Hides the top border of an arm where the spine above enters it. */
-export function SpineJoint({ tone, depth }: { tone: BlockTone; depth: number }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View
-      className="absolute -top-0.5 left-0 h-1"
-      style={{ width: getSpineWidth(depth) - 1, backgroundColor: colors[tone.fill] }}
-    />
-  );
+export function SpineJoint({ tone, depth }: ShapeProps): ReactElement {
+  return <View style={[{ width: getSpineWidth(depth) - 1 }, BLOCK_STYLES.spineJoint, TONE_STYLES[tone].surface]} />;
 }
 
 /** The bottom arm of a C-shape. */
-export function Footer({ tone, depth }: { tone: BlockTone; depth: number }): ReactElement {
-  const { colors } = useTheme();
+export function Footer({ tone, depth }: ShapeProps): ReactElement {
   return (
-    <View
-      className="rounded-b-lg rounded-tr-lg border"
-      style={{
-        width: MIN_C_SHAPE_WIDTH,
-        height: FOOTER_HEIGHT,
-        backgroundColor: colors[tone.fill],
-        borderColor: colors[tone.edge],
-      }}
-    >
+    <View style={[BLOCK_STYLES.footer, TONE_STYLES[tone].surface]}>
       <SpineJoint tone={tone} depth={depth} />
     </View>
   );

@@ -8,9 +8,10 @@ export interface BlockTone {
   ink: ColorName;
 }
 
-export const ROOT_TONE: BlockTone = { fill: 'blockRoot', edge: 'blockRootEdge', ink: 'blockControlInk' };
+export type ToneName = BlockCategory | 'root';
 
-export const CATEGORY_TONES: Record<BlockCategory, BlockTone> = {
+export const BLOCK_TONES: Record<ToneName, BlockTone> = {
+  root: { fill: 'blockRoot', edge: 'blockRootEdge', ink: 'blockControlInk' },
   control: { fill: 'blockControl', edge: 'blockControlEdge', ink: 'blockControlInk' },
   pins: { fill: 'blockPins', edge: 'blockPinsEdge', ink: 'white' },
   math: { fill: 'blockMath', edge: 'blockMathEdge', ink: 'white' },
@@ -21,11 +22,11 @@ export const CATEGORY_TONES: Record<BlockCategory, BlockTone> = {
 };
 
 /** A game has few blocks, so each kind of action gets a colour of its own. */
-const ROBOT_ACTION_TONES: Partial<Record<BlockType, BlockTone>> = {
-  forward: CATEGORY_TONES.pins,
-  turnLeft: CATEGORY_TONES.serial,
-  turnRight: CATEGORY_TONES.serial,
-  collect: CATEGORY_TONES.variables,
+const ROBOT_ACTION_TONES: Partial<Record<BlockType, ToneName>> = {
+  forward: 'pins',
+  turnLeft: 'serial',
+  turnRight: 'serial',
+  collect: 'variables',
 };
 
 export const CATEGORY_ICONS: Record<BlockCategory, IconName> = {
@@ -57,9 +58,9 @@ const BLOCK_ICONS: Partial<Record<BlockType, IconName>> = {
   collect: 'zap',
 };
 
-export function getBlockTone(type: BlockType): BlockTone {
+export function getToneName(type: BlockType): ToneName {
   const { shape, category } = BLOCK_DEFINITIONS[type];
-  return shape === 'root' ? ROOT_TONE : (ROBOT_ACTION_TONES[type] ?? CATEGORY_TONES[category]);
+  return shape === 'root' ? 'root' : (ROBOT_ACTION_TONES[type] ?? category);
 }
 
 export function getBlockIcon(type: BlockType): IconName | null {
@@ -67,12 +68,12 @@ export function getBlockIcon(type: BlockType): IconName | null {
   return shape === 'value' || shape === 'branch' ? null : (BLOCK_ICONS[type] ?? CATEGORY_ICONS[category]);
 }
 
-/** `compact` is for reading only; `tray` is the smallest size that a finger can edit. */
+/** `compact` is for reading only; `tray`, which draws no root blocks, is the smallest size that a finger can edit. */
 export const BLOCK_METRICS = {
-  regular: { rowHeight: 48, headerHeight: 44, slotHeight: 32, slotPadding: 10, textClass: 'text-sm' },
-  tray: { rowHeight: 44, headerHeight: 44, slotHeight: 30, slotPadding: 8, textClass: 'text-caption' },
-  compact: { rowHeight: 36, headerHeight: 30, slotHeight: 24, slotPadding: 8, textClass: 'text-caption' },
-};
+  regular: { rowHeight: 48, headerHeight: 44, slotHeight: 32, slotPadding: 10, fontSizeName: 'sm' },
+  tray: { rowHeight: 44, headerHeight: 44, slotHeight: 30, slotPadding: 8, fontSizeName: 'caption' },
+  compact: { rowHeight: 36, headerHeight: 30, slotHeight: 24, slotPadding: 8, fontSizeName: 'caption' },
+} as const;
 
 export type BlockSize = keyof typeof BLOCK_METRICS;
 export type BlockMetrics = (typeof BLOCK_METRICS)[BlockSize];
@@ -93,6 +94,7 @@ export function getSpineWidth(depth: number): number {
   return getIndent(depth + 1) - getIndent(depth);
 }
 
-export function getMinBlockHeight(type: BlockType, metrics: BlockMetrics): number {
+export function getMinBlockHeight(type: BlockType, size: BlockSize): number {
+  const metrics = BLOCK_METRICS[size];
   return type === 'setup' || type === 'loop' || type === 'else' ? metrics.headerHeight : metrics.rowHeight;
 }

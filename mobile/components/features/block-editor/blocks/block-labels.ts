@@ -27,13 +27,21 @@ const OPERATOR_SYMBOLS: Record<string, string> = {
   '!=': '≠',
 };
 
-/** Splits a block's translated label at each `{slot}`, and at each `|`, which marks where it may wrap. */
-export function getLabelParts(type: BlockType, t: TFunction): LabelPart[] {
-  return t(`blockEditor:labels.${type}`)
-    .split(/(\{\w+\})|\|/)
-    .map((part = '') => part.trim())
+const phrasesByTranslator = new WeakMap<TFunction, Partial<Record<BlockType, LabelPart[][]>>>();
+
+function parsePhrase(phrase: string): LabelPart[] {
+  return phrase
+    .split(/(\{\w+\})/)
+    .map((part) => part.trim())
     .filter((part) => part !== '')
     .map((part) => (part.startsWith('{') ? { slotName: part.slice(1, -1) } : { text: part }));
+}
+
+/** Splits a block's translated label at each `|`, where it wraps first, and each of those phrases at its `{slot}`s. */
+export function getLabelPhrases(type: BlockType, t: TFunction): LabelPart[][] {
+  const phrasesByType = phrasesByTranslator.get(t) ?? {};
+  phrasesByTranslator.set(t, phrasesByType);
+  return (phrasesByType[type] ??= t(`blockEditor:labels.${type}`).split('|').map(parsePhrase));
 }
 
 /** Returns the text that a slot of `block` shows for `value`, which defaults to the one that it holds. */
@@ -57,7 +65,8 @@ export function describeSlotValue(
 
 /** Returns a block as it reads, such as "digitalWrite 13 HIGH". */
 export function describeBlock(block: Block, t: TFunction): string {
-  return getLabelParts(block.type, t)
+  return getLabelPhrases(block.type, t)
+    .flat()
     .map((part) => ('text' in part ? part.text : describeSlotValue(block, part.slotName, t)))
     .join(' ');
 }

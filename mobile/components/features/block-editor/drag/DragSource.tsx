@@ -1,21 +1,12 @@
-import type { Block } from '@blinkbench/engine/blocks';
-import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
-import { Gesture, GestureDetector, PointerType, type ComposedGesture } from 'react-native-gesture-handler';
+import { use, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
 import { BlockViewContext, type BlockViewStore } from '../blocks/block-view.store';
+import { ACTIVATION_DISTANCE, HOLD_DURATION_MS, type DragSourceProps } from './drag-source';
 
-const HOLD_DURATION_MS = 280;
-const ACTIVATION_DISTANCE = 10;
-
-interface DragSourceProps {
-  block: Block;
-  /** When true, a vertical swipe scrolls, and a finger starts a drag by holding or by pulling sideways. */
-  competesWithScroll: boolean;
-  /** Called for a press that lasted long enough to lift the block, which cancels the press of `children`. */
-  onTap: () => void;
-  children: ReactNode;
-}
+/** Android's ScrollView cancels every pending gesture after 8 dp of vertical movement, so this one activates sooner. */
+const SCROLL_PREEMPTION_DISTANCE = 6;
 
 class DragGestureFactory {
   private isDragging = false;
@@ -25,14 +16,12 @@ class DragGestureFactory {
   constructor(private readonly store: BlockViewStore) {}
 
   createGesture({ block, competesWithScroll, onTap }: Omit<DragSourceProps, 'children'>): ComposedGesture {
-    const { store } = this;
+    const { drag } = this.store.getState();
     const hold = Gesture.Pan().activateAfterLongPress(HOLD_DURATION_MS);
     const range: [number, number] = [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE];
-    // On web a mouse drags in any direction, and the browser cancels a touch that scrolls.
-    const pull =
-      competesWithScroll && Platform.OS !== 'web'
-        ? Gesture.Pan().activeOffsetX(range).failOffsetY(range)
-        : Gesture.Pan().minDistance(ACTIVATION_DISTANCE);
+    const pull = competesWithScroll
+      ? Gesture.Pan().activeOffsetX(range).failOffsetY(range)
+      : Gesture.Pan().activeOffsetX(range).activeOffsetY([-SCROLL_PREEMPTION_DISTANCE, SCROLL_PREEMPTION_DISTANCE]);
 
     const gestures = [hold, pull].map((gesture) =>
       gesture
@@ -42,20 +31,17 @@ class DragGestureFactory {
           this.downPoint = { x: absoluteX, y: absoluteY };
           this.grabOffset = { x, y };
         })
-        .onStart(({ absoluteX, absoluteY, pointerType }) => {
-          const isVertical = Math.abs(absoluteY - this.downPoint.y) > Math.abs(absoluteX - this.downPoint.x);
-          const isScroll = gesture === pull && competesWithScroll && isVertical && pointerType !== PointerType.MOUSE;
-          const { drag } = store.getState();
-          if (isScroll || !drag || drag.isActive()) return;
+        .onStart(({ absoluteX, absoluteY }) => {
+          if (!drag || drag.isActive()) return;
           this.isDragging = true;
-          drag.startDrag(store, block, this.downPoint, this.grabOffset);
+          drag.startDrag(this.store, block, this.downPoint, this.grabOffset);
           drag.movePointer({ x: absoluteX, y: absoluteY });
         })
         .onUpdate(({ absoluteX, absoluteY }) => {
-          if (this.isDragging) store.getState().drag?.movePointer({ x: absoluteX, y: absoluteY });
+          if (this.isDragging) drag?.movePointer({ x: absoluteX, y: absoluteY });
         })
         .onEnd((_, isReleased) => {
-          if (this.isDragging && isReleased) store.getState().drag?.finishDrag(onTap);
+          if (this.isDragging && isReleased) drag?.finishDrag(onTap);
           this.cancelDrag();
         }),
     );
@@ -68,15 +54,14 @@ class DragGestureFactory {
   }
 }
 
-export function DragSource({ children, ...options }: DragSourceProps): ReactElement {
+export function DragSource({ block, competesWithScroll, onTap, children }: DragSourceProps): ReactElement {
   const store = use(BlockViewContext);
   const [gestureFactory] = useState(() => new DragGestureFactory(store));
-  useEffect(() => () => gestureFactory.cancelDrag(), [gestureFactory]);
-  return (
-    <GestureDetector gesture={gestureFactory.createGesture(options)} touchAction="pan-y">
-      <View collapsable={false} className="shrink">
-        <View className={options.competesWithScroll ? 'web:touch-pan-y' : 'web:touch-none'}>{children}</View>
-      </View>
-    </GestureDetector>
+  const handleTap = useLatestCallback(onTap);
+  const gesture = useMemo(
+    () => gestureFactory.createGesture({ block, competesWithScroll, onTap: handleTap }),
+    [gestureFactory, block, competesWithScroll, handleTap],
   );
+  useEffect(() => () => gestureFactory.cancelDrag(), [gestureFactory]);
+  return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
 }

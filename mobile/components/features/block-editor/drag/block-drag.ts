@@ -1,5 +1,6 @@
 import { BLOCK_DEFINITIONS, listBlocks, type Block, type SlotReference } from '@blinkbench/engine/blocks';
 import type { Point } from '@blinkbench/engine/circuit';
+import { getDistanceToRect } from '@blinkbench/engine/layout';
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
 import { Animated, type View } from 'react-native';
@@ -22,14 +23,12 @@ interface DragSession {
   /** The pointer's position within the block. */
   grabOffset: Point;
   startPoint: Point;
-  startScrollOffset: number;
+  /** Measured once, since reading them after each move would force a layout. */
+  editorBounds: DOMRect;
+  listBounds: DOMRect;
   pointer: Point;
   hasMoved: boolean;
   target: DropTarget | null;
-}
-
-function getDistanceToRect({ x, y }: Point, rect: DOMRect): number {
-  return Math.hypot(Math.max(rect.left - x, 0, x - rect.right), Math.max(rect.top - y, 0, y - rect.bottom));
 }
 
 function getAutoScrollDistance(pointerY: number, bounds: DOMRect): number {
@@ -38,9 +37,14 @@ function getAutoScrollDistance(pointerY: number, bounds: DOMRect): number {
   return (getPenetration(bounds.bottom - pointerY) - getPenetration(pointerY - bounds.top)) * MAX_AUTO_SCROLL_PER_FRAME;
 }
 
+/** A new block must reach the list itself. A block of the program may overshoot it while the list scrolls. */
+function isPointerOverList({ block, pointer, listBounds }: DragSession): boolean {
+  return getDistanceToRect(block.id === '' ? pointer : { x: pointer.x, y: listBounds.top }, listBounds) === 0;
+}
+
 /** Tracks one block from the palette or the program to where it is dropped. Points are in window coordinates. */
 export class BlockDrag {
-  readonly ghostPosition = new Animated.ValueXY();
+  readonly previewPosition = new Animated.ValueXY();
   readonly indicatorPosition = new Animated.ValueXY();
   readonly overlay = createStore<{ block: Block | null; hasIndicator: boolean }>(() => ({
     block: null,
@@ -52,7 +56,7 @@ export class BlockDrag {
   private session: DragSession | null = null;
   private frameRequest = 0;
 
-  constructor(readonly viewport: ProgramViewport) {}
+  constructor(private readonly viewport: ProgramViewport) {}
 
   attachEditorView(view: View | null): void {
     this.editorView = view;
@@ -69,6 +73,9 @@ export class BlockDrag {
   }
 
   startDrag(store: BlockViewStore, block: Block, startPoint: Point, grabOffset: Point): void {
+    const editorBounds = this.editorView?.getBoundingClientRect();
+    const listBounds = this.viewport.getBounds();
+    if (!editorBounds || !listBounds) return;
     const blockIds = new Set(listBlocks([block]).map(({ id }) => id));
     this.session = {
       block,
@@ -76,11 +83,14 @@ export class BlockDrag {
       store,
       grabOffset,
       startPoint,
-      startScrollOffset: this.viewport.getScrollOffset(),
+      editorBounds,
+      listBounds,
       pointer: startPoint,
       hasMoved: false,
       target: null,
     };
+    // Unmounting the dragged row would end its gesture.
+    this.viewport.renderWindow.setRetained(true);
     this.movePointer(startPoint);
     this.overlay.setState({ block });
     store.setState({ draggedBlockIds: blockIds });
@@ -90,16 +100,15 @@ export class BlockDrag {
 
   movePointer(pointer: Point): void {
     const { session } = this;
-    const origin = this.editorView?.getBoundingClientRect();
-    if (!session || !origin) return;
-    const { startPoint, grabOffset } = session;
+    if (!session) return;
+    const { startPoint, grabOffset, editorBounds } = session;
     session.pointer = pointer;
     session.hasMoved ||= Math.hypot(pointer.x - startPoint.x, pointer.y - startPoint.y) > TAP_TOLERANCE;
-    this.ghostPosition.setValue({
-      x: pointer.x - grabOffset.x - origin.left,
-      y: pointer.y - grabOffset.y - origin.top,
+    this.previewPosition.setValue({
+      x: pointer.x - grabOffset.x - editorBounds.left,
+      y: pointer.y - grabOffset.y - editorBounds.top,
     });
-    if (session.hasMoved) this.updateTarget(session, origin);
+    if (session.hasMoved) this.updateTarget(session);
   }
 
   /** Drops the block. A block that was held and released without moving counts as tapped. */
@@ -112,34 +121,29 @@ export class BlockDrag {
 
   cancelDrag(): void {
     cancelAnimationFrame(this.frameRequest);
-    this.session?.store.setState({ draggedBlockIds: undefined, draggedPageCount: 0, dropSlot: undefined });
+    this.session?.store.setState({ draggedBlockIds: undefined, dropSlot: undefined });
     this.overlay.setState({ block: null, hasIndicator: false });
+    this.viewport.renderWindow.setRetained(false);
     this.session = null;
   }
 
-  /** A new block must reach the list itself. A block of the program may overshoot it while the list scrolls. */
-  private isOverList({ block, pointer }: DragSession, bounds: DOMRect): boolean {
-    return getDistanceToRect(block.id === '' ? pointer : { x: pointer.x, y: bounds.top }, bounds) === 0;
-  }
-
-  private updateTarget(session: DragSession, origin: DOMRect): void {
-    const bounds = this.viewport.getBounds();
-    if (!bounds) return;
-    const isOverList = this.isOverList(session, bounds);
+  private updateTarget(session: DragSession): void {
+    const { editorBounds, listBounds } = session;
+    const isOverList = isPointerOverList(session);
     if (BLOCK_DEFINITIONS[session.block.type].shape === 'value') {
       const slot = isOverList ? this.findNearestSlot(session.pointer) : undefined;
       session.target = slot ? { slot } : null;
       if (slot !== session.store.getState().dropSlot) session.store.setState({ dropSlot: slot });
       return;
     }
-    const contentTop = bounds.top - this.viewport.getScrollOffset();
-    const pointerY = clampNumber(session.pointer.y, bounds.top, bounds.bottom);
+    const contentTop = listBounds.top - this.viewport.getScrollOffset();
+    const pointerY = clampNumber(session.pointer.y, listBounds.top, listBounds.bottom);
     const gap = isOverList ? this.viewport.layout.findNearestGap(pointerY - contentTop, session.blockIds) : null;
     session.target = isOverList ? { point: gap?.point ?? null } : null;
     this.overlay.setState({ hasIndicator: gap !== null });
     if (!gap) return;
-    const x = bounds.left + LIST_PADDING + getIndent(gap.depth);
-    this.indicatorPosition.setValue({ x: x - origin.left, y: contentTop + gap.offset - origin.top });
+    const x = listBounds.left + LIST_PADDING + getIndent(gap.depth);
+    this.indicatorPosition.setValue({ x: x - editorBounds.left, y: contentTop + gap.offset - editorBounds.top });
   }
 
   /** Of nested slots under `pointer`, the innermost wins. */
@@ -154,16 +158,11 @@ export class BlockDrag {
   private scheduleAutoScroll(): void {
     this.frameRequest = requestAnimationFrame(() => {
       const { session } = this;
-      const bounds = this.viewport.getBounds();
-      if (!session || !bounds) return;
-      const distance = Math.round(getAutoScrollDistance(session.pointer.y, bounds));
-      if (distance !== 0 && session.hasMoved && this.isOverList(session, bounds)) {
+      if (!session) return;
+      const distance = Math.round(getAutoScrollDistance(session.pointer.y, session.listBounds));
+      if (distance !== 0 && session.hasMoved && isPointerOverList(session)) {
         this.viewport.scrollBy(distance);
         this.movePointer(session.pointer);
-        const scrolledDistance = Math.abs(this.viewport.getScrollOffset() - session.startScrollOffset);
-        const draggedPageCount = Math.floor(scrolledDistance / bounds.height);
-        if (draggedPageCount !== session.store.getState().draggedPageCount)
-          session.store.setState({ draggedPageCount });
       }
       this.scheduleAutoScroll();
     });

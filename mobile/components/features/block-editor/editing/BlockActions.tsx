@@ -7,7 +7,7 @@ import {
   shiftStatement,
   type Block,
 } from '@blinkbench/engine/blocks';
-import { Button, IconButton, type IconName } from '@blinkbench/mobile/components/ui';
+import { Button, getToggleProps, IconButton, type IconName } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { TFunction } from 'i18next';
@@ -29,6 +29,8 @@ interface BlockAction {
 interface BlockActionsProps {
   editing: BlockEditing;
   block: Block;
+  hasBreakpoint?: boolean;
+  onToggleBreakpoint?: (blockId: string) => void;
   /** Absent beside a tray, which is always open and leaves room only for a row of icons. */
   onOpenPalette?: () => void;
 }
@@ -83,6 +85,7 @@ function listMainActions({ editing, block, onOpenPalette }: BlockActionsProps, t
 
 export function BlockActions(props: BlockActionsProps): ReactElement {
   const { t } = useTranslation('blockEditor');
+  const { block, hasBreakpoint = false, onToggleBreakpoint } = props;
   const moveActions = listMoveActions(props, t);
   const actionRows = [listBodyActions(props, t), listMainActions(props, t)].filter((actions) => actions.length > 0);
   const toolbarProps = { role: 'toolbar', 'aria-label': t('actions.title'), style: SHADOWS.sheet } as const;
@@ -98,10 +101,22 @@ export function BlockActions(props: BlockActionsProps): ReactElement {
   }
   return (
     <View {...toolbarProps} className="gap-2 rounded-t-card bg-card p-3">
-      <View className="absolute -top-[104px] right-2 gap-2">
-        {moveActions.map((action) => (
-          <IconButton key={action.label} variant="outline" style={SHADOWS.soft} {...action} />
-        ))}
+      <View className="absolute right-2 top-0 h-0 justify-end">
+        <View className="mb-2 gap-2">
+          {onToggleBreakpoint && BLOCK_DEFINITIONS[block.type].shape === 'statement' && (
+            <IconButton
+              icon={hasBreakpoint ? 'ion:pause-circle' : 'pause'}
+              label={t('actions.toggleBreakpoint')}
+              {...getToggleProps(hasBreakpoint)}
+              variant={hasBreakpoint ? 'danger' : 'outline'}
+              style={SHADOWS.soft}
+              onPress={() => onToggleBreakpoint(block.id)}
+            />
+          )}
+          {moveActions.map((action) => (
+            <IconButton key={action.label} variant="outline" style={SHADOWS.soft} {...action} />
+          ))}
+        </View>
       </View>
       {actionRows.map((actions, index) => (
         <View key={index} className="flex-row flex-wrap gap-1.5">

@@ -3,37 +3,34 @@ import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts'
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BLOCK_METRICS } from '../blocks/block-appearance';
-import {
-  BlockViewContext,
-  useBlockViewStore,
-  type BlockViewHandlers,
-  type RunningBlockSource,
-} from '../blocks/block-view.store';
+import { BlockViewContext, useBlockViewStore, type BlockViewHandlers } from '../blocks/block-view.store';
 import { BlockDrag } from '../drag/block-drag';
 import { suppressBrowserGestures } from '../drag/browser-gestures';
 import { DragOverlay } from '../drag/DragOverlay';
 import { SlotPicker } from '../pickers/SlotPicker';
 import { TraySlotPicker } from '../pickers/TraySlotPicker';
+import type { RunningBlockSource } from '../program/follow-running-block';
 import { INSERTION_ROW_KEY } from '../program/program-rows';
-import { ProgramViewport } from '../program/program-viewport';
 import { ProgramList } from '../program/ProgramList';
+import { useProgramViewport } from '../program/useProgramViewport';
 import type { BlockEditing } from './useBlockEditing';
 
 interface EditorSurfaceProps {
   editing: BlockEditing;
   size: 'regular' | 'tray';
+  isHidden?: boolean;
   /** Draws the blocks with no "Add block" rows between them. */
   areGapsHidden?: boolean;
   isInsertionPointShown: boolean;
   /** Called when the learner points at a gap (true) or at anything else (false). */
   onInsertionRequest?: (isRequested: boolean) => void;
   errorBlockId?: string | null;
+  breakpointBlockIds?: readonly string[];
   runningBlock?: RunningBlockSource;
   listFooter?: ReactNode;
   /** Beside the program. */
   sidebar?: ReactNode;
-  /** Below the program, while no picker is open. */
+  /** Below the program and its picker. */
   children?: ReactNode;
 }
 
@@ -61,18 +58,21 @@ function applyShortcut({ program, selectedBlock, ...editing }: BlockEditing, key
 export function EditorSurface({
   editing,
   size,
+  isHidden = false,
   areGapsHidden = false,
   isInsertionPointShown,
   onInsertionRequest,
   errorBlockId,
+  breakpointBlockIds,
   runningBlock,
   listFooter,
   sidebar,
   children,
 }: EditorSurfaceProps): ReactElement {
   const viewRef = useRef<View>(null);
-  const [drag] = useState(() => new BlockDrag(new ProgramViewport()));
-  const { activeSlot } = editing;
+  const viewport = useProgramViewport(size);
+  const [drag] = useState(() => new BlockDrag(viewport));
+  const { activeSlot, activeSlotOwner } = editing;
   const Picker = size === 'tray' ? TraySlotPicker : SlotPicker;
 
   const selectBlock = (blockId: string | null): void => {
@@ -91,23 +91,21 @@ export function EditorSurface({
     onAddRoot: (type) => editing.addBlock(createBlock(type)),
     onDrop: editing.dropBlock,
   };
-  const store = useBlockViewStore(
-    {
-      metrics: BLOCK_METRICS[size],
-      drag,
-      handlers,
-      selectedBlockId: editing.selectedBlock?.id,
-      errorBlockId,
-      activeSlot,
-      isPlacingValue: editing.pendingValue !== null,
-    },
-    runningBlock,
-  );
+  const store = useBlockViewStore({
+    drag,
+    handlers,
+    selectedBlockId: editing.selectedBlock?.id,
+    errorBlockId,
+    breakpointBlockIds,
+    activeSlot,
+    isPlacingValue: editing.pendingValue !== null,
+  });
   useViewShortcuts(
     viewRef,
     (key) => applyShortcut(editing, key),
     () => selectBlock(null),
   );
+  useEffect(() => viewport.renderWindow.setHidden(isHidden), [viewport, isHidden]);
   useEffect(() => {
     drag.attachEditorView(viewRef.current);
     return suppressBrowserGestures(viewRef.current, () => drag.isActive());
@@ -119,25 +117,25 @@ export function EditorSurface({
         <View className="flex-1 flex-row">
           <ProgramList
             program={editing.program}
-            viewport={drag.viewport}
+            size={size}
+            viewport={viewport}
+            runningBlock={runningBlock}
             isEditable={!areGapsHidden}
-            areRootsHidden={size === 'tray'}
             insertionPoint={isInsertionPointShown ? editing.insertionPoint : null}
             focusedRowKey={getFocusedRowKey(editing, isInsertionPointShown) ?? errorBlockId}
             footer={listFooter}
           />
           {sidebar}
         </View>
-        {activeSlot ? (
+        {activeSlot && activeSlotOwner && (
           <Picker
             key={`${activeSlot.blockId}:${activeSlot.slotName}`}
             editing={editing}
-            block={activeSlot.block}
+            block={activeSlotOwner}
             slotName={activeSlot.slotName}
           />
-        ) : (
-          children
         )}
+        {children}
         <DragOverlay drag={drag} size={size} />
       </View>
     </BlockViewContext>

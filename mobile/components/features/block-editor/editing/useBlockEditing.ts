@@ -53,7 +53,8 @@ export interface BlockEditing extends SuggestionContext {
   schematic?: Schematic;
   selectedBlock?: Block;
   /** The slot whose picker is open. */
-  activeSlot: (SlotReference & { block: Block }) | null;
+  activeSlot?: SlotReference;
+  activeSlotOwner?: Block;
   /** A value block that waits for the learner to tap a slot. */
   pendingValue: Block | null;
   /** Applies an edited program, or says why a limit refuses it. Returns whether it was applied. */
@@ -175,7 +176,8 @@ export function useBlockEditing(options: BlockEditingOptions): BlockEditing {
     insertionPoint,
     defaultNames: { variable: t('names.variable.suggestion'), function: t('names.function.suggestion') },
     selectedBlock: selectedBlockId === null ? undefined : findBlock(program, selectedBlockId),
-    activeSlot: chosenSlot && slotOwner ? { ...chosenSlot, block: slotOwner } : null,
+    activeSlot: chosenSlot ?? undefined,
+    activeSlotOwner: slotOwner,
     pendingValue,
     commitProgram,
     selectBlock,

@@ -4,6 +4,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import isEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { describeBlock } from '../blocks/block-labels';
 import { BlockPreview } from '../blocks/BlockPreview';
@@ -36,7 +37,11 @@ export const BlockOffer = memoizePressable(function BlockOffer({
   const { t } = useTranslation('blockEditor');
   const hint = t(`hints.${block.branches ? 'ifElse' : block.type}`);
   const shownBlock = abbreviateCondition(block);
-  const preview = <BlockPreview block={shownBlock} background="card" />;
+  const preview = (
+    <View className="shrink">
+      <BlockPreview block={shownBlock} background="card" />
+    </View>
+  );
   return (
     <SpringPressable
       aria-label={describeOffer(shownBlock, t)}

@@ -20,7 +20,7 @@ import { useTheme } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CATEGORY_ICONS, CATEGORY_TONES } from '../blocks/block-appearance';
+import { BLOCK_TONES, CATEGORY_ICONS } from '../blocks/block-appearance';
 import { listBlockSuggestions } from '../editing/block-suggestions';
 import type { BlockEditing } from '../editing/useBlockEditing';
 import { NameDialog } from '../pickers/NameDialog';
@@ -40,7 +40,7 @@ const CategoryTab = memoizePressable(function CategoryTab({
 }: CategoryTabProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { colors } = useTheme();
-  const { fill, ink } = CATEGORY_TONES[category];
+  const { fill, ink } = BLOCK_TONES[category];
   const label = t(`categories.${category}`);
   return (
     <SpringPressable
@@ -71,14 +71,14 @@ const CategoryTab = memoizePressable(function CategoryTab({
 
 interface BlockPaletteProps {
   editing: BlockEditing;
-  category: BlockCategory;
-  onSelectCategory: (category: BlockCategory) => void;
+  isHidden: boolean;
   onClose: () => void;
 }
 
 /** The category sheet. It stays open after a block is added, since the next one usually follows. */
-export function BlockPalette({ editing, category, onSelectCategory, onClose }: BlockPaletteProps): ReactElement {
+export function BlockPalette({ editing, isHidden, onClose }: BlockPaletteProps): ReactElement {
   const { t } = useTranslation('blockEditor');
+  const [category, setCategory] = useState<BlockCategory>('pins');
   const [newNameKind, setNewNameKind] = useState<NameKind | null>(null);
   const allowedTypes = BLOCK_TYPES.filter((type) => editing.blockTypes.includes(type));
   const categories = Array.from(new Set(allowedTypes.map((type) => BLOCK_DEFINITIONS[type].category)));
@@ -91,6 +91,7 @@ export function BlockPalette({ editing, category, onSelectCategory, onClose }: B
   return (
     <Panel
       role="region"
+      aria-hidden={isHidden}
       aria-label={t('palette.title')}
       title={t('palette.title')}
       onClose={onClose}
@@ -103,7 +104,7 @@ export function BlockPalette({ editing, category, onSelectCategory, onClose }: B
             key={candidate}
             category={candidate}
             isSelected={candidate === shownCategory}
-            onPress={() => onSelectCategory(candidate)}
+            onPress={() => setCategory(candidate)}
           />
         ))}
       </View>

@@ -4,7 +4,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { getLabelParts } from '../blocks/block-labels';
+import { getLabelPhrases } from '../blocks/block-labels';
 import { BlockPreview } from '../blocks/BlockPreview';
 import { DragSource } from '../drag/DragSource';
 import { listBlockSuggestions } from '../editing/block-suggestions';
@@ -28,13 +28,15 @@ export function BlockTray({ editing, maxStatementCount }: BlockTrayProps): React
       </Text>
       <ScrollView contentContainerClassName="gap-1 px-2 py-1.5">
         {listBlockSuggestions(editing, statementTypes).map((block) => {
-          const [firstPart] = getLabelParts(block.type, t);
+          const [[firstPart]] = getLabelPhrases(block.type, t);
           const name = 'text' in firstPart && !block.branches ? firstPart.text : t('ifElse');
           const addBlock = (): void => editing.addBlock(block);
           return (
             <SpringPressable key={name} aria-label={t('actions.add', { name })} onPress={addBlock}>
               <DragSource block={block} competesWithScroll onTap={addBlock}>
-                <BlockPreview block={block} size="tray" background="card" shortLabel={name} />
+                <View>
+                  <BlockPreview block={block} size="tray" background="card" shortLabel={name} />
+                </View>
               </DragSource>
             </SpringPressable>
           );

@@ -1,126 +1,119 @@
-import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
-import { Badge, Icon } from '@blinkbench/mobile/components/ui';
+import { BLOCK_DEFINITIONS, isBlock, type Block, type SlotReference } from '@blinkbench/engine/blocks';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useTheme } from '@blinkbench/mobile/src/theme';
-import type { ReactElement } from 'react';
+import { use, useCallback, useMemo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import { getBlockTone } from '../blocks/block-appearance';
+import { getToneName } from '../blocks/block-appearance';
 import { describeBlock } from '../blocks/block-labels';
-import { useBlockHandlers, useBlockView } from '../blocks/block-view.store';
+import { BLOCK_STYLES } from '../blocks/block-styles';
+import { BlockViewContext, useBlockView, type BlockViewState } from '../blocks/block-view.store';
 import { BlockContent } from '../blocks/BlockContent';
-import { getBlockStyle, SpineJoint } from '../blocks/BlockShapes';
+import { getFaceStyle, SpineJoint } from '../blocks/BlockShapes';
 import { DragSource } from '../drag/DragSource';
+import { BlockRing, BreakpointMark, ErrorMark, RunningMark } from './BlockMarks';
+import { RowFrame, type RowProps } from './RowFrame';
 
-interface BlockRowProps {
-  block: Block;
-  depth: number;
+interface RowState {
+  isSelected: boolean;
+  isRunning: boolean;
+  isDragged: boolean;
+  hasError: boolean;
+  hasBreakpoint: boolean;
+  competesWithScroll: boolean;
+  runningLabel?: string;
+  activeSlot?: SlotReference;
+  isPlacingValue?: boolean;
 }
 
-function BlockFace({ block, depth }: BlockRowProps): ReactElement {
+/** Whether `blockId` is `block` or a value in its slots. */
+function isOnRow(block: Block, blockId: string): boolean {
+  return (
+    block.id === blockId || Object.values(block.slots ?? {}).some((value) => isBlock(value) && isOnRow(value, blockId))
+  );
+}
+
+function selectRowState(state: BlockViewState, block: Block): RowState {
+  const isSelected = state.selectedBlockId === block.id;
+  const isRunning = state.runningBlockId === block.id;
+  const slot = state.dropSlot ?? state.activeSlot;
+  return {
+    isSelected,
+    isRunning,
+    isDragged: state.draggedBlockIds?.has(block.id) ?? false,
+    hasError: state.errorBlockId === block.id,
+    hasBreakpoint: state.breakpointBlockIds?.includes(block.id) ?? false,
+    competesWithScroll: state.isScrollable !== false && !isSelected,
+    runningLabel: isRunning ? state.runningLabel : undefined,
+    activeSlot: slot && isOnRow(block, slot.blockId) ? slot : undefined,
+    isPlacingValue: state.isPlacingValue,
+  };
+}
+
+export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement {
   const { t } = useTranslation('blockEditor');
-  const { colors } = useTheme();
-  const getHandlers = useBlockHandlers();
-  const metrics = useBlockView((state) => state.metrics);
-  const isPressable = useBlockView((state) => state.handlers.onPressBlock !== undefined);
-  const isSelected = useBlockView((state) => state.selectedBlockId === block.id);
-  const style = getBlockStyle(block.type, metrics, colors, block.body !== undefined);
-  const pressBlock = (): void => getHandlers().onPressBlock?.(block.id);
-  const content = (
-    <>
-      {BLOCK_DEFINITIONS[block.type].shape === 'branch' && <SpineJoint tone={getBlockTone(block.type)} depth={depth} />}
+  const { block, depth } = row;
+  const { shape } = BLOCK_DEFINITIONS[block.type];
+  const store = use(BlockViewContext);
+  const { drag, handlers } = store.getState();
+  const state = useBlockView(useShallow((viewState) => selectRowState(viewState, block)));
+  const { isSelected, isRunning, hasError, hasBreakpoint, activeSlot, isPlacingValue } = state;
+  const isPressable = handlers.onPressBlock !== undefined;
+  const isRinged = isSelected || isRunning || hasError;
+  const label = useMemo(() => describeBlock(block, t), [block, t]);
+  const pressBlock = useCallback(() => store.getState().handlers.onPressBlock?.(block.id), [store, block.id]);
+
+  // A running program redraws only the marks around this.
+  const content = useMemo(() => {
+    const pressSlot = (slot: SlotReference): void => store.getState().handlers.onPressSlot?.(slot);
+    return (
       <BlockContent
         block={block}
-        button={isPressable ? { label: describeBlock(block, t), isSelected, onPress: pressBlock } : undefined}
+        size={size}
+        t={t}
+        button={isPressable ? { label, isSelected, onPress: pressBlock } : undefined}
+        slotControls={drag && { drag, activeSlot, isPlacingValue, onPress: pressSlot }}
       />
-    </>
-  );
-  if (!isPressable) return <View style={style}>{content}</View>;
+    );
+  }, [block, size, t, isPressable, label, isSelected, pressBlock, store, drag, activeSlot, isPlacingValue]);
+
+  const faceProps = {
+    style: [getFaceStyle(block.type, size, block.body !== undefined), state.isDragged && BLOCK_STYLES.dragged],
+    children: (
+      <>
+        {shape === 'branch' && <SpineJoint tone={getToneName(block.type)} depth={depth} />}
+        {content}
+        {isRinged && <BlockRing isRoot={shape === 'root'} hasError={hasError} />}
+        {hasError && <ErrorMark />}
+        {hasBreakpoint && <BreakpointMark />}
+      </>
+    ),
+  };
   // The block's name is its button for keyboards and screen readers, since a button cannot hold the slots' buttons.
-  return (
-    <Pressable accessible={false} tabIndex={-1} className="web:outline-none" style={style} onPress={pressBlock}>
-      {content}
-    </Pressable>
+  const face = isPressable ? (
+    <Pressable accessible={false} tabIndex={-1} className="web:outline-none" onPress={pressBlock} {...faceProps} />
+  ) : (
+    <View {...faceProps} />
   );
-}
-
-/** Rings a block and names its state. It takes the block as a child, so that a running program redraws only rings. */
-function BlockMarks({ block, children }: { block: Block; children: ReactElement }): ReactElement {
-  const { t } = useTranslation('blockEditor');
-  const isSelected = useBlockView((state) => state.selectedBlockId === block.id);
-  const hasError = useBlockView((state) => state.errorBlockId === block.id);
-  const hasBreakpoint = useBlockView((state) => state.breakpointBlockIds?.includes(block.id) ?? false);
-  const runningLabel = useBlockView((state) =>
-    state.runningBlockId === block.id ? (state.runningLabel ?? t('now')) : null,
-  );
-  const isRunning = runningLabel !== null;
-  const isRoot = BLOCK_DEFINITIONS[block.type].shape === 'root';
-  const label = [describeBlock(block, t), hasError && t('problem'), hasBreakpoint && t('breakpoint')];
 
   return (
-    <View
+    <RowFrame
+      row={row}
+      size={size}
+      layout={layout}
       role="group"
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={[label, hasError && t('problem'), hasBreakpoint && t('breakpoint')].filter(Boolean).join(', ')}
       aria-current={isRunning ? 'step' : undefined}
-      className="flex-row items-center"
+      style={isRinged && BLOCK_STYLES.raisedRow}
     >
-      <View className="shrink">
-        {children}
-        {(isSelected || isRunning || hasError) && (
-          <View
-            className={mergeClasses(
-              'pointer-events-none absolute -inset-[3px] border-2',
-              isRoot ? 'rounded-[19px]' : 'rounded-[11px]',
-              hasError ? 'border-danger' : 'border-ink',
-            )}
-          >
-            <View
-              className={mergeClasses('flex-1 border-[1.5px] border-page', isRoot ? 'rounded-[17px]' : 'rounded-[9px]')}
-            />
-          </View>
-        )}
-        {hasError && (
-          <View className="pointer-events-none absolute -right-2.5 -top-2.5 h-6 w-6 items-center justify-center rounded-full border-2 border-white bg-danger-fill">
-            <Icon name="ion:alert" size={16} color="white" />
-          </View>
-        )}
-        {hasBreakpoint && (
-          <View className="pointer-events-none absolute -left-2.5 top-1/2 -mt-2 h-4 w-4 rounded-full border-2 border-white bg-danger-fill" />
-        )}
-      </View>
-      {isRunning && (
-        // A badge that does not fit wraps below the empty view, where it is clipped, and so never squeezes the block.
-        <View className="h-7 flex-1 flex-row flex-wrap items-center overflow-hidden">
-          <View className="h-7 w-2.5" />
-          <Badge tone="solid" icon="arrow-left" label={runningLabel} />
-        </View>
+      {drag && shape === 'statement' ? (
+        <DragSource block={block} competesWithScroll={state.competesWithScroll} onTap={pressBlock}>
+          {face}
+        </DragSource>
+      ) : (
+        face
       )}
-    </View>
-  );
-}
-
-function DraggableBlock({ block, children }: { block: Block; children: ReactElement }): ReactElement {
-  const getHandlers = useBlockHandlers();
-  const competesWithScroll = useBlockView(
-    (state) => state.isScrollable !== false && state.selectedBlockId !== block.id,
-  );
-  return (
-    <DragSource
-      block={block}
-      competesWithScroll={competesWithScroll}
-      onTap={() => getHandlers().onPressBlock?.(block.id)}
-    >
-      {children}
-    </DragSource>
-  );
-}
-
-export function BlockRow({ block, depth }: BlockRowProps): ReactElement {
-  const isEditable = useBlockView((state) => state.drag !== undefined);
-  const face = <BlockFace block={block} depth={depth} />;
-  const isDraggable = isEditable && BLOCK_DEFINITIONS[block.type].shape === 'statement';
-  return (
-    <BlockMarks block={block}>{isDraggable ? <DraggableBlock block={block}>{face}</DraggableBlock> : face}</BlockMarks>
+      {isRunning && <RunningMark label={state.runningLabel ?? t('now')} />}
+    </RowFrame>
   );
 }

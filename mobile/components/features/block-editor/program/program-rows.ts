@@ -1,4 +1,5 @@
 import {
+  BLOCK_DEFINITIONS,
   findBlockPath,
   findRoot,
   getBodyEnd,
@@ -37,9 +38,15 @@ export interface RowOptions {
 
 export const INSERTION_ROW_KEY = ':insertion';
 
-/** Whether the row's top edge is the end of a body one level deeper. */
-export function closesBody(row: ProgramRow): boolean {
-  return row.kind === 'footer' || (row.kind === 'block' && (row.block.type === 'else' || row.block.type === 'elseIf'));
+/** Returns the depth of the row's top edge. That of a footer or a branch is the end of a body one level deeper. */
+export function getTopEdgeDepth(row: ProgramRow): number {
+  const isBranch = row.kind === 'block' && BLOCK_DEFINITIONS[row.block.type].shape === 'branch';
+  return row.kind === 'footer' || isBranch ? row.depth + 1 : row.depth;
+}
+
+/** Returns what decides how `row` is drawn. An insertion shifts the point of every later row, which only a gap uses. */
+export function getRowAppearance(row: ProgramRow): object {
+  return row.kind === 'gap' ? row : { ...row, point: row.point !== undefined };
 }
 
 /** Flattens a program into rows, so that a list can virtualise it and a drag can be resolved from its height alone. */

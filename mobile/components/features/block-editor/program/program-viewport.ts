@@ -1,7 +1,7 @@
 import { clampNumber } from '@blinkbench/engine/utilities';
-import type { FlatList, View } from 'react-native';
+import type { ScrollView, View } from 'react-native';
 
-import type { ProgramRow } from './program-rows';
+import { RenderWindow } from './render-window';
 import { RowLayout } from './row-layout';
 
 const MEASUREMENT_TIMEOUT_MS = 400;
@@ -9,27 +9,36 @@ const MEASUREMENT_TIMEOUT_MS = 400;
 /** The scroll state of a program's list. It changes on every frame of a scroll, so it stays out of React's state. */
 export class ProgramViewport {
   readonly layout = new RowLayout();
-  private list: FlatList<ProgramRow> | null = null;
+  readonly renderWindow: RenderWindow;
+  private scrollView: Pick<ScrollView, 'scrollTo'> | null = null;
   private view: View | null = null;
   private scrollOffset = 0;
+  /** Ahead of `scrollOffset` between a jump and its scroll event. */
+  private renderedOffset = 0;
   private viewHeight = 0;
   private contentHeight = 0;
   private focus: { key: string; expiresAtMs: number } | null = null;
 
-  attachList(list: FlatList<ProgramRow> | null): void {
-    this.list = list;
+  constructor(estimatedViewHeight: number) {
+    this.renderWindow = new RenderWindow(estimatedViewHeight);
   }
 
-  attachView(view: View | null): void {
+  readonly attachScrollView = (scrollView: Pick<ScrollView, 'scrollTo'> | null): void => {
+    this.scrollView = scrollView;
+  };
+
+  readonly attachView = (view: View | null): void => {
     this.view = view;
-  }
+  };
 
   recordScrollOffset(scrollOffset: number): void {
     this.scrollOffset = scrollOffset;
+    if (Math.abs(scrollOffset - this.renderedOffset) >= 1) this.renderOffset(scrollOffset);
   }
 
   recordViewHeight(viewHeight: number): void {
     this.viewHeight = viewHeight;
+    this.renderOffset(this.scrollOffset);
   }
 
   recordContentHeight(contentHeight: number): void {
@@ -46,12 +55,12 @@ export class ProgramViewport {
   }
 
   isScrollable(): boolean {
-    return this.contentHeight > this.viewHeight + 1;
+    return this.contentHeight === 0 || this.contentHeight > this.viewHeight + 1;
   }
 
   scrollBy(distance: number): void {
-    this.scrollOffset = clampNumber(this.scrollOffset + distance, 0, this.contentHeight - this.viewHeight);
-    this.list?.scrollToOffset({ offset: this.scrollOffset, animated: false });
+    this.recordScrollOffset(clampNumber(this.scrollOffset + distance, 0, this.contentHeight - this.viewHeight));
+    this.scrollView?.scrollTo({ y: this.scrollOffset, animated: false });
   }
 
   /** Reveals a row now, and again when the rows that came with the same edit have been measured. */
@@ -60,8 +69,24 @@ export class ProgramViewport {
     if (key) this.revealRow(key, false);
   }
 
+  /** Returns how far the list must scroll to reveal the row `key`, in heights of the view. */
+  getPageDistance(key: string): number {
+    return Math.abs(this.getRevealOffset(key) - this.scrollOffset) / (this.viewHeight || 1);
+  }
+
   revealRow(key: string, isAnimated: boolean): void {
-    const offset = this.layout.getRevealOffset(key, this.scrollOffset, this.viewHeight);
-    if (offset !== this.scrollOffset) this.list?.scrollToOffset({ offset, animated: isAnimated });
+    const offset = this.getRevealOffset(key);
+    if (offset === this.scrollOffset) return;
+    this.scrollView?.scrollTo({ y: offset, animated: isAnimated });
+    if (!isAnimated) this.renderOffset(offset);
+  }
+
+  private getRevealOffset(key: string): number {
+    return this.layout.getRevealOffset(key, this.scrollOffset, this.viewHeight);
+  }
+
+  private renderOffset(offset: number): void {
+    this.renderedOffset = offset;
+    this.renderWindow.showRange({ top: offset, bottom: offset + this.viewHeight });
   }
 }

@@ -10,7 +10,7 @@ const program = parseBlockNotation('loop:\n  if true:\n    wait(1)\n  else:\n  w
 
 function createLayout() {
   const layout = new RowLayout();
-  layout.setRows(listProgramRows(program, { isEditable: true }), BLOCK_METRICS.regular);
+  layout.setRows(listProgramRows(program, { isEditable: true }), 'regular');
   return layout;
 }
 

@@ -1,17 +1,12 @@
 import type { InsertionPoint } from '@blinkbench/engine/blocks';
 import { clampNumber } from '@blinkbench/engine/utilities';
 
-import { FOOTER_HEIGHT, getMinBlockHeight, type BlockMetrics } from '../blocks/block-appearance';
-import { closesBody, type ProgramRow } from './program-rows';
+import { FOOTER_HEIGHT, getMinBlockHeight, type BlockSize } from '../blocks/block-appearance';
+import { getTopEdgeDepth, type ProgramRow } from './program-rows';
 
 export const LIST_PADDING = 12;
 /** The space that is kept between a revealed row and the edge of the view. */
 const REVEAL_MARGIN = 36;
-
-export interface RowFrame {
-  offset: number;
-  length: number;
-}
 
 export interface DropGap {
   point: InsertionPoint;
@@ -19,8 +14,8 @@ export interface DropGap {
   depth: number;
 }
 
-export function getMinRowHeight(row: ProgramRow, metrics: BlockMetrics): number {
-  if (row.kind === 'block') return getMinBlockHeight(row.block.type, metrics);
+export function getMinRowHeight(row: ProgramRow, size: BlockSize): number {
+  if (row.kind === 'block') return getMinBlockHeight(row.block.type, size);
   if (row.kind === 'spacer') return row.depth > 0 ? 16 : 10;
   return { footer: FOOTER_HEIGHT, gap: 56, missingRoot: 62 }[row.kind];
 }
@@ -28,47 +23,48 @@ export function getMinRowHeight(row: ProgramRow, metrics: BlockMetrics): number 
 /** The vertical geometry of the rows. A row has its minimum height until it reports another one. */
 export class RowLayout {
   private rows: ProgramRow[] = [];
-  private minHeights: number[] = [];
+  private size: BlockSize = 'regular';
   private readonly measuredHeights = new Map<string, number>();
-  private frames: RowFrame[] | null = null;
+  private offsets: number[] | null = null;
 
-  setRows(rows: ProgramRow[], metrics: BlockMetrics): void {
+  setRows(rows: ProgramRow[], size: BlockSize): void {
     if (rows === this.rows) return;
     this.rows = rows;
-    this.minHeights = rows.map((row) => getMinRowHeight(row, metrics));
-    this.frames = null;
+    this.size = size;
+    this.offsets = null;
   }
 
   setRowHeight(key: string, height: number): void {
     // A hidden screen measures 0.
     if (height === 0) return;
     this.measuredHeights.set(key, height);
-    this.frames = null;
+    this.offsets = null;
   }
 
-  getFrame(index: number): RowFrame {
-    let nextOffset = LIST_PADDING;
-    this.frames ??= this.rows.map(({ key }, rowIndex) => {
-      const frame = { offset: nextOffset, length: this.measuredHeights.get(key) ?? this.minHeights[rowIndex] };
-      nextOffset += frame.length;
-      return frame;
-    });
-    return this.frames[index];
+  /** Returns the top edge of the row at `index`, or the bottom edge of the last row for the index after it. */
+  getOffset(index: number): number {
+    this.offsets ??= this.computeOffsets();
+    return this.offsets[index];
+  }
+
+  /** Returns the index of the row that is nearest to `offset`. */
+  findRowIndex(offset: number): number {
+    let index = 0;
+    while (index < this.rows.length - 1 && this.getOffset(index + 1) <= offset) index++;
+    return index;
   }
 
   /** Returns the gap nearest to `offset`, among those outside the blocks `excludedIds`. */
   findNearestGap(offset: number, excludedIds: ReadonlySet<string>): DropGap | null {
     let nearest: DropGap | null = null;
-    this.rows.forEach((row, index) => {
+    for (let index = 0; index < this.rows.length; index++) {
+      const row = this.rows[index];
       // Both edges of a gap row are the same point.
-      if (!row.point || excludedIds.has(row.point.parentId) || this.rows[index - 1]?.kind === 'gap') return;
-      const gap = {
-        point: row.point,
-        offset: this.getFrame(index).offset,
-        depth: row.depth + (closesBody(row) ? 1 : 0),
-      };
-      if (!nearest || Math.abs(gap.offset - offset) < Math.abs(nearest.offset - offset)) nearest = gap;
-    });
+      if (!row.point || excludedIds.has(row.point.parentId) || this.rows[index - 1]?.kind === 'gap') continue;
+      const gapOffset = this.getOffset(index);
+      if (nearest && Math.abs(gapOffset - offset) >= Math.abs(nearest.offset - offset)) break;
+      nearest = { point: row.point, offset: gapOffset, depth: getTopEdgeDepth(row) };
+    }
     return nearest;
   }
 
@@ -76,8 +72,17 @@ export class RowLayout {
   getRevealOffset(key: string, scrollOffset: number, viewHeight: number): number {
     const index = this.rows.findIndex((row) => row.key === key);
     if (index < 0 || viewHeight === 0) return scrollOffset;
-    const { offset, length } = this.getFrame(index);
-    const margin = clampNumber((viewHeight - length) / 2, 0, REVEAL_MARGIN);
-    return Math.max(0, Math.min(offset - margin, Math.max(scrollOffset, offset + length + margin - viewHeight)));
+    const top = this.getOffset(index);
+    const bottom = this.getOffset(index + 1);
+    const margin = clampNumber((viewHeight - (bottom - top)) / 2, 0, REVEAL_MARGIN);
+    return Math.max(0, Math.min(top - margin, Math.max(scrollOffset, bottom + margin - viewHeight)));
+  }
+
+  private computeOffsets(): number[] {
+    const offsets = [LIST_PADDING];
+    this.rows.forEach((row, index) => {
+      offsets.push(offsets[index] + (this.measuredHeights.get(row.key) ?? getMinRowHeight(row, this.size)));
+    });
+    return offsets;
   }
 }

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { getIndent, getToneName, type BlockSize } from '../blocks/block-appearance';
+import { BLOCK_STYLES } from '../blocks/block-styles';
+import { Notch, Spine } from '../blocks/BlockShapes';
+import { getTopEdgeDepth, type ProgramRow } from './program-rows';
+import { getMinRowHeight, type RowLayout } from './row-layout';
+
+export interface RowProps<Kind extends ProgramRow['kind'] = ProgramRow['kind']> {
+  row: ProgramRow & { kind: Kind };
+  size: BlockSize;
+  /** Receives the row's height. */
+  layout?: RowLayout;
+}
+
+function renderNotch(row: ProgramRow): ReactElement | null {
+  const depth = getTopEdgeDepth(row);
+  if (row.typeAbove) return <Notch tone={getToneName(row.typeAbove)} depth={depth} />;
+  return 'block' in row && row.point ? <Notch tone={getToneName(row.block.type)} depth={depth} fill="canvas" /> : null;
+}
+
+/** Indents a row's content, and draws the spines of the C-shapes around it and the tab from the block above. */
+export function RowFrame({ row, size, layout, style, children, ...viewProps }: RowProps & ViewProps): ReactElement {
+  return (
+    <View
+      {...viewProps}
+      style={[{ minHeight: getMinRowHeight(row, size), paddingLeft: getIndent(row.depth) }, BLOCK_STYLES.row, style]}
+      onLayout={layout && (({ nativeEvent }) => layout.setRowHeight(row.key, nativeEvent.layout.height))}
+    >
+      {Array.from({ length: row.depth }, (_, depth) => (
+        <Spine key={depth} depth={depth} tone={depth === 0 && size !== 'tray' ? 'root' : 'control'} />
+      ))}
+      {children}
+      {renderNotch(row)}
+    </View>
+  );
+}
