@@ -1,7 +1,7 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { gradeExercise, type Exercise, type ExerciseResult } from '@blinkbench/engine/grading';
 import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 interface ExerciseCheck {
   /** It outlives edits, so that the learner can read it while fixing the code. */
@@ -27,6 +27,7 @@ export function useExerciseCheck(
 ): ExerciseCheck {
   const [check, setCheck] = useState<{ source: string; result?: ExerciseResult }>();
   const isCurrent = check?.source === source;
+  const currentResult = isCurrent ? check.result : undefined;
   const isChecking = isCurrent && !check.result;
 
   const handleResult = useEffectEvent((result: ExerciseResult) => {
@@ -40,7 +41,7 @@ export function useExerciseCheck(
 
   return {
     result: isCurrent || !check?.result?.isPassed ? check?.result : undefined,
-    diagnostics: isCurrent && check.result ? listDiagnostics(check.result) : [],
+    diagnostics: useMemo(() => (currentResult ? listDiagnostics(currentResult) : []), [currentResult]),
     isChecking,
     startCheck: () => setCheck({ source }),
   };

@@ -1,12 +1,13 @@
 import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState, type ComponentProps } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { CodeEditor } from './CodeEditor';
 
-function EditorHost({ source: initialSource, ...props }: Omit<ComponentProps<typeof CodeEditor>, 'onChange'>) {
+function EditorHost({ source: initialSource, ...props }: Partial<ComponentProps<typeof CodeEditor>>) {
   const [source, setSource] = useState(initialSource);
-  return <CodeEditor source={source} onChange={setSource} {...props} />;
+  return <CodeEditor source={source} onChange={setSource} diagnostics={[]} {...props} />;
 }
 
 const getInput = () => screen.getByLabelText('Code editor');
@@ -29,12 +30,31 @@ it('indents a new line and inserts a symbol at the caret, despite a stale native
   expect(getInput()).toHaveProp('value', 'if (a) {\n  ;\n}');
 });
 
-it('marks error and running lines, and has no toolbar while read-only', () => {
-  const diagnostic = { code: 'compile-error', severity: 'error', messageKey: '', line: 2 } as const;
-  renderWithProviders(<EditorHost isReadOnly source={'a\nb\nc'} diagnostics={[diagnostic]} runningLine={3} />);
+it('marks a line by its worst diagnostic', () => {
+  const error = { code: 'compile-error', severity: 'error', messageKey: '', line: 2 } as const;
+  const warning = { ...error, severity: 'warning' } as const;
+  renderWithProviders(<EditorHost source={'a\nb\nc'} diagnostics={[error, warning, { ...warning, line: 3 }]} />);
   expect(screen.getByLabelText('Error on line 2')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Line 3 is running')).toBeOnTheScreen();
-  expect(screen.queryByRole('button')).toBeNull();
+  expect(screen.queryByLabelText('Warning on line 2')).toBeNull();
+  expect(screen.getByLabelText('Warning on line 3')).toBeOnTheScreen();
+});
+
+it('toggles a breakpoint on the line of the caret', async () => {
+  const toggle = jest.fn();
+  renderWithProviders(<EditorHost source={'a\nb\nc'} breakpoints={{ lines: [], toggle }} />);
+  moveCaret(3);
+  await pressControl('Breakpoint on line 2');
+  expect(toggle).toHaveBeenCalledWith(2);
+});
+
+it('shows a new source without reporting a change', () => {
+  const onChange = jest.fn();
+  const sourceStore = createStore(() => 'a');
+  const StoreHost = () => <CodeEditor source={useStore(sourceStore)} diagnostics={[]} onChange={onChange} />;
+  renderWithProviders(<StoreHost />);
+  act(() => sourceStore.setState('\tb'));
+  expect(getInput()).toHaveProp('value', '  b');
+  expect(onChange).not.toHaveBeenCalled();
 });
 
 it('renders only the lines near the view of a long source', () => {

@@ -1,12 +1,18 @@
-import { Icon, SpringPressable, Text, type IconName } from '@blinkbench/mobile/components/ui';
+import { getToggleProps, Icon, SpringPressable, Text, type IconName } from '@blinkbench/mobile/components/ui';
+import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, type ReactElement, type RefObject } from 'react';
+import { Keyboard, ScrollView, View, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
 
-import { INDENT } from './text-edits';
+import type { EditorStore } from './editor.store';
+import type { LineBreakpoints } from './Gutter';
+import { getPosition, INDENT } from './text-edits';
 
 /** In order of how often a beginner needs them. */
 const SYMBOLS = [...';()"', '\\n', ..."{}=,%&+-*/<>[]!|#'_.:\\"];
+
+const KEY_CLASSES = 'h-11 w-11 items-center justify-center rounded-xl bg-code-key';
 
 /** On web, a mouse press on a key would otherwise take the focus, and close a phone's keyboard. */
 const KEEP_FOCUS_PROPS = { onMouseDown: (event: { preventDefault: () => void }) => event.preventDefault() };
@@ -20,12 +26,7 @@ interface SymbolKeyProps {
 
 function SymbolKey({ label, symbol, icon, onPress }: SymbolKeyProps): ReactElement {
   return (
-    <SpringPressable
-      aria-label={label}
-      tabIndex={icon ? 0 : -1}
-      className="h-11 w-11 items-center justify-center rounded-xl bg-code-key"
-      onPress={onPress}
-    >
+    <SpringPressable aria-label={label} tabIndex={icon ? 0 : -1} className={KEY_CLASSES} onPress={onPress}>
       {icon ? (
         <Icon name={icon} color="codeInk" />
       ) : (
@@ -37,17 +38,42 @@ function SymbolKey({ label, symbol, icon, onPress }: SymbolKeyProps): ReactEleme
   );
 }
 
+/** Toggles a breakpoint on the caret's line, for those who cannot tap its number. */
+function BreakpointKey({ store, breakpoints }: { store: EditorStore; breakpoints: LineBreakpoints }): ReactElement {
+  const { t } = useTranslation('codeView');
+  const line = useStore(store, ({ text, selection }) => getPosition(text, selection.end).lineIndex + 1);
+  const isOn = breakpoints.lines.includes(line);
+  return (
+    <SpringPressable
+      aria-label={t('breakpoint', { line })}
+      {...getToggleProps(isOn)}
+      className={KEY_CLASSES}
+      onPress={() => breakpoints.toggle(line)}
+    >
+      <View className={`h-4 w-4 rounded-full border-2 border-danger ${isOn ? 'bg-danger' : ''}`} />
+    </SpringPressable>
+  );
+}
+
 interface SymbolToolbarProps {
-  onInsert: (symbol: string) => void;
-  /** Adds a key that closes the keyboard, which a multiline field has no other way to do on iOS. */
-  onHideKeyboard?: () => void;
+  store: EditorStore;
+  inputRef: RefObject<TextInput | null>;
+  breakpoints?: LineBreakpoints;
 }
 
 export const SymbolToolbar = memo(function SymbolToolbar({
-  onInsert,
-  onHideKeyboard,
+  store,
+  inputRef,
+  breakpoints,
 }: SymbolToolbarProps): ReactElement {
   const { t } = useTranslation('codeEditor');
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  function insertSymbol(symbol: string): void {
+    inputRef.current?.focus();
+    store.getState().insertAtCaret(symbol);
+  }
+
   return (
     <View role="toolbar" aria-label={t('symbols')} className="flex-row bg-code-raised" {...KEEP_FOCUS_PROPS}>
       <ScrollView
@@ -57,13 +83,22 @@ export const SymbolToolbar = memo(function SymbolToolbar({
         contentContainerClassName="gap-1 p-1.5"
       >
         {SYMBOLS.map((symbol) => (
-          <SymbolKey key={symbol} label={t('insert', { symbol })} symbol={symbol} onPress={() => onInsert(symbol)} />
+          <SymbolKey
+            key={symbol}
+            label={t('insert', { symbol })}
+            symbol={symbol}
+            onPress={() => insertSymbol(symbol)}
+          />
         ))}
-        <SymbolKey label={t('indent')} icon="chevrons-right" onPress={() => onInsert(INDENT)} />
+        <SymbolKey label={t('indent')} icon="chevrons-right" onPress={() => insertSymbol(INDENT)} />
       </ScrollView>
-      {onHideKeyboard && (
-        <View className="border-l border-code p-1.5">
-          <SymbolKey label={t('hideKeyboard')} icon="chevron-down" onPress={onHideKeyboard} />
+      {(breakpoints || isKeyboardVisible) && (
+        <View className="flex-row gap-1 border-l border-code p-1.5">
+          {breakpoints && <BreakpointKey store={store} breakpoints={breakpoints} />}
+          {/* A multiline field has no other way to close the keyboard on iOS. */}
+          {isKeyboardVisible && (
+            <SymbolKey label={t('hideKeyboard')} icon="chevron-down" onPress={() => Keyboard.dismiss()} />
+          )}
         </View>
       )}
     </View>

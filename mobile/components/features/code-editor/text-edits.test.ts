@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { findTypedCharacter, getOffset, getPosition, insertText, normalizeWhitespace } from './text-edits';
+import {
+  findReplacement,
+  findTypedCharacter,
+  getOffset,
+  getPosition,
+  insertText,
+  normalizeWhitespace,
+} from './text-edits';
 
 /** `|` marks the caret in `markedText` and in the result. */
 function insertAtCaret(markedText: string, insertion: string) {
@@ -33,6 +40,14 @@ it('distinguishes a typed character from a paste and a deletion', () => {
   expect(findTypedCharacter('ab', caret, 'a\n\nb')).toBeUndefined();
   expect(findTypedCharacter('a\n', caret, '\n')).toBeUndefined();
   expect(findTypedCharacter('ab', { start: 1, end: 2 }, 'a')).toBeUndefined();
+});
+
+it.each([
+  ['a;', 'a;;', { start: 2, end: 2, insertion: ';' }],
+  ['{\n    }', '{\n  }', { start: 4, end: 6, insertion: '' }],
+  ['a + b', 'a - b', { start: 2, end: 3, insertion: '-' }],
+])('finds the replacement that turns %j into %j', (previousText, text, expected) => {
+  expect(findReplacement(previousText, text)).toEqual(expected);
 });
 
 it('normalizes tabs and CRLF without changing a string', () => {

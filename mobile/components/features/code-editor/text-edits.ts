@@ -50,6 +50,16 @@ export function findTypedCharacter(previousText: string, selection: TextSelectio
   return character !== '' && isTyped ? character : undefined;
 }
 
+/** Returns the shortest range of `previousText`, and the insertion in its place, that give `text`. */
+export function findReplacement(previousText: string, text: string): TextSelection & { insertion: string } {
+  const growth = text.length - previousText.length;
+  let start = 0;
+  let end = previousText.length;
+  while (start < end && previousText[start] === text[start]) start++;
+  while (Math.min(end, end + growth) > start && previousText[end - 1] === text[end + growth - 1]) end--;
+  return { start, end, insertion: text.slice(start, end + growth) };
+}
+
 /** Replaces `selection` with `insertion`, indenting after a line break and outdenting a closing brace. */
 export function insertText(text: string, selection: TextSelection, insertion: string): TextEdit {
   let prefix = text.slice(0, selection.start);
@@ -84,8 +94,13 @@ function getOpenBlockIndent(text: string): string {
 }
 
 export function getPosition(text: string, offset: number): TextPosition {
-  const lines = text.slice(0, offset).split('\n');
-  return { lineIndex: lines.length - 1, columnIndex: lines[lines.length - 1].length };
+  let lineIndex = 0;
+  let lineStart = 0;
+  for (let index = text.indexOf('\n'); index >= 0 && index < offset; index = text.indexOf('\n', index + 1)) {
+    lineIndex++;
+    lineStart = index + 1;
+  }
+  return { lineIndex, columnIndex: Math.min(offset, text.length) - lineStart };
 }
 
 /** A position past the end of its line, or of the text, gives that end. */

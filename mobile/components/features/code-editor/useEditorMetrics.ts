@@ -3,6 +3,8 @@ import { FONT_FAMILIES, useFontScale } from '@blinkbench/mobile/src/theme';
 import { useMemo } from 'react';
 import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
+import type { EditorStore } from './editor.store';
+
 export const VERTICAL_PADDING = 12;
 
 const BASE_FONT_SIZE = 14;
@@ -17,6 +19,12 @@ export interface EditorMetrics {
   characterWidth: number;
   /** Shared by the input and the coloured lines under it. It includes the font scale. */
   textStyle: TextStyle;
+}
+
+/** The props of each layer that is drawn in the text's coordinates. */
+export interface LayerProps {
+  store: EditorStore;
+  metrics: EditorMetrics;
 }
 
 export function useEditorMetrics(): EditorMetrics {

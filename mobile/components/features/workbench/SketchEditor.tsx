@@ -1,5 +1,6 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { CodeEditor, type CodeEditorHandle } from '@blinkbench/mobile/components/features/code-editor';
+import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
 import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useEffect, useRef, type ReactElement } from 'react';
@@ -38,6 +39,7 @@ export function SketchEditor({ workbench }: { workbench: WorkbenchState }): Reac
   const { program } = useCircuit(workbench);
   const source = program.source ?? '';
   const caretTarget = useStore(workbench.editorStore, (state) => state.caretTarget);
+  const breakpoints = useBreakpoints(workbench.controller, program);
   const editorRef = useRef<CodeEditorHandle>(null);
   const undoGroupRef = useRef({ startMs: 0, lastEditMs: -Infinity });
   const compilerDiagnostics = useSketchDiagnostics(source);
@@ -65,7 +67,13 @@ export function SketchEditor({ workbench }: { workbench: WorkbenchState }): Reac
       {shownDiagnostic && !problems.openProblem && (
         <DiagnosticRow diagnostic={shownDiagnostic} onPress={() => setCaretTarget(shownDiagnostic)} />
       )}
-      <CodeEditor ref={editorRef} source={source} onChange={editSource} diagnostics={diagnostics} />
+      <CodeEditor
+        ref={editorRef}
+        source={source}
+        onChange={editSource}
+        diagnostics={diagnostics}
+        breakpoints={breakpoints}
+      />
     </>
   );
 }

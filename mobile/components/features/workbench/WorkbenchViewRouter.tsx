@@ -45,17 +45,19 @@ const ViewRoutes = memo(function ViewRoutes(props: ViewProps): ReactElement {
   );
 });
 
-/**
- * Holds the view, and mirrors it in routes that draw nothing, which gives the code view a URL and a browser history
- * entry. A navigation renders every navigator, so the route follows once the view has been painted.
- */
+/** A navigation renders every navigator, so the route follows in a background render. */
+function DeferredViewRoutes({ view, onViewChange }: ViewProps): ReactElement {
+  return <ViewRoutes view={useDeferredValue(view)} onViewChange={onViewChange} />;
+}
+
+/** Holds the view, and mirrors it in routes that draw nothing, so that the code view has a URL and a history entry. */
 export function WorkbenchViewRouter({ children }: { children: (viewProps: ViewProps) => ReactElement }): ReactElement {
   const routeName = getFocusedRouteNameFromRoute(useRoute());
   const [view, setView] = useState<WorkbenchView>(routeName === 'code' ? 'code' : 'circuit');
   return (
     <>
       {children({ view, onViewChange: setView })}
-      <ViewRoutes view={useDeferredValue(view)} onViewChange={setView} />
+      <DeferredViewRoutes view={view} onViewChange={setView} />
     </>
   );
 }

@@ -1,0 +1,60 @@
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useTheme } from '@blinkbench/mobile/src/theme';
+import { memo, type ReactElement, type RefObject } from 'react';
+import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
+
+import { INDENT } from './text-edits';
+import { VERTICAL_PADDING, type LayerProps } from './useEditorMetrics';
+import { useInputBinding } from './useInputBinding';
+
+/** Android reads the colour `transparent`, whose value is 0, as unset. */
+const INVISIBLE_TEXT_COLOR = '#FFFFFF00';
+
+interface SourceInputProps extends LayerProps {
+  inputRef: RefObject<TextInput | null>;
+}
+
+/** Holds the whole text, invisible, and draws only the caret and the selection. */
+export const SourceInput = memo(function SourceInput({ store, metrics, inputRef }: SourceInputProps): ReactElement {
+  const { t } = useTranslation('codeEditor');
+  const { colors } = useTheme();
+  const bindingProps = useInputBinding(store, inputRef);
+  const { applyInputText, applyInputSelection, insertAtCaret } = store.getState();
+
+  /** In a browser Tab indents. Escape and Shift+Tab leave the editor. */
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (event.nativeEvent.key === 'Escape') inputRef.current?.blur();
+    if (event.nativeEvent.key !== 'Tab' || !('shiftKey' in event) || event.shiftKey) return;
+    event.preventDefault();
+    insertAtCaret(INDENT);
+  }
+
+  return (
+    <TextInput
+      ref={inputRef}
+      {...bindingProps}
+      multiline
+      aria-label={t('label')}
+      scrollEnabled={false}
+      allowFontScaling={false}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      smartInsertDelete={false}
+      disableFullscreenUI
+      // React Native has no prop for smart quotes and dashes. This keyboard types neither.
+      keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
+      textAlignVertical="top"
+      cursorColor={colors.codeInk}
+      selectionColor={Platform.OS === 'ios' ? colors.codeFunction : undefined}
+      className="absolute inset-0 pb-0 pl-1 pr-0 web:overflow-hidden web:whitespace-pre web:caret-code-ink web:outline-none web:selection:bg-info/40"
+      style={[metrics.textStyle, { color: INVISIBLE_TEXT_COLOR, paddingTop: VERTICAL_PADDING }]}
+      onChangeText={applyInputText}
+      onSelectionChange={({ nativeEvent }) => applyInputSelection(nativeEvent.selection)}
+      onFocus={() => store.setState({ isFocused: true })}
+      onBlur={() => store.setState({ isFocused: false })}
+      onKeyPress={handleKeyPress}
+    />
+  );
+});
