@@ -57,5 +57,5 @@ it.each([
 });
 
 it('gives the simulation half of a 60 Hz frame when rendering is fast', () => {
-  expect(listBudgetsMs(1000 / 60, 2).at(-1)).toBeCloseTo(8, 0);
+  expect(listBudgetsMs(1000 / 60, 2).at(-1)).toBeCloseTo(1000 / 60 / 2, 0);
 });
