@@ -24,6 +24,7 @@ export { FadeIn, Slide } from './motion';
 export { OptionSheet } from './OptionSheet';
 export { Panel } from './Panel';
 export { ProgressBar } from './ProgressBar';
+export { RetainedView } from './RetainedView';
 export { SectionHeader, SectionLabel } from './Section';
 export { SeeAllButton } from './SeeAllButton';
 export { SegmentedTabs } from './SegmentedTabs';
