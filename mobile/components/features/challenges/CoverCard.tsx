@@ -35,7 +35,7 @@ export function CoverCard({
       onPress={() => onPress()}
     >
       <GradientFill {...gradient} radius={0} />
-      <View className="absolute bottom-0 right-0 h-full" style={{ aspectRatio }}>
+      <View className="absolute bottom-0 right-0 h-full max-h-[120px]" style={{ aspectRatio }}>
         <Artwork source={source} className="flex-1" />
         <View className="absolute inset-y-0 right-0 w-1/3 items-center justify-center">{overlay}</View>
       </View>

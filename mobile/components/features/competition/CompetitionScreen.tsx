@@ -68,15 +68,15 @@ export function CompetitionScreen({ onOpenTask, onBack }: CompetitionScreenProps
 
   return (
     <>
+      {/* The key scrolls to the new card, and closes an open "Finish" dialog when the time runs out. */}
       <ScrollScreen
+        key={action}
         header={
           <ScreenHeader title={t('title')} subtitle={t('subtitle', { taskCount: tasks.length })} onBack={onBack} />
         }
         footer={
           <ScreenFooter>
-            {/* The key closes an open "Finish" dialog when the time runs out. */}
             <AttemptButton
-              key={action}
               action={action}
               onConfirm={isRunning ? competition.finishAttempt : competition.startAttempt}
             />

@@ -3,7 +3,7 @@ import { Screen, ScreenFooter, ScreenHeader } from '@blinkbench/mobile/component
 import { Banner, Confetti } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import type { ChallengeResult, ChallengeTestResult } from '../challenge-grader';
@@ -34,6 +34,11 @@ export function ChallengeOverview(props: ChallengeOverviewProps): ReactElement {
   const bestScore = useBestScores(attempt?.startedAt).get(challenge.id);
   const result = submission.isResultCurrent ? submission.result : undefined;
   const columnClass = isWide ? 'flex-1 gap-4' : 'gap-4';
+
+  // The banner at the top says why the challenge has become read-only.
+  useEffect(() => {
+    if (isReadOnly) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isReadOnly]);
 
   function revealNewResult({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (isWide || !result || revealedResultRef.current === result) return;

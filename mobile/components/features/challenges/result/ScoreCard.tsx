@@ -31,7 +31,7 @@ export function ScoreCard({ result: { isPassed, score, testResults } }: { result
           </Text>
         </View>
         <View className="items-end">
-          <Text variant="display" className={`leading-8 ${isPassed ? 'text-accent-ink' : 'text-danger-ink'}`}>
+          <Text variant="display" className={`leading-9 ${isPassed ? 'text-accent-ink' : 'text-danger-ink'}`}>
             {score}
           </Text>
           <Text variant="caption" className="text-xs">

@@ -2,6 +2,7 @@ import type { QuizStep } from '@blinkbench/contracts/content';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Screen } from '@blinkbench/mobile/components/layout';
 import { Card, CuedScrollView, FadeIn, Icon, Mascot, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
@@ -71,6 +72,8 @@ function Explanation({ option: { explanation, isCorrect } }: { option: QuizOptio
 
 export function QuizStepView({ step, work, updateWork, navigation }: StepViewProps<QuizStep>): ReactElement {
   const { t } = useTranslation('lessonPlayer');
+  const hasColumns = useIsWideLayout() && step.figure !== undefined;
+  const columnClass = hasColumns ? 'flex-1' : '';
   const scrollViewRef = useRef<ScrollView>(null);
   const hasNewAnswerRef = useRef(false);
   const selectedOption = step.options.find((_option, index) => index === work.optionIndex);
@@ -85,33 +88,37 @@ export function QuizStepView({ step, work, updateWork, navigation }: StepViewPro
       <StepHeader {...navigation} />
       <CuedScrollView ref={scrollViewRef} className="flex-1">
         <FadeIn>
-          <View className="w-full max-w-[720px] gap-3.5 self-center px-5 py-4">
-            <Card className="gap-1.5 rounded-panel bg-inset/50">
+          <View
+            className={`w-full self-center px-5 ${hasColumns ? 'max-w-[1040px] flex-row items-start gap-8 py-8' : 'max-w-[720px] gap-3.5 py-4'}`}
+          >
+            <Card className={`gap-1.5 rounded-panel bg-inset/50 ${columnClass}`}>
               <Text variant="overline" role="heading" aria-level={2} className="text-accent-ink">
                 {t('quiz.title')}
               </Text>
               <Markdown source={step.body} textClassName="font-bold text-lg leading-[26px]" />
               {step.figure && <FigureView figure={step.figure} className="mt-2" />}
             </Card>
-            <View role="radiogroup" aria-label={step.title} className="gap-2">
-              {step.options.map((option, index) => (
-                <OptionRow
-                  key={index}
-                  option={option}
-                  index={index}
-                  isSelected={option === selectedOption}
-                  onPress={() => {
-                    hasNewAnswerRef.current = true;
-                    updateWork({ optionIndex: index, isPassed: option.isCorrect });
-                  }}
-                />
-              ))}
-            </View>
-            {selectedOption && (
-              <View key={work.optionIndex} onLayout={revealExplanation}>
-                <Explanation option={selectedOption} />
+            <View className={`gap-3.5 ${columnClass}`}>
+              <View role="radiogroup" aria-label={step.title} className="gap-2">
+                {step.options.map((option, index) => (
+                  <OptionRow
+                    key={index}
+                    option={option}
+                    index={index}
+                    isSelected={option === selectedOption}
+                    onPress={() => {
+                      hasNewAnswerRef.current = true;
+                      updateWork({ optionIndex: index, isPassed: option.isCorrect });
+                    }}
+                  />
+                ))}
               </View>
-            )}
+              {selectedOption && (
+                <View key={work.optionIndex} onLayout={revealExplanation}>
+                  <Explanation option={selectedOption} />
+                </View>
+              )}
+            </View>
           </View>
         </FadeIn>
       </CuedScrollView>
