@@ -96,6 +96,12 @@ describe('a failed test', () => {
     expect(gradeCircuit([lightTest], circuit).testResults[0]).toMatchObject({ isPassed: false, diagnostic: { code } });
   });
 
+  it('contracts the Spanish article after the leg of an LED', () => {
+    expect(getFailure({ type: 'connection', from: 'led:anode', to: 'uno:5V' }, wrongPinCircuit, 'es')).toBe(
+      'La pata larga del LED debería conectarse con 5V, pero no hay conexión.',
+    );
+  });
+
   it('names a missing part', () => {
     expect(getFailure(createBehavior({ of: 'led.green', becomes: 'on' }), wrongPinCircuit)).toBe(
       "The circuit should include the green LED, but it isn't there yet.",
@@ -164,6 +170,33 @@ describe('scripted inputs', () => {
   ])('names a time window only where the expected level depends on it (%#)', (expectations, inputs, expectedClause) => {
     const test = { type: 'behavior', inputs, expect: expectations };
     expect(getFailure(test, createBlockCircuit(schematic, ''))).toBe(`${expectedClause}, but it stayed silent.`);
+  });
+
+  it.each([
+    [
+      { type: 'connection', from: 'buzzer:positive', to: 'uno:9' },
+      "The + leg of the buzzer should lead to pin 9, but they aren't connected.",
+      'El zumbador (pata +) debería conectarse con el pin 9, pero no hay conexión.',
+    ],
+    [
+      { type: 'part', part: 'buzzer@9' },
+      'The circuit should include the buzzer on pin 9, but none is wired to that pin yet.',
+      'El circuito debería incluir el zumbador del pin 9, pero todavía falta esa conexión.',
+    ],
+    [
+      createBehavior({ lastNumber: [1000, 2100], port: 'serial' }),
+      'The program should print a number from 1000 to 2100, but it printed “7”.',
+      'El programa debería imprimir un número de 1000 a 2100, pero imprimió «7».',
+    ],
+    [
+      createBehavior({ lineCount: 0, port: 'serial' }),
+      'The program should print nothing for 4 s, but it printed one line.',
+      'El programa debería quedarse sin imprimir nada durante 4 s, pero imprimió una línea.',
+    ],
+  ])("words a failure in the learner's terms (%#)", (test, expectedEnglish, expectedSpanish) => {
+    const circuit = createBlockCircuit(schematic, createRoot('setup', 'print(7)'));
+    expect(getFailure(test, circuit)).toBe(expectedEnglish);
+    expect(getFailure(test, circuit, 'es')).toBe(expectedSpanish);
   });
 
   it('accepts a melody with or without rests, and rejects a wrong note', () => {

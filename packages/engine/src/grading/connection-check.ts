@@ -33,7 +33,7 @@ function getEndpointParams(selector: PinSelector): MessageParams {
   const params = getSelectorParams(part);
   if (pinName === undefined) return { ...params, endpointForm: 'part' };
   if (params.partType === 'uno') return { endpointForm: BOARD_PIN_GROUPS.has(pinName) ? pinName : 'boardPin', pinName };
-  return { ...params, endpointForm: params.partType === 'led' ? pinName : 'partPin', pinName: pinName.toUpperCase() };
+  return { ...params, endpointForm: params.partType === 'led' ? pinName : 'partPin', pinName };
 }
 
 export function checkConnection({ from, to, through }: ConnectionTest, binding: Binding, netlist: Netlist): Check {

@@ -52,7 +52,8 @@ function describeTiming(expectation: Expectation, run: ObservedRun): Message | u
   if (isSteady && precedesInputs) return createGradingMessage('timing.initially');
   if (fromMs === findCauseMs(expectation, run.inputs)) {
     const seconds = roundForDisplay((toMs - fromMs) / 1000);
-    return createGradingMessage('stays' in expectation ? 'timing.during' : 'timing.within', { seconds });
+    const isContinuous = 'stays' in expectation || ('lineCount' in expectation && expectation.lineCount === 0);
+    return createGradingMessage(isContinuous ? 'timing.during' : 'timing.within', { seconds });
   }
   if (isSteady) return undefined;
   return createGradingMessage('timing.between', {

@@ -18,11 +18,12 @@ export function checkPartCount(
   count = parsePartSelector(selector).ordinal ?? 1,
 ): Check {
   const foundCount = listMatchingComponents(schematic, selector).length;
+  const missingKey = parsePartSelector(selector).boardPinName ? 'observed.partUnwired' : 'observed.partMissing';
   return {
     isPassed: foundCount >= count,
     subject: createGradingMessage('subject.circuit'),
     expected: createGradingMessage('expected.part', { ...getSelectorParams(selector.replace(/#\d+$/, '')), count }),
-    observed: createGradingMessage(foundCount === 0 ? 'observed.partMissing' : 'observed.partCount', { foundCount }),
+    observed: createGradingMessage(foundCount === 0 ? missingKey : 'observed.partCount', { foundCount }),
   };
 }
 
