@@ -37,9 +37,12 @@ tests:
     inputs:
       - { atMs: 500, part: pushButton@5, value: 1 }
       - { atMs: 3500, part: pushButton@5, value: 0 }
+      - { atMs: 5000, part: pushButton@2, value: 1 }
+      - { atMs: 8000, part: pushButton@2, value: 0 }
     expect:
       - { lastNumber: 1, fromMs: 500, toMs: 4500 }
       - { lineCount: 1, fromMs: 500, toMs: 4500 }
+      - { lineCount: 1, fromMs: 5000, toMs: 9000 }
   - type: behavior
     title: { en: Never counts below 0, es: Nunca baja de 0 }
     inputs:

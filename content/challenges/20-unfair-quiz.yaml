@@ -48,6 +48,7 @@ tests:
     expect:
       - { of: led.red, sequence: [{ is: on, forMs: 2000 }, { is: off }], fromMs: 900, toMs: 5000 }
       - { of: led.red, stays: off, fromMs: 3500, toMs: 6000 }
+      - { of: led.blue, stays: off, fromMs: 1300, toMs: 6000 }
   - type: behavior
     title: { en: The next question starts fresh, es: La siguiente pregunta empieza de cero }
     inputs:

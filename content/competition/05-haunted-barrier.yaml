@@ -47,7 +47,7 @@ tests:
     title: { en: Closes 2 s after the car leaves, es: Baja 2 s después de irse el auto }
     inputs:
       - { atMs: 0, part: ultrasonicSensor, value: 20 }
-      - { atMs: 3500, part: ultrasonicSensor, value: 150 }
+      - { atMs: 3500, part: ultrasonicSensor, value: 45 }
     expect:
       - { of: servo, stays: 80, fromMs: 3500, toMs: 5300 }
       - { of: servo, stays: 0, fromMs: 6300, toMs: 8000 }

@@ -44,12 +44,12 @@ tests:
     inputs:
       - { atMs: 500, serial: '77' }
       - { atMs: 3000, serial: '1' }
-      - { atMs: 5500, serial: '30' }
+      - { atMs: 5500, serial: '8' }
     expect:
       - { printsNumbers: [7, 11], fromMs: 500, toMs: 2500 }
       - { lineCount: 2, fromMs: 500, toMs: 2900 }
       - { lineCount: 0, fromMs: 3000, toMs: 5400 }
-      - { printsNumbers: [2, 3, 5], fromMs: 5500, toMs: 7500 }
+      - { printsNumbers: [2, 2, 2], fromMs: 5500, toMs: 7500 }
       - { lineCount: 3, fromMs: 5500, toMs: 7900 }
 starter:
   parts:

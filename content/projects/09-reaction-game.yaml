@@ -181,9 +181,22 @@ steps:
         uses: [random]
       - type: behavior
         title: { en: The light comes after 2 to 5 s, es: La luz llega entre los 2 y los 5 s }
+        inputs:
+          - { atMs: 5500, part: pushButton, value: 1 }
+          - { atMs: 5700, part: pushButton, value: 0 }
+          - { atMs: 11000, part: pushButton, value: 1 }
+          - { atMs: 11200, part: pushButton, value: 0 }
+          - { atMs: 16500, part: pushButton, value: 1 }
+          - { atMs: 16700, part: pushButton, value: 0 }
         expect:
           - { of: led, stays: off, toMs: 1950 }
           - { of: led, becomes: on, fromMs: 1950, toMs: 5100 }
+          - { of: led, stays: off, fromMs: 5700, toMs: 7450 }
+          - { of: led, becomes: on, fromMs: 5700, toMs: 10700 }
+          - { of: led, stays: off, fromMs: 11200, toMs: 12950 }
+          - { of: led, becomes: on, fromMs: 11200, toMs: 16200 }
+          - { of: led, stays: off, fromMs: 16700, toMs: 18450 }
+          - { of: led, becomes: on, fromMs: 16700, toMs: 21700 }
     hints:
       - { en: 'Tap the 2000 in the wait, and choose **Block**.', es: Toca el 2000 de la espera y elige **Bloque**. }
       - en: Pick **random**, and make its numbers 2000 and 5000.

@@ -97,7 +97,7 @@ steps:
           - { atMs: 1800, part: ultrasonicSensor, value: 200 }
         expect:
           - { of: servo, stays: 90, fromMs: 1700, toMs: 2800 }
-          - { of: servo, stays: 0, fromMs: 4500, toMs: 5500 }
+          - { of: servo, stays: 0, fromMs: 3700, toMs: 5500 }
     hints:
       - { en: Three blocks go inside the if., es: Dentro del si van tres bloques. }
       - en: '**Servo write 9 90**, **wait 2000**, **Servo write 9 0**.'
@@ -180,7 +180,7 @@ steps:
         title: { en: It closes 2 s after the truck leaves, es: Se cierra 2 s después de que pase }
         inputs:
           - { atMs: 1000, part: ultrasonicSensor, value: 20 }
-          - { atMs: 4800, part: ultrasonicSensor, value: 200 }
+          - { atMs: 4800, part: ultrasonicSensor, value: 35 }
         expect:
           - { of: servo, stays: 90, fromMs: 4800, toMs: 6500 }
           - { of: servo, becomes: 0, fromMs: 6500, toMs: 7600 }
