@@ -1,10 +1,10 @@
-import type { Arithmetic, Expression } from '../ir';
+import type { Arithmetic, Expression, Modification } from '../ir';
 import { MAX_IMMEDIATE } from '../machine/instruction';
 import { Opcode } from '../machine/opcodes';
 import { isWideKind, type ScalarKind } from '../machine/scalar-kind';
 import { WIDE_OPERATORS } from '../machine/wide-integer';
 import type { ArithmeticOperator } from '../syntax';
-import { getByteSize, getScalarKind } from '../types';
+import { getByteSize, getScalarKind, isNarrowInteger } from '../types';
 import { getInstructionCost } from './costs';
 import type { FunctionBuilder } from './function-builder';
 import { emitOperand, emitValue } from './values';
@@ -26,8 +26,6 @@ const ARITHMETIC_OPCODES: Record<ArithmeticOperator, readonly (keyof typeof Opco
   '^': ['XorInt32', 'XorInt32', 'XorInt32', 'XorUint32'],
 };
 
-export const MAX_SHIFT_COUNT = 31;
-
 const COMMUTATIVE_OPERATORS: readonly ArithmeticOperator[] = ['+', '*', '&', '|', '^'];
 
 /** By the kind to which they wrap their result. */
@@ -36,15 +34,6 @@ const NARROWING_OPCODES: Partial<Record<ArithmeticOperator, Partial<Record<Scala
   '-': { uint8: Opcode.SubtractUint8, int16: Opcode.SubtractInt16, uint16: Opcode.SubtractUint16 },
   '*': { uint8: Opcode.MultiplyUint8, int16: Opcode.MultiplyInt16, uint16: Opcode.MultiplyUint16 },
   '<<': { uint8: Opcode.ShiftLeftUint8, int16: Opcode.ShiftLeftInt16, uint16: Opcode.ShiftLeftUint16 },
-};
-
-/** The instructions that take a right operand from `min` to `max` as an immediate. */
-const IMMEDIATE_FORMS: Partial<Record<Opcode, { opcode: Opcode; min: number; max: number }>> = {
-  [Opcode.AddInt16]: { opcode: Opcode.AddImmediateInt16, min: -MAX_IMMEDIATE, max: MAX_IMMEDIATE },
-  [Opcode.SubtractInt16]: { opcode: Opcode.SubtractImmediateInt16, min: -MAX_IMMEDIATE, max: MAX_IMMEDIATE },
-  [Opcode.RemainderInt32]: { opcode: Opcode.RemainderImmediateInt32, min: 1, max: MAX_IMMEDIATE },
-  [Opcode.ShiftRightInt32]: { opcode: Opcode.ShiftRightImmediateInt32, min: 0, max: MAX_SHIFT_COUNT },
-  [Opcode.AndInt32]: { opcode: Opcode.AndImmediateInt32, min: -MAX_IMMEDIATE, max: MAX_IMMEDIATE },
 };
 
 /** Returns the instruction that both computes the integer `expression` and converts its result to `targetKind`. */
@@ -69,6 +58,15 @@ export function splitOffset(expression: Expression): { term: Expression; offset:
   return { term: expression, offset: 0 };
 }
 
+/** Returns the integer sum or difference with which `modification` replaces its target, as in `total += value`. */
+export function findAccumulation({ type, value, current }: Modification): Arithmetic | null {
+  const result = value.kind === 'conversion' ? value.operand : value;
+  if (result.kind !== 'arithmetic' || (result.operator !== '+' && result.operator !== '-')) return null;
+  const source = result.left.kind === 'conversion' ? result.left.operand : result.left;
+  const isOfTarget = source.kind === 'variable' && source.variable === current;
+  return isOfTarget && isNarrowInteger(type) && isNarrowInteger(result.type) ? result : null;
+}
+
 export function emitArithmetic(
   builder: FunctionBuilder,
   expression: Arithmetic,
@@ -90,14 +88,9 @@ export function emitArithmetic(
   }
   const generalOpcode = Opcode[ARITHMETIC_OPCODES[operator][OPERAND_KINDS.indexOf(kind)]];
   const opcode = narrowingOpcode ?? generalOpcode;
-  const form = IMMEDIATE_FORMS[opcode];
-  const immediate = form && findConstantInRange(right, form.min, form.max);
-  const instruction =
-    form && immediate !== undefined
-      ? assembler.emit(form.opcode, [target, leftRegister, rightRegister, immediate])
-      : assembler.emit(opcode, [target, leftRegister, rightRegister], name);
+  assembler.emit(opcode, [target, leftRegister, rightRegister], name);
   assembler.addCost(
-    getInstructionCost(getCostEquivalent(expression, kind, generalOpcode)) - getInstructionCost(instruction.opcode),
+    getInstructionCost(getCostEquivalent(expression, kind, generalOpcode)) - getInstructionCost(opcode),
   );
   return target;
 }

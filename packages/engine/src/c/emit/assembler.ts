@@ -7,30 +7,6 @@ import { getAccessCost, getInstructionCost } from './costs';
 /** Far above what the source limit allows, except where many exits each repeat many destructors. */
 const MAX_INSTRUCTION_COUNT = 200_000;
 
-/** By access, the opcodes that replace each indexing opcode where the access covers a whole element. */
-const SHORT_INDEX_FORMS: Partial<Record<MemoryAccess, { elementSize: number } & Partial<Record<Opcode, Opcode>>>> = {
-  [MemoryAccess.LoadUint8]: {
-    elementSize: 1,
-    [Opcode.IndexArray]: Opcode.LoadArrayUint8,
-    [Opcode.IndexPointer]: Opcode.LoadPointerUint8,
-  },
-  [MemoryAccess.Store8]: {
-    elementSize: 1,
-    [Opcode.IndexArray]: Opcode.StoreArray8,
-    [Opcode.IndexPointer]: Opcode.StorePointer8,
-  },
-  [MemoryAccess.LoadInt16]: {
-    elementSize: 2,
-    [Opcode.IndexArray]: Opcode.LoadArrayInt16,
-    [Opcode.IndexPointer]: Opcode.LoadPointerInt16,
-  },
-  [MemoryAccess.Store16]: {
-    elementSize: 2,
-    [Opcode.IndexArray]: Opcode.StoreArray16,
-    [Opcode.IndexPointer]: Opcode.StorePointer16,
-  },
-};
-
 /** A jump target. */
 export interface CodeLabel {
   address: number;
@@ -63,7 +39,8 @@ export class Assembler {
   private blockStart: Instruction | null = null;
   private isStepPending = false;
   private deferredCycleCount = 0;
-  private elidedCycleCount = 0;
+  /** The first operation of the pending step, if it was elided. */
+  private elidedOpcode: Opcode | null = null;
 
   constructor(costModel: CostModel) {
     this.costModel = costModel;
@@ -90,23 +67,25 @@ export class Assembler {
     if (this.lastInstruction) this.lastInstruction.next = instruction;
     this.lastInstruction = instruction;
     this.blockStart ??= instruction;
-    const cycleCount = getInstructionCost(opcode) + this.elidedCycleCount;
     if (this.isStepPending) {
       this.isStepPending = false;
       this.stepLines.add(this.line);
       instruction.isStep = true;
       // The machine stops only at an instruction with a cost.
-      instruction.costCycles = this.fixedCost ?? Number(cycleCount === 0);
+      instruction.costCycles = this.fixedCost ?? Number(getInstructionCost(this.elidedOpcode ?? opcode) === 0);
     }
-    this.addCost(cycleCount + this.deferredCycleCount);
-    this.deferredCycleCount = this.elidedCycleCount = 0;
+    this.addCost(getInstructionCost(opcode) + this.deferredCycleCount);
+    this.deferredCycleCount = 0;
+    this.elidedOpcode = null;
     return instruction;
   }
 
   /** Charges an instruction whose work another one includes. */
   elideInstruction(opcode: Opcode): void {
     this.operationCount++;
-    this.elidedCycleCount += getInstructionCost(opcode);
+    if (this.blockStart) this.addCost(getInstructionCost(opcode));
+    else this.deferredCycleCount += getInstructionCost(opcode);
+    if (this.isStepPending) this.elidedOpcode ??= opcode;
   }
 
   emitAccess(access: MemoryAccess, valueRegister: number, base: number, offset: number, bits?: BitRange): void {
@@ -121,9 +100,6 @@ export class Assembler {
     instruction.a = valueRegister | 0;
     instruction.g += offset | 0;
     if (instruction.opcode === Opcode.IndexPointer) instruction.e -= offset | 0;
-    const shortForms = SHORT_INDEX_FORMS[access];
-    if (shortForms?.elementSize === instruction.d)
-      instruction.opcode = shortForms[instruction.opcode] ?? instruction.opcode;
     this.addCost(getAccessCost(access));
     return true;
   }

@@ -1,9 +1,9 @@
 import type { Conversion, Expression } from '../ir';
-import { Opcode } from '../machine/opcodes';
+import { MAX_SHIFT_COUNT, Opcode } from '../machine/opcodes';
 import { isWideKind, type ScalarKind } from '../machine/scalar-kind';
 import { WIDE_OPERATORS } from '../machine/wide-integer';
 import { getIntegerRange, getScalarKind, isNarrowInteger } from '../types';
-import { emitArithmetic, findConstantInRange, findNarrowingOpcode, MAX_SHIFT_COUNT } from './arithmetic';
+import { emitArithmetic, findConstantInRange, findNarrowingOpcode } from './arithmetic';
 import { FLOAT_TO_INTEGER_CYCLES } from './costs';
 import type { FunctionBuilder } from './function-builder';
 import { emitValue } from './values';
@@ -66,8 +66,9 @@ export function emitConversion(builder: FunctionBuilder, conversion: Conversion,
   if (operand.kind === 'arithmetic' && isNarrowInteger(operand.type) && isNarrowInteger(type)) {
     const narrowingOpcode = findNarrowingOpcode(operand, targetKind);
     if (narrowingOpcode !== undefined || getUnsignedBound(operand) <= getIntegerRange(type).max) {
+      const result = emitArithmetic(builder, operand, preferredTarget, narrowingOpcode);
       assembler.elideInstruction(opcode);
-      return emitArithmetic(builder, operand, preferredTarget, narrowingOpcode);
+      return result;
     }
   }
   const source = emitValue(builder, operand);

@@ -13,6 +13,8 @@ const CYCLES_BY_PATTERN: readonly (readonly [RegExp, number])[] = [
   [/^ComputeWide/, 30],
   [/^(Load|Store).*(32|64)/, 6],
   [/^(Load|Store)/, 2],
+  // The load and the store of an addition in memory.
+  [/^Add(8|16)$/, 4],
   [/^(Wrap|Check|Access|Dereference|Index|GetAddress|Repeat|Narrow|NoOperation|CallNative|Idle)/, 0],
   [/32$/, 4],
   [/^(Call|Return|JumpTable|CompareWide|.*Frame|.*Bytes)$/, 4],

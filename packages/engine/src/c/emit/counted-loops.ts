@@ -1,10 +1,10 @@
 import { clampNumber } from '../../utilities';
-import type { Expression, Loop, Modification } from '../ir';
+import type { Expression, Loop } from '../ir';
 import { type Instruction, MAX_IMMEDIATE } from '../machine/instruction';
 import { Opcode } from '../machine/opcodes';
 import type { ComparisonOperator } from '../syntax';
 import { getIntegerRange, isNarrowInteger } from '../types';
-import { splitOffset } from './arithmetic';
+import { findAccumulation, splitOffset } from './arithmetic';
 import type { CodeLabel } from './assembler';
 import { isLosslessConversion } from './conversions';
 import type { FunctionBuilder } from './function-builder';
@@ -23,13 +23,6 @@ function findRegister(builder: FunctionBuilder, expression: Expression): number 
   return storage === 'register' ? index : undefined;
 }
 
-/** Returns the constant that `update` adds to its target, or 0 for any other modification. */
-function getStep({ value, current }: Modification): number {
-  const { term, offset } = splitOffset(value.kind === 'conversion' ? value.operand : value);
-  const source = term.kind === 'conversion' ? term.operand : term;
-  return isNarrowInteger(term.type) && source.kind === 'variable' && source.variable === current ? offset : 0;
-}
-
 /**
  * Emits the instruction that repeats a loop such as `for (…; i + 1 < count - j - 1; i += 2)`, or returns null for a loop
  * of another form. The instruction acts only while the limit is in the counter's range, so that no value wraps around.
@@ -42,8 +35,9 @@ export function emitCountedRepetition(
 ): Instruction | null {
   if (update?.kind !== 'modification' || condition.kind !== 'comparison' || !builder.assembler.isStepLine(line))
     return null;
-  if (!isNarrowInteger(update.type) || !isNarrowInteger(condition.left.type)) return null;
-  const step = getStep(update);
+  const accumulation = findAccumulation(update);
+  if (!accumulation || !isNarrowInteger(condition.left.type)) return null;
+  const step = splitOffset(accumulation).offset;
   const left = splitOffset(condition.left);
   const limitOffset = (step > 0 ? RISING_LIMIT_OFFSETS : FALLING_LIMIT_OFFSETS)[condition.operator];
   if (step === 0 || left.offset * step < 0 || limitOffset === undefined) return null;

@@ -1,9 +1,11 @@
 import type { Assignment, Binding, Expression, Modification, Repetition } from '../ir';
 import { MemoryAccess, Opcode } from '../machine/opcodes';
-import { getByteSize, isCompositeType } from '../types';
+import { type CType, getByteSize, isCompositeType } from '../types';
+import { findAccumulation } from './arithmetic';
 import { createCodeLabel } from './assembler';
 import type { FunctionBuilder } from './function-builder';
 import {
+  emitAccess,
   emitAddress,
   emitLoad,
   emitLocation,
@@ -66,6 +68,11 @@ export function emitAssignment(builder: FunctionBuilder, { target, value }: Assi
 export function emitModification(builder: FunctionBuilder, modification: Modification, isResultUsed: boolean): number {
   const { target, current, value, isPostfix } = modification;
   const location = emitLocation(builder, target);
+  if (location.kind === 'memory' && !location.bits && !isResultUsed) {
+    const sum = findAccumulation(modification);
+    if (sum?.operator === '+' && getByteSize(sum.type) === 2)
+      return emitMemoryAddition(builder, location, target.type, sum.right);
+  }
   // The store needs the address too, which an indexing instruction that also loads does not keep.
   if (location.kind === 'memory' && location.addressInstruction?.opcode !== Opcode.Dereference)
     location.addressInstruction = null;
@@ -75,6 +82,20 @@ export function emitModification(builder: FunctionBuilder, modification: Modific
   const oldValue = isPostfix && isResultUsed ? builder.emitCopy(currentRegister, target.type) : null;
   const newValue = emitStoredValue(builder, target, location, emitValue(builder, value, ownRegister), isResultUsed);
   return oldValue ?? newValue;
+}
+
+function emitMemoryAddition(
+  builder: FunctionBuilder,
+  location: MemoryLocation,
+  type: CType,
+  addend: Expression,
+): number {
+  builder.assembler.elideInstruction(Opcode.AccessMemory);
+  const register = emitValue(builder, addend);
+  builder.assembler.elideInstruction(Opcode.AddInt16);
+  builder.assignmentCount++;
+  emitAccess(builder, location, getByteSize(type) === 1 ? MemoryAccess.Add8 : MemoryAccess.Add16, register);
+  return register;
 }
 
 /** Stores `register`, and returns a register with what the target now holds: a bit-field drops the upper bits. */

@@ -8,6 +8,7 @@ import type { CostModel } from './assembler';
 import type { FunctionBuilder } from './function-builder';
 import { emitFunction } from './functions';
 import { createVariableInfo, type FunctionEntry, ProgramBuilder } from './program-builder';
+import { selectShortForms } from './short-forms';
 import { emitStatement } from './statements';
 import { emitValue } from './values';
 
@@ -33,6 +34,7 @@ export function emitProgram(checked: CheckedProgram, profile: Profile, costModel
     functions.push(emitDefinition(program, functionEntries[functions.length - 1], functions.length));
   }
   assembler.linkJumps();
+  selectShortForms(program, functions);
 
   const staticBytes = new Uint8Array(program.staticEndAddress);
   for (const variable of program.usedStatics) {

@@ -1,4 +1,5 @@
 import type { FunctionDefinition } from '../ir';
+import { Opcode } from '../machine/opcodes';
 import type { FunctionInfo } from '../machine/program';
 import type { CType } from '../types';
 import { FunctionBuilder, PROVISIONAL_WINDOW_START } from './function-builder';
@@ -39,6 +40,9 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
   const { windowSize, frameSize, frameObjects, variables } = builder;
   const windowStart = program.registers.length;
   for (let index = 0; index < windowSize; index++) program.addRegister();
+  // avr-gcc keeps most scalars in registers, so a sketch is charged only for what is certain to be on the stack.
+  const callByteCount = profile.name === 'sketch' ? AVR_RETURN_ADDRESS_SIZE : windowSize * HOSTED_BYTES_PER_REGISTER;
+  const stackByteCount = callByteCount + builder.maxNamedByteCount;
   const relocate = (operand: number): number =>
     operand >= PROVISIONAL_WINDOW_START ? operand - PROVISIONAL_WINDOW_START + windowStart : operand;
   for (let index = address; index < instructions.length; index++) {
@@ -46,6 +50,11 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
     instruction.a = relocate(instruction.a);
     instruction.b = relocate(instruction.b);
     instruction.c = relocate(instruction.c);
+    if (instruction.opcode === Opcode.Return) {
+      instruction.d = windowStart;
+      instruction.e = stackByteCount | 0;
+      instruction.f = frameSize | 0;
+    }
     if (instruction.argumentRegisters.length > 0)
       instruction.argumentRegisters = instruction.argumentRegisters.map(relocate);
   }
@@ -59,8 +68,6 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
     variable.scopeEnd = Math.min(variable.scopeEnd, instructions.length);
   }
 
-  // avr-gcc keeps most scalars in registers, so a sketch is charged only for what is certain to be on the stack.
-  const callByteCount = profile.name === 'sketch' ? AVR_RETURN_ADDRESS_SIZE : windowSize * HOSTED_BYTES_PER_REGISTER;
   return {
     name: source.name,
     line: source.line,
@@ -68,7 +75,7 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
     windowStart,
     windowSize,
     parameterCount,
-    stackByteCount: callByteCount + builder.maxNamedByteCount,
+    stackByteCount,
     frameRegister: relocate(builder.frameRegister),
     frameSize,
     frameObjects,

@@ -121,13 +121,17 @@ export function emitMemoryLocation(
 }
 
 /** Returns a register with the address of `location`. */
-export function emitAddress(builder: FunctionBuilder, { base, offset }: MemoryLocation): number {
-  const { program } = builder;
+export function emitAddress(builder: FunctionBuilder, { base, offset, addressInstruction }: MemoryLocation): number {
+  const { assembler, program } = builder;
   if (offset === 0) return base;
   if (base === program.getConstantRegister(0)) return program.getConstantRegister(offset);
   const target = builder.allocateRegister();
   const opcode = program.profile.pointerSize === 2 ? Opcode.AddUint16 : Opcode.AddUint32;
-  builder.assembler.emit(opcode, [target, base, program.getConstantRegister(offset)]);
+  const isFused =
+    addressInstruction?.opcode === Opcode.Dereference &&
+    assembler.setAccess(addressInstruction, MemoryAccess.GetAddress, target, offset);
+  if (isFused) assembler.addCost(getInstructionCost(opcode));
+  else assembler.emit(opcode, [target, base, program.getConstantRegister(offset)]);
   return target;
 }
 
@@ -182,7 +186,7 @@ function emitTemporary(builder: FunctionBuilder, { variable, initializer, destru
   return emitVariableLocation(builder, variable);
 }
 
-function emitAccess(
+export function emitAccess(
   { assembler }: FunctionBuilder,
   location: MemoryLocation,
   access: MemoryAccess,

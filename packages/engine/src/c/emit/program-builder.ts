@@ -33,6 +33,7 @@ export class ProgramBuilder {
   readonly profile: Profile;
   readonly assembler: Assembler;
   readonly registers: number[] = [];
+  readonly constantsByRegister = new Map<number, number>();
   readonly globalRegisters: number[] = [];
   readonly usedStatics = new Set<Variable>();
   readonly staticObjects: MemoryObject[] = [];
@@ -62,6 +63,7 @@ export class ProgramBuilder {
       register = this.addRegister(nearest);
       if (isWide) this.addRegister(typeof value === 'bigint' ? Number(value - BigInt(nearest)) : 0);
       this.constantRegisters.set(key, register);
+      this.constantsByRegister.set(register, nearest);
     }
     return register;
   }

@@ -87,9 +87,9 @@ export class AddressSpace {
     return address;
   }
 
-  popFrame(info: FunctionInfo): void {
-    this.objectEnds.fill(0, this.stackTop - info.frameSize, this.stackTop);
-    this.stackTop -= info.frameSize;
+  popFrame(frameSize: number): void {
+    this.objectEnds.fill(0, this.stackTop - frameSize, this.stackTop);
+    this.stackTop -= frameSize;
   }
 
   /** Makes the addresses below `endAddress` exist. This replaces the arrays. */

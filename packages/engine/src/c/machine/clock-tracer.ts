@@ -109,6 +109,8 @@ export class ClockTracer {
         return this.requireConstant(a);
       case Opcode.AccessMemory:
       case Opcode.Dereference:
+      case Opcode.LoadFieldInt16:
+      case Opcode.LoadFieldUint16:
         return this.traceAccess(instruction);
       case Opcode.Call:
         return this.traceCall(instruction);
@@ -154,7 +156,7 @@ export class ClockTracer {
     this.requireConstant(b);
     if (access === MemoryAccess.None) return;
     if (access <= MemoryAccess.LoadFloat64) this.writeRegister(a, null);
-    else if (access >= MemoryAccess.Store8 && access <= MemoryAccess.StoreFloat64) this.requireConstant(a);
+    else if (access >= MemoryAccess.Store8 && access <= MemoryAccess.Add16) this.requireConstant(a);
     else this.abortTrace();
   }
 
@@ -168,7 +170,6 @@ export class ClockTracer {
   }
 
   private traceReturn({ a, b: registerCount, c: functionIndex }: Instruction): void {
-    if (registerCount === 0) return;
     if (registerCount === 2) return this.abortTrace();
     const { program, registers } = this.processor;
     const call = program.instructions[registers[program.functions[functionIndex].windowStart] - 1];

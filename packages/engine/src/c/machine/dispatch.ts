@@ -435,10 +435,27 @@ function executeInstructions<Context>(
             continue;
           }
 
-          case 83 satisfies Opcode.CheckWritable:
+          case 83 satisfies Opcode.LoadFieldInt16: {
+            const pointer = registers[instruction.b];
+            if (!(pointer + instruction.c <= objectEnds[pointer]))
+              throw space.createAccessFault(pointer, instruction.c);
+            address = pointer + instruction.g;
+            registers[instruction.a] = address & 1 ? view.getInt16(address, true) : halfWords[address >> 1];
+            continue;
+          }
+          case 84 satisfies Opcode.LoadFieldUint16: {
+            const pointer = registers[instruction.b];
+            if (!(pointer + instruction.c <= objectEnds[pointer]))
+              throw space.createAccessFault(pointer, instruction.c);
+            address = pointer + instruction.g;
+            registers[instruction.a] = address & 1 ? view.getUint16(address, true) : halfWords[address >> 1] & 0xffff;
+            continue;
+          }
+
+          case 85 satisfies Opcode.CheckWritable:
             if (registers[instruction.a] < program.literalEndAddress) throw new RuntimeFault('runtime:writeToLiteral');
             continue;
-          case 84 satisfies Opcode.CopyBytes:
+          case 86 satisfies Opcode.CopyBytes:
             budgetCycles -= registers[instruction.c] >> BLOCK_COST_SHIFT;
             bytes.copyWithin(
               registers[instruction.a],
@@ -446,12 +463,24 @@ function executeInstructions<Context>(
               registers[instruction.b] + registers[instruction.c],
             );
             continue;
-          case 85 satisfies Opcode.ClearBytes:
+          case 87 satisfies Opcode.ClearBytes:
             budgetCycles -= registers[instruction.b] >> BLOCK_COST_SHIFT;
             bytes.fill(0, registers[instruction.a], registers[instruction.a] + registers[instruction.b]);
             continue;
 
-          case 86 satisfies Opcode.Call: {
+          case 88 satisfies Opcode.Call: {
+            const knownWindow = instruction.d;
+            if (knownWindow > 0 && registers[knownWindow] === 0 && freeStackByteCount >= instruction.e) {
+              freeStackByteCount -= instruction.e;
+              registers[knownWindow] = instruction.address + 1;
+              registers[knownWindow + 1] = registers[instruction.c];
+              for (let index = 1; index < instruction.f; index++) {
+                registers[knownWindow + 1 + index] = registers[instruction.argumentRegisters[index]];
+              }
+              instruction = instruction.jumpTarget;
+              continue blocks;
+            }
+
             const callee = functions[(registers[instruction.b] | 0) - 1];
             const { windowStart, parameterCount } = callee;
             const { argumentRegisters } = instruction;
@@ -473,10 +502,10 @@ function executeInstructions<Context>(
             if (registers !== processor.registers) return 'restart';
             continue blocks;
           }
-          case 87 satisfies Opcode.CheckFunction:
+          case 89 satisfies Opcode.CheckFunction:
             processor.checkFunctionPointer(registers[instruction.a], instruction.b);
             continue;
-          case 88 satisfies Opcode.CallNative: {
+          case 90 satisfies Opcode.CallNative: {
             processor.instruction = instruction;
             processor.budgetCycles = budgetCycles;
             processor.lastStep = lastStep;
@@ -488,25 +517,29 @@ function executeInstructions<Context>(
             if (bytes !== space.bytes) ({ bytes, halfWords, view, objectEnds } = space);
             continue;
           }
-          case 89 satisfies Opcode.Return: {
+          case 91 satisfies Opcode.Return: {
             const registerCount = instruction.b;
+            const windowStart = instruction.d;
             const value = registers[instruction.a];
             const remainder = registerCount === 2 ? registers[instruction.a + 1] : 0;
-            const callee = functions[instruction.c];
-            const returnAddress = registers[callee.windowStart] | 0;
-            freeStackByteCount += callee.stackByteCount;
-            if (callee.frameSize > 0) space.popFrame(callee);
-            if (returnAddress > 0) registers[callee.windowStart] = 0;
-            else processor.restoreWindow(callee);
-            instruction = instructions[(returnAddress > 0 ? returnAddress : -returnAddress) - 1];
-            if (registerCount > 0) registers[instruction.a] = value;
+            let returnAddress = registers[windowStart] | 0;
+            freeStackByteCount += instruction.e;
+            if (instruction.f > 0) space.popFrame(instruction.f);
+            if (returnAddress > 0) {
+              registers[windowStart] = 0;
+            } else {
+              processor.restoreWindow(functions[instruction.c]);
+              returnAddress = -returnAddress;
+            }
+            instruction = instructions[returnAddress - 1];
+            registers[instruction.a] = value;
             if (registerCount === 2) registers[instruction.a + 1] = remainder;
             continue;
           }
 
-          case 90 satisfies Opcode.NoOperation:
+          case 92 satisfies Opcode.NoOperation:
             continue;
-          case 91 satisfies Opcode.CheckIdle:
+          case 93 satisfies Opcode.CheckIdle:
             if (--idleDetector.skippedCheckCount < 0) {
               processor.instruction = instruction;
               processor.budgetCycles = budgetCycles;
@@ -519,13 +552,13 @@ function executeInstructions<Context>(
               continue blocks;
             }
             continue;
-          case 92 satisfies Opcode.Idle:
+          case 94 satisfies Opcode.Idle:
             return 'idle';
 
-          case 93 satisfies Opcode.ResumeHost:
+          case 95 satisfies Opcode.ResumeHost:
             return 'returned';
 
-          case 94 satisfies Opcode.Finish:
+          case 96 satisfies Opcode.Finish:
             return 'finished';
         }
 
@@ -584,13 +617,20 @@ function executeInstructions<Context>(
           case 17 satisfies MemoryAccess.StoreFloat64:
             view.setFloat64(address, registers[instruction.a], true);
             break;
-          case 18 satisfies MemoryAccess.LoadSignedBits:
+          case 18 satisfies MemoryAccess.Add8:
+            bytes[address] += registers[instruction.a];
+            break;
+          case 19 satisfies MemoryAccess.Add16:
+            if (address & 1) view.setInt16(address, view.getInt16(address, true) + registers[instruction.a], true);
+            else halfWords[address >> 1] += registers[instruction.a];
+            break;
+          case 20 satisfies MemoryAccess.LoadSignedBits:
             registers[instruction.a] = extractBits(view.getInt32(address, true), instruction.d, instruction.e, true);
             break;
-          case 19 satisfies MemoryAccess.LoadUnsignedBits:
+          case 21 satisfies MemoryAccess.LoadUnsignedBits:
             registers[instruction.a] = extractBits(view.getInt32(address, true), instruction.d, instruction.e, false);
             break;
-          case 20 satisfies MemoryAccess.StoreBits: {
+          case 22 satisfies MemoryAccess.StoreBits: {
             const unit = insertBits(
               view.getInt32(address, true),
               instruction.d,

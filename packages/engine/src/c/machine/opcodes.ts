@@ -110,6 +110,9 @@ export enum Opcode {
   LoadPointerInt16,
   StoreArray16,
   StorePointer16,
+  // The same for `Dereference`.
+  LoadFieldInt16,
+  LoadFieldUint16,
 
   /** pointer */
   CheckWritable,
@@ -118,13 +121,16 @@ export enum Opcode {
   /** address, size */
   ClearBytes,
 
-  /** target, functionPointer; and the instruction's `argumentRegisters` */
+  /**
+   * target, functionPointer; and the instruction's `argumentRegisters`. A known callee with no frame adds firstArgument,
+   * #windowStart, #stackByteCount, #parameterCount, and its entry as `jumpTarget`.
+   */
   Call,
   /** functionPointer, #argumentCount */
   CheckFunction,
   /** #siteIndex */
   CallNative,
-  /** value, #registerCount, #functionIndex */
+  /** value, #registerCount, #functionIndex, #windowStart, #stackByteCount, #frameSize */
   Return,
 
   // No operands.
@@ -155,10 +161,13 @@ export enum MemoryAccess {
   Store64,
   StoreFloat32,
   StoreFloat64,
+  Add8,
+  Add16,
   // Only with `AccessMemory`, whose `d` and `e` are then #bitOffset, #width
   LoadSignedBits,
   LoadUnsignedBits,
   StoreBits,
 }
 
+export const MAX_SHIFT_COUNT = 31;
 export const CYCLES_PER_US = 16;
