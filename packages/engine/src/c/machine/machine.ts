@@ -56,6 +56,8 @@ const SLICE_WORK_CYCLES = 200;
 
 /** Runs a program in slices of virtual time. */
 export class Machine<Context> {
+  /** For hot paths: on Hermes, the `timeUs` getter takes three times as long. */
+  readonly clock: Pick<Processor, 'getTimeUs'>;
   private readonly processor: Processor;
   private readonly invoker: NativeInvoker<Context>;
   private readonly idleDetector: IdleDetector;
@@ -69,7 +71,7 @@ export class Machine<Context> {
   };
 
   constructor(program: Program<Context>, context: Context) {
-    this.processor = new Processor(program);
+    this.clock = this.processor = new Processor(program);
     this.invoker = new NativeInvoker(program, this.processor, context);
     this.idleDetector = new IdleDetector(this.processor);
   }

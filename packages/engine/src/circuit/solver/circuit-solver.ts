@@ -205,13 +205,13 @@ export class CircuitSolver {
   }
 
   private solveAllSubcircuits(): void {
-    this.supplyCurrentMa = 0;
+    let totalMa = 0;
     for (const state of this.states) {
       state.invalidateCache();
       state.updatePhases();
-      this.supplyCurrentMa += state.solution.resistiveSupplyCurrentMa;
+      totalMa += state.solution.resistiveSupplyCurrentMa;
     }
-    if (this.supplyCurrentMa > SUPPLY_OVERLOAD_MA) this.monitor.reportSupplyOverload(this.states, this.supplyCurrentMa);
+    this.setSupplyCurrent(totalMa);
   }
 
   private updatePin(pin: PinState, drive: PinDrive, duty: number): number {
@@ -231,8 +231,13 @@ export class CircuitSolver {
     if (haveInputsChanged) state.invalidateCache();
     state.updatePhases();
     this.revision++;
-    this.supplyCurrentMa += state.solution.resistiveSupplyCurrentMa - previousCurrentMa;
-    if (this.supplyCurrentMa > SUPPLY_OVERLOAD_MA) this.monitor.reportSupplyOverload(this.states, this.supplyCurrentMa);
+    const changeMa = state.solution.resistiveSupplyCurrentMa - previousCurrentMa;
+    if (changeMa !== 0) this.setSupplyCurrent(this.supplyCurrentMa + changeMa);
     return state.pinMask;
+  }
+
+  private setSupplyCurrent(currentMa: number): void {
+    this.supplyCurrentMa = currentMa;
+    if (currentMa > SUPPLY_OVERLOAD_MA) this.monitor.reportSupplyOverload(this.states, currentMa);
   }
 }

@@ -80,6 +80,30 @@ export class SubcircuitState {
 
   updatePhases(): void {
     if (this.cachedCount >= MAX_CACHED_SOLUTION_COUNT) this.invalidateCache();
+    // Most changes are an edge in a subcircuit with no PWM, whose one phase keeps its weight.
+    if (this.phaseCount !== 1 || this.pwmChannels.length > 0) this.splitPeriod();
+    else this.phaseSolutions[0] = this.solution = this.cache.get(this.driveKey) ?? this.computeSolution(this.driveKey);
+    if (this.ledTracker) this.ledTracker.reportChanges(this.phaseSolutions, this.phaseWeights, this.phaseCount);
+  }
+
+  /** Returns the mean over one PWM period. */
+  getMean(quantity: Quantity, index: number): number {
+    let mean = 0;
+    for (let phase = 0; phase < this.phaseCount; phase++) {
+      mean += this.phaseWeights[phase] * this.phaseSolutions[phase][quantity][index];
+    }
+    return mean;
+  }
+
+  getPeakCurrentMa(branchIndex: number): number {
+    let peakMa = 0;
+    for (let phase = 0; phase < this.phaseCount; phase++) {
+      peakMa = Math.max(peakMa, Math.abs(this.phaseSolutions[phase].branchCurrentsMa[branchIndex]));
+    }
+    return peakMa;
+  }
+
+  private splitPeriod(): void {
     const { pwmChannels, phaseSolutions, phaseWeights, cache } = this;
     const channelCount = pwmChannels.length;
     let driveKey = this.driveKey;
@@ -98,24 +122,6 @@ export class SubcircuitState {
     phaseWeights[phaseCount++] = 1 - phaseStart;
     this.phaseCount = phaseCount;
     this.solution = phaseSolutions[0];
-    this.ledTracker?.reportChanges(phaseSolutions, phaseWeights, phaseCount);
-  }
-
-  /** Returns the mean over one PWM period. */
-  getMean(quantity: Quantity, index: number): number {
-    let mean = 0;
-    for (let phase = 0; phase < this.phaseCount; phase++) {
-      mean += this.phaseWeights[phase] * this.phaseSolutions[phase][quantity][index];
-    }
-    return mean;
-  }
-
-  getPeakCurrentMa(branchIndex: number): number {
-    let peakMa = 0;
-    for (let phase = 0; phase < this.phaseCount; phase++) {
-      peakMa = Math.max(peakMa, Math.abs(this.phaseSolutions[phase].branchCurrentsMa[branchIndex]));
-    }
-    return peakMa;
   }
 
   private computeSolution(driveKey: number): Solution {

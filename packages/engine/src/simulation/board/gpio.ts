@@ -1,13 +1,23 @@
 import { IO_PIN_NAMES, PinDrive } from '../../circuit';
 import { US_PER_MS } from '../core/clock';
-import { hasPin, PIN_COUNT, SERIAL_RECEIVE_PIN, SERIAL_TRANSMIT_PIN, type PinMask } from '../core/pins';
+import { getFirstPin, hasPin, PIN_COUNT, SERIAL_RECEIVE_PIN, SERIAL_TRANSMIT_PIN, type PinMask } from '../core/pins';
 import type { RunContext } from '../core/run-context';
 import type { StateStore } from '../core/state-store';
 import type { PinLevel, PinMode, PinWaveform } from '../frame';
 import { getDutyCycle } from './waveform';
 
+interface GpioRegisters {
+  /** A set bit marks an output. */
+  directionBits: PinMask;
+  /** A set bit drives an output high, or enables the pull-up of an input. */
+  portBits: PinMask;
+  /** By pin, the timer output that replaces the port bit of an output. */
+  waveforms: readonly (PinWaveform | null)[];
+}
+
 /** The data direction and port registers of the 20 I/O pins, and the units that override them. */
 export class Gpio {
+  readonly registers: Readonly<GpioRegisters>;
   private readonly state;
   /** What the observer was last told. */
   private readonly reported;
@@ -21,22 +31,12 @@ export class Gpio {
       levels: 0,
       waveforms: new Array<PinWaveform | null>(PIN_COUNT).fill(null),
     });
-    this.state = context.states.register({
+    this.registers = this.state = context.states.register({
       directionBits: 0,
       portBits: 0,
       waveforms: new Array<PinWaveform | null>(PIN_COUNT).fill(null),
       isUartEnabled: false,
     });
-  }
-
-  /** A set bit marks an output. */
-  get directionBits(): PinMask {
-    return this.state.directionBits;
-  }
-
-  /** A set bit drives an output high, or enables the pull-up of an input. */
-  get portBits(): PinMask {
-    return this.state.portBits;
   }
 
   getMode(pin: number): PinMode {
@@ -87,26 +87,29 @@ export class Gpio {
   }
 
   drivePins(pinMask: PinMask): void {
-    for (let pin = 0; pinMask >> pin !== 0; pin++) if ((pinMask >> pin) & 1) this.drivePin(pin);
+    for (let remainingPins = pinMask; remainingPins !== 0; remainingPins &= remainingPins - 1)
+      this.drivePin(getFirstPin(remainingPins));
   }
 
   /** Tells the observer of an output level, without applying it to the circuit. */
   reportLevel(pin: number, level: PinLevel, timeUs: number): void {
-    if (((this.reported.levels >> pin) & 1) === level) return;
-    this.reported.levels ^= 1 << pin;
-    this.context.observer.onPinLevel?.(timeUs / US_PER_MS, IO_PIN_NAMES[pin], level);
+    const { reported } = this;
+    if (((reported.levels >> pin) & 1) === level) return;
+    reported.levels ^= 1 << pin;
+    const { onPinLevel } = this.context.observer;
+    if (onPinLevel) onPinLevel(timeUs / US_PER_MS, IO_PIN_NAMES[pin], level);
   }
 
   private drivePin(pin: number): void {
-    const { state } = this;
-    const { electrical, machine, observer, clock } = this.context;
+    const { state, context } = this;
+    const { electrical, observer } = context;
     const isOutput = (state.directionBits >> pin) & 1;
     const level = (state.portBits >> pin) & 1 ? 1 : 0;
     const waveform = isOutput ? state.waveforms[pin] : null;
-    if (isOutput && observer.onPinLevel) this.reportLevel(pin, level, machine.timeUs);
+    if (isOutput && observer.onPinLevel) this.reportLevel(pin, level, context.machine.clock.getTimeUs());
     if (waveform !== this.reported.waveforms[pin]) {
       this.reported.waveforms[pin] = waveform;
-      observer.onPinWaveform?.(clock.timeMs, IO_PIN_NAMES[pin], waveform);
+      observer.onPinWaveform?.(context.clock.timeMs, IO_PIN_NAMES[pin], waveform);
     }
     if (pin <= SERIAL_TRANSMIT_PIN && state.isUartEnabled) {
       electrical.setPinDrive(pin, pin === SERIAL_TRANSMIT_PIN ? PinDrive.High : PinDrive.PullUp);

@@ -40,7 +40,7 @@ export class PwmOutputs {
   /** Sets the port bit and disconnects the timer from the pin. Returns whether anything changed. */
   writeLevel(pin: number, level: PinLevel): boolean {
     const hasLevelChanged = this.gpio.writePortBit(pin, level);
-    return this.disconnectPin(pin) || hasLevelChanged;
+    return (this.state.activePins !== 0 && this.disconnectPin(pin)) || hasLevelChanged;
   }
 
   /** Returns whether the pin had PWM. */

@@ -3,9 +3,11 @@ import type { Diagnostic } from '../../diagnostics';
 import { PIN_COUNT, type PinMask } from './pins';
 import type { StateStore } from './state-store';
 
+type ChangeListener = (changedMask: PinMask) => void;
+
 interface Subscription {
   pinMask: PinMask;
-  listener: (changedMask: PinMask) => void;
+  listener: ChangeListener;
 }
 
 /** Stands for the part inputs in a pin mask. Every subscriber hears of their changes. */
@@ -17,6 +19,8 @@ export class ElectricalModel {
   private readonly state;
   private readonly componentIds: string[];
   private readonly subscriptions: Subscription[] = [];
+  /** A circuit has few masks: those of its subcircuits. */
+  private readonly listenersByMask = new Map<PinMask, ChangeListener[]>();
   private readonly ledListeners = new Map<string, (currentMa: number) => void>();
   private changeSource: 'program' | 'input' | 'snapshot' = 'input';
 
@@ -46,8 +50,9 @@ export class ElectricalModel {
   }
 
   /** Calls `listener` after a change that can affect a pin in `pinMask`, and after every change of a part input. */
-  subscribe(pinMask: PinMask, listener: Subscription['listener']): void {
+  subscribe(pinMask: PinMask, listener: ChangeListener): void {
     this.subscriptions.push({ pinMask: pinMask | PART_INPUT_BIT, listener });
+    this.listenersByMask.clear();
   }
 
   subscribeToLed(componentId: string, listener: (currentMa: number) => void): void {
@@ -105,10 +110,13 @@ export class ElectricalModel {
   }
 
   private notifySubscribers(changedMask: PinMask): void {
-    const { subscriptions } = this;
-    for (let index = 0, count = subscriptions.length; index < count; index++) {
-      const subscription = subscriptions[index];
-      if (subscription.pinMask & changedMask) subscription.listener(changedMask);
-    }
+    const listeners = this.listenersByMask.get(changedMask) ?? this.findListeners(changedMask);
+    for (let index = 0, count = listeners.length; index < count; index++) listeners[index](changedMask);
+  }
+
+  private findListeners(changedMask: PinMask): ChangeListener[] {
+    const listeners = this.subscriptions.filter(({ pinMask }) => pinMask & changedMask).map(({ listener }) => listener);
+    this.listenersByMask.set(changedMask, listeners);
+    return listeners;
   }
 }

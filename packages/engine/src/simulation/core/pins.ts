@@ -20,6 +20,11 @@ export function hasPin(mask: PinMask, pin: number): boolean {
   return (mask & (1 << pin)) !== 0;
 }
 
+/** `mask` must not be empty. */
+export function getFirstPin(mask: PinMask): number {
+  return 31 - Math.clz32(mask & -mask);
+}
+
 export function listPins(mask: PinMask): number[] {
   const pins: number[] = [];
   for (let pin = 0; mask >> pin !== 0; pin++) if (hasPin(mask, pin)) pins.push(pin);

@@ -1,5 +1,6 @@
 import type { CircuitProbe } from '../../circuit';
-import { ALL_PINS, type PinMask } from '../core/pins';
+import { US_PER_MS } from '../core/clock';
+import { ALL_PINS, getFirstPin, type PinMask } from '../core/pins';
 import type { RunContext } from '../core/run-context';
 import type { ProbeReading, ProbeTarget } from '../types';
 
@@ -32,12 +33,13 @@ export function readProbe({ plan, electrical }: RunContext, probe: CircuitProbe,
   }
 }
 
-export function reportPinVoltages({ observer, clock, electrical }: RunContext, pinMask: PinMask): void {
+export function reportPinVoltages({ observer, machine, electrical }: RunContext, pinMask: PinMask): void {
   const { onPinVoltage } = observer;
   if (!onPinVoltage) return;
-  const { timeMs } = clock;
+  const timeMs = machine.clock.getTimeUs() / US_PER_MS;
   const { solver } = electrical;
-  for (let pin = 0, remainingPins = pinMask & ALL_PINS; remainingPins !== 0; pin++, remainingPins >>= 1) {
-    if (remainingPins & 1) onPinVoltage(timeMs, pin, solver.readPinVoltage(pin));
+  for (let remainingPins = pinMask & ALL_PINS; remainingPins !== 0; remainingPins &= remainingPins - 1) {
+    const pin = getFirstPin(remainingPins);
+    onPinVoltage(timeMs, pin, solver.readPinVoltage(pin));
   }
 }

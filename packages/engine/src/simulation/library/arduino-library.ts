@@ -25,7 +25,7 @@ export function samplePinVoltage(call: NativeCall, board: Board, pin: number, ki
   const voltage = board.context.electrical.solver.readPinVoltage(pin);
   const isFloating = Number.isNaN(voltage);
   if (kind) board.pinUsage.recordRead(pin, kind, isFloating);
-  if (((board.gpio.directionBits >> pin) & 1) === 0) board.recordPoll();
+  if (((board.gpio.registers.directionBits >> pin) & 1) === 0) board.recordPoll();
   if (!isFloating) return voltage;
   call.markValidUntil((Math.floor(call.timeUs / NOISE_PERIOD_US) + 1) * NOISE_PERIOD_US);
   return getNoiseVoltage(pin, call.timeUs);

@@ -21,13 +21,9 @@ function definePortRegisters({ letter, firstPin, pinCount }: Port): NativeRegist
   const extractBits = (bits: PinMask): number => (bits & portMask) >> firstPin;
   const getWrittenBits = (call: NativeCall): PinMask => (call.getNumber(0) << firstPin) & portMask;
 
-  function writeRegisters(
-    call: NativeCall,
-    { gpio, pinUsage }: Board,
-    directionBits: PinMask,
-    portBits: PinMask,
-  ): void {
-    if (!gpio.writeRegisters(directionBits, portBits)) return;
+  function toggleBits(call: NativeCall, { gpio, pinUsage }: Board, directionMask: PinMask, levelMask: PinMask): void {
+    const { directionBits, portBits } = gpio.registers;
+    if (!gpio.writeRegisters(directionBits ^ directionMask, portBits ^ levelMask)) return;
     call.markChanged();
     pinUsage.recordPortWrite(portMask);
   }
@@ -44,24 +40,23 @@ function definePortRegisters({ letter, firstPin, pinCount }: Port): NativeRegist
     {
       name: `DDR${letter}`,
       type: 'uint8_t',
-      read: (_call, board) => extractBits(board.gpio.directionBits),
+      read: (_call, board) => extractBits(board.gpio.registers.directionBits),
       write: (call, board) =>
-        writeRegisters(call, board, (board.gpio.directionBits & ~portMask) | getWrittenBits(call), board.gpio.portBits),
+        toggleBits(call, board, (board.gpio.registers.directionBits & portMask) ^ getWrittenBits(call), 0),
     },
     {
       name: `PORT${letter}`,
       type: 'uint8_t',
-      read: (_call, board) => extractBits(board.gpio.portBits),
+      read: (_call, board) => extractBits(board.gpio.registers.portBits),
       write: (call, board) =>
-        writeRegisters(call, board, board.gpio.directionBits, (board.gpio.portBits & ~portMask) | getWrittenBits(call)),
+        toggleBits(call, board, 0, (board.gpio.registers.portBits & portMask) ^ getWrittenBits(call)),
     },
     {
       name: `PIN${letter}`,
       type: 'uint8_t',
       read: readLevels,
       // Writing a one to a PIN bit toggles the PORT bit.
-      write: (call, board) =>
-        writeRegisters(call, board, board.gpio.directionBits, board.gpio.portBits ^ getWrittenBits(call)),
+      write: (call, board) => toggleBits(call, board, 0, getWrittenBits(call)),
     },
   ];
 }

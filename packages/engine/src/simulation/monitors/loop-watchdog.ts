@@ -33,7 +33,7 @@ export class LoopWatchdog {
   }
 
   recordPoll(): void {
-    if (this.isTypedSketch) this.recordWait(this.context.machine.timeUs);
+    if (this.isTypedSketch) this.recordWait(this.context.machine.clock.getTimeUs());
   }
 
   /** Call after each run of the machine. */

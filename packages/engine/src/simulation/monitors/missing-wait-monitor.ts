@@ -53,7 +53,7 @@ export class MissingWaitMonitor {
 
   recordWait(startUs: number, endUs: number): void {
     const { state, gpio } = this;
-    const levels = gpio.portBits & gpio.directionBits;
+    const levels = gpio.registers.portBits & gpio.registers.directionBits;
     const shouldCheckWait =
       endUs - startUs >= MIN_VISIBLE_WAIT_US &&
       startUs - state.waitEndUs <= MAX_INVISIBLE_DURATION_US &&
@@ -69,7 +69,7 @@ export class MissingWaitMonitor {
   /** Reports the suspects that pulsed again, and returns the new suspects. */
   private checkPulses(levels: PinMask): PinMask {
     const { state } = this;
-    const steadyPins = this.gpio.directionBits & ~(levels ^ state.visibleLevels);
+    const steadyPins = this.gpio.registers.directionBits & ~(levels ^ state.visibleLevels);
     const pulsedPins = state.toggledPins & steadyPins;
     for (const pin of listPins(pulsedPins & state.suspectPins)) this.reportPulse(pin, hasPin(levels, pin));
     return (state.suspectPins & steadyPins) | pulsedPins;
@@ -79,7 +79,7 @@ export class MissingWaitMonitor {
     const { plan, electrical } = this.context;
     const { connections, isWired } = plan.pinWirings[pin];
     const ledId = connections.find(({ partType }) => partType === 'led')?.componentId;
-    const isBuiltInLedOnly = !isWired && this.gpio.directionBits === 1 << BUILT_IN_LED_PIN;
+    const isBuiltInLedOnly = !isWired && this.gpio.registers.directionBits === 1 << BUILT_IN_LED_PIN;
     if (ledId === undefined && !isBuiltInLedOnly) return;
     const isRestingLit = ledId === undefined ? isRestingHigh : electrical.solver.getPartCurrentMa(ledId) > 0;
     if (isRestingLit && this.state.hasRedundantWrite) return;

@@ -45,11 +45,11 @@ export class PinUsageMonitor {
 
   get usedPins(): PinMask {
     const { state, gpio } = this;
-    return state.writtenPins | state.readPins | gpio.directionBits | gpio.portBits;
+    return state.writtenPins | state.readPins | gpio.registers.directionBits | gpio.registers.portBits;
   }
 
   recordModeChange(): void {
-    const newOutputPins = this.gpio.directionBits & ~this.state.outputPins;
+    const newOutputPins = this.gpio.registers.directionBits & ~this.state.outputPins;
     this.state.outputPins |= newOutputPins;
     if (newOutputPins & this.state.writtenPins) this.scheduleCheck();
   }
@@ -66,7 +66,7 @@ export class PinUsageMonitor {
 
   /** A register write covers every pin of its port, so it says nothing about which of them the program means. */
   recordPortWrite(portPins: PinMask): void {
-    this.state.writtenPins |= portPins & this.gpio.directionBits;
+    this.state.writtenPins |= portPins & this.gpio.registers.directionBits;
     this.recordModeChange();
   }
 
@@ -106,7 +106,7 @@ export class PinUsageMonitor {
 
   private checkUsage(): void {
     const { state } = this;
-    state.outputPins |= this.gpio.directionBits;
+    state.outputPins |= this.gpio.registers.directionBits;
     this.checkModes();
     this.checkConnections();
     for (const pin of listPins(state.interruptPins)) {

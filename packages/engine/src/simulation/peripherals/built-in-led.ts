@@ -14,6 +14,7 @@ function createUnoState(currentMa: number): UnoState {
 /** The LED marked L. An amplifier buffers it, so it follows the level of pin 13 without loading the pin. */
 export class BuiltInLed extends Peripheral<UnoState> {
   private readonly filter: FlickerFilter;
+  private readonly isOnProgrammedBoard = this.componentId === this.context.plan.boardId;
 
   constructor(board: Board, componentId: string) {
     super(board, componentId, createUnoState(0));
@@ -29,10 +30,15 @@ export class BuiltInLed extends Peripheral<UnoState> {
   }
 
   protected update(): void {
-    const { plan, electrical } = this.context;
-    if (this.componentId !== plan.boardId) return;
-    const waveform = this.board.gpio.getWaveform(BUILT_IN_LED_PIN);
-    const level = isHighVoltage(electrical.solver.readPinVoltage(BUILT_IN_LED_PIN)) ? 1 : 0;
-    this.filter.setCurrent(FULL_CURRENT_MA * (waveform ? getDutyCycle(waveform) : level));
+    if (!this.isOnProgrammedBoard) return;
+    const { directionBits, portBits, waveforms } = this.board.gpio.registers;
+    if (((directionBits >> BUILT_IN_LED_PIN) & 1) === 0) return this.followVoltage();
+    const waveform = waveforms[BUILT_IN_LED_PIN];
+    this.filter.setCurrent(FULL_CURRENT_MA * (waveform ? getDutyCycle(waveform) : (portBits >> BUILT_IN_LED_PIN) & 1));
+  }
+
+  private followVoltage(): void {
+    const isHigh = isHighVoltage(this.context.electrical.solver.readPinVoltage(BUILT_IN_LED_PIN));
+    this.filter.setCurrent(isHigh ? FULL_CURRENT_MA : 0);
   }
 }

@@ -40,12 +40,12 @@ export class FlickerFilter {
 
   setCurrent(currentMa: number): void {
     const { state } = this;
-    const { timeUs } = this.context.machine;
-    const isTurningOn = state.currentMa < MIN_LIT_CURRENT_MA && currentMa >= MIN_LIT_CURRENT_MA;
-    state.charge += state.currentMa * (timeUs - state.changeUs);
+    const timeUs = this.context.machine.clock.getTimeUs();
+    const previousMa = state.currentMa;
+    state.charge += previousMa * (timeUs - state.changeUs);
     state.changeUs = timeUs;
     state.currentMa = currentMa;
-    if (isTurningOn) this.startPeriod(timeUs);
+    if (previousMa < MIN_LIT_CURRENT_MA && currentMa >= MIN_LIT_CURRENT_MA) this.startPeriod(timeUs);
     if (!state.isAveraging) this.onPerceivedCurrent(currentMa);
   }
 
