@@ -1,5 +1,6 @@
 import {
   describePin,
+  getPrintedColumn,
   IO_PIN_NAMES,
   PWM_PIN_NUMBERS,
   type Component,
@@ -20,10 +21,13 @@ const LEG_SYMBOLS: Record<string, string | undefined> = {
   signal: 'S',
 };
 
+/** By the second letter of a rail hole's name. */
+const RAIL_SYMBOLS: Record<string, string | undefined> = { p: '+', n: '−' };
+
 /** Returns the few characters that stand for a pin on a chip, such as `~11`, `e5`, `+12` or `VCC`. */
 export function getPinSymbol({ type }: Component, pinName: string): string {
   if (type === 'uno') return getBoardPinLabel(pinName);
-  if (type === 'breadboard') return pinName.replace(/^[tb]p/, '+').replace(/^[tb]n/, '−');
+  if (type === 'breadboard') return `${RAIL_SYMBOLS[pinName[1]] ?? pinName[0]}${getPrintedColumn(pinName)}`;
   return LEG_SYMBOLS[pinName] ?? (type === 'pushButton' ? pinName : pinName.toUpperCase());
 }
 
@@ -72,7 +76,6 @@ export function usePinText(schematic: Schematic): PinText {
       ),
       formatPinWithPart: createFormatter((component, pinName) => {
         const pin = formatMessage(describePin(component, pinName));
-
         return isBoardType(component.type)
           ? pin
           : t('pinOfPart', { pin, part: t(`circuit:parts.${component.type}.name`) });

@@ -1,7 +1,7 @@
 import type { Message } from '../diagnostics';
 import { createMessage } from './circuit-message';
 import { getLedColor, getResistanceOhms, IO_PIN_NAMES } from './parts';
-import { getHoleColumn } from './parts/breadboard';
+import { getHoleColumn, getPrintedColumn } from './parts/breadboard';
 import { scaleResistance } from './resistance';
 import type { Component } from './schematic';
 
@@ -24,6 +24,6 @@ export function describePin({ type }: Component, pinName: string): Message {
   }
   if (type !== 'breadboard') return createMessage(`pins.${pinName}`);
   return getHoleColumn(pinName) === null
-    ? createMessage(`pins.${pinName.slice(0, 2)}`, { index: pinName.slice(2) })
+    ? createMessage(`pins.${pinName.slice(0, 2)}`, { column: getPrintedColumn(pinName) })
     : createMessage('pins.hole', { hole: pinName });
 }

@@ -12,6 +12,7 @@ export {
   type Netlist,
 } from './netlist';
 export * from './parts';
+export { getPrintedColumn } from './parts/breadboard';
 export * from './resistance';
 export * from './schematic';
 export { isKnownPin, validateSchematic } from './validation';

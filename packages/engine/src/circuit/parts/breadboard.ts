@@ -38,6 +38,11 @@ export const BREADBOARD = definePart({
   joinedPins: holeGroups.map((holes) => holes.map(([name]) => name)),
 });
 
+/** Returns the printed column number that a hole lines up with. A rail hole's name counts holes instead. */
+export function getPrintedColumn(holeName: string): number {
+  return (BREADBOARD.pins[holeName].x - FIRST_COLUMN_X) / HOLE_PITCH + 1;
+}
+
 /** Returns the column of a terminal strip hole, or null for a rail hole. */
 export function getHoleColumn(holeName: string): number | null {
   return holeName.slice(0, 2) in RAIL_Y ? null : Number(holeName.slice(1));
