@@ -1,32 +1,44 @@
-import type { SchematicLayout } from '@blinkbench/engine/layout';
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import type { Size } from '@blinkbench/engine/circuit';
+import type { SchematicLayout, Viewport } from '@blinkbench/engine/layout';
+import { memo, type ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 
-import { useSceneLayers } from './scene/useSceneLayers';
+import { PartControls } from './controls/PartControls';
+import { Lights } from './lights/Lights';
+import { DynamicLayer, StaticLayer } from './scene/SceneLayers';
 import type { CanvasHighlight, CanvasPreviewStore, LiveCircuit } from './types';
-import { ViewportLayers, type ViewportProps } from './viewport/ViewportLayers';
+import type { ViewportController } from './viewport/viewport-controller';
+import { ViewportLayers } from './viewport/ViewportLayers';
 
-interface CanvasLayersProps extends ViewportProps {
+interface CanvasLayersProps {
   layout: SchematicLayout;
   live?: LiveCircuit;
   highlight?: CanvasHighlight;
   previewStore: CanvasPreviewStore;
+  controller: ViewportController;
+  animatedViewport: SharedValue<Viewport>;
+  size: Size;
+  onActivatePart?: (componentId: string) => void;
 }
 
-/** The only part of the canvas that each step of a drag renders again. */
-export function CanvasLayers({
+/** Everything that pans and zooms, from the bottom of the drawing to its top. */
+export const CanvasLayers = memo(function CanvasLayers({
   layout,
   live,
   highlight,
   previewStore,
+  onActivatePart,
   ...viewportProps
 }: CanvasLayersProps): ReactElement {
-  const preview = useStore(previewStore, (state) => state.preview);
-  const layers = useSceneLayers({
-    layout,
-    live,
-    preview: preview?.schematic,
-    highlight: preview?.highlight ?? highlight,
-  });
-  return <ViewportLayers {...viewportProps} {...layers} />;
-}
+  const { components } = layout.schematic;
+  return (
+    <ViewportLayers
+      {...viewportProps}
+      staticLayer={<StaticLayer layout={layout} previewStore={previewStore} live={live} />}
+      dynamicLayer={<DynamicLayer layout={layout} previewStore={previewStore} live={live} highlight={highlight} />}
+    >
+      <Lights components={components} live={live} />
+      <PartControls components={components} live={live} onActivate={onActivatePart} />
+    </ViewportLayers>
+  );
+});

@@ -3,13 +3,16 @@ import type { PartState } from '@blinkbench/engine/simulation';
 import { measureCanvas } from '@blinkbench/mobile/testing/measure-canvas';
 import { renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import processBackgroundImage from 'react-native/Libraries/StyleSheet/processBackgroundImage';
 import { LinearGradient, Rect } from 'react-native-svg';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { createStore } from 'zustand/vanilla';
 
 import { CircuitCanvas } from './CircuitCanvas';
 import { CircuitThumbnail } from './CircuitThumbnail';
 import { BAND_MATERIALS } from './drawings/materials';
-import { PART_DRAWINGS } from './drawings/part-drawings';
+import { LIGHT_STYLES } from './lights/light-styles';
 import { MeasuredView } from './MeasuredView';
 import { PartIcon } from './PartIcon';
 
@@ -30,16 +33,30 @@ function renderLiveCanvas() {
     temperatureSensor: { type: 'temperatureSensor', value: 20, isPowered: false },
   }));
   const live = { subscribe: store.subscribe, getPartState: (id: string) => store.getState()[id], setInput: jest.fn() };
-  renderWithProviders(<CircuitCanvas schematic={EVERY_PART} live={live} />);
+  const onRender = jest.fn();
+  renderWithProviders(
+    <Profiler id="canvas" onRender={onRender}>
+      <CircuitCanvas schematic={EVERY_PART} live={live} />
+    </Profiler>,
+  );
   measureCanvas();
-  return { store, live };
+  return { store, live, onRender };
 }
 
-afterEach(() => jest.restoreAllMocks());
+/** Returns the latest value that `setNativeProps` gave to a prop of the mocked view behind `element`. */
+function getNativeProp(element: ReactTestInstance, propName: string) {
+  const view = element.parent!.instance;
+  const { calls, contexts } = jest.mocked(view.setNativeProps).mock;
+  return calls.findLast((call, index) => contexts[index] === view && propName in call[0])?.[0][propName];
+}
+
+function getAccessibleName(element: ReactTestInstance) {
+  return getNativeProp(element, 'accessibilityLabel') ?? element.props['aria-label'];
+}
 
 it('names each part with its live state', () => {
   renderLiveCanvas();
-  expect(screen.getAllByRole('img').map((element) => element.props['aria-label'])).toEqual([
+  expect(screen.getAllByRole('img').map(getAccessibleName)).toEqual([
     'Uno board, pin 13 light on',
     'Breadboard',
     'Red LED, off',
@@ -53,17 +70,21 @@ it('names each part with its live state', () => {
   ]);
 });
 
-it('renders only the light of the part whose state changed', () => {
-  const drawings = [
-    jest.spyOn(PART_DRAWINGS.led, 'Overlay'),
-    jest.spyOn(PART_DRAWINGS.led, 'Body'),
-    jest.spyOn(PART_DRAWINGS.uno, 'Overlay'),
-  ];
-  const { store } = renderLiveCanvas();
-  for (const drawing of drawings) drawing.mockClear();
-  act(() => store.setState({ led: { type: 'led', brightness: 0.68, currentMa: 13.6 } }));
-  expect(screen.getByLabelText('Red LED, on')).toBeOnTheScreen();
-  expect(drawings.map((drawing) => drawing.mock.calls.length)).toEqual([1, 0, 0]);
+it('lights and renames an LED without a render', () => {
+  const { store, onRender } = renderLiveCanvas();
+  const led = screen.getByLabelText('Red LED');
+  const setNativeProps = jest.mocked(led.parent!.instance.setNativeProps).mockClear();
+  onRender.mockClear();
+  act(() => store.setState({ led: { type: 'led', brightness: 0.25, currentMa: 5 } }));
+  expect(setNativeProps.mock.calls).toEqual([[{ style: { opacity: 0.5 } }], [{ accessibilityLabel: 'Red LED, on' }]]);
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+it('writes the gradients of a light in syntax that React Native parses', () => {
+  const layerCounts = Object.values(LIGHT_STYLES.red).map(
+    (style) => processBackgroundImage(style.experimental_backgroundImage).length,
+  );
+  expect(layerCounts).toEqual([1, 3, 1]);
 });
 
 it('lets a screen reader turn a potentiometer and press a button', async () => {

@@ -22,7 +22,7 @@ import { createStore, useStore } from 'zustand';
 
 import { CanvasLayers } from './CanvasLayers';
 import { Bubbles } from './controls/Bubbles';
-import { PartControls } from './controls/PartControls';
+import { FocusGroup } from './focus/FocusGroup';
 import { MeasuredView } from './MeasuredView';
 import type {
   CanvasGestureHandlers,
@@ -108,13 +108,15 @@ function CanvasContent({
 
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction={isFigure ? 'pan-y' : 'none'}>
-        <View ref={gestureViewRef} collapsable={false} className="absolute inset-0">
-          <CanvasLayers {...{ layout, live, highlight, previewStore, controller, animatedViewport, size }}>
-            <PartControls components={layout.schematic.components} live={live} onActivate={onActivatePart} />
-          </CanvasLayers>
-        </View>
-      </GestureDetector>
+      <FocusGroup className="absolute inset-0" hintClassName="right-3 top-3">
+        <GestureDetector gesture={gesture} touchAction={isFigure ? 'pan-y' : 'none'}>
+          <View ref={gestureViewRef} collapsable={false} className="absolute inset-0">
+            <CanvasLayers
+              {...{ layout, live, highlight, previewStore, controller, animatedViewport, size, onActivatePart }}
+            />
+          </View>
+        </GestureDetector>
+      </FocusGroup>
       <Bubbles
         layout={layout}
         highlight={bubbleHighlight}

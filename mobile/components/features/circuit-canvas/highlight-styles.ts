@@ -1,4 +1,3 @@
-import type { IconName } from '@blinkbench/mobile/components/ui';
 import type { ColorName } from '@blinkbench/mobile/src/theme';
 
 import type { HighlightTone } from './types';
@@ -7,12 +6,12 @@ interface HighlightStyle {
   markColor: ColorName;
   bubbleColor: ColorName;
   inkColor: ColorName;
-  icon?: IconName;
+  isProblem?: boolean;
 }
 
 export const HIGHLIGHT_STYLES: Record<HighlightTone, HighlightStyle> = {
-  error: { markColor: 'danger', bubbleColor: 'dangerFill', inkColor: 'white', icon: 'alert-triangle' },
-  warning: { markColor: 'warning', bubbleColor: 'warning', inkColor: 'black', icon: 'alert-triangle' },
+  error: { markColor: 'danger', bubbleColor: 'dangerFill', inkColor: 'white', isProblem: true },
+  warning: { markColor: 'warning', bubbleColor: 'warning', inkColor: 'black', isProblem: true },
   hint: { markColor: 'accent', bubbleColor: 'codeRaised', inkColor: 'white' },
   probe: { markColor: 'info', bubbleColor: 'codeRaised', inkColor: 'white' },
   selection: { markColor: 'accentDeep', bubbleColor: 'primary', inkColor: 'white' },

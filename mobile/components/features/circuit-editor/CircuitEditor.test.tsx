@@ -1,8 +1,9 @@
 import type { PartType, Schematic } from '@blinkbench/engine/circuit';
 import { measureCanvas } from '@blinkbench/mobile/testing/measure-canvas';
 import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
+import { BackHandler, Text } from 'react-native';
 
 import { CircuitEditor, type CircuitEditorProps } from './CircuitEditor';
 
@@ -131,4 +132,27 @@ it("selects a wire from its part's inspector", async () => {
   await pressControl('Leg 1 to pin 13');
   await pressControl('Delete');
   expect(onChange.mock.lastCall?.[0].wires.map(({ id }) => id)).toEqual(['w1', 'w2']);
+});
+
+it('cancels a wire on a hardware back press, and leaves the next press to the screen', async () => {
+  const listeners = new Set<() => boolean>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const pressBack = () => [...listeners].reverse().some((listener) => listener());
+  renderEditor(BLINK);
+  activatePart('Red LED');
+  await pressControl(/^Long leg \(\+\),/);
+  act(() => expect(pressBack()).toBe(true));
+  expect(screen.queryAllByRole('heading')).toEqual([]);
+  expect(pressBack()).toBe(false);
+});
+
+it('keeps the instructions in view above the palette and the inspector', () => {
+  renderEditor(BLINK, { isPaletteOpen: true, instructions: <Text>Add a buzzer</Text> });
+  expect(screen.getByText('Add a buzzer')).toBeOnTheScreen();
+  activatePart('Red LED');
+  expect(screen.getByText('Colour: red')).toBeOnTheScreen();
+  expect(screen.getByText('Add a buzzer')).toBeOnTheScreen();
 });

@@ -21,6 +21,8 @@ export interface WireSelection {
   /** The end that the neighbour chips move. */
   end: WireEnd;
   isNew: boolean;
+  /** Whether the panel shows the colours instead of the ends. */
+  isColorOpen?: boolean;
 }
 
 export type Selection = ComponentSelection | PinSelection | WireSelection;

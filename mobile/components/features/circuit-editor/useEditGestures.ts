@@ -23,12 +23,13 @@ const PRECISE_RADIUS_FRACTION = 0.6;
 /** Returns what a tap, a drag and a long press do to the schematic. `onTap` is called for every tap. */
 export function useEditGestures(
   editor: Editor,
+  selection: Selection | null,
   previewStore: PreviewStore,
   canvasRef: RefObject<CircuitCanvasHandle | null>,
   onTap: () => void,
 ): CanvasGestureHandlers {
   const { t } = useTranslation('circuitEditor');
-  const { layout, schematic, selection } = editor;
+  const { layout, schematic } = editor;
   const cancel = (): void => clearPreview(previewStore);
 
   function findSelection(point: Point, radius: number): Selection | null {

@@ -11,7 +11,8 @@ import type { CanvasTarget, SchematicLayout } from '@blinkbench/engine/layout';
 import { usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { isSelectionValid, type Selection } from './selection';
 import { useUndoToast } from './useUndoToast';
@@ -25,11 +26,11 @@ export interface EditorOptions {
   isReadOnly?: boolean;
 }
 
+/** The schematic and the actions on it. Its identity changes only with the schematic. */
 export interface Editor {
   schematic: Schematic;
   layout: SchematicLayout;
-  selection: Selection | null;
-  setSelection: Dispatch<SetStateAction<Selection | null>>;
+  setSelection: (selection: Selection | null) => void;
   /** Commits an edit, or shows why it was refused. Returns the id of what the edit created, if anything. */
   applyEdit: (result: EditResult) => string | undefined;
   connectPins: (fromPin: PinId, toPin: PinId) => void;
@@ -37,7 +38,10 @@ export interface Editor {
   deleteTarget: (target: CanvasTarget) => void;
 }
 
-export function useEditor({ onChange, onUndo, isReadOnly = false, ...options }: EditorOptions): Editor {
+export function useEditor({ onChange, onUndo, isReadOnly = false, ...options }: EditorOptions): {
+  editor: Editor;
+  selection: Selection | null;
+} {
   const { t } = useTranslation('circuitEditor');
   const { formatMessage } = useFormatters();
   const formatPartName = usePartName();
@@ -49,32 +53,36 @@ export function useEditor({ onChange, onUndo, isReadOnly = false, ...options }: 
     storedSelection && !isReadOnly && isSelectionValid(storedSelection, schematic) ? storedSelection : null;
   if (selection !== storedSelection) setSelection(null);
 
-  function applyEdit(result: EditResult): string | undefined {
+  const applyEdit = useLatestCallback((result: EditResult): string | undefined => {
     if (!result.ok) {
       showToast({ message: formatMessage(result.refusal), tone: 'warning' });
       return undefined;
     }
     onChange(result.schematic);
     return result.createdId;
-  }
+  });
 
-  function connectPins(fromPin: PinId, toPin: PinId): void {
+  const connectPins = useLatestCallback((fromPin: PinId, toPin: PinId): void => {
     const wireId = applyEdit(addWire(schematic, fromPin, toPin));
     setSelection(wireId ? { kind: 'wire', wireId, end: 'toPin', isNew: true } : null);
-  }
+  });
 
   function applyDeletion(result: EditResult, message: string): void {
     applyEdit(result);
     if (result.ok) announceDeletion({ message, schematic: result.schematic });
   }
 
-  function deleteTarget(target: CanvasTarget): void {
+  const deleteTarget = useLatestCallback((target: CanvasTarget): void => {
     if (target.kind === 'wire') applyDeletion(removeWire(schematic, target.wireId), t('wireDeleted'));
     const component = target.kind === 'component' && findComponent(schematic, target.componentId);
     if (component) {
       applyDeletion(removeComponent(schematic, component.id), t('partDeleted', { name: formatPartName(component) }));
     }
-  }
+  });
 
-  return { schematic, layout, selection, setSelection, applyEdit, connectPins, deleteTarget };
+  const editor = useMemo(
+    () => ({ schematic, layout, setSelection, applyEdit, connectPins, deleteTarget }),
+    [schematic, layout, applyEdit, connectPins, deleteTarget],
+  );
+  return { editor, selection };
 }

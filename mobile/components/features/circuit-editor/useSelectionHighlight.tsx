@@ -1,13 +1,14 @@
+import type { Schematic } from '@blinkbench/engine/circuit';
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useMemo } from 'react';
 
-import type { Editor } from './useEditor';
+import type { Selection } from './selection';
 import { usePinText } from './usePinText';
 
 /** Returns how the canvas marks the selection. A pin, and the active end of a wire, are named in a bubble. */
-export function useSelectionHighlight({ schematic, selection }: Editor): CanvasHighlight | undefined {
+export function useSelectionHighlight(schematic: Schematic, selection: Selection | null): CanvasHighlight | undefined {
   const { formatPin, formatPinRole } = usePinText(schematic);
   return useMemo(() => {
     const tone = 'selection';

@@ -19,6 +19,7 @@ it('groups equal parts, names resistor bands and lists each wire', () => {
   for (const text of [
     '220 Ω resistor',
     '× 2',
+    'Orange wire',
     'Bands: red, red, brown, gold',
     'Bands: brown, black, orange, gold',
     /^Uno board: pin 13 220 Ω resistor \(2\)/,

@@ -70,7 +70,7 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
       .map(({ legPinId, holePinId }) => `${capitalizeText(formatPin(legPinId))}: ${formatPin(holePinId)}`),
   }));
   const wires = schematic.wires.map(({ id, fromPin, toPin }) => ({
-    title: t('wire'),
+    title: t(`circuitCanvas:wires.${wireColors.get(id)}`),
     details: [fromPin, toPin].map(formatWireEnd),
     wireColor: wireColors.get(id),
   }));

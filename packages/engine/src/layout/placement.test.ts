@@ -11,6 +11,7 @@ import {
 import { unwrapEdit } from '../circuit/testing';
 import { findPlacement } from './placement';
 import { containsRect } from './rects';
+import { NIGHT_LIGHT } from './testing/schematics';
 
 const VISIBLE_RECT = { x: 0, y: 0, width: 390, height: 480 };
 
@@ -36,6 +37,12 @@ it('places a part below the board when the other parts are there', () => {
   const schematic = placeParts(['resistor'], { components: [...components], wires: [] });
   const [board, , resistor] = schematic.components.map(getComponentBounds);
   expect(resistor.y).toBeGreaterThan(board.y + board.height);
+});
+
+it('places a part beside the breadboard when the view has no room', () => {
+  const schematic = placeParts(['buzzer'], NIGHT_LIGHT, { x: -30, y: -250, width: 380, height: 560 });
+  const [, breadboard, ...parts] = schematic.components.map(getComponentBounds);
+  expect(areRectsOverlapping(parts.at(-1)!, breadboard, 60)).toBe(true);
 });
 
 it('places a part in view after the view has left the circuit', () => {

@@ -8,6 +8,7 @@ import {
   getPinPosition,
   GRID_SIZE,
   snapPointToGrid,
+  snapToGrid,
   type Component,
   type PartType,
   type Point,
@@ -33,9 +34,17 @@ function findAnchor({ components }: Schematic, board: Component): Point {
   return centers.length > 0 && centers.every(isAnalogNearer) ? analogPoint : digitalPoint;
 }
 
+/** Returns the centre of a visible breadboard that a part of `type` could be plugged into. */
+function findBreadboardCenter({ components }: Schematic, type: PartType, visibleRect: Rect): Point | undefined {
+  if (!getPartDefinition(type).hasLegs) return undefined;
+  const breadboardRects = components.filter((component) => component.type === 'breadboard').map(getComponentBounds);
+  const visibleBreadboardRect = breadboardRects.find((rect) => areRectsOverlapping(rect, visibleRect));
+  return visibleBreadboardRect && getRectCenter(visibleBreadboardRect);
+}
+
 /**
- * Returns the position for a part that is added with a tap: clear of the other parts, near one of the board's headers,
- * and inside `visibleRect` where that has room.
+ * Returns the position for a part that is added with a tap: clear of the other parts, near the breadboard or else one of
+ * the board's headers, and inside `visibleRect` where that has room.
  */
 export function findPlacement(schematic: Schematic, type: PartType, visibleRect: Rect): Point {
   const { width, height } = getPartDefinition(type);
@@ -50,7 +59,8 @@ export function findPlacement(schematic: Schematic, type: PartType, visibleRect:
   if (!board && type === 'uno') return snapPointToGrid({ x: alignedX, y: bounds.y + bounds.height + VERTICAL_GAP });
 
   const isBoardVisible = board && areRectsOverlapping(getComponentBounds(board), visibleRect);
-  const anchor = isBoardVisible ? findAnchor(schematic, board) : viewCenter;
+  const anchor =
+    findBreadboardCenter(schematic, type, visibleRect) ?? (isBoardVisible ? findAnchor(schematic, board) : viewCenter);
   const freeWidth = Math.max(bounds.width, bounds.height * PHONE_ASPECT_RATIO, getPartDefinition('breadboard').width);
   const getScore = (rect: Rect): number => {
     const extraWidth = isBoardVisible ? Math.max(getEnclosingRect([bounds, rect]).width - freeWidth, 0) : 0;
@@ -64,9 +74,12 @@ export function findPlacement(schematic: Schematic, type: PartType, visibleRect:
     { x: anchor.x - width / 2, y: obstacle.y - VERTICAL_GAP - height },
     { x: anchor.x - width / 2, y: obstacle.y + obstacle.height + VERTICAL_GAP },
   ]);
-  const [best] = [...adjacentPositions, centeredPosition]
-    .map((position) => ({ ...snapPointToGrid(position), width, height }))
-    .filter((rect) => !obstacles.some((obstacle) => areRectsOverlapping(rect, obstacle, HORIZONTAL_GAP)))
-    .sort((first, second) => getScore(first) - getScore(second));
+  const best = [...adjacentPositions, centeredPosition]
+    .map((position) => {
+      const rect = { x: snapToGrid(position.x), y: snapToGrid(position.y), width, height };
+      return { rect, score: getScore(rect) };
+    })
+    .sort((first, second) => first.score - second.score)
+    .find(({ rect }) => !obstacles.some((obstacle) => areRectsOverlapping(rect, obstacle, HORIZONTAL_GAP)))?.rect;
   return best ? { x: best.x, y: best.y } : findFreePosition(schematic, { width, height }, centeredPosition);
 }

@@ -31,6 +31,11 @@ export function listSegmentRects(points: readonly Point[]): Rect[] {
   return points.slice(1).map((point, index) => getEnclosingRect([points[index], point]));
 }
 
+/** Returns undefined for a polyline of one point. */
+export function findLongestSegment(points: readonly Point[]): Rect | undefined {
+  return listSegmentRects(points).sort((first, second) => second.width + second.height - first.width - first.height)[0];
+}
+
 export function getDistanceToPolyline(point: Point, points: readonly Point[]): number {
   return Math.min(...listSegmentRects(points).map((segment) => getDistanceToRect(point, segment)));
 }

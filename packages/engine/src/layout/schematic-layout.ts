@@ -1,6 +1,7 @@
 import {
   buildNetlist,
   findComponent,
+  findLegContacts,
   getComponentBounds,
   getPinPosition,
   hasPin,
@@ -15,13 +16,19 @@ import {
 import { getOutlineBounds } from './part-shapes';
 import { getEnclosingRect } from './rects';
 import { routeWires, type RoutedSchematic } from './routing/route-wires';
-import { assignWireColors, type WireColor } from './wire-colors';
+import { assignWireColors, findWirePolarities, type Polarity, type WireColor } from './wire-colors';
 
-/** Everything that is derived from a schematic in order to draw it and to hit-test it. */
-export interface SchematicLayout extends RoutedSchematic {
+/** What depends on the connections alone, and not on positions. */
+interface Connectivity {
   netlist: Netlist;
   /** By wire id. */
   wireColors: ReadonlyMap<string, WireColor>;
+  /** By wire id, for power wires only. */
+  wirePolarities: ReadonlyMap<string, Polarity>;
+}
+
+/** Everything that is derived from a schematic in order to draw it and to hit-test it. */
+export interface SchematicLayout extends RoutedSchematic, Connectivity {
   /** Of the parts and wires together. Null for an empty schematic. */
   bounds: Rect | null;
 }
@@ -39,16 +46,33 @@ export interface PinLocation {
   position: Point;
 }
 
-/** `previous` is the layout before the latest edit. It saves most of the routing work in a large schematic. */
-export function createLayout(schematic: Schematic, previous?: SchematicLayout): SchematicLayout {
+function formatPartsKey(schematic: Schematic): string {
+  return JSON.stringify([schematic.components.map(({ id, type }) => [id, type]), findLegContacts(schematic)]);
+}
+
+function getConnectivity(schematic: Schematic, previous?: SchematicLayout): Connectivity {
+  if (
+    previous?.schematic.wires === schematic.wires &&
+    formatPartsKey(previous.schematic) === formatPartsKey(schematic)
+  ) {
+    const { netlist, wireColors, wirePolarities } = previous;
+    const componentsById = new Map(schematic.components.map((component) => [component.id, component]));
+    return { netlist: { ...netlist, componentsById }, wireColors, wirePolarities };
+  }
   const netlist = buildNetlist(schematic);
+  const wirePolarities = findWirePolarities(netlist);
+  return { netlist, wireColors: assignWireColors(schematic, netlist, wirePolarities), wirePolarities };
+}
+
+/** `previous` is the layout before the latest edit. It saves most of the work in a large schematic. */
+export function createLayout(schematic: Schematic, previous?: SchematicLayout): SchematicLayout {
   const routes = routeWires(schematic, previous);
   const rects = [
     ...schematic.components.map(getComponentBounds),
     ...Array.from(routes.values(), (route) => route.bounds),
   ];
   const bounds = rects.length > 0 ? getEnclosingRect(rects) : null;
-  return { schematic, netlist, routes, wireColors: assignWireColors(schematic, netlist), bounds };
+  return { schematic, routes, bounds, ...getConnectivity(schematic, previous) };
 }
 
 export function locatePin(schematic: Schematic, pinId: PinId): PinLocation | undefined {

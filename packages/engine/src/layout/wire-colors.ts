@@ -16,23 +16,38 @@ export type WireColor = (typeof WIRE_COLORS)[number];
 const SUPPLY_PIN_PATTERN = /^(vcc$|[tb]p\d)/;
 const GROUND_PIN_PATTERN = /^(gnd$|[tb]n\d)/;
 
+export type Polarity = 'supply' | 'ground';
+
+const POLARITY_COLORS: Record<Polarity, WireColor> = { supply: 'red', ground: 'black' };
+
 /** A board's pin decides. Until the net reaches one, a power rail or a part's power pin does. */
-function findPowerColor(netlist: Netlist, net: Net): WireColor | undefined {
-  let intendedColor: WireColor | undefined;
+function findPolarity(netlist: Netlist, net: Net): Polarity | undefined {
+  let intendedPolarity: Polarity | undefined;
   let hasIoPin = false;
   for (const junctionId of net.junctionIds) {
     const { componentId, pinName } = parsePinId(junctionId);
     if (netlist.componentsById.get(componentId)?.type === 'uno') {
       const supplyVoltage = getPartDefinition('uno').supplyVoltages[pinName];
-      if (supplyVoltage !== undefined) return supplyVoltage > 0 ? 'red' : 'black';
+      if (supplyVoltage !== undefined) return supplyVoltage > 0 ? 'supply' : 'ground';
       hasIoPin ||= IO_PIN_NAMES.includes(pinName);
     } else if (SUPPLY_PIN_PATTERN.test(pinName)) {
-      intendedColor = 'red';
+      intendedPolarity = 'supply';
     } else if (GROUND_PIN_PATTERN.test(pinName)) {
-      intendedColor = 'black';
+      intendedPolarity = 'ground';
     }
   }
-  return hasIoPin ? undefined : intendedColor;
+  return hasIoPin ? undefined : intendedPolarity;
+}
+
+/** Returns the polarity of each power wire by id. Signal wires are left out. */
+export function findWirePolarities(netlist: Netlist): Map<string, Polarity> {
+  const polarities = new Map<string, Polarity>();
+  for (const net of netlist.nets) {
+    const polarity = net.links.length > 0 && findPolarity(netlist, net);
+    if (!polarity) continue;
+    for (const { wireId } of net.links) if (wireId !== undefined) polarities.set(wireId, polarity);
+  }
+  return polarities;
 }
 
 /**
@@ -40,7 +55,11 @@ function findPowerColor(netlist: Netlist, net: Net): WireColor | undefined {
  * net starts from the number in its first wire's id, so that it keeps its colour when other wires come and go, and
  * takes the next colour that the fewest nets use.
  */
-export function assignWireColors(schematic: Schematic, netlist: Netlist): Map<string, WireColor> {
+export function assignWireColors(
+  schematic: Schematic,
+  netlist: Netlist,
+  polarities: ReadonlyMap<string, Polarity>,
+): Map<string, WireColor> {
   const colorsByNet = new Map<Net, WireColor>();
   const useCounts = SIGNAL_WIRE_COLORS.map(() => 0);
   const takeSignalColor = (wireId: string): WireColor => {
@@ -52,7 +71,8 @@ export function assignWireColors(schematic: Schematic, netlist: Netlist): Map<st
   };
   const entries = schematic.wires.map((wire): [string, WireColor] => {
     const net = getNet(netlist, wire.fromPin);
-    const netColor = colorsByNet.get(net) ?? findPowerColor(netlist, net) ?? takeSignalColor(wire.id);
+    const polarity = polarities.get(wire.id);
+    const netColor = polarity ? POLARITY_COLORS[polarity] : (colorsByNet.get(net) ?? takeSignalColor(wire.id));
     colorsByNet.set(net, netColor);
     return [wire.id, WIRE_COLORS.find((color) => color === wire.color) ?? netColor];
   });

@@ -54,12 +54,12 @@ function HighlightBubble({
 }: BubbleViewProps & { layout: SchematicLayout; highlight: CanvasHighlight }): ReactElement | null {
   const { colors } = useTheme();
   const anchor = useMemo(() => getHighlightAnchor(layout, highlight), [layout, highlight]);
-  const { bubbleColor, inkColor, icon } = HIGHLIGHT_STYLES[highlight.tone];
+  const { bubbleColor, inkColor, isProblem } = HIGHLIGHT_STYLES[highlight.tone];
   if (!anchor || !highlight.label) return null;
   return (
     <CanvasBubble anchor={expandRect(anchor, ANCHOR_MARGIN)} color={bubbleColor} {...viewProps}>
       <View className="flex-row items-center gap-1.5 px-3 py-1.5">
-        {icon && <Icon name={icon} size={15} color={inkColor} />}
+        {isProblem && <Icon name="alert-triangle" size={15} color={inkColor} />}
         <Text variant="label" className="shrink" style={{ color: colors[inkColor] }}>
           {highlight.label}
         </Text>

@@ -1,10 +1,15 @@
 import type { Rect, Size } from '@blinkbench/engine/circuit';
 import type { Viewport } from '@blinkbench/engine/layout';
-import { clampNumber } from '@blinkbench/engine/utilities';
 import { SHADOWS, useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 const ARROW_SIZE = 10;
 const ARROW_GAP = 7;
@@ -53,6 +58,7 @@ export function CanvasBubble({
   const backgroundColor = useTheme().colors[color];
   const size = useSharedValue<Size>({ width: 0, height: 0 });
 
+  // On a phone this runs on the UI thread, where it can call only worklets.
   const placement = useDerivedValue(() => {
     const { x, y, scale } = animatedViewport.get();
     const sizeFactor = isSecondary ? Math.max(Math.min(scale / FULL_SIZE_SCALE, 1), MIN_SIZE_FACTOR) : 1;
@@ -62,11 +68,11 @@ export function CanvasBubble({
     const anchorX = (anchor.x + anchor.width / 2) * scale + x;
     const topAbove = anchor.y * scale + y - ARROW_GAP - height;
     const isAbove = topAbove >= 0;
-    const left = clampNumber(anchorX - width / 2, EDGE_MARGIN, viewWidth - EDGE_MARGIN - width);
+    const left = clamp(anchorX - width / 2, EDGE_MARGIN, viewWidth - EDGE_MARGIN - width);
     return {
       left,
       top: isAbove ? topAbove : (anchor.y + anchor.height) * scale + y + ARROW_GAP,
-      arrowX: clampNumber(anchorX - left, ARROW_INSET, width - ARROW_INSET) / sizeFactor,
+      arrowX: clamp(anchorX - left, ARROW_INSET, width - ARROW_INSET) / sizeFactor,
       arrowY: isAbove ? height / sizeFactor - 1 : 1,
       sizeFactor,
       opacity: !isHidden && anchorX >= 0 && anchorX <= viewWidth ? 1 : 0,

@@ -1,11 +1,12 @@
 import { getComponentBounds, type Component } from '@blinkbench/engine/circuit';
 import { sortByDrawOrder } from '@blinkbench/engine/layout';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { LiveCircuit } from '../types';
-import { usePartState } from '../usePartState';
+import { usePartState, usePartStateListener } from '../usePartState';
 import { usePartText, type PartText } from '../usePartText';
+import { setViewLabel } from '../view-updates';
 import { getRectStyle } from './control-props';
 import { KnobControl } from './KnobControl';
 import { PushButtonControl } from './PushButtonControl';
@@ -16,26 +17,26 @@ interface SharedProps {
   onActivate?: (componentId: string) => void;
 }
 
-const PartControl = memo(function PartControl({
-  component,
-  partText,
-  live,
-  onActivate,
-}: SharedProps & { component: Component; partText: PartText }): ReactElement {
-  const name = useMemo(() => partText.formatName(component), [partText, component]);
-  const stateText = usePartState(live, component.id, partText.formatState);
-  const label = stateText ? `${name}, ${stateText}` : name;
-  if (live && component.type === 'pushButton') return <PushButtonControl {...{ component, live, label }} />;
-  if (live && component.type === 'potentiometer') return <KnobControl {...{ component, live, label }} />;
+interface PartControlProps extends SharedProps {
+  component: Component;
+  partText: PartText;
+}
 
+interface PartTargetProps extends Pick<PartControlProps, 'component' | 'onActivate'> {
+  name: string;
+  ref: Ref<View>;
+}
+
+const PartTarget = memo(function PartTarget({ component, name, onActivate, ref }: PartTargetProps): ReactElement {
   // Touches go to the canvas's gestures, which find the nearest pin or part.
   const style = { ...getRectStyle(getComponentBounds(component)), pointerEvents: 'none' } as const;
-  if (!onActivate) return <View accessible role="img" aria-label={label} style={style} />;
+  if (!onActivate) return <View ref={ref} accessible role="img" aria-label={name} style={style} />;
   const activatePart = (): void => onActivate(component.id);
   return (
     <Pressable
+      ref={ref}
       role="button"
-      aria-label={label}
+      aria-label={name}
       style={style}
       onPress={activatePart}
       onAccessibilityTap={activatePart}
@@ -43,13 +44,44 @@ const PartControl = memo(function PartControl({
   );
 });
 
+function formatLabel(name: string, stateText?: string): string {
+  return stateText ? `${name}, ${stateText}` : name;
+}
+
+const LabelledPart = memo(function LabelledPart({
+  component,
+  partText,
+  live,
+  onActivate,
+}: PartControlProps): ReactElement {
+  const viewRef = useRef<View>(null);
+  const name = useMemo(() => partText.formatName(component), [partText, component]);
+  const showState = useCallback(
+    (stateText?: string) => setViewLabel(viewRef.current, formatLabel(name, stateText)),
+    [name],
+  );
+  usePartStateListener(live, component.id, partText.formatState, showState);
+  return <PartTarget ref={viewRef} component={component} name={name} onActivate={onActivate} />;
+});
+
+function OperablePart({ component, partText, live }: PartControlProps & { live: LiveCircuit }): ReactElement {
+  const label = formatLabel(partText.formatName(component), usePartState(live, component.id, partText.formatState));
+  const Control = component.type === 'pushButton' ? PushButtonControl : KnobControl;
+  return <Control component={component} live={live} label={label} />;
+}
+
 /** Invisible views over the parts, which give each one its accessible name and make the live ones operable. */
 export const PartControls = memo(function PartControls({
   components,
-  ...sharedProps
+  live,
+  onActivate,
 }: SharedProps & { components: readonly Component[] }): ReactElement[] {
   const partText = usePartText();
-  return sortByDrawOrder(components).map((component) => (
-    <PartControl key={component.id} component={component} partText={partText} {...sharedProps} />
-  ));
+  return sortByDrawOrder(components).map((component) =>
+    live && (component.type === 'pushButton' || component.type === 'potentiometer') ? (
+      <OperablePart key={component.id} component={component} partText={partText} live={live} />
+    ) : (
+      <LabelledPart key={component.id} component={component} partText={partText} live={live} onActivate={onActivate} />
+    ),
+  );
 });

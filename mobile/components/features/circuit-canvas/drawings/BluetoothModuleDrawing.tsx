@@ -1,10 +1,9 @@
-import { getPartDefinition } from '@blinkbench/engine/circuit';
+import { Path, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
 import type { ReactElement } from 'react';
-import { Path, Rect } from 'react-native-svg';
 
 import { MATERIALS, SHADINGS } from './materials';
 import { PinHeader } from './PinHeader';
-import { Glow, Labels, Stroke, useGradient, type OverlayProps } from './primitives';
+import { Labels, Stroke, useGradient } from './primitives';
 
 export function BluetoothModuleDrawing(): ReactElement {
   const board = useGradient(SHADINGS.moduleBoard, 'diagonal');
@@ -32,10 +31,4 @@ export function BluetoothModuleDrawing(): ReactElement {
       <PinHeader type="bluetoothModule" y={137} />
     </>
   );
-}
-
-export function BluetoothStatusLight({ state }: OverlayProps): ReactElement | null {
-  if (state?.type !== 'bluetoothModule' || !state.isPowered) return null;
-  const { statusLed } = getPartDefinition('bluetoothModule').anchors;
-  return <Glow center={statusLed} radius={14} color={state.isLinked ? 'green' : 'red'} />;
 }

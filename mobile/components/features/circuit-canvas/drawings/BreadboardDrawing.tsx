@@ -1,6 +1,6 @@
 import { getPartDefinition } from '@blinkbench/engine/circuit';
+import { Path, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
 import type { ReactElement } from 'react';
-import { Path, Rect } from 'react-native-svg';
 
 import { MATERIALS, SHADINGS } from './materials';
 import { formatRectsPath, Labels, Stroke, useGradient, type Label } from './primitives';

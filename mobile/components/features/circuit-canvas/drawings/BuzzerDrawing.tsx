@@ -1,6 +1,6 @@
+import { Circle, Path } from '@blinkbench/mobile/components/ui/svg-elements';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { Circle, Path } from 'react-native-svg';
 
 import { MATERIALS, SHADINGS, WIRE_MATERIALS } from './materials';
 import { Legs, Stroke, useGradient, type OverlayProps } from './primitives';

@@ -1,7 +1,7 @@
 import { getPartDefinition, type PartType } from '@blinkbench/engine/circuit';
 import { getEnclosingRect } from '@blinkbench/engine/layout';
+import { Rect } from '@blinkbench/mobile/components/ui/svg-elements';
 import type { ReactElement } from 'react';
-import { Rect } from 'react-native-svg';
 
 import { MATERIALS } from './materials';
 import { Labels, Legs, Stroke, type Label } from './primitives';

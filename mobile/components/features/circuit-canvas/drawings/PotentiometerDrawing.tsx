@@ -1,5 +1,5 @@
+import { Circle, G, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
 import type { ReactElement } from 'react';
-import { Circle, G, Rect } from 'react-native-svg';
 
 import { getKnobAngleDegrees } from '../controls/knob';
 import { MATERIALS, SHADINGS } from './materials';

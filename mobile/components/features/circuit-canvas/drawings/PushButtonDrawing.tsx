@@ -1,5 +1,5 @@
+import { Circle, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
 import type { ReactElement } from 'react';
-import { Circle, Rect } from 'react-native-svg';
 
 import { MATERIALS, SHADINGS } from './materials';
 import { Legs, Stroke, useGradient, type OverlayProps } from './primitives';

@@ -1,6 +1,6 @@
 import { getResistanceOhms, getResistorBands } from '@blinkbench/engine/circuit';
+import { Path, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
 import type { ReactElement } from 'react';
-import { Path, Rect } from 'react-native-svg';
 
 import { BAND_MATERIALS, MATERIALS, SHADINGS } from './materials';
 import { Legs, Stroke, useGradient, type DrawingProps } from './primitives';

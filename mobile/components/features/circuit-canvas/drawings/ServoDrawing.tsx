@@ -1,5 +1,5 @@
+import { Circle, G, Path, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS, SHADINGS, WIRE_MATERIALS } from './materials';
 import { Labels, Legs, Stroke, useGradient, type Label, type OverlayProps } from './primitives';

@@ -1,5 +1,5 @@
+import { Path, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
 import type { ReactElement } from 'react';
-import { Path, Rect } from 'react-native-svg';
 
 import { MATERIALS, SHADINGS } from './materials';
 import { Labels, Legs, useGradient, type Label } from './primitives';

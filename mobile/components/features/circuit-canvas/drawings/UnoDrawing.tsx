@@ -1,11 +1,12 @@
 import { getPartDefinition } from '@blinkbench/engine/circuit';
+import { Circle, Path, Rect, Text } from '@blinkbench/mobile/components/ui/svg-elements';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
 import { Fragment, type ReactElement } from 'react';
-import { Circle, Path, Rect, Text } from 'react-native-svg';
 
+import { UNO_POWER_LED } from '../lights/part-lights';
 import { getBoardPinLabel } from '../pin-labels';
 import { MATERIALS, SHADINGS } from './materials';
-import { formatRectsPath, Glow, Labels, Stroke, useGradient, type Label, type OverlayProps } from './primitives';
+import { formatRectsPath, Labels, Stroke, useGradient, type Label } from './primitives';
 
 const { pins, anchors, height } = getPartDefinition('uno');
 
@@ -46,7 +47,6 @@ const CHIP_RESISTORS = [
   { x: 233, y: 115 },
 ];
 const AMBER_LEDS = [anchors.builtInLed, { x: 125, y: 75 }, { x: 125, y: 85 }];
-const POWER_LED = { x: 249, y: 72 };
 
 export function UnoDrawing(): ReactElement {
   const board = useGradient(SHADINGS.unoBoard, 'diagonal');
@@ -124,7 +124,7 @@ export function UnoDrawing(): ReactElement {
 
       {/* Indicator LEDs and pin headers */}
       <Path d={formatRectsPath(AMBER_LEDS, 10, 5.5)} fill={MATERIALS.unlitAmber} />
-      <Path d={formatRectsPath([POWER_LED], 10, 5.5)} fill={MATERIALS.unlitGreen} />
+      <Path d={formatRectsPath([UNO_POWER_LED], 10, 5.5)} fill={MATERIALS.unlitGreen} />
       <Path
         d="M104.5 4.5h81v11h-81zM194.5 4.5h81v11h-81zM134.5 194.5h71v11h-71zM214.5 194.5h61v11h-61z"
         fill={MATERIALS.plastic}
@@ -152,16 +152,6 @@ export function UnoDrawing(): ReactElement {
       >
         UNO
       </Text>
-    </>
-  );
-}
-
-export function UnoIndicators({ state }: OverlayProps): ReactElement | null {
-  if (state?.type !== 'uno') return null;
-  return (
-    <>
-      <Glow center={POWER_LED} radius={14} color="green" />
-      <Glow center={anchors.builtInLed} radius={16} color="yellow" intensity={Math.sqrt(state.builtInLedBrightness)} />
     </>
   );
 }

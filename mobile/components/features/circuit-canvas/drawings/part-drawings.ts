@@ -1,10 +1,10 @@
 import type { PartType } from '@blinkbench/engine/circuit';
 import type { ComponentType } from 'react';
 
-import { BluetoothModuleDrawing, BluetoothStatusLight } from './BluetoothModuleDrawing';
+import { BluetoothModuleDrawing } from './BluetoothModuleDrawing';
 import { BreadboardDrawing } from './BreadboardDrawing';
 import { BuzzerDrawing, BuzzerToneIcon } from './BuzzerDrawing';
-import { LedDrawing, LedLight } from './LedDrawing';
+import { LedDrawing } from './LedDrawing';
 import { LightSensorDrawing } from './LightSensorDrawing';
 import { PotentiometerDrawing, PotentiometerKnob } from './PotentiometerDrawing';
 import type { DrawingProps, OverlayProps } from './primitives';
@@ -13,20 +13,20 @@ import { ResistorDrawing } from './ResistorDrawing';
 import { ServoDrawing, ServoHorn } from './ServoDrawing';
 import { TemperatureSensorDrawing } from './TemperatureSensorDrawing';
 import { UltrasonicSensorDrawing } from './UltrasonicSensorDrawing';
-import { UnoDrawing, UnoIndicators } from './UnoDrawing';
+import { UnoDrawing } from './UnoDrawing';
 
 interface PartDrawing {
   /** What stays the same during a run. */
   Body: ComponentType<DrawingProps>;
-  /** What moves or lights up. */
+  /** What a run moves or shows, except lights, which `listPartLights` describes. */
   Overlay?: ComponentType<OverlayProps>;
 }
 
 /** Unrotated drawings, in canvas units from the part's top left corner. */
 export const PART_DRAWINGS: Record<PartType, PartDrawing> = {
-  uno: { Body: UnoDrawing, Overlay: UnoIndicators },
+  uno: { Body: UnoDrawing },
   breadboard: { Body: BreadboardDrawing },
-  led: { Body: LedDrawing, Overlay: LedLight },
+  led: { Body: LedDrawing },
   resistor: { Body: ResistorDrawing },
   pushButton: { Body: PushButtonDrawing, Overlay: PushButtonCap },
   potentiometer: { Body: PotentiometerDrawing, Overlay: PotentiometerKnob },
@@ -35,5 +35,5 @@ export const PART_DRAWINGS: Record<PartType, PartDrawing> = {
   ultrasonicSensor: { Body: UltrasonicSensorDrawing },
   lightSensor: { Body: LightSensorDrawing },
   temperatureSensor: { Body: TemperatureSensorDrawing },
-  bluetoothModule: { Body: BluetoothModuleDrawing, Overlay: BluetoothStatusLight },
+  bluetoothModule: { Body: BluetoothModuleDrawing },
 };

@@ -1,10 +1,11 @@
-import type { Component, LedColor, Point } from '@blinkbench/engine/circuit';
+import type { Component, Point } from '@blinkbench/engine/circuit';
 import type { PartState } from '@blinkbench/engine/simulation';
+import { Defs, G, LinearGradient, Path, Stop, Text } from '@blinkbench/mobile/components/ui/svg-elements';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
-import { memo, useId, type ReactElement } from 'react';
-import { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop, Text, type PathProps } from 'react-native-svg';
+import { useId, type ReactElement } from 'react';
+import type { PathProps } from 'react-native-svg';
 
-import { LED_MATERIALS, MATERIALS } from './materials';
+import { MATERIALS } from './materials';
 
 export interface DrawingProps {
   component: Component;
@@ -89,37 +90,5 @@ export function Labels({
         </Text>
       ))}
     </G>
-  );
-}
-
-const GlowGradient = memo(function GlowGradient({ id, color }: { id: string; color: LedColor }): ReactElement {
-  const { light, core } = LED_MATERIALS[color];
-  return (
-    <Defs>
-      <RadialGradient id={id}>
-        <Stop offset={0} stopColor={core} />
-        <Stop offset={0.28} stopColor={light} stopOpacity={0.7} />
-        <Stop offset={0.6} stopColor={light} stopOpacity={0.32} />
-        <Stop offset={1} stopColor={light} stopOpacity={0} />
-      </RadialGradient>
-    </Defs>
-  );
-});
-
-interface GlowProps {
-  center: Point;
-  radius: number;
-  color: LedColor;
-  /** 0 to 1. */
-  intensity?: number;
-}
-
-export function Glow({ center, radius, color, intensity = 1 }: GlowProps): ReactElement {
-  const id = useId();
-  return (
-    <>
-      <GlowGradient id={id} color={color} />
-      <Circle cx={center.x} cy={center.y} r={radius} fill={`url(#${id})`} fillOpacity={intensity} />
-    </>
   );
 }

@@ -1,4 +1,4 @@
-import { createPinId } from '@blinkbench/engine/circuit';
+import { createPinId, type Point } from '@blinkbench/engine/circuit';
 import {
   expandRect,
   getOutlineBounds,
@@ -8,17 +8,29 @@ import {
   locatePin,
   type SchematicLayout,
 } from '@blinkbench/engine/layout';
+import { Circle, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { Fragment, type ReactElement } from 'react';
-import { Circle, Rect } from 'react-native-svg';
 
 import { Stroke } from '../drawings/primitives';
 import { HIGHLIGHT_STYLES } from '../highlight-styles';
-import type { CanvasHighlight } from '../types';
-import { Scene } from './Scene';
+import type { CanvasHighlight, HighlightTone } from '../types';
+import { Wires } from './Wires';
 
 const STRIP_RADIUS = 4.5;
 const OUTLINE_MARGIN = 6;
+
+/** A warning triangle, which tells a problem's outline from a selection's without its colour. */
+function ProblemBadge({ x, y, tone }: Point & { tone: HighlightTone }): ReactElement {
+  const { colors } = useTheme();
+  const { bubbleColor, inkColor } = HIGHLIGHT_STYLES[tone];
+  return (
+    <>
+      <Stroke d={`M${x} ${y - 7}l7 12h-14z`} fill={colors[bubbleColor]} stroke={colors[bubbleColor]} strokeWidth={4} />
+      <Stroke d={`M${x} ${y - 3.5}v4m0 3.2v.01`} stroke={colors[inkColor]} strokeWidth={2} />
+    </>
+  );
+}
 
 /** Outlines parts, wires and pins, and lights the breadboard strips that they touch. */
 export function HighlightMarks({
@@ -31,7 +43,8 @@ export function HighlightMarks({
   const { colors } = useTheme();
   const { schematic, routes } = layout;
   const { tone, componentIds = [], pinIds = [], wireIds = [] } = highlight;
-  const color = colors[HIGHLIGHT_STYLES[tone].markColor];
+  const { markColor, isProblem } = HIGHLIGHT_STYLES[tone];
+  const color = colors[markColor];
   // A board on a faulty path is not at fault, and its outline would drown the others.
   const components = schematic.components.filter(
     ({ id, type }) => id === componentIds[0] || (componentIds.includes(id) && !isBoardType(type)),
@@ -62,19 +75,24 @@ export function HighlightMarks({
       {wires.map(({ id }) => (
         <Stroke key={id} d={routes.get(id)?.pathData} stroke={color} strokeOpacity={0.4} strokeWidth={12} />
       ))}
-      <Scene layout={layout} components={[]} wires={wires} />
-      {components.map((component) => (
-        <Rect
-          key={component.id}
-          {...expandRect(getOutlineBounds(component), OUTLINE_MARGIN)}
-          rx={8}
-          fill={color}
-          fillOpacity={0.08}
-          stroke={color}
-          strokeWidth={2}
-          strokeDasharray={tone === 'probe' ? [4, 3] : undefined}
-        />
-      ))}
+      {wires.length > 0 && <Wires layout={layout} wires={wires} />}
+      {components.map((component) => {
+        const outline = expandRect(getOutlineBounds(component), OUTLINE_MARGIN);
+        return (
+          <Fragment key={component.id}>
+            <Rect
+              {...outline}
+              rx={8}
+              fill={color}
+              fillOpacity={0.08}
+              stroke={color}
+              strokeWidth={2}
+              strokeDasharray={tone === 'probe' ? [4, 3] : undefined}
+            />
+            {isProblem && <ProblemBadge x={outline.x + outline.width} y={outline.y + outline.height} tone={tone} />}
+          </Fragment>
+        );
+      })}
       {markedPins.map(({ position: { x, y } }, index) => (
         <Fragment key={index}>
           <Circle cx={x} cy={y} r={10} fill={color} fillOpacity={0.35} />

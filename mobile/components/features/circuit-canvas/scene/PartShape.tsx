@@ -1,15 +1,19 @@
 import { transformPoint, type Component } from '@blinkbench/engine/circuit';
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
-import { G } from 'react-native-svg';
+import { G } from '@blinkbench/mobile/components/ui/svg-elements';
+import { memo, type ReactElement } from 'react';
 
 import { PART_DRAWINGS } from '../drawings/part-drawings';
 import type { DrawingProps } from '../drawings/primitives';
 import type { LiveCircuit } from '../types';
 import { usePartState } from '../usePartState';
 
-function PartTransform({ component, children }: PropsWithChildren<DrawingProps>): ReactElement {
+function formatPartTransform(component: Component): string {
   const origin = transformPoint(component, { x: 0, y: 0 });
-  return <G transform={`translate(${origin.x} ${origin.y}) rotate(${component.props.rotation ?? 0})`}>{children}</G>;
+  return `translate(${origin.x} ${origin.y}) rotate(${component.props.rotation ?? 0})`;
+}
+
+export function hasOverlay({ type }: Component): boolean {
+  return PART_DRAWINGS[type].Overlay !== undefined;
 }
 
 // A drawing does not depend on its position, so a drag renders only the transform again.
@@ -29,10 +33,10 @@ interface PartShapeProps extends DrawingProps {
 export const PartShape = memo(function PartShape({ component, isLive = false }: PartShapeProps): ReactElement {
   const { Overlay } = PART_DRAWINGS[component.type];
   return (
-    <PartTransform component={component}>
+    <G transform={formatPartTransform(component)}>
       <PartBody component={component} />
       {Overlay && !isLive && <Overlay component={component} />}
-    </PartTransform>
+    </G>
   );
 });
 
@@ -44,11 +48,11 @@ export const LivePartOverlay = memo(function LivePartOverlay({
   live: LiveCircuit;
 }): ReactElement | null {
   const { Overlay } = PART_DRAWINGS[component.type];
-  const state = usePartState(Overlay && live, component.id, (partState) => partState);
+  const state = usePartState(live, component.id, (partState) => partState);
   if (!Overlay) return null;
   return (
-    <PartTransform component={component}>
+    <G transform={formatPartTransform(component)}>
       <Overlay component={component} state={state} />
-    </PartTransform>
+    </G>
   );
 });

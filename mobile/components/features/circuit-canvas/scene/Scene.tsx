@@ -2,8 +2,8 @@ import type { Component, Wire } from '@blinkbench/engine/circuit';
 import { sortByDrawOrder, type SchematicLayout } from '@blinkbench/engine/layout';
 import type { ReactElement } from 'react';
 
-import { PartShape } from './PartShape';
-import { WireShape } from './WireShape';
+import { hasOverlay, PartShape } from './PartShape';
+import { Wires } from './Wires';
 
 interface SceneProps {
   layout: SchematicLayout;
@@ -17,18 +17,14 @@ export function Scene({
   layout,
   components = layout.schematic.components,
   wires = layout.schematic.wires,
-  isLive,
+  isLive = false,
 }: SceneProps): ReactElement {
   return (
     <>
       {sortByDrawOrder(components).map((component) => (
-        <PartShape key={component.id} component={component} isLive={isLive} />
+        <PartShape key={component.id} component={component} isLive={isLive && hasOverlay(component)} />
       ))}
-      {wires.map(({ id }) => {
-        const route = layout.routes.get(id);
-        const color = layout.wireColors.get(id);
-        return route && color && <WireShape key={id} route={route} color={color} />;
-      })}
+      <Wires layout={layout} wires={wires} />
     </>
   );
 }

@@ -1,9 +1,14 @@
 import type { Size } from '@blinkbench/engine/circuit';
 import type { Viewport } from '@blinkbench/engine/layout';
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
-import Svg, { G } from 'react-native-svg';
+import { G } from '@blinkbench/mobile/components/ui/svg-elements';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform } from 'react-native';
+import Svg from 'react-native-svg';
 
 import { DotGrid } from './DotGrid';
+
+/** Without it, a browser loads each font at every new scale, and shapes every label again. */
+const SCALABLE_TEXT_PROPS = Platform.select<object>({ web: { textRendering: 'geometricPrecision' } });
 
 interface SvgLayerProps extends PropsWithChildren {
   size: Size;
@@ -12,16 +17,11 @@ interface SvgLayerProps extends PropsWithChildren {
 }
 
 /** Draws its children, which are in canvas units. Android allocates a bitmap of `size`, so the content is transformed. */
-export const SvgLayer = memo(function SvgLayer({
-  size,
-  viewport,
-  hasGrid = false,
-  children,
-}: SvgLayerProps): ReactElement {
+export function SvgLayer({ size, viewport, hasGrid = false, children }: SvgLayerProps): ReactElement {
   return (
-    <Svg width={size.width} height={size.height}>
+    <Svg width={size.width} height={size.height} {...SCALABLE_TEXT_PROPS}>
       {hasGrid && <DotGrid viewport={viewport} size={size} />}
-      <G transform={[viewport.scale, 0, 0, viewport.scale, viewport.x, viewport.y]}>{children}</G>
+      <G transform={`translate(${viewport.x} ${viewport.y}) scale(${viewport.scale})`}>{children}</G>
     </Svg>
   );
-});
+}

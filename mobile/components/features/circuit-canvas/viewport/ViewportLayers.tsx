@@ -5,7 +5,6 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { SvgLayer } from '../scene/SvgLayer';
-import type { SceneLayers } from '../scene/useSceneLayers';
 import type { ViewportController } from './viewport-controller';
 
 /** How far the drawn region extends past each edge of the view. */
@@ -14,8 +13,8 @@ const MIN_OVERSCAN_PX = 16;
 const MAX_MAGNIFICATION = 1.6;
 const SETTLE_DELAY_MS = 90;
 
-/** A browser then composites each layer on its own, and a change in one does not repaint the other. */
-const LAYER_CLASSES = 'absolute web:will-change-transform web:contain-content';
+/** A browser then lays out and composites each layer on its own, so a change in one leaves the rest of the page alone. */
+const LAYER_CLASSES = 'absolute web:will-change-transform web:contain-strict';
 
 /** A browser then hands a new transform to its compositor, without painting. NativeWind skips animated views. */
 const COMPOSITED_STYLE = Platform.select<object>({ web: { willChange: 'transform' } });
@@ -52,10 +51,12 @@ function useDrawnViewport({ store }: ViewportController, size: Size): Viewport {
   return drawnViewport;
 }
 
-export interface ViewportProps extends PropsWithChildren {
+interface ViewportLayersProps extends PropsWithChildren {
   controller: ViewportController;
   animatedViewport: SharedValue<Viewport>;
   size: Size;
+  staticLayer: ReactElement;
+  dynamicLayer: ReactElement;
 }
 
 /**
@@ -69,7 +70,7 @@ export function ViewportLayers({
   staticLayer,
   dynamicLayer,
   children,
-}: ViewportProps & SceneLayers): ReactElement {
+}: ViewportLayersProps): ReactElement {
   const { x, y, scale } = useDrawnViewport(controller, size);
   const layerProps = useMemo(
     () => ({
@@ -87,12 +88,12 @@ export function ViewportLayers({
   return (
     <Animated.View style={[styles.transformed, COMPOSITED_STYLE, viewportStyle]}>
       <View aria-hidden style={[styles.transformed, { transform: inverseTransform, pointerEvents: 'none' }]}>
-        <View className={LAYER_CLASSES}>
+        <View className={LAYER_CLASSES} style={layerProps.size}>
           <SvgLayer {...layerProps} hasGrid>
             {staticLayer}
           </SvgLayer>
         </View>
-        <View className={LAYER_CLASSES}>
+        <View className={LAYER_CLASSES} style={layerProps.size}>
           <SvgLayer {...layerProps}>{dynamicLayer}</SvgLayer>
         </View>
       </View>

@@ -1,5 +1,6 @@
+import type { Point } from '@blinkbench/engine/circuit';
 import { convertToCanvasPoint, measurePinch, pinchViewport, type Pinch } from '@blinkbench/engine/layout';
-import { Gesture, PointerType, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
 
 import type { CanvasGestureHandlers, CanvasInteraction, CanvasTouch } from '../types';
 import type { ViewportController } from './viewport-controller';
@@ -13,20 +14,26 @@ interface GestureState {
   handlers?: CanvasGestureHandlers;
   /** A gesture reports its start only past its activation distance, so hit tests use this point. */
   touchDown: CanvasTouch;
-  pinch?: Pinch;
+  /** The fingers that the viewport has followed, and where they have moved since. */
+  appliedPinch?: Pinch;
+  pendingPinch?: Pinch;
   /** Set from the second finger until the next single touch. */
   isMultiTouch: boolean;
   isTapPossible: boolean;
   drag?: CanvasInteraction;
   longPress?: CanvasInteraction;
+  longPressTimer?: ReturnType<typeof setTimeout>;
 }
 
 export interface CanvasGestures {
-  gesture: ComposedGesture;
+  gesture: PanGesture;
   setHandlers: (handlers: CanvasGestureHandlers) => void;
 }
 
-/** Creates the canvas's gestures. With `isViewFixed` only taps remain, so that a drag scrolls the page. */
+/**
+ * Creates the canvas's gesture. A touch that ends before the pan starts is a tap or a long press: on web, a gesture for
+ * each of those would measure the view again at every move. With `isViewFixed`, a drag scrolls the page.
+ */
 export function createCanvasGestures(controller: ViewportController, isViewFixed: boolean): CanvasGestures {
   // The worklets plugin copies the variables that a gesture callback captures, so what changes is kept in an object.
   const state: GestureState = {
@@ -36,60 +43,65 @@ export function createCanvasGestures(controller: ViewportController, isViewFixed
   };
 
   function cancelInteractions(): void {
+    clearTimeout(state.longPressTimer);
     state.isTapPossible = false;
     state.drag?.cancel();
     state.longPress?.cancel();
     state.drag = state.longPress = undefined;
   }
 
-  const tapGesture = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLD_PX)
-    // A slow tap still counts where a long press has no meaning.
-    .maxDuration(4 * LONG_PRESS_MS)
-    .onBegin((event) => {
-      const viewport = controller.store.getState();
-      const radiusPx = event.pointerType === PointerType.MOUSE ? MOUSE_RADIUS_PX : FINGER_RADIUS_PX;
-      state.touchDown = { point: convertToCanvasPoint(viewport, event), radius: radiusPx / viewport.scale };
-      // On web, Enter and Space on a focused part arrive as taps too, and the part handles those itself.
-      state.isTapPossible = event.pointerType !== PointerType.KEY;
-    })
-    .onEnd((_event, isSuccess) => {
-      if (isSuccess && state.isTapPossible) state.handlers?.onTap(state.touchDown);
-    });
-
-  const longPressGesture = Gesture.LongPress()
-    .runOnJS(true)
-    .minDuration(LONG_PRESS_MS)
-    .onStart(() => {
-      if (!state.isTapPossible) return;
+  function startPress(viewPoint: Point, pointerType: PointerType): void {
+    const viewport = controller.store.getState();
+    const radiusPx = pointerType === PointerType.MOUSE ? MOUSE_RADIUS_PX : FINGER_RADIUS_PX;
+    controller.setTouched(true);
+    state.touchDown = { point: convertToCanvasPoint(viewport, viewPoint), radius: radiusPx / viewport.scale };
+    state.isTapPossible = true;
+    state.longPressTimer = setTimeout(() => {
       state.longPress = state.handlers?.startLongPress?.(state.touchDown);
-      state.isTapPossible = !state.longPress;
-    })
-    .onEnd((_event, isSuccess) => {
-      state.longPress?.[isSuccess ? 'finish' : 'cancel']();
-      state.longPress = undefined;
-    });
+    }, LONG_PRESS_MS);
+  }
 
-  const panGesture = Gesture.Pan()
+  function finishPress(): void {
+    const { longPress } = state;
+    state.longPress = undefined;
+    cancelInteractions();
+    // A slow tap still counts where a long press has no meaning.
+    if (longPress) longPress.finish();
+    else state.handlers?.onTap(state.touchDown);
+  }
+
+  function applyPinch(): void {
+    const { appliedPinch, pendingPinch } = state;
+    if (!pendingPinch) return;
+    state.appliedPinch = pendingPinch;
+    state.pendingPinch = undefined;
+    if (appliedPinch) controller.adjustViewport((viewport) => pinchViewport(viewport, appliedPinch, pendingPinch));
+  }
+
+  const gesture = Gesture.Pan()
+    .enabled(!isViewFixed)
     .runOnJS(true)
     .minDistance(DRAG_THRESHOLD_PX)
     .averageTouches(true)
-    .onBegin(() => controller.setTouched(true))
-    .onTouchesDown(({ allTouches }) => {
-      state.pinch = measurePinch(allTouches);
+    .onTouchesDown(({ allTouches, pointerType }) => {
+      cancelInteractions();
+      applyPinch();
+      state.appliedPinch = measurePinch(allTouches);
       state.isMultiTouch = allTouches.length > 1;
-      if (state.isMultiTouch) cancelInteractions();
+      // On web, Enter and Space on a focused part arrive as touches too, and the part handles those itself.
+      if (!state.isMultiTouch && pointerType !== PointerType.KEY) startPress(allTouches[0], pointerType);
     })
     // A pinch gesture ignores the spread before it activates, so the canvas would slip under the fingers.
     .onTouchesMove(({ allTouches }) => {
-      const previous = state.pinch;
-      const next = measurePinch(allTouches);
-      state.pinch = next;
-      if (previous && next) controller.adjustViewport((viewport) => pinchViewport(viewport, previous, next));
+      if (!state.isMultiTouch) return;
+      // Each finger reports its own move.
+      if (!state.pendingPinch) requestAnimationFrame(applyPinch);
+      state.pendingPinch = measurePinch(allTouches);
     })
     .onTouchesUp(() => {
-      state.pinch = undefined;
+      applyPinch();
+      state.appliedPinch = undefined;
+      if (state.isTapPossible) finishPress();
     })
     .onStart(() => {
       cancelInteractions();
@@ -106,11 +118,12 @@ export function createCanvasGestures(controller: ViewportController, isViewFixed
     .onFinalize((_event, isSuccess) => {
       state.drag?.[isSuccess ? 'finish' : 'cancel']();
       state.drag = undefined;
+      cancelInteractions();
       controller.setTouched(false);
     });
 
   return {
-    gesture: Gesture.Simultaneous(tapGesture, ...(isViewFixed ? [] : [longPressGesture, panGesture])),
+    gesture,
     setHandlers: (handlers) => {
       state.handlers = handlers;
     },

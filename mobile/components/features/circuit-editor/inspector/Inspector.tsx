@@ -4,37 +4,32 @@ import {
   getResistanceOhms,
   getResistorBands,
   findBoard,
-  LED_COLORS,
   rotateComponent,
   setComponentProps,
   type Component,
   type ComponentProps,
-  type PartType,
 } from '@blinkbench/engine/circuit';
 import { capitalizeText } from '@blinkbench/engine/utilities';
-import { LED_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Banner, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { ColorSwatch } from '../ColorSwatch';
+import { RetainedContent } from '../panels/RetainedContent';
 import type { Editor } from '../useEditor';
 import { PinPicker } from '../wiring/PinPicker';
+import { LedColorField } from './LedColorField';
 import { LedCurrentNote } from './LedCurrentNote';
 import { ResistanceField } from './ResistanceField';
 import { WireChips } from './WireChips';
 
-const RESISTANCE_PRESETS_OHMS: Partial<Record<PartType, number[]>> = {
-  resistor: [220, 330, 1000, 10_000],
-  potentiometer: [1000, 10_000, 100_000],
-};
+const RESISTOR_PRESETS_OHMS = [220, 330, 1000, 10_000];
+const POTENTIOMETER_PRESETS_OHMS = [1000, 10_000, 100_000];
 
 export function Inspector({ editor, component }: { editor: Editor; component: Component }): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const { schematic, layout, applyEdit, setSelection } = editor;
   const { id, type } = component;
-  const presetsOhms = RESISTANCE_PRESETS_OHMS[type];
   const bands = type === 'resistor' ? getResistorBands(getResistanceOhms(component)) : [];
 
   function changeProps(props: ComponentProps): void {
@@ -45,6 +40,15 @@ export function Inspector({ editor, component }: { editor: Editor; component: Co
     const componentId = applyEdit(duplicateComponent(schematic, id));
     if (componentId) setSelection({ kind: 'component', componentId });
   }
+
+  const resistanceField = (
+    <ResistanceField
+      resistanceOhms={getResistanceOhms(component)}
+      presetsOhms={type === 'potentiometer' ? POTENTIOMETER_PRESETS_OHMS : RESISTOR_PRESETS_OHMS}
+      onChange={(resistanceOhms) => changeProps({ resistanceOhms })}
+    />
+  );
+  const colorField = <LedColorField value={getLedColor(component)} onChange={(color) => changeProps({ color })} />;
 
   return (
     <Panel
@@ -71,29 +75,10 @@ export function Inspector({ editor, component }: { editor: Editor; component: Co
     >
       <ScrollView className="-mx-4" contentContainerClassName="gap-2 px-4" keyboardShouldPersistTaps="handled">
         <Text variant="caption">{t(`circuit:parts.${type}.description`)}</Text>
-        {presetsOhms && (
-          <ResistanceField
-            resistanceOhms={getResistanceOhms(component)}
-            presetsOhms={presetsOhms}
-            onChange={(resistanceOhms) => changeProps({ resistanceOhms })}
-          />
-        )}
-        {type === 'led' && (
-          <>
-            <Text variant="overline">{t('inspector.color')}</Text>
-            <View className="flex-row gap-1.5">
-              {LED_COLORS.map((color) => (
-                <ColorSwatch
-                  key={color}
-                  colorName={color}
-                  fill={LED_MATERIALS[color].lens[0]}
-                  isSelected={color === getLedColor(component)}
-                  onPress={() => changeProps({ color })}
-                />
-              ))}
-            </View>
-          </>
-        )}
+        <RetainedContent renderSample={() => resistanceField}>
+          {(type === 'resistor' || type === 'potentiometer') && resistanceField}
+        </RetainedContent>
+        <RetainedContent renderSample={() => colorField}>{type === 'led' && colorField}</RetainedContent>
         {(type === 'led' || type === 'resistor') && <LedCurrentNote schematic={schematic} componentId={id} />}
         {type === 'uno' && component !== findBoard(schematic) && (
           <Banner tone="info" message={t('circuit:board.multiple')} />

@@ -1,8 +1,8 @@
 import { formatResistance, parseResistance } from '@blinkbench/engine/circuit';
+import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, ConfirmDialog, Text, TextField } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 interface ResistanceFieldProps {
   resistanceOhms: number;
@@ -32,7 +32,7 @@ export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: Resis
   return (
     <>
       <Text variant="overline">{t('resistance.label')}</Text>
-      <View className="flex-row gap-1.5">
+      <FocusGroup className="flex-row gap-1.5">
         {presetsOhms.map((presetOhms) => (
           <Chip
             key={presetOhms}
@@ -52,7 +52,7 @@ export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: Resis
           className="grow gap-1 px-2"
           onPress={() => setDraft({ text: isCustom ? currentText : '' })}
         />
-      </View>
+      </FocusGroup>
       <ConfirmDialog
         isOpen={draft !== null}
         icon="edit-2"

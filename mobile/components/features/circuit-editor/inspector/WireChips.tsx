@@ -1,9 +1,9 @@
 import { parsePinId } from '@blinkbench/engine/circuit';
 import { capitalizeText } from '@blinkbench/engine/utilities';
+import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ChipRow } from '../ChipRow';
 import type { Editor } from '../useEditor';
@@ -19,16 +19,16 @@ export function WireChips({ editor, componentId }: { editor: Editor; componentId
   if (wires.length === 0) return null;
 
   return (
-    <View role="group" aria-label={t('inspector.wires')} className="gap-2">
+    <FocusGroup hintClassName="right-0 top-0" role="group" aria-label={t('inspector.wires')} className="gap-2">
       <Text variant="overline">{t('inspector.wires')}</Text>
       <ChipRow>
-        {wires.map(({ id, fromPin, toPin }) => {
+        {wires.map(({ id, fromPin, toPin }, index) => {
           const isOutgoing = parsePinId(fromPin).componentId === componentId;
           const [ownPin, otherPin] = isOutgoing ? [fromPin, toPin] : [toPin, fromPin];
           const label = t('inspector.wireEnds', { ownPin: formatPin(ownPin), otherPin: formatPinWithPart(otherPin) });
           return (
             <Chip
-              key={id}
+              key={index}
               label={capitalizeText(label)}
               onPress={() =>
                 editor.setSelection({ kind: 'wire', wireId: id, end: isOutgoing ? 'fromPin' : 'toPin', isNew: false })
@@ -37,6 +37,6 @@ export function WireChips({ editor, componentId }: { editor: Editor; componentId
           );
         })}
       </ChipRow>
-    </View>
+    </FocusGroup>
   );
 }

@@ -10,15 +10,16 @@ import { findPlacement } from '@blinkbench/engine/layout';
 import type { CircuitCanvasHandle } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useRef, type RefObject } from 'react';
+import { useMemo, useRef, type RefObject } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { clearPreview, previewPlacement, type PreviewStore } from '../preview.store';
 import type { Editor } from '../useEditor';
 
-/** Adds parts from the palette. Points are in window coordinates. */
+/** Adds parts from the palette. Its identity is stable, and points are in window coordinates. */
 export interface PartPlacer {
-  placeInFreeSpot: (type: PartType) => void;
+  addPart: (type: PartType) => void;
   prepareDrag: () => void;
   updateDrag: (type: PartType, windowPoint: Point) => void;
   /** Adds the part if `windowPoint` is on the canvas. */
@@ -48,22 +49,26 @@ export function usePartPlacer(
     if (type === 'uno' && findBoard(schematic)) showToast({ message: t('circuit:board.multiple') });
   }
 
-  return {
-    placeInFreeSpot(type) {
-      const visibleRect = canvasRef.current?.getVisibleRect();
-      commitPart(type, addComponent(schematic, type, visibleRect && findPlacement(schematic, type, visibleRect)));
-    },
-    prepareDrag() {
-      editorViewRef.current?.measureInWindow((x, y) => {
-        originRef.current = { x, y };
-      });
-    },
-    updateDrag(type, windowPoint) {
-      const result = addPartAt(type, windowPoint);
-      if (result?.ok) previewPlacement(previewStore, result);
-      else previewStore.setState({ paletteDrag: { type, point: convertToViewPoint(windowPoint) } }, true);
-    },
-    finishDrag: (type, windowPoint) => commitPart(type, addPartAt(type, windowPoint)),
-    cancelDrag: () => clearPreview(previewStore),
-  };
+  const addPart = useLatestCallback((type: PartType) => {
+    const visibleRect = canvasRef.current?.getVisibleRect();
+    commitPart(type, addComponent(schematic, type, visibleRect && findPlacement(schematic, type, visibleRect)));
+  });
+  const prepareDrag = useLatestCallback(() => {
+    editorViewRef.current?.measureInWindow((x, y) => {
+      originRef.current = { x, y };
+    });
+  });
+  const updateDrag = useLatestCallback((type: PartType, windowPoint: Point) => {
+    const result = addPartAt(type, windowPoint);
+    if (result?.ok) previewPlacement(previewStore, result);
+    else previewStore.setState({ paletteDrag: { type, point: convertToViewPoint(windowPoint) } }, true);
+  });
+  const finishDrag = useLatestCallback((type: PartType, windowPoint: Point) =>
+    commitPart(type, addPartAt(type, windowPoint)),
+  );
+
+  return useMemo(
+    () => ({ addPart, prepareDrag, updateDrag, finishDrag, cancelDrag: () => clearPreview(previewStore) }),
+    [addPart, prepareDrag, updateDrag, finishDrag, previewStore],
+  );
 }

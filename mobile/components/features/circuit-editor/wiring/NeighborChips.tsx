@@ -1,10 +1,10 @@
 import { createPinId, type PinId, type Schematic } from '@blinkbench/engine/circuit';
 import { listNeighborPins, locatePin } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
+import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getPinSymbol, usePinText } from '../usePinText';
 
@@ -27,13 +27,13 @@ export function NeighborChips({ schematic, pinId, onChange }: NeighborChipsProps
   const hasSymbols = pinNames.length > MAX_NAMED_CHIP_COUNT;
 
   return (
-    <View role="group" aria-label={t('wiring.otherPin')} className="flex-row gap-1.5">
-      {pinNames.map((pinName) => {
+    <FocusGroup role="group" aria-label={t('wiring.otherPin')} className="flex-row gap-1.5">
+      {pinNames.map((pinName, index) => {
         const neighborId = createPinId(location.component.id, pinName);
         const name = capitalizeText(formatPin(neighborId));
         return (
           <Chip
-            key={pinName}
+            key={index}
             label={hasSymbols ? getPinSymbol(location.component, pinName) : name}
             aria-label={name}
             isMono={hasSymbols}
@@ -45,6 +45,6 @@ export function NeighborChips({ schematic, pinId, onChange }: NeighborChipsProps
           />
         );
       })}
-    </View>
+    </FocusGroup>
   );
 }

@@ -1,6 +1,7 @@
 import { createPinId, getNet, parsePinId, type Component, type PinId } from '@blinkbench/engine/circuit';
 import { listPinRows, type SchematicLayout } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
+import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
@@ -103,18 +104,18 @@ export function PinPicker(props: PinPickerProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const { type } = props.component;
   return (
-    <View role="group" aria-label={t('inspector.pins')} className="gap-1.5">
+    <FocusGroup role="group" aria-label={t('inspector.pins')} className="gap-1.5">
       {type === 'breadboard' && <HolePicker {...props} />}
       {type === 'uno' && listPinRows(type).map((row) => <SymbolChips key={row[0]} {...props} pinNames={row} />)}
       {type !== 'breadboard' && type !== 'uno' && (
         <View className="flex-row flex-wrap gap-1.5">
           {listPinRows(type)
             .flat()
-            .map((pinName) => (
-              <LegChip key={pinName} {...props} pinName={pinName} />
+            .map((pinName, index) => (
+              <LegChip key={index} {...props} pinName={pinName} />
             ))}
         </View>
       )}
-    </View>
+    </FocusGroup>
   );
 }

@@ -1,10 +1,10 @@
 import { moveWireEnd, setWireColor } from '@blinkbench/engine/circuit';
 import { WIRE_COLORS } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
-import { WIRE_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { FocusGroup, WIRE_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ColorSwatch } from '../ColorSwatch';
@@ -20,13 +20,14 @@ export function WirePanel({ editor, selection }: { editor: Editor; selection: Wi
   const { t } = useTranslation('circuitEditor');
   const { schematic, layout, applyEdit, setSelection } = editor;
   const { formatPinWithPart } = usePinText(schematic);
-  const [isColorOpen, setIsColorOpen] = useState(false);
+  const { isColorOpen = false } = selection;
   const wire = schematic.wires.find(({ id }) => id === selection.wireId);
+  const wireColor = layout.wireColors.get(selection.wireId);
   if (!wire) return null;
 
   return (
     <Panel
-      title={t(selection.isNew ? 'wire.addedTitle' : 'wire.title')}
+      title={t(selection.isNew && !isColorOpen ? 'wire.addedTitle' : `circuitCanvas:wires.${wireColor}`)}
       subtitle={t(isColorOpen ? 'wire.colorHint' : 'wiring.otherPin')}
       onClose={() => setSelection(null)}
       trailing={
@@ -36,7 +37,7 @@ export function WirePanel({ editor, selection }: { editor: Editor; selection: Wi
             variant={isColorOpen ? 'tint' : 'secondary'}
             label={t('wire.color')}
             aria-expanded={isColorOpen}
-            onPress={() => setIsColorOpen(!isColorOpen)}
+            onPress={() => setSelection({ ...selection, isColorOpen: !isColorOpen })}
           />
           <IconButton
             icon="trash-2"
@@ -48,18 +49,18 @@ export function WirePanel({ editor, selection }: { editor: Editor; selection: Wi
       }
     >
       {isColorOpen ? (
-        <View className="flex-row flex-wrap gap-2">
+        <FocusGroup className="flex-row flex-wrap gap-2">
           {WIRE_COLORS.map((color) => (
             <View key={color} className="grow basis-[17%]">
               <ColorSwatch
                 colorName={color}
                 fill={WIRE_MATERIALS[color].fill}
-                isSelected={layout.wireColors.get(wire.id) === color}
+                isSelected={color === wireColor}
                 onPress={() => applyEdit(setWireColor(schematic, wire.id, color))}
               />
             </View>
           ))}
-        </View>
+        </FocusGroup>
       ) : (
         <>
           <SegmentedTabs

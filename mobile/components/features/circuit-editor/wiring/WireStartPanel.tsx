@@ -1,8 +1,9 @@
 import { findComponent } from '@blinkbench/engine/circuit';
+import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, Chip, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { ChipRow } from '../ChipRow';
 import type { PinSelection } from '../selection';
@@ -23,7 +24,7 @@ function WireEndPicker({ editor, selection }: WireStartPanelProps): ReactElement
   return (
     <ScrollView className="-mx-4" contentContainerClassName="gap-2 px-4">
       <Text variant="overline">{t('wiring.endPart')}</Text>
-      <View role="group" aria-label={t('wiring.endPart')}>
+      <FocusGroup role="group" aria-label={t('wiring.endPart')}>
         <ChipRow>
           {editor.schematic.components.map((component) => (
             <Chip
@@ -34,7 +35,7 @@ function WireEndPicker({ editor, selection }: WireStartPanelProps): ReactElement
             />
           ))}
         </ChipRow>
-      </View>
+      </FocusGroup>
       {pickedPart && (
         <>
           <Text variant="overline">{t('wiring.endPin')}</Text>
@@ -58,6 +59,8 @@ export function WireStartPanel({ editor, selection }: WireStartPanelProps): Reac
     <Panel
       title={t('wiring.title', { pin: formatPin(selection.pinId) })}
       subtitle={t('wiring.hint')}
+      hasCloseButton={false}
+      onClose={cancelWire}
       trailing={<Button variant="secondary" size="sm" label={t('common:actions.cancel')} onPress={cancelWire} />}
     >
       {selection.picker ? (

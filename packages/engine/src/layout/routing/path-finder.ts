@@ -27,6 +27,27 @@ export interface SearchOptions {
   totalExpansionCount: number;
 }
 
+/** Shared by all searches, since allocating it takes longer than routing one step of a drag. */
+const searchMemory = {
+  costs: new Int32Array(0),
+  parents: new Int32Array(0),
+  /** Per state: `searchMark` once reached in this search, and `searchMark + 1` once expanded. */
+  marks: new Int32Array(0),
+  entryStates: new Int32Array(0),
+  entryLinks: new Int32Array(0),
+  bucketHeads: new Int32Array(MAX_PRIORITY + 1),
+  searchMark: 0,
+};
+
+function growSearchMemory(length: number): void {
+  if (searchMemory.costs.length >= length) return;
+  // The headroom covers a drag that widens the grid at every step.
+  const capacity = length + (length >> 2);
+  for (const name of ['costs', 'parents', 'marks', 'entryStates', 'entryLinks'] as const) {
+    searchMemory[name] = new Int32Array(capacity);
+  }
+}
+
 /** Returns the axis along which a wire leaves `terminal`, or -1 if it can leave along either. */
 function getExitAxis({ position, exitPoint }: Terminal): number {
   if (position.x !== exitPoint.x) return 0;
@@ -38,28 +59,14 @@ function getExitAxis({ position, exitPoint }: Terminal): number {
  * so the open set is a bucket queue of linked entries in typed arrays, and a search allocates nothing but its result.
  */
 export class PathFinder {
-  private readonly costs: Int32Array;
-  private readonly parents: Int32Array;
-  /** Per state: `searchMark` once reached in this search, and `searchMark + 1` once expanded. */
-  private readonly marks: Int32Array;
-  private readonly bucketHeads = new Int32Array(MAX_PRIORITY + 1);
-  private readonly entryStates: Int32Array;
-  private readonly entryLinks: Int32Array;
   private remainingExpansionCount: number;
-  private searchMark = 0;
 
   constructor(
     private readonly grid: RoutingGrid,
     private readonly options: SearchOptions,
   ) {
-    const stateCount = grid.edgeOwners.length;
-    this.costs = new Int32Array(stateCount);
-    this.parents = new Int32Array(stateCount);
-    this.marks = new Int32Array(stateCount);
     // An expansion adds at most four entries. Entry 0 ends a list, and the start cell takes two.
-    const entryCount = 4 * options.attemptExpansionCount + 3;
-    this.entryStates = new Int32Array(entryCount);
-    this.entryLinks = new Int32Array(entryCount);
+    growSearchMemory(Math.max(grid.edgeOwners.length, 4 * options.attemptExpansionCount + 3));
     this.remainingExpansionCount = options.totalExpansionCount;
   }
 
@@ -79,10 +86,11 @@ export class PathFinder {
 
   /** Lists the corners from `endState` back to the start of the latest search. */
   private traceCorners(endState: number): Point[] {
+    const { parents } = searchMemory;
     const points = [getCellPoint(this.grid, endState >> 1)];
-    for (let state = endState; this.parents[state] >= 0; state = this.parents[state]) {
-      const parent = this.parents[state];
-      const isCorner = (parent & 1) !== (state & 1) || this.parents[parent] < 0;
+    for (let state = endState; parents[state] >= 0; state = parents[state]) {
+      const parent = parents[state];
+      const isCorner = (parent & 1) !== (state & 1) || parents[parent] < 0;
       if (isCorner) points.push(getCellPoint(this.grid, parent >> 1));
     }
     return points;
@@ -90,7 +98,7 @@ export class PathFinder {
 
   private searchGrid(start: Terminal, end: Terminal, siblingFlags: Uint8Array, doublingCount: number): number {
     const stepEstimate = this.options.stepEstimate << doublingCount;
-    const { costs, parents, marks, bucketHeads, entryStates, entryLinks } = this;
+    const { costs, parents, marks, bucketHeads, entryStates, entryLinks } = searchMemory;
     const { columnCount, rowCount, partCosts, wireCosts, surfaces, cellOwners, edgeOwners } = this.grid;
     const startCell = getCellIndex(this.grid, start.exitPoint);
     const endCell = getCellIndex(this.grid, end.exitPoint);
@@ -99,7 +107,7 @@ export class PathFinder {
     const endAxis = getExitAxis(end);
     const startSurface = surfaces[startCell];
     const endSurface = surfaces[endCell];
-    const reachedMark = (this.searchMark += 2);
+    const reachedMark = (searchMemory.searchMark += 2);
     const expandedMark = reachedMark + 1;
     let remainingCount = this.options.attemptExpansionCount;
     let entryCount = 0;

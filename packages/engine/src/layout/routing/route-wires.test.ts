@@ -6,7 +6,7 @@ import { getBodyBounds } from '../part-shapes';
 import { getDistanceToPolyline, listSegmentRects } from '../polyline';
 import { createLayout, locatePin } from '../schematic-layout';
 import { BLINK, buildLargeSchematic, NIGHT_LIGHT, PARKING_SENSOR, placePart } from '../testing/schematics';
-import { routeMovedWires, routeWires, type WireRoute } from './route-wires';
+import { isWireAttached, routeMovedWires, routeWires, type WireRoute } from './route-wires';
 
 /** Names each grid edge that a polyline covers. */
 function listEdges(points: Point[]) {
@@ -101,6 +101,8 @@ describe('routeWires', () => {
 
 describe('with 60 parts and 150 wires', () => {
   const layout = createLayout(buildLargeSchematic());
+  const listAttachedWires = (componentId: string) =>
+    layout.schematic.wires.filter((wire) => isWireAttached(wire, new Set([componentId])));
   const listChangedIds = (routes: Map<string, WireRoute>) =>
     [...routes.keys()].filter((id) => routes.get(id) !== layout.routes.get(id));
 
@@ -112,14 +114,14 @@ describe('with 60 parts and 150 wires', () => {
 
   it('routes only the wires of a dragged part', () => {
     const moved = unwrapEdit(moveComponent(layout.schematic, 'd0', { x: -400, y: -400 }));
-    const routes = routeMovedWires(moved, layout);
+    const routes = routeMovedWires(moved, listAttachedWires('d0'), layout);
     expectPinsJoined(moved, routes);
     expect(listChangedIds(routes).sort()).toEqual(['w8', 'w9']);
   });
 
   it('still joins every pin when a drag exceeds its work limit', () => {
     const moved = unwrapEdit(moveComponent(layout.schematic, 'b', { x: 400, y: 300 }));
-    expectPinsJoined(moved, routeMovedWires(moved, layout));
+    expectPinsJoined(moved, routeMovedWires(moved, listAttachedWires('b'), layout));
   });
 
   it('leaves distant wires alone when a wire is added', () => {

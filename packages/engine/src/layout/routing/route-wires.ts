@@ -168,13 +168,15 @@ export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Ma
 }
 
 /**
- * Routes only the wires whose pins moved, with a work limit that fits one frame of a drag. In a large schematic they
- * avoid the parts and each other, but not the wires that stay.
+ * Routes only `movedWires`, with a work limit that fits one frame of a drag. In a large schematic they avoid the parts
+ * and each other, but not the wires that stay.
  */
-export function routeMovedWires(schematic: Schematic, previous: RoutedSchematic): Map<string, WireRoute> {
-  const movedIds = new Set(listChangedComponents(schematic, previous.schematic).map(({ id }) => id));
-  const isLarge = schematic.wires.length > MAX_FULL_ROUTE_WIRE_COUNT;
-  const wires = isLarge ? schematic.wires.filter((wire) => isWireAttached(wire, movedIds)) : schematic.wires;
+export function routeMovedWires(
+  schematic: Schematic,
+  movedWires: Wire[],
+  previous: RoutedSchematic,
+): Map<string, WireRoute> {
+  const wires = schematic.wires.length > MAX_FULL_ROUTE_WIRE_COUNT ? movedWires : schematic.wires;
   const connections = listConnections({ components: schematic.components, wires });
   const routes = new Map(previous.routes);
   completeRoutes(schematic, connections, collectValidRoutes(connections, previous, []), PREVIEW_SEARCH).forEach(

@@ -1,6 +1,5 @@
 import { GRID_SIZE, snapToGrid, type Component, type Point, type Rect } from '../../circuit';
 import { listObstacleRects } from '../part-shapes';
-import { expandRect } from '../rects';
 
 /** Half the width of a wire and a small gap. */
 export const WIRE_CLEARANCE = 4;
@@ -21,7 +20,7 @@ export interface RoutingGrid {
   /** Cost of entering each cell, from the wire in `cellOwners`. */
   wireCosts: Uint8Array;
   /** 1-based index of the breadboard under each cell, or 0. */
-  surfaces: Uint8Array;
+  surfaces: Uint16Array;
   /** 1-based index of the wire that ends or turns in each cell, or 0. */
   cellOwners: Uint16Array;
   /** 1-based index of the wire on each edge, or 0. Axis 0 is horizontal. */
@@ -41,12 +40,16 @@ export function getCellPoint({ origin, columnCount }: RoutingGrid, cellIndex: nu
   };
 }
 
-function fillRect(grid: RoutingGrid, cells: Uint8Array | Uint16Array, rect: Rect, value: number): void {
-  const left = (rect.x - grid.origin.x) / GRID_SIZE;
-  const top = (rect.y - grid.origin.y) / GRID_SIZE;
-  const endColumn = Math.floor(left + rect.width / GRID_SIZE) + 1;
-  for (let row = Math.ceil(top); row <= top + rect.height / GRID_SIZE; row++) {
-    cells.fill(value, row * grid.columnCount + Math.ceil(left), row * grid.columnCount + endColumn);
+/** Sets the cells within `WIRE_CLEARANCE` of `rect`. Most rows are too short to repay a call to `fill`. */
+function fillObstacle(grid: RoutingGrid, cells: Uint16Array, rect: Rect, value: number): void {
+  const left = rect.x - grid.origin.x;
+  const top = rect.y - grid.origin.y;
+  const firstColumn = Math.ceil((left - WIRE_CLEARANCE) / GRID_SIZE);
+  const lastColumn = Math.floor((left + rect.width + WIRE_CLEARANCE) / GRID_SIZE);
+  const lastRow = Math.floor((top + rect.height + WIRE_CLEARANCE) / GRID_SIZE);
+  for (let row = Math.ceil((top - WIRE_CLEARANCE) / GRID_SIZE); row <= lastRow; row++) {
+    const rowOffset = row * grid.columnCount;
+    for (let column = firstColumn; column <= lastColumn; column++) cells[rowOffset + column] = value;
   }
 }
 
@@ -61,15 +64,14 @@ export function createRoutingGrid(components: readonly Component[], bounds: Rect
     rowCount,
     partCosts: new Uint16Array(cellCount),
     wireCosts: new Uint8Array(cellCount),
-    surfaces: new Uint8Array(cellCount),
+    surfaces: new Uint16Array(cellCount),
     cellOwners: new Uint16Array(cellCount),
     edgeOwners: new Uint16Array(2 * cellCount),
   };
   components.forEach((component, index) => {
     for (const obstacle of listObstacleRects(component)) {
-      const rect = expandRect(obstacle, WIRE_CLEARANCE);
-      if (component.type === 'breadboard') fillRect(grid, grid.surfaces, rect, index + 1);
-      else fillRect(grid, grid.partCosts, rect, PART_BODY_COST);
+      if (component.type === 'breadboard') fillObstacle(grid, grid.surfaces, obstacle, index + 1);
+      else fillObstacle(grid, grid.partCosts, obstacle, PART_BODY_COST);
     }
   });
   return grid;

@@ -1,0 +1,84 @@
+import type { Point, Rect, Wire } from '@blinkbench/engine/circuit';
+import {
+  findLongestSegment,
+  getRectCenter,
+  type Polarity,
+  type SchematicLayout,
+  type WireColor,
+  type WireRoute,
+} from '@blinkbench/engine/layout';
+import { G, Path } from '@blinkbench/mobile/components/ui/svg-elements';
+import { memo, type ReactElement } from 'react';
+
+import { MATERIALS, WIRE_MATERIALS } from '../drawings/materials';
+
+const MIN_SLEEVE_SEGMENT_LENGTH = 20;
+
+function listEnds({ points }: WireRoute): Point[] {
+  return [points[0], points[points.length - 1]];
+}
+
+/** A sleeve printed with + or −, which tells power wires apart without their colour. */
+function PolaritySleeve({
+  segment,
+  polarity,
+  color,
+}: {
+  segment: Rect;
+  polarity: Polarity;
+  color: WireColor;
+}): ReactElement | null {
+  if (segment.width + segment.height < MIN_SLEEVE_SEGMENT_LENGTH) return null;
+  const { x, y } = getRectCenter(segment);
+  const [horizontalBar, verticalBar] = [`M${x - 1.8} ${y}h3.6`, `M${x} ${y - 1.8}v3.6`];
+  return (
+    <>
+      <Path d={segment.width > 0 ? horizontalBar : verticalBar} stroke={WIRE_MATERIALS[color].edge} strokeWidth={7} />
+      <Path d={horizontalBar + (polarity === 'supply' ? verticalBar : '')} stroke={MATERIALS.white} strokeWidth={1.2} />
+    </>
+  );
+}
+
+interface WireShapeProps {
+  route: WireRoute;
+  color: WireColor;
+  polarity?: Polarity;
+}
+
+const WireShape = memo(function WireShape({ route, color, polarity }: WireShapeProps): ReactElement {
+  // A small ring at each end widens the stroke into a plug, with no node of its own.
+  const rings = listEnds(route).map(({ x, y }) => `M${x - 1} ${y}a1 1 0 0 0 2 0a1 1 0 0 0-2 0`);
+  const pathData = route.pathData + rings.join('');
+  const segment = polarity && findLongestSegment(route.points);
+  return (
+    <>
+      <Path d={pathData} stroke={WIRE_MATERIALS[color].edge} strokeWidth={4.8} />
+      <Path d={pathData} stroke={WIRE_MATERIALS[color].fill} strokeWidth={3.2} />
+      {segment && <PolaritySleeve segment={segment} polarity={polarity} color={color} />}
+    </>
+  );
+});
+
+export const Wires = memo(function Wires({
+  layout,
+  wires,
+}: {
+  layout: SchematicLayout;
+  wires: readonly Wire[];
+}): ReactElement {
+  const shapes: ReactElement[] = [];
+  let contactsPathData = '';
+  for (const { id } of wires) {
+    const route = layout.routes.get(id);
+    const color = layout.wireColors.get(id);
+    if (!route || !color) continue;
+    shapes.push(<WireShape key={id} route={route} color={color} polarity={layout.wirePolarities.get(id)} />);
+    for (const { x, y } of listEnds(route)) contactsPathData += `M${x} ${y}h.01`;
+  }
+  return (
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      {shapes}
+      {shapes.length > 0 && <Path d={contactsPathData} stroke={MATERIALS.metalLight} strokeWidth={2.4} />}
+    </G>
+  );
+});
