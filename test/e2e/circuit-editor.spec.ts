@@ -1,4 +1,6 @@
+import { BlockEditorPage } from './pages/block-editor.page';
 import { CircuitEditorPage } from './pages/circuit-editor.page';
+import { KeyboardPage } from './pages/keyboard.page';
 import { WorkbenchPage } from './pages/workbench.page';
 import { LAPTOP_DEVICE, SMALL_PHONE_DEVICE } from './support/devices';
 import { test as baseTest, expect } from './support/fixtures';
@@ -106,6 +108,43 @@ test('holds two buttons at once and turns a knob during a run', async ({ page, p
 
 test.describe('on a laptop', () => {
   test.use(LAPTOP_DEVICE);
+
+  test('builds and runs Blink by keyboard alone', async ({ page, pointer, workbench, editor }) => {
+    const keyboard = new KeyboardPage(page);
+    const blocks = new BlockEditorPage(page, pointer);
+    await keyboard.activate(workbench.getButton('Parts'));
+    for (const type of ['uno', 'led', 'resistor'] as const) await keyboard.activate(editor.getTile(type));
+    await page.keyboard.press('Escape');
+    await expect(workbench.getButton('Parts')).toBeFocused();
+
+    const partChips = page.getByRole('group', { name: 'Or pick a part' });
+    for (const [type, legName, endPartName, endPinName] of [
+      ['resistor', 'Leg 1', 'Uno board', 'Pin 13'],
+      ['resistor', 'Leg 2', 'Red LED', /^Long leg/],
+      ['led', 'Short leg (−)', 'Uno board', 'GND'],
+    ] as const) {
+      await keyboard.activate(editor.getPart(type));
+      await keyboard.activate(workbench.getButton(`${legName}, not connected`));
+      await keyboard.activate(partChips.getByRole('button', { name: endPartName }));
+      await keyboard.activate(workbench.getButton(endPinName).first());
+      await expect(page.getByRole('heading', { name: 'Wire added' })).toBeVisible();
+      await page.keyboard.press('Escape');
+      await expect(editor.getPart(type)).toBeFocused();
+    }
+
+    await keyboard.activate(workbench.getButton('Add loop'));
+    await keyboard.activate(workbench.getButton('Add block to loop'));
+    for (let index = 0; index < 2; index++) {
+      await keyboard.activate(blocks.palette.getByRole('tab', { name: 'Pins' }));
+      await keyboard.activate(blocks.getOffer(blocks.palette, 'digitalWrite'));
+      await keyboard.activate(blocks.palette.getByRole('tab', { name: 'Control' }));
+      await keyboard.activate(blocks.getOffer(blocks.palette, 'wait 500 ms'));
+    }
+    await page.keyboard.press('Control+Enter');
+    await expect(editor.getPart('led')).toHaveAccessibleName('Red LED, on');
+    await expect(editor.getPart('led')).toHaveAccessibleName('Red LED, off');
+    expect(Math.max(...keyboard.tabCounts), `Tab counts: ${keyboard.tabCounts}`).toBeLessThanOrEqual(10);
+  });
 
   test('edits with the mouse, the wheel and the keyboard', async ({ page, workbench, editor }) => {
     await editor.dragPartFromPalette('uno', { x: 300, y: 300 });
