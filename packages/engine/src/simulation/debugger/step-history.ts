@@ -7,7 +7,7 @@ export const MIN_REVERSIBLE_STEP_COUNT = 1000;
 const SPAN_STEP_COUNT = 250;
 export const SPAN_DURATION_US = 20 * US_PER_MS;
 /** One replay of a span keeps snapshots of this many of its last steps. */
-const REPLAY_SNAPSHOT_COUNT = 200;
+const REPLAY_SNAPSHOT_COUNT = 40;
 
 /** The start of one statement. */
 interface StepEntry {
@@ -97,8 +97,7 @@ export class StepHistory {
   }
 
   private expandSpan(span: SpanEntry): void {
-    const stepCount = this.replaySpan(span, () => undefined);
-    const firstKeptIndex = Math.max(0, stepCount - REPLAY_SNAPSHOT_COUNT);
+    const firstKeptIndex = Math.max(0, span.stepCount - REPLAY_SNAPSHOT_COUNT);
     this.replaySpan(span, (stepIndex) => {
       if (stepIndex < firstKeptIndex) return;
       if (stepIndex > 0 && stepIndex === firstKeptIndex) {
@@ -108,14 +107,13 @@ export class StepHistory {
     });
   }
 
-  /** Returns the number of steps that start within `span`. */
-  private replaySpan({ snapshot, endUs }: SpanEntry, onStep: (stepIndex: number) => void): number {
+  /** Calls `onStep` at each step that starts within the span. */
+  private replaySpan({ snapshot, endUs }: SpanEntry, onStep: (stepIndex: number) => void): void {
     const { scheduler } = this;
     scheduler.restoreSnapshot(snapshot);
     let stepCount = 0;
     if (scheduler.isAtStep) onStep(stepCount++);
     while (scheduler.runUntil(endUs, true) !== 'stopped' && scheduler.timeUs < endUs) onStep(stepCount++);
-    return stepCount;
   }
 
   private pushEntry(entry: StepEntry | SpanEntry): void {
