@@ -1,5 +1,11 @@
 import type { Library, NativeClass, NativeFunction, NativeObject, NativeRegister } from '../native-library';
-import { type Declaration, type HeaderSymbols, parseTranslationUnit, type SyntaxEnvironment } from '../syntax';
+import {
+  type Declaration,
+  getMacroName,
+  type HeaderSymbols,
+  parseTranslationUnit,
+  type SyntaxEnvironment,
+} from '../syntax';
 import type { Profile } from '../types';
 import { CONVERSION_NAME } from './scope';
 
@@ -39,7 +45,7 @@ export class LibraryIndex {
   private readonly libraries: readonly AnyLibrary[];
   private readonly headerSymbols = new Map<AnyLibrary, HeaderSymbols>();
   private readonly signatureEnvironment: SyntaxEnvironment;
-  private readonly declarations = new Map<string, Declaration>();
+  private readonly declarationsBySource = new Map<string, readonly Declaration[]>();
   private readonly membersByClass = new Map<NativeClass<never>, Map<string, NativeFunction<never>[]>>();
 
   constructor(libraries: readonly AnyLibrary[], profile: Profile) {
@@ -88,16 +94,17 @@ export class LibraryIndex {
     return members;
   }
 
-  parseDeclaration(source: string): Declaration {
-    let declaration = this.declarations.get(source);
-    if (!declaration) {
+  /** Starting a parse costs more than a declaration does, so pass all overloads of a name at once. */
+  parseDeclarations(source: string): readonly Declaration[] {
+    let declarations = this.declarationsBySource.get(source);
+    if (!declarations) {
       const result = parseTranslationUnit(source, this.signatureEnvironment);
       if (!result.ok)
         throw new SyntaxError(`Library declaration "${source}" failed with ${result.diagnostic.messageKey}`);
-      [declaration] = result.unit.declarations;
-      this.declarations.set(source, declaration);
+      ({ declarations } = result.unit);
+      this.declarationsBySource.set(source, declarations);
     }
-    return declaration;
+    return declarations;
   }
 
   private addLibrary(library: AnyLibrary): void {
@@ -138,7 +145,7 @@ export class LibraryIndex {
 }
 
 export function listMacroNames(library: AnyLibrary): string[] {
-  return Object.keys(library.macros ?? {}).map((head) => head.split('(')[0]);
+  return Object.keys(library.macros ?? {}).map(getMacroName);
 }
 
 export function appendToGroup<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {

@@ -36,16 +36,10 @@ export function declareNativeMembers(
     name === CONSTRUCTOR_NAME ? nativeClass.name : name === DESTRUCTOR_NAME ? `~${nativeClass.name}` : name;
   const natives = context.libraryIndex.getMembers(nativeClass).get(signatureName);
   if (!natives) return;
+  const [record] = context.libraryIndex.parseDeclarations(`class ${nativeClass.name} { ${joinSignatures(natives)} };`);
+  const members = record.kind === 'record' ? record.members : null;
   const overloads = runInScope(context, context.libraryScope, () =>
-    natives.map((native) => {
-      const record = context.libraryIndex.parseDeclaration(`class ${nativeClass.name} { ${native.signature}; };`);
-      return createNativeSymbol(
-        context,
-        record.kind === 'record' ? record.members?.[0].declaration : record,
-        native,
-        info,
-      );
-    }),
+    natives.map((native, index) => createNativeSymbol(context, members?.[index].declaration, native, info)),
   );
   const inherited = info.base && signatureName === name ? findMember(context, info.base, name) : undefined;
   for (const overload of inherited?.kind === 'functions' ? inherited.overloads : []) {
@@ -54,14 +48,17 @@ export function declareNativeMembers(
   info.scope.symbols.set(name, { kind: 'functions', overloads });
 }
 
+function joinSignatures(natives: readonly NativeFunction<never>[]): string {
+  return natives.map(({ signature }) => `${signature};`).join('');
+}
+
 function createLibrarySymbol(context: CheckContext, entries: readonly LibraryEntry[]): NameSymbol {
   const [entry] = entries;
   switch (entry.kind) {
     case 'function': {
       const natives = entries.flatMap((overload) => (overload.kind === 'function' ? overload.native : []));
-      const overloads = natives.map((native) =>
-        createNativeSymbol(context, context.libraryIndex.parseDeclaration(`${native.signature};`), native, null),
-      );
+      const declarations = context.libraryIndex.parseDeclarations(joinSignatures(natives));
+      const overloads = natives.map((native, index) => createNativeSymbol(context, declarations[index], native, null));
       return { kind: 'functions', overloads };
     }
     case 'typedef':
@@ -118,7 +115,7 @@ function createNativeClass(context: CheckContext, nativeClass: NativeClass<never
 }
 
 function parseType(context: CheckContext, typeText: string): CType {
-  const declaration = context.libraryIndex.parseDeclaration(`using Type = ${typeText};`);
+  const [declaration] = context.libraryIndex.parseDeclarations(`using Type = ${typeText};`);
   if (declaration.kind !== 'typedef') throw new SyntaxError(`typeText must be a type, received "${typeText}"`);
   return resolveType(context, declaration.type);
 }

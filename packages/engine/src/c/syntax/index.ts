@@ -4,4 +4,5 @@ export type * from './environment';
 export * from './highlighting';
 export * from './parse-translation-unit';
 export { OPERATOR_ALIASES } from './lexer/keywords';
+export { getMacroName } from './preprocessor/macro-table';
 export { normalizeTypography } from './normalize-typography';

@@ -44,33 +44,33 @@ export function parseMacroDefinition(tokens: readonly Token[], isPredefined: boo
 
 /** A library's macro is tokenised when a program first uses it. */
 interface MacroEntry {
-  definition: string;
+  head: string;
+  replacement: string;
   macro: Macro | null;
 }
 
-const entriesBySources = new WeakMap<MacroSources, Map<string, MacroEntry>>();
-
-function getEntries(sources: MacroSources): Map<string, MacroEntry> {
-  let entries = entriesBySources.get(sources);
-  if (!entries) {
-    entries = new Map();
-    for (const head of Object.keys(sources)) {
-      entries.set(head.split('(')[0], { definition: `${head} ${sources[head]}`, macro: null });
-    }
-    entriesBySources.set(sources, entries);
+function indexMacros(sourcesList: readonly MacroSources[]): Map<string, MacroEntry> {
+  const entries = new Map<string, MacroEntry>();
+  for (const sources of sourcesList) {
+    for (const head in sources) entries.set(getMacroName(head), { head, replacement: sources[head], macro: null });
   }
   return entries;
 }
 
-const predefinedEntries = new WeakMap<SyntaxEnvironment, Map<string, MacroEntry>>();
+/** Returns `sq` for the head `sq(x)`. */
+export function getMacroName(head: string): string {
+  const parametersStart = head.indexOf('(');
+  return parametersStart < 0 ? head : head.slice(0, parametersStart);
+}
 
-function getPredefinedEntries(environment: SyntaxEnvironment): Map<string, MacroEntry> {
-  let entries = predefinedEntries.get(environment);
-  if (!entries) {
-    const sources = environment.predefined.map(({ macros }) => macros);
-    entries = getEntries(Object.assign({}, LANGUAGE_MACROS[environment.dialect], ...sources));
-    predefinedEntries.set(environment, entries);
-  }
+const entriesByOwner = new WeakMap<MacroSources | SyntaxEnvironment, Map<string, MacroEntry>>();
+
+function getEntries(
+  owner: MacroSources | SyntaxEnvironment,
+  sourcesList: readonly MacroSources[],
+): Map<string, MacroEntry> {
+  const entries = entriesByOwner.get(owner) ?? indexMacros(sourcesList);
+  entriesByOwner.set(owner, entries);
   return entries;
 }
 
@@ -82,19 +82,20 @@ export class MacroTable {
   private readonly addedSources: Set<MacroSources>;
 
   constructor(environment: SyntaxEnvironment) {
-    this.predefined = getPredefinedEntries(environment);
-    this.addedSources = new Set(environment.predefined.map(({ macros }) => macros));
+    const sourcesList = environment.predefined.map(({ macros }) => macros);
+    this.predefined = getEntries(environment, [LANGUAGE_MACROS[environment.dialect], ...sourcesList]);
+    this.addedSources = new Set(sourcesList);
   }
 
   /** Does nothing for `sources` that it has seen, as an include guard would. */
   addSources(sources: MacroSources): void {
     if (this.addedSources.has(sources)) return;
     this.addedSources.add(sources);
-    getEntries(sources).forEach((entry, name) => this.changes.set(name, entry));
+    getEntries(sources, [sources]).forEach((entry, name) => this.changes.set(name, entry));
   }
 
   addMacro(macro: Macro): void {
-    this.changes.set(macro.name, { definition: '', macro });
+    this.changes.set(macro.name, { head: macro.name, replacement: '', macro });
   }
 
   removeMacro(name: string): void {
@@ -109,7 +110,7 @@ export class MacroTable {
     const change = this.changes.get(name);
     const entry = change === undefined ? this.predefined.get(name) : change;
     if (!entry) return undefined;
-    entry.macro ??= parseMacroDefinition(tokenizeSource(entry.definition, 'c').slice(0, -1), true);
+    entry.macro ??= parseMacroDefinition(tokenizeSource(`${entry.head} ${entry.replacement}`, 'c').slice(0, -1), true);
     return entry.macro;
   }
 }
