@@ -1,4 +1,5 @@
 import type { Diagnostic } from '../diagnostics';
+import { runTask, type Task } from '../task';
 import { checkProgram } from './check/check-program';
 import { getLibraryIndex } from './check/library-index';
 import { CompileError } from './compile-error';
@@ -7,7 +8,7 @@ import { emitProgram } from './emit/emit-program';
 import { convertToCycles } from './machine/processor';
 import type { Program } from './machine/program';
 import type { Library, ProfileName } from './native-library';
-import { parseTranslationUnit } from './syntax';
+import { parseInSteps } from './syntax';
 import { PROFILES } from './types';
 
 export interface CompileOptions<Context> {
@@ -45,15 +46,23 @@ function createCostModel({ profile, fixedCost }: Omit<CompileOptions<never>, 'li
 
 /** Compiles `source`, and returns its warnings or its first error. */
 export function compileProgram<Context>(source: string, options: CompileOptions<Context>): CompileResult<Context> {
+  return runTask(compileProgramInSteps(source, options));
+}
+
+/** As `compileProgram`, yielding between the stages, and before each declaration that it checks or emits. */
+export function* compileProgramInSteps<Context>(
+  source: string,
+  options: CompileOptions<Context>,
+): Task<CompileResult<Context>> {
   const profile = PROFILES[options.profile];
   const libraryIndex = getLibraryIndex(options.libraries, profile);
-  const parsed = parseTranslationUnit(source, libraryIndex.environment);
+  const parsed = yield* parseInSteps(source, libraryIndex.environment);
   if (!parsed.ok) return { program: null, diagnostics: [parsed.diagnostic] };
   try {
-    const { program, warnings } = checkProgram(parsed.unit, profile, libraryIndex);
+    const { program, warnings } = yield* checkProgram(parsed.unit, profile, libraryIndex);
     // The program's native functions all come from `options.libraries`, or take no context.
     return {
-      program: emitProgram(program, profile, createCostModel(options)) as Program<Context>,
+      program: (yield* emitProgram(program, profile, createCostModel(options))) as Program<Context>,
       diagnostics: warnings,
     };
   } catch (error) {

@@ -1,6 +1,6 @@
-export { createByteString, decodeByteString, encodeByteString } from './byte-string';
+export * from './byte-string';
 export { normalizeTypography } from './syntax';
-export { type CompileOptions, compileProgram, type CompileResult } from './compile';
+export { type CompileOptions, compileProgram, compileProgramInSteps, type CompileResult } from './compile';
 export { Machine, type MachineSnapshot, type RunStatus } from './machine/machine';
 export type { Program } from './machine/program';
 export type * from './native-library';

@@ -3,7 +3,7 @@ import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
 import type { Check } from './check';
 import { checkCode } from './code-check';
 import type { CodeRequirements } from './goal';
-import type { Task } from './task';
+import type { Task } from '../task';
 
 export interface ExerciseCase {
   /** Standard input. */

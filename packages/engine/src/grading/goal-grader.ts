@@ -1,6 +1,6 @@
 import { listBindings, listTestSelectors } from './bindings';
 import type { GoalTest } from './goal';
-import type { Task } from './task';
+import type { Task } from '../task';
 import { TestRunner, type GradedCircuit, type TestResult } from './test-runner';
 
 export interface GoalResult {

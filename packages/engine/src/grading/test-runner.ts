@@ -15,7 +15,7 @@ import { checkConnection } from './connection-check';
 import { checkExpectation } from './expectation-check';
 import type { BehaviorTest, GoalTest, SafetyTest, ScriptedInput } from './goal';
 import { checkAllowedParts, checkPart, checkPartCount } from './part-check';
-import type { Task } from './task';
+import type { Task } from '../task';
 
 export interface GradedCircuit extends Schematic {
   program: Program;

@@ -1,7 +1,8 @@
 import { EMPTY_BLOCK_PROGRAM, generateSketch, getStepLines, type GeneratedSketch } from '../blocks';
-import { compileProgram, type CompileResult } from '../c';
+import { compileProgram, compileProgramInSteps, type CompileResult } from '../c';
 import { checkCircuit, describeBoardPins, findBoard, type Schematic } from '../circuit';
 import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
+import { runTask, type Task } from '../task';
 import type { Board } from './board/board';
 import type { RunPlan } from './core/run-plan';
 import { SKETCH_LIBRARIES } from './library';
@@ -14,7 +15,11 @@ const STATEMENT_BLOCK_US = 100;
 
 /** Compiles a typed sketch against the Arduino library. */
 export function compileSketch(source: string): CompileResult<Board> {
-  return compileProgram(source, { profile: 'sketch', libraries: SKETCH_LIBRARIES });
+  return runTask(compileSketchInSteps(source));
+}
+
+export function compileSketchInSteps(source: string): Task<CompileResult<Board>> {
+  return compileProgramInSteps(source, { profile: 'sketch', libraries: SKETCH_LIBRARIES });
 }
 
 function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): CompileResult<Board> {

@@ -1,3 +1,4 @@
+import type { Task } from '../../task';
 import { throwCompileError } from '../compile-error';
 import { type CheckedProgram, type Expression, isEmptyStatement, type Statement } from '../ir';
 import { findClosestName, type TranslationUnit } from '../syntax';
@@ -28,12 +29,15 @@ export interface CheckResult extends Pick<CheckContext, 'warnings'> {
 }
 
 /** Resolves the names and types of a parsed program. Throws a `CompileError` at its first error. */
-export function checkProgram(unit: TranslationUnit, profile: Profile, libraryIndex: LibraryIndex): CheckResult {
+export function* checkProgram(unit: TranslationUnit, profile: Profile, libraryIndex: LibraryIndex): Task<CheckResult> {
   const context = createCheckContext(profile, libraryIndex, unit.includedHeaders);
   for (const node of unit.declarations) {
     if (node.kind === 'function' && node.scope.length === 0) appendToGroup(context.laterFunctions, node.name, node);
   }
-  for (const node of unit.declarations) checkDeclaration(context, node, null);
+  for (const node of unit.declarations) {
+    yield;
+    checkDeclaration(context, node, null);
+  }
   if (profile.name === 'sketch') checkGeneratedPrototypes(context, unit.declarations);
 
   // As on the board, a sketch's own `main` replaces the one that calls `setup` and `loop`.

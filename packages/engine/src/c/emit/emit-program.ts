@@ -1,3 +1,4 @@
+import type { Task } from '../../task';
 import { throwCompileError } from '../compile-error';
 import type { CheckedProgram, Variable } from '../ir';
 import type { Instruction } from '../machine/instruction';
@@ -15,7 +16,7 @@ import { emitValue } from './values';
 const MAX_CALLBACK_ARGUMENT_COUNT = 4;
 
 /** Translates a checked program to bytecode. */
-export function emitProgram(checked: CheckedProgram, profile: Profile, costModel: CostModel): Program<never> {
+export function* emitProgram(checked: CheckedProgram, profile: Profile, costModel: CostModel): Task<Program<never>> {
   const program = new ProgramBuilder(profile, costModel);
   const { assembler, functionEntries } = program;
   for (const literal of checked.literals) program.reserveStatic(literal);
@@ -31,6 +32,7 @@ export function emitProgram(checked: CheckedProgram, profile: Profile, costModel
   ];
   // Emitting a function adds those that it calls to the list.
   while (functions.length <= functionEntries.length) {
+    yield;
     functions.push(emitDefinition(program, functionEntries[functions.length - 1], functions.length));
   }
   assembler.linkJumps();

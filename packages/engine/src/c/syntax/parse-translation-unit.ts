@@ -1,4 +1,5 @@
 import type { Diagnostic } from '../../diagnostics';
+import { runTask, type Task } from '../../task';
 import type { TranslationUnit } from './ast';
 import type { SyntaxEnvironment } from './environment';
 import { tokenizeSource } from './lexer/lexer';
@@ -18,13 +19,17 @@ function isSourceTooLarge(source: string): boolean {
 
 /** Preprocesses and parses `source`, stopping at its first error. */
 export function parseTranslationUnit(source: string, environment: SyntaxEnvironment): ParseResult {
+  return runTask(parseInSteps(source, environment));
+}
+
+export function* parseInSteps(source: string, environment: SyntaxEnvironment): Task<ParseResult> {
   try {
     if (isSourceTooLarge(source))
       throw new ParseError('sourceTooLarge', { line: 1, column: 1 }, { limit: MAX_SOURCE_KILOBYTES });
-    const { tokens, typeNames, includedHeaders } = preprocessTokens(
-      tokenizeSource(source, environment.dialect),
-      environment,
-    );
+    const sourceTokens = tokenizeSource(source, environment.dialect);
+    yield;
+    const { tokens, typeNames, includedHeaders } = preprocessTokens(sourceTokens, environment);
+    yield;
     return {
       ok: true,
       unit: { declarations: new Parser(tokens, environment, typeNames).parseFile(), includedHeaders },
