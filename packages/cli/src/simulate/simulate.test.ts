@@ -57,8 +57,8 @@ describe('simulateFile', () => {
 describe('the simulate command', () => {
   it('prints a JSON line for each file that opens, and fails for the rest', () => {
     const file = writeCase('blink.ino', BLINK_SOURCE);
-    const commandArguments = ['--import', 'tsx', join(import.meta.dirname, 'main.ts'), '--json', 'missing.ino', file];
-    const { status, stdout, stderr } = spawnSync(process.execPath, commandArguments, { encoding: 'utf8' });
+    const commandArguments = ['run', '-s', 'simulate', '--', '--json', 'missing.ino', file];
+    const { status, stdout, stderr } = spawnSync('npm', commandArguments, { encoding: 'utf8' });
     expect(JSON.parse(stdout)).toMatchObject({ file, status: 'completed', simulatedMs: 2000 });
     expect(stderr).toContain('Cannot open missing.ino');
     expect(status).toBe(1);
