@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/lib/chromium';
 import { PHONE_DEVICE } from './test/e2e/support/devices';
 import type { WorkerOptions } from './test/e2e/support/fixtures';
+import { getLaunchOptions } from './test/e2e/support/launch-options';
 
 const DEV_ENTRY_SPECS = '**/*.dev-entry.spec.ts';
 
@@ -22,7 +22,7 @@ export default defineConfig<object, WorkerOptions>({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--enable-features=WebBluetooth'] },
+    launchOptions: getLaunchOptions(),
   },
   // An entry is exported only when a selected test runs on it.
   projects: [
