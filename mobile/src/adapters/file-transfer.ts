@@ -23,6 +23,13 @@ export interface FileTransfer {
   pickFile(): Promise<PickedFile | null>;
 }
 
+const IN_PROGRESS_ERROR_CODES = ['ERR_SHARING_IN_PROGRESS', 'ERR_PICKING_IN_PROGRESS'];
+
+/** The second tap of a double tap is rejected while the first one's sheet opens, which is no failure. */
+function ignoreRepeatedRequest(error: { code: string }): undefined {
+  if (!IN_PROGRESS_ERROR_CODES.includes(error.code)) throw error;
+}
+
 export function createFileTransfer(): FileTransfer {
   return {
     exportMethod: 'share',
@@ -30,11 +37,11 @@ export function createFileTransfer(): FileTransfer {
       // The receiving app may read the file after `shareAsync` resolves, so it stays until the system clears the cache.
       const file = new File(Paths.cache, name);
       file.write(text);
-      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+      await shareAsync(file.uri, { mimeType, dialogTitle: name }).catch(ignoreRepeatedRequest);
     },
     async pickFile() {
       // Neither system has a type for .ino, so a type filter would hide those files.
-      const { assets } = await getDocumentAsync();
+      const assets = (await getDocumentAsync().catch(ignoreRepeatedRequest))?.assets;
       if (!assets) return null;
       const [{ name, uri }] = assets;
       const file = new File(uri);

@@ -39,6 +39,11 @@ it('imports an exported circuit unchanged, also as a repeated download', async (
   expect(await readCircuitOrSketch(file)).toEqual(BLOCK_CIRCUIT);
 });
 
+it('replaces the control characters in an imported title', async () => {
+  const { text } = createCircuitOutput({ ...BLOCK_CIRCUIT, title: 'Night\r\nlight 💡\0' });
+  expect((await readCircuitOrSketch(createPickedFile('lamp.circuit.json', text))).title).toBe('Night light 💡');
+});
+
 it.each([
   ['Night_light.INO', 'Night light'],
   ['lamp.ino.txt', 'lamp'],

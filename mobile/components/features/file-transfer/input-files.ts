@@ -13,6 +13,7 @@ import type { PickedFile } from '@blinkbench/mobile/src/adapters/file-transfer';
 // Notepad and messaging apps append .txt, and a repeated download is named "NAME.circuit (1).json".
 const SKETCH_NAME_PATTERN = /\.(ino|pde)(\.txt)?$/i;
 const CIRCUIT_NAME_PATTERN = /\.json(\.txt)?$/i;
+const CONTROL_CHARACTERS_PATTERN = /[^ -\uffff]+/g;
 
 /** The picked file cannot be imported. */
 export class ImportError extends Error {
@@ -32,6 +33,11 @@ function readWithinLimit(file: PickedFile, checkSize: (sizeBytes: number) => Mes
   return file.readText();
 }
 
+/** A title is one line, and the server refuses a NUL in it. */
+function createTitle(text: string, file: PickedFile): string {
+  return appendToTitle(text.replace(CONTROL_CHARACTERS_PATTERN, ' ').trim() || file.name, '');
+}
+
 /** Returns the sketch on a bare board, titled after its file. Rejects with `ImportError`. */
 export async function readSketch(file: PickedFile): Promise<CircuitContent> {
   if (!SKETCH_NAME_PATTERN.test(file.name)) {
@@ -39,9 +45,8 @@ export async function readSketch(file: PickedFile): Promise<CircuitContent> {
   }
   const result = parseSketchFile(await readWithinLimit(file, checkSketchFileSize));
   if ('diagnostic' in result) throw new ImportError(file.name, result.diagnostic);
-  const title = file.name.replace(SKETCH_NAME_PATTERN, '').replaceAll('_', ' ').trim() || file.name;
   return {
-    title: appendToTitle(title, ''),
+    title: createTitle(file.name.replace(SKETCH_NAME_PATTERN, '').replaceAll('_', ' '), file),
     components: [{ id: 'uno', type: 'uno', x: 0, y: 0, props: {} }],
     wires: [],
     program: { blocks: null, generatedC: '', source: result.source },
@@ -56,5 +61,5 @@ export async function readCircuitOrSketch(file: PickedFile): Promise<CircuitCont
   }
   const result = parseCircuitFile(await readWithinLimit(file, checkCircuitFileSize));
   if ('diagnostic' in result) throw new ImportError(file.name, result.diagnostic);
-  return getCircuitContent(result.circuit);
+  return { ...getCircuitContent(result.circuit), title: createTitle(result.circuit.title, file) };
 }
