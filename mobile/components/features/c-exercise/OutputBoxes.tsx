@@ -11,9 +11,10 @@ const BOX_KINDS = ['input', 'output', 'expected', 'actual'] as const;
 type BoxKind = (typeof BOX_KINDS)[number];
 type BoxContent = string | DiffSegment[];
 
+const UNDERLINE_CLASSES = 'font-mono-bold underline web:decoration-[3px] web:underline-offset-[5px]';
 const MARK_CLASSES = {
-  expected: 'bg-accent-wash font-mono-bold text-accent-ink underline',
-  actual: 'bg-tile-rose font-mono-bold text-danger-ink underline',
+  expected: `bg-accent-wash text-accent-ink ${UNDERLINE_CLASSES}`,
+  actual: `bg-tile-rose text-danger-ink ${UNDERLINE_CLASSES}`,
 };
 
 /** Such a line would wrap beside the label on a small phone, which looks like a line break. */
