@@ -1,6 +1,6 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
-import type { Task } from '@blinkbench/engine/grading';
+import { runTask, type Task } from '@blinkbench/engine/grading';
 import {
   compileCircuitProgram,
   prepareSimulation,
@@ -20,16 +20,28 @@ interface PreparedRun {
   run: LiveRun | null;
 }
 
+interface SharedCompilation {
+  program: Program;
+  task: Task<ProgramCompilation>;
+  step?: IteratorResult<void, ProgramCompilation>;
+}
+
 /** Keeps the latest compilation and one run that has not started, so that Run need not wait for either. */
 export class RunCache {
   /** Sensor and potentiometer values by component id, which carry over to the next run. */
   readonly inputValues = new Map<string, number>();
-  private compiled: { program: Program; compilation: ProgramCompilation } | null = null;
+  private compilation: SharedCompilation | null = null;
   private prepared: (PreparedRun & { circuit: RunnableCircuit }) | null = null;
 
-  getCompilation(program: Program): ProgramCompilation {
-    if (this.compiled?.program !== program) this.compiled = { program, compilation: compileCircuitProgram(program) };
-    return this.compiled.compilation;
+  /** Callers with the same `program` advance one shared task. */
+  *compileInSteps(program: Program): Task<ProgramCompilation> {
+    if (this.compilation?.program !== program) this.compilation = { program, task: compileCircuitProgram(program) };
+    const { compilation } = this;
+    while (!compilation.step?.done) {
+      compilation.step = compilation.task.next();
+      yield;
+    }
+    return compilation.step.value;
   }
 
   /** Returns a run for the caller to start, and forgets it. */
@@ -40,8 +52,7 @@ export class RunCache {
   }
 
   *prepareInSteps(circuit: RunnableCircuit): Task<void> {
-    this.getCompilation(circuit.program);
-    yield;
+    yield* this.compileInSteps(circuit.program);
     this.getRun(circuit);
   }
 
@@ -51,7 +62,7 @@ export class RunCache {
   }
 
   private createRun(circuit: RunnableCircuit, script?: ReplayScript): PreparedRun {
-    const compilation = this.getCompilation(circuit.program);
+    const compilation = runTask(this.compileInSteps(circuit.program));
     // The problem panel tells one run's diagnostics from another's by their identity.
     const diagnostics = compilation.diagnostics.map((diagnostic) => ({ ...diagnostic }));
     const prepared = prepareSimulation(circuit, { ...compilation, diagnostics });

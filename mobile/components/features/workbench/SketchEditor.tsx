@@ -37,12 +37,11 @@ function DiagnosticRow({ diagnostic, onPress }: { diagnostic: Diagnostic; onPres
 export function SketchEditor({ workbench }: { workbench: WorkbenchState }): ReactElement {
   const { problems, setCaretTarget } = workbench;
   const { program } = useCircuit(workbench);
-  const source = program.source ?? '';
   const caretTarget = useStore(workbench.editorStore, (state) => state.caretTarget);
   const breakpoints = useBreakpoints(workbench.controller, program);
   const editorRef = useRef<CodeEditorHandle>(null);
   const undoGroupRef = useRef({ startMs: 0, lastEditMs: -Infinity });
-  const compilerDiagnostics = useSketchDiagnostics(source);
+  const compilerDiagnostics = useSketchDiagnostics(workbench.controller, program);
   // The last run's diagnostics include the compiler's, and an edit clears them.
   const runDiagnostics = problems.diagnostics.filter(({ line }) => line !== undefined);
   const diagnostics = runDiagnostics.length > 0 ? runDiagnostics : compilerDiagnostics;
@@ -69,7 +68,7 @@ export function SketchEditor({ workbench }: { workbench: WorkbenchState }): Reac
       )}
       <CodeEditor
         ref={editorRef}
-        source={source}
+        source={program.source ?? ''}
         onChange={editSource}
         diagnostics={diagnostics}
         breakpoints={breakpoints}

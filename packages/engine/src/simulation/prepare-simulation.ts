@@ -18,7 +18,7 @@ export function compileSketch(source: string): CompileResult<Board> {
   return runTask(compileSketchInSteps(source));
 }
 
-export function compileSketchInSteps(source: string): Task<CompileResult<Board>> {
+function compileSketchInSteps(source: string): Task<CompileResult<Board>> {
   return compileProgramInSteps(source, { profile: 'sketch', libraries: SKETCH_LIBRARIES });
 }
 
@@ -38,8 +38,9 @@ function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): Compile
 export type ProgramCompilation = CompileResult<Board> & Pick<RunPlan, 'source' | 'blocks' | 'generatedSketch'>;
 
 /** A block program compiles to the C that is generated from it, never to a stored copy. */
-export function compileCircuitProgram({ source, blocks }: Program): ProgramCompilation {
-  if (typeof source === 'string') return { ...compileSketch(source), source, blocks: null, generatedSketch: null };
+export function* compileCircuitProgram({ source, blocks }: Program): Task<ProgramCompilation> {
+  if (typeof source === 'string')
+    return { ...(yield* compileSketchInSteps(source)), source, blocks: null, generatedSketch: null };
   const blockProgram = blocks ?? EMPTY_BLOCK_PROGRAM;
   const generatedSketch = generateSketch(blockProgram);
   return {
@@ -53,7 +54,7 @@ export function compileCircuitProgram({ source, blocks }: Program): ProgramCompi
 /** Checks the circuit, and compiles its program unless the caller already has its `compilation`. */
 export function prepareSimulation(
   circuit: Schematic & { program: Program },
-  compilation = compileCircuitProgram(circuit.program),
+  compilation = runTask(compileCircuitProgram(circuit.program)),
 ): PreparedSimulation {
   const schematic = { components: circuit.components, wires: circuit.wires };
   const { source, program, blocks, generatedSketch, diagnostics: programDiagnostics } = compilation;
