@@ -14,7 +14,7 @@ const ColoredLine = memo(function ColoredLine({
   return (
     <Text
       allowFontScaling={false}
-      className="text-code-ink web:select-none web:contain-layout"
+      className="text-code-ink web:select-none web:contain-strict"
       style={[metrics.textStyle, { height: metrics.lineHeight }]}
     >
       <CodeTokens spans={tokenizeForHighlighting(text, startsInComment).spans} />

@@ -18,7 +18,7 @@ interface SourceInputProps extends LayerProps {
 export const SourceInput = memo(function SourceInput({ store, metrics, inputRef }: SourceInputProps): ReactElement {
   const { t } = useTranslation('codeEditor');
   const { colors } = useTheme();
-  const bindingProps = useInputBinding(store, inputRef);
+  const bindingProps = useInputBinding({ store, metrics }, inputRef);
   const { applyInputText, applyInputSelection, insertAtCaret } = store.getState();
 
   /** In a browser Tab indents. Escape and Shift+Tab leave the editor. */

@@ -11,7 +11,7 @@ import {
 } from './text-edits';
 
 /** Fills a phone, until the view has been measured. */
-const INITIAL_LINE_COUNT = 40;
+const INITIAL_LINE_COUNT = 44;
 
 interface TextState {
   text: string;

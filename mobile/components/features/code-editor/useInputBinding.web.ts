@@ -1,11 +1,13 @@
 import { useLayoutEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
-import type { EditorState, EditorStore } from './editor.store';
+import type { EditorState } from './editor.store';
 import { findReplacement } from './text-edits';
+import { getLineTop, type EditorMetrics, type LayerProps } from './useEditorMetrics';
 
 /** Chromium lays the text out again for each line that the `insertText` command adds. */
 const MAX_COMMAND_TEXT_LENGTH = 200;
+const CLIP_STEP_LINE_COUNT = 16;
 
 /** Unlike an assignment to `value`, this keeps the browser's undo history and the layout of the other lines. */
 function typeDifference(textArea: HTMLTextAreaElement, text: string): void {
@@ -15,11 +17,22 @@ function typeDifference(textArea: HTMLTextAreaElement, text: string): void {
   document.execCommand('insertText', false, insertion);
 }
 
+/** Browsers would otherwise paint the invisible text for thousands of pixels around the view. */
+function formatClip({ startLineIndex, endLineIndex }: EditorState, metrics: EditorMetrics): string {
+  const top = (startLineIndex - (startLineIndex % CLIP_STEP_LINE_COUNT)) * metrics.lineHeight;
+  const height = getLineTop(endLineIndex - startLineIndex + CLIP_STEP_LINE_COUNT, metrics);
+  return `rect(${top}px, auto, ${top + height}px, auto)`;
+}
+
+function getTextArea({ current }: RefObject<unknown>): HTMLTextAreaElement | undefined {
+  return current instanceof HTMLTextAreaElement ? current : undefined;
+}
+
 /** Leaves the text area uncontrolled: React would write the whole text into it on each keystroke. */
-export function useInputBinding(store: EditorStore, inputRef: RefObject<TextInput | null>): { dir: 'ltr' } {
+export function useInputBinding({ store, metrics }: LayerProps, inputRef: RefObject<TextInput | null>): { dir: 'ltr' } {
   useLayoutEffect(() => {
-    const textArea: unknown = inputRef.current;
-    if (!(textArea instanceof HTMLTextAreaElement)) return undefined;
+    const textArea = getTextArea(inputRef);
+    if (!textArea) return undefined;
     const updateTextArea = ({ text, forcedSelection }: EditorState): void => {
       if (forcedSelection && textArea.value !== text) typeDifference(textArea, text);
       if (textArea.value !== text) textArea.value = text;
@@ -33,6 +46,13 @@ export function useInputBinding(store: EditorStore, inputRef: RefObject<TextInpu
       if (state.text !== previous.text || state.forcedSelection) updateTextArea(state);
     });
   }, [store, inputRef]);
+
+  useLayoutEffect(() => {
+    const updateClip = (state: EditorState): void =>
+      getTextArea(inputRef)?.style.setProperty('clip', formatClip(state, metrics));
+    updateClip(store.getState());
+    return store.subscribe(updateClip);
+  }, [store, metrics, inputRef]);
 
   return { dir: 'ltr' };
 }

@@ -64,11 +64,11 @@ export function useViewport(
   const { lineHeight, characterWidth } = metrics;
   const horizontalAxis = useScrollAxis('x', revealTarget);
   const verticalAxis = useScrollAxis('y', revealTarget, (top, bottom) => {
-    const topLineIndex = Math.floor(top / lineHeight);
-    store.setState({
-      startLineIndex: Math.max(0, topLineIndex - OVERSCAN_LINE_COUNT),
-      endLineIndex: topLineIndex + Math.ceil((bottom - top) / lineHeight) + OVERSCAN_LINE_COUNT,
-    });
+    const startLineIndex = Math.max(0, Math.floor(top / lineHeight) - OVERSCAN_LINE_COUNT);
+    const endLineIndex = Math.floor(top / lineHeight) + Math.ceil((bottom - top) / lineHeight) + OVERSCAN_LINE_COUNT;
+    const drawn = store.getState();
+    if (startLineIndex < drawn.startLineIndex || endLineIndex > drawn.endLineIndex)
+      store.setState({ startLineIndex, endLineIndex });
   });
 
   function revealLine(lineIndex: number): void {

@@ -73,12 +73,14 @@ export function CircuitPane({
   }
 
   function renderPanel(): ReactNode {
-    if (problems.openProblem && !workbench.isCodeInFront)
+    // A hidden panel would take Android's back button.
+    if (workbench.isCodeInFront) return undefined;
+    if (problems.openProblem)
       return (
         <OpenProblemPanel workbench={workbench} diagnostic={problems.openProblem} areFixesEnabled={areFixesEnabled} />
       );
     const hasPane = isActive && !hasSidebar && (!renderGoalPanel || hasPaneContent);
-    const goalPanel = workbench.isCodeInFront ? undefined : renderGoalPanel?.(status, hasPane);
+    const goalPanel = renderGoalPanel?.(status, hasPane);
     if (hasSidebar) return goalPanel;
     if (!isActive) return workbench.hasSerialOutput ? renderLastOutput(goalPanel) : goalPanel;
     const programView = !workbench.isCodeVisible && <RunningProgram workbench={workbench} size="compact" />;

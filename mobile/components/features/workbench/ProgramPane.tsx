@@ -1,20 +1,22 @@
 import { EMPTY_BLOCK_PROGRAM, type BlockProgram } from '@blinkbench/engine/blocks';
-import { createProgram } from '@blinkbench/engine/simulation';
+import { createProgram, type Program } from '@blinkbench/engine/simulation';
 import { BlockEditor, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
 import { StepPanel } from '@blinkbench/mobile/components/features/debugger';
-import { Banner, Button } from '@blinkbench/mobile/components/ui';
+import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
+import { Banner, Button, RetainedView } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
-import { RetainedView } from './RetainedView';
 import { RunningProgram } from './RunningProgram';
 import { SketchEditor } from './SketchEditor';
 import { useSchematic } from './useCircuit';
 import type { WorkbenchState } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
+
+const NO_PROGRAM: Program = { blocks: null, generatedC: '' };
 
 interface ProgramPaneProps {
   workbench: WorkbenchState;
@@ -29,7 +31,10 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
   const { hasSidebar } = useWorkbenchLayout();
   const { isTyped } = workbench;
   const schematic = useSchematic(workbench);
-  const blocks = useStore(workbench.history, ({ value }) => value.program.blocks ?? EMPTY_BLOCK_PROGRAM);
+  // A typed sketch is left to its own editor, so that a keystroke does not render this pane.
+  const blockProgram = useStore(workbench.history, ({ value }) => (isTyped ? NO_PROGRAM : value.program));
+  const blocks = blockProgram.blocks ?? EMPTY_BLOCK_PROGRAM;
+  const breakpoints = useBreakpoints(workbench.controller, blockProgram);
   const programTab = useStore(workbench.editorStore, (state) => state.programTab);
   const isPaletteOpen = useStore(workbench.editorStore, (state) => state.openPalette === 'code');
   const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
@@ -91,6 +96,8 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
         isPaletteOpen={isPaletteOpen}
         onPaletteOpenChange={setPaletteOpen}
         errorBlockId={workbench.problems.markedProblem?.blockId}
+        breakpointBlockIds={breakpoints.blockIds}
+        onToggleBreakpoint={breakpoints.toggle}
         panel={hasBlocks ? visiblePanel : emptyProgramPanel}
       />
     );

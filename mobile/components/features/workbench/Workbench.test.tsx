@@ -148,6 +148,17 @@ it('returns from the code view on a hardware back press, and then lets the navig
   expect(pressBack()).toBe(false);
 });
 
+it('mounts no panel behind the code view, where it would take a hardware back press', async () => {
+  renderWithProviders(<WorkbenchHost initialCircuit={createCircuit('nightLight')} />);
+  await pressControl('Run');
+  advanceClock(400);
+  await pressControl('Stop');
+  await pressControl('Code');
+  expect(screen.queryByText('From your last run', { includeHiddenElements: true })).toBeNull();
+  await pressControl('Code');
+  expect(screen.getByText('From your last run')).toBeOnTheScreen();
+});
+
 it('puts the symbol toolbar of a typed sketch on the keyboard, and keeps its blocks', async () => {
   const isKeyboardVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
   const onChange = jest.fn();

@@ -1,5 +1,6 @@
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
 import { Screen, ScreenHeader } from '@blinkbench/mobile/components/layout';
+import { RetainedView } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
@@ -14,7 +15,6 @@ import { CircuitPane, type TaskOptions } from './CircuitPane';
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { ProgramPane } from './ProgramPane';
 import { ProgramTabs } from './ProgramTabs';
-import { RetainedView } from './RetainedView';
 import { RunSidebar } from './RunSidebar';
 import { useWorkbench, type WorkbenchHandle, type WorkbenchOptions, type WorkbenchState } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
