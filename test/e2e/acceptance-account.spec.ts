@@ -5,8 +5,13 @@ import { signUpAccount } from '../api/support/http-client';
 import type { RealServer } from '../api/support/real-server';
 import { countUserRows } from '../api/support/test-database';
 import { AccountPage } from './pages/account.page';
+import { CircuitEditorPage } from './pages/circuit-editor.page';
+import { GamePage } from './pages/game.page';
+import { LessonPage } from './pages/lesson.page';
 import { expect, test } from './support/api-fixtures';
+import { findLesson } from './support/content';
 import { LAPTOP_DEVICE } from './support/devices';
+import { createPointer, type Pointer } from './support/pointer';
 
 async function saveExample(device: AccountPage, title: string) {
   await device.openTab('Build');
@@ -42,6 +47,22 @@ async function queryCircuitTitles(api: RealServer, email: string) {
 
 function listStorageKeys(page: Page, userId: string) {
   return page.evaluate((id) => Object.keys(localStorage).filter((key) => key.includes(id)), userId);
+}
+
+async function createTab(page: Page) {
+  const touchPointer = await createPointer(page, true);
+  // Chromium throttles the frames of a background tab, and a tap waits for several.
+  const pointer: Pointer = {
+    ...touchPointer,
+    tap: (...parameters) => page.bringToFront().then(() => touchPointer.tap(...parameters)),
+  };
+  return {
+    page,
+    account: new AccountPage(page),
+    editor: new CircuitEditorPage(page, pointer),
+    game: new GamePage(page, pointer),
+    lesson: new LessonPage(page, pointer),
+  };
 }
 
 test("a guest's circuit moves into a new account, and offline edits converge on two devices", async ({
@@ -110,6 +131,64 @@ test('a 401 returns every tab to Welcome, and keeps the queue from the guest unt
   await expect.poll(() => queryCircuitTitles(api, user.email)).toEqual(['Unsynced']);
   await firstTab.confirmProfileAction('Sign out');
   await expect.poll(() => countUserRows(api.database, user.id)).toEqual({ users: 1, circuits: 1 });
+});
+
+test("two tabs build on each other's work and settings, through a sign-up", async ({ page, context, api: _api }) => {
+  const [first, second] = [await createTab(page), await createTab(await context.newPage())];
+
+  /** Opens the first tab's screen in the second, and then taps the same buttons in both. */
+  async function continueInBothTabs(...buttonNames: string[]) {
+    await expect(first.lesson.getButton(buttonNames[0])).toBeVisible();
+    await second.page.goto(first.page.url());
+    await expect(second.lesson.getButton(buttonNames[0])).toBeVisible();
+    for (const { lesson } of [first, second]) await lesson.tapButtons(...buttonNames);
+  }
+
+  async function addResistorInEachTab() {
+    await first.editor.addParts('resistor');
+    const resistorCount = await first.editor.getParts('resistor').count();
+    await expect(second.editor.getParts('resistor')).toHaveCount(resistorCount);
+    await second.editor.addParts('resistor');
+    await expect(first.editor.getParts('resistor')).toHaveCount(resistorCount + 1);
+  }
+
+  await first.game.startAsGuest();
+  await first.game.selectTab('Play');
+  await first.game.tapButton(/^Sequencing/);
+  await continueInBothTabs('Play');
+  await first.game.tapButton('Add forward');
+  await expect(second.game.program).toContainText('forward');
+  await second.game.tapButton('Add forward');
+  await expect(first.game.program).toContainText(/forward.*forward/);
+
+  await first.page.goto('/challenges');
+  await first.lesson.tapButtons('Find the fault', /^The stubborn bike light/);
+  await continueInBothTabs('Start');
+  await addResistorInEachTab();
+
+  await first.page.goto(`/lessons/${findLesson('Meet the resistor').id}`);
+  await continueInBothTabs('Next');
+  await addResistorInEachTab();
+
+  const exercisePath = `/lessons/${findLesson('Say hello').id}`;
+  await first.page.goto(exercisePath);
+  await continueInBothTabs('Next', 'Write the code');
+  await first.lesson.codeEditor.fill('// first');
+  await expect(second.lesson.codeEditor).toHaveValue('// first');
+  await second.lesson.codeEditor.fill('// first, second');
+  // The page usually unloads while the write is still deferred.
+  await second.page.goto('/profile');
+  await expect(first.lesson.codeEditor).toHaveValue('// first, second');
+
+  await second.account.signUp('Maker', `${randomUUID()}@example.com`);
+  await first.page.bringToFront();
+  await first.account.expectSyncStatus('Synced');
+  await first.account.getButton(/^Theme/).click();
+  await first.page.getByRole('radio', { name: 'Dark' }).click();
+  await second.account.openTab('Profile');
+  await expect(second.account.getButton(/^Theme/)).toContainText('Dark');
+  await first.page.goto(exercisePath);
+  await expect(first.lesson.codeEditor).toHaveValue('// first, second');
 });
 
 test('check 12: deleting an account with 3 circuits removes them, and sign-in fails', async ({ page, api }) => {
