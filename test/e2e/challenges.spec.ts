@@ -45,6 +45,7 @@ test('a guest fails, watches, fixes and passes a challenge, and Profile follows'
   await editor.openPalette();
   await expect(editor.getTile('resistor')).toBeVisible();
   await expect(editor.getTile('servo')).toHaveCount(0);
+  await expect(page.getByRole('note', { name: 'Task' })).toContainText('should flash twice a second');
   await workbench.showCode();
   await blocks.openSlot('digitalWrite 12 HIGH', 'Pin');
   await blocks.pickOption('Pin 13');
