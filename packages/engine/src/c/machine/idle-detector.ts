@@ -88,7 +88,7 @@ export class IdleDetector {
     let changeCount = 0;
     for (let index = 0, count = globalRegisters.length; index < count; index++) {
       const register = globalRegisters[index];
-      if (recorded[register] === registers[register]) continue;
+      if (recorded[register] === registers[register] || Object.is(recorded[register], registers[register])) continue;
       recorded[register] = registers[register];
       changeCount++;
     }
@@ -109,7 +109,7 @@ export class IdleDetector {
   }
 }
 
-/** Copies the elements from `start` up to `end`, and returns how many of them differed. */
+/** Copies the elements from `start` up to `end`, and returns how many of them differed. NaN equals NaN. */
 function copyChanges<Values extends Float64Array | Int32Array>(
   source: Values,
   target: Values,
@@ -118,7 +118,7 @@ function copyChanges<Values extends Float64Array | Int32Array>(
 ): number {
   let changeCount = 0;
   for (let index = start; index < end; index++) {
-    if (target[index] === source[index]) continue;
+    if (target[index] === source[index] || Object.is(target[index], source[index])) continue;
     target[index] = source[index];
     changeCount++;
   }

@@ -42,6 +42,7 @@ describe('virtual time', () => {
 describe('fast-forward', () => {
   it.each([
     ['unsigned long lastMs;', POLLING_LOOP],
+    ['unsigned long lastMs; float lastReading = NAN;', POLLING_LOOP],
     [
       `struct Timer { unsigned long lastMs; int level; void poll() { level = readInput(); ${POLLING_LOOP} } } timer;`,
       'timer.poll();',
