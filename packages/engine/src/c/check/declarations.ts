@@ -11,6 +11,7 @@ import { declareSymbol, findType } from './names';
 import { declareRecord } from './records';
 import { resolveType } from './type-resolution';
 import { declareGlobalVariable, declareLocalVariable } from './variables';
+import { warnAboutLocalPrototype } from './warnings';
 
 /** `statements` receives the code of a declaration inside a function, and is null elsewhere. */
 export function checkDeclaration(context: CheckContext, node: ast.Declaration, statements: Statement[] | null): void {
@@ -18,6 +19,7 @@ export function checkDeclaration(context: CheckContext, node: ast.Declaration, s
     case 'variable':
       return declareVariable(context, node, statements);
     case 'function':
+      if (statements) warnAboutLocalPrototype(context, node);
       return declareFunction(context, node, null);
     case 'typedef':
       return declareTypedef(context, node, statements);

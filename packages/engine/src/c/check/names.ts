@@ -184,7 +184,11 @@ function throwUndeclaredName(context: CheckContext, node: PositionedName): never
   const libraryNames = Array.from(libraryIndex.entries.keys()).filter((entry) => isVisibleLibraryName(context, entry));
   const suggestion = findClosestName(
     name,
-    candidates.concat(libraryNames, Array.from(visibleLibraries).flatMap(listMacroNames)),
+    candidates.concat(
+      context.isCpp ? ['true', 'false'] : [],
+      libraryNames,
+      Array.from(visibleLibraries).flatMap(listMacroNames),
+    ),
   );
   if (suggestion) throwCompileError(node, 'misspelledName', { name, suggestion });
   return throwCompileError(node, 'undeclaredName', { name });

@@ -19,7 +19,13 @@ import { getLiteralBytes } from './literals';
 import { findOperatorCall } from './operator-overloads';
 import { checkAddressOf, checkDereference, offsetPointer, subtractPointers } from './pointers';
 import { describeExpression } from './source-text';
-import { warnAboutComma, warnAboutComparison, warnAboutOverflow } from './warnings';
+import {
+  warnAboutBareAlternative,
+  warnAboutComma,
+  warnAboutComparison,
+  warnAboutOverflow,
+  warnAboutTextOperands,
+} from './warnings';
 
 const INTEGER_OPERATORS: readonly string[] = ['%', '<<', '>>', '&', '|', '^'];
 
@@ -71,11 +77,13 @@ export function buildBinary(
     warnAboutComma(context, node);
     return createSequence([left], decayValue(context, right));
   }
+  warnAboutTextOperands(context, node, left, right);
   const overloadedCall = findOperatorCall(context, operator, left, [right], node);
   if (overloadedCall) return overloadedCall;
   switch (operator) {
     case '&&':
     case '||': {
+      warnAboutBareAlternative(context, node);
       const [leftCondition, rightCondition] = [left, right].map((operand) =>
         convertToCondition(context, operand, node),
       );

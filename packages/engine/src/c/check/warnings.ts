@@ -9,6 +9,7 @@ import { describeExpression } from './source-text';
 
 const CLOCK_FUNCTION_NAMES = ['millis', 'micros'];
 const LITERAL_KINDS = ['integer', 'character', 'boolean'];
+const EQUALITY_OPERATORS = ['==', '!='];
 const ORDERING_OPERATORS = ['<', '<=', '>', '>='];
 
 export function warnAboutCondition(context: CheckContext, node: ast.Expression, condition: Expression): void {
@@ -32,6 +33,14 @@ function findConstantAssignment(node: ast.Expression): ast.AssignmentExpression 
 function warnAboutUncalledFunction(context: CheckContext, value: Expression, position: ast.SourcePosition): void {
   if (value.kind === 'functionAddress')
     reportWarning(context, position, 'functionNotCalled', { name: value.callable.name });
+}
+
+/** Inside a function, `void blink();` declares and does not call. A sketch never needs that declaration. */
+export function warnAboutLocalPrototype(context: CheckContext, node: ast.FunctionDeclaration): void {
+  const { returnType } = node.type;
+  if (context.isCpp && returnType.kind === 'builtin' && returnType.name === 'void') {
+    reportWarning(context, node, 'declarationForCall', { name: node.name });
+  }
 }
 
 /** An empty loop is a common way to wait, so it is suspect only when a block follows it. */
@@ -63,6 +72,36 @@ export function warnAboutComma(context: CheckContext, node: ast.BinaryExpression
 function findEdgeOperand(node: ast.Expression, side: 'left' | 'right'): ast.Expression {
   if (node.kind === 'assignment') return findEdgeOperand(side === 'left' ? node.target : node.value, side);
   return node.kind === 'binary' ? findEdgeOperand(node[side], side) : node;
+}
+
+/** Both `"Score: " + score` and `text == '1'` on a String compile, as operations on addresses. */
+export function warnAboutTextOperands(
+  context: CheckContext,
+  node: ast.BinaryExpression,
+  left: Expression,
+  right: Expression,
+): void {
+  if (!context.isCpp || right.type.kind !== 'integer') return;
+  if (node.operator === '+' && getLiteralBytes(left)) reportWarning(context, node, 'textAddition');
+  const isString = left.type.kind === 'record' && left.type.record.nativeClass?.name === 'String';
+  if (isString && EQUALITY_OPERATORS.includes(node.operator) && !isNullPointerConstant(right)) {
+    reportWarning(context, node, 'stringComparedWithNumber', {
+      name: describeExpression(node.left),
+      operator: node.operator,
+    });
+  }
+}
+
+/** `key == 1 || 2` is always true. */
+export function warnAboutBareAlternative(context: CheckContext, { operator, left, right }: ast.BinaryExpression): void {
+  const isComparison = left.kind === 'binary' && EQUALITY_OPERATORS.includes(left.operator);
+  if (isComparison && (right.kind === 'character' || (right.kind === 'integer' && right.value > 1))) {
+    reportWarning(context, right, 'bareAlternative', {
+      name: describeExpression(left.left),
+      comparison: left.operator,
+      operator,
+    });
+  }
 }
 
 export function warnAboutComparison(
