@@ -1,4 +1,4 @@
-import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
+import { tokenizeLines } from '@blinkbench/engine/c/highlighting';
 import type { Diagnostic, Message } from '@blinkbench/engine/diagnostics';
 import { MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from '@blinkbench/engine/validation';
 import { checkDecodedText } from './decoded-text';
@@ -12,13 +12,9 @@ export function checkSketchFileSize(sizeBytes: number): Message | undefined {
 }
 
 function removeComments(source: string): string {
-  let isInComment = false;
-  const lines = source.split('\n').map((line) => {
-    const { spans, endsInComment } = tokenizeForHighlighting(line, isInComment);
-    isInComment = endsInComment;
-    return spans.map(({ kind, text }) => (kind === 'comment' ? '' : text)).join('');
-  });
-  return lines.join('\n');
+  return tokenizeLines(source.split('\n'))
+    .map((spans) => spans.map(({ kind, text }) => (kind === 'comment' ? '' : text)).join(''))
+    .join('\n');
 }
 
 function checkSource(source: string): Message | undefined {

@@ -1,5 +1,5 @@
 import { generateSketch } from '../blocks';
-import { tokenizeForHighlighting, type HighlightSpan } from '../c';
+import { tokenizeLines, type HighlightSpan } from '../c';
 import type { Program } from '../simulation';
 import { createGradingMessage, type Check } from './check';
 import type { CodeRequirements } from './goal';
@@ -17,12 +17,9 @@ export function listAuthoredLines(program: Program): string[] {
 }
 
 function listCodeSpans(lines: string[]): HighlightSpan[] {
-  let isInComment = false;
-  return lines.flatMap((line) => {
-    const { spans, endsInComment } = tokenizeForHighlighting(line, isInComment);
-    isInComment = endsInComment;
-    return spans.filter(({ kind, text }) => kind !== 'comment' && kind !== 'string' && text.trim() !== '');
-  });
+  return tokenizeLines(lines)
+    .flat()
+    .filter(({ kind, text }) => kind !== 'comment' && kind !== 'string' && text.trim() !== '');
 }
 
 function findCodeFeatures(lines: string[]): Set<string> {

@@ -22,8 +22,6 @@ import { buildSizeOf, checkIndex } from './pointers';
 import { requireCompleteType, resolveType } from './type-resolution';
 import { warnAboutCondition } from './warnings';
 
-const FUNCTION_NAME_IDENTIFIERS = ['__func__', '__FUNCTION__'];
-
 /** The result never has a reference type, and an array is still an array. */
 export function checkExpression(context: CheckContext, node: ast.Expression): Expression {
   countWork(context, node);
@@ -43,7 +41,7 @@ export function checkExpression(context: CheckContext, node: ast.Expression): Ex
     case 'this':
       return createAddress(context, context.function?.thisObject ?? throwCompileError(node, 'thisOutsideMethod'));
     case 'name':
-      return checkName(context, node);
+      return accessSymbol(context, resolveName(context, node), null, node);
     case 'member': {
       const { symbol, object } = resolveMember(context, node);
       return accessSymbol(context, symbol, object, node);
@@ -109,18 +107,6 @@ export function checkFullExpression(context: CheckContext, check: () => Expressi
   const operand = check();
   if (context.destructibleTemporaryCount === destructibleTemporaryCount) return operand;
   return { kind: 'fullExpression', type: operand.type, operand };
-}
-
-function checkName(context: CheckContext, node: ast.NameExpression): Expression {
-  if (context.function && FUNCTION_NAME_IDENTIFIERS.includes(node.name)) {
-    return createStringLiteral(
-      context,
-      Array.from(new TextEncoder().encode(context.function.symbol.name)),
-      node,
-      false,
-    );
-  }
-  return accessSymbol(context, resolveName(context, node), null, node);
 }
 
 function checkCast(context: CheckContext, node: ast.CastExpression): Expression {

@@ -1,6 +1,6 @@
 import { throwCompileError } from '../compile-error';
 import { createInstruction, type Instruction } from '../machine/instruction';
-import { MemoryAccess, Opcode } from '../machine/opcodes';
+import { type MemoryAccess, Opcode } from '../machine/opcodes';
 import type { BitRange } from '../types';
 import { getAccessCost, getInstructionCost } from './costs';
 

@@ -12,6 +12,7 @@ import { AVR_STRING_LIBRARY, HOSTED_STRING_LIBRARY, STRING_LIBRARY } from './hea
 import { HOSTED_TIME_LIBRARIES } from './headers/time';
 
 export { formatAvrFixed } from './formatting/avr-float-format';
+export { formatAvrInteger } from './formatting/avr-integer-format';
 export { parseAvrFloat, parseAvrLong } from './formatting/number-parsing';
 export { generateAvrRandom, seedAvrRandom } from './random';
 

@@ -79,3 +79,13 @@ export function tokenizeForHighlighting(line: string, startsInComment: boolean):
   }
   return { spans, endsInComment: isInComment };
 }
+
+/** Returns the spans of each of a source's consecutive `lines`. */
+export function tokenizeLines(lines: readonly string[]): HighlightSpan[][] {
+  let isInComment = false;
+  return lines.map((line) => {
+    const { spans, endsInComment } = tokenizeForHighlighting(line, isInComment);
+    isInComment = endsInComment;
+    return spans;
+  });
+}

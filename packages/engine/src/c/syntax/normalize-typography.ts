@@ -1,4 +1,4 @@
-import { tokenizeForHighlighting, type HighlightSpan } from './highlighting';
+import { tokenizeLines, type HighlightSpan } from './highlighting';
 import { classifyCharacter, FIRST_NON_ASCII, type CharacterClass } from './lexer/characters';
 import { matchTypographicPunctuator } from './lexer/typography';
 
@@ -31,11 +31,8 @@ function normalizeLine(line: string, spans: HighlightSpan[]): string {
  * Comments and the contents of literals are unchanged.
  */
 export function normalizeTypography(source: string): string {
-  let isInComment = false;
-  const lines = source.split(/\r\n?|\n/).map((line) => {
-    const { spans, endsInComment } = tokenizeForHighlighting(line, isInComment);
-    isInComment = endsInComment;
-    return normalizeLine(line, spans);
-  });
-  return lines.join('\n');
+  const lines = source.split(/\r\n?|\n/);
+  return tokenizeLines(lines)
+    .map((spans, index) => normalizeLine(lines[index], spans))
+    .join('\n');
 }

@@ -1,7 +1,8 @@
+import { CYCLES_PER_US } from '../../c';
 import { US_PER_SECOND } from '../core/clock';
 
-export const CPU_CLOCK_HZ = 16_000_000;
-export const CYCLES_PER_US = CPU_CLOCK_HZ / US_PER_SECOND;
+export { CYCLES_PER_US };
+export const CPU_CLOCK_HZ = CYCLES_PER_US * US_PER_SECOND;
 
 /** Sums of whole cycles are exact in floating point, so a run's times do not depend on how it is sliced. */
 export function roundToCycles(durationUs: number): number {

@@ -1,4 +1,4 @@
-import { decodeByteString } from '../../c';
+import { decodeByteString, listBytes } from '../../c';
 import type { SerialLine } from '../frame';
 import type { Clock } from './clock';
 import { reuseIfEqual } from './identity';
@@ -52,9 +52,7 @@ export class SerialLog {
   private reportText(bytes: string): void {
     const onText = this.getListener();
     if (!onText) return;
-    const buffer = new Uint8Array(bytes.length);
-    for (let index = 0; index < bytes.length; index++) buffer[index] = bytes.charCodeAt(index);
-    const text = this.streamDecoder.decode(buffer, { stream: true });
+    const text = this.streamDecoder.decode(listBytes(bytes), { stream: true });
     if (text !== '') onText(this.clock.timeMs, text);
   }
 

@@ -1,4 +1,4 @@
-import { tokenizeForHighlighting } from '../../c/syntax';
+import { tokenizeLines } from '../../c/syntax';
 
 const PIN_CALL_PATTERN =
   /\b(pinMode|digitalWrite|digitalRead|analogWrite|tone|noTone|attach)\s*\(\s*([^,()]*?)(?=\s*[,()])/g;
@@ -25,15 +25,13 @@ interface PinReference {
 
 /** Replaces comments and quoted text with spaces, so that offsets stay valid. */
 function maskNonCode(source: string): string {
-  let isInComment = false;
-  const maskLine = (line: string): string => {
-    const { spans, endsInComment } = tokenizeForHighlighting(line, isInComment);
-    isInComment = endsInComment;
-    return spans
-      .map(({ kind, text }) => (kind === 'comment' || kind === 'string' ? ' '.repeat(text.length) : text))
-      .join('');
-  };
-  return source.replace(/[^\r\n]+/g, maskLine);
+  return tokenizeLines(source.split('\n'))
+    .map((spans) =>
+      spans
+        .map(({ kind, text }) => (kind === 'comment' || kind === 'string' ? text.replace(/[^\r]/g, ' ') : text))
+        .join(''),
+    )
+    .join('\n');
 }
 
 function replaceRange(source: string, { start, end }: SourceRange, text: string): string {

@@ -1,4 +1,4 @@
-import { formatAvrFixed, type NativeCall } from '../../c';
+import { formatAvrFixed, formatAvrInteger, type NativeCall } from '../../c';
 import { readStringObject } from './string-object';
 
 /** A parameter type that String's methods convert to text. */
@@ -16,10 +16,8 @@ const FLOAT_FORMAT_US = 70;
 export const INTEGER_TYPES = { 'unsigned char': 8, int: 16, 'unsigned int': 16, long: 32, 'unsigned long': 32 };
 export const FLOAT_TYPES = ['float', 'double'];
 
-/** Formats as `itoa` does: lower-case digits, and a sign only in base 10. */
 export function formatStringInteger(call: NativeCall, value: number, bitCount: number, base = 10): string {
-  if (base < 2 || base > 36) return '';
-  const text = (base === 10 || value >= 0 ? value : value + 2 ** bitCount).toString(base);
+  const text = formatAvrInteger(value, bitCount, base);
   call.chargeTime(text.length * INTEGER_US_PER_DIGIT);
   return text;
 }

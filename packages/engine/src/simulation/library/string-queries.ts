@@ -1,4 +1,11 @@
-import { parseAvrFloat, parseAvrLong, type NativeCall, type NativeResult } from '../../c';
+import {
+  compareByteStrings,
+  convertToLowerCase,
+  parseAvrFloat,
+  parseAvrLong,
+  type NativeCall,
+  type NativeResult,
+} from '../../c';
 import type { ArduinoFunction } from './arduino-library';
 import { getStringLength, readOwnText } from './string-object';
 import { CHARACTER_OPERAND, TEXT_OPERANDS, type TextOperand } from './string-operands';
@@ -20,15 +27,9 @@ function defineComparisons(
   );
 }
 
-/** Returns the difference of the first bytes that differ, as avr-libc's `strcmp` does. */
-function compareTexts(text: string, other: string): number {
-  let index = 0;
-  while (index < text.length && text[index] === other[index]) index++;
-  return (text.charCodeAt(index) || 0) - (other.charCodeAt(index) || 0);
-}
-
-export function lowerAsciiLetters(text: string): string {
-  return text.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
+/** With `-fpermissive`, `text == '1'` takes the number for an address. Only a null pointer matches, an empty String. */
+function isEqualToAddress(call: NativeCall): boolean {
+  return call.getNumber(0) === 0 && readOwnText(call) === '';
 }
 
 const COMPARISONS: Record<string, Comparison> = {
@@ -38,9 +39,9 @@ const COMPARISONS: Record<string, Comparison> = {
   'bool operator<=(TEXT other)': (text, other) => text <= other,
   'bool operator>(TEXT other)': (text, other) => text > other,
   'bool operator>=(TEXT other)': (text, other) => text >= other,
-  'int compareTo(TEXT other)': compareTexts,
+  'int compareTo(TEXT other)': compareByteStrings,
   'bool equals(TEXT other)': (text, other) => text === other,
-  'bool equalsIgnoreCase(TEXT other)': (text, other) => lowerAsciiLetters(text) === lowerAsciiLetters(other),
+  'bool equalsIgnoreCase(TEXT other)': (text, other) => convertToLowerCase(text) === convertToLowerCase(other),
   'bool startsWith(TEXT prefix, unsigned int offset = 0)': (text, prefix, call) =>
     text.startsWith(prefix, call.getNumber(1)),
   'bool endsWith(TEXT suffix)': (text, suffix) => text.endsWith(suffix),
@@ -62,6 +63,8 @@ export const STRING_QUERIES: readonly ArduinoFunction[] = [
     (text, target, call) => (call.getNumber(1) >= text.length ? -1 : text.lastIndexOf(target, call.getNumber(1))),
     [CHARACTER_OPERAND],
   ),
+  defineQuery('bool operator==(long address)', isEqualToAddress),
+  defineQuery('bool operator!=(long address)', (call) => !isEqualToAddress(call)),
   defineQuery('unsigned int length()', (call) => getStringLength(call.memory, call.thisAddress), 0.25),
   defineQuery('char charAt(unsigned int index)', (call) => readOwnText(call).charCodeAt(call.getNumber(0)) || 0, 1),
   defineQuery('long toInt()', (call) => parseAvrLong(readOwnText(call)), 8),

@@ -1,4 +1,4 @@
-import { decodeByteString, type NativeCall } from '../../c';
+import { convertToLowerCase, convertToUpperCase, decodeByteString, reverseByteString, type NativeCall } from '../../c';
 import { defineCoreLibrary, type ArduinoFunction } from './arduino-library';
 import {
   getStringBuffer,
@@ -21,7 +21,7 @@ import {
   VALUE_OPERANDS,
   type TextOperand,
 } from './string-operands';
-import { lowerAsciiLetters, STRING_QUERIES } from './string-queries';
+import { STRING_QUERIES } from './string-queries';
 
 const SCRATCH_CHARACTER_KEY = 'String.scratchCharacter';
 
@@ -84,22 +84,20 @@ function copyToBuffer(call: NativeCall): void {
   if (buffer !== 0 && size > 0) call.memory.writeString(buffer, readOwnText(call).slice(start, start + size - 1));
 }
 
-function reverseText(text: string): string {
-  return text.split('').reverse().join('');
-}
-
 function replaceOperand(text: string, call: NativeCall, { readText }: TextOperand): string {
   const target = readText(call, 0);
   const replacement = readText(call, 1);
   if (target === '') return text;
   if (replacement.length <= target.length) return text.split(target).join(replacement);
   // A String that grows is searched from its end, which shows when matches overlap.
-  return reverseText(reverseText(text).split(reverseText(target)).join(reverseText(replacement)));
+  return reverseByteString(
+    reverseByteString(text).split(reverseByteString(target)).join(reverseByteString(replacement)),
+  );
 }
 
 const TRANSFORMS: Record<string, (text: string, call: NativeCall) => string> = {
-  'void toLowerCase()': lowerAsciiLetters,
-  'void toUpperCase()': (text) => text.replace(/[a-z]+/g, (letters) => letters.toUpperCase()),
+  'void toLowerCase()': convertToLowerCase,
+  'void toUpperCase()': convertToUpperCase,
   'void trim()': (text) => text.replace(/^[\t-\r ]+|[\t-\r ]+$/g, ''),
   'void replace(char target, char replacement)': (text, call) => replaceOperand(text, call, CHARACTER_OPERAND),
   'void replace(const String &target, const String &replacement)': (text, call) =>

@@ -1,3 +1,4 @@
+import { listBytes } from '../../byte-string';
 import type { NativeCall, StandardStreams } from '../../native-library';
 import { getModifiedIntegerSize } from '../data-model';
 import { getDigitValue, parseFloatPrefix, parseIntegerPrefix } from './number-parsing';
@@ -13,10 +14,6 @@ const FLOAT_PREFIX_PATTERN = /^[+-]?(?:\.|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d*)?|i(?:
 const FAILED_SCAN_COST_US = 10;
 const MAX_FLOAT_LENGTH = 1024;
 const INTEGER_BASES: Readonly<Record<string, number>> = { d: 10, u: 10, i: 0, o: 8, x: 16, X: 16 };
-
-export function listBytes(byteString: string): number[] {
-  return Array.from(byteString, (character) => character.charCodeAt(0));
-}
 
 function isSpaceByte(byte: number): boolean {
   return byte === 0x20 || (byte >= 0x09 && byte <= 0x0d);

@@ -1,9 +1,9 @@
-import { createByteString } from '../../byte-string';
+import { createByteString, listBytes } from '../../byte-string';
 import type { Library, NativeCall, StandardStreams } from '../../native-library';
 import { declareFunctions, declareUnsupportedFunctions } from '../declarations';
 import { createCallArguments, createListArguments } from '../formatting/format-arguments';
 import { formatText } from '../formatting/print-format';
-import { createStringInput, END_OF_FILE, listBytes, scanInput, type ByteInput } from '../formatting/scan-format';
+import { createStringInput, END_OF_FILE, scanInput, type ByteInput } from '../formatting/scan-format';
 
 /** The values of the `FILE` pointers, which no function dereferences. */
 const STANDARD_INPUT = 1;

@@ -2,6 +2,7 @@ import type { Library, NativeCall, NativeHandler, ProfileName } from '../../nati
 import { getModifiedIntegerSize } from '../data-model';
 import { declareFunctions, declareUnsupportedFunctions } from '../declarations';
 import { DTOSTRE_FLAGS, formatAvrFixed, formatAvrScientific } from '../formatting/avr-float-format';
+import { formatAvrInteger } from '../formatting/avr-integer-format';
 import { parseAvrLong, parseFloatPrefix, parseIntegerPrefix } from '../formatting/number-parsing';
 import { generateAvrRandom, generateGlibcRandom, seedAvrRandom, seedGlibcRandom } from '../random';
 import { searchArray, sortArray } from '../sorting';
@@ -40,14 +41,8 @@ function storeResult(call: NativeCall, bufferIndex: number, text: string): numbe
   return call.getNumber(bufferIndex);
 }
 
-/** Returns a handler of the `itoa` family, which writes a minus sign only in base 10. */
 function createIntegerFormatter(bitCount: number): NativeHandler<unknown> {
-  return (call) => {
-    const value = call.getNumber(0);
-    const radix = call.getNumber(2);
-    const shownValue = value < 0 && radix !== 10 ? value + 2 ** bitCount : value;
-    return storeResult(call, 1, radix >= 2 && radix <= 36 ? shownValue.toString(radix) : '');
-  };
+  return (call) => storeResult(call, 1, formatAvrInteger(call.getNumber(0), bitCount, call.getNumber(2)));
 }
 
 function computeWideAbsoluteValue(call: NativeCall): bigint {

@@ -1,26 +1,15 @@
-import { createByteString } from '../../byte-string';
+import {
+  compareByteStrings,
+  convertToLowerCase,
+  convertToUpperCase,
+  createByteString,
+  reverseByteString,
+} from '../../byte-string';
 import type { Library, NativeCall } from '../../native-library';
 import { declareFunctions, declareUnsupportedFunctions } from '../declarations';
 
 const STRTOK_KEY = 'strtok.address';
 const STRING_COST_US = 2;
-
-/** `toLowerCase` alone would also change bytes above 127. */
-function convertToLowerCase(text: string): string {
-  return text.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
-}
-
-function convertToUpperCase(text: string): string {
-  return text.replace(/[a-z]+/g, (letters) => letters.toUpperCase());
-}
-
-/** Returns the difference of the first bytes that differ, as both C libraries do. */
-function compareStrings(left: string, right: string): number {
-  if (left === right) return 0;
-  let index = 0;
-  while (left.charCodeAt(index) === right.charCodeAt(index)) index++;
-  return (left.charCodeAt(index) || 0) - (right.charCodeAt(index) || 0);
-}
 
 /** Reads the string at argument `index`, up to the length in the last argument. */
 function readLimitedString(call: NativeCall, index: number): string {
@@ -107,17 +96,21 @@ function splitTokenAtCursor(
 
 const READING_FUNCTIONS = declareFunctions(
   {
-    'size_t strlen(const char *text)': (call) => measureString(call),
+    'size_t strlen(const char *text)': measureString,
     'size_t strnlen(const char *text, size_t maxLength)': (call) => readLimitedString(call, 0).length,
-    'int strcmp(const char *left, const char *right)': (call) => compareStrings(call.getString(0), call.getString(1)),
+    'int strcmp(const char *left, const char *right)': (call) =>
+      compareByteStrings(call.getString(0), call.getString(1)),
     'int strncmp(const char *left, const char *right, size_t maxLength)': (call) =>
-      compareStrings(readLimitedString(call, 0), readLimitedString(call, 1)),
+      compareByteStrings(readLimitedString(call, 0), readLimitedString(call, 1)),
     'int strcasecmp(const char *left, const char *right)': (call) =>
-      compareStrings(convertToLowerCase(call.getString(0)), convertToLowerCase(call.getString(1))),
+      compareByteStrings(convertToLowerCase(call.getString(0)), convertToLowerCase(call.getString(1))),
     'int strncasecmp(const char *left, const char *right, size_t maxLength)': (call) =>
-      compareStrings(convertToLowerCase(readLimitedString(call, 0)), convertToLowerCase(readLimitedString(call, 1))),
+      compareByteStrings(
+        convertToLowerCase(readLimitedString(call, 0)),
+        convertToLowerCase(readLimitedString(call, 1)),
+      ),
     'int memcmp(const void *left, const void *right, size_t size)': (call) =>
-      compareStrings(readBlock(call, 0), readBlock(call, 1)),
+      compareByteStrings(readBlock(call, 0), readBlock(call, 1)),
     'void *memchr(const void *block, int byte, size_t size)': (call) =>
       getMatchAddress(call, readBlock(call, 0).indexOf(getCharacter(call))),
     'char *strchr(const char *text, int character)': (call) =>
@@ -199,7 +192,7 @@ export const AVR_STRING_LIBRARY: Library<unknown> = {
     {
       'char *strlwr(char *text)': (call) => writeTarget(call, convertToLowerCase(call.getString(0))),
       'char *strupr(char *text)': (call) => writeTarget(call, convertToUpperCase(call.getString(0))),
-      'char *strrev(char *text)': (call) => writeTarget(call, call.getString(0).split('').reverse().join('')),
+      'char *strrev(char *text)': (call) => writeTarget(call, reverseByteString(call.getString(0))),
       'size_t strlcpy(char *target, const char *source, size_t size)': (call) => writeTruncated(call, 0),
       'size_t strlcat(char *target, const char *source, size_t size)': (call) =>
         writeTruncated(call, readLimitedString(call, 0).length),

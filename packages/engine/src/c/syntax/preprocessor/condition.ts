@@ -1,3 +1,4 @@
+import { computeExactInteger } from '../../machine/wide-integer';
 import type { BinaryExpression, Expression } from '../ast';
 import { ParseError } from '../parse-error';
 
@@ -10,25 +11,23 @@ function evaluateBinary(expression: BinaryExpression): bigint | boolean {
   const left = evaluateInteger(expression.left);
   const right = evaluateInteger(expression.right);
   if ((operator === '/' || operator === '%') && right === 0n) throw new ParseError('invalidCondition', expression);
-  // prettier-ignore
   switch (operator) {
-    case '+': return left + right;
-    case '-': return left - right;
-    case '*': return left * right;
-    case '/': return left / right;
-    case '%': return left % right;
-    case '<<': return left << BigInt.asUintN(8, right);
-    case '>>': return left >> BigInt.asUintN(8, right);
-    case '&': return left & right;
-    case '|': return left | right;
-    case '^': return left ^ right;
-    case '==': return left === right;
-    case '!=': return left !== right;
-    case '<': return left < right;
-    case '<=': return left <= right;
-    case '>': return left > right;
-    case '>=': return left >= right;
-    case ',': return right;
+    case '==':
+      return left === right;
+    case '!=':
+      return left !== right;
+    case '<':
+      return left < right;
+    case '<=':
+      return left <= right;
+    case '>':
+      return left > right;
+    case '>=':
+      return left >= right;
+    case ',':
+      return right;
+    default:
+      return computeExactInteger(operator, left, right);
   }
 }
 
