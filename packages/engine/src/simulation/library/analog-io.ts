@@ -10,7 +10,7 @@ import { defineCoreLibrary, samplePinVoltage, validatePin } from './arduino-libr
 
 const ANALOG_PIN_COUNT = PIN_COUNT - FIRST_ANALOG_PIN;
 /** The multiplexer has two more channels than the Uno has pins. */
-const ADC_CHANNEL_COUNT = 8;
+export const ADC_CHANNEL_COUNT = 8;
 /** By the value of the REFS bits. */
 const ADC_REFERENCES: readonly AdcReference[] = ['external', 'supply', 'supply', 'internal'];
 
@@ -47,12 +47,6 @@ export const ANALOG_IO_LIBRARY = defineCoreLibrary({
     'digitalPinHasPWM(p)': `(${PWM_PIN_NUMBERS.map((pin) => `(p) == ${pin}`).join(' || ')})`,
     'analogInputToDigitalPin(p)': `((p) < ${ANALOG_PIN_COUNT} ? (p) + ${FIRST_ANALOG_PIN} : -1)`,
   },
-  constants: Object.fromEntries(
-    Array.from({ length: ADC_CHANNEL_COUNT }, (_, channel) => [
-      `A${channel}`,
-      { type: 'uint8_t', value: FIRST_ANALOG_PIN + channel },
-    ]),
-  ),
   functions: [
     { signature: 'int analogRead(uint8_t pin)', costUs: 106, isIdempotent: true, run: readAnalogPin },
     { signature: 'void analogWrite(uint8_t pin, int value)', costUs: 6, isIdempotent: true, run: writeAnalogPin },

@@ -26,7 +26,14 @@ export const BITS_LIBRARY = defineCoreLibrary({
     'highByte(value)': '((uint8_t)((value) >> 8))',
     'word(...)': 'makeWord(__VA_ARGS__)',
   },
-  typedefs: { byte: 'unsigned char', word: 'unsigned int', boolean: 'bool' },
+  typedefs: {
+    byte: 'unsigned char',
+    word: 'unsigned int',
+    boolean: 'bool',
+    u8: 'unsigned char',
+    u16: 'unsigned short',
+    u32: 'unsigned long',
+  },
   functions: [
     { signature: 'uint16_t makeWord(uint16_t value)', isIdempotent: true, run: (call) => call.getNumber(0) },
     {

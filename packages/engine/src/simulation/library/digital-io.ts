@@ -80,12 +80,6 @@ export const DIGITAL_IO_LIBRARY = defineCoreLibrary({
     NUM_DIGITAL_PINS: String(PIN_COUNT),
     NOT_A_PIN: '0',
   },
-  constants: Object.fromEntries(
-    Object.entries({ SS: 10, MOSI: 11, MISO: 12, SCK: 13, SDA: 18, SCL: 19 }).map(([name, value]) => [
-      name,
-      { type: 'uint8_t', value },
-    ]),
-  ),
   functions: [
     {
       signature: 'void pinMode(uint8_t pin, uint8_t mode)',

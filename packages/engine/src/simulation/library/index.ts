@@ -4,8 +4,9 @@ import type { ArduinoLibrary } from './arduino-library';
 import { BITS_LIBRARY } from './bits';
 import { CHARACTER_LIBRARY } from './characters';
 import { DIGITAL_IO_LIBRARY } from './digital-io';
-import { INTERRUPT_LIBRARY } from './interrupts';
+import { ATOMIC_LIBRARY, INTERRUPT_LIBRARY } from './interrupts';
 import { MATH_LIBRARY } from './math';
+import { PIN_NAME_LIBRARY } from './pin-names';
 import { PORT_REGISTER_LIBRARY } from './port-registers';
 import { PRINT_LIBRARY } from './print';
 import { PULSE_LIBRARY } from './pulse';
@@ -30,8 +31,11 @@ const PLATFORM_LIBRARY: ArduinoLibrary = {
     ARDUINO: '10819',
     ARDUINO_AVR_UNO: '1',
     ARDUINO_ARCH_AVR: '1',
+    AVR: '1',
     __AVR__: '1',
     __AVR_ATmega328P__: '1',
+    SERIAL: '0x0',
+    DISPLAY: '0x1',
   },
 };
 
@@ -39,6 +43,7 @@ const PLATFORM_LIBRARY: ArduinoLibrary = {
 export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
   ...AVR_LIBRARIES,
   PLATFORM_LIBRARY,
+  PIN_NAME_LIBRARY,
   DIGITAL_IO_LIBRARY,
   ANALOG_IO_LIBRARY,
   PULSE_LIBRARY,
@@ -46,6 +51,7 @@ export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
   BUSY_WAIT_LIBRARY,
   TONE_LIBRARY,
   INTERRUPT_LIBRARY,
+  ATOMIC_LIBRARY,
   PORT_REGISTER_LIBRARY,
   MATH_LIBRARY,
   BITS_LIBRARY,

@@ -2,6 +2,7 @@ import type { Board } from '../board/board';
 import { INTERRUPT_PINS, INTERRUPT_TRIGGERS, type ExternalInterrupt } from '../board/external-interrupt';
 import { reportWarning } from '../core/run-context';
 import type { ArduinoLibrary } from './arduino-library';
+import { readField, writeField, type Field } from './instance-fields';
 
 /** The I bit of SREG. Its other bits, the arithmetic flags, read as 0. */
 const INTERRUPT_ENABLE_BIT = 0x80;
@@ -60,6 +61,51 @@ export const INTERRUPT_LIBRARY: ArduinoLibrary = {
       read: (_call, { machine, statusRegister }) =>
         statusRegister.areInterruptsEnabled && !machine.isInInterrupt ? INTERRUPT_ENABLE_BIT : 0,
       write: (call, board) => setInterruptsEnabled(board, (call.getNumber(0) & INTERRUPT_ENABLE_BIT) !== 0),
+    },
+  ],
+};
+
+const GUARD_FIELDS = {
+  isPending: { offset: 0, size: 1 },
+  isEnabledAfter: { offset: 1, size: 1 },
+} satisfies Record<string, Field>;
+
+function defineGuardedBlock(isEnabledInside: boolean): string {
+  return `for (__InterruptGuard __guard(${isEnabledInside}, isEnabledAfter); __guard.isPending; __guard.isPending = false)`;
+}
+
+/** Each block is a loop of one pass, whose variable sets the interrupt flag on every way out. */
+export const ATOMIC_LIBRARY: ArduinoLibrary = {
+  headers: ['util/atomic.h'],
+  macros: {
+    'ATOMIC_BLOCK(isEnabledAfter)': defineGuardedBlock(false),
+    'NONATOMIC_BLOCK(isEnabledAfter)': defineGuardedBlock(true),
+    ATOMIC_RESTORESTATE: `SREG & ${INTERRUPT_ENABLE_BIT}`,
+    NONATOMIC_RESTORESTATE: 'ATOMIC_RESTORESTATE',
+    ATOMIC_FORCEON: 'true',
+    NONATOMIC_FORCEOFF: 'false',
+  },
+  classes: [
+    {
+      name: '__InterruptGuard',
+      size: 2,
+      fields: { isPending: 'bool', isEnabledAfter: 'bool' },
+      members: [
+        {
+          signature: '__InterruptGuard(bool isEnabledInside, bool isEnabledAfter)',
+          isIdempotent: true,
+          run(call, board) {
+            setInterruptsEnabled(board, call.getNumber(0) !== 0);
+            writeField(call, GUARD_FIELDS.isPending, 1);
+            writeField(call, GUARD_FIELDS.isEnabledAfter, call.getNumber(1));
+          },
+        },
+        {
+          signature: '~__InterruptGuard()',
+          isIdempotent: true,
+          run: (call, board) => setInterruptsEnabled(board, readField(call, GUARD_FIELDS.isEnabledAfter) !== 0),
+        },
+      ],
     },
   ],
 };

@@ -61,18 +61,29 @@ function definePortRegisters({ letter, firstPin, pinCount }: Port): NativeRegist
   ];
 }
 
-const BIT_NAME_MACROS = PORTS.flatMap(({ letter }) =>
-  ['P', 'PORT', 'PIN', 'DD'].flatMap((prefix) => BIT_POSITIONS.map((bit) => [`${prefix}${letter}${bit}`, String(bit)])),
-);
+const REGISTER_PREFIXES = ['PORT', 'PIN', 'DD'];
+
+/** Such as `PB5`, `PORTB5` and, for any port, `PORT5`. */
+const BIT_NAME_MACROS = PORTS.flatMap(({ letter }) => ['P', ...REGISTER_PREFIXES].map((prefix) => prefix + letter))
+  .concat(REGISTER_PREFIXES)
+  .flatMap((stem) => BIT_POSITIONS.map((bit) => [stem + bit, String(bit)]));
 
 export const PORT_REGISTER_LIBRARY: ArduinoLibrary = {
-  headers: ['avr/io.h'],
+  headers: ['avr/io.h', 'avr/sfr_defs.h', 'avr/cpufunc.h'],
   isImplicit: true,
   macros: {
     ...Object.fromEntries(BIT_NAME_MACROS),
     '_BV(position)': '(1 << (position))',
     'bit_is_set(value, position)': '((value) & _BV(position))',
     'bit_is_clear(value, position)': '(!bit_is_set(value, position))',
+    'loop_until_bit_is_set(value, position)': 'do {} while (bit_is_clear(value, position))',
+    'loop_until_bit_is_clear(value, position)': 'do {} while (bit_is_set(value, position))',
+    '_SFR_BYTE(name)': '(name)',
+    '_NOP()': '((void)0)',
+    RAMSTART: '0x100',
+    RAMEND: '0x8FF',
+    E2END: '0x3FF',
+    FLASHEND: '0x7FFF',
   },
   registers: PORTS.flatMap(definePortRegisters),
 };

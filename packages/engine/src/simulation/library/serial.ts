@@ -26,7 +26,14 @@ function getFrameBitCount(format: number): number {
 }
 
 export const SERIAL_LIBRARY = defineCoreLibrary({
-  macros: { ...Object.fromEntries(FRAME_FORMAT_MACROS), SERIAL_RX_BUFFER_SIZE: '64', SERIAL_TX_BUFFER_SIZE: '64' },
+  macros: {
+    ...Object.fromEntries(FRAME_FORMAT_MACROS),
+    SERIAL_RX_BUFFER_SIZE: '64',
+    SERIAL_TX_BUFFER_SIZE: '64',
+    SERIAL_PORT_MONITOR: 'Serial',
+    SERIAL_PORT_HARDWARE: 'Serial',
+    HAVE_HWSERIAL0: '',
+  },
   classes: [
     {
       name: 'HardwareSerial',
