@@ -8,6 +8,7 @@ import {
 } from '@blinkbench/engine/layout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import {
+  memo,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -48,7 +49,7 @@ export interface CircuitCanvasProps {
   highlight?: CanvasHighlight;
   /** Pixels at the bottom that a panel covers. The circuit is framed above them. */
   bottomInset?: number;
-  /** Fixes the view, so that the page scrolls through it. Buttons and knobs still work. */
+  /** Ignores gestures, so that the page scrolls through it. Buttons and knobs still work. */
   isFigure?: boolean;
   /** Icon buttons that join the view buttons at the left edge, where a board has no pins. */
   tools?: ReactNode;
@@ -131,7 +132,7 @@ function CanvasContent({
 }
 
 /** Draws a circuit, at rest or live, with pan and zoom. It fills its parent. */
-export function CircuitCanvas(props: CircuitCanvasProps): ReactElement {
+export const CircuitCanvas = memo(function CircuitCanvas(props: CircuitCanvasProps): ReactElement {
   const { t } = useTranslation('circuitCanvas');
   return (
     // A browser scrolls an `overflow: hidden` element to show a focused child, which would shift the drawing.
@@ -139,4 +140,4 @@ export function CircuitCanvas(props: CircuitCanvasProps): ReactElement {
       {(size) => <CanvasContent {...props} size={size} />}
     </MeasuredView>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { Schematic, Size } from '@blinkbench/engine/circuit';
 import { expandRect, fitViewport } from '@blinkbench/engine/layout';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MeasuredView } from './MeasuredView';
@@ -11,11 +11,16 @@ import { useSchematicLayout } from './useSchematicLayout';
 const PADDING_PX = 10;
 const MAX_SCALE = 0.8;
 
-function ThumbnailDrawing({ schematic, size }: { schematic: Schematic; size: Size }): ReactElement {
+interface ThumbnailDrawingProps {
+  schematic: Schematic;
+  size: Size;
+}
+
+function ThumbnailDrawing({ schematic, size }: ThumbnailDrawingProps): ReactElement {
   const layout = useSchematicLayout(schematic);
   const area = expandRect({ x: 0, y: 0, ...size }, -PADDING_PX);
   return (
-    <View className="absolute">
+    <View className="absolute web:[content-visibility:auto]" style={size}>
       <SvgLayer size={size} viewport={fitViewport(layout.bounds ?? area, area, MAX_SCALE)} hasGrid>
         <Scene layout={layout} />
       </SvgLayer>
@@ -23,11 +28,17 @@ function ThumbnailDrawing({ schematic, size }: { schematic: Schematic; size: Siz
   );
 }
 
+/** A list of circuits appears before its pictures are routed and drawn. */
+function DeferredDrawing(props: ThumbnailDrawingProps): ReactElement | null {
+  const isReady = useDeferredValue(true, false);
+  return isReady ? <ThumbnailDrawing {...props} /> : null;
+}
+
 /** A decorative picture of a circuit on a transparent background. It fills its parent. */
 export const CircuitThumbnail = memo(function CircuitThumbnail({ schematic }: { schematic: Schematic }): ReactElement {
   return (
     <MeasuredView aria-hidden className="pointer-events-none flex-1 self-stretch overflow-hidden">
-      {(size) => <ThumbnailDrawing schematic={schematic} size={size} />}
+      {(size) => <DeferredDrawing schematic={schematic} size={size} />}
     </MeasuredView>
   );
 });

@@ -6,6 +6,14 @@ export { isFocusInGroup } from './focus/group-keys';
 export { MeasuredView } from './MeasuredView';
 export { PartIcon } from './PartIcon';
 export { getBoardPinLabel } from './pin-labels';
-export type { CanvasGestureHandlers, CanvasHighlight, CanvasPreview, CircuitCanvasHandle, LiveCircuit } from './types';
+export type {
+  CanvasGestureHandlers,
+  CanvasHighlight,
+  CanvasInteraction,
+  CanvasPreview,
+  CanvasTouch,
+  CircuitCanvasHandle,
+  LiveCircuit,
+} from './types';
 export { usePartName } from './usePartText';
 export { useSchematicLayout } from './useSchematicLayout';

@@ -75,7 +75,7 @@ interface BubblesProps extends BubbleViewProps {
 }
 
 /** The values of live parts, and the highlight's label. A probe's label is large, and replaces the values. */
-export function Bubbles({ layout, highlight, live, ...viewProps }: BubblesProps): ReactElement {
+export const Bubbles = memo(function Bubbles({ layout, highlight, live, ...viewProps }: BubblesProps): ReactElement {
   const labelledId = highlight?.label ? highlight.componentIds?.[0] : undefined;
   return (
     <>
@@ -89,4 +89,4 @@ export function Bubbles({ layout, highlight, live, ...viewProps }: BubblesProps)
       {highlight && <HighlightBubble layout={layout} highlight={highlight} {...viewProps} />}
     </>
   );
-}
+});

@@ -89,7 +89,13 @@ export function HighlightMarks({
               strokeWidth={2}
               strokeDasharray={tone === 'probe' ? [4, 3] : undefined}
             />
-            {isProblem && <ProblemBadge x={outline.x + outline.width} y={outline.y + outline.height} tone={tone} />}
+            {isProblem && (
+              <ProblemBadge
+                x={outline.x + outline.width + OUTLINE_MARGIN / 2}
+                y={outline.y + outline.height / 2}
+                tone={tone}
+              />
+            )}
           </Fragment>
         );
       })}

@@ -12,7 +12,7 @@ import { memo, type ReactElement } from 'react';
 
 import { MATERIALS, WIRE_MATERIALS } from '../drawings/materials';
 
-const MIN_SLEEVE_SEGMENT_LENGTH = 20;
+const MIN_SLEEVE_SEGMENT_LENGTH = 30;
 
 function listEnds({ points }: WireRoute): Point[] {
   return [points[0], points[points.length - 1]];
@@ -30,11 +30,12 @@ function PolaritySleeve({
 }): ReactElement | null {
   if (segment.width + segment.height < MIN_SLEEVE_SEGMENT_LENGTH) return null;
   const { x, y } = getRectCenter(segment);
-  const [horizontalBar, verticalBar] = [`M${x - 1.8} ${y}h3.6`, `M${x} ${y - 1.8}v3.6`];
+  const sleevePathData = segment.width > 0 ? `M${x - 4} ${y}h8` : `M${x} ${y - 4}v8`;
+  const signPathData = `M${x - 1.6} ${y}h3.2${polarity === 'supply' ? 'm-1.6-1.6v3.2' : ''}`;
   return (
     <>
-      <Path d={segment.width > 0 ? horizontalBar : verticalBar} stroke={WIRE_MATERIALS[color].edge} strokeWidth={7} />
-      <Path d={horizontalBar + (polarity === 'supply' ? verticalBar : '')} stroke={MATERIALS.white} strokeWidth={1.2} />
+      <Path d={sleevePathData} stroke={WIRE_MATERIALS[color].edge} strokeWidth={6} strokeLinecap="butt" />
+      <Path d={signPathData} stroke={MATERIALS.white} strokeWidth={1.1} />
     </>
   );
 }

@@ -10,8 +10,8 @@ import type { ViewportController } from './viewport-controller';
 /** How far the drawn region extends past each edge of the view. */
 const OVERSCAN_PX = 96;
 const MIN_OVERSCAN_PX = 16;
-const MAX_MAGNIFICATION = 1.6;
-const SETTLE_DELAY_MS = 90;
+const MAX_MAGNIFICATION = 2;
+const SETTLE_DELAY_MS = 150;
 
 /** A browser then lays out and composites each layer on its own, so a change in one leaves the rest of the page alone. */
 const LAYER_CLASSES = 'absolute web:will-change-transform web:contain-strict';

@@ -2,7 +2,7 @@ import { formatResistance, parseResistance } from '@blinkbench/engine/circuit';
 import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, ConfirmDialog, Text, TextField } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 interface ResistanceFieldProps {
   resistanceOhms: number;
@@ -18,6 +18,8 @@ export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: Resis
   const isCustom = !presetsOhms.includes(resistanceOhms);
   const currentText = formatResistance(resistanceOhms, language);
   const parsed = parseResistance(draft?.text ?? '');
+  // A hidden inspector keeps its state, and the dialog must not open again for the next part.
+  useEffect(() => () => setDraft(null), []);
 
   function changeResistance(nextOhms: number): void {
     setDraft(null);
@@ -32,14 +34,14 @@ export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: Resis
   return (
     <>
       <Text variant="overline">{t('resistance.label')}</Text>
-      <FocusGroup className="flex-row gap-1.5">
+      <FocusGroup className="flex-row flex-wrap gap-1.5">
         {presetsOhms.map((presetOhms) => (
           <Chip
             key={presetOhms}
             isMono
             label={formatResistance(presetOhms, language)}
             isSelected={presetOhms === resistanceOhms}
-            className="shrink grow px-1"
+            className="grow px-1"
             onPress={() => changeResistance(presetOhms)}
           />
         ))}

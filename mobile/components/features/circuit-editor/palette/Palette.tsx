@@ -2,6 +2,7 @@ import { PART_TYPES, type PartType } from '@blinkbench/engine/circuit';
 import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +13,16 @@ import type { PartPlacer } from './usePartPlacer';
 
 const SHORT_WINDOW_HEIGHT = 720;
 const SIX_COLUMN_WINDOW_WIDTH = 560;
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.05;
+
+/** Large text takes three columns on a phone, and smaller pictures make room for the extra row. */
+function useTileLayout(): { height: number; className: string } {
+  const window = useWindowDimensions();
+  const isTextLarge = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE;
+  const height = window.height < SHORT_WINDOW_HEIGHT ? 44 : 58;
+  if (window.width >= SIX_COLUMN_WINDOW_WIDTH) return { height, className: 'w-[16.6%] min-w-20' };
+  return isTextLarge ? { height: height - 8, className: 'w-1/3' } : { height, className: 'w-1/4' };
+}
 
 export interface PaletteProps {
   allowedParts?: readonly PartType[];
@@ -26,7 +37,7 @@ export const Palette = memo(function Palette({
   onClose,
 }: PaletteProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
-  const window = useWindowDimensions();
+  const tileLayout = useTileLayout();
   const gestures = useMemo(() => createTileGestures(placer), [placer]);
   const types = PART_TYPES.filter((type) => allowedParts.includes(type));
   return (
@@ -39,13 +50,7 @@ export const Palette = memo(function Palette({
         <GestureDetector gesture={gestures.dragGesture}>
           <View collapsable={false} className="-mx-1 flex-row flex-wrap gap-y-1.5">
             {types.map((type) => (
-              <PaletteTile
-                key={type}
-                type={type}
-                height={window.height < SHORT_WINDOW_HEIGHT ? 44 : 58}
-                className={window.width < SIX_COLUMN_WINDOW_WIDTH ? 'w-1/4' : 'w-[16.6%] min-w-20'}
-                gestures={gestures}
-              />
+              <PaletteTile key={type} type={type} {...tileLayout} gestures={gestures} />
             ))}
           </View>
         </GestureDetector>

@@ -9,6 +9,7 @@ import type { TileGestures } from './tile-gestures';
 
 const ICON_WIDTH = 62;
 const ICON_PADDING = 6;
+const MAX_LABEL_FONT_SCALE = 1.25;
 
 interface PaletteTileProps {
   type: PartType;
@@ -34,6 +35,7 @@ export function PaletteTile({ type, height, className, gestures }: PaletteTilePr
         <Text
           variant="label"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           className="-mx-2 text-center font-semibold text-xs tracking-[-0.2px] web:max-w-none"
         >
           {t([`palette.shortNames.${type}`, `circuit:parts.${type}.name`])}

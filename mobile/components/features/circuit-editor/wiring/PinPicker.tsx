@@ -87,11 +87,7 @@ function LegChip({ layout, component, onPick, pinName }: PinPickerProps & { pinN
           {getPinSymbol(component, pinName)}
         </Text>
       </View>
-      <Text
-        variant="label"
-        numberOfLines={2}
-        className={mergeClasses('flex-1 text-xs', !connection && 'font-medium text-muted')}
-      >
+      <Text variant="label" className={mergeClasses('flex-1 py-1 text-xs', !connection && 'font-medium text-muted')}>
         {connection ?? name}
       </Text>
       <Icon name="plus" size={16} />
