@@ -5,8 +5,10 @@ import type { View } from 'react-native';
 
 export function setViewOpacity(view: View | null, opacity: number): void {
   const element = getDomElement(view) as ElementCSSInlineStyle | undefined;
-  if (element) element.style.opacity = String(opacity);
-  else view?.setNativeProps({ style: { opacity } });
+  if (!element) return view?.setNativeProps({ style: { opacity } });
+  element.style.opacity = String(opacity);
+  // Once it has shown, the view keeps a compositor layer, and later changes paint nothing.
+  if (opacity > 0) element.style.willChange ||= 'opacity';
 }
 
 export function setViewLabel(view: View | null, label: string): void {

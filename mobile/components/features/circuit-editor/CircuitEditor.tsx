@@ -109,7 +109,7 @@ export const CircuitEditor = memo(function CircuitEditor(props: CircuitEditorPro
         />
       )}
       <PanelDock
-        hasEditPanel={panelSubject !== null}
+        subject={panelSubject}
         hostPanel={panel}
         instructions={props.instructions}
         onHeightChange={setBottomInset}

@@ -75,13 +75,19 @@ export const PartControls = memo(function PartControls({
   components,
   live,
   onActivate,
-}: SharedProps & { components: readonly Component[] }): ReactElement[] {
+}: SharedProps & { components: readonly Component[] }): ReactElement {
   const partText = usePartText();
-  return sortByDrawOrder(components).map((component) =>
+  const controls = sortByDrawOrder(components).map((component) =>
     live && (component.type === 'pushButton' || component.type === 'potentiometer') ? (
       <OperablePart key={component.id} component={component} partText={partText} live={live} />
     ) : (
       <LabelledPart key={component.id} component={component} partText={partText} live={live} onActivate={onActivate} />
     ),
+  );
+  // A browser skips a transparent subtree in each frame. Only a focus ring ever shows here.
+  return (
+    <View pointerEvents="box-none" className="absolute inset-0 web:opacity-0 web:focus-within:opacity-100">
+      {controls}
+    </View>
   );
 });

@@ -11,8 +11,6 @@ const GLOW_STYLE: ViewStyle = {
   alignItems: 'center',
   justifyContent: 'center',
   opacity: 0,
-  // A browser then hands a new opacity to its compositor, without painting.
-  ...Platform.select<object>({ web: { willChange: 'opacity' } }),
 };
 
 /** The rays are two thin ellipses, which this turn of the glow makes diagonal. The lens turns back. */

@@ -2,9 +2,12 @@ import { FadeIn } from '@blinkbench/mobile/components/ui';
 import { Activity, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { PanelSubject } from './usePanelSubject';
+
 const styles = StyleSheet.create({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%', pointerEvents: 'box-none' },
-  editingDock: { maxHeight: '66%' },
+  // A selection's panel scrolls, whereas the palette needs its whole height.
+  selectionDock: { maxHeight: '66%' },
   hostPanel: { flexShrink: 1, pointerEvents: 'box-none' },
   // It stays mounted, so that it keeps its state.
   hiddenHostPanel: { display: 'none' },
@@ -12,8 +15,8 @@ const styles = StyleSheet.create({
 });
 
 interface PanelDockProps extends PropsWithChildren {
-  /** Whether `children` and `instructions` take the place of `hostPanel`. */
-  hasEditPanel: boolean;
+  /** Unless it is null, `instructions` and `children` take the place of `hostPanel`. */
+  subject: PanelSubject;
   hostPanel: ReactNode;
   instructions: ReactNode;
   onHeightChange: (height: number) => void;
@@ -21,15 +24,16 @@ interface PanelDockProps extends PropsWithChildren {
 
 /** Holds the panel at the bottom of the canvas. */
 export function PanelDock({
-  hasEditPanel,
+  subject,
   hostPanel,
   instructions,
   onHeightChange,
   children,
 }: PanelDockProps): ReactElement {
+  const hasEditPanel = subject !== null;
   return (
     <View
-      style={[styles.dock, hasEditPanel && styles.editingDock]}
+      style={[styles.dock, hasEditPanel && subject !== 'palette' && styles.selectionDock]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <Activity mode={hasEditPanel ? 'visible' : 'hidden'}>

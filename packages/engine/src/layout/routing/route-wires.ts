@@ -53,19 +53,32 @@ interface Connection {
   end: Terminal;
 }
 
+// Components are immutable, and each edit needs the terminals of all of them.
+const terminalCache = new WeakMap<Component, Map<string, Terminal>>();
+
+function getTerminal(component: Component, pinName: string): Terminal {
+  const terminals = terminalCache.get(component) ?? new Map<string, Terminal>();
+  let terminal = terminals.get(pinName);
+  if (!terminal) {
+    terminal = { position: getPinPosition(component, pinName), exitPoint: getPinExitPoint(component, pinName) };
+    terminalCache.set(component, terminals.set(pinName, terminal));
+  }
+  return terminal;
+}
+
 function listConnections({ components, wires }: Schematic): Connection[] {
   const componentsById = new Map(components.map((component) => [component.id, component]));
-  const createTerminal = (pinId: PinId): Terminal => {
+  const findTerminal = (pinId: PinId): Terminal => {
     const { componentId, pinName } = parsePinId(pinId);
     const component = componentsById.get(componentId);
     if (!component) throw new RangeError(`pinId must belong to a component of the schematic, received ${pinId}`);
-    return { position: getPinPosition(component, pinName), exitPoint: getPinExitPoint(component, pinName) };
+    return getTerminal(component, pinName);
   };
   return wires.map((wire, index) => ({
     wire,
     owner: index + 1,
-    start: createTerminal(wire.fromPin),
-    end: createTerminal(wire.toPin),
+    start: findTerminal(wire.fromPin),
+    end: findTerminal(wire.toPin),
   }));
 }
 
