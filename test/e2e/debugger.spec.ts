@@ -94,7 +94,10 @@ test('a challenge offers a lesson and typed C, but no fix', async ({ page, point
 test.describe('laptop', () => {
   test.use(LAPTOP_DEVICE);
 
-  test('typed C: a breakpoint, changed variables, step back and the plotter', async ({ page, pointer }) => {
+  test('typed C: a breakpoint, changed variables, step back, the plotter and earlier output', async ({
+    page,
+    pointer,
+  }) => {
     const app = new DebuggerPage(page, pointer);
     await app.openExample('Blink');
     await app.editAsC();
@@ -117,6 +120,15 @@ test.describe('laptop', () => {
     await app.closeSheet();
     const pinLine = app.plotter.getByRole('img', { name: 'Voltage of pin 13' }).locator('path');
     await expect.poll(async () => (await pinLine.boundingBox())?.height).toBeGreaterThan(20);
+
+    await app.tapButtons('Close the plotter', 'Stop');
+    await app.codeEditor.fill(COUNTER_SOURCE.replace('count % 2)', 'count)').replace('200', 'count < 99 ? 1 : 60000'));
+    await app.tapButtons('Run');
+    await app.workbench.serialMonitor.getByText('odd:99,').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, -1000);
+      await expect(app.workbench.serialMonitor.getByText('odd:1,')).toBeInViewport({ timeout: 200 });
+    }).toPass();
   });
 
   test('applies and undoes each one-tap fix', async ({ page, pointer }) => {

@@ -38,7 +38,7 @@ export function ConsoleInput({ label, leading, validateText, onSend }: ConsoleIn
         spellCheck={false}
         enterKeyHint="send"
         blurOnSubmit={false}
-        className="h-11 min-w-0 flex-1 rounded-full bg-code-raised px-4 font-medium text-[16px] text-code-ink"
+        className="h-11 min-w-0 flex-1 rounded-full bg-code-raised px-4 font-medium text-[16px] text-code-ink web:text-ellipsis"
         value={text}
         onChangeText={setText}
         onSubmitEditing={sendText}

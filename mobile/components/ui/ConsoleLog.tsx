@@ -12,7 +12,6 @@ const OVERFLOW_LINE_COUNT = 2;
 /** Stands in for the view's size until that is measured. No log is narrower. */
 const INITIAL_SIZE = { width: 240, height: 140 };
 const HORIZONTAL_PADDING = 14;
-const NO_PAGES: never[] = [];
 
 /** Carries the newest page past the list, which therefore does not render while the log follows the output. */
 const NewestPageContext = createContext<ReactNode>(null);
@@ -20,6 +19,9 @@ const NewestPageContext = createContext<ReactNode>(null);
 function NewestPage(): ReactNode {
   return use(NewestPageContext);
 }
+
+/** An item and not the list's header, since react-native-web limits a wheel scroll to the length of the items. */
+const FOLLOWING_PAGES = [<NewestPage key="newest" />];
 
 const PageList = memo(function PageList(
   props: Pick<FlatListProps<ReactElement>, 'data' | 'onScroll' | 'onLayout' | 'scrollEnabled'>,
@@ -29,7 +31,6 @@ const PageList = memo(function PageList(
       {...props}
       inverted
       tabIndex={0}
-      ListHeaderComponent={NewestPage}
       renderItem={({ item }) => item}
       initialNumToRender={2}
       windowSize={7}
@@ -72,14 +73,14 @@ export function ConsoleLog<Line>({
   const pageLength = Math.ceil(size.height / MIN_LINE_HEIGHT) + OVERFLOW_LINE_COUNT;
   const width = size.width - 2 * HORIZONTAL_PADDING;
 
-  const olderPages = useMemo(() => {
-    if (!heldLines) return NO_PAGES;
-    const pages: ReactElement[] = [];
+  const pages = useMemo(() => {
+    if (!heldLines) return FOLLOWING_PAGES;
+    const heldPages = [...FOLLOWING_PAGES];
     for (let end = heldLines.length - pageLength; end > 0; end -= pageLength)
-      pages.push(
+      heldPages.push(
         <PageComponent lines={heldLines.slice(Math.max(0, end - pageLength), end)} isNewest={false} width={width} />,
       );
-    return pages;
+    return heldPages;
   }, [PageComponent, heldLines, pageLength, width]);
 
   const recordSize = useCallback(({ nativeEvent }: LayoutChangeEvent) => setSize(nativeEvent.layout), []);
@@ -98,7 +99,7 @@ export function ConsoleLog<Line>({
           value={<PageComponent lines={(heldLines ?? lines).slice(-pageLength)} isNewest width={width} />}
         >
           <View className="absolute inset-x-0 inset-y-2 web:contain-strict">
-            <PageList data={olderPages} scrollEnabled={isScrollable} onLayout={recordSize} onScroll={updateHold} />
+            <PageList data={pages} scrollEnabled={isScrollable} onLayout={recordSize} onScroll={updateHold} />
           </View>
         </NewestPageContext>
       )}

@@ -43,7 +43,7 @@ const BreakpointToggle = memo(function BreakpointToggle({ line, isOn, onToggle }
       className="absolute inset-0 active:bg-white/10"
       onPress={() => onToggle(line)}
     >
-      {isOn && <View className="-ml-0.5 mt-2 h-2.5 w-2.5 rounded-full bg-danger" />}
+      {isOn && <View className="-ml-[3px] mt-2 h-2.5 w-2.5 rounded-full bg-danger" />}
     </Pressable>
   );
 });

@@ -1,5 +1,6 @@
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { startTransition, useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { shallow } from 'zustand/shallow';
 
@@ -26,11 +27,11 @@ interface WindowedLines extends LineWindow {
 export function useLineWindow(lineCount: number, targetLine: number, isRunning: boolean): WindowedLines {
   const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
   // Android scales fonts non-linearly, so no height is known at another scale.
-  const columnCount = useWindowDimensions().fontScale === 1 ? countFittingColumns(viewSize.width) : 0;
+  const columnCount = useFontScale() === 1 ? countFittingColumns(viewSize.width) : 0;
   const layout = useMemo(() => new LineLayout(lineCount, columnCount), [lineCount, columnCount]);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollRef = useRef({ offset: 0, holdEndMs: 0 });
-  const [lineWindow, setLineWindow] = useState(() => layout.getVisibleWindow(0, 0));
+  const [lineWindow, setLineWindow] = useState(() => layout.getEmptyWindow());
   const [revealedLine, setRevealedLine] = useState(targetLine);
   if (!isRunning && revealedLine !== targetLine) setRevealedLine(targetLine);
 

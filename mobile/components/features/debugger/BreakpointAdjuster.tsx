@@ -33,6 +33,7 @@ export function BreakpointAdjuster({ controller, line, onLineChange }: Breakpoin
     return (
       <IconButton
         variant="overlay"
+        className="bg-code-raised"
         icon={`arrow-${direction}`}
         label={t(direction)}
         disabled={targetLine === null}
@@ -49,7 +50,13 @@ export function BreakpointAdjuster({ controller, line, onLineChange }: Breakpoin
       </Text>
       {renderMoveButton('up')}
       {renderMoveButton('down')}
-      <IconButton variant="overlay" icon="trash-2" label={t('remove')} onPress={() => moveBreakpoint(null)} />
+      <IconButton
+        variant="overlay"
+        className="bg-code-raised"
+        icon="trash-2"
+        label={t('remove')}
+        onPress={() => moveBreakpoint(null)}
+      />
     </View>
   );
 }

@@ -2,10 +2,11 @@ import type { Size } from '@blinkbench/engine/circuit';
 import type { PlotPoint } from '@blinkbench/engine/simulation';
 import { MeasuredView } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Text } from '@blinkbench/mobile/components/ui';
+import { Path } from '@blinkbench/mobile/components/ui/svg-elements';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { createPathData, findMarkerPosition, PATH_UNITS_PER_PIXEL, STROKE_WIDTH, type Range } from './plot-geometry';
 import { SERIES_STYLES } from './series-styles';

@@ -4,13 +4,14 @@ import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { memo, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { SERIES_STYLES } from './series-styles';
 import { SeriesMarker } from './SeriesMarker';
 
 const SWATCH_SIZE = 14;
+const ROW_COUNT = 2;
 
 const Swatch = memo(function Swatch({ seriesIndex }: { seriesIndex: number }): ReactElement {
   return (
@@ -32,26 +33,29 @@ const LegendItem = memo(function LegendItem({ seriesIndex, label, value }: Legen
   const color = useTheme().colors[SERIES_STYLES[seriesIndex].color];
   const name = typeof label === 'number' ? t('plotter.column', { column: label }) : label;
   return (
-    <>
+    <View className="flex-row items-center">
       <Swatch seriesIndex={seriesIndex} />
       <Text variant="mono" className="ml-1 mr-3 font-mono-bold text-caption" style={[NO_LIGATURES_STYLE, { color }]}>
         {`${name}: ${formatNumber(value)}`}
       </Text>
-    </>
+    </View>
   );
 });
 
 /** The marker, name and latest value of each series. */
 export function PlotLegend({ series }: { series: readonly PlotSeries[] }): ReactElement {
+  const items = series.map(({ label, points }, index) => (
+    <LegendItem key={index} seriesIndex={index} label={label} value={points[points.length - 1].value} />
+  ));
   return (
     <ScrollView
       horizontal
       tabIndex={0}
-      className="mr-[88px] h-11 shrink-0 grow-0"
+      className="mr-[88px] min-h-11 shrink-0 grow-0"
       contentContainerClassName="items-center pl-3.5"
     >
-      {series.map(({ label, points }, index) => (
-        <LegendItem key={index} seriesIndex={index} label={label} value={points[points.length - 1].value} />
+      {Array.from({ length: Math.ceil(items.length / ROW_COUNT) }, (_, columnIndex) => (
+        <View key={columnIndex}>{items.slice(columnIndex * ROW_COUNT, (columnIndex + 1) * ROW_COUNT)}</View>
       ))}
     </ScrollView>
   );

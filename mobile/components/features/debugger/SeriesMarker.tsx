@@ -18,7 +18,7 @@ export const SeriesMarker = memo(function SeriesMarker({ seriesIndex, x, y }: Se
       points={markerPoints}
       transform={`translate(${x} ${y})`}
       fill={colors[isMarkerFilled ? color : 'code']}
-      stroke={colors[color]}
+      stroke={colors[isMarkerFilled ? 'code' : color]}
       strokeWidth={1.5}
       strokeLinejoin="round"
     />

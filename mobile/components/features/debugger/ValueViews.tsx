@@ -2,8 +2,8 @@ import type { SimulationController } from '@blinkbench/mobile/components/feature
 import { SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useWatchedValues, type WatchedValue } from './useWatchedValues';
 
@@ -58,9 +58,12 @@ export function ValueStrip({ controller }: { controller: SimulationController })
   const { t } = useTranslation('debugger');
   const values = useWatchedValues(controller);
   const scrollViewRef = useRef<ScrollView>(null);
-  const [stripWidth, setStripWidth] = useState(0);
+  const [stripWidth, setStripWidth] = useState(useWindowDimensions().width);
   const tilePitch = (stripWidth - 2 * STRIP_PADDING + TILE_GAP) / Math.min(values.length, MAX_VISIBLE_TILE_COUNT);
   const changedIndex = values.findIndex(({ isChanged }) => isChanged);
+  // A sketch can have a hundred variables. Those past the view mount in the background.
+  const areAllMounted = useDeferredValue(true, false);
+  const mountedCount = areAllMounted ? values.length : Math.max(0, changedIndex) + Math.ceil(MAX_VISIBLE_TILE_COUNT);
 
   useEffect(() => {
     if (changedIndex >= 0) scrollViewRef.current?.scrollTo({ x: Math.max(0, (changedIndex - 1) * tilePitch) });
@@ -79,7 +82,7 @@ export function ValueStrip({ controller }: { controller: SimulationController })
       contentContainerStyle={{ gap: TILE_GAP, paddingHorizontal: STRIP_PADDING }}
       onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
     >
-      {values.map((value, index) => (
+      {values.slice(0, mountedCount).map((value, index) => (
         <ValueItem key={index} {...value} width={Math.max(0, tilePitch - TILE_GAP)} />
       ))}
     </ScrollView>

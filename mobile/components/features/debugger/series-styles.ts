@@ -1,10 +1,10 @@
 import type { ColorName } from '@blinkbench/mobile/src/theme';
 
-/** The corners of shapes about 9 pixels wide, around the origin. */
-const SQUARE = '-3.5,-3.5 3.5,-3.5 3.5,3.5 -3.5,3.5';
-const TRIANGLE = '0,-5 5,4 -5,4';
-const DIAMOND = '0,-5 5,0 0,5 -5,0';
-const HOURGLASS = '-4,-4 4,-4 -4,4 4,4';
+/** The corners of shapes about 12 pixels wide, around the origin. */
+const SQUARE = '-5,-5 5,-5 5,5 -5,5';
+const TRIANGLE = '0,-7 7,5 -7,5';
+const DIAMOND = '0,-7 7,0 0,7 -7,0';
+const HOURGLASS = '-6,-6 6,-6 -6,6 6,6';
 
 /** The marker tells series apart where their colours do not. */
 interface SeriesStyle {

@@ -35,7 +35,9 @@ interface SensorSliderProps {
   controller: SimulationController;
   component: Component;
   definition: SliderDefinition;
-  pinNames: string[];
+  label: string;
+  pinText: string;
+  accessibleName: string;
   isHalfWidth: boolean;
 }
 
@@ -43,7 +45,9 @@ function SensorSlider({
   controller,
   component,
   definition,
-  pinNames,
+  label,
+  pinText,
+  accessibleName,
   isHalfWidth,
 }: SensorSliderProps): ReactElement | null {
   const { t } = useTranslation('run');
@@ -55,8 +59,6 @@ function SensorSlider({
   });
   if (!input || value === undefined) return null;
 
-  const label = t(`sensors.${component.type}.label`);
-  const pinLabels = pinNames.map((pinName) => t('sensors.pin', { pinName }));
   const valueText = t(`sensors.${component.type}.value`, { value });
   return (
     <View className={isHalfWidth ? 'w-[47%]' : 'w-full'}>
@@ -65,7 +67,7 @@ function SensorSlider({
           {label}
         </Text>
         <Text variant="caption" numberOfLines={1} className="flex-1">
-          {(isHalfWidth ? pinNames : pinLabels).join(' · ')}
+          {pinText}
         </Text>
         <Text
           variant="subheading"
@@ -77,7 +79,7 @@ function SensorSlider({
       <View className="flex-row items-center gap-3">
         {!isHalfWidth && <Icon name={minIcon} size={18} color="muted" />}
         <Slider
-          label={[label, ...pinLabels].join(', ')}
+          label={accessibleName}
           value={value}
           valueText={valueText}
           min={input.min * scale}
@@ -100,6 +102,7 @@ interface SensorControlsProps {
 export function SensorControls({ controller, schematic, columnCount = 1 }: SensorControlsProps): ReactElement {
   const { t } = useTranslation('run');
   const listPinNames = useWiredPins(schematic);
+  const isHalfWidth = columnCount === 2;
   if (!hasSensorControls(schematic))
     return (
       <Text variant="caption" className="pb-2">
@@ -111,14 +114,19 @@ export function SensorControls({ controller, schematic, columnCount = 1 }: Senso
       {schematic.components.map((component) => {
         const definition = SLIDER_DEFINITIONS[component.type];
         if (!definition) return null;
+        const label = t(`sensors.${component.type}.label`);
+        const pinNames = listPinNames(component.id);
+        const pinLabels = pinNames.map((pinName) => t('sensors.pin', { pinName }));
         return (
           <SensorSlider
             key={component.id}
             controller={controller}
             component={component}
             definition={definition}
-            pinNames={listPinNames(component.id)}
-            isHalfWidth={columnCount === 2}
+            label={label}
+            pinText={(isHalfWidth ? pinNames : pinLabels).join(' · ')}
+            accessibleName={[label, ...pinLabels].join(', ')}
+            isHalfWidth={isHalfWidth}
           />
         );
       })}

@@ -2,13 +2,15 @@ import type { SerialLine } from '@blinkbench/engine/simulation';
 import { countColumns, NO_LIGATURES_STYLE, TokenText } from '@blinkbench/mobile/components/features/code-view';
 import { Text, type ConsolePageProps } from '@blinkbench/mobile/components/ui';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 
-/** The font's advance is 8.4, which hinting can round up. */
-const MAX_CHARACTER_WIDTH = 9;
+/** The font's advances are 8.4 and 7.2, which hinting can round up. */
+const MAX_CHARACTER_WIDTH = 8.7;
+const MAX_TIME_CHARACTER_WIDTH = 7.5;
 /** The gap after the time, and a browser's scroll bar. */
-const RESERVED_COLUMN_COUNT = 3;
+const RESERVED_WIDTH = 12 + 15;
 
 /** A line that may not fit `columnCount` ends its group, since wrapping would shift later lines away from their times. */
 function groupLines(lines: readonly SerialLine[], columnCount: number): SerialLine[][] {
@@ -23,8 +25,8 @@ function groupLines(lines: readonly SerialLine[], columnCount: number): SerialLi
 /** Printed lines beside their times. Two texts for a group of lines cost several times less than a row for each. */
 export function SerialPage({ lines, isNewest, width }: ConsolePageProps<SerialLine>): ReactElement[] {
   const { formatSeconds } = useFormatters();
-  const timeLength = formatSeconds(lines[lines.length - 1].atMs).length;
-  const columnCount = width / (MAX_CHARACTER_WIDTH * PixelRatio.getFontScale()) - timeLength - RESERVED_COLUMN_COUNT;
+  const timeWidth = formatSeconds(lines[lines.length - 1].atMs).length * MAX_TIME_CHARACTER_WIDTH;
+  const columnCount = ((width - RESERVED_WIDTH) / useFontScale() - timeWidth) / MAX_CHARACTER_WIDTH;
   return groupLines(lines, columnCount).map((group, index, groups) => (
     // Keyed by position, so that a burst of output updates the text and mounts nothing.
     <View key={index} className="flex-row gap-3">
