@@ -61,12 +61,12 @@ export function findBestCandidate(
   candidates: readonly Candidate[],
   position: SourcePosition,
 ): Candidate | null {
-  const fitting = candidates.filter(({ symbol, args }) => {
+  const arityMatches = candidates.filter(({ symbol, args }) => {
     if (!symbol.native) countWork(context, position);
     return acceptsArgumentCount(symbol, args.length);
   });
   const listViable = (allowsUserDefined: boolean, rankLimit: Rank): RankedCandidate[] =>
-    fitting
+    arityMatches
       .map((candidate) => rankCandidate(context, candidate, allowsUserDefined))
       .filter(({ worstRank }) => worstRank < rankLimit);
   // User-defined conversions are slow to find, and lose to any candidate that needs none.
@@ -97,11 +97,11 @@ export function resolveOverload(
   position: SourcePosition,
 ): FunctionSymbol {
   const [{ name }] = overloads;
-  const fitting = overloads.filter((symbol) => acceptsArgumentCount(symbol, args.length));
-  if (fitting.length === 1) return fitting[0];
+  const arityMatches = overloads.filter((symbol) => acceptsArgumentCount(symbol, args.length));
+  if (arityMatches.length === 1) return arityMatches[0];
   const best = findBestCandidate(
     context,
-    fitting.map((symbol) => ({ symbol, object, args })),
+    arityMatches.map((symbol) => ({ symbol, object, args })),
     position,
   );
   if (best) return best.symbol;

@@ -469,13 +469,13 @@ function executeInstructions<Context>(
             continue;
 
           case 88 satisfies Opcode.Call: {
-            const knownWindow = instruction.d;
-            if (knownWindow > 0 && registers[knownWindow] === 0 && freeStackByteCount >= instruction.e) {
+            const knownWindowStart = instruction.d;
+            if (knownWindowStart > 0 && registers[knownWindowStart] === 0 && freeStackByteCount >= instruction.e) {
               freeStackByteCount -= instruction.e;
-              registers[knownWindow] = instruction.address + 1;
-              registers[knownWindow + 1] = registers[instruction.c];
+              registers[knownWindowStart] = instruction.address + 1;
+              registers[knownWindowStart + 1] = registers[instruction.c];
               for (let index = 1; index < instruction.f; index++) {
-                registers[knownWindow + 1 + index] = registers[instruction.argumentRegisters[index]];
+                registers[knownWindowStart + 1 + index] = registers[instruction.argumentRegisters[index]];
               }
               instruction = instruction.jumpTarget;
               continue blocks;
