@@ -5,6 +5,6 @@ export { Machine, type MachineSnapshot, type RunStatus } from './machine/machine
 export { CYCLES_PER_US } from './machine/opcodes';
 export type { Program } from './machine/program';
 export type * from './native-library';
-export { type HighlightKind, type HighlightSpan, tokenizeForHighlighting, tokenizeLines } from './syntax';
+export { type HighlightKind, type HighlightSpan, tokenizeLines } from './syntax';
 export { compileHosted, HostedRun } from './hosted-run';
 export * from './library';
