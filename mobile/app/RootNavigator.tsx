@@ -1,4 +1,3 @@
-import { ErrorBoundary } from '@blinkbench/mobile/components/layout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { RootStackParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
@@ -6,11 +5,13 @@ import { useTheme } from '@blinkbench/mobile/src/theme';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { deferRoute } from './defer-route';
 import { LINKING } from './linking';
 import { CatalogRoute } from './routes/CatalogRoute';
 import { WelcomeRoute } from './routes/WelcomeRoute';
+import { RouteScene } from './RouteScene';
 import { TabNavigator } from './TabNavigator';
 import { useDeferredComponents } from './useDeferredComponents';
 
@@ -26,6 +27,12 @@ const SignInRoute = deferRoute((components) => components.SignInRoute);
 const SignUpRoute = deferRoute((components) => components.SignUpRoute);
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // On web a card sets `display: none` on the screens below it, so Back would lay them out again. RouteScene hides them.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
@@ -45,11 +52,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         // A link that was opened before Welcome is followed once its route exists.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={({ navigation, children }) => (
-          <ErrorBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
-            {children}
-          </ErrorBoundary>
+          <RouteScene onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>{children}</RouteScene>
         )}
       >
         {hasSession ? (

@@ -1,15 +1,14 @@
-import { ErrorBoundary, FloatingTabBar } from '@blinkbench/mobile/components/layout';
+import { FloatingTabBar } from '@blinkbench/mobile/components/layout';
 import type { IconName } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { TabParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { syncIfStale } from '@blinkbench/mobile/src/services/sync.service';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { deferRoute } from './defer-route';
 import { LearnRoute } from './routes/LearnRoute';
+import { RouteScene } from './RouteScene';
 
 const BuildRoute = deferRoute((components) => components.BuildRoute);
 const ControlRoute = deferRoute((components) => components.ControlRoute);
@@ -26,15 +25,6 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Profile: 'user',
 };
 
-/** On the web an inactive tab stays in the page, where the keyboard would reach its controls. */
-function TabScene({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>
-      <ErrorBoundary>{children}</ErrorBoundary>
-    </View>
-  );
-}
-
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   return (
@@ -42,7 +32,7 @@ export function TabNavigator(): ReactElement {
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       screenListeners={{ focus: syncIfStale }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <RouteScene>{children}</RouteScene>}
       tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} iconsByRouteName={TAB_ICONS} />}
     >
       <Tab.Screen name="Learn" component={LearnRoute} options={{ title: t('tabs.learn') }} />

@@ -1,5 +1,5 @@
 import type { ContentLocale } from '@blinkbench/contracts/content';
-import type { TFunction } from 'i18next';
+import type { TFunction, TOptions } from 'i18next';
 
 import { useSettingsStore } from '../stores/settings.store';
 import { i18n } from './i18n';
@@ -11,9 +11,17 @@ interface Translation {
 
 const translationCache: Record<string, Translation> = {};
 
+/** i18next parses and resolves the key on every call, although a text without options never changes. */
+function cachePlainTexts(t: TFunction): TFunction {
+  const textByKey: Record<string, string> = Object.create(null);
+  const translate = (key: string, options?: TOptions): string =>
+    options ? t(key, options) : (textByKey[key] ??= t(key));
+  return Object.assign(translate, t);
+}
+
 function getTranslation(language: ContentLocale, namespace: string, keyPrefix?: string): Translation {
   return (translationCache[`${language}:${namespace}:${keyPrefix}`] ??= {
-    t: i18n.getFixedT(language, namespace, keyPrefix),
+    t: cachePlainTexts(i18n.getFixedT(language, namespace, keyPrefix)),
     language,
   });
 }

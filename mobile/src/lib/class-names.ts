@@ -4,6 +4,7 @@ import { extendTailwindMerge } from 'tailwind-merge';
 import { convertToKebabCase, FONT_FAMILIES, FONT_SIZES, RADII } from '../theme/tokens';
 
 const mergeTailwindClasses = extendTailwindMerge({
+  cacheSize: 2000,
   override: {
     classGroups: { 'font-weight': [], 'font-family': [{ font: Object.keys(FONT_FAMILIES).map(convertToKebabCase) }] },
   },

@@ -24,7 +24,7 @@ export const SvgMarkup = memo(function SvgMarkup({ markup, fit = 'contain' }: Sv
   const tree = useMemo(() => parseMarkup(markup, idPrefix), [markup, idPrefix]);
   const preserveAspectRatio = fit === 'cover' ? 'xMidYMid slice' : 'xMidYMid meet';
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0">
+    <View aria-hidden className="pointer-events-none absolute inset-0 web:[content-visibility:auto]">
       <SvgAst ast={tree} override={{ width: '100%', height: '100%', preserveAspectRatio }} />
     </View>
   );
