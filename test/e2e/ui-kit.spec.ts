@@ -12,7 +12,7 @@ test('keyboard focus enters each panel, sheet and screen, and returns to its ope
   await page.keyboard.press('Escape');
   await expect(app.getButton(/^Language/)).toBeFocused();
 
-  await page.getByRole('tab', { name: 'Build' }).press('Enter');
+  await page.getByRole('tab', { name: 'Build' }).press('Space');
   await app.getButton('New circuit').press('Enter');
   await expect(app.getButton('Back')).toBeFocused();
 

@@ -1,7 +1,7 @@
-import { useBrowserKeyboardPadding } from '@blinkbench/mobile/src/hooks/useBrowserKeyboardPadding';
+import { KeyboardSafeView } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomClearance } from './FloatingTabBar';
@@ -14,18 +14,17 @@ interface ScreenProps extends PropsWithChildren {
 /** A page that stays clear of the status bar, the side insets and the keyboard. Its content handles the bottom inset. */
 export function Screen({ background, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const keyboardPadding = useBrowserKeyboardPadding();
   return (
     <View role="main" className="flex-1 overflow-hidden bg-page">
       {background}
-      <KeyboardAvoidingView behavior="padding" className="flex-1" style={keyboardPadding}>
+      <KeyboardSafeView>
         <View
           className="flex-1"
           style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
         >
           {children}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </View>
   );
 }

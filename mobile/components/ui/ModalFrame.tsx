@@ -1,11 +1,11 @@
-import { useBrowserKeyboardPadding } from '@blinkbench/mobile/src/hooks/useBrowserKeyboardPadding';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { ThemeScope } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GestureRoot } from './gestures';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { FadeIn } from './motion';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -22,7 +22,6 @@ interface ModalFrameProps extends PropsWithChildren {
 /** The backdrop, focus trap and keyboard avoidance that dialogs and bottom sheets share. */
 export function ModalFrame({ label, placement, overlay, onClose, children }: ModalFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const keyboardPadding = useBrowserKeyboardPadding();
   return (
     <Modal
       transparent
@@ -43,7 +42,7 @@ export function ModalFrame({ label, placement, overlay, onClose, children }: Mod
               onClose();
             }}
           />
-          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1" style={keyboardPadding}>
+          <KeyboardSafeView>
             <View
               pointerEvents="box-none"
               className={mergeClasses(
@@ -56,12 +55,13 @@ export function ModalFrame({ label, placement, overlay, onClose, children }: Mod
                 marginRight: insets.right,
                 marginBottom: placement === 'center' ? insets.bottom : 0,
               }}
+              onAccessibilityEscape={onClose}
             >
               <FadeIn offsetY={placement === 'center' ? 12 : 80} style={CONTENT_STYLE}>
                 {children}
               </FadeIn>
             </View>
-          </KeyboardAvoidingView>
+          </KeyboardSafeView>
           {overlay}
           <ToastOutlet />
         </ThemeScope>

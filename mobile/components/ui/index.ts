@@ -17,6 +17,7 @@ export { GradientFill } from './GradientFill';
 export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
+export { KeyboardSafeView } from './KeyboardSafeView';
 export { ListGroup, ListRow } from './List';
 export { memoizePressable } from './memoize-pressable';
 export { ModalFrame } from './ModalFrame';

@@ -1,0 +1,32 @@
+import { useBrowserKeyboardPadding } from '@blinkbench/mobile/src/hooks/useBrowserKeyboardPadding';
+import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/**
+ * Fills the window above the on-screen keyboard. An open keyboard covers the home indicator, so the children then get no
+ * bottom inset.
+ */
+export function KeyboardSafeView({ children }: PropsWithChildren): ReactElement {
+  const windowInsets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const browserPadding = useBrowserKeyboardPadding();
+  const insets = useMemo(
+    () => (isKeyboardVisible && windowInsets.bottom > 0 ? { ...windowInsets, bottom: 0 } : windowInsets),
+    [isKeyboardVisible, windowInsets],
+  );
+  const content = <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>;
+
+  // react-native-web's KeyboardAvoidingView forces a layout and avoids nothing.
+  return Platform.OS === 'web' ? (
+    <View pointerEvents="box-none" className="flex-1" style={browserPadding}>
+      {content}
+    </View>
+  ) : (
+    // Android needs the padding too: an edge-to-edge window is not resized for the keyboard.
+    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+      {content}
+    </KeyboardAvoidingView>
+  );
+}
