@@ -7,7 +7,7 @@ import { useDeferredComponents } from '../useDeferredComponents';
 
 export function LearnRoute(): ReactElement {
   const navigation = useNavigation();
-  const { components } = useDeferredComponents();
+  const { components, retry } = useDeferredComponents();
   return (
     <LearnScreen
       weeklyChallenge={
@@ -16,7 +16,7 @@ export function LearnRoute(): ReactElement {
             onOpen={(challengeId) => navigation.navigate('Challenge', { screen: 'overview', challengeId })}
           />
         ) : (
-          <Skeleton className="h-52 rounded-card" />
+          !retry && <Skeleton className="h-28 rounded-card" />
         )
       }
       renderThumbnail={(schematic) => components && <components.CircuitThumbnail schematic={schematic} />}

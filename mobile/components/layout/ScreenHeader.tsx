@@ -1,6 +1,7 @@
 import { IconButton, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -25,6 +26,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const titleLineCount = useFontScale() > 1 ? 2 : 1;
   return (
     <View
       className={mergeClasses('min-h-[58px] flex-row items-center gap-2.5 border-b border-line px-3 py-1.5', className)}
@@ -32,7 +34,7 @@ export function ScreenHeader({
       <IconButton icon={backIcon} label={t('actions.back')} onPress={() => onBack()} />
       <View className="flex-1">
         {title !== undefined && (
-          <Text variant="heading" role="heading" numberOfLines={1}>
+          <Text variant="heading" role="heading" numberOfLines={titleLineCount}>
             {title}
           </Text>
         )}

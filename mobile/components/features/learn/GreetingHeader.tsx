@@ -19,10 +19,10 @@ export function GreetingHeader({ onSignIn }: { onSignIn: () => void }): ReactEle
         <Mascot className="mt-0.5 h-14 w-12" />
       </View>
       <View className="flex-1">
-        <Text variant="caption" className="text-sm">
+        <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-sm">
           {t(`greetings.${getDayPeriod()}`)}
         </Text>
-        <Text variant="title" role="heading" numberOfLines={1}>
+        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {user?.displayName ?? t('guest')}
         </Text>
       </View>

@@ -10,14 +10,14 @@ const MAX_CIRCUIT_COUNT = 2;
 interface CircuitTileProps {
   title: string;
   subtitle: string;
-  picture: ReactNode;
+  thumbnail: ReactNode;
   onPress: () => void;
 }
 
-function CircuitTile({ title, subtitle, picture, onPress }: CircuitTileProps): ReactElement {
+function CircuitTile({ title, subtitle, thumbnail, onPress }: CircuitTileProps): ReactElement {
   return (
     <Card className="flex-1 flex-row items-center gap-2 rounded-tile p-1.5" onPress={onPress}>
-      <View className="h-14 w-14 overflow-hidden rounded-[18px] bg-inset">{picture}</View>
+      <View className="h-14 w-14 overflow-hidden rounded-[18px] bg-inset">{thumbnail}</View>
       <View className="flex-1">
         <Text variant="label" numberOfLines={2}>
           {title}
@@ -58,7 +58,7 @@ export function RecentCircuits({
             key={circuit.id}
             title={circuit.title}
             subtitle={formatTimeAgo(circuit.updatedAt)}
-            picture={renderThumbnail(circuit)}
+            thumbnail={renderThumbnail(circuit)}
             onPress={() => onOpenCircuit(circuit.id)}
           />
         ))}
@@ -66,7 +66,7 @@ export function RecentCircuits({
           <CircuitTile
             title={t('recentCircuits.emptyTitle')}
             subtitle={t('recentCircuits.emptyMessage')}
-            picture={<IconBadge icon="plus" size={56} className="rounded-none" />}
+            thumbnail={<IconBadge icon="plus" size={56} className="rounded-none" />}
             onPress={() => onOpenCircuitList()}
           />
         )}

@@ -27,7 +27,7 @@ export function WelcomeScreen(): ReactElement {
       <View className={isWide ? 'grow flex-row-reverse items-center gap-16' : 'w-full max-w-[520px] grow self-center'}>
         <Artwork source={WelcomeArtwork} className={isWide ? 'h-[580px] flex-1' : '-mx-5 min-h-[200px] grow'} />
         <View className={isWide ? 'w-[380px] gap-2' : 'gap-2'}>
-          <Text variant="display" role="heading">
+          <Text variant="display" role="heading" maxFontSizeMultiplier={1.1}>
             {t('headline')}
             {'\n'}
             <Text variant="span" className="text-accent-ink">
