@@ -2,7 +2,7 @@ import type { Component, Point } from '@blinkbench/engine/circuit';
 import type { PartState } from '@blinkbench/engine/simulation';
 import { Defs, G, LinearGradient, Path, Stop, Text } from '@blinkbench/mobile/components/ui/svg-elements';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
-import { useId, type ReactElement } from 'react';
+import { createContext, useContext, useId, type ReactElement } from 'react';
 import type { PathProps } from 'react-native-svg';
 
 import { MATERIALS } from './materials';
@@ -74,13 +74,17 @@ interface LabelsProps {
 
 const CAP_CENTER_RATIO = 0.36;
 
+/** False where labels would be specks. Text is the costliest part of a drawing to lay out. */
+export const LabelVisibilityContext = createContext(true);
+
 export function Labels({
   labels,
   fontSize,
   fill = MATERIALS.white,
   textAnchor = 'middle',
   isVertical = false,
-}: LabelsProps): ReactElement {
+}: LabelsProps): ReactElement | null {
+  if (!useContext(LabelVisibilityContext)) return null;
   const fontProps = { fontFamily: FONT_FAMILIES.monoBold, fontSize, textAnchor };
   return (
     <G fill={fill} transform={isVertical ? 'rotate(-90)' : undefined} {...fontProps}>

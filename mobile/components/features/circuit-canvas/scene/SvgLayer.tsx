@@ -5,7 +5,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { LabelVisibilityContext } from '../drawings/primitives';
 import { DotGrid } from './DotGrid';
+
+/** Below this scale, a pin's label is under 2 px high. */
+const MIN_LABEL_SCALE = 0.26;
 
 /** Without it, a browser loads each font at every new scale, and shapes every label again. */
 const SCALABLE_TEXT_PROPS = Platform.select<object>({ web: { textRendering: 'geometricPrecision' } });
@@ -21,7 +25,9 @@ export function SvgLayer({ size, viewport, hasGrid = false, children }: SvgLayer
   return (
     <Svg width={size.width} height={size.height} {...SCALABLE_TEXT_PROPS}>
       {hasGrid && <DotGrid viewport={viewport} size={size} />}
-      <G transform={`translate(${viewport.x} ${viewport.y}) scale(${viewport.scale})`}>{children}</G>
+      <G transform={`translate(${viewport.x} ${viewport.y}) scale(${viewport.scale})`}>
+        <LabelVisibilityContext value={viewport.scale >= MIN_LABEL_SCALE}>{children}</LabelVisibilityContext>
+      </G>
     </Svg>
   );
 }
