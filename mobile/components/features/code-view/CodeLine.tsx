@@ -1,16 +1,14 @@
 import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
-import { getToggleProps, Text } from '@blinkbench/mobile/components/ui';
+import { getToggleProps } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View, type TextStyle } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { CodeText } from './CodeText';
 import { CodeTokens } from './CodeTokens';
 import { countColumns } from './count-columns';
 import type { SourceLine } from './highlight-source';
-
-/** A learner must see `<=` and `!=` as the two characters to type, which JetBrains Mono would join into one sign. */
-export const NO_LIGATURES_STYLE: TextStyle = { fontVariant: ['no-contextual'] };
 
 const MAX_INDENT_LENGTH = 16;
 
@@ -50,14 +48,9 @@ const BreakpointToggle = memo(function BreakpointToggle({ line, isOn, onToggle }
 
 const LineText = memo(function LineText({ text, startsInComment }: SourceLine): ReactElement {
   return (
-    <Text
-      variant="mono"
-      selectable
-      className="flex-1 pl-1 text-caption leading-5 text-code-ink"
-      style={NO_LIGATURES_STYLE}
-    >
+    <CodeText isSelectable className="flex-1 pl-1 text-caption leading-5 text-code-ink">
       <CodeTokens spans={tokenizeForHighlighting(text.trimStart(), startsInComment).spans} />
-    </Text>
+    </CodeText>
   );
 });
 
@@ -90,17 +83,9 @@ export const CodeLine = memo(function CodeLine({
       )}
       onLayout={onHeightChange && (({ nativeEvent }) => onHeightChange(line, nativeEvent.layout.height))}
     >
-      <Text
-        variant="mono"
-        aria-hidden
-        className={mergeClasses(
-          'text-caption leading-5 web:select-none web:whitespace-pre',
-          isMarked ? 'text-code-ink' : 'text-code-muted',
-        )}
-        style={NO_LIGATURES_STYLE}
-      >
+      <CodeText aria-hidden className={`text-caption leading-5 ${isMarked ? 'text-code-ink' : 'text-code-muted'}`}>
         {formatLinePrefix(text, line, lineCount)}
-      </Text>
+      </CodeText>
       <LineText text={text} startsInComment={startsInComment} />
       {onToggleBreakpoint && <BreakpointToggle line={line} isOn={hasBreakpoint} onToggle={onToggleBreakpoint} />}
     </View>

@@ -1,6 +1,6 @@
 import type { SerialLine } from '@blinkbench/engine/simulation';
-import { countColumns, NO_LIGATURES_STYLE, TokenText } from '@blinkbench/mobile/components/features/code-view';
-import { Text, type ConsolePageProps } from '@blinkbench/mobile/components/ui';
+import { CodeText, countColumns, TokenText } from '@blinkbench/mobile/components/features/code-view';
+import type { ConsolePageProps } from '@blinkbench/mobile/components/ui';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
@@ -30,10 +30,10 @@ export function SerialPage({ lines, isNewest, width }: ConsolePageProps<SerialLi
   return groupLines(lines, columnCount).map((group, index, groups) => (
     // Keyed by position, so that a burst of output updates the text and mounts nothing.
     <View key={index} className="flex-row gap-3">
-      <Text variant="mono" className="text-xs leading-5 text-code-muted web:select-none" style={NO_LIGATURES_STYLE}>
+      <CodeText className="text-xs leading-5 text-code-muted">
         {group.map(({ atMs }) => formatSeconds(atMs)).join('\n')}
-      </Text>
-      <Text variant="mono" selectable className="flex-1 leading-5 text-code-ink" style={NO_LIGATURES_STYLE}>
+      </CodeText>
+      <CodeText isSelectable className="flex-1 text-sm leading-5 text-code-ink">
         {group
           .slice(0, -1)
           .map(({ text }) => `${text}\n`)
@@ -41,7 +41,7 @@ export function SerialPage({ lines, isNewest, width }: ConsolePageProps<SerialLi
         <TokenText className={isNewest && index === groups.length - 1 ? 'text-code-string' : 'text-code-ink'}>
           {group[group.length - 1].text}
         </TokenText>
-      </Text>
+      </CodeText>
     </View>
   ));
 }
