@@ -31,7 +31,8 @@ const PageList = memo(function PageList(
       {...props}
       inverted
       tabIndex={0}
-      renderItem={({ item }) => item}
+      // An inverted list's cell would reverse the page's rows if they were its direct children.
+      renderItem={({ item }) => <View>{item}</View>}
       initialNumToRender={2}
       windowSize={7}
       contentContainerClassName="grow justify-end px-3.5"

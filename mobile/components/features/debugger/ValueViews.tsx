@@ -2,6 +2,7 @@ import type { SimulationController } from '@blinkbench/mobile/components/feature
 import { SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { memo, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -59,7 +60,8 @@ export function ValueStrip({ controller }: { controller: SimulationController })
   const values = useWatchedValues(controller);
   const scrollViewRef = useRef<ScrollView>(null);
   const [stripWidth, setStripWidth] = useState(useWindowDimensions().width);
-  const tilePitch = (stripWidth - 2 * STRIP_PADDING + TILE_GAP) / Math.min(values.length, MAX_VISIBLE_TILE_COUNT);
+  const visibleTileCount = Math.min(values.length, MAX_VISIBLE_TILE_COUNT / Math.max(1, useFontScale()));
+  const tilePitch = (stripWidth - 2 * STRIP_PADDING + TILE_GAP) / visibleTileCount;
   const changedIndex = values.findIndex(({ isChanged }) => isChanged);
   // A sketch can have a hundred variables. Those past the view mount in the background.
   const areAllMounted = useDeferredValue(true, false);

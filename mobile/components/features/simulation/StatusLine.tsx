@@ -7,6 +7,9 @@ import { useStore } from 'zustand';
 
 import type { SimulationController } from './simulation-controller';
 
+/** The line shares a 360 px title bar with four buttons. */
+const MAX_STATUS_FONT_SCALE = 1.1;
+
 const TONE_CLASSES = {
   accent: { dot: 'bg-accent', label: 'text-accent-ink' },
   warning: { dot: 'bg-warning', label: 'text-warning-ink' },
@@ -22,7 +25,12 @@ export function StatusLine({ tone, label, children }: StatusLineProps): ReactEle
   return (
     <View className="flex-row items-center gap-1.5">
       <View className={mergeClasses('h-2 w-2 rounded-full', TONE_CLASSES[tone].dot)} />
-      <Text variant="caption" numberOfLines={1} className={mergeClasses('shrink font-bold', TONE_CLASSES[tone].label)}>
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}
+        className={mergeClasses('shrink font-bold', TONE_CLASSES[tone].label)}
+      >
         {label}
       </Text>
       {children}
@@ -34,7 +42,7 @@ function ClockText({ controller }: { controller: SimulationController }): ReactE
   const { formatSeconds } = useFormatters();
   const clockMs = useStore(controller.store, (state) => state.clockMs);
   return (
-    <Text variant="caption" numberOfLines={1}>
+    <Text variant="caption" maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE} className="shrink-0">
       {formatSeconds(clockMs)}
     </Text>
   );
