@@ -109,4 +109,36 @@ test.describe('with a mouse and keyboard', () => {
     await workbench.tapButton('Run');
     await expect(editor.runningBlock).toHaveAccessibleName('wait 1500 ms');
   });
+
+  test('builds Blink with one Tab for each block', async ({ page, workbench, editor }) => {
+    const pressKeys = async (...keys: string[]) => {
+      for (const key of keys) await page.keyboard.press(key);
+    };
+    await workbench.openNewCircuit();
+    await workbench.showCode();
+    await workbench.getButton('Add loop').press('Enter');
+    await workbench.getButton('Add block to loop').press('Enter');
+    for (const [category, nextKey] of [
+      ['Pins', 'ArrowLeft'],
+      ['Control', 'ArrowRight'],
+      ['Pins', 'ArrowLeft'],
+      ['Control', 'Escape'],
+    ]) {
+      await expect(editor.palette.getByRole('tab', { name: category, selected: true })).toBeVisible();
+      await pressKeys('Tab', 'Enter', nextKey);
+    }
+    await expect(editor.palette).toBeHidden();
+    expect(await editor.listBlockNames()).toEqual([
+      'loop',
+      'digitalWrite 13 HIGH',
+      'wait 500 ms',
+      'digitalWrite 13 LOW',
+      'wait 500 ms',
+    ]);
+
+    await editor.getBlockHandle('digitalWrite 13 LOW').press('Enter');
+    await expect(page.getByRole('toolbar', { name: 'Block actions' })).toBeFocused();
+    await pressKeys('Escape');
+    await expect(editor.getBlockHandle('digitalWrite 13 LOW')).toBeFocused();
+  });
 });

@@ -11,6 +11,7 @@ import { i18n } from '@blinkbench/mobile/src/i18n';
 import { pressButtons, renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
+import { BackHandler } from 'react-native';
 import { createStore } from 'zustand';
 
 import { BlockEditor, BlockProgramView, BlockTrayEditor, GeneratedCodeView } from '.';
@@ -74,6 +75,28 @@ describe('block editor', () => {
     await fireEventAsync.changeText(screen.getByLabelText('Name'), ' año ');
     await pressButtons('Rename');
     expect(onChange.mock.calls).toEqual([['loop:\n  set año = 1\n  set b = año']]);
+  });
+
+  it('closes the picker, the palette and the selection on Android back, and then lets the screen close', async () => {
+    const listeners = new Set<() => unknown>();
+    const addListener = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+      listeners.add(listener);
+      return { remove: () => void listeners.delete(listener) };
+    });
+    const pressBack = () => act(async () => [...listeners].reverse().some((listener) => listener()));
+    await renderEditor('loop:\n  wait(1)');
+    for (const [opener, panel] of [
+      ['Milliseconds: 1', 'Slot picker'],
+      ['Add block to loop', 'Add a block'],
+      ['wait 1 ms', 'Block actions'],
+    ]) {
+      await pressButtons(opener);
+      expect(screen.getByLabelText(panel)).toBeOnTheScreen();
+      await pressBack();
+      expect(screen.queryByLabelText(panel)).toBeNull();
+    }
+    expect(listeners.size).toBe(0);
+    addListener.mockRestore();
   });
 
   it('appends from the tray until the block limit', async () => {

@@ -1,8 +1,8 @@
-import { SKETCH_BLOCK_TYPES, type BlockProgram, type BlockType } from '@blinkbench/engine/blocks';
+import { SKETCH_BLOCK_TYPES, type BlockProgram } from '@blinkbench/engine/blocks';
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { EmptyState, Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { Activity, memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BlockPreview } from './blocks/BlockPreview';
@@ -25,7 +25,6 @@ interface BlockEditorProps {
   errorBlockId?: string | null;
   breakpointBlockIds?: readonly string[];
   onToggleBreakpoint?: (blockId: string) => void;
-  allowedBlockTypes?: readonly BlockType[];
   /** Shown at the bottom while the editor has no panel of its own open. */
   panel?: ReactNode;
 }
@@ -37,12 +36,11 @@ export const BlockEditor = memo(function BlockEditor({
   errorBlockId,
   breakpointBlockIds,
   onToggleBreakpoint,
-  allowedBlockTypes = SKETCH_BLOCK_TYPES,
   panel,
   ...editingOptions
 }: BlockEditorProps): ReactElement {
   const { t } = useTranslation('blockEditor');
-  const editing = useBlockEditing({ ...editingOptions, blockTypes: allowedBlockTypes, defaultRootType: 'loop' });
+  const editing = useBlockEditing({ ...editingOptions, blockTypes: SKETCH_BLOCK_TYPES, defaultRootType: 'loop' });
   const [wasPaletteOpen, setWasPaletteOpen] = useState(isPaletteOpen);
   if (isPaletteOpen !== wasPaletteOpen) {
     setWasPaletteOpen(isPaletteOpen);
@@ -97,10 +95,7 @@ export const BlockEditor = memo(function BlockEditor({
       }
     >
       {renderPanel()}
-      {/* React renders the closed palette while idle, so opening it mounts nothing. */}
-      <Activity mode={isPaletteShown ? 'visible' : 'hidden'}>
-        <BlockPalette editing={editing} isHidden={!isPaletteShown} onClose={() => onPaletteOpenChange(false)} />
-      </Activity>
+      <BlockPalette editing={editing} isOpen={isPaletteShown} onClose={() => onPaletteOpenChange(false)} />
     </EditorSurface>
   );
 });

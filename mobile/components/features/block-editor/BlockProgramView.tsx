@@ -10,6 +10,8 @@ interface BlockProgramViewProps {
   program: BlockProgram;
   size?: 'compact' | 'regular';
   runningBlock?: RunningBlockSource;
+  /** Says that the program is not paused. The list then follows it at reading speed. */
+  isRunning?: boolean;
   /** Replaces "Now" beside the running block. */
   runningLabel?: string;
   errorBlockId?: string | null;
@@ -22,6 +24,7 @@ export function BlockProgramView({
   program,
   size = 'compact',
   runningBlock,
+  isRunning,
   runningLabel,
   errorBlockId,
   breakpointBlockIds,
@@ -36,6 +39,7 @@ export function BlockProgramView({
         size={size}
         viewport={viewport}
         runningBlock={runningBlock}
+        isRunning={isRunning}
         focusedRowKey={errorBlockId}
       />
     </BlockViewContext>

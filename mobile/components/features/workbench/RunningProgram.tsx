@@ -32,6 +32,7 @@ export function RunningProgram({ workbench, size }: RunningProgramProps): ReactE
       program={blocks}
       size={size}
       runningBlock={controller}
+      isRunning={!workbench.isStepping}
       runningLabel={t(labelKey)}
       errorBlockId={workbench.problems.openProblem?.blockId}
       breakpointBlockIds={breakpoints.blockIds}

@@ -58,13 +58,21 @@ export function moveStatement(program: BlockProgram, blockId: string, target: In
   return result === remainder ? program : result;
 }
 
-/** Moves a statement one gap up or down in reading order, which also takes it into and out of C-shaped blocks. */
-export function shiftStatement(program: BlockProgram, blockId: string, direction: 'up' | 'down'): BlockProgram {
+/** Returns the gap above or below a statement in reading order, which leads into and out of C-shaped blocks. */
+export function findShiftTarget(
+  program: BlockProgram,
+  blockId: string,
+  direction: 'up' | 'down',
+): InsertionPoint | undefined {
   const source = findStatementPosition(program, blockId);
-  if (!source) return program;
+  if (!source) return undefined;
   const points = listInsertionPoints(program.roots, blockId);
   const sourceIndex = points.findIndex((point) => point.parentId === source.parentId && point.index === source.index);
-  const target = points[direction === 'up' ? sourceIndex - 1 : sourceIndex + 2];
+  return points[direction === 'up' ? sourceIndex - 1 : sourceIndex + 2];
+}
+
+export function shiftStatement(program: BlockProgram, blockId: string, direction: 'up' | 'down'): BlockProgram {
+  const target = findShiftTarget(program, blockId, direction);
   return target ? moveStatement(program, blockId, target) : program;
 }
 

@@ -86,14 +86,18 @@ export function getBodyEnd(parent: Block): InsertionPoint {
 
 /** Returns every gap in reading order, except those inside the block `excludedId`. */
 export function listInsertionPoints(blocks: Block[], excludedId?: string): InsertionPoint[] {
-  return blocks.flatMap((block) => {
-    if (!block.body || block.id === excludedId) return [];
-    const pointsBeforeEnd = block.body.flatMap((statement, index) => [
-      { parentId: block.id, index },
-      ...listInsertionPoints([statement], excludedId),
-    ]);
-    return [...pointsBeforeEnd, getBodyEnd(block), ...listInsertionPoints(block.branches ?? [], excludedId)];
-  });
+  const points: InsertionPoint[] = [];
+  const visitBlock = (block: Block): void => {
+    if (!block.body || block.id === excludedId) return;
+    block.body.forEach((statement, index) => {
+      points.push({ parentId: block.id, index });
+      visitBlock(statement);
+    });
+    points.push(getBodyEnd(block));
+    block.branches?.forEach(visitBlock);
+  };
+  blocks.forEach(visitBlock);
+  return points;
 }
 
 export function listFunctionNames(program: BlockProgram): string[] {

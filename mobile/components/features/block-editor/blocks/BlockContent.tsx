@@ -1,5 +1,6 @@
 import {
   acceptsValueBlock,
+  BLOCK_DEFINITIONS,
   getSlot,
   getSlotDefinition,
   isBlock,
@@ -9,11 +10,11 @@ import {
 import { getToggleProps, Icon, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { TFunction } from 'i18next';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
 import type { BlockDrag } from '../drag/block-drag';
-import { BLOCK_TONES, getBlockIcon, getToneName, type BlockSize } from './block-appearance';
+import { BLOCK_METRICS, BLOCK_TONES, getBlockIcon, getToneName, type BlockSize } from './block-appearance';
 import { describeBlock, describeSlotValue, getLabelPhrases, type LabelPart } from './block-labels';
 import { BLOCK_STYLES, SIZE_STYLES, TONE_STYLES } from './block-styles';
 
@@ -78,9 +79,8 @@ function LiteralPill({ block, slotName, size, t, slotControls, ref, outline }: S
   const isOption = isSensor || kind === 'option';
   const optionStyle = isSensor ? TONE_STYLES.robot.surface : TONE_STYLES[getToneName(block.type)].optionPill;
   const hasChevron = slotControls && kind !== 'number' && kind !== 'any' && slotName !== 'operator';
-  const textStyles = isOption
-    ? [BLOCK_STYLES.optionText, /^\W$/.test(text) && BLOCK_STYLES.symbolText]
-    : [BLOCK_STYLES.literalText, kind !== 'variable' && kind !== 'function' && BLOCK_STYLES.codeText];
+  const isSymbol = isOption && /^\W$/.test(text);
+  const isCode = isSymbol || !(isOption || kind === 'variable' || kind === 'function');
   return (
     <View
       ref={ref}
@@ -92,7 +92,15 @@ function LiteralPill({ block, slotName, size, t, slotControls, ref, outline }: S
         outline && BLOCK_STYLES.outlinedSlot,
       ]}
     >
-      <Text variant="span" style={[styles.text, textStyles]}>
+      <Text
+        variant="span"
+        className={isSymbol ? 'text-base' : BLOCK_METRICS[size].textClass}
+        style={[
+          styles.text,
+          isOption ? BLOCK_STYLES.optionText : BLOCK_STYLES.literalText,
+          isCode && BLOCK_STYLES.codeText,
+        ]}
+      >
         {text}
       </Text>
       {hasChevron && <Icon name="chevron-down" size={14} color={isOption ? 'white' : 'codeKey'} />}
@@ -138,7 +146,7 @@ function SlotOutline({ isActive }: { isActive: boolean }): ReactElement {
   );
 }
 
-function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
+const Slot = memo(function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
   const { block, size, t, slotControls } = drawing;
   const value = getSlot(block, slotName);
   const reference = { blockId: block.id, slotName };
@@ -158,11 +166,15 @@ function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
     return <ValueBlock {...drawing} {...pillProps} block={value} button={button} />;
   const pill = <LiteralPill {...drawing} {...pillProps} slotName={slotName} />;
   return button ? renderButton(button, size, pill) : pill;
-}
+});
 
 function Words({ block, size, text }: Pick<DrawingProps, 'block' | 'size'> & { text: string }): ReactElement {
   return (
-    <Text variant="span" style={[SIZE_STYLES[size].text, TONE_STYLES[getToneName(block.type)].text]}>
+    <Text
+      variant="span"
+      className={BLOCK_METRICS[size].textClass}
+      style={[SIZE_STYLES[size].text, TONE_STYLES[getToneName(block.type)].text]}
+    >
       {text}
     </Text>
   );
@@ -178,7 +190,7 @@ function BlockName({ block, size, t, button, shortLabel, text }: BlockContentPro
       {icon && <Icon name={icon} size={16} color={BLOCK_TONES[tone].ink} />}
       <Words block={block} size={size} text={text} />
       {(block.type === 'setup' || block.type === 'loop') && (
-        <Text variant="span" style={[BLOCK_STYLES.caption, TONE_STYLES[tone].text]}>
+        <Text variant="span" className="text-xs" style={[BLOCK_STYLES.caption, TONE_STYLES[tone].text]}>
           {t(`captions.${block.type}`)}
         </Text>
       )}
@@ -201,8 +213,17 @@ export function BlockContent({ button, shortLabel, ...drawing }: BlockContentPro
   }
 
   if (phrases.length === 1) return phrases[0].map(renderPart);
+  const isStatement = BLOCK_DEFINITIONS[block.type].shape === 'statement';
+  // A phrase that starts with a slot ends with its unit, which stays beside it.
   return phrases.map((parts, index) => (
-    <View key={index} style={BLOCK_STYLES.phrase}>
+    <View
+      key={index}
+      style={[
+        BLOCK_STYLES.phrase,
+        isStatement && BLOCK_STYLES.statementPhrase,
+        'slotName' in parts[0] && BLOCK_STYLES.unitPhrase,
+      ]}
+    >
       {parts.map(renderPart)}
     </View>
   ));

@@ -1,8 +1,9 @@
 import { BLOCK_DEFINITIONS, type BlockType } from '@blinkbench/engine/blocks';
+import { Path } from '@blinkbench/mobile/components/ui/svg-elements';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import {
   BLOCK_TONES,

@@ -70,10 +70,10 @@ export function getBlockIcon(type: BlockType): IconName | null {
 
 /** `compact` is for reading only; `tray`, which draws no root blocks, is the smallest size that a finger can edit. */
 export const BLOCK_METRICS = {
-  regular: { rowHeight: 48, headerHeight: 44, slotHeight: 32, slotPadding: 10, fontSizeName: 'sm' },
-  tray: { rowHeight: 44, headerHeight: 44, slotHeight: 30, slotPadding: 8, fontSizeName: 'caption' },
-  compact: { rowHeight: 36, headerHeight: 30, slotHeight: 24, slotPadding: 8, fontSizeName: 'caption' },
-} as const;
+  regular: { rowHeight: 48, headerHeight: 44, slotHeight: 32, slotPadding: 10, textClass: 'text-sm' },
+  tray: { rowHeight: 44, headerHeight: 44, slotHeight: 30, slotPadding: 8, textClass: 'text-caption' },
+  compact: { rowHeight: 36, headerHeight: 30, slotHeight: 24, slotPadding: 8, textClass: 'text-caption' },
+};
 
 export type BlockSize = keyof typeof BLOCK_METRICS;
 export type BlockMetrics = (typeof BLOCK_METRICS)[BlockSize];

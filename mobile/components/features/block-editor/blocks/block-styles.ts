@@ -1,6 +1,6 @@
 // A program draws hundreds of views, so they take styles that are compiled once instead of class names, which NativeWind
 // resolves for each view. Block colours are equal in both themes.
-import { FONT_FAMILIES, FONT_SIZES, THEME_COLORS } from '@blinkbench/mobile/src/theme/tokens';
+import { FONT_FAMILIES, THEME_COLORS } from '@blinkbench/mobile/src/theme';
 import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import {
@@ -58,9 +58,11 @@ export const BLOCK_STYLES = StyleSheet.create({
   spineJoint: { position: 'absolute', top: -2, left: 0, height: 4 },
   notch: { position: 'absolute', top: -1, pointerEvents: 'none' },
   phrase: { ...UNLAYERED, ...WRAPPING_LINE },
+  unitPhrase: { flexWrap: 'nowrap' },
+  statementPhrase: { marginVertical: 2 },
   outlinedSlot: { position: 'relative' },
   name: { ...UNLAYERED, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: PART_GAP },
-  caption: { ...UNLAYERED, flexShrink: 1, paddingRight: PART_GAP, fontFamily: FONT_FAMILIES.medium, ...FONT_SIZES.xs },
+  caption: { ...UNLAYERED, flexShrink: 1, paddingRight: PART_GAP, fontFamily: FONT_FAMILIES.medium },
   literalPill: { backgroundColor: COLORS.white },
   editablePill: { minWidth: TOUCH_TARGET_SIZE },
   labelOnlyValue: { justifyContent: 'center' },
@@ -69,18 +71,17 @@ export const BLOCK_STYLES = StyleSheet.create({
   literalText: { color: COLORS.black },
   optionText: { color: COLORS.white },
   codeText: { fontFamily: FONT_FAMILIES.monoBold },
-  symbolText: { fontFamily: FONT_FAMILIES.monoBold, ...FONT_SIZES.base },
 });
 
 interface SizeStyles extends Record<'button' | 'pill' | 'chevronPill' | 'value', ViewStyle> {
   text: TextStyle;
 }
 
-function createSizeStyles({ slotHeight, slotPadding, fontSizeName }: BlockMetrics): SizeStyles {
+function createSizeStyles({ slotHeight, slotPadding }: BlockMetrics): SizeStyles {
   const overhang = (TOUCH_TARGET_SIZE - slotHeight) / 2;
   const slot = { ...UNLAYERED, minHeight: slotHeight, paddingLeft: slotPadding, paddingRight: slotPadding };
   return StyleSheet.create({
-    text: { ...UNLAYERED, flexShrink: 1, fontFamily: FONT_FAMILIES.bold, ...FONT_SIZES[fontSizeName] },
+    text: { ...UNLAYERED, flexShrink: 1, fontFamily: FONT_FAMILIES.bold },
     // As tall as a touch target, without making its row taller.
     button: {
       ...UNLAYERED,
@@ -103,6 +104,7 @@ function createSizeStyles({ slotHeight, slotPadding, fontSizeName }: BlockMetric
     value: {
       ...WRAPPING_LINE,
       ...slot,
+      flexShrink: 1,
       minWidth: TOUCH_TARGET_SIZE,
       paddingVertical: 2,
       borderWidth: 1,

@@ -3,15 +3,17 @@ import {
   BLOCK_DEFINITIONS,
   duplicateBlock,
   findBlockPath,
+  findShiftTarget,
   getBodyEnd,
   shiftStatement,
   type Block,
 } from '@blinkbench/engine/blocks';
 import { Button, getToggleProps, IconButton, type IconName } from '@blinkbench/mobile/components/ui';
+import { useDismissibleView } from '@blinkbench/mobile/src/hooks/useDismissibleView';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { suggestBlock } from './block-suggestions';
@@ -38,15 +40,12 @@ interface BlockActionsProps {
 /** The arrows reach every position that a drag can. */
 function listMoveActions({ editing, block }: BlockActionsProps, t: TFunction): BlockAction[] {
   if (BLOCK_DEFINITIONS[block.type].shape !== 'statement') return [];
-  return (['up', 'down'] as const).map((direction) => {
-    const shifted = shiftStatement(editing.program, block.id, direction);
-    return {
-      label: t(direction === 'up' ? 'actions.moveUp' : 'actions.moveDown'),
-      icon: `arrow-${direction}`,
-      disabled: shifted === editing.program,
-      onPress: () => editing.commitProgram(shifted),
-    };
-  });
+  return (['up', 'down'] as const).map((direction) => ({
+    label: t(direction === 'up' ? 'actions.moveUp' : 'actions.moveDown'),
+    icon: `arrow-${direction}`,
+    disabled: !findShiftTarget(editing.program, block.id, direction),
+    onPress: () => editing.commitProgram(shiftStatement(editing.program, block.id, direction)),
+  }));
 }
 
 function listBodyActions({ editing, block, onOpenPalette }: BlockActionsProps, t: TFunction): BlockAction[] {
@@ -86,13 +85,19 @@ function listMainActions({ editing, block, onOpenPalette }: BlockActionsProps, t
 export function BlockActions(props: BlockActionsProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { block, hasBreakpoint = false, onToggleBreakpoint } = props;
+  const viewRef = useRef<View>(null);
+  useDismissibleView(viewRef, () => props.editing.selectBlock(null));
   const moveActions = listMoveActions(props, t);
   const actionRows = [listBodyActions(props, t), listMainActions(props, t)].filter((actions) => actions.length > 0);
   const toolbarProps = { role: 'toolbar', 'aria-label': t('actions.title'), style: SHADOWS.sheet } as const;
 
   if (!props.onOpenPalette) {
     return (
-      <View {...toolbarProps} className="flex-row justify-center gap-2 border-t border-line bg-card py-1.5">
+      <View
+        ref={viewRef}
+        {...toolbarProps}
+        className="web:outline-none flex-row justify-center gap-2 border-t border-line bg-card py-1.5"
+      >
         {[...moveActions, ...actionRows.flat()].map((action) => (
           <IconButton key={action.label} {...action} />
         ))}
@@ -100,7 +105,7 @@ export function BlockActions(props: BlockActionsProps): ReactElement {
     );
   }
   return (
-    <View {...toolbarProps} className="gap-2 rounded-t-card bg-card p-3">
+    <View ref={viewRef} {...toolbarProps} className="web:outline-none gap-2 rounded-t-card bg-card p-3">
       <View className="absolute right-2 top-0 h-0 justify-end">
         <View className="mb-2 gap-2">
           {onToggleBreakpoint && BLOCK_DEFINITIONS[block.type].shape === 'statement' && (

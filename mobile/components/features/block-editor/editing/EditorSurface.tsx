@@ -105,7 +105,8 @@ export function EditorSurface({
     (key) => applyShortcut(editing, key),
     () => selectBlock(null),
   );
-  useEffect(() => viewport.renderWindow.setHidden(isHidden), [viewport, isHidden]);
+  // The first frame that shows the editor would also have to paint its overscan.
+  useEffect(() => viewport.renderWindow.setOverscanEnabled(!isHidden), [viewport, isHidden]);
   useEffect(() => {
     drag.attachEditorView(viewRef.current);
     return suppressBrowserGestures(viewRef.current, () => drag.isActive());

@@ -1,146 +1,74 @@
-import {
-  addVariable,
-  BLOCK_DEFINITIONS,
-  BLOCK_TYPES,
-  createBlock,
-  type BlockCategory,
-  type NameKind,
-} from '@blinkbench/engine/blocks';
-import {
-  Button,
-  CuedScrollView,
-  Icon,
-  Panel,
-  memoizePressable,
-  SpringPressable,
-  Text,
-} from '@blinkbench/mobile/components/ui';
+import { BLOCK_DEFINITIONS, SKETCH_BLOCK_TYPES, type BlockCategory } from '@blinkbench/engine/blocks';
+import { Panel, RetainedView } from '@blinkbench/mobile/components/ui';
+import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useTheme } from '@blinkbench/mobile/src/theme';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BLOCK_TONES, CATEGORY_ICONS } from '../blocks/block-appearance';
-import { listBlockSuggestions } from '../editing/block-suggestions';
 import type { BlockEditing } from '../editing/useBlockEditing';
-import { NameDialog } from '../pickers/NameDialog';
-import { NameList } from '../pickers/NameList';
-import { BlockOffer } from './BlockOffer';
+import { CategoryOffers } from './CategoryOffers';
+import { CategoryTab } from './CategoryTab';
 
-interface CategoryTabProps {
-  category: BlockCategory;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-const CategoryTab = memoizePressable(function CategoryTab({
-  category,
-  isSelected,
-  onPress,
-}: CategoryTabProps): ReactElement {
-  const { t } = useTranslation('blockEditor');
-  const { colors } = useTheme();
-  const { fill, ink } = BLOCK_TONES[category];
-  const label = t(`categories.${category}`);
-  return (
-    <SpringPressable
-      role="tab"
-      aria-label={label}
-      aria-selected={isSelected}
-      className="min-h-11 grow basis-[30%] flex-row items-center gap-1 rounded-full pl-1.5 pr-1"
-      style={{ backgroundColor: colors[isSelected ? fill : 'inset'] }}
-      onPress={onPress}
-    >
-      <View
-        className="h-7 w-7 items-center justify-center rounded-full"
-        style={{ backgroundColor: colors[isSelected ? ink : fill] }}
-      >
-        <Icon name={CATEGORY_ICONS[category]} size={15} color={isSelected ? fill : ink} />
-      </View>
-      <Text
-        variant="label"
-        numberOfLines={1}
-        className="shrink text-caption"
-        style={{ color: colors[isSelected ? ink : 'ink'] }}
-      >
-        {label}
-      </Text>
-    </SpringPressable>
-  );
-});
+const CATEGORIES = Array.from(new Set(SKETCH_BLOCK_TYPES.map((type) => BLOCK_DEFINITIONS[type].category)));
+const CATEGORY_STEPS: Partial<Record<string, number>> = { ArrowLeft: CATEGORIES.length - 1, ArrowRight: 1 };
+const HEIGHT_CLASSES = 'h-[70%] max-h-[420px]';
 
 interface BlockPaletteProps {
   editing: BlockEditing;
-  isHidden: boolean;
+  isOpen: boolean;
   onClose: () => void;
 }
 
-/** The category sheet. It stays open after a block is added, since the next one usually follows. */
-export function BlockPalette({ editing, isHidden, onClose }: BlockPaletteProps): ReactElement {
+function PaletteSheet({ editing, isOpen, onClose }: BlockPaletteProps): ReactElement {
   const { t } = useTranslation('blockEditor');
+  const viewRef = useRef<View>(null);
   const [category, setCategory] = useState<BlockCategory>('pins');
-  const [newNameKind, setNewNameKind] = useState<NameKind | null>(null);
-  const allowedTypes = BLOCK_TYPES.filter((type) => editing.blockTypes.includes(type));
-  const categories = Array.from(new Set(allowedTypes.map((type) => BLOCK_DEFINITIONS[type].category)));
-  const shownCategory = categories.includes(category) ? category : categories[0];
-  const blocks = listBlockSuggestions(
-    editing,
-    allowedTypes.filter((type) => BLOCK_DEFINITIONS[type].category === shownCategory),
-  );
+  const closePalette = isOpen ? onClose : undefined;
+
+  function applyShortcut(key: string): boolean {
+    const step = CATEGORY_STEPS[key];
+    if (step) setCategory(CATEGORIES[(CATEGORIES.indexOf(category) + step) % CATEGORIES.length]);
+    return step !== undefined;
+  }
+  useViewShortcuts(viewRef, applyShortcut, onClose);
 
   return (
     <Panel
       role="region"
-      aria-hidden={isHidden}
       aria-label={t('palette.title')}
       title={t('palette.title')}
-      onClose={onClose}
-      className="h-[70%] max-h-[420px]"
+      onClose={closePalette}
+      className="flex-1"
       contentClassName="flex-1 px-0 pb-0"
     >
-      <View role="tablist" className="flex-row flex-wrap gap-1.5 px-4">
-        {categories.map((candidate) => (
-          <CategoryTab
-            key={candidate}
-            category={candidate}
-            isSelected={candidate === shownCategory}
-            onPress={() => setCategory(candidate)}
-          />
-        ))}
+      <View ref={viewRef} className="flex-1 gap-2">
+        <View role="tablist" className="flex-row flex-wrap gap-1.5 px-4">
+          {CATEGORIES.map((candidate) => (
+            <CategoryTab
+              key={candidate}
+              category={candidate}
+              isSelected={candidate === category}
+              onPress={() => setCategory(candidate)}
+            />
+          ))}
+        </View>
+        <CategoryOffers key={category} editing={editing} category={category} onClose={closePalette} />
       </View>
-      <CuedScrollView key={shownCategory} className="flex-1" contentContainerClassName="px-4 pb-3">
-        {shownCategory === 'variables' && (
-          <Button
-            variant="tint"
-            size="sm"
-            icon="plus"
-            className="my-1"
-            label={t('names.variable.new')}
-            onPress={() => setNewNameKind('variable')}
-          />
-        )}
-        {blocks.map((block, index) => (
-          <BlockOffer
-            key={`${block.type}:${index}`}
-            block={block}
-            isDraggable={BLOCK_DEFINITIONS[block.type].shape !== 'root'}
-            onPress={() => (block.type === 'function' ? setNewNameKind('function') : editing.addBlock(block))}
-          />
-        ))}
-        {shownCategory === 'variables' && <NameList editing={editing} kind="variable" />}
-      </CuedScrollView>
-      {newNameKind && (
-        <NameDialog
-          program={editing.program}
-          kind={newNameKind}
-          onSubmit={(name) =>
-            newNameKind === 'variable'
-              ? editing.commitProgram(addVariable(editing.program, name))
-              : editing.addBlock(createBlock('function', { function: name }))
-          }
-          onClose={() => setNewNameKind(null)}
-        />
-      )}
     </Panel>
+  );
+}
+
+/**
+ * The category sheet, which stays open after a block is added. It is laid out while closed, so that opening it mounts
+ * nothing, and an empty view takes its space from the program.
+ */
+export function BlockPalette(props: BlockPaletteProps): ReactElement {
+  return (
+    <>
+      {props.isOpen && <View className={HEIGHT_CLASSES} />}
+      <RetainedView isVisible={props.isOpen} className={`absolute inset-x-0 bottom-0 ${HEIGHT_CLASSES}`}>
+        <PaletteSheet {...props} />
+      </RetainedView>
+    </>
   );
 }

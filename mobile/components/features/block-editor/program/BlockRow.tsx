@@ -8,7 +8,7 @@ import { getToneName } from '../blocks/block-appearance';
 import { describeBlock } from '../blocks/block-labels';
 import { BLOCK_STYLES } from '../blocks/block-styles';
 import { BlockViewContext, useBlockView, type BlockViewState } from '../blocks/block-view.store';
-import { BlockContent } from '../blocks/BlockContent';
+import { BlockContent, type SlotControls } from '../blocks/BlockContent';
 import { getFaceStyle, SpineJoint } from '../blocks/BlockShapes';
 import { DragSource } from '../drag/DragSource';
 import { BlockRing, BreakpointMark, ErrorMark, RunningMark } from './BlockMarks';
@@ -63,19 +63,16 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
   const label = useMemo(() => describeBlock(block, t), [block, t]);
   const pressBlock = useCallback(() => store.getState().handlers.onPressBlock?.(block.id), [store, block.id]);
 
+  const slotControls = useMemo<SlotControls | undefined>(
+    () =>
+      drag && { drag, activeSlot, isPlacingValue, onPress: (slot) => store.getState().handlers.onPressSlot?.(slot) },
+    [store, drag, activeSlot, isPlacingValue],
+  );
   // A running program redraws only the marks around this.
   const content = useMemo(() => {
-    const pressSlot = (slot: SlotReference): void => store.getState().handlers.onPressSlot?.(slot);
-    return (
-      <BlockContent
-        block={block}
-        size={size}
-        t={t}
-        button={isPressable ? { label, isSelected, onPress: pressBlock } : undefined}
-        slotControls={drag && { drag, activeSlot, isPlacingValue, onPress: pressSlot }}
-      />
-    );
-  }, [block, size, t, isPressable, label, isSelected, pressBlock, store, drag, activeSlot, isPlacingValue]);
+    const button = isPressable ? { label, isSelected, onPress: pressBlock } : undefined;
+    return <BlockContent block={block} size={size} t={t} button={button} slotControls={slotControls} />;
+  }, [block, size, t, isPressable, label, isSelected, pressBlock, slotControls]);
 
   const faceProps = {
     style: [getFaceStyle(block.type, size, block.body !== undefined), state.isDragged && BLOCK_STYLES.dragged],

@@ -40,6 +40,7 @@ const MountedRows = memo(function MountedRows({ rows, size, viewport }: MountedR
 interface ProgramListProps extends Omit<MountedRowsProps, 'rows'>, Omit<RowOptions, 'areRootsHidden'> {
   program: BlockProgram;
   runningBlock?: RunningBlockSource;
+  isRunning?: boolean;
   /** The key of the row to keep in view, also when a panel makes the list shorter. */
   focusedRowKey?: string | null;
   footer?: ReactNode;
@@ -50,6 +51,7 @@ export const ProgramList = memo(function ProgramList({
   size,
   viewport,
   runningBlock,
+  isRunning = false,
   focusedRowKey,
   footer,
   isEditable,
@@ -65,8 +67,9 @@ export const ProgramList = memo(function ProgramList({
   );
 
   useLayoutEffect(
-    () => runningBlock && followRunningBlock(runningBlock, store, viewport, !isMotionReduced),
-    [runningBlock, store, viewport, isMotionReduced],
+    () =>
+      runningBlock && followRunningBlock(runningBlock, store, viewport, { isRunning, isAnimated: !isMotionReduced }),
+    [runningBlock, store, viewport, isRunning, isMotionReduced],
   );
   useLayoutEffect(() => viewport.focusRow(focusedRowKey), [viewport, rows, focusedRowKey]);
 
@@ -77,15 +80,16 @@ export const ProgramList = memo(function ProgramList({
         role="region"
         aria-label={t('program')}
         tabIndex={isEditable ? undefined : 0}
-        className="flex-1 web:[contain:strict]"
+        className="flex-1 web:contain-strict"
         contentContainerClassName="grow"
         keyboardShouldPersistTaps="handled"
         nestedScrollEnabled
         scrollEventThrottle={16}
+        onTouchStart={() => viewport.events.emit('touch')}
         onScroll={({ nativeEvent }) => viewport.recordScrollOffset(nativeEvent.contentOffset.y)}
         onLayout={({ nativeEvent }) => {
           viewport.recordViewHeight(nativeEvent.layout.height);
-          viewport.focusRow(focusedRowKey ?? store.getState().runningBlockId);
+          viewport.focusRow(focusedRowKey);
           store.setState({ isScrollable: viewport.isScrollable() });
         }}
         onContentSizeChange={(_, height) => {

@@ -1,9 +1,8 @@
 import type { BlockViewStore } from '../blocks/block-view.store';
 import type { ProgramViewport } from './program-viewport';
 
-const SCROLL_INTERVAL_MS = 120;
-/** A page that is replaced more often than this cannot be read, and flashes. */
-const JUMP_INTERVAL_MS = 500;
+/** How long the list holds still: after a scroll, after a jump to another page, and after a touch. */
+const HOLD_DURATIONS_MS = { scroll: 120, jump: 1000, touch: 4000 };
 
 /** A run, as the blocks see it. The object must keep its identity for the whole run. */
 export interface RunningBlockSource {
@@ -11,44 +10,77 @@ export interface RunningBlockSource {
   getBlockId(): string | null;
 }
 
+interface FollowOptions {
+  /** The mark may move faster than anyone reads, so jumps and touches hold the list still. */
+  isRunning: boolean;
+  isAnimated: boolean;
+}
+
 /**
- * Marks the running block and keeps it in view, until the returned function is called. Between two jumps to another
- * page, the mark stays on the last block that ran in view.
+ * Marks the running block and keeps it in view, until the returned function is called. Between two jumps, the mark stays
+ * on the last block that ran in view.
  */
 export function followRunningBlock(
   source: RunningBlockSource,
   store: BlockViewStore,
   viewport: ProgramViewport,
-  isAnimated: boolean,
+  { isRunning, isAnimated }: FollowOptions,
 ): () => void {
-  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
-  let hasJumped = false;
+  let holdTimer: ReturnType<typeof setTimeout> | undefined;
+  let isBetweenJumps = false;
   let followedBlockId: string | null = null;
 
-  function endThrottle(): void {
-    throttleTimer = undefined;
-    hasJumped = false;
-    updateRunningBlock();
+  function holdList(cause: keyof typeof HOLD_DURATIONS_MS): void {
+    clearTimeout(holdTimer);
+    holdTimer = setTimeout(() => {
+      releaseList();
+      updateMark();
+    }, HOLD_DURATIONS_MS[cause]);
+    isBetweenJumps = cause === 'jump';
+    // The next jump would discard the overscan.
+    viewport.renderWindow.setOverscanEnabled(!isBetweenJumps);
   }
 
-  function updateRunningBlock(): void {
+  function releaseList(): void {
+    clearTimeout(holdTimer);
+    holdTimer = undefined;
+    isBetweenJumps = false;
+    viewport.renderWindow.setOverscanEnabled(true);
+  }
+
+  function updateMark(): void {
     const blockId = source.getBlockId();
-    if (blockId === followedBlockId && blockId === store.getState().runningBlockId) return;
+    const isMarked = blockId === store.getState().runningBlockId;
+    if (isMarked && blockId === followedBlockId) return;
     const pageDistance = blockId === null ? 0 : viewport.getPageDistance(blockId);
-    if (hasJumped && pageDistance > 0) return;
-    if (blockId !== store.getState().runningBlockId) store.setState({ runningBlockId: blockId });
-    if (throttleTimer) return;
+    if (isBetweenJumps && pageDistance > 0) return;
+    if (!isMarked) store.setState({ runningBlockId: blockId });
+    if (holdTimer) return;
     followedBlockId = blockId;
     if (blockId === null || pageDistance === 0) return;
-    hasJumped = pageDistance > 1;
-    viewport.revealRow(blockId, isAnimated && !hasJumped);
-    throttleTimer = setTimeout(endThrottle, hasJumped ? JUMP_INTERVAL_MS : SCROLL_INTERVAL_MS);
+    const isJump = pageDistance > 1;
+    viewport.revealRow(blockId, isAnimated && !isJump);
+    holdList(isJump && isRunning ? 'jump' : 'scroll');
   }
 
-  updateRunningBlock();
-  const unsubscribe = source.subscribe(updateRunningBlock);
+  function handleResize(): void {
+    followedBlockId = null;
+    releaseList();
+    updateMark();
+  }
+
+  function handleTouch(): void {
+    if (isRunning) holdList('touch');
+  }
+
+  updateMark();
+  const unsubscribe = source.subscribe(updateMark);
+  viewport.events.on('resize', handleResize);
+  viewport.events.on('touch', handleTouch);
   return () => {
     unsubscribe();
-    clearTimeout(throttleTimer);
+    viewport.events.off('resize', handleResize);
+    viewport.events.off('touch', handleTouch);
+    releaseList();
   };
 }

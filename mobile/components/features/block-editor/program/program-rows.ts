@@ -44,9 +44,11 @@ export function getTopEdgeDepth(row: ProgramRow): number {
   return row.kind === 'footer' || isBranch ? row.depth + 1 : row.depth;
 }
 
-/** Returns what decides how `row` is drawn. An insertion shifts the point of every later row, which only a gap uses. */
+/** Returns `row` without what most edits change and its view does not use: a block's point, and a root's body. */
 export function getRowAppearance(row: ProgramRow): object {
-  return row.kind === 'gap' ? row : { ...row, point: row.point !== undefined };
+  if (!('block' in row)) return row;
+  const isRoot = BLOCK_DEFINITIONS[row.block.type].shape === 'root';
+  return { ...row, point: undefined, block: isRoot ? { ...row.block, body: undefined } : row.block };
 }
 
 /** Flattens a program into rows, so that a list can virtualise it and a drag can be resolved from its height alone. */

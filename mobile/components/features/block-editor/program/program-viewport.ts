@@ -1,4 +1,5 @@
 import { clampNumber } from '@blinkbench/engine/utilities';
+import mitt from 'mitt';
 import type { ScrollView, View } from 'react-native';
 
 import { RenderWindow } from './render-window';
@@ -10,6 +11,7 @@ const MEASUREMENT_TIMEOUT_MS = 400;
 export class ProgramViewport {
   readonly layout = new RowLayout();
   readonly renderWindow: RenderWindow;
+  readonly events = mitt<{ resize: undefined; touch: undefined }>();
   private scrollView: Pick<ScrollView, 'scrollTo'> | null = null;
   private view: View | null = null;
   private scrollOffset = 0;
@@ -33,12 +35,14 @@ export class ProgramViewport {
 
   recordScrollOffset(scrollOffset: number): void {
     this.scrollOffset = scrollOffset;
-    if (Math.abs(scrollOffset - this.renderedOffset) >= 1) this.renderOffset(scrollOffset);
+    const distance = Math.abs(scrollOffset - this.renderedOffset);
+    if (distance >= 1) this.renderOffset(scrollOffset, distance);
   }
 
   recordViewHeight(viewHeight: number): void {
     this.viewHeight = viewHeight;
     this.renderOffset(this.scrollOffset);
+    this.events.emit('resize');
   }
 
   recordContentHeight(contentHeight: number): void {
@@ -85,8 +89,8 @@ export class ProgramViewport {
     return this.layout.getRevealOffset(key, this.scrollOffset, this.viewHeight);
   }
 
-  private renderOffset(offset: number): void {
+  private renderOffset(offset: number, growth?: number): void {
     this.renderedOffset = offset;
-    this.renderWindow.showRange({ top: offset, bottom: offset + this.viewHeight });
+    this.renderWindow.showRange({ top: offset, bottom: offset + this.viewHeight }, growth);
   }
 }

@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand';
 
 /** The rows beyond each edge of the view that stay mounted for scrolling, in heights of the view. */
 const OVERSCAN_PAGE_COUNT = 0.75;
-const GROWTH_PER_FRAME = 96;
+const GROWTH_PER_FRAME = 48;
 const FRAME_INTERVAL_MS = 16;
-/** Longer than the interval between the jumps of a fast program, each of which would discard the overscan. */
-const OVERSCAN_DELAY_MS = 600;
+/** Leaves the first frames after a tap to its response. */
+const GROWTH_DELAY_MS = 100;
 
 /** A vertical range of the list's content. */
 interface ContentRange {
@@ -13,12 +13,12 @@ interface ContentRange {
   bottom: number;
 }
 
-/** The range in which rows are mounted: the visible one at once, and its overscan a few rows per frame. */
+/** The range in which rows are mounted: the visible one at once, and its overscan about one row per frame. */
 export class RenderWindow {
   readonly store: StoreApi<ContentRange>;
   private visibleRange: ContentRange | null = null;
   private isRetained = false;
-  private isHidden = false;
+  private isOverscanEnabled = true;
   private growthTimer?: ReturnType<typeof setTimeout>;
 
   /** `pageHeight` is the view's largest height so far, so a panel that shortens the view unmounts nothing. */
@@ -31,38 +31,33 @@ export class RenderWindow {
     this.isRetained = isRetained;
   }
 
-  /** A hidden list mounts no overscan, which its first visible frame would have to paint. */
-  setHidden(isHidden: boolean): void {
-    this.isHidden = isHidden;
-    this.scheduleGrowth(FRAME_INTERVAL_MS);
+  setOverscanEnabled(isEnabled: boolean): void {
+    if (isEnabled === this.isOverscanEnabled) return;
+    this.isOverscanEnabled = isEnabled;
+    this.scheduleGrowth(GROWTH_DELAY_MS);
   }
 
-  showRange(range: ContentRange): void {
-    const { top, bottom } = this.store.getState();
+  /** Mounts `range`, and up to `growth` more of its overscan. */
+  showRange(range: ContentRange, growth = 0): void {
+    const mounted = this.store.getState();
+    const isJump = !this.isRetained && (range.top > mounted.bottom || range.bottom < mounted.top);
+    const current = isJump ? range : mounted;
+    const retained = this.isRetained ? current : range;
     this.visibleRange = range;
     this.pageHeight = Math.max(this.pageHeight, range.bottom - range.top);
-    const isJump = !this.isRetained && (range.top > bottom || range.bottom < top);
-    if (!isJump) return this.growRange(range);
-    this.store.setState(range);
-    this.scheduleGrowth(OVERSCAN_DELAY_MS);
+    const overscan = OVERSCAN_PAGE_COUNT * this.pageHeight;
+    const limit = { top: range.top - overscan, bottom: range.top + this.pageHeight + overscan };
+    const top = Math.min(range.top, retained.top, Math.max(limit.top, current.top - growth));
+    const bottom = Math.max(range.bottom, retained.bottom, Math.min(limit.bottom, current.bottom + growth));
+    clearTimeout(this.growthTimer);
+    this.store.setState({ top, bottom });
+    if (top > limit.top || bottom < limit.bottom) this.scheduleGrowth(growth > 0 ? FRAME_INTERVAL_MS : GROWTH_DELAY_MS);
   }
 
   private scheduleGrowth(delayMs: number): void {
     const { visibleRange } = this;
     clearTimeout(this.growthTimer);
-    if (visibleRange && !this.isHidden) this.growthTimer = setTimeout(() => this.growRange(visibleRange), delayMs);
-  }
-
-  private growRange(visible: ContentRange): void {
-    const current = this.store.getState();
-    const overscan = OVERSCAN_PAGE_COUNT * this.pageHeight;
-    const growth = this.isHidden ? 0 : GROWTH_PER_FRAME;
-    const limit = { top: visible.top - overscan, bottom: visible.top + this.pageHeight + overscan };
-    const retained = this.isRetained ? current : visible;
-    const top = Math.min(visible.top, retained.top, Math.max(limit.top, current.top - growth));
-    const bottom = Math.max(visible.bottom, retained.bottom, Math.min(limit.bottom, current.bottom + growth));
-    clearTimeout(this.growthTimer);
-    this.store.setState({ top, bottom });
-    if (top > limit.top || bottom < limit.bottom) this.scheduleGrowth(FRAME_INTERVAL_MS);
+    if (!visibleRange || !this.isOverscanEnabled) return;
+    this.growthTimer = setTimeout(() => this.showRange(visibleRange, GROWTH_PER_FRAME), delayMs);
   }
 }

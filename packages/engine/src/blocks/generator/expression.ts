@@ -1,3 +1,4 @@
+import { quoteCString } from '../../utilities';
 import type { Literal } from '../block-program';
 import type { ValueType } from '../source-map';
 
@@ -127,21 +128,8 @@ export function createNegation(condition: Expression): Expression {
   return { code, precedence: Precedence.Unary, cType: 'bool', range: BOOLEAN_RANGE, isVolatile: condition.isVolatile };
 }
 
-const TEXT_ESCAPES: Record<string, string> = { '\\': '\\\\', '"': '\\"', '\n': '\\n', '\t': '\\t' };
-
-function quoteText(text: string): string {
-  const characters = text.split('').map((character, index) => {
-    // Two question marks would start a trigraph.
-    if (character === '?' && text[index - 1] === '?') return '\\?';
-    const isControl = character < ' ' || character === '\x7f';
-    const octalEscape = `\\${character.charCodeAt(0).toString(8).padStart(3, '0')}`;
-    return TEXT_ESCAPES[character] ?? (isControl ? octalEscape : character);
-  });
-  return `"${characters.join('')}"`;
-}
-
 export function createLiteral(value: Literal): Expression {
-  if (typeof value === 'string') return createPrimary(quoteText(value), 'const char *');
+  if (typeof value === 'string') return createPrimary(quoteCString(value), 'const char *');
   const range = encloseValues([Number(value)]);
   if (typeof value === 'boolean') return createPrimary(String(value), 'bool', range);
   const integerType = isWithinRange(range, INT_RANGE) ? 'int' : 'long';

@@ -1,0 +1,75 @@
+import {
+  addVariable,
+  BLOCK_DEFINITIONS,
+  createBlock,
+  type BlockCategory,
+  type NameKind,
+} from '@blinkbench/engine/blocks';
+import { Button, CuedScrollView } from '@blinkbench/mobile/components/ui';
+import { useDismissibleView } from '@blinkbench/mobile/src/hooks/useDismissibleView';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { listBlockSuggestions } from '../editing/block-suggestions';
+import type { BlockEditing } from '../editing/useBlockEditing';
+import { NameDialog } from '../pickers/NameDialog';
+import { NameList } from '../pickers/NameList';
+import { BlockOffer } from './BlockOffer';
+
+interface CategoryOffersProps {
+  editing: BlockEditing;
+  category: BlockCategory;
+  /** Absent while the palette is closed. */
+  onClose?: () => void;
+}
+
+/** The blocks of one category. They take a keyboard user's focus when they appear. */
+export function CategoryOffers({ editing, category, onClose }: CategoryOffersProps): ReactElement {
+  const { t } = useTranslation('blockEditor');
+  const viewRef = useRef<View>(null);
+  const [newNameKind, setNewNameKind] = useState<NameKind | null>(null);
+  const types = editing.blockTypes.filter((type) => BLOCK_DEFINITIONS[type].category === category);
+  const blocks = listBlockSuggestions(editing, types);
+  useDismissibleView(viewRef, onClose);
+
+  return (
+    <>
+      <CuedScrollView className="flex-1" contentContainerClassName="px-4 pb-3">
+        <View ref={viewRef} className="web:outline-none">
+          {category === 'variables' && (
+            <Button
+              variant="tint"
+              size="sm"
+              icon="plus"
+              className="my-1"
+              label={t('names.variable.new')}
+              onPress={() => setNewNameKind('variable')}
+            />
+          )}
+          {blocks.map((block, index) => (
+            <BlockOffer
+              key={`${block.type}:${index}`}
+              block={block}
+              isDraggable={BLOCK_DEFINITIONS[block.type].shape !== 'root'}
+              onPress={() => (block.type === 'function' ? setNewNameKind('function') : editing.addBlock(block))}
+            />
+          ))}
+          {category === 'variables' && <NameList editing={editing} kind="variable" />}
+        </View>
+      </CuedScrollView>
+      {newNameKind && (
+        <NameDialog
+          program={editing.program}
+          kind={newNameKind}
+          onSubmit={(name) =>
+            newNameKind === 'variable'
+              ? editing.commitProgram(addVariable(editing.program, name))
+              : editing.addBlock(createBlock('function', { function: name }))
+          }
+          onClose={() => setNewNameKind(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { BlockCategory } from '@blinkbench/engine/blocks';
+import { Icon, memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useTheme } from '@blinkbench/mobile/src/theme';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BLOCK_TONES, CATEGORY_ICONS } from '../blocks/block-appearance';
+
+interface CategoryTabProps {
+  category: BlockCategory;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export const CategoryTab = memoizePressable(function CategoryTab({
+  category,
+  isSelected,
+  onPress,
+}: CategoryTabProps): ReactElement {
+  const { t } = useTranslation('blockEditor');
+  const { colors } = useTheme();
+  const { fill, ink } = BLOCK_TONES[category];
+  const label = t(`categories.${category}`);
+  return (
+    <SpringPressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      className="min-h-11 grow basis-[30%] flex-row items-center gap-1 rounded-full pl-1.5 pr-1"
+      style={{ backgroundColor: colors[isSelected ? fill : 'inset'] }}
+      onPress={onPress}
+    >
+      <View
+        className="h-7 w-7 items-center justify-center rounded-full"
+        style={{ backgroundColor: colors[isSelected ? ink : fill] }}
+      >
+        <Icon name={CATEGORY_ICONS[category]} size={15} color={isSelected ? fill : ink} />
+      </View>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        className="shrink text-caption"
+        style={{ color: colors[isSelected ? ink : 'ink'] }}
+      >
+        {label}
+      </Text>
+    </SpringPressable>
+  );
+});
