@@ -10,6 +10,7 @@ import { BlockActions } from './editing/BlockActions';
 import { EditorSurface } from './editing/EditorSurface';
 import { useBlockEditing, type ProgramChangeHandler } from './editing/useBlockEditing';
 import { BlockPalette } from './palette/BlockPalette';
+import { SlotPicker } from './pickers/SlotPicker';
 
 interface BlockEditorProps {
   program: BlockProgram;
@@ -95,6 +96,7 @@ export const BlockEditor = memo(function BlockEditor({
       }
     >
       {renderPanel()}
+      <SlotPicker editing={editing} />
       <BlockPalette editing={editing} isOpen={isPaletteShown} onClose={() => onPaletteOpenChange(false)} />
     </EditorSurface>
   );

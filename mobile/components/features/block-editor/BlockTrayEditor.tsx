@@ -5,6 +5,7 @@ import { BlockActions } from './editing/BlockActions';
 import { EditorSurface } from './editing/EditorSurface';
 import { useBlockEditing, type ProgramChangeHandler } from './editing/useBlockEditing';
 import { BlockTray } from './palette/BlockTray';
+import { TraySlotPicker } from './pickers/TraySlotPicker';
 import type { RunningBlockSource } from './program/follow-running-block';
 
 interface BlockTrayEditorProps {
@@ -32,6 +33,7 @@ export function BlockTrayEditor({
 }: BlockTrayEditorProps): ReactElement {
   const [selectedBlockId, onSelectBlock] = useState<string | null>(null);
   const editing = useBlockEditing({ ...editingOptions, selectedBlockId, onSelectBlock, defaultRootType: 'setup' });
+  const { selectedBlock, activeSlot, activeSlotOwner } = editing;
   const [wasRunShown, setWasRunShown] = useState(isRunShown);
   if (isRunShown !== wasRunShown) {
     setWasRunShown(isRunShown);
@@ -42,13 +44,16 @@ export function BlockTrayEditor({
       editing={editing}
       size="tray"
       areGapsHidden={isRunShown}
-      isInsertionPointShown={!isRunShown && !editing.selectedBlock}
+      isInsertionPointShown={!isRunShown && !selectedBlock}
       errorBlockId={errorBlockId}
       runningBlock={runningBlock}
       listFooter={footer}
       sidebar={<BlockTray editing={editing} maxStatementCount={editingOptions.maxStatementCount} />}
     >
-      {editing.selectedBlock && !editing.activeSlot && <BlockActions editing={editing} block={editing.selectedBlock} />}
+      {selectedBlock && <BlockActions editing={editing} block={selectedBlock} />}
+      {activeSlot && activeSlotOwner && (
+        <TraySlotPicker editing={editing} block={activeSlotOwner} slotName={activeSlot.slotName} />
+      )}
     </EditorSurface>
   );
 }

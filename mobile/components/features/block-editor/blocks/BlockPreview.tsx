@@ -18,7 +18,7 @@ interface BlockPreviewProps {
   shortLabel?: string;
 }
 
-/** A picture of one block, without the statements inside it. It must be the only child of a column. */
+/** A picture of one block, without the statements inside it. Its parent must be a view that holds nothing else. */
 export const BlockPreview = memo(function BlockPreview({
   block,
   size = 'regular',

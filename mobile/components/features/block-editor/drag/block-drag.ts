@@ -1,4 +1,10 @@
-import { BLOCK_DEFINITIONS, listBlocks, type Block, type SlotReference } from '@blinkbench/engine/blocks';
+import {
+  BLOCK_DEFINITIONS,
+  listBlocks,
+  type Block,
+  type InsertionPoint,
+  type SlotReference,
+} from '@blinkbench/engine/blocks';
 import type { Point } from '@blinkbench/engine/circuit';
 import { getDistanceToRect } from '@blinkbench/engine/layout';
 import { clampNumber } from '@blinkbench/engine/utilities';
@@ -29,6 +35,7 @@ interface DragSession {
   pointer: Point;
   hasMoved: boolean;
   target: DropTarget | null;
+  indicatedPoint?: InsertionPoint;
 }
 
 function getAutoScrollDistance(pointerY: number, bounds: DOMRect): number {
@@ -140,6 +147,8 @@ export class BlockDrag {
     const pointerY = clampNumber(session.pointer.y, listBounds.top, listBounds.bottom);
     const gap = isOverList ? this.viewport.layout.findNearestGap(pointerY - contentTop, session.blockIds) : null;
     session.target = isOverList ? { point: gap?.point ?? null } : null;
+    if (gap?.point === session.indicatedPoint) return;
+    session.indicatedPoint = gap?.point;
     this.overlay.setState({ hasIndicator: gap !== null });
     if (!gap) return;
     const x = listBounds.left + LIST_PADDING + getIndent(gap.depth);

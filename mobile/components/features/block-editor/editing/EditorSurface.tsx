@@ -7,8 +7,6 @@ import { BlockViewContext, useBlockViewStore, type BlockViewHandlers } from '../
 import { BlockDrag } from '../drag/block-drag';
 import { suppressBrowserGestures } from '../drag/browser-gestures';
 import { DragOverlay } from '../drag/DragOverlay';
-import { SlotPicker } from '../pickers/SlotPicker';
-import { TraySlotPicker } from '../pickers/TraySlotPicker';
 import type { RunningBlockSource } from '../program/follow-running-block';
 import { INSERTION_ROW_KEY } from '../program/program-rows';
 import { ProgramList } from '../program/ProgramList';
@@ -30,7 +28,7 @@ interface EditorSurfaceProps {
   listFooter?: ReactNode;
   /** Beside the program. */
   sidebar?: ReactNode;
-  /** Below the program and its picker. */
+  /** The panels below the program. */
   children?: ReactNode;
 }
 
@@ -54,7 +52,7 @@ function applyShortcut({ program, selectedBlock, ...editing }: BlockEditing, key
   return true;
 }
 
-/** The editable program, with its pickers and the layer on which blocks are dragged. */
+/** The editable program, with the layer on which blocks are dragged. */
 export function EditorSurface({
   editing,
   size,
@@ -72,8 +70,6 @@ export function EditorSurface({
   const viewRef = useRef<View>(null);
   const viewport = useProgramViewport(size);
   const [drag] = useState(() => new BlockDrag(viewport));
-  const { activeSlot, activeSlotOwner } = editing;
-  const Picker = size === 'tray' ? TraySlotPicker : SlotPicker;
 
   const selectBlock = (blockId: string | null): void => {
     editing.selectBlock(blockId);
@@ -97,7 +93,7 @@ export function EditorSurface({
     selectedBlockId: editing.selectedBlock?.id,
     errorBlockId,
     breakpointBlockIds,
-    activeSlot,
+    activeSlot: editing.activeSlot,
     isPlacingValue: editing.pendingValue !== null,
   });
   useViewShortcuts(
@@ -128,14 +124,6 @@ export function EditorSurface({
           />
           {sidebar}
         </View>
-        {activeSlot && activeSlotOwner && (
-          <Picker
-            key={`${activeSlot.blockId}:${activeSlot.slotName}`}
-            editing={editing}
-            block={activeSlotOwner}
-            slotName={activeSlot.slotName}
-          />
-        )}
         {children}
         <DragOverlay drag={drag} size={size} />
       </View>

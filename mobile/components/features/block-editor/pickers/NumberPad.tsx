@@ -2,7 +2,7 @@ import { MAX_NUMBER_MAGNITUDE } from '@blinkbench/engine/blocks';
 import { Button, Chip, IconButton, memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 
 import { applyNumberKey, parseNumberEntry } from './number-entry';
@@ -33,13 +33,21 @@ const NumberKey = memoizePressable(function NumberKey({ label, symbol, onPress }
 interface NumberPadProps {
   label: string;
   initialValue: number | null;
+  isShown: boolean;
   presets?: number[];
   /** Called for each key that leaves a valid number, so that nothing is lost however the pad is left. */
   onChange: (value: number) => void;
   onDone: (value: number) => void;
 }
 
-export function NumberPad({ label, initialValue, presets = [], onChange, onDone }: NumberPadProps): ReactElement {
+export function NumberPad({
+  label,
+  initialValue,
+  isShown,
+  presets = [],
+  onChange,
+  onDone,
+}: NumberPadProps): ReactElement {
   const { t, language } = useTranslation('blockEditor');
   const [typedText, setTypedText] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -47,6 +55,11 @@ export function NumberPad({ label, initialValue, presets = [], onChange, onDone 
   const result = parseNumberEntry(text, language);
   const isIncomplete = /^-?[.,]?$/.test(text);
   const error = 'error' in result && (wasSubmitted || !isIncomplete) ? result.error : null;
+  const inputRef = useRef<TextInput>(null);
+
+  useLayoutEffect(() => {
+    if (isShown && Platform.OS === 'web') inputRef.current?.focus();
+  }, [isShown]);
 
   function changeText(newText: string): void {
     const newResult = parseNumberEntry(newText, language);
@@ -79,12 +92,12 @@ export function NumberPad({ label, initialValue, presets = [], onChange, onDone 
         )}
       >
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={error !== null}
           value={text}
           maxLength={MAX_ENTRY_LENGTH}
           inputMode="none"
-          autoFocus={Platform.OS === 'web'}
           selectTextOnFocus
           submitBehavior="submit"
           className="h-11 min-w-0 flex-1 p-0 font-mono-bold text-[20px] text-ink web:outline-none"

@@ -91,6 +91,7 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
       <NumberPad
         label={t(`slots.${slotName}`)}
         initialValue={typeof value === 'number' ? value : null}
+        isShown={editing.activeSlot !== undefined}
         presets={slot.presets}
         onChange={changeValue}
         onDone={selectValue}

@@ -1,5 +1,6 @@
 import {
   acceptsValueBlock,
+  createBlock,
   deleteBlock,
   findParentSlot,
   getSlot,
@@ -10,11 +11,13 @@ import {
   type SlotDefinition,
   type SlotValue,
 } from '@blinkbench/engine/blocks';
-import { Button, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { Button, IconButton, Panel, RetainedView, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
+import type { BlockEditing } from '../editing/useBlockEditing';
 import { hasValueSuggestions } from '../editing/value-suggestions';
 import { NameDialog } from './NameDialog';
 import { SlotEditor, type EntryMode, type SlotEditorProps } from './SlotEditor';
@@ -26,14 +29,16 @@ const LITERAL_MODES: Partial<Record<SlotDefinition['kind'], EntryMode[]>> = {
   any: ['number', 'text', 'boolean'],
 };
 
-function getInitialMode(slot: SlotDefinition, value: SlotValue, modes: EntryMode[]): EntryMode {
+/** Most slots take a number, so a closed picker prepares the number pad. */
+const PRERENDERED_SLOT = { block: createBlock('wait'), slotName: 'duration' };
+
+function getDefaultMode(slot: SlotDefinition, value: SlotValue, modes: EntryMode[]): EntryMode {
   const valueMode = typeof value === 'string' ? 'text' : typeof value;
   const preferredMode = isBlock(value) || slot.kind === 'condition' ? 'block' : valueMode;
   return modes.find((mode) => mode === preferredMode) ?? modes[0];
 }
 
-/** The panel that a tapped slot opens. */
-export function SlotPicker({ editing, block, slotName }: SlotEditorProps): ReactElement {
+function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { program, commitProgram, closePicker } = editing;
   const slot = getSlotDefinition(block.type, slotName);
@@ -41,7 +46,9 @@ export function SlotPicker({ editing, block, slotName }: SlotEditorProps): React
   const literalModes = LITERAL_MODES[slot.kind] ?? ['fixed'];
   const modes: EntryMode[] =
     acceptsValueBlock(slot) && hasValueSuggestions(editing, slot) ? [...literalModes, 'block'] : literalModes;
-  const [mode, setMode] = useState(() => getInitialMode(slot, value, modes));
+  const [chosenMode, setChosenMode] = useState<EntryMode | null>(null);
+  const mode = chosenMode ?? getDefaultMode(slot, value, modes);
+  const isOpen = editing.activeSlot !== undefined;
 
   if (block.type === 'function') {
     const name = String(value);
@@ -62,49 +69,66 @@ export function SlotPicker({ editing, block, slotName }: SlotEditorProps): React
     t(`picker.tabs.${candidate === 'boolean' && isLevelSlot(block, slotName) ? 'level' : candidate}`);
 
   return (
-    <Panel
-      role="region"
-      aria-label={t('picker.title')}
-      title={title}
-      onClose={closePicker}
-      className={mode === 'block' ? 'max-h-[64%]' : 'max-h-[80%]'}
-      contentClassName="px-0 pb-0"
-      trailing={
-        isBlock(value) && (
-          <IconButton
-            variant="dangerTint"
-            icon="trash-2"
-            label={t('picker.removeBlock')}
-            onPress={() => {
-              commitProgram(deleteBlock(program, value.id));
-              closePicker();
-            }}
-          />
-        )
-      }
-    >
-      {modes.length > 1 && mode !== 'fixed' && (
-        <SegmentedTabs
-          className="mx-4"
-          options={modes.map((candidate) => ({ value: candidate, label: getModeLabel(candidate) }))}
-          value={mode}
-          onChange={setMode}
-        />
+    <RetainedView
+      isVisible={isOpen}
+      className={mergeClasses(
+        isOpen ? 'shrink' : 'absolute inset-x-0 bottom-0',
+        mode === 'block' ? 'max-h-[64%]' : 'max-h-[80%]',
       )}
-      <ScrollView key={mode} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-1.5 px-4 pb-3">
-        <SlotEditor editing={editing} block={block} slotName={slotName} mode={mode} />
-        {modes.length > 1 && mode === 'fixed' && (
-          <Button variant="link" size="sm" label={t('pins.compute')} onPress={() => setMode('block')} />
-        )}
-        {parentSlot && slot.kind === 'option' && (
-          <Button
-            variant="link"
-            size="sm"
-            label={t('picker.replaceBlock')}
-            onPress={() => editing.selectSlot(parentSlot)}
+    >
+      <Panel
+        role="region"
+        aria-label={t('picker.title')}
+        title={title}
+        onClose={isOpen ? closePicker : undefined}
+        contentClassName="px-0 pb-0"
+        trailing={
+          isBlock(value) && (
+            <IconButton
+              variant="dangerTint"
+              icon="trash-2"
+              label={t('picker.removeBlock')}
+              onPress={() => {
+                commitProgram(deleteBlock(program, value.id));
+                closePicker();
+              }}
+            />
+          )
+        }
+      >
+        {modes.length > 1 && mode !== 'fixed' && (
+          <SegmentedTabs
+            className="mx-4"
+            options={modes.map((candidate) => ({ value: candidate, label: getModeLabel(candidate) }))}
+            value={mode}
+            onChange={setChosenMode}
           />
         )}
-      </ScrollView>
-    </Panel>
+        <ScrollView key={mode} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-1.5 px-4 pb-3">
+          <SlotEditor editing={editing} block={block} slotName={slotName} mode={mode} />
+          {modes.length > 1 && mode === 'fixed' && (
+            <Button variant="link" size="sm" label={t('pins.compute')} onPress={() => setChosenMode('block')} />
+          )}
+          {parentSlot && slot.kind === 'option' && (
+            <Button
+              variant="link"
+              size="sm"
+              label={t('picker.replaceBlock')}
+              onPress={() => editing.selectSlot(parentSlot)}
+            />
+          )}
+        </ScrollView>
+      </Panel>
+    </RetainedView>
   );
+}
+
+/** The panel that a tapped slot opens. As one closes, the next one mounts in the background. */
+export function SlotPicker({ editing }: { editing: BlockEditing }): ReactElement {
+  const { activeSlot, activeSlotOwner } = editing;
+  const [panel, setPanel] = useState({ key: 0, slot: activeSlot });
+  if (panel.slot !== activeSlot) setPanel({ key: panel.slot ? panel.key + 1 : panel.key, slot: activeSlot });
+  const slotProps =
+    activeSlot && activeSlotOwner ? { block: activeSlotOwner, slotName: activeSlot.slotName } : PRERENDERED_SLOT;
+  return <SlotPanel key={panel.key} editing={editing} {...slotProps} />;
 }

@@ -12,7 +12,7 @@ import { RobotSprite } from './RobotSprite';
 
 interface GameBoardProps {
   board: Board;
-  /** From the start to the frame on show. */
+  /** From the start to the displayed frame. */
   frames: RobotFrame[];
   frameDurationMs: number;
   gridSize: GridSize;

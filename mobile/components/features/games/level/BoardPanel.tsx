@@ -73,7 +73,7 @@ interface BoardPanelProps {
   className?: string;
 }
 
-/** The board on show, with a tab for each of the level's boards. It alone renders again on every step. */
+/** The displayed board, with a tab for each of the level's boards. It alone renders again on every step. */
 export function BoardPanel({ level, playbackStore, maxWidth, maxHeight, className }: BoardPanelProps): ReactElement {
   const { t } = useTranslation('games');
   const { formatMessage } = useFormatters();

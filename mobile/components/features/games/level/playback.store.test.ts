@@ -10,7 +10,7 @@ const longBoard = { rows: ['>##G'] };
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-it('starts on the board on show, wraps around, and stops on the first board that fails', () => {
+it('starts on the displayed board, wraps around, and stops on the first board that fails', () => {
   const store = createPlaybackStore();
   store.getState().reset(2);
   store.getState().run(program, [shortBoard, longBoard, shortBoard]);

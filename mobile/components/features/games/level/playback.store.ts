@@ -27,7 +27,7 @@ export interface PlaybackState {
   /** Runs one block and pauses. */
   step(program: BlockProgram, boards: Board[]): void;
   pause(): void;
-  /** Puts the robot back at the start of `boardIndex`, which defaults to the board on show. */
+  /** Puts the robot back at the start of `boardIndex`, which defaults to the displayed board. */
   reset(boardIndex?: number): void;
 }
 

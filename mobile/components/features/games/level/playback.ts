@@ -43,12 +43,12 @@ export function getAnimationDurationMs(playback: Playback): number {
   return event && event.type !== 'sensorRead' ? ACTION_DURATION_MS : TEST_DURATION_MS;
 }
 
-/** Returns how long the current frame stays on show at normal speed. */
+/** Returns how long the current frame is displayed at normal speed. */
 export function getFrameDurationMs(playback: Playback): number {
   return isAtFinalFrame(playback) ? FINAL_FRAME_DURATION_MS : getAnimationDurationMs(playback);
 }
 
-/** Moves to the next frame, board or result. Boards wrap around, because a run starts on the board on show. */
+/** Moves to the next frame, board or result. Boards wrap around, because a run starts on the displayed board. */
 export function advancePlayback(playback: Playback): Playback {
   const { runs, boardIndex, frameIndex } = playback;
   if (!isAtFinalFrame(playback)) return { ...playback, frameIndex: frameIndex + 1 };

@@ -105,7 +105,7 @@ export function LevelMap({
         <View className="overflow-hidden" style={{ height: layout.height }}>
           <MapTrack
             layout={layout}
-            litNodeCount={suggested.starCount === 0 ? suggested.levelNumber : levels.length}
+            reachedNodeCount={suggested.starCount === 0 ? suggested.levelNumber : levels.length}
             colors={colors}
           />
           {levels.map((progress, index) => (

@@ -11,16 +11,16 @@ const DECORATIONS = [DECORATION_ARTWORK.capacitor, DECORATION_ARTWORK.resistor, 
 
 interface MapTrackProps {
   layout: MapLayout;
-  /** The track is lit up to this many nodes. */
-  litNodeCount: number;
+  /** The track is highlighted up to this many nodes. */
+  reachedNodeCount: number;
   colors: WorldColors;
 }
 
-export function MapTrack({ layout, litNodeCount, colors }: MapTrackProps): ReactElement {
+export function MapTrack({ layout, reachedNodeCount, colors }: MapTrackProps): ReactElement {
   const themeColors = useTheme().colors;
   const { width, height, nodes, decorationPoints } = layout;
   const segments = nodes.map(({ pathSegment }) => pathSegment);
-  const litPath = segments.slice(0, litNodeCount).join('');
+  const reachedPath = segments.slice(0, reachedNodeCount).join('');
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
       <Svg width={width} height={height}>
@@ -36,8 +36,8 @@ export function MapTrack({ layout, litNodeCount, colors }: MapTrackProps): React
           ))}
           <Path d={segments.join('')} stroke={colors.deep} strokeWidth={18} />
           <Path d={segments.join('')} stroke={colors.tileEdge} strokeWidth={4} strokeDasharray={[0.1, 11]} />
-          <Path d={litPath} stroke={themeColors.blockControl} strokeWidth={8} />
-          <Path d={litPath} stroke={themeColors.blockRoot} strokeWidth={2.5} />
+          <Path d={reachedPath} stroke={themeColors.blockControl} strokeWidth={8} />
+          <Path d={reachedPath} stroke={themeColors.blockRoot} strokeWidth={2.5} />
         </G>
       </Svg>
       {decorationPoints.map(({ x, y }, index) => (
