@@ -5,7 +5,7 @@ import type { GameWorld } from '@blinkbench/contracts/content';
 import { Artwork, Card, Gradient, Icon, ProgressBar, SectionHeader, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
+import { MAX_FONT_SCALE, WORLD_COLORS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -34,6 +34,7 @@ function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => 
           variant={isWide ? 'heading' : 'label'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={isWide ? MAX_FONT_SCALE : 1.1}
           className={isWide ? undefined : '-mr-2 text-caption tracking-[-0.2px]'}
         >
           {title}

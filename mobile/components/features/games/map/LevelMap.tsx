@@ -14,7 +14,7 @@ import { createMapLayout } from './map-layout';
 import { MapTrack } from './MapTrack';
 
 const CARD_MARGIN = 16;
-const CARD_HEIGHT = 100;
+const ESTIMATED_CARD_HEIGHT = 100;
 
 function DotPattern(): ReactElement {
   const patternId = useId();
@@ -75,6 +75,7 @@ export function LevelMap({
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
   const colors = WORLD_COLORS[world];
   const layout = createMapLayout(levels.length, useWindowDimensions().width - insets.left - insets.right);
   const suggested = findSuggestedLevel(levels);
@@ -83,10 +84,10 @@ export function LevelMap({
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({
-      y: Math.max(0, suggestedY - (viewportHeight - CARD_HEIGHT) / 2),
+      y: Math.max(0, suggestedY - (viewportHeight - cardHeight) / 2),
       animated: false,
     });
-  }, [suggestedY, viewportHeight]);
+  }, [suggestedY, viewportHeight, cardHeight]);
 
   function openLevel({ level, isUnlocked }: LevelProgress): void {
     if (isUnlocked) onOpenLevel(level.id);
@@ -99,7 +100,7 @@ export function LevelMap({
       <DotPattern />
       <ScrollView
         ref={scrollViewRef}
-        contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', paddingBottom: cardOffset + CARD_HEIGHT }}
+        contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', paddingBottom: cardOffset + cardHeight }}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       >
         <View className="overflow-hidden" style={{ height: layout.height }}>
@@ -120,7 +121,12 @@ export function LevelMap({
           ))}
         </View>
       </ScrollView>
-      <View pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom: cardOffset }}>
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-4 items-center"
+        style={{ bottom: cardOffset }}
+        onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+      >
         <SuggestedLevelCard progress={suggested} onPlay={() => openLevel(suggested)} />
       </View>
     </View>
