@@ -8,8 +8,9 @@ const HIDDEN_CONTENT_CLASSES = 'web:supports-[content-visibility:hidden]:visible
 
 interface RetainedViewProps extends PropsWithChildren {
   isVisible: boolean;
-  /** Must give the view its size, which its children do not affect. */
   className: string;
+  /** When true, `className` must give the view its size, and its children are clipped to it. */
+  isContained?: boolean;
 }
 
 /**
@@ -17,7 +18,7 @@ interface RetainedViewProps extends PropsWithChildren {
  * again. If it starts hidden, its children mount in the background. `Activity` would discard their layout.
  */
 export const RetainedView = memo(
-  function RetainedView({ isVisible, className, children }: RetainedViewProps): ReactElement {
+  function RetainedView({ isVisible, className, isContained = true, children }: RetainedViewProps): ReactElement {
     const contentRef = useRef<View>(null);
     const isPrerendered = useDeferredValue(true, isVisible);
     // A browser lays out hidden content only when it is measured.
@@ -30,9 +31,12 @@ export const RetainedView = memo(
       <View
         aria-hidden={!isVisible}
         collapsable={false}
-        className={`web:contain-strict ${className} ${isVisible ? '' : HIDDEN_CLASSES}`}
+        className={`${isContained ? 'web:contain-strict' : ''} ${className} ${isVisible ? '' : HIDDEN_CLASSES}`}
       >
-        <View ref={contentRef} className={`flex-1 ${isVisible ? '' : HIDDEN_CONTENT_CLASSES}`}>
+        <View
+          ref={contentRef}
+          className={`${isContained ? 'flex-1' : 'shrink grow'} ${isVisible ? '' : HIDDEN_CONTENT_CLASSES}`}
+        >
           {(isVisible || isPrerendered) && children}
         </View>
       </View>

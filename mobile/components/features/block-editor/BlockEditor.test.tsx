@@ -83,7 +83,7 @@ describe('block editor', () => {
       listeners.add(listener);
       return { remove: () => void listeners.delete(listener) };
     });
-    const pressBack = () => act(async () => [...listeners].reverse().some((listener) => listener()));
+    const pressBack = () => [...listeners].reverse().some((listener) => listener());
     await renderEditor('loop:\n  wait(1)');
     for (const [opener, panel] of [
       ['Milliseconds: 1', 'Slot picker'],
@@ -92,10 +92,10 @@ describe('block editor', () => {
     ]) {
       await pressButtons(opener);
       expect(screen.getByLabelText(panel)).toBeOnTheScreen();
-      await pressBack();
+      await act(async () => expect(pressBack()).toBe(true));
       expect(screen.queryByLabelText(panel)).toBeNull();
     }
-    expect(listeners.size).toBe(0);
+    expect(pressBack()).toBe(false);
     addListener.mockRestore();
   });
 
@@ -128,6 +128,9 @@ describe('block editor', () => {
     renderWithProviders(
       <GeneratedCodeView program={parseBlockNotation('loop:\n  digitalWrite(13, LOW)')} onEditAsC={onEditAsC} />,
     );
+    await fireEventAsync(screen.getByLabelText('C code'), 'layout', {
+      nativeEvent: { layout: { width: 360, height: 400 } },
+    });
     expect(screen.getByText('pinMode(13, OUTPUT);')).toBeOnTheScreen();
     await pressButtons('Edit as C');
     expect(onEditAsC).toHaveBeenCalledTimes(1);

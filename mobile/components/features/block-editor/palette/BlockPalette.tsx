@@ -66,7 +66,11 @@ export function BlockPalette(props: BlockPaletteProps): ReactElement {
   return (
     <>
       {props.isOpen && <View className={HEIGHT_CLASSES} />}
-      <RetainedView isVisible={props.isOpen} className={`absolute inset-x-0 bottom-0 ${HEIGHT_CLASSES}`}>
+      <RetainedView
+        isVisible={props.isOpen}
+        isContained={false}
+        className={`absolute inset-x-0 bottom-0 ${HEIGHT_CLASSES}`}
+      >
         <PaletteSheet {...props} />
       </RetainedView>
     </>

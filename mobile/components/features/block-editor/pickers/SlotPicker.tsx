@@ -71,6 +71,7 @@ function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement 
   return (
     <RetainedView
       isVisible={isOpen}
+      isContained={false}
       className={mergeClasses(
         isOpen ? 'shrink' : 'absolute inset-x-0 bottom-0',
         mode === 'block' ? 'max-h-[64%]' : 'max-h-[80%]',

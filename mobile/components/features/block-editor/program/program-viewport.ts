@@ -89,8 +89,8 @@ export class ProgramViewport {
     return this.layout.getRevealOffset(key, this.scrollOffset, this.viewHeight);
   }
 
-  private renderOffset(offset: number, growth?: number): void {
+  private renderOffset(offset: number, maxGrowth?: number): void {
     this.renderedOffset = offset;
-    this.renderWindow.showRange({ top: offset, bottom: offset + this.viewHeight }, growth);
+    this.renderWindow.showRange({ top: offset, bottom: offset + this.viewHeight }, maxGrowth);
   }
 }

@@ -37,11 +37,12 @@ export class RenderWindow {
     this.scheduleGrowth(GROWTH_DELAY_MS);
   }
 
-  /** Mounts `range`, and up to `growth` more of its overscan. */
-  showRange(range: ContentRange, growth = 0): void {
+  /** Mounts `range`, and unless it is a jump, up to `maxGrowth` more of its overscan. */
+  showRange(range: ContentRange, maxGrowth = 0): void {
     const mounted = this.store.getState();
     const isJump = !this.isRetained && (range.top > mounted.bottom || range.bottom < mounted.top);
     const current = isJump ? range : mounted;
+    const growth = isJump ? 0 : maxGrowth;
     const retained = this.isRetained ? current : range;
     this.visibleRange = range;
     this.pageHeight = Math.max(this.pageHeight, range.bottom - range.top);
