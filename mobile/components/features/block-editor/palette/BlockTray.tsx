@@ -1,6 +1,7 @@
 import { BLOCK_DEFINITIONS, countStatements } from '@blinkbench/engine/blocks';
 import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -9,6 +10,9 @@ import { BlockPreview } from '../blocks/BlockPreview';
 import { DragSource } from '../drag/DragSource';
 import { listBlockSuggestions } from '../editing/block-suggestions';
 import type { BlockEditing } from '../editing/useBlockEditing';
+
+const LABEL_WIDTH = 66;
+const ICON_AND_PADDING_WIDTH = 58;
 
 interface BlockTrayProps {
   editing: BlockEditing;
@@ -19,10 +23,11 @@ interface BlockTrayProps {
 export function BlockTray({ editing, maxStatementCount }: BlockTrayProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const statementTypes = editing.blockTypes.filter((type) => BLOCK_DEFINITIONS[type].shape === 'statement');
+  const width = ICON_AND_PADDING_WIDTH + LABEL_WIDTH * useFontScale();
   const statementCount = countStatements(editing.program);
 
   return (
-    <View role="region" aria-label={t('tray.title')} className="w-[124px] border-l border-line bg-card">
+    <View role="region" aria-label={t('tray.title')} className="border-l border-line bg-card" style={{ width }}>
       <Text variant="overline" className="pt-2 text-center tracking-[0.5px]">
         {t('tray.title')}
       </Text>

@@ -1,11 +1,14 @@
 import type { BlockCategory } from '@blinkbench/engine/blocks';
 import { Icon, memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useTheme } from '@blinkbench/mobile/src/theme';
+import { useFontScale, useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BLOCK_TONES, CATEGORY_ICONS } from '../blocks/block-appearance';
+
+/** Larger text needs the icon's width. */
+const MAX_FONT_SCALE_WITH_ICON = 1.1;
 
 interface CategoryTabProps {
   category: BlockCategory;
@@ -21,6 +24,7 @@ export const CategoryTab = memoizePressable(function CategoryTab({
   const { t } = useTranslation('blockEditor');
   const { colors } = useTheme();
   const { fill, ink } = BLOCK_TONES[category];
+  const hasIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON;
   const label = t(`categories.${category}`);
   return (
     <SpringPressable
@@ -31,16 +35,18 @@ export const CategoryTab = memoizePressable(function CategoryTab({
       style={{ backgroundColor: colors[isSelected ? fill : 'inset'] }}
       onPress={onPress}
     >
-      <View
-        className="h-7 w-7 items-center justify-center rounded-full"
-        style={{ backgroundColor: colors[isSelected ? ink : fill] }}
-      >
-        <Icon name={CATEGORY_ICONS[category]} size={15} color={isSelected ? fill : ink} />
-      </View>
+      {hasIcon && (
+        <View
+          className="h-7 w-7 items-center justify-center rounded-full"
+          style={{ backgroundColor: colors[isSelected ? ink : fill] }}
+        >
+          <Icon name={CATEGORY_ICONS[category]} size={15} color={isSelected ? fill : ink} />
+        </View>
+      )}
       <Text
         variant="label"
         numberOfLines={1}
-        className="shrink text-caption"
+        className={hasIcon ? 'shrink text-caption' : 'flex-1 text-center text-caption'}
         style={{ color: colors[isSelected ? ink : 'ink'] }}
       >
         {label}
