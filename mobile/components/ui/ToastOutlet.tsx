@@ -39,7 +39,7 @@ export function ToastOutlet(): ReactElement | null {
         <View
           role="alert"
           pointerEvents="box-none"
-          className="max-w-[480px] flex-row items-center rounded-card border border-line bg-card p-1.5"
+          className="max-w-[480px] flex-row items-center rounded-card border border-track bg-card p-1.5"
           style={SHADOWS.floating}
         >
           <View pointerEvents="none" className="shrink flex-row items-center gap-2.5 pr-3">
@@ -52,6 +52,7 @@ export function ToastOutlet(): ReactElement | null {
             <Button
               variant="tint"
               size="sm"
+              className="max-w-36"
               label={action.label}
               onPress={() => {
                 hideToast();
