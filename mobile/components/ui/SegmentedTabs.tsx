@@ -1,5 +1,5 @@
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
+import { SHADOWS, useFontScale, useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { memoizePressable } from './memoize-pressable';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
+
+/** With larger text, the label needs the icon's width. */
+const MAX_FONT_SCALE_WITH_ICON = 1.1;
 
 const SELECTED_STYLES = {
   raised: { surfaceClass: 'bg-raised', inkColor: 'ink' },
@@ -27,6 +30,7 @@ interface TabProps extends Omit<SelectOption<string>, 'value'> {
 
 const Tab = memoizePressable(function Tab({ label, icon, variant, isSelected, onPress }: TabProps): ReactElement {
   const { colors } = useTheme();
+  const hasRoomForIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON;
   const selectedStyle = SELECTED_STYLES[variant];
   const inkColor = isSelected ? selectedStyle.inkColor : 'muted';
   return (
@@ -43,7 +47,7 @@ const Tab = memoizePressable(function Tab({ label, icon, variant, isSelected, on
           style={SHADOWS.soft}
         />
       )}
-      {icon && <Icon name={icon} size={15} color={inkColor} />}
+      {icon && hasRoomForIcon && <Icon name={icon} size={15} color={inkColor} />}
       <Text variant="label" numberOfLines={1} className="shrink text-caption" style={{ color: colors[inkColor] }}>
         {label}
       </Text>
