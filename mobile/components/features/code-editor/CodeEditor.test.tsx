@@ -39,6 +39,18 @@ it('marks a line by its worst diagnostic', () => {
   expect(screen.getByLabelText('Warning on line 3')).toBeOnTheScreen();
 });
 
+it('draws the rest of the source after most of it is deleted', () => {
+  renderWithProviders(<EditorHost source={'a\n'.repeat(500)} />);
+  fireEvent.changeText(getInput(), 'first\na\nlast');
+  const lines = screen.getAllByText(/^(first|a|last)$/, { includeHiddenElements: true });
+  expect([...new Set(lines.map(({ props }) => props.children).filter((text) => typeof text === 'string'))]).toEqual([
+    'first',
+    'a',
+    'last',
+  ]);
+  expect(screen.getByText('1\n2\n3', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it('toggles a breakpoint on the line of the caret', async () => {
   const toggle = jest.fn();
   renderWithProviders(<EditorHost source={'a\nb\nc'} breakpoints={{ lines: [], toggle }} />);

@@ -1,14 +1,15 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { Icon } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { selectCaret } from './editor.store';
-import { getLineTop, VERTICAL_PADDING, type LayerProps } from './useEditorMetrics';
+import { getLineTop, VERTICAL_PADDING, type EditorMetrics, type LayerProps } from './useEditorMetrics';
 
 const NUMBER_FONT_SIZE = 12;
+const GROUP_LINE_COUNT = 8;
 
 const MARK_STYLES = {
   warning: { bandClass: 'bg-warning/20', icon: { name: 'alert-triangle', color: 'warning' } },
@@ -54,19 +55,38 @@ function CaretBand(layer: LayerProps): ReactElement | null {
   return lineIndex === undefined ? null : <LineBand {...layer} lineIndex={lineIndex} className="bg-code-raised" />;
 }
 
-function LineNumbers({ store, metrics, width }: LayerProps & { width: number }): ReactElement {
-  const startLineIndex = useStore(store, (state) => state.startLineIndex);
-  const endLineIndex = useStore(store, (state) => Math.min(state.endLineIndex, state.lines.length));
+interface NumberGroupProps {
+  metrics: EditorMetrics;
+  firstLine: number;
+  lastLine: number;
+  width: number;
+}
+
+const NumberGroup = memo(function NumberGroup({ metrics, firstLine, lastLine, width }: NumberGroupProps): ReactElement {
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      className="absolute pr-2 text-right text-code-muted web:select-none"
-      style={[metrics.textStyle, { fontSize: NUMBER_FONT_SIZE, width, top: getLineTop(startLineIndex, metrics) }]}
+      className="absolute pr-2 text-right text-code-muted web:select-none web:contain-content"
+      style={[metrics.textStyle, { fontSize: NUMBER_FONT_SIZE, width, top: getLineTop(firstLine - 1, metrics) }]}
     >
-      {Array.from({ length: endLineIndex - startLineIndex }, (_, index) => startLineIndex + index + 1).join('\n')}
+      {Array.from({ length: lastLine - firstLine + 1 }, (_, index) => firstLine + index).join('\n')}
     </Text>
   );
+});
+
+/** Draws the numbers in groups, so that a scroll lays out only the group that it adds. */
+function LineNumbers({ store, metrics, width }: LayerProps & { width: number }): ReactElement[] {
+  const startGroupIndex = useStore(store, (state) => Math.floor(state.startLineIndex / GROUP_LINE_COUNT));
+  const lastLine = useStore(store, ({ endLineIndex, lines }) =>
+    Math.min(Math.ceil(endLineIndex / GROUP_LINE_COUNT) * GROUP_LINE_COUNT, lines.length),
+  );
+  const groups = [];
+  for (let line = startGroupIndex * GROUP_LINE_COUNT + 1; line <= lastLine; line += GROUP_LINE_COUNT) {
+    const groupLastLine = Math.min(line + GROUP_LINE_COUNT - 1, lastLine);
+    groups.push(<NumberGroup key={line} metrics={metrics} firstLine={line} lastLine={groupLastLine} width={width} />);
+  }
+  return groups;
 }
 
 /** An error takes the place of a warning on its line. */
