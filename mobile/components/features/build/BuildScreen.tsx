@@ -1,6 +1,7 @@
 import { ImportButton } from '@blinkbench/mobile/components/features/file-transfer';
 import { PageHeader, Screen } from '@blinkbench/mobile/components/layout';
-import { Button, EmptyState, FadeIn } from '@blinkbench/mobile/components/ui';
+import { Button, EmptyState, FadeIn, IconButton } from '@blinkbench/mobile/components/ui';
+import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
@@ -16,6 +17,7 @@ import { useStoredEntries } from './useStoredEntries';
 export function BuildScreen(): ReactElement {
   const { t } = useTranslation('build');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { drafts, savedCircuits } = useStoredEntries();
   const [menuEntry, setMenuEntry] = useState<StoredEntry | null>(null);
   const [latestDraft, ...olderDrafts] = drafts;
@@ -37,9 +39,12 @@ export function BuildScreen(): ReactElement {
     navigation.navigate('Circuit', { screen: 'circuit', circuitId: randomUUID(), number });
   }
 
-  const newCircuitButton = (
-    <Button icon="plus" size={isEmpty ? 'md' : 'sm'} label={t('newCircuit')} onPress={createCircuit} />
-  );
+  const newCircuitButton =
+    isNarrow && !isEmpty ? (
+      <IconButton icon="plus" variant="primary" label={t('newCircuit')} onPress={createCircuit} />
+    ) : (
+      <Button icon="plus" size={isEmpty ? 'md' : 'sm'} label={t('newCircuit')} onPress={createCircuit} />
+    );
   const header = (
     <View className="gap-3 px-[5px] pb-1 pt-3">
       <View className="pl-1">

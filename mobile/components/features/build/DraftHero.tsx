@@ -20,7 +20,7 @@ export function DraftHero({ entry, onOpen, onOpenMenu }: EntryHandlers & { entry
         <Text variant="overline" className="text-white/90">
           {t('yourDraft')}
         </Text>
-        <Text variant="title" numberOfLines={2} className="text-white">
+        <Text variant="title" numberOfLines={3} className="text-white">
           {title}
         </Text>
         <Text

@@ -1,4 +1,5 @@
 import { ConfirmDialog, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -8,6 +9,7 @@ import type { ProgramTab, WorkbenchState } from './useWorkbench';
 /** Switches between the blocks and their C. In a typed sketch, the Blocks tab discards the source. */
 export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): ReactElement {
   const { t } = useTranslation('workbench');
+  const isNarrow = useIsNarrowLayout();
   const [isConfirming, setIsConfirming] = useState(false);
   const { history, isTyped } = workbench;
   const programTab = useStore(workbench.editorStore, (state) => state.programTab);
@@ -31,8 +33,12 @@ export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): React
     <>
       <SegmentedTabs
         options={[
-          { value: 'blocks', label: t('program.blocks'), icon: 'layers' },
-          { value: 'code', label: t(isTyped ? 'sketch.tab' : 'program.generatedC'), icon: 'code' },
+          { value: 'blocks', label: t('program.blocks'), icon: isNarrow ? undefined : 'layers' },
+          {
+            value: 'code',
+            label: t(isTyped ? 'sketch.tab' : 'program.generatedC'),
+            icon: isNarrow ? undefined : 'code',
+          },
         ]}
         value={isTyped ? 'code' : programTab}
         onChange={selectTab}
