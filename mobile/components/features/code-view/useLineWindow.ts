@@ -35,15 +35,18 @@ export function useLineWindow(lineCount: number, targetLine: number, isRunning: 
   const [revealedLine, setRevealedLine] = useState(targetLine);
   if (!isRunning && revealedLine !== targetLine) setRevealedLine(targetLine);
 
+  function mountVisibleLines(): void {
+    const visibleWindow = layout.getVisibleWindow(scrollRef.current.offset, viewSize.height);
+    if (visibleWindow.firstLine < lineWindow.firstLine || visibleWindow.lastLine > lineWindow.lastLine)
+      setLineWindow(visibleWindow);
+  }
+
   /** The lines in view render at once, and those around them when there is time. */
   function updateWindow(): void {
     if (viewSize.height === 0) return;
-    const visibleWindow = layout.getVisibleWindow(scrollRef.current.offset, viewSize.height);
-    const fullWindow = layout.getOverscanWindow(scrollRef.current.offset, viewSize.height);
-    if (shallow(lineWindow, fullWindow)) return;
-    if (visibleWindow.firstLine < lineWindow.firstLine || visibleWindow.lastLine > lineWindow.lastLine)
-      setLineWindow(visibleWindow);
-    startTransition(() => setLineWindow(fullWindow));
+    mountVisibleLines();
+    const overscanWindow = layout.getOverscanWindow(scrollRef.current.offset, viewSize.height);
+    if (!shallow(lineWindow, overscanWindow)) startTransition(() => setLineWindow(overscanWindow));
   }
 
   function isInView(line: number): boolean {
@@ -53,7 +56,7 @@ export function useLineWindow(lineCount: number, targetLine: number, isRunning: 
   function scrollToLine(line: number): void {
     scrollRef.current.offset = layout.getRevealOffset(line, viewSize.height);
     scrollViewRef.current?.scrollTo({ y: scrollRef.current.offset, animated: false });
-    updateWindow();
+    mountVisibleLines();
   }
 
   function holdView(durationMs: number): void {

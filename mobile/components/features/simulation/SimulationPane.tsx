@@ -1,7 +1,6 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { ConsoleInput, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -59,7 +58,6 @@ export function SimulationPane({
   const sliderCount = countSensorControls(schematic);
   const contentHeight = usePaneContentHeight();
   const hasModule = useHasLinkedModule(controller);
-  const hasTabIcons = useFontScale() <= 1;
   const hasSensors = sliderCount > 0;
   const isOffered = {
     program: Boolean(programView),
@@ -68,10 +66,9 @@ export function SimulationPane({
     controller: hasModule,
   };
   const preferredTab = selectedTab ?? (hasModule ? 'controller' : hasSensors ? 'sensors' : 'program');
-  const options = TABS.filter(({ value }) => isOffered[value]).map(({ value, icon }) => ({
-    value,
-    icon: hasTabIcons ? icon : undefined,
-    label: t(`tabs.${value}`),
+  const options = TABS.filter(({ value }) => isOffered[value]).map((option) => ({
+    ...option,
+    label: t(`tabs.${option.value}`),
   }));
   const tab = (options.find(({ value }) => value === preferredTab) ?? options[0]).value;
   const height =

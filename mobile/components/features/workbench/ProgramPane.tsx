@@ -5,6 +5,7 @@ import { StepPanel } from '@blinkbench/mobile/components/features/debugger';
 import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
 import { Banner, Button, RetainedView } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -23,6 +24,12 @@ interface ProgramPaneProps {
   panel: ReactNode;
   /** Opens `source` in a copy of the circuit. Without it, the source is added to this circuit, beside its blocks. */
   onCopyAsSketch?: (source: string) => void;
+}
+
+/** A hidden field keeps the focus on a phone. In a browser it keeps the selection, which slows every later layout. */
+function releaseTextField(): void {
+  Keyboard.dismiss();
+  browserWindow?.getSelection()?.removeAllRanges();
 }
 
 /** The program's editor. It is retained behind the C of its blocks, and behind the read-only view of a run. */
@@ -45,8 +52,7 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
   const isEditorVisible = isEditable && !isGeneratedCodeShown;
   if (!isEditable && selectedBlockId !== null) setSelectedBlockId(null);
 
-  // A hidden text field keeps the focus on a phone.
-  useEffect(() => (isEditorVisible ? () => Keyboard.dismiss() : undefined), [isEditorVisible]);
+  useEffect(() => (isEditorVisible ? releaseTextField : undefined), [isEditorVisible]);
 
   const editBlocks = useLatestCallback((changedBlocks: BlockProgram, mergeKey?: string) =>
     workbench.editCircuit({ program: createProgram(changedBlocks) }, mergeKey),
