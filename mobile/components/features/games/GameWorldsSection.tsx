@@ -34,7 +34,7 @@ function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => 
           variant={isWide ? 'heading' : 'label'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={isWide ? MAX_FONT_SCALE : 1.1}
+          maxFontSizeMultiplier={isWide ? MAX_FONT_SCALE : 1}
           className={isWide ? undefined : '-mr-2 text-caption tracking-[-0.2px]'}
         >
           {title}
