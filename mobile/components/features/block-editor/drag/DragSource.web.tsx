@@ -30,26 +30,31 @@ class PointerTracker {
       drag.startDrag(this.store, block, { x, y }, { x: x - left, y: y - top });
     };
     const holdTimer = setTimeout(startDrag, HOLD_DURATION_MS);
-    const addListener = (type: `pointer${'move' | 'up' | 'cancel'}`, listener: (event: PointerEvent) => void): void =>
-      window.addEventListener(type, (next) => next.pointerId === pointerId && listener(next), { signal });
 
     signal.addEventListener('abort', () => {
       clearTimeout(holdTimer);
       if (isDragging) drag.cancelDrag();
     });
-    addListener('pointermove', ({ clientX, clientY }) => {
-      if (!isDragging && Math.hypot(clientX - x, clientY - y) >= ACTIVATION_DISTANCE) {
+    const handleMove = (move: PointerEvent): void => {
+      if (move.pointerId !== pointerId) return;
+      const { clientX, clientY } = move;
+      if (!isDragging) {
+        if (Math.hypot(clientX - x, clientY - y) < ACTIVATION_DISTANCE) return;
         const isVertical = Math.abs(clientY - y) > Math.abs(clientX - x);
         if (competesWithScroll && isVertical && pointerType !== 'mouse') return this.stopTracking();
         startDrag();
       }
-      if (isDragging) drag.movePointer({ x: clientX, y: clientY });
-    });
-    addListener('pointerup', () => {
-      if (isDragging) drag.finishDrag(onTap);
+      move.stopPropagation();
+      drag.movePointer({ x: clientX, y: clientY });
+    };
+    const handleEnd = (end: PointerEvent): void => {
+      if (end.pointerId !== pointerId) return;
+      if (isDragging && end.type === 'pointerup') drag.finishDrag(onTap);
       this.stopTracking();
-    });
-    addListener('pointercancel', () => this.stopTracking());
+    };
+    window.addEventListener('pointermove', handleMove, { signal, capture: true });
+    window.addEventListener('pointerup', handleEnd, { signal });
+    window.addEventListener('pointercancel', handleEnd, { signal });
   }
 
   stopTracking(): void {

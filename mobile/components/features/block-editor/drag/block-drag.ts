@@ -102,7 +102,6 @@ export class BlockDrag {
     this.overlay.setState({ block });
     store.setState({ draggedBlockIds: blockIds });
     playLightHaptic();
-    this.scheduleAutoScroll();
   }
 
   movePointer(pointer: Point): void {
@@ -115,7 +114,9 @@ export class BlockDrag {
       x: pointer.x - grabOffset.x - editorBounds.left,
       y: pointer.y - grabOffset.y - editorBounds.top,
     });
-    if (session.hasMoved) this.updateTarget(session);
+    if (!session.hasMoved) return;
+    this.updateTarget(session);
+    this.scheduleAutoScroll(session);
   }
 
   /** Drops the block. A block that was held and released without moving counts as tapped. */
@@ -164,16 +165,14 @@ export class BlockDrag {
     return candidates.sort((first, second) => first.distance - second.distance || first.width - second.width)[0]?.slot;
   }
 
-  private scheduleAutoScroll(): void {
+  /** Scrolls on the next frame if the pointer is near an edge. That moves the pointer over the list, and so repeats. */
+  private scheduleAutoScroll(session: DragSession): void {
+    cancelAnimationFrame(this.frameRequest);
+    const distance = Math.round(getAutoScrollDistance(session.pointer.y, session.listBounds));
+    if (distance === 0 || !isPointerOverList(session)) return;
     this.frameRequest = requestAnimationFrame(() => {
-      const { session } = this;
-      if (!session) return;
-      const distance = Math.round(getAutoScrollDistance(session.pointer.y, session.listBounds));
-      if (distance !== 0 && session.hasMoved && isPointerOverList(session)) {
-        this.viewport.scrollBy(distance);
-        this.movePointer(session.pointer);
-      }
-      this.scheduleAutoScroll();
+      this.viewport.scrollBy(distance);
+      this.movePointer(session.pointer);
     });
   }
 }

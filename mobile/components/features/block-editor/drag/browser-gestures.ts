@@ -13,7 +13,10 @@ export function suppressBrowserGestures(view: View | null, isDragging: () => boo
   let wasDragReleased = false;
 
   const preventDuringDrag = (event: Event): void => {
-    if (isDragging() && event.cancelable) event.preventDefault();
+    if (!isDragging()) return;
+    if (event.cancelable) event.preventDefault();
+    // No control needs the event, and the responder system would visit each ancestor for it.
+    event.stopPropagation();
   };
   element.addEventListener('touchmove', preventDuringDrag, options);
   element.addEventListener('contextmenu', preventDuringDrag, options);
