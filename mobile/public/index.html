@@ -66,5 +66,9 @@
         <p lang="es">Activa JavaScript para usar Blinkbench.</p>
       </noscript>
     </div>
+    <script>
+      // The app needs the browser's locale data to start. This loads it while the entry script downloads and compiles.
+      setTimeout(() => new Intl.NumberFormat());
+    </script>
   </body>
 </html>

@@ -5,7 +5,7 @@ import { Badge, Card, ProgressBar, Text } from '@blinkbench/mobile/components/ui
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { getCourseProgress } from '@blinkbench/mobile/src/lib/course-progress';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 const COVER_ASPECT_RATIOS = { course: 280 / 112, project: 156 / 88, cLesson: 280 / 112 };
@@ -30,6 +30,12 @@ const CodeCover = memo(function CodeCover({ source }: { source: string }): React
     </View>
   );
 });
+
+/** Renders after its card, as an image would load, since it has ten times the card's elements. */
+function SvgCover({ markup }: { markup: string }): ReactElement | null {
+  const isReady = useDeferredValue(true, false);
+  return isReady ? <SvgMarkup markup={markup} fit="cover" /> : null;
+}
 
 interface CourseCardProps {
   course: Course;
@@ -58,7 +64,7 @@ export function CourseCard({ course, hasSummary = false, onOpenLesson }: CourseC
     >
       {coverCode === undefined ? (
         <View className="w-full bg-accent-deep" style={{ aspectRatio: COVER_ASPECT_RATIOS[kind] }}>
-          {coverSvg !== undefined && <SvgMarkup markup={coverSvg} fit="cover" />}
+          {coverSvg !== undefined && <SvgCover markup={coverSvg} />}
           <Badge tone="overlay" label={level} className="absolute left-3 top-2.5" />
         </View>
       ) : (
