@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { CircuitCard, type EntryHandlers } from './CircuitCard';
-import { createExampleContent, EXAMPLE_IDS } from './examples';
+import { createExamplePreview, EXAMPLE_IDS } from './examples';
 import {
   createSectionRows,
   sortEntries,
@@ -37,7 +37,7 @@ export function CircuitList({ header, drafts, savedCircuits, ...handlers }: Circ
   const [order, setOrder] = useState<SortOrder>('newest');
 
   const examples = useMemo(
-    () => EXAMPLE_IDS.map((id): ListEntry => ({ kind: 'example', id, content: createExampleContent(id, t) })),
+    () => EXAMPLE_IDS.map((id): ListEntry => ({ kind: 'example', id, content: createExamplePreview(id, t) })),
     [t],
   );
   const sortedCircuits = useMemo(() => sortEntries(savedCircuits, order, language), [savedCircuits, order, language]);

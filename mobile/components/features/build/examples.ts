@@ -201,14 +201,19 @@ export function isExampleId(value: string | undefined): value is ExampleId {
 
 export const EXAMPLE_IDS = Object.keys(EXAMPLES).filter(isExampleId);
 
-/** Returns the example with its title and variable names in the language of `translate`. */
-export function createExampleContent(exampleId: ExampleId, translate: Translate): CircuitContent {
-  const { components, wires, getNotation }: Example = EXAMPLES[exampleId];
-  const notation = getNotation((name) => `\`${translate(`build:variables.${name}`)}\``);
+/** Returns what the example's card shows, which spares the list from generating its program. */
+export function createExamplePreview(exampleId: ExampleId, translate: Translate): Omit<CircuitContent, 'program'> {
+  const { components, wires }: Example = EXAMPLES[exampleId];
   return {
     title: translate(`build:examples.${exampleId}.title`),
     components,
     wires: wires.map(([fromPin, toPin], index) => ({ id: `wire${index + 1}`, fromPin, toPin })),
-    program: createProgram(parseBlockNotation(notation)),
   };
+}
+
+/** Returns the example with its title and variable names in the language of `translate`. */
+export function createExampleContent(exampleId: ExampleId, translate: Translate): CircuitContent {
+  const { getNotation }: Example = EXAMPLES[exampleId];
+  const notation = getNotation((name) => `\`${translate(`build:variables.${name}`)}\``);
+  return { ...createExamplePreview(exampleId, translate), program: createProgram(parseBlockNotation(notation)) };
 }

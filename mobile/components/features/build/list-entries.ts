@@ -10,7 +10,7 @@ export interface StoredEntry {
   changedAt: string;
 }
 
-export type ListEntry = StoredEntry | { kind: 'example'; id: string; content: CircuitContent };
+export type ListEntry = StoredEntry | { kind: 'example'; id: string; content: Omit<CircuitContent, 'program'> };
 
 export type ListRow =
   | { type: 'heading'; key: ListEntry['kind']; entryCount: number }
