@@ -26,8 +26,9 @@ export function useViewShortcuts(
 
     const trackActivity = ({ target }: Event): void => {
       const targetElement = getDomElement(target);
-      if (targetElement && !document.querySelector('[aria-modal]'))
-        isActiveRef.current = element.contains(targetElement);
+      if (!targetElement) return;
+      const isActive = element.contains(targetElement);
+      if (isActive !== isActiveRef.current && !document.querySelector('[aria-modal]')) isActiveRef.current = isActive;
     };
     const handleKeyDown = (event: KeyboardEvent): void => {
       const isInField = getDomElement(event.target)?.closest('input, textarea, [aria-modal]');
