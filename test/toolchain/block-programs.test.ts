@@ -5,7 +5,8 @@ import {
   blockProgramArbitrary,
   terminatingProgramArbitrary,
 } from '../../packages/engine/src/blocks/testing/arbitraries';
-import { checkSketchSyntax } from './support/avr-gcc';
+import { createProgramsWithVariables, listCoreNames } from '../../packages/engine/src/blocks/testing/core-names';
+import { checkSketchSyntax, listCoreIdentifiers } from './support/avr-gcc';
 import { FAST_BAUD_RATE, runSketchOnEngine, runSketchOnUno, SEED } from './support/compare-output';
 
 const PROGRAMS_PER_BUILD = 8;
@@ -27,6 +28,13 @@ function combineSketches(sources: readonly string[]): string {
 describe('the C generated from random block programs', () => {
   it('compiles with avr-gcc', async () => {
     const programs = fc.sample(blockProgramArbitrary, { seed: SEED, numRuns: 100 });
+    expect(await checkSketchSyntax(programs.map((program) => generateSketch(program).source))).toBe('');
+  });
+
+  it('compiles with avr-gcc with a variable named after any identifier of the core', async () => {
+    const identifiers = await listCoreIdentifiers();
+    expect(identifiers).toEqual(expect.arrayContaining(['SP', 'u8', 'fdevopen']));
+    const programs = createProgramsWithVariables([...identifiers, ...listCoreNames()]);
     expect(await checkSketchSyntax(programs.map((program) => generateSketch(program).source))).toBe('');
   });
 

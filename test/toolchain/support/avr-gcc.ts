@@ -52,17 +52,28 @@ export function buildFirmware(source: string, compilerFlags: readonly string[] =
   });
 }
 
-/** Returns avr-gcc's errors for plain C++ `sources`, without the builder's generated prototypes or a link step. */
-export function checkSketchSyntax(sources: readonly string[]): Promise<string> {
+/** Runs avr-g++ with `flags` on plain C++ `sources`, each of which includes Arduino.h. */
+function runCompiler(sources: readonly string[], flags: readonly string[]): ReturnType<typeof runProcess> {
   const coreDirectory = path.join(HARDWARE_DIRECTORY, 'arduino/avr');
   return runInTemporaryDirectory(async (directory) => {
     const sourcePaths = sources.map((_, index) => path.join(directory, `sketch-${index}.cpp`));
     await Promise.all(sources.map((source, index) => writeFile(sourcePaths[index], source)));
-    const { stderr } = await runProcess('avr-g++', [
-      ...['-fsyntax-only', '-w', '-std=gnu++11', '-mmcu=atmega328p', '-DF_CPU=16000000L', '-include', 'Arduino.h'],
+    return runProcess('avr-g++', [
+      ...flags,
+      ...['-w', '-std=gnu++11', '-mmcu=atmega328p', '-DF_CPU=16000000L', '-include', 'Arduino.h'],
       ...[`-I${coreDirectory}/cores/arduino`, `-I${coreDirectory}/variants/standard`, `-I${INCLUDE_DIRECTORY}`],
       ...sourcePaths,
     ]);
-    return stderr;
   });
+}
+
+/** Returns avr-gcc's errors for plain C++ `sources`, without the builder's generated prototypes or a link step. */
+export async function checkSketchSyntax(sources: readonly string[]): Promise<string> {
+  return (await runCompiler(sources, ['-fsyntax-only'])).stderr;
+}
+
+/** Returns the identifiers in the declarations and macros of Arduino.h and of the headers that it includes. */
+export async function listCoreIdentifiers(): Promise<string[]> {
+  const { stdout } = await runCompiler([''], ['-E', '-dD', '-P']);
+  return [...new Set(stdout.match(/\b[A-Za-z_]\w*/g))];
 }

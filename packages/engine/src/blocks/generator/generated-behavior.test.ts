@@ -5,6 +5,7 @@ import { createProgram } from '../../simulation';
 import { runProgram, startProgram, writeBlocks, type RunSetup } from '../../simulation/testing/run-sketch';
 import { MAX_BLOCK_COUNT, MAX_BLOCK_DEPTH } from '../block-program';
 import { blockProgramArbitrary, terminatingProgramArbitrary } from '../testing/arbitraries';
+import { createProgramsWithVariables, listCoreNames } from '../testing/core-names';
 import { findBlock } from '../tree';
 
 /** Runs `statements`, whose lines are separated by `|`, as the body of `rootType`. */
@@ -18,6 +19,14 @@ describe('generated sketches', () => {
       expect(() => startProgram(createProgram(program))).not.toThrow();
     });
     fc.assert(property, { seed: 1, numRuns: 80 });
+  });
+
+  it('compile with a variable named after anything that the core defines', () => {
+    const names = listCoreNames();
+    expect(names).toEqual(expect.arrayContaining(['SP', 'PIN1', 'DISPLAY', 'u8', 'PORTB', 'Serial', 'delay']));
+    for (const program of createProgramsWithVariables(names)) {
+      expect(runProgram(createProgram(program)).lines).toEqual(program.variables.map(() => '1'));
+    }
   });
 
   it('run any terminating program to its end', () => {

@@ -5,11 +5,11 @@ const LANGUAGE_WORDS = `
   signed sizeof static struct switch template this throw true try typedef typeid typename typeof union unsigned using
   virtual void volatile while xor`;
 
-/** The global names and macros of Arduino.h for the Uno that start in lower case and have no underscore. */
+/** The global names and macros of Arduino.h, on an Uno or in the engine, that start in lower case and have no underscore. */
 const LIBRARY_WORDS = `
-  abort abs acos acosf analogInPinToBit analogInputToDigitalPin analogRead analogReference analogWrite asin asinf
-  assert atan atan2 atan2f atanf atexit atof atoi atol attachInterrupt bit bitClear bitRead bitSet bitToggle bitWrite
-  boolean bsearch byte calloc cbrt cbrtf ceil ceilf clearerr clearerror cli clockCyclesPerMicrosecond
+  abort abs acos acosf alloca analogInPinToBit analogInputToDigitalPin analogRead analogReference analogWrite asin
+  asinf assert atan atan2 atan2f atanf atexit atof atoi atol attachInterrupt bit bitClear bitRead bitSet bitToggle
+  bitWrite boolean bsearch byte calloc cbrt cbrtf ceil ceilf clearerr clearerror cli clockCyclesPerMicrosecond
   clockCyclesToMicroseconds constrain copysign copysignf cos cosf cosh coshf degrees delay delayMicroseconds
   detachInterrupt digitalPinHasPWM digitalPinToBitMask digitalPinToInterrupt digitalPinToPCICR digitalPinToPCICRbit
   digitalPinToPCMSK digitalPinToPCMSKbit digitalPinToPort digitalPinToTimer digitalRead digitalWrite div dtostre
@@ -19,15 +19,15 @@ const LIBRARY_WORDS = `
   initVariant interrupts isAlpha isAlphaNumeric isAscii isControl isDigit isGraph isHexadecimalDigit isLowerCase
   isPrintable isPunct isSpace isUpperCase isWhitespace isalnum isalpha isascii isblank iscntrl isdigit isfinite
   isfinitef isgraph isinf isinff islower isnan isnanf isprint ispunct isspace isupper isxdigit itoa labs ldexp ldexpf
-  ldiv log log10 log10f logf loop lowByte lrint lrintf lround lroundf ltoa makeWord malloc map max memccpy memchr
-  memcmp memcpy memmem memmove memrchr memset micros microsecondsToClockCycles millis min modf modff noInterrupts
-  noTone offsetof perror pinMode portInputRegister portModeRegister portOutputRegister pow powf printf pulseIn
-  pulseInLong putc putchar puts qsort radians rand random randomSeed realloc remove rename reti rewind round roundf
-  scanf sei serialEvent serialEventRun setbuf setup setvbuf shiftIn shiftOut signbit signbitf sin sinf sinh sinhf
-  snprintf sprintf sq sqrt sqrtf square squaref srand srandom sscanf stderr stdin stdout strcasecmp strcasestr strcat
-  strchr strchrnul strcmp strcoll strcpy strcspn strdup strerror strlcat strlcpy strlen strlwr strncasecmp strncat
-  strncmp strncpy strnlen strpbrk strrchr strrev strsep strspn strstr strtod strtok strtol strtoul strupr strxfrm
-  system tan tanf tanh tanhf tmpfile tmpnam toAscii toLowerCase toUpperCase toascii tolower tone toupper trunc truncf
-  u16 u32 u8 ultoa ungetc utoa vfprintf vfscanf vprintf vscanf vsnprintf vsprintf word yield`;
+  ldiv llround llroundf log log10 log10f logf loop lowByte lrint lrintf lround lroundf ltoa makeWord malloc map max
+  memccpy memchr memcmp memcpy memmem memmove memrchr memset micros microsecondsToClockCycles millis min modf modff
+  noInterrupts noTone offsetof perror pinMode portInputRegister portModeRegister portOutputRegister pow powf printf
+  pulseIn pulseInLong putc putchar puts qsort radians rand random randomSeed realloc remove rename reti rewind round
+  roundf scanf sei serialEvent serialEventRun setbuf setup setvbuf shiftIn shiftOut signbit signbitf sin sinf sinh
+  sinhf snprintf sprintf sq sqrt sqrtf square squaref srand srandom sscanf stderr stdin stdout strcasecmp strcasestr
+  strcat strchr strchrnul strcmp strcoll strcpy strcspn strdup strerror strlcat strlcpy strlen strlwr strncasecmp
+  strncat strncmp strncpy strndup strnlen strpbrk strrchr strrev strsep strspn strstr strtod strtok strtol strtoul
+  strupr strxfrm system tan tanf tanh tanhf tmpfile tmpnam toAscii toLowerCase toUpperCase toascii tolower tone
+  toupper trunc truncf u16 u32 u8 ultoa ungetc utoa vfprintf vfscanf vprintf vscanf vsnprintf vsprintf word yield`;
 
 export const RESERVED_WORDS: ReadonlySet<string> = new Set((LANGUAGE_WORDS + LIBRARY_WORDS).trim().split(/\s+/));
