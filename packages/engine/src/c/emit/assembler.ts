@@ -64,7 +64,6 @@ export class Assembler {
     instruction.operandName = operandName;
     this.instructions.push(instruction);
     this.operationCount++;
-    if (this.lastInstruction) this.lastInstruction.next = instruction;
     this.lastInstruction = instruction;
     this.blockStart ??= instruction;
     if (this.isStepPending) {
@@ -78,6 +77,12 @@ export class Assembler {
     this.deferredCycleCount = 0;
     this.elidedOpcode = null;
     return instruction;
+  }
+
+  /** Emits a move that the real target does not make, and that so takes no time. */
+  emitFreeMove(target: number, source: number): void {
+    this.emit(Opcode.Move, [target, source]);
+    this.addCost(-getInstructionCost(Opcode.Move));
   }
 
   /** Charges an instruction whose work another one includes. */
@@ -132,9 +137,9 @@ export class Assembler {
   linkJumps(): void {
     const { instructions } = this;
     for (const { instruction, label } of this.jumps) {
-      instruction.jumpTarget = instructions[label.address];
+      instruction.jumpAddress = label.address;
       if (instruction.opcode === Opcode.Jump && instruction.costCycles === 0)
-        instructions[instruction.address - 1].next = instruction.jumpTarget;
+        instructions[instruction.address - 1].nextAddress = label.address;
     }
   }
 

@@ -3,7 +3,7 @@ import type { Instruction } from '../machine/instruction';
 import { CYCLES_PER_US, Opcode } from '../machine/opcodes';
 import { isWideKind, NUMBER_CONVERTERS } from '../machine/scalar-kind';
 import { type CType, getScalarKind, isWideType, VOID_TYPE } from '../types';
-import type { FunctionBuilder } from './function-builder';
+import { type FunctionBuilder, PROVISIONAL_WINDOW_START } from './function-builder';
 import { emitStableValue, emitValue } from './values';
 
 interface TypedRegister {
@@ -27,6 +27,8 @@ function emitArguments(builder: FunctionBuilder, args: readonly Expression[]): T
 export function emitCall(builder: FunctionBuilder, call: Call, preferredTarget?: number): number {
   const { callee, thisAddress, resultAddress, type } = call;
   const hiddenArguments = [thisAddress, resultAddress].filter((argument) => argument !== null);
+  const { assembler, program } = builder;
+  const liveRegisterCount = builder.nextRegister - PROVISIONAL_WINDOW_START;
   let pointer = callee.kind === 'callable' ? 0 : emitStableValue(builder, callee);
   const values = emitArguments(builder, hiddenArguments.concat(call.args));
   const target = preferredTarget ?? builder.allocateRegister(type);
@@ -50,13 +52,14 @@ export function emitCall(builder: FunctionBuilder, call: Call, preferredTarget?:
   const registers = values.flatMap((value) =>
     isWideType(value.type) ? [value.register, value.register + 1] : value.register,
   );
-  if (callee.kind === 'callable') {
-    pointer = builder.program.getConstantRegister(builder.program.getFunctionPointer(callee, call.position));
-  } else {
-    builder.assembler.emit(Opcode.CheckFunction, [pointer, registers.length]);
-  }
+  if (callee.kind === 'callable')
+    pointer = program.getConstantRegister(program.getFunctionPointer(callee, call.position));
+  else assembler.emit(Opcode.CheckFunction, [pointer, 0, 0, registers.length]);
+  const callsItself = program.constantsByRegister.get(pointer) === builder.functionIndex + 1;
   builder.callCount++;
-  builder.assembler.emit(Opcode.Call, [target, pointer]).argumentRegisters = registers;
+  builder.liveRegisterCount = Math.max(builder.liveRegisterCount, liveRegisterCount);
+  assembler.emit(Opcode.Call, [target, pointer, 0, callsItself ? liveRegisterCount : 0]).argumentRegisters = registers;
+  if (isWideType(type)) assembler.emitFreeMove(target + 1, program.wideResultRegister);
   return target;
 }
 
@@ -79,7 +82,7 @@ export function emitNativeCall(
     convertResult: resultKind && !isWideKind(resultKind) ? NUMBER_CONVERTERS[resultKind] : null,
   });
   builder.callCount++;
-  const instruction = builder.assembler.emit(Opcode.CallNative, [siteCount - 1]);
+  const instruction = builder.assembler.emit(Opcode.CallNative, [0, 0, 0, siteCount - 1]);
   builder.assembler.addCost(Math.round((native.costUs ?? 0) * CYCLES_PER_US));
   return instruction;
 }

@@ -84,7 +84,7 @@ export function emitConversion(builder: FunctionBuilder, conversion: Conversion,
       isSigned,
     ];
     if (isSourceWide) assembler.emit(Opcode.ComputeWide, additionOperands);
-    else assembler.emit(Opcode.Widen, [target, source, isSigned]);
+    else assembler.emit(Opcode.Widen, [target, source, 0, isSigned]);
   } else if (isSourceWide && type.kind !== 'float') {
     assembler.emit(Opcode.NarrowWide, [target, source]);
     if (targetKind !== 'int32') assembler.emit(opcode, [target, target]);

@@ -9,7 +9,6 @@ import type { CostModel } from './assembler';
 import type { FunctionBuilder } from './function-builder';
 import { emitFunction } from './functions';
 import { createVariableInfo, type FunctionEntry, ProgramBuilder } from './program-builder';
-import { selectShortForms } from './short-forms';
 import { emitStatement } from './statements';
 import { emitValue } from './values';
 
@@ -36,7 +35,6 @@ export function* emitProgram(checked: CheckedProgram, profile: Profile, costMode
     functions.push(emitDefinition(program, functionEntries[functions.length - 1], functions.length));
   }
   assembler.linkJumps();
-  selectShortForms(program, functions);
 
   const staticBytes = new Uint8Array(program.staticEndAddress);
   for (const variable of program.usedStatics) {
@@ -46,7 +44,8 @@ export function* emitProgram(checked: CheckedProgram, profile: Profile, costMode
     profile,
     instructions: assembler.instructions,
     trampoline,
-    registers: new Float64Array(program.registers),
+    registerValues: program.registers,
+    constantsByRegister: program.constantsByRegister,
     globalRegisters: program.globalRegisters,
     staticBytes,
     staticObjects: program.staticObjects,
@@ -74,8 +73,6 @@ function emitTrampoline(program: ProgramBuilder): Instruction {
   const functionRegister = program.addRegister(1);
   const argumentRegisters = Array.from({ length: MAX_CALLBACK_ARGUMENT_COUNT }, () => program.addRegister());
   const resultRegister = program.addRegister();
-  // The second register of a 64-bit result.
-  program.addRegister();
   // With no cost, the machine never pauses here, where another interrupt would overwrite these registers.
   assembler.isFree = true;
   const call = assembler.emit(Opcode.Call, [resultRegister, functionRegister]);

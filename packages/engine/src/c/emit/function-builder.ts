@@ -2,14 +2,11 @@ import type { Expression, Label, Variable } from '../ir';
 import { getNextObjectOffset } from '../machine/address-space';
 import { Opcode } from '../machine/opcodes';
 import type { MemoryObject, VariableInfo } from '../machine/program';
-import { type CType, getByteSize, roundUp } from '../types';
+import { type CType, getByteSize, isWideType, roundUp } from '../types';
 import { type Assembler, type CodeLabel, createCodeLabel } from './assembler';
 import { type Allocation, fitsRegister, getRegisterCount, type ProgramBuilder } from './program-builder';
 
-/**
- * A function's registers are numbered from here until its size is known, and are then moved behind the constants. No
- * immediate is this large.
- */
+/** A function's registers are numbered from here until its size is known, and are then moved behind the constants. */
 export const PROVISIONAL_WINDOW_START = 0x30000000;
 
 /** Where `break` or `continue` leads, and how many destructors stay pending there. */
@@ -32,6 +29,7 @@ export class FunctionBuilder {
   /** The first register holds the return address. */
   nextRegister = PROVISIONAL_WINDOW_START + 1;
   windowSize = 1;
+  liveRegisterCount = 1;
   frameRegister = 0;
   frameSize = 0;
   readonly frameObjects: MemoryObject[] = [];
@@ -48,7 +46,7 @@ export class FunctionBuilder {
   continueTarget: JumpTarget | null = null;
   callCount = 0;
   assignmentCount = 0;
-  private readonly functionIndex: number;
+  readonly functionIndex: number;
   private readonly allocations = new Map<Variable, Allocation>();
   private readonly codeLabels = new Map<Label, CodeLabel>();
   private lastTemporaryObject: MemoryObject | null = null;
@@ -119,6 +117,7 @@ export class FunctionBuilder {
   }
 
   emitReturn(valueRegister: number): void {
-    this.assembler.emit(Opcode.Return, [valueRegister, getRegisterCount(this.resultType), this.functionIndex]);
+    if (isWideType(this.resultType)) this.assembler.emitFreeMove(this.program.wideResultRegister, valueRegister + 1);
+    this.assembler.emit(Opcode.Return, [valueRegister, PROVISIONAL_WINDOW_START]);
   }
 }

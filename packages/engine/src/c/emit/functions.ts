@@ -51,9 +51,8 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
     instruction.b = relocate(instruction.b);
     instruction.c = relocate(instruction.c);
     if (instruction.opcode === Opcode.Return) {
-      instruction.d = windowStart;
-      instruction.e = stackByteCount | 0;
-      instruction.f = frameSize | 0;
+      instruction.d = stackByteCount | 0;
+      instruction.e = frameSize | 0;
     }
     if (instruction.argumentRegisters.length > 0)
       instruction.argumentRegisters = instruction.argumentRegisters.map(relocate);
@@ -74,6 +73,7 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
     entry: instructions[address],
     windowStart,
     windowSize,
+    liveRegisterCount: builder.liveRegisterCount,
     parameterCount,
     stackByteCount,
     frameRegister: relocate(builder.frameRegister),

@@ -91,7 +91,7 @@ export function emitLocation(builder: FunctionBuilder, expression: Expression, i
       return createMemoryLocation(
         pointer,
         0,
-        builder.assembler.emit(Opcode.Dereference, [0, pointer, size], expression.name),
+        builder.assembler.emit(Opcode.Dereference, [0, pointer, 0, size], expression.name),
       );
     }
     case 'element':

@@ -33,6 +33,8 @@ export class ProgramBuilder {
   readonly profile: Profile;
   readonly assembler: Assembler;
   readonly registers: number[] = [];
+  /** Carries the second register of a 64-bit result from a return to its call. */
+  readonly wideResultRegister = this.addRegister();
   readonly constantsByRegister = new Map<number, number>();
   readonly globalRegisters: number[] = [];
   readonly usedStatics = new Set<Variable>();

@@ -25,7 +25,7 @@ export function emitSwitchJumps(builder: FunctionBuilder, statement: Switch, end
       for (const { first, last, label } of cases) {
         labels.fill(builder.getCodeLabel(label), Number(first.value) - firstValue, Number(last.value) - firstValue + 1);
       }
-      assembler.emitJump(Opcode.JumpTable, defaultLabel, [register, firstValue, length]);
+      assembler.emitJump(Opcode.JumpTable, defaultLabel, [register, 0, 0, firstValue, length]);
       for (const label of labels) assembler.emitJump(Opcode.Jump, label);
       return;
     }

@@ -52,7 +52,7 @@ export class ClockTracer {
     this.readings.forEach((reading, register) => {
       if (!reading) return;
       if (this.inputRegisters.has(register)) this.requireConstant(register);
-      else recordedRegisters[register] = this.processor.registers[register];
+      else recordedRegisters[register] = this.processor.registers[register].value;
     });
   }
 
@@ -109,13 +109,15 @@ export class ClockTracer {
         return this.requireConstant(a);
       case Opcode.AccessMemory:
       case Opcode.Dereference:
-      case Opcode.LoadFieldInt16:
-      case Opcode.LoadFieldUint16:
+        return this.traceAccess(instruction);
+      case Opcode.IndexArray:
+      case Opcode.IndexPointer:
+        this.requireConstant(c);
         return this.traceAccess(instruction);
       case Opcode.Call:
         return this.traceCall(instruction);
       case Opcode.CallNative:
-        return this.traceNativeCall(a);
+        return this.traceNativeCall(instruction.d);
       case Opcode.Return:
         return this.traceReturn(instruction);
       case Opcode.Jump:
@@ -124,14 +126,10 @@ export class ClockTracer {
       case Opcode.CheckIdle:
         return;
     }
-    if (opcode >= Opcode.IndexArray && opcode <= Opcode.StorePointer16) {
-      this.requireConstant(c);
-      return this.traceAccess(instruction);
-    }
     if (opcode >= Opcode.JumpIfEqual && opcode <= Opcode.JumpIfNotLessOrEqual) {
       const [counter, bound] = this.readRegister(a) ? [a, b] : [b, a];
       this.requireConstant(bound);
-      return this.traceComparison(counter, this.processor.registers[bound]);
+      return this.traceComparison(counter, this.processor.registers[bound].value);
     }
     // What is left is arithmetic, or a 64-bit or block instruction.
     if (opcode > Opcode.XorUint32 || opcode === Opcode.NarrowWide) return this.abortTrace();
@@ -143,12 +141,12 @@ export class ClockTracer {
   private traceDivision({ opcode, a, b, c }: Instruction): void {
     const { registers } = this.processor;
     this.requireConstant(c);
-    this.limitGrowth(b, getHeadroom(registers[b], registers[c]));
+    this.limitGrowth(b, getHeadroom(registers[b].value, registers[c].value));
     this.writeRegister(a, opcode === Opcode.RemainderUint32 ? this.readRegister(b) : null);
   }
 
   private traceComparison(register: number, bound: number): void {
-    const value = this.processor.registers[register];
+    const value = this.processor.registers[register].value;
     this.limitGrowth(register, value > bound ? Infinity : bound - value - 1);
   }
 
@@ -162,17 +160,16 @@ export class ClockTracer {
 
   private traceCall({ b, argumentRegisters }: Instruction): void {
     const { program, registers } = this.processor;
-    const { windowStart, parameterCount } = program.functions[registers[b] - 1];
+    const { windowStart, parameterCount } = program.functions[registers[b].value - 1];
     for (let index = 0; index < parameterCount; index++) {
       this.writeRegister(windowStart + 1 + index, this.readRegister(argumentRegisters[index]));
     }
     this.requireConstant(b);
   }
 
-  private traceReturn({ a, b: registerCount, c: functionIndex }: Instruction): void {
-    if (registerCount === 2) return this.abortTrace();
-    const { program, registers } = this.processor;
-    const call = program.instructions[registers[program.functions[functionIndex].windowStart] - 1];
+  private traceReturn({ a, b }: Instruction): void {
+    const { code, registers } = this.processor;
+    const call = code.instructions[registers[b].value - 1].source;
     this.writeRegister(call.a, this.readRegister(a));
   }
 
@@ -202,7 +199,7 @@ export class ClockTracer {
   private limitGrowth(register: number, headroom: number): void {
     const reading = this.readRegister(register);
     if (!reading) return;
-    const unitCount = Math.min(headroom, getHeadroom(this.processor.registers[register], WRAP_INTERVAL)) + 1;
+    const unitCount = Math.min(headroom, getHeadroom(this.processor.registers[register].value, WRAP_INTERVAL)) + 1;
     this.processor.limitStableTime(Math.max(reading.nextTickUs, reading.startUs + unitCount * reading.unitUs));
   }
 }

@@ -23,6 +23,6 @@ export function describeFault(processor: Processor, fault: RuntimeFault): Diagno
     messageKey: (namesFunction && ARGUMENT_MESSAGE_KEYS[fault.messageKey]) || fault.messageKey,
     params: { name: objectName ?? instruction.operandName, ...fault.params },
     // The startup code has no line, but can overflow the stack by calling a function.
-    line: instruction.line || program.functions[registers[instruction.b] - 1]?.line,
+    line: instruction.line || program.functions[registers[instruction.b].value - 1]?.line,
   };
 }

@@ -15,6 +15,8 @@ export class IdleDetector {
   skippedCheckCount = 0;
   private readonly processor: Processor;
   private readonly recordedRegisters: Float64Array;
+  /** The register indexes of each function. */
+  private readonly windowIndexes: readonly (readonly number[])[];
   private recordedWords = new Int32Array(0);
   /** The `CheckIdle` instruction at which the state was recorded, or -1. */
   private recordedAddress = -1;
@@ -28,6 +30,9 @@ export class IdleDetector {
   constructor(processor: Processor) {
     this.processor = processor;
     this.recordedRegisters = new Float64Array(processor.registers.length);
+    this.windowIndexes = processor.program.functions.map(({ windowStart, windowSize }) =>
+      Array.from({ length: windowSize }, (_, offset) => windowStart + offset),
+    );
   }
 
   /** Runs at the end of a loop pass. */
@@ -84,18 +89,10 @@ export class IdleDetector {
   private recordState(): boolean {
     const { program, registers, space } = this.processor;
     const { globalRegisters, functions } = program;
-    const recorded = this.recordedRegisters;
-    let changeCount = 0;
-    for (let index = 0, count = globalRegisters.length; index < count; index++) {
-      const register = globalRegisters[index];
-      if (recorded[register] === registers[register] || Object.is(recorded[register], registers[register])) continue;
-      recorded[register] = registers[register];
-      changeCount++;
-    }
+    let changeCount = this.recordRegisters(globalRegisters);
     for (let index = 0, count = functions.length; index < count; index++) {
-      const { windowStart, windowSize } = functions[index];
-      if (registers[windowStart] === 0) continue;
-      changeCount += copyChanges(registers, recorded, windowStart, windowStart + windowSize);
+      if (registers[functions[index].windowStart].value !== 0)
+        changeCount += this.recordRegisters(this.windowIndexes[index]);
     }
     if (this.recordedWords.length < space.words.length) this.recordedWords = new Int32Array(space.words.length);
     changeCount += copyChanges(
@@ -107,18 +104,28 @@ export class IdleDetector {
     changeCount += copyChanges(space.words, this.recordedWords, space.heapStart >> 2, space.heap.top >> 2);
     return changeCount === 0;
   }
+
+  /** Records the registers at `indexes`, and returns how many of them have changed. NaN equals NaN. */
+  private recordRegisters(indexes: readonly number[]): number {
+    const { registers } = this.processor;
+    const recorded = this.recordedRegisters;
+    let changeCount = 0;
+    for (let position = 0, count = indexes.length; position < count; position++) {
+      const index = indexes[position];
+      const { value } = registers[index];
+      if (recorded[index] === value || Object.is(recorded[index], value)) continue;
+      recorded[index] = value;
+      changeCount++;
+    }
+    return changeCount;
+  }
 }
 
-/** Copies the elements from `start` up to `end`, and returns how many of them differed. NaN equals NaN. */
-function copyChanges<Values extends Float64Array | Int32Array>(
-  source: Values,
-  target: Values,
-  start: number,
-  end: number,
-): number {
+/** Copies the elements from `start` up to `end`, and returns how many of them differed. */
+function copyChanges(source: Int32Array, target: Int32Array, start: number, end: number): number {
   let changeCount = 0;
   for (let index = start; index < end; index++) {
-    if (target[index] === source[index] || Object.is(target[index], source[index])) continue;
+    if (target[index] === source[index]) continue;
     target[index] = source[index];
     changeCount++;
   }

@@ -1,9 +1,6 @@
 import { MemoryAccess, type Opcode } from './opcodes';
 
-/**
- * Instructions are objects of one shape, and not words in a typed array: Hermes reads a cached property faster than an
- * array element. They never change while a program runs.
- */
+/** A compiled instruction. A machine runs its own copy, a `LoadedInstruction`. */
 export interface Instruction {
   opcode: Opcode;
   /** The first instruction of a statement or basic block holds the cost of the whole block; the others hold 0. */
@@ -16,8 +13,8 @@ export interface Instruction {
   e: number;
   f: number;
   g: number;
-  next: Instruction;
-  jumpTarget: Instruction;
+  nextAddress: number;
+  jumpAddress: number;
   access: MemoryAccess;
   /** Whether it begins a statement at which the debugger can stop. */
   isStep: boolean;
@@ -33,8 +30,6 @@ export interface Instruction {
 /** The sum of two immediates of this size is still a small integer. */
 export const MAX_IMMEDIATE = 2 ** 28;
 
-/** Stands for a successor until the assembler sets it. */
-const UNLINKED = {} as Instruction;
 const NO_REGISTERS: readonly number[] = [];
 
 export function createInstruction(
@@ -55,8 +50,8 @@ export function createInstruction(
     e: length > 4 ? operands[4] | 0 : 0,
     f: length > 5 ? operands[5] | 0 : 0,
     g: 0,
-    next: UNLINKED,
-    jumpTarget: UNLINKED,
+    nextAddress: address + 1,
+    jumpAddress: address,
     access: MemoryAccess.None,
     isStep: false,
     argumentRegisters: NO_REGISTERS,

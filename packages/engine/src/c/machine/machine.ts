@@ -35,6 +35,7 @@ interface ControlState {
   error: Diagnostic | null;
 }
 
+/** Only the machine that took a snapshot can restore it. */
 export interface MachineSnapshot {
   readonly control: ControlState;
   readonly instruction: Instruction;
@@ -43,7 +44,8 @@ export interface MachineSnapshot {
   readonly stepCount: number;
   readonly lastStep: Instruction;
   readonly freeStackByteCount: number;
-  readonly registers: Float64Array;
+  readonly registerValues: readonly number[];
+  readonly savedValues: readonly number[];
   readonly statics: ReadonlyMap<string, number>;
   readonly space: AddressSpaceSnapshot;
 }
@@ -181,7 +183,8 @@ export class Machine<Context> {
       stepCount: processor.stepCount,
       lastStep: processor.lastStep,
       freeStackByteCount: processor.freeStackByteCount,
-      registers: processor.registers.slice(0, processor.usedRegisterCount),
+      registerValues: processor.registers.map(({ value }) => value),
+      savedValues: processor.savedValues.slice(0, processor.savedValueCount),
       statics: new Map(this.invoker.statics),
       space: processor.space.takeSnapshot(),
     };
@@ -197,8 +200,9 @@ export class Machine<Context> {
     processor.stepCount = snapshot.stepCount;
     processor.lastStep = snapshot.lastStep;
     processor.freeStackByteCount = snapshot.freeStackByteCount;
-    processor.registers.set(snapshot.registers);
-    processor.usedRegisterCount = snapshot.registers.length;
+    snapshot.registerValues.forEach((value, index) => (processor.registers[index].value = value));
+    processor.savedValues = snapshot.savedValues.slice();
+    processor.savedValueCount = snapshot.savedValues.length;
     processor.space.restoreSnapshot(snapshot.space);
     this.invoker.statics = new Map(snapshot.statics);
   }
@@ -233,7 +237,7 @@ export class Machine<Context> {
     processor.startSlice();
     if (control.suspendedState && !this.resumeNativeCall(control.suspendedState)) return this.handleSuspension();
 
-    switch (dispatchInstructions(processor, this.invoker, this.idleDetector)) {
+    switch (dispatchInstructions(processor, this.invoker, this.idleDetector, control.continuations.length > 0)) {
       case 'sliceEnd':
         return processor.getCycle() >= processor.runEndCycle || this.isWorkLimitReached() ? 'running' : null;
       case 'stop':
@@ -246,7 +250,7 @@ export class Machine<Context> {
       case 'returned':
         return this.leaveFunction();
       case 'finished':
-        control.exitCode = processor.registers[processor.instruction.a];
+        control.exitCode = processor.registers[processor.instruction.a].value;
         return 'finished';
     }
   }
@@ -257,9 +261,9 @@ export class Machine<Context> {
     this.control.suspendedState = null;
     invoker.state = suspendedState.slice();
     invoker.isResumed = true;
-    const isComplete = invoker.invoke(processor.instruction.a);
+    const isComplete = invoker.invoke(processor.instruction.d);
     invoker.isResumed = false;
-    if (isComplete) processor.instruction = processor.instruction.next;
+    if (isComplete) processor.instruction = processor.program.instructions[processor.instruction.nextAddress];
     return isComplete;
   }
 
@@ -306,9 +310,9 @@ export class Machine<Context> {
     const { processor, control } = this;
     const { trampoline } = processor.program;
     processor.checkFunctionPointer(functionPointer, trampoline.argumentRegisters.length);
-    processor.registers[trampoline.b] = functionPointer;
+    processor.registers[trampoline.b].value = functionPointer;
     trampoline.argumentRegisters.forEach((register, index) => {
-      processor.registers[register] = argumentValues[index] ?? 0;
+      processor.registers[register].value = argumentValues[index] ?? 0;
     });
     const continuation = { instruction: processor.instruction, suspendedState: control.suspendedState, isInterrupt };
     control.continuations = [...control.continuations, continuation];
@@ -324,7 +328,7 @@ export class Machine<Context> {
     processor.instruction = instruction;
     if (isInterrupt || !suspendedState) return null;
     // The callback's result is used at once, before an interrupt can overwrite it.
-    this.invoker.callbackResult = processor.registers[processor.program.trampoline.a];
+    this.invoker.callbackResult = processor.registers[processor.program.trampoline.a].value;
     return this.resumeNativeCall(suspendedState) ? null : this.handleSuspension();
   }
 }

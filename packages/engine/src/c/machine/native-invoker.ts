@@ -61,10 +61,10 @@ export class NativeInvoker<Context> implements NativeCall {
     if (site.resultKind === null) return true;
     const value = typeof result === 'number' ? result : Number(result ?? 0);
     if (site.convertResult) {
-      processor.registers[site.resultRegister] = site.convertResult(value);
+      processor.registers[site.resultRegister].value = site.convertResult(value);
     } else {
       const isSigned = site.resultKind === 'int64';
-      writeWide(processor.registers, site.resultRegister, typeof result === 'bigint' ? result : value, isSigned);
+      writeWide(processor.registers[site.resultRegister], typeof result === 'bigint' ? result : value, isSigned);
     }
     return true;
   }
@@ -78,20 +78,20 @@ export class NativeInvoker<Context> implements NativeCall {
   }
 
   get thisAddress(): number {
-    return this.processor.registers[this.site.thisRegister];
+    return this.processor.registers[this.site.thisRegister].value;
   }
 
   get resultAddress(): number {
-    return this.processor.registers[this.site.resultRegister];
+    return this.processor.registers[this.site.resultRegister].value;
   }
 
   getNumber(index: number): number {
-    return this.processor.registers[this.site.argumentRegisters[index]];
+    return this.processor.registers[this.site.argumentRegisters[index]].value;
   }
 
   getBigInt(index: number): bigint {
     const { argumentInfos, argumentRegisters } = this.site;
-    if (isWideType(argumentInfos[index].type)) return readWide(this.processor.registers, argumentRegisters[index]);
+    if (isWideType(argumentInfos[index].type)) return readWide(this.processor.registers[argumentRegisters[index]]);
     const value = this.getNumber(index);
     return BigInt(Number.isFinite(value) ? Math.trunc(value) : 0);
   }

@@ -1,6 +1,6 @@
 /**
- * Each comment lists the operands `a` to `g`: a `#name` is an immediate, and any other name a register index. A 64-bit
- * value takes two registers (see `wide-integer.ts`).
+ * Each comment lists the registers `a` to `c`, then the immediates `d` to `g`, which are written `#name`. A 64-bit value
+ * takes two registers (see `wide-integer.ts`).
  */
 export enum Opcode {
   // target, source
@@ -121,16 +121,15 @@ export enum Opcode {
   /** address, size */
   ClearBytes,
 
-  /**
-   * target, functionPointer; and the instruction's `argumentRegisters`. A known callee with no frame adds firstArgument,
-   * #windowStart, #stackByteCount, #parameterCount, and its entry as `jumpTarget`.
-   */
+  /** target, functionPointer, #liveRegisterCount where a function calls itself; and `argumentRegisters` */
   Call,
+  /** target, returnAddress, frame, #functionIndex, #stackByteCount, #frameSize, #returnAddress. The loader makes it. */
+  CallKnown,
   /** functionPointer, #argumentCount */
   CheckFunction,
   /** #siteIndex */
   CallNative,
-  /** value, #registerCount, #functionIndex, #windowStart, #stackByteCount, #frameSize */
+  /** value, returnAddress, #stackByteCount, #frameSize */
   Return,
 
   // No operands.

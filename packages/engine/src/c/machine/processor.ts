@@ -1,8 +1,11 @@
 import { AddressSpace } from './address-space';
 import { ClockTracer } from './clock-tracer';
 import type { Instruction } from './instruction';
+import type { LoadedInstruction } from './loaded-instruction';
+import { LoadedProgram } from './loaded-program';
 import { CYCLES_PER_US } from './opcodes';
-import type { FunctionInfo, Program } from './program';
+import type { Program } from './program';
+import type { Register } from './register';
 import { RuntimeFault } from './runtime-fault';
 
 /** Keeps the budget a small integer, which JavaScript engines hold unboxed. */
@@ -15,8 +18,11 @@ export function convertToCycles(timeUs: number): number {
 /** The state that instructions act on. */
 export class Processor {
   readonly program: Program<never>;
-  /** The program's registers, then the saved windows of recursive calls. Saving a window can replace the array. */
-  registers: Float64Array;
+  readonly code: LoadedProgram;
+  readonly registers: readonly Register[];
+  /** The stack on which recursive calls save registers. Its first `savedValueCount` elements are in use. */
+  savedValues: number[] = [];
+  savedValueCount = 0;
   readonly space: AddressSpace;
   readonly tracer: ClockTracer;
   /** The instruction that is about to run or in progress. */
@@ -24,7 +30,6 @@ export class Processor {
   stepCount = 0;
   /** An instruction of the last step that has begun, or the trampoline. */
   lastStep: Instruction;
-  usedRegisterCount: number;
   /** The stack that would be left on the real target. */
   freeStackByteCount: number;
   /** The clock is `sliceEndCycle - budgetCycles`, so that a statement only has to count the budget down. */
@@ -41,13 +46,11 @@ export class Processor {
   reportedStop: Instruction | null = null;
   /** The cycle until which every native result since the last idle check stays the same; 0 after any effect. */
   stableUntilCycle = 0;
-  /** The length of `registers`, which Hermes reads through a getter. */
-  private registerCapacity: number;
 
   constructor(program: Program<never>) {
     this.program = program;
-    this.registers = program.registers.slice();
-    this.usedRegisterCount = this.registerCapacity = program.registers.length;
+    this.code = new LoadedProgram(program);
+    this.registers = this.code.registers;
     this.space = new AddressSpace(program);
     this.tracer = new ClockTracer(this);
     this.instruction = this.lastStep = program.trampoline;
@@ -116,44 +119,15 @@ export class Processor {
   }
 
   /** Throws unless the element that an `IndexPointer` instruction designates lies in the object that it points into. */
-  checkElement({ b, c, d: elementSize, e: checkedSize, f: indexOffset, g: byteOffset }: Instruction): void {
-    const { registers, space } = this;
-    const objectEnd = space.objectEnds[registers[b]];
-    const address = registers[b] + registers[c] * elementSize + byteOffset;
+  checkElement({ b, c, d: elementSize, e: checkedSize, f: indexOffset, g: byteOffset }: LoadedInstruction): void {
+    const { space } = this;
+    const objectEnd = space.objectEnds[b.value];
+    const address = b.value + c.value * elementSize + byteOffset;
     if (objectEnd && address + checkedSize <= objectEnd && space.objectEnds[address] === objectEnd) return;
-    throw space.createIndexFault(registers[b], registers[c] + indexOffset, elementSize);
+    throw space.createIndexFault(b.value, c.value + indexOffset, elementSize);
   }
 
   hasSavedWindows(): boolean {
-    return this.usedRegisterCount > this.program.registers.length;
-  }
-
-  /** Saves the window of a function that is already active, then passes it the arguments and the address of `call`. */
-  saveWindow({ windowStart, windowSize, parameterCount }: FunctionInfo, call: Instruction): void {
-    const savedStart = this.usedRegisterCount;
-    let { registers } = this;
-    if (savedStart + windowSize > this.registerCapacity) registers = this.growRegisters();
-    this.usedRegisterCount = savedStart + windowSize;
-    registers.copyWithin(savedStart, windowStart, windowStart + windowSize);
-    for (let index = 0; index < parameterCount; index++) {
-      // An argument inside the window may already have been overwritten by an earlier one.
-      const offset = call.argumentRegisters[index] - windowStart;
-      registers[windowStart + 1 + index] =
-        registers[(offset >= 0 && offset < windowSize ? savedStart : windowStart) + offset];
-    }
-    // The sign tells `Return` to restore the window.
-    registers[windowStart] = -(call.address + 1);
-  }
-
-  restoreWindow({ windowStart, windowSize }: FunctionInfo): void {
-    const savedEnd = this.usedRegisterCount;
-    this.usedRegisterCount = savedEnd - windowSize;
-    this.registers.copyWithin(windowStart, savedEnd - windowSize, savedEnd);
-  }
-
-  private growRegisters(): Float64Array {
-    const registers = new Float64Array((this.registerCapacity *= 2));
-    registers.set(this.registers);
-    return (this.registers = registers);
+    return this.savedValueCount > 0;
   }
 }

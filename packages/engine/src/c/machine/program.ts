@@ -42,6 +42,8 @@ export interface FunctionInfo {
   /** The first register, which holds the return address while the function is active. The parameters follow. */
   windowStart: number;
   windowSize: number;
+  /** How many of the window's first registers can hold a value that is needed after one of the function's calls. */
+  liveRegisterCount: number;
   /** In registers. */
   parameterCount: number;
   /** What a call takes of the real target's stack. */
@@ -60,7 +62,8 @@ export interface Program<Context> {
   /** The `Call`, followed by `ResumeHost`, through which the host calls a function. It first calls the startup code. */
   trampoline: Instruction;
   /** The initial registers: constants, globals and the functions' windows. */
-  registers: Float64Array;
+  registerValues: readonly number[];
+  constantsByRegister: ReadonlyMap<number, number>;
   globalRegisters: number[];
   /** The initial memory up to the stack. */
   staticBytes: Uint8Array;

@@ -19,7 +19,7 @@ export function listVariables(processor: Processor, memory: NativeMemory): Varia
     const { name, type, storage, index } = variable;
     const value =
       storage === 'register'
-        ? formatScalar(memory, type, isWideType(type) ? readWide(registers, index) : registers[index])
+        ? formatScalar(memory, type, isWideType(type) ? readWide(registers[index]) : registers[index].value)
         : formatObject(memory, type, getAddress(variable, frameAddress));
     return { name, typeName: formatType(removeReference(type)), value, scope };
   }
@@ -29,7 +29,7 @@ export function listVariables(processor: Processor, memory: NativeMemory): Varia
   for (const { variables, frameRegister } of program.functions) {
     for (const variable of variables) {
       if (instruction.address < variable.scopeStart || instruction.address >= variable.scopeEnd) continue;
-      views.set(variable.name, createView(variable, 'local', registers[frameRegister]));
+      views.set(variable.name, createView(variable, 'local', registers[frameRegister].value));
     }
   }
   return Array.from(views.values());
@@ -45,7 +45,7 @@ export function findVariableName({ program, registers }: Processor, address: num
   }
 
   for (const { windowStart, variables, frameRegister } of program.functions) {
-    const name = registers[windowStart] === 0 ? undefined : findName(variables, registers[frameRegister]);
+    const name = registers[windowStart].value === 0 ? undefined : findName(variables, registers[frameRegister].value);
     if (name) return name;
   }
   return findName(program.globals, 0);

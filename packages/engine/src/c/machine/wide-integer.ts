@@ -3,6 +3,7 @@
  * everyday values need no BigInt, and the first register alone serves as an index, a condition or a float.
  */
 import type { ArithmeticOperator } from '../syntax';
+import type { Register } from './register';
 
 export const WIDE_OPERATORS: readonly ArithmeticOperator[] = ['+', '-', '*', '/', '%', '<<', '>>', '&', '|', '^'];
 
@@ -64,39 +65,34 @@ export function roundToNumber(value: number | bigint): number {
   return typeof value === 'number' ? value : Number(value >> 32n) * 2 ** 32 + Number(BigInt.asUintN(32, value));
 }
 
-export function readWide(registers: Float64Array, register: number): bigint {
-  return BigInt(registers[register]) + BigInt(registers[register + 1]);
+export function readWide(register: Register): bigint {
+  return BigInt(register.value) + BigInt(register.successor.value);
 }
 
 /** Truncates `value`, wraps it to 64 bits and stores it. Infinity and NaN become 0. */
-export function writeWide(registers: Float64Array, register: number, value: number | bigint, isSigned: boolean): void {
+export function writeWide(register: Register, value: number | bigint, isSigned: boolean): void {
   if (typeof value === 'number') {
     value = Number.isFinite(value) ? Math.trunc(value) + 0 : 0;
     if (Number.isSafeInteger(value) && (isSigned || value >= 0)) {
-      registers[register] = value;
-      registers[register + 1] = 0;
+      register.value = value;
+      register.successor.value = 0;
       return;
     }
   }
   const wrapped = isSigned
     ? BigInt.asIntN(WIDE_BIT_COUNT, BigInt(value))
     : BigInt.asUintN(WIDE_BIT_COUNT, BigInt(value));
-  registers[register] = roundToNumber(wrapped);
-  registers[register + 1] = Number(wrapped - BigInt(registers[register]));
+  register.value = roundToNumber(wrapped);
+  register.successor.value = Number(wrapped - BigInt(register.value));
 }
 
 /** Returns the result of `operator`, not yet wrapped, for the values in the registers `left` and `right`. */
-export function computeWide(
-  registers: Float64Array,
-  operator: ArithmeticOperator,
-  left: number,
-  right: number,
-): number | bigint {
-  if (Number.isSafeInteger(registers[left]) && Number.isSafeInteger(registers[right])) {
-    const result = computeSafeInteger(operator, registers[left], registers[right]);
+export function computeWide(operator: ArithmeticOperator, left: Register, right: Register): number | bigint {
+  if (Number.isSafeInteger(left.value) && Number.isSafeInteger(right.value)) {
+    const result = computeSafeInteger(operator, left.value, right.value);
     if (Number.isSafeInteger(result)) return result;
   }
-  return computeExactInteger(operator, readWide(registers, left), readWide(registers, right));
+  return computeExactInteger(operator, readWide(left), readWide(right));
 }
 
 export function loadWide(view: DataView, address: number): number | bigint {
