@@ -5,6 +5,7 @@ import { isWideKind, type ScalarKind } from '../machine/scalar-kind';
 import { WIDE_OPERATORS } from '../machine/wide-integer';
 import type { ArithmeticOperator } from '../syntax';
 import { getByteSize, getScalarKind, isNarrowInteger } from '../types';
+import { emitLowBits } from './conversions';
 import { getInstructionCost } from './costs';
 import type { FunctionBuilder } from './function-builder';
 import { emitOperand, emitValue } from './values';
@@ -78,7 +79,7 @@ export function emitArithmetic(
   // gcc reads the variable of `total + next()` after the call, and that of `total - next()` before it.
   const isReadLast = left.kind === 'variable' && COMMUTATIVE_OPERATORS.includes(operator);
   const leftRegister = isReadLast ? emitValue(builder, left) : emitOperand(builder, left, right);
-  const rightRegister = emitValue(builder, right);
+  const rightRegister = operator === '+' || operator === '-' ? emitLowBits(builder, right) : emitValue(builder, right);
   const target = preferredTarget ?? builder.allocateRegister(type);
   const kind = getScalarKind(type);
   if (isWideKind(kind)) {

@@ -26,6 +26,7 @@ export function createCodeLabel(): CodeLabel {
 export class Assembler {
   readonly instructions: Instruction[] = [];
   readonly stepLines = new Set<number>();
+  readonly labelAddresses = new Set<number>();
   /** While set, instructions take no time. */
   isFree = false;
   /** Counts both emitted and elided instructions. */
@@ -126,6 +127,7 @@ export class Assembler {
   bindLabel(label: CodeLabel): void {
     this.endBlock();
     label.address = this.instructions.length;
+    this.labelAddresses.add(label.address);
   }
 
   /** Adjusts the cost of the block that holds the last instruction. */

@@ -48,6 +48,18 @@ function getUnsignedBound(expression: Expression): number {
   }
 }
 
+/** As `emitValue`, for a use that ignores the bits beyond the size of the type, and so needs no final wrap-around. */
+export function emitLowBits(builder: FunctionBuilder, expression: Expression): number {
+  if (expression.kind !== 'conversion' || isLosslessConversion(expression)) return emitValue(builder, expression);
+  const { type, operand } = expression;
+  const opcode = CONVERSIONS[getScalarKind(type)]?.opcode;
+  if (opcode === undefined || !isNarrowInteger(type) || !isNarrowInteger(operand.type))
+    return emitValue(builder, expression);
+  const register = emitValue(builder, operand);
+  builder.assembler.elideInstruction(opcode);
+  return register;
+}
+
 export function emitConversion(builder: FunctionBuilder, conversion: Conversion, preferredTarget?: number): number {
   const { type, operand } = conversion;
   if (isLosslessConversion(conversion)) return emitValue(builder, operand, preferredTarget);

@@ -1,8 +1,16 @@
-import type { Assignment, Binding, Expression, Modification, Repetition } from '../ir';
+import {
+  type Assignment,
+  type Binding,
+  type Expression,
+  hasSideEffects,
+  type Modification,
+  type Repetition,
+} from '../ir';
 import { MemoryAccess, Opcode } from '../machine/opcodes';
 import { type CType, getByteSize, isCompositeType } from '../types';
 import { findAccumulation } from './arithmetic';
 import { createCodeLabel } from './assembler';
+import { emitLowBits } from './conversions';
 import type { FunctionBuilder } from './function-builder';
 import {
   emitAccess,
@@ -15,6 +23,8 @@ import {
   type MemoryLocation,
 } from './locations';
 import { emitConditional, emitStableValue, emitValue } from './values';
+
+const MEMORY_TARGET_KINDS: readonly Expression['kind'][] = ['element', 'member', 'dereference'];
 
 /** Evaluates an expression of any type and discards its result. */
 export function emitEffect(builder: FunctionBuilder, expression: Expression): void {
@@ -57,11 +67,9 @@ export function emitBinding(builder: FunctionBuilder, { variable, value }: Bindi
 export function emitAssignment(builder: FunctionBuilder, { target, value }: Assignment, isResultUsed: boolean): number {
   // The value comes first, so that an address is never computed before a call that could invalidate it.
   const variableLocation = target.kind === 'variable' ? emitLocation(builder, target) : null;
-  const register = emitValue(
-    builder,
-    value,
-    variableLocation?.kind === 'register' ? variableLocation.register : undefined,
-  );
+  const ownRegister = variableLocation?.kind === 'register' ? variableLocation.register : undefined;
+  const isOnlyStored = !isResultUsed && MEMORY_TARGET_KINDS.includes(target.kind) && !hasSideEffects(target);
+  const register = isOnlyStored ? emitLowBits(builder, value) : emitValue(builder, value, ownRegister);
   return emitStoredValue(builder, target, variableLocation ?? emitLocation(builder, target), register, isResultUsed);
 }
 

@@ -9,6 +9,7 @@ import type { CostModel } from './assembler';
 import type { FunctionBuilder } from './function-builder';
 import { emitFunction } from './functions';
 import { createVariableInfo, type FunctionEntry, ProgramBuilder } from './program-builder';
+import { removeRedundantChecks } from './redundant-checks';
 import { emitStatement } from './statements';
 import { emitValue } from './values';
 
@@ -35,6 +36,7 @@ export function* emitProgram(checked: CheckedProgram, profile: Profile, costMode
     functions.push(emitDefinition(program, functionEntries[functions.length - 1], functions.length));
   }
   assembler.linkJumps();
+  removeRedundantChecks(program);
 
   const staticBytes = new Uint8Array(program.staticEndAddress);
   for (const variable of program.usedStatics) {

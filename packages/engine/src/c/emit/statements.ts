@@ -158,8 +158,10 @@ function emitLoop(builder: FunctionBuilder, loop: Loop): void {
   assembler.bindLabel(conditionLabel);
   assembler.beginStatement(line, true);
   emitBranch(builder, condition, true, bodyLabel);
-  if (repetition) repetition.g = assembler.instructions[conditionLabel.address].costCycles;
   assembler.bindLabel(end.label);
+  if (!repetition) return;
+  repetition.g = assembler.instructions[conditionLabel.address].costCycles;
+  repetition.exitAddress = end.label.address;
 }
 
 function emitLoopUpdate(builder: FunctionBuilder, update: Expression): void {

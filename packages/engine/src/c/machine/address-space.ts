@@ -45,7 +45,8 @@ function copyHeapState(heap: HeapState): HeapState {
 /** Static objects, then the stack, then the heap, with the bounds of every live object. */
 export class AddressSpace {
   bytes: Uint8Array;
-  // The same memory, for fast access to aligned values.
+  // The same memory, for fast access to signed and to aligned values.
+  signedBytes: Int8Array;
   halfWords: Int16Array;
   words: Int32Array;
   view: DataView;
@@ -65,6 +66,7 @@ export class AddressSpace {
     this.heapStart = (this.stackStart + stackSize + 15) & ~7;
     this.heap = { top: this.heapStart, usedByteCount: 0, freeLists: new Array<FreeBlock | null>(32).fill(null) };
     this.bytes = new Uint8Array(this.heapStart);
+    this.signedBytes = new Int8Array(this.bytes.buffer);
     this.halfWords = new Int16Array(this.bytes.buffer);
     this.words = new Int32Array(this.bytes.buffer);
     this.view = new DataView(this.bytes.buffer);
@@ -97,6 +99,7 @@ export class AddressSpace {
     if (endAddress <= this.bytes.length) return;
     const { bytes, objectEnds } = this;
     this.bytes = new Uint8Array(endAddress + (endAddress - this.heapStart) + 512);
+    this.signedBytes = new Int8Array(this.bytes.buffer);
     this.halfWords = new Int16Array(this.bytes.buffer);
     this.words = new Int32Array(this.bytes.buffer);
     this.view = new DataView(this.bytes.buffer);

@@ -59,6 +59,8 @@ export function dispatchInstructions<Context>(
  *
  * Hermes has no JIT and builds a jump table only from literal labels, so the labels are literals checked by `satisfies`,
  * and the state lives in locals. Without the `try` block, Hermes 0.12 copies every local on each iteration.
+ *
+ * An uninitialized index can be a fraction, for which a typed array yields `undefined`, so a load ends in arithmetic.
  */
 function executeInstructions<Context>(
   processor: Processor,
@@ -72,7 +74,7 @@ function executeInstructions<Context>(
   const { instructions } = code;
   const { functions } = program;
   const { fround, imul } = Math;
-  let { bytes, halfWords, view, objectEnds } = space;
+  let { bytes, signedBytes, halfWords, view, objectEnds } = space;
   let instruction = instructions[processor.instruction.address];
   let lastStep = instructions[processor.lastStep.address];
   let { freeStackByteCount } = processor;
@@ -123,180 +125,164 @@ function executeInstructions<Context>(
             instruction.a.value = ((instruction.b.value | 0) + instruction.b.successor.value) | 0;
             continue;
 
-          case 9 satisfies Opcode.AddImmediateInt16:
-            instruction.a.value = ((instruction.b.value + instruction.d) << 16) >> 16;
-            continue;
-          case 10 satisfies Opcode.SubtractImmediateInt16:
-            instruction.a.value = ((instruction.b.value - instruction.d) << 16) >> 16;
-            continue;
-          case 11 satisfies Opcode.RemainderImmediateInt32:
-            instruction.a.value = ((instruction.b.value | 0) % instruction.d) | 0;
-            continue;
-          case 12 satisfies Opcode.ShiftRightImmediateInt32:
-            instruction.a.value = instruction.b.value >> instruction.d;
-            continue;
-          case 13 satisfies Opcode.AndImmediateInt32:
-            instruction.a.value = instruction.b.value & instruction.d;
-            continue;
-
-          case 14 satisfies Opcode.AddUint8:
+          case 9 satisfies Opcode.AddUint8:
             instruction.a.value = (instruction.b.value + instruction.c.value) & 0xff;
             continue;
-          case 15 satisfies Opcode.AddInt16:
+          case 10 satisfies Opcode.AddInt16:
             instruction.a.value = ((instruction.b.value + instruction.c.value) << 16) >> 16;
             continue;
-          case 16 satisfies Opcode.AddUint16:
+          case 11 satisfies Opcode.AddUint16:
             instruction.a.value = (instruction.b.value + instruction.c.value) & 0xffff;
             continue;
-          case 17 satisfies Opcode.AddInt32:
+          case 12 satisfies Opcode.AddInt32:
             instruction.a.value = (instruction.b.value + instruction.c.value) | 0;
             continue;
-          case 18 satisfies Opcode.AddUint32:
+          case 13 satisfies Opcode.AddUint32:
             instruction.a.value = (instruction.b.value + instruction.c.value) >>> 0;
             continue;
-          case 19 satisfies Opcode.AddFloat32:
+          case 14 satisfies Opcode.AddFloat32:
             instruction.a.value = fround(instruction.b.value + instruction.c.value);
             continue;
-          case 20 satisfies Opcode.AddFloat64:
+          case 15 satisfies Opcode.AddFloat64:
             instruction.a.value = instruction.b.value + instruction.c.value;
             continue;
-          case 21 satisfies Opcode.SubtractUint8:
+          case 16 satisfies Opcode.SubtractUint8:
             instruction.a.value = (instruction.b.value - instruction.c.value) & 0xff;
             continue;
-          case 22 satisfies Opcode.SubtractInt16:
+          case 17 satisfies Opcode.SubtractInt16:
             instruction.a.value = ((instruction.b.value - instruction.c.value) << 16) >> 16;
             continue;
-          case 23 satisfies Opcode.SubtractUint16:
+          case 18 satisfies Opcode.SubtractUint16:
             instruction.a.value = (instruction.b.value - instruction.c.value) & 0xffff;
             continue;
-          case 24 satisfies Opcode.SubtractInt32:
+          case 19 satisfies Opcode.SubtractInt32:
             instruction.a.value = (instruction.b.value - instruction.c.value) | 0;
             continue;
-          case 25 satisfies Opcode.SubtractUint32:
+          case 20 satisfies Opcode.SubtractUint32:
             instruction.a.value = (instruction.b.value - instruction.c.value) >>> 0;
             continue;
-          case 26 satisfies Opcode.SubtractFloat32:
+          case 21 satisfies Opcode.SubtractFloat32:
             instruction.a.value = fround(instruction.b.value - instruction.c.value);
             continue;
-          case 27 satisfies Opcode.SubtractFloat64:
+          case 22 satisfies Opcode.SubtractFloat64:
             instruction.a.value = instruction.b.value - instruction.c.value;
             continue;
-          case 28 satisfies Opcode.MultiplyUint8:
+          case 23 satisfies Opcode.MultiplyUint8:
             instruction.a.value = (instruction.b.value * instruction.c.value) & 0xff;
             continue;
-          case 29 satisfies Opcode.MultiplyInt16:
+          case 24 satisfies Opcode.MultiplyInt16:
             instruction.a.value = ((instruction.b.value * instruction.c.value) << 16) >> 16;
             continue;
-          case 30 satisfies Opcode.MultiplyUint16:
+          case 25 satisfies Opcode.MultiplyUint16:
             instruction.a.value = (instruction.b.value * instruction.c.value) & 0xffff;
             continue;
-          case 31 satisfies Opcode.MultiplyInt32:
+          case 26 satisfies Opcode.MultiplyInt32:
             instruction.a.value = imul(instruction.b.value, instruction.c.value);
             continue;
-          case 32 satisfies Opcode.MultiplyUint32:
+          case 27 satisfies Opcode.MultiplyUint32:
             instruction.a.value = imul(instruction.b.value, instruction.c.value) >>> 0;
             continue;
-          case 33 satisfies Opcode.MultiplyFloat32:
+          case 28 satisfies Opcode.MultiplyFloat32:
             instruction.a.value = fround(instruction.b.value * instruction.c.value);
             continue;
-          case 34 satisfies Opcode.MultiplyFloat64:
+          case 29 satisfies Opcode.MultiplyFloat64:
             instruction.a.value = instruction.b.value * instruction.c.value;
             continue;
-          case 35 satisfies Opcode.DivideInt16: {
+          case 30 satisfies Opcode.DivideInt16: {
             const divisor = instruction.c.value;
             if (divisor === 0) throw createDivisionFault();
             instruction.a.value = ((instruction.b.value / divisor) << 16) >> 16;
             continue;
           }
-          case 36 satisfies Opcode.DivideInt32: {
+          case 31 satisfies Opcode.DivideInt32: {
             const divisor = instruction.c.value;
             if (divisor === 0) throw createDivisionFault();
             instruction.a.value = (instruction.b.value / divisor) | 0;
             continue;
           }
-          case 37 satisfies Opcode.DivideUint32: {
+          case 32 satisfies Opcode.DivideUint32: {
             const divisor = instruction.c.value;
             if (divisor === 0) throw createDivisionFault();
             instruction.a.value = (instruction.b.value / divisor) >>> 0;
             continue;
           }
-          case 38 satisfies Opcode.DivideFloat32:
+          case 33 satisfies Opcode.DivideFloat32:
             instruction.a.value = fround(instruction.b.value / instruction.c.value);
             continue;
-          case 39 satisfies Opcode.DivideFloat64:
+          case 34 satisfies Opcode.DivideFloat64:
             instruction.a.value = instruction.b.value / instruction.c.value;
             continue;
-          case 40 satisfies Opcode.RemainderInt32: {
+          case 35 satisfies Opcode.RemainderInt32: {
             const divisor = instruction.c.value;
             if (divisor === 0) throw createDivisionFault();
             instruction.a.value = ((instruction.b.value | 0) % (divisor | 0)) | 0;
             continue;
           }
-          case 41 satisfies Opcode.RemainderUint32: {
+          case 36 satisfies Opcode.RemainderUint32: {
             const divisor = instruction.c.value;
             if (divisor === 0) throw createDivisionFault();
             instruction.a.value = ((instruction.b.value >>> 0) % (divisor >>> 0)) >>> 0;
             continue;
           }
-          case 42 satisfies Opcode.ShiftLeftUint8: {
+          case 37 satisfies Opcode.ShiftLeftUint8: {
             const count = instruction.c.value & 0xff;
             instruction.a.value = count > 31 ? 0 : (instruction.b.value << count) & 0xff;
             continue;
           }
-          case 43 satisfies Opcode.ShiftLeftInt16: {
+          case 38 satisfies Opcode.ShiftLeftInt16: {
             const count = instruction.c.value & 0xff;
             instruction.a.value = count > 31 ? 0 : ((instruction.b.value << count) << 16) >> 16;
             continue;
           }
-          case 44 satisfies Opcode.ShiftLeftUint16: {
+          case 39 satisfies Opcode.ShiftLeftUint16: {
             const count = instruction.c.value & 0xff;
             instruction.a.value = count > 31 ? 0 : (instruction.b.value << count) & 0xffff;
             continue;
           }
-          case 45 satisfies Opcode.ShiftLeftInt32: {
+          case 40 satisfies Opcode.ShiftLeftInt32: {
             const count = instruction.c.value & 0xff;
             instruction.a.value = count > 31 ? 0 : instruction.b.value << count;
             continue;
           }
-          case 46 satisfies Opcode.ShiftLeftUint32: {
+          case 41 satisfies Opcode.ShiftLeftUint32: {
             const count = instruction.c.value & 0xff;
             instruction.a.value = count > 31 ? 0 : (instruction.b.value << count) >>> 0;
             continue;
           }
-          case 47 satisfies Opcode.ShiftRightInt32: {
+          case 42 satisfies Opcode.ShiftRightInt32: {
             const count = instruction.c.value & 0xff;
             instruction.a.value = instruction.b.value >> (count > 31 ? 31 : count);
             continue;
           }
-          case 48 satisfies Opcode.ShiftRightUint32: {
+          case 43 satisfies Opcode.ShiftRightUint32: {
             const count = instruction.c.value & 0xff;
             instruction.a.value = count > 31 ? 0 : instruction.b.value >>> count;
             continue;
           }
-          case 49 satisfies Opcode.AndInt32:
+          case 44 satisfies Opcode.AndInt32:
             instruction.a.value = instruction.b.value & instruction.c.value;
             continue;
-          case 50 satisfies Opcode.AndUint32:
+          case 45 satisfies Opcode.AndUint32:
             instruction.a.value = (instruction.b.value & instruction.c.value) >>> 0;
             continue;
-          case 51 satisfies Opcode.OrInt32:
+          case 46 satisfies Opcode.OrInt32:
             instruction.a.value = instruction.b.value | instruction.c.value;
             continue;
-          case 52 satisfies Opcode.OrUint32:
+          case 47 satisfies Opcode.OrUint32:
             instruction.a.value = (instruction.b.value | instruction.c.value) >>> 0;
             continue;
-          case 53 satisfies Opcode.XorInt32:
+          case 48 satisfies Opcode.XorInt32:
             instruction.a.value = instruction.b.value ^ instruction.c.value;
             continue;
-          case 54 satisfies Opcode.XorUint32:
+          case 49 satisfies Opcode.XorUint32:
             instruction.a.value = (instruction.b.value ^ instruction.c.value) >>> 0;
             continue;
-          case 55 satisfies Opcode.CompareWide:
+          case 50 satisfies Opcode.CompareWide:
             instruction.a.value =
               instruction.b.value - instruction.c.value ||
               instruction.b.successor.value - instruction.c.successor.value;
             continue;
-          case 56 satisfies Opcode.ComputeWide: {
+          case 51 satisfies Opcode.ComputeWide: {
             const operator = WIDE_OPERATORS[instruction.d];
             if (instruction.c.value === 0 && (operator === '/' || operator === '%')) {
               throw createDivisionFault();
@@ -305,81 +291,84 @@ function executeInstructions<Context>(
             writeWide(instruction.a, result, instruction.e === 1);
             continue;
           }
-          case 57 satisfies Opcode.Widen:
+          case 52 satisfies Opcode.Widen:
             writeWide(instruction.a, instruction.b.value, instruction.d === 1);
             continue;
 
-          case 58 satisfies Opcode.Jump:
+          case 53 satisfies Opcode.Jump:
             instruction = instruction.jumpTarget;
             continue blocks;
-          case 59 satisfies Opcode.JumpIfZero:
+          case 54 satisfies Opcode.JumpIfZero:
             instruction = instruction.a.value === 0 ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 60 satisfies Opcode.JumpIfNotZero:
+          case 55 satisfies Opcode.JumpIfNotZero:
             instruction = instruction.a.value !== 0 ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 61 satisfies Opcode.JumpIfEqual:
+          case 56 satisfies Opcode.JumpIfEqual:
             instruction = instruction.a.value === instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 62 satisfies Opcode.JumpIfNotEqual:
+          case 57 satisfies Opcode.JumpIfNotEqual:
             instruction = instruction.a.value !== instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 63 satisfies Opcode.JumpIfLess:
+          case 58 satisfies Opcode.JumpIfLess:
             instruction = instruction.a.value < instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 64 satisfies Opcode.JumpIfNotLess:
+          case 59 satisfies Opcode.JumpIfNotLess:
             instruction = instruction.a.value < instruction.b.value ? instruction.next : instruction.jumpTarget;
             continue blocks;
-          case 65 satisfies Opcode.JumpIfLessOrEqual:
+          case 60 satisfies Opcode.JumpIfLessOrEqual:
             instruction = instruction.a.value <= instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 66 satisfies Opcode.JumpIfNotLessOrEqual:
+          case 61 satisfies Opcode.JumpIfNotLessOrEqual:
             instruction = instruction.a.value <= instruction.b.value ? instruction.next : instruction.jumpTarget;
             continue blocks;
-          case 67 satisfies Opcode.JumpIfAnyBit:
+          case 62 satisfies Opcode.JumpIfAnyBit:
             instruction = instruction.a.value & instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 68 satisfies Opcode.JumpIfNoBit:
+          case 63 satisfies Opcode.JumpIfNoBit:
             instruction = instruction.a.value & instruction.b.value ? instruction.next : instruction.jumpTarget;
             continue blocks;
-          case 69 satisfies Opcode.JumpTable: {
+          case 64 satisfies Opcode.JumpTable: {
             const index = instruction.a.value - instruction.d;
             const isInTable = index >= 0 && index < instruction.e;
             instruction = (isInTable ? instructions[instruction.source.address + 1 + (index | 0)] : instruction)
               .jumpTarget;
             continue blocks;
           }
-          case 70 satisfies Opcode.RepeatCountedLoop: {
-            const step = instruction.d;
-            const counter = instruction.a.value + step;
+          case 65 satisfies Opcode.RepeatCountedLoop: {
+            const { a: counter, d: step } = instruction;
+            const count = counter.value + step;
             const limit = instruction.b.value - instruction.c.value + instruction.f;
-            if (step > 0 ? counter >= limit || limit > instruction.e : counter <= limit || limit < instruction.e)
+            if (step > 0) {
+              if (count > limit || limit > instruction.e) continue;
+            } else if (count < limit || limit < instruction.e) {
               continue;
+            }
             if (budgetCycles <= checkedBudgetCycles) continue;
-            instruction.a.value = counter;
+            counter.value = count;
             budgetCycles -= instruction.g;
             stepCount++;
             lastStep = instruction;
-            instruction = instruction.jumpTarget;
+            instruction = count === limit ? instruction.exitTarget : instruction.jumpTarget;
             continue blocks;
           }
 
-          case 71 satisfies Opcode.AccessMemory:
+          case 66 satisfies Opcode.AccessMemory:
             address = (instruction.b.value | 0) + instruction.g;
             break;
-          case 72 satisfies Opcode.Dereference: {
+          case 67 satisfies Opcode.Dereference: {
             const pointer = instruction.b.value | 0;
             address = pointer + instruction.g;
             if (pointer + instruction.d <= objectEnds[pointer]) break;
             throw space.createAccessFault(pointer, instruction.d);
           }
-          case 73 satisfies Opcode.IndexArray: {
+          case 68 satisfies Opcode.IndexArray: {
             const index = instruction.c.value;
             address = (instruction.b.value + index * instruction.d + instruction.g) | 0;
             if (index >= instruction.e && index < instruction.f) break;
             throw createArrayFault(instruction, index);
           }
-          case 74 satisfies Opcode.IndexPointer: {
+          case 69 satisfies Opcode.IndexPointer: {
             const base = instruction.b.value;
             const elementAddress = base + instruction.c.value * instruction.d + instruction.g;
             address = elementAddress | 0;
@@ -387,96 +376,82 @@ function executeInstructions<Context>(
               processor.checkElement(instruction);
             break;
           }
-          case 75 satisfies Opcode.LoadArrayUint8: {
-            const index = instruction.c.value;
-            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
-            instruction.a.value = bytes[instruction.b.value + index + instruction.g];
-            continue;
-          }
-          case 76 satisfies Opcode.LoadPointerUint8: {
-            const base = instruction.b.value;
-            address = base + instruction.c.value + instruction.g;
-            if (!(address < objectEnds[base] && address >= base)) processor.checkElement(instruction);
-            instruction.a.value = bytes[address];
-            continue;
-          }
-          case 77 satisfies Opcode.StoreArray8: {
-            const index = instruction.c.value;
-            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
-            bytes[instruction.b.value + index + instruction.g] = instruction.a.value;
-            continue;
-          }
-          case 78 satisfies Opcode.StorePointer8: {
-            const base = instruction.b.value;
-            address = base + instruction.c.value + instruction.g;
-            if (!(address < objectEnds[base] && address >= base)) processor.checkElement(instruction);
-            bytes[address] = instruction.a.value;
-            continue;
-          }
-          case 79 satisfies Opcode.LoadArrayInt16: {
-            const index = instruction.c.value;
-            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
-            address = instruction.b.value + index * 2 + instruction.g;
-            instruction.a.value = address & 1 ? view.getInt16(address, true) : halfWords[address >> 1];
-            continue;
-          }
-          case 80 satisfies Opcode.LoadPointerInt16: {
-            const base = instruction.b.value;
-            address = base + instruction.c.value * 2 + instruction.g;
-            if (!(address + 1 < objectEnds[base] && address >= base)) processor.checkElement(instruction);
-            instruction.a.value = address & 1 ? view.getInt16(address, true) : halfWords[address >> 1];
-            continue;
-          }
-          case 81 satisfies Opcode.StoreArray16: {
-            const index = instruction.c.value;
-            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
-            address = instruction.b.value + index * 2 + instruction.g;
-            if (address & 1) view.setInt16(address, instruction.a.value, true);
-            else halfWords[address >> 1] = instruction.a.value;
-            continue;
-          }
-          case 82 satisfies Opcode.StorePointer16: {
-            const base = instruction.b.value;
-            address = base + instruction.c.value * 2 + instruction.g;
-            if (!(address + 1 < objectEnds[base] && address >= base)) processor.checkElement(instruction);
-            if (address & 1) view.setInt16(address, instruction.a.value, true);
-            else halfWords[address >> 1] = instruction.a.value;
-            continue;
-          }
 
-          case 83 satisfies Opcode.LoadFieldInt16: {
-            const pointer = instruction.b.value;
-            if (!(pointer + instruction.d <= objectEnds[pointer]))
-              throw space.createAccessFault(pointer, instruction.d);
-            address = pointer + instruction.g;
-            instruction.a.value = address & 1 ? view.getInt16(address, true) : halfWords[address >> 1];
-            continue;
-          }
-          case 84 satisfies Opcode.LoadFieldUint16: {
-            const pointer = instruction.b.value;
-            if (!(pointer + instruction.d <= objectEnds[pointer]))
-              throw space.createAccessFault(pointer, instruction.d);
-            address = pointer + instruction.g;
-            instruction.a.value = address & 1 ? view.getUint16(address, true) : halfWords[address >> 1] & 0xffff;
-            continue;
-          }
-
-          case 85 satisfies Opcode.CheckWritable:
+          case 70 satisfies Opcode.CheckWritable:
             if (instruction.a.value < program.literalEndAddress) throw new RuntimeFault('runtime:writeToLiteral');
             continue;
-          case 86 satisfies Opcode.CopyBytes:
+          case 71 satisfies Opcode.CopyBytes:
             budgetCycles -= instruction.c.value >> BLOCK_COST_SHIFT;
             bytes.copyWithin(instruction.a.value, instruction.b.value, instruction.b.value + instruction.c.value);
             continue;
-          case 87 satisfies Opcode.ClearBytes:
+          case 72 satisfies Opcode.ClearBytes:
             budgetCycles -= instruction.b.value >> BLOCK_COST_SHIFT;
             bytes.fill(0, instruction.a.value, instruction.a.value + instruction.b.value);
             continue;
 
-          case 88 satisfies Opcode.Call:
+          case 73 satisfies Opcode.Call:
             instruction = code.resolveCall(instruction);
             continue blocks;
-          case 89 satisfies Opcode.CallKnown: {
+          case 74 satisfies Opcode.CheckFunction:
+            processor.checkFunctionPointer(instruction.a.value, instruction.d);
+            continue;
+          case 75 satisfies Opcode.CallNative: {
+            processor.instruction = instruction.source;
+            processor.budgetCycles = budgetCycles;
+            processor.lastStep = lastStep.source;
+            processor.stepCount += stepCount;
+            stepCount = 0;
+            const isComplete = invoker.invoke(instruction.d);
+            budgetCycles = processor.budgetCycles | 0;
+            if (!isComplete) return 'suspended';
+            if (bytes !== space.bytes) ({ bytes, signedBytes, halfWords, view, objectEnds } = space);
+            continue;
+          }
+          case 76 satisfies Opcode.Return: {
+            const { value } = instruction.a;
+            const returnAddress = instruction.b;
+            address = returnAddress.value;
+            freeStackByteCount += instruction.d;
+            if (instruction.e > 0) space.popFrame(instruction.e);
+            if (address > 0) {
+              returnAddress.value = 0;
+              instruction = instructions[address - 1];
+            } else {
+              instruction = instructions[-address - 1];
+              const saved = isInHostCall ? code.windows[instruction.d] : instruction.savedRegisters;
+              let top = processor.savedValueCount;
+              for (let index = saved.length - 1; index >= 0; index--) saved[index].value = savedValues[--top];
+              processor.savedValueCount = top;
+            }
+            instruction.a.value = value;
+            continue;
+          }
+
+          case 77 satisfies Opcode.NoOperation:
+            continue;
+          case 78 satisfies Opcode.CheckIdle:
+            if (--idleDetector.skippedCheckCount < 0) {
+              processor.instruction = instruction.source;
+              processor.budgetCycles = budgetCycles;
+              processor.stepCount += stepCount;
+              stepCount = 0;
+              idleDetector.checkPass();
+              budgetCycles = processor.budgetCycles | 0;
+              instruction = instruction.next;
+              if (minCostCycles === 0 || tracer.isActive) return 'restart';
+              continue blocks;
+            }
+            continue;
+          case 79 satisfies Opcode.Idle:
+            return 'idle';
+
+          case 80 satisfies Opcode.ResumeHost:
+            return 'returned';
+
+          case 81 satisfies Opcode.Finish:
+            return 'finished';
+
+          case 82 satisfies Opcode.CallKnown: {
             const returnAddress = instruction.b;
             freeStackByteCount -= instruction.e;
             if (freeStackByteCount < 0)
@@ -500,64 +475,155 @@ function executeInstructions<Context>(
             instruction = instruction.jumpTarget;
             continue blocks;
           }
-          case 90 satisfies Opcode.CheckFunction:
-            processor.checkFunctionPointer(instruction.a.value, instruction.d);
+          case 83 satisfies Opcode.RepeatUpToConstant: {
+            const { a: counter, f: limit } = instruction;
+            const count = counter.value + instruction.d;
+            if (count > limit || budgetCycles <= checkedBudgetCycles) continue;
+            counter.value = count;
+            budgetCycles -= instruction.g;
+            stepCount++;
+            lastStep = instruction;
+            instruction = count < limit ? instruction.jumpTarget : instruction.exitTarget;
+            continue blocks;
+          }
+          case 84 satisfies Opcode.AddImmediateInt16:
+            instruction.a.value = ((instruction.b.value + instruction.d) << 16) >> 16;
             continue;
-          case 91 satisfies Opcode.CallNative: {
-            processor.instruction = instruction.source;
-            processor.budgetCycles = budgetCycles;
-            processor.lastStep = lastStep.source;
-            processor.stepCount += stepCount;
-            stepCount = 0;
-            const isComplete = invoker.invoke(instruction.d);
-            budgetCycles = processor.budgetCycles | 0;
-            if (!isComplete) return 'suspended';
-            if (bytes !== space.bytes) ({ bytes, halfWords, view, objectEnds } = space);
+          case 85 satisfies Opcode.SubtractImmediateInt16:
+            instruction.a.value = ((instruction.b.value - instruction.d) << 16) >> 16;
+            continue;
+          case 86 satisfies Opcode.RemainderImmediateInt32:
+            instruction.a.value = ((instruction.b.value | 0) % instruction.d) | 0;
+            continue;
+          case 87 satisfies Opcode.ShiftRightImmediateInt32:
+            instruction.a.value = instruction.b.value >> instruction.d;
+            continue;
+          case 88 satisfies Opcode.AndImmediateInt32:
+            instruction.a.value = instruction.b.value & instruction.d;
+            continue;
+
+          case 89 satisfies Opcode.LoadUint8:
+            instruction.a.value = bytes[instruction.b.value + instruction.g] | 0;
+            continue;
+          case 90 satisfies Opcode.LoadInt16:
+            address = instruction.b.value + instruction.g;
+            instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
+            continue;
+          case 91 satisfies Opcode.LoadUint16:
+            address = instruction.b.value + instruction.g;
+            instruction.a.value = bytes[address] + bytes[address + 1] * 0x100;
+            continue;
+          case 92 satisfies Opcode.Store8:
+            bytes[instruction.b.value + instruction.g] = instruction.a.value;
+            continue;
+          case 93 satisfies Opcode.Store16:
+            address = instruction.b.value + instruction.g;
+            if (address & 1) view.setInt16(address, instruction.a.value, true);
+            else halfWords[address >> 1] = instruction.a.value;
+            continue;
+          case 94 satisfies Opcode.LoadFieldInt16: {
+            const pointer = instruction.b.value;
+            if (!(pointer + instruction.d <= objectEnds[pointer]))
+              throw space.createAccessFault(pointer, instruction.d);
+            address = pointer + instruction.g;
+            instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
             continue;
           }
-          case 92 satisfies Opcode.Return: {
-            const { value } = instruction.a;
-            const returnAddress = instruction.b;
-            address = returnAddress.value;
-            freeStackByteCount += instruction.d;
-            if (instruction.e > 0) space.popFrame(instruction.e);
-            if (address > 0) {
-              returnAddress.value = 0;
-              instruction = instructions[address - 1];
-            } else {
-              instruction = instructions[-address - 1];
-              const saved = isInHostCall ? code.windows[instruction.d] : instruction.savedRegisters;
-              let top = processor.savedValueCount;
-              for (let index = saved.length - 1; index >= 0; index--) saved[index].value = savedValues[--top];
-              processor.savedValueCount = top;
-            }
-            instruction.a.value = value;
+          case 95 satisfies Opcode.LoadFieldUint16: {
+            const pointer = instruction.b.value;
+            if (!(pointer + instruction.d <= objectEnds[pointer]))
+              throw space.createAccessFault(pointer, instruction.d);
+            address = pointer + instruction.g;
+            instruction.a.value = bytes[address] + bytes[address + 1] * 0x100;
             continue;
           }
 
-          case 93 satisfies Opcode.NoOperation:
+          case 96 satisfies Opcode.GetArrayElementAddress: {
+            const index = instruction.c.value;
+            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
+            instruction.a.value = instruction.b.value + index * instruction.d + instruction.g;
             continue;
-          case 94 satisfies Opcode.CheckIdle:
-            if (--idleDetector.skippedCheckCount < 0) {
-              processor.instruction = instruction.source;
-              processor.budgetCycles = budgetCycles;
-              processor.stepCount += stepCount;
-              stepCount = 0;
-              idleDetector.checkPass();
-              budgetCycles = processor.budgetCycles | 0;
-              instruction = instruction.next;
-              if (minCostCycles === 0 || tracer.isActive) return 'restart';
-              continue blocks;
-            }
+          }
+          case 97 satisfies Opcode.LoadArrayUint8: {
+            const index = instruction.c.value;
+            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
+            instruction.a.value = bytes[instruction.b.value + index + instruction.g] | 0;
             continue;
-          case 95 satisfies Opcode.Idle:
-            return 'idle';
-
-          case 96 satisfies Opcode.ResumeHost:
-            return 'returned';
-
-          case 97 satisfies Opcode.Finish:
-            return 'finished';
+          }
+          case 98 satisfies Opcode.LoadPointerUint8: {
+            const base = instruction.b.value;
+            address = base + instruction.c.value + instruction.g;
+            if (!(address < objectEnds[base] && address >= base)) processor.checkElement(instruction);
+            instruction.a.value = bytes[address] | 0;
+            continue;
+          }
+          case 99 satisfies Opcode.StoreArray8: {
+            const index = instruction.c.value;
+            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
+            bytes[instruction.b.value + index + instruction.g] = instruction.a.value;
+            continue;
+          }
+          case 100 satisfies Opcode.StorePointer8: {
+            const base = instruction.b.value;
+            address = base + instruction.c.value + instruction.g;
+            if (!(address < objectEnds[base] && address >= base)) processor.checkElement(instruction);
+            bytes[address] = instruction.a.value;
+            continue;
+          }
+          case 101 satisfies Opcode.LoadArrayInt16: {
+            const index = instruction.c.value;
+            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
+            address = instruction.b.value + index * 2 + instruction.g;
+            instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
+            continue;
+          }
+          case 102 satisfies Opcode.LoadPointerInt16: {
+            const base = instruction.b.value;
+            address = base + instruction.c.value * 2 + instruction.g;
+            if (!(address + 1 < objectEnds[base] && address >= base)) processor.checkElement(instruction);
+            instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
+            continue;
+          }
+          case 103 satisfies Opcode.StoreArray16: {
+            const index = instruction.c.value;
+            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
+            address = instruction.b.value + index * 2 + instruction.g;
+            if (address & 1) view.setInt16(address, instruction.a.value, true);
+            else halfWords[address >> 1] = instruction.a.value;
+            continue;
+          }
+          case 104 satisfies Opcode.StorePointer16: {
+            const base = instruction.b.value;
+            address = base + instruction.c.value * 2 + instruction.g;
+            if (!(address + 1 < objectEnds[base] && address >= base)) processor.checkElement(instruction);
+            if (address & 1) view.setInt16(address, instruction.a.value, true);
+            else halfWords[address >> 1] = instruction.a.value;
+            continue;
+          }
+          case 105 satisfies Opcode.LoadStaticUint8: {
+            const index = instruction.c.value;
+            if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
+            instruction.a.value = bytes[instruction.g + index] | 0;
+            continue;
+          }
+          case 106 satisfies Opcode.StoreStatic8: {
+            const index = instruction.c.value;
+            if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
+            bytes[instruction.g + index] = instruction.a.value;
+            continue;
+          }
+          case 107 satisfies Opcode.LoadStaticInt16: {
+            const index = instruction.c.value;
+            if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
+            instruction.a.value = halfWords[instruction.g + index] | 0;
+            continue;
+          }
+          case 108 satisfies Opcode.StoreStatic16: {
+            const index = instruction.c.value;
+            if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
+            halfWords[instruction.g + index] = instruction.a.value;
+            continue;
+          }
         }
 
         switch (instruction.access) {
@@ -567,16 +633,16 @@ function executeInstructions<Context>(
             instruction.a.value = address;
             break;
           case 2 satisfies MemoryAccess.LoadInt8:
-            instruction.a.value = (bytes[address] << 24) >> 24;
+            instruction.a.value = signedBytes[address] | 0;
             break;
           case 3 satisfies MemoryAccess.LoadUint8:
-            instruction.a.value = bytes[address];
+            instruction.a.value = bytes[address] | 0;
             break;
           case 4 satisfies MemoryAccess.LoadInt16:
-            instruction.a.value = address & 1 ? view.getInt16(address, true) : halfWords[address >> 1];
+            instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
             break;
           case 5 satisfies MemoryAccess.LoadUint16:
-            instruction.a.value = address & 1 ? view.getUint16(address, true) : halfWords[address >> 1] & 0xffff;
+            instruction.a.value = bytes[address] + bytes[address + 1] * 0x100;
             break;
           case 6 satisfies MemoryAccess.LoadInt32:
             instruction.a.value = view.getInt32(address, true);

@@ -15,6 +15,8 @@ export interface Instruction {
   g: number;
   nextAddress: number;
   jumpAddress: number;
+  /** Where a `RepeatCountedLoop` leads after the last pass. */
+  exitAddress: number;
   access: MemoryAccess;
   /** Whether it begins a statement at which the debugger can stop. */
   isStep: boolean;
@@ -52,6 +54,7 @@ export function createInstruction(
     g: 0,
     nextAddress: address + 1,
     jumpAddress: address,
+    exitAddress: address,
     access: MemoryAccess.None,
     isStep: false,
     argumentRegisters: NO_REGISTERS,

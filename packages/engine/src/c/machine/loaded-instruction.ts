@@ -17,6 +17,7 @@ export interface LoadedInstruction extends Pick<Instruction, CopiedField> {
   c: Register;
   next: LoadedInstruction;
   jumpTarget: LoadedInstruction;
+  exitTarget: LoadedInstruction;
   /** Of a `CallKnown`: the moves that pass its arguments, and the registers that it saves if the callee is active. */
   argumentMoves: ArgumentMove | null;
   savedRegisters: readonly Register[];
@@ -41,6 +42,7 @@ export function loadInstruction(source: Instruction, registers: readonly Registe
     f: source.f,
     g: source.g,
     jumpTarget: UNLINKED,
+    exitTarget: UNLINKED,
     access: source.access,
     isStep: source.isStep,
     argumentMoves: null,

@@ -25,9 +25,10 @@ export class LoadedProgram {
     const instructions = (this.instructions = program.instructions.map((source) => loadInstruction(source, registers)));
     for (let address = 0; address < instructions.length; address++) {
       const instruction = instructions[address];
-      const { opcode, b, nextAddress, jumpAddress } = instruction.source;
+      const { opcode, b, nextAddress, jumpAddress, exitAddress } = instruction.source;
       instruction.next = instructions[nextAddress] ?? instruction;
       instruction.jumpTarget = instructions[jumpAddress];
+      instruction.exitTarget = instructions[exitAddress];
       const functionPointer = opcode === Opcode.Call ? program.constantsByRegister.get(b) : undefined;
       if (functionPointer && program.functions[functionPointer - 1]) this.bindCall(address, functionPointer - 1);
       else selectShortForm(instruction, program.constantsByRegister);

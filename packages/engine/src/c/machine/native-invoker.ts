@@ -5,6 +5,7 @@ import { CheckedMemory } from './checked-memory';
 import { CYCLES_PER_US } from './opcodes';
 import { convertToCycles, type Processor } from './processor';
 import type { NativeCallSite, Program } from './program';
+import type { Register } from './register';
 import { RuntimeFault } from './runtime-fault';
 import { readWide, writeWide } from './wide-integer';
 
@@ -13,6 +14,11 @@ export type Suspension =
   | { kind: 'wait'; wakeCycle: number }
   | { kind: 'callback'; functionPointer: number; argumentValues: readonly number[] }
   | { kind: 'exit'; exitCode: number };
+
+interface LoadedCallSite<Context> extends NativeCallSite<Context> {
+  args: readonly Register[];
+  result: Register;
+}
 
 function describeArgumentType(type: CType): ArgumentType {
   const name = formatType(type);
@@ -31,8 +37,8 @@ export class NativeInvoker<Context> implements NativeCall {
   state: number[] = [];
   statics = new Map<string, number>();
   suspension: Suspension | null = null;
-  private site: NativeCallSite<Context>;
-  private readonly sites: readonly NativeCallSite<Context>[];
+  private site: LoadedCallSite<Context>;
+  private readonly sites: readonly LoadedCallSite<Context>[];
   private readonly processor: Processor;
   private readonly context: Context;
   private readonly isHosted: boolean;
@@ -41,7 +47,11 @@ export class NativeInvoker<Context> implements NativeCall {
     this.profile = program.profile.name;
     this.isHosted = this.profile === 'hosted';
     this.memory = new CheckedMemory(processor.space, program);
-    this.sites = program.nativeCallSites;
+    this.sites = program.nativeCallSites.map((site) => ({
+      args: site.argumentRegisters.map((index) => processor.registers[index]),
+      result: processor.registers[site.resultRegister],
+      ...site,
+    }));
     this.site = this.sites[0];
     this.processor = processor;
     this.context = context;
@@ -61,10 +71,10 @@ export class NativeInvoker<Context> implements NativeCall {
     if (site.resultKind === null) return true;
     const value = typeof result === 'number' ? result : Number(result ?? 0);
     if (site.convertResult) {
-      processor.registers[site.resultRegister].value = site.convertResult(value);
+      site.result.value = site.convertResult(value);
     } else {
       const isSigned = site.resultKind === 'int64';
-      writeWide(processor.registers[site.resultRegister], typeof result === 'bigint' ? result : value, isSigned);
+      writeWide(site.result, typeof result === 'bigint' ? result : value, isSigned);
     }
     return true;
   }
@@ -82,16 +92,16 @@ export class NativeInvoker<Context> implements NativeCall {
   }
 
   get resultAddress(): number {
-    return this.processor.registers[this.site.resultRegister].value;
+    return this.site.result.value;
   }
 
   getNumber(index: number): number {
-    return this.processor.registers[this.site.argumentRegisters[index]].value;
+    return this.site.args[index].value;
   }
 
   getBigInt(index: number): bigint {
-    const { argumentInfos, argumentRegisters } = this.site;
-    if (isWideType(argumentInfos[index].type)) return readWide(this.processor.registers[argumentRegisters[index]]);
+    const { argumentInfos, args } = this.site;
+    if (isWideType(argumentInfos[index].type)) return readWide(args[index]);
     const value = this.getNumber(index);
     return BigInt(Number.isFinite(value) ? Math.trunc(value) : 0);
   }

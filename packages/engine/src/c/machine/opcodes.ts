@@ -14,13 +14,6 @@ export enum Opcode {
   RoundFloat32,
   NarrowWide,
 
-  // target, left, right, #right. The constant is a valid divisor or shift count.
-  AddImmediateInt16,
-  SubtractImmediateInt16,
-  RemainderImmediateInt32,
-  ShiftRightImmediateInt32,
-  AndImmediateInt32,
-
   // target, left, right
   AddUint8,
   AddInt16,
@@ -70,7 +63,7 @@ export enum Opcode {
   /** target, source, #isSigned */
   Widen,
 
-  /** Every jump leads to the instruction's `jumpTarget`. */
+  /** Every jump leads to the instruction's `jumpAddress`. */
   Jump,
   // value
   JumpIfZero,
@@ -84,11 +77,11 @@ export enum Opcode {
   JumpIfNotLessOrEqual,
   JumpIfAnyBit,
   JumpIfNoBit,
-  /** value, #firstValue, #count. One `Jump` for each value follows; `jumpTarget` is the default. */
+  /** value, #firstValue, #count. One `Jump` for each value follows; `jumpAddress` is the default. */
   JumpTable,
   /**
    * counter, limit, subtrahend, #step, #extremeLimit, #limitOffset, #conditionCycles. It stands for a loop's update and
-   * condition where the loop goes on (see `counted-loops.ts`), and otherwise does nothing.
+   * condition until the counter reaches the limit (see `counted-loops.ts`), and otherwise does nothing.
    */
   RepeatCountedLoop,
 
@@ -101,18 +94,6 @@ export enum Opcode {
   IndexArray,
   /** value, base, index, #elementSize, #checkedSize, #indexOffset, which `g` includes */
   IndexPointer,
-  // The most frequent forms of those two, with the element size and the access built in.
-  LoadArrayUint8,
-  LoadPointerUint8,
-  StoreArray8,
-  StorePointer8,
-  LoadArrayInt16,
-  LoadPointerInt16,
-  StoreArray16,
-  StorePointer16,
-  // The same for `Dereference`.
-  LoadFieldInt16,
-  LoadFieldUint16,
 
   /** pointer */
   CheckWritable,
@@ -123,8 +104,6 @@ export enum Opcode {
 
   /** target, functionPointer, #liveRegisterCount where a function calls itself; and `argumentRegisters` */
   Call,
-  /** target, returnAddress, frame, #functionIndex, #stackByteCount, #frameSize, #returnAddress. The loader makes it. */
-  CallKnown,
   /** functionPointer, #argumentCount */
   CheckFunction,
   /** #siteIndex */
@@ -139,6 +118,42 @@ export enum Opcode {
   ResumeHost,
   /** exitCode */
   Finish,
+
+  // The rest are short forms, which exist only in a `LoadedProgram`.
+  /** target, returnAddress, frame, #functionIndex, #stackByteCount, #frameSize, #returnAddress */
+  CallKnown,
+  /** As `RepeatCountedLoop` with a positive step, where #limitOffset is the whole limit. */
+  RepeatUpToConstant,
+  // target, left, #right. The constant is a valid divisor or shift count.
+  AddImmediateInt16,
+  SubtractImmediateInt16,
+  RemainderImmediateInt32,
+  ShiftRightImmediateInt32,
+  AndImmediateInt32,
+  // `AccessMemory` with its access built in.
+  LoadUint8,
+  LoadInt16,
+  LoadUint16,
+  Store8,
+  Store16,
+  // The same for `Dereference`.
+  LoadFieldInt16,
+  LoadFieldUint16,
+  // The same for `IndexArray` and `IndexPointer`. Except in the first, the element has the size of the access.
+  GetArrayElementAddress,
+  LoadArrayUint8,
+  LoadPointerUint8,
+  StoreArray8,
+  StorePointer8,
+  LoadArrayInt16,
+  LoadPointerInt16,
+  StoreArray16,
+  StorePointer16,
+  // value, index in `c`, #length in `f`. The array is aligned and starts `g` elements after address 0.
+  LoadStaticUint8,
+  StoreStatic8,
+  LoadStaticInt16,
+  StoreStatic16,
 }
 
 export enum MemoryAccess {

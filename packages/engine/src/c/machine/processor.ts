@@ -11,6 +11,12 @@ import { RuntimeFault } from './runtime-fault';
 /** Keeps the budget a small integer, which JavaScript engines hold unboxed. */
 export const MAX_BUDGET_CYCLES = 1 << 29;
 
+/**
+ * With no work limit, slices start this short and double. V8 thus sees the dispatch loop's exit before it optimizes the
+ * loop, and does not have to discard that code at the end of the first long slice.
+ */
+const FIRST_SLICE_CYCLES = 2000;
+
 export function convertToCycles(timeUs: number): number {
   return Math.ceil(timeUs * CYCLES_PER_US);
 }
@@ -90,7 +96,8 @@ export class Processor {
   }
 
   startSlice(): void {
-    this.setSliceEnd(Math.min(this.runEndCycle, this.workEndCycle));
+    const endCycle = this.workEndCycle < Infinity ? this.workEndCycle : 2 * this.getCycle() + FIRST_SLICE_CYCLES;
+    this.setSliceEnd(Math.min(this.runEndCycle, endCycle));
   }
 
   /** Makes the dispatch loop return at the first statement at or after `endCycle`. */

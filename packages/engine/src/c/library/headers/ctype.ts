@@ -1,19 +1,28 @@
 import type { Library, NativeHandler } from '../../native-library';
 import { declareFunctions } from '../declarations';
 
-const ASCII_CHARACTERS = Array.from({ length: 128 }, (_, code) => String.fromCharCode(code));
+const MAX_ASCII_CODE = 0x7f;
+const ASCII_CHARACTERS = Array.from({ length: MAX_ASCII_CODE + 1 }, (_, code) => String.fromCharCode(code));
 const CASE_DISTANCE = 0x20;
 
 /** glibc returns the class's bit, `glibcMask`, for a member, which shows when a program prints the result. */
 function createClassifier(pattern: RegExp, glibcMask: number): NativeHandler<unknown> {
+  let isMemberByCode: boolean[] | undefined;
   return (call) => {
-    if (!pattern.test(ASCII_CHARACTERS[call.getNumber(0)] ?? '')) return 0;
+    isMemberByCode ??= ASCII_CHARACTERS.map((character) => pattern.test(character));
+    const code = call.getNumber(0);
+    if (code < 0 || code > MAX_ASCII_CODE || !isMemberByCode[code]) return 0;
     return call.profile === 'hosted' ? glibcMask : 1;
   };
 }
 
-function shiftRange(code: number, first: string, last: string, distance: number): number {
-  return code >= first.charCodeAt(0) && code <= last.charCodeAt(0) ? code + distance : code;
+function createCaseConverter(firstLetter: string, lastLetter: string, distance: number): NativeHandler<unknown> {
+  const firstCode = firstLetter.charCodeAt(0);
+  const lastCode = lastLetter.charCodeAt(0);
+  return (call) => {
+    const code = call.getNumber(0);
+    return code >= firstCode && code <= lastCode ? code + distance : code;
+  };
 }
 
 export const CTYPE_LIBRARY: Library<unknown> = {
@@ -33,9 +42,9 @@ export const CTYPE_LIBRARY: Library<unknown> = {
       'int isprint(int character)': createClassifier(/[ -~]/, 0x4000),
       'int isgraph(int character)': createClassifier(/[!-~]/, 0x8000),
       'int isascii(int character)': createClassifier(/[^]/, 0x1),
-      'int toascii(int character)': (call) => call.getNumber(0) & 0x7f,
-      'int tolower(int character)': (call) => shiftRange(call.getNumber(0), 'A', 'Z', CASE_DISTANCE),
-      'int toupper(int character)': (call) => shiftRange(call.getNumber(0), 'a', 'z', -CASE_DISTANCE),
+      'int toascii(int character)': (call) => call.getNumber(0) & MAX_ASCII_CODE,
+      'int tolower(int character)': createCaseConverter('A', 'Z', CASE_DISTANCE),
+      'int toupper(int character)': createCaseConverter('a', 'z', -CASE_DISTANCE),
     },
     { costUs: 0.5, isIdempotent: true },
   ),
