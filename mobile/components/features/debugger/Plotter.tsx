@@ -1,19 +1,17 @@
-import { SUPPLY_VOLTAGE } from '@blinkbench/engine/circuit';
 import { parsePrintedSeries } from '@blinkbench/engine/simulation';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { IconButton, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getTimeRange, getValueRange } from './plot-geometry';
-import { PlotLane } from './PlotLane';
+import { getTimeRange } from './plot-geometry';
+import { PlotLanes } from './PlotLanes';
 import { PlotLegend } from './PlotLegend';
 import { PlottedPinsButton } from './PlottedPinsButton';
 import type { Instruments } from './useInstruments';
-
-const PIN_VOLTAGE_RANGE = { min: 0, max: SUPPLY_VOLTAGE };
+import { useNextFrameValue } from './useNextFrameValue';
 
 interface PlotterProps {
   controller: SimulationController;
@@ -22,16 +20,16 @@ interface PlotterProps {
 
 function PlotterContent({ controller, instruments: { plottedPinNames } }: PlotterProps): ReactElement {
   const { t } = useTranslation('debugger');
-  const { formatNumber, formatSeconds } = useFormatters();
   const outputTimeMs = useStore(controller.store, (state) => state.outputTimeMs);
   const serialLines = useStore(controller.store, (state) => state.serialLines);
   const firstLineText = useStore(controller.store, (state) => state.firstLineText);
-  const series = useMemo(() => parsePrintedSeries(serialLines, firstLineText), [serialLines, firstLineText]);
-  const timeRange = getTimeRange(series, outputTimeMs, serialLines.at(0)?.index !== 0);
-  const valueRange = getValueRange(series, timeRange.min);
-  const [max, min] = [valueRange.max, valueRange.min].map((value) => formatNumber(value));
+  const plot = useMemo(() => {
+    const series = parsePrintedSeries(serialLines, firstLineText);
+    return { series, timeRange: getTimeRange(series, outputTimeMs, serialLines.at(0)?.index !== 0) };
+  }, [serialLines, firstLineText, outputTimeMs]);
+  const drawnPlot = useNextFrameValue(plot);
 
-  if (series.length + plottedPinNames.length === 0)
+  if (plot.series.length + plottedPinNames.length === 0)
     return (
       <Text variant="caption" className="mr-24 p-3.5 text-code-muted">
         {t('plotter.empty')}
@@ -39,38 +37,8 @@ function PlotterContent({ controller, instruments: { plottedPinNames } }: Plotte
     );
   return (
     <View className="absolute inset-0 web:contain-strict">
-      <PlotLegend series={series} />
-      <View className="flex-1 gap-1 pl-1 pr-3">
-        {series.length > 0 && (
-          <PlotLane
-            label={t('plotter.printedLane', { min, max })}
-            axisLabels={[max, min]}
-            lines={series.map(({ points }) => points)}
-            timeRange={timeRange}
-            valueRange={valueRange}
-            flex={3}
-          />
-        )}
-        {plottedPinNames.map((pinName) => (
-          <PlotLane
-            key={pinName}
-            label={t('plotter.pinLane', { pinName })}
-            axisLabels={[t('values.pin', { pinName })]}
-            lines={[controller.listPinVoltages(pinName, timeRange.min, timeRange.max)]}
-            color="codeFunction"
-            timeRange={timeRange}
-            valueRange={PIN_VOLTAGE_RANGE}
-            flex={1}
-          />
-        ))}
-      </View>
-      <View className="flex-row justify-between py-1 pl-[54px] pr-3">
-        {[timeRange.min, timeRange.max].map((timeMs, index) => (
-          <Text key={index} variant="mono" className="text-xs text-code-muted">
-            {formatSeconds(timeMs)}
-          </Text>
-        ))}
-      </View>
+      <PlotLegend series={plot.series} />
+      <PlotLanes controller={controller} plottedPinNames={plottedPinNames} {...drawnPlot} />
     </View>
   );
 }
