@@ -1,5 +1,7 @@
+import type { Block } from '@blinkbench/engine/blocks';
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { BlockSize } from '../blocks/block-appearance';
@@ -13,32 +15,39 @@ const STYLES = StyleSheet.create({
   trayIndicator: { width: '45%' },
 });
 
-/** The dragged block, and the line that shows where it would go. */
-export function DragOverlay({ drag, size }: { drag: BlockDrag; size: BlockSize }): ReactElement | null {
-  const block = useStore(drag.overlay, (state) => state.block);
+interface DragOverlayProps {
+  drag: BlockDrag;
+  size: BlockSize;
+}
+
+function ActiveOverlay({ drag, size, block }: DragOverlayProps & { block: Block }): ReactElement {
+  const { previewPosition, indicatorPosition } = drag;
   const hasIndicator = useStore(drag.overlay, (state) => state.hasIndicator);
-  if (!block) return null;
+  const previewStyle = useAnimatedStyle(() => {
+    const { x, y } = previewPosition.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { rotate: '-2deg' }] };
+  });
+  const indicatorStyle = useAnimatedStyle(() => {
+    const { x, y } = indicatorPosition.get();
+    return { opacity: hasIndicator ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
+  });
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      <Animated.View
-        style={[STYLES.preview, { transform: [...drag.previewPosition.getTranslateTransform(), { rotate: '-2deg' }] }]}
-      >
+      <Animated.View style={[STYLES.preview, previewStyle]}>
         <BlockPreview block={block} size={size} background="canvas" />
       </Animated.View>
-      {hasIndicator && (
-        <Animated.View
-          style={[
-            STYLES.indicator,
-            size === 'tray' && STYLES.trayIndicator,
-            { transform: drag.indicatorPosition.getTranslateTransform() },
-          ]}
-        >
-          <View className="-ml-2 -mt-2 h-4 flex-row items-center">
-            <View className="h-4 w-4 rounded-full border-4 border-accent bg-white" />
-            <View className="-ml-px h-1.5 flex-1 rounded-r-full border-y border-r border-white bg-accent" />
-          </View>
-        </Animated.View>
-      )}
+      <Animated.View style={[STYLES.indicator, size === 'tray' && STYLES.trayIndicator, indicatorStyle]}>
+        <View className="-ml-2 -mt-2 h-4 flex-row items-center">
+          <View className="h-4 w-4 rounded-full border-4 border-accent bg-white" />
+          <View className="-ml-px h-1.5 flex-1 rounded-r-full border-y border-r border-white bg-accent" />
+        </View>
+      </Animated.View>
     </View>
   );
+}
+
+/** The dragged block, and the line that shows where it would go. */
+export function DragOverlay({ drag, size }: DragOverlayProps): ReactElement | null {
+  const block = useStore(drag.overlay, (state) => state.block);
+  return block && <ActiveOverlay drag={drag} size={size} block={block} />;
 }

@@ -9,7 +9,8 @@ import type { Point } from '@blinkbench/engine/circuit';
 import { getDistanceToRect } from '@blinkbench/engine/layout';
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
-import { Animated, type View } from 'react-native';
+import type { View } from 'react-native';
+import { makeMutable } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
 import { getIndent } from '../blocks/block-appearance';
@@ -51,8 +52,8 @@ function isPointerOverList({ block, pointer, listBounds }: DragSession): boolean
 
 /** Tracks one block from the palette or the program to where it is dropped. Points are in window coordinates. */
 export class BlockDrag {
-  readonly previewPosition = new Animated.ValueXY();
-  readonly indicatorPosition = new Animated.ValueXY();
+  readonly previewPosition = makeMutable<Point>({ x: 0, y: 0 });
+  readonly indicatorPosition = makeMutable<Point>({ x: 0, y: 0 });
   readonly overlay = createStore<{ block: Block | null; hasIndicator: boolean }>(() => ({
     block: null,
     hasIndicator: false,
@@ -110,7 +111,7 @@ export class BlockDrag {
     const { startPoint, grabOffset, editorBounds } = session;
     session.pointer = pointer;
     session.hasMoved ||= Math.hypot(pointer.x - startPoint.x, pointer.y - startPoint.y) > TAP_TOLERANCE;
-    this.previewPosition.setValue({
+    this.previewPosition.set({
       x: pointer.x - grabOffset.x - editorBounds.left,
       y: pointer.y - grabOffset.y - editorBounds.top,
     });
@@ -153,7 +154,7 @@ export class BlockDrag {
     this.overlay.setState({ hasIndicator: gap !== null });
     if (!gap) return;
     const x = listBounds.left + LIST_PADDING + getIndent(gap.depth);
-    this.indicatorPosition.setValue({ x: x - editorBounds.left, y: contentTop + gap.offset - editorBounds.top });
+    this.indicatorPosition.set({ x: x - editorBounds.left, y: contentTop + gap.offset - editorBounds.top });
   }
 
   /** Of nested slots under `pointer`, the innermost wins. */
