@@ -2,6 +2,7 @@ import '../global.css';
 
 import { ErrorBoundary } from '@blinkbench/mobile/components/layout';
 import type { Adapters } from '@blinkbench/mobile/src/adapters/adapters';
+import { clearStaleCaretOnPointerDown } from '@blinkbench/mobile/src/lib/stale-caret';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactElement } from 'react';
 
@@ -15,6 +16,7 @@ import { useIsAppReady } from './useIsAppReady';
 /** The composition root: returns the root component, wired to `adapters`. */
 export function createApp(adapters: Adapters): ComponentType {
   void preventAutoHideAsync();
+  clearStaleCaretOnPointerDown();
 
   return function App(): ReactElement | null {
     if (!useIsAppReady(adapters)) return null;

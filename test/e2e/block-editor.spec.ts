@@ -34,9 +34,9 @@ test('builds a program with a nested expression by touch, and shows its C', asyn
   await editor.pickOption('×');
   await editor.openSlot('Serial print analogRead A0 × 1', 'Second value');
   await editor.enterDigits('60');
-  expect(await page.evaluate(() => getSelection().type)).toBe('None');
 
   await workbench.tapButton('Undo');
+  expect(await page.evaluate(() => getSelection().type)).toBe('None');
   await expect(editor.getBlock('Serial print analogRead A0 × 1')).toBeVisible();
   await workbench.tapButton('Redo');
 

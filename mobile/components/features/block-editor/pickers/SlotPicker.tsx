@@ -13,9 +13,8 @@ import {
 } from '@blinkbench/engine/blocks';
 import { Button, IconButton, Panel, RetainedView, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { BlockEditing } from '../editing/useBlockEditing';
@@ -37,12 +36,6 @@ function getDefaultMode(slot: SlotDefinition, value: SlotValue, modes: EntryMode
   const valueMode = typeof value === 'string' ? 'text' : typeof value;
   const preferredMode = isBlock(value) || slot.kind === 'condition' ? 'block' : valueMode;
   return modes.find((mode) => mode === preferredMode) ?? modes[0];
-}
-
-/** A removed text field leaves its caret behind, and Chromium then searches the document for its position on each frame. */
-function clearOrphanedCaret(): void {
-  if (!browserWindow?.document.activeElement?.matches('input, textarea'))
-    browserWindow?.getSelection()?.removeAllRanges();
 }
 
 function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement {
@@ -136,9 +129,6 @@ export function SlotPicker({ editing }: { editing: BlockEditing }): ReactElement
   const { activeSlot, activeSlotOwner } = editing;
   const [panel, setPanel] = useState({ key: 0, slot: activeSlot });
   if (panel.slot !== activeSlot) setPanel({ key: panel.slot ? panel.key + 1 : panel.key, slot: activeSlot });
-  useLayoutEffect(() => {
-    if (panel.key > 0) clearOrphanedCaret();
-  }, [panel.key]);
   const slotProps =
     activeSlot && activeSlotOwner ? { block: activeSlotOwner, slotName: activeSlot.slotName } : PRERENDERED_SLOT;
   return <SlotPanel key={panel.key} editing={editing} {...slotProps} />;

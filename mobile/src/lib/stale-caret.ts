@@ -1,0 +1,17 @@
+import { browserWindow } from './browser';
+
+/**
+ * Clears a caret outside text fields when a gesture starts. Once the text that held it is removed or hidden, Chromium
+ * searches the document for its position on every frame.
+ */
+export function clearStaleCaretOnPointerDown(): void {
+  browserWindow?.addEventListener(
+    'pointerdown',
+    ({ shiftKey }) => {
+      if (shiftKey || browserWindow?.document.activeElement?.matches('input, textarea')) return;
+      const selection = browserWindow?.getSelection();
+      if (selection?.isCollapsed) selection.removeAllRanges();
+    },
+    { capture: true },
+  );
+}
