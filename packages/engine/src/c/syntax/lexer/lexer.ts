@@ -1,3 +1,4 @@
+import { quoteCString } from '../../../utilities';
 import type { Dialect } from '../environment';
 import { ParseError } from '../parse-error';
 import { ASCII_CLASSES, ASTERISK, BACKSLASH, classifyCharacter, FIRST_NON_ASCII, PERIOD, SLASH } from './characters';
@@ -14,10 +15,6 @@ import { createToken, type Token, type TokenKind } from './token';
 import { matchTypographicPunctuator } from './typography';
 
 const WIDE_LITERAL_PREFIXES = ['L', 'u', 'U'];
-
-export function quoteText(text: string): string {
-  return `"${text.replace(/["\\]/g, '\\$&').replace(/\n/g, '\\n')}"`;
-}
 
 class Lexer {
   private readonly tokens: Token[] = [];
@@ -119,7 +116,7 @@ class Lexer {
     const terminator = `)${source.slice(start + 2, contentsStart - 1)}"`;
     const contentsEnd = contentsStart > 0 ? source.indexOf(terminator, contentsStart) : -1;
     if (contentsEnd < 0) return this.addSlice('invalid', start + 1, source.length);
-    const text = quoteText(source.slice(contentsStart, contentsEnd));
+    const text = quoteCString(source.slice(contentsStart, contentsEnd));
     return this.skipLines(start, this.addToken('string', text, start, contentsEnd + terminator.length));
   }
 

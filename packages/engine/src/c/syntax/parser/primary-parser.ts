@@ -1,6 +1,6 @@
+import { quoteCString } from '../../../utilities';
 import type { Expression, Initializer, InitializerList, NewExpression, StringLiteral, TypeNode } from '../ast';
 import { BUILTIN_TYPE_KEYWORDS } from '../lexer/keywords';
-import { quoteText } from '../lexer/lexer';
 import { appendLiteralBytes, parseNumberLiteral } from '../lexer/literals';
 import { deriveToken } from '../lexer/token';
 import { ParseError } from '../parse-error';
@@ -125,7 +125,7 @@ export abstract class PrimaryParser extends DeclaratorParser {
       }
       case '__func__': {
         const bytes: number[] = [];
-        appendLiteralBytes(bytes, deriveToken(this.readToken(), 'string', quoteText(this.functionName)));
+        appendLiteralBytes(bytes, deriveToken(this.readToken(), 'string', quoteCString(this.functionName)));
         return { kind: 'string', bytes, line, column };
       }
       case '__builtin_va_arg': {

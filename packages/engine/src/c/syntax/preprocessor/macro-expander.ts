@@ -1,4 +1,5 @@
-import { quoteText, tokenizeSource } from '../lexer/lexer';
+import { quoteCString } from '../../../utilities';
+import { tokenizeSource } from '../lexer/lexer';
 import { deriveToken, joinTokens, type Macro, type Token } from '../lexer/token';
 import { MAX_NESTING_DEPTH, MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from '../limits';
 import { ParseError } from '../parse-error';
@@ -150,7 +151,7 @@ export class MacroExpander {
       if (parameterIndex < 0) {
         this.appendCopy(output, bodyToken, use, use).macro = macro;
       } else if (isStringized) {
-        this.appendCopy(output, deriveToken(use, 'string', quoteText(joinTokens(args[parameterIndex]))), use, use);
+        this.appendCopy(output, deriveToken(use, 'string', quoteCString(joinTokens(args[parameterIndex]))), use, use);
       } else {
         this.chargeCopy(bodyToken, use);
         const isVerbatim = isPasted || body[index + 1]?.text === '##';
