@@ -45,8 +45,7 @@ export function emitEffect(builder: FunctionBuilder, expression: Expression): vo
     }
     case 'clear': {
       const address = emitAddress(builder, emitMemoryLocation(builder, expression.operand));
-      const size = builder.program.getConstantRegister(getByteSize(expression.operand.type));
-      builder.assembler.emit(Opcode.ClearBytes, [address, size]);
+      builder.assembler.emit(Opcode.ClearBytes, [address, 0, 0, getByteSize(expression.operand.type)]);
       return;
     }
     case 'repetition':
@@ -121,8 +120,12 @@ function emitStoredValue(
 export function emitObjectAssignment(builder: FunctionBuilder, { target, value }: Assignment): MemoryLocation {
   const sourceAddress = emitAddress(builder, emitMemoryLocation(builder, value));
   const location = emitMemoryLocation(builder, target);
-  const size = builder.program.getConstantRegister(getByteSize(target.type));
-  builder.assembler.emit(Opcode.CopyBytes, [emitAddress(builder, location), sourceAddress, size]);
+  builder.assembler.emit(Opcode.CopyBytes, [
+    emitAddress(builder, location),
+    sourceAddress,
+    0,
+    getByteSize(target.type),
+  ]);
   return location;
 }
 

@@ -11,6 +11,8 @@ export type DispatchExit = 'sliceEnd' | 'stop' | 'suspended' | 'idle' | 'returne
 
 /** Clearing or copying memory takes a cycle for each 256 bytes, so that a slice is always a bounded amount of work. */
 const BLOCK_COST_SHIFT = 8;
+/** Up to this many bytes, a loop is faster than a call of `fill` or `copyWithin`. */
+const MAX_LOOPED_SIZE = 4;
 
 function createDivisionFault(): RuntimeFault {
   return new RuntimeFault('runtime:divisionByZero');
@@ -380,14 +382,23 @@ function executeInstructions<Context>(
           case 70 satisfies Opcode.CheckWritable:
             if (instruction.a.value < program.literalEndAddress) throw new RuntimeFault('runtime:writeToLiteral');
             continue;
-          case 71 satisfies Opcode.CopyBytes:
-            budgetCycles -= instruction.c.value >> BLOCK_COST_SHIFT;
-            bytes.copyWithin(instruction.a.value, instruction.b.value, instruction.b.value + instruction.c.value);
+          case 71 satisfies Opcode.CopyBytes: {
+            const size = instruction.d;
+            const sourceAddress = instruction.b.value;
+            address = instruction.a.value;
+            budgetCycles -= size >> BLOCK_COST_SHIFT;
+            if (size > MAX_LOOPED_SIZE) bytes.copyWithin(address, sourceAddress, sourceAddress + size);
+            else for (let index = 0; index < size; index++) bytes[address + index] = bytes[sourceAddress + index];
             continue;
-          case 72 satisfies Opcode.ClearBytes:
-            budgetCycles -= instruction.b.value >> BLOCK_COST_SHIFT;
-            bytes.fill(0, instruction.a.value, instruction.a.value + instruction.b.value);
+          }
+          case 72 satisfies Opcode.ClearBytes: {
+            const size = instruction.d;
+            address = instruction.a.value;
+            budgetCycles -= size >> BLOCK_COST_SHIFT;
+            if (size > MAX_LOOPED_SIZE) bytes.fill(0, address, address + size);
+            else for (let index = 0; index < size; index++) bytes[address + index] = 0;
             continue;
+          }
 
           case 73 satisfies Opcode.Call:
             instruction = code.resolveCall(instruction);

@@ -1,6 +1,7 @@
 import { MAX_BUDGET_CYCLES, type Processor } from './processor';
 
-const MAX_SKIPPED_CHECK_COUNT = 255;
+/** A check compares all memory in use, which can take as long as hundreds of short passes. */
+const MAX_SKIPPED_CHECK_COUNT = 4095;
 const MAX_TRACE_INTERVAL = 64;
 
 /** Passes that may differ in a row before checks become rarer. A polling loop needs two after each clock tick. */

@@ -1,5 +1,5 @@
 import type { Instruction } from './instruction';
-import { type LoadedInstruction, loadInstruction, type ArgumentMove } from './loaded-instruction';
+import { type ArgumentMove, type LoadedInstruction, loadInstruction } from './loaded-instruction';
 import { Opcode } from './opcodes';
 import type { FunctionInfo, Program } from './program';
 import { createRegisters, Register } from './register';
@@ -13,8 +13,10 @@ export class LoadedProgram {
   /** The registers of each function. */
   readonly windows: readonly (readonly Register[])[];
   private readonly program: Program<never>;
-  /** A `CallKnown` for each pair of a call through a pointer and a function that it has called. */
-  private readonly resolvedCalls = new Map<number, LoadedInstruction>();
+  /** The registers of each function that are live across any of its calls. */
+  private readonly liveRegisters: readonly (readonly Register[])[];
+  /** By the address of a call through a pointer, and then by the index of each function that it has called. */
+  private readonly resolvedCalls: (LoadedInstruction[] | null)[];
 
   constructor(program: Program<never>) {
     this.program = program;
@@ -22,7 +24,9 @@ export class LoadedProgram {
     this.windows = program.functions.map(({ windowStart, windowSize }) =>
       registers.slice(windowStart, windowStart + windowSize),
     );
+    this.liveRegisters = program.functions.map((info) => this.listLiveRegisters(info, info.liveRegisterCount));
     const instructions = (this.instructions = program.instructions.map((source) => loadInstruction(source, registers)));
+    this.resolvedCalls = new Array<null>(instructions.length).fill(null);
     for (let address = 0; address < instructions.length; address++) {
       const instruction = instructions[address];
       const { opcode, b, nextAddress, jumpAddress, exitAddress } = instruction.source;
@@ -38,16 +42,17 @@ export class LoadedProgram {
   /** Returns the `CallKnown` that is equivalent to the `Call` instruction `call` with its current function pointer. */
   resolveCall(call: LoadedInstruction): LoadedInstruction {
     const functionIndex = call.b.value - 1;
-    const key = call.source.address * this.windows.length + functionIndex;
-    let resolvedCall = this.resolvedCalls.get(key);
-    if (!resolvedCall) {
-      resolvedCall = loadInstruction(call.source, this.registers);
-      resolvedCall.costCycles = 0;
-      resolvedCall.isStep = false;
-      resolvedCall.next = call.next;
-      this.bindCall(this.instructions.push(resolvedCall) - 1, functionIndex);
-      this.resolvedCalls.set(key, resolvedCall);
-    }
+    const callsByFunction = (this.resolvedCalls[call.source.address] ??= []);
+    return (callsByFunction[functionIndex] ??= this.createResolvedCall(call, functionIndex));
+  }
+
+  /** The new instruction runs after `call`, which has already been charged. */
+  private createResolvedCall(call: LoadedInstruction, functionIndex: number): LoadedInstruction {
+    const resolvedCall = loadInstruction(call.source, this.registers);
+    resolvedCall.costCycles = 0;
+    resolvedCall.isStep = false;
+    resolvedCall.next = call.next;
+    this.bindCall(this.instructions.push(resolvedCall) - 1, functionIndex);
     return resolvedCall;
   }
 
@@ -65,10 +70,18 @@ export class LoadedProgram {
     call.g = address + 1;
     call.jumpTarget = this.instructions[callee.entry.address];
     call.argumentMoves = this.createArgumentMoves(call.source, callee);
-    const isOverwritten = (register: Register): boolean => ownLiveRegisterCount > 0 && register === call.a;
-    call.savedRegisters = this.windows[functionIndex]
-      .slice(0, ownLiveRegisterCount || callee.liveRegisterCount)
-      .filter((register) => !isOverwritten(register) && (register !== call.c || callee.frameSize > 0));
+    // Where a function calls itself, the live registers are those of this call, and the result replaces its target.
+    call.savedRegisters =
+      ownLiveRegisterCount > 0
+        ? this.listLiveRegisters(callee, ownLiveRegisterCount).filter((register) => register !== call.a)
+        : this.liveRegisters[functionIndex];
+  }
+
+  /** Returns the first `count` registers of a function's window, without an unused frame register. */
+  private listLiveRegisters({ windowStart, frameRegister, frameSize }: FunctionInfo, count: number): Register[] {
+    return this.registers
+      .slice(windowStart, windowStart + count)
+      .filter((register) => frameSize > 0 || register !== this.registers[frameRegister]);
   }
 
   private createArgumentMoves({ argumentRegisters }: Instruction, callee: FunctionInfo): ArgumentMove | null {

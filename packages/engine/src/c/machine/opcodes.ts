@@ -97,9 +97,9 @@ export enum Opcode {
 
   /** pointer */
   CheckWritable,
-  /** targetAddress, sourceAddress, size */
+  /** targetAddress, sourceAddress, #size */
   CopyBytes,
-  /** address, size */
+  /** address, #size */
   ClearBytes,
 
   /** target, functionPointer, #liveRegisterCount where a function calls itself; and `argumentRegisters` */

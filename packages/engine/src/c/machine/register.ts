@@ -10,6 +10,7 @@ export class Register {
 }
 
 export function createRegisters(values: readonly number[]): Register[] {
+  // `| 0` keeps an integer from an array of doubles unboxed in V8.
   const registers = values.map((value) => new Register(Object.is(value | 0, value) ? value | 0 : value));
   for (let index = 1; index < registers.length; index++) registers[index - 1].successor = registers[index];
   return registers;
