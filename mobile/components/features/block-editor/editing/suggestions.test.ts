@@ -67,6 +67,13 @@ describe('suggested blocks', () => {
     });
   });
 
+  it('map to the range of the slot', () => {
+    const getUpperBound = (slot: ReturnType<typeof getSlotDefinition>) =>
+      adaptValueToSlot(createBlock('map'), slot, 0, createContext('loop:')).slots?.toHigh;
+    expect(getUpperBound(getSlotDefinition('servoWrite', 'angle'))).toBe(180);
+    expect(getUpperBound(getSlotDefinition('analogWrite', 'duty'))).toBe(255);
+  });
+
   it('build the same expression from the outside in as from the inside out', () => {
     const context = createContext('loop:');
     const slot = getSlotDefinition('wait', 'duration');

@@ -30,6 +30,11 @@ function wrapOperand(operand: SlotValue, wrapper: SlotValue): Block | null {
   return isBlock(operand) && isBlock(wrapper) && isUsefulOperand(operand, wrapper) ? wrapValue(operand, wrapper) : null;
 }
 
+function fitMapRange(block: Block, slot: SlotDefinition): Block {
+  if (block.type !== 'map' || slot.kind !== 'number' || slot.mapUpperBound === undefined) return block;
+  return { ...block, slots: { ...block.slots, toHigh: slot.mapUpperBound } };
+}
+
 function isConditionSlot({ kind }: SlotDefinition): boolean {
   return kind === 'condition' || kind === 'level';
 }
@@ -54,7 +59,7 @@ export function adaptValueToSlot(
   current: SlotValue,
   { blockTypes }: Pick<SuggestionContext, 'blockTypes'>,
 ): Block {
-  const value = wrapOperand(current, block) ?? block;
+  const value = fitMapRange(wrapOperand(current, block) ?? block, slot);
   const needsComparison = isConditionSlot(slot) && !fitsSlot(value.type, slot) && blockTypes.includes('compare');
   return (needsComparison && wrapValue(value, createBlock('compare'))) || value;
 }

@@ -24,6 +24,8 @@ export interface ValueSlotDefinition {
   defaultValue: Literal;
   /** Common numbers, which the editor offers in one tap. */
   presets?: number[];
+  /** The upper output bound that a new `map` block gets in this slot. */
+  mapUpperBound?: number;
 }
 
 export interface PinSlotDefinition {

@@ -12,7 +12,7 @@ export const SERVO_BLOCKS: CategoryDefinitions<ServoBlockType> = {
     shape: 'statement',
     slots: {
       pin: { kind: 'pin', role: 'servo', defaultValue: '9' },
-      angle: defineNumberSlot(90, [0, 45, 90, 135, 180]),
+      angle: { ...defineNumberSlot(90, [0, 45, 90, 135, 180]), mapUpperBound: ANGLE_RANGE_DEGREES.max },
     },
     generate(block, writer) {
       const angle = clampInteger(writer, writer.getInteger(block, 'angle'), ANGLE_RANGE_DEGREES);
