@@ -62,7 +62,7 @@ export function PartsList({ schematic }: { schematic: Schematic }): ReactElement
                 key={index}
                 title={title}
                 subtitle={<Text className="font-medium text-sm text-muted">{details.join('\n')}</Text>}
-                leading={<Badge tone="accent" label={String(index + 1)} className="min-w-9 justify-center" />}
+                leading={<Badge tone="accent" label={String(index + 1)} className="min-w-10 justify-center" />}
                 trailing={wireColor && <WireSwatch color={wireColor} />}
               />
             ))}

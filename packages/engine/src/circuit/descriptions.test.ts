@@ -14,9 +14,9 @@ it.each(PART_TYPES)('names a %s and each of its pins in both languages', (type) 
 });
 
 it.each([
-  ['tp1', 'top + rail, column 2'],
-  ['bn6', 'bottom − rail, column 8'],
-  ['bp25', 'bottom + rail, column 30'],
+  ['tp1', 'top + rail, column\u00a02'],
+  ['bn6', 'bottom − rail, column\u00a08'],
+  ['bp25', 'bottom + rail, column\u00a030'],
 ])('names rail hole %s by its printed column', (pinName, expected) => {
   const breadboard = buildSchematic({ b: 'breadboard' }).components[1];
   expect(translateMessage(describePin(breadboard, pinName))).toBe(expected);
