@@ -1,4 +1,12 @@
-import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -17,6 +25,8 @@ export interface CodeEditorHandle {
 interface CodeEditorProps extends LineMarks {
   source: string;
   onChange: (source: string) => void;
+  /** Goes below the text, where it can appear without moving the lines. */
+  footer?: ReactNode;
   ref?: Ref<CodeEditorHandle>;
 }
 
@@ -24,7 +34,7 @@ interface CodeEditorProps extends LineMarks {
  * Edits C in a plain TextInput with invisible text, over coloured copies of the lines in view. Styled spans inside
  * the input would be rebuilt for the whole text on each keystroke, and a browser's textarea cannot hold them.
  */
-export function CodeEditor({ source, onChange, ref, ...marks }: CodeEditorProps): ReactElement {
+export function CodeEditor({ source, onChange, footer, ref, ...marks }: CodeEditorProps): ReactElement {
   const reportChange = useLatestCallback(onChange);
   const [store] = useState(() => createEditorStore(source, reportChange));
   const inputRef = useRef<TextInput>(null);
@@ -41,6 +51,7 @@ export function CodeEditor({ source, onChange, ref, ...marks }: CodeEditorProps)
   return (
     <View className="flex-1 overflow-hidden bg-code">
       <EditorViewport store={store} inputRef={inputRef} {...marks} />
+      {footer}
       <SymbolToolbar store={store} inputRef={inputRef} breakpoints={marks.breakpoints} />
     </View>
   );

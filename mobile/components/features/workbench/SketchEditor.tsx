@@ -33,7 +33,7 @@ function DiagnosticRow({ diagnostic, onPress }: { diagnostic: Diagnostic; onPres
   );
 }
 
-/** Edits a typed sketch, under its first error or warning. */
+/** Edits a typed sketch, above its first error or warning. */
 export function SketchEditor({ workbench }: { workbench: WorkbenchState }): ReactElement {
   const { problems, setCaretTarget } = workbench;
   const { program } = useCircuit(workbench);
@@ -62,17 +62,18 @@ export function SketchEditor({ workbench }: { workbench: WorkbenchState }): Reac
   }
 
   return (
-    <>
-      {shownDiagnostic && !problems.openProblem && (
-        <DiagnosticRow diagnostic={shownDiagnostic} onPress={() => setCaretTarget(shownDiagnostic)} />
-      )}
-      <CodeEditor
-        ref={editorRef}
-        source={program.source ?? ''}
-        onChange={editSource}
-        diagnostics={diagnostics}
-        breakpoints={breakpoints}
-      />
-    </>
+    <CodeEditor
+      ref={editorRef}
+      source={program.source ?? ''}
+      onChange={editSource}
+      diagnostics={diagnostics}
+      breakpoints={breakpoints}
+      footer={
+        shownDiagnostic &&
+        !problems.openProblem && (
+          <DiagnosticRow diagnostic={shownDiagnostic} onPress={() => setCaretTarget(shownDiagnostic)} />
+        )
+      }
+    />
   );
 }
