@@ -18,6 +18,8 @@ interface SimulationSidebarProps {
   controller: SimulationController;
   schematic: Schematic;
   problems: Problems;
+  /** Goes first, so that a short window shows it without scrolling. */
+  stepPanel: ReactNode;
   /** Goes below the sensors during a run. */
   inspector: ReactNode;
   /** Takes the place of the serial monitor during a run. */
@@ -29,6 +31,7 @@ export function SimulationSidebar({
   controller,
   schematic,
   problems,
+  stepPanel,
   inspector,
   plotter,
 }: SimulationSidebarProps): ReactElement {
@@ -42,6 +45,7 @@ export function SimulationSidebar({
       {isActive && <WarningRow problems={problems} className="my-2" />}
       {isActive && (
         <ScrollView className="grow-0">
+          {stepPanel}
           {hasModule && (
             <View className="mb-2">
               <SectionLabel title={t('tabs.controller')} className="h-11 pl-1" />

@@ -15,16 +15,15 @@ export function RunSidebar({ workbench }: { workbench: WorkbenchState }): ReactE
       schematic={schematic}
       problems={workbench.problems}
       plotter={instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />}
-      inspector={
-        <>
-          {workbench.isStepping && !workbench.isCodeVisible && (
-            <View className="-mx-4">
-              <StepPanel controller={controller} hasValues={false} />
-            </View>
-          )}
-          <ValueSections controller={controller} />
-        </>
+      stepPanel={
+        workbench.isStepping &&
+        !workbench.isCodeVisible && (
+          <View className="-mx-4 -mt-px">
+            <StepPanel controller={controller} hasValues={false} />
+          </View>
+        )
       }
+      inspector={<ValueSections controller={controller} />}
     />
   );
 }
