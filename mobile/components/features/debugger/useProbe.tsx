@@ -6,7 +6,8 @@ import { usePinText } from '@blinkbench/mobile/components/features/circuit-edito
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -65,12 +66,12 @@ export function useProbe(controller: SimulationController, schematic: Schematic)
       const label = <ProbeLabel controller={controller} schematic={schematic} target={target} />;
       return { tone: 'probe', label, ...listTargetIds(target) };
     }, [controller, schematic, target]),
-    setTarget: useCallback(
-      (tappedTarget) => {
-        const component = tappedTarget?.kind === 'component' && findComponent(schematic, tappedTarget.componentId);
-        setTarget(component && isBoardType(component.type) ? null : tappedTarget);
-      },
-      [schematic],
-    ),
+    setTarget: useLatestCallback((tappedTarget: CanvasTarget | null) => {
+      const component = tappedTarget?.kind === 'component' && findComponent(schematic, tappedTarget.componentId);
+      // Operating a button must not cover what it controls, nor move the probe that watches its effect.
+      const isButtonPress = component && component.type === 'pushButton';
+      if (isButtonPress && (target || controller.store.getState().status === 'running')) return;
+      setTarget(component && isBoardType(component.type) ? null : tappedTarget);
+    }),
   };
 }
