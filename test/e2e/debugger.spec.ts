@@ -82,6 +82,25 @@ test('probes a part, a pin and a wire, and moves dots only while current flows',
   await app.tapButtons('Step', 'Step');
   await expect(app.probe).toHaveText('Wire 0.00 V 0.00 mA');
   await expect(flowDots).toHaveCount(0);
+
+  await test.step('the C view follows the run and takes breakpoints', async () => {
+    await app.workbench.showCode();
+    await app.selectTab('C view');
+    await expect(app.currentLine).toContainText('digitalWrite(13, LOW);');
+    await app.tapButtons('Step back');
+    await expect(app.currentLine).toContainText('delay(');
+    await app.tapButtons('Breakpoint on line 6', 'Run');
+    await expect(page.getByText('Paused at your breakpoint')).toBeVisible();
+    await expect(app.blocks.runningBlock).toHaveAccessibleName(/^digitalWrite 13 HIGH/);
+  });
+
+  await test.step('a push button does not take the probe', async () => {
+    await app.tapButtons('Back', 'Open example Doorbell', 'Run');
+    await pointer.tap(await app.circuit.getBodyPoint('buzzer'));
+    await pointer.tap(await app.circuit.getBodyPoint('pushButton'));
+    await expect(app.circuit.getPart('buzzer')).toHaveAccessibleName(/Hz/);
+    await expect(app.probe).toContainText('Buzzer');
+  });
 });
 
 test('a challenge offers a lesson and typed C, but no fix', async ({ page, pointer }) => {

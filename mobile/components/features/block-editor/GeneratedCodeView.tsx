@@ -4,17 +4,34 @@ import { Button, Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 interface GeneratedCodeViewProps {
   program: BlockProgram;
-  selectedBlockId?: string | null;
+  markedBlockId?: string | null;
+  /** True while `markedBlockId` follows a run at full speed. */
+  isRunning?: boolean;
+  breakpointBlockIds?: readonly string[];
+  /** Makes each line a toggle for the first block at or after it. */
+  onToggleBreakpoint?: (blockId: string) => void;
   onEditAsC?: () => void;
 }
 
-/** The read-only sketch that a block program generates, with the lines of the selected block marked. */
-export function GeneratedCodeView({ program, selectedBlockId, onEditAsC }: GeneratedCodeViewProps): ReactElement {
+/** The read-only sketch that a block program generates, with the lines of one block marked. */
+export function GeneratedCodeView({
+  program,
+  markedBlockId,
+  isRunning,
+  breakpointBlockIds,
+  onToggleBreakpoint,
+  onEditAsC,
+}: GeneratedCodeViewProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { source, sourceMap } = useMemo(() => generateSketch(program), [program]);
+  const toggleBreakpoint = useLatestCallback((line: number) => {
+    const blockId = sourceMap.blockIdByLine.slice(line).find(Boolean);
+    if (blockId) onToggleBreakpoint?.(blockId);
+  });
   return (
     <View className="flex-1 bg-page px-3 pb-3">
       <View className="flex-row items-center gap-2 pl-1.5">
@@ -24,7 +41,15 @@ export function GeneratedCodeView({ program, selectedBlockId, onEditAsC }: Gener
         </Text>
         <CopyCodeButton source={source} />
       </View>
-      <CodePanel source={source} markedLines={sourceMap.linesByBlockId.get(selectedBlockId ?? '')} />
+      <CodePanel
+        source={source}
+        markedLines={sourceMap.linesByBlockId.get(markedBlockId ?? '')}
+        isRunning={isRunning}
+        breakpointLines={breakpointBlockIds?.flatMap(
+          (blockId) => sourceMap.linesByBlockId.get(blockId)?.firstLine ?? [],
+        )}
+        onToggleBreakpoint={onToggleBreakpoint && toggleBreakpoint}
+      />
       {onEditAsC && (
         <View className="flex-row items-center gap-3 pl-1.5 pt-3">
           <Text variant="caption" className="flex-1">

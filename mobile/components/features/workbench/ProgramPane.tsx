@@ -11,6 +11,7 @@ import { Keyboard, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
+import { RunningGeneratedCode } from './RunningGeneratedCode';
 import { RunningProgram } from './RunningProgram';
 import { SketchEditor } from './SketchEditor';
 import { useSchematic } from './useCircuit';
@@ -110,15 +111,28 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
   }
 
   function renderReadOnlyView(): ReactElement {
-    if (isGeneratedCodeShown)
-      return <GeneratedCodeView program={blocks} selectedBlockId={selectedBlockId} onEditAsC={editAsC} />;
+    if (isStopped) {
+      const markedBlockId = selectedBlockId ?? workbench.problems.markedProblem?.blockId;
+      return (
+        <>
+          <GeneratedCodeView program={blocks} markedBlockId={markedBlockId} onEditAsC={editAsC} />
+          {workbench.problems.openProblem && panel}
+        </>
+      );
+    }
     return (
       <>
-        <RunningProgram workbench={workbench} size="regular" />
+        {isGeneratedCodeShown ? (
+          <RunningGeneratedCode workbench={workbench} />
+        ) : (
+          <RunningProgram workbench={workbench} size="regular" />
+        )}
         {workbench.isStepping ? (
           <StepPanel controller={workbench.controller} hasValues={!hasSidebar} />
         ) : (
-          !isTyped && hasBlocks && <Banner className="m-4 bg-card" message={t('program.lockedWhileRunning')} />
+          !isTyped &&
+          !isGeneratedCodeShown &&
+          hasBlocks && <Banner className="m-4 bg-card" message={t('program.lockedWhileRunning')} />
         )}
       </>
     );
