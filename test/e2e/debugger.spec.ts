@@ -1,5 +1,5 @@
 import { DebuggerPage } from './pages/debugger.page';
-import { LAPTOP_DEVICE, SMALL_PHONE_DEVICE } from './support/devices';
+import { LAPTOP_DEVICE, PHONE_DEVICE, SMALL_PHONE_DEVICE } from './support/devices';
 import { expect, test } from './support/fixtures';
 
 /** Its LED is reversed. */
@@ -87,8 +87,13 @@ test('probes a part, a pin and a wire, and moves dots only while current flows',
     await app.workbench.showCode();
     await app.selectTab('C view');
     await expect(app.currentLine).toContainText('digitalWrite(13, LOW);');
+    // In landscape, the program and its Step back share the width with the sidebar.
+    const { width, height } = PHONE_DEVICE.viewport;
+    await page.setViewportSize({ width: height, height: width });
+    await expect(app.workbench.serialMonitor).toBeVisible();
     await app.tapButtons('Step back');
     await expect(app.currentLine).toContainText('delay(');
+    await page.setViewportSize({ width, height });
     await app.tapButtons('Breakpoint on line 6', 'Run');
     await expect(page.getByText('Paused at your breakpoint')).toBeVisible();
     await expect(app.blocks.runningBlock).toHaveAccessibleName(/^digitalWrite 13 HIGH/);

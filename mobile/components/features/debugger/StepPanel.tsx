@@ -31,8 +31,8 @@ export function StepPanel({ controller, hasValues }: StepPanelProps): ReactEleme
 
   return (
     <View className="gap-1.5 border-t border-line bg-card py-2">
-      <View className="flex-row items-center gap-2 px-4">
-        <Text aria-live="polite" numberOfLines={4} className="flex-1 font-medium text-sm leading-[18px]">
+      <View className="flex-row flex-wrap items-center gap-2 px-4">
+        <Text aria-live="polite" numberOfLines={4} className="min-w-40 flex-1 font-medium text-sm leading-[18px]">
           {formatSentence()}
         </Text>
         <Button

@@ -130,28 +130,30 @@ export function Workbench({
       </View>
       {banner}
       <View className="flex-1 flex-row overflow-hidden">
-        <RetainedView isVisible={!isCodeInFront} className="flex-1">
-          <CircuitPane
-            workbench={workbench}
-            hasSidebar={hasSidebar}
-            tools={hasFloatingUndo && isStopped && tools}
-            editorRef={editorRef}
-            {...task}
-          />
-          {areToolsFloating && !isStopped && (
-            <View className="absolute left-3 top-3 flex-row rounded-full bg-card" style={SHADOWS.soft}>
-              {tools}
-            </View>
-          )}
-        </RetainedView>
-        <RetainedView isVisible={workbench.isCodeVisible} className={getProgramClasses(workbench)}>
-          {isWide && (
-            <View className="border-b border-line bg-page px-4 py-3">
-              <ProgramTabs workbench={workbench} />
-            </View>
-          )}
-          <ProgramPane workbench={workbench} panel={renderProgramPanel()} onCopyAsSketch={onCopyAsSketch} />
-        </RetainedView>
+        <View className="flex-1 flex-row">
+          <RetainedView isVisible={!isCodeInFront} className="flex-1">
+            <CircuitPane
+              workbench={workbench}
+              hasSidebar={hasSidebar}
+              tools={hasFloatingUndo && isStopped && tools}
+              editorRef={editorRef}
+              {...task}
+            />
+            {areToolsFloating && !isStopped && (
+              <View className="absolute left-3 top-3 flex-row rounded-full bg-card" style={SHADOWS.soft}>
+                {tools}
+              </View>
+            )}
+          </RetainedView>
+          <RetainedView isVisible={workbench.isCodeVisible} className={getProgramClasses(workbench)}>
+            {isWide && (
+              <View className="border-b border-line bg-page px-4 py-3">
+                <ProgramTabs workbench={workbench} />
+              </View>
+            )}
+            <ProgramPane workbench={workbench} panel={renderProgramPanel()} onCopyAsSketch={onCopyAsSketch} />
+          </RetainedView>
+        </View>
         {hasSidebar && (workbench.status !== 'stopped' || workbench.hasSerialOutput) && (
           <RunSidebar workbench={workbench} />
         )}
