@@ -2,7 +2,7 @@ import { SKETCH_BLOCK_TYPES, type BlockProgram } from '@blinkbench/engine/blocks
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { EmptyState, Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BlockPreview } from './blocks/BlockPreview';
@@ -23,6 +23,8 @@ interface BlockEditorProps {
   onSelectBlock: (blockId: string | null) => void;
   isPaletteOpen: boolean;
   onPaletteOpenChange: (isOpen: boolean) => void;
+  /** Reports whether the palette or a slot picker is open. Keep its identity stable. */
+  onSheetOpenChange?: (isOpen: boolean) => void;
   errorBlockId?: string | null;
   breakpointBlockIds?: readonly string[];
   onToggleBreakpoint?: (blockId: string) => void;
@@ -34,6 +36,7 @@ export const BlockEditor = memo(function BlockEditor({
   isHidden = false,
   isPaletteOpen,
   onPaletteOpenChange,
+  onSheetOpenChange,
   errorBlockId,
   breakpointBlockIds,
   onToggleBreakpoint,
@@ -50,6 +53,9 @@ export const BlockEditor = memo(function BlockEditor({
   }
   if (isHidden && (editing.activeSlot || editing.pendingValue)) editing.closePicker();
 
+  const isSheetOpen = !isHidden && (isPaletteOpen || Boolean(editing.activeSlot));
+  useEffect(() => onSheetOpenChange?.(isSheetOpen), [onSheetOpenChange, isSheetOpen]);
+
   function renderPanel(): ReactNode {
     if (editing.pendingValue) {
       return (
@@ -65,7 +71,7 @@ export const BlockEditor = memo(function BlockEditor({
         </Panel>
       );
     }
-    if (isPaletteOpen || editing.activeSlot) return null;
+    if (isSheetOpen) return null;
     if (!editing.selectedBlock) return panel;
     return (
       <BlockActions

@@ -26,7 +26,7 @@ export interface TaskOptions {
   areFixesEnabled?: boolean;
   /** Marks the canvas while no problem does. Keep its identity stable. */
   hint?: CanvasHighlight;
-  /** The task in a few lines, shown while a wiring panel hides the goal panel. */
+  /** The task in a few lines, shown while an editing panel hides the goal panel. */
   instructions?: ReactNode;
   /** Renders a panel above the bar. `isCompact` is true where it shares that space with a pane or the program. */
   renderGoalPanel?: (status: RunStatus, isCompact: boolean) => ReactNode;

@@ -63,6 +63,9 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
     if (blockId) workbench.clearSelection();
   });
   const setPaletteOpen = useLatestCallback((isOpen: boolean) => workbench.setPaletteOpen('code', isOpen));
+  const setSheetOpen = useLatestCallback((isBlockSheetOpen: boolean) =>
+    workbench.editorStore.setState({ isBlockSheetOpen }),
+  );
 
   function editAsC(): void {
     const program = createProgram(blocks);
@@ -102,6 +105,7 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
         onSelectBlock={selectBlock}
         isPaletteOpen={isPaletteOpen}
         onPaletteOpenChange={setPaletteOpen}
+        onSheetOpenChange={setSheetOpen}
         errorBlockId={workbench.problems.markedProblem?.blockId}
         breakpointBlockIds={breakpoints.blockIds}
         onToggleBreakpoint={breakpoints.toggle}

@@ -12,6 +12,7 @@ import { useStore } from 'zustand';
 
 import { ActionBar } from './ActionBar';
 import { CircuitPane, type TaskOptions } from './CircuitPane';
+import { HostHeader } from './HostHeader';
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { ProgramPane } from './ProgramPane';
 import { ProgramTabs } from './ProgramTabs';
@@ -118,7 +119,11 @@ export function Workbench({
     <Screen>
       <View className="flex-row">
         <View className="flex-1">
-          {!isTypingSketch && header}
+          {header && !isTypingSketch && (
+            <HostHeader workbench={workbench} instructions={task?.instructions}>
+              {header}
+            </HostHeader>
+          )}
           {renderTitleBar()}
         </View>
         {actionBarPlacement !== 'bottom' && (

@@ -51,9 +51,16 @@ interface EditorState {
   caretTarget: SourcePosition | null;
   /** The editor whose palette is open. */
   openPalette: WorkbenchView | null;
+  /** True while the block palette or a slot picker replaces the goal panel. */
+  isBlockSheetOpen: boolean;
 }
 
-const INITIAL_EDITOR_STATE: EditorState = { programTab: 'blocks', caretTarget: null, openPalette: null };
+const INITIAL_EDITOR_STATE: EditorState = {
+  programTab: 'blocks',
+  caretTarget: null,
+  openPalette: null,
+  isBlockSheetOpen: false,
+};
 
 /** What changes while editing is in `history` and `editorStore`, so that only its subscribers render. */
 export interface WorkbenchState extends WorkbenchHandle {

@@ -74,7 +74,7 @@ function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement 
       isContained={false}
       className={mergeClasses(
         isOpen ? 'shrink' : 'absolute inset-x-0 bottom-0',
-        mode === 'block' ? 'max-h-[64%]' : 'max-h-[80%]',
+        mode === 'block' ? 'max-h-[64%]' : 'max-h-[85%]',
       )}
     >
       <Panel

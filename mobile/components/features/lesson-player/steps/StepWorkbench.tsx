@@ -110,7 +110,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
         allowedParts: step.allowedParts,
         areFixesEnabled: false,
         hint,
-        instructions: <TaskInstructions source={step.body} />,
+        instructions: !isGoalMet && <TaskInstructions source={step.body} />,
         renderGoalPanel,
       }}
       onViewChange={setView}
