@@ -3,7 +3,8 @@ import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
-import { IconButton } from './IconButton';
+import { Icon } from './Icon';
+import { SpringPressable } from './SpringPressable';
 
 /** Less hidden content than this is only padding. */
 const MIN_HIDDEN_HEIGHT = 32;
@@ -47,8 +48,16 @@ export function CuedScrollView({ className, style, ref, ...scrollViewProps }: Cu
         onScroll={({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y })}
       />
       {hasMoreBelow && (
-        <View className="absolute bottom-2 right-4 rounded-full bg-card" style={SHADOWS.soft}>
-          <IconButton variant="tint" icon="arrow-down" label={t('actions.scrollDown')} onPress={scrollPage} />
+        <View className="absolute bottom-0 right-0">
+          <SpringPressable
+            aria-label={t('actions.scrollDown')}
+            className="h-11 w-11 items-end justify-end p-0.5"
+            onPress={scrollPage}
+          >
+            <View className="h-6 w-6 items-center justify-center rounded-full bg-primary" style={SHADOWS.soft}>
+              <Icon name="arrow-down" size={16} color="white" />
+            </View>
+          </SpringPressable>
         </View>
       )}
     </View>
