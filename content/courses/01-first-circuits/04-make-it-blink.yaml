@@ -65,7 +65,7 @@ steps:
       es: Los bloques de **setup** se ejecutan una vez. Añade **setup** y, dentro, un **digitalWrite** que ponga el pin 13 en HIGH.
     goal:
       - type: behavior
-        title: { en: The LED turns on, es: El LED se enciende }
+        title: { en: A block in setup lights the LED, es: Un bloque de setup enciende el LED }
         expect:
           - { of: led, becomes: on, toMs: 2000 }
     hints:

@@ -1,3 +1,4 @@
+import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { describeCheck, type TestResult } from '@blinkbench/engine/grading';
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -7,11 +8,18 @@ import { View } from 'react-native';
 
 import { findFailureDiagnostic } from './failure-diagnostic';
 
+interface FailureExplanationProps {
+  testResult: TestResult;
+  diagnostic: Diagnostic | undefined;
+}
+
 /** What a failed test expected, what happened, and the diagnostic that explains it. */
-function FailureExplanation({ checks, diagnostic }: Pick<TestResult, 'checks' | 'diagnostic'>): ReactElement {
+function FailureExplanation({ testResult, diagnostic }: FailureExplanationProps): ReactElement {
   const { t } = useTranslation('goals');
   const { formatMessage } = useFormatters();
-  const failedCheck = checks.find((check) => !check.isPassed);
+  // The only check of a run that an error aborted says no more than that there was an error.
+  const isRunAborted = testResult.diagnostic !== undefined && isErrorDiagnostic(testResult.diagnostic);
+  const failedCheck = isRunAborted ? undefined : testResult.checks.find((check) => !check.isPassed);
   return (
     <View role="status" className="gap-1.5 rounded-panel border border-warning-line bg-warning-tint px-3 py-2">
       {failedCheck && (
@@ -21,7 +29,7 @@ function FailureExplanation({ checks, diagnostic }: Pick<TestResult, 'checks' | 
       )}
       {diagnostic && (
         <View>
-          <Text variant="label" className="text-caption">
+          <Text variant="label" className={failedCheck ? 'text-caption' : 'text-warning-ink'}>
             {t(`diagnostics:titles.${diagnostic.code}`)}
           </Text>
           <Text className="text-caption text-muted">{formatMessage(diagnostic)}</Text>
@@ -69,7 +77,7 @@ export function GoalChecklist({ titles, testResults = [], hasExplanation }: Goal
               </Text>
             </View>
             {index === explainedIndex && (
-              <FailureExplanation checks={testResults[index].checks} diagnostic={findFailureDiagnostic(testResults)} />
+              <FailureExplanation testResult={testResults[index]} diagnostic={findFailureDiagnostic(testResults)} />
             )}
           </View>
         );

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 720;
-const MAX_CONTENT_HEIGHT_FRACTION = 0.3;
+const MAX_CONTENT_HEIGHT_FRACTION = 0.35;
 
 interface PanelHeight {
   /** True where the editor has no height to spare for a goal panel. */

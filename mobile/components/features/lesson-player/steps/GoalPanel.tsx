@@ -81,7 +81,6 @@ export function GoalPanel({
             <>
               <Text
                 variant={isExpanded ? 'heading' : 'label'}
-                numberOfLines={2}
                 className={isExpanded ? 'text-base leading-5' : 'leading-5'}
               >
                 {isExpanded ? step.title : nextTest?.title}
