@@ -34,7 +34,7 @@ export function ExerciseWorkspace({
   const { t } = useTranslation('cExercise');
   const isKeyboardVisible = useIsKeyboardVisible();
   const editorRef = useRef<CodeEditorHandle>(null);
-  const { result, diagnostics, isChecking, startCheck } = useExerciseCheck(step, source, onGraded);
+  const { result, isStale, diagnostics, isChecking, startCheck } = useExerciseCheck(step, source, onGraded);
 
   const focusDiagnostic = useCallback(({ line, column }: Diagnostic) => {
     if (line !== undefined) editorRef.current?.focusPosition(line, column);
@@ -69,7 +69,7 @@ export function ExerciseWorkspace({
       {!isKeyboardVisible && (
         <CuedScrollView className="max-h-[42%]">
           {result ? (
-            <ResultCard result={result} onSelectDiagnostic={focusDiagnostic} />
+            <ResultCard result={result} isStale={isStale} onSelectDiagnostic={focusDiagnostic} />
           ) : (
             <CasePanel exerciseCase={step} outputKind="expected" />
           )}

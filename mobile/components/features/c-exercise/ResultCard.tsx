@@ -10,9 +10,15 @@ import { OutputBoxes } from './OutputBoxes';
 import { listDiagnostics } from './useExerciseCheck';
 
 const MAX_DIAGNOSTIC_COUNT = 3;
+const STATUS_STYLES = {
+  passed: { tone: 'accent', icon: 'check', iconClass: 'bg-primary', textClass: 'text-accent-ink' },
+  failed: { tone: 'danger', icon: 'x', iconClass: 'bg-danger-fill', textClass: 'text-danger-ink' },
+  stale: { tone: undefined, icon: 'clock', iconClass: 'bg-faint', textClass: 'text-muted' },
+} as const;
 
 interface ResultProps {
   result: ExerciseResult;
+  isStale: boolean;
   onSelectDiagnostic: (diagnostic: Diagnostic) => void;
 }
 
@@ -21,29 +27,25 @@ interface VerdictProps extends ResultProps, PropsWithChildren {
   message?: string;
 }
 
-function Verdict({ result, title, message, onSelectDiagnostic, children }: VerdictProps): ReactElement {
+function Verdict({ result, isStale, title, message, onSelectDiagnostic, children }: VerdictProps): ReactElement {
   const { t } = useTranslation('cExercise');
   const { formatMessage } = useFormatters();
   const { isPassed, caseResults } = result;
   const passedCount = caseResults.filter((other) => other.isPassed).length;
+  const gradedStatus = isPassed ? 'passed' : 'failed';
+  const status = isStale ? 'stale' : gradedStatus;
+  const { tone, icon, iconClass, textClass } = STATUS_STYLES[status];
   return (
-    <Card
-      role="status"
-      aria-label={t('result.label')}
-      tone={isPassed ? 'accent' : 'danger'}
-      className="gap-2 rounded-panel p-3.5"
-    >
+    <Card role="status" aria-label={t('result.label')} tone={tone} className="gap-2 rounded-panel p-3.5">
       <View className="flex-row items-center gap-2.5">
-        <View
-          className={`h-7 w-7 items-center justify-center rounded-full ${isPassed ? 'bg-primary' : 'bg-danger-fill'}`}
-        >
-          <Icon name={isPassed ? 'check' : 'x'} size={16} color="white" />
+        <View className={`h-7 w-7 items-center justify-center rounded-full ${iconClass}`}>
+          <Icon name={icon} size={16} color="white" />
         </View>
         <Text variant="subheading" className="flex-1">
           {title}
         </Text>
-        <Text variant="overline" className={isPassed ? 'text-accent-ink' : 'text-danger-ink'}>
-          {t(isPassed ? 'result.passed' : 'result.failed')}
+        <Text variant="overline" className={textClass}>
+          {t(`result.${status}`)}
         </Text>
       </View>
       {listDiagnostics(result)

@@ -6,6 +6,8 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 interface ExerciseCheck {
   /** It outlives edits, so that the learner can read it while fixing the code. */
   result: ExerciseResult | undefined;
+  /** True if `source` has changed since `result` was graded. */
+  isStale: boolean;
   /** The result's diagnostics, while their lines still match `source`. */
   diagnostics: Diagnostic[];
   isChecking: boolean;
@@ -41,6 +43,7 @@ export function useExerciseCheck(
 
   return {
     result: isCurrent || !check?.result?.isPassed ? check?.result : undefined,
+    isStale: !isCurrent,
     diagnostics: useMemo(() => (currentResult ? listDiagnostics(currentResult) : []), [currentResult]),
     isChecking,
     startCheck: () => setCheck({ source }),
