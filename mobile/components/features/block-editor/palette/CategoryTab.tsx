@@ -3,12 +3,14 @@ import { Icon, memoizePressable, SpringPressable, Text } from '@blinkbench/mobil
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useFontScale, useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BLOCK_TONES, CATEGORY_ICONS } from '../blocks/block-appearance';
 
 /** Larger text needs the icon's width. */
 const MAX_FONT_SCALE_WITH_ICON = 1.1;
+/** In a shorter window, a second row of tabs would leave room for only one block. */
+const MIN_HEIGHT_FOR_TWO_ROWS = 480;
 
 interface CategoryTabProps {
   category: BlockCategory;
@@ -24,14 +26,15 @@ export const CategoryTab = memoizePressable(function CategoryTab({
   const { t } = useTranslation('blockEditor');
   const { colors } = useTheme();
   const { fill, ink } = BLOCK_TONES[category];
-  const hasIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON;
+  const isSingleRow = useWindowDimensions().height < MIN_HEIGHT_FOR_TWO_ROWS;
+  const hasIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON && !isSingleRow;
   const label = t(`categories.${category}`);
   return (
     <SpringPressable
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      className="min-h-11 grow basis-[30%] flex-row items-center gap-1 rounded-full pl-1.5 pr-1"
+      className={`min-h-11 grow flex-row items-center gap-1 rounded-full pl-1.5 pr-1 ${isSingleRow ? 'basis-auto' : 'basis-[30%]'}`}
       style={{ backgroundColor: colors[isSelected ? fill : 'inset'] }}
       onPress={onPress}
     >
@@ -46,7 +49,7 @@ export const CategoryTab = memoizePressable(function CategoryTab({
       <Text
         variant="label"
         numberOfLines={1}
-        className={hasIcon ? 'shrink text-caption' : 'flex-1 text-center text-caption'}
+        className={hasIcon ? 'shrink text-caption' : 'shrink grow text-center text-caption'}
         style={{ color: colors[isSelected ? ink : 'ink'] }}
       >
         {label}
