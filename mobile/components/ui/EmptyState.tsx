@@ -15,12 +15,22 @@ interface EmptyStateProps extends PropsWithChildren {
   mood?: MascotMood;
   /** Shown on a disc at the illustration's edge. */
   icon?: IconName;
+  /** The illustration is left out in a shorter window. */
+  minHeightForIllustration?: number;
   className?: string;
 }
 
 /** A round illustration and an explanation. The children are the actions below them. */
-export function EmptyState({ title, message, mood, icon, className, children }: EmptyStateProps): ReactElement {
-  const hasIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+export function EmptyState({
+  title,
+  message,
+  mood,
+  icon,
+  minHeightForIllustration = MIN_HEIGHT_FOR_ILLUSTRATION,
+  className,
+  children,
+}: EmptyStateProps): ReactElement {
+  const hasIllustration = useWindowDimensions().height >= minHeightForIllustration;
   return (
     <View className={mergeClasses('w-full max-w-[400px] items-center gap-2 self-center', className)}>
       <View

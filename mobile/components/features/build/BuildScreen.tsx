@@ -14,6 +14,8 @@ import { DraftHero } from './DraftHero';
 import { findUnusedTitleNumber, type ListEntry, type StoredEntry } from './list-entries';
 import { useStoredEntries } from './useStoredEntries';
 
+const MIN_HEIGHT_FOR_ILLUSTRATION_AND_EXAMPLES = 740;
+
 export function BuildScreen(): ReactElement {
   const { t } = useTranslation('build');
   const navigation = useNavigation();
@@ -59,7 +61,13 @@ export function BuildScreen(): ReactElement {
         />
       </View>
       {isEmpty && (
-        <EmptyState icon="cpu" className="pb-2" title={t('empty.title')} message={t('empty.message')}>
+        <EmptyState
+          icon="cpu"
+          minHeightForIllustration={MIN_HEIGHT_FOR_ILLUSTRATION_AND_EXAMPLES}
+          className="pb-2"
+          title={t('empty.title')}
+          message={t('empty.message')}
+        >
           {newCircuitButton}
         </EmptyState>
       )}
