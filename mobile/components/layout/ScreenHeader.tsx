@@ -1,9 +1,10 @@
 import { IconButton, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { HeaderTitle } from './HeaderTitle';
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
@@ -26,18 +27,13 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const titleLineCount = useFontScale() > 1 ? 2 : 1;
   return (
     <View
       className={mergeClasses('min-h-[58px] flex-row items-center gap-2.5 border-b border-line px-3 py-1.5', className)}
     >
       <IconButton icon={backIcon} label={t('actions.back')} onPress={() => onBack()} />
       <View className="flex-1">
-        {title !== undefined && (
-          <Text variant="heading" role="heading" numberOfLines={titleLineCount}>
-            {title}
-          </Text>
-        )}
+        {title !== undefined && <HeaderTitle title={title} />}
         {typeof subtitle === 'string' ? (
           <Text variant="caption" numberOfLines={1}>
             {subtitle}

@@ -1,4 +1,5 @@
 import { ClockStatus, StatusLine } from '@blinkbench/mobile/components/features/simulation';
+import { HeaderTitle } from '@blinkbench/mobile/components/layout';
 import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement, ReactNode } from 'react';
@@ -37,9 +38,7 @@ export function WorkbenchTitle({
   const content = (
     <>
       <View className="flex-row items-center gap-1.5">
-        <Text variant="heading" role="heading" numberOfLines={1} className="shrink">
-          {title}
-        </Text>
+        <HeaderTitle title={title} />
         {onRename && <Icon name="edit-2" size={12} color="muted" />}
       </View>
       <Subtitle workbench={workbench} subtitle={subtitle} />

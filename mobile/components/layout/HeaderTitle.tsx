@@ -1,0 +1,21 @@
+import { Text } from '@blinkbench/mobile/components/ui';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
+import type { ReactElement } from 'react';
+
+const MAX_TITLE_FONT_SCALE = 1.1;
+
+/** The title in a `ScreenHeader`. With large text it may take a second line. */
+export function HeaderTitle({ title }: { title: string }): ReactElement {
+  const lineCount = useFontScale() > 1 ? 2 : 1;
+  return (
+    <Text
+      variant="heading"
+      role="heading"
+      numberOfLines={lineCount}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      className="shrink"
+    >
+      {title}
+    </Text>
+  );
+}
