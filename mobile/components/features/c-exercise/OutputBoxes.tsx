@@ -1,6 +1,7 @@
 import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +17,8 @@ const MARK_CLASSES = {
   expected: `bg-accent-wash text-accent-ink ${UNDERLINE_CLASSES}`,
   actual: `bg-tile-rose text-danger-ink ${UNDERLINE_CLASSES}`,
 };
+
+const LABEL_WIDTH = 82;
 
 /** Such a line would wrap beside the label on a small phone, which looks like a line break. */
 const LONG_LINE_PATTERN = /.{20}/;
@@ -37,9 +40,14 @@ interface OutputBoxProps {
 function OutputBox({ kind, content, isStacked }: OutputBoxProps): ReactElement {
   const { t } = useTranslation('cExercise');
   const label = t(`boxes.${kind}`);
+  const labelWidth = LABEL_WIDTH * useFontScale();
   return (
     <View className={isStacked ? 'gap-1' : 'flex-row gap-2'}>
-      <Text variant="caption" className={isStacked ? 'font-semibold' : 'w-[82px] pt-2.5 font-semibold'}>
+      <Text
+        variant="caption"
+        className={isStacked ? 'font-semibold' : 'pt-2.5 font-semibold'}
+        style={!isStacked && { width: labelWidth }}
+      >
         {label}
       </Text>
       <View role="group" aria-label={label} className="shrink grow rounded-xl border border-line bg-card px-3 py-2">

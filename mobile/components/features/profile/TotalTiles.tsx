@@ -1,10 +1,14 @@
 import { Card, IconBadge, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Totals } from './achievements';
+
+/** About the width of the longest label, so that the tiles grow from the same size. */
+const MIN_CONTENT_WIDTH = 64;
 
 function TotalTile({ icon, label, count }: { icon: IconName; label: string; count: number }): ReactElement {
   return (
@@ -15,7 +19,11 @@ function TotalTile({ icon, label, count }: { icon: IconName; label: string; coun
       className="grow items-center rounded-tile px-1 py-2.5"
     >
       <IconBadge icon={icon} size={34} />
-      <Text variant="heading" className="mt-0.5 min-w-16 text-center text-xl">
+      <Text
+        variant="heading"
+        className="mt-0.5 text-center text-xl"
+        style={{ minWidth: MIN_CONTENT_WIDTH * useFontScale() }}
+      >
         {count}
       </Text>
       <Text variant="caption" className="text-xs">

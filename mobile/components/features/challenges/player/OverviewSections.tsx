@@ -6,6 +6,7 @@ import { CircuitThumbnail, PartIcon } from '@blinkbench/mobile/components/featur
 import { CodeBlock } from '@blinkbench/mobile/components/features/markdown';
 import { Card, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,6 +15,8 @@ import { ScoreBadge } from '../ScoreBadge';
 
 export const AllowedParts = memo(function AllowedParts({ partTypes }: { partTypes: PartType[] }): ReactElement {
   const { t } = useTranslation('challenges');
+  const hasLargeText = useFontScale() > 1;
+  const basisClass = partTypes.length > 4 ? 'basis-[30%]' : 'basis-[20%]';
   return (
     <View className="gap-2">
       <SectionLabel title={t('allowedParts')} />
@@ -22,7 +25,7 @@ export const AllowedParts = memo(function AllowedParts({ partTypes }: { partType
           <View
             key={type}
             role="listitem"
-            className={`grow items-center gap-1 rounded-panel bg-inset py-2 ${partTypes.length > 4 ? 'basis-[30%]' : 'basis-[20%]'}`}
+            className={`grow items-center gap-1 rounded-panel bg-inset py-2 ${hasLargeText ? 'basis-[40%]' : basisClass}`}
           >
             <PartIcon type={type} width={48} height={36} />
             <Text variant="label" className="text-center text-xs text-muted">

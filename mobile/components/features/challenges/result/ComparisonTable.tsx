@@ -4,6 +4,7 @@ import { capitalizeText } from '@blinkbench/engine/utilities';
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -44,12 +45,14 @@ function Cell({ text, variant, isMismatch }: CellProps): ReactElement {
 
 function Row({ name, children }: PropsWithChildren<{ name: 'input' | 'expected' | 'observed' }>): ReactElement {
   const { t } = useTranslation('challenges');
+  // Large text needs the whole width for the cells, so the header goes above them.
+  const widthClass = useFontScale() > 1 ? 'w-full' : 'w-[72px]';
   return (
-    <View role="row" className="flex-row gap-1">
+    <View role="row" className="flex-row flex-wrap gap-1">
       <Text
         role="rowheader"
         variant="label"
-        className={`w-[72px] self-center text-xs ${name === 'observed' ? 'text-danger-ink' : 'text-muted'}`}
+        className={`${widthClass} self-center text-xs ${name === 'observed' ? 'text-danger-ink' : 'text-muted'}`}
       >
         {t(`result.${name}`)}
       </Text>
