@@ -56,7 +56,9 @@ export function AuthLayout({ mode, hasError, getEmail, children }: AuthLayoutPro
         </View>
         <Mascot mood={hasError ? 'puzzled' : 'happy'} className="-mr-2 mb-3 h-36 w-[30%]" />
       </View>
-      {children}
+      <View role="form" className="gap-4">
+        {children}
+      </View>
       <View className="flex-row flex-wrap items-center justify-center">
         <Text className="text-muted">{t(`${alternative.mode}.prompt`)}</Text>
         <Button

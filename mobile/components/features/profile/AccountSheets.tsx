@@ -33,7 +33,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   });
   return (
     <BottomSheet isOpen title={t('password.action')} subtitle={t('password.hint')} onClose={onClose}>
-      <View className="gap-4 py-2">
+      <View role="form" className="gap-4 py-2">
         <AccountField form={form} name="currentPassword" variant="password" nextName="newPassword" />
         <AccountField form={form} name="newPassword" variant="newPassword" />
       </View>
