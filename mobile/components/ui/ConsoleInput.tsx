@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 import { IconButton } from './IconButton';
 
 interface ConsoleInputProps {
-  /** The accessible name and placeholder. */
+  /** The accessible name. */
   label: string;
   leading?: ReactNode;
   /** Text that fails is not sent, and stays in the field. */
@@ -31,7 +31,7 @@ export function ConsoleInput({ label, leading, validateText, onSend }: ConsoleIn
       {leading}
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={t('consolePlaceholder')}
         placeholderTextColor={colors.codeMuted}
         autoCapitalize="none"
         autoCorrect={false}
