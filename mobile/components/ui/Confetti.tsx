@@ -1,8 +1,9 @@
 import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { THEME_COLORS } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import ConfettiCannon from 'react-native-confetti-cannon';
+import { View } from 'react-native';
+
+import { ConfettiBurst } from './ConfettiBurst';
 
 const CONFETTI_COUNT = 50;
 const CONFETTI_COLORS = (['blockControl', 'danger', 'accentSoft', 'codeFunction', 'codeNumber'] as const).map(
@@ -11,19 +12,12 @@ const CONFETTI_COLORS = (['blockControl', 'danger', 'accentSoft', 'codeFunction'
 
 /** Falls once over its parent, and not at all with reduced motion. */
 export function Confetti(): ReactElement | null {
-  const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const [hasFallen, setHasFallen] = useState(false);
   if (isMotionReduced || hasFallen) return null;
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      <ConfettiCannon
-        fadeOut
-        count={CONFETTI_COUNT}
-        colors={CONFETTI_COLORS}
-        origin={{ x: width / 2, y: -20 }}
-        onAnimationEnd={() => setHasFallen(true)}
-      />
+      <ConfettiBurst count={CONFETTI_COUNT} colors={CONFETTI_COLORS} onAnimationEnd={() => setHasFallen(true)} />
     </View>
   );
 }

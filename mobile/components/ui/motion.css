@@ -16,6 +16,22 @@
   }
 }
 
+@keyframes confetti {
+  from {
+    animation-timing-function: ease-out;
+  }
+
+  10% {
+    translate: var(--peak-x) var(--peak-y);
+    animation-timing-function: ease-in;
+  }
+
+  to {
+    translate: var(--peak-x) 0;
+    rotate: var(--rotation);
+  }
+}
+
 @media (prefers-reduced-motion: no-preference) {
   .motion-press {
     transition: scale 160ms cubic-bezier(0.3, 1.3, 0.5, 1);
@@ -36,6 +52,16 @@
 
   .motion-pulse {
     animation: pulse 1400ms ease-in-out infinite;
+  }
+
+  .motion-confetti {
+    position: absolute;
+    bottom: -20px;
+    left: 50%;
+    width: 12px;
+    height: 8px;
+    border-radius: 2px;
+    animation: confetti 3200ms;
   }
 }
 
