@@ -11,10 +11,8 @@ import { usePartState } from '../usePartState';
 import { usePartText } from '../usePartText';
 import { getHighlightAnchor } from '../viewport/framing';
 import { CanvasBubble, type BubbleViewProps } from './CanvasBubble';
-import { hasReadout } from './readouts';
+import { listReadouts } from './readouts';
 
-/** More bubbles than this would cover the circuit. */
-const MAX_READOUT_COUNT = 6;
 /** Clears the highlight's outline, in canvas units. */
 const ANCHOR_MARGIN = 7;
 
@@ -35,13 +33,13 @@ function ReadoutText({ component, live }: ReadoutProps): ReactElement {
 const ReadoutBubble = memo(function ReadoutBubble({
   component,
   live,
-  ...viewProps
-}: BubbleViewProps & ReadoutProps): ReactElement | null {
+  ...bubbleProps
+}: BubbleViewProps & ReadoutProps & { isBelow: boolean }): ReactElement | null {
   const { formatReadout } = usePartText();
   const isShown = usePartState(live, component.id, (state) => formatReadout(state) !== undefined);
   if (!isShown) return null;
   return (
-    <CanvasBubble anchor={getOutlineBounds(component)} color="codeRaised" isSecondary {...viewProps}>
+    <CanvasBubble anchor={getOutlineBounds(component)} color="codeRaised" isSecondary {...bubbleProps}>
       <ReadoutText component={component} live={live} />
     </CanvasBubble>
   );
@@ -81,11 +79,9 @@ export const Bubbles = memo(function Bubbles({ layout, highlight, live, ...viewP
     <>
       {live &&
         highlight?.tone !== 'probe' &&
-        layout.schematic.components
-          .filter(({ type }) => hasReadout(type))
-          .slice(0, MAX_READOUT_COUNT)
-          .filter(({ id }) => id !== labelledId)
-          .map((component) => <ReadoutBubble key={component.id} component={component} live={live} {...viewProps} />)}
+        listReadouts(layout.schematic.components)
+          .filter(({ component }) => component.id !== labelledId)
+          .map((readout) => <ReadoutBubble key={readout.component.id} {...readout} live={live} {...viewProps} />)}
       {highlight && <HighlightBubble layout={layout} highlight={highlight} {...viewProps} />}
     </>
   );

@@ -44,13 +44,15 @@ interface CanvasBubbleProps extends PropsWithChildren<BubbleViewProps> {
   color: ColorName;
   /** Whether the bubble shrinks and then hides as the view zooms out, so that it does not cover the circuit. */
   isSecondary?: boolean;
+  isBelow?: boolean;
 }
 
-/** A bubble that follows its anchor: above it, or below it at the top edge of the view. */
+/** A bubble that follows its anchor: above it, or below it with `isBelow` and at the top edge of the view. */
 export function CanvasBubble({
   anchor,
   color,
   isSecondary = false,
+  isBelow = false,
   animatedViewport,
   viewWidth,
   children,
@@ -67,7 +69,7 @@ export function CanvasBubble({
     const isHidden = width === 0 || (isSecondary && scale < MIN_VISIBLE_SCALE);
     const anchorX = (anchor.x + anchor.width / 2) * scale + x;
     const topAbove = anchor.y * scale + y - ARROW_GAP - height;
-    const isAbove = topAbove >= 0;
+    const isAbove = !isBelow && topAbove >= 0;
     const left = clamp(anchorX - width / 2, EDGE_MARGIN, viewWidth - EDGE_MARGIN - width);
     return {
       left,
