@@ -40,7 +40,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Without this, and with preflight, a browser resolves 50 variables and two pseudo-elements for every element.
-  experimental: { optimizeUniversalDefaults: isWeb },
+  // It changes no computed style, and Tailwind warns about it at each start, so only exports use it.
+  experimental: { optimizeUniversalDefaults: isWeb && process.env.NODE_ENV === 'production' },
   // Each bundled weight is a font family of its own, so `font-bold` selects a family.
   corePlugins: { preflight: false, fontWeight: false, fontSize: false, lineHeight: false },
   plugins: [scaledTextPlugin],

@@ -11,8 +11,16 @@ export function startMetro(port: number, apiUrl: string): ChildProcess {
   const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   return spawn(process.execPath, [expoCliPath, 'start', '--web', '--port', String(port)], {
     cwd: join(PROJECT_DIRECTORY, 'dev'),
-    // Without lazy bundling the deferred screens arrive with the first bundle, and need no network afterwards.
-    env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_NO_METRO_LAZY: '1', BROWSER: 'none', EXPO_PUBLIC_API_URL: apiUrl },
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      // Without lazy bundling the deferred screens arrive with the first bundle, and need no network afterwards.
+      EXPO_NO_METRO_LAZY: '1',
+      // Headless mode would skip the check of the web dependencies, with a warning.
+      EXPO_NO_WEB_SETUP: '0',
+      BROWSER: 'none',
+      EXPO_PUBLIC_API_URL: apiUrl,
+    },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }
