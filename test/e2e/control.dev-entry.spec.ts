@@ -97,6 +97,7 @@ test('stops sending after a lost link, and sends nothing from that time after Re
   await fake.tapButton('Lose link');
   await expect(page.getByRole('alert')).toContainText('Connection lost');
   await expect(control.getButton('Up')).toBeDisabled();
+  await expect(page.getByRole('slider', { name: 'Slider 1' })).toBeDisabled();
   await pointer.tap(await getCenter(control.getButton('Up')));
   await control.dragSlider('Slider 1', 1);
 

@@ -50,7 +50,11 @@ export function PadSlider({ id, className }: { id: SliderId; className?: string 
       <Text aria-hidden variant="mono" numberOfLines={1} className="max-w-[25%] text-muted">
         {commands[id]}
       </Text>
-      <View className="flex-1" onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}>
+      <View
+        aria-disabled={isDisabled}
+        className="flex-1"
+        onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+      >
         <Slider label={t(`controls.${id}`)} value={value} min={0} max={MAX_SLIDER_VALUE} onChange={changeValue} />
         <GestureDetector gesture={gesture}>
           <View collapsable={false} className="absolute inset-0 web:cursor-pointer" />
