@@ -49,7 +49,10 @@ export function listNeighborPins(component: Component, pinName: string): string[
 
 /** Returns the centre line of each breadboard strip that holds one of `pinIds`, which are holes or plugged legs. */
 export function listStripRects(schematic: Schematic, pinIds: readonly PinId[]): Rect[] {
-  const holesByLeg = new Map(findLegContacts(schematic).map((contact) => [contact.legPinId, contact.holePinId]));
+  const componentIds = new Set(pinIds.map((pinId) => parsePinId(pinId).componentId));
+  const components = schematic.components.filter(({ id, type }) => type === 'breadboard' || componentIds.has(id));
+  const contacts = findLegContacts({ components, wires: [] });
+  const holesByLeg = new Map(contacts.map((contact) => [contact.legPinId, contact.holePinId]));
   const rectsByStrip = new Map<string, Rect>();
   for (const pinId of pinIds) {
     const { componentId, pinName } = parsePinId(holesByLeg.get(pinId) ?? pinId);

@@ -37,8 +37,9 @@ export function useBrowserEvents(
     element.addEventListener('wheel', handleWheel, options);
     // The click that follows a tap would land on the panel that the tap has just opened.
     element.addEventListener('touchend', preventDefault, options);
-    // The gestures use pointer events, so the responder system has no use for each move of a touch.
-    element.addEventListener('touchmove', (event) => event.stopPropagation(), { ...options, passive: true });
+    // The gestures listen on the element itself, and React and the responder system would visit each ancestor.
+    for (const type of ['pointermove', 'touchmove'])
+      element.addEventListener(type, (event) => event.stopPropagation(), { ...options, passive: true });
     element.addEventListener('contextmenu', preventDefault, options);
     return () => abortController.abort();
   }, [viewRef, controller, isEnabled]);

@@ -115,13 +115,13 @@ describe('with 60 parts and 150 wires', () => {
   it('routes only the wires of a dragged part', () => {
     const moved = unwrapEdit(moveComponent(layout.schematic, 'd0', { x: -400, y: -400 }));
     const routes = routeMovedWires(moved, listAttachedWires('d0'), layout);
-    expectPinsJoined(moved, routes);
+    expectPinsJoined(moved, new Map([...layout.routes, ...routes]));
     expect(listChangedIds(routes).sort()).toEqual(['w8', 'w9']);
   });
 
   it('still joins every pin when a drag exceeds its work limit', () => {
     const moved = unwrapEdit(moveComponent(layout.schematic, 'b', { x: 400, y: 300 }));
-    expectPinsJoined(moved, routeMovedWires(moved, listAttachedWires('b'), layout));
+    expectPinsJoined(moved, new Map([...layout.routes, ...routeMovedWires(moved, listAttachedWires('b'), layout)]));
   });
 
   it('leaves distant wires alone when a wire is added', () => {

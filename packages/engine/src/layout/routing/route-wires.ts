@@ -182,7 +182,7 @@ export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Ma
 
 /**
  * Routes only `movedWires`, with a work limit that fits one frame of a drag. In a large schematic they avoid the parts
- * and each other, but not the wires that stay.
+ * and each other, but not the wires that stay, which the result leaves out.
  */
 export function routeMovedWires(
   schematic: Schematic,
@@ -191,11 +191,7 @@ export function routeMovedWires(
 ): Map<string, WireRoute> {
   const wires = schematic.wires.length > MAX_FULL_ROUTE_WIRE_COUNT ? movedWires : schematic.wires;
   const connections = listConnections({ components: schematic.components, wires });
-  const routes = new Map(previous.routes);
-  completeRoutes(schematic, connections, collectValidRoutes(connections, previous, []), PREVIEW_SEARCH).forEach(
-    (route, wireId) => routes.set(wireId, route),
-  );
-  return routes;
+  return completeRoutes(schematic, connections, collectValidRoutes(connections, previous, []), PREVIEW_SEARCH);
 }
 
 export function isWireAttached({ fromPin, toPin }: Wire, componentIds: ReadonlySet<string>): boolean {

@@ -18,7 +18,7 @@ export interface RoutingGrid {
   /** Cost of entering each cell, from parts. */
   partCosts: Uint16Array;
   /** Cost of entering each cell, from the wire in `cellOwners`. */
-  wireCosts: Uint8Array;
+  wireCosts: Uint16Array;
   /** 1-based index of the breadboard under each cell, or 0. */
   surfaces: Uint16Array;
   /** 1-based index of the wire that ends or turns in each cell, or 0. */
@@ -40,33 +40,39 @@ export function getCellPoint({ origin, columnCount }: RoutingGrid, cellIndex: nu
   };
 }
 
-/** Sets the cells within `WIRE_CLEARANCE` of `rect`. Most rows are too short to repay a call to `fill`. */
-function fillObstacle(grid: RoutingGrid, cells: Uint16Array, rect: Rect, value: number): void {
-  const left = rect.x - grid.origin.x;
-  const top = rect.y - grid.origin.y;
+/** Sets the cells within `WIRE_CLEARANCE` of `rect`. */
+function fillObstacle({ origin, columnCount }: RoutingGrid, cells: Uint16Array, rect: Rect, value: number): void {
+  const left = rect.x - origin.x;
+  const top = rect.y - origin.y;
   const firstColumn = Math.ceil((left - WIRE_CLEARANCE) / GRID_SIZE);
   const lastColumn = Math.floor((left + rect.width + WIRE_CLEARANCE) / GRID_SIZE);
   const lastRow = Math.floor((top + rect.height + WIRE_CLEARANCE) / GRID_SIZE);
   for (let row = Math.ceil((top - WIRE_CLEARANCE) / GRID_SIZE); row <= lastRow; row++) {
-    const rowOffset = row * grid.columnCount;
-    for (let column = firstColumn; column <= lastColumn; column++) cells[rowOffset + column] = value;
+    // Most rows are too short to repay a call to `fill`.
+    const lastCell = row * columnCount + lastColumn;
+    for (let cell = row * columnCount + firstColumn; cell <= lastCell; cell++) cells[cell] = value;
   }
 }
 
-/** `bounds` must hold every component with a margin of at least two cells. */
+/** Shared by all grids, since each step of a drag would otherwise allocate hundreds of kilobytes. */
+let gridMemory = new Uint16Array(0);
+
+/** `bounds` must hold every component with a margin of at least two cells. The next call overwrites the grid. */
 export function createRoutingGrid(components: readonly Component[], bounds: Rect): RoutingGrid {
   const columnCount = Math.ceil(bounds.width / GRID_SIZE) + 1;
   const rowCount = Math.ceil(bounds.height / GRID_SIZE) + 1;
   const cellCount = columnCount * rowCount;
+  const length = 6 * cellCount;
+  gridMemory = gridMemory.length < length ? new Uint16Array(2 * length) : gridMemory.fill(0, 0, length);
   const grid: RoutingGrid = {
     origin: { x: snapToGrid(bounds.x), y: snapToGrid(bounds.y) },
     columnCount,
     rowCount,
-    partCosts: new Uint16Array(cellCount),
-    wireCosts: new Uint8Array(cellCount),
-    surfaces: new Uint16Array(cellCount),
-    cellOwners: new Uint16Array(cellCount),
-    edgeOwners: new Uint16Array(2 * cellCount),
+    partCosts: gridMemory.subarray(0, cellCount),
+    wireCosts: gridMemory.subarray(cellCount, 2 * cellCount),
+    surfaces: gridMemory.subarray(2 * cellCount, 3 * cellCount),
+    cellOwners: gridMemory.subarray(3 * cellCount, 4 * cellCount),
+    edgeOwners: gridMemory.subarray(4 * cellCount, length),
   };
   components.forEach((component, index) => {
     for (const obstacle of listObstacleRects(component)) {
