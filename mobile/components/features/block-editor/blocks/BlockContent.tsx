@@ -5,6 +5,7 @@ import {
   getSlotDefinition,
   isBlock,
   type Block,
+  type BlockType,
   type SlotReference,
 } from '@blinkbench/engine/blocks';
 import { getToggleProps, Icon, Text } from '@blinkbench/mobile/components/ui';
@@ -168,17 +169,25 @@ const Slot = memo(function Slot({ slotName, ...drawing }: SlotProps): ReactEleme
   return button ? renderButton(button, size, pill) : pill;
 });
 
-function Words({ block, size, text }: Pick<DrawingProps, 'block' | 'size'> & { text: string }): ReactElement {
+const Words = memo(function Words({
+  type,
+  size,
+  text,
+}: {
+  type: BlockType;
+  size: BlockSize;
+  text: string;
+}): ReactElement {
   return (
     <Text
       variant="span"
       className={BLOCK_METRICS[size].textClass}
-      style={[SIZE_STYLES[size].text, TONE_STYLES[getToneName(block.type)].text]}
+      style={[SIZE_STYLES[size].text, TONE_STYLES[getToneName(type)].text]}
     >
       {text}
     </Text>
   );
-}
+});
 
 function BlockName({ block, size, t, button, shortLabel, text }: BlockContentProps & { text: string }): ReactElement {
   const tone = getToneName(block.type);
@@ -188,7 +197,7 @@ function BlockName({ block, size, t, button, shortLabel, text }: BlockContentPro
   const content = (
     <>
       {icon && <Icon name={icon} size={16} color={BLOCK_TONES[tone].ink} />}
-      <Words block={block} size={size} text={text} />
+      <Words type={block.type} size={size} text={text} />
       {(block.type === 'setup' || block.type === 'loop') && (
         <Text variant="span" className="text-xs" style={[BLOCK_STYLES.caption, TONE_STYLES[tone].text]}>
           {t(`captions.${block.type}`)}
@@ -208,7 +217,7 @@ export function BlockContent({ button, shortLabel, ...drawing }: BlockContentPro
 
   function renderPart(part: LabelPart, index: number): ReactElement {
     if ('slotName' in part) return <Slot key={index} {...drawing} slotName={part.slotName} />;
-    if (part !== phrases[0][0]) return <Words key={index} block={block} size={size} text={part.text} />;
+    if (part !== phrases[0][0]) return <Words key={index} type={block.type} size={size} text={part.text} />;
     return <BlockName key={index} {...drawing} button={button} shortLabel={shortLabel} text={part.text} />;
   }
 

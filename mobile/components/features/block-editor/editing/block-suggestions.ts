@@ -29,16 +29,17 @@ export interface SuggestionContext {
 
 const COUNTER_NAMES = ['i', 'j', 'k'];
 
-/** Returns the blocks of the same root that come before the insertion point, nearest first. */
-function listPrecedingBlocks({ program, insertionPoint }: SuggestionContext): Block[] {
-  const path = findBlockPath(program, insertionPoint?.parentId ?? '');
-  const parent = path[path.length - 1];
-  if (!parent) return [];
-  const blocks = listBlocks([path[0]]);
-  return [
-    ...blocks.slice(0, blocks.indexOf(parent) + 1),
-    ...listBlocks(parent.body?.slice(0, insertionPoint?.index) ?? []),
-  ].reverse();
+/** Returns the nearest block of `type` that comes before the insertion point in the same root. */
+function findPrecedingBlock(type: BlockType, { program, insertionPoint }: SuggestionContext): Block | undefined {
+  if (!insertionPoint) return undefined;
+  const path = findBlockPath(program, insertionPoint.parentId);
+  return path
+    .flatMap((block, depth) => {
+      const children = [...(block.body ?? []), ...(block.branches ?? [])];
+      const endIndex = depth + 1 < path.length ? children.indexOf(path[depth + 1]) : insertionPoint.index;
+      return listBlocks([{ ...block, body: children.slice(0, endIndex), branches: undefined }]);
+    })
+    .findLast((block) => block.type === type);
 }
 
 function suggestVariable(type: BlockType, { program, insertionPoint, defaultNames }: SuggestionContext): string {
@@ -55,7 +56,7 @@ function suggestCondition(type: BlockType, context: SuggestionContext): SlotValu
   const robotSensor = (['path', 'onItem', 'atGoal'] as const).find((sensor) => isAllowed(sensor));
   if (robotSensor) return createBlock(robotSensor);
 
-  if (isAllowed('compare', 'command') && listPrecedingBlocks(context).some((block) => block.type === 'readCommand')) {
+  if (isAllowed('compare', 'command') && findPrecedingBlock('readCommand', context)) {
     return createBlock('compare', { left: createBlock('command'), operator: '==', right: 'F' });
   }
   const variable = program.variables[program.variables.length - 1];
@@ -86,7 +87,7 @@ export function suggestBlock(type: BlockType, context: SuggestionContext): Block
   const slots: Record<string, SlotValue> = {};
   for (const [slotName, slot] of listSlotDefinitions(type)) {
     if (slot.kind === 'pin') {
-      const previous = listPrecedingBlocks(context).find((block) => block.type === type)?.slots;
+      const previous = findPrecedingBlock(type, context)?.slots;
       const recentPin = previous?.[slotName];
       slots[slotName] = suggestPin(slot, context.boardPins, typeof recentPin === 'string' ? recentPin : undefined);
       // After HIGH, a learner nearly always needs LOW.

@@ -71,9 +71,10 @@ export interface BlockEditing extends SuggestionContext {
   deleteSelectedBlock(): void;
 }
 
-function findLimitError(previous: BlockProgram, next: BlockProgram, maxStatementCount = Infinity): Message | null {
+function findLimitError(previous: BlockProgram, next: BlockProgram, maxStatementCount?: number): Message | null {
   const result = validateBlockProgram(next);
   if ('error' in result) return result.error;
+  if (maxStatementCount === undefined) return null;
   const isOverLimit = countStatements(next) > Math.max(maxStatementCount, countStatements(previous));
   return isOverLimit ? { messageKey: 'blockEditor:tray.limitReached', params: { limit: maxStatementCount } } : null;
 }

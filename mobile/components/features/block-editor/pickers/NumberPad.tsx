@@ -1,34 +1,15 @@
 import { MAX_NUMBER_MAGNITUDE } from '@blinkbench/engine/blocks';
-import { Button, Chip, IconButton, memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { IconButton, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, TextInput, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { applyNumberKey, parseNumberEntry } from './number-entry';
+import { NumberKeys, NumberPresets } from './NumberKeys';
 
-const DIGIT_ROWS = ['12345', '67890'];
 const MAX_ENTRY_LENGTH = 14;
-
-interface NumberKeyProps {
-  label: string;
-  symbol: string;
-  onPress: () => void;
-}
-
-const NumberKey = memoizePressable(function NumberKey({ label, symbol, onPress }: NumberKeyProps): ReactElement {
-  return (
-    <SpringPressable
-      aria-label={label}
-      className="h-11 flex-1 items-center justify-center rounded-panel bg-inset"
-      onPress={onPress}
-    >
-      <Text variant="mono" className="font-mono-bold text-lg">
-        {symbol}
-      </Text>
-    </SpringPressable>
-  );
-});
 
 interface NumberPadProps {
   label: string;
@@ -40,14 +21,7 @@ interface NumberPadProps {
   onDone: (value: number) => void;
 }
 
-export function NumberPad({
-  label,
-  initialValue,
-  isShown,
-  presets = [],
-  onChange,
-  onDone,
-}: NumberPadProps): ReactElement {
+export function NumberPad({ label, initialValue, isShown, presets, onChange, onDone }: NumberPadProps): ReactElement {
   const { t, language } = useTranslation('blockEditor');
   const [typedText, setTypedText] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -58,7 +32,8 @@ export function NumberPad({
   const inputRef = useRef<TextInput>(null);
 
   useLayoutEffect(() => {
-    if (isShown && Platform.OS === 'web') inputRef.current?.focus();
+    // Focusing forces a layout, so it waits for the commit that outlines the slot.
+    if (isShown && Platform.OS === 'web') queueMicrotask(() => inputRef.current?.focus());
   }, [isShown]);
 
   function changeText(newText: string): void {
@@ -67,20 +42,13 @@ export function NumberPad({
     if ('value' in newResult) onChange(newResult.value);
   }
 
-  function submitNumber(): void {
+  const submitNumber = useLatestCallback(() => {
     setWasSubmitted(true);
     if ('value' in result) onDone(result.value);
-  }
-
-  const pressKey = (key: string): void =>
-    changeText(applyNumberKey(text, key, typedText === null).slice(0, MAX_ENTRY_LENGTH));
-  const renderKey = (key: string, symbol = key): ReactElement => (
-    <NumberKey
-      key={key}
-      label={symbol === key ? key : t(`number.${key}`)}
-      symbol={symbol}
-      onPress={() => pressKey(key)}
-    />
+  });
+  const selectPreset = useLatestCallback(onDone);
+  const pressKey = useLatestCallback((key: string) =>
+    changeText(applyNumberKey(text, key, typedText === null).slice(0, MAX_ENTRY_LENGTH)),
   );
 
   return (
@@ -111,32 +79,8 @@ export function NumberPad({
           {t(`number.${error}`, { limit: MAX_NUMBER_MAGNITUDE })}
         </Text>
       )}
-      {presets.length > 0 && (
-        <View className="flex-row gap-1.5">
-          {presets.map((preset) => (
-            <Chip
-              key={preset}
-              isMono
-              label={String(preset)}
-              aria-label={t('number.preset', { value: preset })}
-              className="flex-1 bg-accent-tint px-0"
-              onPress={() => onDone(preset)}
-            />
-          ))}
-        </View>
-      )}
-      {DIGIT_ROWS.map((digits) => (
-        <View key={digits} className="flex-row gap-1.5">
-          {digits.split('').map((digit) => renderKey(digit))}
-        </View>
-      ))}
-      <View className="flex-row gap-1.5">
-        {renderKey('sign', '±')}
-        {renderKey('point', '.')}
-        <View className="grow-[3] basis-3">
-          <Button size="sm" label={t('common:actions.done')} onPress={submitNumber} />
-        </View>
-      </View>
+      {presets && <NumberPresets presets={presets} onSelect={selectPreset} />}
+      <NumberKeys onPressKey={pressKey} onSubmit={submitNumber} />
     </View>
   );
 }

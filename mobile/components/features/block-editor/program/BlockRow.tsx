@@ -15,16 +15,19 @@ import { BlockRing, BreakpointMark, ErrorMark, RunningMark } from './BlockMarks'
 import { RowFrame, type RowProps } from './RowFrame';
 
 interface RowState {
-  isSelected: boolean;
-  isRunning: boolean;
-  isDragged: boolean;
-  hasError: boolean;
-  hasBreakpoint: boolean;
-  competesWithScroll: boolean;
+  isSelected?: boolean;
+  isRunning?: boolean;
+  isDragged?: boolean;
+  hasError?: boolean;
+  hasBreakpoint?: boolean;
+  preemptsScroll?: boolean;
   runningLabel?: string;
   activeSlot?: SlotReference;
   isPlacingValue?: boolean;
 }
+
+/** The state of nearly every row. With one identity, a change of the store compares none of its fields. */
+const IDLE_ROW_STATE: RowState = {};
 
 /** Whether `blockId` is `block` or a value in its slots. */
 function isOnRow(block: Block, blockId: string): boolean {
@@ -37,17 +40,18 @@ function selectRowState(state: BlockViewState, block: Block): RowState {
   const isSelected = state.selectedBlockId === block.id;
   const isRunning = state.runningBlockId === block.id;
   const slot = state.dropSlot ?? state.activeSlot;
-  return {
+  const rowState = {
     isSelected,
     isRunning,
     isDragged: state.draggedBlockIds?.has(block.id) ?? false,
     hasError: state.errorBlockId === block.id,
     hasBreakpoint: state.breakpointBlockIds?.includes(block.id) ?? false,
-    competesWithScroll: state.isScrollable !== false && !isSelected,
+    preemptsScroll: state.isScrollable === false || isSelected,
     runningLabel: isRunning ? state.runningLabel : undefined,
     activeSlot: slot && isOnRow(block, slot.blockId) ? slot : undefined,
     isPlacingValue: state.isPlacingValue,
   };
+  return Object.values(rowState).some(Boolean) ? rowState : IDLE_ROW_STATE;
 }
 
 export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement {
@@ -57,7 +61,7 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
   const store = use(BlockViewContext);
   const { drag, handlers } = store.getState();
   const state = useBlockView(useShallow((viewState) => selectRowState(viewState, block)));
-  const { isSelected, isRunning, hasError, hasBreakpoint, activeSlot, isPlacingValue } = state;
+  const { isSelected = false, hasError = false, isPlacingValue = false, isRunning, hasBreakpoint, activeSlot } = state;
   const isPressable = handlers.onPressBlock !== undefined;
   const isRinged = isSelected || isRunning || hasError;
   const label = useMemo(() => describeBlock(block, t), [block, t]);
@@ -104,7 +108,7 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
       style={isRinged && BLOCK_STYLES.raisedRow}
     >
       {drag && shape === 'statement' ? (
-        <DragSource block={block} competesWithScroll={state.competesWithScroll} onTap={pressBlock}>
+        <DragSource block={block} competesWithScroll={!state.preemptsScroll} onTap={pressBlock}>
           {face}
         </DragSource>
       ) : (

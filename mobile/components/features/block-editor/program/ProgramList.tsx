@@ -1,52 +1,21 @@
 import type { BlockProgram } from '@blinkbench/engine/blocks';
 import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
-import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, use, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
+import { use, useLayoutEffect, useMemo, type ReactElement } from 'react';
 
-import type { BlockSize } from '../blocks/block-appearance';
 import { BlockViewContext } from '../blocks/block-view.store';
 import { followRunningBlock, type RunningBlockSource } from './follow-running-block';
-import { listProgramRows, type ProgramRow, type RowOptions } from './program-rows';
-import type { ProgramViewport } from './program-viewport';
-import { ProgramRowView } from './ProgramRowView';
-import { LIST_PADDING } from './row-layout';
+import { listProgramRows, type RowOptions } from './program-rows';
+import { RowScrollView, type RowScrollViewProps } from './RowScrollView';
 
-interface MountedRowsProps {
-  rows: ProgramRow[];
-  size: BlockSize;
-  viewport: ProgramViewport;
-}
-
-/** The rows in the render window, between two spacers for the others. */
-const MountedRows = memo(function MountedRows({ rows, size, viewport }: MountedRowsProps): ReactElement {
-  const { layout, renderWindow } = viewport;
-  layout.setRows(rows, size);
-  const startIndex = useStore(renderWindow.store, ({ top }) => layout.findRowIndex(top));
-  const lastIndex = useStore(renderWindow.store, ({ bottom }) => layout.findRowIndex(bottom));
-  const endIndex = Math.min(lastIndex + 1, rows.length);
-  return (
-    <>
-      <View style={{ height: layout.getOffset(startIndex) - layout.getOffset(0) }} />
-      {rows.slice(startIndex, endIndex).map((row) => (
-        <ProgramRowView key={row.key} row={row} size={size} layout={layout} />
-      ))}
-      <View style={{ height: layout.getOffset(rows.length) - layout.getOffset(endIndex) }} />
-    </>
-  );
-});
-
-interface ProgramListProps extends Omit<MountedRowsProps, 'rows'>, Omit<RowOptions, 'areRootsHidden'> {
+interface ProgramListProps extends Omit<RowScrollViewProps, 'rows'>, Omit<RowOptions, 'areRootsHidden'> {
   program: BlockProgram;
   runningBlock?: RunningBlockSource;
   isRunning?: boolean;
   /** The key of the row to keep in view, also when a panel makes the list shorter. */
   focusedRowKey?: string | null;
-  footer?: ReactNode;
 }
 
-export const ProgramList = memo(function ProgramList({
+export function ProgramList({
   program,
   size,
   viewport,
@@ -57,10 +26,8 @@ export const ProgramList = memo(function ProgramList({
   isEditable,
   insertionPoint,
 }: ProgramListProps): ReactElement {
-  const { t } = useTranslation('blockEditor');
   const store = use(BlockViewContext);
   const isMotionReduced = useReducedMotion();
-  const { attachView, attachScrollView } = viewport;
   const rows = useMemo(
     () => listProgramRows(program, { isEditable, areRootsHidden: size === 'tray', insertionPoint }),
     [program, isEditable, size, insertionPoint],
@@ -73,41 +40,5 @@ export const ProgramList = memo(function ProgramList({
   );
   useLayoutEffect(() => viewport.focusRow(focusedRowKey), [viewport, rows, focusedRowKey]);
 
-  return (
-    <View ref={attachView} collapsable={false} className="flex-1 bg-canvas web:select-none">
-      <ScrollView
-        ref={attachScrollView}
-        role="region"
-        aria-label={t('program')}
-        tabIndex={isEditable ? undefined : 0}
-        className="flex-1 web:contain-strict"
-        contentContainerClassName="grow"
-        keyboardShouldPersistTaps="handled"
-        nestedScrollEnabled
-        scrollEventThrottle={16}
-        onTouchStart={() => viewport.events.emit('touch')}
-        onScroll={({ nativeEvent }) => viewport.recordScrollOffset(nativeEvent.contentOffset.y)}
-        onLayout={({ nativeEvent }) => {
-          viewport.recordViewHeight(nativeEvent.layout.height);
-          viewport.focusRow(focusedRowKey);
-          store.setState({ isScrollable: viewport.isScrollable() });
-        }}
-        onContentSizeChange={(_, height) => {
-          viewport.recordContentHeight(height);
-          store.setState({ isScrollable: viewport.isScrollable() });
-        }}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          className="grow web:cursor-default web:outline-none"
-          style={{ padding: LIST_PADDING }}
-          onPress={() => store.getState().handlers.onPressBackground?.()}
-        >
-          <MountedRows rows={rows} size={size} viewport={viewport} />
-          {footer}
-        </Pressable>
-      </ScrollView>
-    </View>
-  );
-});
+  return <RowScrollView rows={rows} size={size} viewport={viewport} isEditable={isEditable} footer={footer} />;
+}

@@ -61,7 +61,8 @@ export function listProgramRows(program: BlockProgram, options: RowOptions): Pro
   function appendRow(row: ProgramRow): void {
     const above = rows[rows.length - 1];
     const hasTab = above?.kind === 'block' || (above?.kind === 'footer' && (above.depth > 0 || areRootsHidden));
-    rows.push(hasTab ? { ...row, typeAbove: above.block.type } : row);
+    if (hasTab) row.typeAbove = above.block.type;
+    rows.push(row);
   }
 
   function appendBody(parent: Block, depth: number, isRoot: boolean): void {

@@ -43,6 +43,7 @@ export class ProgramViewport {
     this.viewHeight = viewHeight;
     this.renderOffset(this.scrollOffset);
     this.events.emit('resize');
+    this.focusRow(this.focus?.key);
   }
 
   recordContentHeight(contentHeight: number): void {
@@ -67,7 +68,7 @@ export class ProgramViewport {
     this.scrollView?.scrollTo({ y: this.scrollOffset, animated: false });
   }
 
-  /** Reveals a row now, and again when the rows that came with the same edit have been measured. */
+  /** Reveals a row now, when the rows that came with the same edit have been measured, and after each resize. */
   focusRow(key: string | null | undefined): void {
     this.focus = key ? { key, expiresAtMs: Date.now() + MEASUREMENT_TIMEOUT_MS } : null;
     if (key) this.revealRow(key, false);
