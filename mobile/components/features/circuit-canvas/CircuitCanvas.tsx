@@ -12,13 +12,10 @@ import {
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
-  useRef,
   type ReactElement,
   type ReactNode,
   type Ref,
 } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { createStore, useStore } from 'zustand';
 
 import { CanvasLayers } from './CanvasLayers';
@@ -33,11 +30,11 @@ import type {
   LiveCircuit,
 } from './types';
 import { useSchematicLayout } from './useSchematicLayout';
-import { createCanvasGestures } from './viewport/canvas-gestures';
+import { CanvasGestures } from './viewport/canvas-gestures';
 import { getVisibleArea } from './viewport/framing';
+import { GestureSurface } from './viewport/GestureSurface';
 import { PanButton } from './viewport/PanButton';
 import { useAnimatedViewport } from './viewport/useAnimatedViewport';
-import { useBrowserEvents } from './viewport/useBrowserEvents';
 import { useViewportController } from './viewport/useViewportController';
 import { ViewButtons } from './viewport/ViewButtons';
 
@@ -90,11 +87,11 @@ function CanvasContent({
     return preview.highlight.label ? preview.highlight : undefined;
   });
 
-  const gestureViewRef = useRef<View>(null);
-  useBrowserEvents(gestureViewRef, controller, !isFigure);
-  const { gesture, setHandlers } = useMemo(() => createCanvasGestures(controller, isFigure), [controller, isFigure]);
+  const gestures = useMemo(() => new CanvasGestures(controller), [controller]);
   useLayoutEffect(() => {
-    setHandlers(editGestures ?? { onTap: ({ point, radius }) => onTapTarget?.(findTapTarget(layout, point, radius)) });
+    gestures.setHandlers(
+      editGestures ?? { onTap: ({ point, radius }) => onTapTarget?.(findTapTarget(layout, point, radius)) },
+    );
   });
 
   const visibleArea = getVisibleArea(framing);
@@ -110,13 +107,11 @@ function CanvasContent({
   return (
     <>
       <FocusGroup className="absolute inset-0" hintClassName="right-3 top-3">
-        <GestureDetector gesture={gesture} touchAction={isFigure ? 'pan-y' : 'none'}>
-          <View ref={gestureViewRef} collapsable={false} className="absolute inset-0">
-            <CanvasLayers
-              {...{ layout, live, highlight, previewStore, controller, animatedViewport, size, onActivatePart }}
-            />
-          </View>
-        </GestureDetector>
+        <GestureSurface gestures={gestures} isEnabled={!isFigure}>
+          <CanvasLayers
+            {...{ layout, live, highlight, previewStore, controller, animatedViewport, size, onActivatePart }}
+          />
+        </GestureSurface>
       </FocusGroup>
       <Bubbles
         layout={layout}

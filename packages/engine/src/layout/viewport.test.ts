@@ -34,7 +34,7 @@ it('keeps the canvas under both fingers of a pinch', () => {
     { x: 40, y: 300 },
     { x: 140, y: 300 },
   ];
-  const viewport = pinchViewport(IDENTITY, measurePinch(start)!, measurePinch(end)!);
+  const viewport = pinchViewport(IDENTITY, measurePinch(start), measurePinch(end));
   expect(end.map((touch) => convertToCanvasPoint(viewport, touch))).toEqual(start);
 });
 

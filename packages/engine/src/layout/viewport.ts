@@ -58,10 +58,9 @@ export function zoomViewport(viewport: Viewport, focalPoint: Point, factor: numb
   return scaleViewport(viewport, focalPoint, clampNumber(viewport.scale * factor, minScale, MAX_SCALE));
 }
 
-/** Returns undefined unless there are exactly two `touches`. */
-export function measurePinch(touches: readonly Point[]): Pinch | undefined {
-  if (touches.length !== 2) return undefined;
-  const [first, second] = touches;
+/** Measures the first two of the non-empty `touches`. A single touch has a constant span, and so only pans. */
+export function measurePinch(touches: readonly Point[]): Pinch {
+  const [first, second = first] = touches;
   return {
     center: { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 },
     span: Math.max(getDistance(first, second), 1),

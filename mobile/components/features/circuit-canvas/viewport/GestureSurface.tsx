@@ -1,0 +1,37 @@
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+
+import { DRAG_THRESHOLD_PX, type CanvasGestures } from './canvas-gestures';
+
+export interface GestureSurfaceProps extends PropsWithChildren {
+  gestures: CanvasGestures;
+  /** When false, a drag scrolls the page. */
+  isEnabled: boolean;
+}
+
+/** Fills its parent, and reports its pointers to `gestures` unless a knob or a push button inside it takes them. */
+export function GestureSurface({ gestures, isEnabled, children }: GestureSurfaceProps): ReactElement {
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .enabled(isEnabled)
+        .runOnJS(true)
+        .minDistance(DRAG_THRESHOLD_PX)
+        .averageTouches(true)
+        .onTouchesDown(({ allTouches, pointerType }) =>
+          gestures.addPointer(allTouches, pointerType === PointerType.MOUSE),
+        )
+        .onTouchesMove(({ allTouches }) => gestures.movePointers(allTouches))
+        .onTouchesUp(() => gestures.releasePointer())
+        .onFinalize(() => gestures.endGesture()),
+    [gestures, isEnabled],
+  );
+  return (
+    <GestureDetector gesture={pan}>
+      <View collapsable={false} className="absolute inset-0">
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
