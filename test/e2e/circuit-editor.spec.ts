@@ -55,7 +55,9 @@ test('plugs a dragged part into the breadboard, and zooms under the fingers', as
 }) => {
   await editor.addParts('uno', 'breadboard');
   await editor.dragPartFromPalette('resistor', { x: 50, y: 200 });
+  // The tap that follows a quick drag must not be spent on stopping a fling.
   await editor.closePanel();
+  await expect(editor.palette).toBeHidden();
   await expect(editor.getParts('resistor')).toHaveCount(1);
   await editor.plugPart(['resistor', '1'], ['breadboard', 'g10']);
   await editor.addWire(['uno', '13'], ['breadboard', 'j14']);

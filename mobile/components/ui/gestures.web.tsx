@@ -1,4 +1,5 @@
 // Gesture Handler imports Reanimated, and together they would add a third to the first screen's script.
+import { preventTouchFling } from '@blinkbench/mobile/src/lib/touch-fling';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -23,7 +24,11 @@ export function SwipeArea({ activeOffsetY, isEnabled, onSwipe, children }: Swipe
 
   if (!isEnabled) return <View>{children}</View>;
   return (
-    <View className="touch-none select-none" onPointerDown={({ nativeEvent }) => trackSwipe(nativeEvent.clientY)}>
+    <View
+      ref={preventTouchFling}
+      className="touch-none select-none"
+      onPointerDown={({ nativeEvent }) => trackSwipe(nativeEvent.clientY)}
+    >
       {children}
     </View>
   );

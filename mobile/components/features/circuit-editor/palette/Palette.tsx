@@ -2,6 +2,7 @@ import { PART_TYPES, type PartType } from '@blinkbench/engine/circuit';
 import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { preventTouchFling } from '@blinkbench/mobile/src/lib/touch-fling';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -48,7 +49,7 @@ export const Palette = memo(function Palette({
     >
       <FocusGroup role="group" aria-label={t('palette.title')} hintClassName="-top-[52px] right-14">
         <GestureDetector gesture={gestures.dragGesture}>
-          <View collapsable={false} className="-mx-1 flex-row flex-wrap gap-y-1.5">
+          <View ref={preventTouchFling} collapsable={false} className="-mx-1 flex-row flex-wrap gap-y-1.5">
             {types.map((type) => (
               <PaletteTile key={type} type={type} {...tileLayout} gestures={gestures} />
             ))}
