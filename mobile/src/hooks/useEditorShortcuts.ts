@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { browserWindow, getDomElement } from '../lib/browser';
+import { browserWindow, getDomElement, TEXT_FIELD_SELECTOR } from '../lib/browser';
 
 type ActionsByKey = Record<string, (() => void) | undefined>;
 
@@ -12,7 +12,7 @@ export function useEditorShortcuts(history: { undo: () => void; redo: () => void
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     if (!(event.ctrlKey || event.metaKey) || event.altKey) return;
     // A text field keeps its own undo.
-    const isTyping = getDomElement(event.target)?.matches('input, textarea');
+    const isTyping = getDomElement(event.target)?.matches(TEXT_FIELD_SELECTOR);
     const actionsByKey: ActionsByKey = {
       ...actions,
       ...(isTyping ? {} : { z: event.shiftKey ? history.redo : history.undo, y: history.redo }),

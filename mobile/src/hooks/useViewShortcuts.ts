@@ -2,7 +2,7 @@ import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { getDomElement } from '../lib/browser';
+import { getDomElement, TEXT_FIELD_SELECTOR } from '../lib/browser';
 
 /**
  * Handles unmodified keys on web while `viewRef` shows, outside text fields and dialogs. `onKey` returns whether it used
@@ -31,7 +31,7 @@ export function useViewShortcuts(
       if (isActive !== isActiveRef.current && !document.querySelector('[aria-modal]')) isActiveRef.current = isActive;
     };
     const handleKeyDown = (event: KeyboardEvent): void => {
-      const isInField = getDomElement(event.target)?.closest('input, textarea, [aria-modal]');
+      const isInField = getDomElement(event.target)?.closest(`${TEXT_FIELD_SELECTOR}, [aria-modal]`);
       const isHidden = element.closest('[aria-hidden="true"]');
       if (isInField || isHidden || event.ctrlKey || event.metaKey || event.altKey) return;
       if (event.key === 'Escape') handleEscape();

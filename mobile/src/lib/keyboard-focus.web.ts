@@ -1,6 +1,8 @@
 // Keeps a keyboard user's focus on a control, where a browser would drop it to the page. For touch and mouse users
 // nothing here moves the focus or reads the layout.
 
+import { TEXT_FIELD_SELECTOR } from './browser';
+
 const SCOPE_SELECTOR = '[data-focus-scope], [aria-modal]';
 const CONTROL_SELECTOR = '[tabindex="0"], input, textarea';
 
@@ -14,7 +16,7 @@ let isKeyboardInUse = false;
 const removalObserver = new ResizeObserver(() => setTimeout(restoreLostFocus));
 
 function isTextField(target: EventTarget | null): boolean {
-  return target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+  return target instanceof Element && target.matches(TEXT_FIELD_SELECTOR);
 }
 
 function isAvailable(element: HTMLElement): boolean {

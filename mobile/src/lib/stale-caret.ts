@@ -1,4 +1,4 @@
-import { browserWindow } from './browser';
+import { browserWindow, TEXT_FIELD_SELECTOR } from './browser';
 
 /**
  * Clears a caret outside text fields when a gesture starts. Once the text that held it is removed or hidden, Chromium
@@ -8,7 +8,7 @@ export function clearStaleCaretOnPointerDown(): void {
   browserWindow?.addEventListener(
     'pointerdown',
     ({ shiftKey }) => {
-      if (shiftKey || browserWindow?.document.activeElement?.matches('input, textarea')) return;
+      if (shiftKey || browserWindow?.document.activeElement?.matches(TEXT_FIELD_SELECTOR)) return;
       const selection = browserWindow?.getSelection();
       if (selection?.isCollapsed) selection.removeAllRanges();
     },
