@@ -22,6 +22,7 @@ export { ListGroup, ListRow } from './List';
 export { memoizePressable } from './memoize-pressable';
 export { ModalFrame } from './ModalFrame';
 export { FadeIn, Slide } from './motion';
+export { MountGate } from './MountGate';
 export { OptionSheet } from './OptionSheet';
 export { Panel } from './Panel';
 export { ProgressBar } from './ProgressBar';

@@ -110,6 +110,7 @@ export const CircuitEditor = memo(function CircuitEditor(props: CircuitEditorPro
       )}
       <PanelDock
         subject={panelSubject}
+        isEditable={!isReadOnly}
         hostPanel={panel}
         instructions={props.instructions}
         onHeightChange={setBottomInset}

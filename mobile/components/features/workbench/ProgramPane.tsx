@@ -3,7 +3,7 @@ import { createProgram, type Program } from '@blinkbench/engine/simulation';
 import { BlockEditor, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
 import { StepPanel } from '@blinkbench/mobile/components/features/debugger';
 import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
-import { Banner, Button, RetainedView } from '@blinkbench/mobile/components/ui';
+import { Banner, Button, MountGate, RetainedView } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
@@ -145,7 +145,10 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
   return (
     <View className="flex-1">
       <RetainedView isVisible={isEditorVisible} className="absolute inset-0">
-        {renderEditor(isEditorVisible && panel)}
+        {/* While this pane is hidden, `workbench.status` is out of date. */}
+        <MountGate isOpen={workbench.controller.store.getState().status === 'stopped'}>
+          {renderEditor(isEditorVisible && panel)}
+        </MountGate>
       </RetainedView>
       {workbench.isCodeVisible && !isEditorVisible && renderReadOnlyView()}
     </View>

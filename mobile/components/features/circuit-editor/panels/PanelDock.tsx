@@ -1,4 +1,4 @@
-import { FadeIn } from '@blinkbench/mobile/components/ui';
+import { FadeIn, MountGate } from '@blinkbench/mobile/components/ui';
 import { Activity, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
 interface PanelDockProps extends PropsWithChildren {
   /** Unless it is null, `instructions` and `children` take the place of `hostPanel`. */
   subject: PanelSubject;
+  isEditable: boolean;
   hostPanel: ReactNode;
   instructions: ReactNode;
   onHeightChange: (height: number) => void;
@@ -25,6 +26,7 @@ interface PanelDockProps extends PropsWithChildren {
 /** Holds the panel at the bottom of the canvas. */
 export function PanelDock({
   subject,
+  isEditable,
   hostPanel,
   instructions,
   onHeightChange,
@@ -45,7 +47,7 @@ export function PanelDock({
               </View>
             </View>
           )}
-          {children}
+          <MountGate isOpen={isEditable}>{children}</MountGate>
         </FadeIn>
       </Activity>
       <View style={hasEditPanel ? styles.hiddenHostPanel : styles.hostPanel}>{hostPanel}</View>
