@@ -6,6 +6,7 @@ export {
   LinearGradient,
   Path,
   Pattern,
+  Polygon,
   RadialGradient,
   Rect,
   Stop,

@@ -6,6 +6,7 @@ export const G = 'g';
 export const LinearGradient = 'linearGradient';
 export const Path = 'path';
 export const Pattern = 'pattern';
+export const Polygon = 'polygon';
 export const RadialGradient = 'radialGradient';
 export const Rect = 'rect';
 export const Stop = 'stop';

@@ -1,67 +1,86 @@
-import { SUPPLY_VOLTAGE } from '@blinkbench/engine/circuit';
-import type { PlotSeries } from '@blinkbench/engine/simulation';
+import type { Size } from '@blinkbench/engine/circuit';
+import { MeasuredView } from '@blinkbench/mobile/components/features/circuit-canvas';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 
-import { getValueRange, type Range } from './plot-geometry';
-import { PlotLane } from './PlotLane';
+import type { Range } from './plot-geometry';
+import { PinLine, SeriesLines } from './PlotLines';
 
-const PIN_VOLTAGE_RANGE = { min: 0, max: SUPPLY_VOLTAGE };
-
-interface PlotLanesProps {
-  controller: SimulationController;
-  series: readonly PlotSeries[];
-  plottedPinNames: readonly string[];
-  timeRange: Range;
+interface PlotLaneProps {
+  /** The accessible name. */
+  label: string;
+  /** From top to bottom. */
+  axisLabels: string[];
+  /** The lane's share of the plotter's height. */
+  flex: number;
+  children: (size: Size) => ReactElement;
 }
 
-/** One lane for the printed series and one for each pin, above their time axis. */
-export const PlotLanes = memo(function PlotLanes({
-  controller,
-  series,
-  plottedPinNames,
-  timeRange,
-}: PlotLanesProps): ReactElement {
-  const { t } = useTranslation('debugger');
-  const { formatNumber, formatSeconds } = useFormatters();
-  const valueRange = getValueRange(series, timeRange.min);
-  const [max, min] = [valueRange.max, valueRange.min].map((value) => formatNumber(value));
+function PlotLane({ label, axisLabels, flex, children }: PlotLaneProps): ReactElement {
   return (
-    <>
-      <View className="flex-1 gap-1 pl-1 pr-3">
-        {series.length > 0 && (
-          <PlotLane
-            label={t('plotter.printedLane', { min, max })}
-            axisLabels={[max, min]}
-            lines={series.map(({ points }) => points)}
-            timeRange={timeRange}
-            valueRange={valueRange}
-            flex={3}
-          />
-        )}
-        {plottedPinNames.map((pinName) => (
-          <PlotLane
-            key={pinName}
-            label={t('plotter.pinLane', { pinName })}
-            axisLabels={[t('values.pin', { pinName })]}
-            lines={[controller.listPinVoltages(pinName, timeRange.min, timeRange.max)]}
-            color="codeFunction"
-            timeRange={timeRange}
-            valueRange={PIN_VOLTAGE_RANGE}
-            flex={1}
-          />
-        ))}
-      </View>
-      <View className="flex-row justify-between py-1 pl-[54px] pr-3">
-        {[timeRange.min, timeRange.max].map((timeMs, index) => (
-          <Text key={index} variant="mono" className="text-xs text-code-muted">
-            {formatSeconds(timeMs)}
+    <View accessible role="img" aria-label={label} className="flex-row gap-1.5" style={{ flex }}>
+      <View className={axisLabels.length > 1 ? 'w-11 justify-between' : 'w-11 justify-center'}>
+        {axisLabels.map((axisLabel, index) => (
+          <Text
+            key={index}
+            variant="mono"
+            numberOfLines={1}
+            allowFontScaling={false}
+            className="text-right text-xs leading-[14px] text-code-muted"
+          >
+            {axisLabel}
           </Text>
         ))}
       </View>
-    </>
+      <MeasuredView className="flex-1 overflow-hidden rounded bg-code-raised">
+        {(size) => (
+          <Svg {...size} style={StyleSheet.absoluteFill}>
+            {children(size)}
+          </Svg>
+        )}
+      </MeasuredView>
+    </View>
+  );
+}
+
+/** `min` and `max` are the limits of the printed values. */
+interface PlotLanesProps extends Range {
+  controller: SimulationController;
+  hasSeries: boolean;
+  plottedPinNames: readonly string[];
+}
+
+/** One lane for the printed series and one for each pin. New samples render only the lines in them. */
+export const PlotLanes = memo(function PlotLanes({
+  controller,
+  hasSeries,
+  plottedPinNames,
+  ...valueRange
+}: PlotLanesProps): ReactElement {
+  const { t } = useTranslation('debugger');
+  const { formatNumber } = useFormatters();
+  const [max, min] = [valueRange.max, valueRange.min].map((value) => formatNumber(value));
+  return (
+    <View className="flex-1 gap-1 pl-1 pr-3">
+      {hasSeries && (
+        <PlotLane label={t('plotter.printedLane', { min, max })} axisLabels={[max, min]} flex={3}>
+          {(size) => <SeriesLines {...size} />}
+        </PlotLane>
+      )}
+      {plottedPinNames.map((pinName) => (
+        <PlotLane
+          key={pinName}
+          label={t('plotter.pinLane', { pinName })}
+          axisLabels={[t('values.pin', { pinName })]}
+          flex={1}
+        >
+          {(size) => <PinLine {...size} controller={controller} pinName={pinName} />}
+        </PlotLane>
+      ))}
+    </View>
   );
 });

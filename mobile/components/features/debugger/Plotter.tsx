@@ -1,17 +1,18 @@
 import { parsePrintedSeries } from '@blinkbench/engine/simulation';
+import { CodeText } from '@blinkbench/mobile/components/features/code-view';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { IconButton, Text } from '@blinkbench/mobile/components/ui';
-import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getTimeRange } from './plot-geometry';
+import { getTimeRange, getValueRange } from './plot-geometry';
 import { PlotLanes } from './PlotLanes';
 import { PlotLegend } from './PlotLegend';
+import { PlotProvider } from './PlotLines';
 import { PlottedPinsButton } from './PlottedPinsButton';
 import type { Instruments } from './useInstruments';
-import { useNextFrameValue } from './useNextFrameValue';
 
 interface PlotterProps {
   controller: SimulationController;
@@ -20,14 +21,15 @@ interface PlotterProps {
 
 function PlotterContent({ controller, instruments: { plottedPinNames } }: PlotterProps): ReactElement {
   const { t } = useTranslation('debugger');
+  const { formatSeconds } = useFormatters();
   const outputTimeMs = useStore(controller.store, (state) => state.outputTimeMs);
   const serialLines = useStore(controller.store, (state) => state.serialLines);
   const firstLineText = useStore(controller.store, (state) => state.firstLineText);
   const plot = useMemo(() => {
     const series = parsePrintedSeries(serialLines, firstLineText);
-    return { series, timeRange: getTimeRange(series, outputTimeMs, serialLines.at(0)?.index !== 0) };
+    const timeRange = getTimeRange(series, outputTimeMs, serialLines.at(0)?.index !== 0);
+    return { series, timeRange, valueRange: getValueRange(series, timeRange.min) };
   }, [serialLines, firstLineText, outputTimeMs]);
-  const drawnPlot = useNextFrameValue(plot);
 
   if (plot.series.length + plottedPinNames.length === 0)
     return (
@@ -38,7 +40,18 @@ function PlotterContent({ controller, instruments: { plottedPinNames } }: Plotte
   return (
     <View className="absolute inset-0 web:contain-strict">
       <PlotLegend series={plot.series} />
-      <PlotLanes controller={controller} plottedPinNames={plottedPinNames} {...drawnPlot} />
+      <PlotProvider plot={plot}>
+        <PlotLanes
+          controller={controller}
+          hasSeries={plot.series.length > 0}
+          plottedPinNames={plottedPinNames}
+          {...plot.valueRange}
+        />
+      </PlotProvider>
+      <View className="flex-row justify-between py-1 pl-[54px] pr-3">
+        <CodeText className="text-xs text-code-muted">{formatSeconds(plot.timeRange.min)}</CodeText>
+        <CodeText className="text-xs text-code-muted">{formatSeconds(plot.timeRange.max)}</CodeText>
+      </View>
     </View>
   );
 }

@@ -16,7 +16,7 @@ export interface Range {
   max: number;
 }
 
-interface PlotArea extends Size {
+export interface PlotArea extends Size {
   timeRange: Range;
   valueRange: Range;
 }
