@@ -14,7 +14,7 @@ const ColoredLine = memo(function ColoredLine({
   return (
     <Text
       allowFontScaling={false}
-      className="text-code-ink web:select-none web:contain-strict"
+      className="text-code-ink web:block web:select-none web:contain-strict"
       style={[metrics.textStyle, { height: metrics.lineHeight }]}
     >
       <CodeTokens spans={tokenizeForHighlighting(text, startsInComment).spans} />
@@ -27,9 +27,14 @@ export function ColoredLines({ store, metrics }: LayerProps): ReactElement {
   const lines = useStore(store, (state) => state.lines);
   const startLineIndex = useStore(store, (state) => state.startLineIndex);
   const endLineIndex = useStore(store, (state) => state.endLineIndex);
+  const drawnLines = lines.slice(startLineIndex, endLineIndex);
   return (
-    <View aria-hidden className="absolute left-1 right-0" style={{ top: getLineTop(startLineIndex, metrics) }}>
-      {lines.slice(startLineIndex, endLineIndex).map(({ id, text, startsInComment }) => (
+    <View
+      aria-hidden
+      className="absolute left-1 right-0 web:block web:contain-strict"
+      style={{ top: getLineTop(startLineIndex, metrics), height: drawnLines.length * metrics.lineHeight }}
+    >
+      {drawnLines.map(({ id, text, startsInComment }) => (
         <ColoredLine key={id} metrics={metrics} text={text} startsInComment={startsInComment} />
       ))}
     </View>
