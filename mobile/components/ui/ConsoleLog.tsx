@@ -27,16 +27,18 @@ const PageList = memo(function PageList(
   props: Pick<FlatListProps<ReactElement>, 'data' | 'onScroll' | 'onLayout' | 'scrollEnabled'>,
 ): ReactElement {
   return (
-    <FlatList
-      {...props}
-      inverted
-      tabIndex={0}
-      // An inverted list's cell would reverse the page's rows if they were its direct children.
-      renderItem={({ item }) => <View>{item}</View>}
-      initialNumToRender={2}
-      windowSize={7}
-      contentContainerClassName="grow justify-end px-3.5"
-    />
+    <View className="absolute inset-x-0 inset-y-2 web:contain-strict">
+      <FlatList
+        {...props}
+        inverted
+        tabIndex={0}
+        // An inverted list's cell would reverse the page's rows if they were its direct children.
+        renderItem={({ item }) => <View>{item}</View>}
+        initialNumToRender={2}
+        windowSize={7}
+        contentContainerClassName="grow justify-end px-3.5"
+      />
+    </View>
   );
 });
 
@@ -70,7 +72,13 @@ export function ConsoleLog<Line>({
 }: ConsoleLogProps<Line>): ReactElement {
   const [size, setSize] = useState(INITIAL_SIZE);
   const [heldLines, setHeldLines] = useState<readonly Line[] | null>(null);
-  if (heldLines && lines.length === 0) setHeldLines(null);
+  const [listKey, setListKey] = useState(0);
+  const isEmpty = lines.length === 0;
+  if (heldLines && isEmpty) {
+    setHeldLines(null);
+    // A new list starts at the newest line. A browser would keep the scroll offset of a hidden one.
+    setListKey(listKey + 1);
+  }
   const pageLength = Math.ceil(size.height / MIN_LINE_HEIGHT) + OVERFLOW_LINE_COUNT;
   const width = size.width - 2 * HORIZONTAL_PADDING;
 
@@ -91,19 +99,16 @@ export function ConsoleLog<Line>({
 
   return (
     <View role="log" aria-label={label} aria-live="off" className="flex-1 py-2">
-      {lines.length === 0 ? (
+      {isEmpty && (
         <Text variant="caption" className="px-3.5 text-code-muted">
           {emptyText}
         </Text>
-      ) : (
-        <NewestPageContext
-          value={<PageComponent lines={(heldLines ?? lines).slice(-pageLength)} isNewest width={width} />}
-        >
-          <View className="absolute inset-x-0 inset-y-2 web:contain-strict">
-            <PageList data={pages} scrollEnabled={isScrollable} onLayout={recordSize} onScroll={updateHold} />
-          </View>
-        </NewestPageContext>
       )}
+      <NewestPageContext
+        value={!isEmpty && <PageComponent lines={(heldLines ?? lines).slice(-pageLength)} isNewest width={width} />}
+      >
+        <PageList key={listKey} data={pages} scrollEnabled={isScrollable} onLayout={recordSize} onScroll={updateHold} />
+      </NewestPageContext>
     </View>
   );
 }

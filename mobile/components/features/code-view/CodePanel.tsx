@@ -18,6 +18,8 @@ interface CodePanelProps {
   breakpointLines?: readonly number[];
   /** Makes each line a toggle. Keep its identity stable. */
   onToggleBreakpoint?: (line: number) => void;
+  /** The height to fill with lines until the panel is measured, which a browser does only once it is visible. */
+  initialHeight?: number;
   className?: string;
 }
 
@@ -28,6 +30,7 @@ export function CodePanel({
   isRunning = false,
   breakpointLines,
   onToggleBreakpoint,
+  initialHeight = 0,
   className,
 }: CodePanelProps): ReactElement {
   const { t } = useTranslation('codeView');
@@ -41,7 +44,7 @@ export function CodePanel({
     columnCount,
     scrollViewProps,
     recordLineHeight,
-  } = useLineWindow(lines.length, markedLines.firstLine, isRunning);
+  } = useLineWindow(lines.length, markedLines.firstLine, isRunning, initialHeight);
   const lastMarkedLine = revealedLine + markedLines.lastLine - markedLines.firstLine;
 
   return (

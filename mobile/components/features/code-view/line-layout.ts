@@ -39,10 +39,6 @@ export class LineLayout {
     if (height > 0) this.heights[line - 1] = height;
   }
 
-  getEmptyWindow(): LineWindow {
-    return { firstLine: 1, lastLine: 0, heightAbove: 0, heightBelow: this.getContentHeight() };
-  }
-
   getVisibleWindow(scrollOffset: number, viewHeight: number): LineWindow {
     return this.getWindow(scrollOffset, scrollOffset + viewHeight);
   }

@@ -1,6 +1,6 @@
 import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { startTransition, useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import { Dimensions, type ScrollView, type ScrollViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { shallow } from 'zustand/shallow';
 
@@ -24,14 +24,19 @@ interface WindowedLines extends LineWindow {
  * scrolls only when no hold is active. A FlatList would show an empty frame after each jump, since it renders the new
  * lines only once it has scrolled.
  */
-export function useLineWindow(lineCount: number, targetLine: number, isRunning: boolean): WindowedLines {
-  const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
+export function useLineWindow(
+  lineCount: number,
+  targetLine: number,
+  isRunning: boolean,
+  initialHeight: number,
+): WindowedLines {
+  const [viewSize, setViewSize] = useState(() => ({ width: Dimensions.get('window').width, height: 0 }));
   // Android scales fonts non-linearly, so no height is known at another scale.
   const columnCount = useFontScale() === 1 ? countFittingColumns(viewSize.width) : 0;
   const layout = useMemo(() => new LineLayout(lineCount, columnCount), [lineCount, columnCount]);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollRef = useRef({ offset: 0, holdEndMs: 0 });
-  const [lineWindow, setLineWindow] = useState(() => layout.getEmptyWindow());
+  const [lineWindow, setLineWindow] = useState(() => layout.getVisibleWindow(0, initialHeight));
   const [revealedLine, setRevealedLine] = useState(targetLine);
   if (!isRunning && revealedLine !== targetLine) setRevealedLine(targetLine);
 

@@ -1,16 +1,20 @@
 import type { Program } from '@blinkbench/engine/simulation';
 import { CodePanel } from '@blinkbench/mobile/components/features/code-view';
 import {
+  selectIsActive,
   selectIsStepping,
   useBreakpoints,
+  useVisibleRunState,
   type SimulationController,
 } from '@blinkbench/mobile/components/features/simulation';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { useStore } from 'zustand';
 
 import { BreakpointAdjuster } from './BreakpointAdjuster';
+
+/** The height of the simulation pane on a typical phone. */
+const INITIAL_HEIGHT = 220;
 
 interface RunningSketchProps {
   controller: SimulationController;
@@ -18,11 +22,13 @@ interface RunningSketchProps {
 }
 
 /** The typed sketch of an active run, with its current line marked. A tap on a line toggles a breakpoint. */
-export function RunningSketch({ controller, program }: RunningSketchProps): ReactElement {
-  const line = useStore(controller.store, (state) => (state.steppedStatement ?? state).line ?? 0);
-  const isStepping = useStore(controller.store, selectIsStepping);
+export const RunningSketch = memo(function RunningSketch({ controller, program }: RunningSketchProps): ReactElement {
+  const line = useVisibleRunState(controller, (state) => (state.steppedStatement ?? state).line ?? 0);
+  const isStepping = useVisibleRunState(controller, selectIsStepping);
+  const isActive = useVisibleRunState(controller, selectIsActive);
   const breakpoints = useBreakpoints(controller, program);
   const [adjustedLine, setAdjustedLine] = useState<number | null>(null);
+  if (!isActive && adjustedLine !== null) setAdjustedLine(null);
 
   const toggleBreakpoint = useLatestCallback((tappedLine: number) => {
     breakpoints.toggle(tappedLine);
@@ -38,6 +44,7 @@ export function RunningSketch({ controller, program }: RunningSketchProps): Reac
         isRunning={!isStepping}
         breakpointLines={breakpoints.lines}
         onToggleBreakpoint={toggleBreakpoint}
+        initialHeight={INITIAL_HEIGHT}
         className="rounded-none border-0"
       />
       {adjustedLine !== null && breakpoints.lines.includes(adjustedLine) && (
@@ -45,4 +52,4 @@ export function RunningSketch({ controller, program }: RunningSketchProps): Reac
       )}
     </View>
   );
-}
+});

@@ -31,35 +31,53 @@ export function hasSensorControls(schematic: Schematic): boolean {
   return countSensorControls(schematic) > 0;
 }
 
-interface SensorSliderProps {
+interface SensorProps {
   controller: SimulationController;
   component: Component;
   definition: SliderDefinition;
+}
+
+/** Returns the value in slider units, or the part's default while no run is active. */
+function useSensorValue({ controller, component, definition }: SensorProps): { value: number; valueText: string } {
+  const { t } = useTranslation('run');
+  const defaultValue = getPartDefinition(component.type).input?.defaultValue ?? 0;
+  const value = useStore(controller.store, ({ frame }) => {
+    const partState = frame?.parts[component.id];
+    return Math.round((partState && 'value' in partState ? partState.value : defaultValue) * definition.scale);
+  });
+  return { value, valueText: t(`sensors.${component.type}.value`, { value }) };
+}
+
+function SensorValueText(sensor: SensorProps): string {
+  return useSensorValue(sensor).valueText;
+}
+
+function SensorSlider({ label, ...sensor }: SensorProps & { label: string }): ReactElement | null {
+  const { controller, component, definition } = sensor;
+  const valueProps = useSensorValue(sensor);
+  const { input } = getPartDefinition(component.type);
+  if (!input) return null;
+  return (
+    <Slider
+      {...valueProps}
+      label={label}
+      min={input.min * definition.scale}
+      max={input.max * definition.scale}
+      onChange={(value) => controller.setInput(component.id, value / definition.scale)}
+    />
+  );
+}
+
+interface SensorControlProps extends SensorProps {
   label: string;
   pinText: string;
   accessibleName: string;
   isHalfWidth: boolean;
 }
 
-function SensorSlider({
-  controller,
-  component,
-  definition,
-  label,
-  pinText,
-  accessibleName,
-  isHalfWidth,
-}: SensorSliderProps): ReactElement | null {
-  const { t } = useTranslation('run');
-  const { scale, minIcon, maxIcon } = definition;
-  const { input } = getPartDefinition(component.type);
-  const value = useStore(controller.store, ({ frame }) => {
-    const partState = frame?.parts[component.id];
-    return partState && 'value' in partState ? Math.round(partState.value * scale) : undefined;
-  });
-  if (!input || value === undefined) return null;
-
-  const valueText = t(`sensors.${component.type}.value`, { value });
+/** A drag renders only the value's text and the slider. */
+function SensorControl({ label, pinText, accessibleName, isHalfWidth, ...sensor }: SensorControlProps): ReactElement {
+  const { minIcon, maxIcon } = sensor.definition;
   return (
     <View className={isHalfWidth ? 'w-[47%]' : 'w-full'}>
       <View className={mergeClasses('flex-row items-baseline', isHalfWidth ? 'gap-1' : 'gap-2')}>
@@ -73,19 +91,12 @@ function SensorSlider({
           variant="subheading"
           className={mergeClasses('text-accent-ink', isHalfWidth ? 'text-caption' : 'text-base')}
         >
-          {valueText}
+          <SensorValueText {...sensor} />
         </Text>
       </View>
       <View className="flex-row items-center gap-3">
         {!isHalfWidth && <Icon name={minIcon} size={18} color="muted" />}
-        <Slider
-          label={accessibleName}
-          value={value}
-          valueText={valueText}
-          min={input.min * scale}
-          max={input.max * scale}
-          onChange={(sliderValue) => controller.setInput(component.id, sliderValue / scale)}
-        />
+        <SensorSlider {...sensor} label={accessibleName} />
         {!isHalfWidth && <Icon name={maxIcon} color="muted" />}
       </View>
     </View>
@@ -118,7 +129,7 @@ export function SensorControls({ controller, schematic, columnCount = 1 }: Senso
         const pinNames = listPinNames(component.id);
         const pinLabels = pinNames.map((pinName) => t('sensors.pin', { pinName }));
         return (
-          <SensorSlider
+          <SensorControl
             key={component.id}
             controller={controller}
             component={component}

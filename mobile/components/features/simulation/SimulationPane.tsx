@@ -1,8 +1,8 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
-import { ConsoleInput, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { ConsoleInput, IconButton, Panel, RetainedView, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { ModuleController, useHasLinkedModule } from './ModuleController';
 import { countSensorControls, SensorControls } from './SensorControls';
@@ -10,6 +10,7 @@ import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from './simulation-controller';
 import { usePaneContentHeight } from './usePaneContentHeight';
 import type { Problems } from './useProblems';
+import { IsPageVisibleContext } from './useVisibleRunState';
 import { WarningRow } from './WarningRow';
 
 const TABS = [
@@ -27,7 +28,38 @@ const MAX_FULL_WIDTH_SLIDER_COUNT = 2;
 /** Fits two rows of sliders, the labels of a third as a cue to scroll, and one serial line. */
 const MIN_HEIGHT_FOR_SLIDER_ROWS = 216;
 
+/** Stays mounted while hidden, so that showing it only updates its text. */
+function PanePage({ isVisible, children }: PropsWithChildren<{ isVisible: boolean }>): ReactElement {
+  return (
+    <RetainedView isVisible={isVisible} className="absolute inset-0">
+      <IsPageVisibleContext value={isVisible}>{children}</IsPageVisibleContext>
+    </RetainedView>
+  );
+}
+
+const SerialConsole = memo(function SerialConsole({ controller }: { controller: SimulationController }): ReactElement {
+  const { t } = useTranslation('run');
+  return (
+    <SerialMonitor controller={controller} className="mx-4 mb-3">
+      <ConsoleInput
+        label={t('serial.input')}
+        leading={
+          <IconButton
+            variant="overlay"
+            icon="trash-2"
+            label={t('common:actions.clear')}
+            onPress={() => controller.clearSerialLines()}
+          />
+        }
+        onSend={(text) => controller.sendSerialLine(text)}
+      />
+    </SerialMonitor>
+  );
+});
+
 interface SimulationPaneProps {
+  /** False while the host keeps the pane mounted out of sight. */
+  isVisible: boolean;
   controller: SimulationController;
   schematic: Schematic;
   problems: Problems;
@@ -44,6 +76,7 @@ interface SimulationPaneProps {
 
 /** The tabbed pane under the canvas during a run. */
 export function SimulationPane({
+  isVisible,
   controller,
   schematic,
   problems,
@@ -74,6 +107,12 @@ export function SimulationPane({
   const height =
     tab === 'sensors' && sliderCount > 1 ? Math.max(contentHeight, MIN_HEIGHT_FOR_SLIDER_ROWS) : contentHeight;
   const hasInstrument = Boolean(tab === 'program' ? stepPanel : plotter);
+  const visibleTab = isVisible && !isCollapsed ? tab : undefined;
+  const plotterView = <View className="mx-4 mb-3 min-h-32 flex-1">{plotter}</View>;
+  if (!isVisible && isCollapsed) setIsCollapsed(false);
+
+  // On a phone, the hidden serial input would keep the focus.
+  useEffect(() => (visibleTab === 'serial' ? () => Keyboard.dismiss() : undefined), [visibleTab]);
 
   function selectTab(nextTab: PaneTab): void {
     setIsCollapsed(false);
@@ -92,50 +131,36 @@ export function SimulationPane({
         className={isCollapsed ? 'hidden' : 'shrink'}
         style={tab !== 'controller' && { height: hasInstrument ? height + INSTRUMENT_EXTRA_HEIGHT : height }}
       >
-        {tab === 'controller' && (
+        {isVisible && tab === 'controller' && (
           <ScrollView contentContainerClassName="px-4 pb-2">
             <ModuleController controller={controller} />
           </ScrollView>
         )}
-        {tab === 'program' && <View className="flex-1 border-t border-line bg-canvas">{programView}</View>}
-        {tab === 'program' && stepPanel}
-        {tab === 'serial' && !plotter && (
-          <SerialMonitor controller={controller} className="mx-4 mb-3">
-            <ConsoleInput
-              label={t('serial.input')}
-              leading={
-                <IconButton
-                  variant="overlay"
-                  icon="trash-2"
-                  label={t('common:actions.clear')}
-                  onPress={() => controller.clearSerialLines()}
-                />
-              }
-              onSend={(text) => controller.sendSerialLine(text)}
+        <PanePage isVisible={visibleTab === 'program'}>
+          <View className="flex-1 border-t border-line bg-canvas">{programView}</View>
+          {visibleTab === 'program' && stepPanel}
+        </PanePage>
+        <PanePage isVisible={visibleTab === 'serial'}>
+          {plotter ? visibleTab === 'serial' && plotterView : <SerialConsole controller={controller} />}
+        </PanePage>
+        <PanePage isVisible={visibleTab === 'sensors'}>
+          <ScrollView className="grow-0" contentContainerClassName="px-5 pt-1">
+            <SensorControls
+              controller={controller}
+              schematic={schematic}
+              columnCount={sliderCount > MAX_FULL_WIDTH_SLIDER_COUNT ? 2 : 1}
             />
-          </SerialMonitor>
-        )}
-        {tab === 'sensors' && (
-          <>
-            <ScrollView className="grow-0" contentContainerClassName="px-5 pt-1">
-              <SensorControls
-                controller={controller}
-                schematic={schematic}
-                columnCount={sliderCount > MAX_FULL_WIDTH_SLIDER_COUNT ? 2 : 1}
-              />
-            </ScrollView>
-            {!plotter && (
-              <SerialMonitor
-                controller={controller}
-                hasTitle={contentHeight >= MIN_HEIGHT_FOR_MONITOR_TITLE}
-                className="mx-4 mb-3 min-h-[68px]"
-              />
-            )}
-          </>
-        )}
-        {(tab === 'serial' || tab === 'sensors') && plotter && (
-          <View className="mx-4 mb-3 min-h-32 flex-1">{plotter}</View>
-        )}
+          </ScrollView>
+          {plotter ? (
+            visibleTab === 'sensors' && plotterView
+          ) : (
+            <SerialMonitor
+              controller={controller}
+              hasTitle={contentHeight >= MIN_HEIGHT_FOR_MONITOR_TITLE}
+              className="mx-4 mb-3 min-h-[68px]"
+            />
+          )}
+        </PanePage>
       </View>
     </Panel>
   );

@@ -38,14 +38,9 @@ export function StatusLine({ tone, label, children }: StatusLineProps): ReactEle
   );
 }
 
-function ClockText({ controller }: { controller: SimulationController }): ReactElement {
+function ClockText({ controller }: { controller: SimulationController }): string {
   const { formatSeconds } = useFormatters();
-  const clockMs = useStore(controller.store, (state) => state.clockMs);
-  return (
-    <Text variant="caption" maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE} className="shrink-0">
-      {formatSeconds(clockMs)}
-    </Text>
-  );
+  return formatSeconds(useStore(controller.store, (state) => state.clockMs));
 }
 
 /** The status and virtual time of an active run. */
@@ -55,7 +50,9 @@ export function ClockStatus({ controller }: { controller: SimulationController }
   const runningKey = useStore(controller.store, (state) => (state.isSlowMotion ? 'slowMotion' : 'running'));
   return (
     <StatusLine tone={isPaused ? 'warning' : 'accent'} label={t(isPaused ? 'paused' : runningKey)}>
-      <ClockText controller={controller} />
+      <Text variant="caption" maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE} className="shrink-0">
+        <ClockText controller={controller} />
+      </Text>
     </StatusLine>
   );
 }

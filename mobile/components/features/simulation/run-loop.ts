@@ -24,7 +24,12 @@ export function startRunLoop(
   let previousStartMs = performance.now();
   let targetMs = simulation.timeMs;
   let frameShare = MIN_FRAME_SHARE;
-  let requestId = requestAnimationFrame(runFrame);
+  // The first frame is left to the render that follows a start.
+  let requestId = requestAnimationFrame(requestFrame);
+
+  function requestFrame(): void {
+    requestId = requestAnimationFrame(runFrame);
+  }
 
   function runFrame(): void {
     const startMs = performance.now();
@@ -45,7 +50,7 @@ export function startRunLoop(
     if (result === 'yielded') targetMs = simulation.timeMs;
 
     const hasEnded = result === 'stopped' || result === 'breakpoint' || simulation.timeMs >= endMs;
-    if (!hasEnded) requestId = requestAnimationFrame(runFrame);
+    if (!hasEnded) requestFrame();
     onFrame(result);
   }
 

@@ -171,7 +171,8 @@ it('starts a prepared run once, and only for the circuit that it was prepared fo
   const { circuit, controller, getState, listSerialText } = setUpRun('blink', 'loop:\n  print(1)\n  wait(1000)');
   const editedCircuit = { ...circuit, program: createProgram(parseBlockNotation('loop:\n  print(2)\n  wait(1000)')) };
   const outputs = [editedCircuit, circuit, circuit].map((startedCircuit) => {
-    Array.from(controller.runCache.prepareInSteps(circuit));
+    Array.from(controller.prepareInSteps(circuit));
+    expect(controller.store.getState()).toMatchObject({ status: 'stopped', runProgram: circuit.program });
     controller.run(startedCircuit);
     expect(getState().frame.timeMs).toBe(0);
     vi.advanceTimersByTime(200);

@@ -1,4 +1,5 @@
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
+import type { Task } from '@blinkbench/engine/grading';
 import type {
   Breakpoint,
   PartState,
@@ -75,6 +76,13 @@ export class SimulationController {
     const { diagnostics, run } = this.runCache.takeRun(circuit);
     this.store.setState({ diagnostics, isBlocked: !run });
     return diagnostics;
+  }
+
+  /** Builds a run of `circuit` without starting it. */
+  *prepareInSteps(circuit: RunnableCircuit): Task<void> {
+    yield* this.runCache.prepareInSteps(circuit);
+    yield;
+    this.store.setState({ runProgram: circuit.program });
   }
 
   /** Starts `circuit` unless a problem blocks it, or resumes a paused run. */
@@ -173,7 +181,14 @@ export class SimulationController {
     const { diagnostics, run } = this.runCache.takeRun(circuit, script);
     this.program = circuit.program;
     this.activeRun = run;
-    this.store.setState({ diagnostics, isBlocked: !run, outputTimeMs: 0, serialLines: [], firstLineText: '' });
+    this.store.setState({
+      diagnostics,
+      isBlocked: !run,
+      runProgram: circuit.program,
+      outputTimeMs: 0,
+      serialLines: [],
+      firstLineText: '',
+    });
     const breakpoints = this.store.getState().breakpoints.flatMap((position) => this.resolveBreakpoint(position) ?? []);
     this.setBreakpoints([...new Set(breakpoints)]);
     return run;

@@ -1,5 +1,5 @@
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
-import type { Breakpoint, SerialLine, SimulationFrame, StepReport } from '@blinkbench/engine/simulation';
+import type { Breakpoint, Program, SerialLine, SimulationFrame, StepReport } from '@blinkbench/engine/simulation';
 
 export type RunStatus = 'stopped' | 'running' | 'paused';
 
@@ -18,6 +18,8 @@ export interface SimulationState {
   /** The rest outlasts a run. */
   serialLines: readonly SerialLine[];
   firstLineText: string;
+  /** The program of the run that was last prepared or started. */
+  runProgram: Program | null;
   diagnostics: readonly Diagnostic[];
   /** Whether an error in `diagnostics` prevented the run, as opposed to stopping it. */
   isBlocked: boolean;
@@ -35,11 +37,16 @@ export const INITIAL_SIMULATION_STATE: SimulationState = {
   outputTimeMs: 0,
   serialLines: [],
   firstLineText: '',
+  runProgram: null,
   diagnostics: [],
   isBlocked: false,
   breakpoints: [],
   isSlowMotion: false,
 };
+
+export function selectIsActive({ status }: SimulationState): boolean {
+  return status !== 'stopped';
+}
 
 /** Whether the run advances one statement at a time. */
 export function selectIsStepping({ status, isSlowMotion }: SimulationState): boolean {

@@ -18,7 +18,7 @@ export function useRunPreparation(controller: SimulationController, circuitStore
     let cancelTask: (() => void) | undefined;
     function schedulePreparation(): void {
       cancelTask?.();
-      const task = controller.runCache.prepareInSteps(circuitStore.getState().value);
+      const task = controller.prepareInSteps(circuitStore.getState().value);
       cancelTask = scheduleTask(task, () => undefined, PREPARATION_DELAY_MS);
     }
     schedulePreparation();

@@ -10,6 +10,7 @@ import {
   WarningRow,
   type RunStatus,
 } from '@blinkbench/mobile/components/features/simulation';
+import { RetainedView } from '@blinkbench/mobile/components/ui';
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useStore } from 'zustand';
 
@@ -62,7 +63,12 @@ export function CircuitPane({
   const hasSensors = hasSensorControls(schematic);
   const [paneTab, setPaneTab] = usePaneTab(workbench, hasSensors);
   const hasPaneContent = hasProgram || hasSensors || instruments.isPlotterVisible;
+  const hasPane = !hasSidebar && (!renderGoalPanel || hasPaneContent);
   const isActive = status !== 'stopped';
+  const isPaneVisible = hasPane && isActive && !workbench.isCodeInFront && !problems.openProblem;
+  const isProgramBeside = workbench.isWide && workbench.isCodeVisible;
+  // The pane mounts out of sight once a run has been prepared, so that Run only has to show it.
+  const isRunPrepared = useStore(controller.store, ({ runProgram }) => runProgram !== null);
 
   const probe = useProbe(controller, schematic);
   const setPartsPaletteOpen = useCallback((isOpen: boolean) => setPaletteOpen('circuit', isOpen), [setPaletteOpen]);
@@ -72,6 +78,28 @@ export function CircuitPane({
     return <SerialOutputPanel controller={controller} onClose={() => controller.clearSerialLines()} />;
   }
 
+  function renderPane(): ReactElement {
+    return (
+      <RetainedView
+        isVisible={isPaneVisible}
+        isContained={false}
+        className={isPaneVisible ? 'shrink' : 'absolute inset-x-0 bottom-0'}
+      >
+        <SimulationPane
+          isVisible={isPaneVisible}
+          controller={controller}
+          schematic={schematic}
+          problems={problems}
+          programView={!isProgramBeside && <RunningProgram workbench={workbench} size="compact" />}
+          stepPanel={workbench.isStepping && <StepPanel controller={controller} hasValues />}
+          plotter={instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />}
+          selectedTab={paneTab}
+          onSelectTab={setPaneTab}
+        />
+      </RetainedView>
+    );
+  }
+
   function renderPanel(): ReactNode {
     // A hidden panel would take Android's back button.
     if (workbench.isCodeInFront) return undefined;
@@ -79,27 +107,12 @@ export function CircuitPane({
       return (
         <OpenProblemPanel workbench={workbench} diagnostic={problems.openProblem} areFixesEnabled={areFixesEnabled} />
       );
-    const hasPane = isActive && !hasSidebar && (!renderGoalPanel || hasPaneContent);
-    const goalPanel = renderGoalPanel?.(status, hasPane);
+    const goalPanel = renderGoalPanel?.(status, isPaneVisible);
     if (hasSidebar) return goalPanel;
-    if (!isActive) return workbench.hasSerialOutput ? renderLastOutput(goalPanel) : goalPanel;
-    const programView = !workbench.isCodeVisible && <RunningProgram workbench={workbench} size="compact" />;
+    if (!isActive) return workbench.hasLastOutput ? renderLastOutput(goalPanel) : goalPanel;
     return (
       <>
-        {hasPane ? (
-          <SimulationPane
-            controller={controller}
-            schematic={schematic}
-            problems={problems}
-            programView={programView}
-            stepPanel={workbench.isStepping && <StepPanel controller={controller} hasValues />}
-            plotter={instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />}
-            selectedTab={paneTab}
-            onSelectTab={setPaneTab}
-          />
-        ) : (
-          <WarningRow problems={problems} className="mx-3 mb-2 rounded-panel bg-card" />
-        )}
+        {!hasPane && <WarningRow problems={problems} className="mx-3 mb-2 rounded-panel bg-card" />}
         {goalPanel}
       </>
     );
@@ -120,7 +133,12 @@ export function CircuitPane({
       onProbe={probe.setTarget}
       tools={tools}
       instructions={instructions}
-      panel={renderPanel()}
+      panel={
+        <>
+          {hasPane && isRunPrepared && renderPane()}
+          {renderPanel()}
+        </>
+      }
     />
   );
 }

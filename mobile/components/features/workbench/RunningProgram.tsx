@@ -1,12 +1,11 @@
 import { BlockProgramView } from '@blinkbench/mobile/components/features/block-editor';
 import { RunningSketch } from '@blinkbench/mobile/components/features/debugger';
-import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
+import { selectIsActive, useBreakpoints, useVisibleRunState } from '@blinkbench/mobile/components/features/simulation';
 import { Banner } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useCircuit } from './useCircuit';
 import type { WorkbenchState } from './useWorkbench';
 
 interface RunningProgramProps {
@@ -14,13 +13,14 @@ interface RunningProgramProps {
   size: 'compact' | 'regular';
 }
 
-/** The read-only program of an active run, with its current statement marked. */
+/** The read-only program of a run, with its current statement marked. */
 export function RunningProgram({ workbench, size }: RunningProgramProps): ReactElement {
   const { t } = useTranslation('workbench');
   const { controller } = workbench;
-  const { program } = useCircuit(workbench);
+  const program = useStore(controller.store, (state) => state.runProgram) ?? workbench.history.getState().value.program;
+  const isActive = useVisibleRunState(controller, selectIsActive);
   const { blocks, source } = program;
-  const labelKey = useStore(controller.store, ({ steppedStatement, isAtBreakpoint, frame }) => {
+  const labelKey = useVisibleRunState(controller, ({ steppedStatement, isAtBreakpoint, frame }) => {
     if (steppedStatement) return 'program.justRan';
     return isAtBreakpoint || frame?.debug?.canStepBack === false ? 'program.next' : 'program.now';
   });
@@ -31,7 +31,7 @@ export function RunningProgram({ workbench, size }: RunningProgramProps): ReactE
     <BlockProgramView
       program={blocks}
       size={size}
-      runningBlock={controller}
+      runningBlock={isActive ? controller : undefined}
       isRunning={!workbench.isStepping}
       runningLabel={t(labelKey)}
       errorBlockId={workbench.problems.openProblem?.blockId}

@@ -98,6 +98,32 @@ it('expands a collapsed run pane when a tab is selected', async () => {
   expect(screen.getByRole('button', { name: 'Make the panel smaller' })).toBeOnTheScreen();
 });
 
+it('prerenders the run pane, which shows the latest program and starts each run expanded', async () => {
+  const ref = createRef<WorkbenchHandle>();
+  renderWithProviders(<WorkbenchHost ref={ref} />);
+  advanceClock(1000);
+  expect(screen.getByRole('tab', { name: 'Serial', includeHiddenElements: true })).not.toBeVisible();
+  await pressControl('Run');
+  await pressControl('Make the panel smaller');
+  await pressControl('Stop');
+
+  const source = 'void setup() {}\nvoid loop() {} // edited';
+  act(() => ref.current.editCircuit({ program: { blocks: null, generatedC: '', source } }));
+  await pressControl('Run');
+  expect(screen.getByRole('button', { name: 'Make the panel smaller' })).toBeOnTheScreen();
+  expect(screen.getByText('// edited')).toBeOnTheScreen();
+});
+
+it('renders no serial output in hidden pages of the run pane', async () => {
+  renderWithProviders(<WorkbenchHost initialCircuit={createCircuit('nightLight')} />);
+  await pressControl('Run');
+  await pressControl('Program', 'tab');
+  advanceClock(400);
+  expect(screen.queryAllByText('512', { includeHiddenElements: true })).toHaveLength(0);
+  await pressControl('Serial', 'tab');
+  expect(screen.getAllByText('512')).not.toHaveLength(0);
+});
+
 describe('with a goal panel', () => {
   const task = { renderGoalPanel: () => <Text>Goal panel</Text> };
 

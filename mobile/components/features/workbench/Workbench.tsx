@@ -136,7 +136,7 @@ export function Workbench({
       {banner}
       <View className="flex-1 flex-row overflow-hidden">
         <View className="flex-1 flex-row">
-          <RetainedView isVisible={!isCodeInFront} className="flex-1">
+          <RetainedView isVisible={!isCodeInFront} className={isWide ? 'flex-1' : 'absolute inset-0'}>
             <CircuitPane
               workbench={workbench}
               hasSidebar={hasSidebar}
@@ -159,9 +159,7 @@ export function Workbench({
             <ProgramPane workbench={workbench} panel={renderProgramPanel()} onCopyAsSketch={onCopyAsSketch} />
           </RetainedView>
         </View>
-        {hasSidebar && (workbench.status !== 'stopped' || workbench.hasSerialOutput) && (
-          <RunSidebar workbench={workbench} />
-        )}
+        {hasSidebar && (!isStopped || workbench.hasLastOutput) && <RunSidebar workbench={workbench} />}
       </View>
       {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}
       {actionBarPlacement !== 'bottom' && !isKeyboardVisible && <View style={{ height: insets.bottom }} />}

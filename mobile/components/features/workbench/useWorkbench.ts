@@ -75,7 +75,8 @@ export interface WorkbenchState extends WorkbenchHandle {
   status: RunStatus;
   /** True while the run is paused or in slow motion. */
   isStepping: boolean;
-  hasSerialOutput: boolean;
+  /** Whether a run that has stopped left serial output. */
+  hasLastOutput: boolean;
   problems: Problems;
   isWide: boolean;
   isCodeVisible: boolean;
@@ -162,7 +163,10 @@ export function useWorkbench(
     status: useStore(controller.store, (state) => state.status),
     isStepping: useStore(controller.store, selectIsStepping),
     instruments: useInstruments(controller),
-    hasSerialOutput: useStore(controller.store, (state) => state.serialLines.length > 0),
+    hasLastOutput: useStore(
+      controller.store,
+      ({ status, serialLines }) => status === 'stopped' && serialLines.length > 0,
+    ),
     problems: useProblems(controller),
     isWide,
     isCodeVisible: isWide ? isCodeColumnOpen : view === 'code',

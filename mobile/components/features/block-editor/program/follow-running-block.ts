@@ -63,9 +63,11 @@ export function followRunningBlock(
     holdList(isJump && isRunning ? 'jump' : 'scroll');
   }
 
-  function handleResize(): void {
+  /** During a run, a short hold keeps the first jump out of the frames that open or resize the list. */
+  function startFollowing(): void {
     followedBlockId = null;
-    releaseList();
+    if (isRunning) holdList('scroll');
+    else releaseList();
     updateMark();
   }
 
@@ -73,13 +75,13 @@ export function followRunningBlock(
     if (isRunning) holdList('touch');
   }
 
-  updateMark();
+  startFollowing();
   const unsubscribe = source.subscribe(updateMark);
-  viewport.events.on('resize', handleResize);
+  viewport.events.on('resize', startFollowing);
   viewport.events.on('touch', handleTouch);
   return () => {
     unsubscribe();
-    viewport.events.off('resize', handleResize);
+    viewport.events.off('resize', startFollowing);
     viewport.events.off('touch', handleTouch);
     releaseList();
   };

@@ -65,11 +65,20 @@ describe('followRunningBlock', () => {
 
   it('jumps once a second during a run, and marks only blocks in view meanwhile', () => {
     const { getMark, runBlocks } = startFollowing(true);
+    vi.advanceTimersByTime(120);
     runBlocks('b100', 'b99', 'b200');
     vi.advanceTimersByTime(999);
     expect(getMark()).toEqual({ blockId: 'b99', isInView: true });
     vi.advanceTimersByTime(1);
     expect(getMark()).toEqual({ blockId: 'b200', isInView: true });
+  });
+
+  it('delays the first jump of a run by 120 ms', () => {
+    const { getMark, runBlocks } = startFollowing(true);
+    runBlocks('b100');
+    expect(getMark()).toEqual({ blockId: 'b100', isInView: false });
+    vi.advanceTimersByTime(120);
+    expect(getMark()).toEqual({ blockId: 'b100', isInView: true });
   });
 
   it('marks every step at once', () => {
