@@ -1,12 +1,14 @@
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 const MAX_TITLE_FONT_SCALE = 1.1;
 
-/** The title in a `ScreenHeader`. With large text it may take a second line. */
+/** The title in a `ScreenHeader`. With large text in portrait it may take a second line. */
 export function HeaderTitle({ title }: { title: string }): ReactElement {
-  const lineCount = useFontScale() > 1 ? 2 : 1;
+  const { width, height } = useWindowDimensions();
+  const lineCount = useFontScale() > 1 && height > width ? 2 : 1;
   return (
     <Text
       variant="heading"

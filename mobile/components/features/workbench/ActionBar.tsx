@@ -12,7 +12,7 @@ const MIN_BOTTOM_PADDING = 8;
 
 const BAR_CLASSES: Record<ActionBarPlacement, string> = {
   bottom: 'flex-row border-t border-line bg-card px-2 pt-2',
-  compactHeader: 'ml-1 w-[372px] flex-row',
+  compactHeader: 'w-[328px] flex-row',
   header: 'ml-2 flex-row gap-1.5',
 };
 
