@@ -44,6 +44,9 @@ it('grades a C exercise, unlocks its solution, and resumes it after a restart', 
 
   await checkProgram('printf("hello");');
   expect(await screen.findByText('One letter is different')).toBeOnTheScreen();
+  await fireEventAsync.changeText(screen.getByLabelText('Code editor'), 'int main(void) {}');
+  expect(screen.getByText('Last check')).toBeOnTheScreen();
+  expect(screen.queryByText('Failed')).toBeNull();
   await checkProgram('printf("Hello")');
   expect(await screen.findByLabelText('Error on line 3')).toBeOnTheScreen();
   await pressControl('Hint');
@@ -96,6 +99,26 @@ it('leads through a quiz and a build step, and saves the finished project to Bui
   expect(getRecord('progress', lesson.id)?.status).toBe('done');
   const savedCircuit = getRecord('circuits', handlers.onOpenCircuit.mock.calls[0][0]);
   expect(savedCircuit).toMatchObject({ title: 'Make it blink', wires: build.solution.wires });
+});
+
+it('shows the task while the block palette or a slot picker is open, and names a missing wait', async () => {
+  (await startAsGuest()).unmount();
+  const { steps, ...lesson } = await loadLesson('Make it blink');
+  const [wiring, step] = steps.filter(isCircuitStep);
+  const [course] = BUNDLED_CATALOG.en.courses;
+  const blocksLesson = { ...lesson, steps: [{ ...step, starter: wiring.solution }] };
+  renderWithProviders(<LessonPlayer lesson={blocksLesson} course={course} {...handlers} />);
+
+  await pressControl('Add');
+  expect(screen.getByLabelText('Task')).toHaveTextContent(/sets pin 13 to HIGH/);
+  await pressButtons('Add digitalWrite 13 HIGH', 'Close');
+  expect(getButton('Finish')).toBeDisabled();
+  await pressControl('Level: HIGH');
+  expect(screen.getByLabelText('Task')).toHaveTextContent(/sets pin 13 to HIGH/);
+
+  await pressButtons('Close', 'Show the task', 'Check my work');
+  expect(await screen.findByText('Your loop never pauses')).toBeOnTheScreen();
+  expect(screen.queryByText(/a problem stopped it/)).toBeNull();
 });
 
 it('asks for an update when a published lesson has an unknown step type', async () => {
