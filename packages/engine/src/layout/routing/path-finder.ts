@@ -23,6 +23,8 @@ export interface SearchOptions {
   stepEstimate: number;
   /** An attempt that takes more expansions is repeated from the other end, and then with twice the estimate. */
   attemptExpansionCount: number;
+  /** How many times the first attempt doubles the estimate. Defaults to 0. */
+  initialDoublingCount?: number;
   /** Bounds the work of all searches together. */
   totalExpansionCount: number;
 }
@@ -75,8 +77,9 @@ export class PathFinder {
    * `siblingFlags` is 1 at each owner index whose wire shares a pin with this one.
    */
   findPath(start: Terminal, end: Terminal, siblingFlags: Uint8Array): Point[] | null {
+    const firstAttempt = 2 * (this.options.initialDoublingCount ?? 0);
     // A search toward a crowded end floods the grid, whereas one that starts there soon leaves it.
-    for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && this.remainingExpansionCount > 0; attempt++) {
+    for (let attempt = firstAttempt; attempt < MAX_ATTEMPT_COUNT && this.remainingExpansionCount > 0; attempt++) {
       const isReversed = attempt % 2 === 1;
       const endState = this.searchGrid(isReversed ? end : start, isReversed ? start : end, siblingFlags, attempt >> 1);
       if (endState >= 0) return isReversed ? this.traceCorners(endState) : this.traceCorners(endState).reverse();

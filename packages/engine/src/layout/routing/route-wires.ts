@@ -177,7 +177,9 @@ export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Ma
       .filter(({ wire }) => !previousWires.has(wire))
       .flatMap(({ start, end }) => [getEnclosingRect([start.exitPoint]), getEnclosingRect([end.exitPoint])]),
   ];
-  return completeRoutes(schematic, connections, collectValidRoutes(connections, previous, obstacles), options);
+  const keptRoutes = collectValidRoutes(connections, previous, obstacles);
+  // The kept routes crowd the grid, so that attempts with the plain estimate tend to run into their limit.
+  return completeRoutes(schematic, connections, keptRoutes, { ...options, initialDoublingCount: 1 });
 }
 
 /**
