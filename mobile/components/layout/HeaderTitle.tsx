@@ -1,22 +1,18 @@
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-const MAX_TITLE_FONT_SCALE = 1.1;
+interface HeaderTitleProps extends Pick<ComponentProps<typeof Text>, 'variant' | 'maxFontSizeMultiplier'> {
+  title: string;
+}
 
 /** The title in a `ScreenHeader`. With large text in portrait it may take a second line. */
-export function HeaderTitle({ title }: { title: string }): ReactElement {
+export function HeaderTitle({ title, ...textProps }: HeaderTitleProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const lineCount = useFontScale() > 1 && height > width ? 2 : 1;
   return (
-    <Text
-      variant="heading"
-      role="heading"
-      numberOfLines={lineCount}
-      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-      className="shrink"
-    >
+    <Text variant="heading" role="heading" numberOfLines={lineCount} className="shrink" {...textProps}>
       {title}
     </Text>
   );

@@ -20,6 +20,8 @@ import type { Totals } from './achievements';
 import { listBadges, type BadgeState } from './badges';
 
 const COLUMN_COUNT = 4;
+/** At a larger scale, a one-word name is wider than its column on a small phone. */
+const MAX_NAME_FONT_SCALE = 1.1;
 
 function BadgeTile({ badge, onPress }: { badge: BadgeState; onPress: () => void }): ReactElement {
   const { t } = useTranslation('profile', 'badges');
@@ -34,6 +36,7 @@ function BadgeTile({ badge, onPress }: { badge: BadgeState; onPress: () => void 
         <Artwork source={badge.isEarned ? badge.artwork : LockedBadge} className="h-[66px] w-16" />
         <Text
           variant="caption"
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
           className={mergeClasses('text-center text-xs', badge.isEarned && 'font-semibold text-ink')}
         >
           {name}

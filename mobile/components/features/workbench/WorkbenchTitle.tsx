@@ -8,6 +8,9 @@ import { useStore } from 'zustand';
 
 import type { WorkbenchState } from './useWorkbench';
 
+/** The title shares its row with up to four buttons. */
+const MAX_TITLE_FONT_SCALE = 1.1;
+
 export interface TitleProps {
   title: string;
   /** Text that is shown while no run and no error takes its place. */
@@ -38,7 +41,7 @@ export function WorkbenchTitle({
   const content = (
     <>
       <View className="flex-row items-center gap-1.5">
-        <HeaderTitle title={title} />
+        <HeaderTitle title={title} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} />
         {onRename && <Icon name="edit-2" size={12} color="muted" />}
       </View>
       <Subtitle workbench={workbench} subtitle={subtitle} />

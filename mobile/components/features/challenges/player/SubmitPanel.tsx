@@ -82,7 +82,7 @@ export function SubmitPanel({
                 {t('result.failedTest', { testNumber: failedTest.testNumber })}
               </Text>
             )}
-            <Text variant="label" numberOfLines={2} className="leading-[18px]">
+            <Text variant="label" numberOfLines={3} className="leading-[18px]">
               {failedTest?.title ?? toggleLabel}
             </Text>
           </View>

@@ -1,5 +1,5 @@
 import type { Lesson } from '@blinkbench/contracts/content';
-import { ScreenFooter, ScreenHeader } from '@blinkbench/mobile/components/layout';
+import { HeaderTitle, ScreenFooter, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { Button, IconButton, ProgressBar, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -62,9 +62,7 @@ export const StepHeader = memo(function StepHeader({
       }
       onBack={onClose}
     >
-      <Text variant="subheading" role="heading" numberOfLines={1}>
-        {lesson.title}
-      </Text>
+      <HeaderTitle variant="subheading" title={lesson.title} />
       <StepProgress lesson={lesson} stepIndex={stepIndex} />
     </ScreenHeader>
   );
