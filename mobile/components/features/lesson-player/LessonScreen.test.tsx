@@ -92,6 +92,8 @@ it('leads through a quiz and a build step, and saves the finished project to Bui
   expect(screen.getByText(/^Hint 2 of/)).toBeOnTheScreen();
   await pressButtons('Show a solution', 'Use this solution');
   await screen.findByText(build.success);
+  await pressButtons('Previous', 'Next');
+  expect(await screen.findByLabelText('Goals')).toHaveTextContent(build.success, { exact: false });
   await pressButtons('Show the task', 'Hint', 'Show a solution', 'Use this solution');
   expect(getButton('Finish')).toBeEnabled();
 

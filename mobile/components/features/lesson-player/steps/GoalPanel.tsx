@@ -21,6 +21,8 @@ export type GoalPanelSize = 'collapsed' | 'summary' | 'expanded';
 interface GoalPanelProps {
   step: CircuitStep;
   result: GoalResult | undefined;
+  /** The stored verdict until `result` arrives. */
+  isPassed: boolean;
   size: GoalPanelSize;
   hasExplanation: boolean;
   /** Whether the learner has run the circuit as it is now. */
@@ -34,6 +36,7 @@ interface GoalPanelProps {
 export function GoalPanel({
   step,
   result,
+  isPassed,
   size,
   hasExplanation,
   hasRun,
@@ -46,14 +49,10 @@ export function GoalPanel({
   const { maxContentHeight } = usePanelHeight();
   const scrollViewRef = useRef<ScrollView>(null);
   const isExpanded = size === 'expanded';
-  const isPassed = result?.isPassed ?? false;
-  const counts = {
-    metCount: result?.testResults.filter((testResult) => testResult.isPassed).length ?? 0,
-    count: step.goal.length,
-  };
+  const unmetTests = isPassed ? [] : step.goal.filter((_test, index) => !result?.testResults.at(index)?.isPassed);
+  const counts = { metCount: step.goal.length - unmetTests.length, count: step.goal.length };
   // A behaviour test ticks without a run, while the LED on the canvas is still dark.
-  const shouldPromptRun = !hasRun && result?.testResults.some(({ replay }) => replay);
-  const nextTest = step.goal.find((_test, index) => !result?.testResults.at(index)?.isPassed);
+  const shouldPromptRun = !hasRun && step.goal.some(({ type }) => type === 'behavior' || type === 'safety');
 
   return (
     <Panel
@@ -83,7 +82,7 @@ export function GoalPanel({
                 variant={isExpanded ? 'heading' : 'label'}
                 className={isExpanded ? 'text-base leading-5' : 'leading-5'}
               >
-                {isExpanded ? step.title : nextTest?.title}
+                {isExpanded ? step.title : unmetTests.at(0)?.title}
               </Text>
               <Text variant="caption">{t('metCount', counts)}</Text>
             </>

@@ -40,7 +40,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
   // The learner's choice holds only in the phase in which it was made.
   const [panelChoice, setPanelChoice] = useState<{ phase: string; size: GoalPanelSize }>();
 
-  const isGoalMet = result?.isPassed ?? false;
+  const isGoalMet = result?.isPassed ?? work.isPassed;
   // The panel of a selected part or wire would cover the success message.
   useEffect(() => {
     if (isGoalMet) workbenchRef.current?.clearSelection();
@@ -76,6 +76,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
       <GoalPanel
         step={step}
         result={result}
+        isPassed={isGoalMet}
         size={panelChoice?.phase === phase ? panelChoice.size : getDefaultPanelSize(status, isCompact)}
         hasExplanation={hasExplanation}
         hasRun={checkedCircuit === circuit}
