@@ -45,7 +45,7 @@ it('grades a C exercise, unlocks its solution, and resumes it after a restart', 
   await checkProgram('printf("hello");');
   expect(await screen.findByText('One letter is different')).toBeOnTheScreen();
   await fireEventAsync.changeText(screen.getByLabelText('Code editor'), 'int main(void) {}');
-  expect(screen.getByText('Last check')).toBeOnTheScreen();
+  expect(screen.getByText('Earlier')).toBeOnTheScreen();
   expect(screen.queryByText('Failed')).toBeNull();
   await checkProgram('printf("Hello")');
   expect(await screen.findByLabelText('Error on line 3')).toBeOnTheScreen();
