@@ -78,6 +78,10 @@ test('plugs a dragged part into the breadboard, and zooms under the fingers', as
   await pointer.pinch(pinPoint, 80, 160);
   expect((await editor.getPartBox('uno')).width / width).toBeCloseTo(2, 1);
   expectSamePoint(await editor.getPinPoint(['uno', '13']), pinPoint);
+  const pannedPoint = { x: pinPoint.x, y: pinPoint.y - 200 };
+  const boardPoint = { x: pinPoint.x, y: pinPoint.y + 100 };
+  await pointer.drag(boardPoint, { x: boardPoint.x, y: boardPoint.y - 200 });
+  expectSamePoint(await editor.getPinPoint(['uno', '13']), pannedPoint);
   await workbench.tapButton('Fit to screen');
   await expect(editor.getPart('breadboard')).toBeInViewport({ ratio: 0.99 });
 });

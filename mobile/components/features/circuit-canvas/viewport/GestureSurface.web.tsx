@@ -74,6 +74,8 @@ function suppressTouchEvents(element: HTMLElement, signal: AbortSignal): void {
   // The click that follows a tap would land on the panel that the tap has just opened.
   element.addEventListener('touchend', preventDefault, { signal });
   element.addEventListener('contextmenu', preventDefault, { signal });
+  // Chromium would start an invisible fling after a quick drag, and spend the next tap on stopping it.
+  element.addEventListener('touchmove', preventDefault, { signal, passive: false });
   // The responder system would visit each ancestor for every move.
   element.addEventListener('touchmove', (event) => event.stopPropagation(), { signal, passive: true });
 }
