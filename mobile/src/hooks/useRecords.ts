@@ -1,14 +1,29 @@
 import type { RecordByKind, RecordKind } from '@blinkbench/contracts/records';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 import type { PartitionState } from '@blinkbench/mobile/src/services/records/partition-state';
 import { listLiveRecords } from '@blinkbench/mobile/src/services/records/record-reads';
 import { getLiveRecord } from '@blinkbench/mobile/src/services/records/stored-formats';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 
+/** A change does not render an unfocused screen, which catches up when it regains the focus. */
 export function usePartitionState<Selection>(selector: (state: PartitionState) => Selection): Selection {
-  const partition = useSessionStore((session) => session.partition);
-  return useStore(partition.store, selector);
+  const { store } = useSessionStore((session) => session.partition);
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const unsubscribeFromFocus = navigation?.addListener('focus', listener);
+      const unsubscribeFromStore = store.subscribe(() => {
+        if (navigation?.isFocused() ?? true) listener();
+      });
+      return () => {
+        unsubscribeFromFocus?.();
+        unsubscribeFromStore();
+      };
+    },
+    [navigation, store],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
 /** Returns the current user's records of `kind`, newest first. A record keeps its identity until it changes. */
