@@ -4,7 +4,6 @@ import 'intl-pluralrules';
 import type { ContentLocale } from '@blinkbench/contracts/content';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { browserWindow } from '../lib/browser';
 import { LANGUAGES, RESOURCES } from './resources';
@@ -21,7 +20,7 @@ export const i18n = createInstance();
 
 i18n.on('languageChanged', (language) => browserWindow?.document.documentElement.setAttribute('lang', language));
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: RESOURCES,
   lng: getDeviceLanguage(),
   fallbackLng: 'en',

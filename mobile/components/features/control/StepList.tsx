@@ -1,4 +1,5 @@
 import { Text } from '@blinkbench/mobile/components/ui';
+import { i18n } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { Trans } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +16,12 @@ export function StepList({ stepKeys }: { stepKeys: readonly string[] }): ReactEl
             </Text>
           </View>
           <Text className="flex-1 pt-0.5 text-sm">
-            <Trans ns="control" i18nKey={stepKey} components={{ b: <Text variant="span" className="font-bold" /> }} />
+            <Trans
+              i18n={i18n}
+              ns="control"
+              i18nKey={stepKey}
+              components={{ b: <Text variant="span" className="font-bold" /> }}
+            />
           </Text>
         </View>
       ))}
