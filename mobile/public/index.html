@@ -67,7 +67,8 @@
       </noscript>
     </div>
     <script>
-      // The app needs the browser's locale data to start. This loads it while the entry script downloads and compiles.
+      // The app needs its fonts and the browser's locale data. They load while the entry script downloads and compiles.
+      document.fonts.forEach((font) => font.load().catch(console.warn));
       setTimeout(() => new Intl.NumberFormat());
     </script>
   </body>

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join, sep } from 'node:path';
+import { basename, join, sep } from 'node:path';
 
 /**
  * V8's explicit compile hint, which must open the script. Chromium then compiles every function on a background thread
@@ -18,11 +18,19 @@ export function addCompileHints(outputDirectory: string): void {
   }
 }
 
-/** Makes the fonts, which the first screen waits for, download beside the entry script rather than after it has run. */
-export function addFontPreloads(outputDirectory: string): void {
-  const links = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
+/** A text font's family is its file's name. @expo/vector-icons names its families in lower case. */
+function formatFontFace(fontPath: string): string {
+  const [fileName] = basename(fontPath).split('.');
+  const family = fontPath.includes('vector-icons') ? fileName.toLowerCase() : fileName;
+  return `@font-face{font-family:${family};src:url("/${fontPath.replaceAll(sep, '/')}")}`;
+}
+
+/** Declares the fonts in the page, so that they download and decode beside the entry script rather than after it. */
+export function addFontFaces(outputDirectory: string): void {
+  const rules = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.ttf'))
-    .map((path) => `<link rel="preload" href="/${path.replaceAll(sep, '/')}" as="font" crossorigin>`);
+    .map(formatFontFace);
+  const styleElement = `<style>${rules.join('')}</style>`;
   const pagePath = join(outputDirectory, 'index.html');
-  writeFileSync(pagePath, readFileSync(pagePath, 'utf8').replace('</head>', `${links.join('')}</head>`));
+  writeFileSync(pagePath, readFileSync(pagePath, 'utf8').replace('</head>', `${styleElement}</head>`));
 }
