@@ -1,21 +1,21 @@
-import { FloatingTabBar } from '@blinkbench/mobile/components/layout';
+import { FloatingTabBar, TabScenes } from '@blinkbench/mobile/components/layout';
 import type { IconName } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { createTabNavigator, type TabLayoutProps } from '@blinkbench/mobile/src/navigation/create-tab-navigator';
 import type { TabParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { syncIfStale } from '@blinkbench/mobile/src/services/sync.service';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { deferRoute } from './defer-route';
 import { LearnRoute } from './routes/LearnRoute';
-import { RouteScene } from './RouteScene';
+import { useDeferredComponents } from './useDeferredComponents';
 
 const BuildRoute = deferRoute((components) => components.BuildRoute);
 const ControlRoute = deferRoute((components) => components.ControlRoute);
 const PlayRoute = deferRoute((components) => components.PlayRoute);
 const ProfileRoute = deferRoute((components) => components.ProfileRoute);
 
-const Tab = createBottomTabNavigator<TabParamList>();
+const Tab = createTabNavigator<TabParamList>();
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Learn: 'book-open',
@@ -25,15 +25,23 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Profile: 'user',
 };
 
+function TabLayout(props: TabLayoutProps): ReactElement {
+  const { components } = useDeferredComponents();
+  return (
+    <>
+      <TabScenes {...props} canPrerender={components !== undefined} />
+      <FloatingTabBar {...props} iconsByRouteName={TAB_ICONS} />
+    </>
+  );
+}
+
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
-      screenOptions={{ headerShown: false }}
       screenListeners={{ focus: syncIfStale }}
-      screenLayout={({ children }) => <RouteScene>{children}</RouteScene>}
-      tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} iconsByRouteName={TAB_ICONS} />}
+      layout={(layoutProps) => <TabLayout {...layoutProps} />}
     >
       <Tab.Screen name="Learn" component={LearnRoute} options={{ title: t('tabs.learn') }} />
       <Tab.Screen name="Build" component={BuildRoute} options={{ title: t('tabs.build') }} />

@@ -14,6 +14,20 @@ it('leads a guest from Welcome to each of the five tabs', async () => {
   }
 });
 
+it('mounts the other tabs in the background, with no use of Bluetooth before Control is opened', async () => {
+  const { link } = createFakeBluetooth(AsyncStorage);
+  const spies = (['checkAccess', 'requestAccess', 'onAccessChange'] as const).map((name) => jest.spyOn(link, name));
+  await renderApp({ bluetoothLink: link });
+  await pressControl('Continue as guest');
+  await screen.findAllByText(/Saved on this device only/, { includeHiddenElements: true });
+  expect(screen.queryByText(/Saved on this device only/)).toBeNull();
+  for (const spy of spies) expect(spy).not.toHaveBeenCalled();
+
+  await pressControl('Control', 'tab');
+  expect(link.requestAccess).toHaveBeenCalledTimes(1);
+  expect(link.onAccessChange).toHaveBeenCalledTimes(1);
+});
+
 it('keeps the language and theme after a restart', async () => {
   const { unmount } = await renderApp();
   await pressControl('Use the dark theme');

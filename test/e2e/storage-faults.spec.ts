@@ -18,7 +18,7 @@ test('a corrupt record is reported and kept, and the others open', async ({ page
   await page.evaluate(({ name, value }) => localStorage.setItem(name, value), corruptItem);
   await page.reload();
 
-  await expect(page.getByText("1 saved item can't be opened.")).toBeVisible();
+  await expect(page.getByText("1 saved item can't be opened.").filter({ visible: true })).toBeVisible();
   await expect(app.getButton('Open draft Unsaved')).toBeVisible();
   await app.tapButton('Open Blink');
   await expect(new CircuitEditorPage(page, pointer).getParts('led')).toHaveCount(1);

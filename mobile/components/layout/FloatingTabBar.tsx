@@ -7,10 +7,10 @@ import {
   Text,
   type IconName,
 } from '@blinkbench/mobile/components/ui';
+import type { TabLayoutProps } from '@blinkbench/mobile/src/navigation/create-tab-navigator';
 import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
-import { BottomTabBarHeightContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,10 +18,12 @@ const BAR_HEIGHT = 70;
 const BAR_MARGIN = 12;
 const CONTENT_GAP = 16;
 
+export const IsInsideTabsContext = createContext(false);
+
 /** Returns the padding that the end of a list needs to scroll clear of the tab bar, or of the home indicator. */
 export function useBottomClearance(): number {
   const { bottom } = useSafeAreaInsets();
-  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInsideTabs = useContext(IsInsideTabsContext);
   return CONTENT_GAP + (isInsideTabs ? BAR_HEIGHT + Math.max(bottom, BAR_MARGIN) : bottom);
 }
 
@@ -58,7 +60,7 @@ const TabButton = memoizePressable(function TabButton({
   );
 });
 
-interface FloatingTabBarProps extends BottomTabBarProps {
+interface FloatingTabBarProps extends TabLayoutProps {
   iconsByRouteName: Record<string, IconName>;
 }
 
@@ -66,15 +68,13 @@ export function FloatingTabBar({
   state,
   descriptors,
   navigation,
-  insets,
   iconsByRouteName,
 }: FloatingTabBarProps): ReactElement {
   const { scheme } = useTheme();
+  const insets = useSafeAreaInsets();
 
   function selectTab(index: number): void {
-    const { key, name, params } = state.routes[index];
-    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    if (index !== state.index && !event.defaultPrevented) navigation.navigate(name, params);
+    if (index !== state.index) navigation.navigate(state.routes[index].name);
   }
 
   return (

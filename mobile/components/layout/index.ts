@@ -4,3 +4,4 @@ export { HeaderTitle } from './HeaderTitle';
 export { Screen, ScrollScreen } from './Screen';
 export { ScreenFooter } from './ScreenFooter';
 export { PageHeader, ScreenHeader } from './ScreenHeader';
+export { TabScenes } from './TabScenes';

@@ -9,6 +9,23 @@ import { ControlSession } from './control-session';
 import { useLayouts } from './layouts/useLayouts';
 import { updateControlPreferences, useControlPreferences } from './preferences';
 
+/** Makes `session` follow its link and the app's state until the returned function is called. */
+function attachSession(session: ControlSession): () => void {
+  const detachFromLink = session.attach();
+  const stateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void session.recheckAccess();
+    else if (appState === 'background') session.handleBackground();
+  });
+  // Location has no change event, and Android's quick settings take only the window's focus.
+  const focusSubscription =
+    Platform.OS === 'android' ? AppState.addEventListener('focus', () => void session.recheckAccess()) : undefined;
+  return () => {
+    detachFromLink();
+    stateSubscription.remove();
+    focusSubscription?.remove();
+  };
+}
+
 /** Returns a session that lasts as long as the calling screen, and so keeps its connection behind other tabs. */
 export function useControlSession(): ControlSession {
   const { bluetoothLink } = useAdapters();
@@ -23,21 +40,12 @@ export function useControlSession(): ControlSession {
   });
   const [session] = useState(() => new ControlSession(bluetoothLink, rememberDevice));
 
-  useEffect(() => session.attach(), [session]);
+  // The tab mounts in the background, and on iOS the first use of the link prompts for permission.
+  const [isOpened, setIsOpened] = useState(isFocused);
+  if (isFocused && !isOpened) setIsOpened(true);
+
+  useEffect(() => (isOpened ? attachSession(session) : undefined), [session, isOpened]);
   useEffect(() => void session.setVisible(isFocused), [session, isFocused]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void session.recheckAccess();
-      else if (appState === 'background') session.handleBackground();
-    });
-    return () => subscription.remove();
-  }, [session]);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    // Location has no change event, and Android's quick settings take only the window's focus.
-    const subscription = AppState.addEventListener('focus', () => void session.recheckAccess());
-    return () => subscription.remove();
-  }, [session]);
 
   return session;
 }
