@@ -1,7 +1,7 @@
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
 import type { DiscoveredDevice } from '@blinkbench/mobile/src/adapters/bluetooth';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -31,7 +31,6 @@ export function useControlSession(): ControlSession {
   const { bluetoothLink } = useAdapters();
   const { lastDevice } = useControlPreferences();
   const { layouts } = useLayouts();
-  const isFocused = useIsFocused();
 
   const rememberDevice = useLatestCallback(({ id, name }: DiscoveredDevice) => {
     const isOtherDevice = name !== null && name !== lastDevice?.name;
@@ -40,12 +39,22 @@ export function useControlSession(): ControlSession {
   });
   const [session] = useState(() => new ControlSession(bluetoothLink, rememberDevice));
 
-  // The tab mounts in the background, and on iOS the first use of the link prompts for permission.
-  const [isOpened, setIsOpened] = useState(isFocused);
-  if (isFocused && !isOpened) setIsOpened(true);
-
-  useEffect(() => (isOpened ? attachSession(session) : undefined), [session, isOpened]);
-  useEffect(() => void session.setVisible(isFocused), [session, isFocused]);
+  const detachRef = useRef<() => void>(undefined);
+  useFocusEffect(
+    useCallback(() => {
+      // Not on mount: the tab mounts in the background, and on iOS the first use of the link prompts for permission.
+      detachRef.current ??= attachSession(session);
+      void session.setVisible(true);
+      return () => void session.setVisible(false);
+    }, [session]),
+  );
+  useEffect(
+    () => () => {
+      detachRef.current?.();
+      detachRef.current = undefined;
+    },
+    [],
+  );
 
   return session;
 }
