@@ -72,7 +72,7 @@ export function CircuitList({ header, drafts, savedCircuits, ...handlers }: Circ
       ListHeaderComponent={header}
       refreshControl={refreshControl}
       initialNumToRender={5}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={1}
       windowSize={3}
       contentContainerStyle={{
         width: '100%',
