@@ -6,8 +6,8 @@ export const MIN_REVERSIBLE_STEP_COUNT = 1000;
 /** A span is closed once it has both this many steps and this duration, which bounds the cost of its snapshots. */
 const SPAN_STEP_COUNT = 250;
 export const SPAN_DURATION_US = 20 * US_PER_MS;
-/** One replay of a span keeps snapshots of this many of its last steps. */
-const REPLAY_SNAPSHOT_COUNT = 40;
+/** One replay of a span keeps snapshots of this many of its last steps. A pause waits for them. */
+const REPLAY_SNAPSHOT_COUNT = 10;
 
 /** The start of one statement. */
 interface StepEntry {
