@@ -62,6 +62,7 @@ test('a guest fails, watches, fixes and passes a challenge, and Profile follows'
   await page.reload();
   await workbench.showCode();
   await blocks.openPalette();
+  await expect(page.getByRole('note', { name: 'Task' })).toContainText('should flash twice a second');
   await blocks.addBlock('Control', 'wait 500 ms');
   await blocks.closePalette();
   await blocks.openSlot('wait 500 ms', 'Milliseconds');

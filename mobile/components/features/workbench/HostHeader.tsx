@@ -9,7 +9,7 @@ interface HostHeaderProps extends PropsWithChildren {
   instructions: ReactNode;
 }
 
-/** The host's header. On a phone, a block sheet leaves no height for `instructions`, so they replace the header. */
+/** The host's header, if any. On a phone, a block sheet leaves no height for `instructions`, so they replace it. */
 export function HostHeader({ workbench, instructions, children }: HostHeaderProps): ReactNode {
   const isBlockSheetOpen = useStore(workbench.editorStore, (state) => state.isBlockSheetOpen);
   if (!instructions || !isBlockSheetOpen || !workbench.isCodeInFront) return children;

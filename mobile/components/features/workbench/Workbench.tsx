@@ -119,7 +119,7 @@ export function Workbench({
     <Screen>
       <View className="flex-row">
         <View className="flex-1">
-          {header && !isTypingSketch && (
+          {!isTypingSketch && (
             <HostHeader workbench={workbench} instructions={task?.instructions}>
               {header}
             </HostHeader>
