@@ -1,8 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import { AppPage } from './pages/app.page';
+import { SMALL_PHONE_DEVICE } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { GUEST_DEVICE, openScreen } from './support/guest-device';
 
 test.use(GUEST_DEVICE);
+
+async function setFontSize(page: Page, fontSizePx: number) {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Page.enable');
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: fontSizePx } });
+}
 
 test('keyboard focus enters each panel, sheet and screen, and returns to its opener', async ({ page, pointer }) => {
   const app = new AppPage(page, pointer);
@@ -29,9 +38,7 @@ test('keyboard focus enters each panel, sheet and screen, and returns to its ope
 });
 
 test("text follows the browser's font size, and spacing does not", async ({ page }) => {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Page.enable');
-  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 24 } });
+  await setFontSize(page, 24);
   await openScreen(page, '/catalog/project');
   await expect(page.getByRole('heading', { name: 'Projects' })).toHaveCSS('font-size', '27px');
   await expect(page.getByRole('heading', { name: 'Projects' })).toHaveCSS('line-height', '36px');
@@ -39,4 +46,29 @@ test("text follows the browser's font size, and spacing does not", async ({ page
 
   await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await expect(page.getByRole('tab').getByText('Learn')).toHaveCSS('font-size', '13.2px');
+});
+
+test.describe('in Spanish on a small phone', () => {
+  test.use({ ...SMALL_PHONE_DEVICE, locale: 'es' });
+
+  test("a challenge's row headers and title fit at 130%", async ({ page, pointer }) => {
+    const app = new AppPage(page, pointer);
+    await setFontSize(page, 21);
+    await openScreen(page, '/play');
+    await app.tapButtons(/^La linterna averiada/, 'Entregar');
+    const rowHeader = page.getByRole('rowheader', { name: 'Observado' }).first();
+    const lineCount = await rowHeader.evaluate(
+      (element) => element.clientHeight / parseFloat(getComputedStyle(element).lineHeight),
+    );
+    expect(Math.round(lineCount)).toBe(1);
+
+    await app.tapButton('Corregir y reintentar');
+    await expect(app.getButton('Ejecutar')).toBeVisible();
+    const title = page.getByRole('heading', { name: 'La linterna averiada' });
+    const overflow = await title.evaluate((element) => ({
+      x: element.scrollWidth - element.clientWidth,
+      y: element.scrollHeight - element.clientHeight,
+    }));
+    expect(overflow).toEqual({ x: 0, y: 0 });
+  });
 });
