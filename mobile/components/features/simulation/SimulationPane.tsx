@@ -148,7 +148,7 @@ export function SimulationPane({
             <SensorControls
               controller={controller}
               schematic={schematic}
-              columnCount={sliderCount > MAX_FULL_WIDTH_SLIDER_COUNT ? 2 : 1}
+              columnCount={sliderCount > (plotter ? 1 : MAX_FULL_WIDTH_SLIDER_COUNT) ? 2 : 1}
             />
           </ScrollView>
           {plotter ? (
