@@ -30,20 +30,23 @@ const signalShape = {
 const textShape = { ...windowShape, port: z.enum(['serial', 'bluetooth']).default('serial') };
 const sequenceItemSchema = z.strictObject({ is: levelSchema, forMs: quantitySchema.optional() });
 
+// Lazy, since the app loads this module at start, and parses a goal only in downloaded content.
 const expectationSchema = z
-  .union([
-    z.strictObject({ ...signalShape, becomes: levelSchema }),
-    z.strictObject({ ...signalShape, stays: levelSchema }),
-    z.strictObject({ ...signalShape, blinksEveryMs: quantitySchema, onMs: quantitySchema.optional() }),
-    z.strictObject({ ...signalShape, pulseCount: quantitySchema }),
-    z.strictObject({ ...signalShape, sequence: z.array(sequenceItemSchema).min(1) }),
-    z.strictObject({ ...signalShape, ramps: z.enum(['up', 'down']) }),
-    z.strictObject({ ...textShape, prints: z.array(z.string()).min(1) }),
-    z.strictObject({ ...textShape, neverPrints: z.string() }),
-    z.strictObject({ ...textShape, printsNumbers: z.array(quantitySchema).min(1) }),
-    z.strictObject({ ...textShape, lastNumber: quantitySchema }),
-    z.strictObject({ ...textShape, lineCount: quantitySchema }),
-  ])
+  .lazy(() =>
+    z.union([
+      z.strictObject({ ...signalShape, becomes: levelSchema }),
+      z.strictObject({ ...signalShape, stays: levelSchema }),
+      z.strictObject({ ...signalShape, blinksEveryMs: quantitySchema, onMs: quantitySchema.optional() }),
+      z.strictObject({ ...signalShape, pulseCount: quantitySchema }),
+      z.strictObject({ ...signalShape, sequence: z.array(sequenceItemSchema).min(1) }),
+      z.strictObject({ ...signalShape, ramps: z.enum(['up', 'down']) }),
+      z.strictObject({ ...textShape, prints: z.array(z.string()).min(1) }),
+      z.strictObject({ ...textShape, neverPrints: z.string() }),
+      z.strictObject({ ...textShape, printsNumbers: z.array(quantitySchema).min(1) }),
+      z.strictObject({ ...textShape, lastNumber: quantitySchema }),
+      z.strictObject({ ...textShape, lineCount: quantitySchema }),
+    ]),
+  )
   .refine(({ fromMs, toMs }) => toMs > fromMs, 'Expected toMs to exceed fromMs') satisfies z.ZodType<Expectation>;
 
 export const codeRequirementsShape = { uses: z.array(z.string()).optional(), avoids: z.array(z.string()).optional() };
