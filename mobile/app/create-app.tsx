@@ -10,6 +10,7 @@ import { AppProviders } from './AppProviders';
 import { ContentEffects } from './ContentEffects';
 import { RootNavigator } from './RootNavigator';
 import { SessionEffects } from './SessionEffects';
+import { SplashEffects } from './SplashEffects';
 import { UpdateEffects } from './UpdateEffects';
 import { useIsAppReady } from './useIsAppReady';
 
@@ -28,6 +29,7 @@ export function createApp(adapters: Adapters): ComponentType {
           <ContentEffects />
           <UpdateEffects />
         </ErrorBoundary>
+        <SplashEffects />
       </AppProviders>
     );
   };
