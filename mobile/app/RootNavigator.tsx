@@ -1,17 +1,16 @@
+import { ErrorBoundary } from '@blinkbench/mobile/components/layout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { createStackNavigator } from '@blinkbench/mobile/src/navigation/create-stack-navigator';
 import type { RootStackParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { deferRoute } from './defer-route';
 import { LINKING } from './linking';
 import { CatalogRoute } from './routes/CatalogRoute';
 import { WelcomeRoute } from './routes/WelcomeRoute';
-import { RouteScene } from './RouteScene';
 import { TabNavigator } from './TabNavigator';
 import { useDeferredComponents } from './useDeferredComponents';
 
@@ -26,13 +25,7 @@ const LessonRoute = deferRoute((components) => components.LessonRoute);
 const SignInRoute = deferRoute((components) => components.SignInRoute);
 const SignUpRoute = deferRoute((components) => components.SignUpRoute);
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
-
-const SCREEN_OPTIONS = {
-  headerShown: false,
-  // On web a card sets `display: none` on the screens below it, so Back would lay them out again. RouteScene hides them.
-  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
-} as const;
+const Stack = createStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
@@ -52,9 +45,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         // A link that was opened before Welcome is followed once its route exists.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenOptions={SCREEN_OPTIONS}
+        screenOptions={{ headerShown: false }}
         screenLayout={({ navigation, children }) => (
-          <RouteScene onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>{children}</RouteScene>
+          <ErrorBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+            {children}
+          </ErrorBoundary>
         )}
       >
         {hasSession ? (
