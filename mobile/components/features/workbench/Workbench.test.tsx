@@ -102,7 +102,7 @@ it('prerenders the run pane, which shows the latest program and starts each run 
   const ref = createRef<WorkbenchHandle>();
   renderWithProviders(<WorkbenchHost ref={ref} />);
   advanceClock(1000);
-  expect(screen.getByText('Serial', { includeHiddenElements: true })).not.toBeVisible();
+  expect(screen.getByLabelText('Make the panel smaller', { includeHiddenElements: true })).not.toBeVisible();
   await pressControl('Run');
   await pressControl('Make the panel smaller');
   await pressControl('Stop');
