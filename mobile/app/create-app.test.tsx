@@ -1,6 +1,7 @@
 import { createFakeBluetooth } from '@blinkbench/dev/bluetooth/fake-bluetooth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { pressControl, renderApp } from '../testing/render';
 
@@ -8,7 +9,9 @@ it('leads a guest from Welcome to each of the five tabs', async () => {
   await renderApp({ bluetoothLink: createFakeBluetooth(AsyncStorage).link });
   await pressControl('Continue as guest');
   for (const name of ['Build', 'Play', 'Control', 'Profile', 'Learn']) {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
     await pressControl(name, 'tab');
+    expect(dismissKeyboard).toHaveBeenCalled();
     expect(screen.getByRole('tab', { name })).toBeSelected();
     expect(screen.queryByText('Something went wrong')).toBeNull();
   }

@@ -11,7 +11,7 @@ import type { TabLayoutProps } from '@blinkbench/mobile/src/navigation/create-ta
 import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
 import { BlurView } from 'expo-blur';
 import { createContext, useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const BAR_HEIGHT = 70;
@@ -74,7 +74,10 @@ export function FloatingTabBar({
   const insets = useSafeAreaInsets();
 
   function selectTab(index: number): void {
-    if (index !== state.index) navigation.navigate(state.routes[index].name);
+    if (index === state.index) return;
+    // On a phone a hidden tab stays attached, so its text field would keep the focus.
+    Keyboard.dismiss();
+    navigation.navigate(state.routes[index].name);
   }
 
   return (
