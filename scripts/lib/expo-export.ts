@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
-import { addFontFaces, rewriteScripts } from './loading-hints';
+import { addCompileHints, addFontFaces } from './loading-hints';
 
 export const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../..');
 
@@ -44,7 +44,7 @@ export function exportBundles({ workspace, platforms, outputDirectory, environme
   );
   if (status !== 0) throw new Error(`expo export of ${workspace} exited with status ${status}:\n${stdout}${stderr}`);
   if (!platforms.includes('web')) return;
-  rewriteScripts(outputDirectory);
+  addCompileHints(outputDirectory);
   addFontFaces(outputDirectory);
 }
 
