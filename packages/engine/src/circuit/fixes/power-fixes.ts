@@ -79,5 +79,5 @@ export function proposeRailPower(railPinId: PinId): FixProposal[] {
 
 export function proposeDividerSupply(schematic: Schematic, potentiometer: Component): FixProposal[] {
   const openEnd = findOpenEnd(buildNetwork(schematic), potentiometer);
-  return openEnd ? [createProposal('connectPower', [createSupplyStep(openEnd.pinId, openEnd.supplyPinName)])] : [];
+  return openEnd ? [createProposal('addMissingWire', [createSupplyStep(openEnd.pinId, openEnd.supplyPinName)])] : [];
 }

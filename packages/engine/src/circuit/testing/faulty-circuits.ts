@@ -29,13 +29,13 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   '5 V wired to 3.3 V': defineFault('short-circuit/short.direct', 'removeWire', {}, 'uno:VIN-uno:3V3'),
   'potentiometer without ground': defineFault(
     INCOMPLETE_DIVIDER,
-    'connectPower',
+    'addMissingWire',
     { p: 'potentiometer' },
     'uno:5V-p:1 p:wiper-uno:A0',
   ),
   'potentiometer on an unwired rail': defineFault(
     INCOMPLETE_DIVIDER,
-    'connectPower',
+    'addMissingWire',
     { b: BREADBOARD, p: 'potentiometer' },
     'uno:GND1-p:2 p:wiper-uno:A0 p:1-b:tp3',
   ),
