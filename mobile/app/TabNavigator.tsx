@@ -1,9 +1,15 @@
-import { FloatingTabBar, TabScenes } from '@blinkbench/mobile/components/layout';
+import {
+  ErrorBoundary,
+  FloatingTabBar,
+  IsInsideTabsContext,
+  TabScenes,
+  type TabLayoutProps,
+} from '@blinkbench/mobile/components/layout';
 import type { IconName } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { createTabNavigator, type TabLayoutProps } from '@blinkbench/mobile/src/navigation/create-tab-navigator';
 import type { TabParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { syncIfStale } from '@blinkbench/mobile/src/services/sync.service';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { deferRoute } from './defer-route';
@@ -15,7 +21,7 @@ const ControlRoute = deferRoute((components) => components.ControlRoute);
 const PlayRoute = deferRoute((components) => components.PlayRoute);
 const ProfileRoute = deferRoute((components) => components.ProfileRoute);
 
-const Tab = createTabNavigator<TabParamList>();
+const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Learn: 'book-open',
@@ -28,10 +34,10 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 function TabLayout(props: TabLayoutProps): ReactElement {
   const { components } = useDeferredComponents();
   return (
-    <>
+    <IsInsideTabsContext value>
       <TabScenes {...props} canPrerender={components !== undefined} />
       <FloatingTabBar {...props} iconsByRouteName={TAB_ICONS} />
-    </>
+    </IsInsideTabsContext>
   );
 }
 
@@ -41,6 +47,9 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       backBehavior="fullHistory"
       screenListeners={{ focus: syncIfStale }}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      tabBar={() => null}
       layout={(layoutProps) => <TabLayout {...layoutProps} />}
     >
       <Tab.Screen name="Learn" component={LearnRoute} options={{ title: t('tabs.learn') }} />

@@ -28,6 +28,10 @@ test('check 10: a refused permission shows the explanation and Settings, and no 
   control,
   fake,
 }) => {
+  // Profile mounts in the background after Control, which must not scan until it is opened.
+  await expect(page.getByText('Saved on this device only')).toBeAttached();
+  await expect(fake.panel).toContainText('Scans started: 0.');
+
   await fake.selectMode('Permission refused');
   await page.reload();
   await control.selectTab('Control');

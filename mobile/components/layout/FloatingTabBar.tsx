@@ -7,12 +7,13 @@ import {
   Text,
   type IconName,
 } from '@blinkbench/mobile/components/ui';
-import type { TabLayoutProps } from '@blinkbench/mobile/src/navigation/create-tab-navigator';
 import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
 import { BlurView } from 'expo-blur';
 import { createContext, useContext, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { TabLayoutProps } from './TabScenes';
 
 const BAR_HEIGHT = 70;
 const BAR_MARGIN = 12;
@@ -60,7 +61,7 @@ const TabButton = memoizePressable(function TabButton({
   );
 });
 
-interface FloatingTabBarProps extends TabLayoutProps {
+interface FloatingTabBarProps extends Omit<TabLayoutProps, 'children'> {
   iconsByRouteName: Record<string, IconName>;
 }
 
@@ -74,10 +75,7 @@ export function FloatingTabBar({
   const insets = useSafeAreaInsets();
 
   function selectTab(index: number): void {
-    if (index === state.index) return;
-    // On a phone a hidden tab stays attached, so its text field would keep the focus.
-    Keyboard.dismiss();
-    navigation.navigate(state.routes[index].name);
+    if (index !== state.index) navigation.navigate(state.routes[index].name);
   }
 
   return (

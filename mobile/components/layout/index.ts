@@ -1,7 +1,7 @@
 export { ErrorBoundary } from './ErrorBoundary';
-export { FloatingTabBar, useBottomClearance } from './FloatingTabBar';
+export { FloatingTabBar, IsInsideTabsContext, useBottomClearance } from './FloatingTabBar';
 export { HeaderTitle } from './HeaderTitle';
 export { Screen, ScrollScreen } from './Screen';
 export { ScreenFooter } from './ScreenFooter';
 export { PageHeader, ScreenHeader } from './ScreenHeader';
-export { TabScenes } from './TabScenes';
+export { TabScenes, type TabLayoutProps } from './TabScenes';

@@ -1,5 +1,5 @@
-import { createTabNavigator } from '@blinkbench/mobile/src/navigation/create-tab-navigator';
 import type { WorkbenchParamList } from '@blinkbench/mobile/src/navigation/routes';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, useRoute } from '@react-navigation/native';
 import { memo, useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
@@ -7,7 +7,7 @@ import type { WorkbenchOptions, WorkbenchView } from './useWorkbench';
 
 const VIEWS: readonly WorkbenchView[] = ['circuit', 'code'];
 
-const ViewTabs = createTabNavigator<WorkbenchParamList>();
+const ViewTabs = createBottomTabNavigator<WorkbenchParamList>();
 
 type ViewProps = Pick<WorkbenchOptions, 'view' | 'onViewChange'>;
 
