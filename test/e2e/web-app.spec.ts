@@ -35,6 +35,10 @@ function waitUntilCached(page: Page) {
   return page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 }
 
+function countFontFaces(page: Page) {
+  return page.evaluate(() => document.fonts.size);
+}
+
 test('the first screen needs under 1 MB of compressed JavaScript, and a failed download of the rest can be retried', async ({
   page,
   pointer,
@@ -43,8 +47,11 @@ test('the first screen needs under 1 MB of compressed JavaScript, and a failed d
   await page.route('**/*.js', (route) => route.abort());
   await page.goto('/');
   await expect(page.getByText('Blinkbench', { exact: true })).toBeVisible();
+  const declaredFontCount = await countFontFaces(page);
 
-  const scriptPaths = await page.evaluate(() => [...document.scripts].map(({ src }) => new URL(src).pathname));
+  const scriptPaths = await page.evaluate(() =>
+    [...document.scripts].flatMap(({ src }) => (src ? new URL(src).pathname : [])),
+  );
   const compressedScripts = scriptPaths.map((path) => gzipSync(readFileSync(join(EXPORT_DIRECTORY, path))));
   expect(Buffer.concat(compressedScripts).length).toBeLessThan(1_000_000);
 
@@ -52,6 +59,7 @@ test('the first screen needs under 1 MB of compressed JavaScript, and a failed d
   await page.reload();
   await workbench.tapButton('Continue as guest');
   await expect(page.getByRole('button', { name: /^Start/ }).first()).toBeVisible();
+  expect(await countFontFaces(page)).toBe(declaredFontCount);
 
   await workbench.selectTab('Build');
   await expect(page.getByText("Blinkbench didn't finish downloading")).toBeVisible();
