@@ -1,10 +1,11 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { ConsoleInput, IconButton, Panel, RetainedView, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
 import { ModuleController, useHasLinkedModule } from './ModuleController';
+import { PrerenderGate } from './PrerenderGate';
 import { countSensorControls, SensorControls } from './SensorControls';
 import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from './simulation-controller';
@@ -29,10 +30,12 @@ const MAX_FULL_WIDTH_SLIDER_COUNT = 2;
 const MIN_HEIGHT_FOR_SLIDER_ROWS = 216;
 
 /** Stays mounted while hidden, so that showing it only updates its text. */
-function PanePage({ isVisible, children }: PropsWithChildren<{ isVisible: boolean }>): ReactElement {
+function PanePage({ controller, isVisible, children }: ComponentProps<typeof PrerenderGate>): ReactElement {
   return (
     <RetainedView isVisible={isVisible} className="absolute inset-0">
-      <IsPageVisibleContext value={isVisible}>{children}</IsPageVisibleContext>
+      <PrerenderGate controller={controller} isVisible={isVisible}>
+        <IsPageVisibleContext value={isVisible}>{children}</IsPageVisibleContext>
+      </PrerenderGate>
     </RetainedView>
   );
 }
@@ -136,14 +139,14 @@ export function SimulationPane({
             <ModuleController controller={controller} />
           </ScrollView>
         )}
-        <PanePage isVisible={visibleTab === 'program'}>
+        <PanePage controller={controller} isVisible={visibleTab === 'program'}>
           <View className="flex-1 border-t border-line bg-canvas">{programView}</View>
           {visibleTab === 'program' && stepPanel}
         </PanePage>
-        <PanePage isVisible={visibleTab === 'serial'}>
+        <PanePage controller={controller} isVisible={visibleTab === 'serial'}>
           {plotter ? visibleTab === 'serial' && plotterView : <SerialConsole controller={controller} />}
         </PanePage>
-        <PanePage isVisible={visibleTab === 'sensors'}>
+        <PanePage controller={controller} isVisible={visibleTab === 'sensors'}>
           <ScrollView className="grow-0" contentContainerClassName="px-5 pt-1">
             <SensorControls
               controller={controller}

@@ -1,6 +1,7 @@
 export { ClockStatus, StatusLine } from './StatusLine';
 export { LastOutputSwitch } from './LastOutputSwitch';
 export { ModuleController } from './ModuleController';
+export { PrerenderGate } from './PrerenderGate';
 export { ProblemPanel } from './ProblemPanel';
 export { hasSensorControls, SensorControls } from './SensorControls';
 export { SerialMonitor } from './SerialMonitor';

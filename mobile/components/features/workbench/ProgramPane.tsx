@@ -2,8 +2,8 @@ import { EMPTY_BLOCK_PROGRAM, type BlockProgram } from '@blinkbench/engine/block
 import { createProgram, type Program } from '@blinkbench/engine/simulation';
 import { BlockEditor, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
 import { StepPanel } from '@blinkbench/mobile/components/features/debugger';
-import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
-import { Banner, Button, MountGate, RetainedView } from '@blinkbench/mobile/components/ui';
+import { PrerenderGate, useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
+import { Banner, Button, RetainedView } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
@@ -145,10 +145,9 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
   return (
     <View className="flex-1">
       <RetainedView isVisible={isEditorVisible} className="absolute inset-0">
-        {/* While this pane is hidden, `workbench.status` is out of date. */}
-        <MountGate isOpen={workbench.controller.store.getState().status === 'stopped'}>
+        <PrerenderGate controller={workbench.controller} isVisible={isEditorVisible}>
           {renderEditor(isEditorVisible && panel)}
-        </MountGate>
+        </PrerenderGate>
       </RetainedView>
       {workbench.isCodeVisible && !isEditorVisible && renderReadOnlyView()}
     </View>
