@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
@@ -5,8 +6,11 @@ const { withNativeWind } = require('nativewind/metro');
 /** Returns the Metro configuration for the Expo project in `projectRoot`. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
-  // Metro inlines this variable into cached transforms without keying them on it.
-  config.cacheVersion = `api-url=${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+  // Both change the result of a transform, but are not part of Metro's cache key.
+  config.cacheVersion = [
+    process.env.EXPO_PUBLIC_API_URL,
+    readFileSync(require.resolve('./svgr.config'), 'utf8'),
+  ].join();
   config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');
   config.resolver.sourceExts.push('svg');
