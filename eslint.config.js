@@ -65,6 +65,7 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.recommended],
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

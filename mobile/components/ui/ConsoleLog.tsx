@@ -85,10 +85,11 @@ export function ConsoleLog<Line>({
   const pages = useMemo(() => {
     if (!heldLines) return FOLLOWING_PAGES;
     const heldPages = [...FOLLOWING_PAGES];
-    for (let end = heldLines.length - pageLength; end > 0; end -= pageLength)
+    for (let end = heldLines.length - pageLength; end > 0; end -= pageLength) {
       heldPages.push(
         <PageComponent lines={heldLines.slice(Math.max(0, end - pageLength), end)} isNewest={false} width={width} />,
       );
+    }
     return heldPages;
   }, [PageComponent, heldLines, pageLength, width]);
 

@@ -53,12 +53,13 @@ export function ListRow({
       {trailing === undefined && onPress ? <IconBadge icon="chevron-right" tone="neutral" size={30} /> : trailing}
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View className={rowClass} {...viewProps}>
         {content}
       </View>
     );
+  }
   return (
     <SpringPressable pressedScale={0.98} className={rowClass} onPress={onPress} {...viewProps}>
       {content}

@@ -68,13 +68,13 @@ async function applyEdit(device: SyncDevice, edit: Generated<typeof editArbitrar
     return;
   }
   const { kind, id } = edit;
-  if (kind === 'progress')
+  if (kind === 'progress') {
     await writeProgress(device, {
       lessonId: id,
       stepIndex: history.length,
       status: edit.isDone ? 'done' : 'inProgress',
     });
-  else if (edit.isDeletion) await writeDeletion(device, kind, id);
+  } else if (edit.isDeletion) await writeDeletion(device, kind, id);
   else if (kind === 'circuits') await writeCircuit(device, { ...LED_CIRCUIT, id, title: label });
   else await writeLayout(device, { id, name: label, bindings: {} });
   const entry = device.partition.store.getState().entries[kind].get(id);

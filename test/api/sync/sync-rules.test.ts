@@ -139,8 +139,9 @@ describe('conflicts', () => {
     const { id } = await writeCircuit(phone, LED_CIRCUIT);
     const otherTab = await openSyncDevice(server.url, account.token, { storage: phone.storage, getTimeMs });
     phone.apiClient.interceptors.response.use(async (response) => {
-      if (response.config.method === 'put')
+      if (response.config.method === 'put') {
         await writeDeletion(otherTab, 'circuits', id).then(() => runSyncPass(otherTab));
+      }
       return response;
     });
     await runSyncPass(phone);

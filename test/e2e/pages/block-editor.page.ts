@@ -98,8 +98,9 @@ export class BlockEditorPage {
   }
 
   async enterDigits(digits: string) {
-    for (const name of [...digits, 'Done'])
+    for (const name of [...digits, 'Done']) {
       await this.pointer.tap(this.picker.getByRole('button', { name, exact: true }));
+    }
   }
 
   async tapAction(name: string) {

@@ -67,8 +67,9 @@ export function useViewport(
     const startLineIndex = Math.max(0, Math.floor(top / lineHeight) - OVERSCAN_LINE_COUNT);
     const endLineIndex = Math.floor(top / lineHeight) + Math.ceil((bottom - top) / lineHeight) + OVERSCAN_LINE_COUNT;
     const drawn = store.getState();
-    if (startLineIndex < drawn.startLineIndex || endLineIndex > drawn.endLineIndex)
+    if (startLineIndex < drawn.startLineIndex || endLineIndex > drawn.endLineIndex) {
       store.setState({ startLineIndex, endLineIndex });
+    }
   });
 
   function revealLine(lineIndex: number): void {

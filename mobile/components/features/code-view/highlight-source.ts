@@ -10,8 +10,9 @@ export function splitSourceLines(source: string): SourceLine[] {
   let isInComment = false;
   return source.split(/\r?\n/).map((text) => {
     const startsInComment = isInComment;
-    if (text.includes(isInComment ? '*/' : '/*'))
+    if (text.includes(isInComment ? '*/' : '/*')) {
       isInComment = tokenizeForHighlighting(text, isInComment).endsInComment;
+    }
     return { text, startsInComment };
   });
 }

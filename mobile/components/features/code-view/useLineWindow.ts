@@ -42,8 +42,9 @@ export function useLineWindow(
 
   function mountVisibleLines(): void {
     const visibleWindow = layout.getVisibleWindow(scrollRef.current.offset, viewSize.height);
-    if (visibleWindow.firstLine < lineWindow.firstLine || visibleWindow.lastLine > lineWindow.lastLine)
+    if (visibleWindow.firstLine < lineWindow.firstLine || visibleWindow.lastLine > lineWindow.lastLine) {
       setLineWindow(visibleWindow);
+    }
   }
 
   /** The lines in view render at once, and those around them when there is time. */

@@ -31,12 +31,13 @@ function PlotterContent({ controller, instruments: { plottedPinNames } }: Plotte
     return { series, timeRange, valueRange: getValueRange(series, timeRange.min) };
   }, [serialLines, firstLineText, outputTimeMs]);
 
-  if (plot.series.length + plottedPinNames.length === 0)
+  if (plot.series.length + plottedPinNames.length === 0) {
     return (
       <Text variant="caption" className="mr-24 p-3.5 text-code-muted">
         {t('plotter.empty')}
       </Text>
     );
+  }
   return (
     <View className="absolute inset-0 web:contain-strict">
       <PlotLegend series={plot.series} />

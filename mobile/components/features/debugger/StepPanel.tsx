@@ -23,8 +23,9 @@ export function StepPanel({ controller, hasValues }: StepPanelProps): ReactEleme
   function formatSentence(): string {
     if (isAtBreakpoint) return t('step.breakpoint');
     if (steppedStatement?.explanation) return formatMessage(steppedStatement.explanation);
-    if (steppedStatement)
+    if (steppedStatement) {
       return t(frame?.line ? 'step.line' : 'step.lastLine', { line: steppedStatement.line, nextLine: frame?.line });
+    }
     if (status === 'running') return t('tools.slowMotion.hint');
     return t(canStepBack ? 'step.paused' : 'step.start');
   }

@@ -50,8 +50,9 @@ it('grades a challenge, keeps its work across a restart, and resets it', async (
 
 it('starts each competition attempt from the starters, and keeps the personal best', async () => {
   await openPlayTab();
-  for (const name of [/^Competition set/, 'Start the competition', 'Start', /^Stairwell timer/])
+  for (const name of [/^Competition set/, 'Start the competition', 'Start', /^Stairwell timer/]) {
     await pressControl(name);
+  }
   await openSketchEditor();
   await submitLoop('digitalWrite(13, !digitalRead(2));');
   await screen.findByLabelText('Not passed yet, 25 of 100');

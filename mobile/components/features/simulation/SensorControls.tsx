@@ -118,12 +118,13 @@ export const SensorControls = memo(function SensorControls({
   const { t } = useTranslation('run');
   const listPinNames = useWiredPins(schematic);
   const isHalfWidth = columnCount === 2;
-  if (!hasSensorControls(schematic))
+  if (!hasSensorControls(schematic)) {
     return (
       <Text variant="caption" className="pb-2">
         {t('sensors.empty')}
       </Text>
     );
+  }
   return (
     <View className="flex-row flex-wrap justify-between">
       {schematic.components.map((component) => {

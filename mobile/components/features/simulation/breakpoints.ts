@@ -7,8 +7,9 @@ export function moveBreakpoints(
   previous: Program,
   { blocks, source }: Program,
 ): Breakpoint[] {
-  if (typeof source !== 'string')
+  if (typeof source !== 'string') {
     return breakpoints.filter((blockId) => typeof blockId === 'string' && blocks && findBlock(blocks, blockId));
+  }
   const previousLines = (previous.source ?? '').split('\n');
   const lines = source.split('\n');
   const addedLineCount = lines.length - previousLines.length;

@@ -35,8 +35,9 @@ export class ButtonPresses {
     const { parts, timeMs } = this.simulation.getFrame();
     this.presses.clear();
     for (const [componentId, part] of Object.entries(parts)) {
-      if (part.type === 'pushButton' && part.isPressed)
+      if (part.type === 'pushButton' && part.isPressed) {
         this.presses.set(componentId, { releaseMs: timeMs + MIN_PRESS_DURATION_MS, isHeld: false });
+      }
     }
   }
 }

@@ -152,8 +152,9 @@ export class SimulationController {
   reset(program: Program): void {
     this.stop();
     const { breakpoints } = this.store.getState();
-    if (this.program && breakpoints.length > 0)
+    if (this.program && breakpoints.length > 0) {
       this.setBreakpoints(moveBreakpoints(breakpoints, this.program, program));
+    }
     this.program = program;
     if (this.store.getState().diagnostics.length > 0) this.store.setState({ diagnostics: [] });
   }

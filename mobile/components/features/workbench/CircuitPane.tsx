@@ -103,10 +103,11 @@ export function CircuitPane({
   function renderPanel(): ReactNode {
     // A hidden panel would take Android's back button.
     if (workbench.isCodeInFront) return undefined;
-    if (problems.openProblem)
+    if (problems.openProblem) {
       return (
         <OpenProblemPanel workbench={workbench} diagnostic={problems.openProblem} areFixesEnabled={areFixesEnabled} />
       );
+    }
     const goalPanel = renderGoalPanel?.(status, isPaneVisible);
     if (hasSidebar) return goalPanel;
     if (!isActive) return workbench.hasLastOutput ? renderLastOutput(goalPanel) : goalPanel;

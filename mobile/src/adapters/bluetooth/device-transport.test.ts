@@ -218,8 +218,9 @@ describe('an established link', () => {
   it('reassembles fragmented lines, and splits an endless one', () => {
     const lines: string[] = [];
     link.onLine((line) => lines.push(line));
-    for (const packet of ['Rea', 'dy\r', '\nA\r\nB\n21', [0xc2], [0xb0], 'C\r\n', 'x'.repeat(250)])
+    for (const packet of ['Rea', 'dy\r', '\nA\r\nB\n21', [0xc2], [0xb0], 'C\r\n', 'x'.repeat(250)]) {
       manager.notifyBytes(packet);
+    }
     expect(lines).toEqual(['Ready', 'A', 'B', '21°C', 'x'.repeat(200)]);
   });
 

@@ -39,8 +39,9 @@ function selectLocale(value: unknown, locale: ContentLocale, location: FieldLoca
 /** Returns the number that starts the name of a file or directory, such as 3 for `03-blink.yaml`. */
 export function getFileOrder(path: string): number {
   const order = Number.parseInt(basename(path), 10);
-  if (Number.isNaN(order))
+  if (Number.isNaN(order)) {
     throw new FieldLocation(path).createError('Expected the name to start with its order number');
+  }
   return order;
 }
 

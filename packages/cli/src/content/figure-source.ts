@@ -39,8 +39,9 @@ function buildDiagram(
   const [, width, height] = /viewBox="0 0 ([\d.]+) ([\d.]+)"/.exec(template) ?? [];
   if (!width) throw location.getChild('diagram').createError('The SVG needs viewBox="0 0 WIDTH HEIGHT"');
   const svg = template.replace(/\{\{(\w+)\}\}/g, (_placeholder, name: string) => {
-    if (!Object.hasOwn(source.labels, name))
+    if (!Object.hasOwn(source.labels, name)) {
       throw location.getChild('labels', name).createError('The diagram needs this label');
+    }
     return escapeHtml(source.labels[name]);
   });
   return { kind: 'diagram', caption: source.caption, svg, aspectRatio: Number(width) / Number(height) };

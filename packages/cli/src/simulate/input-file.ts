@@ -46,8 +46,9 @@ export function parseInputFile(text: string, schematic: Schematic): InputFileRes
   const json = parseJson(text);
   if (json === undefined) return refuseInput('It is not JSON');
   const { data: input, error } = inputFileSchema.safeParse(json);
-  if (error)
+  if (error) {
     return refuseInput(`${error.issues[0].message} (at ${z.core.toDotPath(error.issues[0].path) || 'the top'})`);
+  }
   const fault = input.events.map((event) => findEventFault(event, schematic)).find(Boolean);
   return fault ? refuseInput(fault) : { input };
 }

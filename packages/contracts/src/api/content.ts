@@ -20,8 +20,9 @@ export const lessonParamsSchema = z.object({ id: uuidSchema });
 export function assertSubmittedInWindow({ submittedAt }: Submission, challenge: Challenge): void {
   const submittedAtMs = Date.parse(submittedAt);
   // The second test refuses a timestamp from the future in a window that has yet to open.
-  if (isChallengeOpen(challenge, submittedAtMs) && isChallengeOpen(challenge, Math.min(submittedAtMs, Date.now())))
+  if (isChallengeOpen(challenge, submittedAtMs) && isChallengeOpen(challenge, Math.min(submittedAtMs, Date.now()))) {
     return;
+  }
   throw new ApiError('challenge-closed', `submittedAt: The challenge is not open at ${submittedAt}`, {
     field: 'submittedAt',
   });

@@ -59,8 +59,9 @@ function resetVariableReads(block: Block, name: string): Block {
  */
 export function deleteName(program: BlockProgram, kind: NameKind, name: string): BlockProgram {
   const result = transformProgram(program, (block) => {
-    if (block.slots?.[kind] === name && block.type !== 'variable')
+    if (block.slots?.[kind] === name && block.type !== 'variable') {
       return block.type === 'count' ? (block.body ?? []) : [];
+    }
     return kind === 'variable' ? resetVariableReads(block, name) : block;
   });
   if (kind === 'function') return result;

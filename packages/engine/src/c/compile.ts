@@ -68,8 +68,9 @@ export function* compileProgramInSteps<Context>(
   } catch (error) {
     if (error instanceof CompileError) return { program: null, diagnostics: [error.diagnostic] };
     // The parser bounds nesting, but how much stack that takes depends on the JavaScript engine.
-    if (error instanceof RangeError && /call stack/i.test(error.message))
+    if (error instanceof RangeError && /call stack/i.test(error.message)) {
       return { program: null, diagnostics: [TOO_COMPLEX] };
+    }
     throw error;
   }
 }

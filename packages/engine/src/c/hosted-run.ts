@@ -73,8 +73,9 @@ export class HostedRun {
   private appendOutput(text: string): void {
     const freeByteCount = MAX_OUTPUT_BYTE_COUNT - this.outputBytes.length;
     this.outputBytes += text.slice(0, freeByteCount);
-    if (text.length > freeByteCount)
+    if (text.length > freeByteCount) {
       this.stopAtLimit('runtime-error', 'runtime:outputLimit', { limit: MAX_OUTPUT_MEGABYTES });
+    }
   }
 
   private stopAtLimit(code: Diagnostic['code'], messageKey: string, params: MessageParams): void {

@@ -53,8 +53,9 @@ function validateWires(schematic: Schematic): Diagnostic[] {
       const neighbors = [...(neighborsByPin.get(pinId) ?? []), pinId === fromPin ? toPin : fromPin];
       neighborsByPin.set(pinId, neighbors);
       if (!isKnownPin(schematic, pinId)) reportViolation('unknownPin', { pinId });
-      if (neighbors.length === MAX_WIRES_PER_PIN + 1)
+      if (neighbors.length === MAX_WIRES_PER_PIN + 1) {
         reportViolation('pinWireLimit', { pinId, limit: MAX_WIRES_PER_PIN });
+      }
     }
   }
   return violations;
@@ -66,8 +67,9 @@ export function validateSchematic(schematic: Schematic): Diagnostic[] {
   if (components.length > MAX_COMPONENT_COUNT) {
     return [createViolation('componentLimit', { actual: components.length, limit: MAX_COMPONENT_COUNT })];
   }
-  if (wires.length > MAX_WIRE_COUNT)
+  if (wires.length > MAX_WIRE_COUNT) {
     return [createViolation('wireLimit', { actual: wires.length, limit: MAX_WIRE_COUNT })];
+  }
   const violations = components.flatMap((component, index) => {
     const key = findViolationKey(schematic, component, index);
     return key

@@ -60,7 +60,8 @@ export function findBoardError(board: Board): string | null {
   const itemCount = listCells(board, 'item').length;
   if (startCount !== 1) return `Expected one start (${START_SYMBOLS.join(' ')}), received ${startCount}`;
   if (goalCount > 1) return `Expected at most one goal (G), received ${goalCount}`;
-  if (itemCount > MAX_BOARD_ITEM_COUNT)
+  if (itemCount > MAX_BOARD_ITEM_COUNT) {
     return `Expected at most ${MAX_BOARD_ITEM_COUNT} items (B), received ${itemCount}`;
+  }
   return goalCount + itemCount === 0 ? 'Expected a goal (G) or an item (B)' : null;
 }

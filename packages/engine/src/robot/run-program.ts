@@ -98,8 +98,9 @@ function runOnBoard({ program, sourceMap, blocksById }: CompiledRobotProgram, bo
   }
   // The machine idles inside an empty loop with a constant condition, instead of stepping through it.
   const idleBlockId = sourceMap.blockIdByLine[machine.line];
-  if (blocksById.get(idleBlockId)?.type === 'while')
+  if (blocksById.get(idleBlockId)?.type === 'while') {
     return { frames, failure: { messageKey: 'robot:endlessLoop', blockId: idleBlockId } };
+  }
   const failure = findFinalFailure(board, frames);
   return { frames, failure: failure && { ...failure, blockId: null } };
 }

@@ -39,8 +39,9 @@ export type ProgramCompilation = CompileResult<Board> & Pick<RunPlan, 'source' |
 
 /** A block program compiles to the C that is generated from it, never to a stored copy. */
 export function* compileCircuitProgram({ source, blocks }: Program): Task<ProgramCompilation> {
-  if (typeof source === 'string')
+  if (typeof source === 'string') {
     return { ...(yield* compileSketchInSteps(source)), source, blocks: null, generatedSketch: null };
+  }
   const blockProgram = blocks ?? EMPTY_BLOCK_PROGRAM;
   const generatedSketch = generateSketch(blockProgram);
   return {

@@ -163,8 +163,9 @@ const Slot = memo(function Slot({ slotName, ...drawing }: SlotProps): ReactEleme
     onPress: () => slotControls.onPress(reference),
   };
   // Beside a tray, a whole condition such as "not at goal" is one choice, and is drawn as one pill.
-  if (isBlock(value) && size !== 'tray')
+  if (isBlock(value) && size !== 'tray') {
     return <ValueBlock {...drawing} {...pillProps} block={value} button={button} />;
+  }
   const pill = <LiteralPill {...drawing} {...pillProps} slotName={slotName} />;
   return button ? renderButton(button, size, pill) : pill;
 });

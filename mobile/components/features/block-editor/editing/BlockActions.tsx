@@ -70,8 +70,9 @@ function listBodyActions({ editing, block, onOpenPalette }: BlockActionsProps, t
 function listMainActions({ editing, block, onOpenPalette }: BlockActionsProps, t: TFunction): BlockAction[] {
   const actions: BlockAction[] = [];
   const isStatement = BLOCK_DEFINITIONS[block.type].shape === 'statement';
-  if (isStatement && onOpenPalette)
+  if (isStatement && onOpenPalette) {
     actions.push({ label: t('actions.addBelow'), icon: 'corner-down-right', onPress: onOpenPalette });
+  }
   if (isStatement || block.type === 'elseIf') {
     const onPress = (): boolean => editing.commitProgram(duplicateBlock(editing.program, block.id));
     actions.push({ label: t('common:actions.duplicate'), icon: 'copy', onPress });

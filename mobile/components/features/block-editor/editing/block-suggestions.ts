@@ -43,8 +43,9 @@ function findPrecedingBlock(type: BlockType, { program, insertionPoint }: Sugges
 }
 
 function suggestVariable(type: BlockType, { program, insertionPoint, defaultNames }: SuggestionContext): string {
-  if (type !== 'count')
+  if (type !== 'count') {
     return program.variables.filter((name) => !COUNTER_NAMES.includes(name)).pop() ?? defaultNames.variable;
+  }
   const outerCounters = findBlockPath(program, insertionPoint?.parentId ?? '').map(({ slots }) => slots?.variable);
   return COUNTER_NAMES.find((name) => !outerCounters.includes(name)) ?? defaultNames.variable;
 }
@@ -95,8 +96,9 @@ export function suggestBlock(type: BlockType, context: SuggestionContext): Block
     }
     if (slot.kind === 'variable') slots[slotName] = suggestVariable(type, context);
     if (slot.kind === 'function') slots[slotName] = context.defaultNames.function;
-    if (slot.kind === 'condition' && BLOCK_DEFINITIONS[type].shape !== 'value')
+    if (slot.kind === 'condition' && BLOCK_DEFINITIONS[type].shape !== 'value') {
       slots[slotName] = suggestCondition(type, context);
+    }
   }
   return createBlock(type, slots);
 }

@@ -44,8 +44,9 @@ export function suggestPin(slot: PinSlotDefinition, boardPins: BoardPinWiring[],
     .filter((pinName) => listSelectablePins(slot.role).includes(pinName));
   const bestPinNames =
     slot.role === 'pwmOutput' && wiredPinNames.some(isPwmPin) ? wiredPinNames.filter(isPwmPin) : wiredPinNames;
-  if (recentPinName !== undefined && (bestPinNames.length === 0 || bestPinNames.includes(recentPinName)))
+  if (recentPinName !== undefined && (bestPinNames.length === 0 || bestPinNames.includes(recentPinName))) {
     return recentPinName;
+  }
   return bestPinNames[0] ?? slot.defaultValue;
 }
 

@@ -84,8 +84,9 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
         </View>
       );
   }
-  if (mode === 'boolean')
+  if (mode === 'boolean') {
     return <OptionPicker block={block} slotName={slotName} options={[true, false]} onSelect={selectValue} />;
+  }
   if (mode === 'number') {
     return (
       <NumberPad

@@ -15,8 +15,9 @@ interface TerrainStyleProps {
 
 function Tile({ kind, cellSize, colors }: TerrainStyleProps & { kind: CellKind }): ReactElement {
   const borderRadius = cellSize * 0.23;
-  if (kind === 'blocked')
+  if (kind === 'blocked') {
     return <View className="flex-1 bg-white opacity-[0.07]" style={{ margin: cellSize * 0.05, borderRadius }} />;
+  }
   const markerSize = cellSize * 0.42;
   return (
     <View

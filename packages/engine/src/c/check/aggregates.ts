@@ -177,8 +177,9 @@ class AggregateInitializer {
     countWork(this.context, this.position);
     if (type.kind === 'record') return accessField(object, type.record.fields[index]);
     if (type.kind !== 'array') return object;
-    if (type.dynamicLength)
+    if (type.dynamicLength) {
       return accessElement(this.context, object, type, createConstant(index, this.context.types.int));
+    }
     return accessMember(object, type.element, index * getByteSize(type.element));
   }
 

@@ -89,8 +89,9 @@ export function checkNew(context: CheckContext, node: ast.NewExpression): Expres
 export function checkDelete(context: CheckContext, node: ast.DeleteExpression): Expression {
   const operand = checkValue(context, node.operand);
   const name = describeExpression(node.operand);
-  if (operand.type.kind !== 'pointer')
+  if (operand.type.kind !== 'pointer') {
     throwCompileError(node, 'notPointer', { name, typeName: formatType(operand.type) });
+  }
   const { target } = operand.type;
   return bindValue(operand, (pointer) => {
     const { int } = context.types;
@@ -115,8 +116,9 @@ export function checkDelete(context: CheckContext, node: ast.DeleteExpression): 
 
 /** Evaluates the run-time lengths in `type` once, into variables that it appends to `statements`. */
 export function fixArrayLengths(type: CType, line: number, statements: Statement[]): CType {
-  if (type.kind === 'pointer' && hasDynamicSize(type.target))
+  if (type.kind === 'pointer' && hasDynamicSize(type.target)) {
     return { ...type, target: fixArrayLengths(type.target, line, statements) };
+  }
   if (type.kind !== 'array' || !hasDynamicSize(type)) return type;
   const element = fixArrayLengths(type.element, line, statements);
   if (!type.dynamicLength) return { ...type, element };

@@ -33,8 +33,9 @@ export function checkCall(context: CheckContext, node: ast.CallExpression): Expr
   const { symbol, object } =
     callee.kind === 'member' ? resolveMember(context, callee) : { symbol: resolveName(context, callee), object: null };
   const args = checkArguments(context, node.args);
-  if (symbol.kind !== 'functions')
+  if (symbol.kind !== 'functions') {
     return buildIndirectCall(context, accessSymbol(context, symbol, object, callee), args, node);
+  }
 
   const { membership } = symbol.overloads[0];
   const receiver = object ?? (membership && findImplicitObject(context, membership.owner));

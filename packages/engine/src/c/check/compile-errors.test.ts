@@ -133,8 +133,9 @@ function expectDiagnostic(severity: string, [messageName, globals, setup, params
   const { program, diagnostics } = compileSketch(globals, setup);
   expect(diagnostics).toMatchObject([{ severity, messageKey: `compiler:${messageName}`, ...(params && { params }) }]);
   expect(program === null).toBe(severity === 'error');
-  for (const [, name] of MESSAGES[messageName].matchAll(/{{(\w+)}}/g))
+  for (const [, name] of MESSAGES[messageName].matchAll(/{{(\w+)}}/g)) {
     expect(diagnostics[0].params).toHaveProperty(name);
+  }
 }
 
 describe.each(Object.entries(ERRORS))('errors in %s', (_area, cases) => {

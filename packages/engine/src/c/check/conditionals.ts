@@ -24,8 +24,9 @@ export function checkConditional(context: CheckContext, node: ast.ConditionalExp
 
   function selectBranch(resultType: CType, buildBranch: (branch: Expression) => Expression): Expression {
     const [consequent, alternate] = branches.map(buildBranch);
-    if (condition.kind === 'constant' && resultType.kind !== 'void')
+    if (condition.kind === 'constant' && resultType.kind !== 'void') {
       return condition.value === 0 ? alternate : consequent;
+    }
     return { kind: 'conditional', type: resultType, condition, consequent, alternate };
   }
 

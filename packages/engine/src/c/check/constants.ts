@@ -24,8 +24,9 @@ export function createConstant(value: ConstantValue, type: CType): Constant {
 export function createConversion(operand: Expression, type: CType): Expression {
   if (operand.type === type) return operand;
   if (operand.kind !== 'constant') return { kind: 'conversion', type, operand };
-  if (operand.type.kind !== 'float' || type.kind !== 'integer' || type.name === 'bool')
+  if (operand.type.kind !== 'float' || type.kind !== 'integer' || type.name === 'bool') {
     return createConstant(operand.value, type);
+  }
   // gcc saturates a float constant that is out of range.
   const { min, max } = getIntegerRange(type);
   const truncated = Math.trunc(Number(operand.value)) || 0;
@@ -58,8 +59,9 @@ export function createArithmetic(
 ): Expression {
   const { type } = left;
   if (left.kind === 'constant' && right.kind === 'constant') {
-    if (type.kind === 'float')
+    if (type.kind === 'float') {
       return createConstant(computeFloat(operator, Number(left.value), Number(right.value)), type);
+    }
     const isDivisionByZero = right.value === 0 && (operator === '/' || operator === '%');
     if (!isDivisionByZero) return createConstant(computeUnwrapped(operator, left.value, right.value), type);
   }

@@ -29,8 +29,9 @@ export function declareImplicitMethods(context: CheckContext, info: ClassInfo, p
     declareFunction(context, node, { owner: info, access: 'public' });
   }
 
-  if (needsMethod(CONSTRUCTOR_NAME, info.virtualTable !== null || info.fieldInitializers.size > 0))
+  if (needsMethod(CONSTRUCTOR_NAME, info.virtualTable !== null || info.fieldInitializers.size > 0)) {
     declareDefault('constructor', record.name);
+  }
   if (needsMethod(DESTRUCTOR_NAME, false)) declareDefault('destructor', `~${record.name}`);
 }
 
@@ -68,19 +69,20 @@ export function buildConstructorPrologue(
   const { base } = info;
   if (base && !isDelegating) {
     const part = accessMember(object, createRecordType(base.record), 0);
-    if (!initializeListed(part, (entry) => namesClass(entry, base)))
+    if (!initializeListed(part, (entry) => namesClass(entry, base))) {
       addEffect(node, () => buildDefaultConstruction(context, part, node));
+    }
   }
   addEffect(node, () => storeVirtualTablePointer(context, info, object));
   for (const field of isDelegating ? [] : record.fields) {
     const part = accessField(object, field);
     if (initializeListed(part, (entry) => entry.name === field.name)) continue;
     const initializer = info.fieldInitializers.get(field);
-    if (initializer)
+    if (initializer) {
       addEffect(initializer, () => runInScope(context, info.scope, () => initializeObject(context, part, initializer)));
-    else if (field.type.kind === 'reference' && !node.specialDefinition)
+    } else if (field.type.kind === 'reference' && !node.specialDefinition) {
       throwCompileError(node, 'uninitializedReference');
-    else addEffect(node, () => buildDefaultConstruction(context, part, node));
+    } else addEffect(node, () => buildDefaultConstruction(context, part, node));
   }
   for (const entry of Array.from(unused)) {
     // What remains may be a field of an anonymous union.

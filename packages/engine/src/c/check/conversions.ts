@@ -99,8 +99,9 @@ function applyUserConversion(
 /** Returns the address that a reference to `target` holds. */
 function bindReference(context: CheckContext, argument: Argument, target: CType, position: SourcePosition): Expression {
   if (argument.kind !== 'initializerList' && canBindDirectly(argument, target)) {
-    if (argument.type.isConst && !target.isConst)
+    if (argument.type.isConst && !target.isConst) {
       throwCompileError(position, 'referenceNeedsVariable', { typeName: formatType(target) });
+    }
     return createAddress(context, argument, position);
   }
   if (!target.isConst) throwCompileError(position, 'referenceNeedsVariable', { typeName: formatType(target) });

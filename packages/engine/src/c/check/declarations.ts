@@ -28,8 +28,9 @@ export function checkDeclaration(context: CheckContext, node: ast.Declaration, s
     case 'enum':
       return declareEnum(context, node);
     case 'staticAssert':
-      if (checkIntegerConstant(context, node.condition).value === 0)
+      if (checkIntegerConstant(context, node.condition).value === 0) {
         throwCompileError(node, 'staticAssertFailed', { text: node.message });
+      }
   }
 }
 

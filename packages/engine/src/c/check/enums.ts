@@ -35,8 +35,9 @@ export function declareEnum(context: CheckContext, node: ast.EnumDeclaration): v
   const declared = context.scope.tags?.get(name);
   const forwardInfo = declared?.kind === 'integer' ? declared.enumeration : null;
   if (forwardInfo && !enumerators) return;
-  if (declared && (!forwardInfo || forwardInfo.namesByValue.size > 0))
+  if (declared && (!forwardInfo || forwardInfo.namesByValue.size > 0)) {
     throwCompileError(node, 'redeclaredName', { name });
+  }
   const enumeration: EnumInfo = forwardInfo ?? {
     name: node.isAnonymous ? ANONYMOUS_ENUM_NAME : name,
     isScoped,

@@ -121,8 +121,9 @@ function checkCast(context: CheckContext, node: ast.CastExpression): Expression 
 function checkConstruct(context: CheckContext, node: ast.ConstructExpression): Expression {
   const type = resolveType(context, node.type);
   const args = checkArguments(context, node.args);
-  if (isCompositeType(type))
+  if (isCompositeType(type)) {
     return createTemporary(context, type, node, (object) => initializeWithArguments(context, object, args, node));
+  }
   if (args.length > 1) throwCompileError(node, 'tooManyInitializers');
   const [operand] = args;
   if (operand && operand.kind !== 'initializerList') return convertExplicitly(context, operand, type, node);

@@ -105,8 +105,9 @@ export function checkReturn(context: CheckContext, node: ast.ReturnStatement): R
   const valueNode = node.value;
   returns.push(entry);
   if (!valueNode) {
-    if (returnType.kind !== 'void')
+    if (returnType.kind !== 'void') {
       reportWarning(context, node, 'missingReturnValue', { name: symbol.name, typeName: formatType(returnType) });
+    }
     return entry.statement;
   }
 

@@ -84,8 +84,9 @@ export function declareFunction(
   const { name } = node;
   const isAddressOperator =
     name === 'operator&' && node.type.parameters.length === (membership ? 0 : 1) && node.scope.length === 0;
-  if (isAddressOperator || UNSUPPORTED_OPERATOR_PATTERN.test(name))
+  if (isAddressOperator || UNSUPPORTED_OPERATOR_PATTERN.test(name)) {
     throwCompileError(node, 'unsupportedOperator', { name });
+  }
   // In C, `void swap();` says nothing of the parameters, so they come from another declaration.
   if (isOldStylePrototype(node)) {
     declareLaterFunctions(context, name);
@@ -153,8 +154,9 @@ function findDeclaredMethod(
   const declared = findOwnMethods(context, membership.owner, getSymbolName(node)).find((method) =>
     hasSameSignature(method, symbol),
   );
-  if (!declared || declared.native)
+  if (!declared || declared.native) {
     throwCompileError(node, 'undeclaredMethod', { name: node.name, typeName: membership.owner.record.name });
+  }
   return mergeDeclarations(declared, symbol);
 }
 
@@ -191,8 +193,9 @@ function getOverloadList(
 ): FunctionSymbol[] {
   const name = getSymbolName(node);
   const declared = context.scope.symbols.get(name);
-  if (declared)
+  if (declared) {
     return declared.kind === 'functions' ? declared.overloads : throwCompileError(node, 'redeclaredName', { name });
+  }
   const isDefinedByUser = context.laterFunctions.get(name)?.some((declaration) => declaration.body) ?? false;
   const usesLibrary = !membership && (context.isCpp ? isVisibleLibraryName(context, name) : !isDefinedByUser);
   const librarySymbol = usesLibrary ? findLibrarySymbol(context, name) : undefined;

@@ -41,7 +41,8 @@ export function checkGeneratedPrototypes(context: CheckContext, declarations: re
     const typeName = [returnType, ...parameters.map((parameter) => parameter.type)]
       .flatMap(listTypeNames)
       .find((name) => lateTypeNames.has(name) && !earlyTypeNames.has(name) && !isVisibleLibraryName(context, name));
-    if (typeName)
+    if (typeName) {
       throwCompileError(node, 'typeAfterFunction', { typeName, name: node.name, firstName: firstFunction.name });
+    }
   }
 }

@@ -33,8 +33,9 @@ export function initializeFrom(
   const { type } = object;
   if (!isCompositeType(type)) return createAssignment(object, convertImplicitly(context, value, type, position));
   if (value.kind === 'initializerList') return initializeFromList(context, object, value);
-  if (type.kind === 'array')
+  if (type.kind === 'array') {
     return initializeCharacters(context, object, value, position) ?? throwCompileError(position, 'arrayNeedsList');
+  }
 
   const source = convertImplicitly(context, value, type, position);
   if (source.kind === 'temporary' && isSameType(source.type, type)) {

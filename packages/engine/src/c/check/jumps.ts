@@ -32,8 +32,9 @@ export function checkSwitch(context: CheckContext, node: ast.SwitchStatement): S
     const discriminant = checkExpression(context, node.discriminant);
     const operand = convertToOperand(context, discriminant, node);
     const isLibraryObject = discriminant.type.kind === 'record' && discriminant.type.record.nativeClass !== null;
-    if (operand.type.kind !== 'integer' || isLibraryObject)
+    if (operand.type.kind !== 'integer' || isLibraryObject) {
       throwCompileError(node, 'switchNotInteger', { typeName: formatArgumentType(discriminant) });
+    }
     type = operand.type;
     return createConversion(operand, promoteType(context.profile, operand.type));
   });
@@ -76,8 +77,9 @@ export function checkCaseLabel(context: CheckContext, node: ast.CaseLabel | ast.
 
   const checkCaseValue = (valueNode: ast.Expression): Constant => {
     const constant = checkIntegerConstant(context, valueNode, 'caseNotConstant');
-    if ([type, constant.type].some(isScopedEnum) && !isSameType(type, constant.type))
+    if ([type, constant.type].some(isScopedEnum) && !isSameType(type, constant.type)) {
       throwConversionError(constant, type, valueNode);
+    }
     return createConstant(constant.value, statement.value.type);
   };
   const first = checkCaseValue(node.value);
@@ -87,8 +89,9 @@ export function checkCaseLabel(context: CheckContext, node: ast.CaseLabel | ast.
   const { cases } = statement;
   let index = cases.length;
   while (index > 0 && cases[index - 1].first.value > last.value) index--;
-  if (index > 0 && cases[index - 1].last.value >= first.value)
+  if (index > 0 && cases[index - 1].last.value >= first.value) {
     throwCompileError(node, 'duplicateCase', { label: `case ${first.value}` });
+  }
   cases.splice(index, 0, { first, last, label });
   return label;
 }
@@ -116,7 +119,8 @@ export function checkGoto(context: CheckContext, node: ast.GotoStatement): Goto 
 
 export function checkGotoTargets({ labels }: FunctionContext): void {
   labels.forEach(({ origins, destination }, name) => {
-    for (const origin of origins)
+    for (const origin of origins) {
       checkJump(origin, destination ?? throwCompileError(origin.position, 'unknownLabel', { name }));
+    }
   });
 }

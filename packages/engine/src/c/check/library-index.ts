@@ -99,8 +99,9 @@ export class LibraryIndex {
     let declarations = this.declarationsBySource.get(source);
     if (!declarations) {
       const result = parseTranslationUnit(source, this.signatureEnvironment);
-      if (!result.ok)
+      if (!result.ok) {
         throw new SyntaxError(`Library declaration "${source}" failed with ${result.diagnostic.messageKey}`);
+      }
       ({ declarations } = result.unit);
       this.declarationsBySource.set(source, declarations);
     }
@@ -119,8 +120,9 @@ export class LibraryIndex {
     } = library;
     const addEntry = (name: string, entry: LibraryEntry): void => appendToGroup(this.entries, name, entry);
     for (const [name, type] of Object.entries(typedefs)) addEntry(name, { kind: 'typedef', library, type });
-    for (const [name, constant] of Object.entries(constants))
+    for (const [name, constant] of Object.entries(constants)) {
       addEntry(name, { kind: 'constant', library, ...constant });
+    }
     for (const native of functions) addEntry(getSignatureName(native.signature), { kind: 'function', library, native });
     for (const nativeClass of classes) addEntry(nativeClass.name, { kind: 'class', library, nativeClass });
     for (const object of objects) addEntry(object.name, { kind: 'object', library, ...object });

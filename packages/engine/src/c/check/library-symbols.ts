@@ -86,8 +86,9 @@ function createNativeSymbol(
   native: NativeFunction<never>,
   owner: ClassInfo | null,
 ): FunctionSymbol {
-  if (declaration?.kind !== 'function')
+  if (declaration?.kind !== 'function') {
     throw new SyntaxError(`signature must declare a function, received "${native.signature}"`);
+  }
   const symbol = createFunctionSymbol(context, declaration, owner && { owner, access: 'public' });
   symbol.native = native;
   return symbol;

@@ -71,8 +71,9 @@ export function buildDefaultConstruction(
   if (constructors.length === 0) return null;
   countWork(context, position);
   const constructor = constructors.find((symbol) => acceptsArgumentCount(symbol, 0));
-  if (!constructor)
+  if (!constructor) {
     throwCompileError(position, 'noDefaultConstructor', { typeName: formatType(getInnermostElement(object.type)) });
+  }
   return repeatForObjects(context, object, false, (element) =>
     callConstructor(context, constructor, element, [], position),
   );

@@ -28,8 +28,9 @@ export function checkIntegerLiteral({ types }: CheckContext, node: ast.IntegerLi
 
 export function checkCharacterLiteral(context: CheckContext, node: ast.CharacterLiteral): Expression {
   const { types } = context;
-  if (node.bytes.length === 1)
+  if (node.bytes.length === 1) {
     return createConversion(createConstant(node.bytes[0], types.char), context.isCpp ? types.char : types.int);
+  }
   reportWarning(context, node, 'multiCharacterConstant');
   return createConstant(
     node.bytes.reduce((value, byte) => (value << 8) | byte, 0),

@@ -35,8 +35,9 @@ function checkLoopBody(context: CheckContext, node: ast.Statement): Block {
 function rejectRedeclaredCounter(context: CheckContext, body: ast.Statement): void {
   for (const statement of body.kind === 'block' ? body.statements : [body]) {
     for (const node of statement.kind === 'declaration' ? statement.declarations : []) {
-      if (node.kind === 'variable' && context.scope.symbols.has(node.name))
+      if (node.kind === 'variable' && context.scope.symbols.has(node.name)) {
         throwCompileError(node, 'redeclaredName', { name: node.name });
+      }
     }
   }
 }
@@ -120,8 +121,9 @@ function callRangeMethod(
   const { type } = range;
   const methods =
     type.kind === 'record' ? getOverloads(findMember(context, getClassInfo(context, type.record), methodName)) : [];
-  if (methods.length === 0)
+  if (methods.length === 0) {
     throwCompileError(node, 'notRange', { name: describeExpression(node), typeName: formatType(type) });
+  }
   const result = buildCall(context, resolveOverload(context, methods, range, [], node), range, [], node);
   return result.type.kind === 'pointer' && isLvalue(range) ? result : throwCompileError(node, 'unsupportedIterator');
 }

@@ -71,8 +71,9 @@ export function resolveMember(
   const info = resolveQualifier(context, node)?.owner ?? getClassInfo(context, type.record);
   const symbol = getInheritanceDepth(type.record, info.record) < 0 ? undefined : findMember(context, info, node.name);
   if (symbol) {
-    if (!info.scope.symbols.has(node.name))
+    if (!info.scope.symbols.has(node.name)) {
       checkAccess(context, { owner: info, access: info.baseAccess }, node.name, node);
+    }
     return { symbol, object };
   }
   const isLibraryObject = object.kind === 'variable' && object.variable.storage === 'library';

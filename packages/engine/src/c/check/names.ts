@@ -95,8 +95,9 @@ export function resolveName(context: CheckContext, node: PositionedName): NameSy
   const qualifier = resolveQualifier(context, node);
   const symbol = qualifier ? findInScope(context, qualifier, node.name) : findSymbol(context, node.name);
   if (symbol) return symbol;
-  if (qualifier && qualifier !== context.globalScope)
+  if (qualifier && qualifier !== context.globalScope) {
     throwUnknownMember(context, node, node.scope.join('::'), qualifier);
+  }
   return declareImplicitly(context, node) ?? throwUndeclaredName(context, node);
 }
 
@@ -109,8 +110,9 @@ function declareImplicitly(context: CheckContext, node: PositionedName): NameSym
     declareLaterFunctions(context, name);
     const later = context.globalScope.symbols.get(name);
     const returnType = getOverloads(later)[0]?.type.returnType;
-    if (returnType?.kind !== 'void' && returnType !== context.types.int)
+    if (returnType?.kind !== 'void' && returnType !== context.types.int) {
       throwCompileError(node, 'functionDeclaredLater', { name });
+    }
     reportWarning(context, node, 'functionDeclaredLater', { name });
     return later;
   }
@@ -131,8 +133,9 @@ export function checkAccess(
   for (let scope: Scope | null = context.scope; scope; scope = scope.parent) {
     if (!scope.owner) continue;
     const depth = getInheritanceDepth(scope.owner.record, owner.record);
-    if (depth === 0 || (depth > 0 && access === 'protected') || owner.friendNames.includes(scope.owner.record.name))
+    if (depth === 0 || (depth > 0 && access === 'protected') || owner.friendNames.includes(scope.owner.record.name)) {
       return;
+    }
   }
   throwCompileError(position, 'inaccessibleMember', { name, access, typeName: owner.record.name });
 }

@@ -140,8 +140,9 @@ export function buildArithmetic(
   if (!isNumberType(left.type) || !isNumberType(right.type)) {
     const result = buildPointerArithmetic(context, operator, left, right, position);
     if (result) return result;
-    if (operator === '+' && (getLiteralBytes(leftOperand) || getLiteralBytes(rightOperand)))
+    if (operator === '+' && (getLiteralBytes(leftOperand) || getLiteralBytes(rightOperand))) {
       throwCompileError(position, 'textAddition');
+    }
     return throwOperandError(operator, left, right, position);
   }
 
@@ -171,11 +172,13 @@ function buildPointerArithmetic(
   position: ast.SourcePosition,
 ): Expression | null {
   if (operator !== '+' && operator !== '-') return null;
-  if (left.type.kind === 'pointer' && right.type.kind === 'integer')
+  if (left.type.kind === 'pointer' && right.type.kind === 'integer') {
     return offsetPointer(context, operator, left, right, position);
+  }
   if (right.type.kind !== 'pointer') return null;
-  if (operator === '+')
+  if (operator === '+') {
     return left.type.kind === 'integer' ? offsetPointer(context, operator, right, left, position) : null;
+  }
   return isSameType(left.type, right.type) ? subtractPointers(context, left, right, position) : null;
 }
 

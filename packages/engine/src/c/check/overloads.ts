@@ -108,8 +108,9 @@ export function resolveOverload(
   const minCount = Math.min(...overloads.map(countRequiredArguments));
   const maxCount = Math.max(...overloads.map(({ type }) => (type.isVariadic ? Infinity : type.parameterTypes.length)));
   checkArgumentCount(name, args.length, { minCount, maxCount }, position);
-  if (object && PRINT_METHOD_NAMES.includes(name) && args.length === 2)
+  if (object && PRINT_METHOD_NAMES.includes(name) && args.length === 2) {
     throwCompileError(position, 'printTakesOneValue', { name });
+  }
   return throwCompileError(position, 'noMatchingOverload', {
     name,
     typeNames: args.map(formatArgumentType).join(', '),
@@ -122,10 +123,12 @@ export function checkArgumentCount(
   { minCount, maxCount }: { minCount: number; maxCount: number },
   position: SourcePosition,
 ): void {
-  if (actualCount < minCount)
+  if (actualCount < minCount) {
     throwCompileError(position, 'tooFewArguments', { name, expectedCount: minCount, actualCount });
-  if (actualCount > maxCount)
+  }
+  if (actualCount > maxCount) {
     throwCompileError(position, 'tooManyArguments', { name, expectedCount: maxCount, actualCount });
+  }
 }
 
 /** True for a copy constructor or a copy assignment operator. */

@@ -41,8 +41,9 @@ export function buildSizeOf(context: CheckContext, type: CType, position: ast.So
 
 /** gcc accepts `millis - start` and `pinMode[13]`, but they never do what was meant. */
 function rejectFunction(operand: Expression, position: ast.SourcePosition): void {
-  if (operand.kind === 'functionAddress')
+  if (operand.kind === 'functionAddress') {
     throwCompileError(position, 'functionNotCalled', { name: operand.callable.name });
+  }
 }
 
 function getTargetType({ type }: Expression): CType {
@@ -140,14 +141,16 @@ function buildElement(
   rejectFunction(object, objectNode);
   const pointer = convertToOperand(context, object, objectNode);
   const type = getTargetType(pointer);
-  if (type.kind === 'void' || type.kind === 'function')
+  if (type.kind === 'void' || type.kind === 'function') {
     throwCompileError(objectNode, 'notArray', { name, typeName: formatType(object.type) });
+  }
   if (index.type.kind !== 'integer' || isScopedEnum(index.type)) {
     throwCompileError(objectNode, 'indexNotInteger', { name, typeName: formatArgumentType(index) });
   }
   requireCompleteType(context, type, objectNode);
-  if (hasDynamicSize(type))
+  if (hasDynamicSize(type)) {
     return createDereference(offsetPointer(context, '+', pointer, index, objectNode), type, name);
+  }
   const hasKnownLength = object.type.kind === 'array' && Boolean(object.type.length);
   return { kind: 'element', type, base: hasKnownLength ? object : pointer, index, name };
 }
@@ -168,8 +171,9 @@ export function checkAddressOf(context: CheckContext, node: ast.UnaryExpression)
 function buildUncheckedAddress(context: CheckContext, operand: Expression, position: ast.SourcePosition): Expression {
   const type = createPointerType(context.profile, operand.type);
   if (operand.kind === 'dereference') return createConversion(operand.pointer, type);
-  if (operand.kind === 'element')
+  if (operand.kind === 'element') {
     return offsetPointer(context, '+', decayValue(context, operand.base), operand.index, position);
+  }
   if (operand.kind === 'member' && !operand.bits) {
     const objectAddress = buildUncheckedAddress(context, operand.object, position);
     if (objectAddress.kind === 'constant') return createConstant(Number(objectAddress.value) + operand.offset, type);

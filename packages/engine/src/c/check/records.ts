@@ -45,8 +45,9 @@ export function createClass(context: CheckContext, name: string, keyword: ast.Re
 export function declareRecord(context: CheckContext, node: ast.RecordDeclaration): void {
   const { name, keyword, members } = node;
   const declared = context.scope.tags?.get(name);
-  if (declared && (declared.kind !== 'record' || (members && declared.record.isComplete)))
+  if (declared && (declared.kind !== 'record' || (members && declared.record.isComplete))) {
     throwCompileError(node, 'redeclaredName', { name });
+  }
   const info = declared
     ? getClassInfo(context, declared.record)
     : createClass(context, node.isAnonymous ? keyword : name, keyword);

@@ -109,8 +109,9 @@ export function requireCompleteType({ profile }: CheckContext, type: CType, posi
     throwCompileError(position, messageName, { typeName: formatType(type) });
   }
   const byteCount = Math.max(getByteSize(type), (type.kind === 'array' && type.length) || 0);
-  if (byteCount > profile.maxObjectSize)
+  if (byteCount > profile.maxObjectSize) {
     throwCompileError(position, 'objectTooLarge', { byteCount, limit: profile.ramByteCount });
+  }
 }
 
 export function resolveFunctionType(context: CheckContext, node: ast.FunctionTypeNode): FunctionType {
@@ -132,13 +133,14 @@ export function declareParameter(context: CheckContext, parameter: ast.Parameter
   if (type.kind === 'array') type = createPointerType(context.profile, type.element);
   if (type.kind === 'function') type = createPointerType(context.profile, type);
   const variable = createVariable(type, 'local', parameter.name ?? '', parameter);
-  if (parameter.name)
+  if (parameter.name) {
     declareSymbol(
       context,
       parameter.name,
       { kind: 'variable', variable, functionSymbol: context.function?.symbol },
       parameter,
     );
+  }
   return variable;
 }
 

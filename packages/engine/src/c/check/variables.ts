@@ -103,8 +103,9 @@ export function declareLocalVariable(
     destructor ??= buildDestruction(context, accessVariable(variable), node);
     if (!isEmpty) current.lastInitializedLocal = variable;
     // An uninitialized scalar starts at 0, so that a run never depends on an earlier call.
-    if (isEmpty && !isCompositeType(variable.type))
+    if (isEmpty && !isCompositeType(variable.type)) {
       initializer = createAssignment(accessVariable(variable), createConstant(0, variable.type));
+    }
   }
   const previous = statements[statements.length - 1];
   const sharesStep =
@@ -133,8 +134,9 @@ function initializeOnce(context: CheckContext, expression: Expression, line: num
 /** Declares or defines a variable at the top level, where `int Counter::total = 0` defines a static member. */
 export function declareGlobalVariable(context: CheckContext, node: ast.VariableDeclaration): Variable {
   const qualifier = resolveQualifier(context, node);
-  if (qualifier && qualifier.symbols.get(node.name)?.kind !== 'variable')
+  if (qualifier && qualifier.symbols.get(node.name)?.kind !== 'variable') {
     throwUnknownMember(context, node, node.scope.join('::'), qualifier);
+  }
   const isDefinition = node.storage !== 'extern' || node.initializer !== null;
   return runInScope(context, qualifier ?? context.scope, () => declareStaticVariable(context, node, isDefinition));
 }

@@ -37,8 +37,9 @@ export function registerVirtualMethod(info: ClassInfo, method: FunctionSymbol, n
   }
   const baseReturnType = overridden?.type.returnType ?? type.returnType;
   const isCovariant = 'target' in baseReturnType && baseReturnType.kind === type.returnType.kind;
-  if (!isCovariant && !isSameType(baseReturnType, type.returnType))
+  if (!isCovariant && !isSameType(baseReturnType, type.returnType)) {
     throwCompileError(node, 'invalidOverride', { name });
+  }
   method.virtualIndex = overridden?.virtualIndex ?? info.virtualMethods.length;
   info.virtualMethods[method.virtualIndex] = method;
 }

@@ -17,22 +17,25 @@ export function warnAboutCondition(context: CheckContext, node: ast.Expression, 
     reportWarning(context, node, 'assignmentInCondition', { name: describeExpression(node.target) });
   }
   const operand = findConstantAssignment(node);
-  if (operand && operand !== node)
+  if (operand && operand !== node) {
     reportWarning(context, operand, 'assignmentInCondition', { name: describeExpression(operand.target) });
+  }
   warnAboutUncalledFunction(context, condition, node);
 }
 
 /** An operand of `&&` or `||` needs its parentheses anyway, so it is suspect if it assigns a literal. */
 function findConstantAssignment(node: ast.Expression): ast.AssignmentExpression | null {
-  if (node.kind === 'assignment')
+  if (node.kind === 'assignment') {
     return node.operator === null && LITERAL_KINDS.includes(node.value.kind) ? node : null;
+  }
   if (node.kind !== 'binary' || (node.operator !== '&&' && node.operator !== '||')) return null;
   return findConstantAssignment(node.left) ?? findConstantAssignment(node.right);
 }
 
 function warnAboutUncalledFunction(context: CheckContext, value: Expression, position: ast.SourcePosition): void {
-  if (value.kind === 'functionAddress')
+  if (value.kind === 'functionAddress') {
     reportWarning(context, position, 'functionNotCalled', { name: value.callable.name });
+  }
 }
 
 /** Inside a function, `void blink();` declares and does not call. A sketch never needs that declaration. */
@@ -65,8 +68,12 @@ export function warnAboutUnusedValue(context: CheckContext, node: ast.Expression
 
 /** `volts = reading * 0,5` is valid: the comma operator discards its left side's value. */
 export function warnAboutComma(context: CheckContext, node: ast.BinaryExpression): void {
-  if (findEdgeOperand(node.left, 'right').kind === 'integer' && findEdgeOperand(node.right, 'left').kind === 'integer')
+  if (
+    findEdgeOperand(node.left, 'right').kind === 'integer' &&
+    findEdgeOperand(node.right, 'left').kind === 'integer'
+  ) {
     reportWarning(context, node, 'commaInNumber');
+  }
 }
 
 function findEdgeOperand(node: ast.Expression, side: 'left' | 'right'): ast.Expression {

@@ -140,8 +140,9 @@ export class Assembler {
     const { instructions } = this;
     for (const { instruction, label } of this.jumps) {
       instruction.jumpAddress = label.address;
-      if (instruction.opcode === Opcode.Jump && instruction.costCycles === 0)
+      if (instruction.opcode === Opcode.Jump && instruction.costCycles === 0) {
         instructions[instruction.address - 1].nextAddress = label.address;
+      }
     }
   }
 

@@ -52,9 +52,9 @@ export function emitCall(builder: FunctionBuilder, call: Call, preferredTarget?:
   const registers = values.flatMap((value) =>
     isWideType(value.type) ? [value.register, value.register + 1] : value.register,
   );
-  if (callee.kind === 'callable')
+  if (callee.kind === 'callable') {
     pointer = program.getConstantRegister(program.getFunctionPointer(callee, call.position));
-  else assembler.emit(Opcode.CheckFunction, [pointer, 0, 0, registers.length]);
+  } else assembler.emit(Opcode.CheckFunction, [pointer, 0, 0, registers.length]);
   const callsItself = program.constantsByRegister.get(pointer) === builder.functionIndex + 1;
   builder.callCount++;
   builder.liveRegisterCount = Math.max(builder.liveRegisterCount, liveRegisterCount);

@@ -53,8 +53,9 @@ export function emitLowBits(builder: FunctionBuilder, expression: Expression): n
   if (expression.kind !== 'conversion' || isLosslessConversion(expression)) return emitValue(builder, expression);
   const { type, operand } = expression;
   const opcode = CONVERSIONS[getScalarKind(type)]?.opcode;
-  if (opcode === undefined || !isNarrowInteger(type) || !isNarrowInteger(operand.type))
+  if (opcode === undefined || !isNarrowInteger(type) || !isNarrowInteger(operand.type)) {
     return emitValue(builder, expression);
+  }
   const register = emitValue(builder, operand);
   builder.assembler.elideInstruction(opcode);
   return register;

@@ -16,8 +16,9 @@ const FALLING_LIMIT_OFFSETS: Partial<Record<ComparisonOperator, number>> = { '>'
 /** Returns the register that holds `expression` with no instruction, if there is one. */
 function findRegister(builder: FunctionBuilder, expression: Expression): number | undefined {
   if (expression.kind === 'constant') return builder.program.getConstantRegister(expression.value);
-  if (expression.kind === 'conversion' && isLosslessConversion(expression))
+  if (expression.kind === 'conversion' && isLosslessConversion(expression)) {
     return findRegister(builder, expression.operand);
+  }
   if (expression.kind !== 'variable' || expression.variable.alias) return undefined;
   const { storage, index } = builder.getAllocation(expression.variable);
   return storage === 'register' ? index : undefined;
@@ -33,8 +34,9 @@ export function emitCountedRepetition(
   { line, condition, update }: Loop,
   bodyLabel: CodeLabel,
 ): Instruction | null {
-  if (update?.kind !== 'modification' || condition.kind !== 'comparison' || !builder.assembler.isStepLine(line))
+  if (update?.kind !== 'modification' || condition.kind !== 'comparison' || !builder.assembler.isStepLine(line)) {
     return null;
+  }
   const accumulation = findAccumulation(update);
   if (!accumulation || !isNarrowInteger(condition.left.type)) return null;
   const step = splitOffset(accumulation).offset;

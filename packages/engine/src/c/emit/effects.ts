@@ -77,12 +77,14 @@ export function emitModification(builder: FunctionBuilder, modification: Modific
   const location = emitLocation(builder, target);
   if (location.kind === 'memory' && !location.bits && !isResultUsed) {
     const sum = findAccumulation(modification);
-    if (sum?.operator === '+' && getByteSize(sum.type) === 2)
+    if (sum?.operator === '+' && getByteSize(sum.type) === 2) {
       return emitMemoryAddition(builder, location, target.type, sum.right);
+    }
   }
   // The store needs the address too, which an indexing instruction that also loads does not keep.
-  if (location.kind === 'memory' && location.addressInstruction?.opcode !== Opcode.Dereference)
+  if (location.kind === 'memory' && location.addressInstruction?.opcode !== Opcode.Dereference) {
     location.addressInstruction = null;
+  }
   const ownRegister = location.kind === 'register' ? location.register : undefined;
   const currentRegister = emitLoad(builder, location, target.type);
   builder.bindVariable(current, currentRegister);

@@ -32,8 +32,9 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
     if (fitsRegister(parameter)) builder.bindVariable(parameter, parameterRegisters[index]);
     else builder.allocateVariable(parameter);
     emitStore(builder, emitVariableLocation(builder, parameter), parameter.type, parameterRegisters[index]);
-    if (parameter.name)
+    if (parameter.name) {
       builder.variables.push(createVariableInfo(parameter, builder.getAllocation(parameter), instructions.length));
+    }
   });
   source.emitBody(builder);
 
@@ -54,8 +55,9 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
       instruction.d = stackByteCount | 0;
       instruction.e = frameSize | 0;
     }
-    if (instruction.argumentRegisters.length > 0)
+    if (instruction.argumentRegisters.length > 0) {
       instruction.argumentRegisters = instruction.argumentRegisters.map(relocate);
+    }
   }
   for (const site of nativeCallSites.slice(firstSiteIndex)) {
     site.argumentRegisters = site.argumentRegisters.map(relocate);

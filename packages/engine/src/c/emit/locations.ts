@@ -153,8 +153,9 @@ function emitElementLocation(builder: FunctionBuilder, element: Element, isAcces
     origin.offset += Number(index.value) * elementSize;
     return origin;
   }
-  if (origin.offset !== 0 && origin.base !== program.getConstantRegister(0))
+  if (origin.offset !== 0 && origin.base !== program.getConstantRegister(0)) {
     assembler.elideInstruction(Opcode.AddUint16);
+  }
 
   const address = builder.allocateRegister();
   const { term, offset } = splitIndex(index, elementSize);

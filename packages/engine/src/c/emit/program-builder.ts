@@ -98,12 +98,14 @@ export class ProgramBuilder {
   }
 
   private allocateStatic(variable: Variable): Allocation {
-    if (variable.storage === 'extern')
+    if (variable.storage === 'extern') {
       throwCompileError(variable.position, 'undefinedVariable', { name: variable.name });
+    }
     if (fitsRegister(variable)) {
       const index = this.registers.length;
-      for (let count = getRegisterCount(variable.type); count > 0; count--)
+      for (let count = getRegisterCount(variable.type); count > 0; count--) {
         this.globalRegisters.push(this.addRegister());
+      }
       return { storage: 'register', index };
     }
     const object = { offset: this.staticEndAddress, size: getByteSize(variable.type) };

@@ -153,8 +153,9 @@ function emitLoop(builder: FunctionBuilder, loop: Loop): void {
   // A loop that assigns and calls nothing that could read an input is computing, not polling.
   const mayPoll =
     builder.callCount > callCount || builder.assignmentCount === assignmentCount || hasSideEffects(condition);
-  if (canIdle && mayPoll && !(condition.kind === 'constant' && condition.value === 0))
+  if (canIdle && mayPoll && !(condition.kind === 'constant' && condition.value === 0)) {
     assembler.emit(Opcode.CheckIdle, []);
+  }
   assembler.bindLabel(conditionLabel);
   assembler.beginStatement(line, true);
   emitBranch(builder, condition, true, bodyLabel);
@@ -184,8 +185,9 @@ function emitReturn(builder: FunctionBuilder, { line, value }: Return): void {
   builder.assembler.beginStatement(line, true);
   let register = builder.program.getConstantRegister(0, true);
   if (value && builder.resultType.kind === 'void') emitEffect(builder, value);
-  else if (value)
+  else if (value) {
     register = builder.destructors.length > 0 ? emitStableValue(builder, value) : emitValue(builder, value);
+  }
   emitDestructors(builder, 0);
   builder.emitReturn(register);
 }

@@ -374,8 +374,9 @@ function executeInstructions<Context>(
             const base = instruction.b.value;
             const elementAddress = base + instruction.c.value * instruction.d + instruction.g;
             address = elementAddress | 0;
-            if (!(elementAddress + instruction.e <= objectEnds[base] && elementAddress >= base))
+            if (!(elementAddress + instruction.e <= objectEnds[base] && elementAddress >= base)) {
               processor.checkElement(instruction);
+            }
             break;
           }
 
@@ -465,8 +466,9 @@ function executeInstructions<Context>(
           case 82 satisfies Opcode.CallKnown: {
             const returnAddress = instruction.b;
             freeStackByteCount -= instruction.e;
-            if (freeStackByteCount < 0)
+            if (freeStackByteCount < 0) {
               throw new RuntimeFault('runtime:stackOverflow', { name: functions[instruction.d].name });
+            }
             if (returnAddress.value === 0) {
               returnAddress.value = instruction.g;
             } else {
@@ -477,8 +479,9 @@ function executeInstructions<Context>(
               // The sign tells `Return` to restore them.
               returnAddress.value = -instruction.g;
             }
-            for (let move = instruction.argumentMoves; move !== null; move = move.nextMove)
+            for (let move = instruction.argumentMoves; move !== null; move = move.nextMove) {
               move.parameter.value = move.argument.value;
+            }
             if (instruction.f > 0) {
               budgetCycles -= instruction.f >> BLOCK_COST_SHIFT;
               instruction.c.value = space.pushFrame(functions[instruction.d]);
@@ -534,16 +537,18 @@ function executeInstructions<Context>(
             continue;
           case 94 satisfies Opcode.LoadFieldInt16: {
             const pointer = instruction.b.value;
-            if (!(pointer + instruction.d <= objectEnds[pointer]))
+            if (!(pointer + instruction.d <= objectEnds[pointer])) {
               throw space.createAccessFault(pointer, instruction.d);
+            }
             address = pointer + instruction.g;
             instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
             continue;
           }
           case 95 satisfies Opcode.LoadFieldUint16: {
             const pointer = instruction.b.value;
-            if (!(pointer + instruction.d <= objectEnds[pointer]))
+            if (!(pointer + instruction.d <= objectEnds[pointer])) {
               throw space.createAccessFault(pointer, instruction.d);
+            }
             address = pointer + instruction.g;
             instruction.a.value = bytes[address] + bytes[address + 1] * 0x100;
             continue;

@@ -92,8 +92,9 @@ export class IdleDetector {
     const { globalRegisters, functions } = program;
     let changeCount = this.recordRegisters(globalRegisters);
     for (let index = 0, count = functions.length; index < count; index++) {
-      if (registers[functions[index].windowStart].value !== 0)
+      if (registers[functions[index].windowStart].value !== 0) {
         changeCount += this.recordRegisters(this.windowIndexes[index]);
+      }
     }
     if (this.recordedWords.length < space.words.length) this.recordedWords = new Int32Array(space.words.length);
     changeCount += copyChanges(

@@ -63,8 +63,9 @@ function shortenIndexing(instruction: LoadedInstruction, constants: ConstantsByR
   const { opcode, access, b: base, d: elementSize, e: firstIndex, g: byteOffset } = instruction.source;
   const form = INDEX_FORMS[access];
   if (form?.size !== elementSize) {
-    if (opcode === Opcode.IndexArray && access === MemoryAccess.GetAddress)
+    if (opcode === Opcode.IndexArray && access === MemoryAccess.GetAddress) {
       instruction.opcode = Opcode.GetArrayElementAddress;
+    }
   } else if (opcode === Opcode.IndexPointer) {
     instruction.opcode = form.pointer;
   } else if (constants.get(base) === 0 && firstIndex === 0 && byteOffset % elementSize === 0) {

@@ -67,8 +67,9 @@ function formatArray(memory: NativeMemory, type: ArrayType, address: number, dep
 }
 
 function formatRecord(memory: NativeMemory, record: RecordInfo, address: number, depth: number): string {
-  if (record.nativeClass && record.fields.length === 0)
+  if (record.nativeClass && record.fields.length === 0) {
     return record.nativeClass.formatValue?.(memory, address) ?? record.name;
+  }
   if (depth > MAX_DEPTH) return '{…}';
   const fields: Field[] = [];
   for (let owner: RecordInfo | null = record; owner; owner = owner.base) fields.unshift(...owner.fields);

@@ -24,8 +24,9 @@ export function parseTranslationUnit(source: string, environment: SyntaxEnvironm
 
 export function* parseInSteps(source: string, environment: SyntaxEnvironment): Task<ParseResult> {
   try {
-    if (isSourceTooLarge(source))
+    if (isSourceTooLarge(source)) {
       throw new ParseError('sourceTooLarge', { line: 1, column: 1 }, { limit: MAX_SOURCE_KILOBYTES });
+    }
     const sourceTokens = tokenizeSource(source, environment.dialect);
     yield;
     const { tokens, typeNames, includedHeaders } = preprocessTokens(sourceTokens, environment);

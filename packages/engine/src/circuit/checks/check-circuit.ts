@@ -12,8 +12,9 @@ import { WIPER_SETTINGS, StaticAnalysis } from './static-analysis';
 function checkWiring(schematic: Schematic): Diagnostic[] {
   const analysis = new StaticAnalysis(buildNetwork(schematic));
   // With two supplies joined, no node has a meaningful voltage for the other checks.
-  if (WIPER_SETTINGS.every((setting) => analysis.findShorts(setting).length > 0))
+  if (WIPER_SETTINGS.every((setting) => analysis.findShorts(setting).length > 0)) {
     return analysis.findShorts('defaultValue');
+  }
   const powerFaults = checkPower(analysis);
   const unpoweredIds = powerFaults.map((fault) => fault.componentIds?.[0]);
   // A part's signal wires matter once it has power.

@@ -51,8 +51,9 @@ export function proposeHigherResistance(schematic: Schematic, diagnostic: Diagno
     ({ component, resistanceOhms }) => resistanceOhms > 0 && component.type !== 'uno' && parts.includes(component),
   );
   const [resistor, ...otherResistors] = resistiveBranches.filter((branch) => branch.component.type === 'resistor');
-  if (!resistor || otherResistors.length > 0 || getResistanceOhms(resistor.component) >= DEFAULT_RESISTANCE_OHMS)
+  if (!resistor || otherResistors.length > 0 || getResistanceOhms(resistor.component) >= DEFAULT_RESISTANCE_OHMS) {
     return [];
+  }
   const hasParallelFeed = [resistor.fromNode, resistor.toNode].some(
     (node) =>
       !isSourceNode(node) &&

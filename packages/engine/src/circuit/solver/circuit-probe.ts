@@ -61,8 +61,9 @@ export class CircuitProbe {
     const matrix = new ConductanceMatrix(junctionIds.length);
     const getIndex = (junctionId: PinId): number => junctionIds.indexOf(junctionId);
     for (const supply of node.supplies) matrix.fixVoltage(getIndex(supply.pinId), 0);
-    for (const { pinId, pinNumber } of node.ioPins)
+    for (const { pinId, pinNumber } of node.ioPins) {
       matrix.injectCurrent(getIndex(pinId), this.solver.readPinCurrentMa(pinNumber));
+    }
     for (const branch of node.branches) {
       const currentMa = this.solver.getBranchCurrentMa(branch);
       if (branch.fromNode === node) matrix.injectCurrent(getIndex(branch.fromPinId), -currentMa);

@@ -134,8 +134,9 @@ describe('PWM and multiplexing', () => {
     const mismatchedPatterns: number[] = [];
     for (let pattern = 0; pattern < 6000; pattern++) {
       const isHigh = (pinNumber: number) => ((pattern >> pinNumber) & 1) === 1;
-      for (let pinNumber = 0; pinNumber < 14; pinNumber++)
+      for (let pinNumber = 0; pinNumber < 14; pinNumber++) {
         solver.setPinDrive(pinNumber, isHigh(pinNumber) ? PinDrive.High : PinDrive.Low);
+      }
       const [row, column] = [pattern % 7, Math.floor(pattern / 7) % 7];
       const isLit = ledCurrentsMa[`d${row}_${column}`] > 0;
       if (isLit !== (isHigh(row) && !isHigh(7 + column))) mismatchedPatterns.push(pattern);

@@ -52,8 +52,9 @@ export class CircuitSolver {
     this.network = buildNetwork(schematic);
     this.netlist = this.network.netlist;
     this.monitor = new FaultMonitor(this.network, (diagnostic) => options.onDiagnostic?.(diagnostic));
-    for (const { id, type } of schematic.components)
+    for (const { id, type } of schematic.components) {
       this.storePartInput(id, getPartDefinition(type).input?.defaultValue ?? 0);
+    }
     for (const [id, value] of Object.entries(options.inputs ?? {})) this.storePartInput(id, value);
     this.states = splitNetwork(this.network).map(
       (subcircuit) =>

@@ -84,8 +84,9 @@ export class FaultMonitor {
     const { pinDrives, pinNodes } = analysis;
     for (let index = 0; index < pinNodes.length; index++) {
       const drive = pinDrives[index];
-      if (drive < PinDrive.Low || solution.voltages[pinNodes[index]] === (drive - PinDrive.Low) * SUPPLY_VOLTAGE)
+      if (drive < PinDrive.Low || solution.voltages[pinNodes[index]] === (drive - PinDrive.Low) * SUPPLY_VOLTAGE) {
         continue;
+      }
       const { pinId } = analysis.subcircuit.ioPins[index];
       const otherPinId = findDrivingPinId(analysis, pinNodes[index]) ?? pinId;
       const [sourcePinId, sinkPinId] = drive === PinDrive.High ? [pinId, otherPinId] : [otherPinId, pinId];

@@ -28,8 +28,9 @@ export class LedCurrentTracker {
       const { litDiodeIndices, litDiodeCount, branchCurrentsMa } = phaseSolutions[phase];
       for (let index = 0; index < litDiodeCount; index++) {
         const branchIndex = litDiodeIndices[index];
-        if (reportedCurrentsMa[branchIndex] === 0 && pendingCurrentsMa[branchIndex] === 0)
+        if (reportedCurrentsMa[branchIndex] === 0 && pendingCurrentsMa[branchIndex] === 0) {
           litIndices[candidateCount++] = branchIndex;
+        }
         pendingCurrentsMa[branchIndex] += phaseWeights[phase] * branchCurrentsMa[branchIndex];
       }
     }

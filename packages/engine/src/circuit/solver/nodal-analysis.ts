@@ -232,8 +232,9 @@ export class NodalAnalysis {
     solution.voltages.set(voltages);
     solution.resistiveSupplyCurrentMa = 0;
     for (let node = 0, count = voltages.length; node < count; node++) {
-      if (supplyFlags[node] === 1 && nodeOutflowsMa[node] > 0)
+      if (supplyFlags[node] === 1 && nodeOutflowsMa[node] > 0) {
         solution.resistiveSupplyCurrentMa += nodeOutflowsMa[node];
+      }
       if (fixedFlags[node] === 1) continue;
       solution.voltages[node] = this.isIslandFloating(islandRoots[node])
         ? NaN
@@ -264,8 +265,9 @@ export class NodalAnalysis {
       const currentMa = 1000 * conductances[index] * voltage;
       if (currentMa < MIN_CURRENT_MA && currentMa > -MIN_CURRENT_MA) continue;
       branchCurrentsMa[index] = currentMa;
-      if (currentMa > 0 && this.diodeConductances[index] > 0)
+      if (currentMa > 0 && this.diodeConductances[index] > 0) {
         solution.litDiodeIndices[solution.litDiodeCount++] = index;
+      }
       nodeOutflowsMa[fromNodes[index]] += currentMa;
       nodeOutflowsMa[toNodes[index]] -= currentMa;
     }

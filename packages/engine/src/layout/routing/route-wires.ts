@@ -146,8 +146,9 @@ function collectValidRoutes(
     const route = previous.routes.get(wire.id);
     if (!route) continue;
     const { points, bounds } = route;
-    if (getDistance(points[0], start.position) > 0 || getDistance(points[points.length - 1], end.position) > 0)
+    if (getDistance(points[0], start.position) > 0 || getDistance(points[points.length - 1], end.position) > 0) {
       continue;
+    }
     if (!isBlocked(bounds) || !listSegmentRects(points).some(isBlocked)) routes.set(wire.id, route);
   }
   return routes;

@@ -100,8 +100,9 @@ export function reservePolyline(grid: RoutingGrid, points: readonly Point[], own
     const axis = points[index - 1].y === points[index].y ? 0 : 1;
     const stride = axis === 0 ? 1 : grid.columnCount;
     const endCell = Math.max(fromCell, toCell);
-    for (let cell = Math.min(fromCell, toCell); cell < endCell; cell += stride)
+    for (let cell = Math.min(fromCell, toCell); cell < endCell; cell += stride) {
       grid.edgeOwners[2 * cell + axis] = owner;
+    }
     reserveCell(grid, toCell, owner, CORNER_COST);
   }
 }

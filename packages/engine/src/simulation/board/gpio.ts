@@ -87,8 +87,9 @@ export class Gpio {
   }
 
   drivePins(pinMask: PinMask): void {
-    for (let remainingPins = pinMask; remainingPins !== 0; remainingPins &= remainingPins - 1)
+    for (let remainingPins = pinMask; remainingPins !== 0; remainingPins &= remainingPins - 1) {
       this.drivePin(getFirstPin(remainingPins));
+    }
   }
 
   /** Tells the observer of an output level, without applying it to the circuit. */

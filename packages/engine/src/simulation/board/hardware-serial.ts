@@ -67,8 +67,9 @@ export class HardwareSerial implements SerialPort {
   transmitBytes(bytes: string): void {
     const { state, context, devices } = this;
     if (!this.receiver.isOpen) {
-      if (state.byteUs === 0)
+      if (state.byteUs === 0) {
         reportWarning(context, 'serial-not-started', 'serialNotStarted', { pins: [this.transmitPin] });
+      }
       return;
     }
     state.transmitEndUs = Math.max(state.transmitEndUs, context.machine.timeUs) + bytes.length * state.byteUs;

@@ -66,8 +66,9 @@ export class PwmOutputs {
     if (value === 0 || value === MAX_PWM_DUTY) return this.writeLevel(pin, value === 0 ? 0 : 1);
     const isInRange = value > 0 && value < MAX_PWM_DUTY;
     if (!hasPin(PWM_PINS, pin)) {
-      if (isInRange)
+      if (isInRange) {
         reportWarning(this.context, 'pin-not-pwm', 'pinNotPwm.noTimer', { pins: [pin], params: { value } });
+      }
       return this.writeLevel(pin, value < DIGITAL_THRESHOLD_DUTY ? 0 : 1);
     }
     if (hasPin(this.state.unavailablePins, pin)) {

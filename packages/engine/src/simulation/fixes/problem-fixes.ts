@@ -65,8 +65,9 @@ function fixSource(source: string, { code, line = 0, params }: Diagnostic): stri
 
 function fixProgram(circuit: ProblemFix['circuit'], diagnostic: Diagnostic): Program | null {
   const { program } = circuit;
-  if (diagnostic.code === 'floating-input' && !isPulledLowByButton(circuit, String(diagnostic.params?.pin)))
+  if (diagnostic.code === 'floating-input' && !isPulledLowByButton(circuit, String(diagnostic.params?.pin))) {
     return null;
+  }
   if (typeof program.source === 'string') {
     const source = fixSource(program.source, diagnostic);
     return source === null ? null : { ...program, source };

@@ -67,8 +67,9 @@ function listPinReferences(code: string): PinReference[] {
     const [, functionName, argument] = match;
     const argumentEnd = getMatchEnd(match);
     const reference = { functionName, argument, argumentEnd };
-    if (/^A?\d+$/.test(argument))
+    if (/^A?\d+$/.test(argument)) {
       return { ...reference, literal: { text: argument, start: argumentEnd - argument.length, end: argumentEnd } };
+    }
     if (!literalsByName.has(argument)) literalsByName.set(argument, findConstantLiteral(code, argument));
     return { ...reference, literal: literalsByName.get(argument) };
   });
@@ -86,10 +87,12 @@ export function setPinModeInSource(source: string, pinName: string, mode: 'OUTPU
   const references = allReferences.filter(({ literal }) => literal?.text === pinName);
   const isModeCall = ({ functionName }: PinReference): boolean => functionName === 'pinMode';
   const modeCalls = references.filter(isModeCall);
-  if (modeCalls.length > 1 || allReferences.some((reference) => isModeCall(reference) && !reference.literal))
+  if (modeCalls.length > 1 || allReferences.some((reference) => isModeCall(reference) && !reference.literal)) {
     return null;
-  if (modeCalls.length === 0)
+  }
+  if (modeCalls.length === 0) {
     return prependToSetup(source, `pinMode(${references.at(0)?.argument ?? pinName}, ${mode});`);
+  }
   const start = modeCalls[0].argumentEnd;
   const modeArgument = /^\s*,\s*INPUT\b/.exec(code.slice(start));
   return modeArgument && replaceRange(source, { start, end: start + modeArgument[0].length }, `, ${mode}`);

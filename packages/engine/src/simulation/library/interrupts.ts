@@ -8,8 +8,9 @@ import { readField, writeField, type Field } from './instance-fields';
 const INTERRUPT_ENABLE_BIT = 0x80;
 
 function findInterrupt(board: Board, interruptNumber: number): ExternalInterrupt | undefined {
-  if (interruptNumber >= INTERRUPT_PINS.length)
+  if (interruptNumber >= INTERRUPT_PINS.length) {
     reportWarning(board.context, 'value-out-of-range', 'outOfRange.interrupt');
+  }
   return board.interrupts[interruptNumber];
 }
 

@@ -71,8 +71,9 @@ function getCharacterAddress(call: NativeCall, index: number): number {
 /** Past the end, the core returns a zeroed scratch character, so that such a read gives 0 and a write is lost. */
 function indexString(call: NativeCall): number {
   const { memory } = call;
-  if (call.getNumber(0) < getStringLength(memory, call.thisAddress))
+  if (call.getNumber(0) < getStringLength(memory, call.thisAddress)) {
     return getCharacterAddress(call, call.getNumber(0));
+  }
   const address = call.getStatic(SCRATCH_CHARACTER_KEY) ?? memory.allocate(1);
   call.setStatic(SCRATCH_CHARACTER_KEY, address);
   memory.writeInteger(address, 1, 0);

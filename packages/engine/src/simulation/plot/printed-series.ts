@@ -60,8 +60,9 @@ export function parsePrintedSeries(lines: readonly SerialLine[], firstLineText =
   const seriesByLabel = new Map<string | number, PlotSeries>();
   for (const line of lines.filter(({ isComplete }) => isComplete)) {
     for (const { label, value } of getLineValues(line)) {
-      if (!seriesByLabel.has(label) && seriesByLabel.size < MAX_PRINTED_SERIES_COUNT)
+      if (!seriesByLabel.has(label) && seriesByLabel.size < MAX_PRINTED_SERIES_COUNT) {
         seriesByLabel.set(label, { label, points: [] });
+      }
       seriesByLabel.get(label)?.points.push({ atMs: line.atMs, value });
     }
   }

@@ -28,8 +28,9 @@ export function parseIntegerPrefix(text: string, base: number): ParsedNumber<big
   let magnitude = 0n;
   let end = start;
   for (; getDigitValue(text.charCodeAt(end)) < radix; end++) {
-    if (magnitude < SATURATED_MAGNITUDE)
+    if (magnitude < SATURATED_MAGNITUDE) {
       magnitude = magnitude * BigInt(radix) + BigInt(getDigitValue(text.charCodeAt(end)));
+    }
   }
   return { value: sign === '-' ? -magnitude : magnitude, length: end > start ? end : 0 };
 }
@@ -38,8 +39,9 @@ export function parseIntegerPrefix(text: string, base: number): ParsedNumber<big
 function computeAvrFloat(digits: string, decimalExponent: number): number {
   let mantissa = 0;
   let digitCount = 0;
-  while (digitCount < digits.length && mantissa < AVR_MANTISSA_LIMIT)
+  while (digitCount < digits.length && mantissa < AVR_MANTISSA_LIMIT) {
     mantissa = mantissa * 10 + Number(digits[digitCount++]);
+  }
   const exponent = decimalExponent + digits.length - digitCount;
   let value = Math.fround(mantissa);
   let remainingExponent = Math.min(Math.abs(exponent), 127);

@@ -140,8 +140,9 @@ function formatDirective(call: NativeCall, args: FormatArguments, directive: Dir
   const width = directive.width === '*' ? Number(args.readInteger(4, text)) | 0 : Number(directive.width);
   const precision =
     directive.precision === '*' ? Number(args.readInteger(4, text)) | 0 : Number(directive.precision ?? -1);
-  if (Math.max(Math.abs(width), precision) > MAX_FIELD_WIDTH)
+  if (Math.max(Math.abs(width), precision) > MAX_FIELD_WIDTH) {
     call.fail('library:fieldTooWide', { directive: text, limit: MAX_FIELD_WIDTH });
+  }
   const { prefix, body, allowsZeroPadding } = formatField(call, args, directive, precision < 0 ? null : precision);
   if (width === 0) return prefix + body;
   if (width < 0 || flags.includes('-')) return (prefix + body).padEnd(Math.abs(width));

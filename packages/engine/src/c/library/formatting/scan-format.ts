@@ -108,8 +108,9 @@ class FormatScanner {
         base,
       );
       if (length === 0 || (profile === 'sketch' && integerSize === 8)) return false;
-      if (!suppression)
+      if (!suppression) {
         memory.writeInteger(this.takeTarget(directive), integerSize, BigInt.asIntN(8 * integerSize, value));
+      }
     } else if (/^[aefg]$/i.test(conversion)) {
       // The Arduino IDE links the `scanf` without floating point.
       if (profile === 'sketch') return false;

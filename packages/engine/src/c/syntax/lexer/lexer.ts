@@ -104,9 +104,9 @@ class Lexer {
     const end = findQuotedEnd(source, start);
     if (end < 0) return this.skipLines(start, this.addSlice('invalid', start, this.findLogicalLineEnd(start)));
     const contents = source.slice(start + 1, end - 1);
-    if (classifyCharacter(source.charCodeAt(start)) === 'doubleQuote')
+    if (classifyCharacter(source.charCodeAt(start)) === 'doubleQuote') {
       this.addToken('string', `"${contents}"`, start, end);
-    else this.addToken('character', `'${contents}'`, start, end);
+    } else this.addToken('character', `'${contents}'`, start, end);
     return this.skipLines(start, end);
   }
 

@@ -86,9 +86,9 @@ function appendEscape(bytes: number[], token: Token, start: number): number {
     return start;
   }
   if (character === 'x') bytes.push(parseInt(sequence.slice(1).slice(-2), 16));
-  else if (character === 'u' || character === 'U')
+  else if (character === 'u' || character === 'U') {
     appendUtf8(bytes, String.fromCodePoint(parseInt(sequence.slice(1), 16)));
-  else bytes.push(parseInt(sequence, 8) & 0xff);
+  } else bytes.push(parseInt(sequence, 8) & 0xff);
   return start + sequence.length;
 }
 

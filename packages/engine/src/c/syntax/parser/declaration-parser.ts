@@ -216,13 +216,15 @@ export abstract class DeclarationParser extends VariableParser {
     const { name } = declaration;
     if (text !== '{' && (text !== ':' || declaration.role !== 'constructor')) {
       if (context === 'block' || text === ',') return false;
-      if (text !== ';')
+      if (text !== ';') {
         throw this.createMissingTokenError(context === 'file' ? 'missingFunctionBody' : 'missingSemicolon', '{');
+      }
       if (this.peekToken(1).text === '{') throw new ParseError('semicolonBeforeBody', this.token, { name });
       return false;
     }
-    if (context === 'block')
+    if (context === 'block') {
       throw new ParseError(this.isCpp ? 'nestedFunction' : 'unsupported.nestedFunctions', declaration, { name });
+    }
     if (context === 'file') this.parseFunctionBody(declaration);
     else this.deferFunctionBody(declaration);
     return true;

@@ -39,8 +39,9 @@ export abstract class DeclaratorParser extends SpecifierParser {
   protected parsePointerOperators(declarator: Pick<Declarator, 'type' | 'isProgmem'>): void {
     const { text, line, column } = this.token;
     if (text !== '*' && !(this.isCpp && (text === '&' || text === '&&'))) return;
-    if (text === '&&' && declarator.type.kind !== 'auto')
+    if (text === '&&' && declarator.type.kind !== 'auto') {
       throw new ParseError('unsupported.rvalueReferences', this.token);
+    }
     this.readToken();
     const kind = text === '*' ? 'pointer' : 'reference';
     const type: TypeNode = { kind, target: declarator.type, isConst: false, isVolatile: false, line, column };
@@ -62,10 +63,12 @@ export abstract class DeclaratorParser extends SpecifierParser {
     if (!this.isAtKeyword('operator')) return this.expectName().text;
     this.readToken();
     const { token } = this;
-    if (token.kind !== 'punctuator')
+    if (token.kind !== 'punctuator') {
       throw new ParseError('unsupported.keyword', token, { name: `operator ${token.text}` });
-    if (NON_OVERLOADABLE_PUNCTUATORS.includes(token.text))
+    }
+    if (NON_OVERLOADABLE_PUNCTUATORS.includes(token.text)) {
       throw new ParseError('keywordAsName', token, { name: 'operator' });
+    }
     this.readToken();
     const closingBracket = token.text === '(' ? ')' : token.text === '[' ? ']' : '';
     if (closingBracket) this.expectToken(closingBracket);
@@ -80,8 +83,9 @@ export abstract class DeclaratorParser extends SpecifierParser {
     this.enterNesting();
     // C lets a parameter qualify the pointer that it decays to, as in `int values[static 3]`.
     while (!this.isCpp && MODIFIER_KEYWORDS.has(this.token.text) && this.token.kind === 'keyword') this.readToken();
-    if (this.peekToken(0).text === '*' && this.peekToken(1).text === ']')
+    if (this.peekToken(0).text === '*' && this.peekToken(1).text === ']') {
       throw new ParseError('unsupported.keyword', this.token, { name: '[*]' });
+    }
     const length = this.peekToken(0).text === ']' ? null : this.parseAssignment();
     this.expectClosingBracket(']');
     const element = this.parseArrayType(type);
@@ -200,8 +204,9 @@ export abstract class DeclaratorParser extends SpecifierParser {
       next.text === '*' ||
       next.text === '&' ||
       (this.peekToken(3).text === '*' && this.peekToken(2).text === '::')
-    )
+    ) {
       return true;
+    }
     return mode === 'optional' && next.kind === 'identifier' && !this.typeNames.isType(next.text);
   }
 

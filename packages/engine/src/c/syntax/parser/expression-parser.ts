@@ -130,8 +130,9 @@ export abstract class ExpressionParser extends PrimaryParser {
   }
 
   private countOperator(): void {
-    if (++this.operatorCount > MAX_CHAIN_LENGTH)
+    if (++this.operatorCount > MAX_CHAIN_LENGTH) {
       throw new ParseError('expressionTooLong', this.token, { limit: MAX_CHAIN_LENGTH });
+    }
   }
 
   private readOperator(): Token {

@@ -34,12 +34,14 @@ export class Parser extends StatementParser {
     if (this.acceptToken(';')) return;
     if (this.token.text === '[') this.parseAttributes();
     const { token } = this;
-    if (token.text === 'extern' && this.peekToken(1).kind === 'string')
+    if (token.text === 'extern' && this.peekToken(1).kind === 'string') {
       return this.parseLinkageSpecification(declarations);
+    }
     if (token.text === '}') throw new ParseError('extraClosingBrace', token);
     if (this.isAtStatement(declarations)) throw new ParseError('statementOutsideFunction', token);
-    if (token.kind !== 'identifier' && token.kind !== 'keyword')
+    if (token.kind !== 'identifier' && token.kind !== 'keyword') {
       throw this.createUnexpectedTokenError('unexpectedToken');
+    }
     this.parseDeclaration(declarations, 'file');
   }
 

@@ -99,8 +99,9 @@ export abstract class PrimaryParser extends DeclaratorParser {
   private parseKeywordExpression(): Expression {
     const { token } = this;
     const { text, line, column } = token;
-    if (BUILTIN_TYPE_KEYWORDS.has(text))
+    if (BUILTIN_TYPE_KEYWORDS.has(text)) {
       return this.parseConstruction(combineTypeKeywords([this.readToken().text], token));
+    }
     switch (text) {
       case 'true':
       case 'false':

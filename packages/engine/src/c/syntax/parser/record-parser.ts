@@ -39,8 +39,9 @@ export abstract class RecordParser extends DeclarationParser {
       if (isAnonymous) throw new ParseError('unsupported.inlineTypes', start);
       return type;
     }
-    if (tag.scope.length > 0)
+    if (tag.scope.length > 0) {
       throw new ParseError('unsupported.keyword', start, { name: `${keyword} ${tag.scope[0]}::${name}` });
+    }
 
     this.enterNesting();
     if (keyword === 'enum') {
@@ -97,8 +98,9 @@ export abstract class RecordParser extends DeclarationParser {
       if (!isScoped) this.typeNames.declareName(name, false);
       if (!this.acceptToken(',')) break;
     }
-    if (this.token.text === ';' && this.peekToken(1).kind !== 'keyword')
+    if (this.token.text === ';' && this.peekToken(1).kind !== 'keyword') {
       throw new ParseError('semicolonInEnum', this.token);
+    }
     this.expectClosingBracket('}');
     return enumerators;
   }

@@ -145,8 +145,9 @@ export abstract class StatementParser extends RecordParser {
       text === '}' ||
       STATEMENT_KEYWORDS.includes(text) ||
       (this.token.isLineStart && this.isAtDeclaration())
-    )
+    ) {
       return { kind, value: null, line, column };
+    }
     return { kind, value: text === '{' ? this.parseInitializerList() : this.parseExpression(), line, column };
   }
 
@@ -161,8 +162,9 @@ export abstract class StatementParser extends RecordParser {
     const expression = this.parseExpression();
     if (this.token.text !== ';') this.rejectMisspelledKeyword(start);
     const isCallee = expression.kind === 'name' || expression.kind === 'member';
-    if (isCallee && this.token.line === line && (this.token.kind === 'number' || this.token.kind === 'string'))
+    if (isCallee && this.token.line === line && (this.token.kind === 'number' || this.token.kind === 'string')) {
       throw this.createMissingTokenError('missingCallBrackets', '(');
+    }
     this.expectSemicolon();
     return { kind: 'expression', expression, line, column };
   }
@@ -221,11 +223,13 @@ export abstract class StatementParser extends RecordParser {
 
   /** An `else if` chain looks flat to its author, so it does not count as nesting. */
   private parseElse(): Statement {
-    if (this.token.text === '(' && this.peekAfterBrackets(0).text === '{')
+    if (this.token.text === '(' && this.peekAfterBrackets(0).text === '{') {
       throw new ParseError('elseWithCondition', this.token);
+    }
     if (this.token.text !== 'if') return this.parseBody();
-    if (++this.elseIfDepth > MAX_CHAIN_LENGTH)
+    if (++this.elseIfDepth > MAX_CHAIN_LENGTH) {
       throw new ParseError('tooManyBranches', this.token, { limit: MAX_CHAIN_LENGTH });
+    }
     const statement = this.parseIf();
     this.elseIfDepth--;
     return statement;

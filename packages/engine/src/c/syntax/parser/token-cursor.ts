@@ -62,13 +62,15 @@ export class TokenCursor {
     if (this.acceptToken(';')) return;
     const { token } = this;
     const previous = this.peekToken(-1);
-    if (token.text === ')' || token.text === ']')
+    if (token.text === ')' || token.text === ']') {
       throw new ParseError('extraClosingBracket', token, { bracket: token.text });
+    }
     if (token.line === previous.line && token.kind !== 'end' && token.text !== '}') {
       if (token.text === ':') throw new ParseError('colonForSemicolon', token);
       if (token.kind === 'punctuator') throw this.createUnexpectedTokenError('unexpectedToken');
-      if (previous.kind !== 'punctuator' && token.kind !== 'keyword')
+      if (previous.kind !== 'punctuator' && token.kind !== 'keyword') {
         throw this.createMissingTokenError('missingOperator', ';');
+      }
     }
     throw this.createMissingTokenError('missingSemicolon', ';');
   }
@@ -95,8 +97,9 @@ export class TokenCursor {
       const { text } = tokens[index];
       if (text === opening) depth++;
       else if (text === closing && --depth === 0) break;
-      if (depth > MAX_NESTING_DEPTH)
+      if (depth > MAX_NESTING_DEPTH) {
         throw new ParseError('nestingTooDeep', tokens[index], { limit: MAX_NESTING_DEPTH });
+      }
     }
     return index;
   }
@@ -120,8 +123,9 @@ export class TokenCursor {
   }
 
   protected enterNesting(): void {
-    if (++this.nestingDepth > MAX_NESTING_DEPTH)
+    if (++this.nestingDepth > MAX_NESTING_DEPTH) {
       throw new ParseError('nestingTooDeep', this.token, { limit: MAX_NESTING_DEPTH });
+    }
   }
 
   protected leaveNesting(): void {

@@ -48,8 +48,9 @@ export abstract class VariableParser extends ExpressionParser {
       throw new ParseError('spaceInName', declarator, { first: name, second: this.token.text });
     }
     const isScalar = initializer && initializer.kind !== 'initializerList' && initializer.kind !== 'string';
-    if (isScalar && type.kind === 'array' && this.token.text === ',')
+    if (isScalar && type.kind === 'array' && this.token.text === ',') {
       throw new ParseError('listNeedsBraces', initializer);
+    }
     if (isScalar) this.rejectDecimalComma();
     variable.initializer = initializer;
     return variable;

@@ -125,8 +125,9 @@ export class MacroExpander {
     if (token.line === use.line) use.endColumn = token.endColumn;
     if (isVariadic && args.length === parameterCount - 1) args.push([]);
     const actual = parameterCount !== 1 && args.length === 1 && args[0].length === 0 ? 0 : args.length;
-    if (actual !== parameterCount)
+    if (actual !== parameterCount) {
       throw new ParseError('macroArgumentCount', use, { name, expected: parameterCount, actual });
+    }
     return args;
   }
 
@@ -158,8 +159,9 @@ export class MacroExpander {
         const argument = args[parameterIndex];
         const tokens = isVerbatim ? argument : (expandedArgs[parameterIndex] ??= this.expandTokens(argument, use));
         checkCopyLimit(this.copiedCharacterCount + tokens.length * MIN_TOKEN_COST, use);
-        for (let offset = 0; offset < tokens.length; offset++)
+        for (let offset = 0; offset < tokens.length; offset++) {
           this.appendCopy(output, tokens[offset], tokens[offset], use);
+        }
       }
 
       const isEmpty = output.length === start;

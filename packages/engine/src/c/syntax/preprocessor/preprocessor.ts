@@ -60,8 +60,9 @@ class Preprocessor {
     do {
       token = this.convertToken(this.expander.readExpandedToken());
       characterCount += token.text.length;
-      if (characterCount > MAX_SOURCE_BYTES)
+      if (characterCount > MAX_SOURCE_BYTES) {
         throw new ParseError('expansionTooLarge', token, { limit: MAX_SOURCE_KILOBYTES });
+      }
       tokens.push(token);
     } while (token.kind !== 'end');
     const directive = this.conditionals.pop()?.directive;
@@ -91,8 +92,9 @@ class Preprocessor {
       const nextIndex = ++this.index;
       if (token.isLineStart && token.text === '#') {
         while (!sourceTokens[this.index].isLineStart) this.index++;
-        if (this.index > nextIndex)
+        if (this.index > nextIndex) {
           this.runDirective(sourceTokens[nextIndex], sourceTokens.slice(nextIndex + 1, this.index));
+        }
       } else if (this.isActive) {
         return token;
       }
@@ -166,8 +168,9 @@ class Preprocessor {
   }
 
   private openConditional(directive: Token, operands: Token[]): void {
-    if (this.conditionals.length >= MAX_NESTING_DEPTH)
+    if (this.conditionals.length >= MAX_NESTING_DEPTH) {
       throw new ParseError('nestingTooDeep', directive, { limit: MAX_NESTING_DEPTH });
+    }
     const isActive = this.isActive && this.testCondition(directive, operands);
     this.conditionals.push({ directive, isActive, isResolved: isActive || !this.isActive, hasElse: false });
     this.isActive = isActive;
