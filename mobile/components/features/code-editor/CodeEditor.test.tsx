@@ -30,6 +30,12 @@ it('indents a new line and inserts a symbol at the caret, despite a stale native
   expect(getInput()).toHaveProp('value', 'if (a) {\n  ;\n}');
 });
 
+it('inserts a symbol into the body of loop before the source has been touched', async () => {
+  renderWithProviders(<EditorHost source={'#include <Servo.h>\nvoid loop() {\n  delay(1)\n}'} />);
+  await pressControl('Insert ;');
+  expect(getInput()).toHaveProp('value', '#include <Servo.h>\nvoid loop() {\n  delay(1);\n}');
+});
+
 it('marks a line by its worst diagnostic', () => {
   const error = { code: 'compile-error', severity: 'error', messageKey: '', line: 2 } as const;
   const warning = { ...error, severity: 'warning' } as const;

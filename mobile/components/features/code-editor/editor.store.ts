@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { countColumns, updateLines, type EditorLine } from './editor-lines';
 import {
+  findInitialCaretOffset,
   findTypedCharacter,
   getPosition,
   insertText,
@@ -70,9 +71,10 @@ export function createEditorStore(initialSource: string, onChange: (text: string
       editText(text, createCaretState(caretOffset, text !== inputText));
     }
 
+    const initialText = normalizeWhitespace(initialSource);
     return {
-      ...createTextState(normalizeWhitespace(initialSource), []),
-      ...createCaretState(0, false),
+      ...createTextState(initialText, []),
+      ...createCaretState(findInitialCaretOffset(initialText), false),
       isFocused: false,
       startLineIndex: 0,
       endLineIndex: INITIAL_LINE_COUNT,

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  findInitialCaretOffset,
   findReplacement,
   findTypedCharacter,
   getOffset,
@@ -59,4 +60,15 @@ it('converts between offsets and positions', () => {
   expect(getOffset('ab\ncd', { lineIndex: 1, columnIndex: 1 })).toBe(4);
   expect(getOffset('ab\ncd', { lineIndex: 0, columnIndex: 9 })).toBe(2);
   expect(getOffset('ab\ncd', { lineIndex: 7, columnIndex: 0 })).toBe(5);
+});
+
+it.each([
+  ['before the final return of main', '#include <stdio.h>\nint main(void) {\n  puts("}");|\n  return 0;\n}\n'],
+  ['on the blank line of an exercise', 'int main(void) {\n  int a;\n  |\n  a++;\n  return 0;\n}\n'],
+  ['after a nested block of loop', 'void setup() {\n}\nvoid loop()\n{\n  if (a) {\n  }|\n}\nvoid blink() {\n}'],
+  ['inside an empty loop', 'void loop() {|\n}\n'],
+  ['inside a one-line loop', 'void loop() {|}\nvoid setup() {\n}'],
+  ['at the end of a text with neither function', '#include <Servo.h>\n|'],
+])('puts the initial caret %s', (_name, markedText) => {
+  expect(findInitialCaretOffset(markedText.replace('|', ''))).toBe(markedText.indexOf('|'));
 });

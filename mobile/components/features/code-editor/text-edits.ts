@@ -109,3 +109,20 @@ export function getOffset(text: string, { lineIndex, columnIndex }: TextPosition
   if (lineIndex >= lines.length) return text.length;
   return [...lines.slice(0, lineIndex), lines[lineIndex].slice(0, columnIndex)].join('\n').length;
 }
+
+/** Captures the header of `main` or `loop`, and its body, which ends on the same line or at a brace in column 1. */
+const ENTRY_FUNCTION_PATTERN = /^((?:int|void) +(?:main|loop) *\([^()]*\)\s*\{)(.*(?=\} *$)|[\s\S]*?(?=\n\}))/m;
+
+/**
+ * Returns the caret offset for an untouched `text`: in `main` or `loop`, the first indented blank line, or else the end
+ * of the body before a final `return`. Without either function, it is the end of `text`.
+ */
+export function findInitialCaretOffset(text: string): number {
+  const match = ENTRY_FUNCTION_PATTERN.exec(text);
+  if (!match) return text.length;
+  const [, header, body] = match;
+  const bodyOffset = match.index + header.length;
+  const blankLine = /\n +$/m.exec(body);
+  if (blankLine) return bodyOffset + blankLine.index + blankLine[0].length;
+  return bodyOffset + body.replace(/\n *return\b.*\n*$/, '').length;
+}

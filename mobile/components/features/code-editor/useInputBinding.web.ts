@@ -40,8 +40,9 @@ export function useInputBinding({ store, metrics }: LayerProps, inputRef: RefObj
       textArea.setSelectionRange(forcedSelection.start, forcedSelection.end);
       store.setState({ forcedSelection: undefined });
     };
-    updateTextArea(store.getState());
-    textArea.setSelectionRange(0, 0);
+    const initialState = store.getState();
+    updateTextArea(initialState);
+    textArea.setSelectionRange(initialState.selection.start, initialState.selection.end);
     return store.subscribe((state, previous) => {
       if (state.text !== previous.text || state.forcedSelection) updateTextArea(state);
     });
