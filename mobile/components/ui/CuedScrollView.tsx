@@ -6,19 +6,26 @@ import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';
 
-/** Less hidden content than this is only padding. */
-const MIN_HIDDEN_HEIGHT = 32;
+const DEFAULT_MIN_HIDDEN_HEIGHT = 32;
 const PAGE_HEIGHT_FRACTION = 0.8;
 
 interface CuedScrollViewProps extends Pick<
   ScrollViewProps,
   'children' | 'className' | 'contentContainerClassName' | 'style'
 > {
+  /** Less hidden content than this is only padding, and shows no button. */
+  minHiddenHeight?: number;
   ref?: RefObject<ScrollView | null>;
 }
 
 /** A vertical ScrollView that shows a button while more lies below, since a phone has no scrollbar at rest. */
-export function CuedScrollView({ className, style, ref, ...scrollViewProps }: CuedScrollViewProps): ReactElement {
+export function CuedScrollView({
+  className,
+  style,
+  minHiddenHeight = DEFAULT_MIN_HIDDEN_HEIGHT,
+  ref,
+  ...scrollViewProps
+}: CuedScrollViewProps): ReactElement {
   const { t } = useTranslation();
   const defaultRef = useRef<ScrollView>(null);
   const scrollViewRef = ref ?? defaultRef;
@@ -27,7 +34,7 @@ export function CuedScrollView({ className, style, ref, ...scrollViewProps }: Cu
 
   function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
     const { viewHeight, contentHeight, offset } = Object.assign(metricsRef.current, changes);
-    setHasMoreBelow(viewHeight > 0 && contentHeight - viewHeight - offset > MIN_HIDDEN_HEIGHT);
+    setHasMoreBelow(viewHeight > 0 && contentHeight - viewHeight - offset > minHiddenHeight);
   }
 
   function scrollPage(): void {

@@ -32,7 +32,7 @@ function FailedTestCaption({ title }: { title: string }): ReactElement {
   return (
     <View className="flex-row items-center justify-center gap-1.5 bg-card px-4 py-1">
       <Icon name="x-circle" size={14} color="dangerInk" />
-      <Text variant="caption" numberOfLines={1} className="shrink font-semibold text-danger-ink">
+      <Text variant="caption" className="shrink font-semibold text-danger-ink">
         {title}
       </Text>
     </View>
@@ -82,7 +82,7 @@ export function SubmitPanel({
                 {t('result.failedTest', { testNumber: failedTest.testNumber })}
               </Text>
             )}
-            <Text variant="label" numberOfLines={3} className="leading-[18px]">
+            <Text variant="label" className="leading-[18px]">
               {failedTest?.title ?? toggleLabel}
             </Text>
           </View>
