@@ -1,4 +1,4 @@
-import { generateSketch, type BlockProgram } from '@blinkbench/engine/blocks';
+import { generateSketch, translateHelperComments, type BlockProgram } from '@blinkbench/engine/blocks';
 import { CodePanel, CopyCodeButton } from '@blinkbench/mobile/components/features/code-view';
 import { Button, Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -27,7 +27,8 @@ export function GeneratedCodeView({
   onEditAsC,
 }: GeneratedCodeViewProps): ReactElement {
   const { t } = useTranslation('blockEditor');
-  const { source, sourceMap } = useMemo(() => generateSketch(program), [program]);
+  const { source: generatedC, sourceMap } = useMemo(() => generateSketch(program), [program]);
+  const source = useMemo(() => translateHelperComments(generatedC, t), [generatedC, t]);
   const toggleBreakpoint = useLatestCallback((line: number) => {
     const blockId = sourceMap.blockIdByLine.slice(line).find(Boolean);
     if (blockId) onToggleBreakpoint?.(blockId);

@@ -37,7 +37,7 @@ export function TransferSheet({ circuit, onProgramChange, onClose }: TransferShe
   }
 
   async function copySketch(): Promise<void> {
-    await copyCode(createSketchOutput(circuit).text);
+    await copyCode(createSketchOutput(circuit, t).text);
     onClose();
   }
 
@@ -89,7 +89,7 @@ export function TransferSheet({ circuit, onProgramChange, onClose }: TransferShe
           title={t(`sketch.${exportMethod}`)}
           subtitle={t('sketch.hint')}
           trailing={null}
-          onPress={() => exportFile(createSketchOutput(circuit))}
+          onPress={() => exportFile(createSketchOutput(circuit, t))}
         />
         <ListRow
           icon="copy"

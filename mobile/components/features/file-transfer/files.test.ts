@@ -6,6 +6,8 @@ import { expect, it, vi } from 'vitest';
 import { readCircuitOrSketch, readSketch } from './input-files';
 import { createCircuitOutput, createSketchOutput } from './output-files';
 
+const translateKey = (messageKey: string) => messageKey;
+
 const BLOCK_CIRCUIT = getCircuitContent({
   ...LED_CIRCUIT,
   program: { blocks: parseBlockNotation('loop:\n  wait(500)'), generatedC: 'stale' },
@@ -22,16 +24,16 @@ it.each([
   ['💡', 'sketch.ino'],
   ['Aux', 'Aux_sketch.ino'],
 ])('names the sketch of %j', (title, expectedName) => {
-  expect(createSketchOutput({ ...BLOCK_CIRCUIT, title }).name).toBe(expectedName);
+  expect(createSketchOutput({ ...BLOCK_CIRCUIT, title }, translateKey).name).toBe(expectedName);
 });
 
 it('exports the C that the blocks generate, not the stored copy', () => {
-  expect(createSketchOutput(BLOCK_CIRCUIT).text).toContain('delay(500);');
+  expect(createSketchOutput(BLOCK_CIRCUIT, translateKey).text).toContain('delay(500);');
 });
 
 it('exports a typed sketch with the punctuation that gcc accepts', () => {
   const program = { blocks: null, generatedC: '', source: 'Serial.print(“hi”);' };
-  expect(createSketchOutput({ ...BLOCK_CIRCUIT, program }).text).toBe('Serial.print("hi");');
+  expect(createSketchOutput({ ...BLOCK_CIRCUIT, program }, translateKey).text).toBe('Serial.print("hi");');
 });
 
 it('imports an exported circuit unchanged, also as a repeated download', async () => {

@@ -4,7 +4,7 @@ import {
   SKETCH_FILE_EXTENSION,
   type CircuitContent,
 } from '@blinkbench/contracts/records';
-import { EMPTY_BLOCK_PROGRAM, generateSketch } from '@blinkbench/engine/blocks';
+import { EMPTY_BLOCK_PROGRAM, generateSketch, translateHelperComments } from '@blinkbench/engine/blocks';
 import { normalizeTypography } from '@blinkbench/engine/c';
 import type { OutputFile } from '@blinkbench/mobile/src/adapters/file-transfer';
 
@@ -20,13 +20,18 @@ function convertTitleToBaseName(title: string): string {
   return baseName.slice(0, MAX_BASE_NAME_LENGTH);
 }
 
-export function createSketchOutput({ title, program: { source, blocks } }: CircuitContent): OutputFile {
+export function createSketchOutput(
+  { title, program: { source, blocks } }: CircuitContent,
+  translateKey: (messageKey: string) => string,
+): OutputFile {
   return {
     name: convertTitleToBaseName(title) + SKETCH_FILE_EXTENSION,
     // With text/plain, Android appends .txt to the name.
     mimeType: 'application/octet-stream',
     text:
-      typeof source === 'string' ? normalizeTypography(source) : generateSketch(blocks ?? EMPTY_BLOCK_PROGRAM).source,
+      typeof source === 'string'
+        ? normalizeTypography(source)
+        : translateHelperComments(generateSketch(blocks ?? EMPTY_BLOCK_PROGRAM).source, translateKey),
   };
 }
 

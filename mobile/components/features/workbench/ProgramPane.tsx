@@ -1,4 +1,4 @@
-import { EMPTY_BLOCK_PROGRAM, type BlockProgram } from '@blinkbench/engine/blocks';
+import { EMPTY_BLOCK_PROGRAM, translateHelperComments, type BlockProgram } from '@blinkbench/engine/blocks';
 import { createProgram, type Program } from '@blinkbench/engine/simulation';
 import { BlockEditor, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
 import { StepPanel } from '@blinkbench/mobile/components/features/debugger';
@@ -69,8 +69,9 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
 
   function editAsC(): void {
     const program = createProgram(blocks);
-    if (onCopyAsSketch && hasBlocks) onCopyAsSketch(program.generatedC);
-    else workbench.editCircuit({ program: { ...program, source: program.generatedC } });
+    const source = translateHelperComments(program.generatedC, t);
+    if (onCopyAsSketch && hasBlocks) onCopyAsSketch(source);
+    else workbench.editCircuit({ program: { ...program, source } });
   }
 
   function renderEditor(visiblePanel: ReactNode): ReactElement {

@@ -1,3 +1,4 @@
+import { translateHelperComments } from '@blinkbench/engine/blocks';
 import { ConfirmDialog, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -23,9 +24,10 @@ export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): React
 
   function selectTab(tab: ProgramTab): void {
     const { source, generatedC } = history.getState().value.program;
+    const isUnedited = source === generatedC || source === translateHelperComments(generatedC, t);
     workbench.setPaletteOpen('code', false);
     if (!isTyped) workbench.setProgramTab(tab);
-    else if (tab === 'blocks' && source === generatedC) discardSource();
+    else if (tab === 'blocks' && isUnedited) discardSource();
     else setIsConfirming(tab === 'blocks');
   }
 

@@ -19,6 +19,7 @@ export {
 export * from './edits';
 export * from './fixes';
 export { generateSketch } from './generator/generate-sketch';
+export { translateHelperComments } from './generator/helper-functions';
 export * from './names';
 export { formatBlockNotation } from './notation/format-notation';
 export { BlockNotationError } from './notation/line-scanner';

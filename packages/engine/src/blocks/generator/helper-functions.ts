@@ -72,3 +72,13 @@ void readCommand() {
 export type HelperName = keyof typeof HELPER_FUNCTIONS;
 
 export const HELPER_IDENTIFIERS = [...Object.keys(HELPER_FUNCTIONS), 'commandName', 'commandValue'];
+
+const HELPER_COMMENT_PATTERN = new RegExp(`^// .*(?=\\n\\w+ (${Object.keys(HELPER_FUNCTIONS).join('|')})\\()`, 'gm');
+
+/** Returns `generatedC` with the comment of each helper function from `translateKey`. Line numbers do not change. */
+export function translateHelperComments(generatedC: string, translateKey: (messageKey: string) => string): string {
+  return generatedC.replace(
+    HELPER_COMMENT_PATTERN,
+    (_comment, helperName: HelperName) => `// ${translateKey(`blocks:helperComments.${helperName}`)}`,
+  );
+}
