@@ -49,6 +49,25 @@ describe('findTapTarget', () => {
   });
 });
 
+describe('a free hole under a wire', () => {
+  function createJumper(endHole: string) {
+    const schematic = buildSchematic({ b: placePart('breadboard', 0, -240) }, `b:a3-b:${endHole}`);
+    return { jumperLayout: createLayout(schematic), hole: getPinPosition(schematic.components[1], 'c3') };
+  }
+
+  it('takes a direct tap, and leaves the wire selectable between holes', () => {
+    const { jumperLayout, hole } = createJumper('j3');
+    expect(findTapTarget(jumperLayout, hole, RADIUS)).toEqual({ kind: 'pin', pinId: 'b:c3' });
+    expect(findTapTarget(jumperLayout, { ...hole, y: hole.y + 5 }, RADIUS)?.kind).toBe('wire');
+  });
+
+  it('yields to a short wire, except as the end of a started wire', () => {
+    const { jumperLayout, hole } = createJumper('d3');
+    expect(findTapTarget(jumperLayout, hole, RADIUS)?.kind).toBe('wire');
+    expect(findNearestPin(jumperLayout, hole, RADIUS)).toBe('b:c3');
+  });
+});
+
 describe('findNearestPin', () => {
   it("ends a wire on the nearest leg for a tap on a part's body, not on a hole under it", () => {
     expect(findNearestPin(layout, { x: 89, y: -160 }, RADIUS)).toBe('d:anode');

@@ -18,9 +18,13 @@ export type CanvasTarget = ProbeTarget;
 // Every candidate scores its distance from the point plus a penalty in canvas units, and the lowest score wins.
 /** A leg wins over the hole that it is plugged into, and over that hole's nearest neighbours. */
 const HOLE_PENALTY = 3;
-/** A wire wins over the holes that it passes, but not over the pin at its end. */
+/** A wire wins between the holes that it passes, but not over the pin at its end. */
 const WIRE_PENALTY = 2;
 const WIRE_END_RADIUS = 9;
+/** A tap this near to the centre of a pin or hole takes it from a wire that passes over it. */
+const DIRECT_HIT_RADIUS = 3;
+/** A wire that spans no more than this has too little length left to tap, so it keeps the direct hits. */
+const MAX_SHORT_WIRE_SPAN = 40;
 /** With a pin in reach, a tap means a wire only if it is on that wire. */
 const MAX_CONTESTED_WIRE_DISTANCE = 5;
 /** Inside a small part's body, only a pin nearer than this wins. */
@@ -103,9 +107,12 @@ export function findTapTarget(layout: SchematicLayout, point: Point, radius: num
     })
     .map(({ target: pinId, score }) => ({ target: { kind: 'pin', pinId } as const, score }));
   const wireRadius = pinCandidates.length > 0 ? Math.min(radius, MAX_CONTESTED_WIRE_DISTANCE) : radius;
+  const isDirectHit = components.some((component) => listPinCandidates(component, point, DIRECT_HIT_RADIUS).length > 0);
   const wireCandidates = listWireCandidates(layout, point, wireRadius).filter(({ target: wireId }) => {
     const points = layout.routes.get(wireId)?.points ?? [];
-    return [points[0], points[points.length - 1]].every((end) => getDistance(point, end) > WIRE_END_RADIUS);
+    const ends = [points[0], points[points.length - 1]] as const;
+    if (isDirectHit && !isCovered && getDistance(...ends) > MAX_SHORT_WIRE_SPAN) return false;
+    return ends.every((end) => getDistance(point, end) > WIRE_END_RADIUS);
   });
   return findTarget(layout, point, [...bodyCandidates, ...pinCandidates], wireCandidates);
 }
