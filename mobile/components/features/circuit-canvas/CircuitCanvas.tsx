@@ -48,7 +48,7 @@ export interface CircuitCanvasProps {
   bottomInset?: number;
   /** Ignores gestures, so that the page scrolls through it. Buttons and knobs still work. */
   isFigure?: boolean;
-  /** Icon buttons that join the view buttons at the left edge, where a board has no pins. */
+  /** Icon buttons that join the view buttons at the left edge. Any value but `undefined` reserves their width. */
   tools?: ReactNode;
   onTapTarget?: (target: CanvasTarget | null) => void;
   /** Called when a keyboard or a screen reader activates a part. Its identity should be stable. */
@@ -76,9 +76,10 @@ function CanvasContent({
   const layout = useSchematicLayout(schematic);
   const isLive = live !== undefined;
   const isEditable = editGestures !== undefined;
+  const hasTools = tools !== undefined;
   const framing = useMemo(
-    () => ({ layout, size, bottomInset, highlight, isLive, isEditable, isFigure }),
-    [layout, size, bottomInset, highlight, isLive, isEditable, isFigure],
+    () => ({ layout, size, bottomInset, highlight, isLive, isEditable, isFigure, hasTools }),
+    [layout, size, bottomInset, highlight, isLive, isEditable, isFigure, hasTools],
   );
   const controller = useViewportController(framing);
   const animatedViewport = useAnimatedViewport(controller);

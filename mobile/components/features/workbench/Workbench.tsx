@@ -4,7 +4,6 @@ import { RetainedView } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +27,7 @@ interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   onSave: () => void;
   /** Makes "Edit as C" work on a copy of the circuit, which the host opens with `source` as its program. */
   onCopyAsSketch?: (source: string) => void;
-  /** Replaces the back button and title. On a phone, undo and redo then float over the canvas. */
+  /** Replaces the back button and title. On a phone, the tools then float over the canvas. */
   header?: ReactNode;
   /** A button at the end of the title bar. On a phone, a run's tools take its place. */
   trailing?: ReactNode;
@@ -61,7 +60,7 @@ export function Workbench({
   const editorRef = useRef<CircuitEditorHandle>(null);
   const workbench = useWorkbench(options, editorRef);
   const { isWide, isCodeInFront } = workbench;
-  const { actionBarPlacement, hasSidebar } = useWorkbenchLayout();
+  const { actionBarPlacement, hasSidebar, hasToolRail } = useWorkbenchLayout();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   // The code editor's symbol toolbar takes the place of everything between it and the keyboard.
@@ -76,7 +75,7 @@ export function Workbench({
   // A toast's action cannot outlive the editor that it acts on.
   useEffect(() => hideToast, []);
 
-  const areToolsFloating = header !== undefined && !isWide;
+  const areToolsFloating = header !== undefined && !isWide && !hasToolRail;
   const isStopped = workbench.status === 'stopped';
   const hasFloatingUndo = useStore(
     workbench.history,
@@ -94,7 +93,7 @@ export function Workbench({
         className={isCodeInFront ? 'gap-1.5' : undefined}
         trailing={
           <>
-            {!isWide && tools}
+            {!isWide && !hasToolRail && tools}
             {!isCodeInFront && (isWide || isStopped) && trailing}
           </>
         }
@@ -135,20 +134,16 @@ export function Workbench({
       </View>
       {banner}
       <View className="flex-1 flex-row overflow-hidden">
+        {hasToolRail && <View className="border-r border-line px-0.5 pt-1">{tools}</View>}
         <View className="flex-1 flex-row">
           <RetainedView isVisible={!isCodeInFront} className={isWide ? 'flex-1' : 'absolute inset-0'}>
             <CircuitPane
               workbench={workbench}
               hasSidebar={hasSidebar}
-              tools={hasFloatingUndo && isStopped && tools}
+              tools={areToolsFloating ? (hasFloatingUndo || !isStopped) && tools : undefined}
               editorRef={editorRef}
               {...task}
             />
-            {areToolsFloating && !isStopped && (
-              <View className="absolute left-3 top-3 flex-row rounded-full bg-card" style={SHADOWS.soft}>
-                {tools}
-              </View>
-            )}
           </RetainedView>
           <RetainedView isVisible={workbench.isCodeVisible} className={getProgramClasses(workbench)}>
             {isWide && (

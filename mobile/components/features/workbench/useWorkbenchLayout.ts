@@ -3,6 +3,8 @@ import { useWindowDimensions } from 'react-native';
 
 const THREE_COLUMN_MIN_WIDTH = 1160;
 const LANDSCAPE_MIN_WIDTH = 640;
+/** Below this width, a row with the action bar and the tools truncates the title. */
+const HEADER_TOOLS_MIN_WIDTH = 740;
 
 export type ActionBarPlacement = 'bottom' | 'compactHeader' | 'header';
 
@@ -10,6 +12,8 @@ interface WorkbenchLayout {
   actionBarPlacement: ActionBarPlacement;
   /** Whether the sensors and the serial monitor go beside the circuit instead of below it. */
   hasSidebar: boolean;
+  /** Whether the tools form a column at the left edge instead of sharing the title bar. */
+  hasToolRail?: boolean;
 }
 
 export function useWorkbenchLayout(): WorkbenchLayout {
@@ -18,6 +22,8 @@ export function useWorkbenchLayout(): WorkbenchLayout {
   if (width >= THREE_COLUMN_MIN_WIDTH) return { actionBarPlacement: 'header', hasSidebar: true };
   if (isWide) return { actionBarPlacement: 'compactHeader', hasSidebar: false };
   // A phone on its side has no height to spare.
-  if (width >= LANDSCAPE_MIN_WIDTH && width > height) return { actionBarPlacement: 'compactHeader', hasSidebar: true };
+  if (width >= LANDSCAPE_MIN_WIDTH && width > height) {
+    return { actionBarPlacement: 'compactHeader', hasSidebar: true, hasToolRail: width < HEADER_TOOLS_MIN_WIDTH };
+  }
   return { actionBarPlacement: 'bottom', hasSidebar: false };
 }

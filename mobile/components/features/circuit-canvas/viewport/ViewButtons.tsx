@@ -23,8 +23,9 @@ export const ViewButtons = memo(function ViewButtons({
 }): ReactElement | null {
   const { t } = useTranslation('circuitCanvas');
   const isWideLayout = useIsWideLayout();
-  // On a phone, the top bar holds the fit button during a run.
-  if (framing.isFigure || !(framing.layout.bounds || tools) || (framing.isLive && !isWideLayout)) return null;
+  // On a phone, the host's tools include the fit button during a run.
+  const hasFitButton = !framing.isLive || isWideLayout;
+  if (framing.isFigure || !(tools || (framing.layout.bounds && hasFitButton))) return null;
 
   const zoomView = (factor: number): void =>
     controller.animateTo(zoomViewport(controller.target, getRectCenter(getVisibleArea(framing)), factor), true);
@@ -40,7 +41,9 @@ export const ViewButtons = memo(function ViewButtons({
           <IconButton variant="ghost" icon="minus" label={t('zoomOut')} onPress={() => zoomView(1 / ZOOM_STEP)} />
         </>
       )}
-      <IconButton variant="ghost" icon="maximize" label={t('fitView')} onPress={() => controller.fitView(framing)} />
+      {hasFitButton && (
+        <IconButton variant="ghost" icon="maximize" label={t('fitView')} onPress={() => controller.fitView(framing)} />
+      )}
     </View>
   );
 });

@@ -37,6 +37,13 @@ it('opens with header pins 10 to 13 px apart, and stays still when the wiring pa
   expect(revealFocus(viewport, EDITING, wiring, false)).toBe(viewport);
 });
 
+it.each([false, true])('frames the circuit clear of the floating tools when isLive is %s', (isLive) => {
+  const framing = { ...EDITING, size: { width: 360, height: 514 }, hasTools: true, isLive, isEditable: !isLive };
+  const { x, width } = convertToScreenRect(frameCircuit(framing), layout.bounds!);
+  expect(x).toBeGreaterThan(58);
+  expect(x + width).toBeLessThan(360);
+});
+
 it('stays still on a small phone when the wiring panel opens over a circuit with no breadboard', () => {
   const smallLayout = createLayout({ components: [BOARD, { ...LED, y: -100 }], wires: [] });
   const editing = { ...EDITING, layout: smallLayout, size: { width: 360, height: 514 } };

@@ -30,6 +30,8 @@ const MIN_CROP_GAIN = 1.15;
 /** A view at least this wide keeps the circuit clear of the zoom buttons at its left edge. */
 const WIDE_VIEW_PX = 480;
 const ZOOM_BUTTONS_WIDTH_PX = 48;
+/** Clears the floating tools in a narrower view. The small right padding limits the loss of scale. */
+const TOOLS_PADDING_PX = { left: 60, right: 4 };
 /** The height of the wiring panel. A fitted circuit stays above it if it can, so wiring does not move the view. */
 const SHORT_PANEL_HEIGHT_PX = 180;
 /** How much smaller a circuit may be drawn to stay above the wiring panel, once it is under `MIN_WIRING_SCALE`. */
@@ -51,21 +53,23 @@ export interface Framing {
   isEditable: boolean;
   /** A figure cannot be panned, so it always shows the whole circuit. */
   isFigure: boolean;
+  /** Whether the host's tools can float at the left edge. */
+  hasTools?: boolean;
 }
 
 export function getVisibleArea({ size, bottomInset }: Framing): Rect {
   return { x: 0, y: 0, width: size.width, height: size.height - bottomInset };
 }
 
+function getHorizontalPadding({ size, isFigure, hasTools }: Framing): { left: number; right: number } {
+  if (size.width >= WIDE_VIEW_PX && !isFigure) return { left: PADDING_PX + ZOOM_BUTTONS_WIDTH_PX, right: PADDING_PX };
+  return hasTools ? TOOLS_PADDING_PX : { left: PADDING_PX, right: PADDING_PX };
+}
+
 function getPaddedArea(framing: Framing): Rect {
-  const area = expandRect(getVisibleArea(framing), -PADDING_PX);
-  const leftInset = framing.size.width >= WIDE_VIEW_PX && !framing.isFigure ? ZOOM_BUTTONS_WIDTH_PX : 0;
-  return {
-    x: area.x + leftInset,
-    y: area.y,
-    width: area.width - leftInset,
-    height: Math.max(area.height, 4 * PADDING_PX),
-  };
+  const { y, height } = expandRect(getVisibleArea(framing), -PADDING_PX);
+  const { left, right } = getHorizontalPadding(framing);
+  return { x: left, y, width: framing.size.width - left - right, height: Math.max(height, 4 * PADDING_PX) };
 }
 
 /** Returns the bounds of the element that carries a highlight's label. */
