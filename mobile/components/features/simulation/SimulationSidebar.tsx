@@ -1,6 +1,7 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { Button, ConsoleInput, SectionLabel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -24,6 +25,7 @@ interface SimulationSidebarProps {
   inspector: ReactNode;
   /** Takes the place of the serial monitor during a run. */
   plotter: ReactNode;
+  className?: string;
 }
 
 /** Warnings, sensors and the serial monitor in one column, for windows with room for it. */
@@ -34,6 +36,7 @@ export function SimulationSidebar({
   stepPanel,
   inspector,
   plotter,
+  className,
 }: SimulationSidebarProps): ReactElement {
   const { t } = useTranslation('run');
   const isActive = useStore(controller.store, (state) => state.status !== 'stopped');
@@ -41,7 +44,7 @@ export function SimulationSidebar({
   // The pad shows the latest reply itself.
   const isPadAlone = useWindowDimensions().height < MIN_HEIGHT_FOR_PAD_AND_MONITOR && hasModule;
   return (
-    <View className="w-[300px] border-l border-line bg-card px-4 pb-4 pt-2">
+    <View className={mergeClasses('w-[300px] border-l border-line bg-card px-4 pb-4 pt-2', className)}>
       {isActive && <WarningRow problems={problems} className="my-2" />}
       {isActive && (
         <ScrollView className="grow-0">

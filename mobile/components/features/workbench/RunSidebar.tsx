@@ -2,15 +2,25 @@ import { Plotter, StepPanel, ValueSections } from '@blinkbench/mobile/components
 import { SimulationSidebar } from '@blinkbench/mobile/components/features/simulation';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useSchematic } from './useCircuit';
 import type { WorkbenchState } from './useWorkbench';
+import { useWorkbenchLayout } from './useWorkbenchLayout';
 
-export function RunSidebar({ workbench }: { workbench: WorkbenchState }): ReactElement {
+export function RunSidebar({ workbench }: { workbench: WorkbenchState }): ReactElement | null {
   const { controller, instruments } = workbench;
   const schematic = useSchematic(workbench);
+  const { hasToolRail } = useWorkbenchLayout();
+  const isSheetOpen = useStore(workbench.editorStore, (state) =>
+    workbench.isCodeInFront ? state.isBlockSheetOpen : state.openPalette === 'circuit',
+  );
+  const isStopped = workbench.status === 'stopped';
+  // On a phone in landscape, the last run's output yields width to the editing panels.
+  if (isStopped && isSheetOpen && !workbench.isWide) return null;
   return (
     <SimulationSidebar
+      className={isStopped && hasToolRail ? 'w-[250px] px-2' : undefined}
       controller={controller}
       schematic={schematic}
       problems={workbench.problems}

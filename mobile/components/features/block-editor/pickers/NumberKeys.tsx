@@ -1,4 +1,5 @@
 import { Button, Chip, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useIsShortLandscape } from '@blinkbench/mobile/src/hooks/useIsShortLandscape';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -35,6 +36,7 @@ interface NumberKeysProps {
 
 export const NumberKeys = memo(function NumberKeys({ onPressKey, onSubmit }: NumberKeysProps): ReactElement {
   const { t } = useTranslation('blockEditor');
+  const digitRows = useIsShortLandscape() ? [DIGIT_ROWS.join('')] : DIGIT_ROWS;
   const renderKey = (key: string, symbol = key): ReactElement => (
     <SpringPressable
       key={key}
@@ -49,7 +51,7 @@ export const NumberKeys = memo(function NumberKeys({ onPressKey, onSubmit }: Num
   );
   return (
     <>
-      {DIGIT_ROWS.map((digits) => (
+      {digitRows.map((digits) => (
         <View key={digits} className="flex-row gap-1.5">
           {digits.split('').map((digit) => renderKey(digit))}
         </View>

@@ -1,5 +1,6 @@
 import { MAX_NUMBER_MAGNITUDE } from '@blinkbench/engine/blocks';
 import { IconButton, Text } from '@blinkbench/mobile/components/ui';
+import { useIsShortLandscape } from '@blinkbench/mobile/src/hooks/useIsShortLandscape';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
@@ -29,6 +30,7 @@ export function NumberPad({ label, initialValue, isShown, presets, onChange, onD
   const result = parseNumberEntry(text, language);
   const isIncomplete = /^-?[.,]?$/.test(text);
   const error = 'error' in result && (wasSubmitted || !isIncomplete) ? result.error : null;
+  const isShortLandscape = useIsShortLandscape();
   const inputRef = useRef<TextInput>(null);
 
   useLayoutEffect(() => {
@@ -51,35 +53,45 @@ export function NumberPad({ label, initialValue, isShown, presets, onChange, onD
     changeText(applyNumberKey(text, key, typedText === null).slice(0, MAX_ENTRY_LENGTH)),
   );
 
+  const presetChips = presets && <NumberPresets presets={presets} onSelect={selectPreset} />;
+
   return (
     <View className="gap-1.5">
-      <View
-        className={mergeClasses(
-          'flex-row items-center rounded-input border-2 pl-4 pr-1',
-          error ? 'border-danger' : 'border-accent-deep',
-        )}
-      >
-        <TextInput
-          ref={inputRef}
-          aria-label={label}
-          aria-invalid={error !== null}
-          value={text}
-          maxLength={MAX_ENTRY_LENGTH}
-          inputMode="none"
-          selectTextOnFocus
-          submitBehavior="submit"
-          className="h-11 min-w-0 flex-1 p-0 font-mono-bold text-[20px] text-ink web:outline-none"
-          onChangeText={changeText}
-          onSubmitEditing={submitNumber}
-        />
-        <IconButton variant="ghost" icon="delete" label={t('number.backspace')} onPress={() => pressKey('backspace')} />
+      <View className="flex-row items-center gap-1.5">
+        <View
+          className={mergeClasses(
+            'flex-1 flex-row items-center rounded-input border-2 pl-4 pr-1',
+            error ? 'border-danger' : 'border-accent-deep',
+          )}
+        >
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            aria-invalid={error !== null}
+            value={text}
+            maxLength={MAX_ENTRY_LENGTH}
+            inputMode="none"
+            selectTextOnFocus
+            submitBehavior="submit"
+            className="h-11 min-w-0 flex-1 p-0 font-mono-bold text-[20px] text-ink web:outline-none"
+            onChangeText={changeText}
+            onSubmitEditing={submitNumber}
+          />
+          <IconButton
+            variant="ghost"
+            icon="delete"
+            label={t('number.backspace')}
+            onPress={() => pressKey('backspace')}
+          />
+        </View>
+        {isShortLandscape && presetChips && <View className="flex-1">{presetChips}</View>}
       </View>
       {error && (
         <Text role="alert" variant="caption" className="px-4 text-danger-ink">
           {t(`number.${error}`, { limit: MAX_NUMBER_MAGNITUDE })}
         </Text>
       )}
-      {presets && <NumberPresets presets={presets} onSelect={selectPreset} />}
+      {!isShortLandscape && presetChips}
       <NumberKeys onPressKey={pressKey} onSubmit={submitNumber} />
     </View>
   );

@@ -12,6 +12,7 @@ import {
   type SlotValue,
 } from '@blinkbench/engine/blocks';
 import { Button, IconButton, Panel, RetainedView, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useIsShortLandscape } from '@blinkbench/mobile/src/hooks/useIsShortLandscape';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
@@ -48,6 +49,7 @@ function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement 
     acceptsValueBlock(slot) && hasValueSuggestions(editing, slot) ? [...literalModes, 'block'] : literalModes;
   const [chosenMode, setChosenMode] = useState<EntryMode | null>(null);
   const mode = chosenMode ?? getDefaultMode(slot, value, modes);
+  const isShortLandscape = useIsShortLandscape();
   const isOpen = editing.activeSlot !== undefined;
 
   if (block.type === 'function') {
@@ -67,6 +69,14 @@ function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement 
   const parentSlot = findParentSlot(program, block.id);
   const getModeLabel = (candidate: EntryMode): string =>
     t(`picker.tabs.${candidate === 'boolean' && isLevelSlot(block, slotName) ? 'level' : candidate}`);
+  const modeTabs = modes.length > 1 && mode !== 'fixed' && (
+    <SegmentedTabs
+      className={isShortLandscape ? 'w-1/2' : 'mx-4'}
+      options={modes.map((candidate) => ({ value: candidate, label: getModeLabel(candidate) }))}
+      value={mode}
+      onChange={setChosenMode}
+    />
+  );
 
   return (
     <RetainedView
@@ -84,27 +94,23 @@ function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement 
         onClose={isOpen ? closePicker : undefined}
         contentClassName="px-0 pb-0"
         trailing={
-          isBlock(value) && (
-            <IconButton
-              variant="dangerTint"
-              icon="trash-2"
-              label={t('picker.removeBlock')}
-              onPress={() => {
-                commitProgram(deleteBlock(program, value.id));
-                closePicker();
-              }}
-            />
-          )
+          <>
+            {isShortLandscape && modeTabs}
+            {isBlock(value) && (
+              <IconButton
+                variant="dangerTint"
+                icon="trash-2"
+                label={t('picker.removeBlock')}
+                onPress={() => {
+                  commitProgram(deleteBlock(program, value.id));
+                  closePicker();
+                }}
+              />
+            )}
+          </>
         }
       >
-        {modes.length > 1 && mode !== 'fixed' && (
-          <SegmentedTabs
-            className="mx-4"
-            options={modes.map((candidate) => ({ value: candidate, label: getModeLabel(candidate) }))}
-            value={mode}
-            onChange={setChosenMode}
-          />
-        )}
+        {!isShortLandscape && modeTabs}
         <ScrollView key={mode} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-1.5 px-4 pb-3">
           <SlotEditor editing={editing} block={block} slotName={slotName} mode={mode} />
           {modes.length > 1 && mode === 'fixed' && (
