@@ -1,3 +1,4 @@
+import { HOLD_DURATIONS_MS } from '@blinkbench/mobile/src/lib/scroll-holds';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { startTransition, useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { Dimensions, type ScrollView, type ScrollViewProps } from 'react-native';
@@ -5,10 +6,6 @@ import useLatestCallback from 'use-latest-callback';
 import { shallow } from 'zustand/shallow';
 
 import { countFittingColumns, LineLayout, type LineWindow } from './line-layout';
-
-/** How long the view stays still during a run: after it has jumped, and after the learner has touched or scrolled it. */
-const JUMP_HOLD_MS = 1000;
-const TOUCH_HOLD_MS = 4000;
 
 interface WindowedLines extends LineWindow {
   /** The latest `targetLine` that was in view. */
@@ -75,7 +72,7 @@ export function useLineWindow(
       const remainingHoldMs = scrollRef.current.holdEndMs - performance.now();
       if (isRunning && remainingHoldMs > 0) return remainingHoldMs;
       scrollToLine(targetLine);
-      holdView(JUMP_HOLD_MS);
+      holdView(HOLD_DURATIONS_MS.jump);
     }
     if (revealedLine !== targetLine) setRevealedLine(targetLine);
     return 0;
@@ -109,12 +106,12 @@ export function useLineWindow(
     scrollViewProps: {
       ref: scrollViewRef,
       scrollEventThrottle: 16,
-      onTouchStart: () => holdView(TOUCH_HOLD_MS),
+      onTouchStart: () => holdView(HOLD_DURATIONS_MS.touch),
       onScroll: ({ nativeEvent: { contentOffset } }) => {
         // `scrollToLine` has already recorded the offset of its own scroll.
         if (Math.abs(contentOffset.y - scrollRef.current.offset) < 1) return;
         scrollRef.current.offset = contentOffset.y;
-        holdView(TOUCH_HOLD_MS);
+        holdView(HOLD_DURATIONS_MS.touch);
         updateWindow();
       },
       onLayout: ({ nativeEvent }) => {

@@ -1,8 +1,7 @@
+import { HOLD_DURATIONS_MS } from '@blinkbench/mobile/src/lib/scroll-holds';
+
 import type { BlockViewStore } from '../blocks/block-view.store';
 import type { ProgramViewport } from './program-viewport';
-
-/** How long the list holds still: after a scroll, after a jump to another page, and after a touch. */
-const HOLD_DURATIONS_MS = { scroll: 120, jump: 1000, touch: 4000 };
 
 /** A run, as the blocks see it. The object must keep its identity for the whole run. */
 export interface RunningBlockSource {
