@@ -1,6 +1,7 @@
 // On web, Gesture Handler measures the view and reads its styles on every pointer event.
 import type { Point } from '@blinkbench/engine/circuit';
 import { zoomViewport } from '@blinkbench/engine/layout';
+import { clampNumber } from '@blinkbench/engine/utilities';
 import { getDomElement } from '@blinkbench/mobile/src/lib/browser';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -60,7 +61,7 @@ function trackWheel(element: HTMLElement, { controller }: CanvasGestures, signal
   const handleWheel = (event: WheelEvent): void => {
     event.preventDefault();
     const exponent = -event.deltaY * (event.ctrlKey ? ZOOM_PER_PINCH_PX : ZOOM_PER_WHEEL_PX);
-    const factor = Math.exp(Math.sign(exponent) * Math.min(Math.abs(exponent), MAX_ZOOM_EXPONENT));
+    const factor = Math.exp(clampNumber(exponent, -MAX_ZOOM_EXPONENT, MAX_ZOOM_EXPONENT));
     const focalPoint = getViewPoint(event, element.getBoundingClientRect());
     controller.adjustViewport((viewport) => zoomViewport(viewport, focalPoint, factor));
   };
