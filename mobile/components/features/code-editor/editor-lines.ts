@@ -28,7 +28,7 @@ export function updateLines(previousLines: readonly EditorLine[], text: string):
 }
 
 /** Returns an upper bound of the longest line's width, in characters. */
-export function countColumns(lines: readonly SourceLine[]): number {
+export function estimateMaxColumnCount(lines: readonly SourceLine[]): number {
   return lines.reduce((columnCount, { text }) => {
     if (text.length * 2 <= columnCount) return columnCount;
     return Math.max(columnCount, text.length + (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0));

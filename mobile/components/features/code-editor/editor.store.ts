@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { countColumns, updateLines, type EditorLine } from './editor-lines';
+import { estimateMaxColumnCount, updateLines, type EditorLine } from './editor-lines';
 import {
   findInitialCaretOffset,
   findTypedCharacter,
@@ -45,7 +45,7 @@ export type EditorStore = StoreApi<EditorState>;
 
 function createTextState(text: string, previousLines: readonly EditorLine[]): TextState {
   const lines = updateLines(previousLines, text);
-  return { text, lines, columnCount: countColumns(lines) };
+  return { text, lines, columnCount: estimateMaxColumnCount(lines) };
 }
 
 function createCaretState(offset: number, isForced: boolean): SelectionState {
