@@ -1,4 +1,4 @@
-const ELEMENTS_MODULE = '@blinkbench/mobile/components/ui/svg-elements';
+const ELEMENTS_MODULE = '@blinkbench/mobile/components/ui/graphics/svg-elements';
 const ID_REFERENCE_PATTERN = /^url\(#(.+)\)$/;
 
 /**

@@ -1,6 +1,6 @@
 import type { ColorName } from '@blinkbench/mobile/src/theme';
 
-import type { IconName } from './Icon';
+import type { IconName } from './graphics/Icon';
 
 interface SurfaceStyle {
   surfaceClass: string;

@@ -1,4 +1,4 @@
-import { Button, CuedScrollView, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { Button, OverflowScrollView, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -53,11 +53,11 @@ export function Exercise({ figure, ...workspaceProps }: ExerciseProps): ReactEle
       {!isWide && !isKeyboardVisible && <ExerciseTabs tab={tab} onChange={setTab} />}
       {(isWide || tab !== 'code') && (
         <View className={isWide ? 'w-2/5' : 'flex-1'}>
-          <CuedScrollView key={tab} className="flex-1" contentContainerClassName="gap-5 px-1 pb-4 pt-1">
+          <OverflowScrollView key={tab} className="flex-1" contentContainerClassName="gap-5 px-1 pb-4 pt-1">
             {(isWide || tab === 'task') && <ExerciseTask step={step}>{figure}</ExerciseTask>}
             {(isWide || tab === 'example') && <ExerciseExample example={step.example} />}
             {!isWide && <Button variant="tint" icon="code" label={t('writeCode')} onPress={() => setTab('code')} />}
-          </CuedScrollView>
+          </OverflowScrollView>
         </View>
       )}
       {/* Hidden, not unmounted, so that the result and the caret survive a look at the example. */}

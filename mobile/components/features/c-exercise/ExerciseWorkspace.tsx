@@ -1,7 +1,7 @@
 import type { ExerciseStep } from '@blinkbench/contracts/content';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import { CodeEditor, type CodeEditorHandle } from '@blinkbench/mobile/components/features/code-editor';
-import { Button, CuedScrollView, Text } from '@blinkbench/mobile/components/ui';
+import { Button, OverflowScrollView, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
@@ -67,13 +67,13 @@ export function ExerciseWorkspace({
         <CodeEditor ref={editorRef} source={source} diagnostics={diagnostics} onChange={onChange} />
       </View>
       {!isKeyboardVisible && (
-        <CuedScrollView className="max-h-[42%]">
+        <OverflowScrollView className="max-h-[42%]">
           {result ? (
             <ResultCard result={result} isStale={isStale} onSelectDiagnostic={focusDiagnostic} />
           ) : (
             <CasePanel exerciseCase={step} outputKind="expected" />
           )}
-        </CuedScrollView>
+        </OverflowScrollView>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { Polygon } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Polygon } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { memo, type ReactElement } from 'react';
 

@@ -1,5 +1,5 @@
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
-import { CuedScrollView } from '@blinkbench/mobile/components/ui';
+import { OverflowScrollView } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -15,14 +15,14 @@ export const TaskInstructions = memo(function TaskInstructions({ source }: { sou
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   return (
     <View role="note" aria-label={t('task')}>
-      <CuedScrollView
+      <OverflowScrollView
         minHiddenHeight={MIN_HIDDEN_HEIGHT}
         className="-mr-4"
         contentContainerClassName="pr-6"
         style={{ maxHeight }}
       >
         <Markdown source={source} className="gap-1" textClassName="text-caption text-muted" />
-      </CuedScrollView>
+      </OverflowScrollView>
     </View>
   );
 });

@@ -2,7 +2,7 @@ import { MountGate } from '@blinkbench/mobile/components/ui';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { SimulationController } from './simulation-controller';
+import type { SimulationController } from './run/simulation-controller';
 
 interface PrerenderGateProps extends PropsWithChildren {
   controller: SimulationController;

@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import type { SimulationController } from './simulation-controller';
-import { INITIAL_SIMULATION_STATE, type SimulationState } from './simulation-state';
+import type { SimulationController } from './run/simulation-controller';
+import { INITIAL_SIMULATION_STATE, type SimulationState } from './run/simulation-state';
 
 /** False in a page of the simulation pane that is mounted but hidden. */
 export const IsPageVisibleContext = createContext(true);

@@ -1,4 +1,4 @@
-import * as svgElements from '@blinkbench/mobile/components/ui/svg-elements';
+import * as svgElements from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme/tokens';
 import { decode as decodeEntities } from 'html-entities';
 import type { XmlAST } from 'react-native-svg';

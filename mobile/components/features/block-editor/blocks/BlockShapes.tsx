@@ -1,5 +1,5 @@
 import { BLOCK_DEFINITIONS, type BlockType } from '@blinkbench/engine/blocks';
-import { Path } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Path } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';

@@ -5,7 +5,7 @@ import {
   type BlockCategory,
   type NameKind,
 } from '@blinkbench/engine/blocks';
-import { Button, CuedScrollView } from '@blinkbench/mobile/components/ui';
+import { Button, OverflowScrollView } from '@blinkbench/mobile/components/ui';
 import { useDismissibleView } from '@blinkbench/mobile/src/hooks/useDismissibleView';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useRef, useState, type ReactElement } from 'react';
@@ -35,7 +35,7 @@ export function CategoryOffers({ editing, category, onClose }: CategoryOffersPro
 
   return (
     <>
-      <CuedScrollView className="flex-1" contentContainerClassName="px-4 pb-3">
+      <OverflowScrollView className="flex-1" contentContainerClassName="px-4 pb-3">
         <View ref={viewRef} className="web:outline-none">
           {category === 'variables' && (
             <Button
@@ -57,7 +57,7 @@ export function CategoryOffers({ editing, category, onClose }: CategoryOffersPro
           ))}
           {category === 'variables' && <NameList editing={editing} kind="variable" />}
         </View>
-      </CuedScrollView>
+      </OverflowScrollView>
       {newNameKind && (
         <NameDialog
           program={editing.program}

@@ -4,7 +4,7 @@ import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import {
   Button,
   Card,
-  CuedScrollView,
+  OverflowScrollView,
   Icon,
   IconBadge,
   Panel,
@@ -90,7 +90,7 @@ export function SubmitPanel({
         <Button size="sm" icon="send" label={t('actions.submit')} onPress={() => onSubmit()} />
       </View>
       {isExpanded && (
-        <CuedScrollView
+        <OverflowScrollView
           className="shrink"
           style={{ maxHeight: maxContentHeight }}
           contentContainerClassName="gap-2 px-4 pb-3"
@@ -101,7 +101,7 @@ export function SubmitPanel({
             </Card>
           )}
           <Markdown source={challenge.body} className="gap-2" textClassName="text-sm text-muted" />
-        </CuedScrollView>
+        </OverflowScrollView>
       )}
     </Panel>
   );

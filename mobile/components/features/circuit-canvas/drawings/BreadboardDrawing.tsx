@@ -1,5 +1,5 @@
 import { getPartDefinition } from '@blinkbench/engine/circuit';
-import { Path, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Path, Rect } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import type { ReactElement } from 'react';
 
 import { MATERIALS, SHADINGS } from './materials';

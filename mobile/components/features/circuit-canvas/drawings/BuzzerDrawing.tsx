@@ -1,4 +1,4 @@
-import { Circle, Path } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Circle, Path } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 

@@ -1,6 +1,6 @@
 import { getPartDefinition, type PartType } from '@blinkbench/engine/circuit';
 import { getEnclosingRect } from '@blinkbench/engine/layout';
-import { Rect } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Rect } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import type { ReactElement } from 'react';
 
 import { MATERIALS } from './materials';

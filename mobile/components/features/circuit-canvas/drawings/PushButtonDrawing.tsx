@@ -1,4 +1,4 @@
-import { Circle, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Circle, Rect } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import type { ReactElement } from 'react';
 
 import { MATERIALS, SHADINGS } from './materials';

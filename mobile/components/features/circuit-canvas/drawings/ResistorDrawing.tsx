@@ -1,5 +1,5 @@
 import { getResistanceOhms, getResistorBands } from '@blinkbench/engine/circuit';
-import { Path, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Path, Rect } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import type { ReactElement } from 'react';
 
 import { BAND_MATERIALS, MATERIALS, SHADINGS } from './materials';

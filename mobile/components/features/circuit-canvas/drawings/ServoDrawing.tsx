@@ -1,4 +1,4 @@
-import { Circle, G, Path, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Circle, G, Path, Rect } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import type { ReactElement } from 'react';
 
 import { MATERIALS, SHADINGS, WIRE_MATERIALS } from './materials';

@@ -1,5 +1,5 @@
 import { getPartDefinition } from '@blinkbench/engine/circuit';
-import { Circle, Path, Rect, Text } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Circle, Path, Rect, Text } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
 import { Fragment, type ReactElement } from 'react';
 

@@ -1,6 +1,6 @@
 import type { Component, Point } from '@blinkbench/engine/circuit';
 import type { PartState } from '@blinkbench/engine/simulation';
-import { Defs, G, LinearGradient, Path, Stop, Text } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Defs, G, LinearGradient, Path, Stop, Text } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
 import { createContext, useContext, useId, type ReactElement } from 'react';
 import type { PathProps } from 'react-native-svg';

@@ -8,7 +8,7 @@ import {
   locatePin,
   type SchematicLayout,
 } from '@blinkbench/engine/layout';
-import { Circle, Rect } from '@blinkbench/mobile/components/ui/svg-elements';
+import { Circle, Rect } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { Fragment, type ReactElement } from 'react';
 

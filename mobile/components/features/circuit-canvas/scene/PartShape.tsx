@@ -1,5 +1,5 @@
 import { transformPoint, type Component } from '@blinkbench/engine/circuit';
-import { G } from '@blinkbench/mobile/components/ui/svg-elements';
+import { G } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { memo, type ReactElement } from 'react';
 
 import { PART_DRAWINGS } from '../drawings/part-drawings';

@@ -1,6 +1,6 @@
 import type { Size } from '@blinkbench/engine/circuit';
 import type { Viewport } from '@blinkbench/engine/layout';
-import { G } from '@blinkbench/mobile/components/ui/svg-elements';
+import { G } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform } from 'react-native';
 import Svg from 'react-native-svg';

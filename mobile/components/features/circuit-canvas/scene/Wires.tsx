@@ -7,7 +7,7 @@ import {
   type WireColor,
   type WireRoute,
 } from '@blinkbench/engine/layout';
-import { G, Path } from '@blinkbench/mobile/components/ui/svg-elements';
+import { G, Path } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { memo, type ReactElement } from 'react';
 
 import { MATERIALS, WIRE_MATERIALS } from '../drawings/materials';

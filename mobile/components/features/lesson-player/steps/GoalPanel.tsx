@@ -7,7 +7,7 @@ import {
   usePanelHeight,
 } from '@blinkbench/mobile/components/features/goals';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
-import { Button, CuedScrollView, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
+import { Button, OverflowScrollView, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useRef, type ReactElement, type ReactNode } from 'react';
@@ -101,7 +101,7 @@ export function GoalPanel({
         </View>
       )}
       {isExpanded && (
-        <CuedScrollView
+        <OverflowScrollView
           ref={scrollViewRef}
           className="shrink"
           style={{ maxHeight: maxContentHeight }}
@@ -130,7 +130,7 @@ export function GoalPanel({
               <Button variant="outline" size="sm" icon="check-circle" label={t('check')} onPress={() => onCheck()} />
             )}
           </View>
-        </CuedScrollView>
+        </OverflowScrollView>
       )}
     </Panel>
   );

@@ -1,7 +1,7 @@
 import type { InfoStep } from '@blinkbench/contracts/content';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Screen } from '@blinkbench/mobile/components/layout';
-import { CuedScrollView, FadeIn, Text } from '@blinkbench/mobile/components/ui';
+import { OverflowScrollView, FadeIn, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,7 +15,7 @@ export function InfoStepView({ step, navigation }: StepViewProps<InfoStep>): Rea
   return (
     <Screen>
       <StepHeader {...navigation} />
-      <CuedScrollView
+      <OverflowScrollView
         className="flex-1"
         contentContainerClassName={`w-full self-center px-5 ${hasColumns ? 'max-w-[1040px] py-8' : 'max-w-[720px] py-4'}`}
       >
@@ -30,7 +30,7 @@ export function InfoStepView({ step, navigation }: StepViewProps<InfoStep>): Rea
             {step.figure && <FigureView figure={step.figure} className={hasColumns ? 'flex-1' : undefined} />}
           </View>
         </FadeIn>
-      </CuedScrollView>
+      </OverflowScrollView>
       <StepFooter {...navigation} />
     </Screen>
   );

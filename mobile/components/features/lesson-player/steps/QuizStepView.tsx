@@ -1,7 +1,15 @@
 import type { QuizStep } from '@blinkbench/contracts/content';
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Screen } from '@blinkbench/mobile/components/layout';
-import { Card, CuedScrollView, FadeIn, Icon, Mascot, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import {
+  Card,
+  OverflowScrollView,
+  FadeIn,
+  Icon,
+  Mascot,
+  SpringPressable,
+  Text,
+} from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useRef, type ReactElement } from 'react';
@@ -86,7 +94,7 @@ export function QuizStepView({ step, work, updateWork, navigation }: StepViewPro
   return (
     <Screen>
       <StepHeader {...navigation} />
-      <CuedScrollView ref={scrollViewRef} className="flex-1">
+      <OverflowScrollView ref={scrollViewRef} className="flex-1">
         <FadeIn>
           <View
             className={`w-full self-center px-5 ${hasColumns ? 'max-w-[1040px] flex-row items-start gap-8 py-8' : 'max-w-[720px] gap-3.5 py-4'}`}
@@ -121,7 +129,7 @@ export function QuizStepView({ step, work, updateWork, navigation }: StepViewPro
             </View>
           </View>
         </FadeIn>
-      </CuedScrollView>
+      </OverflowScrollView>
       <StepFooter {...navigation} />
     </Screen>
   );

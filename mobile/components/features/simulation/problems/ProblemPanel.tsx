@@ -1,0 +1,139 @@
+import { findComponent, parsePinId } from '@blinkbench/engine/circuit';
+import type { Diagnostic } from '@blinkbench/engine/diagnostics';
+import { findProblemFixes } from '@blinkbench/engine/simulation';
+import { usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { Button, Chip, IconBadge, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { LessonLink } from './LessonLink';
+import type { RunnableCircuit } from '../run/run-cache';
+import type { Problems } from './useProblems';
+import { useWiredPins } from '../inputs/useWiredPins';
+
+const SEVERITY_BADGES = {
+  error: { icon: 'x-octagon', tone: 'danger' },
+  warning: { icon: 'alert-triangle', tone: 'warning' },
+  info: { icon: 'info', tone: 'info' },
+} as const;
+const MAX_HEIGHT_FRACTION = 0.56;
+
+interface ProblemPanelProps {
+  diagnostic: Diagnostic;
+  problems: Problems;
+  circuit: RunnableCircuit;
+  /** Without it, no fix is offered. */
+  onApplyFix?: (fixedCircuit: RunnableCircuit) => void;
+  onShowCode: () => void;
+}
+
+function ProblemPager({ diagnostic, problems }: Pick<ProblemPanelProps, 'diagnostic' | 'problems'>): ReactElement {
+  const { t } = useTranslation('run');
+  const { diagnostics, open } = problems;
+  const index = diagnostics.indexOf(diagnostic);
+  return (
+    <View className="flex-row items-center">
+      <IconButton
+        variant="ghost"
+        icon="chevron-left"
+        label={t('problems.previous')}
+        disabled={index === 0}
+        onPress={() => open(diagnostics[index - 1])}
+      />
+      <Text variant="caption">{t('problems.position', { position: index + 1, total: diagnostics.length })}</Text>
+      <IconButton
+        variant="ghost"
+        icon="chevron-right"
+        label={t('problems.next')}
+        disabled={index === diagnostics.length - 1}
+        onPress={() => open(diagnostics[index + 1])}
+      />
+    </View>
+  );
+}
+
+export function ProblemPanel({
+  diagnostic,
+  problems,
+  circuit,
+  onApplyFix,
+  onShowCode,
+}: ProblemPanelProps): ReactElement {
+  const { t } = useTranslation('run');
+  const { formatMessage } = useFormatters();
+  const getPartName = usePartName();
+  const listPinNames = useWiredPins(circuit);
+  const { height } = useWindowDimensions();
+  const areFixesEnabled = onApplyFix !== undefined;
+  const fixes = useMemo(
+    () => (areFixesEnabled ? findProblemFixes(circuit, diagnostic) : []),
+    [areFixesEnabled, circuit, diagnostic],
+  );
+  const faultyComponent = findComponent(circuit, diagnostic.componentIds?.[0] ?? '');
+  const [markedPinId] = diagnostic.pinIds ?? [];
+  const markedComponent = markedPinId ? findComponent(circuit, parsePinId(markedPinId).componentId) : faultyComponent;
+  const isTyped = typeof circuit.program.source === 'string';
+  const isInProgram = (isTyped ? diagnostic.line : diagnostic.blockId) !== undefined;
+
+  function formatSubtitle(): string | undefined {
+    if (!faultyComponent) return undefined;
+    const partName = getPartName(faultyComponent);
+    const pinNames = faultyComponent.type === 'uno' ? [] : listPinNames(faultyComponent.id);
+    return pinNames.length === 1 ? t('problems.partOnPin', { partName, pinName: pinNames[0] }) : partName;
+  }
+
+  function showCode(): void {
+    problems.mark(diagnostic);
+    onShowCode();
+  }
+
+  return (
+    <Panel
+      role="alert"
+      title={t(`diagnostics:titles.${diagnostic.code}`)}
+      subtitle={formatSubtitle()}
+      leading={
+        <View accessible role="img" aria-label={t(`problems.levels.${diagnostic.severity}`)}>
+          <IconBadge {...SEVERITY_BADGES[diagnostic.severity]} size={44} />
+        </View>
+      }
+      onClose={problems.close}
+      style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+      contentClassName="gap-1.5 pb-1"
+    >
+      <ScrollView className="mb-1">
+        <Text className="font-medium">{formatMessage(diagnostic)}</Text>
+      </ScrollView>
+      <View className="flex-row gap-2">
+        {isInProgram && (
+          <Chip
+            icon="code"
+            label={t(isTyped ? 'problems.showLine' : 'problems.showBlock', { line: diagnostic.line })}
+            onPress={showCode}
+          />
+        )}
+        <LessonLink code={diagnostic.code} partType={markedComponent?.type} isCompact={isInProgram} />
+      </View>
+      {fixes.map((fix, index) => (
+        <Button
+          key={index}
+          variant={index === 0 ? 'primary' : 'tint'}
+          icon="tool"
+          label={formatMessage(fix.label)}
+          onPress={() => onApplyFix?.(fix.circuit)}
+        />
+      ))}
+      <View className="flex-row items-center">
+        {problems.diagnostics.length > 1 && <ProblemPager diagnostic={diagnostic} problems={problems} />}
+        <Button
+          variant="link"
+          size="sm"
+          className="flex-1"
+          label={t(fixes.length > 0 ? 'problems.fixManually' : 'problems.acknowledge')}
+          onPress={problems.close}
+        />
+      </View>
+    </Panel>
+  );
+}

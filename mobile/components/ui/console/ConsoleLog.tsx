@@ -1,0 +1,115 @@
+import { createContext, memo, use, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View, type FlatListProps, type LayoutChangeEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { Text } from '../Text';
+
+/** Within this distance of the newest line, the log follows the output. */
+const FOLLOW_DISTANCE = 12;
+const MIN_LINE_HEIGHT = 20;
+/** A page overflows the view by this many lines, so that a scroll can start. */
+const OVERFLOW_LINE_COUNT = 2;
+/** Stands in for the view's size until that is measured. No log is narrower. */
+const INITIAL_SIZE = { width: 240, height: 140 };
+const HORIZONTAL_PADDING = 14;
+
+/** Carries the newest page past the list, which therefore does not render while the log follows the output. */
+const NewestPageContext = createContext<ReactNode>(null);
+
+function NewestPage(): ReactNode {
+  return use(NewestPageContext);
+}
+
+/** An item and not the list's header, since react-native-web limits a wheel scroll to the length of the items. */
+const FOLLOWING_PAGES = [<NewestPage key="newest" />];
+
+const PageList = memo(function PageList(
+  props: Pick<FlatListProps<ReactElement>, 'data' | 'onScroll' | 'onLayout' | 'scrollEnabled'>,
+): ReactElement {
+  return (
+    <View className="absolute inset-x-0 inset-y-2 web:contain-strict">
+      <FlatList
+        {...props}
+        inverted
+        tabIndex={0}
+        // An inverted list's cell would reverse the page's rows if they were its direct children.
+        renderItem={({ item }) => <View>{item}</View>}
+        initialNumToRender={2}
+        windowSize={7}
+        contentContainerClassName="grow justify-end px-3.5"
+      />
+    </View>
+  );
+});
+
+export interface ConsolePageProps<Line> {
+  /** Oldest first. */
+  lines: readonly Line[];
+  /** Whether the last of `lines` is the newest of the log. */
+  isNewest: boolean;
+  width: number;
+}
+
+interface ConsoleLogProps<Line> {
+  /** The accessible name. */
+  label: string;
+  emptyText: string;
+  /** Oldest first. */
+  lines: readonly Line[];
+  /** Draws about one screenful of consecutive lines. */
+  PageComponent: (props: ConsolePageProps<Line>) => ReactNode;
+  /** False inside a scrolling page, where only the latest lines show. */
+  isScrollable?: boolean;
+}
+
+/** The lines of a code-coloured log, newest at the bottom. Scrolling back holds them still. */
+export function ConsoleLog<Line>({
+  label,
+  emptyText,
+  lines,
+  PageComponent,
+  isScrollable = true,
+}: ConsoleLogProps<Line>): ReactElement {
+  const [size, setSize] = useState(INITIAL_SIZE);
+  const [heldLines, setHeldLines] = useState<readonly Line[] | null>(null);
+  const [listKey, setListKey] = useState(0);
+  const isEmpty = lines.length === 0;
+  if (heldLines && isEmpty) {
+    setHeldLines(null);
+    // A new list starts at the newest line. A browser would keep the scroll offset of a hidden one.
+    setListKey(listKey + 1);
+  }
+  const pageLength = Math.ceil(size.height / MIN_LINE_HEIGHT) + OVERFLOW_LINE_COUNT;
+  const width = size.width - 2 * HORIZONTAL_PADDING;
+
+  const pages = useMemo(() => {
+    if (!heldLines) return FOLLOWING_PAGES;
+    const heldPages = [...FOLLOWING_PAGES];
+    for (let end = heldLines.length - pageLength; end > 0; end -= pageLength) {
+      heldPages.push(
+        <PageComponent lines={heldLines.slice(Math.max(0, end - pageLength), end)} isNewest={false} width={width} />,
+      );
+    }
+    return heldPages;
+  }, [PageComponent, heldLines, pageLength, width]);
+
+  const recordSize = useCallback(({ nativeEvent }: LayoutChangeEvent) => setSize(nativeEvent.layout), []);
+  const updateHold = useLatestCallback<NonNullable<FlatListProps<ReactElement>['onScroll']>>(({ nativeEvent }) =>
+    setHeldLines(nativeEvent.contentOffset.y > FOLLOW_DISTANCE ? (heldLines ?? lines) : null),
+  );
+
+  return (
+    <View role="log" aria-label={label} aria-live="off" className="flex-1 py-2">
+      {isEmpty && (
+        <Text variant="caption" className="px-3.5 text-code-muted">
+          {emptyText}
+        </Text>
+      )}
+      <NewestPageContext
+        value={!isEmpty && <PageComponent lines={(heldLines ?? lines).slice(-pageLength)} isNewest width={width} />}
+      >
+        <PageList key={listKey} data={pages} scrollEnabled={isScrollable} onLayout={recordSize} onScroll={updateHold} />
+      </NewestPageContext>
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { useDismissibleView } from '@blinkbench/mobile/src/hooks/useDismissibleView';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { SHADOWS } from '@blinkbench/mobile/src/theme';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View, type ViewProps } from 'react-native';
+
+import { SwipeArea } from '../gestures';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../Text';
+
+const SWIPE_DISTANCE = 24;
+
+export interface PanelProps extends ViewProps {
+  title?: string;
+  subtitle?: string;
+  /** Content before and after the title. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Adds a close button beside the title. A downward swipe on the header, Escape and Android's back call it too. */
+  onClose?: () => void;
+  /** False makes the handle the close button, for a header with no room for one. */
+  hasCloseButton?: boolean;
+  /** Makes the handle a toggle, by tap or swipe. The caller hides its own content while `isCollapsed`. */
+  onCollapsedChange?: (isCollapsed: boolean) => void;
+  isCollapsed?: boolean;
+  contentClassName?: string;
+}
+
+/** A non-modal sheet that takes its place in the layout, above a bottom bar. */
+export function Panel({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onClose,
+  hasCloseButton = true,
+  onCollapsedChange,
+  isCollapsed = false,
+  className,
+  contentClassName,
+  style,
+  children,
+  ...viewProps
+}: PanelProps): ReactElement {
+  const { t } = useTranslation();
+  const viewRef = useRef<View>(null);
+  useDismissibleView(viewRef, onClose);
+
+  function handleSwipe(translationY: number): void {
+    if (translationY > 0) onClose?.();
+    onCollapsedChange?.(translationY > 0);
+  }
+
+  const closeAction = onClose && !hasCloseButton ? { label: t('actions.close'), onPress: onClose } : undefined;
+  const handleAction = onCollapsedChange
+    ? {
+        label: t(isCollapsed ? 'actions.expandPanel' : 'actions.collapsePanel'),
+        onPress: () => onCollapsedChange(!isCollapsed),
+      }
+    : closeAction;
+  const handle = <View className="my-1.5 h-1 w-9 self-center rounded-full bg-track" />;
+
+  return (
+    <View
+      ref={viewRef}
+      className={mergeClasses('shrink rounded-t-card bg-card', className)}
+      style={[SHADOWS.sheet, style]}
+      {...viewProps}
+    >
+      <SwipeArea
+        isEnabled={Boolean(onClose ?? onCollapsedChange)}
+        activeOffsetY={isCollapsed ? -SWIPE_DISTANCE : SWIPE_DISTANCE}
+        onSwipe={handleSwipe}
+      >
+        {handleAction ? (
+          <Pressable
+            role="button"
+            aria-label={handleAction.label}
+            className="-mt-7 w-16 self-center pt-7"
+            onPress={handleAction.onPress}
+          >
+            {handle}
+          </Pressable>
+        ) : (
+          handle
+        )}
+        {title !== undefined && (
+          <View className="min-h-11 flex-row items-center gap-2 px-4 pb-2">
+            {leading}
+            <View className="flex-1">
+              <Text variant="heading" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+            </View>
+            {trailing}
+            {onClose && hasCloseButton && <IconButton icon="x" label={t('actions.close')} onPress={onClose} />}
+          </View>
+        )}
+      </SwipeArea>
+      <View className={mergeClasses('shrink gap-2 px-4 pb-3', contentClassName)}>{children}</View>
+    </View>
+  );
+}
