@@ -53,15 +53,22 @@ export function checkLoop(
   }
   return buildBlock(context, (statements) => {
     if (node.kind === 'for' && node.initializer) checkStatement(context, node.initializer, statements);
-    // The debugger stops once on the header of a `for`: at its condition.
-    for (const statement of statements) if ('isStep' in statement) statement.isStep = false;
+    const hasInitializerStep = statements.some((statement) => 'isStep' in statement && statement.isStep);
     const condition = node.condition
       ? checkFullCondition(context, node.condition)
       : createConstant(1, context.types.int);
     const update = node.kind === 'for' && node.update ? checkDiscardedExpression(context, node.update) : null;
     if (context.isCpp) rejectRedeclaredCounter(context, node.body);
     const body = checkLoopBody(context, node.body);
-    statements.push({ kind: 'loop', line: node.line, condition, update, body, isTestedFirst: true });
+    statements.push({
+      kind: 'loop',
+      line: node.line,
+      condition,
+      update,
+      body,
+      isTestedFirst: true,
+      hasInitializerStep,
+    });
   });
 }
 

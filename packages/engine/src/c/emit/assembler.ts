@@ -29,8 +29,6 @@ export class Assembler {
   readonly labelAddresses = new Set<number>();
   /** While set, instructions take no time. */
   isFree = false;
-  /** Counts both emitted and elided instructions. */
-  operationCount = 0;
   private readonly costModel: CostModel;
   private readonly jumps: { instruction: Instruction; label: CodeLabel }[] = [];
   private line = 0;
@@ -64,7 +62,6 @@ export class Assembler {
     const instruction = createInstruction(opcode, operands, this.instructions.length, this.line);
     instruction.operandName = operandName;
     this.instructions.push(instruction);
-    this.operationCount++;
     this.lastInstruction = instruction;
     this.blockStart ??= instruction;
     if (this.isStepPending) {
@@ -88,7 +85,6 @@ export class Assembler {
 
   /** Charges an instruction whose work another one includes. */
   elideInstruction(opcode: Opcode): void {
-    this.operationCount++;
     if (this.blockStart) this.addCost(getInstructionCost(opcode));
     else this.deferredCycleCount += getInstructionCost(opcode);
     if (this.isStepPending) this.elidedOpcode ??= opcode;
@@ -110,10 +106,12 @@ export class Assembler {
     return true;
   }
 
-  /** Moves the cost of the open block to the next one, which saves the machine one check of its budget. */
-  deferBlockCost(): void {
-    this.deferredCycleCount = this.blockStart?.costCycles ?? 0;
-    this.addCost(-this.deferredCycleCount);
+  /** Charges the block at `address`, if one was emitted, in each block that leads to it. That saves one budget check. */
+  hoistBlockCost(address: number, predecessorAddresses: readonly number[]): void {
+    const blockStart = this.instructions.at(address);
+    if (!blockStart) return;
+    for (const predecessor of predecessorAddresses) this.instructions[predecessor].costCycles += blockStart.costCycles;
+    blockStart.costCycles = 0;
   }
 
   emitJump(opcode: Opcode, label: CodeLabel, operands: readonly number[] = [], extraCycleCount = 0): Instruction {

@@ -1,7 +1,6 @@
 import {
   type Block,
   type Declaration,
-  type Expression,
   hasSideEffects,
   type If,
   isEmptyStatement,
@@ -18,9 +17,6 @@ import type { FunctionBuilder, JumpTarget } from './function-builder';
 import { createVariableInfo } from './program-builder';
 import { emitSwitchJumps } from './switches';
 import { emitStableValue, emitValue } from './values';
-
-/** An addition, and the conversion back to an 8-bit counter. */
-const MAX_INCREMENT_OPERATION_COUNT = 2;
 
 export function emitStatement(builder: FunctionBuilder, statement: Statement): void {
   const { assembler, nextRegister, breakTarget, continueTarget } = builder;
@@ -124,9 +120,12 @@ function emitIf(builder: FunctionBuilder, { line, condition, consequent, alterna
   assembler.bindLabel(endLabel);
 }
 
-/** The condition follows the body, so that an iteration takes one jump. */
+/**
+ * The condition follows the body, so that an iteration takes one jump. The header is one step per iteration, which
+ * begins at the initializer or the update if there is one, and ends with the condition.
+ */
 function emitLoop(builder: FunctionBuilder, loop: Loop): void {
-  const { line, condition, update, body, isTestedFirst } = loop;
+  const { line, condition, update, body, isTestedFirst, hasInitializerStep } = loop;
   const { assembler, callCount, assignmentCount } = builder;
   const canIdle = builder.program.profile.name === 'sketch' && !update;
   if (canIdle && condition.kind === 'constant' && condition.value !== 0 && isEmptyStatement(body)) {
@@ -141,7 +140,7 @@ function emitLoop(builder: FunctionBuilder, loop: Loop): void {
   const end = (builder.breakTarget = createJumpTarget(builder));
   const next = (builder.continueTarget = createJumpTarget(builder));
   if (isTestedFirst) {
-    assembler.beginStatement(line, false);
+    assembler.beginStatement(line, update !== null && !hasInitializerStep);
     assembler.emitJump(Opcode.Jump, conditionLabel);
   }
   assembler.bindLabel(bodyLabel);
@@ -149,7 +148,8 @@ function emitLoop(builder: FunctionBuilder, loop: Loop): void {
   assembler.bindLabel(next.label);
   assembler.beginStatement(line, false);
   const repetition = emitCountedRepetition(builder, loop, bodyLabel);
-  if (update) emitLoopUpdate(builder, update);
+  const updateAddress = assembler.instructions.length;
+  if (update) emitStatement(builder, { kind: 'evaluation', line, isStep: true, expression: update });
   // A loop that assigns and calls nothing that could read an input is computing, not polling.
   const mayPoll =
     builder.callCount > callCount || builder.assignmentCount === assignmentCount || hasSideEffects(condition);
@@ -157,21 +157,13 @@ function emitLoop(builder: FunctionBuilder, loop: Loop): void {
     assembler.emit(Opcode.CheckIdle, []);
   }
   assembler.bindLabel(conditionLabel);
-  assembler.beginStatement(line, true);
+  assembler.beginStatement(line, !update);
   emitBranch(builder, condition, true, bodyLabel);
   assembler.bindLabel(end.label);
+  if (update && isTestedFirst) assembler.hoistBlockCost(conditionLabel.address, [bodyLabel.address - 1, updateAddress]);
   if (!repetition) return;
-  repetition.g = assembler.instructions[conditionLabel.address].costCycles;
+  repetition.g = assembler.instructions[updateAddress].costCycles;
   repetition.exitAddress = end.label.address;
-}
-
-function emitLoopUpdate(builder: FunctionBuilder, update: Expression): void {
-  const { assembler, callCount } = builder;
-  const { operationCount } = assembler;
-  emitEffect(builder, update);
-  if (builder.callCount === callCount && assembler.operationCount - operationCount <= MAX_INCREMENT_OPERATION_COUNT) {
-    assembler.deferBlockCost();
-  }
 }
 
 function emitExit(builder: FunctionBuilder, line: number, target: JumpTarget | null): void {

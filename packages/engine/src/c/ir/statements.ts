@@ -40,6 +40,8 @@ export interface Loop {
   update: Expression | null;
   body: Statement;
   isTestedFirst: boolean;
+  /** The preceding `for` initializer is a step, which includes the first test. */
+  hasInitializerStep?: boolean;
 }
 
 export interface Label {

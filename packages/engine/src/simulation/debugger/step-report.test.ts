@@ -90,6 +90,26 @@ const CASES = [
     ],
   },
   {
+    name: 'a count loop that follows an assignment',
+    lines: ['set n = 10', 'count n from 1 to 2:', '  set total = n', '  change n by 0'],
+    expected: [
+      'n changed from 0 to 10.',
+      'The blocks inside run with n at 1.',
+      'total changed from 0 to 1.',
+      'n is still 1.',
+      'The blocks inside run with n at 2.',
+    ],
+  },
+  {
+    name: 'decimals that differ in their last digit',
+    lines: ['set x = 1', 'change x by 0.0000001', 'if x == 1:', '  wait(1)'],
+    expected: [
+      'x changed from 0 to 1.',
+      'x changed from 1 to 1.0000001.',
+      'x is 1.0000001, not 1, so the blocks inside are skipped.',
+    ],
+  },
+  {
     name: 'waiting',
     lines: ['waitUntil(digitalReadPullup(2) == HIGH)', 'waitUntil(digitalReadPullup(2) == LOW)'],
     expected: ['Pin 2 reads HIGH, so the wait is over.', 'Pin 2 reads HIGH, so the program keeps waiting.'],
@@ -130,6 +150,33 @@ it('names what each line of a typed sketch changed, also after a step back', () 
   ]);
   simulation.stepBack();
   expect(simulation.getFrame().debug.lastStep).toEqual(reports[2]);
+});
+
+it.each([
+  ['for (i = 1; i <= 2; i++)', ['2: 7', '3: 1', '4: 1', '3: 2', '4: 2', '3: 3']],
+  ['for (i = 1; i < 3; i *= 2)', ['2: 7', '3: 1', '4: 1', '3: 2', '4: 2', '3: 4']],
+  ['for (int i = 1; i <= 2; i++)', ['2: 7', '3: 1', '4: 1', '3: 2', '4: 2', '3: 7']],
+  ['for (; i <= 8; i++)', ['2: 7', '3: 7', '4: 7', '3: 8', '4: 8', '3: 9']],
+])('credits the initializer and the update of %s to the header', (header, expected) => {
+  const { simulation } = collectReports(writeSketch(`i = 7;\n${header}\ndelay(i);`, 'delay(1);', 'int i;'), 0);
+  const steps = expected.map(() => {
+    simulation.step();
+    const { lastStep, variables } = simulation.getFrame().debug;
+    return `${lastStep.line}: ${variables[0].text}`;
+  });
+  expect(steps).toEqual(expected);
+});
+
+it('lists arrays, structs and text in full', () => {
+  const text = 'word '.repeat(30);
+  const globals = `int numbers[40]; char letters[] = "${text}"; String words = letters; struct { int grid[1][1][1][2]; } box;`;
+  const { simulation } = collectReports(writeSketch('delay(1);', '', globals), 0);
+  expect(simulation.readValues().variables.map((variable) => variable.text)).toEqual([
+    `{${new Array(40).fill(0).join(', ')}}`,
+    `"${text}"`,
+    `"${text}"`,
+    '{grid: {{{{0, 0}}}}}',
+  ]);
 });
 
 it('resolves a breakpoint on a comment or a root block to the next statement', () => {
