@@ -1,7 +1,7 @@
 import { getDistance, moveComponent, snapPointToGrid, type Point } from '@blinkbench/engine/circuit';
 import {
   findDraggedComponent,
-  findElementTarget,
+  findLongPressTarget,
   findNearestPin,
   findTapTarget,
   getFitScale,
@@ -22,9 +22,6 @@ import useLatestCallback from 'use-latest-callback';
 import { clearPreview, previewPlacement, type PreviewStore } from './preview.store';
 import type { Selection } from './selection';
 import type { Editor } from './useEditor';
-
-/** Moving and deleting need better aim than a tap, which is cheap to correct. */
-const PRECISE_RADIUS_FRACTION = 0.6;
 
 /** Returns what a tap, a drag and a long press do to the schematic. `onTap` is called for every tap. */
 export function useEditGestures(
@@ -63,7 +60,7 @@ export function useEditGestures(
   });
 
   const startDrag = useLatestCallback(({ point, radius }: CanvasTouch): CanvasInteraction | undefined => {
-    const component = findDraggedComponent(layout, point, radius * PRECISE_RADIUS_FRACTION);
+    const component = findDraggedComponent(layout, point, radius);
     if (!component) return undefined;
     // Where the view crops the circuit, its boards leave little background to pan by.
     const isSelected = selection?.kind === 'component' && selection.componentId === component.id;
@@ -84,7 +81,7 @@ export function useEditGestures(
 
   // The deletion waits for the release, so that holding a part and then dragging it is safe.
   const startLongPress = useLatestCallback(({ point, radius }: CanvasTouch): CanvasInteraction | undefined => {
-    const target = findElementTarget(layout, point, radius * PRECISE_RADIUS_FRACTION);
+    const target = findLongPressTarget(layout, point, radius);
     if (!target || selection?.kind === 'pin') return undefined;
     playLightHaptic();
     previewStore.setState({

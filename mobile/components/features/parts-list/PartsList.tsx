@@ -35,7 +35,7 @@ function PartRow({ name, count, details, children }: PartRowProps): ReactElement
 /** The parts to buy for `schematic`, and the order in which to connect them. */
 export function PartsList({ schematic }: { schematic: Schematic }): ReactElement {
   const { t } = useTranslation('partsList');
-  const { partGroups, instructions } = useAssemblyGuide(schematic);
+  const { partGroups, jumperCount, instructions } = useAssemblyGuide(schematic);
   return (
     <View className="gap-2.5">
       <SectionLabel hasMarker title={t('parts')} />
@@ -45,8 +45,8 @@ export function PartsList({ schematic }: { schematic: Schematic }): ReactElement
             <PartIcon type={component.type} props={{ ...component.props, rotation: 0 }} width={46} height={38} />
           </PartRow>
         ))}
-        {schematic.wires.length > 0 && (
-          <PartRow name={t('jumperWires')} count={schematic.wires.length}>
+        {jumperCount > 0 && (
+          <PartRow name={t('jumperWires')} count={jumperCount}>
             {JUMPER_COLORS.map((color) => (
               <WireSwatch key={color} color={color} />
             ))}

@@ -1,6 +1,7 @@
 import {
   findComponent,
-  findLegContacts,
+  findPluggedLegs,
+  findSocketWires,
   getResistanceOhms,
   getResistorBands,
   parsePinId,
@@ -32,6 +33,7 @@ interface AssemblyInstruction {
 
 interface AssemblyGuide {
   partGroups: PartGroup[];
+  jumperCount: number;
   /** The parts to plug in, and then the wires. */
   instructions: AssemblyInstruction[];
 }
@@ -62,21 +64,25 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
     groupsByName.set(name, { ...group, count: group.count + 1 });
   }
 
-  const legContacts = findLegContacts(schematic);
+  const legContacts = findPluggedLegs(schematic);
+  const socketWires = findSocketWires(schematic);
   const pluggedParts = schematic.components.map((component) => ({
     title: formatPart(component),
     details: legContacts
       .filter(({ legPinId }) => parsePinId(legPinId).componentId === component.id)
       .map(({ legPinId, holePinId }) => `${capitalizeText(formatPin(legPinId))}: ${formatPin(holePinId)}`),
   }));
-  const wires = schematic.wires.map(({ id, fromPin, toPin }) => ({
-    title: t(`circuitCanvas:wires.${wireColors.get(id)}`),
-    details: [fromPin, toPin].map(formatWireEnd),
-    wireColor: wireColors.get(id),
-  }));
+  const wires = schematic.wires
+    .filter((wire) => !socketWires.has(wire))
+    .map(({ id, fromPin, toPin }) => ({
+      title: t(`circuitCanvas:wires.${wireColors.get(id)}`),
+      details: [fromPin, toPin].map(formatWireEnd),
+      wireColor: wireColors.get(id),
+    }));
 
   return {
     partGroups: [...groupsByName.values()],
+    jumperCount: wires.length,
     instructions: [...pluggedParts.filter(({ details }) => details.length > 0), ...wires],
   };
 }

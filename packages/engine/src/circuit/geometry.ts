@@ -1,5 +1,5 @@
 import { getPartDefinition, type Point, type Size } from './parts';
-import type { Component, Rotation, Schematic } from './schematic';
+import type { Component, PartType, Rotation, Schematic } from './schematic';
 
 export interface Rect extends Point, Size {}
 
@@ -60,6 +60,16 @@ export function getPinPosition(component: Component, pinName: string): Point {
   const localPoint = getPartDefinition(component.type).pins[pinName];
   if (!localPoint) throw new RangeError(`pinName must be a pin of ${component.type}, received ${pinName}`);
   return transformPoint(component, localPoint);
+}
+
+/** Whether parts of `type` have holes or sockets that take legs. */
+export function isBoardType(type: PartType): boolean {
+  return type === 'uno' || type === 'breadboard';
+}
+
+export function listLegPositions(component: Component): Point[] {
+  const { hasLegs, pins } = getPartDefinition(component.type);
+  return hasLegs ? Object.keys(pins).map((pinName) => getPinPosition(component, pinName)) : [];
 }
 
 /** Whether the rectangles are less than `margin` apart on both axes. */

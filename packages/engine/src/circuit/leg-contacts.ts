@@ -1,7 +1,16 @@
 import { areRectsOverlapping, getComponentBounds, getPinPosition, rotatePoint } from './geometry';
 import { getPartDefinition, type Point } from './parts';
 import { BREADBOARD } from './parts/breadboard';
-import { createPinId, parsePinId, type Component, type PinId, type Rotation, type Schematic } from './schematic';
+import {
+  createPinId,
+  findWiresAtPin,
+  parsePinId,
+  type Component,
+  type PinId,
+  type Rotation,
+  type Schematic,
+  type Wire,
+} from './schematic';
 
 /** A leg that lies on a breadboard hole. */
 export interface LegContact {
@@ -44,9 +53,50 @@ export function findLegContacts(schematic: Schematic): LegContact[] {
   return Array.from(holesByLeg, ([legPinId, holePinId]) => ({ legPinId, holePinId }));
 }
 
-export function findPluggedComponentIds(schematic: Schematic, breadboardId: string): string[] {
-  const componentIds = findLegContacts(schematic)
-    .filter((contact) => parsePinId(contact.holePinId).componentId === breadboardId)
+/** Lists the legs that lie on a board's header sockets, whether or not a socket wire connects them. */
+export function findSocketContacts({ components }: Schematic): LegContact[] {
+  const listPinEntries = (component: Component): [positionKey: string, pinId: PinId][] =>
+    Object.keys(getPartDefinition(component.type).pins).map((pinName) => [
+      createPositionKey(getPinPosition(component, pinName)),
+      createPinId(component.id, pinName),
+    ]);
+  return components.flatMap((board) => {
+    if (board.type !== 'uno') return [];
+    const boardBounds = getComponentBounds(board);
+    const legEntries = components
+      .filter((part) => getPartDefinition(part.type).hasLegs)
+      .filter((part) => areRectsOverlapping(getComponentBounds(part), boardBounds))
+      .flatMap(listPinEntries);
+    const socketsByPosition = new Map(legEntries.length > 0 ? listPinEntries(board) : []);
+    return legEntries.flatMap(([positionKey, legPinId]) => {
+      const holePinId = socketsByPosition.get(positionKey);
+      return holePinId ? { legPinId, holePinId } : [];
+    });
+  });
+}
+
+/**
+ * Returns the contact of each socket wire: a wire of zero length between a leg and the header socket under it. The
+ * connection is stored because, in format version 1, position alone connects a leg only to a breadboard.
+ */
+export function findSocketWires(schematic: Schematic): Map<Wire, LegContact> {
+  return new Map(
+    findSocketContacts(schematic).flatMap((contact) =>
+      findWiresAtPin(schematic, contact.legPinId)
+        .filter(({ fromPin, toPin }) => fromPin === contact.holePinId || toPin === contact.holePinId)
+        .map((wire) => [wire, contact] as const),
+    ),
+  );
+}
+
+/** Lists the legs that are plugged into a breadboard or a board's header. */
+export function findPluggedLegs(schematic: Schematic): LegContact[] {
+  return [...findLegContacts(schematic), ...findSocketWires(schematic).values()];
+}
+
+export function findPluggedComponentIds(schematic: Schematic, boardId: string): string[] {
+  const componentIds = findPluggedLegs(schematic)
+    .filter((contact) => parsePinId(contact.holePinId).componentId === boardId)
     .map((contact) => parsePinId(contact.legPinId).componentId);
   return [...new Set(componentIds)];
 }

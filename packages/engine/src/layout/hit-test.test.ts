@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { getPinPosition, PART_TYPES, ROTATIONS } from '../circuit';
+import { getPinPosition, isBoardType, PART_TYPES, ROTATIONS } from '../circuit';
 import { buildSchematic } from '../circuit/testing';
-import { findDraggedComponent, findElementTarget, findNearestPin, findTapTarget } from './hit-test';
-import { getBodyBounds, isBoardType, listPinNames } from './part-shapes';
+import { findDraggedComponent, findLongPressTarget, findNearestPin, findTapTarget } from './hit-test';
+import { getBodyBounds, listPinNames } from './part-shapes';
 import { getRectCenter } from './rects';
 import { createLayout } from './schematic-layout';
 import { NIGHT_LIGHT, placePart } from './testing/schematics';
@@ -78,13 +78,43 @@ describe('findNearestPin', () => {
   });
 });
 
-it('resolves a long press on a hole to the wire in it, or else to the breadboard', () => {
-  expect(findElementTarget(layout, { x: 130, y: -80 }, 12)).toEqual({ kind: 'wire', wireId: 'w1' });
-  expect(findElementTarget(layout, { x: 10, y: -190 }, 12)).toEqual({ kind: 'component', componentId: 'b' });
+describe('findLongPressTarget', () => {
+  it('finds nothing to delete on any header pin or leg, or on a hole', () => {
+    const pinPoints = NIGHT_LIGHT.components
+      .filter(({ type }) => type !== 'breadboard')
+      .flatMap((component) => listPinNames(component).map((pinName) => getPinPosition(component, pinName)));
+    const otherPoints = [
+      { x: 152, y: 26 },
+      { x: 130, y: -80 },
+      { x: 10, y: -190 },
+    ];
+    expect([...pinPoints, ...otherPoints].filter((point) => findLongPressTarget(layout, point, RADIUS))).toEqual([]);
+  });
+
+  it.each([
+    [
+      { x: 131, y: -20 },
+      { kind: 'wire', wireId: 'w1' },
+    ],
+    [
+      { x: 190, y: 90 },
+      { kind: 'component', componentId: 'uno' },
+    ],
+    [
+      { x: 20, y: -135 },
+      { kind: 'component', componentId: 'b' },
+    ],
+    [
+      { x: 85, y: -155 },
+      { kind: 'component', componentId: 'd' },
+    ],
+  ])('resolves %j to %j', (point, expected) => {
+    expect(findLongPressTarget(layout, point, RADIUS)).toEqual(expected);
+  });
 });
 
 it('drags a small part in preference to the board under it', () => {
-  expect(findDraggedComponent(layout, { x: 110, y: -86 }, 12)?.id).toBe('r');
-  expect(findDraggedComponent(layout, { x: 10, y: -190 }, 12)?.id).toBe('b');
-  expect(findDraggedComponent(layout, { x: -200, y: 0 }, 12)).toBeUndefined();
+  expect(findDraggedComponent(layout, { x: 110, y: -86 }, RADIUS)?.id).toBe('r');
+  expect(findDraggedComponent(layout, { x: 10, y: -190 }, RADIUS)?.id).toBe('b');
+  expect(findDraggedComponent(layout, { x: -200, y: 0 }, RADIUS)).toBeUndefined();
 });

@@ -3,12 +3,13 @@ import {
   getComponentBounds,
   getDistance,
   getPinPosition,
+  isBoardType,
   type Component,
   type PinId,
   type Point,
 } from '../circuit';
 import type { ProbeTarget } from '../simulation';
-import { getBodyBounds, getOutlineBounds, isBoardType, listPinNames } from './part-shapes';
+import { getBodyBounds, getOutlineBounds, listPinNames } from './part-shapes';
 import { getDistanceToPolyline } from './polyline';
 import { getDistanceToRect } from './rects';
 import type { ElementIds, SchematicLayout } from './schematic-layout';
@@ -33,6 +34,8 @@ const BODY_PENALTY = 7;
 const MAX_HOLE_DISTANCE = 7.1;
 /** Holes this near to a part's body count as covered by it. */
 const COVER_MARGIN = 3;
+/** Moving and deleting need better aim than a tap, which is cheap to correct. */
+const PRECISE_RADIUS_FRACTION = 0.6;
 
 interface Candidate<Target> {
   target: Target;
@@ -81,20 +84,6 @@ function findBoardAt(layout: SchematicLayout, point: Point): Component | undefin
     .pop();
 }
 
-function findTarget(
-  layout: SchematicLayout,
-  point: Point,
-  candidates: readonly Candidate<CanvasTarget>[],
-  wireCandidates: readonly Candidate<string>[],
-): CanvasTarget | null {
-  const target = findBestTarget<CanvasTarget>([
-    ...wireCandidates.map(({ target: wireId, score }) => ({ target: { kind: 'wire', wireId } as const, score })),
-    ...candidates,
-  ]);
-  const board = findBoardAt(layout, point);
-  return target ?? (board ? { kind: 'component', componentId: board.id } : null);
-}
-
 /** Returns what a tap at `point` means. `radius` is the reach of a fingertip, in canvas units. */
 export function findTapTarget(layout: SchematicLayout, point: Point, radius: number): CanvasTarget | null {
   const components = listNearbyComponents(layout, point, radius);
@@ -114,13 +103,19 @@ export function findTapTarget(layout: SchematicLayout, point: Point, radius: num
     if (isDirectHit && !isCovered && getDistance(...ends) > MAX_SHORT_WIRE_SPAN) return false;
     return ends.every((end) => getDistance(point, end) > WIRE_END_RADIUS);
   });
-  return findTarget(layout, point, [...bodyCandidates, ...pinCandidates], wireCandidates);
+  const target = findBestTarget<CanvasTarget>([
+    ...wireCandidates.map(({ target: wireId, score }) => ({ target: { kind: 'wire', wireId } as const, score })),
+    ...bodyCandidates,
+    ...pinCandidates,
+  ]);
+  const board = findBoardAt(layout, point);
+  return target ?? (board ? { kind: 'component', componentId: board.id } : null);
 }
 
-/** Returns the part or wire that a long press at `point` means. */
-export function findElementTarget(layout: SchematicLayout, point: Point, radius: number): CanvasTarget | null {
-  const bodyCandidates = listBodyCandidates(listNearbyComponents(layout, point, radius), point);
-  return findTarget(layout, point, bodyCandidates, listWireCandidates(layout, point, radius));
+/** Returns the part or wire that a long press at `point` deletes: none where a tap would take a pin or a hole. */
+export function findLongPressTarget(layout: SchematicLayout, point: Point, radius: number): CanvasTarget | null {
+  const targets = [radius, radius * PRECISE_RADIUS_FRACTION].map((reach) => findTapTarget(layout, point, reach));
+  return targets.some((target) => target?.kind === 'pin') ? null : targets[1];
 }
 
 /** Returns the pin where a wire should end. A tap on a small part's body takes that part's nearest leg. */
@@ -136,12 +131,15 @@ export function findNearestPin(layout: SchematicLayout, point: Point, radius: nu
   );
 }
 
-/** Returns the part that a drag from `point` moves: the nearest small part within `radius`, or else the board. */
+/** Returns the part that a drag from `point` moves: the nearest small part in reach, or else the board. */
 export function findDraggedComponent(layout: SchematicLayout, point: Point, radius: number): Component | undefined {
   const candidates = listNearbyComponents(layout, point, radius)
     .filter((component) => !isBoardType(component.type))
     .map((component) => ({ target: component, score: getDistanceToRect(point, getOutlineBounds(component)) }));
-  return findBestTarget(candidates.filter(({ score }) => score <= radius)) ?? findBoardAt(layout, point);
+  return (
+    findBestTarget(candidates.filter(({ score }) => score <= radius * PRECISE_RADIUS_FRACTION)) ??
+    findBoardAt(layout, point)
+  );
 }
 
 export function listTargetIds(target: CanvasTarget): ElementIds {

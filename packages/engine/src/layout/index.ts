@@ -1,5 +1,6 @@
 export * from './hit-test';
-export { getBodyBounds, getOutlineBounds, isBoardType, listPinNames, sortByDrawOrder } from './part-shapes';
+export { isBoardType } from '../circuit';
+export { getBodyBounds, getOutlineBounds, listPinNames, sortByDrawOrder } from './part-shapes';
 export * from './pin-groups';
 export * from './placement';
 export { findLongestSegment } from './polyline';

@@ -2,6 +2,7 @@ import {
   getPartDefinition,
   getPinPosition,
   GRID_SIZE,
+  isBoardType,
   transformPoint,
   type Component,
   type PartType,
@@ -29,10 +30,6 @@ const BODY_RECTS: Record<PartType, Rect> = {
 // Components are immutable, and each step of a drag needs the obstacles of all of them.
 const obstacleCache = new WeakMap<Component, Rect[]>();
 
-export function isBoardType(type: PartType): boolean {
-  return !getPartDefinition(type).hasLegs;
-}
-
 /** Orders components from the bottom of the drawing to its top: boards lie under the other parts. */
 export function sortByDrawOrder(components: readonly Component[]): Component[] {
   return [
@@ -45,7 +42,7 @@ export function listPinNames(component: Component): string[] {
   return Object.keys(getPartDefinition(component.type).pins);
 }
 
-function listLegPositions(component: Component): Point[] {
+function listLeadPositions(component: Component): Point[] {
   return isBoardType(component.type) ? [] : listPinNames(component).map((name) => getPinPosition(component, name));
 }
 
@@ -59,7 +56,7 @@ export function getBodyBounds(component: Component): Rect {
 
 /** Returns the bounds of the body and the legs, without the blank margin of the drawing. */
 export function getOutlineBounds(component: Component): Rect {
-  return getEnclosingRect([getBodyBounds(component), ...listLegPositions(component)]);
+  return getEnclosingRect([getBodyBounds(component), ...listLeadPositions(component)]);
 }
 
 /** Returns the regions that wires avoid: the body, and the legs from their tips to its centre. */
@@ -69,7 +66,7 @@ export function listObstacleRects(component: Component): Rect[] {
     const body = getBodyBounds(component);
     rects = isBoardType(component.type)
       ? [body]
-      : [body, getEnclosingRect([getRectCenter(body), ...listLegPositions(component)])];
+      : [body, getEnclosingRect([getRectCenter(body), ...listLeadPositions(component)])];
     obstacleCache.set(component, rects);
   }
   return rects;

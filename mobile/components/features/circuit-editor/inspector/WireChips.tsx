@@ -1,4 +1,5 @@
-import { parsePinId } from '@blinkbench/engine/circuit';
+import { findSocketWires, parsePinId } from '@blinkbench/engine/circuit';
+import { isWireAttached } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
 import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, Text } from '@blinkbench/mobile/components/ui';
@@ -13,8 +14,9 @@ import { usePinText } from '../usePinText';
 export function WireChips({ editor, componentId }: { editor: Editor; componentId: string }): ReactElement | null {
   const { t } = useTranslation('circuitEditor');
   const { formatPin, formatPinWithPart } = usePinText(editor.schematic);
-  const wires = editor.schematic.wires.filter(({ fromPin, toPin }) =>
-    [fromPin, toPin].some((pinId) => parsePinId(pinId).componentId === componentId),
+  const socketWires = findSocketWires(editor.schematic);
+  const wires = editor.schematic.wires.filter(
+    (wire) => isWireAttached(wire, new Set([componentId])) && !socketWires.has(wire),
   );
   if (wires.length === 0) return null;
 

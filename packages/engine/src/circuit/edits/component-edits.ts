@@ -1,7 +1,16 @@
 import { createRefusal, type Refusal } from '../circuit-message';
-import { findFreePosition, getComponentBounds, GRID_SIZE, snapPointToGrid } from '../geometry';
+import {
+  findFreePosition,
+  getComponentBounds,
+  GRID_SIZE,
+  isBoardType,
+  listLegPositions,
+  snapPointToGrid,
+  type Rect,
+} from '../geometry';
 import { findPluggedComponentIds } from '../leg-contacts';
 import { getPartDefinition, type Point } from '../parts';
+import { getDistanceToRect, getEnclosingRect } from '../../layout/rects';
 import { isResistanceInRange } from '../resistance';
 import {
   findComponent,
@@ -14,7 +23,9 @@ import {
   type PartType,
   type Schematic,
 } from '../schematic';
+import { hasCollision, resolveCollisions, translateAssembly } from './collisions';
 import { createUniqueId, type EditResult } from './edit-result';
+import { updateSocketWires } from './socket-wires';
 
 function checkProps({ resistanceOhms }: ComponentProps): Refusal | null {
   if (resistanceOhms === undefined || isResistanceInRange(resistanceOhms)) return null;
@@ -25,27 +36,39 @@ function checkPosition(position: Point): Refusal | null {
   return Number.isFinite(position.x) && Number.isFinite(position.y) ? null : createRefusal('invalidPosition');
 }
 
-function updateComponents(
-  schematic: Schematic,
-  componentIds: string[],
-  update: (component: Component) => Partial<Component>,
-): EditResult {
-  const components = schematic.components.map((component) =>
-    componentIds.includes(component.id) ? { ...component, ...update(component) } : component,
+function replaceComponents(schematic: Schematic, replacements: readonly Component[]): Schematic {
+  const components = schematic.components.map(
+    (component) => replacements.find(({ id }) => id === component.id) ?? component,
   );
-  return { ok: true, schematic: { ...schematic, components } };
+  return { ...schematic, components };
 }
 
-/** Applies `transform` to the target component and, for a breadboard, to the parts plugged into it. */
+/** Applies `transform` to an assembly: the target component, followed by the parts that are plugged into it. */
 function transformAssembly(
   schematic: Schematic,
   componentId: string,
-  transform: (member: Component, target: Component) => Partial<Component>,
+  transform: (assembly: Component[]) => Component[],
 ): EditResult {
-  const target = findComponent(schematic, componentId);
-  if (!target) return createRefusal('componentMissing');
-  const pluggedIds = target.type === 'breadboard' ? findPluggedComponentIds(schematic, componentId) : [];
-  return updateComponents(schematic, [componentId, ...pluggedIds], (member) => transform(member, target));
+  if (!findComponent(schematic, componentId)) return createRefusal('componentMissing');
+  const memberIds = [componentId, ...findPluggedComponentIds(schematic, componentId)];
+  const assembly = memberIds.flatMap((id) => findComponent(schematic, id) ?? []);
+  const transformed = replaceComponents(schematic, resolveCollisions(schematic, transform(assembly)));
+  return updateSocketWires(schematic, transformed, memberIds);
+}
+
+/** Rotates 90° clockwise about the grid point nearest to the centre of `pivotRect`. Two rotations restore that rectangle. */
+function rotateAssembly(assembly: readonly Component[], pivotRect: Rect): Component[] {
+  const { x, y, width, height } = pivotRect;
+  const centerOffset = Math.trunc((width - height) / 2 / GRID_SIZE) * GRID_SIZE;
+  return assembly.map((member) => ({
+    ...member,
+    x: x + centerOffset + height - (member.y - y) - getComponentBounds(member).height,
+    y: y - centerOffset + (member.x - x),
+    props: {
+      ...member.props,
+      rotation: ROTATIONS[(ROTATIONS.indexOf(member.props.rotation ?? 0) + 1) % ROTATIONS.length],
+    },
+  }));
 }
 
 /** Adds a part at `position`, or by default at the free position nearest to the origin. */
@@ -64,31 +87,37 @@ export function addComponent(
   const id =
     type === 'uno' && !findComponent(schematic, idPrefix) ? idPrefix : createUniqueId(idPrefix, schematic.components);
   const component = { id, type, ...snapPointToGrid(position), props: { ...defaultProps, ...props } };
-  return { ok: true, schematic: { ...schematic, components: [...schematic.components, component] }, createdId: id };
+  const components = [...schematic.components, ...resolveCollisions(schematic, [component])];
+  const result = updateSocketWires(schematic, { ...schematic, components }, [id]);
+  return result.ok ? { ...result, createdId: id } : result;
 }
 
 export function moveComponent(schematic: Schematic, componentId: string, position: Point): EditResult {
   const { x, y } = snapPointToGrid(position);
   return (
     checkPosition(position) ??
-    transformAssembly(schematic, componentId, (member, target) => ({
-      x: x + (member.x - target.x),
-      y: y + (member.y - target.y),
-    }))
+    transformAssembly(schematic, componentId, (assembly) =>
+      translateAssembly(assembly, { x: x - assembly[0].x, y: y - assembly[0].y }),
+    )
   );
 }
 
-/** Rotates 90° clockwise about the grid point nearest to the centre. Four rotations restore the position. */
+/**
+ * Rotates 90° clockwise. On a board, a part rotates about its legs, so that two rotations reverse it in the same holes,
+ * and it skips an orientation that collides.
+ */
 export function rotateComponent(schematic: Schematic, componentId: string): EditResult {
-  return transformAssembly(schematic, componentId, (member, target) => {
-    const { x, y, width, height } = getComponentBounds(target);
-    const centerOffset = Math.trunc((width - height) / 2 / GRID_SIZE) * GRID_SIZE;
-    const rotation = ROTATIONS[(ROTATIONS.indexOf(member.props.rotation ?? 0) + 1) % ROTATIONS.length];
-    return {
-      x: x + centerOffset + height - (member.y - y) - getComponentBounds(member).height,
-      y: y - centerOffset + (member.x - x),
-      props: { ...member.props, rotation },
-    };
+  return transformAssembly(schematic, componentId, (assembly) => {
+    const [target] = assembly;
+    const boardRects = schematic.components.filter(({ type }) => isBoardType(type)).map(getComponentBounds);
+    const isOnBoard = listLegPositions(target).some((leg) =>
+      boardRects.some((rect) => getDistanceToRect(leg, rect) === 0),
+    );
+    if (!isOnBoard) return rotateAssembly(assembly, getComponentBounds(target));
+    const rotateAboutLegs = (parts: Component[]): Component[] =>
+      rotateAssembly(parts, getEnclosingRect(parts.flatMap(listLegPositions)));
+    const quarterTurn = rotateAboutLegs(assembly);
+    return [quarterTurn, rotateAboutLegs(quarterTurn)].find((parts) => !hasCollision(schematic, parts)) ?? quarterTurn;
   });
 }
 
@@ -112,9 +141,8 @@ export function removeComponent(schematic: Schematic, componentId: string): Edit
 
 /** Merges `props` into the component's props. */
 export function setComponentProps(schematic: Schematic, componentId: string, props: ComponentProps): EditResult {
-  if (!findComponent(schematic, componentId)) return createRefusal('componentMissing');
-  return (
-    checkProps(props) ??
-    updateComponents(schematic, [componentId], (component) => ({ props: { ...component.props, ...props } }))
-  );
+  const component = findComponent(schematic, componentId);
+  if (!component) return createRefusal('componentMissing');
+  const updated = { ...component, props: { ...component.props, ...props } };
+  return checkProps(props) ?? { ok: true, schematic: replaceComponents(schematic, [updated]) };
 }

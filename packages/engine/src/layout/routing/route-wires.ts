@@ -83,7 +83,10 @@ function listConnections({ components, wires }: Schematic): Connection[] {
 }
 
 function createRoute({ start, end }: Connection, corners: readonly Point[]): WireRoute {
-  const points = normalizePolyline([start.position, start.exitPoint, ...corners, end.exitPoint, end.position]);
+  const isSocketWire = getDistance(start.position, end.position) === 0;
+  const points = isSocketWire
+    ? [start.position]
+    : normalizePolyline([start.position, start.exitPoint, ...corners, end.exitPoint, end.position]);
   return { points, pathData: formatRoundedPath(points), bounds: getEnclosingRect(points) };
 }
 
