@@ -1,4 +1,4 @@
-import { generateSketch } from '@blinkbench/engine/blocks';
+import { generateSketch, parseBlockNotation } from '@blinkbench/engine/blocks';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
@@ -51,4 +51,25 @@ describe('the C generated from random block programs', () => {
       sources.forEach((source, index) => expect(runSketchOnEngine(source), source).toBe(expectedOutputs[index]));
     },
   );
+});
+
+it('counts by decimals, draws between reversed bounds and compares numeric text as on an Uno', async () => {
+  const { source } = generateSketch(
+    parseBlockNotation(`setup:
+  set tenth = 0.1
+  count x from 0 to 1 by 0.1:
+    print(x == 0.9 or x == 1)
+  count x from 1 to 0 by tenth:
+    print(x)
+  set high = 6
+  repeat 5:
+    print(random(high, 1))
+  set ten = "10"
+  set word = "nan"
+  set empty = ""
+  print(ten > "9" and word > ten and empty < ten and word == word)`),
+  );
+  const [expected] = (await runSketchOnUno(combineSketches([source]))).split(SEPARATOR);
+  expect(expected).toMatch(/^(0\s+){9}1\s+1\s+1\.00.*0\.00.*1\s+$/s);
+  expect(runSketchOnEngine(source)).toBe(expected);
 });

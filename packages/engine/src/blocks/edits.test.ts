@@ -15,7 +15,7 @@ import {
   wrapValue,
 } from './edits';
 import { addMissingWait, enablePullup, replacePin } from './fixes';
-import { deleteName, findNameError, normalizeName, replaceName } from './names';
+import { countNameUses, deleteName, findNameError, normalizeName, replaceName } from './names';
 import { formatBlockNotation } from './notation/format-notation';
 import { parseBlockNotation } from './notation/parse-notation';
 import { blockProgramArbitrary, statementArbitrary, valueArbitrary } from './testing/arbitraries';
@@ -148,8 +148,15 @@ describe('names', () => {
     );
   });
 
-  it('deletes a variable and keeps the blocks that its count held', () => {
-    expect(formatInline(deleteName(program, 'variable', 'n'))).toBe('loop:|  wait(1 + 5)|  call n|function n:');
+  it.each([
+    ['count n from 1 to 3:|    wait(n + n)|    wait(7)', 3, 'wait(7)'],
+    ['if n < 5:|    wait(1)|  else:|    wait(2)', 2, 'wait(1)|  wait(2)'],
+    ['if n < 5:|    wait(1)|  else if true:|    wait(2)', 2, 'if true:|    wait(2)|  wait(1)'],
+    ['if true:|    wait(1)|  else if not n:|    wait(2)|  else:', 2, 'if true:|    wait(1)|  else:|  wait(2)'],
+  ])('deletes every block that uses a variable in %s, and keeps the bodies', (statements, useCount, expected) => {
+    const original = parseInline(`loop:|  set n = 1|  ${statements}|  call n|function n:`);
+    expect(countNameUses(original, 'variable', 'n')).toBe(useCount);
+    expect(formatInline(deleteName(original, 'variable', 'n'))).toBe(`loop:|  ${expected}|  call n|function n:`);
   });
 
   it('deletes the calls of a deleted function', () => {

@@ -1,8 +1,8 @@
 import type { Message } from '../diagnostics';
-import { isBlock, MAX_NAME_LENGTH, type Block, type BlockProgram } from './block-program';
-import { getSlotDefinition } from './definitions';
+import { MAX_NAME_LENGTH, type Block, type BlockProgram } from './block-program';
+import { BLOCK_DEFINITIONS } from './definitions';
 import type { NameKind } from './definitions/block-definition';
-import { listBlocks, listFunctionNames, transformProgram } from './tree';
+import { listBlocks, listFunctionNames, listSlotBlocks, transformProgram } from './tree';
 
 // A block refers to a variable or a function through the slot that is named after the kind.
 
@@ -23,8 +23,16 @@ export function findNameError(name: string, existingNames: string[]): Message | 
   return duplicate === undefined ? null : { messageKey: 'blocks:names.duplicate', params: { name: duplicate } };
 }
 
+/** Whether `block` or a value in its slots, at any depth, refers to `name`. */
+function usesName(block: Block, kind: NameKind, name: string): boolean {
+  return [block, ...listBlocks(listSlotBlocks(block))].some(({ slots }) => slots?.[kind] === name);
+}
+
+/** Counts the roots, statements and branches that `deleteName` removes for their use of `name`. */
 export function countNameUses(program: BlockProgram, kind: NameKind, name: string): number {
-  return listBlocks(program.roots).filter((block) => block.slots?.[kind] === name).length;
+  return listBlocks(program.roots).filter(
+    (block) => BLOCK_DEFINITIONS[block.type].shape !== 'value' && usesName(block, kind, name),
+  ).length;
 }
 
 export function addVariable(program: BlockProgram, name: string): BlockProgram {
@@ -41,28 +49,27 @@ export function replaceName(program: BlockProgram, kind: NameKind, oldName: stri
   return { ...result, variables: program.variables.map((name) => (name === oldName ? newName : name)) };
 }
 
-function resetVariableReads(block: Block, name: string): Block {
-  let result = block;
-  for (const [slotName, value] of Object.entries(block.slots ?? {})) {
-    if (!isBlock(value) || value.slots?.variable !== name) continue;
-    result = {
-      ...result,
-      slots: { ...result.slots, [slotName]: getSlotDefinition(block.type, slotName).defaultValue },
-    };
-  }
-  return result;
+/** Returns what remains of `statement` without the clauses, itself or its branches, that match `isDeleted`. */
+function deleteClauses(statement: Block, isDeleted: (clause: Block) => boolean): Block | Block[] {
+  const clauses = [statement, ...(statement.branches ?? [])];
+  const deletedClauses = clauses.filter(isDeleted);
+  if (deletedClauses.length === 0) return statement;
+  const listBodies = (blocks: Block[]): Block[] => blocks.flatMap(({ body }) => body ?? []);
+  const [head, ...branches] = clauses.filter((clause) => !deletedClauses.includes(clause));
+  if (!head || head.type === 'else') return listBodies(clauses);
+  return [{ ...head, type: 'if', branches }, ...listBodies(deletedClauses)];
 }
 
 /**
- * Deletes a function with its calls, or a variable with the statements that assign it. A `count` block leaves its body
- * behind, and a slot that read the variable returns to its default.
+ * Deletes a function with its calls, or a variable with every statement and branch that sets or reads it. The statements
+ * in the body of a deleted statement or branch remain.
  */
 export function deleteName(program: BlockProgram, kind: NameKind, name: string): BlockProgram {
+  const isDeleted = (block: Block): boolean => usesName(block, kind, name);
   const result = transformProgram(program, (block) => {
-    if (block.slots?.[kind] === name && block.type !== 'variable') {
-      return block.type === 'count' ? (block.body ?? []) : [];
-    }
-    return kind === 'variable' ? resetVariableReads(block, name) : block;
+    const { shape } = BLOCK_DEFINITIONS[block.type];
+    if (shape === 'root' && isDeleted(block)) return [];
+    return shape === 'statement' ? deleteClauses(block, isDeleted) : block;
   });
   if (kind === 'function') return result;
   return { ...result, variables: program.variables.filter((variableName) => variableName !== name) };

@@ -112,7 +112,9 @@ export interface ProgramValues {
 export interface StepReport {
   line: number | null;
   blockId: string | null;
-  /** One sentence for a block. Null in a typed sketch. */
+  /** It looked for serial input, and none has been sent. */
+  isWaitingForInput: boolean;
+  /** One sentence for a block. A typed statement has one only while it waits for input. */
   explanation: Message | null;
   changedVariableNames: readonly string[];
   changedPinNames: readonly string[];
@@ -120,7 +122,7 @@ export interface StepReport {
 
 export interface DebugState extends ProgramValues {
   canStepBack: boolean;
-  /** The step that led here. Null at the start, within a statement, and in a run that is not reversible. */
+  /** The step that led here. Null at the start, within a statement that awaits no input, and in a run that is not reversible. */
   lastStep: StepReport | null;
 }
 

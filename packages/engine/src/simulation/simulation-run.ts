@@ -4,8 +4,10 @@ import { reuseElementsIfEqual, reuseIfDeepEqual, reuseIfEqual } from './core/ide
 import { ALL_PINS } from './core/pins';
 import { getSourceLocation, locateLine } from './core/run-context';
 import type { RunPlan } from './core/run-plan';
+import { findBreakpointLine } from './debugger/breakpoint-line';
 import { readProgramValues } from './debugger/inspection';
 import { readProbe, reportPinVoltages } from './debugger/probe';
+import { listReceivers } from './debugger/serial-input';
 import { SPAN_DURATION_US, StepHistory } from './debugger/step-history';
 import { createStepReport, observeBoard } from './debugger/step-report';
 import type { DebugState, PartState, ProgramValues, StepReport, SimulationFrame } from './frame';
@@ -26,15 +28,6 @@ const SLICE_US = 2 * US_PER_MS;
 const BLOCK_SLICE_US = 20 * US_PER_MS;
 /** A step that finds no next statement, as in an idle run or a `wait until` block, ends after this long. */
 const STEP_TIMEOUT_US = 1200 * US_PER_MS;
-
-/** Returns 0 if no statement starts at or after `breakpoint`. */
-function findStepLine({ program, generatedSketch }: RunPlan, breakpoint: Breakpoint): number {
-  const firstLine =
-    typeof breakpoint === 'number'
-      ? breakpoint
-      : (generatedSketch?.sourceMap.linesByBlockId.get(breakpoint)?.firstLine ?? Infinity);
-  return [...program.stepLines].sort((left, right) => left - right).find((line) => line >= firstLine) ?? 0;
-}
 
 export class SimulationRun implements Simulation {
   private readonly scheduler: Scheduler;
@@ -102,12 +95,14 @@ export class SimulationRun implements Simulation {
   }
 
   resolveBreakpoint(breakpoint: Breakpoint): Breakpoint | undefined {
-    const { blockId, line } = locateLine(this.plan, findStepLine(this.plan, breakpoint));
+    const { blockId, line } = locateLine(this.plan, findBreakpointLine(this.plan, breakpoint));
     return blockId ?? line;
   }
 
   setBreakpoints(breakpoints: readonly Breakpoint[]): void {
-    this.scheduler.board.machine.setBreakpoints(breakpoints.map((breakpoint) => findStepLine(this.plan, breakpoint)));
+    this.scheduler.board.machine.setBreakpoints(
+      breakpoints.map((breakpoint) => findBreakpointLine(this.plan, breakpoint)),
+    );
   }
 
   setInput(input: SimulationInput): void {
@@ -116,6 +111,8 @@ export class SimulationRun implements Simulation {
     this.history?.closeSpan();
     this.scheduler.applyInput(input);
     clock.fireDueTimers();
+    // One byte takes as long as hundreds of steps, so text that is sent to a paused run arrives at once.
+    if (this.isPaused) for (const receiver of listReceivers(this.scheduler.board)) receiver.fillBuffer();
   }
 
   getFrame(): SimulationFrame {
@@ -176,8 +173,8 @@ export class SimulationRun implements Simulation {
 
   private reportLastStep(): StepReport | null {
     const { board, isAtStep, isIdle } = this.scheduler;
-    if (!(isAtStep || isIdle) || board.context.diagnostics.hasError) return null;
+    if (board.context.diagnostics.hasError) return null;
     const before = this.history?.inspectPreviousStep(() => observeBoard(this.scheduler));
-    return before ? createStepReport({ board, before, after: observeBoard(this.scheduler) }) : null;
+    return before ? createStepReport({ board, before, after: observeBoard(this.scheduler) }, isAtStep || isIdle) : null;
   }
 }

@@ -69,7 +69,7 @@ export interface Simulation {
   step(): void;
   /** Returns to the start of the previous block or statement. Returns false if the history holds none. */
   stepBack(): boolean;
-  /** Returns the first block or line from `breakpoint` on at which the run can pause. */
+  /** Returns the block or line at which the run pauses for `breakpoint`. */
   resolveBreakpoint(breakpoint: Breakpoint): Breakpoint | undefined;
   setBreakpoints(breakpoints: readonly Breakpoint[]): void;
   setInput(input: SimulationInput): void;

@@ -18,7 +18,7 @@ import {
   type Expression,
 } from '../generator/expression';
 import type { SketchWriter } from '../generator/sketch-writer';
-import { getTextSlot } from '../tree';
+import { getSlot, getTextSlot } from '../tree';
 import {
   CONDITION_SLOT,
   defineAnySlot,
@@ -31,12 +31,23 @@ function getNumbers(block: Block, writer: SketchWriter, slotNames: string[]): Ex
   return slotNames.map((slotName) => writer.getNumber(block, slotName));
 }
 
+/** A text that the learner wrote, such as the code `0042`, is equal only to itself. */
+function mayCompareAsNumbers(block: Block, operator: string): boolean {
+  const isEquality = operator === '==' || operator === '!=';
+  return [getSlot(block, 'left'), getSlot(block, 'right')].every(
+    (operand) => typeof operand !== 'string' || (!isEquality && Number.isFinite(parseFloat(operand))),
+  );
+}
+
 function generateComparison(block: Block, writer: SketchWriter): Expression {
   const left = writer.getValue(block, 'left');
   const right = writer.getValue(block, 'right');
   const operator = getTextSlot(block, 'operator');
   if (getValueType(left) === 'text' && getValueType(right) === 'text') {
-    return createComparison(convertToString(left), operator, right);
+    if (!mayCompareAsNumbers(block, operator)) return createComparison(convertToString(left), operator, right);
+    writer.requireHelper('isNumber');
+    const difference = createCall(writer.requireHelper('compareText'), [left, right], 'float');
+    return createComparison(difference, operator, createLiteral(0));
   }
   // An unsigned time needs no cast when the other side is never negative.
   const needsConversion = [left, right].some((operand) => operand.range.min < 0 || getValueType(operand) === 'text');
@@ -47,14 +58,18 @@ function generateComparison(block: Block, writer: SketchWriter): Expression {
 
 function generateRandom(block: Block, writer: SketchWriter): Expression {
   const bounds = [writer.getInteger(block, 'from'), writer.getInteger(block, 'to')];
-  const [low, high] = bounds[0].range.min > bounds[1].range.max ? bounds.reverse() : bounds;
+  const [low, high] = bounds[0].range.min >= bounds[1].range.max ? bounds.reverse() : bounds;
+  const range = mergeRanges(low.range, high.range);
+  if (low.range.max > high.range.min) {
+    return createVolatile(formatCall(writer.requireHelper('randomBetween'), bounds), 'long', range);
+  }
   // The block includes its upper bound, and random() does not.
   const highValue = getConstantValue(high);
   const limit =
     highValue === null
       ? createArithmetic(high, '+', createLiteral(1))
       : createLiteral(Math.min(highValue + 1, LONG_RANGE.max));
-  return createVolatile(formatCall('random', [low, limit]), 'long', mergeRanges(low.range, high.range));
+  return createVolatile(formatCall('random', [low, limit]), 'long', range);
 }
 
 function generateRound(block: Block, writer: SketchWriter): Expression {

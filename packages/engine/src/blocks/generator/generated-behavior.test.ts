@@ -75,6 +75,12 @@ describe('generated sketches', () => {
     ['count i from 10 to 0 by 5:|  print(i)', '10 5 0'],
     ['set last = -1|count i from 1 to last:|  print(i)', '1 0 -1'],
     ['count i from 0 to 1 by 0.5:|  print(i)', '0.00 0.50 1.00'],
+    ['count i from 0.3 to 0 by 0.1:|  print(i)', '0.30 0.20 0.10 0.00'],
+    ['count i from 0 to 1 by 0.1:|  if i == 0.7 or i == 0.9 or i == 1:|    print(i)', '0.70 0.90 1.00'],
+    ['count i from 0 to 1 by 1 / 3:|  print(i)', '0.00 0.33 0.67 1.00'],
+    ['count i from 1 to 3 by 0:|  print(i)', '1 2 3'],
+    ['change n by 0|count i from 3 to 1 by n:|  print(i)', '3 2 1'],
+    ['set n = 0.5|set n = 0|count i from 1 to 1 by n:|  print(i)', '1.00'],
     ['count i from 32766 to 32767:|  print(i)', '32766 32767'],
     ['set i = "text"|count i from 1 to 2:|  print(i)', '1 2'],
     ['print(join(1, 2))|print(join("a", 1 + 2))|print(join("a", join("b", "c")))', '12 a3 abc'],
@@ -86,8 +92,43 @@ describe('generated sketches', () => {
     expect(codes).toEqual([]);
   });
 
-  it('draw random numbers that include both bounds', () => {
-    expect(new Set(runBody('setup', 'repeat 60:|  print(random(1, 3))').lines)).toEqual(new Set(['1', '2', '3']));
+  it('count by a decimal step to exactly the last value, from literals and from variables', () => {
+    const [start, step] = [fc.integer({ min: -500, max: 500 }), fc.integer({ min: 1, max: 150 })];
+    const property = fc.property(start, step, fc.integer({ min: -60, max: 60 }), (first, size, stepCount) => {
+      const [from, to, by] = [first, first + stepCount * size, size].map((hundredths) => hundredths / 100);
+      for (const header of [`${from} to ${to} by ${by}`, 'a to b by c']) {
+        const { lines } = runBody(
+          'setup',
+          `set a = ${from}|set b = ${to}|set c = ${by}|count i from ${header}:|  change n by 1|  set end = i|print(n)|print(end == b)`,
+        );
+        expect(lines).toEqual([String(Math.abs(stepCount) + 1), '1']);
+      }
+    });
+    fc.assert(property, { seed: 1, numRuns: 40, examples: [[0, 10, 10]] });
+  });
+
+  it.each(['random(1, 3)', 'random(3, 1)', 'random(high, low)', 'random(low, high)', 'random(high, 1)'])(
+    'draw numbers that include both bounds of %s',
+    (value) => {
+      const { lines } = runBody('setup', `set low = 1|set high = 3|repeat 60:|  print(${value})`);
+      expect(new Set(lines)).toEqual(new Set(['1', '2', '3']));
+    },
+  );
+
+  it.each([
+    ['10', '9', 'a > b'],
+    ['-10', '-9.5', 'a < b'],
+    ['5.0', '5', 'a == b'],
+    ['123456789', '123456788', 'a > b'],
+    ['10', '', 'a > "9" and a > b and b == b'],
+    ['42', '', 'a != "0042"'],
+    ['apple', 'pear', 'a < b'],
+    ['10 cats', '9 cats', 'a < b'],
+    ['nan', 'nan', 'a == b'],
+  ])('compare the received lines %j and %j so that %s', (left, right, condition) => {
+    const events = [{ atMs: 5, serial: `${left}\n${right}\n` }];
+    const { lines, codes } = runBody('setup', `set a = readLine()|set b = readLine()|print(${condition})`, { events });
+    expect([lines, codes]).toEqual([['1'], []]);
   });
 
   it.each(['true', 'false'])('count "wait until %s" as a wait', (condition) => {

@@ -9,11 +9,14 @@ const MAX_INCOMING_BYTE_COUNT = 1 << 20;
 /** The receiving half of a serial port: bytes arrive at the baud rate, and are lost while the buffer is full. */
 export class UartReceiver {
   private readonly state;
+  /** How often the program has polled the port, and how many bytes it has taken. The debugger compares them. */
+  readonly activity: { pollCount: number; readByteCount: number };
   private readonly arrivalTimer: Timer;
 
   constructor(private readonly context: RunContext) {
     const { states, clock } = context;
     this.state = states.register({ byteUs: 0, incomingBytes: '', incomingIndex: 0, buffer: '', hasOverflowed: false });
+    this.activity = states.register({ pollCount: 0, readByteCount: 0 });
     this.arrivalTimer = clock.createTimer(states, (dueUs) => this.storeNextByte(dueUs));
   }
 
@@ -23,6 +26,11 @@ export class UartReceiver {
 
   get availableCount(): number {
     return this.state.buffer.length;
+  }
+
+  /** Whether any byte is in the buffer or on its way. */
+  get hasInput(): boolean {
+    return this.state.buffer !== '' || this.arrivalTimer.isScheduled();
   }
 
   open(byteUs: number): void {
@@ -43,6 +51,14 @@ export class UartReceiver {
     if (!this.arrivalTimer.isScheduled()) this.arrivalTimer.schedule(this.context.clock.timeUs + state.byteUs);
   }
 
+  /** Stores at once as many of the incoming bytes as the buffer has room for. */
+  fillBuffer(): void {
+    while (this.arrivalTimer.isScheduled() && this.availableCount < BUFFER_CAPACITY) {
+      this.arrivalTimer.cancel();
+      this.storeNextByte(this.context.clock.timeUs);
+    }
+  }
+
   /** Returns -1 if the buffer is empty. */
   peekByte(): number {
     const { buffer } = this.state;
@@ -51,7 +67,9 @@ export class UartReceiver {
 
   readByte(): number {
     const byte = this.peekByte();
-    if (byte >= 0) this.state.buffer = this.state.buffer.slice(1);
+    if (byte < 0) return byte;
+    this.state.buffer = this.state.buffer.slice(1);
+    this.activity.readByteCount++;
     return byte;
   }
 

@@ -181,6 +181,41 @@ it('lists arrays, structs and text in full', () => {
 
 it('resolves a breakpoint on a comment or a root block to the next statement', () => {
   const sketch = startProgram(writeSketch('', '\n// Wait.\ndelay(5);\n'));
-  expect([4, 5, 99].map((line) => sketch.resolveBreakpoint(line))).toEqual([5, 5, undefined]);
+  expect([4, 5, 99].map((line) => sketch.resolveBreakpoint(line))).toEqual([5, 5, 5]);
   expect(startProgram(writeBlocks('loop:', '  wait(5)')).resolveBreakpoint('b1')).toBe('b2');
+});
+
+it('resolves a breakpoint on a closing brace to the last statement of its block', () => {
+  const simulation = startProgram(writeSketch('\ndelay(1);\n', 'if (millis()) {\ndelay(2);\n} else {\ndelay(3);\n}\n'));
+  expect([4, 7, 9, 10].map((line) => simulation.resolveBreakpoint(line))).toEqual([3, 8, 8, 8]);
+  simulation.setBreakpoints([4]);
+  expect([simulation.advanceTo(100), simulation.getFrame().line]).toEqual(['breakpoint', 3]);
+});
+
+it.each([
+  ['read line', writeBlocks('loop:', '  wait(1)', '  print(readLine())'), 'This block is waiting'],
+  ['read command', writeBlocks('loop:', '  wait(1)', '  readCommand()', '  print(command())'), 'This block is waiting'],
+  [
+    'wait until',
+    writeBlocks('loop:', '  wait(1)', '  waitUntil(serialAvailable())', '  print(readLine())'),
+    'This block is waiting',
+  ],
+  [
+    'a polling loop',
+    writeSketch('Serial.begin(9600);', 'while (!Serial.available());\nSerial.println(Serial.parseInt());'),
+    'Line 3 looks for serial input',
+  ],
+  [
+    'a timed read',
+    writeSketch('Serial.begin(9600);', 'if (Serial.parseInt() == 42) Serial.println(42);'),
+    'Line 3 looks for serial input',
+  ],
+])('says that %s waits for input, and steps on once it is sent', (_name, program, expected) => {
+  const { simulation, reports } = collectReports(program, 2);
+  expect(reports.map(({ isWaitingForInput }) => isWaitingForInput)).toEqual([false, true]);
+  expect(translateMessage(reports[1].explanation)).toContain(expected);
+  simulation.setInput({ serial: '42\n' });
+  expect(simulation.getFrame().debug.lastStep?.isWaitingForInput).toBeFalsy();
+  for (let count = 0; count < 3; count++) simulation.step();
+  expect(simulation.getFrame().serialLines.map(({ text }) => text)).toEqual(['42']);
 });

@@ -1,11 +1,13 @@
 import type { Message, MessageParams } from '../../diagnostics';
 import type { Board } from '../board/board';
+import type { UartReceiver } from '../board/uart-receiver';
 import type { SourceLocation } from '../core/diagnostic-log';
 import type { PinState, ProgramValues } from '../frame';
 
 /** The run at the start of the statement at this location. An idle run has no location. */
 export interface Observation extends ProgramValues, SourceLocation {
   timeUs: number;
+  receiverActivities: UartReceiver['activity'][];
 }
 
 /** One step. `board` is in the state after it. */

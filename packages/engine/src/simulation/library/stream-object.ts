@@ -17,9 +17,16 @@ export const STREAM_FIELDS = {
 export const STREAM_OBJECT_SIZE = 12;
 
 /** Returns the receiver of the stream whose method is running, or null for a `SoftwareSerial` that is not listening. */
-export function pollReceiver(call: NativeCall, board: Board): UartReceiver | null {
-  board.recordPoll();
+function findReceiver(call: NativeCall, board: Board): UartReceiver | null {
   if (readField(call, STREAM_FIELDS.isSoftware) === 0) return board.hardwareSerial.receiver;
   const { receivePin, receiver } = board.softwareSerial;
   return readField(call, STREAM_FIELDS.receivePin) === receivePin ? receiver : null;
+}
+
+/** As `findReceiver`, and records the poll. */
+export function pollReceiver(call: NativeCall, board: Board): UartReceiver | null {
+  board.recordPoll();
+  const receiver = findReceiver(call, board);
+  if (receiver) receiver.activity.pollCount++;
+  return receiver;
 }

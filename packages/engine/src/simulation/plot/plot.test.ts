@@ -25,6 +25,11 @@ describe('printed series', () => {
     ['Light level: 612\n', { 'Light level': [612] }],
     ['sensor = 512\t output = 127\n', { sensor: [512], output: [127] }],
     ['Distance: 20 cm, Humidity: 40%\n', { Distance: [20], Humidity: [40] }],
+    ['Raw 512\nVolts 2.50\nRaw 0\n', { Raw: [512, 0], Volts: [2.5] }],
+    ['Raw 512 | Volts -> 2.50\n', { Raw: [512], Volts: [2.5] }],
+    ['20 cm 8 in\n40%\n', { cm: [20], in: [8], '%': [40] }],
+    ['1 | 2 limit:3\n', { 1: [1], 2: [2], limit: [3] }],
+    ['Sensor 1 = 512\nSensor 2 = 7\n', { 'Sensor 1': [512], 'Sensor 2': [7] }],
     ['low high\n1 2\n', { low: [1], high: [2] }],
     ['Ready\n1\nnan\n1e999\n', { 1: [1] }],
   ])('reads %j', (output, expected) => {

@@ -5,8 +5,10 @@ export const MAX_PRINTED_SERIES_COUNT = 8;
 
 const SEPARATOR_PATTERN = /[\s,]+/;
 /** A number, with a unit such as `%` or `cm` if one follows it. */
-const NUMBER_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?[^\d:=]*$/i;
+const NUMBER_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?([^\d:=]*)$/i;
 const LABEL_END_PATTERN = /[:=]$/;
+/** Dividers around a label, as in `1 | 2` or `Raw -> 512`. */
+const PUNCTUATION_PATTERN = /^[-\s|;/>]+|[-\s|;/>]+$/g;
 
 interface PrintedValue {
   label: string | number;
@@ -17,26 +19,40 @@ interface PrintedValue {
 const valuesByLine = new WeakMap<SerialLine, PrintedValue[]>();
 
 function splitFields(text: string): string[] {
-  return text.replace(/[:=]/g, '$& ').split(SEPARATOR_PATTERN).filter(Boolean);
+  return text
+    .replace(/ ?([:=])/g, '$1 ')
+    .split(SEPARATOR_PATTERN)
+    .filter(Boolean);
 }
 
-/** Reads numbers that are separated by commas, spaces or tabs, each with an optional `label:` or `label =`. */
-function parseValues(text: string): PrintedValue[] {
-  const values: PrintedValue[] = [];
-  for (const column of text.split(/[,\t]/)) {
-    let words: string[] = [];
-    for (const field of splitFields(column)) {
-      if (!NUMBER_PATTERN.test(field)) {
-        words.push(field);
-        continue;
-      }
-      const prefix = words.join(' ');
-      const label = LABEL_END_PATTERN.test(prefix) ? prefix.slice(0, -1).trim() : '';
-      values.push({ label: label || values.length + 1, value: parseFloat(field) });
-      words = [];
-    }
+/**
+ * Reads the numbers in `column`. The words before a number are its label. In a column that starts with a number, the
+ * words after it are, unless they end in `:` or `=`.
+ */
+function parseColumn(column: string): PrintedValue[] {
+  const numbers: string[] = [];
+  const wordGroups: string[][] = [[]];
+  for (const field of splitFields(column)) {
+    if (NUMBER_PATTERN.test(field)) wordGroups[numbers.push(field)] = [];
+    else wordGroups[numbers.length].push(field);
   }
-  return values.filter(({ value }) => Number.isFinite(value));
+  const phrases = wordGroups.map((words) => words.join(' '));
+  return numbers.map((field, index) => {
+    const [before, after] = phrases.slice(index, index + 2);
+    const label =
+      phrases[0] !== '' || LABEL_END_PATTERN.test(before)
+        ? before.replace(LABEL_END_PATTERN, '')
+        : `${field.replace(NUMBER_PATTERN, '$3')} ${LABEL_END_PATTERN.test(after) ? '' : after}`;
+    return { label: label.replace(PUNCTUATION_PATTERN, ''), value: parseFloat(field) };
+  });
+}
+
+function parseValues(text: string): PrintedValue[] {
+  return text
+    .split(/[,\t]/)
+    .flatMap(parseColumn)
+    .map(({ label, value }, index) => ({ label: label || index + 1, value }))
+    .filter(({ value }) => Number.isFinite(value));
 }
 
 function getLineValues(line: SerialLine): PrintedValue[] {
