@@ -14,8 +14,10 @@ export function findBreakpointLine({ program, source, generatedSketch }: RunPlan
     const firstLine = generatedSketch?.sourceMap.linesByBlockId.get(breakpoint)?.firstLine ?? Infinity;
     return stepLines.find((line) => line >= firstLine) ?? 0;
   }
+  const lineText = source.split('\n').at(breakpoint - 1);
+  if (lineText === undefined) return 0;
   const nextLine = stepLines.find((line) => line >= breakpoint);
   const previousLine = stepLines.filter((line) => line <= breakpoint).pop();
-  const isBlockEnd = BLOCK_END_PATTERN.test(source.split('\n')[breakpoint - 1] ?? '');
+  const isBlockEnd = BLOCK_END_PATTERN.test(lineText);
   return (isBlockEnd ? (previousLine ?? nextLine) : (nextLine ?? previousLine)) ?? 0;
 }

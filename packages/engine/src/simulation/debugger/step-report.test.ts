@@ -181,7 +181,7 @@ it('lists arrays, structs and text in full', () => {
 
 it('resolves a breakpoint on a comment or a root block to the next statement', () => {
   const sketch = startProgram(writeSketch('', '\n// Wait.\ndelay(5);\n'));
-  expect([4, 5, 99].map((line) => sketch.resolveBreakpoint(line))).toEqual([5, 5, 5]);
+  expect([4, 5, 99].map((line) => sketch.resolveBreakpoint(line))).toEqual([5, 5, undefined]);
   expect(startProgram(writeBlocks('loop:', '  wait(5)')).resolveBreakpoint('b1')).toBe('b2');
 });
 
