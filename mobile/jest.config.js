@@ -10,7 +10,10 @@ const UNTRANSPILED_PACKAGES = [
   'github-slugger',
 ];
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
 function createProject(platform) {
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPT_PATTERN];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -19,6 +22,8 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/jest-setup.ts'],
     moduleNameMapper: { '\\.svg$': 'react-native-svg', '\\.css$': '<rootDir>/testing/empty-stylesheet.ts' },
+    // Metro passes the same flag for `experiments.reactCompiler`, so the tests run the code that the app runs.
+    transform: { [SCRIPT_PATTERN]: [transformer, { caller: { ...options.caller, supportsReactCompiler: true } }] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

@@ -1,10 +1,4 @@
-import {
-  ErrorBoundary,
-  FloatingTabBar,
-  IsInsideTabsContext,
-  TabScenes,
-  type TabLayoutProps,
-} from '@blinkbench/mobile/components/layout';
+import { ErrorBoundary, FloatingTabBar, IsInsideTabsContext } from '@blinkbench/mobile/components/layout';
 import type { IconName } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { TabParamList } from '@blinkbench/mobile/src/navigation/routes';
@@ -14,7 +8,6 @@ import type { ReactElement } from 'react';
 
 import { deferRoute } from './defer-route';
 import { LearnRoute } from './routes/LearnRoute';
-import { useDeferredComponents } from './useDeferredComponents';
 
 const BuildRoute = deferRoute((components) => components.BuildRoute);
 const ControlRoute = deferRoute((components) => components.ControlRoute);
@@ -31,16 +24,6 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Profile: 'user',
 };
 
-function TabLayout(props: TabLayoutProps): ReactElement {
-  const { components } = useDeferredComponents();
-  return (
-    <IsInsideTabsContext value>
-      <TabScenes {...props} canPrerender={components !== undefined} />
-      <FloatingTabBar {...props} iconsByRouteName={TAB_ICONS} />
-    </IsInsideTabsContext>
-  );
-}
-
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   return (
@@ -48,9 +31,12 @@ export function TabNavigator(): ReactElement {
       backBehavior="fullHistory"
       screenListeners={{ focus: syncIfStale }}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
-      tabBar={() => null}
-      layout={(layoutProps) => <TabLayout {...layoutProps} />}
+      screenLayout={({ children }) => (
+        <IsInsideTabsContext value>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </IsInsideTabsContext>
+      )}
+      tabBar={(props) => <FloatingTabBar {...props} iconsByRouteName={TAB_ICONS} />}
     >
       <Tab.Screen name="Learn" component={LearnRoute} options={{ title: t('tabs.learn') }} />
       <Tab.Screen name="Build" component={BuildRoute} options={{ title: t('tabs.build') }} />

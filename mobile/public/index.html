@@ -66,10 +66,5 @@
         <p lang="es">Activa JavaScript para usar Blinkbench.</p>
       </noscript>
     </div>
-    <script>
-      // The app needs its fonts and the browser's locale data. They load while the entry script downloads and compiles.
-      document.fonts.forEach((font) => font.load().catch(console.warn));
-      setTimeout(() => new Intl.NumberFormat());
-    </script>
   </body>
 </html>

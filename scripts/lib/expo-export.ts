@@ -2,7 +2,6 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
-import { addCompileHints, addFontFaces } from './loading-hints';
 
 export const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../..');
 
@@ -43,9 +42,6 @@ export function exportBundles({ workspace, platforms, outputDirectory, environme
     },
   );
   if (status !== 0) throw new Error(`expo export of ${workspace} exited with status ${status}:\n${stdout}${stderr}`);
-  if (!platforms.includes('web')) return;
-  addCompileHints(outputDirectory);
-  addFontFaces(outputDirectory);
 }
 
 /** Returns the path, from the project root, of every module in the exported bundles. */

@@ -1,19 +1,10 @@
-import {
-  GradientFill,
-  Icon,
-  memoizePressable,
-  Slide,
-  SpringPressable,
-  Text,
-  type IconName,
-} from '@blinkbench/mobile/components/ui';
+import { GradientFill, Icon, Slide, SpringPressable, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { SHADOWS, useTheme } from '@blinkbench/mobile/src/theme';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import type { TabLayoutProps } from './TabScenes';
 
 const BAR_HEIGHT = 70;
 const BAR_MARGIN = 12;
@@ -35,12 +26,7 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
-const TabButton = memoizePressable(function TabButton({
-  title,
-  icon,
-  isSelected,
-  onPress,
-}: TabButtonProps): ReactElement {
+function TabButton({ title, icon, isSelected, onPress }: TabButtonProps): ReactElement {
   return (
     <SpringPressable
       role="tab"
@@ -59,9 +45,9 @@ const TabButton = memoizePressable(function TabButton({
       </Text>
     </SpringPressable>
   );
-});
+}
 
-interface FloatingTabBarProps extends Omit<TabLayoutProps, 'children'> {
+interface FloatingTabBarProps extends BottomTabBarProps {
   iconsByRouteName: Record<string, IconName>;
 }
 

@@ -4,4 +4,3 @@ export { HeaderTitle } from './HeaderTitle';
 export { Screen, ScrollScreen } from './Screen';
 export { ScreenFooter } from './ScreenFooter';
 export { PageHeader, ScreenHeader } from './ScreenHeader';
-export { TabScenes, type TabLayoutProps } from './TabScenes';

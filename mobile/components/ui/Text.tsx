@@ -1,6 +1,6 @@
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { getFontScaleStyle, MAX_FONT_SCALE } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const VARIANT_CLASSES = {
@@ -37,13 +37,7 @@ function wrapMonoGlyphs(children: ReactNode): ReactNode {
   );
 }
 
-export const Text = memo(function Text({
-  variant = 'body',
-  className,
-  style,
-  children,
-  ...textProps
-}: TextProps): ReactElement {
+export function Text({ variant = 'body', className, style, children, ...textProps }: TextProps): ReactElement {
   const fontScaleStyle = getFontScaleStyle(textProps);
   return (
     <NativeText
@@ -55,4 +49,4 @@ export const Text = memo(function Text({
       {variant === 'mono' ? children : wrapMonoGlyphs(children)}
     </NativeText>
   );
-});
+}

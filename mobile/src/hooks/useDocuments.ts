@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { useCallback, useEffect, useEffectEvent, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { getDocumentReference, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
 import {
@@ -14,13 +14,13 @@ import { usePartitionState } from './useRecords';
 
 function useDocumentReference<Value>(collection: DocumentCollection<Value>, id: string): DocumentReference<Value> {
   const partition = useSessionStore((session) => session.partition);
-  return useMemo(() => getDocumentReference(collection, id, partition), [collection, id, partition]);
+  return getDocumentReference(collection, id, partition);
 }
 
 /** Returns the document, and follows its changes in this browser tab and in others. */
 export function useDocument<Value>(collection: DocumentCollection<Value>, id: string): Value | undefined {
   const reference = useDocumentReference(collection, id);
-  const subscribe = useCallback((listener: () => void) => subscribeToDocument(reference, listener), [reference]);
+  const subscribe = (listener: () => void): (() => void) => subscribeToDocument(reference, listener);
   return useSyncExternalStore(subscribe, () => readDocument(reference));
 }
 
@@ -50,12 +50,8 @@ export function useDocuments<Value>(collection: DocumentCollection<Value>): { id
   const textByPath = usePartitionState(
     useShallow((state) => Object.fromEntries([...state.documents].filter(([path]) => path.startsWith(prefix)))),
   );
-  return useMemo(
-    () =>
-      Object.entries(textByPath).flatMap(([path, text]) => {
-        const value = parseDocumentText({ partition, schema: collection.schema, path }, text);
-        return value === undefined ? [] : [{ id: path.slice(prefix.length), value }];
-      }),
-    [collection, partition, prefix, textByPath],
-  );
+  return Object.entries(textByPath).flatMap(([path, text]) => {
+    const value = parseDocumentText({ partition, schema: collection.schema, path }, text);
+    return value === undefined ? [] : [{ id: path.slice(prefix.length), value }];
+  });
 }

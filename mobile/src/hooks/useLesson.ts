@@ -1,6 +1,5 @@
 import { lessonSchema, type Lesson } from '@blinkbench/contracts/content';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { queryClient } from '@blinkbench/mobile/src/lib/query-client';
 import { downloadLesson } from '@blinkbench/mobile/src/services/content.service';
 import { loadBundledLessons } from '@blinkbench/mobile/src/services/content/bundled-content';
@@ -33,7 +32,7 @@ export function useLesson(lessonId: string): LessonState {
   const locale = useSettingsStore((settings) => settings.language);
   const { items, isDownloading } = usePublishedItems(lessonId, locale, downloadLesson);
   const bundle = useQuery(BUNDLED_LESSONS_QUERY, queryClient);
-  const published = useMemo(() => (items?.length ? lessonSchema.safeParse(items[0]) : undefined), [items]);
+  const published = items?.length ? lessonSchema.safeParse(items[0]) : undefined;
   if (published?.error) return { status: 'unsupported' };
   const lesson = published?.data ?? bundle.data?.[locale][lessonId];
   if (lesson?.id === lessonId) return { status: 'ready', lesson };

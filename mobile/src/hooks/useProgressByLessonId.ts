@@ -1,9 +1,7 @@
-import { useMemo } from 'react';
-
 import type { ProgressByLessonId } from '../lib/course-progress';
 import { useRecords } from './useRecords';
 
 export function useProgressByLessonId(): ProgressByLessonId {
   const records = useRecords('progress');
-  return useMemo(() => new Map(records.map((progress) => [progress.lessonId, progress])), [records]);
+  return new Map(records.map((progress) => [progress.lessonId, progress]));
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { listEntriesByStatus, type KindedEntry } from '@blinkbench/mobile/src/services/records/record-reads';
 import type { SyncPhase } from '@blinkbench/mobile/src/services/sync/sync-scheduler';
@@ -18,12 +17,10 @@ export function useSyncStatus(): SyncStatus {
   const phase = useSyncStore((state) => state.phase);
   const entries = usePartitionState(useShallow((state) => state.entries));
   const unreadableCount = usePartitionState((state) => state.unreadablePaths.size);
-  return useMemo(() => {
-    const pendingCount = listEntriesByStatus(entries, 'pending').length;
-    const failedEntries = listEntriesByStatus(entries, 'failed');
-    const summary = phase === 'idle' ? summarizeQueue(pendingCount, failedEntries.length) : phase;
-    return { summary, pendingCount, failedEntries, unreadableCount };
-  }, [entries, phase, unreadableCount]);
+  const pendingCount = listEntriesByStatus(entries, 'pending').length;
+  const failedEntries = listEntriesByStatus(entries, 'failed');
+  const summary = phase === 'idle' ? summarizeQueue(pendingCount, failedEntries.length) : phase;
+  return { summary, pendingCount, failedEntries, unreadableCount };
 }
 
 function summarizeQueue(pendingCount: number, failedCount: number): SyncSummary {

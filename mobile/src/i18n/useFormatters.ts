@@ -4,7 +4,6 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
-import { useMemo } from 'react';
 
 import { joinUnits } from '../lib/typography';
 import { useTranslation } from './useTranslation';
@@ -37,17 +36,14 @@ interface Formatters {
 /** Returns formatters for the user's language. */
 export function useFormatters(): Formatters {
   const { t, language } = useTranslation();
-  return useMemo(
-    () => ({
-      formatMessage: ({ messageKey, params }) => joinUnits(t(messageKey, { ...params })),
-      formatNumber: (value, fractionDigits) => getNumberFormat(language, fractionDigits).format(value),
-      formatSeconds: (timeMs) => `${getNumberFormat(language, 1).format(timeMs / 1000)} s`,
-      formatDateTime: (time) => format(time, 'PPp', { locale: DATE_LOCALES[language] }),
-      formatTimeAgo: (time) =>
-        Date.now() - new Date(time).getTime() < millisecondsInMinute
-          ? t('justNow')
-          : formatDistanceStrict(time, Date.now(), { addSuffix: true, locale: DATE_LOCALES[language] }),
-    }),
-    [t, language],
-  );
+  return {
+    formatMessage: ({ messageKey, params }) => joinUnits(t(messageKey, { ...params })),
+    formatNumber: (value, fractionDigits) => getNumberFormat(language, fractionDigits).format(value),
+    formatSeconds: (timeMs) => `${getNumberFormat(language, 1).format(timeMs / 1000)} s`,
+    formatDateTime: (time) => format(time, 'PPp', { locale: DATE_LOCALES[language] }),
+    formatTimeAgo: (time) =>
+      Date.now() - new Date(time).getTime() < millisecondsInMinute
+        ? t('justNow')
+        : formatDistanceStrict(time, Date.now(), { addSuffix: true, locale: DATE_LOCALES[language] }),
+  };
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldPath, type UseFormReturn } from 'react-hook-form';
+import { useForm, useFormState, type DefaultValues, type FieldPath, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { describeFieldIssue, describeRequestError, getRefusedFieldName } from './error-messages';
@@ -31,9 +31,12 @@ export function useAccountForm<Values extends TextValues>(
     }
   });
 
-  const { isSubmitting } = form.formState;
+  // `form` keeps its identity, so React Compiler would cache its `formState`.
+  const formState = useFormState({ control: form.control });
+  const { isSubmitting } = formState;
   return {
     ...form,
+    formState,
     submit() {
       if (!isSubmitting) void validateAndSend();
     },

@@ -2,7 +2,7 @@ import { SKETCH_BLOCK_TYPES, type BlockProgram } from '@blinkbench/engine/blocks
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { EmptyState, Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BlockPreview } from './blocks/BlockPreview';
@@ -32,7 +32,7 @@ interface BlockEditorProps {
   panel?: ReactNode;
 }
 
-export const BlockEditor = memo(function BlockEditor({
+export function BlockEditor({
   isHidden = false,
   isPaletteOpen,
   onPaletteOpenChange,
@@ -103,7 +103,7 @@ export const BlockEditor = memo(function BlockEditor({
     >
       {renderPanel()}
       <SlotPicker editing={editing} />
-      <BlockPalette editing={editing} isOpen={isPaletteShown} onClose={() => onPaletteOpenChange(false)} />
+      {isPaletteShown && <BlockPalette editing={editing} onClose={() => onPaletteOpenChange(false)} />}
     </EditorSurface>
   );
-});
+}

@@ -2,7 +2,7 @@ import { generateSketch, translateHelperComments, type BlockProgram } from '@bli
 import { CodePanel, CopyCodeButton } from '@blinkbench/mobile/components/features/code-view';
 import { Button, Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -27,8 +27,8 @@ export function GeneratedCodeView({
   onEditAsC,
 }: GeneratedCodeViewProps): ReactElement {
   const { t } = useTranslation('blockEditor');
-  const { source: generatedC, sourceMap } = useMemo(() => generateSketch(program), [program]);
-  const source = useMemo(() => translateHelperComments(generatedC, t), [generatedC, t]);
+  const { source: generatedC, sourceMap } = generateSketch(program);
+  const source = translateHelperComments(generatedC, t);
   const toggleBreakpoint = useLatestCallback((line: number) => {
     const blockId = sourceMap.blockIdByLine.slice(line).find(Boolean);
     if (blockId) onToggleBreakpoint?.(blockId);

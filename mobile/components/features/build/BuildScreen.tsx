@@ -5,7 +5,7 @@ import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayou
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CircuitList } from './CircuitList';
@@ -25,14 +25,11 @@ export function BuildScreen(): ReactElement {
   const [latestDraft, ...olderDrafts] = drafts;
   const isEmpty = drafts.length + savedCircuits.length === 0;
 
-  const openEntry = useCallback(
-    ({ kind, id }: ListEntry) =>
-      navigation.navigate('Circuit', {
-        screen: 'circuit',
-        ...(kind === 'example' ? { circuitId: randomUUID(), example: id } : { circuitId: id }),
-      }),
-    [navigation],
-  );
+  const openEntry = ({ kind, id }: ListEntry): void =>
+    navigation.navigate('Circuit', {
+      screen: 'circuit',
+      ...(kind === 'example' ? { circuitId: randomUUID(), example: id } : { circuitId: id }),
+    });
 
   function createCircuit(): void {
     const number = findUnusedTitleNumber([...drafts, ...savedCircuits], (candidate) =>

@@ -2,7 +2,7 @@ import { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit
 import { Card, IconButton, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ListEntry, StoredEntry } from './list-entries';
@@ -20,12 +20,7 @@ interface CircuitCardProps extends EntryHandlers {
   index: number;
 }
 
-export const CircuitCard = memo(function CircuitCard({
-  entry,
-  index,
-  onOpen,
-  onOpenMenu,
-}: CircuitCardProps): ReactElement {
+export function CircuitCard({ entry, index, onOpen, onOpenMenu }: CircuitCardProps): ReactElement {
   const { t } = useTranslation('build');
   const { formatTimeAgo } = useFormatters();
   const { title } = entry.content;
@@ -61,4 +56,4 @@ export const CircuitCard = memo(function CircuitCard({
       )}
     </View>
   );
-});
+}

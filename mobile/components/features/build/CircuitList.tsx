@@ -2,7 +2,7 @@ import { useBottomClearance } from '@blinkbench/mobile/components/layout';
 import { SectionLabel } from '@blinkbench/mobile/components/ui';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { CircuitCard, type EntryHandlers } from './CircuitCard';
@@ -36,11 +36,8 @@ export function CircuitList({ header, drafts, savedCircuits, ...handlers }: Circ
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / PREFERRED_CARD_WIDTH));
   const [order, setOrder] = useState<SortOrder>('newest');
 
-  const examples = useMemo(
-    () => EXAMPLE_IDS.map((id): ListEntry => ({ kind: 'example', id, content: createExamplePreview(id, t) })),
-    [t],
-  );
-  const sortedCircuits = useMemo(() => sortEntries(savedCircuits, order, language), [savedCircuits, order, language]);
+  const examples = EXAMPLE_IDS.map((id): ListEntry => ({ kind: 'example', id, content: createExamplePreview(id, t) }));
+  const sortedCircuits = sortEntries(savedCircuits, order, language);
   const rows = [drafts, sortedCircuits, examples].flatMap((entries) => createSectionRows(entries, columnCount));
 
   function renderRow({ item: row }: { item: ListRow }): ReactElement {

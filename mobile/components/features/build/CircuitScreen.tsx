@@ -16,7 +16,7 @@ import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useFocusEffect } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import { openCircuitSession, type CircuitSession } from './circuit-session';
@@ -68,7 +68,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
   const record = useRecord('circuits', params.circuitId);
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
-  useFocusEffect(useCallback(() => () => void flushDraft(session, t), [session, t]));
+  useFocusEffect(() => () => void flushDraft(session, t));
 
   async function saveAndConfirm(): Promise<void> {
     if (!(await save())) return;

@@ -1,7 +1,6 @@
 import { useDocuments } from '@blinkbench/mobile/src/hooks/useDocuments';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 import { DRAFTS } from '@blinkbench/mobile/src/services/drafts.service';
-import { useMemo } from 'react';
 
 import { sortEntries, type StoredEntry } from './list-entries';
 
@@ -15,24 +14,21 @@ export function useStoredEntries(): StoredEntries {
   const circuits = useRecords('circuits');
   const drafts = useDocuments(DRAFTS);
 
-  return useMemo(
-    () => ({
-      drafts: sortEntries(
-        drafts.map(({ id, value }) => ({
-          kind: 'draft',
-          id,
-          content: value.content,
-          changedAt: value.editedAt,
-        })),
-        'newest',
-      ),
-      savedCircuits: circuits.map((circuit) => ({
-        kind: 'saved',
-        id: circuit.id,
-        content: circuit,
-        changedAt: circuit.updatedAt,
+  return {
+    drafts: sortEntries(
+      drafts.map(({ id, value }) => ({
+        kind: 'draft',
+        id,
+        content: value.content,
+        changedAt: value.editedAt,
       })),
-    }),
-    [circuits, drafts],
-  );
+      'newest',
+    ),
+    savedCircuits: circuits.map((circuit) => ({
+      kind: 'saved',
+      id: circuit.id,
+      content: circuit,
+      changedAt: circuit.updatedAt,
+    })),
+  };
 }

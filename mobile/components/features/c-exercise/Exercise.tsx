@@ -2,7 +2,7 @@ import { Button, OverflowScrollView, SegmentedTabs } from '@blinkbench/mobile/co
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ExerciseExample, ExerciseTask } from './ExerciseBrief';
@@ -16,13 +16,7 @@ const TABS = [
 
 type Tab = (typeof TABS)[number]['value'];
 
-const ExerciseTabs = memo(function ExerciseTabs({
-  tab,
-  onChange,
-}: {
-  tab: Tab;
-  onChange: (tab: Tab) => void;
-}): ReactElement {
+function ExerciseTabs({ tab, onChange }: { tab: Tab; onChange: (tab: Tab) => void }): ReactElement {
   const { t } = useTranslation('cExercise');
   return (
     <SegmentedTabs
@@ -32,7 +26,7 @@ const ExerciseTabs = memo(function ExerciseTabs({
       onChange={onChange}
     />
   );
-});
+}
 
 interface ExerciseProps extends ExerciseWorkspaceProps {
   figure?: ReactNode;

@@ -2,7 +2,7 @@ import type { ExerciseStep } from '@blinkbench/contracts/content';
 import { CodeBlock, Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OutputBoxes } from './OutputBoxes';
@@ -12,16 +12,13 @@ interface CasePanelProps {
   outputKind: 'output' | 'expected';
 }
 
-export const CasePanel = memo(function CasePanel({
-  exerciseCase: { input, expectedOutput },
-  outputKind,
-}: CasePanelProps): ReactElement {
+export function CasePanel({ exerciseCase: { input, expectedOutput }, outputKind }: CasePanelProps): ReactElement {
   return (
     <View className="gap-2 rounded-panel bg-inset px-3 py-2.5">
       <OutputBoxes input={input} {...{ [outputKind]: expectedOutput }} />
     </View>
   );
-});
+}
 
 /** The children go between the task's text and its expected output. */
 export function ExerciseTask({ step, children }: PropsWithChildren<{ step: ExerciseStep }>): ReactElement {
@@ -40,7 +37,7 @@ export function ExerciseTask({ step, children }: PropsWithChildren<{ step: Exerc
   );
 }
 
-export const ExerciseExample = memo(function ExerciseExample({ example }: Pick<ExerciseStep, 'example'>): ReactElement {
+export function ExerciseExample({ example }: Pick<ExerciseStep, 'example'>): ReactElement {
   const { t } = useTranslation('cExercise');
   return (
     <View className="gap-3">
@@ -54,4 +51,4 @@ export const ExerciseExample = memo(function ExerciseExample({ example }: Pick<E
       <CasePanel exerciseCase={example} outputKind="output" />
     </View>
   );
-});
+}

@@ -4,7 +4,7 @@ import { CodeEditor, type CodeEditorHandle } from '@blinkbench/mobile/components
 import { Button, OverflowScrollView, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { CasePanel } from './ExerciseBrief';
@@ -36,9 +36,9 @@ export function ExerciseWorkspace({
   const editorRef = useRef<CodeEditorHandle>(null);
   const { result, isStale, diagnostics, isChecking, startCheck } = useExerciseCheck(step, source, onGraded);
 
-  const focusDiagnostic = useCallback(({ line, column }: Diagnostic) => {
+  const focusDiagnostic = ({ line, column }: Diagnostic): void => {
     if (line !== undefined) editorRef.current?.focusPosition(line, column);
-  }, []);
+  };
 
   return (
     <>

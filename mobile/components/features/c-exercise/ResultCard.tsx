@@ -2,7 +2,7 @@ import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnosti
 import { describeCheck, type ExerciseResult } from '@blinkbench/engine/grading';
 import { Badge, Card, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { diffOutputs, truncateOutput } from './output-diff';
@@ -75,7 +75,7 @@ function Verdict({ result, isStale, title, message, onSelectDiagnostic, children
   );
 }
 
-export const ResultCard = memo(function ResultCard(props: ResultProps): ReactElement {
+export function ResultCard(props: ResultProps): ReactElement {
   const { t } = useTranslation('cExercise');
   const { formatMessage } = useFormatters();
   const { caseResults, codeChecks } = props.result;
@@ -119,4 +119,4 @@ export const ResultCard = memo(function ResultCard(props: ResultProps): ReactEle
       <OutputBoxes input={input} actual={actualOutput} />
     </Verdict>
   );
-});
+}

@@ -1,7 +1,7 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { gradeExercise, type Exercise, type ExerciseResult } from '@blinkbench/engine/grading';
 import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 interface ExerciseCheck {
   /** It outlives edits, so that the learner can read it while fixing the code. */
@@ -44,7 +44,7 @@ export function useExerciseCheck(
   return {
     result: isCurrent || !check?.result?.isPassed ? check?.result : undefined,
     isStale: !isCurrent,
-    diagnostics: useMemo(() => (currentResult ? listDiagnostics(currentResult) : []), [currentResult]),
+    diagnostics: currentResult ? listDiagnostics(currentResult) : [],
     isChecking,
     startCheck: () => setCheck({ source }),
   };

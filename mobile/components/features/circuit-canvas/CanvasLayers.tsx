@@ -1,6 +1,6 @@
 import type { Size } from '@blinkbench/engine/circuit';
 import type { SchematicLayout, Viewport } from '@blinkbench/engine/layout';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { PartControls } from './controls/PartControls';
@@ -22,7 +22,7 @@ interface CanvasLayersProps {
 }
 
 /** Everything that pans and zooms, from the bottom of the drawing to its top. */
-export const CanvasLayers = memo(function CanvasLayers({
+export function CanvasLayers({
   layout,
   live,
   highlight,
@@ -41,4 +41,4 @@ export const CanvasLayers = memo(function CanvasLayers({
       <PartControls components={components} live={live} onActivate={onActivatePart} />
     </ViewportLayers>
   );
-});
+}

@@ -7,15 +7,7 @@ import {
   type CanvasTarget,
 } from '@blinkbench/engine/layout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import {
-  memo,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useLayoutEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { CanvasLayers } from './CanvasLayers';
@@ -77,10 +69,7 @@ function CanvasContent({
   const isLive = live !== undefined;
   const isEditable = editGestures !== undefined;
   const hasTools = tools !== undefined;
-  const framing = useMemo(
-    () => ({ layout, size, bottomInset, highlight, isLive, isEditable, isFigure, hasTools }),
-    [layout, size, bottomInset, highlight, isLive, isEditable, isFigure, hasTools],
-  );
+  const framing = { layout, size, bottomInset, highlight, isLive, isEditable, isFigure, hasTools };
   const controller = useViewportController(framing);
   const animatedViewport = useAnimatedViewport(controller);
   const bubbleHighlight = useStore(previewStore, ({ preview }) => {
@@ -88,7 +77,7 @@ function CanvasContent({
     return preview.highlight.label ? preview.highlight : undefined;
   });
 
-  const gestures = useMemo(() => new CanvasGestures(controller), [controller]);
+  const gestures = new CanvasGestures(controller);
   useLayoutEffect(() => {
     gestures.setHandlers(
       editGestures ?? { onTap: ({ point, radius }) => onTapTarget?.(findTapTarget(layout, point, radius)) },
@@ -128,7 +117,7 @@ function CanvasContent({
 }
 
 /** Draws a circuit, at rest or live, with pan and zoom. It fills its parent. */
-export const CircuitCanvas = memo(function CircuitCanvas(props: CircuitCanvasProps): ReactElement {
+export function CircuitCanvas(props: CircuitCanvasProps): ReactElement {
   const { t } = useTranslation('circuitCanvas');
   return (
     // A browser scrolls an `overflow: hidden` element to show a focused child, which would shift the drawing.
@@ -136,4 +125,4 @@ export const CircuitCanvas = memo(function CircuitCanvas(props: CircuitCanvasPro
       {(size) => <CanvasContent {...props} size={size} />}
     </MeasuredView>
   );
-});
+}

@@ -1,6 +1,6 @@
 import type { Schematic, Size } from '@blinkbench/engine/circuit';
 import { expandRect, fitViewport } from '@blinkbench/engine/layout';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MeasuredView } from './MeasuredView';
@@ -35,10 +35,10 @@ function DeferredDrawing(props: ThumbnailDrawingProps): ReactElement | null {
 }
 
 /** A decorative picture of a circuit on a transparent background. It fills its parent. */
-export const CircuitThumbnail = memo(function CircuitThumbnail({ schematic }: { schematic: Schematic }): ReactElement {
+export function CircuitThumbnail({ schematic }: { schematic: Schematic }): ReactElement {
   return (
     <MeasuredView aria-hidden className="pointer-events-none flex-1 self-stretch overflow-hidden">
       {(size) => <DeferredDrawing schematic={schematic} size={size} />}
     </MeasuredView>
   );
-});
+}

@@ -1,6 +1,6 @@
 import type { ComponentProps, PartType, Size } from '@blinkbench/engine/circuit';
 import { expandRect, fitViewport, getOutlineBounds } from '@blinkbench/engine/layout';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PartShape } from './scene/PartShape';
@@ -15,7 +15,7 @@ interface PartIconProps extends Size {
 }
 
 /** A decorative picture of one part, as large as fits. */
-export const PartIcon = memo(function PartIcon({ type, props = {}, ...size }: PartIconProps): ReactElement {
+export function PartIcon({ type, props = {}, ...size }: PartIconProps): ReactElement {
   const component = { id: type, type, x: 0, y: 0, props };
   const bounds = expandRect(getOutlineBounds(component), STROKE_MARGIN);
   return (
@@ -25,4 +25,4 @@ export const PartIcon = memo(function PartIcon({ type, props = {}, ...size }: Pa
       </SvgLayer>
     </View>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { PartState } from '@blinkbench/engine/simulation';
-import { useCallback, useLayoutEffect, useRef, useSyncExternalStore } from 'react';
+import { useLayoutEffect, useRef, useSyncExternalStore } from 'react';
 
 import type { LiveCircuit } from './types';
 
@@ -20,10 +20,7 @@ export function usePartState<Selected>(
   componentId: string,
   select: (state: PartState) => Selected,
 ): Selected | undefined {
-  const subscribe = useCallback(
-    (onChange: () => void) => subscribeToPart(live, componentId, onChange),
-    [live, componentId],
-  );
+  const subscribe = (onChange: () => void): (() => void) => subscribeToPart(live, componentId, onChange);
   return useSyncExternalStore(subscribe, () => {
     const state = live?.getPartState(componentId);
     return state && select(state);

@@ -1,7 +1,6 @@
 import { describeComponent, type Component } from '@blinkbench/engine/circuit';
 import type { PartState } from '@blinkbench/engine/simulation';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useMemo } from 'react';
 
 /** Fractions of the rated current. An LED fed through a pull-up is at 0.004. */
 const MIN_DIM_BRIGHTNESS = 0.001;
@@ -20,51 +19,49 @@ export function usePartText(): PartText {
   const { t } = useTranslation('circuitCanvas');
   const { formatMessage, formatNumber } = useFormatters();
 
-  return useMemo(() => {
-    function formatReadout(state: PartState): string | undefined {
-      if ('isPowered' in state && !state.isPowered) return undefined;
-      switch (state.type) {
-        case 'buzzer':
-          return state.frequencyHz > 0 ? `${Math.round(state.frequencyHz)} Hz` : undefined;
-        case 'servo':
-          return `${Math.round(state.angleDegrees)}°`;
-        case 'ultrasonicSensor':
-          return `${Math.round(state.value)} cm`;
-        case 'lightSensor':
-        case 'temperatureSensor':
-          return `${formatNumber(state.outputVoltage ?? 0, 2)} V`;
-        default:
-          return undefined;
-      }
+  function formatReadout(state: PartState): string | undefined {
+    if ('isPowered' in state && !state.isPowered) return undefined;
+    switch (state.type) {
+      case 'buzzer':
+        return state.frequencyHz > 0 ? `${Math.round(state.frequencyHz)} Hz` : undefined;
+      case 'servo':
+        return `${Math.round(state.angleDegrees)}°`;
+      case 'ultrasonicSensor':
+        return `${Math.round(state.value)} cm`;
+      case 'lightSensor':
+      case 'temperatureSensor':
+        return `${formatNumber(state.outputVoltage ?? 0, 2)} V`;
+      default:
+        return undefined;
     }
+  }
 
-    // A run formats states on every frame, so the translations are looked up once.
-    const words = t('states', { returnObjects: true }) as Record<string, string>;
+  // A run formats states on every frame, so the translations are looked up once.
+  const words = t('states', { returnObjects: true }) as Record<string, string>;
 
-    function formatState(state: PartState): string {
-      switch (state.type) {
-        case 'uno':
-          return state.builtInLedBrightness >= MIN_ON_BRIGHTNESS ? words.builtInLedOn : words.builtInLedOff;
-        case 'led':
-          if (state.brightness < MIN_DIM_BRIGHTNESS) return words.off;
-          return state.brightness < MIN_ON_BRIGHTNESS ? words.dim : words.on;
-        case 'pushButton':
-          return state.isPressed ? words.pressed : words.released;
-        case 'potentiometer':
-          return `${Math.round(state.value * 100)}%`;
-        case 'buzzer':
-          return formatReadout(state) ?? words.silent;
-        case 'bluetoothModule':
-          if (!state.isPowered) return words.unpowered;
-          return state.isLinked ? words.linked : words.on;
-        default:
-          return formatReadout(state) ?? words.unpowered;
-      }
+  function formatState(state: PartState): string {
+    switch (state.type) {
+      case 'uno':
+        return state.builtInLedBrightness >= MIN_ON_BRIGHTNESS ? words.builtInLedOn : words.builtInLedOff;
+      case 'led':
+        if (state.brightness < MIN_DIM_BRIGHTNESS) return words.off;
+        return state.brightness < MIN_ON_BRIGHTNESS ? words.dim : words.on;
+      case 'pushButton':
+        return state.isPressed ? words.pressed : words.released;
+      case 'potentiometer':
+        return `${Math.round(state.value * 100)}%`;
+      case 'buzzer':
+        return formatReadout(state) ?? words.silent;
+      case 'bluetoothModule':
+        if (!state.isPowered) return words.unpowered;
+        return state.isLinked ? words.linked : words.on;
+      default:
+        return formatReadout(state) ?? words.unpowered;
     }
+  }
 
-    const formatName = (component: Component): string => formatMessage(describeComponent(component));
-    return { formatName, formatReadout, formatState };
-  }, [t, formatMessage, formatNumber]);
+  const formatName = (component: Component): string => formatMessage(describeComponent(component));
+  return { formatName, formatReadout, formatState };
 }
 
 export function usePartName(): PartText['formatName'] {

@@ -6,7 +6,7 @@ import {
   type CircuitCanvasProps,
 } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
-import { memo, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -42,7 +42,7 @@ export interface CircuitEditorProps extends EditorOptions, Pick<CircuitCanvasPro
 }
 
 /** A controlled editor for a schematic. It fills its parent. */
-export const CircuitEditor = memo(function CircuitEditor(props: CircuitEditorProps): ReactElement {
+export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const { allowedParts, isReadOnly = false, onPaletteOpenChange, onProbe, live, highlight, panel, ref } = props;
   const viewRef = useRef<View>(null);
   const canvasRef = useRef<CircuitCanvasHandle>(null);
@@ -110,7 +110,6 @@ export const CircuitEditor = memo(function CircuitEditor(props: CircuitEditorPro
       )}
       <PanelDock
         subject={panelSubject}
-        isEditable={!isReadOnly}
         hostPanel={panel}
         instructions={props.instructions}
         onHeightChange={setBottomInset}
@@ -126,4 +125,4 @@ export const CircuitEditor = memo(function CircuitEditor(props: CircuitEditorPro
       <DraggedPartIcon previewStore={previewStore} />
     </View>
   );
-});
+}

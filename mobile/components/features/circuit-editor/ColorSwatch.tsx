@@ -1,5 +1,5 @@
 import { capitalizeText } from '@blinkbench/engine/utilities';
-import { getToggleProps, memoizePressable, SpringPressable } from '@blinkbench/mobile/components/ui';
+import { getToggleProps, SpringPressable } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
@@ -12,12 +12,7 @@ interface ColorSwatchProps {
   onPress: () => void;
 }
 
-export const ColorSwatch = memoizePressable(function ColorSwatch({
-  colorName,
-  fill,
-  isSelected,
-  onPress,
-}: ColorSwatchProps): ReactElement {
+export function ColorSwatch({ colorName, fill, isSelected, onPress }: ColorSwatchProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   return (
     <SpringPressable
@@ -34,4 +29,4 @@ export const ColorSwatch = memoizePressable(function ColorSwatch({
       <View className="h-6 w-6 rounded-full border border-track" style={{ backgroundColor: fill }} />
     </SpringPressable>
   );
-});
+}

@@ -16,7 +16,7 @@ import type {
 } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
-import { useMemo, type RefObject } from 'react';
+import type { RefObject } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { clearPreview, previewPlacement, type PreviewStore } from './preview.store';
@@ -96,5 +96,5 @@ export function useEditGestures(
     };
   });
 
-  return useMemo(() => ({ onTap: handleTap, startDrag, startLongPress }), [handleTap, startDrag, startLongPress]);
+  return { onTap: handleTap, startDrag, startLongPress };
 }

@@ -11,7 +11,7 @@ import type { CanvasTarget, SchematicLayout } from '@blinkbench/engine/layout';
 import { usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { isSelectionValid, type Selection } from './selection';
@@ -80,9 +80,6 @@ export function useEditor({ onChange, onUndo, isReadOnly = false, ...options }: 
     }
   });
 
-  const editor = useMemo(
-    () => ({ schematic, layout, setSelection, applyEdit, connectPins, deleteTarget }),
-    [schematic, layout, applyEdit, connectPins, deleteTarget],
-  );
+  const editor = { schematic, layout, setSelection, applyEdit, connectPins, deleteTarget };
   return { editor, selection };
 }

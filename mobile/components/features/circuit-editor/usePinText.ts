@@ -10,7 +10,6 @@ import {
 import { isBoardType, locatePin } from '@blinkbench/engine/layout';
 import { getBoardPinLabel, usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useMemo } from 'react';
 
 const LEG_SYMBOLS: Record<string, string | undefined> = {
   anode: '+',
@@ -54,32 +53,30 @@ export function usePinText(schematic: Schematic): PinText {
   const { formatMessage } = useFormatters();
   const formatPartName = usePartName();
 
-  return useMemo(() => {
-    const createFormatter =
-      (format: (component: Component, pinName: string) => string) =>
-      (pinId: PinId): string => {
-        const location = locatePin(schematic, pinId);
-        return location ? format(location.component, location.pinName) : '';
-      };
-    const formatPart = (component: Component): string => {
-      const name = formatPartName(component);
-      const sameNameParts = schematic.components.filter(
-        (other) => other.type === component.type && formatPartName(other) === name,
-      );
-      return sameNameParts.length > 1 ? `${name} (${sameNameParts.indexOf(component) + 1})` : name;
+  const createFormatter =
+    (format: (component: Component, pinName: string) => string) =>
+    (pinId: PinId): string => {
+      const location = locatePin(schematic, pinId);
+      return location ? format(location.component, location.pinName) : '';
     };
-    return {
-      formatPart,
-      formatPin: createFormatter((component, pinName) => formatMessage(describePin(component, pinName))),
-      formatPinRole: createFormatter((component, pinName) =>
-        component.type === 'uno' ? t(`pinRoles.${getBoardPinRole(pinName)}`) : '',
-      ),
-      formatPinWithPart: createFormatter((component, pinName) => {
-        const pin = formatMessage(describePin(component, pinName));
-        return isBoardType(component.type)
-          ? pin
-          : t('pinOfPart', { pin, part: t(`circuit:parts.${component.type}.name`) });
-      }),
-    };
-  }, [schematic, t, formatMessage, formatPartName]);
+  const formatPart = (component: Component): string => {
+    const name = formatPartName(component);
+    const sameNameParts = schematic.components.filter(
+      (other) => other.type === component.type && formatPartName(other) === name,
+    );
+    return sameNameParts.length > 1 ? `${name} (${sameNameParts.indexOf(component) + 1})` : name;
+  };
+  return {
+    formatPart,
+    formatPin: createFormatter((component, pinName) => formatMessage(describePin(component, pinName))),
+    formatPinRole: createFormatter((component, pinName) =>
+      component.type === 'uno' ? t(`pinRoles.${getBoardPinRole(pinName)}`) : '',
+    ),
+    formatPinWithPart: createFormatter((component, pinName) => {
+      const pin = formatMessage(describePin(component, pinName));
+      return isBoardType(component.type)
+        ? pin
+        : t('pinOfPart', { pin, part: t(`circuit:parts.${component.type}.name`) });
+    }),
+  };
 }

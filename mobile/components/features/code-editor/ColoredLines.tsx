@@ -1,16 +1,12 @@
 import { tokenizeForHighlighting } from '@blinkbench/engine/c/syntax';
 import { CodeTokens, type SourceLine } from '@blinkbench/mobile/components/features/code-view';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getLineTop, type EditorMetrics, type LayerProps } from './useEditorMetrics';
 
-const ColoredLine = memo(function ColoredLine({
-  metrics,
-  text,
-  startsInComment,
-}: SourceLine & { metrics: EditorMetrics }): ReactElement {
+function ColoredLine({ metrics, text, startsInComment }: SourceLine & { metrics: EditorMetrics }): ReactElement {
   return (
     <Text
       allowFontScaling={false}
@@ -20,7 +16,7 @@ const ColoredLine = memo(function ColoredLine({
       <CodeTokens spans={tokenizeForHighlighting(text, startsInComment).spans} />
     </Text>
   );
-});
+}
 
 /** Draws the lines near the view. */
 export function ColoredLines({ store, metrics }: LayerProps): ReactElement {

@@ -1,5 +1,5 @@
 import { isErrorDiagnostic } from '@blinkbench/engine/diagnostics';
-import { memo, type PropsWithChildren, type ReactElement, type RefObject } from 'react';
+import type { PropsWithChildren, ReactElement, RefObject } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -32,11 +32,7 @@ interface EditorViewportProps extends LineMarks {
 }
 
 /** Scrolls the editor's layers. Each subscribes to what it draws, so a keystroke does not render the scroll views. */
-export const EditorViewport = memo(function EditorViewport({
-  store,
-  inputRef,
-  ...marks
-}: EditorViewportProps): ReactElement {
+export function EditorViewport({ store, inputRef, ...marks }: EditorViewportProps): ReactElement {
   const layer = { store, metrics: useEditorMetrics() };
   const { verticalProps, horizontalProps } = useViewport(layer, marks.diagnostics.find(isErrorDiagnostic)?.line);
   const gutterWidth = useStore(store, ({ lines }) => 26 + 8 * String(lines.length).length);
@@ -51,4 +47,4 @@ export const EditorViewport = memo(function EditorViewport({
       </ScrollView>
     </ScrollView>
   );
-});
+}

@@ -1,7 +1,7 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { Icon } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -62,7 +62,7 @@ interface NumberGroupProps {
   width: number;
 }
 
-const NumberGroup = memo(function NumberGroup({ metrics, firstLine, lastLine, width }: NumberGroupProps): ReactElement {
+function NumberGroup({ metrics, firstLine, lastLine, width }: NumberGroupProps): ReactElement {
   return (
     <Text
       aria-hidden
@@ -73,7 +73,7 @@ const NumberGroup = memo(function NumberGroup({ metrics, firstLine, lastLine, wi
       {Array.from({ length: lastLine - firstLine + 1 }, (_, index) => firstLine + index).join('\n')}
     </Text>
   );
-});
+}
 
 /** Draws the numbers in groups, so that a scroll lays out only the group that it adds. */
 function LineNumbers({ store, metrics, width }: LayerProps & { width: number }): ReactElement[] {

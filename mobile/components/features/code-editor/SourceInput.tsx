@@ -1,6 +1,6 @@
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement, type RefObject } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 
 import { INDENT } from './text-edits';
@@ -15,7 +15,7 @@ interface SourceInputProps extends LayerProps {
 }
 
 /** Holds the whole text, invisible, and draws only the caret and the selection. */
-export const SourceInput = memo(function SourceInput({ store, metrics, inputRef }: SourceInputProps): ReactElement {
+export function SourceInput({ store, metrics, inputRef }: SourceInputProps): ReactElement {
   const { t } = useTranslation('codeEditor');
   const { colors } = useTheme();
   const bindingProps = useInputBinding({ store, metrics }, inputRef);
@@ -57,4 +57,4 @@ export const SourceInput = memo(function SourceInput({ store, metrics, inputRef 
       onKeyPress={handleKeyPress}
     />
   );
-});
+}

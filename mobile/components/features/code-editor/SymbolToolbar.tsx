@@ -1,7 +1,7 @@
 import { getToggleProps, Icon, SpringPressable, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, type ReactElement, type RefObject } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { Keyboard, ScrollView, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -61,11 +61,7 @@ interface SymbolToolbarProps {
   breakpoints?: LineBreakpoints;
 }
 
-export const SymbolToolbar = memo(function SymbolToolbar({
-  store,
-  inputRef,
-  breakpoints,
-}: SymbolToolbarProps): ReactElement {
+export function SymbolToolbar({ store, inputRef, breakpoints }: SymbolToolbarProps): ReactElement {
   const { t } = useTranslation('codeEditor');
   const isKeyboardVisible = useIsKeyboardVisible();
 
@@ -103,4 +99,4 @@ export const SymbolToolbar = memo(function SymbolToolbar({
       )}
     </View>
   );
-});
+}

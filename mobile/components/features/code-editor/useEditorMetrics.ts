@@ -1,6 +1,5 @@
 import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
 import { FONT_FAMILIES, useFontScale } from '@blinkbench/mobile/src/theme';
-import { useMemo } from 'react';
 import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 import type { EditorStore } from './editor.store';
@@ -29,22 +28,20 @@ export interface LayerProps {
 
 export function useEditorMetrics(): EditorMetrics {
   const fontScale = useFontScale();
-  return useMemo(() => {
-    const fontSize = Math.round(BASE_FONT_SIZE * fontScale);
-    // Android rounds each line up to whole pixels, which would shift the input against the coloured lines.
-    const lineHeight = PixelRatio.roundToNearestPixel(Math.round(fontSize * LINE_HEIGHT_EM));
-    return {
-      lineHeight,
-      characterWidth: fontSize * CHARACTER_WIDTH_EM,
-      textStyle: {
-        ...NO_LIGATURES_STYLE,
-        fontFamily: FONT_FAMILIES.mono,
-        fontSize,
-        lineHeight: lineHeight - LINE_HEIGHT_TOLERANCE,
-        includeFontPadding: false,
-      },
-    };
-  }, [fontScale]);
+  const fontSize = Math.round(BASE_FONT_SIZE * fontScale);
+  // Android rounds each line up to whole pixels, which would shift the input against the coloured lines.
+  const lineHeight = PixelRatio.roundToNearestPixel(Math.round(fontSize * LINE_HEIGHT_EM));
+  return {
+    lineHeight,
+    characterWidth: fontSize * CHARACTER_WIDTH_EM,
+    textStyle: {
+      ...NO_LIGATURES_STYLE,
+      fontFamily: FONT_FAMILIES.mono,
+      fontSize,
+      lineHeight: lineHeight - LINE_HEIGHT_TOLERANCE,
+      includeFontPadding: false,
+    },
+  };
 }
 
 export function getLineTop(lineIndex: number, { lineHeight }: EditorMetrics): number {

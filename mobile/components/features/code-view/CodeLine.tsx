@@ -2,7 +2,7 @@ import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
 import { getToggleProps } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { CodeText } from './CodeText';
@@ -31,7 +31,7 @@ interface BreakpointToggleProps {
 }
 
 /** Covers its line. */
-const BreakpointToggle = memo(function BreakpointToggle({ line, isOn, onToggle }: BreakpointToggleProps): ReactElement {
+function BreakpointToggle({ line, isOn, onToggle }: BreakpointToggleProps): ReactElement {
   const { t } = useTranslation('codeView');
   return (
     <Pressable
@@ -44,15 +44,15 @@ const BreakpointToggle = memo(function BreakpointToggle({ line, isOn, onToggle }
       {isOn && <View className="-ml-[3px] mt-2 h-2.5 w-2.5 rounded-full bg-danger" />}
     </Pressable>
   );
-});
+}
 
-const LineText = memo(function LineText({ text, startsInComment }: SourceLine): ReactElement {
+function LineText({ text, startsInComment }: SourceLine): ReactElement {
   return (
     <CodeText isSelectable className="flex-1 pl-1 text-caption leading-5 text-code-ink">
       <CodeTokens spans={tokenizeForHighlighting(text.trimStart(), startsInComment).spans} />
     </CodeText>
   );
-});
+}
 
 interface CodeLineProps extends SourceLine {
   /** Starts at 1. */
@@ -64,7 +64,7 @@ interface CodeLineProps extends SourceLine {
   onHeightChange?: (line: number, height: number) => void;
 }
 
-export const CodeLine = memo(function CodeLine({
+export function CodeLine({
   line,
   lineCount,
   text,
@@ -90,4 +90,4 @@ export const CodeLine = memo(function CodeLine({
       {onToggleBreakpoint && <BreakpointToggle line={line} isOn={hasBreakpoint} onToggle={onToggleBreakpoint} />}
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CodeLine } from './CodeLine';
@@ -6,7 +6,7 @@ import { splitListingLines } from './highlight-source';
 
 /** Numbered, coloured C at its natural height, for a `bg-code` surface. Long lines wrap. */
 export function CodeLines({ source }: { source: string }): ReactElement {
-  const lines = useMemo(() => splitListingLines(source), [source]);
+  const lines = splitListingLines(source);
   return (
     <View className="py-3">
       {lines.map((sourceLine, index) => (

@@ -1,7 +1,7 @@
 import type { LineRange } from '@blinkbench/engine/blocks';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { CodeLine, countLineColumns } from './CodeLine';
@@ -34,7 +34,7 @@ export function CodePanel({
   className,
 }: CodePanelProps): ReactElement {
   const { t } = useTranslation('codeView');
-  const lines = useMemo(() => splitListingLines(source), [source]);
+  const lines = splitListingLines(source);
   const {
     firstLine,
     lastLine,

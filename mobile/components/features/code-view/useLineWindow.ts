@@ -1,6 +1,6 @@
 import { HOLD_DURATIONS_MS } from '@blinkbench/mobile/src/lib/scroll-holds';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
-import { startTransition, useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { startTransition, useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { Dimensions, type ScrollView, type ScrollViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { shallow } from 'zustand/shallow';
@@ -16,6 +16,12 @@ interface WindowedLines extends LineWindow {
   recordLineHeight: (line: number, height: number) => void;
 }
 
+function useLineLayout(lineCount: number, viewWidth: number): LineLayout {
+  // Android scales fonts non-linearly, so no height is known at another scale.
+  const columnCount = useFontScale() === 1 ? countFittingColumns(viewWidth) : 0;
+  return new LineLayout(lineCount, columnCount);
+}
+
 /**
  * Selects the lines near the view, and scrolls to `targetLine` when it changes; 0 stands for none. While `isRunning`, it
  * scrolls only when no hold is active. A FlatList would show an empty frame after each jump, since it renders the new
@@ -28,9 +34,7 @@ export function useLineWindow(
   initialHeight: number,
 ): WindowedLines {
   const [viewSize, setViewSize] = useState(() => ({ width: Dimensions.get('window').width, height: 0 }));
-  // Android scales fonts non-linearly, so no height is known at another scale.
-  const columnCount = useFontScale() === 1 ? countFittingColumns(viewSize.width) : 0;
-  const layout = useMemo(() => new LineLayout(lineCount, columnCount), [lineCount, columnCount]);
+  const layout = useLineLayout(lineCount, viewSize.width);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollRef = useRef({ offset: 0, holdEndMs: 0 });
   const [lineWindow, setLineWindow] = useState(() => layout.getVisibleWindow(0, initialHeight));

@@ -1,7 +1,7 @@
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
 import type { DiscoveredDevice } from '@blinkbench/mobile/src/adapters/bluetooth';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -39,22 +39,11 @@ export function useControlSession(): ControlSession {
   });
   const [session] = useState(() => new ControlSession(bluetoothLink, rememberDevice));
 
-  const detachRef = useRef<() => void>(undefined);
-  useFocusEffect(
-    useCallback(() => {
-      // Not on mount: the tab mounts in the background, and on iOS the first use of the link prompts for permission.
-      detachRef.current ??= attachSession(session);
-      void session.setVisible(true);
-      return () => void session.setVisible(false);
-    }, [session]),
-  );
-  useEffect(
-    () => () => {
-      detachRef.current?.();
-      detachRef.current = undefined;
-    },
-    [],
-  );
+  useEffect(() => attachSession(session), [session]);
+  useFocusEffect(() => {
+    void session.setVisible(true);
+    return () => void session.setVisible(false);
+  });
 
   return session;
 }

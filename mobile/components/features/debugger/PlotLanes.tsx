@@ -3,7 +3,7 @@ import { MeasuredView } from '@blinkbench/mobile/components/features/circuit-can
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -55,12 +55,7 @@ interface PlotLanesProps extends Range {
 }
 
 /** One lane for the printed series and one for each pin. New samples render only the lines in them. */
-export const PlotLanes = memo(function PlotLanes({
-  controller,
-  hasSeries,
-  plottedPinNames,
-  ...valueRange
-}: PlotLanesProps): ReactElement {
+export function PlotLanes({ controller, hasSeries, plottedPinNames, ...valueRange }: PlotLanesProps): ReactElement {
   const { t } = useTranslation('debugger');
   const { formatNumber } = useFormatters();
   const [max, min] = [valueRange.max, valueRange.min].map((value) => formatNumber(value));
@@ -83,4 +78,4 @@ export const PlotLanes = memo(function PlotLanes({
       ))}
     </View>
   );
-});
+}

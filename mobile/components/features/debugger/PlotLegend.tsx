@@ -3,7 +3,7 @@ import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -13,13 +13,13 @@ import { SeriesMarker } from './SeriesMarker';
 const SWATCH_SIZE = 14;
 const ROW_COUNT = 2;
 
-const Swatch = memo(function Swatch({ seriesIndex }: { seriesIndex: number }): ReactElement {
+function Swatch({ seriesIndex }: { seriesIndex: number }): ReactElement {
   return (
     <Svg aria-hidden width={SWATCH_SIZE} height={SWATCH_SIZE}>
       <SeriesMarker seriesIndex={seriesIndex} x={SWATCH_SIZE / 2} y={SWATCH_SIZE / 2} />
     </Svg>
   );
-});
+}
 
 interface LegendItemProps {
   seriesIndex: number;
@@ -27,7 +27,7 @@ interface LegendItemProps {
   value: number;
 }
 
-const LegendItem = memo(function LegendItem({ seriesIndex, label, value }: LegendItemProps): ReactElement {
+function LegendItem({ seriesIndex, label, value }: LegendItemProps): ReactElement {
   const { t } = useTranslation('debugger');
   const { formatNumber } = useFormatters();
   const color = useTheme().colors[SERIES_STYLES[seriesIndex].color];
@@ -40,7 +40,7 @@ const LegendItem = memo(function LegendItem({ seriesIndex, label, value }: Legen
       </Text>
     </View>
   );
-});
+}
 
 /** The marker, name and latest value of each series. */
 export function PlotLegend({ series }: { series: readonly PlotSeries[] }): ReactElement {

@@ -3,7 +3,7 @@ import { CodeText } from '@blinkbench/mobile/components/features/code-view';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { IconButton, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -25,11 +25,9 @@ function PlotterContent({ controller, instruments: { plottedPinNames } }: Plotte
   const outputTimeMs = useStore(controller.store, (state) => state.outputTimeMs);
   const serialLines = useStore(controller.store, (state) => state.serialLines);
   const firstLineText = useStore(controller.store, (state) => state.firstLineText);
-  const plot = useMemo(() => {
-    const series = parsePrintedSeries(serialLines, firstLineText);
-    const timeRange = getTimeRange(series, outputTimeMs, serialLines.at(0)?.index !== 0);
-    return { series, timeRange, valueRange: getValueRange(series, timeRange.min) };
-  }, [serialLines, firstLineText, outputTimeMs]);
+  const series = parsePrintedSeries(serialLines, firstLineText);
+  const timeRange = getTimeRange(series, outputTimeMs, serialLines.at(0)?.index !== 0);
+  const plot = { series, timeRange, valueRange: getValueRange(series, timeRange.min) };
 
   if (plot.series.length + plottedPinNames.length === 0) {
     return (

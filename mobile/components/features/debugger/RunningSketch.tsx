@@ -4,12 +4,12 @@ import {
   selectIsActive,
   selectIsStepping,
   useBreakpoints,
-  useVisibleRunState,
   type SimulationController,
 } from '@blinkbench/mobile/components/features/simulation';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
 
 import { BreakpointAdjuster } from './BreakpointAdjuster';
 
@@ -22,10 +22,10 @@ interface RunningSketchProps {
 }
 
 /** The typed sketch of an active run, with its current line marked. A tap on a line toggles a breakpoint. */
-export const RunningSketch = memo(function RunningSketch({ controller, program }: RunningSketchProps): ReactElement {
-  const line = useVisibleRunState(controller, (state) => (state.steppedStatement ?? state).line ?? 0);
-  const isStepping = useVisibleRunState(controller, selectIsStepping);
-  const isActive = useVisibleRunState(controller, selectIsActive);
+export function RunningSketch({ controller, program }: RunningSketchProps): ReactElement {
+  const line = useStore(controller.store, (state) => (state.steppedStatement ?? state).line ?? 0);
+  const isStepping = useStore(controller.store, selectIsStepping);
+  const isActive = useStore(controller.store, selectIsActive);
   const breakpoints = useBreakpoints(controller, program);
   const [adjustedLine, setAdjustedLine] = useState<number | null>(null);
   if (!isActive && adjustedLine !== null) setAdjustedLine(null);
@@ -52,4 +52,4 @@ export const RunningSketch = memo(function RunningSketch({ controller, program }
       )}
     </View>
   );
-});
+}

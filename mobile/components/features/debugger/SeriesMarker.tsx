@@ -1,6 +1,6 @@
 import { Polygon } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { SERIES_STYLES } from './series-styles';
 
@@ -10,7 +10,7 @@ interface SeriesMarkerProps {
   y: number;
 }
 
-export const SeriesMarker = memo(function SeriesMarker({ seriesIndex, x, y }: SeriesMarkerProps): ReactElement {
+export function SeriesMarker({ seriesIndex, x, y }: SeriesMarkerProps): ReactElement {
   const { colors } = useTheme();
   const { color, markerPoints, isMarkerFilled } = SERIES_STYLES[seriesIndex];
   return (
@@ -23,4 +23,4 @@ export const SeriesMarker = memo(function SeriesMarker({ seriesIndex, x, y }: Se
       strokeLinejoin="round"
     />
   );
-});
+}

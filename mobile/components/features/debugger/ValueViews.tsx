@@ -3,7 +3,7 @@ import { SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
-import { memo, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useWatchedValues, type WatchedValue } from './useWatchedValues';
@@ -14,13 +14,7 @@ const TILE_GAP = 8;
 const MAX_VISIBLE_TILE_COUNT = 3.3;
 
 /** A tile of `width`, or else a row. */
-const ValueItem = memo(function ValueItem({
-  kind,
-  label,
-  text,
-  isChanged,
-  width,
-}: WatchedValue & { width?: number }): ReactElement {
+function ValueItem({ kind, label, text, isChanged, width }: WatchedValue & { width?: number }): ReactElement {
   const { t } = useTranslation('debugger');
   const isRow = width === undefined;
   return (
@@ -52,7 +46,7 @@ const ValueItem = memo(function ValueItem({
       </Text>
     </View>
   );
-});
+}
 
 /** The variables and pins in one row, which scrolls to the first that changed. */
 export function ValueStrip({ controller }: { controller: SimulationController }): ReactElement | null {

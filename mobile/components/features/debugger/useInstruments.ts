@@ -1,7 +1,7 @@
 import type { LiveCircuit } from '@blinkbench/mobile/components/features/circuit-canvas';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { toggleElement } from '@blinkbench/mobile/src/lib/arrays';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 export const MAX_PLOTTED_PIN_COUNT = 3;
 
@@ -18,20 +18,21 @@ export interface Instruments {
   liveCircuit: LiveCircuit;
 }
 
+function addWireCurrents(controller: SimulationController): LiveCircuit {
+  const { subscribe, getPartState, setInput } = controller;
+  return {
+    subscribe,
+    getPartState,
+    setInput,
+    getWireCurrentMa: (wireId) => controller.readProbe({ kind: 'wire', wireId })?.currentMa ?? 0,
+  };
+}
+
 export function useInstruments(controller: SimulationController): Instruments {
   const [isCurrentVisible, setIsCurrentVisible] = useState(false);
   const [isPlotterVisible, setIsPlotterVisible] = useState(false);
   const [plottedPinNames, setPlottedPinNames] = useState<string[]>([]);
-  const liveCircuit = useMemo((): LiveCircuit => {
-    if (!isCurrentVisible) return controller;
-    const { subscribe, getPartState, setInput } = controller;
-    return {
-      subscribe,
-      getPartState,
-      setInput,
-      getWireCurrentMa: (wireId) => controller.readProbe({ kind: 'wire', wireId })?.currentMa ?? 0,
-    };
-  }, [controller, isCurrentVisible]);
+  const liveCircuit = isCurrentVisible ? addWireCurrents(controller) : controller;
 
   return {
     isCurrentVisible,

@@ -6,7 +6,7 @@ import { usePinText } from '@blinkbench/mobile/components/features/circuit-edito
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -61,11 +61,13 @@ export function useProbe(controller: SimulationController, schematic: Schematic)
   if (isStopped && target) setTarget(null);
 
   return {
-    highlight: useMemo(() => {
-      if (!target) return undefined;
-      const label = <ProbeLabel controller={controller} schematic={schematic} target={target} />;
-      return { tone: 'probe', label, ...listTargetIds(target) };
-    }, [controller, schematic, target]),
+    highlight: target
+      ? {
+          tone: 'probe',
+          label: <ProbeLabel controller={controller} schematic={schematic} target={target} />,
+          ...listTargetIds(target),
+        }
+      : undefined,
     setTarget: useLatestCallback((tappedTarget: CanvasTarget | null) => {
       const component = tappedTarget?.kind === 'component' && findComponent(schematic, tappedTarget.componentId);
       // Operating a button must not cover what it controls, nor move the probe that watches its effect.

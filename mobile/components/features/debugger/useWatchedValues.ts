@@ -1,6 +1,7 @@
 import { MAX_PWM_DUTY, type PinState } from '@blinkbench/engine/simulation';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 export interface WatchedValue {
@@ -16,8 +17,17 @@ export function useWatchedValues(controller: SimulationController): WatchedValue
   const { t } = useTranslation('debugger');
   const { formatNumber } = useFormatters();
   const debug = useStore(controller.store, (state) => state.frame?.debug);
+  const [globalVariables, setGlobalVariables] = useState(() => controller.listGlobalVariables());
   // At full speed, the variables are read again whenever the clock's text changes.
-  useStore(controller.store, (state) => state.clockMs);
+  useEffect(
+    () =>
+      controller.store.subscribe((state, previous) => {
+        if (state.clockMs !== previous.clockMs || state.status !== previous.status) {
+          setGlobalVariables(controller.listGlobalVariables());
+        }
+      }),
+    [controller],
+  );
   const { changedVariableNames = [], changedPinNames = [] } = debug?.lastStep ?? {};
 
   function formatPin({ name, mode, level, voltage, waveform }: PinState): string {
@@ -30,7 +40,7 @@ export function useWatchedValues(controller: SimulationController): WatchedValue
   }
 
   return [
-    ...(debug?.variables ?? controller.listGlobalVariables()).map(({ name, text }): WatchedValue => ({
+    ...(debug?.variables ?? globalVariables).map(({ name, text }): WatchedValue => ({
       kind: 'variable',
       label: name,
       text,

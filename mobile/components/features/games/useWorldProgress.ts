@@ -1,11 +1,10 @@
 import { useChallenges } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
-import { useMemo } from 'react';
 
 import { listWorldProgress, type WorldProgress } from './game-progress';
 
 export function useWorldProgress(): WorldProgress[] {
   const challenges = useChallenges().items;
   const submissions = useRecords('submissions');
-  return useMemo(() => listWorldProgress(challenges, submissions), [challenges, submissions]);
+  return listWorldProgress(challenges, submissions);
 }

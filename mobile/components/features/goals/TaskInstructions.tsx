@@ -1,7 +1,7 @@
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { OverflowScrollView } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 /** Four lines in a window of height 640. */
@@ -10,7 +10,7 @@ const MAX_HEIGHT_FRACTION = 0.113;
 const MIN_HIDDEN_HEIGHT = 2;
 
 /** A task's text in a few lines, for the top of an editing panel that covers the goal panel. A longer text scrolls. */
-export const TaskInstructions = memo(function TaskInstructions({ source }: { source: string }): ReactElement {
+export function TaskInstructions({ source }: { source: string }): ReactElement {
   const { t } = useTranslation('goals');
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   return (
@@ -25,4 +25,4 @@ export const TaskInstructions = memo(function TaskInstructions({ source }: { sou
       </OverflowScrollView>
     </View>
   );
-});
+}

@@ -5,12 +5,12 @@ import { Badge, Card, ProgressBar, Text } from '@blinkbench/mobile/components/ui
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { getCourseProgress } from '@blinkbench/mobile/src/lib/course-progress';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 const COVER_ASPECT_RATIOS = { course: 280 / 112, project: 156 / 88, cLesson: 280 / 112 };
 
-const CodeCover = memo(function CodeCover({ source }: { source: string }): ReactElement {
+function CodeCover({ source }: { source: string }): ReactElement {
   return (
     <View
       aria-hidden
@@ -29,7 +29,7 @@ const CodeCover = memo(function CodeCover({ source }: { source: string }): React
       ))}
     </View>
   );
-});
+}
 
 /** Renders after its card, as an image would load, since it has ten times the card's elements. */
 function SvgCover({ markup }: { markup: string }): ReactElement | null {

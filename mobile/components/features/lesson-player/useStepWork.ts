@@ -4,7 +4,6 @@ import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
 import { useDocument, useExternalRevision } from '@blinkbench/mobile/src/hooks/useDocuments';
 import { editDocument, getDocument, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
-import { useCallback } from 'react';
 
 import { findCarriedCircuit, stepWorkSchema, type StepWork } from './lesson-work';
 
@@ -31,10 +30,8 @@ export function getCarriedCircuit(lesson: Lesson, stepIndex: number): CircuitCon
 /** Follows and edits the learner's stored work on one step. `updateWork` is stable. */
 export function useStepWork(lessonId: string, stepId: string): StepWorkState {
   const id = getStepWorkId(lessonId, stepId);
-  const updateWork = useCallback(
-    (changes: Partial<StepWork>) => editDocument(STEP_WORK, id, (work = EMPTY_WORK) => ({ ...work, ...changes })),
-    [id],
-  );
+  const updateWork = (changes: Partial<StepWork>): void =>
+    editDocument(STEP_WORK, id, (work = EMPTY_WORK) => ({ ...work, ...changes }));
   return { work: useDocument(STEP_WORK, id) ?? EMPTY_WORK, updateWork };
 }
 

@@ -1,5 +1,5 @@
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMarkdown } from 'react-native-marked';
 
@@ -12,12 +12,8 @@ interface MarkdownProps {
   className?: string;
 }
 
-export const Markdown = memo(function Markdown({
-  source,
-  textClassName = 'text-base text-muted',
-  className,
-}: MarkdownProps): ReactElement {
-  const renderer = useMemo(() => new ThemedRenderer(textClassName), [textClassName]);
+export function Markdown({ source, textClassName = 'text-base text-muted', className }: MarkdownProps): ReactElement {
+  const renderer = new ThemedRenderer(textClassName);
   const elements = useMarkdown(source, { renderer });
   return <View className={mergeClasses('gap-3', className)}>{elements}</View>;
-});
+}

@@ -1,6 +1,5 @@
 import { useChallenges, useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
-import { useMemo } from 'react';
 
 import { computeAchievements, type Achievements } from './achievements';
 
@@ -9,8 +8,5 @@ export function useAchievements(): Achievements {
   const submissions = useRecords('submissions');
   const courses = useCourses().items;
   const challenges = useChallenges().items;
-  return useMemo(
-    () => computeAchievements({ progress, submissions }, { courses, challenges }),
-    [progress, submissions, courses, challenges],
-  );
+  return computeAchievements({ progress, submissions }, { courses, challenges });
 }

@@ -1,7 +1,6 @@
 export { ClockStatus, StatusLine } from './pane/StatusLine';
 export { LastOutputSwitch } from './serial/LastOutputSwitch';
 export { ModuleController } from './inputs/ModuleController';
-export { PrerenderGate } from './PrerenderGate';
 export { ProblemPanel } from './problems/ProblemPanel';
 export { hasSensorControls, SensorControls } from './inputs/SensorControls';
 export { SerialMonitor } from './serial/SerialMonitor';
@@ -17,4 +16,3 @@ export { useBreakpoints } from './run/useBreakpoints';
 export { useProblems, type Problems } from './problems/useProblems';
 export { useRunPreparation } from './run/useRunPreparation';
 export { useSimulationController } from './run/useSimulationController';
-export { useVisibleRunState } from './useVisibleRunState';

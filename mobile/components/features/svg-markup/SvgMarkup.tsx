@@ -1,4 +1,4 @@
-import { memo, useId, useMemo, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { parse as parseSvg, SvgAst, type JsxAST } from 'react-native-svg';
 
@@ -19,13 +19,13 @@ function parseMarkup(markup: string, idPrefix: string): JsxAST | null {
 }
 
 /** Draws a picture from the content over the whole of its parent. */
-export const SvgMarkup = memo(function SvgMarkup({ markup, fit = 'contain' }: SvgMarkupProps): ReactElement {
+export function SvgMarkup({ markup, fit = 'contain' }: SvgMarkupProps): ReactElement {
   const idPrefix = useId();
-  const tree = useMemo(() => parseMarkup(markup, idPrefix), [markup, idPrefix]);
+  const tree = parseMarkup(markup, idPrefix);
   const preserveAspectRatio = fit === 'cover' ? 'xMidYMid slice' : 'xMidYMid meet';
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 web:[content-visibility:auto]">
       <SvgAst ast={tree} override={{ width: '100%', height: '100%', preserveAspectRatio }} />
     </View>
   );
-});
+}

@@ -10,8 +10,7 @@ import {
   WarningRow,
   type RunStatus,
 } from '@blinkbench/mobile/components/features/simulation';
-import { RetainedView } from '@blinkbench/mobile/components/ui';
-import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useStore } from 'zustand';
 
 import { OpenProblemPanel } from './OpenProblemPanel';
@@ -67,11 +66,9 @@ export function CircuitPane({
   const isActive = status !== 'stopped';
   const isPaneVisible = hasPane && isActive && !workbench.isCodeInFront && !problems.openProblem;
   const isProgramBeside = workbench.isWide && workbench.isCodeVisible;
-  // The pane mounts out of sight once a run has been prepared, so that Run only has to show it.
-  const isRunPrepared = useStore(controller.store, ({ runProgram }) => runProgram !== null);
 
   const probe = useProbe(controller, schematic);
-  const setPartsPaletteOpen = useCallback((isOpen: boolean) => setPaletteOpen('circuit', isOpen), [setPaletteOpen]);
+  const setPartsPaletteOpen = (isOpen: boolean): void => setPaletteOpen('circuit', isOpen);
 
   function renderLastOutput(goalPanel: ReactNode): ReactElement {
     if (goalPanel) return <LastOutputSwitch controller={controller}>{goalPanel}</LastOutputSwitch>;
@@ -80,23 +77,16 @@ export function CircuitPane({
 
   function renderPane(): ReactElement {
     return (
-      <RetainedView
-        isVisible={isPaneVisible}
-        isContained={false}
-        className={isPaneVisible ? 'shrink' : 'absolute inset-x-0 bottom-0'}
-      >
-        <SimulationPane
-          isVisible={isPaneVisible}
-          controller={controller}
-          schematic={schematic}
-          problems={problems}
-          programView={!isProgramBeside && <RunningProgram workbench={workbench} size="compact" />}
-          stepPanel={workbench.isStepping && <StepPanel controller={controller} hasValues />}
-          plotter={instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />}
-          selectedTab={paneTab}
-          onSelectTab={setPaneTab}
-        />
-      </RetainedView>
+      <SimulationPane
+        controller={controller}
+        schematic={schematic}
+        problems={problems}
+        programView={!isProgramBeside && <RunningProgram workbench={workbench} size="compact" />}
+        stepPanel={workbench.isStepping && <StepPanel controller={controller} hasValues />}
+        plotter={instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />}
+        selectedTab={paneTab}
+        onSelectTab={setPaneTab}
+      />
     );
   }
 
@@ -136,7 +126,7 @@ export function CircuitPane({
       instructions={instructions}
       panel={
         <>
-          {hasPane && isRunPrepared && renderPane()}
+          {isPaneVisible && renderPane()}
           {renderPanel()}
         </>
       }

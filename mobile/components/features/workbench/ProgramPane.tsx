@@ -2,7 +2,7 @@ import { EMPTY_BLOCK_PROGRAM, translateHelperComments, type BlockProgram } from 
 import { createProgram, type Program } from '@blinkbench/engine/simulation';
 import { BlockEditor, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
 import { StepPanel } from '@blinkbench/mobile/components/features/debugger';
-import { PrerenderGate, useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
+import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
 import { Banner, Button, RetainedView } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
@@ -146,9 +146,7 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
   return (
     <View className="flex-1">
       <RetainedView isVisible={isEditorVisible} className="absolute inset-0">
-        <PrerenderGate controller={workbench.controller} isVisible={isEditorVisible}>
-          {renderEditor(isEditorVisible && panel)}
-        </PrerenderGate>
+        {renderEditor(isEditorVisible && panel)}
       </RetainedView>
       {workbench.isCodeVisible && !isEditorVisible && renderReadOnlyView()}
     </View>

@@ -1,6 +1,6 @@
 import { BlockProgramView } from '@blinkbench/mobile/components/features/block-editor';
 import { RunningSketch } from '@blinkbench/mobile/components/features/debugger';
-import { selectIsActive, useBreakpoints, useVisibleRunState } from '@blinkbench/mobile/components/features/simulation';
+import { selectIsActive, useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
 import { Banner } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
@@ -18,9 +18,9 @@ export function RunningProgram({ workbench, size }: RunningProgramProps): ReactE
   const { t } = useTranslation('workbench');
   const { controller } = workbench;
   const program = useStore(controller.store, (state) => state.runProgram) ?? workbench.history.getState().value.program;
-  const isActive = useVisibleRunState(controller, selectIsActive);
+  const isActive = useStore(controller.store, selectIsActive);
   const { blocks, source } = program;
-  const labelKey = useVisibleRunState(controller, ({ steppedStatement, isAtBreakpoint, frame }) => {
+  const labelKey = useStore(controller.store, ({ steppedStatement, isAtBreakpoint, frame }) => {
     if (steppedStatement) return 'program.justRan';
     return isAtBreakpoint || frame?.debug?.canStepBack === false ? 'program.next' : 'program.now';
   });

@@ -1,7 +1,7 @@
 import type { WorkbenchParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, useRoute } from '@react-navigation/native';
-import { memo, useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import type { WorkbenchOptions, WorkbenchView } from './useWorkbench';
 
@@ -29,7 +29,7 @@ function RouteBinding({ view, routeView, onViewChange, onNavigate }: RouteBindin
   return null;
 }
 
-const ViewRoutes = memo(function ViewRoutes(props: ViewProps): ReactElement {
+function ViewRoutes(props: ViewProps): ReactElement {
   return (
     <ViewTabs.Navigator
       layout={({ state, navigation }) => (
@@ -43,7 +43,7 @@ const ViewRoutes = memo(function ViewRoutes(props: ViewProps): ReactElement {
       ))}
     </ViewTabs.Navigator>
   );
-});
+}
 
 /** A navigation renders every navigator, so the route follows in a background render. */
 function DeferredViewRoutes({ view, onViewChange }: ViewProps): ReactElement {

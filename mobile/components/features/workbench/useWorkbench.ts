@@ -15,7 +15,7 @@ import {
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useUndoStore, type UndoStore } from '@blinkbench/mobile/src/hooks/useUndoHistory';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useCallback, useState, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 /** The editor that is in front on a phone. The wide layout shows both. */
@@ -109,22 +109,17 @@ export function useWorkbench(
   useRunPreparation(controller, history);
   const { edit, undo, redo } = history.getState();
   const isTyped = useStore(history, ({ value }) => typeof value.program.source === 'string');
-  const editCircuit = useCallback(
-    (changes: Partial<RunnableCircuit>, mergeKey?: string) => edit((current) => ({ ...current, ...changes }), mergeKey),
-    [edit],
-  );
+  const editCircuit = (changes: Partial<RunnableCircuit>, mergeKey?: string): void =>
+    edit((current) => ({ ...current, ...changes }), mergeKey);
 
-  const setPaletteOpen = useCallback(
-    (editor: WorkbenchView, isOpen: boolean) => {
-      if (isOpen) {
-        controller.stop();
-        editorStore.setState({ openPalette: editor, ...(editor === 'code' && { programTab: 'blocks' }) });
-      } else if (editorStore.getState().openPalette === editor) {
-        editorStore.setState({ openPalette: null });
-      }
-    },
-    [controller, editorStore],
-  );
+  const setPaletteOpen = (editor: WorkbenchView, isOpen: boolean): void => {
+    if (isOpen) {
+      controller.stop();
+      editorStore.setState({ openPalette: editor, ...(editor === 'code' && { programTab: 'blocks' }) });
+    } else if (editorStore.getState().openPalette === editor) {
+      editorStore.setState({ openPalette: null });
+    }
+  };
 
   function clearSelection(): void {
     editorRef.current?.clearSelection();

@@ -1,4 +1,4 @@
-import { createContext, memo, use, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View, type FlatListProps, type LayoutChangeEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -23,7 +23,7 @@ function NewestPage(): ReactNode {
 /** An item and not the list's header, since react-native-web limits a wheel scroll to the length of the items. */
 const FOLLOWING_PAGES = [<NewestPage key="newest" />];
 
-const PageList = memo(function PageList(
+function PageList(
   props: Pick<FlatListProps<ReactElement>, 'data' | 'onScroll' | 'onLayout' | 'scrollEnabled'>,
 ): ReactElement {
   return (
@@ -40,7 +40,7 @@ const PageList = memo(function PageList(
       />
     </View>
   );
-});
+}
 
 export interface ConsolePageProps<Line> {
   /** Oldest first. */
@@ -48,6 +48,15 @@ export interface ConsolePageProps<Line> {
   /** Whether the last of `lines` is the newest of the log. */
   isNewest: boolean;
   width: number;
+}
+
+/** Returns the pages before the newest one, newest first. */
+function splitOlderPages<Line>(lines: readonly Line[], pageLength: number): Line[][] {
+  const pages: Line[][] = [];
+  for (let end = lines.length - pageLength; end > 0; end -= pageLength) {
+    pages.push(lines.slice(Math.max(0, end - pageLength), end));
+  }
+  return pages;
 }
 
 interface ConsoleLogProps<Line> {
@@ -82,18 +91,17 @@ export function ConsoleLog<Line>({
   const pageLength = Math.ceil(size.height / MIN_LINE_HEIGHT) + OVERFLOW_LINE_COUNT;
   const width = size.width - 2 * HORIZONTAL_PADDING;
 
-  const pages = useMemo(() => {
-    if (!heldLines) return FOLLOWING_PAGES;
-    const heldPages = [...FOLLOWING_PAGES];
-    for (let end = heldLines.length - pageLength; end > 0; end -= pageLength) {
-      heldPages.push(
-        <PageComponent lines={heldLines.slice(Math.max(0, end - pageLength), end)} isNewest={false} width={width} />,
-      );
-    }
-    return heldPages;
-  }, [PageComponent, heldLines, pageLength, width]);
+  const olderPages = heldLines && splitOlderPages(heldLines, pageLength);
+  const pages = olderPages
+    ? [
+        ...FOLLOWING_PAGES,
+        ...olderPages.map((pageLines, index) => (
+          <PageComponent key={index} lines={pageLines} isNewest={false} width={width} />
+        )),
+      ]
+    : FOLLOWING_PAGES;
 
-  const recordSize = useCallback(({ nativeEvent }: LayoutChangeEvent) => setSize(nativeEvent.layout), []);
+  const recordSize = ({ nativeEvent }: LayoutChangeEvent): void => setSize(nativeEvent.layout);
   const updateHold = useLatestCallback<NonNullable<FlatListProps<ReactElement>['onScroll']>>(({ nativeEvent }) =>
     setHeldLines(nativeEvent.contentOffset.y > FOLLOW_DISTANCE ? (heldLines ?? lines) : null),
   );

@@ -1,6 +1,6 @@
 import { useBrowserKeyboardPadding } from '@blinkbench/mobile/src/hooks/useBrowserKeyboardPadding';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,10 +12,7 @@ export function KeyboardSafeView({ children }: PropsWithChildren): ReactElement 
   const windowInsets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const browserPadding = useBrowserKeyboardPadding();
-  const insets = useMemo(
-    () => (isKeyboardVisible && windowInsets.bottom > 0 ? { ...windowInsets, bottom: 0 } : windowInsets),
-    [isKeyboardVisible, windowInsets],
-  );
+  const insets = isKeyboardVisible && windowInsets.bottom > 0 ? { ...windowInsets, bottom: 0 } : windowInsets;
   const content = <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>;
 
   // react-native-web's KeyboardAvoidingView forces a layout and avoids nothing.

@@ -5,7 +5,6 @@ import { ActivityIndicator } from 'react-native';
 
 import { GradientFill } from '../graphics/GradientFill';
 import { Icon, type IconName } from '../graphics/Icon';
-import { memoizePressable } from '../memoize-pressable';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 import { Text } from '../Text';
 import { getButtonStyle, type ButtonVariant } from '../variants';
@@ -27,7 +26,7 @@ interface ButtonProps extends Omit<SpringPressableProps, 'children'> {
   isRaised?: boolean;
 }
 
-export const Button = memoizePressable(function Button({
+export function Button({
   label,
   variant = 'primary',
   size = 'md',
@@ -72,4 +71,4 @@ export const Button = memoizePressable(function Button({
       {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={inkColor} />}
     </SpringPressable>
   );
-});
+}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { GradientFill } from '../graphics/GradientFill';
 import { Icon, type IconName } from '../graphics/Icon';
-import { memoizePressable } from '../memoize-pressable';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 import { Text } from '../Text';
 import { getToggleProps } from './toggle-props';
@@ -16,7 +15,7 @@ interface ChipProps extends Omit<SpringPressableProps, 'children'> {
   isMono?: boolean;
 }
 
-export const Chip = memoizePressable(function Chip({
+export function Chip({
   label,
   icon,
   isSelected,
@@ -51,4 +50,4 @@ export const Chip = memoizePressable(function Chip({
       </Text>
     </SpringPressable>
   );
-});
+}

@@ -2,7 +2,6 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from '../graphics/Icon';
-import { memoizePressable } from '../memoize-pressable';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 import { getButtonStyle, type ButtonVariant } from '../variants';
 
@@ -13,7 +12,7 @@ interface IconButtonProps extends Omit<SpringPressableProps, 'children'> {
   variant?: ButtonVariant;
 }
 
-export const IconButton = memoizePressable(function IconButton({
+export function IconButton({
   icon,
   label,
   variant = 'secondary',
@@ -30,4 +29,4 @@ export const IconButton = memoizePressable(function IconButton({
       <Icon name={icon} color={inkColor} />
     </SpringPressable>
   );
-});
+}

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../graphics/Icon';
-import { memoizePressable } from '../memoize-pressable';
 import { SpringPressable } from './SpringPressable';
 import { Text } from '../Text';
 
@@ -28,7 +27,7 @@ interface TabProps extends Omit<SelectOption<string>, 'value'> {
   onPress: () => void;
 }
 
-const Tab = memoizePressable(function Tab({ label, icon, variant, isSelected, onPress }: TabProps): ReactElement {
+function Tab({ label, icon, variant, isSelected, onPress }: TabProps): ReactElement {
   const { colors } = useTheme();
   const hasRoomForIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON;
   const selectedStyle = SELECTED_STYLES[variant];
@@ -53,7 +52,7 @@ const Tab = memoizePressable(function Tab({ label, icon, variant, isSelected, on
       </Text>
     </SpringPressable>
   );
-});
+}
 
 interface SegmentedTabsProps<Value extends string> {
   options: readonly SelectOption<Value>[];

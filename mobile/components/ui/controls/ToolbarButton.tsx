@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { GradientFill } from '../graphics/GradientFill';
 import { Icon, type IconName } from '../graphics/Icon';
-import { memoizePressable } from '../memoize-pressable';
 import { SpringPressable } from './SpringPressable';
 import { Text } from '../Text';
 import { getToggleProps } from './toggle-props';
@@ -25,7 +24,7 @@ interface ToolbarButtonProps {
 }
 
 /** A labelled icon that shares a bottom bar's width with its siblings. */
-export const ToolbarButton = memoizePressable(function ToolbarButton({
+export function ToolbarButton({
   icon,
   value,
   label,
@@ -69,4 +68,4 @@ export const ToolbarButton = memoizePressable(function ToolbarButton({
       </Text>
     </SpringPressable>
   );
-});
+}

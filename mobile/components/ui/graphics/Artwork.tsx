@@ -3,7 +3,7 @@ import RobotCheer from '@blinkbench/mobile/assets/artwork/robot-cheer.svg';
 import RobotPuzzled from '@blinkbench/mobile/assets/artwork/robot-puzzled.svg';
 import Robot from '@blinkbench/mobile/assets/artwork/robot.svg';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { memo, type FC, type ReactElement } from 'react';
+import type { FC, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SvgProps } from 'react-native-svg';
 
@@ -20,11 +20,7 @@ interface ArtworkProps {
 }
 
 /** A decorative drawing, hidden from screen readers. */
-export const Artwork = memo(function Artwork({
-  source: Drawing,
-  fit = 'contain',
-  className,
-}: ArtworkProps): ReactElement {
+export function Artwork({ source: Drawing, fit = 'contain', className }: ArtworkProps): ReactElement {
   return (
     <View aria-hidden className={mergeClasses('overflow-hidden', className)}>
       <View className="absolute inset-0">
@@ -36,7 +32,7 @@ export const Artwork = memo(function Artwork({
       </View>
     </View>
   );
-});
+}
 
 export function Mascot({ mood = 'happy', className }: { mood?: MascotMood; className: string }): ReactElement {
   return <Artwork source={MASCOT_SOURCES[mood]} className={className} />;

@@ -1,5 +1,5 @@
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Gradient, type GradientProps } from './Gradient';
@@ -13,7 +13,7 @@ interface GradientFillProps extends Pick<GradientProps, 'direction'> {
 }
 
 /** Paints its parent's background. Render it as the first child. */
-export const GradientFill = memo(function GradientFill({
+export function GradientFill({
   from = 'primary',
   to = 'primaryDeep',
   direction = 'diagonal',
@@ -27,4 +27,4 @@ export const GradientFill = memo(function GradientFill({
       style={[StyleSheet.absoluteFill, { borderRadius: radius, pointerEvents: 'none' }]}
     />
   );
-});
+}

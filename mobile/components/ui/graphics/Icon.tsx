@@ -1,7 +1,7 @@
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import Feather from '@expo/vector-icons/Feather';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Glyph } from './Glyph';
 
@@ -24,7 +24,7 @@ function isFeatherName(name: IconName): name is FeatherName {
 }
 
 /** A decorative glyph. The control around it carries the accessible name. The app loads both fonts at start. */
-export const Icon = memo(function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactElement {
   const { colors } = useTheme();
   const [iconSet, codePoint] = isFeatherName(name)
     ? [Feather, Feather.glyphMap[name]]
@@ -35,4 +35,4 @@ export const Icon = memo(function Icon({ name, size = 20, color = 'ink' }: IconP
       style={{ fontFamily: iconSet.getFontFamily(), fontSize: size, color: colors[color] }}
     />
   );
-});
+}

@@ -11,7 +11,7 @@ import {
 import { getToggleProps, Icon, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { TFunction } from 'i18next';
-import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
 import type { BlockDrag } from '../drag/block-drag';
@@ -147,7 +147,7 @@ function SlotOutline({ isActive }: { isActive: boolean }): ReactElement {
   );
 }
 
-const Slot = memo(function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
+function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
   const { block, size, t, slotControls } = drawing;
   const value = getSlot(block, slotName);
   const reference = { blockId: block.id, slotName };
@@ -168,17 +168,9 @@ const Slot = memo(function Slot({ slotName, ...drawing }: SlotProps): ReactEleme
   }
   const pill = <LiteralPill {...drawing} {...pillProps} slotName={slotName} />;
   return button ? renderButton(button, size, pill) : pill;
-});
+}
 
-const Words = memo(function Words({
-  type,
-  size,
-  text,
-}: {
-  type: BlockType;
-  size: BlockSize;
-  text: string;
-}): ReactElement {
+function Words({ type, size, text }: { type: BlockType; size: BlockSize; text: string }): ReactElement {
   return (
     <Text
       variant="span"
@@ -188,7 +180,7 @@ const Words = memo(function Words({
       {text}
     </Text>
   );
-});
+}
 
 function BlockName({ block, size, t, button, shortLabel, text }: BlockContentProps & { text: string }): ReactElement {
   const tone = getToneName(block.type);

@@ -1,8 +1,7 @@
 import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ColorName } from '@blinkbench/mobile/src/theme';
-import isEqual from 'fast-deep-equal';
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getToneName, type BlockSize } from './block-appearance';
@@ -19,12 +18,7 @@ interface BlockPreviewProps {
 }
 
 /** A picture of one block, without the statements inside it. Its parent must be a view that holds nothing else. */
-export const BlockPreview = memo(function BlockPreview({
-  block,
-  size = 'regular',
-  background,
-  shortLabel,
-}: BlockPreviewProps): ReactElement {
+export function BlockPreview({ block, size = 'regular', background, shortLabel }: BlockPreviewProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { shape } = BLOCK_DEFINITIONS[block.type];
   if (shape === 'value') return <ValueBlock block={block} size={size} t={t} />;
@@ -62,4 +56,4 @@ export const BlockPreview = memo(function BlockPreview({
       )}
     </>
   );
-}, isEqual);
+}

@@ -1,7 +1,7 @@
 import { BLOCK_DEFINITIONS, type BlockType } from '@blinkbench/engine/blocks';
 import { Path } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -38,7 +38,7 @@ interface ShapeProps {
 }
 
 /** The tab with which the block above reaches down. With the background as its `fill`, it is an empty notch. */
-export const Notch = memo(function Notch({ tone, depth, fill }: ShapeProps & { fill?: ColorName }): ReactElement {
+export function Notch({ tone, depth, fill }: ShapeProps & { fill?: ColorName }): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={24} height={7} style={[BLOCK_STYLES.notch, { left: getIndent(depth) + NOTCH_OFFSET }]}>
@@ -49,13 +49,13 @@ export const Notch = memo(function Notch({ tone, depth, fill }: ShapeProps & { f
       />
     </Svg>
   );
-});
+}
 
 /** One row's part of a C-shape's left side. It overlaps the row above, to hide the border of the top arm. */
-export const Spine = memo(function Spine({ tone, depth }: ShapeProps): ReactElement {
+export function Spine({ tone, depth }: ShapeProps): ReactElement {
   const frame = { left: getIndent(depth), width: getSpineWidth(depth) + 1 };
   return <View style={[frame, BLOCK_STYLES.spine, TONE_STYLES[tone].surface]} />;
-});
+}
 
 /** Hides the top border of an arm where the spine above enters it. */
 export function SpineJoint({ tone, depth }: ShapeProps): ReactElement {

@@ -1,4 +1,4 @@
-import { use, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { use, useEffect, useState, type ReactElement } from 'react';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
@@ -58,10 +58,7 @@ export function DragSource({ block, competesWithScroll, onTap, children }: DragS
   const store = use(BlockViewContext);
   const [gestureFactory] = useState(() => new DragGestureFactory(store));
   const handleTap = useLatestCallback(onTap);
-  const gesture = useMemo(
-    () => gestureFactory.createGesture({ block, competesWithScroll, onTap: handleTap }),
-    [gestureFactory, block, competesWithScroll, handleTap],
-  );
+  const gesture = gestureFactory.createGesture({ block, competesWithScroll, onTap: handleTap });
   useEffect(() => () => gestureFactory.cancelDrag(), [gestureFactory]);
   return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
 }

@@ -21,7 +21,7 @@ import { describeBoardPins, type Schematic } from '@blinkbench/engine/circuit';
 import type { Message } from '@blinkbench/engine/diagnostics';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import type { DropTarget } from '../blocks/block-view.store';
 import type { SuggestionContext } from './block-suggestions';
@@ -88,11 +88,8 @@ export function useBlockEditing(options: BlockEditingOptions): BlockEditing {
   const [chosenSlot, setChosenSlot] = useState<SlotReference | null>(null);
   const [pendingValue, setPendingValue] = useState<Block | null>(null);
   const [lastAddition, setLastAddition] = useState<Omit<StatementAddition, 'nextPoint'> | null>(null);
-  const boardPins = useMemo(() => (schematic ? describeBoardPins(schematic) : []), [schematic]);
-  const insertionPoint = useMemo(
-    () => resolveInsertionPoint(program, selectedBlockId, chosenPoint),
-    [program, selectedBlockId, chosenPoint],
-  );
+  const boardPins = schematic ? describeBoardPins(schematic) : [];
+  const insertionPoint = resolveInsertionPoint(program, selectedBlockId, chosenPoint);
   const slotOwner = findSlotOwner(program, chosenSlot);
   // Ids are reused, so a picker whose block was undone must not reopen on a later block.
   if (chosenSlot && !slotOwner) setChosenSlot(null);

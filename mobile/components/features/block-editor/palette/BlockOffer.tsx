@@ -1,7 +1,6 @@
 import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
-import { memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import isEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -29,11 +28,7 @@ interface BlockOfferProps {
 }
 
 /** A block that can be added, with a line on what it does. */
-export const BlockOffer = memoizePressable(function BlockOffer({
-  block,
-  isDraggable = false,
-  onPress,
-}: BlockOfferProps): ReactElement {
+export function BlockOffer({ block, isDraggable = false, onPress }: BlockOfferProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const hint = t(`hints.${block.branches ? 'ifElse' : block.type}`);
   const shownBlock = abbreviateCondition(block);
@@ -62,4 +57,4 @@ export const BlockOffer = memoizePressable(function BlockOffer({
       </Text>
     </SpringPressable>
   );
-}, isEqual);
+}

@@ -1,5 +1,5 @@
 import type { BlockCategory } from '@blinkbench/engine/blocks';
-import { Icon, memoizePressable, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useFontScale, useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
@@ -18,11 +18,7 @@ interface CategoryTabProps {
   onPress: () => void;
 }
 
-export const CategoryTab = memoizePressable(function CategoryTab({
-  category,
-  isSelected,
-  onPress,
-}: CategoryTabProps): ReactElement {
+export function CategoryTab({ category, isSelected, onPress }: CategoryTabProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { colors } = useTheme();
   const { fill, ink } = BLOCK_TONES[category];
@@ -56,4 +52,4 @@ export const CategoryTab = memoizePressable(function CategoryTab({
       </Text>
     </SpringPressable>
   );
-});
+}

@@ -1,7 +1,7 @@
 import { Button, Chip, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useIsShortLandscape } from '@blinkbench/mobile/src/hooks/useIsShortLandscape';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 const DIGIT_ROWS = ['12345', '67890'];
@@ -11,7 +11,7 @@ interface NumberPresetsProps {
   onSelect: (value: number) => void;
 }
 
-export const NumberPresets = memo(function NumberPresets({ presets, onSelect }: NumberPresetsProps): ReactElement {
+export function NumberPresets({ presets, onSelect }: NumberPresetsProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   return (
     <View className="flex-row gap-1.5">
@@ -27,14 +27,14 @@ export const NumberPresets = memo(function NumberPresets({ presets, onSelect }: 
       ))}
     </View>
   );
-});
+}
 
 interface NumberKeysProps {
   onPressKey: (key: string) => void;
   onSubmit: () => void;
 }
 
-export const NumberKeys = memo(function NumberKeys({ onPressKey, onSubmit }: NumberKeysProps): ReactElement {
+export function NumberKeys({ onPressKey, onSubmit }: NumberKeysProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const digitRows = useIsShortLandscape() ? [DIGIT_ROWS.join('')] : DIGIT_ROWS;
   const renderKey = (key: string, symbol = key): ReactElement => (
@@ -65,4 +65,4 @@ export const NumberKeys = memo(function NumberKeys({ onPressKey, onSubmit }: Num
       </View>
     </>
   );
-});
+}

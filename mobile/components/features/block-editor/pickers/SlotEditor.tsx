@@ -5,6 +5,7 @@ import {
   MAX_TEXT_LENGTH,
   setSlot,
   type Block,
+  type BlockProgram,
   type SlotValue,
 } from '@blinkbench/engine/blocks';
 import { Button, TextField } from '@blinkbench/mobile/components/ui';
@@ -37,11 +38,14 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
   const slot = getSlotDefinition(block.type, slotName);
   const value = getSlot(block, slotName);
 
-  function changeValue(newValue: SlotValue, program = editing.program): boolean {
-    return editing.commitProgram(setSlot(program, { blockId: block.id, slotName }, newValue), mergeKey);
+  function changeValue(newValue: SlotValue, program?: BlockProgram): boolean {
+    return editing.commitProgram(
+      setSlot(program ?? editing.program, { blockId: block.id, slotName }, newValue),
+      mergeKey,
+    );
   }
 
-  function selectValue(newValue: SlotValue, program = editing.program): void {
+  function selectValue(newValue: SlotValue, program?: BlockProgram): void {
     if (changeValue(newValue, program)) editing.closePicker();
   }
 

@@ -1,6 +1,5 @@
 import {
   acceptsValueBlock,
-  createBlock,
   deleteBlock,
   findParentSlot,
   getSlot,
@@ -11,10 +10,9 @@ import {
   type SlotDefinition,
   type SlotValue,
 } from '@blinkbench/engine/blocks';
-import { Button, IconButton, Panel, RetainedView, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { Button, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useIsShortLandscape } from '@blinkbench/mobile/src/hooks/useIsShortLandscape';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -29,9 +27,6 @@ const LITERAL_MODES: Partial<Record<SlotDefinition['kind'], EntryMode[]>> = {
   level: ['boolean'],
   any: ['number', 'text', 'boolean'],
 };
-
-/** Most slots take a number, so a closed picker prepares the number pad. */
-const PRERENDERED_SLOT = { block: createBlock('wait'), slotName: 'duration' };
 
 function getDefaultMode(slot: SlotDefinition, value: SlotValue, modes: EntryMode[]): EntryMode {
   const valueMode = typeof value === 'string' ? 'text' : typeof value;
@@ -50,7 +45,6 @@ function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement 
   const [chosenMode, setChosenMode] = useState<EntryMode | null>(null);
   const mode = chosenMode ?? getDefaultMode(slot, value, modes);
   const isShortLandscape = useIsShortLandscape();
-  const isOpen = editing.activeSlot !== undefined;
 
   if (block.type === 'function') {
     const name = String(value);
@@ -79,63 +73,53 @@ function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement 
   );
 
   return (
-    <RetainedView
-      isVisible={isOpen}
-      isContained={false}
-      className={mergeClasses(
-        isOpen ? 'shrink' : 'absolute inset-x-0 bottom-0',
-        mode === 'block' ? 'max-h-[64%]' : 'max-h-[85%]',
-      )}
-    >
-      <Panel
-        role="region"
-        aria-label={t('picker.title')}
-        title={title}
-        onClose={isOpen ? closePicker : undefined}
-        contentClassName="px-0 pb-0"
-        trailing={
-          <>
-            {isShortLandscape && modeTabs}
-            {isBlock(value) && (
-              <IconButton
-                variant="dangerTint"
-                icon="trash-2"
-                label={t('picker.removeBlock')}
-                onPress={() => {
-                  commitProgram(deleteBlock(program, value.id));
-                  closePicker();
-                }}
-              />
-            )}
-          </>
-        }
-      >
-        {!isShortLandscape && modeTabs}
-        <ScrollView key={mode} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-1.5 px-4 pb-3">
-          <SlotEditor editing={editing} block={block} slotName={slotName} mode={mode} />
-          {modes.length > 1 && mode === 'fixed' && (
-            <Button variant="link" size="sm" label={t('pins.compute')} onPress={() => setChosenMode('block')} />
-          )}
-          {parentSlot && slot.kind === 'option' && (
-            <Button
-              variant="link"
-              size="sm"
-              label={t('picker.replaceBlock')}
-              onPress={() => editing.selectSlot(parentSlot)}
+    <Panel
+      role="region"
+      aria-label={t('picker.title')}
+      title={title}
+      onClose={closePicker}
+      className={mode === 'block' ? 'max-h-[64%]' : 'max-h-[85%]'}
+      contentClassName="px-0 pb-0"
+      trailing={
+        <>
+          {isShortLandscape && modeTabs}
+          {isBlock(value) && (
+            <IconButton
+              variant="dangerTint"
+              icon="trash-2"
+              label={t('picker.removeBlock')}
+              onPress={() => {
+                commitProgram(deleteBlock(program, value.id));
+                closePicker();
+              }}
             />
           )}
-        </ScrollView>
-      </Panel>
-    </RetainedView>
+        </>
+      }
+    >
+      {!isShortLandscape && modeTabs}
+      <ScrollView key={mode} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-1.5 px-4 pb-3">
+        <SlotEditor editing={editing} block={block} slotName={slotName} mode={mode} />
+        {modes.length > 1 && mode === 'fixed' && (
+          <Button variant="link" size="sm" label={t('pins.compute')} onPress={() => setChosenMode('block')} />
+        )}
+        {parentSlot && slot.kind === 'option' && (
+          <Button
+            variant="link"
+            size="sm"
+            label={t('picker.replaceBlock')}
+            onPress={() => editing.selectSlot(parentSlot)}
+          />
+        )}
+      </ScrollView>
+    </Panel>
   );
 }
 
-/** The panel that a tapped slot opens. As one closes, the next one mounts in the background. */
-export function SlotPicker({ editing }: { editing: BlockEditing }): ReactElement {
-  const { activeSlot, activeSlotOwner } = editing;
-  const [panel, setPanel] = useState({ key: 0, slot: activeSlot });
-  if (panel.slot !== activeSlot) setPanel({ key: panel.slot ? panel.key + 1 : panel.key, slot: activeSlot });
-  const slotProps =
-    activeSlot && activeSlotOwner ? { block: activeSlotOwner, slotName: activeSlot.slotName } : PRERENDERED_SLOT;
-  return <SlotPanel key={panel.key} editing={editing} {...slotProps} />;
+/** The panel that a tapped slot opens. */
+export function SlotPicker({ editing }: { editing: BlockEditing }): ReactElement | null {
+  const { activeSlot, activeSlotOwner: block } = editing;
+  if (!activeSlot || !block) return null;
+  const { slotName } = activeSlot;
+  return <SlotPanel key={`${block.id}:${slotName}`} editing={editing} block={block} slotName={slotName} />;
 }

@@ -1,6 +1,6 @@
 import { BLOCK_DEFINITIONS, isBlock, type Block, type SlotReference } from '@blinkbench/engine/blocks';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { use, useCallback, useMemo, type ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -64,19 +64,17 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
   const { isSelected = false, hasError = false, isPlacingValue = false, isRunning, hasBreakpoint, activeSlot } = state;
   const isPressable = handlers.onPressBlock !== undefined;
   const isRinged = isSelected || isRunning || hasError;
-  const label = useMemo(() => describeBlock(block, t), [block, t]);
-  const pressBlock = useCallback(() => store.getState().handlers.onPressBlock?.(block.id), [store, block.id]);
+  const label = describeBlock(block, t);
+  const pressBlock = (): void => store.getState().handlers.onPressBlock?.(block.id);
 
-  const slotControls = useMemo<SlotControls | undefined>(
-    () =>
-      drag && { drag, activeSlot, isPlacingValue, onPress: (slot) => store.getState().handlers.onPressSlot?.(slot) },
-    [store, drag, activeSlot, isPlacingValue],
-  );
-  // A running program redraws only the marks around this.
-  const content = useMemo(() => {
-    const button = isPressable ? { label, isSelected, onPress: pressBlock } : undefined;
-    return <BlockContent block={block} size={size} t={t} button={button} slotControls={slotControls} />;
-  }, [block, size, t, isPressable, label, isSelected, pressBlock, slotControls]);
+  const slotControls: SlotControls | undefined = drag && {
+    drag,
+    activeSlot,
+    isPlacingValue,
+    onPress: (slot) => store.getState().handlers.onPressSlot?.(slot),
+  };
+  const button = isPressable ? { label, isSelected, onPress: pressBlock } : undefined;
+  const content = <BlockContent block={block} size={size} t={t} button={button} slotControls={slotControls} />;
 
   const faceProps = {
     style: [getFaceStyle(block.type, size, block.body !== undefined), state.isDragged && BLOCK_STYLES.dragged],

@@ -1,6 +1,6 @@
 import type { BlockProgram } from '@blinkbench/engine/blocks';
 import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
-import { use, useLayoutEffect, useMemo, type ReactElement } from 'react';
+import { use, useLayoutEffect, type ReactElement } from 'react';
 
 import { BlockViewContext } from '../blocks/block-view.store';
 import { followRunningBlock, type RunningBlockSource } from './follow-running-block';
@@ -28,10 +28,7 @@ export function ProgramList({
 }: ProgramListProps): ReactElement {
   const store = use(BlockViewContext);
   const isMotionReduced = useReducedMotion();
-  const rows = useMemo(
-    () => listProgramRows(program, { isEditable, areRootsHidden: size === 'tray', insertionPoint }),
-    [program, isEditable, size, insertionPoint],
-  );
+  const rows = listProgramRows(program, { isEditable, areRootsHidden: size === 'tray', insertionPoint });
 
   useLayoutEffect(
     () =>

@@ -1,8 +1,7 @@
 import { Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import isEqual from 'fast-deep-equal';
-import { memo, use, type ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { getToneName } from '../blocks/block-appearance';
@@ -11,7 +10,6 @@ import { BLOCK_STYLES } from '../blocks/block-styles';
 import { BlockViewContext, useBlockView } from '../blocks/block-view.store';
 import { Footer } from '../blocks/BlockShapes';
 import { BlockRow } from './BlockRow';
-import { getRowAppearance } from './program-rows';
 import { RowFrame, type RowProps } from './RowFrame';
 
 function FooterButton({ row: { block, depth } }: RowProps<'footer'>): ReactElement {
@@ -71,18 +69,13 @@ function MissingRootButton({ row: { rootType } }: RowProps<'missingRoot'>): Reac
   );
 }
 
-export const ProgramRowView = memo(
-  function ProgramRowView({ row, size, layout }: RowProps): ReactElement {
-    if (row.kind === 'block') return <BlockRow row={row} size={size} layout={layout} />;
-    return (
-      <RowFrame row={row} size={size} layout={layout}>
-        {row.kind === 'footer' && <FooterButton row={row} size={size} />}
-        {row.kind === 'gap' && <GapButton row={row} size={size} />}
-        {row.kind === 'missingRoot' && <MissingRootButton row={row} size={size} />}
-      </RowFrame>
-    );
-  },
-  (previous, next) =>
-    previous.size === next.size &&
-    (previous.row === next.row || isEqual(getRowAppearance(previous.row), getRowAppearance(next.row))),
-);
+export function ProgramRowView({ row, size, layout }: RowProps): ReactElement {
+  if (row.kind === 'block') return <BlockRow row={row} size={size} layout={layout} />;
+  return (
+    <RowFrame row={row} size={size} layout={layout}>
+      {row.kind === 'footer' && <FooterButton row={row} size={size} />}
+      {row.kind === 'gap' && <GapButton row={row} size={size} />}
+      {row.kind === 'missingRoot' && <MissingRootButton row={row} size={size} />}
+    </RowFrame>
+  );
+}

@@ -1,5 +1,5 @@
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, use, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -18,6 +18,7 @@ interface MountedRowsProps {
 
 /** The rows in the render window, between two spacers for the others. */
 function MountedRows({ rows, size, viewport }: MountedRowsProps): ReactElement {
+  'use no memo'; // `layout` is mutable.
   const { layout, renderWindow } = viewport;
   layout.setRows(rows, size);
   const startIndex = useStore(renderWindow.store, ({ top }) => layout.findRowIndex(top));
@@ -40,13 +41,7 @@ export interface RowScrollViewProps extends MountedRowsProps {
 }
 
 /** Scrolls the rows, and reports its geometry to `viewport`. */
-export const RowScrollView = memo(function RowScrollView({
-  rows,
-  size,
-  viewport,
-  isEditable,
-  footer,
-}: RowScrollViewProps): ReactElement {
+export function RowScrollView({ rows, size, viewport, isEditable, footer }: RowScrollViewProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const store = use(BlockViewContext);
   const { attachView, attachScrollView } = viewport;
@@ -86,4 +81,4 @@ export const RowScrollView = memo(function RowScrollView({
       </ScrollView>
     </View>
   );
-});
+}

@@ -8,12 +8,12 @@ import { Card, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ScoreBadge } from '../ScoreBadge';
 
-export const AllowedParts = memo(function AllowedParts({ partTypes }: { partTypes: PartType[] }): ReactElement {
+export function AllowedParts({ partTypes }: { partTypes: PartType[] }): ReactElement {
   const { t } = useTranslation('challenges');
   const hasLargeText = useFontScale() > 1;
   const basisClass = partTypes.length > 4 ? 'basis-[30%]' : 'basis-[20%]';
@@ -36,7 +36,7 @@ export const AllowedParts = memo(function AllowedParts({ partTypes }: { partType
       </View>
     </View>
   );
-});
+}
 
 export function TestList({ challenge, bestScore }: { challenge: CircuitChallenge; bestScore?: number }): ReactElement {
   const { t } = useTranslation('challenges');

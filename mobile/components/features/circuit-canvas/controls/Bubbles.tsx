@@ -2,7 +2,7 @@ import type { Component } from '@blinkbench/engine/circuit';
 import { expandRect, getOutlineBounds, type SchematicLayout } from '@blinkbench/engine/layout';
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useTheme } from '@blinkbench/mobile/src/theme';
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HIGHLIGHT_STYLES } from '../highlight-styles';
@@ -30,7 +30,7 @@ function ReadoutText({ component, live }: ReadoutProps): ReactElement {
   );
 }
 
-const ReadoutBubble = memo(function ReadoutBubble({
+function ReadoutBubble({
   component,
   live,
   ...bubbleProps
@@ -43,7 +43,7 @@ const ReadoutBubble = memo(function ReadoutBubble({
       <ReadoutText component={component} live={live} />
     </CanvasBubble>
   );
-});
+}
 
 function HighlightBubble({
   layout,
@@ -51,7 +51,7 @@ function HighlightBubble({
   ...viewProps
 }: BubbleViewProps & { layout: SchematicLayout; highlight: CanvasHighlight }): ReactElement | null {
   const { colors } = useTheme();
-  const anchor = useMemo(() => getHighlightAnchor(layout, highlight), [layout, highlight]);
+  const anchor = getHighlightAnchor(layout, highlight);
   const { bubbleColor, inkColor, isProblem } = HIGHLIGHT_STYLES[highlight.tone];
   if (!anchor || !highlight.label) return null;
   return (
@@ -73,7 +73,7 @@ interface BubblesProps extends BubbleViewProps {
 }
 
 /** The values of live parts, and the highlight's label. A probe's label is large, and replaces the values. */
-export const Bubbles = memo(function Bubbles({ layout, highlight, live, ...viewProps }: BubblesProps): ReactElement {
+export function Bubbles({ layout, highlight, live, ...viewProps }: BubblesProps): ReactElement {
   const labelledId = highlight?.label ? highlight.componentIds?.[0] : undefined;
   return (
     <>
@@ -85,4 +85,4 @@ export const Bubbles = memo(function Bubbles({ layout, highlight, live, ...viewP
       {highlight && <HighlightBubble layout={layout} highlight={highlight} {...viewProps} />}
     </>
   );
-});
+}

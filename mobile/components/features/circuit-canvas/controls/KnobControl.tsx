@@ -1,7 +1,7 @@
 import { getPartDefinition, transformPoint, type Component, type Point } from '@blinkbench/engine/circuit';
 import { expandRect, getRectCenter } from '@blinkbench/engine/layout';
 import { clampNumber } from '@blinkbench/engine/utilities';
-import { useMemo, useState, type KeyboardEvent, type ReactElement } from 'react';
+import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
@@ -48,7 +48,7 @@ function createTurnGesture(view: View | null, component: Component, live: LiveCi
 /** Turns a potentiometer's knob to point at the finger that drags around it. */
 export function KnobControl({ component, live, label }: LiveControlProps): ReactElement {
   const [view, setView] = useState<View | null>(null);
-  const turnGesture = useMemo(() => createTurnGesture(view, component, live), [view, component, live]);
+  const turnGesture = createTurnGesture(view, component, live);
   const percent = usePartState(live, component.id, (state) => ('value' in state ? Math.round(state.value * 100) : 0));
   const center = transformPoint(component, getPartDefinition('potentiometer').anchors.knob);
 

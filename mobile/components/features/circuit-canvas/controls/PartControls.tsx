@@ -1,6 +1,6 @@
 import { getComponentBounds, type Component } from '@blinkbench/engine/circuit';
 import { sortByDrawOrder } from '@blinkbench/engine/layout';
-import { memo, useCallback, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import { useRef, type ReactElement, type Ref } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { LiveCircuit } from '../types';
@@ -27,7 +27,7 @@ interface PartTargetProps extends Pick<PartControlProps, 'component' | 'onActiva
   ref: Ref<View>;
 }
 
-const PartTarget = memo(function PartTarget({ component, name, onActivate, ref }: PartTargetProps): ReactElement {
+function PartTarget({ component, name, onActivate, ref }: PartTargetProps): ReactElement {
   // Touches go to the canvas's gestures, which find the nearest pin or part.
   const style = { ...getRectStyle(getComponentBounds(component)), pointerEvents: 'none' } as const;
   if (!onActivate) return <View ref={ref} accessible role="img" aria-label={name} style={style} />;
@@ -42,27 +42,19 @@ const PartTarget = memo(function PartTarget({ component, name, onActivate, ref }
       onAccessibilityTap={activatePart}
     />
   );
-});
+}
 
 function formatLabel(name: string, stateText?: string): string {
   return stateText ? `${name}, ${stateText}` : name;
 }
 
-const LabelledPart = memo(function LabelledPart({
-  component,
-  partText,
-  live,
-  onActivate,
-}: PartControlProps): ReactElement {
+function LabelledPart({ component, partText, live, onActivate }: PartControlProps): ReactElement {
   const viewRef = useRef<View>(null);
-  const name = useMemo(() => partText.formatName(component), [partText, component]);
-  const showState = useCallback(
-    (stateText?: string) => setViewLabel(viewRef.current, formatLabel(name, stateText)),
-    [name],
-  );
+  const name = partText.formatName(component);
+  const showState = (stateText?: string): void => setViewLabel(viewRef.current, formatLabel(name, stateText));
   usePartStateListener(live, component.id, partText.formatState, showState);
   return <PartTarget ref={viewRef} component={component} name={name} onActivate={onActivate} />;
-});
+}
 
 function OperablePart({ component, partText, live }: PartControlProps & { live: LiveCircuit }): ReactElement {
   const label = formatLabel(partText.formatName(component), usePartState(live, component.id, partText.formatState));
@@ -71,7 +63,7 @@ function OperablePart({ component, partText, live }: PartControlProps & { live: 
 }
 
 /** Invisible views over the parts, which give each one its accessible name and make the live ones operable. */
-export const PartControls = memo(function PartControls({
+export function PartControls({
   components,
   live,
   onActivate,
@@ -90,4 +82,4 @@ export const PartControls = memo(function PartControls({
       {controls}
     </View>
   );
-});
+}

@@ -1,6 +1,6 @@
 import { expandRect, getBodyBounds } from '@blinkbench/engine/layout';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -39,18 +39,14 @@ function createButtonInput(live: LiveCircuit, componentId: string): ButtonInput 
 
 /** Holds a push button down by touch, Space or Enter. Each has its own gesture, so several can be held at once. */
 export function PushButtonControl({ component, live, label }: LiveControlProps): ReactElement {
-  const { press, release } = useMemo(() => createButtonInput(live, component.id), [live, component.id]);
-  const holdGesture = useMemo(
-    () =>
-      Gesture.LongPress()
-        .runOnJS(true)
-        .minDuration(0)
-        .maxDistance(MAX_SLIDE_PX)
-        .shouldCancelWhenOutside(false)
-        .onBegin(press)
-        .onFinalize(release),
-    [press, release],
-  );
+  const { press, release } = createButtonInput(live, component.id);
+  const holdGesture = Gesture.LongPress()
+    .runOnJS(true)
+    .minDuration(0)
+    .maxDistance(MAX_SLIDE_PX)
+    .shouldCancelWhenOutside(false)
+    .onBegin(press)
+    .onFinalize(release);
   useEffect(() => release, [release]);
 
   return (

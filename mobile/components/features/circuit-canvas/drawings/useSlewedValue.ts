@@ -10,7 +10,8 @@ export function useSlewedValue(target: number, ratePerMs: number): number {
   useEffect(() => {
     if (!isMoving) return;
     let previousTimeMs = performance.now();
-    let frameId = requestAnimationFrame(function advanceFrame() {
+    let frameId = 0;
+    function advanceFrame(): void {
       const timeMs = performance.now();
       const maxChange = (timeMs - previousTimeMs) * ratePerMs;
       previousTimeMs = timeMs;
@@ -19,7 +20,8 @@ export function useSlewedValue(target: number, ratePerMs: number): number {
         value: clampNumber(current.target, current.value - maxChange, current.value + maxChange),
       }));
       frameId = requestAnimationFrame(advanceFrame);
-    });
+    }
+    frameId = requestAnimationFrame(advanceFrame);
     return () => cancelAnimationFrame(frameId);
   }, [isMoving, ratePerMs]);
 

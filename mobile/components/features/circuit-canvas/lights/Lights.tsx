@@ -1,6 +1,6 @@
 import { transformPoint, type Component } from '@blinkbench/engine/circuit';
 import { expandRect } from '@blinkbench/engine/layout';
-import { Activity, memo, useCallback, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import { useRef, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { getRectStyle } from '../controls/control-props';
@@ -18,7 +18,7 @@ interface LightProps {
   light: PartLight;
 }
 
-const Glow = memo(function Glow({ component, light, ref }: LightProps & { ref: Ref<View> }): ReactElement {
+function Glow({ component, light, ref }: LightProps & { ref: Ref<View> }): ReactElement {
   const { center, radius, color, hasLens } = light;
   const styles = LIGHT_STYLES[color];
   const rect = expandRect({ ...transformPoint(component, center), width: 0, height: 0 }, radius);
@@ -28,45 +28,27 @@ const Glow = memo(function Glow({ component, light, ref }: LightProps & { ref: R
       {hasLens && <View style={styles.lens} />}
     </View>
   );
-});
+}
 
 function Light({ component, light, live }: LightProps & { live?: LiveCircuit }): ReactElement {
   const viewRef = useRef<View>(null);
   // Perceived brightness grows about as the square root of the current.
-  const showBrightness = useCallback(
-    (brightness: number = 0) => setViewOpacity(viewRef.current, Math.min(Math.sqrt(brightness), MAX_OPACITY)),
-    [],
-  );
+  const showBrightness = (brightness: number = 0): void =>
+    setViewOpacity(viewRef.current, Math.min(Math.sqrt(brightness), MAX_OPACITY));
   usePartStateListener(live, component.id, light.getBrightness, showBrightness);
   return <Glow ref={viewRef} component={component} light={light} />;
 }
 
-const ComponentLights = memo(function ComponentLights({
-  component,
-  live,
-}: {
-  component: Component;
-  live?: LiveCircuit;
-}): ReactElement[] {
-  const lights = useMemo(() => listPartLights(component), [component]);
+function ComponentLights({ component, live }: { component: Component; live?: LiveCircuit }): ReactElement[] {
+  const lights = listPartLights(component);
   return lights.map((light, index) => <Light key={index} component={component} light={light} live={live} />);
-});
+}
 
-/** The lights of a run, prepared while the app is idle. Each is a view of its own, so a blink redraws no SVG. */
-export const Lights = memo(function Lights({
-  components,
-  live,
-}: {
-  components: readonly Component[];
-  live?: LiveCircuit;
-}): ReactElement {
+/** The lights of a run. Each is a view of its own, so a blink redraws no SVG. */
+export function Lights({ components, live }: { components: readonly Component[]; live?: LiveCircuit }): ReactElement {
   return (
     <View aria-hidden className="pointer-events-none absolute">
-      <Activity mode={live ? 'visible' : 'hidden'}>
-        {components.map((component) => (
-          <ComponentLights key={component.id} component={component} live={live} />
-        ))}
-      </Activity>
+      {live && components.map((component) => <ComponentLights key={component.id} component={component} live={live} />)}
     </View>
   );
-});
+}

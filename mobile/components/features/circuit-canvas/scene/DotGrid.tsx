@@ -1,7 +1,7 @@
 import { GRID_SIZE, type Size } from '@blinkbench/engine/circuit';
 import type { Viewport } from '@blinkbench/engine/layout';
 import { useTheme } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Stroke } from '../drawings/primitives';
 
@@ -9,7 +9,7 @@ const MIN_SPACING_PX = 14;
 const DOT_LENGTH_PX = 0.01;
 
 /** Draws dots on grid points, in pixels. Each row is one dashed line. */
-export const DotGrid = memo(function DotGrid({ viewport, size }: { viewport: Viewport; size: Size }): ReactElement {
+export function DotGrid({ viewport, size }: { viewport: Viewport; size: Size }): ReactElement {
   const { colors } = useTheme();
   const pitch = GRID_SIZE * viewport.scale;
   const spacing = pitch * 2 ** Math.max(0, Math.ceil(Math.log2(MIN_SPACING_PX / pitch)));
@@ -27,4 +27,4 @@ export const DotGrid = memo(function DotGrid({ viewport, size }: { viewport: Vie
       strokeDasharray={[DOT_LENGTH_PX, spacing - DOT_LENGTH_PX]}
     />
   );
-});
+}

@@ -1,6 +1,6 @@
 import { transformPoint, type Component } from '@blinkbench/engine/circuit';
 import { G } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { PART_DRAWINGS } from '../drawings/part-drawings';
 import type { DrawingProps } from '../drawings/primitives';
@@ -17,20 +17,17 @@ export function hasOverlay({ type }: Component): boolean {
 }
 
 // A drawing does not depend on its position, so a drag renders only the transform again.
-const PartBody = memo(
-  function PartBody({ component }: DrawingProps): ReactElement {
-    const { Body } = PART_DRAWINGS[component.type];
-    return <Body component={component} />;
-  },
-  ({ component: previous }, { component: next }) => previous.type === next.type && previous.props === next.props,
-);
+function PartBody({ component }: DrawingProps): ReactElement {
+  const { Body } = PART_DRAWINGS[component.type];
+  return <Body component={component} />;
+}
 
 interface PartShapeProps extends DrawingProps {
   /** Leaves out what `LivePartOverlay` draws during a run. */
   isLive?: boolean;
 }
 
-export const PartShape = memo(function PartShape({ component, isLive = false }: PartShapeProps): ReactElement {
+export function PartShape({ component, isLive = false }: PartShapeProps): ReactElement {
   const { Overlay } = PART_DRAWINGS[component.type];
   return (
     <G transform={formatPartTransform(component)}>
@@ -38,15 +35,9 @@ export const PartShape = memo(function PartShape({ component, isLive = false }: 
       {Overlay && !isLive && <Overlay component={component} />}
     </G>
   );
-});
+}
 
-export const LivePartOverlay = memo(function LivePartOverlay({
-  component,
-  live,
-}: {
-  component: Component;
-  live: LiveCircuit;
-}): ReactElement | null {
+export function LivePartOverlay({ component, live }: { component: Component; live: LiveCircuit }): ReactElement | null {
   const { Overlay } = PART_DRAWINGS[component.type];
   const state = usePartState(live, component.id, (partState) => partState);
   if (!Overlay) return null;
@@ -55,4 +46,4 @@ export const LivePartOverlay = memo(function LivePartOverlay({
       <Overlay component={component} state={state} />
     </G>
   );
-});
+}

@@ -13,18 +13,13 @@ interface SceneProps {
   isLive?: boolean;
 }
 
-export function Scene({
-  layout,
-  components = layout.schematic.components,
-  wires = layout.schematic.wires,
-  isLive = false,
-}: SceneProps): ReactElement {
+export function Scene({ layout, components, wires, isLive = false }: SceneProps): ReactElement {
   return (
     <>
-      {sortByDrawOrder(components).map((component) => (
+      {sortByDrawOrder(components ?? layout.schematic.components).map((component) => (
         <PartShape key={component.id} component={component} isLive={isLive && hasOverlay(component)} />
       ))}
-      <Wires layout={layout} wires={wires} />
+      <Wires layout={layout} wires={wires ?? layout.schematic.wires} />
     </>
   );
 }

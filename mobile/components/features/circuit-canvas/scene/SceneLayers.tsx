@@ -1,6 +1,6 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { isWireAttached, routeMovedWires, type SchematicLayout } from '@blinkbench/engine/layout';
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -26,11 +26,11 @@ function useDraggedIds({ components }: Schematic, previewStore: CanvasPreviewSto
         .map(({ id }) => id),
     ),
   );
-  return useMemo(() => new Set(ids), [ids]);
+  return new Set(ids);
 }
 
 /** Changes only with an edit, and when a drag or a run starts or ends. */
-export const StaticLayer = memo(function StaticLayer({ layout, previewStore, live }: LayerProps): ReactElement {
+export function StaticLayer({ layout, previewStore, live }: LayerProps): ReactElement {
   const { schematic } = layout;
   const draggedIds = useDraggedIds(schematic, previewStore);
   if (draggedIds.size === 0) return <Scene layout={layout} isLive={live !== undefined} />;
@@ -41,10 +41,10 @@ export const StaticLayer = memo(function StaticLayer({ layout, previewStore, liv
       wires={schematic.wires.filter((wire) => !isWireAttached(wire, draggedIds))}
     />
   );
-});
+}
 
 /** Dragged parts, highlights and whatever a run moves. It is all that a step of a drag renders. */
-export const DynamicLayer = memo(function DynamicLayer({
+export function DynamicLayer({
   layout,
   previewStore,
   live,
@@ -53,10 +53,7 @@ export const DynamicLayer = memo(function DynamicLayer({
   const { components, wires } = layout.schematic;
   const preview = useStore(previewStore, (state) => state.preview);
   const draggedIds = useDraggedIds(layout.schematic, previewStore);
-  const draggedWires = useMemo(
-    () => (draggedIds.size > 0 ? wires.filter((wire) => isWireAttached(wire, draggedIds)) : []),
-    [wires, draggedIds],
-  );
+  const draggedWires = draggedIds.size > 0 ? wires.filter((wire) => isWireAttached(wire, draggedIds)) : [];
   const schematic = preview?.schematic;
   const shownLayout = schematic
     ? { ...layout, schematic, routes: routeMovedWires(schematic, draggedWires, layout) }
@@ -80,4 +77,4 @@ export const DynamicLayer = memo(function DynamicLayer({
       {live?.getWireCurrentMa && <CurrentFlow layout={layout} live={live} />}
     </>
   );
-});
+}

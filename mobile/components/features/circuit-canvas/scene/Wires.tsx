@@ -8,7 +8,7 @@ import {
   type WireRoute,
 } from '@blinkbench/engine/layout';
 import { G, Path } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { MATERIALS, WIRE_MATERIALS } from '../drawings/materials';
 
@@ -46,7 +46,7 @@ interface WireShapeProps {
   polarity?: Polarity;
 }
 
-const WireShape = memo(function WireShape({ route, color, polarity }: WireShapeProps): ReactElement {
+function WireShape({ route, color, polarity }: WireShapeProps): ReactElement {
   // A small ring at each end widens the stroke into a plug, with no node of its own.
   const rings = listEnds(route).map(({ x, y }) => `M${x - 1} ${y}a1 1 0 0 0 2 0a1 1 0 0 0-2 0`);
   const pathData = route.pathData + rings.join('');
@@ -58,15 +58,9 @@ const WireShape = memo(function WireShape({ route, color, polarity }: WireShapeP
       {segment && <PolaritySleeve segment={segment} polarity={polarity} color={color} />}
     </>
   );
-});
+}
 
-export const Wires = memo(function Wires({
-  layout,
-  wires,
-}: {
-  layout: SchematicLayout;
-  wires: readonly Wire[];
-}): ReactElement {
+export function Wires({ layout, wires }: { layout: SchematicLayout; wires: readonly Wire[] }): ReactElement {
   const shapes: ReactElement[] = [];
   let contactsPathData = '';
   for (const { id } of wires) {
@@ -82,4 +76,4 @@ export const Wires = memo(function Wires({
       {shapes.length > 0 && <Path d={contactsPathData} stroke={MATERIALS.metalLight} strokeWidth={2.4} />}
     </G>
   );
-});
+}

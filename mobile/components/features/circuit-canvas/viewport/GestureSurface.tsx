@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
@@ -12,21 +12,15 @@ export interface GestureSurfaceProps extends PropsWithChildren {
 
 /** Fills its parent, and reports its pointers to `gestures` unless a knob or a push button inside it takes them. */
 export function GestureSurface({ gestures, isEnabled, children }: GestureSurfaceProps): ReactElement {
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(isEnabled)
-        .runOnJS(true)
-        .minDistance(DRAG_THRESHOLD_PX)
-        .averageTouches(true)
-        .onTouchesDown(({ allTouches, pointerType }) =>
-          gestures.addPointer(allTouches, pointerType === PointerType.MOUSE),
-        )
-        .onTouchesMove(({ allTouches }) => gestures.movePointers(allTouches))
-        .onTouchesUp(() => gestures.releasePointer())
-        .onFinalize(() => gestures.endGesture()),
-    [gestures, isEnabled],
-  );
+  const pan = Gesture.Pan()
+    .enabled(isEnabled)
+    .runOnJS(true)
+    .minDistance(DRAG_THRESHOLD_PX)
+    .averageTouches(true)
+    .onTouchesDown(({ allTouches, pointerType }) => gestures.addPointer(allTouches, pointerType === PointerType.MOUSE))
+    .onTouchesMove(({ allTouches }) => gestures.movePointers(allTouches))
+    .onTouchesUp(() => gestures.releasePointer())
+    .onFinalize(() => gestures.endGesture());
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false} className="absolute inset-0">

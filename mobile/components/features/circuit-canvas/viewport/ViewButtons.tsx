@@ -3,7 +3,7 @@ import { IconButton } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getVisibleArea, type Framing } from './framing';
@@ -12,7 +12,7 @@ import type { ViewportController } from './viewport-controller';
 const ZOOM_STEP = 1.3;
 const MARGIN_PX = 12;
 
-export const ViewButtons = memo(function ViewButtons({
+export function ViewButtons({
   controller,
   framing,
   tools,
@@ -46,4 +46,4 @@ export const ViewButtons = memo(function ViewButtons({
       )}
     </View>
   );
-});
+}

@@ -1,6 +1,6 @@
 import type { Size } from '@blinkbench/engine/circuit';
 import { containsRect, convertToCanvasRect, expandRect, type Viewport } from '@blinkbench/engine/layout';
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -72,13 +72,10 @@ export function ViewportLayers({
   children,
 }: ViewportLayersProps): ReactElement {
   const { x, y, scale } = useDrawnViewport(controller, size);
-  const layerProps = useMemo(
-    () => ({
-      viewport: { x: x + OVERSCAN_PX, y: y + OVERSCAN_PX, scale },
-      size: { width: size.width + 2 * OVERSCAN_PX, height: size.height + 2 * OVERSCAN_PX },
-    }),
-    [x, y, scale, size],
-  );
+  const layerProps = {
+    viewport: { x: x + OVERSCAN_PX, y: y + OVERSCAN_PX, scale },
+    size: { width: size.width + 2 * OVERSCAN_PX, height: size.height + 2 * OVERSCAN_PX },
+  };
   const inverseTransform = [{ scale: 1 / scale }, { translateX: -x - OVERSCAN_PX }, { translateY: -y - OVERSCAN_PX }];
   const viewportStyle = useAnimatedStyle(() => {
     const viewport = animatedViewport.get();

@@ -15,7 +15,6 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { RetainedContent } from '../panels/RetainedContent';
 import type { Editor } from '../useEditor';
 import { PinPicker } from '../wiring/PinPicker';
 import { LedColorField } from './LedColorField';
@@ -75,10 +74,10 @@ export function Inspector({ editor, component }: { editor: Editor; component: Co
     >
       <ScrollView className="-mx-4" contentContainerClassName="gap-2 px-4" keyboardShouldPersistTaps="handled">
         <Text variant="caption">{t(`circuit:parts.${type}.description`)}</Text>
-        <RetainedContent renderSample={() => resistanceField}>
-          {(type === 'resistor' || type === 'potentiometer') && resistanceField}
-        </RetainedContent>
-        <RetainedContent renderSample={() => colorField}>{type === 'led' && colorField}</RetainedContent>
+
+        {(type === 'resistor' || type === 'potentiometer') && resistanceField}
+
+        {type === 'led' && colorField}
         {(type === 'led' || type === 'resistor') && <LedCurrentNote schematic={schematic} componentId={id} />}
         {type === 'uno' && component !== findBoard(schematic) && (
           <Banner tone="info" message={t('circuit:board.multiple')} />

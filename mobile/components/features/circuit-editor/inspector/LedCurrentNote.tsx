@@ -1,7 +1,7 @@
 import { estimateLedCurrents, MAX_LED_CURRENT_MA, type Schematic } from '@blinkbench/engine/circuit';
 import { Banner } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 const DIM_CURRENT_MA = 1;
 
@@ -17,10 +17,7 @@ export function LedCurrentNote({
   const { formatNumber } = useFormatters();
   // The estimate solves the circuit, which must not delay the response to a tap.
   const deferredSchematic = useDeferredValue<Schematic | null>(schematic, null);
-  const estimates = useMemo(
-    () => (deferredSchematic ? estimateLedCurrents(deferredSchematic) : []),
-    [deferredSchematic],
-  );
+  const estimates = deferredSchematic ? estimateLedCurrents(deferredSchematic) : [];
   const currentsMa = estimates
     .filter(({ ledId, componentIds }) => ledId === componentId || componentIds.includes(componentId))
     .map((estimate) => estimate.currentMa);

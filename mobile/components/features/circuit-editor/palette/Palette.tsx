@@ -4,7 +4,7 @@ import { Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { preventTouchFling } from '@blinkbench/mobile/src/lib/touch-fling';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -32,14 +32,10 @@ export interface PaletteProps {
 }
 
 /** Every allowed part at once, with no scrolling. */
-export const Palette = memo(function Palette({
-  allowedParts = PART_TYPES,
-  placer,
-  onClose,
-}: PaletteProps): ReactElement {
+export function Palette({ allowedParts = PART_TYPES, placer, onClose }: PaletteProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const tileLayout = useTileLayout();
-  const gestures = useMemo(() => createTileGestures(placer), [placer]);
+  const gestures = createTileGestures(placer);
   const types = PART_TYPES.filter((type) => allowedParts.includes(type));
   return (
     <Panel
@@ -58,4 +54,4 @@ export const Palette = memo(function Palette({
       </FocusGroup>
     </Panel>
   );
-});
+}

@@ -10,7 +10,7 @@ import { findPlacement } from '@blinkbench/engine/layout';
 import type { CircuitCanvasHandle } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useMemo, useRef, type RefObject } from 'react';
+import { useRef, type RefObject } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -67,8 +67,5 @@ export function usePartPlacer(
     commitPart(type, addPartAt(type, windowPoint)),
   );
 
-  return useMemo(
-    () => ({ addPart, prepareDrag, updateDrag, finishDrag, cancelDrag: () => clearPreview(previewStore) }),
-    [addPart, prepareDrag, updateDrag, finishDrag, previewStore],
-  );
+  return { addPart, prepareDrag, updateDrag, finishDrag, cancelDrag: () => clearPreview(previewStore) };
 }

@@ -1,5 +1,5 @@
-import { FadeIn, MountGate } from '@blinkbench/mobile/components/ui';
-import { Activity, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { FadeIn } from '@blinkbench/mobile/components/ui';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PanelSubject } from './usePanelSubject';
@@ -17,7 +17,6 @@ const styles = StyleSheet.create({
 interface PanelDockProps extends PropsWithChildren {
   /** Unless it is null, `instructions` and `children` take the place of `hostPanel`. */
   subject: PanelSubject;
-  isEditable: boolean;
   hostPanel: ReactNode;
   instructions: ReactNode;
   onHeightChange: (height: number) => void;
@@ -26,7 +25,6 @@ interface PanelDockProps extends PropsWithChildren {
 /** Holds the panel at the bottom of the canvas. */
 export function PanelDock({
   subject,
-  isEditable,
   hostPanel,
   instructions,
   onHeightChange,
@@ -38,18 +36,18 @@ export function PanelDock({
       style={[styles.dock, hasEditPanel && subject !== 'palette' && styles.selectionDock]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
-      <Activity mode={hasEditPanel ? 'visible' : 'hidden'}>
+      {hasEditPanel && (
         <FadeIn offsetY={24} style={styles.editPanel}>
-          {hasEditPanel && instructions && (
+          {instructions && (
             <View className="-mb-8 shrink-0 rounded-t-card bg-card">
               <View className="rounded-t-card border border-accent-line bg-accent-tint px-5 pb-9 pt-1.5">
                 {instructions}
               </View>
             </View>
           )}
-          <MountGate isOpen={isEditable}>{children}</MountGate>
+          {children}
         </FadeIn>
-      </Activity>
+      )}
       <View style={hasEditPanel ? styles.hiddenHostPanel : styles.hostPanel}>{hostPanel}</View>
     </View>
   );

@@ -1,9 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useState } from 'react';
 
 import { LineLog, type LineChannel } from './line-log';
 
 export function useLineLog(channel: LineChannel): LineLog {
-  const log = useMemo(() => new LineLog(channel), [channel]);
+  const [log] = useState(() => new LineLog(channel));
   useEffect(() => log.recordReceivedLines(), [log]);
   return log;
 }

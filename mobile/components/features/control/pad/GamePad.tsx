@@ -1,6 +1,6 @@
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ACTION_IDS } from '../layouts/controls';
@@ -140,7 +140,7 @@ export function GamePad({
 }: GamePadProps): ReactElement {
   const commands = useLayouts().selectedLayout.bindings;
   const cellSize = clampNumber(Math.floor(clusterSize / 3), MIN_CELL_SIZE, MAX_CELL_SIZE);
-  const pad = useMemo(() => ({ input, commands, cellSize, isDisabled }), [input, commands, cellSize, isDisabled]);
+  const pad = { input, commands, cellSize, isDisabled };
   const Arrangement = ARRANGEMENTS[arrangement];
   return (
     <PadContext value={pad}>

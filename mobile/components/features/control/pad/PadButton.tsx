@@ -1,6 +1,6 @@
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
-import { useEffect, useMemo, type KeyboardEvent, type MouseEvent, type ReactElement } from 'react';
+import { useEffect, type KeyboardEvent, type MouseEvent, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -17,19 +17,15 @@ export function PadButton({ id }: { id: ButtonId }): ReactElement {
   const { input, commands, cellSize, isDisabled } = usePad();
   const isHeld = useStore(input.store, ({ heldButtons }) => heldButtons.some((button) => button.id === id));
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(!isDisabled)
-        .minDistance(0)
-        .runOnJS(true)
-        .onBegin(() => {
-          input.pressButton(id);
-          playLightHaptic();
-        })
-        .onFinalize(() => input.releaseButton(id)),
-    [id, input, isDisabled],
-  );
+  const gesture = Gesture.Pan()
+    .enabled(!isDisabled)
+    .minDistance(0)
+    .runOnJS(true)
+    .onBegin(() => {
+      input.pressButton(id);
+      playLightHaptic();
+    })
+    .onFinalize(() => input.releaseButton(id));
 
   // A rotation remounts the button, and its gesture then never finalizes.
   useEffect(() => () => input.releaseButton(id), [id, input]);

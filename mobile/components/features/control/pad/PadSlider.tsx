@@ -2,7 +2,7 @@ import { clampNumber } from '@blinkbench/engine/utilities';
 import { Slider, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -24,26 +24,19 @@ export function PadSlider({ id, className }: { id: SliderId; className?: string 
   const value = useStore(input.store, ({ sliderValues }) => sliderValues[id]);
   const [trackWidth, setTrackWidth] = useState(0);
 
-  const changeValue = useCallback(
-    (newValue: number) => {
-      if (!isDisabled && newValue !== input.store.getState().sliderValues[id]) input.moveSlider(id, newValue);
-    },
-    [id, input, isDisabled],
-  );
+  const changeValue = (newValue: number): void => {
+    if (!isDisabled && newValue !== input.store.getState().sliderValues[id]) input.moveSlider(id, newValue);
+  };
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(!isDisabled)
-        .minDistance(0)
-        .runOnJS(true)
-        // A touch sends even an unchanged value, which the board may not have yet.
-        .onBegin(({ x }) => input.moveSlider(id, convertOffsetToValue(x, trackWidth)))
-        .onUpdate(({ x }) => changeValue(convertOffsetToValue(x, trackWidth)))
-        // On web, the movement that leaves the track causes no update.
-        .onTouchesUp(({ changedTouches }) => changeValue(convertOffsetToValue(changedTouches[0].x, trackWidth))),
-    [changeValue, id, input, isDisabled, trackWidth],
-  );
+  const gesture = Gesture.Pan()
+    .enabled(!isDisabled)
+    .minDistance(0)
+    .runOnJS(true)
+    // A touch sends even an unchanged value, which the board may not have yet.
+    .onBegin(({ x }) => input.moveSlider(id, convertOffsetToValue(x, trackWidth)))
+    .onUpdate(({ x }) => changeValue(convertOffsetToValue(x, trackWidth)))
+    // On web, the movement that leaves the track causes no update.
+    .onTouchesUp(({ changedTouches }) => changeValue(convertOffsetToValue(changedTouches[0].x, trackWidth)));
 
   return (
     <View className={mergeClasses('flex-row items-center gap-2', className)}>

@@ -2,7 +2,7 @@ import Flag from '@blinkbench/mobile/assets/artwork/game-flag.svg';
 import { getCellKey, getCellKind, type Board, type CellKind } from '@blinkbench/engine/robot';
 import { Artwork } from '@blinkbench/mobile/components/ui';
 import type { WorldColors } from '@blinkbench/mobile/src/theme';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getCellStyle, type BoardLayout } from './board-layout';
@@ -49,7 +49,7 @@ function Tile({ kind, cellSize, colors }: TerrainStyleProps & { kind: CellKind }
 }
 
 /** The layer of a board that no step changes. */
-export const BoardTerrain = memo(function BoardTerrain({
+export function BoardTerrain({
   board,
   layout,
   cellSize,
@@ -69,4 +69,4 @@ export const BoardTerrain = memo(function BoardTerrain({
       ))}
     </>
   );
-});
+}

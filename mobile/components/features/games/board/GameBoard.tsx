@@ -1,7 +1,7 @@
 import { getCellKey, listCells, type Board, type RobotFrame } from '@blinkbench/engine/robot';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { WorldColors } from '@blinkbench/mobile/src/theme';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { describeBoard } from './board-description';
@@ -29,7 +29,7 @@ export function GameBoard({
   colors,
 }: GameBoardProps): ReactElement {
   const { t } = useTranslation('games');
-  const layout = useMemo(() => createBoardLayout(board, gridSize), [board, gridSize]);
+  const layout = createBoardLayout(board, gridSize);
   const frame = frames[frames.length - 1];
   const { state } = frame;
 

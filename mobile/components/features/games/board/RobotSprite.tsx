@@ -4,7 +4,7 @@ import type { RobotFrame } from '@blinkbench/engine/robot';
 import { Artwork } from '@blinkbench/mobile/components/ui';
 import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { HAS_NATIVE_DRIVER } from '@blinkbench/mobile/src/lib/animation';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Easing, View } from 'react-native';
 
 import { getCellStyle } from './board-layout';
@@ -48,28 +48,26 @@ export function RobotSprite({ frame, cellSize, durationMs }: RobotSpriteProps): 
     });
   }, [values, frame, durationMs, isMotionReduced]);
 
-  const transform = useMemo(() => {
-    const [column, row, quarterTurnCount, collision, collect, emptyCollect] = values;
-    const inputRange = KEYFRAME_OFFSETS;
-    return [
-      { translateX: Animated.multiply(column, cellSize) },
-      { translateY: Animated.multiply(row, cellSize) },
-      { rotate: quarterTurnCount.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '90deg'] }) },
-      {
-        translateY: collision.interpolate({
-          inputRange,
-          outputRange: [0, -0.35, 0.1, -0.05, 0].map((offset) => offset * cellSize),
-        }),
-      },
-      { rotate: emptyCollect.interpolate({ inputRange, outputRange: ['0deg', '-20deg', '20deg', '-10deg', '0deg'] }) },
-      {
-        scale: collect.interpolate({
-          inputRange,
-          outputRange: [1, 1.25, 0.95, 1.05, 1].map((scale) => scale * SPRITE_SCALE),
-        }),
-      },
-    ];
-  }, [values, cellSize]);
+  const [column, row, quarterTurnCount, collision, collect, emptyCollect] = values;
+  const inputRange = KEYFRAME_OFFSETS;
+  const transform = [
+    { translateX: Animated.multiply(column, cellSize) },
+    { translateY: Animated.multiply(row, cellSize) },
+    { rotate: quarterTurnCount.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '90deg'] }) },
+    {
+      translateY: collision.interpolate({
+        inputRange,
+        outputRange: [0, -0.35, 0.1, -0.05, 0].map((offset) => offset * cellSize),
+      }),
+    },
+    { rotate: emptyCollect.interpolate({ inputRange, outputRange: ['0deg', '-20deg', '20deg', '-10deg', '0deg'] }) },
+    {
+      scale: collect.interpolate({
+        inputRange,
+        outputRange: [1, 1.25, 0.95, 1.05, 1].map((scale) => scale * SPRITE_SCALE),
+      }),
+    },
+  ];
 
   return (
     <Animated.View style={[getCellStyle({ column: 0, row: 0 }, cellSize), { transform }]}>

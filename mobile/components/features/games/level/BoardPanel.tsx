@@ -4,7 +4,7 @@ import { Gradient, SpringPressable, Text } from '@blinkbench/mobile/components/u
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -83,7 +83,7 @@ export function BoardPanel({ level, playbackStore, maxWidth, maxHeight, classNam
   const boards = level.tests;
   const board = boards[boardIndex];
   const colors = WORLD_COLORS[level.world];
-  const gridSize = useMemo(() => getGridSize(boards), [boards]);
+  const gridSize = getGridSize(boards);
   const frames = runs[boardIndex]?.frames.slice(0, frameIndex + 1) ?? [createStartFrame(board)];
   const hasTabs = boards.length > 1;
   const gridWidth = maxWidth - 2 * PANEL_PADDING - (hasTabs ? TAB_COLUMN_WIDTH : 0);

@@ -4,7 +4,7 @@ import type { RunningBlockSource } from '@blinkbench/mobile/components/features/
 import { useIsScreenVisible } from '@blinkbench/mobile/src/hooks/useIsScreenVisible';
 import { useUndoHistory, type UndoControls } from '@blinkbench/mobile/src/hooks/useUndoHistory';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
-import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LevelProgress } from '../game-progress';
@@ -32,13 +32,10 @@ export function useLevelSession(progress: LevelProgress): LevelSession {
   const status = useStore(playbackStore, ({ playback }) => playback.status);
   const isVisible = useIsScreenVisible();
 
-  const handleProgramChange = useCallback(
-    (program: BlockProgram) => {
-      reset();
-      saveLevelProgram(level.id, program);
-    },
-    [reset, level.id],
-  );
+  const handleProgramChange = (program: BlockProgram): void => {
+    reset();
+    saveLevelProgram(level.id, program);
+  };
   const history = useUndoHistory(initialProgram, handleProgramChange);
   const blockCount = countStatements(history.value);
 
@@ -54,16 +51,13 @@ export function useLevelSession(progress: LevelProgress): LevelSession {
   }, [isVisible, pause]);
   useEffect(() => () => reset(), [reset]);
 
-  const runningBlock = useMemo<RunningBlockSource>(
-    () => ({
-      subscribe: playbackStore.subscribe,
-      getBlockId() {
-        const { playback } = playbackStore.getState();
-        return isInProgress(playback) ? (getCurrentFrame(playback)?.blockId ?? null) : null;
-      },
-    }),
-    [playbackStore],
-  );
+  const runningBlock: RunningBlockSource = {
+    subscribe: playbackStore.subscribe,
+    getBlockId() {
+      const { playback } = playbackStore.getState();
+      return isInProgress(playback) ? (getCurrentFrame(playback)?.blockId ?? null) : null;
+    },
+  };
 
   return {
     history,

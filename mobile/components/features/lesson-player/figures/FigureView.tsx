@@ -4,7 +4,7 @@ import { PartsList } from '@blinkbench/mobile/components/features/parts-list';
 import { SvgMarkup } from '@blinkbench/mobile/components/features/svg-markup';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CircuitFigure, LiveCircuitFigure } from './CircuitFigures';
@@ -36,13 +36,7 @@ function FigureContent({ figure }: { figure: Figure }): ReactElement {
   }
 }
 
-export const FigureView = memo(function FigureView({
-  figure,
-  className,
-}: {
-  figure: Figure;
-  className?: string;
-}): ReactElement {
+export function FigureView({ figure, className }: { figure: Figure; className?: string }): ReactElement {
   return (
     <View role="figure" className={mergeClasses('gap-2', className)}>
       <FigureContent figure={figure} />
@@ -53,4 +47,4 @@ export const FigureView = memo(function FigureView({
       )}
     </View>
   );
-});
+}

@@ -3,7 +3,7 @@ import { HeaderTitle, ScreenFooter, ScreenHeader } from '@blinkbench/mobile/comp
 import { Button, IconButton, ProgressBar, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 export interface StepNavigation {
@@ -42,12 +42,7 @@ function getNextLabelKey({ lesson, stepIndex }: StepNavigation): string {
   return stepIndex === lesson.steps.length - 1 ? 'finish' : 'next';
 }
 
-export const StepHeader = memo(function StepHeader({
-  lesson,
-  stepIndex,
-  onOpenOutline,
-  onClose,
-}: StepNavigation): ReactElement {
+export function StepHeader({ lesson, stepIndex, onOpenOutline, onClose }: StepNavigation): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   return (
     <ScreenHeader
@@ -66,9 +61,9 @@ export const StepHeader = memo(function StepHeader({
       <StepProgress lesson={lesson} stepIndex={stepIndex} />
     </ScreenHeader>
   );
-});
+}
 
-export const StepFooter = memo(function StepFooter(navigation: StepNavigation): ReactElement | null {
+export function StepFooter(navigation: StepNavigation): ReactElement | null {
   const { t } = useTranslation('lessonPlayer');
   const { stepIndex, isPassed, onPrevious, onNext } = navigation;
   if (useIsKeyboardVisible()) return null;
@@ -91,10 +86,10 @@ export const StepFooter = memo(function StepFooter(navigation: StepNavigation): 
       />
     </ScreenFooter>
   );
-});
+}
 
 /** The header of a step whose bottom bar is the workbench's. Its title opens the outline. */
-export const CompactStepHeader = memo(function CompactStepHeader(navigation: StepNavigation): ReactElement {
+export function CompactStepHeader(navigation: StepNavigation): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   const { lesson, stepIndex, isPassed, onPrevious, onNext, onOpenOutline, onClose } = navigation;
   const positionText = useStepPositionText(navigation);
@@ -123,4 +118,4 @@ export const CompactStepHeader = memo(function CompactStepHeader(navigation: Ste
       />
     </View>
   );
-});
+}

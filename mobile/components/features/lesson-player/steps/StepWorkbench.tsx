@@ -10,7 +10,7 @@ import {
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { useExternalCircuitRevision } from '../useStepWork';
 import { CircuitSolution } from './CircuitSolution';
@@ -48,10 +48,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
 
   const hasExplanation = checkedCircuit === circuit && !isGrading;
   const diagnostic = hasExplanation && result ? findFailureDiagnostic(result.testResults) : undefined;
-  const hint = useMemo<CanvasHighlight | undefined>(
-    () => diagnostic && { ...diagnostic, tone: 'warning' },
-    [diagnostic],
-  );
+  const hint: CanvasHighlight | undefined = diagnostic && { ...diagnostic, tone: 'warning' };
 
   function replaceCircuit(replacement: CircuitContent | undefined): void {
     if (replacement === work.circuit) return;

@@ -1,5 +1,5 @@
 import { ControllerPane } from '@blinkbench/mobile/components/features/control';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { createModuleChannel, findLinkedModuleId } from './module-channel';
@@ -11,6 +11,6 @@ export function useHasLinkedModule(controller: SimulationController): boolean {
 
 /** The user's pad, connected to the running circuit's Bluetooth module. */
 export function ModuleController({ controller }: { controller: SimulationController }): ReactElement {
-  const channel = useMemo(() => createModuleChannel(controller), [controller]);
+  const channel = createModuleChannel(controller);
   return <ControllerPane channel={channel} />;
 }

@@ -2,7 +2,7 @@ import { getPartDefinition, type Component, type PartType, type Schematic } from
 import { Icon, Slider, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -110,11 +110,7 @@ interface SensorControlsProps {
 }
 
 /** One slider for each sensor and potentiometer of an active run. */
-export const SensorControls = memo(function SensorControls({
-  controller,
-  schematic,
-  columnCount = 1,
-}: SensorControlsProps): ReactElement {
+export function SensorControls({ controller, schematic, columnCount = 1 }: SensorControlsProps): ReactElement {
   const { t } = useTranslation('run');
   const listPinNames = useWiredPins(schematic);
   const isHalfWidth = columnCount === 2;
@@ -148,4 +144,4 @@ export const SensorControls = memo(function SensorControls({
       })}
     </View>
   );
-});
+}

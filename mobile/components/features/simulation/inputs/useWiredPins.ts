@@ -1,9 +1,8 @@
 import { describeBoardPins, type Schematic } from '@blinkbench/engine/circuit';
-import { useMemo } from 'react';
 
 /** Returns a function that lists the names of the I/O pins to which a component is wired. */
 export function useWiredPins(schematic: Schematic): (componentId: string) => string[] {
-  const boardPins = useMemo(() => describeBoardPins(schematic), [schematic]);
+  const boardPins = describeBoardPins(schematic);
   return (componentId) =>
     boardPins
       .filter(({ connections }) => connections.some((connection) => connection.componentId === componentId))

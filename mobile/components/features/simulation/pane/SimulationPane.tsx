@@ -1,17 +1,15 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
-import { ConsoleInput, IconButton, Panel, RetainedView, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { ConsoleInput, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { memo, useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { ModuleController, useHasLinkedModule } from '../inputs/ModuleController';
-import { PrerenderGate } from '../PrerenderGate';
 import { countSensorControls, SensorControls } from '../inputs/SensorControls';
 import { SerialMonitor } from '../serial/SerialMonitor';
 import type { SimulationController } from '../run/simulation-controller';
 import { usePaneContentHeight } from './usePaneContentHeight';
 import type { Problems } from '../problems/useProblems';
-import { IsPageVisibleContext } from '../useVisibleRunState';
 import { WarningRow } from '../problems/WarningRow';
 
 const TABS = [
@@ -29,18 +27,7 @@ const MAX_FULL_WIDTH_SLIDER_COUNT = 2;
 /** Fits two rows of sliders, the labels of a third as a cue to scroll, and one serial line. */
 const MIN_HEIGHT_FOR_SLIDER_ROWS = 216;
 
-/** Stays mounted while hidden, so that showing it only updates its text. */
-function PanePage({ controller, isVisible, children }: ComponentProps<typeof PrerenderGate>): ReactElement {
-  return (
-    <RetainedView isVisible={isVisible} className="absolute inset-0">
-      <PrerenderGate controller={controller} isVisible={isVisible}>
-        <IsPageVisibleContext value={isVisible}>{children}</IsPageVisibleContext>
-      </PrerenderGate>
-    </RetainedView>
-  );
-}
-
-const SerialConsole = memo(function SerialConsole({ controller }: { controller: SimulationController }): ReactElement {
+function SerialConsole({ controller }: { controller: SimulationController }): ReactElement {
   const { t } = useTranslation('run');
   return (
     <SerialMonitor controller={controller} className="mx-4 mb-3">
@@ -58,11 +45,9 @@ const SerialConsole = memo(function SerialConsole({ controller }: { controller: 
       />
     </SerialMonitor>
   );
-});
+}
 
 interface SimulationPaneProps {
-  /** False while the host keeps the pane mounted out of sight. */
-  isVisible: boolean;
   controller: SimulationController;
   schematic: Schematic;
   problems: Problems;
@@ -79,7 +64,6 @@ interface SimulationPaneProps {
 
 /** The tabbed pane under the canvas during a run. */
 export function SimulationPane({
-  isVisible,
   controller,
   schematic,
   problems,
@@ -110,12 +94,8 @@ export function SimulationPane({
   const height =
     tab === 'sensors' && sliderCount > 1 ? Math.max(contentHeight, MIN_HEIGHT_FOR_SLIDER_ROWS) : contentHeight;
   const hasInstrument = Boolean(tab === 'program' ? stepPanel : plotter);
-  const visibleTab = isVisible && !isCollapsed ? tab : undefined;
+  const visibleTab = isCollapsed ? undefined : tab;
   const plotterView = <View className="mx-4 mb-3 min-h-32 flex-1">{plotter}</View>;
-  if (!isVisible && isCollapsed) setIsCollapsed(false);
-
-  // On a phone, the hidden serial input would keep the focus.
-  useEffect(() => (visibleTab === 'serial' ? () => Keyboard.dismiss() : undefined), [visibleTab]);
 
   function selectTab(nextTab: PaneTab): void {
     setIsCollapsed(false);
@@ -134,36 +114,38 @@ export function SimulationPane({
         className={isCollapsed ? 'hidden' : 'shrink'}
         style={tab !== 'controller' && { height: hasInstrument ? height + INSTRUMENT_EXTRA_HEIGHT : height }}
       >
-        {isVisible && tab === 'controller' && (
+        {visibleTab === 'controller' && (
           <ScrollView contentContainerClassName="px-4 pb-2">
             <ModuleController controller={controller} />
           </ScrollView>
         )}
-        <PanePage controller={controller} isVisible={visibleTab === 'program'}>
-          <View className="flex-1 border-t border-line bg-canvas">{programView}</View>
-          {visibleTab === 'program' && stepPanel}
-        </PanePage>
-        <PanePage controller={controller} isVisible={visibleTab === 'serial'}>
-          {plotter ? visibleTab === 'serial' && plotterView : <SerialConsole controller={controller} />}
-        </PanePage>
-        <PanePage controller={controller} isVisible={visibleTab === 'sensors'}>
-          <ScrollView className="grow-0" contentContainerClassName="px-5 pt-1">
-            <SensorControls
-              controller={controller}
-              schematic={schematic}
-              columnCount={sliderCount > (plotter ? 1 : MAX_FULL_WIDTH_SLIDER_COUNT) ? 2 : 1}
-            />
-          </ScrollView>
-          {plotter ? (
-            visibleTab === 'sensors' && plotterView
-          ) : (
-            <SerialMonitor
-              controller={controller}
-              hasTitle={contentHeight >= MIN_HEIGHT_FOR_MONITOR_TITLE}
-              className="mx-4 mb-3 min-h-[68px]"
-            />
-          )}
-        </PanePage>
+        {visibleTab === 'program' && (
+          <>
+            <View className="flex-1 border-t border-line bg-canvas">{programView}</View>
+            {stepPanel}
+          </>
+        )}
+        {visibleTab === 'serial' && (plotter ? plotterView : <SerialConsole controller={controller} />)}
+        {visibleTab === 'sensors' && (
+          <>
+            <ScrollView className="grow-0" contentContainerClassName="px-5 pt-1">
+              <SensorControls
+                controller={controller}
+                schematic={schematic}
+                columnCount={sliderCount > (plotter ? 1 : MAX_FULL_WIDTH_SLIDER_COUNT) ? 2 : 1}
+              />
+            </ScrollView>
+            {plotter ? (
+              plotterView
+            ) : (
+              <SerialMonitor
+                controller={controller}
+                hasTitle={contentHeight >= MIN_HEIGHT_FOR_MONITOR_TITLE}
+                className="mx-4 mb-3 min-h-[68px]"
+              />
+            )}
+          </>
+        )}
       </View>
     </Panel>
   );

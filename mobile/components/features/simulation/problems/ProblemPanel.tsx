@@ -4,7 +4,7 @@ import { findProblemFixes } from '@blinkbench/engine/simulation';
 import { usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, Chip, IconBadge, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { LessonLink } from './LessonLink';
@@ -66,10 +66,7 @@ export function ProblemPanel({
   const listPinNames = useWiredPins(circuit);
   const { height } = useWindowDimensions();
   const areFixesEnabled = onApplyFix !== undefined;
-  const fixes = useMemo(
-    () => (areFixesEnabled ? findProblemFixes(circuit, diagnostic) : []),
-    [areFixesEnabled, circuit, diagnostic],
-  );
+  const fixes = areFixesEnabled ? findProblemFixes(circuit, diagnostic) : [];
   const faultyComponent = findComponent(circuit, diagnostic.componentIds?.[0] ?? '');
   const [markedPinId] = diagnostic.pinIds ?? [];
   const markedComponent = markedPinId ? findComponent(circuit, parsePinId(markedPinId).componentId) : faultyComponent;

@@ -1,7 +1,7 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { SimulationController } from '../run/simulation-controller';
@@ -21,9 +21,21 @@ export interface Problems {
   mark: (diagnostic: Diagnostic) => void;
 }
 
+function useProblemHighlight(problem: Diagnostic | undefined): CanvasHighlight | undefined {
+  const { t } = useTranslation('diagnostics');
+  if (!problem) return undefined;
+  const { code, componentIds, pinIds, wireIds } = problem;
+  return {
+    tone: isErrorDiagnostic(problem) ? 'error' : 'warning',
+    label: t(`labels.${code}`),
+    componentIds,
+    pinIds,
+    wireIds,
+  };
+}
+
 /** Tracks which diagnostic of the latest run is shown. A new error opens by itself; a warning opens on request. */
 export function useProblems(controller: SimulationController): Problems {
-  const { t } = useTranslation('diagnostics');
   const runDiagnostics = useStore(controller.store, (state) => state.diagnostics);
   const [selection, setSelection] = useState<{ diagnostic: Diagnostic | undefined; isOpen: boolean }>();
   const [dismissedDiagnostics, setDismissedDiagnostics] = useState<readonly Diagnostic[]>();
@@ -35,17 +47,7 @@ export function useProblems(controller: SimulationController): Problems {
   const openProblem = (selection?.isOpen ? requestedProblem : undefined) ?? newError;
   const markedProblem = openProblem ?? requestedProblem ?? errors.at(0);
 
-  const highlight = useMemo((): CanvasHighlight | undefined => {
-    if (!markedProblem) return undefined;
-    const { code, componentIds, pinIds, wireIds } = markedProblem;
-    return {
-      tone: isErrorDiagnostic(markedProblem) ? 'error' : 'warning',
-      label: t(`labels.${code}`),
-      componentIds,
-      pinIds,
-      wireIds,
-    };
-  }, [markedProblem, t]);
+  const highlight = useProblemHighlight(markedProblem);
 
   function closePanel(markedDiagnostic?: Diagnostic): void {
     setSelection({ diagnostic: markedDiagnostic, isOpen: false });

@@ -81,8 +81,6 @@ export class SimulationController {
   /** Builds a run of `circuit` without starting it. */
   *prepareInSteps(circuit: RunnableCircuit): Task<void> {
     yield* this.runCache.prepareInSteps(circuit);
-    yield;
-    this.store.setState({ runProgram: circuit.program });
   }
 
   /** Starts `circuit` unless a problem blocks it, or resumes a paused run. */

@@ -1,5 +1,4 @@
 import type { Breakpoint, Program } from '@blinkbench/engine/simulation';
-import { useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -19,12 +18,9 @@ export function useBreakpoints(controller: SimulationController, program: Progra
     useShallow((state) => state.breakpoints),
   );
   const toggle = useLatestCallback((position: Breakpoint) => controller.toggleBreakpoint(position, program));
-  return useMemo(
-    () => ({
-      lines: breakpoints.filter((breakpoint) => typeof breakpoint === 'number'),
-      blockIds: breakpoints.filter((breakpoint) => typeof breakpoint === 'string'),
-      toggle,
-    }),
-    [breakpoints, toggle],
-  );
+  return {
+    lines: breakpoints.filter((breakpoint) => typeof breakpoint === 'number'),
+    blockIds: breakpoints.filter((breakpoint) => typeof breakpoint === 'string'),
+    toggle,
+  };
 }

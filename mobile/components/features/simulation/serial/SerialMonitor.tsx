@@ -3,10 +3,10 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { SerialPage } from './SerialPage';
 import type { SimulationController } from '../run/simulation-controller';
-import { useVisibleRunState } from '../useVisibleRunState';
 
 interface SerialLogProps {
   controller: SimulationController;
@@ -17,7 +17,7 @@ interface SerialLogProps {
 
 /** The only part of the monitor that renders when the program prints. */
 function SerialLog({ controller, ...logProps }: SerialLogProps): ReactElement {
-  const lines = useVisibleRunState(controller, (state) => state.serialLines);
+  const lines = useStore(controller.store, (state) => state.serialLines);
   return <ConsoleLog {...logProps} lines={lines} PageComponent={SerialPage} />;
 }
 
