@@ -11,6 +11,7 @@ level: 1
 coverCode: |-
   int age
    = 12;
+teaches: [uninitialized-variable]
 steps:
   - id: a-named-number
     type: info

@@ -1,7 +1,7 @@
 id: 2f2f6c67-6c52-42e4-aa47-dc32b97c1235
 title: { en: Give it orders, es: Dale órdenes }
 outcome: { en: Now you can control a circuit by sending it text., es: Ya sabes controlar un circuito enviándole texto. }
-teaches: [serial-wiring]
+teaches: [serial-wiring, serial-line-ending]
 steps:
   - id: both-ways
     type: info

@@ -3,6 +3,7 @@ title: { en: Move to a real board, es: Pasa a una placa de verdad }
 outcome:
   en: Now you can check a circuit, upload its sketch and track down a fault.
   es: Ya sabes revisar un circuito, cargar su sketch y encontrar una avería.
+teaches: [board-difference]
 steps:
   - id: real-parts
     type: info

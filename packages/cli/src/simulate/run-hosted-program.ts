@@ -26,7 +26,7 @@ export function runHostedProgram(source: string, inputText: string): RunOutcome 
   const [status, wallMs] = measureDuration(() => runToEnd(run));
   return {
     status,
-    diagnostics: translateDiagnostics([...run.diagnostics, ...diagnostics]),
+    diagnostics: translateDiagnostics([...run.diagnostics, ...diagnostics, ...run.warnings]),
     serial: run.output,
     exitCode: run.exitCode ?? undefined,
     wallMs,

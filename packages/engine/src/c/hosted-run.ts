@@ -21,6 +21,8 @@ export function compileHosted(source: string): CompileResult<StandardStreams> {
 
 /** One run of a `main` program, in slices so that the caller stays responsive. */
 export class HostedRun {
+  /** The mistakes that only the run could show, such as an `uninitialized-variable` on one path. One for each line. */
+  readonly warnings: Diagnostic[] = [];
   private readonly machine: Machine<StandardStreams>;
   private outputBytes = '';
   private limitError: Diagnostic | null = null;
@@ -29,10 +31,15 @@ export class HostedRun {
     const inputBytes = encodeByteString(input);
     const unreadBytes: number[] = [];
     let inputIndex = 0;
-    this.machine = new Machine<StandardStreams>(program, {
+    const streams: StandardStreams = {
       readByte: () => unreadBytes.pop() ?? (inputIndex < inputBytes.length ? inputBytes.charCodeAt(inputIndex++) : -1),
       unreadByte: (byte) => void unreadBytes.push(byte),
       writeOutput: (text) => this.appendOutput(text),
+    };
+    this.machine = new Machine(program, streams, {
+      onWarning: (warning) => {
+        if (!this.warnings.some(({ line }) => line === warning.line)) this.warnings.push(warning);
+      },
     });
   }
 

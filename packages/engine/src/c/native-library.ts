@@ -1,4 +1,4 @@
-import type { MessageParams } from '../diagnostics';
+import type { Diagnostic, MessageParams } from '../diagnostics';
 
 /** `sketch` has the Uno's type sizes and runs `setup` and `loop`; `hosted` has a desktop's and runs `main`. */
 export type ProfileName = 'sketch' | 'hosted';
@@ -123,6 +123,8 @@ export interface NativeMemory {
   free(address: number): void;
 }
 
+export type RuntimeWarning = Pick<Diagnostic, 'code' | 'messageKey' | 'params'>;
+
 /** One call of a native function. The object is reused, so a handler must not keep it. */
 export interface NativeCall {
   readonly profile: ProfileName;
@@ -178,6 +180,8 @@ export interface NativeCall {
    */
   markClockReading(startUs: number, unitUs: number, nextTickUs: number): void;
 
+  /** Reports a warning on the calling line. The program goes on. */
+  warn(warning: RuntimeWarning): void;
   /** Stops the program with a `runtime-error` on the calling line. */
   fail(messageKey: string, params?: MessageParams): never;
   /** Ends the program, as C's `exit` does; the handler must return at once. */

@@ -26,6 +26,11 @@ export type DiagnosticCode =
   | 'serial-not-started'
   | 'serial-wiring'
   | 'wait-missing'
+  | 'uninitialized-variable'
+  | 'missing-volatile'
+  | 'wait-in-interrupt'
+  | 'serial-line-ending'
+  | 'board-difference'
   | 'value-out-of-range';
 
 export type MessageParams = Record<string, string | number>;

@@ -151,7 +151,7 @@ describe('warnings', () => {
     'while (!readInput());',
     'int a, b; for (a = 0, b = 9; a < b; a++, b--) {}',
     'delay(1000L * 60);',
-    'int a; if (a == 2 || 0) {} if (a == 2 && 1) {}',
+    'int a = 1; if (a == 2 || 0) {} if (a == 2 && 1) {}',
     'unsigned mask = 1 << 15; char c = 0xFF; unsigned char b = ~0x80; unsigned limit = 60000; b &= ~(1 << 7);',
     'int elapsedMs = millis() - 5; int seed = (int)millis();',
     'char *p = NULL; char c = NULL; if (p == NULL) {}',
@@ -176,9 +176,11 @@ describe('hosted programs', () => {
 it('has a message for each name that the compiler reports, and no others', () => {
   const source = ['.', '../emit']
     .flatMap((directory) =>
-      readdirSync(join(import.meta.dirname, directory)).map((name) => join(import.meta.dirname, directory, name)),
+      readdirSync(join(import.meta.dirname, directory), { recursive: true, encoding: 'utf8' }).map((name) =>
+        join(import.meta.dirname, directory, name),
+      ),
     )
-    .filter((path) => !path.endsWith('.test.ts'))
+    .filter((path) => path.endsWith('.ts') && !path.endsWith('.test.ts'))
     .map((path) => readFileSync(path, 'utf8'))
     .join('\n');
   const reportedNames = [...source.matchAll(/(?:throwCompileError\(|reportWarning\(\s*context,)\s*[\w.]+,\s*'(\w+)'/g)];

@@ -1,4 +1,4 @@
-import type { Diagnostic, MessageParams } from '../../diagnostics';
+import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
 import { throwCompileError } from '../compile-error';
 import type { Constant, Expression, Label, Return, Statement, Switch, Variable } from '../ir';
 import type * as ast from '../syntax';
@@ -35,6 +35,8 @@ export interface FunctionContext {
   lastInitializedLocal: Variable | null;
   /** The declarators of one line are one step. */
   lastStepDeclarationLine: number;
+  /** The locals that are declared without a value, each with the statements of its block. */
+  uninitializedLocals: Map<Variable, Statement[]>;
   returns: { statement: Return; variable: Variable | null }[];
 }
 
@@ -113,16 +115,22 @@ export function runInScope<Result>(context: CheckContext, scope: Scope, check: (
   }
 }
 
-/** `messageName` is a key of the `compiler` namespace. A line gets one warning at most. */
+/** `messageName` is a key of the `compiler` namespace. A line gets one warning of each code at most. */
 export function reportWarning(
   context: CheckContext,
   { line, column }: ast.SourcePosition,
   messageName: string,
   params?: MessageParams,
+  code: DiagnosticCode = 'compile-warning',
 ): void {
-  if (context.warnings.length >= MAX_WARNING_COUNT || context.warnings.some((warning) => warning.line === line)) return;
+  if (
+    context.warnings.length >= MAX_WARNING_COUNT ||
+    context.warnings.some((warning) => warning.line === line && warning.code === code)
+  ) {
+    return;
+  }
   const messageKey = `compiler:${messageName}`;
-  context.warnings.push({ code: 'compile-warning', severity: 'warning', messageKey, params, line, column });
+  context.warnings.push({ code, severity: 'warning', messageKey, params, line, column });
 }
 
 export function countWork(context: CheckContext, position: ast.SourcePosition): void {

@@ -2,6 +2,8 @@ import type { Expression, Return, Statement, Variable } from '../ir';
 import type * as ast from '../syntax';
 import { createPointerType, createRecordType, createReferenceType, type CType, formatType, isSameType } from '../types';
 import { fixArrayLengths } from './allocation';
+import { canReachEnd } from './analysis/return-paths';
+import { checkUninitializedReads } from './analysis/uninitialized-variables';
 import { VARIADIC_PARAMETER_NAME } from './arguments';
 import { accessVariable, createDereference, createSequence, createVariable } from './builders';
 import { buildConstructorPrologue, buildDestructorPrologue } from './constructors';
@@ -38,6 +40,7 @@ export function checkFunctionBody(context: CheckContext, symbol: FunctionSymbol,
     destructibles: [],
     lastInitializedLocal: null,
     lastStepDeclarationLine: 0,
+    uninitializedLocals: new Map(),
     returns: [],
   };
   context.function = current;
@@ -56,9 +59,12 @@ export function checkFunctionBody(context: CheckContext, symbol: FunctionSymbol,
   }
   checkGotoTargets(current);
   elideReturnedCopy(current);
-  if (returnType.kind !== 'void' && current.returns.length === 0 && symbol.name !== 'main') {
-    reportWarning(context, node, 'missingReturnValue', { name: symbol.name, typeName: formatType(returnType) });
+  const { body } = symbol.definition;
+  if (returnType.kind !== 'void' && symbol.name !== 'main' && canReachEnd(body)) {
+    const messageName = current.returns.length === 0 ? 'missingReturnValue' : 'missingReturnPath';
+    reportWarning(context, node, messageName, { name: symbol.name, typeName: formatType(returnType) });
   }
+  checkUninitializedReads(context, current, body);
 }
 
 function checkParametersAndBody(

@@ -15,6 +15,9 @@ import { declareSymbol, resolveQualifier, throwUnknownMember } from './names';
 import type { Membership } from './scope';
 import { containsAuto, deduceType, resolveType } from './type-resolution';
 
+/** Bounds the time that the search for uninitialized reads takes in one function. */
+const MAX_TRACKED_LOCAL_COUNT = 100;
+
 /** A declaration's type, with its initial value if the type depends on it. */
 interface TypedDeclaration {
   type: CType;
@@ -102,6 +105,9 @@ export function declareLocalVariable(
   } else {
     destructor ??= buildDestruction(context, accessVariable(variable), node);
     if (!isEmpty) current.lastInitializedLocal = variable;
+    else if (current.uninitializedLocals.size < MAX_TRACKED_LOCAL_COUNT) {
+      current.uninitializedLocals.set(variable, statements);
+    }
     // An uninitialized scalar starts at 0, so that a run never depends on an earlier call.
     if (isEmpty && !isCompositeType(variable.type)) {
       initializer = createAssignment(accessVariable(variable), createConstant(0, variable.type));

@@ -17,6 +17,11 @@ import { listVariables, type VariableView } from './variables';
  */
 export type RunStatus = 'running' | 'waiting' | 'idle' | 'step' | 'breakpoint' | 'finished' | 'failed';
 
+export interface MachineListener {
+  /** Called each time that the program makes the mistake. */
+  onWarning?(warning: Diagnostic): void;
+}
+
 /** Where execution continues when a function that the host called returns. */
 interface Continuation {
   readonly instruction: Instruction;
@@ -72,9 +77,15 @@ export class Machine<Context> {
     error: null,
   };
 
-  constructor(program: Program<Context>, context: Context) {
+  constructor(
+    program: Program<Context>,
+    context: Context,
+    private readonly listener: MachineListener = {},
+  ) {
     this.clock = this.processor = new Processor(program);
-    this.invoker = new NativeInvoker(program, this.processor, context);
+    this.invoker = new NativeInvoker(program, this.processor, context, (warning) =>
+      listener.onWarning?.({ ...warning, severity: 'warning', line: this.line }),
+    );
     this.idleDetector = new IdleDetector(this.processor);
   }
 

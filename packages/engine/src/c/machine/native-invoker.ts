@@ -1,5 +1,5 @@
 import type { MessageParams } from '../../diagnostics';
-import type { ArgumentType, NativeCall, ProfileName } from '../native-library';
+import type { ArgumentType, NativeCall, ProfileName, RuntimeWarning } from '../native-library';
 import { type CType, formatType, getByteSize, isWideType } from '../types';
 import { CheckedMemory } from './checked-memory';
 import { CYCLES_PER_US } from './opcodes';
@@ -43,7 +43,12 @@ export class NativeInvoker<Context> implements NativeCall {
   private readonly context: Context;
   private readonly isHosted: boolean;
 
-  constructor(program: Program<Context>, processor: Processor, context: Context) {
+  constructor(
+    program: Program<Context>,
+    processor: Processor,
+    context: Context,
+    private readonly onWarning: (warning: RuntimeWarning) => void,
+  ) {
     this.profile = program.profile.name;
     this.isHosted = this.profile === 'hosted';
     this.memory = new CheckedMemory(processor.space, program);
@@ -164,6 +169,10 @@ export class NativeInvoker<Context> implements NativeCall {
 
   markClockReading(startUs: number, unitUs: number, nextTickUs: number): void {
     this.processor.tracer.recordReading(this.site.resultRegister, startUs, unitUs, nextTickUs);
+  }
+
+  warn(warning: RuntimeWarning): void {
+    this.onWarning(warning);
   }
 
   fail(messageKey: string, params?: MessageParams): never {

@@ -1,8 +1,8 @@
 import { Machine, type MachineSnapshot } from '../../c';
 import { PIN_COUNT } from '../core/pins';
-import { createRunContext, type RunContext } from '../core/run-context';
+import { createRunContext, getSourceLocation, type RunContext } from '../core/run-context';
 import type { RunPlan } from '../core/run-plan';
-import { StateStore, type StateSnapshot } from '../core/state-store';
+import { type StateSnapshot, StateStore } from '../core/state-store';
 import { LoopWatchdog } from '../monitors/loop-watchdog';
 import { MissingWaitMonitor } from '../monitors/missing-wait-monitor';
 import { PinUsageMonitor } from '../monitors/pin-usage-monitor';
@@ -43,7 +43,9 @@ export class Board {
   private readonly powerOnSnapshot: { machine: MachineSnapshot; states: StateSnapshot };
 
   constructor(plan: RunPlan, options: SimulationOptions) {
-    this.machine = new Machine<Board>(plan.program, this);
+    this.machine = new Machine<Board>(plan.program, this, {
+      onWarning: (warning) => this.context.diagnostics.report({ ...warning, ...getSourceLocation(this.context) }),
+    });
     this.context = createRunContext(plan, this.machine, options);
     this.resetLine = new ResetLine(this.context, () => this.reset(this.machine.timeUs));
     this.volatileStates = new StateStore(this.context.states);
