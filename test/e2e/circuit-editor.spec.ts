@@ -1,3 +1,5 @@
+import { getPartDefinition } from '@blinkbench/engine/circuit';
+
 import { BlockEditorPage } from './pages/block-editor.page';
 import { CircuitEditorPage } from './pages/circuit-editor.page';
 import { KeyboardPage } from './pages/keyboard.page';
@@ -39,12 +41,58 @@ test.describe('on a small phone', () => {
     await editor.tapPin(['uno', '13']);
     await expect(page.getByRole('alert')).toContainText('already have a wire');
 
+    await pointer.longPress(await editor.getPinPoint(['uno', '5V']));
+    await expect(page.getByRole('heading', { name: 'Wire from 5V' })).toBeVisible();
+    await workbench.tapButton('Cancel');
+
     await pointer.longPress(await editor.getBodyPoint('led'));
     await expect(editor.getParts('led')).toHaveCount(0);
     await pointer.tap(page.getByRole('alert').getByRole('button', { name: 'Undo' }));
     await editor.selectPart('led');
     await expect(workbench.getButton('Long leg (+), to pin 13')).toBeVisible();
   });
+});
+
+test('leaves every header pin to the canvas while a wire is started, at three phone sizes', async ({
+  page,
+  workbench,
+  editor,
+}) => {
+  const { pins, width } = getPartDefinition('uno');
+  for (const size of [
+    { width: 360, height: 640 },
+    { width: 375, height: 667 },
+    { width: 390, height: 844 },
+  ]) {
+    await page.setViewportSize(size);
+    await editor.addParts('uno', 'breadboard');
+    await editor.startWire(['breadboard', 'bp13']);
+    let box = await editor.getPartBox('uno');
+    const panel = page
+      .getByRole('heading', { name: /^Wire from/ })
+      .locator('xpath=ancestor::*[contains(@class, "bg-card")][1]');
+    if (box.y + box.height > (await panel.boundingBox())!.y) {
+      await workbench.tapButton('Show the rest of the circuit');
+      box = await editor.getPartBox('uno');
+    }
+    const points = Object.entries(pins).map(([name, { x, y }]) => ({
+      name,
+      x: box.x + (x * box.width) / width,
+      y: box.y + (y * box.width) / width,
+    }));
+    const blockedPoints = await editor.canvas.evaluate(
+      (canvas, pinPoints) =>
+        pinPoints.filter(({ x, y }) => {
+          const element = document.elementFromPoint(x, y);
+          return !canvas.contains(element) || element?.closest('button');
+        }),
+      points,
+    );
+    expect(blockedPoints).toEqual([]);
+    await editor.tapPin(['uno', '5V']);
+    await expect(page.getByRole('tab', { name: '5V' })).toBeVisible();
+    for (let editCount = 3; editCount > 0; editCount--) await page.keyboard.press('Control+z');
+  }
 });
 
 test('plugs a dragged part into the breadboard, and zooms under the fingers', async ({

@@ -77,7 +77,7 @@ export function Panel({
           <Pressable
             role="button"
             aria-label={handleAction.label}
-            className="-mt-7 w-16 self-center pt-7"
+            className="h-6 w-28 justify-center self-center"
             onPress={handleAction.onPress}
           >
             {handle}
