@@ -25,12 +25,12 @@ function renderLiveCanvas() {
   const store = createStore<Record<string, PartState>>(() => ({
     uno: { type: 'uno', builtInLedBrightness: 1 },
     led: { type: 'led', brightness: 0, currentMa: 0 },
-    pushButton: { type: 'pushButton', isPressed: false },
-    potentiometer: { type: 'potentiometer', value: 0.5 },
+    pushButton: { type: 'pushButton', pressed: 0 },
+    potentiometer: { type: 'potentiometer', position: 0.5 },
     buzzer: { type: 'buzzer', frequencyHz: 440 },
     servo: { type: 'servo', angleDegrees: 45, isPowered: true },
-    lightSensor: { type: 'lightSensor', value: 0.18, isPowered: true, outputVoltage: 0.9 },
-    temperatureSensor: { type: 'temperatureSensor', value: 20, isPowered: false },
+    lightSensor: { type: 'lightSensor', level: 0.18, isPowered: true, outputVoltage: 0.9 },
+    temperatureSensor: { type: 'temperatureSensor', temperatureC: 20, isPowered: false },
   }));
   const live = { subscribe: store.subscribe, getPartState: (id: string) => store.getState()[id], setInput: jest.fn() };
   const onRender = jest.fn();

@@ -27,7 +27,7 @@ export function usePartText(): PartText {
       case 'servo':
         return `${Math.round(state.angleDegrees)}°`;
       case 'ultrasonicSensor':
-        return `${Math.round(state.value)} cm`;
+        return `${Math.round(state.distanceCm)} cm`;
       case 'lightSensor':
       case 'temperatureSensor':
         return `${formatNumber(state.outputVoltage ?? 0, 2)} V`;
@@ -47,9 +47,9 @@ export function usePartText(): PartText {
         if (state.brightness < MIN_DIM_BRIGHTNESS) return words.off;
         return state.brightness < MIN_ON_BRIGHTNESS ? words.dim : words.on;
       case 'pushButton':
-        return state.isPressed ? words.pressed : words.released;
+        return state.pressed ? words.pressed : words.released;
       case 'potentiometer':
-        return `${Math.round(state.value * 100)}%`;
+        return `${Math.round(state.position * 100)}%`;
       case 'buzzer':
         return formatReadout(state) ?? words.silent;
       case 'bluetoothModule':

@@ -1,12 +1,15 @@
-import { circuitContentSchema, MAX_TITLE_LENGTH, type CircuitContent } from '@blinkbench/contracts/records';
+import {
+  circuitContentSchema,
+  MAX_TITLE_LENGTH,
+  componentPropsSchema,
+  type CircuitContent,
+} from '@blinkbench/contracts/records';
 import { BlockNotationError, parseBlockNotation, type BlockProgram } from '@blinkbench/engine/blocks';
 import {
   getPartDefinition,
   getPinPosition,
-  LED_COLORS,
   parsePinId,
   PART_TYPES,
-  ROTATIONS,
   validateSchematic,
   type Component,
   type Schematic,
@@ -22,9 +25,7 @@ const partSourceSchema = z.strictObject({
   type: z.enum(PART_TYPES).optional(),
   /** The top left corner, or the breadboard hole of the part's leftmost (then topmost) leg. */
   at: z.union([z.tuple([z.int().multipleOf(10), z.int().multipleOf(10)]), z.string()]).optional(),
-  rotation: z.literal(ROTATIONS).optional(),
-  color: z.enum(LED_COLORS).optional(),
-  resistanceOhms: z.number().optional(),
+  ...componentPropsSchema.shape,
 });
 type PartSource = z.infer<typeof partSourceSchema>;
 

@@ -1,5 +1,11 @@
 import { parseJson } from '@blinkbench/contracts/records';
-import { getPartDefinition, IO_PIN_NAMES, type Schematic } from '@blinkbench/engine/circuit';
+import {
+  findPartInput,
+  getPartDefinition,
+  IO_PIN_NAMES,
+  normalizeInputValue,
+  type Schematic,
+} from '@blinkbench/engine/circuit';
 import type { SimulationEvent } from '@blinkbench/engine/simulation';
 import { z } from 'zod';
 import type { RunOutcome } from './result';
@@ -11,7 +17,7 @@ const atMs = z.number().min(0);
 
 const eventSchema = z.union(
   [
-    z.object({ atMs, componentId: z.string(), value: z.union([z.number(), z.string()]) }),
+    z.object({ atMs, componentId: z.string(), input: z.string().optional(), value: z.union([z.number(), z.string()]) }),
     z.object({ atMs, pin: z.coerce.string().pipe(z.enum(IO_PIN_NAMES)), voltage: z.number() }),
     z.object({ atMs, serial: z.string() }),
   ],
@@ -31,9 +37,13 @@ function findEventFault(event: SimulationEvent, { components }: Schematic): stri
   const { componentId, value } = event;
   const type = components.find(({ id }) => id === componentId)?.type;
   if (type === undefined) return `The circuit has no component "${componentId}"`;
-  if (type === 'bluetoothModule') return undefined;
-  if (!getPartDefinition(type).input) return `Component "${componentId}" takes no input`;
-  return typeof value === 'number' ? undefined : `The value for "${componentId}" must be a number, not "${value}"`;
+  const inputNames = Object.keys(getPartDefinition(type).inputs);
+  if (inputNames.length === 0) return `Component "${componentId}" takes no input`;
+  const input = findPartInput(type, event.input);
+  if (!input) return `Component "${componentId}" has no input "${event.input}", only ${inputNames.join(', ')}`;
+  if (normalizeInputValue(input, value) !== undefined) return undefined;
+  const expected = input.kind === 'key' ? `one of ${input.keys.join(' ')} or ""` : 'a number';
+  return `The value for "${componentId}" must be ${expected}, not "${value}"`;
 }
 
 function refuseInput(reason: string): InputFileResult {

@@ -1,5 +1,14 @@
 import { validateBlockProgram } from '@blinkbench/engine/blocks';
-import { LED_COLORS, PART_TYPES, ROTATIONS, validateSchematic, type Schematic } from '@blinkbench/engine/circuit';
+import {
+  getPartDefinition,
+  PART_TYPES,
+  PROP_NAMES,
+  ROTATIONS,
+  validateSchematic,
+  type ComponentProps,
+  type PropName,
+  type Schematic,
+} from '@blinkbench/engine/circuit';
 import { z } from 'zod';
 import { createEngineIssue } from './engine-issue';
 import { timestampSchema, uuidSchema } from './primitives';
@@ -12,18 +21,26 @@ export const circuitTitleSchema = z.string().trim().min(1).max(MAX_TITLE_LENGTH)
 
 const elementIdSchema = z.string().min(1).max(MAX_ID_LENGTH);
 
+/** Accepts the values of every part that has the prop. `checkSchematic` applies the limits of each part. */
+function createPropSchema(name: PropName): z.ZodType {
+  const props = PART_TYPES.flatMap((type) => getPartDefinition(type).props[name] ?? []);
+  const choices = props.flatMap((prop) => (prop.kind === 'choice' ? prop.choices : []));
+  return (choices.length > 0 ? z.literal([...new Set(choices)]) : z.number()).optional();
+}
+
+type PropsShape = { [Name in PropName]: z.ZodOptional<z.ZodType<NonNullable<ComponentProps[Name]>>> };
+
+export const componentPropsSchema = z.object({
+  rotation: z.literal(ROTATIONS).optional(),
+  ...(Object.fromEntries(PROP_NAMES.map((name) => [name, createPropSchema(name)])) as PropsShape),
+});
+
 const componentSchema = z.object({
   id: elementIdSchema,
   type: z.enum(PART_TYPES),
   x: z.number(),
   y: z.number(),
-  props: z
-    .object({
-      rotation: z.literal(ROTATIONS).optional(),
-      resistanceOhms: z.number().optional(),
-      color: z.enum(LED_COLORS).optional(),
-    })
-    .default({}),
+  props: componentPropsSchema.default({}),
 });
 
 const wireSchema = z.object({

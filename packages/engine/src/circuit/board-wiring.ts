@@ -3,8 +3,7 @@ import { createMessage } from './circuit-message';
 import { describeComponent, getPinMarking } from './descriptions';
 import { getJunctionId, getPinComponent, type Netlist } from './netlist';
 import { buildNetwork, isSupplyNode, type IoPin } from './network';
-import { getPartDefinition, IO_PIN_NAMES } from './parts';
-import { scaleResistance } from './resistance';
+import { getPartDefinition, IO_PIN_NAMES, scaleResistance } from '../parts';
 import { findRoutes } from './routes';
 import { createPinId, parsePinId, type PartType, type PinId, type Schematic } from './schematic';
 

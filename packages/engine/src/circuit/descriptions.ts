@@ -1,15 +1,12 @@
 import type { Message } from '../diagnostics';
 import { createMessage } from './circuit-message';
-import { getLedColor, getResistanceOhms, IO_PIN_NAMES } from './parts';
-import { getHoleColumn, getPrintedColumn } from './parts/breadboard';
-import { scaleResistance } from './resistance';
+import { getComponentDefinition, IO_PIN_NAMES } from '../parts';
+import { getHoleColumn, getPrintedColumn } from '../parts/breadboard';
 import type { Component } from './schematic';
 
 /** Names a component by its type and its most visible prop, such as "Red LED" or "220 Ω resistor". */
 export function describeComponent(component: Component): Message {
-  if (component.type === 'led') return createMessage(`leds.${getLedColor(component)}`);
-  if (component.type !== 'resistor') return createMessage(`parts.${component.type}.name`);
-  return createMessage('parts.resistor.withValue', scaleResistance(getResistanceOhms(component)));
+  return getComponentDefinition(component).variantName ?? createMessage(`parts.${component.type}.name`);
 }
 
 /** Returns the text printed beside a pin: the board's three ground pins all read `GND`. */

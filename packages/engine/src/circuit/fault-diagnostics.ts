@@ -3,8 +3,8 @@ import { createMessage } from './circuit-message';
 import { describePath, type CurrentPath } from './fault-path';
 import { getPinComponent, listJoinedPins, type Netlist } from './netlist';
 import type { Branch } from './network';
-import { getLedColor, IO_PIN_NAMES, MAX_LED_CURRENT_MA } from './parts';
-import { MAX_SUPPLY_CURRENT_MA } from './parts/uno';
+import { getLedColor, IO_PIN_NAMES, MAX_LED_CURRENT_MA } from '../parts';
+import { MAX_SUPPLY_CURRENT_MA } from '../parts/uno';
 import { createPinId, parsePinId, type Component, type PartType, type PinId } from './schematic';
 
 export type UnpoweredCause = 'both' | 'supply' | 'ground' | 'swapped' | 'rail' | 'lowVoltage';

@@ -2,7 +2,7 @@ import type { MessageParams } from '../diagnostics';
 import { getPinMarking } from './descriptions';
 import { getJunctionId, getNet, getPinComponent, type JunctionId, type Link, type Net, type Netlist } from './netlist';
 import type { Branch } from './network';
-import { IO_PIN_NAMES } from './parts';
+import { IO_PIN_NAMES } from '../parts';
 import { parsePinId, type PinId } from './schematic';
 
 /** What the canvas highlights for a diagnostic. */

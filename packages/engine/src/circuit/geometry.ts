@@ -1,10 +1,7 @@
-import { getPartDefinition, type Point, type Size } from './parts';
+import { getComponentDefinition, getPartDefinition, GRID_SIZE, type Point, type Rect, type Size } from '../parts';
 import type { Component, PartType, Rotation, Schematic } from './schematic';
 
-export interface Rect extends Point, Size {}
-
-/** One 0.1 inch hole pitch, in canvas units. */
-export const GRID_SIZE = 10;
+export { GRID_SIZE, type Rect };
 
 const PART_SPACING = 2 * GRID_SIZE;
 
@@ -22,7 +19,7 @@ export function getDistance(first: Point, second: Point): number {
 }
 
 export function getComponentBounds({ type, x, y, props }: Component): Rect {
-  const { width, height } = getPartDefinition(type);
+  const { width, height } = getPartDefinition(type, props);
   return (props.rotation ?? 0) % 180 === 0 ? { x, y, width, height } : { x, y, width: height, height: width };
 }
 
@@ -52,12 +49,12 @@ export function rotatePoint({ x, y }: Point, size: Size, rotation: Rotation): Po
 
 /** Converts a point of the unrotated drawing to canvas coordinates. */
 export function transformPoint(component: Component, localPoint: Point): Point {
-  const offset = rotatePoint(localPoint, getPartDefinition(component.type), component.props.rotation ?? 0);
+  const offset = rotatePoint(localPoint, getComponentDefinition(component), component.props.rotation ?? 0);
   return { x: component.x + offset.x, y: component.y + offset.y };
 }
 
 export function getPinPosition(component: Component, pinName: string): Point {
-  const localPoint = getPartDefinition(component.type).pins[pinName];
+  const localPoint = getComponentDefinition(component).pins[pinName];
   if (!localPoint) throw new RangeError(`pinName must be a pin of ${component.type}, received ${pinName}`);
   return transformPoint(component, localPoint);
 }
@@ -68,7 +65,7 @@ export function isBoardType(type: PartType): boolean {
 }
 
 export function listLegPositions(component: Component): Point[] {
-  const { hasLegs, pins } = getPartDefinition(component.type);
+  const { hasLegs, pins } = getComponentDefinition(component);
   return hasLegs ? Object.keys(pins).map((pinName) => getPinPosition(component, pinName)) : [];
 }
 

@@ -11,8 +11,9 @@ export {
   type Net,
   type Netlist,
 } from './netlist';
-export * from './parts';
-export { getPrintedColumn } from './parts/breadboard';
+export * from '../parts';
+export { getPrintedColumn } from '../parts/breadboard';
+export { formatPropValue, parsePropValue } from './prop-values';
 export * from './resistance';
 export * from './schematic';
 export { isKnownPin, validateSchematic } from './validation';

@@ -1,6 +1,6 @@
 import { areRectsOverlapping, getComponentBounds, getPinPosition, rotatePoint } from './geometry';
-import { getPartDefinition, type Point } from './parts';
-import { BREADBOARD } from './parts/breadboard';
+import { getPartDefinition, type Point } from '../parts';
+import { BREADBOARD } from '../parts/breadboard';
 import {
   createPinId,
   findWiresAtPin,

@@ -1,7 +1,7 @@
 import { DisjointSets } from './disjoint-sets';
 import { findLegContacts } from './leg-contacts';
-import { getPartDefinition } from './parts';
-import { createPinId, parsePinId, PART_TYPES, type Component, type PinId, type Schematic } from './schematic';
+import { getPartDefinition, PART_TYPES } from '../parts';
+import { createPinId, parsePinId, type Component, type PinId, type Schematic } from './schematic';
 
 /** Pins that are joined inside one part, such as a breadboard strip, identified by the first of them. */
 export type JunctionId = PinId;

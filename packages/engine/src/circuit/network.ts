@@ -1,5 +1,5 @@
 import { buildNetlist, getNet, type Net, type Netlist } from './netlist';
-import { getPartDefinition, getResistanceOhms, IO_PIN_NAMES, type Element } from './parts';
+import { getComponentDefinition, IO_PIN_NAMES, type Element } from '../parts';
 import { createPinId, findBoard, type Component, type PinId, type Schematic } from './schematic';
 
 export interface Supply {
@@ -70,7 +70,7 @@ function addBranch(network: Network, component: Component, element: Element): vo
   const fromNode = getNode(network, fromPinId);
   const toNode = getNode(network, toPinId);
   const isResistive = element.kind === 'resistor' || element.kind === 'load';
-  const resistanceOhms = isResistive ? (element.resistanceOhms ?? getResistanceOhms(component)) : 0;
+  const resistanceOhms = isResistive ? element.resistanceOhms : 0;
   const branch = { element, component, fromPinId, toPinId, fromNode, toNode, resistanceOhms };
   network.branches.push(branch);
   fromNode.branches.push(branch);
@@ -82,7 +82,7 @@ export function buildNetwork(schematic: Schematic): Network {
   const nodes = netlist.nets.map((net): NetworkNode => ({ net, supplies: [], ioPins: [], branches: [] }));
   const network: Network = { netlist, nodes, branches: [], ioPins: [] };
   for (const component of schematic.components) {
-    const { supplyVoltages, elements } = getPartDefinition(component.type);
+    const { supplyVoltages, elements } = getComponentDefinition(component);
     for (const [pinName, voltage] of Object.entries(supplyVoltages)) {
       const pinId = createPinId(component.id, pinName);
       getNode(network, pinId).supplies.push({ pinId, voltage });

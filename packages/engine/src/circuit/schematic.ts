@@ -1,23 +1,8 @@
+import type { AnyPartProps, PartType } from '../parts';
+
+export type { PartType };
+
 export const CIRCUIT_FORMAT_VERSION = 1;
-
-export const PART_TYPES = [
-  'uno',
-  'breadboard',
-  'led',
-  'resistor',
-  'pushButton',
-  'potentiometer',
-  'buzzer',
-  'servo',
-  'ultrasonicSensor',
-  'lightSensor',
-  'temperatureSensor',
-  'bluetoothModule',
-] as const;
-export type PartType = (typeof PART_TYPES)[number];
-
-export const LED_COLORS = ['red', 'yellow', 'green', 'blue', 'orange', 'white'] as const;
-export type LedColor = (typeof LED_COLORS)[number];
 
 export const ROTATIONS = [0, 90, 180, 270] as const;
 export type Rotation = (typeof ROTATIONS)[number];
@@ -25,10 +10,8 @@ export type Rotation = (typeof ROTATIONS)[number];
 /** `componentId:pinName`, such as `uno:13`. */
 export type PinId = string;
 
-export interface ComponentProps {
+export interface ComponentProps extends AnyPartProps {
   rotation?: Rotation;
-  resistanceOhms?: number;
-  color?: LedColor;
 }
 
 export interface Component {
@@ -56,8 +39,6 @@ export interface Schematic {
 export const MAX_COMPONENT_COUNT = 60;
 export const MAX_WIRE_COUNT = 500;
 export const MAX_WIRES_PER_PIN = 4;
-export const MIN_RESISTANCE_OHMS = 1;
-export const MAX_RESISTANCE_OHMS = 10_000_000;
 
 export function createPinId(componentId: string, pinName: string): PinId {
   return `${componentId}:${pinName}`;

@@ -1,15 +1,12 @@
 import type { Diagnostic, MessageParams } from '../diagnostics';
 import { createMessage } from './circuit-message';
-import { hasPin } from './parts';
-import { isResistanceInRange } from './resistance';
+import { findInvalidProp, getPartDefinition, hasPin, PART_TYPES } from '../parts';
 import {
   findComponent,
-  LED_COLORS,
   MAX_COMPONENT_COUNT,
   MAX_WIRE_COUNT,
   MAX_WIRES_PER_PIN,
   parsePinId,
-  PART_TYPES,
   ROTATIONS,
   type Component,
   type PinId,
@@ -27,14 +24,22 @@ export function isKnownPin(schematic: Schematic, pinId: PinId): boolean {
 }
 
 function findViolationKey(schematic: Schematic, component: Component, index: number): string | null {
-  const { rotation, resistanceOhms, color } = component.props;
+  const { rotation } = component.props;
   if (schematic.components.findIndex(({ id }) => id === component.id) !== index) return 'duplicateId';
   if (!PART_TYPES.includes(component.type)) return 'partType';
   if (!Number.isFinite(component.x) || !Number.isFinite(component.y)) return 'position';
   if (rotation !== undefined && !ROTATIONS.includes(rotation)) return 'rotation';
-  if (resistanceOhms !== undefined && !isResistanceInRange(resistanceOhms)) return 'resistance';
-  if (color !== undefined && !LED_COLORS.includes(color)) return 'color';
   return null;
+}
+
+function validateProps(component: Component): Diagnostic[] {
+  const { id, type } = component;
+  const name = findInvalidProp(component);
+  if (!name) return [];
+  const prop = getPartDefinition(type).props[name];
+  const limits: MessageParams =
+    prop.kind === 'choice' ? { choices: prop.choices.join(', ') } : { min: prop.min, max: prop.max };
+  return [createViolation(`${prop.kind}Prop`, { id, name, ...limits }, { componentIds: [id] })];
 }
 
 function validateWires(schematic: Schematic): Diagnostic[] {
@@ -74,7 +79,7 @@ export function validateSchematic(schematic: Schematic): Diagnostic[] {
     const key = findViolationKey(schematic, component, index);
     return key
       ? [createViolation(key, { id: component.id, type: component.type }, { componentIds: [component.id] })]
-      : [];
+      : validateProps(component);
   });
   return violations.length > 0 ? violations : validateWires(schematic);
 }

@@ -1,31 +1,14 @@
 import {
-  getPartDefinition,
+  getComponentDefinition,
   getPinPosition,
   GRID_SIZE,
   isBoardType,
   transformPoint,
   type Component,
-  type PartType,
   type Point,
   type Rect,
 } from '../circuit';
 import { getEnclosingRect, getRectCenter } from './rects';
-
-/** The solid region of each unrotated drawing, without its legs. The servo's includes the sweep of its horn. */
-const BODY_RECTS: Record<PartType, Rect> = {
-  uno: { x: 0, y: 0, width: 290, height: 210 },
-  breadboard: { x: 0, y: 0, width: 330, height: 210 },
-  led: { x: 4, y: 2, width: 23, height: 31 },
-  resistor: { x: 16, y: 4, width: 28, height: 12 },
-  pushButton: { x: 6, y: 12, width: 28, height: 26 },
-  potentiometer: { x: 3, y: 2, width: 54, height: 60 },
-  buzzer: { x: 1, y: 1, width: 48, height: 48 },
-  servo: { x: 5, y: 5, width: 170, height: 117 },
-  ultrasonicSensor: { x: 0, y: 0, width: 170, height: 80 },
-  lightSensor: { x: 1, y: 0, width: 38, height: 63 },
-  temperatureSensor: { x: 7, y: 2, width: 26, height: 28 },
-  bluetoothModule: { x: 3, y: 0, width: 64, height: 141 },
-};
 
 // Components are immutable, and each step of a drag needs the obstacles of all of them.
 const obstacleCache = new WeakMap<Component, Rect[]>();
@@ -39,7 +22,7 @@ export function sortByDrawOrder(components: readonly Component[]): Component[] {
 }
 
 export function listPinNames(component: Component): string[] {
-  return Object.keys(getPartDefinition(component.type).pins);
+  return Object.keys(getComponentDefinition(component).pins);
 }
 
 function listLeadPositions(component: Component): Point[] {
@@ -47,7 +30,7 @@ function listLeadPositions(component: Component): Point[] {
 }
 
 export function getBodyBounds(component: Component): Rect {
-  const { x, y, width, height } = BODY_RECTS[component.type];
+  const { x, y, width, height } = getComponentDefinition(component).body;
   return getEnclosingRect([
     transformPoint(component, { x, y }),
     transformPoint(component, { x: x + width, y: y + height }),
@@ -77,7 +60,7 @@ export function listObstacleRects(component: Component): Rect[] {
  * lead in any direction, so those are their own exit points.
  */
 export function getPinExitPoint(component: Component, pinName: string): Point {
-  const { height, pins } = getPartDefinition(component.type);
+  const { height, pins } = getComponentDefinition(component);
   const { x, y } = pins[pinName];
   switch (component.type) {
     case 'breadboard':

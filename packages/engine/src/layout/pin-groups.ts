@@ -35,7 +35,7 @@ function sortByScreenPosition(component: Component, pinNames: readonly string[])
  * small part's, five along a header, or a hole with its neighbours in its row and its column.
  */
 export function listNeighborPins(component: Component, pinName: string): string[] {
-  const { pins } = getPartDefinition(component.type);
+  const { pins } = getPartDefinition(component.type, component.props);
   const listPinsInLine = (coordinate: 'x' | 'y', count: number): string[] => {
     const isInLine = (name: string): boolean => pins[name][coordinate] === pins[pinName][coordinate];
     const line = sortByScreenPosition(component, listPinNames(component).filter(isInLine));

@@ -1,67 +1,7 @@
 import type { Diagnostic, Message } from '../diagnostics';
+import type { PartState } from '../parts';
 
-export interface UnoState {
-  type: 'uno';
-  /** 0 to 1. The LED marked L follows pin 13. */
-  builtInLedBrightness: number;
-}
-
-export interface LedState {
-  type: 'led';
-  /** 0 to 1, in proportion to `currentMa`, and 1 from 20 mA. */
-  brightness: number;
-  /** Mean current, averaged over PWM and over switching that is too fast to see. */
-  currentMa: number;
-}
-
-export interface PushButtonState {
-  type: 'pushButton';
-  isPressed: boolean;
-}
-
-export interface PotentiometerState {
-  type: 'potentiometer';
-  /** 0 to 1. */
-  value: number;
-}
-
-export interface BuzzerState {
-  type: 'buzzer';
-  /** 0 while silent. */
-  frequencyHz: number;
-}
-
-export interface ServoState {
-  type: 'servo';
-  angleDegrees: number;
-  isPowered: boolean;
-}
-
-export interface SensorState {
-  type: 'lightSensor' | 'temperatureSensor' | 'ultrasonicSensor';
-  /** The input value: a light level from 0 to 1, degrees Celsius or centimetres. */
-  value: number;
-  isPowered: boolean;
-  /** Voltage of the `out` pin. The ultrasonic sensor has none. */
-  outputVoltage?: number;
-}
-
-export interface BluetoothModuleState {
-  type: 'bluetoothModule';
-  isPowered: boolean;
-  /** True while the module is powered and its `tx` pin reaches the receive pin of an open serial port. */
-  isLinked: boolean;
-}
-
-export type PartState =
-  | UnoState
-  | LedState
-  | PushButtonState
-  | PotentiometerState
-  | BuzzerState
-  | ServoState
-  | SensorState
-  | BluetoothModuleState;
+export type { PartState };
 
 export interface SerialLine {
   /** Position in the whole run's output. It stays the same when older lines are dropped. */

@@ -98,7 +98,7 @@ export class Scheduler {
       const peripheral = this.peripherals.find(({ componentId }) => componentId === input.componentId);
       if (!peripheral) throw new RangeError(`input.componentId must name an input part, received ${input.componentId}`);
       if (peripheral instanceof BluetoothModule) peripheral.sendLine(String(input.value));
-      else electrical.setPartInput(input.componentId, Number(input.value));
+      else electrical.setPartInput(input.componentId, input.value, input.input);
     }
   }
 

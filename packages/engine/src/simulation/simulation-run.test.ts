@@ -73,7 +73,7 @@ describe('a live run', () => {
     expect(simulation.advanceTo(20_000)).toBe('reached');
     simulation.setInput({ componentId: 's1', value: 1 });
     expect(simulation.getFrame().parts).toMatchObject({
-      s1: { isPressed: true },
+      s1: { pressed: 1 },
       d1: { currentMa: expect.closeTo(13.636, 2) },
     });
   });

@@ -1,10 +1,10 @@
-import type { PinId } from '../circuit';
+import type { InputValue, PinId } from '../circuit';
 import type { Diagnostic } from '../diagnostics';
 import type { PartState, PinLevel, PinWaveform, ProgramValues, SimulationFrame } from './frame';
 
 export type SimulationInput =
-  /** A button (0 or 1), potentiometer or sensor value, or a line of text for a Bluetooth module. */
-  | { componentId: string; value: number | string }
+  /** A value for the part's input called `input`, by default its first. */
+  | { componentId: string; input?: string; value: InputValue }
   /** An ideal source on a board pin such as `2` or `A0`. It applies while the pin is an input. */
   | { pin: string; voltage: number }
   /** Text typed in the serial monitor, with its line ending if it has one. */

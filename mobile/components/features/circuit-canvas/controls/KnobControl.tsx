@@ -49,7 +49,9 @@ function createTurnGesture(view: View | null, component: Component, live: LiveCi
 export function KnobControl({ component, live, label }: LiveControlProps): ReactElement {
   const [view, setView] = useState<View | null>(null);
   const turnGesture = createTurnGesture(view, component, live);
-  const percent = usePartState(live, component.id, (state) => ('value' in state ? Math.round(state.value * 100) : 0));
+  const percent = usePartState(live, component.id, (state) =>
+    'position' in state ? Math.round(state.position * 100) : 0,
+  );
   const center = transformPoint(component, getPartDefinition('potentiometer').anchors.knob);
 
   function applyAction(actionName: string): boolean {

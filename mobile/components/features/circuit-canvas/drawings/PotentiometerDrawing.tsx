@@ -39,7 +39,7 @@ export function PotentiometerDrawing(): ReactElement {
 
 export function PotentiometerKnob({ state }: OverlayProps): ReactElement {
   const knob = useGradient(SHADINGS.bluePlastic, 'diagonal');
-  const angleDegrees = state?.type === 'potentiometer' ? getKnobAngleDegrees(state.value) : 0;
+  const angleDegrees = state?.type === 'potentiometer' ? getKnobAngleDegrees(state.position) : 0;
   return (
     <G transform={`rotate(${angleDegrees} 30 28)`}>
       {knob.definition}

@@ -20,7 +20,7 @@ export function PushButtonDrawing(): ReactElement {
 
 export function PushButtonCap({ state }: OverlayProps): ReactElement {
   const cap = useGradient(SHADINGS.blackPlastic, 'diagonal');
-  if (state?.type === 'pushButton' && state.isPressed) {
+  if (state?.type === 'pushButton' && state.pressed) {
     return <Circle cx={20} cy={25} r={7.2} fill={MATERIALS.cavity} stroke={MATERIALS.plasticRidge} strokeWidth={2.4} />;
   }
   return (

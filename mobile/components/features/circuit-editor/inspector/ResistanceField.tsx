@@ -1,4 +1,4 @@
-import { formatResistance, parseResistance } from '@blinkbench/engine/circuit';
+import { formatResistance, getPartDefinition, parsePropValue } from '@blinkbench/engine/circuit';
 import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, ConfirmDialog, Text, TextField } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -17,7 +17,7 @@ export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: Resis
   const [draft, setDraft] = useState<{ text: string; error?: string } | null>(null);
   const isCustom = !presetsOhms.includes(resistanceOhms);
   const currentText = formatResistance(resistanceOhms, language);
-  const parsed = parseResistance(draft?.text ?? '');
+  const parsed = parsePropValue(getPartDefinition('resistor').props.resistanceOhms, draft?.text ?? '');
   // A hidden inspector keeps its state, and the dialog must not open again for the next part.
   useEffect(() => () => setDraft(null), []);
 
@@ -27,7 +27,7 @@ export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: Resis
   }
 
   function submitDraft(): void {
-    if (parsed.ok) changeResistance(parsed.resistanceOhms);
+    if (parsed.ok) changeResistance(parsed.value);
     else setDraft({ text: draft?.text ?? '', error: formatMessage(parsed.refusal) });
   }
 
@@ -74,7 +74,7 @@ export function ResistanceField({ resistanceOhms, presetsOhms, onChange }: Resis
           label={t('resistance.label')}
           value={draft?.text ?? ''}
           error={draft?.error}
-          hint={parsed.ok ? `= ${formatResistance(parsed.resistanceOhms, language)}` : t('resistance.hint')}
+          hint={parsed.ok ? `= ${formatResistance(parsed.value, language)}` : t('resistance.hint')}
           onChangeText={(text) => setDraft({ text })}
           onSubmitEditing={submitDraft}
         />

@@ -1,4 +1,11 @@
-import { getPartDefinition, type Component, type PartType, type Schematic } from '@blinkbench/engine/circuit';
+import {
+  findPartInput,
+  getPartDefinition,
+  readStateValue,
+  type Component,
+  type PartType,
+  type Schematic,
+} from '@blinkbench/engine/circuit';
 import { Icon, Slider, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
@@ -40,10 +47,10 @@ interface SensorProps {
 /** Returns the value in slider units, or the part's default while no run is active. */
 function useSensorValue({ controller, component, definition }: SensorProps): { value: number; valueText: string } {
   const { t } = useTranslation('run');
-  const defaultValue = getPartDefinition(component.type).input?.defaultValue ?? 0;
+  const [[name, defaultValue]] = Object.entries(getPartDefinition(component.type).defaultInputs);
   const value = useStore(controller.store, ({ frame }) => {
     const partState = frame?.parts[component.id];
-    return Math.round((partState && 'value' in partState ? partState.value : defaultValue) * definition.scale);
+    return Math.round(Number(partState ? readStateValue(partState, name) : defaultValue) * definition.scale);
   });
   return { value, valueText: t(`sensors.${component.type}.value`, { value }) };
 }
@@ -55,8 +62,8 @@ function SensorValueText(sensor: SensorProps): string {
 function SensorSlider({ label, ...sensor }: SensorProps & { label: string }): ReactElement | null {
   const { controller, component, definition } = sensor;
   const valueProps = useSensorValue(sensor);
-  const { input } = getPartDefinition(component.type);
-  if (!input) return null;
+  const input = findPartInput(component.type);
+  if (input?.kind !== 'range') return null;
   return (
     <Slider
       {...valueProps}

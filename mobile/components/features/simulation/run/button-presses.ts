@@ -35,7 +35,7 @@ export class ButtonPresses {
     const { parts, timeMs } = this.simulation.getFrame();
     this.presses.clear();
     for (const [componentId, part] of Object.entries(parts)) {
-      if (part.type === 'pushButton' && part.isPressed) {
+      if (part.type === 'pushButton' && part.pressed) {
         this.presses.set(componentId, { releaseMs: timeMs + MIN_PRESS_DURATION_MS, isHeld: false });
       }
     }

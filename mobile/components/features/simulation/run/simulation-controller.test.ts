@@ -83,7 +83,7 @@ it('releases a held button between runs', () => {
   controller.setInput('pushButton1', 1);
   controller.stop();
   controller.run(circuit);
-  expect(controller.getPartState('pushButton1')).toMatchObject({ isPressed: false });
+  expect(controller.getPartState('pushButton1')).toMatchObject({ pressed: 0 });
 });
 
 it('lets the program see a button tap that is shorter than a frame', () => {
@@ -94,7 +94,7 @@ it('lets the program see a button tap that is shorter than a frame', () => {
   controller.setInput('pushButton1', 0);
   vi.advanceTimersByTime(300);
   expect(controller.getPartState('buzzer1').frequencyHz).toBeCloseTo(659, -1);
-  expect(controller.getPartState('pushButton1')).toMatchObject({ isPressed: false });
+  expect(controller.getPartState('pushButton1')).toMatchObject({ pressed: 0 });
 });
 
 it('delivers typed lines, and shows only new output after Clear', () => {
@@ -221,7 +221,7 @@ it('latches a tapped button while paused, until the next tap', () => {
   controller.step(circuit);
   const tapButton = () => {
     for (const value of [1, 0]) controller.setInput('pushButton1', value);
-    return controller.getPartState('pushButton1').isPressed;
+    return controller.getPartState('pushButton1').pressed === 1;
   };
   expect([tapButton(), tapButton()]).toEqual([true, false]);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { isErrorDiagnostic } from '../../diagnostics';
-import { getPartDefinition } from '../parts';
+import { getPartDefinition } from '../../parts';
 import { CircuitSolver } from '../solver/circuit-solver';
 import { PinDrive } from '../solver/pin-drive';
 import { buildSchematic } from '../testing';

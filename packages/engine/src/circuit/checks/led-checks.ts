@@ -3,7 +3,7 @@ import { createMessage } from '../circuit-message';
 import { createLedOvercurrentDiagnostic, createNoResistorDiagnostic } from '../fault-diagnostics';
 import { listBranchPins, locatePins, type CurrentPath } from '../fault-path';
 import { buildNetwork, getSourcePinId, type Branch, type Network } from '../network';
-import { getLedColor, LED_FORWARD_VOLTAGE, MAX_LED_CURRENT_MA } from '../parts';
+import { getLedColor, LED_FORWARD_VOLTAGE, MAX_LED_CURRENT_MA } from '../../parts';
 import { listRouteBranches } from '../routes';
 import type { Schematic } from '../schematic';
 import { canLightLed, findDrivePath, findLedRoutes, getDriveVoltage, getPathResistanceOhms, isLed } from './led-paths';

@@ -1,5 +1,5 @@
 import { isSourceNode, isSupplyNode, type Branch, type NetworkNode } from '../network';
-import { LED_FORWARD_VOLTAGE, SUPPLY_VOLTAGE } from '../parts';
+import { LED_FORWARD_VOLTAGE, SUPPLY_VOLTAGE } from '../../parts';
 import { findRoutes, listRouteBranches, listRouteNodes, type Route } from '../routes';
 import { canConduct, canDrive, type Side } from './conduction';
 import type { DrivePath } from './static-analysis';
@@ -26,7 +26,7 @@ function isDrivenRoute({ node }: Route): boolean {
 }
 
 export function isLed(branch: Branch): boolean {
-  return branch.element.kind === 'diode';
+  return branch.element.kind === 'led';
 }
 
 /** Returns the voltage of the route's supply, or else of an output that drives it from `side`. */

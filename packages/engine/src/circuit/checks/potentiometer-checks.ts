@@ -2,7 +2,7 @@ import type { Diagnostic } from '../../diagnostics';
 import { createMessage } from '../circuit-message';
 import { getPinMarking } from '../descriptions';
 import { getNode, isSourceNode, isSupplyNode, type Network } from '../network';
-import { IO_PIN_NAMES } from '../parts';
+import { IO_PIN_NAMES } from '../../parts';
 import { createPinId, type Component, type PinId } from '../schematic';
 
 interface OpenEnd {

@@ -1,6 +1,6 @@
 import type { Diagnostic } from '../../diagnostics';
 import { isSupplyNode, type Branch, type Network, type NetworkNode } from '../network';
-import { getPartDefinition } from '../parts';
+import { findPartInput, getPartDefinition } from '../../parts';
 import { listRouteBranches, type Route } from '../routes';
 import type { Component } from '../schematic';
 import { FaultMonitor, SUPPLY_OVERLOAD_MA, type OperatingPoint } from '../solver/fault-monitor';
@@ -38,7 +38,7 @@ export class StaticAnalysis {
   constructor(network: Network) {
     this.network = network;
     this.inputComponents = [...network.netlist.componentsById.values()].filter(
-      ({ type }) => getPartDefinition(type).input,
+      ({ type }) => Object.keys(getPartDefinition(type).defaultInputs).length > 0,
     );
     for (const subcircuit of splitNetwork(network).filter(({ branches }) => branches.length > 0)) {
       const point = { analysis: new NodalAnalysis(subcircuit, this.inputs), solution: createSolution(subcircuit) };
@@ -74,7 +74,9 @@ export class StaticAnalysis {
     const getDriveDigit = (node: NetworkNode, drive: PinDrive): number =>
       isSupplyNode(node) ? 0 : drive * getDriveKeyWeight(ioPins.indexOf(node.ioPins[0]));
     for (const { element, component } of [source, sink].flatMap(listRouteBranches)) {
-      if (element.kind === 'switch') this.inputs.partInputs.set(component.id, 1);
+      if (element.kind === 'switch') {
+        this.inputs.partInputs.set(component.id, { [element.input ?? '']: element.closedValue });
+      }
     }
     analysis.solveOperatingPoint(
       getDriveDigit(source.node, PinDrive.High) + getDriveDigit(sink.node, PinDrive.Low),
@@ -90,8 +92,10 @@ export class StaticAnalysis {
 
   private resetInputs(setting: WiperSetting): void {
     for (const { id, type } of this.inputComponents) {
-      const { input, elements } = getPartDefinition(type);
-      if (input) this.inputs.partInputs.set(id, input[elements[0].kind === 'resistor' ? setting : 'defaultValue']);
+      const { defaultInputs, elements } = getPartDefinition(type);
+      const input = findPartInput(type);
+      const isVariable = elements[0].kind === 'resistor' && input?.kind === 'range';
+      this.inputs.partInputs.set(id, isVariable ? { [input.name]: input[setting] } : defaultInputs);
     }
   }
 }

@@ -9,7 +9,7 @@ import {
   type Net,
   type Netlist,
 } from '../netlist';
-import { getHoleColumn } from '../parts/breadboard';
+import { getHoleColumn } from '../../parts/breadboard';
 import { createPinId, parsePinId, type Component, type PinId } from '../schematic';
 
 /** Lists the wires and legs that end on `pinId` or on a pin joined to it inside its part. */

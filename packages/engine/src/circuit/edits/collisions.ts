@@ -7,7 +7,7 @@ import {
   GRID_SIZE,
   listLegPositions,
 } from '../geometry';
-import { getPartDefinition, type Point } from '../parts';
+import { getPartDefinition, type Point } from '../../parts';
 import { findComponent, type Component, type Schematic } from '../schematic';
 
 /** The vertical offsets come first, because they keep the legs in the strips of an unrotated breadboard. */

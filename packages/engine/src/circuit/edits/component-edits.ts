@@ -9,13 +9,12 @@ import {
   type Rect,
 } from '../geometry';
 import { findPluggedComponentIds } from '../leg-contacts';
-import { getPartDefinition, type Point } from '../parts';
+import { findInvalidProp, getPartDefinition, type Point } from '../../parts';
 import { getDistanceToRect, getEnclosingRect } from '../../layout/rects';
-import { isResistanceInRange } from '../resistance';
+import { refusePropValue } from '../prop-values';
 import {
   findComponent,
   MAX_COMPONENT_COUNT,
-  MAX_RESISTANCE_OHMS,
   parsePinId,
   ROTATIONS,
   type Component,
@@ -27,9 +26,9 @@ import { hasCollision, resolveCollisions, translateAssembly } from './collisions
 import { createUniqueId, type EditResult } from './edit-result';
 import { updateSocketWires } from './socket-wires';
 
-function checkProps({ resistanceOhms }: ComponentProps): Refusal | null {
-  if (resistanceOhms === undefined || isResistanceInRange(resistanceOhms)) return null;
-  return createRefusal(resistanceOhms > MAX_RESISTANCE_OHMS ? 'resistanceTooHigh' : 'resistanceTooLow');
+function checkProps(type: PartType, props: ComponentProps): Refusal | null {
+  const name = findInvalidProp({ type, props });
+  return name ? refusePropValue(getPartDefinition(type).props[name], Number(props[name])) : null;
 }
 
 function checkPosition(position: Point): Refusal | null {
@@ -81,7 +80,7 @@ export function addComponent(
   if (schematic.components.length >= MAX_COMPONENT_COUNT) {
     return createRefusal('componentLimit', { limit: MAX_COMPONENT_COUNT });
   }
-  const refusal = checkPosition(position) ?? checkProps(props);
+  const refusal = checkPosition(position) ?? checkProps(type, props);
   if (refusal) return refusal;
   const { idPrefix, defaultProps } = getPartDefinition(type);
   const id =
@@ -144,5 +143,5 @@ export function setComponentProps(schematic: Schematic, componentId: string, pro
   const component = findComponent(schematic, componentId);
   if (!component) return createRefusal('componentMissing');
   const updated = { ...component, props: { ...component.props, ...props } };
-  return checkProps(props) ?? { ok: true, schematic: replaceComponents(schematic, [updated]) };
+  return checkProps(component.type, props) ?? { ok: true, schematic: replaceComponents(schematic, [updated]) };
 }

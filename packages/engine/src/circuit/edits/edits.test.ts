@@ -124,7 +124,7 @@ describe('validateSchematic', () => {
     ['wireLimit', { ...FULLY_WIRED, wires: [...FULLY_WIRED.wires, { id: 'extra', fromPin: 'uno:2', toPin: 'uno:3' }] }],
     ['duplicateId', { components: [board, board], wires: [] }],
     ['position', { components: [{ ...board, x: Infinity }], wires: [] }],
-    ['resistance', buildSchematic({ r: 0.5 })],
+    ['numberProp', buildSchematic({ r: 0.5 })],
     ['unknownPin', buildSchematic({}, 'uno:14-uno:2')],
     ['samePin', buildSchematic({}, 'uno:2-uno:2')],
     ['duplicateWire', buildSchematic({}, 'uno:2-uno:3 uno:3-uno:2')],

@@ -25,7 +25,7 @@ function applyFirstFix(schematic: Schematic) {
 function collectRunDiagnostics(schematic: Schematic) {
   const diagnostics: Diagnostic[] = [];
   const solver = new CircuitSolver(schematic, {
-    inputs: { p: 0 },
+    inputs: { p: { position: 0 } },
     onDiagnostic: (diagnostic) => diagnostics.push(diagnostic),
   });
   solver.setPinDrive(13, PinDrive.High);

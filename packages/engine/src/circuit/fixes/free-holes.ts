@@ -1,7 +1,7 @@
 import { isRailHole, listJunctionLinks } from '../checks/wiring-queries';
 import { areRectsOverlapping, getComponentBounds, getDistance, getPinPosition, type Rect } from '../geometry';
 import { findLegHole, getPinComponent, listJoinedPins, type Netlist } from '../netlist';
-import type { Point } from '../parts';
+import type { Point } from '../../parts';
 import { parsePinId, type PinId } from '../schematic';
 
 export function locatePin(netlist: Netlist, pinId: PinId): Point {

@@ -19,8 +19,8 @@ import {
   listTerminalPins,
   type Netlist,
 } from '../netlist';
-import { BREADBOARD } from '../parts/breadboard';
-import { RESISTOR } from '../parts/resistor';
+import { BREADBOARD } from '../../parts/breadboard';
+import { RESISTOR } from '../../parts/resistor';
 import { createPinId, findWiresAtPin, type Component, type PinId, type Schematic } from '../schematic';
 import { applySteps, createRewireStep, type FixStep } from './fix-steps';
 import { findUnsharedHole, isCoveredByPart, listFreeHoles, locatePin, sortPinsByDistance } from './free-holes';

@@ -4,7 +4,7 @@ import { findRail, isRailHole } from '../checks/wiring-queries';
 import { addWire } from '../edits';
 import { findLegHole } from '../netlist';
 import { buildNetwork, getNode, isSourceNode, type Network } from '../network';
-import { getRailSupplyPinName } from '../parts/breadboard';
+import { getRailSupplyPinName } from '../../parts/breadboard';
 import { findRoutes } from '../routes';
 import {
   createPinId,

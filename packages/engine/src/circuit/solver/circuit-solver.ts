@@ -1,8 +1,7 @@
 import type { Diagnostic } from '../../diagnostics';
-import { clampNumber } from '../../utilities';
 import { listTerminalPins, type Netlist } from '../netlist';
 import { buildNetwork, getNode, isSupplyNode, type Branch, type Network, type NetworkNode } from '../network';
-import { getPartDefinition } from '../parts';
+import { findPartInput, getPartDefinition, normalizeInputValue, type InputValue, type PartInputs } from '../../parts';
 import type { PinId, Schematic } from '../schematic';
 import { FaultMonitor, SUPPLY_OVERLOAD_MA } from './fault-monitor';
 import type { LedCurrentListener } from './led-current-tracker';
@@ -17,7 +16,7 @@ export interface CircuitSolverOptions {
   /** Called from the constructor or a setter, once for each short circuit or excess current. */
   onDiagnostic?: (diagnostic: Diagnostic) => void;
   /** Initial input values by component id, in place of the parts' defaults. */
-  inputs?: Record<string, number>;
+  inputs?: Record<string, PartInputs>;
 }
 
 /** The index of a node, branch or I/O pin within its subcircuit. */
@@ -53,9 +52,8 @@ export class CircuitSolver {
     this.netlist = this.network.netlist;
     this.monitor = new FaultMonitor(this.network, (diagnostic) => options.onDiagnostic?.(diagnostic));
     for (const { id, type } of schematic.components) {
-      this.storePartInput(id, getPartDefinition(type).input?.defaultValue ?? 0);
+      this.inputs.partInputs.set(id, { ...getPartDefinition(type).defaultInputs, ...options.inputs?.[id] });
     }
-    for (const [id, value] of Object.entries(options.inputs ?? {})) this.storePartInput(id, value);
     this.states = splitNetwork(this.network).map(
       (subcircuit) =>
         new SubcircuitState(new NodalAnalysis(subcircuit, this.inputs), this.monitor, options.onLedCurrent),
@@ -87,13 +85,13 @@ export class CircuitSolver {
   }
 
   /** Clamps `value` to the part's range. Has no effect on a part that takes no input. */
-  setPartInput(componentId: string, value: number): number {
-    const state = this.storePartInput(componentId, value) && this.findSubcircuitState(componentId);
+  setPartInput(componentId: string, value: InputValue, inputName?: string): number {
+    const state = this.storePartInput(componentId, value, inputName) && this.findSubcircuitState(componentId);
     return state ? this.updateSubcircuit(state, true) : 0;
   }
 
-  getPartInput(componentId: string): number {
-    return this.inputs.partInputs.get(componentId) ?? 0;
+  getPartInputs(componentId: string): PartInputs {
+    return this.inputs.partInputs.get(componentId) ?? {};
   }
 
   /** Sets the level of a part's digital output, such as `echo` or `tx`. */
@@ -194,14 +192,17 @@ export class CircuitSolver {
   }
 
   /** Returns whether the stored value changed. */
-  private storePartInput(componentId: string, value: number): boolean {
+  private storePartInput(componentId: string, value: InputValue, inputName?: string): boolean {
     const component = this.netlist.componentsById.get(componentId);
-    const input = component && getPartDefinition(component.type).input;
-    if (!input) return false;
-    if (Number.isNaN(value)) throw new RangeError(`value for ${componentId} must be a number, received NaN`);
-    const clampedValue = clampNumber(value, input.min, input.max);
-    if (this.inputs.partInputs.get(componentId) === clampedValue) return false;
-    this.inputs.partInputs.set(componentId, clampedValue);
+    const input = component && findPartInput(component.type, inputName);
+    if (!input || !('defaultValue' in input)) return false;
+    const normalizedValue = normalizeInputValue(input, value);
+    if (normalizedValue === undefined) {
+      throw new RangeError(`value for ${componentId} must fit its ${input.kind} input, received ${value}`);
+    }
+    const inputs = this.getPartInputs(componentId);
+    if (inputs[input.name] === normalizedValue) return false;
+    this.inputs.partInputs.set(componentId, { ...inputs, [input.name]: normalizedValue });
     return true;
   }
 

@@ -9,8 +9,8 @@ import {
 import { listBranchPins, locatePins, type CurrentPath } from '../fault-path';
 import type { Netlist } from '../netlist';
 import type { Branch, IoPin, Network } from '../network';
-import { IO_PIN_NAMES, MAX_LED_CURRENT_MA } from '../parts';
-import { MAX_PIN_CURRENT_MA, MAX_SUPPLY_CURRENT_MA, SUPPLY_VOLTAGE } from '../parts/uno';
+import { IO_PIN_NAMES, MAX_LED_CURRENT_MA } from '../../parts';
+import { MAX_PIN_CURRENT_MA, MAX_SUPPLY_CURRENT_MA, SUPPLY_VOLTAGE } from '../../parts/uno';
 import { findDrivingPinId, findLargestCurrentIndex, traceCurrentPath } from './current-tracing';
 import type { NodalAnalysis } from './nodal-analysis';
 import { PinDrive } from './pin-drive';

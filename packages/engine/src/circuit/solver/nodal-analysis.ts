@@ -1,5 +1,6 @@
 import { isSupplyNode, type Branch } from '../network';
-import { PULL_UP_OHMS, SUPPLY_VOLTAGE } from '../parts/uno';
+import type { PartInputs } from '../../parts';
+import { PULL_UP_OHMS, SUPPLY_VOLTAGE } from '../../parts/uno';
 import { ConductanceMatrix, NO_ISLAND } from './conductance-matrix';
 import { PIN_DRIVE_COUNT, PinDrive } from './pin-drive';
 import { createSolution, type Solution } from './solution';
@@ -8,7 +9,7 @@ import type { Subcircuit } from './subcircuit';
 /** Everything besides the pin drives that an operating point depends on. */
 export interface AnalysisInputs {
   /** By component id; every part that takes an input has an entry. */
-  partInputs: Map<string, number>;
+  partInputs: Map<string, PartInputs>;
   /** The level of a part's digital output, by component id. */
   outputLevels: Map<string, boolean>;
   /** External sources, by pin number. */
@@ -35,10 +36,10 @@ export function createAnalysisInputs(): AnalysisInputs {
   return { partInputs: new Map(), outputLevels: new Map(), forcedVoltages: new Map() };
 }
 
-function getLinearConductance({ element, resistanceOhms }: Branch, inputValue = 0): number {
-  if (element.kind === 'switch') return inputValue >= 0.5 ? MAX_CONDUCTANCE : 0;
-  const fraction = element.kind === 'resistor' ? (element.getFraction?.(inputValue) ?? 1) : 1;
-  return Math.min(1 / (resistanceOhms * fraction), MAX_CONDUCTANCE);
+function getLinearConductance({ element, resistanceOhms }: Branch, inputs: PartInputs = {}): number {
+  if (element.kind === 'switch') return inputs[element.input ?? ''] === element.closedValue ? MAX_CONDUCTANCE : 0;
+  const variableOhms = element.kind === 'resistor' ? element.getResistanceOhms?.(inputs) : undefined;
+  return Math.min(1 / (variableOhms ?? resistanceOhms), MAX_CONDUCTANCE);
 }
 
 /** Finds DC operating points of one subcircuit. All buffers are allocated in the constructor. */
@@ -83,7 +84,7 @@ export class NodalAnalysis {
     this.fromNodes = branches.map((branch) => nodes.indexOf(branch.fromNode));
     this.toNodes = branches.map((branch) => nodes.indexOf(branch.toNode));
     this.linearIndices = findIndices('resistor', 'switch', 'load');
-    this.diodeIndices = findIndices('diode');
+    this.diodeIndices = findIndices('led');
     this.outputIndices = findIndices('output');
     this.backDrivenFlags = new Uint8Array(this.outputIndices.length);
     this.outputGroundNodes = this.outputIndices.map((outputIndex) => {
@@ -94,8 +95,8 @@ export class NodalAnalysis {
     });
     this.supplyFlags = new Uint8Array(nodes.map((node) => Number(isSupplyNode(node))));
     this.conductances = new Float64Array(branches.length);
-    this.diodeConductances = branches.map(({ element }) => (element.kind === 'diode' ? 1 / element.resistanceOhms : 0));
-    this.voltageDrops = branches.map(({ element }) => (element.kind === 'diode' ? element.forwardVoltage : 0));
+    this.diodeConductances = branches.map(({ element }) => (element.kind === 'led' ? 1 / element.resistanceOhms : 0));
+    this.voltageDrops = branches.map(({ element }) => (element.kind === 'led' ? element.forwardVoltage : 0));
     this.driverCounts = new Uint8Array(nodes.length);
     this.driverFlags = new Uint8Array(ioPins.length);
     this.nodeOutflowsMa = new Float64Array(nodes.length);
@@ -211,10 +212,15 @@ export class NodalAnalysis {
       let conductance = 0;
       let voltageDrop = 0;
       if (element.kind === 'output' && supplyVoltage >= MIN_OPERATING_VOLTAGE && this.backDrivenFlags[index] === 0) {
-        const inputValue = inputs.partInputs.get(component.id) ?? 0;
         conductance = MAX_CONDUCTANCE;
         voltageDrop =
-          supplyVoltage - element.getVoltage(supplyVoltage, inputValue, inputs.outputLevels.get(component.id));
+          supplyVoltage -
+          (element.getVoltage({
+            supplyVoltage,
+            inputs: inputs.partInputs.get(component.id) ?? {},
+            levels: Number(inputs.outputLevels.get(component.id) ?? 0),
+            senseLevels: 0,
+          }) ?? 0);
       }
       const dropChange = Math.abs(voltageDrop - voltageDrops[branchIndex]) * VOLTAGE_STEPS_PER_VOLT;
       if (conductance === conductances[branchIndex] && (conductance === 0 || dropChange < 1)) continue;

@@ -11,8 +11,8 @@ import {
   setComponentProps,
   type EditResult,
 } from '../edits';
-import { getPartDefinition } from '../parts';
-import { createPinId, LED_COLORS, PART_TYPES, type PinId, type Schematic } from '../schematic';
+import { getPartDefinition, LED_COLORS, PART_TYPES } from '../../parts';
+import { createPinId, type PinId, type Schematic } from '../schematic';
 import { buildSchematic, type PartSpec } from './build-schematic';
 
 export type Edit = (schematic: Schematic) => EditResult;

@@ -1,5 +1,5 @@
 import type { EditResult } from '../edits';
-import { getPartDefinition } from '../parts';
+import { getPartDefinition } from '../../parts';
 import type { Component, ComponentProps, PartType, Schematic } from '../schematic';
 
 /** A part type, a type with props and a position, or a number as shorthand for a resistor of that many ohms. */

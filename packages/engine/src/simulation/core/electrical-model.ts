@@ -1,4 +1,4 @@
-import { CircuitSolver, PinDrive, type Schematic } from '../../circuit';
+import { CircuitSolver, PinDrive, type InputValue, type PartInputs, type Schematic } from '../../circuit';
 import type { Diagnostic } from '../../diagnostics';
 import { PIN_COUNT, type PinMask } from './pins';
 import type { StateStore } from './state-store';
@@ -27,7 +27,7 @@ export class ElectricalModel {
   constructor(
     states: StateStore,
     schematic: Schematic,
-    inputs: Record<string, number>,
+    inputs: Record<string, PartInputs>,
     onFault: (diagnostic: Diagnostic, isCausedByProgram: boolean) => void,
   ) {
     this.componentIds = schematic.components.map(({ id }) => id);
@@ -44,7 +44,7 @@ export class ElectricalModel {
       pinDrives: new Array<PinDrive>(PIN_COUNT).fill(PinDrive.Floating),
       dutyCycles: new Array<number | null>(PIN_COUNT).fill(null),
       forcedVoltages: new Array<number | null>(PIN_COUNT).fill(null),
-      partInputs: this.componentIds.map((id) => this.solver.getPartInput(id)),
+      partInputs: this.componentIds.map((id) => this.solver.getPartInputs(id)),
       partOutputs: this.componentIds.map((): boolean | null => null),
     });
   }
@@ -79,10 +79,11 @@ export class ElectricalModel {
     this.notifySubscribers(this.solver.forcePinVoltage(pin, voltage));
   }
 
-  setPartInput(componentId: string, value: number): void {
-    this.state.partInputs[this.componentIds.indexOf(componentId)] = value;
+  setPartInput(componentId: string, value: InputValue, inputName?: string): void {
     this.changeSource = 'input';
-    this.notifySubscribers(this.solver.setPartInput(componentId, value) | PART_INPUT_BIT);
+    const changedMask = this.solver.setPartInput(componentId, value, inputName);
+    this.state.partInputs[this.componentIds.indexOf(componentId)] = this.solver.getPartInputs(componentId);
+    this.notifySubscribers(changedMask | PART_INPUT_BIT);
   }
 
   /** A part that uses this must first call it at time 0, so that every snapshot holds its level. */
@@ -103,7 +104,9 @@ export class ElectricalModel {
       solver.forcePinVoltage(pin, forcedVoltages[pin]);
     });
     partOutputs.forEach((isHigh, index) => {
-      solver.setPartInput(this.componentIds[index], partInputs[index]);
+      for (const [name, value] of Object.entries(partInputs[index])) {
+        solver.setPartInput(this.componentIds[index], value, name);
+      }
       if (isHigh !== null) solver.setPartOutput(this.componentIds[index], isHigh);
     });
     solver.resetFaults();

@@ -1,4 +1,5 @@
 import type { Machine } from '../../c';
+import { findComponent, findPartInput, normalizeInputValue, type PartInputs } from '../../circuit';
 import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
 import type { SimulationEvent, SimulationObserver, SimulationOptions } from '../types';
 import { Clock } from './clock';
@@ -23,14 +24,17 @@ export interface RunContext {
   observer: SimulationObserver;
 }
 
-function getInitialInputs(events: readonly SimulationEvent[]): Record<string, number> {
-  return Object.fromEntries(
-    events.flatMap((event) =>
-      event.atMs <= 0 && 'componentId' in event && typeof event.value === 'number'
-        ? [[event.componentId, event.value]]
-        : [],
-    ),
-  );
+function getInitialInputs({ schematic }: RunPlan, events: readonly SimulationEvent[]): Record<string, PartInputs> {
+  const inputs = new Map<string, PartInputs>();
+  for (const event of events) {
+    if (event.atMs > 0 || !('componentId' in event)) continue;
+    const component = findComponent(schematic, event.componentId);
+    const input = component && findPartInput(component.type, event.input);
+    if (!input || !('defaultValue' in input)) continue;
+    const value = normalizeInputValue(input, event.value) ?? input.defaultValue;
+    inputs.set(component.id, { ...inputs.get(component.id), [input.name]: value });
+  }
+  return Object.fromEntries(inputs);
 }
 
 /** Returns `line` with, for a block program, its block. */
@@ -52,8 +56,12 @@ export function createRunContext(plan: RunPlan, machine: Processor, options: Sim
   const states = new StateStore();
   const clock = new Clock(machine);
   const diagnostics = new DiagnosticLog(states, machine, plan.diagnostics);
-  const electrical = new ElectricalModel(states, plan.schematic, getInitialInputs(events), (fault, isCausedByProgram) =>
-    diagnostics.report(isCausedByProgram ? { ...fault, ...getSourceLocation({ machine, plan }) } : fault),
+  const electrical = new ElectricalModel(
+    states,
+    plan.schematic,
+    getInitialInputs(plan, events),
+    (fault, isCausedByProgram) =>
+      diagnostics.report(isCausedByProgram ? { ...fault, ...getSourceLocation({ machine, plan }) } : fault),
   );
   const serialLog = new SerialLog(states, clock, () => observer.onSerialText);
   const bluetoothLog = new SerialLog(states, clock, () => observer.onBluetoothText);

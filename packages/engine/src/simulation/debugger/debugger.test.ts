@@ -124,9 +124,9 @@ describe('stepping back', () => {
     simulation.setInput({ componentId: 's1', value: 1 });
     expect(simulation.advanceTo(50)).toBe('stopped');
     simulation.stepBack();
-    expect(simulation.getFrame()).toMatchObject({ isStopped: false, line: 4, parts: { s1: { isPressed: true } } });
+    expect(simulation.getFrame()).toMatchObject({ isStopped: false, line: 4, parts: { s1: { pressed: 1 } } });
     simulation.stepBack();
-    expect(simulation.getFrame()).toMatchObject({ line: 3, parts: { s1: { isPressed: false } } });
+    expect(simulation.getFrame()).toMatchObject({ line: 3, parts: { s1: { pressed: 0 } } });
   });
 
   it('tells the observer nothing of the replay that finds the steps', () => {

@@ -24,7 +24,7 @@ function isPulledLowByButton(schematic: Schematic, pinName: string): boolean {
   if (pin < 0) return false;
   return schematic.components.some(({ id, type }) => {
     if (type !== 'pushButton') return false;
-    const solver = new CircuitSolver(schematic, { inputs: { [id]: 1 } });
+    const solver = new CircuitSolver(schematic, { inputs: { [id]: { pressed: 1 } } });
     solver.setPinDrive(pin, PinDrive.PullUp);
     return !isHighVoltage(solver.readPinVoltage(pin));
   });

@@ -4,14 +4,14 @@ import type { SerialDevice, SerialPins, SerialPort } from '../board/serial-port'
 import { US_PER_SECOND, type Timer } from '../core/clock';
 import { SERIAL_RECEIVE_PIN } from '../core/pins';
 import { reportWarning } from '../core/run-context';
-import type { BluetoothModuleState } from '../frame';
+import type { PartState } from '../frame';
 import { Peripheral } from './peripheral';
 
 /** A sketch may open `Serial` for the monitor first and the module's port later. */
 const LINK_TIMEOUT_US = US_PER_SECOND;
 
 /** A UART bridge between a serial port of the board and the in-app controller. It follows the port's baud rate. */
-export class BluetoothModule extends Peripheral<BluetoothModuleState> implements SerialDevice {
+export class BluetoothModule extends Peripheral<PartState<'bluetoothModule'>> implements SerialDevice {
   private readonly pinsAtTx = this.listWiredPins('tx');
   private readonly pinsAtRx = this.listWiredPins('rx');
   private readonly link: { hasMatchedPort: boolean; unmatchedPort: SerialPins | null };

@@ -1,18 +1,18 @@
 import type { Board } from '../board/board';
 import { getDutyCycle } from '../board/waveform';
 import { BUILT_IN_LED_PIN, isHighVoltage } from '../core/pins';
-import type { UnoState } from '../frame';
+import type { PartState } from '../frame';
 import { FlickerFilter } from './flicker-filter';
 import { Peripheral } from './peripheral';
 
 const FULL_CURRENT_MA = 4;
 
-function createUnoState(currentMa: number): UnoState {
+function createUnoState(currentMa: number): PartState<'uno'> {
   return { type: 'uno', builtInLedBrightness: currentMa / FULL_CURRENT_MA };
 }
 
 /** The LED marked L. An amplifier buffers it, so it follows the level of pin 13 without loading the pin. */
-export class BuiltInLed extends Peripheral<UnoState> {
+export class BuiltInLed extends Peripheral<PartState<'uno'>> {
   private readonly filter: FlickerFilter;
   private readonly isOnProgrammedBoard = this.componentId === this.context.plan.boardId;
 
@@ -21,7 +21,7 @@ export class BuiltInLed extends Peripheral<UnoState> {
     this.filter = new FlickerFilter(board.context, (currentMa) => this.publishState(createUnoState(currentMa)));
   }
 
-  override get instantState(): UnoState {
+  override get instantState(): PartState<'uno'> {
     return createUnoState(this.filter.currentMa);
   }
 

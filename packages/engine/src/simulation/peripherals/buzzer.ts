@@ -1,6 +1,6 @@
 import type { Board } from '../board/board';
 import { US_PER_SECOND, type Timer } from '../core/clock';
-import type { BuzzerState } from '../frame';
+import type { PartState } from '../frame';
 import { Peripheral } from './peripheral';
 
 /** The pitch of a typical self-oscillating buzzer. */
@@ -13,7 +13,7 @@ const MAX_TONE_PERIOD_US = US_PER_SECOND / 30;
 const PITCH_TOLERANCE = 0.01;
 const STEADY_CURRENT_RATIO = 0.999;
 
-export class Buzzer extends Peripheral<BuzzerState> {
+export class Buzzer extends Peripheral<PartState<'buzzer'>> {
   private readonly sourcePins = this.listSourcePins('positive', 'negative');
   private readonly drive;
   /** Runs while the program makes a tone by toggling the pin. */

@@ -20,9 +20,9 @@ export function createPeripheral(board: Board, { id, type }: Component): Periphe
     case 'led':
       return new Led(board, id);
     case 'pushButton':
-      return new PushButton(board, id, { type, isPressed: false });
+      return new PushButton(board, id, { type, pressed: 0 });
     case 'potentiometer':
-      return new Potentiometer(board, id, { type, value: 0 });
+      return new Potentiometer(board, id, { type, position: 0 });
     case 'buzzer':
       return new Buzzer(board, id);
     case 'servo':

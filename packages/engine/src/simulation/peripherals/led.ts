@@ -1,14 +1,14 @@
 import { MAX_LED_CURRENT_MA } from '../../circuit';
 import type { Board } from '../board/board';
-import type { LedState } from '../frame';
+import type { PartState } from '../frame';
 import { FlickerFilter } from './flicker-filter';
 import { Peripheral } from './peripheral';
 
-function createLedState(currentMa: number): LedState {
+function createLedState(currentMa: number): PartState<'led'> {
   return { type: 'led', brightness: Math.min(1, currentMa / MAX_LED_CURRENT_MA), currentMa };
 }
 
-export class Led extends Peripheral<LedState> {
+export class Led extends Peripheral<PartState<'led'>> {
   private readonly filter: FlickerFilter;
 
   constructor(board: Board, componentId: string) {
@@ -16,7 +16,7 @@ export class Led extends Peripheral<LedState> {
     this.filter = new FlickerFilter(board.context, (currentMa) => this.publishState(createLedState(currentMa)));
   }
 
-  override get instantState(): LedState {
+  override get instantState(): PartState<'led'> {
     return createLedState(this.filter.currentMa);
   }
 

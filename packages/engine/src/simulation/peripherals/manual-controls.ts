@@ -1,14 +1,14 @@
-import type { PotentiometerState, PushButtonState } from '../frame';
+import type { PartState } from '../frame';
 import { Peripheral } from './peripheral';
 
-export class PushButton extends Peripheral<PushButtonState> {
+export class PushButton extends Peripheral<PartState<'pushButton'>> {
   protected update(): void {
-    this.publishState({ type: 'pushButton', isPressed: this.inputValue >= 0.5 });
+    this.publishState({ type: 'pushButton', pressed: this.inputValue });
   }
 }
 
-export class Potentiometer extends Peripheral<PotentiometerState> {
+export class Potentiometer extends Peripheral<PartState<'potentiometer'>> {
   protected update(): void {
-    this.publishState({ type: 'potentiometer', value: this.inputValue });
+    this.publishState({ type: 'potentiometer', position: this.inputValue });
   }
 }

@@ -49,7 +49,7 @@ export abstract class Peripheral<State extends PartState = PartState> {
   }
 
   protected get inputValue(): number {
-    return this.context.electrical.solver.getPartInput(this.componentId);
+    return Number(Object.values(this.context.electrical.solver.getPartInputs(this.componentId))[0]);
   }
 
   /** Lists the board pins that reach one of `pinNames` of this part, directly or through resistors. */

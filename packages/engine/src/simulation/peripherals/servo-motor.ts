@@ -3,7 +3,7 @@ import type { Board } from '../board/board';
 import { convertPulseToAngle } from '../board/servo-outputs';
 import { getPulseWidthUs } from '../board/waveform';
 import { isHighVoltage } from '../core/pins';
-import type { ServoState } from '../frame';
+import type { PartState } from '../frame';
 import { Peripheral } from './peripheral';
 
 const INITIAL_ANGLE_DEGREES = 90;
@@ -12,7 +12,7 @@ const MIN_ACCEPTED_PULSE_US = 50;
 const MAX_ACCEPTED_PULSE_US = 5000;
 
 /** Follows the width of the pulses on `signal`, from a timer or made by the program, and holds its angle without them. */
-export class ServoMotor extends Peripheral<ServoState> {
+export class ServoMotor extends Peripheral<PartState<'servo'>> {
   private readonly sourcePins = this.listSourcePins('signal');
   private readonly signalPinId = createPinId(this.componentId, 'signal');
   private readonly pulse: { startUs: number | null };

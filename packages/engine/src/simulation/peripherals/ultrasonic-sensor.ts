@@ -3,21 +3,21 @@ import type { Board } from '../board/board';
 import { roundToCycles } from '../board/cpu';
 import type { Timer } from '../core/clock';
 import { isHighVoltage } from '../core/pins';
-import type { SensorState } from '../frame';
+import type { PartState } from '../frame';
 import { Peripheral } from './peripheral';
 
 /** From the end of the trigger pulse to the start of the echo, during which an HC-SR04 sends its burst. */
 const BURST_DURATION_US = 460;
 const ECHO_US_PER_CM = 58;
 
-export class UltrasonicSensor extends Peripheral<SensorState> {
+export class UltrasonicSensor extends Peripheral<PartState<'ultrasonicSensor'>> {
   private readonly triggerPinId = createPinId(this.componentId, 'trig');
   private readonly trigger;
   private readonly echoStartTimer: Timer;
   private readonly echoEndTimer: Timer;
 
   constructor(board: Board, componentId: string) {
-    super(board, componentId, { type: 'ultrasonicSensor', value: 0, isPowered: false });
+    super(board, componentId, { type: 'ultrasonicSensor', distanceCm: 0, isPowered: false });
     const { states, clock, electrical } = board.context;
     this.trigger = states.register({ isHigh: false });
     this.echoEndTimer = clock.createTimer(states, () => electrical.setPartOutput(componentId, false));
@@ -38,7 +38,7 @@ export class UltrasonicSensor extends Peripheral<SensorState> {
   }
 
   protected update(): void {
-    this.publishState({ type: 'ultrasonicSensor', value: this.inputValue, isPowered: this.isPowered });
+    this.publishState({ type: 'ultrasonicSensor', distanceCm: this.inputValue, isPowered: this.isPowered });
   }
 
   private sampleTrigger(): void {

@@ -1,7 +1,13 @@
 import { translateMessage } from '@blinkbench/cli/messages';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { formatResistance, getResistorBands, parseResistance } from './resistance';
+import { getPartDefinition } from '../parts';
+import { parsePropValue } from './prop-values';
+import { formatResistance, getResistorBands } from './resistance';
+
+function parseResistance(text: string) {
+  return parsePropValue(getPartDefinition('resistor').props.resistanceOhms, text);
+}
 
 it.each([
   [4700, ['4.7k', '4,7k', '4k7', '4K7', '4.7 kΩ', '4700', '4 700', '4.7 kilohms', '4,700.0', '4.700,0', '４．７ｋ']],
@@ -11,7 +17,7 @@ it.each([
   [4.7, ['4R7', '4,7']],
   [1100, ['1.1k']],
 ])('parses each spelling of %f Ω', (resistanceOhms, texts) => {
-  for (const text of texts) expect(parseResistance(text), text).toEqual({ ok: true, resistanceOhms });
+  for (const text of texts) expect(parseResistance(text), text).toEqual({ ok: true, value: resistanceOhms });
 });
 
 it.each([
@@ -20,7 +26,6 @@ it.each([
   ['Unit', ['220 V', '4kk', '10uF', '1'.repeat(100_000)]],
   ['Separators', ['4.7.1', '4.7k7', '22 0', '1,00,0']],
   ['Milli', ['1m', '2m2']],
-  ['Ambiguous', ['4,700', '4.700', '1.500k']],
   ['TooLow', ['0', '-220', '0.5', '0R5']],
   ['TooHigh', ['11M', '10000001', '1G']],
 ])('refuses with resistance%s', (cause, texts) => {
@@ -31,9 +36,13 @@ it.each([
   }
 });
 
-it('names both meanings of an ambiguous value', () => {
-  const result = parseResistance('4,700');
-  expect(!result.ok && translateMessage(result.refusal)).toContain('4700 Ω or 4.7 Ω');
+it.each([
+  ['4,700', '4700 Ω or 4.7 Ω'],
+  ['4.700', '4700 Ω or 4.7 Ω'],
+  ['1.500k', '1500000 Ω or 1500 Ω'],
+])('names both meanings of %s', (text, expected) => {
+  const result = parseResistance(text);
+  expect(!result.ok && translateMessage(result.refusal)).toContain(expected);
 });
 
 it('parses what it formats, in both locales', () => {
@@ -47,7 +56,7 @@ it('parses what it formats, in both locales', () => {
     fc.constantFrom('en', 'es'),
     (resistanceOhms, locale) => {
       const result = parseResistance(formatResistance(resistanceOhms, locale));
-      expect(result.ok && result.resistanceOhms / resistanceOhms).toBeCloseTo(1, 2);
+      expect(result.ok && result.value / resistanceOhms).toBeCloseTo(1, 2);
     },
   );
   fc.assert(property, { seed: 1 });

@@ -1,0 +1,5 @@
+export type * from './connections';
+export * from './define-part';
+export * from './elements';
+export * from './geometry';
+export * from './values';
