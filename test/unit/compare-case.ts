@@ -6,6 +6,7 @@ export interface ExpectedResult extends Partial<SimulationResult> {
   /** The lines that the first diagnostic may name. */
   lines?: number[];
   serialLastLine?: string;
+  serialText?: string;
 }
 
 const TOLERANCES = {
@@ -69,6 +70,7 @@ export function* compareCase(expected: ExpectedResult, result: SimulationResult)
   if (expected.serialLastLine) {
     yield* compareValue('serialLastLine', expected.serialLastLine, result.serial.split(/\r?\n/).at(-2));
   }
+  if (expected.serialText !== undefined) yield* compareSerial(expected.serialText, result.serial);
   if (expected.exitCode !== undefined) yield* compareValue('exitCode', expected.exitCode, result.exitCode);
   for (const field of Object.keys(TOLERANCES) as (keyof typeof TOLERANCES)[]) {
     for (const [key, value] of Object.entries(expected[field] ?? {})) {

@@ -24,7 +24,10 @@ const RUNNERS_BY_SUFFIX: Record<string, (text: string, inputText: string) => Run
     if ('diagnostic' in result) return rejectFile(result.diagnostic);
     return runCircuit({ ...BARE_UNO, program: { blocks: null, generatedC: '', source: result.source } }, inputText);
   },
-  '.c': runHostedProgram,
+  '.c'(text, inputText) {
+    const result = parseSketchFile(text);
+    return 'diagnostic' in result ? rejectFile(result.diagnostic) : runHostedProgram(result.source, inputText);
+  },
 };
 
 /** The file is missing, unreadable or of a kind that cannot be simulated. */

@@ -12,7 +12,7 @@ void loop() { digitalWrite(13, !digitalRead(13)); delay(600); }`;
 const directory = mkdtempSync(join(tmpdir(), 'simulate-test-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
-function writeCase(fileName: string, text: string, inputText?: string) {
+function writeCase(fileName: string, text: string | Buffer, inputText?: string) {
   const file = join(directory, fileName);
   writeFileSync(file, text);
   if (inputText) writeFileSync(file.replace(FILE_SUFFIX_PATTERN, '.input.json'), inputText);
@@ -31,6 +31,14 @@ describe('simulateFile', () => {
     const source = '#include <stdio.h>\nint main() { int n; scanf("%d", &n); printf("%d\\n", n * 2); return 3; }';
     const file = writeCase('double.c', source, '{ "events": [{ "atMs": 0, "serial": "21\\n" }] }');
     expect(simulateFile(file)).toMatchObject({ status: 'completed', serial: '42\n', exitCode: 3 });
+  });
+
+  it('names the encoding of a main program that was saved as Windows-1252', () => {
+    const source = Buffer.from('#include <stdio.h>\nint main() { puts("año"); }', 'latin1');
+    expect(simulateFile(writeCase('accents.c', source))).toMatchObject({
+      status: 'blocked',
+      diagnostics: [{ message: expect.stringMatching(/^Line 2 .* UTF-8/) }],
+    });
   });
 
   it('blocks a circuit file that is not JSON', () => {

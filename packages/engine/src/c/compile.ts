@@ -25,6 +25,8 @@ export interface CompileResult<Context> {
   diagnostics: Diagnostic[];
 }
 
+const MIN_SAFE_FREE_BYTE_COUNT = 200;
+
 const TOO_COMPLEX: Diagnostic = {
   code: 'compile-error',
   severity: 'error',
@@ -44,6 +46,13 @@ function createCostModel({ profile, fixedCost }: Omit<CompileOptions<never>, 'li
   };
 }
 
+/** The machine charges less stack than the board needs, and bounds the stack and the heap separately. */
+function noteLowMemory({ profile, globalByteCount }: Program<never>): Diagnostic[] {
+  const params = { freeByteCount: profile.ramByteCount - globalByteCount, limit: profile.ramByteCount };
+  if (profile.name !== 'sketch' || params.freeByteCount >= MIN_SAFE_FREE_BYTE_COUNT) return [];
+  return [{ code: 'board-difference', severity: 'info', messageKey: 'compiler:lowMemory', params }];
+}
+
 /** Compiles `source`, and returns its warnings or its first error. */
 export function compileProgram<Context>(source: string, options: CompileOptions<Context>): CompileResult<Context> {
   return runTask(compileProgramInSteps(source, options));
@@ -59,12 +68,10 @@ export function* compileProgramInSteps<Context>(
   const parsed = yield* parseInSteps(source, libraryIndex.environment);
   if (!parsed.ok) return { program: null, diagnostics: [parsed.diagnostic] };
   try {
-    const { program, warnings } = yield* checkProgram(parsed.unit, profile, libraryIndex);
+    const { program, warnings } = yield* checkProgram(parsed.unit, profile, libraryIndex, Boolean(options.fixedCost));
     // The program's native functions all come from `options.libraries`, or take no context.
-    return {
-      program: (yield* emitProgram(program, profile, createCostModel(options))) as Program<Context>,
-      diagnostics: warnings,
-    };
+    const emitted = (yield* emitProgram(program, profile, createCostModel(options))) as Program<Context>;
+    return { program: emitted, diagnostics: warnings.concat(noteLowMemory(emitted)) };
   } catch (error) {
     if (error instanceof CompileError) return { program: null, diagnostics: [error.diagnostic] };
     // The parser bounds nesting, but how much stack that takes depends on the JavaScript engine.

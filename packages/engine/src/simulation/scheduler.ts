@@ -77,7 +77,7 @@ export class Scheduler {
       ({ timeUs } = machine);
       if (status === 'failed' && machine.error) diagnostics.report({ ...getSourceLocation(context), ...machine.error });
       this.state.isIdle = status === 'idle' && !context.plan.generatedSketch?.hasLoopBlock;
-      watchdog.checkDeadline(timeUs, this.state.isIdle);
+      watchdog.checkDeadline(timeUs, this.state.isIdle, this);
       if (!diagnostics.hasError) clock.fireDueTimers();
       if (machine.isWorkLimitReached()) break;
     }

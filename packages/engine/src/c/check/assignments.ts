@@ -2,6 +2,7 @@ import { throwCompileError } from '../compile-error';
 import { type Expression, hasSideEffects } from '../ir';
 import type * as ast from '../syntax';
 import { isBoolType, type RecordType } from '../types';
+import { warnAboutStoredQuotient } from './analysis/integer-division';
 import {
   accessVariable,
   bindObject,
@@ -32,6 +33,7 @@ export function checkAssignment(context: CheckContext, node: ast.AssignmentExpre
   if (operator === null) {
     const value = checkArgument(context, node.value);
     if (target.type.kind === 'record') return buildObjectAssignment(context, target, target.type, value, node);
+    warnAboutStoredQuotient(context, value, target.type);
     return createAssignment(
       requireAssignable(context, target, node.target),
       convertImplicitly(context, value, target.type, node),

@@ -27,6 +27,7 @@ export function createVariable(
     position,
     isAddressTaken: false,
     isInFlash: false,
+    isVolatile: false,
     constantValue: null,
     initialBytes: null,
     alias: null,

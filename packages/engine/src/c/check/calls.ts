@@ -1,5 +1,5 @@
 import { throwCompileError } from '../compile-error';
-import type { Callable, Expression, NativeImplementation } from '../ir';
+import { type Callable, type Expression, type NativeImplementation, removeConversions } from '../ir';
 import type * as ast from '../syntax';
 import { createPointerType, type CType, formatType, type FunctionType, VOID_TYPE } from '../types';
 import { convertArguments, packVariadicArguments } from './arguments';
@@ -17,8 +17,8 @@ import type { Argument } from './conversion-ranks';
 import { convertToOperand } from './conversions';
 import { checkArgument, checkArguments, checkExpression } from './expressions';
 import { createTemporary } from './lifetimes';
-import { accessSymbol, findImplicitObject, resolveMember } from './members';
-import { checkAccess, resolveName } from './names';
+import { accessSymbol, findImplicitObject, rejectMethodWithoutObject, resolveMember } from './members';
+import { checkAccess, findSymbol, resolveName } from './names';
 import { findOperatorCall } from './operator-overloads';
 import { checkArgumentCount, resolveOverload } from './overloads';
 import type { FunctionSymbol } from './scope';
@@ -29,6 +29,9 @@ export function checkCall(context: CheckContext, node: ast.CallExpression): Expr
   const { callee } = node;
   if (callee.kind !== 'name' && callee.kind !== 'member') {
     return buildIndirectCall(context, checkExpression(context, callee), checkArguments(context, node.args), node);
+  }
+  if (callee.kind === 'name' && callee.scope.length === 0 && !findSymbol(context, callee.name)) {
+    rejectMethodWithoutObject(context, callee);
   }
   const { symbol, object } =
     callee.kind === 'member' ? resolveMember(context, callee) : { symbol: resolveName(context, callee), object: null };
@@ -62,6 +65,8 @@ export function buildCall(
   const converted = convertArguments(context, type, args.concat(defaults), position);
   const values = symbol.native ? converted : packVariadicArguments(context, type, converted, position);
 
+  const handler = symbol.native && name === 'attachInterrupt' ? removeConversions(values[1]) : null;
+  if (handler?.kind === 'functionAddress') context.interruptHandlers.add(handler.callable);
   return buildResult(context, type.returnType, `${name}()`, position, (resultAddress) => {
     const createCall = (callee: Callable | Expression, receiver: Expression | null): Expression => {
       const thisAddress = receiver && createAddress(context, receiver);

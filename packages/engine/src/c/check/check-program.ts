@@ -3,6 +3,7 @@ import { throwCompileError } from '../compile-error';
 import { type CheckedProgram, type Expression, isEmptyStatement, type Statement } from '../ir';
 import { findClosestName, type TranslationUnit } from '../syntax';
 import { createArrayType, type Profile } from '../types';
+import { warnAboutMissingVolatile } from './analysis/missing-volatile';
 import {
   accessMember,
   accessVariable,
@@ -29,8 +30,13 @@ export interface CheckResult extends Pick<CheckContext, 'warnings'> {
 }
 
 /** Resolves the names and types of a parsed program. Throws a `CompileError` at its first error. */
-export function* checkProgram(unit: TranslationUnit, profile: Profile, libraryIndex: LibraryIndex): Task<CheckResult> {
-  const context = createCheckContext(profile, libraryIndex, unit.includedHeaders);
+export function* checkProgram(
+  unit: TranslationUnit,
+  profile: Profile,
+  libraryIndex: LibraryIndex,
+  isGenerated: boolean,
+): Task<CheckResult> {
+  const context = createCheckContext(profile, libraryIndex, unit.includedHeaders, isGenerated);
   for (const node of unit.declarations) {
     if (node.kind === 'function' && node.scope.length === 0) appendToGroup(context.laterFunctions, node.name, node);
   }
@@ -40,6 +46,7 @@ export function* checkProgram(unit: TranslationUnit, profile: Profile, libraryIn
   }
   if (profile.name === 'sketch') checkGeneratedPrototypes(context, unit.declarations);
 
+  warnAboutMissingVolatile(context);
   // As on the board, a sketch's own `main` replaces the one that calls `setup` and `loop`.
   const exitCode =
     profile.name === 'hosted' || findDefinitions(context, 'main').length > 0 ? buildMainCall(context) : null;

@@ -1,8 +1,20 @@
 import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
 import { throwCompileError } from '../compile-error';
-import type { Constant, Expression, Label, Return, Statement, Switch, Variable } from '../ir';
+import type {
+  Callable,
+  Constant,
+  Expression,
+  Label,
+  Return,
+  Statement,
+  StaticInitializer,
+  Switch,
+  Variable,
+} from '../ir';
 import type * as ast from '../syntax';
 import type { ArithmeticTypes, CType, EnumInfo, Profile, RecordInfo } from '../types';
+import type { IntegerDivision } from './analysis/integer-division';
+import type { Argument } from './conversion-ranks';
 import type { AnyLibrary, LibraryIndex } from './library-index';
 import { type ClassInfo, createScope, type FunctionSymbol, type Scope } from './scope';
 
@@ -44,6 +56,8 @@ export interface CheckContext {
   profile: Profile;
   types: ArithmeticTypes;
   isCpp: boolean;
+  /** The source was generated from blocks, each of which must run and take its time. */
+  isGenerated: boolean;
   libraryIndex: LibraryIndex;
   visibleLibraries: ReadonlySet<AnyLibrary>;
   /** The parent of the global scope, filled as library names are used. */
@@ -64,8 +78,13 @@ export interface CheckContext {
   initializedGlobals: Set<Variable>;
   /** The scalars of each `constexpr` array and struct, by offset. */
   constantObjects: Map<Variable, Map<number, Constant>>;
-  constantInitializers: Statement[];
+  constantInitializers: StaticInitializer[];
   dynamicInitializers: Statement[];
+  /** The functions whose bodies have been checked. */
+  definedFunctions: FunctionSymbol[];
+  interruptHandlers: Set<Callable>;
+  /** The division from which each integer expression was computed. */
+  integerDivisions: Map<Argument, IntegerDivision>;
   warnings: Diagnostic[];
   destructibleTemporaryCount: number;
   workCount: number;
@@ -75,6 +94,7 @@ export function createCheckContext(
   profile: Profile,
   libraryIndex: LibraryIndex,
   headers: readonly string[],
+  isGenerated: boolean,
 ): CheckContext {
   const libraryScope = createScope(null);
   const globalScope = createScope(libraryScope);
@@ -82,6 +102,7 @@ export function createCheckContext(
     profile,
     types: profile.types,
     isCpp: profile.dialect === 'c++',
+    isGenerated,
     libraryIndex,
     visibleLibraries: libraryIndex.getVisibleLibraries(headers),
     libraryScope,
@@ -99,6 +120,9 @@ export function createCheckContext(
     constantObjects: new Map(),
     constantInitializers: [],
     dynamicInitializers: [],
+    definedFunctions: [],
+    interruptHandlers: new Set(),
+    integerDivisions: new Map(),
     warnings: [],
     destructibleTemporaryCount: 0,
     workCount: 0,

@@ -2,6 +2,7 @@ import type { Expression, Return, Statement, Variable } from '../ir';
 import type * as ast from '../syntax';
 import { createPointerType, createRecordType, createReferenceType, type CType, formatType, isSameType } from '../types';
 import { fixArrayLengths } from './allocation';
+import { warnAboutStoredQuotient } from './analysis/integer-division';
 import { canReachEnd } from './analysis/return-paths';
 import { checkUninitializedReads } from './analysis/uninitialized-variables';
 import { VARIADIC_PARAMETER_NAME } from './arguments';
@@ -57,6 +58,7 @@ export function checkFunctionBody(context: CheckContext, symbol: FunctionSymbol,
   } finally {
     context.function = outerFunction;
   }
+  context.definedFunctions.push(symbol);
   checkGotoTargets(current);
   elideReturnedCopy(current);
   const { body } = symbol.definition;
@@ -124,6 +126,7 @@ export function checkReturn(context: CheckContext, node: ast.ReturnStatement): R
       return discarded;
     }
     const value = checkArgument(context, valueNode);
+    warnAboutStoredQuotient(context, value, returnType);
     if (!resultObject) return convertImplicitly(context, value, returnType, valueNode);
     if (value.kind === 'variable') entry.variable = value.variable;
     return initializeFrom(context, resultObject, value, valueNode);

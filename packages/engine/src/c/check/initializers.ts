@@ -3,6 +3,7 @@ import type { Expression } from '../ir';
 import type * as ast from '../syntax';
 import { type CType, isCompositeType, isSameType } from '../types';
 import { initializeAggregate, initializeCharacters, isAggregateType } from './aggregates';
+import { warnAboutStoredQuotient } from './analysis/integer-division';
 import { bindObject, createAssignment, createClear, createSequence } from './builders';
 import { createConstant } from './constants';
 import { type CheckContext, getClassInfo } from './context';
@@ -31,6 +32,7 @@ export function initializeFrom(
   position: ast.SourcePosition,
 ): Expression {
   const { type } = object;
+  warnAboutStoredQuotient(context, value, type);
   if (!isCompositeType(type)) return createAssignment(object, convertImplicitly(context, value, type, position));
   if (value.kind === 'initializerList') return initializeFromList(context, object, value);
   if (type.kind === 'array') {

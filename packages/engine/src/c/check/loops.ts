@@ -1,7 +1,8 @@
 import { throwCompileError } from '../compile-error';
-import type { Block, Expression, Statement } from '../ir';
+import { type Block, type Expression, hasSideEffects, type Loop, type Statement } from '../ir';
 import type * as ast from '../syntax';
 import { formatType } from '../types';
+import { findEmptyLoopCounter } from './analysis/empty-loops';
 import {
   accessVariable,
   createAddress,
@@ -12,7 +13,7 @@ import {
 } from './builders';
 import { buildCall } from './calls';
 import { createComparison, createConstant } from './constants';
-import { type CheckContext, getClassInfo, getFunctionContext } from './context';
+import { type CheckContext, getClassInfo, getFunctionContext, reportWarning } from './context';
 import { decayValue } from './conversions';
 import { checkExpression } from './expressions';
 import { findMember, getOverloads } from './names';
@@ -42,6 +43,22 @@ function rejectRedeclaredCounter(context: CheckContext, body: ast.Statement): vo
   }
 }
 
+/** As avr-gcc does, drops a loop that only counts, if nothing after it can read the counter. `statements` is its block. */
+function removeEmptyLoop(
+  context: CheckContext,
+  loop: Loop,
+  statements: Statement[],
+  position: ast.SourcePosition,
+): void {
+  const counter = findEmptyLoopCounter(loop);
+  if (!counter) return;
+  reportWarning(context, position, 'emptyCountingLoop');
+  const [first] = statements;
+  const initializer =
+    statements.length === 2 && first.kind === 'declaration' && first.variable === counter ? first.initializer : null;
+  if (initializer?.kind === 'assignment' && !hasSideEffects(initializer.value)) statements.length = 0;
+}
+
 export function checkLoop(
   context: CheckContext,
   node: ast.WhileStatement | ast.DoWhileStatement | ast.ForStatement,
@@ -60,7 +77,7 @@ export function checkLoop(
     const update = node.kind === 'for' && node.update ? checkDiscardedExpression(context, node.update) : null;
     if (context.isCpp) rejectRedeclaredCounter(context, node.body);
     const body = checkLoopBody(context, node.body);
-    statements.push({
+    const loop: Loop = {
       kind: 'loop',
       line: node.line,
       condition,
@@ -68,7 +85,9 @@ export function checkLoop(
       body,
       isTestedFirst: true,
       hasInitializerStep,
-    });
+    };
+    statements.push(loop);
+    if (context.isCpp && !context.isGenerated) removeEmptyLoop(context, loop, statements, node);
   });
 }
 

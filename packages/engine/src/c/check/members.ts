@@ -1,16 +1,16 @@
 import { throwCompileError } from '../compile-error';
 import type { Expression } from '../ir';
 import type * as ast from '../syntax';
-import { formatType, getInheritanceDepth } from '../types';
+import { formatType, getInheritanceDepth, removeReference } from '../types';
 import { accessField, accessVariable, followReference } from './builders';
 import { createFunctionAddress } from './calls';
 import { type CheckContext, getClassInfo } from './context';
 import { decayValue } from './conversions';
 import { checkExpression } from './expressions';
-import { checkAccess, findMember, resolveQualifier, throwUnknownMember } from './names';
+import { checkAccess, findMember, findSymbol, resolveQualifier, throwUnknownMember } from './names';
 import { findOperatorCall } from './operator-overloads';
 import { dereferencePointer } from './pointers';
-import type { ClassInfo, NameSymbol } from './scope';
+import type { ClassInfo, NameSymbol, Scope } from './scope';
 import { describeExpression } from './source-text';
 import { requireCompleteType } from './type-resolution';
 
@@ -87,4 +87,22 @@ function followArrow(context: CheckContext, operand: Expression, node: ast.Membe
     throwCompileError(node, 'dotExpected', { name: describeExpression(node.object), memberName: node.name });
   }
   return dereferencePointer(decayValue(context, pointer), node.object);
+}
+
+/** Explains `println(1)` and `Serialprintln(1)`, if an object in scope has such a method. */
+export function rejectMethodWithoutObject(context: CheckContext, node: ast.NameExpression): void {
+  const objectNames: string[] = [];
+  for (let scope: Scope | null = context.scope; scope; scope = scope.parent) {
+    scope.symbols.forEach(({ kind }, name) => kind === 'variable' && objectNames.push(name));
+  }
+  context.visibleLibraries.forEach(({ objects }) => objects?.forEach(({ name }) => objectNames.push(name)));
+  for (const objectName of objectNames) {
+    const symbol = findSymbol(context, objectName);
+    const type = symbol?.kind === 'variable' ? removeReference(symbol.variable.type) : null;
+    if (type?.kind !== 'record') continue;
+    const name = [node.name, node.name.replace(objectName, '')].find(
+      (candidate) => findMember(context, getClassInfo(context, type.record), candidate)?.kind === 'functions',
+    );
+    if (name) throwCompileError(node, 'methodWithoutObject', { name, objectName });
+  }
 }

@@ -10,6 +10,7 @@ import {
   isScopedEnum,
   promoteType,
 } from '../types';
+import { trackIntegerDivision } from './analysis/integer-division';
 import { createSequence } from './builders';
 import { createArithmetic, createComparison, createConstant, createConversion, createLogical } from './constants';
 import type { CheckContext } from './context';
@@ -103,8 +104,11 @@ export function buildBinary(
         convertToOperand(context, right, node),
         node,
       );
-    default:
-      return buildArithmetic(context, operator, left, right, node, node.right);
+    default: {
+      const result = buildArithmetic(context, operator, left, right, node, node.right);
+      trackIntegerDivision(context, node, left, right, result);
+      return result;
+    }
   }
 }
 

@@ -85,6 +85,7 @@ export function declareLocalVariable(
   const current = getFunctionContext(context);
   const variable = createVariable(context.types.int, node.storage ?? 'local', name, node);
   variable.isInFlash = node.isProgmem;
+  variable.isVolatile = node.type.isVolatile;
   let destructor: Expression | null = null;
   let initializer: Expression | null = checkFullExpression(context, () => {
     const { type, value } = resolveDeclaration(context, node, givenValue);
@@ -101,7 +102,7 @@ export function declareLocalVariable(
 
   const isEmpty = initializer.kind === 'sequence' && initializer.effects.length === 0;
   if (variable.storage === 'static') {
-    initializer = initializeOnce(context, initializer, line);
+    initializer = initializeOnce(context, variable, initializer);
   } else {
     destructor ??= buildDestruction(context, accessVariable(variable), node);
     if (!isEmpty) current.lastInitializedLocal = variable;
@@ -123,9 +124,9 @@ export function declareLocalVariable(
 }
 
 /** Returns what runs each time the declaration of a static local is reached. */
-function initializeOnce(context: CheckContext, expression: Expression, line: number): Expression | null {
+function initializeOnce(context: CheckContext, variable: Variable, expression: Expression): Expression | null {
   if (isLoadTimeConstant(expression)) {
-    context.constantInitializers.push({ kind: 'evaluation', line, isStep: false, expression });
+    context.constantInitializers.push({ variable, expression });
     return null;
   }
   const { bool } = context.types;
@@ -187,12 +188,13 @@ function declareStaticVariable(
     if (!isDefinition || (!isNew && !node.initializer)) return createSequence([]);
     variable.storage = 'static';
     variable.isInFlash = node.isProgmem;
+    variable.isVolatile = node.type.isVolatile;
     if (isNew) context.globals.push(variable);
     if (node.initializer) context.initializedGlobals.add(variable);
     return buildInitializer(context, variable, node, value);
   });
-  const initializers = isLoadTimeConstant(expression) ? context.constantInitializers : context.dynamicInitializers;
-  initializers.push({ kind: 'evaluation', line, isStep: false, expression });
+  if (isLoadTimeConstant(expression)) context.constantInitializers.push({ variable, expression });
+  else context.dynamicInitializers.push({ kind: 'evaluation', line, isStep: false, expression });
   return variable;
 }
 

@@ -55,7 +55,7 @@ export function createVirtualTable(context: CheckContext, info: ClassInfo, layou
     const entry = accessMember(accessVariable(variable), type, index * type.size);
     return createAssignment(entry, { kind: 'functionAddress', type, callable, position: callable.position });
   });
-  context.constantInitializers.push({ kind: 'evaluation', line: 0, isStep: false, expression: createSequence(stores) });
+  context.constantInitializers.push({ variable, expression: createSequence(stores) });
 }
 
 function accessTablePointer(context: CheckContext, object: Expression, pointerOffset: number): Expression {

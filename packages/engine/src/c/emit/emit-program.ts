@@ -14,6 +14,8 @@ import { emitStatement } from './statements';
 import { emitValue } from './values';
 
 const MAX_CALLBACK_ARGUMENT_COUNT = 4;
+/** What the bootloader leaves of the 32 KB. */
+const FLASH_BYTE_COUNT = 32_256;
 
 /** Translates a checked program to bytecode. */
 export function* emitProgram(checked: CheckedProgram, profile: Profile, costModel: CostModel): Task<Program<never>> {
@@ -22,8 +24,8 @@ export function* emitProgram(checked: CheckedProgram, profile: Profile, costMode
   for (const literal of checked.literals) program.reserveStatic(literal);
   const literalEndAddress = program.staticEndAddress;
   const variables = checked.globals.filter((variable) => !variable.type.isConst && variable.storage === 'static');
-  checkRamUse(profile, variables);
-  const globals = variables.map((variable) => createVariableInfo(variable, program.getStaticAllocation(variable), 0));
+
+  const globals = variables.map((variable) => createVariableInfo(variable, program.reserveStatic(variable), 0));
 
   const trampoline = emitTrampoline(program);
   const emitBody = (builder: FunctionBuilder): void => emitStartup(builder, checked);
@@ -39,8 +41,14 @@ export function* emitProgram(checked: CheckedProgram, profile: Profile, costMode
   removeRedundantChecks(program);
 
   const staticBytes = new Uint8Array(program.staticEndAddress);
-  for (const variable of program.usedStatics) {
-    if (variable.initialBytes) staticBytes.set(variable.initialBytes, program.getStaticAllocation(variable).index);
+  program.staticAllocations.forEach(({ index }, { initialBytes }) => {
+    if (initialBytes) staticBytes.set(initialBytes, index);
+  });
+  const usedStatics = program.listUsedStatics();
+  if (profile.name === 'sketch') {
+    // A literal that initializes a PROGMEM array is that array, so only named data counts.
+    const flashVariables = usedStatics.filter(({ isInFlash, name }) => isInFlash && name !== '');
+    checkMemoryUse(flashVariables, FLASH_BYTE_COUNT, 'flashDataTooLarge');
   }
   return {
     profile,
@@ -52,7 +60,11 @@ export function* emitProgram(checked: CheckedProgram, profile: Profile, costMode
     staticBytes,
     staticObjects: program.staticObjects,
     literalEndAddress,
-    globalByteCount: checkRamUse(profile, Array.from(program.usedStatics)),
+    globalByteCount: checkMemoryUse(
+      usedStatics.filter(({ isInFlash }) => !isInFlash),
+      profile.ramByteCount,
+      profile.name === 'sketch' ? 'globalsTooLarge' : 'dataTooLarge',
+    ),
     functions,
     nativeCallSites: program.nativeCallSites,
     globals,
@@ -60,14 +72,12 @@ export function* emitProgram(checked: CheckedProgram, profile: Profile, costMode
   };
 }
 
-/** Returns the bytes of RAM that `variables` take, or reports the largest of them if they do not fit. */
-function checkRamUse(profile: Profile, variables: readonly Variable[]): number {
-  const ramVariables = variables.filter((variable) => !variable.isInFlash);
-  const byteCount = ramVariables.reduce((sum, variable) => sum + getByteSize(variable.type), 0);
-  if (byteCount <= profile.ramByteCount) return byteCount;
-  const [largest] = ramVariables.sort((left, right) => getByteSize(right.type) - getByteSize(left.type));
-  const messageName = profile.name === 'sketch' ? 'globalsTooLarge' : 'dataTooLarge';
-  return throwCompileError(largest.position, messageName, { byteCount, limit: profile.ramByteCount });
+/** Returns the bytes that `variables` take, or reports the largest of them if they exceed `limit`. */
+function checkMemoryUse(variables: Variable[], limit: number, messageName: string): number {
+  const byteCount = variables.reduce((sum, variable) => sum + getByteSize(variable.type), 0);
+  if (byteCount <= limit) return byteCount;
+  const [largest] = variables.sort((left, right) => getByteSize(right.type) - getByteSize(left.type));
+  return throwCompileError(largest.position, messageName, { byteCount, limit });
 }
 
 function emitTrampoline(program: ProgramBuilder): Instruction {
@@ -87,7 +97,11 @@ function emitTrampoline(program: ProgramBuilder): Instruction {
 function emitStartup(builder: FunctionBuilder, { constantInitializers, startup, exitCode }: CheckedProgram): void {
   const { assembler } = builder;
   assembler.isFree = true;
-  for (const statement of constantInitializers) emitStatement(builder, statement);
+  for (const { variable, expression } of constantInitializers) {
+    builder.program.initializedVariable = variable;
+    emitStatement(builder, { kind: 'evaluation', line: variable.position.line, isStep: false, expression });
+  }
+  builder.program.initializedVariable = null;
   assembler.isFree = false;
   for (const statement of startup) emitStatement(builder, statement);
   if (!exitCode) return;

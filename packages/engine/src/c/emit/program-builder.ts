@@ -37,13 +37,15 @@ export class ProgramBuilder {
   readonly wideResultRegister = this.addRegister();
   readonly constantsByRegister = new Map<number, number>();
   readonly globalRegisters: number[] = [];
-  readonly usedStatics = new Set<Variable>();
+  /** The variable whose constant initializer is being emitted, or null for code that runs. */
+  initializedVariable: Variable | null = null;
   readonly staticObjects: MemoryObject[] = [];
   staticEndAddress = FIRST_ADDRESS;
   /** The functions that emitted code refers to, in order of first use. */
   readonly functionEntries: FunctionEntry[] = [];
   readonly nativeCallSites: NativeCallSite<never>[] = [];
-  private readonly staticAllocations = new Map<Variable, Allocation>();
+  private readonly staticsByUser = new Map<Variable | null, Set<Variable>>();
+  readonly staticAllocations = new Map<Variable, Allocation>();
   private readonly constantRegisters = new Map<number | string, number>();
   private readonly functionPointers = new Map<Callable, number>();
 
@@ -71,8 +73,16 @@ export class ProgramBuilder {
   }
 
   getStaticAllocation(variable: Variable): Allocation {
-    this.usedStatics.add(variable);
+    const statics = this.staticsByUser.get(this.initializedVariable) ?? new Set();
+    this.staticsByUser.set(this.initializedVariable, statics.add(variable));
     return this.reserveStatic(variable);
+  }
+
+  /** Returns the static variables that a linker keeps: those that code uses, and those that their initializers name. */
+  listUsedStatics(): Variable[] {
+    const statics = new Set(this.staticsByUser.get(null));
+    statics.forEach((user) => this.staticsByUser.get(user)?.forEach((variable) => statics.add(variable)));
+    return Array.from(statics);
   }
 
   /** Gives `variable` its storage without counting it as used. */

@@ -15,6 +15,7 @@ export interface Variable {
   isAddressTaken: boolean;
   /** It would lie in flash memory on the real board, and so takes no RAM. */
   isInFlash: boolean;
+  isVolatile: boolean;
   constantValue: ConstantValue | null;
   initialBytes: readonly number[] | null;
   /** The object in which this variable is built when its copy is elided. */
@@ -42,12 +43,17 @@ export interface Callable {
   native: NativeImplementation | null;
 }
 
+export interface StaticInitializer {
+  variable: Variable;
+  expression: Expression;
+}
+
 /** A checked program, in which every conversion, construction and destruction is explicit. */
 export interface CheckedProgram {
   literals: Variable[];
   globals: Variable[];
   /** These take no time, as on the real target. */
-  constantInitializers: Statement[];
+  constantInitializers: StaticInitializer[];
   /** The dynamic initializers, then the calls of `setup` and `loop`. */
   startup: Statement[];
   /** The call of `main`. */

@@ -6,6 +6,7 @@ import { describeFault } from './fault-report';
 import { IdleDetector } from './idle-detector';
 import type { Instruction } from './instruction';
 import { NativeInvoker } from './native-invoker';
+import { Opcode } from './opcodes';
 import { convertToCycles, Processor } from './processor';
 import type { Program } from './program';
 import { RuntimeFault } from './runtime-fault';
@@ -20,6 +21,10 @@ export type RunStatus = 'running' | 'waiting' | 'idle' | 'step' | 'breakpoint' |
 export interface MachineListener {
   /** Called each time that the program makes the mistake. */
   onWarning?(warning: Diagnostic): void;
+  /** An interrupt handler has been entered or left. */
+  onHandlerChange?(isActive: boolean): void;
+  /** The program called a null function pointer. Without this listener, that is a runtime error. */
+  onNullCall?(): void;
 }
 
 /** Where execution continues when a function that the host called returns. */
@@ -101,6 +106,11 @@ export class Machine<Context> {
   /** The line of the statement that is about to run or in progress, or 0. */
   get line(): number {
     return this.processor.instruction.line;
+  }
+
+  /** The index of the instruction that is about to run or in progress. */
+  get address(): number {
+    return this.processor.instruction.address;
   }
 
   /** The statements that have begun, including those of fast-forwarded passes. */
@@ -231,9 +241,18 @@ export class Machine<Context> {
       return status;
     } catch (error) {
       if (!(error instanceof RuntimeFault)) throw error;
-      control.error = describeFault(processor, error);
       invoker.isResumed = false;
       invoker.state = [];
+      const { opcode, a: pointerRegister } = processor.instruction;
+      if (
+        opcode === Opcode.CheckFunction &&
+        processor.registers[pointerRegister].value === 0 &&
+        this.listener.onNullCall
+      ) {
+        this.listener.onNullCall();
+        return 'running';
+      }
+      control.error = describeFault(processor, error);
       return 'failed';
     }
   }
@@ -313,6 +332,7 @@ export class Machine<Context> {
   private enterInterrupt(): void {
     const [functionPointer, ...remaining] = this.control.pendingInterrupts;
     this.control.pendingInterrupts = remaining;
+    this.listener.onHandlerChange?.(true);
     this.processor.advanceTo(this.processor.getCycle() + INTERRUPT_COST_CYCLES);
     this.enterFunction(functionPointer, [], true);
   }
@@ -337,6 +357,7 @@ export class Machine<Context> {
     control.continuations = control.continuations.slice(0, -1);
     control.suspendedState = suspendedState;
     processor.instruction = instruction;
+    if (isInterrupt) this.listener.onHandlerChange?.(false);
     if (isInterrupt || !suspendedState) return null;
     // The callback's result is used at once, before an interrupt can overwrite it.
     this.invoker.callbackResult = processor.registers[processor.program.trampoline.a].value;

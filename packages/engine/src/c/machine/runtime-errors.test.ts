@@ -59,7 +59,7 @@ describe('runtime errors', () => {
   it('bounds the heap by the free RAM, and reuses freed blocks', () => {
     const { machine, getValues } = startSketch(
       'char used[1000];',
-      'for (int i = 1; i < 900; i++) free(malloc(i)); int count = 0; while (malloc(100)) count++; writeOutput(count);',
+      'used[0] = 1; for (int i = 1; i < 900; i++) free(malloc(i)); int count = 0; while (malloc(100)) count++; writeOutput(count);',
     );
     machine.run(1e6);
     expect(getValues()).toEqual([10]);

@@ -1,8 +1,9 @@
 import { Machine, type MachineSnapshot } from '../../c';
-import { PIN_COUNT } from '../core/pins';
-import { createRunContext, getSourceLocation, type RunContext } from '../core/run-context';
+import { ALL_PINS } from '../core/pins';
+import { createRunContext, getSourceLocation, reportWarning, type RunContext } from '../core/run-context';
 import type { RunPlan } from '../core/run-plan';
 import { type StateSnapshot, StateStore } from '../core/state-store';
+import { LineEndingMonitor } from '../monitors/line-ending-monitor';
 import { LoopWatchdog } from '../monitors/loop-watchdog';
 import { MissingWaitMonitor } from '../monitors/missing-wait-monitor';
 import { PinUsageMonitor } from '../monitors/pin-usage-monitor';
@@ -17,7 +18,11 @@ import type { SerialDevice } from './serial-port';
 import { ServoOutputs } from './servo-outputs';
 import { SoftwareSerial } from './software-serial';
 import { ToneGenerator } from './tone-generator';
+import { UptimeClock } from './uptime-clock';
 import { WaveformLoopback } from './waveform-loopback';
+
+/** The startup code copies and clears the globals. */
+const STARTUP_US = 100;
 
 /** The Uno: the virtual machine and the units around it. It is the context of every Arduino library function. */
 export class Board {
@@ -35,6 +40,8 @@ export class Board {
   readonly hardwareSerial: HardwareSerial;
   readonly softwareSerial: SoftwareSerial;
   readonly resetLine: ResetLine;
+  readonly uptime: UptimeClock;
+  readonly lineEnding: LineEndingMonitor;
   readonly pinUsage: PinUsageMonitor;
   readonly missingWait: MissingWaitMonitor;
   readonly watchdog: LoopWatchdog;
@@ -45,6 +52,8 @@ export class Board {
   constructor(plan: RunPlan, options: SimulationOptions) {
     this.machine = new Machine<Board>(plan.program, this, {
       onWarning: (warning) => this.context.diagnostics.report({ ...warning, ...getSourceLocation(this.context) }),
+      onHandlerChange: (isActive) => this.uptime.setMasked(isActive),
+      onNullCall: () => this.restartProgram(),
     });
     this.context = createRunContext(plan, this.machine, options);
     this.resetLine = new ResetLine(this.context, () => this.reset(this.machine.timeUs));
@@ -61,6 +70,8 @@ export class Board {
     this.statusRegister = context.states.register({ areInterruptsEnabled: true });
     this.hardwareSerial = new HardwareSerial(context, this.gpio, this.serialDevices);
     this.softwareSerial = new SoftwareSerial(context, this.gpio, this.serialDevices);
+    this.uptime = new UptimeClock(context, this.resetLine);
+    this.lineEnding = new LineEndingMonitor(context, [this.hardwareSerial.receiver, this.softwareSerial.receiver]);
     this.pinUsage = new PinUsageMonitor(context, this.gpio);
     this.missingWait = new MissingWaitMonitor(context, this.gpio);
     this.watchdog = new LoopWatchdog(context, this.interrupts);
@@ -69,17 +80,30 @@ export class Board {
 
   /** Releases every pin and restarts the program, with the clock at `timeUs`. */
   reset(timeUs: number): void {
-    this.machine.restoreSnapshot(this.powerOnSnapshot.machine);
-    this.machine.timeUs = timeUs;
-    this.volatileStates.restoreSnapshot(this.powerOnSnapshot.states);
-    this.resetLine.bootTimeUs = timeUs;
-    this.watchdog.recordWait(timeUs);
-    this.gpio.drivePins((1 << PIN_COUNT) - 1);
+    this.restorePowerOnState(timeUs);
+    this.gpio.drivePins(ALL_PINS);
   }
 
   /** Records that the program read a clock, an input or a serial port. */
   recordPoll(): void {
     this.watchdog.recordPoll();
     this.missingWait.recordExternalValue();
+  }
+
+  /** A jump to address 0 runs the startup code again. It is no hardware reset, so the pins keep their modes and levels. */
+  private restartProgram(): void {
+    const { directionBits, portBits } = this.gpio.registers;
+    reportWarning(this.context, 'board-difference', 'boardDifference.nullCall', { severity: 'info' });
+    this.restorePowerOnState(this.machine.timeUs + STARTUP_US);
+    this.gpio.writeRegisters(directionBits, portBits);
+    this.gpio.drivePins(ALL_PINS);
+  }
+
+  private restorePowerOnState(timeUs: number): void {
+    this.machine.restoreSnapshot(this.powerOnSnapshot.machine);
+    this.machine.timeUs = timeUs;
+    this.volatileStates.restoreSnapshot(this.powerOnSnapshot.states);
+    this.resetLine.bootTimeUs = timeUs;
+    this.watchdog.recordWait(timeUs);
   }
 }

@@ -1,6 +1,6 @@
 import type { Timer } from '../core/clock';
 import { isHighVoltage } from '../core/pins';
-import type { RunContext } from '../core/run-context';
+import { reportWarning, type RunContext } from '../core/run-context';
 import type { WaveformLoopback } from './waveform-loopback';
 
 /** By the value of the ISCn bits, which is also the value of the core's LOW, CHANGE, FALLING and RISING. */
@@ -25,7 +25,12 @@ export class ExternalInterrupt {
     readonly pin: number,
   ) {
     const { states, clock, electrical } = context;
-    this.state = states.register({ handler: NO_HANDLER, trigger: 'low' as InterruptTrigger, isHigh: false });
+    this.state = states.register({
+      handler: NO_HANDLER,
+      trigger: 'low' as InterruptTrigger,
+      isHigh: false,
+      hasMissedEdge: false,
+    });
     this.sampleTimer = clock.createTimer(states, () => this.samplePin());
     electrical.subscribe(1 << pin, () => this.samplePin());
   }
@@ -35,7 +40,13 @@ export class ExternalInterrupt {
   }
 
   attachHandler(functionPointer: number, trigger: InterruptTrigger): void {
-    Object.assign(this.state, { handler: functionPointer, trigger, isHigh: this.readLevel() });
+    if (this.state.hasMissedEdge) {
+      reportWarning(this.context, 'board-difference', 'boardDifference.pendingInterrupt', {
+        severity: 'info',
+        pins: [this.pin],
+      });
+    }
+    Object.assign(this.state, { handler: functionPointer, trigger, isHigh: this.readLevel(), hasMissedEdge: false });
     this.samplePin();
   }
 
@@ -50,15 +61,16 @@ export class ExternalInterrupt {
   }
 
   private samplePin(): void {
-    if (!this.isAttached) return;
-    const { state } = this;
+    const { state, isAttached } = this;
+    if (!isAttached && (state.trigger === 'low' || state.hasMissedEdge)) return;
     const { machine } = this.context;
     const isHigh = this.readLevel();
     const isTriggerEdge =
       isHigh !== state.isHigh && (state.trigger === 'change' || state.trigger === (isHigh ? 'rising' : 'falling'));
     const isTriggerLevel = state.trigger === 'low' && !isHigh;
     state.isHigh = isHigh;
-    if (isTriggerEdge || isTriggerLevel) machine.requestInterrupt(state.handler);
+    if (!isAttached) state.hasMissedEdge = isTriggerEdge;
+    else if (isTriggerEdge || isTriggerLevel) machine.requestInterrupt(state.handler);
     if (isTriggerLevel) this.sampleTimer.schedule(machine.timeUs + LEVEL_RETRIGGER_US);
   }
 }

@@ -9,6 +9,8 @@ export const DEFAULT_SERVO_PULSE_US = 1500;
 export const MAX_SERVO_ANGLE_DEGREES = 180;
 export const MAX_SERVO_COUNT = 12;
 const REFRESH_FREQUENCY_HZ = 50;
+/** The library subtracts this from each width that is written, but not from the default. */
+const INTERRUPT_LATENCY_US = 2;
 
 export function convertPulseToAngle(pulseWidthUs: number): number {
   const fraction = (pulseWidthUs - MIN_SERVO_PULSE_US) / (MAX_SERVO_PULSE_US - MIN_SERVO_PULSE_US);
@@ -32,7 +34,7 @@ export class ServoOutputs {
   allocateChannel(): number | null {
     const { pins, pulseWidthsUs } = this.state;
     if (pins.length === MAX_SERVO_COUNT) return null;
-    pulseWidthsUs.push(DEFAULT_SERVO_PULSE_US);
+    pulseWidthsUs.push(DEFAULT_SERVO_PULSE_US + INTERRUPT_LATENCY_US);
     return pins.push(null) - 1;
   }
 
@@ -60,12 +62,12 @@ export class ServoOutputs {
     this.gpio.setWaveform(pin, { kind: 'servo', pulseWidthUs, frequencyHz: REFRESH_FREQUENCY_HZ });
   }
 
+  /** The library never sets Timer1 back to its PWM mode. */
   detachChannel(channel: number): void {
     const { pins } = this.state;
     const pin = pins[channel];
     if (typeof pin !== 'number') return;
     pins[channel] = null;
     this.gpio.setWaveform(pin, null);
-    if (pins.every((otherPin) => otherPin === null)) this.pwm.releaseTimer('servo');
   }
 }

@@ -15,7 +15,14 @@ export class UartReceiver {
 
   constructor(private readonly context: RunContext) {
     const { states, clock } = context;
-    this.state = states.register({ byteUs: 0, incomingBytes: '', incomingIndex: 0, buffer: '', hasOverflowed: false });
+    this.state = states.register({
+      byteUs: 0,
+      incomingBytes: '',
+      incomingIndex: 0,
+      buffer: '',
+      hasOverflowed: false,
+      hasReceivedLineEnding: false,
+    });
     this.activity = states.register({ pollCount: 0, readByteCount: 0 });
     this.arrivalTimer = clock.createTimer(states, (dueUs) => this.storeNextByte(dueUs));
   }
@@ -33,6 +40,10 @@ export class UartReceiver {
     return this.state.buffer !== '' || this.arrivalTimer.isScheduled();
   }
 
+  get hasReceivedLineEnding(): boolean {
+    return this.state.hasReceivedLineEnding;
+  }
+
   open(byteUs: number): void {
     this.state.byteUs = byteUs;
   }
@@ -48,6 +59,7 @@ export class UartReceiver {
     if (!this.isOpen || bytes === '') return;
     state.incomingBytes = (state.incomingBytes.slice(state.incomingIndex) + bytes).slice(0, MAX_INCOMING_BYTE_COUNT);
     state.incomingIndex = 0;
+    state.hasReceivedLineEnding ||= /[\r\n]/.test(bytes);
     if (!this.arrivalTimer.isScheduled()) this.arrivalTimer.schedule(this.context.clock.timeUs + state.byteUs);
   }
 

@@ -15,6 +15,7 @@ import { SERVO_LIBRARY } from './servo';
 import { SOFTWARE_SERIAL_LIBRARY } from './software-serial';
 import { STREAM_LIBRARY } from './stream';
 import { STRING_LIBRARY } from './string';
+import { monitorComparisons } from './string-queries';
 import { BUSY_WAIT_LIBRARY, TIME_LIBRARY } from './time';
 import { TONE_LIBRARY } from './tone';
 import { UNSUPPORTED_NAME_LIBRARY } from './unsupported-names';
@@ -41,7 +42,7 @@ const PLATFORM_LIBRARY: ArduinoLibrary = {
 
 /** Everything that a sketch can use. */
 export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
-  ...AVR_LIBRARIES,
+  ...AVR_LIBRARIES.map(monitorComparisons),
   PLATFORM_LIBRARY,
   PIN_NAME_LIBRARY,
   DIGITAL_IO_LIBRARY,

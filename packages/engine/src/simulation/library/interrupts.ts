@@ -1,8 +1,9 @@
+import type { NativeCall } from '../../c';
 import type { Board } from '../board/board';
-import { INTERRUPT_PINS, INTERRUPT_TRIGGERS, type ExternalInterrupt } from '../board/external-interrupt';
+import { type ExternalInterrupt, INTERRUPT_PINS, INTERRUPT_TRIGGERS } from '../board/external-interrupt';
 import { reportWarning } from '../core/run-context';
 import type { ArduinoLibrary } from './arduino-library';
-import { readField, writeField, type Field } from './instance-fields';
+import { type Field, readField, writeField } from './instance-fields';
 
 /** The I bit of SREG. Its other bits, the arithmetic flags, read as 0. */
 const INTERRUPT_ENABLE_BIT = 0x80;
@@ -15,7 +16,8 @@ function findInterrupt(board: Board, interruptNumber: number): ExternalInterrupt
 }
 
 /** A handler cannot be interrupted, and its return enables interrupts again whatever it did to the flag. */
-function setInterruptsEnabled({ machine, statusRegister }: Board, isEnabled: boolean): void {
+function setInterruptsEnabled(call: NativeCall, { machine, statusRegister, uptime }: Board, isEnabled: boolean): void {
+  if (uptime.setMasked(!isEnabled)) call.markChanged();
   if (machine.isInInterrupt) return;
   statusRegister.areInterruptsEnabled = isEnabled;
   machine.setInterruptsEnabled(isEnabled);
@@ -52,7 +54,7 @@ export const INTERRUPT_LIBRARY: ArduinoLibrary = {
     ...Object.entries({ interrupts: true, sei: true, noInterrupts: false, cli: false }).map(([name, isEnabled]) => ({
       signature: `void ${name}()`,
       isIdempotent: true,
-      run: (_call: unknown, board: Board) => setInterruptsEnabled(board, isEnabled),
+      run: (call: NativeCall, board: Board) => setInterruptsEnabled(call, board, isEnabled),
     })),
   ],
   registers: [
@@ -61,7 +63,7 @@ export const INTERRUPT_LIBRARY: ArduinoLibrary = {
       type: 'uint8_t',
       read: (_call, { machine, statusRegister }) =>
         statusRegister.areInterruptsEnabled && !machine.isInInterrupt ? INTERRUPT_ENABLE_BIT : 0,
-      write: (call, board) => setInterruptsEnabled(board, (call.getNumber(0) & INTERRUPT_ENABLE_BIT) !== 0),
+      write: (call, board) => setInterruptsEnabled(call, board, (call.getNumber(0) & INTERRUPT_ENABLE_BIT) !== 0),
     },
   ],
 };
@@ -96,7 +98,7 @@ export const ATOMIC_LIBRARY: ArduinoLibrary = {
           signature: '__InterruptGuard(bool isEnabledInside, bool isEnabledAfter)',
           isIdempotent: true,
           run(call, board) {
-            setInterruptsEnabled(board, call.getNumber(0) !== 0);
+            setInterruptsEnabled(call, board, call.getNumber(0) !== 0);
             writeField(call, GUARD_FIELDS.isPending, 1);
             writeField(call, GUARD_FIELDS.isEnabledAfter, call.getNumber(1));
           },
@@ -104,7 +106,7 @@ export const ATOMIC_LIBRARY: ArduinoLibrary = {
         {
           signature: '~__InterruptGuard()',
           isIdempotent: true,
-          run: (call, board) => setInterruptsEnabled(board, readField(call, GUARD_FIELDS.isEnabledAfter) !== 0),
+          run: (call, board) => setInterruptsEnabled(call, board, readField(call, GUARD_FIELDS.isEnabledAfter) !== 0),
         },
       ],
     },

@@ -1,12 +1,16 @@
-import { generateAvrRandom, seedAvrRandom, type NativeCall } from '../../c';
+import { generateAvrRandom, type NativeCall, seedAvrRandom } from '../../c';
 import type { Board } from '../board/board';
+import { reportWarning } from '../core/run-context';
 import { defineCoreLibrary } from './arduino-library';
 
 const RANDOM_US = 90;
 
-/** The core's `map`, in wrapping 32-bit arithmetic. */
+/** The core's `map`, in wrapping 32-bit arithmetic. The AVR's division by zero sets every bit of the unsigned quotient. */
 export function mapRange(value: number, fromLow: number, fromHigh: number, toLow: number, toHigh: number): number {
-  return (Math.trunc(Math.imul(value - fromLow, toHigh - toLow) / ((fromHigh - fromLow) | 0)) + toLow) | 0;
+  const dividend = Math.imul(value - fromLow, toHigh - toLow);
+  const divisor = (fromHigh - fromLow) | 0;
+  const quotient = divisor === 0 ? (dividend < 0 ? 1 : -1) : Math.trunc(dividend / divisor);
+  return (quotient + toLow) | 0;
 }
 
 function drawRandomInRange(call: NativeCall, board: Board, low: number, count: number): number {
@@ -37,10 +41,12 @@ export const MATH_LIBRARY = defineCoreLibrary({
       signature: 'long map(long value, long fromLow, long fromHigh, long toLow, long toHigh)',
       costUs: 41,
       isIdempotent: true,
-      run(call) {
+      run(call, board) {
         const fromLow = call.getNumber(1);
         const fromHigh = call.getNumber(2);
-        if (fromLow === fromHigh) call.fail('simulation:emptyMapRange', { value: fromLow });
+        if (fromLow === fromHigh) {
+          reportWarning(board.context, 'value-out-of-range', 'outOfRange.mapRange', { params: { value: fromLow } });
+        }
         return mapRange(call.getNumber(0), fromLow, fromHigh, call.getNumber(3), call.getNumber(4));
       },
     },

@@ -76,6 +76,7 @@ function defineOutputMethod(name: string, overload: PrintOverload, lineEnding = 
   return {
     signature: `size_t ${name}(${parameters})`,
     run(call, board) {
+      board.watchdog.recordPoll();
       if (readField(call, STREAM_FIELDS.isSoftware)) return transmitInSoftware(call, board, format(call) + lineEnding);
       if (!call.isResumed) {
         const bytes = format(call) + lineEnding;

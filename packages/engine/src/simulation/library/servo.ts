@@ -13,30 +13,37 @@ import { validatePin, type ArduinoLibrary } from './arduino-library';
 import { readField, writeField, type Field } from './instance-fields';
 import { mapRange } from './math';
 
-const FIELDS = {
-  channel: { offset: 0, size: 1 },
-  minPulseUs: { offset: 1, size: 2 },
-  maxPulseUs: { offset: 3, size: 2 },
-} satisfies Record<string, Field>;
-const SERVO_OBJECT_SIZE = 5;
+const CHANNEL_FIELD: Field = { offset: 0, size: 1 };
+/** The library stores each pulse limit in a signed byte, as a count of steps below its default. */
+const LIMIT_STEP_US = 4;
+const MIN_LIMIT = { offset: 1, size: 1, defaultUs: MIN_SERVO_PULSE_US };
+const MAX_LIMIT = { offset: 2, size: 1, defaultUs: MAX_SERVO_PULSE_US };
+const SERVO_OBJECT_SIZE = 3;
+
+type LimitField = Field & { defaultUs: number };
 
 function readPulseWidth(call: NativeCall, board: Board): number {
-  return board.servos.getPulseWidthUs(readField(call, FIELDS.channel));
+  return board.servos.getPulseWidthUs(readField(call, CHANNEL_FIELD));
 }
 
-function writePulseRange(call: NativeCall, minPulseUs: number, maxPulseUs: number): void {
-  // The library stores each limit as a count of 4 µs steps from its default.
-  const quantizeLimit = (limitUs: number, defaultUs: number): number =>
-    defaultUs - 4 * Math.trunc((defaultUs - limitUs) / 4);
-  writeField(call, FIELDS.minPulseUs, quantizeLimit(minPulseUs, MIN_SERVO_PULSE_US));
-  writeField(call, FIELDS.maxPulseUs, quantizeLimit(maxPulseUs, MAX_SERVO_PULSE_US));
+function readLimitUs(call: NativeCall, field: LimitField): number {
+  return field.defaultUs - LIMIT_STEP_US * ((readField(call, field) << 24) >> 24);
+}
+
+function writeLimit(call: NativeCall, board: Board, field: LimitField, value: number): void {
+  const { defaultUs } = field;
+  writeField(call, field, Math.trunc((defaultUs - value) / LIMIT_STEP_US));
+  const limitUs = readLimitUs(call, field);
+  if (Math.abs(limitUs - value) < LIMIT_STEP_US) return;
+  const params = { value, limitUs, minUs: defaultUs - 127 * LIMIT_STEP_US, maxUs: defaultUs + 128 * LIMIT_STEP_US };
+  reportWarning(board.context, 'value-out-of-range', 'outOfRange.servoLimit', { params });
 }
 
 function writePulseWidth(call: NativeCall, board: Board, requestedUs: number): void {
-  const pulseWidthUs = clampNumber(requestedUs, readField(call, FIELDS.minPulseUs), readField(call, FIELDS.maxPulseUs));
+  const pulseWidthUs = clampNumber(requestedUs, readLimitUs(call, MIN_LIMIT), readLimitUs(call, MAX_LIMIT));
   if (pulseWidthUs === readPulseWidth(call, board)) return;
   call.markChanged();
-  board.servos.setPulseWidth(readField(call, FIELDS.channel), pulseWidthUs);
+  board.servos.setPulseWidth(readField(call, CHANNEL_FIELD), pulseWidthUs);
 }
 
 /** A value below the shortest pulse is an angle; any other is a pulse width. */
@@ -49,28 +56,28 @@ function writeAngle(call: NativeCall, board: Board): void {
     const params = { value, angle };
     reportWarning(board.context, 'value-out-of-range', 'outOfRange.angle', { severity: 'info', params });
   }
-  const minPulseUs = readField(call, FIELDS.minPulseUs);
-  const maxPulseUs = readField(call, FIELDS.maxPulseUs);
+  const minPulseUs = readLimitUs(call, MIN_LIMIT);
+  const maxPulseUs = readLimitUs(call, MAX_LIMIT);
   writePulseWidth(call, board, mapRange(angle, 0, MAX_SERVO_ANGLE_DEGREES, minPulseUs, maxPulseUs));
 }
 
 function readAngle(call: NativeCall, board: Board): number {
-  const minPulseUs = readField(call, FIELDS.minPulseUs);
-  const maxPulseUs = readField(call, FIELDS.maxPulseUs);
+  const minPulseUs = readLimitUs(call, MIN_LIMIT);
+  const maxPulseUs = readLimitUs(call, MAX_LIMIT);
   return mapRange(readPulseWidth(call, board) + 1, minPulseUs, maxPulseUs, 0, MAX_SERVO_ANGLE_DEGREES);
 }
 
 function constructServo(call: NativeCall, board: Board): void {
   const channel = board.servos.allocateChannel() ?? call.fail('simulation:tooManyServos', { limit: MAX_SERVO_COUNT });
-  writeField(call, FIELDS.channel, channel);
-  writePulseRange(call, MIN_SERVO_PULSE_US, MAX_SERVO_PULSE_US);
+  writeField(call, CHANNEL_FIELD, channel);
 }
 
 function attachServo(call: NativeCall, board: Board): number {
   const pin = call.getNumber(0);
-  const channel = readField(call, FIELDS.channel);
+  const channel = readField(call, CHANNEL_FIELD);
   if (!validatePin(board, pin)) return channel;
-  writePulseRange(call, call.getNumber(1), call.getNumber(2));
+  writeLimit(call, board, MIN_LIMIT, call.getNumber(1));
+  writeLimit(call, board, MAX_LIMIT, call.getNumber(2));
   board.servos.attachChannel(channel, pin);
   board.pinUsage.recordModeChange();
   board.pinUsage.recordWrite(pin, true);
@@ -101,7 +108,7 @@ export const SERVO_LIBRARY: ArduinoLibrary = {
         {
           signature: 'void detach()',
           costUs: 10,
-          run: (call, board) => board.servos.detachChannel(readField(call, FIELDS.channel)),
+          run: (call, board) => board.servos.detachChannel(readField(call, CHANNEL_FIELD)),
         },
         { signature: 'void write(int angle)', costUs: 45, isIdempotent: true, run: writeAngle },
         {
@@ -119,7 +126,7 @@ export const SERVO_LIBRARY: ArduinoLibrary = {
         {
           signature: 'bool attached()',
           isIdempotent: true,
-          run: (call, board) => board.servos.isAttached(readField(call, FIELDS.channel)),
+          run: (call, board) => board.servos.isAttached(readField(call, CHANNEL_FIELD)),
         },
       ],
     },

@@ -61,6 +61,7 @@ export const SOFTWARE_SERIAL_LIBRARY: ArduinoLibrary = {
         { signature: 'bool listen()', costUs: 2, run: startListening },
         { signature: 'bool isListening()', isIdempotent: true, run: isListening },
         { signature: 'bool stopListening()', run: stopListening },
+        { signature: 'operator bool()', isIdempotent: true, run: () => true },
         { signature: 'void end()', run: stopListening },
         { signature: 'bool overflow()', run: (call, board) => pollReceiver(call, board)?.takeOverflowFlag() ?? false },
       ],

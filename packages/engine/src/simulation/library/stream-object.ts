@@ -1,7 +1,8 @@
 import type { NativeCall } from '../../c';
 import type { Board } from '../board/board';
 import type { UartReceiver } from '../board/uart-receiver';
-import { readField, type Field } from './instance-fields';
+import { TIMER0_OVERFLOW_US } from '../board/uptime-clock';
+import { type Field, readField } from './instance-fields';
 
 export const DEFAULT_STREAM_TIMEOUT_MS = 1000;
 
@@ -26,6 +27,10 @@ function findReceiver(call: NativeCall, board: Board): UartReceiver | null {
 /** As `findReceiver`, and records the poll. */
 export function pollReceiver(call: NativeCall, board: Board): UartReceiver | null {
   board.recordPoll();
+  if (board.uptime.isMasked()) {
+    board.uptime.recordPoll(call.timeUs);
+    call.markValidUntil(call.timeUs + TIMER0_OVERFLOW_US);
+  }
   const receiver = findReceiver(call, board);
   if (receiver) receiver.activity.pollCount++;
   return receiver;

@@ -1,18 +1,19 @@
 import {
   compareByteStrings,
   convertToLowerCase,
-  parseAvrFloat,
-  parseAvrLong,
   type NativeCall,
   type NativeResult,
+  parseAvrFloat,
+  parseAvrLong,
 } from '../../c';
-import type { ArduinoFunction } from './arduino-library';
+import type { Board } from '../board/board';
+import type { ArduinoFunction, ArduinoLibrary } from './arduino-library';
 import { getStringLength, readOwnText } from './string-object';
 import { CHARACTER_OPERAND, TEXT_OPERANDS, type TextOperand } from './string-operands';
 
-type Comparison = (text: string, other: string, call: NativeCall) => NativeResult;
+type Comparison = (text: string, other: string, call: NativeCall, board: Board) => NativeResult;
 
-function defineQuery(signature: string, run: (call: NativeCall) => NativeResult, costUs = 3): ArduinoFunction {
+function defineQuery(signature: string, run: ArduinoFunction['run'], costUs = 3): ArduinoFunction {
   return { signature, costUs, isIdempotent: true, run };
 }
 
@@ -23,7 +24,9 @@ function defineComparisons(
   operands: readonly TextOperand[] = TEXT_OPERANDS,
 ): ArduinoFunction[] {
   return operands.map(({ type, readText }) =>
-    defineQuery(signature.replace('TEXT', type), (call) => compare(readOwnText(call), readText(call, 0), call)),
+    defineQuery(signature.replace('TEXT', type), (call, board) =>
+      compare(readOwnText(call), readText(call, 0), call, board),
+    ),
   );
 }
 
@@ -32,16 +35,37 @@ function isEqualToAddress(call: NativeCall): boolean {
   return call.getNumber(0) === 0 && readOwnText(call) === '';
 }
 
+const areEqual: Comparison = (text, other, _call, board) => {
+  board.lineEnding.recordComparison(text, other);
+  return text === other;
+};
+
+/** Makes the C library's `strcmp` report its operands, as String's comparisons do. */
+export function monitorComparisons(library: ArduinoLibrary): ArduinoLibrary {
+  const functions = library.functions?.map((native): ArduinoFunction => {
+    if (!/^int str(case)?cmp\(/.test(native.signature)) return native;
+    return {
+      ...native,
+      run(call, board) {
+        board.lineEnding.recordComparison(call.getString(0), call.getString(1));
+        return native.run(call, board);
+      },
+    };
+  });
+  return { ...library, functions };
+}
+
 const COMPARISONS: Record<string, Comparison> = {
-  'bool operator==(TEXT other)': (text, other) => text === other,
-  'bool operator!=(TEXT other)': (text, other) => text !== other,
+  'bool operator==(TEXT other)': areEqual,
+  'bool operator!=(TEXT other)': (...operands) => !areEqual(...operands),
   'bool operator<(TEXT other)': (text, other) => text < other,
   'bool operator<=(TEXT other)': (text, other) => text <= other,
   'bool operator>(TEXT other)': (text, other) => text > other,
   'bool operator>=(TEXT other)': (text, other) => text >= other,
   'int compareTo(TEXT other)': compareByteStrings,
-  'bool equals(TEXT other)': (text, other) => text === other,
-  'bool equalsIgnoreCase(TEXT other)': (text, other) => convertToLowerCase(text) === convertToLowerCase(other),
+  'bool equals(TEXT other)': areEqual,
+  'bool equalsIgnoreCase(TEXT other)': (text, other, call, board) =>
+    areEqual(convertToLowerCase(text), convertToLowerCase(other), call, board),
   'bool startsWith(TEXT prefix, unsigned int offset = 0)': (text, prefix, call) =>
     text.startsWith(prefix, call.getNumber(1)),
   'bool endsWith(TEXT suffix)': (text, suffix) => text.endsWith(suffix),

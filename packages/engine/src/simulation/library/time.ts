@@ -1,24 +1,41 @@
 import type { NativeCall } from '../../c';
 import type { Board } from '../board/board';
 import { CPU_CLOCK_HZ, roundToCycles } from '../board/cpu';
+import type { UptimeClock } from '../board/uptime-clock';
+import { TIMER0_OVERFLOW_US, TIMER0_TICK_US } from '../board/uptime-clock';
 import { US_PER_MS } from '../core/clock';
 import { reportWarning } from '../core/run-context';
-import { blockUntil, defineCoreLibrary, type ArduinoLibrary } from './arduino-library';
+import { type ArduinoLibrary, blockUntil, defineCoreLibrary } from './arduino-library';
 
-/** `millis()` advances when Timer0 overflows, so it lags by up to 2 ms and skips about one value in 42. */
-const TIMER0_OVERFLOW_US = 1024;
-const TIMER0_TICK_US = 4;
+/** One pass of the loop in which `delay()` counts its milliseconds down. */
+const DELAY_COUNTDOWN_US = 4.5;
 /** `delayMicroseconds` counts quarter microseconds in 16 bits. */
 const DELAY_MICROSECONDS_RANGE = 16_384;
 
 /** Returns the time since the program started in whole `unitUs`, from a clock that ticks every `resolutionUs`. */
 function readUptime(call: NativeCall, board: Board, unitUs: number, resolutionUs: number): number {
-  const { bootTimeUs } = board.resetLine;
-  const uptimeUs = Math.floor((call.timeUs - bootTimeUs) / resolutionUs) * resolutionUs;
-  const unitCount = Math.floor(uptimeUs / unitUs);
-  call.markClockReading(bootTimeUs + unitCount * unitUs, unitUs, bootTimeUs + uptimeUs + resolutionUs);
+  const { uptime } = board;
+  const { lostUs, pendingOverflowUs } = uptime.state;
+  const originUs = board.resetLine.bootTimeUs + lostUs;
+  const uptimeUs = Math.floor((call.timeUs - originUs) / resolutionUs) * resolutionUs;
+  const nextTickUs = originUs + uptimeUs + resolutionUs;
   board.recordPoll();
-  return unitCount;
+  if (call.timeUs < pendingOverflowUs) {
+    const unitCount = Math.floor(uptimeUs / unitUs);
+    call.markClockReading(originUs + unitCount * unitUs, unitUs, nextTickUs);
+    return unitCount;
+  }
+  uptime.recordPoll(call.timeUs);
+  call.markValidUntil(nextTickUs);
+  // `micros()` allows for the pending overflow, and `millis()` does not.
+  const pendingUs = resolutionUs === TIMER0_OVERFLOW_US ? TIMER0_OVERFLOW_US : 0;
+  return Math.floor((uptimeUs - uptime.getStalledUs(call.timeUs) - pendingUs) / unitUs);
+}
+
+/** With interrupts masked, `micros()` jumps back at the next lost overflow, which `delay()` takes for a very long time. */
+function getMaskedDelayUs({ timeUs }: NativeCall, uptime: UptimeClock, durationMs: number): number {
+  const countedUs = uptime.state.pendingOverflowUs + uptime.getStalledUs(timeUs) + TIMER0_OVERFLOW_US - timeUs;
+  return Math.min(durationMs * US_PER_MS, countedUs + durationMs * DELAY_COUNTDOWN_US);
 }
 
 function pauseProgram(call: NativeCall, board: Board, durationUs: number, isLongWait: boolean): void {
@@ -41,7 +58,9 @@ function delayMilliseconds(call: NativeCall, board: Board): void {
   if (signedMs < 0 && !call.isResumed) {
     reportWarning(board.context, 'value-out-of-range', 'outOfRange.delay', { params: { value: signedMs } });
   }
-  pauseProgram(call, board, durationMs * US_PER_MS, true);
+  const isMasked = durationMs > 0 && board.uptime.isMasked();
+  if (isMasked) reportWarning(board.context, 'wait-in-interrupt', 'waitInInterrupt.delay');
+  pauseProgram(call, board, isMasked ? getMaskedDelayUs(call, board.uptime, durationMs) : durationMs * US_PER_MS, true);
 }
 
 function delayMicroseconds(call: NativeCall, board: Board): void {

@@ -3,10 +3,12 @@ import type { ExternalInterrupt } from '../board/external-interrupt';
 import { US_PER_SECOND } from '../core/clock';
 import type { SourceLocation } from '../core/diagnostic-log';
 import { getSourceLocation, locateLine, reportWarning, type RunContext } from '../core/run-context';
+import type { Scheduler } from '../scheduler';
+import { probeIdleLoop } from './idle-probe';
 
 const LOOP_TIMEOUT_SECONDS = 5;
 
-/** Stops a program that runs for 5 s without a pause. In a typed sketch, polling and idling count as pauses. */
+/** Stops a program that runs for 5 s without a pause. In a typed sketch, polling, printing and idling count as pauses. */
 export class LoopWatchdog {
   private readonly state;
   private readonly isTypedSketch: boolean;
@@ -36,11 +38,12 @@ export class LoopWatchdog {
     if (this.isTypedSketch) this.recordWait(this.context.machine.clock.getTimeUs());
   }
 
-  /** Call after each run of the machine. */
-  checkDeadline(timeUs: number, isIdle: boolean): void {
+  /** Call after each run of the machine. `isIdle` is true if it has no code left to run. */
+  checkDeadline(timeUs: number, isIdle: boolean, scheduler: Pick<Scheduler, 'board' | 'runInIsolation'>): void {
     if (isIdle) this.recordWait(timeUs);
     if (timeUs < this.deadlineUs) return;
-    if (this.interrupts.some((interrupt) => interrupt.isAttached)) {
+    const hasInterrupt = this.interrupts.some((interrupt) => interrupt.isAttached);
+    if (hasInterrupt || (this.isTypedSketch && scheduler.runInIsolation(() => probeIdleLoop(scheduler.board)))) {
       this.recordWait(timeUs);
       return;
     }

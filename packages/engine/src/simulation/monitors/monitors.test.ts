@@ -131,8 +131,8 @@ describe('loop timeout', () => {
     ['blocks that only poll', writeBlocks('loop:', '  digitalWrite(13, digitalReadPullup(2))')],
     ['blocks that wait 0 ms', writeBlocks('loop:', '  wait(0)')],
     ['an empty loop block', writeBlocks('loop:')],
-    ['a sketch that only writes', writeSketch('', 'digitalWrite(13, HIGH);')],
-    ['a sketch that only prints', writeSketch('Serial.begin(9600);', 'Serial.println(1);')],
+    ['a sketch that toggles a pin', writeSketch('', 'digitalWrite(13, HIGH); digitalWrite(13, LOW);')],
+    ['a sketch that counts in a byte', writeSketch('', 'count++;', 'byte count;')],
     ['an endless computation in setup', writeSketch('for (byte i = 0; i < 300; i++) total += i;', '', 'int total;')],
   ])('stops %s after 5 s', (_name, program) => {
     const { codes, frame } = runProgram(program, { durationMs: 12_000 });
@@ -149,6 +149,10 @@ describe('loop timeout', () => {
     ['polling serial', writeSketch('Serial.begin(9600);', 'Serial.available();')],
     ['a long serial timeout', writeSketch('Serial.begin(9600); Serial.setTimeout(60000); Serial.parseInt();')],
     ['an interrupt', writeSketch('pinMode(2, 2); attachInterrupt(0, loop, FALLING);', 'digitalWrite(13, LOW);')],
+    ['a sketch that only prints', writeSketch('Serial.begin(9600);', 'Serial.println(1);')],
+    ['outputs held by an inner loop', writeSketch('', 'for (int pin = 2; pin < 6; pin++) analogWrite(pin, 255);')],
+    ['a loop that computes the same text', writeSketch('', 'text = String("a") + 1 + "b";', 'String text;')],
+    ['an endless loop that only continues', writeSketch('', 'while (true) { continue; }')],
     ['an empty endless loop', writeSketch('', 'while (1);')],
     ['microsecond waits', writeSketch('', 'delayMicroseconds(1000);')],
   ])('accepts %s', (_name, program) => {

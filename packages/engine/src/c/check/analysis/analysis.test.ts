@@ -81,3 +81,53 @@ describe('paths without a return', () => {
     expect(compileFunction(body)).toEqual([]);
   });
 });
+
+const listMessageKeys = (setup: string) =>
+  compileSketch('int n = 7, m = 2; float x; volatile int v; char text[] = "a";', setup).diagnostics.map(
+    ({ messageKey }) => messageKey,
+  );
+
+describe('loops that only count', () => {
+  it.each([
+    'for (long i = 0; i < 300000; i++) {}',
+    'for (int i = n; i > 0; i = i - 1);',
+    'int i = 0; while (i < 30000) i++;',
+    'while (n--);',
+    'for (int i = 0; i < 99; i++) for (int j = 0; j < 99; j++) {}',
+  ])('reports %s', (setup) => {
+    expect(listMessageKeys(setup)).toEqual(['compiler:emptyCountingLoop']);
+  });
+
+  it.each([
+    'for (volatile int i = 0; i < 99; i++) {}',
+    'for (n = 0; text[n]; n++) {}',
+    'while (n < 0) n += 360;',
+    'while (v == 0) n++;',
+    'for (n = 0; n < 99 && !readInput(); n++) {}',
+  ])('accepts %s', (setup) => {
+    expect(listMessageKeys(setup)).toEqual([]);
+  });
+});
+
+describe('integer division', () => {
+  it.each([
+    ['x = n * (5 / 1023);', '5 / 1023.0'],
+    ['x = (x - 32) * (5 / 9);', '5 / 9.0'],
+    ['float mean = n / m;', '(float)n / m'],
+    ['x = n * 9 / 5 + 32;', '(n * 9) / 5.0'],
+    ['n = m * (255 / 1023);', '255 / 1023.0'],
+  ])('explains %s', (setup, suggestion) => {
+    expect(compileSketch('int n, m; float x;', setup).diagnostics).toMatchObject([{ params: { suggestion } }]);
+  });
+
+  it.each([
+    'x = n * (5.0 / 1023);',
+    'x = x * (10 / 2);',
+    'n = n / m;',
+    'x = (n / 10) * 0.5;',
+    'x = (int)(n / m);',
+    'x = n / 60 % 60;',
+  ])('accepts %s', (setup) => {
+    expect(listMessageKeys(setup)).toEqual([]);
+  });
+});

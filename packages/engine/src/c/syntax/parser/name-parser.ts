@@ -2,7 +2,7 @@ import type { QualifiedName } from '../ast';
 import { findClosestName } from '../closest-name';
 import type { SyntaxEnvironment } from '../environment';
 import { BUILTIN_TYPE_KEYWORDS, RESERVED_WORDS, SPECIFIER_KEYWORDS, STATEMENT_KEYWORDS } from '../lexer/keywords';
-import type { Token } from '../lexer/token';
+import { getEndPosition, type Token } from '../lexer/token';
 import { ParseError } from '../parse-error';
 import { TokenCursor } from './token-cursor';
 import { TypeNames } from './type-names';
@@ -14,6 +14,8 @@ export class NameParser extends TokenCursor {
   protected readonly typeNames: TypeNames;
   /** `struct`, `union` or `enum` by tag. */
   protected readonly tagKeywords = new Map<string, string>();
+  /** The variables so far whose type has a name, and may so be a class. */
+  protected readonly variableNames = new Set<string>();
 
   constructor(
     tokens: readonly Token[],
@@ -97,6 +99,13 @@ export class NameParser extends TokenCursor {
     if (keyword) return new ParseError('missingTagKeyword', token, { name, keyword });
     const header = this.environment.findDeclaringHeader?.(name);
     if (header && this.declaresType(header, name)) return new ParseError('missingInclude', token, { name, header });
+    if (
+      (header || this.variableNames.has(name)) &&
+      this.token.kind === 'identifier' &&
+      this.peekToken(1).text === '('
+    ) {
+      return new ParseError('missingDot', getEndPosition(token), { name, memberName: this.token.text });
+    }
     if (RESERVED_WORDS['c++'].has(name)) return new ParseError('unsupported.cppInC', token, { name });
     const candidates = [
       ...SPECIFIER_KEYWORDS,

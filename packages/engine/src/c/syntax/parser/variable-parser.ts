@@ -13,6 +13,7 @@ export abstract class VariableParser extends ExpressionParser {
   protected createVariable(declarator: Declarator, specifiers: Specifiers): VariableDeclaration {
     const { modifiers } = specifiers;
     const isConstexpr = modifiers.includes('constexpr');
+    if (declarator.type.kind === 'named') this.variableNames.add(declarator.name);
     // In C, fields have a namespace of their own.
     if (this.isCpp || this.recordName === null) this.typeNames.declareName(declarator.name, false);
     return {
