@@ -48,6 +48,8 @@ steps:
         printf("Pin %d", pin);
       expectedOutput: Pin 13
     expectedOutput: 5 V
+    moreCases:
+      - { values: { volts: 9 }, expectedOutput: 9 V }
     uses: [variable]
     starter: |-
 
@@ -58,6 +60,11 @@ steps:
     solution: |-
       int volts = 5;
       printf("%d V", volts);
+    right:
+      - |
+        int volts;
+        volts = 5;
+        printf("%d V", volts);
     wrong:
       - |-
         volts = 5;
@@ -138,6 +145,8 @@ steps:
     expectedOutput: |-
       100
       125
+    moreCases:
+      - { values: { score: 40 }, expectedOutput: "40\n65" }
     starter: |-
       int score = 100;
       printf("%d\n", score);
@@ -151,11 +160,22 @@ steps:
       printf("%d\n", score);
       score = score + 25;
       printf("%d\n", score);
+    right:
+      - |
+        int score = 100;
+        printf("%d\n", score);
+        score += 25;
+        printf("%d\n", score);
     wrong:
       - |-
         int score = 100;
         printf("%d\n", score);
         score = 25;
+        printf("%d\n", score);
+      - |
+        int score = 100;
+        printf("%d\n", score);
+        score = 125;
         printf("%d\n", score);
 
   - id: two-variables
@@ -171,7 +191,8 @@ steps:
         printf("%d-%d", a, b);
       expectedOutput: 3-1
     expectedOutput: 9:45
-    uses: [minute]
+    moreCases:
+      - { values: { hour: 11, minute: 20 }, expectedOutput: '11:20' }
     starter: |-
       int hour = 9;
 
@@ -183,6 +204,10 @@ steps:
       int hour = 9;
       int minute = 45;
       printf("%d:%d", hour, minute);
+    right:
+      - |
+        int hour = 9, minute = 45;
+        printf("%d:%d", hour, minute);
     wrong:
       - |-
         int hour = 9;

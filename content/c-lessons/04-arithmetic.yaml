@@ -48,6 +48,8 @@ steps:
         printf("%d min", minutes);
       expectedOutput: 120 min
     expectedOutput: 7000 ms
+    moreCases:
+      - { values: { seconds: 12 }, expectedOutput: 12000 ms }
     starter: |-
       int seconds = 7;
       int ms = 0;
@@ -75,6 +77,8 @@ steps:
       source: printf("%d", (1 + 2) * 10);
       expectedOutput: '30'
     expectedOutput: '25'
+    moreCases:
+      - { values: { a: 14, b: 50 }, expectedOutput: '32' }
     starter: |-
       int a = 20;
       int b = 30;
@@ -86,6 +90,11 @@ steps:
       int a = 20;
       int b = 30;
       printf("%d", (a + b) / 2);
+    right:
+      - |
+        int a = 20, b = 30;
+        int sum = a + b;
+        printf("%d", sum / 2);
     wrong:
       - |-
         int a = 20;
@@ -161,6 +170,8 @@ steps:
         printf("%d cm", cm % 100);
       expectedOutput: 2 m 50 cm
     expectedOutput: 2 min 15 s
+    moreCases:
+      - { values: { total: 250 }, expectedOutput: 4 min 10 s }
     starter: |-
       int total = 135;
       int m = 0;
@@ -175,6 +186,12 @@ steps:
       int m = total / 60;
       int s = total % 60;
       printf("%d min %d s", m, s);
+    right:
+      - |
+        int total = 135;
+        int m = total / 60;
+        total = total - m * 60;
+        printf("%d min %d s", m, total);
     wrong:
       - |-
         int total = 135;

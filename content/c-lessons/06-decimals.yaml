@@ -178,6 +178,7 @@ steps:
     moreCases:
       - { input: '205', expectedOutput: 1.00 V }
       - { input: '700', expectedOutput: 3.42 V }
+      - { input: '1000', expectedOutput: 4.88 V }
     starter: |+
       int reading;
       scanf("%d", &reading);

@@ -57,6 +57,7 @@ steps:
     moreCases:
       - { input: '90', expectedOutput: '90' }
       - { input: '181', expectedOutput: '180' }
+      - { input: '179', expectedOutput: '179' }
     starter: |-
       int angle;
       scanf("%d", &angle);

@@ -155,6 +155,7 @@ steps:
     moreCases:
       - { input: '8', expectedOutput: '16' }
       - { input: '1000', expectedOutput: '1024' }
+      - { input: '0', expectedOutput: '1' }
     starter: |-
       int limit;
       scanf("%d", &limit);

@@ -171,6 +171,8 @@ steps:
     moreCases:
       - { input: '2320', expectedOutput: 40 cm }
       - { input: '120', expectedOutput: 2 cm }
+      - { input: '579', expectedOutput: 9 cm }
+      - { main: 'printf("%d", toCm(1160));', expectedOutput: '20' }
     starter: |
       #include <stdio.h>
 
@@ -274,6 +276,7 @@ steps:
     moreCases:
       - { input: 2 9, expectedOutput: '2' }
       - { input: 4 4, expectedOutput: '4' }
+      - { main: 'printf("%d %d", smaller(7, 5), smaller(-2, 6));', expectedOutput: 5 -2 }
     uses: [smaller]
     starter: |
       #include <stdio.h>

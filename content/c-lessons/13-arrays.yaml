@@ -53,6 +53,8 @@ steps:
     moreCases:
       - { input: '3', expectedOutput: '330' }
       - { input: '5', expectedOutput: '392' }
+      - { input: '2', expectedOutput: '294' }
+      - { input: '4', expectedOutput: '349' }
     starter: |+
       int hz[5] = {
         262, 294, 330, 349, 392

@@ -56,6 +56,7 @@ steps:
     expectedOutput: 13 20
     moreCases:
       - { input: 15 4, expectedOutput: 15 14 }
+      - { input: 20 20, expectedOutput: 30 20 }
     starter: |-
       int a, b;
       scanf("%d %d", &a, &b);
@@ -176,6 +177,12 @@ steps:
     moreCases:
       - { input: '80', expectedOutput: '80' }
       - { input: '256', expectedOutput: '255' }
+      - { input: '254', expectedOutput: '254' }
+      - main: |-
+          int n = 999;
+          limit(&n);
+          printf("%d", n);
+        expectedOutput: '255'
     starter: |
       #include <stdio.h>
 
@@ -250,6 +257,11 @@ steps:
     expectedOutput: 2 1
     moreCases:
       - { input: 40 -3, expectedOutput: -3 40 }
+      - main: |-
+          int x = 7, y = 9;
+          swap(&x, &y);
+          printf("%d %d", x, y);
+        expectedOutput: 9 7
     starter: |
       #include <stdio.h>
 
@@ -284,6 +296,21 @@ steps:
         printf("%d %d", x, y);
         return 0;
       }
+    right:
+      - |
+        #include <stdio.h>
+        void swap(int *a, int *b);
+        int main() {
+          int x, y;
+          scanf("%d %d", &x, &y);
+          swap(&x, &y);
+          printf("%d %d", x, y);
+        }
+        void swap(int *a, int *b) {
+          *a += *b;
+          *b = *a - *b;
+          *a -= *b;
+        }
     wrong:
       - |
         #include <stdio.h>
@@ -299,4 +326,13 @@ steps:
           swap(&x, &y);
           printf("%d %d", x, y);
           return 0;
+        }
+      - |
+        #include <stdio.h>
+        void swap(int *a, int *b) {}
+        int main(void) {
+          int x, y;
+          scanf("%d %d", &x, &y);
+          swap(&x, &y);
+          printf("%d %d", y, x);
         }

@@ -292,6 +292,11 @@ steps:
     expectedOutput: 3, 7
     moreCases:
       - { input: -2 0, expectedOutput: '0, 3' }
+      - main: |-
+          struct Point p = {5, 5};
+          move(&p, 1, -2);
+          printf("%d %d", p.x, p.y);
+        expectedOutput: 6 3
     starter: |
       #include <stdio.h>
 

@@ -80,3 +80,5 @@ wrong:
           digitalWrite(13, LOW)
           wait(300)
         wait(1700)
+accept:
+  The same round from another starting point: [swap repeat]

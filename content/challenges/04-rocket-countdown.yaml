@@ -31,7 +31,7 @@ tests:
     title: { en: Launches only once, es: Despega una sola vez }
     expect:
       - { of: led, stays: on, fromMs: 6200, toMs: 13000 }
-      - { lineCount: 0, fromMs: 6200, toMs: 13000 }
+      - { lineCount: 0, fromMs: 5500, toMs: 13000 }
 starter:
   parts:
     uno: { type: uno, at: [0, 200] }

@@ -47,6 +47,11 @@ tests:
   - type: code
     title: { en: Works without a program, es: Funciona sin programa }
     avoids: [digitalWrite, analogWrite, tone]
+  - type: safety
+    title: { en: Runs with no warnings, es: Funciona sin avisos }
+    inputs:
+      - { atMs: 500, part: 'pushButton#1', value: 1 }
+      - { atMs: 500, part: 'pushButton#2', value: 1 }
 starter:
   parts:
     uno: { type: uno, at: [0, 200] }
@@ -61,3 +66,5 @@ wrong:
   - wires: ['uno:5V left:2a']
   - remove: ['right:1b left:2b']
     wires: ['uno:5V left:2a', 'right:1a left:1a']
+accept:
+  A dim LED is still lit: [r1 times 10]

@@ -31,6 +31,8 @@ tests:
     title: { en: The green LED uses pin 13, es: El LED verde usa el pin 13 }
     from: led.green
     to: 'uno:13'
+  - type: safety
+    title: { en: Runs with no warnings, es: Funciona sin avisos }
 starter:
   parts:
     uno: { type: uno, at: [0, 200] }
@@ -66,3 +68,5 @@ wrong:
         digitalWrite(13, LOW)
         digitalWrite(9, HIGH)
         wait(1000)
+accept:
+  A dim LED is still lit: [r1 times 10, r2 times 10]

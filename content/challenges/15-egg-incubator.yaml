@@ -114,3 +114,5 @@ wrong:
         else:
           noTone(8)
         wait(100)
+accept:
+  The task sets no pitch: [tone 880 to 1760, tone 880 to 440]

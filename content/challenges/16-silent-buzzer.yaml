@@ -94,3 +94,5 @@ wrong:
           wait(600)
         noTone(8)
         wait(20)
+accept:
+  They differ only while the button is held: [swap if, swap noTone, wait 20 to 40]

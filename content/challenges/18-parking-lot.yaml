@@ -130,3 +130,5 @@ wrong:
         print(cars)
         digitalWrite(13, cars == 3)
         waitUntil(digitalReadPullup(5) and digitalReadPullup(2))
+accept:
+  The LED may change on the release: [swap digitalWrite]

@@ -51,6 +51,10 @@ tests:
       - { atMs: 1000, part: bluetoothModule, value: A }
     expect:
       - { prints: [OK], port: bluetooth, fromMs: 1000, toMs: 2000 }
+  - type: safety
+    title: { en: Runs with no warnings, es: Funciona sin avisos }
+    inputs:
+      - { atMs: 500, part: bluetoothModule, value: A }
 starter:
   parts:
     uno: { type: uno, at: [0, 200] }
@@ -89,3 +93,5 @@ wrong:
   - remove: ['radio:rx uno:1']
   - remove: ['uno:7 r1:2']
     wires: ['uno:5V r1:2']
+accept:
+  A dim LED is still lit: [r1 times 10]

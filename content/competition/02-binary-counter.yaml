@@ -161,3 +161,5 @@ wrong:
         digitalWrite(9, total % 4 >= 2)
         digitalWrite(6, total % 2 == 1)
         wait(500)
+accept:
+  The LED may change on the release: [swap digitalWrite (3)]

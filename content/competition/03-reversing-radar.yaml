@@ -31,10 +31,10 @@ tests:
     title: { en: Beeps quickly under 50 cm, es: Pita deprisa a menos de 50 cm }
     inputs:
       - { atMs: 0, part: ultrasonicSensor, value: 46 }
-      - { atMs: 2500, part: ultrasonicSensor, value: 24 }
+      - { atMs: 4000, part: ultrasonicSensor, value: 24 }
     expect:
-      - { of: buzzer, blinksEveryMs: 300, fromMs: 1000, toMs: 2500 }
-      - { of: buzzer, blinksEveryMs: 300, fromMs: 3500, toMs: 5000 }
+      - { of: buzzer, blinksEveryMs: 300, fromMs: 1000, toMs: 4000 }
+      - { of: buzzer, blinksEveryMs: 300, fromMs: 5000, toMs: 6500 }
   - type: behavior
     title: { en: Holds the tone under 20 cm, es: Mantiene el tono a menos de 20 cm }
     inputs:
@@ -89,3 +89,24 @@ wrong:
         wait(100)
         noTone(8)
         wait(700)
+accept:
+  The task sets no pitch:
+    [
+      tone 880 to 1760,
+      tone 880 to 440,
+      tone 880 to 1760 (2),
+      tone 880 to 440 (2),
+      tone 880 to 1760 (3),
+      tone 880 to 440 (3),
+    ]
+  The task sets no length for a beep:
+    [
+      elseIf < to > (2),
+      elseIf < to > (4),
+      elseIf 100 to 200,
+      elseIf 100 to 50,
+      elseIf 100 to 200 (3),
+      elseIf 100 to 50 (3),
+    ]
+  Ways to measure a distance differ by 1 cm: [elseIf < to <= (3)]
+  It still reacts in time: [swap set, swap if]

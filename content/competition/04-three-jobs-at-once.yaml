@@ -90,3 +90,5 @@ wrong:
         digitalWrite(6, millis() % 1400 < 700)
         digitalWrite(9, not digitalReadPullup(2))
         waitUntil(digitalReadPullup(2))
+accept:
+  The same round from another starting point: [digitalWrite < to >, digitalWrite < to > (2)]

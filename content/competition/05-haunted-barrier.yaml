@@ -119,3 +119,5 @@ wrong:
       setup:
         servoWrite(9, 80)
         digitalWrite(8, HIGH)
+accept:
+  It still reacts in time: [wait 50 to 100, wait 50 to 25]

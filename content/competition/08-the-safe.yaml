@@ -111,9 +111,16 @@ tests:
       - { atMs: 9200, part: pushButton@2, value: 0 }
       - { atMs: 9600, part: pushButton@5, value: 1 }
       - { atMs: 10000, part: pushButton@5, value: 0 }
+      - { atMs: 11600, part: pushButton@5, value: 1 }
+      - { atMs: 12000, part: pushButton@5, value: 0 }
+      - { atMs: 12400, part: pushButton@2, value: 1 }
+      - { atMs: 12800, part: pushButton@2, value: 0 }
+      - { atMs: 13200, part: pushButton@5, value: 1 }
+      - { atMs: 13600, part: pushButton@5, value: 0 }
     expect:
       - { of: servo, stays: 120, fromMs: 4800, toMs: 5300 }
       - { of: servo, stays: 0, fromMs: 7300, toMs: 11500 }
+      - { of: servo, becomes: 120, fromMs: 13200, toMs: 14600 }
 starter:
   parts:
     uno: { type: uno, at: [0, 200] }
@@ -158,3 +165,5 @@ wrong:
         if code == 1121:
           servoWrite(9, 120)
           wait(2000)
+accept:
+  It may open before the release: [swap waitUntil (2)]

@@ -106,18 +106,21 @@ steps:
     goal:
       - type: behavior
         title: { en: Green alone for 3 s, es: Solo el verde durante 3 s }
+        roundMs: 7000
         expect:
           - { of: led.green, stays: on, fromMs: 200, toMs: 2800 }
           - { of: led.yellow, stays: off, fromMs: 200, toMs: 2800 }
           - { of: led.red, stays: off, fromMs: 200, toMs: 2800 }
       - type: behavior
         title: { en: Then yellow alone for 1 s, es: Luego solo el amarillo durante 1 s }
+        roundMs: 7000
         expect:
           - { of: led.green, stays: off, fromMs: 3200, toMs: 3800 }
           - { of: led.yellow, stays: on, fromMs: 3200, toMs: 3800 }
           - { of: led.red, stays: off, fromMs: 3200, toMs: 3800 }
       - type: behavior
         title: { en: Then red alone for 3 s, es: Luego solo el rojo durante 3 s }
+        roundMs: 7000
         expect:
           - { of: led.green, stays: off, fromMs: 4200, toMs: 6800 }
           - { of: led.yellow, stays: off, fromMs: 4200, toMs: 6800 }
@@ -140,6 +143,14 @@ steps:
           digitalWrite(13, HIGH)
           wait(3000)
           digitalWrite(13, LOW)
+    right:
+      - blocks: |
+          loop:
+            set time = millis() % 7000
+            digitalWrite(5, time < 3000)
+            digitalWrite(9, time >= 3000 and time < 4000)
+            digitalWrite(13, time >= 4000)
+            wait(50)
     wrong:
       - blocks: |
           loop:
@@ -182,11 +193,13 @@ steps:
     goal:
       - type: behavior
         title: { en: Yellow flashes 3 times, es: El amarillo parpadea 3 veces }
+        roundMs: 9000
         expect:
           - { of: led.yellow, pulseCount: 3, toMs: 8000 }
           - of: led.yellow
             sequence: [{ is: on, forMs: 500 }, { is: off, forMs: 500 }, { is: on, forMs: 500 }]
             toMs: 8000
+          - { of: led.green, stays: off, fromMs: 3200, toMs: 5800 }
       - type: behavior
         title: { en: Red waits for its turn, es: El rojo espera su turno }
         expect:
@@ -194,6 +207,25 @@ steps:
           - { of: led.green, stays: off, fromMs: 6200, toMs: 8200 }
           - { of: led.yellow, stays: off, fromMs: 6200, toMs: 8200 }
           - { of: led.red, stays: on, fromMs: 6200, toMs: 8200 }
+          - {
+              of: led.red,
+              sequence:
+                [{ is: on, forMs: 3000 }, { is: off, forMs: [5500, 6200] }, { is: on, forMs: 3000 }, { is: off }],
+              toMs: 19000,
+            }
+      - type: behavior
+        title: { en: Green alone for 3 s, es: Solo el verde durante 3 s }
+        roundMs: 9000
+        expect:
+          - { of: led.green, stays: on, fromMs: 200, toMs: 2300 }
+          - { of: led.yellow, stays: off, fromMs: 200, toMs: 2300 }
+          - { of: led.red, stays: off, fromMs: 200, toMs: 2300 }
+          - {
+              of: led.green,
+              sequence:
+                [{ is: on, forMs: 3000 }, { is: off, forMs: [5500, 6200] }, { is: on, forMs: 3000 }, { is: off }],
+              toMs: 13000,
+            }
     hints:
       - en: Add a **repeat**, and drag the yellow blocks into it.
         es: Añade un **repetir** y arrastra dentro los bloques del amarillo.
@@ -202,6 +234,19 @@ steps:
     success: { en: Your crossing is open for traffic!, es: ¡Tu cruce ya está abierto al tráfico! }
     solution:
       blocks: *try-it
+    right:
+      - blocks: |
+          loop:
+            digitalWrite(13, LOW)
+            digitalWrite(5, HIGH)
+            wait(3000)
+            digitalWrite(5, LOW)
+            count n from 1 to 5:
+              digitalWrite(9, n % 2 == 1)
+              wait(500)
+            digitalWrite(9, LOW)
+            digitalWrite(13, HIGH)
+            wait(3000)
     wrong:
       - blocks: |
           loop:

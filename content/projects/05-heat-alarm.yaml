@@ -152,6 +152,8 @@ steps:
               digitalWrite(13, LOW)
               noTone(8)
             wait(200)
+    accept:
+      The task sets no pitch: [tone 880 to 1760, tone 880 to 440]
 
   - id: beep
     type: blocks
@@ -169,9 +171,19 @@ steps:
       - type: behavior
         title: { en: 'At 25 °C, it is silent', es: 'A 25 °C, está en silencio' }
         inputs:
-          - { atMs: 0, part: temperatureSensor, value: 25 }
+          - { atMs: 0, part: temperatureSensor, value: 40 }
+          - { atMs: 2000, part: temperatureSensor, value: 25 }
         expect:
-          - { of: buzzer, stays: off, fromMs: 1200, toMs: 2000 }
+          - { of: buzzer, stays: off, fromMs: 3400, toMs: 4500 }
+      - type: behavior
+        title: { en: The light still shows when it is too hot, es: La luz sigue avisando del calor }
+        inputs:
+          - { atMs: 0, part: temperatureSensor, value: 40 }
+          - { atMs: 2000, part: temperatureSensor, value: 25 }
+        expect:
+          - { of: led, becomes: on, toMs: 2000 }
+          - { of: led, measure: currentMa, becomes: [8, 20], toMs: 2000 }
+          - { of: led, stays: off, fromMs: 3400, toMs: 4500 }
     hints:
       - en: A beep is tone, wait, stop, wait. The last wait is already there.
         es: Un pitido es tono, esperar, parar, esperar. La última espera ya está puesta.
@@ -192,6 +204,10 @@ steps:
               digitalWrite(13, LOW)
               noTone(8)
             wait(200)
+    accept:
+      The task sets no pitch: [tone 880 to 1760, tone 880 to 440]
+      It still beeps at least once a second:
+        [wait 200 to 400, wait 200 to 100, wait 200 to 400 (2), wait 200 to 100 (2)]
 
   - id: test-it
     type: quiz

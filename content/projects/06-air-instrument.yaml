@@ -159,7 +159,7 @@ steps:
           - { atMs: 2000, part: ultrasonicSensor, value: 47 }
         expect:
           - { of: buzzer, stays: [660, 700], fromMs: 1200, toMs: 2000 }
-          - { of: buzzer, stays: on, fromMs: 3200, toMs: 4000 }
+          - { of: buzzer, stays: [220, 260], fromMs: 3200, toMs: 4000 }
       - type: behavior
         title: { en: It stops when your hand leaves, es: Calla al alejar la mano }
         inputs:

@@ -95,6 +95,8 @@ steps:
       wires: ['uno:9 board:j17', 'board:e16 board:bn13']
     wrong:
       - { remove: ['board:e16 board:bn13'] }
+    accept:
+      A dim LED is still lit: [r1 times 10]
 
   - id: morse
     type: info
@@ -199,6 +201,8 @@ steps:
             digitalWrite(9, HIGH)
             wait(600)
             digitalWrite(9, LOW)
+    accept:
+      The same round from another starting point: [swap call dot]
 
   - id: why-the-gap
     type: quiz
@@ -267,29 +271,34 @@ steps:
         inputs:
           - { atMs: 500, part: pushButton, value: 1 }
           - { atMs: 900, part: pushButton, value: 0 }
+        roundMs: 10000
         expect:
           - { of: led, stays: off, toMs: 450 }
-          - of: led
-            sequence:
-              - { is: on, forMs: 200 }
-              - { is: off }
-              - { is: on, forMs: 200 }
-              - { is: off }
-              - { is: on, forMs: 200 }
-              - { is: off }
-              - { is: on, forMs: 600 }
-              - { is: off }
-              - { is: on, forMs: 600 }
-              - { is: off }
-              - { is: on, forMs: 600 }
-              - { is: off }
-              - { is: on, forMs: 200 }
-              - { is: off }
-              - { is: on, forMs: 200 }
-              - { is: off }
-              - { is: on, forMs: 200 }
-              - { is: off }
-            toMs: 10000
+          - {
+              of: led,
+              sequence:
+                [
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off },
+                  { is: on, forMs: 600 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 600 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 600 },
+                  { is: off },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off },
+                ],
+              toMs: 10000,
+            }
           - { of: led, pulseCount: 9, toMs: 10000 }
     hints:
       - en: Select the repeat and tap **Duplicate** twice.

@@ -118,6 +118,9 @@ steps:
             set n = random(1, 3)
             servoWrite(9, n * 60 + 30)
             wait(1000)
+    accept:
+      The task sets no pace: [wait 1000 to 2000, wait 1000 to 500]
+      The same round from another starting point: [swap set, swap servoWrite]
 
   - id: no-memory
     type: quiz
@@ -166,6 +169,18 @@ steps:
         expect:
           - { of: servo, stays: [27, 153], fromMs: 1700, toMs: 2800 }
           - { of: servo, stays: 0, fromMs: 4200, toMs: 6000 }
+      - type: behavior
+        title: { en: All three answers still come up, es: Siguen saliendo las tres respuestas }
+        inputs:
+          - { atMs: 100, part: pushButton, value: 1 }
+          - { atMs: 500, part: pushButton, value: 0 }
+        roundMs: 3000
+        roundCount: 20
+        expect:
+          - { of: servo, becomes: [27, 153], fromMs: 100, toMs: 1000 }
+          - { of: servo, becomes: 30, fromMs: 100, toMs: 60000 }
+          - { of: servo, becomes: 90, fromMs: 100, toMs: 60000 }
+          - { of: servo, becomes: 150, fromMs: 100, toMs: 60000 }
     hints:
       - en: '**wait until** is waiting for a released button. And no block sends the arm to 0° yet.'
         es: '**esperar hasta** espera a que el pulsador esté suelto. Y todavía ningún bloque lleva el brazo a 0°.'
@@ -174,6 +189,15 @@ steps:
     success: { en: Is your machine finished? Yes!, es: ¿Está terminada tu máquina? ¡Sí! }
     solution:
       blocks: *try-it
+    right:
+      - blocks: |
+          loop:
+            if digitalReadPullup(2):
+              servoWrite(9, 0)
+              wait(50)
+            else:
+              servoWrite(9, random(1, 3) * 60 - 30)
+              wait(2000)
     wrong:
       - blocks: |
           loop:
@@ -181,6 +205,8 @@ steps:
             set n = random(0, 2)
             servoWrite(9, n * 60 + 30)
             wait(2000)
+    accept:
+      It picks each answer one press earlier: [swap set]
 
   - id: build-it-for-real
     type: info

@@ -135,6 +135,16 @@ steps:
           - { atMs: 3000, part: pushButton, value: 0 }
         expect:
           - { lastNumber: [780, 830], toMs: 3500 }
+      - type: behavior
+        title: { en: The light is on until the press, es: La luz brilla hasta que presionas }
+        inputs:
+          - { atMs: 2300, part: pushButton, value: 1 }
+          - { atMs: 2500, part: pushButton, value: 0 }
+        expect:
+          - { of: led, stays: off, toMs: 1900 }
+          - { of: led, stays: on, fromMs: 2100, toMs: 2300 }
+          - { of: led, stays: off, fromMs: 2600, toMs: 4200 }
+          - { of: led, becomes: on, fromMs: 4200, toMs: 5000 }
     hints:
       - en: '**start** holds the moment when the light came on. Leave the 2000 ms wait as it is.'
         es: '**inicio** guarda el momento en que se encendió la luz. No cambies la espera de 2000 ms.'
@@ -182,21 +192,22 @@ steps:
       - type: behavior
         title: { en: The light comes after 2 to 5 s, es: La luz llega entre los 2 y los 5 s }
         inputs:
-          - { atMs: 5500, part: pushButton, value: 1 }
-          - { atMs: 5700, part: pushButton, value: 0 }
-          - { atMs: 11000, part: pushButton, value: 1 }
-          - { atMs: 11200, part: pushButton, value: 0 }
-          - { atMs: 16500, part: pushButton, value: 1 }
-          - { atMs: 16700, part: pushButton, value: 0 }
+          - { atMs: 5300, part: pushButton, value: 1 }
+          - { atMs: 5450, part: pushButton, value: 0 }
+        roundMs: 5500
+        roundCount: 14
         expect:
-          - { of: led, stays: off, toMs: 1950 }
-          - { of: led, becomes: on, fromMs: 1950, toMs: 5100 }
-          - { of: led, stays: off, fromMs: 5700, toMs: 7450 }
-          - { of: led, becomes: on, fromMs: 5700, toMs: 10700 }
-          - { of: led, stays: off, fromMs: 11200, toMs: 12950 }
-          - { of: led, becomes: on, fromMs: 11200, toMs: 16200 }
-          - { of: led, stays: off, fromMs: 16700, toMs: 18450 }
-          - { of: led, becomes: on, fromMs: 16700, toMs: 21700 }
+          - { of: led, stays: off, toMs: 1750 }
+          - { of: led, becomes: on, fromMs: 1750, toMs: 5250 }
+          - { of: led, pausesVaryByMs: 1200, toMs: 77000 }
+      - type: behavior
+        title: { en: A press still gets a score, es: Presionar sigue dando una puntuación }
+        inputs:
+          - { atMs: 5300, part: pushButton, value: 1 }
+          - { atMs: 5450, part: pushButton, value: 0 }
+        roundMs: 5500
+        expect:
+          - { lastNumber: [200, 3600], fromMs: 5300, toMs: 5500 }
     hints:
       - { en: 'Tap the 2000 in the wait, and choose **Block**.', es: Toca el 2000 de la espera y elige **Bloque**. }
       - en: Pick **random**, and make its numbers 2000 and 5000.
@@ -220,6 +231,16 @@ steps:
             waitUntil(not digitalReadPullup(2))
             print(millis() - inicio)
             digitalWrite(9, LOW)
+    right:
+      - blocks: |
+          loop:
+            wait(2000)
+            wait(random(0, 3) * 1000)
+            digitalWrite(9, HIGH)
+            set start = millis()
+            waitUntil(not digitalReadPullup(2))
+            digitalWrite(9, LOW)
+            print(millis() - start)
     wrong:
       - blocks: |
           loop:
@@ -229,6 +250,8 @@ steps:
             waitUntil(not digitalReadPullup(2))
             print(millis() - start)
             digitalWrite(9, LOW)
+    accept:
+      The score differs by 1 ms: [swap digitalWrite, swap print]
 
   - id: cheat
     type: quiz
@@ -261,7 +284,7 @@ steps:
       - type: behavior
         title: { en: Holding the button keeps the light off, es: 'Con el pulsador presionado, la luz no se enciende' }
         inputs:
-          - { atMs: 0, part: pushButton, value: 1 }
+          - { atMs: 1900, part: pushButton, value: 1 }
           - { atMs: 7000, part: pushButton, value: 0 }
         expect:
           - { of: led, stays: off, toMs: 7000 }
@@ -274,6 +297,17 @@ steps:
           - { atMs: 6300, part: pushButton, value: 0 }
         expect:
           - { lastNumber: [900, 4100], fromMs: 6000, toMs: 7000 }
+      - type: behavior
+        title: { en: The light still comes after 2 to 5 s, es: La luz sigue llegando tras 2 a 5 s }
+        inputs:
+          - { atMs: 5300, part: pushButton, value: 1 }
+          - { atMs: 5450, part: pushButton, value: 0 }
+        roundMs: 5500
+        roundCount: 14
+        expect:
+          - { of: led, stays: off, toMs: 1750 }
+          - { of: led, becomes: on, fromMs: 1750, toMs: 5250 }
+          - { of: led, pausesVaryByMs: 1200, toMs: 77000 }
     hints:
       - en: Just before the LED turns on, wait until the button is released.
         es: Justo antes de encender el LED, espera hasta que el pulsador esté suelto.
@@ -282,6 +316,17 @@ steps:
     success: { en: May the fastest finger win!, es: ¡Que gane el dedo más rápido! }
     solution:
       blocks: *try-it
+    right:
+      - blocks: |
+          loop:
+            wait(random(2000, 5000))
+            while not digitalReadPullup(2):
+              wait(random(2000, 5000))
+            digitalWrite(9, HIGH)
+            set start = millis()
+            waitUntil(not digitalReadPullup(2))
+            print(millis() - start)
+            digitalWrite(9, LOW)
     wrong:
       - blocks: |
           loop:
@@ -292,6 +337,8 @@ steps:
             waitUntil(not digitalReadPullup(2))
             print(millis() - start)
             digitalWrite(9, LOW)
+    accept:
+      The score differs by 1 ms: [swap digitalWrite, swap print]
 
   - id: build-it-for-real
     type: info

@@ -121,6 +121,7 @@ steps:
         expect:
           - { of: servo, stays: 0, fromMs: 300, toMs: 950 }
           - { of: servo, becomes: 90, fromMs: 1000, toMs: 2000 }
+          - { of: servo, sequence: [{ is: 0 }, { is: 90, forMs: 3000 }, { is: 0 }], toMs: 6000 }
       - type: behavior
         title: { en: 6 and 8 do not, es: 'Con el 6 o el 8, no' }
         inputs:
@@ -132,6 +133,14 @@ steps:
           - { atMs: 8500, part: pushButton, value: 0 }
         expect:
           - { of: servo, stays: 0, fromMs: 300, toMs: 9500 }
+      - type: behavior
+        title: { en: The dial still prints 0 to 9, es: El dial sigue imprimiendo de 0 a 9 }
+        inputs:
+          - { atMs: 0, part: potentiometer, value: 0 }
+          - { atMs: 2000, part: potentiometer, value: 1 }
+        expect:
+          - { lastNumber: 0, toMs: 1900 }
+          - { lastNumber: 9, fromMs: 2000, toMs: 3900 }
     hints:
       - en: Tap **not** in the condition, and pick the **and** block. It keeps the press on one side.
         es: Toca **no** en la condición y elige el bloque **y**. La pulsación se queda en un lado.
@@ -161,6 +170,9 @@ steps:
               wait(3000)
               servoWrite(9, 0)
             wait(100)
+    accept:
+      The task sets no pace: [wait 100 to 200, wait 100 to 50]
+      The same round from another starting point: [swap set, swap print, swap if]
 
   - id: guessing
     type: quiz
@@ -212,6 +224,15 @@ steps:
           - { atMs: 1500, part: pushButton, value: 0 }
         expect:
           - { of: servo, becomes: 90, fromMs: 1000, toMs: 2000 }
+          - { of: servo, sequence: [{ is: 0 }, { is: 90, forMs: 3000 }, { is: 0 }], toMs: 6000 }
+      - type: behavior
+        title: { en: The dial still prints 0 to 9, es: El dial sigue imprimiendo de 0 a 9 }
+        inputs:
+          - { atMs: 0, part: potentiometer, value: 0 }
+          - { atMs: 2000, part: potentiometer, value: 1 }
+        expect:
+          - { lastNumber: 0, toMs: 1900 }
+          - { lastNumber: 9, fromMs: 2000, toMs: 3900 }
     hints:
       - en: Add an **else if** for “pressed”. It is reached only when the number was wrong.
         es: Añade un **si no, si** para «presionado». Solo se llega a él si el número era incorrecto.
@@ -236,6 +257,9 @@ steps:
             else:
               wait(5000)
             wait(100)
+    accept:
+      The task sets no pace: [wait 100 to 200, wait 100 to 50]
+      The same round from another starting point: [swap set, swap print, swap if]
 
   - id: build-it-for-real
     type: info

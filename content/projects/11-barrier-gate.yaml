@@ -121,6 +121,8 @@ steps:
             if distance(3, 2) < 30:
               servoWrite(9, 90)
             wait(100)
+    accept:
+      It still reacts in time: [wait 100 to 200, wait 100 to 50]
 
   - id: slow-truck
     type: quiz
@@ -184,6 +186,12 @@ steps:
         expect:
           - { of: servo, stays: 90, fromMs: 4800, toMs: 6500 }
           - { of: servo, becomes: 0, fromMs: 6500, toMs: 7600 }
+      - type: behavior
+        title: { en: 'With no car near, it stays down', es: 'Sin un auto cerca, sigue abajo' }
+        inputs:
+          - { atMs: 0, part: ultrasonicSensor, value: 35 }
+        expect:
+          - { of: servo, stays: 0, fromMs: 300, toMs: 3000 }
     hints:
       - en: Add **wait until** straight after the arm goes up.
         es: Añade **esperar hasta** justo después de subir el brazo.

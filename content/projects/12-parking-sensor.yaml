@@ -144,6 +144,8 @@ steps:
               wait(80)
               wait(500)
             wait(20)
+    accept:
+      The task sets no pitch: [tone 880 to 1760, tone 880 to 440]
 
   - id: which-gap
     type: quiz
@@ -178,7 +180,7 @@ steps:
         inputs:
           - { atMs: 0, part: ultrasonicSensor, value: 70 }
         expect:
-          - { of: buzzer, blinksEveryMs: 800, toMs: 3500 }
+          - { of: buzzer, blinksEveryMs: 800, onMs: 80, toMs: 3500 }
       - type: behavior
         title: { en: 'At 30 cm, fast beeps', es: 'A 30 cm, pitidos rápidos' }
         inputs:
@@ -210,6 +212,9 @@ steps:
               noTone(13)
               wait(cm)
             wait(20)
+    accept:
+      The task sets no pitch: [tone 880 to 1760, tone 880 to 440]
+      Within the tolerance of a duration: [wait 10 to 11, wait 10 to 9, wait 20 to 40, wait 20 to 10]
 
   - id: stop-zone
     type: blocks
@@ -244,6 +249,12 @@ steps:
         expect:
           - { of: buzzer, pulseCount: [4, 20], toMs: 3000 }
       - type: behavior
+        title: { en: 'At 70 cm, it beeps slowly', es: 'A 70 cm, pita despacio' }
+        inputs:
+          - { atMs: 0, part: ultrasonicSensor, value: 70 }
+        expect:
+          - { of: buzzer, blinksEveryMs: 800, onMs: 80, toMs: 3500 }
+      - type: behavior
         title: { en: 'At 85 cm, it is silent', es: 'A 85 cm, está en silencio' }
         inputs:
           - { atMs: 0, part: ultrasonicSensor, value: 10 }
@@ -272,6 +283,9 @@ steps:
               noTone(13)
               wait(cm * 10)
             wait(20)
+    accept:
+      The task sets no pitch: [tone 880 to 1760, tone 880 to 440, tone 880 to 1760 (2), tone 880 to 440 (2)]
+      Within the tolerance of a duration: [wait 10 to 11, wait 10 to 9, wait 20 to 40, wait 20 to 10]
 
   - id: build-it-for-real
     type: info

@@ -34,9 +34,10 @@ steps:
         title: { en: There is a resistor, es: Hay una resistencia }
         part: resistor
       - type: behavior
-        title: { en: The LED lights up, es: El LED se enciende }
+        title: { en: The LED shines brightly, es: El LED brilla con fuerza }
         expect:
           - { of: led, stays: on, fromMs: 200, toMs: 1000 }
+          - { of: led, measure: currentMa, stays: [5, 20], fromMs: 200, toMs: 1000 }
       - type: safety
         title: { en: The LED is safe, es: El LED está protegido }
     hints:
@@ -44,12 +45,17 @@ steps:
         es: Arrastra la resistencia nueva a un sitio libre bajo la placa.
       - en: 'You need two wires: 5V to one end of the resistor, and its other end to the LED’s bent leg.'
         es: 'Necesitas dos cables: de 5V a un extremo de la resistencia, y del otro extremo a la pata doblada del LED.'
+      - en: A big resistor lets little current through. Tap yours and choose 220 Ω.
+        es: Una resistencia grande deja pasar poca corriente. Toca la tuya y elige 220 Ω.
     success: { en: Bright and safe!, es: ¡Brilla sin peligro! }
     solution:
       parts: { r1: { type: resistor, resistanceOhms: 220, at: [210, 260] } }
       wires: ['uno:5V r1:1', 'r1:2 led:anode']
+    right:
+      - { parts: { r1: { resistanceOhms: 470 } } }
     wrong:
       - { remove: ['uno:5V r1:1'], wires: ['uno:5V led:anode'] }
+      - { parts: { r1: { resistanceOhms: 10000 } } }
 
   - id: predict-more-ohms
     type: quiz

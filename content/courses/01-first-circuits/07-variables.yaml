@@ -157,6 +157,10 @@ steps:
       - type: code
         title: { en: A variable keeps the count, es: Una variable lleva la cuenta }
         uses: [variable]
+      - type: behavior
+        title: { en: The LED still blinks, es: El LED sigue parpadeando }
+        expect:
+          - { of: led, blinksEveryMs: [100, 1200], toMs: 9000 }
     hints:
       - en: '**change** is in **Variables**. Add it at the end of the loop.'
         es: '**cambiar** está en **Variables**. Añádelo al final del loop.'
@@ -174,12 +178,25 @@ steps:
           wait(200)
           change total by 1
           print(total)
+    right:
+      - blocks: |
+          setup:
+            set total = 1
+          loop:
+            digitalWrite(9, HIGH)
+            wait(300)
+            digitalWrite(9, LOW)
+            wait(300)
+            print(join("Blinks: ", total))
+            set total = total + 1
     wrong:
       - blocks: |
           loop:
             change total by 1
             print("total")
             wait(400)
+    accept:
+      The task sets no pace: [wait 200 to 400, wait 200 to 100, wait 200 to 400 (2), wait 200 to 100 (2)]
 
   - id: stuck-counter
     type: blocks
@@ -222,3 +239,5 @@ steps:
             print(total)
             set total = 0
             wait(500)
+    accept:
+      The task sets no pace: [swap print, wait 500 to 1000, wait 500 to 250]

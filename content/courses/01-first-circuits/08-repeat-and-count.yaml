@@ -76,6 +76,8 @@ steps:
               wait(200)
               digitalWrite(9, LOW)
               wait(200)
+    accept:
+      The task sets no pace: [wait 200 to 400, wait 200 to 100, wait 200 to 400 (2), wait 200 to 100 (2)]
 
   - id: inside-or-outside
     type: quiz
@@ -122,17 +124,26 @@ steps:
       - type: behavior
         title: { en: 'Three flashes, then a 2 s rest', es: Tres destellos y 2 s de descanso }
         expect:
-          - of: led
-            sequence:
-              - { is: off, forMs: [1900, 2500] }
-              - { is: on }
-              - { is: off, forMs: 200 }
-              - { is: on }
-              - { is: off, forMs: 200 }
-              - { is: on }
-              - { is: off, forMs: [1900, 2500] }
-              - { is: on }
-            toMs: 9000
+          - {
+              of: led,
+              sequence:
+                [
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: [2000, 2500] },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: [2000, 2500] },
+                  { is: on },
+                ],
+              toMs: 10000,
+            }
     hints:
       - en: The new wait goes inside the loop, but outside the repeat.
         es: La espera nueva va dentro del loop, pero fuera de repetir.
@@ -157,6 +168,8 @@ steps:
               digitalWrite(9, LOW)
               wait(200)
               wait(2000)
+    accept:
+      The same round from another starting point: [swap repeat]
 
   - id: count
     type: info
@@ -195,6 +208,7 @@ steps:
         expect:
           - { printsNumbers: [5, 4, 3, 2, 1], toMs: 6000 }
           - { lineCount: 3, fromMs: 1500, toMs: 4500 }
+          - { lastNumber: 1, toMs: 7500 }
       - type: behavior
         title: { en: The LED lights after the countdown, es: El LED se enciende tras la cuenta atrás }
         expect:
@@ -225,3 +239,5 @@ steps:
               print(n)
             wait(5000)
             digitalWrite(9, HIGH)
+    accept:
+      The same round from another starting point: [swap print]

@@ -107,6 +107,8 @@ steps:
           analogWrite(10, 64)
     wrong:
       - blocks: *pwm-pins
+    accept:
+      The task sets no level: [analogWrite 64 to 128, analogWrite 64 to 32]
 
   - id: fade
     type: info
@@ -153,10 +155,12 @@ steps:
         title: { en: The LED fades up, es: El brillo sube poco a poco }
         expect:
           - { of: led, ramps: up, toMs: 12000 }
+          - { of: led, sequence: [{ is: [20, 50] }, { is: [50, 80] }, { is: [80, 100] }], toMs: 12000 }
       - type: behavior
         title: { en: The LED fades down, es: El brillo baja poco a poco }
         expect:
           - { of: led, ramps: down, toMs: 12000 }
+          - { of: led, sequence: [{ is: [80, 100] }, { is: [50, 80] }, { is: [20, 50] }], toMs: 12000 }
     hints:
       - { en: How did you make the rocket count down?, es: ¿Cómo hiciste la cuenta atrás del cohete? }
       - { en: Make the second count go from 255 to 0., es: Haz que el segundo contar vaya de 255 a 0. }
@@ -171,3 +175,9 @@ steps:
               wait(20)
             analogWrite(9, 0)
             wait(1000)
+    accept:
+      The task sets no pace: [wait 20 to 40, wait 20 to 10, wait 20 to 40 (2), wait 20 to 10 (2)]
+      The same round from another starting point: [swap count, swap analogWrite, swap analogWrite (2)]
+      Any small step is smooth: [count 5 to 6, count 5 to 4, count 5 to 6 (2), count 5 to 4 (2)]
+      It still goes from dark to full:
+        [count 0 to 1, count 0 to -1, count 0 to 1 (2), count 255 to 510, count 255 to 510 (2)]

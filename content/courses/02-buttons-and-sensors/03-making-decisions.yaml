@@ -220,6 +220,7 @@ steps:
         expect:
           - { of: led, stays: off, toMs: 3300 }
           - { of: led, becomes: on, fromMs: 3300, toMs: 3900 }
+          - { printsNumbers: [1, 2, 3, 4, 5, 6], toMs: 3900 }
       - type: behavior
         title: { en: 'With no press, it stays off', es: 'Sin presionar, sigue apagado' }
         expect:

@@ -93,6 +93,8 @@ steps:
           loop:
             print(25)
             wait(500)
+    accept:
+      The task sets no pace: [swap print, wait 500 to 1000, wait 500 to 250]
 
   - id: else-if
     type: info
@@ -229,3 +231,5 @@ steps:
             print("cold")
             print("fine")
             wait(500)
+    accept:
+      The task sets no pace: [swap if, wait 500 to 1000, wait 500 to 250]

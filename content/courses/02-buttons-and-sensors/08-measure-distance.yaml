@@ -133,6 +133,11 @@ steps:
           else:
             digitalWrite(13, LOW)
           wait(100)
+    right:
+      - blocks: |
+          loop:
+            digitalWrite(13, distance(7, 6) < 30)
+            wait(500)
     wrong:
       - blocks: |
           loop:
@@ -207,3 +212,6 @@ steps:
             wait(50)
             digitalWrite(13, LOW)
             wait(cm + 10)
+    accept:
+      Within the tolerance of a duration: [wait 50 to 25, wait 10 to 9]
+      It still reacts in time: [swap set]

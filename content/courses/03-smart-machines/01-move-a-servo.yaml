@@ -112,6 +112,8 @@ steps:
             servoWrite(9, 30)
             wait(600)
             servoWrite(9, 150)
+    accept:
+      The task allows 300 to 2000 ms: [wait 600 to 1200, wait 600 to 300, wait 600 to 1200 (2), wait 600 to 300 (2)]
 
   - id: remote-control
     type: info

@@ -95,15 +95,22 @@ steps:
       - type: behavior
         title: { en: 'Two flashes, then a pause', es: Dos destellos y una pausa }
         expect:
-          - of: led
-            sequence:
-              - { is: off, forMs: [800, 3000] }
-              - { is: on }
-              - { is: off, forMs: 200 }
-              - { is: on }
-              - { is: off, forMs: [800, 3000] }
-              - { is: on }
-            toMs: 9000
+          - {
+              of: led,
+              sequence:
+                [
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: [1000, 1500] },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: 200 },
+                  { is: on, forMs: 200 },
+                  { is: off, forMs: [1000, 1500] },
+                  { is: on },
+                ],
+              toMs: 9000,
+            }
       - type: code
         title: { en: The program calls a function, es: El programa llama a una función }
         uses: [function]
@@ -143,6 +150,8 @@ steps:
               digitalWrite(13, LOW)
               wait(200)
             wait(1000)
+    accept:
+      The same round from another starting point: [swap call flash (2)]
 
   - id: change-it-once
     type: blocks
@@ -155,6 +164,7 @@ steps:
     goal:
       - type: behavior
         title: { en: Both flashes beep, es: Los dos destellos pitan }
+        roundMs: 1800
         expect:
           - { of: led, stays: on, fromMs: 50, toMs: 150 }
           - { of: buzzer, stays: on, fromMs: 50, toMs: 150 }
@@ -207,6 +217,8 @@ steps:
             wait(200)
             digitalWrite(13, LOW)
             wait(200)
+    accept:
+      The task sets no pitch: [tone 880 to 1760, tone 880 to 440]
 
   - id: coming-back
     type: quiz

@@ -67,6 +67,8 @@ steps:
           loop:
             print(ms)
             wait(500)
+    accept:
+      The task sets no pace: [swap print, wait 500 to 1000, wait 500 to 250]
 
   - id: elapsed
     type: info
@@ -136,12 +138,15 @@ steps:
         title: { en: It ticks once a second, es: Hace tic una vez por segundo }
         expect:
           - { lineCount: 4, fromMs: 500, toMs: 4500 }
+          - { prints: [{ en: tick, es: tic }], toMs: 4500 }
       - type: behavior
         title: { en: The LED answers the button at once, es: El LED responde al pulsador al instante }
         inputs:
           - { atMs: 2300, part: pushButton, value: 1 }
           - { atMs: 2600, part: pushButton, value: 0 }
+        roundMs: 3300
         expect:
+          - { of: led, stays: off, fromMs: 200, toMs: 2300 }
           - { of: led, becomes: on, fromMs: 2300, toMs: 2500 }
           - { of: led, becomes: off, fromMs: 2600, toMs: 2800 }
     hints:

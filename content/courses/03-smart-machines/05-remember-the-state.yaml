@@ -92,6 +92,8 @@ steps:
           loop:
             digitalWrite(9, not digitalReadPullup(2))
             wait(20)
+    accept:
+      It still reacts in time: [wait 300 to 600, wait 20 to 40]
 
   - id: hold-it
     type: quiz
@@ -168,6 +170,7 @@ steps:
           - { atMs: 2500, part: pushButton, value: 0 }
           - { atMs: 4000, part: pushButton, value: 1 }
           - { atMs: 6500, part: pushButton, value: 0 }
+        roundMs: 8000
         expect:
           - { of: led, pulseCount: 1, toMs: 8000 }
           - { of: led, stays: on, fromMs: 3000, toMs: 3900 }
@@ -249,6 +252,7 @@ steps:
           - { atMs: 3200, part: pushButton, value: 0 }
           - { atMs: 5000, part: pushButton, value: 1 }
           - { atMs: 5200, part: pushButton, value: 0 }
+        roundMs: 7000
         expect:
           - { of: led, stays: off, toMs: 900 }
           - { of: led, stays: 50, fromMs: 2000, toMs: 2900 }
@@ -282,6 +286,13 @@ steps:
               set estado = 0
             analogWrite(9, estado * 127)
             wait(20)
+    right:
+      - blocks: |
+          loop:
+            waitUntil(not digitalReadPullup(2))
+            set state = (state + 1) % 3
+            analogWrite(9, map(state, 0, 2, 0, 255))
+            waitUntil(digitalReadPullup(2))
     wrong:
       - blocks: |
           loop:
@@ -293,3 +304,5 @@ steps:
               set state = 0
             analogWrite(9, state * 255)
             wait(20)
+    accept:
+      It still reacts in time: [swap if, swap if (2)]

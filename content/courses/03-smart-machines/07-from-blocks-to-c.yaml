@@ -210,6 +210,8 @@ steps:
             Serial.println("OK");
             delay(1000);
           }
+    accept:
+      The task sets no pace: [swap Serial, delay 1000 to 2000, delay 1000 to 500]
 
   - id: one-or-two-signs
     type: quiz

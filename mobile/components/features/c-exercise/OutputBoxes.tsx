@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import type { DiffSegment } from './output-diff';
 
-const BOX_KINDS = ['input', 'output', 'expected', 'actual'] as const;
+const BOX_KINDS = ['input', 'values', 'main', 'output', 'expected', 'actual'] as const;
 
 type BoxKind = (typeof BOX_KINDS)[number];
 type BoxContent = string | DiffSegment[];

@@ -85,25 +85,31 @@ export function ResultCard(props: ResultProps): ReactElement {
     caseResults.at(0);
   if (!caseResult) return <Verdict {...props} title={t('diagnostics:titles.compile-error')} />;
 
-  const { input, expectedOutput, actualOutput, diagnostic } = caseResult;
+  const { input, values, main, expectedOutput, actualOutput, diagnostic } = caseResult;
+  const assignments = values && Object.entries(values).map(([name, value]) => `${name} = ${value}`);
+  const conditions = { input, values: assignments?.join('\n'), main };
   if (diagnostic) {
     return (
-      <Verdict {...props} title={t('diagnostics:titles.runtime-error')}>
-        <OutputBoxes input={input} actual={truncateOutput(actualOutput, expectedOutput)} />
+      <Verdict
+        {...props}
+        title={t(`diagnostics:titles.${isErrorDiagnostic(diagnostic) ? 'runtime-error' : diagnostic.code}`)}
+      >
+        <OutputBoxes {...conditions} actual={truncateOutput(actualOutput, expectedOutput)} />
       </Verdict>
     );
   }
 
   if (!caseResult.isPassed) {
     const { kind, characterCount, expectedSegments, actualSegments } = diffOutputs(expectedOutput, actualOutput);
-    const messageKey = `differences.${caseResults[0].isPassed ? 'otherInput' : kind}`;
+    const otherCaseKey = main ? 'otherMain' : values ? 'otherValues' : 'otherInput';
+    const messageKey = `differences.${caseResults[0].isPassed ? otherCaseKey : kind}`;
     return (
       <Verdict
         {...props}
         title={t(`${messageKey}.title`, { count: characterCount })}
         message={t(`${messageKey}.message`)}
       >
-        <OutputBoxes input={input} expected={expectedSegments} actual={actualSegments} />
+        <OutputBoxes {...conditions} expected={expectedSegments} actual={actualSegments} />
       </Verdict>
     );
   }
@@ -116,7 +122,7 @@ export function ResultCard(props: ResultProps): ReactElement {
   }
   return (
     <Verdict {...props} title={t('result.passedTitle')}>
-      <OutputBoxes input={input} actual={actualOutput} />
+      <OutputBoxes {...conditions} actual={actualOutput} />
     </Verdict>
   );
 }

@@ -16,7 +16,7 @@ interface ExerciseCheck {
 
 /** Returns the compile and runtime diagnostics, errors first. */
 export function listDiagnostics({ compileDiagnostics, caseResults }: ExerciseResult): Diagnostic[] {
-  return [...compileDiagnostics, ...caseResults.flatMap(({ diagnostic }) => diagnostic ?? [])].sort(
+  return [...new Set([...compileDiagnostics, ...caseResults.flatMap(({ diagnostic }) => diagnostic ?? [])])].sort(
     (left, right) => Number(isErrorDiagnostic(right)) - Number(isErrorDiagnostic(left)),
   );
 }

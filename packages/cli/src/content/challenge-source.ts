@@ -12,20 +12,15 @@ const challengeSourceSchema = z.strictObject({
   ...gradedCircuitsSourceSchema.shape,
 });
 
-/** Reads a challenge. The result leaves out its solution and wrong circuits, which only `content:check` uses. */
+/** Reads a challenge. The result leaves out its solution and other answers, which only `content:check` uses. */
 export function readCircuitChallenge(path: string, isCompetition: boolean, context: BuildContext): CircuitChallenge {
   const location = new FieldLocation(path);
   const source = context.reader.readYaml(path, challengeSourceSchema, context.locale);
-  const { solution: _solution, wrong: _wrong, ...fields } = source;
+  const { solution: _solution, wrong: _wrong, right: _right, accept: _accept, ...fields } = source;
   const emptyCircuit = createEmptyCircuit(source.title);
-  const { starter, solution, failingCircuits } = buildGradedCircuits(source, emptyCircuit, location, context);
+  const circuits = buildGradedCircuits(source, emptyCircuit, location, context);
   const { tests, allowedParts } = source;
-  const task = {
-    tests,
-    allowedParts,
-    solution,
-    failingCircuits: { ...failingCircuits, 'An empty circuit': emptyCircuit },
-  };
-  verifyGradedTask(task, location, context);
-  return { ...fields, kind: 'challenge', order: getFileOrder(path), isCompetition, starter };
+  const failingCircuits = { ...circuits.failingCircuits, 'An empty circuit': emptyCircuit };
+  verifyGradedTask({ ...circuits, tests, allowedParts, failingCircuits }, location, context);
+  return { ...fields, kind: 'challenge', order: getFileOrder(path), isCompetition, starter: circuits.starter };
 }

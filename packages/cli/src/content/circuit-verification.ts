@@ -5,12 +5,13 @@ import { describeCheck, gradeGoal, runTask, type GoalTest, type TestResult } fro
 import { translateMessage } from '../messages';
 import type { BuildContext } from './build-context';
 import type { FieldLocation } from './content-error';
+import type { CircuitMutationTask } from './mutation/mutation-task';
 
-export interface GradedTask {
+export interface GradedTask extends Omit<CircuitMutationTask, 'location'> {
   tests: TitledGoalTest[];
   allowedParts?: PartType[];
-  solution: CircuitContent;
   /** By field name. */
+  passingCircuits: Record<string, CircuitContent>;
   failingCircuits: Record<string, CircuitContent>;
 }
 
@@ -34,9 +35,10 @@ export function verifyLiveCircuit(circuit: CircuitContent, location: FieldLocati
   });
 }
 
-/** Proves that the solution passes with no warning under any test's inputs, and that each other circuit fails. */
+/** Proves that the solution passes with no warning under any test's inputs, and that each other circuit gets its verdict. */
 export function verifyGradedTask(task: GradedTask, location: FieldLocation, context: BuildContext): void {
-  const { tests, allowedParts, solution, failingCircuits } = task;
+  const { tests, allowedParts, starter, solution, accept, passingCircuits, failingCircuits } = task;
+  context.addMutationTask({ location: location.formatProblem(''), tests, starter, solution, accept });
   context.addVerification(task, () => {
     const safetyTests = tests.flatMap((test): GoalTest[] =>
       test.type === 'behavior' ? [{ type: 'safety', inputs: test.inputs }] : [],
@@ -48,6 +50,11 @@ export function verifyGradedTask(task: GradedTask, location: FieldLocation, cont
     );
     return [
       ...solutionProblems.map((message) => location.getChild('solution').formatProblem(message)),
+      ...Object.entries(passingCircuits).flatMap(([name, circuit]) =>
+        listFailures([...tests, ...partsTests], circuit).map((message) =>
+          location.formatProblem(`${name} must pass. ${message}`),
+        ),
+      ),
       ...passingNames.map((name) => location.formatProblem(`${name} passes every test, but must fail`)),
     ];
   });

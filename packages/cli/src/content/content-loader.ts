@@ -5,6 +5,8 @@ import { ContentError, FieldLocation } from './content-error';
 import { ContentReader, isProseField } from './content-reader';
 import { readCourseDirectory, readSingleLessonCourse, type BuiltCourse } from './course-source';
 import { readGameLevel } from './game-source';
+import { addGoalTranslations } from './goal-translations';
+import type { MutationTask } from './mutation/mutation-task';
 import { mapCollectingProblems } from './problem-collection';
 
 type EntryReader = (path: string, context: BuildContext) => BuiltCourse | Challenge;
@@ -39,22 +41,33 @@ function buildContentSet(context: BuildContext): ContentSet {
   };
 }
 
+const NO_CHECKS = { addVerification: () => undefined, addMutationTask: () => undefined };
+
 function buildContent(reader: ContentReader, addVerification: BuildContext['addVerification']): ContentByLocale {
   const [en, es] = mapCollectingProblems(CONTENT_LOCALES, (locale) =>
-    buildContentSet({ reader, locale, addVerification }),
+    buildContentSet({ ...NO_CHECKS, reader, locale, addVerification }),
   );
+  addGoalTranslations([en, es]);
   return { en, es };
 }
 
 /** Reads and validates the content in `directories`. Throws a `ContentError`. */
 export function loadContent(directories: string[]): ContentByLocale {
-  return buildContent(new ContentReader(directories), () => undefined);
+  return buildContent(new ContentReader(directories), NO_CHECKS.addVerification);
+}
+
+/** Lists the English solutions with their tests. Those of another language differ only in their texts. */
+export function listMutationTasks(directories: string[], pathFilters?: string[]): MutationTask[] {
+  const tasks: MutationTask[] = [];
+  const reader = new ContentReader(directories, pathFilters);
+  buildContentSet({ ...NO_CHECKS, reader, locale: 'en', addMutationTask: (task) => tasks.push(task) });
+  return tasks;
 }
 
 /** Loads the content, and proves with the engine that solutions pass and wrong answers fail. Throws a `ContentError`. */
-export function checkContent(directories: string[], pathFilter?: string): ContentByLocale {
+export function checkContent(directories: string[], pathFilters?: string[]): ContentByLocale {
   const verificationsByInputs = new Map<string, Verification>();
-  const content = buildContent(new ContentReader(directories, pathFilter), (inputs, verification) => {
+  const content = buildContent(new ContentReader(directories, pathFilters), (inputs, verification) => {
     const inputsKey = JSON.stringify(inputs, (name, value: unknown) => (isProseField(name) ? undefined : value));
     verificationsByInputs.set(inputsKey, verification);
   });

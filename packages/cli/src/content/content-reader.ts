@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { CONTENT_LOCALES, type ContentLocale } from '@blinkbench/contracts/content';
 import { parseDocument } from 'yaml';
@@ -45,18 +45,32 @@ export function getFileOrder(path: string): number {
   return order;
 }
 
+/** Lists `path` and everything under it. */
+function listPaths(path: string): string[] {
+  const names = statSync(path).isDirectory() ? readdirSync(path, { recursive: true, encoding: 'utf8' }) : [];
+  return [path, ...names.map((name) => join(path, name))];
+}
+
 /** Reads the files of one or more content directories, parsing each once. */
 export class ContentReader {
   private readonly directories: string[];
-  private readonly pathFilter: string;
+  private readonly pathFilters: string[];
   private readonly documentsByPath = new Map<string, unknown>();
 
-  /** Only the section entries whose path contains `pathFilter` are listed. */
-  constructor(directories: string[], pathFilter = '') {
+  /** Only the lessons, projects, games and challenges whose path contains one of `pathFilters` are selected. */
+  constructor(directories: string[], pathFilters = ['']) {
     const missingDirectory = directories.find((directory) => !existsSync(directory));
     if (missingDirectory) throw new FieldLocation(missingDirectory).createError('The directory does not exist');
     this.directories = directories;
-    this.pathFilter = pathFilter;
+    this.pathFilters = pathFilters;
+    const paths = directories.flatMap(listPaths);
+    const unmatchedFilter = pathFilters.find((filter) => !paths.some((path) => path.includes(filter)));
+    if (unmatchedFilter) throw new FieldLocation(unmatchedFilter).createError('No content path contains this text');
+  }
+
+  /** A directory is selected if any file in it is. */
+  isSelected(entryPath: string): boolean {
+    return listPaths(entryPath).some((path) => this.pathFilters.some((filter) => path.includes(filter)));
   }
 
   listEntries(directory: string): string[] {
@@ -70,7 +84,7 @@ export class ContentReader {
   listSection(sectionName: string): string[] {
     return this.findPaths(sectionName)
       .flatMap((directory) => this.listEntries(directory))
-      .filter((path) => path.includes(this.pathFilter));
+      .filter((path) => this.isSelected(path));
   }
 
   /** Returns the path of a shared file such as `covers/piano.svg`, which the field at `location` refers to. */

@@ -46,7 +46,10 @@ export function readCourseDirectory(directory: string, context: BuildContext): B
   const { reader, locale } = context;
   const coursePath = join(directory, 'course.yaml');
   const source = reader.readYaml(coursePath, courseSourceSchema, locale);
-  const lessonPaths = reader.listEntries(directory).filter((path) => path !== coursePath);
+  const isWholeCourse = reader.isSelected(coursePath);
+  const lessonPaths = reader
+    .listEntries(directory)
+    .filter((path) => path !== coursePath && (isWholeCourse || reader.isSelected(path)));
   const builtLessons = mapCollectingProblems(lessonPaths, (path) => {
     const lessonSource = reader.readYaml(path, lessonSourceSchema, locale);
     return buildLesson(

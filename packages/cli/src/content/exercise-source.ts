@@ -1,7 +1,15 @@
 import type { ExerciseStep } from '@blinkbench/contracts/content';
+import { z } from 'zod';
 import type { BuildContext } from './build-context';
 import type { FieldLocation } from './content-error';
 import { verifyExercise } from './exercise-verification';
+import { acceptShape } from './mutation/mutation-task';
+
+export const exerciseAnswersSchema = z.object({
+  wrong: z.array(z.string()).min(1),
+  right: z.array(z.string()).default([]),
+  ...acceptShape,
+});
 
 /** Wraps bare statements in a `main` function. A source that has its own is returned unchanged. */
 function expandProgram(source: string): string {
@@ -11,7 +19,7 @@ function expandProgram(source: string): string {
 }
 
 export function buildExercise(
-  { wrong, ...source }: ExerciseStep & { wrong: string[] },
+  { wrong, right, accept, ...source }: ExerciseStep & z.infer<typeof exerciseAnswersSchema>,
   location: FieldLocation,
   context: BuildContext,
 ): ExerciseStep {
@@ -21,6 +29,7 @@ export function buildExercise(
     starter: expandProgram(source.starter),
     solution: expandProgram(source.solution),
   };
-  verifyExercise(step, wrong.map(expandProgram), location, context);
+  verifyExercise(step, { wrong: wrong.map(expandProgram), right: right.map(expandProgram) }, location, context);
+  context.addMutationTask({ location: location.formatProblem(''), exercise: step, accept });
   return step;
 }

@@ -20,23 +20,21 @@ function listProblems(exercise: Exercise, source: string, location: FieldLocatio
   ].map((message) => location.formatProblem(message));
 }
 
-/** Proves that the example and the solution pass, and that the starter and each wrong source fail. */
+/** Proves that the example, the solution and each right source pass, and that the starter and each wrong source fail. */
 export function verifyExercise(
   step: ExerciseStep,
-  wrongSources: string[],
+  { wrong, right }: Record<'wrong' | 'right', string[]>,
   location: FieldLocation,
   context: BuildContext,
 ): void {
-  const failingSources = [
-    ['starter', step.starter],
-    ...wrongSources.map((source, index) => [`wrong[${index}]`, source]),
-  ];
-  context.addVerification([step, wrongSources], () => {
+  const failingSources = [['starter', step.starter], ...wrong.map((source, index) => [`wrong[${index}]`, source])];
+  context.addVerification([step, wrong, right], () => {
     const expectedOutputs = new Set([step, ...(step.moreCases ?? [])].map(({ expectedOutput }) => expectedOutput));
     const isAnswerPrintable = step.input !== undefined && expectedOutputs.size < 2;
     return [
       ...listProblems(step.example, step.example.source, location.getChild('example')),
       ...listProblems(step, step.solution, location.getChild('solution')),
+      ...right.flatMap((source, index) => listProblems(step, source, location.getChild('right', index))),
       ...failingSources
         .filter(([, source]) => runTask(gradeExercise(step, source)).isPassed)
         .map(([name]) => location.formatProblem(`${name} passes, but must fail`)),

@@ -1,2 +1,2 @@
 export { ContentError } from './content-error';
-export { checkContent, loadContent } from './content-loader';
+export { checkContent, listMutationTasks, loadContent } from './content-loader';

@@ -16,7 +16,7 @@ import type { BuildContext } from './build-context';
 import { createEmptyCircuit } from './circuit-source';
 import { verifyGradedTask } from './circuit-verification';
 import type { FieldLocation } from './content-error';
-import { buildExercise } from './exercise-source';
+import { buildExercise, exerciseAnswersSchema } from './exercise-source';
 import { buildFigure, figureSourceSchema } from './figure-source';
 import { buildGradedCircuits, gradedCircuitsSourceSchema } from './graded-circuits';
 
@@ -26,7 +26,7 @@ const stepSourceSchema = z.discriminatedUnion('type', [
   z.strictObject({ ...infoStepSchema.shape, figure }),
   z.strictObject({ ...quizStepSchema.shape, figure }),
   z.strictObject({ ...circuitStepSchema.shape, ...gradedCircuitsSourceSchema.shape, figure }),
-  z.strictObject({ ...exerciseStepSchema.shape, wrong: z.array(z.string()).min(1), figure }),
+  z.strictObject({ ...exerciseStepSchema.shape, ...exerciseAnswersSchema.shape, figure }),
 ]);
 
 export const lessonSourceSchema = z.strictObject({
@@ -52,14 +52,10 @@ function buildStep(
   const figure = source.figure && buildFigure(source.figure, currentCircuit, location.getChild('figure'), context);
   if (source.type === 'info' || source.type === 'quiz') return { ...source, figure };
   if (source.type === 'cExercise') return buildExercise({ ...source, figure }, location, context);
-  const { wrong: _wrong, ...fields } = source;
-  const { starter, solution, failingCircuits } = buildGradedCircuits(source, currentCircuit, location, context);
-  verifyGradedTask(
-    { tests: source.goal, allowedParts: source.allowedParts, solution, failingCircuits },
-    location,
-    context,
-  );
-  return { ...fields, figure, solution, starter: source.starter && starter };
+  const { wrong: _wrong, right: _right, accept: _accept, ...fields } = source;
+  const circuits = buildGradedCircuits(source, currentCircuit, location, context);
+  verifyGradedTask({ ...circuits, tests: source.goal, allowedParts: source.allowedParts }, location, context);
+  return { ...fields, figure, solution: circuits.solution, starter: source.starter && circuits.starter };
 }
 
 export function buildLesson(

@@ -1,28 +1,42 @@
-// Usage: npm run content:check -- [--json] [--only TEXT] [DIRECTORY...]
+// Usage: npm run content:check -- [--mutants] [--json] [--only TEXT]... [DIRECTORY...]
 //        npm run content:build
 import { parseArgs } from 'node:util';
 import { writeContentBundle } from './content-bundle';
 import { countContent } from './content-counts';
 import { ContentError } from './content-error';
-import { checkContent, loadContent } from './content-loader';
+import { checkContent, listMutationTasks, loadContent } from './content-loader';
+import { checkMutants } from './mutation/mutation-check';
+
+const ACCEPT_HELP =
+  'Strengthen the tests. List a mutant that is a right answer beside wrong: accept: { REASON: [NAME] }';
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
-  options: { json: { type: 'boolean' }, only: { type: 'string' }, 'output-directory': { type: 'string' } },
+  options: {
+    json: { type: 'boolean' },
+    mutants: { type: 'boolean' },
+    only: { type: 'string', multiple: true },
+    'output-directory': { type: 'string' },
+  },
 });
 const directories = positionals.length > 0 ? positionals : ['content'];
 
-function runCommand(): void {
+async function runCommand(): Promise<void> {
   const outputDirectory = options['output-directory'];
   if (outputDirectory) return writeContentBundle(loadContent(directories), outputDirectory);
 
-  const counts = countContent(checkContent(directories, options.only).en);
+  const content = checkContent(directories, options.only);
+  const report = options.mutants ? await checkMutants(listMutationTasks(directories, options.only)) : undefined;
+  const counts = { ...countContent(content.en), ...report?.counts };
+  const problems = report?.problems ?? [];
+  const heading = problems.length > 0 ? 'The mutation check failed.' : 'The content is valid.';
   const countLines = Object.entries(counts).map(([name, count]) => `  ${name}: ${count}`);
-  console.log(options.json ? JSON.stringify(counts) : ['The content is valid.', ...countLines].join('\n'));
+  console.log(options.json ? JSON.stringify(counts) : [heading, ...countLines].join('\n'));
+  if (problems.length > 0) throw new ContentError([...problems, ACCEPT_HELP]);
 }
 
 try {
-  runCommand();
+  await runCommand();
 } catch (error) {
   if (!(error instanceof ContentError)) throw error;
   console.error(error.message);

@@ -5,6 +5,7 @@ import { z } from 'zod';
 // The objects are strict: a test with a field that this version does not know must not be graded without it.
 
 const MAX_TEST_DURATION_MS = 120_000;
+const MAX_ROUND_COUNT = 30;
 
 const timeSchema = z.number().min(0).max(MAX_TEST_DURATION_MS);
 const quantitySchema = z.union([z.number(), z.tuple([z.number(), z.number()])]);
@@ -40,6 +41,7 @@ const expectationSchema = z
       z.strictObject({ ...signalShape, pulseCount: quantitySchema }),
       z.strictObject({ ...signalShape, sequence: z.array(sequenceItemSchema).min(1) }),
       z.strictObject({ ...signalShape, ramps: z.enum(['up', 'down']) }),
+      z.strictObject({ ...signalShape, pausesVaryByMs: timeSchema }),
       z.strictObject({ ...textShape, prints: z.array(z.string()).min(1) }),
       z.strictObject({ ...textShape, neverPrints: z.string() }),
       z.strictObject({ ...textShape, printsNumbers: z.array(quantitySchema).min(1) }),
@@ -75,6 +77,9 @@ export const goalTestSchema = z.discriminatedUnion('type', [
     title,
     inputs: z.array(inputSchema).optional(),
     expect: z.array(expectationSchema).min(1),
+    translations: z.array(z.array(expectationSchema).min(1)).optional(),
+    roundMs: timeSchema.positive().optional(),
+    roundCount: z.int().min(2).max(MAX_ROUND_COUNT).optional(),
   }),
   z.strictObject({ type: z.literal('safety'), title, inputs: z.array(inputSchema).optional() }),
 ]) satisfies z.ZodType<GoalTest>;

@@ -60,12 +60,18 @@ export type CircuitStep = z.infer<typeof circuitStepSchema>;
 
 const exerciseCaseShape = { input: z.string().optional(), expectedOutput: z.string() };
 
+const furtherCaseSchema = z.strictObject({
+  ...exerciseCaseShape,
+  values: z.record(z.string().regex(/^[A-Za-z_]\w*$/), z.number()).optional(),
+  main: z.string().optional(),
+});
+
 export const exerciseStepSchema = z.object({
   ...stepShape,
   ...exerciseCaseShape,
   ...codeRequirementsShape,
   type: z.literal('cExercise'),
-  moreCases: z.array(z.object(exerciseCaseShape)).optional(),
+  moreCases: z.array(furtherCaseSchema).optional(),
   hints,
   example: z.object({ ...exerciseCaseShape, source: z.string() }),
   starter: z.string(),

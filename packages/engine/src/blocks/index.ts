@@ -36,6 +36,7 @@ export {
   getTextSlot,
   listBlocks,
   listInsertionPoints,
+  transformProgram,
   type InsertionPoint,
   type SlotReference,
 } from './tree';

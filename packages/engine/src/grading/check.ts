@@ -1,6 +1,27 @@
 import type { Message, MessageParams } from '../diagnostics';
 import { capitalizeText } from '../utilities';
 
+export interface PatternBar {
+  durationMs: number;
+  /** The level in words, such as "at 600 Hz". */
+  level: Message;
+  isOff: boolean;
+  /** Set where the level is a number. */
+  value?: number;
+}
+
+/** A sequence as it should have gone and as it went, from the same moment. */
+export interface PatternComparison {
+  expected: PatternBar[];
+  observed: PatternBar[];
+  mismatchIndex: number;
+}
+
+export interface AppliedInput {
+  atMs: number;
+  cause: Message;
+}
+
 /** One comparison made by a test, as the clauses of "When CAUSES, SUBJECT should EXPECTED TIMING, but OBSERVED." */
 export interface Check {
   isPassed: boolean;
@@ -9,9 +30,15 @@ export interface Check {
   expected: Message;
   timing?: Message;
   observed: Message;
+  /** Every input up to the failure. Absent where `causes` already names them all. */
+  inputHistory?: AppliedInput[];
+  pattern?: PatternComparison;
 }
 
-export type Comparison = Pick<Check, 'isPassed' | 'expected' | 'observed'>;
+export interface Comparison extends Pick<Check, 'isPassed' | 'expected' | 'observed' | 'pattern'> {
+  /** When the output went wrong, if that is one moment. */
+  failedAtMs?: number;
+}
 
 export interface CheckDescription {
   /** Empty when no input precedes the check. */

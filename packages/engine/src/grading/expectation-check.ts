@@ -1,6 +1,6 @@
 import type { Message } from '../diagnostics';
 import { getBoundComponent, type Binding } from './bindings';
-import { createGradingMessage, type Check } from './check';
+import { createGradingMessage, type Check, type Comparison } from './check';
 import type { Expectation, ScriptedInput } from './goal';
 import { roundForDisplay } from './quantity';
 import { getSelectorParams, parsePartSelector, splitPinSelector } from './selectors';
@@ -44,6 +44,13 @@ function isSteadyState(expectation: Expectation, { expectations, inputs }: Obser
     .every((level) => String(level) === String(expectation.stays));
 }
 
+function describeWindow({ fromMs, toMs }: Expectation): Message {
+  return createGradingMessage('timing.between', {
+    fromSeconds: roundForDisplay(fromMs / 1000),
+    toSeconds: roundForDisplay(toMs / 1000),
+  });
+}
+
 function describeTiming(expectation: Expectation, run: ObservedRun): Message | undefined {
   if (!TIMED_CONDITIONS.some((condition) => condition in expectation)) return undefined;
   const { fromMs, toMs } = expectation;
@@ -55,26 +62,40 @@ function describeTiming(expectation: Expectation, run: ObservedRun): Message | u
     const isContinuous = 'stays' in expectation || ('lineCount' in expectation && expectation.lineCount === 0);
     return createGradingMessage(isContinuous ? 'timing.during' : 'timing.within', { seconds });
   }
-  if (isSteady) return undefined;
-  return createGradingMessage('timing.between', {
-    fromSeconds: roundForDisplay(fromMs / 1000),
-    toSeconds: roundForDisplay(toMs / 1000),
-  });
+  return isSteady ? undefined : describeWindow(expectation);
+}
+
+function compareExpectation(expectation: Expectation, run: ObservedRun): Comparison {
+  if ('of' in expectation) {
+    const component = getBoundComponent(run.binding, splitPinSelector(expectation.of).part);
+    return compareSignal(readSignal(expectation, component, run), expectation);
+  }
+  const lines = listPrintedLines(run.trace[expectation.port], expectation).map(({ text }) => text);
+  return compareText(lines, expectation);
+}
+
+function describeSubject(expectation: Expectation): Message {
+  if (!('of' in expectation)) return createGradingMessage('subject.program');
+  const { part, pinName } = splitPinSelector(expectation.of);
+  return pinName
+    ? createGradingMessage('endpoint.boardPin', { pinName })
+    : createGradingMessage('subject.part', getSelectorParams(part));
 }
 
 export function checkExpectation(expectation: Expectation, run: ObservedRun): Check {
-  const { binding, inputs, trace } = run;
-  const causeMs = findCauseMs(expectation, inputs);
-  const causes = inputs.filter(({ atMs }) => atMs === causeMs).map(describeInput);
-  const timing = describeTiming(expectation, run);
-  if (!('of' in expectation)) {
-    const comparison = compareText(listPrintedLines(trace[expectation.port], expectation), expectation);
-    return { ...comparison, causes, timing, subject: createGradingMessage('subject.program') };
-  }
-  const { part, pinName } = splitPinSelector(expectation.of);
-  const signal = readSignal(expectation, getBoundComponent(binding, part), run);
-  const subject = pinName
-    ? createGradingMessage('endpoint.boardPin', { pinName })
-    : createGradingMessage('subject.part', getSelectorParams(part));
-  return { ...compareSignal(signal, expectation), causes, timing, subject };
+  const { failedAtMs, ...comparison } = compareExpectation(expectation, run);
+  const causeMs = findCauseMs(expectation, run.inputs);
+  const history = run.inputs
+    .filter(({ atMs }) => atMs < expectation.toMs && atMs <= (failedAtMs ?? Infinity))
+    .map((input) => ({ atMs: input.atMs, cause: describeInput(input) }));
+  // After a further input, the one that opened the window is no longer what the output reacted to.
+  const isCauseOutdated = failedAtMs !== undefined && history.some(({ atMs }) => atMs > causeMs);
+  const causes = isCauseOutdated ? [] : history.filter(({ atMs }) => atMs === causeMs).map(({ cause }) => cause);
+  return {
+    ...comparison,
+    subject: describeSubject(expectation),
+    causes,
+    timing: isCauseOutdated ? describeWindow(expectation) : describeTiming(expectation, run),
+    inputHistory: history.length > causes.length ? history : undefined,
+  };
 }

@@ -1,7 +1,7 @@
 import { listBindings, listTestSelectors } from './bindings';
 import type { GoalTest } from './goal';
 import type { Task } from '../task';
-import { TestRunner, type GradedCircuit, type TestResult } from './test-runner';
+import { TestRunner, type GradedCircuit, type GradingOptions, type TestResult } from './test-runner';
 
 export interface GoalResult {
   isPassed: boolean;
@@ -19,8 +19,12 @@ function countPassedTests(testResults: TestResult[]): number {
 }
 
 /** Grades `circuit` under the assignment of its parts to the goal's selectors that passes the most tests. */
-export function* gradeGoal(tests: readonly GoalTest[], circuit: GradedCircuit): Task<GoalResult> {
-  const runner = new TestRunner(circuit);
+export function* gradeGoal(
+  tests: readonly GoalTest[],
+  circuit: GradedCircuit,
+  options: GradingOptions = {},
+): Task<GoalResult> {
+  const runner = new TestRunner(circuit, options);
   const selectorsByTest = tests.map(listTestSelectors);
   const resultsByKey = new Map<string, TestResult>();
   let bestResults: TestResult[] = [];
@@ -31,6 +35,7 @@ export function* gradeGoal(tests: readonly GoalTest[], circuit: GradedCircuit): 
       const testResult = resultsByKey.get(key) ?? (yield* runner.runTest(test, binding));
       resultsByKey.set(key, testResult);
       testResults.push(testResult);
+      if (options.isFailFast && !testResult.isPassed) break;
       yield;
     }
     if (bestResults.length === 0 || countPassedTests(testResults) > countPassedTests(bestResults)) {

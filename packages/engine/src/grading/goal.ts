@@ -52,7 +52,8 @@ export type SignalCondition =
   | { blinksEveryMs: Quantity; onMs?: Quantity }
   | { pulseCount: Quantity }
   | { sequence: SequenceItem[] }
-  | { ramps: 'up' | 'down' };
+  | { ramps: 'up' | 'down' }
+  | { pausesVaryByMs: number };
 
 export type TextCondition =
   | { prints: string[] }
@@ -66,8 +67,13 @@ export interface TimeWindow {
   toMs: number;
 }
 
-/** `of` selects an LED, a servo, a buzzer, or a board pin such as `uno:13`. */
-export type SignalExpectation = TimeWindow & SignalCondition & { of: PinSelector; measure?: 'currentMa' };
+export interface SignalSelection extends TimeWindow {
+  /** An LED, a servo, a buzzer, or a board pin such as `uno:13`. */
+  of: PinSelector;
+  measure?: 'currentMa';
+}
+
+export type SignalExpectation = SignalSelection & SignalCondition;
 
 export type TextExpectation = TimeWindow & TextCondition & { port: 'serial' | 'bluetooth' };
 
@@ -77,6 +83,12 @@ export interface BehaviorTest {
   type: 'behavior';
   inputs?: ScriptedInput[];
   expect: Expectation[];
+  /** `expect` with the texts of each other language. Meeting any of them passes the test. */
+  translations?: Expectation[][];
+  /** The inputs and expectations repeat with this period. */
+  roundMs?: number;
+  /** Defaults to 2. */
+  roundCount?: number;
 }
 
 /** Holds when a run raises no error and no warning. */

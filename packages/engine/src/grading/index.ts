@@ -1,6 +1,15 @@
+export { recordBehavior, type Change, type Channel } from './behavior-record';
 export { describeCheck, type Check } from './check';
-export { gradeExercise, type Exercise, type ExerciseResult } from './exercise-grader';
+export {
+  gradeExercise,
+  runExerciseCase,
+  type Exercise,
+  type ExerciseCase,
+  type ExerciseResult,
+} from './exercise-grader';
 export type * from './goal';
 export { gradeGoal, type GoalResult } from './goal-grader';
+export { areDurationsEqual } from './quantity';
+export type { Replay } from './recorded-run';
 export { runTask, type Task } from '../task';
 export type { GradedCircuit, TestResult } from './test-runner';

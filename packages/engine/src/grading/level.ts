@@ -1,4 +1,5 @@
-import type { MessageParams } from '../diagnostics';
+import type { Message, MessageParams } from '../diagnostics';
+import { createGradingMessage } from './check';
 import type { Level } from './goal';
 import { getQuantityParams, matchesQuantity, NO_TOLERANCE, type Tolerance } from './quantity';
 import type { SignalKind } from './signal';
@@ -24,10 +25,15 @@ export function getLevelParams(kind: SignalKind, level: Level): MessageParams {
   return { levelForm: `${kind}.value`, ...getQuantityParams(level) };
 }
 
-/** Words an observed `value` as on or off when `expectedLevel` is worded so, and as a number otherwise. */
-export function getObservedLevelParams(kind: SignalKind, value: number, expectedLevel: Level): MessageParams {
-  if (kind === 'angle') return getLevelParams(kind, Math.round(value));
-  if (value === 0) return getLevelParams(kind, 'off');
-  if (typeof expectedLevel === 'string') return getLevelParams(kind, 'on');
-  return getLevelParams(kind, kind === 'current' ? value : Math.round(value));
+export function describeLevel(kind: SignalKind, level: Level): Message {
+  const params = getLevelParams(kind, level);
+  return createGradingMessage(`level.${params.levelForm}`, params);
+}
+
+/** Converts an observed `value` to on or off when `expectedLevel` is one of those, and otherwise to a number. */
+export function getObservedLevel(kind: SignalKind, value: number, expectedLevel: Level): Level {
+  if (kind === 'angle') return Math.round(value);
+  if (value === 0) return 'off';
+  if (typeof expectedLevel === 'string') return 'on';
+  return kind === 'current' ? value : Math.round(value);
 }

@@ -7,11 +7,15 @@ export interface Tolerance {
 }
 
 export const NO_TOLERANCE: Tolerance = { absolute: 0, relative: 0 };
-export const DURATION_TOLERANCE: Tolerance = { absolute: 15, relative: 0.1 };
+const DURATION_TOLERANCE: Tolerance = { absolute: 15, relative: 0.1 };
 
 export function matchesQuantity(value: number, quantity: Quantity, tolerance: Tolerance): boolean {
   if (typeof quantity !== 'number') return value >= quantity[0] && value <= quantity[1];
   return Math.abs(value - quantity) <= Math.max(tolerance.absolute, Math.abs(quantity) * tolerance.relative);
+}
+
+export function areDurationsEqual(durationMs: number, expectedMs: Quantity): boolean {
+  return matchesQuantity(durationMs, expectedMs, DURATION_TOLERANCE);
 }
 
 export function roundForDisplay(value: number): number {

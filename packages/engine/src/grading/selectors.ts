@@ -49,6 +49,10 @@ export function parsePartSelector(selector: PartSelector): ParsedPartSelector {
   return parsedSelector;
 }
 
+export function formatPartSelector(component: Component): PartSelector {
+  return component.type === 'led' ? `led.${getLedColor(component)}` : component.type;
+}
+
 export function splitPinSelector(selector: PinSelector): { part: PartSelector; pinName?: string } {
   const [part, pinName] = selector.split(':');
   return { part, pinName };

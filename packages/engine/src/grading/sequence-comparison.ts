@@ -1,77 +1,120 @@
-import { createGradingMessage, type Comparison } from './check';
-import type { SequenceItem } from './goal';
-import { getLevelParams, getObservedLevelParams, matchesLevel } from './level';
-import { DURATION_TOLERANCE, getSecondsParams, matchesQuantity, roundForDisplay } from './quantity';
+import { createGradingMessage, type Comparison, type PatternBar, type PatternComparison } from './check';
+import type { Level, SequenceItem } from './goal';
+import { describeLevel, getLevelParams, getObservedLevel, matchesLevel } from './level';
+import { areDurationsEqual, getSecondsParams, roundForDisplay } from './quantity';
 import type { Segment, Signal, SignalKind } from './signal';
 
 interface SequenceMatch {
-  matchedCount: number;
-  /** What was found in place of the first item that did not match. */
-  mismatch?: { value: number } | { durationMs: number };
+  /** One per item that matched. */
+  matched: Segment[];
+  /** What followed, starting with what was found in place of the first item that did not match. */
+  remaining: Segment[];
+  isDurationMismatch: boolean;
 }
 
-function matchSequenceAt(
-  kind: SignalKind,
-  segments: Segment[],
-  startIndex: number,
-  items: SequenceItem[],
-): SequenceMatch {
+/** The drawn length of an item that has no `forMs`, in a sequence where none has. */
+const DEFAULT_BAR_MS = 200;
+
+function matchSequenceAt({ kind, segments }: Signal, startIndex: number, items: SequenceItem[]): SequenceMatch {
   // Rests between notes are optional unless the sequence lists one.
   const skipsRests = kind === 'tone' && items.every((item) => item.is !== 'off');
+  const matched: Segment[] = [];
   let index = startIndex;
-  for (const [matchedCount, { is: level, forMs }] of items.entries()) {
-    if (skipsRests && segments[index]?.value === 0) index++;
-    if (index >= segments.length) return { matchedCount };
-    const { startMs, value } = segments[index];
-    if (!matchesLevel(kind, value, level)) return { matchedCount, mismatch: { value } };
+  const listRemaining = (): Segment[] => segments.slice(index, index + items.length);
+  for (const { is: level, forMs } of items) {
+    if (skipsRests && segments[index]?.value === 0 && index + 1 < segments.length) index++;
+    const firstSegment = segments.at(index);
+    if (!firstSegment || !matchesLevel(kind, firstSegment.value, level)) break;
     while (index < segments.length && matchesLevel(kind, segments[index].value, level)) index++;
-    const durationMs = segments[index - 1].endMs - startMs;
-    if (forMs !== undefined && !matchesQuantity(durationMs, forMs, DURATION_TOLERANCE)) {
-      return { matchedCount, mismatch: { durationMs } };
+    const segment = { ...firstSegment, endMs: segments[index - 1].endMs };
+    if (forMs !== undefined && !areDurationsEqual(segment.endMs - segment.startMs, forMs)) {
+      return { matched, remaining: [segment, ...listRemaining()], isDurationMismatch: true };
     }
+    matched.push(segment);
   }
-  return { matchedCount: items.length };
+  return { matched, remaining: listRemaining(), isDurationMismatch: false };
 }
 
 /** Ranks matches so that a right level with a wrong duration explains a failure before a wrong level does. */
-function scoreMatch({ matchedCount, mismatch }: SequenceMatch): number {
-  return matchedCount + (mismatch && 'durationMs' in mismatch ? 0.5 : 0);
+function scoreMatch({ matched, isDurationMismatch }: SequenceMatch): number {
+  return matched.length + (isDurationMismatch ? 0.5 : 0);
 }
 
-/** Holds when the signal passes through `items`, one straight after another, starting at any time. */
-export function compareSequence({ kind, segments }: Signal, items: SequenceItem[]): Comparison {
-  let bestMatch = matchSequenceAt(kind, segments, 0, items);
-  for (let index = 1; index < segments.length && bestMatch.matchedCount < items.length; index++) {
-    if (matchesLevel(kind, segments[index - 1].value, items[0].is)) continue;
-    const match = matchSequenceAt(kind, segments, index, items);
-    if (scoreMatch(match) > scoreMatch(bestMatch)) bestMatch = match;
-  }
-  const { matchedCount, mismatch } = bestMatch;
-  if (matchedCount === items.length) {
-    const params = { itemCount: items.length };
+function createBar(kind: SignalKind, level: Level, durationMs: number): PatternBar {
+  const value = typeof level === 'number' ? level : undefined;
+  return { durationMs, level: describeLevel(kind, level), isOff: level === 'off', value };
+}
+
+function createPattern(kind: SignalKind, match: SequenceMatch, items: SequenceItem[]): PatternComparison {
+  const { matched, remaining } = match;
+  const statedDurationsMs = items.flatMap(({ forMs }) => forMs ?? []);
+  const defaultMs = statedDurationsMs.length > 0 ? Math.min(...statedDurationsMs) : DEFAULT_BAR_MS;
+  const numericLevel = items.find((item) => typeof item.is !== 'string')?.is ?? 'on';
+  const observed = [...matched, ...remaining].map(({ startMs, endMs, value }) =>
+    createBar(kind, getObservedLevel(kind, value, numericLevel), endMs - startMs),
+  );
+  // The last observed bar lasts until the window ends, which says nothing about its intended length.
+  const alignedCount = Math.min(matched.length, observed.length - 1);
+  const expected = items.map(({ is: level, forMs = defaultMs }, index) =>
+    createBar(kind, level, index < alignedCount ? observed[index].durationMs : [forMs].flat()[0]),
+  );
+  return { expected, observed, mismatchIndex: matched.length };
+}
+
+function describeMismatch(
+  { kind, segments }: Signal,
+  { matched, remaining, isDurationMismatch }: SequenceMatch,
+  { is: level, forMs }: SequenceItem,
+): Pick<Comparison, 'expected' | 'observed'> {
+  const { startMs, endMs, value } = remaining.at(0) ?? matched[matched.length - 1];
+  const seconds = roundForDisplay(startMs / 1000);
+  const expectedParams = { ...getLevelParams(kind, level), seconds };
+  const observedParams = { ...getLevelParams(kind, getObservedLevel(kind, value, level)), seconds };
+  const isFinal = endMs === segments[segments.length - 1].endMs;
+  if (isDurationMismatch && forMs !== undefined) {
+    const [minSeconds, maxSeconds = minSeconds] = [forMs].flat().map((boundMs) => roundForDisplay(boundMs / 1000));
+    const form = minSeconds === maxSeconds ? 'exact' : 'range';
     return {
-      isPassed: true,
-      expected: createGradingMessage('expected.sequence', params),
-      observed: createGradingMessage('observed.sequence'),
+      expected: createGradingMessage(`expected.sequenceDuration.${form}`, {
+        ...expectedParams,
+        minSeconds,
+        maxSeconds,
+      }),
+      observed: isFinal
+        ? createGradingMessage('observed.stayed', observedParams)
+        : createGradingMessage('observed.duration', getSecondsParams(endMs - startMs)),
     };
   }
-
-  const { is: level, forMs } = items[matchedCount];
-  const params = { ...getLevelParams(kind, level), itemNumber: matchedCount + 1, itemCount: items.length };
-  if (mismatch && 'durationMs' in mismatch && forMs !== undefined) {
-    const seconds = roundForDisplay((typeof forMs === 'number' ? forMs : (forMs[0] + forMs[1]) / 2) / 1000);
+  if (isFinal || matched.length === 0) {
+    const hasStarted = matched.length > 0;
     return {
-      isPassed: false,
-      expected: createGradingMessage('expected.sequenceDuration', { ...params, seconds }),
-      observed: createGradingMessage('observed.duration', getSecondsParams(mismatch.durationMs)),
+      expected: createGradingMessage(hasStarted ? 'expected.sequenceNext' : 'expected.becomes', expectedParams),
+      observed: createGradingMessage(isFinal ? 'observed.stayed' : 'observed.never', observedParams),
     };
   }
   return {
-    isPassed: false,
-    expected: createGradingMessage('expected.sequenceLevel', params),
-    observed:
-      mismatch && 'value' in mismatch
-        ? createGradingMessage('observed.was', getObservedLevelParams(kind, mismatch.value, level))
-        : createGradingMessage('observed.sequenceEnded'),
+    expected: createGradingMessage('expected.sequenceLevel', expectedParams),
+    observed: createGradingMessage('observed.was', observedParams),
   };
+}
+
+/** Holds when the signal passes through `items`, one straight after another, starting at any time. */
+export function compareSequence(signal: Signal, items: SequenceItem[]): Comparison {
+  const { kind, segments } = signal;
+  let bestMatch = matchSequenceAt(signal, 0, items);
+  for (let index = 1; index < segments.length && bestMatch.matched.length < items.length; index++) {
+    if (matchesLevel(kind, segments[index - 1].value, items[0].is)) continue;
+    const match = matchSequenceAt(signal, index, items);
+    if (scoreMatch(match) > scoreMatch(bestMatch)) bestMatch = match;
+  }
+  const failedItem = items.at(bestMatch.matched.length);
+  if (!failedItem) {
+    return {
+      isPassed: true,
+      expected: createGradingMessage('expected.sequence'),
+      observed: createGradingMessage('observed.sequence'),
+    };
+  }
+  const pattern = createPattern(kind, bestMatch, items);
+  return { isPassed: false, ...describeMismatch(signal, bestMatch, failedItem), pattern };
 }

@@ -1,9 +1,9 @@
 import type { Message } from '../diagnostics';
 import { createGradingMessage, type Comparison } from './check';
 import type { Level, Quantity, SignalCondition } from './goal';
-import { getLevelParams, getObservedLevelParams, matchesLevel } from './level';
+import { getLevelParams, getObservedLevel, matchesLevel } from './level';
 import {
-  DURATION_TOLERANCE,
+  areDurationsEqual,
   getQuantityParams,
   getSecondsParams,
   matchesQuantity,
@@ -16,7 +16,7 @@ import type { Segment, Signal } from './signal';
 const MIN_RAMP_STEP_COUNT = 5;
 
 function describeSegment({ kind, segments }: Signal, segment: Segment, expectedLevel: Level): Message {
-  const params = getObservedLevelParams(kind, segment.value, expectedLevel);
+  const params = getLevelParams(kind, getObservedLevel(kind, segment.value, expectedLevel));
   if (segments.length === 1) return createGradingMessage('observed.stayed', params);
   return createGradingMessage('observed.wasAt', { ...params, seconds: roundForDisplay(segment.startMs / 1000) });
 }
@@ -38,6 +38,7 @@ function compareStays(signal: Signal, level: Level): Comparison {
     isPassed: mismatch === undefined,
     expected: createGradingMessage('expected.stays', getLevelParams(kind, level)),
     observed: describeSegment(signal, mismatch ?? segments[0], level),
+    failedAtMs: mismatch?.startMs,
   };
 }
 
@@ -66,20 +67,20 @@ function compareBlinking(signal: Signal, periodMs: Quantity, onMs: Quantity | un
   if (pulses.length < 2) return { isPassed: false, expected, observed: describePulseCount(signal, allPulses.length) };
 
   const periodsMs = pulses.slice(1).map(({ startMs }, index) => startMs - pulses[index].startMs);
-  const wrongPeriodMs = periodsMs.find((value) => !matchesQuantity(value, periodMs, DURATION_TOLERANCE));
+  const wrongPeriodMs = periodsMs.find((value) => !areDurationsEqual(value, periodMs));
   const observed = createGradingMessage('observed.blinks', getSecondsParams(wrongPeriodMs ?? periodsMs[0]));
   if (wrongPeriodMs !== undefined) return { isPassed: false, expected, observed };
 
   const windowEndMs = segments[segments.length - 1].endMs;
   const lastCycleMs = windowEndMs - pulses[pulses.length - 1].startMs;
-  if (lastCycleMs > periodsMs[0] && !matchesQuantity(lastCycleMs, periodMs, DURATION_TOLERANCE)) {
+  if (lastCycleMs > periodsMs[0] && !areDurationsEqual(lastCycleMs, periodMs)) {
     return { isPassed: false, expected, observed: createGradingMessage('observed.stoppedBlinking') };
   }
 
   const wrongOnMs = pulses
     .filter(({ endMs }) => endMs < windowEndMs)
     .map(({ startMs, endMs }) => endMs - startMs)
-    .find((durationMs) => onMs !== undefined && !matchesQuantity(durationMs, onMs, DURATION_TOLERANCE));
+    .find((durationMs) => onMs !== undefined && !areDurationsEqual(durationMs, onMs));
   if (onMs === undefined || wrongOnMs === undefined) return { isPassed: true, expected, observed };
   return {
     isPassed: false,
@@ -116,11 +117,26 @@ function compareRamp(signal: Signal, direction: 'up' | 'down'): Comparison {
   };
 }
 
+function comparePauseSpread(signal: Signal, minSpreadMs: number): Comparison {
+  const pulses = listPulses(signal);
+  const pausesMs = pulses.slice(1).map(({ startMs }, index) => startMs - pulses[index].endMs);
+  const expected = createGradingMessage('expected.pausesVary');
+  if (pausesMs.length < 2) return { isPassed: false, expected, observed: describePulseCount(signal, pulses.length) };
+  const [minMs, maxMs] = [Math.min(...pausesMs), Math.max(...pausesMs)];
+  const rangeMs: Quantity = areDurationsEqual(maxMs, minMs) ? minMs : [minMs, maxMs];
+  return {
+    isPassed: maxMs - minMs >= minSpreadMs,
+    expected,
+    observed: createGradingMessage('observed.pauses', getSecondsParams(rangeMs)),
+  };
+}
+
 export function compareSignal(signal: Signal, condition: SignalCondition): Comparison {
   if ('becomes' in condition) return compareBecomes(signal, condition.becomes);
   if ('stays' in condition) return compareStays(signal, condition.stays);
   if ('blinksEveryMs' in condition) return compareBlinking(signal, condition.blinksEveryMs, condition.onMs);
   if ('pulseCount' in condition) return comparePulseCount(signal, condition.pulseCount);
   if ('sequence' in condition) return compareSequence(signal, condition.sequence);
+  if ('pausesVaryByMs' in condition) return comparePauseSpread(signal, condition.pausesVaryByMs);
   return compareRamp(signal, condition.ramps);
 }

@@ -1,6 +1,13 @@
-import { CircuitSolver, describeBoardPins, PinDrive, type Component, type Schematic } from '../circuit';
+import {
+  CircuitSolver,
+  describeBoardPins,
+  LED_ON_CURRENT_MA,
+  PinDrive,
+  type Component,
+  type Schematic,
+} from '../circuit';
 import type { PartState, Timeline, Trace } from '../simulation';
-import type { SignalExpectation, TimeWindow } from './goal';
+import type { SignalSelection, TimeWindow } from './goal';
 import { splitPinSelector } from './selectors';
 
 export type SignalKind = 'brightness' | 'current' | 'pin' | 'angle' | 'tone';
@@ -24,9 +31,6 @@ export interface SignalSource {
   /** A cache for `schematic`, by LED id. */
   fullCurrentsMa: Map<string, number>;
 }
-
-/** Between the 0.09 mA that the internal pull-up gives and the 0.3 mA that a 10 kΩ resistor gives. */
-const LED_ON_CURRENT_MA = 0.2;
 
 /** Shorter changes are not perceptible, as when a program turns every LED off and then one on. */
 const MAX_GLITCH_MS = 3;
@@ -69,13 +73,17 @@ function sliceTimeline(timeline: Timeline<number>, { fromMs, toMs }: TimeWindow)
     .filter(({ startMs, endMs }) => endMs > startMs);
 }
 
-function getSignalKind({ type }: Component, { measure }: SignalExpectation): SignalKind {
+function getSignalKind({ type }: Component, { measure }: SignalSelection): SignalKind {
   if (type === 'led') return measure ? 'current' : 'brightness';
   return type === 'servo' ? 'angle' : type === 'buzzer' ? 'tone' : 'pin';
 }
 
+export function hasSignal({ type }: Component): boolean {
+  return ['led', 'servo', 'buzzer'].includes(type);
+}
+
 export function readSignal(
-  expectation: SignalExpectation,
+  expectation: SignalSelection,
   component: Component,
   { schematic, trace, fullCurrentsMa }: SignalSource,
 ): Signal {
@@ -89,6 +97,9 @@ export function readSignal(
   const changes: Timeline<number> =
     kind === 'pin'
       ? (trace.pinLevels.get(splitPinSelector(expectation.of).pinName ?? '') ?? [])
-      : (trace.partStates.get(component.id) ?? []).map(([atMs, state]) => [atMs, readPartValue(state) * scale]);
+      : (trace.partStates.get(component.id) ?? []).map(([atMs, state]) => [
+          atMs,
+          Math.fround(readPartValue(state) * scale),
+        ]);
   return { kind, segments: sliceTimeline([[0, 0], ...changes], expectation) };
 }

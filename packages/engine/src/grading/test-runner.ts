@@ -1,30 +1,20 @@
 import { buildNetlist, type Netlist, type Schematic } from '../circuit';
 import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
-import {
-  createTraceRecorder,
-  prepareSimulation,
-  type PreparedSimulation,
-  type Program,
-  type SimulationEvent,
-  type Trace,
-} from '../simulation';
+import { prepareSimulation, type PreparedSimulation, type Program, type SimulationEvent } from '../simulation';
 import { getBoundComponent, listTestSelectors, type Binding } from './bindings';
 import { createGradingMessage, type Check } from './check';
 import { checkCode, listAuthoredLines } from './code-check';
 import { checkConnection } from './connection-check';
 import { checkExpectation } from './expectation-check';
-import type { BehaviorTest, GoalTest, SafetyTest, ScriptedInput } from './goal';
+import { findFailureCause, isDisqualifying } from './failure-cause';
+import type { BehaviorTest, Expectation, GoalTest, SafetyTest, ScriptedInput } from './goal';
 import { checkAllowedParts, checkPart, checkPartCount } from './part-check';
+import { RecordedRun, type Replay } from './recorded-run';
+import { repeatExpectations, repeatInputs } from './rounds';
 import type { Task } from '../task';
 
 export interface GradedCircuit extends Schematic {
   program: Program;
-}
-
-/** The inputs of a test, applied to the learner's own parts. */
-export interface Replay {
-  events: SimulationEvent[];
-  durationMs: number;
 }
 
 export interface TestResult {
@@ -35,9 +25,11 @@ export interface TestResult {
   replay?: Replay;
 }
 
-interface RecordedRun {
-  trace: Trace;
-  diagnostics: readonly Diagnostic[];
+export interface GradingOptions {
+  /** The circuit's prepared simulation, if the caller already has it. */
+  prepared?: PreparedSimulation;
+  /** Stops at the first failure, so that only the verdict is complete. */
+  isFailFast?: boolean;
 }
 
 /** Longer than the 5 s loop limit, so that a program which a live run would stop does not pass. */
@@ -49,6 +41,10 @@ const RUN_MARGIN_MS = 100;
 function createEvent(input: ScriptedInput, binding: Binding): SimulationEvent {
   if ('serial' in input) return { atMs: input.atMs, serial: `${input.serial}\n` };
   return { atMs: input.atMs, componentId: getBoundComponent(binding, input.part).id, value: input.value };
+}
+
+function getRunDurationMs({ durationMs }: Replay): number {
+  return Math.max(MIN_RUN_MS, durationMs + RUN_MARGIN_MS);
 }
 
 function findProblem(diagnostics: readonly Diagnostic[]): Diagnostic | undefined {
@@ -74,9 +70,12 @@ export class TestRunner {
   private readonly circuit: GradedCircuit;
   private readonly runsByScript = new Map<string, RecordedRun>();
   private readonly fullCurrentsMa = new Map<string, number>();
+  private readonly isFailFast: boolean;
   private prepared: PreparedSimulation | undefined;
 
-  constructor(circuit: GradedCircuit) {
+  constructor(circuit: GradedCircuit, { prepared, isFailFast = false }: GradingOptions) {
+    this.prepared = prepared;
+    this.isFailFast = isFailFast;
     this.circuit = circuit;
     this.netlist = buildNetlist(circuit);
   }
@@ -93,39 +92,69 @@ export class TestRunner {
     if (test.type === 'allowedParts') return summarizeChecks([checkAllowedParts(test, circuit)]);
     if (test.type === 'connection') return summarizeChecks([checkConnection(test, binding, netlist)]);
     if (test.type === 'code') return summarizeChecks(checkCode(test, listAuthoredLines(circuit.program)));
-    return yield* this.runSimulatedTest(test, binding);
+    if (test.type === 'safety') return yield* this.runSafetyTest(test, binding);
+
+    const result = yield* this.runBehaviorTest(test, test.expect, binding);
+    for (const translation of result.isPassed ? [] : (test.translations ?? [])) {
+      const translatedResult = yield* this.runBehaviorTest(test, translation, binding);
+      if (translatedResult.isPassed) return translatedResult;
+    }
+    return result;
   }
 
-  private *runSimulatedTest(test: BehaviorTest | SafetyTest, binding: Binding): Task<TestResult> {
-    const { inputs = [] } = test;
-    const expectations = test.type === 'behavior' ? test.expect : [];
+  private *runSafetyTest({ inputs = [] }: SafetyTest, binding: Binding): Task<TestResult> {
     const events = inputs.map((input) => createEvent(input, binding));
-    const scriptEndMs = Math.max(0, ...inputs.map(({ atMs }) => atMs), ...expectations.map(({ toMs }) => toMs));
-    const durationMs = Math.max(MIN_RUN_MS, scriptEndMs + RUN_MARGIN_MS);
-    const { trace, diagnostics } = yield* this.recordRun({ events, durationMs });
-
-    const problem = findProblem(diagnostics);
-    const run = { schematic: this.circuit, binding, inputs, expectations, trace, fullCurrentsMa: this.fullCurrentsMa };
-    const result = summarizeChecks(
-      test.type === 'safety' || problem?.severity === 'error'
-        ? [checkProblem(problem)]
-        : expectations.map((expectation) => checkExpectation(expectation, run)),
-    );
-    const replay = { events, durationMs: test.type === 'behavior' ? scriptEndMs : durationMs };
-    return { ...result, diagnostic: result.isPassed ? undefined : problem, replay };
+    const durationMs = getRunDurationMs({ events, durationMs: Math.max(0, ...inputs.map(({ atMs }) => atMs)) });
+    const run = this.getRun({ events, durationMs });
+    yield* run.advanceTo(durationMs);
+    const diagnostic = findProblem(run.diagnostics);
+    return { ...summarizeChecks([checkProblem(diagnostic)]), diagnostic, replay: { events, durationMs } };
   }
 
-  private *recordRun(script: Replay): Task<RecordedRun> {
-    const scriptKey = JSON.stringify(script);
-    const cachedRun = this.runsByScript.get(scriptKey);
-    if (cachedRun) return cachedRun;
+  private *runBehaviorTest(test: BehaviorTest, firstRound: Expectation[], binding: Binding): Task<TestResult> {
+    const { circuit: schematic, fullCurrentsMa } = this;
+    const inputs = repeatInputs(test.inputs ?? [], test);
+    const expectations = repeatExpectations(firstRound, test);
+    const replay = {
+      events: inputs.map((input) => createEvent(input, binding)),
+      durationMs: Math.max(...inputs.map(({ atMs }) => atMs), ...expectations.map(({ toMs }) => toMs)),
+    };
+    const durationMs = getRunDurationMs(replay);
+    const run = this.getRun({ ...replay, durationMs });
+    const observedRun = { schematic, binding, inputs, expectations, trace: run.trace, fullCurrentsMa };
+    for (const expectation of this.isFailFast ? expectations : []) {
+      yield* run.advanceTo(expectation.toMs + RUN_MARGIN_MS);
+      const check = checkExpectation(expectation, observedRun);
+      if (!check.isPassed) return summarizeChecks([check]);
+    }
 
+    yield* run.advanceTo(durationMs);
+    const { diagnostics } = run;
+    // A loop may pause only because of the inputs, and then a live run that is left alone stops.
+    const error = diagnostics.find(isDisqualifying) ?? (inputs.length > 0 && (yield* this.findIdleError()));
+    if (error) return { ...summarizeChecks([checkProblem(error)]), diagnostic: error, replay };
+    const result = summarizeChecks(expectations.map((expectation) => checkExpectation(expectation, observedRun)));
+    if (result.isPassed) return { ...result, replay };
+
+    const failedExpectation = expectations[result.checks.findIndex(({ isPassed }) => !isPassed)];
+    const selectors = listTestSelectors({ ...test, expect: [failedExpectation] });
+    const scope = {
+      components: selectors.map((selector) => getBoundComponent(binding, selector)),
+      hasSerial: 'port' in failedExpectation || inputs.some((input) => 'serial' in input),
+    };
+    return { ...result, diagnostic: findFailureCause(diagnostics, scope, schematic), replay };
+  }
+
+  private *findIdleError(): Task<Diagnostic | undefined> {
+    const run = this.getRun({ events: [], durationMs: MIN_RUN_MS });
+    yield* run.advanceTo(MIN_RUN_MS);
+    return run.diagnostics.find(isErrorDiagnostic);
+  }
+
+  private getRun(script: Replay): RecordedRun {
+    const scriptKey = JSON.stringify(script);
     this.prepared ??= prepareSimulation(this.circuit);
-    const { trace, observer } = createTraceRecorder();
-    if (this.prepared.status === 'blocked') return { trace, diagnostics: this.prepared.diagnostics };
-    const simulation = this.prepared.start({ events: script.events, observer });
-    while (simulation.advanceSlice(script.durationMs) === 'yielded') yield;
-    const run = { trace, diagnostics: simulation.getFrame().diagnostics };
+    const run = this.runsByScript.get(scriptKey) ?? new RecordedRun(this.prepared, script.events);
     this.runsByScript.set(scriptKey, run);
     return run;
   }

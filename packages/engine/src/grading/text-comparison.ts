@@ -7,9 +7,14 @@ import { getQuantityParams, matchesQuantity, NO_TOLERANCE } from './quantity';
 const NUMBER_PATTERN = /-?\d+(\.\d+)?/g;
 const MAX_QUOTED_LENGTH = 60;
 
+interface PrintedLine {
+  atMs: number;
+  text: string;
+}
+
 /** Lists the lines, without blank ones, whose first character was printed inside `window`. */
-export function listPrintedLines(timeline: Timeline<string>, { fromMs, toMs }: TimeWindow): string[] {
-  const lines: { atMs: number; text: string }[] = [];
+export function listPrintedLines(timeline: Timeline<string>, { fromMs, toMs }: TimeWindow): PrintedLine[] {
+  const lines: PrintedLine[] = [];
   let isLineOpen = false;
   for (const [atMs, text] of timeline) {
     if (!isLineOpen && atMs > toMs) break;
@@ -19,7 +24,9 @@ export function listPrintedLines(timeline: Timeline<string>, { fromMs, toMs }: T
       isLineOpen = !fragment.endsWith('\n');
     }
   }
-  return lines.flatMap(({ atMs, text }) => (atMs >= fromMs && atMs <= toMs && text.trim()) || []);
+  return lines
+    .map(({ atMs, text }) => ({ atMs, text: text.trim() }))
+    .filter(({ atMs, text }) => atMs >= fromMs && atMs <= toMs && text);
 }
 
 function describeLines(lines: string[]): Message {
@@ -49,10 +56,8 @@ function listNumbers(lines: string[]): number[] {
   return lines.flatMap((line) => line.match(NUMBER_PATTERN)?.slice(-1).map(Number) ?? []);
 }
 
-function containsNumbers(numbers: number[], quantities: Quantity[]): boolean {
-  return numbers.some((_number, startIndex) =>
-    quantities.every((quantity, offset) => matchesQuantity(numbers[startIndex + offset], quantity, NO_TOLERANCE)),
-  );
+function startsWithNumbers(numbers: number[], quantities: Quantity[]): boolean {
+  return quantities.every((quantity, index) => matchesQuantity(numbers[index], quantity, NO_TOLERANCE));
 }
 
 export function compareText(lines: string[], condition: TextCondition): Comparison {
@@ -74,14 +79,14 @@ export function compareText(lines: string[], condition: TextCondition): Comparis
   if ('printsNumbers' in condition) {
     const numbers = condition.printsNumbers.map((quantity) => [quantity].flat().join('–')).join(', ');
     return {
-      isPassed: containsNumbers(listNumbers(lines), condition.printsNumbers),
+      isPassed: startsWithNumbers(listNumbers(lines), condition.printsNumbers),
       expected: createGradingMessage('expected.printsNumbers', { numbers }),
       observed: describeLines(lines),
     };
   }
   if ('lastNumber' in condition) {
     return {
-      isPassed: containsNumbers(listNumbers(lines).slice(-1), [condition.lastNumber]),
+      isPassed: startsWithNumbers(listNumbers(lines).slice(-1), [condition.lastNumber]),
       expected: createGradingMessage('expected.lastNumber', getQuantityParams(condition.lastNumber)),
       observed: describeLines(lines.slice(-1)),
     };

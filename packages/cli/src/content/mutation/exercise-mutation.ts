@@ -1,0 +1,87 @@
+import type { ExerciseStep } from '@blinkbench/contracts/content';
+import { compileHosted } from '@blinkbench/engine/c';
+import { gradeExercise, runExerciseCase, runTask, type ExerciseCase } from '@blinkbench/engine/grading';
+import { quoteCString } from '@blinkbench/engine/utilities';
+import { disambiguateNames, type Mutant } from './mutant';
+import type { MutantVerdict } from './mutation-task';
+import { listSourceMutants } from './source-mutants';
+import { formatInline } from './yaml-snippet';
+
+/** An answer that avoids the task. It is wrong even where its output is right, so it has its `advice` already. */
+type Cheat = Mutant<string> & MutantVerdict;
+
+const INTEGER_PATTERN = /(?<![\w.])-?\d+(?![\w.])/g;
+const PRINTF_PATTERN = /\bprintf\(.*\);/g;
+const FUNCTION_PATTERN = /^\w[\w *]*?(\w+)\([^)]*\)\s*\{[^]*?^\}/gm;
+
+/** Keeps the solution's declarations and keywords, so that only a further case can fail it. */
+function listLiteralOutputCheats({ solution, expectedOutput, input }: ExerciseStep): Cheat[] {
+  if (input === undefined && !/",/.test(solution)) return [];
+  const answer = solution
+    .replace(PRINTF_PATTERN, ';')
+    .replace(/\bmain\s*\([^)]*\)\s*\{/, (header) => `${header} printf("%s", ${quoteCString(expectedOutput)});`);
+  const advice = `Add to moreCases a case with other ${input === undefined ? 'values' : 'input'} and another output`;
+  return [{ name: 'literal output', answer, advice }];
+}
+
+/** Leaves a function that the task is about as the starter has it, or empty, and does its work elsewhere. */
+function listBypassCheats({ solution, starter }: ExerciseStep): Cheat[] {
+  return [...solution.matchAll(FUNCTION_PATTERN)]
+    .filter(([definition, name]) => name !== 'main' && !starter.includes(definition))
+    .map(([definition, name]) => ({
+      name: `bypass ${name}`,
+      answer: `${solution.replaceAll(`${name}(`, `other_${name}(`)}\n${definition.split('{')[0]}{}`,
+      advice: `Add to moreCases a case whose main calls ${name}`,
+    }));
+}
+
+function listIntegers(text: string): number[] {
+  return text.match(INTEGER_PATTERN)?.map(Number) ?? [];
+}
+
+/** Varies each number of each case over the boundaries that the constants of `sources` suggest. */
+function listProbeCases(exercise: ExerciseStep, sources: string[]): ExerciseCase[] {
+  const inputs = [exercise, ...(exercise.moreCases ?? [])].flatMap(({ input }) => input ?? []);
+  const inputValues = listIntegers(inputs.join(' '));
+  const minValue = Math.min(0, ...inputValues);
+  const values = listIntegers(sources.join(' '))
+    .flatMap((value) => [value, value - 1, value + 1])
+    .filter((value) => value >= minValue);
+  const probeInputs = inputs.flatMap((input) =>
+    [...input.matchAll(INTEGER_PATTERN)].flatMap(({ 0: digits, index }) =>
+      [...new Set([...values, ...inputValues])].map(
+        (value) => input.slice(0, index) + value + input.slice(index + digits.length),
+      ),
+    ),
+  );
+  return [...new Set(probeInputs)].map((input) => ({ input, expectedOutput: '' }));
+}
+
+function findMissingCase(exercise: ExerciseStep, source: string): string | undefined {
+  const { solution } = exercise;
+  const [solutionCompilation, compilation] = [solution, source].map(compileHosted);
+  for (const probe of listProbeCases(exercise, [solution, source])) {
+    const { actualOutput, diagnostic } = runTask(runExerciseCase(probe, solution, solutionCompilation));
+    // An input that stops the solution is outside the task.
+    if (diagnostic) continue;
+    const missingCase = { ...probe, expectedOutput: actualOutput };
+    if (!runTask(runExerciseCase(missingCase, source, compilation)).isPassed) {
+      return `Add to moreCases ${formatInline(missingCase)}`;
+    }
+  }
+  return undefined;
+}
+
+export function judgeExerciseMutants(exercise: ExerciseStep): MutantVerdict[] {
+  const mutants = disambiguateNames<Cheat>([
+    ...listSourceMutants(exercise.solution),
+    ...listLiteralOutputCheats(exercise),
+    ...listBypassCheats(exercise),
+  ]);
+  return mutants.flatMap(({ name, answer, advice }) => {
+    const { isPassed, caseResults } = runTask(gradeExercise(exercise, answer));
+    // One that does not compile says nothing about the cases, and is not counted.
+    if (caseResults.length === 0) return [];
+    return { name, advice: isPassed ? (advice ?? findMissingCase(exercise, answer)) : undefined };
+  });
+}

@@ -1,0 +1,47 @@
+import { findPartInput, getPartDefinition, type Component, type Schematic } from '@blinkbench/engine/circuit';
+import type { Replay } from '@blinkbench/engine/grading';
+
+/** Longer than one round of any pattern that a learner is asked to watch. */
+const MIN_ROUND_MS = 8000;
+const SWEEP_STEP_MS = 2000;
+
+function playTwice({ events, durationMs }: Replay): Replay {
+  const roundMs = Math.max(durationMs, MIN_ROUND_MS);
+  return {
+    events: [...events, ...events.map((event) => ({ ...event, atMs: event.atMs + roundMs }))],
+    durationMs: 2 * roundMs,
+  };
+}
+
+/** Lists `values` and a value between each two of them, going up and then down again. */
+function listSweepValues(values: number[], step: number): number[] {
+  const sortedValues = [...new Set(values)].sort((left, right) => left - right);
+  const risingValues = sortedValues.flatMap((value, index) => {
+    const gap = (sortedValues.at(index + 1) ?? value) - value;
+    return gap > 10 * step ? [value, Number((value + gap / 2).toPrecision(2))] : value;
+  });
+  return [...risingValues, ...risingValues.slice(0, -1).reverse()];
+}
+
+function listSweeps({ id: componentId, type }: Component, replays: Replay[]): Replay[] {
+  const partEvents = replays
+    .flatMap(({ events }) => events)
+    .flatMap((event) => ('componentId' in event && event.componentId === componentId ? event : []));
+  return Object.entries(getPartDefinition(type).inputs).flatMap(([input, definition]) => {
+    if (!('step' in definition)) return [];
+    const testedValues = partEvents
+      .filter((event) => findPartInput(type, event.input)?.name === input)
+      .map(({ value }) => Number(value));
+    const values = listSweepValues([definition.min, definition.max, ...testedValues], definition.step);
+    return {
+      events: values.map((value, index) => ({ atMs: index * SWEEP_STEP_MS, componentId, input, value })),
+      durationMs: values.length * SWEEP_STEP_MS,
+    };
+  });
+}
+
+/** Lists the runs that compare a mutant with the solution: each test twice in a row, and each input over its range. */
+export function listProbes(schematic: Schematic, replays: Replay[]): Replay[] {
+  const probes = [...replays.map(playTwice), ...schematic.components.flatMap((part) => listSweeps(part, replays))];
+  return [...new Map(probes.map((probe) => [JSON.stringify(probe), probe])).values()];
+}

@@ -1,0 +1,38 @@
+import type { Diagnostic } from '../diagnostics';
+import {
+  createTraceRecorder,
+  type PreparedSimulation,
+  type Simulation,
+  type SimulationEvent,
+  type Trace,
+} from '../simulation';
+import type { Task } from '../task';
+
+/** The inputs of a test, applied to the learner's own parts. */
+export interface Replay {
+  events: SimulationEvent[];
+  durationMs: number;
+}
+
+/** A run with scripted inputs, simulated only as far as it has been asked for. A blocked run has an empty trace. */
+export class RecordedRun {
+  readonly trace: Trace;
+  private readonly prepared: PreparedSimulation;
+  private readonly simulation: Simulation | undefined;
+
+  constructor(prepared: PreparedSimulation, events: SimulationEvent[]) {
+    const { trace, observer } = createTraceRecorder();
+    this.trace = trace;
+    this.prepared = prepared;
+    this.simulation = prepared.status === 'ready' ? prepared.start({ events, observer }) : undefined;
+  }
+
+  get diagnostics(): readonly Diagnostic[] {
+    return (this.simulation?.getFrame() ?? this.prepared).diagnostics;
+  }
+
+  *advanceTo(targetMs: number): Task<void> {
+    if (!this.simulation || this.simulation.timeMs >= targetMs) return;
+    while (this.simulation.advanceSlice(targetMs) === 'yielded') yield;
+  }
+}
