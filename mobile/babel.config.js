@@ -6,4 +6,6 @@ module.exports = {
     ['babel-preset-expo', { jsxImportSource: 'nativewind', 'react-compiler': { sources: isProductSource } }],
     'nativewind/babel',
   ],
+  // Jest has no `import()` in CommonJS modules.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -1,4 +1,3 @@
-const ELEMENTS_MODULE = '@blinkbench/mobile/components/ui/graphics/svg-elements';
 const ID_REFERENCE_PATTERN = /^url\(#(.+)\)$/;
 
 /**
@@ -19,20 +18,10 @@ function prefixIdsPerInstance({ template, types }) {
   };
 }
 
-/** Moves the named imports of react-native-svg, which are the elements inside the root, to `ELEMENTS_MODULE`. */
-function redirectElementImports(declaration) {
-  if (declaration.source.value !== 'react-native-svg') return declaration;
-  const [rootSpecifier, ...elementSpecifiers] = declaration.specifiers;
-  return [
-    { ...declaration, specifiers: [rootSpecifier] },
-    { ...declaration, specifiers: elementSpecifiers, source: { type: 'StringLiteral', value: ELEMENTS_MODULE } },
-  ];
-}
-
 module.exports = {
   jsx: { babelConfig: { plugins: [prefixIdsPerInstance] } },
   template: ({ imports, componentName, props, jsx, exports }, { tpl }) => tpl`
-    ${imports.flatMap(redirectElementImports)};
+    ${imports};
     function ${componentName}(${props}) {
       const idPrefix = React.useId();
       return ${jsx};
