@@ -14,7 +14,7 @@ import type { Point, Pointer } from '../support/pointer';
 export type PartReference = PartType | { type: PartType; index?: number; rotation?: Rotation };
 export type PinReference = [part: PartReference, pinName: string];
 
-const PALETTE_NAMES: Record<PartType, string> = {
+const PALETTE_NAMES: Record<string, string> = {
   uno: 'Uno board',
   breadboard: 'Breadboard',
   led: 'LED',

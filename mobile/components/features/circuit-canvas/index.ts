@@ -17,3 +17,4 @@ export type {
 } from './types';
 export { usePartName } from './usePartText';
 export { useSchematicLayout } from './useSchematicLayout';
+export { DRAWN_PART_TYPES } from './drawings/part-drawings';

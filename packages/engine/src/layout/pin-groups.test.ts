@@ -21,7 +21,7 @@ it('groups pins by row', () => {
     ['1a', '2a'],
     ['1b', '2b'],
   ]);
-  expect(listPinRows('uno').map((row) => row.length)).toEqual([16, 13]);
+  expect(listPinRows('uno').map((row) => row.length)).toEqual([18, 13]);
 });
 
 it('finds the strip of a hole or a plugged leg once, and none for a header pin', () => {

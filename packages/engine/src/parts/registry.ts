@@ -1,14 +1,46 @@
 import type { InputValues, OutputDefinitions, OutputValues, Part, PartDefinition, PropValues } from './definition';
+import { BATTERY } from './battery';
 import { BLUETOOTH_MODULE } from './bluetooth-module';
 import { BREADBOARD } from './breadboard';
 import { BUZZER } from './buzzer';
+import { CAPACITOR } from './capacitor';
+import { CHARACTER_LCD } from './character-lcd';
+import { DC_MOTOR } from './dc-motor';
+import { DIODE } from './diode';
+import { FOUR_DIGIT_DISPLAY } from './four-digit-display';
+import { GAS_SENSOR } from './gas-sensor';
+import { HUMIDITY_SENSOR } from './humidity-sensor';
+import { I2C_LCD } from './i2c-lcd';
+import { IR_RECEIVER } from './ir-receiver';
+import { JOYSTICK } from './joystick';
+import { KEYPAD } from './keypad';
 import { LED } from './led';
+import { LED_BAR_GRAPH } from './led-bar-graph';
+import { LED_MATRIX } from './led-matrix';
 import { LIGHT_SENSOR } from './light-sensor';
+import { MOTION_SENSOR } from './motion-sensor';
+import { MOTOR_DRIVER } from './motor-driver';
+import { NMOS_TRANSISTOR } from './nmos-transistor';
+import { NPN_TRANSISTOR } from './npn-transistor';
+import { OLED_DISPLAY } from './oled-display';
+import { PHOTORESISTOR } from './photoresistor';
+import { PIXEL_STRIP } from './pixel-strip';
 import { POTENTIOMETER } from './potentiometer';
 import { PUSH_BUTTON } from './push-button';
+import { REAL_TIME_CLOCK } from './real-time-clock';
+import { RELAY_MODULE } from './relay-module';
 import { RESISTOR } from './resistor';
+import { RGB_LED } from './rgb-led';
+import { ROTARY_ENCODER } from './rotary-encoder';
 import { SERVO } from './servo';
+import { SEVEN_SEGMENT } from './seven-segment';
+import { SHIFT_REGISTER } from './shift-register';
+import { SLIDE_SWITCH } from './slide-switch';
+import { SOIL_MOISTURE_SENSOR } from './soil-moisture-sensor';
+import { STEPPER_MOTOR } from './stepper-motor';
 import { TEMPERATURE_SENSOR } from './temperature-sensor';
+import { THERMISTOR } from './thermistor';
+import { TILT_SWITCH } from './tilt-switch';
 import { ULTRASONIC_SENSOR } from './ultrasonic-sensor';
 import { UNO } from './uno';
 
@@ -26,6 +58,38 @@ const PARTS = {
   lightSensor: LIGHT_SENSOR,
   temperatureSensor: TEMPERATURE_SENSOR,
   bluetoothModule: BLUETOOTH_MODULE,
+  rgbLed: RGB_LED,
+  battery: BATTERY,
+  capacitor: CAPACITOR,
+  diode: DIODE,
+  npnTransistor: NPN_TRANSISTOR,
+  nmosTransistor: NMOS_TRANSISTOR,
+  slideSwitch: SLIDE_SWITCH,
+  tiltSwitch: TILT_SWITCH,
+  keypad: KEYPAD,
+  joystick: JOYSTICK,
+  rotaryEncoder: ROTARY_ENCODER,
+  irReceiver: IR_RECEIVER,
+  photoresistor: PHOTORESISTOR,
+  thermistor: THERMISTOR,
+  humiditySensor: HUMIDITY_SENSOR,
+  motionSensor: MOTION_SENSOR,
+  gasSensor: GAS_SENSOR,
+  soilMoistureSensor: SOIL_MOISTURE_SENSOR,
+  i2cLcd: I2C_LCD,
+  characterLcd: CHARACTER_LCD,
+  oledDisplay: OLED_DISPLAY,
+  ledMatrix: LED_MATRIX,
+  sevenSegment: SEVEN_SEGMENT,
+  fourDigitDisplay: FOUR_DIGIT_DISPLAY,
+  ledBarGraph: LED_BAR_GRAPH,
+  pixelStrip: PIXEL_STRIP,
+  dcMotor: DC_MOTOR,
+  stepperMotor: STEPPER_MOTOR,
+  relayModule: RELAY_MODULE,
+  motorDriver: MOTOR_DRIVER,
+  shiftRegister: SHIFT_REGISTER,
+  realTimeClock: REAL_TIME_CLOCK,
 };
 
 type Parts = typeof PARTS;

@@ -32,6 +32,7 @@ export const UNO = definePart({
       ...DIGITAL_PINS,
       GND1: { x: 120, y: 10, role: 'ground' },
       AREF: { x: 110, y: 10, role: 'analogInput' },
+      ...createPinRow(90, 10, { SCL: 'i2cClock', SDA: 'i2cData' }),
       ...createPinRow(140, 200, { IOREF: 'supply', RESET: 'digitalInput', '3V3': 'supply', '5V': 'supply' }),
       ...createPinRow(180, 200, { GND2: 'ground', GND3: 'ground', VIN: 'supply' }),
       ...createPinRow(220, 200, assignToAll(ANALOG_PIN_NAMES, 'bidirectional')),
@@ -43,7 +44,10 @@ export const UNO = definePart({
   joinedPins: [
     ['GND1', 'GND2', 'GND3'],
     ['5V', 'VIN', 'IOREF'],
+    ['A4', 'SDA'],
+    ['A5', 'SCL'],
   ],
+  pinMarkings: { GND1: 'GND', GND2: 'GND', GND3: 'GND' },
   supplyVoltages: { GND1: 0, '5V': SUPPLY_VOLTAGE, '3V3': 3.3 },
   elements: [{ kind: 'resistor', fromPin: '5V', toPin: 'RESET', resistanceOhms: 10_000 }],
 });

@@ -23,7 +23,7 @@ interface PartDrawing {
 }
 
 /** Unrotated drawings, in canvas units from the part's top left corner. */
-export const PART_DRAWINGS: Record<PartType, PartDrawing> = {
+export const PART_DRAWINGS: Partial<Record<PartType, PartDrawing>> = {
   uno: { Body: UnoDrawing },
   breadboard: { Body: BreadboardDrawing },
   led: { Body: LedDrawing },
@@ -37,3 +37,5 @@ export const PART_DRAWINGS: Record<PartType, PartDrawing> = {
   temperatureSensor: { Body: TemperatureSensorDrawing },
   bluetoothModule: { Body: BluetoothModuleDrawing },
 };
+
+export const DRAWN_PART_TYPES = Object.keys(PART_DRAWINGS) as PartType[];

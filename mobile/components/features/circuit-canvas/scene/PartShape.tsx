@@ -13,13 +13,13 @@ function formatPartTransform(component: Component): string {
 }
 
 export function hasOverlay({ type }: Component): boolean {
-  return PART_DRAWINGS[type].Overlay !== undefined;
+  return PART_DRAWINGS[type]?.Overlay !== undefined;
 }
 
 // A drawing does not depend on its position, so a drag renders only the transform again.
 function PartBody({ component }: DrawingProps): ReactElement {
-  const { Body } = PART_DRAWINGS[component.type];
-  return <Body component={component} />;
+  const { Body } = PART_DRAWINGS[component.type] ?? {};
+  return <>{Body && <Body component={component} />}</>;
 }
 
 interface PartShapeProps extends DrawingProps {
@@ -28,7 +28,7 @@ interface PartShapeProps extends DrawingProps {
 }
 
 export function PartShape({ component, isLive = false }: PartShapeProps): ReactElement {
-  const { Overlay } = PART_DRAWINGS[component.type];
+  const { Overlay } = PART_DRAWINGS[component.type] ?? {};
   return (
     <G transform={formatPartTransform(component)}>
       <PartBody component={component} />
@@ -38,7 +38,7 @@ export function PartShape({ component, isLive = false }: PartShapeProps): ReactE
 }
 
 export function LivePartOverlay({ component, live }: { component: Component; live: LiveCircuit }): ReactElement | null {
-  const { Overlay } = PART_DRAWINGS[component.type];
+  const { Overlay } = PART_DRAWINGS[component.type] ?? {};
   const state = usePartState(live, component.id, (partState) => partState);
   if (!Overlay) return null;
   return (

@@ -1,5 +1,5 @@
 import { PART_TYPES, type PartType } from '@blinkbench/engine/circuit';
-import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { DRAWN_PART_TYPES, FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { preventTouchFling } from '@blinkbench/mobile/src/lib/touch-fling';
@@ -32,7 +32,7 @@ export interface PaletteProps {
 }
 
 /** Every allowed part at once, with no scrolling. */
-export function Palette({ allowedParts = PART_TYPES, placer, onClose }: PaletteProps): ReactElement {
+export function Palette({ allowedParts = DRAWN_PART_TYPES, placer, onClose }: PaletteProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const tileLayout = useTileLayout();
   const gestures = createTileGestures(placer);

@@ -1,4 +1,5 @@
 import type { Diagnostic, DiagnosticCode } from '../../diagnostics';
+import { getPartDefinition } from '../../parts';
 import { createMessage } from '../circuit-message';
 import { DisjointSets } from '../disjoint-sets';
 import { listBranchPins, locatePins } from '../fault-path';
@@ -39,7 +40,10 @@ function listSignalPins(network: Network): PinId[] {
 function isSignalRequired({ netlist }: Network, pinId: PinId): boolean {
   const { id, type } = getPinComponent(netlist, pinId);
   const isPinWired = (pinName: string): boolean => isLegWired(netlist, createPinId(id, pinName));
-  return ['vcc', 'gnd'].every(isPinWired) && !(type === 'bluetoothModule' && ['tx', 'rx'].some(isPinWired));
+  const { pins, optionalPins } = getPartDefinition(type);
+  if (optionalPins.includes(parsePinId(pinId).pinName)) return false;
+  const powerPinNames = Object.keys(pins).filter((name) => ['supply', 'ground'].includes(pins[name].role));
+  return powerPinNames.every(isPinWired) && !(type === 'bluetoothModule' && ['tx', 'rx'].some(isPinWired));
 }
 
 function checkSignalPin(network: Network, pinId: PinId): Diagnostic[] {

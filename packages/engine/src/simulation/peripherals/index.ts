@@ -34,8 +34,7 @@ export function createPeripheral(board: Board, { id, type }: Component): Periphe
       return new AnalogSensor(board, id, type);
     case 'bluetoothModule':
       return new BluetoothModule(board, id);
-    case 'breadboard':
-    case 'resistor':
+    default:
       return null;
   }
 }

@@ -1,0 +1,25 @@
+import { createLed, type LedColor, type LedElement, type PinRole, type UsualConnection } from '../definition';
+
+export const COMMON_PROP = { kind: 'choice', choices: ['cathode', 'anode'] } as const;
+type Common = (typeof COMMON_PROP.choices)[number];
+
+/** In the order of their bits. */
+export const SEGMENT_NAMES = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'dp'];
+
+export function getLedPinRoles(common: Common): { commonRole: PinRole; role: PinRole } {
+  return common === 'cathode'
+    ? { commonRole: 'negative', role: 'positive' }
+    : { commonRole: 'positive', role: 'negative' };
+}
+
+export function createCommonLed(common: Common, commonPin: string, pin: string, color: LedColor): LedElement {
+  return common === 'cathode' ? createLed(pin, commonPin, color) : createLed(commonPin, pin, color);
+}
+
+export function createDigitLeds(common: Common, commonPin: string): LedElement[] {
+  return SEGMENT_NAMES.map((pin) => ({ ...createCommonLed(common, commonPin, pin, 'red'), isMultiplexed: true }));
+}
+
+export function getCommonConnection(common: Common): UsualConnection {
+  return { to: common === 'cathode' ? 'ground' : 'supply' };
+}

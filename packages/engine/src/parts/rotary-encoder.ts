@@ -1,0 +1,35 @@
+import { BUTTON_INPUT, createPinRow, createPullUp, definePart } from './definition';
+
+const PULL_UP_OHMS = 10_000;
+const CLK_CLOSED = 1;
+const DT_CLOSED = 2;
+
+export const ROTARY_ENCODER = definePart({
+  idPrefix: 'encoder',
+  category: 'inputs',
+  searchTerms: ['KY-040', 'EC11', 'encoder'],
+  geometry: {
+    width: 80,
+    height: 110,
+    body: { x: 2, y: 0, width: 76, height: 92 },
+    pins: createPinRow(20, 100, {
+      clk: 'digitalOutput',
+      dt: 'digitalOutput',
+      sw: 'contact',
+      vcc: 'supply',
+      gnd: 'ground',
+    }),
+    anchors: { knob: { x: 40, y: 35 } },
+  },
+  optionalPins: ['sw'],
+  inputs: { turn: { kind: 'steps', min: -1000, max: 1000 }, pressed: BUTTON_INPUT },
+  outputs: { angleDegrees: { kind: 'number', unit: '°', isDetail: true } },
+  elements: [
+    createPullUp('clk', PULL_UP_OHMS),
+    createPullUp('dt', PULL_UP_OHMS),
+    { kind: 'switch', fromPin: 'clk', toPin: 'gnd', levelMask: CLK_CLOSED, closedValue: CLK_CLOSED },
+    { kind: 'switch', fromPin: 'dt', toPin: 'gnd', levelMask: DT_CLOSED, closedValue: DT_CLOSED },
+    { kind: 'switch', fromPin: 'sw', toPin: 'gnd', input: 'pressed', closedValue: 1 },
+  ],
+  connections: { clk: { to: 'interrupt' }, sw: { to: 'inputPullup' } },
+});
