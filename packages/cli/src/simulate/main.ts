@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { formatReport } from './report';
-import { FileOpenError, simulateFile } from './simulate-file';
+import { simulateFile } from './simulate-file';
+import { FileOpenError } from './source-files';
 
 const USAGE = `Usage: npm run -s simulate -- [--json] FILE...
 

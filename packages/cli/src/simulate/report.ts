@@ -2,9 +2,9 @@ import { roundToDecimals, type ResultDiagnostic, type SimulationResult } from '.
 
 const MAX_LISTED_CHANGE_COUNT = 8;
 
-function formatDiagnostic({ severity, code, line, column, message }: ResultDiagnostic): string {
+function formatDiagnostic({ severity, code, file, line, column, message }: ResultDiagnostic): string {
   const position = line === undefined ? '' : ` at line ${line}${column === undefined ? '' : `:${column}`}`;
-  return `${severity} ${code}${position}: ${message}`;
+  return `${severity} ${code}${file ? ` in ${file}` : ''}${position}: ${message}`;
 }
 
 function formatPinChanges(changes: SimulationResult['pinChanges'][string]): string {

@@ -2,7 +2,7 @@ import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { PinLevel, Timeline } from '@blinkbench/engine/simulation';
 import { translateMessage } from '../messages';
 
-export interface ResultDiagnostic extends Pick<Diagnostic, 'code' | 'severity' | 'line' | 'column'> {
+export interface ResultDiagnostic extends Pick<Diagnostic, 'code' | 'severity' | 'file' | 'line' | 'column'> {
   message: string;
 }
 
@@ -47,8 +47,8 @@ export function createResult(file: string, { status, diagnostics, ...measurement
 
 export function translateDiagnostics(diagnostics: readonly Diagnostic[]): ResultDiagnostic[] {
   return diagnostics.map((diagnostic) => {
-    const { code, severity, line, column } = diagnostic;
-    return { code, severity, message: translateMessage(diagnostic), line, column };
+    const { code, severity, file, line, column } = diagnostic;
+    return { code, severity, message: translateMessage(diagnostic), file, line, column };
   });
 }
 

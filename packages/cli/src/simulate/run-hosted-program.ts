@@ -1,4 +1,4 @@
-import { compileHosted, HostedRun } from '@blinkbench/engine/c';
+import { compileHosted, HostedRun, type SourceFile } from '@blinkbench/engine/c';
 import { parseInputFile } from './input-file';
 import { measureDuration, translateDiagnostics, type RunOutcome } from './result';
 
@@ -12,8 +12,8 @@ function runToEnd(run: HostedRun): 'completed' | 'stopped' {
 }
 
 /** Runs a `main` program. The `serial` events of its input file are its standard input. */
-export function runHostedProgram(source: string, inputText: string): RunOutcome {
-  const [{ program, diagnostics }, compileMs] = measureDuration(() => compileHosted(source));
+export function runHostedProgram(source: string, files: readonly SourceFile[], inputText: string): RunOutcome {
+  const [{ program, diagnostics }, compileMs] = measureDuration(() => compileHosted(source, files));
   if (!program) return { status: 'blocked', diagnostics: translateDiagnostics(diagnostics), compileMs };
   const inputResult = parseInputFile(inputText, { components: [], wires: [] });
   if ('refusal' in inputResult) return inputResult.refusal;

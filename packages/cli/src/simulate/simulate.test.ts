@@ -41,6 +41,17 @@ describe('simulateFile', () => {
     });
   });
 
+  it('reads the headers that a sketch includes, with their .cpp files, and no others', () => {
+    writeCase('unrelated.cpp', 'not C');
+    writeCase('ratio.h', 'int divide(int left, int right);');
+    writeCase('ratio.cpp', '#include "ratio.h"\nint divide(int left, int right) { return left / right; }');
+    const source =
+      '#include "ratio.h"\nvoid setup() { Serial.begin(9600); Serial.print(divide(6, 2)); divide(1, 0); }\nvoid loop() {}';
+    const result = simulateFile(writeCase('ratio-user.ino', source));
+    expect(result.serial).toBe('3');
+    expect(formatReport(result)).toContain('error runtime-error in ratio.cpp at line 2');
+  });
+
   it('blocks a circuit file that is not JSON', () => {
     expect(simulateFile(writeCase('broken.circuit.json', '{'))).toMatchObject({
       status: 'blocked',

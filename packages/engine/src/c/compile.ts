@@ -1,18 +1,22 @@
 import type { Diagnostic } from '../diagnostics';
 import { runTask, type Task } from '../task';
 import { checkProgram } from './check/check-program';
+import { createCheckContext } from './check/context';
 import { getLibraryIndex } from './check/library-index';
 import { CompileError } from './compile-error';
 import type { CostModel } from './emit/assembler';
 import { emitProgram } from './emit/emit-program';
+import { assignFile } from './file-diagnostics';
 import { convertToCycles } from './machine/processor';
 import type { Program } from './machine/program';
 import type { Library, ProfileName } from './native-library';
-import { parseInSteps } from './syntax';
+import { isLibraryLine, ParseError, parseProgram, type SourceFile } from './syntax';
 import { PROFILES } from './types';
 
 export interface CompileOptions<Context> {
   profile: ProfileName;
+  /** The other files of the program: more `.ino` files, headers, and `.cpp` and `.c` files. */
+  files?: readonly SourceFile[];
   /** Keep this array constant: its index is cached by identity. */
   libraries: readonly Library<Context>[];
   /** The statements on `lines` each cost `costUs` apart from their waits, and no others are steps. */
@@ -42,7 +46,7 @@ function createCostModel({ profile, fixedCost }: Omit<CompileOptions<never>, 'li
   if (profile === 'hosted') return STATEMENT_COUNT_MODEL;
   return {
     getFixedCost: (line) => (fixedCost?.lines.has(line) ? convertToCycles(fixedCost.costUs) : null),
-    isStepLine: (line) => fixedCost?.lines.has(line) ?? true,
+    isStepLine: (line) => fixedCost?.lines.has(line) ?? !isLibraryLine(line),
   };
 }
 
@@ -65,15 +69,20 @@ export function* compileProgramInSteps<Context>(
 ): Task<CompileResult<Context>> {
   const profile = PROFILES[options.profile];
   const libraryIndex = getLibraryIndex(options.libraries, profile);
-  const parsed = yield* parseInSteps(source, libraryIndex.environment);
-  if (!parsed.ok) return { program: null, diagnostics: [parsed.diagnostic] };
+  const { files = [] } = options;
   try {
-    const { program, warnings } = yield* checkProgram(parsed.unit, profile, libraryIndex, Boolean(options.fixedCost));
+    const units = yield* parseProgram(source, files, libraryIndex.environments);
+    const context = createCheckContext(profile, libraryIndex, Boolean(options.fixedCost));
+    const { program, warnings } = yield* checkProgram(context, units, files);
     // The program's native functions all come from `options.libraries`, or take no context.
-    const emitted = (yield* emitProgram(program, profile, createCostModel(options))) as Program<Context>;
-    return { program: emitted, diagnostics: warnings.concat(noteLowMemory(emitted)) };
+    const emitted = { ...(yield* emitProgram(program, profile, createCostModel(options))), files } as Program<Context>;
+    return {
+      program: emitted,
+      diagnostics: warnings.map((warning) => assignFile(files, warning)).concat(noteLowMemory(emitted)),
+    };
   } catch (error) {
-    if (error instanceof CompileError) return { program: null, diagnostics: [error.diagnostic] };
+    if (error instanceof ParseError) return { program: null, diagnostics: [assignFile(files, error.toDiagnostic())] };
+    if (error instanceof CompileError) return { program: null, diagnostics: [assignFile(files, error.diagnostic)] };
     // The parser bounds nesting, but how much stack that takes depends on the JavaScript engine.
     if (error instanceof RangeError && /call stack/i.test(error.message)) {
       return { program: null, diagnostics: [TOO_COMPLEX] };

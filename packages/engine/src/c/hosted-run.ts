@@ -6,6 +6,7 @@ import { Machine } from './machine/machine';
 import { CYCLES_PER_US } from './machine/opcodes';
 import type { Program } from './machine/program';
 import type { StandardStreams } from './native-library';
+import { decodeLine, type SourceFile } from './syntax';
 
 export type HostedStatus = 'running' | 'completed' | 'stopped';
 
@@ -15,8 +16,8 @@ const MAX_STATEMENT_COUNT = MAX_STATEMENT_MILLIONS * 1_000_000;
 const MAX_OUTPUT_BYTE_COUNT = MAX_OUTPUT_MEGABYTES * 1024 * 1024;
 
 /** Compiles a C program with `main`. */
-export function compileHosted(source: string): CompileResult<StandardStreams> {
-  return compileProgram(source, { profile: 'hosted', libraries: HOSTED_LIBRARIES });
+export function compileHosted(source: string, files?: readonly SourceFile[]): CompileResult<StandardStreams> {
+  return compileProgram(source, { profile: 'hosted', libraries: HOSTED_LIBRARIES, files });
 }
 
 /** One run of a `main` program, in slices so that the caller stays responsive. */
@@ -27,7 +28,10 @@ export class HostedRun {
   private outputBytes = '';
   private limitError: Diagnostic | null = null;
 
-  constructor(program: Program<StandardStreams>, input = '') {
+  constructor(
+    private readonly program: Program<StandardStreams>,
+    input = '',
+  ) {
     const inputBytes = encodeByteString(input);
     const unreadBytes: number[] = [];
     let inputIndex = 0;
@@ -38,7 +42,9 @@ export class HostedRun {
     };
     this.machine = new Machine(program, streams, {
       onWarning: (warning) => {
-        if (!this.warnings.some(({ line }) => line === warning.line)) this.warnings.push(warning);
+        if (!this.warnings.some(({ file, line }) => file === warning.file && line === warning.line)) {
+          this.warnings.push(warning);
+        }
       },
     });
   }
@@ -86,7 +92,13 @@ export class HostedRun {
   }
 
   private stopAtLimit(code: Diagnostic['code'], messageKey: string, params: MessageParams): void {
-    this.limitError ??= { code, severity: 'error', messageKey, params, line: this.machine.line };
+    this.limitError ??= {
+      code,
+      severity: 'error',
+      messageKey,
+      params,
+      ...decodeLine(this.program.files, this.machine.line),
+    };
     this.machine.shortenRun(0);
   }
 }

@@ -1,5 +1,5 @@
 export * from './byte-string';
-export { normalizeTypography } from './syntax';
+export { decodeLine, type FileLine, getFileIndex, getFirstLine, normalizeTypography, type SourceFile } from './syntax';
 export { type CompileOptions, compileProgram, compileProgramInSteps, type CompileResult } from './compile';
 export { Machine, type MachineSnapshot, type RunStatus } from './machine/machine';
 export { CYCLES_PER_US } from './machine/opcodes';

@@ -14,6 +14,11 @@ export interface Library<Context> {
   isImplicit?: boolean;
   /** Headers of other libraries that this one includes. */
   includes?: readonly string[];
+  /**
+   * C++ that is compiled with the program, over the native declarations below. It is parsed once, so a program's macros
+   * do not change it. Only what a program uses is checked and emitted. Its `static` names are hidden from programs.
+   */
+  source?: string;
   /** Replacement text by macro head: `{ HIGH: '0x1', 'sq(x)': '((x)*(x))' }`. */
   macros?: Readonly<Record<string, string>>;
   /** Type by alias: `{ byte: 'unsigned char' }`. */

@@ -49,6 +49,8 @@ export interface Diagnostic extends Message {
   pinIds?: string[];
   wireIds?: string[];
   blockId?: string;
+  /** The file of `line`, unless that is the main one. */
+  file?: string;
   /** 1-based position in the C source. */
   line?: number;
   column?: number;

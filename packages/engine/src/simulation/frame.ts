@@ -51,6 +51,8 @@ export interface ProgramValues {
 /** What one block or statement did. */
 export interface StepReport {
   line: number | null;
+  /** The file of `line`, unless that is the main one. */
+  file?: string;
   blockId: string | null;
   /** It looked for serial input, and none has been sent. */
   isWaitingForInput: boolean;
@@ -73,6 +75,8 @@ export interface SimulationFrame {
   isStopped: boolean;
   /** While running, the statement in progress. While paused, the statement that runs next. */
   line: number | null;
+  /** The file of `line`, unless that is the main one. */
+  file?: string;
   blockId: string | null;
   /** By component id. Breadboards and resistors have no state. */
   parts: Readonly<Record<string, PartState>>;

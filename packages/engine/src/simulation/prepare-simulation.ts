@@ -1,7 +1,7 @@
-import { EMPTY_BLOCK_PROGRAM, generateSketch, getStepLines, type GeneratedSketch } from '../blocks';
-import { compileProgram, compileProgramInSteps, type CompileResult } from '../c';
+import { EMPTY_BLOCK_PROGRAM, type GeneratedSketch, generateSketch, getStepLines } from '../blocks';
+import { compileProgram, compileProgramInSteps, type CompileResult, type SourceFile } from '../c';
 import { checkCircuit, describeBoardPins, findBoard, type Schematic } from '../circuit';
-import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
+import { type Diagnostic, isErrorDiagnostic } from '../diagnostics';
 import { runTask, type Task } from '../task';
 import type { Board } from './board/board';
 import type { RunPlan } from './core/run-plan';
@@ -14,12 +14,12 @@ import type { PreparedSimulation } from './types';
 const STATEMENT_BLOCK_US = 100;
 
 /** Compiles a typed sketch against the Arduino library. */
-export function compileSketch(source: string): CompileResult<Board> {
-  return runTask(compileSketchInSteps(source));
+export function compileSketch(source: string, files?: readonly SourceFile[]): CompileResult<Board> {
+  return runTask(compileSketchInSteps(source, files));
 }
 
-function compileSketchInSteps(source: string): Task<CompileResult<Board>> {
-  return compileProgramInSteps(source, { profile: 'sketch', libraries: SKETCH_LIBRARIES });
+function compileSketchInSteps(source: string, files?: readonly SourceFile[]): Task<CompileResult<Board>> {
+  return compileProgramInSteps(source, { profile: 'sketch', libraries: SKETCH_LIBRARIES, files });
 }
 
 function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): CompileResult<Board> {
@@ -38,9 +38,9 @@ function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): Compile
 export type ProgramCompilation = CompileResult<Board> & Pick<RunPlan, 'source' | 'blocks' | 'generatedSketch'>;
 
 /** A block program compiles to the C that is generated from it, never to a stored copy. */
-export function* compileCircuitProgram({ source, blocks }: Program): Task<ProgramCompilation> {
+export function* compileCircuitProgram({ source, files, blocks }: Program): Task<ProgramCompilation> {
   if (typeof source === 'string') {
-    return { ...(yield* compileSketchInSteps(source)), source, blocks: null, generatedSketch: null };
+    return { ...(yield* compileSketchInSteps(source, files)), source, blocks: null, generatedSketch: null };
   }
   const blockProgram = blocks ?? EMPTY_BLOCK_PROGRAM;
   const generatedSketch = generateSketch(blockProgram);

@@ -95,8 +95,8 @@ export class SimulationRun implements Simulation {
   }
 
   resolveBreakpoint(breakpoint: Breakpoint): Breakpoint | undefined {
-    const { blockId, line } = locateLine(this.plan, findBreakpointLine(this.plan, breakpoint));
-    return blockId ?? line;
+    const { blockId, file, line } = locateLine(this.plan, findBreakpointLine(this.plan, breakpoint));
+    return blockId ?? (file && line ? { file, line } : line);
   }
 
   setBreakpoints(breakpoints: readonly Breakpoint[]): void {
@@ -119,11 +119,12 @@ export class SimulationRun implements Simulation {
     const { context } = this.scheduler.board;
     const isStopped = context.diagnostics.hasError;
     if (isStopped) this.pause();
-    const { line = null, blockId = null } = this.scheduler.isIdle ? {} : getSourceLocation(context);
+    const { file, line = null, blockId = null } = this.scheduler.isIdle ? {} : getSourceLocation(context);
     this.previousFrame = reuseIfEqual(this.previousFrame, {
       timeMs: this.timeMs,
       isStopped,
       line,
+      file,
       blockId,
       parts: this.getPartStates(),
       diagnostics: context.diagnostics.diagnostics,

@@ -1,3 +1,4 @@
+import type { FileLine } from '../c';
 import type { InputValue, PinId } from '../circuit';
 import type { Diagnostic } from '../diagnostics';
 import type { PartState, PinLevel, PinWaveform, ProgramValues, SimulationFrame } from './frame';
@@ -42,8 +43,8 @@ export type AdvanceResult =
   | 'breakpoint'
   | 'stopped';
 
-/** A block id, or a 1-based line of a typed sketch. */
-export type Breakpoint = string | number;
+/** A block id, a 1-based line of a typed sketch's main file, or a line of another of its files. */
+export type Breakpoint = string | number | FileLine;
 
 export type ProbeTarget =
   { kind: 'component'; componentId: string } | { kind: 'pin'; pinId: PinId } | { kind: 'wire'; wireId: string };

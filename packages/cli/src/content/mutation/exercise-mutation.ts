@@ -59,7 +59,7 @@ function listProbeCases(exercise: ExerciseStep, sources: string[]): ExerciseCase
 
 function findMissingCase(exercise: ExerciseStep, source: string): string | undefined {
   const { solution } = exercise;
-  const [solutionCompilation, compilation] = [solution, source].map(compileHosted);
+  const [solutionCompilation, compilation] = [solution, source].map((source) => compileHosted(source));
   for (const probe of listProbeCases(exercise, [solution, source])) {
     const { actualOutput, diagnostic } = runTask(runExerciseCase(probe, solution, solutionCompilation));
     // An input that stops the solution is outside the task.

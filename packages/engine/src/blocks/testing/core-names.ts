@@ -1,4 +1,4 @@
-import { getLibraryIndex, listMacroNames } from '../../c/check/library-index';
+import { getLibraryIndex } from '../../c/check/library-index';
 import { PROFILES } from '../../c/types';
 import { SKETCH_LIBRARIES } from '../../simulation/library';
 import { type BlockProgram, MAX_NAME_LENGTH, MAX_VARIABLE_COUNT } from '../block-program';
@@ -6,8 +6,12 @@ import { parseBlockNotation } from '../notation/parse-notation';
 
 /** Returns every macro, type, constant, function, object and register that the engine defines for a sketch. */
 export function listCoreNames(): string[] {
-  const { entries } = getLibraryIndex(SKETCH_LIBRARIES, PROFILES.sketch);
-  return [...entries.keys(), ...SKETCH_LIBRARIES.flatMap(listMacroNames)];
+  const index = getLibraryIndex(SKETCH_LIBRARIES, PROFILES.sketch);
+  const libraries = index.getVisibleLibraries(
+    SKETCH_LIBRARIES.flatMap(({ headers }) => headers),
+    true,
+  );
+  return [...index.entries.keys(), ...[...libraries].flatMap((library) => index.listMacroNames(library))];
 }
 
 /** Returns programs that include Servo.h and together set and print a variable of each of `names`. */

@@ -16,6 +16,7 @@ import { type CheckContext, runInScope } from './context';
 import type { Argument } from './conversion-ranks';
 import { convertToOperand } from './conversions';
 import { checkArgument, checkArguments, checkExpression } from './expressions';
+import { markFunctionUsed } from './functions';
 import { createTemporary } from './lifetimes';
 import { accessSymbol, findImplicitObject, rejectMethodWithoutObject, resolveMember } from './members';
 import { checkAccess, findSymbol, resolveName } from './names';
@@ -58,6 +59,7 @@ export function buildCall(
 ): Expression {
   const { name, type, membership } = symbol;
   if (membership) checkAccess(context, membership, name, position);
+  markFunctionUsed(context, symbol);
   if (symbol.specialDefinition === 'delete') throwCompileError(position, 'deletedFunction', { name });
   const defaults = symbol.defaultArguments
     .slice(args.length)
@@ -157,6 +159,7 @@ export function createFunctionAddress(
     : overloads.length === 1;
   if (!isSupported) throwCompileError(position, 'unsupportedFunctionAddress', { name });
   const type = createPointerType(context.profile, symbol.type);
+  markFunctionUsed(context, symbol);
   if (!native) return { kind: 'functionAddress', type, callable: symbol, position };
 
   // A native function has no code address, so the pointer leads to a function that calls it.

@@ -12,10 +12,19 @@ import type {
   Variable,
 } from '../ir';
 import type * as ast from '../syntax';
-import type { ArithmeticTypes, CType, EnumInfo, Profile, RecordInfo } from '../types';
+import { isLibraryLine } from '../syntax';
+import {
+  type ArithmeticTypes,
+  type CType,
+  type EnumInfo,
+  type Profile,
+  type RecordInfo,
+  runPendingDefinition,
+} from '../types';
 import type { IntegerDivision } from './analysis/integer-division';
 import type { Argument } from './conversion-ranks';
 import type { AnyLibrary, LibraryIndex } from './library-index';
+import type { ExternalSymbol } from './linker';
 import { type ClassInfo, createScope, type FunctionSymbol, type Scope } from './scope';
 
 /** Bounds the work on constructs that expand: default arguments, nested class members and `constexpr` calls. */
@@ -60,10 +69,15 @@ export interface CheckContext {
   isGenerated: boolean;
   libraryIndex: LibraryIndex;
   visibleLibraries: ReadonlySet<AnyLibrary>;
-  /** The parent of the global scope, filled as library names are used. */
+  /** Filled as library names are used. A global scope finds in it the names of its `visibleLibraries`. */
   libraryScope: Scope;
+  declaredLibraryNames: Set<string>;
+  /** That of the current translation unit, as `isCpp` and `visibleLibraries` are. */
   globalScope: Scope;
   scope: Scope;
+  /** The latest expression outside library code, where a fault inside library code is reported. */
+  userPosition: ast.SourcePosition;
+  externalSymbols: ExternalSymbol[];
   function: FunctionContext | null;
   classes: Map<RecordInfo, ClassInfo>;
   enumScopes: Map<EnumInfo, Scope>;
@@ -93,18 +107,22 @@ export interface CheckContext {
 export function createCheckContext(
   profile: Profile,
   libraryIndex: LibraryIndex,
-  headers: readonly string[],
+
   isGenerated: boolean,
 ): CheckContext {
-  const libraryScope = createScope(null);
-  const globalScope = createScope(libraryScope);
+  const libraryScope = createScope(null, '');
+  libraryScope.isLazy = true;
+  const globalScope = createScope(null, '');
   return {
     profile,
     types: profile.types,
     isCpp: profile.dialect === 'c++',
     isGenerated,
     libraryIndex,
-    visibleLibraries: libraryIndex.getVisibleLibraries(headers),
+    visibleLibraries: new Set(),
+    declaredLibraryNames: new Set(),
+    userPosition: { line: 1, column: 1 },
+    externalSymbols: [],
     libraryScope,
     globalScope,
     scope: globalScope,
@@ -139,14 +157,28 @@ export function runInScope<Result>(context: CheckContext, scope: Scope, check: (
   }
 }
 
+/** Runs `check` in `scope`, outside the function and the class that are being checked. */
+export function runAtTopLevel<Result>(context: CheckContext, scope: Scope, check: () => Result): Result {
+  const { function: outerFunction, deferredChecks, destructibleTemporaryCount } = context;
+  context.function = context.deferredChecks = null;
+  try {
+    return runInScope(context, scope, check);
+  } finally {
+    context.function = outerFunction;
+    context.deferredChecks = deferredChecks;
+    context.destructibleTemporaryCount = destructibleTemporaryCount;
+  }
+}
+
 /** `messageName` is a key of the `compiler` namespace. A line gets one warning of each code at most. */
 export function reportWarning(
   context: CheckContext,
-  { line, column }: ast.SourcePosition,
+  position: ast.SourcePosition,
   messageName: string,
   params?: MessageParams,
   code: DiagnosticCode = 'compile-warning',
 ): void {
+  const { line, column } = isLibraryLine(position.line) ? context.userPosition : position;
   if (
     context.warnings.length >= MAX_WARNING_COUNT ||
     context.warnings.some((warning) => warning.line === line && warning.code === code)
@@ -158,10 +190,12 @@ export function reportWarning(
 }
 
 export function countWork(context: CheckContext, position: ast.SourcePosition): void {
+  if (!isLibraryLine(position.line)) context.userPosition = position;
   if (++context.workCount > MAX_WORK_COUNT) throwCompileError(position, 'programTooComplex');
 }
 
 export function getClassInfo(context: CheckContext, record: RecordInfo): ClassInfo {
+  runPendingDefinition(record);
   const info = context.classes.get(record);
   if (!info) throw new TypeError(`The record ${record.name} belongs to another compilation`);
   return info;

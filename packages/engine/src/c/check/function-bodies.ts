@@ -54,6 +54,7 @@ export function checkFunctionBody(context: CheckContext, symbol: FunctionSymbol,
       body: { kind: 'block', statements },
       line: node.line,
       endLine: node.body?.endLine ?? node.line,
+      isInline: node.isInline || !node.body,
     };
   } finally {
     context.function = outerFunction;

@@ -2,12 +2,12 @@ import { CompileError, throwCompileError } from '../compile-error';
 import type * as ast from '../syntax';
 import { type FunctionType, hasSameParameters, isSameType } from '../types';
 import { getResultType } from './calls';
-import { type CheckContext, countWork, runInScope } from './context';
+import { type CheckContext, countWork, runAtTopLevel, runInScope } from './context';
 import { checkFunctionBody } from './function-bodies';
 import { findLibrarySymbol } from './library-symbols';
 import { findOwnMethods, getOverloads, isVisibleLibraryName, resolveQualifier } from './names';
 import { takesOwnClass } from './overloads';
-import { CONSTRUCTOR_NAME, DESTRUCTOR_NAME, type FunctionSymbol, type Membership } from './scope';
+import { CONSTRUCTOR_NAME, DESTRUCTOR_NAME, type FunctionSymbol, getNamespaceScope, type Membership } from './scope';
 import { resolveFunctionType } from './type-resolution';
 import { registerVirtualMethod } from './virtual-methods';
 
@@ -40,6 +40,8 @@ export function createPrototypeNode(name: string, { line, column }: ast.SourcePo
     type: { ...typeBase, kind: 'function', returnType, parameters: [], isVariadic: false },
     storage: null,
     isConstexpr: false,
+    isInline: true,
+    hasCLinkage: false,
     isExplicit: false,
     isVirtual: false,
     isOverride: false,
@@ -72,6 +74,8 @@ export function createFunctionSymbol(
     definition: null,
     native: null,
     wrapper: null,
+    isUsed: false,
+    pendingCheck: null,
   };
 }
 
@@ -93,7 +97,7 @@ export function declareFunction(
     if (context.globalScope.symbols.has(name) || isVisibleLibraryName(context, name)) return;
   }
   const qualifier = membership ? null : resolveQualifier(context, node);
-  const scope = membership?.owner.scope ?? qualifier ?? context.globalScope;
+  const scope = membership?.owner.scope ?? qualifier ?? getNamespaceScope(context.scope);
   const symbol = runInScope(context, scope, () =>
     qualifier?.owner
       ? findDeclaredMethod(context, node, { owner: qualifier.owner, access: 'public' })
@@ -109,12 +113,24 @@ export function declareFunction(
     if (!isDefaulted) define();
     else if (!tryCheck(define)) symbol.specialDefinition = 'delete';
   };
-  if (context.deferredChecks) context.deferredChecks.push(checkBody);
+  if (scope.isLazy && !symbol.isUsed) symbol.pendingCheck = checkBody;
+  else if (context.deferredChecks) context.deferredChecks.push(checkBody);
   else checkBody();
 }
 
+/** Records that the program needs the code of `symbol`, and checks its body if that has been put off. */
+export function markFunctionUsed(context: CheckContext, symbol: FunctionSymbol): void {
+  const { pendingCheck, membership } = symbol;
+  symbol.isUsed = true;
+  symbol.pendingCheck = null;
+  if (!pendingCheck) return;
+  if (membership && !membership.owner.record.isComplete && context.deferredChecks && !symbol.isConstexpr) {
+    context.deferredChecks.push(pendingCheck);
+  } else runAtTopLevel(context, symbol.scope, pendingCheck);
+}
+
 export function declareFunctionOfType(context: CheckContext, node: ast.VariableDeclaration, type: FunctionType): void {
-  runInScope(context, context.globalScope, () =>
+  runInScope(context, getNamespaceScope(context.scope), () =>
     declarePrototype(context, createPrototypeNode(node.name, node), null, type),
   );
 }
@@ -169,7 +185,7 @@ function declarePrototype(
   const symbol = createFunctionSymbol(context, node, membership, type);
   // The checker copies member by member wherever a class has no copy method of its own.
   if (node.specialDefinition === 'default' && takesOwnClass(symbol)) return symbol;
-  const overloads = getOverloadList(context, node, membership);
+  const overloads = getOverloadList(context, node);
   const index = overloads.findIndex((overload) => {
     countWork(context, node);
     return (
@@ -182,22 +198,22 @@ function declarePrototype(
   // A definition replaces the library function with its signature.
   overloads[index < 0 ? overloads.length : index] = symbol;
   if (membership) registerVirtualMethod(membership.owner, symbol, node);
+  if (!context.scope.isLazy && (membership || node.storage !== 'static')) {
+    context.externalSymbols.push({ symbol, hasCLinkage: node.hasCLinkage && !membership });
+  }
   return symbol;
 }
 
 /** Returns the current scope's own list of overloads, which in a sketch starts with those of the libraries. */
-function getOverloadList(
-  context: CheckContext,
-  node: ast.FunctionDeclaration,
-  membership: Membership | null,
-): FunctionSymbol[] {
+function getOverloadList(context: CheckContext, node: ast.FunctionDeclaration): FunctionSymbol[] {
   const name = getSymbolName(node);
   const declared = context.scope.symbols.get(name);
   if (declared) {
     return declared.kind === 'functions' ? declared.overloads : throwCompileError(node, 'redeclaredName', { name });
   }
   const isDefinedByUser = context.laterFunctions.get(name)?.some((declaration) => declaration.body) ?? false;
-  const usesLibrary = !membership && (context.isCpp ? isVisibleLibraryName(context, name) : !isDefinedByUser);
+  const usesLibrary =
+    context.scope === context.globalScope && (context.isCpp ? isVisibleLibraryName(context, name) : !isDefinedByUser);
   const librarySymbol = usesLibrary ? findLibrarySymbol(context, name) : undefined;
   if (librarySymbol && librarySymbol.kind !== 'functions') throwCompileError(node, 'libraryNameTaken', { name });
   const overloads = getOverloads(librarySymbol).slice();

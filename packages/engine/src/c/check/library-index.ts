@@ -1,10 +1,17 @@
 import type { Library, NativeClass, NativeFunction, NativeObject, NativeRegister } from '../native-library';
 import {
   type Declaration,
+  type Dialect,
+  FIRST_LIBRARY_FILE_INDEX,
+  getFileIndex,
+  getLineInFile,
   getMacroName,
   type HeaderSymbols,
-  parseTranslationUnit,
+  type ParsedHeader,
+  ParseError,
+  parseHeader,
   type SyntaxEnvironment,
+  type UnitEnvironments,
 } from '../syntax';
 import type { Profile } from '../types';
 import { CONVERSION_NAME } from './scope';
@@ -14,6 +21,7 @@ export type AnyLibrary = Library<never>;
 export type LibraryEntry = { library: AnyLibrary } & (
   | { kind: 'function'; native: NativeFunction<never> }
   | { kind: 'typedef'; type: string }
+  | { kind: 'source'; declaration: Declaration }
   | { kind: 'constant'; type: string; value: number }
   | { kind: 'class'; nativeClass: NativeClass<never> }
   | ({ kind: 'object' } & NativeObject)
@@ -21,6 +29,8 @@ export type LibraryEntry = { library: AnyLibrary } & (
 );
 
 const SIGNATURE_NAME_PATTERN = /\boperator\s*(\(\)|[^\w\s(]+)?|(~?\w+)\s*\(/;
+
+const C_BOOLEAN_SYMBOLS: HeaderSymbols = { macros: { bool: '_Bool', true: '1', false: '0' }, typeNames: [] };
 
 const indexCache = new WeakMap<readonly AnyLibrary[], Map<Profile, LibraryIndex>>();
 
@@ -41,9 +51,13 @@ export function getLibraryIndex(libraries: readonly AnyLibrary[], profile: Profi
 /** The names of a set of libraries, and their parsed declarations, shared by all compilations. */
 export class LibraryIndex {
   readonly entries = new Map<string, LibraryEntry[]>();
-  readonly environment: SyntaxEnvironment;
+  readonly environments: UnitEnvironments;
   private readonly libraries: readonly AnyLibrary[];
+  private readonly librariesByHeader = new Map<string, AnyLibrary[]>();
   private readonly headerSymbols = new Map<AnyLibrary, HeaderSymbols>();
+  /** Null while the source is being parsed. */
+  private readonly parsedSources = new Map<AnyLibrary, ParsedHeader | null>();
+  private readonly allTypeNames: string[];
   private readonly signatureEnvironment: SyntaxEnvironment;
   private readonly declarationsBySource = new Map<string, readonly Declaration[]>();
   private readonly membersByClass = new Map<NativeClass<never>, Map<string, NativeFunction<never>[]>>();
@@ -51,33 +65,46 @@ export class LibraryIndex {
   constructor(libraries: readonly AnyLibrary[], profile: Profile) {
     this.libraries = [{ headers: [], isImplicit: true, typedefs: { size_t: profile.sizeTypeName } }, ...libraries];
     for (const library of this.libraries) this.addLibrary(library);
-    const typeNames = this.listHeaderSymbols(this.libraries).flatMap((symbols) => symbols.typeNames);
+    this.allTypeNames = Array.from(this.headerSymbols.values()).flatMap((symbols) => symbols.typeNames);
     this.signatureEnvironment = {
       dialect: 'c++',
-      predefined: [{ macros: {}, typeNames }],
+      predefined: [{ macros: {}, typeNames: this.allTypeNames }],
       resolveHeader: () => undefined,
     };
-    this.environment = {
-      dialect: profile.dialect,
-      predefined: this.listHeaderSymbols(this.getVisibleLibraries([])),
-      resolveHeader: (headerName) => {
-        const included = this.includeHeaders(new Set(), [headerName]);
-        return included.size > 0 ? this.listHeaderSymbols(included) : undefined;
-      },
-      findDeclaringHeader: (name) => this.findDeclaringLibrary(name)?.headers[0],
-    };
+    const main = this.createEnvironment(profile.dialect, this.getVisibleLibraries([], true));
+    const [c, cpp] = (['c', 'c++'] as const).map((dialect) =>
+      this.createEnvironment(dialect, this.getVisibleLibraries([], false)),
+    );
+    // The sketch profile's `stdbool.h` is written for C++.
+    if (profile.dialect === 'c++') c.predefined = [...c.predefined, C_BOOLEAN_SYMBOLS];
+    this.environments = { main, c, 'c++': cpp };
   }
 
-  getVisibleLibraries(headers: readonly string[]): Set<AnyLibrary> {
-    const implicitLibraries = this.libraries.filter((library) => library.isImplicit);
-    const implicitHeaders = implicitLibraries.flatMap((library) => library.includes ?? []);
-    return this.includeHeaders(new Set(implicitLibraries), implicitHeaders.concat(headers));
+  /** Outside the main unit, the implicit libraries come only with one of their headers, or with a library in C++. */
+  getVisibleLibraries(headers: readonly string[], isMainUnit: boolean): Set<AnyLibrary> {
+    const visible = this.includeHeaders(new Set(), headers);
+    const hasCore = isMainUnit || Array.from(visible).some(({ isImplicit, source }) => isImplicit || source);
+    for (const library of this.libraries) {
+      if (library.isImplicit && (hasCore || library.headers.length === 0)) this.includeLibrary(visible, library);
+    }
+    return visible;
   }
 
   findDeclaringLibrary(name: string): AnyLibrary | undefined {
+    for (const library of this.libraries) if (library.source?.includes(name)) this.parseSource(library);
     return (
-      this.entries.get(name)?.[0].library ?? this.libraries.find((library) => listMacroNames(library).includes(name))
+      this.entries.get(name)?.find(isExportedEntry)?.library ??
+      this.libraries.find((library) => this.listMacroNames(library).includes(name))
     );
+  }
+
+  listMacroNames(library: AnyLibrary): string[] {
+    return this.listHeaderSymbols([library]).flatMap(({ macros }) => Object.keys(macros).map(getMacroName));
+  }
+
+  /** Returns a line of a library's source as `Wire.h:12`. */
+  describeLine(line: number): string {
+    return `${this.libraries[getFileIndex(line) - FIRST_LIBRARY_FILE_INDEX].headers[0]}:${getLineInFile(line)}`;
   }
 
   isBaseClass({ name }: NativeClass<never>): boolean {
@@ -98,11 +125,7 @@ export class LibraryIndex {
   parseDeclarations(source: string): readonly Declaration[] {
     let declarations = this.declarationsBySource.get(source);
     if (!declarations) {
-      const result = parseTranslationUnit(source, this.signatureEnvironment);
-      if (!result.ok) {
-        throw new SyntaxError(`Library declaration "${source}" failed with ${result.diagnostic.messageKey}`);
-      }
-      ({ declarations } = result.unit);
+      ({ declarations } = parseLibraryText(source, source, this.signatureEnvironment, 0).unit);
       this.declarationsBySource.set(source, declarations);
     }
     return declarations;
@@ -118,6 +141,7 @@ export class LibraryIndex {
       objects = [],
       registers = [],
     } = library;
+    for (const header of library.headers) appendToGroup(this.librariesByHeader, header, library);
     const addEntry = (name: string, entry: LibraryEntry): void => appendToGroup(this.entries, name, entry);
     for (const [name, type] of Object.entries(typedefs)) addEntry(name, { kind: 'typedef', library, type });
     for (const [name, constant] of Object.entries(constants)) {
@@ -133,21 +157,96 @@ export class LibraryIndex {
     });
   }
 
+  private createEnvironment(
+    dialect: Dialect,
+    predefined: Iterable<AnyLibrary>,
+    isLibrarySource = false,
+  ): SyntaxEnvironment {
+    return {
+      dialect,
+      predefined: this.listHeaderSymbols(predefined),
+      resolveHeader: (headerName) => {
+        const included = this.includeHeaders(new Set(), [headerName]);
+        if (included.size === 0) return undefined;
+        return this.listHeaderSymbols(isLibrarySource ? included : this.getVisibleLibraries([headerName], false));
+      },
+      findDeclaringHeader: (name) => this.findDeclaringLibrary(name)?.headers[0],
+    };
+  }
+
+  /** The source sees its own library, what that includes, and the implicit libraries with their sources so far. */
+  private parseSource(library: AnyLibrary): void {
+    const { source, headers, includes = [] } = library;
+    if (source === undefined || this.parsedSources.has(library)) return;
+    this.parsedSources.set(library, null);
+    const implicitLibraries = this.libraries.filter(({ isImplicit }) => isImplicit);
+    const includedHeaders = implicitLibraries.flatMap((other) => other.includes ?? []).concat(includes);
+    const environment = this.createEnvironment(
+      'c++',
+      this.includeHeaders(new Set([...implicitLibraries, library]), includedHeaders),
+      true,
+    );
+    const parsed = parseLibraryText(headers[0], source, environment, this.libraries.indexOf(library));
+    this.parsedSources.set(library, parsed);
+    this.allTypeNames.push(...parsed.symbols.typeNames);
+    for (const declaration of parsed.unit.declarations) {
+      for (const name of listDeclaredNames(declaration)) {
+        appendToGroup(this.entries, name, { kind: 'source', library, declaration });
+      }
+    }
+  }
+
+  private includeLibrary(included: Set<AnyLibrary>, library: AnyLibrary): void {
+    if (included.has(library)) return;
+    included.add(library);
+    this.parseSource(library);
+    this.includeHeaders(included, library.includes ?? []);
+    this.includeHeaders(included, this.parsedSources.get(library)?.unit.includedHeaders ?? []);
+  }
+
   private includeHeaders(included: Set<AnyLibrary>, headers: readonly string[]): Set<AnyLibrary> {
-    for (const library of this.libraries) {
-      if (included.has(library) || !library.headers.some((header) => headers.includes(header))) continue;
-      this.includeHeaders(included.add(library), library.includes ?? []);
+    for (const header of headers) {
+      for (const library of this.librariesByHeader.get(header) ?? []) this.includeLibrary(included, library);
     }
     return included;
   }
 
   private listHeaderSymbols(libraries: Iterable<AnyLibrary>): HeaderSymbols[] {
-    return Array.from(libraries).flatMap((library) => this.headerSymbols.get(library) ?? []);
+    return Array.from(libraries)
+      .flatMap((library) => [this.headerSymbols.get(library), this.parsedSources.get(library)?.symbols])
+      .filter((symbols) => symbols !== undefined);
   }
 }
 
-export function listMacroNames(library: AnyLibrary): string[] {
-  return Object.keys(library.macros ?? {}).map(getMacroName);
+function parseLibraryText(
+  name: string,
+  text: string,
+  environment: SyntaxEnvironment,
+  libraryIndex: number,
+): ParsedHeader {
+  try {
+    return parseHeader(text, environment, FIRST_LIBRARY_FILE_INDEX + libraryIndex);
+  } catch (error) {
+    if (!(error instanceof ParseError)) throw error;
+    const { messageKey, params, line = 0 } = error.toDiagnostic();
+    throw new SyntaxError(
+      `Library source "${name}" failed on line ${getLineInFile(line)} with ${messageKey} ${JSON.stringify(params)}`,
+      { cause: error },
+    );
+  }
+}
+
+/** Returns the names whose use needs `declaration`. A member that is defined outside its class belongs to the class. */
+function listDeclaredNames(declaration: Declaration): string[] {
+  if (declaration.kind === 'staticAssert') return [];
+  if (declaration.kind === 'enum' && !declaration.isScoped) {
+    return [declaration, ...(declaration.enumerators ?? [])].map(({ name }) => name);
+  }
+  return [('scope' in declaration && declaration.scope[0]) || declaration.name];
+}
+
+export function isExportedEntry(entry: LibraryEntry): boolean {
+  return entry.kind !== 'source' || !('storage' in entry.declaration) || entry.declaration.storage !== 'static';
 }
 
 export function appendToGroup<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {

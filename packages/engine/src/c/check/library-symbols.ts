@@ -3,26 +3,48 @@ import type * as ast from '../syntax';
 import { createRecordType, type CType } from '../types';
 import { createVariable } from './builders';
 import { createConstant } from './constants';
-import { type CheckContext, getClassInfo, runInScope } from './context';
+import { type CheckContext, getClassInfo, runAtTopLevel, runInScope } from './context';
+import { checkDeclaration } from './declarations';
 import { createFunctionSymbol, hasSameSignature } from './functions';
 import type { LibraryEntry } from './library-index';
 import { findMember } from './names';
 import { RecordLayout } from './record-layout';
-import { createClass } from './records';
+import { createClass, declareLazyClass } from './records';
 import { type ClassInfo, CONSTRUCTOR_NAME, DESTRUCTOR_NAME, type FunctionSymbol, type NameSymbol } from './scope';
 import { resolveType } from './type-resolution';
 
 const REGISTER_ACCESS_COST_US = 1 / 16;
 
-/** Returns the library symbol `name`, whether or not its header is included, and creates it on first use. */
+/** Returns the library symbol `name`, and creates it on first use. A native one is found even without its header. */
 export function findLibrarySymbol(context: CheckContext, name: string): NameSymbol | undefined {
-  const { libraryScope, libraryIndex } = context;
+  const { libraryScope, libraryIndex, declaredLibraryNames } = context;
   const entries = libraryIndex.entries.get(name);
-  if (entries && !libraryScope.symbols.has(name)) {
-    const symbol = runInScope(context, libraryScope, () => createLibrarySymbol(context, entries));
-    libraryScope.symbols.set(name, symbol);
+  if (entries && !declaredLibraryNames.has(name)) {
+    declaredLibraryNames.add(name);
+    runAtTopLevel(context, libraryScope, () => {
+      const nativeEntries = entries.filter((entry) => entry.kind !== 'source');
+      if (nativeEntries.length > 0) libraryScope.symbols.set(name, createLibrarySymbol(context, nativeEntries));
+      if (nativeEntries.length < entries.length) declareSourceEntries(context, name, entries);
+    });
   }
   return libraryScope.symbols.get(name);
+}
+
+function declareSourceEntries(context: CheckContext, name: string, entries: readonly LibraryEntry[]): void {
+  const { libraryScope, visibleLibraries } = context;
+  const nodes = entries.flatMap((entry) =>
+    entry.kind === 'source' && visibleLibraries.has(entry.library) ? entry.declaration : [],
+  );
+  const declareNodes = (): void => {
+    for (const node of nodes) {
+      // Each of its enumerators leads to an enum too.
+      if (node.kind !== 'enum' || !libraryScope.tags?.has(node.name)) checkDeclaration(context, node, null);
+    }
+  };
+  if (nodes[0]?.kind === 'record') declareLazyClass(context, nodes[0], declareNodes);
+  else declareNodes();
+  const type = libraryScope.tags?.get(name);
+  if (type && !libraryScope.symbols.has(name)) libraryScope.symbols.set(name, { kind: 'type', type });
 }
 
 /** Declares the members `name` of a native class, together with the overloads that it inherits. */
@@ -52,7 +74,10 @@ function joinSignatures(natives: readonly NativeFunction<never>[]): string {
   return natives.map(({ signature }) => `${signature};`).join('');
 }
 
-function createLibrarySymbol(context: CheckContext, entries: readonly LibraryEntry[]): NameSymbol {
+function createLibrarySymbol(
+  context: CheckContext,
+  entries: readonly Exclude<LibraryEntry, { kind: 'source' }>[],
+): NameSymbol {
   const [entry] = entries;
   switch (entry.kind) {
     case 'function': {

@@ -3,14 +3,18 @@ import { findClosestName, type QualifiedName, type SourcePosition } from '../syn
 import { type CType, getInheritanceDepth } from '../types';
 import { type CheckContext, getClassInfo, reportWarning } from './context';
 import { declareLaterFunctions } from './functions';
-import { listMacroNames } from './library-index';
+import { isExportedEntry } from './library-index';
 import { declareNativeMembers, findLibrarySymbol } from './library-symbols';
 import type { ClassInfo, FunctionSymbol, Membership, NameSymbol, Scope } from './scope';
 
 type PositionedName = QualifiedName & SourcePosition;
 
 export function isVisibleLibraryName(context: CheckContext, name: string): boolean {
-  return context.libraryIndex.entries.get(name)?.some((entry) => context.visibleLibraries.has(entry.library)) ?? false;
+  return (
+    context.libraryIndex.entries
+      .get(name)
+      ?.some((entry) => context.visibleLibraries.has(entry.library) && isExportedEntry(entry)) ?? false
+  );
 }
 
 function findOwnMember(context: CheckContext, info: ClassInfo, name: string): NameSymbol | undefined {
@@ -47,17 +51,12 @@ function findTagInScope(scope: Scope, name: string): CType | undefined {
   return scope.tags?.get(name) ?? (scope.owner?.base ? findTagInScope(scope.owner.base.scope, name) : undefined);
 }
 
-/** The global scope ends the chain, as it looks up the visible library names itself. */
-function getOuterScope(context: CheckContext, scope: Scope): Scope | null {
-  return scope === context.globalScope ? null : scope.parent;
-}
-
 export function findSymbol(
   context: CheckContext,
   name: string,
   innermostScope = context.scope,
 ): NameSymbol | undefined {
-  for (let scope: Scope | null = innermostScope; scope; scope = getOuterScope(context, scope)) {
+  for (let scope: Scope | null = innermostScope; scope; scope = scope.parent) {
     const symbol = findInScope(context, scope, name);
     if (symbol) return symbol;
   }
@@ -67,11 +66,7 @@ export function findSymbol(
 /** With `isTag`, finds the type of `struct name` or `enum name`. */
 export function findType(context: CheckContext, node: PositionedName, isTag: boolean): CType | undefined {
   const qualifier = resolveQualifier(context, node);
-  for (
-    let scope: Scope | null = qualifier ?? context.scope;
-    scope;
-    scope = qualifier ? null : getOuterScope(context, scope)
-  ) {
+  for (let scope: Scope | null = qualifier ?? context.scope; scope; scope = qualifier ? null : scope.parent) {
     const tagType = isTag || context.isCpp ? findTagInScope(scope, node.name) : undefined;
     if (tagType) return tagType;
     const symbol = isTag && !context.isCpp ? undefined : findInScope(context, scope, node.name);
@@ -145,7 +140,8 @@ export function declareSymbol(context: CheckContext, name: string, symbol: NameS
   const { scope } = context;
   if (scope.symbols.has(name)) throwCompileError(position, 'redeclaredName', { name });
   if (scope === context.globalScope && symbol.kind !== 'type' && isVisibleLibraryName(context, name)) {
-    const isClassName = context.libraryIndex.entries.get(name)?.[0].kind === 'class';
+    const entry = context.libraryIndex.entries.get(name)?.[0];
+    const isClassName = entry?.kind === 'class' || (entry?.kind === 'source' && entry.declaration.kind === 'record');
     if (!isClassName) throwCompileError(position, 'libraryNameTaken', { name });
   }
   scope.symbols.set(name, symbol);
@@ -181,7 +177,7 @@ function throwUndeclaredName(context: CheckContext, node: PositionedName): never
   });
 
   let candidates: string[] = [];
-  for (let scope: Scope | null = context.scope; scope; scope = getOuterScope(context, scope)) {
+  for (let scope: Scope | null = context.scope; scope; scope = scope.parent) {
     candidates = candidates.concat(listScopeNames(context, scope));
   }
   const libraryNames = Array.from(libraryIndex.entries.keys()).filter((entry) => isVisibleLibraryName(context, entry));
@@ -190,7 +186,7 @@ function throwUndeclaredName(context: CheckContext, node: PositionedName): never
     candidates.concat(
       context.isCpp ? ['true', 'false'] : [],
       libraryNames,
-      Array.from(visibleLibraries).flatMap(listMacroNames),
+      Array.from(visibleLibraries).flatMap((visibleLibrary) => libraryIndex.listMacroNames(visibleLibrary)),
     ),
   );
   if (suggestion) throwCompileError(node, 'misspelledName', { name, suggestion });

@@ -6,7 +6,7 @@ import { type CheckContext, getClassInfo } from './context';
 import type { Argument } from './conversion-ranks';
 import { findMember, findSymbol, getOverloads } from './names';
 import { type Candidate, findBestCandidate } from './overloads';
-import type { FunctionSymbol } from './scope';
+import { type FunctionSymbol, getNamespaceScope } from './scope';
 
 function isObjectOperand(operand: Argument): boolean {
   return operand.kind !== 'initializerList' && operand.type.kind === 'record';
@@ -42,7 +42,7 @@ export function findOperatorCall(
   const methods =
     first.type.kind === 'record' ? findMember(context, getClassInfo(context, first.type.record), name) : undefined;
   const candidates: Candidate[] = getOverloads(methods).map((symbol) => ({ symbol, object: first, args: rest }));
-  for (const symbol of getOverloads(findSymbol(context, name, context.globalScope))) {
+  for (const symbol of getOverloads(findSymbol(context, name, getNamespaceScope(context.scope)))) {
     if (hasObject || matchesEnumOperands(symbol, operands)) candidates.push({ symbol, object: null, args: operands });
   }
   const best = findBestCandidate(context, candidates, position);

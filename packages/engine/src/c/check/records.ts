@@ -1,9 +1,17 @@
 import { throwCompileError } from '../compile-error';
 import type * as ast from '../syntax';
-import { createRecordType, type CType, type Field, hasDynamicSize, measureComplexity, type RecordInfo } from '../types';
+import {
+  createRecordType,
+  type CType,
+  type Field,
+  hasDynamicSize,
+  measureComplexity,
+  type RecordInfo,
+  type RecordType,
+} from '../types';
 import { checkIntegerConstant } from './constant-evaluation';
 import { declareImplicitMethods } from './constructors';
-import { type CheckContext, getClassInfo, runInScope } from './context';
+import { type CheckContext, getClassInfo, runAtTopLevel, runInScope } from './context';
 import { checkDeclaration } from './declarations';
 import { declareFunction } from './functions';
 import { declareSymbol } from './names';
@@ -25,6 +33,7 @@ export function createClass(context: CheckContext, name: string, keyword: ast.Re
     base: null,
     fields: [],
     nativeClass: null,
+    pendingDefinition: null,
   };
   const info: ClassInfo = {
     record,
@@ -40,6 +49,19 @@ export function createClass(context: CheckContext, name: string, keyword: ast.Re
   info.scope.owner = info;
   context.classes.set(record, info);
   return info;
+}
+
+/** Declares the name of a class in the current scope. `define` runs there once more than the name is needed. */
+export function declareLazyClass(
+  context: CheckContext,
+  { name, keyword }: ast.RecordDeclaration,
+  define: () => void,
+): RecordType {
+  const { scope } = context;
+  const type = createRecordType(createClass(context, name, keyword).record);
+  type.record.pendingDefinition = () => runAtTopLevel(context, scope, define);
+  declareTag(scope, name, type);
+  return type;
 }
 
 export function declareRecord(context: CheckContext, node: ast.RecordDeclaration): void {

@@ -26,6 +26,9 @@ export interface FunctionSymbol extends Callable {
   /** The function that a pointer to a native function leads to. */
   wrapper: Callable | null;
   specialDefinition: ast.FunctionDeclaration['specialDefinition'];
+  isUsed: boolean;
+  /** Checks the body of a function in a lazy scope, which happens at its first use. */
+  pendingCheck: (() => void) | null;
 }
 
 /** A `value` is an enumerator, a library constant or a register. `functionSymbol` owns a local variable. */
@@ -44,6 +47,10 @@ export interface Scope {
   tags: Map<string, CType> | null;
   /** The class whose members these are. */
   owner: ClassInfo | null;
+  /** Empty for the global and the library scope, and null for a scope that is no namespace. */
+  namespaceName: string | null;
+  /** Inside a library or a template, only the functions that are used are checked. */
+  isLazy: boolean;
 }
 
 export interface ClassInfo {
@@ -60,8 +67,19 @@ export interface ClassInfo {
   virtualTable: { variable: Variable; pointerOffset: number } | null;
 }
 
-export function createScope(parent: Scope | null): Scope {
-  return { parent, symbols: new Map(), tags: null, owner: null };
+export function createScope(parent: Scope | null, namespaceName: string | null = null): Scope {
+  return { parent, symbols: new Map(), tags: null, owner: null, namespaceName, isLazy: parent?.isLazy ?? false };
+}
+
+/** Returns the innermost namespace that is or contains `scope`. */
+export function getNamespaceScope(scope: Scope): Scope {
+  return scope.namespaceName === null && scope.parent ? getNamespaceScope(scope.parent) : scope;
+}
+
+/** Returns `name` with the classes and namespaces around `scope`, such as `motors::Stepper::count`. */
+export function qualifyName(scope: Scope | null, name: string): string {
+  const prefix = scope?.owner?.record.name ?? scope?.namespaceName;
+  return scope ? qualifyName(scope.parent, prefix ? `${prefix}::${name}` : name) : name;
 }
 
 export function declareTag(scope: Scope, name: string, type: CType): void {

@@ -13,6 +13,7 @@ import {
   isCompleteType,
   measureComplexity,
   removeReference,
+  runPendingDefinition,
   setConst,
   VOID_TYPE,
 } from '../types';
@@ -22,7 +23,7 @@ import { type CheckContext, runInScope } from './context';
 import { checkExpression, checkValue } from './expressions';
 import { declareSymbol, findSymbol, findType, resolveName } from './names';
 import { createClass } from './records';
-import { createScope, declareTag } from './scope';
+import { createScope, declareTag, getNamespaceScope } from './scope';
 
 /** Typedefs and classes can build on each other without nesting in the source, but are processed recursively. */
 const MAX_TYPE_COMPLEXITY = 200;
@@ -81,9 +82,10 @@ function resolveObjectPart(context: CheckContext, node: ast.TypeNode, autoType?:
 function declareIncompleteRecord(context: CheckContext, node: ast.NamedTypeNode): CType {
   const { name, keyword } = node;
   if (keyword === null || keyword === 'enum') throwCompileError(node, 'unknownType', { name });
-  const { record } = runInScope(context, context.globalScope, () => createClass(context, name, keyword));
+  const scope = getNamespaceScope(context.scope);
+  const { record } = runInScope(context, scope, () => createClass(context, name, keyword));
   const type = createRecordType(record);
-  declareTag(context.globalScope, name, type);
+  declareTag(scope, name, type);
   return type;
 }
 
@@ -103,6 +105,7 @@ function resolveArrayType(context: CheckContext, node: ast.ArrayTypeNode): CType
 
 /** Checks that objects of `type` have a size, and that it is within the target's limit. */
 export function requireCompleteType({ profile }: CheckContext, type: CType, position: ast.SourcePosition): void {
+  if (type.kind === 'record') runPendingDefinition(type.record);
   if (!isCompleteType(type)) {
     const messageName =
       type.kind === 'array' ? 'arrayLengthMissing' : type.kind === 'record' ? 'incompleteType' : 'invalidType';

@@ -1,6 +1,7 @@
 import { throwCompileError } from '../compile-error';
 import type { Expression, Statement, Variable } from '../ir';
 import type * as ast from '../syntax';
+import { isLibraryLine } from '../syntax';
 import { type CType, hasDynamicSize, isCompositeType, isSameType } from '../types';
 import { allocateDynamicArray, fixArrayLengths } from './allocation';
 import { accessVariable, createAssignment, createGuardedEffect, createSequence, createVariable } from './builders';
@@ -12,7 +13,7 @@ import { checkExpression, checkFullExpression } from './expressions';
 import { initializeFrom, initializeObject } from './initializers';
 import { buildDefaultConstruction, buildDestruction, requireConcreteType } from './lifetimes';
 import { declareSymbol, resolveQualifier, throwUnknownMember } from './names';
-import type { Membership } from './scope';
+import { getNamespaceScope, type Membership, qualifyName } from './scope';
 import { containsAuto, deduceType, resolveType } from './type-resolution';
 
 /** Bounds the time that the search for uninitialized reads takes in one function. */
@@ -79,7 +80,7 @@ export function declareLocalVariable(
 ): void {
   const { name, line } = node;
   if (node.storage === 'extern') {
-    const variable = runInScope(context, context.globalScope, () => declareGlobalVariable(context, node));
+    const variable = runInScope(context, getNamespaceScope(context.scope), () => declareGlobalVariable(context, node));
     return declareSymbol(context, name, { kind: 'variable', variable }, node);
   }
   const current = getFunctionContext(context);
@@ -98,7 +99,7 @@ export function declareLocalVariable(
     destructor = allocation.destructor;
     return allocation.initializer;
   });
-  context.localLines.set(name, line);
+  if (!isLibraryLine(line)) context.localLines.set(name, line);
 
   const isEmpty = initializer.kind === 'sequence' && initializer.effects.length === 0;
   if (variable.storage === 'static') {
@@ -167,7 +168,7 @@ function declareStaticVariable(
 ): Variable {
   const { name, line } = node;
   const declared = context.scope.symbols.get(name);
-  const qualifiedName = membership ? `${membership.owner.record.name}::${name}` : name;
+  const qualifiedName = qualifyName(context.scope, name);
   const variable =
     declared?.kind === 'variable'
       ? declared.variable
@@ -178,6 +179,10 @@ function declareStaticVariable(
     if (hasDynamicSize(type.kind === 'pointer' ? type.target : type)) throwCompileError(node, 'arrayLengthNotConstant');
     if (declared?.kind !== 'variable') {
       declareSymbol(context, name, { kind: 'variable', variable, membership }, node);
+      const isInternal = membership
+        ? isDefinition
+        : node.storage === 'static' || (context.isCpp && type.isConst && !node.storage);
+      if (!isInternal && !context.scope.isLazy) context.externalSymbols.push({ variable, isInC: !context.isCpp });
     } else if (variable.storage === 'static' && isDefinition && isRedefinition(context, variable, node)) {
       throwCompileError(node, 'redeclaredName', { name });
     } else if (!isSameType(variable.type, type)) {
@@ -189,7 +194,7 @@ function declareStaticVariable(
     variable.storage = 'static';
     variable.isInFlash = node.isProgmem;
     variable.isVolatile = node.type.isVolatile;
-    if (isNew) context.globals.push(variable);
+    if (isNew && !isLibraryLine(line)) context.globals.push(variable);
     if (node.initializer) context.initializedGlobals.add(variable);
     return buildInitializer(context, variable, node, value);
   });

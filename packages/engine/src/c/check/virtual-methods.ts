@@ -1,5 +1,5 @@
 import { throwCompileError } from '../compile-error';
-import type { Expression } from '../ir';
+import type { Expression, Variable } from '../ir';
 import type * as ast from '../syntax';
 import { createArrayType, createPointerType, isSameType, type PointerType, VOID_TYPE } from '../types';
 import {
@@ -12,7 +12,7 @@ import {
 } from './builders';
 import { createConstant } from './constants';
 import type { CheckContext } from './context';
-import { hasSameSignature } from './functions';
+import { hasSameSignature, markFunctionUsed } from './functions';
 import type { RecordLayout } from './record-layout';
 import type { ClassInfo, FunctionSymbol } from './scope';
 
@@ -50,6 +50,14 @@ export function createVirtualTable(context: CheckContext, info: ClassInfo, layou
   const type = getEntryType(context);
   const variable = createVariable(createArrayType(type, info.virtualMethods.length), 'static');
   info.virtualTable = { variable, pointerOffset: info.base?.virtualTable?.pointerOffset ?? layout.addField(type) };
+}
+
+/** The table, and with it every virtual method, is needed only once the class has an object. */
+function fillVirtualTable(context: CheckContext, info: ClassInfo, variable: Variable): void {
+  if (context.initializedGlobals.has(variable)) return;
+  context.initializedGlobals.add(variable);
+  for (const method of info.virtualMethods) markFunctionUsed(context, method);
+  const type = getEntryType(context);
   const stores = info.virtualMethods.map((callable, index) => {
     if (callable.specialDefinition === 'pure') return null;
     const entry = accessMember(accessVariable(variable), type, index * type.size);
@@ -65,10 +73,12 @@ function accessTablePointer(context: CheckContext, object: Expression, pointerOf
 /** Makes `object` an instance of the class `info` for virtual calls. Returns null if the class has no virtual method. */
 export function storeVirtualTablePointer(
   context: CheckContext,
-  { virtualTable }: ClassInfo,
+  info: ClassInfo,
   object: Expression,
 ): Expression | null {
+  const { virtualTable } = info;
   if (!virtualTable) return null;
+  fillVirtualTable(context, info, virtualTable.variable);
   const tableAddress = createAddress(context, accessVariable(virtualTable.variable));
   return createAssignment(accessTablePointer(context, object, virtualTable.pointerOffset), tableAddress);
 }

@@ -18,7 +18,11 @@ const MAX_CALLBACK_ARGUMENT_COUNT = 4;
 const FLASH_BYTE_COUNT = 32_256;
 
 /** Translates a checked program to bytecode. */
-export function* emitProgram(checked: CheckedProgram, profile: Profile, costModel: CostModel): Task<Program<never>> {
+export function* emitProgram(
+  checked: CheckedProgram,
+  profile: Profile,
+  costModel: CostModel,
+): Task<Omit<Program<never>, 'files'>> {
   const program = new ProgramBuilder(profile, costModel);
   const { assembler, functionEntries } = program;
   for (const literal of checked.literals) program.reserveStatic(literal);

@@ -47,7 +47,7 @@ export class ProgramBuilder {
   private readonly staticsByUser = new Map<Variable | null, Set<Variable>>();
   readonly staticAllocations = new Map<Variable, Allocation>();
   private readonly constantRegisters = new Map<number | string, number>();
-  private readonly functionPointers = new Map<Callable, number>();
+  private readonly functionPointers = new Map<FunctionDefinition, number>();
 
   constructor(profile: Profile, costModel: CostModel) {
     this.profile = profile;
@@ -96,13 +96,12 @@ export class ProgramBuilder {
   }
 
   getFunctionPointer(callable: Callable, position: SourcePosition): number {
-    let pointer = this.functionPointers.get(callable);
+    const definition = callable.definition ?? throwCompileError(position, 'undefinedFunction', { name: callable.name });
+    let pointer = this.functionPointers.get(definition);
     if (pointer === undefined) {
-      const definition =
-        callable.definition ?? throwCompileError(position, 'undefinedFunction', { name: callable.name });
       // Pointer 1 is the startup code.
       pointer = this.functionEntries.push({ callable, definition }) + 1;
-      this.functionPointers.set(callable, pointer);
+      this.functionPointers.set(definition, pointer);
     }
     return pointer;
   }

@@ -18,7 +18,7 @@ export interface Variable {
   isVolatile: boolean;
   constantValue: ConstantValue | null;
   initialBytes: readonly number[] | null;
-  /** The object in which this variable is built when its copy is elided. */
+  /** The object in which this variable is built when its copy is elided, or its definition in another file. */
   alias: Expression | null;
 }
 
@@ -28,6 +28,8 @@ export interface FunctionDefinition {
   body: Block;
   line: number;
   endLine: number;
+  /** Other translation units may have a copy. */
+  isInline?: boolean;
 }
 
 export type NativeImplementation = Omit<NativeFunction<never>, 'signature'>;

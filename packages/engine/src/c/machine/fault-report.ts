@@ -1,4 +1,5 @@
 import type { Diagnostic } from '../../diagnostics';
+import { assignFile } from '../file-diagnostics';
 import { Opcode } from './opcodes';
 import type { Processor } from './processor';
 import type { RuntimeFault } from './runtime-fault';
@@ -17,12 +18,12 @@ export function describeFault(processor: Processor, fault: RuntimeFault): Diagno
   const { program, instruction, registers } = processor;
   const objectName = fault.objectAddress === undefined ? undefined : findVariableName(processor, fault.objectAddress);
   const namesFunction = !objectName && instruction.opcode === Opcode.CallNative;
-  return {
+  return assignFile(program.files, {
     code: 'runtime-error',
     severity: 'error',
     messageKey: (namesFunction && ARGUMENT_MESSAGE_KEYS[fault.messageKey]) || fault.messageKey,
     params: { name: objectName ?? instruction.operandName, ...fault.params },
     // The startup code has no line, but can overflow the stack by calling a function.
-    line: instruction.line || program.functions[registers[instruction.b].value - 1]?.line,
-  };
+    line: processor.findUserInstruction().line || program.functions[registers[instruction.b].value - 1]?.line,
+  });
 }

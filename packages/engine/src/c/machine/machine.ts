@@ -1,4 +1,5 @@
 import type { Diagnostic } from '../../diagnostics';
+import { assignFile } from '../file-diagnostics';
 import type { NativeMemory } from '../native-library';
 import type { AddressSpaceSnapshot } from './address-space';
 import { dispatchInstructions } from './dispatch';
@@ -89,7 +90,7 @@ export class Machine<Context> {
   ) {
     this.clock = this.processor = new Processor(program);
     this.invoker = new NativeInvoker(program, this.processor, context, (warning) =>
-      listener.onWarning?.({ ...warning, severity: 'warning', line: this.line }),
+      listener.onWarning?.(assignFile(program.files, { ...warning, severity: 'warning', line: this.line })),
     );
     this.idleDetector = new IdleDetector(this.processor);
   }
@@ -103,9 +104,9 @@ export class Machine<Context> {
     this.processor.advanceTo(convertToCycles(timeUs));
   }
 
-  /** The line of the statement that is about to run or in progress, or 0. */
+  /** The line of the statement that is about to run or in progress, or 0. It is never in library code. */
   get line(): number {
-    return this.processor.instruction.line;
+    return this.processor.findUserInstruction().line;
   }
 
   /** The index of the instruction that is about to run or in progress. */

@@ -1,3 +1,4 @@
+import { isLibraryLine } from '../syntax';
 import { AddressSpace } from './address-space';
 import { ClockTracer } from './clock-tracer';
 import type { Instruction } from './instruction';
@@ -132,6 +133,20 @@ export class Processor {
     const address = b.value + c.value * elementSize + byteOffset;
     if (objectEnd && address + checkedSize <= objectEnd && space.objectEnds[address] === objectEnd) return;
     throw space.createIndexFault(b.value, c.value + indexOffset, elementSize);
+  }
+
+  /** Returns the current instruction or, inside library code, the program's own call that led there. */
+  findUserInstruction(): Instruction {
+    const { functions } = this.program;
+    let { instruction } = this;
+    // A recursive call hides its callers, and a library's interrupt handler has none.
+    for (let depth = 0; isLibraryLine(instruction.line); depth++) {
+      let index = functions.length - 1;
+      while (functions[index].entry.address > instruction.address) index--;
+      instruction = this.code.instructions[Math.abs(this.registers[functions[index].windowStart].value) - 1].source;
+      if (depth > functions.length || instruction.line === 0) return this.lastStep;
+    }
+    return instruction;
   }
 
   hasSavedWindows(): boolean {

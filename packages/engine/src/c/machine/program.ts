@@ -1,4 +1,5 @@
 import type { NativeHandler } from '../native-library';
+import type { SourceFile } from '../syntax';
 import type { CType, Profile } from '../types';
 import type { Instruction } from './instruction';
 import type { ScalarKind } from './scalar-kind';
@@ -58,6 +59,8 @@ export interface FunctionInfo {
 /** Compiled, immutable and reusable by any number of machines. */
 export interface Program<Context> {
   profile: Profile;
+  /** The files beside the main one, by which `decodeLine` reads the lines of instructions and machines. */
+  files: readonly SourceFile[];
   instructions: readonly Instruction[];
   /** The `Call`, followed by `ResumeHost`, through which the host calls a function. It first calls the startup code. */
   trampoline: Instruction;

@@ -13,7 +13,8 @@ export interface VariableView {
 }
 
 export function listVariables(processor: Processor, memory: NativeMemory): VariableView[] {
-  const { program, registers, instruction } = processor;
+  const { program, registers } = processor;
+  const instruction = processor.findUserInstruction();
 
   function createView(variable: VariableInfo, scope: VariableView['scope'], frameAddress: number): VariableView {
     const { name, type, storage, index } = variable;

@@ -6,6 +6,8 @@ export interface HeaderSymbols {
   /** Replacement text by macro head: `{ HIGH: '0x1', 'sq(x)': '((x)*(x))' }`. */
   macros: Readonly<Record<string, string>>;
   typeNames: readonly string[];
+  /** The types inside each class and namespace. */
+  nestedTypeNames?: ReadonlyMap<string, ReadonlySet<string>>;
 }
 
 export interface SyntaxEnvironment {

@@ -95,6 +95,8 @@ export interface RecordInfo {
   base: RecordInfo | null;
   fields: Field[];
   nativeClass: NativeClass<never> | null;
+  /** Defines a class of a library or of a template. It runs when the members are first needed. */
+  pendingDefinition: (() => void) | null;
 }
 
 export interface RecordType extends TypeBase {
@@ -120,6 +122,12 @@ export function createRecordType(record: RecordInfo, isConst = false): RecordTyp
 export function setConst<Type extends CType>(type: Type, isConst: boolean): Type {
   if (type.isConst === isConst) return type;
   return type.kind === 'array' ? { ...type, isConst, element: setConst(type.element, isConst) } : { ...type, isConst };
+}
+
+export function runPendingDefinition(record: RecordInfo): void {
+  const define = record.pendingDefinition;
+  record.pendingDefinition = null;
+  define?.();
 }
 
 export function removeReference(type: CType): CType {

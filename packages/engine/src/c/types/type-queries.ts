@@ -1,5 +1,13 @@
 import type { ScalarKind } from '../machine/scalar-kind';
-import type { ArithmeticType, ArrayType, CType, FunctionType, RecordInfo, RecordType } from './c-type';
+import {
+  type ArithmeticType,
+  type ArrayType,
+  type CType,
+  type FunctionType,
+  type RecordInfo,
+  type RecordType,
+  runPendingDefinition,
+} from './c-type';
 
 const SIGNED_KINDS: Record<number, ScalarKind> = { 1: 'int8', 2: 'int16', 4: 'int32', 8: 'int64' };
 const UNSIGNED_KINDS: Record<number, ScalarKind> = { 1: 'uint8', 2: 'uint16', 4: 'uint32', 8: 'uint64' };
@@ -79,6 +87,7 @@ export function getScalarKind(type: CType): ScalarKind {
 
 /** Returns how many levels `base` lies above `derived`: 0 for the same class, -1 for an unrelated one. */
 export function getInheritanceDepth(derived: RecordInfo, base: RecordInfo): number {
+  if (derived !== base) runPendingDefinition(derived);
   let depth = 0;
   for (let record: RecordInfo | null = derived; record; record = record.base, depth++) {
     if (record === base) return depth;

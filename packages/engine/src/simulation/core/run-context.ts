@@ -1,4 +1,4 @@
-import type { Machine } from '../../c';
+import { decodeLine, type Machine } from '../../c';
 import { findComponent, findPartInput, normalizeInputValue, type PartInputs } from '../../circuit';
 import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
 import type { SimulationEvent, SimulationObserver, SimulationOptions } from '../types';
@@ -41,7 +41,7 @@ function getInitialInputs({ schematic }: RunPlan, events: readonly SimulationEve
 export function locateLine(plan: RunPlan, line: number): SourceLocation {
   if (line === 0) return {};
   const blockId = plan.generatedSketch?.sourceMap.blockIdByLine[line];
-  return blockId ? { line, blockId } : { line };
+  return blockId ? { line, blockId } : decodeLine(plan.program.files, line);
 }
 
 /** Locates the statement in progress. Generated helper code counts as the block that called it. */

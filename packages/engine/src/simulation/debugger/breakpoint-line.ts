@@ -1,3 +1,4 @@
+import { type FileLine, getFileIndex, getFirstLine } from '../../c';
 import type { RunPlan } from '../core/run-plan';
 import type { Breakpoint } from '../types';
 
@@ -14,10 +15,14 @@ export function findBreakpointLine({ program, source, generatedSketch }: RunPlan
     const firstLine = generatedSketch?.sourceMap.linesByBlockId.get(breakpoint)?.firstLine ?? Infinity;
     return stepLines.find((line) => line >= firstLine) ?? 0;
   }
-  const lineText = source.split('\n').at(breakpoint - 1);
+  const { file, line: lineNumber }: FileLine = typeof breakpoint === 'number' ? { line: breakpoint } : breakpoint;
+  const fileIndex = program.files.findIndex(({ name }) => name === file) + 1;
+  const lineText = (file === undefined ? source : program.files[fileIndex - 1]?.text)?.split('\n').at(lineNumber - 1);
   if (lineText === undefined) return 0;
-  const nextLine = stepLines.find((line) => line >= breakpoint);
-  const previousLine = stepLines.filter((line) => line <= breakpoint).pop();
+  const requestedLine = getFirstLine(fileIndex) + lineNumber - 1;
+  const fileLines = stepLines.filter((line) => getFileIndex(line) === fileIndex);
+  const nextLine = fileLines.find((line) => line >= requestedLine);
+  const previousLine = fileLines.filter((line) => line <= requestedLine).pop();
   const isBlockEnd = BLOCK_END_PATTERN.test(lineText);
   return (isBlockEnd ? (previousLine ?? nextLine) : (nextLine ?? previousLine)) ?? 0;
 }

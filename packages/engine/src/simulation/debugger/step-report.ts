@@ -30,11 +30,12 @@ function explainStep(transition: StepTransition, isWaitingForInput: boolean): Me
 /** A statement that is not `isComplete` has a report only while it waits for serial input. */
 export function createStepReport(transition: StepTransition, isComplete: boolean): StepReport | null {
   const { before, after } = transition;
-  const { line = null, blockId = null } = before;
+  const { file, line = null, blockId = null } = before;
   const isWaitingForInput = isInputMissing(transition) && before.blockId === after.blockId;
   if (!isComplete && !isWaitingForInput) return null;
   return {
     line,
+    file,
     blockId,
     isWaitingForInput,
     explanation: explainStep(transition, isWaitingForInput),

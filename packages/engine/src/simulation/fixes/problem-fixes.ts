@@ -69,7 +69,7 @@ function fixProgram(circuit: ProblemFix['circuit'], diagnostic: Diagnostic): Pro
     return null;
   }
   if (typeof program.source === 'string') {
-    const source = fixSource(program.source, diagnostic);
+    const source = diagnostic.file === undefined ? fixSource(program.source, diagnostic) : null;
     return source === null ? null : { ...program, source };
   }
   const blocks = program.blocks && fixBlocks(program.blocks, diagnostic);

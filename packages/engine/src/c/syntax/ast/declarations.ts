@@ -1,3 +1,4 @@
+import type { SyntaxEnvironment } from '../environment';
 import type { ConstructorArguments, Expression, Initializer, InitializerList } from './expressions';
 import type { BlockStatement } from './statements';
 import type { FunctionTypeNode, NamedTypeNode, QualifiedName, RecordKeyword, SourcePosition, TypeNode } from './types';
@@ -34,6 +35,9 @@ export interface FunctionDeclaration extends SourcePosition, QualifiedName {
   type: FunctionTypeNode;
   storage: StorageClass;
   isConstexpr: boolean;
+  /** Declared `inline`, or defined inside a class, so that several translation units may define it. */
+  isInline: boolean;
+  hasCLinkage: boolean;
   isExplicit: boolean;
   isVirtual: boolean;
   isOverride: boolean;
@@ -105,7 +109,8 @@ export type Declaration =
   | StaticAssertDeclaration;
 
 export interface TranslationUnit {
+  environment: SyntaxEnvironment;
   declarations: Declaration[];
-  /** The headers that the source includes, such as `Servo.h`, once each and in order. */
+  /** The library headers that the source includes, such as `Servo.h`, once each and in order. */
   includedHeaders: string[];
 }

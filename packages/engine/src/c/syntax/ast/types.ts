@@ -1,6 +1,6 @@
 import type { Expression } from './expressions';
 
-/** 1-based position in the source. A token that comes from a macro has the position of the macro's use. */
+/** 1-based, with the file in `line` (see `source-files.ts`). A macro's tokens have the position of its use. */
 export interface SourcePosition {
   line: number;
   column: number;

@@ -18,7 +18,7 @@ const WIDE_LITERAL_PREFIXES = ['L', 'u', 'U'];
 
 class Lexer {
   private readonly tokens: Token[] = [];
-  private line = 1;
+
   private lineStartIndex = 0;
   private isLineStart = true;
   private previousTokenEnd = 0;
@@ -26,11 +26,12 @@ class Lexer {
   constructor(
     private readonly source: string,
     private readonly dialect: Dialect,
+    private line: number,
   ) {}
 
   /** Each `scan` and `skip` method takes the index of its first character and returns the index after its last. */
   scanSource(): Token[] {
-    const { source } = this;
+    const { source, line: firstLine } = this;
     let index = 0;
     while (index < source.length) {
       const code = source.charCodeAt(index);
@@ -51,7 +52,7 @@ class Lexer {
         index = this.scanQuoted(index);
       }
     }
-    const { line = 1, endColumn = 1 } = this.tokens[this.tokens.length - 1] ?? {};
+    const { line = firstLine, endColumn = 1 } = this.tokens[this.tokens.length - 1] ?? {};
     const endToken = createToken('end', '', line, endColumn, endColumn);
     endToken.isLineStart = true;
     this.tokens.push(endToken);
@@ -162,8 +163,8 @@ class Lexer {
 }
 
 /** Returns the preprocessing tokens of `source`, followed by an `end` token. Keywords are still identifiers. */
-export function tokenizeSource(source: string, dialect: Dialect): Token[] {
-  return new Lexer(source.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n'), dialect).scanSource();
+export function tokenizeSource(source: string, dialect: Dialect, firstLine = 1): Token[] {
+  return new Lexer(source.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n'), dialect, firstLine).scanSource();
 }
 
 export function createInvalidTokenError(token: Token): ParseError {

@@ -29,6 +29,7 @@ const SPECIAL_DEFINITIONS = new Map<string, FunctionDeclaration['specialDefiniti
 /** Whole declarations, and the parts that are specific to functions and type aliases. */
 export abstract class DeclarationParser extends VariableParser {
   protected deferredBodies: DeferredBody[] = [];
+  protected hasCLinkage = !this.isCpp;
 
   protected abstract parseBlock(): BlockStatement;
 
@@ -199,6 +200,8 @@ export abstract class DeclarationParser extends VariableParser {
       type,
       storage: getStorageClass(specifiers),
       isConstexpr: modifiers.includes('constexpr'),
+      isInline: modifiers.includes('inline') || modifiers.includes('constexpr'),
+      hasCLinkage: this.hasCLinkage,
       isExplicit: modifiers.includes('explicit'),
       isVirtual: modifiers.includes('virtual'),
       isOverride,
@@ -231,6 +234,7 @@ export abstract class DeclarationParser extends VariableParser {
   }
 
   private deferFunctionBody(declaration: FunctionDeclaration): void {
+    declaration.isInline = true;
     this.deferredBodies.push({ declaration, tokenIndex: this.index });
     while (this.acceptToken(':') || this.acceptToken(',')) {
       this.parseQualifiedName();

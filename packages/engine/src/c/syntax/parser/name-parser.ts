@@ -1,6 +1,6 @@
 import type { QualifiedName } from '../ast';
 import { findClosestName } from '../closest-name';
-import type { SyntaxEnvironment } from '../environment';
+import type { HeaderSymbols, SyntaxEnvironment } from '../environment';
 import { BUILTIN_TYPE_KEYWORDS, RESERVED_WORDS, SPECIFIER_KEYWORDS, STATEMENT_KEYWORDS } from '../lexer/keywords';
 import { getEndPosition, type Token } from '../lexer/token';
 import { ParseError } from '../parse-error';
@@ -11,7 +11,7 @@ import { EMPTY_SCOPE } from './type-nodes';
 /** Qualified names, and the lookahead that tells a type from an expression. */
 export class NameParser extends TokenCursor {
   protected readonly isCpp: boolean;
-  protected readonly typeNames: TypeNames;
+  readonly typeNames: TypeNames;
   /** `struct`, `union` or `enum` by tag. */
   protected readonly tagKeywords = new Map<string, string>();
   /** The variables so far whose type has a name, and may so be a class. */
@@ -20,11 +20,11 @@ export class NameParser extends TokenCursor {
   constructor(
     tokens: readonly Token[],
     private readonly environment: SyntaxEnvironment,
-    predefinedTypeNames: readonly string[],
+    headers: readonly HeaderSymbols[],
   ) {
     super(tokens);
     this.isCpp = environment.dialect === 'c++';
-    this.typeNames = new TypeNames(predefinedTypeNames);
+    this.typeNames = new TypeNames(headers);
   }
 
   /** Parses the `A::B::` before a name. */

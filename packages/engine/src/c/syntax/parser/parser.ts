@@ -58,10 +58,13 @@ export class Parser extends StatementParser {
 
   /** `extern "C"` changes only how a linker spells names. */
   private parseLinkageSpecification(declarations: Declaration[]): void {
+    const { hasCLinkage } = this;
+    this.hasCLinkage = this.peekToken(1).text === '"C"';
     this.seekToken(this.index + 2);
-    if (!this.acceptToken('{')) return;
     this.enterNesting();
-    while (!this.acceptToken('}')) this.parseFileItem(declarations);
+    if (this.acceptToken('{')) while (!this.acceptToken('}')) this.parseFileItem(declarations);
+    else this.parseFileItem(declarations);
     this.leaveNesting();
+    this.hasCLinkage = hasCLinkage;
   }
 }

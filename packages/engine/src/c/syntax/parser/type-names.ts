@@ -1,13 +1,26 @@
+import type { HeaderSymbols } from '../environment';
+
 /** Tracks which identifiers name types, without which `a * b` and `(a) - b` cannot be parsed. */
 export class TypeNames {
-  private readonly visibleNames: Set<string>;
+  private readonly visibleNames = new Set<string>();
   /** The names that open scopes have added to or removed from `visibleNames`, in order. */
   private readonly toggledNames: string[] = [];
   private readonly scopeStarts: number[] = [];
   private readonly nestedNamesByRecord = new Map<string, ReadonlySet<string>>();
 
-  constructor(predefinedNames: readonly string[]) {
-    this.visibleNames = new Set(predefinedNames);
+  constructor(headers: readonly HeaderSymbols[]) {
+    for (const { typeNames, nestedTypeNames } of headers) {
+      for (const name of typeNames) this.visibleNames.add(name);
+      nestedTypeNames?.forEach((names, recordName) => this.nestedNamesByRecord.set(recordName, names));
+    }
+  }
+
+  /** Returns what the parsed file declares, for the files that include it. */
+  exportNames(): Omit<HeaderSymbols, 'macros'> {
+    return {
+      typeNames: this.toggledNames.filter((name) => this.isType(name)),
+      nestedTypeNames: this.nestedNamesByRecord,
+    };
   }
 
   isType(name: string): boolean {

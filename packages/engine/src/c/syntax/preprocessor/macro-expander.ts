@@ -3,6 +3,7 @@ import { tokenizeSource } from '../lexer/lexer';
 import { deriveToken, joinTokens, type Macro, type Token } from '../lexer/token';
 import { MAX_NESTING_DEPTH, MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from '../limits';
 import { ParseError } from '../parse-error';
+import { getLineInFile } from '../source-files';
 import { countExpandedTokens } from './expansion-size';
 import type { MacroTable } from './macro-table';
 
@@ -51,7 +52,7 @@ export class MacroExpander {
       if (token.kind !== 'identifier' || token.isExpansionBlocked) return token;
       const macro = this.macros.findMacro(token.text);
       if (macro === undefined) return token;
-      if (macro.name === '__LINE__') return deriveToken(token, 'number', String(token.line));
+      if (macro.name === '__LINE__') return deriveToken(token, 'number', String(getLineInFile(token.line)));
       token.isExpansionBlocked = this.activeMacros.has(macro);
       if (token.isExpansionBlocked || !this.beginExpansion(macro, token)) return token;
     }

@@ -1,6 +1,6 @@
 import type { Dialect, HeaderSymbols, SyntaxEnvironment } from '../environment';
 import { tokenizeSource } from '../lexer/lexer';
-import type { Macro, Token } from '../lexer/token';
+import { joinTokens, type Macro, type Token } from '../lexer/token';
 import { ParseError } from '../parse-error';
 
 type MacroSources = HeaderSymbols['macros'];
@@ -100,6 +100,17 @@ export class MacroTable {
 
   removeMacro(name: string): void {
     this.changes.set(name, null);
+  }
+
+  /** Returns the macros that the source itself has defined. */
+  listDefinitions(): MacroSources {
+    const sources: Record<string, string> = {};
+    this.changes.forEach((entry) => {
+      if (!entry?.macro || entry.macro.isPredefined) return;
+      const { name, parameters, isVariadic, body } = entry.macro;
+      sources[parameters ? `${name}(${parameters.join()}${isVariadic ? '...' : ''})` : name] = joinTokens(body);
+    });
+    return sources;
   }
 
   hasMacro(name: string): boolean {

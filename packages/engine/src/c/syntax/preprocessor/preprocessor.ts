@@ -7,7 +7,9 @@ import { deriveToken, joinTokens, type Token } from '../lexer/token';
 import { MAX_NESTING_DEPTH, MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from '../limits';
 import { ParseError } from '../parse-error';
 import { Parser } from '../parser/parser';
+import { getFileIndex, type SourceFile } from '../source-files';
 import { evaluateCondition } from './condition';
+import { IncludedFiles } from './included-files';
 import { MacroExpander } from './macro-expander';
 import { MacroTable, parseMacroDefinition } from './macro-table';
 
@@ -16,8 +18,9 @@ const DIRECTIVE_NAMES = 'include define undef ifdef ifndef if elif else endif er
 export interface PreprocessedSource {
   tokens: Token[];
   includedHeaders: string[];
-  /** The type names that the predefined symbols and the included headers declare. */
-  typeNames: string[];
+  /** The predefined symbols, and those of the included library headers. */
+  headers: Set<HeaderSymbols>;
+  macros: MacroTable;
 }
 
 interface Conditional {
@@ -35,21 +38,27 @@ function readMacroName(directive: Token, name: Token | undefined): string {
 }
 
 class Preprocessor {
-  private readonly output: PreprocessedSource = { tokens: [], includedHeaders: [], typeNames: [] };
+  private readonly output: PreprocessedSource;
   private readonly reservedWords: ReadonlyMap<string, ReservedWord>;
   private readonly macros: MacroTable;
   private readonly expander: MacroExpander;
   private readonly conditionals: Conditional[] = [];
+  /** Where reading goes on in each file that is waiting for one that it includes. */
+  private readonly includers: { sourceTokens: readonly Token[]; index: number; conditionalCount: number }[] = [];
+  /** The files with `#pragma once`. */
+  private readonly onceFileIndexes = new Set<number>();
   private isActive = true;
   private index = 0;
 
   constructor(
-    private readonly sourceTokens: readonly Token[],
+    private sourceTokens: readonly Token[],
     private readonly environment: SyntaxEnvironment,
+    private readonly files: IncludedFiles,
   ) {
     this.reservedWords = RESERVED_WORDS[environment.dialect];
     this.macros = new MacroTable(environment);
     this.expander = new MacroExpander(this.macros, () => this.readSourceToken());
+    this.output = { tokens: [], includedHeaders: [], headers: new Set(), macros: this.macros };
     this.addSymbols(environment.predefined);
   }
 
@@ -65,9 +74,13 @@ class Preprocessor {
       }
       tokens.push(token);
     } while (token.kind !== 'end');
-    const directive = this.conditionals.pop()?.directive;
-    if (directive) throw new ParseError('missingEndif', directive, { directive: directive.text });
+    this.requireClosedConditionals(0);
     return this.output;
+  }
+
+  private requireClosedConditionals(outerCount: number): void {
+    const directive = this.conditionals.length > outerCount ? this.conditionals.pop()?.directive : undefined;
+    if (directive) throw new ParseError('missingEndif', directive, { directive: directive.text });
   }
 
   /** Turns a preprocessing token into one for the parser, in place. */
@@ -85,10 +98,16 @@ class Preprocessor {
   }
 
   private readSourceToken(): Token {
-    const { sourceTokens } = this;
     for (;;) {
+      const { sourceTokens } = this;
       const token = sourceTokens[this.index];
-      if (token.isLineStart && token.kind === 'end') return token;
+      if (token.isLineStart && token.kind === 'end') {
+        const includer = this.includers.pop();
+        if (!includer) return token;
+        this.requireClosedConditionals(includer.conditionalCount);
+        ({ sourceTokens: this.sourceTokens, index: this.index } = includer);
+        continue;
+      }
       const nextIndex = ++this.index;
       if (token.isLineStart && token.text === '#') {
         while (!sourceTokens[this.index].isLineStart) this.index++;
@@ -117,6 +136,7 @@ class Preprocessor {
       case 'error':
         throw new ParseError('errorDirective', directive, { text: joinTokens(operands) });
       case 'pragma':
+        if (operands[0]?.text === 'once') this.onceFileIndexes.add(getFileIndex(directive.line));
         // The Uno aligns nothing, so packing changes only a hosted program.
         if (operands[0]?.text === 'pack' && this.environment.dialect === 'c') {
           throw new ParseError('unsupported.keyword', directive, { name: '#pragma pack' });
@@ -133,9 +153,9 @@ class Preprocessor {
   }
 
   private addSymbols(headers: readonly HeaderSymbols[]): void {
-    for (const { macros, typeNames } of headers) {
-      this.macros.addSources(macros);
-      this.output.typeNames.push(...typeNames);
+    for (const header of headers) {
+      this.macros.addSources(header.macros);
+      this.output.headers.add(header);
     }
   }
 
@@ -148,11 +168,24 @@ class Preprocessor {
 
   private includeHeader(directive: Token, operands: Token[]): void {
     const name = this.readHeaderName(directive, operands);
+    const file = this.files.findFile(name, directive);
+    if (file) return this.includeFile(file, directive);
     if (this.output.includedHeaders.includes(name)) return;
     const headers = this.environment.resolveHeader(name);
     if (!headers) throw this.createHeaderError(name, operands[0]);
     this.output.includedHeaders.push(name);
     this.addSymbols(headers);
+  }
+
+  private includeFile(file: SourceFile, directive: Token): void {
+    const { files, includers, sourceTokens, index } = this;
+    if (this.onceFileIndexes.has(files.getFileIndex(file)) || this.macros.hasMacro(files.findGuardName(file) ?? '')) {
+      return;
+    }
+    if (includers.length >= MAX_NESTING_DEPTH) throw new ParseError('circularInclude', directive, { name: file.name });
+    includers.push({ sourceTokens, index, conditionalCount: this.conditionals.length });
+    this.sourceTokens = files.readTokens(file, this.environment.dialect, directive);
+    this.index = 0;
   }
 
   /** Real headers often differ by one letter, so only a slip that no real header has counts as a misspelling. */
@@ -162,8 +195,9 @@ class Preprocessor {
     const suggestion = [`${stem}.h`, lowerCaseName, capitalizeText(lowerCaseName)].find((candidate) =>
       this.environment.resolveHeader(candidate),
     );
-    return suggestion && name !== 'string'
-      ? new ParseError('misspelledWord', position, { name, suggestion })
+    if (suggestion && name !== 'string') return new ParseError('misspelledWord', position, { name, suggestion });
+    return position.kind === 'string'
+      ? new ParseError('missingFile', position, { name })
       : new ParseError('unsupported.library', position, { name: stem });
   }
 
@@ -211,8 +245,9 @@ class Preprocessor {
       if (token.text === '__has_include') {
         const start = index + 2;
         while (index < operands.length && operands[index].text !== ')') index++;
-        const headers = this.environment.resolveHeader(this.readHeaderName(directive, operands.slice(start, index)));
-        tokens.push(deriveToken(token, 'number', headers ? '1' : '0'));
+        const name = this.readHeaderName(directive, operands.slice(start, index));
+        const header = this.files.findFile(name, directive) ?? this.environment.resolveHeader(name);
+        tokens.push(deriveToken(token, 'number', header ? '1' : '0'));
         continue;
       }
       if (token.text !== 'defined') {
@@ -229,6 +264,10 @@ class Preprocessor {
   }
 }
 
-export function preprocessTokens(sourceTokens: readonly Token[], environment: SyntaxEnvironment): PreprocessedSource {
-  return new Preprocessor(sourceTokens, environment).processSource();
+export function preprocessTokens(
+  sourceTokens: readonly Token[],
+  environment: SyntaxEnvironment,
+  files = new IncludedFiles(),
+): PreprocessedSource {
+  return new Preprocessor(sourceTokens, environment, files).processSource();
 }

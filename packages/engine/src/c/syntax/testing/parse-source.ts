@@ -1,5 +1,7 @@
 import type { Dialect, SyntaxEnvironment } from '../environment';
-import { parseTranslationUnit } from '../parse-translation-unit';
+import { runTask } from '../../../task';
+import { ParseError } from '../parse-error';
+import { parseProgram } from '../parse-program';
 
 const PREDEFINED = {
   macros: {
@@ -26,12 +28,16 @@ export function createEnvironment(dialect: Dialect): SyntaxEnvironment {
 }
 
 export function parseSource(source: string, dialect: Dialect = 'c++') {
-  const result = parseTranslationUnit(source, createEnvironment(dialect));
-  if (!result.ok) throw new Error(`source does not parse: ${JSON.stringify(result.diagnostic)}`);
-  return result.unit;
+  const environment = createEnvironment(dialect);
+  return runTask(parseProgram(source, [], { main: environment, c: environment, 'c++': environment }))[0];
 }
 
 export function getSyntaxError(source: string, dialect: Dialect = 'c++') {
-  const result = parseTranslationUnit(source, createEnvironment(dialect));
-  return result.ok ? undefined : result.diagnostic;
+  try {
+    parseSource(source, dialect);
+    return undefined;
+  } catch (error) {
+    if (error instanceof ParseError) return error.toDiagnostic();
+    throw error;
+  }
 }
