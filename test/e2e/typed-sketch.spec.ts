@@ -77,7 +77,9 @@ test('Edit as C works on a copy, which outlasts a reload', async ({ page, pointe
   await expect(app.codeEditor).toHaveValue(BLINK_SOURCE);
 
   await app.workbench.selectTab('Blocks');
-  await app.tapButtons('Use blocks', 'Undo');
+  await app.tapButtons('Use blocks');
+  await expect(app.blocks.getBlock('digitalWrite 13 HIGH')).toBeVisible();
+  await app.tapButtons('Undo');
   await expect(app.codeEditor).toHaveValue(BLINK_SOURCE);
 
   await app.tapButtons('Code', 'Back');

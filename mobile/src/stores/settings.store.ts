@@ -9,10 +9,14 @@ import { showToast } from './toast.store';
 export const SETTINGS_STORAGE_KEY = 'blinkbench.settings';
 const FORMAT_VERSION = 1;
 
+/** What the serial monitor can send after a line, as in the Arduino IDE. */
+export const LINE_ENDING_NAMES = ['none', 'newline', 'carriageReturn', 'both'] as const;
+
 const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   language: z.enum(LANGUAGES).catch(getDeviceLanguage),
   languageSource: z.enum(['device', 'account', 'user']).catch('device'),
+  lineEnding: z.enum(LINE_ENDING_NAMES).catch('newline'),
   isMuted: z.boolean().catch(false),
 });
 

@@ -29,7 +29,7 @@ export class DebuggerPage extends AppPage {
 
   /** A variable or pin, by a name such as "Pin 13: HIGH, just changed". */
   getValue(name: string) {
-    return this.page.getByRole('listitem', { name, exact: true });
+    return this.page.getByRole('button', { name, exact: true });
   }
 
   async openExample(title: string) {

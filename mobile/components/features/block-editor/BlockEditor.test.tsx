@@ -66,6 +66,15 @@ describe('block editor', () => {
     expect(onChange).toHaveBeenLastCalledWith('loop:\n  repeat 2:\n    wait(75)\n    wait(75)');
   });
 
+  it('keeps an expression when Text and Done follow each other with nothing typed', async () => {
+    const onChange = await renderEditor('loop:\n  print(millis())');
+    await pressButtons(/^Value: /);
+    await fireEventAsync.press(screen.getByRole('tab', { name: 'Text' }));
+    await pressButtons('Done');
+    expect(screen.queryByLabelText('Slot picker')).toBeNull();
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
   it('renames a variable everywhere, but not to a name that is taken', async () => {
     const onChange = await renderEditor('loop:\n  set a = 1\n  set b = a');
     await pressButtons('Variable: a', 'Rename a');

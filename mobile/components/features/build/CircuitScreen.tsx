@@ -81,7 +81,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
     const copy: CircuitContent = {
       ...session.getState().content,
       title: appendToTitle(title, t('workbench:sketch.copySuffix')),
-      program: { blocks: null, generatedC: '', source },
+      program: { ...session.getState().content.program, source },
     };
     await saveDraft(circuitId, copy, undefined);
     navigation.push('Circuit', { screen: 'code', circuitId });

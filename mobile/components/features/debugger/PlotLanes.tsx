@@ -1,4 +1,4 @@
-import type { Size } from '@blinkbench/engine/circuit';
+import { SUPPLY_VOLTAGE, type Size } from '@blinkbench/engine/circuit';
 import { MeasuredView } from '@blinkbench/mobile/components/features/circuit-canvas';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
@@ -7,34 +7,42 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import type { Range } from './plot-geometry';
+import { getAxisWidth, type Range } from './plot-geometry';
 import { PinLine, SeriesLines } from './PlotLines';
+
+const PIN_AXIS_LABELS = [`${SUPPLY_VOLTAGE} V`, '0 V'];
+
+function AxisLabel({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="mono" numberOfLines={1} allowFontScaling={false} className="text-xs leading-3 text-code-muted">
+      {text}
+    </Text>
+  );
+}
 
 interface PlotLaneProps {
   /** The accessible name. */
   label: string;
+  /** Goes beside the axis labels. */
+  title?: string;
   /** From top to bottom. */
   axisLabels: string[];
+  axisWidth: number;
   /** The lane's share of the plotter's height. */
   flex: number;
   children: (size: Size) => ReactElement;
 }
 
-function PlotLane({ label, axisLabels, flex, children }: PlotLaneProps): ReactElement {
+function PlotLane({ label, title, axisLabels, axisWidth, flex, children }: PlotLaneProps): ReactElement {
   return (
-    <View accessible role="img" aria-label={label} className="flex-row gap-1.5" style={{ flex }}>
-      <View className={axisLabels.length > 1 ? 'w-11 justify-between' : 'w-11 justify-center'}>
-        {axisLabels.map((axisLabel, index) => (
-          <Text
-            key={index}
-            variant="mono"
-            numberOfLines={1}
-            allowFontScaling={false}
-            className="text-right text-xs leading-[14px] text-code-muted"
-          >
-            {axisLabel}
-          </Text>
-        ))}
+    <View accessible role="img" aria-label={label} className="min-h-6 flex-row" style={{ flex }}>
+      <View className="flex-row items-center pr-1.5" style={{ width: axisWidth }}>
+        {title !== undefined && <AxisLabel text={title} />}
+        <View className="flex-1 items-end justify-between self-stretch">
+          {axisLabels.map((axisLabel, index) => (
+            <AxisLabel key={index} text={axisLabel} />
+          ))}
+        </View>
       </View>
       <MeasuredView className="flex-1 overflow-hidden rounded bg-code-raised">
         {(size) => (
@@ -47,35 +55,50 @@ function PlotLane({ label, axisLabels, flex, children }: PlotLaneProps): ReactEl
   );
 }
 
-/** `min` and `max` are the limits of the printed values. */
-interface PlotLanesProps extends Range {
+interface PlotLanesProps {
   controller: SimulationController;
-  hasSeries: boolean;
   plottedPinNames: readonly string[];
+  timeRange: Range;
+  /** The limits of the printed values, or null if there are none. */
+  valueRange: Range | null;
 }
 
-/** One lane for the printed series and one for each pin. New samples render only the lines in them. */
-export function PlotLanes({ controller, hasSeries, plottedPinNames, ...valueRange }: PlotLanesProps): ReactElement {
+/** One lane for the printed series and one for each pin, above their time axis. */
+export function PlotLanes({ controller, plottedPinNames, timeRange, valueRange }: PlotLanesProps): ReactElement {
   const { t } = useTranslation('debugger');
-  const { formatNumber } = useFormatters();
-  const [max, min] = [valueRange.max, valueRange.min].map((value) => formatNumber(value));
+  const { formatNumber, formatSeconds } = useFormatters();
+  const valueLabels = valueRange ? [formatNumber(valueRange.max), formatNumber(valueRange.min)] : [];
+  const [max, min] = valueLabels;
+  const pinTitles = plottedPinNames.map((pinName) => t('values.pin', { pinName }));
+  const axisWidth = getAxisWidth([...valueLabels, ...pinTitles.map((title) => `${title} ${PIN_AXIS_LABELS[0]}`)]);
   return (
-    <View className="flex-1 gap-1 pl-1 pr-3">
-      {hasSeries && (
-        <PlotLane label={t('plotter.printedLane', { min, max })} axisLabels={[max, min]} flex={3}>
+    <View className="flex-1 gap-1 pb-2 pl-2.5 pr-3">
+      {valueRange && (
+        <PlotLane
+          label={t('plotter.printedLane', { min, max })}
+          axisLabels={valueLabels}
+          axisWidth={axisWidth}
+          flex={3}
+        >
           {(size) => <SeriesLines {...size} />}
         </PlotLane>
       )}
-      {plottedPinNames.map((pinName) => (
+      {plottedPinNames.map((pinName, index) => (
         <PlotLane
           key={pinName}
           label={t('plotter.pinLane', { pinName })}
-          axisLabels={[t('values.pin', { pinName })]}
+          title={pinTitles[index]}
+          axisLabels={PIN_AXIS_LABELS}
+          axisWidth={axisWidth}
           flex={1}
         >
           {(size) => <PinLine {...size} controller={controller} pinName={pinName} />}
         </PlotLane>
       ))}
+      <View className="flex-row justify-between" style={{ paddingLeft: axisWidth }}>
+        <AxisLabel text={formatSeconds(timeRange.min)} />
+        <AxisLabel text={formatSeconds(timeRange.max)} />
+      </View>
     </View>
   );
 }

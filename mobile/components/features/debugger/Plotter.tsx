@@ -1,8 +1,7 @@
 import { parsePrintedSeries } from '@blinkbench/engine/simulation';
-import { CodeText } from '@blinkbench/mobile/components/features/code-view';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { IconButton, Text } from '@blinkbench/mobile/components/ui';
-import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -21,7 +20,6 @@ interface PlotterProps {
 
 function PlotterContent({ controller, instruments: { plottedPinNames } }: PlotterProps): ReactElement {
   const { t } = useTranslation('debugger');
-  const { formatSeconds } = useFormatters();
   const outputTimeMs = useStore(controller.store, (state) => state.outputTimeMs);
   const serialLines = useStore(controller.store, (state) => state.serialLines);
   const firstLineText = useStore(controller.store, (state) => state.firstLineText);
@@ -42,15 +40,11 @@ function PlotterContent({ controller, instruments: { plottedPinNames } }: Plotte
       <PlotProvider plot={plot}>
         <PlotLanes
           controller={controller}
-          hasSeries={plot.series.length > 0}
           plottedPinNames={plottedPinNames}
-          {...plot.valueRange}
+          timeRange={timeRange}
+          valueRange={series.length > 0 ? plot.valueRange : null}
         />
       </PlotProvider>
-      <View className="flex-row justify-between py-1 pl-[54px] pr-3">
-        <CodeText className="text-xs text-code-muted">{formatSeconds(plot.timeRange.min)}</CodeText>
-        <CodeText className="text-xs text-code-muted">{formatSeconds(plot.timeRange.max)}</CodeText>
-      </View>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
+import { SerialInput, type SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Button, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { ValueStrip } from './ValueViews';
 
 interface StepPanelProps {
   controller: SimulationController;
-  /** False where a sidebar lists the variables and pins. */
+  /** False where a sidebar has the variables, the pins and the serial input. */
   hasValues: boolean;
 }
 
@@ -46,7 +46,14 @@ export function StepPanel({ controller, hasValues }: StepPanelProps): ReactEleme
           onPress={() => controller.stepBack()}
         />
       </View>
-      {hasValues && <ValueStrip controller={controller} />}
+      {hasValues &&
+        (status === 'paused' && steppedStatement?.isWaitingForInput ? (
+          <View className="mx-4 rounded-input bg-code pt-2">
+            <SerialInput controller={controller} />
+          </View>
+        ) : (
+          <ValueStrip controller={controller} />
+        ))}
     </View>
   );
 }

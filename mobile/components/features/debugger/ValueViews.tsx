@@ -1,33 +1,41 @@
+import { clampNumber } from '@blinkbench/engine/utilities';
+import { CodeText } from '@blinkbench/mobile/components/features/code-view';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
-import { SectionLabel, Text } from '@blinkbench/mobile/components/ui';
+import { BottomSheet, SectionLabel, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useWatchedValues, type WatchedValue } from './useWatchedValues';
 
-const STRIP_PADDING = 16;
-const TILE_GAP = 8;
+/** With the padding of a tile's cell, this lines the first tile up with the text above it. */
+const STRIP_PADDING = 12;
 /** The fraction shows that the strip scrolls. */
 const MAX_VISIBLE_TILE_COUNT = 3.3;
+const MIN_VISIBLE_TILE_COUNT = 1.5;
+const TILE_CHARACTER_WIDTH = 8.7;
+/** The padding and border of a tile, and the padding of its cell. */
+const TILE_INSET_WIDTH = 30;
 
-/** A tile of `width`, or else a row. */
-function ValueItem({ kind, label, text, isChanged, width }: WatchedValue & { width?: number }): ReactElement {
+interface ValueItemProps extends WatchedValue {
+  isRow?: boolean;
+  onOpen: (label: string) => void;
+}
+
+function ValueItem({ kind, label, text, isChanged, isRow, onOpen }: ValueItemProps): ReactElement {
   const { t } = useTranslation('debugger');
-  const isRow = width === undefined;
   return (
-    <View
-      accessible
-      role="listitem"
+    <SpringPressable
       aria-label={t(isChanged ? 'values.changed' : 'values.unchanged', { label, text })}
       className={mergeClasses(
-        'rounded-panel border px-2.5 py-1',
-        isRow && 'min-h-10 flex-row flex-wrap content-center items-center justify-between gap-x-3',
+        'min-h-11 rounded-panel border px-2.5 py-1',
+        isRow && 'flex-row flex-wrap content-center items-center justify-between gap-x-3',
         isChanged ? 'border-accent bg-accent-tint' : 'border-inset bg-inset',
       )}
-      style={{ width }}
+      onPress={() => onOpen(label)}
     >
       <View className="max-w-full flex-row items-center gap-1.5">
         <View
@@ -44,44 +52,71 @@ function ValueItem({ kind, label, text, isChanged, width }: WatchedValue & { wid
       >
         {text}
       </Text>
-    </View>
+    </SpringPressable>
   );
+}
+
+/** Returns the sheet that shows one of `values` in full, and the function that opens it for a label. */
+function useValueSheet(values: WatchedValue[]): [ReactElement | undefined, (label: string) => void] {
+  const [openLabel, setOpenLabel] = useState<string | null>(null);
+  const value = values.find(({ label }) => label === openLabel);
+  // A local that leaves its scope closes the sheet, which must not reopen on the next call.
+  if (openLabel !== null && !value) setOpenLabel(null);
+  const sheet = value && (
+    <BottomSheet isOpen title={value.label} subtitle={value.typeName} onClose={() => setOpenLabel(null)}>
+      <View tabIndex={0} className="rounded-input bg-code p-3.5">
+        <CodeText isSelectable className="text-sm leading-6 text-code-ink">
+          {value.text}
+        </CodeText>
+      </View>
+    </BottomSheet>
+  );
+  return [sheet, setOpenLabel];
 }
 
 /** The variables and pins in one row, which scrolls to the first that changed. */
 export function ValueStrip({ controller }: { controller: SimulationController }): ReactElement | null {
   const { t } = useTranslation('debugger');
   const values = useWatchedValues(controller);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const [sheet, openSheet] = useValueSheet(values);
+  const listRef = useRef<FlashListRef<WatchedValue>>(null);
   const [stripWidth, setStripWidth] = useState(useWindowDimensions().width);
-  const visibleTileCount = Math.min(values.length, MAX_VISIBLE_TILE_COUNT / Math.max(1, useFontScale()));
-  const tilePitch = (stripWidth - 2 * STRIP_PADDING + TILE_GAP) / visibleTileCount;
+  const fontScale = Math.max(1, useFontScale());
+  const [minWidth, maxWidth] = [MAX_VISIBLE_TILE_COUNT / fontScale, MIN_VISIBLE_TILE_COUNT].map(
+    (tileCount) => (stripWidth - 2 * STRIP_PADDING) / Math.min(values.length, tileCount),
+  );
   const changedIndex = values.findIndex(({ isChanged }) => isChanged);
-  // A sketch can have a hundred variables. Those past the view mount in the background.
-  const areAllMounted = useDeferredValue(true, false);
-  const mountedCount = areAllMounted ? values.length : Math.max(0, changedIndex) + Math.ceil(MAX_VISIBLE_TILE_COUNT);
 
   useEffect(() => {
-    if (changedIndex >= 0) scrollViewRef.current?.scrollTo({ x: Math.max(0, (changedIndex - 1) * tilePitch) });
-  }, [changedIndex, tilePitch]);
+    if (changedIndex >= 0) void listRef.current?.scrollToIndex({ index: changedIndex, viewPosition: 0.5 });
+  }, [changedIndex]);
+
+  function renderTile({ item }: { item: WatchedValue }): ReactElement {
+    const textWidth = Math.max(item.label.length, item.text.length) * TILE_CHARACTER_WIDTH * fontScale;
+    return (
+      <View className="px-1" style={{ width: clampNumber(textWidth + TILE_INSET_WIDTH, minWidth, maxWidth) }}>
+        <ValueItem {...item} onOpen={openSheet} />
+      </View>
+    );
+  }
 
   if (values.length === 0) return null;
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="list"
+    <View
+      role="group"
       aria-label={t('values.title')}
-      tabIndex={0}
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerStyle={{ gap: TILE_GAP, paddingHorizontal: STRIP_PADDING }}
       onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
     >
-      {values.slice(0, mountedCount).map((value, index) => (
-        <ValueItem key={index} {...value} width={Math.max(0, tilePitch - TILE_GAP)} />
-      ))}
-    </ScrollView>
+      <FlashList
+        ref={listRef}
+        horizontal
+        data={values}
+        renderItem={renderTile}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ paddingHorizontal: STRIP_PADDING }}
+      />
+      {sheet}
+    </View>
   );
 }
 
@@ -89,16 +124,20 @@ export function ValueStrip({ controller }: { controller: SimulationController })
 export function ValueSections({ controller }: { controller: SimulationController }): ReactElement {
   const { t } = useTranslation('debugger');
   const values = useWatchedValues(controller);
+  const [sheet, openSheet] = useValueSheet(values);
   return (
     <>
       {[...new Set(values.map(({ kind }) => kind))].map((kind) => (
         <View key={kind}>
           <SectionLabel title={t(`values.sections.${kind}`)} className="h-11 pl-1" />
-          <View role="list" aria-label={t(`values.sections.${kind}`)} className="gap-1.5">
-            {values.map((value, index) => value.kind === kind && <ValueItem key={index} {...value} />)}
+          <View role="group" aria-label={t(`values.sections.${kind}`)} className="gap-1.5">
+            {values.map(
+              (value, index) => value.kind === kind && <ValueItem key={index} {...value} isRow onOpen={openSheet} />,
+            )}
           </View>
         </View>
       ))}
+      {sheet}
     </>
   );
 }

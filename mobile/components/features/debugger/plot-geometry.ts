@@ -7,6 +7,9 @@ const MIN_SAMPLE_COUNT = 10;
 /** Keeps a stroke at either extreme inside the drawing. */
 const VERTICAL_INSET = 3;
 const MARKER_SPACING = 16;
+/** The font's advance is 7.2, which hinting can round up. */
+const AXIS_CHARACTER_WIDTH = 7.5;
+const MIN_AXIS_CHARACTER_COUNT = 4;
 export const STROKE_WIDTH = 2;
 /** Path data holds integers, which are much faster to format and to parse than decimals. */
 export const PATH_UNITS_PER_PIXEL = 4;
@@ -45,6 +48,11 @@ export function getValueRange(series: readonly PlotSeries[], startMs: number): R
   if (min === max) return { min: min - 1, max: max + 1 };
   const step = 10 ** Math.floor(Math.log10((max - min) / 2));
   return { min: Math.floor(min / step) * step, max: Math.ceil(max / step) * step };
+}
+
+/** Returns the width that holds the longest of `labels`, and a gap of one character. */
+export function getAxisWidth(labels: readonly string[]): number {
+  return (Math.max(MIN_AXIS_CHARACTER_COUNT, ...labels.map(({ length }) => length)) + 1) * AXIS_CHARACTER_WIDTH;
 }
 
 function getFraction(value: number, { min, max }: Range): number {

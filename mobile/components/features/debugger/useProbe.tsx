@@ -11,6 +11,8 @@ import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { selectCurrentRange, selectVoltageRange, type RangedReading } from './meter-ranges';
+
 interface ProbeLabelProps {
   controller: SimulationController;
   schematic: Schematic;
@@ -28,6 +30,10 @@ function ProbeLabel({ controller, schematic, target }: ProbeLabelProps): ReactEl
   const voltage = reading?.voltage ?? null;
   const currentMa = Math.abs(reading?.currentMa ?? 0);
 
+  function formatReading({ value, fractionDigits, unit }: RangedReading): string {
+    return `${formatNumber(value, fractionDigits)} ${unit}`;
+  }
+
   function formatName(): string {
     if (target.kind === 'pin') return capitalizeText(formatPinWithPart(target.pinId));
     const component = target.kind === 'component' && findComponent(schematic, target.componentId);
@@ -38,11 +44,8 @@ function ProbeLabel({ controller, schematic, target }: ProbeLabelProps): ReactEl
     <Text variant="span" role="status">
       <Text variant="span" className="font-medium text-caption text-code-ink">{`${formatName()}\n`}</Text>
       <Text variant="span" className="font-mono-bold">
-        {voltage === null ? t('values.floating') : `${formatNumber(Math.abs(voltage), 2)} V`}
-        <Text
-          variant="span"
-          className="text-accent-soft"
-        >{`  ${formatNumber(currentMa, currentMa < 1 ? 2 : 1)} mA`}</Text>
+        {voltage === null ? t('values.floating') : formatReading(selectVoltageRange(voltage))}
+        <Text variant="span" className="text-accent-soft">{`  ${formatReading(selectCurrentRange(currentMa))}`}</Text>
       </Text>
     </Text>
   );

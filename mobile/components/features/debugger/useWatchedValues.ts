@@ -8,6 +8,8 @@ export interface WatchedValue {
   kind: 'variable' | 'pin';
   label: string;
   text: string;
+  /** The C type of a variable. */
+  typeName?: string;
   /** Whether the last step changed it. */
   isChanged: boolean;
 }
@@ -40,10 +42,11 @@ export function useWatchedValues(controller: SimulationController): WatchedValue
   }
 
   return [
-    ...(debug?.variables ?? globalVariables).map(({ name, text }): WatchedValue => ({
+    ...(debug?.variables ?? globalVariables).map(({ name, text, typeName }): WatchedValue => ({
       kind: 'variable',
       label: name,
       text,
+      typeName,
       isChanged: changedVariableNames.includes(name),
     })),
     ...(debug?.pins ?? []).map((pin): WatchedValue => ({

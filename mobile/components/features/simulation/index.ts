@@ -3,6 +3,7 @@ export { LastOutputSwitch } from './serial/LastOutputSwitch';
 export { ModuleController } from './inputs/ModuleController';
 export { ProblemPanel } from './problems/ProblemPanel';
 export { hasSensorControls, SensorControls } from './inputs/SensorControls';
+export { SerialInput } from './serial/SerialInput';
 export { SerialMonitor } from './serial/SerialMonitor';
 export { SerialOutputPanel } from './serial/SerialOutputPanel';
 export { SimulationPane, type PaneTab } from './pane/SimulationPane';

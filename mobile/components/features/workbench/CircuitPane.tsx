@@ -69,10 +69,17 @@ export function CircuitPane({
 
   const probe = useProbe(controller, schematic);
   const setPartsPaletteOpen = (isOpen: boolean): void => setPaletteOpen('circuit', isOpen);
+  const plotter = instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />;
 
   function renderLastOutput(goalPanel: ReactNode): ReactElement {
-    if (goalPanel) return <LastOutputSwitch controller={controller}>{goalPanel}</LastOutputSwitch>;
-    return <SerialOutputPanel controller={controller} onClose={() => controller.clearSerialLines()} />;
+    if (goalPanel) {
+      return (
+        <LastOutputSwitch controller={controller} plotter={plotter}>
+          {goalPanel}
+        </LastOutputSwitch>
+      );
+    }
+    return <SerialOutputPanel controller={controller} plotter={plotter} onClose={() => controller.clearLastOutput()} />;
   }
 
   function renderPane(): ReactElement {
@@ -83,7 +90,7 @@ export function CircuitPane({
         problems={problems}
         programView={!isProgramBeside && <RunningProgram workbench={workbench} size="compact" />}
         stepPanel={workbench.isStepping && <StepPanel controller={controller} hasValues />}
-        plotter={instruments.isPlotterVisible && <Plotter controller={controller} instruments={instruments} />}
+        plotter={plotter}
         selectedTab={paneTab}
         onSelectTab={setPaneTab}
       />

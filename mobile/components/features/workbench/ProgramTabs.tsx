@@ -14,6 +14,7 @@ export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): React
   const [isConfirming, setIsConfirming] = useState(false);
   const { history, isTyped } = workbench;
   const programTab = useStore(workbench.editorStore, (state) => state.programTab);
+  const hasBlocks = useStore(history, ({ value }) => Boolean(value.program.blocks?.roots.length));
 
   function discardSource(): void {
     const { blocks, generatedC } = history.getState().value.program;
@@ -49,8 +50,8 @@ export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): React
         isOpen={isConfirming}
         icon="layers"
         tone="danger"
-        title={t('sketch.discard.title')}
-        message={t('sketch.discard.message')}
+        title={t(hasBlocks ? 'sketch.discard.title' : 'sketch.discard.titleWithoutBlocks')}
+        message={t(hasBlocks ? 'sketch.discard.message' : 'sketch.discard.messageWithoutBlocks')}
         confirmLabel={t('sketch.discard.confirm')}
         onConfirm={discardSource}
         onClose={() => setIsConfirming(false)}

@@ -21,7 +21,7 @@ export function RunningProgram({ workbench, size }: RunningProgramProps): ReactE
   const isActive = useStore(controller.store, selectIsActive);
   const { blocks, source } = program;
   const labelKey = useStore(controller.store, ({ steppedStatement, isAtBreakpoint, frame }) => {
-    if (steppedStatement) return 'program.justRan';
+    if (steppedStatement) return steppedStatement.isWaitingForInput ? 'program.now' : 'program.justRan';
     return isAtBreakpoint || frame?.debug?.canStepBack === false ? 'program.next' : 'program.now';
   });
   const breakpoints = useBreakpoints(controller, program);

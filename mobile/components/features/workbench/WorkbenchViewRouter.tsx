@@ -1,7 +1,7 @@
 import type { WorkbenchParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, useRoute } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import type { WorkbenchOptions, WorkbenchView } from './useWorkbench';
 
@@ -45,11 +45,6 @@ function ViewRoutes(props: ViewProps): ReactElement {
   );
 }
 
-/** A navigation renders every navigator, so the route follows in a background render. */
-function DeferredViewRoutes({ view, onViewChange }: ViewProps): ReactElement {
-  return <ViewRoutes view={useDeferredValue(view)} onViewChange={onViewChange} />;
-}
-
 /** Holds the view, and mirrors it in routes that draw nothing, so that the code view has a URL and a history entry. */
 export function WorkbenchViewRouter({ children }: { children: (viewProps: ViewProps) => ReactElement }): ReactElement {
   const routeName = getFocusedRouteNameFromRoute(useRoute());
@@ -57,7 +52,7 @@ export function WorkbenchViewRouter({ children }: { children: (viewProps: ViewPr
   return (
     <>
       {children({ view, onViewChange: setView })}
-      <DeferredViewRoutes view={view} onViewChange={setView} />
+      <ViewRoutes view={view} onViewChange={setView} />
     </>
   );
 }

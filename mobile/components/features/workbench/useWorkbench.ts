@@ -41,7 +41,7 @@ export interface WorkbenchOptions {
   onViewChange: (view: WorkbenchView) => void;
   /** Whether the wide layout starts with the program beside the circuit. True by default. */
   isCodeColumnInitiallyOpen?: boolean;
-  /** Follows a press of Run, or a first Step, that no problem blocked. */
+  /** Follows the Run or Step that starts a run, unless a problem blocked it. */
   onRun?: () => void;
 }
 
@@ -75,7 +75,7 @@ export interface WorkbenchState extends WorkbenchHandle {
   status: RunStatus;
   /** True while the run is paused or in slow motion. */
   isStepping: boolean;
-  /** Whether a run that has stopped left serial output. */
+  /** Whether a run that has stopped left serial output or a plot of pins. */
   hasLastOutput: boolean;
   problems: Problems;
   isWide: boolean;
@@ -97,6 +97,8 @@ export function useWorkbench(
 ): WorkbenchState {
   const isWide = useIsWideLayout();
   const controller = useSimulationController();
+  const instruments = useInstruments(controller);
+  const hasPinPlot = instruments.isPlotterVisible && instruments.plottedPinNames.length > 0;
   const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);
   const [editorStore] = useState(() => createStore(() => INITIAL_EDITOR_STATE));
 
@@ -139,12 +141,12 @@ export function useWorkbench(
   }
 
   function advanceRun(action: 'run' | 'step'): void {
-    const isNextStep = action === 'step' && controller.store.getState().status !== 'stopped';
+    const isResuming = controller.store.getState().status !== 'stopped';
     controller[action](history.getState().value);
     const { status, diagnostics } = controller.store.getState();
     const hasSourceError = isTyped && diagnostics.at(0)?.code === 'compile-error';
-    if (!hasSourceError && !isNextStep) revealCanvas();
-    if (status !== 'stopped' && !isNextStep) onRun?.();
+    if (!hasSourceError && !isResuming) revealCanvas();
+    if (status !== 'stopped' && !isResuming) onRun?.();
   }
 
   return {
@@ -157,10 +159,11 @@ export function useWorkbench(
     controller,
     status: useStore(controller.store, (state) => state.status),
     isStepping: useStore(controller.store, selectIsStepping),
-    instruments: useInstruments(controller),
+    instruments,
     hasLastOutput: useStore(
       controller.store,
-      ({ status, serialLines }) => status === 'stopped' && serialLines.length > 0,
+      ({ status, serialLines, outputTimeMs }) =>
+        status === 'stopped' && (serialLines.length > 0 || (hasPinPlot && outputTimeMs > 0)),
     ),
     problems: useProblems(controller),
     isWide,

@@ -67,6 +67,27 @@ describe('suggested blocks', () => {
     });
   });
 
+  it.each([
+    ['wait', 'duration', 250, 'arithmetic', { left: 250 }],
+    ['print', 'value', 'Light: ', 'join', { left: 'Light: ' }],
+    ['print', 'value', 42, 'join', { right: 42 }],
+    ['print', 'value', createBlock('readLine'), 'arithmetic', { left: createBlock('readLine') }],
+    ['print', 'value', createBlock('digitalRead'), 'arithmetic', { left: createBlock('digitalRead') }],
+    ['digitalWrite', 'pin', '7', 'arithmetic', { left: 7 }],
+    ['if', 'condition', true, 'compare', { left: 0 }],
+  ] as const)('in the %s slot %s, wrap %j in %s where it is an operand', (type, slotName, value, wrapper, expected) => {
+    const slot = getSlotDefinition(type, slotName);
+    expect(adaptValueToSlot(createBlock(wrapper), slot, value, createContext('loop:')).slots).toMatchObject(expected);
+  });
+
+  it('keep the left operand of a sum when another value is added to it', () => {
+    const [slot, millis] = [getSlotDefinition('wait', 'duration'), createBlock('millis')];
+    const addMillis = (left: number) =>
+      combineValueWithSlot(millis, slot, createBlock('arithmetic', { left }), createContext('loop:')).slots;
+    expect(addMillis(250)).toMatchObject({ left: 250, right: millis });
+    expect(addMillis(500)).toMatchObject({ left: millis, right: 1 });
+  });
+
   it('map to the range of the slot', () => {
     const getUpperBound = (slot: ReturnType<typeof getSlotDefinition>) =>
       adaptValueToSlot(createBlock('map'), slot, 0, createContext('loop:')).slots?.toHigh;

@@ -1,6 +1,7 @@
 import {
   BLOCK_DEFINITIONS,
   createBlock,
+  getSlotDefinition,
   isBlock,
   wrapValue,
   type Block,
@@ -8,6 +9,7 @@ import {
   type SlotDefinition,
   type SlotValue,
 } from '@blinkbench/engine/blocks';
+import { IO_PIN_NAMES } from '@blinkbench/engine/circuit';
 
 import { listBlockSuggestions, type SuggestionContext } from './block-suggestions';
 
@@ -18,16 +20,21 @@ function getOutput(type: BlockType): string | undefined {
   return definition.shape === 'value' ? definition.output : undefined;
 }
 
-function isUsefulOperand(value: Block, wrapper: Block): boolean {
+function isUsefulOperand(value: SlotValue, { type }: Block): boolean {
+  if (type === 'join' || type === 'arithmetic') return true;
+  if (!isBlock(value)) return type !== 'compare' || typeof value === 'number';
   const output = getOutput(value.type);
-  if (wrapper.type === 'join' || output === 'any') return true;
-  if (wrapper.type === 'logic' || wrapper.type === 'not') return output === 'condition';
-  if (wrapper.type === 'compare') return output !== 'condition' || BLOCK_DEFINITIONS[value.type].category === 'pins';
-  return output === 'number';
+  if (type === 'logic' || type === 'not') return output === 'condition' || output === 'any';
+  return output !== 'condition' || (type === 'compare' && BLOCK_DEFINITIONS[value.type].category === 'pins');
 }
 
-function wrapOperand(operand: SlotValue, wrapper: SlotValue): Block | null {
-  return isBlock(operand) && isBlock(wrapper) && isUsefulOperand(operand, wrapper) ? wrapValue(operand, wrapper) : null;
+function wrapOperand(operand: SlotValue, wrapper: Block): Block | null {
+  return isUsefulOperand(operand, wrapper) ? wrapValue(operand, wrapper) : null;
+}
+
+/** A fixed pin is stored by its name, and an expression needs its number. */
+function convertToOperand(value: SlotValue, slot: SlotDefinition): SlotValue {
+  return slot.kind === 'pin' && typeof value === 'string' ? IO_PIN_NAMES.indexOf(value) : value;
 }
 
 function fitMapRange(block: Block, slot: SlotDefinition): Block {
@@ -59,7 +66,7 @@ export function adaptValueToSlot(
   current: SlotValue,
   { blockTypes }: Pick<SuggestionContext, 'blockTypes'>,
 ): Block {
-  const value = fitMapRange(wrapOperand(current, block) ?? block, slot);
+  const value = fitMapRange(wrapOperand(convertToOperand(current, slot), block) ?? block, slot);
   const needsComparison = isConditionSlot(slot) && !fitsSlot(value.type, slot) && blockTypes.includes('compare');
   return (needsComparison && wrapValue(value, createBlock('compare'))) || value;
 }
@@ -71,8 +78,12 @@ export function combineValueWithSlot(
   current: SlotValue,
   context: Pick<SuggestionContext, 'blockTypes'>,
 ): Block {
-  const nestedValue = wrapOperand(current, block) ? null : wrapOperand(block, current);
-  return nestedValue ?? adaptValueToSlot(block, slot, current, context);
+  const adaptedValue = adaptValueToSlot(block, slot, current, context);
+  if (!isBlock(current) || wrapOperand(current, block)) return adaptedValue;
+  const defaults = [slot, getSlotDefinition('arithmetic', 'left')].map(({ defaultValue }) => defaultValue);
+  const hasLeftOperand = current.type === 'arithmetic' && defaults.every((value) => value !== current.slots?.left);
+  if (hasLeftOperand) return { ...current, slots: { ...current.slots, right: block } };
+  return wrapOperand(block, current) ?? adaptedValue;
 }
 
 /** Returns the value blocks for a slot that holds `current`, the best fits first. */

@@ -5,9 +5,8 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, TextInput, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
-import { applyNumberKey, parseNumberEntry } from './number-entry';
+import { applyNumberKey, createTypedEntry, parseNumberEntry, type NumberEntry } from './number-entry';
 import { NumberKeys, NumberPresets } from './NumberKeys';
 
 const MAX_ENTRY_LENGTH = 14;
@@ -24,9 +23,9 @@ interface NumberPadProps {
 
 export function NumberPad({ label, initialValue, isShown, presets, onChange, onDone }: NumberPadProps): ReactElement {
   const { t, language } = useTranslation('blockEditor');
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const [entry, setEntry] = useState<NumberEntry>({ text: String(initialValue ?? ''), typedText: '' });
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const text = typedText ?? String(initialValue ?? '');
+  const { text } = entry;
   const result = parseNumberEntry(text, language);
   const isIncomplete = /^-?[.,]?$/.test(text);
   const error = 'error' in result && (wasSubmitted || !isIncomplete) ? result.error : null;
@@ -38,22 +37,23 @@ export function NumberPad({ label, initialValue, isShown, presets, onChange, onD
     if (isShown && Platform.OS === 'web') queueMicrotask(() => inputRef.current?.focus());
   }, [isShown]);
 
-  function changeText(newText: string): void {
-    const newResult = parseNumberEntry(newText, language);
-    setTypedText(newText);
+  function changeEntry(newEntry: NumberEntry): void {
+    if (newEntry.text.length > Math.max(MAX_ENTRY_LENGTH, text.length)) return;
+    const newResult = parseNumberEntry(newEntry.text, language);
+    setEntry(newEntry);
     if ('value' in newResult) onChange(newResult.value);
   }
 
-  const submitNumber = useLatestCallback(() => {
+  function submitNumber(): void {
     setWasSubmitted(true);
     if ('value' in result) onDone(result.value);
-  });
-  const selectPreset = useLatestCallback(onDone);
-  const pressKey = useLatestCallback((key: string) =>
-    changeText(applyNumberKey(text, key, typedText === null).slice(0, MAX_ENTRY_LENGTH)),
-  );
+  }
 
-  const presetChips = presets && <NumberPresets presets={presets} onSelect={selectPreset} />;
+  function pressKey(key: string): void {
+    changeEntry(applyNumberKey(entry, key));
+  }
+
+  const presetChips = presets && <NumberPresets presets={presets} onSelect={onDone} />;
 
   return (
     <View className="gap-1.5">
@@ -74,7 +74,7 @@ export function NumberPad({ label, initialValue, isShown, presets, onChange, onD
             selectTextOnFocus
             submitBehavior="submit"
             className="h-11 min-w-0 flex-1 p-0 font-mono-bold text-[20px] text-ink web:outline-none"
-            onChangeText={changeText}
+            onChangeText={(newText) => changeEntry(createTypedEntry(newText))}
             onSubmitEditing={submitNumber}
           />
           <IconButton

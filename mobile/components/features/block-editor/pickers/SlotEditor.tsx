@@ -103,7 +103,8 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
       />
     );
   }
-  const text = typeof value === 'string' ? value : '';
+  // Each key applies at once, so Done only closes the picker, and a slot in which nothing was typed keeps its value.
+  const text = typeof value === 'string' || typeof value === 'number' ? String(value) : '';
   return (
     <View className="flex-row items-end gap-2">
       <TextField
@@ -118,9 +119,9 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={(newText) => changeValue(newText)}
-        onSubmitEditing={() => selectValue(text)}
+        onSubmitEditing={editing.closePicker}
       />
-      <Button size="lg" className="px-5" label={t('common:actions.done')} onPress={() => selectValue(text)} />
+      <Button size="lg" className="px-5" label={t('common:actions.done')} onPress={editing.closePicker} />
     </View>
   );
 }

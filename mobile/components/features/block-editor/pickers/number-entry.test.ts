@@ -19,14 +19,18 @@ describe('number entry', () => {
   });
 
   it.each([
-    ['2 5', '25'],
-    ['backspace', '50'],
-    ['sign', '-500'],
-    ['point 5 point', '0.5'],
-    ['0 0 7', '7'],
-  ])('turns 500 with the keys %s into %s', (keys, expectedText) => {
-    expect(keys.split(' ').reduce((text, key, index) => applyNumberKey(text, key, index === 0), '500')).toBe(
-      expectedText,
-    );
+    ['500', '2 5', '25'],
+    ['500', 'backspace', '50'],
+    ['500', 'backspace 1', '501'],
+    ['500', 'sign', '-500'],
+    ['500', 'point 5 point', '0.5'],
+    ['500', '0 0 7', '7'],
+    ['1', 'sign 5', '-5'],
+    ['1', 'sign point 5', '-0.5'],
+    ['1', 'sign sign 5', '5'],
+    ['1', '2 sign 5', '-25'],
+    ['-1', '5', '5'],
+  ])('turns %s with the keys %s into %s', (text, keys, expectedText) => {
+    expect(keys.split(' ').reduce(applyNumberKey, { text, typedText: '' }).text).toBe(expectedText);
   });
 });

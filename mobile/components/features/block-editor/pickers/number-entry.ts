@@ -16,11 +16,23 @@ export function parseNumberEntry(text: string, language: string): NumberEntryRes
   return Math.abs(value) > MAX_NUMBER_MAGNITUDE ? { error: 'tooLarge' } : { value };
 }
 
-/** Returns `text` after a key of the number pad. While `isPristine`, a digit starts a new number. */
-export function applyNumberKey(text: string, key: string, isPristine: boolean): string {
-  if (key === 'backspace') return text.slice(0, -1);
-  if (key === 'sign') return text.startsWith('-') ? text.slice(1) : `-${text}`;
-  const keptText = isPristine ? '' : text;
-  if (key !== 'point') return keptText.replace(/^(-?)0$/, '$1') + key;
-  return /[.,]/.test(keptText) ? keptText : `${keptText}${/\d/.test(keptText) ? '' : '0'}.`;
+export interface NumberEntry {
+  text: string;
+  /** The part of `text` that the learner entered. The next digit follows it, and replaces the slot's earlier digits. */
+  typedText: string;
+}
+
+export function createTypedEntry(text: string): NumberEntry {
+  return { text, typedText: text };
+}
+
+/** Returns the entry after a key of the number pad. */
+export function applyNumberKey({ text, typedText }: NumberEntry, key: string): NumberEntry {
+  if (key === 'backspace') return createTypedEntry(text.slice(0, -1));
+  if (key === 'sign') {
+    const sign = text.startsWith('-') ? '' : '-';
+    return { text: text.replace(/^-?/, sign), typedText: typedText.replace(/^-?/, sign) };
+  }
+  if (key !== 'point') return createTypedEntry(typedText.replace(/^(-?)0$/, '$1') + key);
+  return createTypedEntry(/[.,]/.test(typedText) ? typedText : `${typedText}${/\d/.test(typedText) ? '' : '0'}.`);
 }

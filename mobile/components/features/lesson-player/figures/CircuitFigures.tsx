@@ -112,7 +112,7 @@ export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement
           <View className={`mb-2 ${readsSerial ? 'h-44' : 'h-[120px]'}`}>
             <SerialMonitor controller={controller} isScrollable={false}>
               {readsSerial && (
-                <ConsoleInput label={t('run:serial.input')} onSend={(text) => controller.sendSerialLine(text)} />
+                <ConsoleInput label={t('run:serial.input')} onSend={(text) => controller.sendSerialText(`${text}\n`)} />
               )}
             </SerialMonitor>
           </View>

@@ -1,11 +1,12 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
-import { ConsoleInput, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ModuleController, useHasLinkedModule } from '../inputs/ModuleController';
 import { countSensorControls, SensorControls } from '../inputs/SensorControls';
+import { SerialInput } from '../serial/SerialInput';
 import { SerialMonitor } from '../serial/SerialMonitor';
 import type { SimulationController } from '../run/simulation-controller';
 import { usePaneContentHeight } from './usePaneContentHeight';
@@ -31,8 +32,8 @@ function SerialConsole({ controller }: { controller: SimulationController }): Re
   const { t } = useTranslation('run');
   return (
     <SerialMonitor controller={controller} className="mx-4 mb-3">
-      <ConsoleInput
-        label={t('serial.input')}
+      <SerialInput
+        controller={controller}
         leading={
           <IconButton
             variant="overlay"
@@ -41,7 +42,6 @@ function SerialConsole({ controller }: { controller: SimulationController }): Re
             onPress={() => controller.clearSerialLines()}
           />
         }
-        onSend={(text) => controller.sendSerialLine(text)}
       />
     </SerialMonitor>
   );

@@ -1,5 +1,5 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
-import { Button, ConsoleInput, SectionLabel } from '@blinkbench/mobile/components/ui';
+import { Button, SectionLabel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { ModuleController, useHasLinkedModule } from '../inputs/ModuleController';
 import { hasSensorControls, SensorControls } from '../inputs/SensorControls';
+import { SerialInput } from '../serial/SerialInput';
 import { SerialMonitor } from '../serial/SerialMonitor';
 import type { SimulationController } from '../run/simulation-controller';
 import type { Problems } from '../problems/useProblems';
@@ -23,7 +24,7 @@ interface SimulationSidebarProps {
   stepPanel: ReactNode;
   /** Goes below the sensors during a run. */
   inspector: ReactNode;
-  /** Takes the place of the serial monitor during a run. */
+  /** Takes the place of the serial monitor. */
   plotter: ReactNode;
   className?: string;
 }
@@ -64,7 +65,7 @@ export function SimulationSidebar({
           {inspector}
         </ScrollView>
       )}
-      {isActive && plotter ? (
+      {plotter ? (
         <View className="mt-3 min-h-32 flex-1">{plotter}</View>
       ) : (
         !isPadAlone && (
@@ -83,9 +84,7 @@ export function SimulationSidebar({
               }
             />
             <SerialMonitor controller={controller} className="min-h-28">
-              {isActive && (
-                <ConsoleInput label={t('serial.input')} onSend={(text) => controller.sendSerialLine(text)} />
-              )}
+              {isActive && <SerialInput controller={controller} />}
             </SerialMonitor>
           </>
         )

@@ -106,7 +106,7 @@ it('delivers typed lines, and shows only new output after Clear', () => {
   vi.advanceTimersByTime(100);
   for (const text of ['hola', 'año']) {
     controller.clearSerialLines();
-    controller.sendSerialLine(text);
+    controller.sendSerialText(`${text}\n`);
     vi.advanceTimersByTime(300);
     expect(listSerialText()).toEqual([text]);
   }

@@ -3,10 +3,12 @@ import type { Task } from '@blinkbench/engine/grading';
 import type {
   Breakpoint,
   PartState,
+  PinVoltageHistory,
   PlotPoint,
   ProbeReading,
   ProbeTarget,
   Program,
+  SimulationInput,
   VariableState,
 } from '@blinkbench/engine/simulation';
 import { toggleElement } from '@blinkbench/mobile/src/lib/arrays';
@@ -32,6 +34,8 @@ export class SimulationController {
   readonly runCache = new RunCache();
 
   private activeRun: LiveRun | null = null;
+  /** Outlasts its run, for the plotter. */
+  private pinHistory: PinVoltageHistory | undefined;
   private cancelLoop: (() => void) | null = null;
   private isSuspended = false;
   /** The program that the breakpoints refer to. */
@@ -64,7 +68,7 @@ export class SimulationController {
   }
 
   listPinVoltages(pinName: string, startMs: number, endMs: number): PlotPoint[] {
-    return this.activeRun?.pinHistory.listPoints(pinName, startMs, endMs) ?? [];
+    return this.pinHistory?.listPoints(pinName, startMs, endMs) ?? [];
   }
 
   listGlobalVariables(): VariableState[] {
@@ -122,7 +126,7 @@ export class SimulationController {
     if (breakpoint !== undefined) this.setBreakpoints(toggleElement(this.store.getState().breakpoints, breakpoint));
   }
 
-  /** Returns the first statement at or after `position`. Statements are known only during a run. */
+  /** Returns the statement at which the run pauses for `position`. Statements are known only during a run. */
   resolveBreakpoint(position: Breakpoint): Breakpoint | undefined {
     return this.activeRun ? this.activeRun.simulation.resolveBreakpoint(position) : position;
   }
@@ -163,12 +167,13 @@ export class SimulationController {
     this.updateLoop();
   }
 
-  sendSerialLine(text: string): void {
-    this.activeRun?.simulation.setInput({ serial: `${text}\n` });
+  /** `text` includes its line ending, if it has one. */
+  sendSerialText(text: string): void {
+    this.applyTextInput({ serial: text });
   }
 
   sendBluetoothLine(componentId: string, line: string): void {
-    this.activeRun?.simulation.setInput({ componentId, value: line });
+    this.applyTextInput({ componentId, value: line });
   }
 
   clearSerialLines(): void {
@@ -176,10 +181,22 @@ export class SimulationController {
     this.store.setState({ serialLines: [] });
   }
 
+  /** Discards the text and the plot that a stopped run left. */
+  clearLastOutput(): void {
+    this.store.setState({ serialLines: [], outputTimeMs: 0 });
+  }
+
+  private applyTextInput(input: SimulationInput): void {
+    if (!this.activeRun) return;
+    this.activeRun.simulation.setInput(input);
+    this.publishFrame(this.activeRun);
+  }
+
   private startRun(circuit: RunnableCircuit, script?: ReplayScript): LiveRun | null {
     const { diagnostics, run } = this.runCache.takeRun(circuit, script);
     this.program = circuit.program;
     this.activeRun = run;
+    this.pinHistory = run?.pinHistory;
     this.store.setState({
       diagnostics,
       isBlocked: !run,

@@ -3,17 +3,13 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SerialOutputPanel } from './SerialOutputPanel';
-import type { SimulationController } from '../run/simulation-controller';
+import { SerialOutputPanel, type LastOutputProps } from './SerialOutputPanel';
 
 /** Shows either the panel in `children` or what the last run printed. Both together would hide a phone's canvas. */
-export function LastOutputSwitch({
-  controller,
-  children,
-}: PropsWithChildren<{ controller: SimulationController }>): ReactElement {
+export function LastOutputSwitch({ children, ...outputProps }: PropsWithChildren<LastOutputProps>): ReactElement {
   const { t } = useTranslation('run');
   const [isOutputOpen, setIsOutputOpen] = useState(false);
-  if (isOutputOpen) return <SerialOutputPanel controller={controller} onClose={() => setIsOutputOpen(false)} />;
+  if (isOutputOpen) return <SerialOutputPanel {...outputProps} onClose={() => setIsOutputOpen(false)} />;
   return (
     <>
       <View className="absolute -top-14 left-16">

@@ -1,29 +1,37 @@
 import { Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from '../run/simulation-controller';
 import { usePaneContentHeight } from '../pane/usePaneContentHeight';
 
-interface SerialOutputPanelProps {
+/** Room for the plotter's legend and time axis, and for the panel's title. */
+const PLOTTER_EXTRA_HEIGHT = 132;
+
+export interface LastOutputProps {
   controller: SimulationController;
-  onClose: () => void;
+  /** Takes the place of the serial monitor. */
+  plotter: ReactNode;
 }
 
-/** What a finished run printed. */
-export function SerialOutputPanel({ controller, onClose }: SerialOutputPanelProps): ReactElement {
+/** What a finished run printed or plotted. */
+export function SerialOutputPanel({
+  controller,
+  plotter,
+  onClose,
+}: LastOutputProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('run');
   return (
     <Panel
-      title={t('serial.title')}
+      title={t(plotter ? 'debugger:tools.plotter.title' : 'serial.title')}
       subtitle={t('serial.lastRun')}
       onClose={onClose}
-      style={{ height: usePaneContentHeight() }}
+      style={{ height: usePaneContentHeight() + (plotter ? PLOTTER_EXTRA_HEIGHT : 0) }}
       className="min-h-44"
       contentClassName="flex-1"
     >
-      <SerialMonitor controller={controller} />
+      {plotter || <SerialMonitor controller={controller} />}
     </Panel>
   );
 }

@@ -1,5 +1,5 @@
 import { getSlot, isBlock, type Block } from '../../blocks';
-import { findComponent, getLedColor, IO_PIN_NAMES } from '../../circuit';
+import { findComponent, getLedColor, IO_PIN_NAMES, LED_ON_CURRENT_MA } from '../../circuit';
 import type { Message } from '../../diagnostics';
 import type { Board } from '../board/board';
 import { convertPulseToAngle } from '../board/servo-outputs';
@@ -8,8 +8,8 @@ import type { PinLevel, PinState } from '../frame';
 import { findLoad } from '../monitors/pin-loads';
 import { createStepMessage, findPinState, listChangedPins, type StepTransition } from './step-transition';
 
-/** A smaller current would read as 0 mA. */
-const MIN_REPORTED_CURRENT_MA = 0.05;
+/** The probe shows a smaller current as 0. */
+const MIN_MEASURED_CURRENT_MA = 0.00005;
 
 interface DrivenLed {
   color: string;
@@ -45,7 +45,8 @@ function explainLevel({ name, level }: PinState, { board, before }: StepTransiti
   const params = { pin: name, level: level ? 'HIGH' : 'LOW', change: isUnchanged ? 'kept' : 'changed' };
   const led = findDrivenLed(board, name);
   if (!led) return createStepMessage('level.plain', params);
-  if (led.currentMa >= MIN_REPORTED_CURRENT_MA) return createStepMessage('level.ledOn', { ...params, ...led });
+  if (led.currentMa >= LED_ON_CURRENT_MA) return createStepMessage('level.ledOn', { ...params, ...led });
+  if (led.currentMa >= MIN_MEASURED_CURRENT_MA) return createStepMessage('level.ledFaint', { ...params, ...led });
   return createStepMessage(level === led.activeLevel ? 'level.ledBlocked' : 'level.ledOff', { ...params, ...led });
 }
 
@@ -60,7 +61,7 @@ export function explainPinOutput(block: Block, transition: StepTransition): Mess
       return createStepMessage('servo', { pin, angle: convertPulseToAngle(waveform.pulseWidthUs) });
     case 'pwm': {
       const led = findDrivenLed(transition.board, pin);
-      const isLit = led !== undefined && led.currentMa >= MIN_REPORTED_CURRENT_MA;
+      const isLit = led !== undefined && led.currentMa >= LED_ON_CURRENT_MA;
       return createStepMessage(isLit ? 'pwmLed' : 'pwm', {
         pin,
         percent: (100 * waveform.duty) / MAX_PWM_DUTY,

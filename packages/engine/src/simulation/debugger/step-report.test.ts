@@ -41,6 +41,12 @@ const CASES = [
     expected: ['Pin 9 went HIGH, but no current flows through the red LED.'],
   },
   {
+    name: 'an LED behind 1 MΩ',
+    schematic: buildSchematic({ r: 1_000_000, d: 'led' }, 'uno:9-r:1 r:2-d:anode d:cathode-uno:GND1'),
+    lines: ['digitalWrite(9, HIGH)'],
+    expected: ['Pin 9 went HIGH, but the current is too small to light the red LED.'],
+  },
+  {
     name: 'branches',
     schematic: SENSOR_CIRCUIT,
     lines: [
