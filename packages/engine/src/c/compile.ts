@@ -2,7 +2,7 @@ import type { Diagnostic } from '../diagnostics';
 import { runTask, type Task } from '../task';
 import { checkProgram } from './check/check-program';
 import { createCheckContext } from './check/context';
-import { getLibraryIndex } from './check/library-index';
+import { getLibraryIndex } from './check/names/library-index';
 import { CompileError } from './compile-error';
 import type { CostModel } from './emit/assembler';
 import { emitProgram } from './emit/emit-program';

@@ -1,4 +1,4 @@
-import { getLibraryIndex } from '../../c/check/library-index';
+import { getLibraryIndex } from '../../c/check/names/library-index';
 import { PROFILES } from '../../c/types';
 import { SKETCH_LIBRARIES } from '../../simulation/library';
 import { type BlockProgram, MAX_NAME_LENGTH, MAX_VARIABLE_COUNT } from '../block-program';

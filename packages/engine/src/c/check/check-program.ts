@@ -21,17 +21,17 @@ import {
   createVariable,
   START_POSITION,
 } from './builders';
-import { buildCall, buildIntrinsicCall } from './calls';
-import { createConstant } from './constants';
+import { buildCall, buildIntrinsicCall } from './calls/calls';
+import { createConstant } from './constants/constants';
 import type { CheckContext } from './context';
-import { convertImplicitly, decayValue } from './conversions';
-import { checkDeclaration } from './declarations';
-import { checkFullExpression } from './expressions';
-import { checkGeneratedPrototypes } from './generated-prototypes';
-import { appendToGroup } from './library-index';
-import { linkUnits } from './linker';
-import { createStringLiteral } from './literals';
-import { createScope, type FunctionSymbol } from './scope';
+import { convertImplicitly, decayValue } from './conversions/conversions';
+import { checkDeclaration } from './declarations/declarations';
+import { checkGeneratedPrototypes } from './declarations/generated-prototypes';
+import { checkFullExpression } from './expressions/expressions';
+import { createStringLiteral } from './expressions/literals';
+import { appendToGroup } from './names/library-index';
+import { linkUnits } from './names/linker';
+import { createScope, type FunctionSymbol } from './names/scope';
 
 export interface CheckResult extends Pick<CheckContext, 'warnings'> {
   program: CheckedProgram;

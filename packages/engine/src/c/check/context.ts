@@ -22,10 +22,10 @@ import {
   runPendingDefinition,
 } from '../types';
 import type { IntegerDivision } from './analysis/integer-division';
-import type { Argument } from './conversion-ranks';
-import type { AnyLibrary, LibraryIndex } from './library-index';
-import type { ExternalSymbol } from './linker';
-import { type ClassInfo, createScope, type FunctionSymbol, type Scope } from './scope';
+import type { Argument } from './conversions/conversion-ranks';
+import type { AnyLibrary, LibraryIndex } from './names/library-index';
+import type { ExternalSymbol } from './names/linker';
+import { type ClassInfo, createScope, type FunctionSymbol, type Scope } from './names/scope';
 
 /** Bounds the work on constructs that expand: default arguments, nested class members and `constexpr` calls. */
 const MAX_WORK_COUNT = 200_000;

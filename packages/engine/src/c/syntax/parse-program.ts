@@ -5,7 +5,8 @@ import { tokenizeSource } from './lexer/lexer';
 import type { Token } from './lexer/token';
 import { MAX_FILE_COUNT, MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from './limits';
 import { ParseError } from './parse-error';
-import { Parser } from './parser/parser';
+import { createParser } from './parser/parser-state';
+import { parseFile } from './parser/translation-unit';
 import { IncludedFiles } from './preprocessor/included-files';
 import { preprocessTokens } from './preprocessor/preprocessor';
 import { getFirstLine, type SourceFile } from './source-files';
@@ -34,9 +35,9 @@ export function isSketchFile({ name }: SourceFile): boolean {
 export function parseHeader(source: string, environment: SyntaxEnvironment, fileIndex = 0): ParsedHeader {
   const sourceTokens = tokenizeSource(source, environment.dialect, getFirstLine(fileIndex));
   const { tokens, headers, includedHeaders, macros } = preprocessTokens(sourceTokens, environment);
-  const parser = new Parser(tokens, environment, Array.from(headers));
+  const parser = createParser(tokens, environment, headers);
   return {
-    unit: { environment, declarations: parser.parseFile(), includedHeaders },
+    unit: { environment, declarations: parseFile(parser), includedHeaders },
     symbols: { macros: macros.listDefinitions(), ...parser.typeNames.exportNames() },
   };
 }
@@ -72,7 +73,7 @@ export function* parseProgram(
     yield;
     return {
       environment,
-      declarations: new Parser(tokens, environment, Array.from(headers)).parseFile(),
+      declarations: parseFile(createParser(tokens, environment, headers)),
       includedHeaders,
     };
   }

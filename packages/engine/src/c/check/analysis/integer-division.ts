@@ -2,9 +2,9 @@ import type { ConstantValue, Expression } from '../../ir';
 import type * as ast from '../../syntax';
 import type { CType } from '../../types';
 import { type CheckContext, reportWarning } from '../context';
-import type { Argument } from '../conversion-ranks';
-import { decayValue } from '../conversions';
-import { describeExpression } from '../source-text';
+import type { Argument } from '../conversions/conversion-ranks';
+import { decayValue } from '../conversions/conversions';
+import { describeExpression } from '../expressions/source-text';
 
 /** An integer division that may drop a remainder. */
 export interface IntegerDivision {

@@ -7,7 +7,7 @@ import {
   type Variable,
 } from '../../ir';
 import { getIntegerRange, isBoolType } from '../../types';
-import { createComparison, createLogical } from '../constants';
+import { createComparison, createLogical } from '../constants/constants';
 import { analyzeFlow } from './control-flow';
 
 const MAX_CONDITION_COUNT = 16;

@@ -19,8 +19,8 @@ import {
   createSequence,
   createVariable,
 } from '../builders';
-import { buildIntrinsicCall } from '../calls';
-import { createComparison, createConstant } from '../constants';
+import { buildIntrinsicCall } from '../calls/calls';
+import { createComparison, createConstant } from '../constants/constants';
 import { type CheckContext, type FunctionContext, reportWarning } from '../context';
 import { analyzeFlow } from './control-flow';
 

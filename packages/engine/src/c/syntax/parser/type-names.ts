@@ -8,7 +8,7 @@ export class TypeNames {
   private readonly scopeStarts: number[] = [];
   private readonly nestedNamesByRecord = new Map<string, ReadonlySet<string>>();
 
-  constructor(headers: readonly HeaderSymbols[]) {
+  constructor(headers: Iterable<HeaderSymbols>) {
     for (const { typeNames, nestedTypeNames } of headers) {
       for (const name of typeNames) this.visibleNames.add(name);
       nestedTypeNames?.forEach((names, recordName) => this.nestedNamesByRecord.set(recordName, names));

@@ -6,7 +6,8 @@ import { createInvalidTokenError } from '../lexer/lexer';
 import { deriveToken, joinTokens, type Token } from '../lexer/token';
 import { MAX_NESTING_DEPTH, MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from '../limits';
 import { ParseError } from '../parse-error';
-import { Parser } from '../parser/parser';
+import { createParser } from '../parser/parser-state';
+import { parseDirectiveCondition } from '../parser/translation-unit';
 import { getFileIndex, type SourceFile } from '../source-files';
 import { evaluateCondition } from './condition';
 import { IncludedFiles } from './included-files';
@@ -233,7 +234,7 @@ class Preprocessor {
     }
     const expandedTokens = this.expander.expandTokens(this.replaceQueryOperators(directive, operands), directive);
     const tokens = [...expandedTokens.map((token) => this.convertToken(token)), deriveToken(directive, 'end', '')];
-    const expression = new Parser(tokens, this.environment, []).parseDirectiveCondition();
+    const expression = parseDirectiveCondition(createParser(tokens, this.environment, []));
     if (!expression) throw new ParseError('invalidCondition', directive);
     return evaluateCondition(expression);
   }
