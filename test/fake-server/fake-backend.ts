@@ -14,17 +14,18 @@ import {
   parseRequest,
   pullQuerySchema,
   signupRequestSchema,
-  type RecordWrite,
 } from '@blinkbench/contracts/api';
 import type { ContentByLocale } from '@blinkbench/contracts/content';
 import {
   RECORD_KINDS,
+  computeChecksum,
   getRecordId,
-  getRecordTimestamp,
   isTombstone,
   type RecordKind,
   type User,
+  type VersionedRecord,
 } from '@blinkbench/contracts/records';
+import { omitTombstoneVector, resolveWrite } from '@blinkbench/server';
 
 /** Small, so that most tests cross a page boundary. */
 const PAGE_SIZE = 5;
@@ -35,7 +36,7 @@ interface Account {
   password: string;
   changeSequence: number;
   /** The latest version of each record, in the order written. */
-  changes: { kind: RecordKind; sequence: number; record: RecordWrite }[];
+  changes: { kind: RecordKind; sequence: number; record: VersionedRecord }[];
 }
 
 export interface FakeRequest {
@@ -57,6 +58,13 @@ export class FakeBackend {
     for (const [token, account] of this.accountsByToken) {
       if (isRevoked(account, token)) this.accountsByToken.delete(token);
     }
+  }
+
+  /** Returns the function that restores the user's records to their present state. */
+  backUpRecords(userId: string) {
+    const account = [...this.accountsByEmail.values()].find(({ user }) => user.id === userId);
+    const { changes, changeSequence } = account;
+    return () => void Object.assign(account, { changes, changeSequence });
   }
 
   computeReply(request: FakeRequest, bodyByteCount = 0): { status: number; body?: unknown } {
@@ -83,7 +91,7 @@ export class FakeBackend {
     for (const kind of RECORD_KINDS) {
       if (route === `GET /${kind}`) return this.pullRecords(account, kind, query);
       if (route === `${RECORD_WRITE_METHODS[kind]} /${kind}`) {
-        return this.writeRecord(account, kind, parseRequest<RecordWrite>(RECORD_WRITE_SCHEMAS[kind], body));
+        return this.writeRecord(account, kind, parseRequest<VersionedRecord>(RECORD_WRITE_SCHEMAS[kind], body));
       }
     }
     switch (route) {
@@ -144,33 +152,47 @@ export class FakeBackend {
   }
 
   private pullRecords(account: Account, kind: RecordKind, query: unknown) {
-    const cursor = Number(parseRequest(pullQuerySchema, query).cursor);
-    const changes = account.changes.filter((change) => change.kind === kind && change.sequence > cursor);
+    const { cursor, include } = parseRequest(pullQuerySchema, query);
+    const allChanges = account.changes.filter((change) => change.kind === kind);
+    const changes = allChanges.filter((change) => change.sequence > Number(cursor));
     const hasMore = changes.length > PAGE_SIZE;
+    const records = changes.slice(0, PAGE_SIZE).map((change) => change.record);
+    const liveRecords = allChanges.map((change) => change.record).filter((record) => !isTombstone(record));
     return {
-      records: changes.slice(0, PAGE_SIZE).map((change) => change.record),
+      records: include ? records : records.map(omitTombstoneVector),
       cursor: String(hasMore ? changes[PAGE_SIZE - 1].sequence : account.changeSequence),
       hasMore,
+      checksum: include && !hasMore ? computeChecksum(liveRecords) : undefined,
     };
   }
 
-  private writeRecord(account: Account, kind: RecordKind, write: RecordWrite) {
-    const stored = account.changes.find(
-      (change) => change.kind === kind && getRecordId(change.record) === getRecordId(write),
-    );
-    if (stored && (kind === 'submissions' || getRecordTimestamp(write) <= getRecordTimestamp(stored.record))) {
-      return stored.record;
+  private writeRecord(account: Account, kind: RecordKind, write: VersionedRecord) {
+    const resolution = resolveWrite(kind, this.findChange(account, kind, write)?.record, write, account.user.locale);
+    if (resolution) {
+      const { record, conflictCopy } = resolution;
+      if (conflictCopy && !this.findChange(account, kind, conflictCopy)) this.storeRecord(account, kind, conflictCopy);
+      this.storeRecord(account, kind, record);
     }
+    const winner = this.findChange(account, kind, write).record;
+    return write.versionVector ? winner : omitTombstoneVector(winner);
+  }
+
+  private findChange(account: Account, kind: RecordKind, record: VersionedRecord) {
+    return account.changes.find((change) => change.kind === kind && getRecordId(change.record) === getRecordId(record));
+  }
+
+  private storeRecord(account: Account, kind: RecordKind, write: VersionedRecord) {
     if ('challengeId' in write) {
       const challenge = this.content.en.challenges.find(({ id }) => id === write.challengeId);
       if (challenge) assertSubmittedInWindow(write, challenge);
     }
     const { id } = account.user;
-    const ownerFields = kind === 'circuits' || kind === 'layouts' ? { ownerId: id, deleted: false } : { userId: id };
-    const record = isTombstone(write) ? write : Object.assign(write, ownerFields);
+    const isOwned = kind === 'circuits' || kind === 'layouts';
+    const ownerFields = isOwned ? { ownerId: id, userId: undefined, deleted: false } : { userId: id };
+    const record = isTombstone(write) ? write : { ...write, ...ownerFields };
+    const stored = this.findChange(account, kind, write);
     const otherChanges = account.changes.filter((change) => change !== stored);
     account.changes = [...otherChanges, { kind, sequence: ++account.changeSequence, record }];
-    return record;
   }
 
   private getContent(query: unknown) {

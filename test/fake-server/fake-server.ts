@@ -55,6 +55,7 @@ export async function startFakeServer(content?: ContentByLocale) {
     faults,
     requests,
     revokeSessions: () => backend.revokeSessions(),
+    backUpRecords: async (userId: string) => backend.backUpRecords(userId),
     async close() {
       server.close();
       server.closeAllConnections();

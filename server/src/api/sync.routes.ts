@@ -6,7 +6,7 @@ import {
   deleteQuerySchema,
   pullQuerySchema,
 } from '@blinkbench/contracts/api';
-import { RECORD_KINDS } from '@blinkbench/contracts/records';
+import { RECORD_KINDS, type Tombstone } from '@blinkbench/contracts/records';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { pullRecords, writeRecord } from '../services/sync.service';
 
@@ -20,7 +20,7 @@ export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
         querystring: pullQuerySchema,
         response: { 200: createPageSchema(RECORD_REPLY_SCHEMAS[kind]) },
       },
-      handler: ({ session, query }) => pullRecords(app.database, session, kind, query.cursor),
+      handler: ({ session, query }) => pullRecords(app.database, session, kind, query),
     });
 
     app.route({
@@ -31,7 +31,7 @@ export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
         body: RECORD_WRITE_SCHEMAS[kind],
         response: { 200: RECORD_REPLY_SCHEMAS[kind] },
       },
-      handler: ({ session, body }) => writeRecord(app.database, { kind, userId: session.user.id }, body),
+      handler: ({ session, body }) => writeRecord(app.database, session, kind, body),
     });
   }
 
@@ -43,7 +43,9 @@ export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
       querystring: deleteQuerySchema,
       response: { 200: RECORD_REPLY_SCHEMAS.circuits },
     },
-    handler: ({ session, query }) =>
-      writeRecord(app.database, { kind: 'circuits', userId: session.user.id }, { ...query, deleted: true }),
+    handler: ({ session, query }) => {
+      const tombstone: Tombstone = { ...query, deleted: true };
+      return writeRecord(app.database, session, 'circuits', tombstone);
+    },
   });
 };

@@ -1,5 +1,5 @@
 import type { Challenge, Course, Lesson } from '@blinkbench/contracts/content';
-import type { Circuit, ControllerLayout, Progress, RecordKind } from '@blinkbench/contracts/records';
+import type { Circuit, ControllerLayout, Progress, RecordKind, VersionVector } from '@blinkbench/contracts/records';
 import {
   bigint,
   boolean,
@@ -30,7 +30,7 @@ export const users = pgTable('users', {
   createdAt: isoTimestamp()
     .notNull()
     .$defaultFn(() => new Date().toISOString()),
-  /** Incremented by each write of a record. A pull cursor is a value of this counter. */
+  /** Raised by each write of a record. A pull cursor is a value of this counter. */
   changeSequence: bigint({ mode: 'number' }).notNull().default(0),
 });
 
@@ -54,6 +54,12 @@ export const rateLimits = pgTable('rate_limits', {
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
 
+const versionColumns = {
+  versionVector: jsonb().$type<VersionVector>(),
+  /** The record's fields that have no column, such as those of a newer app. */
+  extraFields: jsonb().$type<Record<string, unknown>>().notNull().default({}),
+};
+
 // The owner is part of each primary key, so equal ids from two users never collide.
 
 export const circuits = pgTable(
@@ -67,6 +73,7 @@ export const circuits = pgTable(
     components: jsonb().$type<Circuit['components']>().notNull(),
     wires: jsonb().$type<Circuit['wires']>().notNull(),
     program: jsonb().$type<Omit<Circuit['program'], 'blocks'> & { blocks: unknown }>().notNull(),
+    ...versionColumns,
     updatedAt: isoTimestamp().notNull(),
     changeSequence: bigint({ mode: 'number' }).notNull(),
   },
@@ -87,6 +94,7 @@ export const layouts = pgTable(
     bindings: jsonb().$type<ControllerLayout['bindings']>().notNull(),
     releaseBindings: jsonb().$type<ControllerLayout['releaseBindings']>().notNull(),
     deviceName: text(),
+    ...versionColumns,
     updatedAt: isoTimestamp().notNull(),
     changeSequence: bigint({ mode: 'number' }).notNull(),
   },
@@ -138,6 +146,24 @@ export const submissions = pgTable(
   ],
 );
 
+export const work = pgTable(
+  'work',
+  {
+    userId: uuid()
+      .notNull()
+      .references(...userReference),
+    id: text().notNull(),
+    value: jsonb(),
+    ...versionColumns,
+    updatedAt: isoTimestamp().notNull(),
+    changeSequence: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('work_pull_index').on(table.userId, table.changeSequence),
+  ],
+);
+
 export const tombstones = pgTable(
   'tombstones',
   {
@@ -146,6 +172,7 @@ export const tombstones = pgTable(
       .references(...userReference),
     kind: text().$type<RecordKind>().notNull(),
     id: uuid().notNull(),
+    versionVector: versionColumns.versionVector,
     updatedAt: isoTimestamp().notNull(),
     changeSequence: bigint({ mode: 'number' }).notNull(),
   },

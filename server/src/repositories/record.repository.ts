@@ -1,16 +1,16 @@
-import type { RecordReply, RecordWrite } from '@blinkbench/contracts/api';
-import type { RecordKind, Tombstone } from '@blinkbench/contracts/records';
+import type { RecordHeader, RecordKind, VersionedRecord, VersionVector } from '@blinkbench/contracts/records';
 import { and, between, count, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/database';
 import { prepareQueryByKind } from '../db/prepared-query';
-import { circuits, layouts, progress, submissions } from '../db/schema';
+import { circuits, layouts, progress, submissions, work } from '../db/schema';
 
 const RECORD_TABLES = {
   progress: { table: progress, ownerColumn: progress.userId, idColumn: progress.lessonId },
   circuits: { table: circuits, ownerColumn: circuits.ownerId, idColumn: circuits.id },
   submissions: { table: submissions, ownerColumn: submissions.userId, idColumn: submissions.id },
   layouts: { table: layouts, ownerColumn: layouts.ownerId, idColumn: layouts.id },
+  work: { table: work, ownerColumn: work.userId, idColumn: work.id },
 } satisfies Record<RecordKind, unknown>;
 
 type RecordRow = (typeof RECORD_TABLES)[RecordKind]['table']['$inferSelect'];
@@ -23,7 +23,7 @@ export interface RecordScope {
 
 export interface Change {
   changeSequence: number;
-  record: RecordReply;
+  record: VersionedRecord;
 }
 
 /** Inclusive bounds on the change sequence, and the most rows to return. */
@@ -60,6 +60,18 @@ const selectChangedRows = prepareQueryByKind('select_changed', (database, kind) 
     .limit(sql.placeholder('limit'));
 });
 
+const selectVersions = prepareQueryByKind('select_versions', (database, kind) => {
+  const { table, idColumn } = RECORD_TABLES[kind];
+  return database
+    .select({
+      id: idColumn,
+      updatedAt: 'submittedAt' in table ? table.submittedAt : table.updatedAt,
+      versionVector: 'versionVector' in table ? table.versionVector : sql<null>`null`,
+    })
+    .from(table)
+    .where(matchOwner(kind));
+});
+
 const countRows = prepareQueryByKind('count', (database, kind) =>
   database.select({ rowCount: count() }).from(RECORD_TABLES[kind].table).where(matchOwner(kind)),
 );
@@ -83,15 +95,22 @@ const deleteRow = prepareQueryByKind('delete', (database, kind) =>
   database.delete(RECORD_TABLES[kind].table).where(matchRecord(kind)),
 );
 
-function convertRowToChange({ changeSequence, ...fields }: RecordRow): Change {
-  return { changeSequence, record: 'ownerId' in fields ? { ...fields, deleted: false } : fields };
+export function omitNullVector(row: RecordHeader & { versionVector: VersionVector | null }): VersionedRecord {
+  const { versionVector, ...fields } = row;
+  return versionVector ? { ...fields, versionVector } : fields;
+}
+
+function convertRowToChange({ changeSequence, ...row }: RecordRow): Change {
+  if (!('extraFields' in row)) return { changeSequence, record: row };
+  const { extraFields, ...fields } = row;
+  return { changeSequence, record: omitNullVector({ ...extraFields, ...fields, ...('ownerId' in row && { deleted: false }) }) };
 }
 
 export async function findRecord(
   database: Queryable,
   scope: RecordScope,
   id: string,
-): Promise<RecordReply | undefined> {
+): Promise<VersionedRecord | undefined> {
   const [row] = await selectRow(database, scope, { id });
   return row && convertRowToChange(row).record;
 }
@@ -105,6 +124,11 @@ export async function listRecordChanges(
   return rows.map(convertRowToChange);
 }
 
+/** Returns the id and version of every record in `scope`, without the content. */
+export async function listRecordVersions(database: Queryable, scope: RecordScope): Promise<VersionedRecord[]> {
+  return (await selectVersions(database, scope)).map(omitNullVector);
+}
+
 export async function countRecords(database: Queryable, scope: RecordScope): Promise<number> {
   const [{ rowCount }] = await countRows(database, scope);
   return rowCount;
@@ -113,11 +137,14 @@ export async function countRecords(database: Queryable, scope: RecordScope): Pro
 export async function upsertRecord(
   database: Queryable,
   scope: RecordScope,
-  record: Exclude<RecordWrite, Tombstone>,
+  record: VersionedRecord,
   changeSequence: number,
-): Promise<RecordReply> {
+): Promise<VersionedRecord> {
+  const storedKeys = [...Object.keys(getTableColumns(RECORD_TABLES[scope.kind].table)), 'ownerId', 'userId', 'deleted'];
+  const extraFields = Object.fromEntries(Object.entries(record).filter(([key]) => !storedKeys.includes(key)));
   // A table names its owner `ownerId` or, like the scope, `userId`.
-  const [row] = await upsertRow(database, scope, { ...record, ownerId: scope.userId, changeSequence });
+  const values = { versionVector: null, ...record, extraFields, ownerId: scope.userId, changeSequence };
+  const [row] = await upsertRow(database, scope, values);
   return convertRowToChange(row).record;
 }
 

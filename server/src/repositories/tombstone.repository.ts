@@ -1,11 +1,11 @@
-import type { Tombstone } from '@blinkbench/contracts/records';
+import type { Tombstone, VersionedRecord } from '@blinkbench/contracts/records';
 import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { prepareQuery } from '../db/prepared-query';
 import { tombstones } from '../db/schema';
-import { matchChangeRange, type Change, type ChangeRange, type RecordScope } from './record.repository';
+import { matchChangeRange, omitNullVector, type Change, type ChangeRange, type RecordScope } from './record.repository';
 
-const TOMBSTONE_COLUMNS = { id: tombstones.id, updatedAt: tombstones.updatedAt, deleted: sql<true>`true` };
+const TOMBSTONE_COLUMNS = { id: tombstones.id, updatedAt: tombstones.updatedAt, versionVector: tombstones.versionVector, deleted: sql<true>`true` };
 
 const SCOPE_PLACEHOLDERS = { kind: sql.placeholder('kind'), userId: sql.placeholder('userId') };
 
@@ -36,13 +36,14 @@ export async function findTombstone(
   database: Queryable,
   scope: RecordScope,
   id: string,
-): Promise<Tombstone | undefined> {
+): Promise<VersionedRecord | undefined> {
   const [tombstone] = await selectTombstone(database, { ...scope, id });
-  return tombstone;
+  return tombstone && omitNullVector(tombstone);
 }
 
-export function listTombstoneChanges(database: Queryable, scope: RecordScope, range: ChangeRange): Promise<Change[]> {
-  return selectChangedTombstones(database, { ...scope, ...range });
+export async function listTombstoneChanges(database: Queryable, scope: RecordScope, range: ChangeRange): Promise<Change[]> {
+  const rows = await selectChangedTombstones(database, { ...scope, ...range });
+  return rows.map(({ changeSequence, record }) => ({ changeSequence, record: omitNullVector(record) }));
 }
 
 export async function countTombstones(database: Queryable, scope: RecordScope): Promise<number> {
@@ -52,15 +53,15 @@ export async function countTombstones(database: Queryable, scope: RecordScope): 
 export async function upsertTombstone(
   database: Queryable,
   { kind, userId }: RecordScope,
-  { id, updatedAt }: Tombstone,
+  { id, updatedAt, versionVector }: Tombstone & VersionedRecord,
   changeSequence: number,
 ): Promise<void> {
   await database
     .insert(tombstones)
-    .values({ ownerId: userId, kind, id, updatedAt, changeSequence })
+    .values({ ownerId: userId, kind, id, updatedAt, versionVector, changeSequence })
     .onConflictDoUpdate({
       target: [tombstones.ownerId, tombstones.kind, tombstones.id],
-      set: { updatedAt, changeSequence },
+      set: { updatedAt, versionVector, changeSequence },
     });
 }
 

@@ -55,10 +55,11 @@ export async function deleteUser(database: Queryable, userId: string): Promise<v
   await database.delete(users).where(eq(users.id, userId));
 }
 
+// The sequence keeps up with the clock in ms, so a write after the restore of a backup passes every earlier cursor.
 const updateChangeSequence = prepareQuery('update_change_sequence', (database) =>
   database
     .update(users)
-    .set({ changeSequence: sql`${users.changeSequence} + 1` })
+    .set({ changeSequence: sql`greatest(${users.changeSequence} + 1, (extract(epoch from now()) * 1000)::bigint)` })
     .where(eq(users.id, sql.placeholder('userId')))
     .returning({ changeSequence: users.changeSequence }),
 );

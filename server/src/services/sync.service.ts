@@ -1,11 +1,12 @@
-import { ApiError, type RecordPage, type RecordReply, type RecordWrite } from '@blinkbench/contracts/api';
-import { getRecordId, getRecordTimestamp, isTombstone, type RecordKind } from '@blinkbench/contracts/records';
+import { ApiError, type PullQuery, type RecordPage } from '@blinkbench/contracts/api';
+import { computeChecksum, getRecordId, isTombstone, submissionSchema, type RecordKind, type VersionedRecord } from '@blinkbench/contracts/records';
 import { runTransaction, type Database, type Queryable } from '../db/database';
 import {
   countRecords,
   deleteRecord,
   findRecord,
   listRecordChanges,
+  listRecordVersions,
   upsertRecord,
   type RecordScope,
 } from '../repositories/record.repository';
@@ -19,6 +20,7 @@ import {
 import { incrementChangeSequence } from '../repositories/user.repository';
 import { assertChallengeOpen } from './content.service';
 import { createUnauthorizedError, type Session } from './session.service';
+import { omitTombstoneVector, resolveWrite } from './write-resolution';
 
 interface KindLimits {
   pageSize: number;
@@ -32,6 +34,7 @@ const LIMITS_BY_KIND: Record<RecordKind, KindLimits> = {
   circuits: { pageSize: 50, maxRecordCount: 2000, maxTombstoneCount: 50_000 },
   submissions: { pageSize: 200, maxRecordCount: 20_000 },
   layouts: { pageSize: 200, maxRecordCount: 200, maxTombstoneCount: 5000 },
+  work: { pageSize: 50, maxRecordCount: 5000 },
 };
 
 /** Returns the records and tombstones that changed after `cursor`, oldest change first. */
@@ -39,8 +42,20 @@ export async function pullRecords(
   database: Database,
   session: Session,
   kind: RecordKind,
+  { cursor, include }: PullQuery,
+): Promise<RecordPage<VersionedRecord>> {
+  const page = await readPage(database, session, kind, cursor);
+  if (include !== 'versions') return { ...page, records: page.records.map(omitTombstoneVector) };
+  if (page.hasMore) return page;
+  return { ...page, checksum: computeChecksum(await listRecordVersions(database, { kind, userId: session.user.id })) };
+}
+
+async function readPage(
+  database: Database,
+  session: Session,
+  kind: RecordKind,
   cursor: string,
-): Promise<RecordPage<RecordReply>> {
+): Promise<RecordPage<VersionedRecord>> {
   // Both queries stop at the sequence that was read with the session, so a write between them is left for the next pull.
   const lastSequence = session.changeSequence;
   // A cursor ahead of the counter predates the restore of a backup, so the client starts again.
@@ -62,36 +77,62 @@ export async function pullRecords(
   };
 }
 
-/** Stores `record` if it is newer than the stored version, and returns the version that won. */
-export function writeRecord(database: Database, scope: RecordScope, record: RecordWrite): Promise<RecordReply> {
-  return runTransaction(database, async (transaction) => {
-    const changeSequence = await incrementChangeSequence(transaction, scope.userId);
-    if (changeSequence === undefined) throw createUnauthorizedError();
+/** Returns the version that won. The user's row is locked first, so racing writes are resolved one after the other. */
+export async function writeRecord(
+  database: Database,
+  { user }: Session,
+  kind: RecordKind,
+  record: VersionedRecord,
+): Promise<VersionedRecord> {
+  const scope = { kind, userId: user.id };
+  const winner = await runTransaction(database, async (transaction) => {
+    let changeSequence = await takeChangeSequence(transaction, scope);
+    const stored = await findStoredVersion(transaction, scope, getRecordId(record));
+    const resolution = resolveWrite(kind, stored, record, user.locale);
+    if (!resolution) return stored ?? record;
 
-    const id = getRecordId(record);
-    const stored = await findStoredVersion(transaction, scope, id);
-    const isImmutable = scope.kind === 'submissions';
-    if (stored && (isImmutable || getRecordTimestamp(stored) >= getRecordTimestamp(record))) return stored;
-
-    const hasLiveRow = stored !== undefined && !isTombstone(stored);
-    if (isTombstone(record)) {
-      if (hasLiveRow) await deleteRecord(transaction, scope, id);
-      if (hasLiveRow || !stored) await assertTombstoneCapacity(transaction, scope);
-      await upsertTombstone(transaction, scope, record, changeSequence);
-      return record;
+    const { conflictCopy } = resolution;
+    if (conflictCopy && !(await findStoredVersion(transaction, scope, getRecordId(conflictCopy)))) {
+      await replaceVersion(transaction, scope, undefined, conflictCopy, changeSequence);
+      changeSequence = await takeChangeSequence(transaction, scope);
     }
-    if ('challengeId' in record) await assertChallengeOpen(transaction, record);
-    if (!hasLiveRow) await assertRecordCapacity(transaction, scope);
-    if (stored && !hasLiveRow) await deleteTombstone(transaction, scope, id);
-    return upsertRecord(transaction, scope, record, changeSequence);
+    return replaceVersion(transaction, scope, stored, resolution.record, changeSequence);
   });
+  return record.versionVector ? winner : omitTombstoneVector(winner);
+}
+
+async function takeChangeSequence(transaction: Queryable, { userId }: RecordScope): Promise<number> {
+  const changeSequence = await incrementChangeSequence(transaction, userId);
+  if (changeSequence === undefined) throw createUnauthorizedError();
+  return changeSequence;
+}
+
+async function replaceVersion(
+  transaction: Queryable,
+  scope: RecordScope,
+  stored: VersionedRecord | undefined,
+  record: VersionedRecord,
+  changeSequence: number,
+): Promise<VersionedRecord> {
+  const id = getRecordId(record);
+  const hasLiveRow = stored !== undefined && !isTombstone(stored);
+  if (isTombstone(record)) {
+    if (hasLiveRow) await deleteRecord(transaction, scope, id);
+    if (hasLiveRow || !stored) await assertTombstoneCapacity(transaction, scope);
+    await upsertTombstone(transaction, scope, record, changeSequence);
+    return record;
+  }
+  if (scope.kind === 'submissions') await assertChallengeOpen(transaction, submissionSchema.parse(record));
+  if (!hasLiveRow) await assertRecordCapacity(transaction, scope);
+  if (stored && !hasLiveRow) await deleteTombstone(transaction, scope, id);
+  return upsertRecord(transaction, scope, record, changeSequence);
 }
 
 async function findStoredVersion(
   database: Queryable,
   scope: RecordScope,
   id: string,
-): Promise<RecordReply | undefined> {
+): Promise<VersionedRecord | undefined> {
   const record = await findRecord(database, scope, id);
   return record ?? (LIMITS_BY_KIND[scope.kind].maxTombstoneCount ? findTombstone(database, scope, id) : undefined);
 }

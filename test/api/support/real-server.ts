@@ -1,6 +1,6 @@
 import type { ContentByLocale } from '@blinkbench/contracts/content';
 import { createServer, migrateDatabase, parseConfig, publishContent } from '@blinkbench/server';
-import { createTestDatabase } from './test-database';
+import { backUpUserRows, createTestDatabase } from './test-database';
 
 export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
 
@@ -21,6 +21,7 @@ export async function startRealServer(content?: ContentByLocale) {
     url,
     database,
     publishContent: (newContent: ContentByLocale) => publishContent(app.database, newContent),
+    backUpRecords: (userId: string) => backUpUserRows(database, userId),
     async close() {
       await app.close();
       await database.drop();

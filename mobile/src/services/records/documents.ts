@@ -3,7 +3,7 @@ import { parseCachedDocument } from './document-cache';
 import type { Partition } from './partition';
 import type { DocumentUpdate, WorkingCopy } from './partition-state';
 import { parseBeforeSave } from './save-error';
-import { serializeDocument } from './stored-formats';
+import { extractDocumentText, serializeDocument } from './stored-formats';
 
 /** One document of one partition. `path` is `COLLECTION/ID`. */
 export interface DocumentReference<Value> {
@@ -58,7 +58,7 @@ export function writeDocumentUpdates<Value>(reference: DocumentReference<Value>)
   return partition.runTransaction(async (transaction) => {
     const workingCopy = getWorkingCopy(reference);
     if (!workingCopy?.updates.length) return;
-    const storedText = await transaction.readText({ section: 'documents', id: path });
+    const storedText = extractDocumentText(path, await transaction.readText({ section: 'documents', id: path }));
     const isStale = storedText !== workingCopy.baseText;
     const value = isStale
       ? applyUpdates(parseDocumentText(reference, storedText), workingCopy.updates)

@@ -1,7 +1,8 @@
 import type { RecordKind } from '@blinkbench/contracts/records';
 import { z } from 'zod';
-import type { Section, StorageAddress } from './storage-keys';
-import { parseDocument, parseEntry, type RecordEntry } from './stored-formats';
+import { getEntrySection, type Section, type StorageAddress } from './storage-keys';
+import { extractDocumentText, parseDocument, parseEntry, type RecordEntry } from './stored-formats';
+import { isWorkPath } from './work-rules';
 
 export type EntryMaps = { [Kind in RecordKind]: ReadonlyMap<string, RecordEntry<Kind>> };
 
@@ -29,7 +30,7 @@ export interface StoredValue extends StorageAddress {
 }
 
 export const EMPTY_PARTITION_STATE: PartitionState = {
-  entries: { progress: new Map(), circuits: new Map(), submissions: new Map(), layouts: new Map() },
+  entries: { progress: new Map(), circuits: new Map(), submissions: new Map(), layouts: new Map(), work: new Map() },
   documents: new Map(),
   unreadablePaths: new Set(),
 };
@@ -40,26 +41,27 @@ const anyValueSchema = z.unknown();
 export function applyStoredValues(state: PartitionState, values: StoredValue[]): PartitionState {
   const unreadablePaths = new Set(state.unreadablePaths);
 
+  /** `parse` returns undefined for an unreadable value, and null for one that does not belong in the map. */
   function updateSection<Value>(
     section: Section,
     current: ReadonlyMap<string, Value>,
-    parse: (text: string) => Value | undefined,
+    parse: (id: string, text: string) => Value | null | undefined,
   ): ReadonlyMap<string, Value> {
     const sectionValues = values.filter((value) => value.section === section);
     if (sectionValues.length === 0) return current;
     const updated = new Map(current);
     for (const { id, text } of sectionValues) {
-      const parsed = text === null ? undefined : parse(text);
-      if (parsed === undefined) updated.delete(id);
+      const parsed = text === null ? null : parse(id, text);
+      if (parsed === undefined || parsed === null) updated.delete(id);
       else updated.set(id, parsed);
-      if (parsed === undefined && text !== null) unreadablePaths.add(`${section}/${id}`);
+      if (parsed === undefined) unreadablePaths.add(`${section}/${id}`);
       else unreadablePaths.delete(`${section}/${id}`);
     }
     return updated;
   }
 
   function updateEntries<Kind extends RecordKind>(kind: Kind): ReadonlyMap<string, RecordEntry<Kind>> {
-    return updateSection(kind, state.entries[kind], (text) => parseEntry(kind, text));
+    return updateSection(getEntrySection(kind), state.entries[kind], (id, text) => kind === 'work' && !isWorkPath(id) ? null : parseEntry(kind, id, text));
   }
 
   return {
@@ -68,10 +70,12 @@ export function applyStoredValues(state: PartitionState, values: StoredValue[]):
       circuits: updateEntries('circuits'),
       submissions: updateEntries('submissions'),
       layouts: updateEntries('layouts'),
+      work: updateEntries('work'),
     },
-    documents: updateSection('documents', state.documents, (text) =>
-      parseDocument(anyValueSchema, text) === undefined ? undefined : text,
-    ),
+    documents: updateSection('documents', state.documents, (path, storedText) => {
+      const text = extractDocumentText(path, storedText);
+      return text !== null && parseDocument(anyValueSchema, text) === undefined ? undefined : text;
+    }),
     unreadablePaths,
   };
 }

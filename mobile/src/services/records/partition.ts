@@ -1,8 +1,10 @@
-import type { RecordKind } from '@blinkbench/contracts/records';
+import { workSchema, type RecordKind } from '@blinkbench/contracts/records';
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import isDeepEqual from 'fast-deep-equal';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { parseCachedDocument } from './document-cache';
+import { createEditedEntry, createTimestamp, type VersionContext } from './entry-versions';
 import {
   EMPTY_PARTITION_STATE,
   applyStoredValues,
@@ -11,8 +13,9 @@ import {
   type WorkingCopy,
 } from './partition-state';
 import { SaveError } from './save-error';
-import { formatStorageKey, getPartitionPrefix, parseStorageKey, type StorageAddress } from './storage-keys';
-import { parseEntry, serializeEntry, type Entry, type RecordEntry } from './stored-formats';
+import { formatStorageKey, getEntrySection, getPartitionPrefix, parseStorageKey, type StorageAddress } from './storage-keys';
+import { extractDocumentText, getLiveRecord, parseDocument, parseEntry, serializeEntry, type Entry, type RecordEntry } from './stored-formats';
+import { isWorkPath } from './work-rules';
 
 type KeyValueStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'getItem' | 'multiGet' | 'multiRemove' | 'setItem'>;
 
@@ -43,19 +46,23 @@ export class Partition {
     readText: (address) => this.readText(address),
     writeText: (address, text) => this.writeText(address, text),
     readEntry: async (kind, id) => {
-      const text = await this.readText({ section: kind, id });
-      return text === null ? undefined : parseEntry(kind, text);
+      const text = await this.readText({ section: getEntrySection(kind), id });
+      return text === null ? undefined : parseEntry(kind, id, text);
     },
     writeEntry: async (kind, id, entry) => {
-      await this.backUpUnreadableValue({ section: kind, id }, (text) => parseEntry(kind, text) !== undefined);
-      await this.writeText({ section: kind, id }, entry && serializeEntry(entry));
+      const address = { section: getEntrySection(kind), id };
+      await this.backUpUnreadableValue(address, (text) => parseEntry(kind, id, text) !== undefined);
+      await this.writeText(address, entry && serializeEntry(entry));
     },
     writeDocument: async (schema, id, text) => {
       await this.backUpUnreadableValue(
         { section: 'documents', id },
-        (oldText) => oldText === this.lastDocumentText || parseCachedDocument(schema, id, oldText) !== undefined,
+        (storedText) => {
+          const oldText = extractDocumentText(id, storedText);
+          return oldText === null || oldText === this.lastDocumentText || parseCachedDocument(schema, id, oldText) !== undefined;
+        },
       );
-      await this.writeText({ section: 'documents', id }, text);
+      await (isWorkPath(id) ? this.writeWork(id, text) : this.writeText({ section: 'documents', id }, text));
       this.lastDocumentText = text;
     },
   };
@@ -63,6 +70,7 @@ export class Partition {
   constructor(
     private readonly storage: KeyValueStorage,
     readonly ownerId: string,
+    private readonly versionContext: VersionContext,
   ) {}
 
   /** Runs `operation` after every earlier one has settled. Each write is atomic by itself; there is no rollback. */
@@ -128,6 +136,15 @@ export class Partition {
 
   private readText(address: StorageAddress): Promise<string | null> {
     return this.storage.getItem(formatStorageKey(this.ownerId, address));
+  }
+
+  /** Stores a document as the next version of its `work` record. An unchanged value makes no version. */
+  private async writeWork(id: string, text: string | null): Promise<void> {
+    const value = text === null ? null : parseDocument(workSchema.shape.value, text);
+    const previous = await this.transaction.readEntry('work', id);
+    if (previous ? isDeepEqual(getLiveRecord(previous)?.value, value) : value === null) return;
+    const record = { id, value, updatedAt: createTimestamp(this.versionContext, previous?.record) };
+    await this.transaction.writeEntry('work', id, createEditedEntry(this.versionContext, record, previous));
   }
 
   private async backUpUnreadableValue(address: StorageAddress, isReadable: (text: string) => boolean): Promise<void> {

@@ -2,31 +2,35 @@ import {
   circuitSchema,
   controllerLayoutSchema,
   getCircuitContent,
+  isFurtherProgress,
   progressSchema,
   submissionSchema,
   type Circuit,
   type CircuitContent,
   type ControllerLayout,
   type Progress,
-  type RecordHeader,
+  type RecordKind,
   type Submission,
-  getRecordTimestamp,
 } from '@blinkbench/contracts/records';
 import isDeepEqual from 'fast-deep-equal';
 import type { z } from 'zod';
+import { createEditedEntry, createTimestamp, type VersionContext } from './entry-versions';
 import type { Partition, Transaction } from './partition';
 import { parseBeforeSave } from './save-error';
 import { GUEST_OWNER_ID } from './storage-keys';
 import { PENDING, getLiveRecord } from './stored-formats';
 
 /** A partition, with what writing to it needs from the platform. */
-export interface WriteContext {
+export interface WriteContext extends VersionContext {
   partition: Partition;
-  getTimeMs(): number;
-  createId(): string;
   /** Returns the title, in the user's language, for the copy of a circuit that lost a conflict. */
   formatCopyTitle(title: string): string;
-  onConflictCopy(copy: CircuitContent): void;
+  onConflictCopy(copy: ConflictCopy): void;
+}
+
+export interface ConflictCopy {
+  kind: RecordKind;
+  title: string;
 }
 
 export type CircuitInput = CircuitContent & { id?: string };
@@ -39,29 +43,24 @@ export interface SaveCircuitOptions {
   baseUpdatedAt?: string;
 }
 
-/** Returns the current time, or 1 ms after `previous` if a wrong clock stamped that in the future. */
-export function createTimestamp(context: WriteContext, previous?: RecordHeader): string {
-  const earliestMs = previous ? Date.parse(getRecordTimestamp(previous)) + 1 : 0;
-  return new Date(Math.max(context.getTimeMs(), earliestMs)).toISOString();
-}
-
 export function hasSameContent(circuit: CircuitContent, other: CircuitContent): boolean {
   return isDeepEqual(getCircuitContent(circuit), getCircuitContent(other));
 }
 
-export async function writeConflictCopy(
+async function writeConflictCopy(
   context: WriteContext,
   transaction: Transaction,
   circuit: Circuit,
 ): Promise<void> {
   const copy: Circuit = {
-    ...circuit,
+    ...getCircuitContent(circuit),
+    deleted: false,
     id: context.createId(),
     title: context.formatCopyTitle(circuit.title),
     updatedAt: createTimestamp(context),
   };
-  await transaction.writeEntry('circuits', copy.id, { record: copy, sync: PENDING });
-  context.onConflictCopy(copy);
+  await transaction.writeEntry('circuits', copy.id, createEditedEntry(context, copy));
+  context.onConflictCopy({ kind: 'circuits', title: copy.title });
 }
 
 export function writeCircuit(
@@ -78,17 +77,18 @@ export function writeCircuit(
     if (stored && baseUpdatedAt && stored.updatedAt !== baseUpdatedAt && !hasSameContent(stored, record)) {
       await writeConflictCopy(context, transaction, stored);
     }
-    await transaction.writeEntry('circuits', id, { record, sync: PENDING });
-    return record;
+    const editedEntry = createEditedEntry(context, record, entry);
+    await transaction.writeEntry('circuits', id, editedEntry);
+    return editedEntry.record;
   });
 }
 
-/** A finished lesson stays finished: a replay returns the stored record and writes nothing. */
+/** Progress never goes back: a replay returns the stored record and writes nothing. */
 export function writeProgress(context: WriteContext, input: ProgressInput): Promise<Progress> {
   return context.partition.runTransaction(async (transaction) => {
     const stored = getLiveRecord(await transaction.readEntry('progress', input.lessonId));
-    if (stored?.status === 'done') return stored;
     const record = parseBeforeSave(progressSchema, { ...input, updatedAt: createTimestamp(context, stored) });
+    if (stored && !isFurtherProgress(record, stored)) return stored;
     await transaction.writeEntry('progress', record.lessonId, { record, sync: PENDING });
     return record;
   });
@@ -107,9 +107,10 @@ export function writeSubmission(context: WriteContext, input: SubmissionInput): 
 export function writeLayout(context: WriteContext, input: LayoutInput): Promise<ControllerLayout> {
   return context.partition.runTransaction(async (transaction) => {
     const id = input.id ?? context.createId();
-    const updatedAt = createTimestamp(context, (await transaction.readEntry('layouts', id))?.record);
+    const entry = await transaction.readEntry('layouts', id);
+    const updatedAt = createTimestamp(context, entry?.record);
     const record = parseBeforeSave(controllerLayoutSchema, { ...input, id, updatedAt });
-    await transaction.writeEntry('layouts', id, { record, sync: PENDING });
+    await transaction.writeEntry('layouts', id, createEditedEntry(context, record, entry));
     return record;
   });
 }
@@ -121,6 +122,6 @@ export function writeDeletion(context: WriteContext, kind: 'circuits' | 'layouts
     if (!entry) return;
     const record = { id, updatedAt: createTimestamp(context, entry.record), deleted: true };
     const isGuest = context.partition.ownerId === GUEST_OWNER_ID;
-    await transaction.writeEntry(kind, id, isGuest ? null : { record, sync: PENDING });
+    await transaction.writeEntry(kind, id, isGuest ? null : createEditedEntry(context, record, entry));
   });
 }

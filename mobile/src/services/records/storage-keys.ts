@@ -1,9 +1,9 @@
-import { RECORD_KINDS } from '@blinkbench/contracts/records';
+import { RECORD_KINDS, type RecordKind } from '@blinkbench/contracts/records';
 
 /** The owner id of the partition that never syncs. */
 export const GUEST_OWNER_ID = 'guest';
 
-/** `documents` never sync. `backups` holds unreadable values whose key was needed for a readable one. */
+/** `backups` holds unreadable values whose key was needed for a readable one. */
 const SECTIONS = [...RECORD_KINDS, 'documents', 'cursors', 'backups'] as const;
 export type Section = (typeof SECTIONS)[number];
 
@@ -12,8 +12,20 @@ export interface StorageAddress {
   id: string;
 }
 
+const PARTITIONS_PREFIX = 'blinkbench/users/';
+
+/** A `work` record is stored under the key of the document that it holds. */
+export function getEntrySection(kind: RecordKind): Section {
+  return kind === 'work' ? 'documents' : kind;
+}
+
 export function getPartitionPrefix(ownerId: string): string {
-  return `blinkbench/users/${ownerId}/`;
+  return `${PARTITIONS_PREFIX}${ownerId}/`;
+}
+
+export function listOwnerIds(keys: readonly string[]): string[] {
+  const partitionKeys = keys.filter((key) => key.startsWith(PARTITIONS_PREFIX));
+  return [...new Set(partitionKeys.map((key) => key.slice(PARTITIONS_PREFIX.length).split('/')[0]))];
 }
 
 export function formatStorageKey(ownerId: string, { section, id }: StorageAddress): string {

@@ -1,64 +1,98 @@
 import {
-  circuitSchema,
+  getRecordContent,
   getRecordId,
   getRecordTimestamp,
+  getVersionKey,
+  hasKnownBase,
+  includesVersion,
   isFurtherProgress,
   isTombstone,
+  mergeVersionVectors,
   progressSchema,
-  type RecordHeader,
+  workSchema,
+  type Circuit,
   type RecordKind,
+  type VersionedRecord,
 } from '@blinkbench/contracts/records';
+import isDeepEqual from 'fast-deep-equal';
+import { createEditedEntry, createRootEntry, createTimestamp, hasUnknownBase } from '../records/entry-versions';
 import type { Transaction } from '../records/partition';
-import { createTimestamp, hasSameContent, writeConflictCopy, type WriteContext } from '../records/record-writes';
-import { PENDING, SYNCED, type SyncState } from '../records/stored-formats';
+import type { WriteContext } from '../records/record-writes';
+import { PENDING, SYNCED, type Entry } from '../records/stored-formats';
+import { selectWork } from '../records/work-rules';
+
+export interface ReconcileContext extends WriteContext {
+  /** Called with the device's version of a circuit that another device deleted. */
+  onCircuitDeleted(circuit: Circuit): void;
+}
 
 /** Merges the server's version of a record, from a pull or from the reply to a push, with the stored one. */
 export async function reconcileRecord(
-  context: WriteContext,
+  context: ReconcileContext,
   transaction: Transaction,
   kind: RecordKind,
-  remote: RecordHeader,
+  remote: VersionedRecord,
 ): Promise<void> {
   const id = getRecordId(remote);
-  const remoteEntry = isTombstone(remote) ? null : { record: remote, sync: SYNCED };
-  const localEntry = await transaction.readEntry(kind, id);
-  if (!localEntry) return transaction.writeEntry(kind, id, remoteEntry);
+  const local = await transaction.readEntry(kind, id);
+  const entry = local ? mergeEntry(context, kind, local, remote) : { record: remote, sync: SYNCED };
+  if (entry === local) return;
+  const isRemoved = entry.sync.status === 'synced' && isTombstone(entry.record);
+  await transaction.writeEntry(kind, id, isRemoved ? null : entry);
 
-  const local = localEntry.record;
-  const isSynced = localEntry.sync.status === 'synced';
-  if (isSynced && getRecordTimestamp(local) === getRecordTimestamp(remote)) return;
-  const isLocalNewer = getRecordTimestamp(local) > getRecordTimestamp(remote);
-  const [winner, loser] = isLocalNewer ? [local, remote] : [remote, local];
-
-  if (kind === 'progress' && wouldLoseProgress(loser, winner, localEntry.sync)) {
-    const record = { ...loser, updatedAt: createTimestamp(context, winner) };
-    return transaction.writeEntry(kind, id, { record, sync: PENDING });
+  if (isRemoved && local && 'components' in local.record) context.onCircuitDeleted(local.record);
+  // A copy precedes its original in a pull, so a device that pulls both for the first time reports nothing.
+  if (!local && remote.conflictOf && (await transaction.readEntry(kind, remote.conflictOf))) {
+    const { title, name } = getRecordContent(remote);
+    context.onConflictCopy({ kind, title: String(title ?? name) });
   }
-  if (isLocalNewer) {
-    // The server is behind a synced record only after the restore of a backup.
-    if (isSynced) await transaction.writeEntry(kind, id, { record: local, sync: PENDING });
-    return;
-  }
-  if (kind === 'circuits' && !isSynced) await keepLosingCircuit(context, transaction, local, remote);
-  await transaction.writeEntry(kind, id, remoteEntry);
 }
 
-function wouldLoseProgress(loser: RecordHeader, winner: RecordHeader, localSync: SyncState): boolean {
-  const losingProgress = progressSchema.safeParse(loser).data;
-  const winningProgress = progressSchema.safeParse(winner).data;
-  if (!losingProgress || !winningProgress || winningProgress.status === 'done') return false;
-  const isFromGuest = localSync.status === 'pending' && localSync.isFromGuest;
-  return isFromGuest ? isFurtherProgress(losingProgress, winningProgress) : losingProgress.status === 'done';
+export function isSameEdit(record: VersionedRecord, other: VersionedRecord): boolean {
+  return (
+    getRecordTimestamp(record) === getRecordTimestamp(other) &&
+    isDeepEqual(getRecordContent(record), getRecordContent(other))
+  );
 }
 
-async function keepLosingCircuit(
-  context: WriteContext,
-  transaction: Transaction,
-  loser: RecordHeader,
-  winner: RecordHeader,
-): Promise<void> {
-  const losingCircuit = circuitSchema.safeParse(loser).data;
-  const winningCircuit = circuitSchema.safeParse(winner).data;
-  if (!losingCircuit || (winningCircuit && hasSameContent(losingCircuit, winningCircuit))) return;
-  await writeConflictCopy(context, transaction, losingCircuit);
+/** Returns `local` itself if it needs no change. */
+function mergeEntry(context: WriteContext, kind: RecordKind, local: Entry, remote: VersionedRecord): Entry {
+  const remoteEntry = { ...local, record: remote, sync: SYNCED };
+  if (isSameEdit(local.record, remote) && includesVersion(remote, local.record)) {
+    if (getVersionKey(local.record) !== getVersionKey(remote)) return remoteEntry;
+    // Only the status changes, to a shorter one, so a full device can store it.
+    return local.sync.status === 'synced' ? local : { ...local, sync: SYNCED };
+  }
+  if (kind === 'submissions') return remoteEntry;
+  if (kind === 'progress') return keepFurtherProgress(context, local, remote) ?? remoteEntry;
+
+  if (!hasUnknownBase(local)) {
+    if (includesVersion(remote, local.record)) return remoteEntry;
+    if (includesVersion(local.record, remote)) return enqueueEntry(local);
+  }
+  const concurrent = hasKnownBase(local.record) ? enqueueEntry(local) : createRootEntry(local.record);
+  // The server resolves concurrent circuits and layouts when this version is pushed.
+  return kind === 'work' ? mergeConcurrentWork(context, concurrent, remote) : concurrent;
+}
+
+/** The server lacks a synced version only after the restore of a backup. */
+function enqueueEntry(entry: Entry): Entry {
+  return entry.sync.status === 'synced' ? { ...entry, sync: PENDING } : entry;
+}
+
+function keepFurtherProgress(context: WriteContext, local: Entry, remote: VersionedRecord): Entry | undefined {
+  const progress = progressSchema.parse(local.record);
+  const remoteProgress = progressSchema.safeParse(remote).data;
+  if (!remoteProgress || !isFurtherProgress(progress, remoteProgress)) return undefined;
+  if (progress.updatedAt > remoteProgress.updatedAt) return enqueueEntry(local);
+  return { record: { ...progress, updatedAt: createTimestamp(context, remote) }, sync: PENDING };
+}
+
+function mergeConcurrentWork(context: WriteContext, local: Entry, remote: VersionedRecord): Entry {
+  const work = selectWork(workSchema.parse(local.record), workSchema.parse(remote));
+  const newer = getRecordTimestamp(local.record) > getRecordTimestamp(remote) ? local.record : remote;
+  // A merge is not an edit: with the current time it would outrank a later edit on a third device.
+  const updatedAt = createTimestamp({ getTimeMs: () => 0 }, newer);
+  const entry = createEditedEntry(context, { ...work, updatedAt }, local);
+  return { ...entry, record: { ...entry.record, versionVector: mergeVersionVectors([entry.record, remote]) } };
 }

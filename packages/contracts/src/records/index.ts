@@ -8,3 +8,5 @@ export * from './record-kind';
 export * from './sketch-file';
 export * from './submission';
 export * from './user';
+export * from './versions';
+export * from './work';

@@ -4,9 +4,10 @@ import { controllerLayoutSchema, type ControllerLayout } from './controller-layo
 import type { Tombstone } from './primitives';
 import { progressSchema, type Progress } from './progress';
 import { submissionSchema, type Submission } from './submission';
+import { workSchema, type Work } from './work';
 
 /** The kinds of record that sync. Each is also the path of its API routes. */
-export const RECORD_KINDS = ['progress', 'circuits', 'submissions', 'layouts'] as const;
+export const RECORD_KINDS = ['progress', 'circuits', 'submissions', 'layouts', 'work'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 export interface RecordByKind {
@@ -14,6 +15,7 @@ export interface RecordByKind {
   circuits: Circuit;
   submissions: Submission;
   layouts: ControllerLayout;
+  work: Work;
 }
 
 export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordByKind[Kind]> } = {
@@ -21,6 +23,7 @@ export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordByKind[Kind
   circuits: circuitSchema,
   submissions: submissionSchema,
   layouts: controllerLayoutSchema,
+  work: workSchema,
 };
 
 /** The fields that identify a record of any kind and order its versions. */
