@@ -34,8 +34,9 @@ export async function signIn(
 }
 
 /** Works offline too: the token is deleted from the device either way, and expires if it could not be revoked. */
-export async function signOut(adapters: SessionAdapters): Promise<void> {
-  const { apiClient } = useSessionStore.getState();
+export async function signOut(adapters: SessionAdapters, shouldRemoveData: boolean): Promise<void> {
+  const { apiClient, partition } = useSessionStore.getState();
+  if (shouldRemoveData) await partition.destroy();
   await closeSession(adapters);
   if (apiClient) await Promise.allSettled([requestLogout(apiClient)]);
 }
@@ -47,9 +48,13 @@ export async function updateAccount(update: AccountUpdate): Promise<void> {
 /** Deletes the account on the server, and then its data on this device. */
 export async function deleteAccount(adapters: SessionAdapters): Promise<void> {
   const { partition } = useSessionStore.getState();
-  await requestAccountDeletion(getApiClient());
-  await closeSession(adapters);
+  await requestAccountDeletion(getApiClient()).catch((error: unknown) => {
+    // The 401 has closed the dialog that would show this error.
+    if (error instanceof RequestError && error.reason === 'unauthorized') useSessionStore.setState({ endReason: 'deletionRefused' });
+    throw error;
+  });
   await partition.destroy();
+  await closeSession(adapters);
 }
 
 export function clearGuestData(): Promise<void> {

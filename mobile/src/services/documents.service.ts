@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { i18n } from '@blinkbench/mobile/src/i18n';
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { deferWrite } from './deferred-writes';
 import {
   applyDocumentUpdate,
@@ -10,10 +12,11 @@ import {
 } from './records/documents';
 import type { DocumentUpdate } from './records/partition-state';
 import { showSaveError } from './records/show-save-error';
+import { isStorageFullError, writeWithRetry } from './write-retries';
 
 /**
- * A named set of values that belong to the current user but never sync, such as drafts. They move with the guest merge
- * and are deleted with the account. `name` is part of the storage key: it has no slash, and never changes.
+ * A named set of values that belong to the current user. They stay on the device, unless `records/work-rules.ts` lists
+ * the collection. `name` is part of the storage key: it has no slash, and never changes.
  */
 export interface DocumentCollection<Value> {
   name: string;
@@ -34,7 +37,8 @@ export function getDocument<Value>(collection: DocumentCollection<Value>, id: st
 
 /**
  * Changes a document that is open in an editor. `getDocument` and `useDocument` return the result at once, the write is
- * deferred, and a failure shows a toast. `update` must be pure, since it runs again if another browser tab writes first.
+ * deferred, and a failure shows a toast and is retried. `update` must be pure, since it runs again if another browser
+ * tab or device writes first.
  */
 export function editDocument<Value>(
   collection: DocumentCollection<Value>,
@@ -43,9 +47,13 @@ export function editDocument<Value>(
 ): void {
   const reference = getDocumentReference(collection, id);
   applyDocumentUpdate(reference, update);
-  deferWrite(`${reference.partition.ownerId}/${reference.path}`, () =>
-    writeDocumentUpdates(reference).catch(showSaveError),
-  );
+  const key = `${reference.partition.ownerId}/${reference.path}`;
+  deferWrite(key, () => writeWithRetry(key, () => writeDocumentUpdates(reference)).catch(reportFailedEdit));
+}
+
+function reportFailedEdit(error: unknown): void {
+  if (isStorageFullError(error)) showToast({ tone: 'danger', message: i18n.t('account:waitingForSpace') });
+  else showSaveError(error);
 }
 
 /** Rejects with a SaveError if `value` could not be stored. */

@@ -1,8 +1,10 @@
 import { circuitContentSchema, timestampSchema, type CircuitContent } from '@blinkbench/contracts/records';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { z } from 'zod';
 
 import { deleteDocument, getDocument, saveDocument, type DocumentCollection } from './documents.service';
-import { createWriteContext, deleteCircuit, getRecord, saveCircuit } from './records.service';
+import { createWriteContext, getRecord, saveCircuit } from './records.service';
+import type { PartitionState } from './records/partition-state';
 
 const draftSchema = z.object({
   content: circuitContentSchema,
@@ -13,6 +15,22 @@ const draftSchema = z.object({
 
 /** Unsaved edits, under the id that the circuit has or will have once it is saved. */
 export const DRAFTS: DocumentCollection<z.infer<typeof draftSchema>> = { name: 'circuit-drafts', schema: draftSchema };
+
+export function listDraftIds({ documents }: PartitionState): string[] {
+  const prefix = `${DRAFTS.name}/`;
+  return [...documents.keys()].filter((path) => path.startsWith(prefix)).map((path) => path.slice(prefix.length));
+}
+
+/** Returns the title of each draft and saved circuit, by circuit id. */
+export function listCircuitTitles(): Map<string, string> {
+  const state = useSessionStore.getState().partition.store.getState();
+  return new Map(
+    [...listDraftIds(state), ...state.entries.circuits.keys()].flatMap((id) => {
+      const content = getDocument(DRAFTS, id)?.content ?? getRecord('circuits', id);
+      return content ? [[id, content.title] as const] : [];
+    }),
+  );
+}
 
 export function saveDraft(
   circuitId: string,
@@ -27,7 +45,7 @@ export async function saveConflictDraft(content: CircuitContent): Promise<void> 
   const { createId, formatCopyTitle, onConflictCopy } = createWriteContext();
   const copy = { ...content, title: formatCopyTitle(content.title) };
   await saveDraft(createId(), copy, undefined);
-  onConflictCopy(copy);
+  onConflictCopy({ kind: 'circuits', title: copy.title });
 }
 
 /** Renames the saved circuit and its draft, whichever exist. The draft's other changes stay unsaved. */
@@ -40,23 +58,6 @@ export async function renameCircuit(circuitId: string, title: string): Promise<v
   await saveDocument(DRAFTS, circuitId, { ...draft, content: { ...draft.content, title }, baseUpdatedAt });
 }
 
-/** Deletes the draft. Resolves to a function that restores it. */
-export async function discardDraft(circuitId: string): Promise<() => Promise<void>> {
-  const draft = getDocument(DRAFTS, circuitId);
-  await deleteDocument(DRAFTS, circuitId);
-  return async () => {
-    if (draft) await saveDocument(DRAFTS, circuitId, draft);
-  };
-}
-
-/** Deletes the saved circuit and its draft. Resolves to a function that restores both. */
-export async function deleteCircuitAndDraft(circuitId: string): Promise<() => Promise<void>> {
-  const circuit = getRecord('circuits', circuitId);
-  const draft = getDocument(DRAFTS, circuitId);
-  await deleteCircuit(circuitId);
-  await deleteDocument(DRAFTS, circuitId);
-  return async () => {
-    const restoredCircuit = circuit && (await saveCircuit(circuit));
-    if (draft) await saveDraft(circuitId, draft.content, restoredCircuit?.updatedAt);
-  };
+export function discardDraft(circuitId: string): Promise<void> {
+  return deleteDocument(DRAFTS, circuitId);
 }

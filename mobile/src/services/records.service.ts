@@ -7,7 +7,6 @@ import {
   type RecordKind,
   type Submission,
 } from '@blinkbench/contracts/records';
-import { randomUUID } from 'expo-crypto';
 import { i18n } from '@blinkbench/mobile/src/i18n';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
@@ -26,17 +25,17 @@ import {
   type WriteContext,
 } from './records/record-writes';
 import { getLiveRecord } from './records/stored-formats';
+import { writeWithRetry } from './write-retries';
 
 export { getSaveErrorKey } from './records/save-error';
 
 export function createWriteContext(partition: Partition = useSessionStore.getState().partition): WriteContext {
   return {
     partition,
-    getTimeMs: () => Date.now(),
-    createId: randomUUID,
+    ...partition.versionContext,
     formatCopyTitle: (title) => appendToTitle(title, i18n.t('account:conflict.titleSuffix')),
-    onConflictCopy: ({ title }) =>
-      showToast({ message: i18n.t('account:conflict.message', { title }), tone: 'warning' }),
+    onConflictCopy: ({ kind, title }) =>
+      showToast({ message: i18n.t(`account:conflict.${kind}`, { title }), tone: 'warning' }),
   };
 }
 
@@ -45,7 +44,8 @@ export function getRecord<Kind extends RecordKind>(kind: Kind, id: string): Reco
   return getLiveRecord<RecordByKind[Kind]>(useSessionStore.getState().partition.store.getState().entries[kind].get(id));
 }
 
-// Each write resolves once it is in storage, and rejects with a SaveError if it is not.
+// Each write resolves once it is in storage, and rejects with a SaveError if it is not. Progress and
+// submissions that a full device refused are also stored later, once there is space.
 
 export function saveCircuit(input: CircuitInput, options?: SaveCircuitOptions): Promise<Circuit> {
   return writeCircuit(createWriteContext(), input, options);
@@ -56,11 +56,15 @@ export function deleteCircuit(id: string): Promise<void> {
 }
 
 export function saveProgress(input: ProgressInput): Promise<Progress> {
-  return writeProgress(createWriteContext(), input);
+  const context = createWriteContext();
+  return writeWithRetry(`${context.partition.ownerId}/${JSON.stringify(input)}`, () => writeProgress(context, input));
 }
 
 export function saveSubmission(input: SubmissionInput): Promise<Submission> {
-  return writeSubmission(createWriteContext(), input);
+  const context = createWriteContext();
+  const submission = { ...input, submittedAt: input.submittedAt ?? new Date().toISOString() };
+  const key = `${context.partition.ownerId}/${input.challengeId}/${input.score}`;
+  return writeWithRetry(key, () => writeSubmission(context, submission));
 }
 
 export function saveLayout(input: LayoutInput): Promise<ControllerLayout> {

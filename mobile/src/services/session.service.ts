@@ -1,10 +1,9 @@
 import type { SessionReply } from '@blinkbench/contracts/api';
 import type { User } from '@blinkbench/contracts/records';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import isDeepEqual from 'fast-deep-equal';
 import type { Adapters } from '@blinkbench/mobile/src/adapters/adapters';
 import { i18n } from '@blinkbench/mobile/src/i18n';
-import { guestPartition, useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { createPartition, guestPartition, useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import {
   SETTINGS_STORAGE_KEY,
   loadSettings,
@@ -15,7 +14,8 @@ import { createApiClient } from './api/api-client';
 import { flushDeferredWrites } from './deferred-writes';
 import { createWriteContext } from './records.service';
 import { mergeGuestData } from './records/guest-merge';
-import { Partition } from './records/partition';
+import type { Partition } from './records/partition';
+import { storeAccountLabel } from './stored-accounts.service';
 import {
   SESSION_STORAGE_KEY,
   getTokenKey,
@@ -95,8 +95,9 @@ export async function applyStorageChange(adapters: SessionAdapters, key: string 
 
 async function loadPartition(user: User): Promise<Partition> {
   const current = useSessionStore.getState().partition;
-  const partition = current.ownerId === user.id ? current : new Partition(AsyncStorage, user.id);
+  const partition = current.ownerId === user.id && !current.isClosed ? current : createPartition(user.id);
   await partition.load();
+  await storeAccountLabel(partition, user);
   return partition;
 }
 
@@ -105,7 +106,7 @@ function activateSignedOut(): void {
 }
 
 function activateGuest(): void {
-  useSessionStore.setState({ status: 'guest', user: null, apiClient: null, partition: guestPartition });
+  useSessionStore.setState({ status: 'guest', user: null, apiClient: null, partition: guestPartition, endReason: null });
 }
 
 function activateAccount(adapters: SessionAdapters, { token, user }: SessionReply, partition: Partition): void {
@@ -113,11 +114,11 @@ function activateAccount(adapters: SessionAdapters, { token, user }: SessionRepl
     token,
     onUnauthorized() {
       if (useSessionStore.getState().apiClient !== apiClient) return;
-      showToast({ message: i18n.t('account:sessionEnded'), tone: 'warning' });
+      useSessionStore.setState({ endReason: 'expired' });
       void closeSession(adapters);
     },
   });
-  useSessionStore.setState({ status: 'signedIn', user, apiClient, partition });
+  useSessionStore.setState({ status: 'signedIn', user, apiClient, partition, endReason: null });
 }
 
 function reportUnsavedSession(): void {

@@ -1,6 +1,7 @@
 import type { User } from '@blinkbench/contracts/records';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AxiosInstance } from 'axios';
+import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { Partition } from '@blinkbench/mobile/src/services/records/partition';
 import { GUEST_OWNER_ID } from '@blinkbench/mobile/src/services/records/storage-keys';
@@ -16,13 +17,20 @@ interface SessionState {
    * unmounts writes to its own user's partition.
    */
   partition: Partition;
+  /** Why the user is at Welcome without having signed out. */
+  endReason: 'expired' | 'deletionRefused' | null;
 }
 
-export const guestPartition = new Partition(AsyncStorage, GUEST_OWNER_ID);
+export function createPartition(ownerId: string): Partition {
+  return new Partition(AsyncStorage, ownerId, { getTimeMs: () => Date.now(), createId: randomUUID });
+}
+
+export const guestPartition = createPartition(GUEST_OWNER_ID);
 
 export const useSessionStore = create<SessionState>(() => ({
   status: 'loading',
   user: null,
   apiClient: null,
   partition: guestPartition,
+  endReason: null,
 }));

@@ -1,4 +1,10 @@
 import { create } from 'zustand';
 import type { SyncPhase } from '@blinkbench/mobile/src/services/sync/sync-scheduler';
 
-export const useSyncStore = create<{ phase: SyncPhase }>(() => ({ phase: 'idle' }));
+interface SyncStoreState {
+  phase: SyncPhase;
+  /** The writes that wait in memory for storage space. */
+  unwrittenKeys: string[];
+}
+
+export const useSyncStore = create<SyncStoreState>(() => ({ phase: 'idle', unwrittenKeys: [] }));

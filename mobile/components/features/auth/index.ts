@@ -4,3 +4,5 @@ export { SignInScreen } from './SignInScreen';
 export { SignUpScreen } from './SignUpScreen';
 export { SubmitButton } from './SubmitButton';
 export { useAccountForm } from './useAccountForm';
+export { StorageSheet } from './StorageSheet';
+export { useStoredAccounts } from './useStoredAccounts';

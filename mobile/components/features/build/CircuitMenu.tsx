@@ -2,7 +2,8 @@ import { appendToTitle, getCircuitContent } from '@blinkbench/contracts/records'
 import { TransferSheet } from '@blinkbench/mobile/components/features/file-transfer';
 import { BottomSheet, ListGroup, ListRow } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { deleteCircuitAndDraft, discardDraft, renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
+import { deleteToRecent, restoreDeletion } from '@blinkbench/mobile/src/services/deleted-circuits.service';
+import { renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
 import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
@@ -32,10 +33,11 @@ export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: (
   }
 
   async function deleteEntry(): Promise<void> {
-    const restore = await (isDraft ? discardDraft(entry.id) : deleteCircuitAndDraft(entry.id));
+    const deletion = await deleteToRecent(entry.id, entry.kind);
+    const message = t(isDraft ? 'toasts.discarded' : 'toasts.deleted', { title });
     showToast({
-      message: t(isDraft ? 'toasts.discarded' : 'toasts.deleted', { title }),
-      action: { label: t('common:actions.undo'), onPress: () => void restore().catch(showSaveError) },
+      message: deletion.isKept ? message : t('toasts.notKept', { message }),
+      action: { label: t('common:actions.undo'), onPress: () => void restoreDeletion(deletion).catch(showSaveError) },
     });
   }
 
@@ -64,6 +66,7 @@ export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: (
           icon="trash-2"
           tone="danger"
           title={t(isDraft ? 'menu.discardDraft' : 'common:actions.delete')}
+          subtitle={entry.hasDraft ? t('menu.deletesDraft') : undefined}
           trailing={null}
           onPress={() => closeAndRun(deleteEntry)}
         />

@@ -52,7 +52,7 @@ export function openCircuitSession(circuitId: string, createContent: () => Circu
 
     function writeDraft(content: CircuitContent): Promise<unknown> {
       const savedCircuit = getRecord('circuits', circuitId);
-      const isRedundant = savedCircuit ? hasSameContent(content, savedCircuit) : isEmptyCircuit(content);
+      const isRedundant = savedCircuit ? hasSameContent(content, savedCircuit) : isBlankCircuit(content, createContent);
       return isRedundant ? discardDraft(circuitId) : saveDraft(circuitId, content, baseUpdatedAt);
     }
 
@@ -76,6 +76,7 @@ export function openCircuitSession(circuitId: string, createContent: () => Circu
   });
 }
 
-function isEmptyCircuit(content: CircuitContent): boolean {
-  return content.components.length === 0 && !hasProgram(content);
+/** A name that the learner typed counts as work. */
+function isBlankCircuit(content: CircuitContent, createContent: () => CircuitContent): boolean {
+  return content.components.length === 0 && !hasProgram(content) && content.title === createContent().title;
 }

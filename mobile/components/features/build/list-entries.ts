@@ -6,8 +6,11 @@ export type SortOrder = (typeof SORT_ORDERS)[number];
 export interface StoredEntry {
   kind: 'draft' | 'saved';
   id: string;
+  /** What opening the entry shows: for a saved circuit with a draft, the draft's. */
   content: CircuitContent;
   changedAt: string;
+  /** Whether a saved circuit has unsaved changes. */
+  hasDraft?: boolean;
 }
 
 export type ListEntry = StoredEntry | { kind: 'example'; id: string; content: Omit<CircuitContent, 'program'> };
@@ -41,10 +44,9 @@ export function createSectionRows(entries: ListEntry[], columnCount: number): Li
   return rows;
 }
 
-/** Returns the lowest number from 1 for which `formatTitle` gives a title that no entry has. */
-export function findUnusedTitleNumber(entries: ListEntry[], formatTitle: (number: number) => string): number {
-  const titles = new Set(entries.map((entry) => entry.content.title));
+/** Returns the lowest number from 1 for which `formatTitle` gives none of `titles`. */
+export function findUnusedTitleNumber(titles: string[], formatTitle: (number: number) => string): number {
   let number = 1;
-  while (titles.has(formatTitle(number))) number++;
+  while (titles.includes(formatTitle(number))) number++;
   return number;
 }

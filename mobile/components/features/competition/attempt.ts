@@ -7,7 +7,7 @@ const TIME_LIMIT_MS = TIME_LIMIT_HOURS * millisecondsInHour;
 
 export const attemptSchema = z.object({
   startedAt: timestampSchema,
-  /** True once the learner has ended the attempt before its time limit. */
+  /** True once the learner has ended the attempt, or a device has seen its time run out. */
   isFinished: z.boolean(),
 });
 export type Attempt = z.infer<typeof attemptSchema>;

@@ -4,8 +4,9 @@ import { useCircuitChallenges } from '@blinkbench/mobile/components/features/cha
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
 import { useDocument } from '@blinkbench/mobile/src/hooks/useDocuments';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
-import { saveDocument, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
+import { editDocument, saveDocument, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
+import { useEffect } from 'react';
 
 import {
   attemptSchema,
@@ -22,11 +23,11 @@ const LATEST_ATTEMPT_ID = 'latest';
 export interface Competition {
   tasks: CircuitChallenge[];
   maxScore: number;
-  /** The latest attempt on this device, and its result so far. */
+  /** The latest attempt on any device, and its result so far. */
   attempt: Attempt | undefined;
   result: AttemptResult | undefined;
   isRunning: boolean;
-  /** From the submissions of every device, leaving out the attempt that is running here. */
+  /** From the submissions of every device, leaving out the attempt that is running. */
   personalBest: AttemptResult | undefined;
   startAttempt: () => void;
   finishAttempt: () => void;
@@ -41,6 +42,13 @@ export function useCompetition(): Competition {
   const attempt = useDocument(ATTEMPTS, LATEST_ATTEMPT_ID);
   const isRunning = useClockValue((nowMs) => attempt !== undefined && getRemainingMs(attempt, nowMs) > 0);
   const submissions = useRecords('submissions').filter(({ challengeId }) => tasks.some(({ id }) => id === challengeId));
+
+  // Storing the expiry keeps the attempt closed if the clock is set back.
+  const expiredStartedAt = attempt && !attempt.isFinished && !isRunning ? attempt.startedAt : undefined;
+  useEffect(() => {
+    if (expiredStartedAt === undefined) return;
+    editDocument(ATTEMPTS, LATEST_ATTEMPT_ID, (latest) => latest?.startedAt === expiredStartedAt ? { ...latest, isFinished: true } : latest);
+  }, [expiredStartedAt]);
 
   return {
     tasks,

@@ -1,28 +1,44 @@
 import { describeRequestError } from '@blinkbench/mobile/components/features/auth';
-import { Banner, ConfirmDialog } from '@blinkbench/mobile/components/ui';
+import { Banner, ConfirmDialog, ListGroup, ListRow, Switch } from '@blinkbench/mobile/components/ui';
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
+import { usePartitionState } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useSyncStatus } from '@blinkbench/mobile/src/hooks/useSyncStatus';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { deleteAccount, signOut } from '@blinkbench/mobile/src/services/account.service';
+import { countDrafts } from '@blinkbench/mobile/src/services/stored-accounts.service';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('profile', 'signOut');
+  const { t: tAuth } = useTranslation('auth');
   const adapters = useAdapters();
   const { pendingCount, failedEntries } = useSyncStatus();
   const unsyncedCount = pendingCount + failedEntries.length;
+  const draftCount = usePartitionState(countDrafts);
+  const [shouldRemoveData, setShouldRemoveData] = useState(false);
+  const localCount = unsyncedCount + draftCount;
+  const isLosingWork = shouldRemoveData && localCount > 0;
+  const sentences = [
+    unsyncedCount > 0 ? t('unsyncedMessage', { count: unsyncedCount }) : t('message'),
+    draftCount > 0 ? t('draftMessage', { count: draftCount }) : [],
+  ];
+  const tone = localCount > 0 ? 'warning' : 'accent';
   return (
     <ConfirmDialog
       isOpen
       icon="log-out"
-      tone={unsyncedCount > 0 ? 'warning' : 'accent'}
+      tone={isLosingWork ? 'danger' : tone}
       title={t('title')}
-      message={unsyncedCount > 0 ? t('unsyncedMessage', { count: unsyncedCount }) : t('message')}
+      message={isLosingWork ? tAuth('storage.lossWarning', { count: localCount }) : sentences.flat().join(' ')}
       confirmLabel={t('action')}
-      onConfirm={() => void signOut(adapters)}
+      onConfirm={() => void signOut(adapters, shouldRemoveData)}
       onClose={onClose}
-    />
+    >
+      <ListGroup>
+        <ListRow title={t('removeData')} trailing={<Switch label={t('removeData')} value={shouldRemoveData} onChange={setShouldRemoveData} />} />
+      </ListGroup>
+    </ConfirmDialog>
   );
 }
 

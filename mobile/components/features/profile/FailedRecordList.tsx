@@ -11,6 +11,7 @@ const ICONS_BY_KIND: Record<RecordKind, IconName> = {
   circuits: 'cpu',
   submissions: 'flag',
   layouts: 'bluetooth',
+  work: 'edit-2',
 };
 
 /** The records that the server refused, each with its reason. */
@@ -22,6 +23,7 @@ export function FailedRecordList({ entries }: { entries: KindedEntry[] }): React
   function getRecordTitle(record: KindedEntry['record']): string | undefined {
     if ('lessonId' in record) return lessons.find(({ id }) => id === record.lessonId)?.title;
     if ('challengeId' in record) return challenges.find(({ id }) => id === record.challengeId)?.title;
+    if ('value' in record) return [...lessons, ...challenges].find(({ id }) => record.id.includes(id))?.title;
     if (record.deleted) return t('deletedItem');
     return 'title' in record ? record.title : record.name;
   }

@@ -1,10 +1,11 @@
 import { RECORD_KINDS } from '@blinkbench/contracts/records';
+import { StorageSheet } from '@blinkbench/mobile/components/features/auth';
 import { LanguageSheet, ThemeSheet } from '@blinkbench/mobile/components/features/settings';
-import { ConfirmDialog, ListGroup, ListRow, SectionLabel } from '@blinkbench/mobile/components/ui';
+import { Banner, ConfirmDialog, ListGroup, ListRow, SectionLabel } from '@blinkbench/mobile/components/ui';
 import { LANGUAGE_NAMES, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { clearGuestData } from '@blinkbench/mobile/src/services/account.service';
 import type { PartitionState } from '@blinkbench/mobile/src/services/records/partition-state';
-import { guestPartition } from '@blinkbench/mobile/src/stores/session.store';
+import { guestPartition, useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
@@ -18,8 +19,9 @@ function hasStoredData({ entries, documents, unreadablePaths }: PartitionState):
 export function SettingsSection(): ReactElement {
   const { t } = useTranslation('profile');
   const { language, theme } = useSettingsStore();
+  const isSignedIn = useSessionStore((session) => session.user !== null);
   const hasGuestData = useStore(guestPartition.store, hasStoredData);
-  const [openModal, setOpenModal] = useState<'language' | 'theme' | 'clearGuest' | null>(null);
+  const [openModal, setOpenModal] = useState<'language' | 'theme' | 'storage' | 'clearGuest' | null>(null);
   const closeModal = (): void => setOpenModal(null);
 
   async function confirmClearGuest(): Promise<void> {
@@ -44,6 +46,7 @@ export function SettingsSection(): ReactElement {
           value={t(`common:settings.themes.${theme}`)}
           onPress={() => setOpenModal('theme')}
         />
+        <ListRow icon="hard-drive" title={t('auth:storage.title')} onPress={() => setOpenModal('storage')} />
         {hasGuestData && (
           <ListRow
             icon="x-circle"
@@ -55,6 +58,9 @@ export function SettingsSection(): ReactElement {
       </ListGroup>
       <LanguageSheet isOpen={openModal === 'language'} onClose={closeModal} />
       <ThemeSheet isOpen={openModal === 'theme'} onClose={closeModal} />
+      {openModal === 'storage' && (
+<StorageSheet onClose={closeModal}><Banner tone="neutral" message={t(isSignedIn ? 'storageTips.account' : 'storageTips.guest')} /></StorageSheet>
+)}
       <ConfirmDialog
         isOpen={openModal === 'clearGuest'}
         icon="x-circle"

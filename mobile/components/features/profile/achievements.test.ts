@@ -54,6 +54,11 @@ it('counts each lesson, level and challenge once, at its best result', () => {
   });
 });
 
+it('counts a passed competition task apart from the challenges, as Play does', () => {
+  const records = { progress, submissions: submissions.map((submission) => ({ ...submission, passed: true })) };
+  expect(computeAchievements(records, { courses, challenges }).totals).toMatchObject({ challenges: 1, competitionChallenges: 1 });
+});
+
 it('writes the progress report as plain text', async () => {
   const t = await createInstance().init({ lng: 'en', resources: { en: { translation: profile } } });
   expect(formatReportText('Maker', buildReportGroups(t, achievements, ['firstLight']))).toBe(

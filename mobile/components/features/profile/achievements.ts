@@ -22,6 +22,7 @@ interface PlayTotals {
   stars: number;
   levels: number;
   threeStarLevels: number;
+  /** As in Play, competition tasks are counted apart. */
   challenges: number;
   faultChallenges: number;
   competitionChallenges: number;
@@ -110,7 +111,7 @@ function countPlayResults(bestResults: Map<string, BestResult>, challenges: Chal
     stars: sumNumbers(starCounts),
     levels: starCounts.length,
     threeStarLevels: starCounts.filter((starCount) => starCount === MAX_STAR_COUNT).length,
-    challenges: passedResults.length - starCounts.length,
+    challenges: passedChallenges.filter(({ isCompetition }) => !isCompetition).length,
     faultChallenges: passedChallenges.filter(({ task }) => task === 'fault').length,
     competitionChallenges: passedChallenges.filter(({ isCompetition }) => isCompetition).length,
     retriedPasses: passedResults.filter(({ hasFailedFirst }) => hasFailedFirst).length,

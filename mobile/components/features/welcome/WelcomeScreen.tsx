@@ -1,19 +1,22 @@
 import WelcomeArtwork from '@blinkbench/mobile/assets/artwork/welcome.svg';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { Artwork, Button, GradientFill, Text } from '@blinkbench/mobile/components/ui';
+import { Artwork, Banner, Button, GradientFill, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { continueAsGuest } from '@blinkbench/mobile/src/services/session.service';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { StoredAccountsButton } from './StoredAccountsButton';
 import { WelcomeHeader } from './WelcomeHeader';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('welcome');
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
+  const endReason = useSessionStore((session) => session.endReason);
   return (
     <ScrollScreen
       contentClassName="gap-0"
@@ -24,8 +27,9 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <WelcomeHeader />
+      {endReason && <Banner tone="warning" className="mt-2" message={t(`endReasons.${endReason}`)} />}
       <View className={isWide ? 'grow flex-row-reverse items-center gap-16' : 'w-full max-w-[520px] grow self-center'}>
-        <Artwork source={WelcomeArtwork} className={isWide ? 'h-[580px] flex-1' : '-mx-5 min-h-[200px] grow'} />
+        <Artwork source={WelcomeArtwork} className={isWide ? 'h-[580px] flex-1' : '-mx-5 min-h-[120px] grow'} />
         <View className={isWide ? 'w-[380px] gap-2' : 'gap-2'}>
           <Text variant="display" role="heading" maxFontSizeMultiplier={1.1}>
             {t('headline')}
@@ -57,6 +61,7 @@ export function WelcomeScreen(): ReactElement {
               onPress={() => navigation.navigate('SignUp')}
             />
           </View>
+          <StoredAccountsButton />
         </View>
       </View>
     </ScrollScreen>

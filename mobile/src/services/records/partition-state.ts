@@ -41,13 +41,14 @@ const anyValueSchema = z.unknown();
 export function applyStoredValues(state: PartitionState, values: StoredValue[]): PartitionState {
   const unreadablePaths = new Set(state.unreadablePaths);
 
-  /** `parse` returns undefined for an unreadable value, and null for one that does not belong in the map. */
+  /** `parse` returns undefined for an unreadable value, and null for one that counts as removed. */
   function updateSection<Value>(
     section: Section,
     current: ReadonlyMap<string, Value>,
     parse: (id: string, text: string) => Value | null | undefined,
+    hasId: (id: string) => boolean = () => true,
   ): ReadonlyMap<string, Value> {
-    const sectionValues = values.filter((value) => value.section === section);
+    const sectionValues = values.filter((value) => value.section === section && hasId(value.id));
     if (sectionValues.length === 0) return current;
     const updated = new Map(current);
     for (const { id, text } of sectionValues) {
@@ -61,7 +62,7 @@ export function applyStoredValues(state: PartitionState, values: StoredValue[]):
   }
 
   function updateEntries<Kind extends RecordKind>(kind: Kind): ReadonlyMap<string, RecordEntry<Kind>> {
-    return updateSection(getEntrySection(kind), state.entries[kind], (id, text) => kind === 'work' && !isWorkPath(id) ? null : parseEntry(kind, id, text));
+    return updateSection(getEntrySection(kind), state.entries[kind], (id, text) => parseEntry(kind, id, text), kind === 'work' ? isWorkPath : undefined);
   }
 
   return {

@@ -38,7 +38,8 @@ export class Partition {
   /** By document path. */
   readonly workingCopies = createStore<Partial<Record<string, WorkingCopy<unknown>>>>(() => ({}));
   private lastTransaction: Promise<unknown> = Promise.resolve();
-  private isClosed = false;
+  /** True once the partition was destroyed. */
+  isClosed = false;
   /** It is known to be readable, which saves parsing it before the next edit replaces it. */
   private lastDocumentText: string | null = null;
 
@@ -70,7 +71,7 @@ export class Partition {
   constructor(
     private readonly storage: KeyValueStorage,
     readonly ownerId: string,
-    private readonly versionContext: VersionContext,
+    readonly versionContext: VersionContext,
   ) {}
 
   /** Runs `operation` after every earlier one has settled. Each write is atomic by itself; there is no rollback. */

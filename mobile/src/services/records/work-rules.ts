@@ -16,7 +16,7 @@ const RANKERS_BY_COLLECTION: Partial<Record<string, (fields: Record<string, unkn
   'competition-attempts': ({ startedAt, isFinished }) => 2 * Date.parse(String(startedAt)) + Number(isFinished === true),
 };
 
-export function getCollectionName(path: string): string {
+function getCollectionName(path: string): string {
   return path.split('/')[0];
 }
 
