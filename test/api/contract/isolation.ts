@@ -17,6 +17,8 @@ export const PROTECTED_ROUTES = [
   'POST /submissions',
   'GET /layouts',
   'PUT /layouts',
+  'GET /work',
+  'PUT /work',
   'GET /courses',
   'GET /lessons/{id}',
   'GET /challenges',

@@ -59,6 +59,24 @@ export function defineRecordTests(server: { url: string }) {
     },
   );
 
+  it('keeps each of several racing edits of one version once, however often they are repeated', async () => {
+    const base = RECORD_BUILDERS.circuits({ versionVector: { a: createTestTimestamp() } });
+    await account.writeRecord('circuits', base);
+    const edits = [1, 2, 3].map((index) => {
+      const updatedAt = createTestTimestamp(index);
+      return { ...base, title: `Edit ${index}`, updatedAt, versionVector: { ...base.versionVector, [index]: updatedAt } };
+    });
+    await Promise.all([...edits, ...edits].map((edit) => account.writeRecord('circuits', edit)));
+    const { records } = await account.pullAll('circuits');
+    expect(records.map(({ title }) => title).sort()).toEqual(['Edit 1 (copy)', 'Edit 2 (copy)', 'Edit 3']);
+    expect(records.find(({ id }) => id === base.id).title).toBe('Edit 3');
+  });
+
+  it('stores work that was reset', async () => {
+    const work = RECORD_BUILDERS.work({ value: null });
+    expect((await account.writeRecord('work', work)).body).toMatchObject(work);
+  });
+
   it('deletes a circuit by query, also before its first write has arrived', async () => {
     const circuit = RECORD_BUILDERS.circuits();
     const tombstone = { id: circuit.id, updatedAt: createTestTimestamp(1), deleted: true };

@@ -3,7 +3,9 @@ import {
   RECORD_KINDS,
   RECORD_SCHEMAS,
   getRecordId,
+  isFurtherProgress,
   isTombstone,
+  type Progress,
   type RecordHeader,
 } from '@blinkbench/contracts/records';
 import { LED_CIRCUIT } from '@blinkbench/contracts/testing';
@@ -15,6 +17,7 @@ import {
   writeProgress,
   writeSubmission,
 } from '@blinkbench/mobile/src/services/records/record-writes';
+import { SaveError } from '@blinkbench/mobile/src/services/records/save-error';
 import { runSyncPass } from '@blinkbench/mobile/src/services/sync/sync-pass';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -35,7 +38,7 @@ const editArbitrary = fc.oneof(
     }),
   },
   fc.record({ kind: fc.constant('layouts' as const), id: fc.constantFrom(...IDS.layouts), isDeletion: fc.boolean() }),
-  fc.record({ kind: fc.constant('progress' as const), id: fc.constantFrom(...IDS.progress), isDone: fc.boolean() }),
+  fc.record({ kind: fc.constant('progress' as const), id: fc.constantFrom(...IDS.progress), stepIndex: fc.nat(8) }),
   fc.record({ kind: fc.constant('submissions' as const) }),
 );
 const passArbitrary = fc.record({
@@ -48,45 +51,62 @@ const passArbitrary = fc.record({
 const actionArbitrary = fc.oneof(
   { weight: 4, arbitrary: fc.record({ deviceIndex, edit: editArbitrary }) },
   { weight: 3, arbitrary: fc.record({ deviceIndex, pass: passArbitrary }) },
-  fc.record({ deviceIndex, isRestart: fc.constant(true) }),
+  { weight: 3, arbitrary: fc.record({ deviceIndex, event: fc.constantFrom('restart', 'race', 'backUp', 'restore', 'toggleFull') }) },
 );
 const clockSkewArbitrary = fc.constantFrom(0, 1, -5000, 3_600_000, -86_400_000);
 
 type Generated<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** A version that a device saved. `label` is its unique title or name, or the status of a lesson. */
-interface Version {
-  id: string;
-  updatedAt: string;
-  label: string;
+/** What the users did, recorded without the version vectors under test. A version's label is its unique title. */
+class History {
+  editCount = 0;
+  /** For each saved version, the label that the device showed when the edit was made. */
+  readonly parentLabels = new Map<string, string | undefined>();
+  readonly deletedLabels: string[] = [];
+  readonly progress: Progress[] = [];
+  readonly submissionIds: string[] = [];
+
+  listAncestry(label: string | undefined): string[] {
+    return label === undefined ? [] : [label, ...this.listAncestry(this.parentLabels.get(label))];
+  }
 }
 
-async function applyEdit(device: SyncDevice, edit: Generated<typeof editArbitrary>, history: Version[]) {
-  const label = `Edit ${history.length}`;
+function getLabel(record): string {
+  return (record.title ?? record.name).replaceAll(' (copy)', '');
+}
+
+function expectInjectedFault(error: unknown) {
+  if (!(error instanceof SaveError || error instanceof RequestError)) throw error;
+  expect(['unreachable', 'storageFull']).toContain(error.reason);
+}
+
+async function writeEdit(device: SyncDevice, edit: Generated<typeof editArbitrary>, history: History) {
+  const label = `Edit ${history.editCount++}`;
   if (edit.kind === 'submissions') {
-    history.push(describeVersion(await writeSubmission(device, { challengeId: randomUUID(), passed: true, score: 1 })));
-    return;
+    const { id } = await writeSubmission(device, { challengeId: randomUUID(), passed: true, score: 1 });
+    return history.submissionIds.push(id);
   }
   const { kind, id } = edit;
   if (kind === 'progress') {
-    await writeProgress(device, {
-      lessonId: id,
-      stepIndex: history.length,
-      status: edit.isDone ? 'done' : 'inProgress',
-    });
-  } else if (edit.isDeletion) await writeDeletion(device, kind, id);
-  else if (kind === 'circuits') await writeCircuit(device, { ...LED_CIRCUIT, id, title: label });
+    const progress = { lessonId: id, stepIndex: edit.stepIndex, status: edit.stepIndex === 8 ? 'done' : 'inProgress' };
+    await writeProgress(device, progress);
+    return history.progress.push(progress);
+  }
+  const [parentLabel] = device.listRecords(kind).filter((record) => record.id === id).map(getLabel);
+  if (edit.isDeletion) {
+    await writeDeletion(device, kind, id);
+    return history.deletedLabels.push(parentLabel);
+  }
+  if (kind === 'circuits') await writeCircuit(device, { ...LED_CIRCUIT, id, title: label });
   else await writeLayout(device, { id, name: label, bindings: {} });
-  const entry = device.partition.store.getState().entries[kind].get(id);
-  if (entry) history.push(describeVersion(entry.record));
+  return history.parentLabels.set(label, parentLabel);
 }
 
-function describeVersion(record): Version {
-  const label = isTombstone(record) ? 'deleted' : (record.title ?? record.name ?? record.status ?? 'submitted');
-  return { id: getRecordId(record), updatedAt: record.updatedAt ?? record.submittedAt, label };
+function applyEdit(...parameters: Parameters<typeof writeEdit>) {
+  return writeEdit(...parameters).catch(expectInjectedFault);
 }
 
-async function runFaultyPass(device: SyncDevice, pass: Generated<typeof passArbitrary>, history: Version[]) {
+async function runFaultyPass(device: SyncDevice, pass: Generated<typeof passArbitrary>, history: History) {
   const { request, response } = device.apiClient.interceptors;
   let requestCount = 0;
   let fault = 'none';
@@ -100,23 +120,23 @@ async function runFaultyPass(device: SyncDevice, pass: Generated<typeof passArbi
     if (fault === 'editInFlight') await applyEdit(device, pass.inFlightEdit, history);
     return reply;
   });
-  await runSyncPass(device).catch((error) => expect(error).toMatchObject({ reason: 'unreachable' }));
+  await runSyncPass(device).catch(expectInjectedFault);
   request.eject(requestInterceptorId);
   response.eject(responseInterceptorId);
 }
 
-/** Syncs each device twice with no faults. Returns the titles of the queued circuits that the server never stored. */
+/** Syncs with no faults. A round can requeue a version, the next uploads it, and the last downloads it everywhere. */
 async function drainQueues(devices: SyncDevice[]) {
-  const queuedRecords = devices.flatMap((device) => device.listEntries('pending')).map(({ record }) => record);
-  const rejectedTitles = new Set(queuedRecords.flatMap((record) => ('title' in record ? [record.title] : [])));
-  for (const { apiClient } of devices) {
-    apiClient.interceptors.response.use((reply) => {
-      for (const record of reply.data.records ?? [reply.data]) rejectedTitles.delete(record.title);
-      return reply;
-    });
-  }
-  for (const device of [...devices, ...devices]) await runSyncPass(device);
-  return rejectedTitles;
+  for (const { storage } of devices) storage.isFull = false;
+  for (const device of [...devices, ...devices, ...devices]) await runSyncPass(device);
+}
+
+function assertProgressNeverFalls({ partition }: SyncDevice) {
+  partition.store.subscribe(({ entries }, previous) => {
+    for (const [id, { record }] of previous.entries.progress) {
+      expect(isFurtherProgress(record, entries.progress.get(id).record)).toBe(false);
+    }
+  });
 }
 
 function indexById(records: RecordHeader[]) {
@@ -124,51 +144,76 @@ function indexById(records: RecordHeader[]) {
 }
 
 describeEachServer((server) => {
-  async function checkConvergence(clockSkewsMs: number[], actions: Generated<typeof actionArbitrary>[]) {
+  const clockSkews = fc.array(clockSkewArbitrary, { minLength: 3, maxLength: 3 });
+
+  async function openDevices(clockSkewsMs: number[]) {
     const account = await signUpAccount(server.url);
-    const history: Version[] = [];
+    const history = new History();
     // The clocks advance only on every second edit, so that timestamps also tie.
-    const getTrueTimeMs = () => Date.UTC(2026, 0, 1) + Math.floor(history.length / 2) * 1000;
-    const devices = await Promise.all(
-      clockSkewsMs.map((skewMs) =>
-        openSyncDevice(server.url, account.token, { getTimeMs: () => getTrueTimeMs() + skewMs }),
-      ),
-    );
+    const getTrueTimeMs = () => Date.UTC(2026, 0, 1) + Math.floor(history.editCount / 2) * 1000;
+    async function openDevice(options: Parameters<typeof openSyncDevice>[2]) {
+      const device = await openSyncDevice(server.url, account.token, options);
+      assertProgressNeverFalls(device);
+      return device;
+    }
+    const devices = await Promise.all(clockSkewsMs.map((skewMs) => openDevice({ getTimeMs: () => getTrueTimeMs() + skewMs })));
+    return { account, history, devices, openDevice };
+  }
+
+  async function checkNothingIsLost(clockSkewsMs: number[], actions: Generated<typeof actionArbitrary>[]) {
+    const { account, history, devices, openDevice } = await openDevices(clockSkewsMs);
+    let restoreBackup = await server.backUpRecords(account.user.id);
     for (const action of actions) {
       const device = devices[action.deviceIndex];
       if ('edit' in action) await applyEdit(device, action.edit, history);
       else if ('pass' in action) await runFaultyPass(device, action.pass, history);
-      else devices[action.deviceIndex] = await openSyncDevice(server.url, account.token, device);
+      else if (action.event === 'restart') devices[action.deviceIndex] = await openDevice(device);
+      else if (action.event === 'backUp') restoreBackup = await server.backUpRecords(account.user.id);
+      else if (action.event === 'restore') await restoreBackup();
+      else if (action.event === 'toggleFull') device.storage.isFull = !device.storage.isFull;
+      else await Promise.all(devices.map((racer) => runSyncPass(racer).catch(expectInjectedFault)));
     }
-    const rejectedTitles = await drainQueues(devices);
+    await drainQueues(devices);
 
-    const finalVersions: Version[] = [];
     for (const kind of RECORD_KINDS) {
       const { records } = await account.pullAll(kind);
-      const liveRecords = records
-        .filter((record) => !isTombstone(record))
-        .map((record) => RECORD_SCHEMAS[kind].parse(record));
-      for (const device of devices) expect(indexById(device.listRecords(kind))).toEqual(indexById(liveRecords));
-      finalVersions.push(...records.map(describeVersion));
+      const indexContent = (list: object[]) => indexById(list.map((record) => RECORD_SCHEMAS[kind].parse(record)));
+      const expected = indexContent(records.filter((record) => !isTombstone(record)));
+      for (const device of devices) expect(indexContent(device.listRecords(kind))).toEqual(expected);
     }
-    expect(devices.flatMap((device) => device.listEntries('pending'))).toEqual([]);
+    expect(devices.flatMap((device) => [...device.listEntries('pending'), ...device.listEntries('failed')])).toEqual([]);
 
-    for (const id of new Set(history.map((version) => version.id))) {
-      const versions = history.filter((version) => version.id === id);
-      const newestVersions = versions.filter((version) =>
-        versions.every((other) => other.updatedAt <= version.updatedAt),
-      );
-      const finalVersion = finalVersions.find((version) => version.id === id);
-      if (versions.some(({ label }) => label === 'done')) expect(finalVersion?.label).toBe('done');
-      else expect(newestVersions).toContainEqual(finalVersion);
-    }
-    for (const title of rejectedTitles) expect(finalVersions.map(({ label }) => label)).toContain(`${title} (copy)`);
+    const [{ listRecords }] = devices;
+    const presentLabels = [...listRecords('circuits'), ...listRecords('layouts')].map(getLabel);
+    const accountedLabels = [...presentLabels, ...history.deletedLabels].flatMap((label) => history.listAncestry(label));
+    expect([...history.parentLabels.keys()].filter((label) => !accountedLabels.includes(label))).toEqual([]);
+    expect(presentLabels).toEqual([...new Set(presentLabels)]);
+    expect(listRecords('submissions').map(({ id }) => id).sort()).toEqual(history.submissionIds.sort());
+    const finalProgress = indexById(listRecords('progress'));
+    expect(history.progress.filter((saved) => isFurtherProgress(saved, finalProgress[saved.lessonId]))).toEqual([]);
   }
 
-  it('converges three devices on the newest versions under skewed clocks, lost messages and restarts', async () => {
-    const clockSkews = fc.array(clockSkewArbitrary, { minLength: 3, maxLength: 3 });
-    const actions = fc.array(actionArbitrary, { maxLength: 40, size: 'max' });
-    const numRuns = server.name === 'fake' ? 40 : 10;
-    await fc.assert(fc.asyncProperty(clockSkews, actions, checkConvergence), { seed: 20260101, numRuns });
+  async function checkSequentialEdits(clockSkewsMs: number[], turns: [number, Generated<typeof editArbitrary>[], Generated<typeof passArbitrary>][]) {
+    const { history, devices } = await openDevices(clockSkewsMs);
+    for (const [index, edits, pass] of turns) {
+      await runSyncPass(devices[index]);
+      for (const edit of edits) await applyEdit(devices[index], { ...edit, isDeletion: false }, history);
+      await runFaultyPass(devices[index], { ...pass, inFlightEdit: { ...pass.inFlightEdit, isDeletion: false } }, history);
+      await runSyncPass(devices[index]);
+    }
+    await drainQueues(devices);
+    const records = [...devices[0].listRecords('circuits'), ...devices[0].listRecords('layouts')];
+    expect(records.filter(({ id }) => ![...IDS.circuits, ...IDS.layouts].includes(id))).toEqual([]);
+  }
+
+  it('loses no saved version on three devices, under races, lost messages, full storage and restored backups', async () => {
+    const actions = fc.array(actionArbitrary, { minLength: 20, maxLength: 50, size: 'max' });
+    const numRuns = Number(process.env.RUNS ?? (server.name === 'fake' ? 30 : 6));
+    await fc.assert(fc.asyncProperty(clockSkews, actions, checkNothingIsLost), { seed: 20260101, numRuns, endOnFailure: true });
+  });
+
+  it('makes no copy of edits that follow one another', async () => {
+    const turns = fc.array(fc.tuple(deviceIndex, fc.array(editArbitrary), passArbitrary), { minLength: 6, maxLength: 8 });
+    await fc.assert(fc.asyncProperty(clockSkews, turns, checkSequentialEdits), { seed: 20260101, numRuns: 3 });
   });
 });

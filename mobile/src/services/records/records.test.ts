@@ -15,10 +15,12 @@ describe('local records', () => {
     const device = await openTestDevice();
     const circuit = await writeCircuit(device, LED_CIRCUIT);
     const { storage } = device;
+    const [writerId] = Object.keys(circuit.versionVector);
     expect(JSON.parse(storage.values.get(`blinkbench/users/user/circuits/${circuit.id}`) ?? '')).toEqual({
       formatVersion: 1,
-      record: { ...LED_CIRCUIT, id: circuit.id, updatedAt: circuit.updatedAt, deleted: false },
+      record: { ...LED_CIRCUIT, id: circuit.id, updatedAt: circuit.updatedAt, deleted: false, versionVector: { [writerId]: circuit.updatedAt } },
       sync: { status: 'pending' },
+      writerId,
     });
     expect((await openTestDevice({ storage })).listRecords('circuits')).toEqual([circuit]);
     expect((await openTestDevice({ storage, ownerId: 'use' })).listRecords('circuits')).toEqual([]);
