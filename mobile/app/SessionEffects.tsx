@@ -3,7 +3,11 @@ import { useDocuments } from '@blinkbench/mobile/src/hooks/useDocuments';
 import { usePartitionState } from '@blinkbench/mobile/src/hooks/useRecords';
 import { i18n } from '@blinkbench/mobile/src/i18n';
 import { updateAccount } from '@blinkbench/mobile/src/services/account.service';
-import { countRemainingDays, DELETED_CIRCUITS, eraseDeletions } from '@blinkbench/mobile/src/services/deleted-circuits.service';
+import {
+  countRemainingDays,
+  DELETED_CIRCUITS,
+  eraseDeletions,
+} from '@blinkbench/mobile/src/services/deleted-circuits.service';
 import { applyStorageChange } from '@blinkbench/mobile/src/services/session.service';
 import { startSync } from '@blinkbench/mobile/src/services/sync.service';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';

@@ -44,7 +44,7 @@ describe('stored rows', () => {
     expect(await countUserRows(server.database, user.id)).toEqual({ users: 1, sessions: 1, tombstones: 1 });
 
     for (const kind of RECORD_KINDS) await writeRecord(kind, RECORD_BUILDERS[kind]());
-    expect(Object.keys(await countUserRows(server.database, user.id))).toHaveLength(7);
+    expect(Object.keys(await countUserRows(server.database, user.id))).toHaveLength(8);
     await sendRequest('DELETE', '/account');
     expect(await countUserRows(server.database, user.id)).toEqual({});
   });

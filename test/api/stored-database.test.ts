@@ -15,7 +15,9 @@ const PASSWORD = 'correct horse battery';
 async function startFromDump(version: string, email: string) {
   const database = await createTestDatabase();
   onTestFinished(() => database.drop());
-  await database.queryRows(readFileSync(new URL(`../fixtures/stored-data/${version}/database.sql`, import.meta.url), 'utf8'));
+  await database.queryRows(
+    readFileSync(new URL(`../fixtures/stored-data/${version}/database.sql`, import.meta.url), 'utf8'),
+  );
   const { app, url } = await startInstance(database.url);
   onTestFinished(() => app.close());
   return { url, session: (await createHttpClient(url).logIn(email, PASSWORD)).body };
@@ -32,7 +34,9 @@ it('migrates a database of 0.1.0, signs its user in, and serves every record and
 
 it('syncs the pending edits and the work of a 0.2.0 device whole, with a copy only for the conflict', async () => {
   const { url, session } = await startFromDump('0.2.0', values['blinkbench/session'].user.email);
-  const [upgraded, other] = await Promise.all([0, 1].map(() => openSyncDevice(url, session.token, { ownerId: session.user.id })));
+  const [upgraded, other] = await Promise.all(
+    [0, 1].map(() => openSyncDevice(url, session.token, { ownerId: session.user.id })),
+  );
   for (const [key, value] of Object.entries(values)) upgraded.storage.values.set(key, JSON.stringify(value));
   await upgraded.partition.load();
   for (const device of [upgraded, other]) await runSyncPass(device);
@@ -42,8 +46,15 @@ it('syncs the pending edits and the work of a 0.2.0 device whole, with a copy on
     .map(([key, { value }]) => [key.split('/documents/')[1], value]);
   expect(storedWork).toHaveLength(7);
   for (const device of [upgraded, other]) {
-    expect(device.listCircuitTitles()).toEqual(['Contested elsewhere (copy)', 'Contested here', 'Created offline', 'Edited offline', 'Unchanged']);
-    for (const circuit of device.listRecords('circuits')) expect(circuit).toMatchObject({ ...LED_CIRCUIT, title: circuit.title });
+    expect(device.listCircuitTitles()).toEqual([
+      'Contested elsewhere (copy)',
+      'Contested here',
+      'Created offline',
+      'Edited offline',
+      'Unchanged',
+    ]);
+    for (const circuit of device.listRecords('circuits'))
+      expect(circuit).toMatchObject({ ...LED_CIRCUIT, title: circuit.title });
     expect(device.listRecords('layouts')).toMatchObject([{ bindings: { up: 'GO' } }]);
     expect(device.listRecords('progress')).toMatchObject([{ stepIndex: 5 }]);
     expect(device.listRecords('submissions')).toMatchObject([{ score: 100 }]);

@@ -13,40 +13,9 @@ import { findLesson } from './support/content';
 import { LAPTOP_DEVICE } from './support/devices';
 import { createPointer, type Pointer } from './support/pointer';
 
-async function saveExample(device: AccountPage, title: string) {
-  await device.openTab('Build');
-  await device.getButton(`Open example ${title}`).click();
-  await device.getButton('Save').click();
-  await expect(device.page.getByText('Saved', { exact: true })).toBeVisible();
-  await device.page.goBack();
-}
-
-async function chooseCircuitAction(device: AccountPage, title: string, action: string) {
-  await device.openTab('Build');
-  await device.getButton(`More actions for ${title}`).click();
-  await device.getButton(action).click();
-}
-
-async function renameCircuit(device: AccountPage, title: string, newTitle: string) {
-  await chooseCircuitAction(device, title, 'Rename');
-  await device.getField('Name').fill(newTitle);
-  await device.getField('Name').press('Enter');
-  await expect(device.getButton(`Open ${newTitle}`)).toBeVisible();
-}
-
-async function expectCircuitTitles(device: AccountPage, expectedTitles: string[]) {
-  await device.openTab('Build');
-  for (const title of expectedTitles) await expect(device.getButton(`Open ${title}`)).toBeVisible();
-  await expect(device.getButton(/^More actions for/)).toHaveCount(expectedTitles.length);
-}
-
 async function queryCircuitTitles(api: RealServer, email: string) {
   const query = 'select title from circuits join users on users.id = owner_id where email = $1 order by title';
   return (await api.database.queryRows(query, [email])).map(({ title }) => title);
-}
-
-function listStorageKeys(page: Page, userId: string) {
-  return page.evaluate((id) => Object.keys(localStorage).filter((key) => key.includes(id)), userId);
 }
 
 async function createTab(page: Page) {
@@ -76,7 +45,7 @@ test("a guest's circuit moves into a new account, and offline edits converge on 
   page.on('request', (request) => request.url().includes('/api/') && apiRequestUrls.push(request.url()));
   await page.goto('/');
   await phone.getButton('Continue as guest').click();
-  await saveExample(phone, 'Blink');
+  await phone.saveExample('Blink');
   await phone.openTab('Profile');
   expect(apiRequestUrls).toEqual([]);
   await phone.signUp('Maker', email);
@@ -85,21 +54,21 @@ test("a guest's circuit moves into a new account, and offline edits converge on 
   const laptop = new AccountPage(await openSecondDevice(LAPTOP_DEVICE));
   await laptop.page.goto('/');
   await laptop.signIn(email.toUpperCase());
-  await expectCircuitTitles(laptop, ['Blink']);
+  await laptop.expectCircuitTitles(['Blink']);
 
   await page.context().setOffline(true);
-  await renameCircuit(phone, 'Blink', 'Older');
+  await phone.renameCircuit('Blink', 'Older');
   await phone.expectSyncStatus('Offline');
-  await renameCircuit(laptop, 'Blink', 'Newer');
+  await laptop.renameCircuit('Blink', 'Newer');
   await expect.poll(() => queryCircuitTitles(api, email)).toEqual(['Newer']);
 
   await page.context().setOffline(false);
   await expect(page.getByText('The older version is kept as “Older (copy)”')).toBeVisible();
   await expect.poll(() => queryCircuitTitles(api, email)).toEqual(['Newer', 'Older (copy)']);
-  await chooseCircuitAction(phone, 'Newer', 'Delete');
+  await phone.chooseCircuitAction('Newer', 'Delete');
   await expect.poll(() => queryCircuitTitles(api, email)).toEqual(['Older (copy)']);
   await laptop.syncNow();
-  await expectCircuitTitles(laptop, ['Older (copy)']);
+  await laptop.expectCircuitTitles(['Older (copy)']);
 });
 
 test('a 401 returns every tab to Welcome, and keeps the queue from the guest until the next sign-in', async ({
@@ -116,8 +85,8 @@ test('a 401 returns every tab to Welcome, and keeps the queue from the guest unt
   await secondTab.expectSyncStatus('Synced');
 
   await page.context().setOffline(true);
-  await renameCircuit(secondTab, 'Blink', 'Unsynced');
-  await expectCircuitTitles(firstTab, ['Unsynced']);
+  await secondTab.renameCircuit('Blink', 'Unsynced');
+  await firstTab.expectCircuitTitles(['Unsynced']);
   await api.database.queryRows('delete from sessions where user_id = $1', [user.id]);
   await page.context().setOffline(false);
   await expect(secondTab.getButton('Continue as guest')).toBeVisible();
@@ -199,7 +168,7 @@ test('check 12: deleting an account with 3 circuits removes them, and sign-in fa
   const phone = new AccountPage(page);
   await page.goto('/');
   await phone.signIn(user.email);
-  await saveExample(phone, 'Doorbell');
+  await phone.saveExample('Doorbell');
   await phone.expectSyncStatus('Synced');
   await expect(page.getByRole('group', { name: 'Circuits: 3' })).toBeVisible();
   expect(await countUserRows(api.database, user.id)).toMatchObject({ circuits: 3 });
@@ -207,7 +176,7 @@ test('check 12: deleting an account with 3 circuits removes them, and sign-in fa
   await phone.confirmProfileAction('Delete account');
   await expect(phone.getButton('Continue as guest')).toBeVisible();
   expect(await countUserRows(api.database, user.id)).toEqual({});
-  expect(await listStorageKeys(page, user.id)).toEqual([]);
+  expect(await phone.listStorageKeys(user.id)).toEqual([]);
 
   await phone.fillSignInForm(user.email);
   await phone.getButton('Sign in').click();

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { AppPage } from './pages/app.page';
 import { CircuitEditorPage } from './pages/circuit-editor.page';
 import { expect, test } from './support/fixtures';
-import { getScreenPaths, GUEST_DEVICE, GUEST_STORAGE, openScreen } from './support/guest-device';
+import { fillStorage, getScreenPaths, GUEST_DEVICE, GUEST_STORAGE, openScreen } from './support/guest-device';
 
 async function readStorage(page: Page) {
   return (await page.context().storageState()).origins[0].localStorage;
@@ -34,17 +34,7 @@ test('full storage is reported and loses nothing, and the edit saves once there 
   const app = new AppPage(page, pointer);
   const editor = new CircuitEditorPage(page, pointer);
   await openScreen(page, getScreenPaths().circuit);
-  await page.evaluate(() => {
-    let filler = '';
-    for (let length = 2 ** 23; length >= 1; length /= 2) {
-      try {
-        localStorage.setItem('filler', filler + 'x'.repeat(length));
-        filler += 'x'.repeat(length);
-      } catch (error) {
-        if (error.name !== 'QuotaExceededError') throw error;
-      }
-    }
-  });
+  await fillStorage(page);
 
   await editor.addParts('buzzer');
   await expect(page.getByText("this device's storage is full").first()).toBeVisible();

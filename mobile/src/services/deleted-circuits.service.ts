@@ -3,7 +3,13 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
-import { deleteDocument, getDocument, getDocumentReference, saveDocument, type DocumentCollection } from './documents.service';
+import {
+  deleteDocument,
+  getDocument,
+  getDocumentReference,
+  saveDocument,
+  type DocumentCollection,
+} from './documents.service';
 import { discardDraft, DRAFTS, saveDraft } from './drafts.service';
 import { deleteCircuit, getRecord, saveCircuit } from './records.service';
 import { writeDocument } from './records/documents';
@@ -20,7 +26,10 @@ const deletedCircuitSchema = z.object({
 });
 type DeletedCircuit = z.infer<typeof deletedCircuitSchema>;
 
-export const DELETED_CIRCUITS: DocumentCollection<DeletedCircuit> = { name: 'deleted-circuits', schema: deletedCircuitSchema };
+export const DELETED_CIRCUITS: DocumentCollection<DeletedCircuit> = {
+  name: 'deleted-circuits',
+  schema: deletedCircuitSchema,
+};
 
 export interface Deletion {
   id: string;
@@ -32,7 +41,10 @@ export function countRemainingDays({ value }: Deletion, nowMs: number): number {
 }
 
 /** Moves the draft, and the saved circuit if `scope` says so, to `DELETED_CIRCUITS`. `isKept` is false if they did not fit. */
-export async function deleteToRecent(circuitId: string, scope: 'draft' | 'saved'): Promise<Deletion & { isKept: boolean }> {
+export async function deleteToRecent(
+  circuitId: string,
+  scope: 'draft' | 'saved',
+): Promise<Deletion & { isKept: boolean }> {
   const circuit = scope === 'saved' ? getRecord('circuits', circuitId) : undefined;
   const id = randomUUID();
   const value = {
@@ -41,7 +53,11 @@ export async function deleteToRecent(circuitId: string, scope: 'draft' | 'saved'
     saved: circuit && getCircuitContent(circuit),
     draft: getDocument(DRAFTS, circuitId),
   };
-  const storeDeletion = (): Promise<boolean> => saveDocument(DELETED_CIRCUITS, id, value).then(() => true, () => false);
+  const storeDeletion = (): Promise<boolean> =>
+    saveDocument(DELETED_CIRCUITS, id, value).then(
+      () => true,
+      () => false,
+    );
   const isKept = await storeDeletion();
   if (circuit) await deleteCircuit(circuitId);
   await discardDraft(circuitId);

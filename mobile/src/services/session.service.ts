@@ -106,7 +106,13 @@ function activateSignedOut(): void {
 }
 
 function activateGuest(): void {
-  useSessionStore.setState({ status: 'guest', user: null, apiClient: null, partition: guestPartition, endReason: null });
+  useSessionStore.setState({
+    status: 'guest',
+    user: null,
+    apiClient: null,
+    partition: guestPartition,
+    endReason: null,
+  });
 }
 
 function activateAccount(adapters: SessionAdapters, { token, user }: SessionReply, partition: Partition): void {

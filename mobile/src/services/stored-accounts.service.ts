@@ -44,7 +44,9 @@ async function readStoredAccount(ownerId: string): Promise<StoredAccount> {
   const partition = createPartition(ownerId);
   await partition.load();
   const state = partition.store.getState();
-  const unsyncedEntries = (['pending', 'failed'] as const).flatMap((status) => listEntriesByStatus(state.entries, status));
+  const unsyncedEntries = (['pending', 'failed'] as const).flatMap((status) =>
+    listEntriesByStatus(state.entries, status),
+  );
   const label = readDocument(getDocumentReference(ACCOUNT_LABELS, LABEL_ID, partition));
   return { ownerId, label, unsyncedCount: unsyncedEntries.length + countDrafts(state) };
 }

@@ -22,7 +22,13 @@ let activeScheduler: SyncScheduler | undefined;
 
 /** Syncs now, and then on each save, reconnect and return to the foreground. Returns the function that stops it. */
 export function startSync(partition: Partition, apiClient: AxiosInstance, deviceEvents: DeviceEvents): () => void {
-  const context = { ...createWriteContext(partition), apiClient, checksumDifferences: new Map<RecordKind, number>(), onRecordRefused: reportRefusedRecord, onCircuitDeleted: (circuit: Circuit) => void keepDeletedCircuit(partition, circuit) };
+  const context = {
+    ...createWriteContext(partition),
+    apiClient,
+    checksumDifferences: new Map<RecordKind, number>(),
+    onRecordRefused: reportRefusedRecord,
+    onCircuitDeleted: (circuit: Circuit) => void keepDeletedCircuit(partition, circuit),
+  };
   const scheduler = new SyncScheduler({
     async runPass(isFull) {
       await runSyncPass(context, isFull ? RECORD_KINDS : listPendingKinds(partition));
@@ -37,9 +43,12 @@ export function startSync(partition: Partition, apiClient: AxiosInstance, device
     const changedKind = RECORD_KINDS.find((kind) => entries[kind] !== previous.entries[kind]);
     if (!changedKind) return;
     clearTimeout(debounceTimer);
-    debounceTimer = setTimeout(() => {
-      if (listPendingKinds(partition).length > 0) void scheduler.requestPass({ isFull: false });
-    }, changedKind === 'work' ? WORK_DEBOUNCE_MS : SAVE_DEBOUNCE_MS);
+    debounceTimer = setTimeout(
+      () => {
+        if (listPendingKinds(partition).length > 0) void scheduler.requestPass({ isFull: false });
+      },
+      changedKind === 'work' ? WORK_DEBOUNCE_MS : SAVE_DEBOUNCE_MS,
+    );
   });
   const unsubscribeFromNetwork = deviceEvents.onReconnect(() => {
     if (useSyncStore.getState().phase === 'offline') useSyncStore.setState({ phase: 'syncing' });

@@ -24,7 +24,10 @@ export async function writeWithRetry<Result>(key: string, write: () => Promise<R
     clearTimeout(retryTimersByKey.get(key));
     const wasRetrying = retryTimersByKey.delete(key);
     if (shouldRetry) {
-      retryTimersByKey.set(key, setTimeout(() => void Promise.allSettled([writeWithRetry(key, write)]), RETRY_INTERVAL_MS));
+      retryTimersByKey.set(
+        key,
+        setTimeout(() => void Promise.allSettled([writeWithRetry(key, write)]), RETRY_INTERVAL_MS),
+      );
     }
     if (shouldRetry !== wasRetrying) useSyncStore.setState({ unwrittenKeys: [...retryTimersByKey.keys()] });
   }

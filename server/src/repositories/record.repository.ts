@@ -103,7 +103,10 @@ export function omitNullVector(row: RecordHeader & { versionVector: VersionVecto
 function convertRowToChange({ changeSequence, ...row }: RecordRow): Change {
   if (!('extraFields' in row)) return { changeSequence, record: row };
   const { extraFields, ...fields } = row;
-  return { changeSequence, record: omitNullVector({ ...extraFields, ...fields, ...('ownerId' in row && { deleted: false }) }) };
+  return {
+    changeSequence,
+    record: omitNullVector({ ...extraFields, ...fields, ...('ownerId' in row && { deleted: false }) }),
+  };
 }
 
 export async function findRecord(

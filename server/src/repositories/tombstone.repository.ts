@@ -5,7 +5,12 @@ import { prepareQuery } from '../db/prepared-query';
 import { tombstones } from '../db/schema';
 import { matchChangeRange, omitNullVector, type Change, type ChangeRange, type RecordScope } from './record.repository';
 
-const TOMBSTONE_COLUMNS = { id: tombstones.id, updatedAt: tombstones.updatedAt, versionVector: tombstones.versionVector, deleted: sql<true>`true` };
+const TOMBSTONE_COLUMNS = {
+  id: tombstones.id,
+  updatedAt: tombstones.updatedAt,
+  versionVector: tombstones.versionVector,
+  deleted: sql<true>`true`,
+};
 
 const SCOPE_PLACEHOLDERS = { kind: sql.placeholder('kind'), userId: sql.placeholder('userId') };
 
@@ -41,7 +46,11 @@ export async function findTombstone(
   return tombstone && omitNullVector(tombstone);
 }
 
-export async function listTombstoneChanges(database: Queryable, scope: RecordScope, range: ChangeRange): Promise<Change[]> {
+export async function listTombstoneChanges(
+  database: Queryable,
+  scope: RecordScope,
+  range: ChangeRange,
+): Promise<Change[]> {
   const rows = await selectChangedTombstones(database, { ...scope, ...range });
   return rows.map(({ changeSequence, record }) => ({ changeSequence, record: omitNullVector(record) }));
 }

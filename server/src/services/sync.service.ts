@@ -1,5 +1,12 @@
 import { ApiError, type PullQuery, type RecordPage } from '@blinkbench/contracts/api';
-import { computeChecksum, getRecordId, isTombstone, submissionSchema, type RecordKind, type VersionedRecord } from '@blinkbench/contracts/records';
+import {
+  computeChecksum,
+  getRecordId,
+  isTombstone,
+  submissionSchema,
+  type RecordKind,
+  type VersionedRecord,
+} from '@blinkbench/contracts/records';
 import { runTransaction, type Database, type Queryable } from '../db/database';
 import {
   countRecords,

@@ -40,9 +40,10 @@ export function resolveWrite(
 
   const [winner, loser] = isNewer ? [incoming, stored] : [stored, incoming];
   const record = { ...winner, versionVector: mergeVersionVectors([winner, loser]) };
-  const isUnconditionalDeletion = isTombstone(incoming) && !hasKnownBase(incoming);
+  // Clients that state no base are taken to have seen each other's versions, and whatever they delete.
+  const isPresumedSeen = !hasKnownBase(incoming) && (isTombstone(incoming) || !hasKnownBase(stored));
   const hasOwnContent = !isTombstone(loser) && !isDeepStrictEqual(getRecordContent(loser), getRecordContent(winner));
-  if (kind === 'work' || isUnconditionalDeletion || !hasOwnContent) return { record };
+  if (kind === 'work' || isPresumedSeen || !hasOwnContent) return { record };
   return { record, conflictCopy: createConflictCopy(kind, loser, locale) };
 }
 

@@ -64,7 +64,12 @@ export function defineRecordTests(server: { url: string }) {
     await account.writeRecord('circuits', base);
     const edits = [1, 2, 3].map((index) => {
       const updatedAt = createTestTimestamp(index);
-      return { ...base, title: `Edit ${index}`, updatedAt, versionVector: { ...base.versionVector, [index]: updatedAt } };
+      return {
+        ...base,
+        title: `Edit ${index}`,
+        updatedAt,
+        versionVector: { ...base.versionVector, [index]: updatedAt },
+      };
     });
     await Promise.all([...edits, ...edits].map((edit) => account.writeRecord('circuits', edit)));
     const { records } = await account.pullAll('circuits');

@@ -4,7 +4,9 @@ import { startRealServer, type RealServer } from './real-server';
 import { TEST_CONTENT } from './test-content';
 
 /** Runs a suite against the production server and against the fake one. `server.url` is set once the tests run. */
-export function describeEachServer(defineSuite: (server: Pick<RealServer, 'url' | 'backUpRecords'> & { name: string }) => void) {
+export function describeEachServer(
+  defineSuite: (server: Pick<RealServer, 'url' | 'backUpRecords'> & { name: string }) => void,
+) {
   describe.each([
     ['real', startRealServer],
     ['fake', startFakeServer],

@@ -10,5 +10,12 @@ export async function openSyncDevice(apiUrl: string, token: string, options?: Pa
   const apiClient = createApiClient(apiUrl, { token, onUnauthorized });
   // On Node, axios would send loopback requests through HTTP_PROXY.
   apiClient.defaults.proxy = false;
-  return { ...(await openTestDevice(options)), apiClient, onUnauthorized, checksumDifferences: new Map(), onRecordRefused: vi.fn(), onCircuitDeleted: vi.fn() };
+  return {
+    ...(await openTestDevice(options)),
+    apiClient,
+    onUnauthorized,
+    checksumDifferences: new Map(),
+    onRecordRefused: vi.fn(),
+    onCircuitDeleted: vi.fn(),
+  };
 }

@@ -40,13 +40,15 @@ const OWNER_COLUMN_BY_TABLE = {
 /** Returns the function that restores the user's rows to their present state, as the restore of a backup does. */
 export async function backUpUserRows(database: TestDatabase, userId: string) {
   const columns = Object.entries(OWNER_COLUMN_BY_TABLE).map(
-    ([table, column]) => `(select quote_literal(coalesce(json_agg(${table}), '[]')) from ${table} where ${column} = $1) as ${table}`,
+    ([table, column]) =>
+      `(select quote_literal(coalesce(json_agg(${table}), '[]')) from ${table} where ${column} = $1) as ${table}`,
   );
   const [literalsByTable] = await database.queryRows(`select ${columns.join(', ')}`, [userId]);
   const inserts = Object.entries(literalsByTable).map(
     ([table, literal]) => `insert into ${table} select * from json_populate_recordset(null::${table}, ${literal})`,
   );
-  return async () => void (await database.queryRows([`delete from users where id = '${userId}'`, ...inserts].join(';')));
+  return async () =>
+    void (await database.queryRows([`delete from users where id = '${userId}'`, ...inserts].join(';')));
 }
 
 /** Returns the row count of each table that holds any row of `userId`. */

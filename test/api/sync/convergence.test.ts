@@ -51,7 +51,10 @@ const passArbitrary = fc.record({
 const actionArbitrary = fc.oneof(
   { weight: 4, arbitrary: fc.record({ deviceIndex, edit: editArbitrary }) },
   { weight: 3, arbitrary: fc.record({ deviceIndex, pass: passArbitrary }) },
-  { weight: 3, arbitrary: fc.record({ deviceIndex, event: fc.constantFrom('restart', 'race', 'backUp', 'restore', 'toggleFull') }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({ deviceIndex, event: fc.constantFrom('restart', 'race', 'backUp', 'restore', 'toggleFull') }),
+  },
 );
 const clockSkewArbitrary = fc.constantFrom(0, 1, -5000, 3_600_000, -86_400_000);
 
@@ -92,7 +95,10 @@ async function writeEdit(device: SyncDevice, edit: Generated<typeof editArbitrar
     await writeProgress(device, progress);
     return history.progress.push(progress);
   }
-  const [parentLabel] = device.listRecords(kind).filter((record) => record.id === id).map(getLabel);
+  const [parentLabel] = device
+    .listRecords(kind)
+    .filter((record) => record.id === id)
+    .map(getLabel);
   if (edit.isDeletion) {
     await writeDeletion(device, kind, id);
     return history.deletedLabels.push(parentLabel);
@@ -156,7 +162,9 @@ describeEachServer((server) => {
       assertProgressNeverFalls(device);
       return device;
     }
-    const devices = await Promise.all(clockSkewsMs.map((skewMs) => openDevice({ getTimeMs: () => getTrueTimeMs() + skewMs })));
+    const devices = await Promise.all(
+      clockSkewsMs.map((skewMs) => openDevice({ getTimeMs: () => getTrueTimeMs() + skewMs })),
+    );
     return { account, history, devices, openDevice };
   }
 
@@ -181,24 +189,39 @@ describeEachServer((server) => {
       const expected = indexContent(records.filter((record) => !isTombstone(record)));
       for (const device of devices) expect(indexContent(device.listRecords(kind))).toEqual(expected);
     }
-    expect(devices.flatMap((device) => [...device.listEntries('pending'), ...device.listEntries('failed')])).toEqual([]);
+    expect(devices.flatMap((device) => [...device.listEntries('pending'), ...device.listEntries('failed')])).toEqual(
+      [],
+    );
 
     const [{ listRecords }] = devices;
     const presentLabels = [...listRecords('circuits'), ...listRecords('layouts')].map(getLabel);
-    const accountedLabels = [...presentLabels, ...history.deletedLabels].flatMap((label) => history.listAncestry(label));
+    const accountedLabels = [...presentLabels, ...history.deletedLabels].flatMap((label) =>
+      history.listAncestry(label),
+    );
     expect([...history.parentLabels.keys()].filter((label) => !accountedLabels.includes(label))).toEqual([]);
     expect(presentLabels).toEqual([...new Set(presentLabels)]);
-    expect(listRecords('submissions').map(({ id }) => id).sort()).toEqual(history.submissionIds.sort());
+    expect(
+      listRecords('submissions')
+        .map(({ id }) => id)
+        .sort(),
+    ).toEqual(history.submissionIds.sort());
     const finalProgress = indexById(listRecords('progress'));
     expect(history.progress.filter((saved) => isFurtherProgress(saved, finalProgress[saved.lessonId]))).toEqual([]);
   }
 
-  async function checkSequentialEdits(clockSkewsMs: number[], turns: [number, Generated<typeof editArbitrary>[], Generated<typeof passArbitrary>][]) {
+  async function checkSequentialEdits(
+    clockSkewsMs: number[],
+    turns: [number, Generated<typeof editArbitrary>[], Generated<typeof passArbitrary>][],
+  ) {
     const { history, devices } = await openDevices(clockSkewsMs);
     for (const [index, edits, pass] of turns) {
       await runSyncPass(devices[index]);
       for (const edit of edits) await applyEdit(devices[index], { ...edit, isDeletion: false }, history);
-      await runFaultyPass(devices[index], { ...pass, inFlightEdit: { ...pass.inFlightEdit, isDeletion: false } }, history);
+      await runFaultyPass(
+        devices[index],
+        { ...pass, inFlightEdit: { ...pass.inFlightEdit, isDeletion: false } },
+        history,
+      );
       await runSyncPass(devices[index]);
     }
     await drainQueues(devices);
@@ -209,11 +232,18 @@ describeEachServer((server) => {
   it('loses no saved version on three devices, under races, lost messages, full storage and restored backups', async () => {
     const actions = fc.array(actionArbitrary, { minLength: 20, maxLength: 50, size: 'max' });
     const numRuns = Number(process.env.RUNS ?? (server.name === 'fake' ? 30 : 6));
-    await fc.assert(fc.asyncProperty(clockSkews, actions, checkNothingIsLost), { seed: 20260101, numRuns, endOnFailure: true });
+    await fc.assert(fc.asyncProperty(clockSkews, actions, checkNothingIsLost), {
+      seed: 20260101,
+      numRuns,
+      endOnFailure: true,
+    });
   });
 
   it('makes no copy of edits that follow one another', async () => {
-    const turns = fc.array(fc.tuple(deviceIndex, fc.array(editArbitrary), passArbitrary), { minLength: 6, maxLength: 8 });
+    const turns = fc.array(fc.tuple(deviceIndex, fc.array(editArbitrary), passArbitrary), {
+      minLength: 6,
+      maxLength: 8,
+    });
     await fc.assert(fc.asyncProperty(clockSkews, turns, checkSequentialEdits), { seed: 20260101, numRuns: 3 });
   });
 });

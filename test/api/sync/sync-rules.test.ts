@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { LED_CIRCUIT, RECORD_BUILDERS } from '@blinkbench/contracts/testing';
 import { readDocument, writeDocument } from '@blinkbench/mobile/src/services/records/documents';
 import { mergeGuestData } from '@blinkbench/mobile/src/services/records/guest-merge';
-import { writeCircuit, writeDeletion, writeLayout, writeProgress } from '@blinkbench/mobile/src/services/records/record-writes';
+import {
+  writeCircuit,
+  writeDeletion,
+  writeLayout,
+  writeProgress,
+} from '@blinkbench/mobile/src/services/records/record-writes';
 import { requeueFailedEntries, runSyncPass } from '@blinkbench/mobile/src/services/sync/sync-pass';
 import { openTestDevice } from '@blinkbench/mobile/src/services/testing/test-device';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
@@ -171,11 +176,15 @@ describe('work', () => {
     ['the newer challenge circuit', 'challenge-work/a', { circuit: 'x' }, { circuit: 'y' }, 1],
     ['an attempt finished', 'competition-attempts/latest', { startedAt, isFinished: true }, { startedAt }, 0],
   ])('keeps %s, whichever device syncs first', async (_name, path, older, newer, expectedIndex) => {
-    for (const [index, order] of [[phone, laptop], [laptop, phone]].entries()) {
+    for (const [index, order] of [
+      [phone, laptop],
+      [laptop, phone],
+    ].entries()) {
       await writeDocument(getReference(phone, path + index), older);
       await writeDocument(getReference(laptop, path + index), newer);
       await syncInOrder(...order, ...order, ...order);
-      for (const device of order) expect(readDocument(getReference(device, path + index))).toEqual([older, newer][expectedIndex]);
+      for (const device of order)
+        expect(readDocument(getReference(device, path + index))).toEqual([older, newer][expectedIndex]);
     }
   });
 
@@ -219,7 +228,9 @@ describe('conflicts', () => {
     else await writeDeletion(laptop, 'circuits', circuit.id);
     await syncInOrder(first === 'older' ? phone : laptop, laptop, phone, laptop);
     for (const device of [phone, laptop]) expect(device.listCircuitTitles()).toEqual(expectedTitles);
-    expect(laptop.listRecords('circuits').find(({ id }) => id === circuit.id)?.title).toBe(change === 'rename' ? 'Newer' : undefined);
+    expect(laptop.listRecords('circuits').find(({ id }) => id === circuit.id)?.title).toBe(
+      change === 'rename' ? 'Newer' : undefined,
+    );
     expect(phone.conflictCopies).toEqual([{ kind: 'circuits', title: 'Older (copy)' }]);
   });
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../../api/support/http-client';
 
-/** Welcome, the sign-in and sign-up forms, and Profile. */
+/** Welcome, the sign-in and sign-up forms, Profile, and the list in Build. */
 export class AccountPage {
   constructor(readonly page: Page) {}
 
@@ -48,6 +48,37 @@ export class AccountPage {
     await this.openTab('Profile');
     await this.getButton(name).click();
     await this.page.getByRole('dialog').getByRole('button', { name: confirmName, exact: true }).click();
+  }
+
+  async saveExample(title: string) {
+    await this.openTab('Build');
+    await this.getButton(`Open example ${title}`).click();
+    await this.getButton('Save').click();
+    await expect(this.page.getByText('Saved', { exact: true })).toBeVisible();
+    await this.page.goBack();
+  }
+
+  async chooseCircuitAction(title: string, action: string) {
+    await this.openTab('Build');
+    await this.getButton(`More actions for ${title}`).click();
+    await this.getButton(action).click();
+  }
+
+  async renameCircuit(title: string, newTitle: string) {
+    await this.chooseCircuitAction(title, 'Rename');
+    await this.getField('Name').fill(newTitle);
+    await this.getField('Name').press('Enter');
+    await expect(this.getButton(`Open ${newTitle}`)).toBeVisible();
+  }
+
+  async expectCircuitTitles(expectedTitles: string[]) {
+    await this.openTab('Build');
+    for (const title of expectedTitles) await expect(this.getButton(`Open ${title}`)).toBeVisible();
+    await expect(this.getButton(/^More actions for/)).toHaveCount(expectedTitles.length);
+  }
+
+  listStorageKeys(userId: string) {
+    return this.page.evaluate((id) => Object.keys(localStorage).filter((key) => key.includes(id)), userId);
   }
 
   async expectSyncStatus(status: string) {

@@ -51,3 +51,18 @@ export async function openScreen(page: Page, path: string) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await expect(page).toHaveURL(path);
 }
+
+/** Takes all free space in localStorage with the key `filler`. */
+export async function fillStorage(page: Page) {
+  await page.evaluate(() => {
+    let filler = '';
+    for (let length = 2 ** 23; length >= 1; length /= 2) {
+      try {
+        localStorage.setItem('filler', filler + 'x'.repeat(length));
+        filler += 'x'.repeat(length);
+      } catch (error) {
+        if (error.name !== 'QuotaExceededError') throw error;
+      }
+    }
+  });
+}

@@ -29,8 +29,10 @@ export function GuestMergeCard({ shouldMerge, onChange }: GuestMergeCardProps): 
       <IconBadge icon={shouldMerge ? 'upload-cloud' : 'smartphone'} tone={tone} className="bg-card" />
       <View className="flex-1">
         <Text variant="label">{t(shouldMerge ? 'onTitle' : 'offTitle')}</Text>
-        {items.length > 0 && <Text variant="caption">{t(shouldMerge ? 'onMessage' : 'offMessage', { items: items.join(', ') })}</Text>}
-{shouldMerge && draftCount > 0 && <Text variant="caption">{t('draftMessage', { count: draftCount })}</Text>}
+        {items.length > 0 && (
+          <Text variant="caption">{t(shouldMerge ? 'onMessage' : 'offMessage', { items: items.join(', ') })}</Text>
+        )}
+        {shouldMerge && draftCount > 0 && <Text variant="caption">{t('draftMessage', { count: draftCount })}</Text>}
       </View>
       <Switch label={t('switch')} value={shouldMerge} onChange={onChange} />
     </Card>

@@ -1,4 +1,12 @@
-import { Banner, BottomSheet, ConfirmDialog, IconButton, ListGroup, ListRow, Text } from '@blinkbench/mobile/components/ui';
+import {
+  Banner,
+  BottomSheet,
+  ConfirmDialog,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Text,
+} from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { removeStoredAccount } from '@blinkbench/mobile/src/services/stored-accounts.service';
@@ -12,7 +20,10 @@ export function StorageSheet({ onClose, children }: PropsWithChildren<{ onClose:
   const { t } = useTranslation('auth', 'storage');
   const { accounts, reloadAccounts } = useStoredAccounts();
   const [selectedId, setSelectedId] = useState<string>();
-  const rows = accounts.map((account, index) => ({ ...account, label: account.label ?? t('unnamed', { number: index + 1 }) }));
+  const rows = accounts.map((account, index) => ({
+    ...account,
+    label: account.label ?? t('unnamed', { number: index + 1 }),
+  }));
   const selected = rows.find(({ ownerId }) => ownerId === selectedId);
 
   async function removeAccount(ownerId: string): Promise<void> {
@@ -33,7 +44,9 @@ export function StorageSheet({ onClose, children }: PropsWithChildren<{ onClose:
         onConfirm={() => void removeAccount(selected.ownerId).catch(showSaveError)}
         onClose={() => setSelectedId(undefined)}
       >
-        {selected.unsyncedCount > 0 && <Banner tone="danger" message={t('lossWarning', { count: selected.unsyncedCount })} />}
+        {selected.unsyncedCount > 0 && (
+          <Banner tone="danger" message={t('lossWarning', { count: selected.unsyncedCount })} />
+        )}
       </ConfirmDialog>
     );
   }
@@ -49,7 +62,14 @@ export function StorageSheet({ onClose, children }: PropsWithChildren<{ onClose:
               tone={unsyncedCount > 0 ? 'warning' : 'neutral'}
               title={label}
               subtitle={unsyncedCount > 0 ? t('unsynced', { count: unsyncedCount }) : t('synced')}
-              trailing={<IconButton variant="ghost" icon="trash-2" label={t('remove', { label })} onPress={() => setSelectedId(ownerId)} />}
+              trailing={
+                <IconButton
+                  variant="ghost"
+                  icon="trash-2"
+                  label={t('remove', { label })}
+                  onPress={() => setSelectedId(ownerId)}
+                />
+              }
             />
           ))}
         </ListGroup>

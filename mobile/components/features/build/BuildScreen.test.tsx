@@ -1,3 +1,4 @@
+import { LED_CIRCUIT } from '@blinkbench/contracts/testing';
 import { pressControl, renderApp } from '@blinkbench/mobile/testing/render';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -70,4 +71,16 @@ it('reports and keeps a draft that is valid JSON but not a circuit', async () =>
   await openBuildTab();
   expect(await screen.findByText(/1 saved item can't be opened/)).toBeOnTheScreen();
   expect(await AsyncStorage.getItem(key)).toBe(text);
+});
+
+it('keeps a deleted circuit for 30 days', async () => {
+  const getKey = (ageDays: number) => `blinkbench/users/guest/documents/deleted-circuits/${ageDays}`;
+  for (const ageDays of [29, 30]) {
+    const value = { circuitId: 'a', deletedAt: new Date(Date.now() - ageDays * 86_400_000), saved: LED_CIRCUIT };
+    await AsyncStorage.setItem(getKey(ageDays), JSON.stringify({ formatVersion: 1, value }));
+  }
+  await openBuildTab();
+  await pressControl(/Recently deleted/);
+  expect(screen.getAllByText(/ left$/)).toEqual([screen.getByText('Circuit · 1 day left')]);
+  expect(await AsyncStorage.getItem(getKey(30))).toBeNull();
 });

@@ -12,6 +12,7 @@ import { CircuitList } from './CircuitList';
 import { CircuitMenu } from './CircuitMenu';
 import { DraftHero } from './DraftHero';
 import { findUnusedTitleNumber, type ListEntry, type StoredEntry } from './list-entries';
+import { RecentlyDeleted } from './RecentlyDeleted';
 import { useStoredEntries } from './useStoredEntries';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION_AND_EXAMPLES = 740;
@@ -32,8 +33,9 @@ export function BuildScreen(): ReactElement {
     });
 
   function createCircuit(): void {
-    const number = findUnusedTitleNumber([...drafts, ...savedCircuits], (candidate) =>
-      t('defaultTitle', { number: candidate }),
+    const number = findUnusedTitleNumber(
+      [...drafts, ...savedCircuits].map(({ content }) => content.title),
+      (candidate) => t('defaultTitle', { number: candidate }),
     );
     navigation.navigate('Circuit', { screen: 'circuit', circuitId: randomUUID(), number });
   }
@@ -69,6 +71,7 @@ export function BuildScreen(): ReactElement {
         </EmptyState>
       )}
       {latestDraft && <DraftHero entry={latestDraft} onOpen={openEntry} onOpenMenu={setMenuEntry} />}
+      <RecentlyDeleted />
     </View>
   );
 

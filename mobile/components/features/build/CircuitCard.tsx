@@ -43,6 +43,11 @@ export function CircuitCard({ entry, index, onOpen, onOpenMenu }: CircuitCardPro
           <Text variant="caption" numberOfLines={3}>
             {isExample ? t(`examples.${entry.id}.description`) : formatTimeAgo(entry.changedAt)}
           </Text>
+          {!isExample && entry.hasDraft && (
+            <Text variant="caption" className="text-warning-ink">
+              {t('status.changed')}
+            </Text>
+          )}
         </View>
       </Card>
       {!isExample && (

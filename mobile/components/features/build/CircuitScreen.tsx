@@ -1,4 +1,4 @@
-import { appendToTitle, uuidSchema, type CircuitContent } from '@blinkbench/contracts/records';
+import { uuidSchema, type CircuitContent } from '@blinkbench/contracts/records';
 import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
 import { TransferSheet } from '@blinkbench/mobile/components/features/file-transfer';
@@ -9,12 +9,9 @@ import { useRecord } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { flushDeferredWrites } from '@blinkbench/mobile/src/services/deferred-writes';
 import type { RootRouteProps } from '@blinkbench/mobile/src/navigation/routes';
-import { saveDraft } from '@blinkbench/mobile/src/services/drafts.service';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
-import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useFocusEffect } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
@@ -23,6 +20,7 @@ import { openCircuitSession, type CircuitSession } from './circuit-session';
 import { createExampleContent, isExampleId } from './examples';
 import { RenameDialog } from './RenameDialog';
 import { SaveFailureBanner } from './SaveFailureBanner';
+import { useSketchCopy } from './useSketchCopy';
 
 type CircuitScreenProps = RootRouteProps<'Circuit'>;
 
@@ -66,6 +64,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
   // Only navigation inside the app passes `screen`. After a link or a reload there is no tab to return to.
   const [isOpenedByUrl] = useState(params.screen === undefined);
   const record = useRecord('circuits', params.circuitId);
+  const sketchCopy = useSketchCopy((circuitId) => navigation.push('Circuit', { screen: 'code', circuitId }));
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   useFocusEffect(() => () => void flushDraft(session, t));
@@ -74,18 +73,6 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
     if (!(await save())) return;
     const renameAction = { label: t('common:actions.rename'), onPress: () => setIsRenaming(true) };
     showToast({ tone: 'accent', message: t('toasts.saved'), action: record ? undefined : renameAction });
-  }
-
-  async function openSketchCopy(source: string): Promise<void> {
-    const circuitId = randomUUID();
-    const copy: CircuitContent = {
-      ...session.getState().content,
-      title: appendToTitle(title, t('workbench:sketch.copySuffix')),
-      program: { ...session.getState().content.program, source },
-    };
-    await saveDraft(circuitId, copy, undefined);
-    navigation.push('Circuit', { screen: 'code', circuitId });
-    showToast({ tone: 'accent', message: t('workbench:sketch.copied', { title: copy.title }) });
   }
 
   function changeTitle(newTitle: string): void {
@@ -115,7 +102,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
             initialCircuit={initialContent}
             onChange={({ components, wires, program }) => edit({ components, wires, program })}
             onSave={saveAndConfirm}
-            onCopyAsSketch={(source) => void openSketchCopy(source).catch(showSaveError)}
+            onCopyAsSketch={(source) => sketchCopy.copyAsSketch(session.getState().content, source)}
             onRename={() => setIsRenaming(true)}
             onBack={() => (isOpenedByUrl ? navigation.popTo('Tabs', { screen: 'Build' }) : navigation.pop())}
           />
@@ -128,6 +115,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
           onClose={() => setSharedContent(null)}
         />
       )}
+      {sketchCopy.dialog}
       {isRenaming && <RenameDialog title={title} onRename={changeTitle} onClose={() => setIsRenaming(false)} />}
     </>
   );

@@ -2,7 +2,14 @@ import { BottomSheet, Button, ConfirmDialog, IconButton, ListGroup, ListRow } fr
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
 import { useDocuments } from '@blinkbench/mobile/src/hooks/useDocuments';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { countRemainingDays, DELETED_CIRCUITS, eraseDeletions, restoreDeletion, RETENTION_DAYS, type Deletion } from '@blinkbench/mobile/src/services/deleted-circuits.service';
+import {
+  countRemainingDays,
+  DELETED_CIRCUITS,
+  eraseDeletions,
+  restoreDeletion,
+  RETENTION_DAYS,
+  type Deletion,
+} from '@blinkbench/mobile/src/services/deleted-circuits.service';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
@@ -23,7 +30,14 @@ function DeletionRow({ deletion }: { deletion: Deletion }): ReactElement {
       icon={saved ? 'cpu' : 'edit-2'}
       title={title}
       subtitle={`${t(saved ? 'circuit' : 'draft')} · ${t('remainingDays', { count })}`}
-      trailing={<IconButton variant="outline" icon="rotate-ccw" label={t('restore', { title })} onPress={() => void restoreCircuit().catch(showSaveError)} />}
+      trailing={
+        <IconButton
+          variant="outline"
+          icon="rotate-ccw"
+          label={t('restore', { title })}
+          onPress={() => void restoreCircuit().catch(showSaveError)}
+        />
+      }
     />
   );
 }
@@ -34,12 +48,25 @@ function DeletionList({ deletions }: { deletions: Deletion[] }): ReactElement {
   return (
     <>
       <ListGroup>
-        <ListRow icon="trash-2" tone="neutral" title={t('title')} value={String(deletions.length)} onPress={() => setPage('list')} />
+        <ListRow
+          icon="trash-2"
+          tone="neutral"
+          title={t('title')}
+          value={String(deletions.length)}
+          onPress={() => setPage('list')}
+        />
       </ListGroup>
       {page === 'list' && (
-        <BottomSheet isOpen title={t('title')} subtitle={t('retention', { days: RETENTION_DAYS })} onClose={() => setPage(null)}>
+        <BottomSheet
+          isOpen
+          title={t('title')}
+          subtitle={t('retention', { days: RETENTION_DAYS })}
+          onClose={() => setPage(null)}
+        >
           <ListGroup>
-            {deletions.map((deletion) => <DeletionRow key={deletion.id} deletion={deletion} />)}
+            {deletions.map((deletion) => (
+              <DeletionRow key={deletion.id} deletion={deletion} />
+            ))}
           </ListGroup>
           <Button variant="dangerTint" label={t('erase')} onPress={() => setPage('erase')} />
         </BottomSheet>

@@ -88,3 +88,15 @@ it('keeps the draft of a second session as one copy', async () => {
   const draftIds = [...guestPartition.store.getState().documents.keys()].map((path) => path.split('/')[1]);
   expect(draftIds.map((id) => getDocument(DRAFTS, id).content.title).sort()).toEqual(['A2', 'B (copy)']);
 });
+
+it('keeps an empty circuit only once it has been named', async () => {
+  const circuitId = randomUUID();
+  const content = { title: 'Circuit 1', components: [], wires: [], program: { blocks: null, generatedC: '' } };
+  const { edit } = openCircuitSession(circuitId, () => content).getState();
+  edit({ wires: [] });
+  await flushDeferredWrites();
+  expect(getDocument(DRAFTS, circuitId)).toBeUndefined();
+  edit({ title: 'Robot' });
+  await flushDeferredWrites();
+  expect(getDocument(DRAFTS, circuitId).content.title).toBe('Robot');
+});

@@ -41,7 +41,7 @@ export function useSketchCopy(onOpen: (circuitId: string) => void): SketchCopy {
   }
 
   function copyAsSketch(content: CircuitContent, source: string): void {
-    const sketch = { ...content, program: { blocks: null, generatedC: '', source } };
+    const sketch = { ...content, program: { ...content.program, source } };
     const title = formatTitle(sketch, findCopyNumber(sketch) - 1);
     const copyId = [...listCircuitTitles()].find(([, candidate]) => candidate === title)?.[0];
     if (copyId === undefined) createCopy(sketch);
@@ -49,7 +49,13 @@ export function useSketchCopy(onOpen: (circuitId: string) => void): SketchCopy {
   }
 
   const dialog = prompt && (
-    <Dialog isOpen icon="code" title={t('sketchCopy.title')} message={t('sketchCopy.message', { title: prompt.title })} onClose={() => setPrompt(undefined)}>
+    <Dialog
+      isOpen
+      icon="code"
+      title={t('sketchCopy.title')}
+      message={t('sketchCopy.message', { title: prompt.title })}
+      onClose={() => setPrompt(undefined)}
+    >
       <View className="gap-2">
         <Button label={t('sketchCopy.open')} onPress={() => openCopy(prompt.copyId, prompt.title)} />
         <Button variant="secondary" label={t('sketchCopy.create')} onPress={() => createCopy(prompt.sketch)} />

@@ -24,11 +24,16 @@ export function useStoredEntries(): StoredEntries {
       })),
       'newest',
     ),
-    savedCircuits: circuits.map((circuit) => ({
-      kind: 'saved',
-      id: circuit.id,
-      content: circuit,
-      changedAt: circuit.updatedAt,
-    })),
+    savedCircuits: circuits.map((circuit) => {
+      const draft = drafts.find(({ id }) => id === circuit.id)?.value;
+      const { id, updatedAt } = circuit;
+      return {
+        kind: 'saved',
+        id,
+        content: draft?.content ?? circuit,
+        changedAt: updatedAt,
+        hasDraft: draft !== undefined,
+      };
+    }),
   };
 }

@@ -47,7 +47,9 @@ export function useCompetition(): Competition {
   const expiredStartedAt = attempt && !attempt.isFinished && !isRunning ? attempt.startedAt : undefined;
   useEffect(() => {
     if (expiredStartedAt === undefined) return;
-    editDocument(ATTEMPTS, LATEST_ATTEMPT_ID, (latest) => latest?.startedAt === expiredStartedAt ? { ...latest, isFinished: true } : latest);
+    editDocument(ATTEMPTS, LATEST_ATTEMPT_ID, (latest) =>
+      latest?.startedAt === expiredStartedAt ? { ...latest, isFinished: true } : latest,
+    );
   }, [expiredStartedAt]);
 
   return {

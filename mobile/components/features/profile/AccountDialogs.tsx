@@ -36,7 +36,10 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       onClose={onClose}
     >
       <ListGroup>
-        <ListRow title={t('removeData')} trailing={<Switch label={t('removeData')} value={shouldRemoveData} onChange={setShouldRemoveData} />} />
+        <ListRow
+          title={t('removeData')}
+          trailing={<Switch label={t('removeData')} value={shouldRemoveData} onChange={setShouldRemoveData} />}
+        />
       </ListGroup>
     </ConfirmDialog>
   );

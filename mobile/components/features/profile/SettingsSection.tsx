@@ -59,8 +59,10 @@ export function SettingsSection(): ReactElement {
       <LanguageSheet isOpen={openModal === 'language'} onClose={closeModal} />
       <ThemeSheet isOpen={openModal === 'theme'} onClose={closeModal} />
       {openModal === 'storage' && (
-<StorageSheet onClose={closeModal}><Banner tone="neutral" message={t(isSignedIn ? 'storageTips.account' : 'storageTips.guest')} /></StorageSheet>
-)}
+        <StorageSheet onClose={closeModal}>
+          <Banner tone="neutral" message={t(isSignedIn ? 'storageTips.account' : 'storageTips.guest')} />
+        </StorageSheet>
+      )}
       <ConfirmDialog
         isOpen={openModal === 'clearGuest'}
         icon="x-circle"

@@ -56,7 +56,10 @@ it('counts each lesson, level and challenge once, at its best result', () => {
 
 it('counts a passed competition task apart from the challenges, as Play does', () => {
   const records = { progress, submissions: submissions.map((submission) => ({ ...submission, passed: true })) };
-  expect(computeAchievements(records, { courses, challenges }).totals).toMatchObject({ challenges: 1, competitionChallenges: 1 });
+  expect(computeAchievements(records, { courses, challenges }).totals).toMatchObject({
+    challenges: 1,
+    competitionChallenges: 1,
+  });
 });
 
 it('writes the progress report as plain text', async () => {

@@ -10,7 +10,13 @@ export function StoredAccountsButton(): ReactElement {
   return (
     <>
       {accounts.length > 0 && (
-        <Button variant="ghost" size="sm" icon="hard-drive" label={t('storedAccounts')} onPress={() => setIsSheetOpen(true)} />
+        <Button
+          variant="ghost"
+          size="sm"
+          icon="hard-drive"
+          label={t('storedAccounts')}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && <StorageSheet onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -1,5 +1,12 @@
 import { RECORD_WRITE_METHODS, createPageSchema, type RecordPage } from '@blinkbench/contracts/api';
-import { timestampSchema, uuidSchema, versionFieldsSchema, workSchema, type RecordKind, type VersionedRecord } from '@blinkbench/contracts/records';
+import {
+  timestampSchema,
+  uuidSchema,
+  versionFieldsSchema,
+  workSchema,
+  type RecordKind,
+  type VersionedRecord,
+} from '@blinkbench/contracts/records';
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
@@ -20,7 +27,11 @@ export async function pullRecords(
 }
 
 /** Returns the version that won. */
-export async function pushRecord(client: AxiosInstance, kind: RecordKind, record: VersionedRecord): Promise<VersionedRecord> {
+export async function pushRecord(
+  client: AxiosInstance,
+  kind: RecordKind,
+  record: VersionedRecord,
+): Promise<VersionedRecord> {
   const response = await client.request({ method: RECORD_WRITE_METHODS[kind], url: `/${kind}`, data: record });
   return remoteRecordSchema.parse(response.data);
 }

@@ -62,7 +62,12 @@ export function applyStoredValues(state: PartitionState, values: StoredValue[]):
   }
 
   function updateEntries<Kind extends RecordKind>(kind: Kind): ReadonlyMap<string, RecordEntry<Kind>> {
-    return updateSection(getEntrySection(kind), state.entries[kind], (id, text) => parseEntry(kind, id, text), kind === 'work' ? isWorkPath : undefined);
+    return updateSection(
+      getEntrySection(kind),
+      state.entries[kind],
+      (id, text) => parseEntry(kind, id, text),
+      kind === 'work' ? isWorkPath : undefined,
+    );
   }
 
   return {

@@ -13,8 +13,22 @@ import {
   type WorkingCopy,
 } from './partition-state';
 import { SaveError } from './save-error';
-import { formatStorageKey, getEntrySection, getPartitionPrefix, parseStorageKey, type StorageAddress } from './storage-keys';
-import { extractDocumentText, getLiveRecord, parseDocument, parseEntry, serializeEntry, type Entry, type RecordEntry } from './stored-formats';
+import {
+  formatStorageKey,
+  getEntrySection,
+  getPartitionPrefix,
+  parseStorageKey,
+  type StorageAddress,
+} from './storage-keys';
+import {
+  extractDocumentText,
+  getLiveRecord,
+  parseDocument,
+  parseEntry,
+  serializeEntry,
+  type Entry,
+  type RecordEntry,
+} from './stored-formats';
 import { isWorkPath } from './work-rules';
 
 type KeyValueStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'getItem' | 'multiGet' | 'multiRemove' | 'setItem'>;
@@ -52,17 +66,22 @@ export class Partition {
     },
     writeEntry: async (kind, id, entry) => {
       const address = { section: getEntrySection(kind), id };
-      await this.backUpUnreadableValue(address, (text) => parseEntry(kind, id, text) !== undefined);
-      await this.writeText(address, entry && serializeEntry(entry));
+      const text = entry && serializeEntry(entry);
+      await this.backUpUnreadableValue(
+        address,
+        (oldText) => oldText === text || parseEntry(kind, id, oldText) !== undefined,
+      );
+      await this.writeText(address, text);
     },
     writeDocument: async (schema, id, text) => {
-      await this.backUpUnreadableValue(
-        { section: 'documents', id },
-        (storedText) => {
-          const oldText = extractDocumentText(id, storedText);
-          return oldText === null || oldText === this.lastDocumentText || parseCachedDocument(schema, id, oldText) !== undefined;
-        },
-      );
+      await this.backUpUnreadableValue({ section: 'documents', id }, (storedText) => {
+        const oldText = extractDocumentText(id, storedText);
+        return (
+          oldText === null ||
+          oldText === this.lastDocumentText ||
+          parseCachedDocument(schema, id, oldText) !== undefined
+        );
+      });
       await (isWorkPath(id) ? this.writeWork(id, text) : this.writeText({ section: 'documents', id }, text));
       this.lastDocumentText = text;
     },

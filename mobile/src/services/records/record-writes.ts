@@ -47,11 +47,7 @@ export function hasSameContent(circuit: CircuitContent, other: CircuitContent): 
   return isDeepEqual(getCircuitContent(circuit), getCircuitContent(other));
 }
 
-async function writeConflictCopy(
-  context: WriteContext,
-  transaction: Transaction,
-  circuit: Circuit,
-): Promise<void> {
+async function writeConflictCopy(context: WriteContext, transaction: Transaction, circuit: Circuit): Promise<void> {
   const copy: Circuit = {
     ...getCircuitContent(circuit),
     deleted: false,

@@ -18,7 +18,13 @@ describe('local records', () => {
     const [writerId] = Object.keys(circuit.versionVector);
     expect(JSON.parse(storage.values.get(`blinkbench/users/user/circuits/${circuit.id}`) ?? '')).toEqual({
       formatVersion: 1,
-      record: { ...LED_CIRCUIT, id: circuit.id, updatedAt: circuit.updatedAt, deleted: false, versionVector: { [writerId]: circuit.updatedAt } },
+      record: {
+        ...LED_CIRCUIT,
+        id: circuit.id,
+        updatedAt: circuit.updatedAt,
+        deleted: false,
+        versionVector: { [writerId]: circuit.updatedAt },
+      },
       sync: { status: 'pending' },
       writerId,
     });

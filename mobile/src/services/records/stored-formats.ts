@@ -35,7 +35,12 @@ export interface Entry<Value extends RecordHeader = RecordHeader> {
 export type RecordEntry<Kind extends RecordKind> = Entry<RecordByKind[Kind] | Tombstone>;
 
 const formatVersionSchema = z.literal(STORAGE_FORMAT_VERSION);
-const entrySchema = z.object({ formatVersion: formatVersionSchema, record: z.looseObject({}), sync: syncStateSchema, writerId: z.string().optional() });
+const entrySchema = z.object({
+  formatVersion: formatVersionSchema,
+  record: z.looseObject({}),
+  sync: syncStateSchema,
+  writerId: z.string().optional(),
+});
 const documentSchema = z.object({ formatVersion: formatVersionSchema, value: z.unknown() });
 
 export function serializeEntry({ record, sync, writerId }: Entry): string {
@@ -65,7 +70,11 @@ function convertDocumentToEntry(id: string, json: unknown): z.infer<typeof entry
 }
 
 /** Returns undefined if `text` is corrupt or was written in a newer format. */
-export function parseEntry<Kind extends RecordKind>(kind: Kind, id: string, text: string): RecordEntry<Kind> | undefined {
+export function parseEntry<Kind extends RecordKind>(
+  kind: Kind,
+  id: string,
+  text: string,
+): RecordEntry<Kind> | undefined {
   const json = parseJson(text);
   const entry = entrySchema.safeParse(json).data ?? convertDocumentToEntry(id, json);
   const record = entry && parseRecord(kind, entry.record);

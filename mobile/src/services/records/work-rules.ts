@@ -13,7 +13,8 @@ const RANKERS_BY_COLLECTION: Partial<Record<string, (fields: Record<string, unkn
     (optionIndex ?? source ?? circuit) === undefined ? 0 : 1 + Number(isPassed === true),
   'challenge-work': ({ circuit }) => Number(circuit !== undefined),
   'game-programs': () => 0,
-  'competition-attempts': ({ startedAt, isFinished }) => 2 * Date.parse(String(startedAt)) + Number(isFinished === true),
+  'competition-attempts': ({ startedAt, isFinished }) =>
+    2 * Date.parse(String(startedAt)) + Number(isFinished === true),
 };
 
 function getCollectionName(path: string): string {

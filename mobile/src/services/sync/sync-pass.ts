@@ -47,7 +47,9 @@ export async function runSyncPass(context: SyncContext, kinds: readonly RecordKi
       listEntries(context, kind, 'pending').some(hasUnknownBase) &&
       (await pullKind(context, kind).catch(deferSaveError)) !== undefined;
     for (const { record } of listEntries(context, kind, 'pending')) {
-      const entry = await context.partition.runTransaction((transaction) => transaction.readEntry(kind, getRecordId(record)));
+      const entry = await context.partition.runTransaction((transaction) =>
+        transaction.readEntry(kind, getRecordId(record)),
+      );
       if (entry?.sync.status !== 'pending') continue;
       const sent = hasUnknownBase(entry) && !isBaseVerified ? createRootEntry(entry.record) : entry;
       await pushVersion(context, kind, sent.record).catch(deferSaveError);
@@ -79,9 +81,13 @@ async function pullAndVerifyKind(context: SyncContext, kind: RecordKind): Promis
   const expectedDifference = context.checksumDifferences.get(kind) ?? 0;
   if (checksumDifference === expectedDifference || listEntries(context, kind, 'pending').length > 0) return;
 
-  await context.partition.runTransaction((transaction) => transaction.writeText({ section: 'cursors', id: kind }, null));
+  await context.partition.runTransaction((transaction) =>
+    transaction.writeText({ section: 'cursors', id: kind }, null),
+  );
   const { pulledIds } = await pullKind(context, kind);
-  const missingEntries = listEntries(context, kind, 'synced').filter(({ record }) => !pulledIds.has(getRecordId(record)));
+  const missingEntries = listEntries(context, kind, 'synced').filter(
+    ({ record }) => !pulledIds.has(getRecordId(record)),
+  );
   for (const { record } of [...missingEntries, ...listEntries(context, kind, 'pending')]) {
     await pushVersion(context, kind, record);
   }
@@ -118,7 +124,8 @@ async function pushVersion(context: SyncContext, kind: RecordKind, sent: Version
     throw error;
   });
   // The conflict copy of a losing version is fetched before the winner replaces that version.
-  if (!(outcome instanceof RequestError) && getVersionKey(outcome) !== getVersionKey(sent)) await pullKind(context, kind);
+  if (!(outcome instanceof RequestError) && getVersionKey(outcome) !== getVersionKey(sent))
+    await pullKind(context, kind);
   await context.partition.runTransaction(async (transaction) => {
     // The record may have been edited or removed while the request was in flight.
     const current = await transaction.readEntry(kind, id);

@@ -27,7 +27,9 @@ export const RECORD_WRITE_METHODS = {
 const transferredCircuitSchema = z.looseObject({
   id: uuidSchema,
   title: circuitTitleSchema,
-  components: z.array(z.looseObject({ type: z.string(), props: z.looseObject({}).default({}) })).max(MAX_COMPONENT_COUNT),
+  components: z
+    .array(z.looseObject({ type: z.string(), props: z.looseObject({}).default({}) }))
+    .max(MAX_COMPONENT_COUNT),
   wires: z.array(z.looseObject({})),
   program: z.looseObject({ blocks: z.unknown().default(null), generatedC: z.string().default('') }),
   updatedAt: timestampSchema,
@@ -96,5 +98,10 @@ export interface RecordPage<Value> {
 }
 
 export function createPageSchema<Value>(recordSchema: z.ZodType<Value>): z.ZodType<RecordPage<Value>> {
-  return z.object({ records: z.array(recordSchema), cursor: z.string(), hasMore: z.boolean(), checksum: z.int().optional() });
+  return z.object({
+    records: z.array(recordSchema),
+    cursor: z.string(),
+    hasMore: z.boolean(),
+    checksum: z.int().optional(),
+  });
 }

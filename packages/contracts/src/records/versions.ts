@@ -37,13 +37,18 @@ export function hasKnownBase(record: VersionedRecord): boolean {
 }
 
 function getVersionVector(record: VersionedRecord): VersionVector {
-  return { ...record.versionVector, ...(!hasKnownBase(record) && { [ANONYMOUS_WRITER_ID]: getRecordTimestamp(record) }) };
+  return {
+    ...record.versionVector,
+    ...(!hasKnownBase(record) && { [ANONYMOUS_WRITER_ID]: getRecordTimestamp(record) }),
+  };
 }
 
 /** Returns whether `other` is the same version as `record`, or one that `record` supersedes. */
 export function includesVersion(record: VersionedRecord, other: VersionedRecord): boolean {
   const vector = getVersionVector(record);
-  return Object.entries(getVersionVector(other)).every(([writerId, timestamp]) => timestamp <= (vector[writerId] ?? ''));
+  return Object.entries(getVersionVector(other)).every(
+    ([writerId, timestamp]) => timestamp <= (vector[writerId] ?? ''),
+  );
 }
 
 /** Past `MAX_WRITER_COUNT` the oldest writers are dropped, which can cause a redundant copy but no loss. */

@@ -46,5 +46,10 @@ export const RECORD_BUILDERS = {
     ...fields,
   }),
   layouts: (fields = {}) => ({ id: randomUUID(), name: 'Car', bindings: { up: 'F' }, ...fields }),
-  work: (fields = {}) => ({ id: `lesson-work/${randomUUID()}.quiz`, value: { optionIndex: 1 }, updatedAt: createTestTimestamp(), ...fields }),
+  work: (fields = {}) => ({
+    id: `lesson-work/${randomUUID()}.quiz`,
+    value: { optionIndex: 1 },
+    updatedAt: createTestTimestamp(),
+    ...fields,
+  }),
 };
