@@ -53,8 +53,9 @@ it('syncs the pending edits and the work of a 0.2.0 device whole, with a copy on
       'Edited offline',
       'Unchanged',
     ]);
-    for (const circuit of device.listRecords('circuits'))
+    for (const circuit of device.listRecords('circuits')) {
       expect(circuit).toMatchObject({ ...LED_CIRCUIT, title: circuit.title });
+    }
     expect(device.listRecords('layouts')).toMatchObject([{ bindings: { up: 'GO' } }]);
     expect(device.listRecords('progress')).toMatchObject([{ stepIndex: 5 }]);
     expect(device.listRecords('submissions')).toMatchObject([{ score: 100 }]);

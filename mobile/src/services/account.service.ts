@@ -50,8 +50,9 @@ export async function deleteAccount(adapters: SessionAdapters): Promise<void> {
   const { partition } = useSessionStore.getState();
   await requestAccountDeletion(getApiClient()).catch((error: unknown) => {
     // The 401 has closed the dialog that would show this error.
-    if (error instanceof RequestError && error.reason === 'unauthorized')
+    if (error instanceof RequestError && error.reason === 'unauthorized') {
       useSessionStore.setState({ endReason: 'deletionRefused' });
+    }
     throw error;
   });
   await partition.destroy();

@@ -183,8 +183,9 @@ describe('work', () => {
       await writeDocument(getReference(phone, path + index), older);
       await writeDocument(getReference(laptop, path + index), newer);
       await syncInOrder(...order, ...order, ...order);
-      for (const device of order)
+      for (const device of order) {
         expect(readDocument(getReference(device, path + index))).toEqual([older, newer][expectedIndex]);
+      }
     }
   });
 

@@ -17,9 +17,9 @@ export function mergeGuestData(context: WriteContext, guestPartition: Partition)
         for (const [id, entry] of entries[kind]) {
           const { record } = entry;
           if ('lessonId' in record) await mergeProgress(context, account, record);
-          else if (!(await account.readEntry(kind, id)))
+          else if (!(await account.readEntry(kind, id))) {
             await account.writeEntry(kind, id, { ...entry, sync: PENDING });
-          else if ('value' in record) await mergeWork(context, account, record);
+          } else if ('value' in record) await mergeWork(context, account, record);
           await guest.writeEntry(kind, id, null);
         }
       }

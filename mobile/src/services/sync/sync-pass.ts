@@ -124,8 +124,9 @@ async function pushVersion(context: SyncContext, kind: RecordKind, sent: Version
     throw error;
   });
   // The conflict copy of a losing version is fetched before the winner replaces that version.
-  if (!(outcome instanceof RequestError) && getVersionKey(outcome) !== getVersionKey(sent))
+  if (!(outcome instanceof RequestError) && getVersionKey(outcome) !== getVersionKey(sent)) {
     await pullKind(context, kind);
+  }
   await context.partition.runTransaction(async (transaction) => {
     // The record may have been edited or removed while the request was in flight.
     const current = await transaction.readEntry(kind, id);
