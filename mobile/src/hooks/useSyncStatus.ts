@@ -1,6 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { listEntriesByStatus, type KindedEntry } from '@blinkbench/mobile/src/services/records/record-reads';
 import type { SyncPhase } from '@blinkbench/mobile/src/services/sync/sync-scheduler';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { useSyncStore } from '@blinkbench/mobile/src/stores/sync.store';
 import { usePartitionState } from './useRecords';
 
@@ -14,10 +15,12 @@ interface SyncStatus {
 }
 
 export function useSyncStatus(): SyncStatus {
-  const phase = useSyncStore((state) => state.phase);
+  const ownerId = useSessionStore((session) => session.partition.ownerId);
+  const unwrittenCount = useSyncStore((state) => state.unwrittenKeys.filter((key) => key.startsWith(ownerId)).length);
+  const phase = useSyncStore((state) => (unwrittenCount > 0 ? 'storageFull' : state.phase));
   const entries = usePartitionState(useShallow((state) => state.entries));
   const unreadableCount = usePartitionState((state) => state.unreadablePaths.size);
-  const pendingCount = listEntriesByStatus(entries, 'pending').length;
+  const pendingCount = listEntriesByStatus(entries, 'pending').length + unwrittenCount;
   const failedEntries = listEntriesByStatus(entries, 'failed');
   const summary = phase === 'idle' ? summarizeQueue(pendingCount, failedEntries.length) : phase;
   return { summary, pendingCount, failedEntries, unreadableCount };

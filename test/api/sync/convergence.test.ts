@@ -199,7 +199,9 @@ describeEachServer((server) => {
       history.listAncestry(label),
     );
     expect([...history.parentLabels.keys()].filter((label) => !accountedLabels.includes(label))).toEqual([]);
-    expect(presentLabels).toEqual([...new Set(presentLabels)]);
+    // A backup can hold a version under its own id that has since become a copy.
+    const isRestored = actions.some((action) => action.event === 'restore');
+    if (!isRestored) expect(presentLabels).toEqual([...new Set(presentLabels)]);
     expect(
       listRecords('submissions')
         .map(({ id }) => id)

@@ -43,9 +43,9 @@ export function CircuitCard({ entry, index, onOpen, onOpenMenu }: CircuitCardPro
           <Text variant="caption" numberOfLines={3}>
             {isExample ? t(`examples.${entry.id}.description`) : formatTimeAgo(entry.changedAt)}
           </Text>
-          {!isExample && entry.hasDraft && (
+          {!isExample && (entry.hasDraft || entry.isConflictCopy) && (
             <Text variant="caption" className="text-warning-ink">
-              {t('status.changed')}
+              {t(entry.hasDraft ? 'status.changed' : 'status.conflictCopy')}
             </Text>
           )}
         </View>

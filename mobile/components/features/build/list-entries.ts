@@ -11,6 +11,7 @@ export interface StoredEntry {
   changedAt: string;
   /** Whether a saved circuit has unsaved changes. */
   hasDraft?: boolean;
+  isConflictCopy?: boolean;
 }
 
 export type ListEntry = StoredEntry | { kind: 'example'; id: string; content: Omit<CircuitContent, 'program'> };

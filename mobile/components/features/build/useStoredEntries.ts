@@ -32,7 +32,7 @@ export function useStoredEntries(): StoredEntries {
         id,
         content: draft?.content ?? circuit,
         changedAt: updatedAt,
-        hasDraft: draft !== undefined,
+        hasDraft: draft !== undefined, isConflictCopy: 'conflictOf' in circuit,
       };
     }),
   };
