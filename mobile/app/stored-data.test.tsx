@@ -93,7 +93,7 @@ describe('the device storage of 0.1.0', () => {
       get: jest.fn(async (_path, { params }) => ({ data: { records: [], hasMore: false, ...params } })),
       request: jest.fn(async ({ data }) => ({ data })),
     };
-    await runSyncPass({ ...createWriteContext(), apiClient });
+    await runSyncPass({ ...createWriteContext(), apiClient, checksumDifferences: new Map() });
 
     for (const [kind, { value: cursor }] of listStoredValues(user.id, 'cursors')) {
       expect(apiClient.get).toHaveBeenCalledWith(`/${kind}`, { params: { cursor, include: 'versions' } });

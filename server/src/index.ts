@@ -5,4 +5,3 @@ export { CommandError, getErrorCode } from './core/errors';
 export { migrateDatabase, runWithDatabase } from './db/database';
 export { createUser } from './services/account.service';
 export { publishContent } from './services/content.service';
-export { omitTombstoneVector, resolveWrite } from './services/write-resolution';

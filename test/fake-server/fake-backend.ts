@@ -25,7 +25,7 @@ import {
   type User,
   type VersionedRecord,
 } from '@blinkbench/contracts/records';
-import { omitTombstoneVector, resolveWrite } from '@blinkbench/server';
+import { omitTombstoneVector, resolveWrite } from '../../server/src/services/write-resolution';
 
 /** Small, so that most tests cross a page boundary. */
 const PAGE_SIZE = 5;

@@ -32,7 +32,8 @@ export function useStoredEntries(): StoredEntries {
         id,
         content: draft?.content ?? circuit,
         changedAt: updatedAt,
-        hasDraft: draft !== undefined, isConflictCopy: 'conflictOf' in circuit,
+        hasDraft: draft !== undefined,
+        isConflictCopy: 'conflictOf' in circuit,
       };
     }),
   };
