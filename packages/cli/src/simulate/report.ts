@@ -28,6 +28,19 @@ function formatVoltages(voltages: SimulationResult['voltages']): string[] {
   return formatEntries(pinIdsByVoltage, (pinIds) => pinIds.join(' '));
 }
 
+/** Lists the outputs that `currentsMa` and `servoAngles` do not give. A display gets one line for each of its rows. */
+function formatPartOutputs({ parts, servoAngles }: SimulationResult): string[] {
+  return Object.entries(parts)
+    .filter(([id, outputs]) => !(id in servoAngles || 'currentMa' in outputs))
+    .flatMap(([id, outputs]) =>
+      Object.entries(outputs).flatMap(([name, value]) =>
+        Array.isArray(value) && typeof value[0] !== 'number'
+          ? [`${id} ${name}:`, ...value.map((row) => `  ${JSON.stringify(row)}`)]
+          : `${id} ${name}: ${JSON.stringify(value)}`,
+      ),
+    );
+}
+
 function formatHeadline({ file, status, exitCode, simulatedMs, wallMs, compileMs }: SimulationResult): string {
   if (status === 'blocked') return `${file}: blocked`;
   const duration = simulatedMs > 0 ? ` after ${simulatedMs} ms` : '';
@@ -47,6 +60,7 @@ export function formatReport(result: SimulationResult): string {
     Parts: [
       ...formatEntries(result.currentsMa, (currentMa) => `${currentMa.toFixed(3)} mA`),
       ...formatEntries(result.servoAngles, (angleDegrees) => `${angleDegrees}°`),
+      ...formatPartOutputs(result),
     ],
     Voltages: formatVoltages(result.voltages),
   };

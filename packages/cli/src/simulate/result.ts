@@ -19,6 +19,8 @@ export interface SimulationResult {
   voltages: Record<string, number | null>;
   currentsMa: Record<string, number>;
   servoAngles: Record<string, number>;
+  /** By component id, then by output name. */
+  parts: Record<string, Record<string, unknown>>;
   simulatedMs: number;
   wallMs: number;
   compileMs: number;
@@ -38,6 +40,7 @@ export function createResult(file: string, { status, diagnostics, ...measurement
     voltages: {},
     currentsMa: {},
     servoAngles: {},
+    parts: {},
     simulatedMs: 0,
     wallMs: 0,
     compileMs: 0,

@@ -1,4 +1,11 @@
-import { createPinId, getPartDefinition, type Schematic } from '@blinkbench/engine/circuit';
+import {
+  createPinId,
+  getPartDefinition,
+  readStateValue,
+  type PartState,
+  type PartType,
+  type Schematic,
+} from '@blinkbench/engine/circuit';
 import {
   createTraceRecorder,
   MAX_PWM_DUTY,
@@ -59,10 +66,27 @@ function summarizePins({ pinLevels, pinWaveforms }: Trace): PinSummary {
   return summary;
 }
 
-type PartSummary = Pick<SimulationResult, 'voltages' | 'currentsMa' | 'servoAngles'>;
+type PartSummary = Pick<SimulationResult, 'voltages' | 'currentsMa' | 'servoAngles' | 'parts'>;
+
+function roundOutput(value: unknown): unknown {
+  if (Array.isArray(value)) return value.map(roundOutput);
+  return typeof value === 'number' ? roundToDecimals(value, 4) : value;
+}
+
+function listOutputs(state: PartState): [name: string, value: unknown][] {
+  return Object.entries(getPartDefinition(state.type).outputs)
+    .filter(([, { isDetail }]) => !isDetail)
+    .map(([name]) => [name, roundOutput(readStateValue(state, name))]);
+}
+
+/** Whether the part is one resistance or one diode between two legs. */
+function hasSingleCurrent(type: PartType): boolean {
+  const { pins, elements } = getPartDefinition(type);
+  return Object.keys(pins).length === 2 && ['resistor', 'led', 'diode'].includes(elements[0].kind);
+}
 
 function summarizeParts(simulation: Simulation, { components }: Schematic): PartSummary {
-  const summary: PartSummary = { voltages: {}, currentsMa: {}, servoAngles: {} };
+  const summary: PartSummary = { voltages: {}, currentsMa: {}, servoAngles: {}, parts: {} };
   const { parts } = simulation.getFrame();
   for (const { id, type } of components) {
     for (const pinName of Object.keys(getPartDefinition(type).pins)) {
@@ -72,8 +96,11 @@ function summarizeParts(simulation: Simulation, { components }: Schematic): Part
     }
     const state = parts[id];
     if (state?.type === 'servo') summary.servoAngles[id] = state.angleDegrees;
-    if (type !== 'led' && type !== 'resistor') continue;
-    const { currentMa } = state?.type === 'led' ? state : simulation.probe({ kind: 'component', componentId: id });
+    const outputs = state ? listOutputs(state) : [];
+    if (outputs.length > 0) summary.parts[id] = Object.fromEntries(outputs);
+    if (!hasSingleCurrent(type)) continue;
+    const { currentMa } =
+      state && 'currentMa' in state ? state : simulation.probe({ kind: 'component', componentId: id });
     summary.currentsMa[id] = roundToDecimals(currentMa ?? 0, 4);
   }
   return summary;

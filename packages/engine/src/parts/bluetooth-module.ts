@@ -19,4 +19,11 @@ export const BLUETOOTH_MODULE = definePart({
     // A UART line idles high.
     { kind: 'output', fromPin: 'vcc', toPin: 'tx', getVoltage: ({ supplyVoltage }) => supplyVoltage },
   ],
+  createBehavior(part) {
+    const link = part.connectSerial();
+    return {
+      handleEvent: (line) => link.sendText(String(line).replace(/\n?$/, '\n')),
+      getOutputs: () => ({ isLinked: part.isPowered() && link.isLinked() }),
+    };
+  },
 });

@@ -1,17 +1,58 @@
-import { getLcdAnchors, LCD_OUTPUTS, LCD_PANELS, LCD_SIZE_PROP } from './common/lcd-panel';
+import { clampNumber } from '../utilities';
+import { watchEdges } from './common/edges';
+import { createFlickerFilter } from './common/flicker-filter';
+import { Hd44780 } from './common/hd44780';
+import { getLcdAnchors, LCD_OUTPUTS, LCD_PANELS, LCD_SIZE_PROP, type LcdSize } from './common/lcd-panel';
 import {
   assignToAll,
   createLoad,
   createPinRow,
   definePart,
   LED_FORWARD_VOLTAGE,
+  LED_ON_CURRENT_MA,
   listNumberedNames,
   type OutputElement,
+  type OutputValues,
+  type PartBehavior,
+  type PartContext,
 } from './definition';
 
 const DATA_PINS = listNumberedNames('d', 0, 7);
 /** Set in the levels while the controller drives the data pins with the low byte. */
 const READ_LEVEL = 0x100;
+
+/** The range of VDD minus V0 over which the dots go from invisible to full contrast. */
+const MIN_DRIVE_VOLTAGE = 1.75;
+const FULL_DRIVE_VOLTAGE = 4;
+const BACKLIGHT_ELEMENT_INDEX = 1;
+
+function createParallelInterface(part: PartContext<{ size: LcdSize }>): PartBehavior<OutputValues<typeof LCD_OUTPUTS>> {
+  const controller = new Hd44780(part);
+  const [vdd, v0, rs, rw, ...dataPins] = ['vdd', 'v0', 'rs', 'rw', ...DATA_PINS].map((name) => part.getPin(name));
+  const backlight = createFlickerFilter(part);
+  part.watchLed(BACKLIGHT_ELEMENT_INDEX, backlight.setCurrent);
+  part.watchPins(['vdd', 'v0'], () => part.publishOutputs());
+  watchEdges(part, 'e', (isHigh) => {
+    // The controller has pull-ups on RS, RW and the data pins, so an open one is high.
+    const isData = !rs.isLow();
+    const isRead = !rw.isLow();
+    part.setLevels(isHigh && isRead ? READ_LEVEL | controller.readBus(isData) : 0);
+    if (isHigh) return;
+    let busValue = 0;
+    for (let bit = 0; bit < dataPins.length; bit++) if (!dataPins[bit].isLow()) busValue |= 1 << bit;
+    controller.strobeBus(isData, isRead, busValue);
+  });
+  return {
+    getOutputs(isInstant) {
+      const driveVoltage = (part.isPowered() && vdd.getVoltage() - v0.getVoltage()) || 0;
+      return {
+        ...controller.getOutputs(),
+        isBacklightOn: backlight.getCurrentMa(isInstant) >= LED_ON_CURRENT_MA,
+        contrast: clampNumber((driveVoltage - MIN_DRIVE_VOLTAGE) / (FULL_DRIVE_VOLTAGE - MIN_DRIVE_VOLTAGE), 0, 1),
+      };
+    },
+  };
+}
 
 /** An HD44780 module with its parallel interface. */
 export const CHARACTER_LCD = definePart({
@@ -58,4 +99,5 @@ export const CHARACTER_LCD = definePart({
     a: { to: 'supply' },
     k: { to: 'ground' },
   },
+  createBehavior: createParallelInterface,
 });

@@ -1,9 +1,89 @@
-import { COMMON_PROP, createDigitLeds, getLedPinRoles, SEGMENT_NAMES } from './common/led-arrays';
-import { assignToAll, createAnchors, createPinRow, definePart, listNumberedNames } from './definition';
+import { getLedBrightness } from './common/flicker-filter';
+import { COMMON_PROP, createDigitLeds, getDigitMasks, getLedPinRoles, SEGMENT_NAMES } from './common/led-arrays';
+import {
+  assignToAll,
+  createAnchors,
+  createPinRow,
+  definePart,
+  LED_ON_CURRENT_MA,
+  listNumberedNames,
+  type PartBehavior,
+  type PartContext,
+} from './definition';
 
 const DIGIT_PINS = listNumberedNames('d', 1, 4);
 /** Eight segments then draw 35 mA from a digit's pin, which is within its limit. */
 const SERIES_OHMS = 680;
+
+const LED_COUNT = DIGIT_PINS.length * SEGMENT_NAMES.length;
+const INTERVAL_US = 5000;
+const WINDOW_INTERVAL_COUNT = 8;
+/** 2% of the 40 ms window. */
+const MIN_LIT_US = 0.02 * WINDOW_INTERVAL_COUNT * INTERVAL_US;
+
+interface Interval {
+  /** By LED, how long it conducted. */
+  litUs: readonly number[];
+  peakMa: number;
+}
+
+/** Persistence of vision: a segment looks lit if it conducted for long enough in a sliding window of intervals. */
+function createPersistence(part: PartContext): PartBehavior<{ digits: number[]; brightness: number }> {
+  const createZeros = (): number[] => new Array<number>(LED_COUNT).fill(0);
+  const state = part.createState({
+    currentsMa: createZeros(),
+    changesUs: createZeros(),
+    litUs: createZeros(),
+    peakMa: 0,
+    window: new Array<Interval>(WINDOW_INTERVAL_COUNT).fill({ litUs: createZeros(), peakMa: 0 }),
+    windowLitUs: createZeros(),
+    /** Once a whole window has passed with no change, its intervals are equal, and the timer stops. */
+    unchangedCount: 0,
+  });
+  const timer = part.createTimer((dueUs) => {
+    const { litUs, peakMa, window, windowLitUs } = state;
+    for (let index = 0; index < LED_COUNT; index++) {
+      accumulateLitTime(index, dueUs);
+      windowLitUs[index] += litUs[index] - window[0].litUs[index];
+    }
+    state.window = [...window.slice(1), { litUs, peakMa }];
+    state.litUs = createZeros();
+    state.peakMa = Math.max(...state.currentsMa);
+    if (state.unchangedCount++ < WINDOW_INTERVAL_COUNT) timer.schedule(dueUs + INTERVAL_US);
+    part.publishOutputs();
+  });
+
+  function accumulateLitTime(index: number, timeUs: number): void {
+    if (timeUs <= state.changesUs[index]) return;
+    if (state.currentsMa[index] >= LED_ON_CURRENT_MA) state.litUs[index] += timeUs - state.changesUs[index];
+    state.changesUs[index] = timeUs;
+  }
+
+  function recordCurrent(index: number, currentMa: number): void {
+    const timeUs = part.getTimeUs();
+    if (!timer.isScheduled()) {
+      const startUs = timeUs - (timeUs % INTERVAL_US);
+      state.changesUs.fill(startUs);
+      timer.schedule(startUs + INTERVAL_US);
+    }
+    accumulateLitTime(index, timeUs);
+    state.currentsMa[index] = currentMa;
+    state.peakMa = Math.max(state.peakMa, currentMa);
+    state.unchangedCount = 0;
+  }
+
+  state.currentsMa.forEach((_, index) => part.watchLed(index, (currentMa) => recordCurrent(index, currentMa)));
+  return {
+    getOutputs: (isInstant) => ({
+      digits: isInstant
+        ? getDigitMasks(state.currentsMa, LED_ON_CURRENT_MA)
+        : getDigitMasks(state.windowLitUs, MIN_LIT_US),
+      brightness: getLedBrightness(
+        Math.max(...(isInstant ? state.currentsMa : state.window.map(({ peakMa }) => peakMa))),
+      ),
+    }),
+  };
+}
 
 export const FOUR_DIGIT_DISPLAY = definePart({
   idPrefix: 'digits',
@@ -30,4 +110,5 @@ export const FOUR_DIGIT_DISPLAY = definePart({
     ...assignToAll(SEGMENT_NAMES, { to: 'output', seriesOhms: SERIES_OHMS }),
     ...assignToAll(DIGIT_PINS, { to: 'output' }),
   },
+  createBehavior: createPersistence,
 });

@@ -1,3 +1,4 @@
+import { watchOutputVoltage } from './common/analog-sensor';
 import { createLoad, createPinRow, definePart, RATIO_INPUT } from './definition';
 
 const ALARM_LEVEL = 0.5;
@@ -41,4 +42,10 @@ export const GAS_SENSOR = definePart({
     },
   ],
   connections: { digitalOut: null },
+  createBehavior(part) {
+    const getVoltage = watchOutputVoltage(part, 'analogOut');
+    return {
+      getOutputs: () => ({ ...getVoltage(), isTriggered: part.isPowered() && part.getInputs().level >= ALARM_LEVEL }),
+    };
+  },
 });

@@ -1,3 +1,4 @@
+import { createPulseTrain, listBits } from './common/pulse-train';
 import { createLoad, createOpenDrainOutput, createPinRow, createPullUp, definePart } from './definition';
 
 /** The NEC commands of the 21-key remote in Elegoo's kits, in rows of three. */
@@ -10,6 +11,18 @@ const REMOTE_COMMANDS = {
   ...{ digit4: 0x08, digit5: 0x1c, digit6: 0x5a },
   ...{ digit7: 0x42, digit8: 0x52, digit9: 0x4a },
 };
+
+const NEC_UNIT_US = 562.5;
+const NEC_ADDRESS = 0;
+/** Long enough for a decoder to tell two frames apart. */
+const FRAME_GAP_UNITS = 48;
+const MAX_QUEUED_FRAME_COUNT = 8;
+
+/** Returns the durations of the frame's bursts, each followed by its space. */
+function encodeNecFrame(command: number): number[] {
+  const bits = listBits([NEC_ADDRESS, ~NEC_ADDRESS, command, ~command], 'lsbFirst');
+  return [16, 8, ...bits.flatMap((bit) => [1, bit ? 3 : 1]), 1, FRAME_GAP_UNITS].map((units) => units * NEC_UNIT_US);
+}
 
 export const IR_RECEIVER = definePart({
   idPrefix: 'ir',
@@ -25,4 +38,14 @@ export const IR_RECEIVER = definePart({
   inputs: { command: { kind: 'command', min: 0, max: 255, commands: REMOTE_COMMANDS } },
   outputs: { isReceiving: { kind: 'boolean', isDetail: true } },
   elements: [createLoad(0.5), createPullUp('out', 30_000), createOpenDrainOutput('out')],
+  createBehavior(part) {
+    const pulses = createPulseTrain(part);
+    return {
+      handleEvent(command) {
+        const frame = encodeNecFrame(Number(command));
+        if (pulses.countQueuedDurations() < MAX_QUEUED_FRAME_COUNT * frame.length) pulses.queuePulses(frame);
+      },
+      getOutputs: () => ({ isReceiving: pulses.countQueuedDurations() > 0 }),
+    };
+  },
 });

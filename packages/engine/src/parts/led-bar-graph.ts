@@ -1,3 +1,4 @@
+import { createLedArrayBehavior } from './common/led-arrays';
 import {
   assignToAll,
   createAnchors,
@@ -32,4 +33,5 @@ export const LED_BAR_GRAPH = definePart({
     ...assignToAll(ANODES, { to: 'output', seriesOhms: LED_SERIES_OHMS }),
     ...assignToAll(CATHODES, { to: 'ground' }),
   },
+  createBehavior: (part) => createLedArrayBehavior(part, ANODES.length),
 });

@@ -1,3 +1,4 @@
+import { getLedBrightness, watchLedCurrents } from './common/flicker-filter';
 import { createLed, createPinRow, definePart, LED_COLORS, LED_SERIES_OHMS } from './definition';
 
 export const LED = definePart({
@@ -15,4 +16,13 @@ export const LED = definePart({
   outputs: { brightness: { kind: 'number', unit: 'ratio' }, currentMa: { kind: 'number', unit: 'mA' } },
   elements: ({ color }) => [createLed('anode', 'cathode', color)],
   connections: { anode: { to: 'pwm', seriesOhms: LED_SERIES_OHMS }, cathode: { to: 'ground' } },
+  createBehavior(part) {
+    const getCurrentsMa = watchLedCurrents(part, 1);
+    return {
+      getOutputs(isInstant) {
+        const [currentMa] = getCurrentsMa(isInstant);
+        return { brightness: getLedBrightness(currentMa), currentMa };
+      },
+    };
+  },
 });

@@ -1,3 +1,4 @@
+import { watchOutputVoltage } from './common/analog-sensor';
 import { createLoad, createPinRow, definePart, RATIO_INPUT } from './definition';
 
 export const LIGHT_SENSOR = definePart({
@@ -22,4 +23,5 @@ export const LIGHT_SENSOR = definePart({
       getVoltage: ({ inputs, supplyVoltage }) => inputs.level * supplyVoltage,
     },
   ],
+  createBehavior: (part) => ({ getOutputs: watchOutputVoltage(part, 'out') }),
 });

@@ -1,6 +1,7 @@
 import { BUTTON_INPUT, createDigitalOutput, createLoad, createPinRow, definePart } from './definition';
 
 const OUTPUT_VOLTAGE = 3.3;
+const HOLD_US = 2_000_000;
 
 export const MOTION_SENSOR = definePart({
   idPrefix: 'motion',
@@ -16,4 +17,26 @@ export const MOTION_SENSOR = definePart({
   inputs: { motion: BUTTON_INPUT },
   outputs: { isTriggered: { kind: 'boolean', isDetail: true } },
   elements: [createLoad(0.05), { ...createDigitalOutput('out'), getVoltage: ({ levels }) => levels * OUTPUT_VOLTAGE }],
+  createBehavior(part) {
+    const state = part.createState({ isTriggered: false });
+    const holdTimer = part.createTimer(() => setTriggered(false));
+
+    function setTriggered(isTriggered: boolean): void {
+      state.isTriggered = isTriggered;
+      part.setLevels(Number(isTriggered));
+      part.publishOutputs();
+    }
+
+    return {
+      handleInputs() {
+        if (part.getInputs().motion) {
+          holdTimer.cancel();
+          setTriggered(true);
+        } else if (state.isTriggered && !holdTimer.isScheduled()) {
+          holdTimer.schedule(part.getTimeUs() + HOLD_US);
+        }
+      },
+      getOutputs: () => ({ ...state }),
+    };
+  },
 });

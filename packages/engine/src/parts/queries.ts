@@ -1,5 +1,13 @@
 import { clampNumber } from '../utilities';
-import type { InputDefinition, InputValue, LedColor, OutputValue, PartDefinition, PropDefinition } from './definition';
+import type {
+  InputDefinition,
+  InputValue,
+  LedColor,
+  OutputValue,
+  PartDefinition,
+  PinRole,
+  PropDefinition,
+} from './definition';
 import {
   getPartDefinition,
   PART_TYPES,
@@ -26,6 +34,11 @@ export function getComponentDefinition({ type, props }: PartInstance): PartDefin
 
 export function hasPin(type: PartType, pinName: string): boolean {
   return Object.hasOwn(getPartDefinition(type).pins, pinName);
+}
+
+export function findPinByRole(type: PartType, role: PinRole): string | undefined {
+  const { pins } = getPartDefinition(type);
+  return Object.keys(pins).find((name) => pins[name].role === role);
 }
 
 /** Completes `props` with the defaults of `type`. */

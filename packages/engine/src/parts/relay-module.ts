@@ -25,4 +25,14 @@ export const RELAY_MODULE = definePart({
     { kind: 'switch', fromPin: 'com', toPin: 'no', levelMask: 1, closedValue: 1 },
     { kind: 'switch', fromPin: 'com', toPin: 'nc', levelMask: 1, closedValue: 0 },
   ],
+  createBehavior(part) {
+    const input = part.getPin('in');
+    const state = part.createState({ isEnergized: false });
+    part.watchPins(['in'], () => {
+      state.isEnergized = part.props.trigger === 'high' ? input.isHigh() : input.isLow();
+      part.setLevels(Number(state.isEnergized));
+      part.publishOutputs();
+    });
+    return { getOutputs: () => ({ ...state }) };
+  },
 });

@@ -1,4 +1,10 @@
-import { COMMON_PROP, createCommonLed, getCommonConnection, getLedPinRoles } from './common/led-arrays';
+import {
+  COMMON_PROP,
+  createCommonLed,
+  createLedArrayBehavior,
+  getCommonConnection,
+  getLedPinRoles,
+} from './common/led-arrays';
 import { assignToAll, createPinRow, definePart, LED_SERIES_OHMS } from './definition';
 
 const COLORS = ['red', 'green', 'blue'] as const;
@@ -25,4 +31,5 @@ export const RGB_LED = definePart({
     ...assignToAll(COLORS, { to: 'pwm', seriesOhms: LED_SERIES_OHMS }),
     common: getCommonConnection(common),
   }),
+  createBehavior: (part) => createLedArrayBehavior(part, COLORS.length),
 });

@@ -3,6 +3,9 @@ import { BUTTON_INPUT, createPinRow, createPullUp, definePart } from './definiti
 const PULL_UP_OHMS = 10_000;
 const CLK_CLOSED = 1;
 const DT_CLOSED = 2;
+const CLOCKWISE_LEVELS = [0, CLK_CLOSED, CLK_CLOSED | DT_CLOSED, DT_CLOSED];
+const DETENT_US = 20_000;
+const DETENT_DEGREES = 18;
 
 export const ROTARY_ENCODER = definePart({
   idPrefix: 'encoder',
@@ -32,4 +35,25 @@ export const ROTARY_ENCODER = definePart({
     { kind: 'switch', fromPin: 'sw', toPin: 'gnd', input: 'pressed', closedValue: 1 },
   ],
   connections: { clk: { to: 'interrupt' }, sw: { to: 'inputPullup' } },
+  createBehavior(part) {
+    // Both count quarters of a detent.
+    const state = part.createState({ position: 0, target: 0 });
+    const timer = part.createTimer(turnQuarter);
+
+    function turnQuarter(timeUs: number): void {
+      if (state.position === state.target) return;
+      state.position += Math.sign(state.target - state.position);
+      timer.schedule(timeUs + DETENT_US / CLOCKWISE_LEVELS.length);
+      part.setLevels(CLOCKWISE_LEVELS[state.position & 3]);
+      part.publishOutputs();
+    }
+
+    return {
+      handleEvent(detentCount) {
+        state.target += Number(detentCount) * CLOCKWISE_LEVELS.length;
+        if (!timer.isScheduled()) turnQuarter(part.getTimeUs());
+      },
+      getOutputs: () => ({ angleDegrees: (state.position / CLOCKWISE_LEVELS.length) * DETENT_DEGREES }),
+    };
+  },
 });

@@ -1,5 +1,16 @@
-import { COMMON_PROP, createDigitLeds, getCommonConnection, getLedPinRoles, SEGMENT_NAMES } from './common/led-arrays';
-import { assignToAll, createPinRow, definePart, LED_SERIES_OHMS } from './definition';
+import { getLedBrightness, watchLedCurrents } from './common/flicker-filter';
+import {
+  COMMON_PROP,
+  createDigitLeds,
+  getCommonConnection,
+  getDigitMasks,
+  getLedPinRoles,
+  SEGMENT_NAMES,
+} from './common/led-arrays';
+import { assignToAll, createPinRow, definePart, LED_ON_CURRENT_MA, LED_SERIES_OHMS } from './definition';
+
+/** A segment with less of the brightest segment's current is the ghost of another multiplexed digit. */
+const MIN_VISIBLE_RATIO = 0.05;
 
 export const SEVEN_SEGMENT = definePart({
   idPrefix: 'digit',
@@ -28,4 +39,15 @@ export const SEVEN_SEGMENT = definePart({
     ...assignToAll(SEGMENT_NAMES, { to: 'output', seriesOhms: LED_SERIES_OHMS }),
     common1: getCommonConnection(common),
   }),
+  createBehavior(part) {
+    const getCurrentsMa = watchLedCurrents(part, SEGMENT_NAMES.length);
+    return {
+      getOutputs(isInstant) {
+        const currentsMa = getCurrentsMa(isInstant);
+        const largestMa = Math.max(...currentsMa);
+        const digits = getDigitMasks(currentsMa, Math.max(LED_ON_CURRENT_MA, largestMa * MIN_VISIBLE_RATIO));
+        return { digits, brightness: getLedBrightness(largestMa) };
+      },
+    };
+  },
 });

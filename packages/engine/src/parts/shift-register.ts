@@ -1,3 +1,4 @@
+import { watchEdges } from './common/edges';
 import {
   assignToAll,
   createDigitalOutput,
@@ -6,11 +7,45 @@ import {
   definePart,
   listNumberedNames,
   type OutputElement,
+  type PartBehavior,
+  type PartContext,
 } from './definition';
 
 const OUTPUT_PINS = listNumberedNames('q', 0, 7);
 /** The bit of the levels above the latched byte. */
 const SERIAL_OUT_LEVEL = 0x100;
+
+function createRegisters(part: PartContext): PartBehavior<{ value: number }> {
+  const [data, clear] = [part.getPin('data'), part.getPin('clear')];
+  const state = part.createState({ shifted: 0, latched: 0 });
+  const updateLevels = (): void => part.setLevels(state.latched | (state.shifted & 0x80 ? SERIAL_OUT_LEVEL : 0));
+
+  function setShifted(value: number): void {
+    state.shifted = clear.isHigh() ? value & 0xff : 0;
+    updateLevels();
+  }
+
+  // With both clocks on one net, the latch is one pulse behind, so it is the first to see the edge.
+  watchEdges(part, 'latch', (isHigh) => {
+    if (!isHigh) return;
+    state.latched = state.shifted;
+    updateLevels();
+    part.publishOutputs();
+  });
+  watchEdges(part, 'clock', (isHigh) => {
+    if (isHigh) setShifted((state.shifted << 1) | (data.isHigh() ? 1 : 0));
+  });
+  part.watchPins(['clear'], () => setShifted(state.shifted));
+  part.connectBus({
+    kind: 'shift',
+    dataPin: 'data',
+    clockPin: 'clock',
+    outputPin: 'serialOut',
+    peekByte: () => state.shifted,
+    shiftByte: setShifted,
+  });
+  return { getOutputs: () => ({ value: state.latched }) };
+}
 
 /** A 74HC595. */
 export const SHIFT_REGISTER = definePart({
@@ -44,4 +79,5 @@ export const SHIFT_REGISTER = definePart({
     createDigitalOutput('serialOut', SERIAL_OUT_LEVEL),
   ],
   connections: { outputEnable: { to: 'ground' }, clear: { to: 'supply' }, serialOut: null },
+  createBehavior: createRegisters,
 });

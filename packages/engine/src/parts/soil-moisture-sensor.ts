@@ -1,3 +1,4 @@
+import { watchOutputVoltage } from './common/analog-sensor';
 import { createLoad, createPinRow, definePart, RATIO_INPUT } from './definition';
 
 /** The fraction of the supply that the sensor's emitter follower reaches in water. */
@@ -25,4 +26,5 @@ export const SOIL_MOISTURE_SENSOR = definePart({
       getVoltage: ({ inputs, supplyVoltage }) => inputs.level * FULL_SCALE_RATIO * supplyVoltage,
     },
   ],
+  createBehavior: (part) => ({ getOutputs: watchOutputVoltage(part, 'out') }),
 });

@@ -1,3 +1,4 @@
+import { watchOutputVoltage } from './common/analog-sensor';
 import { createLoad, createPinRow, definePart, TEMPERATURE_INPUT } from './definition';
 
 const VOLTAGE_AT_ZERO_CELSIUS = 0.5;
@@ -24,4 +25,5 @@ export const TEMPERATURE_SENSOR = definePart({
       getVoltage: ({ inputs }) => VOLTAGE_AT_ZERO_CELSIUS + VOLTS_PER_CELSIUS * inputs.temperatureC,
     },
   ],
+  createBehavior: (part) => ({ getOutputs: watchOutputVoltage(part, 'out') }),
 });

@@ -78,7 +78,7 @@ export interface SimulationFrame {
   /** The file of `line`, unless that is the main one. */
   file?: string;
   blockId: string | null;
-  /** By component id. Breadboards and resistors have no state. */
+  /** By component id. A passive part with no input or output, such as a resistor, has no state. */
   parts: Readonly<Record<string, PartState>>;
   /** The error that stopped the run, if any, then the rest in the order in which they were found. */
   diagnostics: readonly Diagnostic[];

@@ -6,7 +6,7 @@ import { US_PER_MS, US_PER_SECOND, type Timer } from './core/clock';
 import { getSourceLocation } from './core/run-context';
 import type { RunPlan } from './core/run-plan';
 import type { StateSnapshot } from './core/state-store';
-import { BluetoothModule, createPeripheral, type Peripheral } from './peripherals';
+import { startPeripherals, type Peripheral } from './peripherals/peripheral';
 import type { SimulationEvent, SimulationInput, SimulationObserver, SimulationOptions } from './types';
 
 export interface Snapshot {
@@ -35,8 +35,7 @@ export class Scheduler {
 
   constructor(plan: RunPlan, options: SimulationOptions) {
     this.board = new Board(plan, options);
-    this.peripherals = plan.schematic.components.flatMap((component) => createPeripheral(this.board, component) ?? []);
-    for (const peripheral of this.peripherals) peripheral.start();
+    this.peripherals = startPeripherals(this.board);
 
     const { states, clock } = this.board.context;
     this.events = [...(options.events ?? [])].sort((left, right) => left.atMs - right.atMs);
@@ -97,8 +96,7 @@ export class Scheduler {
     } else {
       const peripheral = this.peripherals.find(({ componentId }) => componentId === input.componentId);
       if (!peripheral) throw new RangeError(`input.componentId must name an input part, received ${input.componentId}`);
-      if (peripheral instanceof BluetoothModule) peripheral.sendLine(String(input.value));
-      else electrical.setPartInput(input.componentId, input.value, input.input);
+      peripheral.applyInput(input.value, input.input);
     }
   }
 
@@ -124,7 +122,6 @@ export class Scheduler {
     machine.restoreSnapshot(snapshot.machine);
     context.states.restoreSnapshot(snapshot.states);
     context.clock.synchronize();
-    context.electrical.synchronize();
   }
 
   private scheduleNextEvent(): void {

@@ -1,6 +1,6 @@
 import { CircuitProbe } from '../circuit';
 import { US_PER_MS } from './core/clock';
-import { reuseElementsIfEqual, reuseIfDeepEqual, reuseIfEqual } from './core/identity';
+import { reuseElementsIfEqual, reuseIfDeepEqual, reuseIfEqual, reuseNestedIfEqual } from './core/identity';
 import { ALL_PINS } from './core/pins';
 import { getSourceLocation, locateLine } from './core/run-context';
 import type { RunPlan } from './core/run-plan';
@@ -155,8 +155,8 @@ export class SimulationRun implements Simulation {
     const previousParts = this.previousFrame?.parts;
     const parts: Record<string, PartState> = {};
     for (const peripheral of this.scheduler.peripherals) {
-      const state = this.isPaused ? peripheral.instantState : peripheral.state;
-      parts[peripheral.componentId] = reuseIfEqual(previousParts?.[peripheral.componentId], state);
+      const state = peripheral.getState(this.isPaused);
+      parts[peripheral.componentId] = reuseNestedIfEqual(previousParts?.[peripheral.componentId], state);
     }
     return reuseIfEqual(previousParts, parts);
   }

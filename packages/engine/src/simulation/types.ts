@@ -33,6 +33,8 @@ export interface SimulationOptions {
   observer?: SimulationObserver;
   /** Keeps the history that `stepBack` needs. */
   isReversible?: boolean;
+  /** What a real-time clock shows at the start, as that date and time in UTC. Defaults to 2026-01-01 12:00:00. */
+  localTimeMs?: number;
 }
 
 export type AdvanceResult =

@@ -2,7 +2,6 @@ import type { Diagnostic } from '../../diagnostics';
 import { createUnpoweredDiagnostic, type UnpoweredCause } from '../fault-diagnostics';
 import { isSourceNode, isSupplyNode, type Branch, type NetworkNode } from '../network';
 import { findRoutes, type Route } from '../routes';
-import { MIN_OPERATING_VOLTAGE } from '../solver/nodal-analysis';
 import { canConduct, canDrive, type Side } from './conduction';
 import { WIPER_SETTINGS, type StaticAnalysis } from './static-analysis';
 import { findRail, isComponentWired } from './wiring-queries';
@@ -29,7 +28,9 @@ function findUnpoweredCause(analysis: StaticAnalysis, load: Branch): UnpoweredCa
     if (hasOutputOnSupply && !isSupplyNode(source.node)) return 'supply';
     if (hasOutputOnSupply && !isSupplyNode(sink.node)) return 'ground';
     const canOperate = WIPER_SETTINGS.some(
-      (setting) => analysis.measureBranch(load, { source, sink }, setting).voltage >= MIN_OPERATING_VOLTAGE,
+      (setting) =>
+        analysis.measureBranch(load, { source, sink }, setting).voltage >=
+        (load.element.kind === 'load' ? load.element.minVoltage : 0),
     );
     return canOperate ? null : 'lowVoltage';
   }

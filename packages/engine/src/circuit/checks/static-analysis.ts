@@ -1,10 +1,10 @@
 import type { Diagnostic } from '../../diagnostics';
 import { isSupplyNode, type Branch, type Network, type NetworkNode } from '../network';
-import { findPartInput, getPartDefinition } from '../../parts';
+import { getPartDefinition } from '../../parts';
 import { listRouteBranches, type Route } from '../routes';
-import type { Component } from '../schematic';
 import { FaultMonitor, SUPPLY_OVERLOAD_MA, type OperatingPoint } from '../solver/fault-monitor';
-import { createAnalysisInputs, NodalAnalysis } from '../solver/nodal-analysis';
+import { AnalysisInputs } from '../solver/analysis-inputs';
+import { NodalAnalysis } from '../solver/nodal-analysis';
 import { getDriveKeyWeight, PinDrive } from '../solver/pin-drive';
 import { createSolution } from '../solver/solution';
 import { splitNetwork } from '../solver/subcircuit';
@@ -28,18 +28,19 @@ export interface BranchMeasurement {
   isConstant: boolean;
 }
 
+function isVariable({ component, element }: Branch): boolean {
+  return element.levelMask !== undefined || Object.keys(getPartDefinition(component.type).defaultInputs).length > 0;
+}
+
 /** Solves hypothetical states before a run. */
 export class StaticAnalysis {
   readonly network: Network;
-  private readonly inputs = createAnalysisInputs();
-  private readonly inputComponents: Component[];
+  private readonly inputs: AnalysisInputs;
   private readonly pointsByBranch = new Map<Branch, OperatingPoint>();
 
   constructor(network: Network) {
     this.network = network;
-    this.inputComponents = [...network.netlist.componentsById.values()].filter(
-      ({ type }) => Object.keys(getPartDefinition(type).defaultInputs).length > 0,
-    );
+    this.inputs = new AnalysisInputs(network);
     for (const subcircuit of splitNetwork(network).filter(({ branches }) => branches.length > 0)) {
       const point = { analysis: new NodalAnalysis(subcircuit, this.inputs), solution: createSolution(subcircuit) };
       for (const branch of subcircuit.branches) this.pointsByBranch.set(branch, point);
@@ -62,7 +63,7 @@ export class StaticAnalysis {
     return diagnostics;
   }
 
-  /** Measures `branch` with the path's source pin high, its sink pin low, its buttons pressed, and all else idle. */
+  /** Measures `branch` with the path's source pin high, its sink pin low, its switches and transistors on, and all else idle. */
   measureBranch(
     branch: Branch,
     { source, sink }: DrivePath,
@@ -72,11 +73,13 @@ export class StaticAnalysis {
     const { analysis, solution } = this.pointsByBranch.get(branch)!;
     const { branches, ioPins } = analysis.subcircuit;
     const getDriveDigit = (node: NetworkNode, drive: PinDrive): number =>
-      isSupplyNode(node) ? 0 : drive * getDriveKeyWeight(ioPins.indexOf(node.ioPins[0]));
-    for (const { element, component } of [source, sink].flatMap(listRouteBranches)) {
-      if (element.kind === 'switch') {
-        this.inputs.partInputs.set(component.id, { [element.input ?? '']: element.closedValue });
-      }
+      isSupplyNode(node) || !ioPins.includes(node.ioPins[0])
+        ? 0
+        : drive * getDriveKeyWeight(ioPins.indexOf(node.ioPins[0]));
+    for (const pathBranch of [source, sink].flatMap(listRouteBranches)) this.inputs.closeBranch(pathBranch);
+    for (const { element, component, toNode } of source.node.branches) {
+      const isDriver = element.kind === 'output' && toNode === source.node;
+      if (isDriver) this.inputs.getPart(component.id).levels |= element.levelMask ?? 0;
     }
     analysis.solveOperatingPoint(
       getDriveDigit(source.node, PinDrive.High) + getDriveDigit(sink.node, PinDrive.Low),
@@ -86,16 +89,19 @@ export class StaticAnalysis {
     return {
       currentMa: solution.branchCurrentsMa[index],
       voltage: solution.voltages[analysis.fromNodes[index]] - solution.voltages[analysis.toNodes[index]],
-      isConstant: ioPins.length === 0 && branches.every(({ component }) => !this.inputComponents.includes(component)),
+      isConstant: ioPins.length === 0 && !branches.some(isVariable),
     };
   }
 
   private resetInputs(setting: WiperSetting): void {
-    for (const { id, type } of this.inputComponents) {
-      const { defaultInputs, elements } = getPartDefinition(type);
-      const input = findPartInput(type);
-      const isVariable = elements[0].kind === 'resistor' && input?.kind === 'range';
-      this.inputs.partInputs.set(id, isVariable ? { [input.name]: input[setting] } : defaultInputs);
+    this.inputs.closedBranches.clear();
+    for (const { id, type } of this.network.netlist.componentsById.values()) {
+      const { inputs, defaultInputs, elements } = getPartDefinition(type);
+      const part = Object.assign(this.inputs.getPart(id), { inputs: defaultInputs, levels: 0 });
+      if (!elements.some((element) => element.kind === 'resistor' && element.getResistanceOhms)) continue;
+      for (const [name, input] of Object.entries(inputs)) {
+        if (input.kind === 'range') part.inputs = { ...part.inputs, [name]: input[setting] };
+      }
     }
   }
 }

@@ -1,6 +1,7 @@
+import { findPinByRole } from '../../parts';
 import type { Link } from '../netlist';
-import { getNode, type NetworkNode } from '../network';
-import type { PinId } from '../schematic';
+import { canFeedNode, getFeedingPin, getNode, type NetworkNode } from '../network';
+import { createPinId, type PinId } from '../schematic';
 import type { CircuitSolver } from './circuit-solver';
 import { ConductanceMatrix } from './conductance-matrix';
 
@@ -37,15 +38,22 @@ export class CircuitProbe {
     return currentMa;
   }
 
-  /** Returns the voltage between a part's two ends or its supply pins. NaN for a board, or if a pin is floating. */
+  /** Returns the voltage between a part's supply pins or its two ends. NaN if it has neither, or if they float. */
   getPartVoltage(componentId: string): number {
-    const branches = this.solver.network.branches.filter(
-      ({ component, element }) => component.id === componentId && component.type !== 'uno' && element.kind !== 'output',
+    const branches = this.solver.listBranches(componentId);
+    const [first] = branches;
+    if (!first || first.component.type === 'uno') return NaN;
+    const [supplyPin, groundPin] = (['supply', 'ground'] as const).map((role) =>
+      findPinByRole(first.component.type, role),
     );
-    if (branches.length === 0) return NaN;
-    return (
-      this.solver.getVoltage(branches[0].fromPinId) - this.solver.getVoltage(branches[branches.length - 1].toPinId)
-    );
+    if (first.element.kind !== 'load' && supplyPin && groundPin) {
+      return this.solver.getVoltage(createPinId(componentId, supplyPin), createPinId(componentId, groundPin));
+    }
+    if (first.element.kind === 'load' || first.element.kind === 'transistor') {
+      return this.solver.getVoltage(first.fromPinId, first.toPinId);
+    }
+    const isSeries = branches.every((branch, index) => index === 0 || branch.fromPinId === branches[index - 1].toPinId);
+    return isSeries ? this.solver.getVoltage(first.fromPinId, branches[branches.length - 1].toPinId) : NaN;
   }
 
   private getLinkCurrentMa(link: Link): number {
@@ -64,9 +72,11 @@ export class CircuitProbe {
     for (const { pinId, pinNumber } of node.ioPins) {
       matrix.injectCurrent(getIndex(pinId), this.solver.readPinCurrentMa(pinNumber));
     }
-    for (const branch of node.branches) {
+    for (const branch of this.solver.network.branches) {
+      if (!canFeedNode(branch, node)) continue;
       const currentMa = this.solver.getBranchCurrentMa(branch);
-      if (branch.fromNode === node) matrix.injectCurrent(getIndex(branch.fromPinId), -currentMa);
+      const feedingPin = getFeedingPin(branch, currentMa);
+      if (feedingPin.node === node) matrix.injectCurrent(getIndex(feedingPin.pinId), -currentMa);
       if (branch.toNode === node) matrix.injectCurrent(getIndex(branch.toPinId), currentMa);
     }
     for (const link of links) matrix.addBranch(getIndex(link.fromJunction), getIndex(link.toJunction), 1, 0);

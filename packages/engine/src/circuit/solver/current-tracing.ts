@@ -40,6 +40,7 @@ export function traceCurrentPath(analysis: NodalAnalysis, solution: Solution, st
   function followCurrent(branchIndex: number, direction: number): PinId {
     const branch = subcircuit.branches[branchIndex];
     if (branch.element.kind === 'output') return branch.toPinId;
+    if (branch.element.kind === 'source') return direction === UPSTREAM ? branch.fromPinId : branch.toPinId;
     pathBranches.add(branch);
     const isForward = direction * solution.branchCurrentsMa[branchIndex] > 0;
     const nodeIndex = (isForward ? toNodes : fromNodes)[branchIndex];
@@ -59,6 +60,9 @@ export function traceCurrentPath(analysis: NodalAnalysis, solution: Solution, st
 
   const start = subcircuit.branches[startIndex];
   const [sourcePinId, sinkPinId] = [UPSTREAM, DOWNSTREAM].map((direction) => {
+    if (start.element.kind === 'source' && direction === DOWNSTREAM) {
+      return findPathEnd(fromNodes[startIndex], direction) ?? start.toPinId;
+    }
     // A part's output is itself one end of the path.
     const leavesOutput = start.element.kind === 'output' && direction * solution.branchCurrentsMa[startIndex] > 0;
     return (leavesOutput && findPathEnd(toNodes[startIndex], direction)) || followCurrent(startIndex, direction);

@@ -14,24 +14,41 @@ import { MAX_PIN_CURRENT_MA, MAX_SUPPLY_CURRENT_MA, SUPPLY_VOLTAGE } from '../..
 import { findDrivingPinId, findLargestCurrentIndex, traceCurrentPath } from './current-tracing';
 import type { NodalAnalysis } from './nodal-analysis';
 import { PinDrive } from './pin-drive';
-import type { Solution } from './solution';
+import type { Overload, Solution } from './solution';
 
 /** The smallest resistor passes 3 A through an LED. With none, even two LEDs in series pass 50 A. */
 const UNLIMITED_LED_CURRENT_MA = 25_000;
+/** Far above what a motor or the smallest resistor draws through a diode or transistor. */
+const UNLIMITED_SEMICONDUCTOR_CURRENT_MA = 10_000;
+/** A display's segments are rated for pulses of 100 mA, and the chip's supply pins for 200 mA: five times each limit. */
+const MAX_PULSE_RATIO = 5;
+const NO_OVERLOADS: readonly Overload[] = [];
 /** Keeps a current that is exactly at a limit from exceeding it by a rounding error. */
 const CURRENT_TOLERANCE_MA = 1e-6;
 export const SUPPLY_OVERLOAD_MA = MAX_SUPPLY_CURRENT_MA + CURRENT_TOLERANCE_MA;
+const PIN_OVERLOAD_MA = MAX_PIN_CURRENT_MA + CURRENT_TOLERANCE_MA;
+/** A pin charges a capacitor up to this size within microseconds, which does it no harm. */
+const MAX_HARMLESS_MICROFARADS = 1;
 
 export interface OperatingPoint {
   analysis: NodalAnalysis;
   solution: Solution;
 }
 
+function sumCapacitorCurrentsMa(analysis: NodalAnalysis, solution: Solution, maxMicrofarads: number): number {
+  return analysis
+    .listElements('capacitor')
+    .filter(({ element }) => element.capacitanceMicrofarads <= maxMicrofarads)
+    .reduce((sumMa, { index }) => sumMa + Math.abs(solution.branchCurrentsMa[index]), 0);
+}
+
 /** Inspects operating points for shorts and excess currents, and reports each fault once. */
 export class FaultMonitor {
   private readonly netlist: Netlist;
-  private readonly onDiagnostic: (diagnostic: Diagnostic) => void;
+  readonly onDiagnostic: (diagnostic: Diagnostic) => void;
   private readonly warnedSubjects = new Set<Branch | IoPin>();
+  /** The warning for the largest pulse of each subject, which is reported only if the pulses last. */
+  private readonly pulseWarnings = new Map<Branch | IoPin, { ratio: number; diagnostic: Diagnostic }>();
   /** An error makes the other currents meaningless, so nothing is reported after it. */
   private hasError = false;
 
@@ -49,14 +66,17 @@ export class FaultMonitor {
   resetReports(): void {
     this.hasError = false;
     this.warnedSubjects.clear();
+    this.pulseWarnings.clear();
   }
 
   /** `solution` must be the last one that `analysis` computed. */
   inspectSolution(analysis: NodalAnalysis, solution: Solution): void {
+    solution.overloads = NO_OVERLOADS;
     if (this.hasError || analysis.hasForcedPin) return;
     this.inspectOutputConflicts(analysis, solution);
     this.inspectResistiveCurrents(analysis);
     if (!this.hasError) this.inspectLedCurrents(analysis, solution);
+    if (!this.hasError && analysis.hasSemiconductor) this.inspectSemiconductorCurrents(analysis, solution);
     if (!this.hasError) this.inspectPinCurrents(analysis, solution);
   }
 
@@ -108,9 +128,9 @@ export class FaultMonitor {
   }
 
   private inspectLedCurrents(analysis: NodalAnalysis, solution: Solution): void {
-    const { diodeIndices } = analysis;
-    for (let index = 0; index < diodeIndices.length; index++) {
-      const branchIndex = diodeIndices[index];
+    const { ledIndices } = analysis;
+    for (let index = 0; index < ledIndices.length; index++) {
+      const branchIndex = ledIndices[index];
       const currentMa = solution.branchCurrentsMa[branchIndex];
       if (currentMa <= MAX_LED_CURRENT_MA) continue;
       if (currentMa > UNLIMITED_LED_CURRENT_MA) {
@@ -118,33 +138,65 @@ export class FaultMonitor {
           createNoResistorDiagnostic(this.netlist, traceCurrentPath(analysis, solution, branchIndex)),
         );
       }
-      const led = analysis.subcircuit.branches[branchIndex];
-      if (this.warnedSubjects.has(led)) continue;
-      this.warnedSubjects.add(led);
-      const path = traceCurrentPath(analysis, solution, branchIndex);
-      this.onDiagnostic(createLedOvercurrentDiagnostic(this.netlist, path, currentMa));
+      this.reportExcess({ analysis, solution }, branchIndex, currentMa / MAX_LED_CURRENT_MA, () =>
+        createLedOvercurrentDiagnostic(this.netlist, traceCurrentPath(analysis, solution, branchIndex), currentMa),
+      );
     }
+  }
+
+  private inspectSemiconductorCurrents(analysis: NodalAnalysis, solution: Solution): void {
+    const { branchCurrentsMa } = solution;
+    const branchIndex = findLargestCurrentIndex(branchCurrentsMa);
+    const currentMa = Math.abs(branchCurrentsMa[branchIndex]);
+    if (currentMa - sumCapacitorCurrentsMa(analysis, solution, Infinity) < UNLIMITED_SEMICONDUCTOR_CURRENT_MA) return;
+    this.reportShort(traceCurrentPath(analysis, solution, branchIndex), currentMa);
   }
 
   private inspectPinCurrents(analysis: NodalAnalysis, solution: Solution): void {
     const { ioPins, branches } = analysis.subcircuit;
     for (let index = 0; index < ioPins.length; index++) {
       const currentMa = Math.abs(solution.pinCurrentsMa[index]);
-      const ioPin = ioPins[index];
-      if (currentMa <= MAX_PIN_CURRENT_MA + CURRENT_TOLERANCE_MA || this.warnedSubjects.has(ioPin)) continue;
-      this.warnedSubjects.add(ioPin);
-      const loadBranches = ioPin.node.branches
-        .map((branch) => branches.indexOf(branch))
-        .filter((branchIndex) => solution.branchCurrentsMa[branchIndex] !== 0)
-        .flatMap((branchIndex) => traceCurrentPath(analysis, solution, branchIndex).branches);
-      const message = createMessage('overcurrent.pin', {
-        pin: IO_PIN_NAMES[ioPin.pinNumber],
-        currentMa: roundExcessCurrentMa(currentMa, MAX_PIN_CURRENT_MA),
-        limitMa: MAX_PIN_CURRENT_MA,
-      });
-      const location = locatePins(this.netlist, [...listBranchPins(loadBranches), ioPin.pinId]);
-      const pinIds = [...new Set([ioPin.pinId, ...location.pinIds])];
-      this.onDiagnostic({ code: 'pin-overcurrent', severity: 'warning', ...message, ...location, pinIds });
+      if (currentMa <= PIN_OVERLOAD_MA) continue;
+      if (currentMa - sumCapacitorCurrentsMa(analysis, solution, MAX_HARMLESS_MICROFARADS) <= PIN_OVERLOAD_MA) continue;
+      this.reportExcess({ analysis, solution }, branches.length + index, currentMa / MAX_PIN_CURRENT_MA, () =>
+        this.createPinWarning({ analysis, solution }, ioPins[index], currentMa),
+      );
     }
+  }
+
+  private createPinWarning({ analysis, solution }: OperatingPoint, ioPin: IoPin, currentMa: number): Diagnostic {
+    const loadBranches = ioPin.node.branches
+      .map((branch) => analysis.subcircuit.branches.indexOf(branch))
+      .filter((branchIndex) => solution.branchCurrentsMa[branchIndex] !== 0)
+      .flatMap((branchIndex) => traceCurrentPath(analysis, solution, branchIndex).branches);
+    const message = createMessage('overcurrent.pin', {
+      pin: IO_PIN_NAMES[ioPin.pinNumber],
+      currentMa: roundExcessCurrentMa(currentMa, MAX_PIN_CURRENT_MA),
+      limitMa: MAX_PIN_CURRENT_MA,
+    });
+    const location = locatePins(this.netlist, [...listBranchPins(loadBranches), ioPin.pinId]);
+    const pinIds = [...new Set([ioPin.pinId, ...location.pinIds])];
+    return { code: 'pin-overcurrent', severity: 'warning', ...message, ...location, pinIds };
+  }
+
+  /** Warns of a current `ratio` times its limit. Around a multiplexed display, leaves that to the `OverloadMeter`. */
+  private reportExcess(
+    { analysis, solution }: OperatingPoint,
+    subjectIndex: number,
+    ratio: number,
+    createWarning: () => Diagnostic,
+  ): void {
+    const { branches, ioPins } = analysis.subcircuit;
+    const subject = branches.at(subjectIndex) ?? ioPins[subjectIndex - branches.length];
+    if (this.warnedSubjects.has(subject)) return;
+    if (!analysis.hasMultiplexedLed || ratio > MAX_PULSE_RATIO) {
+      this.warnedSubjects.add(subject);
+      return this.onDiagnostic(createWarning());
+    }
+    let largest = this.pulseWarnings.get(subject);
+    if (!largest || ratio > largest.ratio) {
+      this.pulseWarnings.set(subject, (largest = { ratio, diagnostic: createWarning() }));
+    }
+    solution.overloads = [...solution.overloads, { subjectIndex, ratio, diagnostic: largest.diagnostic }];
   }
 }

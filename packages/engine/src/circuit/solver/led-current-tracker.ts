@@ -1,27 +1,28 @@
-import type { NodalAnalysis } from './nodal-analysis';
-import type { Solution } from './solution';
+import type { Period } from './solution';
 
-export type LedCurrentListener = (componentId: string, meanCurrentMa: number) => void;
+export type LedCurrentListener = (meanCurrentMa: number) => void;
 
 /** Notifies a listener when the mean current of one of a subcircuit's LEDs changes. Every LED starts at 0 mA. */
 export class LedCurrentTracker {
-  private readonly onLedCurrent: LedCurrentListener;
-  private readonly componentIds: string[];
+  private readonly listeners: (LedCurrentListener | null)[];
   private readonly reportedCurrentsMa: Float64Array;
   private readonly pendingCurrentsMa: Float64Array;
   /** The branch indices of the LEDs that conduct, so that an update never visits the dark ones. */
   private readonly litIndices: Int32Array;
   private litCount = 0;
 
-  constructor({ subcircuit: { branches } }: NodalAnalysis, onLedCurrent: LedCurrentListener) {
-    this.onLedCurrent = onLedCurrent;
-    this.componentIds = branches.map((branch) => branch.component.id);
-    this.reportedCurrentsMa = new Float64Array(branches.length);
-    this.pendingCurrentsMa = new Float64Array(branches.length);
-    this.litIndices = new Int32Array(branches.length);
+  constructor(branchCount: number) {
+    this.listeners = new Array<LedCurrentListener | null>(branchCount).fill(null);
+    this.reportedCurrentsMa = new Float64Array(branchCount);
+    this.pendingCurrentsMa = new Float64Array(branchCount);
+    this.litIndices = new Int32Array(branchCount);
   }
 
-  reportChanges(phaseSolutions: Solution[], phaseWeights: number[], phaseCount: number): void {
+  setListener(branchIndex: number, listener: LedCurrentListener): void {
+    this.listeners[branchIndex] = listener;
+  }
+
+  reportChanges({ phaseSolutions, phaseWeights, phaseCount }: Period, callsListeners: boolean): void {
     const { reportedCurrentsMa, pendingCurrentsMa, litIndices } = this;
     let candidateCount = this.litCount;
     for (let phase = 0; phase < phaseCount; phase++) {
@@ -42,7 +43,7 @@ export class LedCurrentTracker {
       if (currentMa !== 0) litIndices[litCount++] = branchIndex;
       if (currentMa === reportedCurrentsMa[branchIndex]) continue;
       reportedCurrentsMa[branchIndex] = currentMa;
-      this.onLedCurrent(this.componentIds[branchIndex], currentMa);
+      if (callsListeners) this.listeners[branchIndex]?.(currentMa);
     }
     this.litCount = litCount;
   }

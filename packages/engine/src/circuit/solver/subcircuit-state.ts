@@ -1,12 +1,19 @@
+import type { AnalysisInputs, PartSettings } from './analysis-inputs';
+import { CapacitorIntegrator } from './capacitor-integrator';
 import type { FaultMonitor } from './fault-monitor';
-import { LedCurrentTracker, type LedCurrentListener } from './led-current-tracker';
-import type { NodalAnalysis } from './nodal-analysis';
-import { createSolution, type Solution } from './solution';
+import { LedCurrentTracker } from './led-current-tracker';
+import { NodalAnalysis } from './nodal-analysis';
+import { OverloadMeter } from './overload-meter';
+import { createSolution, type Period, type Solution } from './solution';
+import type { Subcircuit } from './subcircuit';
 
 /** Holds every state of a multiplexed 7 × 7 LED matrix, in about 4 MB. */
 const MAX_CACHED_SOLUTION_COUNT = 4096;
 
 export type Quantity = 'voltages' | 'branchCurrentsMa' | 'pinCurrentsMa';
+
+/** Receives a bit mask of the I/O pins whose voltage may have changed. */
+export type ChangeListener = (pinMask: number) => void;
 
 export interface PwmChannel {
   duty: number;
@@ -18,35 +25,63 @@ export interface PwmChannel {
  * The present state of one subcircuit, with its operating points cached by drive key. All PWM pins rise together and
  * fall in order of duty, so a period with N of them is a weighted sum of at most N + 1 DC phases.
  */
-export class SubcircuitState {
+export class SubcircuitState implements Period {
   readonly analysis: NodalAnalysis;
   /** One bit for each I/O pin of the subcircuit, by pin number. */
   readonly pinMask: number;
+  /** For each part that has an element here, the bits of its levels that the subcircuit depends on. */
+  readonly levelMasks = new Map<PartSettings, number>();
+  readonly listeners: ChangeListener[] = [];
+  readonly phaseSolutions: Solution[] = [];
+  readonly phaseWeights: number[] = [];
+  readonly ledTracker: LedCurrentTracker | null;
+  readonly integrator: CapacitorIntegrator | null;
+  readonly overloadMeter: OverloadMeter | null;
+  /** Whether `updatePhases` needs the time. */
+  readonly isTimed: boolean;
   /** PWM pins count as high. */
   driveKey = 0;
   /** The first phase. */
   solution: Solution;
   phaseCount = 0;
-  private readonly monitor: FaultMonitor;
+  /** The solver's record of `solution.resistiveSupplyCurrentMa`. */
+  supplyCurrentMa = 0;
   /** Sorted by ascending duty. */
   private readonly pwmChannels: PwmChannel[] = [];
-  private readonly phaseSolutions: Solution[] = [];
-  private readonly phaseWeights: number[] = [];
-  private readonly cachesByOutputKey = new Map<string, Map<number, Solution>>();
+  private readonly levelSources: [part: PartSettings, mask: number][];
+  private readonly cachesByLevelKey = new Map<string, Map<number, Solution>>();
   private cache = new Map<number, Solution>();
   /** The first `cachedCount` entries are in the cache; the others are reused after an invalidation. */
   private readonly solutionPool: Solution[];
   private cachedCount = 0;
-  private readonly ledTracker: LedCurrentTracker | null;
 
-  constructor(analysis: NodalAnalysis, monitor: FaultMonitor, onLedCurrent?: LedCurrentListener) {
+  /** Without `hasClock`, capacitors are open circuits. */
+  constructor(
+    subcircuit: Subcircuit,
+    inputs: AnalysisInputs,
+    private readonly monitor: FaultMonitor,
+    hasClock: boolean,
+  ) {
+    const analysis = new NodalAnalysis(subcircuit, inputs);
     this.analysis = analysis;
-    this.monitor = monitor;
-    this.pinMask = analysis.subcircuit.ioPins.reduce((mask, ioPin) => mask | (1 << ioPin.pinNumber), 0);
-    this.solution = createSolution(analysis.subcircuit);
+    this.pinMask = subcircuit.ioPins.reduce((mask, ioPin) => mask | (1 << ioPin.pinNumber), 0);
+    for (const { component, element } of subcircuit.branches) {
+      const part = inputs.getPart(component.id);
+      this.levelMasks.set(part, (this.levelMasks.get(part) ?? 0) | (element.levelMask ?? 0));
+    }
+    this.levelSources = [...this.levelMasks].filter(([, mask]) => mask !== 0);
+    this.solution = createSolution(subcircuit);
     this.solutionPool = [this.solution];
-    this.ledTracker =
-      onLedCurrent && analysis.diodeIndices.length > 0 ? new LedCurrentTracker(analysis, onLedCurrent) : null;
+    this.ledTracker = analysis.ledIndices.length > 0 ? new LedCurrentTracker(subcircuit.branches.length) : null;
+    this.integrator =
+      hasClock && analysis.listElements('capacitor').length > 0 ? new CapacitorIntegrator(analysis, this) : null;
+    this.overloadMeter = hasClock && analysis.hasMultiplexedLed ? new OverloadMeter(monitor.onDiagnostic) : null;
+    this.isTimed = this.integrator !== null || this.overloadMeter !== null;
+  }
+
+  /** The time at which `updatePhases` must be called even if nothing changes. */
+  get dueUs(): number {
+    return Math.min(this.integrator?.step.dueUs ?? Infinity, this.overloadMeter?.window.dueUs ?? Infinity);
   }
 
   /** A `duty` of 0 removes the channel. */
@@ -65,25 +100,42 @@ export class SubcircuitState {
     pwmChannels[index] = channel;
   }
 
-  /** Selects the cache for the levels of the parts' digital outputs that `outputKey` names. `updatePhases` must follow. */
-  selectCache(outputKey: string): void {
-    this.cache = this.cachesByOutputKey.get(outputKey) ?? new Map<number, Solution>();
-    this.cachesByOutputKey.set(outputKey, this.cache);
+  /** Selects the cache for the present levels of the parts. `updatePhases` must follow. */
+  selectCache(): void {
+    const { levelSources } = this;
+    let levelKey = '';
+    for (let index = 0; index < levelSources.length; index++) {
+      levelKey += String.fromCharCode(levelSources[index][0].levels & levelSources[index][1]);
+    }
+    let cache = this.cachesByLevelKey.get(levelKey);
+    if (!cache) this.cachesByLevelKey.set(levelKey, (cache = new Map<number, Solution>()));
+    this.cache = cache;
   }
 
   /** Discards the cached operating points. `updatePhases` must follow. */
   invalidateCache(): void {
-    this.cachesByOutputKey.clear();
+    this.cachesByLevelKey.clear();
     this.cache.clear();
     this.cachedCount = 0;
   }
 
-  updatePhases(): void {
+  updatePhases(timeUs: number): void {
+    if (this.integrator) this.integrator.startStep(timeUs);
+    else this.solvePeriod();
+    if (this.overloadMeter) this.overloadMeter.recordPeriod(this, timeUs);
+    if (this.ledTracker) this.ledTracker.reportChanges(this, true);
+  }
+
+  solvePeriod(): void {
     if (this.cachedCount >= MAX_CACHED_SOLUTION_COUNT) this.invalidateCache();
     // Most changes are an edge in a subcircuit with no PWM, whose one phase keeps its weight.
     if (this.phaseCount !== 1 || this.pwmChannels.length > 0) this.splitPeriod();
     else this.phaseSolutions[0] = this.solution = this.cache.get(this.driveKey) ?? this.computeSolution(this.driveKey);
-    if (this.ledTracker) this.ledTracker.reportChanges(this.phaseSolutions, this.phaseWeights, this.phaseCount);
+  }
+
+  notifyListeners(): void {
+    const { listeners, pinMask } = this;
+    for (let index = 0, count = listeners.length; index < count; index++) listeners[index](pinMask);
   }
 
   /** Returns the mean over one PWM period. */
@@ -93,14 +145,6 @@ export class SubcircuitState {
       mean += this.phaseWeights[phase] * this.phaseSolutions[phase][quantity][index];
     }
     return mean;
-  }
-
-  getPeakCurrentMa(branchIndex: number): number {
-    let peakMa = 0;
-    for (let phase = 0; phase < this.phaseCount; phase++) {
-      peakMa = Math.max(peakMa, Math.abs(this.phaseSolutions[phase].branchCurrentsMa[branchIndex]));
-    }
-    return peakMa;
   }
 
   private splitPeriod(): void {
@@ -129,7 +173,7 @@ export class SubcircuitState {
     this.cachedCount++;
     this.analysis.solveOperatingPoint(driveKey, solution);
     this.cache.set(driveKey, solution);
-    this.monitor.inspectSolution(this.analysis, solution);
+    if (!this.integrator?.isSpeculative(solution)) this.monitor.inspectSolution(this.analysis, solution);
     return solution;
   }
 }

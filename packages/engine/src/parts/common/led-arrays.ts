@@ -1,4 +1,13 @@
-import { createLed, type LedColor, type LedElement, type PinRole, type UsualConnection } from '../definition';
+import {
+  createLed,
+  type LedColor,
+  type LedElement,
+  type PartBehavior,
+  type PartContext,
+  type PinRole,
+  type UsualConnection,
+} from '../definition';
+import { watchLedCurrents } from './flicker-filter';
 
 export const COMMON_PROP = { kind: 'choice', choices: ['cathode', 'anode'] } as const;
 type Common = (typeof COMMON_PROP.choices)[number];
@@ -22,4 +31,18 @@ export function createDigitLeds(common: Common, commonPin: string): LedElement[]
 
 export function getCommonConnection(common: Common): UsualConnection {
   return { to: common === 'cathode' ? 'ground' : 'supply' };
+}
+
+export function createLedArrayBehavior(part: PartContext, ledCount: number): PartBehavior<{ currentsMa: number[] }> {
+  const getCurrentsMa = watchLedCurrents(part, ledCount);
+  return { getOutputs: (isInstant) => ({ currentsMa: getCurrentsMa(isInstant) }) };
+}
+
+/** Returns the mask of each digit, with a bit for each of `segmentValues` that is at least `threshold`. */
+export function getDigitMasks(segmentValues: readonly number[], threshold: number): number[] {
+  const masks = new Array<number>(segmentValues.length / SEGMENT_NAMES.length).fill(0);
+  for (let index = 0; index < segmentValues.length; index++) {
+    if (segmentValues[index] >= threshold) masks[index >> 3] |= 1 << (index & 7);
+  }
+  return masks;
 }

@@ -1,4 +1,5 @@
 import type { Message } from '../../diagnostics';
+import type { BehaviorFactory, PartBehavior, PartContext } from './behavior';
 import { resolveConnections, type ConnectionOverrides, type UsualConnection } from './connections';
 import type { Element } from './elements';
 import type { PartGeometry } from './geometry';
@@ -6,6 +7,7 @@ import type {
   InputDefinitions,
   InputValues,
   OutputDefinitions,
+  OutputValues,
   PartInputs,
   PropDefinitions,
   PropValue,
@@ -47,11 +49,12 @@ export interface PartDefinition extends PartTraits, PartGeometry {
   connections: Record<string, UsualConnection>;
   /** A name that includes the most visible prop, such as "Red LED". */
   variantName?: Message;
+  createBehavior?: BehaviorFactory;
 }
 
 type ByProps<Props, Value> = Value | ((props: PropValues<Props>) => Value);
 
-interface PartDeclaration<Props, Inputs, Outputs> extends Partial<PartTraits> {
+interface PartDeclaration<Props, Inputs, Outputs extends OutputDefinitions> extends Partial<PartTraits> {
   idPrefix: string;
   category: PartCategory;
   props?: Props;
@@ -61,6 +64,10 @@ interface PartDeclaration<Props, Inputs, Outputs> extends Partial<PartTraits> {
   elements?: NoInfer<ByProps<Props, Element<InputValues<Inputs>>[]>>;
   connections?: NoInfer<ByProps<Props, ConnectionOverrides>>;
   variantName?: NoInfer<ByProps<Props, Message>>;
+  /** Called once for each run. A part with outputs needs it. */
+  createBehavior?: NoInfer<
+    (part: PartContext<PropValues<Props>, InputValues<Inputs>>) => PartBehavior<OutputValues<Outputs>>
+  >;
 }
 
 /** An entry of the registry: the definition of a new part. The registry's types derive from the type parameters. */
@@ -94,6 +101,7 @@ export function definePart<
     elements,
     connections,
     variantName,
+    createBehavior,
     ...traits
   } = declaration;
   const defaultProps = listDefaults(props);
@@ -118,6 +126,7 @@ export function definePart<
       elements: resolveField(elements ?? []) as Element[],
       connections: traits.supplyVoltages ? {} : resolveConnections(pins, resolveField(connections ?? {})),
       variantName: resolveField(variantName),
+      createBehavior: createBehavior as BehaviorFactory | undefined,
     };
   }
 

@@ -28,7 +28,7 @@ export class ResetLine {
       onReset();
     });
     if (getNet(solver.netlist, this.pinId).links.length === 0) return;
-    electrical.subscribe(solver.getPartPinMask(plan.boardId), () => this.sampleLine());
+    solver.watchNets([this.pinId], () => this.sampleLine());
     this.sampleLine();
   }
 

@@ -1,21 +1,19 @@
-import { clampNumber } from '../../utilities';
 import type { RunContext } from '../core/run-context';
 import type { Gpio } from './gpio';
 import type { PwmOutputs } from './pwm-outputs';
 
-export const MIN_SERVO_PULSE_US = 544;
-export const MAX_SERVO_PULSE_US = 2400;
+export {
+  convertPulseToAngle,
+  MAX_SERVO_ANGLE_DEGREES,
+  MAX_SERVO_PULSE_US,
+  MIN_SERVO_PULSE_US,
+} from '../../parts/servo';
+
 export const DEFAULT_SERVO_PULSE_US = 1500;
-export const MAX_SERVO_ANGLE_DEGREES = 180;
 export const MAX_SERVO_COUNT = 12;
 const REFRESH_FREQUENCY_HZ = 50;
 /** The library subtracts this from each width that is written, but not from the default. */
 const INTERRUPT_LATENCY_US = 2;
-
-export function convertPulseToAngle(pulseWidthUs: number): number {
-  const fraction = (pulseWidthUs - MIN_SERVO_PULSE_US) / (MAX_SERVO_PULSE_US - MIN_SERVO_PULSE_US);
-  return Math.round(clampNumber(fraction, 0, 1) * MAX_SERVO_ANGLE_DEGREES);
-}
 
 /** The pulse trains of the Servo library. A `Servo` object names a channel, so its copies drive the same servo. */
 export class ServoOutputs {

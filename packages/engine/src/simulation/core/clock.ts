@@ -1,3 +1,4 @@
+import type { Timer } from '../../parts';
 import type { StateStore } from './state-store';
 
 export const US_PER_MS = 1000;
@@ -14,12 +15,7 @@ interface TimerEntry {
   callback: (dueUs: number) => void;
 }
 
-export interface Timer {
-  /** Replaces the previous due time. */
-  schedule(dueUs: number): void;
-  cancel(): void;
-  isScheduled(): boolean;
-}
+export type { Timer };
 
 /** Virtual time, and the one-shot timers that fire between statements. */
 export class Clock {

@@ -1,125 +1,82 @@
-import { CircuitSolver, PinDrive, type InputValue, type PartInputs, type Schematic } from '../../circuit';
+import { CircuitSolver, type InputValue, type PartInputs, type PinDrive, type Schematic } from '../../circuit';
 import type { Diagnostic } from '../../diagnostics';
-import { PIN_COUNT, type PinMask } from './pins';
+import type { Clock } from './clock';
+import type { PinMask } from './pins';
 import type { StateStore } from './state-store';
 
-type ChangeListener = (changedMask: PinMask) => void;
+/** Ends a loop of parts that switch each other with no delay, such as a relay that cuts its own input. */
+const MAX_PROPAGATION_COUNT = 1000;
 
-interface Subscription {
-  pinMask: PinMask;
-  listener: ChangeListener;
-}
-
-/** Stands for the part inputs in a pin mask. Every subscriber hears of their changes. */
-const PART_INPUT_BIT = 1 << PIN_COUNT;
-
-/** Holds the solver's drives and inputs as snapshot state, and tells subscribers when the solution changes. */
+/** Connects the solver to a run: its clock, its snapshots, and the parts that react to one another. */
 export class ElectricalModel {
   readonly solver: CircuitSolver;
-  private readonly state;
-  private readonly componentIds: string[];
-  private readonly subscriptions: Subscription[] = [];
-  /** A circuit has few masks: those of its subcircuits. */
-  private readonly listenersByMask = new Map<PinMask, ChangeListener[]>();
-  private readonly ledListeners = new Map<string, (currentMa: number) => void>();
-  private changeSource: 'program' | 'input' | 'snapshot' = 'input';
+  /** Reactions wait here until every part has seen their cause, as a propagation delay makes them on a real board. */
+  private readonly pendingLevels: [componentId: string, levels: number][] = [];
+  /** Null between changes, which includes the restoring of a snapshot. */
+  private changeSource: 'program' | 'input' | null = 'input';
 
   constructor(
-    states: StateStore,
+    { states, clock }: { states: StateStore; clock: Clock },
     schematic: Schematic,
     inputs: Record<string, PartInputs>,
     onFault: (diagnostic: Diagnostic, isCausedByProgram: boolean) => void,
   ) {
-    this.componentIds = schematic.components.map(({ id }) => id);
+    const timer = clock.createTimer(states, (dueUs) => this.applyChange(() => this.solver.advanceTime(dueUs)));
     this.solver = new CircuitSolver(schematic, {
       inputs,
+      clock: { getTimeUs: () => clock.timeUs, schedule: timer.schedule },
       onDiagnostic: (diagnostic) => {
-        if (this.changeSource !== 'snapshot') onFault(diagnostic, this.changeSource === 'program');
-      },
-      onLedCurrent: (componentId, currentMa) => {
-        if (this.changeSource !== 'snapshot') this.ledListeners.get(componentId)?.(currentMa);
+        if (this.changeSource) onFault(diagnostic, this.changeSource === 'program');
       },
     });
-    this.state = states.register({
-      pinDrives: new Array<PinDrive>(PIN_COUNT).fill(PinDrive.Floating),
-      dutyCycles: new Array<number | null>(PIN_COUNT).fill(null),
-      forcedVoltages: new Array<number | null>(PIN_COUNT).fill(null),
-      partInputs: this.componentIds.map((id) => this.solver.getPartInputs(id)),
-      partOutputs: this.componentIds.map((): boolean | null => null),
-    });
+    states.registerSource(this.solver);
+    this.changeSource = null;
   }
 
-  /** Calls `listener` after a change that can affect a pin in `pinMask`, and after every change of a part input. */
-  subscribe(pinMask: PinMask, listener: ChangeListener): void {
-    this.subscriptions.push({ pinMask: pinMask | PART_INPUT_BIT, listener });
-    this.listenersByMask.clear();
-  }
-
-  subscribeToLed(componentId: string, listener: (currentMa: number) => void): void {
-    this.ledListeners.set(componentId, listener);
+  /** Calls `listener` after a change that can affect a pin in `pinMask`. */
+  subscribe(pinMask: PinMask, listener: (changedMask: PinMask) => void): void {
+    this.solver.watchIoPins(pinMask, listener);
   }
 
   setPinDrive(pin: number, drive: PinDrive): void {
-    this.state.pinDrives[pin] = drive;
-    this.state.dutyCycles[pin] = null;
     this.changeSource = 'program';
-    this.notifySubscribers(this.solver.setPinDrive(pin, drive));
+    this.solver.setPinDrive(pin, drive);
+    if (this.pendingLevels.length > 0) this.propagateLevels();
+    this.changeSource = null;
   }
 
   setPinDutyCycle(pin: number, dutyCycle: number): void {
-    this.state.dutyCycles[pin] = dutyCycle;
     this.changeSource = 'program';
-    // A new frequency at the same duty cycle changes nothing for the solver, but it does for a buzzer or servo.
-    this.notifySubscribers(this.solver.setPinDuty(pin, dutyCycle) | (1 << pin));
+    this.solver.setPinDuty(pin, dutyCycle);
+    if (this.pendingLevels.length > 0) this.propagateLevels();
+    this.changeSource = null;
   }
 
   forcePinVoltage(pin: number, voltage: number): void {
-    this.state.forcedVoltages[pin] = voltage;
+    this.applyChange(() => this.solver.forcePinVoltage(pin, voltage));
+  }
+
+  setPartInput(componentId: string, value: InputValue, inputName: string): void {
+    this.applyChange(() => this.solver.setPartInput(componentId, value, inputName));
+  }
+
+  setPartLevels(componentId: string, levels: number): void {
+    if (this.changeSource) this.pendingLevels.push([componentId, levels]);
+    else this.applyChange(() => this.solver.setPartLevels(componentId, levels));
+  }
+
+  private applyChange(change: () => void): void {
     this.changeSource = 'input';
-    this.notifySubscribers(this.solver.forcePinVoltage(pin, voltage));
+    change();
+    this.propagateLevels();
+    this.changeSource = null;
   }
 
-  setPartInput(componentId: string, value: InputValue, inputName?: string): void {
-    this.changeSource = 'input';
-    const changedMask = this.solver.setPartInput(componentId, value, inputName);
-    this.state.partInputs[this.componentIds.indexOf(componentId)] = this.solver.getPartInputs(componentId);
-    this.notifySubscribers(changedMask | PART_INPUT_BIT);
-  }
-
-  /** A part that uses this must first call it at time 0, so that every snapshot holds its level. */
-  setPartOutput(componentId: string, isHigh: boolean): void {
-    this.state.partOutputs[this.componentIds.indexOf(componentId)] = isHigh;
-    this.changeSource = 'input';
-    this.notifySubscribers(this.solver.setPartOutput(componentId, isHigh));
-  }
-
-  /** Brings the solver into line with a restored state, without notifying anyone. */
-  synchronize(): void {
-    const { solver } = this;
-    const { pinDrives, dutyCycles, forcedVoltages, partInputs, partOutputs } = this.state;
-    this.changeSource = 'snapshot';
-    dutyCycles.forEach((dutyCycle, pin) => {
-      if (dutyCycle === null) solver.setPinDrive(pin, pinDrives[pin]);
-      else solver.setPinDuty(pin, dutyCycle);
-      solver.forcePinVoltage(pin, forcedVoltages[pin]);
-    });
-    partOutputs.forEach((isHigh, index) => {
-      for (const [name, value] of Object.entries(partInputs[index])) {
-        solver.setPartInput(this.componentIds[index], value, name);
-      }
-      if (isHigh !== null) solver.setPartOutput(this.componentIds[index], isHigh);
-    });
-    solver.resetFaults();
-  }
-
-  private notifySubscribers(changedMask: PinMask): void {
-    const listeners = this.listenersByMask.get(changedMask) ?? this.findListeners(changedMask);
-    for (let index = 0, count = listeners.length; index < count; index++) listeners[index](changedMask);
-  }
-
-  private findListeners(changedMask: PinMask): ChangeListener[] {
-    const listeners = this.subscriptions.filter(({ pinMask }) => pinMask & changedMask).map(({ listener }) => listener);
-    this.listenersByMask.set(changedMask, listeners);
-    return listeners;
+  private propagateLevels(): void {
+    const { pendingLevels } = this;
+    for (let index = 0; index < pendingLevels.length && index < MAX_PROPAGATION_COUNT; index++) {
+      this.solver.setPartLevels(pendingLevels[index][0], pendingLevels[index][1]);
+    }
+    pendingLevels.length = 0;
   }
 }

@@ -25,6 +25,17 @@ export function reuseElementsIfEqual<Element extends object>(
   );
 }
 
+/** Like `reuseIfEqual`, for an object whose fields may be nested arrays. `next` takes over the unchanged ones. */
+export function reuseNestedIfEqual<Value extends object>(previous: Value | null | undefined, next: Value): Value {
+  if (!previous || previous === next) return next;
+  for (const key in next) {
+    const previousField = previous[key];
+    const field = next[key];
+    if (Array.isArray(field) && Array.isArray(previousField)) next[key] = reuseNestedIfEqual(previousField, field);
+  }
+  return reuseIfEqual(previous, next);
+}
+
 /** Like `reuseIfEqual`, for small nested JSON values outside hot paths. */
 export function reuseIfDeepEqual<Value>(previous: Value, next: Value): Value {
   return JSON.stringify(previous) === JSON.stringify(next) ? previous : next;

@@ -2,6 +2,7 @@ import { decodeLine, type Machine } from '../../c';
 import { findComponent, findPartInput, normalizeInputValue, type PartInputs } from '../../circuit';
 import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
 import type { SimulationEvent, SimulationObserver, SimulationOptions } from '../types';
+import { Buses } from './buses';
 import { Clock } from './clock';
 import { DiagnosticLog, type SourceLocation } from './diagnostic-log';
 import { ElectricalModel } from './electrical-model';
@@ -18,11 +19,15 @@ export interface RunContext {
   states: StateStore;
   clock: Clock;
   electrical: ElectricalModel;
+  buses: Buses;
   diagnostics: DiagnosticLog;
   serialLog: SerialLog;
   bluetoothLog: SerialLog;
   observer: SimulationObserver;
+  localTimeMs: number;
 }
+
+const DEFAULT_LOCAL_TIME_MS = Date.UTC(2026, 0, 1, 12);
 
 function getInitialInputs({ schematic }: RunPlan, events: readonly SimulationEvent[]): Record<string, PartInputs> {
   const inputs = new Map<string, PartInputs>();
@@ -51,13 +56,13 @@ export function getSourceLocation({ machine, plan }: Pick<RunContext, 'machine' 
 }
 
 export function createRunContext(plan: RunPlan, machine: Processor, options: SimulationOptions): RunContext {
-  const { events = [] } = options;
+  const { events = [], localTimeMs = DEFAULT_LOCAL_TIME_MS } = options;
   const observer = { ...options.observer };
   const states = new StateStore();
   const clock = new Clock(machine);
   const diagnostics = new DiagnosticLog(states, machine, plan.diagnostics);
   const electrical = new ElectricalModel(
-    states,
+    { states, clock },
     plan.schematic,
     getInitialInputs(plan, events),
     (fault, isCausedByProgram) =>
@@ -65,7 +70,20 @@ export function createRunContext(plan: RunPlan, machine: Processor, options: Sim
   );
   const serialLog = new SerialLog(states, clock, () => observer.onSerialText);
   const bluetoothLog = new SerialLog(states, clock, () => observer.onBluetoothText);
-  return { plan, machine, states, clock, electrical, diagnostics, serialLog, bluetoothLog, observer };
+  const buses = new Buses(electrical.solver);
+  return {
+    plan,
+    machine,
+    states,
+    clock,
+    electrical,
+    buses,
+    diagnostics,
+    serialLog,
+    bluetoothLog,
+    observer,
+    localTimeMs,
+  };
 }
 
 export interface WarningDetails extends Pick<Partial<Diagnostic>, 'severity' | 'componentIds'> {

@@ -1,4 +1,12 @@
-export type StateSnapshot = readonly object[];
+import type { ByteBuffer } from '../../parts';
+
+export type StateSnapshot = readonly unknown[];
+
+/** An object that saves and restores its own state. A snapshot can be restored many times. */
+export interface SnapshotSource<Snapshot = unknown> {
+  takeSnapshot(): Snapshot;
+  restoreSnapshot(snapshot: Snapshot): void;
+}
 
 function copyState(state: object): object {
   const copy: Record<string, unknown> = { ...state };
@@ -9,27 +17,66 @@ function copyState(state: object): object {
   return copy;
 }
 
-/**
- * The mutable state of a run outside the virtual machine. A registered state is flat: its fields are immutable values
- * or arrays of them, so a copy one level deep is a complete snapshot.
- */
-export class StateStore {
-  private readonly states: object[] = [];
+class CopyOnWriteBuffer implements ByteBuffer, SnapshotSource<Uint8Array> {
+  private isShared = false;
+
+  constructor(public bytes: Uint8Array) {}
+
+  writeByte(index: number, value: number): void {
+    if (this.bytes[index] !== value) this.getWritableBytes()[index] = value;
+  }
+
+  getWritableBytes(): Uint8Array {
+    if (this.isShared) this.bytes = this.bytes.slice();
+    this.isShared = false;
+    return this.bytes;
+  }
+
+  takeSnapshot(): Uint8Array {
+    this.isShared = true;
+    return this.bytes;
+  }
+
+  restoreSnapshot(bytes: Uint8Array): void {
+    this.bytes = bytes;
+    this.isShared = true;
+  }
+}
+
+/** The mutable state of a run outside the virtual machine. */
+export class StateStore implements SnapshotSource<StateSnapshot> {
+  private readonly sources: SnapshotSource[] = [];
 
   /** States registered here are also part of the snapshots of `parent`. */
   constructor(private readonly parent?: StateStore) {}
 
+  /** `state` must be flat: its fields are immutable values or plain arrays of them. Bytes belong in `createBuffer`. */
   register<State extends object>(state: State): State {
-    this.states.push(state);
-    this.parent?.register(state);
+    const typedField = Object.entries(state).find(([, value]) => ArrayBuffer.isView(value));
+    if (typedField) throw new TypeError(`state.${typedField[0]} must not be a typed array: use createBuffer`);
+    this.registerSource({
+      takeSnapshot: () => copyState(state),
+      restoreSnapshot: (snapshot: object) => Object.assign(state, copyState(snapshot)),
+    });
     return state;
   }
 
+  createBuffer(byteCount: number, initialValue = 0): ByteBuffer {
+    const buffer = new CopyOnWriteBuffer(new Uint8Array(byteCount).fill(initialValue));
+    this.registerSource(buffer);
+    return buffer;
+  }
+
+  registerSource(source: SnapshotSource): void {
+    this.sources.push(source);
+    this.parent?.registerSource(source);
+  }
+
   takeSnapshot(): StateSnapshot {
-    return this.states.map(copyState);
+    return this.sources.map((source) => source.takeSnapshot());
   }
 
   restoreSnapshot(snapshot: StateSnapshot): void {
-    this.states.forEach((state, index) => Object.assign(state, copyState(snapshot[index])));
+    this.sources.forEach((source, index) => source.restoreSnapshot(snapshot[index]));
   }
 }

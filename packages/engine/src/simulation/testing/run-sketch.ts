@@ -18,6 +18,10 @@ export function writeSketch(setup: string, loop = '', globals = ''): Program {
   return { blocks: null, generatedC: '', source: `${globals}\nvoid setup() { ${setup} }\nvoid loop() { ${loop} }` };
 }
 
+export function createPulseCode(pin: number, highUs: number, lowUs: number): string {
+  return `digitalWrite(${pin}, HIGH); delayMicroseconds(${highUs}); digitalWrite(${pin}, LOW); delayMicroseconds(${lowUs});`;
+}
+
 export function writeBlocks(...lines: string[]): Program {
   return createProgram(parseBlockNotation(lines.join('\n')));
 }

@@ -1,0 +1,122 @@
+import type { AnalysisInputs } from './analysis-inputs';
+import type { IndexedElement, LinearModel } from './linear-model';
+
+const CURRENT_TOLERANCE_AMPS = 1e-9;
+const VOLTAGE_TOLERANCE = 1e-6;
+/** An active transistor is a current source. This parallel conductance gives an open collector a defined voltage. */
+const LEAKAGE_SIEMENS = 1e-9;
+const TEST_CURRENT_AMPS = 1e-3;
+
+type Region = 'off' | 'active' | 'saturated';
+
+interface Transistor extends IndexedElement<'transistor'> {
+  controlNode: number;
+  region: Region;
+}
+
+/** Solves the equations `rows`, each with its constant last, by Gauss-Jordan elimination with partial pivoting. */
+function solveLinearEquations(rows: number[][]): number[] {
+  for (let column = 0; column < rows.length; column++) {
+    for (let row = column + 1; row < rows.length; row++) {
+      if (Math.abs(rows[row][column]) > Math.abs(rows[column][column])) {
+        [rows[row], rows[column]] = [rows[column], rows[row]];
+      }
+    }
+    const pivotRow = rows[column].map((value) => value / rows[column][column]);
+    rows = rows.map((row, index) =>
+      index === column ? pivotRow : row.map((value, term) => value - row[column] * pivotRow[term]),
+    );
+  }
+  return rows.map((row) => (Number.isFinite(row[rows.length]) ? row[rows.length] : 0));
+}
+
+/** The transistors of a subcircuit, each piecewise linear in three regions. */
+export class Transistors {
+  private readonly transistors: Transistor[];
+
+  constructor(
+    private readonly model: LinearModel,
+    private readonly inputs: AnalysisInputs,
+  ) {
+    this.transistors = model
+      .listElements('transistor')
+      .map((entry) => ({ ...entry, controlNode: model.getNodeIndex(entry.branch.controlNodes[0]), region: 'off' }));
+  }
+
+  resetRegions(): void {
+    for (const transistor of this.transistors) this.setRegion(transistor, 'off');
+  }
+
+  /** Moves the first conducting, or else non-conducting, transistor whose region is wrong. Returns whether there was one. */
+  pivotRegion(isConducting: boolean): boolean {
+    for (const transistor of this.transistors) {
+      if ((transistor.region !== 'off') !== isConducting) continue;
+      const region = this.findRegion(transistor);
+      if (region === transistor.region) continue;
+      this.setRegion(transistor, region);
+      return true;
+    }
+    return false;
+  }
+
+  /**
+   * Solves the model with each active transistor at its current limit. Gain makes the system asymmetric, which the
+   * conductance matrix cannot hold, so the currents are found by superposition.
+   */
+  solveVoltages(): void {
+    const active = this.transistors.filter(({ region }) => region === 'active');
+    const findResiduals = (currentsAmps: number[]): number[] => {
+      active.forEach(({ index }, order) => (this.model.voltageDrops[index] = -currentsAmps[order] / LEAKAGE_SIEMENS));
+      this.model.solveVoltages();
+      return active.map((transistor, order) => this.getLimitAmps(transistor) - currentsAmps[order]);
+    };
+    const offsets = findResiduals(active.map(() => 0));
+    if (active.length === 0) return;
+    const responses = active.map((tested) =>
+      findResiduals(active.map((other) => (other === tested ? TEST_CURRENT_AMPS : 0))),
+    );
+    const equations = offsets.map((offset, row) => [
+      ...responses.map((residuals) => (residuals[row] - offset) / TEST_CURRENT_AMPS),
+      -offset,
+    ]);
+    findResiduals(solveLinearEquations(equations));
+  }
+
+  /** Returns the current that the control voltage allows: negative below the threshold, and NaN for an open gate. */
+  private getLimitAmps({ index, branch, element, controlNode }: Transistor): number {
+    if (this.inputs.closedBranches.has(branch)) return Infinity;
+    const controlVoltage = this.model.getVoltageBetween(controlNode, this.model.toNodes[index]);
+    return element.transconductanceSiemens * (controlVoltage - element.thresholdVoltage);
+  }
+
+  private findRegion(transistor: Transistor): Region {
+    const { model } = this;
+    const { index, element, region } = transistor;
+    const { voltages } = model.matrix;
+    const limitAmps = this.getLimitAmps(transistor);
+    const currentAmps = model.getCurrentAmps(index);
+    const excessVoltage = voltages[model.fromNodes[index]] - voltages[model.toNodes[index]] - element.saturationVoltage;
+    const isBidirectional = element.saturationVoltage === 0;
+    if (Number.isNaN(limitAmps)) return 'off';
+    switch (region) {
+      case 'off':
+        return limitAmps > CURRENT_TOLERANCE_AMPS && (isBidirectional || excessVoltage > VOLTAGE_TOLERANCE)
+          ? 'saturated'
+          : 'off';
+      case 'active':
+        if (limitAmps < -CURRENT_TOLERANCE_AMPS) return 'off';
+        return excessVoltage < currentAmps * element.resistanceOhms - VOLTAGE_TOLERANCE ? 'saturated' : 'active';
+      case 'saturated':
+        if (currentAmps > CURRENT_TOLERANCE_AMPS) return currentAmps > limitAmps ? 'active' : 'saturated';
+        if (currentAmps >= -CURRENT_TOLERANCE_AMPS) return 'saturated';
+        return isBidirectional && limitAmps > 0 ? 'saturated' : 'off';
+    }
+  }
+
+  private setRegion(transistor: Transistor, region: Region): void {
+    const { index, element } = transistor;
+    transistor.region = region;
+    this.model.conductances[index] = { off: 0, active: LEAKAGE_SIEMENS, saturated: 1 / element.resistanceOhms }[region];
+    this.model.voltageDrops[index] = element.saturationVoltage;
+  }
+}
