@@ -76,7 +76,10 @@ function* checkUnit(
   const isInSketchFile = ({ line }: SourcePosition): boolean =>
     getFileIndex(line) === 0 || isSketchFile(files[getFileIndex(line) - 1]);
   for (const node of unit.declarations) {
-    if (node.kind === 'function' && node.scope.length === 0 && (!context.isCpp || isInSketchFile(node))) {
+    const isFunction =
+      node.kind === 'function' ||
+      (node.kind === 'template' && node.declaration.kind === 'function' && node.parameters.length > 0);
+    if (isFunction && node.scope.length === 0 && (!context.isCpp || isInSketchFile(node))) {
       appendToGroup(context.laterFunctions, node.name, node);
     }
   }

@@ -23,6 +23,7 @@ import {
 } from '../types';
 import type { IntegerDivision } from './analysis/integer-division';
 import type { Argument } from './conversions/conversion-ranks';
+import type { Closure } from './expressions/lambdas';
 import type { AnyLibrary, LibraryIndex } from './names/library-index';
 import type { ExternalSymbol } from './names/linker';
 import { type ClassInfo, createScope, type FunctionSymbol, type Scope } from './names/scope';
@@ -46,6 +47,9 @@ export interface LabelEntry {
 export interface FunctionContext {
   symbol: FunctionSymbol;
   thisObject: Expression | null;
+  closure: Closure | null;
+  /** Set in a lambda whose first `return` decides its type. */
+  setReturnType: ((type: CType) => void) | null;
   /** The object in which a function that returns a record builds it. */
   resultObject: Expression | null;
   loopDepth: number;
@@ -72,6 +76,7 @@ export interface CheckContext {
   /** Filled as library names are used. A global scope finds in it the names of its `visibleLibraries`. */
   libraryScope: Scope;
   declaredLibraryNames: Set<string>;
+  namespaceFunctionNames: Set<string>;
   /** That of the current translation unit, as `isCpp` and `visibleLibraries` are. */
   globalScope: Scope;
   scope: Scope;
@@ -82,7 +87,7 @@ export interface CheckContext {
   classes: Map<RecordInfo, ClassInfo>;
   enumScopes: Map<EnumInfo, Scope>;
   /** The top-level functions that the checker has not reached, by name. */
-  laterFunctions: Map<string, ast.FunctionDeclaration[]>;
+  laterFunctions: Map<string, (ast.FunctionDeclaration | ast.TemplateDeclaration)[]>;
   /** Method bodies, which are checked once the outermost class is complete; null outside a class. */
   deferredChecks: (() => void)[] | null;
   /** The line of the latest local variable of each name, to explain a use outside its scope. */
@@ -121,6 +126,7 @@ export function createCheckContext(
     libraryIndex,
     visibleLibraries: new Set(),
     declaredLibraryNames: new Set(),
+    namespaceFunctionNames: new Set(),
     userPosition: { line: 1, column: 1 },
     externalSymbols: [],
     libraryScope,

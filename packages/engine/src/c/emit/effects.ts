@@ -22,6 +22,7 @@ import {
   type Location,
   type MemoryLocation,
 } from './locations';
+import { emitStatement } from './statements';
 import { emitConditional, emitStableValue, emitValue } from './values';
 
 const MEMORY_TARGET_KINDS: readonly Expression['kind'][] = ['element', 'member', 'dereference'];
@@ -48,6 +49,9 @@ export function emitEffect(builder: FunctionBuilder, expression: Expression): vo
       builder.assembler.emit(Opcode.ClearBytes, [address, 0, 0, getByteSize(expression.operand.type)]);
       return;
     }
+    case 'statements':
+      emitStatement(builder, expression.body);
+      return builder.assembler.beginStatement(expression.line, false);
     case 'repetition':
       return emitRepetition(builder, expression);
     case 'dereference':

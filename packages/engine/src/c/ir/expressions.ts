@@ -1,5 +1,6 @@
 import type { ArithmeticOperator, ComparisonOperator, SourcePosition } from '../syntax';
 import type { BitRange, CType } from '../types';
+import type { Block } from './statements';
 import type { Callable, NativeImplementation, Variable } from './symbols';
 
 /** A bigint only beyond the safe integers. */
@@ -133,6 +134,12 @@ export interface Repetition extends Node<'repetition'> {
   body: Expression;
 }
 
+/** Runs statements in the middle of the statement on `line`. */
+export interface EmbeddedStatements extends Node<'statements'> {
+  body: Block;
+  line: number;
+}
+
 /** Every argument is a scalar: a reference or an object is passed as its address. */
 export interface Call extends Node<'call'> {
   callee: Callable | Expression;
@@ -165,4 +172,5 @@ export type Expression =
   | Modification
   | Clear
   | Repetition
+  | EmbeddedStatements
   | Call;

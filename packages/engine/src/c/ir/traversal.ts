@@ -45,6 +45,7 @@ export function listOperands(expression: Expression): Expression[] {
     case 'variable':
     case 'functionAddress':
     case 'nativeRegister':
+    case 'statements':
       return [];
     case 'dereference':
       return [expression.pointer];

@@ -1,6 +1,8 @@
 /** In `c`, the C++ keywords are plain identifiers and a tag needs its `struct`, `union` or `enum`. */
 export type Dialect = 'c' | 'c++';
 
+export type TemplateKind = 'type' | 'function';
+
 /** The names that the parser must know. Macros are tokenised once per `macros` object, so keep it constant. */
 export interface HeaderSymbols {
   /** Replacement text by macro head: `{ HIGH: '0x1', 'sq(x)': '((x)*(x))' }`. */
@@ -8,6 +10,7 @@ export interface HeaderSymbols {
   typeNames: readonly string[];
   /** The types inside each class and namespace. */
   nestedTypeNames?: ReadonlyMap<string, ReadonlySet<string>>;
+  templateKinds?: ReadonlyMap<string, TemplateKind>;
 }
 
 export interface SyntaxEnvironment {

@@ -2,11 +2,12 @@ export type * from './ast';
 export { findClosestName } from './closest-name';
 export type * from './environment';
 export * from './highlighting';
-export * from './parse-program';
 export { OPERATOR_ALIASES } from './lexer/keywords';
-export { getMacroName } from './preprocessor/macro-table';
 export { normalizeTypography } from './normalize-typography';
-
-export * from './source-files';
-
+export { findOtherBoard } from './other-boards';
 export { ParseError } from './parse-error';
+export * from './parse-program';
+export { createPrototypeNode } from './parser/type-nodes';
+export { getMacroName } from './preprocessor/macro-table';
+export { getSegmentName } from './scope-segments';
+export * from './source-files';

@@ -134,21 +134,16 @@ describe('mistakes in a file', () => {
 describe('valid code that is not supported', () => {
   it.each([
     ['library', '#include §<Wire.h>', { name: 'Wire' }],
-    ['templates', '§template <class T> T f(T a);'],
-    ['namespaces', '§namespace pins {}'],
     ['standardLibrary', '§std::vector<int> a;'],
-    ['lambdas', 'auto f = §[&](int a) { return a; };'],
-    ['lambdas', 'void (*f[])() = {§[] {}};'],
     ['exceptions', 'void f() { §try {} catch (...) {} }'],
-    ['assembly', 'void f() { §__asm__ volatile("nop"); }'],
+    ['assembly', 'void f() { §__asm__ volatile("sbi 5, 5"); }'],
     ['multipleInheritance', 'class A {}; class B : A§, String {};'],
     ['memberPointers', 'class A {}; void (A::§*f)();'],
     ['rvalueReferences', 'void f(String §&&a);'],
-    ['statementExpressions', 'int a = (§{ 1; });'],
     ['wideCharacters', 'auto a = §L"a";'],
     ['keyword', 'void f() { §TCCR1A = 0; }', { name: 'TCCR1A' }],
     ['nestedFunctions', 'int main() { int §f() {} }', {}, 'c'],
-    ['keyword', 'struct __attribute__((§packed)) A { int a; };', {}, 'c'],
+    ['keyword', 'struct __attribute__((§aligned)) A { int a; };', {}, 'c'],
   ])('refuses %s in %j', (feature, source, params, dialect) => {
     expectSyntaxError(`unsupported.${feature}`, source, params, dialect);
   });

@@ -5,6 +5,8 @@ import { PIN_COUNT } from '../core/pins';
 import { reportWarning } from '../core/run-context';
 import type { ReadKind } from '../monitors/pin-usage-monitor';
 
+const MEGA_DIGITAL_PIN_COUNT = 54;
+
 export type ArduinoLibrary = Library<Board>;
 export type ArduinoFunction = NativeFunction<Board>;
 
@@ -16,7 +18,8 @@ export function defineCoreLibrary(declarations: Omit<ArduinoLibrary, 'headers' |
 /** Returns whether the Uno has `pin`, and warns if it has not. */
 export function validatePin(board: Board, pin: number): boolean {
   if (pin >= 0 && pin < PIN_COUNT) return true;
-  reportWarning(board.context, 'value-out-of-range', 'outOfRange.pin', { params: { value: pin } });
+  const messageName = pin >= PIN_COUNT && pin < MEGA_DIGITAL_PIN_COUNT ? 'pinOfLargerBoard' : 'pin';
+  reportWarning(board.context, 'value-out-of-range', `outOfRange.${messageName}`, { params: { value: pin } });
   return false;
 }
 

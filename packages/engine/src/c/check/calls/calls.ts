@@ -19,9 +19,11 @@ import { markFunctionUsed } from '../declarations/functions';
 import { checkArgument, checkArguments, checkExpression } from '../expressions/expressions';
 import { accessSymbol, findImplicitObject, rejectMethodWithoutObject, resolveMember } from '../expressions/members';
 import { describeExpression } from '../expressions/source-text';
-import { checkAccess, findSymbol, resolveName } from '../names/names';
-import type { FunctionSymbol } from '../names/scope';
+import { checkAccess, findSymbol, getOverloads, resolveName } from '../names/names';
+import { addArgumentDependentFunctions } from '../names/namespaces';
+import type { FunctionSymbol, NameSymbol } from '../names/scope';
 import { createTemporary } from '../objects/lifetimes';
+import { requireCandidates } from '../templates/function-templates';
 import { convertArguments, packVariadicArguments } from './arguments';
 import { findOperatorCall } from './operator-overloads';
 import { checkArgumentCount, resolveOverload } from './overloads';
@@ -31,21 +33,36 @@ export function checkCall(context: CheckContext, node: ast.CallExpression): Expr
   if (callee.kind !== 'name' && callee.kind !== 'member') {
     return buildIndirectCall(context, checkExpression(context, callee), checkArguments(context, node.args), node);
   }
-  if (callee.kind === 'name' && callee.scope.length === 0 && !findSymbol(context, callee.name)) {
-    rejectMethodWithoutObject(context, callee);
+  const isPlainName = callee.kind === 'name' && callee.scope.length === 0;
+  const found =
+    callee.kind === 'member'
+      ? resolveMember(context, callee)
+      : { symbol: isPlainName ? findSymbol(context, callee.name) : resolveName(context, callee), object: null };
+  // Only a function of a namespace can be found by its arguments alone.
+  if (!found.symbol && !context.namespaceFunctionNames.has(callee.name)) {
+    found.symbol = resolveUndeclaredCallee(context, callee);
   }
-  const { symbol, object } =
-    callee.kind === 'member' ? resolveMember(context, callee) : { symbol: resolveName(context, callee), object: null };
   const args = checkArguments(context, node.args);
+  const { object } = found;
+  const isMethod = getOverloads(found.symbol)[0]?.membership;
+  const hasDependentLookup = isPlainName && !isMethod && context.namespaceFunctionNames.has(callee.name);
+  const symbol =
+    (hasDependentLookup ? addArgumentDependentFunctions(context, found.symbol, callee.name, args) : found.symbol) ??
+    resolveUndeclaredCallee(context, callee);
   if (symbol.kind !== 'functions') {
     return buildIndirectCall(context, accessSymbol(context, symbol, object, callee), args, node);
   }
-
-  const { membership } = symbol.overloads[0];
+  const overloads = requireCandidates(context, symbol, args, callee);
+  const { membership } = overloads[0];
   const receiver = object ?? (membership && findImplicitObject(context, membership.owner));
-  const overload = resolveOverload(context, symbol.overloads, receiver, args, node);
+  const overload = resolveOverload(context, overloads, receiver, args, node);
   if (overload.hasThis && !receiver) throwCompileError(node, 'objectRequired', { name: callee.name });
   return buildCall(context, overload, receiver, args, node, callee.scope.length === 0);
+}
+
+function resolveUndeclaredCallee(context: CheckContext, callee: ast.NameExpression | ast.MemberExpression): NameSymbol {
+  if (callee.kind === 'name') rejectMethodWithoutObject(context, callee);
+  return resolveName(context, callee);
 }
 
 /** Calls a chosen function. With `isVirtualCall` false, as for `Base::method()`, no override is looked up. */

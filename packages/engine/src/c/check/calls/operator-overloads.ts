@@ -3,8 +3,10 @@ import type { SourcePosition } from '../../syntax';
 import { isSameType, removeReference } from '../../types';
 import { type CheckContext, getClassInfo } from '../context';
 import type { Argument } from '../conversions/conversion-ranks';
-import { findMember, findSymbol, getOverloads } from '../names/names';
+import { findMember, findSymbol } from '../names/names';
+import { addArgumentDependentFunctions } from '../names/namespaces';
 import { type FunctionSymbol, getNamespaceScope } from '../names/scope';
+import { listCandidates } from '../templates/function-templates';
 import { buildCall } from './calls';
 import { type Candidate, findBestCandidate } from './overloads';
 
@@ -41,8 +43,18 @@ export function findOperatorCall(
   const operands = [first, ...rest];
   const methods =
     first.type.kind === 'record' ? findMember(context, getClassInfo(context, first.type.record), name) : undefined;
-  const candidates: Candidate[] = getOverloads(methods).map((symbol) => ({ symbol, object: first, args: rest }));
-  for (const symbol of getOverloads(findSymbol(context, name, getNamespaceScope(context.scope)))) {
+  const candidates: Candidate[] = listCandidates(context, methods, rest, position).map((symbol) => ({
+    symbol,
+    object: first,
+    args: rest,
+  }));
+  const functions = addArgumentDependentFunctions(
+    context,
+    findSymbol(context, name, getNamespaceScope(context.scope)),
+    name,
+    operands,
+  );
+  for (const symbol of listCandidates(context, functions, operands, position)) {
     if (hasObject || matchesEnumOperands(symbol, operands)) candidates.push({ symbol, object: null, args: operands });
   }
   const best = findBestCandidate(context, candidates, position);

@@ -52,6 +52,7 @@ function rankCandidate(context: CheckContext, candidate: Candidate, allowsUserDe
 function isBetterCandidate(left: RankedCandidate, right: RankedCandidate): boolean {
   const hasBetter = left.ranks.some((rank, index) => rank < right.ranks[index]);
   const hasWorse = left.ranks.some((rank, index) => rank > right.ranks[index]);
+  if (!hasBetter && !hasWorse) return left.candidate.symbol.generality < right.candidate.symbol.generality;
   return hasBetter && (!hasWorse || left.worstRank < right.worstRank);
 }
 

@@ -1,12 +1,15 @@
 import { throwCompileError } from '../../compile-error';
 import type { Expression, Statement } from '../../ir';
 import type * as ast from '../../syntax';
+import { createPrototypeNode } from '../../syntax';
 import { createRecordType } from '../../types';
 import { accessField, accessMember, createSequence, createVariable } from '../builders';
+import { takesOwnClass } from '../calls/overloads';
 import { type CheckContext, runInScope } from '../context';
-import { createPrototypeNode, declareFunction } from '../declarations/functions';
+import { declareFunction, hasSameSignature } from '../declarations/functions';
+import { createResolvedTypeNode } from '../declarations/type-resolution';
 import { checkFullExpression } from '../expressions/expressions';
-import { findOwnMethods, findType, throwUnknownMember } from '../names/names';
+import { findOwnMethods, findType, getPlainName, throwUnknownMember } from '../names/names';
 import { type ClassInfo, CONSTRUCTOR_NAME, DESTRUCTOR_NAME } from '../names/scope';
 import { initializeObject } from '../objects/initializers';
 import { buildDefaultConstruction, buildDestruction, findSpecialMethods } from '../objects/lifetimes';
@@ -107,4 +110,43 @@ export function buildDestructorPrologue(
   const initializer = storeVirtualTablePointer(context, info, object);
   const variable = createVariable(context.types.bool);
   return [{ kind: 'declaration', line: position.line, isStep: false, variable, initializer, destructor }];
+}
+
+/** For `using Base::Base`, gives the class a constructor that forwards to each of those of `base`. */
+export function inheritConstructors(
+  context: CheckContext,
+  owner: ClassInfo,
+  base: ClassInfo,
+  { line, column }: ast.SourcePosition,
+): void {
+  const position = { line, column };
+  // The constructors that the class declares itself come first, wherever they are written.
+  context.deferredChecks?.unshift(() => {
+    for (const inherited of findOwnMethods(context, base, CONSTRUCTOR_NAME)) {
+      if (
+        takesOwnClass(inherited) ||
+        findOwnMethods(context, owner, CONSTRUCTOR_NAME).some((own) => hasSameSignature(own, inherited))
+      ) {
+        continue;
+      }
+      const node = createPrototypeNode(owner.record.name, position);
+      const args: ast.Expression[] = [];
+      inherited.type.parameterTypes.forEach((type, index) => {
+        const name = `argument${index + 1}`;
+        node.type.parameters.push({
+          name,
+          type: createResolvedTypeNode(type, position),
+          defaultValue: inherited.defaultArguments[index],
+          ...position,
+        });
+        args.push({ kind: 'name', scope: [], name, ...position });
+      });
+      node.role = 'constructor';
+      node.specialDefinition = 'default';
+      node.memberInitializers = [
+        { name: getPlainName(base), initializer: { kind: 'constructorArguments', args, ...position }, ...position },
+      ];
+      declareFunction(context, node, { owner, access: inherited.membership?.access ?? 'public' });
+    }
+  });
 }

@@ -19,8 +19,8 @@ export class RecordLayout {
   private readonly record: RecordInfo;
   private bitCount: number;
 
-  constructor(profile: Profile, record: RecordInfo, baseSize: number) {
-    this.profile = profile;
+  constructor(profile: Profile, record: RecordInfo, baseSize: number, isPacked = false) {
+    this.profile = isPacked ? { ...profile, maxAlignment: 1 } : profile;
     this.record = record;
     this.bitCount = baseSize * BITS_PER_BYTE;
   }

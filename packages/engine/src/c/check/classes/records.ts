@@ -16,7 +16,9 @@ import { declareFunction } from '../declarations/functions';
 import { requireCompleteType, requireSimpleType, resolveType } from '../declarations/type-resolution';
 import { declareStaticMember } from '../declarations/variables';
 import { declareSymbol } from '../names/names';
+import { declareUsing } from '../names/namespaces';
 import { type ClassInfo, createScope, declareTag, type Membership } from '../names/scope';
+import { declareTemplate } from '../templates/type-templates';
 import { declareImplicitMethods } from './constructors';
 import { MAX_BIT_FIELD_WIDTH, RecordLayout } from './record-layout';
 import { createVirtualTable } from './virtual-methods';
@@ -41,6 +43,8 @@ export function createClass(context: CheckContext, name: string, keyword: ast.Re
     base: null,
     baseAccess: 'public',
     friendNames: [],
+    publishedNames: [],
+    instance: null,
     isAggregate: true,
     fieldInitializers: new Map(),
     virtualMethods: [],
@@ -54,7 +58,7 @@ export function createClass(context: CheckContext, name: string, keyword: ast.Re
 /** Declares the name of a class in the current scope. `define` runs there once more than the name is needed. */
 export function declareLazyClass(
   context: CheckContext,
-  { name, keyword }: ast.RecordDeclaration,
+  { name, keyword }: Pick<ast.RecordDeclaration, 'name' | 'keyword'>,
   define: () => void,
 ): RecordType {
   const { scope } = context;
@@ -87,6 +91,7 @@ export function declareRecord(context: CheckContext, node: ast.RecordDeclaration
     context.profile,
     info.record,
     info.base && !isEmptyClass(info.base) ? info.base.record.size : 0,
+    node.isPacked,
   );
   for (const { declaration, access } of members) {
     // C has no class scope: a nested struct or enum belongs to the enclosing one.
@@ -138,6 +143,10 @@ function declareMember(
     if (!context.isCpp) throwCompileError(node, 'cppMember', { name: node.name });
     if (node.role === 'constructor' && !node.specialDefinition) membership.owner.isAggregate = false;
     declareFunction(context, node, membership);
+  } else if (node.kind === 'template') {
+    declareTemplate(context, node, membership);
+  } else if (node.kind === 'using') {
+    declareUsing(context, node, membership);
   } else if (node.kind !== 'variable') {
     checkDeclaration(context, node, null);
   } else if (!context.isCpp && (node.initializer || node.storage)) {

@@ -126,7 +126,7 @@ function foldCall(evaluation: Evaluation, call: Call, { name, native, definition
   countWork(evaluation.context, call.position);
   const args: Expression[] = [];
   for (const argument of call.args) args.push(foldExpression(evaluation, argument));
-  if (args.some((argument) => argument.kind !== 'constant')) return call;
+  if (args.some((argument) => argument.kind !== 'constant' && argument.kind !== 'address')) return call;
 
   const outerParameters = evaluation.parameters;
   evaluation.parameters = new Map(args.map((argument, index) => [definition.parameters[index], argument]));

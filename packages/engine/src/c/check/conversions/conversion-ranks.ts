@@ -16,8 +16,9 @@ import {
 import { isLvalue } from '../builders';
 import { acceptsArgumentCount } from '../calls/overloads';
 import { type CheckContext, getClassInfo } from '../context';
-import { findMember, findOwnMethods, getOverloads } from '../names/names';
+import { findMember, getOverloads } from '../names/names';
 import { CONSTRUCTOR_NAME, CONVERSION_NAME, type FunctionSymbol } from '../names/scope';
+import { listMethodCandidates } from '../templates/function-templates';
 
 /** A checked expression, or a braced list, which has no type until it initializes something. */
 export type Argument = Expression | InitializerList;
@@ -152,7 +153,7 @@ export function findUserConversion(
 ): UserConversion | null {
   const candidates: UserConversion[] = [];
   if (target.kind === 'record') {
-    for (const symbol of findOwnMethods(context, getClassInfo(context, target.record), CONSTRUCTOR_NAME)) {
+    for (const symbol of listMethodCandidates(context, target, CONSTRUCTOR_NAME, [value])) {
       const [parameterType] = symbol.type.parameterTypes;
       if (!parameterType || !acceptsArgumentCount(symbol, 1) || (symbol.isExplicit && !isCast)) continue;
       candidates.push({ symbol, rank: rankConversion(context, value, parameterType, false) });

@@ -22,6 +22,7 @@ import {
 import { buildCall } from '../calls/calls';
 import { createConstant, createConversion } from '../constants/constants';
 import type { CheckContext } from '../context';
+import { CLOSURE_TYPE_NAME } from '../expressions/lambdas';
 import { checkScalarList, initializeFrom, initializeWithArguments } from '../objects/initializers';
 import { callConstructor, createTemporary } from '../objects/lifetimes';
 import {
@@ -159,6 +160,9 @@ export function formatArgumentType(argument: Argument): string {
 
 export function throwConversionError(value: Argument, target: CType, position: SourcePosition): never {
   const params = { sourceType: formatArgumentType(value), targetType: formatType(setConst(target, false)) };
+  if (params.sourceType === CLOSURE_TYPE_NAME && target.kind === 'pointer') {
+    throwCompileError(position, 'capturingLambdaAsPointer');
+  }
   if (params.sourceType === 'void') throwCompileError(position, 'voidValue');
   if (params.sourceType === 'String' && !isCompositeType(target)) {
     throwCompileError(position, target.kind === 'pointer' ? 'stringToPointer' : 'stringToNumber', params);

@@ -7,7 +7,9 @@ import { declareRecord } from '../classes/records';
 import { checkIntegerConstant } from '../constants/constant-evaluation';
 import type { CheckContext } from '../context';
 import { declareSymbol, findType } from '../names/names';
+import { declareNamespace, declareUsing } from '../names/namespaces';
 import { fixArrayLengths } from '../objects/allocation';
+import { declareTemplate } from '../templates/type-templates';
 import { ANONYMOUS_ENUM_NAME, declareEnum } from './enums';
 import { declareFunction, declareFunctionOfType } from './functions';
 import { resolveType } from './type-resolution';
@@ -27,6 +29,12 @@ export function checkDeclaration(context: CheckContext, node: ast.Declaration, s
       return declareRecord(context, node);
     case 'enum':
       return declareEnum(context, node);
+    case 'namespace':
+      return declareNamespace(context, node);
+    case 'using':
+      return declareUsing(context, node, null);
+    case 'template':
+      return declareTemplate(context, node, null);
     case 'staticAssert':
       if (checkIntegerConstant(context, node.condition).value === 0) {
         throwCompileError(node, 'staticAssertFailed', { text: node.message });

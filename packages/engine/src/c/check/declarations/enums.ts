@@ -11,14 +11,17 @@ import { resolveType } from './type-resolution';
 
 export const ANONYMOUS_ENUM_NAME = 'enum';
 
+const PACKED_TYPE_NAMES: readonly IntegerTypeName[] = ['unsigned char', 'signed char', 'unsigned short', 'short'];
 const UNDERLYING_TYPE_NAMES: readonly IntegerTypeName[] = ['int', 'unsigned int', 'long', 'unsigned long', 'long long'];
 
-function holdsValue(type: IntegerType, value: ConstantValue): boolean {
+function canRepresentValue(type: IntegerType, value: ConstantValue): boolean {
   return createConstant(value, type).value === value;
 }
 
-function findSmallestType({ types }: CheckContext, values: readonly ConstantValue[]): IntegerType {
-  const name = UNDERLYING_TYPE_NAMES.find((candidate) => values.every((value) => holdsValue(types[candidate], value)));
+function findSmallestType({ types }: CheckContext, values: readonly ConstantValue[], isPacked = false): IntegerType {
+  const name = [...(isPacked ? PACKED_TYPE_NAMES : []), ...UNDERLYING_TYPE_NAMES].find((candidate) =>
+    values.every((value) => canRepresentValue(types[candidate], value)),
+  );
   return types[name ?? 'unsigned long long'];
 }
 
@@ -54,7 +57,7 @@ export function declareEnum(context: CheckContext, node: ast.EnumDeclaration): v
     const value: ConstantValue = valueNode
       ? runInScope(context, enumScope, () => checkIntegerConstant(context, valueNode)).value
       : nextValue;
-    if (fixedType && !holdsValue(fixedType, value)) {
+    if (fixedType && !canRepresentValue(fixedType, value)) {
       throwCompileError(enumerator, 'enumeratorTooLarge', {
         name: enumerator.name,
         value: String(value),
@@ -76,6 +79,7 @@ export function declareEnum(context: CheckContext, node: ast.EnumDeclaration): v
       findSmallestType(
         context,
         constants.map((constant) => constant.value),
+        node.isPacked,
       )),
     enumeration,
   };

@@ -1,3 +1,4 @@
+import { throwCompileError } from '../../compile-error';
 import type { Expression, Return, Statement, Variable } from '../../ir';
 import type * as ast from '../../syntax';
 import {
@@ -13,35 +14,52 @@ import { canReachEnd } from '../analysis/return-paths';
 import { checkUninitializedReads } from '../analysis/uninitialized-variables';
 import { accessVariable, createDereference, createSequence, createVariable } from '../builders';
 import { VARIADIC_PARAMETER_NAME } from '../calls/arguments';
+import { getResultType } from '../calls/calls';
 import { buildConstructorPrologue, buildDestructorPrologue } from '../classes/constructors';
 import { type CheckContext, type FunctionContext, getFunctionContext, reportWarning, runInScope } from '../context';
 import { convertImplicitly } from '../conversions/conversions';
-import { checkArgument, checkExpression, checkFullExpression } from '../expressions/expressions';
+import { checkArgument, checkFullExpression } from '../expressions/expressions';
+import { type Closure, enterClosure } from '../expressions/lambdas';
 import { createScope, type FunctionSymbol } from '../names/scope';
 import { fixArrayLengths } from '../objects/allocation';
 import { initializeFrom } from '../objects/initializers';
 import { checkGotoTargets } from '../statements/jumps';
 import { checkStatementList } from '../statements/statements';
-import { declareParameter, requireCompleteType } from './type-resolution';
+import { declareParameter, getDecayedType, requireCompleteType } from './type-resolution';
 
 /** Sets `symbol.definition`. A defaulted constructor or destructor has no `node.body`. */
-export function checkFunctionBody(context: CheckContext, symbol: FunctionSymbol, node: ast.FunctionDeclaration): void {
-  const { returnType, isConst } = symbol.type;
+export function checkFunctionBody(
+  context: CheckContext,
+  symbol: FunctionSymbol,
+  node: ast.FunctionDeclaration,
+  closure: Closure | null = null,
+): void {
+  const { isConst } = symbol.type;
   const owner = symbol.hasThis ? symbol.membership?.owner : undefined;
   const parameters: Variable[] = [];
 
   function addHiddenParameter(type: CType, name: string): Expression {
     const variable = createVariable(createReferenceType(context.profile, type), 'local', name);
-    parameters.push(variable);
+    parameters.splice(name === 'this' ? 0 : Number(symbol.hasThis), 0, variable);
     return createDereference(accessVariable(variable), type, null);
   }
 
-  if (returnType.kind === 'record') requireCompleteType(context, returnType, node);
+  function setReturnType(returnType: CType): void {
+    current.setReturnType = null;
+    symbol.type.returnType = returnType;
+    symbol.resultType = getResultType(symbol.type);
+    if (returnType.kind !== 'record') return;
+    requireCompleteType(context, returnType, node);
+    current.resultObject = addHiddenParameter(returnType, '');
+  }
+
   const outerFunction = context.function;
   const current: FunctionContext = {
     symbol,
     thisObject: owner ? addHiddenParameter(createRecordType(owner.record, isConst), 'this') : null,
-    resultObject: returnType.kind === 'record' ? addHiddenParameter(returnType, '') : null,
+    resultObject: null,
+    closure,
+    setReturnType,
     loopDepth: 0,
     enclosingSwitch: null,
     labels: new Map(),
@@ -51,6 +69,8 @@ export function checkFunctionBody(context: CheckContext, symbol: FunctionSymbol,
     uninitializedLocals: new Map(),
     returns: [],
   };
+  if (node.type.returnType.kind !== 'auto') setReturnType(symbol.type.returnType);
+  if (closure) enterClosure(context, current, closure);
   context.function = current;
   try {
     const statements = runInScope(context, createScope(context.scope), () =>
@@ -70,6 +90,7 @@ export function checkFunctionBody(context: CheckContext, symbol: FunctionSymbol,
   checkGotoTargets(current);
   elideReturnedCopy(current);
   const { body } = symbol.definition;
+  const { returnType } = symbol.type;
   if (returnType.kind !== 'void' && symbol.name !== 'main' && canReachEnd(body)) {
     const messageName = current.returns.length === 0 ? 'missingReturnValue' : 'missingReturnPath';
     reportWarning(context, node, messageName, { name: symbol.name, typeName: formatType(returnType) });
@@ -112,8 +133,8 @@ function checkParametersAndBody(
 }
 
 export function checkReturn(context: CheckContext, node: ast.ReturnStatement): Return {
-  const { symbol, resultObject, returns } = getFunctionContext(context);
-  const { returnType } = symbol.type;
+  const current = getFunctionContext(context);
+  const { symbol, returns } = current;
   const entry: FunctionContext['returns'][number] = {
     statement: { kind: 'return', line: node.line, value: null },
     variable: null,
@@ -121,6 +142,7 @@ export function checkReturn(context: CheckContext, node: ast.ReturnStatement): R
   const valueNode = node.value;
   returns.push(entry);
   if (!valueNode) {
+    const { returnType } = symbol.type;
     if (returnType.kind !== 'void') {
       reportWarning(context, node, 'missingReturnValue', { name: symbol.name, typeName: formatType(returnType) });
     }
@@ -128,12 +150,15 @@ export function checkReturn(context: CheckContext, node: ast.ReturnStatement): R
   }
 
   entry.statement.value = checkFullExpression(context, () => {
-    if (returnType.kind === 'void') {
-      const discarded = checkExpression(context, valueNode);
-      if (discarded.type.kind !== 'void') reportWarning(context, node, 'unexpectedReturnValue', { name: symbol.name });
-      return discarded;
-    }
     const value = checkArgument(context, valueNode);
+    if (value.kind !== 'initializerList') current.setReturnType?.(getDecayedType(context, value.type));
+    const { resultObject } = current;
+    const { returnType } = symbol.type;
+    if (returnType.kind === 'void') {
+      if (value.kind === 'initializerList') throwCompileError(value, 'misplacedList');
+      if (value.type.kind !== 'void') reportWarning(context, node, 'unexpectedReturnValue', { name: symbol.name });
+      return value;
+    }
     warnAboutStoredQuotient(context, value, returnType);
     if (!resultObject) return convertImplicitly(context, value, returnType, valueNode);
     if (value.kind === 'variable') entry.variable = value.variable;

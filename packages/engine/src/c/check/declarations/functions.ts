@@ -1,5 +1,6 @@
 import { CompileError, throwCompileError } from '../../compile-error';
 import type * as ast from '../../syntax';
+import { createPrototypeNode } from '../../syntax';
 import { type FunctionType, hasSameParameters, isSameType } from '../../types';
 import { getResultType } from '../calls/calls';
 import { takesOwnClass } from '../calls/overloads';
@@ -13,7 +14,9 @@ import {
   type FunctionSymbol,
   getNamespaceScope,
   type Membership,
+  type NameSymbol,
 } from '../names/scope';
+import { declareFunctionTemplate } from '../templates/function-templates';
 import { checkFunctionBody } from './function-bodies';
 import { resolveFunctionType } from './type-resolution';
 
@@ -30,31 +33,6 @@ function isOldStylePrototype({ type, body }: ast.FunctionDeclaration): boolean {
 function getSymbolName({ role, name }: ast.FunctionDeclaration): string {
   if (role === 'constructor') return CONSTRUCTOR_NAME;
   return role === 'destructor' ? DESTRUCTOR_NAME : name;
-}
-
-/** Returns the syntax of `void name();`. */
-export function createPrototypeNode(name: string, { line, column }: ast.SourcePosition): ast.FunctionDeclaration {
-  const typeBase = { line, column, isConst: false, isVolatile: false };
-  const returnType: ast.TypeNode = { ...typeBase, kind: 'builtin', name: 'void' };
-  return {
-    kind: 'function',
-    line,
-    column,
-    scope: [],
-    name,
-    role: 'function',
-    type: { ...typeBase, kind: 'function', returnType, parameters: [], isVariadic: false },
-    storage: null,
-    isConstexpr: false,
-    isInline: true,
-    hasCLinkage: false,
-    isExplicit: false,
-    isVirtual: false,
-    isOverride: false,
-    specialDefinition: null,
-    memberInitializers: [],
-    body: null,
-  };
 }
 
 export function createFunctionSymbol(
@@ -81,6 +59,7 @@ export function createFunctionSymbol(
     native: null,
     wrapper: null,
     isUsed: false,
+    generality: 0,
     pendingCheck: null,
   };
 }
@@ -142,7 +121,7 @@ export function declareFunctionOfType(context: CheckContext, node: ast.VariableD
 }
 
 /** Returns false if `check` reports a compile error. */
-function tryCheck(check: () => void): boolean {
+export function tryCheck(check: () => void): boolean {
   try {
     check();
     return true;
@@ -160,6 +139,11 @@ export function declareLaterFunctions(context: CheckContext, name: string): void
   // A signature may name a type that is not declared yet. Any real error is reported when the function is reached.
   const undeclared = nodes.filter((node) => {
     countWork(context, node);
+    if (node.kind === 'template') {
+      return !tryCheck(() =>
+        runInScope(context, context.globalScope, () => declareFunctionTemplate(context, node, null, false)),
+      );
+    }
     // The IDE adds no prototype for a function with default arguments.
     if (isOldStylePrototype(node) || node.type.parameters.some((parameter) => parameter.defaultValue)) return true;
     return !tryCheck(() => runInScope(context, context.globalScope, () => declarePrototype(context, node, null)));
@@ -191,7 +175,7 @@ function declarePrototype(
   const symbol = createFunctionSymbol(context, node, membership, type);
   // The checker copies member by member wherever a class has no copy method of its own.
   if (node.specialDefinition === 'default' && takesOwnClass(symbol)) return symbol;
-  const overloads = getOverloadList(context, node);
+  const { overloads } = getOverloadSet(context, node);
   const index = overloads.findIndex((overload) => {
     countWork(context, node);
     return (
@@ -199,9 +183,12 @@ function declarePrototype(
       (hasSameSignature(overload, symbol) && (node.role !== 'conversion' || isSameType(overload.type, symbol.type)))
     );
   });
-  if (index >= 0 && !(overloads[index].native && node.body)) return mergeDeclarations(overloads[index], symbol);
-
-  // A definition replaces the library function with its signature.
+  // A definition replaces the library function with its signature, and a method the one that `using` brought in.
+  const isReplaced = index >= 0 && overloads[index].scope !== context.scope && (node.body ?? membership);
+  if (index >= 0 && !isReplaced) {
+    // With C linkage only the name counts, and old programs declare library functions with other types.
+    return overloads[index].native && node.hasCLinkage ? overloads[index] : mergeDeclarations(overloads[index], symbol);
+  }
   overloads[index < 0 ? overloads.length : index] = symbol;
   if (membership) registerVirtualMethod(membership.owner, symbol, node);
   if (!context.scope.isLazy && (membership || node.storage !== 'static')) {
@@ -211,20 +198,28 @@ function declarePrototype(
 }
 
 /** Returns the current scope's own list of overloads, which in a sketch starts with those of the libraries. */
-function getOverloadList(context: CheckContext, node: ast.FunctionDeclaration): FunctionSymbol[] {
+export function getOverloadSet(
+  context: CheckContext,
+  node: ast.FunctionDeclaration,
+): Extract<NameSymbol, { kind: 'functions' }> {
   const name = getSymbolName(node);
   const declared = context.scope.symbols.get(name);
   if (declared) {
-    return declared.kind === 'functions' ? declared.overloads : throwCompileError(node, 'redeclaredName', { name });
+    return declared.kind === 'functions' ? declared : throwCompileError(node, 'redeclaredName', { name });
   }
-  const isDefinedByUser = context.laterFunctions.get(name)?.some((declaration) => declaration.body) ?? false;
+  if (context.scope.namespaceName) context.namespaceFunctionNames.add(name);
+  const isDefinedByUser = context.laterFunctions.get(name)?.some((later) => 'body' in later && later.body) ?? false;
   const usesLibrary =
     context.scope === context.globalScope && (context.isCpp ? isVisibleLibraryName(context, name) : !isDefinedByUser);
   const librarySymbol = usesLibrary ? findLibrarySymbol(context, name) : undefined;
   if (librarySymbol && librarySymbol.kind !== 'functions') throwCompileError(node, 'libraryNameTaken', { name });
-  const overloads = getOverloads(librarySymbol).slice();
-  context.scope.symbols.set(name, { kind: 'functions', overloads });
-  return overloads;
+  const symbol: NameSymbol = {
+    kind: 'functions',
+    overloads: getOverloads(librarySymbol).slice(),
+    templates: librarySymbol?.templates?.slice(),
+  };
+  context.scope.symbols.set(name, symbol);
+  return symbol;
 }
 
 function mergeDeclarations(declared: FunctionSymbol, redeclared: FunctionSymbol): FunctionSymbol {

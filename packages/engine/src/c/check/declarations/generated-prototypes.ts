@@ -1,13 +1,14 @@
 import { throwCompileError } from '../../compile-error';
 import type * as ast from '../../syntax';
+import { getSegmentName } from '../../syntax';
 import type { CheckContext } from '../context';
 import { isVisibleLibraryName } from '../names/names';
 
 /** Returns the names in `type` that must already be declared. `struct Node` declares its own. */
-function listTypeNames(type: ast.TypeNode): string[] {
+export function listTypeNames(type: ast.TypeNode): string[] {
   switch (type.kind) {
     case 'named':
-      return type.keyword ? [] : [type.scope[0] ?? type.name];
+      return type.keyword ? [] : [getSegmentName(type.scope[0]) ?? type.name];
     case 'pointer':
     case 'reference':
       return listTypeNames(type.target);
@@ -28,7 +29,7 @@ export function checkGeneratedPrototypes(context: CheckContext, declarations: re
   const prototypeNames = new Set<string>();
   let firstFunction: ast.FunctionDeclaration | null = null;
   for (const node of declarations) {
-    if (node.kind === 'record' || node.kind === 'enum' || node.kind === 'typedef') {
+    if ('name' in node && !('storage' in node)) {
       (firstFunction ? lateTypeNames : earlyTypeNames).add(node.name);
     }
     if (node.kind === 'record') for (const name of node.friendNames) prototypeNames.add(name);

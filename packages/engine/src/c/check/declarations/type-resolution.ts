@@ -28,6 +28,29 @@ import { createScope, declareTag, getNamespaceScope } from '../names/scope';
 /** Typedefs and classes can build on each other without nesting in the source, but are processed recursively. */
 const MAX_TYPE_COMPLEXITY = 200;
 
+interface ResolvedTypeNode extends ast.NamedTypeNode {
+  resolvedType: CType;
+}
+
+/** Returns syntax that stands for `type`, for a declaration that the checker writes itself. */
+export function createResolvedTypeNode(type: CType, { line, column }: ast.SourcePosition): ResolvedTypeNode {
+  return {
+    kind: 'named',
+    scope: [],
+    name: '',
+    keyword: null,
+    isConst: false,
+    isVolatile: false,
+    line,
+    column,
+    resolvedType: type,
+  };
+}
+
+function isResolvedTypeNode(node: ast.NamedTypeNode): node is ResolvedTypeNode {
+  return node.name === '';
+}
+
 export function requireSimpleType(type: CType, position: ast.SourcePosition): void {
   if (measureComplexity(type) > MAX_TYPE_COMPLEXITY) throwCompileError(position, 'programTooComplex');
 }
@@ -44,6 +67,7 @@ function resolveUnqualifiedType(context: CheckContext, node: ast.TypeNode, autoT
     case 'builtin':
       return node.name === 'void' ? VOID_TYPE : context.types[node.name];
     case 'named':
+      if (isResolvedTypeNode(node)) return node.resolvedType;
       return findType(context, node, node.keyword !== null) ?? declareIncompleteRecord(context, node);
     case 'auto':
       return autoType ?? throwCompileError(node, 'autoNeedsValue');
@@ -151,11 +175,15 @@ export function containsAuto(node: ast.TypeNode): boolean {
   return node.kind === 'auto' || ((node.kind === 'pointer' || node.kind === 'reference') && containsAuto(node.target));
 }
 
+/** Returns the type of a copy of a value of `type`. */
+export function getDecayedType({ profile }: CheckContext, type: CType): CType {
+  return type.kind === 'array' ? createPointerType(profile, type.element) : setConst(type, false);
+}
+
 /** Resolves a type such as `const auto &` for an initializer of `valueType`. */
 export function deduceType(context: CheckContext, node: ast.TypeNode, valueType: CType): CType {
   if (node.kind === 'reference') return resolveType(context, node, valueType);
-  let autoType: CType =
-    valueType.kind === 'array' ? createPointerType(context.profile, valueType.element) : setConst(valueType, false);
+  let autoType = getDecayedType(context, valueType);
   for (let part: ast.TypeNode = node; part.kind === 'pointer' && autoType.kind === 'pointer'; part = part.target) {
     autoType = autoType.target;
   }

@@ -1,7 +1,7 @@
 import { throwCompileError } from '../../compile-error';
 import type { Expression, Statement, Variable } from '../../ir';
 import type * as ast from '../../syntax';
-import { isLibraryLine } from '../../syntax';
+import { getSegmentName, isLibraryLine } from '../../syntax';
 import { type CType, hasDynamicSize, isCompositeType, isSameType } from '../../types';
 import { accessVariable, createAssignment, createGuardedEffect, createSequence, createVariable } from '../builders';
 import { collectConstantParts, evaluateConstant, isLoadTimeConstant } from '../constants/constant-evaluation';
@@ -42,7 +42,8 @@ function resolveDeclaration(
   if (type.kind !== 'reference') return { type, value };
   if (!value && !valueNode && node.storage !== 'extern') throwCompileError(node, 'uninitializedReference');
   // A const reference keeps a temporary alive, and so behaves as the object itself.
-  const holdsTemporary = type.target.isConst && (value ? !canBindDirectly(value, type.target) : Boolean(valueNode));
+  const acceptsTemporary = type.target.isConst || (node.type.kind === 'reference' && node.type.isForwarding);
+  const holdsTemporary = acceptsTemporary && (value ? !canBindDirectly(value, type.target) : Boolean(valueNode));
   return { type: holdsTemporary ? type.target : type, value };
 }
 
@@ -143,7 +144,7 @@ function initializeOnce(context: CheckContext, variable: Variable, expression: E
 export function declareGlobalVariable(context: CheckContext, node: ast.VariableDeclaration): Variable {
   const qualifier = resolveQualifier(context, node);
   if (qualifier && qualifier.symbols.get(node.name)?.kind !== 'variable') {
-    throwUnknownMember(context, node, node.scope.join('::'), qualifier);
+    throwUnknownMember(context, node, node.scope.map(getSegmentName).join('::'), qualifier);
   }
   const isDefinition = node.storage !== 'extern' || node.initializer !== null;
   return runInScope(context, qualifier ?? context.scope, () => declareStaticVariable(context, node, isDefinition));

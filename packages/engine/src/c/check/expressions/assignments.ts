@@ -18,11 +18,11 @@ import { buildCall } from '../calls/calls';
 import { findOperatorCall } from '../calls/operator-overloads';
 import { findBestCandidate } from '../calls/overloads';
 import { createConstant } from '../constants/constants';
-import { type CheckContext, getClassInfo } from '../context';
+import type { CheckContext } from '../context';
 import { type Argument, Rank, rankObjectView } from '../conversions/conversion-ranks';
 import { convertImplicitly, convertToOperand, formatArgumentType } from '../conversions/conversions';
-import { findOwnMethods } from '../names/names';
 import { buildCopy } from '../objects/copying';
+import { listMethodCandidates } from '../templates/function-templates';
 import { checkArgument, checkExpression } from './expressions';
 import { buildArithmetic } from './operators';
 import { describeExpression } from './source-text';
@@ -130,7 +130,7 @@ function buildObjectAssignment(
 ): Expression {
   requireAssignable(context, target, node.target);
   const isCopy = value.kind !== 'initializerList' && rankObjectView(value.type, type) === Rank.Exact;
-  const operators = isCopy ? [] : findOwnMethods(context, getClassInfo(context, type.record), 'operator=');
+  const operators = isCopy ? [] : listMethodCandidates(context, type, 'operator=', [value]);
   const best = findBestCandidate(
     context,
     operators.map((symbol) => ({ symbol, object: target, args: [value] })),

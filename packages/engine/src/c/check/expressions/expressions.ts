@@ -15,8 +15,11 @@ import { resolveName } from '../names/names';
 import { checkDelete, checkNew } from '../objects/allocation';
 import { initializeFrom, initializeWithArguments } from '../objects/initializers';
 import { createTemporary } from '../objects/lifetimes';
+import { checkStatementExpression } from '../statements/statements';
+import { checkPackElement, expandPack, expandPacksInList, getPackLength } from '../templates/packs';
 import { checkAssignment, checkUpdate } from './assignments';
 import { checkConditional } from './conditionals';
+import { checkLambda } from './lambdas';
 import { checkCharacterLiteral, checkIntegerLiteral, createStringLiteral } from './literals';
 import { accessSymbol, resolveMember } from './members';
 import { checkBinary, checkUnary } from './operators';
@@ -74,6 +77,14 @@ export function checkExpression(context: CheckContext, node: ast.Expression): Ex
       return checkDelete(context, node);
     case 'variadicArgument':
       return checkVariadicArgument(context, node);
+    case 'lambda':
+      return checkLambda(context, node);
+    case 'statementExpression':
+      return checkStatementExpression(context, node);
+    case 'packExpansion':
+      return checkPackElement(context, node);
+    case 'packSize':
+      return createConstant(getPackLength(context, [node.name], node), context.types[context.profile.sizeTypeName]);
     case 'initializerList':
       return throwCompileError(node, 'misplacedList');
   }
@@ -85,13 +96,17 @@ export function checkValue(context: CheckContext, node: ast.Expression): Express
 }
 
 export function checkArgument(context: CheckContext, node: ast.Expression): Argument {
-  return node.kind === 'initializerList' ? node : checkExpression(context, node);
+  return node.kind === 'initializerList' ? expandPacksInList(context, node) : checkExpression(context, node);
 }
 
 /** Hermes allows only about 128 nested calls through built-ins such as `map`, which is below the nesting limit. */
 export function checkArguments(context: CheckContext, nodes: readonly ast.Expression[]): Argument[] {
   const args: Argument[] = [];
-  for (const node of nodes) args.push(checkArgument(context, node));
+  for (const node of nodes) {
+    if (node.kind === 'packExpansion' && node.index === null) {
+      args.push(...checkArguments(context, expandPack(context, node)));
+    } else args.push(checkArgument(context, node));
+  }
   return args;
 }
 

@@ -5,12 +5,15 @@ import { formatType, getInheritanceDepth, removeReference } from '../../types';
 import { accessField, accessVariable, followReference } from '../builders';
 import { createFunctionAddress } from '../calls/calls';
 import { findOperatorCall } from '../calls/operator-overloads';
+import { createConstant } from '../constants/constants';
 import { type CheckContext, getClassInfo } from '../context';
 import { decayValue } from '../conversions/conversions';
 import { requireCompleteType } from '../declarations/type-resolution';
 import { checkAccess, findMember, findSymbol, resolveQualifier, throwUnknownMember } from '../names/names';
 import type { ClassInfo, NameSymbol, Scope } from '../names/scope';
+import { requireCandidates } from '../templates/function-templates';
 import { checkExpression } from './expressions';
+import { accessLocal } from './lambdas';
 import { dereferencePointer } from './pointers';
 import { describeExpression } from './source-text';
 
@@ -33,11 +36,12 @@ export function accessSymbol(
   switch (symbol.kind) {
     case 'variable': {
       const { variable, functionSymbol } = symbol;
-      const isOfOuterFunction = functionSymbol && functionSymbol !== context.function?.symbol;
-      if (isOfOuterFunction && variable.constantValue === null) {
-        throwCompileError(node, 'outOfScope', { name, declarationLine: variable.position.line });
+      if (!functionSymbol || functionSymbol === context.function?.symbol) {
+        return followReference(accessVariable(variable), name);
       }
-      return followReference(accessVariable(variable), name);
+      return variable.constantValue === null
+        ? accessLocal(context, context.function, variable, functionSymbol, node)
+        : createConstant(variable.constantValue, variable.type);
     }
     case 'value':
       return symbol.value;
@@ -48,7 +52,11 @@ export function accessSymbol(
         : throwCompileError(node, 'objectRequired', { name });
     }
     case 'functions':
-      return createFunctionAddress(context, symbol.overloads, node);
+      return createFunctionAddress(context, requireCandidates(context, symbol, [], node), node);
+    case 'pack':
+      return throwCompileError(node, 'misplacedPack');
+    case 'namespace':
+    case 'template':
     case 'type':
       return throwCompileError(node, 'typeAsValue', { name });
   }

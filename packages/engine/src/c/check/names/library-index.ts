@@ -6,6 +6,7 @@ import {
   getFileIndex,
   getLineInFile,
   getMacroName,
+  getSegmentName,
   type HeaderSymbols,
   type ParsedHeader,
   ParseError,
@@ -242,7 +243,7 @@ function listDeclaredNames(declaration: Declaration): string[] {
   if (declaration.kind === 'enum' && !declaration.isScoped) {
     return [declaration, ...(declaration.enumerators ?? [])].map(({ name }) => name);
   }
-  return [('scope' in declaration && declaration.scope[0]) || declaration.name];
+  return [('scope' in declaration && getSegmentName(declaration.scope[0])) || declaration.name];
 }
 
 export function isExportedEntry(entry: LibraryEntry): boolean {

@@ -1,8 +1,16 @@
 import { throwCompileError } from '../../compile-error';
-import { findClosestName, type QualifiedName, type SourcePosition } from '../../syntax';
-import { type CType, getInheritanceDepth } from '../../types';
+import {
+  findClosestName,
+  findOtherBoard,
+  getSegmentName,
+  isLibraryLine,
+  type QualifiedName,
+  type SourcePosition,
+} from '../../syntax';
+import { createRecordType, type CType, getInheritanceDepth } from '../../types';
 import { type CheckContext, getClassInfo, reportWarning } from '../context';
-import { declareLaterFunctions } from '../declarations/functions';
+import { declareLaterFunctions, hasSameSignature } from '../declarations/functions';
+import { instantiateType } from '../templates/type-templates';
 import { isExportedEntry } from './library-index';
 import { declareNativeMembers, findLibrarySymbol } from './library-symbols';
 import type { ClassInfo, FunctionSymbol, Membership, NameSymbol, Scope } from './scope';
@@ -17,7 +25,7 @@ export function isVisibleLibraryName(context: CheckContext, name: string): boole
   );
 }
 
-function findOwnMember(context: CheckContext, info: ClassInfo, name: string): NameSymbol | undefined {
+export function findOwnMember(context: CheckContext, info: ClassInfo, name: string): NameSymbol | undefined {
   const { nativeClass } = info.record;
   if (nativeClass && !info.scope.symbols.has(name)) declareNativeMembers(context, info, nativeClass, name);
   return info.scope.symbols.get(name);
@@ -37,7 +45,27 @@ export function getOverloads(symbol: NameSymbol | undefined): FunctionSymbol[] {
   return symbol?.kind === 'functions' ? symbol.overloads : [];
 }
 
-function findInScope(context: CheckContext, scope: Scope, name: string): NameSymbol | undefined {
+/** Where both are functions, returns the overloads of both. Those of `own` hide others with their signature. */
+export function mergeSymbols(own: NameSymbol | undefined, imported: NameSymbol | undefined): NameSymbol | undefined {
+  if (imported?.kind !== 'functions' || (own && own.kind !== 'functions')) return own ?? imported;
+  const { overloads = [], templates = [] } = own ?? {};
+  return {
+    kind: 'functions',
+    overloads: overloads.concat(
+      imported.overloads.filter((symbol) => !overloads.some((other) => hasSameSignature(symbol, other))),
+    ),
+    templates: Array.from(new Set(templates.concat(imported.templates ?? []))),
+  };
+}
+
+export function findInScope(context: CheckContext, scope: Scope, name: string): NameSymbol | undefined {
+  let symbol = findDeclaredSymbol(context, scope, name);
+  if (!scope.importedScopes) return symbol;
+  for (const { symbols } of scope.importedScopes) symbol = mergeSymbols(symbol, symbols.get(name));
+  return symbol;
+}
+
+function findDeclaredSymbol(context: CheckContext, scope: Scope, name: string): NameSymbol | undefined {
   if (scope.owner) return findMember(context, scope.owner, name);
   if (scope === context.libraryScope) return findLibrarySymbol(context, name);
   if (scope !== context.globalScope) return scope.symbols.get(name);
@@ -47,8 +75,17 @@ function findInScope(context: CheckContext, scope: Scope, name: string): NameSym
   );
 }
 
+/** Returns the name of a class without its template arguments. */
+export function getPlainName({ instance, record }: ClassInfo): string {
+  return instance?.template.node.name ?? record.name;
+}
+
 function findTagInScope(scope: Scope, name: string): CType | undefined {
-  return scope.tags?.get(name) ?? (scope.owner?.base ? findTagInScope(scope.owner.base.scope, name) : undefined);
+  const type = scope.tags?.get(name) ?? scope.importedScopes?.find(({ tags }) => tags?.has(name))?.tags?.get(name);
+  const base = scope.owner?.base;
+  if (type || !base) return type;
+  // A class knows its base by its plain name, even if that is in a namespace or has template arguments.
+  return getPlainName(base) === name ? createRecordType(base.record) : findTagInScope(base.scope, name);
 }
 
 export function findSymbol(
@@ -68,9 +105,19 @@ export function findType(context: CheckContext, node: PositionedName, isTag: boo
   const qualifier = resolveQualifier(context, node);
   for (let scope: Scope | null = qualifier ?? context.scope; scope; scope = qualifier ? null : scope.parent) {
     const tagType = isTag || context.isCpp ? findTagInScope(scope, node.name) : undefined;
-    if (tagType) return tagType;
+    if (tagType && !node.templateArguments) return tagType;
     const symbol = isTag && !context.isCpp ? undefined : findInScope(context, scope, node.name);
     if (symbol?.kind === 'type') return symbol.type;
+    if (symbol?.kind === 'template') return instantiateType(context, symbol.template, node);
+  }
+  return undefined;
+}
+
+function findNamespace(context: CheckContext, node: PositionedName): Scope | undefined {
+  const qualifier = resolveQualifier(context, node);
+  for (let scope: Scope | null = qualifier ?? context.scope; scope; scope = qualifier ? null : scope.parent) {
+    const symbol = findInScope(context, scope, node.name);
+    if (symbol?.kind === 'namespace') return symbol.scope;
   }
   return undefined;
 }
@@ -78,12 +125,23 @@ export function findType(context: CheckContext, node: PositionedName, isTag: boo
 /** Returns the scope that `A::B::` names, or null for a plain name. */
 export function resolveQualifier(context: CheckContext, node: PositionedName): Scope | null {
   if (node.scope.length === 0) return null;
-  const name = node.scope[node.scope.length - 1];
-  if (name === '') return context.globalScope;
-  const type = findType(context, { line: node.line, column: node.column, scope: node.scope.slice(0, -1), name }, false);
+  const segment = node.scope[node.scope.length - 1];
+  if (segment === '') return isLibraryLine(node.line) ? context.libraryScope : context.globalScope;
+  const outer = {
+    line: node.line,
+    column: node.column,
+    scope: node.scope.slice(0, -1),
+    ...(typeof segment === 'string' ? { name: segment } : segment),
+  };
+  const { name } = outer;
+  const type = findType(context, outer, false);
   if (type?.kind === 'record') return getClassInfo(context, type.record).scope;
   const enumScope = type?.kind === 'integer' && type.enumeration ? context.enumScopes.get(type.enumeration) : undefined;
-  return enumScope ?? throwCompileError(node, name === 'std' ? 'unsupportedStandardLibrary' : 'unknownScope', { name });
+  return (
+    enumScope ??
+    findNamespace(context, outer) ??
+    throwCompileError(node, name === 'std' ? 'unsupportedStandardLibrary' : 'unknownScope', { name })
+  );
 }
 
 export function resolveName(context: CheckContext, node: PositionedName): NameSymbol {
@@ -91,7 +149,7 @@ export function resolveName(context: CheckContext, node: PositionedName): NameSy
   const symbol = qualifier ? findInScope(context, qualifier, node.name) : findSymbol(context, node.name);
   if (symbol) return symbol;
   if (qualifier && qualifier !== context.globalScope) {
-    throwUnknownMember(context, node, node.scope.join('::'), qualifier);
+    throwUnknownMember(context, node, node.scope.map(getSegmentName).join('::'), qualifier);
   }
   return declareImplicitly(context, node) ?? throwUndeclaredName(context, node);
 }
@@ -124,11 +182,17 @@ export function checkAccess(
   name: string,
   position: SourcePosition,
 ): void {
-  if (access === 'public' || owner.friendNames.includes(context.function?.symbol.name ?? '')) return;
+  if (
+    access === 'public' ||
+    owner.publishedNames.includes(name) ||
+    owner.friendNames.includes(context.function?.symbol.name ?? '')
+  ) {
+    return;
+  }
   for (let scope: Scope | null = context.scope; scope; scope = scope.parent) {
     if (!scope.owner) continue;
     const depth = getInheritanceDepth(scope.owner.record, owner.record);
-    if (depth === 0 || (depth > 0 && access === 'protected') || owner.friendNames.includes(scope.owner.record.name)) {
+    if (depth === 0 || (depth > 0 && access === 'protected') || owner.friendNames.includes(getPlainName(scope.owner))) {
       return;
     }
   }
@@ -156,6 +220,9 @@ function listScopeNames(context: CheckContext, scope: Scope): string[] {
 
 export function throwUnknownMember(context: CheckContext, node: PositionedName, typeName: string, scope: Scope): never {
   const { name } = node;
+  if (name === 'printf' && scope.owner && findMember(context, scope.owner, 'println')) {
+    throwCompileError(node, 'otherBoard', { name: '.printf()', board: 'ESP32' });
+  }
   const suggestion = findClosestName(name, listScopeNames(context, scope));
   if (suggestion) throwCompileError(node, 'misspelledMember', { name, typeName, suggestion });
   return throwCompileError(node, 'unknownMember', { name, typeName });
@@ -189,6 +256,8 @@ function throwUndeclaredName(context: CheckContext, node: PositionedName): never
       Array.from(visibleLibraries).flatMap((visibleLibrary) => libraryIndex.listMacroNames(visibleLibrary)),
     ),
   );
+  const board = context.isCpp && suggestion?.toLowerCase() !== name.toLowerCase() && findOtherBoard(name);
+  if (board) throwCompileError(node, 'otherBoard', { name, board });
   if (suggestion) throwCompileError(node, 'misspelledName', { name, suggestion });
   return throwCompileError(node, 'undeclaredName', { name });
 }

@@ -1,6 +1,9 @@
 import type { Callable, Expression, Variable } from '../../ir';
 import type * as ast from '../../syntax';
 import type { CType, Field, FunctionType, RecordInfo } from '../../types';
+import type { FunctionTemplate } from '../templates/function-templates';
+import type { TemplateValue } from '../templates/template-arguments';
+import type { TypeTemplate } from '../templates/type-templates';
 
 /** The member names under which special functions are declared. */
 export const CONSTRUCTOR_NAME = '(constructor)';
@@ -27,6 +30,8 @@ export interface FunctionSymbol extends Callable {
   wrapper: Callable | null;
   specialDefinition: ast.FunctionDeclaration['specialDefinition'];
   isUsed: boolean;
+  /** Of two functions that fit a call equally, the less general is chosen. 0 for all but the instances of templates. */
+  generality: number;
   /** Checks the body of a function in a lazy scope, which happens at its first use. */
   pendingCheck: (() => void) | null;
 }
@@ -36,8 +41,11 @@ export type NameSymbol = { membership?: Membership } & (
   | { kind: 'variable'; variable: Variable; functionSymbol?: FunctionSymbol }
   | { kind: 'value'; value: Expression }
   | { kind: 'field'; field: Field }
-  | { kind: 'functions'; overloads: FunctionSymbol[] }
+  | { kind: 'functions'; overloads: FunctionSymbol[]; templates?: FunctionTemplate[] }
   | { kind: 'type'; type: CType }
+  | { kind: 'namespace'; scope: Scope }
+  | { kind: 'template'; template: TypeTemplate }
+  | { kind: 'pack'; elementNames: string[] }
 );
 
 export interface Scope {
@@ -51,6 +59,8 @@ export interface Scope {
   namespaceName: string | null;
   /** Inside a library or a template, only the functions that are used are checked. */
   isLazy: boolean;
+  /** The namespaces of its `using namespace` directives. */
+  importedScopes: Scope[] | null;
 }
 
 export interface ClassInfo {
@@ -59,6 +69,9 @@ export interface ClassInfo {
   base: ClassInfo | null;
   baseAccess: ast.MemberAccess;
   friendNames: readonly string[];
+  /** The members that a derived class has made public with `using`. */
+  publishedNames: string[];
+  instance: { template: TypeTemplate; values: TemplateValue[] } | null;
   /** A braced list initializes its fields directly. */
   isAggregate: boolean;
   fieldInitializers: Map<Field, ast.Initializer>;
@@ -68,7 +81,15 @@ export interface ClassInfo {
 }
 
 export function createScope(parent: Scope | null, namespaceName: string | null = null): Scope {
-  return { parent, symbols: new Map(), tags: null, owner: null, namespaceName, isLazy: parent?.isLazy ?? false };
+  return {
+    parent,
+    symbols: new Map(),
+    tags: null,
+    owner: null,
+    namespaceName,
+    importedScopes: null,
+    isLazy: parent?.isLazy ?? false,
+  };
 }
 
 /** Returns the innermost namespace that is or contains `scope`. */

@@ -12,6 +12,7 @@ import { convertImplicitly } from '../conversions/conversions';
 import { requireCompleteType } from '../declarations/type-resolution';
 import { checkArgument, checkArguments } from '../expressions/expressions';
 import { CONSTRUCTOR_NAME } from '../names/scope';
+import { listMethodCandidates } from '../templates/function-templates';
 import { initializeAggregate, initializeCharacters, isAggregateType } from './aggregates';
 import { buildCopy } from './copying';
 import { buildDefaultConstruction, callConstructor, findSpecialMethods } from './lifetimes';
@@ -61,7 +62,7 @@ export function initializeWithArguments(
     return createSequence([createClear(object), buildDefaultConstruction(context, object, position)]);
   }
   const [first] = args;
-  const constructors = type.kind === 'record' ? findSpecialMethods(context, type, CONSTRUCTOR_NAME) : [];
+  const constructors = type.kind === 'record' ? listMethodCandidates(context, type, CONSTRUCTOR_NAME, args) : [];
   const isCopy =
     args.length === 1 && first.kind !== 'initializerList' && rankObjectView(first.type, type) !== Rank.None;
   if (constructors.length > 0 && !isCopy) {

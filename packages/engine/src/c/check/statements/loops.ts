@@ -16,7 +16,7 @@ import { resolveOverload } from '../calls/overloads';
 import { createComparison, createConstant } from '../constants/constants';
 import { type CheckContext, getClassInfo, getFunctionContext, reportWarning } from '../context';
 import { decayValue } from '../conversions/conversions';
-import { requireCompleteType } from '../declarations/type-resolution';
+import { createResolvedTypeNode, getDecayedType, requireCompleteType } from '../declarations/type-resolution';
 import { declareLocalVariable } from '../declarations/variables';
 import { checkExpression } from '../expressions/expressions';
 import { buildArrayLength, dereferencePointer, offsetPointer } from '../expressions/pointers';
@@ -91,7 +91,7 @@ export function checkLoop(
   });
 }
 
-/** Walks a pointer over an array, or from an object's `begin()` to its `end()`. */
+/** Walks a pointer over an array, or an iterator over an object. */
 export function checkRangeFor(context: CheckContext, node: ast.RangeForStatement): Statement {
   const { line } = node;
   return buildBlock(context, (statements) => {
@@ -117,14 +117,9 @@ export function checkRangeFor(context: CheckContext, node: ast.RangeForStatement
 
     const { type } = range;
     requireCompleteType(context, type, node.range);
-    const cursor = storeValue(
-      type.kind === 'array' ? decayValue(context, range) : callRangeMethod(context, range, 'begin', node.range),
-    );
-    const end = storeValue(
-      type.kind === 'array'
-        ? offsetPointer(context, '+', cursor, buildArrayLength(context, type), node)
-        : callRangeMethod(context, range, 'end', node.range),
-    );
+    if (type.kind !== 'array') return void statements.push(checkIteratorLoop(context, node, range));
+    const cursor = storeValue(decayValue(context, range));
+    const end = storeValue(offsetPointer(context, '+', cursor, buildArrayLength(context, type), node));
     const body = buildBlock(context, (bodyStatements) => {
       declareLocalVariable(context, node.variable, bodyStatements, dereferencePointer(cursor, node.range));
       bodyStatements.push(checkLoopBody(context, node.body));
@@ -138,18 +133,44 @@ export function checkRangeFor(context: CheckContext, node: ast.RangeForStatement
   });
 }
 
-function callRangeMethod(
-  context: CheckContext,
-  range: Expression,
-  methodName: string,
-  node: ast.Expression,
-): Expression {
+/** Checks `for (auto it = range.begin(), end = range.end(); it != end; ++it) { variable = *it; body }`. */
+function checkIteratorLoop(context: CheckContext, node: ast.RangeForStatement, range: Expression): Statement {
   const { type } = range;
-  const methods =
-    type.kind === 'record' ? getOverloads(findMember(context, getClassInfo(context, type.record), methodName)) : [];
-  if (methods.length === 0) {
-    throwCompileError(node, 'notRange', { name: describeExpression(node), typeName: formatType(type) });
-  }
-  const result = buildCall(context, resolveOverload(context, methods, range, [], node), range, [], node);
-  return result.type.kind === 'pointer' && isLvalue(range) ? result : throwCompileError(node, 'unsupportedIterator');
+  const position = { line: node.line, column: node.column };
+  return buildBlock(context, (statements) => {
+    const [cursor, end] = ['begin', 'end'].map((methodName): ast.Expression => {
+      const methods =
+        type.kind === 'record' ? getOverloads(findMember(context, getClassInfo(context, type.record), methodName)) : [];
+      if (methods.length === 0) {
+        throwCompileError(node.range, 'notRange', { name: describeExpression(node.range), typeName: formatType(type) });
+      }
+      const value = buildCall(context, resolveOverload(context, methods, range, [], node), range, [], node);
+      const name = `${describeExpression(node.range)}.${methodName}()`;
+      const variableType = createResolvedTypeNode(getDecayedType(context, value.type), position);
+      declareLocalVariable(context, { ...node.variable, name, type: variableType }, statements, value);
+      return { kind: 'name', scope: [], name, ...position };
+    });
+    // The debugger lists only the variables that have a name.
+    for (const statement of statements) if (statement.kind === 'declaration') statement.variable.name = '';
+    const condition = checkFullCondition(context, {
+      kind: 'binary',
+      operator: '!=',
+      left: cursor,
+      right: end,
+      ...position,
+    });
+    const update = checkDiscardedExpression(context, {
+      kind: 'update',
+      operator: '++',
+      isPrefix: true,
+      operand: cursor,
+      ...position,
+    });
+    const body = buildBlock(context, (bodyStatements) => {
+      const element = checkExpression(context, { kind: 'unary', operator: '*', operand: cursor, ...position });
+      declareLocalVariable(context, node.variable, bodyStatements, element);
+      bodyStatements.push(checkLoopBody(context, node.body));
+    });
+    statements.push({ kind: 'loop', line: node.line, condition, update, body, isTestedFirst: true });
+  });
 }

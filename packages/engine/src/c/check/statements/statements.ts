@@ -1,12 +1,17 @@
 import { throwCompileError } from '../../compile-error';
 import type { Block, Expression, Statement } from '../../ir';
 import type * as ast from '../../syntax';
+import { VOID_TYPE } from '../../types';
 import { warnAboutEmptyBody, warnAboutUnusedValue } from '../analysis/warnings';
+import { createSequence } from '../builders';
 import { type CheckContext, getFunctionContext, runInScope } from '../context';
 import { checkDeclaration } from '../declarations/declarations';
 import { checkReturn } from '../declarations/function-bodies';
+import { getDecayedType } from '../declarations/type-resolution';
 import { checkCondition, checkExpression, checkFullExpression } from '../expressions/expressions';
 import { createScope } from '../names/scope';
+import { initializeFrom } from '../objects/initializers';
+import { createTemporary } from '../objects/lifetimes';
 import { checkCaseLabel, checkGoto, checkNamedLabel, checkSwitch } from './jumps';
 import { checkLoop, checkRangeFor } from './loops';
 
@@ -105,4 +110,39 @@ function buildStatement(
     case 'return':
       return checkReturn(context, node);
   }
+}
+
+/** The value of `({ ... })` is a copy of that of its last statement. */
+export function checkStatementExpression(context: CheckContext, node: ast.StatementExpression): Expression {
+  const current = context.function ?? throwCompileError(node, 'statementsOutsideFunction');
+  const nodes = node.body.statements;
+  const last = nodes.at(-1);
+  let result = createSequence([]);
+  buildBlock(context, (statements) => {
+    const effect = createSequence([
+      { kind: 'statements', type: VOID_TYPE, line: node.line, body: { kind: 'block', statements } },
+    ]);
+    result = effect;
+    checkStatementList(context, last?.kind === 'expression' ? nodes.slice(0, -1) : nodes, statements);
+    if (last?.kind !== 'expression') return;
+    const value = checkExpression(context, last.expression);
+    const appendEffect = (operand: Expression): Expression => {
+      statements.push({
+        kind: 'evaluation',
+        line: last.line,
+        isStep: false,
+        expression: { kind: 'fullExpression', type: VOID_TYPE, operand },
+      });
+      return effect;
+    };
+    result =
+      value.type.kind === 'void'
+        ? appendEffect(value)
+        : createTemporary(context, getDecayedType(context, value.type), node, (object) =>
+            appendEffect(initializeFrom(context, object, value, node)),
+          );
+  });
+  // The flow analysis does not follow statements inside an expression.
+  current.uninitializedLocals.clear();
+  return result;
 }

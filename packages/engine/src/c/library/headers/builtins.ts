@@ -1,4 +1,5 @@
-import type { Library, NativeHandler, ProfileName } from '../../native-library';
+import { CYCLES_PER_US } from '../../machine/opcodes';
+import type { Library, NativeFunction, NativeHandler, ProfileName } from '../../native-library';
 import { getModifiedIntegerSize } from '../data-model';
 import { declareFunctions } from '../declarations';
 
@@ -11,6 +12,12 @@ const BIT_FUNCTIONS: Record<string, (digits: string) => number> = {
   ffs: (digits) => (digits.length - digits.lastIndexOf('1')) % (digits.length + 1),
 };
 
+const AVR_NOP: NativeFunction<unknown> = {
+  signature: 'void __builtin_avr_nop()',
+  costUs: 1 / CYCLES_PER_US,
+  isIdempotent: true,
+  run: () => undefined,
+};
 const TYPES_BY_SUFFIX = { '': 'int', l: 'long', ll: 'long long' };
 
 /** Returns gcc's built-in functions, which need no header. */
@@ -27,6 +34,8 @@ export function createBuiltinLibrary(profile: ProfileName): Library<unknown> {
     headers: [],
     isImplicit: true,
     macros: { '__builtin_expect(value, expected)': '((long)(value))' },
-    functions: declareFunctions(handlers, { costUs: 1, isIdempotent: true }),
+    functions: declareFunctions(handlers, { costUs: 1, isIdempotent: true }).concat(
+      profile === 'sketch' ? AVR_NOP : [],
+    ),
   };
 }

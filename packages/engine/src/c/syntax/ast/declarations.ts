@@ -1,7 +1,15 @@
 import type { SyntaxEnvironment } from '../environment';
 import type { ConstructorArguments, Expression, Initializer, InitializerList } from './expressions';
 import type { BlockStatement } from './statements';
-import type { FunctionTypeNode, NamedTypeNode, QualifiedName, RecordKeyword, SourcePosition, TypeNode } from './types';
+import type {
+  FunctionTypeNode,
+  NamedTypeNode,
+  QualifiedName,
+  RecordKeyword,
+  SourcePosition,
+  TemplateArgument,
+  TypeNode,
+} from './types';
 
 export type StorageClass = 'static' | 'extern' | null;
 
@@ -70,12 +78,15 @@ export interface RecordDeclaration extends SourcePosition {
   kind: 'record';
   keyword: RecordKeyword;
   name: string;
+  /** Set for the specialization of a template. */
+  templateArguments?: readonly TemplateArgument[];
   isAnonymous: boolean;
   base: { type: NamedTypeNode; access: MemberAccess } | null;
   /** Null for a forward declaration. */
   members: RecordMember[] | null;
   /** The names of friend classes and functions. A friend function's declaration follows the record. */
   friendNames: string[];
+  isPacked: boolean;
 }
 
 export interface Enumerator extends SourcePosition {
@@ -90,6 +101,7 @@ export interface EnumDeclaration extends SourcePosition {
   /** True for `enum class`. */
   isScoped: boolean;
   underlyingType: TypeNode | null;
+  isPacked: boolean;
   /** Null for a forward declaration. */
   enumerators: Enumerator[] | null;
 }
@@ -100,7 +112,41 @@ export interface StaticAssertDeclaration extends SourcePosition {
   message: string;
 }
 
+/** The parser puts the contents of an unnamed namespace in its place, as `static` declarations. */
+export interface NamespaceDeclaration extends SourcePosition {
+  kind: 'namespace';
+  name: string;
+  declarations: Declaration[];
+}
+
+/** `using A::name`, `namespace name = A`, or with an empty `name`, `using namespace A`. */
+export interface UsingDeclaration extends SourcePosition {
+  kind: 'using';
+  name: string;
+  target: QualifiedName;
+}
+
+export interface TemplateParameter {
+  name: string;
+  /** Null for a parameter that stands for a type. */
+  valueType: TypeNode | null;
+  defaultArgument: TemplateArgument | null;
+  isPack: boolean;
+}
+
+/** Has the name of `declaration`, with `templateArguments` for a specialization. */
+export interface TemplateDeclaration extends SourcePosition, QualifiedName {
+  kind: 'template';
+  parameters: TemplateParameter[];
+  declaration: FunctionDeclaration | RecordDeclaration | VariableDeclaration | TypedefDeclaration | TemplateDeclaration;
+  /** The friend functions of a class. */
+  friends: Declaration[];
+}
+
 export type Declaration =
+  | NamespaceDeclaration
+  | UsingDeclaration
+  | TemplateDeclaration
   | VariableDeclaration
   | FunctionDeclaration
   | TypedefDeclaration

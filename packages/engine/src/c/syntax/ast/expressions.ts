@@ -1,3 +1,5 @@
+import type { FunctionDeclaration } from './declarations';
+import type { BlockStatement } from './statements';
 import type { QualifiedName, SourcePosition, TypeNode } from './types';
 
 export interface IntegerLiteral extends SourcePosition {
@@ -158,6 +160,41 @@ export interface VariadicArgumentExpression extends SourcePosition {
   type: TypeNode;
 }
 
+export interface LambdaCapture extends SourcePosition {
+  /** A variable's name, or `this`. */
+  name: string;
+  isByReference: boolean;
+}
+
+/** `declaration` returns `auto` unless the lambda names its type, and is const unless the lambda is `mutable`. */
+export interface LambdaExpression extends SourcePosition {
+  kind: 'lambda';
+  defaultCapture: '=' | '&' | null;
+  captures: LambdaCapture[];
+  declaration: FunctionDeclaration;
+}
+
+/** GNU's `({ ...; value; })`. */
+export interface StatementExpression extends SourcePosition {
+  kind: 'statementExpression';
+  body: BlockStatement;
+}
+
+/** `pattern...` in a list. The checker makes one copy for each `index`. */
+export interface PackExpansion extends SourcePosition {
+  kind: 'packExpansion';
+  pattern: Expression;
+  /** The identifiers in `pattern`, some of which name packs. */
+  names: string[];
+  index: number | null;
+}
+
+/** `sizeof...(name)`. */
+export interface PackSize extends SourcePosition {
+  kind: 'packSize';
+  name: string;
+}
+
 /** `.name`, `[index]` or GNU's `[index ... lastIndex]`. */
 export type Designator =
   | (SourcePosition & { kind: 'field'; name: string })
@@ -206,4 +243,8 @@ export type Expression =
   | NewExpression
   | DeleteExpression
   | VariadicArgumentExpression
+  | LambdaExpression
+  | StatementExpression
+  | PackExpansion
+  | PackSize
   | InitializerList;

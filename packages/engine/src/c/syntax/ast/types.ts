@@ -28,9 +28,15 @@ export type RecordKeyword = 'struct' | 'class' | 'union';
 
 /** `A::B::name` has the scope `['A', 'B']`, `::name` has `['']` and a plain name has `[]`. */
 export interface QualifiedName {
-  scope: readonly string[];
+  scope: readonly ScopeSegment[];
   name: string;
+  templateArguments?: readonly TemplateArgument[];
 }
+
+export type TemplateArgument = TypeNode | Expression;
+
+/** The `Stack<int>` of `Stack<int>::Node` has arguments. */
+export type ScopeSegment = string | { name: string; templateArguments: readonly TemplateArgument[] };
 
 interface TypeNodeBase extends SourcePosition {
   isConst: boolean;
@@ -66,6 +72,8 @@ export interface PointerTypeNode extends TypeNodeBase {
 export interface ReferenceTypeNode extends TypeNodeBase {
   kind: 'reference';
   target: TypeNode;
+  /** True for `T &&` of a template parameter or `auto`, which binds to any value. */
+  isForwarding?: boolean;
 }
 
 export interface ArrayTypeNode extends TypeNodeBase {
@@ -79,6 +87,8 @@ export interface Parameter extends SourcePosition {
   name: string | null;
   type: TypeNode;
   defaultValue: Expression | null;
+  /** True for `Args... rest`. */
+  isPack?: boolean;
 }
 
 /** `isConst` marks a const method. `(void)` has no parameters. */

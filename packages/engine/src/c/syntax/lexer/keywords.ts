@@ -17,15 +17,12 @@ export const SPECIFIER_KEYWORDS: ReadonlySet<string> = new Set([
   ...BUILTIN_TYPE_KEYWORDS,
   ...TAG_KEYWORDS,
   ...MODIFIER_KEYWORDS,
-  ...['auto', 'typeof', '__attribute__'],
+  ...['auto', 'typeof', 'typename', '__attribute__'],
 ]);
 
 export const STATEMENT_KEYWORDS = 'if else for while do switch case default break continue return goto'.split(' ');
 
 export const UNSUPPORTED_KEYWORDS: ReadonlyMap<string, UnsupportedFeature> = new Map([
-  ['template', 'templates'],
-  ['typename', 'templates'],
-  ['namespace', 'namespaces'],
   ['try', 'exceptions'],
   ['catch', 'exceptions'],
   ['throw', 'exceptions'],

@@ -1,18 +1,20 @@
 import type { Declaration, TypeNode } from '../ast';
 import { ParseError } from '../parse-error';
-import { type Declarator, parseDeclarator, parseTypeId } from './declarators';
+import { type Declarator, parseDeclarator } from './declarators';
 import { parseAssignment } from './expressions';
 import { parseFunctionEnd, parseFunctionHead, parseUntypedFunction } from './functions';
+import { parseNamespace, parseUsing } from './namespaces';
 import type { Parser } from './parser-state';
 import { parseStringLiteral } from './primaries';
 import { parseSpecifiers, type Specifiers } from './specifiers';
+import { parseTemplate } from './templates';
 import {
   acceptToken,
   expectClosingBracket,
-  expectName,
   expectSemicolon,
   expectToken,
   isAtKeyword,
+  peekToken,
   readToken,
 } from './token-cursor';
 import { EMPTY_SCOPE } from './type-nodes';
@@ -21,7 +23,7 @@ import { createVariable, parseVariable } from './variables';
 export type DeclarationContext = 'file' | 'block' | 'member';
 
 /**
- * declaration = using | static-assert | specifiers (untyped-function | declarators | ";")
+ * declaration = template | namespace | using | static-assert | specifiers (untyped-function | declarators | ";")
  *
  * Parses one declaration with its semicolon or body, and appends what it declares to `output`.
  */
@@ -29,6 +31,17 @@ export function parseDeclaration(parser: Parser, output: Declaration[], context:
   parser.operatorCount = 0;
   if (isAtKeyword(parser, 'using')) return parseUsing(parser, output);
   if (parser.token.text === 'static_assert') return parseStaticAssert(parser, output);
+  if (isAtKeyword(parser, 'template') && context !== 'block') {
+    return parseTemplate(parser, output, (declarations) => parseDeclaration(parser, declarations, context));
+  }
+  const namespaceToken = peekToken(parser, parser.token.text === 'inline' ? 1 : 0);
+  if (
+    namespaceToken.text === 'namespace' &&
+    parser.isCpp &&
+    (context === 'file' || peekToken(parser, 2).text === '=')
+  ) {
+    return parseNamespace(parser, output);
+  }
   const specifiers = parseSpecifiers(parser, output);
   if (!specifiers.type) output.push(parseUntypedFunction(parser, specifiers, context));
   else if (acceptToken(parser, ';')) declareAnonymousMember(parser, output, specifiers, context);
@@ -79,7 +92,7 @@ function declareAnonymousMember(
   );
 }
 
-function declareTypedef(
+export function declareTypedef(
   parser: Parser,
   output: Declaration[],
   { name, type, line, column }: Omit<Declarator, 'scope' | 'isProgmem'>,
@@ -87,21 +100,6 @@ function declareTypedef(
   parser.typeNames.declareName(name, true);
   if (type.kind === 'named') parser.typeNames.declareAlias(name, type.name);
   output.push({ kind: 'typedef', name, type, line, column });
-}
-
-/** using = "using" ("namespace" "std" | name "=" type-id) ";" */
-function parseUsing(parser: Parser, output: Declaration[]): void {
-  const keyword = readToken(parser);
-  if (acceptToken(parser, 'namespace')) {
-    // The Uno's `std` is empty, so naming it changes nothing.
-    if (!acceptToken(parser, 'std')) throw new ParseError('unsupported.namespaces', keyword);
-  } else {
-    const { text: name, line, column } = expectName(parser);
-    if (parser.token.text === '::') throw new ParseError('unsupported.keyword', keyword, { name: `using ${name}::` });
-    expectToken(parser, '=');
-    declareTypedef(parser, output, { name, type: parseTypeId(parser), line, column });
-  }
-  expectSemicolon(parser);
 }
 
 /** static-assert = "static_assert" "(" assignment ("," string-literal)? ")" ";" */

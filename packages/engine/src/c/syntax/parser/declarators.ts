@@ -6,6 +6,7 @@ import { isTypeStart, isUnknownTypeStart, parseScope } from './names';
 import { parseFunctionType } from './parameters';
 import type { Parser } from './parser-state';
 import { parseAttributes, parseRequiredType } from './specifiers';
+import { findTemplateParameter, parseTemplateArguments } from './templates';
 import {
   enterNesting,
   expectClosingBracket,
@@ -57,12 +58,13 @@ export function parseDeclarator(parser: Parser, baseType: TypeNode, mode: Declar
 export function parsePointerOperators(parser: Parser, declarator: Pick<Declarator, 'type' | 'isProgmem'>): void {
   const { text, line, column } = parser.token;
   if (text !== '*' && !(parser.isCpp && (text === '&' || text === '&&'))) return;
-  if (text === '&&' && declarator.type.kind !== 'auto') {
+  if (text === '&&' && declarator.type.kind !== 'auto' && !findTemplateParameter(parser, declarator.type)) {
     throw new ParseError('unsupported.rvalueReferences', parser.token);
   }
   readToken(parser);
   const kind = text === '*' ? 'pointer' : 'reference';
   const type: TypeNode = { kind, target: declarator.type, isConst: false, isVolatile: false, line, column };
+  if (type.kind === 'reference') type.isForwarding = text === '&&';
   declarator.type = type;
   while (parser.token.kind === 'keyword') {
     if (parseAttributes(parser)) declarator.isProgmem = true;
@@ -129,6 +131,7 @@ function extendDeclarator(parser: Parser, declarator: Declarator, mode: Declarat
     declarator.line = parser.token.line;
     declarator.column = parser.token.column;
     declarator.name = parseUnqualifiedName(parser);
+    if (parser.templateParameters) declarator.templateArguments = parseTemplateArguments(parser);
     if (parseAttributes(parser)) declarator.isProgmem = true;
   }
   if (parser.token.text !== '(' && parser.token.text !== '[') return;

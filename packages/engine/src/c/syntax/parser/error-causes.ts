@@ -1,4 +1,5 @@
 import type { Token } from '../lexer/token';
+import { findOtherBoard } from '../other-boards';
 import { ParseError, type SyntaxMessageKey } from '../parse-error';
 import { countUnclosed, findBraceCause } from './brace-errors';
 
@@ -39,9 +40,19 @@ function findKeywordCause(error: ParseError, tokens: readonly Token[]): ParseErr
   return new ParseError('misspelledWord', token, { name: token.text, suggestion: 'for' });
 }
 
+/** Blames a type or an attribute of another board, at or just before the error. */
+function findBoardCause(tokens: readonly Token[], errorIndex: number): ParseError | undefined {
+  for (const token of tokens.slice(Math.max(0, errorIndex - 1), errorIndex + 1)) {
+    const board = token.text.includes('_') && findOtherBoard(token.text);
+    if (board) return new ParseError('otherBoard', token, { name: token.text, board });
+  }
+  return undefined;
+}
+
 /** Returns the mistake that led to `error` at `tokens[errorIndex]`, which may be `error` itself. */
 export function findRootCause(error: ParseError, tokens: readonly Token[], errorIndex: number): ParseError {
   return (
+    findBoardCause(tokens, errorIndex) ??
     findBraceCause(error, tokens, errorIndex) ??
     findMacroCause(error, tokens, errorIndex) ??
     findParenthesisCause(error, tokens) ??

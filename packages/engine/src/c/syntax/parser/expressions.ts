@@ -7,11 +7,14 @@ import { parseInitializerClause, parseInitializerList } from './initializers';
 import { isTypeStart, parseScope } from './names';
 import type { Parser } from './parser-state';
 import { parseArguments, parsePrimary } from './primaries';
+import { parseTemplateArguments } from './templates';
 import {
   acceptToken,
   enterNesting,
   expectClosingBracket,
+  expectName,
   expectToken,
+  isAtKeyword,
   leaveNesting,
   peekAfterBrackets,
   peekToken,
@@ -100,7 +103,9 @@ function parseBinary(parser: Parser, minPrecedence: number): Expression {
   let left = parseUnary(parser);
   for (;;) {
     const entry = BINARY_OPERATORS.get(parser.token.text);
-    if (entry === undefined || entry.precedence < minPrecedence) return left;
+    if (entry === undefined || entry.precedence < minPrecedence || parser.index === parser.closingAngleIndex) {
+      return left;
+    }
     const { line, column } = readOperator(parser);
     left = {
       kind: 'binary',
@@ -127,6 +132,7 @@ function parseUnary(parser: Parser): Expression {
         : { kind: 'unary', operator, operand, line, column };
     }
   } else if (kind === 'keyword') {
+    if (text === 'sizeof' && peekToken(parser, 1).text === '...') return parsePackSize(parser);
     if (acceptToken(parser, 'sizeof')) return { kind: 'sizeof', type: parseSizeofOperand(parser), line, column };
     if (acceptToken(parser, 'delete')) {
       const isArray = acceptToken(parser, '[');
@@ -135,6 +141,16 @@ function parseUnary(parser: Parser): Expression {
     }
   }
   return parsePostfix(parser, parsePrimary(parser));
+}
+
+/** pack-size = "sizeof" "..." "(" name ")" */
+function parsePackSize(parser: Parser): Expression {
+  const { line, column } = readToken(parser);
+  readToken(parser);
+  expectToken(parser, '(');
+  const name = expectName(parser).text;
+  expectClosingBracket(parser, ')');
+  return { kind: 'packSize', name, line, column };
 }
 
 /** operand = unary */
@@ -208,9 +224,19 @@ function isAtNextStatement(parser: Parser): boolean {
 /** member-access = ("." | "->") scope unqualified-name */
 function parseMemberAccess(parser: Parser, object: Expression): Expression {
   const isArrow = readOperator(parser).text === '->';
+  if (isAtKeyword(parser, 'template')) readToken(parser);
   const scope = parseScope(parser);
   const { text, line, column } = parser.token;
   if (text === '*') throw new ParseError('unsupported.memberPointers', parser.token);
   if (text === '~') throw new ParseError('unsupported.destructorCalls', parser.token);
-  return { kind: 'member', object, isArrow, scope, name: parseUnqualifiedName(parser), line, column };
+  return {
+    kind: 'member',
+    object,
+    isArrow,
+    scope,
+    name: parseUnqualifiedName(parser),
+    templateArguments: parseTemplateArguments(parser),
+    line,
+    column,
+  };
 }

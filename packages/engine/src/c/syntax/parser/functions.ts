@@ -1,5 +1,6 @@
 import type { FunctionDeclaration, FunctionTypeNode, MemberInitializer } from '../ast';
 import { ParseError } from '../parse-error';
+import { getSegmentName } from '../scope-segments';
 import type { DeclarationContext } from './declarations';
 import { type Declarator, parsePointerOperators } from './declarators';
 import { parseDirectInitializer } from './initializers';
@@ -8,6 +9,7 @@ import { parseFunctionType } from './parameters';
 import type { Parser } from './parser-state';
 import { getStorageClass, parseRequiredType, type Specifiers } from './specifiers';
 import { parseBlock } from './statements';
+import { declareTemplateName } from './templates';
 import {
   acceptToken,
   createMissingTokenError,
@@ -28,7 +30,8 @@ const SPECIAL_DEFINITIONS = new Map<string, FunctionDeclaration['specialDefiniti
 
 /** function-body = (":" member-initializer ("," member-initializer)*)? block */
 export function parseFunctionBody(parser: Parser, declaration: FunctionDeclaration): void {
-  const { functionName, recordName } = parser;
+  const { functionName, recordName, templateParameters } = parser;
+  parser.templateParameters = null;
   parser.functionName = declaration.name;
   parser.recordName = null;
   parser.typeNames.enterRecordScope(declaration.scope);
@@ -41,6 +44,7 @@ export function parseFunctionBody(parser: Parser, declaration: FunctionDeclarati
   parser.typeNames.leaveScope();
   parser.functionName = functionName;
   parser.recordName = recordName;
+  parser.templateParameters = templateParameters;
 }
 
 /**
@@ -55,7 +59,7 @@ export function parseUntypedFunction(
 ): FunctionDeclaration {
   const startIndex = parser.index;
   const scope = parseScope(parser);
-  const className = parser.isCpp ? (scope[scope.length - 1] ?? parser.recordName) : null;
+  const className = parser.isCpp ? (getSegmentName(scope[scope.length - 1]) ?? parser.recordName) : null;
   const { kind, text, line, column } = parser.token;
   const declarator: Declarator = {
     scope,
@@ -104,6 +108,9 @@ export function parseFunctionHead(
 ): FunctionDeclaration {
   const { modifiers } = specifiers;
   let isOverride = false;
+  if (declarator.scope.length === 0 && declarator.name !== parser.recordName) {
+    declareTemplateName(parser, declarator.name, 'function');
+  }
   while (parser.token.text === 'override' || parser.token.text === 'final') {
     if (readToken(parser).text === 'override') isOverride = true;
   }
@@ -114,6 +121,7 @@ export function parseFunctionHead(
     role: 'function',
     scope: declarator.scope,
     name: declarator.name,
+    templateArguments: declarator.templateArguments,
     type,
     storage: getStorageClass(specifiers),
     isConstexpr: modifiers.includes('constexpr'),
@@ -160,7 +168,11 @@ export function parseFunctionEnd(
 
 function deferFunctionBody(parser: Parser, declaration: FunctionDeclaration): void {
   declaration.isInline = true;
-  parser.deferredBodies.push({ declaration, tokenIndex: parser.index });
+  parser.deferredBodies.push({
+    declaration,
+    tokenIndex: parser.index,
+    templateParameters: parser.templateParameters ?? [],
+  });
   while (acceptToken(parser, ':') || acceptToken(parser, ',')) {
     parseQualifiedName(parser);
     if (parser.token.text === '(' || parser.token.text === '{') skipBrackets(parser);

@@ -2,6 +2,7 @@ import type { Designator, Expression, Initializer, InitializerElement, Initializ
 import { parseAssignment, parseConditional, readOperator } from './expressions';
 import type { Parser } from './parser-state';
 import { isAtLambda, parseArguments } from './primaries';
+import { parseListItem } from './templates';
 import {
   acceptToken,
   enterNesting,
@@ -30,7 +31,7 @@ export function parseInitializerClause(parser: Parser): Expression {
   return parser.token.text === '{' ? parseInitializerList(parser) : parseAssignment(parser);
 }
 
-/** initializer-list = "{" (designators initializer-clause ","?)* "}" */
+/** initializer-list = "{" (designators list-item ","?)* "}" */
 export function parseInitializerList(parser: Parser): InitializerList {
   const { line, column } = readToken(parser);
   const elements: InitializerElement[] = [];
@@ -40,7 +41,7 @@ export function parseInitializerList(parser: Parser): InitializerList {
   enterNesting(parser);
   while (parser.token.text !== '}') {
     parser.operatorCount = initialOperatorCount;
-    elements.push({ designators: parseDesignators(parser), value: parseInitializerClause(parser) });
+    elements.push({ designators: parseDesignators(parser), value: parseListItem(parser) });
     maxOperatorCount = Math.max(maxOperatorCount, parser.operatorCount);
     if (!acceptToken(parser, ',')) break;
   }

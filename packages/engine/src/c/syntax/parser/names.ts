@@ -1,39 +1,60 @@
-import type { QualifiedName } from '../ast';
+import type { QualifiedName, ScopeSegment } from '../ast';
 import { findClosestName } from '../closest-name';
 import { BUILTIN_TYPE_KEYWORDS, RESERVED_WORDS, SPECIFIER_KEYWORDS, STATEMENT_KEYWORDS } from '../lexer/keywords';
 import { getEndPosition } from '../lexer/token';
 import { ParseError } from '../parse-error';
+import { getSegmentName } from '../scope-segments';
 import type { Parser } from './parser-state';
+import { findNameEnd, parseTemplateArguments } from './templates';
 import { acceptToken, createUnexpectedTokenError, expectName, peekToken, readToken } from './token-cursor';
 import { EMPTY_SCOPE } from './type-nodes';
 
 /** scope = "::"? (name "::")* */
-export function parseScope(parser: Parser): readonly string[] {
-  if (parser.token.text !== '::' && peekToken(parser, 1).text !== '::') return EMPTY_SCOPE;
-  if (parser.token.text === 'std') throw new ParseError('unsupported.standardLibrary', parser.token);
-  const scope = acceptToken(parser, '::') ? [''] : [];
-  while (parser.token.kind === 'identifier' && peekToken(parser, 1).text === '::') {
-    scope.push(readToken(parser).text);
+export function parseScope(parser: Parser): readonly ScopeSegment[] {
+  if (parser.token.text !== '::' && !isAtScopeSegment(parser)) return EMPTY_SCOPE;
+  if (parser.token.text === 'std' && !parser.typeNames.hasNestedTypes('std')) {
+    throw new ParseError('unsupported.standardLibrary', parser.token);
+  }
+  const scope: ScopeSegment[] = acceptToken(parser, '::') ? [''] : [];
+  while (isAtScopeSegment(parser)) {
+    const name = readToken(parser).text;
+    const templateArguments = parseTemplateArguments(parser);
+    scope.push(templateArguments ? { name, templateArguments } : name);
     readToken(parser);
+    acceptToken(parser, 'template');
   }
   if (parser.token.text === '*') throw new ParseError('unsupported.memberPointers', parser.token);
   return scope;
 }
 
+function isAtScopeSegment(parser: Parser): boolean {
+  return parser.token.kind === 'identifier' && parser.tokens[findNameEnd(parser, parser.index)].text === '::';
+}
+
 /** qualified-name = scope name */
 export function parseQualifiedName(parser: Parser): QualifiedName {
-  return { scope: parseScope(parser), name: expectName(parser).text };
+  return {
+    scope: parseScope(parser),
+    name: expectName(parser).text,
+    templateArguments: parseTemplateArguments(parser),
+  };
 }
 
 /** Returns the index after the possibly qualified type name at `start`, or -1 if there is none. */
 export function findTypeNameEnd(parser: Parser, start: number): number {
-  const { tokens } = parser;
-  if (tokens[start].kind !== 'identifier' || !parser.typeNames.isType(tokens[start].text)) return -1;
-  let index = start;
-  for (; tokens[index + 1].text === '::'; index += 2) {
-    if (!parser.typeNames.isNestedType(tokens[index].text, tokens[index + 2].text)) return -1;
+  const { tokens, typeNames } = parser;
+  let index = tokens[start].text === '::' ? start + 1 : start;
+  let outerName: string | null = null;
+  while (tokens[index].kind === 'identifier') {
+    const name = tokens[index].text;
+    const isType: boolean = outerName === null ? typeNames.isType(name) : typeNames.isNestedType(outerName, name);
+    if (!isType && tokens[index + 1].text !== '::') break;
+    const end = findNameEnd(parser, index);
+    if (tokens[end].text !== '::') return end;
+    outerName = name;
+    index = end + 1;
   }
-  return index + 1;
+  return -1;
 }
 
 /**
@@ -75,7 +96,9 @@ export function createUnknownTypeError(parser: Parser): ParseError {
   const { token } = parser;
   if (token.kind !== 'identifier') return createUnexpectedTokenError(parser, 'expectedType');
   const { scope, name } = parseQualifiedName(parser);
-  if (scope.length > 0) return new ParseError('unknownType', token, { name: [...scope, name].join('::') });
+  if (scope.length > 0) {
+    return new ParseError('unknownType', token, { name: [...scope.map(getSegmentName), name].join('::') });
+  }
   const keyword = parser.tagKeywords.get(name);
   if (keyword) return new ParseError('missingTagKeyword', token, { name, keyword });
   const header = parser.environment.findDeclaringHeader?.(name);

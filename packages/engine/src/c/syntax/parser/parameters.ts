@@ -1,10 +1,11 @@
 import type { FunctionTypeNode, Parameter, TypeNode } from '../ast';
 import { ParseError } from '../parse-error';
-import { parseDeclarator, parseTypeId } from './declarators';
+import { parseDeclarator, parsePointerOperators, parseTypeId } from './declarators';
 import { parseInitializerClause } from './initializers';
 import { isTypeStart } from './names';
 import type { Parser } from './parser-state';
 import { parseRequiredType } from './specifiers';
+import { findTemplateParameter } from './templates';
 import {
   acceptToken,
   enterNesting,
@@ -66,7 +67,7 @@ function parseParameters(parser: Parser): Parameter[] {
   return parameters;
 }
 
-/** parameter = type declarator ("=" initializer-clause)? */
+/** parameter = type "..."? declarator ("=" initializer-clause)? */
 function parseParameter(parser: Parser): Parameter {
   const { token } = parser;
   if (
@@ -76,9 +77,15 @@ function parseParameter(parser: Parser): Parameter {
   ) {
     throw new ParseError('missingParameterType', token, { name: token.text });
   }
-  const { name, type, line, column } = parseDeclarator(parser, parseRequiredType(parser), 'optional');
+  const base = { type: parseRequiredType(parser), isProgmem: false };
+  const isPack = findTemplateParameter(parser, base.type)?.isPack;
+  if (isPack) {
+    parsePointerOperators(parser, base);
+    expectToken(parser, '...');
+  }
+  const { name, type, line, column } = parseDeclarator(parser, base.type, 'optional');
   const defaultValue = parser.isCpp && acceptToken(parser, '=') ? parseInitializerClause(parser) : null;
-  return { name: name || null, type, defaultValue, line, column };
+  return { name: name || null, type, defaultValue, isPack, line, column };
 }
 
 function isAtOldStyleParameters(parser: Parser): boolean {

@@ -1,4 +1,4 @@
-import type { FunctionDeclaration } from '../ast';
+import type { FunctionDeclaration, TemplateParameter } from '../ast';
 import type { HeaderSymbols, SyntaxEnvironment } from '../environment';
 import type { Token } from '../lexer/token';
 import { TypeNames } from './type-names';
@@ -7,6 +7,7 @@ import { TypeNames } from './type-names';
 interface DeferredBody {
   declaration: FunctionDeclaration;
   tokenIndex: number;
+  templateParameters: readonly TemplateParameter[];
 }
 
 /** The state of the recursive-descent parser, which each of its functions takes. */
@@ -29,6 +30,12 @@ export interface Parser {
   functionName: string;
   deferredBodies: DeferredBody[];
   hasCLinkage: boolean;
+  /** The parameters of the template whose name and signature are being parsed. Null in its body. */
+  templateParameters: readonly TemplateParameter[] | null;
+  /** The index of the `>` or `>>` that ends the innermost template arguments, or -1. */
+  closingAngleIndex: number;
+  /** The first half of the `>>` at the cursor has been read. */
+  isAngleSplit: boolean;
   nestingDepth: number;
   elseIfDepth: number;
   /** The operators of the current statement or declarator, which bound the depth of its tree. */
@@ -55,6 +62,9 @@ export function createParser(
     functionName: '',
     deferredBodies: [],
     hasCLinkage: !isCpp,
+    templateParameters: null,
+    closingAngleIndex: -1,
+    isAngleSplit: false,
     nestingDepth: 0,
     elseIfDepth: 0,
     operatorCount: 0,

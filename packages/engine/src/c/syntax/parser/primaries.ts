@@ -6,10 +6,13 @@ import { deriveToken } from '../lexer/token';
 import { ParseError } from '../parse-error';
 import { parseArrayType, parsePointerOperators, parseTypeId, parseUnqualifiedName } from './declarators';
 import { parseAssignment, parseExpression } from './expressions';
-import { parseDirectInitializer, parseInitializerClause } from './initializers';
+import { parseDirectInitializer } from './initializers';
+import { parseLambda } from './lambdas';
 import { findTypeNameEnd, parseQualifiedName, parseScope } from './names';
 import type { Parser } from './parser-state';
 import { parseRequiredType } from './specifiers';
+import { parseBlock } from './statements';
+import { expectClosingAngle, parseListItem, parseTemplateArguments } from './templates';
 import {
   acceptToken,
   createMissingTokenError,
@@ -22,10 +25,10 @@ import {
 } from './token-cursor';
 import { combineTypeKeywords, createNamedType } from './type-nodes';
 
-/** primary = literal | name-expression | construction | keyword-expression | parenthesized */
+/** primary = literal | name-expression | construction | keyword-expression | parenthesized | lambda */
 export function parsePrimary(parser: Parser): Expression {
   const { token } = parser;
-  switch (token.kind) {
+  switch (token.text === '::' ? 'identifier' : token.kind) {
     case 'identifier':
       if (findTypeNameEnd(parser, parser.index) < 0) return parseName(parser);
       return parseConstruction(parser, createNamedType(parseQualifiedName(parser), null, token));
@@ -43,9 +46,10 @@ export function parsePrimary(parser: Parser): Expression {
       return parseKeywordExpression(parser);
   }
   if (token.text === '(') return parseParenthesized(parser);
-  if (token.text === '::') return parseName(parser);
+
   if (token.text !== '[') throw createMissingValueError(parser);
-  throw new ParseError(isAtLambda(parser) ? 'unsupported.lambdas' : 'bracketsForList', token);
+  if (!isAtLambda(parser)) throw new ParseError('bracketsForList', token);
+  return parseLambda(parser);
 }
 
 /** The cursor must be at a `[`. */
@@ -53,12 +57,12 @@ export function isAtLambda(parser: Parser): boolean {
   return parser.isCpp && ['(', '{'].includes(peekAfterBrackets(parser, 0).text);
 }
 
-/** arguments = "(" (initializer-clause ("," initializer-clause)*)? ")" */
+/** arguments = "(" (list-item ("," list-item)*)? ")" */
 export function parseArguments(parser: Parser): Expression[] {
   const args: Expression[] = [];
   expectToken(parser, '(');
   if (parser.token.text !== ')' && parser.token.text !== ';') {
-    do args.push(parseInitializerClause(parser));
+    do args.push(parseListItem(parser));
     while (acceptToken(parser, ','));
   }
   expectClosingBracket(parser, ')');
@@ -73,17 +77,25 @@ export function parseStringLiteral(parser: Parser): StringLiteral {
   return { kind: 'string', bytes, line, column };
 }
 
-/** name-expression = scope unqualified-name */
+/** name-expression = scope unqualified-name template-arguments */
 function parseName(parser: Parser): Expression {
   const { line, column } = parser.token;
-  return { kind: 'name', scope: parseScope(parser), name: parseUnqualifiedName(parser), line, column };
+  return {
+    kind: 'name',
+    scope: parseScope(parser),
+    name: parseUnqualifiedName(parser),
+    templateArguments: parseTemplateArguments(parser),
+    line,
+    column,
+  };
 }
 
-/** parenthesized = "(" expression ")" */
+/** parenthesized = "(" (expression | block) ")" */
 function parseParenthesized(parser: Parser): Expression {
   expectToken(parser, '(');
-  if (parser.token.text === '{') throw new ParseError('unsupported.statementExpressions', parser.token);
-  const expression = parseExpression(parser);
+  const { text, line, column } = parser.token;
+  const expression: Expression =
+    text === '{' ? { kind: 'statementExpression', body: parseBlock(parser), line, column } : parseExpression(parser);
   expectClosingBracket(parser, ')');
   if (expression.kind === 'assignment') expression.isParenthesized = true;
   return expression;
@@ -126,7 +138,7 @@ function parseKeywordExpression(parser: Parser): Expression {
       readToken(parser);
       expectToken(parser, '<');
       const type = parseTypeId(parser);
-      expectToken(parser, '>');
+      expectClosingAngle(parser);
       return { kind: 'cast', type, operand: parseParenthesized(parser), line, column };
     }
     case '__func__': {

@@ -3,18 +3,21 @@ import type {
   EnumDeclaration,
   Enumerator,
   MemberAccess,
+  QualifiedName,
   RecordDeclaration,
   RecordMember,
   TypeNode,
 } from '../ast';
 import { BUILTIN_TYPE_KEYWORDS, MODIFIER_KEYWORDS, TAG_KEYWORDS } from '../lexer/keywords';
 import { ParseError } from '../parse-error';
+import { getSegmentName } from '../scope-segments';
 import { parseDeclaration } from './declarations';
 import { parseConditional } from './expressions';
 import { parseFunctionBody } from './functions';
 import { createUnknownTypeError, findTypeNameEnd, parseQualifiedName } from './names';
 import type { Parser } from './parser-state';
 import { parseAttributes, parseRequiredType } from './specifiers';
+import { declareTemplateName, declareTemplateParameters, parseTemplate } from './templates';
 import {
   acceptToken,
   createMissingTokenError,
@@ -22,6 +25,7 @@ import {
   expectClosingBracket,
   expectName,
   expectToken,
+  findClosingIndex,
   isAtKeyword,
   leaveNesting,
   peekToken,
@@ -38,10 +42,14 @@ export function parseTagSpecifier(parser: Parser, definitions: Declaration[] | n
   const keyword = start.text === 'struct' || start.text === 'class' || start.text === 'union' ? start.text : 'enum';
   const isScoped =
     keyword === 'enum' && parser.isCpp && (acceptToken(parser, 'class') || acceptToken(parser, 'struct'));
+  const isPacked = acceptPackedAttribute(parser);
   parseAttributes(parser);
   const { line, column } = parser.token;
   const isAnonymous = parser.token.text === '{' || parser.token.text === ':';
-  const tag = isAnonymous
+  if (['{', ':', ';', 'final'].includes(peekToken(parser, 1).text)) {
+    declareTemplateName(parser, parser.token.text, 'type');
+  }
+  const tag: QualifiedName = isAnonymous
     ? { scope: EMPTY_SCOPE, name: `(unnamed ${line}.${++parser.anonymousCount})` }
     : parseQualifiedName(parser);
   const { name } = tag;
@@ -68,11 +76,13 @@ export function parseTagSpecifier(parser: Parser, definitions: Declaration[] | n
       isAnonymous,
       isScoped,
       underlyingType,
+      isPacked,
       enumerators: null,
       line,
       column,
     };
     if (acceptToken(parser, '{')) declaration.enumerators = parseEnumerators(parser, isScoped);
+    if (acceptPackedAttribute(parser)) declaration.isPacked = true;
     definitions.push(declaration);
   } else {
     const record: RecordDeclaration = {
@@ -83,15 +93,28 @@ export function parseTagSpecifier(parser: Parser, definitions: Declaration[] | n
       base: null,
       members: null,
       friendNames: [],
+      isPacked,
+      templateArguments: tag.templateArguments,
       line,
       column,
     };
     definitions.push(record);
     if (isDefinition) parseRecordDefinition(parser, record, definitions);
+    if (acceptPackedAttribute(parser)) record.isPacked = true;
   }
   leaveNesting(parser);
   if (isAtNextDeclaration(parser)) throw createMissingTokenError(parser, 'missingSemicolonAfterType', ';');
   return type;
+}
+
+/** packed-attribute = ("__attribute__" "((" "packed" "))")? */
+function acceptPackedAttribute(parser: Parser): boolean {
+  const isPacked =
+    parser.token.text === '__attribute__' &&
+    /^(__)?packed(__)?$/.test(peekToken(parser, 3).text) &&
+    peekToken(parser, 4).text === ')';
+  if (isPacked) seekToken(parser, findClosingIndex(parser, parser.index + 1) + 1);
+  return isPacked;
 }
 
 /** After the closing brace of a type, tells a new declaration from the type's own declarators. */
@@ -140,7 +163,8 @@ function parseBaseClause(parser: Parser, defaultAccess: MemberAccess): RecordDec
 
 /** record-definition = (":" base-clause)? "{" members */
 function parseRecordDefinition(parser: Parser, record: RecordDeclaration, definitions: Declaration[]): void {
-  const { recordName, deferredBodies } = parser;
+  const { recordName, deferredBodies, templateParameters } = parser;
+  parser.templateParameters = null;
   const defaultAccess = record.keyword === 'class' ? 'private' : 'public';
   if (acceptToken(parser, ':')) record.base = parseBaseClause(parser, defaultAccess);
   expectToken(parser, '{');
@@ -151,14 +175,18 @@ function parseRecordDefinition(parser: Parser, record: RecordDeclaration, defini
   parser.typeNames.saveRecordScope(record.name);
 
   const endIndex = parser.index;
-  for (const { declaration, tokenIndex } of parser.deferredBodies) {
-    seekToken(parser, tokenIndex);
-    parseFunctionBody(parser, declaration);
+  for (const body of parser.deferredBodies) {
+    seekToken(parser, body.tokenIndex);
+    parser.typeNames.enterScope();
+    declareTemplateParameters(parser, body.templateParameters);
+    parseFunctionBody(parser, body.declaration);
+    parser.typeNames.leaveScope();
   }
   seekToken(parser, endIndex);
   parser.typeNames.leaveScope();
   parser.recordName = recordName;
   parser.deferredBodies = deferredBodies;
+  parser.templateParameters = templateParameters;
 }
 
 /** members = (access ":" | friend | declaration | ";")* "}" */
@@ -180,11 +208,29 @@ function parseMembers(
     } else if (!acceptToken(parser, ';')) {
       const declarations: Declaration[] = [];
       if (parser.token.text === '[') parseAttributes(parser);
-      parseDeclaration(parser, declarations, 'member');
+      if (isAtKeyword(parser, 'template')) parseMemberTemplate(parser, record, declarations, definitions);
+      else parseDeclaration(parser, declarations, 'member');
       for (const declaration of declarations) members.push({ access, declaration });
     }
   }
   return members;
+}
+
+/** member-template = template, whose declaration may be a friend */
+function parseMemberTemplate(
+  parser: Parser,
+  record: RecordDeclaration,
+  members: Declaration[],
+  friends: Declaration[],
+): void {
+  const templates: Declaration[] = [];
+  let output = members;
+  parseTemplate(parser, templates, (declarations) => {
+    if (!isAtKeyword(parser, 'friend')) return parseDeclaration(parser, declarations, 'member');
+    output = friends;
+    parseFriend(parser, record, declarations);
+  });
+  output.push(...templates);
 }
 
 /** friend = "friend" (tag-keyword? name | declaration) */
@@ -199,7 +245,7 @@ function parseFriend(parser: Parser, record: RecordDeclaration, definitions: Dec
   parseDeclaration(parser, declarations, 'member');
   for (const declaration of declarations) {
     if (declaration.kind !== 'function') continue;
-    record.friendNames.push(declaration.scope[0] ?? declaration.name);
+    record.friendNames.push(getSegmentName(declaration.scope[0]) ?? declaration.name);
     if (declaration.scope.length === 0) definitions.push(declaration);
   }
 }

@@ -107,10 +107,11 @@ function isAtImplicitInt(parser: Parser): boolean {
   );
 }
 
-/** keyword-type = tag-specifier | "auto" | "typeof" "(" (type-id | expression) ")" */
+/** keyword-type = tag-specifier | "typename" qualified-name | "auto" | "typeof" "(" (type-id | expression) ")" */
 function parseKeywordType(parser: Parser, definitions: Declaration[] | null): TypeNode | null {
   const { text, line, column } = parser.token;
   if (TAG_KEYWORDS.has(text)) return parseTagSpecifier(parser, definitions);
+  if (acceptToken(parser, 'typename')) return createNamedType(parseQualifiedName(parser), null, { line, column });
   if (acceptToken(parser, 'auto')) return { kind: 'auto', isConst: false, isVolatile: false, line, column };
   if (!acceptToken(parser, 'typeof')) return null;
   expectToken(parser, '(');

@@ -10,6 +10,7 @@ import { findClosestName } from '../closest-name';
 import { STATEMENT_KEYWORDS } from '../lexer/keywords';
 import type { Token } from '../lexer/token';
 import { ParseError } from '../parse-error';
+import { parseAssembly } from './assembly';
 import { parseDoWhile, parseFor, parseIf, parseSwitch, parseWhile } from './control-statements';
 import { parseDeclaration } from './declarations';
 import { parseConditional, parseExpression } from './expressions';
@@ -48,7 +49,7 @@ export function parseBlock(parser: Parser): BlockStatement {
 
 function isAtDeclaration(parser: Parser): boolean {
   if (isTypeStart(parser, parser.index, true) || isUnknownTypeStart(parser, parser.index)) return true;
-  return parser.token.kind === 'keyword' && (parser.token.text === 'using' || parser.token.text === 'static_assert');
+  return parser.token.kind === 'keyword' && ['using', 'static_assert', 'namespace'].includes(parser.token.text);
 }
 
 /** The block ends at the previous token. */
@@ -128,6 +129,8 @@ function parseStatement(parser: Parser): Statement {
       return parseWhile(parser);
     case 'do':
       return parseDoWhile(parser);
+    case 'asm':
+      return parseAssembly(parser);
     case 'switch':
       return parseSwitch(parser);
     case '{':

@@ -77,7 +77,7 @@ export function expectName(parser: Parser): Token {
 }
 
 /** Returns the index of the bracket that closes the one at `openingIndex`, or that of the `end` token. */
-function findClosingIndex(parser: Parser, openingIndex: number): number {
+export function findClosingIndex(parser: Parser, openingIndex: number): number {
   const { tokens } = parser;
   const opening = tokens[openingIndex].text;
   const closing = CLOSING_BRACKETS[opening];

@@ -43,7 +43,7 @@ export function parseDirectiveCondition(parser: Parser): Expression | null {
 }
 
 /** file-item = linkage-specification | declaration | ";" */
-function parseFileItem(parser: Parser, declarations: Declaration[]): void {
+export function parseFileItem(parser: Parser, declarations: Declaration[]): void {
   if (acceptToken(parser, ';')) return;
   if (parser.token.text === '[') parseAttributes(parser);
   const { token } = parser;

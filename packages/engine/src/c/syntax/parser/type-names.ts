@@ -1,34 +1,42 @@
-import type { HeaderSymbols } from '../environment';
+import type { ScopeSegment } from '../ast';
+import type { HeaderSymbols, TemplateKind } from '../environment';
+import { getSegmentName } from '../scope-segments';
 
-/** Tracks which identifiers name types, without which `a * b` and `(a) - b` cannot be parsed. */
+/** Tracks which identifiers name types and templates, without which `a * b`, `(a) - b` and `a < b` cannot be parsed. */
 export class TypeNames {
+  /** A template's name is one in every scope. */
+  readonly templateKinds = new Map<string, TemplateKind>();
   private readonly visibleNames = new Set<string>();
-  /** The names that open scopes have added to or removed from `visibleNames`, in order. */
-  private readonly toggledNames: string[] = [];
+  /** The declarations of the open scopes that add a type or hide one, in order. */
+  private readonly changes: { name: string; wasType: boolean }[] = [];
   private readonly scopeStarts: number[] = [];
-  private readonly nestedNamesByRecord = new Map<string, ReadonlySet<string>>();
+  /** By the name of a class or a namespace. */
+  private readonly nestedTypeNames = new Map<string, ReadonlySet<string>>();
 
   constructor(headers: Iterable<HeaderSymbols>) {
-    for (const { typeNames, nestedTypeNames } of headers) {
+    for (const { typeNames, nestedTypeNames, templateKinds } of headers) {
       for (const name of typeNames) this.visibleNames.add(name);
-      nestedTypeNames?.forEach((names, recordName) => this.nestedNamesByRecord.set(recordName, names));
+      nestedTypeNames?.forEach((names, outerName) => this.nestedTypeNames.set(outerName, names));
+      templateKinds?.forEach((kind, name) => this.templateKinds.set(name, kind));
     }
   }
 
   /** Returns what the parsed file declares, for the files that include it. */
   exportNames(): Omit<HeaderSymbols, 'macros'> {
-    return {
-      typeNames: this.toggledNames.filter((name) => this.isType(name)),
-      nestedTypeNames: this.nestedNamesByRecord,
-    };
+    const { nestedTypeNames, templateKinds } = this;
+    return { typeNames: this.listInnermostTypes(), nestedTypeNames, templateKinds };
   }
 
   isType(name: string): boolean {
     return this.visibleNames.has(name);
   }
 
-  isNestedType(recordName: string, name: string): boolean {
-    return this.nestedNamesByRecord.get(recordName)?.has(name) ?? false;
+  hasNestedTypes(name: string): boolean {
+    return this.nestedTypeNames.has(name);
+  }
+
+  isNestedType(outerName: string, name: string): boolean {
+    return this.nestedTypeNames.get(outerName)?.has(name) ?? false;
   }
 
   listNames(): string[] {
@@ -37,40 +45,53 @@ export class TypeNames {
 
   /** A variable, parameter or enumerator (`isType` false) hides a type of the same name. */
   declareName(name: string, isType: boolean): void {
-    if (this.visibleNames.has(name) === isType) return;
-    this.toggleName(name);
-    this.toggledNames.push(name);
+    const wasType = this.isType(name);
+    if (!isType && !wasType) return;
+    this.changes.push({ name, wasType });
+    this.setVisible(name, isType);
   }
 
-  declareAlias(alias: string, recordName: string): void {
-    const nestedNames = this.nestedNamesByRecord.get(recordName);
-    if (nestedNames) this.nestedNamesByRecord.set(alias, nestedNames);
+  declareAlias(alias: string, outerName: string): void {
+    const nestedNames = this.nestedTypeNames.get(outerName);
+    if (nestedNames) this.nestedTypeNames.set(alias, nestedNames);
+  }
+
+  /** Makes the types of a class or a namespace visible in the current scope. */
+  importNestedTypes(outerName = ''): void {
+    this.nestedTypeNames.get(outerName)?.forEach((name) => this.declareName(name, true));
   }
 
   enterScope(): void {
-    this.scopeStarts.push(this.toggledNames.length);
+    this.scopeStarts.push(this.changes.length);
   }
 
-  /** Opens a scope in which the nested types of `recordNames` need no qualifier. */
-  enterRecordScope(recordNames: readonly string[]): void {
+  /** Opens a scope in which the nested types of `scope` need no qualifier. */
+  enterRecordScope(scope: readonly ScopeSegment[]): void {
     this.enterScope();
-    for (let index = 0; index < recordNames.length; index++) {
-      this.nestedNamesByRecord.get(recordNames[index])?.forEach((name) => this.declareName(name, true));
-    }
+    for (let index = 0; index < scope.length; index++) this.importNestedTypes(getSegmentName(scope[index]));
   }
 
-  /** Remembers the types of the innermost scope as the nested types of `recordName`. */
-  saveRecordScope(recordName: string): void {
-    const scopeNames = this.toggledNames.slice(this.scopeStarts[this.scopeStarts.length - 1]);
-    this.nestedNamesByRecord.set(recordName, new Set(scopeNames.filter((name) => this.isType(name))));
+  /** Adds the types of the innermost scope to the nested types of `outerName`. */
+  saveRecordScope(outerName: string): void {
+    this.nestedTypeNames.set(
+      outerName,
+      new Set([...(this.nestedTypeNames.get(outerName) ?? []), ...this.listInnermostTypes()]),
+    );
   }
 
   leaveScope(): void {
     const start = this.scopeStarts.pop() ?? 0;
-    if (start < this.toggledNames.length) this.toggledNames.splice(start).forEach((name) => this.toggleName(name));
+    if (start === this.changes.length) return;
+    for (const { name, wasType } of this.changes.splice(start).reverse()) this.setVisible(name, wasType);
   }
 
-  private toggleName(name: string): void {
-    if (!this.visibleNames.delete(name)) this.visibleNames.add(name);
+  private listInnermostTypes(): string[] {
+    const changes = this.changes.slice(this.scopeStarts[this.scopeStarts.length - 1]);
+    return changes.map(({ name }) => name).filter((name) => this.isType(name));
+  }
+
+  private setVisible(name: string, isVisible: boolean): void {
+    if (isVisible) this.visibleNames.add(name);
+    else this.visibleNames.delete(name);
   }
 }

@@ -1,4 +1,12 @@
-import type { BuiltinTypeName, BuiltinTypeNode, NamedTypeNode, QualifiedName, SourcePosition } from '../ast';
+import type {
+  BuiltinTypeName,
+  BuiltinTypeNode,
+  FunctionDeclaration,
+  NamedTypeNode,
+  QualifiedName,
+  SourcePosition,
+  TypeNode,
+} from '../ast';
 import { ParseError } from '../parse-error';
 
 export const EMPTY_SCOPE: readonly string[] = [];
@@ -38,9 +46,34 @@ export function combineTypeKeywords(keywords: readonly string[], position: Sourc
 }
 
 export function createNamedType(
-  { scope, name }: QualifiedName,
+  { scope, name, templateArguments }: QualifiedName,
   keyword: NamedTypeNode['keyword'],
   { line, column }: SourcePosition,
 ): NamedTypeNode {
-  return { kind: 'named', scope, name, keyword, isConst: false, isVolatile: false, line, column };
+  return { kind: 'named', scope, name, templateArguments, keyword, isConst: false, isVolatile: false, line, column };
+}
+
+/** Returns the syntax of `void name();`. */
+export function createPrototypeNode(name: string, { line, column }: SourcePosition): FunctionDeclaration {
+  const typeBase = { line, column, isConst: false, isVolatile: false };
+  const returnType: TypeNode = { ...typeBase, kind: 'builtin', name: 'void' };
+  return {
+    kind: 'function',
+    line,
+    column,
+    scope: [],
+    name,
+    role: 'function',
+    type: { ...typeBase, kind: 'function', returnType, parameters: [], isVariadic: false },
+    storage: null,
+    isConstexpr: false,
+    isInline: true,
+    hasCLinkage: false,
+    isExplicit: false,
+    isVirtual: false,
+    isOverride: false,
+    specialDefinition: null,
+    memberInitializers: [],
+    body: null,
+  };
 }

@@ -1,4 +1,3 @@
-import { capitalizeText } from '../../../utilities';
 import { findClosestName } from '../closest-name';
 import type { HeaderSymbols, SyntaxEnvironment } from '../environment';
 import { RESERVED_WORDS, type ReservedWord } from '../lexer/keywords';
@@ -13,6 +12,7 @@ import { evaluateCondition } from './condition';
 import { IncludedFiles } from './included-files';
 import { MacroExpander } from './macro-expander';
 import { MacroTable, parseMacroDefinition } from './macro-table';
+import { createHeaderError } from './missing-headers';
 
 const DIRECTIVE_NAMES = 'include define undef ifdef ifndef if elif else endif error warning pragma line'.split(' ');
 
@@ -173,7 +173,7 @@ class Preprocessor {
     if (file) return this.includeFile(file, directive);
     if (this.output.includedHeaders.includes(name)) return;
     const headers = this.environment.resolveHeader(name);
-    if (!headers) throw this.createHeaderError(name, operands[0]);
+    if (!headers) throw createHeaderError(this.environment, name, operands[0]);
     this.output.includedHeaders.push(name);
     this.addSymbols(headers);
   }
@@ -187,19 +187,6 @@ class Preprocessor {
     includers.push({ sourceTokens, index, conditionalCount: this.conditionals.length });
     this.sourceTokens = files.readTokens(file, this.environment.dialect, directive);
     this.index = 0;
-  }
-
-  /** Real headers often differ by one letter, so only a slip that no real header has counts as a misspelling. */
-  private createHeaderError(name: string, position: Token): ParseError {
-    const stem = name.replace(/\s/g, '').replace(/\.h$/i, '');
-    const lowerCaseName = `${stem.toLowerCase().replace(/^studio$/, 'stdio')}.h`;
-    const suggestion = [`${stem}.h`, lowerCaseName, capitalizeText(lowerCaseName)].find((candidate) =>
-      this.environment.resolveHeader(candidate),
-    );
-    if (suggestion && name !== 'string') return new ParseError('misspelledWord', position, { name, suggestion });
-    return position.kind === 'string'
-      ? new ParseError('missingFile', position, { name })
-      : new ParseError('unsupported.library', position, { name: stem });
   }
 
   private openConditional(directive: Token, operands: Token[]): void {
