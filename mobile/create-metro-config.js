@@ -9,7 +9,7 @@ module.exports = function createMetroConfig(projectRoot) {
   // Both change the result of a transform, but are not part of Metro's cache key.
   config.cacheVersion = [
     process.env.EXPO_PUBLIC_API_URL,
-    readFileSync(require.resolve('./svgr.config'), 'utf8'),
+    ...['./svgr.config', './assets/parts/svgr.config'].map((name) => readFileSync(require.resolve(name), 'utf8')),
   ].join();
   config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');

@@ -4,6 +4,11 @@ import type { AudioContext, GainNode, OscillatorNode } from 'react-native-audio-
 import { createAudioContext } from './audio-context';
 
 const TONE_GAIN = 0.06;
+/** A few periods of a square wave sound like a contact closing. */
+const CLICK_FREQUENCY_HZ = 700;
+const CLICK_DURATION_SECONDS = 0.006;
+/** Audio is rendered ahead of `currentTime`, which would cut off a click that starts at once. */
+const CLICK_DELAY_SECONDS = 0.03;
 const MAX_AUDIBLE_FREQUENCY_HZ = 20_000;
 
 /** A running context keeps the audio hardware powered while it renders silence. */
@@ -12,6 +17,7 @@ const IDLE_TIMEOUT_MS = 10_000;
 export interface SoundPlayer {
   /** Plays one square wave per frequency until the next call. An empty list is silence. */
   setTones: (frequenciesHz: readonly number[]) => void;
+  playClick: () => void;
 }
 
 interface AudioOutput {
@@ -46,18 +52,23 @@ export function createSoundPlayer(): SoundPlayer {
     else idleTimer = setTimeout(() => requestTransition('suspend'), IDLE_TIMEOUT_MS);
   }
 
-  function startOscillator(frequencyHz: number): OscillatorNode {
+  function startOscillator(frequencyHz: number, delaySeconds = 0): OscillatorNode {
     output ??= createAudioOutput();
     requestTransition('resume');
     const oscillator = output.context.createOscillator();
     oscillator.type = 'square';
     oscillator.frequency.value = frequencyHz;
     oscillator.connect(output.gainNode);
-    oscillator.start();
+    oscillator.start(output.context.currentTime + delaySeconds);
     return oscillator;
   }
 
   return {
+    playClick() {
+      const oscillator = startOscillator(CLICK_FREQUENCY_HZ, CLICK_DELAY_SECONDS);
+      oscillator.stop(oscillator.context.currentTime + CLICK_DELAY_SECONDS + CLICK_DURATION_SECONDS);
+      if (oscillators.length === 0) scheduleSuspension();
+    },
     setTones(frequenciesHz) {
       const audibleFrequenciesHz = frequenciesHz.filter((frequencyHz) => frequencyHz <= MAX_AUDIBLE_FREQUENCY_HZ);
       if (oscillators.length > 0 && audibleFrequenciesHz.length === 0) scheduleSuspension();

@@ -17,10 +17,11 @@ function cancelDragMove(event: TouchEvent): void {
 
 /**
  * A ref callback for a `view` that handles its own drags. Chromium starts a fling after a quick drag even under
- * `touch-action: none`, and the next tap anywhere only stops that fling, with no click.
+ * `touch-action: none`, and the next tap anywhere only stops that fling, with no click. In a view that scrolls,
+ * `isDragging` tells a drag from a scroll.
  */
-export function preventTouchFling(view: unknown): void {
+export function preventTouchFling(view: unknown, isDragging = (): boolean => true): void {
   const element = getDomElement(view);
   element?.addEventListener('touchstart', recordStartPoint, { passive: true });
-  element?.addEventListener('touchmove', cancelDragMove, { passive: false });
+  element?.addEventListener('touchmove', (event) => isDragging() && cancelDragMove(event), { passive: false });
 }

@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import {
   getComponentBounds,
+  getPartDefinition,
   getPinPosition,
   type Component,
   type PartType,
@@ -14,21 +16,10 @@ import type { Point, Pointer } from '../support/pointer';
 export type PartReference = PartType | { type: PartType; index?: number; rotation?: Rotation };
 export type PinReference = [part: PartReference, pinName: string];
 
-const PALETTE_NAMES: Record<string, string> = {
-  uno: 'Uno board',
-  breadboard: 'Breadboard',
-  led: 'LED',
-  resistor: 'Resistor',
-  pushButton: 'Push button',
-  potentiometer: 'Potentiometer',
-  buzzer: 'Buzzer',
-  servo: 'Servo',
-  ultrasonicSensor: 'Distance sensor',
-  lightSensor: 'Light sensor',
-  temperatureSensor: 'Temperature sensor',
-  bluetoothModule: 'Bluetooth module',
-};
-
+const PART_TEXTS: Record<PartType, { name: string }> = JSON.parse(
+  readFileSync(new URL('../../../packages/engine/locales/en/circuit.json', import.meta.url), 'utf8'),
+).parts;
+const TILE_HOLD_MS = 350;
 /** A panel is measured a frame after it opens, and the view starts to move a frame after that. */
 const STABLE_FRAME_COUNT = 6;
 
@@ -66,7 +57,7 @@ export class CircuitEditorPage {
 
   /** During a run, a part's accessible name ends with its state, as in "Red LED, on". */
   getParts(type: PartType) {
-    return this.canvas.getByLabel(new RegExp(`\\b${PALETTE_NAMES[type]}(,|$)`, 'i'));
+    return this.canvas.getByLabel(new RegExp(`\\b${PART_TEXTS[type].name}(,|$)`, 'i'));
   }
 
   getPart(part: PartReference) {
@@ -83,6 +74,10 @@ export class CircuitEditorPage {
 
   getBodyPoint(part: PartReference) {
     return this.convertToScreenPoint(part, getRectCenter(getBodyBounds(createComponent(part))));
+  }
+
+  getAnchorPoint(type: PartType, anchorName: string) {
+    return this.convertToScreenPoint(type, getPartDefinition(type).anchors[anchorName]);
   }
 
   async openPalette() {
@@ -111,7 +106,7 @@ export class CircuitEditorPage {
   /** Drags a part out of the palette, so that its centre lands on `destination`. The palette stays open. */
   async dragPartFromPalette(type: PartType, destination: Point) {
     await this.openPalette();
-    await this.pointer.drag(this.getTile(type), destination);
+    await this.pointer.drag(this.getTile(type), destination, { holdMs: TILE_HOLD_MS });
   }
 
   /** Drags a part until its pin `leg` lies on `hole`. */
@@ -144,7 +139,7 @@ export class CircuitEditorPage {
   }
 
   getTile(type: PartType) {
-    return this.palette.getByRole('button', { name: PALETTE_NAMES[type], exact: true });
+    return this.palette.getByRole('button', { name: PART_TEXTS[type].name, exact: true });
   }
 
   private async convertToScreenPoint(part: PartReference, localPoint: Point): Promise<Point> {

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { PartControls } from './controls/PartControls';
-import { Lights } from './lights/Lights';
-import { DynamicLayer, StaticLayer } from './scene/SceneLayers';
+import { HighlightLayer, StaticLayer } from './scene/SceneLayers';
+import { SpriteLayer } from './sprites/SpriteLayer';
 import type { CanvasHighlight, CanvasPreviewStore, LiveCircuit } from './types';
 import type { ViewportController } from './viewport/viewport-controller';
 import { ViewportLayers } from './viewport/ViewportLayers';
@@ -35,9 +35,9 @@ export function CanvasLayers({
     <ViewportLayers
       {...viewportProps}
       staticLayer={<StaticLayer layout={layout} previewStore={previewStore} live={live} />}
-      dynamicLayer={<DynamicLayer layout={layout} previewStore={previewStore} live={live} highlight={highlight} />}
+      dynamicLayer={<HighlightLayer layout={layout} previewStore={previewStore} highlight={highlight} />}
     >
-      <Lights components={components} live={live} />
+      <SpriteLayer layout={layout} previewStore={previewStore} live={live} controller={viewportProps.controller} />
       <PartControls components={components} live={live} onActivate={onActivatePart} />
     </ViewportLayers>
   );

@@ -3,6 +3,7 @@ import { expandRect, fitViewport, getOutlineBounds } from '@blinkbench/engine/la
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getPartDrawing } from './drawings/part-drawings';
 import { PartShape } from './scene/PartShape';
 import { SvgLayer } from './scene/SvgLayer';
 
@@ -22,6 +23,7 @@ export function PartIcon({ type, props = {}, ...size }: PartIconProps): ReactEle
     <View aria-hidden className="pointer-events-none">
       <SvgLayer size={size} viewport={fitViewport(bounds, { x: 0, y: 0, ...size }, Infinity)}>
         <PartShape component={component} />
+        {getPartDrawing(component).sample}
       </SvgLayer>
     </View>
   );

@@ -1,8 +1,12 @@
 export { CircuitCanvas, type CircuitCanvasProps } from './CircuitCanvas';
 export { CircuitThumbnail } from './CircuitThumbnail';
 export { LED_MATERIALS, WIRE_MATERIALS } from './drawings/materials';
+export { listPartBands } from './drawings/part-drawings';
 export { FocusGroup } from './focus/FocusGroup';
 export { isFocusInGroup } from './focus/group-keys';
+export { InputField } from './inputs/InputField';
+export { listOperableInputs } from './inputs/part-inputs';
+export { hasCloseUp, PartCloseUp } from './inputs/PartCloseUp';
 export { MeasuredView } from './MeasuredView';
 export { PartIcon } from './PartIcon';
 export { getBoardPinLabel } from './pin-labels';
@@ -17,4 +21,3 @@ export type {
 } from './types';
 export { usePartName } from './usePartText';
 export { useSchematicLayout } from './useSchematicLayout';
-export { DRAWN_PART_TYPES } from './drawings/part-drawings';

@@ -1,4 +1,4 @@
-import type { Point, Rect, Schematic } from '@blinkbench/engine/circuit';
+import type { InputValue, Point, Rect, Schematic } from '@blinkbench/engine/circuit';
 import type { ElementIds } from '@blinkbench/engine/layout';
 import type { PartState } from '@blinkbench/engine/simulation';
 import type { ReactNode } from 'react';
@@ -10,7 +10,9 @@ export interface LiveCircuit {
   subscribe: (listener: () => void) => () => void;
   /** Must return the same object while the part's state is unchanged. */
   getPartState: (componentId: string) => PartState | undefined;
-  setInput: (componentId: string, value: number) => void;
+  getTimeMs: () => number;
+  /** Without `inputName`, it sets the part's first input. */
+  setInput: (componentId: string, value: InputValue, inputName?: string) => void;
   /** Positive from `fromPin` to `toPin`. With it, the canvas shows current moving along the wires. */
   getWireCurrentMa?: (wireId: string) => number;
 }

@@ -1,67 +1,56 @@
-import { describeComponent, type Component } from '@blinkbench/engine/circuit';
-import type { PartState } from '@blinkbench/engine/simulation';
+import {
+  describeComponent,
+  readStateValue,
+  type Component,
+  type PartState,
+  type Unit,
+} from '@blinkbench/engine/circuit';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 
-/** Fractions of the rated current. An LED fed through a pull-up is at 0.004. */
-const MIN_DIM_BRIGHTNESS = 0.001;
-const MIN_ON_BRIGHTNESS = 0.05;
+import { findReadoutValue } from './controls/readouts';
+import type { StateWords } from './drawings/part-drawing';
+import { getPartDrawing } from './drawings/part-drawings';
+
+/** A rate of zero shows no bubble. */
+const RATE_UNITS: readonly Unit[] = ['Hz', 'rpm'];
 
 export interface PartText {
   /** Such as "Red LED" or "220 Ω resistor". */
   formatName: (component: Component) => string;
+  formatValue: (value: number, unit: Unit) => string;
   /** The value shown in a bubble during a run, such as "0.90 V". */
   formatReadout: (state: PartState) => string | undefined;
   /** The state in words, such as "on" or "pressed". */
-  formatState: (state: PartState) => string;
+  formatState: (state: PartState) => string | undefined;
 }
 
 export function usePartText(): PartText {
   const { t } = useTranslation('circuitCanvas');
   const { formatMessage, formatNumber } = useFormatters();
+  // A run formats states on every frame, so the translations are looked up once.
+  const words = t('states', { returnObjects: true }) as StateWords;
 
-  function formatReadout(state: PartState): string | undefined {
-    if ('isPowered' in state && !state.isPowered) return undefined;
-    switch (state.type) {
-      case 'buzzer':
-        return state.frequencyHz > 0 ? `${Math.round(state.frequencyHz)} Hz` : undefined;
-      case 'servo':
-        return `${Math.round(state.angleDegrees)}°`;
-      case 'ultrasonicSensor':
-        return `${Math.round(state.distanceCm)} cm`;
-      case 'lightSensor':
-      case 'temperatureSensor':
-        return `${formatNumber(state.outputVoltage ?? 0, 2)} V`;
-      default:
-        return undefined;
-    }
+  function formatValue(value: number, unit: Unit): string {
+    if (unit === 'ratio') return `${Math.round(value * 100)}%`;
+    if (unit === '%' || unit === '°') return `${Math.round(value)}${unit}`;
+    if (unit === 'V') return `${formatNumber(value, 2)} V`;
+    return `${unit === 'lx' || unit === '°C' ? formatNumber(value) : Math.round(value)} ${unit}`;
   }
 
-  // A run formats states on every frame, so the translations are looked up once.
-  const words = t('states', { returnObjects: true }) as Record<string, string>;
+  function formatReadout(state: PartState): string | undefined {
+    const readout = findReadoutValue(state.type);
+    if (!readout || state.isPowered === false) return undefined;
+    const value = Number(readStateValue(state, readout.name));
+    return value === 0 && RATE_UNITS.includes(readout.unit) ? undefined : formatValue(value, readout.unit);
+  }
 
-  function formatState(state: PartState): string {
-    switch (state.type) {
-      case 'uno':
-        return state.builtInLedBrightness >= MIN_ON_BRIGHTNESS ? words.builtInLedOn : words.builtInLedOff;
-      case 'led':
-        if (state.brightness < MIN_DIM_BRIGHTNESS) return words.off;
-        return state.brightness < MIN_ON_BRIGHTNESS ? words.dim : words.on;
-      case 'pushButton':
-        return state.pressed ? words.pressed : words.released;
-      case 'potentiometer':
-        return `${Math.round(state.position * 100)}%`;
-      case 'buzzer':
-        return formatReadout(state) ?? words.silent;
-      case 'bluetoothModule':
-        if (!state.isPowered) return words.unpowered;
-        return state.isLinked ? words.linked : words.on;
-      default:
-        return formatReadout(state) ?? words.unpowered;
-    }
+  function formatState(state: PartState): string | undefined {
+    if (state.isPowered === false) return words.unpowered;
+    return formatReadout(state) ?? getPartDrawing(state).describeState?.(state, words);
   }
 
   const formatName = (component: Component): string => formatMessage(describeComponent(component));
-  return { formatName, formatReadout, formatState };
+  return { formatName, formatValue, formatReadout, formatState };
 }
 
 export function usePartName(): PartText['formatName'] {

@@ -1,7 +1,8 @@
-import type { PartType } from '@blinkbench/engine/circuit';
+import { findComponent, type PartType } from '@blinkbench/engine/circuit';
 import type { CanvasTarget } from '@blinkbench/engine/layout';
 import {
   CircuitCanvas,
+  hasCloseUp,
   type CircuitCanvasHandle,
   type CircuitCanvasProps,
 } from '@blinkbench/mobile/components/features/circuit-canvas';
@@ -13,6 +14,7 @@ import useLatestCallback from 'use-latest-callback';
 import { CanvasHints } from './CanvasHints';
 import { DraggedPartIcon } from './palette/DraggedPartIcon';
 import { usePartPlacer } from './palette/usePartPlacer';
+import { CloseUpPanel } from './panels/CloseUpPanel';
 import { EditPanels } from './panels/EditPanels';
 import { PanelDock } from './panels/PanelDock';
 import { usePanelSubject } from './panels/usePanelSubject';
@@ -61,11 +63,22 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
     if ((isPaletteOpen && !shown.isPaletteOpen) || (highlight && highlight !== shown.highlight)) setSelection(null);
   }
 
+  const [tappedId, setTappedId] = useState<string>();
+  if (tappedId && !live) setTappedId(undefined);
+  function probeTarget(target: CanvasTarget | null): void {
+    setTappedId(target?.kind === 'component' ? target.componentId : undefined);
+    onProbe?.(target);
+  }
+  const tappedComponent = tappedId ? findComponent(schematic, tappedId) : undefined;
+  const closeUpPanel = live && tappedComponent && hasCloseUp(tappedComponent) && (
+    <CloseUpPanel component={tappedComponent} live={live} onClose={() => probeTarget(null)} />
+  );
+
   const closePalette = useLatestCallback(() => {
     if (isPaletteOpen) onPaletteOpenChange(false);
   });
   const activatePart = useLatestCallback((componentId: string) => {
-    if (isReadOnly) return onProbe?.({ kind: 'component', componentId });
+    if (isReadOnly) return probeTarget({ kind: 'component', componentId });
     closePalette();
     setSelection(
       selection?.kind === 'pin' ? { ...selection, picker: { componentId } } : { kind: 'component', componentId },
@@ -96,7 +109,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
         bottomInset={bottomInset}
         tools={props.tools}
         editGestures={isReadOnly ? undefined : editGestures}
-        onTapTarget={onProbe}
+        onTapTarget={probeTarget}
         onActivatePart={activatePart}
       />
       {!isReadOnly && (
@@ -109,18 +122,22 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
         />
       )}
       <PanelDock
-        subject={panelSubject}
+        isHeightLimited={panelSubject !== null && panelSubject !== 'palette'}
         hostPanel={panel}
         instructions={props.instructions}
         onHeightChange={setBottomInset}
       >
-        <EditPanels
-          editor={editor}
-          subject={panelSubject}
-          allowedParts={allowedParts}
-          placer={placer}
-          onClose={closePalette}
-        />
+        {panelSubject ? (
+          <EditPanels
+            editor={editor}
+            subject={panelSubject}
+            allowedParts={allowedParts}
+            placer={placer}
+            onClose={closePalette}
+          />
+        ) : (
+          closeUpPanel
+        )}
       </PanelDock>
       <DraggedPartIcon previewStore={previewStore} />
     </View>

@@ -1,5 +1,6 @@
 import {
   describePin,
+  getPinMarking,
   getPrintedColumn,
   IO_PIN_NAMES,
   PWM_PIN_NUMBERS,
@@ -27,7 +28,7 @@ const RAIL_SYMBOLS: Record<string, string | undefined> = { p: '+', n: '−' };
 export function getPinSymbol({ type }: Component, pinName: string): string {
   if (type === 'uno') return getBoardPinLabel(pinName);
   if (type === 'breadboard') return `${RAIL_SYMBOLS[pinName[1]] ?? pinName[0]}${getPrintedColumn(pinName)}`;
-  return LEG_SYMBOLS[pinName] ?? (type === 'pushButton' ? pinName : pinName.toUpperCase());
+  return LEG_SYMBOLS[pinName] ?? (/^\d/.test(pinName) ? pinName : getPinMarking(pinName));
 }
 
 function getBoardPinRole(pinName: string): string {

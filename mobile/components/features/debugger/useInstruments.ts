@@ -19,10 +19,11 @@ export interface Instruments {
 }
 
 function addWireCurrents(controller: SimulationController): LiveCircuit {
-  const { subscribe, getPartState, setInput } = controller;
+  const { subscribe, getPartState, getTimeMs, setInput } = controller;
   return {
     subscribe,
     getPartState,
+    getTimeMs,
     setInput,
     getWireCurrentMa: (wireId) => controller.readProbe({ kind: 'wire', wireId })?.currentMa ?? 0,
   };

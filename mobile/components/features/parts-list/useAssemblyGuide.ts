@@ -2,8 +2,6 @@ import {
   findComponent,
   findPluggedLegs,
   findSocketWires,
-  getResistanceOhms,
-  getResistorBands,
   parsePinId,
   type Component,
   type PinId,
@@ -11,7 +9,7 @@ import {
 } from '@blinkbench/engine/circuit';
 import type { WireColor } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
-import { usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { listPartBands, usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 
@@ -46,10 +44,11 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
   const { wireColors } = useSchematicLayout(schematic);
 
   function formatBands(component: Component): string | undefined {
-    if (component.type !== 'resistor') return undefined;
-    return getResistorBands(getResistanceOhms(component))
-      .map((color) => t(`circuit:colors.${color}`))
-      .join(', ');
+    return (
+      listPartBands(component)
+        .map((color) => t(`circuit:colors.${color}`))
+        .join(', ') || undefined
+    );
   }
 
   function formatWireEnd(pinId: PinId): string {

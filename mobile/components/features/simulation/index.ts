@@ -2,6 +2,7 @@ export { ClockStatus, StatusLine } from './pane/StatusLine';
 export { LastOutputSwitch } from './serial/LastOutputSwitch';
 export { ModuleController } from './inputs/ModuleController';
 export { ProblemPanel } from './problems/ProblemPanel';
+export { hasSound } from './run/part-sounds';
 export { hasSensorControls, SensorControls } from './inputs/SensorControls';
 export { SerialInput } from './serial/SerialInput';
 export { SerialMonitor } from './serial/SerialMonitor';

@@ -106,6 +106,7 @@ export function useWorkbench(
     // The Undo of an earlier toast would now revert a different edit.
     hideToast();
     controller.reset(changedCircuit.program);
+    controller.runCache.pruneInputs(changedCircuit);
     onChange(changedCircuit);
   });
   useRunPreparation(controller, history);

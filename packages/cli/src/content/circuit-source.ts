@@ -40,6 +40,8 @@ export const circuitSourceSchema = z.strictObject({
 });
 export type CircuitSource = z.infer<typeof circuitSourceSchema>;
 
+type SourceContext = Pick<BuildContext, 'reader' | 'locale'>;
+
 export function createEmptyCircuit(title: string): CircuitContent {
   const program = { blocks: null, generatedC: '' };
   return { title: title.slice(0, MAX_TITLE_LENGTH), components: [], wires: [], program };
@@ -99,7 +101,7 @@ function buildProgram(source: CircuitSource, location: FieldLocation): CircuitCo
   return createProgram(parseBlocksField(source.blocks, location.getChild('blocks')));
 }
 
-function resolveBase(name: string, title: string, location: FieldLocation, context: BuildContext): CircuitContent {
+function resolveBase(name: string, title: string, location: FieldLocation, context: SourceContext): CircuitContent {
   if (name === 'empty') return createEmptyCircuit(title);
   const path = context.reader.findAsset(`circuits/${name}.yaml`, location);
   if (path === location.filePath) throw location.createError('A circuit cannot start from itself');
@@ -112,7 +114,7 @@ export function buildCircuit(
   source: CircuitSource,
   defaultBase: CircuitContent,
   location: FieldLocation,
-  context: BuildContext,
+  context: SourceContext,
 ): CircuitContent {
   const { title } = defaultBase;
   const base = source.from ? resolveBase(source.from, title, location.getChild('from'), context) : defaultBase;

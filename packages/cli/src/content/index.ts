@@ -1,2 +1,3 @@
 export { ContentError } from './content-error';
 export { checkContent, listMutationTasks, loadContent } from './content-loader';
+export { loadPartExamples } from './part-examples';

@@ -1,7 +1,7 @@
 // Usage: npm run content:check -- [--mutants] [--json] [--only TEXT]... [DIRECTORY...]
 //        npm run content:build
 import { parseArgs } from 'node:util';
-import { writeContentBundle } from './content-bundle';
+import { writeContentBundle, writePartExamples } from './content-bundle';
 import { countContent } from './content-counts';
 import { ContentError } from './content-error';
 import { checkContent, listMutationTasks, loadContent } from './content-loader';
@@ -23,7 +23,10 @@ const directories = positionals.length > 0 ? positionals : ['content'];
 
 async function runCommand(): Promise<void> {
   const outputDirectory = options['output-directory'];
-  if (outputDirectory) return writeContentBundle(loadContent(directories), outputDirectory);
+  if (outputDirectory) {
+    writePartExamples(directories, outputDirectory);
+    return writeContentBundle(loadContent(directories), outputDirectory);
+  }
 
   const content = checkContent(directories, options.only);
   const report = options.mutants ? await checkMutants(listMutationTasks(directories, options.only)) : undefined;

@@ -1,9 +1,12 @@
+import { getEnclosingRect } from '../layout/rects';
 import { getComponentDefinition, getPartDefinition, GRID_SIZE, type Point, type Rect, type Size } from '../parts';
 import type { Component, PartType, Rotation, Schematic } from './schematic';
 
 export { GRID_SIZE, type Rect };
 
 const PART_SPACING = 2 * GRID_SIZE;
+
+export const INVERSE_ROTATIONS: Record<Rotation, Rotation> = { 0: 0, 90: 270, 180: 180, 270: 90 };
 
 export function snapToGrid(coordinate: number): number {
   // Adding 0 turns -0 into 0, which JSON preserves.
@@ -24,13 +27,7 @@ export function getComponentBounds({ type, x, y, props }: Component): Rect {
 }
 
 export function getSchematicBounds(schematic: Schematic): Rect | null {
-  if (schematic.components.length === 0) return null;
-  const rects = schematic.components.map(getComponentBounds);
-  const x = Math.min(...rects.map((rect) => rect.x));
-  const y = Math.min(...rects.map((rect) => rect.y));
-  const right = Math.max(...rects.map((rect) => rect.x + rect.width));
-  const bottom = Math.max(...rects.map((rect) => rect.y + rect.height));
-  return { x, y, width: right - x, height: bottom - y };
+  return schematic.components.length > 0 ? getEnclosingRect(schematic.components.map(getComponentBounds)) : null;
 }
 
 /** Rotates a box of `size` clockwise, and returns `point` relative to the box's new top left corner. */
@@ -51,6 +48,13 @@ export function rotatePoint({ x, y }: Point, size: Size, rotation: Rotation): Po
 export function transformPoint(component: Component, localPoint: Point): Point {
   const offset = rotatePoint(localPoint, getComponentDefinition(component), component.props.rotation ?? 0);
   return { x: component.x + offset.x, y: component.y + offset.y };
+}
+
+export function transformRect(component: Component, { x, y, width, height }: Rect): Rect {
+  return getEnclosingRect([
+    transformPoint(component, { x, y }),
+    transformPoint(component, { x: x + width, y: y + height }),
+  ]);
 }
 
 export function getPinPosition(component: Component, pinName: string): Point {

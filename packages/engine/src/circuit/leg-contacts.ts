@@ -1,4 +1,4 @@
-import { areRectsOverlapping, getComponentBounds, getPinPosition, rotatePoint } from './geometry';
+import { areRectsOverlapping, getComponentBounds, getPinPosition, INVERSE_ROTATIONS, rotatePoint } from './geometry';
 import { getPartDefinition, type Point } from '../parts';
 import { BREADBOARD } from '../parts/breadboard';
 import {
@@ -7,7 +7,6 @@ import {
   parsePinId,
   type Component,
   type PinId,
-  type Rotation,
   type Schematic,
   type Wire,
 } from './schematic';
@@ -17,8 +16,6 @@ export interface LegContact {
   legPinId: PinId;
   holePinId: PinId;
 }
-
-const INVERSE_ROTATIONS: Record<Rotation, Rotation> = { 0: 0, 90: 270, 180: 180, 270: 90 };
 
 function createPositionKey(point: Point): string {
   return `${Math.round(point.x)},${Math.round(point.y)}`;

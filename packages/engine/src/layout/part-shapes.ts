@@ -1,9 +1,11 @@
 import {
   getComponentDefinition,
+  getDistance,
   getPinPosition,
   GRID_SIZE,
   isBoardType,
   transformPoint,
+  transformRect,
   type Component,
   type Point,
   type Rect,
@@ -30,11 +32,7 @@ function listLeadPositions(component: Component): Point[] {
 }
 
 export function getBodyBounds(component: Component): Rect {
-  const { x, y, width, height } = getComponentDefinition(component).body;
-  return getEnclosingRect([
-    transformPoint(component, { x, y }),
-    transformPoint(component, { x: x + width, y: y + height }),
-  ]);
+  return transformRect(component, getComponentDefinition(component).body);
 }
 
 /** Returns the bounds of the body and the legs, without the blank margin of the drawing. */
@@ -56,19 +54,25 @@ export function listObstacleRects(component: Component): Rect[] {
 }
 
 /**
- * Returns the first grid point clear of the part on the way out from a pin. A wire can leave a hole or a resistor's
- * lead in any direction, so those are their own exit points.
+ * Returns the first grid point clear of the part, through the edge nearest to the pin. A wire can leave a hole or an
+ * axial lead in any direction, so those are their own exit points.
  */
 export function getPinExitPoint(component: Component, pinName: string): Point {
-  const { height, pins } = getComponentDefinition(component);
+  const { width, height, pins, hasLegs } = getComponentDefinition(component);
   const { x, y } = pins[pinName];
-  switch (component.type) {
-    case 'breadboard':
-    case 'resistor':
-      return transformPoint(component, { x, y });
-    case 'uno':
-      return transformPoint(component, { x, y: y < height / 2 ? -GRID_SIZE : height + GRID_SIZE });
-    default:
-      return transformPoint(component, { x, y: y + Math.sign(y - height / 2) * GRID_SIZE });
-  }
+  if (component.type === 'breadboard' || height <= 2 * GRID_SIZE) return transformPoint(component, { x, y });
+  // The body of a part without legs can reach the edge of its drawing.
+  const margin = hasLegs ? 0 : GRID_SIZE;
+  const exitPoints = [
+    { x, y: -margin },
+    { x, y: height + margin },
+    { x: -margin, y },
+    { x: width + margin, y },
+  ];
+  const isInColumn =
+    !hasLegs && Object.values(pins).some((pin) => pin.x === x && Math.abs(pin.y - y) <= 2 * GRID_SIZE && pin.y !== y);
+  const [exitPoint] = exitPoints
+    .slice(isInColumn ? 2 : 0)
+    .sort((first, second) => getDistance(first, { x, y }) - getDistance(second, { x, y }));
+  return transformPoint(component, exitPoint);
 }

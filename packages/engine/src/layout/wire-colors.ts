@@ -3,6 +3,7 @@ import {
   getPartDefinition,
   IO_PIN_NAMES,
   parsePinId,
+  type Component,
   type Net,
   type Netlist,
   type Schematic,
@@ -13,12 +14,17 @@ const SIGNAL_WIRE_COLORS = ['orange', 'violet', 'green', 'blue', 'yellow', 'pink
 export const WIRE_COLORS = ['red', 'black', ...SIGNAL_WIRE_COLORS] as const;
 export type WireColor = (typeof WIRE_COLORS)[number];
 
-const SUPPLY_PIN_PATTERN = /^(vcc$|[tb]p\d)/;
-const GROUND_PIN_PATTERN = /^(gnd$|[tb]n\d)/;
-
 export type Polarity = 'supply' | 'ground';
 
 const POLARITY_COLORS: Record<Polarity, WireColor> = { supply: 'red', ground: 'black' };
+
+function getPinPolarity({ type }: Component, pinName: string): Polarity | undefined {
+  const { pins, elements } = getPartDefinition(type);
+  const source = elements.find(({ kind }) => kind === 'source');
+  const { role } = pins[pinName];
+  if (role === 'supply' || pinName === source?.fromPin || /^[tb]p\d/.test(pinName)) return 'supply';
+  return role === 'ground' || pinName === source?.toPin || /^[tb]n\d/.test(pinName) ? 'ground' : undefined;
+}
 
 /** A board's pin decides. Until the net reaches one, a power rail or a part's power pin does. */
 function findPolarity(netlist: Netlist, net: Net): Polarity | undefined {
@@ -26,14 +32,13 @@ function findPolarity(netlist: Netlist, net: Net): Polarity | undefined {
   let hasIoPin = false;
   for (const junctionId of net.junctionIds) {
     const { componentId, pinName } = parsePinId(junctionId);
-    if (netlist.componentsById.get(componentId)?.type === 'uno') {
+    const component = netlist.componentsById.get(componentId);
+    if (component?.type === 'uno') {
       const supplyVoltage = getPartDefinition('uno').supplyVoltages[pinName];
       if (supplyVoltage !== undefined) return supplyVoltage > 0 ? 'supply' : 'ground';
       hasIoPin ||= IO_PIN_NAMES.includes(pinName);
-    } else if (SUPPLY_PIN_PATTERN.test(pinName)) {
-      intendedPolarity = 'supply';
-    } else if (GROUND_PIN_PATTERN.test(pinName)) {
-      intendedPolarity = 'ground';
+    } else if (component) {
+      intendedPolarity = getPinPolarity(component, pinName) ?? intendedPolarity;
     }
   }
   return hasIoPin ? undefined : intendedPolarity;

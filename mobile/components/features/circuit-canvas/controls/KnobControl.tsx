@@ -1,18 +1,15 @@
-import { getPartDefinition, transformPoint, type Component, type Point } from '@blinkbench/engine/circuit';
-import { expandRect, getRectCenter } from '@blinkbench/engine/layout';
+import type { Component } from '@blinkbench/engine/circuit';
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { View } from 'react-native';
+import { GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
 
+import { listOperableInputs, useInputValue } from '../inputs/part-inputs';
 import type { LiveCircuit } from '../types';
-import { usePartState } from '../usePartState';
-import { getRectStyle, type LiveControlProps } from './control-props';
+import { createTurnGesture } from './control-gestures';
+import type { LiveControlProps } from './control-props';
 import { getKnobValue } from './knob';
 
-const TOUCH_RADIUS = 36;
-/** Nearer to the centre than this, a finger has no clear direction. */
-const DEAD_ZONE_PX = 6;
 const STEP_PERCENT = 5;
 const PERCENT_CHANGES: Record<string, number | undefined> = {
   increment: STEP_PERCENT,
@@ -25,60 +22,47 @@ const PERCENT_CHANGES: Record<string, number | undefined> = {
   End: 100,
 };
 
-function createTurnGesture(view: View | null, component: Component, live: LiveCircuit): PanGesture {
-  const turn: { center?: Point; value?: number } = {};
-  return Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(1)
-    .onBegin(() => {
-      turn.center = turn.value = undefined;
-      view?.measureInWindow((x, y, width, height) => {
-        turn.center = getRectCenter({ x, y, width, height });
-      });
-    })
-    .onUpdate(({ absoluteX, absoluteY }) => {
-      if (!turn.center) return;
-      const offset = { x: absoluteX - turn.center.x, y: absoluteY - turn.center.y };
-      const hasDirection = Math.hypot(offset.x, offset.y) >= DEAD_ZONE_PX;
-      turn.value = hasDirection ? getKnobValue(offset, component.props.rotation ?? 0, turn.value) : undefined;
-      if (turn.value !== undefined) live.setInput(component.id, turn.value);
-    });
+function createKnobGesture(view: View | null, { id, props }: Component, live: LiveCircuit): LongPressGesture {
+  let value: number | undefined;
+  return createTurnGesture(view, {
+    onMove(offset) {
+      value = getKnobValue(offset, props.rotation ?? 0, value);
+      live.setInput(id, value);
+    },
+    onEnd() {
+      value = undefined;
+    },
+  });
 }
 
-/** Turns a potentiometer's knob to point at the finger that drags around it. */
-export function KnobControl({ component, live, label }: LiveControlProps): ReactElement {
+/** Turns a knob to point at the finger that drags around it. */
+export function KnobControl({ component, live, label, style }: LiveControlProps): ReactElement {
   const [view, setView] = useState<View | null>(null);
-  const turnGesture = createTurnGesture(view, component, live);
-  const percent = usePartState(live, component.id, (state) =>
-    'position' in state ? Math.round(state.position * 100) : 0,
-  );
-  const center = transformPoint(component, getPartDefinition('potentiometer').anchors.knob);
+  const percent = Math.round(100 * Number(useInputValue(live, component.id, listOperableInputs(component)[0])));
 
   function applyAction(actionName: string): boolean {
     const change = PERCENT_CHANGES[actionName];
-    if (change) live.setInput(component.id, clampNumber((percent ?? 0) + change, 0, 100) / 100);
+    if (change) live.setInput(component.id, clampNumber(percent + change, 0, 100) / 100);
     return change !== undefined;
   }
 
-  function handleKeyDown(event: KeyboardEvent): void {
-    if (applyAction(event.key)) event.preventDefault();
-  }
-
+  const keyboardProps = { onKeyDown: (event: KeyboardEvent) => applyAction(event.key) && event.preventDefault() };
   return (
-    <GestureDetector gesture={turnGesture}>
+    <GestureDetector gesture={createKnobGesture(view, component, live)}>
       <View
         ref={setView}
         accessible
+        tabIndex={0}
         role="slider"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={percent ?? 0}
+        aria-valuenow={percent}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => applyAction(nativeEvent.actionName)}
-        {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: handleKeyDown })}
+        {...keyboardProps}
         className="rounded-full web:cursor-grab"
-        style={getRectStyle(expandRect({ ...center, width: 0, height: 0 }, TOUCH_RADIUS))}
+        style={style}
       />
     </GestureDetector>
   );

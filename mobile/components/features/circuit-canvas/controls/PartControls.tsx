@@ -1,15 +1,20 @@
-import { getComponentBounds, type Component } from '@blinkbench/engine/circuit';
+import { getComponentBounds, transformRect, type Component } from '@blinkbench/engine/circuit';
 import { sortByDrawOrder } from '@blinkbench/engine/layout';
-import { useRef, type ReactElement, type Ref } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { getPartDrawing } from '../drawings/part-drawings';
+import { listOperableInputs } from '../inputs/part-inputs';
 import type { LiveCircuit } from '../types';
-import { usePartState, usePartStateListener } from '../usePartState';
+import { usePartState } from '../usePartState';
 import { usePartText, type PartText } from '../usePartText';
-import { setViewLabel } from '../view-updates';
+import { ButtonControl } from './ButtonControl';
 import { getRectStyle } from './control-props';
+import { DialControl } from './DialControl';
 import { KnobControl } from './KnobControl';
-import { PushButtonControl } from './PushButtonControl';
+import { StickControl } from './StickControl';
+
+const CONTROLS = { button: ButtonControl, knob: KnobControl, dial: DialControl, stick: StickControl };
 
 interface SharedProps {
   live?: LiveCircuit;
@@ -17,26 +22,19 @@ interface SharedProps {
   onActivate?: (componentId: string) => void;
 }
 
-interface PartControlProps extends SharedProps {
+interface PartProps extends SharedProps {
   component: Component;
-  partText: PartText;
 }
 
-interface PartTargetProps extends Pick<PartControlProps, 'component' | 'onActivate'> {
-  name: string;
-  ref: Ref<View>;
-}
-
-function PartTarget({ component, name, onActivate, ref }: PartTargetProps): ReactElement {
+function PartTarget({ component, label, onActivate }: PartProps & { label: string }): ReactElement {
   // Touches go to the canvas's gestures, which find the nearest pin or part.
   const style = { ...getRectStyle(getComponentBounds(component)), pointerEvents: 'none' } as const;
-  if (!onActivate) return <View ref={ref} accessible role="img" aria-label={name} style={style} />;
+  if (!onActivate) return <View accessible role="img" aria-label={label} style={style} />;
   const activatePart = (): void => onActivate(component.id);
   return (
     <Pressable
-      ref={ref}
       role="button"
-      aria-label={name}
+      aria-label={label}
       style={style}
       onPress={activatePart}
       onAccessibilityTap={activatePart}
@@ -44,22 +42,26 @@ function PartTarget({ component, name, onActivate, ref }: PartTargetProps): Reac
   );
 }
 
-function formatLabel(name: string, stateText?: string): string {
-  return stateText ? `${name}, ${stateText}` : name;
-}
-
-function LabelledPart({ component, partText, live, onActivate }: PartControlProps): ReactElement {
-  const viewRef = useRef<View>(null);
+function LabelledPart({ component, partText, live, onActivate }: PartProps & { partText: PartText }): ReactElement {
+  const stateText = usePartState(live, component.id, partText.formatState);
   const name = partText.formatName(component);
-  const showState = (stateText?: string): void => setViewLabel(viewRef.current, formatLabel(name, stateText));
-  usePartStateListener(live, component.id, partText.formatState, showState);
-  return <PartTarget ref={viewRef} component={component} name={name} onActivate={onActivate} />;
-}
-
-function OperablePart({ component, partText, live }: PartControlProps & { live: LiveCircuit }): ReactElement {
-  const label = formatLabel(partText.formatName(component), usePartState(live, component.id, partText.formatState));
-  const Control = component.type === 'pushButton' ? PushButtonControl : KnobControl;
-  return <Control component={component} live={live} label={label} />;
+  const label = stateText ? `${name}, ${stateText}` : name;
+  const target = <PartTarget component={component} label={label} onActivate={onActivate} />;
+  const { control } = getPartDrawing(component);
+  if (!live || !control) return target;
+  const Control = CONTROLS[control.kind];
+  // A control for several inputs takes only touches. Activating its part opens a field for each input.
+  return (
+    <>
+      {listOperableInputs(component).length > 1 && target}
+      <Control
+        component={component}
+        live={live}
+        label={label}
+        style={getRectStyle(transformRect(component, control.rect))}
+      />
+    </>
+  );
 }
 
 /** Invisible views over the parts, which give each one its accessible name and make the live ones operable. */
@@ -69,17 +71,18 @@ export function PartControls({
   onActivate,
 }: SharedProps & { components: readonly Component[] }): ReactElement {
   const partText = usePartText();
-  const controls = sortByDrawOrder(components).map((component) =>
-    live && (component.type === 'pushButton' || component.type === 'potentiometer') ? (
-      <OperablePart key={component.id} component={component} partText={partText} live={live} />
-    ) : (
-      <LabelledPart key={component.id} component={component} partText={partText} live={live} onActivate={onActivate} />
-    ),
-  );
   // A browser skips a transparent subtree in each frame. Only a focus ring ever shows here.
   return (
     <View pointerEvents="box-none" className="absolute inset-0 web:opacity-0 web:focus-within:opacity-100">
-      {controls}
+      {sortByDrawOrder(components).map((component) => (
+        <LabelledPart
+          key={component.id}
+          component={component}
+          partText={partText}
+          live={live}
+          onActivate={onActivate}
+        />
+      ))}
     </View>
   );
 }

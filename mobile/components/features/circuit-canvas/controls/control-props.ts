@@ -8,6 +8,7 @@ export interface LiveControlProps {
   live: LiveCircuit;
   /** The accessible name, with the part's state. */
   label: string;
+  style: ViewStyle;
 }
 
 export function getRectStyle({ x, y, width, height }: Rect): ViewStyle {

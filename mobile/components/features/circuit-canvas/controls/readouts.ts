@@ -1,4 +1,4 @@
-import type { Component, PartType } from '@blinkbench/engine/circuit';
+import { getPartDefinition, PART_TYPES, type Component, type PartType, type Unit } from '@blinkbench/engine/circuit';
 import { getOutlineBounds, getRectCenter } from '@blinkbench/engine/layout';
 
 /** More bubbles than this would cover the circuit. */
@@ -6,17 +6,27 @@ const MAX_READOUT_COUNT = 6;
 /** A bubble's size in canvas units, at the scale that fits a typical circuit on a phone. */
 const BUBBLE_SIZE = { width: 130, height: 50 };
 
-const READOUT_PART_TYPES: readonly PartType[] = [
-  'buzzer',
-  'servo',
-  'ultrasonicSensor',
-  'lightSensor',
-  'temperatureSensor',
-];
+/** Brightness and the position of a control show in the drawing itself. */
+const DRAWN_UNITS: readonly Unit[] = ['ratio', 'mA'];
+
+const READOUT_VALUES = new Map(
+  PART_TYPES.map((type) => {
+    const { inputs, outputs } = getPartDefinition(type);
+    const values = Object.entries({ ...outputs, ...inputs }).flatMap(([name, value]) =>
+      'unit' in value && value.unit && !DRAWN_UNITS.includes(value.unit) ? { name, unit: value.unit } : [],
+    );
+    return [type, values.at(0)];
+  }),
+);
+
+/** Returns the first output, or else input, that is a physical quantity. */
+export function findReadoutValue(type: PartType): { name: string; unit: Unit } | undefined {
+  return READOUT_VALUES.get(type);
+}
 
 /** Returns whether a part shows its value in a bubble during a run. */
 export function hasReadout(type: PartType): boolean {
-  return READOUT_PART_TYPES.includes(type);
+  return findReadoutValue(type) !== undefined;
 }
 
 interface Readout {

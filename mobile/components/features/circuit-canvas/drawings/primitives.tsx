@@ -1,20 +1,9 @@
-import type { Component, Point } from '@blinkbench/engine/circuit';
-import type { PartState } from '@blinkbench/engine/simulation';
-import { Defs, G, LinearGradient, Path, Stop, Text } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
-import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
+import type { Point } from '@blinkbench/engine/circuit';
+import { Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { createContext, useContext, useId, type ReactElement } from 'react';
-import type { PathProps } from 'react-native-svg';
+import type { PathProps, RectProps } from 'react-native-svg';
 
-import { MATERIALS } from './materials';
-
-export interface DrawingProps {
-  component: Component;
-}
-
-export interface OverlayProps extends DrawingProps {
-  /** Undefined outside a run. */
-  state?: PartState;
-}
+import { MATERIALS, SHADINGS } from './materials';
 
 const GRADIENT_VECTORS = {
   horizontal: { x1: 0, y1: 0, x2: 1, y2: 0 },
@@ -46,6 +35,21 @@ export function useGradient(
 /** Returns path data for one rectangle around each of `centers`, so that hundreds of holes are a single node. */
 export function formatRectsPath(centers: readonly Point[], width: number, height = width): string {
   return centers.map(({ x, y }) => `M${x - width / 2} ${y - height / 2}h${width}v${height}h${-width}z`).join('');
+}
+
+/** Returns path data that a round stroke draws as one dot at each of `centers`. */
+export function formatDotsPath(centers: readonly Point[]): string {
+  return centers.map(({ x, y }) => `M${x} ${y}h.01`).join('');
+}
+
+export function ShadedRect({ shading, ...rectProps }: RectProps & { shading: keyof typeof SHADINGS }): ReactElement {
+  const { definition, fill } = useGradient(SHADINGS[shading], 'diagonal');
+  return (
+    <>
+      {definition}
+      <Rect {...rectProps} fill={fill} />
+    </>
+  );
 }
 
 export function Stroke(props: PathProps): ReactElement {
@@ -85,9 +89,8 @@ export function Labels({
   isVertical = false,
 }: LabelsProps): ReactElement | null {
   if (!useContext(LabelVisibilityContext)) return null;
-  const fontProps = { fontFamily: FONT_FAMILIES.monoBold, fontSize, textAnchor };
   return (
-    <G fill={fill} transform={isVertical ? 'rotate(-90)' : undefined} {...fontProps}>
+    <G fill={fill} transform={isVertical ? 'rotate(-90)' : undefined} {...{ fontSize, textAnchor }}>
       {labels.map(([text, x, y], index) => (
         <Text key={index} x={isVertical ? -y : x} y={isVertical ? x + fontSize * CAP_CENTER_RATIO : y}>
           {text}

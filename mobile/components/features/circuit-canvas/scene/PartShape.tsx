@@ -1,49 +1,31 @@
 import { transformPoint, type Component } from '@blinkbench/engine/circuit';
-import { G } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
-import type { ReactElement } from 'react';
+import { G } from 'react-native-svg';
+import { Fragment, type ReactElement } from 'react';
 
-import { PART_DRAWINGS } from '../drawings/part-drawings';
-import type { DrawingProps } from '../drawings/primitives';
-import type { LiveCircuit } from '../types';
-import { usePartState } from '../usePartState';
+import { getPartDrawing } from '../drawings/part-drawings';
 
-function formatPartTransform(component: Component): string {
-  const origin = transformPoint(component, { x: 0, y: 0 });
-  return `translate(${origin.x} ${origin.y}) rotate(${component.props.rotation ?? 0})`;
-}
-
-export function hasOverlay({ type }: Component): boolean {
-  return PART_DRAWINGS[type]?.Overlay !== undefined;
-}
-
-// A drawing does not depend on its position, so a drag renders only the transform again.
-function PartBody({ component }: DrawingProps): ReactElement {
-  const { Body } = PART_DRAWINGS[component.type] ?? {};
-  return <>{Body && <Body component={component} />}</>;
-}
-
-interface PartShapeProps extends DrawingProps {
-  /** Leaves out what `LivePartOverlay` draws during a run. */
+interface LiveProps {
+  /** Leaves out the sprites, which `PartSprites` draws during a run. */
   isLive?: boolean;
 }
 
-export function PartShape({ component, isLive = false }: PartShapeProps): ReactElement {
-  const { Overlay } = PART_DRAWINGS[component.type] ?? {};
+/** The unrotated drawing, which does not depend on the part's position. */
+export function PartArtwork({ type, props, isLive }: Pick<Component, 'type' | 'props'> & LiveProps): ReactElement {
+  const { body, sprites } = getPartDrawing({ type, props });
   return (
-    <G transform={formatPartTransform(component)}>
-      <PartBody component={component} />
-      {Overlay && !isLive && <Overlay component={component} />}
-    </G>
+    <>
+      {body}
+      {!isLive &&
+        sprites?.map(({ isLiveOnly, content }, index) => <Fragment key={index}>{!isLiveOnly && content}</Fragment>)}
+    </>
   );
 }
 
-export function LivePartOverlay({ component, live }: { component: Component; live: LiveCircuit }): ReactElement | null {
-  const { Overlay } = PART_DRAWINGS[component.type] ?? {};
-  const state = usePartState(live, component.id, (partState) => partState);
-  if (!Overlay) return null;
+export function PartShape({ component, isLive }: { component: Component } & LiveProps): ReactElement {
+  const origin = transformPoint(component, { x: 0, y: 0 });
   return (
-    <G transform={formatPartTransform(component)}>
-      <Overlay component={component} state={state} />
+    <G transform={`translate(${origin.x} ${origin.y}) rotate(${component.props.rotation ?? 0})`}>
+      <PartArtwork type={component.type} props={component.props} isLive={isLive} />
     </G>
   );
 }

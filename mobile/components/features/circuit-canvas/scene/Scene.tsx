@@ -2,7 +2,7 @@ import type { Component, Wire } from '@blinkbench/engine/circuit';
 import { sortByDrawOrder, type SchematicLayout } from '@blinkbench/engine/layout';
 import type { ReactElement } from 'react';
 
-import { hasOverlay, PartShape } from './PartShape';
+import { PartShape } from './PartShape';
 import { Wires } from './Wires';
 
 interface SceneProps {
@@ -17,7 +17,7 @@ export function Scene({ layout, components, wires, isLive = false }: SceneProps)
   return (
     <>
       {sortByDrawOrder(components ?? layout.schematic.components).map((component) => (
-        <PartShape key={component.id} component={component} isLive={isLive && hasOverlay(component)} />
+        <PartShape key={component.id} component={component} isLive={isLive} />
       ))}
       <Wires layout={layout} wires={wires ?? layout.schematic.wires} />
     </>

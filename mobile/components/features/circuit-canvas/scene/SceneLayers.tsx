@@ -1,14 +1,31 @@
-import type { Schematic } from '@blinkbench/engine/circuit';
-import { isWireAttached, routeMovedWires, type SchematicLayout } from '@blinkbench/engine/layout';
+import {
+  getComponentBounds,
+  getPartDefinition,
+  GRID_SIZE,
+  listTerminalPins,
+  type Component,
+  type Schematic,
+} from '@blinkbench/engine/circuit';
+import {
+  expandRect,
+  getEnclosingRect,
+  isWireAttached,
+  listStripRects,
+  routeMovedWires,
+  sortByDrawOrder,
+  type SchematicLayout,
+} from '@blinkbench/engine/layout';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { PartFrame } from '../sprites/PartFrame';
+import { SvgRegion } from '../sprites/SvgRegion';
 import type { CanvasHighlight, CanvasPreviewStore, LiveCircuit } from '../types';
-import { CurrentFlow } from './CurrentFlow';
 import { HighlightMarks } from './HighlightMarks';
-import { hasOverlay, LivePartOverlay } from './PartShape';
+import { PartArtwork } from './PartShape';
 import { Scene } from './Scene';
+import { Wires } from './Wires';
 
 interface LayerProps {
   layout: SchematicLayout;
@@ -43,38 +60,52 @@ export function StaticLayer({ layout, previewStore, live }: LayerProps): ReactEl
   );
 }
 
-/** Dragged parts, highlights and whatever a run moves. It is all that a step of a drag renders. */
-export function DynamicLayer({
+/** Changes only with the highlight. It is empty during a drag. */
+export function HighlightLayer({
   layout,
   previewStore,
-  live,
   highlight,
-}: LayerProps & { highlight?: CanvasHighlight }): ReactElement {
-  const { components, wires } = layout.schematic;
+}: LayerProps & { highlight?: CanvasHighlight }): ReactElement | undefined {
+  const shownHighlight = useStore(previewStore, ({ preview }) =>
+    preview?.schematic ? undefined : (preview?.highlight ?? highlight),
+  );
+  return shownHighlight && <HighlightMarks layout={layout} highlight={shownHighlight} />;
+}
+
+function DraggedPart({ type, props }: Pick<Component, 'type' | 'props'>): ReactElement {
+  const { width, height } = getPartDefinition(type, props);
+  return (
+    <SvgRegion rect={{ x: 0, y: 0, width, height }}>
+      <PartArtwork type={type} props={props} />
+    </SvgRegion>
+  );
+}
+
+/** All that a step of a drag renders. It transforms each dragged part's view, and redraws only the region of their wires. */
+export function DragLayer({ layout, previewStore }: LayerProps): ReactElement | null {
   const preview = useStore(previewStore, (state) => state.preview);
   const draggedIds = useDraggedIds(layout.schematic, previewStore);
-  const draggedWires = draggedIds.size > 0 ? wires.filter((wire) => isWireAttached(wire, draggedIds)) : [];
-  const schematic = preview?.schematic;
-  const shownLayout = schematic
-    ? { ...layout, schematic, routes: routeMovedWires(schematic, draggedWires, layout) }
-    : layout;
-  const shownHighlight = preview?.highlight ?? highlight;
-
+  if (!preview?.schematic) return null;
+  const { schematic, highlight } = preview;
+  const components = schematic.components.filter(({ id }) => draggedIds.has(id));
+  const wires = schematic.wires.filter((wire) => isWireAttached(wire, draggedIds));
+  const shownLayout = { ...layout, schematic, routes: routeMovedWires(schematic, wires, layout) };
+  const bounds = getEnclosingRect([
+    ...components.map(getComponentBounds),
+    ...wires.flatMap(({ id }) => shownLayout.routes.get(id)?.bounds ?? []),
+    ...listStripRects(schematic, components.flatMap(listTerminalPins)),
+  ]);
   return (
     <>
-      {schematic && (
-        <Scene
-          layout={shownLayout}
-          components={schematic.components.filter(({ id }) => draggedIds.has(id))}
-          wires={draggedWires}
-        />
-      )}
-      {live &&
-        components
-          .filter(hasOverlay)
-          .map((component) => <LivePartOverlay key={component.id} component={component} live={live} />)}
-      {shownHighlight && <HighlightMarks layout={shownLayout} highlight={shownHighlight} />}
-      {live?.getWireCurrentMa && <CurrentFlow layout={layout} live={live} />}
+      {sortByDrawOrder(components).map((component) => (
+        <PartFrame key={component.id} component={component}>
+          <DraggedPart type={component.type} props={component.props} />
+        </PartFrame>
+      ))}
+      <SvgRegion rect={expandRect(bounds, GRID_SIZE)}>
+        <Wires layout={shownLayout} wires={wires} />
+        <HighlightMarks layout={shownLayout} highlight={highlight} />
+      </SvgRegion>
     </>
   );
 }

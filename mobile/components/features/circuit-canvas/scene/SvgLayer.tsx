@@ -1,9 +1,9 @@
 import type { Size } from '@blinkbench/engine/circuit';
 import type { Viewport } from '@blinkbench/engine/layout';
-import { G } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
+import Svg, { G } from 'react-native-svg';
+import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform } from 'react-native';
-import Svg from 'react-native-svg';
 
 import { LabelVisibilityContext } from '../drawings/primitives';
 import { DotGrid } from './DotGrid';
@@ -25,7 +25,10 @@ export function SvgLayer({ size, viewport, hasGrid = false, children }: SvgLayer
   return (
     <Svg width={size.width} height={size.height} {...SCALABLE_TEXT_PROPS}>
       {hasGrid && <DotGrid viewport={viewport} size={size} />}
-      <G transform={`translate(${viewport.x} ${viewport.y}) scale(${viewport.scale})`}>
+      <G
+        fontFamily={FONT_FAMILIES.monoBold}
+        transform={`translate(${viewport.x} ${viewport.y}) scale(${viewport.scale})`}
+      >
         <LabelVisibilityContext value={viewport.scale >= MIN_LABEL_SCALE}>{children}</LabelVisibilityContext>
       </G>
     </Svg>

@@ -1,58 +1,69 @@
 import {
   duplicateComponent,
-  getLedColor,
-  getResistanceOhms,
-  getResistorBands,
   findBoard,
+  getComponentDefinition,
+  isBoardType,
+  PROP_NAMES,
   rotateComponent,
   setComponentProps,
   type Component,
-  type ComponentProps,
 } from '@blinkbench/engine/circuit';
 import { capitalizeText } from '@blinkbench/engine/utilities';
-import { Banner, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
+import { listPartBands } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { Banner, Button, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 
+import { AboutSheet } from '../about/AboutSheet';
 import type { Editor } from '../useEditor';
 import { PinPicker } from '../wiring/PinPicker';
-import { LedColorField } from './LedColorField';
 import { LedCurrentNote } from './LedCurrentNote';
-import { ResistanceField } from './ResistanceField';
+import { PropField } from './PropField';
 import { WireChips } from './WireChips';
 
-const RESISTOR_PRESETS_OHMS = [220, 330, 1000, 10_000];
-const POTENTIOMETER_PRESETS_OHMS = [1000, 10_000, 100_000];
+interface InspectorProps {
+  editor: Editor;
+  component: Component;
+}
 
-export function Inspector({ editor, component }: { editor: Editor; component: Component }): ReactElement {
+function PropFields({ editor: { schematic, applyEdit }, component }: InspectorProps): ReactElement[] {
+  const { props, defaultProps } = getComponentDefinition(component);
+  return PROP_NAMES.filter((name) => name in props).map((name) => {
+    const value = component.props[name] ?? defaultProps[name];
+    return (
+      <PropField
+        key={name}
+        name={name}
+        prop={props[name]}
+        value={value}
+        onChange={(nextValue) =>
+          nextValue !== value && applyEdit(setComponentProps(schematic, component.id, { [name]: nextValue }))
+        }
+      />
+    );
+  });
+}
+
+export function Inspector({ editor, component }: InspectorProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
+  const [isAboutOpen, setIsAboutOpen] = useState(false);
   const { schematic, layout, applyEdit, setSelection } = editor;
   const { id, type } = component;
-  const bands = type === 'resistor' ? getResistorBands(getResistanceOhms(component)) : [];
-
-  function changeProps(props: ComponentProps): void {
-    applyEdit(setComponentProps(schematic, id, props));
-  }
 
   function duplicatePart(): void {
     const componentId = applyEdit(duplicateComponent(schematic, id));
     if (componentId) setSelection({ kind: 'component', componentId });
   }
 
-  const resistanceField = (
-    <ResistanceField
-      resistanceOhms={getResistanceOhms(component)}
-      presetsOhms={type === 'potentiometer' ? POTENTIOMETER_PRESETS_OHMS : RESISTOR_PRESETS_OHMS}
-      onChange={(resistanceOhms) => changeProps({ resistanceOhms })}
-    />
-  );
-  const colorField = <LedColorField value={getLedColor(component)} onChange={(color) => changeProps({ color })} />;
-
   return (
     <Panel
       title={t(`circuit:parts.${type}.name`)}
-      subtitle={capitalizeText(bands.map((band) => t(`circuit:colors.${band}`)).join(', '))}
+      subtitle={capitalizeText(
+        listPartBands(component)
+          .map((band) => t(`circuit:colors.${band}`))
+          .join(', '),
+      )}
       hasCloseButton={false}
       onClose={() => setSelection(null)}
       trailing={
@@ -73,12 +84,21 @@ export function Inspector({ editor, component }: { editor: Editor; component: Co
       }
     >
       <ScrollView className="-mx-4" contentContainerClassName="gap-2 px-4" keyboardShouldPersistTaps="handled">
-        <Text variant="caption">{t(`circuit:parts.${type}.description`)}</Text>
-
-        {(type === 'resistor' || type === 'potentiometer') && resistanceField}
-
-        {type === 'led' && colorField}
-        {(type === 'led' || type === 'resistor') && <LedCurrentNote schematic={schematic} componentId={id} />}
+        <View className="flex-row items-center gap-2">
+          <Text variant="caption" className="flex-1">
+            {t(`circuit:parts.${type}.description`)}
+          </Text>
+          <Button
+            size="sm"
+            variant="link"
+            icon="info"
+            className="px-0"
+            label={t('about.open')}
+            onPress={() => setIsAboutOpen(true)}
+          />
+        </View>
+        <PropFields editor={editor} component={component} />
+        {!isBoardType(type) && <LedCurrentNote schematic={schematic} componentId={id} />}
         {type === 'uno' && component !== findBoard(schematic) && (
           <Banner tone="info" message={t('circuit:board.multiple')} />
         )}
@@ -90,6 +110,7 @@ export function Inspector({ editor, component }: { editor: Editor; component: Co
         />
         <WireChips editor={editor} componentId={id} />
       </ScrollView>
+      {isAboutOpen && <AboutSheet component={component} onClose={() => setIsAboutOpen(false)} />}
     </Panel>
   );
 }

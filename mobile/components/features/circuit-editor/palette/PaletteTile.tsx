@@ -7,18 +7,19 @@ import { View } from 'react-native';
 
 import type { TileGestures } from './tile-gestures';
 
-const ICON_WIDTH = 62;
-const ICON_PADDING = 6;
+const ICON_WIDTH = 66;
+const ICON_PADDING = 4;
 const MAX_LABEL_FONT_SCALE = 1.25;
 
 interface PaletteTileProps {
   type: PartType;
+  hasIcon: boolean;
   height: number;
   className: string;
   gestures: TileGestures;
 }
 
-export function PaletteTile({ type, height, className, gestures }: PaletteTileProps): ReactElement {
+export function PaletteTile({ type, hasIcon, height, className, gestures }: PaletteTileProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const reportTouch = (): void => gestures.handleTouch(type);
   return (
@@ -30,7 +31,7 @@ export function PaletteTile({ type, height, className, gestures }: PaletteTilePr
         onPress={() => gestures.handlePress(type)}
       >
         <View className="mx-1 items-center justify-center rounded-panel bg-inset" style={{ height }}>
-          <PartIcon type={type} width={ICON_WIDTH} height={height - 2 * ICON_PADDING} />
+          {hasIcon && <PartIcon type={type} width={ICON_WIDTH} height={height - 2 * ICON_PADDING} />}
         </View>
         <Text
           variant="label"
@@ -38,7 +39,7 @@ export function PaletteTile({ type, height, className, gestures }: PaletteTilePr
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           className="-mx-2 text-center font-semibold text-xs tracking-[-0.2px] web:max-w-none"
         >
-          {t([`palette.shortNames.${type}`, `circuit:parts.${type}.name`])}
+          {t([`parts:types.${type}.shortName`, `circuit:parts.${type}.name`])}
         </Text>
       </SpringPressable>
     </View>

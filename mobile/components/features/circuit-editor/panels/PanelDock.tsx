@@ -2,11 +2,9 @@ import { FadeIn } from '@blinkbench/mobile/components/ui';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PanelSubject } from './usePanelSubject';
-
 const styles = StyleSheet.create({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%', pointerEvents: 'box-none' },
-  // A selection's panel scrolls, whereas the palette needs its whole height.
+  // A selection's panel scrolls, whereas the palette and a close-up need their whole height.
   selectionDock: { maxHeight: '66%' },
   hostPanel: { flexShrink: 1, pointerEvents: 'box-none' },
   // It stays mounted, so that it keeps its state.
@@ -15,8 +13,8 @@ const styles = StyleSheet.create({
 });
 
 interface PanelDockProps extends PropsWithChildren {
-  /** Unless it is null, `instructions` and `children` take the place of `hostPanel`. */
-  subject: PanelSubject;
+  isHeightLimited: boolean;
+  /** `instructions` and `children` take its place, if there are children. */
   hostPanel: ReactNode;
   instructions: ReactNode;
   onHeightChange: (height: number) => void;
@@ -24,16 +22,16 @@ interface PanelDockProps extends PropsWithChildren {
 
 /** Holds the panel at the bottom of the canvas. */
 export function PanelDock({
-  subject,
+  isHeightLimited,
   hostPanel,
   instructions,
   onHeightChange,
   children,
 }: PanelDockProps): ReactElement {
-  const hasEditPanel = subject !== null;
+  const hasEditPanel = Boolean(children);
   return (
     <View
-      style={[styles.dock, hasEditPanel && subject !== 'palette' && styles.selectionDock]}
+      style={[styles.dock, isHeightLimited && styles.selectionDock]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       {hasEditPanel && (

@@ -4,6 +4,7 @@ import { clampNumber } from '@blinkbench/engine/utilities';
 import { CircuitCanvas, type LiveCircuit } from '@blinkbench/mobile/components/features/circuit-canvas';
 import {
   hasSensorControls,
+  hasSound,
   ModuleController,
   SensorControls,
   SerialMonitor,
@@ -74,7 +75,7 @@ export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement
             label={t(isRunning ? 'figure.live' : 'figure.paused')}
             className="mr-auto"
           />
-          {circuit.components.some(({ type }) => type === 'buzzer') && (
+          {hasSound(circuit) && (
             <IconButton
               variant="ghost"
               icon={isMuted ? 'volume-x' : 'volume-2'}

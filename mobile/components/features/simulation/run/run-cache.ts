@@ -1,4 +1,4 @@
-import type { Schematic } from '@blinkbench/engine/circuit';
+import { findComponent, type Schematic } from '@blinkbench/engine/circuit';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import { runTask, type Task } from '@blinkbench/engine/grading';
 import {
@@ -8,6 +8,7 @@ import {
   type ProgramCompilation,
 } from '@blinkbench/engine/simulation';
 
+import type { InputChange } from './button-presses';
 import { LiveRun, type ReplayScript } from './live-run';
 
 export interface RunnableCircuit extends Schematic {
@@ -20,18 +21,20 @@ interface PreparedRun {
   run: LiveRun | null;
 }
 
+type Preparation = ReturnType<typeof prepareSimulation>;
+
 interface SharedCompilation {
   program: Program;
   task: Task<ProgramCompilation>;
   step?: IteratorResult<void, ProgramCompilation>;
 }
 
-/** Keeps the latest compilation and one run that has not started, so that Run need not wait for either. */
+/** Keeps the latest compilation and circuit check, so that Run need not wait for either. */
 export class RunCache {
-  /** Sensor and potentiometer values by component id, which carry over to the next run. */
-  readonly inputValues = new Map<string, number>();
+  /** The positions of sliders, knobs and switches, which carry over to the next run. */
+  private savedInputs: InputChange[] = [];
   private compilation: SharedCompilation | null = null;
-  private prepared: (PreparedRun & { circuit: RunnableCircuit }) | null = null;
+  private preparation: { circuit: RunnableCircuit; prepared: Preparation } | null = null;
 
   /** Callers with the same `program` advance one shared task. */
   *compileInSteps(program: Program): Task<ProgramCompilation> {
@@ -44,34 +47,42 @@ export class RunCache {
     return compilation.step.value;
   }
 
-  /** Returns a run for the caller to start, and forgets it. */
+  saveInput(change: InputChange): void {
+    const isReplaced = ({ componentId, input }: InputChange): boolean =>
+      componentId === change.componentId && input === change.input;
+    this.savedInputs = [...this.savedInputs.filter((saved) => !isReplaced(saved)), change];
+  }
+
+  /** Drops the saved inputs of removed components, whose ids a new component may get. */
+  pruneInputs(schematic: Schematic): void {
+    this.savedInputs = this.savedInputs.filter(({ componentId }) => findComponent(schematic, componentId));
+  }
+
+  /** Creates a run from the cached preparation, which it consumes. */
   takeRun(circuit: RunnableCircuit, script?: ReplayScript): PreparedRun {
-    const preparedRun = script ? this.createRun(circuit, script) : this.getRun(circuit);
-    this.prepared = null;
-    return preparedRun;
+    const prepared = this.getPreparation(circuit);
+    this.preparation = null;
+    if (prepared.status === 'blocked') return { diagnostics: prepared.diagnostics, run: null };
+    this.pruneInputs(circuit);
+    const events = this.savedInputs.map((change) => ({ ...change, atMs: 0 }));
+    return {
+      diagnostics: prepared.diagnostics,
+      run: new LiveRun(prepared.start, script ?? { events, durationMs: Infinity }),
+    };
   }
 
   *prepareInSteps(circuit: RunnableCircuit): Task<void> {
     yield* this.compileInSteps(circuit.program);
-    this.getRun(circuit);
+    this.getPreparation(circuit);
   }
 
-  private getRun(circuit: RunnableCircuit): PreparedRun {
-    if (this.prepared?.circuit !== circuit) this.prepared = { circuit, ...this.createRun(circuit) };
-    return this.prepared;
-  }
-
-  private createRun(circuit: RunnableCircuit, script?: ReplayScript): PreparedRun {
-    const compilation = runTask(this.compileInSteps(circuit.program));
-    // The problem panel tells one run's diagnostics from another's by their identity.
-    const diagnostics = compilation.diagnostics.map((diagnostic) => ({ ...diagnostic }));
-    const prepared = prepareSimulation(circuit, { ...compilation, diagnostics });
-    if (prepared.status === 'blocked') return { diagnostics: prepared.diagnostics, run: null };
-    const events = circuit.components.flatMap(({ id: componentId }) => {
-      const value = this.inputValues.get(componentId);
-      return value === undefined ? [] : { atMs: 0, componentId, value };
-    });
-    const run = new LiveRun(prepared.start, script ?? { events, durationMs: Infinity });
-    return { diagnostics: prepared.diagnostics, run };
+  private getPreparation(circuit: RunnableCircuit): Preparation {
+    if (this.preparation?.circuit !== circuit) {
+      const compilation = runTask(this.compileInSteps(circuit.program));
+      // The problem panel tells one run's diagnostics from another's by their identity.
+      const diagnostics = compilation.diagnostics.map((diagnostic) => ({ ...diagnostic }));
+      this.preparation = { circuit, prepared: prepareSimulation(circuit, { ...compilation, diagnostics }) };
+    }
+    return this.preparation.prepared;
   }
 }

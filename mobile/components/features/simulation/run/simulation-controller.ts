@@ -1,3 +1,4 @@
+import { findPartInput, type InputValue } from '@blinkbench/engine/circuit';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { Task } from '@blinkbench/engine/grading';
 import type {
@@ -16,6 +17,7 @@ import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { moveBreakpoints } from './breakpoints';
+import { isMomentary } from './button-presses';
 import type { LiveRun, ReplayScript } from './live-run';
 import { RunCache, type RunnableCircuit } from './run-cache';
 import { startRunLoop } from './run-loop';
@@ -51,14 +53,19 @@ export class SimulationController {
     return (steppedStatement ?? frame)?.blockId ?? null;
   };
 
-  readonly setInput = (componentId: string, value: number): void => {
+  readonly getTimeMs = (): number => this.store.getState().frame?.timeMs ?? 0;
+
+  readonly setInput = (componentId: string, value: InputValue, inputName?: string): void => {
     const run = this.activeRun;
-    if (!run) return;
-    if (this.getPartState(componentId)?.type === 'pushButton') {
-      run.presses.setPressed(componentId, value > 0, selectIsStepping(this.store.getState()));
+    const state = this.getPartState(componentId);
+    const input = state && findPartInput(state.type, inputName);
+    if (!run || !input) return;
+    const change = { componentId, input: input.name, value };
+    if (isMomentary(input)) {
+      run.presses.applyChange(change, selectIsStepping(this.store.getState()));
     } else {
-      this.runCache.inputValues.set(componentId, value);
-      run.simulation.setInput({ componentId, value });
+      if ('defaultValue' in input) this.runCache.saveInput(change);
+      run.simulation.setInput(change);
     }
     this.publishFrame(run);
   };

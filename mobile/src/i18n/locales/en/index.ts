@@ -17,6 +17,7 @@ export { default as games } from './games.json';
 export { default as goals } from './goals.json';
 export { default as learn } from './learn.json';
 export { default as lessonPlayer } from './lesson-player.json';
+export { default as parts } from './parts.json';
 export { default as partsList } from './parts-list.json';
 export { default as profile } from './profile.json';
 export { default as run } from './run.json';

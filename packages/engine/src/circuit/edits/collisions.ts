@@ -1,14 +1,18 @@
-import { getEnclosingRect } from '../../layout/rects';
+import { getDistanceToRect, getEnclosingRect } from '../../layout/rects';
 import {
   areRectsOverlapping,
   findFreePosition,
   getComponentBounds,
   getDistance,
+  getPinPosition,
   GRID_SIZE,
+  isBoardType,
   listLegPositions,
+  transformRect,
 } from '../geometry';
-import { getPartDefinition, type Point } from '../../parts';
-import { findComponent, type Component, type Schematic } from '../schematic';
+import { findSocketWires } from '../leg-contacts';
+import { getComponentDefinition, getPartDefinition, type Point } from '../../parts';
+import { createPinId, findComponent, findWiresAtPin, type Component, type Schematic } from '../schematic';
 
 /** The vertical offsets come first, because they keep the legs in the strips of an unrotated breadboard. */
 const NEARBY_OFFSETS: readonly Point[] = [
@@ -20,18 +24,29 @@ export function translateAssembly(assembly: readonly Component[], offset: Point)
   return assembly.map((member) => ({ ...member, x: member.x + offset.x, y: member.y + offset.y }));
 }
 
-/** Two parts collide if they have legs at one position, or if they overlap and neither has legs. */
-function areColliding(first: Component, second: Component): boolean {
+/** Two parts collide if they have legs at one position, if one hides a wired pin, or if they overlap and neither has legs. */
+function areColliding(schematic: Schematic, first: Component, second: Component): boolean {
   if (!areRectsOverlapping(getComponentBounds(first), getComponentBounds(second))) return false;
   if ([first, second].every(({ type }) => !getPartDefinition(type).hasLegs)) return true;
+  if (coversWiredPin(schematic, first, second) || coversWiredPin(schematic, second, first)) return true;
   const secondLegs = listLegPositions(second);
   return listLegPositions(first).some((leg) => secondLegs.some((secondLeg) => getDistance(leg, secondLeg) < 1));
+}
+
+/** Whether the body of `part` lies over a pin of `other` that has a wire. Breadboard holes are too dense to count. */
+function coversWiredPin(schematic: Schematic, part: Component, other: Component): boolean {
+  if (isBoardType(part.type) || other.type === 'breadboard') return false;
+  const body = transformRect(part, getComponentDefinition(part).body);
+  return Object.keys(getComponentDefinition(other).pins)
+    .filter((pinName) => getDistanceToRect(getPinPosition(other, pinName), body) === 0)
+    .flatMap((pinName) => findWiresAtPin(schematic, createPinId(other.id, pinName)))
+    .some((wire) => !findSocketWires(schematic).has(wire));
 }
 
 /** Whether a member of `assembly` collides with a component of `schematic` that is not a member. */
 export function hasCollision(schematic: Schematic, assembly: readonly Component[]): boolean {
   return listObstacles(schematic, assembly).some((obstacle) =>
-    assembly.some((member) => areColliding(member, obstacle)),
+    assembly.some((member) => areColliding(schematic, member, obstacle)),
   );
 }
 

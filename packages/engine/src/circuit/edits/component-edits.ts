@@ -9,7 +9,7 @@ import {
   type Rect,
 } from '../geometry';
 import { findPluggedComponentIds } from '../leg-contacts';
-import { findInvalidProp, getPartDefinition, type Point } from '../../parts';
+import { findInvalidProp, getComponentDefinition, getPartDefinition, type Point } from '../../parts';
 import { getDistanceToRect, getEnclosingRect } from '../../layout/rects';
 import { refusePropValue } from '../prop-values';
 import {
@@ -143,5 +143,11 @@ export function setComponentProps(schematic: Schematic, componentId: string, pro
   const component = findComponent(schematic, componentId);
   if (!component) return createRefusal('componentMissing');
   const updated = { ...component, props: { ...component.props, ...props } };
-  return checkProps(component.type, props) ?? { ok: true, schematic: replaceComponents(schematic, [updated]) };
+  const refusal = checkProps(component.type, props);
+  if (refusal) return refusal;
+  const [previousSize, size] = [component, updated].map(getComponentDefinition);
+  const isResized = size.width !== previousSize.width || size.height !== previousSize.height;
+  return isResized
+    ? transformAssembly(schematic, componentId, () => [updated])
+    : { ok: true, schematic: replaceComponents(schematic, [updated]) };
 }

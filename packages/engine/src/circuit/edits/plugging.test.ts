@@ -72,6 +72,18 @@ describe("legs in the board's sockets", () => {
   });
 });
 
+it('keeps the body of a part off a pin that has a wire', () => {
+  const schematic = buildSchematic({ z: 'buzzer' }, 'uno:13-uno:A0');
+  const buzzer = findComponent(unwrapEdit(moveComponent(schematic, 'z', { x: 110, y: 0 })), 'z');
+  expect(buzzer).toMatchObject({ x: 110, y: 10 });
+});
+
+it('moves a module off the board when a prop makes it larger', () => {
+  const schematic = buildSchematic({ l: ['i2cLcd', { x: 0, y: -140 }] });
+  const { components } = unwrapEdit(setComponentProps(schematic, 'l', { size: '20x4' }));
+  expect(areRectsOverlapping(getComponentBounds(components[0]), getComponentBounds(components[1]))).toBe(false);
+});
+
 describe('on a breadboard', () => {
   const schematic = buildSchematic({ b: ['breadboard', { x: 0, y: -260 }], d: ['led', { x: 50, y: -240 }], e: 'led' });
 

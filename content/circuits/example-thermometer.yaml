@@ -1,0 +1,5 @@
+from: temperature-sensor
+blocks: |
+  loop:
+    print(map(analogRead(A0), 0, 1023, -50, 450))
+    wait(500)

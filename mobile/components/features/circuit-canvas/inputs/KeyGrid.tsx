@@ -1,0 +1,68 @@
+import { Icon, SpringPressable, Text, type IconName } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { FieldProps } from './field-props';
+import { listKeyNames, setKeyHeld, useInputValue, type KeysInput } from './part-inputs';
+
+const KEY_ICONS: Partial<Record<string, IconName>> = {
+  power: 'power',
+  volumeUp: 'volume-2',
+  function: 'square',
+  previous: 'skip-back',
+  playPause: 'play',
+  next: 'skip-forward',
+  down: 'chevron-down',
+  volumeDown: 'volume-1',
+  up: 'chevron-up',
+  equalizer: 'sliders',
+  repeat: 'repeat',
+};
+
+/** Returns a function that names a key. A key with no translation is named by its last character, which is printed on it. */
+export function useKeyLabel(): (keyName: string) => string {
+  const { t } = useTranslation('parts');
+  return (keyName) => (keyName in KEY_ICONS ? t(`keys.${keyName}`) : keyName.slice(-1));
+}
+
+/** The keys of a keypad or a remote. They act on release, because the grid is in a view that scrolls. */
+export function KeyGrid({ component, live, input, label }: FieldProps<KeysInput>): ReactElement {
+  const formatKeyLabel = useKeyLabel();
+  const heldKeyName = useInputValue(live, component.id, input);
+  const keyNames = [...listKeyNames(input)].sort(
+    (first, second) => Number(second in KEY_ICONS) - Number(first in KEY_ICONS),
+  );
+  return (
+    <View role="group" aria-label={label} className="w-full flex-row flex-wrap pb-1">
+      {keyNames.map((keyName) => {
+        const icon = KEY_ICONS[keyName];
+        return (
+          <View key={keyName} className={input.kind === 'key' ? 'w-1/4' : 'w-[14.28%]'}>
+            <SpringPressable
+              aria-label={formatKeyLabel(keyName)}
+              className="h-11 rounded-panel p-0.5"
+              onPress={() => [true, false].forEach((isHeld) => setKeyHeld(live, component.id, input, keyName, isHeld))}
+            >
+              <View
+                className={mergeClasses(
+                  'flex-1 items-center justify-center rounded-xl',
+                  keyName === heldKeyName ? 'bg-accent-line' : 'bg-inset',
+                )}
+              >
+                {icon ? (
+                  <Icon name={icon} size={18} />
+                ) : (
+                  <Text variant="mono" className="font-mono-bold text-base">
+                    {formatKeyLabel(keyName)}
+                  </Text>
+                )}
+              </View>
+            </SpringPressable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

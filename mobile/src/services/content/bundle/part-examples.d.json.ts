@@ -1,0 +1,5 @@
+import type { ContentLocale } from '@blinkbench/contracts/content';
+import type { CircuitContent } from '@blinkbench/contracts/records';
+
+declare const examplesByLocale: Record<ContentLocale, { partTypes: string[]; circuit: CircuitContent }[]>;
+export default examplesByLocale;
