@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH, type CircuitContent } from '@blinkbench/contracts/records';
+import { getCircuitContent, MAX_TITLE_LENGTH, type CircuitContent } from '@blinkbench/contracts/records';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
@@ -14,14 +14,11 @@ interface SaveToBuild {
 }
 
 /** Copies a task's circuit to Build. Saving again updates that copy, unless it has been edited there. */
-export function useSaveToBuild(
-  title: string,
-  { components, wires, program }: Omit<CircuitContent, 'title'>,
-): SaveToBuild {
+export function useSaveToBuild(title: string, taskCircuit: Omit<CircuitContent, 'title'>): SaveToBuild {
   const { t } = useTranslation('build');
   const circuits = useRecords('circuits');
   const [lastCopy, setLastCopy] = useState<{ id: string; updatedAt: string }>();
-  const content = { title: title.slice(0, MAX_TITLE_LENGTH).trim(), components, wires, program };
+  const content = getCircuitContent({ ...taskCircuit, title: title.slice(0, MAX_TITLE_LENGTH).trim() });
   const savedCircuitId = circuits.find((circuit) => hasSameContent(circuit, content))?.id;
 
   async function saveCopy(): Promise<void> {

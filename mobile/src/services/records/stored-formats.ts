@@ -1,6 +1,7 @@
 import {
   RECORD_SCHEMAS,
   getRecordContent,
+  hasAllKeys,
   isTombstone,
   parseJson,
   tombstoneSchema,
@@ -45,14 +46,6 @@ const documentSchema = z.object({ formatVersion: formatVersionSchema, value: z.u
 
 export function serializeEntry({ record, sync, writerId }: Entry): string {
   return JSON.stringify({ formatVersion: STORAGE_FORMAT_VERSION, record, sync, writerId });
-}
-
-/** Returns whether `parsed` still has every key of `input`, at every depth. */
-function hasAllKeys(parsed: unknown, input: unknown): boolean {
-  if (input === null) return true;
-  if (typeof input !== 'object') return parsed !== undefined;
-  if (typeof parsed !== 'object' || parsed === null) return false;
-  return parsed === input || Object.entries(input).every(([key, child]) => hasAllKeys(Reflect.get(parsed, key), child));
 }
 
 /** Returns undefined if `record` is invalid, or has a field of a newer app, which an edit here would drop. */

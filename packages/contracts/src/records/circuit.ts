@@ -14,6 +14,7 @@ import { createEngineIssue } from './engine-issue';
 import { timestampSchema, uuidSchema } from './primitives';
 
 export const MAX_TITLE_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 2000;
 const MAX_ID_LENGTH = 64;
 const MAX_COLOR_LENGTH = 32;
 
@@ -75,6 +76,8 @@ export function checkSchematic(schematic: Schematic, context: z.RefinementCtx): 
 export const circuitContentSchema = z
   .object({
     title: circuitTitleSchema,
+    /** Plain text from the sender of a link, such as a teacher's instructions. */
+    note: z.string().max(MAX_NOTE_LENGTH).optional(),
     components: z.array(componentSchema),
     wires: z.array(wireSchema),
     program: programSchema,
@@ -89,8 +92,10 @@ export const circuitSchema = circuitContentSchema.safeExtend({
 });
 export type Circuit = z.infer<typeof circuitSchema>;
 
-export function getCircuitContent({ title, components, wires, program }: CircuitContent): CircuitContent {
-  return { title, components, wires, program };
+/** Returns the defined fields of `circuit` that `circuitContentSchema` declares. */
+export function getCircuitContent(circuit: CircuitContent): CircuitContent {
+  const entries = Object.keys(circuitContentSchema.shape).map((key) => [key, Reflect.get(circuit, key)]);
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
 }
 
 export function hasProgram({ program }: CircuitContent): boolean {
