@@ -1,5 +1,11 @@
 import type { Expectation, GoalTest } from '@blinkbench/engine/grading';
-import { isPartSelector, isPinSelector } from '@blinkbench/engine/validation';
+import {
+  COLOR_NAMES,
+  findInputError,
+  findSignalError,
+  isPartSelector,
+  isPinSelector,
+} from '@blinkbench/engine/validation';
 import { z } from 'zod';
 
 // The objects are strict: a test with a field that this version does not know must not be graded without it.
@@ -9,24 +15,46 @@ const MAX_ROUND_COUNT = 30;
 
 const timeSchema = z.number().min(0).max(MAX_TEST_DURATION_MS);
 const quantitySchema = z.union([z.number(), z.tuple([z.number(), z.number()])]);
-const levelSchema = z.union([z.enum(['on', 'off']), quantitySchema]);
-const partSelectorSchema = z.string().refine(isPartSelector, 'Expected TYPE[.COLOR][@PIN][#N], such as led.red');
-const pinSelectorSchema = z.string().refine(isPinSelector, 'Expected PART[:PIN], such as led:anode or uno:GND');
-
-const inputSchema = z.union([
-  z.strictObject({
-    atMs: timeSchema,
-    part: partSelectorSchema.regex(/^(pushButton|potentiometer|\w+Sensor|bluetoothModule)/, 'Expected an input part'),
-    value: z.union([z.number(), z.string()]),
-  }),
-  z.strictObject({ atMs: timeSchema, serial: z.string() }),
+const indexSchema = z.int().min(0);
+const levelSchema = z.union([
+  z.enum(['on', 'off']),
+  quantitySchema,
+  z.strictObject({ text: z.string().min(1) }),
+  z.strictObject({ number: quantitySchema }),
+  z.strictObject({ color: z.enum(COLOR_NAMES) }),
+  z.strictObject({ pixels: z.array(z.string().regex(/^[#.]+$/)).min(1) }),
 ]);
+// A selector that fails aborts, since the checks of the enclosing object parse it.
+const partSelectorSchema = z
+  .string()
+  .refine(isPartSelector, { error: 'Expected TYPE[.VARIANT][@PIN][#N], such as led.red', abort: true });
+const pinSelectorSchema = z
+  .string()
+  .refine(isPinSelector, { error: 'Expected PART[:PIN], such as led:anode or uno:GND', abort: true });
+
+const inputSchema = z
+  .union([
+    z.strictObject({
+      atMs: timeSchema,
+      part: partSelectorSchema,
+      input: z.string().optional(),
+      value: z.union([z.number(), z.string()]),
+    }),
+    z.strictObject({ atMs: timeSchema, serial: z.string() }),
+  ])
+  .superRefine((input, context) => {
+    const message = 'part' in input && findInputError(input);
+    if (message) context.addIssue({ code: 'custom', message });
+  });
 
 const windowShape = { fromMs: timeSchema.default(0), toMs: timeSchema };
 const signalShape = {
   ...windowShape,
-  of: pinSelectorSchema.regex(/^((led|servo|buzzer)[^:]*|uno:A?\d+)$/, 'Expected an LED, servo, buzzer or uno:PIN'),
-  measure: z.literal('currentMa').optional(),
+  of: pinSelectorSchema,
+  measure: z.string().optional(),
+  row: indexSchema.optional(),
+  pixel: indexSchema.optional(),
+  area: z.tuple([indexSchema, indexSchema, indexSchema.min(1), indexSchema.min(1)]).optional(),
 };
 const textShape = { ...windowShape, port: z.enum(['serial', 'bluetooth']).default('serial') };
 const sequenceItemSchema = z.strictObject({ is: levelSchema, forMs: quantitySchema.optional() });
@@ -49,7 +77,11 @@ const expectationSchema = z
       z.strictObject({ ...textShape, lineCount: quantitySchema }),
     ]),
   )
-  .refine(({ fromMs, toMs }) => toMs > fromMs, 'Expected toMs to exceed fromMs') satisfies z.ZodType<Expectation>;
+  .refine(({ fromMs, toMs }) => toMs > fromMs, 'Expected toMs to exceed fromMs')
+  .superRefine((expectation, context) => {
+    const message = 'of' in expectation && findSignalError(expectation);
+    if (message) context.addIssue({ code: 'custom', message });
+  }) satisfies z.ZodType<Expectation>;
 
 export const codeRequirementsShape = { uses: z.array(z.string()).optional(), avoids: z.array(z.string()).optional() };
 

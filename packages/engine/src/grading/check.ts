@@ -6,8 +6,8 @@ export interface PatternBar {
   /** The level in words, such as "at 600 Hz". */
   level: Message;
   isOff: boolean;
-  /** Set where the level is a number. */
-  value?: number;
+  /** The level's number or text, if it has one. */
+  label?: number | string;
 }
 
 /** A sequence as it should have gone and as it went, from the same moment. */

@@ -3,9 +3,11 @@ import { getBoundComponent, type Binding } from './bindings';
 import { createGradingMessage, type Check, type Comparison } from './check';
 import type { Expectation, ScriptedInput } from './goal';
 import { roundForDisplay } from './quantity';
-import { getSelectorParams, parsePartSelector, splitPinSelector } from './selectors';
+import { describeInput } from './scripted-input';
+import { getSelectorParams, splitPinSelector } from './selectors';
 import { readSignal, type SignalSource } from './signal';
 import { compareSignal } from './signal-comparison';
+import { findSignalTarget } from './signal-target';
 import { compareText, listPrintedLines } from './text-comparison';
 
 export interface ObservedRun extends SignalSource {
@@ -21,14 +23,6 @@ const TIMED_CONDITIONS = ['becomes', 'stays', 'pulseCount', 'prints', 'lineCount
 /** A window that starts this soon after its cause only gives the program time to react. */
 const MAX_SETTLING_MS = 1500;
 
-function describeInput(input: ScriptedInput): Message {
-  if ('serial' in input) return createGradingMessage('cause.serial', { value: input.serial });
-  const { type } = parsePartSelector(input.part);
-  const params = { ...getSelectorParams(input.part), value: input.value };
-  if (type === 'pushButton') return createGradingMessage(input.value ? 'cause.pressed' : 'cause.released', params);
-  return createGradingMessage(`cause.${type}`, { ...params, percent: Math.round(Number(input.value) * 100) });
-}
-
 /** Returns the time of the last input before the window of `expectation`, or 0 if there is none. */
 function findCauseMs({ fromMs }: Expectation, inputs: ScriptedInput[]): number {
   return Math.max(0, ...inputs.map(({ atMs }) => atMs).filter((atMs) => atMs <= fromMs));
@@ -41,7 +35,7 @@ function isSteadyState(expectation: Expectation, { expectations, inputs }: Obser
   return expectations
     .filter((other) => 'of' in other && other.of === expectation.of && findCauseMs(other, inputs) === causeMs)
     .map((other) => ('stays' in other ? other.stays : 'becomes' in other && other.becomes))
-    .every((level) => String(level) === String(expectation.stays));
+    .every((level) => JSON.stringify(level) === JSON.stringify(expectation.stays));
 }
 
 function describeWindow({ fromMs, toMs }: Expectation): Message {
@@ -77,9 +71,24 @@ function compareExpectation(expectation: Expectation, run: ObservedRun): Compari
 function describeSubject(expectation: Expectation): Message {
   if (!('of' in expectation)) return createGradingMessage('subject.program');
   const { part, pinName } = splitPinSelector(expectation.of);
-  return pinName
-    ? createGradingMessage('endpoint.boardPin', { pinName })
-    : createGradingMessage('subject.part', getSelectorParams(part));
+  const { row, pixel, area } = expectation;
+  const params = getSelectorParams(part);
+  const target = findSignalTarget(expectation);
+  if (target?.kind === 'pin') return createGradingMessage('endpoint.boardPin', { pinName: target.outputName });
+  if (target?.ledIndex !== undefined) {
+    return createGradingMessage('subject.led', { ...params, number: target.ledIndex + 1, context: pinName ?? '' });
+  }
+  if (row !== undefined) return createGradingMessage('subject.row', { ...params, row });
+  if (pixel !== undefined) return createGradingMessage('subject.pixel', { ...params, pixel });
+  if (!area) return createGradingMessage('subject.part', { ...params, context: expectation.measure ?? '' });
+  const [left, top, width, height] = area;
+  return createGradingMessage('subject.area', {
+    ...params,
+    left,
+    top,
+    right: left + width - 1,
+    bottom: top + height - 1,
+  });
 }
 
 export function checkExpectation(expectation: Expectation, run: ObservedRun): Check {

@@ -1,6 +1,6 @@
 import { describeBoardPins, findPartInput, parsePinId, type Component, type Schematic } from '../circuit';
 import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
-import { hasSignal } from './signal';
+import { listOutputNames } from './signal-target';
 
 /** What a failed test drives or observes. */
 export interface TestScope {
@@ -27,7 +27,8 @@ function rateRelevance(warning: Diagnostic, scope: TestScope, schematic: Schemat
   if (parts.some((part) => scope.components.includes(part))) return 'direct';
   if (warning.code.startsWith('serial-')) return scope.hasSerial ? 'direct' : 'none';
   // A fault of an input can affect any output, but a fault of one output affects no other.
-  const isOtherOutput = parts.some(hasSignal) && !parts.some(({ type }) => findPartInput(type));
+  const isOtherOutput =
+    parts.some(({ type }) => listOutputNames(type).length > 0) && !parts.some(({ type }) => findPartInput(type));
   return isOtherOutput ? 'none' : 'possible';
 }
 

@@ -1,12 +1,16 @@
 import type { PartType } from '../circuit';
+import type { ColorName } from './display-image';
 
 /** A value, matched within the tolerance of its quantity, or an inclusive `[min, max]` range. */
 export type Quantity = number | [min: number, max: number];
 
-/** LED brightness in percent or current in mA, a servo angle in degrees, or a tone in Hz. */
-export type Level = 'on' | 'off' | Quantity;
+/** `text`, `number` and `pixels` may be anywhere on the display. `color` is that of every selected pixel. */
+export type DisplayLevel = { text: string } | { number: Quantity } | { color: ColorName } | { pixels: string[] };
 
-/** `TYPE[.COLOR][@PIN][#N]`, such as `led.red`, `led@13` or `pushButton#2`. See `parsePartSelector`. */
+/** A quantity is in the unit of the output, in percent for brightness, and in lit cells for a display. */
+export type Level = 'on' | 'off' | Quantity | DisplayLevel;
+
+/** `TYPE[.VARIANT][@PIN][#N]`, such as `led.red`, `led@13` or `pushButton#2`. See `parsePartSelector`. */
 export type PartSelector = string;
 
 /** A part selector with an optional `:PIN`, such as `led:anode`, `uno:13` or `uno:GND`. */
@@ -39,7 +43,14 @@ export interface CodeTest extends CodeRequirements {
   type: 'code';
 }
 
-export type ScriptedInput = { atMs: number } & ({ part: PartSelector; value: number | string } | { serial: string });
+export interface PartInput {
+  part: PartSelector;
+  /** Defaults to the part's first input. */
+  input?: string;
+  value: number | string;
+}
+
+export type ScriptedInput = { atMs: number } & (PartInput | { serial: string });
 
 export interface SequenceItem {
   is: Level;
@@ -68,9 +79,14 @@ export interface TimeWindow {
 }
 
 export interface SignalSelection extends TimeWindow {
-  /** An LED, a servo, a buzzer, or a board pin such as `uno:13`. */
+  /** A part, one of its LEDs such as `rgbLed:red`, or a board pin such as `uno:13`. */
   of: PinSelector;
-  measure?: 'currentMa';
+  /** The name of an output. Defaults to the part's first. */
+  measure?: string;
+  /** Each of these selects a region of a display, counted from 0. */
+  row?: number;
+  pixel?: number;
+  area?: [x: number, y: number, width: number, height: number];
 }
 
 export type SignalExpectation = SignalSelection & SignalCondition;

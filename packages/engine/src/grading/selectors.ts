@@ -1,22 +1,26 @@
 import {
   describeBoardPins,
-  getLedColor,
+  getPartProps,
   getPartDefinition,
   IO_PIN_NAMES,
-  LED_COLORS,
   PART_TYPES,
   PWM_PIN_NUMBERS,
   type Component,
-  type LedColor,
   type PartType,
   type Schematic,
 } from '../circuit';
 import type { MessageParams } from '../diagnostics';
 import type { PartSelector, PinSelector } from './goal';
 
+interface Variant {
+  propName: string;
+  name: string;
+  isColor: boolean;
+}
+
 interface ParsedPartSelector {
   type: PartType;
-  color?: LedColor;
+  variant?: Variant;
   /** The board pin that the part is wired to, directly or through resistors. */
   boardPinName?: string;
   /** Selectors of one type with different ordinals stand for different parts, in any order. */
@@ -34,23 +38,37 @@ export const BOARD_PIN_GROUPS = new Map<string, readonly string[]>([
   ['pwm', [...PWM_PIN_NUMBERS].map(String)],
 ]);
 
+/** Lists the values of the part's choice props. */
+function listVariants(type: PartType): Variant[] {
+  return Object.entries(getPartDefinition(type).props).flatMap(([propName, prop]) =>
+    prop.kind === 'choice'
+      ? prop.choices.map((choice) => ({ propName, name: String(choice), isColor: prop.format === 'color' }))
+      : [],
+  );
+}
+
+function hasVariant({ type, props }: Component, { propName, name }: Variant): boolean {
+  return Object.entries(getPartProps(type, props)).some(([key, value]) => key === propName && String(value) === name);
+}
+
 function matchPartSelector(selector: PartSelector): ParsedPartSelector | undefined {
-  const [, typeName, colorName, boardPinName, ordinal] = PART_SELECTOR_PATTERN.exec(selector) ?? [];
+  const [, typeName, variantName, boardPinName, ordinal] = PART_SELECTOR_PATTERN.exec(selector) ?? [];
   const type = PART_TYPES.find((partType) => partType === typeName);
-  const color = LED_COLORS.find((ledColor) => ledColor === colorName);
-  if (!type || (colorName && (!color || type !== 'led'))) return undefined;
+  const variant = type && listVariants(type).find(({ name }) => name === variantName);
+  if (!type || (variantName && !variant)) return undefined;
   if (boardPinName && !IO_PIN_NAMES.includes(boardPinName)) return undefined;
-  return { type, color, boardPinName, ordinal: ordinal ? Number(ordinal) : undefined };
+  return { type, variant, boardPinName, ordinal: ordinal ? Number(ordinal) : undefined };
 }
 
 export function parsePartSelector(selector: PartSelector): ParsedPartSelector {
   const parsedSelector = matchPartSelector(selector);
-  if (!parsedSelector) throw new RangeError(`selector must be TYPE[.COLOR][@PIN][#N], received ${selector}`);
+  if (!parsedSelector) throw new RangeError(`selector must be TYPE[.VARIANT][@PIN][#N], received ${selector}`);
   return parsedSelector;
 }
 
 export function formatPartSelector(component: Component): PartSelector {
-  return component.type === 'led' ? `led.${getLedColor(component)}` : component.type;
+  const color = listVariants(component.type).find((variant) => variant.isColor && hasVariant(component, variant));
+  return color ? `${component.type}.${color.name}` : component.type;
 }
 
 export function splitPinSelector(selector: PinSelector): { part: PartSelector; pinName?: string } {
@@ -76,9 +94,9 @@ export function isPinSelector(text: string): boolean {
 }
 
 export function listMatchingComponents(schematic: Schematic, selector: PartSelector): Component[] {
-  const { type, color, boardPinName } = parsePartSelector(selector);
+  const { type, variant, boardPinName } = parsePartSelector(selector);
   const components = schematic.components.filter(
-    (component) => component.type === type && (!color || getLedColor(component) === color),
+    (component) => component.type === type && (!variant || hasVariant(component, variant)),
   );
   if (!boardPinName) return components;
   const connections = describeBoardPins(schematic).find(({ pinName }) => pinName === boardPinName)?.connections ?? [];
@@ -87,9 +105,9 @@ export function listMatchingComponents(schematic: Schematic, selector: PartSelec
 
 /** Returns the params of `$t(grading:part.{{partForm}})`. */
 export function getSelectorParams(selector: PartSelector): MessageParams {
-  const { type, color, boardPinName, ordinal } = parsePartSelector(selector);
+  const { type, variant, boardPinName, ordinal } = parsePartSelector(selector);
   if (boardPinName) return { partForm: 'onPin', partType: type, boardPinName };
-  if (color) return { partForm: 'colored', partType: type, color };
+  if (variant?.isColor && type === 'led') return { partForm: 'colored', partType: type, color: variant.name };
   return ordinal
     ? { partForm: 'numbered', partType: type, partNumber: ordinal }
     : { partForm: 'plain', partType: type };

@@ -1,8 +1,10 @@
+import type { MessageParams } from '../diagnostics';
 import { createGradingMessage, type Comparison, type PatternBar, type PatternComparison } from './check';
-import type { Level, SequenceItem } from './goal';
-import { describeLevel, getLevelParams, getObservedLevel, matchesLevel } from './level';
+import type { SequenceItem } from './goal';
+import { describeLevel, getLevelParams, getObservedLevelParams, matchesLevel } from './level';
 import { areDurationsEqual, getSecondsParams, roundForDisplay } from './quantity';
-import type { Segment, Signal, SignalKind } from './signal';
+import type { Segment, Signal } from './signal';
+import type { SignalKind } from './signal-target';
 
 interface SequenceMatch {
   /** One per item that matched. */
@@ -24,8 +26,8 @@ function matchSequenceAt({ kind, segments }: Signal, startIndex: number, items: 
   for (const { is: level, forMs } of items) {
     if (skipsRests && segments[index]?.value === 0 && index + 1 < segments.length) index++;
     const firstSegment = segments.at(index);
-    if (!firstSegment || !matchesLevel(kind, firstSegment.value, level)) break;
-    while (index < segments.length && matchesLevel(kind, segments[index].value, level)) index++;
+    if (!firstSegment || !matchesLevel(kind, firstSegment, level)) break;
+    while (index < segments.length && matchesLevel(kind, segments[index], level)) index++;
     const segment = { ...firstSegment, endMs: segments[index - 1].endMs };
     if (forMs !== undefined && !areDurationsEqual(segment.endMs - segment.startMs, forMs)) {
       return { matched, remaining: [segment, ...listRemaining()], isDurationMismatch: true };
@@ -40,23 +42,23 @@ function scoreMatch({ matched, isDurationMismatch }: SequenceMatch): number {
   return matched.length + (isDurationMismatch ? 0.5 : 0);
 }
 
-function createBar(kind: SignalKind, level: Level, durationMs: number): PatternBar {
-  const value = typeof level === 'number' ? level : undefined;
-  return { durationMs, level: describeLevel(kind, level), isOff: level === 'off', value };
+function createBar(params: MessageParams, durationMs: number): PatternBar {
+  const isOff = String(params.levelForm).endsWith('.off');
+  return { durationMs, level: describeLevel(params), isOff, label: params.value ?? params.text };
 }
 
 function createPattern(kind: SignalKind, match: SequenceMatch, items: SequenceItem[]): PatternComparison {
   const { matched, remaining } = match;
   const statedDurationsMs = items.flatMap(({ forMs }) => forMs ?? []);
   const defaultMs = statedDurationsMs.length > 0 ? Math.min(...statedDurationsMs) : DEFAULT_BAR_MS;
-  const numericLevel = items.find((item) => typeof item.is !== 'string')?.is ?? 'on';
-  const observed = [...matched, ...remaining].map(({ startMs, endMs, value }) =>
-    createBar(kind, getObservedLevel(kind, value, numericLevel), endMs - startMs),
+  const detailedLevel = items.find((item) => typeof item.is !== 'string')?.is ?? 'on';
+  const observed = [...matched, ...remaining].map((segment) =>
+    createBar(getObservedLevelParams(kind, segment, detailedLevel), segment.endMs - segment.startMs),
   );
   // The last observed bar lasts until the window ends, which says nothing about its intended length.
   const alignedCount = Math.min(matched.length, observed.length - 1);
   const expected = items.map(({ is: level, forMs = defaultMs }, index) =>
-    createBar(kind, level, index < alignedCount ? observed[index].durationMs : [forMs].flat()[0]),
+    createBar(getLevelParams(kind, level), index < alignedCount ? observed[index].durationMs : [forMs].flat()[0]),
   );
   return { expected, observed, mismatchIndex: matched.length };
 }
@@ -66,10 +68,11 @@ function describeMismatch(
   { matched, remaining, isDurationMismatch }: SequenceMatch,
   { is: level, forMs }: SequenceItem,
 ): Pick<Comparison, 'expected' | 'observed'> {
-  const { startMs, endMs, value } = remaining.at(0) ?? matched[matched.length - 1];
+  const segment = remaining.at(0) ?? matched[matched.length - 1];
+  const { startMs, endMs } = segment;
   const seconds = roundForDisplay(startMs / 1000);
   const expectedParams = { ...getLevelParams(kind, level), seconds };
-  const observedParams = { ...getLevelParams(kind, getObservedLevel(kind, value, level)), seconds };
+  const observedParams = { ...getObservedLevelParams(kind, segment, level), seconds };
   const isFinal = endMs === segments[segments.length - 1].endMs;
   if (isDurationMismatch && forMs !== undefined) {
     const [minSeconds, maxSeconds = minSeconds] = [forMs].flat().map((boundMs) => roundForDisplay(boundMs / 1000));
@@ -103,7 +106,7 @@ export function compareSequence(signal: Signal, items: SequenceItem[]): Comparis
   const { kind, segments } = signal;
   let bestMatch = matchSequenceAt(signal, 0, items);
   for (let index = 1; index < segments.length && bestMatch.matched.length < items.length; index++) {
-    if (matchesLevel(kind, segments[index - 1].value, items[0].is)) continue;
+    if (matchesLevel(kind, segments[index - 1], items[0].is)) continue;
     const match = matchSequenceAt(signal, index, items);
     if (scoreMatch(match) > scoreMatch(bestMatch)) bestMatch = match;
   }

@@ -1,7 +1,7 @@
 import type { Message } from '../diagnostics';
 import { createGradingMessage, type Comparison } from './check';
 import type { Level, Quantity, SignalCondition } from './goal';
-import { getLevelParams, getObservedLevel, matchesLevel } from './level';
+import { getLevelParams, getObservedLevelParams, matchesLevel } from './level';
 import {
   areDurationsEqual,
   getQuantityParams,
@@ -16,14 +16,14 @@ import type { Segment, Signal } from './signal';
 const MIN_RAMP_STEP_COUNT = 5;
 
 function describeSegment({ kind, segments }: Signal, segment: Segment, expectedLevel: Level): Message {
-  const params = getLevelParams(kind, getObservedLevel(kind, segment.value, expectedLevel));
+  const params = getObservedLevelParams(kind, segment, expectedLevel);
   if (segments.length === 1) return createGradingMessage('observed.stayed', params);
   return createGradingMessage('observed.wasAt', { ...params, seconds: roundForDisplay(segment.startMs / 1000) });
 }
 
 function compareBecomes(signal: Signal, level: Level): Comparison {
   const { kind, segments } = signal;
-  const match = segments.find(({ value }) => matchesLevel(kind, value, level));
+  const match = segments.find((segment) => matchesLevel(kind, segment, level));
   return {
     isPassed: match !== undefined,
     expected: createGradingMessage('expected.becomes', getLevelParams(kind, level)),
@@ -33,7 +33,7 @@ function compareBecomes(signal: Signal, level: Level): Comparison {
 
 function compareStays(signal: Signal, level: Level): Comparison {
   const { kind, segments } = signal;
-  const mismatch = segments.find(({ value }) => !matchesLevel(kind, value, level));
+  const mismatch = segments.find((segment) => !matchesLevel(kind, segment, level));
   return {
     isPassed: mismatch === undefined,
     expected: createGradingMessage('expected.stays', getLevelParams(kind, level)),
@@ -45,7 +45,7 @@ function compareStays(signal: Signal, level: Level): Comparison {
 /** Lists the intervals in which the signal is on. */
 function listPulses({ segments }: Signal): Segment[] {
   const pulses: Segment[] = [];
-  for (const segment of segments.filter(({ value }) => value > 0)) {
+  for (const segment of segments.filter(({ value }) => value !== 0)) {
     const lastPulse = pulses.at(-1);
     if (lastPulse?.endMs === segment.startMs) lastPulse.endMs = segment.endMs;
     else pulses.push({ ...segment });

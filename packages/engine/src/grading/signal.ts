@@ -1,22 +1,28 @@
 import {
   CircuitSolver,
   describeBoardPins,
+  getComponentDefinition,
+  getPartDefinition,
   LED_ON_CURRENT_MA,
   PinDrive,
+  readStateValue,
   type Component,
   type Schematic,
 } from '../circuit';
 import type { PartState, Timeline, Trace } from '../simulation';
+import { countLitCells, cropImage, decodeImage, getColorName, LIT_PIXEL, type DisplayImage } from './display-image';
 import type { SignalSelection, TimeWindow } from './goal';
-import { splitPinSelector } from './selectors';
+import { findSignalTarget, isImageKind, listLedElements, type SignalKind, type SignalTarget } from './signal-target';
 
-export type SignalKind = 'brightness' | 'current' | 'pin' | 'angle' | 'tone';
+export interface Sample {
+  /** In the unit of the signal's kind; for a display, the number of lit cells. 0 is off. */
+  value: number;
+  image?: DisplayImage;
+}
 
-export interface Segment {
+export interface Segment extends Sample {
   startMs: number;
   endMs: number;
-  /** In the unit of the signal's kind. 0 is off. */
-  value: number;
 }
 
 export interface Signal {
@@ -28,28 +34,47 @@ export interface Signal {
 export interface SignalSource {
   schematic: Schematic;
   trace: Trace;
-  /** A cache for `schematic`, by LED id. */
+  /** A cache for `schematic`, by component id and LED index. */
   fullCurrentsMa: Map<string, number>;
 }
 
 /** Shorter changes are not perceptible, as when a program turns every LED off and then one on. */
 const MAX_GLITCH_MS = 3;
 
+/** A display that is being redrawn changes faster than this. */
+const MIN_IMAGE_MS = 5;
+
 /** Returns the LED's current with its board pins driven steadily, so that brightness does not depend on the resistor. */
-function measureFullCurrentMa(schematic: Schematic, led: Component): number {
+function getFullCurrentMa(component: Component, ledIndex: number, { schematic, fullCurrentsMa }: SignalSource): number {
+  const key = `${component.id}:${ledIndex}`;
+  const cachedCurrentMa = fullCurrentsMa.get(key);
+  if (cachedCurrentMa) return cachedCurrentMa;
+
+  const { fromPin, toPin } = listLedElements(getComponentDefinition(component))[ledIndex];
   const solver = new CircuitSolver(schematic);
   for (const { pinNumber, connections } of describeBoardPins(schematic)) {
-    const connection = connections.find(({ componentId }) => componentId === led.id);
-    if (connection) solver.setPinDrive(pinNumber, connection.pinName === 'anode' ? PinDrive.High : PinDrive.Low);
+    const pinName = connections.find(({ componentId }) => componentId === component.id)?.pinName;
+    if (pinName === fromPin) solver.setPinDrive(pinNumber, PinDrive.High);
+    if (pinName === toPin) solver.setPinDrive(pinNumber, PinDrive.Low);
   }
-  return Math.max(solver.getPartCurrentMa(led.id), LED_ON_CURRENT_MA);
+  const currentMa = Math.max(solver.getPartCurrentMa(component.id), LED_ON_CURRENT_MA);
+  fullCurrentsMa.set(key, currentMa);
+  return currentMa;
 }
 
-function readPartValue(state: PartState): number {
-  if (state.type === 'led') return state.currentMa < LED_ON_CURRENT_MA ? 0 : state.currentMa;
-  if (state.type === 'servo') return state.angleDegrees;
-  if (state.type === 'buzzer') return state.frequencyHz;
-  throw new RangeError(`state.type must be led, servo or buzzer, received ${state.type}`);
+function listLitCurrentsMa(state: PartState, outputName: string): number[] {
+  const currentsMa = [readStateValue(state, outputName)].flat().map(Number);
+  return currentsMa.map((currentMa) => (currentMa >= LED_ON_CURRENT_MA ? currentMa : 0));
+}
+
+function readImage(state: PartState, { kind, outputName }: SignalTarget): DisplayImage {
+  const output = getPartDefinition(state.type).outputs[outputName];
+  if (output.unit === 'mA') {
+    const currentsMa = listLitCurrentsMa(state, outputName);
+    return [kind === 'colors' ? [getColorName(currentsMa)] : currentsMa.map((value) => (value ? LIT_PIXEL : ''))];
+  }
+  const isHidden = readStateValue(state, 'isDisplayOn') === false;
+  return isHidden ? [] : decodeImage(output.kind, readStateValue(state, outputName));
 }
 
 function removeGlitches(timeline: Timeline<number>): Timeline<number> {
@@ -59,47 +84,53 @@ function removeGlitches(timeline: Timeline<number>): Timeline<number> {
     if (lastChange && atMs - lastChange[0] < MAX_GLITCH_MS) lastChange[1] = value;
     else changes.push([atMs, value]);
   }
-  return changes.filter(([, value], index) => index === 0 || value !== changes[index - 1][1]);
+  return changes;
 }
 
-function sliceTimeline(timeline: Timeline<number>, { fromMs, toMs }: TimeWindow): Segment[] {
-  const changes = removeGlitches(timeline);
-  return changes
-    .map(([atMs, value], index) => ({
-      startMs: Math.max(atMs, fromMs),
-      endMs: Math.min(changes[index + 1]?.[0] ?? toMs, toMs),
-      value,
-    }))
-    .filter(({ startMs, endMs }) => endMs > startMs);
-}
-
-function getSignalKind({ type }: Component, { measure }: SignalSelection): SignalKind {
-  if (type === 'led') return measure ? 'current' : 'brightness';
-  return type === 'servo' ? 'angle' : type === 'buzzer' ? 'tone' : 'pin';
-}
-
-export function hasSignal({ type }: Component): boolean {
-  return ['led', 'servo', 'buzzer'].includes(type);
-}
-
-export function readSignal(
-  expectation: SignalSelection,
-  component: Component,
-  { schematic, trace, fullCurrentsMa }: SignalSource,
-): Signal {
-  const kind = getSignalKind(component, expectation);
-  let scale = 1;
-  if (kind === 'brightness') {
-    const fullCurrentMa = fullCurrentsMa.get(component.id) ?? measureFullCurrentMa(schematic, component);
-    fullCurrentsMa.set(component.id, fullCurrentMa);
-    scale = 100 / fullCurrentMa;
+/** Reads only the entries that reach into `window`, and joins equal neighbours. The first holds from time 0. */
+function sliceTimeline<Value>(
+  timeline: Timeline<Value>,
+  window: TimeWindow,
+  readSample: (value: Value) => Sample,
+): Segment[] {
+  const segments: Segment[] = [];
+  for (const [index, [atMs, value]] of timeline.entries()) {
+    const startMs = index === 0 ? window.fromMs : Math.max(atMs, window.fromMs);
+    const endMs = Math.min(timeline[index + 1]?.[0] ?? Infinity, window.toMs);
+    if (endMs <= startMs) continue;
+    const sample = readSample(value);
+    const last = segments.at(-1);
+    if (last?.value === sample.value && last.image?.join() === sample.image?.join()) last.endMs = endMs;
+    else segments.push({ startMs, endMs, ...sample });
   }
-  const changes: Timeline<number> =
-    kind === 'pin'
-      ? (trace.pinLevels.get(splitPinSelector(expectation.of).pinName ?? '') ?? [])
-      : (trace.partStates.get(component.id) ?? []).map(([atMs, state]) => [
-          atMs,
-          Math.fround(readPartValue(state) * scale),
-        ]);
-  return { kind, segments: sliceTimeline([[0, 0], ...changes], expectation) };
+  return segments;
+}
+
+function readNumbers(component: Component, target: SignalTarget, source: SignalSource): Timeline<number> {
+  const { kind, outputName, ledIndex = 0 } = target;
+  if (kind === 'pin') return source.trace.pinLevels.get(outputName) ?? [];
+  const states = source.trace.partStates.get(component.id) ?? [];
+  if (kind !== 'brightness' && kind !== 'current') {
+    return states.map(([atMs, state]) => [atMs, Number(readStateValue(state, outputName))]);
+  }
+  const scale = kind === 'current' ? 1 : 100 / getFullCurrentMa(component, ledIndex, source);
+  // Rounding keeps full brightness at exactly 100.
+  return states.map(([atMs, state]) => [atMs, Math.fround(scale * listLitCurrentsMa(state, outputName)[ledIndex])]);
+}
+
+export function readSignal(selection: SignalSelection, component: Component, source: SignalSource): Signal {
+  const target = findSignalTarget(selection);
+  if (!target) throw new RangeError(`selection must name an output, received ${selection.of} ${selection.measure}`);
+  const { kind } = target;
+  const states = source.trace.partStates.get(component.id);
+  if (!isImageKind(kind) || !states) {
+    const changes = removeGlitches([[0, 0], ...readNumbers(component, target, source)]);
+    return { kind, segments: sliceTimeline(changes, selection, (value) => ({ value })) };
+  }
+  const settledStates = states.filter(([atMs], index) => (states[index + 1]?.[0] ?? Infinity) - atMs >= MIN_IMAGE_MS);
+  const segments = sliceTimeline(settledStates, selection, (state) => {
+    const image = cropImage(readImage(state, target), selection);
+    return { value: countLitCells(image), image };
+  });
+  return { kind, segments };
 }

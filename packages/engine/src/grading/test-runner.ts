@@ -40,7 +40,8 @@ const RUN_MARGIN_MS = 100;
 
 function createEvent(input: ScriptedInput, binding: Binding): SimulationEvent {
   if ('serial' in input) return { atMs: input.atMs, serial: `${input.serial}\n` };
-  return { atMs: input.atMs, componentId: getBoundComponent(binding, input.part).id, value: input.value };
+  const { part, ...fields } = input;
+  return { componentId: getBoundComponent(binding, part).id, ...fields };
 }
 
 function getRunDurationMs({ durationMs }: Replay): number {

@@ -51,9 +51,20 @@ function containsInOrder(lines: string[], expectedTexts: string[]): boolean {
   });
 }
 
+/** Digits around `text` make it part of another number, as when a display keeps the end of an older value. */
+export function containsWholeText(line: string, text: string): boolean {
+  const characters = [...normalizeText(text)].map((character) => character.replace(/\W/, '\\$&'));
+  const pattern = [/^\d/.test(text) ? '(^|\\D)' : '', characters.join('\\s*'), /\d$/.test(text) ? '(?!\\d)' : ''];
+  return new RegExp(pattern.join('')).test(line.toLowerCase());
+}
+
+export function listAllNumbers(line: string): number[] {
+  return line.match(NUMBER_PATTERN)?.map(Number) ?? [];
+}
+
 /** Takes the last number of each line, so that a label such as `A0:` before it is ignored. */
 function listNumbers(lines: string[]): number[] {
-  return lines.flatMap((line) => line.match(NUMBER_PATTERN)?.slice(-1).map(Number) ?? []);
+  return lines.flatMap((line) => listAllNumbers(line).slice(-1));
 }
 
 function startsWithNumbers(numbers: number[], quantities: Quantity[]): boolean {

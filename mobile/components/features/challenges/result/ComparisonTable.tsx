@@ -71,9 +71,9 @@ export function ComparisonTable({ checks }: { checks: Check[] }): ReactElement {
 
   function formatInputs(causes: Message[] = []): string {
     const labels = causes.map(({ messageKey, params }) =>
-      t(messageKey.replace('grading:cause', 'inputs'), { ...params }),
+      t(messageKey.replace('grading:cause', 'grading:inputLabel'), { ...params }),
     );
-    return labels.join(' + ') || t('inputs.none');
+    return labels.join(' + ') || t('result.noInput');
   }
 
   function describeCell(check: Check, side: (typeof SIDES)[number]): CellProps {

@@ -5,6 +5,7 @@ import { formatInline } from './yaml-snippet';
 /** Two programs that answer the start or an input this close together look alike. */
 const REACTION_TOLERANCE_MS = 250;
 const MAX_STARTUP_LEVEL_COUNT = 3;
+const MAX_QUOTED_LENGTH = 60;
 const MAX_QUOTED_EVENT_COUNT = 4;
 
 function isSimultaneous(expected: Change[], actual: Change[], index: number, { events }: Replay): boolean {
@@ -54,7 +55,7 @@ function findDivergence(expected: Channel, actual: Channel, probe: Replay): Dive
 function formatChange(change: Change | undefined): string {
   if (!change) return 'nothing more';
   const { value, atMs } = change;
-  return `${typeof value === 'number' ? Number(value.toFixed(1)) : JSON.stringify(value)} at ${Math.round(atMs)} ms`;
+  return `${typeof value === 'number' ? Number(value.toFixed(1)) : JSON.stringify(value.replace(/ {2,}/g, ' ').slice(0, MAX_QUOTED_LENGTH))} at ${Math.round(atMs)} ms`;
 }
 
 function formatEvent({ atMs, ...fields }: SimulationEvent): string {

@@ -1,3 +1,4 @@
+import { getPartDefinition, type PartType } from '@blinkbench/engine/circuit';
 import { gradeGoal, recordBehavior, runTask, type Channel, type GradedCircuit } from '@blinkbench/engine/grading';
 import {
   compileCircuitProgram,
@@ -15,7 +16,6 @@ import { listSourceMutants } from './source-mutants';
 
 /** A part value that is off by one colour band. */
 const PROP_FACTORS = [10, 0.1];
-const SCALABLE_PROP_NAMES = ['resistanceOhms', 'capacitanceMicrofarads'];
 
 /** A program that the starter already has is not part of the answer. */
 function listProgramMutants({ starter, solution: { program } }: CircuitMutationTask): Mutant<Program>[] {
@@ -27,12 +27,17 @@ function listProgramMutants({ starter, solution: { program } }: CircuitMutationT
   return (blocks ? listBlockMutants(blocks) : []).map(({ name, answer }) => ({ name, answer: createProgram(answer) }));
 }
 
+function isQuantity(type: PartType, propName: string): boolean {
+  const prop = getPartDefinition(type).props[propName];
+  return prop?.kind === 'number' && prop.unit !== undefined;
+}
+
 /** Scales each part value that the learner chooses. */
 function listPropMutants({ starter, solution }: CircuitMutationTask): Mutant<GradedCircuit>[] {
   return solution.components.flatMap((component) => {
     const starterProps = new Map(Object.entries(starter.components.find(({ id }) => id === component.id)?.props ?? {}));
     return Object.entries(component.props)
-      .filter(([propName, value]) => SCALABLE_PROP_NAMES.includes(propName) && value !== starterProps.get(propName))
+      .filter(([propName, value]) => isQuantity(component.type, propName) && value !== starterProps.get(propName))
       .flatMap(([propName, value]) =>
         PROP_FACTORS.map((factor) => {
           const props = { ...component.props, [propName]: Number(value) * factor };
