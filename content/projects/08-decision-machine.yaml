@@ -178,9 +178,9 @@ steps:
         roundCount: 20
         expect:
           - { of: servo, becomes: [27, 153], fromMs: 100, toMs: 1000 }
-          - { of: servo, becomes: 30, fromMs: 100, toMs: 60000 }
-          - { of: servo, becomes: 90, fromMs: 100, toMs: 60000 }
-          - { of: servo, becomes: 150, fromMs: 100, toMs: 60000 }
+          - { of: servo, becomes: 30, fromMs: 50, toMs: 60000 }
+          - { of: servo, becomes: 90, fromMs: 50, toMs: 60000 }
+          - { of: servo, becomes: 150, fromMs: 50, toMs: 60000 }
     hints:
       - en: '**wait until** is waiting for a released button. And no block sends the arm to 0° yet.'
         es: '**esperar hasta** espera a que el pulsador esté suelto. Y todavía ningún bloque lleva el brazo a 0°.'

@@ -36,7 +36,6 @@ steps:
       - type: behavior
         title: { en: The LED shines brightly, es: El LED brilla con fuerza }
         expect:
-          - { of: led, stays: on, fromMs: 200, toMs: 1000 }
           - { of: led, measure: currentMa, stays: [5, 20], fromMs: 200, toMs: 1000 }
       - type: safety
         title: { en: The LED is safe, es: El LED está protegido }

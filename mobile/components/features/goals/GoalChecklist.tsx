@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { findFailureDiagnostic } from './failure-diagnostic';
+import { InputHistory } from './InputHistory';
+import { PatternChart } from './PatternChart';
 
 interface FailureExplanationProps {
   testResult: TestResult;
@@ -27,6 +29,7 @@ function FailureExplanation({ testResult, diagnostic }: FailureExplanationProps)
           {describeCheck(failedCheck, formatMessage).failure}
         </Text>
       )}
+      {failedCheck?.pattern && <PatternChart pattern={failedCheck.pattern} />}
       {diagnostic && (
         <View>
           <Text variant="label" className={failedCheck ? 'text-caption' : 'text-warning-ink'}>
@@ -35,6 +38,7 @@ function FailureExplanation({ testResult, diagnostic }: FailureExplanationProps)
           <Text className="text-caption text-muted">{formatMessage(diagnostic)}</Text>
         </View>
       )}
+      {failedCheck?.inputHistory && <InputHistory inputs={failedCheck.inputHistory} />}
     </View>
   );
 }

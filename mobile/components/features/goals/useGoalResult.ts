@@ -14,10 +14,10 @@ interface GoalState {
 export function useGoalResult(
   tests: readonly GoalTest[],
   circuit: GradedCircuit,
-  onResult: (result: GoalResult) => void,
+  onResult?: (result: GoalResult) => void,
 ): GoalState {
   const [grade, setGrade] = useState<{ tests: readonly GoalTest[]; circuit: GradedCircuit; result: GoalResult }>();
-  const handleResult = useEffectEvent(onResult);
+  const handleResult = useEffectEvent((result: GoalResult) => onResult?.(result));
   useEffect(() => {
     function storeResult(result: GoalResult): void {
       setGrade({ tests, circuit, result });

@@ -2,6 +2,9 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 720;
 const MAX_CONTENT_HEIGHT_FRACTION = 0.35;
+/** The code editor has a symbol toolbar and a problem bar, which take height of their own. */
+const TYPED_CODE_CHROME_HEIGHT = 120;
+const MIN_CONTENT_HEIGHT = 72;
 
 interface PanelHeight {
   /** True where the editor has no height to spare for a goal panel. */
@@ -10,7 +13,11 @@ interface PanelHeight {
   maxContentHeight: number;
 }
 
-export function usePanelHeight(): PanelHeight {
+export function usePanelHeight(isAboveTypedCode = false): PanelHeight {
   const { height } = useWindowDimensions();
-  return { isShortWindow: height < MIN_REGULAR_WINDOW_HEIGHT, maxContentHeight: height * MAX_CONTENT_HEIGHT_FRACTION };
+  const freeHeight = height * MAX_CONTENT_HEIGHT_FRACTION - (isAboveTypedCode ? TYPED_CODE_CHROME_HEIGHT : 0);
+  return {
+    isShortWindow: height < MIN_REGULAR_WINDOW_HEIGHT,
+    maxContentHeight: Math.max(freeHeight, MIN_CONTENT_HEIGHT),
+  };
 }

@@ -8,6 +8,8 @@ import { getCourseProgress } from '@blinkbench/mobile/src/lib/course-progress';
 import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CourseLessonsButton } from './CourseLessonsButton';
+
 const COVER_ASPECT_RATIOS = { course: 280 / 112, project: 156 / 88, cLesson: 280 / 112 };
 
 function CodeCover({ source }: { source: string }): ReactElement {
@@ -57,30 +59,37 @@ export function CourseCard({ course, hasSummary = false, onOpenLesson }: CourseC
   ].filter(Boolean);
 
   return (
-    <Card
-      aria-label={t('card.label', { title, level, percentage })}
-      className={coverCode === undefined ? 'grow overflow-hidden p-0' : 'grow flex-row p-2'}
-      onPress={() => onOpenLesson((nextLesson ?? lessons[0]).id)}
-    >
-      {coverCode === undefined ? (
-        <View className="w-full bg-accent-deep" style={{ aspectRatio: COVER_ASPECT_RATIOS[kind] }}>
-          {coverSvg !== undefined && <SvgCover markup={coverSvg} />}
-          <Badge tone="overlay" label={level} className="absolute left-3 top-2.5" />
+    <View className="grow">
+      <Card
+        aria-label={t('card.label', { title, level, percentage })}
+        className={coverCode === undefined ? 'grow overflow-hidden p-0' : 'grow flex-row p-2'}
+        onPress={() => onOpenLesson((nextLesson ?? lessons[0]).id)}
+      >
+        {coverCode === undefined ? (
+          <View className="w-full bg-accent-deep" style={{ aspectRatio: COVER_ASPECT_RATIOS[kind] }}>
+            {coverSvg !== undefined && <SvgCover markup={coverSvg} />}
+            <Badge tone="overlay" label={level} className="absolute left-3 top-2.5" />
+          </View>
+        ) : (
+          <CodeCover source={coverCode} />
+        )}
+        <View className={coverCode === undefined ? 'grow gap-0.5 px-4 py-3' : 'flex-1 gap-0.5 py-1.5 pl-3 pr-2'}>
+          <Text variant={kind === 'course' ? 'heading' : 'subheading'}>{title}</Text>
+          {hasSummary && <Text className="text-caption text-muted">{course.summary}</Text>}
+          {details.length > 0 && <Text variant="caption">{details.join(' · ')}</Text>}
+          <View className="mt-auto flex-row items-center gap-2 pt-1">
+            <ProgressBar label={title} value={percentage / 100} className="flex-1" />
+            <Text variant="label" className={`text-caption ${percentage > 0 ? 'text-accent-ink' : 'text-muted'}`}>
+              {`${percentage}%`}
+            </Text>
+          </View>
         </View>
-      ) : (
-        <CodeCover source={coverCode} />
+      </Card>
+      {lessons.length > 1 && (
+        <View className="absolute right-2.5 top-2.5">
+          <CourseLessonsButton course={course} nextLessonId={nextLesson?.id} onOpenLesson={onOpenLesson} />
+        </View>
       )}
-      <View className={coverCode === undefined ? 'grow gap-0.5 px-4 py-3' : 'flex-1 gap-0.5 py-1.5 pl-3 pr-2'}>
-        <Text variant={kind === 'course' ? 'heading' : 'subheading'}>{title}</Text>
-        {hasSummary && <Text className="text-caption text-muted">{course.summary}</Text>}
-        {details.length > 0 && <Text variant="caption">{details.join(' · ')}</Text>}
-        <View className="mt-auto flex-row items-center gap-2 pt-1">
-          <ProgressBar label={title} value={percentage / 100} className="flex-1" />
-          <Text variant="label" className={`text-caption ${percentage > 0 ? 'text-accent-ink' : 'text-muted'}`}>
-            {`${percentage}%`}
-          </Text>
-        </View>
-      </View>
-    </Card>
+    </View>
   );
 }

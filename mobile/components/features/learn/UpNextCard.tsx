@@ -8,6 +8,8 @@ import { RADII } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLastEditedLessonId } from './last-edit';
+
 function HeroSurface({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation('learn');
   return (
@@ -30,7 +32,8 @@ interface UpNextCardProps {
 export function UpNextCard({ courses, onOpenLesson }: UpNextCardProps): ReactElement {
   const { t } = useTranslation('learn');
   const progressByLessonId = useProgressByLessonId();
-  const next = findNextLesson(courses, progressByLessonId);
+  const lastEditedLessonId = useLastEditedLessonId();
+  const next = findNextLesson(courses, progressByLessonId, lastEditedLessonId);
 
   if (!next) {
     return (
@@ -80,7 +83,9 @@ export function UpNextCard({ courses, onOpenLesson }: UpNextCardProps): ReactEle
         <Button
           size="sm"
           icon="ion:play"
-          label={t(progress || percentage > 0 ? 'common:actions.continue' : 'upNext.start')}
+          label={t(
+            progress || percentage > 0 || lesson.id === lastEditedLessonId ? 'common:actions.continue' : 'upNext.start',
+          )}
           onPress={() => onOpenLesson(lesson.id)}
         />
       </View>

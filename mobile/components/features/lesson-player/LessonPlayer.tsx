@@ -1,4 +1,6 @@
 import type { Course, Lesson } from '@blinkbench/contracts/content';
+import { ConfirmDialog } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
 
 import { LessonCompletion } from './LessonCompletion';
@@ -21,38 +23,55 @@ interface LessonPlayerProps extends LessonPlayerHandlers {
 }
 
 export function LessonPlayer({ lesson, course, onClose, ...handlers }: LessonPlayerProps): ReactElement {
-  const { stepIndex, reachedIndex, isCompleted, openStep, completeLesson } = useLessonPosition(lesson);
-  const [isOutlineOpen, setIsOutlineOpen] = useState(false);
+  const { stepIndex, reachedIndex, isCompleted, restartCount, openStep, completeLesson, restartLesson } =
+    useLessonPosition(lesson);
+  const { t } = useTranslation('lessonPlayer');
+  const [overlay, setOverlay] = useState<'outline' | 'restart'>();
   if (isCompleted) return <LessonCompletion lesson={lesson} course={course} {...handlers} />;
 
   const step = lesson.steps[stepIndex];
   return (
     <>
-      <StepFocusGroup key={step.id} title={step.title}>
+      <StepFocusGroup key={`${step.id}:${restartCount}`} title={step.title}>
         <LessonStep
           lesson={lesson}
           stepIndex={stepIndex}
           wasPassed={stepIndex < reachedIndex}
           onPrevious={() => openStep(stepIndex - 1)}
           onNext={stepIndex === lesson.steps.length - 1 ? completeLesson : () => openStep(stepIndex + 1)}
-          onOpenOutline={() => setIsOutlineOpen(true)}
+          onOpenOutline={() => setOverlay('outline')}
+          onRestart={reachedIndex === lesson.steps.length ? () => setOverlay('restart') : undefined}
           onClose={onClose}
         />
       </StepFocusGroup>
-      {isOutlineOpen && (
+      {overlay === 'outline' && (
         <OutlineSheet
           lesson={lesson}
           course={course}
           stepIndex={stepIndex}
           reachedIndex={reachedIndex}
           onOpenStep={(index) => {
-            setIsOutlineOpen(false);
+            setOverlay(undefined);
             openStep(index);
           }}
           onOpenLesson={handlers.onOpenLesson}
-          onClose={() => setIsOutlineOpen(false)}
+          onRestart={() => setOverlay('restart')}
+          onClose={() => setOverlay(undefined)}
         />
       )}
+      <ConfirmDialog
+        isOpen={overlay === 'restart'}
+        icon="rotate-ccw"
+        tone="danger"
+        title={t('restart.title')}
+        message={t('restart.message')}
+        confirmLabel={t('restart.action')}
+        onConfirm={() => {
+          setOverlay(undefined);
+          restartLesson();
+        }}
+        onClose={() => setOverlay(undefined)}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { CONTENT_CACHE, getContentCacheId } from '@blinkbench/mobile/src/service
 import { saveDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { getRecord } from '@blinkbench/mobile/src/services/records.service';
 import { pressButtons, pressControl, renderApp, renderWithProviders } from '@blinkbench/mobile/testing/render';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { LessonPlayer } from './LessonPlayer';
 import { LessonScreen } from './LessonScreen';
@@ -121,6 +121,49 @@ it('shows the task while the block palette or a slot picker is open, and names a
   await pressButtons('Close', 'Show the task', 'Check my work');
   expect(await screen.findByText('Your loop never pauses')).toBeOnTheScreen();
   expect(screen.queryByText(/a problem stopped it/)).toBeNull();
+});
+
+it("keeps the learner's wiring through a solution and into the parts list, and starts afresh", async () => {
+  (await startAsGuest()).unmount();
+  const { steps, ...lesson } = await loadLesson('Make it blink');
+  const step = steps.filter(isCircuitStep)[1];
+  const components = step.solution.components.map((part) =>
+    part.type === 'resistor' ? { ...part, props: { ...part.props, resistanceOhms: 470 } } : part,
+  );
+  const starter = { ...steps.find(isCircuitStep)!.solution, components };
+  const partsStep = { ...steps[0], figure: { kind: 'partsList' as const, circuit: step.solution } };
+  const ownLesson = { ...lesson, steps: [{ ...step, starter }, partsStep] };
+  renderWithProviders(<LessonPlayer lesson={ownLesson} course={undefined} {...handlers} />);
+
+  await pressButtons('Check my work', 'Check my work', 'Check my work', 'Hint', 'Show a solution', 'Use this solution');
+  await screen.findByText(step.success);
+  await pressControl('Undo');
+  expect(getButton('Next')).toBeDisabled();
+  await pressControl('Redo');
+  await waitFor(() => expect(getButton('Next')).toBeEnabled());
+  await pressControl('Next');
+  expect(screen.getAllByText(/470\sΩ/)).not.toHaveLength(0);
+
+  await pressButtons('Outline', 'Start afresh');
+  await screen.findByText('Start this lesson afresh?');
+  await pressControl('Start afresh');
+  await screen.findByText('Check my work');
+  expect(getButton('Next')).toBeDisabled();
+  expect(getRecord('progress', lesson.id)?.stepIndex).toBe(1);
+});
+
+it("lists a course's lessons on Learn, and continues the lesson last edited", async () => {
+  await startAsGuest();
+  await pressButtons('Say hello, Level 1, 0% complete', 'Next', 'Back', 'Lessons: First circuits');
+  await pressControl(/^2\. Meet the resistor/);
+  await pressButtons('Next', 'Close lesson');
+  expect(screen.getByLabelText('Up next')).toHaveTextContent(/Meet the resistor/);
+
+  await pressControl(/^Say hello, Level 1/);
+  await pressControl('Write the code');
+  await fireEventAsync.changeText(screen.getByLabelText('Code editor'), 'int main(void) {}');
+  await pressControl('Back');
+  expect(screen.getByLabelText('Up next')).toHaveTextContent(/Say hello/);
 });
 
 it('asks for an update when a published lesson has an unknown step type', async () => {

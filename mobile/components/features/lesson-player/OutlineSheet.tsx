@@ -1,15 +1,7 @@
 import type { Course, Lesson, Step } from '@blinkbench/contracts/content';
-import {
-  Badge,
-  BottomSheet,
-  Icon,
-  ListGroup,
-  ListRow,
-  SectionLabel,
-  type IconName,
-} from '@blinkbench/mobile/components/ui';
+import { LessonList, OutlineRow } from '@blinkbench/mobile/components/features/learn';
+import { BottomSheet, Button, ListGroup, SectionLabel, type IconName } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
-import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { listSiblingLessons } from '@blinkbench/mobile/src/lib/course-progress';
 import type { ReactElement } from 'react';
@@ -22,36 +14,6 @@ const STEP_ICONS: Record<Step['type'], IconName> = {
   cExercise: 'code',
 };
 
-interface OutlineRowProps {
-  title: string;
-  icon: IconName;
-  isCurrent: boolean;
-  isDone: boolean;
-  /** Absent for a step that has not been reached. */
-  onPress?: () => void;
-}
-
-function OutlineRow({ title, icon, isCurrent, isDone, onPress }: OutlineRowProps): ReactElement {
-  const { t } = useTranslation('lessonPlayer');
-
-  function renderStatus(): ReactElement | undefined {
-    if (isCurrent) return <Badge tone="solid" label={t('outline.current')} />;
-    if (isDone) return <Badge tone="accent" icon="check" label={t('outline.done')} />;
-    return onPress ? undefined : <Icon name="lock" size={16} color="faint" />;
-  }
-
-  return (
-    <ListRow
-      title={title}
-      icon={icon}
-      tone={isDone || isCurrent ? 'accent' : 'neutral'}
-      className="min-h-12 py-1.5"
-      trailing={renderStatus()}
-      onPress={onPress}
-    />
-  );
-}
-
 interface OutlineSheetProps {
   lesson: Lesson;
   course: Course | undefined;
@@ -59,6 +21,7 @@ interface OutlineSheetProps {
   reachedIndex: number;
   onOpenStep: (index: number) => void;
   onOpenLesson: (lessonId: string) => void;
+  onRestart: () => void;
   onClose: () => void;
 }
 
@@ -70,10 +33,10 @@ export function OutlineSheet({
   reachedIndex,
   onOpenStep,
   onOpenLesson,
+  onRestart,
   onClose,
 }: OutlineSheetProps): ReactElement {
   const { t } = useTranslation('lessonPlayer');
-  const progressByLessonId = useProgressByLessonId();
   const { items: courses } = useCourses();
   const siblingLessons = course ? listSiblingLessons(courses, course) : [];
 
@@ -92,6 +55,9 @@ export function OutlineSheet({
           />
         ))}
       </ListGroup>
+      {reachedIndex > 0 && (
+        <Button variant="ghost" size="sm" icon="rotate-ccw" label={t('restart.action')} onPress={onRestart} />
+      )}
       {course && siblingLessons.length > 1 && (
         <>
           <SectionLabel
@@ -99,18 +65,11 @@ export function OutlineSheet({
             className="mt-2"
             title={course.kind === 'course' ? course.title : t(`learn:kinds.${course.kind}.title`)}
           />
-          <ListGroup>
-            {siblingLessons.map(({ id, title }, index) => (
-              <OutlineRow
-                key={id}
-                title={`${index + 1}. ${title}`}
-                icon="ion:play"
-                isCurrent={id === lesson.id}
-                isDone={progressByLessonId.get(id)?.status === 'done'}
-                onPress={id === lesson.id ? onClose : () => onOpenLesson(id)}
-              />
-            ))}
-          </ListGroup>
+          <LessonList
+            lessons={siblingLessons}
+            currentLessonId={lesson.id}
+            onOpenLesson={(id) => (id === lesson.id ? onClose() : onOpenLesson(id))}
+          />
         </>
       )}
     </BottomSheet>

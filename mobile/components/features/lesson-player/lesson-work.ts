@@ -1,6 +1,9 @@
-import { isCircuitStep, type Step } from '@blinkbench/contracts/content';
+import { isCircuitStep, type CircuitStep, type Step } from '@blinkbench/contracts/content';
 import { circuitContentSchema, type CircuitContent, type Progress } from '@blinkbench/contracts/records';
 import { z } from 'zod';
+
+import { extendCircuit, isContinuation } from './starter-circuit';
+import { getStepSolution } from './step-solution';
 
 export const stepWorkSchema = z.object({
   isPassed: z.boolean().default(false),
@@ -17,6 +20,8 @@ export const lessonPositionSchema = z.object({
   stepId: z.string(),
   /** The furthest step reached when `stepId` was opened. */
   reachedIndex: z.int(),
+  /** Set after a fresh start, in which stored progress unlocks no step. */
+  isReplay: z.boolean().optional(),
 });
 export type LessonPosition = z.infer<typeof lessonPositionSchema>;
 
@@ -28,22 +33,37 @@ export function findResumeIndex(
 ): number {
   const progressIndex = progress?.status === 'inProgress' ? progress.stepIndex : 0;
   const positionIndex = steps.findIndex(({ id }) => id === position?.stepId);
-  if (position && positionIndex >= 0 && position.reachedIndex >= progressIndex) return positionIndex;
+  if (position && positionIndex >= 0 && (position.isReplay || position.reachedIndex >= progressIndex)) {
+    return positionIndex;
+  }
   return Math.min(progressIndex, steps.length - 1);
 }
 
-/**
- * Returns the circuit that `steps` end with: the learner's own where it passed on this device, and otherwise the
- * reference solution. Undefined when none of them has a circuit.
- */
-export function findCarriedCircuit(
-  steps: Step[],
-  getWork: (stepId: string) => StepWork | undefined,
+type WorkLookup = (stepId: string) => StepWork | undefined;
+
+/** Returns the circuit that `step` shows until it is edited. A step that continues a circuit keeps the learner's. */
+export function findOpeningCircuit(
+  previousSteps: Step[],
+  step: CircuitStep,
+  getWork: WorkLookup,
 ): CircuitContent | undefined {
-  let circuit: CircuitContent | undefined;
-  for (const step of steps.filter(isCircuitStep)) {
-    const work = getWork(step.id);
-    circuit = work?.isPassed ? (work.circuit ?? step.starter ?? circuit) : step.solution;
-  }
-  return circuit;
+  const previousStep = previousSteps.findLast(isCircuitStep);
+  if (!previousStep || !isContinuation(step, previousStep)) return step.starter;
+  const circuit = findCarriedCircuit(previousSteps, getWork);
+  return circuit && step.starter ? extendCircuit(circuit, previousStep.solution, step.starter) : circuit;
+}
+
+/**
+ * Returns the circuit that `steps` end with, which is the learner's own whether or not it passes. The reference solution
+ * stands in for a step that has no work. Undefined when none of them has a circuit.
+ */
+export function findCarriedCircuit(steps: Step[], getWork: WorkLookup): CircuitContent | undefined {
+  const step = steps.findLast(isCircuitStep);
+  if (!step) return undefined;
+  const work = getWork(step.id);
+  if (work?.circuit) return work.circuit;
+  const circuit = findOpeningCircuit(steps.slice(0, steps.indexOf(step)), step, getWork) ?? step.solution;
+  if (work?.isPassed) return circuit;
+  const { schematic, program = circuit.program } = getStepSolution(step, circuit);
+  return { ...circuit, ...schematic, program };
 }

@@ -1,38 +1,42 @@
 import type { CircuitStep } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
-import { gradeGoal, type Task } from '@blinkbench/engine/grading';
+import { validateSchematic, type Schematic, type Wire } from '@blinkbench/engine/circuit';
 import isEqual from 'fast-deep-equal';
 
-/** The circuit that a step opens with, or the task that chooses it by grading. */
-export type StarterChoice =
-  { circuit: CircuitContent; task?: undefined } | { circuit?: undefined; task: Task<CircuitContent> };
-
-function hasSameSchematic(first: CircuitContent, second: CircuitContent): boolean {
-  return isEqual(first.components, second.components) && isEqual(first.wires, second.wires);
+/** Lists the parts and wires of `schematic` that `other` lacks. The ids of wires do not count. */
+function subtractSchematic(schematic: Schematic, other: Schematic): Schematic {
+  const hasWire = ({ fromPin, toPin }: Wire): boolean =>
+    other.wires.some((wire) => wire.fromPin === fromPin && wire.toPin === toPin);
+  return {
+    components: schematic.components.filter((component) => !other.components.some((part) => isEqual(part, component))),
+    wires: schematic.wires.filter((wire) => !hasWire(wire)),
+  };
 }
 
-function* applyWiringIfSolvable(
-  { solution, goal }: CircuitStep,
-  starter: CircuitContent,
-  { components, wires }: CircuitContent,
-): Task<CircuitContent> {
-  const { isPassed } = yield* gradeGoal(goal, { ...solution, components, wires });
-  return isPassed ? { ...starter, components, wires } : starter;
+function containsSchematic(schematic: Schematic, other: Schematic): boolean {
+  const { components, wires } = subtractSchematic(other, schematic);
+  return components.length + wires.length === 0;
 }
 
-/**
- * A starter that only replaces the program of `previousStep` keeps the parts and wires of `carriedCircuit`, provided
- * that the step's reference program meets the goal on them.
- */
-export function chooseStarterCircuit(
-  step: CircuitStep,
-  previousStep: CircuitStep | undefined,
-  carriedCircuit: CircuitContent,
-): StarterChoice {
-  const { starter, solution } = step;
-  if (!starter) return { circuit: carriedCircuit };
-  const isProgramOnly =
-    previousStep && hasSameSchematic(starter, previousStep.solution) && hasSameSchematic(starter, solution);
-  if (!isProgramOnly || hasSameSchematic(starter, carriedCircuit)) return { circuit: starter };
-  return { task: applyWiringIfSolvable(step, starter, carriedCircuit) };
+export function hasSameSchematic(first: Schematic, second: Schematic): boolean {
+  return containsSchematic(first, second) && containsSchematic(second, first);
+}
+
+/** Returns whether `step` goes on with the circuit of `previousStep`, to which it may add parts, wires and a program. */
+export function isContinuation({ starter }: CircuitStep, previousStep: CircuitStep): boolean {
+  return !starter || containsSchematic(starter, previousStep.solution);
+}
+
+/** Gives `circuit` the program of `target`, and the parts and wires that `target` adds to `base` if they fit. */
+export function extendCircuit(circuit: CircuitContent, base: Schematic, target: CircuitContent): CircuitContent {
+  const additions = subtractSchematic(target, base);
+  const lastWireNumber = Math.max(0, ...circuit.wires.map(({ id }) => Number(/\d*$/.exec(id)?.[0])));
+  const schematic = {
+    components: [...circuit.components, ...additions.components],
+    wires: [
+      ...circuit.wires,
+      ...additions.wires.map((wire, index) => ({ ...wire, id: `w${lastWireNumber + 1 + index}` })),
+    ],
+  };
+  return { ...circuit, ...(validateSchematic(schematic).length === 0 && schematic), program: target.program };
 }

@@ -11,6 +11,7 @@ import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save
 import { useState } from 'react';
 
 import { findResumeIndex, lessonPositionSchema, type LessonPosition } from './lesson-work';
+import { deleteLessonWork } from './useStepWork';
 
 const LESSON_POSITIONS: DocumentCollection<LessonPosition> = { name: 'lesson-positions', schema: lessonPositionSchema };
 
@@ -21,26 +22,38 @@ interface LessonNavigation {
   isCompleted: boolean;
   openStep: (index: number) => void;
   completeLesson: () => void;
+  /** Rises with each fresh start. */
+  restartCount: number;
+  /** Removes the learner's work and locks the steps again. Stored progress stays. */
+  restartLesson: () => void;
 }
 
-export function useLessonPosition({ id: lessonId, steps }: Lesson): LessonNavigation {
+export function useLessonPosition(lesson: Lesson): LessonNavigation {
+  const { id: lessonId, steps } = lesson;
+  const [restartCount, setRestartCount] = useState(0);
   const progress = useRecord('progress', lessonId);
   const [isCompleted, setIsCompleted] = useState(false);
   // A download can replace `steps` while the lesson is open, so the step is tracked by its id.
   const [position, setPosition] = useState<LessonPosition>(() => {
-    const index = findResumeIndex(steps, progress, getDocument(LESSON_POSITIONS, lessonId));
-    return { stepId: steps[index].id, reachedIndex: index };
+    const storedPosition = getDocument(LESSON_POSITIONS, lessonId);
+    const index = findResumeIndex(steps, progress, storedPosition);
+    return { reachedIndex: index, ...(storedPosition?.isReplay && storedPosition), stepId: steps[index].id };
   });
   const positionIndex = steps.findIndex(({ id }) => id === position.stepId);
   const stepIndex = positionIndex >= 0 ? positionIndex : findResumeIndex(steps, progress, undefined);
-  const furthestIndex = Math.max(progress?.stepIndex ?? 0, position.reachedIndex, stepIndex);
-  const reachedIndex = progress?.status === 'done' ? steps.length : Math.min(furthestIndex, steps.length - 1);
+  const unlockingProgress = position.isReplay ? undefined : progress;
+  const furthestIndex = Math.max(unlockingProgress?.stepIndex ?? 0, position.reachedIndex, stepIndex);
+  const reachedIndex = unlockingProgress?.status === 'done' ? steps.length : Math.min(furthestIndex, steps.length - 1);
 
-  function openStep(index: number): void {
-    const nextPosition = { stepId: steps[index].id, reachedIndex: Math.max(index, reachedIndex) };
+  function savePosition(nextPosition: LessonPosition): void {
     setPosition(nextPosition);
     saveDocument(LESSON_POSITIONS, lessonId, nextPosition).catch(showSaveError);
-    if (index > reachedIndex) saveProgress({ lessonId, stepIndex: index, status: 'inProgress' }).catch(showSaveError);
+  }
+
+  function openStep(index: number): void {
+    savePosition({ ...position, stepId: steps[index].id, reachedIndex: Math.max(index, reachedIndex) });
+    const isFurther = progress?.status !== 'done' && index > (progress?.stepIndex ?? 0);
+    if (isFurther) saveProgress({ lessonId, stepIndex: index, status: 'inProgress' }).catch(showSaveError);
   }
 
   async function saveCompletion(): Promise<void> {
@@ -49,7 +62,15 @@ export function useLessonPosition({ id: lessonId, steps }: Lesson): LessonNaviga
     await deleteDocument(LESSON_POSITIONS, lessonId);
   }
 
+  async function saveRestart(): Promise<void> {
+    await deleteLessonWork(lesson);
+    savePosition({ stepId: steps[0].id, reachedIndex: 0, isReplay: true });
+    setRestartCount(restartCount + 1);
+  }
+
   return {
+    restartCount,
+    restartLesson: () => void saveRestart().catch(showSaveError),
     stepIndex,
     reachedIndex,
     isCompleted,

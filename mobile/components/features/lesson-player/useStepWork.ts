@@ -1,13 +1,20 @@
-import type { Lesson } from '@blinkbench/contracts/content';
+import type { CircuitStep, Lesson } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
 import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
+import { recordLessonEdit } from '@blinkbench/mobile/components/features/learn';
 import { useDocument, useExternalRevision } from '@blinkbench/mobile/src/hooks/useDocuments';
-import { editDocument, getDocument, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
+import {
+  deleteDocument,
+  editDocument,
+  getDocument,
+  type DocumentCollection,
+} from '@blinkbench/mobile/src/services/documents.service';
 
-import { findCarriedCircuit, stepWorkSchema, type StepWork } from './lesson-work';
+import { findCarriedCircuit, findOpeningCircuit, stepWorkSchema, type StepWork } from './lesson-work';
 
 const STEP_WORK: DocumentCollection<StepWork> = { name: 'lesson-work', schema: stepWorkSchema };
+const ANSWER_FIELD_NAMES: (keyof StepWork)[] = ['optionIndex', 'source', 'circuit'];
 const EMPTY_WORK = stepWorkSchema.parse({});
 
 export interface StepWorkState {
@@ -19,19 +26,38 @@ function getStepWorkId(lessonId: string, stepId: string): string {
   return `${lessonId}.${stepId}`;
 }
 
-/** Returns the circuit that the steps before `stepIndex` end with. */
-export function getCarriedCircuit(lesson: Lesson, stepIndex: number): CircuitContent {
-  const circuit = findCarriedCircuit(lesson.steps.slice(0, stepIndex), (stepId) =>
-    getDocument(STEP_WORK, getStepWorkId(lesson.id, stepId)),
-  );
-  return circuit ?? { title: lesson.id, components: [], wires: [], program: createProgram(EMPTY_BLOCK_PROGRAM) };
+function getStepWork(lessonId: string, stepId: string): StepWork | undefined {
+  return getDocument(STEP_WORK, getStepWorkId(lessonId, stepId));
 }
 
-/** Follows and edits the learner's stored work on one step. `updateWork` is stable. */
+function createEmptyCircuit({ id }: Lesson): CircuitContent {
+  return { title: id, components: [], wires: [], program: createProgram(EMPTY_BLOCK_PROGRAM) };
+}
+
+/** Returns the circuit that the steps before `stepIndex` end with. */
+export function getCarriedCircuit(lesson: Lesson, stepIndex: number): CircuitContent {
+  const circuit = findCarriedCircuit(lesson.steps.slice(0, stepIndex), (stepId) => getStepWork(lesson.id, stepId));
+  return circuit ?? createEmptyCircuit(lesson);
+}
+
+export function getOpeningCircuit(lesson: Lesson, step: CircuitStep): CircuitContent {
+  const previousSteps = lesson.steps.slice(0, lesson.steps.indexOf(step));
+  return (
+    findOpeningCircuit(previousSteps, step, (stepId) => getStepWork(lesson.id, stepId)) ?? createEmptyCircuit(lesson)
+  );
+}
+
+export async function deleteLessonWork({ id, steps }: Lesson): Promise<void> {
+  await Promise.all(steps.map((step) => deleteDocument(STEP_WORK, getStepWorkId(id, step.id))));
+}
+
+/** Follows and edits the learner's stored work on one step. */
 export function useStepWork(lessonId: string, stepId: string): StepWorkState {
   const id = getStepWorkId(lessonId, stepId);
-  const updateWork = (changes: Partial<StepWork>): void =>
+  function updateWork(changes: Partial<StepWork>): void {
     editDocument(STEP_WORK, id, (work = EMPTY_WORK) => ({ ...work, ...changes }));
+    if (ANSWER_FIELD_NAMES.some((name) => name in changes)) recordLessonEdit(lessonId);
+  }
   return { work: useDocument(STEP_WORK, id) ?? EMPTY_WORK, updateWork };
 }
 

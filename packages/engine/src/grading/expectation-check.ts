@@ -38,8 +38,9 @@ function isSteadyState(expectation: Expectation, { expectations, inputs }: Obser
     .every((level) => JSON.stringify(level) === JSON.stringify(expectation.stays));
 }
 
-function describeWindow({ fromMs, toMs }: Expectation): Message {
-  return createGradingMessage('timing.between', {
+function describeWindow(expectation: Expectation): Message {
+  const { fromMs, toMs } = expectation;
+  return createGradingMessage('becomes' in expectation ? 'timing.sometime' : 'timing.between', {
     fromSeconds: roundForDisplay(fromMs / 1000),
     toSeconds: roundForDisplay(toMs / 1000),
   });

@@ -1,5 +1,5 @@
 export { recordBehavior, type Change, type Channel } from './behavior-record';
-export { describeCheck, type Check } from './check';
+export { describeCheck, type AppliedInput, type Check, type PatternBar, type PatternComparison } from './check';
 export {
   gradeExercise,
   runExerciseCase,

@@ -14,8 +14,9 @@ import { getSelectorParams, parsePartSelector } from './selectors';
 export function findInputError({ part, input: inputName, value }: PartInput): string | undefined {
   const { type } = parsePartSelector(part);
   const input = findPartInput(type, inputName);
-  if (!input)
+  if (!input) {
     return `Expected an input of ${type}, which has [${Object.keys(getPartDefinition(type).inputs).join(', ')}]`;
+  }
   return normalizeInputValue(input, value) === value ? undefined : `${input.name} cannot be ${JSON.stringify(value)}`;
 }
 

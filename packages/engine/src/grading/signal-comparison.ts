@@ -14,6 +14,8 @@ import { compareSequence } from './sequence-comparison';
 import type { Segment, Signal } from './signal';
 
 const MIN_RAMP_STEP_COUNT = 5;
+/** With more segments than this, the last one is not the level that the signal settled at. */
+const MAX_SETTLING_SEGMENT_COUNT = 3;
 
 function describeSegment({ kind, segments }: Signal, segment: Segment, expectedLevel: Level): Message {
   const params = getObservedLevelParams(kind, segment, expectedLevel);
@@ -27,7 +29,10 @@ function compareBecomes(signal: Signal, level: Level): Comparison {
   return {
     isPassed: match !== undefined,
     expected: createGradingMessage('expected.becomes', getLevelParams(kind, level)),
-    observed: describeSegment(signal, match ?? segments[segments.length - 1], level),
+    observed:
+      match || segments.length <= MAX_SETTLING_SEGMENT_COUNT
+        ? describeSegment(signal, match ?? segments[segments.length - 1], level)
+        : createGradingMessage('observed.never'),
   };
 }
 

@@ -67,8 +67,9 @@ function findLedTarget(
   const leds = listLedElements(definition);
   const kind = measure === outputName ? 'current' : 'brightness';
   if (leds.length === 1) return pinName ? undefined : { kind, outputName };
-  if (!pinName)
+  if (!pinName) {
     return { kind: String(leds.map(({ color }) => color)) === 'red,green,blue' ? 'colors' : 'pixels', outputName };
+  }
   const selectedLeds = leds.filter(({ fromPin, toPin }) => fromPin === pinName || toPin === pinName);
   return selectedLeds.length === 1 ? { kind, outputName, ledIndex: leds.indexOf(selectedLeds[0]) } : undefined;
 }
@@ -76,8 +77,9 @@ function findLedTarget(
 export function findSignalTarget(selection: Pick<SignalSelection, 'of' | 'measure'>): SignalTarget | undefined {
   const { part, pinName } = splitPinSelector(selection.of);
   const { type } = parsePartSelector(part);
-  if (type === 'uno')
+  if (type === 'uno') {
     return pinName && IO_PIN_NAMES.includes(pinName) ? { kind: 'pin', outputName: pinName } : undefined;
+  }
 
   const definition = getPartDefinition(type);
   const outputNames = listOutputNames(type);
@@ -102,8 +104,9 @@ export function findSignalError(expectation: SignalExpectation): string | undefi
     const { type } = parsePartSelector(splitPinSelector(of).part);
     return `Expected uno:PIN or a part's output, received ${of}, which has the outputs [${listOutputNames(type).join(', ')}]`;
   }
-  if ((row ?? pixel ?? area) !== undefined && !isImageKind(kind))
+  if ((row ?? pixel ?? area) !== undefined && !isImageKind(kind)) {
     return `row, pixel and area need a display, received ${of}`;
+  }
   const unsupportedField = listLevels(expectation)
     .flatMap((level) => (typeof level === 'object' && !Array.isArray(level) ? Object.keys(level) : []))
     .find((fieldName) => !KINDS_BY_LEVEL_FIELD[fieldName].includes(kind));

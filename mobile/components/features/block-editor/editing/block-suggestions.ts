@@ -25,6 +25,8 @@ export interface SuggestionContext {
   insertionPoint: InsertionPoint | null;
   /** Translated names for a first variable, and for the function on offer. */
   defaultNames: { variable: string; function: string };
+  /** By block type, the translation of the text that a new block starts with. */
+  defaultTexts?: Partial<Record<BlockType, string>>;
 }
 
 const COUNTER_NAMES = ['i', 'j', 'k'];
@@ -93,6 +95,9 @@ export function suggestBlock(type: BlockType, context: SuggestionContext): Block
       slots[slotName] = suggestPin(slot, context.boardPins, typeof recentPin === 'string' ? recentPin : undefined);
       // After HIGH, a learner nearly always needs LOW.
       if (slots[slotName] === recentPin && typeof previous?.level === 'boolean') slots.level = !previous.level;
+    }
+    if (slot.kind === 'any' && typeof slot.defaultValue === 'string') {
+      slots[slotName] = context.defaultTexts?.[type] ?? slot.defaultValue;
     }
     if (slot.kind === 'variable') slots[slotName] = suggestVariable(type, context);
     if (slot.kind === 'function') slots[slotName] = context.defaultNames.function;

@@ -1,3 +1,4 @@
+import { InputHistory, PatternChart } from '@blinkbench/mobile/components/features/goals';
 import { Button, Card, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
@@ -16,6 +17,7 @@ interface WatchProps {
 function FailedTestCard({ testResult, onWatch }: WatchProps & { testResult: ChallengeTestResult }): ReactElement {
   const { t } = useTranslation('challenges', 'result');
   const { title, testNumber, replay, checks } = testResult;
+  const failedCheck = checks.find(({ isPassed }) => !isPassed);
   return (
     <Card role="group" aria-label={title} tone="danger" className="gap-2 rounded-tile p-3.5">
       <View className="flex-row items-center gap-2">
@@ -38,7 +40,8 @@ function FailedTestCard({ testResult, onWatch }: WatchProps & { testResult: Chal
         )}
       </View>
       <FailureText testResult={testResult} />
-      <ComparisonTable checks={checks} />
+      {failedCheck?.pattern ? <PatternChart pattern={failedCheck.pattern} /> : <ComparisonTable checks={checks} />}
+      {failedCheck?.inputHistory && <InputHistory inputs={failedCheck.inputHistory} />}
     </Card>
   );
 }

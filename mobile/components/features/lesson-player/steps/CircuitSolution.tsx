@@ -1,25 +1,34 @@
-import type { CircuitStep } from '@blinkbench/contracts/content';
+import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { BlockProgramView } from '@blinkbench/mobile/components/features/block-editor';
 import { CircuitCanvas } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { CodePanel } from '@blinkbench/mobile/components/features/code-view';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { StepSolution } from '../step-solution';
+
 const HEIGHT_FRACTION = 0.52;
+const FRAME_CLASSES = 'overflow-hidden rounded-panel border border-line bg-canvas';
 
-function SolutionContent({ type, solution }: Pick<CircuitStep, 'type' | 'solution'>): ReactElement {
-  const { blocks, source } = solution.program;
-  if (type === 'blocks' && source) return <CodePanel source={source} />;
-  if (type === 'blocks' && blocks) return <BlockProgramView program={blocks} size="compact" />;
-  return <CircuitCanvas schematic={solution} />;
-}
-
-/** The reference circuit of a build step, or the reference program of a blocks step. */
-export function CircuitSolution({ step }: { step: CircuitStep }): ReactElement {
-  const height = useWindowDimensions().height * HEIGHT_FRACTION;
+/** Shows everything that using `solution` replaces. */
+export function CircuitSolution({ solution: { schematic, program } }: { solution: StepSolution }): ReactElement {
+  const height = (useWindowDimensions().height * HEIGHT_FRACTION) / (schematic && program ? 2 : 1);
   return (
-    <View className="overflow-hidden rounded-panel border border-line bg-canvas" style={{ height }}>
-      <SolutionContent type={step.type} solution={step.solution} />
-    </View>
+    <>
+      {schematic && (
+        <View className={FRAME_CLASSES} style={{ height }}>
+          <CircuitCanvas schematic={schematic} />
+        </View>
+      )}
+      {program && (
+        <View className={FRAME_CLASSES} style={{ height }}>
+          {program.source ? (
+            <CodePanel source={program.source} />
+          ) : (
+            <BlockProgramView program={program.blocks ?? EMPTY_BLOCK_PROGRAM} size="compact" />
+          )}
+        </View>
+      )}
+    </>
   );
 }

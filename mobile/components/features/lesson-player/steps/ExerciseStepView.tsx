@@ -4,7 +4,8 @@ import { CodeBlock } from '@blinkbench/mobile/components/features/markdown';
 import { Screen } from '@blinkbench/mobile/components/layout';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement } from 'react';
+import { hideToast, showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { useEffect, type ReactElement } from 'react';
 
 import { FigureView } from '../figures/FigureView';
 import type { StepViewProps } from './step-props';
@@ -17,8 +18,18 @@ export function ExerciseStepView({ step, work, updateWork, navigation }: StepVie
   const exercises = navigation.lesson.steps.filter(({ type }) => type === 'cExercise');
 
   function changeSource(source: string | undefined): void {
+    // The Undo of a toast would now discard this change too.
+    hideToast();
     updateWork({ source, isPassed: false });
   }
+
+  function applySolution(): void {
+    changeSource(step.solution);
+    const action = { label: t('common:actions.undo'), onPress: () => changeSource(work.source) };
+    showToast({ message: t('help.solutionUsed'), action });
+  }
+
+  useEffect(() => hideToast, []);
 
   return (
     <Screen>
@@ -35,7 +46,7 @@ export function ExerciseStepView({ step, work, updateWork, navigation }: StepVie
             solution={<CodeBlock source={step.solution} />}
             work={work}
             updateWork={updateWork}
-            onUseSolution={() => changeSource(step.solution)}
+            onUseSolution={applySolution}
             onReset={() => changeSource(undefined)}
           />
         }

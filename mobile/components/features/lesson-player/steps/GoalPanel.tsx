@@ -27,6 +27,9 @@ interface GoalPanelProps {
   hasExplanation: boolean;
   /** Whether the learner has run the circuit as it is now. */
   hasRun: boolean;
+  isAboveTypedCode: boolean;
+  /** Shown below the task's text. */
+  notices: ReactNode;
   helpButton: ReactNode;
   onSizeChange: (size: GoalPanelSize) => void;
   onCheck: () => void;
@@ -40,13 +43,15 @@ export function GoalPanel({
   size,
   hasExplanation,
   hasRun,
+  isAboveTypedCode,
+  notices,
   helpButton,
   onSizeChange,
   onCheck,
 }: GoalPanelProps): ReactElement {
   const { t } = useTranslation('goals');
   const isWide = useIsWideLayout();
-  const { maxContentHeight } = usePanelHeight();
+  const { maxContentHeight } = usePanelHeight(isAboveTypedCode);
   const scrollViewRef = useRef<ScrollView>(null);
   const isExpanded = size === 'expanded';
   const unmetTests = isPassed ? [] : step.goal.filter((_test, index) => !result?.testResults.at(index)?.isPassed);
@@ -113,6 +118,7 @@ export function GoalPanel({
               className="gap-2"
               textClassName={isWide ? 'text-muted' : 'text-sm text-muted'}
             />
+            {notices}
             {step.figure && <FigureView figure={step.figure} />}
           </View>
           <View

@@ -13,6 +13,8 @@ export interface StepNavigation {
   onPrevious: () => void;
   onNext: () => void;
   onOpenOutline: () => void;
+  /** Set while a finished lesson is open. */
+  onRestart?: () => void;
   onClose: () => void;
 }
 

@@ -12,6 +12,8 @@ interface StepHelpProps extends StepWorkState {
   solution: ReactNode;
   /** Shows the button as an icon. */
   isCompact?: boolean;
+  /** Whether the solution replaces only the program of a circuit. */
+  keepsWiring?: boolean;
   onUseSolution: () => void;
   onReset: () => void;
 }
@@ -21,6 +23,7 @@ export function StepHelp({
   hints,
   solution,
   isCompact = false,
+  keepsWiring = false,
   work,
   updateWork,
   onUseSolution,
@@ -61,7 +64,7 @@ export function StepHelp({
             {solution}
             <Button label={t('help.useSolution')} onPress={() => closeViewAfter(onUseSolution)} />
             <Text variant="caption" className="text-center">
-              {t('help.useSolutionNote')}
+              {t(keepsWiring ? 'help.useProgramNote' : 'help.useSolutionNote')}
             </Text>
           </>
         ) : (

@@ -10,9 +10,13 @@ import {
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
+import isEqual from 'fast-deep-equal';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
+import { hasSameSchematic } from '../starter-circuit';
+import { getStepSolution, type StepSolution } from '../step-solution';
 import { useExternalCircuitRevision } from '../useStepWork';
+import { OwnCircuitNotice, WiringNotice } from './CircuitNotices';
 import { CircuitSolution } from './CircuitSolution';
 import { GoalPanel, type GoalPanelSize } from './GoalPanel';
 import type { StepViewProps } from './step-props';
@@ -35,7 +39,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
   const [view, setView] = useState<WorkbenchView>(step.type === 'blocks' ? 'code' : 'circuit');
   const workbenchRef = useRef<WorkbenchHandle>(null);
   const externalRevision = useExternalCircuitRevision(lesson.id, step.id);
-  const [replacementCount, setReplacementCount] = useState(0);
+  const [resetCount, setResetCount] = useState(0);
   const [checkedCircuit, setCheckedCircuit] = useState<CircuitContent>();
   // The learner's choice holds only in the phase in which it was made.
   const [panelChoice, setPanelChoice] = useState<{ phase: string; size: GoalPanelSize }>();
@@ -50,10 +54,33 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
   const diagnostic = hasExplanation && result ? findFailureDiagnostic(result.testResults) : undefined;
   const hint: CanvasHighlight | undefined = diagnostic && { ...diagnostic, tone: 'warning' };
 
-  function replaceCircuit(replacement: CircuitContent | undefined): void {
-    if (replacement === work.circuit) return;
-    updateWork({ circuit: replacement, isPassed: false });
-    setReplacementCount(replacementCount + 1);
+  function resetCircuit(): void {
+    if (work.circuit === undefined) return;
+    updateWork({ circuit: undefined, isPassed: false });
+    setResetCount(resetCount + 1);
+  }
+
+  /** Makes one edit, which the workbench's Undo reverts. */
+  function applySolution({ schematic, program = circuit.program }: StepSolution): void {
+    const changes = { ...schematic, program };
+    if (!isEqual({ ...circuit, ...changes }, circuit)) workbenchRef.current?.editCircuit(changes);
+  }
+
+  function renderNotices(): ReactElement {
+    const { components, wires } = step.solution;
+    return (
+      <>
+        {work.circuit === undefined && <OwnCircuitNotice lesson={lesson} step={step} />}
+        {step.type === 'blocks' && !isGoalMet && !hasSameSchematic(circuit, step.solution) && (
+          <WiringNotice
+            key={JSON.stringify([circuit.components, circuit.wires])}
+            step={step}
+            initialSchematic={circuit}
+            onUseLessonWiring={() => applySolution({ schematic: { components, wires } })}
+          />
+        )}
+      </>
+    );
   }
 
   function recordAttempt(): void {
@@ -69,6 +96,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
 
   function renderGoalPanel(status: RunStatus, isCompact: boolean): ReactElement {
     const phase = `${status}:${isGoalMet}:${isCompact}`;
+    const solution = getStepSolution(step, circuit);
     return (
       <GoalPanel
         step={step}
@@ -77,15 +105,18 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
         size={panelChoice?.phase === phase ? panelChoice.size : getDefaultPanelSize(status, isCompact)}
         hasExplanation={hasExplanation}
         hasRun={checkedCircuit === circuit}
+        isAboveTypedCode={isCompact && typeof circuit.program.source === 'string'}
+        notices={renderNotices()}
         helpButton={
           <StepHelp
             isCompact={isGoalMet}
             hints={step.hints}
-            solution={<CircuitSolution step={step} />}
+            solution={<CircuitSolution solution={solution} />}
+            keepsWiring={!solution.schematic}
             work={work}
             updateWork={updateWork}
-            onUseSolution={() => replaceCircuit(step.solution)}
-            onReset={() => replaceCircuit(undefined)}
+            onUseSolution={() => applySolution(solution)}
+            onReset={resetCircuit}
           />
         }
         onSizeChange={(size) => setPanelChoice({ phase, size })}
@@ -96,7 +127,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
 
   return (
     <Workbench
-      key={externalRevision + replacementCount}
+      key={externalRevision + resetCount}
       ref={workbenchRef}
       title={step.title}
       subtitle={lesson.title}

@@ -4,6 +4,8 @@ import type { Replay } from '@blinkbench/engine/grading';
 /** Longer than one round of any pattern that a learner is asked to watch. */
 const MIN_ROUND_MS = 8000;
 const SWEEP_STEP_MS = 2000;
+/** Below 2, so that a value lies between a threshold and its double or half. */
+const MAX_SWEEP_RATIO = 1.8;
 
 function playTwice({ events, durationMs }: Replay): Replay {
   const roundMs = Math.max(durationMs, MIN_ROUND_MS);
@@ -13,13 +15,17 @@ function playTwice({ events, durationMs }: Replay): Replay {
   };
 }
 
-/** Lists `values` and a value between each two of them, going up and then down again. */
+/** Lists `values` with others that fill their wide gaps, going up and then down again. */
 function listSweepValues(values: number[], step: number): number[] {
   const sortedValues = [...new Set(values)].sort((left, right) => left - right);
-  const risingValues = sortedValues.flatMap((value, index) => {
-    const gap = (sortedValues.at(index + 1) ?? value) - value;
-    return gap > 10 * step ? [value, Number((value + gap / 2).toPrecision(2))] : value;
-  });
+  const getNextValue = (value: number): number => Number(Math.max(value * MAX_SWEEP_RATIO, 5 * step).toPrecision(2));
+  const risingValues: number[] = [];
+  for (const [index, start] of sortedValues.entries()) {
+    risingValues.push(start);
+    for (let value = getNextValue(start); value < sortedValues[index + 1]; value = getNextValue(value)) {
+      risingValues.push(value);
+    }
+  }
   return [...risingValues, ...risingValues.slice(0, -1).reverse()];
 }
 
