@@ -109,4 +109,4 @@ accept:
       elseIf 100 to 50 (3),
     ]
   Ways to measure a distance differ by 1 cm: [elseIf < to <= (3)]
-  It still reacts in time: [swap set, swap if]
+  It still reacts in time: [swap set, swap if, wait 5 to 6, wait 5 to 4]

@@ -88,6 +88,8 @@ steps:
     goal:
       - type: behavior
         title: { en: 'With no car, it stays down', es: 'Sin autos, sigue bajada' }
+        inputs:
+          - { atMs: 0, part: ultrasonicSensor, value: 45 }
         expect:
           - { of: servo, stays: 0, fromMs: 300, toMs: 3000 }
       - type: behavior

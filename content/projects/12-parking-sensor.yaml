@@ -146,6 +146,7 @@ steps:
             wait(20)
     accept:
       The task sets no pitch: [tone 880 to 1760, tone 880 to 440]
+      Within the tolerance of a duration: [wait 20 to 40, wait 20 to 10]
 
   - id: which-gap
     type: quiz
@@ -187,6 +188,12 @@ steps:
           - { atMs: 0, part: ultrasonicSensor, value: 30 }
         expect:
           - { of: buzzer, blinksEveryMs: 400, toMs: 2500 }
+      - type: behavior
+        title: { en: 'At 85 cm, it is silent', es: 'A 85 cm, está en silencio' }
+        inputs:
+          - { atMs: 0, part: ultrasonicSensor, value: 85 }
+        expect:
+          - { of: buzzer, stays: off, fromMs: 200, toMs: 2000 }
     hints:
       - { en: 'Tap 500, choose **Block**, and pick **cm**.', es: 'Toca 500, elige **Bloque** y luego **cm**.' }
       - en: Tap that **cm** and pick the **+** block. Make it read `cm × 10`.

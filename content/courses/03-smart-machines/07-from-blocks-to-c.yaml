@@ -211,7 +211,7 @@ steps:
             delay(1000);
           }
     accept:
-      The task sets no pace: [swap Serial, delay 1000 to 2000, delay 1000 to 500]
+      The task sets no pace: [swap Serial, delete delay, delay 1000 to 2000, delay 1000 to 500]
 
   - id: one-or-two-signs
     type: quiz

@@ -83,6 +83,6 @@ export function judgeCircuitMutants(task: CircuitMutationTask): MutantVerdict[] 
   return listCircuitMutants(task).map(({ name, answer }) => {
     const prepared = prepareSimulation(answer, answer.program === solution.program ? compilation : undefined);
     const { isPassed } = runTask(gradeGoal(tests, answer, { prepared, isFailFast: true }));
-    return { name, advice: isPassed ? findDifference(answer, prepared) : undefined };
+    return { name, isPassed, advice: isPassed ? findDifference(answer, prepared) : undefined };
   });
 }

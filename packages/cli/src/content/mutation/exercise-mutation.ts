@@ -8,7 +8,7 @@ import { listSourceMutants } from './source-mutants';
 import { formatInline } from './yaml-snippet';
 
 /** An answer that avoids the task. It is wrong even where its output is right, so it has its `advice` already. */
-type Cheat = Mutant<string> & MutantVerdict;
+type Cheat = Mutant<string> & Pick<MutantVerdict, 'advice'>;
 
 const INTEGER_PATTERN = /(?<![\w.])-?\d+(?![\w.])/g;
 const PRINTF_PATTERN = /\bprintf\(.*\);/g;
@@ -74,7 +74,7 @@ function findMissingCase(exercise: ExerciseStep, source: string): string | undef
 
 export function judgeExerciseMutants(exercise: ExerciseStep): MutantVerdict[] {
   const mutants = disambiguateNames<Cheat>([
-    ...listSourceMutants(exercise.solution),
+    ...listSourceMutants(exercise.solution, { isExact: true }),
     ...listLiteralOutputCheats(exercise),
     ...listBypassCheats(exercise),
   ]);
@@ -82,6 +82,6 @@ export function judgeExerciseMutants(exercise: ExerciseStep): MutantVerdict[] {
     const { isPassed, caseResults } = runTask(gradeExercise(exercise, answer));
     // One that does not compile says nothing about the cases, and is not counted.
     if (caseResults.length === 0) return [];
-    return { name, advice: isPassed ? (advice ?? findMissingCase(exercise, answer)) : undefined };
+    return { name, isPassed, advice: isPassed ? (advice ?? findMissingCase(exercise, answer)) : undefined };
   });
 }

@@ -47,8 +47,8 @@ export async function checkMutants(tasks: MutationTask[]): Promise<MutationRepor
     const lines = [
       ...survivors.map(({ name, advice }) => `[${name}] passes. ${advice}`),
       ...acceptedNames
-        .filter((name) => !passingMutants.some((mutant) => mutant.name === name))
-        .map((name) => `[${name}] is in accept, but fails, behaves the same or is not a mutant`),
+        .filter((name) => !verdicts.some((verdict) => verdict.name === name && verdict.isPassed))
+        .map((name) => `[${name}] is in accept, but fails or is not a mutant`),
     ];
     return lines.length > 0 ? [location, ...lines].join('\n  ') : [];
   });

@@ -8,12 +8,12 @@ const OPPOSITE_CONSTANTS = new Map([
   ['false', 'true'],
 ]);
 
-function listTokenReplacements({ kind, text }: HighlightSpan): (string | number)[] {
+function listTokenReplacements({ kind, text }: HighlightSpan, isExact: boolean): (string | number)[] {
   if (kind === 'operator') return listOperatorReplacements(text);
   if (kind === 'constant') return [OPPOSITE_CONSTANTS.get(text) ?? []].flat();
   const value = Number(text);
   if (kind !== 'number' || Number.isNaN(value)) return [];
-  const values = new Set([value + 1, value - 1, ...listNumberReplacements(value)]);
+  const values = new Set([...(isExact ? [value + 1, value - 1] : []), ...listNumberReplacements(value)]);
   return [...values].map((newValue) => (text.includes('.') ? newValue.toFixed(1) : newValue));
 }
 
@@ -22,8 +22,11 @@ function isStatementLine(spans: HighlightSpan[] = []): boolean {
   return codeSpans.at(-1)?.text.trimEnd().endsWith(';') ?? false;
 }
 
-/** Mutates C that has one statement on each line, as `listBlockMutants` does blocks. Some results do not compile. */
-export function listSourceMutants(source: string): Mutant<string>[] {
+/**
+ * Mutates C that has one statement on each line, as `listBlockMutants` does blocks. Some results do not compile.
+ * `isExact` also changes large numbers by one, for output that is compared with no tolerance.
+ */
+export function listSourceMutants(source: string, { isExact = false } = {}): Mutant<string>[] {
   const lines = source.split('\n');
   const spansByLine = tokenizeLines(lines);
   return spansByLine.flatMap((spans, index) => {
@@ -38,7 +41,7 @@ export function listSourceMutants(source: string): Mutant<string>[] {
       ...(isStatement ? [createMutant(`delete ${label}`, '')] : []),
       ...(canSwap ? [createMutant(`swap ${label}`, lines[index + 1], lines[index])] : []),
       ...spans.flatMap((span) =>
-        listTokenReplacements(span).map((replacement) =>
+        listTokenReplacements(span, isExact).map((replacement) =>
           createMutant(
             `${label} ${span.text} to ${replacement}`,
             spans.map((other) => (other === span ? ` ${replacement} ` : other.text)).join(''),
