@@ -11,6 +11,7 @@ import { copyOverloadWindow, type OverloadWindow } from './overload-meter';
 import { getDriveKeyWeight, PinDrive } from './pin-drive';
 import { splitNetwork } from './subcircuit';
 import { SubcircuitState, type PwmChannel } from './subcircuit-state';
+import type { Transistors } from './transistors';
 
 export interface SolverClock {
   getTimeUs(): number;
@@ -23,7 +24,7 @@ export interface CircuitSolverOptions {
   onDiagnostic?: (diagnostic: Diagnostic) => void;
   /** Initial input values by component id, in place of the parts' defaults. */
   inputs?: Record<string, PartInputs>;
-  /** Without a clock, capacitors are open circuits. */
+  /** Without a clock, capacitors are open circuits and transistors hold no state. */
   clock?: SolverClock;
 }
 
@@ -33,6 +34,7 @@ export interface SolverSnapshot {
   forcedVoltages: [pinNumber: number, voltage: number][];
   parts: PartSettings[];
   timedStates: { step?: CapacitorStep; overloadWindow: OverloadWindow | null }[];
+  latchStates: (readonly number[])[];
 }
 
 interface PinState extends StateIndex, PwmChannel {
@@ -51,6 +53,7 @@ export class CircuitSolver extends CircuitReadings {
   private readonly monitor: FaultMonitor;
   private readonly clock: SolverClock | undefined;
   private readonly timedStates: SubcircuitState[];
+  private readonly latches: Transistors[];
   private readonly pins: PinState[] = [];
   /** The parts that have inputs or levels, with the subcircuits that hold their elements. */
   private readonly statesByPart = new Map<PartSettings, SubcircuitState[]>();
@@ -66,6 +69,7 @@ export class CircuitSolver extends CircuitReadings {
     this.monitor = monitor;
     this.clock = clock;
     this.timedStates = states.filter((state) => state.isTimed);
+    this.latches = states.flatMap(({ latch }) => latch ?? []);
     for (const part of inputs.parts.values()) {
       const partStates = states.filter(({ levelMasks }) => levelMasks.has(part));
       const hasLevels = partStates.some(({ levelMasks }) => levelMasks.get(part));
@@ -171,11 +175,12 @@ export class CircuitSolver extends CircuitReadings {
         step: integrator?.step,
         overloadWindow: overloadMeter && copyOverloadWindow(overloadMeter.window),
       })),
+      latchStates: this.latches.map(({ latchedIndices }) => latchedIndices),
     };
   }
 
   /** Calls no listener. The faults of the restored state and of later states are reported anew. */
-  restoreSnapshot({ pinDrives, duties, forcedVoltages, parts, timedStates }: SolverSnapshot): void {
+  restoreSnapshot({ pinDrives, duties, forcedVoltages, parts, timedStates, latchStates }: SolverSnapshot): void {
     this.pins.forEach((pin, index) => this.storePin(pin, pinDrives[index], duties[index]));
     this.inputs.forcedVoltages.clear();
     for (const [pinNumber, voltage] of forcedVoltages) this.inputs.forcedVoltages.set(pinNumber, voltage);
@@ -185,6 +190,7 @@ export class CircuitSolver extends CircuitReadings {
       if (step) integrator?.restoreStep(step);
       if (overloadMeter && overloadWindow) overloadMeter.window = copyOverloadWindow(overloadWindow);
     });
+    this.latches.forEach((latch, index) => (latch.latchedIndices = latchStates[index]));
     this.monitor.resetReports();
     this.supplyCurrentMa = 0;
     for (const state of this.states) {

@@ -46,8 +46,8 @@ export class NodalAnalysis extends LinearModel {
   readonly hasMultiplexedLed: boolean;
   /** Whether an external source took part in the last operating point. */
   hasForcedPin = false;
+  readonly transistors: Transistors | null;
   private readonly outputs: PartOutputs | null;
-  private readonly transistors: Transistors | null;
   private readonly variableElements: VariableElement[] = [];
   private readonly reactiveIndices: number[] = [];
   private readonly diodeIndices: number[] = [];
@@ -93,6 +93,7 @@ export class NodalAnalysis extends LinearModel {
     for (let index = 0; index < reactiveIndices.length; index++) {
       conductances[reactiveIndices[index]] = reactiveConductances[reactiveIndices[index]];
     }
+    this.transistors?.applyLatchState();
     if (reactiveIndices.length > 0 || this.transistors || this.pivotDiodes(true)) this.iterateOutputs(true);
     this.storeSolution(solution);
     solution.resistiveSupplyCurrentMa = this.hasForcedPin ? 0 : this.resistiveSolution.resistiveSupplyCurrentMa;
@@ -173,9 +174,9 @@ export class NodalAnalysis extends LinearModel {
       else this.solveVoltages();
     } while (
       ++pivotCount < MAX_PIVOT_COUNT &&
-      (transistors?.pivotRegion(true) ||
+      (transistors?.pivotRegion(true, pivotCount) ||
         this.pivotDiodes(pivotCount < BLOCK_PIVOT_COUNT) ||
-        transistors?.pivotRegion(false))
+        transistors?.pivotRegion(false, pivotCount))
     );
   }
 

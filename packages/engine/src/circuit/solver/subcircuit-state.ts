@@ -6,6 +6,7 @@ import { NodalAnalysis } from './nodal-analysis';
 import { OverloadMeter } from './overload-meter';
 import { createSolution, type Period, type Solution } from './solution';
 import type { Subcircuit } from './subcircuit';
+import type { Transistors } from './transistors';
 
 /** Holds every state of a multiplexed 7 × 7 LED matrix, in about 4 MB. */
 const MAX_CACHED_SOLUTION_COUNT = 4096;
@@ -37,6 +38,8 @@ export class SubcircuitState implements Period {
   readonly ledTracker: LedCurrentTracker | null;
   readonly integrator: CapacitorIntegrator | null;
   readonly overloadMeter: OverloadMeter | null;
+  /** Null unless the subcircuit's transistors can hold a state. */
+  readonly latch: Transistors | null;
   /** Whether `updatePhases` needs the time. */
   readonly isTimed: boolean;
   /** PWM pins count as high. */
@@ -55,7 +58,7 @@ export class SubcircuitState implements Period {
   private readonly solutionPool: Solution[];
   private cachedCount = 0;
 
-  /** Without `hasClock`, capacitors are open circuits. */
+  /** Without `hasClock`, capacitors are open circuits and transistors hold no state. */
   constructor(
     subcircuit: Subcircuit,
     inputs: AnalysisInputs,
@@ -76,6 +79,7 @@ export class SubcircuitState implements Period {
     this.integrator =
       hasClock && analysis.listElements('capacitor').length > 0 ? new CapacitorIntegrator(analysis, this) : null;
     this.overloadMeter = hasClock && analysis.hasMultiplexedLed ? new OverloadMeter(monitor.onDiagnostic) : null;
+    this.latch = hasClock && analysis.transistors?.canLatch ? analysis.transistors : null;
     this.isTimed = this.integrator !== null || this.overloadMeter !== null;
   }
 
@@ -122,6 +126,7 @@ export class SubcircuitState implements Period {
   updatePhases(timeUs: number): void {
     if (this.integrator) this.integrator.startStep(timeUs);
     else this.solvePeriod();
+    if (this.latch?.recordLatchState(this.solution)) this.invalidateCache();
     if (this.overloadMeter) this.overloadMeter.recordPeriod(this, timeUs);
     if (this.ledTracker) this.ledTracker.reportChanges(this, true);
   }

@@ -1,5 +1,8 @@
+import { isSupplyNode } from '../network';
+import { findRoutes } from '../routes';
 import type { AnalysisInputs } from './analysis-inputs';
 import type { IndexedElement, LinearModel } from './linear-model';
+import type { Solution } from './solution';
 
 const CURRENT_TOLERANCE_AMPS = 1e-9;
 const VOLTAGE_TOLERANCE = 1e-6;
@@ -30,9 +33,22 @@ function solveLinearEquations(rows: number[][]): number[] {
   return rows.map((row) => (Number.isFinite(row[rows.length]) ? row[rows.length] : 0));
 }
 
+/** Lists the transistors that a collector or drain can control. It takes two of them to hold a state. */
+function listLatchTransistors(transistors: Transistor[]): Transistor[] {
+  const drivenNodes = transistors
+    .filter(({ branch }) => !isSupplyNode(branch.fromNode))
+    .flatMap(({ branch }) => findRoutes(branch.fromNode, () => true).map(({ node }) => node))
+    .filter((node) => !isSupplyNode(node));
+  const controlled = transistors.filter(({ branch }) => drivenNodes.includes(branch.controlNodes[0]));
+  return controlled.length > 1 ? controlled : [];
+}
+
 /** The transistors of a subcircuit, each piecewise linear in three regions. */
 export class Transistors {
+  /** The branch indices of the latch transistors that last conducted. They select among stable operating points. */
+  latchedIndices: readonly number[] = [];
   private readonly transistors: Transistor[];
+  private readonly latchTransistors: Transistor[];
 
   constructor(
     private readonly model: LinearModel,
@@ -41,15 +57,40 @@ export class Transistors {
     this.transistors = model
       .listElements('transistor')
       .map((entry) => ({ ...entry, controlNode: model.getNodeIndex(entry.branch.controlNodes[0]), region: 'off' }));
+    this.latchTransistors = listLatchTransistors(this.transistors);
+  }
+
+  get canLatch(): boolean {
+    return this.latchTransistors.length > 0;
+  }
+
+  /** Sets `latchedIndices` from `solution`, and returns whether they changed. */
+  recordLatchState({ branchCurrentsMa }: Solution): boolean {
+    const indices = this.latchTransistors.map(({ index }) => index).filter((index) => branchCurrentsMa[index] > 0);
+    const hasChanged = indices.join() !== this.latchedIndices.join();
+    this.latchedIndices = indices;
+    return hasChanged;
+  }
+
+  applyLatchState(): void {
+    for (const transistor of this.latchTransistors) {
+      if (this.latchedIndices.includes(transistor.index)) this.setRegion(transistor, 'saturated');
+    }
   }
 
   resetRegions(): void {
     for (const transistor of this.transistors) this.setRegion(transistor, 'off');
   }
 
-  /** Moves the first conducting, or else non-conducting, transistor whose region is wrong. Returns whether there was one. */
-  pivotRegion(isConducting: boolean): boolean {
-    for (const transistor of this.transistors) {
+  /**
+   * Moves one conducting, or else non-conducting, transistor whose region is wrong, and returns whether there was one.
+   * Any fixed order cycles in some feedback circuit, so the search starts at an aperiodic function of `pivotCount`.
+   */
+  pivotRegion(isConducting: boolean, pivotCount: number): boolean {
+    const { transistors } = this;
+    const startIndex = Math.floor(pivotCount * pivotCount * Math.SQRT2);
+    for (let offset = 0; offset < transistors.length; offset++) {
+      const transistor = transistors[(startIndex + offset) % transistors.length];
       if ((transistor.region !== 'off') !== isConducting) continue;
       const region = this.findRegion(transistor);
       if (region === transistor.region) continue;
