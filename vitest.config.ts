@@ -1,7 +1,8 @@
 import { availableParallelism } from 'node:os';
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
 
 const TEST_TIMEOUT_MS = 60_000;
+const PART_TESTS = 'packages/engine/src/parts/**/*.test.ts';
 
 export default defineConfig({
   test: {
@@ -13,8 +14,14 @@ export default defineConfig({
       // Jest runs the `.test.tsx` files, which need React Native.
       {
         extends: true,
-        test: { name: 'unit', include: ['{packages,mobile,dev}/**/*.test.ts', 'test/unit/**/*.test.ts'] },
+        test: {
+          name: 'unit',
+          include: ['{packages,mobile,dev}/**/*.test.ts', 'test/unit/**/*.test.ts'],
+          exclude: [...configDefaults.exclude, PART_TESTS],
+        },
       },
+      // These files are many and short, so they share one import of the engine.
+      { extends: true, test: { name: 'parts', include: [PART_TESTS], isolate: false } },
       { extends: true, test: { name: 'api', include: ['server/**/*.test.ts', 'test/api/**/*.test.ts'] } },
       { extends: true, test: { name: 'toolchain', include: ['test/toolchain/**/*.test.ts'] } },
     ],

@@ -1,0 +1,25 @@
+import { describe, expect, it } from 'vitest';
+import { PartRun } from './testing/run-part';
+
+const SETUP = { part: 'lightSensor', pins: { vcc: 'VCC', gnd: 'GND', out: 'A0' } };
+
+describe('light sensor', () => {
+  it.each([
+    [0, 0],
+    [0.7, 3.5],
+  ])('at the level %d gives %d V', (level, voltage) => {
+    expect(new PartRun({ ...SETUP, events: [[0, level]] }).readVoltage(1, 'out')).toBeCloseTo(voltage, 3);
+  });
+
+  it('outputs 0 V while it has no power', () => {
+    const run = new PartRun(SETUP);
+    run.setPowered(false);
+    expect(run.readVoltage(1, 'out')).toBe(0);
+    run.setPowered(true);
+    expect(run.readVoltage(2, 'out')).toBeCloseTo(2.5, 3);
+  });
+
+  it('restores its input on step back', () => {
+    new PartRun({ ...SETUP, loop: 'delay(1);', events: [[2, 1]] }).expectReversibleSteps(10);
+  });
+});

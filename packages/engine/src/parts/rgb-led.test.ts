@@ -1,0 +1,25 @@
+import { describe, expect, it } from 'vitest';
+import { matchNumbers, PartRun } from './testing/run-part';
+
+const SETUP = {
+  part: 'rgbLed',
+  pins: { red: [9, 220], green: [10, 220], blue: [11, 220], common: 'GND' },
+  setup: 'analogWrite(9, 255); analogWrite(10, 51); analogWrite(11, 0);',
+};
+
+describe('RGB LED', () => {
+  it.each([
+    ['cathode', 'GND', [13.64, 2.73, 0]],
+    ['anode', '5V', [0, 10.91, 13.64]],
+    ['anode', 'GND', [0, 0, 0]],
+  ])('with a common %s on %s carries %j mA', (common, net, currentsMa) => {
+    expect(
+      new PartRun({ ...SETUP, part: ['rgbLed', { common }], pins: { ...SETUP.pins, common: net } }).readState(50)
+        .currentsMa,
+    ).toEqual(matchNumbers(currentsMa));
+  });
+
+  it('restores its colour on step back', () => {
+    new PartRun({ ...SETUP, loop: 'delay(1);' }).expectReversibleSteps(10);
+  });
+});
