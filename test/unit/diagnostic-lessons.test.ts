@@ -2,8 +2,8 @@ import { loadContent } from '@blinkbench/cli/content';
 import { ENGINE_MESSAGES } from '@blinkbench/engine/messages';
 import { expect, it } from 'vitest';
 
-/** No course uses interrupts. */
-const INTERRUPT_CODES = ['missing-volatile', 'wait-in-interrupt'];
+/** No course uses interrupts or registers. */
+const INTERRUPT_CODES = ['missing-volatile', 'wait-in-interrupt', 'chip-setup'];
 
 const { courses } = loadContent(['content']).en;
 

@@ -61,7 +61,8 @@ function summarizePins({ pinLevels, pinWaveforms }: Trace): PinSummary {
     if (finalWaveform?.kind === 'tone') summary.finalToneHz[pinName] = Math.round(finalWaveform.frequencyHz);
     if (!changes.some(([, waveform]) => waveform?.kind === 'pwm')) continue;
     const finalLevel = pinLevels.get(pinName)?.at(-1)?.[1] ?? 0;
-    summary.finalPwmDuty[pinName] = finalWaveform?.kind === 'pwm' ? finalWaveform.duty : finalLevel * MAX_PWM_DUTY;
+    summary.finalPwmDuty[pinName] =
+      finalWaveform?.kind === 'pwm' ? Math.round(finalWaveform.duty) : finalLevel * MAX_PWM_DUTY;
   }
   return summary;
 }

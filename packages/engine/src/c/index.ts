@@ -1,7 +1,7 @@
 export * from './byte-string';
 export { decodeLine, type FileLine, getFileIndex, getFirstLine, normalizeTypography, type SourceFile } from './syntax';
 export { type CompileOptions, compileProgram, compileProgramInSteps, type CompileResult } from './compile';
-export { Machine, type MachineSnapshot, type RunStatus } from './machine/machine';
+export { type InterruptHandler, Machine, type MachineSnapshot, type RunStatus } from './machine/machine';
 export { CYCLES_PER_US } from './machine/opcodes';
 export type { Program } from './machine/program';
 export type * from './native-library';

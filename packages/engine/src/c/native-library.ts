@@ -28,6 +28,8 @@ export interface Library<Context> {
   classes?: readonly NativeClass<Context>[];
   objects?: readonly NativeObject[];
   registers?: readonly NativeRegister<Context>[];
+  /** By vector number. */
+  interruptVectors?: readonly InterruptVector[];
   loopHooks?: readonly LoopHook<Context>[];
 }
 
@@ -78,8 +80,21 @@ export interface NativeObject {
 export interface NativeRegister<Context> {
   name: string;
   type: string;
+  /** Below the address of any variable. Without it, no pointer can lead to the register. */
+  address?: number;
+  /** A written 1 toggles or clears a bit, so `name |= bit` writes only that bit, as the `sbi` instruction does. */
+  hasStrobeBits?: boolean;
   read: NativeHandler<Context>;
   write: NativeHandler<Context>;
+}
+
+export interface InterruptVector {
+  /** The function of this name is the handler. One in a library's source counts if the program uses that library. */
+  name: string;
+  /** The library names whose use rules out a handler of the program's own. */
+  ownerNames: readonly string[];
+  /** The `main` that calls `setup` and `loop` uses the first of `ownerNames`. */
+  isOwnedByCoreMain: boolean;
 }
 
 /** After each `loop()` pass, calls the sketch's `functionName`, if it has one and the idempotent `isDue` is true. */

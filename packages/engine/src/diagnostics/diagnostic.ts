@@ -29,6 +29,7 @@ export type DiagnosticCode =
   | 'uninitialized-variable'
   | 'missing-volatile'
   | 'wait-in-interrupt'
+  | 'chip-setup'
   | 'serial-line-ending'
   | 'board-difference'
   | 'value-out-of-range';

@@ -5,6 +5,7 @@ import { startProgram, writeBlocks, writeSketch } from './testing/run-sketch';
 const DURATION_MS = 400;
 const EVENTS = [70.3, 150, 233.33, 300.01].map((atMs, index) => ({ atMs, pin: '2', voltage: (index % 2) * 5 }));
 const SETUP = 'pinMode(2, INPUT_PULLUP); pinMode(13, OUTPUT);';
+const START_TIMER = 'TCCR1A = 0; TCCR1B = _BV(WGM12) | _BV(CS12); OCR1A = 5600; TIFR1 = 0xff;';
 
 const PROGRAMS = {
   'wait until blocks': writeBlocks(
@@ -24,6 +25,15 @@ const PROGRAMS = {
     `${SETUP} attachInterrupt(0, toggleLed, CHANGE);`,
     'digitalWrite(13, isOn); delay(3);',
     'volatile bool isOn; void toggleLed() { isOn = !isOn; }',
+  ),
+  'a timer interrupt': writeSketch(
+    `${SETUP} ${START_TIMER} TIMSK1 = _BV(OCIE1A);`,
+    'digitalWrite(13, isOn);',
+    'volatile bool isOn; ISR(TIMER1_COMPA_vect) { isOn = !isOn; }',
+  ),
+  'a poll of a timer flag': writeSketch(
+    `${SETUP} ${START_TIMER}`,
+    'loop_until_bit_is_set(TIFR1, OCF1A); TIFR1 = _BV(OCF1A); PINB = _BV(PB5);',
   ),
 };
 

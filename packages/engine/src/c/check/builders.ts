@@ -137,7 +137,11 @@ export function createAddress(context: CheckContext, operand: Expression, positi
   if (operand.kind === 'assignment' || operand.kind === 'modification') {
     return createSequence([operand], createAddress(context, operand.target, position));
   }
-  if (operand.kind === 'nativeRegister') throwCompileError(position, 'unsupportedRegisterAddress');
+  if (operand.kind === 'nativeRegister') {
+    if (operand.address === null) throwCompileError(position, 'unsupportedErrnoAddress');
+    context.hasRegisterPointers = true;
+    return { kind: 'constant', type, value: operand.address };
+  }
   if (operand.kind === 'member' && operand.bits) throwCompileError(position, 'bitFieldAddress');
   if (operand.kind === 'variable' || operand.kind === 'temporary') operand.variable.isAddressTaken = true;
   return { kind: 'address', type, operand };

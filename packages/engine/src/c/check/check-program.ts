@@ -27,6 +27,7 @@ import type { CheckContext } from './context';
 import { convertImplicitly, decayValue } from './conversions/conversions';
 import { checkDeclaration } from './declarations/declarations';
 import { checkGeneratedPrototypes } from './declarations/generated-prototypes';
+import { linkInterruptHandlers } from './declarations/interrupt-handlers';
 import { checkFullExpression } from './expressions/expressions';
 import { createStringLiteral } from './expressions/literals';
 import { appendToGroup } from './names/library-index';
@@ -97,15 +98,20 @@ function* checkUnit(
 
 function completeProgram(context: CheckContext): CheckResult {
   const { profile } = context;
-  warnAboutMissingVolatile(context);
   // As on the board, a sketch's own `main` replaces the one that calls `setup` and `loop`.
-  const exitCode =
-    profile.name === 'hosted' || findDefinitions(context, 'main').length > 0 ? buildMainCall(context) : null;
+  const hasOwnMain = profile.name === 'hosted' || findDefinitions(context, 'main').length > 0;
+  const interruptHandlers = linkInterruptHandlers(context, hasOwnMain);
+  warnAboutMissingVolatile(context);
+  const exitCode = hasOwnMain ? buildMainCall(context) : null;
   const startup = context.dynamicInitializers.concat(exitCode ? [] : buildSketchDriver(context));
   const { constantInitializers, warnings } = context;
   const globals = context.globals.filter(({ alias }) => !alias);
   const literals = Array.from(context.literals.values());
-  return { program: { literals, globals, constantInitializers, startup, exitCode }, warnings };
+  const addressableRegisters = context.hasRegisterPointers ? context.libraryIndex.registers : [];
+  return {
+    program: { literals, globals, constantInitializers, startup, exitCode, interruptHandlers, addressableRegisters },
+    warnings,
+  };
 }
 
 function listGlobalFunctions({ definedFunctions }: CheckContext): FunctionSymbol[] {

@@ -102,6 +102,8 @@ export interface CheckContext {
   /** The functions whose bodies have been checked. */
   definedFunctions: FunctionSymbol[];
   interruptHandlers: Set<Callable>;
+  /** The program takes a register's address, or casts a number that may be one to a pointer. */
+  hasRegisterPointers: boolean;
   /** The division from which each integer expression was computed. */
   integerDivisions: Map<Argument, IntegerDivision>;
   warnings: Diagnostic[];
@@ -146,6 +148,7 @@ export function createCheckContext(
     dynamicInitializers: [],
     definedFunctions: [],
     interruptHandlers: new Set(),
+    hasRegisterPointers: false,
     integerDivisions: new Map(),
     warnings: [],
     destructibleTemporaryCount: 0,

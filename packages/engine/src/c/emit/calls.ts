@@ -6,7 +6,7 @@ import { type CType, getScalarKind, isWideType, VOID_TYPE } from '../types';
 import { type FunctionBuilder, PROVISIONAL_WINDOW_START } from './function-builder';
 import { emitStableValue, emitValue } from './values';
 
-interface TypedRegister {
+export interface TypedRegister {
   register: number;
   type: CType;
   isConstant?: boolean;

@@ -4,6 +4,7 @@ import {
   type Expression,
   hasSideEffects,
   type Modification,
+  removeConversions,
   type Repetition,
 } from '../ir';
 import { MemoryAccess, Opcode } from '../machine/opcodes';
@@ -18,6 +19,7 @@ import {
   emitLoad,
   emitLocation,
   emitMemoryLocation,
+  emitScalarLocation,
   emitStore,
   type Location,
   type MemoryLocation,
@@ -73,12 +75,20 @@ export function emitAssignment(builder: FunctionBuilder, { target, value }: Assi
   const ownRegister = variableLocation?.kind === 'register' ? variableLocation.register : undefined;
   const isOnlyStored = !isResultUsed && MEMORY_TARGET_KINDS.includes(target.kind) && !hasSideEffects(target);
   const register = isOnlyStored ? emitLowBits(builder, value) : emitValue(builder, value, ownRegister);
-  return emitStoredValue(builder, target, variableLocation ?? emitLocation(builder, target), register, isResultUsed);
+  return emitStoredValue(
+    builder,
+    target,
+    variableLocation ?? emitScalarLocation(builder, target),
+    register,
+    isResultUsed,
+  );
 }
 
 export function emitModification(builder: FunctionBuilder, modification: Modification, isResultUsed: boolean): number {
   const { target, current, value, isPostfix } = modification;
-  const location = emitLocation(builder, target);
+  const location = emitScalarLocation(builder, target);
+  const strobeBit = findStrobeBit(modification);
+  if (strobeBit) return emitStoredValue(builder, target, location, emitValue(builder, strobeBit), isResultUsed);
   if (location.kind === 'memory' && !location.bits && !isResultUsed) {
     const sum = findAccumulation(modification);
     if (sum?.operator === '+' && getByteSize(sum.type) === 2) {
@@ -95,6 +105,14 @@ export function emitModification(builder: FunctionBuilder, modification: Modific
   const oldValue = isPostfix && isResultUsed ? builder.emitCopy(currentRegister, target.type) : null;
   const newValue = emitStoredValue(builder, target, location, emitValue(builder, value, ownRegister), isResultUsed);
   return oldValue ?? newValue;
+}
+
+/** Returns the constant of `REGISTER |= bit`, if the register has strobe bits. */
+function findStrobeBit({ target, value }: Modification): Expression | null {
+  if (target.kind !== 'nativeRegister' || !target.hasStrobeBits) return null;
+  const result = removeConversions(value);
+  if (result.kind !== 'arithmetic' || result.operator !== '|' || result.right.kind !== 'constant') return null;
+  return Number.isInteger(Math.log2(Number(result.right.value))) ? result.right : null;
 }
 
 function emitMemoryAddition(

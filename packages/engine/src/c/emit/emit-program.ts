@@ -23,7 +23,7 @@ export function* emitProgram(
   profile: Profile,
   costModel: CostModel,
 ): Task<Omit<Program<never>, 'files'>> {
-  const program = new ProgramBuilder(profile, costModel);
+  const program = new ProgramBuilder(profile, costModel, checked.addressableRegisters);
   const { assembler, functionEntries } = program;
   for (const literal of checked.literals) program.reserveStatic(literal);
   const literalEndAddress = program.staticEndAddress;
@@ -36,6 +36,9 @@ export function* emitProgram(
   const functions = [
     emitFunction(program, { name: '', line: 0, index: 0, resultType: VOID_TYPE, parameters: [], emitBody }),
   ];
+  const vectorTable = checked.interruptHandlers.map((handler) =>
+    handler ? program.getFunctionPointer(handler.callable, handler.position) : 0,
+  );
   // Emitting a function adds those that it calls to the list.
   while (functions.length <= functionEntries.length) {
     yield;
@@ -70,6 +73,8 @@ export function* emitProgram(
       profile.name === 'sketch' ? 'globalsTooLarge' : 'dataTooLarge',
     ),
     functions,
+    vectorTable,
+    hasOwnMain: checked.exitCode !== null,
     nativeCallSites: program.nativeCallSites,
     globals,
     stepLines: assembler.stepLines,

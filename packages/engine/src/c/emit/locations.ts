@@ -1,13 +1,14 @@
-import type { Element, Expression, NativeRegisterAccess, Temporary, Variable } from '../ir';
+import type { Element, Expression, Temporary, Variable } from '../ir';
 import { type Instruction, MAX_IMMEDIATE } from '../machine/instruction';
 import { MemoryAccess, Opcode } from '../machine/opcodes';
 import type { ScalarKind } from '../machine/scalar-kind';
 import { type BitRange, type CType, getByteSize, getScalarKind } from '../types';
 import { splitOffset } from './arithmetic';
-import { emitNativeCall } from './calls';
+import { emitNativeCall, type TypedRegister } from './calls';
 import { getInstructionCost } from './costs';
 import { emitBinding, emitEffect, emitObjectAssignment } from './effects';
 import type { FunctionBuilder } from './function-builder';
+import { createPointerAccess, type PointerAccess } from './register-pointers';
 import { emitOperand, emitValue } from './values';
 
 /** The bytes at `offset` from the address in the register `base`. */
@@ -20,8 +21,14 @@ export interface MemoryLocation {
   addressInstruction: Instruction | null;
 }
 
+/** A hardware register, or the target of a pointer that may lead to one. */
+interface NativeLocation extends PointerAccess {
+  kind: 'nativeRegister';
+  operands: TypedRegister[];
+}
+
 /** Where an object is. Its bounds have been checked. */
-export type Location = { kind: 'register'; register: number } | MemoryLocation | NativeRegisterAccess;
+export type Location = { kind: 'register'; register: number } | MemoryLocation | NativeLocation;
 
 const LOAD_ACCESSES: Record<ScalarKind, MemoryAccess> = {
   bool: MemoryAccess.LoadUint8,
@@ -77,7 +84,7 @@ export function emitLocation(builder: FunctionBuilder, expression: Expression, i
     case 'variable':
       return emitVariableLocation(builder, expression.variable);
     case 'nativeRegister':
-      return expression;
+      return { ...expression, operands: [] };
     case 'member': {
       const location = emitMemoryLocation(builder, expression.object);
       location.offset += expression.offset;
@@ -108,6 +115,29 @@ export function emitLocation(builder: FunctionBuilder, expression: Expression, i
       if (expression.result) return emitLocation(builder, expression.result);
   }
   throw new TypeError(`An expression of kind ${expression.kind} designates no object`);
+}
+
+/** Returns the pointer through which `expression` may designate a hardware register, or null. */
+export function findRegisterPointer({ program }: FunctionBuilder, expression: Expression): Expression | null {
+  const { type } = expression;
+  if (program.addressableRegisters.length === 0 || type.kind !== 'integer' || getByteSize(type) > 2) return null;
+  if (expression.kind === 'dereference') return expression.pointer;
+  return expression.kind === 'element' && expression.base.type.kind !== 'array' ? expression.base : null;
+}
+
+/** As `emitLocation`, for a scalar that is loaded or stored. */
+export function emitScalarLocation(builder: FunctionBuilder, expression: Expression): Location {
+  const pointer = findRegisterPointer(builder, expression);
+  if (!pointer) return emitLocation(builder, expression);
+  const { type } = expression;
+  const index: Expression = expression.kind === 'element' ? expression.index : { kind: 'constant', type, value: 0 };
+  const name = ('name' in expression && expression.name) || '';
+  const operands = [
+    { register: emitOperand(builder, pointer, index), type: pointer.type },
+    { register: emitValue(builder, index), type: index.type },
+  ];
+  const access = createPointerAccess(builder.program.addressableRegisters, getByteSize(type), name);
+  return { kind: 'nativeRegister', operands, ...access };
 }
 
 export function emitMemoryLocation(
@@ -204,7 +234,7 @@ export function emitLoad(builder: FunctionBuilder, location: Location, type: CTy
   if (location.kind === 'register') return location.register;
   const target = preferredTarget ?? builder.allocateRegister(type);
   if (location.kind === 'nativeRegister') {
-    emitNativeCall(builder, location.read, [], { register: target, type });
+    emitNativeCall(builder, location.read, location.operands, { register: target, type });
   } else if (location.bits) {
     const { base, offset, bits } = location;
     const access = bits.isSigned ? MemoryAccess.LoadSignedBits : MemoryAccess.LoadUnsignedBits;
@@ -220,7 +250,7 @@ export function emitStore(builder: FunctionBuilder, location: Location, type: CT
   builder.assignmentCount++;
   if (location.kind === 'register') return builder.emitMove(location.register, value, type);
   if (location.kind === 'nativeRegister') {
-    emitNativeCall(builder, location.write, [{ register: value, type }], null);
+    emitNativeCall(builder, location.write, [{ register: value, type }, ...location.operands], null);
     return;
   }
   const { base, offset, bits } = location;

@@ -3,6 +3,7 @@ import type { Callable, FunctionDefinition, Variable } from '../ir';
 import { FIRST_ADDRESS, getNextObjectOffset } from '../machine/address-space';
 import type { MemoryObject, NativeCallSite, VariableInfo } from '../machine/program';
 import { roundToNumber } from '../machine/wide-integer';
+import type { NativeRegister } from '../native-library';
 import type { SourcePosition } from '../syntax';
 import { type CType, getByteSize, isCompositeType, isWideType, type Profile } from '../types';
 import { Assembler, type CostModel } from './assembler';
@@ -49,7 +50,11 @@ export class ProgramBuilder {
   private readonly constantRegisters = new Map<number | string, number>();
   private readonly functionPointers = new Map<FunctionDefinition, number>();
 
-  constructor(profile: Profile, costModel: CostModel) {
+  constructor(
+    profile: Profile,
+    costModel: CostModel,
+    readonly addressableRegisters: readonly NativeRegister<never>[],
+  ) {
     this.profile = profile;
     this.assembler = new Assembler(costModel);
   }

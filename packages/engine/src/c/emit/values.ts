@@ -8,7 +8,7 @@ import { emitCall } from './calls';
 import { emitConversion } from './conversions';
 import { emitAssignment, emitBinding, emitEffect, emitModification, emitTemporaryDestructors } from './effects';
 import type { FunctionBuilder } from './function-builder';
-import { emitAddress, emitLoad, emitLocation, emitMemoryLocation } from './locations';
+import { emitAddress, emitLoad, emitMemoryLocation, emitScalarLocation, findRegisterPointer } from './locations';
 
 /**
  * Returns a register with the value of a scalar expression. It may be a variable's own register. `preferredTarget` is
@@ -24,6 +24,9 @@ export function emitValue(builder: FunctionBuilder, expression: Expression, pref
       return program.getConstantRegister(program.getFunctionPointer(expression.callable, expression.position));
     case 'address': {
       const { operand } = expression;
+      if (operand.kind === 'dereference' && findRegisterPointer(builder, operand)) {
+        return emitValue(builder, operand.pointer);
+      }
       return emitAddress(builder, emitMemoryLocation(builder, operand, operand.type.kind !== 'array'));
     }
     case 'conversion':
@@ -64,7 +67,7 @@ export function emitValue(builder: FunctionBuilder, expression: Expression, pref
       return target;
     }
     default:
-      return emitLoad(builder, emitLocation(builder, expression), type, preferredTarget);
+      return emitLoad(builder, emitScalarLocation(builder, expression), type, preferredTarget);
   }
 }
 

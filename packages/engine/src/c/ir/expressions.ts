@@ -45,6 +45,8 @@ export interface Member extends Node<'member'> {
 }
 
 export interface NativeRegisterAccess extends Node<'nativeRegister'> {
+  address: number | null;
+  hasStrobeBits: boolean;
   read: NativeImplementation;
   write: NativeImplementation;
 }

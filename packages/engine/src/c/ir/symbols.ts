@@ -1,7 +1,7 @@
-import type { NativeFunction } from '../native-library';
+import type { NativeFunction, NativeRegister } from '../native-library';
 import type { SourcePosition } from '../syntax';
 import type { CType } from '../types';
-import type { ConstantValue, Expression } from './expressions';
+import type { ConstantValue, Expression, FunctionAddress } from './expressions';
 import type { Block, Statement } from './statements';
 
 export interface Variable {
@@ -60,4 +60,8 @@ export interface CheckedProgram {
   startup: Statement[];
   /** The call of `main`. */
   exitCode: Expression | null;
+  /** By vector number. */
+  interruptHandlers: (FunctionAddress | null)[];
+  /** The registers that a pointer may lead to. Empty unless the program makes such a pointer. */
+  addressableRegisters: readonly NativeRegister<never>[];
 }

@@ -31,9 +31,10 @@ it('keeps the partial result of an expression while a handler calls the same fun
   );
   while (machine.run(machine.timeUs + 1 / 16) === 'running') {
     if (host.handlerPointer === 0) continue;
-    machine.requestInterrupt(host.handlerPointer);
+    const { finishedHandlerCount } = host;
+    machine.scheduleInterrupt(0);
     do machine.run(machine.timeUs + 1 / 16);
-    while (machine.isInInterrupt);
+    while (host.finishedHandlerCount === finishedHandlerCount);
   }
   expect(getValues()).toEqual([-20]);
 });

@@ -19,11 +19,17 @@ import { listVariables, type VariableView } from './variables';
  */
 export type RunStatus = 'running' | 'waiting' | 'idle' | 'step' | 'breakpoint' | 'finished' | 'failed';
 
+export interface InterruptHandler {
+  functionPointer: number;
+  /** Saving and restoring the registers around the function. */
+  costCycles: number;
+}
+
 export interface MachineListener {
   /** Called each time that the program makes the mistake. */
   onWarning?(warning: Diagnostic): void;
-  /** An interrupt handler has been entered or left. */
-  onHandlerChange?(isActive: boolean): void;
+  /** Gives the handler once the time of `scheduleInterrupt` has come, and is told when it returns. */
+  interruptSource?: { enterHandler(): InterruptHandler; leaveHandler(): void };
   /** The program called a null function pointer. Without this listener, that is a runtime error. */
   onNullCall?(): void;
 }
@@ -40,8 +46,7 @@ interface ControlState {
   /** The state of the native call at the program counter, if that call is suspended. */
   suspendedState: readonly number[] | null;
   continuations: readonly Continuation[];
-  pendingInterrupts: readonly number[];
-  areInterruptsEnabled: boolean;
+  interruptCycle: number;
   exitCode: number | null;
   error: Diagnostic | null;
 }
@@ -61,9 +66,6 @@ export interface MachineSnapshot {
   readonly space: AddressSpaceSnapshot;
 }
 
-/** Saving and restoring the registers around a handler, as the Arduino core's `attachInterrupt` vectors do. */
-const INTERRUPT_COST_CYCLES = 80;
-
 /** Entering a slice takes the host about as long as executing this many cycles. */
 const SLICE_WORK_CYCLES = 200;
 
@@ -77,8 +79,7 @@ export class Machine<Context> {
   private control: ControlState = {
     suspendedState: null,
     continuations: [],
-    pendingInterrupts: [],
-    areInterruptsEnabled: true,
+    interruptCycle: Infinity,
     exitCode: null,
     error: null,
   };
@@ -141,10 +142,6 @@ export class Machine<Context> {
     return this.control.exitCode;
   }
 
-  get isInInterrupt(): boolean {
-    return this.control.continuations.some((continuation) => continuation.isInterrupt);
-  }
-
   /** Runs to the first statement at or after `untilUs`, or exactly to `untilUs` inside a wait. */
   run(untilUs: number): RunStatus {
     return this.advance(untilUs, false);
@@ -172,17 +169,11 @@ export class Machine<Context> {
     processor.setSliceEnd(Math.min(processor.sliceEndCycle, processor.runEndCycle));
   }
 
-  /** Queues a handler, once. It runs when interrupts are enabled and no other handler is active. */
-  requestInterrupt(functionPointer: number): void {
-    const { control } = this;
-    if (control.pendingInterrupts.includes(functionPointer)) return;
-    control.pendingInterrupts = [...control.pendingInterrupts, functionPointer];
-    this.processor.setSliceEnd(0);
-  }
-
-  setInterruptsEnabled(isEnabled: boolean): void {
-    this.control.areInterruptsEnabled = isEnabled;
-    if (this.control.pendingInterrupts.length > 0) this.processor.setSliceEnd(0);
+  /** Interrupts the program, or a handler, at the first statement at or after `dueUs`. Infinity withdraws the request. */
+  scheduleInterrupt(dueUs: number): void {
+    const { processor, control } = this;
+    control.interruptCycle = convertToCycles(dueUs);
+    if (control.interruptCycle < processor.sliceEndCycle) processor.setSliceEnd(control.interruptCycle);
   }
 
   setBreakpoints(lines: Iterable<number>): void {
@@ -266,6 +257,11 @@ export class Machine<Context> {
     if (this.isInterruptDue()) this.enterInterrupt();
     processor.workEndCycle -= SLICE_WORK_CYCLES;
     processor.startSlice();
+    if (control.interruptCycle < processor.sliceEndCycle) {
+      processor.setSliceEnd(
+        Math.min(processor.sliceEndCycle, Math.max(control.interruptCycle, processor.getCycle() + 1)),
+      );
+    }
     if (control.suspendedState && !this.resumeNativeCall(control.suspendedState)) return this.handleSuspension();
 
     switch (dispatchInstructions(processor, this.invoker, this.idleDetector, control.continuations.length > 0)) {
@@ -317,7 +313,7 @@ export class Machine<Context> {
   private waitUntil(wakeCycle: number): boolean {
     if (this.isInterruptDue()) return true;
     const { processor } = this;
-    const reachedCycle = Math.min(wakeCycle, processor.runEndCycle);
+    const reachedCycle = Math.min(wakeCycle, processor.runEndCycle, this.control.interruptCycle);
     if (reachedCycle === Infinity) return false;
     processor.skipTo(reachedCycle);
     return processor.getCycle() < processor.runEndCycle;
@@ -325,17 +321,16 @@ export class Machine<Context> {
 
   private isInterruptDue(): boolean {
     const { control, processor } = this;
-    if (control.pendingInterrupts.length === 0 || !control.areInterruptsEnabled) return false;
     // At the trampoline, its registers hold a call that has not been made yet.
-    return !this.isInInterrupt && processor.instruction !== processor.program.trampoline;
+    return control.interruptCycle <= processor.getCycle() && processor.instruction !== processor.program.trampoline;
   }
 
   private enterInterrupt(): void {
-    const [functionPointer, ...remaining] = this.control.pendingInterrupts;
-    this.control.pendingInterrupts = remaining;
-    this.listener.onHandlerChange?.(true);
-    this.processor.advanceTo(this.processor.getCycle() + INTERRUPT_COST_CYCLES);
-    this.enterFunction(functionPointer, [], true);
+    this.control.interruptCycle = Infinity;
+    const handler = this.listener.interruptSource?.enterHandler();
+    if (!handler) throw new TypeError('scheduleInterrupt requires listener.interruptSource');
+    this.processor.advanceTo(this.processor.getCycle() + handler.costCycles);
+    this.enterFunction(handler.functionPointer, [], true);
   }
 
   private enterFunction(functionPointer: number, argumentValues: readonly number[], isInterrupt: boolean): void {
@@ -358,7 +353,7 @@ export class Machine<Context> {
     control.continuations = control.continuations.slice(0, -1);
     control.suspendedState = suspendedState;
     processor.instruction = instruction;
-    if (isInterrupt) this.listener.onHandlerChange?.(false);
+    if (isInterrupt) this.listener.interruptSource?.leaveHandler();
     if (isInterrupt || !suspendedState) return null;
     // The callback's result is used at once, before an interrupt can overwrite it.
     this.invoker.callbackResult = processor.registers[processor.program.trampoline.a].value;

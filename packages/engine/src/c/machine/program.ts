@@ -77,6 +77,9 @@ export interface Program<Context> {
   globalByteCount: number;
   /** A function pointer is an index in this list, plus 1. */
   functions: FunctionInfo[];
+  /** By interrupt vector, the function pointer of its handler, or 0. */
+  vectorTable: readonly number[];
+  hasOwnMain: boolean;
   nativeCallSites: NativeCallSite<Context>[];
   globals: VariableInfo[];
   /** The lines at which a step or a breakpoint can stop. */

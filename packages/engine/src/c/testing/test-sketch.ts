@@ -6,6 +6,7 @@ export interface TestHost {
   output: [timeUs: number, value: number][];
   pollCount: number;
   handlerPointer: number;
+  finishedHandlerCount: number;
 }
 
 const TEST_LIBRARY: Library<TestHost> = {
@@ -77,6 +78,15 @@ export function compileSketch(
 export function startSketch(...args: Parameters<typeof compileSketch>) {
   const { program, diagnostics } = compileSketch(...args);
   if (!program) throw new Error(`The sketch does not compile: ${JSON.stringify(diagnostics)}`);
-  const host: TestHost = { input: 0, output: [], pollCount: 0, handlerPointer: 0 };
-  return { program, host, machine: new Machine(program, host), getValues: () => host.output.map(([, value]) => value) };
+  const host: TestHost = { input: 0, output: [], pollCount: 0, handlerPointer: 0, finishedHandlerCount: 0 };
+  const interruptSource = {
+    enterHandler: () => ({ functionPointer: host.handlerPointer, costCycles: 80 }),
+    leaveHandler: () => host.finishedHandlerCount++,
+  };
+  return {
+    program,
+    host,
+    machine: new Machine(program, host, { interruptSource }),
+    getValues: () => host.output.map(([, value]) => value),
+  };
 }

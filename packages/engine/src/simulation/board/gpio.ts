@@ -4,7 +4,7 @@ import { getFirstPin, hasPin, PIN_COUNT, SERIAL_RECEIVE_PIN, SERIAL_TRANSMIT_PIN
 import type { RunContext } from '../core/run-context';
 import type { StateStore } from '../core/state-store';
 import type { PinLevel, PinMode, PinWaveform } from '../frame';
-import { getDutyCycle } from './waveform';
+import { getDutyCycle, isSameWaveform } from './waveform';
 
 interface GpioRegisters {
   /** A set bit marks an output. */
@@ -13,6 +13,8 @@ interface GpioRegisters {
   portBits: PinMask;
   /** By pin, the timer output that replaces the port bit of an output. */
   waveforms: readonly (PinWaveform | null)[];
+  /** The pins to which a timer's compare output is connected. */
+  comparePins: PinMask;
 }
 
 /** The data direction and port registers of the 20 I/O pins, and the units that override them. */
@@ -35,7 +37,13 @@ export class Gpio {
       directionBits: 0,
       portBits: 0,
       waveforms: new Array<PinWaveform | null>(PIN_COUNT).fill(null),
-      isUartEnabled: false,
+      /** By pin, the waveform that a library's handler makes with the port bit. A compare output overrides it. */
+      portWaveforms: new Array<PinWaveform | null>(PIN_COUNT).fill(null),
+      comparePins: 0,
+      /** The `comparePins` that have no waveform, and their levels. */
+      steadyComparePins: 0,
+      compareLevels: 0,
+      uartPins: 0,
     });
   }
 
@@ -75,13 +83,32 @@ export class Gpio {
   }
 
   setWaveform(pin: number, waveform: PinWaveform | null): void {
-    this.state.waveforms[pin] = waveform;
+    const { state } = this;
+    state.portWaveforms[pin] = waveform;
+    if (hasPin(state.comparePins, pin)) return;
+    state.waveforms[pin] = waveform;
     this.drivePin(pin);
   }
 
-  /** While the UART is enabled it owns pins 0 and 1, whatever their registers say. */
-  setUartEnabled(isEnabled: boolean): void {
-    this.state.isUartEnabled = isEnabled;
+  /** Null gives the pin back to its port bit. */
+  setCompareOutput(pin: number, output: PinWaveform | PinLevel | null): void {
+    const { state } = this;
+    const bit = 1 << pin;
+    const isSteady = typeof output === 'number';
+    const isConnected = (state.comparePins & bit) !== 0;
+    if (output === null ? !isConnected : isConnected && !isSteady && isSameWaveform(output, state.waveforms[pin])) {
+      return;
+    }
+    state.comparePins = output === null ? state.comparePins & ~bit : state.comparePins | bit;
+    state.steadyComparePins = isSteady ? state.steadyComparePins | bit : state.steadyComparePins & ~bit;
+    state.compareLevels = output === 1 ? state.compareLevels | bit : state.compareLevels & ~bit;
+    state.waveforms[pin] = isSteady ? null : (output ?? state.portWaveforms[pin]);
+    this.drivePin(pin);
+  }
+
+  /** An enabled receiver owns pin 0 and an enabled transmitter pin 1, whatever their registers say. */
+  setUartPins(pins: PinMask): void {
+    this.state.uartPins = pins;
     this.drivePin(SERIAL_RECEIVE_PIN);
     this.drivePin(SERIAL_TRANSMIT_PIN);
   }
@@ -105,14 +132,15 @@ export class Gpio {
     const { state, context } = this;
     const { electrical, observer } = context;
     const isOutput = (state.directionBits >> pin) & 1;
-    const level = (state.portBits >> pin) & 1 ? 1 : 0;
+    const levels = (state.steadyComparePins >> pin) & 1 ? state.compareLevels : state.portBits;
+    const level = (levels >> pin) & 1 ? 1 : 0;
     const waveform = isOutput ? state.waveforms[pin] : null;
     if (isOutput && observer.onPinLevel) this.reportLevel(pin, level, context.machine.clock.getTimeUs());
     if (waveform !== this.reported.waveforms[pin]) {
       this.reported.waveforms[pin] = waveform;
       observer.onPinWaveform?.(context.clock.timeMs, IO_PIN_NAMES[pin], waveform);
     }
-    if (pin <= SERIAL_TRANSMIT_PIN && state.isUartEnabled) {
+    if (pin <= SERIAL_TRANSMIT_PIN && hasPin(state.uartPins, pin)) {
       electrical.setPinDrive(pin, pin === SERIAL_TRANSMIT_PIN ? PinDrive.High : PinDrive.PullUp);
     } else if (waveform) {
       electrical.setPinDutyCycle(pin, getDutyCycle(waveform));

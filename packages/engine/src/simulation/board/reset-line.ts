@@ -21,7 +21,7 @@ export class ResetLine {
     const { states, clock, electrical, plan } = context;
     const { solver } = electrical;
     this.pinId = createPinId(plan.boardId, 'RESET');
-    this.state = states.register({ isLow: false, bootTimeUs: 0 });
+    this.state = states.register({ isLow: false });
     this.holdTimer = clock.createTimer(states, onReset);
     this.resetTimer = clock.createTimer(states, () => {
       this.holdTimer.schedule(clock.timeUs + MIN_RESET_DURATION_US);
@@ -34,15 +34,6 @@ export class ResetLine {
 
   get isAsserted(): boolean {
     return this.state.isLow || this.holdTimer.isScheduled();
-  }
-
-  /** When the program last started, which is the zero of `millis()` and `micros()`. */
-  get bootTimeUs(): number {
-    return this.state.bootTimeUs;
-  }
-
-  set bootTimeUs(timeUs: number) {
-    this.state.bootTimeUs = timeUs;
   }
 
   private sampleLine(): void {

@@ -13,10 +13,14 @@ export class UartReceiver {
   readonly activity: { pollCount: number; readByteCount: number };
   private readonly arrivalTimer: Timer;
 
-  constructor(private readonly context: RunContext) {
+  constructor(
+    private readonly context: RunContext,
+    private readonly onByte?: () => void,
+  ) {
     const { states, clock } = context;
     this.state = states.register({
       byteUs: 0,
+      capacity: BUFFER_CAPACITY,
       incomingBytes: '',
       incomingIndex: 0,
       buffer: '',
@@ -44,7 +48,8 @@ export class UartReceiver {
     return this.state.hasReceivedLineEnding;
   }
 
-  open(byteUs: number): void {
+  open(byteUs: number, capacity = BUFFER_CAPACITY): void {
+    this.state.capacity = capacity;
     this.state.byteUs = byteUs;
   }
 
@@ -65,7 +70,7 @@ export class UartReceiver {
 
   /** Stores at once as many of the incoming bytes as the buffer has room for. */
   fillBuffer(): void {
-    while (this.arrivalTimer.isScheduled() && this.availableCount < BUFFER_CAPACITY) {
+    while (this.arrivalTimer.isScheduled() && this.availableCount < this.state.capacity) {
       this.arrivalTimer.cancel();
       this.storeNextByte(this.context.clock.timeUs);
     }
@@ -95,8 +100,9 @@ export class UartReceiver {
   private storeNextByte(dueUs: number): void {
     const { state } = this;
     const character = state.incomingBytes[state.incomingIndex++];
-    if (state.buffer.length < BUFFER_CAPACITY) state.buffer += character;
+    if (state.buffer.length < state.capacity) state.buffer += character;
     else state.hasOverflowed = true;
     if (state.incomingIndex < state.incomingBytes.length) this.arrivalTimer.schedule(dueUs + state.byteUs);
+    this.onByte?.();
   }
 }

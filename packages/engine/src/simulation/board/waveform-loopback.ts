@@ -16,7 +16,7 @@ export class WaveformLoopback {
   private readonly peerPins: readonly (readonly number[])[];
 
   constructor(
-    private readonly context: RunContext,
+    context: RunContext,
     private readonly gpio: Gpio,
   ) {
     const { pinWirings, boardId } = context.plan;
@@ -29,12 +29,11 @@ export class WaveformLoopback {
   }
 
   /** Returns null unless a waveform drives `pin`. */
-  samplePin(pin: number): WaveformSample | null {
+  samplePin(pin: number, timeUs: number): WaveformSample | null {
     const peerPins = this.peerPins[pin];
     for (let index = 0; index < peerPins.length; index++) {
       const waveform = this.gpio.getWaveform(peerPins[index]);
       if (!waveform) continue;
-      const { timeUs } = this.context.machine;
       const periodUs = roundToCycles(US_PER_SECOND / waveform.frequencyHz);
       const periodStartUs = timeUs - (timeUs % periodUs);
       const fallUs = periodStartUs + roundToCycles(getPulseWidthUs(waveform));

@@ -18,3 +18,9 @@ export function getDutyCycle(waveform: PinWaveform): number {
 export function getPulseWidthUs(waveform: PinWaveform): number {
   return (getDutyCycle(waveform) * US_PER_SECOND) / waveform.frequencyHz;
 }
+
+export function isSameWaveform(left: PinWaveform, right: PinWaveform | null): boolean {
+  return (
+    left.kind === right?.kind && left.frequencyHz === right.frequencyHz && getDutyCycle(left) === getDutyCycle(right)
+  );
+}

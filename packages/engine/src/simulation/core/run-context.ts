@@ -10,7 +10,7 @@ import type { RunPlan } from './run-plan';
 import { SerialLog } from './serial-log';
 import { StateStore } from './state-store';
 
-type Processor = Pick<Machine<unknown>, 'clock' | 'timeUs' | 'line' | 'stepLine' | 'shortenRun' | 'requestInterrupt'>;
+type Processor = Pick<Machine<unknown>, 'clock' | 'timeUs' | 'line' | 'stepLine' | 'shortenRun' | 'scheduleInterrupt'>;
 
 /** The services that the board's units and the peripherals share during one run. */
 export interface RunContext {

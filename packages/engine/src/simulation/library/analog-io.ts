@@ -1,6 +1,5 @@
 import type { NativeCall } from '../../c';
 import { PWM_PIN_NUMBERS } from '../../circuit';
-import type { AdcReference } from '../board/adc';
 import type { Board } from '../board/board';
 import { getNoiseVoltage } from '../board/noise';
 import { MAX_PWM_DUTY } from '../board/waveform';
@@ -11,19 +10,20 @@ import { defineCoreLibrary, samplePinVoltage, validatePin } from './arduino-libr
 const ANALOG_PIN_COUNT = PIN_COUNT - FIRST_ANALOG_PIN;
 /** The multiplexer has two more channels than the Uno has pins. */
 export const ADC_CHANNEL_COUNT = 8;
-/** By the value of the REFS bits. */
-const ADC_REFERENCES: readonly AdcReference[] = ['external', 'supply', 'supply', 'internal'];
 
 function readAnalogPin(call: NativeCall, board: Board): number {
   const value = call.getNumber(0);
   const channel = value >= FIRST_ANALOG_PIN ? value - FIRST_ANALOG_PIN : value;
   const pin = FIRST_ANALOG_PIN + (channel % ADC_CHANNEL_COUNT);
-  if (channel < ANALOG_PIN_COUNT) return board.adc.convertVoltage(samplePinVoltage(call, board, pin, 'analog'));
-  reportWarning(board.context, 'value-out-of-range', 'outOfRange.analogPin', { params: { value } });
+  const { adc, context } = board;
+  // The fixed cost of a block includes its conversions.
+  if (!context.plan.generatedSketch) call.chargeTime(adc.getConversionUs());
+  if (channel < ANALOG_PIN_COUNT) return adc.readChannel(channel, samplePinVoltage(call, board, pin, 'analog'));
+  reportWarning(context, 'value-out-of-range', 'outOfRange.analogPin', { params: { value } });
   board.recordPoll();
   call.markChanged();
   const voltage = pin < PIN_COUNT ? samplePinVoltage(call, board, pin) : getNoiseVoltage(pin, call.timeUs);
-  return board.adc.convertVoltage(voltage);
+  return adc.readChannel(channel % ADC_CHANNEL_COUNT, voltage);
 }
 
 function writeAnalogPin(call: NativeCall, board: Board): void {
@@ -48,11 +48,11 @@ export const ANALOG_IO_LIBRARY = defineCoreLibrary({
     'analogInputToDigitalPin(p)': `((p) < ${ANALOG_PIN_COUNT} ? (p) + ${FIRST_ANALOG_PIN} : -1)`,
   },
   functions: [
-    { signature: 'int analogRead(uint8_t pin)', costUs: 106, isIdempotent: true, run: readAnalogPin },
+    { signature: 'int analogRead(uint8_t pin)', costUs: 2, isIdempotent: true, run: readAnalogPin },
     { signature: 'void analogWrite(uint8_t pin, int value)', costUs: 6, isIdempotent: true, run: writeAnalogPin },
     {
       signature: 'void analogReference(uint8_t mode)',
-      run: (call, board) => board.adc.selectReference(ADC_REFERENCES[call.getNumber(0) % ADC_REFERENCES.length]),
+      run: (call, board) => board.adc.selectReference(call.getNumber(0)),
     },
   ],
 });

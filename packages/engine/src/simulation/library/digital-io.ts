@@ -31,7 +31,7 @@ export function readPin(call: NativeCall, board: Board, pin: number): PinLevel {
   if (!validatePin(board, pin)) return 0;
   if (board.pwm.disconnectPin(pin)) call.markChanged();
   const voltage = samplePinVoltage(call, board, pin, 'digital');
-  const sample = board.loopback.samplePin(pin);
+  const sample = board.loopback.samplePin(pin, call.timeUs);
   if (sample) call.markValidUntil(sample.nextEdgeUs);
   return (sample ? sample.isHigh : isHighVoltage(voltage)) ? 1 : 0;
 }

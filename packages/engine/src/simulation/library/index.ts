@@ -1,4 +1,5 @@
 import { AVR_LIBRARIES } from '../../c';
+import { TIMER_ONE_LIBRARY } from '../../libraries/timer-one';
 import { ANALOG_IO_LIBRARY } from './analog-io';
 import type { ArduinoLibrary } from './arduino-library';
 import { BITS_LIBRARY } from './bits';
@@ -7,9 +8,10 @@ import { DIGITAL_IO_LIBRARY } from './digital-io';
 import { ATOMIC_LIBRARY, INTERRUPT_LIBRARY } from './interrupts';
 import { MATH_LIBRARY } from './math';
 import { PIN_NAME_LIBRARY } from './pin-names';
-import { PORT_REGISTER_LIBRARY } from './port-registers';
+import { POWER_LIBRARY, SLEEP_LIBRARY, WATCHDOG_LIBRARY } from './power';
 import { PRINT_LIBRARY } from './print';
 import { PULSE_LIBRARY } from './pulse';
+import { BAUD_RATE_LIBRARY, REGISTER_LIBRARY } from './registers';
 import { SERIAL_LIBRARY } from './serial';
 import { SERVO_LIBRARY } from './servo';
 import { SOFTWARE_SERIAL_LIBRARY } from './software-serial';
@@ -53,7 +55,12 @@ export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
   TONE_LIBRARY,
   INTERRUPT_LIBRARY,
   ATOMIC_LIBRARY,
-  PORT_REGISTER_LIBRARY,
+  REGISTER_LIBRARY,
+  BAUD_RATE_LIBRARY,
+  SLEEP_LIBRARY,
+  POWER_LIBRARY,
+  WATCHDOG_LIBRARY,
+  TIMER_ONE_LIBRARY,
   MATH_LIBRARY,
   BITS_LIBRARY,
   CHARACTER_LIBRARY,

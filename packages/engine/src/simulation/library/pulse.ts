@@ -35,7 +35,7 @@ function measurePulse(call: NativeCall, board: Board, waitingUnitUs: number): nu
   }
   const unitUs = state[PHASE] === PulsePhase.AwaitEnd ? 1 : waitingUnitUs;
   const deadlineUs = state[PHASE_START_US] + state[REMAINING_TIMEOUT] * unitUs;
-  blockUntil(call, Math.min(deadlineUs, board.loopback.samplePin(pin)?.nextEdgeUs ?? Infinity));
+  blockUntil(call, Math.min(deadlineUs, board.loopback.samplePin(pin, timeUs)?.nextEdgeUs ?? Infinity));
   return 0;
 }
 

@@ -1,3 +1,4 @@
+import { MIN_DATA_BIT_COUNT, TWO_STOP_BITS } from '../board/hardware-serial';
 import { blockUntil, defineCoreLibrary } from './arduino-library';
 import { DEFAULT_STREAM_TIMEOUT_MS } from './stream-object';
 
@@ -6,9 +7,6 @@ const HARDWARE_SERIAL_SIZE = 157;
 
 // The bits of UCSR0C, whose values the SERIAL_8N1 family names.
 const PARITY_BITS = { N: 0x00, E: 0x20, O: 0x30 };
-const PARITY_ENABLE_BIT = 0x20;
-const TWO_STOP_BITS = 0x08;
-const MIN_DATA_BIT_COUNT = 5;
 
 const FRAME_FORMAT_MACROS = [5, 6, 7, 8].flatMap((dataBitCount) =>
   Object.entries(PARITY_BITS).flatMap(([parity, parityBits]) => {
@@ -19,11 +17,6 @@ const FRAME_FORMAT_MACROS = [5, 6, 7, 8].flatMap((dataBitCount) =>
     ];
   }),
 );
-
-function getFrameBitCount(format: number): number {
-  const dataBitCount = MIN_DATA_BIT_COUNT + ((format >> 1) & 3);
-  return 1 + dataBitCount + (format & PARITY_ENABLE_BIT ? 1 : 0) + (format & TWO_STOP_BITS ? 2 : 1);
-}
 
 export const SERIAL_LIBRARY = defineCoreLibrary({
   macros: {
@@ -43,7 +36,7 @@ export const SERIAL_LIBRARY = defineCoreLibrary({
         {
           signature: 'void begin(unsigned long baud, uint8_t format = 6)',
           costUs: 3,
-          run: (call, board) => board.hardwareSerial.open(call.getNumber(0), getFrameBitCount(call.getNumber(1))),
+          run: (call, board) => board.hardwareSerial.open(call.getNumber(0), call.getNumber(1)),
         },
         {
           signature: 'void end()',

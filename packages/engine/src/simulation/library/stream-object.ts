@@ -28,7 +28,7 @@ function findReceiver(call: NativeCall, board: Board): UartReceiver | null {
 export function pollReceiver(call: NativeCall, board: Board): UartReceiver | null {
   board.recordPoll();
   if (board.uptime.isMasked()) {
-    board.uptime.recordPoll(call.timeUs);
+    board.uptime.recordPoll();
     call.markValidUntil(call.timeUs + TIMER0_OVERFLOW_US);
   }
   const receiver = findReceiver(call, board);

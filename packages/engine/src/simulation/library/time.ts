@@ -1,7 +1,6 @@
 import type { NativeCall } from '../../c';
 import type { Board } from '../board/board';
 import { CPU_CLOCK_HZ, roundToCycles } from '../board/cpu';
-import type { UptimeClock } from '../board/uptime-clock';
 import { TIMER0_OVERFLOW_US, TIMER0_TICK_US } from '../board/uptime-clock';
 import { US_PER_MS } from '../core/clock';
 import { reportWarning } from '../core/run-context';
@@ -11,34 +10,62 @@ import { type ArduinoLibrary, blockUntil, defineCoreLibrary } from './arduino-li
 const DELAY_COUNTDOWN_US = 4.5;
 /** `delayMicroseconds` counts quarter microseconds in 16 bits. */
 const DELAY_MICROSECONDS_RANGE = 16_384;
+/** Stands for a `delay()` that never ends: it is the longest that the function can wait. */
+const ENDLESS_DELAY_US = 2 ** 32 * US_PER_MS;
+
+function reportStoppedClock({ context, timers }: Board): void {
+  const isInitialized = timers[0].flags.routing.libraryFlags !== 0;
+  reportWarning(context, 'chip-setup', isInitialized ? 'chipSetup.clockStopped' : 'chipSetup.initMissing');
+}
 
 /** Returns the time since the program started in whole `unitUs`, from a clock that ticks every `resolutionUs`. */
 function readUptime(call: NativeCall, board: Board, unitUs: number, resolutionUs: number): number {
   const { uptime } = board;
-  const { lostUs, pendingOverflowUs } = uptime.state;
-  const originUs = board.resetLine.bootTimeUs + lostUs;
-  const uptimeUs = Math.floor((call.timeUs - originUs) / resolutionUs) * resolutionUs;
-  const nextTickUs = originUs + uptimeUs + resolutionUs;
+  const { offsetUs, rate, lostUs, pendingOverflowUs } = uptime.state;
+  const timerUs = offsetUs + rate * call.timeUs;
+  const uptimeUs = Math.floor((timerUs - lostUs) / resolutionUs) * resolutionUs;
+  const unitCount = Math.floor(uptimeUs / unitUs);
+  const nextTickUs = (lostUs + uptimeUs + resolutionUs - offsetUs) / rate;
   board.recordPoll();
-  if (call.timeUs < pendingOverflowUs) {
-    const unitCount = Math.floor(uptimeUs / unitUs);
-    call.markClockReading(originUs + unitCount * unitUs, unitUs, nextTickUs);
+  if (rate === 0) {
+    reportStoppedClock(board);
     return unitCount;
   }
-  uptime.recordPoll(call.timeUs);
+  if (timerUs < pendingOverflowUs) {
+    call.markClockReading((lostUs + unitCount * unitUs - offsetUs) / rate, unitUs / rate, nextTickUs);
+    return unitCount;
+  }
+  uptime.recordPoll();
   call.markValidUntil(nextTickUs);
   // `micros()` allows for the pending overflow, and `millis()` does not.
   const pendingUs = resolutionUs === TIMER0_OVERFLOW_US ? TIMER0_OVERFLOW_US : 0;
-  return Math.floor((uptimeUs - uptime.getStalledUs(call.timeUs) - pendingUs) / unitUs);
+  return Math.floor((uptimeUs - uptime.getStalledUs() - pendingUs) / unitUs);
 }
 
-/** With interrupts masked, `micros()` jumps back at the next lost overflow, which `delay()` takes for a very long time. */
-function getMaskedDelayUs({ timeUs }: NativeCall, uptime: UptimeClock, durationMs: number): number {
-  const countedUs = uptime.state.pendingOverflowUs + uptime.getStalledUs(timeUs) + TIMER0_OVERFLOW_US - timeUs;
-  return Math.min(durationMs * US_PER_MS, countedUs + durationMs * DELAY_COUNTDOWN_US);
+/** At an overflow that is not counted, `micros()` jumps back, which `delay()` takes for a very long time. */
+function getDelayUs(board: Board, durationMs: number): number {
+  const { uptime, timers, context } = board;
+  const { rate, pendingOverflowUs } = uptime.state;
+  const durationUs = (durationMs * US_PER_MS) / rate;
+  if (rate > 0 && pendingOverflowUs === Infinity) return durationUs;
+  const countdownUs = durationMs * DELAY_COUNTDOWN_US;
+  if (rate === 0) {
+    reportStoppedClock(board);
+    return Math.min(ENDLESS_DELAY_US, timers[0].getPeriodUs() + countdownUs);
+  }
+  reportWarning(context, 'wait-in-interrupt', 'waitInInterrupt.delay');
+  const countedUs = pendingOverflowUs + uptime.getStalledUs() + TIMER0_OVERFLOW_US - uptime.getTimerUs();
+  return Math.min(durationUs, countedUs / rate + countdownUs);
 }
 
-function pauseProgram(call: NativeCall, board: Board, durationUs: number, isLongWait: boolean): void {
+/** `handlerUs` is the time that interrupt handlers have taken so far, if they prolong the wait. */
+function pauseProgram(
+  call: NativeCall,
+  board: Board,
+  durationUs: number,
+  isLongWait: boolean,
+  handlerUs: number,
+): void {
   if (!call.isResumed) {
     if (!(durationUs > 0)) return;
     const endUs = call.timeUs + roundToCycles(durationUs);
@@ -47,9 +74,14 @@ function pauseProgram(call: NativeCall, board: Board, durationUs: number, isLong
     if (isLongWait) board.watchdog.recordWait(endUs);
     else board.watchdog.recordPoll();
     if (call.skipUntil(endUs)) return;
-    call.state.push(endUs);
+    call.state.push(endUs - handlerUs);
   }
-  blockUntil(call, call.state[0]);
+  blockUntil(call, call.state[0] + handlerUs);
+}
+
+/** A wait that counts processor cycles, and so stands still during an interrupt. */
+function countCycles(call: NativeCall, board: Board, durationUs: number, isLongWait: boolean): void {
+  pauseProgram(call, board, durationUs, isLongWait, board.interrupts.status.handlerUs);
 }
 
 function delayMilliseconds(call: NativeCall, board: Board): void {
@@ -58,9 +90,7 @@ function delayMilliseconds(call: NativeCall, board: Board): void {
   if (signedMs < 0 && !call.isResumed) {
     reportWarning(board.context, 'value-out-of-range', 'outOfRange.delay', { params: { value: signedMs } });
   }
-  const isMasked = durationMs > 0 && board.uptime.isMasked();
-  if (isMasked) reportWarning(board.context, 'wait-in-interrupt', 'waitInInterrupt.delay');
-  pauseProgram(call, board, isMasked ? getMaskedDelayUs(call, board.uptime, durationMs) : durationMs * US_PER_MS, true);
+  pauseProgram(call, board, call.isResumed || durationMs === 0 ? 0 : getDelayUs(board, durationMs), true, 0);
 }
 
 function delayMicroseconds(call: NativeCall, board: Board): void {
@@ -70,7 +100,7 @@ function delayMicroseconds(call: NativeCall, board: Board): void {
     const params = { value, durationUs };
     reportWarning(board.context, 'value-out-of-range', 'outOfRange.delayMicroseconds', { severity: 'info', params });
   }
-  pauseProgram(call, board, durationUs, false);
+  countCycles(call, board, durationUs, false);
 }
 
 export const TIME_LIBRARY = defineCoreLibrary({
@@ -95,6 +125,7 @@ export const TIME_LIBRARY = defineCoreLibrary({
     },
     { signature: 'void delay(unsigned long ms)', costUs: 6, isIdempotent: true, run: delayMilliseconds },
     { signature: 'void delayMicroseconds(unsigned int us)', isIdempotent: true, run: delayMicroseconds },
+    { signature: 'void init()', costUs: 4, run: (_call, board) => board.initializeCore() },
     { signature: 'void yield()', isIdempotent: true, run: (_call, board) => board.watchdog.recordPoll() },
   ],
 });
@@ -105,11 +136,11 @@ export const BUSY_WAIT_LIBRARY: ArduinoLibrary = {
   functions: [
     {
       signature: 'void _delay_ms(double ms)',
-      run: (call, board) => pauseProgram(call, board, call.getNumber(0) * US_PER_MS, true),
+      run: (call, board) => countCycles(call, board, call.getNumber(0) * US_PER_MS, true),
     },
     {
       signature: 'void _delay_us(double us)',
-      run: (call, board) => pauseProgram(call, board, call.getNumber(0), false),
+      run: (call, board) => countCycles(call, board, call.getNumber(0), false),
     },
   ],
 };

@@ -1,5 +1,4 @@
 import { findEndlessLoop } from '../../blocks';
-import type { ExternalInterrupt } from '../board/external-interrupt';
 import { US_PER_SECOND } from '../core/clock';
 import type { SourceLocation } from '../core/diagnostic-log';
 import { getSourceLocation, locateLine, reportWarning, type RunContext } from '../core/run-context';
@@ -13,10 +12,7 @@ export class LoopWatchdog {
   private readonly state;
   private readonly isTypedSketch: boolean;
 
-  constructor(
-    private readonly context: RunContext,
-    private readonly interrupts: readonly ExternalInterrupt[],
-  ) {
+  constructor(private readonly context: RunContext) {
     this.state = context.states.register({ pauseEndUs: 0 });
     this.isTypedSketch = context.plan.generatedSketch === null;
   }
@@ -42,8 +38,9 @@ export class LoopWatchdog {
   checkDeadline(timeUs: number, isIdle: boolean, scheduler: Pick<Scheduler, 'board' | 'runInIsolation'>): void {
     if (isIdle) this.recordWait(timeUs);
     if (timeUs < this.deadlineUs) return;
-    const hasInterrupt = this.interrupts.some((interrupt) => interrupt.isAttached);
-    if (hasInterrupt || (this.isTypedSketch && scheduler.runInIsolation(() => probeIdleLoop(scheduler.board)))) {
+    const { interrupts, power, watchdogTimer } = scheduler.board;
+    const awaitsHardware = interrupts.status.enabledVectors !== 0 || power.isSleeping || watchdogTimer.isRunning;
+    if (awaitsHardware || (this.isTypedSketch && scheduler.runInIsolation(() => probeIdleLoop(scheduler.board)))) {
       this.recordWait(timeUs);
       return;
     }

@@ -84,8 +84,9 @@ export function buildCall(
   const converted = convertArguments(context, type, args.concat(defaults), position);
   const values = symbol.native ? converted : packVariadicArguments(context, type, converted, position);
 
-  const handler = symbol.native && name === 'attachInterrupt' ? removeConversions(values[1]) : null;
-  if (handler?.kind === 'functionAddress') context.interruptHandlers.add(handler.callable);
+  for (const handler of name === 'attachInterrupt' ? values.map(removeConversions) : []) {
+    if (handler.kind === 'functionAddress') context.interruptHandlers.add(handler.callable);
+  }
   return buildResult(context, type.returnType, `${name}()`, position, (resultAddress) => {
     const createCall = (callee: Callable | Expression, receiver: Expression | null): Expression => {
       const thisAddress = receiver && createAddress(context, receiver);

@@ -130,6 +130,9 @@ function checkCast(context: CheckContext, node: ast.CastExpression): Expression 
     node.operand.kind === 'string'
       ? createStringLiteral(context, node.operand.bytes, node, true)
       : checkExpression(context, node.operand);
+  if (node.type.kind === 'pointer' && operand.type.kind === 'integer') {
+    context.hasRegisterPointers ||= operand.kind === 'constant' ? operand.value !== 0 : node.type.target.isVolatile;
+  }
   return convertExplicitly(context, operand, resolveType(context, node.type), node);
 }
 

@@ -1,4 +1,11 @@
-import type { Library, NativeClass, NativeFunction, NativeObject, NativeRegister } from '../../native-library';
+import type {
+  InterruptVector,
+  Library,
+  NativeClass,
+  NativeFunction,
+  NativeObject,
+  NativeRegister,
+} from '../../native-library';
 import {
   type Declaration,
   type Dialect,
@@ -52,6 +59,8 @@ export function getLibraryIndex(libraries: readonly AnyLibrary[], profile: Profi
 /** The names of a set of libraries, and their parsed declarations, shared by all compilations. */
 export class LibraryIndex {
   readonly entries = new Map<string, LibraryEntry[]>();
+  readonly interruptVectors: readonly InterruptVector[];
+  readonly registers: readonly NativeRegister<never>[];
   readonly environments: UnitEnvironments;
   private readonly libraries: readonly AnyLibrary[];
   private readonly librariesByHeader = new Map<string, AnyLibrary[]>();
@@ -66,6 +75,8 @@ export class LibraryIndex {
   constructor(libraries: readonly AnyLibrary[], profile: Profile) {
     this.libraries = [{ headers: [], isImplicit: true, typedefs: { size_t: profile.sizeTypeName } }, ...libraries];
     for (const library of this.libraries) this.addLibrary(library);
+    this.interruptVectors = libraries.flatMap((library) => library.interruptVectors ?? []);
+    this.registers = libraries.flatMap((library) => library.registers ?? []);
     this.allTypeNames = Array.from(this.headerSymbols.values()).flatMap((symbols) => symbols.typeNames);
     this.signatureEnvironment = {
       dialect: 'c++',

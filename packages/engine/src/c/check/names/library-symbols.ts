@@ -99,8 +99,12 @@ function createLibrarySymbol(
     }
     case 'register': {
       const read = { run: entry.read, isIdempotent: true, costUs: REGISTER_ACCESS_COST_US };
+      const { address = null, hasStrobeBits = false } = entry;
       const type = parseType(context, entry.type);
-      return { kind: 'value', value: { kind: 'nativeRegister', type, read, write: { ...read, run: entry.write } } };
+      return {
+        kind: 'value',
+        value: { kind: 'nativeRegister', type, address, hasStrobeBits, read, write: { ...read, run: entry.write } },
+      };
     }
   }
 }

@@ -65,7 +65,6 @@ function isAtStatement(parser: Parser, declarations: readonly Declaration[]): bo
   if (parser.typeNames.isType(token.text)) return next.text === '.';
   if (next.text === '=') return declarations.some((item) => item.kind === 'variable' && item.name === token.text);
   if (next.text !== '(') return next.kind === 'punctuator' && !['*', '&', '::', '<', ';'].includes(next.text);
-  if (token.text === 'ISR') throw new ParseError('unsupported.interruptVectors', token);
   return peekAfterBrackets(parser, 1).text !== '{';
 }
 
