@@ -71,9 +71,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   useEffect(() => {
-    if (initialContent === findPartExample(params.example)) {
-      workbenchRef.current?.replay({ events: [], durationMs: Infinity });
-    }
+    if (initialContent === findPartExample(params.example)) workbenchRef.current?.run();
   }, [initialContent, params.example]);
   useFocusEffect(() => () => void flushDraft(session, t));
 

@@ -68,6 +68,7 @@ export function Workbench({
 
   useWorkbenchShortcuts(workbench, onSave);
   useImperativeHandle(ref, () => ({
+    run: workbench.run,
     replay: workbench.replay,
     clearSelection: workbench.clearSelection,
     editCircuit: workbench.editCircuit,

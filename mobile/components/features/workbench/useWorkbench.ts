@@ -24,6 +24,7 @@ export type ProgramTab = 'blocks' | 'code';
 type SourcePosition = Pick<Diagnostic, 'line' | 'column'>;
 
 export interface WorkbenchHandle {
+  run: () => void;
   /** Runs the current circuit with scripted inputs. */
   replay: (script: ReplayScript) => void;
   /** Closes the panel of the selected part or wire, which uncovers the goal panel. */
@@ -86,7 +87,6 @@ export interface WorkbenchState extends WorkbenchHandle {
   setProgramTab: (tab: ProgramTab) => void;
   setCaretTarget: (position: SourcePosition | null) => void;
   setPaletteOpen: (editor: WorkbenchView, isOpen: boolean) => void;
-  run: () => void;
   step: () => void;
 }
 

@@ -34,9 +34,12 @@ export class LiveRun {
   private nextReadoutMs = 0;
   private isOutputNext = false;
 
-  constructor(startSimulation: (options: SimulationOptions) => Simulation, { events, durationMs }: ReplayScript) {
+  constructor(
+    startSimulation: (options: SimulationOptions) => Simulation,
+    { events, durationMs, localTimeMs }: ReplayScript & Pick<SimulationOptions, 'localTimeMs'>,
+  ) {
     const observer = { onPinVoltage: this.pinHistory.recordVoltage };
-    this.simulation = startSimulation({ events, isReversible: true, observer });
+    this.simulation = startSimulation({ events, localTimeMs, isReversible: true, observer });
     this.presses = new ButtonPresses(this.simulation);
     this.endMs = durationMs;
   }

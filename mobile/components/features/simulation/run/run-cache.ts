@@ -29,6 +29,12 @@ interface SharedCompilation {
   step?: IteratorResult<void, ProgramCompilation>;
 }
 
+/** Returns the device's wall-clock time, encoded as if its time zone were UTC. */
+function getLocalTimeMs(): number {
+  const now = new Date();
+  return now.getTime() - now.getTimezoneOffset() * 60_000;
+}
+
 /** Keeps the latest compilation and circuit check, so that Run need not wait for either. */
 export class RunCache {
   /** The positions of sliders, knobs and switches, which carry over to the next run. */
@@ -67,7 +73,7 @@ export class RunCache {
     const events = this.savedInputs.map((change) => ({ ...change, atMs: 0 }));
     return {
       diagnostics: prepared.diagnostics,
-      run: new LiveRun(prepared.start, script ?? { events, durationMs: Infinity }),
+      run: new LiveRun(prepared.start, script ?? { events, durationMs: Infinity, localTimeMs: getLocalTimeMs() }),
     };
   }
 
