@@ -5,7 +5,7 @@ export { listPartBands } from './drawings/part-drawings';
 export { FocusGroup } from './focus/FocusGroup';
 export { isFocusInGroup } from './focus/group-keys';
 export { InputField } from './inputs/InputField';
-export { listOperableInputs } from './inputs/part-inputs';
+export { isOperatedByTap, listOperableInputs } from './inputs/part-inputs';
 export { hasCloseUp, PartCloseUp } from './inputs/PartCloseUp';
 export { MeasuredView } from './MeasuredView';
 export { PartIcon } from './PartIcon';

@@ -1,7 +1,7 @@
 import { findComponent, type Schematic } from '@blinkbench/engine/circuit';
 import { isBoardType, listTargetIds, type CanvasTarget } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
-import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { isOperatedByTap, type CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
@@ -73,9 +73,9 @@ export function useProbe(controller: SimulationController, schematic: Schematic)
       : undefined,
     setTarget: useLatestCallback((tappedTarget: CanvasTarget | null) => {
       const component = tappedTarget?.kind === 'component' && findComponent(schematic, tappedTarget.componentId);
-      // Operating a button must not cover what it controls, nor move the probe that watches its effect.
-      const isButtonPress = component && component.type === 'pushButton';
-      if (isButtonPress && (target || controller.store.getState().status === 'running')) return;
+      // Operating a control must not cover what it controls, nor move the probe that watches its effect.
+      const isOperated = component && isOperatedByTap(component);
+      if (isOperated && (target || controller.store.getState().status === 'running')) return;
       setTarget(component && isBoardType(component.type) ? null : tappedTarget);
     }),
   };

@@ -1,5 +1,6 @@
 export { ClockStatus, StatusLine } from './pane/StatusLine';
 export { LastOutputSwitch } from './serial/LastOutputSwitch';
+export { hasLinkableModule } from './inputs/module-channel';
 export { ModuleController } from './inputs/ModuleController';
 export { ProblemPanel } from './problems/ProblemPanel';
 export { hasSound } from './run/part-sounds';

@@ -1,18 +1,12 @@
 import type { PinRole, PinSlotDefinition } from '@blinkbench/engine/blocks';
-import { IO_PIN_NAMES, PWM_PIN_NUMBERS, type BoardPinWiring, type PinConnection } from '@blinkbench/engine/circuit';
+import {
+  getPartDefinition,
+  IO_PIN_NAMES,
+  PWM_PIN_NUMBERS,
+  type BoardPinWiring,
+} from '@blinkbench/engine/circuit';
 
-/** The parts that each role works with, best first, as `partType` or `partType:pinName`. */
-const PARTS_BY_ROLE: Record<PinRole, string[]> = {
-  digitalOutput: ['led', 'buzzer'],
-  pwmOutput: ['led', 'buzzer'],
-  tone: ['buzzer'],
-  servo: ['servo:signal'],
-  trigger: ['ultrasonicSensor:trig'],
-  digitalInput: ['pushButton'],
-  analogInput: ['lightSensor:out', 'potentiometer:wiper', 'temperatureSensor:out'],
-  temperature: ['temperatureSensor:out'],
-  echo: ['ultrasonicSensor:echo'],
-};
+import { PIN_PREDICATES_BY_ROLE, type PinPredicate } from './pin-predicates';
 
 const INPUT_ROLES: PinRole[] = ['digitalInput', 'analogInput', 'temperature', 'echo'];
 const OUTPUT_ROLES: PinRole[] = ['digitalOutput', 'servo', 'trigger'];
@@ -32,14 +26,16 @@ export function listSelectablePins(role: PinRole): readonly string[] {
   return isAnalog ? IO_PIN_NAMES.filter((pinName) => pinName.startsWith('A')) : IO_PIN_NAMES;
 }
 
-function matchesPart(connection: PinConnection | undefined, part: string): boolean {
-  return connection?.partType === part || `${connection?.partType}:${connection?.pinName}` === part;
+function matchesPart({ connections }: BoardPinWiring, predicate: PinPredicate): boolean {
+  const connection = connections.at(0);
+  if (!connection || connection.partType === 'uno') return false;
+  return predicate(getPartDefinition(connection.partType), connection.pinName);
 }
 
 /** Returns the pin that a new block starts with: one wired to a fitting part, and of those `recentPinName`. */
 export function suggestPin(slot: PinSlotDefinition, boardPins: BoardPinWiring[], recentPinName?: string): string {
-  const wiredPinNames = PARTS_BY_ROLE[slot.role]
-    .flatMap((part) => boardPins.filter(({ connections }) => matchesPart(connections[0], part)))
+  const wiredPinNames = PIN_PREDICATES_BY_ROLE[slot.role]
+    .flatMap((predicate) => boardPins.filter((pin) => matchesPart(pin, predicate)))
     .map(({ pinName }) => pinName)
     .filter((pinName) => listSelectablePins(slot.role).includes(pinName));
   const bestPinNames =
@@ -51,7 +47,7 @@ export function suggestPin(slot: PinSlotDefinition, boardPins: BoardPinWiring[],
 }
 
 export function hasPartForRole(role: PinRole, boardPins: BoardPinWiring[]): boolean {
-  return boardPins.some(({ connections }) => PARTS_BY_ROLE[role].some((part) => matchesPart(connections[0], part)));
+  return boardPins.some((pin) => PIN_PREDICATES_BY_ROLE[role].some((predicate) => matchesPart(pin, predicate)));
 }
 
 /** Returns why a wired pin is a poor choice for `role`, as a key under `pins`, or null if it is not. */

@@ -11,7 +11,7 @@ import { describe, expect, it } from 'vitest';
 
 import { listBlockSuggestions, suggestBlock } from './block-suggestions';
 import { addStatement, resolveInsertionPoint } from './editor-edits';
-import { findPinMismatch } from './pin-suggestions';
+import { findPinMismatch, hasPartForRole } from './pin-suggestions';
 import { adaptValueToSlot, combineValueWithSlot } from './value-suggestions';
 
 const boardPins = describeBoardPins(
@@ -36,6 +36,28 @@ describe('suggested blocks', () => {
     ['servoWrite', '10'],
   ] as const)('start %s on the wired pin %s', (type, expectedPin) => {
     expect(suggestBlock(type, createContext('loop:')).slots?.pin).toBe(expectedPin);
+  });
+
+  it.each([
+    ['relayModule', 'in', ['digitalOutput']],
+    ['npnTransistor', 'base', ['digitalOutput']],
+    ['stepperMotor', 'in1', ['digitalOutput']],
+    ['led', 'cathode', ['digitalOutput']],
+    ['buzzer', 'positive', ['digitalOutput', 'tone']],
+    ['servo', 'signal', ['servo']],
+    ['ultrasonicSensor', 'trig', ['trigger']],
+    ['ultrasonicSensor', 'echo', ['echo']],
+    ['motionSensor', 'out', ['digitalInput']],
+    ['joystick', 'sw', ['digitalInput']],
+    ['joystick', 'x', ['analogInput']],
+    ['thermistor', '1', ['analogInput']],
+    ['temperatureSensor', 'out', ['analogInput', 'temperature']],
+    ['keypad', 'r1', []],
+    ['bluetoothModule', 'rx', []],
+  ] as const)('take the %s pin %s for the roles %j', (type, pinName, expectedRoles) => {
+    const pins = describeBoardPins(buildSchematic({ p: type }, `uno:A0-p:${pinName}`));
+    const roles = ['digitalOutput', 'tone', 'servo', 'trigger', 'echo', 'digitalInput', 'analogInput', 'temperature'] as const;
+    expect(roles.filter((role) => hasPartForRole(role, pins))).toEqual(expectedRoles);
   });
 
   it('follow a write with the opposite level on the same pin', () => {

@@ -1,5 +1,5 @@
 import type { PinRole, SlotValue } from '@blinkbench/engine/blocks';
-import { describeComponent, findComponent, formatResistance, type BoardPinWiring } from '@blinkbench/engine/circuit';
+import { describeComponent, findComponent, formatResistance, getComponentDefinition, type BoardPinWiring } from '@blinkbench/engine/circuit';
 import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, Icon, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -23,10 +23,10 @@ interface PinPickerProps {
 function WiredPin({ editing, role, value, onSelect, pin }: PinPickerProps & { pin: BoardPinWiring }): ReactElement {
   const { t, language } = useTranslation('blockEditor');
   const { formatMessage } = useFormatters();
-  const [{ componentId, partType, seriesOhms }] = pin.connections;
+  const [{ componentId, seriesOhms }] = pin.connections;
   const component = editing.schematic && findComponent(editing.schematic, componentId);
   const mismatch = findPinMismatch(role, pin);
-  const hasSeriesResistor = component && partType === 'led' && seriesOhms > 0;
+  const hasSeriesResistor = component && seriesOhms > 0 && Object.keys(getComponentDefinition(component).pins).length === 2;
   const titleMessage = hasSeriesResistor ? describeComponent(component) : pin.label;
   const title = titleMessage ? formatMessage(titleMessage) : '';
   const resistorNote = hasSeriesResistor

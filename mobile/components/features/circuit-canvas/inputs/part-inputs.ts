@@ -22,6 +22,11 @@ export function listOperableInputs({ type }: Component): NamedInput[] {
   );
 }
 
+/** Whether a tap on the running part presses a button or flips a switch. */
+export function isOperatedByTap(component: Component): boolean {
+  return listOperableInputs(component).some(({ kind }) => kind === 'button' || kind === 'toggle');
+}
+
 /** Returns the input's default outside a run, and undefined for an input that is an event. */
 export function readInputValue(state: PartState | undefined, input: NamedInput): InputValue | undefined {
   if (!('defaultValue' in input)) return undefined;

@@ -1,4 +1,4 @@
-import { findBoard, getComponentBounds, getPinPosition, type Rect, type Size } from '@blinkbench/engine/circuit';
+import { findBoard, getComponentBounds, getPartDefinition, getPinPosition, type PartType, type Rect, type Size } from '@blinkbench/engine/circuit';
 import {
   containsRect,
   convertToScreenRect,
@@ -83,10 +83,15 @@ export function getHighlightAnchor(layout: RoutedSchematic, highlight: CanvasHig
   );
 }
 
+function hasLiveState(type: PartType): boolean {
+  const { inputs, outputs } = getPartDefinition(type);
+  return Object.keys({ ...inputs, ...outputs }).length > 0;
+}
+
 function listLiveRects({ layout, isLive }: Framing): Rect[] {
   if (!isLive) return [];
   return layout.schematic.components
-    .filter(({ type }) => !isBoardType(type) && type !== 'resistor')
+    .filter(({ type }) => !isBoardType(type) && hasLiveState(type))
     .map((component) => {
       const rect = getOutlineBounds(component);
       const headroom = hasReadout(component.type) ? READOUT_HEIGHT : OUTLINE_MARGIN;

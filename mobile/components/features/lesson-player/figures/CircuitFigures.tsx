@@ -3,6 +3,7 @@ import { getSchematicBounds } from '@blinkbench/engine/circuit';
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { CircuitCanvas, type LiveCircuit } from '@blinkbench/mobile/components/features/circuit-canvas';
 import {
+  hasLinkableModule,
   hasSensorControls,
   hasSound,
   ModuleController,
@@ -57,7 +58,7 @@ export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement
   const isMuted = useSettingsStore((settings) => settings.isMuted);
   const source = circuit.program.source ?? circuit.program.generatedC;
   const readsSerial = /\bSerial\.(available|read|parse)/.test(source);
-  const hasModule = circuit.components.some(({ type }) => type === 'bluetoothModule');
+  const hasModule = hasLinkableModule(circuit);
   const hasMonitor = !hasModule && (readsSerial || /\bSerial\.(print|write)/.test(source));
 
   useEffect(() => {

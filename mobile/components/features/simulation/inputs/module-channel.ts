@@ -1,13 +1,18 @@
+import { getPartDefinition, type Schematic } from '@blinkbench/engine/circuit';
 import type { SimulationFrame } from '@blinkbench/engine/simulation';
 import type { LineChannel } from '@blinkbench/mobile/components/features/control';
 
 import type { SimulationController } from '../run/simulation-controller';
 
+export function hasLinkableModule({ components }: Schematic): boolean {
+  return components.some(({ type }) => 'isLinked' in getPartDefinition(type).outputs);
+}
+
 /** Returns the id of the first Bluetooth module that is powered and wired to an open serial port. */
 export function findLinkedModuleId(frame: SimulationFrame | null): string | undefined {
   for (const componentId in frame?.parts) {
     const part = frame.parts[componentId];
-    if (part.type === 'bluetoothModule' && part.isLinked) return componentId;
+    if ('isLinked' in part && part.isLinked) return componentId;
   }
   return undefined;
 }
