@@ -1,10 +1,5 @@
 import type { PinRole, PinSlotDefinition } from '@blinkbench/engine/blocks';
-import {
-  getPartDefinition,
-  IO_PIN_NAMES,
-  PWM_PIN_NUMBERS,
-  type BoardPinWiring,
-} from '@blinkbench/engine/circuit';
+import { getPartDefinition, IO_PIN_NAMES, PWM_PIN_NUMBERS, type BoardPinWiring } from '@blinkbench/engine/circuit';
 
 import { PIN_PREDICATES_BY_ROLE, type PinPredicate } from './pin-predicates';
 

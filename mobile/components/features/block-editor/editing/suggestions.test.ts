@@ -56,7 +56,16 @@ describe('suggested blocks', () => {
     ['bluetoothModule', 'rx', []],
   ] as const)('take the %s pin %s for the roles %j', (type, pinName, expectedRoles) => {
     const pins = describeBoardPins(buildSchematic({ p: type }, `uno:A0-p:${pinName}`));
-    const roles = ['digitalOutput', 'tone', 'servo', 'trigger', 'echo', 'digitalInput', 'analogInput', 'temperature'] as const;
+    const roles = [
+      'digitalOutput',
+      'tone',
+      'servo',
+      'trigger',
+      'echo',
+      'digitalInput',
+      'analogInput',
+      'temperature',
+    ] as const;
     expect(roles.filter((role) => hasPartForRole(role, pins))).toEqual(expectedRoles);
   });
 

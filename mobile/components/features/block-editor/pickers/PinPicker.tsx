@@ -1,5 +1,11 @@
 import type { PinRole, SlotValue } from '@blinkbench/engine/blocks';
-import { describeComponent, findComponent, formatResistance, getComponentDefinition, type BoardPinWiring } from '@blinkbench/engine/circuit';
+import {
+  describeComponent,
+  findComponent,
+  formatResistance,
+  getComponentDefinition,
+  type BoardPinWiring,
+} from '@blinkbench/engine/circuit';
 import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, Icon, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -26,7 +32,8 @@ function WiredPin({ editing, role, value, onSelect, pin }: PinPickerProps & { pi
   const [{ componentId, seriesOhms }] = pin.connections;
   const component = editing.schematic && findComponent(editing.schematic, componentId);
   const mismatch = findPinMismatch(role, pin);
-  const hasSeriesResistor = component && seriesOhms > 0 && Object.keys(getComponentDefinition(component).pins).length === 2;
+  const hasSeriesResistor =
+    component && seriesOhms > 0 && Object.keys(getComponentDefinition(component).pins).length === 2;
   const titleMessage = hasSeriesResistor ? describeComponent(component) : pin.label;
   const title = titleMessage ? formatMessage(titleMessage) : '';
   const resistorNote = hasSeriesResistor

@@ -1,4 +1,12 @@
-import { findBoard, getComponentBounds, getPartDefinition, getPinPosition, type PartType, type Rect, type Size } from '@blinkbench/engine/circuit';
+import {
+  findBoard,
+  getComponentBounds,
+  getPartDefinition,
+  getPinPosition,
+  type PartType,
+  type Rect,
+  type Size,
+} from '@blinkbench/engine/circuit';
 import {
   containsRect,
   convertToScreenRect,

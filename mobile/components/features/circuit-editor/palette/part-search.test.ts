@@ -16,7 +16,7 @@ it.each([
   ['POTENCIÓMETRO', ['potentiometer']],
   ['ventiladores', ['dcMotor']],
   ['16×2', ['characterLcd', 'i2cLcd']],
-  ['flux capacitor', []],
+  ['flux compressor', []],
   ['(*', []],
 ])('finds %j', (query, expected) => {
   expect(searchParts(PART_TYPES, query).sort()).toEqual(expected);
@@ -30,4 +30,16 @@ it('finds every part by its name in each language', () => {
 
 it('lists matches by name before matches by synonym, among the allowed parts', () => {
   expect(searchParts(['servo', 'led', 'dcMotor'], 'motor')).toEqual(['dcMotor', 'servo']);
+});
+
+it.each([
+  ['SN74HC595N', 'shiftRegister'],
+  ['74 HC 595', 'shiftRegister'],
+  ['green LED', 'led'],
+  ['10k resistor', 'resistor'],
+  ['220 ohm resistor', 'resistor'],
+  ['9V battery', 'battery'],
+  ['LCD1602 I2C', 'i2cLcd'],
+])('finds "%s", as a parts list names it, first', (query, expectedType) => {
+  expect(searchParts(PART_TYPES, query)[0]).toBe(expectedType);
 });

@@ -14,9 +14,9 @@ function listWords(text: string): string[] {
 }
 
 function matchesWord(word: string, queryWord: string): boolean {
-  // A part number is often typed without its prefix, as in "595".
+  // A part number is often typed without its prefix, as in "595", or as it is printed, as in "SN74HC595N".
   return /\d\d/.test(queryWord)
-    ? word.includes(queryWord)
+    ? word.includes(queryWord) || (/[a-z]\d\d/.test(word) && queryWord.includes(word))
     : word.startsWith(queryWord) || [`${word}s`, `${word}es`].includes(queryWord);
 }
 
@@ -30,16 +30,23 @@ function listSearchTexts(type: PartType): string[] {
   return [names, [names, ...getPartDefinition(type).searchTerms, ...aliases].join(' ')];
 }
 
-/** Returns the `types` that match every word of `query` by name, part number or synonym. Matches by name come first. */
+/**
+ * Returns the `types` that match the most words of `query` by name, part number or synonym, so that a value or a
+ * colour in the query excludes nothing. Matches by name come first.
+ */
 export function searchParts(types: readonly PartType[], query: string): PartType[] {
   const queryWords = listWords(query);
-  function matchesText(text: string): boolean {
+  function countMatches(text: string): number {
     const words = listWords(`${text} ${text.replaceAll('-', ' ')}`);
-    return queryWords.length > 0 && queryWords.every((queryWord) => words.some((word) => matchesWord(word, queryWord)));
+    return queryWords.filter((queryWord) => words.some((word) => matchesWord(word, queryWord))).length;
   }
-  return types
-    .map((type) => ({ type, rank: listSearchTexts(type).findIndex(matchesText) }))
-    .filter(({ rank }) => rank >= 0)
-    .sort((first, second) => first.rank - second.rank)
+  const results = types.map((type) => {
+    const [nameMatchCount, matchCount] = listSearchTexts(type).map(countMatches);
+    return { type, nameMatchCount, matchCount };
+  });
+  const requiredCount = Math.max(1, ...results.map(({ matchCount }) => matchCount));
+  return results
+    .filter(({ matchCount }) => matchCount === requiredCount)
+    .sort((first, second) => second.nameMatchCount - first.nameMatchCount)
     .map(({ type }) => type);
 }
