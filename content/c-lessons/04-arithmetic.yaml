@@ -11,6 +11,7 @@ level: 1
 coverCode: |-
   ms =
    3 * 1000;
+teaches: [runtime-error/divisionByZero]
 steps:
   - id: operators
     type: info

@@ -11,6 +11,7 @@ level: 4
 coverCode: |-
   int f(int x)
    return x;
+teaches: [runtime-error/stackOverflow]
 steps:
   - id: define
     type: info

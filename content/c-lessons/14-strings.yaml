@@ -9,6 +9,7 @@ level: 4
 coverCode: |-
   char s[] =
    "Uno";
+teaches: [runtime-error/unterminatedString, runtime-error/unterminatedArgument, runtime-error/pastArgumentEnd]
 steps:
   - id: string
     type: info

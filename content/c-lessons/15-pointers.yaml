@@ -11,6 +11,7 @@ level: 5
 coverCode: |-
   int *p
    = &n;
+teaches: [runtime-error/nullPointer, runtime-error/badPointer, runtime-error/nullArgument, runtime-error/badArgument]
 steps:
   - id: address
     type: info

@@ -1,14 +1,32 @@
 import { loadContent } from '@blinkbench/cli/content';
+import { listDiagnosticTopics } from '@blinkbench/engine/diagnostics';
 import { ENGINE_MESSAGES } from '@blinkbench/engine/messages';
 import { expect, it } from 'vitest';
+import { runProgram, writeSketch } from '../../packages/engine/src/simulation/testing/run-sketch';
 
 /** No course uses interrupts or registers. */
 const INTERRUPT_CODES = ['missing-volatile', 'wait-in-interrupt', 'chip-setup'];
+/** No course uses the parts that these concern. */
+const KIT_CODES = ['part-reversed', 'part-disabled', 'overvoltage', 'flyback-missing', 'i2c-wiring'];
 
-const { courses } = loadContent(['content']).en;
+const lessons = loadContent(['content']).en.courses.flatMap((course) => course.lessons);
 
 it('has a lesson for every diagnostic that a learner can cause in the editor', () => {
-  const taughtCodes = courses.flatMap(({ lessons }) => lessons.flatMap(({ teaches }) => teaches));
-  const codes = Object.keys(ENGINE_MESSAGES.en.diagnostics.titles);
-  expect(codes.filter((code) => !taughtCodes.includes(code))).toEqual(['invalid-circuit', ...INTERRUPT_CODES]);
+  const taughtCodes = lessons.flatMap(({ teaches }) => teaches.map((topic) => topic.split('/')[0]));
+  const codes = Object.keys(ENGINE_MESSAGES.en.diagnostics.titles).filter((key) => !key.includes('_'));
+  expect(codes.filter((code) => !taughtCodes.includes(code))).toEqual([
+    'invalid-circuit',
+    ...INTERRUPT_CODES,
+    ...KIT_CODES,
+  ]);
+});
+
+it.each([
+  ['int divisor = 0; Serial.println(6 / divisor);', 'Do the math'],
+  ['int values[2]; int index = 2; values[index] = 1;', 'Arrays'],
+])('links the runtime error of `%s` to the lesson on its cause', (statements, expectedTitle) => {
+  const { frame } = runProgram(writeSketch(`Serial.begin(9600); ${statements}`));
+  const topics = listDiagnosticTopics(frame.diagnostics.find(({ code }) => code === 'runtime-error'));
+  const linkedLessons = lessons.filter(({ teaches }) => teaches.some((topic) => topics.includes(topic)));
+  expect(linkedLessons.map(({ title }) => title)).toEqual([expectedTitle]);
 });

@@ -3,7 +3,7 @@ title: { en: Press a button, es: Usa un pulsador }
 outcome:
   en: Now you can wire a button and read it with a pull-up.
   es: Ya sabes conectar un pulsador y leerlo con pull-up.
-teaches: [floating-input, open-circuit/pushButton]
+teaches: [floating-input, input-stuck, open-circuit/pushButton]
 steps:
   - id: inside-a-button
     type: info

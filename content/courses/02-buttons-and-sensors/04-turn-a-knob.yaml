@@ -3,7 +3,7 @@ title: { en: Turn a knob, es: Gira una perilla }
 outcome:
   en: Now you can read a knob and turn its number into a brightness.
   es: Ya sabes leer una perilla y convertir su número en brillo.
-teaches: [open-circuit/potentiometer, divider-incomplete]
+teaches: [open-circuit/potentiometer, input-stuck/divider]
 steps:
   - id: analog-pins
     type: info

@@ -1,4 +1,4 @@
-import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
+import { describeDiagnostic, isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { describeCheck, type TestResult } from '@blinkbench/engine/grading';
 import { Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -17,7 +17,6 @@ interface FailureExplanationProps {
 
 /** What a failed test expected, what happened, and the diagnostic that explains it. */
 function FailureExplanation({ testResult, diagnostic }: FailureExplanationProps): ReactElement {
-  const { t } = useTranslation('goals');
   const { formatMessage } = useFormatters();
   // The only check of a run that an error aborted says no more than that there was an error.
   const isRunAborted = testResult.diagnostic !== undefined && isErrorDiagnostic(testResult.diagnostic);
@@ -33,7 +32,7 @@ function FailureExplanation({ testResult, diagnostic }: FailureExplanationProps)
       {diagnostic && (
         <View>
           <Text variant="label" className={failedCheck ? 'text-caption' : 'text-warning-ink'}>
-            {t(`diagnostics:titles.${diagnostic.code}`)}
+            {formatMessage(describeDiagnostic(diagnostic))}
           </Text>
           <Text className="text-caption text-muted">{formatMessage(diagnostic)}</Text>
         </View>

@@ -1,8 +1,10 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
-import { ProblemPanel, type RunnableCircuit } from '@blinkbench/mobile/components/features/simulation';
+import type { ProblemFix } from '@blinkbench/engine/simulation';
+import { ProblemPanel } from '@blinkbench/mobile/components/features/simulation';
+import { Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import type { ReactElement } from 'react';
+import { hideToast, showToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { useCircuit } from './useCircuit';
 import type { WorkbenchState } from './useWorkbench';
@@ -21,16 +23,21 @@ export function OpenProblemPanel({
 }: OpenProblemPanelProps): ReactElement {
   const { t } = useTranslation('workbench');
   const circuit = useCircuit(workbench);
+  const [remainingProblem, setRemainingProblem] = useState<Diagnostic>();
 
-  function applyFix(fixedCircuit: RunnableCircuit): void {
+  // A toast would cover the part of the canvas that the problem marks.
+  useEffect(hideToast, [diagnostic]);
+
+  function applyFix({ circuit: fixedCircuit, isComplete }: ProblemFix): void {
     workbench.editCircuit(fixedCircuit);
     const diagnostics = workbench.controller.checkCircuit(fixedCircuit);
     const nextProblem =
       diagnostics.find(isErrorDiagnostic) ?? diagnostics.find(({ severity }) => severity === 'warning');
-    if (nextProblem) workbench.problems.open(nextProblem);
+    setRemainingProblem(nextProblem);
+    if (nextProblem) return workbench.problems.open(nextProblem);
     showToast({
-      tone: 'accent',
-      message: nextProblem ? t('problemsLeft', { count: diagnostics.length }) : t('fixApplied'),
+      tone: isComplete ? 'accent' : 'neutral',
+      message: t(isComplete ? 'fixApplied' : 'fixUnverified'),
       action: { label: t('common:actions.undo'), onPress: workbench.undo },
     });
   }
@@ -47,6 +54,13 @@ export function OpenProblemPanel({
       diagnostic={diagnostic}
       problems={workbench.problems}
       circuit={circuit}
+      notice={
+        diagnostic === remainingProblem && (
+          <Text variant="caption" className="mb-1">
+            {t('problemLeft')}
+          </Text>
+        )
+      }
       onApplyFix={areFixesEnabled ? applyFix : undefined}
       onShowCode={showCode}
     />

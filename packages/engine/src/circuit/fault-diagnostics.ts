@@ -1,35 +1,36 @@
-import type { Diagnostic } from '../diagnostics';
+import type { Diagnostic, MessageParams } from '../diagnostics';
+import { findPartInput, IO_PIN_NAMES, MAX_LED_CURRENT_MA } from '../parts';
+import { MAX_SUPPLY_CURRENT_MA } from '../parts/uno';
+import { getPinRole, isFixedResistor, isLedArray, isVariableResistor, OUTPUT_ROLES } from './checks/part-queries';
 import { createMessage } from './circuit-message';
 import { describePath, type CurrentPath } from './fault-path';
-import { getPinComponent, listJoinedPins, type Netlist } from './netlist';
-import type { Branch } from './network';
-import { getLedColor, IO_PIN_NAMES, MAX_LED_CURRENT_MA } from '../parts';
-import { MAX_SUPPLY_CURRENT_MA } from '../parts/uno';
-import { createPinId, parsePinId, type Component, type PartType, type PinId } from './schematic';
-
-export type UnpoweredCause = 'both' | 'supply' | 'ground' | 'swapped' | 'rail' | 'lowVoltage';
+import { listJoinedPins, type Netlist } from './netlist';
+import { isSupplyNode, type Branch } from './network';
+import { parsePinId, type PinId } from './schematic';
 
 /** Rounds to 0.1 mA, but never down to the limit that the current exceeds. */
 export function roundExcessCurrentMa(currentMa: number, limitMa: number): number {
   return Math.max(Math.round(currentMa * 10), limitMa * 10 + 1) / 10;
 }
 
-function includesPartType(path: CurrentPath, type: PartType): boolean {
-  return path.branches.some((branch) => branch.component.type === type);
-}
-
 function findShortCause(netlist: Netlist, path: CurrentPath, pinIds: PinId[]): string {
-  if (includesPartType(path, 'potentiometer')) return 'potentiometer';
+  if (path.branches.some(isVariableResistor)) return 'potentiometer';
   if (path.branches.some((branch) => branch.resistanceOhms > 0)) return 'lowResistance';
   const endPinIds = [path.sourcePinId, path.sinkPinId];
+  const endRoles = endPinIds.map((pinId) => getPinRole(netlist, pinId));
   const hasIoPin = endPinIds.some((pinId) => IO_PIN_NAMES.includes(parsePinId(pinId).pinName));
-  if (includesPartType(path, 'pushButton')) return hasIoPin ? 'buttonOutput' : 'button';
-  if (hasIoPin && endPinIds.some((pinId) => getPinComponent(netlist, pinId).type !== 'uno')) return 'partOutput';
-  const crossesJoinedLegs = pinIds.some(
-    (pinId) =>
-      getPinComponent(netlist, pinId).type === 'pushButton' &&
-      listJoinedPins(netlist, pinId).every((joinedPinId) => pinIds.includes(joinedPinId)),
+  const hasButton = path.branches.some(
+    ({ element, component }) =>
+      element.kind === 'switch' && findPartInput(component.type, element.input)?.kind === 'button',
   );
+  if (hasButton) return hasIoPin ? 'buttonOutput' : 'button';
+  if (path.branches.length > 0) return 'throughPart';
+  if (hasIoPin && endRoles.some((role) => OUTPUT_ROLES.includes(role))) return 'partOutput';
+  if (endRoles.includes('positive')) return endRoles.includes('supply') ? 'batteryOnSupply' : 'battery';
+  const crossesJoinedLegs = pinIds.some((pinId) => {
+    const joinedPinIds = getPinRole(netlist, pinId) === 'contact' ? listJoinedPins(netlist, pinId) : [];
+    return joinedPinIds.length > 1 && joinedPinIds.every((joinedPinId) => pinIds.includes(joinedPinId));
+  });
   return crossesJoinedLegs ? 'joinedLegs' : 'direct';
 }
 
@@ -41,55 +42,52 @@ export function createShortDiagnostic(netlist: Netlist, path: CurrentPath, curre
     currentMa: Math.ceil(currentMa - 1e-6),
     limitMa: MAX_SUPPLY_CURRENT_MA,
   };
-  const message = createMessage(`short.${cause}`, { ...params, ...currentParams });
+  const message = createMessage(`short.${cause}`, {
+    ...params,
+    ...currentParams,
+    ...(cause === 'throughPart' && describeBranch(path.branches[0])),
+  });
   return { code: 'short-circuit', severity: 'error', ...message, ...location };
 }
 
-/** Finds a resistor that was probably meant to protect the LED, but is bypassed or in parallel with it. */
-function findIneffectiveResistor(led: Branch): Branch | undefined {
+/** Returns the message params that name the branch's part, and the colour of an LED. */
+export function describeBranch({ element, component }: Branch): MessageParams {
+  return { partType: component.type, ...(element.kind === 'led' && { color: element.color }) };
+}
+
+/** Finds a resistor that was probably meant to protect the LED, but is bypassed, in parallel with it or a dead end. */
+function findIneffectiveResistor(led: Branch): { resistor: Branch; cause: string } | undefined {
   const ledNodes = [led.fromNode, led.toNode];
-  return ledNodes
-    .flatMap((node) => node.branches)
-    .find(
-      ({ component, fromNode, toNode }) =>
-        component.type === 'resistor' && ledNodes.includes(fromNode) && ledNodes.includes(toNode),
-    );
+  for (const resistor of ledNodes.flatMap((node) => node.branches).filter(isFixedResistor)) {
+    const nodes = [resistor.fromNode, resistor.toNode];
+    if (nodes[0] === nodes[1]) return { resistor, cause: 'bypassed' };
+    if (nodes.every((node) => ledNodes.includes(node))) return { resistor, cause: 'parallel' };
+    if (!nodes.some(isSupplyNode) && nodes.some(({ net }) => net.pinIds.length === 1)) {
+      return { resistor, cause: 'deadEnd' };
+    }
+  }
+  return undefined;
 }
 
 /** The first branch of `path` is the LED. */
 export function createNoResistorDiagnostic(netlist: Netlist, path: CurrentPath, isReversed = false): Diagnostic {
   const [led] = path.branches;
   const { location, params } = describePath(netlist, path);
-  const resistor = findIneffectiveResistor(led);
-  let cause = isReversed ? 'reversed' : 'missing';
-  if (includesPartType(path, 'potentiometer')) {
-    cause = 'potentiometer';
-  } else if (resistor && !isReversed) {
-    cause = resistor.fromNode === resistor.toNode ? 'bypassed' : 'parallel';
-    location.componentIds.push(resistor.component.id);
-  }
-  const message = createMessage(`noResistor.${cause}`, { ...params, color: getLedColor(led.component) });
+  const ineffective = findIneffectiveResistor(led);
+  if (ineffective) location.componentIds.push(ineffective.resistor.component.id);
+  let cause = isReversed ? 'reversed' : (ineffective?.cause ?? 'missing');
+  if (isLedArray(led.component)) cause = 'ledArray';
+  if (path.branches.some(isVariableResistor)) cause = 'potentiometer';
+  const message = createMessage(`noResistor.${cause}`, { ...params, ...describeBranch(led) });
   return { code: 'led-no-resistor', severity: 'error', ...message, ...location };
 }
 
 /** The first branch of `path` is the LED. */
 export function createLedOvercurrentDiagnostic(netlist: Netlist, path: CurrentPath, currentMa: number): Diagnostic {
   const message = createMessage('overcurrent.led', {
-    color: getLedColor(path.branches[0].component),
+    ...describeBranch(path.branches[0]),
     currentMa: roundExcessCurrentMa(currentMa, MAX_LED_CURRENT_MA),
     limitMa: MAX_LED_CURRENT_MA,
   });
   return { code: 'led-overcurrent', severity: 'warning', ...message, ...describePath(netlist, path).location };
-}
-
-export function createUnpoweredDiagnostic(component: Component, cause: UnpoweredCause = 'lowVoltage'): Diagnostic {
-  const pinNames = [...(cause === 'ground' ? [] : ['vcc']), ...(cause === 'supply' ? [] : ['gnd'])];
-  return {
-    code: 'part-unpowered',
-    severity: 'warning',
-    ...createMessage(`unpowered.${cause}`, { partType: component.type }),
-    componentIds: [component.id],
-    pinIds: pinNames.map((pinName) => createPinId(component.id, pinName)),
-    wireIds: [],
-  };
 }

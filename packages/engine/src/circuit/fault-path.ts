@@ -54,6 +54,13 @@ export function locatePins(netlist: Netlist, pinIds: PinId[]): FaultLocation {
   };
 }
 
+export function mergeLocations(locations: Partial<FaultLocation>[]): FaultLocation {
+  const mergeIds = (field: keyof FaultLocation): string[] => [
+    ...new Set(locations.flatMap((location) => location[field] ?? [])),
+  ];
+  return { componentIds: mergeIds('componentIds'), pinIds: mergeIds('pinIds'), wireIds: mergeIds('wireIds') };
+}
+
 export function listBranchPins(branches: Branch[]): PinId[] {
   return branches.flatMap((branch) => [branch.fromPinId, branch.toPinId]);
 }

@@ -14,7 +14,12 @@ export type DiagnosticCode =
   | 'pin-overcurrent'
   | 'led-reversed'
   | 'led-undervoltage'
-  | 'divider-incomplete'
+  | 'part-reversed'
+  | 'part-disabled'
+  | 'overvoltage'
+  | 'flyback-missing'
+  | 'i2c-wiring'
+  | 'input-stuck'
   | 'open-circuit'
   | 'part-unpowered'
   | 'part-bypassed'
@@ -59,4 +64,30 @@ export interface Diagnostic extends Message {
 
 export function isErrorDiagnostic(diagnostic: Diagnostic): boolean {
   return diagnostic.severity === 'error';
+}
+
+/** Two diagnostics describe one fault if they have the same code and the same part, pin or line. */
+export function getFaultKey({ code, componentIds, pinIds, file, line }: Diagnostic): string {
+  const isPinFault = code.startsWith('pin-') || !componentIds;
+  return `${code} ${(isPinFault ? pinIds?.[0] : componentIds[0]) ?? `${file}:${line}`}`;
+}
+
+export function isSameFault(first: Diagnostic, second: Diagnostic): boolean {
+  return getFaultKey(first) === getFaultKey(second);
+}
+
+/** Returns the last segment of the message key, which tells apart the causes that share a code. */
+export function getDiagnosticCause({ messageKey }: Message): string {
+  return messageKey.replace(/.*[:.]/, '');
+}
+
+/** Lists the entries of a lesson's `teaches` that apply to `diagnostic`, the most specific first. */
+export function listDiagnosticTopics(diagnostic: Diagnostic, partType?: string): string[] {
+  const { code } = diagnostic;
+  return [`${code}/${getDiagnosticCause(diagnostic)}`, ...(partType ? [`${code}/${partType}`] : []), code];
+}
+
+/** Returns the heading, or the short label on the canvas. A cause can have its own, as an i18next context of its code. */
+export function describeDiagnostic(diagnostic: Diagnostic, form: 'titles' | 'labels' = 'titles'): Message {
+  return { messageKey: `diagnostics:${form}.${diagnostic.code}`, params: { context: getDiagnosticCause(diagnostic) } };
 }

@@ -78,6 +78,7 @@ export const CHARACTER_LCD = definePart({
     };
   },
   optionalPins: [...DATA_PINS.slice(0, 4), 'a', 'k'],
+  enablePins: { v0: { level: 0, cause: 'lcdContrast' }, rw: { level: 0, cause: 'lcdReadMode' } },
   outputs: LCD_OUTPUTS,
   elements: [
     createLoad(1, { fromPin: 'vdd', toPin: 'vss' }),

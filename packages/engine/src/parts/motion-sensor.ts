@@ -16,7 +16,10 @@ export const MOTION_SENSOR = definePart({
   },
   inputs: { motion: BUTTON_INPUT },
   outputs: { isTriggered: { kind: 'boolean', isDetail: true } },
-  elements: [createLoad(0.05), { ...createDigitalOutput('out'), getVoltage: ({ levels }) => levels * OUTPUT_VOLTAGE }],
+  elements: [
+    createLoad(0.05, { maxVoltage: 20 }),
+    { ...createDigitalOutput('out'), getVoltage: ({ levels }) => levels * OUTPUT_VOLTAGE },
+  ],
   createBehavior(part) {
     const state = part.createState({ isTriggered: false });
     const holdTimer = part.createTimer(() => setTriggered(false));

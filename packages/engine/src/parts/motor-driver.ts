@@ -36,10 +36,14 @@ export const MOTOR_DRIVER = definePart({
   },
   joinedPins: [GROUND_PINS],
   optionalPins: ['enable1', 'enable2', ...listNumberedNames('in', 1, 4), ...listNumberedNames('out', 1, 4)],
+  enablePins: {
+    enable1: { level: 1, cause: 'bridgeDisabled', outputPins: ['out1', 'out2'] },
+    enable2: { level: 1, cause: 'bridgeDisabled', outputPins: ['out3', 'out4'] },
+  },
   pinMarkings: { enable1: 'EN1', enable2: 'EN2', motorSupply: 'VCC2', ...assignToAll(GROUND_PINS, 'GND') },
   elements: [
-    createLoad(16, { toPin: 'gnd1', minVoltage: 4 }),
-    createLoad(2, { fromPin: 'motorSupply', toPin: 'gnd1', workingCurrentMa: 200 }),
+    createLoad(16, { toPin: 'gnd1', minVoltage: 4, maxVoltage: 36 }),
+    createLoad(2, { fromPin: 'motorSupply', toPin: 'gnd1', workingCurrentMa: 200, maxVoltage: 36 }),
     ...[1, 2, 3, 4].map(createHalfBridge),
   ],
   connections: assignToAll(['enable2', 'in3', 'in4', ...GROUND_PINS.slice(1)], null),

@@ -67,6 +67,7 @@ export const SHIFT_REGISTER = definePart({
     },
   },
   optionalPins: [...OUTPUT_PINS, 'serialOut'],
+  enablePins: { outputEnable: { level: 0, cause: 'outputsDisabled' }, clear: { level: 1, cause: 'registerCleared' } },
   pinMarkings: { outputEnable: 'OE', serialOut: 'Q7S' },
   outputs: { value: { kind: 'number' } },
   elements: [

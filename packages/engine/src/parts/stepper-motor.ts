@@ -76,6 +76,6 @@ export const STEPPER_MOTOR = definePart({
     /** Bit 0 is the coil of `in1`. */
     coilMask: { kind: 'number', isDetail: true },
   },
-  elements: [createLoad(5, { workingCurrentMa: 200 })],
+  elements: [createLoad(5, { workingCurrentMa: 200, maxVoltage: 12 })],
   createBehavior: createRotor,
 });

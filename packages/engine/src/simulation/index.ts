@@ -1,5 +1,6 @@
 export { MAX_PWM_DUTY } from './board/waveform';
 export * from './fixes/problem-fixes';
+export { createInputSweep } from './fixes/trial-run';
 export type * from './frame';
 export * from './plot/pin-voltage-history';
 export type * from './plot/plot-series';

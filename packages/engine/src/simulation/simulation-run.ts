@@ -1,4 +1,4 @@
-import { CircuitProbe } from '../circuit';
+import { CircuitProbe, type PinUse } from '../circuit';
 import { US_PER_MS } from './core/clock';
 import { reuseElementsIfEqual, reuseIfDeepEqual, reuseIfEqual, reuseNestedIfEqual } from './core/identity';
 import { ALL_PINS } from './core/pins';
@@ -137,6 +137,10 @@ export class SimulationRun implements Simulation {
 
   readValues(): ProgramValues {
     return readProgramValues(this.scheduler.board);
+  }
+
+  listPinUses(): PinUse[] {
+    return this.scheduler.board.pinUsage.listPinUses();
   }
 
   probe(target: ProbeTarget): ProbeReading {

@@ -1,5 +1,5 @@
 import type { FileLine } from '../c';
-import type { InputValue, PinId } from '../circuit';
+import type { InputValue, PinId, PinUse } from '../circuit';
 import type { Diagnostic } from '../diagnostics';
 import type { PartState, PinLevel, PinWaveform, ProgramValues, SimulationFrame } from './frame';
 
@@ -79,6 +79,8 @@ export interface Simulation {
   getFrame(): SimulationFrame;
   /** Reads the variables and pins without pausing. */
   readValues(): ProgramValues;
+  /** What the program has done with each pin so far, by pin number. */
+  listPinUses(): PinUse[];
   probe(target: ProbeTarget): ProbeReading;
 }
 

@@ -1,3 +1,4 @@
+import { describeDiagnostic } from '@blinkbench/engine/diagnostics';
 import { describeCheck, type TestResult } from '@blinkbench/engine/grading';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -13,7 +14,7 @@ export function FailureText({ testResult: { checks, diagnostic } }: { testResult
       {failedCheck && <Text className="text-sm">{describeCheck(failedCheck, formatMessage).failure}</Text>}
       {diagnostic && (
         <Text className="font-semibold text-sm text-danger-ink">
-          {t('result.clue', { problem: t(`diagnostics:titles.${diagnostic.code}`) })}
+          {t('result.clue', { problem: formatMessage(describeDiagnostic(diagnostic)) })}
         </Text>
       )}
     </>

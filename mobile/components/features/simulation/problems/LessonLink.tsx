@@ -1,5 +1,5 @@
 import type { PartType } from '@blinkbench/engine/circuit';
-import type { DiagnosticCode } from '@blinkbench/engine/diagnostics';
+import { listDiagnosticTopics, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import { Chip } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -7,22 +7,22 @@ import { NavigationRouteContext, StackActions, useNavigation } from '@react-navi
 import { use, type ReactElement } from 'react';
 
 interface LessonLinkProps {
-  code: DiagnosticCode;
-  /** A lesson that teaches `code/partType` takes precedence. */
+  diagnostic: Diagnostic;
+  /** The type of the part that the diagnostic marks. */
   partType?: PartType;
   /** Leaves the lesson's title out of the visible label. */
   isCompact: boolean;
 }
 
-/** Opens the lesson that teaches `code` on top of this screen, unless this screen is that lesson. */
-export function LessonLink({ code, partType, isCompact }: LessonLinkProps): ReactElement | null {
+/** Opens the lesson that teaches `diagnostic` on top of this screen, unless this screen is that lesson. */
+export function LessonLink({ diagnostic, partType, isCompact }: LessonLinkProps): ReactElement | null {
   const { t } = useTranslation('run');
   const navigation = useNavigation();
   const routeParams = use(NavigationRouteContext)?.params ?? {};
   const lessons = useCourses().items.flatMap((course) => course.lessons);
-  const lesson =
-    lessons.find(({ teaches }) => teaches.includes(`${code}/${partType}`)) ??
-    lessons.find(({ teaches }) => teaches.includes(code));
+  const lesson = listDiagnosticTopics(diagnostic, partType)
+    .flatMap((topic) => lessons.filter(({ teaches }) => teaches.includes(topic)))
+    .at(0);
   if (!lesson || ('lessonId' in routeParams && routeParams.lessonId === lesson.id)) return null;
   const fullLabel = t('problems.lesson', { title: lesson.title });
   return (

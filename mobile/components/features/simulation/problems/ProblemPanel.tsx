@@ -1,14 +1,15 @@
 import { findComponent, parsePinId } from '@blinkbench/engine/circuit';
-import type { Diagnostic } from '@blinkbench/engine/diagnostics';
-import { findProblemFixes } from '@blinkbench/engine/simulation';
+import { describeDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
+import type { ProblemFix } from '@blinkbench/engine/simulation';
 import { usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, Chip, IconBadge, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { LessonLink } from './LessonLink';
 import type { RunnableCircuit } from '../run/run-cache';
+import { useProblemFixes } from './useProblemFixes';
 import type { Problems } from './useProblems';
 import { useWiredPins } from '../inputs/useWiredPins';
 
@@ -23,8 +24,10 @@ interface ProblemPanelProps {
   diagnostic: Diagnostic;
   problems: Problems;
   circuit: RunnableCircuit;
+  /** Shown above the explanation. */
+  notice?: ReactNode;
   /** Without it, no fix is offered. */
-  onApplyFix?: (fixedCircuit: RunnableCircuit) => void;
+  onApplyFix?: (fix: ProblemFix) => void;
   onShowCode: () => void;
 }
 
@@ -57,6 +60,7 @@ export function ProblemPanel({
   diagnostic,
   problems,
   circuit,
+  notice,
   onApplyFix,
   onShowCode,
 }: ProblemPanelProps): ReactElement {
@@ -65,8 +69,7 @@ export function ProblemPanel({
   const getPartName = usePartName();
   const listPinNames = useWiredPins(circuit);
   const { height } = useWindowDimensions();
-  const areFixesEnabled = onApplyFix !== undefined;
-  const fixes = areFixesEnabled ? findProblemFixes(circuit, diagnostic) : [];
+  const fixes = useProblemFixes(problems, circuit, diagnostic, onApplyFix !== undefined);
   const faultyComponent = findComponent(circuit, diagnostic.componentIds?.[0] ?? '');
   const [markedPinId] = diagnostic.pinIds ?? [];
   const markedComponent = markedPinId ? findComponent(circuit, parsePinId(markedPinId).componentId) : faultyComponent;
@@ -88,7 +91,7 @@ export function ProblemPanel({
   return (
     <Panel
       role="alert"
-      title={t(`diagnostics:titles.${diagnostic.code}`)}
+      title={formatMessage(describeDiagnostic(diagnostic))}
       subtitle={formatSubtitle()}
       leading={
         <View accessible role="img" aria-label={t(`problems.levels.${diagnostic.severity}`)}>
@@ -100,6 +103,7 @@ export function ProblemPanel({
       contentClassName="gap-1.5 pb-1"
     >
       <ScrollView className="mb-1">
+        {notice}
         <Text className="font-medium">{formatMessage(diagnostic)}</Text>
       </ScrollView>
       <View className="flex-row gap-2">
@@ -110,15 +114,16 @@ export function ProblemPanel({
             onPress={showCode}
           />
         )}
-        <LessonLink code={diagnostic.code} partType={markedComponent?.type} isCompact={isInProgram} />
+        <LessonLink diagnostic={diagnostic} partType={markedComponent?.type} isCompact={isInProgram} />
       </View>
-      {fixes.map((fix, index) => (
+      {!fixes && <Button variant="tint" isLoading label={t('problems.findingFix')} />}
+      {fixes?.map((fix, index) => (
         <Button
           key={index}
           variant={index === 0 ? 'primary' : 'tint'}
           icon="tool"
           label={formatMessage(fix.label)}
-          onPress={() => onApplyFix?.(fix.circuit)}
+          onPress={() => onApplyFix?.(fix)}
         />
       ))}
       <View className="flex-row items-center">
@@ -127,7 +132,7 @@ export function ProblemPanel({
           variant="link"
           size="sm"
           className="flex-1"
-          label={t(fixes.length > 0 ? 'problems.fixManually' : 'problems.acknowledge')}
+          label={t(fixes?.length === 0 ? 'problems.acknowledge' : 'problems.fixManually')}
           onPress={problems.close}
         />
       </View>

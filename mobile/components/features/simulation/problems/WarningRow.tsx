@@ -1,5 +1,6 @@
+import { describeDiagnostic } from '@blinkbench/engine/diagnostics';
 import { Banner, Icon, SpringPressable } from '@blinkbench/mobile/components/ui';
-import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 
 import type { Problems } from './useProblems';
@@ -7,9 +8,10 @@ import type { Problems } from './useProblems';
 /** Names the first warning of a run that goes on, and opens its explanation. */
 export function WarningRow({ problems, className }: { problems: Problems; className?: string }): ReactElement | null {
   const { t } = useTranslation('run');
+  const { formatMessage } = useFormatters();
   const [diagnostic, ...otherDiagnostics] = problems.diagnostics;
   if (!diagnostic) return null;
-  const title = t(`diagnostics:titles.${diagnostic.code}`);
+  const title = formatMessage(describeDiagnostic(diagnostic));
   return (
     <SpringPressable
       pressedScale={0.98}

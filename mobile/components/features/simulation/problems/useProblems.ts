@@ -1,10 +1,17 @@
-import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
+import { mergeLocations } from '@blinkbench/engine/circuit';
+import { describeDiagnostic, isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
+import type { ProblemFix } from '@blinkbench/engine/simulation';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFormatters } from '@blinkbench/mobile/src/i18n';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { SimulationController } from '../run/simulation-controller';
+
+interface FixSearchResult {
+  diagnostic: Diagnostic;
+  fixes: ProblemFix[];
+}
 
 export interface Problems {
   /** Errors first. */
@@ -14,23 +21,27 @@ export interface Problems {
   openProblem: Diagnostic | undefined;
   /** The open problem, or else the first error, which stays marked after its panel is closed. */
   markedProblem: Diagnostic | undefined;
+  /** The fixes of the open problem, once they are found. */
+  fixes: ProblemFix[] | undefined;
+  /** Marks the problem, and what its fixes will change. */
   highlight: CanvasHighlight | undefined;
+  setFixSearchResult: (result: FixSearchResult) => void;
   open: (diagnostic: Diagnostic) => void;
   close: () => void;
   /** Closes the panel, and keeps `diagnostic` marked. */
   mark: (diagnostic: Diagnostic) => void;
 }
 
-function useProblemHighlight(problem: Diagnostic | undefined): CanvasHighlight | undefined {
-  const { t } = useTranslation('diagnostics');
+function useProblemHighlight(
+  problem: Diagnostic | undefined,
+  fixes: ProblemFix[] | undefined,
+): CanvasHighlight | undefined {
+  const { formatMessage } = useFormatters();
   if (!problem) return undefined;
-  const { code, componentIds, pinIds, wireIds } = problem;
   return {
     tone: isErrorDiagnostic(problem) ? 'error' : 'warning',
-    label: t(`labels.${code}`),
-    componentIds,
-    pinIds,
-    wireIds,
+    label: formatMessage(describeDiagnostic(problem, 'labels')),
+    ...mergeLocations([problem, ...(fixes ?? []).flatMap(({ location }) => location ?? [])]),
   };
 }
 
@@ -39,6 +50,7 @@ export function useProblems(controller: SimulationController): Problems {
   const runDiagnostics = useStore(controller.store, (state) => state.diagnostics);
   const [selection, setSelection] = useState<{ diagnostic: Diagnostic | undefined; isOpen: boolean }>();
   const [dismissedDiagnostics, setDismissedDiagnostics] = useState<readonly Diagnostic[]>();
+  const [fixSearchResult, setFixSearchResult] = useState<FixSearchResult>();
 
   const errors = runDiagnostics.filter(isErrorDiagnostic);
   const diagnostics = [...errors, ...runDiagnostics.filter((diagnostic) => !isErrorDiagnostic(diagnostic))];
@@ -47,7 +59,8 @@ export function useProblems(controller: SimulationController): Problems {
   const openProblem = (selection?.isOpen ? requestedProblem : undefined) ?? newError;
   const markedProblem = openProblem ?? requestedProblem ?? errors.at(0);
 
-  const highlight = useProblemHighlight(markedProblem);
+  const fixes = fixSearchResult?.diagnostic === openProblem ? fixSearchResult?.fixes : undefined;
+  const highlight = useProblemHighlight(markedProblem, fixes);
 
   function closePanel(markedDiagnostic?: Diagnostic): void {
     setSelection({ diagnostic: markedDiagnostic, isOpen: false });
@@ -59,7 +72,9 @@ export function useProblems(controller: SimulationController): Problems {
     errorCount: errors.length,
     openProblem,
     markedProblem,
+    fixes,
     highlight,
+    setFixSearchResult,
     open: (diagnostic) => setSelection({ diagnostic, isOpen: true }),
     close: () => closePanel(),
     mark: closePanel,

@@ -1,4 +1,5 @@
 import { findBlock, parseBlockNotation } from '@blinkbench/engine/blocks';
+import { runTask } from '@blinkbench/engine/grading';
 import { createProgram, findProblemFixes } from '@blinkbench/engine/simulation';
 import { expect, it, vi } from 'vitest';
 
@@ -142,7 +143,7 @@ it.each([
   vi.advanceTimersByTime(6000);
   expect(getState().diagnostics).toMatchObject([{ code }]);
 
-  const [fix] = findProblemFixes(circuit, getState().diagnostics[0]);
+  const [fix] = runTask(findProblemFixes(circuit, getState().diagnostics[0]));
   controller.reset(circuit.program);
   controller.run(fix.circuit);
   vi.advanceTimersByTime(6000);
@@ -159,7 +160,7 @@ it.each([
   vi.advanceTimersByTime(6000);
   expect(getState().diagnostics).toMatchObject([{ code }]);
 
-  const [fix] = findProblemFixes(circuit, getState().diagnostics[0]);
+  const [fix] = runTask(findProblemFixes(circuit, getState().diagnostics[0]));
   controller.reset(fix.circuit.program);
   controller.run(fix.circuit);
   vi.advanceTimersByTime(6000);

@@ -1,30 +1,46 @@
 import { isErrorDiagnostic, type Diagnostic } from '../../diagnostics';
 import { createMessage } from '../circuit-message';
-import { buildNetwork } from '../network';
+import { mergeLocations } from '../fault-path';
+import { buildNetwork, type Network } from '../network';
 import type { Schematic } from '../schematic';
 import { validateSchematic } from '../validation';
-import { checkLeds } from './led-checks';
+import { checkGrounds } from './ground-checks';
+import { checkLedCurrents } from './led-checks';
 import { checkOpenPaths } from './open-checks';
-import { checkPotentiometers } from './potentiometer-checks';
+import { checkPolarity } from './polarity-checks';
 import { checkPower } from './power-checks';
-import { WIPER_SETTINGS, StaticAnalysis } from './static-analysis';
+import { checkRatings } from './rating-checks';
+import { checkSignals } from './signal-checks';
+import { StaticAnalysis, WIPER_SETTINGS } from './static-analysis';
 
-function checkWiring(schematic: Schematic): Diagnostic[] {
-  const analysis = new StaticAnalysis(buildNetwork(schematic));
+/** Returns every finding, in stages. A finding can be the consequence of one from an earlier stage on the same part. */
+export function runChecks(network: Network): Diagnostic[][] {
+  const analysis = new StaticAnalysis(network);
   // With two supplies joined, no node has a meaningful voltage for the other checks.
   if (WIPER_SETTINGS.every((setting) => analysis.findShorts(setting).length > 0)) {
-    return analysis.findShorts('defaultValue');
+    return [analysis.findShorts('defaultValue')];
   }
-  const powerFaults = checkPower(analysis);
-  const unpoweredIds = powerFaults.map((fault) => fault.componentIds?.[0]);
-  // A part's signal wires matter once it has power.
-  const openFaults = checkOpenPaths(analysis.network).filter(
-    (fault) => !unpoweredIds.includes(fault.componentIds?.[0]),
-  );
-  const diagnostics = [...checkLeds(analysis), ...powerFaults, ...openFaults, ...checkPotentiometers(analysis.network)];
-  const errors = diagnostics.filter(isErrorDiagnostic);
-  const explainedIds = new Set<string | undefined>(errors.flatMap((error) => error.componentIds ?? []));
-  return [...errors, ...diagnostics.filter((diagnostic) => !explainedIds.has(diagnostic.componentIds?.[0]))];
+  return [
+    [...checkGrounds(network), ...checkPower(analysis)],
+    [...checkOpenPaths(network), ...checkSignals(network)],
+    [...checkPolarity(network), ...checkLedCurrents(analysis), ...checkRatings(network)],
+  ];
+}
+
+/** Drops consequences, puts errors first, and merges the findings that one part has for the same reason. */
+function selectCauses(stages: Diagnostic[][]): Diagnostic[] {
+  const causes = stages.flat().filter(isErrorDiagnostic);
+  for (const stage of stages) {
+    const explainedIds = new Set<string | undefined>(causes.flatMap((cause) => cause.componentIds ?? []));
+    causes.push(...stage.filter((finding) => !explainedIds.has(finding.componentIds?.[0])));
+  }
+  const causesByKey = new Map<string, Diagnostic>();
+  for (const cause of causes) {
+    const key = `${cause.messageKey} ${cause.componentIds?.[0]}`;
+    const earlierCause = causesByKey.get(key);
+    causesByKey.set(key, earlierCause ? { ...earlierCause, ...mergeLocations([earlierCause, cause]) } : cause);
+  }
+  return [...causesByKey.values()];
 }
 
 /** Runs every check that needs no program. Errors come first, and `componentIds[0]` is the part at fault. */
@@ -33,7 +49,7 @@ export function checkCircuit(schematic: Schematic): Diagnostic[] {
   if (violations.length > 0) return violations;
   const boardIds = schematic.components.filter((component) => component.type === 'uno').map((board) => board.id);
   if (boardIds.length === 0) return [{ code: 'board-missing', severity: 'error', ...createMessage('board.missing') }];
-  const diagnostics = checkWiring(schematic);
+  const diagnostics = selectCauses(runChecks(buildNetwork(schematic)));
   if (boardIds.length > 1) {
     diagnostics.push({
       code: 'multiple-boards',

@@ -52,8 +52,8 @@ it('calls an LED of a runnable circuit reversed only if no state lights it', () 
 
 it.each([
   ['uno:5V', ['a', 'b'], []],
-  ['uno:13', ['a', 'b', 'c'], [{ ledCount: 3, requiredVoltage: 6, supplyVoltage: 5 }]],
-  ['uno:3V3', ['a', 'b'], [{ ledCount: 2, requiredVoltage: 4, supplyVoltage: 3.3 }]],
+  ['uno:13', ['a', 'b', 'c'], [{ count: 3, requiredVoltage: 6, supplyVoltage: 5 }]],
+  ['uno:3V3', ['a', 'b'], [{ count: 2, requiredVoltage: 4, supplyVoltage: 3.3 }]],
 ])('explains once if %s cannot light the series LEDs %j', (sourcePin, ledIds, expectedParams) => {
   const parts = { r: 'resistor', ...Object.fromEntries(ledIds.map((id) => [id, 'led'])) };
   const wires = `${sourcePin}-r:1 r:2-${ledIds.map((id) => `${id}:anode ${id}:cathode`).join('-')}-uno:GND1`;

@@ -1,22 +1,38 @@
-import type { MessageParams } from '../../diagnostics';
+import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
 import { listBranchPins, locatePins } from '../fault-path';
 import { getPinComponent, listJoinedPins, type Netlist } from '../netlist';
-import { getNode, isSourceNode, type Branch, type Network } from '../network';
-import { parsePinId, type Component, type PinId } from '../schematic';
+import { getNode, getSourcePinId, isSourceNode, type Branch, type Network } from '../network';
+import type { PinId } from '../schematic';
+import { createPinWarning, getBoardPinId } from './part-queries';
 import { findRail, findUnbridgedGap, isLegWired } from './wiring-queries';
 
-/** The likeliest reason why no current can flow through `component`, and the pins where the learner should look. */
+/** The likeliest reason why no current can flow through the leg `legPinId`, and the pins where the learner should look. */
 export interface OpenCause {
   key: string;
-  component: Component;
+  legPinId: PinId;
   pinIds: PinId[];
   params?: MessageParams;
+}
+
+/** `legPinIds` are the legs of all parts that the cause affects. */
+export function createOpenDiagnostic(
+  network: Network,
+  code: DiagnosticCode,
+  cause: OpenCause,
+  legPinIds: PinId[],
+): Diagnostic {
+  const { key, legPinId, pinIds, params } = cause;
+  const pathPinIds = [...legPinIds, ...pinIds];
+  const sourceNodes =
+    code === 'open-circuit' ? pathPinIds.map((pinId) => getNode(network, pinId)).filter(isSourceNode) : [];
+  const { wireIds } = locatePins(network.netlist, [...pathPinIds, ...sourceNodes.map(getSourcePinId)]);
+  return { ...createPinWarning(network.netlist, code, key, [legPinId, ...legPinIds], params), pinIds, wireIds };
 }
 
 export function explainBypass(netlist: Netlist, branch: Branch): OpenCause {
   const pinIds = listBranchPins([branch]);
   const key = locatePins(netlist, pinIds).wireIds.length === 0 ? 'bypassed.sameStrip' : 'bypassed.wire';
-  return { key, component: branch.component, pinIds };
+  return { key, legPinId: pinIds[0], pinIds };
 }
 
 function explainJoinedLegs(netlist: Netlist, branch: Branch): OpenCause[] {
@@ -26,37 +42,42 @@ function explainJoinedLegs(netlist: Netlist, branch: Branch): OpenCause[] {
   );
   const pinIds = [...first, ...second];
   const usesOneSide = pinIds.length > 1 && (first.length === 0 || second.length === 0);
-  return usesOneSide ? [{ key: 'open.joinedLegs', component: branch.component, pinIds }] : [];
+  return usesOneSide ? [{ key: 'open.joinedLegs', legPinId: pinIds[0], pinIds }] : [];
 }
 
-/** Explains a dead end at `pinId` by the breadboard's centre gap or an unwired rail. */
-export function explainBreadboardEnd(network: Network, pinId: PinId): OpenCause[] {
+/** Explains a dead end at `legPinId` by the board's AREF pin, an unwired rail or the breadboard's centre gap. */
+export function explainDeadEnd(network: Network, legPinId: PinId): OpenCause[] {
   const { netlist } = network;
-  const { net } = getNode(network, pinId);
-  const component = getPinComponent(netlist, pinId);
+  const { net } = getNode(network, legPinId);
+  const referencePinId = getBoardPinId(network, 'AREF');
+  if (net.pinIds.includes(referencePinId)) return [{ key: 'open.reference', legPinId, pinIds: [referencePinId] }];
   const railPinId = findRail(netlist, net);
-  if (railPinId) return [{ key: 'open.rail', component, pinIds: [railPinId] }];
+  if (railPinId) return [{ key: 'open.rail', legPinId, pinIds: [railPinId] }];
   const gap = findUnbridgedGap(netlist, net);
-  return gap ? [{ key: 'open.centerGap', component, pinIds: gap.holePinIds, params: { column: gap.column } }] : [];
+  return gap ? [{ key: 'open.centerGap', legPinId, pinIds: gap.holePinIds, params: { column: gap.column } }] : [];
 }
 
 /** Explains a connected group of branches, none of which has a closed path. */
 export function explainOpenBranches(network: Network, branches: Branch[]): OpenCause {
   const { netlist } = network;
   const pinIds = listBranchPins(branches).filter((pinId) => !isSourceNode(getNode(network, pinId)));
-  const loosePinIds = pinIds.filter((pinId) => getNode(network, pinId).branches.length === 1);
+  const countBranches = (pinId: PinId): number => getNode(network, pinId).branches.length;
+  // The pin that most elements share, such as a switch's common, is the one that the part cannot do without.
+  const loosePinIds = pinIds
+    .filter((pinId) =>
+      getNode(network, pinId).net.pinIds.every((peer) => {
+        const component = getPinComponent(netlist, peer);
+        return component.type === 'uno' || component === getPinComponent(netlist, pinId);
+      }),
+    )
+    .sort((first, second) => countBranches(second) - countBranches(first));
   const causes: OpenCause[] = [
     ...branches.flatMap((branch) => explainJoinedLegs(netlist, branch)),
     ...branches.filter((branch) => isBypassed(network, branch)).map((branch) => explainBypass(netlist, branch)),
-    ...(loosePinIds.length > 0 ? loosePinIds : pinIds).flatMap((pinId) => explainBreadboardEnd(network, pinId)),
-    ...loosePinIds.map((pinId) => ({
-      key: 'open.looseEnd',
-      component: getPinComponent(netlist, pinId),
-      pinIds: [pinId],
-      params: { pinName: parsePinId(pinId).pinName },
-    })),
+    ...(loosePinIds.length > 0 ? loosePinIds : pinIds).flatMap((pinId) => explainDeadEnd(network, pinId)),
+    ...loosePinIds.map((legPinId) => ({ key: 'open.looseEnd', legPinId, pinIds: [legPinId] })),
   ];
-  return causes[0] ?? { key: 'open.noLoop', component: branches[0].component, pinIds: listBranchPins([branches[0]]) };
+  return causes[0] ?? { key: 'open.noLoop', legPinId: branches[0].fromPinId, pinIds: listBranchPins([branches[0]]) };
 }
 
 /** Whether all legs of the branch's component are in one net. */

@@ -9,8 +9,12 @@ import {
   type Net,
   type Netlist,
 } from '../netlist';
+import { getComponentDefinition, GRID_SIZE } from '../../parts';
 import { getHoleColumn } from '../../parts/breadboard';
 import { createPinId, parsePinId, type Component, type PinId } from '../schematic';
+
+/** The span of a resistor's legs. It also covers a breadboard's gaps, and those between the board's headers. */
+const MAX_NEIGHBOR_DISTANCE = 4 * GRID_SIZE;
 
 /** Lists the wires and legs that end on `pinId` or on a pin joined to it inside its part. */
 export function listJunctionLinks(netlist: Netlist, pinId: PinId): Link[] {
@@ -36,12 +40,37 @@ export function isComponentWired(netlist: Netlist, component: Component): boolea
   return listTerminalPins(component).some((pinId) => isLegWired(netlist, pinId));
 }
 
-function isHole(netlist: Netlist, pinId: PinId): boolean {
+export function isHole(netlist: Netlist, pinId: PinId): boolean {
   return getPinComponent(netlist, pinId).type === 'breadboard';
 }
 
 export function isRailHole(netlist: Netlist, pinId: PinId): boolean {
   return isHole(netlist, pinId) && getHoleColumn(parsePinId(pinId).pinName) === null;
+}
+
+/** Returns the marking of the rail that `pinId` is a hole of. */
+export function getRailPolarity(netlist: Netlist, pinId: PinId): 'positive' | 'negative' | undefined {
+  if (!isRailHole(netlist, pinId)) return undefined;
+  return parsePinId(pinId).pinName[1] === 'p' ? 'positive' : 'negative';
+}
+
+/** Lists the nearest pin or hole of the same component in each of the four directions. */
+export function listNeighborPins(netlist: Netlist, pinId: PinId): PinId[] {
+  const component = getPinComponent(netlist, pinId);
+  const { pins } = getComponentDefinition(component);
+  const origin = pins[parsePinId(pinId).pinName];
+  const nearestByDirection = new Map<number, { pinName: string; distance: number }>();
+  for (const pinName in pins) {
+    const offsetX = pins[pinName].x - origin.x;
+    const offsetY = pins[pinName].y - origin.y;
+    const distance = Math.abs(offsetX + offsetY);
+    if ((offsetX === 0) === (offsetY === 0) || distance > MAX_NEIGHBOR_DISTANCE) continue;
+    const direction = Math.sign(offsetX) + 2 * Math.sign(offsetY);
+    if (distance < (nearestByDirection.get(direction)?.distance ?? Infinity)) {
+      nearestByDirection.set(direction, { pinName, distance });
+    }
+  }
+  return Array.from(nearestByDirection.values(), ({ pinName }) => createPinId(component.id, pinName));
 }
 
 export function findRail(netlist: Netlist, net: Net): JunctionId | undefined {

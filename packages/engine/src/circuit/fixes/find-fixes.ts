@@ -1,66 +1,191 @@
-import type { Diagnostic, Message } from '../../diagnostics';
-import { checkCircuit } from '../checks/check-circuit';
-import { findBoard, findComponent, type Schematic } from '../schematic';
+import {
+  isErrorDiagnostic,
+  isSameFault,
+  type Diagnostic,
+  type DiagnosticSeverity,
+  type Message,
+} from '../../diagnostics';
+import { getComponentDefinition } from '../../parts';
+import type { Task } from '../../task';
+import { runChecks } from '../checks/check-circuit';
+import { getPinRole, listWiredParts } from '../checks/part-queries';
+import { inferPinUses, listUsedPins, type PinUse } from '../checks/pin-usage';
+import { checkPinUsage } from '../checks/usage-checks';
+import type { FaultLocation } from '../fault-path';
+import { getJunctionId, getPinComponent, listTerminalPins, type Netlist } from '../netlist';
+import { buildNetwork, type Network } from '../network';
+import { findBoard, type PinId, type Schematic } from '../schematic';
 import { isKnownPin, validateSchematic } from '../validation';
+import { listAnomalies, type Anomaly } from './anomalies';
 import { applySteps, type FixProposal } from './fix-steps';
-import { proposeHigherResistance, proposeResistor, proposeReversal } from './led-fixes';
-import { proposeDividerSupply, proposePower } from './power-fixes';
-import { proposeBoard, proposeMissingWire, proposeWireRemoval } from './wiring-fixes';
+import {
+  listMarkedParts,
+  MAX_SMALL_PART_PIN_COUNT,
+  proposeBoard,
+  proposeGroupReversal,
+  proposePartEdits,
+  proposeProtection,
+} from './part-proposals';
+import { proposeWireEdits, type SearchScope } from './wire-proposals';
 
 export interface CircuitFix {
   label: Message;
+  /** What the fix will change. */
+  location: FaultLocation;
   schematic: Schematic;
 }
 
-function proposeFixes(schematic: Schematic, diagnostic: Diagnostic): FixProposal[] {
-  if (!findBoard(schematic)) return diagnostic.code === 'board-missing' ? proposeBoard(schematic) : [];
-  const part = findComponent(schematic, diagnostic.componentIds?.[0] ?? '');
-  // The diagnostic can predate an edit that removed what it names.
-  if (!part || diagnostic.pinIds?.some((pinId) => !isKnownPin(schematic, pinId))) return [];
-  switch (diagnostic.code) {
-    case 'led-no-resistor':
-      return proposeResistor(schematic, part, diagnostic);
-    case 'led-overcurrent':
-      return [...proposeHigherResistance(schematic, diagnostic), ...proposeResistor(schematic, part, diagnostic)];
-    case 'pin-overcurrent':
-      return proposeHigherResistance(schematic, diagnostic);
-    case 'led-reversed':
-      return proposeReversal(schematic, part);
-    case 'part-unpowered':
-      return proposePower(schematic, part, diagnostic);
-    case 'divider-incomplete':
-      return proposeDividerSupply(schematic, part);
-    case 'open-circuit':
-      return proposeMissingWire(diagnostic);
-    case 'short-circuit':
-      return [...proposeWireRemoval(schematic, diagnostic), ...proposeHigherResistance(schematic, diagnostic)];
-    default:
-      return [];
-  }
+interface Symptoms {
+  diagnostics: Diagnostic[];
+  anomalies: Anomaly[];
 }
 
-function isSameFault(first: Diagnostic, second: Diagnostic): boolean {
-  return first.code === second.code && first.componentIds?.[0] === second.componentIds?.[0];
+/** Each outweighs any difference in `EditCost`. */
+const SYMPTOM_WEIGHTS: Record<DiagnosticSeverity | 'anomaly', number> = {
+  error: 1000,
+  warning: 100,
+  info: 10,
+  anomaly: 10,
+};
+/** With more equally good edits than this, none is likely to be the intended one. */
+const MAX_FIX_COUNT = 2;
+const MAX_PROPOSAL_COUNT = 500;
+const MAX_SUSPECT_PIN_COUNT = 40;
+
+/** Returns a key that is equal for netlists that differ only in their wires, or in the direction of a symmetric part. */
+export function getConnectivityKey(netlist: Netlist): string {
+  const getTerminalKey = (pinId: PinId): string => {
+    const component = getPinComponent(netlist, pinId);
+    const { elements, outputs } = getComponentDefinition(component);
+    const isSymmetric =
+      elements.length === 1 &&
+      Object.keys(outputs).length === 0 &&
+      ['terminal', 'contact'].includes(getPinRole(netlist, pinId));
+    return isSymmetric ? component.id : getJunctionId(netlist, pinId);
+  };
+  return netlist.nets
+    .map(({ pinIds }) => [...new Set(pinIds.map(getTerminalKey))].sort().join())
+    .filter((key) => key !== '')
+    .sort()
+    .join(' ');
 }
 
-/** Whether `target` is gone, and every new diagnostic is one that `target` was hiding. */
-function isImprovement(target: Diagnostic, before: Diagnostic[], after: Diagnostic[]): boolean {
-  if (after.some((diagnostic) => isSameFault(diagnostic, target))) return false;
-  // These two errors suppress all other checks.
-  if (target.code === 'short-circuit' || target.code === 'board-missing') return true;
-  return after
-    .filter((diagnostic) => !before.some((earlier) => isSameFault(earlier, diagnostic)))
-    .every(({ code }) => code === 'led-overcurrent' || code === 'part-bypassed');
+function weighSymptoms({ diagnostics, anomalies }: Symptoms): number {
+  return diagnostics.reduce(
+    (sum, { severity }) => sum + SYMPTOM_WEIGHTS[severity],
+    anomalies.length * SYMPTOM_WEIGHTS.anomaly,
+  );
 }
 
-/** Returns the best one-tap fix for `diagnostic` that the checks confirm, or no fix where none is certain. */
-export function findCircuitFixes(schematic: Schematic, diagnostic: Diagnostic): CircuitFix[] {
+function createScope(schematic: Schematic, network: Network, target: Diagnostic, symptoms: Symptoms): SearchScope {
+  const listPins = (diagnostic: Diagnostic): PinId[] => [
+    ...(diagnostic.pinIds ?? []),
+    ...listMarkedParts({ network }, diagnostic)
+      .map(listTerminalPins)
+      .flatMap((pinIds) => (pinIds.length <= MAX_SMALL_PART_PIN_COUNT ? pinIds : [])),
+  ];
+  const focusPinIds = listPins(target);
+  const suspectPinIds = [
+    ...new Set([...focusPinIds, ...symptoms.anomalies.flat(), ...symptoms.diagnostics.flatMap(listPins)]),
+  ];
+  return { schematic, network, focusPinIds, suspectPinIds: suspectPinIds.slice(0, MAX_SUSPECT_PIN_COUNT) };
+}
+
+/** Whether every finding in `after` was there before, or can have been hidden by `target`. */
+function isFreeOfNewFaults(target: Diagnostic, before: Symptoms, after: Symptoms): boolean {
+  // An error hides other faults, and an edit that also removes an anomaly is likely to be its cause.
+  if (isErrorDiagnostic(target) && after.anomalies.length < before.anomalies.length) return true;
+  return after.diagnostics.every(
+    (finding) =>
+      finding.code === 'led-overcurrent' || before.diagnostics.some((earlier) => isSameFault(earlier, finding)),
+  );
+}
+
+/** A module can have several open pins, and a fix need only connect one. */
+function isResolved(target: Diagnostic, before: Symptoms, after: Symptoms): boolean {
+  const [earlierFindings, remainingFindings] = [before, after].map(({ diagnostics }) =>
+    diagnostics.filter((finding) => isSameFault(finding, target)),
+  );
+  if (remainingFindings.length === 0) return true;
+  const countCauses = (findings: Diagnostic[]): number =>
+    findings.filter(({ messageKey }) => messageKey === target.messageKey).length;
+  return (
+    target.code === 'open-circuit' &&
+    remainingFindings.length < earlierFindings.length &&
+    countCauses(remainingFindings) < countCauses(earlierFindings)
+  );
+}
+
+function applyProposal(schematic: Schematic, { label, location, steps }: FixProposal): CircuitFix[] {
+  const result = applySteps(schematic, steps);
+  return result.ok && validateSchematic(result.schematic).length === 0
+    ? [{ label, location, schematic: result.schematic }]
+    : [];
+}
+
+/**
+ * Searches the small edits around `target` for the one that removes it and leaves the fewest symptoms of any kind.
+ * Returns one fix if it is better than all others, two if they are equally good, and otherwise none.
+ */
+export function* findCircuitFixes(
+  schematic: Schematic,
+  target: Diagnostic,
+  pinUses?: readonly PinUse[],
+): Task<CircuitFix[]> {
   if (validateSchematic(schematic).length > 0) return [];
-  for (const { label, steps } of proposeFixes(schematic, diagnostic)) {
-    const result = applySteps(schematic, steps);
-    if (result.ok && isImprovement(diagnostic, checkCircuit(schematic), checkCircuit(result.schematic))) {
-      return [{ label, schematic: result.schematic }];
-    }
+  if (!findBoard(schematic)) {
+    return target.code === 'board-missing' ? applyProposal(schematic, proposeBoard(schematic)) : [];
   }
-  return [];
+  // The diagnostic can predate an edit that removed what it names.
+  if (!target.pinIds?.every((pinId) => isKnownPin(schematic, pinId))) return [];
+
+  const originalNetwork = buildNetwork(schematic);
+  const uses = inferPinUses(originalNetwork, pinUses);
+  const listCheapSymptoms = (network: Network): Symptoms => {
+    const pins = listUsedPins(network, uses);
+    return { diagnostics: checkPinUsage(network, pins, true), anomalies: listAnomalies(network, pins) };
+  };
+  const wiredPartCount = listWiredParts(originalNetwork.netlist).length;
+  const before = listCheapSymptoms(originalNetwork);
+  before.diagnostics.push(...runChecks(originalNetwork).flat());
+  const scope = createScope(schematic, originalNetwork, target, before);
+  const protections = proposeProtection(scope, target);
+  const proposals = [
+    ...protections,
+    ...proposeWireEdits(scope, target),
+    ...proposePartEdits(scope, target),
+    ...proposeGroupReversal(scope, target, before.diagnostics),
+  ];
+
+  let bestScore = Infinity;
+  let bestFixes = new Map<string, CircuitFix>();
+  for (const proposal of proposals.sort((first, second) => first.cost - second.cost).slice(0, MAX_PROPOSAL_COUNT)) {
+    if (proposal.cost > bestScore) break;
+    yield;
+    const [fix] = applyProposal(schematic, proposal);
+    if (!fix) continue;
+    const network = buildNetwork(fix.schematic);
+    const cheapSymptoms = listCheapSymptoms(network);
+    const { anomalies } = cheapSymptoms;
+    if (anomalies.length > before.anomalies.length || weighSymptoms(cheapSymptoms) + proposal.cost > bestScore) {
+      continue;
+    }
+    // A part that has lost all its wires has no symptoms.
+    if (listWiredParts(network.netlist).length < wiredPartCount) continue;
+    const findings = runChecks(network).flat();
+    const diagnostics = [...findings, ...cheapSymptoms.diagnostics];
+    const weight = weighSymptoms({ diagnostics, anomalies });
+    // An excess current that only a run shows has no symptom here, so its remedy need not remove one.
+    const isImprovement = protections.includes(proposal)
+      ? weight <= weighSymptoms(before)
+      : weight < weighSymptoms(before);
+    const score = weight + proposal.cost;
+    if (!isImprovement || score > bestScore || !isResolved(target, before, { diagnostics, anomalies })) continue;
+    if (!isFreeOfNewFaults(target, before, { diagnostics: findings, anomalies })) continue;
+    if (score < bestScore) bestFixes = new Map();
+    bestScore = score;
+    const key = getConnectivityKey(network.netlist);
+    if (!bestFixes.has(key)) bestFixes.set(key, fix);
+  }
+  return bestFixes.size > MAX_FIX_COUNT ? [] : [...bestFixes.values()];
 }

@@ -1,18 +1,46 @@
-import type { Message, MessageParams } from '../../diagnostics';
+import type { Diagnostic, Message, MessageParams } from '../../diagnostics';
 import { createMessage } from '../circuit-message';
 import type { EditResult } from '../edits';
+import { mergeLocations, type FaultLocation } from '../fault-path';
 import type { PinId, Schematic } from '../schematic';
 
 export type FixStep = (schematic: Schematic) => EditResult;
 
+/** How unlikely the mistake is that an edit would undo. Of two edits that explain the same, the cheaper is offered. */
+export const EditCost = {
+  /** The edit that the diagnostic's own message asks for. */
+  Remedy: 1,
+  /** A wire or part that is one hole off or turned around, or two wires that are exchanged. */
+  Displacement: 2,
+  /** A wire that is missing, superfluous or on a distant pin. */
+  Rewiring: 3,
+  NewPart: 4,
+} as const;
+
+export function isExcessCurrent({ code }: Diagnostic): boolean {
+  return ['led-no-resistor', 'led-overcurrent', 'pin-overcurrent', 'short-circuit'].includes(code);
+}
+
 /** A fix that has not yet been applied or verified. */
 export interface FixProposal {
   label: Message;
+  cost: number;
+  /** What the fix will change. */
+  location: FaultLocation;
   steps: FixStep[];
 }
 
-export function createProposal(key: string, steps: FixStep[], params?: MessageParams): FixProposal {
-  return { label: createMessage(`fixes.${key}`, params), steps };
+interface ProposalFields extends Partial<FaultLocation> {
+  cost: number;
+  params?: MessageParams;
+}
+
+export function createProposal(
+  key: string,
+  { cost, params, ...location }: ProposalFields,
+  ...steps: FixStep[]
+): FixProposal {
+  return { label: createMessage(`fixes.${key}`, params), cost, location: mergeLocations([location]), steps };
 }
 
 /** Applies `steps` in order, and stops at the first refusal. */
@@ -33,9 +61,4 @@ export function createRewireStep(replacements: Map<PinId, PinId>): FixStep {
     });
     return { ok: true, schematic: { ...schematic, wires } };
   };
-}
-
-/** Exchanges the wires of two pins. */
-export function createSwapStep([first, second]: PinId[]): FixStep {
-  return createRewireStep(new Map<PinId, PinId>().set(first, second).set(second, first));
 }

@@ -1,8 +1,12 @@
-import { isRailHole, listJunctionLinks } from '../checks/wiring-queries';
+import { findRail, isHole, isRailHole, listJunctionLinks } from '../checks/wiring-queries';
 import { areRectsOverlapping, getComponentBounds, getDistance, getPinPosition, type Rect } from '../geometry';
 import { findLegHole, getPinComponent, listJoinedPins, type Netlist } from '../netlist';
 import type { Point } from '../../parts';
-import { parsePinId, type PinId } from '../schematic';
+import { getNode, isSupplyNode, type Network } from '../network';
+import { MAX_WIRES_PER_PIN, parsePinId, type PinId } from '../schematic';
+
+/** These carry 5 V here, but are not meant to power parts on a real board. */
+const UNSUITABLE_PIN_NAMES = ['VIN', 'IOREF'];
 
 export function locatePin(netlist: Netlist, pinId: PinId): Point {
   return getPinPosition(getPinComponent(netlist, pinId), parsePinId(pinId).pinName);
@@ -40,4 +44,36 @@ export function findUnsharedHole(netlist: Netlist, legPinId: PinId): PinId | und
   if (!holePinId || isRailHole(netlist, holePinId)) return undefined;
   const legLinks = listJunctionLinks(netlist, holePinId).filter((link) => link.wireId === undefined);
   return legLinks.length === 1 ? holePinId : undefined;
+}
+
+/** Prefers a rail that carries the supply, then an unused pin of its source, then any pin of the net with room. */
+function findSupplyPin(network: Network, pinId: PinId, targetPinId: PinId): PinId {
+  const { netlist } = network;
+  const { junctionIds, pinIds, links } = getNode(network, pinId).net;
+  const countWires = (candidate: PinId): number =>
+    links.filter(({ fromPin, toPin }) => fromPin === candidate || toPin === candidate).length;
+  const railPinIds = junctionIds
+    .filter((junctionId) => isRailHole(netlist, junctionId))
+    .flatMap((junctionId) => listFreeHoles(netlist, junctionId, targetPinId).slice(0, 1));
+  const usablePinIds = pinIds.filter(
+    (candidate) =>
+      !UNSUITABLE_PIN_NAMES.includes(parsePinId(candidate).pinName) && countWires(candidate) < MAX_WIRES_PER_PIN,
+  );
+  const sourcePinIds = listJoinedPins(netlist, pinId).filter((candidate) => usablePinIds.includes(candidate));
+  const unusedPinIds = sourcePinIds.filter((candidate) => countWires(candidate) === 0);
+  const candidates = [railPinIds, unusedPinIds, sourcePinIds, usablePinIds].find(({ length }) => length > 0) ?? [pinId];
+  return sortPinsByDistance(netlist, candidates, targetPinId)[0];
+}
+
+/** Returns the pin or hole where a wire from `targetPinId` is best joined to the net of `pinId`. */
+export function findAttachmentPin(network: Network, pinId: PinId, targetPinId: PinId): PinId {
+  const { netlist } = network;
+  const node = getNode(network, pinId);
+  if (isHole(netlist, pinId)) {
+    return listFreeHoles(netlist, pinId, isRailHole(netlist, pinId) ? targetPinId : pinId)[0] ?? pinId;
+  }
+  if (UNSUITABLE_PIN_NAMES.includes(parsePinId(pinId).pinName)) return pinId;
+  if (isSupplyNode(node)) return findSupplyPin(network, pinId, targetPinId);
+  const holePinId = findRail(netlist, node.net) ?? findLegHole(netlist, pinId);
+  return (holePinId && listFreeHoles(netlist, holePinId, targetPinId)[0]) ?? pinId;
 }

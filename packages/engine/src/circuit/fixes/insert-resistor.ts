@@ -9,31 +9,19 @@ import {
   getPinPosition,
   GRID_SIZE,
 } from '../geometry';
-import { findHoleAt } from '../leg-contacts';
-import {
-  buildNetlist,
-  findLegHole,
-  getJunctionId,
-  getPinComponent,
-  listJoinedPins,
-  listTerminalPins,
-  type Netlist,
-} from '../netlist';
+import { findHoleAt, findPluggedLegs } from '../leg-contacts';
+import { buildNetlist, getJunctionId, getPinComponent, listJoinedPins, type Netlist } from '../netlist';
 import { BREADBOARD } from '../../parts/breadboard';
-import { RESISTOR } from '../../parts/resistor';
+import { getPartDefinition, getResistanceOhms } from '../../parts';
 import { createPinId, findWiresAtPin, type Component, type PinId, type Schematic } from '../schematic';
 import { applySteps, createRewireStep, type FixStep } from './fix-steps';
 import { findUnsharedHole, isCoveredByPart, listFreeHoles, locatePin, sortPinsByDistance } from './free-holes';
 
-/** A resistor along a breadboard row. `nearPinId` is the hole on the LED's side, and `farPinId` the other. */
+/** A resistor along a breadboard row. `nearPinId` is the hole on the side of the part, and `farPinId` the other. */
 interface Placement {
   resistor: Component;
   nearPinId: PinId;
   farPinId: PinId;
-}
-
-function createResistor(schematic: Schematic): Component {
-  return { id: createUniqueId(RESISTOR.idPrefix, schematic.components), type: 'resistor', x: 0, y: 0, props: {} };
 }
 
 function createAddStep(resistor: Component): FixStep {
@@ -45,10 +33,14 @@ function findPlacement(
   schematic: Schematic,
   netlist: Netlist,
   legHolePinId: PinId,
+  unplacedResistor: Component,
   usesJumper: boolean,
 ): Placement | undefined {
   const breadboard = getPinComponent(netlist, legHolePinId);
-  const template = { ...createResistor(schematic), props: { rotation: breadboard.props.rotation ?? 0 } };
+  const template = {
+    ...unplacedResistor,
+    props: { ...unplacedResistor.props, rotation: breadboard.props.rotation ?? 0 },
+  };
   const legOffset = getPinPosition(template, '1');
   const wireEnds = schematic.wires
     .flatMap((wire) => [wire.fromPin, wire.toPin])
@@ -78,11 +70,12 @@ function planPluggedResistor(
   schematic: Schematic,
   netlist: Netlist,
   legPinId: PinId,
+  unplacedResistor: Component,
   usesJumper: boolean,
 ): FixStep[] | undefined {
   const legHolePinId = findUnsharedHole(netlist, legPinId);
   if (!legHolePinId) return undefined;
-  const placement = findPlacement(schematic, netlist, legHolePinId, usesJumper);
+  const placement = findPlacement(schematic, netlist, legHolePinId, unplacedResistor, usesJumper);
   if (!placement) return undefined;
 
   const { resistor, nearPinId, farPinId } = placement;
@@ -105,46 +98,56 @@ function planPluggedResistor(
   return [createAddStep(resistor), ...moveSteps, ...(usesJumper ? [addJumper] : [])];
 }
 
-/** Adds a resistor beside the LED, which takes over the anode's wires. A plugged LED is moved off its breadboard. */
-function planWiredResistor(schematic: Schematic, netlist: Netlist, led: Component): FixStep[] {
-  const unplugSteps = listTerminalPins(led).flatMap((legPinId): FixStep[] => {
-    const holePinId = findLegHole(netlist, legPinId);
-    return holePinId ? [(current) => addWire(current, holePinId, legPinId)] : [];
-  });
-  if (unplugSteps.length > 0) {
-    const position = findFreePosition(schematic, getComponentBounds(led), led);
+/** Adds a resistor beside a leg, which takes over the leg's wires. A plugged part is moved off its breadboard. */
+function planWiredResistor(
+  schematic: Schematic,
+  netlist: Netlist,
+  legPinId: PinId,
+  unplacedResistor: Component,
+): FixStep[] {
+  const part = getPinComponent(netlist, legPinId);
+  const contacts = findPluggedLegs(schematic).filter((contact) => getPinComponent(netlist, contact.legPinId) === part);
+  if (contacts.length > 0) {
+    const position = findFreePosition(schematic, getComponentBounds(part), part);
     return [
-      (current) => moveComponent(current, led.id, position),
-      ...unplugSteps,
-      (current) => insertResistor(current, led.id),
+      (current) => moveComponent(current, part.id, position),
+      ...contacts.map(
+        (contact): FixStep =>
+          (current) =>
+            addWire(current, contact.holePinId, contact.legPinId),
+      ),
+      (current) => insertResistor(current, [legPinId], getResistanceOhms(unplacedResistor)),
     ];
   }
-  const anode = getPinPosition(led, 'anode');
-  const position = findFreePosition(schematic, RESISTOR, { x: anode.x + 2 * GRID_SIZE, y: anode.y + GRID_SIZE });
-  const resistor = { ...createResistor(schematic), ...position };
-  const [nearPinId, farPinId] = Object.keys(RESISTOR.pins)
+  const leg = locatePin(netlist, legPinId);
+  const preferredPosition = { x: leg.x + 2 * GRID_SIZE, y: leg.y + GRID_SIZE };
+  const resistor = {
+    ...unplacedResistor,
+    ...findFreePosition(schematic, getComponentBounds(unplacedResistor), preferredPosition),
+  };
+  const [nearPinId, farPinId] = ['1', '2']
     .sort(
       (first, second) =>
-        getDistance(getPinPosition(resistor, first), anode) - getDistance(getPinPosition(resistor, second), anode),
+        getDistance(getPinPosition(resistor, first), leg) - getDistance(getPinPosition(resistor, second), leg),
     )
     .map((pinName) => createPinId(resistor.id, pinName));
-  const anodePinId = createPinId(led.id, 'anode');
   return [
     createAddStep(resistor),
-    createRewireStep(new Map([[anodePinId, farPinId]])),
-    (current) => addWire(current, nearPinId, anodePinId),
+    createRewireStep(new Map([[legPinId, farPinId]])),
+    (current) => addWire(current, nearPinId, legPinId),
   ];
 }
 
-/** Puts a new resistor directly in series with the LED, so that no path through the LED can avoid it. */
-export function insertResistor(schematic: Schematic, ledId: string): EditResult {
+/** Puts a new resistor directly in series with one of `legPinIds`, so that no path through that leg can avoid it. */
+export function insertResistor(schematic: Schematic, legPinIds: PinId[], resistanceOhms: number): EditResult {
   const netlist = buildNetlist(schematic);
-  const legPinIds = ['anode', 'cathode'].map((pinName) => createPinId(ledId, pinName));
+  const id = createUniqueId(getPartDefinition('resistor').idPrefix, schematic.components);
+  const resistor: Component = { id, type: 'resistor', x: 0, y: 0, props: { resistanceOhms } };
   for (const usesJumper of [false, true]) {
     for (const legPinId of legPinIds) {
-      const steps = planPluggedResistor(schematic, netlist, legPinId, usesJumper);
+      const steps = planPluggedResistor(schematic, netlist, legPinId, resistor, usesJumper);
       if (steps) return applySteps(schematic, steps);
     }
   }
-  return applySteps(schematic, planWiredResistor(schematic, netlist, getPinComponent(netlist, legPinIds[0])));
+  return applySteps(schematic, planWiredResistor(schematic, netlist, legPinIds[0], resistor));
 }

@@ -19,29 +19,16 @@ function defineFault(
   return { schematic: buildSchematic(parts, wiring), expected: expected.split(' '), expectedFix };
 }
 
-const INCOMPLETE_DIVIDER = 'divider-incomplete/incompleteDivider';
 const NO_RESISTOR = 'led-no-resistor/noResistor.missing';
 const OVERCURRENT = 'led-overcurrent/overcurrent.led';
-const REVERSED = 'led-reversed/reversed';
+const REVERSED = 'led-reversed/reversed.led';
 const DIRECT_LED = 'uno:13-d:anode d:cathode-uno:GND1';
 
 export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   '5 V wired to 3.3 V': defineFault('short-circuit/short.direct', 'removeWire', {}, 'uno:VIN-uno:3V3'),
-  'potentiometer without ground': defineFault(
-    INCOMPLETE_DIVIDER,
-    'addMissingWire',
-    { p: 'potentiometer' },
-    'uno:5V-p:1 p:wiper-uno:A0',
-  ),
-  'potentiometer on an unwired rail': defineFault(
-    INCOMPLETE_DIVIDER,
-    'addMissingWire',
-    { b: BREADBOARD, p: 'potentiometer' },
-    'uno:GND1-p:2 p:wiper-uno:A0 p:1-b:tp3',
-  ),
   'ground wired to a + rail': defineFault(
     'short-circuit/short.direct',
-    'removeWire',
+    'moveWire',
     { b: BREADBOARD },
     'uno:5V-b:tp1 uno:GND1-b:tp9',
   ),
@@ -53,7 +40,7 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   ),
   'supplies on joined button legs': defineFault(
     'short-circuit/short.joinedLegs',
-    undefined,
+    'moveWire',
     { s: 'pushButton' },
     'uno:5V-s:1a s:1b-uno:GND1',
   ),
@@ -109,19 +96,19 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   ),
   'second LED wired before the resistor': defineFault(
     NO_RESISTOR,
-    'insertResistor',
+    'moveWire',
     LED_PAIR,
     `${BLINK} r:1-e:anode e:cathode-uno:GND2`,
   ),
   'resistor in parallel with the LED': defineFault(
     'led-no-resistor/noResistor.parallel',
-    'insertResistor',
+    'relocateResistor',
     LED,
     `${DIRECT_LED} r:1-d:anode r:2-d:cathode`,
   ),
   'resistor with both legs in one strip': defineFault(
     'led-no-resistor/noResistor.bypassed',
-    'insertResistor',
+    'relocateResistor',
     { b: BREADBOARD, d: 'led', r: ['resistor', { x: 1010, y: 40, rotation: 90 }] },
     'uno:13-b:b1 b:c1-d:anode d:cathode-uno:GND1',
   ),
@@ -145,53 +132,53 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
     'uno:5V-r:1 r:2-d:anode d:cathode-uno:GND1',
   ),
   'two 220 Ω in parallel': defineFault(OVERCURRENT, 'insertResistor', { ...LED, q: 220 }, `${BLINK} q:1-r:1 q:2-r:2`),
-  'reversed sinking LED': defineFault(REVERSED, 'reverseLed', LED, 'uno:5V-r:1 r:2-d:cathode d:anode-uno:4'),
+  'reversed sinking LED': defineFault(REVERSED, 'reversePart', LED, 'uno:5V-r:1 r:2-d:cathode d:anode-uno:4'),
   'reversed plugged LED': defineFault(
     REVERSED,
-    'reverseLed',
+    'reversePart',
     { b: BREADBOARD, d: PLUGGED_LED, r: 220 },
     'uno:13-r:1 r:2-b:e5 b:e6-uno:GND1',
   ),
   'reversed LED beside a plugged resistor': defineFault(
     REVERSED,
-    'reverseLed',
+    'reversePart',
     { b: BREADBOARD, d: PLUGGED_LED, r: ['resistor', { x: 1050, y: 60 }] },
     'uno:13-b:e9 b:e6-uno:GND1',
   ),
   'reversed LED that a pin measures': defineFault(
     REVERSED,
-    'reverseLed',
+    'reversePart',
     LED,
     'uno:13-r:1 r:2-d:cathode d:anode-uno:GND1 uno:A0-d:cathode',
   ),
   'one reversed LED of a series pair': defineFault(
     REVERSED,
-    'reverseLed',
+    'reversePart',
     LED_PAIR,
     'uno:2-r:1 r:2-d:anode d:cathode-e:cathode e:anode-uno:GND1',
   ),
   'reversed series pair': defineFault(
     `${REVERSED} ${REVERSED}`,
-    'reverseLed',
+    'reverseParts',
     LED_PAIR,
     'uno:2-r:1 r:2-d:cathode d:anode-e:cathode e:anode-uno:GND1',
   ),
   'reversed LED in a bridge': defineFault(
     REVERSED,
-    'reverseLed',
+    'reversePart',
     { d: 'led', r: 220, q: 4700, s: 4700, t: 220 },
     'uno:5V-r:1 r:2-q:1 q:2-uno:GND1 uno:5V-s:1 s:2-t:1 t:2-uno:GND1 r:2-d:cathode s:2-d:anode',
   ),
-  'missing ground wire': defineFault('open-circuit/open.looseEnd', undefined, LED, 'uno:13-r:1 r:2-d:anode'),
+  'missing ground wire': defineFault('open-circuit/open.looseEnd', 'addWire', LED, 'uno:13-r:1 r:2-d:anode'),
   'both ends on ground': defineFault(
     'open-circuit/open.noLoop',
-    undefined,
+    'moveWire',
     LED,
     'uno:GND2-r:1 r:2-d:anode d:cathode-uno:GND1',
   ),
   'dead-end resistor on a closed path': defineFault(
     'open-circuit/open.looseEnd',
-    undefined,
+    'addWire',
     { ...LED, q: 220 },
     `${BLINK} r:2-q:1`,
   ),
@@ -203,37 +190,37 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   ),
   'unbridged centre gap': defineFault(
     'open-circuit/open.centerGap',
-    'bridgeGap',
+    'addWire',
     { ...LED, b: BREADBOARD },
     'uno:13-b:a5 b:j5-r:1 r:2-d:anode d:cathode-uno:GND1',
   ),
   'unbridged centre gap between two parts': defineFault(
     'open-circuit/open.centerGap',
-    'bridgeGap',
+    'addWire',
     { ...LED, b: BREADBOARD },
     'uno:13-r:1 r:2-b:j5 b:a5-d:anode d:cathode-uno:GND1',
   ),
   'ground on the other rail': defineFault(
     'open-circuit/open.rail',
-    'connectPower',
+    'addWire',
     { ...LED, b: BREADBOARD },
     'uno:13-r:1 r:2-d:anode d:cathode-b:tn3 b:bn1-uno:GND1',
   ),
   'button wired across its joined legs': defineFault(
     'open-circuit/open.joinedLegs',
-    undefined,
+    'moveWire',
     { s: 'pushButton' },
     'uno:2-s:1a s:1b-uno:GND1',
   ),
   'plugged button wired across its joined legs': defineFault(
     'open-circuit/open.joinedLegs',
-    undefined,
+    'swapWires',
     { b: BREADBOARD, s: ['pushButton', { x: 1050, y: 80 }] },
     'uno:2-b:a5 b:j5-uno:GND1',
   ),
   'signal wire that ends in an empty strip': defineFault(
     'open-circuit/open.signal',
-    undefined,
+    'moveWire',
     { b: BREADBOARD, s: 'servo' },
     `${POWER} s:signal-b:a1 b:a2-uno:9`,
   ),
@@ -251,7 +238,7 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
     { b: BREADBOARD, r: 220, d: ['led', { x: 1050, y: 50, rotation: 90 }] },
     'uno:13-r:1 r:2-b:a5 b:e5-uno:GND1',
   ),
-  'wire across an LED': defineFault('part-bypassed/bypassed.wire', undefined, LED, `${BLINK} d:anode-d:cathode`),
+  'wire across an LED': defineFault('part-bypassed/bypassed.wire', 'removeWire', LED, `${BLINK} d:anode-d:cathode`),
   'servo with only its signal': defineFault(
     'part-unpowered/unpowered.both',
     'connectPower',
@@ -260,13 +247,13 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   ),
   'sensor without ground': defineFault(
     'part-unpowered/unpowered.ground',
-    'connectPower',
+    'addWire',
     { s: 'lightSensor' },
     'uno:5V-s:vcc uno:A0-s:out',
   ),
   'plugged sensor without supply': defineFault(
     'part-unpowered/unpowered.supply',
-    'connectPower',
+    'addWire',
     { b: BREADBOARD, s: ['temperatureSensor', { x: 1050, y: 0 }] },
     'uno:5V-b:bp1 uno:A0-b:e6 uno:GND1-b:e7',
   ),
@@ -278,7 +265,7 @@ export const FAULTY_CIRCUITS: Record<string, FaultCase> = {
   ),
   'swapped output and ground wires': defineFault(
     'part-unpowered/unpowered.ground',
-    undefined,
+    'swapWires',
     { s: 'lightSensor' },
     'uno:5V-s:vcc uno:GND1-s:out uno:A0-s:gnd',
   ),

@@ -17,6 +17,15 @@ import type {
 export const PART_CATEGORIES = ['basics', 'inputs', 'sensors', 'displays', 'actuators', 'modules'] as const;
 export type PartCategory = (typeof PART_CATEGORIES)[number];
 
+/** An input that keeps its part from working unless it is at `level`. */
+export interface EnablePin {
+  level: 0 | 1;
+  /** The key of the explanation in `circuit:enable`. */
+  cause: string;
+  /** If set, the pin matters only while one of these is wired. */
+  outputPins?: readonly string[];
+}
+
 interface PartTraits {
   /** The start of generated component ids. */
   idPrefix: string;
@@ -29,6 +38,8 @@ interface PartTraits {
   joinedPins: string[][];
   /** Signal pins that a working circuit may leave open. */
   optionalPins: readonly string[];
+  /** By pin name. */
+  enablePins: Record<string, EnablePin>;
   /** The text printed beside a pin, where it is not the pin's name in upper case. */
   pinMarkings: Record<string, string>;
   /** Pins that are ideal sources, with their voltage. */
@@ -117,6 +128,7 @@ export function definePart<
       hasLegs: true,
       joinedPins: [],
       optionalPins: [],
+      enablePins: {},
       pinMarkings: {},
       supplyVoltages: {},
       ...traits,

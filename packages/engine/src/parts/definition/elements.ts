@@ -46,6 +46,8 @@ export interface LoadElement extends TwoTerminalElement {
   kind: 'load';
   resistanceOhms: number;
   minVoltage: number;
+  /** Set if the supply pin is rated for more than 6 V. */
+  maxVoltage?: number;
   /** What the real part draws while it works, where that is more than an I/O pin can supply. */
   workingCurrentMa?: number;
 }

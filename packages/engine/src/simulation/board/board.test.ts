@@ -10,7 +10,10 @@ describe('RESET', () => {
       'int bootCount;',
     );
     const { frame, simulation } = runProgram(program, {
-      schematic: buildSchematic({ s1: 'pushButton' }, 'uno:RESET-s1:1a s1:2a-uno:GND1'),
+      schematic: buildSchematic(
+        { s1: 'pushButton', s2: 'pushButton' },
+        'uno:RESET-s1:1a s1:2a-uno:GND1 uno:7-s2:1a s2:2a-uno:5V',
+      ),
       events: [1, 0, 1].map((value, index) => ({ atMs: 500 + 6000 * index, componentId: 's1', value })),
       durationMs: 13_000,
     });

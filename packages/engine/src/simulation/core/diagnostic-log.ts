@@ -1,14 +1,8 @@
-import { isErrorDiagnostic, type Diagnostic } from '../../diagnostics';
+import { getFaultKey, isErrorDiagnostic, type Diagnostic } from '../../diagnostics';
 import type { TimeSource } from './clock';
 import type { StateStore } from './state-store';
 
 export type SourceLocation = Pick<Diagnostic, 'file' | 'line' | 'blockId'>;
-
-/** Two diagnostics describe one fault if they have the same code and the same part, pin or line. */
-function getFaultKey({ code, componentIds, pinIds, file, line }: Diagnostic): string {
-  const isPinFault = code.startsWith('pin-') || !componentIds;
-  return `${code} ${(isPinFault ? pinIds?.[0] : componentIds[0]) ?? `${file}:${line}`}`;
-}
 
 /** The diagnostics of one run, each fault once. The first error stops the run. */
 export class DiagnosticLog {

@@ -1,89 +1,77 @@
-import { addMissingWait, enablePullup, replacePin, type BlockProgram } from '../../blocks';
-import { CircuitSolver, findCircuitFixes, IO_PIN_NAMES, PinDrive, type Schematic } from '../../circuit';
-import type { Diagnostic, Message } from '../../diagnostics';
-import { isHighVoltage } from '../core/pins';
-import { createProgram, type Program } from '../program';
-import {
-  addDelayAfterWrite,
-  appendDelayToLoop,
-  prependToSetup,
-  replacePinInSource,
-  setPinModeInSource,
-} from './source-edits';
+import { findCircuitFixes, type FaultLocation, type Schematic } from '../../circuit';
+import { isErrorDiagnostic, isSameFault, type Diagnostic, type Message } from '../../diagnostics';
+import type { Task } from '../../task';
+import { compileCircuitProgram } from '../prepare-simulation';
+import type { Program } from '../program';
+import { fixProgram } from './program-fixes';
+import { runTrial } from './trial-run';
 
-const VISIBLE_DELAY_MS = 500;
+type Circuit = Schematic & { program: Program };
 
 export interface ProblemFix {
   label: Message;
-  circuit: Schematic & { program: Program };
+  /** The parts, pins and wires that the fix will change. A fix of the program has none. */
+  location?: FaultLocation;
+  circuit: Circuit;
+  /** Whether no other edit is as likely, and a trial run of `circuit` shows no problem. */
+  isComplete: boolean;
 }
 
-/** A pull-up helps only where a pressed button pulls the pin low. With a button to 5V it would always read HIGH. */
-function isPulledLowByButton(schematic: Schematic, pinName: string): boolean {
-  const pin = IO_PIN_NAMES.indexOf(pinName);
-  if (pin < 0) return false;
-  return schematic.components.some(({ id, type }) => {
-    if (type !== 'pushButton') return false;
-    const solver = new CircuitSolver(schematic, { inputs: { [id]: { pressed: 1 } } });
-    solver.setPinDrive(pin, PinDrive.PullUp);
-    return !isHighVoltage(solver.readPinVoltage(pin));
-  });
+/** A note about a pin's wiring is no reason for a warning, but it is a reason not to call the circuit sound. */
+function isSound(diagnostics: readonly Diagnostic[]): boolean {
+  return diagnostics.every(
+    ({ severity, code }) => severity === 'info' && !['pin-not-connected', 'input-stuck'].includes(code),
+  );
 }
 
-function fixBlocks(blocks: BlockProgram, { code, blockId, params }: Diagnostic): BlockProgram | null {
-  switch (code) {
-    case 'loop-timeout':
-    case 'wait-missing':
-      return addMissingWait(blocks, blockId);
-    case 'floating-input':
-      return enablePullup(blocks, String(params?.pin));
-    case 'pin-not-connected':
-      return replacePin(blocks, String(params?.pin), String(params?.wiredPin));
-    default:
-      return null;
+function* findProgramFixes(
+  circuit: Circuit,
+  target: Diagnostic,
+  knownDiagnostics: readonly Diagnostic[],
+): Task<ProblemFix[]> {
+  const program = fixProgram(circuit.program, target);
+  if (!program) return [];
+  const fixedCircuit = { ...circuit, program };
+  const { diagnostics } = yield* runTrial(fixedCircuit, yield* compileCircuitProgram(program));
+  // Such as a pull-up against a button to 5V, or PWM on a pin that has none.
+  const editedPinIds: (string | undefined)[] = target.code === 'pin-not-output' ? [] : (target.pinIds ?? []);
+  const hasNewPinFault = diagnostics.some(
+    (finding) =>
+      editedPinIds.includes(finding.pinIds?.[0]) &&
+      finding.code !== 'wait-missing' &&
+      !knownDiagnostics.some((known) => isSameFault(known, finding)),
+  );
+  const label = { messageKey: `simulation:fixes.${target.code}`, params: target.params };
+  return hasNewPinFault ? [] : [{ label, circuit: fixedCircuit, isComplete: isSound(diagnostics) }];
+}
+
+/** A quick test that rules out the problems for which `findProblemFixes` has no edit to try. */
+export function canHaveFix({ program }: Circuit, target: Diagnostic): boolean {
+  return target.code === 'board-missing' || target.pinIds !== undefined || fixProgram(program, target) !== null;
+}
+
+/** Finds the one-tap fixes of the program and of the wiring for `target`, the most likely first. */
+export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<ProblemFix[]> {
+  if (!canHaveFix(circuit, target)) return [];
+  const compilation = yield* compileCircuitProgram(circuit.program);
+  const trial = yield* runTrial(circuit, compilation);
+  // Where an error stops the circuit, the board alone shows which pins the program uses.
+  const bareBoard = { ...circuit, components: circuit.components.filter(({ type }) => type === 'uno'), wires: [] };
+  const { pinUses } = trial.diagnostics.some(isErrorDiagnostic) ? yield* runTrial(bareBoard, compilation) : trial;
+
+  const wiringFixes: ProblemFix[] = [];
+  for (const { schematic, ...fix } of yield* findCircuitFixes(circuit, target, pinUses)) {
+    const fixedCircuit = { ...circuit, ...schematic };
+    const { diagnostics } = yield* runTrial(fixedCircuit, compilation);
+    const isUnchanged = (finding: Diagnostic): boolean =>
+      isSameFault(finding, target) && finding.pinIds?.join() === target.pinIds?.join();
+    if (!diagnostics.some(isUnchanged)) {
+      wiringFixes.push({ ...fix, circuit: fixedCircuit, isComplete: isSound(diagnostics) });
+    }
   }
-}
-
-function fixSource(source: string, { code, line = 0, params }: Diagnostic): string | null {
-  switch (code) {
-    case 'loop-timeout':
-      return appendDelayToLoop(source, line, VISIBLE_DELAY_MS);
-    case 'wait-missing':
-      return addDelayAfterWrite(source, line, VISIBLE_DELAY_MS);
-    case 'floating-input':
-      return setPinModeInSource(source, String(params?.pin), 'INPUT_PULLUP');
-    case 'pin-not-output':
-      return setPinModeInSource(source, String(params?.pin), 'OUTPUT');
-    case 'pin-not-connected':
-      return replacePinInSource(source, String(params?.pin), String(params?.wiredPin));
-    case 'serial-not-started':
-      return prependToSetup(source, 'Serial.begin(9600);');
-    default:
-      return null;
-  }
-}
-
-function fixProgram(circuit: ProblemFix['circuit'], diagnostic: Diagnostic): Program | null {
-  const { program } = circuit;
-  if (diagnostic.code === 'floating-input' && !isPulledLowByButton(circuit, String(diagnostic.params?.pin))) {
-    return null;
-  }
-  if (typeof program.source === 'string') {
-    const source = diagnostic.file === undefined ? fixSource(program.source, diagnostic) : null;
-    return source === null ? null : { ...program, source };
-  }
-  const blocks = program.blocks && fixBlocks(program.blocks, diagnostic);
-  return blocks && createProgram(blocks);
-}
-
-/** Returns the one-tap fixes of the program and of the wiring for `diagnostic`, the most likely first. */
-export function findProblemFixes(circuit: ProblemFix['circuit'], diagnostic: Diagnostic): ProblemFix[] {
-  const circuitFixes = findCircuitFixes(circuit, diagnostic).map(({ label, schematic }) => ({
-    label,
-    circuit: { ...circuit, ...schematic },
-  }));
-  const program = fixProgram(circuit, diagnostic);
-  if (!program) return circuitFixes;
-  const label = { messageKey: `simulation:fixes.${diagnostic.code}`, params: diagnostic.params };
-  return [{ label, circuit: { ...circuit, program } }, ...circuitFixes];
+  const fixes = [
+    ...(yield* findProgramFixes(circuit, target, trial.diagnostics)),
+    ...wiringFixes.map((fix) => ({ ...fix, isComplete: fix.isComplete && wiringFixes.length === 1 })),
+  ];
+  return fixes.some(({ isComplete }) => isComplete) ? fixes.filter(({ isComplete }) => isComplete) : fixes;
 }

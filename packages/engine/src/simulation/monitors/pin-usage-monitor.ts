@@ -1,33 +1,31 @@
-import { createUnpoweredDiagnostic, findComponent } from '../../circuit';
-import type { DiagnosticCode } from '../../diagnostics';
+import { checkPinUsage, createUnpoweredDiagnostic, listUsedPins, type PinUse } from '../../circuit';
+import type { Diagnostic } from '../../diagnostics';
 import type { Gpio } from '../board/gpio';
 import { US_PER_MS, type Timer } from '../core/clock';
 import type { SourceLocation } from '../core/diagnostic-log';
-import { BUILT_IN_LED_PIN, createPinMask, hasPin, listPins, PIN_COUNT, type PinMask } from '../core/pins';
-import { getSourceLocation, reportWarning, type RunContext, type WarningDetails } from '../core/run-context';
-import { findLoad } from './pin-loads';
+import { createPinMask, hasPin, listPins, PIN_COUNT, type PinMask } from '../core/pins';
+import { getSourceLocation, reportWarning, type RunContext } from '../core/run-context';
 
 export type ReadKind = 'digital' | 'analog';
 
 /** Sketches set up their pins in any order, so a suspicious use is judged only after this long. */
 const GRACE_PERIOD_US = 100 * US_PER_MS;
 
+function getFindingKey({ messageKey, pinIds }: Diagnostic): string {
+  return `${messageKey} ${pinIds?.join()}`;
+}
+
 /** Compares how the program uses its pins with how they are wired. */
 export class PinUsageMonitor {
   private readonly state;
   private readonly checkTimer: Timer;
-  private readonly loadPins: PinMask;
-  private readonly unwiredPins: PinMask;
+  private sourceWords?: Set<string>;
 
   constructor(
     private readonly context: RunContext,
     private readonly gpio: Gpio,
   ) {
     const { states, clock, plan } = context;
-    this.loadPins = createPinMask(plan.pinWirings.filter(findLoad).map(({ pinNumber }) => pinNumber));
-    this.unwiredPins = createPinMask(
-      plan.pinWirings.filter(({ isWired }) => !isWired).map(({ pinNumber }) => pinNumber),
-    );
     this.state = states.register({
       /** Pins that have ever been outputs. */
       outputPins: 0,
@@ -37,10 +35,12 @@ export class PinUsageMonitor {
       readPins: 0,
       interruptPins: 0,
       reportedFloatingPins: 0,
-      /** By pin, where it was first activated, or else first written, or given an interrupt. */
+      findingKeys: new Array<string>(),
+      /** By pin, where it was first activated, or else first written or read, or given an interrupt. */
       locations: new Array<SourceLocation>(PIN_COUNT).fill({}),
     });
     this.checkTimer = clock.createTimer(states, () => this.checkUsage());
+    if (plan.pinWirings.some(({ isWired }) => isWired)) this.scheduleCheck();
   }
 
   get usedPins(): PinMask {
@@ -71,21 +71,49 @@ export class PinUsageMonitor {
   }
 
   recordRead(pin: number, kind: ReadKind, isFloating: boolean): void {
-    this.state.readPins |= 1 << pin;
+    if (!(this.state.readPins & (1 << pin))) this.recordFirstRead(pin);
     if (isFloating) this.reportFloatingPin(pin, kind);
   }
 
   recordInterrupt(pin: number): void {
-    this.state.readPins |= 1 << pin;
     this.state.interruptPins |= 1 << pin;
-    this.state.locations[pin] = getSourceLocation(this.context);
-    this.scheduleCheck();
+    this.recordFirstRead(pin);
   }
 
   /** `randomSeed(analogRead(A0))` reads a floating pin on purpose. */
   recordRandomSeed(): void {
-    this.retractWarnings('floating-input', 0, this.unwiredPins);
-    this.state.reportedFloatingPins &= ~this.unwiredPins;
+    const { state, context } = this;
+    const wirings = context.plan.pinWirings.filter(
+      ({ isWired, pinNumber }) => !isWired && hasPin(state.reportedFloatingPins, pinNumber),
+    );
+    const seedPins = createPinMask(wirings.map(({ pinNumber }) => pinNumber));
+    context.diagnostics.retract(
+      ({ code, pinIds }) => code === 'floating-input' && wirings.some(({ pinId }) => pinId === pinIds?.[0]),
+    );
+    state.reportedFloatingPins &= ~seedPins;
+    state.readPins &= ~seedPins;
+  }
+
+  /** By pin number. */
+  listPinUses(): PinUse[] {
+    const { state } = this;
+    const { source, pinWirings } = this.context.plan;
+    const { directionBits, portBits } = this.gpio.registers;
+    const sourceWords = (this.sourceWords ??= new Set(source.match(/\w+/g)));
+    return pinWirings.map(({ pinNumber: pin, pinName }) => ({
+      isOutput: hasPin(state.outputPins | directionBits, pin),
+      isWritten: hasPin(state.writtenPins, pin),
+      isActivated: hasPin(state.activatedPins, pin),
+      isRead: hasPin(state.readPins, pin),
+      hasPullUp: hasPin(portBits & ~directionBits, pin),
+      isNamed: sourceWords.has(pinName) || sourceWords.has(String(pin)),
+    }));
+  }
+
+  private recordFirstRead(pin: number): void {
+    this.state.readPins |= 1 << pin;
+    if (!hasPin(this.state.writtenPins, pin)) this.state.locations[pin] = getSourceLocation(this.context);
+    this.scheduleCheck();
   }
 
   private scheduleCheck(): void {
@@ -95,67 +123,35 @@ export class PinUsageMonitor {
   private reportFloatingPin(pin: number, kind: ReadKind, location?: SourceLocation): void {
     if (hasPin(this.state.reportedFloatingPins, pin)) return;
     this.state.reportedFloatingPins |= 1 << pin;
-    const { plan, diagnostics } = this.context;
-    const { connections, isWired } = plan.pinWirings[pin];
-    const sensorId = connections.find(({ pinName }) => pinName === 'out' || pinName === 'echo')?.componentId;
-    const sensor = sensorId === undefined ? undefined : findComponent(plan.schematic, sensorId);
-    if (sensor) diagnostics.report(createUnpoweredDiagnostic(sensor));
-    const cause = sensor ? 'unpowered' : isWired ? kind : 'unwired';
+    const { plan, diagnostics, electrical } = this.context;
+    const { network } = electrical.solver;
+    const { node } = network.ioPins[pin];
+    const sensor = node.branches.find(({ element, toNode }) => element.kind === 'output' && toNode === node)?.component;
+    const isUnpowered = sensor !== undefined && !electrical.solver.isPartPowered(sensor.id);
+    if (isUnpowered) diagnostics.report(createUnpoweredDiagnostic(network, sensor));
+    const cause = isUnpowered ? 'unpowered' : plan.pinWirings[pin].isWired ? kind : 'unwired';
     reportWarning(this.context, 'floating-input', `floatingInput.${cause}`, { pins: [pin], location });
   }
 
+  /** Reports what the use of the pins so far shows, and retracts what it has disproved. */
   private checkUsage(): void {
     const { state } = this;
-    state.outputPins |= this.gpio.registers.directionBits;
-    this.checkModes();
-    this.checkConnections();
+    const { plan, diagnostics, electrical } = this.context;
+    const { network } = electrical.solver;
+    const isWiringSound = plan.diagnostics.every(({ severity, pinIds }) => severity === 'info' || !pinIds);
+    const findings = checkPinUsage(network, listUsedPins(network, this.listPinUses()), isWiringSound);
+    const findingKeys = findings.map(getFindingKey);
+    const disprovedKeys = state.findingKeys.filter((key) => !findingKeys.includes(key));
+    state.findingKeys = findingKeys;
+    diagnostics.retract((diagnostic) => disprovedKeys.includes(getFindingKey(diagnostic)));
+    for (const finding of findings) {
+      const pin = plan.pinWirings.findIndex(({ pinId }) => pinId === finding.pinIds?.[0]);
+      diagnostics.report({ ...finding, ...state.locations[pin] });
+    }
     for (const pin of listPins(state.interruptPins)) {
-      const voltage = this.context.electrical.solver.readPinVoltage(pin);
-      if (Number.isNaN(voltage)) this.reportFloatingPin(pin, 'digital', state.locations[pin]);
+      if (Number.isNaN(electrical.solver.readPinVoltage(pin))) {
+        this.reportFloatingPin(pin, 'digital', state.locations[pin]);
+      }
     }
-  }
-
-  private checkModes(): void {
-    const { state } = this;
-    this.retractWarnings('pin-not-output', 0, state.outputPins);
-    for (const pin of listPins(state.activatedPins & this.loadPins & ~state.outputPins)) {
-      reportWarning(this.context, 'pin-not-output', 'pinNotOutput', this.describeLoad(pin, pin));
-    }
-  }
-
-  private checkConnections(): void {
-    const { state } = this;
-    const handledPins = state.writtenPins | state.readPins;
-    this.retractWarnings('pin-not-connected', 1, handledPins);
-    const idleLoadPins = listPins(this.loadPins & ~handledPins);
-    for (const pin of listPins(state.activatedPins & this.unwiredPins & ~(state.readPins & ~state.outputPins))) {
-      // Pin 13 has the built-in LED, so driving it is a mistake only if the program cannot mean to drive the load later.
-      const loadPin = idleLoadPins.find((candidate) => pin !== BUILT_IN_LED_PIN || !this.isNamedInSource(candidate));
-      if (loadPin === undefined) continue;
-      reportWarning(this.context, 'pin-not-connected', 'pinNotConnected', this.describeLoad(pin, loadPin));
-    }
-  }
-
-  /** Retracts the warnings with `code` whose pin at `pinIndex` is in `pinMask`. */
-  private retractWarnings(code: DiagnosticCode, pinIndex: number, pinMask: PinMask): void {
-    const { diagnostics, plan } = this.context;
-    const pinIds = listPins(pinMask).map((pin) => plan.pinWirings[pin].pinId);
-    diagnostics.retract((warning) => warning.code === code && pinIds.includes(warning.pinIds?.[pinIndex] ?? ''));
-  }
-
-  private isNamedInSource(pin: number): boolean {
-    const { source, pinWirings } = this.context.plan;
-    return hasPin(this.state.outputPins, pin) || new RegExp(`\\b(${pin}|${pinWirings[pin].pinName})\\b`).test(source);
-  }
-
-  private describeLoad(writtenPin: number, loadPin: number): WarningDetails {
-    const wiring = this.context.plan.pinWirings[loadPin];
-    const { componentId, partType } = findLoad(wiring) ?? wiring.connections[0];
-    return {
-      pins: [...new Set([writtenPin, loadPin])],
-      componentIds: [componentId],
-      params: { partType, wiredPin: wiring.pinName },
-      location: this.state.locations[writtenPin],
-    };
   }
 }

@@ -1,0 +1,101 @@
+import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
+import { getComponentDefinition, type PinRole, type UsualConnection } from '../../parts';
+import { createMessage } from '../circuit-message';
+import { describePin } from '../descriptions';
+import { isBoardType } from '../geometry';
+import { getJunctionId, getPinComponent, listTerminalPins, type Netlist } from '../netlist';
+import type { Branch, Network } from '../network';
+import { createPinId, parsePinId, type Component, type PinId } from '../schematic';
+import { isComponentWired } from './wiring-queries';
+
+export const INPUT_ROLES: readonly PinRole[] = ['control', 'digitalInput', 'pwmInput', 'analogInput', 'serialInput'];
+export const OUTPUT_ROLES: readonly PinRole[] = ['digitalOutput', 'analogOutput', 'driverOutput', 'serialOutput'];
+export const SIGNAL_ROLES: readonly PinRole[] = [
+  ...INPUT_ROLES,
+  ...OUTPUT_ROLES,
+  'bidirectional',
+  'i2cData',
+  'i2cClock',
+];
+
+export function getPinRole(netlist: Netlist, pinId: PinId): PinRole {
+  return getComponentDefinition(getPinComponent(netlist, pinId)).pins[parsePinId(pinId).pinName].role;
+}
+
+export function getUsualConnection(netlist: Netlist, pinId: PinId): UsualConnection | undefined {
+  return getComponentDefinition(getPinComponent(netlist, pinId)).connections[parsePinId(pinId).pinName];
+}
+
+export function isOptionalPin(netlist: Netlist, pinId: PinId): boolean {
+  return getComponentDefinition(getPinComponent(netlist, pinId)).optionalPins.includes(parsePinId(pinId).pinName);
+}
+
+/** Of pins that are joined inside the part, only the first is listed. */
+export function listPinsWithRole(netlist: Netlist, component: Component, roles: readonly PinRole[]): PinId[] {
+  return listTerminalPins(component).filter(
+    (pinId) => roles.includes(getPinRole(netlist, pinId)) && getJunctionId(netlist, pinId) === pinId,
+  );
+}
+
+/** Returns a pin of the board that runs the program. */
+export function getBoardPinId({ ioPins }: Network, pinName: string): PinId {
+  return createPinId(parsePinId(ioPins[0].pinId).componentId, pinName);
+}
+
+/** Lists the components, other than boards, that have a connection. */
+export function listWiredParts(netlist: Netlist): Component[] {
+  return [...netlist.componentsById.values()].filter(
+    (component) => !isBoardType(component.type) && isComponentWired(netlist, component),
+  );
+}
+
+/** A module is a part with its own supply and ground pins. */
+export function isModule(component: Component): boolean {
+  if (isBoardType(component.type)) return false;
+  return Object.values(getComponentDefinition(component).pins).some(({ role }) => role === 'supply');
+}
+
+/** Whether the part lights, sounds, moves or computes, so that a current through it has a purpose. */
+export function isConsumer(component: Component): boolean {
+  if (isBoardType(component.type)) return false;
+  return (
+    isModule(component) || Object.values(getComponentDefinition(component).outputs).some(({ isDetail }) => !isDetail)
+  );
+}
+
+export function isLed({ element }: Branch): boolean {
+  return element.kind === 'led';
+}
+
+/** Whether the part holds several LEDs. */
+export function isLedArray(component: Component): boolean {
+  return getComponentDefinition(component).elements.filter(({ kind }) => kind === 'led').length > 1;
+}
+
+export function isVariableResistor({ element }: Branch): boolean {
+  return element.kind === 'resistor' && element.getResistanceOhms !== undefined;
+}
+
+/** Whether the branch is a part that has no function besides its resistance. */
+export function isFixedResistor(branch: Branch): boolean {
+  return 'resistanceOhms' in getComponentDefinition(branch.component).props && !isVariableResistor(branch);
+}
+
+/** Returns the message params that name a pin and its part. */
+export function describePartPin(netlist: Netlist, pinId: PinId): MessageParams {
+  const component = getPinComponent(netlist, pinId);
+  return { partType: component.type, pinKey: describePin(component, parsePinId(pinId).pinName).messageKey };
+}
+
+/** Creates a warning that marks `pinIds` and their parts. Its message can name the first pin and its part. */
+export function createPinWarning(
+  netlist: Netlist,
+  code: DiagnosticCode,
+  key: string,
+  pinIds: PinId[],
+  params?: MessageParams,
+): Diagnostic {
+  const message = createMessage(key, { ...describePartPin(netlist, pinIds[0]), ...params });
+  const componentIds = [...new Set(pinIds.map((pinId) => parsePinId(pinId).componentId))];
+  return { code, severity: 'warning', ...message, componentIds, pinIds, wireIds: [] };
+}

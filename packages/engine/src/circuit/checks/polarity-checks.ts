@@ -1,0 +1,145 @@
+import type { Diagnostic } from '../../diagnostics';
+import { createNoResistorDiagnostic, describeBranch } from '../fault-diagnostics';
+import { listBranchPins, locatePins } from '../fault-path';
+import type { Netlist } from '../netlist';
+import { getNode, isSupplyNode, type Branch, type Network } from '../network';
+import { listRouteBranches, type Route } from '../routes';
+import { canDrive, findFixedVoltage } from './conduction';
+import {
+  createCurrentPath,
+  findBranchRoutes,
+  findDrivePath,
+  getPathResistanceOhms,
+  getPathVoltage,
+  listConductingPaths,
+  listPathBranches,
+  sumForwardVoltages,
+} from './current-paths';
+import { createPinWarning, getBoardPinId, getPinRole, isConsumer, isLed, isLedArray } from './part-queries';
+import type { DrivePath } from './static-analysis';
+import { getRailPolarity, listNeighborPins } from './wiring-queries';
+
+/** Smaller capacitors are ceramic, and have no polarity. */
+const MIN_ELECTROLYTIC_MICROFARADS = 1;
+
+function isPolarized(netlist: Netlist, { element, fromPinId, toPinId }: Branch): boolean {
+  if (element.kind === 'capacitor' && element.capacitanceMicrofarads < MIN_ELECTROLYTIC_MICROFARADS) return false;
+  return (
+    element.kind !== 'source' &&
+    getPinRole(netlist, fromPinId) === 'positive' &&
+    getPinRole(netlist, toPinId) === 'negative'
+  );
+}
+
+/** Returns which end of `led` is the pin that it shares with most other LEDs of its part. */
+function findCommonEnd(led: Branch): 'anode' | 'cathode' | undefined {
+  const anodeCount = led.fromNode.branches.filter(({ fromPinId }) => fromPinId === led.fromPinId).length;
+  const cathodeCount = led.toNode.branches.filter(({ toPinId }) => toPinId === led.toPinId).length;
+  if (!isLed(led) || anodeCount === cathodeCount) return undefined;
+  return anodeCount > cathodeCount ? 'anode' : 'cathode';
+}
+
+export function createReversedDiagnostic(netlist: Netlist, branch: Branch): Diagnostic {
+  const pinIds = listBranchPins([branch]);
+  const common = findCommonEnd(branch);
+  if (common) {
+    return createPinWarning(netlist, 'led-reversed', 'wrongCommon', [pinIds[common === 'anode' ? 0 : 1]], { common });
+  }
+  const key = `reversed.${isLedArray(branch.component) ? 'ledArray' : branch.element.kind}`;
+  return createPinWarning(
+    netlist,
+    isLed(branch) ? 'led-reversed' : 'part-reversed',
+    key,
+    pinIds,
+    describeBranch(branch),
+  );
+}
+
+/**
+ * Reports a negative pin that reaches a positive supply through a pin or rail next to ground. A wire that is one hole
+ * off explains that as well as a reversed part does. A wire at the `5V` pin itself is taken to be deliberate.
+ */
+function checkMisplacedReturn(network: Network, branch: Branch, route: Route): Diagnostic | undefined {
+  if (!isSupplyNode(route.node)) return undefined;
+  const { netlist } = network;
+  const pathPinIds = [branch.toPinId, ...listBranchPins(listRouteBranches(route)), route.node.supplies[0].pinId];
+  const { pinIds, wireIds } = locatePins(netlist, pathPinIds);
+  const isNearGround = pinIds.some(
+    (pinId) =>
+      getRailPolarity(netlist, pinId) === 'negative' ||
+      (pinId !== getBoardPinId(network, '5V') &&
+        listNeighborPins(netlist, pinId).some((neighbor) => findFixedVoltage(getNode(network, neighbor)) === 0)),
+  );
+  if (!isNearGround) return undefined;
+  const key = findCommonEnd(branch) === 'cathode' ? 'wrongCommon' : 'open.returnToSupply';
+  const params = { common: 'cathode', voltage: route.node.supplies[0].voltage };
+  return { ...createPinWarning(netlist, 'open-circuit', key, [branch.toPinId], params), wireIds };
+}
+
+/** Whether `path`, on which the reversed `branch` would conduct, shows that the part is meant to be turned around. */
+function isIntendedPath(branch: Branch, path: DrivePath): boolean {
+  const fixedRoutes = [path.source, path.sink].filter(({ node }) => findFixedVoltage(node) !== undefined);
+  const branches = listPathBranches(path);
+  // A buzzer that a pin drives sounds either way round with a tone.
+  if (branch.element.kind === 'resistor') return fixedRoutes.length === 2;
+  // A diode that feeds nothing is there to block.
+  if (branch.element.kind === 'diode' && ![branch, ...branches].some(({ component }) => isConsumer(component))) {
+    return false;
+  }
+  // A path between two outputs, or through another part's supply, remains when a shared supply wire is missing.
+  return fixedRoutes.length > 0 && !(isLed(branch) && branches.some(({ element }) => element.kind === 'load'));
+}
+
+function checkReversal(network: Network, branch: Branch, blockedBranches: Branch[]): Diagnostic | undefined {
+  const routes = findBranchRoutes(branch, { isReversed: true, bidirectionalBranches: blockedBranches });
+  const path = listConductingPaths(branch, routes).find((candidate) => isIntendedPath(branch, candidate));
+  if (!path) return undefined;
+  const drivePath = isLed(branch) && findDrivePath(routes);
+  if (drivePath && getPathResistanceOhms(drivePath) === 0) {
+    return createNoResistorDiagnostic(network.netlist, createCurrentPath(branch, drivePath), true);
+  }
+  const hasSource = canDrive('source', path.sink.node);
+  const misplacedReturn = hasSource ? checkMisplacedReturn(network, branch, path.source) : undefined;
+  return misplacedReturn ?? createReversedDiagnostic(network.netlist, branch);
+}
+
+/** Explains an LED that stays dark even with the `reversedBranches` of other parts turned around. */
+function explainDarkLed({ netlist }: Network, led: Branch, reversedBranches: Branch[]): Diagnostic | undefined {
+  const routes = findBranchRoutes(led, { bidirectionalBranches: reversedBranches });
+  if (listConductingPaths(led, routes).length > 0) return undefined;
+  const [source, sink] = (['source', 'sink'] as const).map((side) =>
+    routes[side].find(({ node }) => canDrive(side, node)),
+  );
+  if (source && sink) {
+    const supplyVoltage = getPathVoltage({ source, sink });
+    if (source.node === sink.node || listRouteBranches(source).some(isLed)) return undefined;
+    const chain = [led, ...listPathBranches({ source, sink })];
+    const params = { count: chain.filter(isLed).length, requiredVoltage: sumForwardVoltages(chain), supplyVoltage };
+    const pinIds = listBranchPins(chain.filter(isLed));
+    return { ...createPinWarning(netlist, 'led-undervoltage', 'undervoltage', pinIds, params), severity: 'info' };
+  }
+  // An unused LED of an array has only its common pin wired.
+  if ((!source && !sink) || findCommonEnd(led) === (source ? 'anode' : 'cathode')) return undefined;
+  if (isLedArray(led.component) && !findCommonEnd(led)) return undefined;
+  return source
+    ? createPinWarning(netlist, 'open-circuit', 'open.noReturn', [led.toPinId])
+    : createPinWarning(netlist, 'open-circuit', 'open.noFeed', [led.fromPinId]);
+}
+
+/** Explains each polarised part that no state of the pins and switches drives forward. */
+export function checkPolarity(network: Network): Diagnostic[] {
+  // A module passes current with its supply reversed, and a capacitor passes it while it charges.
+  const leakyBranches = network.branches.filter(({ element }) => ['load', 'capacitor'].includes(element.kind));
+  const blockedBranches = network.branches.filter(
+    (branch) =>
+      branch.fromNode !== branch.toNode &&
+      isPolarized(network.netlist, branch) &&
+      listConductingPaths(branch, findBranchRoutes(branch, { bidirectionalBranches: leakyBranches })).length === 0,
+  );
+  const reversals = blockedBranches.map((branch) => checkReversal(network, branch, blockedBranches));
+  const reversedBranches = blockedBranches.filter((_branch, index) => reversals[index]);
+  return blockedBranches.flatMap(
+    (branch, index) =>
+      reversals[index] ?? (isLed(branch) ? explainDarkLed(network, branch, reversedBranches) : []) ?? [],
+  );
+}

@@ -1,0 +1,202 @@
+import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
+import { findPartInput, SUPPLY_VOLTAGE } from '../../parts';
+import { createMessage } from '../circuit-message';
+import { listTerminalPins } from '../netlist';
+import { getNode, type Branch, type Network } from '../network';
+import { findRoutes, listRouteBranches } from '../routes';
+import type { PinId } from '../schematic';
+import { canConduct, canDrive, findFixedVoltage, isDrivenOnlyByIoPin } from './conduction';
+import {
+  createPinWarning,
+  getBoardPinId,
+  isConsumer,
+  isOptionalPin,
+  isVariableResistor,
+  listWiredParts,
+} from './part-queries';
+import type { UsedPin } from './pin-usage';
+import { listEnablePins } from './signal-checks';
+import { isLegWired } from './wiring-queries';
+
+const BUILT_IN_LED_PIN_NAME = '13';
+
+interface UsageContext {
+  network: Network;
+  /** By pin number. */
+  pins: UsedPin[];
+  /** False if the wiring has a fault of its own, which can account for a pin that seems unwired or idle. */
+  isWiringSound: boolean;
+}
+
+type UsageCheck = (context: UsageContext, pin: UsedPin) => Diagnostic | undefined;
+
+/** The message can name `pin`, and the part and leg of the first of `legPinIds`. */
+function createWarning(
+  { network }: UsageContext,
+  code: DiagnosticCode,
+  key: string,
+  [pin, ...otherPins]: UsedPin[],
+  legPinIds: PinId[],
+  params?: MessageParams,
+): Diagnostic {
+  const warning = createPinWarning(network.netlist, code, `usage.${key}`, legPinIds, { pin: pin.name, ...params });
+  return { ...warning, pinIds: [pin.pinId, ...otherPins.map(({ pinId }) => pinId)] };
+}
+
+function createNote(code: DiagnosticCode, key: string, pin: UsedPin, params?: MessageParams): Diagnostic {
+  return {
+    code,
+    severity: 'info',
+    ...createMessage(`usage.${key}`, { pin: pin.name, ...params }),
+    pinIds: [pin.pinId],
+  };
+}
+
+const checkOutputMode: UsageCheck = (context, pin) => {
+  if (pin.isOutput || !pin.isActivated || pin.mainPeer?.direction !== 'output') return undefined;
+  return createWarning(context, 'pin-not-output', 'notOutput', [pin], [pin.mainPeer.pinId]);
+};
+
+/** Pairs an unwired pin that the program uses with the nearest idle pin whose part needs the same mode. */
+const checkUnwiredPin: UsageCheck = (context, pin) => {
+  const direction = pin.isRead && !pin.isOutput ? 'input' : 'output';
+  if (pin.isWired || !(direction === 'input' ? pin.hasPullUp : pin.isActivated)) return undefined;
+  const hasBuiltInLed = pin.name === BUILT_IN_LED_PIN_NAME && direction === 'output';
+  const mayBeUsedLater = (idlePin: UsedPin): boolean => idlePin.isNamed || idlePin.isUsed;
+  const getRank = (idlePin: UsedPin): number =>
+    Math.abs(idlePin.pinNumber - pin.pinNumber) + (mayBeUsedLater(idlePin) ? context.pins.length : 0);
+  const idlePin = context.pins
+    .filter(({ mainPeer, isWritten, isRead }) => mainPeer?.direction === direction && !isWritten && !isRead)
+    .filter((candidate) => !mayBeUsedLater(candidate) || (context.isWiringSound && !hasBuiltInLed))
+    .sort((first, second) => getRank(first) - getRank(second))
+    .at(0);
+  if (idlePin?.mainPeer) {
+    const params = { wiredPin: idlePin.name };
+    return createWarning(
+      context,
+      'pin-not-connected',
+      `otherPin.${direction}`,
+      [pin, idlePin],
+      [idlePin.mainPeer.pinId],
+      params,
+    );
+  }
+  const isIntended = hasBuiltInLed
+    ? pin.node.net.links.length === 0
+    : listWiredParts(context.network.netlist).length === 0;
+  return isIntended || !context.isWiringSound ? undefined : createNote('pin-not-connected', 'unwired', pin);
+};
+
+/** Reports an output whose current could leave its load only through a pin that has always been an input. */
+const checkReturnPin: UsageCheck = (context, pin) => {
+  if (!pin.isOutput || !pin.isActivated) return undefined;
+  const sinks = findRoutes(pin.node, (branch, node) => canConduct('sink', branch, node)).filter(
+    ({ node }) => node !== pin.node && canDrive('sink', node),
+  );
+  const areInputs = sinks.every(
+    ({ node }) => isDrivenOnlyByIoPin(node) && node.ioPins.every(({ pinNumber }) => !context.pins[pinNumber].isOutput),
+  );
+  for (const sink of areInputs ? sinks : []) {
+    const load = listRouteBranches(sink).find(({ component }) => isConsumer(component));
+    const returnPin = context.pins[sink.node.ioPins[0].pinNumber];
+    if (load) return createWarning(context, 'pin-not-output', 'returnPin', [returnPin], [load.toPinId]);
+  }
+  return undefined;
+};
+
+/** Reports an input pin that holds a part's ground or supply, or a leg which the part needs besides those in use. */
+const checkIdlePin: UsageCheck = (context, pin) => {
+  for (const { pinId, component, role } of pin.isOutput ? [] : pin.peers) {
+    const isPartUsed = context.pins.some(
+      (other) => other !== pin && other.isUsed && other.peers.some((peer) => peer.component === component),
+    );
+    if (isPartUsed && (role === 'supply' || role === 'ground')) {
+      return createWarning(context, 'pin-not-output', 'powerPin', [pin], [pinId], {
+        supply: role === 'supply' ? '5V' : 'GND',
+      });
+    }
+    const isNeeded = role === 'negative' || (isPartUsed && !isOptionalPin(context.network.netlist, pinId));
+    if (isNeeded && isConsumer(component) && !pin.isUsed && !pin.isNamed) {
+      return { ...createWarning(context, 'pin-not-connected', 'idlePin', [pin], [pinId]), severity: 'info' };
+    }
+  }
+  return undefined;
+};
+
+/** Reports a pin that is read while every position of its switch, knob or sensor gives it the same voltage. */
+const checkStuckInput: UsageCheck = (context, pin) => {
+  if (!pin.isRead || pin.isOutput) return undefined;
+  const tiedVoltage = findFixedVoltage(pin.node);
+  if (tiedVoltage !== undefined) {
+    const hasParts = listWiredParts(context.network.netlist).length > 0;
+    return hasParts ? createNote('input-stuck', 'tiedInput', pin, { voltage: tiedVoltage }) : undefined;
+  }
+  const isPassive = ({ element }: Branch): boolean => element.kind === 'resistor' || element.kind === 'switch';
+  const nodes = findRoutes(pin.node, isPassive).map(({ node }) => node);
+  const freeNodes = nodes.filter((node) => findFixedVoltage(node) === undefined);
+  const branches = freeNodes.flatMap((node) => node.branches);
+  const ioPins = freeNodes.flatMap((node) => node.ioPins).map(({ pinNumber }) => context.pins[pinNumber]);
+  const control = branches.find((branch) => isVariableResistor(branch) || branch.element.kind === 'switch');
+  if (!control || !branches.every(isPassive) || ioPins.some(({ isOutput }) => isOutput)) return undefined;
+  const hasPullUp = ioPins.some((ioPin) => ioPin.hasPullUp);
+  const [voltage, ...otherVoltages] = new Set([
+    ...nodes.flatMap((node) => findFixedVoltage(node) ?? []),
+    ...(hasPullUp ? [SUPPLY_VOLTAGE] : []),
+  ]);
+  // Behind switches alone, the pin floats.
+  const isHeld = hasPullUp || branches.some(({ element }) => element.kind === 'resistor');
+  if (voltage === undefined || otherVoltages.length > 0 || !isHeld) return undefined;
+  const cause = isVariableResistor(control) ? 'divider' : voltage > 0 ? 'switchHigh' : 'switchLow';
+  return createWarning(context, 'input-stuck', `stuck.${cause}`, [pin], listTerminalPins(control.component), {
+    voltage,
+  });
+};
+
+/** Notes a knob or sensor whose output is a fraction of a supply that is below the 5 V reference. */
+const checkReadingRange: UsageCheck = (context, pin) => {
+  const { network } = context;
+  const [supplyPinId, referencePinId] = ['3V3', 'AREF'].map((pinName) => getBoardPinId(network, pinName));
+  const sensor = pin.peers.find(({ role }) => role === 'analogOutput')?.component;
+  if (!pin.isRead || !sensor || isLegWired(network.netlist, referencePinId)) return undefined;
+  const input = findPartInput(sensor.type);
+  const legPinId = listTerminalPins(sensor).find((pinId) => getNode(network, pinId) === getNode(network, supplyPinId));
+  if (!legPinId || input?.kind !== 'range' || input.unit !== 'ratio') return undefined;
+  const warning = createWarning(context, 'part-unpowered', 'lowRange', [pin], [legPinId]);
+  return { ...warning, severity: 'info', pinIds: [pin.pinId, supplyPinId] };
+};
+
+/** It is a note, because the program may enable the part later. */
+const checkEnableLevel: UsageCheck = (context, pin) => {
+  if (!pin.isOutput || pin.isWritten) return undefined;
+  for (const { pinId, component } of pin.peers) {
+    const enablePin = listEnablePins(context.network, component).find(
+      (each) => each.pinId === pinId && each.level === 1,
+    );
+    const isPartDriven = listTerminalPins(component).some((legPinId) =>
+      getNode(context.network, legPinId).ioPins.some(({ pinNumber }) => context.pins[pinNumber].isActivated),
+    );
+    if (enablePin && isPartDriven) {
+      return { ...createWarning(context, 'part-disabled', 'neverEnabled', [pin], [pinId]), severity: 'info' };
+    }
+  }
+  return undefined;
+};
+
+/** Compares how the program has used its pins with how they are wired. `pinIds[0]` is the board pin at fault. */
+export function checkPinUsage(network: Network, pins: UsedPin[], isWiringSound: boolean): Diagnostic[] {
+  const context = { network, pins, isWiringSound };
+  const checks = [
+    checkOutputMode,
+    checkUnwiredPin,
+    checkReturnPin,
+    checkIdlePin,
+    checkStuckInput,
+    checkReadingRange,
+    checkEnableLevel,
+  ];
+  const diagnostics = (isWiringSound ? checks : [checkOutputMode, checkUnwiredPin]).flatMap((checkPin) =>
+    pins.flatMap((pin) => checkPin(context, pin) ?? []),
+  );
+  const warnings = diagnostics.filter(({ severity }) => severity === 'warning');
+  return warnings.length > 0 ? warnings : diagnostics;
+}

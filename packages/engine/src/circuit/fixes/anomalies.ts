@@ -1,0 +1,107 @@
+import { getComponentDefinition } from '../../parts';
+import { findFixedVoltage, isDrivenOnlyByIoPin } from '../checks/conduction';
+import {
+  getPinRole,
+  getUsualConnection,
+  isModule,
+  isOptionalPin,
+  listWiredParts,
+  OUTPUT_ROLES,
+  SIGNAL_ROLES,
+} from '../checks/part-queries';
+import type { UsedPin } from '../checks/pin-usage';
+import { getRailPolarity, isHole, isLegWired, listJunctionLinks } from '../checks/wiring-queries';
+import { getJunctionId, getPinComponent, listJoinedPins, listTerminalPins } from '../netlist';
+import type { Network, NetworkNode } from '../network';
+import { parsePinId, type PinId } from '../schematic';
+
+/**
+ * The pins of wiring that can work, and so gets no diagnostic, but that is more often a trace of a mistake than a
+ * choice. Anomalies decide between edits that remove the same diagnostics.
+ */
+export type Anomaly = PinId[];
+
+const RARELY_WIRED_PIN_NAMES = ['AREF', 'RESET', 'IOREF', 'VIN', '3V3'];
+
+/** Finds wires that lead nowhere, that duplicate a connection, or that end on a board pin which few circuits use. */
+function listWireAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
+  const { links, junctionIds } = node.net;
+  const isOnBattery = node.branches.some(({ element, fromNode }) => element.kind === 'source' && fromNode === node);
+  const endPinIds = links.flatMap(({ wireId, fromPin, toPin }) => (wireId === undefined ? [] : [fromPin, toPin]));
+  const isAnomalous = (pinId: PinId): boolean => {
+    if (!isHole(netlist, pinId)) return !isOnBattery && RARELY_WIRED_PIN_NAMES.includes(parsePinId(pinId).pinName);
+    const isFedRail = getRailPolarity(netlist, pinId) !== undefined && findFixedVoltage(node) !== undefined;
+    return !isFedRail && listJunctionLinks(netlist, pinId).length === 1;
+  };
+  const cycleCount = links.length - junctionIds.length + 1;
+  return [...endPinIds.filter(isAnomalous).map((pinId) => [pinId]), ...Array.from({ length: cycleCount }, () => [])];
+}
+
+/** Finds rails and pins that are not on the kind of net which their marking or role suggests. */
+function listNetAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
+  const voltage = findFixedVoltage(node);
+  const polarity = voltage === undefined ? undefined : voltage > 0 ? 'positive' : 'negative';
+  const railPinIds = node.net.junctionIds.filter((pinId) => (getRailPolarity(netlist, pinId) ?? polarity) !== polarity);
+  const legPinIds = node.net.pinIds.filter(
+    (pinId) => getPinComponent(netlist, pinId).type !== 'uno' && getJunctionId(netlist, pinId) === pinId,
+  );
+  const isAnomalous = (pinId: PinId): boolean => {
+    const role = getPinRole(netlist, pinId);
+    const part = getPinComponent(netlist, pinId);
+    if (role === 'supply' || role === 'ground') return polarity !== (role === 'supply' ? 'positive' : 'negative');
+    if (role === 'positive') return polarity === 'negative';
+    if (role === 'negative') return polarity === 'positive' && getUsualConnection(netlist, pinId)?.to === 'ground';
+    if (!SIGNAL_ROLES.includes(role)) return false;
+    if (polarity && parsePinId(pinId).pinName in getComponentDefinition(part).enablePins) return false;
+    const usualPin = getUsualConnection(netlist, pinId)?.to;
+    if (usualPin === 'supply' || usualPin === 'ground') return isDrivenOnlyByIoPin(node);
+    const hasConflict = legPinIds.some(
+      (other) =>
+        other !== pinId &&
+        ((isModule(part) && getPinComponent(netlist, other) === part) ||
+          [role, getPinRole(netlist, other)].every((each) => OUTPUT_ROLES.includes(each))),
+    );
+    const isUnmeasured =
+      role === 'analogOutput' && node.ioPins.some((ioPin) => !parsePinId(ioPin.pinId).pinName.startsWith('A'));
+    return hasConflict || isUnmeasured || polarity !== undefined;
+  };
+  const hasTiedIoPin = node.ioPins.length > (polarity ? 0 : 1);
+  const pinIds = [
+    ...railPinIds,
+    ...legPinIds.filter(isAnomalous),
+    ...(hasTiedIoPin ? node.ioPins : []).map(({ pinId }) => pinId),
+  ];
+  return pinIds.map((pinId) => [pinId]);
+}
+
+function isPinAnomalous({ isUsed, isWired, isNamed, isOutput, isRead, peers }: UsedPin): boolean {
+  if (isUsed !== isWired) return isUsed || !isNamed;
+  return isOutput !== isRead && peers.some(({ direction }) => direction === (isOutput ? 'input' : 'output'));
+}
+
+export function listAnomalies(network: Network, pins: UsedPin[]): Anomaly[] {
+  const switchesAcrossSupplies = network.branches.filter(
+    ({ element, fromNode, toNode }) =>
+      element.kind === 'switch' && [fromNode, toNode].every((node) => findFixedVoltage(node) !== undefined),
+  );
+  // An open signal pin has a diagnostic, and tying it to a supply must count as one more anomaly.
+  const openPinIds = listWiredParts(network.netlist)
+    .flatMap(listTerminalPins)
+    .filter(
+      (pinId) =>
+        !SIGNAL_ROLES.includes(getPinRole(network.netlist, pinId)) ||
+        !isModule(getPinComponent(network.netlist, pinId)),
+    )
+    .filter((pinId) => !isOptionalPin(network.netlist, pinId) && getJunctionId(network.netlist, pinId) === pinId)
+    .filter(
+      (pinId) => !listJoinedPins(network.netlist, pinId).some((legPinId) => isLegWired(network.netlist, legPinId)),
+    );
+  return [
+    ...openPinIds.map((pinId) => [pinId]),
+    ...pins.filter(isPinAnomalous).map(({ pinId }) => [pinId]),
+    ...network.nodes
+      .filter(({ net }) => net.links.length > 0)
+      .flatMap((node) => [...listWireAnomalies(network, node), ...listNetAnomalies(network, node)]),
+    ...switchesAcrossSupplies.map(({ fromPinId, toPinId }) => [fromPinId, toPinId]),
+  ];
+}

@@ -1,0 +1,58 @@
+import { addMissingWait, enablePullup, replacePin, type BlockProgram } from '../../blocks';
+import { getDiagnosticCause, type Diagnostic } from '../../diagnostics';
+import { createProgram, type Program } from '../program';
+import {
+  addDelayAfterWrite,
+  appendDelayToLoop,
+  prependToSetup,
+  replacePinInSource,
+  setPinModeInSource,
+} from './source-edits';
+
+const VISIBLE_DELAY_MS = 500;
+/** These share a code with a fault of the program, but it is their wire that is wrong. */
+const WIRING_CAUSES = ['returnPin', 'powerPin', 'idlePin', 'unwired'];
+
+function fixBlocks(blocks: BlockProgram, { code, blockId, params }: Diagnostic): BlockProgram | null {
+  switch (code) {
+    case 'loop-timeout':
+    case 'wait-missing':
+      return addMissingWait(blocks, blockId);
+    case 'floating-input':
+      return enablePullup(blocks, String(params?.pin));
+    case 'pin-not-connected':
+      return replacePin(blocks, String(params?.pin), String(params?.wiredPin));
+    default:
+      return null;
+  }
+}
+
+function fixSource(source: string, { code, line = 0, params }: Diagnostic): string | null {
+  switch (code) {
+    case 'loop-timeout':
+      return appendDelayToLoop(source, line, VISIBLE_DELAY_MS);
+    case 'wait-missing':
+      return addDelayAfterWrite(source, line, VISIBLE_DELAY_MS);
+    case 'floating-input':
+      return setPinModeInSource(source, String(params?.pin), 'INPUT_PULLUP');
+    case 'pin-not-output':
+      return setPinModeInSource(source, String(params?.pin), 'OUTPUT');
+    case 'pin-not-connected':
+      return replacePinInSource(source, String(params?.pin), String(params?.wiredPin));
+    case 'serial-not-started':
+      return prependToSetup(source, 'Serial.begin(9600);');
+    default:
+      return null;
+  }
+}
+
+/** Returns `program` with the edit that `diagnostic` asks for, or null if there is none. */
+export function fixProgram(program: Program, diagnostic: Diagnostic): Program | null {
+  if (WIRING_CAUSES.includes(getDiagnosticCause(diagnostic))) return null;
+  if (typeof program.source === 'string') {
+    const source = diagnostic.file === undefined ? fixSource(program.source, diagnostic) : null;
+    return source === null ? null : { ...program, source };
+  }
+  const blocks = program.blocks && fixBlocks(program.blocks, diagnostic);
+  return blocks && createProgram(blocks);
+}

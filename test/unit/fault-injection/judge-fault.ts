@@ -1,0 +1,114 @@
+import { translateMessage } from '@blinkbench/cli/messages';
+import {
+  buildNetlist,
+  findLegContacts,
+  getConnectivityKey,
+  isBoardType,
+  parsePinId,
+  type WiringFault,
+} from '@blinkbench/engine/circuit';
+import { isSameFault, type Diagnostic } from '@blinkbench/engine/diagnostics';
+import { runTask } from '@blinkbench/engine/grading';
+import {
+  compileCircuitProgram,
+  createTraceRecorder,
+  findProblemFixes,
+  prepareSimulation,
+} from '@blinkbench/engine/simulation';
+import { getJunctionId } from '../../../packages/engine/src/circuit/netlist';
+import type { Circuit, Script, Subject } from './subjects';
+
+export interface Verdict {
+  description: string;
+  changesBehavior: boolean;
+  isLocated: boolean;
+  blamesCorrectPart: boolean;
+  hasCompleteFix: boolean;
+  hasWrongCompleteFix: boolean;
+}
+
+/**
+ * Whether `diagnostic` marks the faulty wire or part, the pin, strip or rail at an end of that wire, or a part with a
+ * leg there. Marking a board as a whole does not count.
+ */
+function marksFault({ schematic, location }: WiringFault, diagnostic: Diagnostic): boolean {
+  const netlist = buildNetlist(schematic);
+  const junctionIds = location.pinIds.map((pinId) => getJunctionId(netlist, pinId));
+  const isAtFault = (pinId: string): boolean => junctionIds.includes(getJunctionId(netlist, pinId));
+  const legPinIds = findLegContacts(schematic).flatMap(({ legPinId, holePinId }) =>
+    isAtFault(holePinId) ? legPinId : [],
+  );
+  const partIds = [
+    ...location.componentIds,
+    ...[...location.pinIds, ...legPinIds].map((pinId) => parsePinId(pinId).componentId),
+  ];
+  const { componentIds = [], pinIds = [], wireIds = [] } = diagnostic;
+  const markedWires = schematic.wires.filter(({ id }) => wireIds.includes(id));
+  return (
+    [...pinIds, ...markedWires.flatMap(({ fromPin, toPin }) => [fromPin, toPin])].some(isAtFault) ||
+    schematic.components.some(({ id, type }) => !isBoardType(type) && componentIds.includes(id) && partIds.includes(id))
+  );
+}
+
+/** Returns a function that runs the subject with one fault, and judges the diagnostics and every fix that they offer. */
+export function createFaultJudge({ name, circuit, scripts }: Subject): (fault: WiringFault) => Verdict {
+  const compilation = runTask(compileCircuitProgram(circuit.program));
+  const partIds = circuit.components.filter(({ type }) => !isBoardType(type)).map(({ id }) => id);
+
+  /** The behaviour is the sequence of each part's states, and the text that the board sends. */
+  function runScript(
+    variant: Circuit,
+    { events, durationMs }: Script,
+  ): { behavior: string; diagnostics: readonly Diagnostic[] } {
+    const prepared = prepareSimulation(variant, variant.program === circuit.program ? compilation : undefined);
+    if (prepared.status === 'blocked') return { behavior: 'blocked', diagnostics: prepared.diagnostics };
+    const { trace, observer } = createTraceRecorder();
+    const simulation = prepared.start({ events, observer: { ...observer, onPinLevel: undefined } });
+    const status = simulation.advanceTo(durationMs);
+    const states = partIds.map((id) => trace.partStates.get(id)?.map(([atMs, state]) => [Math.round(atMs), state]));
+    const texts = [trace.serial, trace.bluetooth].map((timeline) => timeline.map(([, text]) => text).join(''));
+    const behavior = JSON.stringify([status, states, texts], (_key, value) =>
+      typeof value === 'number' ? value.toFixed(2) : value,
+    );
+    return { behavior, diagnostics: simulation.getFrame().diagnostics };
+  }
+
+  const expectedRuns = scripts.map((script) => runScript(circuit, script));
+  const connectivityKey = getConnectivityKey(buildNetlist(circuit));
+
+  /** Returns the new diagnostics of the first script under which `variant` behaves differently, or null if none. */
+  function findDeviation(variant: Circuit): Diagnostic[] | null {
+    if (variant.program === circuit.program && getConnectivityKey(buildNetlist(variant)) === connectivityKey) {
+      return null;
+    }
+    for (const [index, script] of scripts.entries()) {
+      const { behavior, diagnostics } = runScript(variant, script);
+      const expected = expectedRuns[index];
+      if (behavior === expected.behavior) continue;
+      return diagnostics.filter((diagnostic) => !expected.diagnostics.some((known) => isSameFault(known, diagnostic)));
+    }
+    return null;
+  }
+
+  return (fault) => {
+    const faultyCircuit = { ...circuit, ...fault.schematic };
+    const deviation = findDeviation(faultyCircuit);
+    const diagnostics = deviation ?? prepareSimulation(faultyCircuit, compilation).diagnostics;
+    const fixes = diagnostics.flatMap((diagnostic) => runTask(findProblemFixes(faultyCircuit, diagnostic)));
+    const completeFixes = fixes.filter(({ isComplete }) => isComplete);
+    const { componentIds, pinIds } = fault.location;
+    const findings = diagnostics.map(({ messageKey, componentIds: ids = [] }) => `${messageKey}(${ids.join()})`);
+    const labels = fixes.map(({ label, isComplete }) => `${translateMessage(label)}${isComplete ? ' (complete)' : ''}`);
+    return {
+      description: `${name}: ${fault.kind} ${[...componentIds, ...pinIds].join(' ')} gives [${findings.join(' ')}], fixes [${labels.join('; ')}]`,
+      changesBehavior: deviation !== null,
+      isLocated: diagnostics.some((diagnostic) => marksFault(fault, diagnostic)),
+      blamesCorrectPart: diagnostics.some(
+        ({ code, messageKey, componentIds: ids = [] }) =>
+          `${code} ${messageKey}`.includes('reversed') && !componentIds.includes(ids[0]),
+      ),
+      hasCompleteFix: completeFixes.length > 0,
+      hasWrongCompleteFix: completeFixes.some((fix) => findDeviation(fix.circuit) !== null),
+    };
+  };
+}
