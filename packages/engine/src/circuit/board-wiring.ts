@@ -3,7 +3,7 @@ import { createMessage } from './circuit-message';
 import { describeComponent, getPinMarking } from './descriptions';
 import { getJunctionId, getPinComponent, type Netlist } from './netlist';
 import { buildNetwork, isSupplyNode, type IoPin } from './network';
-import { getPartDefinition, IO_PIN_NAMES, scaleResistance } from '../parts';
+import { getPartDefinition, IO_PIN_NAMES, isFixedResistor, scaleResistance } from '../parts';
 import { findRoutes } from './routes';
 import { createPinId, parsePinId, type PartType, type PinId, type Schematic } from './schematic';
 
@@ -27,10 +27,12 @@ export interface BoardPinWiring {
   label: Message | null;
 }
 
-const CONNECTION_RANKS: Partial<Record<PartType, number>> = { uno: 1, resistor: 2 };
+function getConnectionRank({ partType }: PinConnection): number {
+  return isFixedResistor(partType) ? 2 : Number(partType === 'uno');
+}
 
 function listConnections(netlist: Netlist, ioPin: IoPin): PinConnection[] {
-  const routes = findRoutes(ioPin.node, (branch) => branch.component.type === 'resistor');
+  const routes = findRoutes(ioPin.node, (branch) => isFixedResistor(branch.component.type));
   const connections = routes.flatMap(({ node, resistanceOhms }) => {
     // Other parts on a supply net are unaffected by this pin.
     const pinIds = isSupplyNode(node) ? [node.supplies[0].pinId] : node.net.pinIds;
@@ -42,7 +44,7 @@ function listConnections(netlist: Netlist, ioPin: IoPin): PinConnection[] {
         seriesOhms: resistanceOhms,
       }));
   });
-  return [0, 1, 2].flatMap((rank) => connections.filter(({ partType }) => (CONNECTION_RANKS[partType] ?? 0) === rank));
+  return [0, 1, 2].flatMap((rank) => connections.filter((connection) => getConnectionRank(connection) === rank));
 }
 
 function describeConnection(netlist: Netlist, { componentId, partType, pinName, seriesOhms }: PinConnection): Message {

@@ -68,6 +68,12 @@ export function getResistanceOhms({ type, props }: PartInstance): number {
   return props.resistanceOhms ?? Number(getPartDefinition(type).defaultProps.resistanceOhms ?? 0);
 }
 
+/** Whether the part has no function besides its resistance. */
+export function isFixedResistor(type: PartType): boolean {
+  const { props, elements } = getPartDefinition(type);
+  return 'resistanceOhms' in props && elements.length === 1;
+}
+
 export function getLedColor({ props }: PartInstance): LedColor {
   return getPartProps('led', props).color;
 }

@@ -19,6 +19,13 @@ describe('RGB LED', () => {
     ).toEqual(matchNumbers(currentsMa));
   });
 
+  it('gets a warning for a colour that blinks with no wait', () => {
+    const loop = 'digitalWrite(9, HIGH); digitalWrite(9, LOW); delay(500);';
+    const run = new PartRun({ ...SETUP, setup: 'pinMode(9, OUTPUT);', loop });
+    expect(run.readState(1900).currentsMa).toEqual([0, 0, 0]);
+    expect(run.listDiagnosticCodes()).toEqual(['wait-missing']);
+  });
+
   it('restores its colour on step back', () => {
     new PartRun({ ...SETUP, loop: 'delay(1);' }).expectReversibleSteps(10);
   });

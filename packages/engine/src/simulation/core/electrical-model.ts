@@ -1,5 +1,13 @@
-import { CircuitSolver, type InputValue, type PartInputs, type PinDrive, type Schematic } from '../../circuit';
+import {
+  CircuitSolver,
+  type InputValue,
+  type PartInputs,
+  type PinConnection,
+  type PinDrive,
+  type Schematic,
+} from '../../circuit';
 import type { Diagnostic } from '../../diagnostics';
+import type { LedElement } from '../../parts';
 import type { Clock } from './clock';
 import type { PinMask } from './pins';
 import type { StateStore } from './state-store';
@@ -36,6 +44,17 @@ export class ElectricalModel {
   /** Calls `listener` after a change that can affect a pin in `pinMask`. */
   subscribe(pinMask: PinMask, listener: (changedMask: PinMask) => void): void {
     this.solver.watchIoPins(pinMask, listener);
+  }
+
+  /** Finds the one LED that ends at a pin of a part, unless it is a segment of a digit. */
+  findLed({ componentId, pinName }: PinConnection): { element: LedElement; currentMa: number } | undefined {
+    const leds = this.solver.listBranches(componentId).flatMap((branch) => {
+      const { element } = branch;
+      return element.kind === 'led' && !element.isMultiplexed && [element.fromPin, element.toPin].includes(pinName)
+        ? { element, currentMa: this.solver.createAmmeter(branch).getMeanMa() }
+        : [];
+    });
+    return leds.length === 1 ? leds[0] : undefined;
   }
 
   setPinDrive(pin: number, drive: PinDrive): void {

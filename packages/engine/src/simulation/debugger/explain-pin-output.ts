@@ -1,5 +1,5 @@
 import { getSlot, isBlock, type Block } from '../../blocks';
-import { findComponent, getLedColor, IO_PIN_NAMES, LED_ON_CURRENT_MA } from '../../circuit';
+import { IO_PIN_NAMES, LED_ON_CURRENT_MA } from '../../circuit';
 import type { Message } from '../../diagnostics';
 import type { Board } from '../board/board';
 import { convertPulseToAngle } from '../board/servo-outputs';
@@ -20,15 +20,15 @@ interface DrivenLed {
 
 function findDrivenLed({ context: { plan, electrical } }: Board, pinName: string): DrivenLed | undefined {
   const load = findLoad(plan.pinWirings[IO_PIN_NAMES.indexOf(pinName)]);
-  const led = load?.partType === 'led' && findComponent(plan.schematic, load.componentId);
+  const led = load && electrical.findLed(load);
   if (!led) return undefined;
   const isReversed = plan.diagnostics.some(
-    ({ code, componentIds }) => code === 'led-reversed' && componentIds?.[0] === led.id,
+    ({ code, componentIds }) => code === 'led-reversed' && componentIds?.[0] === load.componentId,
   );
   return {
-    color: getLedColor(led),
-    currentMa: electrical.solver.getPartCurrentMa(led.id),
-    activeLevel: load.pinName === (isReversed ? 'cathode' : 'anode') ? 1 : 0,
+    color: led.element.color,
+    currentMa: led.currentMa,
+    activeLevel: load.pinName === (isReversed ? led.element.toPin : led.element.fromPin) ? 1 : 0,
   };
 }
 

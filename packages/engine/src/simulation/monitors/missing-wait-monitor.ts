@@ -78,14 +78,15 @@ export class MissingWaitMonitor {
   private reportPulse(pin: number, isRestingHigh: boolean): void {
     const { plan, electrical } = this.context;
     const { connections, isWired } = plan.pinWirings[pin];
-    const ledId = connections.find(({ partType }) => partType === 'led')?.componentId;
+    const connection = connections.find((candidate) => electrical.findLed(candidate));
+    const led = connection && electrical.findLed(connection);
     const isBuiltInLedOnly = !isWired && this.gpio.registers.directionBits === 1 << BUILT_IN_LED_PIN;
-    if (ledId === undefined && !isBuiltInLedOnly) return;
-    const isRestingLit = ledId === undefined ? isRestingHigh : electrical.solver.getPartCurrentMa(ledId) > 0;
+    if (!led && !isBuiltInLedOnly) return;
+    const isRestingLit = led ? led.currentMa > 0 : isRestingHigh;
     if (isRestingLit && this.state.hasRedundantWrite) return;
     reportWarning(this.context, 'wait-missing', isRestingLit ? 'waitMissing.alwaysOn' : 'waitMissing.alwaysOff', {
       pins: [pin],
-      componentIds: [ledId ?? plan.boardId],
+      componentIds: [connection?.componentId ?? plan.boardId],
       params: { briefLevel: isRestingHigh ? 'LOW' : 'HIGH', restingLevel: isRestingHigh ? 'HIGH' : 'LOW' },
       location: locateLine(plan, this.state.previousWriteLines[pin]),
     });
