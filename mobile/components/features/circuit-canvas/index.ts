@@ -19,5 +19,5 @@ export type {
   CircuitCanvasHandle,
   LiveCircuit,
 } from './types';
-export { usePartName } from './usePartText';
+export { usePartName, usePartText } from './usePartText';
 export { useSchematicLayout } from './useSchematicLayout';

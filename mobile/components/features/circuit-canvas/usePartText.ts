@@ -1,8 +1,11 @@
 import {
   describeComponent,
+  formatPropValue,
   readStateValue,
   type Component,
   type PartState,
+  type PropDefinition,
+  type PropValue,
   type Unit,
 } from '@blinkbench/engine/circuit';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -17,6 +20,8 @@ const RATE_UNITS: readonly Unit[] = ['Hz', 'rpm'];
 export interface PartText {
   /** Such as "Red LED" or "220 Ω resistor". */
   formatName: (component: Component) => string;
+  /** Such as "100 nF" or "Anode (+)". */
+  formatProp: (name: string, prop: PropDefinition, value: PropValue) => string;
   formatValue: (value: number, unit: Unit) => string;
   /** The value shown in a bubble during a run, such as "0.90 V". */
   formatReadout: (state: PartState) => string | undefined;
@@ -25,7 +30,7 @@ export interface PartText {
 }
 
 export function usePartText(): PartText {
-  const { t } = useTranslation('circuitCanvas');
+  const { t, language } = useTranslation('circuitCanvas');
   const { formatMessage, formatNumber } = useFormatters();
   // A run formats states on every frame, so the translations are looked up once.
   const words = t('states', { returnObjects: true }) as StateWords;
@@ -50,7 +55,9 @@ export function usePartText(): PartText {
   }
 
   const formatName = (component: Component): string => formatMessage(describeComponent(component));
-  return { formatName, formatValue, formatReadout, formatState };
+  const formatProp: PartText['formatProp'] = (name, prop, value) =>
+    t(`parts:props.${name}.${value}`, { defaultValue: formatPropValue(prop, value, language) });
+  return { formatName, formatProp, formatValue, formatReadout, formatState };
 }
 
 export function usePartName(): PartText['formatName'] {

@@ -27,3 +27,21 @@ it('groups equal parts, names resistor bands and lists each wire', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
+
+it('tells parts of one type apart by their props', () => {
+  const components: Schematic['components'] = [
+    { id: 'c1', type: 'capacitor', x: 0, y: 0, props: { capacitanceMicrofarads: 0.1 } },
+    { id: 'c2', type: 'capacitor', x: 100, y: 0, props: {} },
+    { id: 'rgb1', type: 'rgbLed', x: 200, y: 0, props: { common: 'anode' } },
+  ];
+  const wires = [{ id: 'w1', fromPin: 'c1:positive', toPin: 'rgb1:common' }];
+  renderWithProviders(<PartsList schematic={{ components, wires }} />);
+  for (const text of [
+    'Capacitor (Capacitance: 100 nF)',
+    'Capacitor (Capacitance: 100 µF)',
+    'RGB LED (Common pin: Anode (+))',
+    /^Capacitor .*100 nF\): .* RGB LED: /,
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});

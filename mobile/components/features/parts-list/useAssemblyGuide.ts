@@ -2,14 +2,17 @@ import {
   findComponent,
   findPluggedLegs,
   findSocketWires,
+  getComponentDefinition,
+  getPartProps,
   parsePinId,
   type Component,
   type PinId,
+  type PropValue,
   type Schematic,
 } from '@blinkbench/engine/circuit';
 import type { WireColor } from '@blinkbench/engine/layout';
 import { capitalizeText } from '@blinkbench/engine/utilities';
-import { listPartBands, usePartName, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { listPartBands, usePartText, useSchematicLayout } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { usePinText } from '@blinkbench/mobile/components/features/circuit-editor';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 
@@ -39,7 +42,7 @@ interface AssemblyGuide {
 /** Returns, in the user's language, what is needed to build `schematic` for real. */
 export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
   const { t } = useTranslation('partsList');
-  const formatPartName = usePartName();
+  const { formatName, formatProp } = usePartText();
   const { formatPart, formatPin } = usePinText(schematic);
   const { wireColors } = useSchematicLayout(schematic);
 
@@ -51,14 +54,29 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
     );
   }
 
+  /** Appends the props that the part's name does not state, such as "(Capacitance: 100 nF)". */
+  function appendProps(name: string, component: Component): string {
+    const { props, variantName } = getComponentDefinition(component);
+    const texts = Object.entries<PropValue>(getPartProps(component.type, component.props)).map(
+      ([key, value]) => `${t(`parts:props.${key}.label`)}: ${formatProp(key, props[key], value)}`,
+    );
+    return variantName || texts.length === 0 ? name : `${name} (${texts.join(', ')})`;
+  }
+
+  /** Includes the props where they tell the part from another of its type. */
+  function formatDistinctPart(component: Component): string {
+    const variants = [...groupsByName.values()].filter((group) => group.component.type === component.type);
+    return variants.length > 1 ? appendProps(formatPart(component), component) : formatPart(component);
+  }
+
   function formatWireEnd(pinId: PinId): string {
     const component = findComponent(schematic, parsePinId(pinId).componentId);
-    return [component && formatPart(component), formatPin(pinId)].join(': ');
+    return [component && formatDistinctPart(component), formatPin(pinId)].join(': ');
   }
 
   const groupsByName = new Map<string, PartGroup>();
   for (const component of schematic.components) {
-    const name = formatPartName(component);
+    const name = appendProps(formatName(component), component);
     const group = groupsByName.get(name) ?? { component, name, count: 0, bands: formatBands(component) };
     groupsByName.set(name, { ...group, count: group.count + 1 });
   }
@@ -66,7 +84,7 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
   const legContacts = findPluggedLegs(schematic);
   const socketWires = findSocketWires(schematic);
   const pluggedParts = schematic.components.map((component) => ({
-    title: formatPart(component),
+    title: formatDistinctPart(component),
     details: legContacts
       .filter(({ legPinId }) => parsePinId(legPinId).componentId === component.id)
       .map(({ legPinId, holePinId }) => `${capitalizeText(formatPin(legPinId))}: ${formatPin(holePinId)}`),

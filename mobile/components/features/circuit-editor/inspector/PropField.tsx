@@ -5,7 +5,7 @@ import {
   type PropDefinition,
   type PropValue,
 } from '@blinkbench/engine/circuit';
-import { FocusGroup, LED_MATERIALS } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { FocusGroup, LED_MATERIALS, usePartText } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, ConfirmDialog, Text, TextField } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
@@ -92,11 +92,11 @@ function ValueDialog({
 /** The choices or common values as chips, and a dialog for a value that is typed. */
 function ValueField(props: PropFieldProps): ReactElement {
   const { name, prop, value, onChange } = props;
-  const { t, language } = useTranslation('circuitEditor');
+  const { t } = useTranslation('circuitEditor');
+  const { formatProp } = usePartText();
   const [isTyping, setIsTyping] = useState(false);
   const options: readonly PropValue[] = prop.kind === 'choice' ? prop.choices : prop.commonValues;
-  const formatOption = (option: PropValue): string =>
-    t(`parts:props.${name}.${option}`, { defaultValue: formatPropValue(prop, option, language) });
+  const formatOption = (option: PropValue): string => formatProp(name, prop, option);
   const customText = options.includes(value) ? '' : formatOption(value);
   return (
     <>
