@@ -4,10 +4,12 @@ import { parseCircuitFile, serializeCircuitFile } from '@blinkbench/contracts/re
 import { prepareSimulation } from '@blinkbench/engine/simulation';
 import { expect, it } from 'vitest';
 
-const FILE_URL = new URL('../fixtures/stored-data/0.1.0/every-part-and-block.circuit.json', import.meta.url);
+const FILE_NAMES = ['0.1.0/every-part-and-block', '0.3.0/every-kit-part'];
 
-it('imports a circuit file of 0.1.0 whole, can run it, and exports it whole', () => {
-  const text = readFileSync(FILE_URL, 'utf8');
+const readFixture = (path) => readFileSync(new URL(`../fixtures/stored-data/${path}`, import.meta.url), 'utf8');
+
+it.each(FILE_NAMES)('imports the circuit file %s whole, can run it, and exports it whole', (fileName) => {
+  const text = readFixture(`${fileName}.circuit.json`);
   const { formatVersion, ...content } = JSON.parse(text);
   const result = parseCircuitFile(text);
 
@@ -17,8 +19,8 @@ it('imports a circuit file of 0.1.0 whole, can run it, and exports it whole', ()
 });
 
 it('opens a link of 0.3.0 whole', () => {
-  const link = readFileSync(new URL('../fixtures/stored-data/0.3.0/circuit-link.txt', import.meta.url), 'utf8');
-  const { title, components, wires, program } = JSON.parse(readFileSync(FILE_URL, 'utf8'));
+  const link = readFixture('0.3.0/circuit-link.txt');
+  const { title, components, wires, program } = JSON.parse(readFixture(`${FILE_NAMES[0]}.circuit.json`));
 
   expect(parseLinkFragment(findLinkFragment(link))).toMatchObject({
     circuit: { title, components, wires, program: { blocks: program.blocks }, note: 'Paso 1: ¿qué pasa?\n<b>2</b>' },
