@@ -97,38 +97,19 @@ steps:
     type: quiz
     title: { en: Follow the values, es: Sigue los valores }
     body:
-      en: |
-        What does this print?
-
-        ```c
+      en: Order the lines so that the program prints `7 2`.
+      es: Ordena las líneas para que el programa imprima `7 2`.
+    figure:
+      code: |
         int a = 2;
         int b = a;
         a = 7;
-        printf("%d", b);
-        ```
-      es: |
-        ¿Qué imprime esto?
-
-        ```c
-        int a = 2;
-        int b = a;
-        a = 7;
-        printf("%d", b);
-        ```
-    options:
-      - text: '2'
-        isCorrect: true
-        explanation:
-          en: '`b` got a copy of the value that `a` had then. Changing `a` later leaves the copy alone.'
-          es: '`b` recibió una copia del valor que tenía `a` entonces. Cambiar `a` después no afecta a la copia.'
-      - text: '7'
-        explanation:
-          en: Only `a` changed. `b` holds its own copy of the old value.
-          es: Solo cambió `a`. `b` guarda su propia copia del valor anterior.
-      - text: b
-        explanation:
-          en: '`%d` is replaced by the value in `b`, not by its name.'
-          es: '`%d` se cambia por el valor de `b`, no por su nombre.'
+        printf("%d %d", a, b);
+    ordering:
+      start: [1, 3, 4, 2]
+      explanation:
+        en: '`b` got a copy of the value that `a` had then. Changing `a` later leaves the copy alone.'
+        es: '`b` recibió una copia del valor que tenía `a` entonces. Cambiar `a` después no afecta a la copia.'
 
   - id: add-points
     type: cExercise

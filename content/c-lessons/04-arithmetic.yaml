@@ -128,19 +128,11 @@ steps:
   - id: division
     type: quiz
     title: { en: Whole-number division, es: División entera }
-    body:
-      en: |
-        What does this print?
-
-        ```c
+    body: { en: What does this print?, es: ¿Qué imprime esto? }
+    isPrediction: true
+    figure:
+      code: |
         printf("%d", 9 / 2);
-        ```
-      es: |
-        ¿Qué imprime esto?
-
-        ```c
-        printf("%d", 9 / 2);
-        ```
     options:
       - text: '4.5'
         explanation:
@@ -152,9 +144,8 @@ steps:
           es: 'C no redondea hacia arriba: descarta los decimales.'
       - text: '4'
         isCorrect: true
-        explanation:
-          en: 2 fits into 9 four whole times.
-          es: El 2 cabe cuatro veces enteras en el 9.
+        output: '4'
+        explanation: { en: 2 fits into 9 four whole times., es: El 2 cabe cuatro veces enteras en el 9. }
       - text: '1'
         explanation: { en: 'That is the remainder, `9 % 2`.', es: 'Ese es el resto, `9 % 2`.' }
 

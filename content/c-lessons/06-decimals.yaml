@@ -96,21 +96,12 @@ steps:
   - id: lost-half
     type: quiz
     title: { en: A quarter?, es: ¿Un cuarto? }
-    body:
-      en: |
-        What does this print?
-
-        ```c
+    body: { en: What does this print?, es: ¿Qué imprime esto? }
+    isPrediction: true
+    figure:
+      code: |
         float x = 1 / 4;
         printf("%.2f", x);
-        ```
-      es: |
-        ¿Qué imprime esto?
-
-        ```c
-        float x = 1 / 4;
-        printf("%.2f", x);
-        ```
     options:
       - text: '0.25'
         explanation:
@@ -118,6 +109,7 @@ steps:
           es: 1 y 4 son enteros, así que la división descarta antes los decimales.
       - text: '0.00'
         isCorrect: true
+        output: '0.00'
         explanation:
           en: '`1 / 4` is 0. Write `1 / 4.0` to get 0.25.'
           es: '`1 / 4` da 0. Escribe `1 / 4.0` para obtener 0.25.'

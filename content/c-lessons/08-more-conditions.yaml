@@ -125,22 +125,31 @@ steps:
     type: quiz
     title: { en: Between two numbers, es: Entre dos números }
     body:
-      en: Which condition is true only when `n` is from 1 to 6?
-      es: ¿Qué condición se cumple solo cuando `n` va de 1 a 6?
+      en: Tap the line whose condition is true only when `n` is from 1 to 6.
+      es: Toca la línea cuya condición solo se cumple si `n` va de 1 a 6.
+    figure:
+      code: |
+        int n = 100;
+        if (1 <= n <= 6) n = 0;
+        if (n >= 1 || n <= 6) n = 0;
+        if (n >= 1 && n <= 6) n = 0;
     options:
-      - text: 1 <= n <= 6
+      - line: 1 <= n
         explanation:
           en: C works out `1 <= n` first and gets 0 or 1. Both are below 6, so this is always true.
           es: C calcula primero `1 <= n` y obtiene 0 o 1. Los dos son menores que 6, así que siempre se cumple.
-      - text: n >= 1 || n <= 6
+      - line: '||'
         explanation:
           en: With **or**, 100 passes too, because it is at least 1.
           es: Con **o** también vale el 100, porque es al menos 1.
-      - text: n >= 1 && n <= 6
+      - line: '&&'
         isCorrect: true
         explanation:
           en: Both limits must hold, so they are joined with **and**.
           es: Deben cumplirse los dos límites, así que se unen con **y**.
+      - explanation:
+          en: That line has no condition. Look at the three with `if`.
+          es: Esa línea no tiene condición. Mira las tres que llevan `if`.
 
   - id: comfortable
     type: cExercise

@@ -85,20 +85,27 @@ steps:
     type: quiz
     title: { en: The last one, es: El último }
     body:
-      en: Which is the last value of `int v[4];`?
-      es: ¿Cuál es el último valor de `int v[4];`?
+      en: Tap the line that sets the last value of the array.
+      es: Toca la línea que cambia el último valor del array.
+    figure:
+      code: |
+        int v[4];
+        v[0] = 7;
+        v[3] = 7;
+        v[4] = 7;
     options:
-      - text: v[4]
+      - line: v[4] =
         explanation:
           en: That is one past the end. A real board would read or damage some other variable.
           es: Eso ya queda fuera. Una placa real leería o estropearía otra variable.
-      - text: v[3]
+      - line: v[3]
         isCorrect: true
-        explanation:
-          en: The four indexes are 0, 1, 2 and 3.
-          es: Los cuatro índices son 0, 1, 2 y 3.
-      - text: v[0]
+        explanation: { en: 'The four indexes are 0, 1, 2 and 3.', es: 'Los cuatro índices son 0, 1, 2 y 3.' }
+      - line: v[0]
         explanation: { en: That is the first value., es: Ese es el primer valor. }
+      - explanation:
+          en: That line sets no value. Look at the three with `=`.
+          es: Esa línea no cambia ningún valor. Mira las tres que llevan `=`.
 
   - id: loop
     type: info

@@ -146,20 +146,28 @@ steps:
     type: quiz
     title: { en: How much room?, es: ¿Cuánto espacio? }
     body:
-      en: What is the smallest array that holds the string `"HIGH"`?
-      es: ¿Cuál es el arreglo más pequeño en el que cabe la cadena `"HIGH"`?
+      en: Tap the smallest array that holds the whole string.
+      es: Toca el array más pequeño en el que cabe toda la cadena.
+    figure:
+      code: |
+        char a[4] = "HIGH";
+        char b[5] = "HIGH";
+        char c[6] = "HIGH";
     options:
-      - text: char s[4]
+      - line: '[4]'
         explanation:
           en: The four letters fit, but the `'\0'` at the end does not.
           es: Caben las cuatro letras, pero no el `'\0'` del final.
-      - text: char s[6]
+      - line: '[6]'
         explanation:
           en: 'It fits, with one to spare: the quotes are not stored.'
           es: 'Cabe, y sobra un hueco: las comillas no se guardan.'
-      - text: char s[5]
+      - line: '[5]'
         isCorrect: true
         explanation: { en: "Four letters, and one `'\\0'`.", es: Cuatro letras y un `'\0'`. }
+      - explanation:
+          en: That line makes no array. Look at the three with `char`.
+          es: Esa línea no crea ningún array. Mira las tres que llevan `char`.
 
   - id: command
     type: cExercise

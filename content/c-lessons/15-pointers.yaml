@@ -93,25 +93,14 @@ steps:
   - id: same-variable
     type: quiz
     title: { en: Not a copy, es: No es una copia }
-    body:
-      en: |
-        What does this print?
-
-        ```c
+    body: { en: What does this print?, es: ¿Qué imprime esto? }
+    isPrediction: true
+    figure:
+      code: |
         int n = 1;
         int *p = &n;
         n = 9;
         printf("%d", *p);
-        ```
-      es: |
-        ¿Qué imprime esto?
-
-        ```c
-        int n = 1;
-        int *p = &n;
-        n = 9;
-        printf("%d", *p);
-        ```
     options:
       - text: '1'
         explanation:
@@ -123,6 +112,7 @@ steps:
           es: '`p` es la dirección. `*p` es el valor guardado allí.'
       - text: '9'
         isCorrect: true
+        output: '9'
         explanation:
           en: '`*p` and `n` are two names for the same variable.'
           es: '`*p` y `n` son dos nombres de la misma variable.'

@@ -245,22 +245,30 @@ steps:
     type: quiz
     title: { en: Dot or arrow?, es: ¿Punto o flecha? }
     body:
-      en: After `struct Led *p = &red;`, how do you read the pin?
-      es: Después de `struct Led *p = &red;`, ¿cómo lees el pin?
+      en: Tap the line that sets the pin through the pointer.
+      es: Toca la línea que cambia el pin a través del puntero.
+    figure:
+      code: |
+        struct Led { int pin; } red;
+        struct Led *p = &red;
+        p.pin = 9;
+        Led.pin = 9;
+        p->pin = 9;
     options:
-      - text: p->pin
+      - line: p->pin
         isCorrect: true
-        explanation:
-          en: '`p` is a pointer, so it takes the arrow.'
-          es: '`p` es un puntero, así que lleva flecha.'
-      - text: p.pin
+        explanation: { en: '`p` is a pointer, so it takes the arrow.', es: '`p` es un puntero, así que lleva flecha.' }
+      - line: p.pin
         explanation:
           en: The dot is for the struct itself, as in `red.pin`.
           es: El punto es para la propia estructura, como en `red.pin`.
-      - text: Led.pin
+      - line: Led.pin
         explanation:
           en: '`Led` is the type. It does not say which LED you mean.'
           es: '`Led` es el tipo. No dice a qué LED te refieres.'
+      - explanation:
+          en: That line sets no pin. Look at the three that end in 9.
+          es: Esa línea no cambia ningún pin. Mira las tres que acaban en 9.
 
   - id: move-robot
     type: cExercise

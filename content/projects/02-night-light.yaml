@@ -120,18 +120,18 @@ steps:
     type: quiz
     title: { en: Trouble at dusk, es: Problemas al anochecer }
     body:
-      en: 'At dusk, the reading wobbles: 299, 301, 298, 302. What does your lamp do?'
-      es: 'Al anochecer, la lectura baila: 299, 301, 298, 302. ¿Qué hace tu lámpara?'
+      en: 'At dusk, the reading wobbles: 299, 301, 298, 302. Your lamp flickers. Tap the block that keeps changing its mind.'
+      es: 'Al anochecer, la lectura oscila: 299, 301, 298, 302. Tu lámpara parpadea. Toca el bloque que no deja de cambiar de idea.'
+    figure: { circuit: {}, isLive: false }
     options:
-      - text: { en: It glows at half brightness, es: Luce a medio brillo }
+      - line: analogRead
         explanation:
-          en: The program knows only on and off, and it decides again at each reading.
-          es: El programa solo sabe encender y apagar, y decide de nuevo en cada lectura.
-      - text: { en: It waits until it is really dark, es: Espera a que esté bien oscuro }
-        explanation:
-          en: 299 is already below 300, so the lamp turns on at once.
-          es: 299 ya es menor que 300, así que se enciende enseguida.
-      - text: { en: It flickers, es: Parpadea }
+          en: This block only reports the light, and real readings always wobble.
+          es: Este bloque solo informa de la luz, y las lecturas reales siempre oscilan.
+      - explanation:
+          en: That block decides nothing. Which one treats 299 and 301 differently?
+          es: Ese bloque no decide nada. ¿Cuál trata distinto a 299 y a 301?
+      - line: < 300
         isCorrect: true
         explanation:
           en: Each tiny wobble crosses the threshold. Let’s fix that.

@@ -199,22 +199,22 @@ steps:
     type: quiz
     title: { en: Two keys at once, es: Dos teclas a la vez }
     body:
-      en: Your if asks about C, then D, then E. You hold C and E together. What do you hear?
-      es: Tu bloque si pregunta por Do, luego por Re y luego por Mi. Presionas Do y Mi a la vez. ¿Qué oyes?
+      en: You hold C (pin 11) and E (pin 2) together. Tap the tone block that you hear.
+      es: Mantienes Do (pin 11) y Mi (pin 2) a la vez. Toca el bloque de tono que se oye.
+    figure: { circuit: {}, isLive: false }
     options:
-      - text: { en: Only C, es: Solo Do }
+      - line: '262'
         isCorrect: true
         explanation:
           en: The first true condition wins, and the rest are skipped.
           es: Gana la primera condición que se cumple, y las demás se saltan.
-      - text: { en: Both notes, es: Las dos notas }
+      - line: '330'
         explanation:
-          en: Only one path of an if runs, and the board plays one tone at a time.
-          es: Solo se ejecuta un camino del si, y la placa toca un solo tono cada vez.
-      - text: { en: The one you pressed last, es: La última que presionaste }
-        explanation:
-          en: The program does not remember the order. It always asks about C first.
-          es: El programa no recuerda el orden. Siempre pregunta primero por Do.
+          en: E is pressed, but the program always asks about C first, and only one path of an if runs.
+          es: Mi está pulsada, pero el programa siempre pregunta antes por Do, y solo se ejecuta un camino.
+      - explanation:
+          en: Read from the top, find the first key that is pressed, and tap the **tone** block under it.
+          es: Lee desde arriba, busca la primera tecla pulsada y toca el bloque **tono** que tiene debajo.
 
   - id: build-it-for-real
     type: info

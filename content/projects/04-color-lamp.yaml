@@ -34,19 +34,23 @@ steps:
     type: quiz
     title: { en: Choose the pin, es: Elige el pin }
     body:
-      en: The blue LED has to fade smoothly. Which pin should it use?
-      es: El LED azul tiene que cambiar de brillo poco a poco. ¿Qué pin debe usar?
+      en: The blue LED has to fade smoothly. Tap a pin that can do that.
+      es: El LED azul tiene que cambiar de brillo poco a poco. Toca un pin que pueda hacerlo.
+    figure: { circuit: { from: bare-uno }, isLive: false }
     options:
-      - text: A1
+      - at: uno:12
+        text: '12'
         explanation:
-          en: The analog pins **measure** voltages. They cannot dim an LED.
-          es: Los pines analógicos **miden** voltajes. No pueden regular un LED.
-      - text: ~9
+          en: Pin 12 can only be fully on or off. Look for a small mark beside the number.
+          es: El pin 12 solo puede estar encendido del todo o apagado. Busca una marca junto al número.
+      - at: uno:9
+        text: ~9
         isCorrect: true
         explanation:
           en: The ~ means PWM, which is what **analogWrite** needs.
           es: El signo ~ indica PWM, que es lo que necesita **analogWrite**.
-      - text: '8'
+      - at: uno:8
+        text: '8'
         explanation:
           en: Pin 8 has no ~, so it can only be fully on or off.
           es: El pin 8 no tiene ~, así que solo puede estar encendido o apagado.

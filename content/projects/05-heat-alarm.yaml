@@ -213,18 +213,18 @@ steps:
     type: quiz
     title: { en: Testing it safely, es: Probarla sin peligro }
     body:
-      en: Your room is at 22 °C. What is a good way to test the real alarm?
-      es: Tu cuarto está a 22 °C. ¿Cuál es una buena forma de probar la alarma real?
+      en: A broken alarm is quiet too, so test it! Your fingers warm the sensor to 28 °C. Tap the block to change for the test.
+      es: Una alarma rota tampoco suena, ¡así que pruébala! Tus dedos calientan el sensor hasta 28 °C. Toca el bloque que cambiarías para la prueba.
+    figure: { circuit: {}, isLive: false }
     options:
-      - text: { en: Dip the sensor in hot water, es: Meter el sensor en agua caliente }
+      - line: temperature(
         explanation:
-          en: Water lets current leak between the legs. Keep circuits dry.
-          es: El agua deja pasar corriente entre las patas. Mantén secos los circuitos.
-      - text: { en: 'No test: it is quiet, so it works', es: 'No probarla: si calla, funciona' }
-        explanation:
-          en: A broken alarm is quiet too! You only know once you have heard it.
-          es: ¡Una alarma rota también calla! Solo lo sabrás cuando la oigas.
-      - text: { en: Lower the limit and hold the sensor, es: Bajar el límite y sujetar el sensor }
+          en: With a made-up reading, you would never know if the sensor works.
+          es: Con una lectura inventada, nunca sabrías si el sensor funciona.
+      - explanation:
+          en: At 28 °C the alarm would still not start. Which block says how hot is too hot?
+          es: A 28 °C la alarma seguiría sin saltar. ¿Qué bloque dice cuánto calor es demasiado?
+      - line: '> 35'
         isCorrect: true
         explanation:
           en: Set the limit to 26, and your fingers are warm enough. Then change it back.

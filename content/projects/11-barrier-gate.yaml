@@ -132,9 +132,17 @@ steps:
     body:
       en: A truck takes 10 seconds to pass. What does your barrier do after 2 seconds?
       es: Un camión tarda 10 segundos en pasar. ¿Qué hace tu barrera a los 2 segundos?
+    isPrediction: true
+    figure:
+      circuit: {}
+      caption:
+        en: Slide the distance below 30 cm, and leave it there.
+        es: Baja la distancia de 30 cm y déjala ahí.
+    inputs: [{ atMs: 0, part: ultrasonicSensor, value: 20 }]
     options:
       - text: { en: It drops onto the truck, es: Cae sobre el camión }
         isCorrect: true
+        expect: [{ of: servo, becomes: [0, 60], fromMs: 1900, toMs: 2600 }]
         explanation:
           en: After the wait it lowers the arm without looking, and only then checks again. Bonk!
           es: Tras la espera baja el brazo sin mirar, y solo después vuelve a medir. ¡Pum!

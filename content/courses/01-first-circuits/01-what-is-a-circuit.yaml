@@ -5,7 +5,65 @@ outcome:
   es: Ya sabes conectar un circuito completo y encender un LED.
 teaches: [open-circuit, led-reversed, short-circuit, board-missing, multiple-boards]
 steps:
-  - id: a-round-trip
+  - id: light-show
+    type: quiz
+    title: { en: Speed up the light show, es: Acelera las luces }
+    body:
+      en: This light show is too slow! Slide its wait below 200.
+      es: ¡Estas luces van muy lentas! Baja su espera a menos de 200.
+    figure:
+      circuit:
+        from: light-show
+        blocks: |
+          loop:
+            count pin from 8 to 11:
+              digitalWrite(pin, HIGH)
+              wait(700)
+              digitalWrite(pin, LOW)
+    tuning:
+      line: wait
+      label: { en: wait, es: esperar }
+      start: 700
+      min: 40
+      max: 800
+      step: 20
+      goal:
+        - type: behavior
+          title: { en: The lights race, es: Las luces corren }
+          expect:
+            - { of: led.red, blinksEveryMs: [100, 760], toMs: 3000 }
+      right: [40, 180]
+      wrong: [200]
+      explanation:
+        en: You just changed a **program**! The board follows the blocks below. Now let’s see what makes one light shine.
+        es: ¡Acabas de cambiar un **programa**! La placa sigue los bloques de abajo. Ahora veamos por qué brilla una luz.
+
+  - id: predict-the-gap
+    type: quiz
+    title: { en: A missing wire, es: Falta un cable }
+    body:
+      en: Electricity needs an unbroken path from 5V back to GND. This LED stays dark. Tap where its path stops.
+      es: La electricidad necesita un camino sin cortes de 5V a GND. Este LED no se enciende. Toca donde se corta el camino.
+    figure: { circuit: { from: led-on-5v, remove: [led:cathode uno:GND3] }, isLive: false }
+    options:
+      - at: uno:5V
+        text: { en: The 5V pin, es: El pin 5V }
+        explanation:
+          en: The path starts here, and a wire carries it on. Follow it with your finger.
+          es: El camino empieza aquí y sigue por un cable. Recórrelo con el dedo.
+      - at: r1
+        text: { en: The resistor, es: La resistencia }
+        explanation:
+          en: This is a resistor. It has a wire on each side, so the path goes on.
+          es: Esto es una resistencia. Tiene un cable a cada lado, así que el camino sigue.
+      - at: led:cathode
+        text: { en: The LED’s straight leg, es: La pata recta del LED }
+        isCorrect: true
+        explanation:
+          en: This leg leads nowhere. A path with a gap is an **open circuit**, and nothing flows anywhere in it.
+          es: Esta pata no lleva a ningún sitio. Un camino cortado es un **circuito abierto**, y nada circula por él.
+
+  - id: two-taps
     type: info
     title: { en: Electricity makes a round trip, es: Un viaje de ida y vuelta }
     body:
@@ -26,55 +84,20 @@ steps:
         en: The LED is a tiny light. The resistor protects it.
         es: El LED es una lucecita. La resistencia lo protege.
 
-  - id: predict-the-gap
-    type: quiz
-    title: { en: A missing wire, es: Falta un cable }
-    body:
-      en: The wire back to GND is missing. What does the LED do?
-      es: Falta el cable de vuelta a GND. ¿Qué hace el LED?
-    figure: { diagram: open-circuit }
-    options:
-      - text: { en: It lights up, es: Se enciende }
-        explanation:
-          en: Reaching the LED is not enough. Current flows only if it can also get back to GND.
-          es: No basta con llegar al LED. La corriente solo circula si también puede volver a GND.
-      - text: { en: It glows a little, es: Brilla un poco }
-        explanation:
-          en: Half a path does not give half the light. One gap stops all the current.
-          es: Medio camino no da media luz. Un solo corte detiene toda la corriente.
-      - text: { en: It stays dark, es: Sigue apagado }
-        isCorrect: true
-        explanation:
-          en: A path with a gap is an **open circuit**. No current flows anywhere in it.
-          es: Un camino cortado es un **circuito abierto**. No circula corriente por ninguna parte.
-
-  - id: two-taps
-    type: info
-    title: { en: Two taps make a wire, es: 'Dos toques, un cable' }
-    body:
-      en: |
-        Tap where the wire starts, then tap where it ends.
-
-        Pins are small, so pinch to zoom in. If you hit the wrong one, pick the right one under **Meant another pin?**
-      es: |
-        Toca donde empieza el cable y luego donde termina.
-
-        Los pines son pequeños: separa dos dedos para acercarte. Si tocas el que no es, elige el correcto en **¿Querías otro pin?**
-    figure:
-      diagram: wiring-taps
-      labels:
-        start: { en: Tap a leg, es: Toca una pata }
-        end: { en: Tap a pin, es: Toca un pin }
-      caption:
-        en: Nothing can break here. If you get stuck, tap Hint.
-        es: Aquí nada se rompe. Si te atascas, toca Pista.
-
   - id: close-the-circuit
     type: build
     title: { en: Close the circuit, es: Cierra el circuito }
     body:
       en: Tap the LED’s free leg, then a **GND** pin. Press **Run** to see it light up.
       es: Toca la pata libre del LED y luego un pin **GND**. Pulsa **Ejecutar** para verlo brillar.
+    figure:
+      diagram: wiring-taps
+      labels:
+        start: { en: Tap a leg, es: Toca una pata }
+        end: { en: Tap a pin, es: Toca un pin }
+      caption:
+        en: Pinch to zoom in. Nothing can break here, and Hint helps if you get stuck.
+        es: Separa dos dedos para acercarte. Aquí nada se rompe, y si te atascas, toca Pista.
     starter: { from: led-on-5v, remove: ['led:cathode uno:GND3'] }
     goal:
       - type: connection

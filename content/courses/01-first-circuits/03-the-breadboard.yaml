@@ -29,19 +29,24 @@ steps:
     type: quiz
     title: { en: Which hole?, es: ¿Qué agujero? }
     body:
-      en: A leg is in hole b3. Which hole is connected to it?
-      es: Hay una pata en el agujero b3. ¿Qué agujero está conectado con ella?
-    figure: { diagram: breadboard-holes }
+      en: The wire ends in hole a3. Tap the hole that is connected to it.
+      es: El cable acaba en el agujero a3. Toca el agujero que está conectado con él.
+    figure:
+      circuit: { parts: { board: { type: breadboard, at: [0, 0] } }, wires: [board:tp1 board:a3] }
+      isLive: false
     options:
-      - text: b4
+      - at: board:b4
+        text: b4
         explanation:
           en: It is next door, but each number has its own strip.
           es: Está al lado, pero cada número tiene su propia tira.
-      - text: g3
+      - at: board:g3
+        text: g3
         explanation:
           en: The number is right, but the gap in the middle separates a–e from f–j.
           es: El número coincide, pero el canal del centro separa a–e de f–j.
-      - text: e3
+      - at: board:e3
+        text: e3
         isCorrect: true
         explanation:
           en: 'Same number, same side of the gap: a3 to e3 are one strip.'

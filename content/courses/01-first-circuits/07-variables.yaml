@@ -90,18 +90,21 @@ steps:
   - id: predict-the-value
     type: quiz
     title: { en: What is in the box?, es: ¿Qué hay en la caja? }
-    body:
-      en: What does this program print?
-      es: ¿Qué imprime este programa?
+    body: { en: What does this program print?, es: ¿Qué imprime este programa? }
     figure:
-      blocks: |
-        setup:
-          set total = 5
-          change total by 2
-          print(total)
+      circuit:
+        from: bare-uno
+        blocks: |
+          setup:
+            set total = 5
+            change total by 2
+            print(total)
+      showsProgram: true
+    isPrediction: true
     options:
       - text: '7'
         isCorrect: true
+        expect: [{ lastNumber: 7, toMs: 500 }]
         explanation: { en: 'It starts at 5, and **change** adds 2.', es: 'Empieza en 5, y **cambiar** le suma 2.' }
       - text: '2'
         explanation:

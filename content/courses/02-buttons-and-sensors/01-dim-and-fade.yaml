@@ -28,20 +28,31 @@ steps:
     type: quiz
     title: { en: Half and half, es: Mitad y mitad }
     body:
-      en: Which level keeps the LED on for half of the time?
-      es: ¿Qué nivel mantiene el LED encendido la mitad del tiempo?
+      en: Tap the block that keeps the LED on for half of the time.
+      es: Toca el bloque que mantiene el LED encendido la mitad del tiempo.
+    figure:
+      blocks: |
+        setup:
+          analogWrite(9, 50)
+          wait(1000)
+          analogWrite(9, 128)
+          wait(1000)
+          analogWrite(9, 500)
     options:
-      - text: '50'
+      - line: 9, 50)
         explanation:
           en: The level is not a percentage. 50 out of 255 is only about a fifth.
           es: El nivel no es un porcentaje. 50 de 255 es solo una quinta parte.
-      - text: '128'
+      - line: '128'
         isCorrect: true
         explanation: { en: 128 is halfway from 0 to 255., es: 128 está a medio camino entre 0 y 255. }
-      - text: '500'
+      - line: 9, 500
         explanation:
           en: The scale ends at 255. The block treats anything bigger as fully on.
           es: La escala termina en 255. Para el bloque, cualquier número mayor es el máximo.
+      - explanation:
+          en: Only **analogWrite** sets a level. Its scale goes from 0 to 255.
+          es: Solo **analogWrite** fija un nivel. Su escala va de 0 a 255.
 
   - id: soft-glow
     type: blocks

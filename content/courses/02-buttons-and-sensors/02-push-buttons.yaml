@@ -59,6 +59,17 @@ steps:
     body:
       en: 'A pin can listen too: digitalRead tells you if it is HIGH or LOW. What does a pin that is joined to nothing read?'
       es: 'Un pin también puede escuchar: digitalRead dice si está en HIGH o en LOW. ¿Qué lee un pin que no está unido a nada?'
+    isPrediction: true
+    figure:
+      circuit:
+        from: bare-uno
+        blocks: |
+          loop:
+            print(digitalRead(2))
+            wait(400)
+      caption:
+        en: Pin 2 is joined to nothing. 1 is HIGH and 0 is LOW.
+        es: El pin 2 no está unido a nada. 1 es HIGH y 0 es LOW.
     options:
       - text: { en: Always LOW, es: Siempre LOW }
         explanation:
@@ -73,6 +84,7 @@ steps:
         explanation:
           en: The pin is **floating**. Like an antenna, it picks up electrical noise. A released button leaves a pin like this.
           es: El pin está **flotando**. Capta ruido eléctrico, como una antena. Un pulsador suelto deja el pin así.
+        expect: [{ prints: ['0', '1', '0'], toMs: 5000 }]
 
   - id: pull-up
     type: info

@@ -84,14 +84,20 @@ steps:
       en: You press the button and let go. What does the LED on pin 9 do?
       es: Presionas el pulsador y lo sueltas. ¿Qué hace el LED del pin 9?
     figure:
-      blocks: |
-        loop:
-          if not digitalReadPullup(2):
-            digitalWrite(9, HIGH)
-          wait(20)
+      circuit:
+        blocks: |
+          loop:
+            if not digitalReadPullup(2):
+              digitalWrite(9, HIGH)
+            wait(20)
+      showsProgram: true
+      caption: { en: Press the button and let go., es: Presiona el pulsador y suéltalo. }
+    isPrediction: true
+    inputs: [{ atMs: 200, part: pushButton, value: 1 }, { atMs: 600, part: pushButton, value: 0 }]
     options:
       - text: { en: It stays on, es: Se queda encendido }
         isCorrect: true
+        expect: [{ of: led, stays: on, fromMs: 400, toMs: 4000 }]
         explanation:
           en: No block ever sets pin 9 to LOW, so it stays HIGH.
           es: Ningún bloque pone el pin 9 en LOW, así que sigue en HIGH.

@@ -63,10 +63,15 @@ steps:
       en: The knob gives 0 to 1023, but the LED takes 0 to 255. When does this LED reach full brightness?
       es: La perilla da de 0 a 1023, pero el LED acepta de 0 a 255. ¿Cuándo llega este LED al brillo máximo?
     figure:
-      blocks: &too-big |
-        loop:
-          analogWrite(9, analogRead(A0))
-          wait(20)
+      circuit:
+        blocks: &too-big |
+          loop:
+            analogWrite(9, analogRead(A0))
+            wait(20)
+      showsProgram: true
+      caption: { en: Turn the knob slowly up from zero., es: Gira la perilla despacio desde cero. }
+    isPrediction: true
+    inputs: [{ atMs: 0, part: potentiometer, value: 0.25 }]
     options:
       - text: { en: At the end of the turn, es: Al final del giro }
         explanation:
@@ -74,6 +79,7 @@ steps:
           es: El máximo es 255, y la lectura lo supera mucho antes del final.
       - text: { en: A quarter of the way, es: A un cuarto del giro }
         isCorrect: true
+        expect: [{ of: led, stays: 100, fromMs: 300, toMs: 1000 }]
         explanation:
           en: 255 is a quarter of 1023. The rest of the turn does nothing.
           es: 255 es un cuarto de 1023. El resto del giro no hace nada.

@@ -75,22 +75,45 @@ steps:
     type: quiz
     title: { en: When is it dark?, es: ¿Cuándo está oscuro? }
     body:
-      en: Your sensor reads about 800 by day and about 100 at night. Which condition means “it is dark”?
-      es: Tu sensor da unos 800 de día y unos 100 de noche. ¿Qué condición significa «está oscuro»?
+      en: Your sensor reads about 800 by day and about 100 at night. Tap the block that asks “is it dark?”
+      es: Tu sensor lee unos 800 de día y unos 100 de noche. Toca el bloque que pregunta «¿está oscuro?»
+    figure:
+      blocks:
+        en: |
+          loop:
+            set reading = analogRead(A0)
+            if reading > 300:
+              print("A")
+            else if reading == 100:
+              print("B")
+            else if reading < 300:
+              print("C")
+        es: |
+          loop:
+            set lectura = analogRead(A0)
+            if lectura > 300:
+              print("A")
+            else if lectura == 100:
+              print("B")
+            else if lectura < 300:
+              print("C")
     options:
-      - text: { en: reading > 300, es: lectura > 300 }
+      - line: '> 300'
         explanation:
           en: That is true by day. Less light gives a **smaller** number.
           es: Eso se cumple de día. Con menos luz, el número es **menor**.
-      - text: { en: reading = 100, es: lectura = 100 }
+      - line: == 100
         explanation:
           en: 'Real readings wobble: 97, 104, 99. They are hardly ever exactly 100.'
           es: 'Las lecturas reales bailan: 97, 104, 99. Casi nunca son justo 100.'
-      - text: { en: reading < 300, es: lectura < 300 }
+      - line: < 300
         isCorrect: true
         explanation:
           en: Every dark reading is below 300, and every bright one is above it.
           es: Todas las lecturas a oscuras quedan por debajo de 300, y las de día, por encima.
+      - explanation:
+          en: That block asks nothing. Look for one that compares two numbers.
+          es: Ese bloque no pregunta nada. Busca uno que compare dos números.
 
   - id: threshold
     type: info

@@ -122,20 +122,23 @@ steps:
   - id: first-true-wins
     type: quiz
     title: { en: Which path?, es: ¿Qué camino? }
-    body:
-      en: '`temp` is 35. What does this print?'
-      es: '`temp` vale 35. ¿Qué imprime esto?'
+    body: { en: '`temp` is 35. What does this print?', es: '`temp` vale 35. ¿Qué imprime esto?' }
     figure:
-      blocks: |
-        setup:
-          set temp = 35
-          if temp > 20:
-            print("A")
-          else if temp > 30:
-            print("B")
+      circuit:
+        from: bare-uno
+        blocks: |
+          setup:
+            set temp = 35
+            if temp > 20:
+              print("A")
+            else if temp > 30:
+              print("B")
+      showsProgram: true
+    isPrediction: true
     options:
       - text: { en: Only A, es: Solo A }
         isCorrect: true
+        expect: [{ prints: [A], toMs: 500 }, { neverPrints: B, toMs: 500 }]
         explanation:
           en: 35 is more than 20, so the first path wins. To reach B, ask about 30 first.
           es: 35 es mayor que 20, así que gana el primer camino. Para llegar a B, pregunta antes por 30.

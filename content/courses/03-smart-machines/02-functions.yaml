@@ -38,15 +38,17 @@ steps:
   - id: never-called
     type: quiz
     title: { en: 'Written, but not called', es: 'Escrita, pero sin llamar' }
-    body:
-      en: What does this program print?
-      es: ¿Qué imprime este programa?
+    body: { en: What does this program print?, es: ¿Qué imprime este programa? }
     figure:
-      blocks: |
-        setup:
-          print("A")
-        function extra:
-          print("B")
+      circuit:
+        from: bare-uno
+        blocks: |
+          setup:
+            print("A")
+          function extra:
+            print("B")
+      showsProgram: true
+    isPrediction: true
     options:
       - text: A, B
         explanation:
@@ -58,6 +60,7 @@ steps:
           es: '**setup** siempre se ejecuta, así que se imprime A.'
       - text: { en: Only A, es: Solo A }
         isCorrect: true
+        expect: [{ prints: [A], toMs: 500 }, { neverPrints: B, toMs: 500 }]
         explanation:
           en: A function is like a recipe in a book. Nothing happens until you **call** it.
           es: Una función es como una receta en un libro. No pasa nada hasta que la **llamas**.

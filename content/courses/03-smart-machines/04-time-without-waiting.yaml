@@ -93,20 +93,32 @@ steps:
     type: quiz
     title: { en: How long has it been?, es: ¿Cuánto ha pasado? }
     body:
-      en: '`start` is 4000, and `millis` is now 4500. How long has it been?'
-      es: '`inicio` vale 4000, y `millis` vale ahora 4500. ¿Cuánto tiempo ha pasado?'
-    options:
-      - text: { en: 4.5 seconds, es: '4,5 segundos' }
-        explanation:
-          en: That is the time since the board started. Take **start** away from it.
-          es: Ese es el tiempo desde que arrancó la placa. Réstale **inicio**.
-      - text: { en: 500 seconds, es: 500 segundos }
-        explanation:
-          en: The difference is 500, but millis counts thousandths of a second.
-          es: La diferencia es 500, pero millis cuenta milésimas de segundo.
-      - text: { en: Half a second, es: Medio segundo }
-        isCorrect: true
-        explanation: { en: 4500 − 4000 is 500 ms., es: 4500 − 4000 son 500 ms. }
+      en: Time only the short wait. Order the blocks so that the program prints 500.
+      es: Cronometra solo la espera corta. Ordena los bloques para que el programa imprima 500.
+    figure:
+      circuit:
+        blocks:
+          en: |
+            setup:
+              wait(1000)
+              set start = millis()
+              wait(500)
+              print(millis() - start)
+          es: |
+            setup:
+              wait(1000)
+              set inicio = millis()
+              wait(500)
+              print(millis() - inicio)
+    ordering:
+      start: [2, 4, 1, 3]
+      goal:
+        - type: behavior
+          title: { en: It prints 500 after both waits, es: Imprime 500 tras las dos esperas }
+          expect: [{ lastNumber: [495, 510], fromMs: 1400, toMs: 2000 }]
+      explanation:
+        en: 'The time now, less the time that you noted: 1500 − 1000 is 500 ms, or half a second.'
+        es: 'El tiempo de ahora menos el que anotaste: 1500 − 1000 son 500 ms, o medio segundo.'
 
   - id: two-jobs
     type: blocks

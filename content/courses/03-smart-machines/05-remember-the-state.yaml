@@ -101,9 +101,13 @@ steps:
     body:
       en: What will your lamp do if you keep your finger on the button?
       es: ¿Qué hará tu lámpara si dejas el dedo en el pulsador?
+    isPrediction: true
+    figure: { circuit: {}, caption: { en: Keep your finger on the button., es: Deja el dedo sobre el pulsador. } }
+    inputs: [{ atMs: 0, part: pushButton, value: 1 }]
     options:
       - text: { en: 'Switch on and off, again and again', es: Encenderse y apagarse sin parar }
         isCorrect: true
+        expect: [{ of: led, blinksEveryMs: 640, toMs: 4000 }]
         explanation:
           en: On every turn of the loop the button is still pressed, so the state changes again.
           es: En cada vuelta del loop el pulsador sigue presionado, así que el estado cambia otra vez.
@@ -113,8 +117,7 @@ steps:
           es: ¡Eso es lo que queremos! Pero el si pregunta «¿está presionado ahora?», no «¿es una pulsación nueva?».
       - text: { en: Nothing until you let go, es: Nada hasta que sueltes }
         explanation:
-          en: No block waits for you to let go. Not yet!
-          es: Ningún bloque espera a que sueltes. ¡Todavía!
+          { en: No block waits for you to let go. Not yet!, es: Ningún bloque espera a que sueltes. ¡Todavía! }
 
   - id: wait-until
     type: info

@@ -88,6 +88,11 @@ steps:
     body:
       en: The LED is off. You send “turn on”. What happens?
       es: El LED está apagado. Envías «luz on». ¿Qué pasa?
+    isPrediction: true
+    figure:
+      circuit: {}
+      caption: { en: 'Send it, and then send the exact word.', es: 'Envíalo, y luego envía la palabra exacta.' }
+    inputs: [{ atMs: 200, serial: turn on }]
     options:
       - text: { en: The LED lights, es: El LED se enciende }
         explanation:
@@ -99,6 +104,7 @@ steps:
           es: Un mensaje desconocido no es un error. Simplemente, no se cumple ninguna condición.
       - text: { en: Nothing, es: Nada }
         isCorrect: true
+        expect: [{ of: led, stays: off, toMs: 3000 }]
         explanation:
           en: The whole text must match, letter for letter. Even “ON” is different from “on”.
           es: Todo el texto debe coincidir, letra por letra. Hasta «ON» es distinto de «on».

@@ -28,22 +28,26 @@ steps:
     type: quiz
     title: { en: Before you touch a wire, es: Antes de tocar un cable }
     body:
-      en: A real board cannot warn you about mistakes. What do you do before moving a wire?
-      es: Una placa real no puede avisarte de los errores. ¿Qué haces antes de mover un cable?
+      en: A real board cannot warn you about mistakes. Tap where you make it safe before moving a wire.
+      es: Una placa de verdad no avisa de los errores. Toca dónde la dejas sin peligro antes de mover un cable.
+    figure: { circuit: { from: bare-uno }, isLive: false }
     options:
-      - text: { en: Set every pin to LOW, es: Poner todos los pines en LOW }
+      - at: uno:5
+        text: { en: The digital pins, es: Los pines digitales }
         explanation:
-          en: The 5V pin is always on, whatever the program does.
-          es: El pin 5V siempre está encendido, haga lo que haga el programa.
-      - text: { en: Press the reset button, es: Pulsar el botón de reinicio }
+          en: Setting every pin to LOW is not enough. The 5V pin is always on.
+          es: No basta con poner todos los pines en LOW. El pin 5V siempre tiene corriente.
+      - point: [42, 139]
+        text: { en: The reset button, es: El botón de reinicio }
         explanation:
           en: Reset only starts the program again. The power stays on.
           es: Ese botón solo reinicia el programa. La placa sigue con corriente.
-      - text: { en: Unplug the USB cable, es: Desconectar el cable USB }
+      - point: [28, 186]
+        text: { en: The USB socket, es: El conector USB }
         isCorrect: true
         explanation:
-          en: With no power, a slip does no harm. Use only USB or batteries, and never wire anything to a wall socket.
-          es: Sin corriente, un descuido no rompe nada. Usa solo USB o pilas, y nunca conectes tus cables a un enchufe de la pared.
+          en: Unplug the USB cable. With no power, a slip does no harm. Use only USB or batteries, and never wire anything to a wall socket.
+          es: Desenchufa el cable USB. Sin corriente, un descuido no rompe nada. Usa solo USB o pilas, y nunca conectes tus cables a un enchufe de la pared.
 
   - id: inspection
     type: build

@@ -38,7 +38,8 @@ export class LessonPage extends AppPage {
   /** Passes `step` with its reference answer. */
   async solveStep(step: Step) {
     if (step.type === 'quiz') {
-      await this.pointer.tap(this.page.getByRole('radio').nth(step.options.findIndex(({ isCorrect }) => isCorrect)));
+      await this.pointer.tap(this.page.getByRole('radio').nth(step.options!.findIndex(({ isCorrect }) => isCorrect)));
+      if (step.isPrediction) await this.tapButtons('Run it');
     } else if (step.type === 'cExercise') {
       if (!(await this.codeEditor.isVisible())) await this.tapButtons('Write the code');
       await this.checkSource(step.solution);

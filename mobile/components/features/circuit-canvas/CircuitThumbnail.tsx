@@ -1,5 +1,5 @@
 import type { Schematic, Size } from '@blinkbench/engine/circuit';
-import { expandRect, fitViewport } from '@blinkbench/engine/layout';
+import { expandRect, fitViewport, type Viewport } from '@blinkbench/engine/layout';
 import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,17 +11,19 @@ import { useSchematicLayout } from './useSchematicLayout';
 const PADDING_PX = 10;
 const MAX_SCALE = 0.8;
 
-interface ThumbnailDrawingProps {
+interface CircuitDrawingProps {
   schematic: Schematic;
   size: Size;
+  /** By default, the whole circuit is fitted. */
+  viewport?: Viewport;
 }
 
-function ThumbnailDrawing({ schematic, size }: ThumbnailDrawingProps): ReactElement {
+export function CircuitDrawing({ schematic, size, viewport }: CircuitDrawingProps): ReactElement {
   const layout = useSchematicLayout(schematic);
   const area = expandRect({ x: 0, y: 0, ...size }, -PADDING_PX);
   return (
     <View className="absolute web:[content-visibility:auto]" style={size}>
-      <SvgLayer size={size} viewport={fitViewport(layout.bounds ?? area, area, MAX_SCALE)} hasGrid>
+      <SvgLayer size={size} viewport={viewport ?? fitViewport(layout.bounds ?? area, area, MAX_SCALE)} hasGrid>
         <Scene layout={layout} />
       </SvgLayer>
     </View>
@@ -29,9 +31,9 @@ function ThumbnailDrawing({ schematic, size }: ThumbnailDrawingProps): ReactElem
 }
 
 /** A list of circuits appears before its pictures are routed and drawn. */
-function DeferredDrawing(props: ThumbnailDrawingProps): ReactElement | null {
+function DeferredDrawing(props: CircuitDrawingProps): ReactElement | null {
   const isReady = useDeferredValue(true, false);
-  return isReady ? <ThumbnailDrawing {...props} /> : null;
+  return isReady ? <CircuitDrawing {...props} /> : null;
 }
 
 /** A decorative picture of a circuit on a transparent background. It fills its parent. */

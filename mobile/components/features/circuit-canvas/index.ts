@@ -1,5 +1,5 @@
 export { CircuitCanvas, type CircuitCanvasProps } from './CircuitCanvas';
-export { CircuitThumbnail } from './CircuitThumbnail';
+export { CircuitDrawing, CircuitThumbnail } from './CircuitThumbnail';
 export { LED_MATERIALS, WIRE_MATERIALS } from './drawings/materials';
 export { listPartBands } from './drawings/part-drawings';
 export { FocusGroup } from './focus/FocusGroup';

@@ -1,4 +1,4 @@
-export { CodeLines } from './CodeLines';
+export { CodeLines, type LineSelection } from './CodeLines';
 export { CodePanel } from './CodePanel';
 export { CodeText } from './CodeText';
 export { CodeTokens } from './CodeTokens';

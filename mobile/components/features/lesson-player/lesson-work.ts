@@ -11,6 +11,8 @@ export const stepWorkSchema = z.object({
   failureCount: z.int().default(0),
   /** The answer to a quiz, a C exercise or a circuit step. Absent until the learner changes it. */
   optionIndex: z.int().optional(),
+  order: z.array(z.int()).optional(),
+  value: z.number().optional(),
   source: z.string().optional(),
   circuit: circuitContentSchema.optional(),
 });

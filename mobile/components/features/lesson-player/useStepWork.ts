@@ -14,7 +14,7 @@ import {
 import { findCarriedCircuit, findOpeningCircuit, stepWorkSchema, type StepWork } from './lesson-work';
 
 const STEP_WORK: DocumentCollection<StepWork> = { name: 'lesson-work', schema: stepWorkSchema };
-const ANSWER_FIELD_NAMES: (keyof StepWork)[] = ['optionIndex', 'source', 'circuit'];
+const ANSWER_FIELD_NAMES: (keyof StepWork)[] = ['optionIndex', 'order', 'value', 'source', 'circuit'];
 const EMPTY_WORK = stepWorkSchema.parse({});
 
 export interface StepWorkState {

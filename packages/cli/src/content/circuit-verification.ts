@@ -22,7 +22,7 @@ function describeFailure({ checks, diagnostic }: TestResult): string {
   return [...failures, ...(diagnostic ? [`[${diagnostic.code}] ${translateMessage(diagnostic)}`] : [])].join(' ');
 }
 
-function listFailures(tests: GoalTest[], circuit: CircuitContent): string[] {
+export function listFailures(tests: GoalTest[], circuit: CircuitContent): string[] {
   const { testResults } = runTask(gradeGoal(tests, circuit));
   return testResults.filter((result) => !result.isPassed).map(describeFailure);
 }

@@ -11,9 +11,9 @@ export const exerciseAnswersSchema = z.object({
   ...acceptShape,
 });
 
-/** Wraps bare statements in a `main` function. A source that has its own is returned unchanged. */
-function expandProgram(source: string): string {
-  if (/\bmain\s*\(/.test(source)) return source;
+/** Wraps bare statements in a `main` function. A source that has its own, or `setup`, is returned unchanged. */
+export function expandProgram(source: string): string {
+  if (/\b(main|setup)\s*\(/.test(source)) return source;
   const body = source.replace(/\n$/, '').replace(/^/gm, '  ');
   return `#include <stdio.h>\n\nint main(void) {\n${body}\n  return 0;\n}\n`;
 }

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { Figure } from '@blinkbench/contracts/content';
+import { DIAGRAM_WIDTH, type Figure } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
 import escapeHtml from 'escape-html';
 import { z } from 'zod';
@@ -7,6 +7,7 @@ import type { BuildContext } from './build-context';
 import { buildCircuit, circuitSourceSchema, parseBlocksField } from './circuit-source';
 import { verifyLiveCircuit } from './circuit-verification';
 import type { FieldLocation } from './content-error';
+import { expandProgram } from './exercise-source';
 
 const caption = z.string().optional();
 
@@ -17,7 +18,13 @@ const diagramSourceSchema = z.strictObject({
 });
 
 export const figureSourceSchema = z.union([
-  z.strictObject({ circuit: circuitSourceSchema, isLive: z.boolean().default(true), caption }),
+  z.strictObject({
+    circuit: circuitSourceSchema,
+    isLive: z.boolean().default(true),
+    showsProgram: z.boolean().optional(),
+    caption,
+  }),
+  z.strictObject({ code: z.string(), input: z.string().optional(), caption }),
   diagramSourceSchema,
   z.strictObject({ blocks: z.string(), caption }),
   z.strictObject({ partsList: circuitSourceSchema, caption }),
@@ -37,7 +44,9 @@ function buildDiagram(
 ): Figure {
   const template = readSvg(`diagrams/${source.diagram}.svg`, location.getChild('diagram'), context);
   const [, width, height] = /viewBox="0 0 ([\d.]+) ([\d.]+)"/.exec(template) ?? [];
-  if (!width) throw location.getChild('diagram').createError('The SVG needs viewBox="0 0 WIDTH HEIGHT"');
+  if (Number(width) !== DIAGRAM_WIDTH) {
+    throw location.getChild('diagram').createError(`The SVG needs viewBox="0 0 ${DIAGRAM_WIDTH} HEIGHT"`);
+  }
   const svg = template.replace(/\{\{(\w+)\}\}/g, (_placeholder, name: string) => {
     if (!Object.hasOwn(source.labels, name)) {
       throw location.getChild('labels', name).createError('The diagram needs this label');
@@ -55,6 +64,9 @@ export function buildFigure(
   context: BuildContext,
 ): Figure {
   if ('diagram' in source) return buildDiagram(source, location, context);
+  if ('code' in source) {
+    return { kind: 'code', caption: source.caption, source: expandProgram(source.code), input: source.input };
+  }
   if ('blocks' in source) {
     const program = parseBlocksField(source.blocks, location.getChild('blocks'));
     return { kind: 'blocks', caption: source.caption, program };
@@ -70,5 +82,11 @@ export function buildFigure(
   if (circuit.components.length === 0) throw circuitLocation.createError('The circuit has no parts');
   if (isPartsList) return { kind: 'partsList', caption: source.caption, circuit };
   if (source.isLive) verifyLiveCircuit(circuit, circuitLocation, context);
-  return { kind: 'circuit', caption: source.caption, circuit, isLive: source.isLive };
+  return {
+    kind: 'circuit',
+    caption: source.caption,
+    circuit,
+    isLive: source.isLive,
+    showsProgram: source.showsProgram,
+  };
 }

@@ -19,12 +19,13 @@ import type { FieldLocation } from './content-error';
 import { buildExercise, exerciseAnswersSchema } from './exercise-source';
 import { buildFigure, figureSourceSchema } from './figure-source';
 import { buildGradedCircuits, gradedCircuitsSourceSchema } from './graded-circuits';
+import { buildQuiz, quizSourceSchema } from './quiz-source';
 
 const figure = figureSourceSchema.optional();
 
 const stepSourceSchema = z.discriminatedUnion('type', [
   z.strictObject({ ...infoStepSchema.shape, figure }),
-  z.strictObject({ ...quizStepSchema.shape, figure }),
+  z.strictObject({ ...quizStepSchema.shape, ...quizSourceSchema.shape, figure }),
   z.strictObject({ ...circuitStepSchema.shape, ...gradedCircuitsSourceSchema.shape, figure }),
   z.strictObject({ ...exerciseStepSchema.shape, ...exerciseAnswersSchema.shape, figure }),
 ]);
@@ -50,12 +51,27 @@ function buildStep(
   context: BuildContext,
 ): Step {
   const figure = source.figure && buildFigure(source.figure, currentCircuit, location.getChild('figure'), context);
-  if (source.type === 'info' || source.type === 'quiz') return { ...source, figure };
+  if (source.type === 'info') return { ...source, figure };
+  if (source.type === 'quiz') return buildQuiz({ ...source, figure }, location, context);
   if (source.type === 'cExercise') return buildExercise({ ...source, figure }, location, context);
   const { wrong: _wrong, right: _right, accept: _accept, ...fields } = source;
   const circuits = buildGradedCircuits(source, currentCircuit, location, context);
   verifyGradedTask({ ...circuits, tests: source.goal, allowedParts: source.allowedParts }, location, context);
   return { ...fields, figure, solution: circuits.solution, starter: source.starter && circuits.starter };
+}
+
+function isReadingStep(step: Step): boolean {
+  if (step.type !== 'quiz') return step.type === 'info';
+  return !step.isPrediction && step.options?.every(({ point, line }) => !point && !line) === true;
+}
+
+function listPacingProblems(steps: Step[], location: FieldLocation): string[] {
+  const message = 'Two reading steps follow each other. Put a task between them, or a quiz to tap, order or run';
+  return steps.flatMap((step, index) =>
+    index > 0 && isReadingStep(step) && isReadingStep(steps[index - 1])
+      ? location.getChild('steps', index).formatProblem(message)
+      : [],
+  );
 }
 
 export function buildLesson(
@@ -75,6 +91,7 @@ export function buildLesson(
     }
     steps.push(step);
   }
+  context.addVerification(id, () => listPacingProblems(steps, location));
   const exerciseCount = steps.filter(({ type }) => type === 'cExercise').length;
   return {
     lesson: { id, courseId, order, title, outcome, steps },

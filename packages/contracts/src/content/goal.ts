@@ -87,6 +87,16 @@ export const codeRequirementsShape = { uses: z.array(z.string()).optional(), avo
 
 const title = z.string().min(1);
 
+export const behaviorTestSchema = z.strictObject({
+  type: z.literal('behavior'),
+  title,
+  inputs: z.array(inputSchema).optional(),
+  expect: z.array(expectationSchema).min(1),
+  translations: z.array(z.array(expectationSchema).min(1)).optional(),
+  roundMs: timeSchema.positive().optional(),
+  roundCount: z.int().min(2).max(MAX_ROUND_COUNT).optional(),
+});
+
 export const goalTestSchema = z.discriminatedUnion('type', [
   z.strictObject({
     type: z.literal('part'),
@@ -104,15 +114,7 @@ export const goalTestSchema = z.discriminatedUnion('type', [
     through: z.enum(['wire', 'resistor']).optional(),
   }),
   z.strictObject({ type: z.literal('code'), title, ...codeRequirementsShape }),
-  z.strictObject({
-    type: z.literal('behavior'),
-    title,
-    inputs: z.array(inputSchema).optional(),
-    expect: z.array(expectationSchema).min(1),
-    translations: z.array(z.array(expectationSchema).min(1)).optional(),
-    roundMs: timeSchema.positive().optional(),
-    roundCount: z.int().min(2).max(MAX_ROUND_COUNT).optional(),
-  }),
+  behaviorTestSchema,
   z.strictObject({ type: z.literal('safety'), title, inputs: z.array(inputSchema).optional() }),
 ]) satisfies z.ZodType<GoalTest>;
 

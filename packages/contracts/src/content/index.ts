@@ -4,3 +4,4 @@ export * from './course';
 export * from './goal';
 export * from './locale';
 export * from './step';
+export * from './quiz';

@@ -1,19 +1,39 @@
+import type { BlockProgram } from '@blinkbench/engine/blocks';
 import { PART_TYPES } from '@blinkbench/engine/circuit';
 import { z } from 'zod';
 import { blockProgramSchema, circuitContentSchema } from '../records';
 import { codeRequirementsShape, goalSchema } from './goal';
+import { quizShape } from './quiz';
+
+/** The width of every diagram's viewBox. */
+export const DIAGRAM_WIDTH = 320;
 
 const caption = z.string().optional();
 
 export const figureSchema = z.discriminatedUnion('kind', [
   // Drawn by the app's canvas, and run by the engine when `isLive` is set.
-  z.object({ kind: z.literal('circuit'), caption, circuit: circuitContentSchema, isLive: z.boolean() }),
+  z.object({
+    kind: z.literal('circuit'),
+    caption,
+    circuit: circuitContentSchema,
+    isLive: z.boolean(),
+    showsProgram: z.boolean().optional(),
+  }),
   z.object({ kind: z.literal('diagram'), caption, svg: z.string(), aspectRatio: z.number().positive() }),
   z.object({ kind: z.literal('blocks'), caption, program: blockProgramSchema }),
+  // A C program with `main`, and its standard input.
+  z.object({ kind: z.literal('code'), caption, source: z.string(), input: z.string().optional() }),
   // The parts and wires needed to build `circuit` for real.
   z.object({ kind: z.literal('partsList'), caption, circuit: circuitContentSchema }),
 ]);
 export type Figure = z.infer<typeof figureSchema>;
+
+/** Returns the blocks or the C source in `figure`, which is empty if it has no program. */
+export function getFigureListing(figure: Figure | undefined): BlockProgram | string {
+  if (figure?.kind === 'circuit') return figure.circuit.program.source ?? figure.circuit.program.blocks ?? '';
+  if (figure?.kind === 'blocks') return figure.program;
+  return figure?.kind === 'code' ? figure.source : '';
+}
 
 const stepShape = {
   /** Unique in its lesson. The learner's work is stored under it, so it outlives added and removed steps. */
@@ -28,20 +48,7 @@ const hints = z.array(z.string()).min(1);
 export const infoStepSchema = z.object({ ...stepShape, type: z.literal('info') });
 export type InfoStep = z.infer<typeof infoStepSchema>;
 
-const quizOptionSchema = z.object({
-  text: z.string().min(1),
-  explanation: z.string().min(1),
-  isCorrect: z.boolean().default(false),
-});
-
-export const quizStepSchema = z.object({
-  ...stepShape,
-  type: z.literal('quiz'),
-  options: z
-    .array(quizOptionSchema)
-    .min(2)
-    .refine((options) => options.filter((option) => option.isCorrect).length === 1, 'Expected one correct option'),
-});
+export const quizStepSchema = z.object({ ...stepShape, type: z.literal('quiz'), ...quizShape });
 export type QuizStep = z.infer<typeof quizStepSchema>;
 
 export const circuitStepSchema = z.object({

@@ -91,3 +91,8 @@ export function* gradeExercise(exercise: Exercise, source: string): Task<Exercis
   const isPassed = [...caseResults, ...codeChecks].every((result) => result.isPassed);
   return { isPassed, compileDiagnostics, caseResults, codeChecks };
 }
+
+/** Returns the normalised output of `source`, which is empty if it does not compile. */
+export function* runSource(source: string, input: string | undefined): Task<string> {
+  return (yield* runExerciseCase({ input, expectedOutput: '' }, source, compileHosted(source))).actualOutput;
+}

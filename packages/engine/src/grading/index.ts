@@ -3,6 +3,7 @@ export { describeCheck, type AppliedInput, type Check, type PatternBar, type Pat
 export {
   gradeExercise,
   runExerciseCase,
+  runSource,
   type Exercise,
   type ExerciseCase,
   type ExerciseResult,
@@ -13,3 +14,4 @@ export { areDurationsEqual } from './quantity';
 export type { Replay } from './recorded-run';
 export { runTask, type Task } from '../task';
 export type { GradedCircuit, TestResult } from './test-runner';
+export * from './program-lines';

@@ -32,13 +32,13 @@ interface CircuitFigureProps {
 export function CircuitFigure({
   circuit,
   live,
+  hasSliders,
   children,
-}: PropsWithChildren<CircuitFigureProps & { live?: LiveCircuit }>): ReactElement {
+}: PropsWithChildren<CircuitFigureProps & { live?: LiveCircuit; hasSliders?: boolean }>): ReactElement {
   const window = useWindowDimensions();
   const bounds = getSchematicBounds(circuit);
   const fittedHeight = bounds ? ((window.width - PAGE_MARGINS_WIDTH) * bounds.height) / bounds.width : 0;
-  const maxHeightFraction =
-    live && hasSensorControls(circuit) ? MAX_CANVAS_HEIGHT_FRACTION_WITH_SLIDERS : MAX_CANVAS_HEIGHT_FRACTION;
+  const maxHeightFraction = hasSliders ? MAX_CANVAS_HEIGHT_FRACTION_WITH_SLIDERS : MAX_CANVAS_HEIGHT_FRACTION;
   const height = clampNumber(fittedHeight, MIN_CANVAS_HEIGHT, window.height * maxHeightFraction);
   return (
     <View className="overflow-hidden rounded-card border border-line bg-card">
@@ -51,7 +51,7 @@ export function CircuitFigure({
 }
 
 /** Runs `circuit`, with sliders for its sensors, and a pad for its Bluetooth module or a monitor for its serial text. */
-export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement {
+export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<CircuitFigureProps>): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   const controller = useSimulationController();
   const isRunning = useStore(controller.store, ({ status }) => status === 'running');
@@ -67,7 +67,7 @@ export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement
   }, [controller, circuit]);
 
   return (
-    <CircuitFigure circuit={circuit} live={controller}>
+    <CircuitFigure circuit={circuit} live={controller} hasSliders={Boolean(children) || hasSensorControls(circuit)}>
       <View className="border-t border-line px-3 py-1">
         <View className="flex-row items-center pl-1">
           <Badge
@@ -100,6 +100,7 @@ export function LiveCircuitFigure({ circuit }: CircuitFigureProps): ReactElement
             onPress={() => (isRunning ? controller.step(circuit) : controller.run(circuit))}
           />
         </View>
+        {children}
         {hasSensorControls(circuit) && (
           <View className="px-1">
             <SensorControls controller={controller} schematic={circuit} />

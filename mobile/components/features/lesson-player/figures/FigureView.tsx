@@ -1,5 +1,4 @@
-import type { Figure } from '@blinkbench/contracts/content';
-import { BlockListing } from '@blinkbench/mobile/components/features/block-editor';
+import { getFigureListing, type Figure } from '@blinkbench/contracts/content';
 import { PartsList } from '@blinkbench/mobile/components/features/parts-list';
 import { SvgMarkup } from '@blinkbench/mobile/components/features/svg-markup';
 import { Text } from '@blinkbench/mobile/components/ui';
@@ -8,21 +7,28 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CircuitFigure, LiveCircuitFigure } from './CircuitFigures';
+import { ProgramFigure } from './ProgramFigure';
 
-function FigureContent({ figure }: { figure: Figure }): ReactElement {
+interface FigureProps {
+  figure: Figure;
+  /** Shows the program, or else the circuit at rest, and no caption, so that the learner can predict the run. */
+  isBeforeRun?: boolean;
+}
+
+function FigureContent({ figure, isBeforeRun }: FigureProps): ReactElement {
   switch (figure.kind) {
-    case 'circuit':
-      return figure.isLive ? (
-        <LiveCircuitFigure circuit={figure.circuit} />
-      ) : (
-        <CircuitFigure circuit={figure.circuit} />
-      );
-    case 'blocks':
+    case 'circuit': {
+      const Circuit = figure.isLive && !isBeforeRun ? LiveCircuitFigure : CircuitFigure;
       return (
-        <View className="overflow-hidden rounded-panel border border-line bg-canvas px-3 pb-0.5 pt-3">
-          <BlockListing program={figure.program} />
-        </View>
+        <>
+          {figure.showsProgram && <ProgramFigure listing={getFigureListing(figure)} />}
+          {!(figure.showsProgram && isBeforeRun) && <Circuit circuit={figure.circuit} />}
+        </>
       );
+    }
+    case 'blocks':
+    case 'code':
+      return <ProgramFigure listing={getFigureListing(figure)} />;
     case 'partsList':
       return <PartsList schematic={figure.circuit} />;
     case 'diagram':
@@ -36,11 +42,11 @@ function FigureContent({ figure }: { figure: Figure }): ReactElement {
   }
 }
 
-export function FigureView({ figure, className }: { figure: Figure; className?: string }): ReactElement {
+export function FigureView({ figure, isBeforeRun, className }: FigureProps & { className?: string }): ReactElement {
   return (
     <View role="figure" className={mergeClasses('gap-2', className)}>
-      <FigureContent figure={figure} />
-      {figure.caption !== undefined && (
+      <FigureContent figure={figure} isBeforeRun={isBeforeRun} />
+      {figure.caption !== undefined && !isBeforeRun && (
         <Text variant="caption" className="text-center">
           {figure.caption}
         </Text>

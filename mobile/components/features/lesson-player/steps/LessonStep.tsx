@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { QuizStepView } from '../quiz/QuizStepView';
 import { useStepWork } from '../useStepWork';
 import { CircuitStepView } from './CircuitStepView';
 import { ExerciseStepView } from './ExerciseStepView';
 import { InfoStepView } from './InfoStepView';
-import { QuizStepView } from './QuizStepView';
 import type { StepNavigation } from './StepBars';
 
 interface LessonStepProps extends Omit<StepNavigation, 'isPassed'> {

@@ -65,21 +65,34 @@ export function StepHeader({ lesson, stepIndex, onOpenOutline, onClose }: StepNa
   );
 }
 
-export function StepFooter(navigation: StepNavigation): ReactElement | null {
+/** What the learner does before Next unlocks. */
+export interface StepAction {
+  label: string;
+  onPress: () => void;
+}
+
+export function StepFooter({ action, ...navigation }: StepNavigation & { action?: StepAction }): ReactElement | null {
   const { t } = useTranslation('lessonPlayer');
   const { stepIndex, isPassed, onPrevious, onNext } = navigation;
   if (useIsKeyboardVisible()) return null;
+  const previousProps = {
+    icon: 'chevron-left',
+    label: t('previous'),
+    disabled: stepIndex === 0,
+    onPress: onPrevious,
+  } as const;
   return (
     <ScreenFooter>
+      {action ? (
+        <>
+          <IconButton {...previousProps} className="self-center" />
+          <Button className="flex-1 px-2" icon="play" {...action} />
+        </>
+      ) : (
+        <Button variant="outline" {...previousProps} />
+      )}
       <Button
-        variant="outline"
-        icon="chevron-left"
-        label={t('previous')}
-        disabled={stepIndex === 0}
-        onPress={onPrevious}
-      />
-      <Button
-        className="flex-1"
+        className="flex-1 px-2"
         icon={isPassed ? undefined : 'lock'}
         trailingIcon={isPassed ? 'arrow-right' : undefined}
         label={t(getNextLabelKey(navigation))}

@@ -1,0 +1,57 @@
+import type { QuizStep, QuizTuning } from '@blinkbench/contracts/content';
+import type { CircuitContent } from '@blinkbench/contracts/records';
+import { setLineValue } from '@blinkbench/engine/grading';
+import { GoalMark, useGoalResult } from '@blinkbench/mobile/components/features/goals';
+import { Slider, Text } from '@blinkbench/mobile/components/ui';
+import { useDeferredValue, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { LiveCircuitFigure } from '../figures/CircuitFigures';
+import { ProgramFigure } from '../figures/ProgramFigure';
+import type { StepViewProps } from '../steps/step-props';
+import { Explanation, QuizFrame } from './QuizFrame';
+
+interface TuningQuizProps extends StepViewProps<QuizStep> {
+  tuning: QuizTuning;
+  circuit: CircuitContent;
+}
+
+function TunedCircuit({ step, tuning, circuit, work, updateWork, navigation }: TuningQuizProps): ReactElement {
+  const value = work.value ?? tuning.start;
+  useGoalResult(tuning.goal, circuit, ({ isPassed }) => {
+    if (isPassed !== work.isPassed) updateWork({ isPassed });
+  });
+  const figure = (
+    <LiveCircuitFigure circuit={circuit}>
+      <View className="flex-row items-center gap-3 px-1 pb-1">
+        <Text variant="label">{tuning.label}</Text>
+        <Slider
+          label={tuning.label}
+          min={tuning.min / tuning.step}
+          max={tuning.max / tuning.step}
+          value={Math.round(value / tuning.step)}
+          valueText={String(value)}
+          onChange={(stepCount) => updateWork({ value: stepCount * tuning.step })}
+        />
+        <Text variant="mono" className="min-w-10 text-right font-mono-bold">
+          {value}
+        </Text>
+        <GoalMark isMet={work.isPassed} />
+      </View>
+    </LiveCircuitFigure>
+  );
+  // The explanation is not a `result`, whose scrolling would move the slider from under the finger.
+  return (
+    <QuizFrame kind="tuning" step={step} navigation={navigation} figure={figure}>
+      {work.isPassed && <Explanation isCorrect explanation={tuning.explanation} />}
+      <ProgramFigure listing={circuit.program.blocks ?? ''} />
+    </QuizFrame>
+  );
+}
+
+/** A running circuit, with a slider for one number of its program. */
+export function TuningQuiz({ circuit, ...props }: TuningQuizProps): ReactElement {
+  const { line, start } = props.tuning;
+  const value = useDeferredValue(props.work.value ?? start);
+  return <TunedCircuit {...props} circuit={{ ...circuit, program: setLineValue(circuit.program, line, value) }} />;
+}
