@@ -185,9 +185,12 @@ steps:
         inputs:
           - { atMs: 0, part: ultrasonicSensor, value: 150 }
           - { atMs: 2000, part: ultrasonicSensor, value: 40 }
+          - { atMs: 5000, part: ultrasonicSensor, value: 10 }
+          - { atMs: 6000, part: ultrasonicSensor, value: 150 }
         expect:
           - { of: buzzer, stays: off, fromMs: 300, toMs: 2000 }
           - { of: buzzer, pulseCount: [3, 30], fromMs: 2000, toMs: 5000 }
+          - { of: buzzer, stays: off, fromMs: 6300, toMs: 7000 }
     hints:
       - en: 'Power first: the sensor is wired to the + rail, but what feeds that rail?'
         es: 'Primero, la energía: el sensor va al riel +, pero ¿qué alimenta ese riel?'
