@@ -27,6 +27,13 @@ export const PROP_NAMES = [
   ...new Set(PART_TYPES.flatMap((type) => Object.keys(getPartDefinition(type).props))),
 ] as PropName[];
 
+const INPUTS_BY_TYPE = new Map(
+  PART_TYPES.map((type) => [
+    type,
+    Object.entries(getPartDefinition(type).inputs).map(([name, input]) => ({ ...input, name })),
+  ]),
+);
+
 /** Returns the definition with the geometry, elements and connections for the component's props. */
 export function getComponentDefinition({ type, props }: PartInstance): PartDefinition {
   return getPartDefinition(type, props);
@@ -80,8 +87,7 @@ export function getLedColor({ props }: PartInstance): LedColor {
 
 /** Finds the input called `name`, or without a name the part's first one. */
 export function findPartInput(type: PartType, name?: string): (InputDefinition & { name: string }) | undefined {
-  const entry = Object.entries(getPartDefinition(type).inputs).find(([key]) => key === (name ?? key));
-  return entry && { ...entry[1], name: entry[0] };
+  return INPUTS_BY_TYPE.get(type)?.find((input) => input.name === (name ?? input.name));
 }
 
 /** Returns the nearest value that `input` can take, or undefined if `value` is of another kind. */
