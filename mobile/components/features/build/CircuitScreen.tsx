@@ -71,7 +71,8 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   useEffect(() => {
-    if (initialContent === findPartExample(params.example)) workbenchRef.current?.run();
+    const example = findPartExample(params.example);
+    if (example && hasSameContent(example, initialContent)) workbenchRef.current?.run();
   }, [initialContent, params.example]);
   useFocusEffect(() => () => void flushDraft(session, t));
 
