@@ -1,8 +1,7 @@
 import { availableParallelism } from 'node:os';
-import { configDefaults, defineConfig } from 'vitest/config';
+import { defineConfig } from 'vitest/config';
 
 const TEST_TIMEOUT_MS = 60_000;
-const PART_TESTS = 'packages/engine/src/parts/**/*.test.ts';
 
 export default defineConfig({
   test: {
@@ -10,18 +9,18 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: TEST_TIMEOUT_MS,
     hookTimeout: TEST_TIMEOUT_MS,
+    experimental: { fsModuleCache: true },
     projects: [
       // Jest runs the `.test.tsx` files, which need React Native.
       {
         extends: true,
-        test: {
-          name: 'unit',
-          include: ['{packages,mobile,dev}/**/*.test.ts', 'test/unit/**/*.test.ts'],
-          exclude: [...configDefaults.exclude, PART_TESTS],
-        },
+        test: { name: 'unit', include: ['{mobile,dev}/**/*.test.ts'] },
       },
-      // These files are many and short, so they share one import of the engine.
-      { extends: true, test: { name: 'parts', include: [PART_TESTS], isolate: false } },
+      // The packages keep no state in their modules, so their tests load them only once.
+      {
+        extends: true,
+        test: { name: 'packages', include: ['packages/**/*.test.ts', 'test/unit/**/*.test.ts'], isolate: false },
+      },
       { extends: true, test: { name: 'api', include: ['server/**/*.test.ts', 'test/api/**/*.test.ts'] } },
       { extends: true, test: { name: 'toolchain', include: ['test/toolchain/**/*.test.ts'] } },
     ],

@@ -17,8 +17,9 @@ export interface Library<Context> {
   /**
    * C++ that is compiled with the program, over the native declarations below. It is parsed once, so a program's macros
    * do not change it. Only what a program uses is checked and emitted. Its `static` names are hidden from programs.
+   * A function generates the source of a header that declares only its own name.
    */
-  source?: string;
+  source?: string | (() => string);
   /** Replacement text by macro head: `{ HIGH: '0x1', 'sq(x)': '((x)*(x))' }`. */
   macros?: Readonly<Record<string, string>>;
   /** Type by alias: `{ byte: 'unsigned char' }`. */
@@ -26,7 +27,6 @@ export interface Library<Context> {
   constants?: Readonly<Record<string, { type: string; value: number }>>;
   functions?: readonly NativeFunction<Context>[];
   classes?: readonly NativeClass<Context>[];
-  objects?: readonly NativeObject[];
   registers?: readonly NativeRegister<Context>[];
   /** By vector number. */
   interruptVectors?: readonly InterruptVector[];
@@ -59,21 +59,12 @@ export interface NativeClass<Context> {
   name: string;
   /** Bytes of an instance, which lives in the machine's memory and is zeroed before its constructor runs. */
   size: number;
-  baseClass?: string;
   /** The types of its public fields by name, laid out in order from the first byte. */
   fields?: Readonly<Record<string, string>>;
   /** Constructors, destructor, methods and operators. With no copy constructor or `operator=`, bytes are copied. */
   members: readonly NativeFunction<Context>[];
   /** Formats an instance for the debugger. It may not have been constructed yet, and is then all zeros. */
   formatValue?(memory: NativeMemory, address: number): string;
-}
-
-/** A global variable, such as `Serial`. It takes memory only in programs that name it. */
-export interface NativeObject {
-  name: string;
-  type: string;
-  /** Its first bytes; the rest are zero. No constructor runs. */
-  initialBytes?: readonly number[];
 }
 
 /** A memory-mapped register, such as `PORTB`. `write` receives the value as argument 0. Both count as idempotent. */

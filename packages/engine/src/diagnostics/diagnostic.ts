@@ -36,6 +36,10 @@ export type DiagnosticCode =
   | 'wait-in-interrupt'
   | 'chip-setup'
   | 'serial-line-ending'
+  | 'library-mismatch'
+  | 'call-missing'
+  | 'part-missing'
+  | 'out-of-memory'
   | 'board-difference'
   | 'value-out-of-range';
 

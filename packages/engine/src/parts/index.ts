@@ -12,3 +12,4 @@ export {
 export * from './queries';
 export * from './registry';
 export { IO_PIN_NAMES, PWM_PIN_NUMBERS, SUPPLY_VOLTAGE } from './uno';
+export * from './common/dot-font';

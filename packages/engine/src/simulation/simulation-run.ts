@@ -11,6 +11,7 @@ import { listReceivers } from './debugger/serial-input';
 import { SPAN_DURATION_US, StepHistory } from './debugger/step-history';
 import { createStepReport, observeBoard } from './debugger/step-report';
 import type { DebugState, PartState, ProgramValues, StepReport, SimulationFrame } from './frame';
+import type { DeviceUse } from './monitors/device-monitor';
 import { convertToClockTime, Scheduler, type SchedulerStatus } from './scheduler';
 import type {
   AdvanceResult,
@@ -141,6 +142,14 @@ export class SimulationRun implements Simulation {
 
   listPinUses(): PinUse[] {
     return this.scheduler.board.pinUsage.listPinUses();
+  }
+
+  readEeprom(): Uint8Array {
+    return this.scheduler.board.eeprom.copyBytes();
+  }
+
+  listDeviceUses(): readonly DeviceUse[] {
+    return this.scheduler.board.devices.uses;
   }
 
   probe(target: ProbeTarget): ProbeReading {

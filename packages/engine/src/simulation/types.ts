@@ -2,6 +2,7 @@ import type { FileLine } from '../c';
 import type { InputValue, PinId, PinUse } from '../circuit';
 import type { Diagnostic } from '../diagnostics';
 import type { PartState, PinLevel, PinWaveform, ProgramValues, SimulationFrame } from './frame';
+import type { DeviceUse } from './monitors/device-monitor';
 
 export type SimulationInput =
   /** A value for the part's input called `input`, by default its first. */
@@ -35,6 +36,8 @@ export interface SimulationOptions {
   isReversible?: boolean;
   /** What a real-time clock shows at the start, as that date and time in UTC. Defaults to 2026-01-01 12:00:00. */
   localTimeMs?: number;
+  /** The first bytes of the EEPROM. The rest are erased. */
+  eepromBytes?: ArrayLike<number>;
 }
 
 export type AdvanceResult =
@@ -81,6 +84,9 @@ export interface Simulation {
   readValues(): ProgramValues;
   /** What the program has done with each pin so far, by pin number. */
   listPinUses(): PinUse[];
+  readEeprom(): Uint8Array;
+  /** The parts that the program's library objects have expected so far. */
+  listDeviceUses(): readonly DeviceUse[];
   probe(target: ProbeTarget): ProbeReading;
 }
 

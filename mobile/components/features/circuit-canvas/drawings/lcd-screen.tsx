@@ -1,10 +1,10 @@
-import type { PartDefinition, PartState, Rect } from '@blinkbench/engine/circuit';
+import { GLYPH_HEIGHT, GLYPH_WIDTH, type PartDefinition, type PartState, type Rect } from '@blinkbench/engine/circuit';
 import { expandRect, getRectCenter } from '@blinkbench/engine/layout';
 import { Path } from 'react-native-svg';
 import type { ReactElement } from 'react';
 
 import { listLitDots } from './bitmap';
-import { getGlyphRows, GLYPH_HEIGHT, GLYPH_WIDTH } from './lcd-font';
+import { getGlyphRows } from './lcd-font';
 import { MATERIALS } from './materials';
 import { getAnchorRect, listGridCells, type PartDrawing } from './part-drawing';
 import { formatRectsPath, ShadedRect } from './primitives';

@@ -121,6 +121,7 @@ function emitStartup(builder: FunctionBuilder, { constantInitializers, startup, 
 function emitDefinition(program: ProgramBuilder, { callable, definition }: FunctionEntry, index: number): FunctionInfo {
   return emitFunction(program, {
     name: callable.name,
+    className: callable.className,
     line: definition.line,
     index,
     resultType: callable.resultType,

@@ -11,6 +11,7 @@ const HOSTED_BYTES_PER_REGISTER = 8;
 
 interface FunctionSource extends Pick<FunctionDefinition, 'parameters' | 'line'> {
   name: string;
+  className?: string;
   index: number;
   resultType: CType;
   emitBody(builder: FunctionBuilder): void;
@@ -71,6 +72,7 @@ export function emitFunction(program: ProgramBuilder, source: FunctionSource): F
 
   return {
     name: source.name,
+    className: source.className,
     line: source.line,
     entry: instructions[address],
     windowStart,

@@ -38,6 +38,7 @@ export type NativeImplementation = Omit<NativeFunction<never>, 'signature'>;
 export interface Callable {
   kind: 'callable';
   name: string;
+  className?: string;
   /** What the function leaves in a register: void for an object, which it builds at an address that it is given. */
   resultType: CType;
   isConstexpr: boolean;

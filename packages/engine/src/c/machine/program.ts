@@ -38,6 +38,7 @@ export interface VariableInfo {
 /** Every function has registers of its own, its window. A recursive call saves the window and a return restores it. */
 export interface FunctionInfo {
   name: string;
+  className?: string;
   line: number;
   entry: Instruction;
   /** The first register, which holds the return address while the function is active. The parameters follow. */

@@ -73,8 +73,8 @@ function formatArray(memory: NativeMemory, type: ArrayType, address: number): st
 }
 
 function formatRecord(memory: NativeMemory, record: RecordInfo, address: number): string {
-  if (record.nativeClass && record.fields.length === 0) {
-    return record.nativeClass.formatValue?.(memory, address) ?? record.name;
+  if (record.isOpaque || (record.nativeClass && record.fields.length === 0)) {
+    return record.nativeClass?.formatValue?.(memory, address) ?? record.name;
   }
   const fields: Field[] = [];
   for (let owner: RecordInfo | null = record; owner; owner = owner.base) fields.unshift(...owner.fields);

@@ -95,6 +95,8 @@ export interface RecordInfo {
   base: RecordInfo | null;
   fields: Field[];
   nativeClass: NativeClass<never> | null;
+  /** A library's `class`, whose fields the debugger does not show. */
+  isOpaque?: boolean;
   /** Defines a class of a library or of a template. It runs when the members are first needed. */
   pendingDefinition: (() => void) | null;
 }

@@ -1,5 +1,5 @@
 import { AVR_LIBRARIES } from '../../c';
-import { TIMER_ONE_LIBRARY } from '../../libraries/timer-one';
+import { KIT_LIBRARIES } from '../../libraries';
 import { ANALOG_IO_LIBRARY } from './analog-io';
 import type { ArduinoLibrary } from './arduino-library';
 import { BITS_LIBRARY } from './bits';
@@ -13,6 +13,7 @@ import { PRINT_LIBRARY } from './print';
 import { PULSE_LIBRARY } from './pulse';
 import { BAUD_RATE_LIBRARY, REGISTER_LIBRARY } from './registers';
 import { SERIAL_LIBRARY } from './serial';
+import { SERIAL_RECEIVER_LIBRARY } from './serial-receiver';
 import { SERVO_LIBRARY } from './servo';
 import { SOFTWARE_SERIAL_LIBRARY } from './software-serial';
 import { STREAM_LIBRARY } from './stream';
@@ -24,7 +25,7 @@ import { UNSUPPORTED_NAME_LIBRARY } from './unsupported-names';
 
 /** What the Arduino IDE defines and includes for an Uno. */
 const PLATFORM_LIBRARY: ArduinoLibrary = {
-  headers: 'Arduino.h HardwareSerial.h Print.h Stream.h WCharacter.h WString.h binary.h pins_arduino.h'.split(' '),
+  headers: 'Arduino.h HardwareSerial.h Print.h Printable.h Stream.h WCharacter.h WString.h binary.h pins_arduino.h'.split(' '),
   isImplicit: true,
   includes:
     'stdlib.h string.h math.h ctype.h stdio.h stddef.h stdint.h inttypes.h stdbool.h stdarg.h avr/pgmspace.h'.split(
@@ -60,15 +61,16 @@ export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
   SLEEP_LIBRARY,
   POWER_LIBRARY,
   WATCHDOG_LIBRARY,
-  TIMER_ONE_LIBRARY,
   MATH_LIBRARY,
   BITS_LIBRARY,
   CHARACTER_LIBRARY,
   STRING_LIBRARY,
   PRINT_LIBRARY,
   STREAM_LIBRARY,
+  SERIAL_RECEIVER_LIBRARY,
   SERIAL_LIBRARY,
   SERVO_LIBRARY,
   SOFTWARE_SERIAL_LIBRARY,
+  ...KIT_LIBRARIES,
   UNSUPPORTED_NAME_LIBRARY,
 ];

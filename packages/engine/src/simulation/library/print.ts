@@ -1,123 +1,92 @@
-import { createByteString, type NativeCall } from '../../c';
-import type { Board } from '../board/board';
-import { CYCLES_PER_US } from '../board/cpu';
-import { blockUntil, defineCoreLibrary, type ArduinoFunction } from './arduino-library';
-import { readField } from './instance-fields';
+import type { NativeCall } from '../../c';
+import { defineCoreLibrary } from './arduino-library';
 import { formatPrintFloat, formatPrintInteger } from './print-format';
-import { STREAM_FIELDS, STREAM_OBJECT_SIZE } from './stream-object';
-import {
-  CHARACTER_ARRAY_OPERAND,
-  CHARACTER_OPERAND,
-  INTEGER_TYPES,
-  TEXT_OPERANDS,
-  type TextOperand,
-} from './string-operands';
+import { INTEGER_TYPES } from './string-operands';
 
-const QUEUE_US_PER_BYTE = 7;
 /** Each digit takes a 32-bit division. A decimal also takes a float division, multiplication and subtraction. */
 const DIGIT_US = 40;
 const DECIMAL_US = 65;
 
-interface PrintOverload {
-  parameters: string;
-  format: (call: NativeCall) => string;
+/** Stores `text` in the buffer that is the call's first argument, and returns its length. */
+function storeDigits(call: NativeCall, text: string, decimalCount: number): number {
+  call.chargeTime(text.length * DIGIT_US + decimalCount * DECIMAL_US);
+  call.memory.writeString(call.getNumber(0), text);
+  return text.length;
 }
 
-/** Charges the time that formatting `text` takes, once per call, and returns `text`. */
-function chargeFormattingTime(call: NativeCall, text: string, decimalCount: number): string {
-  if (!call.isResumed) call.chargeTime(text.length * DIGIT_US + decimalCount * DECIMAL_US);
-  return text;
-}
-
-function createTextOverload({ type, readText }: TextOperand): PrintOverload {
-  return { parameters: `${type} value`, format: (call) => readText(call, 0) };
-}
-
-const PRINT_OVERLOADS: readonly PrintOverload[] = [
-  ...[...TEXT_OPERANDS, CHARACTER_OPERAND].map(createTextOverload),
-  ...Object.keys(INTEGER_TYPES).map((type) => ({
-    parameters: `${type} value, int base = 10`,
-    format: (call: NativeCall) =>
-      chargeFormattingTime(call, formatPrintInteger(call.getNumber(0), call.getNumber(1)), 0),
-  })),
-  {
-    parameters: 'double value, int decimals = 2',
-    format(call) {
-      const decimalCount = call.getNumber(1) & 0xff;
-      return chargeFormattingTime(call, formatPrintFloat(call.getNumber(0), decimalCount), decimalCount);
-    },
-  },
+/** The parameters and the body of each `print`. */
+const PRINT_OVERLOADS = [
+  ['const String &text', 'return write((const uint8_t *)text.c_str(), text.length());'],
+  ['const char *text', 'return text ? write((const uint8_t *)text, strlen(text)) : 0;'],
+  ['const __FlashStringHelper *text', 'return print((const char *)text);'],
+  ['char character', 'return write((uint8_t)character);'],
+  ...Object.keys(INTEGER_TYPES).map((type) => [
+    `${type} value, int base = DEC`,
+    'uint8_t text[33]; return write(text, __formatInteger(text, value, value < 0, base));',
+  ]),
+  [
+    'double value, int decimals = 2',
+    'uint8_t text[13 + (uint8_t)decimals]; return write(text, __formatFloat(text, value, decimals));',
+  ],
+  ['const Printable &value', 'return value.printTo(*this);'],
 ];
 
-const WRITE_OVERLOADS: readonly PrintOverload[] = [
-  ...Object.keys(INTEGER_TYPES).map((type) => createTextOverload({ ...CHARACTER_OPERAND, type })),
-  createTextOverload(CHARACTER_ARRAY_OPERAND),
-  ...['char', 'uint8_t'].map((type) => ({
-    parameters: `const ${type} *buffer, size_t length`,
-    format: (call: NativeCall) => createByteString(call.memory.readBytes(call.getNumber(0), call.getNumber(1))),
-  })),
-];
-
-/** `SoftwareSerial` has no queue: the call blocks for each byte. The state holds the sent count and the frame's end. */
-function transmitInSoftware(call: NativeCall, board: Board, bytes: string): number {
-  const { state } = call;
-  const bitUs = readField(call, STREAM_FIELDS.cyclesPerBit) / CYCLES_PER_US;
-  if (bitUs === 0) return 0;
-  if (!call.isResumed) state.push(0, 0);
-  while (!blockUntil(call, state[1]) && state[0] < bytes.length) {
-    const transmitPin = readField(call, STREAM_FIELDS.transmitPin);
-    state[1] = board.softwareSerial.transmitByte(transmitPin, bytes.charCodeAt(state[0]++), bitUs);
-  }
-  return bytes.length;
-}
-
-function defineOutputMethod(name: string, overload: PrintOverload, lineEnding = ''): ArduinoFunction {
-  const { parameters, format } = overload;
-  return {
-    signature: `size_t ${name}(${parameters})`,
-    run(call, board) {
-      board.watchdog.recordPoll();
-      if (readField(call, STREAM_FIELDS.isSoftware)) return transmitInSoftware(call, board, format(call) + lineEnding);
-      if (!call.isResumed) {
-        const bytes = format(call) + lineEnding;
-        board.hardwareSerial.transmitBytes(bytes);
-        call.chargeTime(bytes.length * QUEUE_US_PER_BYTE);
-        call.state.push(bytes.length);
-      }
-      blockUntil(call, board.hardwareSerial.queueEndUs);
-      return call.state[0];
-    },
-  };
+function definePrintMethods([parameters, body]: string[]): string {
+  const names = parameters.split(',').map((parameter) => /(\w+)( = \w+)?$/.exec(parameter)?.[1]);
+  return `size_t print(${parameters}) { ${body} }
+  size_t println(${parameters}) { size_t count = print(${names.join(', ')}); return count + println(); }`;
 }
 
 export const PRINT_LIBRARY = defineCoreLibrary({
   macros: { DEC: '10', HEX: '16', OCT: '8', BIN: '2' },
-  classes: [
+  functions: [
     {
-      name: 'Print',
-      size: STREAM_OBJECT_SIZE,
-      members: [
-        ...PRINT_OVERLOADS.map((overload) => defineOutputMethod('print', overload)),
-        ...[...PRINT_OVERLOADS, { parameters: '', format: () => '' }].map((overload) =>
-          defineOutputMethod('println', overload, '\r\n'),
-        ),
-        ...WRITE_OVERLOADS.map((overload) => defineOutputMethod('write', overload)),
-        {
-          signature: 'void flush()',
-          costUs: 1,
-          run(call, board) {
-            if (!readField(call, STREAM_FIELDS.isSoftware)) blockUntil(call, board.hardwareSerial.transmitEndUs);
-          },
-        },
-        {
-          signature: 'int availableForWrite()',
-          costUs: 1,
-          run(call, board) {
-            board.recordPoll();
-            return readField(call, STREAM_FIELDS.isSoftware) ? 0 : board.hardwareSerial.freeByteCount;
-          },
-        },
-      ],
+      signature: 'size_t __formatInteger(uint8_t *text, unsigned long bits, bool isNegative, int base)',
+      run(call) {
+        const value = call.getNumber(2) ? call.getNumber(1) | 0 : call.getNumber(1);
+        return storeDigits(call, formatPrintInteger(value, call.getNumber(3)), 0);
+      },
+    },
+    {
+      signature: 'size_t __formatFloat(uint8_t *text, double value, uint8_t decimalCount)',
+      run: (call) => storeDigits(call, formatPrintFloat(call.getNumber(1), call.getNumber(2)), call.getNumber(2)),
     },
   ],
+  source: String.raw`
+class Print;
+
+class Printable {
+ public:
+  virtual size_t printTo(Print &output) const = 0;
+};
+
+class Print {
+ public:
+  virtual size_t write(uint8_t value) = 0;
+  virtual size_t write(const uint8_t *buffer, size_t length) {
+    size_t count = 0;
+    while (count < length && write(buffer[count])) count++;
+    return count;
+  }
+  size_t write(const char *text) { return print(text); }
+  size_t write(const char *buffer, size_t length) { return write((const uint8_t *)buffer, length); }
+  virtual int availableForWrite() { return 0; }
+  virtual void flush() {}
+  ${PRINT_OVERLOADS.map(definePrintMethods).join('\n  ')}
+  size_t println() { return write((const uint8_t *)"\r\n", 2); }
+  int getWriteError() { return writeError; }
+  void clearWriteError() { writeError = 0; }
+
+ protected:
+  void setWriteError(int error = 1) { writeError = error; }
+
+ private:
+  int writeError = 0;
+};`,
 });
+
+/** For a port's class, so that `write(0)` is a byte and not a null pointer. */
+export const INTEGER_WRITE_OVERLOADS = ['int', 'unsigned int', 'long', 'unsigned long']
+  .map((type) => `size_t write(${type} value) { return write((uint8_t)value); }`)
+  .concat('using Print::write;')
+  .join('\n  ');

@@ -17,15 +17,18 @@ const REMAINING_TIMEOUT = 2;
 
 const PulsePhase = { AwaitIdle: 0, AwaitStart: 1, AwaitEnd: 2 } as const;
 
+/** Noise has no edges that would resume a waiting call, so a floating pin counts as low. */
+export function readSteadyLevel(call: NativeCall, board: Board, pin: number): number {
+  return readPin(call, board, pin) && !Number.isNaN(board.context.electrical.solver.readPinVoltage(pin)) ? 1 : 0;
+}
+
 /** The machine resumes a waiting call after every event, so each edge is seen at its own time. */
 function measurePulse(call: NativeCall, board: Board, waitingUnitUs: number): number {
   const { state, timeUs } = call;
   const pin = call.getNumber(0);
   if (!validatePin(board, pin)) return 0;
   if (!call.isResumed) state.push(PulsePhase.AwaitIdle, timeUs, call.getNumber(2));
-  // Noise has no edges that would resume the call, so a floating pin counts as low.
-  const level = readPin(call, board, pin) && !Number.isNaN(board.context.electrical.solver.readPinVoltage(pin)) ? 1 : 0;
-  const isActive = level === (call.getNumber(1) === 0 ? 0 : 1);
+  const isActive = readSteadyLevel(call, board, pin) === (call.getNumber(1) === 0 ? 0 : 1);
   if (isActive === (state[PHASE] === PulsePhase.AwaitStart)) {
     const elapsedUs = timeUs - state[PHASE_START_US];
     if (state[PHASE] === PulsePhase.AwaitEnd) return Math.round(elapsedUs);

@@ -122,11 +122,6 @@ function inheritBase(context: CheckContext, info: ClassInfo, node: ast.NamedType
   const type = resolveType(context, node);
   if (type.kind !== 'record') throwCompileError(node, 'unknownScope', { name: node.name });
   requireCompleteType(context, type, node);
-  // A native method cannot call an override, as the real `Print` and `Stream` do.
-  const { nativeClass } = type.record;
-  if (nativeClass && (nativeClass.baseClass || context.libraryIndex.isBaseClass(nativeClass))) {
-    throwCompileError(node, 'unsupportedLibraryBase', { name: nativeClass.name });
-  }
   info.base = getClassInfo(context, type.record);
   info.record.base = type.record;
   info.virtualMethods = info.base.virtualMethods.slice();

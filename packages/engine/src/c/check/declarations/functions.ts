@@ -44,6 +44,7 @@ export function createFunctionSymbol(
   return {
     kind: 'callable',
     name: node.name,
+    className: membership?.owner.record.name,
     type,
     resultType: getResultType(type),
     position: node,

@@ -103,7 +103,10 @@ export function rejectMethodWithoutObject(context: CheckContext, node: ast.NameE
   for (let scope: Scope | null = context.scope; scope; scope = scope.parent) {
     scope.symbols.forEach(({ kind }, name) => kind === 'variable' && objectNames.push(name));
   }
-  context.visibleLibraries.forEach(({ objects }) => objects?.forEach(({ name }) => objectNames.push(name)));
+  context.libraryIndex.entries.forEach(([entry], name) => {
+    const isObject = entry.kind === 'source' && entry.declaration.kind === 'variable';
+    if (isObject && context.visibleLibraries.has(entry.library)) objectNames.push(name);
+  });
   for (const objectName of objectNames) {
     const symbol = findSymbol(context, objectName);
     const type = symbol?.kind === 'variable' ? removeReference(symbol.variable.type) : null;

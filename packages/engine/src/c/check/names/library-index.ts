@@ -3,7 +3,6 @@ import type {
   Library,
   NativeClass,
   NativeFunction,
-  NativeObject,
   NativeRegister,
 } from '../../native-library';
 import {
@@ -32,7 +31,6 @@ export type LibraryEntry = { library: AnyLibrary } & (
   | { kind: 'source'; declaration: Declaration }
   | { kind: 'constant'; type: string; value: number }
   | { kind: 'class'; nativeClass: NativeClass<never> }
-  | ({ kind: 'object' } & NativeObject)
   | ({ kind: 'register' } & NativeRegister<never>)
 );
 
@@ -103,7 +101,12 @@ export class LibraryIndex {
   }
 
   findDeclaringLibrary(name: string): AnyLibrary | undefined {
-    for (const library of this.libraries) if (library.source?.includes(name)) this.parseSource(library);
+    // Parsing every source would be slow, and a top-level name stands on a line without indentation.
+    const declarationPattern = new RegExp(`^\\S.*\\b${name.replace(/\W/g, '.')}\\b`, 'm');
+    for (const library of this.libraries) {
+      const { source = '', headers } = library;
+      if (declarationPattern.test(typeof source === 'string' ? source : headers[0])) this.parseSource(library);
+    }
     return (
       this.entries.get(name)?.find(isExportedEntry)?.library ??
       this.libraries.find((library) => this.listMacroNames(library).includes(name))
@@ -117,10 +120,6 @@ export class LibraryIndex {
   /** Returns a line of a library's source as `Wire.h:12`. */
   describeLine(line: number): string {
     return `${this.libraries[getFileIndex(line) - FIRST_LIBRARY_FILE_INDEX].headers[0]}:${getLineInFile(line)}`;
-  }
-
-  isBaseClass({ name }: NativeClass<never>): boolean {
-    return this.libraries.some((library) => library.classes?.some((nativeClass) => nativeClass.baseClass === name));
   }
 
   getMembers(nativeClass: NativeClass<never>): ReadonlyMap<string, NativeFunction<never>[]> {
@@ -150,7 +149,6 @@ export class LibraryIndex {
       constants = {},
       functions = [],
       classes = [],
-      objects = [],
       registers = [],
     } = library;
     for (const header of library.headers) appendToGroup(this.librariesByHeader, header, library);
@@ -161,7 +159,6 @@ export class LibraryIndex {
     }
     for (const native of functions) addEntry(getSignatureName(native.signature), { kind: 'function', library, native });
     for (const nativeClass of classes) addEntry(nativeClass.name, { kind: 'class', library, nativeClass });
-    for (const object of objects) addEntry(object.name, { kind: 'object', library, ...object });
     for (const register of registers) addEntry(register.name, { kind: 'register', library, ...register });
     this.headerSymbols.set(library, {
       macros,
@@ -198,7 +195,8 @@ export class LibraryIndex {
       this.includeHeaders(new Set([...implicitLibraries, library]), includedHeaders),
       true,
     );
-    const parsed = parseLibraryText(headers[0], source, environment, this.libraries.indexOf(library));
+    const text = typeof source === 'string' ? source : source();
+    const parsed = parseLibraryText(headers[0], text, environment, this.libraries.indexOf(library));
     this.parsedSources.set(library, parsed);
     this.allTypeNames.push(...parsed.symbols.typeNames);
     for (const declaration of parsed.unit.declarations) {

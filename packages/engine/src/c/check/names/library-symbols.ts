@@ -1,16 +1,14 @@
 import type { NativeClass, NativeFunction } from '../../native-library';
 import type * as ast from '../../syntax';
 import { createRecordType, type CType } from '../../types';
-import { createVariable } from '../builders';
 import { RecordLayout } from '../classes/record-layout';
 import { createClass, declareLazyClass } from '../classes/records';
 import { createConstant } from '../constants/constants';
-import { type CheckContext, getClassInfo, runAtTopLevel, runInScope } from '../context';
+import { type CheckContext, runAtTopLevel, runInScope } from '../context';
 import { checkDeclaration } from '../declarations/declarations';
-import { createFunctionSymbol, hasSameSignature } from '../declarations/functions';
+import { createFunctionSymbol } from '../declarations/functions';
 import { resolveType } from '../declarations/type-resolution';
 import type { LibraryEntry } from './library-index';
-import { findMember } from './names';
 import { type ClassInfo, CONSTRUCTOR_NAME, DESTRUCTOR_NAME, type FunctionSymbol, type NameSymbol } from './scope';
 
 const REGISTER_ACCESS_COST_US = 1 / 16;
@@ -44,10 +42,11 @@ function declareSourceEntries(context: CheckContext, name: string, entries: read
   if (nodes[0]?.kind === 'record') declareLazyClass(context, nodes[0], declareNodes);
   else declareNodes();
   const type = libraryScope.tags?.get(name);
+  if (type?.kind === 'record') type.record.isOpaque = type.record.keyword === 'class';
   if (type && !libraryScope.symbols.has(name)) libraryScope.symbols.set(name, { kind: 'type', type });
 }
 
-/** Declares the members `name` of a native class, together with the overloads that it inherits. */
+/** Declares the members `name` of a native class. */
 export function declareNativeMembers(
   context: CheckContext,
   info: ClassInfo,
@@ -63,10 +62,6 @@ export function declareNativeMembers(
   const overloads = runInScope(context, context.libraryScope, () =>
     natives.map((native, index) => createNativeSymbol(context, members?.[index].declaration, native, info)),
   );
-  const inherited = info.base && signatureName === name ? findMember(context, info.base, name) : undefined;
-  for (const overload of inherited?.kind === 'functions' ? inherited.overloads : []) {
-    if (!overloads.some((own) => hasSameSignature(own, overload))) overloads.push(overload);
-  }
   info.scope.symbols.set(name, { kind: 'functions', overloads });
 }
 
@@ -92,11 +87,6 @@ function createLibrarySymbol(
       return { kind: 'value', value: createConstant(entry.value, parseType(context, entry.type)) };
     case 'class':
       return { kind: 'type', type: createNativeClass(context, entry.nativeClass) };
-    case 'object': {
-      const variable = createVariable(parseType(context, entry.type), 'library', entry.name);
-      variable.initialBytes = entry.initialBytes ?? null;
-      return { kind: 'variable', variable };
-    }
     case 'register': {
       const read = { run: entry.read, isIdempotent: true, costUs: REGISTER_ACCESS_COST_US };
       const { address = null, hasStrobeBits = false } = entry;
@@ -125,11 +115,6 @@ function createNativeSymbol(
 
 function createNativeClass(context: CheckContext, nativeClass: NativeClass<never>): CType {
   const info = createClass(context, nativeClass.name, 'class');
-  const baseType = nativeClass.baseClass ? parseType(context, nativeClass.baseClass) : null;
-  if (baseType?.kind === 'record') {
-    info.base = getClassInfo(context, baseType.record);
-    info.record.base = baseType.record;
-  }
   const layout = new RecordLayout(context.profile, info.record, 0);
   for (const [name, typeText] of Object.entries(nativeClass.fields ?? {})) {
     const type = parseType(context, typeText);

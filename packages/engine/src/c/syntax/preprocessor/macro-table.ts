@@ -5,8 +5,8 @@ import { ParseError } from '../parse-error';
 
 type MacroSources = HeaderSymbols['macros'];
 
-/** The engine has no clock, so every program is built at the epoch. */
-const COMMON_MACROS = { __LINE__: '', __DATE__: '"Jan  1 1970"', __TIME__: '"00:00:00"', __STDC__: '1' };
+/** The engine has no clock, so every program is built at the time at which a real-time clock starts by default. */
+const COMMON_MACROS = { __LINE__: '', __DATE__: '"Jan  1 2026"', __TIME__: '"12:00:00"', __STDC__: '1' };
 
 const LANGUAGE_MACROS: Record<Dialect, MacroSources> = {
   c: { ...COMMON_MACROS, __FILE__: '"main.c"', __STDC_VERSION__: '201710L', __extension__: '' },

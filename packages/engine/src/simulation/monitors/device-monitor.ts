@@ -1,0 +1,63 @@
+import type { PartType } from '../../circuit';
+import type { Diagnostic } from '../../diagnostics';
+import type { SourceLocation } from '../core/diagnostic-log';
+import { PIN_COUNT } from '../core/pins';
+import { getSourceLocation, type RunContext } from '../core/run-context';
+import { checkDeviceUses } from './device-checks';
+
+/** A part as a library object expects it. */
+export interface DeviceUse {
+  partTypes: readonly PartType[];
+  /** A part that looks alike, but needs another library. */
+  similarPartType?: PartType;
+  /** The number of the board pin, by the name of the part's pin. */
+  pins: Readonly<Partial<Record<string, number>>>;
+  /** The part works only with these. */
+  props?: Readonly<Record<string, string | number>>;
+  /** These fit the code best, but others work too. */
+  likelyProps?: Readonly<Record<string, string | number>>;
+  /** For a wiring other than `pins`, returns the cause to report, or null if it works too. */
+  classifyWiring?(wiredPins: DeviceUse['pins']): string | null;
+  location?: SourceLocation;
+}
+
+/** Bounds the work for a program that tries one pin or address after another. */
+const MAX_USE_COUNT = 32;
+
+function getDeviceKey({ partTypes, pins, props }: DeviceUse): string {
+  return JSON.stringify([partTypes, pins, props]);
+}
+
+/** Compares the parts that the program's library objects expect with those in the circuit. */
+export class DeviceMonitor {
+  private readonly state: { uses: readonly DeviceUse[]; findings: readonly Diagnostic[] };
+
+  constructor(private readonly context: RunContext) {
+    this.state = context.states.register({ uses: [], findings: [] });
+  }
+
+  get uses(): readonly DeviceUse[] {
+    return this.state.uses;
+  }
+
+  /** Whether a part is on other pins than the code says, which explains any unwired pin that the code drives. */
+  get hasMismatch(): boolean {
+    return this.state.findings.some(({ code }) => code === 'library-mismatch');
+  }
+
+  /** A pin number that the board lacks stands for a signal that the code does not use. */
+  recordUse(declaredUse: DeviceUse): void {
+    const { state, context } = this;
+    const pins = Object.fromEntries(Object.entries(declaredUse.pins).filter(([, pin = PIN_COUNT]) => pin < PIN_COUNT));
+    const use = { ...declaredUse, pins, location: getSourceLocation(context) };
+    const knownUse = state.uses.find((other) => getDeviceKey(other) === getDeviceKey(use));
+    if (knownUse) {
+      state.uses = state.uses.map((other) => (other === knownUse ? { ...other, likelyProps: use.likelyProps } : other));
+    } else if (state.uses.length < MAX_USE_COUNT) {
+      state.uses = [...state.uses, use];
+      context.diagnostics.retract((diagnostic) => state.findings.includes(diagnostic));
+      state.findings = checkDeviceUses(context.plan, state.uses);
+      for (const finding of state.findings) context.diagnostics.report(finding);
+    }
+  }
+}
