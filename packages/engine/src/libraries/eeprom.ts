@@ -16,7 +16,7 @@ void eeprom_update_${suffix}(${type} *address, ${type} value) { eeprom_update_bl
 
 export const AVR_EEPROM_LIBRARY: ArduinoLibrary = {
   headers: ['avr/eeprom.h'],
-  macros: { E2END: String(EEPROM_BYTE_COUNT - 1) },
+  macros: { E2END: String(EEPROM_BYTE_COUNT - 1), 'eeprom_busy_wait()': '__readEeprom(0)' },
   functions: [
     {
       signature: 'uint8_t __readEeprom(unsigned int address)',
@@ -37,7 +37,6 @@ export const AVR_EEPROM_LIBRARY: ArduinoLibrary = {
 void __updateEeprom(unsigned int address, uint8_t value) {
   if (__readEeprom(address) != value) __writeEeprom(address, value);
 }
-void eeprom_busy_wait() { __readEeprom(0); }
 void eeprom_read_block(void *target, const void *address, size_t length) {
   for (size_t index = 0; index < length; index++) ((uint8_t *)target)[index] = __readEeprom((size_t)address + index);
 }
@@ -52,7 +51,10 @@ ${Object.entries(VALUE_TYPES).map(defineAccessFunctions).join('')}`,
 
 const COMPOUND_ASSIGNMENTS = '+ - * / % & | ^ << >>'
   .split(' ')
-  .map((operator) => `EERef &operator${operator}=(uint8_t value) { return *this = __readEeprom(index) ${operator} value; }`);
+  .map(
+    (operator) =>
+      `EERef &operator${operator}=(uint8_t value) { return *this = __readEeprom(index) ${operator} value; }`,
+  );
 
 export const EEPROM_LIBRARY: ArduinoLibrary = {
   headers: ['EEPROM.h'],

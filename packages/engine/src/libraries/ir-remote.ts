@@ -45,9 +45,23 @@ export const IR_REMOTE_LIBRARY: ArduinoLibrary = {
       partTypes: ['irReceiver'],
       pins: { out: call.getNumber(0) },
     })),
-    defineRequiredCall('__requireIrStart', { methodName: 'IRrecv::start', callText: 'enableIRIn()', position: 'setup' }),
-    defineRequiredCall('__requireIrBegin', { methodName: 'IRrecv::start', callText: 'begin(…)', position: 'setup', libraryObjectName: 'IrReceiver' }),
-    defineRequiredCall('__requireIrResume', { methodName: 'IRrecv::resume', callText: 'resume()', position: 'afterReading', libraryObjectName: 'IrReceiver' }),
+    defineRequiredCall('__requireIrStart', {
+      methodName: 'IRrecv::start',
+      callText: 'enableIRIn()',
+      position: 'setup',
+    }),
+    defineRequiredCall('__requireIrBegin', {
+      methodName: 'IRrecv::start',
+      callText: 'begin(…)',
+      position: 'setup',
+      libraryObjectName: 'IrReceiver',
+    }),
+    defineRequiredCall('__requireIrResume', {
+      methodName: 'IRrecv::resume',
+      callText: 'resume()',
+      position: 'afterReading',
+      libraryObjectName: 'IrReceiver',
+    }),
   ],
   source: `
 ${IR_SENDER_SOURCE}

@@ -25,7 +25,10 @@ function findKeypadPins(call: NativeCall): DeviceUse['pins'] {
   );
   return linePins.slice(0, -1).includes(undefined)
     ? { ...assignPins(ROW_NAMES, rowPins), ...assignPins(COLUMN_NAMES, columnPins) }
-    : assignPins([...ROW_NAMES, ...COLUMN_NAMES], linePins.filter((pin) => pin !== undefined));
+    : assignPins(
+        [...ROW_NAMES, ...COLUMN_NAMES],
+        linePins.filter((pin) => pin !== undefined),
+      );
 }
 
 export const KEYPAD_LIBRARY: ArduinoLibrary = {

@@ -90,13 +90,16 @@ class SevSeg {
     uint8_t base = isHex ? 16 : 10, firstIndex = number < 0;
     int8_t pointIndex = pinCounts[DIGITS] - 1 - decimalPlaces;
     uint32_t rest = abs(number);
+    int8_t significantIndex = hasLeadingZeros ? 0 : min(pointIndex, pinCounts[DIGITS] - 1);
     for (int8_t index = pinCounts[DIGITS] - 1; index >= firstIndex; index--) {
-      bool isBlank = rest == 0 && !hasLeadingZeros && index < min(pointIndex, pinCounts[DIGITS] - 1);
       uint32_t quotient = rest / base;
       uint8_t digit = rest - quotient * base;
-      masks[index] = isBlank ? 0 : __getSegments(digit + (digit < 10 ? '0' : 'a' - 10));
+      masks[index] = __getSegments(digit + (digit < 10 ? '0' : 'a' - 10));
       rest = quotient;
+      // As in the real library, a hexadecimal letter does not end the leading zeros.
+      if (digit > 0 && digit < 10 && index < significantIndex) significantIndex = index;
     }
+    for (int8_t index = 0; index < significantIndex; index++) if (masks[index] == __getSegments('0')) masks[index] = 0;
     // A number that does not fit shows as dashes.
     memset(masks, __getSegments('-'), rest > 0 ? pinCounts[DIGITS] : firstIndex);
     if (decimalPlaces >= 0 && pointIndex >= 0) masks[pointIndex] |= POINT_MASK;

@@ -4,7 +4,12 @@ import { defineRequiredCall } from './support/required-call';
 export const SPI_LIBRARY: ArduinoLibrary = {
   headers: ['SPI.h'],
   functions: [
-    defineRequiredCall('__requireSpiBegin', { methodName: 'SPIClass::begin', callText: 'begin()', position: 'setup', libraryObjectName: 'SPI' }),
+    defineRequiredCall('__requireSpiBegin', {
+      methodName: 'SPIClass::begin',
+      callText: 'begin()',
+      position: 'setup',
+      libraryObjectName: 'SPI',
+    }),
   ],
   source: `
 #define SPI_HAS_TRANSACTION 1

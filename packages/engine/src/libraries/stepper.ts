@@ -18,7 +18,11 @@ export const STEPPER_LIBRARY: ArduinoLibrary = {
         },
       };
     }),
-    defineRequiredCall('__requireSpeed', { methodName: 'Stepper::setSpeed', callText: 'setSpeed(10)', position: 'setup' }),
+    defineRequiredCall('__requireSpeed', {
+      methodName: 'Stepper::setSpeed',
+      callText: 'setSpeed(10)',
+      position: 'setup',
+    }),
   ],
   source: `
 class Stepper {

@@ -69,7 +69,12 @@ export const WIRE_LIBRARY: ArduinoLibrary = {
       signature: 'bool __readI2c(uint8_t address, uint8_t *bytes, uint8_t length, uint32_t clockHz)',
       run: (call, board) => runTransfer(call, board, (devices) => readBytes(call, devices)),
     },
-    defineRequiredCall('__requireWireBegin', { methodName: 'TwoWire::begin', callText: 'begin()', position: 'setup', libraryObjectName: 'Wire' }),
+    defineRequiredCall('__requireWireBegin', {
+      methodName: 'TwoWire::begin',
+      callText: 'begin()',
+      position: 'setup',
+      libraryObjectName: 'Wire',
+    }),
   ],
   source: `
 #define BUFFER_LENGTH 32

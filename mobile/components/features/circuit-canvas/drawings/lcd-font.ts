@@ -37,5 +37,7 @@ const PLACEHOLDER_GLYPH = 'lalalal';
 
 /** Returns the row masks of the built-in character `code`. */
 export function getGlyphRows(code: number): number[] {
-  return decodeGlyph(EXTENDED_GLYPHS[code] ?? getAsciiGlyph(code) ?? (code >= FIRST_EXTENDED_CODE ? PLACEHOLDER_GLYPH : ''));
+  return decodeGlyph(
+    EXTENDED_GLYPHS[code] ?? getAsciiGlyph(code) ?? (code >= FIRST_EXTENDED_CODE ? PLACEHOLDER_GLYPH : ''),
+  );
 }

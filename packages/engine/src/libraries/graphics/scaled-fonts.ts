@@ -23,11 +23,17 @@ interface FontStyle {
 }
 
 /** Returns the pixels row by row, and the fields of a `GFXglyph` that follow its offset. */
-function scaleGlyph(code: number, { family, pointSize, isBold, isSlanted }: FontStyle): { bits: string; metrics: number[] } {
+function scaleGlyph(
+  code: number,
+  { family, pointSize, isBold, isSlanted }: FontStyle,
+): { bits: string; metrics: number[] } {
   const rows = Array.from(getScreenGlyph(code));
   const dotWidth = (family.advance * pointSize) / (GLYPH_WIDTH + 1);
   const dotHeight = Math.round(family.height * pointSize) / CAPITAL_ROW_COUNT;
-  const usedColumns = rows.reduce((mask, row) => mask | row).toString(2).padStart(8, '0');
+  const usedColumns = rows
+    .reduce((mask, row) => mask | row)
+    .toString(2)
+    .padStart(8, '0');
   const firstColumn = family.isProportional ? Math.max(usedColumns.indexOf('1'), 0) : 0;
   const columnCount = family.isProportional ? usedColumns.lastIndexOf('1') + 1 - firstColumn : GLYPH_WIDTH;
   const top = Math.round(Math.max(rows.findIndex(Boolean), 0) * dotHeight);

@@ -32,7 +32,11 @@ function fillPages(call: NativeCall): void {
     const pageAddress = call.getNumber(0) + (row >> 3) * screenWidth;
     for (let address = pageAddress + left; address < pageAddress + right; address++) {
       const value = memory.readInteger(address, 1, false);
-      memory.writeInteger(address, 1, color === Color.White ? value | mask : color === Color.Black ? value & ~mask : value ^ mask);
+      memory.writeInteger(
+        address,
+        1,
+        color === Color.White ? value | mask : color === Color.Black ? value & ~mask : value ^ mask,
+      );
     }
     call.chargeTime((right - left) * FILL_US_PER_BYTE);
   }
@@ -48,7 +52,8 @@ export const SSD1306_LIBRARY: ArduinoLibrary = {
   },
   functions: [
     {
-      signature: 'void __fillPages(uint8_t *buffer, int screenWidth, int screenHeight, int x, int y, int w, int h, uint16_t color)',
+      signature:
+        'void __fillPages(uint8_t *buffer, int screenWidth, int screenHeight, int x, int y, int w, int h, uint16_t color)',
       costUs: 2,
       run: fillPages,
     },

@@ -10,7 +10,9 @@ export const BUFFER_PRIMITIVE = defineCoreLibrary({
       run(call, { context }) {
         const byteCount = call.getNumber(0);
         const address = call.memory.allocate(byteCount);
-        if (address === 0 && byteCount > 0) reportWarning(context, 'out-of-memory', 'outOfMemory', { params: { byteCount } });
+        if (address === 0 && byteCount > 0) {
+          reportWarning(context, 'out-of-memory', 'outOfMemory', { params: { byteCount } });
+        }
         return address;
       },
     },

@@ -13,7 +13,10 @@ interface RequiredCall {
 }
 
 /** Defines the primitive `name(this)`, which warns if the program calls a method nowhere. */
-export function defineRequiredCall(name: string, { methodName, callText, position, libraryObjectName = '' }: RequiredCall): ArduinoFunction {
+export function defineRequiredCall(
+  name: string,
+  { methodName, callText, position, libraryObjectName = '' }: RequiredCall,
+): ArduinoFunction {
   const [className, ownName] = methodName.split('::');
   return {
     signature: `void ${name}(const void *object)`,
@@ -21,7 +24,9 @@ export function defineRequiredCall(name: string, { methodName, callText, positio
     run(call, { context }) {
       const { functions, globals } = context.plan.program;
       if (functions.some((info) => info.className === className && info.name === ownName)) return;
-      const objectName = globals.find(({ type, index }) => type.kind === 'record' && index === call.getNumber(0))?.name ?? libraryObjectName;
+      const objectName =
+        globals.find(({ type, index }) => type.kind === 'record' && index === call.getNumber(0))?.name ??
+        libraryObjectName;
       const statement = `${objectName && `${objectName}.`}${callText};`;
       reportWarning(context, 'call-missing', `callMissing.${position}`, { params: { objectName, statement } });
     },

@@ -4,6 +4,7 @@ import type { Task } from '../../task';
 import { compileCircuitProgram } from '../prepare-simulation';
 import type { Program } from '../program';
 import { fixProgram } from './program-fixes';
+import { rewireForCode } from './rewire-for-code';
 import { runTrial } from './trial-run';
 
 type Circuit = Schematic & { program: Program };
@@ -59,8 +60,12 @@ export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<Pr
   const bareBoard = { ...circuit, components: circuit.components.filter(({ type }) => type === 'uno'), wires: [] };
   const { pinUses } = trial.diagnostics.some(isErrorDiagnostic) ? yield* runTrial(bareBoard, compilation) : trial;
 
+  const circuitFixes =
+    target.code === 'library-mismatch'
+      ? rewireForCode(circuit, target)
+      : yield* findCircuitFixes(circuit, target, pinUses);
   const wiringFixes: ProblemFix[] = [];
-  for (const { schematic, ...fix } of yield* findCircuitFixes(circuit, target, pinUses)) {
+  for (const { schematic, ...fix } of circuitFixes) {
     const fixedCircuit = { ...circuit, ...schematic };
     const { diagnostics } = yield* runTrial(fixedCircuit, compilation);
     const isUnchanged = (finding: Diagnostic): boolean =>

@@ -2,9 +2,11 @@ import { addMissingWait, enablePullup, replacePin, type BlockProgram } from '../
 import { getDiagnosticCause, type Diagnostic } from '../../diagnostics';
 import { createProgram, type Program } from '../program';
 import {
+  addAfterDrawing,
   addDelayAfterWrite,
   appendDelayToLoop,
-  prependToSetup,
+  prependToFunction,
+  replaceConstant,
   replacePinInSource,
   setPinModeInSource,
 } from './source-edits';
@@ -27,7 +29,17 @@ function fixBlocks(blocks: BlockProgram, { code, blockId, params }: Diagnostic):
   }
 }
 
-function fixSource(source: string, { code, line = 0, params }: Diagnostic): string | null {
+function addMissingCall(source: string, diagnostic: Diagnostic): string | null {
+  const objectName = String(diagnostic.params?.objectName);
+  const statement = String(diagnostic.params?.statement);
+  const position = getDiagnosticCause(diagnostic);
+  if (objectName === '' || statement.includes('…')) return null;
+  if (position === 'setup' || position === 'loop') return prependToFunction(source, position, statement);
+  return position === 'afterDrawing' ? addAfterDrawing(source, objectName, statement) : null;
+}
+
+function fixSource(source: string, diagnostic: Diagnostic): string | null {
+  const { code, line = 0, params } = diagnostic;
   switch (code) {
     case 'loop-timeout':
       return appendDelayToLoop(source, line, VISIBLE_DELAY_MS);
@@ -39,8 +51,12 @@ function fixSource(source: string, { code, line = 0, params }: Diagnostic): stri
       return setPinModeInSource(source, String(params?.pin), 'OUTPUT');
     case 'pin-not-connected':
       return replacePinInSource(source, String(params?.pin), String(params?.wiredPin));
+    case 'library-mismatch':
+      return params?.codeText ? replaceConstant(source, String(params.codeText), String(params.partText)) : null;
+    case 'call-missing':
+      return addMissingCall(source, diagnostic);
     case 'serial-not-started':
-      return prependToSetup(source, 'Serial.begin(9600);');
+      return prependToFunction(source, 'setup', 'Serial.begin(9600);');
     default:
       return null;
   }

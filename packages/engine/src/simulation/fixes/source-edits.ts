@@ -2,11 +2,12 @@ import { tokenizeLines } from '../../c/syntax';
 
 const PIN_CALL_PATTERN =
   /\b(pinMode|digitalWrite|digitalRead|analogWrite|tone|noTone|attach)\s*\(\s*([^,()]*?)(?=\s*[,()])/g;
-const SETUP_START_PATTERN = /\bvoid\s+setup\s*\(\s*(?:void\s*)?\)\s*\{(?:[ \t]*(?=\r?$))?/m;
+const BODY_START_PATTERN = /\s*\(\s*(?:void\s*)?\)\s*\{(?:[ \t]*(?=\r?$))?/m;
 const LOOP_START_PATTERN = /\bvoid\s+loop\s*\(\s*(?:void\s*)?\)\s*\{/;
 const MACRO_PATTERN = /#\s*define(?:\\\r?\n|.)*/g;
 /** Statements that can keep a function from reaching its end. */
 const JUMP_PATTERN = /\b(for|while|goto|return)\b/;
+const DRAWING_CALL_PATTERN = /\.(setPixelColor|fill|clear|rainbow|draw|print|write)/;
 const INDENT = '  ';
 
 interface SourceRange {
@@ -75,9 +76,10 @@ function listPinReferences(code: string): PinReference[] {
   });
 }
 
-export function prependToSetup(source: string, statement: string): string | null {
-  const setupStart = SETUP_START_PATTERN.exec(maskNonCode(source));
-  return setupStart && insertLine(source, getMatchEnd(setupStart), INDENT + statement);
+export function prependToFunction(source: string, name: 'setup' | 'loop', statement: string): string | null {
+  const pattern = new RegExp(`\\bvoid\\s+${name}${BODY_START_PATTERN.source}`, 'm');
+  const bodyStart = pattern.exec(maskNonCode(source));
+  return bodyStart && insertLine(source, getMatchEnd(bodyStart), INDENT + statement);
 }
 
 /** Changes the pin's `pinMode(…, INPUT)`, or adds a call if it has none. Null where another call could undo that. */
@@ -91,7 +93,7 @@ export function setPinModeInSource(source: string, pinName: string, mode: 'OUTPU
     return null;
   }
   if (modeCalls.length === 0) {
-    return prependToSetup(source, `pinMode(${references.at(0)?.argument ?? pinName}, ${mode});`);
+    return prependToFunction(source, 'setup', `pinMode(${references.at(0)?.argument ?? pinName}, ${mode});`);
   }
   const start = modeCalls[0].argumentEnd;
   const modeArgument = /^\s*,\s*INPUT\b/.exec(code.slice(start));
@@ -141,4 +143,22 @@ export function appendDelayToLoop(source: string, stoppedLine: number, durationM
   const lastLineBreak = /\r?\n[ \t]*$/.exec(source.slice(0, end));
   if (lastLineBreak) return insertLine(source, lastLineBreak.index, INDENT + statement);
   return replaceRange(source, { start: end, end }, `${statement} `);
+}
+
+/** Replaces the constant `fromText`, in any case. Null unless the code holds it exactly once. */
+export function replaceConstant(source: string, fromText: string, toText: string): string | null {
+  const matches = Array.from(maskNonCode(source).matchAll(new RegExp(`\\b${fromText}\\b`, 'gi')));
+  if (matches.length !== 1) return null;
+  return replaceRange(source, { start: matches[0].index, end: matches[0].index + fromText.length }, toText);
+}
+
+/** Adds `statement` after each run of lines that only call methods of `objectName`, if one of them draws. */
+export function addAfterDrawing(source: string, objectName: string, statement: string): string | null {
+  const code = maskNonCode(source);
+  const call = `${objectName}\\.\\w+\\([^;{}]*;`;
+  const runs = Array.from(code.matchAll(new RegExp(`^([ \\t]*)${call}(?:\\s*${call})*[ \\t]*(?=\\r?$)`, 'gm'))).filter(
+    (run) => DRAWING_CALL_PATTERN.test(run[0]) && /[;{}:]$/.test(code.slice(0, run.index).trimEnd()),
+  );
+  if (runs.length === 0) return null;
+  return runs.reduceRight((edited, run) => insertLine(edited, getMatchEnd(run), run[1] + statement), source);
 }

@@ -25,7 +25,8 @@ import { UNSUPPORTED_NAME_LIBRARY } from './unsupported-names';
 
 /** What the Arduino IDE defines and includes for an Uno. */
 const PLATFORM_LIBRARY: ArduinoLibrary = {
-  headers: 'Arduino.h HardwareSerial.h Print.h Printable.h Stream.h WCharacter.h WString.h binary.h pins_arduino.h'.split(' '),
+  headers:
+    'Arduino.h HardwareSerial.h Print.h Printable.h Stream.h WCharacter.h WString.h binary.h pins_arduino.h'.split(' '),
   isImplicit: true,
   includes:
     'stdlib.h string.h math.h ctype.h stdio.h stddef.h stdint.h inttypes.h stdbool.h stdarg.h avr/pgmspace.h'.split(

@@ -50,7 +50,9 @@ export const SOFTWARE_SERIAL_LIBRARY: ArduinoLibrary = {
       run(call, { softwareSerial, watchdog }) {
         watchdog.recordPoll();
         if (!call.isResumed) {
-          call.state.push(softwareSerial.transmitByte(call.getNumber(0), call.getNumber(1), getBitUs(call.getNumber(2))));
+          call.state.push(
+            softwareSerial.transmitByte(call.getNumber(0), call.getNumber(1), getBitUs(call.getNumber(2))),
+          );
         }
         blockUntil(call, call.state[0]);
       },

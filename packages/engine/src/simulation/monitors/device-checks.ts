@@ -22,17 +22,30 @@ function formatConstant(name: string, value: unknown): string {
 function compareUse({ pinWirings }: RunPlan, use: DeviceUse, component: Component): Comparison {
   const signals = Object.entries(use.pins).flatMap(([signal, pin = 0]) => {
     const pinNumbers = pinWirings
-      .filter(({ connections }) => connections.some(({ componentId, pinName }) => componentId === component.id && pinName === signal))
+      .filter(({ connections }) =>
+        connections.some(({ componentId, pinName }) => componentId === component.id && pinName === signal),
+      )
       .map(({ pinNumber }) => pinNumber);
     return pinNumbers.length === 0 ? [] : { signal, pin, wiredPin: pinNumbers.includes(pin) ? pin : pinNumbers[0] };
   });
   const partProps: Record<string, unknown> = getPartProps(component.type, component.props);
   const wrongProps = Object.entries(use.props ?? {})
     .filter(([name, value]) => partProps[name] !== value)
-    .map(([name, value]) => ({ name, codeText: formatConstant(name, value), partText: formatConstant(name, partProps[name]) }));
+    .map(([name, value]) => ({
+      name,
+      codeText: formatConstant(name, value),
+      partText: formatConstant(name, partProps[name]),
+    }));
   const movedSignals = signals.filter(({ pin, wiredPin }) => pin !== wiredPin);
   const wiredPins = Object.fromEntries(signals.map(({ signal, wiredPin }) => [signal, wiredPin]));
-  return { use, component, wiredPins, movedSignals, wrongProps, score: signals.length - movedSignals.length - wrongProps.length };
+  return {
+    use,
+    component,
+    wiredPins,
+    movedSignals,
+    wrongProps,
+    score: signals.length - movedSignals.length - wrongProps.length,
+  };
 }
 
 function createMismatch(use: DeviceUse, component: Component, cause: string, params?: MessageParams): Diagnostic {
@@ -46,13 +59,20 @@ function createMismatch(use: DeviceUse, component: Component, cause: string, par
   };
 }
 
-function explainDifference({ pinWirings }: RunPlan, { use, component, wiredPins, movedSignals, wrongProps }: Comparison): Diagnostic[] {
+function explainDifference(
+  { pinWirings }: RunPlan,
+  { use, component, wiredPins, movedSignals, wrongProps }: Comparison,
+): Diagnostic[] {
   // The code does not choose the I2C pins, so a wrong one is for the circuit's own checks.
   const isI2c = getPartDefinition(component.type).pins.sda !== undefined;
   const cause = movedSignals.length === 0 || isI2c ? null : use.classifyWiring ? use.classifyWiring(wiredPins) : 'pin';
   if (cause === null) return wrongProps.map(({ name, ...params }) => createMismatch(use, component, name, params));
   const [{ signal, pin, wiredPin }] = movedSignals;
-  const params = { signal: getPinMarking(signal), pin: pinWirings[pin].pinName, wiredPin: pinWirings[wiredPin].pinName };
+  const params = {
+    signal: getPinMarking(signal),
+    pin: pinWirings[pin].pinName,
+    wiredPin: pinWirings[wiredPin].pinName,
+  };
   const pinIds = movedSignals.flatMap((moved) => [pinWirings[moved.wiredPin].pinId, pinWirings[moved.pin].pinId]);
   return [{ ...createMismatch(use, component, cause, params), pinIds }];
 }
@@ -74,11 +94,15 @@ function explainAbsence({ pinWirings }: RunPlan, use: DeviceUse, unusedComponent
 export function checkDeviceUses(plan: RunPlan, uses: readonly DeviceUse[]): Diagnostic[] {
   const { components } = plan.schematic;
   const comparisons = uses
-    .flatMap((use) => components.filter(({ type }) => use.partTypes.includes(type)).map((part) => compareUse(plan, use, part)))
+    .flatMap((use) =>
+      components.filter(({ type }) => use.partTypes.includes(type)).map((part) => compareUse(plan, use, part)),
+    )
     .sort((first, second) => second.score - first.score);
   const pairs: Comparison[] = [];
   for (const comparison of comparisons) {
-    if (!pairs.some(({ use, component }) => use === comparison.use || component === comparison.component)) pairs.push(comparison);
+    if (!pairs.some(({ use, component }) => use === comparison.use || component === comparison.component)) {
+      pairs.push(comparison);
+    }
   }
   const unusedComponents = components.filter((part) => !pairs.some(({ component }) => component === part));
   return uses.flatMap((use) => {

@@ -40,11 +40,6 @@ export class DeviceMonitor {
     return this.state.uses;
   }
 
-  /** Whether a part is on other pins than the code says, which explains any unwired pin that the code drives. */
-  get hasMismatch(): boolean {
-    return this.state.findings.some(({ code }) => code === 'library-mismatch');
-  }
-
   /** A pin number that the board lacks stands for a signal that the code does not use. */
   recordUse(declaredUse: DeviceUse): void {
     const { state, context } = this;

@@ -139,7 +139,11 @@ export class PinUsageMonitor {
     const { plan, diagnostics, electrical } = this.context;
     const { network } = electrical.solver;
     const isWiringSound = plan.diagnostics.every(({ severity, pinIds }) => severity === 'info' || !pinIds);
-    const findings = checkPinUsage(network, listUsedPins(network, this.listPinUses()), isWiringSound);
+    // A part on other pins than its library object names explains every pin that seems unwired or idle.
+    const hasMismatch = diagnostics.diagnostics.some(({ code }) => code === 'library-mismatch');
+    const findings = hasMismatch
+      ? []
+      : checkPinUsage(network, listUsedPins(network, this.listPinUses()), isWiringSound);
     const findingKeys = findings.map(getFindingKey);
     const disprovedKeys = state.findingKeys.filter((key) => !findingKeys.includes(key));
     state.findingKeys = findingKeys;

@@ -1,10 +1,4 @@
-import type {
-  InterruptVector,
-  Library,
-  NativeClass,
-  NativeFunction,
-  NativeRegister,
-} from '../../native-library';
+import type { InterruptVector, Library, NativeClass, NativeFunction, NativeRegister } from '../../native-library';
 import {
   type Declaration,
   type Dialect,
@@ -143,14 +137,7 @@ export class LibraryIndex {
   }
 
   private addLibrary(library: AnyLibrary): void {
-    const {
-      macros = {},
-      typedefs = {},
-      constants = {},
-      functions = [],
-      classes = [],
-      registers = [],
-    } = library;
+    const { macros = {}, typedefs = {}, constants = {}, functions = [], classes = [], registers = [] } = library;
     for (const header of library.headers) appendToGroup(this.librariesByHeader, header, library);
     const addEntry = (name: string, entry: LibraryEntry): void => appendToGroup(this.entries, name, entry);
     for (const [name, type] of Object.entries(typedefs)) addEntry(name, { kind: 'typedef', library, type });
