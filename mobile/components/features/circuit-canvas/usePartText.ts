@@ -56,7 +56,7 @@ export function usePartText(): PartText {
 
   const formatName = (component: Component): string => formatMessage(describeComponent(component));
   const formatProp: PartText['formatProp'] = (name, prop, value) =>
-    t(`parts:props.${name}.${value}`, { defaultValue: formatPropValue(prop, value, language) });
+    typeof value === 'string' ? t(`parts:props.${name}.${value}`) : formatPropValue(prop, value, language);
   return { formatName, formatProp, formatValue, formatReadout, formatState };
 }
 

@@ -57,10 +57,11 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
   /** Appends the props that the part's name does not state, such as "(Capacitance: 100 nF)". */
   function appendProps(name: string, component: Component): string {
     const { props, variantName } = getComponentDefinition(component);
+    if (variantName) return name;
     const texts = Object.entries<PropValue>(getPartProps(component.type, component.props)).map(
       ([key, value]) => `${t(`parts:props.${key}.label`)}: ${formatProp(key, props[key], value)}`,
     );
-    return variantName || texts.length === 0 ? name : `${name} (${texts.join(', ')})`;
+    return texts.length === 0 ? name : `${name} (${texts.join(', ')})`;
   }
 
   /** Includes the props where they tell the part from another of its type. */
