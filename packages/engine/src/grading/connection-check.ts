@@ -1,4 +1,12 @@
-import { createPinId, getNet, listTerminalPins, type Net, type Netlist } from '../circuit';
+import {
+  createPinId,
+  getNet,
+  listTerminalPins,
+  isFixedResistor,
+  isSingleLed,
+  type Net,
+  type Netlist,
+} from '../circuit';
 import type { MessageParams } from '../diagnostics';
 import { getBoundComponent, type Binding } from './bindings';
 import { createGradingMessage, type Check } from './check';
@@ -15,7 +23,7 @@ function listSelectedNets(selector: PinSelector, binding: Binding, netlist: Netl
 /** Returns the other nets that a chain of resistors reaches from `startNet`. A chain ends at a supply or at ground. */
 function findNetsThroughResistors(startNet: Net, netlist: Netlist): Net[] {
   const resistorNets = [...netlist.componentsById.values()]
-    .filter(({ type }) => type === 'resistor')
+    .filter(({ type }) => isFixedResistor(type))
     .map((resistor) => listTerminalPins(resistor).map((pinId) => getNet(netlist, pinId)));
   const reachedNets = [startNet];
   for (let index = 0; index < reachedNets.length; index++) {
@@ -33,7 +41,7 @@ function getEndpointParams(selector: PinSelector): MessageParams {
   const params = getSelectorParams(part);
   if (pinName === undefined) return { ...params, endpointForm: 'part' };
   if (params.partType === 'uno') return { endpointForm: BOARD_PIN_GROUPS.has(pinName) ? pinName : 'boardPin', pinName };
-  return { ...params, endpointForm: params.partType === 'led' ? pinName : 'partPin', pinName };
+  return { ...params, endpointForm: isSingleLed(params.partType) ? pinName : 'partPin', pinName };
 }
 
 export function checkConnection({ from, to, through }: ConnectionTest, binding: Binding, netlist: Netlist): Check {

@@ -5,6 +5,7 @@ import {
   IO_PIN_NAMES,
   PART_TYPES,
   PWM_PIN_NUMBERS,
+  isSingleLed,
   type Component,
   type PartType,
   type Schematic,
@@ -104,10 +105,10 @@ export function listMatchingComponents(schematic: Schematic, selector: PartSelec
 }
 
 /** Returns the params of `$t(grading:part.{{partForm}})`. */
-export function getSelectorParams(selector: PartSelector): MessageParams {
+export function getSelectorParams(selector: PartSelector): MessageParams & { partType: PartType } {
   const { type, variant, boardPinName, ordinal } = parsePartSelector(selector);
   if (boardPinName) return { partForm: 'onPin', partType: type, boardPinName };
-  if (variant?.isColor && type === 'led') return { partForm: 'colored', partType: type, color: variant.name };
+  if (variant?.isColor && isSingleLed(type)) return { partForm: 'colored', partType: type, color: variant.name };
   return ordinal
     ? { partForm: 'numbered', partType: type, partNumber: ordinal }
     : { partForm: 'plain', partType: type };

@@ -85,6 +85,12 @@ export function getLedColor({ props }: PartInstance): LedColor {
   return getPartProps('led', props).color;
 }
 
+/** Whether the part is one LED between two legs. */
+export function isSingleLed(type: PartType): boolean {
+  const { elements } = getPartDefinition(type);
+  return elements.length === 1 && elements[0].kind === 'led';
+}
+
 /** Finds the input called `name`, or without a name the part's first one. */
 export function findPartInput(type: PartType, name?: string): (InputDefinition & { name: string }) | undefined {
   return INPUTS_BY_TYPE.get(type)?.find((input) => input.name === (name ?? input.name));
