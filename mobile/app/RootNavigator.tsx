@@ -1,10 +1,11 @@
 import { ErrorBoundary } from '@blinkbench/mobile/components/layout';
+import { blockRepeatTap } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { createStackNavigator } from '@blinkbench/mobile/src/navigation/create-stack-navigator';
 import type { RootStackParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { deferRoute } from './defer-route';
@@ -25,7 +26,7 @@ const LessonRoute = deferRoute((components) => components.LessonRoute);
 const SignInRoute = deferRoute((components) => components.SignInRoute);
 const SignUpRoute = deferRoute((components) => components.SignUpRoute);
 
-const Stack = createStackNavigator<RootStackParamList>();
+const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       linking={LINKING}
+      onStateChange={blockRepeatTap}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
       documentTitle={{ formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · ') }}
     >

@@ -5,6 +5,7 @@ import type { TabParamList } from '@blinkbench/mobile/src/navigation/routes';
 import { syncIfStale } from '@blinkbench/mobile/src/services/sync.service';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { deferRoute } from './defer-route';
 import { LearnRoute } from './routes/LearnRoute';
@@ -13,6 +14,9 @@ const BuildRoute = deferRoute((components) => components.BuildRoute);
 const ControlRoute = deferRoute((components) => components.ControlRoute);
 const PlayRoute = deferRoute((components) => components.PlayRoute);
 const ProfileRoute = deferRoute((components) => components.ProfileRoute);
+
+// It is the default only on phones. Without it, the controls of inactive tabs stay focusable.
+if (!screensEnabled()) enableScreens();
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -1,60 +1,53 @@
-import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
-import { useSpringValue } from '@blinkbench/mobile/src/hooks/useSpringValue';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Animated, type StyleProp, type ViewStyle } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import Animated, { css, cubicBezier, useReducedMotion } from 'react-native-reanimated';
 
-const PULSE_PERIOD_MS = 1400;
+/** Overshoots slightly, like a stiff spring. */
+export const SPRING_EASING = cubicBezier(0.3, 1.2, 0.5, 1);
 
-export interface MotionProps extends PropsWithChildren {
+const styles = css.create({
+  slide: { transitionProperty: 'transform', transitionDuration: 280, transitionTimingFunction: SPRING_EASING },
+});
+
+interface MotionProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
-export interface FadeInProps extends MotionProps {
+interface FadeInProps extends MotionProps {
   /** The vertical offset that the content starts from. */
   offsetY?: number;
 }
 
-export interface SlideProps extends MotionProps {
-  /** The horizontal offset, in multiples of the view's own width. */
-  index: number;
-}
-
-/** Fades and slides its children in when it mounts, and each time that an `Activity` reveals it. */
+/** Fades and slides its children in when it mounts. */
 export function FadeIn({ offsetY = 12, style, children }: FadeInProps): ReactElement {
-  const progress = useSpringValue(1, 0);
-  useEffect(() => () => progress.setValue(0), [progress]);
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [offsetY, 0], extrapolate: 'clamp' });
-  return <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]}>{children}</Animated.View>;
-}
-
-/** Springs sideways when `index` changes. */
-export function Slide({ index, style, children }: SlideProps): ReactElement {
-  const [width, setWidth] = useState(0);
-  const translateX = Animated.multiply(useSpringValue(index), width);
+  const animation = !useReducedMotion() && {
+    animationName: {
+      from: { opacity: 0, transform: [{ translateY: offsetY }] },
+      to: { opacity: 1, transform: [{ translateY: 0 }] },
+    },
+    animationDuration: 180,
+    animationTimingFunction: 'ease-out' as const,
+  };
   return (
-    <Animated.View
-      style={[style, { transform: [{ translateX }] }]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <Animated.View pointerEvents="box-none" style={[style, animation]}>
       {children}
     </Animated.View>
   );
 }
 
-/** Fades between transparent and half opaque, and stays transparent with reduced motion. */
-export function Pulse({ style }: MotionProps): ReactElement {
+interface SlideProps extends MotionProps {
+  /** The horizontal offset, in multiples of the view's own width. */
+  index: number;
+}
+
+/** Springs sideways when `index` changes. */
+export function Slide({ index, style, children }: SlideProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const [phase] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isMotionReduced) return;
-    const pulse = Animated.loop(
-      Animated.timing(phase, { toValue: 1, duration: PULSE_PERIOD_MS, useNativeDriver: true }),
-    );
-    pulse.start();
-    return () => pulse.stop();
-  }, [isMotionReduced, phase]);
-
-  const opacity = phase.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0, 0.5, 0] });
-  return <Animated.View style={[style, { opacity }]} />;
+  return (
+    <Animated.View
+      style={[style, !isMotionReduced && styles.slide, { transform: [{ translateX: `${index * 100}%` }] }]}
+    >
+      {children}
+    </Animated.View>
+  );
 }

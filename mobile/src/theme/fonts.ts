@@ -3,8 +3,8 @@ import { BeVietnamPro_500Medium } from '@expo-google-fonts/be-vietnam-pro/500Med
 import { BeVietnamPro_600SemiBold } from '@expo-google-fonts/be-vietnam-pro/600SemiBold';
 import { BeVietnamPro_700Bold } from '@expo-google-fonts/be-vietnam-pro/700Bold';
 import { BeVietnamPro_800ExtraBold } from '@expo-google-fonts/be-vietnam-pro/800ExtraBold';
-import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
-import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+import { SourceCodePro_500Medium } from '@expo-google-fonts/source-code-pro/500Medium';
+import { SourceCodePro_700Bold } from '@expo-google-fonts/source-code-pro/700Bold';
 import Feather from '@expo/vector-icons/Feather';
 import Ionicons from '@expo/vector-icons/Ionicons';
 
@@ -14,8 +14,8 @@ export const FONT_ASSETS = {
   BeVietnamPro_600SemiBold,
   BeVietnamPro_700Bold,
   BeVietnamPro_800ExtraBold,
-  JetBrainsMono_500Medium,
-  JetBrainsMono_700Bold,
+  SourceCodePro_500Medium,
+  SourceCodePro_700Bold,
   ...Feather.font,
   ...Ionicons.font,
 };

@@ -126,8 +126,9 @@ export const FONT_FAMILIES = {
   semibold: 'BeVietnamPro_600SemiBold',
   bold: 'BeVietnamPro_700Bold',
   extrabold: 'BeVietnamPro_800ExtraBold',
-  mono: 'JetBrainsMono_500Medium',
-  monoBold: 'JetBrainsMono_700Bold',
+  // It has no ligatures, which would draw `<=` as one sign. Phones ignore the style that turns them off.
+  mono: 'SourceCodePro_500Medium',
+  monoBold: 'SourceCodePro_700Bold',
 } as const;
 
 export const FONT_SIZES = {

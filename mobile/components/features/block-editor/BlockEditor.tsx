@@ -90,7 +90,6 @@ export function BlockEditor({
     <EditorSurface
       editing={editing}
       size="regular"
-      isHidden={isHidden}
       isInsertionPointShown={isPaletteOpen}
       onInsertionRequest={onPaletteOpenChange}
       errorBlockId={errorBlockId}

@@ -1,4 +1,3 @@
-import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
@@ -54,7 +53,7 @@ function OutputBox({ kind, content, isStacked }: OutputBoxProps): ReactElement {
         {content.length === 0 ? (
           <Text className="text-muted">{t('boxes.empty')}</Text>
         ) : (
-          <Text variant="mono" className="text-body" style={NO_LIGATURES_STYLE}>
+          <Text variant="mono" className="text-body">
             {listSegments(content).map(({ text, isDifferent }, index) =>
               isDifferent ? (
                 <Text key={index} variant="span" className={MARK_CLASSES[kind === 'actual' ? kind : 'expected']}>

@@ -1,4 +1,3 @@
-import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
 import { FONT_FAMILIES, useFontScale } from '@blinkbench/mobile/src/theme';
 import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
@@ -8,7 +7,7 @@ export const VERTICAL_PADDING = 12;
 
 const BASE_FONT_SIZE = 14;
 const LINE_HEIGHT_EM = 1.6;
-/** The advance of each JetBrains Mono glyph. */
+/** The advance of each Source Code Pro glyph. */
 const CHARACTER_WIDTH_EM = 0.6;
 /** Keeps a float error in Android's conversion to pixels from being rounded up to one more. */
 const LINE_HEIGHT_TOLERANCE = Platform.OS === 'android' ? 0.01 : 0;
@@ -35,7 +34,6 @@ export function useEditorMetrics(): EditorMetrics {
     lineHeight,
     characterWidth: fontSize * CHARACTER_WIDTH_EM,
     textStyle: {
-      ...NO_LIGATURES_STYLE,
       fontFamily: FONT_FAMILIES.mono,
       fontSize,
       lineHeight: lineHeight - LINE_HEIGHT_TOLERANCE,

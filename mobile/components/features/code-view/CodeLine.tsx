@@ -7,7 +7,6 @@ import { Pressable, View } from 'react-native';
 
 import { CodeText } from './CodeText';
 import { CodeTokens } from './CodeTokens';
-import { countColumns } from './count-columns';
 import type { SourceLine } from './highlight-source';
 
 const MAX_INDENT_LENGTH = 16;
@@ -17,11 +16,6 @@ function formatLinePrefix(text: string, line: number, lineCount: number): string
   const lineNumber = String(line).padStart(Math.max(2, String(lineCount).length));
   const indent = text.slice(0, text.length - text.trimStart().length).replace(/\t/g, '  ');
   return `${lineNumber} ${indent.slice(0, MAX_INDENT_LENGTH)}`.replace(/ /g, '\u00a0');
-}
-
-/** Returns the width in characters that `text` needs in a listing of `lineCount` lines. */
-export function countLineColumns(text: string, lineCount: number): number {
-  return countColumns(formatLinePrefix(text, lineCount, lineCount) + text.trimStart());
 }
 
 interface BreakpointToggleProps {
@@ -54,7 +48,7 @@ function LineText({ text, startsInComment }: SourceLine): ReactElement {
   );
 }
 
-interface CodeLineProps extends SourceLine {
+export interface CodeLineProps extends SourceLine {
   /** Starts at 1. */
   line: number;
   lineCount: number;

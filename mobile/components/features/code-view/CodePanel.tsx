@@ -1,14 +1,60 @@
 import type { LineRange } from '@blinkbench/engine/blocks';
+import { ViewportList } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { followRow } from '@blinkbench/mobile/src/lib/list/follow-row';
+import { ListViewport } from '@blinkbench/mobile/src/lib/list/list-viewport';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { CodeLine, countLineColumns } from './CodeLine';
-import { splitListingLines } from './highlight-source';
-import { useLineWindow } from './useLineWindow';
+import { CodeLine, type CodeLineProps } from './CodeLine';
+import { splitListingLines, type SourceLine } from './highlight-source';
 
 const NO_LINES: LineRange = { firstLine: 0, lastLine: 0 };
+
+/** The height of a line that does not wrap, at the default font scale. */
+const MIN_LINE_HEIGHT = 26;
+const DEFAULT_INITIAL_HEIGHT = 240;
+
+interface LineRow extends SourceLine {
+  /** The line number. */
+  key: string;
+}
+
+function listLineRows(source: string): LineRow[] {
+  return splitListingLines(source).map((sourceLine, index) => ({ ...sourceLine, key: String(index + 1) }));
+}
+
+function createLineViewport(): ListViewport<LineRow> {
+  return new ListViewport({ getMinRowHeight: () => MIN_LINE_HEIGHT, revealFraction: 1 / 3 });
+}
+
+/** Keeps the first of `targetLines` in view. Returns the lines to mark, which trail the target between two jumps. */
+function useFollowedLines(
+  viewport: ListViewport<LineRow>,
+  { firstLine, lastLine }: LineRange,
+  isRunning: boolean,
+): StoreApi<LineRange> {
+  const [targetStore] = useState(() => createStore(() => NO_LINES));
+  const [markStore] = useState(() => createStore(() => NO_LINES));
+  useLayoutEffect(() => targetStore.setState({ firstLine, lastLine }), [targetStore, firstLine, lastLine]);
+  useLayoutEffect(() => {
+    const target = {
+      subscribe: targetStore.subscribe,
+      getRowKey: () => String(targetStore.getState().firstLine),
+      markRow: () => markStore.setState(targetStore.getState(), true),
+    };
+    return followRow(target, viewport, { isRunning, isAnimated: false });
+  }, [targetStore, markStore, viewport, isRunning]);
+  return markStore;
+}
+
+function MarkableLine({ markStore, ...lineProps }: CodeLineProps & { markStore: StoreApi<LineRange> }): ReactElement {
+  const { line } = lineProps;
+  const isMarked = useStore(markStore, ({ firstLine, lastLine }) => line >= firstLine && line <= lastLine);
+  return <CodeLine {...lineProps} isMarked={isMarked} />;
+}
 
 interface CodePanelProps {
   source: string;
@@ -16,9 +62,9 @@ interface CodePanelProps {
   /** Says that the mark moves faster than anyone reads. The panel then follows it at reading speed. */
   isRunning?: boolean;
   breakpointLines?: readonly number[];
-  /** Makes each line a toggle. Keep its identity stable. */
+  /** Makes each line a toggle.  */
   onToggleBreakpoint?: (line: number) => void;
-  /** The height to fill with lines until the panel is measured, which a browser does only once it is visible. */
+  /** The height to fill with lines until the panel is measured. */
   initialHeight?: number;
   className?: string;
 }
@@ -30,52 +76,36 @@ export function CodePanel({
   isRunning = false,
   breakpointLines,
   onToggleBreakpoint,
-  initialHeight = 0,
+  initialHeight = DEFAULT_INITIAL_HEIGHT,
   className,
 }: CodePanelProps): ReactElement {
   const { t } = useTranslation('codeView');
-  const lines = splitListingLines(source);
-  const {
-    firstLine,
-    lastLine,
-    heightAbove,
-    heightBelow,
-    revealedLine,
-    columnCount,
-    scrollViewProps,
-    recordLineHeight,
-  } = useLineWindow(lines.length, markedLines.firstLine, isRunning, initialHeight);
-  const lastMarkedLine = revealedLine + markedLines.lastLine - markedLines.firstLine;
+  const [viewport] = useState(createLineViewport);
+  const markStore = useFollowedLines(viewport, markedLines, isRunning);
+  const rows = listLineRows(source);
+  const recordLineHeight = (line: number, height: number): void => viewport.layout.setRowHeight(String(line), height);
 
   return (
     <View className={mergeClasses('flex-1 overflow-hidden rounded-panel border border-code-raised bg-code', className)}>
-      <ScrollView
-        {...scrollViewProps}
-        role="region"
+      <ViewportList
+        rows={rows}
+        viewport={viewport}
         aria-label={t('title')}
         tabIndex={0}
-        className="absolute inset-0 web:contain-strict web:[overflow-anchor:none]"
-      >
-        <View style={{ paddingTop: heightAbove, paddingBottom: heightBelow }}>
-          {lines.slice(firstLine - 1, lastLine).map((sourceLine, index) => {
-            const line = firstLine + index;
-            const canWrap = countLineColumns(sourceLine.text, lines.length) > columnCount;
-            return (
-              <CodeLine
-                // A new layout needs new measurements, and react-native-web starts to measure a view only when it mounts.
-                key={canWrap ? `${line}:${columnCount}:${lines.length}` : line}
-                line={line}
-                lineCount={lines.length}
-                {...sourceLine}
-                isMarked={line >= revealedLine && line <= lastMarkedLine}
-                hasBreakpoint={breakpointLines?.includes(line)}
-                onToggleBreakpoint={onToggleBreakpoint}
-                onHeightChange={canWrap ? recordLineHeight : undefined}
-              />
-            );
-          })}
-        </View>
-      </ScrollView>
+        initialNumToRender={Math.ceil(initialHeight / MIN_LINE_HEIGHT)}
+        renderItem={({ item, index }) => (
+          <MarkableLine
+            markStore={markStore}
+            line={index + 1}
+            lineCount={rows.length}
+            text={item.text}
+            startsInComment={item.startsInComment}
+            hasBreakpoint={breakpointLines?.includes(index + 1)}
+            onToggleBreakpoint={onToggleBreakpoint}
+            onHeightChange={recordLineHeight}
+          />
+        )}
+      />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import type { HighlightKind, HighlightSpan } from '@blinkbench/engine/c';
 import type { ReactNode } from 'react';
-
-import { TokenText } from './TokenText';
+import { Text } from 'react-native';
 
 const SPAN_CLASSES: Record<Exclude<HighlightKind, 'plain' | 'operator'>, string> = {
   keyword: 'text-code-keyword',
@@ -20,9 +19,9 @@ function colorVariables(text: string): ReactNode[] {
     index % 2 === 0 ? (
       segment
     ) : (
-      <TokenText key={index} className="text-code-variable">
+      <Text key={index} className="text-code-variable">
         {segment}
-      </TokenText>
+      </Text>
     ),
   );
 }
@@ -33,9 +32,9 @@ export function CodeTokens({ spans }: { spans: HighlightSpan[] }): ReactNode[] {
     if (kind === 'operator') return text;
     if (kind === 'plain') return colorVariables(text);
     return (
-      <TokenText key={index} className={SPAN_CLASSES[kind]}>
+      <Text key={index} className={SPAN_CLASSES[kind]}>
         {text}
-      </TokenText>
+      </Text>
     );
   });
 }

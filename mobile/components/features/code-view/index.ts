@@ -6,5 +6,3 @@ export { copyCode } from './copy-code';
 export { CopyCodeButton } from './CopyCodeButton';
 export { countColumns } from './count-columns';
 export { highlightSource, splitSourceLines, type SourceLine } from './highlight-source';
-export { NO_LIGATURES_STYLE } from './no-ligatures';
-export { TokenText } from './TokenText';

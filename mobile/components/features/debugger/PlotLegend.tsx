@@ -1,5 +1,4 @@
 import type { PlotSeries } from '@blinkbench/engine/simulation';
-import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme } from '@blinkbench/mobile/src/theme';
@@ -35,7 +34,7 @@ function LegendItem({ seriesIndex, label, value }: LegendItemProps): ReactElemen
   return (
     <View className="flex-row items-center">
       <Swatch seriesIndex={seriesIndex} />
-      <Text variant="mono" className="ml-1 mr-3 font-mono-bold text-caption" style={[NO_LIGATURES_STYLE, { color }]}>
+      <Text variant="mono" className="ml-1 mr-3 font-mono-bold text-caption" style={{ color }}>
         {`${name}: ${formatNumber(value)}`}
       </Text>
     </View>

@@ -1,9 +1,9 @@
 import { SUPPLY_VOLTAGE, type Size } from '@blinkbench/engine/circuit';
 import type { PlotPoint, PlotSeries } from '@blinkbench/engine/simulation';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
-import { Path } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
 
 import {
   createPathData,

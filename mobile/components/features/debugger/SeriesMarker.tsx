@@ -1,6 +1,6 @@
-import { Polygon } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
+import { Polygon } from 'react-native-svg';
 
 import { SERIES_STYLES } from './series-styles';
 

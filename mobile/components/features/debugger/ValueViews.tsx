@@ -5,9 +5,8 @@ import { BottomSheet, SectionLabel, SpringPressable, Text } from '@blinkbench/mo
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { useWatchedValues, type WatchedValue } from './useWatchedValues';
 
@@ -79,7 +78,7 @@ export function ValueStrip({ controller }: { controller: SimulationController })
   const { t } = useTranslation('debugger');
   const values = useWatchedValues(controller);
   const [sheet, openSheet] = useValueSheet(values);
-  const listRef = useRef<FlashListRef<WatchedValue>>(null);
+  const listRef = useRef<FlatList<WatchedValue>>(null);
   const [stripWidth, setStripWidth] = useState(useWindowDimensions().width);
   const fontScale = Math.max(1, useFontScale());
   const [minWidth, maxWidth] = [MAX_VISIBLE_TILE_COUNT / fontScale, MIN_VISIBLE_TILE_COUNT].map(
@@ -88,13 +87,22 @@ export function ValueStrip({ controller }: { controller: SimulationController })
   const changedIndex = values.findIndex(({ isChanged }) => isChanged);
 
   useEffect(() => {
-    if (changedIndex >= 0) void listRef.current?.scrollToIndex({ index: changedIndex, viewPosition: 0.5 });
+    if (changedIndex >= 0) listRef.current?.scrollToIndex({ index: changedIndex, viewPosition: 0.5 });
   }, [changedIndex]);
 
+  function getTileWidth({ label, text }: WatchedValue): number {
+    const textWidth = Math.max(label.length, text.length) * TILE_CHARACTER_WIDTH * fontScale;
+    return clampNumber(textWidth + TILE_INSET_WIDTH, minWidth, maxWidth);
+  }
+
+  function getItemLayout(_values: unknown, index: number): { index: number; offset: number; length: number } {
+    const offset = values.slice(0, index).reduce((left, value) => left + getTileWidth(value), STRIP_PADDING);
+    return { index, offset, length: getTileWidth(values[index]) };
+  }
+
   function renderTile({ item }: { item: WatchedValue }): ReactElement {
-    const textWidth = Math.max(item.label.length, item.text.length) * TILE_CHARACTER_WIDTH * fontScale;
     return (
-      <View className="px-1" style={{ width: clampNumber(textWidth + TILE_INSET_WIDTH, minWidth, maxWidth) }}>
+      <View className="px-1" style={{ width: getTileWidth(item) }}>
         <ValueItem {...item} onOpen={openSheet} />
       </View>
     );
@@ -107,7 +115,10 @@ export function ValueStrip({ controller }: { controller: SimulationController })
       aria-label={t('values.title')}
       onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
     >
-      <FlashList
+      <FlatList
+        getItemLayout={getItemLayout}
+        initialNumToRender={Math.ceil(MAX_VISIBLE_TILE_COUNT)}
+        windowSize={5}
         ref={listRef}
         horizontal
         data={values}

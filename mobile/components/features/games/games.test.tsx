@@ -1,8 +1,6 @@
 import { pressButtons, pressControl, renderApp } from '@blinkbench/mobile/testing/render';
 import { screen } from '@testing-library/react-native';
 
-jest.mock('react-native-confetti-cannon', () => () => null);
-
 it('plays a loop level from the map to its celebration, and opens the next one', async () => {
   await renderApp();
   await pressControl('Continue as guest');

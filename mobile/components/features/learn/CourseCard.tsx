@@ -1,5 +1,5 @@
 import type { Course } from '@blinkbench/contracts/content';
-import { CodeTokens, highlightSource, NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
+import { CodeTokens, highlightSource } from '@blinkbench/mobile/components/features/code-view';
 import { SvgMarkup } from '@blinkbench/mobile/components/features/svg-markup';
 import { Badge, Card, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
@@ -24,7 +24,6 @@ function CodeCover({ source }: { source: string }): ReactElement {
           variant="mono"
           allowFontScaling={false}
           className="text-xs leading-[18px] text-code-ink web:whitespace-pre"
-          style={NO_LIGATURES_STYLE}
         >
           <CodeTokens spans={spans} />
         </Text>

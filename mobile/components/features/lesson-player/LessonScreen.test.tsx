@@ -9,7 +9,6 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { LessonPlayer } from './LessonPlayer';
 import { LessonScreen } from './LessonScreen';
 
-jest.mock('react-native-confetti-cannon', () => () => null);
 // Jest's CommonJS runtime has no dynamic import.
 jest.mock('@blinkbench/mobile/src/services/content/bundled-content', () => ({
   ...jest.requireActual('@blinkbench/mobile/src/services/content/bundled-content'),

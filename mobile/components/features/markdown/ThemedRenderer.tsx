@@ -1,4 +1,3 @@
-import { NO_LIGATURES_STYLE } from '@blinkbench/mobile/components/features/code-view';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { joinUnits } from '@blinkbench/mobile/src/lib/typography';
@@ -45,7 +44,7 @@ export class ThemedRenderer extends Renderer {
 
   override codespan(content: string): ReactNode {
     return (
-      <Text key={this.getKey()} variant="span" className="font-mono text-accent-ink" style={NO_LIGATURES_STYLE}>
+      <Text key={this.getKey()} variant="span" className="font-mono text-accent-ink">
         {content}
       </Text>
     );

@@ -4,8 +4,6 @@ import { saveDocument } from '@blinkbench/mobile/src/services/documents.service'
 import { pressButtons, pressControl, renderApp } from '@blinkbench/mobile/testing/render';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-jest.mock('react-native-confetti-cannon', () => () => null);
-
 async function openPlayTab() {
   const app = await renderApp();
   await pressControl('Continue as guest');

@@ -1,11 +1,7 @@
-import * as svgElements from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { FONT_FAMILIES } from '@blinkbench/mobile/src/theme/tokens';
 import { decode as decodeEntities } from 'html-entities';
 import type { XmlAST } from 'react-native-svg';
 
-const ELEMENT_BY_TAG = new Map(
-  Object.entries(svgElements).map(([name, element]) => [name.toLowerCase(), element as XmlAST['Tag']]),
-);
 const ID_REFERENCE_PATTERN = /^url\(#/;
 const WEIGHT_BY_KEYWORD: Partial<Record<string, number>> = { normal: 400, bold: 700 };
 const FONT_BY_WEIGHT: Partial<Record<number, string>> = {
@@ -55,5 +51,5 @@ export function adaptSvgTree(
   const children = node.children.map((child) =>
     typeof child === 'string' ? decodeEntities(child) : adaptSvgTree(child, idPrefix, font),
   );
-  return { ...node, Tag: ELEMENT_BY_TAG.get(node.tag.toLowerCase()) ?? node.Tag, props, children };
+  return { ...node, props, children };
 }

@@ -84,7 +84,7 @@ it('offers no fix in a task that turns fixes off', async () => {
 it('prints what the sensor slider is set to', async () => {
   renderWithProviders(<WorkbenchHost initialCircuit={createCircuit('nightLight')} />);
   await pressControl('Run');
-  fireEvent(screen.getByLabelText('Light level, Pin A0'), 'valueChange', 100);
+  fireEvent(screen.getByLabelText('Light level, Pin A0').findByType('RNCSlider'), 'valueChange', 100);
   advanceClock(400);
   expect(screen.getAllByText('1023')).not.toHaveLength(0);
 });

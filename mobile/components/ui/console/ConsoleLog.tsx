@@ -71,7 +71,7 @@ interface ConsoleLogProps<Line> {
   isScrollable?: boolean;
 }
 
-/** The lines of a code-coloured log, newest at the bottom. Scrolling back holds them still. */
+/** The lines of a code-coloured log, newest at the bottom. Scrolling back freezes them. */
 export function ConsoleLog<Line>({
   label,
   emptyText,
@@ -80,18 +80,18 @@ export function ConsoleLog<Line>({
   isScrollable = true,
 }: ConsoleLogProps<Line>): ReactElement {
   const [size, setSize] = useState(INITIAL_SIZE);
-  const [heldLines, setHeldLines] = useState<readonly Line[] | null>(null);
+  const [frozenLines, setFrozenLines] = useState<readonly Line[] | null>(null);
   const [listKey, setListKey] = useState(0);
   const isEmpty = lines.length === 0;
-  if (heldLines && isEmpty) {
-    setHeldLines(null);
+  if (frozenLines && isEmpty) {
+    setFrozenLines(null);
     // A new list starts at the newest line. A browser would keep the scroll offset of a hidden one.
     setListKey(listKey + 1);
   }
   const pageLength = Math.ceil(size.height / MIN_LINE_HEIGHT) + OVERFLOW_LINE_COUNT;
   const width = size.width - 2 * HORIZONTAL_PADDING;
 
-  const olderPages = heldLines && splitOlderPages(heldLines, pageLength);
+  const olderPages = frozenLines && splitOlderPages(frozenLines, pageLength);
   const pages = olderPages
     ? [
         ...FOLLOWING_PAGES,
@@ -102,8 +102,8 @@ export function ConsoleLog<Line>({
     : FOLLOWING_PAGES;
 
   const recordSize = ({ nativeEvent }: LayoutChangeEvent): void => setSize(nativeEvent.layout);
-  const updateHold = useLatestCallback<NonNullable<FlatListProps<ReactElement>['onScroll']>>(({ nativeEvent }) =>
-    setHeldLines(nativeEvent.contentOffset.y > FOLLOW_DISTANCE ? (heldLines ?? lines) : null),
+  const updateFrozenLines = useLatestCallback<NonNullable<FlatListProps<ReactElement>['onScroll']>>(({ nativeEvent }) =>
+    setFrozenLines(nativeEvent.contentOffset.y > FOLLOW_DISTANCE ? (frozenLines ?? lines) : null),
   );
 
   return (
@@ -114,9 +114,15 @@ export function ConsoleLog<Line>({
         </Text>
       )}
       <NewestPageContext
-        value={!isEmpty && <PageComponent lines={(heldLines ?? lines).slice(-pageLength)} isNewest width={width} />}
+        value={!isEmpty && <PageComponent lines={(frozenLines ?? lines).slice(-pageLength)} isNewest width={width} />}
       >
-        <PageList key={listKey} data={pages} scrollEnabled={isScrollable} onLayout={recordSize} onScroll={updateHold} />
+        <PageList
+          key={listKey}
+          data={pages}
+          scrollEnabled={isScrollable}
+          onLayout={recordSize}
+          onScroll={updateFrozenLines}
+        />
       </NewestPageContext>
     </View>
   );

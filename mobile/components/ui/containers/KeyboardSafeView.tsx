@@ -1,7 +1,7 @@
 import { useBrowserKeyboardPadding } from '@blinkbench/mobile/src/hooks/useBrowserKeyboardPadding';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /**
@@ -13,17 +13,11 @@ export function KeyboardSafeView({ children }: PropsWithChildren): ReactElement 
   const isKeyboardVisible = useIsKeyboardVisible();
   const browserPadding = useBrowserKeyboardPadding();
   const insets = isKeyboardVisible && windowInsets.bottom > 0 ? { ...windowInsets, bottom: 0 } : windowInsets;
-  const content = <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>;
 
-  // react-native-web's KeyboardAvoidingView forces a layout and avoids nothing.
-  return Platform.OS === 'web' ? (
-    <View pointerEvents="box-none" className="flex-1" style={browserPadding}>
-      {content}
-    </View>
-  ) : (
+  return (
     // Android needs the padding too: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
-      {content}
+    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={[{ flex: 1 }, browserPadding]}>
+      <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
     </KeyboardAvoidingView>
   );
 }

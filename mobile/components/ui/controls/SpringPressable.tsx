@@ -1,23 +1,44 @@
-import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
-import { startSpring } from '@blinkbench/mobile/src/lib/animation';
+import { getKeyProps } from '@blinkbench/mobile/src/lib/browser';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
-import { useState, type ReactElement, type Ref } from 'react';
-import { Animated, Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { useState, type KeyboardEvent, type ReactElement, type Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
+
+import { SPRING_EASING } from '../motion';
+import { useTapGuard } from './tap-guard';
 
 export interface SpringPressableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   pressedScale?: number;
 }
 
-// NativeWind ignores `className` on an animated component, so the animated one hands it on to a plain Pressable.
+// NativeWind ignores `className` on an animated component, so the animated one passes it to a plain Pressable.
 function StyledPressable(props: SpringPressableProps & { ref?: Ref<View> }): ReactElement {
   return <Pressable {...props} />;
 }
 
 const AnimatedPressable = Animated.createAnimatedComponent(StyledPressable);
 
+/** react-native-web presses only a button on Space, where ARIA expects it of a tab, radio, checkbox and switch too. */
+function pressOnSpaceKey(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ' || event.target !== event.currentTarget) return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.click();
+}
+
+function getFeedbackStyle(scale: number, isMotionReduced: boolean): CSSStyle<ViewStyle> {
+  if (isMotionReduced) return scale === 1 ? {} : { opacity: 0.6 };
+  return {
+    transform: [{ scale }],
+    transitionProperty: 'transform',
+    transitionDuration: 160,
+    transitionTimingFunction: SPRING_EASING,
+  };
+}
+
 /** The base of every control: it shrinks while pressed, and plays a light haptic. */
 export function SpringPressable({
+  role = 'button',
   pressedScale = 0.96,
   style,
   onPress,
@@ -26,30 +47,27 @@ export function SpringPressable({
   ...pressableProps
 }: SpringPressableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(1));
-  // Most controls are never pressed, so the animated nodes are attached on the first press rather than on mount.
-  const [wasPressed, setWasPressed] = useState(false);
-  const feedbackStyle =
-    wasPressed &&
-    (isMotionReduced
-      ? { opacity: scale.interpolate({ inputRange: [pressedScale, 1], outputRange: [0.6, 1] }) }
-      : { transform: [{ scale }] });
+  const { startTap, acceptTap } = useTapGuard();
+  // Most controls are never pressed, so the transition is attached on the first press rather than on mount.
+  const [scale, setScale] = useState<number>();
 
   return (
     <AnimatedPressable
-      role="button"
+      role={role}
+      {...(role !== 'button' && getKeyProps(pressOnSpaceKey))}
       {...pressableProps}
-      style={[style, feedbackStyle]}
+      style={[style, scale !== undefined && getFeedbackStyle(scale, isMotionReduced)]}
       onPressIn={(event) => {
-        setWasPressed(true);
-        startSpring(scale, pressedScale);
+        startTap(event);
+        setScale(pressedScale);
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        startSpring(scale, 1);
+        setScale(1);
         onPressOut?.(event);
       }}
       onPress={(event) => {
+        if (!acceptTap()) return;
         playLightHaptic();
         onPress?.(event);
       }}

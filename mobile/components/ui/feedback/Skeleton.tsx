@@ -2,15 +2,27 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
-import { Pulse } from '../motion';
+const styles = css.create({
+  pulse: {
+    animationName: { to: { opacity: 0.5 } },
+    animationDuration: 700,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  },
+});
 
 /** A pulsing shape that stands where content is loading. `className` gives its size. */
 export function Skeleton({ className }: { className: string }): ReactElement {
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden className={mergeClasses('overflow-hidden rounded-panel bg-inset', className)}>
-      <Pulse style={{ flex: 1, backgroundColor: colors.track }} />
+      <Animated.View
+        style={[{ flex: 1, opacity: 0, backgroundColor: colors.track }, !isMotionReduced && styles.pulse]}
+      />
     </View>
   );
 }

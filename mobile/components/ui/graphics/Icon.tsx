@@ -2,8 +2,7 @@ import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import Feather from '@expo/vector-icons/Feather';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-
-import { Glyph } from './Glyph';
+import { Text } from 'react-native';
 
 type FeatherName = keyof typeof Feather.glyphMap;
 type IoniconName = keyof typeof Ionicons.glyphMap;
@@ -30,9 +29,13 @@ export function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactElemen
     ? [Feather, Feather.glyphMap[name]]
     : [Ionicons, Ionicons.glyphMap[name.slice(IONICON_PREFIX.length) as IoniconName]];
   return (
-    <Glyph
-      character={String.fromCodePoint(Number(codePoint))}
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
       style={{ fontFamily: iconSet.getFontFamily(), fontSize: size, color: colors[color] }}
-    />
+    >
+      {String.fromCodePoint(Number(codePoint))}
+    </Text>
   );
 }

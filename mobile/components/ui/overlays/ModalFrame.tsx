@@ -2,12 +2,15 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { ThemeScope } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GestureRoot } from '../gestures';
+import { getTapPoint, recordTap } from '../controls/tap-guard';
 import { KeyboardSafeView } from '../containers/KeyboardSafeView';
 import { FadeIn } from '../motion';
+import { TapShield } from './TapShield';
 import { ToastOutlet } from './ToastOutlet';
+import { useModalPresentation } from './useModalPresentation';
 
 const CONTENT_STYLE = { width: '100%', maxWidth: 480, flexShrink: 1 } as const;
 
@@ -20,8 +23,9 @@ interface ModalFrameProps extends PropsWithChildren {
 }
 
 /** The backdrop, focus trap and keyboard avoidance that dialogs and bottom sheets share. */
-export function ModalFrame({ label, placement, overlay, onClose, children }: ModalFrameProps): ReactElement {
+export function ModalFrame({ label, placement, overlay, onClose, children }: ModalFrameProps): ReactElement | null {
   const insets = useSafeAreaInsets();
+  if (!useModalPresentation()) return null;
   return (
     <Modal
       transparent
@@ -31,7 +35,7 @@ export function ModalFrame({ label, placement, overlay, onClose, children }: Mod
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureRoot>
+      <GestureHandlerRootView>
         <ThemeScope>
           <View
             className="absolute inset-0 bg-black/60"
@@ -39,6 +43,7 @@ export function ModalFrame({ label, placement, overlay, onClose, children }: Mod
             onResponderRelease={(event) => {
               // On web, the click that follows a touch would otherwise reach the control under the backdrop.
               event.preventDefault();
+              recordTap(getTapPoint(event));
               onClose();
             }}
           />
@@ -64,8 +69,9 @@ export function ModalFrame({ label, placement, overlay, onClose, children }: Mod
           </KeyboardSafeView>
           {overlay}
           <ToastOutlet />
+          <TapShield />
         </ThemeScope>
-      </GestureRoot>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -5,11 +5,9 @@ import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 
-import { SwipeArea } from '../gestures';
+import { SwipeArea } from './SwipeArea';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../Text';
-
-const SWIPE_DISTANCE = 24;
 
 export interface PanelProps extends ViewProps {
   title?: string;
@@ -47,9 +45,9 @@ export function Panel({
   const viewRef = useRef<View>(null);
   useDismissibleView(viewRef, onClose);
 
-  function handleSwipe(translationY: number): void {
-    if (translationY > 0) onClose?.();
-    onCollapsedChange?.(translationY > 0);
+  function handleSwipe(): void {
+    if (!isCollapsed) onClose?.();
+    onCollapsedChange?.(!isCollapsed);
   }
 
   const closeAction = onClose && !hasCloseButton ? { label: t('actions.close'), onPress: onClose } : undefined;
@@ -70,7 +68,7 @@ export function Panel({
     >
       <SwipeArea
         isEnabled={Boolean(onClose ?? onCollapsedChange)}
-        activeOffsetY={isCollapsed ? -SWIPE_DISTANCE : SWIPE_DISTANCE}
+        direction={isCollapsed ? 'up' : 'down'}
         onSwipe={handleSwipe}
       >
         {handleAction ? (

@@ -14,7 +14,7 @@ import { TONE_STYLES } from '../variants';
 /** Keeps the toast below the header's buttons. */
 const TOP_OFFSET = 64;
 
-const styles = StyleSheet.create({ toast: { maxWidth: '100%', pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({ toast: { maxWidth: '100%' } });
 
 /** In mounting order. A modal covers the app's outlet, so it mounts one of its own. */
 const useOutletIds = create<string[]>(() => []);

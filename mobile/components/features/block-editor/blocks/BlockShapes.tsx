@@ -1,9 +1,8 @@
 import { BLOCK_DEFINITIONS, type BlockType } from '@blinkbench/engine/blocks';
-import { Path } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import {
   BLOCK_TONES,

@@ -1,12 +1,27 @@
-import { use, useEffect, useState, type ReactElement } from 'react';
+import type { Block } from '@blinkbench/engine/blocks';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import { cloneElement, use, useEffect, useState, type ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
 import { BlockViewContext, type BlockViewStore } from '../blocks/block-view.store';
-import { ACTIVATION_DISTANCE, HOLD_DURATION_MS, type DragSourceProps } from './drag-source';
+
+const HOLD_DURATION_MS = 280;
+const ACTIVATION_DISTANCE = 10;
 
 /** Android's ScrollView cancels every pending gesture after 8 dp of vertical movement, so this one activates sooner. */
 const SCROLL_PREEMPTION_DISTANCE = 6;
+
+interface DragSourceProps {
+  block: Block;
+  /** When true, a vertical swipe scrolls, and a finger starts a drag by holding or by pulling sideways. */
+  competesWithScroll: boolean;
+  /** Called for a press that lasted long enough to lift the block, which cancels the press of `children`. */
+  onTap: () => void;
+  /** The view that draws the block. */
+  children: ReactElement<ViewProps>;
+}
 
 class DragGestureFactory {
   private isDragging = false;
@@ -58,7 +73,18 @@ export function DragSource({ block, competesWithScroll, onTap, children }: DragS
   const store = use(BlockViewContext);
   const [gestureFactory] = useState(() => new DragGestureFactory(store));
   const handleTap = useLatestCallback(onTap);
-  const gesture = gestureFactory.createGesture({ block, competesWithScroll, onTap: handleTap });
+  // A mouse does not scroll by dragging.
+  const [isMouse, setIsMouse] = useState(false);
+  const yieldsToScroll = competesWithScroll && !isMouse;
+  const gesture = gestureFactory.createGesture({ block, competesWithScroll: yieldsToScroll, onTap: handleTap });
   useEffect(() => () => gestureFactory.cancelDrag(), [gestureFactory]);
-  return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
+  // The detector applies `touchAction` only when it mounts, so a class overrides it.
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      {cloneElement(children, {
+        onPointerDown: ({ nativeEvent }) => setIsMouse(nativeEvent.pointerType === 'mouse'),
+        className: mergeClasses(children.props.className, !competesWithScroll && 'web:!touch-none'),
+      })}
+    </GestureDetector>
+  );
 }

@@ -9,14 +9,15 @@ import type { Point } from '@blinkbench/engine/circuit';
 import { getDistanceToRect } from '@blinkbench/engine/layout';
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
+import { LIST_PADDING } from '@blinkbench/mobile/src/lib/list/list-layout';
 import type { View } from 'react-native';
 import { makeMutable } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
 import { getIndent } from '../blocks/block-appearance';
 import type { BlockViewStore, DropTarget } from '../blocks/block-view.store';
-import type { ProgramViewport } from '../program/program-viewport';
-import { LIST_PADDING } from '../program/row-layout';
+import type { ProgramViewport } from '../program/useProgramViewport';
+import { findNearestGap } from '../program/row-layout';
 
 const AUTO_SCROLL_ZONE_HEIGHT = 48;
 const MAX_AUTO_SCROLL_PER_FRAME = 14;
@@ -98,7 +99,7 @@ export class BlockDrag {
       target: null,
     };
     // Unmounting the dragged row would end its gesture.
-    this.viewport.renderWindow.setRetained(true);
+    this.viewport.retainRows(true);
     this.movePointer(startPoint);
     this.overlay.setState({ block });
     store.setState({ draggedBlockIds: blockIds });
@@ -132,7 +133,7 @@ export class BlockDrag {
     cancelAnimationFrame(this.frameRequest);
     this.session?.store.setState({ draggedBlockIds: undefined, dropSlot: undefined });
     this.overlay.setState({ block: null, hasIndicator: false });
-    this.viewport.renderWindow.setRetained(false);
+    this.viewport.retainRows(false);
     this.session = null;
   }
 
@@ -147,7 +148,7 @@ export class BlockDrag {
     }
     const contentTop = listBounds.top - this.viewport.getScrollOffset();
     const pointerY = clampNumber(session.pointer.y, listBounds.top, listBounds.bottom);
-    const gap = isOverList ? this.viewport.layout.findNearestGap(pointerY - contentTop, session.blockIds) : null;
+    const gap = isOverList ? findNearestGap(this.viewport.layout, pointerY - contentTop, session.blockIds) : null;
     session.target = isOverList ? { point: gap?.point ?? null } : null;
     if (gap?.point === session.indicatedPoint) return;
     session.indicatedPoint = gap?.point;

@@ -16,7 +16,6 @@ import type { BlockEditing } from './useBlockEditing';
 interface EditorSurfaceProps {
   editing: BlockEditing;
   size: 'regular' | 'tray';
-  isHidden?: boolean;
   /** Draws the blocks with no "Add block" rows between them. */
   areGapsHidden?: boolean;
   isInsertionPointShown: boolean;
@@ -56,7 +55,6 @@ function applyShortcut({ program, selectedBlock, ...editing }: BlockEditing, key
 export function EditorSurface({
   editing,
   size,
-  isHidden = false,
   areGapsHidden = false,
   isInsertionPointShown,
   onInsertionRequest,
@@ -101,8 +99,6 @@ export function EditorSurface({
     (key) => applyShortcut(editing, key),
     () => selectBlock(null),
   );
-  // The first frame that shows the editor would also have to paint its overscan.
-  useEffect(() => viewport.renderWindow.setOverscanEnabled(!isHidden), [viewport, isHidden]);
   useEffect(() => {
     drag.attachEditorView(viewRef.current);
     return suppressBrowserGestures(viewRef.current, () => drag.isActive());

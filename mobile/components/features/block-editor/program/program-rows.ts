@@ -44,13 +44,6 @@ export function getTopEdgeDepth(row: ProgramRow): number {
   return row.kind === 'footer' || isBranch ? row.depth + 1 : row.depth;
 }
 
-/** Returns `row` without what most edits change and its view does not use: a block's point, and a root's body. */
-export function getRowAppearance(row: ProgramRow): object {
-  if (!('block' in row)) return row;
-  const isRoot = BLOCK_DEFINITIONS[row.block.type].shape === 'root';
-  return { ...row, point: undefined, block: isRoot ? { ...row.block, body: undefined } : row.block };
-}
-
 /** Flattens a program into rows, so that a list can virtualise it and a drag can be resolved from its height alone. */
 export function listProgramRows(program: BlockProgram, options: RowOptions): ProgramRow[] {
   const { isEditable = false, areRootsHidden = false, insertionPoint } = options;

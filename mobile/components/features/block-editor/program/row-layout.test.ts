@@ -1,22 +1,26 @@
 import { listInsertionPoints, parseBlockNotation } from '@blinkbench/engine/blocks';
+import { ListLayout } from '@blinkbench/mobile/src/lib/list/list-layout';
 import { describe, expect, it } from 'vitest';
 
 import { BLOCK_METRICS } from '../blocks/block-appearance';
-import { listProgramRows } from './program-rows';
-import { RowLayout } from './row-layout';
+import { listProgramRows, type ProgramRow } from './program-rows';
+import { findNearestGap, getMinRowHeight } from './row-layout';
 
 // The ids are: b1 loop, b2 if, b3 wait, b4 else, b5 wait.
 const program = parseBlockNotation('loop:\n  if true:\n    wait(1)\n  else:\n  wait(2)');
 
 function createLayout() {
-  const layout = new RowLayout();
+  const layout = new ListLayout<ProgramRow>({ getMinRowHeight: (row) => getMinRowHeight(row, 'regular') });
   layout.setRows(listProgramRows(program, { isEditable: true }), 'regular');
   return layout;
 }
 
 function listReachablePoints(excludedIds: string[]) {
   const layout = createLayout();
-  const points = Array.from({ length: 600 }, (_, offset) => layout.findNearestGap(offset, new Set(excludedIds))?.point);
+  const points = Array.from(
+    { length: 600 },
+    (_, offset) => findNearestGap(layout, offset, new Set(excludedIds))?.point,
+  );
   return [...new Set(points)];
 }
 

@@ -1,13 +1,15 @@
+import { ListViewport } from '@blinkbench/mobile/src/lib/list/list-viewport';
 import { useState } from 'react';
-import { Dimensions } from 'react-native';
 
 import type { BlockSize } from '../blocks/block-appearance';
-import { ProgramViewport } from './program-viewport';
+import type { ProgramRow } from './program-rows';
+import { getMinRowHeight } from './row-layout';
 
-/** The usual share of the window, which decides the rows that are mounted before the list has been measured. */
-const HEIGHT_FRACTIONS: Record<BlockSize, number> = { regular: 0.85, tray: 0.6, compact: 0.3 };
+export type ProgramViewport = ListViewport<ProgramRow>;
 
 export function useProgramViewport(size: BlockSize): ProgramViewport {
-  const [viewport] = useState(() => new ProgramViewport(Dimensions.get('window').height * HEIGHT_FRACTIONS[size]));
+  const [viewport] = useState(
+    () => new ListViewport<ProgramRow>({ getMinRowHeight: (row) => getMinRowHeight(row, size) }),
+  );
   return viewport;
 }

@@ -1,7 +1,7 @@
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
-import { createStackNavigator } from '@blinkbench/mobile/src/navigation/create-stack-navigator';
 import type { ChallengeParamList } from '@blinkbench/mobile/src/navigation/routes';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 
 import type { ChallengeTestResult } from '../challenge-grader';
@@ -12,7 +12,7 @@ import type { ChallengePlayerProps } from './player-props';
 import { useChallengeWork } from './useChallengeWork';
 import { useSubmission } from './useSubmission';
 
-const Stack = createStackNavigator<ChallengeParamList>();
+const Stack = createNativeStackNavigator<ChallengeParamList>();
 
 /** A challenge's overview, and above it the editor, whose route exists only while submissions are accepted. */
 export function ChallengePlayer(props: ChallengePlayerProps): ReactElement {

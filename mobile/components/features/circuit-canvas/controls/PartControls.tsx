@@ -8,6 +8,7 @@ import { listOperableInputs } from '../inputs/part-inputs';
 import type { LiveCircuit } from '../types';
 import { usePartState } from '../usePartState';
 import { usePartText, type PartText } from '../usePartText';
+import { isolatePointers } from '../viewport/browser-input';
 import { ButtonControl } from './ButtonControl';
 import { getRectStyle } from './control-props';
 import { DialControl } from './DialControl';
@@ -73,7 +74,11 @@ export function PartControls({
   const partText = usePartText();
   // A browser skips a transparent subtree in each frame. Only a focus ring ever shows here.
   return (
-    <View pointerEvents="box-none" className="absolute inset-0 web:opacity-0 web:focus-within:opacity-100">
+    <View
+      ref={isolatePointers}
+      pointerEvents="box-none"
+      className="absolute inset-0 web:opacity-0 web:focus-within:opacity-100"
+    >
       {sortByDrawOrder(components).map((component) => (
         <LabelledPart
           key={component.id}

@@ -8,9 +8,9 @@ import {
   locatePin,
   type SchematicLayout,
 } from '@blinkbench/engine/layout';
-import { Circle, Rect } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import { useTheme } from '@blinkbench/mobile/src/theme';
 import { Fragment, type ReactElement } from 'react';
+import { Circle, Rect } from 'react-native-svg';
 
 import { Stroke } from '../drawings/primitives';
 import { HIGHLIGHT_STYLES } from '../highlight-styles';

@@ -7,8 +7,8 @@ import {
   type WireColor,
   type WireRoute,
 } from '@blinkbench/engine/layout';
-import { G, Path } from '@blinkbench/mobile/components/ui/graphics/svg-elements';
 import type { ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
 
 import { MATERIALS, WIRE_MATERIALS } from '../drawings/materials';
 

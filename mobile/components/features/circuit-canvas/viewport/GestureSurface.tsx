@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
+import { attachBrowserInput } from './browser-input';
 import { DRAG_THRESHOLD_PX, type CanvasGestures } from './canvas-gestures';
 
-export interface GestureSurfaceProps extends PropsWithChildren {
+interface GestureSurfaceProps extends PropsWithChildren {
   gestures: CanvasGestures;
   /** When false, a drag scrolls the page. */
   isEnabled: boolean;
@@ -17,14 +18,19 @@ export function GestureSurface({ gestures, isEnabled, children }: GestureSurface
     .runOnJS(true)
     .minDistance(DRAG_THRESHOLD_PX)
     .averageTouches(true)
-    .onTouchesDown(({ allTouches, pointerType }) => gestures.addPointer(allTouches, pointerType === PointerType.MOUSE))
+    .onTouchesDown(({ allTouches, pointerType }) => {
+      // Enter on a focused part is reported as a pointer too.
+      if (pointerType !== PointerType.KEY) gestures.addPointer(allTouches, pointerType === PointerType.MOUSE);
+    })
     .onTouchesMove(({ allTouches }) => gestures.movePointers(allTouches))
     .onTouchesUp(() => gestures.releasePointer())
     .onFinalize(() => gestures.endGesture());
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false} className="absolute inset-0">
-        {children}
+        <View ref={isEnabled ? (view) => attachBrowserInput(view, gestures) : undefined} className="flex-1">
+          {children}
+        </View>
       </View>
     </GestureDetector>
   );

@@ -1,5 +1,5 @@
-import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { frameCircuit, isTallPanelOpen, revealFocus, type Framing } from './framing';
 import { ViewportController } from './viewport-controller';

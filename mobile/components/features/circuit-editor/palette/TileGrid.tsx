@@ -1,5 +1,5 @@
 import type { PartType } from '@blinkbench/engine/circuit';
-import { preventTouchFling } from '@blinkbench/mobile/src/lib/touch-fling';
+import { suppressDragDefaults } from '@blinkbench/mobile/src/lib/drag-defaults';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -39,7 +39,7 @@ export function TileGrid({ types, placer, isScrollable = false, isDeferred = fal
   return (
     <GestureDetector gesture={gestures.dragGesture} touchAction={isScrollable ? 'pan-y' : 'none'}>
       <View
-        ref={(view) => preventTouchFling(view, isScrollable ? gestures.isDragging : undefined)}
+        ref={(view) => suppressDragDefaults(view, isScrollable ? gestures.isDragging : undefined)}
         collapsable={false}
         className="-mx-1 flex-row flex-wrap gap-y-1.5"
         onPointerEnter={({ nativeEvent }) => setIsMouse(nativeEvent.pointerType === 'mouse')}

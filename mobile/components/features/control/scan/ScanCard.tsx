@@ -1,29 +1,27 @@
 import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, GradientFill, Text } from '@blinkbench/mobile/components/ui';
-import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { ControlSession } from '../control-session';
 
 const RING_SIZES = [230, 170, 116];
-const PULSE_DURATION_MS = 1600;
+
+const styles = css.create({
+  pulse: {
+    position: 'absolute',
+    animationName: { from: { opacity: 1, transform: [{ scale: 0 }] }, to: { opacity: 0, transform: [{ scale: 1 }] } },
+    animationDuration: 1600,
+    animationIterationCount: 'infinite',
+  },
+});
 
 function PulseRing(): ReactElement {
-  const [progress] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    const animation = Animated.loop(
-      Animated.timing(progress, { toValue: 1, duration: PULSE_DURATION_MS, useNativeDriver: Platform.OS !== 'web' }),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [progress]);
   return (
-    <Animated.View
-      style={{ position: 'absolute', opacity: Animated.subtract(1, progress), transform: [{ scale: progress }] }}
-    >
+    <Animated.View style={styles.pulse}>
       <View className="h-60 w-60 rounded-full border-2 border-accent bg-accent/20" />
     </Animated.View>
   );

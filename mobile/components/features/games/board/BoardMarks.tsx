@@ -1,15 +1,20 @@
 import Battery from '@blinkbench/mobile/assets/artwork/game-battery.svg';
 import { getAdjacentCell, type Board, type Cell, type RobotFrame } from '@blinkbench/engine/robot';
-import { Artwork } from '@blinkbench/mobile/components/ui';
-import { useSpringValue } from '@blinkbench/mobile/src/hooks/useSpringValue';
+import { Artwork, SPRING_EASING } from '@blinkbench/mobile/components/ui';
 import type { ReactElement } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import Svg, { Polyline } from 'react-native-svg';
 
 import { getCellStyle } from './board-layout';
 import { OutcomeBadge, type Outcome } from './OutcomeBadge';
 
-const ITEM_PHASES = ['resting', 'underRobot', 'collected'] as const;
+/** Offsets are in cells. */
+const ITEM_POSES = {
+  resting: { x: 0, y: 0, scale: 1, opacity: 1 },
+  underRobot: { x: 0.32, y: -0.32, scale: 0.7, opacity: 1 },
+  collected: { x: 0, y: -0.9, scale: 1.4, opacity: 0 },
+};
 const MARKER_CLASSES = { positive: 'border-accent', negative: 'border-white/70', error: 'border-danger bg-danger/20' };
 const TRAIL_DOTS_PER_CELL = 5;
 
@@ -19,21 +24,21 @@ interface CellProps {
 }
 
 /** A battery. It moves to a corner while the robot stands on it, and flies off when collected. */
-export function ItemSprite({
-  cell,
-  cellSize,
-  phase,
-}: CellProps & { phase: (typeof ITEM_PHASES)[number] }): ReactElement {
-  const progress = useSpringValue(ITEM_PHASES.indexOf(phase));
-  const interpolatePhases = (...outputRange: number[]): Animated.AnimatedInterpolation<number> =>
-    progress.interpolate({ inputRange: [0, 1, 1.8, 2], outputRange, extrapolate: 'clamp' });
-  const transform = [
-    { translateX: interpolatePhases(0, cellSize * 0.32, 0, 0) },
-    { translateY: interpolatePhases(0, cellSize * -0.32, cellSize * -0.7, cellSize * -0.9) },
-    { scale: interpolatePhases(1, 0.7, 1.3, 1.4) },
-  ];
+export function ItemSprite({ cell, cellSize, phase }: CellProps & { phase: keyof typeof ITEM_POSES }): ReactElement {
+  const { x, y, scale, opacity } = ITEM_POSES[phase];
   return (
-    <Animated.View style={[getCellStyle(cell, cellSize), { opacity: interpolatePhases(1, 1, 1, 0), transform }]}>
+    <Animated.View
+      style={[
+        getCellStyle(cell, cellSize),
+        {
+          opacity,
+          transform: [{ translateX: x * cellSize }, { translateY: y * cellSize }, { scale }],
+          transitionProperty: ['opacity', 'transform'],
+          transitionDuration: 300,
+          transitionTimingFunction: ['ease-in', SPRING_EASING],
+        },
+      ]}
+    >
       <Artwork source={Battery} className="flex-1" />
     </Animated.View>
   );

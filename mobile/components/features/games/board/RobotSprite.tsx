@@ -2,10 +2,15 @@ import Headlight from '@blinkbench/mobile/assets/artwork/game-headlight.svg';
 import RobotTop from '@blinkbench/mobile/assets/artwork/robot-top.svg';
 import type { RobotFrame } from '@blinkbench/engine/robot';
 import { Artwork } from '@blinkbench/mobile/components/ui';
-import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
-import { HAS_NATIVE_DRIVER } from '@blinkbench/mobile/src/lib/animation';
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { getCellStyle } from './board-layout';
 
@@ -14,12 +19,18 @@ const SPRITE_SCALE = 1.15;
 const MOTION_FRACTION = 0.85;
 const KEYFRAME_OFFSETS = [0, 0.3, 0.55, 0.8, 1];
 
-/** The pose, and the progress from 0 to 1 of each effect. */
-const CHANNELS = ['column', 'row', 'quarterTurnCount', 'collision', 'collect', 'emptyCollect'] as const;
+/** Returns a value that moves to `target` in `durationMs`, or at once with reduced motion. */
+function useTimedValue(target: number, durationMs: number): SharedValue<number> {
+  const value = useSharedValue(target);
+  useEffect(() => {
+    value.set(durationMs > 0 ? withTiming(target, { duration: durationMs }) : target);
+  }, [value, target, durationMs]);
+  return value;
+}
 
-function getChannelTarget(channel: (typeof CHANNELS)[number], { state, event }: RobotFrame): number {
-  if (channel === 'column' || channel === 'row') return state.cell[channel];
-  return channel === 'quarterTurnCount' ? state.quarterTurnCount : Number(event?.type === channel);
+/** Returns the progress of an effect, from 0 to 1. */
+function useEffectProgress(isActive: boolean, durationMs: number): SharedValue<number> {
+  return useTimedValue(Number(isActive), isActive ? durationMs : 0);
 }
 
 interface RobotSpriteProps {
@@ -29,48 +40,28 @@ interface RobotSpriteProps {
 }
 
 export function RobotSprite({ frame, cellSize, durationMs }: RobotSpriteProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  const [values] = useState(() => CHANNELS.map((channel) => new Animated.Value(getChannelTarget(channel, frame))));
+  const { state, event, blockId } = frame;
+  const motionMs = blockId === null ? 0 : durationMs * MOTION_FRACTION;
+  const column = useTimedValue(state.cell.column, motionMs);
+  const row = useTimedValue(state.cell.row, motionMs);
+  const quarterTurnCount = useTimedValue(state.quarterTurnCount, motionMs);
+  const collision = useEffectProgress(event?.type === 'collision', motionMs);
+  const collect = useEffectProgress(event?.type === 'collect', motionMs);
+  const emptyCollect = useEffectProgress(event?.type === 'emptyCollect', motionMs);
 
-  useEffect(() => {
-    const isStartFrame = frame.blockId === null;
-    const animatedChannels: (string | undefined)[] =
-      isMotionReduced || isStartFrame ? [] : ['column', 'row', 'quarterTurnCount', frame.event?.type];
-    CHANNELS.forEach((channel, index) => {
-      const toValue = getChannelTarget(channel, frame);
-      if (!animatedChannels.includes(channel)) return values[index].setValue(toValue);
-      Animated.timing(values[index], {
-        toValue,
-        duration: durationMs * MOTION_FRACTION,
-        easing: Easing.inOut(Easing.quad),
-        useNativeDriver: HAS_NATIVE_DRIVER,
-      }).start();
-    });
-  }, [values, frame, durationMs, isMotionReduced]);
-
-  const [column, row, quarterTurnCount, collision, collect, emptyCollect] = values;
-  const inputRange = KEYFRAME_OFFSETS;
-  const transform = [
-    { translateX: Animated.multiply(column, cellSize) },
-    { translateY: Animated.multiply(row, cellSize) },
-    { rotate: quarterTurnCount.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '90deg'] }) },
-    {
-      translateY: collision.interpolate({
-        inputRange,
-        outputRange: [0, -0.35, 0.1, -0.05, 0].map((offset) => offset * cellSize),
-      }),
-    },
-    { rotate: emptyCollect.interpolate({ inputRange, outputRange: ['0deg', '-20deg', '20deg', '-10deg', '0deg'] }) },
-    {
-      scale: collect.interpolate({
-        inputRange,
-        outputRange: [1, 1.25, 0.95, 1.05, 1].map((scale) => scale * SPRITE_SCALE),
-      }),
-    },
-  ];
+  const poseStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: column.get() * cellSize },
+      { translateY: row.get() * cellSize },
+      { rotate: `${quarterTurnCount.get() * 90}deg` },
+      { translateY: interpolate(collision.get(), KEYFRAME_OFFSETS, [0, -0.35, 0.1, -0.05, 0]) * cellSize },
+      { rotate: `${interpolate(emptyCollect.get(), KEYFRAME_OFFSETS, [0, -20, 20, -10, 0])}deg` },
+      { scale: interpolate(collect.get(), KEYFRAME_OFFSETS, [1, 1.25, 0.95, 1.05, 1]) * SPRITE_SCALE },
+    ],
+  }));
 
   return (
-    <Animated.View style={[getCellStyle({ column: 0, row: 0 }, cellSize), { transform }]}>
+    <Animated.View style={[getCellStyle({ column: 0, row: 0 }, cellSize), poseStyle]}>
       <View style={getCellStyle({ column: 0, row: -0.75 }, cellSize)}>
         <Artwork source={Headlight} className="flex-1" />
       </View>

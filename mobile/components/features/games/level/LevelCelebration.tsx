@@ -2,31 +2,35 @@ import type { GameLevel } from '@blinkbench/contracts/content';
 import { MAX_STAR_COUNT } from '@blinkbench/contracts/records';
 import { getStarCount } from '@blinkbench/engine/robot';
 import { Button, Confetti, Gradient, Icon, Mascot, ModalFrame, Text } from '@blinkbench/mobile/components/ui';
-import { useReducedMotion } from '@blinkbench/mobile/src/hooks/useReducedMotion';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { HAS_NATIVE_DRIVER } from '@blinkbench/mobile/src/lib/animation';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 const STAR_INTERVAL_MS = 220;
 const MIN_HEIGHT_FOR_MASCOT = 600;
 
+const styles = css.create({
+  star: {
+    animationName: {
+      from: { transform: [{ scale: 0 }] },
+      '60%': { transform: [{ scale: 1.3 }] },
+      to: { transform: [{ scale: 1 }] },
+    },
+    animationDuration: 450,
+    animationFillMode: 'backwards',
+  },
+});
+
 function ResultStar({ index, isEarned }: { index: number; isEarned: boolean }): ReactElement {
   const isAnimated = !useReducedMotion() && isEarned;
-  const [scale] = useState(() => new Animated.Value(isAnimated ? 0 : 1));
-  useEffect(() => {
-    const animation = Animated.spring(scale, {
-      toValue: 1,
-      friction: 4,
-      delay: (index + 1) * STAR_INTERVAL_MS,
-      useNativeDriver: HAS_NATIVE_DRIVER,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [scale, index]);
   return (
-    <Animated.View style={{ opacity: isEarned ? 1 : 0.6, transform: [{ scale }] }}>
+    <Animated.View
+      style={
+        isAnimated ? [styles.star, { animationDelay: (index + 1) * STAR_INTERVAL_MS }] : { opacity: isEarned ? 1 : 0.6 }
+      }
+    >
       <Icon
         name={isEarned ? 'ion:star' : 'ion:star-outline'}
         size={index === 1 ? 60 : 46}

@@ -1,6 +1,6 @@
 import type { SerialLine } from '@blinkbench/engine/simulation';
-import { CodeText, countColumns, TokenText } from '@blinkbench/mobile/components/features/code-view';
-import type { ConsolePageProps } from '@blinkbench/mobile/components/ui';
+import { CodeText, countColumns } from '@blinkbench/mobile/components/features/code-view';
+import { Text, type ConsolePageProps } from '@blinkbench/mobile/components/ui';
 import { useFormatters } from '@blinkbench/mobile/src/i18n';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
@@ -38,9 +38,9 @@ export function SerialPage({ lines, isNewest, width }: ConsolePageProps<SerialLi
           .slice(0, -1)
           .map(({ text }) => `${text}\n`)
           .join('')}
-        <TokenText className={isNewest && index === groups.length - 1 ? 'text-code-string' : 'text-code-ink'}>
+        <Text variant="span" className={isNewest && index === groups.length - 1 ? 'text-code-string' : 'text-code-ink'}>
           {group[group.length - 1].text}
-        </TokenText>
+        </Text>
       </CodeText>
     </View>
   ));

@@ -1,1 +1,0 @@
-export { Text as TokenText } from 'react-native';
