@@ -16,9 +16,11 @@ import {
   prepareSimulation,
 } from '@blinkbench/engine/simulation';
 import { getJunctionId } from '../../../packages/engine/src/circuit/netlist';
-import type { Circuit, Script, Subject } from './subjects';
+import { listScripts, type Circuit, type Script, type Subject } from './subjects';
 
-export interface Verdict {
+export const MIN_LOCATED_RATIO = 0.97;
+
+interface Verdict {
   description: string;
   changesBehavior: boolean;
   isLocated: boolean;
@@ -51,7 +53,9 @@ function marksFault({ schematic, location }: WiringFault, diagnostic: Diagnostic
 }
 
 /** Returns a function that runs the subject with one fault, and judges the diagnostics and every fix that they offer. */
-export function createFaultJudge({ name, circuit, scripts }: Subject): (fault: WiringFault) => Verdict {
+export function createFaultJudge(subject: Subject): (fault: WiringFault) => Verdict {
+  const { name, circuit } = subject;
+  const scripts = listScripts(subject);
   const compilation = runTask(compileCircuitProgram(circuit.program));
   const partIds = circuit.components.filter(({ type }) => !isBoardType(type)).map(({ id }) => id);
 
@@ -105,10 +109,26 @@ export function createFaultJudge({ name, circuit, scripts }: Subject): (fault: W
       isLocated: diagnostics.some((diagnostic) => marksFault(fault, diagnostic)),
       blamesCorrectPart: diagnostics.some(
         ({ code, messageKey, componentIds: ids = [] }) =>
-          `${code} ${messageKey}`.includes('reversed') && !componentIds.includes(ids[0]),
+          `${code} ${messageKey}`.includes('reversed') && !ids.some((id) => componentIds.includes(id)),
       ),
       hasCompleteFix: completeFixes.length > 0,
       hasWrongCompleteFix: completeFixes.some((fix) => findDeviation(fix.circuit) !== null),
     };
+  };
+}
+
+/** An effective fault is one that changes the behaviour. */
+export function summarizeVerdicts(verdicts: Verdict[]) {
+  const listDescriptions = (predicate: (verdict: Verdict) => boolean): string[] =>
+    verdicts.filter(predicate).map(({ description }) => description);
+  const effectiveVerdicts = verdicts.filter(({ changesBehavior }) => changesBehavior);
+  const misses = listDescriptions(({ changesBehavior, isLocated }) => changesBehavior && !isLocated);
+  return {
+    effectiveCount: effectiveVerdicts.length,
+    completeFixCount: effectiveVerdicts.filter(({ hasCompleteFix }) => hasCompleteFix).length,
+    locatedRatio: 1 - misses.length / effectiveVerdicts.length,
+    misses,
+    falseReversals: listDescriptions(({ blamesCorrectPart }) => blamesCorrectPart),
+    wrongFixes: listDescriptions(({ hasWrongCompleteFix }) => hasWrongCompleteFix),
   };
 }

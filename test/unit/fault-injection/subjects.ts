@@ -1,6 +1,6 @@
-import { listMutationTasks } from '@blinkbench/cli/content';
+import { listMutationTasks, loadPartExamples } from '@blinkbench/cli/content';
 import type { Schematic } from '@blinkbench/engine/circuit';
-import { gradeGoal, runTask } from '@blinkbench/engine/grading';
+import { gradeGoal, runTask, type GoalTest } from '@blinkbench/engine/grading';
 import { createInputSweep, type Program, type SimulationEvent } from '@blinkbench/engine/simulation';
 import { createExampleContent, EXAMPLE_IDS } from '../../../mobile/components/features/build/examples';
 
@@ -11,18 +11,19 @@ export interface Script {
   durationMs: number;
 }
 
-/** A correct circuit, and the inputs under which its behaviour is compared. */
+/** A correct circuit, with the goal tests that it passes. */
 export interface Subject {
   name: string;
   circuit: Circuit;
-  scripts: Script[];
+  tests?: GoalTest[];
 }
 
 const SWEEP_STEP_MS = 600;
 const MIN_DURATION_MS = 4900;
 const BLUETOOTH_LINES = ['a', 'L', 'b', 'R'];
 
-function createSubject(name: string, circuit: Circuit, scripts: Script[] = []): Subject {
+/** Lists the inputs under which behaviour is compared: a sweep of every input, and those of each goal test. */
+export function listScripts({ circuit, tests }: Subject): Script[] {
   const lineEvents = circuit.components
     .filter(({ type }) => type === 'bluetoothModule')
     .flatMap(({ id }) =>
@@ -30,30 +31,20 @@ function createSubject(name: string, circuit: Circuit, scripts: Script[] = []): 
     );
   const events = [...createInputSweep(circuit, SWEEP_STEP_MS), ...lineEvents];
   const sweep = { events, durationMs: Math.max(MIN_DURATION_MS, ...events.map(({ atMs }) => atMs + SWEEP_STEP_MS)) };
-  const scriptsByKey = new Map([sweep, ...scripts].map((script) => [JSON.stringify(script), script]));
-  return { name, circuit, scripts: [...scriptsByKey.values()] };
+  const replays = tests ? runTask(gradeGoal(tests, circuit)).testResults.flatMap(({ replay }) => replay ?? []) : [];
+  return [...new Map([sweep, ...replays].map((script) => [JSON.stringify(script), script])).values()];
 }
 
-/** Each entry builds its subject on demand, because that runs the goal's tests. */
-export function listSubjectFactories(): Record<string, (() => Subject)[]> {
-  return {
-    examples: EXAMPLE_IDS.map(
-      (id) => () =>
-        createSubject(
-          id,
-          createExampleContent(id, (key) => key.replace(/.*\./, '')),
-        ),
+/** Lists the examples of Build, those of the parts, and every reference solution that has a wire. */
+export function listSubjects(): Subject[] {
+  const translate = (key: string): string => key.replace(/.*\./, '');
+  return [
+    ...EXAMPLE_IDS.map((id) => ({ name: `example ${id}`, circuit: createExampleContent(id, translate) })),
+    ...loadPartExamples(['content'], 'en').map(({ circuit }) => ({ name: `part example ${circuit.title}`, circuit })),
+    ...listMutationTasks(['content']).flatMap((task) =>
+      'tests' in task && task.solution.wires.length > 0
+        ? { name: task.location, circuit: task.solution, tests: task.tests }
+        : [],
     ),
-    solutions: listMutationTasks(['content']).flatMap((task) => {
-      if (!('tests' in task) || task.solution.wires.length === 0) return [];
-      return () => {
-        const { testResults } = runTask(gradeGoal(task.tests, task.solution));
-        return createSubject(
-          task.location,
-          task.solution,
-          testResults.flatMap(({ replay }) => replay ?? []),
-        );
-      };
-    }),
-  };
+  ];
 }

@@ -1,13 +1,5 @@
 import { clampNumber } from '../utilities';
-import type {
-  InputDefinition,
-  InputValue,
-  LedColor,
-  OutputValue,
-  PartDefinition,
-  PinRole,
-  PropDefinition,
-} from './definition';
+import type { InputDefinition, InputValue, OutputValue, PartDefinition, PinRole, PropDefinition } from './definition';
 import {
   getPartDefinition,
   PART_TYPES,
@@ -79,10 +71,6 @@ export function getResistanceOhms({ type, props }: PartInstance): number {
 export function isFixedResistor(type: PartType): boolean {
   const { props, elements } = getPartDefinition(type);
   return 'resistanceOhms' in props && elements.length === 1;
-}
-
-export function getLedColor({ props }: PartInstance): LedColor {
-  return getPartProps('led', props).color;
 }
 
 /** Whether the part is one LED between two legs. */

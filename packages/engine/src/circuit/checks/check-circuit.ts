@@ -12,6 +12,7 @@ import { checkPower } from './power-checks';
 import { checkRatings } from './rating-checks';
 import { checkSignals } from './signal-checks';
 import { StaticAnalysis, WIPER_SETTINGS } from './static-analysis';
+import { checkUnusedPins } from './unused-pin-checks';
 
 /** Returns every finding, in stages. A finding can be the consequence of one from an earlier stage on the same part. */
 export function runChecks(network: Network): Diagnostic[][] {
@@ -20,10 +21,14 @@ export function runChecks(network: Network): Diagnostic[][] {
   if (WIPER_SETTINGS.every((setting) => analysis.findShorts(setting).length > 0)) {
     return [analysis.findShorts('defaultValue')];
   }
+  const groundFindings = checkGrounds(network);
+  // Every part that a reversed battery feeds would seem reversed.
+  const hasReversedBattery = groundFindings.some(({ code }) => code === 'part-reversed');
   return [
-    [...checkGrounds(network), ...checkPower(analysis)],
+    [...groundFindings, ...checkPower(analysis)],
     [...checkOpenPaths(network), ...checkSignals(network)],
-    [...checkPolarity(network), ...checkLedCurrents(analysis), ...checkRatings(network)],
+    [...(hasReversedBattery ? [] : checkPolarity(network)), ...checkLedCurrents(analysis), ...checkRatings(network)],
+    checkUnusedPins(network),
   ];
 }
 
@@ -32,7 +37,11 @@ function selectCauses(stages: Diagnostic[][]): Diagnostic[] {
   const causes = stages.flat().filter(isErrorDiagnostic);
   for (const stage of stages) {
     const explainedIds = new Set<string | undefined>(causes.flatMap((cause) => cause.componentIds ?? []));
-    causes.push(...stage.filter((finding) => !explainedIds.has(finding.componentIds?.[0])));
+    // Any fault can leave a pin unused.
+    const hasFault = causes.some(({ severity }) => severity !== 'info');
+    const isExplained = ({ code, componentIds }: Diagnostic): boolean =>
+      explainedIds.has(componentIds?.[0]) || (hasFault && code === 'pin-not-connected');
+    causes.push(...stage.filter((finding) => !isExplained(finding)));
   }
   const causesByKey = new Map<string, Diagnostic>();
   for (const cause of causes) {

@@ -6,7 +6,7 @@ import { findRoutes, listRouteBranches, type Route } from '../routes';
 import { canConduct, canDrive, findDriveVoltage, findFixedVoltage, findPowerRoutes } from './conduction';
 import { createPinWarning, getBoardPinId, getPinRole, isFixedResistor, isLed, isModule } from './part-queries';
 import { createReversedDiagnostic } from './polarity-checks';
-import { getRailPolarity } from './wiring-queries';
+import { getRailPolarity, isLegWired } from './wiring-queries';
 
 /** An I/O pin behind a button or a sensor is an input, so only resistors and LEDs lead to a pin that sinks. */
 function isReturnRoute(route: Route): boolean {
@@ -64,7 +64,9 @@ function isCoupledToBoard(network: Network, start: NetworkNode): boolean {
 function checkCommonGround(network: Network, battery: Branch): Diagnostic[] {
   const groundPinId = getBoardPinId(network, 'GND1');
   const groundNode = getNode(network, groundPinId);
-  if (battery.fromNode === groundNode) return [createReversedDiagnostic(network.netlist, battery)];
+  if (battery.fromNode === groundNode) {
+    return isLegWired(network.netlist, battery.toPinId) ? [createReversedDiagnostic(network.netlist, battery)] : [];
+  }
   const routes = findRoutes(
     battery.toNode,
     (branch) => ['switch', 'source'].includes(branch.element.kind) || isFixedResistor(branch),

@@ -1,10 +1,10 @@
 import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
 import { listBranchPins, locatePins } from '../fault-path';
-import { getPinComponent, listJoinedPins, type Netlist } from '../netlist';
+import { findLegHole, getNet, getPinComponent, listJoinedPins, type Netlist } from '../netlist';
 import { getNode, getSourcePinId, isSourceNode, type Branch, type Network } from '../network';
 import type { PinId } from '../schematic';
-import { createPinWarning, getBoardPinId } from './part-queries';
-import { findRail, findUnbridgedGap, isLegWired } from './wiring-queries';
+import { createPinWarning, getBoardPinId, isOptionalPin } from './part-queries';
+import { findRail, findUnbridgedGap, isLegWired, listNeighborPins } from './wiring-queries';
 
 /** The likeliest reason why no current can flow through the leg `legPinId`, and the pins where the learner should look. */
 export interface OpenCause {
@@ -57,6 +57,23 @@ export function explainDeadEnd(network: Network, legPinId: PinId): OpenCause[] {
   return gap ? [{ key: 'open.centerGap', legPinId, pinIds: gap.holePinIds, params: { column: gap.column } }] : [];
 }
 
+/** Explains a loose leg by a loose leg of another part in the next breadboard strip. */
+function explainMissedStrip(netlist: Netlist, legPinId: PinId): OpenCause[] {
+  const holePinId = findLegHole(netlist, legPinId);
+  return (holePinId ? listNeighborPins(netlist, holePinId) : []).flatMap((neighbor) => {
+    const { pinIds } = getNet(netlist, neighbor);
+    const otherPart = pinIds.length === 1 && getPinComponent(netlist, pinIds[0]);
+    if (!otherPart || otherPart === getPinComponent(netlist, legPinId) || !findLegHole(netlist, pinIds[0])) return [];
+    if (isOptionalPin(netlist, pinIds[0])) return [];
+    return {
+      key: 'open.missedStrip',
+      legPinId,
+      pinIds: [legPinId, pinIds[0]].sort(),
+      params: { otherPartType: otherPart.type },
+    };
+  });
+}
+
 /** Explains a connected group of branches, none of which has a closed path. */
 export function explainOpenBranches(network: Network, branches: Branch[]): OpenCause {
   const { netlist } = network;
@@ -75,6 +92,7 @@ export function explainOpenBranches(network: Network, branches: Branch[]): OpenC
     ...branches.flatMap((branch) => explainJoinedLegs(netlist, branch)),
     ...branches.filter((branch) => isBypassed(network, branch)).map((branch) => explainBypass(netlist, branch)),
     ...(loosePinIds.length > 0 ? loosePinIds : pinIds).flatMap((pinId) => explainDeadEnd(network, pinId)),
+    ...loosePinIds.flatMap((pinId) => explainMissedStrip(netlist, pinId)),
     ...loosePinIds.map((legPinId) => ({ key: 'open.looseEnd', legPinId, pinIds: [legPinId] })),
   ];
   return causes[0] ?? { key: 'open.noLoop', legPinId: branches[0].fromPinId, pinIds: listBranchPins([branches[0]]) };

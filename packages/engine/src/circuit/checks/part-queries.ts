@@ -1,5 +1,10 @@
 import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
-import { getComponentDefinition, type PinRole, type UsualConnection } from '../../parts';
+import {
+  getComponentDefinition,
+  isFixedResistor as isFixedResistorType,
+  type PinRole,
+  type UsualConnection,
+} from '../../parts';
 import { createMessage } from '../circuit-message';
 import { describePin } from '../descriptions';
 import { isBoardType } from '../geometry';
@@ -18,6 +23,9 @@ export const SIGNAL_ROLES: readonly PinRole[] = [
   'i2cClock',
 ];
 
+/** A part with more pins is a chip or a display. */
+export const MAX_SMALL_PART_PIN_COUNT = 5;
+
 export function getPinRole(netlist: Netlist, pinId: PinId): PinRole {
   return getComponentDefinition(getPinComponent(netlist, pinId)).pins[parsePinId(pinId).pinName].role;
 }
@@ -30,11 +38,21 @@ export function isOptionalPin(netlist: Netlist, pinId: PinId): boolean {
   return getComponentDefinition(getPinComponent(netlist, pinId)).optionalPins.includes(parsePinId(pinId).pinName);
 }
 
+export function isEnablePin(netlist: Netlist, pinId: PinId): boolean {
+  return parsePinId(pinId).pinName in getComponentDefinition(getPinComponent(netlist, pinId)).enablePins;
+}
+
 /** Of pins that are joined inside the part, only the first is listed. */
 export function listPinsWithRole(netlist: Netlist, component: Component, roles: readonly PinRole[]): PinId[] {
   return listTerminalPins(component).filter(
     (pinId) => roles.includes(getPinRole(netlist, pinId)) && getJunctionId(netlist, pinId) === pinId,
   );
+}
+
+/** Lists the pins with the role of `pinId`, if they are as many as a display or a port has. */
+export function listPinRow(netlist: Netlist, pinId: PinId): PinId[] {
+  const pinIds = listPinsWithRole(netlist, getPinComponent(netlist, pinId), [getPinRole(netlist, pinId)]);
+  return pinIds.length > MAX_SMALL_PART_PIN_COUNT && pinIds.includes(pinId) ? pinIds : [];
 }
 
 /** Returns a pin of the board that runs the program. */
@@ -76,9 +94,8 @@ export function isVariableResistor({ element }: Branch): boolean {
   return element.kind === 'resistor' && element.getResistanceOhms !== undefined;
 }
 
-/** Whether the branch is a part that has no function besides its resistance. */
 export function isFixedResistor(branch: Branch): boolean {
-  return 'resistanceOhms' in getComponentDefinition(branch.component).props && !isVariableResistor(branch);
+  return isFixedResistorType(branch.component.type);
 }
 
 /** Returns the message params that name a pin and its part. */

@@ -53,7 +53,8 @@ export function getRequiredDirection(partType: PartType, pinName: string): PinDi
   const { pins, connections, inputs, outputs } = getPartDefinition(partType);
   const { role } = pins[pinName];
   if (partType === 'uno' || role in BUS_PIN_NAMES) return undefined;
-  if (role === 'contact') return connections[pinName]?.to === 'output' ? undefined : 'input';
+  // A program can scan a matrix of switches by its rows or by its columns.
+  if (role === 'contact') return Object.values(connections).some(({ to }) => to === 'output') ? undefined : 'input';
   if (OUTPUT_ROLES.includes(role) || (role === 'terminal' && Object.keys(inputs).length > 0)) return 'input';
   const isLoadLeg =
     ['terminal', 'positive', 'negative'].includes(role) && Object.values(outputs).some(({ isDetail }) => !isDetail);
@@ -79,7 +80,7 @@ export function inferPinUses({ ioPins }: Network, uses: readonly PinUse[] = []):
 export function listUsedPins({ netlist, ioPins }: Network, uses: readonly PinUse[]): UsedPin[] {
   return ioPins.map((ioPin) => {
     const { node, pinNumber } = ioPin;
-    const peers = findRoutes(node, isFixedResistor)
+    const peers = (node.net.links.length > 0 ? findRoutes(node, isFixedResistor) : [])
       .flatMap((route) => (findFixedVoltage(route.node) === undefined ? route.node.net.pinIds : []))
       .flatMap((pinId): Peer[] => {
         const component = getPinComponent(netlist, pinId);

@@ -98,32 +98,43 @@ function checkReversal(network: Network, branch: Branch, blockedBranches: Branch
   if (drivePath && getPathResistanceOhms(drivePath) === 0) {
     return createNoResistorDiagnostic(network.netlist, createCurrentPath(branch, drivePath), true);
   }
+  const battery = path.source.node.branches.find(({ element }) => element.kind === 'source');
+  // With no ground to refer to, either of the two can be the reversed one.
+  if (battery && !isSupplyNode(path.source.node) && !findCommonEnd(branch)) {
+    const code = isLed(branch) ? 'led-reversed' : 'part-reversed';
+    return createPinWarning(network.netlist, code, 'reversed.againstBattery', listBranchPins([branch, battery]));
+  }
   const hasSource = canDrive('source', path.sink.node);
   const misplacedReturn = hasSource ? checkMisplacedReturn(network, branch, path.source) : undefined;
   return misplacedReturn ?? createReversedDiagnostic(network.netlist, branch);
 }
 
-/** Explains an LED that stays dark even with the `reversedBranches` of other parts turned around. */
-function explainDarkLed({ netlist }: Network, led: Branch, reversedBranches: Branch[]): Diagnostic | undefined {
-  const routes = findBranchRoutes(led, { bidirectionalBranches: reversedBranches });
-  if (listConductingPaths(led, routes).length > 0) return undefined;
+/** Explains an LED or transistor that cannot conduct even with the `reversedBranches` turned around. */
+function explainBlockedBranch(
+  { netlist }: Network,
+  branch: Branch,
+  reversedBranches: Branch[],
+): Diagnostic | undefined {
+  const routes = findBranchRoutes(branch, { bidirectionalBranches: reversedBranches });
+  if (listConductingPaths(branch, routes).length > 0) return undefined;
   const [source, sink] = (['source', 'sink'] as const).map((side) =>
     routes[side].find(({ node }) => canDrive(side, node)),
   );
   if (source && sink) {
     const supplyVoltage = getPathVoltage({ source, sink });
-    if (source.node === sink.node || listRouteBranches(source).some(isLed)) return undefined;
-    const chain = [led, ...listPathBranches({ source, sink })];
+    if (!isLed(branch) || source.node === sink.node || listRouteBranches(source).some(isLed)) return undefined;
+    const chain = [branch, ...listPathBranches({ source, sink })];
     const params = { count: chain.filter(isLed).length, requiredVoltage: sumForwardVoltages(chain), supplyVoltage };
     const pinIds = listBranchPins(chain.filter(isLed));
     return { ...createPinWarning(netlist, 'led-undervoltage', 'undervoltage', pinIds, params), severity: 'info' };
   }
   // An unused LED of an array has only its common pin wired.
-  if ((!source && !sink) || findCommonEnd(led) === (source ? 'anode' : 'cathode')) return undefined;
-  if (isLedArray(led.component) && !findCommonEnd(led)) return undefined;
+  if ((!source && !sink) || findCommonEnd(branch) === (source ? 'anode' : 'cathode')) return undefined;
+  const isOnSupply = [source, sink].some((route) => route && findFixedVoltage(route.node) !== undefined);
+  if (isLedArray(branch.component) && !findCommonEnd(branch) && isOnSupply) return undefined;
   return source
-    ? createPinWarning(netlist, 'open-circuit', 'open.noReturn', [led.toPinId])
-    : createPinWarning(netlist, 'open-circuit', 'open.noFeed', [led.fromPinId]);
+    ? createPinWarning(netlist, 'open-circuit', 'open.noReturn', [branch.toPinId])
+    : createPinWarning(netlist, 'open-circuit', 'open.noFeed', [branch.fromPinId]);
 }
 
 /** Explains each polarised part that no state of the pins and switches drives forward. */
@@ -140,6 +151,10 @@ export function checkPolarity(network: Network): Diagnostic[] {
   const reversedBranches = blockedBranches.filter((_branch, index) => reversals[index]);
   return blockedBranches.flatMap(
     (branch, index) =>
-      reversals[index] ?? (isLed(branch) ? explainDarkLed(network, branch, reversedBranches) : []) ?? [],
+      reversals[index] ??
+      (['led', 'transistor'].includes(branch.element.kind)
+        ? explainBlockedBranch(network, branch, reversedBranches)
+        : []) ??
+      [],
   );
 }

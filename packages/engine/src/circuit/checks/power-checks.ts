@@ -42,8 +42,8 @@ function findUnpoweredCause(analysis: StaticAnalysis, input: PowerInput): Unpowe
   if (source && sink) {
     if (source.node === sink.node) return 'both';
     // An output on a supply beside a power pin on an I/O pin means that the two wires are exchanged.
-    const hasOutputOnSupply = listPinsWithRole(network.netlist, input.component, OUTPUT_ROLES).some((pinId) =>
-      isSupplyNode(getNode(network, pinId)),
+    const hasOutputOnSupply = listPinsWithRole(network.netlist, input.component, [...OUTPUT_ROLES, 'i2cData']).some(
+      (pinId) => isSupplyNode(getNode(network, pinId)),
     );
     if (hasOutputOnSupply && !isSupplyNode(source.node)) return 'supply';
     if (hasOutputOnSupply && !isSupplyNode(sink.node)) return 'ground';

@@ -1,7 +1,7 @@
 import type { Diagnostic } from '../../diagnostics';
 import { getComponentDefinition, type EnablePin } from '../../parts';
 import { getPinComponent } from '../netlist';
-import { getNode, isSourceNode, type Network } from '../network';
+import { getNode, getOppositeNode, isSourceNode, type Network, type NetworkNode } from '../network';
 import { createPinId, type Component, type PinId } from '../schematic';
 import { findFixedVoltage } from './conduction';
 import { createOpenDiagnostic, explainDeadEnd } from './open-causes';
@@ -9,6 +9,7 @@ import {
   createPinWarning,
   getBoardPinId,
   getPinRole,
+  isFixedResistor,
   isModule,
   isOptionalPin,
   listPinsWithRole,
@@ -47,10 +48,17 @@ export function listEnablePins({ netlist }: Network, part: Component): (EnablePi
     );
 }
 
+/** Returns the voltage of the supply that `node` is on, or that its only branch is a resistor to. */
+function findTiedVoltage(node: NetworkNode): number | undefined {
+  const [branch] = node.branches;
+  const isPulled = node.branches.length === 1 && isFixedResistor(branch) && !isSourceNode(node);
+  return findFixedVoltage(isPulled ? getOppositeNode(branch, node) : node);
+}
+
 function checkEnablePins(network: Network, part: Component): Diagnostic[] {
   const { netlist } = network;
   return listEnablePins(network, part).flatMap(({ pinId, level, cause }) => {
-    const voltage = findFixedVoltage(getNode(network, pinId));
+    const voltage = findTiedVoltage(getNode(network, pinId));
     const isOpen = !isSignalConnected(network, pinId) && !isOptionalPin(netlist, pinId);
     if (!isOpen && (voltage === undefined || Number(voltage > 0) === level)) return [];
     const code = isOpen ? 'open-circuit' : 'part-disabled';

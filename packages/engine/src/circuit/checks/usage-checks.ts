@@ -1,8 +1,9 @@
 import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
 import { findPartInput, SUPPLY_VOLTAGE } from '../../parts';
 import { createMessage } from '../circuit-message';
+import { listBranchPins, locatePins } from '../fault-path';
 import { listTerminalPins } from '../netlist';
-import { getNode, type Branch, type Network } from '../network';
+import { getNode, getSourcePinId, isSupplyNode, type Branch, type Network } from '../network';
 import { findRoutes, listRouteBranches } from '../routes';
 import type { PinId } from '../schematic';
 import { canConduct, canDrive, findFixedVoltage, isDrivenOnlyByIoPin } from './conduction';
@@ -10,13 +11,14 @@ import {
   createPinWarning,
   getBoardPinId,
   isConsumer,
+  isModule,
   isOptionalPin,
   isVariableResistor,
   listWiredParts,
 } from './part-queries';
 import type { UsedPin } from './pin-usage';
 import { listEnablePins } from './signal-checks';
-import { isLegWired } from './wiring-queries';
+import { isLegWired, listJunctionLinks } from './wiring-queries';
 
 const BUILT_IN_LED_PIN_NAME = '13';
 
@@ -60,7 +62,13 @@ const checkOutputMode: UsageCheck = (context, pin) => {
 /** Pairs an unwired pin that the program uses with the nearest idle pin whose part needs the same mode. */
 const checkUnwiredPin: UsageCheck = (context, pin) => {
   const direction = pin.isRead && !pin.isOutput ? 'input' : 'output';
-  if (pin.isWired || !(direction === 'input' ? pin.hasPullUp : pin.isActivated)) return undefined;
+  if (pin.isWired) return undefined;
+  const isBesideSharedPin = [pin.pinNumber - 1, pin.pinNumber + 1].some(
+    (pinNumber) =>
+      pinNumber in context.pins && listJunctionLinks(context.network.netlist, context.pins[pinNumber].pinId).length > 1,
+  );
+  const isDriven = pin.isActivated || (pin.isOutput && isBesideSharedPin);
+  if (!(direction === 'input' ? pin.hasPullUp : isDriven)) return undefined;
   const hasBuiltInLed = pin.name === BUILT_IN_LED_PIN_NAME && direction === 'output';
   const mayBeUsedLater = (idlePin: UsedPin): boolean => idlePin.isNamed || idlePin.isUsed;
   const getRank = (idlePin: UsedPin): number =>
@@ -70,7 +78,7 @@ const checkUnwiredPin: UsageCheck = (context, pin) => {
     .filter((candidate) => !mayBeUsedLater(candidate) || (context.isWiringSound && !hasBuiltInLed))
     .sort((first, second) => getRank(first) - getRank(second))
     .at(0);
-  if (idlePin?.mainPeer) {
+  if (idlePin?.mainPeer && (pin.isActivated || direction === 'input')) {
     const params = { wiredPin: idlePin.name };
     return createWarning(
       context,
@@ -82,7 +90,7 @@ const checkUnwiredPin: UsageCheck = (context, pin) => {
     );
   }
   const isIntended = hasBuiltInLed
-    ? pin.node.net.links.length === 0
+    ? pin.node.net.links.length === 0 && !isBesideSharedPin
     : listWiredParts(context.network.netlist).length === 0;
   return isIntended || !context.isWiringSound ? undefined : createNote('pin-not-connected', 'unwired', pin);
 };
@@ -116,7 +124,7 @@ const checkIdlePin: UsageCheck = (context, pin) => {
       });
     }
     const isNeeded = role === 'negative' || (isPartUsed && !isOptionalPin(context.network.netlist, pinId));
-    if (isNeeded && isConsumer(component) && !pin.isUsed && !pin.isNamed) {
+    if (isNeeded && (isConsumer(component) || role === 'contact') && !pin.isUsed && !pin.isNamed) {
       return { ...createWarning(context, 'pin-not-connected', 'idlePin', [pin], [pinId]), severity: 'info' };
     }
   }
@@ -147,20 +155,24 @@ const checkStuckInput: UsageCheck = (context, pin) => {
   const isHeld = hasPullUp || branches.some(({ element }) => element.kind === 'resistor');
   if (voltage === undefined || otherVoltages.length > 0 || !isHeld) return undefined;
   const cause = isVariableResistor(control) ? 'divider' : voltage > 0 ? 'switchHigh' : 'switchLow';
-  return createWarning(context, 'input-stuck', `stuck.${cause}`, [pin], listTerminalPins(control.component), {
+  const warning = createWarning(context, 'input-stuck', `stuck.${cause}`, [pin], listTerminalPins(control.component), {
     voltage,
   });
+  const pathPinIds = [...listBranchPins(branches), ...nodes.filter(isSupplyNode).map(getSourcePinId)];
+  return { ...warning, wireIds: locatePins(context.network.netlist, pathPinIds).wireIds };
 };
 
 /** Notes a knob or sensor whose output is a fraction of a supply that is below the 5 V reference. */
 const checkReadingRange: UsageCheck = (context, pin) => {
   const { network } = context;
   const [supplyPinId, referencePinId] = ['3V3', 'AREF'].map((pinName) => getBoardPinId(network, pinName));
-  const sensor = pin.peers.find(({ role }) => role === 'analogOutput')?.component;
+  const sensor = pin.peers.find(
+    ({ role, direction }) => role === 'analogOutput' || (role === 'terminal' && direction === 'input'),
+  )?.component;
   if (!pin.isRead || !sensor || isLegWired(network.netlist, referencePinId)) return undefined;
   const input = findPartInput(sensor.type);
   const legPinId = listTerminalPins(sensor).find((pinId) => getNode(network, pinId) === getNode(network, supplyPinId));
-  if (!legPinId || input?.kind !== 'range' || input.unit !== 'ratio') return undefined;
+  if (!legPinId || input?.kind !== 'range' || (isModule(sensor) && input.unit !== 'ratio')) return undefined;
   const warning = createWarning(context, 'part-unpowered', 'lowRange', [pin], [legPinId]);
   return { ...warning, severity: 'info', pinIds: [pin.pinId, supplyPinId] };
 };

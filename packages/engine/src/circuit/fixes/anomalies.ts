@@ -1,8 +1,9 @@
-import { getComponentDefinition } from '../../parts';
 import { findFixedVoltage, isDrivenOnlyByIoPin } from '../checks/conduction';
 import {
   getPinRole,
   getUsualConnection,
+  isEnablePin,
+  isLedArray,
   isModule,
   isOptionalPin,
   listWiredParts,
@@ -11,6 +12,7 @@ import {
 } from '../checks/part-queries';
 import type { UsedPin } from '../checks/pin-usage';
 import { getRailPolarity, isHole, isLegWired, listJunctionLinks } from '../checks/wiring-queries';
+import { listBranchPins } from '../fault-path';
 import { getJunctionId, getPinComponent, listJoinedPins, listTerminalPins } from '../netlist';
 import type { Network, NetworkNode } from '../network';
 import { parsePinId, type PinId } from '../schematic';
@@ -49,16 +51,23 @@ function listNetAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
     const role = getPinRole(netlist, pinId);
     const part = getPinComponent(netlist, pinId);
     if (role === 'supply' || role === 'ground') return polarity !== (role === 'supply' ? 'positive' : 'negative');
-    if (role === 'positive') return polarity === 'negative';
-    if (role === 'negative') return polarity === 'positive' && getUsualConnection(netlist, pinId)?.to === 'ground';
-    if (!SIGNAL_ROLES.includes(role)) return false;
-    if (polarity && parsePinId(pinId).pinName in getComponentDefinition(part).enablePins) return false;
     const usualPin = getUsualConnection(netlist, pinId)?.to;
+    if (polarity && isLedArray(part) && !isOptionalPin(netlist, pinId)) {
+      return usualPin !== (polarity === 'positive' ? 'supply' : 'ground');
+    }
+    const isChannelPin = node.branches.some(
+      (branch) => branch.element.kind === 'transistor' && listBranchPins([branch]).includes(pinId),
+    );
+    if (isChannelPin && isDrivenOnlyByIoPin(node)) return true;
+    if (role === 'positive') return polarity === 'negative';
+    if (role === 'negative') return polarity === 'positive' && usualPin === 'ground';
+    if (!SIGNAL_ROLES.includes(role)) return false;
+    if (polarity && isEnablePin(netlist, pinId)) return false;
     if (usualPin === 'supply' || usualPin === 'ground') return isDrivenOnlyByIoPin(node);
     const hasConflict = legPinIds.some(
       (other) =>
         other !== pinId &&
-        ((isModule(part) && getPinComponent(netlist, other) === part) ||
+        (getPinComponent(netlist, other) === part ||
           [role, getPinRole(netlist, other)].every((each) => OUTPUT_ROLES.includes(each))),
     );
     const isUnmeasured =
@@ -76,6 +85,7 @@ function listNetAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
 
 function isPinAnomalous({ isUsed, isWired, isNamed, isOutput, isRead, peers }: UsedPin): boolean {
   if (isUsed !== isWired) return isUsed || !isNamed;
+
   return isOutput !== isRead && peers.some(({ direction }) => direction === (isOutput ? 'input' : 'output'));
 }
 

@@ -8,9 +8,10 @@ import {
 import { getComponentDefinition } from '../../parts';
 import type { Task } from '../../task';
 import { runChecks } from '../checks/check-circuit';
-import { getPinRole, listWiredParts } from '../checks/part-queries';
+import { getPinRole, listPinRow, listWiredParts, MAX_SMALL_PART_PIN_COUNT } from '../checks/part-queries';
 import { inferPinUses, listUsedPins, type PinUse } from '../checks/pin-usage';
 import { checkPinUsage } from '../checks/usage-checks';
+import { isLegWired } from '../checks/wiring-queries';
 import type { FaultLocation } from '../fault-path';
 import { getJunctionId, getPinComponent, listTerminalPins, type Netlist } from '../netlist';
 import { buildNetwork, type Network } from '../network';
@@ -20,7 +21,6 @@ import { listAnomalies, type Anomaly } from './anomalies';
 import { applySteps, type FixProposal } from './fix-steps';
 import {
   listMarkedParts,
-  MAX_SMALL_PART_PIN_COUNT,
   proposeBoard,
   proposeGroupReversal,
   proposePartEdits,
@@ -85,8 +85,17 @@ function createScope(schematic: Schematic, network: Network, target: Diagnostic,
       .flatMap((pinIds) => (pinIds.length <= MAX_SMALL_PART_PIN_COUNT ? pinIds : [])),
   ];
   const focusPinIds = listPins(target);
+  const { netlist } = network;
+  const sparePinIds = listWiredParts(netlist)
+    .flatMap(listTerminalPins)
+    .filter((pinId) => !isLegWired(netlist, pinId) && listPinRow(netlist, pinId).length > 0);
   const suspectPinIds = [
-    ...new Set([...focusPinIds, ...symptoms.anomalies.flat(), ...symptoms.diagnostics.flatMap(listPins)]),
+    ...new Set([
+      ...focusPinIds,
+      ...symptoms.anomalies.flat(),
+      ...symptoms.diagnostics.flatMap(listPins),
+      ...sparePinIds,
+    ]),
   ];
   return { schematic, network, focusPinIds, suspectPinIds: suspectPinIds.slice(0, MAX_SUSPECT_PIN_COUNT) };
 }
@@ -125,7 +134,7 @@ function applyProposal(schematic: Schematic, { label, location, steps }: FixProp
 
 /**
  * Searches the small edits around `target` for the one that removes it and leaves the fewest symptoms of any kind.
- * Returns one fix if it is better than all others, two if they are equally good, and otherwise none.
+ * Returns one fix if it is better than all others, two if they are equally good and differ in label, or none.
  */
 export function* findCircuitFixes(
   schematic: Schematic,
@@ -187,5 +196,7 @@ export function* findCircuitFixes(
     const key = getConnectivityKey(network.netlist);
     if (!bestFixes.has(key)) bestFixes.set(key, fix);
   }
-  return bestFixes.size > MAX_FIX_COUNT ? [] : [...bestFixes.values()];
+  const fixes = [...bestFixes.values()];
+  const labelCount = new Set(fixes.map(({ label }) => JSON.stringify(label))).size;
+  return fixes.length > Math.min(MAX_FIX_COUNT, labelCount) ? [] : fixes;
 }

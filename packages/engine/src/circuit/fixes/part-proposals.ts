@@ -7,12 +7,14 @@ import {
   getUsualConnection,
   isFixedResistor,
   isModule,
+  MAX_SMALL_PART_PIN_COUNT,
 } from '../checks/part-queries';
 import { addComponent, moveComponent, removeComponent, setComponentProps } from '../edits';
+import { mergeLocations } from '../fault-path';
 import { findFreePosition, getComponentBounds, getSchematicBounds, isBoardType } from '../geometry';
 import { findLegHole, listJoinedPins, listTerminalPins } from '../netlist';
 import { getNode, isSourceNode } from '../network';
-import { createPinId, findWiresAtPin, type Component, type PinId, type Schematic } from '../schematic';
+import { createPinId, findWiresAtPin, parsePinId, type Component, type PinId, type Schematic } from '../schematic';
 import {
   applySteps,
   createProposal,
@@ -34,8 +36,6 @@ const HOLE_OFFSETS = [
   [0, 1],
   [0, -1],
 ];
-/** Every pair of a part's pins is tried up to this count. Beyond it, only the pins that a symptom names are. */
-export const MAX_SMALL_PART_PIN_COUNT = 5;
 
 /** Centres a new board under the other parts. */
 export function proposeBoard(schematic: Schematic): FixProposal {
@@ -48,6 +48,7 @@ export function proposeBoard(schematic: Schematic): FixProposal {
   return createProposal('addBoard', { cost: EditCost.NewPart }, (current) => addComponent(current, 'uno', position));
 }
 
+/** Exchanges each pair of a small part's pins, or of the pins of a larger part that a symptom names. */
 function proposeSwaps(scope: SearchScope, part: Component): FixProposal[] {
   const allPinIds = listTerminalPins(part);
   if (allPinIds.length === 2) return [];
@@ -82,16 +83,18 @@ function proposePlacements({ network }: SearchScope, part: Component, diagnostic
       moveComponent(current, part.id, { x: part.x + columnOffset * GRID_SIZE, y: part.y + rowOffset * GRID_SIZE }),
     ),
   );
+  const proposeReversal = (cost: number): FixProposal =>
+    createProposal('reversePart', { ...fields, cost }, (current) => reversePart(current, part));
   if (getDiagnosticCause(diagnostic) === 'wrongCommon') {
     const common = diagnostic.params?.common === 'anode' ? 'cathode' : 'anode';
     return [
+      proposeReversal(fields.cost),
       createProposal('setCommon', { ...fields, cost: EditCost.Rewiring, params: { common } }, (current) =>
         setComponentProps(current, part.id, { common }),
       ),
     ];
   }
-  const cost = diagnostic.code.endsWith('-reversed') ? EditCost.Remedy : fields.cost;
-  return [createProposal('reversePart', { ...fields, cost }, (current) => reversePart(current, part)), ...shifts];
+  return [proposeReversal(diagnostic.code.endsWith('-reversed') ? EditCost.Remedy : fields.cost), ...shifts];
 }
 
 /** Turns around all parts that are reversed as the target is, since a learner repeats that mistake. */
@@ -255,8 +258,12 @@ export function proposeProtection(scope: SearchScope, diagnostic: Diagnostic): F
 
 /** Proposes the single edits of how the marked parts are connected. */
 export function proposePartEdits(scope: SearchScope, diagnostic: Diagnostic): FixProposal[] {
+  const { componentIds } = mergeLocations([
+    diagnostic,
+    { componentIds: diagnostic.pinIds?.map((pinId) => parsePinId(pinId).componentId) },
+  ]);
   return [
-    ...listMarkedParts(scope, diagnostic).flatMap((part) => [
+    ...listMarkedParts(scope, { componentIds }).flatMap((part) => [
       ...proposeSwaps(scope, part),
       ...proposePlacements(scope, part, diagnostic),
       ...proposePower(scope, part),

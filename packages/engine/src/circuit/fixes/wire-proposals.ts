@@ -1,11 +1,19 @@
 import type { Diagnostic, MessageParams } from '../../diagnostics';
 import { IO_PIN_NAMES } from '../../parts';
 import { findFixedVoltage } from '../checks/conduction';
-import { describePartPin, getBoardPinId } from '../checks/part-queries';
-import { getRailPolarity, isHole, isRailHole, listJunctionLinks, listNeighborPins } from '../checks/wiring-queries';
+import { describePartPin, getBoardPinId, isEnablePin } from '../checks/part-queries';
+import {
+  getRailPolarity,
+  isHole,
+  isLegWired,
+  isRailHole,
+  listJunctionLinks,
+  listNeighborPins,
+} from '../checks/wiring-queries';
 import { getPinMarking } from '../descriptions';
 import { addWire, moveWireEnd, removeWire } from '../edits';
-import { findLegHole, getPinComponent, listJoinedPins, type Netlist } from '../netlist';
+import { isBoardType } from '../geometry';
+import { findLegHole, getPinComponent, listJoinedPins, listTerminalPins, type Netlist } from '../netlist';
 import { buildNetwork, getNode, isSourceNode, type Network } from '../network';
 import { parsePinId, type PinId, type Schematic, type Wire } from '../schematic';
 import {
@@ -131,6 +139,21 @@ function proposeRewiring(scope: SearchScope): FixProposal[] {
   });
 }
 
+/** Moves each wire from a marked part to a leg of it that has none, so that the current passes through the part. */
+function proposeMovesToOpenLegs(scope: SearchScope): FixProposal[] {
+  const { network, focusPinIds } = scope;
+  const { netlist } = network;
+  return [...new Set(focusPinIds)]
+    .filter((pinId) => !isBoardType(getPinComponent(netlist, pinId).type) && !isLegWired(netlist, pinId))
+    .flatMap((pinId) =>
+      listAttachedWires(scope, listTerminalPins(getPinComponent(netlist, pinId))).flatMap((wire) =>
+        WIRE_ENDS.map((end) =>
+          proposeMove(network, wire, end, findAttachmentPin(network, pinId, wire[end]), EditCost.Rewiring),
+        ),
+      ),
+    );
+}
+
 /** Joins each suspect net to each supply, and to each other suspect net. */
 function proposeNewWires({ network, suspectPinIds }: SearchScope): FixProposal[] {
   const pinIds = listDistinctNets(network, [...listSupplyPins(network), ...suspectPinIds]);
@@ -140,7 +163,7 @@ function proposeNewWires({ network, suspectPinIds }: SearchScope): FixProposal[]
       if (nodes.every(isSourceNode) && nodes.some((node) => findFixedVoltage(node) !== 0)) return [];
       const wirePinIds = findWirePins(network, firstPinId, secondPinId);
       const fields = {
-        cost: EditCost.Rewiring,
+        cost: isEnablePin(network.netlist, secondPinId) && isSourceNode(nodes[0]) ? EditCost.Remedy : EditCost.Rewiring,
         params: describeWireEnds(network.netlist, wirePinIds),
         pinIds: wirePinIds,
       };
@@ -174,7 +197,7 @@ export function proposeSwap(scope: SearchScope, key: string, pinIds: PinId[], co
 export function proposeWireEdits(scope: SearchScope, diagnostic: Diagnostic): FixProposal[] {
   return [
     ...proposeAdjacentMoves(scope),
-    ...(isExcessCurrent(diagnostic) ? [] : proposeNewWires(scope)),
+    ...(isExcessCurrent(diagnostic) ? proposeMovesToOpenLegs(scope) : proposeNewWires(scope)),
     ...proposeRewiring(scope),
   ];
 }

@@ -1,4 +1,6 @@
 import type { Diagnostic } from '../../diagnostics';
+import { isDrivenOnlyByIoPin } from '../checks/conduction';
+import { getPinRole } from '../checks/part-queries';
 import { createMessage } from '../circuit-message';
 import {
   createLedOvercurrentDiagnostic,
@@ -149,7 +151,12 @@ export class FaultMonitor {
     const branchIndex = findLargestCurrentIndex(branchCurrentsMa);
     const currentMa = Math.abs(branchCurrentsMa[branchIndex]);
     if (currentMa - sumCapacitorCurrentsMa(analysis, solution, Infinity) < UNLIMITED_SEMICONDUCTOR_CURRENT_MA) return;
-    this.reportShort(traceCurrentPath(analysis, solution, branchIndex), currentMa);
+    const path = traceCurrentPath(analysis, solution, branchIndex);
+    // A real pin limits the current of a base to about 80 mA, so the transistor works while the pin is overloaded.
+    const isBaseOnPin = path.branches.some(
+      ({ fromPinId, fromNode }) => getPinRole(this.netlist, fromPinId) === 'control' && isDrivenOnlyByIoPin(fromNode),
+    );
+    if (!isBaseOnPin) this.reportShort(path, currentMa);
   }
 
   private inspectPinCurrents(analysis: NodalAnalysis, solution: Solution): void {

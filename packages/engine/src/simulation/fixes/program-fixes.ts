@@ -13,7 +13,7 @@ import {
 
 const VISIBLE_DELAY_MS = 500;
 /** These share a code with a fault of the program, but it is their wire that is wrong. */
-const WIRING_CAUSES = ['returnPin', 'powerPin', 'idlePin', 'unwired'];
+const WIRING_CAUSES = ['returnPin', 'powerPin'];
 
 function fixBlocks(blocks: BlockProgram, { code, blockId, params }: Diagnostic): BlockProgram | null {
   switch (code) {
@@ -65,6 +65,7 @@ function fixSource(source: string, diagnostic: Diagnostic): string | null {
 /** Returns `program` with the edit that `diagnostic` asks for, or null if there is none. */
 export function fixProgram(program: Program, diagnostic: Diagnostic): Program | null {
   if (WIRING_CAUSES.includes(getDiagnosticCause(diagnostic))) return null;
+  if (diagnostic.code === 'pin-not-connected' && diagnostic.params?.wiredPin === undefined) return null;
   if (typeof program.source === 'string') {
     const source = diagnostic.file === undefined ? fixSource(program.source, diagnostic) : null;
     return source === null ? null : { ...program, source };

@@ -1,0 +1,134 @@
+import type { Diagnostic, MessageParams } from '../../diagnostics';
+import { listBranchPins } from '../fault-path';
+import { getJunctionId, getPinComponent, listTerminalPins } from '../netlist';
+import { getNode, type Network, type NetworkNode } from '../network';
+import { createPinId, type Component, type PinId } from '../schematic';
+import { findFixedVoltage, hasPartOutput } from './conduction';
+import {
+  createPinWarning,
+  describePartPin,
+  getPinRole,
+  isEnablePin,
+  isFixedResistor,
+  isLedArray,
+  isOptionalPin,
+  listPinRow,
+  listPinsWithRole,
+  listWiredParts,
+  MAX_SMALL_PART_PIN_COUNT,
+} from './part-queries';
+import { listJunctionLinks, listNeighborPins } from './wiring-queries';
+
+type PinCheck = (network: Network, part: Component, pinId: PinId) => Diagnostic | undefined;
+
+/** The message can name the first two of `pinIds`. */
+function createNote({ netlist }: Network, key: string, pinIds: PinId[]): Diagnostic {
+  const params: MessageParams = pinIds.length > 1 ? { otherPinKey: describePartPin(netlist, pinIds[1]).pinKey } : {};
+  const warning = createPinWarning(netlist, 'pin-not-connected', `unused.${key}`, pinIds, params);
+  const wireIds = pinIds.flatMap((pinId) => listJunctionLinks(netlist, pinId)).flatMap(({ wireId }) => wireId ?? []);
+  return { ...warning, severity: 'info', wireIds: [...new Set(wireIds)] };
+}
+
+/** Lists the other components in the net of `pinId`. */
+function listPeers(network: Network, pinId: PinId): Component[] {
+  const { netlist } = network;
+  const components = new Set(getNode(network, pinId).net.pinIds.map((peer) => getPinComponent(netlist, peer)));
+  components.delete(getPinComponent(netlist, pinId));
+  return [...components];
+}
+
+/** Notes an open pin whose neighbour has two I/O pins, or a surplus part of the type that its row has one each of. */
+const checkRowGap: PinCheck = (network, _part, pinId) => {
+  if (listPeers(network, pinId).length > 0) return undefined;
+  const sharedPinId = listNeighborPins(network.netlist, pinId).find((neighbor) => {
+    if (getNode(network, neighbor).ioPins.length > 1) return true;
+    const peers = listPeers(network, neighbor);
+    if (peers.length < 2 || findFixedVoltage(getNode(network, neighbor)) !== undefined) return false;
+    const rowPeers = listPinRow(network.netlist, pinId)
+      .filter((other) => other !== neighbor)
+      .map((other) => listPeers(network, other));
+    return (
+      rowPeers.every(({ length }) => length < 2) &&
+      rowPeers.flat().some(({ type }) => peers.some((peer) => peer.type === type))
+    );
+  });
+  return sharedPinId === undefined ? undefined : createNote(network, 'sharedPin', [sharedPinId, pinId]);
+};
+
+/** Notes two contacts, or two pins of different roles, that are wired together on a part with many pins. */
+const checkJoinedPins: PinCheck = (network, part, pinId) => {
+  const { netlist } = network;
+  const node = getNode(network, pinId);
+  if (node.net.links.length === 0 || findFixedVoltage(node) !== undefined) return undefined;
+  const isSignal = (candidate: PinId): boolean => !['supply', 'ground'].includes(getPinRole(netlist, candidate));
+  const ownPinIds = node.net.pinIds.filter((other) => getPinComponent(netlist, other) === part);
+  const role = getPinRole(netlist, pinId);
+  const otherPinId = ownPinIds.find((other) =>
+    role === 'contact'
+      ? getJunctionId(netlist, other) !== getJunctionId(netlist, pinId)
+      : getPinRole(netlist, other) !== role,
+  );
+  if (!otherPinId || !ownPinIds.every(isSignal) || listTerminalPins(part).length <= MAX_SMALL_PART_PIN_COUNT) {
+    return undefined;
+  }
+  return createNote(network, 'joinedPins', [pinId, otherPinId]);
+};
+
+/** Whether `pinId` is the input or the output of a driver's channel whose other end is wired. */
+function isChannelInUse(network: Network, part: Component, pinId: PinId): boolean {
+  return network.branches.some(({ component, element, toPinId }) => {
+    if (component !== part || element.kind !== 'output') return false;
+    const inputPinIds = (element.sensePins ?? []).map((pinName) => createPinId(part.id, pinName));
+    const pinIds = [toPinId, ...inputPinIds.filter((inputPinId) => !isEnablePin(network.netlist, inputPinId))];
+    return pinIds.includes(pinId) && pinIds.some((other) => listPeers(network, other).length > 0);
+  });
+}
+
+/** Notes an open pin of a part with several LEDs, switches or channels. */
+const checkOpenPin: PinCheck = (network, part, pinId) => {
+  const { netlist } = network;
+  if (listPeers(network, pinId).length > 0) return undefined;
+  const isNeeded = isOptionalPin(netlist, pinId)
+    ? isChannelInUse(network, part, pinId)
+    : isLedArray(part) || getPinRole(netlist, pinId) === 'contact';
+  return isNeeded ? createNote(network, 'openPin', [pinId]) : undefined;
+};
+
+/** Notes a data or clock input that is on a supply. */
+const checkTiedPin: PinCheck = (network, part, pinId) => {
+  const { netlist } = network;
+  if (getPinRole(netlist, pinId) !== 'digitalInput' || findFixedVoltage(getNode(network, pinId)) === undefined) {
+    return undefined;
+  }
+  const isUsual =
+    isOptionalPin(netlist, pinId) ||
+    isEnablePin(netlist, pinId) ||
+    listPinsWithRole(netlist, part, ['digitalInput']).length === 1;
+  return isUsual ? undefined : createNote(network, 'tiedPin', [pinId]);
+};
+
+/** Notes a resistor to a supply that is the only part on an I/O pin or an output, in a circuit with other parts. */
+function checkLoneResistor(network: Network, node: NetworkNode): Diagnostic[] {
+  const [resistor, ...otherBranches] = node.branches.filter(({ element }) => element.kind !== 'output');
+  if (!resistor || otherBranches.length > 0 || !isFixedResistor(resistor)) return [];
+  const pinIds = listBranchPins([resistor]);
+  const [legPinId, farPinId] = resistor.fromNode === node ? pinIds : pinIds.reverse();
+  const isLone =
+    node.ioPins.length + Number(hasPartOutput(node)) === 1 &&
+    listPeers(network, legPinId).length === 1 &&
+    findFixedVoltage(getNode(network, farPinId)) !== undefined;
+  if (!isLone || network.branches.every(isFixedResistor)) return [];
+  return [createNote(network, 'loneResistor', [...new Set([legPinId, farPinId, ...node.net.pinIds])])];
+}
+
+/** Notes wiring that works, but that looks as if a wire is missing or one pin off. Each part gets at most one note. */
+export function checkUnusedPins(network: Network): Diagnostic[] {
+  return [
+    ...listWiredParts(network.netlist).flatMap((part) =>
+      [checkRowGap, checkJoinedPins, checkOpenPin, checkTiedPin]
+        .flatMap((checkPin) => listTerminalPins(part).flatMap((pinId) => checkPin(network, part, pinId) ?? []))
+        .slice(0, 1),
+    ),
+    ...network.nodes.flatMap((node) => checkLoneResistor(network, node)),
+  ];
+}
