@@ -26,6 +26,12 @@ describe('Bluetooth module', () => {
     expect(codes).toEqual([]);
   });
 
+  it("notes a baud rate that is not a new module's", () => {
+    const program = writeSketch('Serial.begin(38400);', createEchoCode('Serial'));
+    const { frame } = runProgram(program, { schematic: buildModuleCircuit('uno:0-bt:tx uno:1-bt:rx'), events });
+    expect(frame.diagnostics).toMatchObject([{ severity: 'info', messageKey: 'simulation:boardDifference.moduleBaudRate' }]);
+  });
+
   it.each([
     ['swapped', hardwareSketch, 'uno:1-bt:tx uno:0-bt:rx', 0],
     ['swapped', softwareSketch, 'uno:11-bt:tx uno:10-bt:rx', 10],

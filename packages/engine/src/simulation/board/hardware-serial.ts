@@ -133,7 +133,9 @@ export class HardwareSerial implements SerialPort {
     state.transmitEndUs = Math.max(state.transmitEndUs, context.machine.timeUs) + bytes.length * state.byteUs;
     state.hasTransmitted = true;
     context.serialLog.appendBytes(bytes);
-    for (let index = 0; index < devices.length; index++) devices[index].onBytesTransmitted(this.transmitPin, bytes);
+    for (let index = 0; index < devices.length; index++) {
+devices[index].onBytesTransmitted(this.transmitPin, bytes, this.getBitUs());
+}
     if (state.UCSR0B & (TXC | UDRE)) this.updateRequests();
   }
 

@@ -10,10 +10,11 @@ export interface SerialPins {
 /** A part that exchanges whole bytes with the serial port that it is wired to. */
 export interface SerialDevice {
   onPortOpened(pins: SerialPins): void;
-  onBytesTransmitted(transmitPin: number, bytes: string): void;
+  onBytesTransmitted(transmitPin: number, bytes: string, bitUs: number): void;
 }
 
 export interface SerialPort {
   readonly receivePin: number;
   readonly receiver: UartReceiver;
+  getBitUs(): number;
 }

@@ -17,11 +17,15 @@ export class SoftwareSerial implements SerialPort {
     private readonly devices: readonly SerialDevice[],
   ) {
     this.receiver = new UartReceiver(context);
-    this.state = context.states.register({ receivePin: NO_PIN });
+    this.state = context.states.register({ receivePin: NO_PIN, bitUs: 0 });
   }
 
   get receivePin(): number {
     return this.state.receivePin;
+  }
+
+  getBitUs(): number {
+    return this.state.bitUs;
   }
 
   /** Returns whether the port took over from another, which discards the received bytes. */
@@ -29,6 +33,7 @@ export class SoftwareSerial implements SerialPort {
     const isTakingOver = pins.receivePin !== this.state.receivePin;
     if (isTakingOver) this.receiver.close();
     this.state.receivePin = pins.receivePin;
+    this.state.bitUs = bitUs;
     this.receiver.open(bitUs * UART_FRAME_BIT_COUNT);
     for (const device of this.devices) device.onPortOpened(pins);
     return isTakingOver;
@@ -46,7 +51,7 @@ export class SoftwareSerial implements SerialPort {
     for (let index = 0; index < UART_FRAME_BIT_COUNT && transmitPin < PIN_COUNT; index++) {
       this.gpio.reportLevel(transmitPin, (frameBits >> index) & 1 ? 1 : 0, startUs + index * bitUs);
     }
-    for (const device of this.devices) device.onBytesTransmitted(transmitPin, String.fromCharCode(byte));
+    for (const device of this.devices) device.onBytesTransmitted(transmitPin, String.fromCharCode(byte), bitUs);
     return startUs + UART_FRAME_BIT_COUNT * bitUs;
   }
 }

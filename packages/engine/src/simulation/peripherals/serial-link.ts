@@ -9,6 +9,10 @@ import { listWiredPins } from './part-pin';
 
 /** A sketch may open `Serial` for the monitor first and the module's port later. */
 const LINK_TIMEOUT_US = US_PER_SECOND;
+/** The factory setting of the HC-05, HC-06 and HM-10. */
+const MODULE_BAUD_RATE = 9600;
+/** A receiver samples the middle of each bit, so the error may add up to half a bit in one frame. */
+const MAX_RATE_ERROR = 0.05;
 
 /** Exchanges whole bytes between a part and the serial port that it is wired to, at the port's baud rate. */
 export class BoardSerialLink implements SerialLink, SerialDevice {
@@ -41,7 +45,10 @@ export class BoardSerialLink implements SerialLink, SerialDevice {
   }
 
   sendText(text: string): void {
-    this.findReceivingPort()?.receiver.receiveBytes(encodeByteString(text));
+    const port = this.findReceivingPort();
+    if (!port) return;
+    this.checkBaudRate(port.getBitUs());
+    port.receiver.receiveBytes(encodeByteString(text));
   }
 
   onPortOpened({ receivePin, transmitPin }: SerialPins): void {
@@ -62,8 +69,21 @@ export class BoardSerialLink implements SerialLink, SerialDevice {
     }
   }
 
-  onBytesTransmitted(transmitPin: number, bytes: string): void {
-    if (this.part.isPowered() && this.pinsAtRx.includes(transmitPin)) this.context.bluetoothLog.appendBytes(bytes);
+  onBytesTransmitted(transmitPin: number, bytes: string, bitUs: number): void {
+    if (!this.part.isPowered() || !this.pinsAtRx.includes(transmitPin)) return;
+    this.checkBaudRate(bitUs);
+    this.context.bluetoothLog.appendBytes(bytes);
+  }
+
+  /** A real module can be set to another rate, so the bytes get through, with a note. */
+  private checkBaudRate(bitUs: number): void {
+    if (Math.abs((bitUs * MODULE_BAUD_RATE) / US_PER_SECOND - 1) <= MAX_RATE_ERROR) return;
+    reportWarning(this.context, 'board-difference', 'boardDifference.moduleBaudRate', {
+      severity: 'info',
+      componentIds: [this.componentId],
+      params: { baudRate: String(MODULE_BAUD_RATE) },
+      location: {},
+    });
   }
 
   private findReceivingPort(): SerialPort | undefined {
