@@ -95,8 +95,8 @@ export class Board {
           return this.interrupts.enterHandler();
         },
         leaveHandler: () => {
-          this.uptime.setMasked(false);
-          this.interrupts.leaveHandler();
+          const starvedUs = this.interrupts.leaveHandler();
+          if (!this.uptime.setMasked(false)) this.uptime.discardTime(starvedUs);
         },
       },
       onNullCall: () => {
@@ -151,7 +151,11 @@ export class Board {
 
   /** Does what the core's `init` does, which its `main` calls before `setup`. */
   initializeCore(): void {
-    for (const timer of this.timers) timer.writeControl(...timer.config.coreControl);
+    for (const timer of this.timers) {
+// Each timer has left 0, which would raise its flags, by the time that `setup` runs.
+timer.counter.count ||= 1;
+timer.writeControl(...timer.config.coreControl);
+}
     this.timers[0].setLibraryInterrupt(TimerFlag.Overflow, true);
     this.adc.writeControl(CORE_ADC_CONTROL);
     this.setInterruptsEnabled(true);

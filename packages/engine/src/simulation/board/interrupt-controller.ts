@@ -10,6 +10,8 @@ const VECTOR_COST_CYCLES = 24;
 const ATTACHED_COST_CYCLES = 80;
 /** The chip runs one instruction between two handlers. The machine runs one statement after this many. */
 const MAX_CONSECUTIVE_HANDLER_COUNT = 32;
+/** More handlers in a row than a timer's backlog explains leave no turn to a vector of lower priority. */
+const MIN_STARVING_HANDLER_COUNT = 320;
 /** Covers the cost of the statement that follows `sei()`. */
 const NEXT_STATEMENT_US = 1;
 
@@ -105,19 +107,22 @@ export class InterruptController {
     return state.handlers[vector];
   }
 
-  leaveHandler(): void {
+  /** Returns the time for which the handler has starved Timer0's overflow interrupt. */
+  leaveHandler(): number {
     const { state } = this;
     const timeUs = this.context.machine.clock.getTimeUs();
-    if (--state.nestingDepth === 0) state.handlerUs += timeUs - state.entryUs;
+    const durationUs = --state.nestingDepth === 0 ? timeUs - state.entryUs : 0;
+    state.handlerUs += durationUs;
     state.isEnabled = true;
     if (state.isReleasing) state.releaseEndUs = timeUs;
     if (state.requestedVectors === 0) {
       state.consecutiveCount = 0;
       state.isReleasing = false;
-    } else {
-      state.consecutiveCount = (state.consecutiveCount + 1) % MAX_CONSECUTIVE_HANDLER_COUNT;
-      this.signalMachine(state.consecutiveCount === 0 ? timeUs + 1 / CYCLES_PER_US : 0);
+      return 0;
     }
+    this.signalMachine(++state.consecutiveCount % MAX_CONSECUTIVE_HANDLER_COUNT === 0 ? timeUs + 1 / CYCLES_PER_US : 0);
+    const isStarving = state.consecutiveCount >= MIN_STARVING_HANDLER_COUNT;
+    return isStarving && getFirstVector(state.requestedVectors) < Vector.TIMER0_OVF ? durationUs : 0;
   }
 
   private signalMachine(dueUs: number): void {

@@ -60,6 +60,10 @@ export class UptimeClock {
     return stalledUs > 0;
   }
 
+  discardTime(durationUs: number): void {
+    this.mutableState.lostUs += durationUs * this.state.rate;
+  }
+
   /** Returns the timer time that the present masking has lost. */
   getStalledUs(): number {
     const overflowCount = Math.floor((this.getTimerUs() - this.state.pendingOverflowUs) / TIMER0_OVERFLOW_US);

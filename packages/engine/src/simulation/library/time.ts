@@ -58,7 +58,7 @@ function getDelayUs(board: Board, durationMs: number): number {
   return Math.min(durationUs, countedUs / rate + countdownUs);
 }
 
-/** `handlerUs` is the time that interrupt handlers have taken so far, if they prolong the wait. */
+/** `handlerUs` is a running total of the time by which interrupt handlers prolong such a wait. */
 function pauseProgram(
   call: NativeCall,
   board: Board,
@@ -90,7 +90,8 @@ function delayMilliseconds(call: NativeCall, board: Board): void {
   if (signedMs < 0 && !call.isResumed) {
     reportWarning(board.context, 'value-out-of-range', 'outOfRange.delay', { params: { value: signedMs } });
   }
-  pauseProgram(call, board, call.isResumed || durationMs === 0 ? 0 : getDelayUs(board, durationMs), true, 0);
+  const { lostUs, rate } = board.uptime.state;
+  pauseProgram(call, board, call.isResumed || durationMs === 0 ? 0 : getDelayUs(board, durationMs), true, lostUs / (rate || 1));
 }
 
 function delayMicroseconds(call: NativeCall, board: Board): void {
