@@ -96,12 +96,16 @@ export class Gpio {
     const bit = 1 << pin;
     const isSteady = typeof output === 'number';
     const isConnected = (state.comparePins & bit) !== 0;
-    if (output === null ? !isConnected : isConnected && !isSteady && isSameWaveform(output, state.waveforms[pin])) {
+    const oldWaveform = isConnected ? state.waveforms[pin] : null;
+    if (oldWaveform && output !== null && !isSteady) {
+      if (isSameWaveform(output, oldWaveform)) return;
+    } else if (output === null && !isConnected) {
       return;
+    } else {
+      state.comparePins = output === null ? state.comparePins & ~bit : state.comparePins | bit;
+      state.steadyComparePins = isSteady ? state.steadyComparePins | bit : state.steadyComparePins & ~bit;
+      state.compareLevels = output === 1 ? state.compareLevels | bit : state.compareLevels & ~bit;
     }
-    state.comparePins = output === null ? state.comparePins & ~bit : state.comparePins | bit;
-    state.steadyComparePins = isSteady ? state.steadyComparePins | bit : state.steadyComparePins & ~bit;
-    state.compareLevels = output === 1 ? state.compareLevels | bit : state.compareLevels & ~bit;
     state.waveforms[pin] = isSteady ? null : (output ?? state.portWaveforms[pin]);
     this.drivePin(pin);
   }

@@ -28,8 +28,7 @@ const PARITY_ENABLE_BIT = 0x20;
 export const TWO_STOP_BITS = 0x08;
 export const MIN_DATA_BIT_COUNT = 5;
 
-const RESET_VALUES = { UBRR0: 0, UCSR0A: 0, UCSR0B: 0, UCSR0C: 0x06 };
-type UartRegisters = typeof RESET_VALUES;
+type UartRegisters = Record<'UBRR0' | 'UCSR0A' | 'UCSR0B' | 'UCSR0C', number>;
 
 function getFrameBitCount(format: number): number {
   const dataBitCount = MIN_DATA_BIT_COUNT + ((format >> 1) & 3);
@@ -54,7 +53,10 @@ export class HardwareSerial implements SerialPort {
     private readonly devices: readonly SerialDevice[],
   ) {
     const state = context.states.register({
-      ...RESET_VALUES,
+      UBRR0: 0,
+ UCSR0A: 0,
+ UCSR0B: 0,
+ UCSR0C: 0x06,
       byteUs: 0,
       transmitEndUs: 0,
       /** Whether a byte was written since TXC was cleared. */

@@ -19,8 +19,8 @@ export function getPulseWidthUs(waveform: PinWaveform): number {
   return (getDutyCycle(waveform) * US_PER_SECOND) / waveform.frequencyHz;
 }
 
-export function isSameWaveform(left: PinWaveform, right: PinWaveform | null): boolean {
-  return (
-    left.kind === right?.kind && left.frequencyHz === right.frequencyHz && getDutyCycle(left) === getDutyCycle(right)
-  );
+export function isSameWaveform(left: PinWaveform, right: PinWaveform): boolean {
+  if (left.frequencyHz !== right.frequencyHz) return false;
+  if (left.kind === 'pwm') return right.kind === 'pwm' && left.duty === right.duty;
+  return left.kind === right.kind && getDutyCycle(left) === getDutyCycle(right);
 }

@@ -52,8 +52,9 @@ export class StateStore implements SnapshotSource<StateSnapshot> {
 
   /** `state` must be flat: its fields are immutable values or plain arrays of them. Bytes belong in `createBuffer`. */
   register<State extends object>(state: State): State {
-    const typedField = Object.entries(state).find(([, value]) => ArrayBuffer.isView(value));
-    if (typedField) throw new TypeError(`state.${typedField[0]} must not be a typed array: use createBuffer`);
+    if (Object.values(state).some(ArrayBuffer.isView)) {
+ throw new TypeError(`state {${Object.keys(state).join(', ')}} must not hold a typed array: use createBuffer`);
+}
     this.registerSource({
       takeSnapshot: () => copyState(state),
       restoreSnapshot: (snapshot: object) => Object.assign(state, copyState(snapshot)),

@@ -43,11 +43,9 @@ function readUptime(call: NativeCall, board: Board, unitUs: number, resolutionUs
 }
 
 /** At an overflow that is not counted, `micros()` jumps back, which `delay()` takes for a very long time. */
-function getDelayUs(board: Board, durationMs: number): number {
+function getStalledDelayUs(board: Board, durationMs: number): number {
   const { uptime, timers, context } = board;
   const { rate, pendingOverflowUs } = uptime.state;
-  const durationUs = (durationMs * US_PER_MS) / rate;
-  if (rate > 0 && pendingOverflowUs === Infinity) return durationUs;
   const countdownUs = durationMs * DELAY_COUNTDOWN_US;
   if (rate === 0) {
     reportStoppedClock(board);
@@ -55,7 +53,7 @@ function getDelayUs(board: Board, durationMs: number): number {
   }
   reportWarning(context, 'wait-in-interrupt', 'waitInInterrupt.delay');
   const countedUs = pendingOverflowUs + uptime.getStalledUs() + TIMER0_OVERFLOW_US - uptime.getTimerUs();
-  return Math.min(durationUs, countedUs / rate + countdownUs);
+  return Math.min((durationMs * US_PER_MS) / rate, countedUs / rate + countdownUs);
 }
 
 /** `handlerUs` is a running total of the time by which interrupt handlers prolong such a wait. */
@@ -90,8 +88,10 @@ function delayMilliseconds(call: NativeCall, board: Board): void {
   if (signedMs < 0 && !call.isResumed) {
     reportWarning(board.context, 'value-out-of-range', 'outOfRange.delay', { params: { value: signedMs } });
   }
-  const { lostUs, rate } = board.uptime.state;
-  pauseProgram(call, board, call.isResumed || durationMs === 0 ? 0 : getDelayUs(board, durationMs), true, lostUs / (rate || 1));
+  const { lostUs, rate, pendingOverflowUs } = board.uptime.state;
+  const isStalled = (rate === 0 || pendingOverflowUs < Infinity) && durationMs > 0 && !call.isResumed;
+  const durationUs = isStalled ? getStalledDelayUs(board, durationMs) : (durationMs * US_PER_MS) / rate;
+  pauseProgram(call, board, durationUs, true, lostUs / (rate || 1));
 }
 
 function delayMicroseconds(call: NativeCall, board: Board): void {
