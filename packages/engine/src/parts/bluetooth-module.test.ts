@@ -29,7 +29,9 @@ describe('Bluetooth module', () => {
   it("notes a baud rate that is not a new module's", () => {
     const program = writeSketch('Serial.begin(38400);', createEchoCode('Serial'));
     const { frame } = runProgram(program, { schematic: buildModuleCircuit('uno:0-bt:tx uno:1-bt:rx'), events });
-    expect(frame.diagnostics).toMatchObject([{ severity: 'info', messageKey: 'simulation:boardDifference.moduleBaudRate' }]);
+    expect(frame.diagnostics).toMatchObject([
+      { severity: 'info', messageKey: 'simulation:boardDifference.moduleBaudRate' },
+    ]);
   });
 
   it.each([

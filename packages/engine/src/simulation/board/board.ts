@@ -151,11 +151,7 @@ export class Board {
 
   /** Does what the core's `init` does, which its `main` calls before `setup`. */
   initializeCore(): void {
-    for (const timer of this.timers) {
-// Each timer has left 0, which would raise its flags, by the time that `setup` runs.
-timer.counter.count ||= 1;
-timer.writeControl(...timer.config.coreControl);
-}
+    for (const timer of this.timers) timer.applyCoreSettings();
     this.timers[0].setLibraryInterrupt(TimerFlag.Overflow, true);
     this.adc.writeControl(CORE_ADC_CONTROL);
     this.setInterruptsEnabled(true);

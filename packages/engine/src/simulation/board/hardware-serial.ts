@@ -1,3 +1,4 @@
+import { findPinByRole, isFixedResistor } from '../../parts';
 import type { Timer } from '../core/clock';
 import { listPins, SERIAL_RECEIVE_PIN, SERIAL_TRANSMIT_PIN } from '../core/pins';
 import { reportWarning, type RunContext } from '../core/run-context';
@@ -54,9 +55,9 @@ export class HardwareSerial implements SerialPort {
   ) {
     const state = context.states.register({
       UBRR0: 0,
- UCSR0A: 0,
- UCSR0B: 0,
- UCSR0C: 0x06,
+      UCSR0A: 0,
+      UCSR0B: 0,
+      UCSR0C: 0x06,
       byteUs: 0,
       transmitEndUs: 0,
       /** Whether a byte was written since TXC was cleared. */
@@ -136,8 +137,8 @@ export class HardwareSerial implements SerialPort {
     state.hasTransmitted = true;
     context.serialLog.appendBytes(bytes);
     for (let index = 0; index < devices.length; index++) {
-devices[index].onBytesTransmitted(this.transmitPin, bytes, this.getBitUs());
-}
+      devices[index].onBytesTransmitted(this.transmitPin, bytes, this.getBitUs());
+    }
     if (state.UCSR0B & (TXC | UDRE)) this.updateRequests();
   }
 
@@ -185,7 +186,9 @@ devices[index].onBytesTransmitted(this.transmitPin, bytes, this.getBitUs());
 
   private reportPinConflict(pin: number): void {
     const { connections } = this.context.plan.pinWirings[pin];
-    const part = connections.find(({ partType }) => !['bluetoothModule', 'resistor', 'uno'].includes(partType));
+    const part = connections.find(
+      ({ partType }) => partType !== 'uno' && !isFixedResistor(partType) && !findPinByRole(partType, 'serialInput'),
+    );
     if (!part) return;
     reportWarning(this.context, 'serial-pin-conflict', 'serialPinConflict', {
       pins: [pin],

@@ -53,8 +53,8 @@ export class StateStore implements SnapshotSource<StateSnapshot> {
   /** `state` must be flat: its fields are immutable values or plain arrays of them. Bytes belong in `createBuffer`. */
   register<State extends object>(state: State): State {
     if (Object.values(state).some(ArrayBuffer.isView)) {
- throw new TypeError(`state {${Object.keys(state).join(', ')}} must not hold a typed array: use createBuffer`);
-}
+      throw new TypeError(`state {${Object.keys(state).join(', ')}} must not hold a typed array: use createBuffer`);
+    }
     this.registerSource({
       takeSnapshot: () => copyState(state),
       restoreSnapshot: (snapshot: object) => Object.assign(state, copyState(snapshot)),

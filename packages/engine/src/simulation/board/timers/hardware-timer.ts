@@ -119,6 +119,13 @@ export class HardwareTimer {
     this.selectClock();
   }
 
+  /** Does what the core's `init` does. The first tick raises no flag, as the reference cases record. */
+  applyCoreSettings(): void {
+    this.writeControl(...this.config.coreControl);
+    this.counter.count ||= 1;
+    this.state.tickCycle += this.state.prescaler;
+  }
+
   /** Returns whether OCRnx changed. While nothing depends on the count, only the waveform is updated. */
   writeCompare(channel: Channel, value: number): boolean {
     const { counter } = this;
