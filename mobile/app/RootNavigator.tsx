@@ -23,6 +23,7 @@ const CompetitionTaskRoute = deferRoute((components) => components.CompetitionTa
 const GameLevelRoute = deferRoute((components) => components.GameLevelRoute);
 const GameWorldRoute = deferRoute((components) => components.GameWorldRoute);
 const LessonRoute = deferRoute((components) => components.LessonRoute);
+const SharedRoute = deferRoute((components) => components.SharedRoute);
 const SignInRoute = deferRoute((components) => components.SignInRoute);
 const SignUpRoute = deferRoute((components) => components.SignUpRoute);
 
@@ -90,6 +91,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="SignUp" component={SignUpRoute} options={{ title: t('auth:signUp.title') }} />
           </Stack.Group>
         )}
+        <Stack.Screen name="Shared" component={SharedRoute} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,9 @@
+import { createCircuitLink } from '@blinkbench/contracts/links';
+import { LED_CIRCUIT } from '@blinkbench/contracts/testing';
 import { createFakeBluetooth } from '@blinkbench/dev/bluetooth/fake-bluetooth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { pressControl, renderApp } from '../testing/render';
 
@@ -36,4 +39,14 @@ it('keeps the language and theme after a restart', async () => {
 
   await renderApp();
   expect(screen.getByRole('button', { name: 'Usar el tema claro' })).toBeOnTheScreen();
+});
+
+it('opens a circuit link before Welcome, and shares the saved copy', async () => {
+  const link = createCircuitLink('https://blinkbench.example.com', { ...LED_CIRCUIT, note: 'Make it faster' });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(link);
+  await renderApp();
+  expect(await screen.findByText('Make it faster')).toBeOnTheScreen();
+  await pressControl('Save a copy');
+  await pressControl('Share');
+  expect(await screen.findByRole('button', { name: 'Enlarge the QR code' })).toBeOnTheScreen();
 });

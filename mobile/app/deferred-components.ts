@@ -15,3 +15,4 @@ export { PlayRoute } from './routes/PlayRoute';
 export { ProfileRoute } from './routes/ProfileRoute';
 export { SignInRoute } from './routes/SignInRoute';
 export { SignUpRoute } from './routes/SignUpRoute';
+export { SharedRoute } from './routes/SharedRoute';

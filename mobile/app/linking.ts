@@ -1,5 +1,6 @@
+import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
 import type { ChallengeParamList, RootStackParamList } from '@blinkbench/mobile/src/navigation/routes';
-import type { LinkingOptions, PathConfig } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions, type PathConfig } from '@react-navigation/native';
 
 const CHALLENGE_PATHS: PathConfig<ChallengeParamList> = {
   initialRouteName: 'overview',
@@ -10,7 +11,16 @@ const CHALLENGE_PATHS: PathConfig<ChallengeParamList> = {
 };
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
-  prefixes: ['blinkbench://'],
+  // A phone hands the app only the https links that app.config.js claims.
+  prefixes: ['blinkbench://', 'https://*'],
+  // React Navigation knows no fragments, and a query would send a link's circuit to the web server.
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/?shared\b[^#]*#/, 'shared?fragment='), config),
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/\?fragment=(.*)/, (_, fragment: string) => {
+      const hash = `#${decodeURIComponent(fragment)}`;
+      // It appends the current hash itself.
+      return hash === browserWindow?.location.hash ? '' : hash;
+    }),
   config: {
     // Puts the tabs under a screen that was opened by its URL, so that Back has a destination.
     initialRouteName: 'Tabs',
@@ -18,6 +28,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Welcome: 'welcome',
       SignIn: 'sign-in',
       SignUp: 'sign-up',
+      Shared: 'shared',
       Circuit: {
         path: 'circuits/:circuitId/:example?',
         initialRouteName: 'circuit',

@@ -32,11 +32,11 @@ test('the editor exports its sketch, code, parts list and circuit, and the circu
   const workbench = new WorkbenchPage(page, pointer);
   await workbench.openBuildTab();
   await workbench.tapButton('Open example Traffic light');
-  await workbench.tapButton('Export and import');
+  await workbench.tapButton('Share');
 
-  const sketch = await downloadFile(page, /^Download the sketch/);
+  const sketch = await downloadFile(page, /^Sketch/);
   expect(sketch).toEqual({ name: 'Traffic_light.ino', text: expect.stringContaining('pinMode(13, OUTPUT);') });
-  const circuit = await downloadFile(page, /^Download the circuit/);
+  const circuit = await downloadFile(page, /^Circuit file/);
   expect(circuit.name).toBe('Traffic_light.circuit.json');
   expect(JSON.parse(circuit.text)).toMatchObject({ formatVersion: 1, title: 'Traffic light' });
   await workbench.expectNoAxeViolations('[aria-modal]');
@@ -55,15 +55,15 @@ test('the editor exports its sketch, code, parts list and circuit, and the circu
   await expect(page.getByText('Imported “Traffic light”')).toBeVisible();
   await workbench.tapButton('Back');
   await workbench.tapButton('More actions for Traffic light');
-  await workbench.tapButton('Export and import');
-  expect(await downloadFile(page, /^Download the circuit/)).toEqual(circuit);
+  await workbench.tapButton('Share');
+  expect(await downloadFile(page, /^Circuit file/)).toEqual(circuit);
 });
 
 test('a sketch runs in a copy of a block circuit, whose blocks stay', async ({ page, pointer }) => {
   const workbench = new WorkbenchPage(page, pointer);
   await workbench.openBuildTab();
   await workbench.tapButton('Open example Blink');
-  await workbench.tapButton('Export and import');
+  await workbench.tapButton('Share');
   await pickFile(page, /^Import a sketch/, 'photo.png', 'PNG');
   await expect(page.getByRole('alert')).toContainText('Choose a file that ends in .ino');
 
@@ -75,8 +75,8 @@ test('a sketch runs in a copy of a block circuit, whose blocks stay', async ({ p
   await expect(workbench.serialMonitor).toContainText('año');
 
   await workbench.tapButton('Back');
-  await workbench.tapButton('Export and import');
-  expect((await downloadFile(page, /^Download the sketch/)).text).toContain('delay(500);');
+  await workbench.tapButton('Share');
+  expect((await downloadFile(page, /^Sketch/)).text).toContain('delay(500);');
 });
 
 test('a refused file changes nothing, and a circuit with no program takes a sketch as one undoable edit', async ({
@@ -99,7 +99,7 @@ test('a refused file changes nothing, and a circuit with no program takes a sket
 
   await workbench.tapButton('New circuit');
   await new CircuitEditorPage(page, pointer).addParts('uno');
-  await workbench.tapButton('Export and import');
+  await workbench.tapButton('Share');
   await pickFile(page, /^Import a sketch/, 'Lamp.ino', WINDOWS_SKETCH);
   await expect(page.getByRole('dialog')).toBeHidden();
   await workbench.tapButton('Code');

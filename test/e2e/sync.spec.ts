@@ -57,6 +57,10 @@ test('two offline edits of one circuit are both kept, and an answer that met ful
   await fillStorage(page);
   await phone.lesson.codeEditor.fill('// from the phone');
   await expect(page.getByText('Not saved yet').first()).toBeVisible();
+  await phone.lesson.tapButton(/^Close( the)? lesson$/);
+  await phone.account.openTab('Profile');
+  await phone.lesson.tapButton('Sign out');
+  await expect(page.getByRole('dialog')).toContainText("1 change isn't saved, because this device is full");
   await page.evaluate(() => localStorage.removeItem('filler'));
   await expect.poll(async () => (await pullAll('work')).records).toHaveLength(1);
   await laptop.page.goto(exercisePath);

@@ -41,3 +41,4 @@ export { getToggleProps } from './controls/toggle-props';
 export { ToolbarButton } from './controls/ToolbarButton';
 export { ViewportList } from './containers/ViewportList';
 export type { Tone } from './variants';
+export { PromptDialog } from './overlays/PromptDialog';

@@ -15,6 +15,8 @@ export interface Adapters {
   bluetoothLink: BluetoothLink;
   deviceEvents: DeviceEvents;
   fileTransfer: FileTransfer;
+  /** What precedes `/shared` in a circuit's link. */
+  siteUrl: string;
   soundPlayer: SoundPlayer;
   tokenStorage: TokenStorage;
 }

@@ -1,3 +1,4 @@
+import { browserWindow } from '../lib/browser';
 import type { Adapters } from './adapters';
 import { createSerialLink } from './bluetooth';
 import { createDeviceTransport } from './bluetooth/device-transport';
@@ -7,6 +8,8 @@ import { createSoundPlayer } from './sound-player';
 import { createTokenStorage } from './token-storage';
 
 const DEFAULT_API_URL = 'http://localhost:3000';
+/** Its links open only where the app is installed. */
+const APP_SCHEME_URL = 'blinkbench:/';
 
 export function createDeviceAdapters(): Adapters {
   return {
@@ -14,6 +17,7 @@ export function createDeviceAdapters(): Adapters {
     bluetoothLink: createSerialLink(createDeviceTransport()),
     deviceEvents: createDeviceEvents(),
     fileTransfer: createFileTransfer(),
+    siteUrl: process.env.EXPO_PUBLIC_SITE_URL?.replace(/\/$/, '') || (browserWindow?.location.origin ?? APP_SCHEME_URL),
     soundPlayer: createSoundPlayer(),
     tokenStorage: createTokenStorage(),
   };

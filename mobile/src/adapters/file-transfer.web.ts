@@ -4,18 +4,39 @@ import type { FileTransfer } from './file-transfer';
 
 /** Safari reads the URL only after the user confirms the download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
+/** The frame stays until the next report, since a phone's browser reads it after `print` returns. */
+const PRINT_FRAME_ID = 'print-frame';
 
 export function createFileTransfer(): FileTransfer {
   return {
     // The Web Share API accepts neither .ino nor .json files.
     exportMethod: 'download',
-    async exportFile({ name, mimeType, text }) {
+    async exportFile({ name, mimeType, content }) {
       const link = document.createElement('a');
       link.download = name;
-      link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+      link.href = URL.createObjectURL(new Blob([content.slice()], { type: mimeType }));
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
     },
+    // In a browser, expo-print ignores `html` and prints the app's own page.
+    async exportPdf(name, html) {
+      document.getElementById(PRINT_FRAME_ID)?.remove();
+      const frame = Object.assign(document.createElement('iframe'), {
+        id: PRINT_FRAME_ID,
+        title: name,
+        srcdoc: html,
+        inert: true,
+      });
+      frame.sandbox.add('allow-same-origin', 'allow-modals');
+      // Firefox prints an empty page for a frame that is not displayed.
+      frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+      await new Promise((resolve) => {
+        frame.onload = resolve;
+        document.body.append(frame);
+      });
+      frame.contentWindow?.print();
+    },
+    svgPixelRatio: 1,
     async pickFile() {
       const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
       return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;

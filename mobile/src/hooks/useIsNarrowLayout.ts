@@ -5,6 +5,6 @@ import { useFontScale } from '../theme';
 const MIN_REGULAR_WIDTH = 340;
 
 /** Returns whether the window is too narrow, at the user's text size, for a bar with both icons and labels. */
-export function useIsNarrowLayout(): boolean {
-  return useWindowDimensions().width / useFontScale() < MIN_REGULAR_WIDTH;
+export function useIsNarrowLayout(minWidth = MIN_REGULAR_WIDTH): boolean {
+  return useWindowDimensions().width / useFontScale() < minWidth;
 }

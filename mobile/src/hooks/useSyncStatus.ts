@@ -10,6 +10,8 @@ export type SyncSummary = Exclude<SyncPhase, 'idle'> | 'synced' | 'failed';
 interface SyncStatus {
   summary: SyncSummary;
   pendingCount: number;
+  /** The pending changes that are only in memory, because storage is full. */
+  unwrittenCount: number;
   failedEntries: KindedEntry[];
   unreadableCount: number;
 }
@@ -23,7 +25,7 @@ export function useSyncStatus(): SyncStatus {
   const pendingCount = listEntriesByStatus(entries, 'pending').length + unwrittenCount;
   const failedEntries = listEntriesByStatus(entries, 'failed');
   const summary = phase === 'idle' ? summarizeQueue(pendingCount, failedEntries.length) : phase;
-  return { summary, pendingCount, failedEntries, unreadableCount };
+  return { summary, pendingCount, unwrittenCount, failedEntries, unreadableCount };
 }
 
 function summarizeQueue(pendingCount: number, failedCount: number): SyncSummary {

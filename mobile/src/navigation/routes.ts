@@ -24,6 +24,8 @@ export type RootStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
   Circuit: CircuitParams & NavigatorScreenParams<WorkbenchParamList>;
+  /** Without `fragment`, the screen reads that of the browser's address. */
+  Shared: { fragment?: string } | undefined;
   Catalog: { kind: CourseKind };
   GameWorld: { world: string };
   GameLevel: { levelId: string };

@@ -6,3 +6,4 @@ export { SubmitButton } from './SubmitButton';
 export { useAccountForm } from './useAccountForm';
 export { StorageSheet } from './StorageSheet';
 export { useStoredAccounts } from './useStoredAccounts';
+export { GuestNameDialog } from './GuestNameDialog';

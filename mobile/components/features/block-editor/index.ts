@@ -4,3 +4,4 @@ export { BlockProgramView } from './BlockProgramView';
 export { BlockTrayEditor } from './BlockTrayEditor';
 export { GeneratedCodeView } from './GeneratedCodeView';
 export type { RunningBlockSource } from './program/follow-running-block';
+export { listBlockLines, type BlockLine } from './program/block-outline';

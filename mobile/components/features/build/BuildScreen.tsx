@@ -1,4 +1,4 @@
-import { ImportButton } from '@blinkbench/mobile/components/features/file-transfer';
+import { ImportButton, OpenLinkButton } from '@blinkbench/mobile/components/features/file-transfer';
 import { PageHeader, Screen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState, FadeIn, IconButton } from '@blinkbench/mobile/components/ui';
 import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayout';
@@ -16,11 +16,12 @@ import { RecentlyDeleted } from './RecentlyDeleted';
 import { useStoredEntries } from './useStoredEntries';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION_AND_EXAMPLES = 740;
+const MIN_WIDTH_FOR_BUTTON_LABEL = 390;
 
 export function BuildScreen(): ReactElement {
   const { t } = useTranslation('build');
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_BUTTON_LABEL);
   const { drafts, savedCircuits } = useStoredEntries();
   const [menuEntry, setMenuEntry] = useState<StoredEntry | null>(null);
   const [latestDraft, ...olderDrafts] = drafts;
@@ -53,6 +54,7 @@ export function BuildScreen(): ReactElement {
           title={t('common:tabs.build')}
           trailing={
             <>
+              <OpenLinkButton />
               <ImportButton />
               {!isEmpty && newCircuitButton}
             </>

@@ -2,16 +2,19 @@ import { uuidSchema, type CircuitContent } from '@blinkbench/contracts/records';
 import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
 import { TransferSheet } from '@blinkbench/mobile/components/features/file-transfer';
+import type { LastRun } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, WorkbenchViewRouter, type WorkbenchHandle } from '@blinkbench/mobile/components/features/workbench';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState, IconButton } from '@blinkbench/mobile/components/ui';
+import { useDocument } from '@blinkbench/mobile/src/hooks/useDocuments';
 import { useRecord } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { flushDeferredWrites } from '@blinkbench/mobile/src/services/deferred-writes';
+import { DRAFTS } from '@blinkbench/mobile/src/services/drafts.service';
 import type { RootRouteProps } from '@blinkbench/mobile/src/navigation/routes';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useFocusEffect } from '@react-navigation/native';
+import { CommonActions, useFocusEffect } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
@@ -19,6 +22,7 @@ import { useStore, type StoreApi } from 'zustand';
 import { openCircuitSession, type CircuitSession } from './circuit-session';
 import { createExampleContent, isExampleId } from './examples';
 import { findPartExample } from './part-examples';
+import { NoteRow } from './NoteRow';
 import { RenameDialog } from './RenameDialog';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { useSketchCopy } from './useSketchCopy';
@@ -60,9 +64,10 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
   const [session] = useState(() => openCircuitSession(params.circuitId, () => createContent(params, t)));
   const { content: initialContent, edit, save } = session.getInitialState();
   const title = useStore(session, (state) => state.content.title);
+  const note = useStore(session, (state) => state.content.note);
   const errorKey = useStore(session, (state) => state.errorKey);
   const [isRenaming, setIsRenaming] = useState(false);
-  const [sharedContent, setSharedContent] = useState<CircuitContent | null>(null);
+  const [shared, setShared] = useState<{ circuit: CircuitContent; lastRun?: LastRun } | null>(null);
   const workbenchRef = useRef<WorkbenchHandle>(null);
   // Only navigation inside the app passes `screen`. After a link or a reload there is no tab to return to.
   const [isOpenedByUrl] = useState(params.screen === undefined);
@@ -97,13 +102,20 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
             ref={workbenchRef}
             title={title}
             subtitle={<SaveStatus session={session} record={record} />}
-            banner={errorKey !== null && <SaveFailureBanner errorKey={errorKey} onRetry={saveAndConfirm} />}
+            banner={
+              <>
+                {errorKey !== null && <SaveFailureBanner errorKey={errorKey} onRetry={saveAndConfirm} />}
+                {note !== undefined && <NoteRow note={note} onRemove={() => edit({ note: undefined })} />}
+              </>
+            }
             trailing={
               <IconButton
                 variant="ghost"
                 icon="share"
                 label={t('fileTransfer:title')}
-                onPress={() => setSharedContent(session.getState().content)}
+                onPress={() =>
+                  setShared({ circuit: session.getState().content, lastRun: workbenchRef.current?.getLastRun() })
+                }
               />
             }
             initialCircuit={initialContent}
@@ -115,11 +127,11 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
           />
         )}
       </WorkbenchViewRouter>
-      {sharedContent && (
+      {shared && (
         <TransferSheet
-          circuit={sharedContent}
+          {...shared}
           onProgramChange={(program) => workbenchRef.current?.editCircuit({ program })}
-          onClose={() => setSharedContent(null)}
+          onClose={() => setShared(null)}
         />
       )}
       {sketchCopy.dialog}
@@ -128,15 +140,30 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
   );
 }
 
-/** Edits the circuit or draft with the route's id. An id that is not stored yet starts a new circuit. */
+/** Edits the circuit or draft with the route's id. An id that is not stored needs `example` or `number`, which start a new one. */
 export function CircuitScreen(props: CircuitScreenProps): ReactElement {
   const { t } = useTranslation('build');
-  const { circuitId } = props.route.params;
-  if (uuidSchema.safeParse(circuitId).success) return <StoredCircuitWorkbench key={circuitId} {...props} />;
+  const { navigation } = props;
+  const { circuitId, example, number } = props.route.params;
+  const isValidId = uuidSchema.safeParse(circuitId).success;
+  const isNew = (example ?? number) !== undefined;
+  const hasRecord = useRecord('circuits', circuitId) !== undefined;
+  const isStored = useDocument(DRAFTS, circuitId) !== undefined || hasRecord;
+  // An open editor stays open if its circuit is deleted elsewhere.
+  const [openId, setOpenId] = useState<string>();
+  if (isValidId && (isNew || isStored) && openId !== circuitId) setOpenId(circuitId);
+
+  // Otherwise a copied address would open the unedited example or an empty bench on another device.
+  useEffect(() => {
+    if (isNew && isStored) navigation.dispatch(CommonActions.replaceParams({ circuitId }));
+  }, [circuitId, isNew, isStored, navigation]);
+
+  if (openId === circuitId) return <StoredCircuitWorkbench key={circuitId} {...props} />;
+  const faultKey = isValidId ? 'notOnDevice' : 'notFound';
   return (
     <ScrollScreen contentClassName="justify-center">
-      <EmptyState mood="puzzled" title={t('notFound.title')} message={t('notFound.message')}>
-        <Button label={t('notFound.action')} onPress={() => props.navigation.popTo('Tabs', { screen: 'Build' })} />
+      <EmptyState mood="puzzled" title={t(`${faultKey}.title`)} message={t(`${faultKey}.message`)}>
+        <Button label={t('notFound.action')} onPress={() => navigation.popTo('Tabs', { screen: 'Build' })} />
       </EmptyState>
     </ScrollScreen>
   );

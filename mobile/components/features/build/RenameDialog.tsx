@@ -1,7 +1,7 @@
 import { circuitTitleSchema, MAX_TITLE_LENGTH } from '@blinkbench/contracts/records';
-import { ConfirmDialog, TextField } from '@blinkbench/mobile/components/ui';
+import { PromptDialog } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 interface RenameDialogProps {
   title: string;
@@ -10,36 +10,17 @@ interface RenameDialogProps {
 }
 
 export function RenameDialog({ title, onRename, onClose }: RenameDialogProps): ReactElement {
-  const { t } = useTranslation('build');
-  const [text, setText] = useState(title);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const parsedTitle = circuitTitleSchema.safeParse(text);
-
-  function submitTitle(): void {
-    setIsSubmitted(true);
-    if (!parsedTitle.success) return;
-    if (parsedTitle.data !== title) onRename(parsedTitle.data);
-    onClose();
-  }
-
+  const { t } = useTranslation('build', 'rename');
   return (
-    <ConfirmDialog
-      isOpen
-      title={t('rename.title')}
-      confirmLabel={t('common:actions.done')}
-      onConfirm={submitTitle}
+    <PromptDialog
+      title={t('title')}
+      label={t('label')}
+      defaultValue={title}
+      getError={(text) =>
+        circuitTitleSchema.safeParse(text).success ? undefined : t('invalid', { maxLength: MAX_TITLE_LENGTH })
+      }
+      onSubmit={(text) => text !== title && onRename(text)}
       onClose={onClose}
-    >
-      <TextField
-        autoFocus
-        selectTextOnFocus
-        enterKeyHint="done"
-        label={t('rename.label')}
-        value={text}
-        error={isSubmitted && !parsedTitle.success ? t('rename.invalid', { maxLength: MAX_TITLE_LENGTH }) : undefined}
-        onChangeText={setText}
-        onSubmitEditing={submitTitle}
-      />
-    </ConfirmDialog>
+    />
   );
 }

@@ -1,2 +1,3 @@
 export { BuildScreen } from './BuildScreen';
 export { CircuitScreen } from './CircuitScreen';
+export { SharedCircuitScreen } from './SharedCircuitScreen';

@@ -21,3 +21,4 @@ export type {
 } from './types';
 export { usePartName, usePartText } from './usePartText';
 export { useSchematicLayout } from './useSchematicLayout';
+export { drawCircuitPicture, drawDisplayPicture, type StillPicture } from './still-pictures';

@@ -5,3 +5,4 @@ export { StepPanel } from './StepPanel';
 export { useInstruments, type Instruments } from './useInstruments';
 export { useProbe } from './useProbe';
 export { ValueSections } from './ValueViews';
+export { createPathData, getValueRange, PATH_UNITS_PER_PIXEL } from './plot-geometry';

@@ -1,34 +1,46 @@
-import { appendToTitle, hasProgram, type CircuitContent } from '@blinkbench/contracts/records';
+import { appendToTitle, getCircuitContent, hasProgram, type CircuitContent } from '@blinkbench/contracts/records';
 import type { Program } from '@blinkbench/engine/simulation';
+import { GuestNameDialog } from '@blinkbench/mobile/components/features/auth';
 import { copyCode } from '@blinkbench/mobile/components/features/code-view';
 import { PartsList, useAssemblyText } from '@blinkbench/mobile/components/features/parts-list';
+import type { LastRun } from '@blinkbench/mobile/components/features/simulation';
 import { Banner, BottomSheet, IconButton, ListGroup, ListRow, SectionLabel } from '@blinkbench/mobile/components/ui';
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
 import type { OutputFile } from '@blinkbench/mobile/src/adapters/file-transfer';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
 
 import { readSketch } from './input-files';
-import { createCircuitOutput, createPartsListOutput, createSketchOutput } from './output-files';
+import { LinkSection } from './link/LinkSection';
+import { createCircuitOutput, createPartsListOutput, createSketchOutput, getMainFile } from './output-files';
+import { LastRunSection } from './report/LastRunSection';
+import { PictureExport } from './report/PictureExport';
 import { useOpenImport } from './useOpenImport';
 import { useTransferTask } from './useTransferTask';
 
 interface TransferSheetProps {
   circuit: CircuitContent;
+  lastRun?: LastRun;
   /** Receives an imported sketch if `circuit` has no program. Otherwise the sketch opens in a copy of `circuit`. */
   onProgramChange?: (program: Program) => void;
   onClose: () => void;
 }
 
-/** Exports a circuit, its sketch or its parts list, and imports a sketch into it. */
-export function TransferSheet({ circuit, onProgramChange, onClose }: TransferSheetProps): ReactElement {
+/** Shares a circuit as a link or a file, and imports a sketch into it. */
+export function TransferSheet({ circuit, lastRun, onProgramChange, onClose }: TransferSheetProps): ReactElement {
   const { t } = useTranslation('fileTransfer');
   const { fileTransfer } = useAdapters();
   const { failure, runTask } = useTransferTask();
   const openImport = useOpenImport();
   const assemblyText = useAssemblyText(circuit);
   const [isPartsListOpen, setIsPartsListOpen] = useState(false);
+  const [isAskingName, setIsAskingName] = useState(false);
+  const [pictureFormat, setPictureFormat] = useState<'picture' | 'report'>();
+  const [note, setNote] = useState(circuit.note);
+  const isSignedIn = useSessionStore((session) => session.status === 'signedIn');
+  const sharedCircuit = { ...circuit, note };
   const { exportMethod } = fileTransfer;
   const failureBanner = failure && <Banner tone="danger" {...failure} />;
 
@@ -36,8 +48,12 @@ export function TransferSheet({ circuit, onProgramChange, onClose }: TransferShe
     runTask('export', () => fileTransfer.exportFile(file));
   }
 
+  function exportCircuit(): void {
+    exportFile(createCircuitOutput(sharedCircuit));
+  }
+
   async function copySketch(): Promise<void> {
-    await copyCode(createSketchOutput(circuit, t).text);
+    await copyCode(getMainFile(circuit, t).text);
     onClose();
   }
 
@@ -45,13 +61,13 @@ export function TransferSheet({ circuit, onProgramChange, onClose }: TransferShe
     const file = await fileTransfer.pickFile();
     if (!file) return;
     const { program } = await readSketch(file);
-    const { title, components, wires } = circuit;
+    const { title } = circuit;
     if (onProgramChange && !hasProgram(circuit)) {
       onProgramChange(program);
       showToast({ tone: 'accent', message: t('imported', { title: file.name }) });
     } else {
       const suffix = t(typeof circuit.program.source === 'string' ? 'build:copySuffix' : 'workbench:sketch.copySuffix');
-      const copy = { title: appendToTitle(title, suffix), components, wires, program };
+      const copy = { ...getCircuitContent(circuit), title: appendToTitle(title, suffix), program };
       await openImport(copy, t('importedIntoCopy', { title }));
     }
     onClose();
@@ -80,17 +96,68 @@ export function TransferSheet({ circuit, onProgramChange, onClose }: TransferShe
       </BottomSheet>
     );
   }
+  const hasParts = circuit.components.length > 0;
+  const subtitle = t(hasProgram(circuit) ? 'sharing:summaryWithSketch' : 'sharing:summary', {
+    parts: t('build:partCount', { count: circuit.components.length }),
+    wires: t('sharing:wireCount', { count: circuit.wires.length }),
+  });
   return (
-    <BottomSheet isOpen title={t('title')} subtitle={circuit.title} banner={failureBanner} onClose={onClose}>
-      <SectionLabel hasMarker title={t('sections.board')} />
+    <BottomSheet
+      isOpen
+      title={t('sharing:title', { title: circuit.title })}
+      subtitle={subtitle}
+      banner={failureBanner}
+      onClose={onClose}
+    >
+      {pictureFormat && (
+        <PictureExport
+          key={pictureFormat}
+          format={pictureFormat}
+          circuit={sharedCircuit}
+          lastRun={lastRun}
+          onReady={(task) => {
+            setPictureFormat(undefined);
+            runTask('export', task);
+          }}
+        />
+      )}
+      <LinkSection circuit={sharedCircuit} onNoteChange={setNote} onExportFile={exportCircuit} />
+      <SectionLabel title={t('sections.files')} />
       <ListGroup>
         <ListRow
-          icon={exportMethod}
-          title={t(`sketch.${exportMethod}`)}
+          icon="file-text"
+          title={t('sharing:report.title')}
+          subtitle={t(lastRun ? 'sharing:report.hint' : 'sharing:report.hintWithoutRun')}
+          value=".pdf"
+          onPress={() => (isSignedIn ? setPictureFormat('report') : setIsAskingName(true))}
+        />
+        {hasParts && (
+          <ListRow
+            icon="image"
+            title={t('sharing:picture.title')}
+            subtitle={t('sharing:picture.hint')}
+            value=".png"
+            onPress={() => setPictureFormat('picture')}
+          />
+        )}
+        <ListRow
+          icon="code"
+          title={t('sketch.title')}
           subtitle={t('sketch.hint')}
-          trailing={null}
+          value=".ino"
           onPress={() => exportFile(createSketchOutput(circuit, t))}
         />
+        <ListRow
+          icon="cpu"
+          title={t('circuit.title')}
+          subtitle={t('circuit.hint')}
+          value=".json"
+          onPress={exportCircuit}
+        />
+      </ListGroup>
+      {lastRun && <LastRunSection title={circuit.title} lastRun={lastRun} onExport={exportFile} />}
+      <SectionLabel title={t('sections.board')} />
+      <ListGroup>
         <ListRow
           icon="copy"
           title={t('copy.title')}
@@ -98,7 +165,7 @@ export function TransferSheet({ circuit, onProgramChange, onClose }: TransferShe
           trailing={null}
           onPress={() => void copySketch()}
         />
-        {circuit.components.length > 0 && (
+        {hasParts && (
           <ListRow
             icon="list"
             title={t('partsList.title')}
@@ -106,17 +173,6 @@ export function TransferSheet({ circuit, onProgramChange, onClose }: TransferShe
             onPress={() => setIsPartsListOpen(true)}
           />
         )}
-      </ListGroup>
-      <SectionLabel hasMarker title={t('sections.files')} />
-      <ListGroup>
-        <ListRow
-          icon="cpu"
-          tone="info"
-          title={t(`circuit.${exportMethod}`)}
-          subtitle={t('circuit.hint')}
-          trailing={null}
-          onPress={() => exportFile(createCircuitOutput(circuit))}
-        />
         <ListRow
           icon="folder"
           tone="info"
@@ -126,6 +182,13 @@ export function TransferSheet({ circuit, onProgramChange, onClose }: TransferShe
           onPress={() => runTask('import', importSketch)}
         />
       </ListGroup>
+      {isAskingName && (
+        <GuestNameDialog
+          confirmLabel={t('sharing:report.create')}
+          onSave={() => setPictureFormat('report')}
+          onClose={() => setIsAskingName(false)}
+        />
+      )}
     </BottomSheet>
   );
 }

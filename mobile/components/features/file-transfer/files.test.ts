@@ -28,21 +28,21 @@ it.each([
 });
 
 it('exports the C that the blocks generate, not the stored copy', () => {
-  expect(createSketchOutput(BLOCK_CIRCUIT, translateKey).text).toContain('delay(500);');
+  expect(createSketchOutput(BLOCK_CIRCUIT, translateKey).content).toContain('delay(500);');
 });
 
 it('exports a typed sketch with the punctuation that gcc accepts', () => {
   const program = { blocks: null, generatedC: '', source: 'Serial.print(“hi”);' };
-  expect(createSketchOutput({ ...BLOCK_CIRCUIT, program }, translateKey).text).toBe('Serial.print("hi");');
+  expect(createSketchOutput({ ...BLOCK_CIRCUIT, program }, translateKey).content).toBe('Serial.print("hi");');
 });
 
 it('imports an exported circuit unchanged, also as a repeated download', async () => {
-  const file = createPickedFile('Blink.circuit (1).json', createCircuitOutput(BLOCK_CIRCUIT).text);
+  const file = createPickedFile('Blink.circuit (1).json', createCircuitOutput(BLOCK_CIRCUIT).content);
   expect(await readCircuitOrSketch(file)).toEqual(BLOCK_CIRCUIT);
 });
 
 it('replaces the control characters in an imported title', async () => {
-  const { text } = createCircuitOutput({ ...BLOCK_CIRCUIT, title: 'Night\r\nlight 💡\0' });
+  const { content: text } = createCircuitOutput({ ...BLOCK_CIRCUIT, title: 'Night\r\nlight 💡\0' });
   expect((await readCircuitOrSketch(createPickedFile('lamp.circuit.json', text))).title).toBe('Night light 💡');
 });
 

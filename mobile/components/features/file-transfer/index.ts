@@ -1,2 +1,3 @@
 export { ImportButton } from './ImportButton';
 export { TransferSheet } from './TransferSheet';
+export { OpenLinkButton } from './link/OpenLinkButton';

@@ -5,7 +5,7 @@ import {
   type CircuitContent,
 } from '@blinkbench/contracts/records';
 import { EMPTY_BLOCK_PROGRAM, generateSketch, translateHelperComments } from '@blinkbench/engine/blocks';
-import { normalizeTypography } from '@blinkbench/engine/c';
+import { normalizeTypography, type SourceFile } from '@blinkbench/engine/c';
 import type { OutputFile } from '@blinkbench/mobile/src/adapters/file-transfer';
 
 const FALLBACK_BASE_NAME = 'sketch';
@@ -13,21 +13,22 @@ const MAX_BASE_NAME_LENGTH = 63;
 const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 
 /** Returns a name that the Arduino sketch specification allows, and with it every file system. */
-function convertTitleToBaseName(title: string): string {
+export function convertTitleToBaseName(title: string): string {
   const unaccentedTitle = title.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
   const baseName = unaccentedTitle.match(/[A-Za-z0-9]+/g)?.join('_') ?? FALLBACK_BASE_NAME;
   if (WINDOWS_DEVICE_NAME_PATTERN.test(baseName)) return `${baseName}_${FALLBACK_BASE_NAME}`;
   return baseName.slice(0, MAX_BASE_NAME_LENGTH);
 }
 
-export function createSketchOutput(
+type KeyTranslator = (messageKey: string) => string;
+
+/** Returns the typed sketch, or else the C of the blocks. */
+export function getMainFile(
   { title, program: { source, blocks } }: CircuitContent,
-  translateKey: (messageKey: string) => string,
-): OutputFile {
+  translateKey: KeyTranslator,
+): SourceFile {
   return {
     name: convertTitleToBaseName(title) + SKETCH_FILE_EXTENSION,
-    // With text/plain, Android appends .txt to the name.
-    mimeType: 'application/octet-stream',
     text:
       typeof source === 'string'
         ? normalizeTypography(source)
@@ -35,11 +36,17 @@ export function createSketchOutput(
   };
 }
 
+export function createSketchOutput(circuit: CircuitContent, translateKey: KeyTranslator): OutputFile {
+  const { name, text } = getMainFile(circuit, translateKey);
+  // With text/plain, Android appends .txt to the name.
+  return { name, mimeType: 'application/octet-stream', content: text };
+}
+
 export function createCircuitOutput(circuit: CircuitContent): OutputFile {
   return {
     name: convertTitleToBaseName(circuit.title) + CIRCUIT_FILE_EXTENSION,
     mimeType: 'application/json',
-    text: serializeCircuitFile(circuit),
+    content: serializeCircuitFile(circuit),
   };
 }
 
@@ -47,6 +54,6 @@ export function createPartsListOutput(title: string, assemblyText: string): Outp
   return {
     name: `${convertTitleToBaseName(title)}.txt`,
     mimeType: 'text/plain',
-    text: `${title}\n\n${assemblyText}\n`,
+    content: `${title}\n\n${assemblyText}\n`,
   };
 }

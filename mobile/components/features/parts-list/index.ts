@@ -1,2 +1,2 @@
 export { PartsList } from './PartsList';
-export { useAssemblyText } from './useAssemblyText';
+export { useAssemblyLines, useAssemblyText } from './useAssemblyText';

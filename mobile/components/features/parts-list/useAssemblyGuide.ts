@@ -25,7 +25,7 @@ interface PartGroup {
   bands?: string;
 }
 
-interface AssemblyInstruction {
+export interface AssemblyInstruction {
   title: string;
   details: string[];
   /** Absent for a part that is plugged into the breadboard. */

@@ -13,14 +13,16 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   const { t } = useTranslation('profile', 'signOut');
   const { t: tAuth } = useTranslation('auth');
   const adapters = useAdapters();
-  const { pendingCount, failedEntries } = useSyncStatus();
+  const { pendingCount, unwrittenCount, failedEntries } = useSyncStatus();
   const unsyncedCount = pendingCount + failedEntries.length;
   const draftCount = usePartitionState(countDrafts);
   const [shouldRemoveData, setShouldRemoveData] = useState(false);
   const localCount = unsyncedCount + draftCount;
   const isLosingWork = shouldRemoveData && localCount > 0;
   const sentences = [
-    unsyncedCount > 0 ? t('unsyncedMessage', { count: unsyncedCount }) : t('message'),
+    unsyncedCount === 0 ? t('message') : [],
+    unwrittenCount > 0 ? t('unwrittenMessage', { count: unwrittenCount }) : [],
+    unsyncedCount > unwrittenCount ? t('unsyncedMessage', { count: unsyncedCount - unwrittenCount }) : [],
     draftCount > 0 ? t('draftMessage', { count: draftCount }) : [],
   ];
   const tone = localCount > 0 ? 'warning' : 'accent';

@@ -1,5 +1,6 @@
 import type { User } from '@blinkbench/contracts/records';
 import CoverArtwork from '@blinkbench/mobile/assets/artwork/cover-profile.svg';
+import { GuestNameDialog } from '@blinkbench/mobile/components/features/auth';
 import { Artwork, GradientFill, IconButton, Mascot, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -51,17 +52,11 @@ export function ProfileHeader({ user, displayName }: { user: User | null; displa
         </Text>
         {user && <SyncIndicator />}
       </View>
-      {user && (
-        <View className={mergeClasses('absolute top-2.5', isWide ? 'right-3' : '-right-2')}>
-          <IconButton
-            variant="overlay"
-            icon="edit-2"
-            label={t('displayName.edit')}
-            onPress={() => setIsEditing(true)}
-          />
-          {isEditing && <DisplayNameSheet user={user} onClose={() => setIsEditing(false)} />}
-        </View>
-      )}
+      <View className={mergeClasses('absolute top-2.5', isWide ? 'right-3' : '-right-2')}>
+        <IconButton variant="overlay" icon="edit-2" label={t('displayName.edit')} onPress={() => setIsEditing(true)} />
+        {isEditing && user && <DisplayNameSheet user={user} onClose={() => setIsEditing(false)} />}
+        {isEditing && !user && <GuestNameDialog onClose={() => setIsEditing(false)} />}
+      </View>
     </View>
   );
 }

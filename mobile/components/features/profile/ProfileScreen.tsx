@@ -1,5 +1,6 @@
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Banner, GradientFill } from '@blinkbench/mobile/components/ui';
+import { useAuthorName } from '@blinkbench/mobile/src/hooks/useAuthorName';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
 import { useSyncStatus } from '@blinkbench/mobile/src/hooks/useSyncStatus';
@@ -38,7 +39,7 @@ export function ProfileScreen(): ReactElement {
   const achievements = useAchievements();
   const { unreadableCount } = useSyncStatus();
   const refreshControl = useSyncRefreshControl();
-  const displayName = user?.displayName ?? t('guest.name');
+  const displayName = useAuthorName() ?? t('guest.name');
   const columnClass = isWide ? 'flex-1 gap-4' : 'gap-4';
   return (
     <ScrollScreen

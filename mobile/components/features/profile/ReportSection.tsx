@@ -1,10 +1,8 @@
 import { BottomSheet, Button, ListGroup, ListRow, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
-import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { setStringAsync } from 'expo-clipboard';
+import { CAN_SHARE_TEXT, copyText, shareText } from '@blinkbench/mobile/src/lib/text-sharing';
 import { useState, type ReactElement } from 'react';
-import { Share, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Achievements } from './achievements';
 import { listBadges } from './badges';
@@ -21,29 +19,29 @@ function ReportSheet({ displayName, achievements, onClose }: ReportProps & { onC
   const groups = buildReportGroups(t, achievements, earnedBadgeIds);
   const subtitle = `${displayName}\n${new Date().toLocaleDateString(language, { dateStyle: 'long' })}`;
   const text = formatReportText(`${t('report.heading')}\n${subtitle}`, groups);
-  const canShare = !browserWindow || 'share' in browserWindow.navigator;
 
-  async function copyReport(): Promise<void> {
-    const isCopied = await setStringAsync(text);
+  function copyReport(): void {
     onClose();
-    showToast({ message: t(isCopied ? 'report.copied' : 'report.notCopied'), tone: isCopied ? 'accent' : 'danger' });
-  }
-
-  function shareReport(): void {
-    // A browser rejects when the user dismisses its share sheet.
-    void Promise.allSettled([Share.share({ title: t('report.heading'), message: text })]);
+    void copyText(text, t('report.copied'));
   }
 
   return (
     <BottomSheet isOpen title={t('report.title')} subtitle={subtitle} onClose={onClose}>
       <View className="flex-row gap-2 pb-1">
-        {canShare && <Button icon="share" className="flex-1" label={t('report.share')} onPress={shareReport} />}
+        {CAN_SHARE_TEXT && (
+          <Button
+            icon="share"
+            className="flex-1"
+            label={t('report.share')}
+            onPress={() => shareText(t('report.heading'), text)}
+          />
+        )}
         <Button
-          variant={canShare ? 'outline' : 'primary'}
+          variant={CAN_SHARE_TEXT ? 'outline' : 'primary'}
           icon="copy"
           className="flex-1"
           label={t('common:actions.copy')}
-          onPress={() => void copyReport()}
+          onPress={copyReport}
         />
       </View>
       {groups.map(({ title, rows }) => (

@@ -72,6 +72,7 @@ export function Workbench({
     replay: workbench.replay,
     clearSelection: workbench.clearSelection,
     editCircuit: workbench.editCircuit,
+    getLastRun: workbench.getLastRun,
   }));
   // A toast's action cannot outlive the editor that it acts on.
   useEffect(() => hideToast, []);

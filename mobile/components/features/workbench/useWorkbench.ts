@@ -6,6 +6,7 @@ import {
   useProblems,
   useRunPreparation,
   useSimulationController,
+  type LastRun,
   type Problems,
   type ReplayScript,
   type RunnableCircuit,
@@ -31,6 +32,7 @@ export interface WorkbenchHandle {
   clearSelection: () => void;
   /** Records one undo step, or extends the previous one if it has the same `mergeKey`. */
   editCircuit: (changes: Partial<RunnableCircuit>, mergeKey?: string) => void;
+  getLastRun: () => LastRun | undefined;
 }
 
 export interface WorkbenchOptions {
@@ -44,6 +46,8 @@ export interface WorkbenchOptions {
   isCodeColumnInitiallyOpen?: boolean;
   /** Follows the Run or Step that starts a run, unless a problem blocked it. */
   onRun?: () => void;
+  /** Replaces the device's setting. */
+  isMuted?: boolean;
 }
 
 interface EditorState {
@@ -92,11 +96,11 @@ export interface WorkbenchState extends WorkbenchHandle {
 
 /** The state that the workbench's bars and editors share. */
 export function useWorkbench(
-  { initialCircuit, onChange, view, onViewChange, isCodeColumnInitiallyOpen = true, onRun }: WorkbenchOptions,
+  { initialCircuit, onChange, view, onViewChange, isCodeColumnInitiallyOpen = true, onRun, isMuted }: WorkbenchOptions,
   editorRef: RefObject<CircuitEditorHandle | null>,
 ): WorkbenchState {
   const isWide = useIsWideLayout();
-  const controller = useSimulationController();
+  const controller = useSimulationController(isMuted);
   const instruments = useInstruments(controller);
   const hasPinPlot = instruments.isPlotterVisible && instruments.plottedPinNames.length > 0;
   const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);
@@ -157,6 +161,7 @@ export function useWorkbench(
     redo,
     isTyped,
     editCircuit,
+    getLastRun: () => controller.getLastRun(instruments.plottedPinNames),
     controller,
     status: useStore(controller.store, (state) => state.status),
     isStepping: useStore(controller.store, selectIsStepping),

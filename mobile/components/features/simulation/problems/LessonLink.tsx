@@ -3,6 +3,7 @@ import { listDiagnosticTopics, type Diagnostic } from '@blinkbench/engine/diagno
 import { Chip } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { NavigationRouteContext, StackActions, useNavigation } from '@react-navigation/native';
 import { use, type ReactElement } from 'react';
 
@@ -19,11 +20,13 @@ export function LessonLink({ diagnostic, partType, isCompact }: LessonLinkProps)
   const { t } = useTranslation('run');
   const navigation = useNavigation();
   const routeParams = use(NavigationRouteContext)?.params ?? {};
+  // A link's circuit runs before Welcome, where no lesson can open.
+  const isSignedOut = useSessionStore((session) => session.status === 'signedOut');
   const lessons = useCourses().items.flatMap((course) => course.lessons);
   const lesson = listDiagnosticTopics(diagnostic, partType)
     .flatMap((topic) => lessons.filter(({ teaches }) => teaches.includes(topic)))
     .at(0);
-  if (!lesson || ('lessonId' in routeParams && routeParams.lessonId === lesson.id)) return null;
+  if (!lesson || isSignedOut || ('lessonId' in routeParams && routeParams.lessonId === lesson.id)) return null;
   const fullLabel = t('problems.lesson', { title: lesson.title });
   return (
     <Chip

@@ -7,10 +7,10 @@ import { playPartSounds } from './part-sounds';
 import { SimulationController } from './simulation-controller';
 
 /** Returns a controller that plays its parts' sounds, and that is suspended and silent while its screen is not visible. */
-export function useSimulationController(): SimulationController {
+export function useSimulationController(isMutedOverride?: boolean): SimulationController {
   const [controller] = useState(() => new SimulationController());
   const { soundPlayer } = useAdapters();
-  const isMuted = useSettingsStore((settings) => settings.isMuted);
+  const isMuted = useSettingsStore((settings) => isMutedOverride ?? settings.isMuted);
   const isVisible = useIsScreenVisible();
 
   useEffect(() => {

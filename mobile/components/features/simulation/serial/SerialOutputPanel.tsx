@@ -1,7 +1,8 @@
-import { Panel } from '@blinkbench/mobile/components/ui';
+import { IconButton, Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement, ReactNode } from 'react';
 
+import { copySerialLog } from './copy-serial-log';
 import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from '../run/simulation-controller';
 import { usePaneContentHeight } from '../pane/usePaneContentHeight';
@@ -26,6 +27,16 @@ export function SerialOutputPanel({
     <Panel
       title={t(plotter ? 'debugger:tools.plotter.title' : 'serial.title')}
       subtitle={t('serial.lastRun')}
+      trailing={
+        !plotter && (
+          <IconButton
+            variant="ghost"
+            icon="copy"
+            label={t('serial.copy')}
+            onPress={() => copySerialLog(controller.store.getState().serialLines)}
+          />
+        )
+      }
       onClose={onClose}
       style={{ height: usePaneContentHeight() + (plotter ? PLOTTER_EXTRA_HEIGHT : 0) }}
       className="min-h-44"

@@ -1,0 +1,1 @@
+export { SharedCircuitScreen as SharedRoute } from '@blinkbench/mobile/components/features/build';
