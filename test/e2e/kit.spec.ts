@@ -123,12 +123,42 @@ test('opens the slider of a sensor that is tapped', async ({ page, pointer, work
   await expect(editor.getPart('photoresistor')).toHaveAccessibleName(/100,000 lx$/);
 });
 
+test('sends a command from the remote of a receiver that is tapped', async ({ pointer, workbench, editor, runExample }) => {
+  await runExample('irReceiver');
+  await pointer.tap(await editor.getBodyPoint('irReceiver'));
+  await workbench.tapButton('5');
+  await editor.closePanel();
+  await expect(workbench.serialMonitor).toContainText('28');
+});
+
+test('enlarges a display that is tapped', async ({ page, pointer, editor, runExample }) => {
+  await runExample('characterLcd');
+  await pointer.tap(await editor.getBodyPoint('characterLcd'));
+  await expect(page.getByRole('heading', { name: /LCD/ })).toBeVisible();
+  const closeUp = page.getByRole('img', { name: /^Hello, world/ });
+  expect((await closeUp.boundingBox())?.width).toBeGreaterThan(300);
+});
+
+test.describe('east of Greenwich', () => {
+  test.use({ timezoneId: 'Asia/Kolkata' });
+
+  test("starts a real-time clock at the device's time", async ({ page, workbench, runExample }) => {
+    await page.clock.setSystemTime('2027-03-04T02:00:00Z');
+    await runExample('realTimeClock');
+    await workbench.selectTab('Serial');
+    await expect(workbench.serialMonitor).toContainText('07:30:');
+  });
+});
+
 const DISPLAY_STATES: [PartType, RegExp][] = [
   ['rgbLed', /R off, G on, B on$/],
   ['sevenSegment', /, [1-9]$/],
-  ['fourDigitDisplay', /, 00\d[1-9]$/],
+  ['fourDigitDisplay', /, \d+\.\d$/],
   ['ledBarGraph', /lit: [2-8]$/],
   ['ledMatrix', /shows a picture$/],
+  ['i2cLcd', /\d/],
+  ['oledDisplay', /shows a picture$/],
+  ['pixelStrip', /lit: \d+$/],
   ['dcMotor', /, 4\d{3} rpm$/],
   ['stepperMotor', /, [1-9]\d+°$/],
   ['relayModule', /, on$/],
