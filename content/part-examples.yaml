@@ -48,13 +48,13 @@
   title: { en: Battery fan, es: Ventilador a pilas }
   partTypes: [nmosTransistor, battery]
 - circuit: example-reversing-motor
-  title: { en: Forwards and backwards, es: Adelante y atrás }
+  title: { en: Two-way fan, es: Dos sentidos }
   partTypes: [motorDriver]
 - circuit: example-relay-lamp
   title: { en: Relay lamp, es: Lámpara con relé }
   partTypes: [relayModule]
 - circuit: example-joystick
-  title: { en: Joystick readings, es: Lecturas del joystick }
+  title: { en: Joystick, es: Joystick }
   partTypes: [joystick]
 - circuit: example-click-counter
   title: { en: Click counter, es: Contador de pasos }
@@ -90,10 +90,10 @@
   title: { en: Ring of light, es: Anillo de luz }
   partTypes: [pixelStrip]
 - circuit: example-weather
-  title: { en: Weather readings, es: Lecturas del tiempo }
+  title: { en: Weather, es: El tiempo }
   partTypes: [humiditySensor]
 - circuit: example-remote-codes
-  title: { en: Remote codes, es: Códigos del mando }
+  title: { en: IR remote, es: Mando IR }
   partTypes: [irReceiver]
 - circuit: example-clock
   title: { en: Clock, es: Reloj }

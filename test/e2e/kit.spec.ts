@@ -123,7 +123,12 @@ test('opens the slider of a sensor that is tapped', async ({ page, pointer, work
   await expect(editor.getPart('photoresistor')).toHaveAccessibleName(/100,000 lx$/);
 });
 
-test('sends a command from the remote of a receiver that is tapped', async ({ pointer, workbench, editor, runExample }) => {
+test('sends a command from the remote of a receiver that is tapped', async ({
+  pointer,
+  workbench,
+  editor,
+  runExample,
+}) => {
   await runExample('irReceiver');
   await pointer.tap(await editor.getBodyPoint('irReceiver'));
   await workbench.tapButton('5');

@@ -11,12 +11,15 @@ import { View } from 'react-native';
 import { getPinSymbol } from '../usePinText';
 import { listPinGuide } from './pin-guide';
 
+/** Excludes the search terms that are words, sizes or library names. */
+const PART_NUMBER_PATTERN = /^[A-Z-]*\d[A-Z\d-]*$/;
+
 /** What a part does, how it is used, its pins, and an example to run. */
 export function AboutSheet({ component, onClose }: { component: Component; onClose: () => void }): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const navigation = useNavigation<RootRouteProps<'Circuit'>['navigation']>();
   const { type, props } = component;
-  const partNumbers = getPartDefinition(type).searchTerms.filter((term) => /\d/.test(term));
+  const partNumbers = getPartDefinition(type).searchTerms.filter((term) => PART_NUMBER_PATTERN.test(term));
 
   function openExample(): void {
     onClose();

@@ -44,7 +44,7 @@ function CategoryList({ types, placer }: PartCatalogProps): ReactElement {
               key={category}
               label={t([`palette.chips.${category}`, `palette.sections.${category}`])}
               isSelected={category === currentCategory}
-              className="grow px-1.5"
+              className="grow px-1"
               onPress={() => scrollRef.current?.scrollTo({ y: offsetsRef.current.get(category), animated: false })}
             />
           ))}

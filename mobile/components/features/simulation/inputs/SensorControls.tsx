@@ -45,7 +45,7 @@ export function SensorControls({ controller, schematic, columnCount = 1 }: Senso
           component={component}
           live={controller}
           input={input}
-          pinNames={listPinNames(component.id)}
+          pinNames={listPinNames(component.id, input.name)}
           isHalfWidth={columnCount === 2}
         />
       ))}
