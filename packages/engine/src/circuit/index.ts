@@ -28,4 +28,4 @@ export { createUnpoweredDiagnostic } from './checks/power-checks';
 export { checkPinUsage } from './checks/usage-checks';
 export { listWiringFaults, type WiringFault } from './fault-injection';
 export { mergeLocations, type FaultLocation } from './fault-path';
-export { findCircuitFixes, getConnectivityKey } from './fixes/find-fixes';
+export { findCircuitFixes, getConnectivityKey, type CircuitFix } from './fixes/find-fixes';

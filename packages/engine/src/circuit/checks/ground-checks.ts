@@ -1,5 +1,5 @@
 import type { Diagnostic } from '../../diagnostics';
-import { listBranchPins, locatePins } from '../fault-path';
+import { listBranchPins, locatePins, mergeLocations } from '../fault-path';
 import { getPinComponent, listTerminalPins } from '../netlist';
 import { getNode, type Branch, type Network, type NetworkNode } from '../network';
 import { findRoutes, listRouteBranches, type Route } from '../routes';
@@ -41,7 +41,12 @@ function checkSharedReturn(network: Network, node: NetworkNode): Diagnostic[] {
     legPinIds,
   );
   const { wireIds } = locatePins(netlist, node.net.pinIds);
-  return [{ ...warning, pinIds: railPinId ? [railPinId] : node.net.pinIds, wireIds }];
+  // Naming the modules too makes their later findings consequences.
+  const { componentIds } = mergeLocations([
+    warning,
+    { componentIds: node.branches.map(({ component }) => component.id) },
+  ]);
+  return [{ ...warning, componentIds, pinIds: railPinId ? [railPinId] : node.net.pinIds, wireIds }];
 }
 
 /** Whether a pin of the board is connected to `start` by anything except the isolation of a relay. */

@@ -1,10 +1,10 @@
 import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
-import { listBranchPins, locatePins } from '../fault-path';
+import { listBranchPins, locatePins, mergeLocations } from '../fault-path';
 import { findLegHole, getNet, getPinComponent, listJoinedPins, type Netlist } from '../netlist';
 import { getNode, getSourcePinId, isSourceNode, type Branch, type Network } from '../network';
 import type { PinId } from '../schematic';
 import { createPinWarning, getBoardPinId, isOptionalPin } from './part-queries';
-import { findRail, findUnbridgedGap, isLegWired, listNeighborPins } from './wiring-queries';
+import { findRail, findUnbridgedGap, isLegWired, listNeighborPins, listNetWireIds } from './wiring-queries';
 
 /** The likeliest reason why no current can flow through the leg `legPinId`, and the pins where the learner should look. */
 export interface OpenCause {
@@ -25,7 +25,10 @@ export function createOpenDiagnostic(
   const pathPinIds = [...legPinIds, ...pinIds];
   const sourceNodes =
     code === 'open-circuit' ? pathPinIds.map((pinId) => getNode(network, pinId)).filter(isSourceNode) : [];
-  const { wireIds } = locatePins(network.netlist, [...pathPinIds, ...sourceNodes.map(getSourcePinId)]);
+  const { wireIds } = mergeLocations([
+    locatePins(network.netlist, [...pathPinIds, ...sourceNodes.map(getSourcePinId)]),
+    { wireIds: key === 'open.looseEnd' ? listNetWireIds(network.netlist, legPinId) : [] },
+  ]);
   return { ...createPinWarning(network.netlist, code, key, [legPinId, ...legPinIds], params), pinIds, wireIds };
 }
 

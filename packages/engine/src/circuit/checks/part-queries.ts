@@ -90,6 +90,14 @@ export function isLedArray(component: Component): boolean {
   return getComponentDefinition(component).elements.filter(({ kind }) => kind === 'led').length > 1;
 }
 
+/** Returns which end of `led` is the pin that it shares with most other LEDs of its part. */
+export function findCommonEnd(led: Branch): 'anode' | 'cathode' | undefined {
+  const anodeCount = led.fromNode.branches.filter(({ fromPinId }) => fromPinId === led.fromPinId).length;
+  const cathodeCount = led.toNode.branches.filter(({ toPinId }) => toPinId === led.toPinId).length;
+  if (!isLed(led) || anodeCount === cathodeCount) return undefined;
+  return anodeCount > cathodeCount ? 'anode' : 'cathode';
+}
+
 export function isVariableResistor({ element }: Branch): boolean {
   return element.kind === 'resistor' && element.getResistanceOhms !== undefined;
 }

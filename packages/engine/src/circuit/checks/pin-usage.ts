@@ -20,7 +20,7 @@ export interface PinUse {
 }
 
 /** The mode of a board pin. */
-type PinDirection = 'input' | 'output';
+export type PinDirection = 'input' | 'output';
 
 /** A pin of a part that an I/O pin reaches directly or through resistors. */
 export interface Peer {

@@ -1,9 +1,9 @@
 import type { Diagnostic } from '../../diagnostics';
 import { createNoResistorDiagnostic, describeBranch } from '../fault-diagnostics';
-import { listBranchPins, locatePins } from '../fault-path';
+import { listBranchPins } from '../fault-path';
 import type { Netlist } from '../netlist';
-import { getNode, isSupplyNode, type Branch, type Network } from '../network';
-import { listRouteBranches, type Route } from '../routes';
+import { isSupplyNode, type Branch, type Network } from '../network';
+import { listRouteBranches } from '../routes';
 import { canDrive, findFixedVoltage } from './conduction';
 import {
   createCurrentPath,
@@ -15,9 +15,10 @@ import {
   listPathBranches,
   sumForwardVoltages,
 } from './current-paths';
-import { createPinWarning, getBoardPinId, getPinRole, isConsumer, isLed, isLedArray } from './part-queries';
+import { checkMisplacedFeed, checkMisplacedReturn } from './misplaced-wire-checks';
+import { createPinWarning, findCommonEnd, getPinRole, isConsumer, isLed, isLedArray } from './part-queries';
 import type { DrivePath } from './static-analysis';
-import { getRailPolarity, listNeighborPins } from './wiring-queries';
+import { listNetWireIds } from './wiring-queries';
 
 /** Smaller capacitors are ceramic, and have no polarity. */
 const MIN_ELECTROLYTIC_MICROFARADS = 1;
@@ -29,14 +30,6 @@ function isPolarized(netlist: Netlist, { element, fromPinId, toPinId }: Branch):
     getPinRole(netlist, fromPinId) === 'positive' &&
     getPinRole(netlist, toPinId) === 'negative'
   );
-}
-
-/** Returns which end of `led` is the pin that it shares with most other LEDs of its part. */
-function findCommonEnd(led: Branch): 'anode' | 'cathode' | undefined {
-  const anodeCount = led.fromNode.branches.filter(({ fromPinId }) => fromPinId === led.fromPinId).length;
-  const cathodeCount = led.toNode.branches.filter(({ toPinId }) => toPinId === led.toPinId).length;
-  if (!isLed(led) || anodeCount === cathodeCount) return undefined;
-  return anodeCount > cathodeCount ? 'anode' : 'cathode';
 }
 
 export function createReversedDiagnostic(netlist: Netlist, branch: Branch): Diagnostic {
@@ -53,27 +46,6 @@ export function createReversedDiagnostic(netlist: Netlist, branch: Branch): Diag
     pinIds,
     describeBranch(branch),
   );
-}
-
-/**
- * Reports a negative pin that reaches a positive supply through a pin or rail next to ground. A wire that is one hole
- * off explains that as well as a reversed part does. A wire at the `5V` pin itself is taken to be deliberate.
- */
-function checkMisplacedReturn(network: Network, branch: Branch, route: Route): Diagnostic | undefined {
-  if (!isSupplyNode(route.node)) return undefined;
-  const { netlist } = network;
-  const pathPinIds = [branch.toPinId, ...listBranchPins(listRouteBranches(route)), route.node.supplies[0].pinId];
-  const { pinIds, wireIds } = locatePins(netlist, pathPinIds);
-  const isNearGround = pinIds.some(
-    (pinId) =>
-      getRailPolarity(netlist, pinId) === 'negative' ||
-      (pinId !== getBoardPinId(network, '5V') &&
-        listNeighborPins(netlist, pinId).some((neighbor) => findFixedVoltage(getNode(network, neighbor)) === 0)),
-  );
-  if (!isNearGround) return undefined;
-  const key = findCommonEnd(branch) === 'cathode' ? 'wrongCommon' : 'open.returnToSupply';
-  const params = { common: 'cathode', voltage: route.node.supplies[0].voltage };
-  return { ...createPinWarning(netlist, 'open-circuit', key, [branch.toPinId], params), wireIds };
 }
 
 /** Whether `path`, on which the reversed `branch` would conduct, shows that the part is meant to be turned around. */
@@ -106,7 +78,9 @@ function checkReversal(network: Network, branch: Branch, blockedBranches: Branch
   }
   const hasSource = canDrive('source', path.sink.node);
   const misplacedReturn = hasSource ? checkMisplacedReturn(network, branch, path.source) : undefined;
-  return misplacedReturn ?? createReversedDiagnostic(network.netlist, branch);
+  return (
+    misplacedReturn ?? checkMisplacedFeed(network, branch, path) ?? createReversedDiagnostic(network.netlist, branch)
+  );
 }
 
 /** Explains an LED or transistor that cannot conduct even with the `reversedBranches` turned around. */
@@ -132,9 +106,8 @@ function explainBlockedBranch(
   if ((!source && !sink) || findCommonEnd(branch) === (source ? 'anode' : 'cathode')) return undefined;
   const isOnSupply = [source, sink].some((route) => route && findFixedVoltage(route.node) !== undefined);
   if (isLedArray(branch.component) && !findCommonEnd(branch) && isOnSupply) return undefined;
-  return source
-    ? createPinWarning(netlist, 'open-circuit', 'open.noReturn', [branch.toPinId])
-    : createPinWarning(netlist, 'open-circuit', 'open.noFeed', [branch.fromPinId]);
+  const [key, pinId] = source ? ['open.noReturn', branch.toPinId] : ['open.noFeed', branch.fromPinId];
+  return { ...createPinWarning(netlist, 'open-circuit', key, [pinId]), wireIds: listNetWireIds(netlist, pinId) };
 }
 
 /** Explains each polarised part that no state of the pins and switches drives forward. */

@@ -1,7 +1,7 @@
 import type { Diagnostic, MessageParams } from '../../diagnostics';
 import { listBranchPins } from '../fault-path';
 import { getJunctionId, getPinComponent, listTerminalPins } from '../netlist';
-import { getNode, type Network, type NetworkNode } from '../network';
+import { getNode, isSourceNode, type Network, type NetworkNode } from '../network';
 import { createPinId, type Component, type PinId } from '../schematic';
 import { findFixedVoltage, hasPartOutput } from './conduction';
 import {
@@ -10,6 +10,7 @@ import {
   getPinRole,
   isEnablePin,
   isFixedResistor,
+  isLed,
   isLedArray,
   isOptionalPin,
   listPinRow,
@@ -121,6 +122,16 @@ function checkLoneResistor(network: Network, node: NetworkNode): Diagnostic[] {
   return [createNote(network, 'loneResistor', [...new Set([legPinId, farPinId, ...node.net.pinIds])])];
 }
 
+/** Notes an LED that returns through a grounded LED which has a feed resistor of its own. */
+function checkStackedLed(network: Network, node: NetworkNode): Diagnostic[] {
+  if (isSourceNode(node) || !node.branches.some(isFixedResistor)) return [];
+  const leds = node.branches.filter(isLed);
+  const upperLed = leds.find(({ toNode }) => toNode === node);
+  const lowerLed = leds.find(({ toNode }) => findFixedVoltage(toNode) === 0);
+  if (!upperLed || !lowerLed || upperLed.component === lowerLed.component) return [];
+  return [createNote(network, 'stackedLed', [upperLed.toPinId, lowerLed.fromPinId])];
+}
+
 /** Notes wiring that works, but that looks as if a wire is missing or one pin off. Each part gets at most one note. */
 export function checkUnusedPins(network: Network): Diagnostic[] {
   return [
@@ -129,6 +140,6 @@ export function checkUnusedPins(network: Network): Diagnostic[] {
         .flatMap((checkPin) => listTerminalPins(part).flatMap((pinId) => checkPin(network, part, pinId) ?? []))
         .slice(0, 1),
     ),
-    ...network.nodes.flatMap((node) => checkLoneResistor(network, node)),
+    ...network.nodes.flatMap((node) => [...checkLoneResistor(network, node), ...checkStackedLed(network, node)]),
   ];
 }

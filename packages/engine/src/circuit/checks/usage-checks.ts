@@ -16,7 +16,7 @@ import {
   isVariableResistor,
   listWiredParts,
 } from './part-queries';
-import type { UsedPin } from './pin-usage';
+import type { PinDirection, UsedPin } from './pin-usage';
 import { listEnablePins } from './signal-checks';
 import { isLegWired, listJunctionLinks } from './wiring-queries';
 
@@ -59,40 +59,47 @@ const checkOutputMode: UsageCheck = (context, pin) => {
   return createWarning(context, 'pin-not-output', 'notOutput', [pin], [pin.mainPeer.pinId]);
 };
 
-/** Pairs an unwired pin that the program uses with the nearest idle pin whose part needs the same mode. */
-const checkUnwiredPin: UsageCheck = (context, pin) => {
-  const direction = pin.isRead && !pin.isOutput ? 'input' : 'output';
-  if (pin.isWired) return undefined;
-  const isBesideSharedPin = [pin.pinNumber - 1, pin.pinNumber + 1].some(
-    (pinNumber) =>
-      pinNumber in context.pins && listJunctionLinks(context.network.netlist, context.pins[pinNumber].pinId).length > 1,
-  );
-  const isDriven = pin.isActivated || (pin.isOutput && isBesideSharedPin);
-  if (!(direction === 'input' ? pin.hasPullUp : isDriven)) return undefined;
-  const hasBuiltInLed = pin.name === BUILT_IN_LED_PIN_NAME && direction === 'output';
+/** Finds the nearest wired pin that the program has not used, and whose part needs the mode of the unwired `pin`. */
+function findIdlePin(context: UsageContext, pin: UsedPin, direction: PinDirection): UsedPin | undefined {
   const mayBeUsedLater = (idlePin: UsedPin): boolean => idlePin.isNamed || idlePin.isUsed;
   const getRank = (idlePin: UsedPin): number =>
     Math.abs(idlePin.pinNumber - pin.pinNumber) + (mayBeUsedLater(idlePin) ? context.pins.length : 0);
-  const idlePin = context.pins
+  return context.pins
     .filter(({ mainPeer, isWritten, isRead }) => mainPeer?.direction === direction && !isWritten && !isRead)
-    .filter((candidate) => !mayBeUsedLater(candidate) || (context.isWiringSound && !hasBuiltInLed))
+    .filter((candidate) => !mayBeUsedLater(candidate) || (context.isWiringSound && !drivesBuiltInLed(pin, direction)))
     .sort((first, second) => getRank(first) - getRank(second))
     .at(0);
-  if (idlePin?.mainPeer && (pin.isActivated || direction === 'input')) {
-    const params = { wiredPin: idlePin.name };
-    return createWarning(
-      context,
-      'pin-not-connected',
-      `otherPin.${direction}`,
-      [pin, idlePin],
-      [idlePin.mainPeer.pinId],
-      params,
-    );
+}
+
+function drivesBuiltInLed(pin: UsedPin, direction: PinDirection): boolean {
+  return pin.name === BUILT_IN_LED_PIN_NAME && direction === 'output';
+}
+
+/** Explains an unwired pin that the program uses by an idle pin, or by a neighbouring pin with two wires. */
+const checkUnwiredPin: UsageCheck = (context, pin) => {
+  if (pin.isWired) return undefined;
+  const { netlist } = context.network;
+  const direction = pin.isRead && !pin.isOutput ? 'input' : 'output';
+  const isActive = direction === 'input' ? pin.hasPullUp : pin.isActivated;
+  if (!isActive && !pin.isOutput) return undefined;
+  const idlePin = isActive ? findIdlePin(context, pin, direction) : undefined;
+  const sharedPin = context.pins.find(
+    ({ pinNumber, pinId }) => Math.abs(pinNumber - pin.pinNumber) === 1 && listJunctionLinks(netlist, pinId).length > 1,
+  );
+  const hasModeConflict = new Set(sharedPin?.peers.flatMap((peer) => peer.direction ?? [])).size > 1;
+  if (idlePin?.mainPeer && (!hasModeConflict || idlePin === sharedPin)) {
+    const [key, params] = [`otherPin.${direction}`, { wiredPin: idlePin.name }];
+    return createWarning(context, 'pin-not-connected', key, [pin, idlePin], [idlePin.mainPeer.pinId], params);
   }
-  const isIntended = hasBuiltInLed
-    ? pin.node.net.links.length === 0 && !isBesideSharedPin
-    : listWiredParts(context.network.netlist).length === 0;
-  return isIntended || !context.isWiringSound ? undefined : createNote('pin-not-connected', 'unwired', pin);
+  if (!context.isWiringSound) return undefined;
+  if (sharedPin) {
+    const note = createNote('pin-not-connected', 'sharedPin', pin, { sharedPin: sharedPin.name });
+    return { ...note, severity: idlePin ? 'warning' : 'info', pinIds: [pin.pinId, sharedPin.pinId] };
+  }
+  const isIntended = drivesBuiltInLed(pin, direction)
+    ? pin.node.net.links.length === 0
+    : listWiredParts(netlist).length === 0;
+  return isIntended || !isActive ? undefined : createNote('pin-not-connected', 'unwired', pin);
 };
 
 /** Reports an output whose current could leave its load only through a pin that has always been an input. */
@@ -137,7 +144,8 @@ const checkStuckInput: UsageCheck = (context, pin) => {
   const tiedVoltage = findFixedVoltage(pin.node);
   if (tiedVoltage !== undefined) {
     const hasParts = listWiredParts(context.network.netlist).length > 0;
-    return hasParts ? createNote('input-stuck', 'tiedInput', pin, { voltage: tiedVoltage }) : undefined;
+    const { wireIds } = locatePins(context.network.netlist, [pin.pinId, getSourcePinId(pin.node)]);
+    return hasParts ? { ...createNote('input-stuck', 'tiedInput', pin, { voltage: tiedVoltage }), wireIds } : undefined;
   }
   const isPassive = ({ element }: Branch): boolean => element.kind === 'resistor' || element.kind === 'switch';
   const nodes = findRoutes(pin.node, isPassive).map(({ node }) => node);
@@ -158,7 +166,11 @@ const checkStuckInput: UsageCheck = (context, pin) => {
   const warning = createWarning(context, 'input-stuck', `stuck.${cause}`, [pin], listTerminalPins(control.component), {
     voltage,
   });
-  const pathPinIds = [...listBranchPins(branches), ...nodes.filter(isSupplyNode).map(getSourcePinId)];
+  const pathPinIds = [
+    ...listBranchPins(branches),
+    ...freeNodes.flatMap(({ net }) => net.junctionIds),
+    ...nodes.filter(isSupplyNode).map(getSourcePinId),
+  ];
   return { ...warning, wireIds: locatePins(context.network.netlist, pathPinIds).wireIds };
 };
 

@@ -24,6 +24,10 @@ export function listJunctionLinks(netlist: Netlist, pinId: PinId): Link[] {
   );
 }
 
+export function listNetWireIds(netlist: Netlist, pinId: PinId): string[] {
+  return getNet(netlist, pinId).links.flatMap(({ wireId }) => wireId ?? []);
+}
+
 /** Whether the leg has a wire, or shares a breadboard strip with a wire or another part. */
 export function isLegWired(netlist: Netlist, legPinId: PinId): boolean {
   const holePinId = findLegHole(netlist, legPinId);

@@ -2,10 +2,13 @@ import { findFixedVoltage, isDrivenOnlyByIoPin } from '../checks/conduction';
 import {
   getPinRole,
   getUsualConnection,
+  isConsumer,
   isEnablePin,
+  isFixedResistor,
   isLedArray,
   isModule,
   isOptionalPin,
+  isVariableResistor,
   listWiredParts,
   OUTPUT_ROLES,
   SIGNAL_ROLES,
@@ -14,7 +17,8 @@ import type { UsedPin } from '../checks/pin-usage';
 import { getRailPolarity, isHole, isLegWired, listJunctionLinks } from '../checks/wiring-queries';
 import { listBranchPins } from '../fault-path';
 import { getJunctionId, getPinComponent, listJoinedPins, listTerminalPins } from '../netlist';
-import type { Network, NetworkNode } from '../network';
+import { getNode, getOppositeNode, type Network, type NetworkNode } from '../network';
+import { findRoutes } from '../routes';
 import { parsePinId, type PinId } from '../schematic';
 
 /**
@@ -68,7 +72,7 @@ function listNetAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
       (other) =>
         other !== pinId &&
         (getPinComponent(netlist, other) === part ||
-          [role, getPinRole(netlist, other)].every((each) => OUTPUT_ROLES.includes(each))),
+          (OUTPUT_ROLES.includes(role) && [...OUTPUT_ROLES, 'contact'].includes(getPinRole(netlist, other)))),
     );
     const isUnmeasured =
       role === 'analogOutput' && node.ioPins.some((ioPin) => !parsePinId(ioPin.pinId).pinName.startsWith('A'));
@@ -89,6 +93,13 @@ function isPinAnomalous({ isUsed, isWired, isNamed, isOutput, isRead, peers }: U
   return isOutput !== isRead && peers.some(({ direction }) => direction === (isOutput ? 'input' : 'output'));
 }
 
+/** A potentiometer needs its third leg only to divide a voltage for an I/O pin. */
+function isRheostatEnd(node: NetworkNode): boolean {
+  return node.branches.some(
+    (branch) => isVariableResistor(branch) && getOppositeNode(branch, node).ioPins.length === 0,
+  );
+}
+
 export function listAnomalies(network: Network, pins: UsedPin[]): Anomaly[] {
   const switchesAcrossSupplies = network.branches.filter(
     ({ element, fromNode, toNode }) =>
@@ -107,11 +118,21 @@ export function listAnomalies(network: Network, pins: UsedPin[]): Anomaly[] {
       (pinId) => !listJoinedPins(network.netlist, pinId).some((legPinId) => isLegWired(network.netlist, legPinId)),
     );
   return [
-    ...openPinIds.map((pinId) => [pinId]),
+    ...openPinIds.filter((pinId) => !isRheostatEnd(getNode(network, pinId))).map((pinId) => [pinId]),
     ...pins.filter(isPinAnomalous).map(({ pinId }) => [pinId]),
     ...network.nodes
       .filter(({ net }) => net.links.length > 0)
       .flatMap((node) => [...listWireAnomalies(network, node), ...listNetAnomalies(network, node)]),
     ...switchesAcrossSupplies.map(({ fromPinId, toPinId }) => [fromPinId, toPinId]),
   ];
+}
+
+/** Counts the LEDs, buzzers and motors that are between two supplies with only resistors in series. */
+export function countUnswitchedLoads({ branches }: Network): number {
+  const reachesSupply = (start: NetworkNode): boolean =>
+    findRoutes(start, isFixedResistor).some(({ node }) => findFixedVoltage(node) !== undefined);
+  return branches.filter(
+    ({ component, fromNode, toNode }) =>
+      isConsumer(component) && !isModule(component) && [fromNode, toNode].every(reachesSupply),
+  ).length;
 }

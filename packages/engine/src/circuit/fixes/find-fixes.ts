@@ -17,8 +17,8 @@ import { getJunctionId, getPinComponent, listTerminalPins, type Netlist } from '
 import { buildNetwork, type Network } from '../network';
 import { findBoard, type PinId, type Schematic } from '../schematic';
 import { isKnownPin, validateSchematic } from '../validation';
-import { listAnomalies, type Anomaly } from './anomalies';
-import { applySteps, type FixProposal } from './fix-steps';
+import { countUnswitchedLoads, listAnomalies, type Anomaly } from './anomalies';
+import { applySteps, EditCost, type FixProposal } from './fix-steps';
 import {
   listMarkedParts,
   proposeBoard,
@@ -33,6 +33,8 @@ export interface CircuitFix {
   /** What the fix will change. */
   location: FaultLocation;
   schematic: Schematic;
+  /** False if another edit is as likely to be what the learner meant. */
+  isCertain: boolean;
 }
 
 interface Symptoms {
@@ -128,7 +130,7 @@ function isResolved(target: Diagnostic, before: Symptoms, after: Symptoms): bool
 function applyProposal(schematic: Schematic, { label, location, steps }: FixProposal): CircuitFix[] {
   const result = applySteps(schematic, steps);
   return result.ok && validateSchematic(result.schematic).length === 0
-    ? [{ label, location, schematic: result.schematic }]
+    ? [{ label, location, schematic: result.schematic, isCertain: true }]
     : [];
 }
 
@@ -194,9 +196,14 @@ export function* findCircuitFixes(
     if (score < bestScore) bestFixes = new Map();
     bestScore = score;
     const key = getConnectivityKey(network.netlist);
-    if (!bestFixes.has(key)) bestFixes.set(key, fix);
+    // An I/O pin could close the path of a load as well as a supply does.
+    const isGuess =
+      proposal.cost === EditCost.Rewiring && countUnswitchedLoads(network) > countUnswitchedLoads(originalNetwork);
+    if (!bestFixes.has(key)) bestFixes.set(key, { ...fix, isCertain: !isGuess });
   }
   const fixes = [...bestFixes.values()];
   const labelCount = new Set(fixes.map(({ label }) => JSON.stringify(label))).size;
-  return fixes.length > Math.min(MAX_FIX_COUNT, labelCount) ? [] : fixes;
+  return fixes.length > Math.min(MAX_FIX_COUNT, labelCount)
+    ? []
+    : fixes.map((fix) => ({ ...fix, isCertain: fix.isCertain && fixes.length === 1 }));
 }

@@ -258,6 +258,8 @@ export function proposeProtection(scope: SearchScope, diagnostic: Diagnostic): F
 
 /** Proposes the single edits of how the marked parts are connected. */
 export function proposePartEdits(scope: SearchScope, diagnostic: Diagnostic): FixProposal[] {
+  // No single part explains a ground that several of them lack.
+  if (['groundRail', 'sharedReturn'].includes(getDiagnosticCause(diagnostic))) return [];
   const { componentIds } = mergeLocations([
     diagnostic,
     { componentIds: diagnostic.pinIds?.map((pinId) => parsePinId(pinId).componentId) },

@@ -65,18 +65,15 @@ export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<Pr
       ? rewireForCode(circuit, target)
       : yield* findCircuitFixes(circuit, target, pinUses);
   const wiringFixes: ProblemFix[] = [];
-  for (const { schematic, ...fix } of circuitFixes) {
+  for (const { schematic, isCertain, ...fix } of circuitFixes) {
     const fixedCircuit = { ...circuit, ...schematic };
     const { diagnostics } = yield* runTrial(fixedCircuit, compilation);
     const isUnchanged = (finding: Diagnostic): boolean =>
       isSameFault(finding, target) && finding.pinIds?.join() === target.pinIds?.join();
     if (!diagnostics.some(isUnchanged)) {
-      wiringFixes.push({ ...fix, circuit: fixedCircuit, isComplete: isSound(diagnostics) });
+      wiringFixes.push({ ...fix, circuit: fixedCircuit, isComplete: isCertain && isSound(diagnostics) });
     }
   }
-  const fixes = [
-    ...(yield* findProgramFixes(circuit, target, trial.diagnostics)),
-    ...wiringFixes.map((fix) => ({ ...fix, isComplete: fix.isComplete && wiringFixes.length === 1 })),
-  ];
+  const fixes = [...(yield* findProgramFixes(circuit, target, trial.diagnostics)), ...wiringFixes];
   return fixes.some(({ isComplete }) => isComplete) ? fixes.filter(({ isComplete }) => isComplete) : fixes;
 }

@@ -1,15 +1,9 @@
-import type { FaultLocation, PinId, Schematic } from '../../circuit';
+import type { CircuitFix, PinId, Schematic } from '../../circuit';
 import { createRewireStep } from '../../circuit/fixes/fix-steps';
-import type { Diagnostic, Message } from '../../diagnostics';
-
-interface Rewiring {
-  label: Message;
-  location: FaultLocation;
-  schematic: Schematic;
-}
+import type { Diagnostic } from '../../diagnostics';
 
 /** Moves a part's wires to the pins that its library object names. Wires that were there take the freed pins. */
-export function rewireForCode(schematic: Schematic, { pinIds = [] }: Diagnostic): Rewiring[] {
+export function rewireForCode(schematic: Schematic, { pinIds = [] }: Diagnostic): CircuitFix[] {
   const moves = new Map<PinId, PinId>();
   for (let index = 0; index < pinIds.length; index += 2) moves.set(pinIds[index], pinIds[index + 1]);
   const targetPinIds = new Set(moves.values());
@@ -22,5 +16,5 @@ export function rewireForCode(schematic: Schematic, { pinIds = [] }: Diagnostic)
   if (!result.ok) return [];
   const wireIds = schematic.wires.filter((wire) => !result.schematic.wires.includes(wire)).map(({ id }) => id);
   const label = { messageKey: 'simulation:fixes.rewireForCode' };
-  return [{ label, location: { componentIds: [], pinIds, wireIds }, schematic: result.schematic }];
+  return [{ label, location: { componentIds: [], pinIds, wireIds }, schematic: result.schematic, isCertain: true }];
 }
