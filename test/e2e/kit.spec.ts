@@ -81,7 +81,7 @@ test('deflects a joystick, which springs back, and presses it', async ({ pointer
   await runExample('joystick');
   const center = await editor.getAnchorPoint('joystick', 'stick');
   await pointer.pressDown(center);
-  for (const offset of [20, 50]) await pointer.moveTo({ x: center.x + offset, y: center.y - offset });
+  for (const offset of [20, 30, 45, 60, 70]) await pointer.moveTo({ x: center.x + offset, y: center.y - offset });
   await expect(workbench.serialMonitor).toContainText('X:1023 Y:0 SW:1');
   await pointer.release();
   await pointer.tap(center);
