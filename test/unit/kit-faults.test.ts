@@ -1,4 +1,5 @@
 import { translateMessage } from '@blinkbench/cli/messages';
+import { checkCircuit } from '@blinkbench/engine/circuit';
 import { describeDiagnostic } from '@blinkbench/engine/diagnostics';
 import { runTask } from '@blinkbench/engine/grading';
 import { findProblemFixes } from '@blinkbench/engine/simulation';
@@ -261,4 +262,57 @@ it.each(FAULTS)('explains $name', ({ parts, wiring, pins = [9], setup = '', code
   for (const message of [diagnostic, describeDiagnostic(diagnostic), ...fixes.map(({ label }) => label)]) {
     expect(translateMessage(message, 'es')).not.toMatch(/\{\{|\$t\(| the |\w\.[a-z]/);
   }
+});
+
+it.each([
+  [
+    'a bridge rectifier on a battery',
+    { b: 'battery', d1: 'diode', d2: 'diode', d3: 'diode', d4: 'diode', r: 1000 },
+    `b:positive-d1:anode b:negative-d2:anode d1:cathode-r:1 d2:cathode-r:1 r:2-uno:GND1
+     d3:anode-uno:GND2 d4:anode-uno:GND2 d3:cathode-b:positive d4:cathode-b:negative`,
+  ],
+  [
+    'a battery on VIN through a diode',
+    { b: 'battery', d: 'diode' },
+    'b:positive-d:anode d:cathode-uno:VIN b:negative-uno:GND1',
+  ],
+  [
+    'a ceramic capacitor either way round',
+    { c: ['capacitor', { capacitanceMicrofarads: 0.1 }] },
+    'uno:5V-c:negative c:positive-uno:GND1',
+  ],
+  [
+    'an LED on an emitter follower',
+    { q: 'npnTransistor', r: 220, l: 'led' },
+    'uno:9-q:base uno:5V-q:collector q:emitter-r:1 r:2-l:anode l:cathode-uno:GND1',
+  ],
+  [
+    'a Darlington pair',
+    { ...FAN, p: 'npnTransistor', r: 10_000, d: 'diode' },
+    `uno:9-r:1 r:2-p:base p:emitter-q:base p:collector-m:2 uno:5V-m:1 ${FAN_WIRING} ${DIODE_WIRING}`,
+  ],
+  [
+    'a motor that a relay switches on its own battery',
+    { p: 'relayModule', m: 'dcMotor', b: 'battery' },
+    `${POWER_WIRING} uno:9-p:in b:positive-p:com p:no-m:1 m:2-b:negative`,
+  ],
+  [
+    'a servo on its own battery',
+    { s: 'servo', b: ['battery', { voltageVolts: 6 }] },
+    'b:positive-s:vcc b:negative-s:gnd s:gnd-uno:GND1 uno:9-s:signal',
+  ],
+  ['an H-bridge whose open enable pin reads HIGH', BRIDGE, BRIDGE_WIRING],
+  [
+    'two modules on one I2C bus',
+    { p: 'oledDisplay', c: 'realTimeClock' },
+    `${POWER_WIRING} p:vcc-c:vcc p:gnd-c:gnd uno:A4-p:sda uno:A5-p:scl uno:SDA-c:sda uno:SCL-c:scl`,
+  ],
+  [
+    'two chained shift registers',
+    { ...REGISTER, n: 'shiftRegister' },
+    `${REGISTER_WIRING} p:vcc-p:clear p:gnd-p:outputEnable p:serialOut-n:data p:clock-n:clock p:latch-n:latch
+     p:vcc-n:vcc p:gnd-n:gnd n:vcc-n:clear n:gnd-n:outputEnable`,
+  ],
+])('has no diagnostic for %s', (_name, parts, wiring) => {
+  expect(checkCircuit(buildSchematic(parts, wiring)).map(translate)).toEqual([]);
 });

@@ -16,6 +16,15 @@ describe('buzzer', () => {
     expect(runProgram(writeSketch(setup, loop), { schematic }).frame.parts.z1).toMatchObject({ frequencyHz });
   });
 
+  it.each([
+    ['steady HIGH', 'pinMode(9, OUTPUT); digitalWrite(9, HIGH);', '', ['part-reversed']],
+    ['a tone', 'tone(9, 440);', '', []],
+    ['a toggled pin', 'pinMode(9, OUTPUT);', createPulseCode(9, 1995, 1995), []],
+  ])('is called reversed only if that silences it: %s', (_name, setup, loop, expectedCodes) => {
+    const reversed = buildSchematic({ z1: 'buzzer' }, 'uno:9-z1:negative z1:positive-uno:GND1');
+    expect(runProgram(writeSketch(setup, loop), { schematic: reversed }).codes).toEqual(expectedCodes);
+  });
+
   it('plays a melody with no other pitch between its notes', () => {
     const program = writeSketch(
       'tone(9, 500, 100); delay(200); tone(9, 1000); delay(99); tone(9, 250, 99); noTone(9);',

@@ -17,6 +17,8 @@ function createSounder(part: PartContext): PartBehavior<{ frequencyHz: number }>
   const state = part.createState({ frequencyHz: 0, isOn: false, turnOnUs: -Infinity });
   // It runs while the program makes a tone by toggling the pin.
   const toggleTimer = part.createTimer(updateFrequency);
+  // It expires if a backward current outlasts the longest period of a tone.
+  const reverseTimer = part.createTimer(() => part.reportReverseCurrent(0));
 
   function setFrequency(frequencyHz: number): void {
     state.frequencyHz = Math.round(frequencyHz);
@@ -36,6 +38,7 @@ function createSounder(part: PartContext): PartBehavior<{ frequencyHz: number }>
   function updateFrequency(): void {
     const peakMa = current.getPeakMa();
     const isAudible = peakMa >= MIN_AUDIBLE_CURRENT_MA;
+    reverseTimer.cancel();
     const waveform = isAudible ? (positive.getWaveform() ?? negative.getWaveform()) : null;
     if (waveform && Math.abs(current.getMeanMa()) < peakMa * STEADY_CURRENT_RATIO) {
       state.isOn = false;
@@ -44,6 +47,7 @@ function createSounder(part: PartContext): PartBehavior<{ frequencyHz: number }>
     }
     if (isAudible && !state.isOn) measurePeriod();
     state.isOn = isAudible;
+    if (isAudible && current.getMeanMa() < 0) reverseTimer.schedule(part.getTimeUs() + 1e6 / MIN_TONE_HZ);
     if (!toggleTimer.isScheduled()) setFrequency(isAudible && current.getMeanMa() > 0 ? STEADY_PITCH_HZ : 0);
   }
 

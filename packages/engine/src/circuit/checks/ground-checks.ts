@@ -4,7 +4,15 @@ import { getPinComponent, listTerminalPins } from '../netlist';
 import { getNode, type Branch, type Network, type NetworkNode } from '../network';
 import { findRoutes, listRouteBranches, type Route } from '../routes';
 import { canConduct, canDrive, findDriveVoltage, findFixedVoltage, findPowerRoutes } from './conduction';
-import { createPinWarning, getBoardPinId, getPinRole, isFixedResistor, isLed, isModule } from './part-queries';
+import {
+  createPinWarning,
+  getBoardPinId,
+  getPinRole,
+  isFixedResistor,
+  isLed,
+  isModule,
+  isRectifier,
+} from './part-queries';
 import { createReversedDiagnostic } from './polarity-checks';
 import { getRailPolarity, isLegWired } from './wiring-queries';
 
@@ -74,7 +82,10 @@ function checkCommonGround(network: Network, battery: Branch): Diagnostic[] {
   }
   const routes = findRoutes(
     battery.toNode,
-    (branch) => ['switch', 'source'].includes(branch.element.kind) || isFixedResistor(branch),
+    (branch, node) =>
+      ['switch', 'source'].includes(branch.element.kind) ||
+      isFixedResistor(branch) ||
+      (isRectifier(network.netlist, branch) && branch.toNode === node),
     [battery.fromNode],
   );
   const isGrounded = routes.some(({ node }) =>

@@ -85,6 +85,11 @@ export function isLed({ element }: Branch): boolean {
   return element.kind === 'led';
 }
 
+/** Whether the branch is a diode, and not a junction of a transistor. */
+export function isRectifier(netlist: Netlist, { element, fromPinId }: Branch): boolean {
+  return element.kind === 'diode' && getPinRole(netlist, fromPinId) === 'positive';
+}
+
 /** Whether the part holds several LEDs. */
 export function isLedArray(component: Component): boolean {
   return getComponentDefinition(component).elements.filter(({ kind }) => kind === 'led').length > 1;

@@ -4,7 +4,7 @@ import { listBranchPins } from '../fault-path';
 import type { Netlist } from '../netlist';
 import { isSupplyNode, type Branch, type Network } from '../network';
 import { listRouteBranches } from '../routes';
-import { canDrive, findFixedVoltage } from './conduction';
+import { canDrive, findFixedVoltage, findPowerRoutes } from './conduction';
 import {
   createCurrentPath,
   findBranchRoutes,
@@ -70,6 +70,18 @@ function checkReversal(network: Network, branch: Branch, blockedBranches: Branch
   if (drivePath && getPathResistanceOhms(drivePath) === 0) {
     return createNoResistorDiagnostic(network.netlist, createCurrentPath(branch, drivePath), true);
   }
+  return explainReversePath(network, branch, path);
+}
+
+/** Explains a steady current that flows backwards through `branch` during a run, unless it is between two outputs. */
+export function explainReverseCurrent(network: Network, branch: Branch): Diagnostic | undefined {
+  const { source, sink } = findPowerRoutes(branch.toNode, branch.fromNode);
+  if (!source || !sink || [source, sink].every(({ node }) => findFixedVoltage(node) === undefined)) return undefined;
+  return explainReversePath(network, branch, { source, sink });
+}
+
+/** Decides whether the part or a wire is at fault, given the `path` on which the reversed `branch` would conduct. */
+function explainReversePath(network: Network, branch: Branch, path: DrivePath): Diagnostic {
   const battery = path.source.node.branches.find(({ element }) => element.kind === 'source');
   // With no ground to refer to, either of the two can be the reversed one.
   if (battery && !isSupplyNode(path.source.node) && !findCommonEnd(branch)) {

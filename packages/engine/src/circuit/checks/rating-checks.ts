@@ -8,7 +8,7 @@ import type { Route } from '../routes';
 import type { PinId } from '../schematic';
 import { findFixedVoltage, findPowerRoutes, isDrivenOnlyByIoPin } from './conduction';
 import { findBranchRoutes, findDrivePath, getPathResistanceOhms, listPathBranches } from './current-paths';
-import { createPinWarning, getPinRole, isModule } from './part-queries';
+import { createPinWarning, getPinRole, isModule, isRectifier } from './part-queries';
 import type { DrivePath } from './static-analysis';
 
 /** The absolute maximum of an ATmega328P pin at a 5 V supply. */
@@ -43,9 +43,7 @@ function checkFlybackDiode(
   path: DrivePath,
 ): Diagnostic[] {
   const { netlist } = network;
-  const diodes = network.branches.filter(
-    ({ element, fromPinId }) => element.kind === 'diode' && getPinRole(netlist, fromPinId) === 'positive',
-  );
+  const diodes = network.branches.filter((branch) => isRectifier(netlist, branch));
   const reversedDiode = diodes.find(({ fromNode, toNode }) => fromNode === highNode && toNode === lowNode);
   if (reversedDiode) {
     return [createPinWarning(netlist, 'part-reversed', 'reversed.flyback', listBranchPins([reversedDiode]))];

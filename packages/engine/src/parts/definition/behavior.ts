@@ -54,6 +54,8 @@ export interface PartContext<Props = unknown, Inputs = unknown> {
   isPowered(): boolean;
   getPin(name: string): PartPin;
   getCurrent(elementIndex: number): ElementCurrent;
+  /** Warns the learner that the part fails because the element's current flows backwards. */
+  reportReverseCurrent(elementIndex: number): void;
   /** The fields must be immutable values, or arrays of them. */
   createState<State extends object>(state: State): State;
   createBuffer(byteCount: number, initialValue?: number): ByteBuffer;

@@ -1,5 +1,6 @@
 import {
   createPinId,
+  explainReverseCurrent,
   findPartInput,
   getComponentDefinition,
   getPartProps,
@@ -120,6 +121,12 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
   getCurrent(elementIndex: number): ElementCurrent {
     const { solver } = this.context.electrical;
     return solver.createAmmeter(solver.listBranches(this.componentId)[elementIndex]);
+  }
+
+  reportReverseCurrent(elementIndex: number): void {
+    const { solver } = this.context.electrical;
+    const diagnostic = explainReverseCurrent(solver.network, solver.listBranches(this.componentId)[elementIndex]);
+    if (diagnostic) this.context.diagnostics.report(diagnostic);
   }
 
   createState<State extends object>(state: State): State {
