@@ -1,5 +1,6 @@
 import { KIT_LIBRARIES } from '@blinkbench/engine/libraries';
 import { expect, it } from 'vitest';
+import { buildPartCircuit, PART_BLOCK_CASES } from '../unit/part-block-cases';
 import { checkSketchSyntax } from './support/avr-gcc';
 
 type KitLibrary = (typeof KIT_LIBRARIES)[number];
@@ -15,10 +16,14 @@ function expandLibrary({ macros = {}, functions = [], source = '' }: KitLibrary)
   return [...definitions, ...functions.map(({ signature }) => `${signature};`), text].join('\n');
 }
 
-it("has avr-gcc accept the source of the kit's libraries", async () => {
+it.each([
+  ["the kit's libraries", KIT_LIBRARIES.filter(({ source }) => typeof source === 'string')],
+  [
+    'the blocks for parts',
+    PART_BLOCK_CASES.map((blockCase) => ({ headers: [], source: buildPartCircuit(blockCase).program.generatedC })),
+  ],
+])('has avr-gcc accept the source of %s', async (_title, libraries) => {
   const primitives = KIT_LIBRARIES.filter(({ isImplicit }) => isImplicit).map(expandLibrary);
-  const sources = KIT_LIBRARIES.filter(({ source }) => typeof source === 'string').map((library) =>
-    [...primitives, expandLibrary(library)].join('\n'),
-  );
+  const sources = libraries.map((library) => [...primitives, expandLibrary(library)].join('\n'));
   expect(await checkSketchSyntax(sources)).toBe('');
 });

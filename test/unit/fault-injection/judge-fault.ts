@@ -56,7 +56,7 @@ function marksFault({ schematic, location }: WiringFault, diagnostic: Diagnostic
 export function createFaultJudge(subject: Subject): (fault: WiringFault) => Verdict {
   const { name, circuit } = subject;
   const scripts = listScripts(subject);
-  const compilation = runTask(compileCircuitProgram(circuit.program));
+  const compilation = runTask(compileCircuitProgram(circuit.program, circuit));
   const partIds = circuit.components.filter(({ type }) => !isBoardType(type)).map(({ id }) => id);
 
   /** The behaviour is the sequence of each part's states, and the text that the board sends. */

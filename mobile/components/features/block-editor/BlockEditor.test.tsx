@@ -1,6 +1,7 @@
 import {
   BLOCK_DEFINITIONS,
   BLOCK_TYPES,
+  createBlock,
   formatBlockNotation,
   listSlotDefinitions,
   parseBlockNotation,
@@ -149,7 +150,10 @@ describe('block editor', () => {
     const t = i18n.getFixedT(language);
     for (const type of BLOCK_TYPES) {
       const slots = listSlotDefinitions(type);
-      const labelledSlotNames = getLabelPhrases(type, t)
+      const labelledSlotNames = getLabelPhrases(
+        createBlock(type, Object.fromEntries(slots.map(([name]) => [name, 0]))),
+        t,
+      )
         .flat()
         .flatMap((part) => ('slotName' in part ? [part.slotName] : []));
       expect(labelledSlotNames.sort()).toEqual(slots.map(([slotName]) => slotName).sort());
@@ -157,7 +161,7 @@ describe('block editor', () => {
         ...(BLOCK_DEFINITIONS[type].shape === 'branch' ? [] : [`hints.${type}`]),
         ...slots.map(([slotName]) => `slots.${slotName}`),
         ...slots.flatMap(([, slot]) =>
-          slot.kind === 'option' ? slot.options.map((option) => `optionHints.${option}`) : [],
+          slot.kind === 'option' && !slot.group ? slot.options.map((option) => `optionHints.${option}`) : [],
         ),
       ];
       expect(keys.filter((key) => !i18n.getResource(language, 'blockEditor', key))).toEqual([]);

@@ -1,4 +1,4 @@
-import { SKETCH_BLOCK_TYPES, type BlockProgram } from '@blinkbench/engine/blocks';
+import { listSketchBlockTypes, type BlockProgram } from '@blinkbench/engine/blocks';
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { EmptyState, Panel } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -44,7 +44,11 @@ export function BlockEditor({
   ...editingOptions
 }: BlockEditorProps): ReactElement {
   const { t } = useTranslation('blockEditor');
-  const editing = useBlockEditing({ ...editingOptions, blockTypes: SKETCH_BLOCK_TYPES, defaultRootType: 'loop' });
+  const editing = useBlockEditing({
+    ...editingOptions,
+    blockTypes: listSketchBlockTypes(editingOptions.schematic?.components),
+    defaultRootType: 'loop',
+  });
   const [wasPaletteOpen, setWasPaletteOpen] = useState(isPaletteOpen);
   if (isPaletteOpen !== wasPaletteOpen) {
     setWasPaletteOpen(isPaletteOpen);

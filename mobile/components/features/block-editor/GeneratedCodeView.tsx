@@ -2,9 +2,11 @@ import { generateSketch, translateHelperComments, type BlockProgram } from '@bli
 import { CodePanel, CopyCodeButton } from '@blinkbench/mobile/components/features/code-view';
 import { Button, Icon, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+
+import { BlockSchematicContext } from './blocks/block-parts';
 
 interface GeneratedCodeViewProps {
   program: BlockProgram;
@@ -27,7 +29,7 @@ export function GeneratedCodeView({
   onEditAsC,
 }: GeneratedCodeViewProps): ReactElement {
   const { t } = useTranslation('blockEditor');
-  const { source: generatedC, sourceMap } = generateSketch(program);
+  const { source: generatedC, sourceMap } = generateSketch(program, use(BlockSchematicContext));
   const source = translateHelperComments(generatedC, t);
   const toggleBreakpoint = useLatestCallback((line: number) => {
     const blockId = sourceMap.blockIdByLine.slice(line).find(Boolean);

@@ -23,16 +23,14 @@ export function convertTitleToBaseName(title: string): string {
 type KeyTranslator = (messageKey: string) => string;
 
 /** Returns the typed sketch, or else the C of the blocks. */
-export function getMainFile(
-  { title, program: { source, blocks } }: CircuitContent,
-  translateKey: KeyTranslator,
-): SourceFile {
+export function getMainFile(circuit: CircuitContent, translateKey: KeyTranslator): SourceFile {
+  const { source, blocks } = circuit.program;
   return {
-    name: convertTitleToBaseName(title) + SKETCH_FILE_EXTENSION,
+    name: convertTitleToBaseName(circuit.title) + SKETCH_FILE_EXTENSION,
     text:
       typeof source === 'string'
         ? normalizeTypography(source)
-        : translateHelperComments(generateSketch(blocks ?? EMPTY_BLOCK_PROGRAM).source, translateKey),
+        : translateHelperComments(generateSketch(blocks ?? EMPTY_BLOCK_PROGRAM, circuit).source, translateKey),
   };
 }
 

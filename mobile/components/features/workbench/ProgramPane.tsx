@@ -1,5 +1,5 @@
 import { EMPTY_BLOCK_PROGRAM, translateHelperComments, type BlockProgram } from '@blinkbench/engine/blocks';
-import { createProgram, type Program } from '@blinkbench/engine/simulation';
+import { createProgram, refreshGeneratedC, type Program } from '@blinkbench/engine/simulation';
 import { BlockEditor, GeneratedCodeView } from '@blinkbench/mobile/components/features/block-editor';
 import { StepPanel } from '@blinkbench/mobile/components/features/debugger';
 import { useBreakpoints } from '@blinkbench/mobile/components/features/simulation';
@@ -68,7 +68,7 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
   );
 
   function editAsC(): void {
-    const program = createProgram(blocks);
+    const { program } = refreshGeneratedC({ ...workbench.history.getState().value, program: createProgram(blocks) });
     const source = translateHelperComments(program.generatedC, t);
     if (onCopyAsSketch && hasBlocks) onCopyAsSketch(source);
     else workbench.editCircuit({ program: { ...program, source } });

@@ -16,6 +16,7 @@ import { OpenProblemPanel } from './OpenProblemPanel';
 import { ProgramPane } from './ProgramPane';
 import { ProgramTabs } from './ProgramTabs';
 import { RunSidebar } from './RunSidebar';
+import { SchematicProvider } from './SchematicProvider';
 import { useWorkbench, type WorkbenchHandle, type WorkbenchOptions, type WorkbenchState } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
 import { useWorkbenchShortcuts } from './useWorkbenchShortcuts';
@@ -117,49 +118,51 @@ export function Workbench({
   }
 
   return (
-    <Screen>
-      <View className="flex-row">
-        <View className="flex-1">
-          {!isTypingSketch && (
-            <HostHeader workbench={workbench} instructions={task?.instructions}>
-              {header}
-            </HostHeader>
-          )}
-          {renderTitleBar()}
-        </View>
-        {actionBarPlacement !== 'bottom' && (
-          <View className="flex-row items-center border-b border-line pr-3">
-            {isWide && tools}
-            {actionBar}
-          </View>
-        )}
-      </View>
-      {banner}
-      <View className="flex-1 flex-row overflow-hidden">
-        {hasToolRail && <View className="border-r border-line px-0.5 pt-1">{tools}</View>}
-        <View className="flex-1 flex-row">
-          <RetainedView isVisible={!isCodeInFront} className={isWide ? 'flex-1' : 'absolute inset-0'}>
-            <CircuitPane
-              workbench={workbench}
-              hasSidebar={hasSidebar}
-              tools={areToolsFloating ? (hasFloatingUndo || !isStopped) && tools : undefined}
-              editorRef={editorRef}
-              {...task}
-            />
-          </RetainedView>
-          <RetainedView isVisible={workbench.isCodeVisible} className={getProgramClasses(workbench)}>
-            {isWide && (
-              <View className="border-b border-line bg-page px-4 py-3">
-                <ProgramTabs workbench={workbench} />
-              </View>
+    <SchematicProvider workbench={workbench}>
+      <Screen>
+        <View className="flex-row">
+          <View className="flex-1">
+            {!isTypingSketch && (
+              <HostHeader workbench={workbench} instructions={task?.instructions}>
+                {header}
+              </HostHeader>
             )}
-            <ProgramPane workbench={workbench} panel={renderProgramPanel()} onCopyAsSketch={onCopyAsSketch} />
-          </RetainedView>
+            {renderTitleBar()}
+          </View>
+          {actionBarPlacement !== 'bottom' && (
+            <View className="flex-row items-center border-b border-line pr-3">
+              {isWide && tools}
+              {actionBar}
+            </View>
+          )}
         </View>
-        {hasSidebar && (!isStopped || workbench.hasLastOutput) && <RunSidebar workbench={workbench} />}
-      </View>
-      {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}
-      {actionBarPlacement !== 'bottom' && !isKeyboardVisible && <View style={{ height: insets.bottom }} />}
-    </Screen>
+        {banner}
+        <View className="flex-1 flex-row overflow-hidden">
+          {hasToolRail && <View className="border-r border-line px-0.5 pt-1">{tools}</View>}
+          <View className="flex-1 flex-row">
+            <RetainedView isVisible={!isCodeInFront} className={isWide ? 'flex-1' : 'absolute inset-0'}>
+              <CircuitPane
+                workbench={workbench}
+                hasSidebar={hasSidebar}
+                tools={areToolsFloating ? (hasFloatingUndo || !isStopped) && tools : undefined}
+                editorRef={editorRef}
+                {...task}
+              />
+            </RetainedView>
+            <RetainedView isVisible={workbench.isCodeVisible} className={getProgramClasses(workbench)}>
+              {isWide && (
+                <View className="border-b border-line bg-page px-4 py-3">
+                  <ProgramTabs workbench={workbench} />
+                </View>
+              )}
+              <ProgramPane workbench={workbench} panel={renderProgramPanel()} onCopyAsSketch={onCopyAsSketch} />
+            </RetainedView>
+          </View>
+          {hasSidebar && (!isStopped || workbench.hasLastOutput) && <RunSidebar workbench={workbench} />}
+        </View>
+        {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}
+        {actionBarPlacement !== 'bottom' && !isKeyboardVisible && <View style={{ height: insets.bottom }} />}
+      </Screen>
+    </SchematicProvider>
   );
 }

@@ -1,4 +1,5 @@
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
+import { refreshGeneratedC } from '@blinkbench/engine/simulation';
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
 import { useInstruments, type Instruments } from '@blinkbench/mobile/components/features/debugger';
 import {
@@ -117,7 +118,7 @@ export function useWorkbench(
   const { edit, undo, redo } = history.getState();
   const isTyped = useStore(history, ({ value }) => typeof value.program.source === 'string');
   const editCircuit = (changes: Partial<RunnableCircuit>, mergeKey?: string): void =>
-    edit((current) => ({ ...current, ...changes }), mergeKey);
+    edit((current) => refreshGeneratedC({ ...current, ...changes }), mergeKey);
 
   const setPaletteOpen = (editor: WorkbenchView, isOpen: boolean): void => {
     if (isOpen) {

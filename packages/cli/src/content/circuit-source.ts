@@ -15,7 +15,7 @@ import {
   type Schematic,
   type Wire,
 } from '@blinkbench/engine/circuit';
-import { createProgram } from '@blinkbench/engine/simulation';
+import { createProgram, refreshGeneratedC } from '@blinkbench/engine/simulation';
 import { z } from 'zod';
 import { translateMessage } from '../messages';
 import type { BuildContext } from './build-context';
@@ -132,5 +132,5 @@ export function buildCircuit(
   const [diagnostic] = validateSchematic({ components, wires });
   if (diagnostic) throw location.createError(translateMessage(diagnostic));
   const program = buildProgram(source, location) ?? base.program;
-  return parseField(circuitContentSchema, { title, components, wires, program }, location);
+  return parseField(circuitContentSchema, refreshGeneratedC({ title, components, wires, program }), location);
 }

@@ -62,6 +62,6 @@ export function parseLinkFragment(fragment: string): CircuitLinkResult {
   // The checksum shows that the sender wrote this, so what the schema refuses or drops comes from a newer app.
   const circuit = circuitContentSchema.safeParse(json).data;
   if (!circuit || !hasAllKeys(circuit, json)) return { fault: 'newer' };
-  if (circuit.program.blocks) circuit.program.generatedC = generateSketch(circuit.program.blocks).source;
+  if (circuit.program.blocks) circuit.program.generatedC = generateSketch(circuit.program.blocks, circuit).source;
   return { circuit };
 }

@@ -1,4 +1,4 @@
-import { validateBlockProgram } from '@blinkbench/engine/blocks';
+import { MAX_NAME_LENGTH, validateBlockProgram } from '@blinkbench/engine/blocks';
 import {
   getPartDefinition,
   PART_TYPES,
@@ -39,6 +39,7 @@ export const componentPropsSchema = z.object({
 const componentSchema = z.object({
   id: elementIdSchema,
   type: z.enum(PART_TYPES),
+  label: z.string().min(1).max(MAX_NAME_LENGTH).optional(),
   x: z.number(),
   y: z.number(),
   props: componentPropsSchema.default({}),

@@ -5,9 +5,9 @@ import { listBlocks, transformChildren } from './tree';
 /** Creates a block with default values in the slots that `slots` omits. It gets its id when an edit inserts it. */
 export function createBlock(type: BlockType, slots: Record<string, SlotValue> = {}): Block {
   const block: Block = { id: '', type };
-  const slotEntries = listSlotDefinitions(type).map(
-    ([name, slot]) => [name, slots[name] ?? slot.defaultValue] as const,
-  );
+  const slotEntries = listSlotDefinitions(type)
+    .filter(([name, slot]) => !slot.isOptional || name in slots)
+    .map(([name, slot]) => [name, slots[name] ?? slot.defaultValue] as const);
   if (slotEntries.length > 0) block.slots = Object.fromEntries(slotEntries);
   if (BLOCK_DEFINITIONS[type].hasBody) block.body = [];
   return block;

@@ -1,8 +1,9 @@
 import { isBlock, type Block, type BlockProgram, type SlotValue } from './block-program';
 import { assignBlockIds, clearBlockIds, createBlock } from './create-block';
-import { BLOCK_DEFINITIONS, getSlotDefinition, isDigitalRead, listSlotDefinitions } from './definitions';
+import { BLOCK_DEFINITIONS, getSlotDefinition, isDigitalRead, listBlockSlots } from './definitions';
 import type { BranchBlockType } from './definitions/control';
 import { deleteName } from './names';
+import { setParameters } from './parameters';
 import {
   findBlock,
   findBlockPath,
@@ -10,6 +11,7 @@ import {
   getSlot,
   getTextSlot,
   listInsertionPoints,
+  listParameters,
   transformProgram,
   type BlockTransform,
   type InsertionPoint,
@@ -87,9 +89,12 @@ export function duplicateBlock(program: BlockProgram, blockId: string): BlockPro
 
 export function setSlot(program: BlockProgram, { blockId, slotName }: SlotReference, value: SlotValue): BlockProgram {
   const newValue = isBlock(value) ? assignBlockIds(program, value) : value;
-  return replaceBlock(program, blockId, (block) =>
+  const result = replaceBlock(program, blockId, (block) =>
     getSlot(block, slotName) === newValue ? block : { ...block, slots: { ...block.slots, [slotName]: newValue } },
   );
+  // A call of another function needs that function's arguments.
+  const calledRoot = slotName === 'function' && program.roots.find(({ slots }) => slots?.function === value);
+  return calledRoot && result !== program ? setParameters(result, calledRoot, listParameters(calledRoot)) : result;
 }
 
 /** Returns the slot that holds the value block `blockId`, or null for any other kind of block. */
@@ -112,13 +117,14 @@ function getComparisonSlots(left: SlotValue): Record<string, SlotValue> {
   const definition = BLOCK_DEFINITIONS[left.type];
   // A pressed button pulls a pull-up input LOW.
   if (isDigitalRead(left)) return { left, operator: '==', right: left.type !== 'digitalReadPullup' };
+  if (left.type === 'keypadKey') return { left, operator: '==', right: '1' };
   return definition.shape === 'value' && definition.output === 'text' ? { left, operator: '==', right: 'F' } : { left };
 }
 
 /** Returns `wrapper` with `value` as its operand, such as `light + 1` for `light`, or null if it takes no such operand. */
 export function wrapValue(value: SlotValue, wrapper: Block): Block | null {
   if (wrapper.type === 'compare') return { ...wrapper, slots: { ...wrapper.slots, ...getComparisonSlots(value) } };
-  const operandNames = listSlotDefinitions(wrapper.type)
+  const operandNames = listBlockSlots(wrapper)
     .filter(([, slot]) => slot.kind === 'number' || slot.kind === 'condition' || slot.kind === 'any')
     .map(([slotName]) => slotName);
   if (operandNames.length === 0 || wrapper.type === 'random') return null;

@@ -5,8 +5,10 @@ export {
   BLOCK_TYPES,
   getSlotDefinition,
   isLevelSlot,
+  listBlockParts,
+  listBlockSlots,
+  listSketchBlockTypes,
   listSlotDefinitions,
-  SKETCH_BLOCK_TYPES,
 } from './definitions';
 export {
   acceptsValueBlock,
@@ -16,6 +18,7 @@ export {
   type PinSlotDefinition,
   type SlotDefinition,
 } from './definitions/block-definition';
+export { decodePicture } from './definitions/parts/led-displays';
 export * from './edits';
 export * from './fixes';
 export { generateSketch } from './generator/generate-sketch';
@@ -24,8 +27,10 @@ export * from './names';
 export { formatBlockNotation } from './notation/format-notation';
 export { BlockNotationError } from './notation/line-scanner';
 export { parseBlockNotation } from './notation/parse-notation';
+export { setParameters } from './parameters';
 export * from './source-map';
 export {
+  ARGUMENT_SLOT_NAMES,
   countStatements,
   findBlock,
   findBlockPath,
@@ -34,8 +39,12 @@ export {
   getBodyEnd,
   getSlot,
   getTextSlot,
+  hasPartBlocks,
   listBlocks,
   listInsertionPoints,
+  listNames,
+  listParameters,
+  PARAMETER_SLOT_NAMES,
   transformProgram,
   type InsertionPoint,
   type SlotReference,

@@ -1,13 +1,20 @@
 import type { Message } from '../diagnostics';
-import { MAX_NAME_LENGTH, type Block, type BlockProgram } from './block-program';
-import { BLOCK_DEFINITIONS } from './definitions';
+import { EXTENDED_FORMAT_VERSION, MAX_NAME_LENGTH, type Block, type BlockProgram } from './block-program';
+import { BLOCK_DEFINITIONS, listBlockSlots } from './definitions';
 import type { NameKind } from './definitions/block-definition';
-import { listBlocks, listFunctionNames, listSlotBlocks, transformProgram } from './tree';
+import { setParameters } from './parameters';
+import { listBlocks, listNames, listParameters, listSlotBlocks, transformProgram } from './tree';
 
-// A block refers to a variable or a function through the slot that is named after the kind.
+/** Returns the slots through which `block` refers to names of `kind`, each with its name. */
+export function listNameSlots(block: Block, kind: NameKind): [slotName: string, name: string][] {
+  return listBlockSlots(block).flatMap(([slotName, slot]) =>
+    slot.kind === kind ? [[slotName, String(block.slots?.[slotName])]] : [],
+  );
+}
 
-export function listNames(program: BlockProgram, kind: NameKind): string[] {
-  return kind === 'variable' ? program.variables : listFunctionNames(program);
+function setNames(program: BlockProgram, kind: NameKind, names: string[]): BlockProgram {
+  if (kind === 'list') return { ...program, formatVersion: EXTENDED_FORMAT_VERSION, lists: names };
+  return kind === 'variable' ? { ...program, variables: names } : program;
 }
 
 /** Returns typed text as a name: trimmed, with single spaces and composed accents. */
@@ -35,18 +42,25 @@ export function countNameUses(program: BlockProgram, kind: NameKind, name: strin
   ).length;
 }
 
-export function addVariable(program: BlockProgram, name: string): BlockProgram {
-  return program.variables.includes(name) ? program : { ...program, variables: [...program.variables, name] };
+/** Declares a variable or a list, unless it exists. */
+export function addName(program: BlockProgram, kind: NameKind, name: string): BlockProgram {
+  const names = listNames(program, kind);
+  return names.includes(name) ? program : setNames(program, kind, [...names, name]);
 }
 
-/** Renames a variable or function everywhere, unless another one has `newName`. */
+/** Renames a variable, list or function everywhere, unless another one has `newName`. */
 export function replaceName(program: BlockProgram, kind: NameKind, oldName: string, newName: string): BlockProgram {
-  if (listNames(program, kind).includes(newName)) return program;
-  const result = transformProgram(program, (block) =>
-    block.slots?.[kind] === oldName ? { ...block, slots: { ...block.slots, [kind]: newName } } : block,
+  const names = listNames(program, kind);
+  if (names.includes(newName)) return program;
+  const result = transformProgram(program, (block) => {
+    const slot = listNameSlots(block, kind).find(([, name]) => name === oldName);
+    return slot ? { ...block, slots: { ...block.slots, [slot[0]]: newName } } : block;
+  });
+  return setNames(
+    result,
+    kind,
+    names.map((name) => (name === oldName ? newName : name)),
   );
-  if (kind === 'function') return result;
-  return { ...result, variables: program.variables.map((name) => (name === oldName ? newName : name)) };
 }
 
 /** Returns what remains of `statement` without the clauses, itself or its branches, that match `isDeleted`. */
@@ -61,16 +75,30 @@ function deleteClauses(statement: Block, isDeleted: (clause: Block) => boolean):
 }
 
 /**
- * Deletes a function with its calls, or a variable with every statement and branch that sets or reads it. The statements
+ * Deletes a function with its calls, or a variable or list with every statement and branch that sets or reads it. The statements
  * in the body of a deleted statement or branch remain.
  */
 export function deleteName(program: BlockProgram, kind: NameKind, name: string): BlockProgram {
   const isDeleted = (block: Block): boolean => usesName(block, kind, name);
-  const result = transformProgram(program, (block) => {
+  const withoutParameter = program.roots
+    .filter((root) => kind === 'variable' && listParameters(root).includes(name))
+    .reduce(
+      (edited, root) =>
+        setParameters(
+          edited,
+          root,
+          listParameters(root).filter((other) => other !== name),
+        ),
+      program,
+    );
+  const result = transformProgram(withoutParameter, (block) => {
     const { shape } = BLOCK_DEFINITIONS[block.type];
     if (shape === 'root' && isDeleted(block)) return [];
     return shape === 'statement' ? deleteClauses(block, isDeleted) : block;
   });
-  if (kind === 'function') return result;
-  return { ...result, variables: program.variables.filter((variableName) => variableName !== name) };
+  return setNames(
+    result,
+    kind,
+    listNames(program, kind).filter((other) => other !== name),
+  );
 }

@@ -1,3 +1,5 @@
+import type { Diagnostic } from '../diagnostics';
+
 /** 1-based and inclusive. */
 export interface LineRange {
   firstLine: number;
@@ -19,8 +21,10 @@ export type ValueType = 'boolean' | 'integer' | 'decimal' | 'text';
 export interface GeneratedVariable {
   /** As the learner wrote it. */
   name: string;
-  /** The global that holds it in the sketch. */
+  /** The global or parameter that holds it in the sketch. */
   identifier: string;
+  /** For a list, the global that counts its items. */
+  lengthIdentifier?: string;
   valueType: ValueType;
 }
 
@@ -30,6 +34,8 @@ export interface GeneratedSketch {
   variables: GeneratedVariable[];
   /** Without a `loop` block the run idles after `setup`. An empty `loop` block never pauses. */
   hasLoopBlock: boolean;
+  /** The parts that are missing or not wired. With any, the sketch has unknown pins and cannot run. */
+  errors: Diagnostic[];
 }
 
 /** Returns the lines on which a block runs, for the compiler's `fixedCost` option. */

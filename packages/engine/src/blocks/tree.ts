@@ -1,4 +1,5 @@
 import { isBlock, type Block, type BlockProgram, type SlotValue } from './block-program';
+import type { NameKind } from './definitions/block-definition';
 
 /** A gap in the body of the block `parentId`: before its statement at `index`, or after the last one. */
 export interface InsertionPoint {
@@ -100,8 +101,21 @@ export function listInsertionPoints(blocks: Block[], excludedId?: string): Inser
   return points;
 }
 
-export function listFunctionNames(program: BlockProgram): string[] {
+export function listNames(program: BlockProgram, kind: NameKind): string[] {
+  if (kind !== 'function') return program[`${kind}s`] ?? [];
   return program.roots.filter((root) => root.type === 'function').map((root) => getTextSlot(root, 'function'));
+}
+
+export const PARAMETER_SLOT_NAMES = ['parameter1', 'parameter2', 'parameter3', 'parameter4'];
+export const ARGUMENT_SLOT_NAMES = ['argument1', 'argument2', 'argument3', 'argument4'];
+
+/** Returns the variables that a function has as its own. */
+export function listParameters(root: Block): string[] {
+  return PARAMETER_SLOT_NAMES.map((slotName) => root.slots?.[slotName]).filter((name) => typeof name === 'string');
+}
+
+export function hasPartBlocks(program: BlockProgram): boolean {
+  return listBlocks(program.roots).some(({ slots }) => slots?.part !== undefined);
 }
 
 /** Returns what replaces a block. In a slot, only the first replacement is kept, and there must be one. */

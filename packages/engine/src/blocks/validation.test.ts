@@ -40,7 +40,7 @@ describe('validateBlockProgram', () => {
     ['tooManyBlocks', () => createJson(createWaits(2000))],
     ['tooDeep', () => createJson(createNestedRepeats(100_000))],
     ['tooManyVariables', () => createJson([], { variables: createWaits(101).map(({ id }) => id) })],
-    ['newerFormat', () => createJson([], { formatVersion: 2 })],
+    ['newerFormat', () => createJson([], { formatVersion: 3 })],
     ['unknownType', () => createJson([{ id: 'a', type: 'constructor' }])],
     ['misplaced', () => createJson([{ id: 'a', type: 'millis' }])],
     ['misplaced', () => createJson([createWait('a', createWait('b'))])],

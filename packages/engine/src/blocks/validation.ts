@@ -2,6 +2,7 @@ import { IO_PIN_NAMES } from '../circuit';
 import type { Message, MessageParams } from '../diagnostics';
 import {
   BLOCKS_FORMAT_VERSION,
+  EXTENDED_FORMAT_VERSION,
   MAX_BLOCK_COUNT,
   MAX_BLOCK_DEPTH,
   MAX_NAME_LENGTH,
@@ -15,9 +16,9 @@ import {
   type SlotValue,
 } from './block-program';
 import { BLOCK_DEFINITIONS, isBlockType, listSlotDefinitions } from './definitions';
-import { acceptsValueBlock, type BlockShape, type SlotDefinition } from './definitions/block-definition';
-import { listNames } from './names';
-import { listBlocks } from './tree';
+import { acceptsValueBlock, NAME_KINDS, type BlockShape, type SlotDefinition } from './definitions/block-definition';
+import { listNameSlots } from './names';
+import { ARGUMENT_SLOT_NAMES, listBlocks, listNames, listParameters, PARAMETER_SLOT_NAMES } from './tree';
 
 const MAX_ID_LENGTH = 40;
 
@@ -59,6 +60,13 @@ export function acceptsLiteral(slot: SlotDefinition, json: unknown): json is Lit
       return IO_PIN_NAMES.some((pinName) => pinName === json);
     case 'option':
       return slot.options.some((option) => option === json);
+    case 'color':
+      return typeof json === 'string' && /^#[\da-f]{6}$/.test(json);
+    case 'picture':
+      return typeof json === 'string' && /^[\da-f]{16}$/.test(json);
+    case 'part':
+      return typeof json === 'string' && json !== '' && json.length <= MAX_TEXT_LENGTH;
+    case 'list':
     case 'variable':
     case 'function':
       return isName(json);
@@ -83,6 +91,7 @@ class BlockReader {
     const block: Block = { id, type };
     for (const [slotName, slot] of listSlotDefinitions(type)) {
       const slotJson = isRecord(json.slots) ? json.slots[slotName] : undefined;
+      if (slot.isOptional && slotJson === undefined) break;
       const value = this.readSlot(slot, slotJson, depth) ?? rejectProgram('slot', { type, slot: slotName });
       (block.slots ??= {})[slotName] = value;
     }
@@ -118,28 +127,44 @@ function checkUnique(names: string[]): void {
 function checkNames(program: BlockProgram): void {
   checkUnique(program.roots.map((root) => root.type).filter((type) => type !== 'function'));
   const blocks = listBlocks(program.roots);
-  for (const kind of ['variable', 'function'] as const) {
+  for (const kind of NAME_KINDS) {
     const names = listNames(program, kind);
     checkUnique(names);
-    for (const { slots } of blocks) {
-      const name = slots?.[kind];
-      if (typeof name === 'string' && !names.includes(name)) rejectProgram('unknownName', { name });
+    for (const [, name] of blocks.flatMap((block) => listNameSlots(block, kind))) {
+      if (!names.includes(name)) rejectProgram('unknownName', { name });
     }
   }
+  for (const root of program.roots.filter(({ type }) => type === 'function')) {
+    checkUnique(listParameters(root));
+    for (const { type, slots } of blocks) {
+      if (type === 'function' || !slots || slots.function !== root.slots?.function) continue;
+      const slot = ARGUMENT_SLOT_NAMES.find(
+        (name, index) => name in slots !== PARAMETER_SLOT_NAMES[index] in (root.slots ?? {}),
+      );
+      if (slot) rejectProgram('slot', { type, slot });
+    }
+  }
+}
+
+function readNames(json: unknown, field: string): string[] {
+  const names = readList(json, field);
+  if (names.length > MAX_VARIABLE_COUNT) rejectProgram('tooManyVariables', { limit: MAX_VARIABLE_COUNT });
+  return names.every(isName) ? names : rejectProgram('field', { field });
 }
 
 function readProgram(json: unknown): BlockProgram {
   if (!isRecord(json)) rejectProgram('field', { field: 'blocks' });
   const { formatVersion } = json;
-  if (typeof formatVersion === 'number' && formatVersion > BLOCKS_FORMAT_VERSION) rejectProgram('newerFormat');
-  if (formatVersion !== BLOCKS_FORMAT_VERSION) rejectProgram('field', { field: 'formatVersion' });
-  const variables = readList(json.variables, 'variables');
-  if (variables.length > MAX_VARIABLE_COUNT) rejectProgram('tooManyVariables', { limit: MAX_VARIABLE_COUNT });
-  if (!variables.every(isName)) rejectProgram('field', { field: 'variables' });
+  if (typeof formatVersion === 'number' && formatVersion > EXTENDED_FORMAT_VERSION) rejectProgram('newerFormat');
+  if (formatVersion !== BLOCKS_FORMAT_VERSION && formatVersion !== EXTENDED_FORMAT_VERSION) {
+    rejectProgram('field', { field: 'formatVersion' });
+  }
+  const variables = readNames(json.variables, 'variables');
 
   const reader = new BlockReader();
   const roots = readList(json.roots, 'roots').map((root) => reader.readBlock(root, 'root', 0));
   const program: BlockProgram = { formatVersion, variables, roots };
+  if (json.lists !== undefined) program.lists = readNames(json.lists, 'lists');
   checkNames(program);
   return program;
 }

@@ -17,6 +17,8 @@ export interface ComponentProps extends AnyPartProps {
 export interface Component {
   id: string;
   type: PartType;
+  /** The name that the user gave it. */
+  label?: string;
   /** Top left corner of the rotated bounding box, in canvas units. Ten units are one 0.1 inch hole pitch. */
   x: number;
   y: number;

@@ -2,7 +2,7 @@ import {
   BLOCK_DEFINITIONS,
   getSlot,
   listBlocks,
-  listSlotDefinitions,
+  listBlockSlots,
   setSlot,
   transformProgram,
   type Block,
@@ -60,7 +60,7 @@ export function setLineValue<Input extends Program>(program: Input, line: number
   const block = program.blocks && listLineBlocks(program.blocks).at(line - 1);
   const slot =
     block &&
-    listSlotDefinitions(block.type)
+    listBlockSlots(block)
       .filter(([name]) => typeof getSlot(block, name) === 'number')
       .at(-1);
   if (!program.blocks || !slot) return program;

@@ -2,7 +2,7 @@ import { createPulseTrain, listBits } from './common/pulse-train';
 import { createLoad, createOpenDrainOutput, createPinRow, createPullUp, definePart } from './definition';
 
 /** The NEC commands of the 21-key remote in Elegoo's kits, in rows of three. */
-const REMOTE_COMMANDS = {
+export const REMOTE_COMMANDS = {
   ...{ power: 0x45, volumeUp: 0x46, function: 0x47 },
   ...{ previous: 0x44, playPause: 0x40, next: 0x43 },
   ...{ down: 0x07, volumeDown: 0x15, up: 0x09 },

@@ -1,4 +1,4 @@
-import { EMPTY_BLOCK_PROGRAM, type GeneratedSketch, generateSketch, getStepLines } from '../blocks';
+import { EMPTY_BLOCK_PROGRAM, type GeneratedSketch, generateSketch, getStepLines, hasPartBlocks } from '../blocks';
 import { compileProgram, compileProgramInSteps, type CompileResult, type SourceFile } from '../c';
 import { checkCircuit, describeBoardPins, findBoard, type Schematic } from '../circuit';
 import { type Diagnostic, isErrorDiagnostic } from '../diagnostics';
@@ -22,7 +22,8 @@ function compileSketchInSteps(source: string, files?: readonly SourceFile[]): Ta
   return compileProgramInSteps(source, { profile: 'sketch', libraries: SKETCH_LIBRARIES, files });
 }
 
-function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): CompileResult<Board> {
+function compileGeneratedSketch({ source, sourceMap, errors }: GeneratedSketch): CompileResult<Board> {
+  if (errors.length > 0) return { program: null, diagnostics: errors };
   const { program, diagnostics } = compileProgram(source, {
     profile: 'sketch',
     libraries: SKETCH_LIBRARIES,
@@ -38,12 +39,15 @@ function compileGeneratedSketch({ source, sourceMap }: GeneratedSketch): Compile
 export type ProgramCompilation = CompileResult<Board> & Pick<RunPlan, 'source' | 'blocks' | 'generatedSketch'>;
 
 /** A block program compiles to the C that is generated from it, never to a stored copy. */
-export function* compileCircuitProgram({ source, files, blocks }: Program): Task<ProgramCompilation> {
+export function* compileCircuitProgram(
+  { source, files, blocks }: Program,
+  schematic?: Schematic,
+): Task<ProgramCompilation> {
   if (typeof source === 'string') {
     return { ...(yield* compileSketchInSteps(source, files)), source, blocks: null, generatedSketch: null };
   }
   const blockProgram = blocks ?? EMPTY_BLOCK_PROGRAM;
-  const generatedSketch = generateSketch(blockProgram);
+  const generatedSketch = generateSketch(blockProgram, schematic);
   return {
     ...compileGeneratedSketch(generatedSketch),
     source: generatedSketch.source,
@@ -52,11 +56,20 @@ export function* compileCircuitProgram({ source, files, blocks }: Program): Task
   };
 }
 
-/** Checks the circuit, and compiles its program unless the caller already has its `compilation`. */
+/** Blocks for parts take their pins from the wiring, so their C changes with it. */
+function fitsWiring({ blocks, source, program }: ProgramCompilation, schematic: Schematic): boolean {
+  return !blocks || !hasPartBlocks(blocks) || (program !== null && generateSketch(blocks, schematic).source === source);
+}
+
+/** Checks the circuit, and compiles its program unless `knownCompilation` fits. */
 export function prepareSimulation(
   circuit: Schematic & { program: Program },
-  compilation = runTask(compileCircuitProgram(circuit.program)),
+  knownCompilation?: ProgramCompilation,
 ): PreparedSimulation {
+  const compilation =
+    knownCompilation && fitsWiring(knownCompilation, circuit)
+      ? knownCompilation
+      : runTask(compileCircuitProgram(circuit.program, circuit));
   const schematic = { components: circuit.components, wires: circuit.wires };
   const { source, program, blocks, generatedSketch, diagnostics: programDiagnostics } = compilation;
   const allDiagnostics = [...checkCircuit(schematic), ...programDiagnostics];

@@ -1,5 +1,6 @@
-import { type BlockProgram, generateSketch } from '../blocks';
+import { type BlockProgram, generateSketch, hasPartBlocks } from '../blocks';
 import type { SourceFile } from '../c';
+import type { Schematic } from '../circuit';
 
 /** `blocks` with the `generatedC` derived from them, or a typed `source`. Blocks beside a `source` are kept, not run. */
 export interface Program {
@@ -12,4 +13,12 @@ export interface Program {
 
 export function createProgram(blocks: BlockProgram): Program {
   return { blocks, generatedC: generateSketch(blocks).source };
+}
+
+/** Returns `circuit` with the generated C that its wiring gives. Whatever does not change keeps its identity. */
+export function refreshGeneratedC<Circuit extends Schematic & { program: Program }>(circuit: Circuit): Circuit {
+  const { program } = circuit;
+  if (!program.blocks || !hasPartBlocks(program.blocks)) return circuit;
+  const generatedC = generateSketch(program.blocks, circuit).source;
+  return generatedC === program.generatedC ? circuit : { ...circuit, program: { ...program, generatedC } };
 }

@@ -11,13 +11,15 @@ import {
 import { getToggleProps, Icon, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { TFunction } from 'i18next';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
 import type { BlockDrag } from '../drag/block-drag';
 import { BLOCK_METRICS, BLOCK_TONES, getBlockIcon, getToneName, type BlockSize } from './block-appearance';
 import { describeBlock, describeSlotValue, getLabelPhrases, type LabelPart } from './block-labels';
+import { BlockSchematicContext, describeBlockPart } from './block-parts';
 import { BLOCK_STYLES, SIZE_STYLES, TONE_STYLES } from './block-styles';
+import { ColorSwatch, PictureSwatch } from './SlotSwatch';
 
 export interface SlotControls {
   drag: BlockDrag;
@@ -50,6 +52,8 @@ interface BlockContentProps extends DrawingProps {
 
 interface SlotProps extends DrawingProps {
   slotName: string;
+  /** Replaces the text of the slot's value. */
+  valueText?: string;
 }
 
 interface PillProps {
@@ -72,16 +76,27 @@ function renderButton(button: BlockButton, size: BlockSize, children: ReactNode,
   );
 }
 
-function LiteralPill({ block, slotName, size, t, slotControls, ref, outline }: SlotProps & PillProps): ReactElement {
+function LiteralPill({
+  block,
+  slotName,
+  valueText,
+  size,
+  t,
+  slotControls,
+  ref,
+  outline,
+}: SlotProps & PillProps): ReactElement {
   const styles = SIZE_STYLES[size];
   const { kind } = getSlotDefinition(block.type, slotName);
-  const text = describeSlotValue(block, slotName, t);
-  const isSensor = isBlock(getSlot(block, slotName));
+  const value = getSlot(block, slotName);
+  const text = valueText ?? describeSlotValue(block, slotName, t);
+  const isSensor = isBlock(value);
+  const swatchSize = BLOCK_METRICS[size].slotHeight - 8;
   const isOption = isSensor || kind === 'option';
   const optionStyle = isSensor ? TONE_STYLES.robot.surface : TONE_STYLES[getToneName(block.type)].optionPill;
   const hasChevron = slotControls && kind !== 'number' && kind !== 'any' && slotName !== 'operator';
   const isSymbol = isOption && /^\W$/.test(text);
-  const isCode = isSymbol || !(isOption || kind === 'variable' || kind === 'function');
+  const isCode = isSymbol || !(isOption || ['variable', 'list', 'function', 'part'].includes(kind));
   return (
     <View
       ref={ref}
@@ -93,17 +108,23 @@ function LiteralPill({ block, slotName, size, t, slotControls, ref, outline }: S
         outline && BLOCK_STYLES.outlinedSlot,
       ]}
     >
-      <Text
-        variant="span"
-        className={isSymbol ? 'text-base' : BLOCK_METRICS[size].textClass}
-        style={[
-          styles.text,
-          isOption ? BLOCK_STYLES.optionText : BLOCK_STYLES.literalText,
-          isCode && BLOCK_STYLES.codeText,
-        ]}
-      >
-        {text}
-      </Text>
+      {kind === 'color' ? (
+        <ColorSwatch color={String(value)} size={swatchSize} />
+      ) : kind === 'picture' ? (
+        <PictureSwatch picture={String(value)} size={swatchSize} />
+      ) : (
+        <Text
+          variant="span"
+          className={isSymbol ? 'text-base' : BLOCK_METRICS[size].textClass}
+          style={[
+            styles.text,
+            isOption ? BLOCK_STYLES.optionText : BLOCK_STYLES.literalText,
+            isCode && BLOCK_STYLES.codeText,
+          ]}
+        >
+          {text}
+        </Text>
+      )}
       {hasChevron && <Icon name="chevron-down" size={14} color={isOption ? 'white' : 'codeKey'} />}
       {outline}
     </View>
@@ -112,7 +133,7 @@ function LiteralPill({ block, slotName, size, t, slotControls, ref, outline }: S
 
 export function ValueBlock({ button, ref, outline, ...drawing }: BlockContentProps & PillProps): ReactElement {
   const { block, size, t } = drawing;
-  const parts = getLabelPhrases(block.type, t).flat();
+  const parts = getLabelPhrases(block, t).flat();
   const isLabelOnly = block.type === 'variable' || !block.slots;
   const edgeStyles = isLabelOnly
     ? BLOCK_STYLES.labelOnlyValue
@@ -147,7 +168,17 @@ function SlotOutline({ isActive }: { isActive: boolean }): ReactElement {
   );
 }
 
-function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
+function PartSlot(props: SlotProps): ReactElement {
+  const { block, slotName, t } = props;
+  return (
+    <Slot
+      {...props}
+      valueText={describeBlockPart(block, String(getSlot(block, slotName)), t, use(BlockSchematicContext))}
+    />
+  );
+}
+
+function Slot({ slotName, valueText, ...drawing }: SlotProps): ReactElement {
   const { block, size, t, slotControls } = drawing;
   const value = getSlot(block, slotName);
   const reference = { blockId: block.id, slotName };
@@ -158,7 +189,7 @@ function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
     outline: (isActive || (isDropTarget && slotControls.isPlacingValue)) && <SlotOutline isActive={isActive} />,
   };
   const button = slotControls && {
-    label: `${t(`slots.${slotName}`)}: ${describeSlotValue(block, slotName, t)}`,
+    label: `${t(`slots.${slotName}`)}: ${valueText ?? describeSlotValue(block, slotName, t)}`,
     isSelected: isActive,
     onPress: () => slotControls.onPress(reference),
   };
@@ -166,7 +197,7 @@ function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
   if (isBlock(value) && size !== 'tray') {
     return <ValueBlock {...drawing} {...pillProps} block={value} button={button} />;
   }
-  const pill = <LiteralPill {...drawing} {...pillProps} slotName={slotName} />;
+  const pill = <LiteralPill {...drawing} {...pillProps} slotName={slotName} valueText={valueText} />;
   return button ? renderButton(button, size, pill) : pill;
 }
 
@@ -206,10 +237,13 @@ function BlockName({ block, size, t, button, shortLabel, text }: BlockContentPro
 export function BlockContent({ button, shortLabel, ...drawing }: BlockContentProps): ReactNode {
   const { block, size, t } = drawing;
   const onlyText = shortLabel ?? (block.type === 'variable' ? describeBlock(block, t) : undefined);
-  const phrases = onlyText === undefined ? getLabelPhrases(block.type, t) : [[{ text: onlyText }]];
+  const phrases = onlyText === undefined ? getLabelPhrases(block, t) : [[{ text: onlyText }]];
 
   function renderPart(part: LabelPart, index: number): ReactElement {
-    if ('slotName' in part) return <Slot key={index} {...drawing} slotName={part.slotName} />;
+    if ('slotName' in part) {
+      const SlotView = part.slotName === 'part' ? PartSlot : Slot;
+      return <SlotView key={index} {...drawing} slotName={part.slotName} />;
+    }
     if (part !== phrases[0][0]) return <Words key={index} type={block.type} size={size} text={part.text} />;
     return <BlockName key={index} {...drawing} button={button} shortLabel={shortLabel} text={part.text} />;
   }

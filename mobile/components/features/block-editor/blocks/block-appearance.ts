@@ -18,6 +18,10 @@ export const BLOCK_TONES: Record<ToneName, BlockTone> = {
   variables: { fill: 'blockVariables', edge: 'blockVariablesEdge', ink: 'white' },
   serial: { fill: 'blockSerial', edge: 'blockSerialEdge', ink: 'white' },
   servo: { fill: 'blockServo', edge: 'blockServoEdge', ink: 'white' },
+  displays: { fill: 'blockDisplays', edge: 'blockDisplaysEdge', ink: 'white' },
+  lights: { fill: 'blockLights', edge: 'blockLightsEdge', ink: 'white' },
+  motors: { fill: 'blockMotors', edge: 'blockMotorsEdge', ink: 'white' },
+  sensors: { fill: 'blockSensors', edge: 'blockSensorsEdge', ink: 'white' },
   robot: { fill: 'blockMath', edge: 'blockMathEdge', ink: 'white' },
 };
 
@@ -36,6 +40,10 @@ export const CATEGORY_ICONS: Record<BlockCategory, IconName> = {
   variables: 'box',
   serial: 'terminal',
   servo: 'compass',
+  displays: 'monitor',
+  lights: 'sun',
+  motors: 'settings',
+  sensors: 'activity',
   robot: 'navigation',
 };
 
@@ -44,6 +52,12 @@ const BLOCK_ICONS: Partial<Record<BlockType, IconName>> = {
   loop: 'repeat',
   function: 'package',
   call: 'play',
+  return: 'corner-down-left',
+  listAdd: 'list',
+  listSet: 'list',
+  listClear: 'list',
+  relaySet: 'power',
+  clockSet: 'clock',
   wait: 'clock',
   waitUntil: 'clock',
   repeat: 'repeat',

@@ -5,6 +5,9 @@ import {
   findBlockPath,
   findShiftTarget,
   getBodyEnd,
+  listParameters,
+  PARAMETER_SLOT_NAMES,
+  setParameters,
   shiftStatement,
   type Block,
 } from '@blinkbench/engine/blocks';
@@ -13,9 +16,10 @@ import { useDismissibleView } from '@blinkbench/mobile/src/hooks/useDismissibleV
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { TFunction } from 'i18next';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { NameDialog } from '../pickers/NameDialog';
 import { suggestBlock } from './block-suggestions';
 import type { BlockEditing } from './useBlockEditing';
 
@@ -89,7 +93,16 @@ export function BlockActions(props: BlockActionsProps): ReactElement {
   const viewRef = useRef<View>(null);
   useDismissibleView(viewRef, () => props.editing.selectBlock(null));
   const moveActions = listMoveActions(props, t);
-  const actionRows = [listBodyActions(props, t), listMainActions(props, t)].filter((actions) => actions.length > 0);
+  const { program, commitProgram } = props.editing;
+  const [isNamingParameter, setIsNamingParameter] = useState(false);
+  const parameters = listParameters(block);
+  const parameterActions: BlockAction[] =
+    block.type === 'function' && props.onOpenPalette && parameters.length < PARAMETER_SLOT_NAMES.length
+      ? [{ label: t('names.parameter.new'), icon: 'plus', onPress: () => setIsNamingParameter(true) }]
+      : [];
+  const actionRows = [[...listBodyActions(props, t), ...parameterActions], listMainActions(props, t)].filter(
+    (actions) => actions.length > 0,
+  );
   const toolbarProps = { role: 'toolbar', 'aria-label': t('actions.title'), style: SHADOWS.sheet } as const;
 
   if (!props.onOpenPalette) {
@@ -131,6 +144,14 @@ export function BlockActions(props: BlockActionsProps): ReactElement {
           ))}
         </View>
       ))}
+      {isNamingParameter && (
+        <NameDialog
+          kind="parameter"
+          existingNames={parameters}
+          onSubmit={(name) => commitProgram(setParameters(program, block, [...parameters, name]))}
+          onClose={() => setIsNamingParameter(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,10 +1,13 @@
 import {
+  ARGUMENT_SLOT_NAMES,
   BLOCK_DEFINITIONS,
   createBlock,
   findBlockPath,
   findRoot,
   listBlocks,
+  listBlockParts,
   listNames,
+  listParameters,
   listSlotDefinitions,
   wrapValue,
   type Block,
@@ -13,7 +16,7 @@ import {
   type InsertionPoint,
   type SlotValue,
 } from '@blinkbench/engine/blocks';
-import type { BoardPinWiring } from '@blinkbench/engine/circuit';
+import type { BoardPinWiring, Schematic } from '@blinkbench/engine/circuit';
 
 import { hasPartForRole, suggestPin } from './pin-suggestions';
 
@@ -21,6 +24,7 @@ import { hasPartForRole, suggestPin } from './pin-suggestions';
 export interface SuggestionContext {
   program: BlockProgram;
   blockTypes: readonly BlockType[];
+  schematic?: Schematic;
   boardPins: BoardPinWiring[];
   insertionPoint: InsertionPoint | null;
   /** Translated names for a first variable, and for the function on offer. */
@@ -62,6 +66,16 @@ function suggestCondition(type: BlockType, context: SuggestionContext): SlotValu
   if (isAllowed('compare', 'command') && findPrecedingBlock('readCommand', context)) {
     return createBlock('compare', { left: createBlock('command'), operator: '==', right: 'F' });
   }
+  const partTests = blockTypes.filter((candidate) => {
+    const definition = BLOCK_DEFINITIONS[candidate];
+    return definition.partTypes && definition.shape === 'value' && definition.output === 'condition';
+  });
+  // After a test for a new key, the next question is which key it was.
+  if (isAllowed('keypadKey') && findPrecedingBlock('keypadPressed', context)) {
+    return createBlock('compare', { left: suggestBlock('keypadKey', context), operator: '==', right: '1' });
+  }
+  if (isAllowed('remoteIs') && findPrecedingBlock('remotePressed', context)) return suggestBlock('remoteIs', context);
+  if (partTests.length > 0) return suggestBlock(partTests[0], context);
   const variable = program.variables[program.variables.length - 1];
   if (!hasPartForRole('digitalInput', boardPins)) {
     if (variable !== undefined && isAllowed('compare', 'variable')) {
@@ -89,6 +103,14 @@ function suggestCondition(type: BlockType, context: SuggestionContext): SlotValu
 export function suggestBlock(type: BlockType, context: SuggestionContext): Block {
   const slots: Record<string, SlotValue> = {};
   for (const [slotName, slot] of listSlotDefinitions(type)) {
+    if (slot.isOptional) continue;
+    if (slot.kind === 'part') {
+      const partIds = listBlockParts(type, context.schematic?.components).map(({ id }) => id);
+      // After the left motor comes the right one.
+      const previousIndex = partIds.indexOf(String(findPrecedingBlock(type, context)?.slots?.part));
+      slots[slotName] = partIds[(previousIndex + 1) % partIds.length];
+    }
+    if (slot.kind === 'list') slots[slotName] = listNames(context.program, 'list').at(-1) ?? '';
     if (slot.kind === 'pin') {
       const previous = findPrecedingBlock(type, context)?.slots;
       const recentPin = previous?.[slotName];
@@ -108,12 +130,27 @@ export function suggestBlock(type: BlockType, context: SuggestionContext): Block
   return createBlock(type, slots);
 }
 
+function createCall(type: BlockType, root: Block): Block {
+  const values = listParameters(root).map((_, index) => [ARGUMENT_SLOT_NAMES[index], 1]);
+  return createBlock(type, { ...root.slots, ...Object.fromEntries(values) });
+}
+
 function listVariants(type: BlockType, context: SuggestionContext): Block[] {
   const { program, blockTypes } = context;
   if (BLOCK_DEFINITIONS[type].shape === 'branch') return [];
   if ((type === 'setup' || type === 'loop') && findRoot(program, type)) return [];
   if (type === 'variable') return program.variables.map((variable) => createBlock(type, { variable }));
-  if (type === 'call') return listNames(program, 'function').map((name) => createBlock(type, { function: name }));
+  const functionRoots = program.roots.filter((root) => root.type === 'function');
+  if (type === 'call') return functionRoots.map((root) => createCall(type, root));
+  if (type === 'result') {
+    return functionRoots
+      .filter((root) => listBlocks([root]).some((block) => block.type === 'return'))
+      .map((root) => createCall(type, root));
+  }
+  if (type === 'return' && findBlockPath(program, context.insertionPoint?.parentId ?? '')[0]?.type !== 'function') {
+    return [];
+  }
+  if (BLOCK_DEFINITIONS[type].slots?.list && listNames(program, 'list').length === 0) return [];
   const block = suggestBlock(type, context);
   return type === 'if' && blockTypes.includes('else')
     ? [block, { ...block, branches: [createBlock('else')] }]

@@ -1,6 +1,6 @@
 import {
   acceptsValueBlock,
-  addVariable,
+  addName,
   assignBlockIds,
   createBlock,
   findBlock,
@@ -10,7 +10,7 @@ import {
   insertRoot,
   insertStatement,
   listBlocks,
-  listSlotDefinitions,
+  listBlockSlots,
   type Block,
   type BlockProgram,
   type InsertionPoint,
@@ -57,19 +57,20 @@ export function addStatement(
   const variableNames = listBlocks([block]).flatMap(({ slots }) =>
     typeof slots?.variable === 'string' ? [slots.variable] : [],
   );
-  const [slotName] =
-    listSlotDefinitions(block.type).find(([, slot]) => slot.kind !== 'pin' && acceptsValueBlock(slot)) ?? [];
+  const [slotName] = listBlockSlots(block).find(([, slot]) => slot.kind !== 'pin' && acceptsValueBlock(slot)) ?? [];
   return {
-    program: insertStatement(variableNames.reduce(addVariable, program), point, block),
+    program: insertStatement(
+      variableNames.reduce((edited, name) => addName(edited, 'variable', name), program),
+      point,
+      block,
+    ),
     nextPoint: block.body ? getBodyEnd(block) : { ...point, index: point.index + 1 },
     valueSlot: slotName === undefined ? null : { blockId: block.id, slotName },
   };
 }
 
 export function hasValueSlot(program: BlockProgram): boolean {
-  return listBlocks(program.roots).some(({ type }) =>
-    listSlotDefinitions(type).some(([, slot]) => acceptsValueBlock(slot)),
-  );
+  return listBlocks(program.roots).some((block) => listBlockSlots(block).some(([, slot]) => acceptsValueBlock(slot)));
 }
 
 /** Returns the block that has `slot`, unless an edit or an undo has removed it. */

@@ -2,7 +2,7 @@ import {
   createBlock,
   getSlotDefinition,
   parseBlockNotation,
-  SKETCH_BLOCK_TYPES,
+  listSketchBlockTypes,
   type BlockType,
 } from '@blinkbench/engine/blocks';
 import { describeBoardPins } from '@blinkbench/engine/circuit';
@@ -21,7 +21,7 @@ const boardPins = describeBoardPins(
   ),
 );
 
-function createContext(notation: string, blockTypes: BlockType[] = SKETCH_BLOCK_TYPES) {
+function createContext(notation: string, blockTypes: BlockType[] = listSketchBlockTypes()) {
   const program = parseBlockNotation(notation);
   const insertionPoint = resolveInsertionPoint(program, null, null);
   return { program, blockTypes, boardPins, insertionPoint, defaultNames: { variable: 'value', function: 'name' } };

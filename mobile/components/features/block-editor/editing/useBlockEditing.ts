@@ -173,7 +173,12 @@ export function useBlockEditing(options: BlockEditingOptions): BlockEditing {
     boardPins,
     insertionPoint,
     defaultNames: { variable: t('names.variable.suggestion'), function: t('names.function.suggestion') },
-    defaultTexts: { print: t('defaultTexts.print'), join: t('defaultTexts.join') },
+    defaultTexts: {
+      ...Object.fromEntries(
+        ['print', 'lcdShow', 'lcdPrint', 'oledText'].map((type) => [type, t('defaultTexts.print')]),
+      ),
+      join: t('defaultTexts.join'),
+    },
     selectedBlock: selectedBlockId === null ? undefined : findBlock(program, selectedBlockId),
     activeSlot: chosenSlot ?? undefined,
     activeSlotOwner: slotOwner,

@@ -13,7 +13,7 @@ import { IO_PIN_NAMES } from '@blinkbench/engine/circuit';
 
 import { listBlockSuggestions, type SuggestionContext } from './block-suggestions';
 
-const VALUE_CATEGORY_ORDER = ['variables', 'pins', 'robot', 'math', 'serial', 'control'];
+const VALUE_CATEGORY_ORDER = ['variables', 'sensors', 'lights', 'pins', 'robot', 'math', 'serial', 'control'];
 
 function getOutput(type: BlockType): string | undefined {
   const definition = BLOCK_DEFINITIONS[type];
@@ -21,6 +21,7 @@ function getOutput(type: BlockType): string | undefined {
 }
 
 function isUsefulOperand(value: SlotValue, { type }: Block): boolean {
+  if (getOutput(type) === 'color' || BLOCK_DEFINITIONS[type].slots?.list) return false;
   if (type === 'join' || type === 'arithmetic') return true;
   if (!isBlock(value)) return type !== 'compare' || typeof value === 'number';
   const output = getOutput(value.type);
@@ -32,8 +33,9 @@ function wrapOperand(operand: SlotValue, wrapper: Block): Block | null {
   return isUsefulOperand(operand, wrapper) ? wrapValue(operand, wrapper) : null;
 }
 
-/** A fixed pin is stored by its name, and an expression needs its number. */
+/** A fixed pin or a colour is stored as text, and an expression needs its number. */
 function convertToOperand(value: SlotValue, slot: SlotDefinition): SlotValue {
+  if (slot.kind === 'color' && typeof value === 'string') return Number.parseInt(value.slice(1), 16);
   return slot.kind === 'pin' && typeof value === 'string' ? IO_PIN_NAMES.indexOf(value) : value;
 }
 
@@ -49,6 +51,7 @@ function isConditionSlot({ kind }: SlotDefinition): boolean {
 function fitsSlot(type: BlockType, slot: SlotDefinition): boolean {
   const output = getOutput(type);
   if (output === undefined) return false;
+  if (slot.kind === 'color' || output === 'color') return output === slot.kind;
   return slot.kind === 'any' || output === 'any' || output === (isConditionSlot(slot) ? 'condition' : 'number');
 }
 

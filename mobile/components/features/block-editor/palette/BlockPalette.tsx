@@ -1,4 +1,4 @@
-import { BLOCK_DEFINITIONS, SKETCH_BLOCK_TYPES, type BlockCategory } from '@blinkbench/engine/blocks';
+import { BLOCK_DEFINITIONS, type BlockCategory } from '@blinkbench/engine/blocks';
 import { Panel } from '@blinkbench/mobile/components/ui';
 import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -9,8 +9,8 @@ import type { BlockEditing } from '../editing/useBlockEditing';
 import { CategoryOffers } from './CategoryOffers';
 import { CategoryTab } from './CategoryTab';
 
-const CATEGORIES = Array.from(new Set(SKETCH_BLOCK_TYPES.map((type) => BLOCK_DEFINITIONS[type].category)));
-const CATEGORY_STEPS: Partial<Record<string, number>> = { ArrowLeft: CATEGORIES.length - 1, ArrowRight: 1 };
+const GENERAL_CATEGORY_COUNT = 6;
+const CATEGORY_STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
 
 interface BlockPaletteProps {
   editing: BlockEditing;
@@ -21,11 +21,15 @@ interface BlockPaletteProps {
 export function BlockPalette({ editing, onClose }: BlockPaletteProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const viewRef = useRef<View>(null);
-  const [category, setCategory] = useState<BlockCategory>('pins');
+  const categories = Array.from(new Set(editing.blockTypes.map((type) => BLOCK_DEFINITIONS[type].category)));
+  const [chosenCategory, setCategory] = useState<BlockCategory>();
+  // The first category of the circuit's own parts, if it has any.
+  const category =
+    categories.find((candidate) => candidate === chosenCategory) ?? categories.at(GENERAL_CATEGORY_COUNT) ?? 'pins';
 
   function applyShortcut(key: string): boolean {
     const step = CATEGORY_STEPS[key];
-    if (step) setCategory(CATEGORIES[(CATEGORIES.indexOf(category) + step) % CATEGORIES.length]);
+    if (step) setCategory(categories.at((categories.indexOf(category) + step) % categories.length));
     return step !== undefined;
   }
   useViewShortcuts(viewRef, applyShortcut, onClose);
@@ -41,10 +45,11 @@ export function BlockPalette({ editing, onClose }: BlockPaletteProps): ReactElem
     >
       <View ref={viewRef} className="flex-1 gap-2">
         <View role="tablist" className="flex-row flex-wrap gap-1.5 px-4">
-          {CATEGORIES.map((candidate) => (
+          {categories.map((candidate) => (
             <CategoryTab
               key={candidate}
               category={candidate}
+              isCompact={categories.length > GENERAL_CATEGORY_COUNT}
               isSelected={candidate === category}
               onPress={() => setCategory(candidate)}
             />

@@ -33,7 +33,7 @@ export function BlockTray({ editing, maxStatementCount }: BlockTrayProps): React
       </Text>
       <ScrollView contentContainerClassName="gap-1 px-2 py-1.5">
         {listBlockSuggestions(editing, statementTypes).map((block) => {
-          const [[firstPart]] = getLabelPhrases(block.type, t);
+          const [[firstPart]] = getLabelPhrases(block, t);
           const name = 'text' in firstPart && !block.branches ? firstPart.text : t('ifElse');
           const addBlock = (): void => editing.addBlock(block);
           return (

@@ -1,7 +1,8 @@
 import {
-  addVariable,
+  addName,
   BLOCK_DEFINITIONS,
   createBlock,
+  listNames,
   type BlockCategory,
   type NameKind,
 } from '@blinkbench/engine/blocks';
@@ -16,6 +17,8 @@ import type { BlockEditing } from '../editing/useBlockEditing';
 import { NameDialog } from '../pickers/NameDialog';
 import { NameList } from '../pickers/NameList';
 import { BlockOffer } from './BlockOffer';
+
+const STORAGE_KINDS = ['variable', 'list'] as const;
 
 interface CategoryOffersProps {
   editing: BlockEditing;
@@ -38,14 +41,19 @@ export function CategoryOffers({ editing, category, onClose }: CategoryOffersPro
       <OverflowScrollView className="flex-1" contentContainerClassName="px-4 pb-3">
         <View ref={viewRef} className="web:outline-none">
           {category === 'variables' && (
-            <Button
-              variant="tint"
-              size="sm"
-              icon="plus"
-              className="my-1"
-              label={t('names.variable.new')}
-              onPress={() => setNewNameKind('variable')}
-            />
+            <View className="my-1 flex-row gap-1.5">
+              {STORAGE_KINDS.map((kind) => (
+                <Button
+                  key={kind}
+                  variant="tint"
+                  size="sm"
+                  icon="plus"
+                  className="grow"
+                  label={t(`names.${kind}.new`)}
+                  onPress={() => setNewNameKind(kind)}
+                />
+              ))}
+            </View>
           )}
           {blocks.map((block, index) => (
             <BlockOffer
@@ -55,16 +63,17 @@ export function CategoryOffers({ editing, category, onClose }: CategoryOffersPro
               onPress={() => (block.type === 'function' ? setNewNameKind('function') : editing.addBlock(block))}
             />
           ))}
-          {category === 'variables' && <NameList editing={editing} kind="variable" />}
+          {category === 'variables' &&
+            STORAGE_KINDS.map((kind) => <NameList key={kind} editing={editing} kind={kind} />)}
         </View>
       </OverflowScrollView>
       {newNameKind && (
         <NameDialog
-          program={editing.program}
+          existingNames={listNames(editing.program, newNameKind)}
           kind={newNameKind}
           onSubmit={(name) =>
-            newNameKind === 'variable'
-              ? editing.commitProgram(addVariable(editing.program, name))
+            newNameKind !== 'function'
+              ? editing.commitProgram(addName(editing.program, newNameKind, name))
               : editing.addBlock(createBlock('function', { function: name }))
           }
           onClose={() => setNewNameKind(null)}

@@ -14,23 +14,25 @@ const MIN_HEIGHT_FOR_TWO_ROWS = 480;
 
 interface CategoryTabProps {
   category: BlockCategory;
+  /** Leaves out the icon, so that more tabs fit a row. */
+  isCompact: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function CategoryTab({ category, isSelected, onPress }: CategoryTabProps): ReactElement {
+export function CategoryTab({ category, isCompact, isSelected, onPress }: CategoryTabProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { colors } = useTheme();
   const { fill, ink } = BLOCK_TONES[category];
-  const isSingleRow = useWindowDimensions().height < MIN_HEIGHT_FOR_TWO_ROWS;
-  const hasIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON && !isSingleRow;
+  const isNarrow = useWindowDimensions().height < MIN_HEIGHT_FOR_TWO_ROWS || isCompact;
+  const hasIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON && !isNarrow;
   const label = t(`categories.${category}`);
   return (
     <SpringPressable
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      className={`min-h-11 grow flex-row items-center gap-1 rounded-full pl-1.5 pr-1 ${isSingleRow ? 'basis-auto' : 'basis-[30%]'}`}
+      className={`min-h-11 grow flex-row items-center gap-1 rounded-full pl-1.5 pr-1 ${isNarrow ? 'basis-auto' : 'basis-[30%]'}`}
       style={{ backgroundColor: colors[isSelected ? fill : 'inset'] }}
       onPress={onPress}
     >

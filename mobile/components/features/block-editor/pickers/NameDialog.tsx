@@ -1,18 +1,18 @@
-import { findNameError, listNames, normalizeName, type BlockProgram, type NameKind } from '@blinkbench/engine/blocks';
+import { findNameError, normalizeName, type NameKind } from '@blinkbench/engine/blocks';
 import { ConfirmDialog, TextField } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
 
 interface NameDialogProps {
-  program: BlockProgram;
-  kind: NameKind;
+  kind: NameKind | 'parameter';
+  existingNames: string[];
   /** The name to replace. Without it, the dialog asks for a new one. */
   currentName?: string;
   onSubmit: (name: string) => void;
   onClose: () => void;
 }
 
-export function NameDialog({ program, kind, currentName, onSubmit, onClose }: NameDialogProps): ReactElement {
+export function NameDialog({ kind, existingNames, currentName, onSubmit, onClose }: NameDialogProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { formatMessage } = useFormatters();
   const [text, setText] = useState(currentName ?? '');
@@ -20,7 +20,7 @@ export function NameDialog({ program, kind, currentName, onSubmit, onClose }: Na
   const name = normalizeName(text);
   const error = findNameError(
     name,
-    listNames(program, kind).filter((other) => other !== currentName),
+    existingNames.filter((other) => other !== currentName),
   );
 
   function submitName(): void {

@@ -63,7 +63,7 @@ export function NameList({ editing, kind, selectedName, onSelect }: NameListProp
       })}
       {renamedName !== null && (
         <NameDialog
-          program={program}
+          existingNames={listNames(program, kind)}
           kind={kind}
           currentName={renamedName}
           onSubmit={(name) => commitProgram(replaceName(program, kind, renamedName, name))}

@@ -1,4 +1,4 @@
-import { getSlot, isLevelSlot, type Block, type Literal } from '@blinkbench/engine/blocks';
+import { getSlot, getSlotDefinition, isLevelSlot, type Block, type Literal } from '@blinkbench/engine/blocks';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
@@ -17,25 +17,32 @@ interface OptionPickerProps {
 /** A few large choices, each with what it means: HIGH and LOW, true and false, or operators. */
 export function OptionPicker({ block, slotName, options, onSelect }: OptionPickerProps): ReactElement {
   const { t } = useTranslation('blockEditor');
+  const hasHints = !('group' in getSlotDefinition(block.type, slotName));
   return (
     <View className="flex-row flex-wrap gap-2">
       {options.map((option) => {
         const label = describeSlotValue(block, slotName, t, option);
-        const hint = t(`optionHints.${typeof option === 'boolean' && isLevelSlot(block, slotName) ? label : option}`);
+        const hint =
+          hasHints && t(`optionHints.${typeof option === 'boolean' && isLevelSlot(block, slotName) ? label : option}`);
         return (
           <ChoiceCard
             key={label}
-            aria-label={`${label}, ${hint}`}
+            aria-label={hint ? `${label}, ${hint}` : label}
             isSelected={option === getSlot(block, slotName)}
             className="grow basis-[30%] items-center justify-center px-1 py-2.5"
             onPress={() => onSelect(option)}
           >
-            <Text variant="mono" className={label.length > 5 ? 'font-mono-bold text-body' : 'font-mono-bold text-lg'}>
+            <Text
+              variant="mono"
+              className={label.length > 5 ? 'text-center font-mono-bold text-body' : 'font-mono-bold text-lg'}
+            >
               {label}
             </Text>
-            <Text variant="caption" className="text-center">
-              {hint}
-            </Text>
+            {hint && (
+              <Text variant="caption" className="text-center">
+                {hint}
+              </Text>
+            )}
           </ChoiceCard>
         );
       })}

@@ -1,7 +1,8 @@
 import {
-  addVariable,
+  addName,
   getSlot,
   getSlotDefinition,
+  listNames,
   MAX_TEXT_LENGTH,
   setSlot,
   type Block,
@@ -16,14 +17,17 @@ import { View } from 'react-native';
 import { listValueSuggestions } from '../editing/value-suggestions';
 import type { BlockEditing } from '../editing/useBlockEditing';
 import { BlockOffer } from '../palette/BlockOffer';
+import { ColorPicker } from './ColorPicker';
 import { NameDialog } from './NameDialog';
 import { NameList } from './NameList';
 import { NumberPad } from './NumberPad';
 import { OptionPicker } from './OptionPicker';
+import { ParameterEditor } from './ParameterEditor';
+import { PartPicker } from './PartPicker';
 import { PinPicker } from './PinPicker';
 
 /** What a slot is being filled with. `fixed` is the slot's own list: pins, options or names. */
-export type EntryMode = 'fixed' | 'number' | 'text' | 'boolean' | 'block';
+export type EntryMode = 'fixed' | 'number' | 'text' | 'boolean' | 'color' | 'block';
 
 export interface SlotEditorProps {
   editing: BlockEditing;
@@ -34,7 +38,7 @@ export interface SlotEditorProps {
 export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps & { mode: EntryMode }): ReactElement {
   const { t } = useTranslation('blockEditor');
   const mergeKey = useId();
-  const [isNamingVariable, setIsNamingVariable] = useState(false);
+  const [isNaming, setIsNaming] = useState(false);
   const slot = getSlotDefinition(block.type, slotName);
   const value = getSlot(block, slotName);
 
@@ -58,31 +62,43 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
       </View>
     );
   }
+  if (block.type === 'function') return <ParameterEditor editing={editing} root={block} name={String(value)} />;
   switch (slot.kind) {
+    case 'part':
+      return <PartPicker block={block} schematic={editing.schematic} onSelect={selectValue} />;
+    case 'color':
+      return (
+        <ColorPicker
+          color={String(typeof value === 'string' ? value : slot.defaultValue)}
+          onChange={changeValue}
+          onSelect={selectValue}
+        />
+      );
     case 'pin':
       return <PinPicker editing={editing} role={slot.role} value={value} onSelect={selectValue} />;
     case 'option':
       return <OptionPicker block={block} slotName={slotName} options={slot.options} onSelect={selectValue} />;
     case 'variable':
+    case 'list':
     case 'function':
       return (
         <View className="gap-1">
           <NameList editing={editing} kind={slot.kind} selectedName={String(value)} onSelect={selectValue} />
-          {slot.kind === 'variable' && (
+          {slot.kind !== 'function' && (
             <Button
               variant="tint"
               size="sm"
               icon="plus"
-              label={t('names.variable.new')}
-              onPress={() => setIsNamingVariable(true)}
+              label={t(`names.${slot.kind}.new`)}
+              onPress={() => setIsNaming(true)}
             />
           )}
-          {isNamingVariable && (
+          {isNaming && (
             <NameDialog
-              program={editing.program}
-              kind="variable"
-              onSubmit={(name) => selectValue(name, addVariable(editing.program, name))}
-              onClose={() => setIsNamingVariable(false)}
+              kind={slot.kind}
+              existingNames={listNames(editing.program, slot.kind)}
+              onSubmit={(name) => selectValue(name, addName(editing.program, slot.kind, name))}
+              onClose={() => setIsNaming(false)}
             />
           )}
         </View>
@@ -97,7 +113,7 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
         label={t(`slots.${slotName}`)}
         initialValue={typeof value === 'number' ? value : null}
         isShown={editing.activeSlot !== undefined}
-        presets={slot.presets}
+        presets={'presets' in slot ? slot.presets : undefined}
         onChange={changeValue}
         onDone={selectValue}
       />

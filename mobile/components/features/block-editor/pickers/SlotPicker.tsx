@@ -1,30 +1,36 @@
 import {
   acceptsValueBlock,
+  ARGUMENT_SLOT_NAMES,
   deleteBlock,
   findParentSlot,
   getSlot,
   getSlotDefinition,
   isBlock,
   isLevelSlot,
+  listNames,
+  listParameters,
   replaceName,
+  setSlot,
   type SlotDefinition,
   type SlotValue,
 } from '@blinkbench/engine/blocks';
 import { Button, IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useIsShortLandscape } from '@blinkbench/mobile/src/hooks/useIsShortLandscape';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useState, type ReactElement } from 'react';
+import { useId, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { BlockEditing } from '../editing/useBlockEditing';
 import { hasValueSuggestions } from '../editing/value-suggestions';
 import { NameDialog } from './NameDialog';
+import { PicturePicker } from './PicturePicker';
 import { SlotEditor, type EntryMode, type SlotEditorProps } from './SlotEditor';
 
 const LITERAL_MODES: Partial<Record<SlotDefinition['kind'], EntryMode[]>> = {
   number: ['number'],
   condition: ['boolean'],
   level: ['boolean'],
+  color: ['color'],
   any: ['number', 'text', 'boolean'],
 };
 
@@ -44,13 +50,19 @@ function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement 
     acceptsValueBlock(slot) && hasValueSuggestions(editing, slot) ? [...literalModes, 'block'] : literalModes;
   const [chosenMode, setChosenMode] = useState<EntryMode | null>(null);
   const mode = chosenMode ?? getDefaultMode(slot, value, modes);
+  const mergeKey = useId();
   const isShortLandscape = useIsShortLandscape();
 
-  if (block.type === 'function') {
+  if (slot.kind === 'picture') {
+    const changePicture = (picture: string): boolean =>
+      commitProgram(setSlot(program, { blockId: block.id, slotName }, picture), mergeKey);
+    return <PicturePicker picture={String(value)} onChange={changePicture} onClose={closePicker} />;
+  }
+  if (block.type === 'function' && slot.kind === 'function') {
     const name = String(value);
     return (
       <NameDialog
-        program={program}
+        existingNames={listNames(program, 'function')}
         kind="function"
         currentName={name}
         onSubmit={(newName) => commitProgram(replaceName(program, 'function', name, newName))}
@@ -59,7 +71,11 @@ function SlotPanel({ editing, block, slotName }: SlotEditorProps): ReactElement 
     );
   }
 
-  const title = slotName === 'pin' ? t('pins.title') : t(`slots.${slotName}`);
+  const calledRoot = slot.isOptional
+    ? program.roots.find(({ slots }) => slots?.function === block.slots?.function)
+    : undefined;
+  const parameterName = calledRoot && listParameters(calledRoot)[ARGUMENT_SLOT_NAMES.indexOf(slotName)];
+  const title = parameterName ?? (slotName === 'pin' ? t('pins.title') : t(`slots.${slotName}`));
   const parentSlot = findParentSlot(program, block.id);
   const getModeLabel = (candidate: EntryMode): string =>
     t(`picker.tabs.${candidate === 'boolean' && isLevelSlot(block, slotName) ? 'level' : candidate}`);

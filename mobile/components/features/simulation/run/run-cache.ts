@@ -43,8 +43,10 @@ export class RunCache {
   private preparation: { circuit: RunnableCircuit; prepared: Preparation } | null = null;
 
   /** Callers with the same `program` advance one shared task. */
-  *compileInSteps(program: Program): Task<ProgramCompilation> {
-    if (this.compilation?.program !== program) this.compilation = { program, task: compileCircuitProgram(program) };
+  *compileInSteps(program: Program, circuit?: RunnableCircuit): Task<ProgramCompilation> {
+    if (this.compilation?.program !== program) {
+      this.compilation = { program, task: compileCircuitProgram(program, circuit) };
+    }
     const { compilation } = this;
     while (!compilation.step?.done) {
       compilation.step = compilation.task.next();
@@ -78,13 +80,13 @@ export class RunCache {
   }
 
   *prepareInSteps(circuit: RunnableCircuit): Task<void> {
-    yield* this.compileInSteps(circuit.program);
+    yield* this.compileInSteps(circuit.program, circuit);
     this.getPreparation(circuit);
   }
 
   private getPreparation(circuit: RunnableCircuit): Preparation {
     if (this.preparation?.circuit !== circuit) {
-      const compilation = runTask(this.compileInSteps(circuit.program));
+      const compilation = runTask(this.compileInSteps(circuit.program, circuit));
       // The problem panel tells one run's diagnostics from another's by their identity.
       const diagnostics = compilation.diagnostics.map((diagnostic) => ({ ...diagnostic }));
       this.preparation = { circuit, prepared: prepareSimulation(circuit, { ...compilation, diagnostics }) };

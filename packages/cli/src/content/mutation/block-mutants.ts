@@ -4,7 +4,7 @@ import {
   getTextSlot,
   isBlock,
   listBlocks,
-  listSlotDefinitions,
+  listBlockSlots,
   transformProgram,
   type Block,
   type BlockProgram,
@@ -15,7 +15,8 @@ import { listNumberReplacements, listOperatorReplacements, type Mutant } from '.
 type Edit = [description: string, replacement: SlotValue];
 
 function listSlotEdits(block: Block): Edit[] {
-  return listSlotDefinitions(block.type).flatMap(([slotName, { kind }]): Edit[] => {
+  return listBlockSlots(block).flatMap(([slotName, slot]): Edit[] => {
+    const { kind } = slot;
     const value = getSlot(block, slotName);
     const createEdit = (description: string, newValue: SlotValue): Edit => [
       description,
@@ -24,6 +25,17 @@ function listSlotEdits(block: Block): Edit[] {
     if (isBlock(value)) return [];
     if (typeof value === 'boolean') return [createEdit(value ? 'HIGH to LOW' : 'LOW to HIGH', !value)];
     if (typeof value === 'string' && kind === 'any') return [createEdit('other text', '?!')];
+    if (kind === 'color' || kind === 'picture') {
+      return [
+        createEdit(
+          `opposite ${kind}`,
+          String(value).replace(/\w/g, (digit) => (15 - Number.parseInt(digit, 16)).toString(16)),
+        ),
+      ];
+    }
+    const otherOption =
+      kind === 'option' && block.slots?.part ? slot.options.find((option) => option !== value) : undefined;
+    if (otherOption) return [createEdit(`${value} to ${otherOption}`, otherOption)];
     const otherBounds = block.type === 'random' ? [getSlot(block, slotName === 'to' ? 'from' : 'to')] : [];
     const newValues =
       typeof value === 'number' ? [...listNumberReplacements(value), ...otherBounds] : listOperatorReplacements(value);

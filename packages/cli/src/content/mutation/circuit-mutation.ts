@@ -62,7 +62,7 @@ function listCircuitMutants(task: CircuitMutationTask): Mutant<GradedCircuit>[] 
 
 export function judgeCircuitMutants(task: CircuitMutationTask): MutantVerdict[] {
   const { tests, solution } = task;
-  const compilation = runTask(compileCircuitProgram(solution.program));
+  const compilation = runTask(compileCircuitProgram(solution.program, solution));
   const preparedSolution = prepareSimulation(solution, compilation);
   const { testResults } = runTask(gradeGoal(tests, solution, { prepared: preparedSolution }));
   const probes = listProbes(

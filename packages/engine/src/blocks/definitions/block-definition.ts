@@ -1,8 +1,20 @@
+import type { PartType } from '../../circuit';
 import type { Block, BlockType, Literal } from '../block-program';
 import type { Expression } from '../generator/expression';
 import type { SketchWriter } from '../generator/sketch-writer';
 
-export type BlockCategory = 'control' | 'pins' | 'math' | 'variables' | 'serial' | 'servo' | 'robot';
+export type BlockCategory =
+  | 'control'
+  | 'pins'
+  | 'math'
+  | 'variables'
+  | 'serial'
+  | 'servo'
+  | 'displays'
+  | 'lights'
+  | 'motors'
+  | 'sensors'
+  | 'robot';
 
 /** What a block does with a pin, which decides the pins that suit it. */
 export type PinRole =
@@ -16,11 +28,12 @@ export type PinRole =
   | 'temperature'
   | 'echo';
 
-export type NameKind = 'variable' | 'function';
+export const NAME_KINDS = ['variable', 'list', 'function'] as const;
+export type NameKind = (typeof NAME_KINDS)[number];
 
 /** A slot that holds a literal of its kind, or any value block. */
 export interface ValueSlotDefinition {
-  kind: 'number' | 'condition' | 'level' | 'any';
+  kind: 'number' | 'condition' | 'level' | 'color' | 'any';
   defaultValue: Literal;
   /** Common numbers, which the editor offers in one tap. */
   presets?: number[];
@@ -40,6 +53,8 @@ export interface OptionSlotDefinition {
   kind: 'option';
   defaultValue: string;
   options: string[];
+  /** The group of the options' texts, if they have one of their own. */
+  group?: string;
 }
 
 export interface NameSlotDefinition {
@@ -47,12 +62,25 @@ export interface NameSlotDefinition {
   defaultValue: '';
 }
 
-export type SlotDefinition = ValueSlotDefinition | PinSlotDefinition | OptionSlotDefinition | NameSlotDefinition;
+/** A component's id, or the 8 × 8 dots of a picture as 16 hex digits. */
+interface FixedSlotDefinition {
+  kind: 'part' | 'picture';
+  defaultValue: string;
+}
+
+export type SlotDefinition = (
+  ValueSlotDefinition | PinSlotDefinition | OptionSlotDefinition | NameSlotDefinition | FixedSlotDefinition
+) & {
+  /** A parameter or an argument, which a block may lack. */
+  isOptional?: boolean;
+};
 
 interface CommonDefinition {
   /** In the order of the notation's arguments. */
   slots?: Record<string, SlotDefinition>;
   hasBody?: boolean;
+  /** The block is on offer while the circuit has one of these. */
+  partTypes?: readonly PartType[];
   /** Whether running it lets time pass. */
   isWait?: boolean;
 }
@@ -69,7 +97,7 @@ export interface StatementDefinition extends CommonDefinition {
 export interface ValueDefinition extends CommonDefinition {
   shape: 'value';
   /** The kind of slot that it suits best. Any value converts to any kind. */
-  output: 'number' | 'condition' | 'text' | 'any';
+  output: 'number' | 'condition' | 'text' | 'color' | 'any';
   generate(block: Block, writer: SketchWriter): Expression;
 }
 
@@ -96,5 +124,5 @@ export function defineOptionSlot(...options: string[]): OptionSlotDefinition {
 
 export function acceptsValueBlock(slot: SlotDefinition): boolean {
   if (slot.kind === 'pin') return slot.isComputable === true;
-  return slot.kind !== 'option' && slot.kind !== 'variable' && slot.kind !== 'function';
+  return ['number', 'condition', 'level', 'color', 'any'].includes(slot.kind);
 }

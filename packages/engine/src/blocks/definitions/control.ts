@@ -2,33 +2,14 @@ import { clampInteger } from '../generator/arithmetic';
 import { createNegation, createVolatile, NON_NEGATIVE_RANGE } from '../generator/expression';
 import { writeCountLoop, writeRepeatLoop } from '../generator/loops';
 import { listBlocks } from '../tree';
-import {
-  CONDITION_SLOT,
-  defineNumberSlot,
-  VARIABLE_SLOT,
-  type CategoryDefinitions,
-  type NameSlotDefinition,
-} from './block-definition';
+import { CONDITION_SLOT, defineNumberSlot, VARIABLE_SLOT, type CategoryDefinitions } from './block-definition';
 
 /** Time for the previous ping's echoes to die away, which a real sensor would otherwise measure. */
 const PING_INTERVAL_MS = 60;
 
-const FUNCTION_SLOT: NameSlotDefinition = { kind: 'function', defaultValue: '' };
-
 export type BranchBlockType = 'elseIf' | 'else';
 export type ControlBlockType =
-  | 'setup'
-  | 'loop'
-  | 'function'
-  | BranchBlockType
-  | 'wait'
-  | 'if'
-  | 'repeat'
-  | 'while'
-  | 'count'
-  | 'waitUntil'
-  | 'call'
-  | 'millis';
+  'setup' | 'loop' | BranchBlockType | 'wait' | 'if' | 'repeat' | 'while' | 'count' | 'waitUntil' | 'millis';
 
 export const CONTROL_BLOCKS: CategoryDefinitions<ControlBlockType> = {
   setup: { shape: 'root', hasBody: true },
@@ -85,12 +66,6 @@ export const CONTROL_BLOCKS: CategoryDefinitions<ControlBlockType> = {
       writer.writeSupportLine(block, `  delay(${isPinging ? PING_INTERVAL_MS : 1});`);
       writer.writeStep(block, `} while (${createNegation(writer.getBoolean(block, 'condition')).code});`);
     },
-  },
-  function: { shape: 'root', slots: { function: FUNCTION_SLOT }, hasBody: true },
-  call: {
-    shape: 'statement',
-    slots: { function: FUNCTION_SLOT },
-    generate: (block, writer) => writer.writeStep(block, `${writer.getFunctionIdentifier(block)}();`),
   },
   millis: {
     shape: 'value',

@@ -1,8 +1,17 @@
+import type { Component } from '../../circuit';
 import type { Block, BlockType } from '../block-program';
 import { listSlotBlocks } from '../tree';
 import type { BlockCategory, BlockDefinition, SlotDefinition } from './block-definition';
 import { CONTROL_BLOCKS } from './control';
+import { FUNCTION_BLOCKS } from './functions';
+import { LIST_BLOCKS } from './lists';
 import { MATH_BLOCKS } from './math';
+import { PART_CONTROL_BLOCKS } from './parts/controls';
+import { LED_DISPLAY_BLOCKS } from './parts/led-displays';
+import { LIGHT_BLOCKS } from './parts/lights';
+import { MOTOR_BLOCKS } from './parts/motors';
+import { SCREEN_BLOCKS } from './parts/screens';
+import { SENSOR_BLOCKS } from './parts/sensors';
 import { PIN_BLOCKS } from './pins';
 import { ROBOT_BLOCKS } from './robot';
 import { SERIAL_BLOCKS } from './serial';
@@ -23,19 +32,33 @@ function assignCategory<Type extends BlockType>(
 }
 
 export const BLOCK_DEFINITIONS: CategorizedDefinitions<BlockType> = {
-  ...assignCategory('control', CONTROL_BLOCKS),
+  ...assignCategory('control', { ...CONTROL_BLOCKS, ...FUNCTION_BLOCKS }),
   ...assignCategory('pins', PIN_BLOCKS),
   ...assignCategory('math', MATH_BLOCKS),
-  ...assignCategory('variables', VARIABLE_BLOCKS),
+  ...assignCategory('variables', { ...VARIABLE_BLOCKS, ...LIST_BLOCKS }),
   ...assignCategory('serial', SERIAL_BLOCKS),
   ...assignCategory('servo', SERVO_BLOCKS),
+  ...assignCategory('displays', { ...SCREEN_BLOCKS, ...LED_DISPLAY_BLOCKS }),
+  ...assignCategory('lights', LIGHT_BLOCKS),
+  ...assignCategory('motors', MOTOR_BLOCKS),
+  ...assignCategory('sensors', { ...PART_CONTROL_BLOCKS, ...SENSOR_BLOCKS }),
   ...assignCategory('robot', ROBOT_BLOCKS),
 };
 
 export const BLOCK_TYPES = Object.keys(BLOCK_DEFINITIONS) as BlockType[];
 
-/** The blocks of a circuit's program: all but the robot's. */
-export const SKETCH_BLOCK_TYPES = BLOCK_TYPES.filter((type) => BLOCK_DEFINITIONS[type].category !== 'robot');
+/** Returns the blocks for a circuit's program: the general ones, and those for its `components`. */
+export function listSketchBlockTypes(components: readonly Component[] = []): BlockType[] {
+  return BLOCK_TYPES.filter((type) => {
+    const { category, partTypes } = BLOCK_DEFINITIONS[type];
+    return category !== 'robot' && (!partTypes || listBlockParts(type, components).length > 0);
+  });
+}
+
+/** Returns the components that a block of `type` can name. */
+export function listBlockParts(type: BlockType, components: readonly Component[] = []): Component[] {
+  return components.filter((component) => BLOCK_DEFINITIONS[type].partTypes?.includes(component.type));
+}
 
 type SlotEntry = readonly [slotName: string, slot: SlotDefinition];
 
@@ -49,6 +72,11 @@ export function isBlockType(value: unknown): value is BlockType {
 
 export function listSlotDefinitions(type: BlockType): readonly SlotEntry[] {
   return SLOT_ENTRIES_BY_TYPE.get(type) ?? [];
+}
+
+/** Leaves out the optional slots that `block` lacks. */
+export function listBlockSlots(block: Block): SlotEntry[] {
+  return listSlotDefinitions(block.type).filter(([slotName]) => block.slots?.[slotName] !== undefined);
 }
 
 export function getSlotDefinition(type: BlockType, slotName: string): SlotDefinition {

@@ -76,7 +76,13 @@ export const PIN_BLOCKS: CategoryDefinitions<PinBlockType> = {
   noTone: {
     shape: 'statement',
     slots: { pin: defineComputablePinSlot('tone', '8') },
-    generate: (block, writer) => writer.writeStep(block, `noTone(${writer.getPin(block, 'pin', 'OUTPUT')});`),
+    generate(block, writer) {
+      writer.writeStep(block, `noTone(${writer.getPin(block, 'pin', 'OUTPUT')});`);
+      // The tone has taken the receiver's timer.
+      if (writer.blocks.some(({ type }) => type.startsWith('remote'))) {
+        writer.writeSupportLine(block, 'IrReceiver.start();');
+      }
+    },
   },
   distance: {
     shape: 'value',

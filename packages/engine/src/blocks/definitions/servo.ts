@@ -16,7 +16,13 @@ export const SERVO_BLOCKS: CategoryDefinitions<ServoBlockType> = {
     },
     generate(block, writer) {
       const angle = clampInteger(writer, writer.getInteger(block, 'angle'), ANGLE_RANGE_DEGREES);
-      writer.writeStep(block, `${writer.requireServo(getTextSlot(block, 'pin'))}.write(${angle.code});`);
+      const pinName = getTextSlot(block, 'pin');
+      const servo = writer.requireDeclaration({ id: 'servo pin', label: 'servo' }, pinName, (name) => ({
+        header: 'Servo.h',
+        globals: [`Servo ${name};`],
+        setup: [`${name}.attach(${pinName});`],
+      }));
+      writer.writeStep(block, `${servo}.write(${angle.code});`);
     },
   },
 };

@@ -1,17 +1,14 @@
 import type { Block } from '../block-program';
 import { createArithmetic } from '../generator/arithmetic';
-import { convertToNumber, convertToString } from '../generator/conversions';
-import { getValueType, type Expression } from '../generator/expression';
+import { convertToNumber } from '../generator/conversions';
+import type { Expression } from '../generator/expression';
 import type { SketchWriter } from '../generator/sketch-writer';
 import { getSlot, getTextSlot } from '../tree';
 import { defineAnySlot, defineNumberSlot, VARIABLE_SLOT, type CategoryDefinitions } from './block-definition';
 
 function writeAssignment(block: Block, writer: SketchWriter, value: Expression): void {
   const name = getTextSlot(block, 'variable');
-  const variable = writer.getVariable(name);
-  const needsConversion = variable.cType === 'String' && getValueType(value) !== 'text';
-  writer.recordAssignment(name, value);
-  writer.writeStep(block, `${variable.code} = ${(needsConversion ? convertToString(value) : value).code};`);
+  writer.writeStep(block, `${writer.getVariable(name).code} = ${writer.assignValue('variable', name, value).code};`);
 }
 
 function writeIncrement(block: Block, writer: SketchWriter): void {
@@ -23,7 +20,7 @@ function writeIncrement(block: Block, writer: SketchWriter): void {
 
   const literal = getSlot(block, 'by');
   const operation = typeof literal === 'number' && literal < 0 ? `-= ${-literal}` : `+= ${amount.code}`;
-  writer.recordAssignment(name, sum);
+  writer.assignValue('variable', name, sum);
   writer.writeStep(block, `${variable.code} ${operation};`);
 }
 

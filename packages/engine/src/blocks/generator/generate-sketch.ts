@@ -1,9 +1,12 @@
-import type { Block, BlockProgram } from '../block-program';
+import type { Schematic } from '../../circuit';
+import { MAX_LIST_LENGTH, type Block, type BlockProgram } from '../block-program';
 import type { BlockSourceMap, GeneratedSketch, LineRange, ValueType } from '../source-map';
-import { findRoot, listBlocks, listSlotBlocks } from '../tree';
-import { getValueType } from './expression';
+import { findRoot, getTextSlot, listBlocks, listNames, listParameters, listSlotBlocks } from '../tree';
+import { getValueType, type Expression } from './expression';
 import { HELPER_FUNCTIONS } from './helper-functions';
-import { INDENT, SketchWriter, type SourceLine } from './sketch-writer';
+import { PartResolver } from './part-resolver';
+import { INDENT, listStorageKeys, SketchWriter, type SourceLine } from './sketch-writer';
+import { requireListLength } from '../definitions/lists';
 import { inferVariableTypes } from './variable-types';
 
 const INITIAL_VALUES: Record<ValueType, string> = { boolean: 'false', integer: '0', decimal: '0', text: '""' };
@@ -12,35 +15,68 @@ function createLines(texts: string[]): SourceLine[] {
   return texts.map((text) => ({ text }));
 }
 
-function createFunction(identifier: string, root: Block | undefined, body: SourceLine[]): SourceLine[] {
-  return [{ text: `void ${identifier}() {`, block: root }, ...body, { text: '}', owner: root }];
+function createFunction(signature: string, root: Block | undefined, body: SourceLine[]): SourceLine[] {
+  return [{ text: `${signature} {`, block: root }, ...body, { text: '}', owner: root }];
+}
+
+/** Returns null for a function that neither returns a value nor is asked for one. */
+function getResult(root: Block, writer: SketchWriter): Expression | null {
+  const name = getTextSlot(root, 'function');
+  const hasResult =
+    writer.blocks.some(({ type, slots }) => type === 'result' && slots?.function === name) ||
+    listBlocks([root]).some(({ type }) => type === 'return');
+  return hasResult ? writer.getStoredValue('function', name) : null;
+}
+
+function formatSignature(root: Block, writer: SketchWriter): string {
+  const parameters = listParameters(root).map((name) => writer.getVariable(name));
+  const parameterList = parameters.map(({ cType, code }) => `${cType} ${code}`).join(', ');
+  return `${getResult(root, writer)?.cType ?? 'void'} ${writer.getFunctionIdentifier(root)}(${parameterList})`;
+}
+
+function generateFunction(root: Block, writer: SketchWriter): SourceLine[] {
+  const result = root.body?.at(-1)?.type === 'return' ? null : getResult(root, writer);
+  const ending = result ? [`${INDENT}return ${INITIAL_VALUES[getValueType(result)]};`] : [];
+  return createFunction(formatSignature(root, writer), root, [...writer.generateBody(root), ...createLines(ending)]);
 }
 
 function listInferredSetup(writer: SketchWriter): string[] {
+  const declarations = [...writer.declarations.values()];
   return [
     ...Array.from(writer.pinModes, ([pinName, mode]) => `pinMode(${pinName}, ${mode});`),
-    ...Array.from(writer.servoIdentifiers, ([pinName, identifier]) => `${identifier}.attach(${pinName});`),
+    ...declarations.flatMap(({ setup }) => setup ?? []),
+    ...(declarations.some(({ tick }) => tick) ? ['bitSet(TIMSK0, OCIE0A);'] : []),
     ...(writer.usesSerial ? ['Serial.begin(9600);'] : []),
   ].map((statement) => INDENT + statement);
 }
 
+/** A variable that only serves as a parameter needs no global. */
+function isGlobalVariable({ roots }: BlockProgram, name: string): boolean {
+  const otherRoots = roots.filter((root) => !listParameters(root).includes(name));
+  return otherRoots.length === roots.length || listBlocks(otherRoots).some(({ slots }) => slots?.variable === name);
+}
+
 function listGlobals(program: BlockProgram, writer: SketchWriter): string[] {
-  const variables = program.variables.map((name) => writer.getVariable(name));
+  const variables = program.variables
+    .filter((name) => isGlobalVariable(program, name))
+    .map((name) => writer.getVariable(name));
+  const lists = listNames(program, 'list').map((name) => writer.getStoredValue('list', name));
   return [
-    ...Array.from(writer.servoIdentifiers.values(), (identifier) => `Servo ${identifier};`),
+    ...[...writer.declarations.values()].flatMap(({ globals }) => globals),
+    ...lists.map(({ cType, code }) => `${cType} ${code}[${MAX_LIST_LENGTH}];`),
     ...variables.map((variable) => `${variable.cType} ${variable.code} = ${INITIAL_VALUES[getValueType(variable)]};`),
   ];
 }
 
 /** Declares each function that an earlier function calls, so that the sketch is also plain C++. */
 function listPrototypes(functionRoots: Block[], writer: SketchWriter): string[] {
-  const declaredIdentifiers = new Set<string>();
+  const declaredRoots = new Set<Block>();
   const prototypes: string[] = [];
   for (const block of listBlocks(functionRoots)) {
-    if (block.type !== 'function' && block.type !== 'call') continue;
-    const identifier = writer.getFunctionIdentifier(block);
-    if (block.type === 'call' && !declaredIdentifiers.has(identifier)) prototypes.push(`void ${identifier}();`);
-    declaredIdentifiers.add(identifier);
+    if (block.slots?.function === undefined) continue;
+    const root = writer.getFunctionRoot(block);
+    if (block !== root && !declaredRoots.has(root)) prototypes.push(`${formatSignature(root, writer)};`);
+    declaredRoots.add(root);
   }
   return prototypes;
 }
@@ -63,14 +99,18 @@ function createSourceMap(lines: SourceLine[]): BlockSourceMap {
   return { blockIdByLine: [null, ...lines.map(({ block }) => block?.id ?? null)], linesByBlockId };
 }
 
-/** Generates the Arduino sketch for `program`, which must be valid. */
-export function generateSketch(program: BlockProgram): GeneratedSketch {
-  const variableTypes = inferVariableTypes(program.variables, (types) => {
-    const trialWriter = new SketchWriter(program, types);
+/** Generates the Arduino sketch for `program`, which must be valid. Blocks for parts take their pins from `schematic`. */
+export function generateSketch(
+  program: BlockProgram,
+  schematic: Schematic = { components: [], wires: [] },
+): GeneratedSketch {
+  const parts = new PartResolver(schematic);
+  const variableTypes = inferVariableTypes(listStorageKeys(program), (types) => {
+    const trialWriter = new SketchWriter(program, types, parts);
     program.roots.forEach((root) => trialWriter.generateBody(root));
     return trialWriter.assignments;
   });
-  const writer = new SketchWriter(program, variableTypes);
+  const writer = new SketchWriter(program, variableTypes, parts);
   const setupRoot = findRoot(program, 'setup');
   const loopRoot = findRoot(program, 'loop');
   const functionRoots = program.roots.filter((root) => root.type === 'function');
@@ -78,29 +118,35 @@ export function generateSketch(program: BlockProgram): GeneratedSketch {
   // Bodies come first, because they determine the globals, helpers and set-up.
   const setupBody = writer.generateBody(setupRoot);
   const loopBody = writer.generateBody(loopRoot);
-  const functions = functionRoots.map((root) =>
-    createFunction(writer.getFunctionIdentifier(root), root, writer.generateBody(root)),
-  );
+  const functions = functionRoots.map((root) => generateFunction(root, writer));
+  const declarations = [...writer.declarations.values()];
+  const headers = new Set(declarations.flatMap(({ header }) => header ?? []));
+  const tickLines = createLines(declarations.flatMap(({ tick }) => (tick ? INDENT + tick : [])));
   const helpers = Object.entries(HELPER_FUNCTIONS).filter(([name]) => writer.helperNames.has(name));
 
   const sections = [
-    createLines(writer.servoIdentifiers.size > 0 ? ['#include <Servo.h>'] : []),
+    createLines(Array.from(headers, (header) => `#include <${header}>`)),
     createLines(listGlobals(program, writer)),
     ...helpers.map(([, source]) => createLines(source.split('\n'))),
+    tickLines.length > 0 ? createFunction('ISR(TIMER0_COMPA_vect)', undefined, tickLines) : [],
     createLines(listPrototypes(functionRoots, writer)),
     ...functions,
-    createFunction('setup', setupRoot, [...createLines(listInferredSetup(writer)), ...setupBody]),
-    createFunction('loop', loopRoot, loopBody),
+    createFunction('void setup()', setupRoot, [...createLines(listInferredSetup(writer)), ...setupBody]),
+    createFunction('void loop()', loopRoot, loopBody),
   ];
   const lines = sections.flatMap((section) => (section.length > 0 ? [...section, { text: '' }] : []));
 
   return {
     source: lines.map(({ text }) => text).join('\n'),
     sourceMap: createSourceMap(lines),
-    variables: program.variables.map((name) => {
-      const variable = writer.getVariable(name);
-      return { name, identifier: variable.code, valueType: getValueType(variable) };
-    }),
+    variables: (['variable', 'list'] as const).flatMap((kind) =>
+      listNames(program, kind).map((name) => {
+        const value = writer.getStoredValue(kind, name);
+        const length = kind === 'list' && { lengthIdentifier: requireListLength(name, writer) };
+        return { name, identifier: value.code, valueType: getValueType(value), ...length };
+      }),
+    ),
+    errors: parts.listErrors(),
     hasLoopBlock: loopRoot !== undefined,
   };
 }

@@ -1,3 +1,5 @@
+import { PART_HELPER_FUNCTIONS } from './part-helpers';
+
 /** C functions that a sketch includes when a block needs them. A function follows those that it calls. */
 export const HELPER_FUNCTIONS = {
   constrainLong: `// Like constrain(), but reads each value only once.
@@ -95,6 +97,8 @@ void readCommand() {
     commandName = commandName.substring(0, colon);
   }
 }`,
+
+  ...PART_HELPER_FUNCTIONS,
 };
 
 export type HelperName = keyof typeof HELPER_FUNCTIONS;

@@ -114,7 +114,7 @@ export function writeCountLoop(block: Block, writer: SketchWriter): void {
   const { min, max } = mergeRanges(from.range, to.range);
   const overshoot = Math.max(1, getMaxMagnitude(by.range));
   const range = { min: plan.direction > 0 ? min : min - overshoot, max: plan.direction < 0 ? max : max + overshoot };
-  writer.recordAssignment(name, createPrimary(counter, cType, range));
+  writer.assignValue('variable', name, createPrimary(counter, cType, range));
 
   writer.withCounterRange(block, { min, max }, () =>
     writer.writeCompound(block, `for (${counter} = ${plan.start}${copy}; ${plan.condition}; ${plan.update}${copy})`),

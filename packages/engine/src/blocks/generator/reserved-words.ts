@@ -28,6 +28,6 @@ const LIBRARY_WORDS = `
   strcat strchr strchrnul strcmp strcoll strcpy strcspn strdup strerror strlcat strlcpy strlen strlwr strncasecmp
   strncat strncmp strncpy strndup strnlen strpbrk strrchr strrev strsep strspn strstr strtod strtok strtol strtoul
   strupr strxfrm system tan tanf tanh tanhf tmpfile tmpnam toAscii toLowerCase toUpperCase toascii tolower tone
-  toupper trunc truncf u16 u32 u8 ultoa ungetc utoa vfprintf vfscanf vprintf vscanf vsnprintf vsprintf word yield`;
+  toupper trunc truncf u16 u32 u8 uint ulong ultoa ungetc utoa vfprintf vfscanf vprintf vscanf vsnprintf vsprintf word yield`;
 
 export const RESERVED_WORDS: ReadonlySet<string> = new Set((LANGUAGE_WORDS + LIBRARY_WORDS).trim().split(/\s+/));

@@ -1,9 +1,10 @@
 import { IO_PIN_NAMES } from '../../circuit';
 import { isBlock, type Block, type BlockProgram } from '../block-program';
-import { getSlotDefinition, isLevelSlot, listSlotDefinitions } from '../definitions';
+import { getSlotDefinition, isLevelSlot, listBlockSlots } from '../definitions';
+import { listNameSlots } from '../names';
 import { getSlot, getTextSlot, listBlocks } from '../tree';
 import { WORD_PATTERN } from './line-scanner';
-import { BOOLEAN_WORDS, OPERATOR_LEVELS, PHRASES } from './syntax';
+import { BOOLEAN_WORDS, NAMED_SLOT_KINDS, OPERATOR_LEVELS, PHRASES } from './syntax';
 
 function findOperatorLevel(operator: string): number {
   return OPERATOR_LEVELS.findIndex(({ operators }) => operators.includes(operator));
@@ -19,12 +20,12 @@ function formatSlot(block: Block, slotName: string, minLevel = 0): string {
   const { kind } = getSlotDefinition(block.type, slotName);
   if (isBlock(value)) return formatValue(value, minLevel);
   if (typeof value === 'boolean' && isLevelSlot(block, slotName)) return value ? 'HIGH' : 'LOW';
-  if (kind === 'variable' || kind === 'function') return formatName(String(value));
-  return kind === 'any' ? JSON.stringify(value) : String(value);
+  if (NAMED_SLOT_KINDS.includes(kind)) return formatName(String(value));
+  return kind === 'option' || kind === 'pin' ? String(value) : JSON.stringify(value);
 }
 
-function formatArguments(block: Block): string {
-  const slotTexts = listSlotDefinitions(block.type).map(([slotName]) => formatSlot(block, slotName));
+function formatArguments(block: Block, slots = listBlockSlots(block)): string {
+  const slotTexts = slots.map(([slotName]) => formatSlot(block, slotName));
   return `(${slotTexts.join(', ')})`;
 }
 
@@ -43,7 +44,10 @@ function formatValue(block: Block, minLevel: number): string {
 function formatLines(block: Block): string[] {
   const phraseParts = PHRASES[block.type]?.filter((part) => part !== '?');
   const phrase = phraseParts?.map((part) => (part.startsWith('$') ? formatSlot(block, part.slice(1)) : part)).join(' ');
-  const header = phrase ?? block.type + formatArguments(block);
+  const optionalSlots = listBlockSlots(block).filter(([, slot]) => slot.isOptional);
+  const header = phrase
+    ? phrase + (optionalSlots.length > 0 ? formatArguments(block, optionalSlots) : '')
+    : block.type + formatArguments(block);
   if (!block.body) return [header];
   const bodyLines = block.body.flatMap(formatLines).map((line) => `  ${line}`);
   return [`${header}:`, ...bodyLines, ...(block.branches ?? []).flatMap(formatLines)];
@@ -51,9 +55,12 @@ function formatLines(block: Block): string[] {
 
 /** Returns the notation that parses back to `program`, apart from its block ids. */
 export function formatBlockNotation(program: BlockProgram): string {
-  const assignments = listBlocks(program.roots).filter(({ type, slots }) => type !== 'variable' && slots?.variable);
-  const impliedNames = Array.from(new Set(assignments.map((block) => getTextSlot(block, 'variable'))));
+  const assignments = listBlocks(program.roots).flatMap((block) =>
+    block.type === 'variable' ? [] : listNameSlots(block, 'variable'),
+  );
+  const impliedNames = Array.from(new Set(assignments.map(([, name]) => name)));
   const areVariablesImplied = program.variables.every((name, index) => name === impliedNames[index]);
   const declarations = areVariablesImplied ? [] : [`variables ${program.variables.map(formatName).join(', ')}`];
+  if (program.lists?.length) declarations.push(`lists ${program.lists.map(formatName).join(', ')}`);
   return [...declarations, ...program.roots.flatMap(formatLines)].join('\n');
 }

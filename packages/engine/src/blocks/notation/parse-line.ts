@@ -5,7 +5,7 @@ import { BLOCK_DEFINITIONS, BLOCK_TYPES, getSlotDefinition, isBlockType, listSlo
 import { acceptsValueBlock, type SlotDefinition } from '../definitions/block-definition';
 import { acceptsLiteral } from '../validation';
 import type { LineScanner, Token } from './line-scanner';
-import { BOOLEAN_WORDS, OPERATOR_LEVELS, PHRASES } from './syntax';
+import { BOOLEAN_WORDS, NAMED_SLOT_KINDS, OPERATOR_LEVELS, PHRASES } from './syntax';
 
 const SLOT_DESCRIPTIONS = {
   number: 'a number that fits a long',
@@ -13,6 +13,10 @@ const SLOT_DESCRIPTIONS = {
   level: 'HIGH or LOW',
   any: 'a value within the limits for numbers and text',
   pin: 'a pin (0 to 13, or A0 to A5)',
+  color: 'a colour such as "#ff8000"',
+  picture: 'a text of 16 hex digits in lower case',
+  part: "a part's id",
+  list: `a name of up to ${MAX_NAME_LENGTH} characters`,
   variable: `a name of up to ${MAX_NAME_LENGTH} characters`,
   function: `a name of up to ${MAX_NAME_LENGTH} characters`,
 };
@@ -65,7 +69,7 @@ function checkSlotValue(scanner: LineScanner, slot: SlotDefinition, value: SlotV
 }
 
 function parseSlotValue(scanner: LineScanner, slot: SlotDefinition, levelIndex: number): SlotValue {
-  if (slot.kind === 'variable' || slot.kind === 'function') return scanner.expectName();
+  if (NAMED_SLOT_KINDS.includes(slot.kind)) return scanner.expectName();
   const isAnalogPin = slot.kind === 'pin' && /^A\d+$/.test(scanner.token.text);
   if (slot.kind === 'option' || isAnalogPin) return scanner.takeToken().text;
   const value = parseExpression(scanner, levelIndex);
@@ -88,7 +92,7 @@ function parseArguments(scanner: LineScanner, type: BlockType): Block {
   const slots: Record<string, SlotValue> = {};
   expectSymbol('(');
   slotDefinitions.forEach(([slotName, slot], index) => {
-    if (slot.kind === 'option' && scanner.token.text === ')') return;
+    if ((slot.kind === 'option' || slot.isOptional) && scanner.token.text === ')') return;
     if (index > 0) expectSymbol(',');
     slots[slotName] = parseSlot(scanner, slot);
   });
@@ -102,6 +106,13 @@ function parsePhrase(scanner: LineScanner, type: BlockType, parts: string[]): Bl
     if (part === '?' && scanner.token.text === ':') break;
     if (part.startsWith('$')) slots[part.slice(1)] = parseSlot(scanner, getSlotDefinition(type, part.slice(1)));
     else if (part !== '?') scanner.expectToken(part);
+  }
+  const optionalSlots = listSlotDefinitions(type).filter(([, slot]) => slot.isOptional);
+  if (optionalSlots.length > 0 && scanner.token.text === '(') {
+    optionalSlots.forEach(([slotName, slot], index) => {
+      if (scanner.acceptToken(index === 0 ? '(' : ',')) slots[slotName] = parseSlot(scanner, slot);
+    });
+    scanner.expectToken(')');
   }
   return createBlock(type, slots);
 }

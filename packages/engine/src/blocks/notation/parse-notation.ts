@@ -1,6 +1,8 @@
-import { BLOCKS_FORMAT_VERSION, type Block, type BlockProgram } from '../block-program';
+import { BLOCKS_FORMAT_VERSION, EXTENDED_FORMAT_VERSION, type Block, type BlockProgram } from '../block-program';
 import { BLOCK_DEFINITIONS } from '../definitions';
-import { getTextSlot, listBlocks } from '../tree';
+import { NAME_KINDS, type NameKind } from '../definitions/block-definition';
+import { listNameSlots } from '../names';
+import { listBlocks, listParameters } from '../tree';
 import { validateBlockProgram } from '../validation';
 import { BlockNotationError, LineScanner } from './line-scanner';
 import { parseLine } from './parse-line';
@@ -14,7 +16,7 @@ interface OpenBody {
 
 interface NameUse {
   name: string;
-  isVariable: boolean;
+  kind: NameKind;
   scanner: LineScanner;
   column: number;
 }
@@ -42,8 +44,7 @@ function appendBlock(body: OpenBody, block: Block, scanner: LineScanner, column:
 export function parseBlockNotation(text: string): BlockProgram {
   const roots: Block[] = [];
   const openBodies: OpenBody[] = [{ blocks: roots, headerColumn: 0 }];
-  const variables = new Set<string>();
-  const functions = new Set<string>();
+  const names = { variable: new Set<string>(), list: new Set<string>(), function: new Set<string>() };
   const nameUses: NameUse[] = [];
   let blockCount = 0;
 
@@ -51,8 +52,9 @@ export function parseBlockNotation(text: string): BlockProgram {
     const scanner = new LineScanner(lineText, index + 1);
     const { column } = scanner.token;
     if (scanner.isAtEnd()) return;
-    if (scanner.acceptToken('variables')) {
-      do variables.add(scanner.expectName());
+    const declaredKind = (['variable', 'list'] as const).find((kind) => scanner.acceptToken(`${kind}s`));
+    if (declaredKind) {
+      do names[declaredKind].add(scanner.expectName());
       while (scanner.acceptToken(','));
       scanner.expectEnd();
       return;
@@ -61,25 +63,30 @@ export function parseBlockNotation(text: string): BlockProgram {
     const block = parseLine(scanner);
     for (const part of listBlocks([block])) {
       part.id = `b${++blockCount}`;
-      const isVariable = part.slots?.variable !== undefined;
-      if (!isVariable && part.slots?.function === undefined) continue;
-      const name = getTextSlot(part, isVariable ? 'variable' : 'function');
-      if (part.type === 'variable' || part.type === 'call') nameUses.push({ name, isVariable, scanner, column });
-      else (isVariable ? variables : functions).add(name);
+      for (const kind of NAME_KINDS) {
+        for (const [, name] of listNameSlots(part, kind)) {
+          if (part.type === 'call' || BLOCK_DEFINITIONS[part.type].shape === 'value') {
+            nameUses.push({ name, kind, scanner, column });
+          } else names[kind].add(name);
+        }
+      }
     }
     while (column <= openBodies[0].headerColumn) openBodies.shift();
     appendBlock(openBodies[0], block, scanner, column);
     if (block.body) openBodies.unshift({ blocks: block.body, headerColumn: column });
   });
 
-  for (const { name, isVariable, scanner, column } of nameUses) {
-    if ((isVariable ? variables : functions).has(name)) continue;
-    const reason = isVariable ? `variable ${name} is never set or declared` : `function ${name} is not defined`;
+  for (const { name, kind, scanner, column } of nameUses) {
+    if (names[kind].has(name)) continue;
+    const reason = `${kind} ${name} is ${kind === 'function' ? 'not defined' : 'never set or declared'}`;
     throw scanner.createError(reason, column);
   }
+  const lists = names.list.size > 0 ? Array.from(names.list) : undefined;
   const result = validateBlockProgram({
-    formatVersion: BLOCKS_FORMAT_VERSION,
-    variables: Array.from(variables),
+    formatVersion:
+      lists || roots.some((root) => listParameters(root).length > 0) ? EXTENDED_FORMAT_VERSION : BLOCKS_FORMAT_VERSION,
+    variables: Array.from(names.variable),
+    lists,
     roots,
   });
   if ('error' in result) throw new BlockNotationError(`invalid program: ${JSON.stringify(result.error)}`, 1, 1);

@@ -1,14 +1,15 @@
 import type { BlockType } from '../block-program';
 
 /**
- * Blocks that are written as a phrase. `$slot` stands for a slot, and what follows `?` may be left out. Every other
- * statement or value is written as a call, `type(slot, ...)`, or with an operator.
+ * Blocks that are written as a phrase. `$slot` stands for a slot, and what follows `?` may be left out. Parameters
+ * and arguments follow in parentheses. Every other statement or value is written as a call, `type(slot, ...)`, or with an operator.
  */
 export const PHRASES: Partial<Record<BlockType, string[]>> = {
   setup: ['setup'],
   loop: ['loop'],
   function: ['function', '$function'],
   call: ['call', '$function'],
+  return: ['return', '$value'],
   if: ['if', '$condition'],
   elseIf: ['else if', '$condition'],
   else: ['else'],
@@ -40,3 +41,5 @@ export const BOOLEAN_WORDS = new Map([
   ['HIGH', true],
   ['LOW', false],
 ]);
+
+export const NAMED_SLOT_KINDS: readonly string[] = ['variable', 'list', 'function', 'part'];

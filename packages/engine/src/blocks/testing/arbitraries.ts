@@ -1,13 +1,20 @@
 import fc from 'fast-check';
 import { IO_PIN_NAMES } from '../../circuit';
-import { EMPTY_BLOCK_PROGRAM, type Block, type BlockProgram, type BlockType, type SlotValue } from '../block-program';
+import {
+  EXTENDED_FORMAT_VERSION,
+  type Block,
+  type BlockProgram,
+  type BlockType,
+  type SlotValue,
+} from '../block-program';
 import { createBlock } from '../create-block';
-import { BLOCK_DEFINITIONS, listSlotDefinitions, SKETCH_BLOCK_TYPES } from '../definitions';
+import { BLOCK_DEFINITIONS, listSketchBlockTypes, listSlotDefinitions } from '../definitions';
 import { acceptsValueBlock, type SlotDefinition } from '../definitions/block-definition';
 import { insertRoot } from '../edits';
 
 const VARIABLE_NAMES = ['año', 'int', 'my count', 'myCount', '2nd', 'i', 'SP', '光', 'delay', 'first', 'A0', 'a`b'];
 const FUNCTION_NAMES = ['loop', 'flash twice', 'readLine', 'año'];
+const LIST_NAMES = ['i', 'my notes'];
 const TEXTS = ['', 'Hello', '12.5', 'say "hi"\\', '¿Qué??/ 25 °C', '*/ // %d\n', '");\tdelay(9);("'];
 
 const numberArbitrary = fc.oneof(
@@ -32,6 +39,8 @@ function createLiteralArbitrary(slot: SlotDefinition): fc.Arbitrary<SlotValue> {
       return fc.constantFrom(...VARIABLE_NAMES);
     case 'function':
       return fc.constantFrom(...FUNCTION_NAMES);
+    default:
+      return fc.constantFrom(...LIST_NAMES);
   }
 }
 
@@ -40,7 +49,7 @@ function createCompound(type: BlockType, slots: Record<string, SlotValue>, body:
 }
 
 function createProgram(variables: string[], roots: Block[]): BlockProgram {
-  return roots.reduce(insertRoot, { ...EMPTY_BLOCK_PROGRAM, variables });
+  return roots.reduce(insertRoot, { formatVersion: EXTENDED_FORMAT_VERSION, variables, lists: LIST_NAMES, roots: [] });
 }
 
 function createBlockArbitrary(
@@ -48,10 +57,12 @@ function createBlockArbitrary(
   operand: fc.Arbitrary<Block> | null,
   body: fc.Arbitrary<Block[]> = fc.constant([]),
 ): fc.Arbitrary<Block> {
-  const slotEntries = listSlotDefinitions(type).map(([slotName, slot]) => {
-    const literal = createLiteralArbitrary(slot);
-    return [slotName, operand && acceptsValueBlock(slot) ? fc.oneof(literal, operand) : literal] as const;
-  });
+  const slotEntries = listSlotDefinitions(type)
+    .filter(([, slot]) => !slot.isOptional)
+    .map(([slotName, slot]) => {
+      const literal = createLiteralArbitrary(slot);
+      return [slotName, operand && acceptsValueBlock(slot) ? fc.oneof(literal, operand) : literal] as const;
+    });
   const slots = fc.record(Object.fromEntries(slotEntries));
   if (!BLOCK_DEFINITIONS[type].hasBody) return slots.map((values) => createBlock(type, values));
   const compound = fc.tuple(slots, body).map(([values, statements]) => createCompound(type, values, statements));
@@ -65,7 +76,7 @@ function createBlockArbitrary(
 }
 
 function listTypes(shape: string): BlockType[] {
-  return SKETCH_BLOCK_TYPES.filter((type) => BLOCK_DEFINITIONS[type].shape === shape);
+  return listSketchBlockTypes().filter((type) => BLOCK_DEFINITIONS[type].shape === shape);
 }
 
 function createValueArbitrary(depth: number): fc.Arbitrary<Block> {

@@ -26,9 +26,20 @@ function listVariableStates({ machine, context }: Board): VariableState[] {
     .map(({ name, typeName, value, scope }) => ({ name, typeName, text: value, scope }));
   const { generatedSketch } = context.plan;
   if (!generatedSketch) return variables;
-  return generatedSketch.variables.flatMap(({ name, identifier }) => {
-    const variable = variables.find((candidate) => candidate.name === identifier && candidate.scope === 'global');
-    return variable ? { ...variable, name } : [];
+  // A parameter hides the global of its name.
+  const findVariable = (identifier?: string): VariableState | undefined =>
+    variables
+      .filter(({ name }) => name === identifier)
+      .sort((first, second) => Number(first.scope === 'global') - Number(second.scope === 'global'))[0];
+  return generatedSketch.variables.flatMap(({ name, identifier, lengthIdentifier }) => {
+    const variable = findVariable(identifier);
+    if (!variable || !lengthIdentifier) return variable ? { ...variable, name } : [];
+    const items = variable.text.match(/"(?:[^"\\]|\\.)*"|[^\s,{}]+/g) ?? [];
+    return {
+      ...variable,
+      name,
+      text: `{${items.slice(0, Number(findVariable(lengthIdentifier)?.text ?? 0)).join(', ')}}`,
+    };
   });
 }
 

@@ -54,7 +54,7 @@ export function canHaveFix({ program }: Circuit, target: Diagnostic): boolean {
 /** Finds the one-tap fixes of the program and of the wiring for `target`, the most likely first. */
 export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<ProblemFix[]> {
   if (!canHaveFix(circuit, target)) return [];
-  const compilation = yield* compileCircuitProgram(circuit.program);
+  const compilation = yield* compileCircuitProgram(circuit.program, circuit);
   const trial = yield* runTrial(circuit, compilation);
   // Where an error stops the circuit, the board alone shows which pins the program uses.
   const bareBoard = { ...circuit, components: circuit.components.filter(({ type }) => type === 'uno'), wires: [] };
