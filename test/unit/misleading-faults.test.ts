@@ -12,6 +12,7 @@ import { findProblemFixes } from '@blinkbench/engine/simulation';
 import { expect, it } from 'vitest';
 import { createExampleContent } from '../../mobile/components/features/build/examples';
 import { buildSchematic, unwrapEdit } from '../../packages/engine/src/circuit/testing';
+import { writeSketch } from '../../packages/engine/src/simulation/testing/run-sketch';
 import { collectDiagnostics } from './collect-diagnostics';
 
 /** Moves the wire ends at each key of `destinations` to its value, or removes the wire for null. */
@@ -96,6 +97,13 @@ it.each([
   expect(fixes[0].circuit.components).toHaveLength(original.components.length);
   const [fixedKey, originalKey] = [fixes[0].circuit, original].map((each) => getConnectivityKey(buildNetlist(each)));
   expect(fixedKey).toBe(originalKey);
+});
+
+it('does not call a wire to 5V complete when the LED could belong on any pin', () => {
+  const schematic = buildSchematic({ r: 220, d: 'led' }, 'r:2-d:anode d:cathode-uno:GND1');
+  const circuit = { ...schematic, program: writeSketch('', 'delay(100);') };
+  const fixes = runTask(findProblemFixes(circuit, collectDiagnostics(circuit)[0]));
+  expect(fixes).toMatchObject([{ label: { params: { from: '5V' } }, isComplete: false }]);
 });
 
 it.each(['lightSensor', 'temperatureSensor'])('keeps every leg of a miswired %s between 0 V and 5 V', (type) => {
