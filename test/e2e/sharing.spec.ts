@@ -56,7 +56,9 @@ test('a link runs on a fresh device with no API call, and markup stays text in i
   const link = await readClipboard(page);
   await sender.expectNoAxeViolations('[aria-modal]');
 
-  expect((await downloadFile(page, sender, /^Picture/)).toString('latin1', 1, 4)).toBe('PNG');
+  const picture = await downloadFile(page, sender, /^Picture/);
+  // A PNG's header has its width and height at these offsets.
+  expect(Math.max(picture.readUInt32BE(16), picture.readUInt32BE(20))).toBe(1600);
   expect(String(await downloadFile(page, sender, /^Plotted values/))).toMatch(
     /^\uFEFFtime \(s\),"'= ?cmd"\r\n[\d.]+,-7\r\n/,
   );

@@ -22,7 +22,7 @@ vi.mock('expo-print', () => ({
   },
 }));
 vi.mock('expo-sharing', () => ({ shareAsync: vi.fn(async () => {}) }));
-vi.mock('react-native', () => ({ PixelRatio: { get: () => 3 } }));
+vi.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 
 const contentByUri = new Map();
 

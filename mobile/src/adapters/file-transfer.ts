@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { PixelRatio } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 export interface OutputFile {
   name: string;
@@ -23,7 +23,7 @@ export interface FileTransfer {
   exportFile(file: OutputFile): Promise<void>;
   /** Turns `html` into a PDF with the platform's print service. */
   exportPdf(name: string, html: string): Promise<void>;
-  /** The pixels that `Svg.toDataURL` returns for each layout unit. */
+  /** The pixels that `Svg.toDataURL` returns for each unit of the size that it is given. */
   svgPixelRatio: number;
   /** Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
@@ -53,7 +53,7 @@ export function createFileTransfer(): FileTransfer {
       const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
       await shareFile({ name, mimeType: 'application/pdf', content: await new File(uri).bytes() });
     },
-    svgPixelRatio: PixelRatio.get(),
+    svgPixelRatio: Platform.OS === 'ios' ? PixelRatio.get() : 1,
     async pickFile() {
       // Neither system has a type for .ino, so a type filter would hide those files.
       const assets = (await getDocumentAsync().catch(ignoreRepeatedRequest))?.assets;
