@@ -2,6 +2,7 @@ import { RECORD_BUILDERS } from '@blinkbench/contracts/testing';
 import type { Page } from '@playwright/test';
 import { signUpAccount } from '../api/support/http-client';
 import { AccountPage } from './pages/account.page';
+import { AppPage } from './pages/app.page';
 import { CircuitEditorPage } from './pages/circuit-editor.page';
 import { LessonPage } from './pages/lesson.page';
 import { expect, test } from './support/api-fixtures';
@@ -15,7 +16,7 @@ async function signInDevice(page: Page, hasTouch: boolean, email: string) {
   const account = new AccountPage(page);
   await page.goto('/');
   await account.signIn(email);
-  return { page, account, editor: new CircuitEditorPage(page, pointer), lesson: new LessonPage(page, pointer) };
+  return { page, account, app: new AppPage(page, pointer), editor: new CircuitEditorPage(page, pointer), lesson: new LessonPage(page, pointer) };
 }
 
 test('two offline edits of one circuit are both kept, and an answer that met full storage reaches the other device', async ({
@@ -35,11 +36,11 @@ test('two offline edits of one circuit are both kept, and an answer that met ful
     [laptop, 'servo'],
   ] as const) {
     await device.account.expectCircuitTitles(['Blink']);
-    await device.editor.tapButton('Open Blink');
+    await device.app.tapButton('Open Blink');
     await expect(device.editor.getParts('led')).toHaveCount(1);
     await device.page.context().setOffline(true);
     await device.editor.addParts(partType);
-    await device.editor.tapButton('Save');
+    await device.app.tapButton('Save');
     await expect(device.page.getByText('Circuit saved')).toBeVisible();
     await device.page.goBack();
   }
@@ -57,9 +58,9 @@ test('two offline edits of one circuit are both kept, and an answer that met ful
   await fillStorage(page);
   await phone.lesson.codeEditor.fill('// from the phone');
   await expect(page.getByText('Not saved yet').first()).toBeVisible();
-  await phone.lesson.tapButton(/^Close( the)? lesson$/);
+  await phone.app.tapButtons('Back', 'Close lesson');
   await phone.account.openTab('Profile');
-  await phone.lesson.tapButton('Sign out');
+  await phone.app.tapButton('Sign out');
   await expect(page.getByRole('dialog')).toContainText("1 change isn't saved, because this device is full");
   await page.evaluate(() => localStorage.removeItem('filler'));
   await expect.poll(async () => (await pullAll('work')).records).toHaveLength(1);
@@ -70,26 +71,26 @@ test('two offline edits of one circuit are both kept, and an answer that met ful
 test("a user's deletions and data stay theirs, and can be removed from the device", async ({ page, api }) => {
   const { user, writeRecord } = await signUpAccount(api.url);
   for (const title of ['One', 'Two']) await writeRecord('circuits', RECORD_BUILDERS.circuits({ title }));
-  const { account, editor } = await signInDevice(page, true, user.email);
+  const { account, app, editor } = await signInDevice(page, true, user.email);
   await account.expectCircuitTitles(['One', 'Two']);
-  await editor.tapButton('Open One');
+  await app.tapButton('Open One');
   await editor.addParts('buzzer');
   await page.goBack();
   await expect(account.getButton('Open One')).toContainText('Unsaved changes');
   await account.getButton('More actions for One').last().tap();
-  await editor.tapButton(/^Delete.*unsaved changes/);
+  await app.tapButton(/^Delete.*unsaved changes/);
   await account.chooseCircuitAction('Two', 'Delete');
-  await editor.tapButtons(/^Recently deleted/, 'Restore One', 'Restore Two');
+  await app.tapButtons(/^Recently deleted/, 'Restore One', 'Restore Two');
   await expect(page.getByText('4 parts')).toBeVisible();
 
   await account.expectSyncStatus('Synced');
-  await editor.tapButton('Delete account');
+  await app.tapButton('Delete account');
   await api.database.queryRows('delete from sessions where user_id = $1', [user.id]);
   await page.getByRole('dialog').getByRole('button', { name: 'Delete account' }).tap();
   await expect(page.getByText('Your account was not deleted')).toBeVisible();
-  await editor.tapButtons('Account data on this device', /^Remove the data of ..•••@example.com/);
+  await app.tapButtons('Account data on this device', /^Remove the data of ..•••@example.com/);
   await expect(page.getByText('1 draft or change is only on this device')).toBeVisible();
-  await editor.tapButton('Remove');
+  await app.tapButton('Remove');
   await expect.poll(() => account.listStorageKeys(user.id)).toEqual([]);
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).first().tap();
 
@@ -97,10 +98,31 @@ test("a user's deletions and data stay theirs, and can be removed from the devic
   await account.chooseCircuitAction('Two', 'Delete');
   await expect(account.getButton('Undo')).toBeVisible();
   await account.openTab('Profile');
-  await editor.tapButton('Sign out');
+  await app.tapButton('Sign out');
   await page.getByRole('switch', { name: 'Remove my data from this device' }).tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
   await expect(account.getButton('Continue as guest')).toBeVisible();
   expect(await account.getButton('Undo').count()).toBe(0);
   expect(await account.listStorageKeys(user.id)).toEqual([]);
+});
+
+test('a rename and a deletion from a stale list keep both edits, with one notice', async ({ page, api }) => {
+  const { user, writeRecord } = await signUpAccount(api.url);
+  const circuits = ['One', 'Two'].map((title) => RECORD_BUILDERS.circuits({ title }));
+  for (const circuit of circuits) await writeRecord('circuits', circuit);
+  const { account } = await signInDevice(page, true, user.email);
+  await account.expectCircuitTitles(['One', 'Two']);
+  await page.context().setOffline(true);
+  for (const circuit of circuits) {
+    const updatedAt = new Date(Date.parse(circuit.updatedAt) + 1000).toISOString();
+    await writeRecord('circuits', { ...circuit, wires: [], updatedAt });
+  }
+  await account.renameCircuit('One', 'First');
+  await account.chooseCircuitAction('Two', 'Delete');
+  await expect(account.getButton('Undo')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('2 items were changed in two places')).toBeVisible();
+  await account.expectCircuitTitles(['First', 'One (copy)', 'Two (copy)']);
+  await expect(page.getByText('Older of two versions')).toHaveCount(1);
 });

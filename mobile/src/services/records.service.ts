@@ -9,7 +9,6 @@ import {
 } from '@blinkbench/contracts/records';
 import { i18n } from '@blinkbench/mobile/src/i18n';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
-import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import type { Partition } from './records/partition';
 import {
   writeCircuit,
@@ -25,6 +24,7 @@ import {
   type WriteContext,
 } from './records/record-writes';
 import { getLiveRecord } from './records/stored-formats';
+import { showConflictNotice } from './records/show-conflict-notice';
 import { writeWithRetry } from './write-retries';
 
 export { getSaveErrorKey } from './records/save-error';
@@ -34,8 +34,7 @@ export function createWriteContext(partition: Partition = useSessionStore.getSta
     partition,
     ...partition.versionContext,
     formatCopyTitle: (title) => appendToTitle(title, i18n.t('account:conflict.titleSuffix')),
-    onConflictCopy: ({ kind, title }) =>
-      showToast({ message: i18n.t(`account:conflict.${kind}`, { title }), tone: 'warning' }),
+    onConflictCopy: showConflictNotice,
   };
 }
 

@@ -235,6 +235,20 @@ describe('conflicts', () => {
     expect(phone.conflictCopies).toEqual([{ kind: 'circuits', title: 'Older (copy)' }]);
   });
 
+  it('are not reported again when a corrupt copy is fetched again', async () => {
+    const circuit = await writeCircuit(phone, LED_CIRCUIT);
+    await syncInOrder(phone, laptop);
+    await writeCircuit(phone, { ...circuit, title: 'Older' });
+    await writeCircuit(laptop, { ...circuit, title: 'Newer' });
+    await syncInOrder(phone, laptop, phone);
+    const copy = phone.listRecords('circuits').find(({ id }) => id !== circuit.id);
+    phone.storage.values.set(`blinkbench/users/user/circuits/${copy.id}`, '{"format');
+    const restarted = await openSyncDevice(server.url, account.token, phone);
+    await runSyncPass(restarted);
+    expect(restarted.listCircuitTitles()).toEqual(['Newer', 'Older (copy)']);
+    expect(restarted.conflictCopies).toEqual([]);
+  });
+
   it('keep both layouts when two devices change different buttons', async () => {
     const layout = await writeLayout(phone, { name: 'Car', bindings: {} });
     await syncInOrder(phone, laptop);

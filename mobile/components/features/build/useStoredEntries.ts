@@ -33,7 +33,7 @@ export function useStoredEntries(): StoredEntries {
         content: draft?.content ?? circuit,
         changedAt: updatedAt,
         hasDraft: draft !== undefined,
-        isConflictCopy: 'conflictOf' in circuit,
+        isConflictCopy: 'conflictOf' in circuit && circuits.some((original) => original.id === circuit.conflictOf),
       };
     }),
   };

@@ -84,7 +84,8 @@ async function pullAndVerifyKind(context: SyncContext, kind: RecordKind): Promis
   await context.partition.runTransaction((transaction) =>
     transaction.writeText({ section: 'cursors', id: kind }, null),
   );
-  const { pulledIds } = await pullKind(context, kind);
+  // A copy that is fetched again is no new conflict.
+  const { pulledIds } = await pullKind({ ...context, onConflictCopy() {} }, kind);
   const missingEntries = listEntries(context, kind, 'synced').filter(
     ({ record }) => !pulledIds.has(getRecordId(record)),
   );
