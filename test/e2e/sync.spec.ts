@@ -16,7 +16,13 @@ async function signInDevice(page: Page, hasTouch: boolean, email: string) {
   const account = new AccountPage(page);
   await page.goto('/');
   await account.signIn(email);
-  return { page, account, app: new AppPage(page, pointer), editor: new CircuitEditorPage(page, pointer), lesson: new LessonPage(page, pointer) };
+  return {
+    page,
+    account,
+    app: new AppPage(page, pointer),
+    editor: new CircuitEditorPage(page, pointer),
+    lesson: new LessonPage(page, pointer),
+  };
 }
 
 test('two offline edits of one circuit are both kept, and an answer that met full storage reaches the other device', async ({

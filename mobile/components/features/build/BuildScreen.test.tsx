@@ -11,7 +11,7 @@ async function openBuildTab() {
 }
 
 async function submitName(name: string) {
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
   await pressControl('Done');
 }
 
