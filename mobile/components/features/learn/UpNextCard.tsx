@@ -67,7 +67,7 @@ export function UpNextCard({ courses, onOpenLesson }: UpNextCardProps): ReactEle
         </View>
         <Text variant="title" className="text-accent-ink">{`${percentage}%`}</Text>
       </View>
-      <ProgressBar label={course.title} value={percentage / 100} className="h-2.5 bg-accent-line" />
+      <ProgressBar label={course.title} value={percentage / 100} className="h-2.5 bg-card" />
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="label">{hasSeveralLessons ? course.title : t(`kinds.${course.kind}.title`)}</Text>

@@ -102,6 +102,35 @@ it('leads through a quiz and a build step, and saves the finished project to Bui
   expect(savedCircuit).toMatchObject({ title: 'Make it blink', wires: build.solution.wires });
 });
 
+it('answers quizzes on a picture, on a program, by predicting and by ordering', async () => {
+  (await startAsGuest()).unmount();
+  const lessons = Object.values((await loadBundledLessons()).en);
+  const steps = ['which-hole', 'what-is-missing', 'division', 'copy'].map(
+    (stepId) => lessons.flatMap((lesson) => lesson!.steps).find(({ id }) => id === stepId)!,
+  );
+  renderWithProviders(<LessonPlayer lesson={{ ...lessons[0]!, steps }} course={undefined} {...handlers} />);
+
+  const layout = { width: 320, height: 320 };
+  await fireEventAsync(screen.getAllByLabelText(steps[0].title).at(-1)!, 'layout', { nativeEvent: { layout } });
+  await pressControl('g3', 'radio');
+  expect(screen.getByText(/the gap in the middle/)).toBeOnTheScreen();
+  await pressControl('e3', 'radio');
+
+  await pressButtons('Next', 'digitalWrite(9, HIGH);');
+  expect(screen.getByText(/That line is fine/)).toBeOnTheScreen();
+  await pressButtons('pinMode(9, INPUT);', 'Next');
+
+  await pressControl('4', 'radio');
+  expect(getButton('Next')).toBeDisabled();
+  await pressControl('Run it');
+  expect(screen.getByLabelText('Output')).toHaveTextContent('4');
+
+  await pressButtons('Next', 'int b = a;', /^printf/, 'Run it');
+  expect(await screen.findByLabelText('Your output')).toHaveTextContent('7 7');
+  await pressButtons('int b = a;', 'a = 7;', 'Run it');
+  await waitFor(() => expect(getButton('Finish')).toBeEnabled());
+});
+
 it('shows the task while the block palette or a slot picker is open, and names a missing wait', async () => {
   (await startAsGuest()).unmount();
   const { steps, ...lesson } = await loadLesson('Make it blink');

@@ -20,10 +20,12 @@ interface ActionBarProps {
   workbench: WorkbenchState;
   placement: ActionBarPlacement;
   onSave: () => void;
+  /** Takes the place of Save. */
+  lastButton?: ReactElement;
 }
 
 /** The six main buttons. */
-export function ActionBar({ workbench, placement, onSave }: ActionBarProps): ReactElement {
+export function ActionBar({ workbench, placement, onSave, lastButton }: ActionBarProps): ReactElement {
   const { t } = useTranslation('workbench');
   const insets = useSafeAreaInsets();
   const { isCodeInFront, isCodeVisible, isTyped, status } = workbench;
@@ -74,7 +76,7 @@ export function ActionBar({ workbench, placement, onSave }: ActionBarProps): Rea
         disabled={isStopped}
         onPress={() => workbench.controller.stop()}
       />
-      <ToolbarButton isInline={isInline} icon="save" label={t('common:actions.save')} onPress={onSave} />
+      {lastButton ?? <ToolbarButton isInline={isInline} icon="save" label={t('common:actions.save')} onPress={onSave} />}
     </View>
   );
 }

@@ -34,6 +34,8 @@ interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   trailing?: ReactNode;
   /** Shown between the top bar and the editors. */
   banner?: ReactNode;
+  /** Ends the action bar in place of Save, which `header` must then offer. */
+  lastButton?: ReactElement;
   task?: TaskOptions;
   ref?: Ref<WorkbenchHandle>;
 }
@@ -54,6 +56,7 @@ export function Workbench({
   header,
   trailing,
   banner,
+  lastButton,
   task,
   ref,
   ...options
@@ -85,7 +88,7 @@ export function Workbench({
     ({ canUndo, canRedo }) => areToolsFloating && (canUndo || canRedo),
   );
   const tools = <WorkbenchTools workbench={workbench} onFitView={() => editorRef.current?.fitView()} />;
-  const actionBar = <ActionBar workbench={workbench} placement={actionBarPlacement} onSave={onSave} />;
+  const actionBar = <ActionBar workbench={workbench} placement={actionBarPlacement} lastButton={lastButton} onSave={onSave} />;
 
   function renderTitleBar(): ReactNode {
     if (header && !isCodeInFront) return null;

@@ -64,7 +64,6 @@ export function SubmitPanel({
       className={isExpanded ? undefined : 'shrink-0'}
       contentClassName="gap-0 p-0"
     >
-      <View className="pointer-events-none absolute -top-8 right-5">{timer}</View>
       <View className="flex-row items-center gap-2 px-4 pb-2">
         <SpringPressable
           aria-expanded={isExpanded}
@@ -87,7 +86,8 @@ export function SubmitPanel({
             </Text>
           </View>
         </SpringPressable>
-        <Button size="sm" icon="send" label={t('actions.submit')} onPress={() => onSubmit()} />
+        {timer}
+        <Button size="sm" icon={timer ? undefined : 'send'} label={t('actions.submit')} onPress={() => onSubmit()} />
       </View>
       {isExpanded && (
         <OverflowScrollView

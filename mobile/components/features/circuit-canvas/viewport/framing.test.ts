@@ -44,6 +44,14 @@ it.each([false, true])('frames the circuit clear of the floating tools when isLi
   expect(x + width).toBeLessThan(360);
 });
 
+it('brings the glow of an LED at the edge into view when a run starts', () => {
+  const edgeLayout = createLayout({ components: [BOARD, { ...LED, x: 300, y: 170 }], wires: [] });
+  const editing = { ...EDITING, layout: edgeLayout, size: { width: 360, height: 514 }, hasTools: true };
+  const live = { ...editing, isLive: true, isEditable: false };
+  const glowRect = { x: 265, y: 136, width: 100, height: 100 };
+  expect(isVisible(glowRect, revealFocus(frameCircuit(editing), editing, live, false), live)).toBe(true);
+});
+
 it('stays still on a small phone when the wiring panel opens over a circuit with no breadboard', () => {
   const smallLayout = createLayout({ components: [BOARD, { ...LED, y: -100 }], wires: [] });
   const editing = { ...EDITING, layout: smallLayout, size: { width: 360, height: 514 } };

@@ -47,6 +47,8 @@ const MIN_RESERVED_SCALE_RATIO = 0.93;
 /** Room for a highlight's outline, and for the bubble above a live part, in canvas units. */
 const OUTLINE_MARGIN = 10;
 const READOUT_HEIGHT = 36;
+/** How far an LED's light is visible beyond its outline, in canvas units. */
+const GLOW_MARGIN = 36;
 /** Takes in the rest of a strip on each side of a part, in canvas units. */
 const STRIP_MARGIN = 40;
 
@@ -102,6 +104,7 @@ function listLiveRects({ layout, isLive }: Framing): Rect[] {
     .filter(({ type }) => !isBoardType(type) && hasLiveState(type))
     .map((component) => {
       const rect = getOutlineBounds(component);
+      if (getPartDefinition(component.type).anchors.glow) return expandRect(rect, GLOW_MARGIN);
       const headroom = hasReadout(component.type) ? READOUT_HEIGHT : OUTLINE_MARGIN;
       return { ...rect, y: rect.y - headroom, height: rect.height + headroom };
     });

@@ -1,6 +1,6 @@
 import type { Lesson } from '@blinkbench/contracts/content';
 import { HeaderTitle, ScreenFooter, ScreenHeader } from '@blinkbench/mobile/components/layout';
-import { Button, IconButton, ProgressBar, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { Button, IconButton, ProgressBar, SpringPressable, Text, ToolbarButton } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
@@ -104,9 +104,9 @@ export function StepFooter({ action, ...navigation }: StepNavigation & { action?
 }
 
 /** The header of a step whose bottom bar is the workbench's. Its title opens the outline. */
-export function CompactStepHeader(navigation: StepNavigation): ReactElement {
+export function CompactStepHeader({ onSave, ...navigation }: StepNavigation & { onSave: () => void }): ReactElement {
   const { t } = useTranslation('lessonPlayer');
-  const { lesson, stepIndex, isPassed, onPrevious, onNext, onOpenOutline, onClose } = navigation;
+  const { lesson, stepIndex, onPrevious, onOpenOutline, onClose } = navigation;
   const positionText = useStepPositionText(navigation);
   return (
     <View className="min-h-[58px] flex-row items-center gap-1.5 border-b border-line py-1.5 pl-1 pr-3">
@@ -123,14 +123,16 @@ export function CompactStepHeader(navigation: StepNavigation): ReactElement {
         <StepProgress hasText={false} lesson={lesson} stepIndex={stepIndex} />
       </SpringPressable>
       <IconButton icon="chevron-left" label={t('previous')} disabled={stepIndex === 0} onPress={onPrevious} />
-      <Button
-        size="sm"
-        trailingIcon="chevron-right"
-        className="gap-0.5 pl-3.5 pr-2.5"
-        label={t(getNextLabelKey(navigation))}
-        disabled={!isPassed}
-        onPress={onNext}
-      />
+      <IconButton icon="save" label={t('common:actions.save')} onPress={() => onSave()} />
     </View>
+  );
+}
+
+/** Next, at the end of the workbench's bottom bar. */
+export function NextToolbarButton(navigation: StepNavigation): ReactElement {
+  const { t } = useTranslation('lessonPlayer');
+  const { isPassed, onNext } = navigation;
+  return (
+    <ToolbarButton variant="primary" icon={isPassed ? 'arrow-right' : 'lock'} label={t(getNextLabelKey(navigation))} disabled={!isPassed} onPress={onNext} />
   );
 }

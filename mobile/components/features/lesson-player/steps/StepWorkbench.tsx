@@ -9,9 +9,11 @@ import {
 } from '@blinkbench/mobile/components/features/goals';
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { hasSameSchematic } from '../starter-circuit';
 import { getStepSolution, type StepSolution } from '../step-solution';
@@ -20,7 +22,7 @@ import { OwnCircuitNotice, WiringNotice } from './CircuitNotices';
 import { CircuitSolution } from './CircuitSolution';
 import { GoalPanel, type GoalPanelSize } from './GoalPanel';
 import type { StepViewProps } from './step-props';
-import { CompactStepHeader } from './StepBars';
+import { CompactStepHeader, NextToolbarButton, StepFooter, StepHeader } from './StepBars';
 import { StepHelp } from './StepHelp';
 
 interface StepWorkbenchProps extends StepViewProps<CircuitStep> {
@@ -31,6 +33,7 @@ interface StepWorkbenchProps extends StepViewProps<CircuitStep> {
 /** The workbench of a build or blocks step, graded after each edit. */
 export function StepWorkbench({ step, circuit, work, updateWork, navigation }: StepWorkbenchProps): ReactElement {
   const { lesson } = navigation;
+  const isWide = useIsWideLayout();
   const { isShortWindow } = usePanelHeight();
   const { result, isGrading } = useGoalResult(step.goal, circuit, ({ isPassed }) => {
     if (isPassed !== work.isPassed) updateWork({ isPassed });
@@ -126,12 +129,14 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
   }
 
   return (
+<View className="flex-1 bg-page">
     <Workbench
       key={externalRevision + resetCount}
       ref={workbenchRef}
       title={step.title}
       subtitle={lesson.title}
-      header={<CompactStepHeader {...navigation} />}
+      header={isWide ? <StepHeader {...navigation} /> : <CompactStepHeader {...navigation} onSave={saveToBuild} />}
+      lastButton={isWide ? undefined : <NextToolbarButton {...navigation} />}
       initialCircuit={circuit}
       view={view}
       isCodeColumnInitiallyOpen={step.type === 'blocks'}
@@ -148,5 +153,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
       onSave={saveToBuild}
       onBack={navigation.onClose}
     />
+{isWide && <StepFooter {...navigation} />}
+</View>
   );
 }

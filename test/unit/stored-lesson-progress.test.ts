@@ -1,0 +1,37 @@
+import { loadContent } from '@blinkbench/cli/content';
+import { expect, it } from 'vitest';
+import { findResumeIndex } from '../../mobile/components/features/lesson-player/lesson-work';
+import { values } from '../fixtures/stored-data/0.2.0/device-storage.json';
+import releasedStepIds from '../fixtures/stored-data/0.2.0/lesson-step-ids.json';
+
+const stepsByLessonId = new Map(loadContent(['content']).en.lessons.map(({ id, steps }) => [id, steps]));
+
+function listDocuments(collectionName) {
+  const documents = Object.entries(values).filter(([key]) => key.includes(`/documents/${collectionName}/`));
+  expect(documents).not.toEqual([]);
+  return documents.map(([key, { value }]) => [key.split('/').at(-1), value]);
+}
+
+// Index 0 means that no step is passed, so the first step may be replaced.
+it('keeps the step that each stepIndex of 0.2.0 names', () => {
+  for (const [lessonId, idList] of Object.entries(releasedStepIds)) {
+    const expectedIds = idList.split(' ');
+    const stepIds = stepsByLessonId.get(lessonId).map(({ id }) => id);
+    expect(stepIds.slice(1, expectedIds.length)).toEqual(expectedIds.slice(1));
+  }
+});
+
+it('resumes at the step that a 0.2.0 device had open', () => {
+  for (const [lessonId, position] of listDocuments('lesson-positions')) {
+    const steps = stepsByLessonId.get(lessonId);
+    const progress = { status: 'inProgress', stepIndex: position.reachedIndex };
+    expect(steps[findResumeIndex(steps, progress, position)].id).toBe(position.stepId);
+  }
+});
+
+it('has a step for all the work on a 0.2.0 device', () => {
+  for (const [workId] of listDocuments('lesson-work')) {
+    const [lessonId, stepId] = workId.split('.');
+    expect(stepsByLessonId.get(lessonId).map(({ id }) => id)).toContain(stepId);
+  }
+});
