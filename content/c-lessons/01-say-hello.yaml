@@ -121,21 +121,12 @@ steps:
   - id: no-new-line
     type: quiz
     title: { en: Two prints, es: Dos printf }
-    body:
-      en: |
-        What does this print?
-
-        ```c
+    body: { en: What does this print?, es: ¿Qué imprime esto? }
+    isPrediction: true
+    figure:
+      code: |
         printf("Ro");
         printf("bot");
-        ```
-      es: |
-        ¿Qué imprime esto?
-
-        ```c
-        printf("Ro");
-        printf("bot");
-        ```
     options:
       - text: Ro bot
         explanation:
@@ -147,6 +138,7 @@ steps:
           es: Una línea nueva en el código no es una línea nueva en la salida. Para eso hace falta `\n`.
       - text: Robot
         isCorrect: true
+        output: Robot
         explanation:
           en: The second `printf` carries on exactly where the first one stopped.
           es: El segundo `printf` sigue justo donde terminó el primero.

@@ -68,21 +68,31 @@ steps:
   - id: capitals
     type: quiz
     title: { en: Capital letters, es: Mayúsculas }
-    body: { en: Which of these lines works?, es: ¿Cuál de estas líneas funciona? }
+    body:
+      en: Only one of these three lines can print OK. Tap it.
+      es: Solo una de estas tres líneas puede imprimir OK. Tócala.
+    figure:
+      code: |
+        Printf("OK");
+        printf("OK");
+        printf(OK);
     options:
-      - text: Printf("OK");
+      - line: Printf
         explanation:
           en: In C, `Printf` and `printf` are different names. Only the lower-case one exists.
           es: En C, `Printf` y `printf` son nombres distintos. Solo existe el que va en minúsculas.
-      - text: printf("OK");
+      - line: printf("
         isCorrect: true
         explanation:
           en: The name is in lower case, and the quotes and brackets come in pairs.
           es: El nombre va en minúsculas, y las comillas y los paréntesis van en pareja.
-      - text: printf(OK);
+      - line: printf(OK
         explanation:
           en: Without quotes, C looks for something named `OK` and finds nothing.
           es: Sin comillas, C busca algo que se llame `OK` y no lo encuentra.
+      - explanation:
+          en: That line prints nothing. Look at the three with OK.
+          es: Esa línea no imprime nada. Mira las tres que llevan OK.
 
   - id: two-mistakes
     type: cExercise

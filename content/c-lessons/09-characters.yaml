@@ -178,27 +178,15 @@ steps:
   - id: no-break
     type: quiz
     title: { en: A missing break, es: Falta un break }
-    body:
-      en: |
-        What does this print?
-
-        ```c
+    body: { en: What does this print?, es: ¿Qué imprime esto? }
+    isPrediction: true
+    figure:
+      code: |
         switch (1) {
           case 1: printf("A");
           case 2: printf("B"); break;
           case 3: printf("C");
         }
-        ```
-      es: |
-        ¿Qué imprime esto?
-
-        ```c
-        switch (1) {
-          case 1: printf("A");
-          case 2: printf("B"); break;
-          case 3: printf("C");
-        }
-        ```
     options:
       - text: A
         explanation:
@@ -206,6 +194,7 @@ steps:
           es: El caso 1 no tiene `break`, así que C no se detiene tras la A.
       - text: AB
         isCorrect: true
+        output: AB
         explanation:
           en: C starts at case 1 and goes on until the first `break`.
           es: C empieza en el caso 1 y sigue hasta el primer `break`.

@@ -69,11 +69,14 @@ steps:
       en: Blocks run from top to bottom. Which LEDs are on at the end?
       es: Los bloques se ejecutan de arriba abajo. ¿Qué LED quedan encendidos al final?
     figure:
-      blocks: |
-        setup:
-          digitalWrite(13, HIGH)
-          wait(1000)
-          digitalWrite(8, HIGH)
+      circuit:
+        blocks: |
+          setup:
+            digitalWrite(13, HIGH)
+            wait(1000)
+            digitalWrite(8, HIGH)
+      showsProgram: true
+    isPrediction: true
     options:
       - text: { en: Only the one on pin 8, es: Solo el del pin 8 }
         explanation:
@@ -85,6 +88,9 @@ steps:
           es: Los pines no se apagan cuando se acaban los bloques.
       - text: { en: Both, es: Los dos }
         isCorrect: true
+        expect:
+          - { of: led@13, stays: on, fromMs: 1100, toMs: 3000 }
+          - { of: led@8, stays: on, fromMs: 1100, toMs: 3000 }
         explanation:
           en: A pin stays HIGH until a block sets it to LOW.
           es: Un pin sigue en HIGH hasta que un bloque lo pone en LOW.

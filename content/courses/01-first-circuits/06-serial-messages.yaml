@@ -62,16 +62,18 @@ steps:
   - id: predict-the-lines
     type: quiz
     title: { en: Once or forever?, es: ¿Una vez o siempre? }
-    body:
-      en: What does the serial monitor show?
-      es: ¿Qué muestra el monitor serie?
+    body: { en: What does the serial monitor show?, es: ¿Qué muestra el monitor serie? }
     figure:
-      blocks: |
-        setup:
-          print("A")
-        loop:
-          print("B")
-          wait(1000)
+      circuit:
+        from: bare-uno
+        blocks: |
+          setup:
+            print("A")
+          loop:
+            print("B")
+            wait(1000)
+      showsProgram: true
+    isPrediction: true
     options:
       - text: A, B, A, B, A…
         explanation:
@@ -79,6 +81,7 @@ steps:
           es: Solo se repite **loop**. La placa nunca vuelve a setup.
       - text: A, B, B, B, B…
         isCorrect: true
+        expect: [ { prints: [ A, B, B, B ], toMs: 2500 }, { lineCount: 4, toMs: 2500 } ]
         explanation:
           en: '**setup** runs once, and then **loop** runs forever.'
           es: '**setup** se ejecuta una vez, y luego **loop** se repite siempre.'

@@ -82,15 +82,17 @@ steps:
   - id: inside-or-outside
     type: quiz
     title: { en: Inside or outside?, es: ¿Dentro o fuera? }
-    body:
-      en: What does this program print?
-      es: ¿Qué imprime este programa?
+    body: { en: What does this program print?, es: ¿Qué imprime este programa? }
     figure:
-      blocks: |
-        setup:
-          repeat 3:
-            print("A")
-          print("B")
+      circuit:
+        from: bare-uno
+        blocks: |
+          setup:
+            repeat 3:
+              print("A")
+            print("B")
+      showsProgram: true
+    isPrediction: true
     options:
       - text: A, B, A, B, A, B
         explanation:
@@ -102,6 +104,7 @@ steps:
           es: El bloque repetir da sus tres vueltas antes de que el programa siga.
       - text: A, A, A, B
         isCorrect: true
+        expect: [ { prints: [ A, A, A, B ], toMs: 500 }, { lineCount: 4, toMs: 500 } ]
         explanation:
           en: Only the blocks inside repeat. B runs once, afterwards.
           es: Solo se repiten los bloques de dentro. B se ejecuta una vez, al final.

@@ -59,10 +59,13 @@ steps:
       en: The tone block starts a note. How long does this one sound?
       es: El bloque tono empieza una nota. ¿Cuánto tiempo suena esta?
     figure:
-      blocks: |
-        setup:
-          tone(8, 440)
-          wait(500)
+      circuit:
+        blocks: |
+          setup:
+            tone(8, 440)
+            wait(500)
+      showsProgram: true
+    isPrediction: true
     options:
       - text: { en: Half a second, es: Medio segundo }
         explanation:
@@ -70,6 +73,7 @@ steps:
           es: La espera pausa el programa, pero no termina la nota.
       - text: { en: It never stops, es: No para nunca }
         isCorrect: true
+        expect: [ { of: buzzer, stays: on, fromMs: 100, toMs: 5000 } ]
         explanation:
           en: A note plays until a new **tone** replaces it, or **stop tone** ends it.
           es: Una nota suena hasta que otro **tono** la cambia o **parar tono** la termina.

@@ -55,11 +55,14 @@ steps:
       en: Where is the arm when this program ends?
       es: ¿Dónde queda el brazo cuando termina este programa?
     figure:
-      blocks: |
-        setup:
-          servoWrite(9, 30)
-          wait(1000)
-          servoWrite(9, 60)
+      circuit:
+        blocks: |
+          setup:
+            servoWrite(9, 30)
+            wait(1000)
+            servoWrite(9, 60)
+      showsProgram: true
+    isPrediction: true
     options:
       - text: 90°
         explanation:
@@ -67,6 +70,7 @@ steps:
           es: Los ángulos no se suman. Cada bloque indica hacia dónde apuntar.
       - text: 60°
         isCorrect: true
+        expect: [ { of: servo, stays: 60, fromMs: 1500, toMs: 3000 } ]
         explanation:
           en: '**Servo write** means “go to this angle”, wherever the arm was before.'
           es: '**girar servo** significa «ve a este ángulo», esté donde esté el brazo.'

@@ -226,20 +226,23 @@ steps:
   - id: coming-back
     type: quiz
     title: { en: There and back, es: Ida y vuelta }
-    body:
-      en: What does this one print?
-      es: ¿Y qué imprime este?
+    body: { en: What does this one print?, es: ¿Y qué imprime este? }
     figure:
-      blocks: |
-        setup:
-          call extra
-          print("A")
-          call extra
-        function extra:
-          print("B")
+      circuit:
+        from: bare-uno
+        blocks: |
+          setup:
+            call extra
+            print("A")
+            call extra
+          function extra:
+            print("B")
+      showsProgram: true
+    isPrediction: true
     options:
       - text: B, A, B
         isCorrect: true
+        expect: [ { prints: [ B, A, B ], toMs: 500 } ]
         explanation:
           en: Each call jumps into the function, then comes back to the next block.
           es: Cada llamada salta a la función y luego vuelve al bloque siguiente.

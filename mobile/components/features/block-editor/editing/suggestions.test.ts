@@ -7,6 +7,7 @@ import {
 } from '@blinkbench/engine/blocks';
 import { describeBoardPins } from '@blinkbench/engine/circuit';
 import { buildSchematic } from '@blinkbench/engine/circuit/testing';
+import { defaultTexts } from '@blinkbench/mobile/src/i18n/locales/es/block-editor.json';
 import { describe, expect, it } from 'vitest';
 
 import { listBlockSuggestions, suggestBlock } from './block-suggestions';
@@ -28,6 +29,11 @@ function createContext(notation: string, blockTypes: BlockType[] = listSketchBlo
 }
 
 describe('suggested blocks', () => {
+  it.each(['print', 'join'] as const)("start %s with a text in the learner's language", (type) => {
+    const { slots = {} } = suggestBlock(type, { ...createContext('loop:'), defaultTexts });
+    expect(Object.values(slots)).toContain({ print: 'Hola', join: 'Valor: ' }[type]);
+  });
+
   it.each([
     ['digitalWrite', '4'],
     ['analogWrite', '5'],
