@@ -114,11 +114,11 @@ steps:
       start: [2, 4, 1, 3]
       goal:
         - type: behavior
-          title: { en: It prints 500 after both waits, es: Imprime 500 tras las dos esperas }
-          expect: [{ lastNumber: [495, 510], fromMs: 1400, toMs: 2000 }]
+          title: { en: It prints 500, es: Imprime 500 }
+          expect: [{ lastNumber: [495, 510], toMs: 2000 }]
       explanation:
-        en: 'The time now, less the time that you noted: 1500 − 1000 is 500 ms, or half a second.'
-        es: 'El tiempo de ahora menos el que anotaste: 1500 − 1000 son 500 ms, o medio segundo.'
+        en: 'The time now, less the time that you noted, is how long it took: 500 ms, or half a second.'
+        es: 'El tiempo de ahora menos el que anotaste es lo que ha tardado: 500 ms, o medio segundo.'
 
   - id: two-jobs
     type: blocks

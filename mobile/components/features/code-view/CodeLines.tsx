@@ -29,7 +29,7 @@ export function CodeLines({ source, selection }: { source: string; selection?: L
             role="button"
             aria-label={sourceLine.text.trim()}
             {...getToggleProps(isMarked)}
-            className={`min-h-11 justify-center active:opacity-60 ${isMarked ? 'bg-code-mark' : ''}`}
+            className={`min-h-11 justify-center active:opacity-60 web:text-left ${isMarked ? 'bg-code-mark' : ''}`}
             onPress={() => selection.onSelect(line)}
           >
             <View className="pointer-events-none">{content}</View>

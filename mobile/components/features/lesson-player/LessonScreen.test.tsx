@@ -123,7 +123,7 @@ it('answers quizzes on a picture, on a program, by predicting and by ordering', 
   await pressControl('4', 'radio');
   expect(getButton('Next')).toBeDisabled();
   await pressControl('Run it');
-  expect(screen.getByLabelText('Output')).toHaveTextContent('4');
+  expect(screen.getByLabelText('It prints')).toHaveTextContent('4');
 
   await pressButtons('Next', 'int b = a;', /^printf/, 'Run it');
   expect(await screen.findByLabelText('Your output')).toHaveTextContent('7 7');

@@ -9,8 +9,8 @@ const fieldsSchema = z.looseObject({}).catch({});
  */
 const RANKERS_BY_COLLECTION: Partial<Record<string, (fields: Record<string, unknown>) => number>> = {
   // Opening a step or a hint stores no answer, so it never replaces one.
-  'lesson-work': ({ optionIndex, source, circuit, isPassed }) =>
-    (optionIndex ?? source ?? circuit) === undefined ? 0 : 1 + Number(isPassed === true),
+  'lesson-work': ({ optionIndex, order, value, source, circuit, isPassed }) =>
+    (optionIndex ?? order ?? value ?? source ?? circuit) === undefined ? 0 : 1 + Number(isPassed === true),
   'challenge-work': ({ circuit }) => Number(circuit !== undefined),
   'game-programs': () => 0,
   'competition-attempts': ({ startedAt, isFinished }) =>
