@@ -10,6 +10,7 @@ import { LessonPage } from './pages/lesson.page';
 import { expect, test } from './support/api-fixtures';
 import { findLesson } from './support/content';
 import { LAPTOP_DEVICE } from './support/devices';
+import { getCenter } from './support/pointer';
 
 const SERVER_ONLY_TITLE = 'Published later';
 
@@ -71,6 +72,27 @@ test('check 7: meeting a build goal enables Next, and the last step completes th
   await player.tapButtons('Back to Learn');
   await expect(page.getByRole('region', { name: 'Courses' })).toContainText(/1 of \d+ lesson/);
   expect(apiUrls).toEqual([]);
+});
+
+test('the first lesson starts by changing a light show, and a double tap on Next skips no step', async ({
+  page,
+  pointer,
+}) => {
+  const player = new LessonPage(page, pointer);
+  await player.startAsGuest();
+  await player.tapButton('Start');
+  await expect(page.getByLabel(/ LED, on$/)).toBeVisible();
+  await expect(player.nextButton).toBeDisabled();
+  const { x, y, width, height } = (await page.getByRole('slider').boundingBox())!;
+  await pointer.drag({ x: x + 0.82 * width, y: y + height / 2 }, { x: x + 0.14 * width, y: y + height / 2 });
+  await player.tapButton('Next');
+  await pointer.tap(page.getByRole('radio', { name: /straight leg/ }));
+  await expect(player.nextButton).toBeEnabled();
+
+  const center = await getCenter(player.nextButton);
+  await page.touchscreen.tap(center.x, center.y);
+  await page.touchscreen.tap(center.x, center.y);
+  await expect(page.getByRole('progressbar', { name: 'Step 3 of' })).toBeVisible();
 });
 
 test('check 9: a C exercise fails "hello" with the difference marked, stops an endless loop, and passes "Hello"', async ({

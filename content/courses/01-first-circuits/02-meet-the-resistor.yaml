@@ -153,9 +153,9 @@ steps:
     figure:
       circuit:
         from: led-on-5v
-        remove: [ uno:5V r1:1, r1:2 led:anode, led:cathode uno:GND3 ]
-        parts: { r1: { at: [ 210, 230 ] } }
-        wires: [ uno:5V led:anode, led:cathode r1:2, r1:1 uno:GND3 ]
+        remove: [uno:5V r1:1, r1:2 led:anode, led:cathode uno:GND3]
+        parts: { r1: { at: [210, 230] } }
+        wires: [uno:5V led:anode, led:cathode r1:2, r1:1 uno:GND3]
     isPrediction: true
     options:
       - text: { en: 'No, the current hits the LED first', es: 'No, la corriente llega antes al LED' }
@@ -164,7 +164,7 @@ steps:
           es: 'Piensa en la cadena de una bici: si la frenas en un punto, se frena entera. Con la corriente pasa igual.'
       - text: { en: 'Yes, either side works', es: 'Sí, sirve en cualquier lado' }
         isCorrect: true
-        expect: [ { of: led, measure: currentMa, stays: [ 5, 20 ], fromMs: 100, toMs: 1000 } ]
+        expect: [{ of: led, measure: currentMa, stays: [5, 20], fromMs: 100, toMs: 1000 }]
         explanation:
           en: The current is the same all along one path, so the resistor can sit anywhere on it.
           es: La corriente es la misma en todo el camino, así que la resistencia puede ir en cualquier punto.

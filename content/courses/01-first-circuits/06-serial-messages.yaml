@@ -81,7 +81,7 @@ steps:
           es: Solo se repite **loop**. La placa nunca vuelve a setup.
       - text: A, B, B, B, B…
         isCorrect: true
-        expect: [ { prints: [ A, B, B, B ], toMs: 2500 }, { lineCount: 4, toMs: 2500 } ]
+        expect: [{ prints: [A, B, B, B], toMs: 2500 }, { lineCount: 4, toMs: 2500 }]
         explanation:
           en: '**setup** runs once, and then **loop** runs forever.'
           es: '**setup** se ejecuta una vez, y luego **loop** se repite siempre.'

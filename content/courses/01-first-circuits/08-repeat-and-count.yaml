@@ -104,7 +104,7 @@ steps:
           es: El bloque repetir da sus tres vueltas antes de que el programa siga.
       - text: A, A, A, B
         isCorrect: true
-        expect: [ { prints: [ A, A, A, B ], toMs: 500 }, { lineCount: 4, toMs: 500 } ]
+        expect: [{ prints: [A, A, A, B], toMs: 500 }, { lineCount: 4, toMs: 500 }]
         explanation:
           en: Only the blocks inside repeat. B runs once, afterwards.
           es: Solo se repiten los bloques de dentro. B se ejecuta una vez, al final.

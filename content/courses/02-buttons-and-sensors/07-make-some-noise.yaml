@@ -73,7 +73,7 @@ steps:
           es: La espera pausa el programa, pero no termina la nota.
       - text: { en: It never stops, es: No para nunca }
         isCorrect: true
-        expect: [ { of: buzzer, stays: on, fromMs: 100, toMs: 5000 } ]
+        expect: [{ of: buzzer, stays: on, fromMs: 100, toMs: 5000 }]
         explanation:
           en: A note plays until a new **tone** replaces it, or **stop tone** ends it.
           es: Una nota suena hasta que otro **tono** la cambia o **parar tono** la termina.

@@ -70,7 +70,7 @@ steps:
           es: Los ángulos no se suman. Cada bloque indica hacia dónde apuntar.
       - text: 60°
         isCorrect: true
-        expect: [ { of: servo, stays: 60, fromMs: 1500, toMs: 3000 } ]
+        expect: [{ of: servo, stays: 60, fromMs: 1500, toMs: 3000 }]
         explanation:
           en: '**Servo write** means “go to this angle”, wherever the arm was before.'
           es: '**girar servo** significa «ve a este ángulo», esté donde esté el brazo.'

@@ -242,7 +242,7 @@ steps:
     options:
       - text: B, A, B
         isCorrect: true
-        expect: [ { prints: [ B, A, B ], toMs: 500 } ]
+        expect: [{ prints: [B, A, B], toMs: 500 }]
         explanation:
           en: Each call jumps into the function, then comes back to the next block.
           es: Cada llamada salta a la función y luego vuelve al bloque siguiente.

@@ -105,8 +105,8 @@ it('leads through a quiz and a build step, and saves the finished project to Bui
 it('answers quizzes on a picture, on a program, by predicting and by ordering', async () => {
   (await startAsGuest()).unmount();
   const lessons = Object.values((await loadBundledLessons()).en);
-  const steps = ['which-hole', 'what-is-missing', 'division', 'copy'].map(
-    (stepId) => lessons.flatMap((lesson) => lesson!.steps).find(({ id }) => id === stepId)!,
+  const steps = ['which-hole', 'what-is-missing', 'division', 'copy'].map((stepId) =>
+    lessons.flatMap((lesson) => lesson!.steps).find(({ id }) => id === stepId)!,
   );
   renderWithProviders(<LessonPlayer lesson={{ ...lessons[0]!, steps }} course={undefined} {...handlers} />);
 

@@ -76,7 +76,9 @@ export function ActionBar({ workbench, placement, onSave, lastButton }: ActionBa
         disabled={isStopped}
         onPress={() => workbench.controller.stop()}
       />
-      {lastButton ?? <ToolbarButton isInline={isInline} icon="save" label={t('common:actions.save')} onPress={onSave} />}
+      {lastButton ?? (
+        <ToolbarButton isInline={isInline} icon="save" label={t('common:actions.save')} onPress={onSave} />
+      )}
     </View>
   );
 }

@@ -88,7 +88,9 @@ export function Workbench({
     ({ canUndo, canRedo }) => areToolsFloating && (canUndo || canRedo),
   );
   const tools = <WorkbenchTools workbench={workbench} onFitView={() => editorRef.current?.fitView()} />;
-  const actionBar = <ActionBar workbench={workbench} placement={actionBarPlacement} lastButton={lastButton} onSave={onSave} />;
+  const actionBar = (
+    <ActionBar workbench={workbench} placement={actionBarPlacement} lastButton={lastButton} onSave={onSave} />
+  );
 
   function renderTitleBar(): ReactNode {
     if (header && !isCodeInFront) return null;

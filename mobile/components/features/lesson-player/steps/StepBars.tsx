@@ -1,6 +1,13 @@
 import type { Lesson } from '@blinkbench/contracts/content';
 import { HeaderTitle, ScreenFooter, ScreenHeader } from '@blinkbench/mobile/components/layout';
-import { Button, IconButton, ProgressBar, SpringPressable, Text, ToolbarButton } from '@blinkbench/mobile/components/ui';
+import {
+  Button,
+  IconButton,
+  ProgressBar,
+  SpringPressable,
+  Text,
+  ToolbarButton,
+} from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
@@ -133,6 +140,12 @@ export function NextToolbarButton(navigation: StepNavigation): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   const { isPassed, onNext } = navigation;
   return (
-    <ToolbarButton variant="primary" icon={isPassed ? 'arrow-right' : 'lock'} label={t(getNextLabelKey(navigation))} disabled={!isPassed} onPress={onNext} />
+    <ToolbarButton
+      variant="primary"
+      icon={isPassed ? 'arrow-right' : 'lock'}
+      label={t(getNextLabelKey(navigation))}
+      disabled={!isPassed}
+      onPress={onNext}
+    />
   );
 }

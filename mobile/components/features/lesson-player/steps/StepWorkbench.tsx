@@ -129,31 +129,31 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
   }
 
   return (
-<View className="flex-1 bg-page">
-    <Workbench
-      key={externalRevision + resetCount}
-      ref={workbenchRef}
-      title={step.title}
-      subtitle={lesson.title}
-      header={isWide ? <StepHeader {...navigation} /> : <CompactStepHeader {...navigation} onSave={saveToBuild} />}
-      lastButton={isWide ? undefined : <NextToolbarButton {...navigation} />}
-      initialCircuit={circuit}
-      view={view}
-      isCodeColumnInitiallyOpen={step.type === 'blocks'}
-      task={{
-        allowedParts: step.allowedParts,
-        areFixesEnabled: false,
-        hint,
-        instructions: !isGoalMet && <TaskInstructions source={step.body} />,
-        renderGoalPanel,
-      }}
-      onViewChange={setView}
-      onChange={(changes) => updateWork({ circuit: { ...circuit, ...changes }, isPassed: false })}
-      onRun={recordAttempt}
-      onSave={saveToBuild}
-      onBack={navigation.onClose}
-    />
-{isWide && <StepFooter {...navigation} />}
-</View>
+    <View className="flex-1 bg-page">
+      <Workbench
+        key={externalRevision + resetCount}
+        ref={workbenchRef}
+        title={step.title}
+        subtitle={lesson.title}
+        header={isWide ? <StepHeader {...navigation} /> : <CompactStepHeader {...navigation} onSave={saveToBuild} />}
+        lastButton={isWide ? undefined : <NextToolbarButton {...navigation} />}
+        initialCircuit={circuit}
+        view={view}
+        isCodeColumnInitiallyOpen={step.type === 'blocks'}
+        task={{
+          allowedParts: step.allowedParts,
+          areFixesEnabled: false,
+          hint,
+          instructions: !isGoalMet && <TaskInstructions source={step.body} />,
+          renderGoalPanel,
+        }}
+        onViewChange={setView}
+        onChange={(changes) => updateWork({ circuit: { ...circuit, ...changes }, isPassed: false })}
+        onRun={recordAttempt}
+        onSave={saveToBuild}
+        onBack={navigation.onClose}
+      />
+      {isWide && <StepFooter {...navigation} />}
+    </View>
   );
 }
