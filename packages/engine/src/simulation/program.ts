@@ -22,3 +22,16 @@ export function refreshGeneratedC<Circuit extends Schematic & { program: Program
   const generatedC = generateSketch(program.blocks, circuit).source;
   return generatedC === program.generatedC ? circuit : { ...circuit, program: { ...program, generatedC } };
 }
+
+/** The text of a typed program. */
+export type ProgramText = Pick<Program, 'source' | 'files'>;
+
+/** Returns the text of the main file for an undefined `fileName`, and undefined for a file that `program` lacks. */
+export function getFileText({ source, files }: ProgramText, fileName: string | undefined): string | undefined {
+  return fileName === undefined ? (source ?? '') : files?.find(({ name }) => name === fileName)?.text;
+}
+
+export function setFileText<Edited extends ProgramText>(program: Edited, fileName: string | undefined, text: string): Edited {
+  if (fileName === undefined) return { ...program, source: text };
+  return { ...program, files: program.files?.map((file) => (file.name === fileName ? { ...file, text } : file)) };
+}

@@ -21,4 +21,6 @@ export interface SyntaxEnvironment {
   resolveHeader(headerName: string): readonly HeaderSymbols[] | undefined;
   /** Returns the header that declares the type or macro `name`, so that an error can suggest the `#include`. */
   findDeclaringHeader?(name: string): string | undefined;
+  /** Omits invalid tokens, missing headers and the statements that have an error, for a source that is being typed. */
+  isTolerant?: boolean;
 }

@@ -41,6 +41,8 @@ export interface Parser {
   /** The operators of the current statement or declarator, which bound the depth of its tree. */
   operatorCount: number;
   anonymousCount: number;
+  /** A tolerant parser reads tokens again after each error, so this bounds its work. */
+  remainingRecoveryCount: number;
 }
 
 export function createParser(
@@ -69,5 +71,6 @@ export function createParser(
     elseIfDepth: 0,
     operatorCount: 0,
     anonymousCount: 0,
+    remainingRecoveryCount: 50,
   };
 }

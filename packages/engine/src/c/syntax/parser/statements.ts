@@ -15,6 +15,7 @@ import { parseDoWhile, parseFor, parseIf, parseSwitch, parseWhile } from './cont
 import { parseDeclaration } from './declarations';
 import { parseConditional, parseExpression } from './expressions';
 import { parseInitializerList } from './initializers';
+import { parseItems } from './item-lists';
 import { isTypeStart, isUnknownTypeStart } from './names';
 import type { Parser } from './parser-state';
 import { parseAttributes } from './specifiers';
@@ -38,10 +39,10 @@ export function parseBlock(parser: Parser): BlockStatement {
   expectToken(parser, '{');
   enterNesting(parser);
   parser.typeNames.enterScope();
-  while (!acceptToken(parser, '}')) {
+  parseItems(parser, '}', () => {
     if (parser.token.text === 'else') throw createStrayElseError(parser, statements);
     statements.push(parseLabel(parser) ?? parseStatement(parser));
-  }
+  });
   parser.typeNames.leaveScope();
   leaveNesting(parser);
   return createBlock(parser, statements, start);

@@ -4,6 +4,7 @@ import { ParseError } from '../parse-error';
 import { parseDeclaration } from './declarations';
 import { findRootCause } from './error-causes';
 import { parseExpression } from './expressions';
+import { parseItems } from './item-lists';
 import type { Parser } from './parser-state';
 import { parseAttributes } from './specifiers';
 import {
@@ -20,7 +21,7 @@ import {
 export function parseFile(parser: Parser): Declaration[] {
   const declarations: Declaration[] = [];
   try {
-    while (parser.token.kind !== 'end') parseFileItem(parser, declarations);
+    parseItems(parser, null, () => parseFileItem(parser, declarations));
   } catch (error) {
     throw error instanceof ParseError ? findRootCause(error, parser.tokens, parser.index) : error;
   }

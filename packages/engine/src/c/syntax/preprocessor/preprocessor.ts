@@ -93,7 +93,7 @@ class Preprocessor {
         token.text = reservedWord.text;
       }
     } else if (token.kind === 'invalid') {
-      throw createInvalidTokenError(token);
+      if (!this.environment.isTolerant) throw createInvalidTokenError(token);
     }
     return token;
   }
@@ -173,6 +173,7 @@ class Preprocessor {
     if (file) return this.includeFile(file, directive);
     if (this.output.includedHeaders.includes(name)) return;
     const headers = this.environment.resolveHeader(name);
+    if (!headers && this.environment.isTolerant) return;
     if (!headers) throw createHeaderError(this.environment, name, operands[0]);
     this.output.includedHeaders.push(name);
     this.addSymbols(headers);

@@ -1,0 +1,104 @@
+import { HOSTED_LIBRARIES, type ProfileName } from '../c';
+import {
+  type AnyLibrary,
+  appendToGroup,
+  getLibraryIndex,
+  isExportedEntry,
+  type LibraryEntry,
+  type LibraryIndex,
+} from '../c/check/names/library-index';
+import { getMacroName } from '../c/syntax';
+import { PROFILES } from '../c/types';
+import { SKETCH_LIBRARIES } from '../simulation/library';
+import type { Task } from '../task';
+import { type CodeSymbol, createMacroSymbol, listDeclaredSymbols } from './code-symbols';
+
+const catalogs = new Map<ProfileName, LibraryCatalog>();
+
+/** The names of all libraries of a profile, included or not. */
+export class LibraryCatalog {
+  readonly headers: string[];
+  private readonly librariesByName = new Map<string, AnyLibrary[]>();
+  private readonly namesByInitial = new Map<string, string[]>();
+  private readonly symbolsByName = new Map<string, CodeSymbol[]>();
+
+  /** The sources of `libraries` must have been parsed. */
+  constructor(
+    readonly index: LibraryIndex,
+    libraries: readonly AnyLibrary[],
+  ) {
+    for (const [name, entries] of index.entries) {
+      for (const { library } of entries.filter(isExportedEntry)) appendToGroup(this.librariesByName, name, library);
+    }
+    for (const library of libraries) {
+      for (const name of index.listMacroNames(library)) appendToGroup(this.librariesByName, name, library);
+    }
+    for (const name of [...this.librariesByName.keys()].sort((left, right) => left.length - right.length)) {
+      appendToGroup(this.namesByInitial, name.charAt(0).toLowerCase(), name);
+    }
+    const core = index.getVisibleLibraries([], true);
+    this.headers = libraries.filter((library) => !core.has(library)).flatMap(({ headers }) => headers.slice(0, 1));
+  }
+
+  /** Returns the names that start with the letter `initial` in either case, shortest first. */
+  listNames(initial: string): readonly string[] {
+    return this.namesByInitial.get(initial.toLowerCase()) ?? [];
+  }
+
+  /** Returns the header to include for `name`, unless one of `visibleLibraries` declares it. */
+  findMissingHeader(name: string, visibleLibraries: ReadonlySet<AnyLibrary>): string | undefined {
+    const libraries = this.librariesByName.get(name) ?? [];
+    return libraries.some((library) => visibleLibraries.has(library)) ? undefined : libraries.at(0)?.headers[0];
+  }
+
+  /** Returns one symbol for each overload. */
+  findSymbols(name: string): CodeSymbol[] {
+    const libraries = this.librariesByName.get(name);
+    if (!libraries) return [];
+    let symbols = this.symbolsByName.get(name);
+    if (!symbols) {
+      const findMacroHead = (): string => Object.keys(libraries[0].macros ?? {}).find((head) => getMacroName(head) === name) ?? name;
+      const declared = this.index.entries.get(name)?.flatMap((entry) => this.listEntrySymbols(name, entry));
+      symbols = declared?.filter((symbol) => symbol.name === name) ?? [createMacroSymbol(findMacroHead(), '')];
+      this.symbolsByName.set(name, symbols);
+    }
+    return symbols;
+  }
+
+  private listEntrySymbols(name: string, entry: LibraryEntry): CodeSymbol[] {
+    const parseSymbols = (source: string): CodeSymbol[] => this.index.parseDeclarations(source).flatMap(listDeclaredSymbols);
+    switch (entry.kind) {
+      case 'source':
+        return listDeclaredSymbols(entry.declaration);
+      case 'function':
+        return parseSymbols(`${entry.native.signature};`);
+      case 'class': {
+        const { members, fields = {}, baseClass } = entry.nativeClass;
+        const declarations = members.map(({ signature }) => `${signature};`);
+        for (const [fieldName, type] of Object.entries(fields)) declarations.push(`${type} ${fieldName};`);
+        return [{ ...parseSymbols(`struct ${name} { ${declarations.join(' ')} };`)[0], typeName: baseClass }];
+      }
+      case 'typedef':
+        return [{ name, kind: 'type', typeName: entry.type }];
+      case 'constant':
+        return [{ name, kind: 'constant' }];
+      default:
+        return [{ name, kind: 'variable', typeName: entry.type, isObject: true }];
+    }
+  }
+}
+
+/** The first call for a profile parses one library in each step. */
+export function* loadLibraryCatalog(profileName: ProfileName): Task<LibraryCatalog> {
+  let catalog = catalogs.get(profileName);
+  if (catalog) return catalog;
+  const libraries: readonly AnyLibrary[] = profileName === 'sketch' ? SKETCH_LIBRARIES : HOSTED_LIBRARIES;
+  const index = getLibraryIndex(libraries, PROFILES[profileName]);
+  for (const { headers } of libraries) {
+    index.getVisibleLibraries(headers, true);
+    yield;
+  }
+  catalog = new LibraryCatalog(index, libraries);
+  catalogs.set(profileName, catalog);
+  return catalog;
+}
