@@ -34,9 +34,9 @@ it("shares the print service's PDF under the report's name", async () => {
 
 it('ignores a second request while the picker opens, and reports any other error', async () => {
   vi.mocked(getDocumentAsync).mockRejectedValueOnce({ code: 'ERR_PICKING_IN_PROGRESS' });
-  expect(await createFileTransfer().pickFile()).toBeNull();
+  expect(await createFileTransfer().pickFiles()).toEqual([]);
 
   const readError = { code: 'ERR_FAILED_TO_READ_DOCUMENT' };
   vi.mocked(getDocumentAsync).mockRejectedValueOnce(readError);
-  await expect(createFileTransfer().pickFile()).rejects.toBe(readError);
+  await expect(createFileTransfer().pickFiles()).rejects.toBe(readError);
 });

@@ -13,7 +13,7 @@ export interface OutputFile {
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 /** On iOS its methods present on top of an open modal, and close with it: keep the modal open until they settle. */
@@ -25,8 +25,8 @@ export interface FileTransfer {
   exportPdf(name: string, html: string): Promise<void>;
   /** The pixels that `Svg.toDataURL` returns for each unit of the size that it is given. */
   svgPixelRatio: number;
-  /** Resolves to null if the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  /** Resolves to no files if the user cancels. */
+  pickFiles(): Promise<PickedFile[]>;
 }
 
 /** In points. iOS ignores the margins of a CSS page. */
@@ -54,13 +54,13 @@ export function createFileTransfer(): FileTransfer {
       await shareFile({ name, mimeType: 'application/pdf', content: await new File(uri).bytes() });
     },
     svgPixelRatio: Platform.OS === 'ios' ? PixelRatio.get() : 1,
-    async pickFile() {
+    async pickFiles() {
       // Neither system has a type for .ino, so a type filter would hide those files.
-      const assets = (await getDocumentAsync().catch(ignoreRepeatedRequest))?.assets;
-      if (!assets) return null;
-      const [{ name, uri }] = assets;
-      const file = new File(uri);
-      return { name, sizeBytes: file.size, readText: async () => new TextDecoder().decode(await file.bytes()) };
+      const assets = (await getDocumentAsync({ multiple: true }).catch(ignoreRepeatedRequest))?.assets ?? [];
+      return assets.map(({ name, uri }) => {
+        const file = new File(uri);
+        return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+      });
     },
   };
 }

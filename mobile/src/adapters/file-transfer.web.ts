@@ -37,9 +37,15 @@ export function createFileTransfer(): FileTransfer {
       frame.contentWindow?.print();
     },
     svgPixelRatio: 1,
-    async pickFile() {
-      const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-      return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    async pickFiles() {
+      const { assets } = await getDocumentAsync({ base64: false, multiple: true });
+      return (assets ?? [])
+        .flatMap(({ file }) => file ?? [])
+        .map((file) => ({
+          name: file.name,
+          sizeBytes: file.size,
+          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        }));
     },
   };
 }

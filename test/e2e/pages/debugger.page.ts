@@ -32,6 +32,17 @@ export class DebuggerPage extends AppPage {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** Types `keys` into the code editor, where `[label]` is a tap on that suggestion. Returns the number of taps. */
+  async typeCode(keys: string) {
+    const suggestions = this.page.getByRole('toolbar', { name: 'Suggestions' });
+    const taps = [...keys.matchAll(/\[([^\]]+)\]|[^]/g)];
+    for (const [key, name] of taps) {
+      if (name) await this.pointer.tap(suggestions.getByRole('button', { name, exact: true }));
+      else await this.page.keyboard.type(key);
+    }
+    return taps.length;
+  }
+
   async openExample(title: string) {
     await this.workbench.openBuildTab();
     await this.tapButtons(`Open example ${title}`);

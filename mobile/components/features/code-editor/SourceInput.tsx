@@ -4,7 +4,7 @@ import type { ReactElement, RefObject } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 
 import { INDENT } from './text-edits';
-import { VERTICAL_PADDING, type LayerProps } from './useEditorMetrics';
+import { HORIZONTAL_PADDING, VERTICAL_PADDING, type LayerProps } from './useEditorMetrics';
 import { useInputBinding } from './useInputBinding';
 
 /** Android reads the colour `transparent`, whose value is 0, as unset. */
@@ -46,14 +46,23 @@ export function SourceInput({ store, metrics, inputRef }: SourceInputProps): Rea
       // React Native has no prop for smart quotes and dashes. This keyboard types neither.
       keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
       textAlignVertical="top"
+      textBreakStrategy="simple"
       cursorColor={colors.codeInk}
       selectionColor={Platform.OS === 'ios' ? colors.codeFunction : undefined}
-      className="absolute inset-0 pb-0 pl-1 pr-0 web:overflow-hidden web:whitespace-pre web:caret-code-ink web:outline-none web:selection:bg-info/40"
-      style={[metrics.textStyle, { color: INVISIBLE_TEXT_COLOR, paddingTop: VERTICAL_PADDING }]}
+      className="absolute inset-y-0 right-0 pb-0 web:overflow-hidden web:caret-code-ink web:outline-none web:selection:bg-info/40"
+      style={[
+        metrics.textStyle,
+        {
+          color: INVISIBLE_TEXT_COLOR,
+          left: metrics.gutterWidth,
+          paddingTop: VERTICAL_PADDING,
+          paddingHorizontal: HORIZONTAL_PADDING,
+        },
+      ]}
       onChangeText={applyInputText}
       onSelectionChange={({ nativeEvent }) => applyInputSelection(nativeEvent.selection)}
       onFocus={() => store.setState({ isFocused: true })}
-      onBlur={() => store.setState({ isFocused: false })}
+      onBlur={() => store.setState({ isFocused: false, isTyping: false })}
       onKeyPress={handleKeyPress}
     />
   );

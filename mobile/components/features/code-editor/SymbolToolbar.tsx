@@ -6,16 +6,14 @@ import { Keyboard, ScrollView, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { EditorStore } from './editor.store';
-import type { LineBreakpoints } from './Gutter';
-import { getPosition, INDENT } from './text-edits';
+import { reindentText } from './reindent';
+import { INDENT } from './text-edits';
+import type { LineBreakpoints } from './TextLayer';
 
 /** In order of how often a beginner needs them. */
-const SYMBOLS = [...';()"', '\\n', ..."{}=,%&+-*/<>[]!|#'_.:\\"];
+const SYMBOLS = [...';,(){}="', '\\n', ..."%&+-*/<>[]!|#'_.:\\"];
 
 const KEY_CLASSES = 'h-11 w-11 items-center justify-center rounded-xl bg-code-key';
-
-/** On web, a mouse press on a key would otherwise take the focus, and close a phone's keyboard. */
-const KEEP_FOCUS_PROPS = { onMouseDown: (event: { preventDefault: () => void }) => event.preventDefault() };
 
 interface SymbolKeyProps {
   label: string;
@@ -41,7 +39,7 @@ function SymbolKey({ label, symbol, icon, onPress }: SymbolKeyProps): ReactEleme
 /** Toggles a breakpoint on the caret's line, for those who cannot tap its number. */
 function BreakpointKey({ store, breakpoints }: { store: EditorStore; breakpoints: LineBreakpoints }): ReactElement {
   const { t } = useTranslation('codeView');
-  const line = useStore(store, ({ text, selection }) => getPosition(text, selection.end).lineIndex + 1);
+  const line = useStore(store, ({ caret }) => caret.lineIndex + 1);
   const isOn = breakpoints.lines.includes(line);
   return (
     <SpringPressable
@@ -70,8 +68,14 @@ export function SymbolToolbar({ store, inputRef, breakpoints }: SymbolToolbarPro
     store.getState().insertAtCaret(symbol);
   }
 
+  function reindentSource(): void {
+    const { text, selection, applyEdit } = store.getState();
+    applyEdit(reindentText(text, selection.end));
+    store.setState({ isTyping: false });
+  }
+
   return (
-    <View role="toolbar" aria-label={t('symbols')} className="flex-row bg-code-raised" {...KEEP_FOCUS_PROPS}>
+    <View role="toolbar" aria-label={t('symbols')} className="flex-row">
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
@@ -87,6 +91,7 @@ export function SymbolToolbar({ store, inputRef, breakpoints }: SymbolToolbarPro
           />
         ))}
         <SymbolKey label={t('indent')} icon="chevrons-right" onPress={() => insertSymbol(INDENT)} />
+        <SymbolKey label={t('reindent')} icon="align-left" onPress={reindentSource} />
       </ScrollView>
       {(breakpoints || isKeyboardVisible) && (
         <View className="flex-row gap-1 border-l border-code p-1.5">

@@ -1,17 +1,23 @@
 import { splitSourceLines, type SourceLine } from '@blinkbench/mobile/components/features/code-view';
 
-/** Characters beyond Latin may come from a fallback font, and be up to twice as wide. */
-const WIDE_CHARACTER_PATTERN = /[\u0250-\uffff]/g;
+const MEAN_CHUNK_LINE_COUNT = 6;
 
 export interface EditorLine extends SourceLine {
   /** Stays with the line when it is edited, or moved by an edit above it. */
   id: number;
 }
 
+/** Consecutive lines that are drawn and measured together. An edit changes the `lines` of its own chunks only. */
+export interface LineChunk {
+  id: number;
+  firstLineIndex: number;
+  lines: readonly EditorLine[];
+}
+
 let nextLineId = 0;
 
-/** Returns the lines of `text`, which take their ids from `previousLines`. */
-export function updateLines(previousLines: readonly EditorLine[], text: string): EditorLine[] {
+/** Returns the lines of `text`, which take their ids from `previousLines`. An unchanged line keeps its identity. */
+function updateLines(previousLines: readonly EditorLine[], text: string): EditorLine[] {
   const lines = splitSourceLines(text);
   let editEnd = lines.length;
   let previousEditEnd = previousLines.length;
@@ -19,18 +25,31 @@ export function updateLines(previousLines: readonly EditorLine[], text: string):
     editEnd--;
     previousEditEnd--;
   }
-
-  function getLineId(index: number): number {
-    if (index >= editEnd) return previousLines[index - editEnd + previousEditEnd].id;
-    return index < previousEditEnd ? previousLines[index].id : nextLineId++;
-  }
-  return lines.map((line, index) => ({ id: getLineId(index), text: line.text, startsInComment: line.startsInComment }));
+  return lines.map((line, index) => {
+    if (index >= previousEditEnd && index < editEnd) return { ...line, id: nextLineId++ };
+    const previous = previousLines[index < editEnd ? index : index - editEnd + previousEditEnd];
+    const isUnchanged = previous.text === line.text && previous.startsInComment === line.startsInComment;
+    return isUnchanged ? previous : { ...line, id: previous.id };
+  });
 }
 
-/** Returns an upper bound of the longest line's width, in characters. */
-export function estimateMaxColumnCount(lines: readonly SourceLine[]): number {
-  return lines.reduce((columnCount, { text }) => {
-    if (text.length * 2 <= columnCount) return columnCount;
-    return Math.max(columnCount, text.length + (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0));
-  }, 0);
+/** A line's id decides whether it starts a chunk, so a new line moves no other line into another chunk. */
+export function updateChunks(previousChunks: readonly LineChunk[], text: string): LineChunk[] {
+  const lines = updateLines(
+    previousChunks.flatMap((chunk) => chunk.lines),
+    text,
+  );
+  const previousLinesById = new Map(previousChunks.map((chunk) => [chunk.id, chunk.lines]));
+  const chunks: LineChunk[] = [];
+  for (let start = 0, end = 1; end <= lines.length; end++) {
+    if (end < lines.length && lines[end].id % MEAN_CHUNK_LINE_COUNT !== 0) continue;
+    const { id } = lines[start];
+    const chunkLines = lines.slice(start, end);
+    const previousLines = previousLinesById.get(id) ?? [];
+    const isUnchanged =
+      previousLines.length === chunkLines.length && previousLines.every((line, index) => line === chunkLines[index]);
+    chunks.push({ id, firstLineIndex: start, lines: isUnchanged ? previousLines : chunkLines });
+    start = end;
+  }
+  return chunks;
 }

@@ -1,41 +1,51 @@
+import type { TextEdit } from '@blinkbench/engine/code-assist';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { estimateMaxColumnCount, updateLines, type EditorLine } from './editor-lines';
+import { updateChunks, type LineChunk } from './editor-lines';
 import {
   findInitialCaretOffset,
   findTypedCharacter,
   getPosition,
-  insertText,
+  mapOffset,
   normalizeWhitespace,
   type TextPosition,
   type TextSelection,
 } from './text-edits';
+import { deleteEmptyPair, insertText } from './typing-rules';
 
 /** Fills a phone, until the view has been measured. */
-const INITIAL_LINE_COUNT = 44;
+const INITIAL_ROW_COUNT = 36;
 
 interface TextState {
   text: string;
-  lines: readonly EditorLine[];
-  columnCount: number;
+  chunks: readonly LineChunk[];
+  lineCount: number;
 }
 
 interface SelectionState {
   selection: TextSelection;
+  /** The end of `selection`. */
+  caret: TextPosition;
   /** A selection that the input has yet to take. Its binding clears it. */
   forcedSelection: TextSelection | undefined;
 }
 
 export interface EditorState extends TextState, SelectionState {
   isFocused: boolean;
-  /** The range of lines that are drawn. The end is exclusive, and may be past the last line. */
-  startLineIndex: number;
-  endLineIndex: number;
+  /** True from an edit until the caret leaves its line or the editor. */
+  isTyping: boolean;
+  /** The rows and the lines that are coloured. The ends are exclusive, and may be past the text. */
+  drawnRange: { startRow: number; endRow: number; startLineIndex: number; endLineIndex: number };
+  /** Null while the find bar is closed. */
+  findQuery: string | null;
+  /** The offset of the current match of `findQuery`. */
+  findOffset: number | undefined;
   /** Shows `source` without reporting a change. */
   setSource: (source: string) => void;
-  /** Takes what the input holds after an edit, and applies auto-indent to a typed character. */
+  /** Takes what the input holds after an edit, and applies the typing rules to a typed or deleted character. */
   applyInputText: (inputText: string) => void;
   applyInputSelection: (selection: TextSelection) => void;
+  applyEdit: (edit: TextEdit) => void;
   insertAtCaret: (insertion: string) => void;
   /** Follows a request to focus the input, which a phone confirms only later. */
   moveCaret: (offset: number) => void;
@@ -43,62 +53,79 @@ export interface EditorState extends TextState, SelectionState {
 
 export type EditorStore = StoreApi<EditorState>;
 
-function createTextState(text: string, previousLines: readonly EditorLine[]): TextState {
-  const lines = updateLines(previousLines, text);
-  return { text, lines, columnCount: estimateMaxColumnCount(lines) };
+function createTextState(text: string, previousChunks: readonly LineChunk[]): TextState {
+  const chunks = updateChunks(previousChunks, text);
+  const { firstLineIndex, lines } = chunks[chunks.length - 1];
+  return { text, chunks, lineCount: firstLineIndex + lines.length };
 }
 
-function createCaretState(offset: number, isForced: boolean): SelectionState {
+function createCaretState(text: string, offset: number, isForced: boolean): SelectionState {
   const selection = { start: offset, end: offset };
-  return { selection, forcedSelection: isForced ? selection : undefined };
+  return { selection, caret: getPosition(text, offset), forcedSelection: isForced ? selection : undefined };
 }
 
-/** Returns undefined while the editor is not focused, or a range is selected. */
-export function selectCaret({ text, selection, isFocused }: EditorState): TextPosition | undefined {
-  return isFocused && selection.start === selection.end ? getPosition(text, selection.end) : undefined;
-}
-
-export function createEditorStore(initialSource: string, onChange: (text: string) => void): EditorStore {
+/** `onChange` receives the new text, and the line (from 1) of the caret before the edit. */
+export function createEditorStore(initialSource: string, onChange: (text: string, line: number) => void): EditorStore {
   return createStore<EditorState>((setState, getState) => {
-    function editText(text: string, caretState?: SelectionState): void {
-      setState({ ...createTextState(text, getState().lines), ...caretState });
-      onChange(text);
-    }
-
-    /** If the edit gives `inputText`, the input's caret is already right. */
-    function applyInsertion(insertion: string, inputText?: string): void {
-      const { text, caretOffset } = insertText(getState().text, getState().selection, insertion);
-      editText(text, createCaretState(caretOffset, text !== inputText));
+    function applyEdit({ text, caretOffset }: TextEdit, isForced = true): void {
+      const previous = getState();
+      setState({
+        ...createTextState(text, previous.chunks),
+        ...createCaretState(text, caretOffset, isForced),
+        isTyping: true,
+      });
+      if (text !== previous.text) onChange(text, previous.caret.lineIndex + 1);
     }
 
     const initialText = normalizeWhitespace(initialSource);
     return {
       ...createTextState(initialText, []),
-      ...createCaretState(findInitialCaretOffset(initialText), false),
+      ...createCaretState(initialText, findInitialCaretOffset(initialText), false),
       isFocused: false,
-      startLineIndex: 0,
-      endLineIndex: INITIAL_LINE_COUNT,
+      isTyping: false,
+      drawnRange: { startRow: 0, endRow: INITIAL_ROW_COUNT, startLineIndex: 0, endLineIndex: INITIAL_ROW_COUNT },
+      findQuery: null,
+      findOffset: undefined,
       setSource(source) {
-        const { text, lines } = getState();
-        if (source !== text) setState(createTextState(normalizeWhitespace(source), lines));
+        const { text, chunks, selection, isFocused } = getState();
+        if (source === text) return;
+        const nextText = normalizeWhitespace(source);
+        const caretState = createCaretState(nextText, mapOffset(text, nextText, selection.end), isFocused);
+        setState({ ...createTextState(nextText, chunks), ...caretState, isTyping: false });
       },
       applyInputText(inputText) {
         const { text, selection } = getState();
         const character = findTypedCharacter(text, selection, inputText);
-        if (character !== undefined) return applyInsertion(normalizeWhitespace(character), inputText);
+        if (character !== undefined) {
+          const edit = insertText(text, selection, normalizeWhitespace(character));
+          return applyEdit(edit, edit.text !== inputText || edit.caretOffset !== selection.start + 1);
+        }
         if (inputText === text) return;
+        const deletion = deleteEmptyPair(text, selection, inputText);
+        if (deletion) return applyEdit(deletion);
         const nextText = normalizeWhitespace(inputText);
-        const caretOffset = Math.max(0, nextText.length - (text.length - selection.end));
-        editText(nextText, nextText === inputText ? undefined : createCaretState(caretOffset, true));
+        const isChanged = nextText !== inputText;
+        // An input that keeps its text goes on to report its caret, if that has moved.
+        const caretOffset = isChanged
+          ? Math.max(0, nextText.length - (text.length - selection.end))
+          : mapOffset(text, nextText, selection.end);
+        applyEdit({ text: nextText, caretOffset }, isChanged);
       },
       applyInputSelection({ start, end }) {
-        const { selection, forcedSelection } = getState();
+        const { text, selection, forcedSelection, isTyping, caret: previousCaret } = getState();
         // iOS and Android report the selection after the change, so this one may predate the auto-indent.
         if (forcedSelection || (start === selection.start && end === selection.end)) return;
-        setState({ selection: { start, end } });
+        const caret = getPosition(text, end);
+        setState({
+          selection: { start, end },
+          caret,
+          isTyping: isTyping && caret.lineIndex === previousCaret.lineIndex,
+        });
       },
-      insertAtCaret: (insertion) => applyInsertion(insertion),
-      moveCaret: (offset) => setState({ ...createCaretState(offset, true), isFocused: true }),
+      applyEdit,
+      insertAtCaret: (insertion) => applyEdit(insertText(getState().text, getState().selection, insertion)),
+      moveCaret: (offset) =>
+        setState({ ...createCaretState(getState().text, offset, true), isFocused: true, isTyping: false }),
     };
   });
 }

@@ -1,24 +1,10 @@
-import { tokenizeForHighlighting } from '@blinkbench/engine/c/syntax';
+import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
 
 export const INDENT = '  ';
-
-/** What smart punctuation types, on keyboards that ignore the request to turn it off. */
-const ASCII_BY_TYPOGRAPHIC_CHARACTER: Partial<Record<string, string>> = {
-  '“': '"',
-  '”': '"',
-  '‘': "'",
-  '’': "'",
-  '\u00a0': ' ',
-};
 
 export interface TextSelection {
   start: number;
   end: number;
-}
-
-export interface TextEdit {
-  text: string;
-  caretOffset: number;
 }
 
 /** Both indexes start at 0. */
@@ -60,37 +46,21 @@ export function findReplacement(previousText: string, text: string): TextSelecti
   return { start, end, insertion: text.slice(start, end + growth) };
 }
 
-/** Replaces `selection` with `insertion`, indenting after a line break and outdenting a closing brace. */
-export function insertText(text: string, selection: TextSelection, insertion: string): TextEdit {
-  let prefix = text.slice(0, selection.start);
-  let suffix = text.slice(selection.end);
-  const linePrefix = prefix.slice(prefix.lastIndexOf('\n') + 1);
-  const indent = getIndent(linePrefix);
-
-  if (insertion === '\n') {
-    const opensBlock = /\{\s*(\/\/.*)?$/.test(linePrefix);
-    prefix += `\n${indent}${opensBlock ? INDENT : ''}`;
-    if (opensBlock && suffix.startsWith('}')) suffix = `\n${indent}${suffix}`;
-  } else if (insertion === '}' && linePrefix === indent) {
-    prefix = `${prefix.slice(0, prefix.length - indent.length)}${getOpenBlockIndent(prefix)}}`;
-  } else {
-    prefix += ASCII_BY_TYPOGRAPHIC_CHARACTER[insertion] ?? insertion;
-  }
-  return { text: prefix + suffix, caretOffset: prefix.length };
+/** Returns where `offset` of `previousText` is in `text`. */
+export function mapOffset(previousText: string, text: string, offset: number): number {
+  const { start, end } = findReplacement(previousText, text);
+  return offset <= start ? offset : Math.max(offset, end) + text.length - previousText.length;
 }
 
-function getIndent(line: string): string {
+/** Returns the offsets at which `query` appears in `text`, in any case. */
+export function listMatchOffsets(text: string, query: string): number[] {
+  if (query === '') return [];
+  const pattern = new RegExp(query.replace(/[^\w\s]/g, '\\$&'), 'gi');
+  return Array.from(text.matchAll(pattern), ({ index }) => index);
+}
+
+export function getIndent(line: string): string {
   return line.slice(0, line.length - line.trimStart().length);
-}
-
-/** Returns the indentation of the line with the last unclosed brace of `text`. */
-function getOpenBlockIndent(text: string): string {
-  let depth = 0;
-  for (let offset = text.length - 1; offset >= 0; offset--) {
-    if (text[offset] === '}') depth++;
-    if (text[offset] === '{' && depth-- === 0) return getIndent(text.slice(text.lastIndexOf('\n', offset) + 1));
-  }
-  return '';
 }
 
 export function getPosition(text: string, offset: number): TextPosition {

@@ -1,9 +1,11 @@
 import { FONT_FAMILIES, useFontScale } from '@blinkbench/mobile/src/theme';
 import { PixelRatio, Platform, type TextStyle } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { EditorStore } from './editor.store';
 
 export const VERTICAL_PADDING = 12;
+export const HORIZONTAL_PADDING = 4;
 
 const BASE_FONT_SIZE = 14;
 const LINE_HEIGHT_EM = 1.6;
@@ -17,6 +19,9 @@ export interface EditorMetrics {
   characterWidth: number;
   /** Shared by the input and the coloured lines under it. It includes the font scale. */
   textStyle: TextStyle;
+  /** `textStyle` with the margins at which the input wraps. */
+  sourceStyle: TextStyle;
+  gutterWidth: number;
 }
 
 /** The props of each layer that is drawn in the text's coordinates. */
@@ -25,8 +30,7 @@ export interface LayerProps {
   metrics: EditorMetrics;
 }
 
-export function useEditorMetrics(): EditorMetrics {
-  const fontScale = useFontScale();
+function createFontMetrics(fontScale: number): Omit<EditorMetrics, 'sourceStyle' | 'gutterWidth'> {
   const fontSize = Math.round(BASE_FONT_SIZE * fontScale);
   // Android rounds each line up to whole pixels, which would shift the input against the coloured lines.
   const lineHeight = PixelRatio.roundToNearestPixel(Math.round(fontSize * LINE_HEIGHT_EM));
@@ -42,6 +46,22 @@ export function useEditorMetrics(): EditorMetrics {
   };
 }
 
-export function getLineTop(lineIndex: number, { lineHeight }: EditorMetrics): number {
-  return VERTICAL_PADDING + lineIndex * lineHeight;
+export function useEditorMetrics(store: EditorStore): EditorMetrics {
+  const fontScale = useFontScale();
+  const gutterWidth = useStore(store, ({ lineCount }) => 24 + 8 * Math.max(2, String(lineCount).length));
+  const fontMetrics = createFontMetrics(fontScale);
+  const sourceStyle = {
+    ...fontMetrics.textStyle,
+    marginLeft: gutterWidth + HORIZONTAL_PADDING,
+    marginRight: HORIZONTAL_PADDING,
+  };
+  return { ...fontMetrics, sourceStyle, gutterWidth };
+}
+
+export function getRowTop(row: number, { lineHeight }: EditorMetrics): number {
+  return VERTICAL_PADDING + row * lineHeight;
+}
+
+export function countFittingColumns(viewWidth: number, { gutterWidth, characterWidth }: EditorMetrics): number {
+  return Math.floor((viewWidth - gutterWidth - 2 * HORIZONTAL_PADDING) / characterWidth);
 }

@@ -3,11 +3,10 @@ import type { TextInput } from 'react-native';
 
 import type { EditorState } from './editor.store';
 import { findReplacement } from './text-edits';
-import { getLineTop, type EditorMetrics, type LayerProps } from './useEditorMetrics';
+import { getRowTop, type EditorMetrics, type LayerProps } from './useEditorMetrics';
 
 /** Chromium lays the text out again for each line that the `insertText` command adds. */
 const MAX_COMMAND_TEXT_LENGTH = 200;
-const CLIP_STEP_LINE_COUNT = 16;
 
 /** Unlike an assignment to `value`, this keeps the browser's undo history and the layout of the other lines. */
 function typeDifference(textArea: HTMLTextAreaElement, text: string): void {
@@ -18,10 +17,8 @@ function typeDifference(textArea: HTMLTextAreaElement, text: string): void {
 }
 
 /** Browsers would otherwise paint the invisible text for thousands of pixels around the view. */
-function formatClip({ startLineIndex, endLineIndex }: EditorState, metrics: EditorMetrics): string {
-  const top = (startLineIndex - (startLineIndex % CLIP_STEP_LINE_COUNT)) * metrics.lineHeight;
-  const height = getLineTop(endLineIndex - startLineIndex + CLIP_STEP_LINE_COUNT, metrics);
-  return `rect(${top}px, auto, ${top + height}px, auto)`;
+function formatClip({ drawnRange: { startRow, endRow } }: EditorState, metrics: EditorMetrics): string {
+  return `rect(${getRowTop(startRow - 1, metrics)}px, auto, ${getRowTop(endRow, metrics)}px, auto)`;
 }
 
 function getTextArea({ current }: RefObject<unknown>): HTMLTextAreaElement | undefined {

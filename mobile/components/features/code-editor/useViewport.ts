@@ -1,103 +1,107 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { selectCaret, type EditorState } from './editor.store';
-import { getLineTop, type LayerProps } from './useEditorMetrics';
+import { EditorLayout } from './editor-layout';
+import type { EditorState } from './editor.store';
+import { getPosition, type TextPosition } from './text-edits';
+import { countFittingColumns, getRowTop, type LayerProps } from './useEditorMetrics';
 
-/** Lines drawn past each edge of the view, for a scroll that runs ahead of the rendering. */
-const OVERSCAN_LINE_COUNT = 10;
-const LEFT_MARGIN_COLUMN_COUNT = 9;
-const RIGHT_MARGIN_COLUMN_COUNT = 3;
+/** Rows drawn past each edge of the view, for a scroll that runs ahead of the rendering. */
+const OVERSCAN_ROW_COUNT = 6;
 
-type AxisProps = ScrollViewProps & { ref: RefObject<ScrollView | null> };
-
-interface ScrollAxis {
-  scrollViewProps: AxisProps;
-  /** Scrolls by the least distance that shows the content from `start` to `end`. */
-  revealRange: (start: number, end: number) => void;
+interface Viewport {
+  scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  recordChunkHeight: (chunkId: number, height: number) => void;
 }
 
-function useScrollAxis(
-  axis: 'x' | 'y',
-  onResize: () => void,
-  onRangeChange?: (start: number, end: number) => void,
-): ScrollAxis {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const viewRef = useRef({ offset: 0, length: 0 });
+/** Returns what to keep in view: the caret, or else the current match, or else `errorLine` (from 1). */
+function findTarget(
+  { text, isFocused, selection, caret, findOffset }: EditorState,
+  errorLine?: number,
+): TextPosition | undefined {
+  if (isFocused) return selection.start === selection.end ? caret : undefined;
+  if (findOffset !== undefined) return getPosition(text, findOffset);
+  return errorLine === undefined ? undefined : { lineIndex: errorLine - 1, columnIndex: 0 };
+}
 
-  function updateView(changes: Partial<typeof viewRef.current>): void {
-    const { offset, length } = Object.assign(viewRef.current, changes);
-    if (length > 0) onRangeChange?.(offset, offset + length);
+/** Publishes the range of lines to draw, and scrolls to what the user is working on. */
+export function useViewport({ store, metrics }: LayerProps, errorLine: number | undefined): Viewport {
+  const [layout] = useState(() => new EditorLayout());
+  const scrollViewRef = useRef<ScrollView>(null);
+  const viewRef = useRef({ offset: 0, height: 0 });
+
+  function updateDrawnRange(): void {
+    const { offset, height } = viewRef.current;
+    const { chunks, drawnRange } = store.getState();
+    const topRow = Math.floor(offset / metrics.lineHeight) - 1;
+    const bottomRow = Math.ceil((offset + height) / metrics.lineHeight);
+    const findLineIndex = (row: number): number => layout.findChunk(chunks, row).firstLineIndex;
+    const coversRows = Math.max(0, topRow) >= drawnRange.startRow && bottomRow <= drawnRange.endRow;
+    if (
+      coversRows &&
+      findLineIndex(topRow) >= drawnRange.startLineIndex &&
+      findLineIndex(bottomRow) < drawnRange.endLineIndex
+    ) {
+      return;
+    }
+    const startRow = Math.max(0, topRow - OVERSCAN_ROW_COUNT);
+    const endRow = bottomRow + OVERSCAN_ROW_COUNT;
+    const lastChunk = layout.findChunk(chunks, endRow);
+    // Lines that are added at the end of a short text are drawn before they are measured.
+    const endLineIndex =
+      lastChunk.firstLineIndex + (lastChunk === chunks.at(-1) ? endRow - startRow : lastChunk.lines.length);
+    store.setState({ drawnRange: { startRow, endRow, startLineIndex: findLineIndex(startRow), endLineIndex } });
   }
 
+  const revealTarget = useLatestCallback(() => {
+    const { offset, height } = viewRef.current;
+    const target = findTarget(store.getState(), errorLine);
+    if (!target || height === 0) return;
+    const row = layout.findRow(store.getState().chunks, target);
+    const y = Math.max(
+      0,
+      Math.min(getRowTop(row - 1, metrics), Math.max(offset, getRowTop(row + 2, metrics) - height)),
+    );
+    if (y !== offset) scrollViewRef.current?.scrollTo({ y, animated: false });
+  });
+
+  useEffect(
+    () =>
+      store.subscribe(({ selection, findOffset }, previous) => {
+        // A tap reports the focus before the new caret, so the focus alone must not scroll to the old one.
+        if (selection !== previous.selection || findOffset !== previous.findOffset) revealTarget();
+      }),
+    [store, revealTarget],
+  );
+  useEffect(() => {
+    if (errorLine !== undefined && !store.getState().isFocused) revealTarget();
+  }, [store, errorLine, revealTarget]);
+
   return {
-    revealRange(start, end) {
-      const { offset, length } = viewRef.current;
-      const nextOffset = Math.max(0, Math.min(start, Math.max(offset, end - length)));
-      if (length > 0 && nextOffset !== offset) scrollViewRef.current?.scrollTo({ [axis]: nextOffset, animated: false });
-    },
+    recordChunkHeight: useLatestCallback((chunkId: number, height: number) => {
+      layout.setRowCount(chunkId, height / metrics.lineHeight);
+      updateDrawnRange();
+    }),
     scrollViewProps: {
       ref: scrollViewRef,
-      horizontal: axis === 'x',
       nestedScrollEnabled: true,
       keyboardShouldPersistTaps: 'always',
       scrollEventThrottle: 16,
-      contentContainerStyle: { flexGrow: 1 },
-      onLayout({ nativeEvent: { layout } }) {
-        updateView({ length: axis === 'x' ? layout.width : layout.height });
-        onResize();
+      onLayout({ nativeEvent }) {
+        viewRef.current.height = nativeEvent.layout.height;
+        layout.setColumnCount(countFittingColumns(nativeEvent.layout.width, metrics));
+        updateDrawnRange();
+        revealTarget();
       },
-      onScroll: ({ nativeEvent: { contentOffset } }) => updateView({ offset: contentOffset[axis] }),
+      onContentSizeChange() {
+        updateDrawnRange();
+        if (store.getState().isTyping) revealTarget();
+      },
+      onScroll({ nativeEvent }) {
+        viewRef.current.offset = nativeEvent.contentOffset.y;
+        updateDrawnRange();
+      },
     },
   };
-}
-
-/**
- * Returns the props of the editor's two scroll views. It publishes the range of lines to draw, and keeps the caret in
- * view, or `errorLine` (from 1) while the editor is not focused.
- */
-export function useViewport(
-  { store, metrics }: LayerProps,
-  errorLine: number | undefined,
-): { verticalProps: AxisProps; horizontalProps: AxisProps } {
-  const { lineHeight, characterWidth } = metrics;
-  const horizontalAxis = useScrollAxis('x', revealTarget);
-  const verticalAxis = useScrollAxis('y', revealTarget, (top, bottom) => {
-    const startLineIndex = Math.max(0, Math.floor(top / lineHeight) - OVERSCAN_LINE_COUNT);
-    const endLineIndex = Math.floor(top / lineHeight) + Math.ceil((bottom - top) / lineHeight) + OVERSCAN_LINE_COUNT;
-    const drawn = store.getState();
-    if (startLineIndex < drawn.startLineIndex || endLineIndex > drawn.endLineIndex) {
-      store.setState({ startLineIndex, endLineIndex });
-    }
-  });
-
-  function revealLine(lineIndex: number): void {
-    verticalAxis.revealRange(getLineTop(lineIndex - 1, metrics), getLineTop(lineIndex + 2, metrics));
-  }
-
-  function revealTarget(): void {
-    const state = store.getState();
-    if (!state.isFocused && errorLine !== undefined) revealLine(errorLine - 1);
-    const caret = selectCaret(state);
-    if (!caret) return;
-    revealLine(caret.lineIndex);
-    horizontalAxis.revealRange(
-      (caret.columnIndex - LEFT_MARGIN_COLUMN_COUNT) * characterWidth,
-      (caret.columnIndex + RIGHT_MARGIN_COLUMN_COUNT) * characterWidth,
-    );
-  }
-
-  const followCaret = useLatestCallback(({ selection, isFocused }: EditorState, previous: EditorState) => {
-    // A tap reports the focus before the new caret, so the focus alone must not scroll to the old one.
-    if (selection !== previous.selection) revealTarget();
-    if (previous.isFocused && !isFocused) horizontalAxis.revealRange(0, 0);
-  });
-  const followError = useLatestCallback(revealTarget);
-  useEffect(() => store.subscribe(followCaret), [store, followCaret]);
-  useEffect(() => {
-    if (errorLine !== undefined && !store.getState().isFocused) followError();
-  }, [store, errorLine, followError]);
-
-  return { verticalProps: verticalAxis.scrollViewProps, horizontalProps: horizontalAxis.scrollViewProps };
 }

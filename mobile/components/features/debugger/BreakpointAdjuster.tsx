@@ -8,13 +8,14 @@ const HIDE_TIMEOUT_MS = 6000;
 
 interface BreakpointAdjusterProps {
   controller: SimulationController;
+  file?: string;
   line: number;
   /** Receives null when the adjuster is to be hidden. Keep its identity stable. */
   onLineChange: (line: number | null) => void;
 }
 
 /** A line is lower than a finger, so these buttons move a new breakpoint to a neighbouring statement, or remove it. */
-export function BreakpointAdjuster({ controller, line, onLineChange }: BreakpointAdjusterProps): ReactElement {
+export function BreakpointAdjuster({ controller, file, line, onLineChange }: BreakpointAdjusterProps): ReactElement {
   const { t } = useTranslation('debugger', 'adjuster');
 
   useEffect(() => {
@@ -23,13 +24,12 @@ export function BreakpointAdjuster({ controller, line, onLineChange }: Breakpoin
   }, [line, onLineChange]);
 
   function moveBreakpoint(targetLine: number | null): void {
-    const others = controller.store.getState().breakpoints.filter((other) => other !== line && other !== targetLine);
-    controller.setBreakpoints(targetLine === null ? others : [...others, targetLine]);
+    controller.moveBreakpoint({ file, line }, targetLine);
     onLineChange(targetLine);
   }
 
   function renderMoveButton(direction: 'up' | 'down'): ReactElement {
-    const targetLine = controller.findAdjacentStatement(line, direction === 'up' ? -1 : 1);
+    const targetLine = controller.findAdjacentStatement({ file, line }, direction === 'up' ? -1 : 1);
     return (
       <IconButton
         variant="overlay"

@@ -1,3 +1,4 @@
+import { formatFileLine } from '@blinkbench/engine/diagnostics';
 import { SerialInput, type SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Button, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -24,7 +25,10 @@ export function StepPanel({ controller, hasValues }: StepPanelProps): ReactEleme
     if (isAtBreakpoint) return t('step.breakpoint');
     if (steppedStatement?.explanation) return formatMessage(steppedStatement.explanation);
     if (steppedStatement) {
-      return t(frame?.line ? 'step.line' : 'step.lastLine', { line: steppedStatement.line, nextLine: frame?.line });
+      return t(frame?.line ? 'step.line' : 'step.lastLine', {
+        line: formatFileLine(steppedStatement),
+        nextLine: frame && formatFileLine(frame),
+      });
     }
     if (status === 'running') return t('tools.slowMotion.hint');
     return t(canStepBack ? 'step.paused' : 'step.start');

@@ -1,8 +1,9 @@
-import { Button, Dialog, IconButton } from '@blinkbench/mobile/components/ui';
+import { IconButton } from '@blinkbench/mobile/components/ui';
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 
+import { FailureDialog } from './FailureDialog';
 import { readCircuitOrSketch } from './input-files';
 import { useOpenImport } from './useOpenImport';
 import { useTransferTask } from './useTransferTask';
@@ -15,20 +16,16 @@ export function ImportButton(): ReactElement {
   const openImport = useOpenImport();
 
   async function importFile(): Promise<void> {
-    const file = await fileTransfer.pickFile();
-    if (!file) return;
-    const content = await readCircuitOrSketch(file);
+    const files = await fileTransfer.pickFiles();
+    if (files.length === 0) return;
+    const content = await readCircuitOrSketch(files);
     await openImport(content, t('imported', { title: content.title }));
   }
 
   return (
     <>
       <IconButton icon="folder" label={t('importFile')} onPress={() => runTask('import', importFile)} />
-      {failure && (
-        <Dialog isOpen icon="file" tone="danger" {...failure} onClose={clearFailure}>
-          <Button variant="secondary" label={t('common:actions.close')} onPress={clearFailure} />
-        </Dialog>
-      )}
+      <FailureDialog failure={failure} onClose={clearFailure} />
     </>
   );
 }

@@ -58,13 +58,13 @@ export function TransferSheet({ circuit, lastRun, onProgramChange, onClose }: Tr
   }
 
   async function importSketch(): Promise<void> {
-    const file = await fileTransfer.pickFile();
-    if (!file) return;
-    const { program } = await readSketch(file);
+    const files = await fileTransfer.pickFiles();
+    if (files.length === 0) return;
+    const { program } = await readSketch(files);
     const { title } = circuit;
     if (onProgramChange && !hasProgram(circuit)) {
       onProgramChange(program);
-      showToast({ tone: 'accent', message: t('imported', { title: file.name }) });
+      showToast({ tone: 'accent', message: t('imported', { title: files[0].name }) });
     } else {
       const suffix = t(typeof circuit.program.source === 'string' ? 'build:copySuffix' : 'workbench:sketch.copySuffix');
       const copy = { ...getCircuitContent(circuit), title: appendToTitle(title, suffix), program };

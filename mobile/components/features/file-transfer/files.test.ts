@@ -3,7 +3,7 @@ import { getCircuitContent } from '@blinkbench/contracts/records';
 import { parseBlockNotation } from '@blinkbench/engine/blocks';
 import { expect, it, vi } from 'vitest';
 
-import { readCircuitOrSketch, readSketch } from './input-files';
+import { addPickedFiles, readCircuitOrSketch, readSketch } from './input-files';
 import { createCircuitOutput, createSketchOutput } from './output-files';
 
 const translateKey = (messageKey: string) => messageKey;
@@ -14,7 +14,7 @@ const BLOCK_CIRCUIT = getCircuitContent({
 });
 
 function createPickedFile(name: string, text: string, sizeBytes = text.length) {
-  return { name, sizeBytes, readText: vi.fn(async () => text) };
+  return { name, sizeBytes, readBytes: vi.fn(async () => new TextEncoder().encode(text)) };
 }
 
 it.each([
@@ -38,12 +38,12 @@ it('exports a typed sketch with the punctuation that gcc accepts', () => {
 
 it('imports an exported circuit unchanged, also as a repeated download', async () => {
   const file = createPickedFile('Blink.circuit (1).json', createCircuitOutput(BLOCK_CIRCUIT).content);
-  expect(await readCircuitOrSketch(file)).toEqual(BLOCK_CIRCUIT);
+  expect(await readCircuitOrSketch([file])).toEqual(BLOCK_CIRCUIT);
 });
 
 it('replaces the control characters in an imported title', async () => {
   const { content: text } = createCircuitOutput({ ...BLOCK_CIRCUIT, title: 'Night\r\nlight 💡\0' });
-  expect((await readCircuitOrSketch(createPickedFile('lamp.circuit.json', text))).title).toBe('Night light 💡');
+  expect((await readCircuitOrSketch([createPickedFile('lamp.circuit.json', text)])).title).toBe('Night light 💡');
 });
 
 it.each([
@@ -52,7 +52,7 @@ it.each([
   ['_.ino', '_.ino'],
   [`${'a'.repeat(70)}.ino`, 'a'.repeat(60)],
 ])('titles the sketch %s', async (name, title) => {
-  expect(await readCircuitOrSketch(createPickedFile(name, 'int a;\r\n'))).toMatchObject({
+  expect(await readCircuitOrSketch([createPickedFile(name, 'int a;\r\n')])).toMatchObject({
     title,
     components: [{ type: 'uno' }],
     program: { source: 'int a;\n' },
@@ -62,10 +62,30 @@ it.each([
 it.each([
   ['big.ino', 300_000, readSketch, 'circuitFile:sketchTooLarge'],
   ['big.circuit.json', 2e9, readCircuitOrSketch, 'circuitFile:tooLarge'],
+  ['big.zip', 3e7, readSketch, 'circuitFile:zipTooLarge'],
   ['photo.png', 10, readCircuitOrSketch, 'fileTransfer:errors.unknownType'],
   ['lamp.circuit.json', 10, readSketch, 'fileTransfer:errors.notSketch'],
 ])('refuses %s without reading it', async (name, sizeBytes, readFile, messageKey) => {
   const file = createPickedFile(name, '', sizeBytes);
-  await expect(readFile(file)).rejects.toMatchObject({ fileName: name, reason: { messageKey } });
-  expect(file.readText).not.toHaveBeenCalled();
+  await expect(readFile([file])).rejects.toMatchObject({ fileName: name, reason: { messageKey } });
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+it('adds picked tabs to a sketch, in place of those with their names, but no second sketch', async () => {
+  const program = { blocks: null, generatedC: '', source: 'main', files: [{ name: 'pins.h', text: 'old' }] };
+  const picked = [
+    createPickedFile('Pins.h', '\uFEFFnew\r\n'),
+    createPickedFile('menu.ino.txt', ''),
+    createPickedFile('README.md', 'a'),
+  ];
+  expect(await addPickedFiles(program, picked)).toEqual({
+    ...program,
+    files: [
+      { name: 'Pins.h', text: 'new\n' },
+      { name: 'menu.ino', text: '' },
+    ],
+  });
+  await expect(addPickedFiles(program, [createPickedFile('Lamp.ino', 'void setup() {}')])).rejects.toThrow(
+    'onlySketch',
+  );
 });

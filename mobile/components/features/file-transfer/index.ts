@@ -1,3 +1,4 @@
+export { AddFilesButton } from './AddFilesButton';
 export { ImportButton } from './ImportButton';
 export { TransferSheet } from './TransferSheet';
 export { OpenLinkButton } from './link/OpenLinkButton';

@@ -6,7 +6,7 @@ import { ImportError } from './input-files';
 
 type Direction = 'import' | 'export';
 
-interface TransferFailure {
+export interface TransferFailure {
   title: string;
   message: string;
 }

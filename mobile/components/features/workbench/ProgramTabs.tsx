@@ -24,8 +24,8 @@ export function ProgramTabs({ workbench }: { workbench: WorkbenchState }): React
   }
 
   function selectTab(tab: ProgramTab): void {
-    const { source, generatedC } = history.getState().value.program;
-    const isUnedited = source === generatedC || source === translateHelperComments(generatedC, t);
+    const { source, files, generatedC } = history.getState().value.program;
+    const isUnedited = !files && (source === generatedC || source === translateHelperComments(generatedC, t));
     workbench.setPaletteOpen('code', false);
     if (!isTyped) workbench.setProgramTab(tab);
     else if (tab === 'blocks' && isUnedited) discardSource();

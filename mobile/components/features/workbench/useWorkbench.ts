@@ -23,7 +23,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 /** The editor that is in front on a phone. The wide layout shows both. */
 export type WorkbenchView = 'circuit' | 'code';
 export type ProgramTab = 'blocks' | 'code';
-type SourcePosition = Pick<Diagnostic, 'line' | 'column'>;
+type SourcePosition = Pick<Diagnostic, 'file' | 'line' | 'column'>;
 
 export interface WorkbenchHandle {
   run: () => void;

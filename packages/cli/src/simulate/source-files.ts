@@ -1,10 +1,9 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, dirname, join, parse, posix, resolve } from 'node:path';
-import { parseSketchFile } from '@blinkbench/contracts/records';
+import { INCLUDE_PATTERN, parseSketchFile } from '@blinkbench/contracts/records';
 import type { SourceFile } from '@blinkbench/engine/c';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 
-const INCLUDE_PATTERN = /^[ \t]*#[ \t]*include[ \t]*["<“]([^">”\n]+)/gm;
 const HEADER_SUFFIX_PATTERN = /\.(h|hpp)$/;
 
 /** The file is missing, unreadable or of a kind that cannot be simulated. */

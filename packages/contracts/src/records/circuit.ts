@@ -12,6 +12,7 @@ import {
 import { z } from 'zod';
 import { createEngineIssue } from './engine-issue';
 import { timestampSchema, uuidSchema } from './primitives';
+import { sourceFilesSchema } from './source-files';
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 2000;
@@ -63,6 +64,7 @@ export const programSchema = z.object({
   blocks: blockProgramSchema.nullable().default(null),
   generatedC: z.string().default(''),
   source: z.string().nullish(),
+  files: sourceFilesSchema.optional(),
 });
 
 /** A refinement for the rules that a shape cannot state: limits, unique ids and wires that end on real pins. */
@@ -100,7 +102,7 @@ export function getCircuitContent(circuit: CircuitContent): CircuitContent {
 }
 
 export function hasProgram({ program }: CircuitContent): boolean {
-  return Boolean(program.blocks?.roots.length || program.source);
+  return Boolean(program.blocks?.roots.length || program.source || program.files?.length);
 }
 
 /** Appends `suffix`, shortening `title` by whole code points so that the result fits `MAX_TITLE_LENGTH`. */

@@ -6,6 +6,7 @@ export * from './primitives';
 export * from './progress';
 export * from './record-kind';
 export * from './sketch-file';
+export * from './source-files';
 export * from './submission';
 export * from './user';
 export * from './versions';

@@ -4,6 +4,8 @@ import { MAX_SOURCE_BYTES, MAX_SOURCE_KILOBYTES } from '@blinkbench/engine/valid
 import { checkDecodedText } from './decoded-text';
 
 export const SKETCH_FILE_EXTENSION = '.ino';
+/** Captures the name in each `#include`. */
+export const INCLUDE_PATTERN = /^[ \t]*#[ \t]*include[ \t]*["<“]([^">”\n]+)[">”]/gm;
 
 /** Returns why a file of `sizeBytes` is refused, so that it need not be read. */
 export function checkSketchFileSize(sizeBytes: number): Message | undefined {

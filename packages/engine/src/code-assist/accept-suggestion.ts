@@ -1,5 +1,5 @@
+import type { Suggestion } from './candidates';
 import { addInclude } from './source-fixes';
-import type { Suggestion } from './suggestions';
 import { CARET_MARKER } from './vocabulary';
 
 export interface TextEdit {
@@ -11,7 +11,11 @@ export interface TextEdit {
 const REPLACED_PATTERNS: Partial<Record<Suggestion['kind'], RegExp>> = { operator: / *$/, header: /[\w./]*$/ };
 
 /** Returns `text` with `suggestion` in place of the word at the caret's `offset`. */
-export function acceptSuggestion(text: string, offset: number, { kind, insertion, header, endsCall }: Suggestion): TextEdit {
+export function acceptSuggestion(
+  text: string,
+  offset: number,
+  { kind, insertion, header, endsCall }: Suggestion,
+): TextEdit {
   const lineStart = text.slice(0, offset).lastIndexOf('\n') + 1;
   const linePrefix = text.slice(lineStart, offset).replace(REPLACED_PATTERNS[kind] ?? /#?\w*$/, '');
   const indent = /^ */.exec(linePrefix)?.[0] ?? '';

@@ -38,7 +38,9 @@ export function findReceiverType(outline: Outline, code: string): string | undef
   const operator = /(\.|->|::)\s*$/.exec(code);
   if (!operator) return undefined;
   let receiver = code.slice(0, operator.index);
-  while (/[)\]]$/.test(receiver)) receiver = receiver.slice(0, Math.max(0, findOpenBracket(receiver.slice(0, -1)).offset));
+  while (/[)\]]$/.test(receiver)) {
+    receiver = receiver.slice(0, Math.max(0, findOpenBracket(receiver.slice(0, -1)).offset));
+  }
   const { name, symbols } = resolveLastName(outline, receiver);
   return operator[1] === '::' || symbols.at(0)?.kind === 'type' ? name : (symbols.at(0)?.typeName ?? '');
 }
@@ -53,8 +55,11 @@ function resolveLastName(outline: Outline, code: string): { name: string; symbol
 
 /** Prefers the overload with the fewest required parameters among those that have a parameter at `argumentIndex`. */
 export function selectSignature(overloads: readonly CodeSymbol[], argumentIndex: number): Signature | undefined {
-  const countRequired = ({ parameters }: Signature): number => parameters.filter(({ isOptional }) => !isOptional).length;
-  const signatures = overloads.flatMap(({ signature }) => signature ?? []).sort((left, right) => countRequired(left) - countRequired(right));
+  const countRequired = ({ parameters }: Signature): number =>
+    parameters.filter(({ isOptional }) => !isOptional).length;
+  const signatures = overloads
+    .flatMap(({ signature }) => signature ?? [])
+    .sort((left, right) => countRequired(left) - countRequired(right));
   return signatures.find(({ parameters }) => parameters.length > argumentIndex) ?? signatures.at(-1);
 }
 
@@ -72,7 +77,9 @@ export function findCallHint(outline: Outline, text: string, offset: number): Ca
   if (!signature) return undefined;
   const isLibraryName = (candidate: string): boolean => !outline.symbols.some((symbol) => symbol.name === candidate);
   const referenceNames = ownerName
-    ? listTypeChain(outline, ownerName).filter(isLibraryName).map((typeName) => `${typeName}.${name}`)
+    ? listTypeChain(outline, ownerName)
+        .filter(isLibraryName)
+        .map((typeName) => `${typeName}.${name}`)
     : [name].filter(isLibraryName);
   return { name, signature, argumentIndex, referenceNames };
 }

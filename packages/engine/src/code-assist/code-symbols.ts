@@ -65,13 +65,23 @@ export function listDeclaredSymbols(declaration: Declaration): CodeSymbol[] {
       return [{ ...createVariableSymbol(name, type), valueText }];
     }
     case 'function':
-      return [{ name, kind: 'function', typeName: findTypeName(declaration.type.returnType), signature: createSignature(declaration) }];
+      return [
+        {
+          name,
+          kind: 'function',
+          typeName: findTypeName(declaration.type.returnType),
+          signature: createSignature(declaration),
+        },
+      ];
     case 'typedef':
       return [{ name, kind: 'type', typeName: findTypeName(declaration.type) }];
     case 'record':
       return [{ name, kind: 'type', typeName: declaration.base?.type.name, members: listRecordMembers(declaration) }];
     case 'enum': {
-      const members = (declaration.enumerators ?? []).map((item): CodeSymbol => ({ name: item.name, kind: 'constant' }));
+      const members = (declaration.enumerators ?? []).map((item): CodeSymbol => ({
+        name: item.name,
+        kind: 'constant',
+      }));
       return declaration.isScoped ? [{ name, kind: 'type', members }] : [{ name, kind: 'type' }, ...members];
     }
     case 'namespace':

@@ -26,6 +26,7 @@ it('lists five errors at most', () => {
 
 it.each([
   ['a faulty declaration', ['int level = ;', 'level++;', 'delay(level);']],
+  ['a misspelled declaration', ['int levl;', 'level++;', 'delay(level);']],
   ['an unknown type', ['Gadget gadget;', 'gadget.start();']],
   ['a faulty loop header', ['for (int i = 0, i < 3, i++) {', 'delay(i);', '}']],
   ['a missing brace', ['  if (true) {', '    delay(1);']],
@@ -37,7 +38,11 @@ it.each([
 
 it('keeps the lines and files of errors after a missing include', () => {
   const source = `#include "notes.h"\nServo gate;\n${createSketch('gate.atach(9);')}`;
-  expect(listErrors(source, [{ name: 'notes.h', text: 'int a = 1\nint b;' }])).toEqual(['2 missingInclude', '4 misspelledMember', 'notes.h1 missingSemicolon']);
+  expect(listErrors(source, [{ name: 'notes.h', text: 'int a = 1\nint b;' }])).toEqual([
+    '2 missingInclude',
+    '4 misspelledMember',
+    'notes.h1 missingSemicolon',
+  ]);
 });
 
 it.each([

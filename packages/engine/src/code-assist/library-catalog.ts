@@ -10,28 +10,38 @@ import {
 import { getMacroName } from '../c/syntax';
 import { PROFILES } from '../c/types';
 import { SKETCH_LIBRARIES } from '../simulation/library';
-import type { Task } from '../task';
 import { type CodeSymbol, createMacroSymbol, listDeclaredSymbols } from './code-symbols';
+
+/** Captures a class or a global object in a library's source. */
+const MAIN_NAME_PATTERN = /^class (\w+)|^[A-Z]\w* (\w+);/gm;
 
 const catalogs = new Map<ProfileName, LibraryCatalog>();
 
-/** The names of all libraries of a profile, included or not. */
+/** The names of a profile's libraries. Of a source that no program has included yet, it has only the classes and objects. */
 export class LibraryCatalog {
   readonly headers: string[];
+  readonly entryCount: number;
   private readonly librariesByName = new Map<string, AnyLibrary[]>();
   private readonly namesByInitial = new Map<string, string[]>();
   private readonly symbolsByName = new Map<string, CodeSymbol[]>();
 
-  /** The sources of `libraries` must have been parsed. */
   constructor(
-    readonly index: LibraryIndex,
+    private readonly index: LibraryIndex,
     libraries: readonly AnyLibrary[],
   ) {
+    this.entryCount = index.entries.size;
     for (const [name, entries] of index.entries) {
       for (const { library } of entries.filter(isExportedEntry)) appendToGroup(this.librariesByName, name, library);
     }
     for (const library of libraries) {
       for (const name of index.listMacroNames(library)) appendToGroup(this.librariesByName, name, library);
+      if (typeof library.source !== 'string') continue;
+      for (const [, className, objectName] of library.source.matchAll(MAIN_NAME_PATTERN)) {
+        const name = className ?? objectName;
+        if (this.librariesByName.has(name)) continue;
+        this.librariesByName.set(name, [library]);
+        this.symbolsByName.set(name, [className ? { name, kind: 'type' } : { name, kind: 'variable', isObject: true }]);
+      }
     }
     for (const name of [...this.librariesByName.keys()].sort((left, right) => left.length - right.length)) {
       appendToGroup(this.namesByInitial, name.charAt(0).toLowerCase(), name);
@@ -57,7 +67,8 @@ export class LibraryCatalog {
     if (!libraries) return [];
     let symbols = this.symbolsByName.get(name);
     if (!symbols) {
-      const findMacroHead = (): string => Object.keys(libraries[0].macros ?? {}).find((head) => getMacroName(head) === name) ?? name;
+      const findMacroHead = (): string =>
+        Object.keys(libraries[0].macros ?? {}).find((head) => getMacroName(head) === name) ?? name;
       const declared = this.index.entries.get(name)?.flatMap((entry) => this.listEntrySymbols(name, entry));
       symbols = declared?.filter((symbol) => symbol.name === name) ?? [createMacroSymbol(findMacroHead(), '')];
       this.symbolsByName.set(name, symbols);
@@ -66,39 +77,46 @@ export class LibraryCatalog {
   }
 
   private listEntrySymbols(name: string, entry: LibraryEntry): CodeSymbol[] {
-    const parseSymbols = (source: string): CodeSymbol[] => this.index.parseDeclarations(source).flatMap(listDeclaredSymbols);
+    const parseSymbols = (source: string): CodeSymbol[] =>
+      this.index.parseDeclarations(source).flatMap(listDeclaredSymbols);
     switch (entry.kind) {
       case 'source':
         return listDeclaredSymbols(entry.declaration);
       case 'function':
         return parseSymbols(`${entry.native.signature};`);
       case 'class': {
-        const { members, fields = {}, baseClass } = entry.nativeClass;
+        const { members, fields = {} } = entry.nativeClass;
         const declarations = members.map(({ signature }) => `${signature};`);
         for (const [fieldName, type] of Object.entries(fields)) declarations.push(`${type} ${fieldName};`);
-        return [{ ...parseSymbols(`struct ${name} { ${declarations.join(' ')} };`)[0], typeName: baseClass }];
+        return parseSymbols(`struct ${name} { ${declarations.join(' ')} };`);
       }
       case 'typedef':
         return [{ name, kind: 'type', typeName: entry.type }];
       case 'constant':
         return [{ name, kind: 'constant' }];
-      default:
-        return [{ name, kind: 'variable', typeName: entry.type, isObject: true }];
+      case 'register':
+        return [{ name, kind: 'variable' }];
     }
   }
 }
 
-/** The first call for a profile parses one library in each step. */
-export function* loadLibraryCatalog(profileName: ProfileName): Task<LibraryCatalog> {
-  let catalog = catalogs.get(profileName);
-  if (catalog) return catalog;
-  const libraries: readonly AnyLibrary[] = profileName === 'sketch' ? SKETCH_LIBRARIES : HOSTED_LIBRARIES;
-  const index = getLibraryIndex(libraries, PROFILES[profileName]);
-  for (const { headers } of libraries) {
-    index.getVisibleLibraries(headers, true);
-    yield;
-  }
-  catalog = new LibraryCatalog(index, libraries);
+function listLibraries(profileName: ProfileName): readonly AnyLibrary[] {
+  return profileName === 'sketch' ? SKETCH_LIBRARIES : HOSTED_LIBRARIES;
+}
+
+export function getProfileIndex(profileName: ProfileName): LibraryIndex {
+  return getLibraryIndex(listLibraries(profileName), PROFILES[profileName]);
+}
+
+/** The result is cached until the compiler parses another library. */
+export function getLibraryCatalog(profileName: ProfileName): LibraryCatalog {
+  const index = getProfileIndex(profileName);
+  const cached = catalogs.get(profileName);
+  const catalog = cached?.entryCount === index.entries.size ? cached : new LibraryCatalog(index, listLibraries(profileName));
   catalogs.set(profileName, catalog);
   return catalog;
+}
+
+export function isBuiltInHeader(name: string): boolean {
+  return SKETCH_LIBRARIES.some(({ headers }) => headers.includes(name));
 }

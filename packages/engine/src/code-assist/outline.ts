@@ -1,5 +1,5 @@
 import type { ProfileName } from '../c';
-import type { AnyLibrary } from '../c/check/names/library-index';
+import type { AnyLibrary, LibraryIndex } from '../c/check/names/library-index';
 import {
   type Declaration,
   type FileLine,
@@ -14,7 +14,7 @@ import {
 import type { ProgramText } from '../simulation';
 import type { Task } from '../task';
 import { type CodeSymbol, createMacroSymbol, createVariableSymbol, listDeclaredSymbols } from './code-symbols';
-import { type LibraryCatalog, loadLibraryCatalog } from './library-catalog';
+import { getLibraryCatalog, getProfileIndex, type LibraryCatalog } from './library-catalog';
 
 const DEFINE_PATTERN = /^[ \t]*#[ \t]*define[ \t]+(\w+(?:\([^)\n]*\))?)[ \t]*(\w*)/gm;
 const MAX_BASE_TYPE_COUNT = 8;
@@ -38,7 +38,7 @@ export function findSymbols({ symbols, catalog }: Outline, name: string): CodeSy
 /** Returns `typeName`, then the types that it derives from or stands for. */
 export function listTypeChain(outline: Outline, typeName: string | undefined): string[] {
   const names: string[] = [];
-  for (let name = typeName; name !== undefined && names.length < MAX_BASE_TYPE_COUNT; ) {
+  for (let name = typeName; name !== undefined && names.length < MAX_BASE_TYPE_COUNT;) {
     names.push(name);
     name = findSymbols(outline, name).find((symbol) => symbol.typeName && !names.includes(symbol.typeName))?.typeName;
   }
@@ -77,7 +77,10 @@ function listLocals(node: Statement | null, line: number): CodeSymbol[] {
 function addEnclosingScopes(outline: Outline, declaration: Declaration, line: number): boolean {
   if (declaration.kind === 'template') return addEnclosingScopes(outline, declaration.declaration, line);
   if (declaration.kind === 'namespace' || declaration.kind === 'record') {
-    const children = declaration.kind === 'namespace' ? declaration.declarations : (declaration.members ?? []).map((member) => member.declaration);
+    const children =
+      declaration.kind === 'namespace'
+        ? declaration.declarations
+        : (declaration.members ?? []).map((member) => member.declaration);
     const outerCount = outline.symbols.length;
     if (!children.some((child) => addEnclosingScopes(outline, child, line))) return false;
     outline.symbols.splice(outline.symbols.length - outerCount, 0, ...children.flatMap(listDeclaredSymbols));
@@ -95,11 +98,15 @@ function addEnclosingScopes(outline: Outline, declaration: Declaration, line: nu
   return true;
 }
 
-function* parseTolerantly({ source, files = [] }: ProgramText, { index }: LibraryCatalog): Task<TranslationUnit[]> {
+function* parseTolerantly({ source, files = [] }: ProgramText, index: LibraryIndex): Task<TranslationUnit[]> {
   const { main, c, 'c++': cpp } = index.environments;
-  const makeTolerant = (environment: SyntaxEnvironment): SyntaxEnvironment => ({ ...environment, isTolerant: true });
+  const makeTolerant = (environment: SyntaxEnvironment): SyntaxEnvironment => ({ ...environment, isTolerant: true, findDeclaringHeader: undefined });
   try {
-    return yield* parseProgram(source ?? '', files, { main: makeTolerant(main), c: makeTolerant(c), 'c++': makeTolerant(cpp) });
+    return yield* parseProgram(source ?? '', files, {
+      main: makeTolerant(main),
+      c: makeTolerant(c),
+      'c++': makeTolerant(cpp),
+    });
   } catch (error) {
     // The names of the libraries remain after an error in a directive, or nesting that overflows the stack.
     if (error instanceof ParseError || error instanceof RangeError) return [];
@@ -109,8 +116,8 @@ function* parseTolerantly({ source, files = [] }: ProgramText, { index }: Librar
 
 /** Parses `program`, which may have errors, with the compiler's parser. */
 export function* createOutline(program: ProgramText, profile: ProfileName, { file, line }: FileLine): Task<Outline> {
-  const catalog = yield* loadLibraryCatalog(profile);
-  const units = yield* parseTolerantly(program, catalog);
+  const index = getProfileIndex(profile);
+  const units = yield* parseTolerantly(program, index);
   yield;
   const { source, files = [] } = program;
   const declarations = units.flatMap((unit) => unit.declarations);
@@ -119,8 +126,11 @@ export function* createOutline(program: ProgramText, profile: ProfileName, { fil
     .map(([, head, valueText]) => createMacroSymbol(head, valueText));
   const outline: Outline = {
     profile,
-    catalog,
-    visibleLibraries: catalog.index.getVisibleLibraries(units.flatMap((unit) => unit.includedHeaders), true),
+    catalog: getLibraryCatalog(profile),
+    visibleLibraries: index.getVisibleLibraries(
+      units.flatMap((unit) => unit.includedHeaders),
+      true,
+    ),
     symbols: declarations.flatMap(listDeclaredSymbols).concat(macros),
   };
   const encodedLine = getFirstLine(files.findIndex(({ name }) => name === file) + 1) + line - 1;

@@ -16,8 +16,13 @@ function supportsFunction(pinNumber: number, functionName: string | undefined): 
 }
 
 /** Returns the wired pins that fit after the code `before`, or none if it does not call for a pin. */
-export function listPinChoices({ symbols, profile }: Outline, wiredPinNumbers: readonly number[], before: string, call: CallHint | undefined): PinChoice[] {
-  const isPinArgument = /pin/i.test(call?.signature.parameters.at(call.argumentIndex)?.name ?? '');
+export function listPinChoices(
+  { symbols, profile }: Outline,
+  wiredPinNumbers: readonly number[],
+  before: string,
+  call: CallHint | undefined,
+): PinChoice[] {
+  const isPinArgument = /pin|^(rs|rw|e|d\d)$/i.test(call?.signature.parameters.at(call.argumentIndex)?.name ?? '');
   const isPinDefinition = /pin\w* *= *$|define +\w*pin\w* +$/i.test(before);
   if (profile !== 'sketch' || (!isPinArgument && !isPinDefinition)) return [];
   const canUseBoardLed = isPinDefinition || call?.name === 'pinMode' || call?.name === 'digitalWrite';

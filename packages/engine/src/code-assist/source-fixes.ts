@@ -1,4 +1,4 @@
-import type { Diagnostic } from '../diagnostics';
+import { type Diagnostic, getDiagnosticCause } from '../diagnostics';
 
 /** An edit that corrects a compile error. */
 export interface SourceFix {
@@ -17,7 +17,10 @@ export function addInclude(text: string, header: string): string {
 }
 
 /** `text` is the file of `diagnostic`. Returns undefined if it no longer has the mistake at that position. */
-export function findSourceFix(text: string, { messageKey, params = {}, line = 0, column = 1 }: Diagnostic): SourceFix | undefined {
+export function findSourceFix(
+  text: string,
+  { messageKey, params = {}, line = 0, column = 1 }: Diagnostic,
+): SourceFix | undefined {
   const lines = text.split('\n');
   if (line < 1 || line > lines.length) return undefined;
   const before = lines[line - 1].slice(0, column - 1);
@@ -30,10 +33,12 @@ export function findSourceFix(text: string, { messageKey, params = {}, line = 0,
     return { kind: oldCode === '' ? 'insert' : 'replace', code, text: lines.join('\n') };
   }
 
-  switch (messageKey.replace(/^(syntax|compiler):/, '')) {
+  switch (getDiagnosticCause({ messageKey })) {
     case 'missingSemicolon':
     case 'missingSemicolonAfterType':
-      return before.length === column - 1 && /[^;\s]$/.test(before) && !/^(\w|\s*;)/.test(after) ? replaceCode('', ';') : undefined;
+      return before.length === column - 1 && /[^;\s]$/.test(before) && !/^(\w|\s*;)/.test(after)
+        ? replaceCode('', ';')
+        : undefined;
     case 'colonForSemicolon':
       return replaceCode(':', ';');
     case 'misspelledEntryPoint':
@@ -41,9 +46,10 @@ export function findSourceFix(text: string, { messageKey, params = {}, line = 0,
     case 'misspelledWord':
     case 'misspelledName':
     case 'misspelledMember': {
-      // A header's position is that of its opening delimiter.
+      // The position of a header is that of its opening delimiter, and the position of a directive is after its `#`.
       const delimiter = /^[<"]?/.exec(after)?.[0] ?? '';
-      const fix = replaceCode(delimiter + params.name, delimiter + params.suggestion);
+      const [oldCode, code] = [params.name, params.suggestion].map((word) => String(word).replace(/^#?/, delimiter));
+      const fix = replaceCode(oldCode, code);
       return fix && { ...fix, code: String(params.suggestion) };
     }
     case 'missingInclude': {

@@ -12,13 +12,19 @@ const wrapInLoop = (code: string, globals = '') => `${globals}\nvoid loop() {\n 
 function openEditor(markedText: string, profile: ProfileName = 'sketch') {
   const offset = markedText.indexOf('|');
   const source = markedText.replace('|', '');
-  const outline = runTask(createOutline({ source, files: FILES }, profile, { line: source.slice(0, offset).split('\n').length }));
+  const outline = runTask(
+    createOutline({ source, files: FILES }, profile, { line: source.slice(0, offset).split('\n').length }),
+  );
   const suggestions = listSuggestions(outline, source, offset, WIRED_PIN_NUMBERS);
   return {
     labels: suggestions.map(({ label }) => label),
     hint: findCallHint(outline, source, offset),
     acceptLabel(label: string) {
-      const { text, caretOffset } = acceptSuggestion(source, offset, suggestions.find((item) => item.label === label)!);
+      const { text, caretOffset } = acceptSuggestion(
+        source,
+        offset,
+        suggestions.find((item) => item.label === label)!,
+      );
       return `${text.slice(0, caretOffset)}|${text.slice(caretOffset)}`;
     },
   };
@@ -58,9 +64,12 @@ it('suggests private members only inside their class', () => {
   expect(openEditor(`${led}\nvoid Led::zOn() {\n  z|\n}`).labels).toEqual(['zPin', 'zOn']);
 });
 
-it.each(['// dig|', '/* a\n dig| */', 'Serial.print("dig|");', 'int |', 'unknown.|', 'delay(1);|'])('suggests nothing in %j', (code) => {
-  expect(openEditor(wrapInLoop(code)).labels).toEqual([]);
-});
+it.each(['// dig|', '/* a\n dig| */', 'Serial.print("dig|");', 'int |', 'unknown.|', 'delay(1);|'])(
+  'suggests nothing in %j',
+  (code) => {
+    expect(openEditor(wrapInLoop(code)).labels).toEqual([]);
+  },
+);
 
 it.each([
   ['dig|', 'digitalWrite', 'digitalWrite(|);'],
@@ -77,8 +86,15 @@ it.each([
 });
 
 it('adds the include of a library type, once', () => {
-  expect(openEditor('// Gate\n#include "pitches.h"\nSer|').acceptLabel('Servo')).toBe('// Gate\n#include "pitches.h"\n#include <Servo.h>\nServo |');
+  expect(openEditor('// Gate\n#include "pitches.h"\nSer|').acceptLabel('Servo')).toBe(
+    '// Gate\n#include "pitches.h"\n#include <Servo.h>\nServo |',
+  );
   expect(openEditor('#include <Servo.h>\nSer|').acceptLabel('Servo')).toBe('#include <Servo.h>\nServo |');
+});
+
+it('offers the classes and objects of a library whose source has not been parsed', () => {
+  expect(openEditor('keyp|').acceptLabel('Keypad')).toBe('#include <Keypad.h>\nKeypad |');
+  expect(openEditor(wrapInLoop('spi|')).acceptLabel('SPI')).toBe(`#include <SPI.h>\n${wrapInLoop('SPI.|')}`);
 });
 
 it('suggests the C library, and not the board’s, in a hosted program', () => {

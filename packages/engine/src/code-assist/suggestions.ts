@@ -1,175 +1,18 @@
-import { type CallHint, findCallHint, findOpenBracket, findReceiverType, getLineCode, selectSignature } from './call-hint';
-import type { CodeSymbol } from './code-symbols';
+import { findCallHint, findOpenBracket, getLineCode } from './call-hint';
+import { type Candidate, type CaretContext, listCandidates, listOperators, listSnippets, type Suggestion } from './candidates';
 import { endsInCommentOrLiteral } from './mask-text';
-import { findSymbols, listMembers, type Outline } from './outline';
-import { listPinChoices, type PinChoice } from './pin-choices';
+import { findSymbols, type Outline } from './outline';
 import * as vocabulary from './vocabulary';
 
 const MAX_SUGGESTION_COUNT = 8;
 const NUMBER_TYPE_PATTERN = /^(void|bool|char|short|int|long|float|double)$/;
-const QUALIFIERS_PATTERN = /^\s*((const|static|volatile|unsigned)\s+)+$/;
 const STATEMENT_START_PATTERN = /(^|[;{}]|\b(else|do)|^\s*(case|default)\b.*:|\b(if|for|while) *\(.*\))\s*$/;
-/** Constructors, operators and a library's internal names are never typed after an object. */
-const HIDDEN_NAME_PATTERN = /^(__|operator|$)|\W/;
 
-export interface Suggestion {
-  label: string;
-  kind: CodeSymbol['kind'] | 'keyword' | 'operator' | 'header';
-  /** May contain `CARET_MARKER`. */
-  insertion: string;
-  /** The header that it needs and the program does not include yet. */
-  header?: string;
-  /** The board pin that it stands for. */
-  pinNumber?: number;
-  /** It is the last argument, so the caret moves past the closing parenthesis. */
-  endsCall?: boolean;
-}
-
-/** The code around the caret. */
-interface CaretContext {
-  outline: Outline;
-  wiredPinNumbers: readonly number[];
-  /** The part of a word that is before the caret. */
-  word: string;
-  /** The masked code of the line before `word`. */
-  before: string;
-  /** The text of the line after the word. */
-  after: string;
-  isStatementStart: boolean;
-  followsBlock: boolean;
-  call: CallHint | undefined;
-}
-
-/** Most candidates are never shown, so their suggestions are built on demand. */
-type Candidate = [label: string, createSuggestion: () => Suggestion | undefined];
-
-function listSnippets(snippets: Record<string, string>, kind: Suggestion['kind'] = 'keyword'): Candidate[] {
-  return Object.entries(snippets).map(([label, insertion]) => [label, () => ({ label, kind, insertion })]);
-}
-
-/** A value that is a whole argument moves the caret on to the next argument, or out of the call. */
-function createValue({ call, before, after }: CaretContext, label: string, kind: Suggestion['kind']): Suggestion {
-  if (!call || !/[(,]\s*$/.test(before) || !after.startsWith(')')) return { label, kind, insertion: label };
-  const needsMore = call.signature.parameters.at(call.argumentIndex + 1)?.isOptional === false;
-  return { label, kind, insertion: needsMore ? `${label}, ` : label, endsCall: !needsMore };
-}
-
-function formatCall({ before, after }: CaretContext, overloads: readonly CodeSymbol[]): string {
-  const [{ name }] = overloads;
-  if (after.startsWith('(')) return name;
-  const hasParameters = selectSignature(overloads, 0)?.parameters.length !== 0;
-  const endsStatement = after.trim() === '' && findOpenBracket(before).offset < 0 && !before.includes('#');
-  return `${name}(${hasParameters ? '$)' : ')$'}${endsStatement ? ';' : ''}`;
-}
-
-function createSymbolSuggestion(context: CaretContext, overloads: readonly CodeSymbol[]): Suggestion {
-  const [{ name: label, kind, isObject, typeName }] = overloads;
-  if (kind === 'function') return { label, kind, insertion: formatCall(context, overloads) };
-  if (kind === 'type') return { label, kind, insertion: context.after === '' && !context.before.includes('=') ? `${label} ` : label };
-  // A String is used as a value more often than for its methods.
-  const hasMethods = isObject && typeName !== 'String' && listMembers(context.outline, typeName).some(({ signature }) => signature);
-  if (hasMethods && !context.after.startsWith('.')) return { label, kind, insertion: `${label}.` };
-  return createValue(context, label, kind);
-}
-
-function listNames(context: CaretContext, names: readonly string[], isAllowed: (symbol: CodeSymbol) => boolean): Candidate[] {
-  const { outline } = context;
-  const createSuggestion = (name: string): Suggestion | undefined => {
-    const overloads = HIDDEN_NAME_PATTERN.test(name) ? [] : findSymbols(outline, name);
-    if (!overloads.some(isAllowed) || name in vocabulary.ENTRY_POINT_SNIPPETS[outline.profile]) return undefined;
-    const header = outline.symbols.includes(overloads[0]) ? undefined : outline.catalog.findMissingHeader(name, outline.visibleLibraries);
-    return { ...createSymbolSuggestion(context, overloads), header };
-  };
-  return names.map((name) => [name, () => createSuggestion(name)]);
-}
-
-function listMemberCandidates(context: CaretContext, typeName: string): Candidate[] {
-  const { outline } = context;
-  const members = listMembers(outline, typeName).filter(
-    ({ name, isPrivate }) => !isPrivate && !HIDDEN_NAME_PATTERN.test(name) && name !== typeName,
-  );
-  const names = members.map(({ name }) => name);
-  const setupNames = outline.functionName === 'setup' ? vocabulary.COMMON_SETUP_MEMBER_NAMES : [];
-  return [...setupNames, ...vocabulary.COMMON_MEMBER_NAMES]
-    .filter((name) => names.includes(name))
-    .concat(names)
-    .map((name) => [name, () => createSymbolSuggestion(context, members.filter((member) => member.name === name))]);
-}
-
-function listOperators({ before, after, word }: CaretContext): Candidate[] {
-  const code = before + word;
-  if (/^\s*[\w.]+(\[.*\])?\s*$/.test(code)) return after.trim() === '' ? listSnippets(vocabulary.ASSIGNMENT_SNIPPETS, 'operator') : [];
-  const operators = /\b(if|while) *\(/.test(code) ? vocabulary.COMPARISON_OPERATORS : vocabulary.ARITHMETIC_OPERATORS;
-  return listSnippets(Object.fromEntries(operators.map((operator) => [operator, ` ${operator} `])), 'operator');
-}
-
-function listStatementCandidates(context: CaretContext, ownNames: string[], libraryNames: readonly string[]): Candidate[] {
-  const { profile, functionName } = context.outline;
-  const isType = ({ kind }: CodeSymbol): boolean => kind === 'type';
-  const typeSnippets = listSnippets(vocabulary.TYPE_SNIPPETS);
-  if (!context.isStatementStart) {
-    return [...typeSnippets.filter(([label]) => !label.startsWith('const')), ...listNames(context, [...ownNames, ...libraryNames], isType)];
-  }
-  const directives = listSnippets(vocabulary.DIRECTIVE_SNIPPETS);
-  if (functionName === undefined) {
-    const entryPoints = listSnippets(vocabulary.ENTRY_POINT_SNIPPETS[profile]).filter(([name]) => !ownNames.includes(name));
-    const types = listNames(context, [...ownNames, ...vocabulary.COMMON_NAMES[profile].statement, ...libraryNames], isType);
-    return [...typeSnippets.slice(0, 2), ...entryPoints, ...directives, ...typeSnippets, ...types];
-  }
-  const canStartStatement = ({ kind, members }: CodeSymbol): boolean => kind !== 'constant' || members !== undefined;
-  const commonNames = [...(functionName === 'setup' ? vocabulary.COMMON_SETUP_NAMES : []), ...vocabulary.COMMON_NAMES[profile].statement];
-  const statements = listSnippets(vocabulary.STATEMENT_SNIPPETS);
-  return [
-    ...(context.followsBlock ? listSnippets(vocabulary.ELSE_SNIPPETS) : []),
-    ...listNames(context, commonNames.slice(0, 3), canStartStatement),
-    ...statements.slice(0, 2),
-    ...listNames(context, [...ownNames, ...commonNames], canStartStatement),
-    ...typeSnippets,
-    ...statements,
-    ...directives,
-    ...listNames(context, libraryNames, canStartStatement),
-  ];
-}
-
-function listExpressionCandidates(context: CaretContext, ownNames: string[], libraryNames: readonly string[]): Candidate[] {
-  const { outline, before, word, call } = context;
-  const listValues = (labels: readonly string[]): Candidate[] => labels.map((label) => [label, () => createValue(context, label, 'constant')]);
-  const createPin = ({ label, pinNumber }: PinChoice): Suggestion => ({ ...createValue(context, label, 'constant'), pinNumber });
-  const isValue = ({ signature }: CodeSymbol): boolean => !signature?.isVoid;
-  const parameter = call?.signature.parameters.at(call.argumentIndex);
-  if (parameter?.typeText === 'function*') {
-    return listValues(ownNames.filter((name) => findSymbols(outline, name)[0].signature && !(name in vocabulary.ENTRY_POINT_SNIPPETS[outline.profile])));
-  }
-  const usualValues = /digitalRead *\(.*\) *[=!]= *$/.test(before)
-    ? ['LOW', 'HIGH']
-    : (call?.referenceNames.flatMap((name) => vocabulary.ARGUMENT_VALUES[`${name} ${call.argumentIndex}`] ?? []) ?? []);
-  return [
-    ...listPinChoices(outline, context.wiredPinNumbers, before, call).map((pin): Candidate => [pin.label, () => createPin(pin)]),
-    ...listValues(usualValues),
-    ...listNames(context, word === '' && !call ? ownNames.slice(0, 4) : ownNames, isValue),
-    ...listNames(context, vocabulary.COMMON_NAMES[outline.profile].expression, isValue),
-    ...listValues(vocabulary.VALUE_KEYWORDS),
-    ...listNames(context, libraryNames, isValue),
-    ...listSnippets(vocabulary.TYPE_SNIPPETS),
-  ];
-}
-
-function listCandidates(context: CaretContext): Candidate[] {
-  const { outline, before, word } = context;
-  const receiverType = findReceiverType(outline, before);
-  if (receiverType !== undefined) return listMemberCandidates(context, receiverType);
-  const ownNames = outline.symbols.map(({ name }) => name);
-  const libraryNames = outline.catalog.listNames(word.charAt(0));
-  return context.isStatementStart || QUALIFIERS_PATTERN.test(before)
-    ? listStatementCandidates(context, ownNames, libraryNames)
-    : listExpressionCandidates(context, ownNames, libraryNames);
-}
-
-/** Returns the first candidates that start with `word`, then those that do in another case or by their initials. */
+/** Returns the first candidates that start with `word` or have it as their initials. Only a typed capital ranks by case. */
 function selectMatches(candidates: readonly Candidate[], word: string): Suggestion[] {
   const lowerCaseWord = word.toLowerCase();
   const matchers = [
-    (label: string) => label.startsWith(word),
+    (label: string) => word !== lowerCaseWord && label.startsWith(word),
     (label: string) => label.toLowerCase().startsWith(lowerCaseWord, label.startsWith('#') ? 1 : 0),
     (label: string) => label.replace(/(?!^)[a-z]/g, '').toLowerCase() === lowerCaseWord,
   ];
@@ -185,13 +28,18 @@ function selectMatches(candidates: readonly Candidate[], word: string): Suggesti
 }
 
 function listHeaderSuggestions({ catalog }: Outline, word: string): Suggestion[] {
-  // Arduino libraries have capitalized names, and so sort before the C library's headers.
-  const headers = Object.fromEntries([...catalog.headers].sort().map((header) => [header, `${header}>`]));
+  const names = [...vocabulary.COMMON_HEADERS.filter((name) => catalog.headers.includes(name)), ...catalog.headers];
+  const headers = Object.fromEntries(names.map((name) => [name, `${name}>`]));
   return selectMatches(listSnippets(headers, 'header'), word);
 }
 
 /** Returns what may be typed at the caret's `offset` in `text`, most likely first. `outline` is that of the caret's line. */
-export function listSuggestions(outline: Outline, text: string, offset: number, wiredPinNumbers: readonly number[] = []): Suggestion[] {
+export function listSuggestions(
+  outline: Outline,
+  text: string,
+  offset: number,
+  wiredPinNumbers: readonly number[] = [],
+): Suggestion[] {
   if (endsInCommentOrLiteral(text.slice(0, offset))) return [];
   const code = getLineCode(text, offset);
   const headerMatch = /^\s*#\s*include\s*<([\w./]*)$/.exec(code);
@@ -206,8 +54,14 @@ export function listSuggestions(outline: Outline, text: string, offset: number, 
     word,
     before,
     after: /^\w*(.*)/.exec(text.slice(offset))?.[1] ?? '',
-    isStatementStart: STATEMENT_START_PATTERN.test(before) && before[findOpenBracket(before).offset] !== '(' && !/= *\{[^}]*$/.test(before),
-    followsBlock: text.slice(0, offset - word.length).trimEnd().endsWith('}'),
+    isStatementStart:
+      STATEMENT_START_PATTERN.test(before) &&
+      before[findOpenBracket(before).offset] !== '(' &&
+      !/= *\{[^}]*$/.test(before),
+    followsBlock: text
+      .slice(0, offset - word.length)
+      .trimEnd()
+      .endsWith('}'),
     call: findCallHint(outline, text, offset),
   };
   const previousWord = /(\w+)[\s*&]+$/.exec(before)?.[1] ?? '';
@@ -215,9 +69,17 @@ export function listSuggestions(outline: Outline, text: string, offset: number, 
     const canDefine = word !== '' && context.after.trim() === '';
     return canDefine ? selectMatches(listSnippets(vocabulary.DEFINITION_SNIPPETS, 'operator'), '') : [];
   }
-  const followsOperand = !context.isStatementStart && /[\w)\]"']\s*$/.test(before) && !/\b(return|case|new|const|static|volatile|unsigned|define\s+\w+)\s+$/.test(before);
+  const followsOperand =
+    !context.isStatementStart &&
+    /[\w)\]"']\s*$/.test(before) &&
+    !/\b(return|case|new|const|static|volatile|unsigned|define\s+\w+)\s+$/.test(before);
   const matches = followsOperand ? [] : selectMatches(listCandidates(context), word);
-  const isComplete = ({ label, kind }: Suggestion): boolean => label === word && (kind === 'variable' || kind === 'constant');
-  const operators = followsOperand || /^\d/.test(word) || matches.some(isComplete) ? selectMatches(listOperators(context), '') : [];
-  return [...matches.filter(({ insertion, endsCall }) => insertion !== word || endsCall), ...operators].slice(0, MAX_SUGGESTION_COUNT);
+  const isComplete = ({ label, kind }: Suggestion): boolean =>
+    label === word && (kind === 'variable' || kind === 'constant');
+  const operators =
+    followsOperand || /^\d/.test(word) || matches.some(isComplete) ? selectMatches(listOperators(context), '') : [];
+  return [...matches.filter(({ insertion, endsCall }) => insertion !== word || endsCall), ...operators].slice(
+    0,
+    MAX_SUGGESTION_COUNT,
+  );
 }

@@ -4,11 +4,17 @@ import type { ProfileName } from '../c';
 export const CARET_MARKER = '$';
 
 const splitWords = (text: string): string[] => text.split(/\s+/);
-const createKeywords = (labels: string[]): Record<string, string> => Object.fromEntries(labels.map((label) => [label, `${label} `]));
+const createKeywords = (labels: string[]): Record<string, string> =>
+  Object.fromEntries(labels.map((label) => [label, `${label} `]));
 
 // Each table has the text to insert by its label, most used first.
 export const TYPE_SNIPPETS = createKeywords([
-  'int', 'const int', 'float', 'bool', 'unsigned long', 'void',
+  'int',
+  'const int',
+  'float',
+  'bool',
+  'unsigned long',
+  'void',
   ...splitWords('long char const unsigned double static volatile struct enum class typedef'),
 ]);
 
@@ -43,18 +49,24 @@ export const VALUE_KEYWORDS = splitWords('true false sizeof');
 /** The library names that learners use most, at the start of a statement and inside an expression. */
 export const COMMON_NAMES: Record<ProfileName, Record<'statement' | 'expression', string[]>> = {
   sketch: {
-    statement: splitWords('digitalWrite delay Serial pinMode analogWrite tone noTone delayMicroseconds String Servo attachInterrupt'),
+    statement: splitWords(
+      'digitalWrite delay Serial pinMode analogWrite tone noTone delayMicroseconds String Servo attachInterrupt',
+    ),
     expression: splitWords(
       'digitalRead analogRead millis map HIGH LOW random constrain pulseIn OUTPUT INPUT_PULLUP INPUT LED_BUILTIN Serial String micros',
     ),
   },
-  hosted: { statement: splitWords('printf scanf puts putchar'), expression: splitWords('strlen getchar sqrt scanf NULL') },
+  hosted: {
+    statement: splitWords('printf scanf puts putchar'),
+    expression: splitWords('strlen getchar sqrt scanf NULL'),
+  },
 };
+export const COMMON_HEADERS = splitWords('stdio.h Servo.h LiquidCrystal.h LiquidCrystal_I2C.h Wire.h Keypad.h DHT.h Adafruit_NeoPixel.h Stepper.h');
 export const COMMON_SETUP_NAMES = splitWords('pinMode Serial');
 
 export const COMMON_MEMBER_NAMES = splitWords(
-  `print println setCursor write begin attach clear available read getKey setPixelColor show display readTemperature
-  readHumidity step now decode length`,
+  `print println setCursor getKey setPixelColor show readTemperature readHumidity write begin attach clear available read
+  display step now decode length`,
 );
 export const COMMON_SETUP_MEMBER_NAMES = splitWords('begin attach init backlight setSpeed');
 

@@ -95,3 +95,8 @@ export function listDiagnosticTopics(diagnostic: Diagnostic, partType?: string):
 export function describeDiagnostic(diagnostic: Diagnostic, form: 'titles' | 'labels' = 'titles'): Message {
   return { messageKey: `diagnostics:${form}.${diagnostic.code}`, params: { context: getDiagnosticCause(diagnostic) } };
 }
+
+/** Formats a line for a message: `12` in the main file, and `12 (Motor.h)` in another. */
+export function formatFileLine({ file, line }: { file?: string; line?: number | null }): string {
+  return `${line ?? 1}${file === undefined ? '' : ` (${file})`}`;
+}

@@ -10,7 +10,9 @@ const ASSIGNMENT_PATTERN = /(^|[^=!<>])=($|[^=])|\+\+|--/;
 
 /** Returns the lines that the learner wrote. For blocks, that leaves out the generator's inferred code. */
 export function listAuthoredLines(program: Program): string[] {
-  if (typeof program.source === 'string') return program.source.split('\n');
+  if (typeof program.source === 'string') {
+    return [{ text: program.source }, ...(program.files ?? [])].flatMap(({ text }) => text.split('\n'));
+  }
   if (!program.blocks) return [];
   const { source, sourceMap } = generateSketch(program.blocks);
   return source.split('\n').filter((line, index) => sourceMap.blockIdByLine[index + 1] || /^\s*} else/.test(line));

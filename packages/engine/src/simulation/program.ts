@@ -31,7 +31,11 @@ export function getFileText({ source, files }: ProgramText, fileName: string | u
   return fileName === undefined ? (source ?? '') : files?.find(({ name }) => name === fileName)?.text;
 }
 
-export function setFileText<Edited extends ProgramText>(program: Edited, fileName: string | undefined, text: string): Edited {
+export function setFileText<Edited extends ProgramText>(
+  program: Edited,
+  fileName: string | undefined,
+  text: string,
+): Edited {
   if (fileName === undefined) return { ...program, source: text };
   return { ...program, files: program.files?.map((file) => (file.name === fileName ? { ...file, text } : file)) };
 }

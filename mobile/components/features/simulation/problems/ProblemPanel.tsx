@@ -1,5 +1,5 @@
 import { findComponent, parsePinId } from '@blinkbench/engine/circuit';
-import { describeDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
+import { describeDiagnostic, formatFileLine, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { ProblemFix } from '@blinkbench/engine/simulation';
 import { usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, Chip, IconBadge, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
@@ -110,7 +110,7 @@ export function ProblemPanel({
         {isInProgram && (
           <Chip
             icon="code"
-            label={t(isTyped ? 'problems.showLine' : 'problems.showBlock', { line: diagnostic.line })}
+            label={t(isTyped ? 'problems.showLine' : 'problems.showBlock', { line: formatFileLine(diagnostic) })}
             onPress={showCode}
           />
         )}

@@ -88,6 +88,6 @@ export class LiveRun {
   }
 }
 
-function readPosition({ timeMs, line }: SimulationFrame): Readout {
-  return { clockMs: timeMs, line };
+function readPosition({ timeMs, file, line }: SimulationFrame): Readout {
+  return { clockMs: timeMs, file, line };
 }

@@ -1,3 +1,4 @@
+import type { FileLine } from '@blinkbench/engine/c';
 import { findPartInput, type Component, type InputValue } from '@blinkbench/engine/circuit';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { Task } from '@blinkbench/engine/grading';
@@ -13,11 +14,10 @@ import type {
   SimulationInput,
   VariableState,
 } from '@blinkbench/engine/simulation';
-import { toggleElement } from '@blinkbench/mobile/src/lib/arrays';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
-import { moveBreakpoints } from './breakpoints';
+import { createLineBreakpoint, getBreakpointLine, hasBreakpoint, moveBreakpoints, setBreakpoint } from './breakpoints';
 import { isMomentary } from './button-presses';
 import type { LiveRun, ReplayScript } from './live-run';
 import { RunCache, type RunnableCircuit } from './run-cache';
@@ -154,7 +154,9 @@ export class SimulationController {
   toggleBreakpoint(position: Breakpoint, program: Program): void {
     this.program = program;
     const breakpoint = this.resolveBreakpoint(position);
-    if (breakpoint !== undefined) this.setBreakpoints(toggleElement(this.store.getState().breakpoints, breakpoint));
+    const { breakpoints } = this.store.getState();
+    if (breakpoint === undefined) return;
+    this.setBreakpoints(setBreakpoint(breakpoints, breakpoint, !hasBreakpoint(breakpoints, breakpoint)));
   }
 
   /** Returns the statement at which the run pauses for `position`. Statements are known only during a run. */
@@ -162,11 +164,24 @@ export class SimulationController {
     return this.activeRun ? this.activeRun.simulation.resolveBreakpoint(position) : position;
   }
 
+  /** Returns the line of the statement at which the run pauses for `position`, or null if its file has none. */
+  findStatementLine(position: FileLine): number | null {
+    return getBreakpointLine(this.resolveBreakpoint(createLineBreakpoint(position)))?.line ?? null;
+  }
+
+  /** Moves the breakpoint at `position` within its file, or removes it if `line` is null. */
+  moveBreakpoint(position: FileLine, line: number | null): void {
+    const others = setBreakpoint(this.store.getState().breakpoints, createLineBreakpoint(position), false);
+    this.setBreakpoints(
+      line === null ? others : setBreakpoint(others, createLineBreakpoint({ ...position, line }), true),
+    );
+  }
+
   /** Returns the line of the statement before or after the one on `line`, or null if there is none. */
-  findAdjacentStatement(line: number, direction: -1 | 1): number | null {
+  findAdjacentStatement({ file, line }: FileLine, direction: -1 | 1): number | null {
     for (let candidateLine = line + direction; candidateLine >= 1; candidateLine += direction) {
-      const statementLine = this.resolveBreakpoint(candidateLine);
-      if (statementLine !== line) return typeof statementLine === 'number' ? statementLine : null;
+      const statementLine = this.findStatementLine({ file, line: candidateLine });
+      if (statementLine !== line) return statementLine;
     }
     return null;
   }
@@ -239,7 +254,9 @@ export class SimulationController {
       firstLineText: '',
     });
     const breakpoints = this.store.getState().breakpoints.flatMap((position) => this.resolveBreakpoint(position) ?? []);
-    this.setBreakpoints([...new Set(breakpoints)]);
+    this.setBreakpoints(
+      breakpoints.filter((breakpoint, index) => !hasBreakpoint(breakpoints.slice(0, index), breakpoint)),
+    );
     return run;
   }
 
@@ -283,8 +300,9 @@ export class SimulationController {
   private startSlowMotion(run: LiveRun): () => void {
     const timer = setInterval(() => {
       run.stepForward();
-      const { blockId, line } = run.simulation.getFrame();
-      this.publishAdvance(run, this.store.getState().breakpoints.includes(blockId ?? line ?? 0));
+      const { blockId, file, line } = run.simulation.getFrame();
+      const position = blockId ?? createLineBreakpoint({ file, line: line ?? 0 });
+      this.publishAdvance(run, hasBreakpoint(this.store.getState().breakpoints, position));
     }, SLOW_MOTION_STEP_MS);
     return () => clearInterval(timer);
   }

@@ -10,8 +10,9 @@ export interface SimulationState {
   /** The statement that has just run. Null at full speed, at a breakpoint, and in a pause within a statement. */
   steppedStatement: StepReport | null;
   isAtBreakpoint: boolean;
-  /** These two follow the frame at reading speed. */
+  /** These three follow the frame at reading speed. */
   clockMs: number;
+  file?: string;
   line: number | null;
   /** The virtual time up to which `serialLines` is complete. */
   outputTimeMs: number;

@@ -1,25 +1,33 @@
-import type { Breakpoint, Program } from '@blinkbench/engine/simulation';
+import type { Program } from '@blinkbench/engine/simulation';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { createLineBreakpoint, getBreakpointLine } from './breakpoints';
 import type { SimulationController } from './simulation-controller';
 
 interface Breakpoints {
   lines: readonly number[];
   blockIds: readonly string[];
-  toggle: (position: Breakpoint) => void;
+  toggle: (lineOrBlockId: number | string) => void;
 }
 
-/** Returns the breakpoints in `program`, before or during a run. The result keeps its identity until they change. */
-export function useBreakpoints(controller: SimulationController, program: Program): Breakpoints {
+/** Returns the breakpoints in one file of `program`, by default the main one. The result is stable until they change. */
+export function useBreakpoints(controller: SimulationController, program: Program, file?: string): Breakpoints {
   const breakpoints = useStore(
     controller.store,
     useShallow((state) => state.breakpoints),
   );
-  const toggle = useLatestCallback((position: Breakpoint) => controller.toggleBreakpoint(position, program));
+  const toggle = useLatestCallback((position: number | string) =>
+    controller.toggleBreakpoint(
+      typeof position === 'string' ? position : createLineBreakpoint({ file, line: position }),
+      program,
+    ),
+  );
   return {
-    lines: breakpoints.filter((breakpoint) => typeof breakpoint === 'number'),
+    lines: breakpoints
+      .map(getBreakpointLine)
+      .flatMap((position) => (position && position.file === file ? position.line : [])),
     blockIds: breakpoints.filter((breakpoint) => typeof breakpoint === 'string'),
     toggle,
   };

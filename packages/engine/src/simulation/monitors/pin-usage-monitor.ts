@@ -97,9 +97,9 @@ export class PinUsageMonitor {
   /** By pin number. */
   listPinUses(): PinUse[] {
     const { state } = this;
-    const { source, pinWirings } = this.context.plan;
+    const { source, program, pinWirings } = this.context.plan;
     const { directionBits, portBits } = this.gpio.registers;
-    const sourceWords = (this.sourceWords ??= new Set(source.match(/\w+/g)));
+    const sourceWords = (this.sourceWords ??= new Set([{ text: source }, ...program.files].flatMap(({ text }) => text.match(/\w+/g) ?? [])));
     return pinWirings.map(({ pinNumber: pin, pinName }) => ({
       isOutput: hasPin(state.outputPins | directionBits, pin),
       isWritten: hasPin(state.writtenPins, pin),

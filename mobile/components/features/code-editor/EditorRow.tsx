@@ -1,0 +1,142 @@
+import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
+import { CodeTokens, type SourceLine } from '@blinkbench/mobile/components/features/code-view';
+import { Icon } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { listMatchOffsets } from './text-edits';
+import type { EditorMetrics } from './useEditorMetrics';
+
+const NUMBER_FONT_SIZE = 12;
+/** A wrapped row holds more characters than this, so a line never lacks a marker. Its row clips those to spare. */
+const MIN_ROW_LENGTH = 14;
+
+const MARK_STYLES = {
+  warning: { bandClass: 'bg-warning/20', icon: { name: 'alert-triangle', color: 'warning' } },
+  error: { bandClass: 'bg-danger/25', icon: { name: 'x-circle', color: 'danger' } },
+} as const;
+
+export type LineMark = keyof typeof MARK_STYLES;
+
+/** Text that wraps exactly as the input over it does. */
+export function WrappedText({
+  metrics,
+  className,
+  children,
+}: PropsWithChildren<{ metrics: EditorMetrics; className: string }>): ReactElement {
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      textBreakStrategy="simple"
+      className={className}
+      style={metrics.sourceStyle}
+    >
+      {children}
+    </Text>
+  );
+}
+
+function MarkBand({ line, mark }: { line: number; mark: LineMark }): ReactElement {
+  const { t } = useTranslation('codeEditor');
+  const { bandClass, icon } = MARK_STYLES[mark];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(`marks.${mark}`, { line })}
+      className={`absolute inset-0 pl-1 pt-[5px] ${bandClass}`}
+    >
+      <Icon {...icon} size={12} />
+    </View>
+  );
+}
+
+function BreakpointDot({ line }: { line: number }): ReactElement {
+  const { t } = useTranslation('codeView');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('breakpoint', { line })}
+      className="absolute left-[5px] top-1.5 h-2.5 w-2.5 rounded-full bg-danger"
+    />
+  );
+}
+
+interface MatchProps {
+  metrics: EditorMetrics;
+  text: string;
+  findQuery: string;
+  /** The column of the current match, if it is on this line. */
+  matchColumnIndex?: number;
+}
+
+function MatchHighlights({ metrics, text, findQuery, matchColumnIndex }: MatchProps): ReactElement | null {
+  const offsets = listMatchOffsets(text, findQuery);
+  if (offsets.length === 0) return null;
+  return (
+    <WrappedText metrics={metrics} className="absolute inset-x-0 text-white/0">
+      {text.slice(0, offsets[0])}
+      {offsets.map((offset, index) => [
+        <Text key={offset} className={offset === matchColumnIndex ? 'bg-warning/50' : 'bg-info/30'}>
+          {text.slice(offset, offset + findQuery.length)}
+        </Text>,
+        text.slice(offset + findQuery.length, offsets.at(index + 1)),
+      ])}
+    </WrappedText>
+  );
+}
+
+interface EditorRowProps extends MatchProps, SourceLine {
+  /** Starts at 1. */
+  line: number;
+  hasCaret: boolean;
+  hasBreakpoint: boolean;
+  mark?: LineMark;
+  onToggleBreakpoint?: (line: number) => void;
+}
+
+function ColoredText({ metrics, text, startsInComment }: SourceLine & { metrics: EditorMetrics }): ReactElement {
+  return (
+    <WrappedText metrics={metrics} className="text-code-ink">
+      <CodeTokens spans={tokenizeForHighlighting(text || ' ', startsInComment).spans} />
+    </WrappedText>
+  );
+}
+
+/** One line with its number and its marks. A tap on the number toggles a breakpoint. */
+export function EditorRow({
+  metrics,
+  line,
+  text,
+  startsInComment,
+  hasCaret,
+  hasBreakpoint,
+  mark,
+  findQuery,
+  matchColumnIndex,
+  onToggleBreakpoint,
+}: EditorRowProps): ReactElement {
+  return (
+    <View className={`overflow-hidden web:contain-content ${hasCaret ? 'bg-code-raised' : ''}`}>
+      {hasBreakpoint && <BreakpointDot line={line} />}
+      {mark && <MarkBand line={line} mark={mark} />}
+      {findQuery !== '' && (
+        <MatchHighlights metrics={metrics} text={text} findQuery={findQuery} matchColumnIndex={matchColumnIndex} />
+      )}
+      <ColoredText metrics={metrics} text={text} startsInComment={startsInComment} />
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        suppressHighlighting
+        className="absolute pr-2 text-right text-code-muted"
+        style={[metrics.textStyle, { fontSize: NUMBER_FONT_SIZE, width: metrics.gutterWidth }]}
+        onPress={onToggleBreakpoint && (() => onToggleBreakpoint(line))}
+      >
+        {line + '\n↳'.repeat(text.length / MIN_ROW_LENGTH)}
+      </Text>
+    </View>
+  );
+}

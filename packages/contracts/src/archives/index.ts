@@ -1,0 +1,3 @@
+export * from './sketch-export';
+export * from './sketch-import';
+export * from './zip';
