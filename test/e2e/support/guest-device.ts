@@ -18,8 +18,14 @@ export const GUEST_DEVICE = {
 /** Test options for a guest's device with the saved circuit `record`. */
 export function createGuestDevice(record: { id: string }) {
   const entry = JSON.parse(GUEST_STORAGE.find(({ name }) => name.includes('/circuits/')).value);
-  const localStorage = [...GUEST_STORAGE, { name: `${GUEST_PREFIX}circuits/${record.id}`, value: JSON.stringify({ ...entry, record }) }];
-  return { ...GUEST_DEVICE, storageState: ({ baseURL }, use) => use({ cookies: [], origins: [{ origin: baseURL, localStorage }] }) };
+  const localStorage = [
+    ...GUEST_STORAGE,
+    { name: `${GUEST_PREFIX}circuits/${record.id}`, value: JSON.stringify({ ...entry, record }) },
+  ];
+  return {
+    ...GUEST_DEVICE,
+    storageState: ({ baseURL }, use) => use({ cookies: [], origins: [{ origin: baseURL, localStorage }] }),
+  };
 }
 
 /** The path of each screen that a guest can open. */

@@ -144,7 +144,7 @@ export function TransferSheet({ circuit, lastRun, onProgramChange, onClose }: Tr
           icon="code"
           title={t('sketch.title')}
           subtitle={t('sketch.hint')}
-          value=".ino"
+          value={circuit.program.files?.length ? '.zip' : '.ino'}
           onPress={() => exportFile(createSketchOutput(circuit, t))}
         />
         <ListRow

@@ -89,3 +89,16 @@ it('adds picked tabs to a sketch, in place of those with their names, but no sec
     'onlySketch',
   );
 });
+
+it('exports a sketch of several files as a zip, which imports unchanged', async () => {
+  const program = {
+    blocks: null,
+    generatedC: '',
+    source: '#include "notes.h"',
+    files: [{ name: 'notes.h', text: '// Canción' }],
+  };
+  const { name, content } = createSketchOutput({ ...BLOCK_CIRCUIT, title: 'Door bell', program }, translateKey);
+  expect(name).toBe('Door_bell.zip');
+  const file = { name, sizeBytes: content.length, readBytes: async () => content };
+  expect(await readCircuitOrSketch([file])).toMatchObject({ title: 'Door bell', program });
+});

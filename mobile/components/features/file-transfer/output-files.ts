@@ -1,3 +1,4 @@
+import { createSketchZip } from '@blinkbench/contracts/archives';
 import {
   CIRCUIT_FILE_EXTENSION,
   serializeCircuitFile,
@@ -36,6 +37,11 @@ export function getMainFile(circuit: CircuitContent, translateKey: KeyTranslator
 
 export function createSketchOutput(circuit: CircuitContent, translateKey: KeyTranslator): OutputFile {
   const { name, text } = getMainFile(circuit, translateKey);
+  const files = circuit.program.files?.map((file) => ({ ...file, text: normalizeTypography(file.text) })) ?? [];
+  if (files.length > 0) {
+    const baseName = convertTitleToBaseName(circuit.title);
+    return { name: `${baseName}.zip`, mimeType: 'application/zip', content: createSketchZip(baseName, text, files) };
+  }
   // With text/plain, Android appends .txt to the name.
   return { name, mimeType: 'application/octet-stream', content: text };
 }

@@ -84,7 +84,10 @@ describe('selectSketchFiles', () => {
 });
 
 it('exports a sketch directory whose includes the Arduino IDE resolves', () => {
-  const files = [{ name: 'src/Motor.h', text: '#include "pins.h" // all' }, ...createFiles('pins.h', 'robot.ino', 'utility/a.cpp')];
+  const files = [
+    { name: 'src/Motor.h', text: '#include "pins.h" // all' },
+    ...createFiles('pins.h', 'robot.ino', 'utility/a.cpp'),
+  ];
   expect(readZipFiles(createSketchZip('Robot', SKETCH, files), SOURCE_NAME_PATTERN)).toEqual({
     files: [
       { name: 'Robot_main/Robot_main.ino', text: SKETCH.replace('<Motor.h>', '"src/Motor.h"') },

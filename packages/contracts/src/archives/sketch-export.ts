@@ -33,5 +33,7 @@ export function createSketchZip(baseName: string, source: string, files: readonl
     return createSketchZip(`${baseName}_main`, source, files);
   }
   const allFiles = [{ name: mainName, text: source }, ...files];
-  return createZip(allFiles.map((file) => ({ name: `${baseName}/${getExportedName(file.name)}`, text: rewriteIncludes(file, files) })));
+  return createZip(
+    allFiles.map((file) => ({ name: `${baseName}/${getExportedName(file.name)}`, text: rewriteIncludes(file, files) })),
+  );
 }

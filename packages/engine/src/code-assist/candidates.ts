@@ -70,7 +70,9 @@ function createSymbolSuggestion(context: CaretContext, overloads: readonly CodeS
   if (kind === 'type') {
     return { label, kind, insertion: context.after === '' && !context.before.includes('=') ? `${label} ` : label };
   }
-  if (isUsedByMethods(context.outline, overloads[0]) && !context.after.startsWith('.')) return { label, kind, insertion: `${label}.` };
+  if (isUsedByMethods(context.outline, overloads[0]) && !context.after.startsWith('.')) {
+    return { label, kind, insertion: `${label}.` };
+  }
   return createValue(context, label, kind);
 }
 
@@ -177,7 +179,8 @@ function listExpressionCandidates(
     pinNumber,
   });
   const isValue = ({ signature }: CodeSymbol): boolean => !signature?.isVoid;
-  const isPlainValue = (symbol: CodeSymbol): boolean => symbol.kind !== 'type' && !symbol.signature && !isUsedByMethods(outline, symbol);
+  const isPlainValue = (symbol: CodeSymbol): boolean =>
+    symbol.kind !== 'type' && !symbol.signature && !isUsedByMethods(outline, symbol);
   const parameter = call?.signature.parameters.at(call.argumentIndex);
   if (parameter?.typeText === 'function*') {
     return listValues(
@@ -196,7 +199,16 @@ function listExpressionCandidates(
       () => createPin(pin),
     ]),
     ...listValues(usualValues),
-    ...listNames(context, word === '' ? outline.symbols.filter(isPlainValue).slice(0, 4).map(({ name }) => name) : ownNames, isValue),
+    ...listNames(
+      context,
+      word === ''
+        ? outline.symbols
+            .filter(isPlainValue)
+            .slice(0, 4)
+            .map(({ name }) => name)
+        : ownNames,
+      isValue,
+    ),
     ...listNames(context, vocabulary.COMMON_NAMES[outline.profile].expression, isValue),
     ...listValues(vocabulary.VALUE_KEYWORDS),
     ...listNames(context, libraryNames, isValue),
@@ -214,4 +226,3 @@ export function listCandidates(context: CaretContext): Candidate[] {
     ? listStatementCandidates(context, ownNames, libraryNames)
     : listExpressionCandidates(context, ownNames, libraryNames);
 }
-

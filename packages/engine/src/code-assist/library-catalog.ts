@@ -112,7 +112,8 @@ export function getProfileIndex(profileName: ProfileName): LibraryIndex {
 export function getLibraryCatalog(profileName: ProfileName): LibraryCatalog {
   const index = getProfileIndex(profileName);
   const cached = catalogs.get(profileName);
-  const catalog = cached?.entryCount === index.entries.size ? cached : new LibraryCatalog(index, listLibraries(profileName));
+  const catalog =
+    cached?.entryCount === index.entries.size ? cached : new LibraryCatalog(index, listLibraries(profileName));
   catalogs.set(profileName, catalog);
   return catalog;
 }

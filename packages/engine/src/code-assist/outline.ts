@@ -100,7 +100,11 @@ function addEnclosingScopes(outline: Outline, declaration: Declaration, line: nu
 
 function* parseTolerantly({ source, files = [] }: ProgramText, index: LibraryIndex): Task<TranslationUnit[]> {
   const { main, c, 'c++': cpp } = index.environments;
-  const makeTolerant = (environment: SyntaxEnvironment): SyntaxEnvironment => ({ ...environment, isTolerant: true, findDeclaringHeader: undefined });
+  const makeTolerant = (environment: SyntaxEnvironment): SyntaxEnvironment => ({
+    ...environment,
+    isTolerant: true,
+    findDeclaringHeader: undefined,
+  });
   try {
     return yield* parseProgram(source ?? '', files, {
       main: makeTolerant(main),

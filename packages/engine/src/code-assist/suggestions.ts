@@ -1,5 +1,12 @@
 import { findCallHint, findOpenBracket, getLineCode } from './call-hint';
-import { type Candidate, type CaretContext, listCandidates, listOperators, listSnippets, type Suggestion } from './candidates';
+import {
+  type Candidate,
+  type CaretContext,
+  listCandidates,
+  listOperators,
+  listSnippets,
+  type Suggestion,
+} from './candidates';
 import { endsInCommentOrLiteral } from './mask-text';
 import { findSymbols, type Outline } from './outline';
 import * as vocabulary from './vocabulary';

@@ -61,7 +61,9 @@ export const COMMON_NAMES: Record<ProfileName, Record<'statement' | 'expression'
     expression: splitWords('strlen getchar sqrt scanf NULL'),
   },
 };
-export const COMMON_HEADERS = splitWords('stdio.h Servo.h LiquidCrystal.h LiquidCrystal_I2C.h Wire.h Keypad.h DHT.h Adafruit_NeoPixel.h Stepper.h');
+export const COMMON_HEADERS = splitWords(
+  'stdio.h Servo.h LiquidCrystal.h LiquidCrystal_I2C.h Wire.h Keypad.h DHT.h Adafruit_NeoPixel.h Stepper.h',
+);
 export const COMMON_SETUP_NAMES = splitWords('pinMode Serial');
 
 export const COMMON_MEMBER_NAMES = splitWords(

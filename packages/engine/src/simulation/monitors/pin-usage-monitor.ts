@@ -99,7 +99,9 @@ export class PinUsageMonitor {
     const { state } = this;
     const { source, program, pinWirings } = this.context.plan;
     const { directionBits, portBits } = this.gpio.registers;
-    const sourceWords = (this.sourceWords ??= new Set([{ text: source }, ...program.files].flatMap(({ text }) => text.match(/\w+/g) ?? [])));
+    const sourceWords = (this.sourceWords ??= new Set(
+      [{ text: source }, ...program.files].flatMap(({ text }) => text.match(/\w+/g) ?? []),
+    ));
     return pinWirings.map(({ pinNumber: pin, pinName }) => ({
       isOutput: hasPin(state.outputPins | directionBits, pin),
       isWritten: hasPin(state.writtenPins, pin),
