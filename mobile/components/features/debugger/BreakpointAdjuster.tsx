@@ -1,4 +1,8 @@
-import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
+import {
+  findAdjacentStatement,
+  moveBreakpoint,
+  type SimulationController,
+} from '@blinkbench/mobile/components/features/simulation';
 import { IconButton, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useEffect, type ReactElement } from 'react';
@@ -24,12 +28,12 @@ export function BreakpointAdjuster({ controller, file, line, onLineChange }: Bre
   }, [line, onLineChange]);
 
   function moveBreakpoint(targetLine: number | null): void {
-    controller.moveBreakpoint({ file, line }, targetLine);
+    moveBreakpoint(controller, { file, line }, targetLine);
     onLineChange(targetLine);
   }
 
   function renderMoveButton(direction: 'up' | 'down'): ReactElement {
-    const targetLine = controller.findAdjacentStatement({ file, line }, direction === 'up' ? -1 : 1);
+    const targetLine = findAdjacentStatement(controller, { file, line }, direction === 'up' ? -1 : 1);
     return (
       <IconButton
         variant="overlay"

@@ -2,6 +2,7 @@ import { getFileText, type Program } from '@blinkbench/engine/simulation';
 import { FileTabs } from '@blinkbench/mobile/components/features/code-editor';
 import { CodePanel } from '@blinkbench/mobile/components/features/code-view';
 import {
+  findStatementLine,
   selectIsActive,
   selectIsStepping,
   useBreakpoints,
@@ -43,7 +44,7 @@ export function RunningSketch({ controller, program }: RunningSketchProps): Reac
 
   const toggleBreakpoint = useLatestCallback((tappedLine: number) => {
     breakpoints.toggle(tappedLine);
-    setAdjustedLine(controller.findStatementLine({ file, line: tappedLine }));
+    setAdjustedLine(findStatementLine(controller, { file, line: tappedLine }));
   });
 
   return (

@@ -16,6 +16,7 @@ export type { RunnableCircuit } from './run/run-cache';
 export { copySerialLog } from './serial/copy-serial-log';
 export type { LastRun, SimulationController } from './run/simulation-controller';
 export { selectIsActive, selectIsStepping, type RunStatus } from './run/simulation-state';
+export { findAdjacentStatement, findStatementLine, moveBreakpoint } from './run/statement-lines';
 export { useBreakpoints } from './run/useBreakpoints';
 export { useProblems, type Problems } from './problems/useProblems';
 export { useRunPreparation } from './run/useRunPreparation';

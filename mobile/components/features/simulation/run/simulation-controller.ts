@@ -1,4 +1,3 @@
-import type { FileLine } from '@blinkbench/engine/c';
 import { findPartInput, type Component, type InputValue } from '@blinkbench/engine/circuit';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { Task } from '@blinkbench/engine/grading';
@@ -17,7 +16,7 @@ import type {
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
-import { createLineBreakpoint, getBreakpointLine, hasBreakpoint, moveBreakpoints, setBreakpoint } from './breakpoints';
+import { createLineBreakpoint, hasBreakpoint, moveBreakpoints, setBreakpoint } from './breakpoints';
 import { isMomentary } from './button-presses';
 import type { LiveRun, ReplayScript } from './live-run';
 import { RunCache, type RunnableCircuit } from './run-cache';
@@ -162,28 +161,6 @@ export class SimulationController {
   /** Returns the statement at which the run pauses for `position`. Statements are known only during a run. */
   resolveBreakpoint(position: Breakpoint): Breakpoint | undefined {
     return this.activeRun ? this.activeRun.simulation.resolveBreakpoint(position) : position;
-  }
-
-  /** Returns the line of the statement at which the run pauses for `position`, or null if its file has none. */
-  findStatementLine(position: FileLine): number | null {
-    return getBreakpointLine(this.resolveBreakpoint(createLineBreakpoint(position)))?.line ?? null;
-  }
-
-  /** Moves the breakpoint at `position` within its file, or removes it if `line` is null. */
-  moveBreakpoint(position: FileLine, line: number | null): void {
-    const others = setBreakpoint(this.store.getState().breakpoints, createLineBreakpoint(position), false);
-    this.setBreakpoints(
-      line === null ? others : setBreakpoint(others, createLineBreakpoint({ ...position, line }), true),
-    );
-  }
-
-  /** Returns the line of the statement before or after the one on `line`, or null if there is none. */
-  findAdjacentStatement({ file, line }: FileLine, direction: -1 | 1): number | null {
-    for (let candidateLine = line + direction; candidateLine >= 1; candidateLine += direction) {
-      const statementLine = this.findStatementLine({ file, line: candidateLine });
-      if (statementLine !== line) return statementLine;
-    }
-    return null;
   }
 
   setSlowMotion(isSlowMotion: boolean): void {
