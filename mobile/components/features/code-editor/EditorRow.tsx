@@ -80,7 +80,7 @@ function MatchHighlights({ metrics, text, findQuery, matchColumnIndex }: MatchPr
     <WrappedText metrics={metrics} className="absolute inset-x-0 text-white/0">
       {text.slice(0, offsets[0])}
       {offsets.map((offset, index) => [
-        <Text key={offset} className={offset === matchColumnIndex ? 'bg-warning/50' : 'bg-info/30'}>
+        <Text key={offset} className={offset === matchColumnIndex ? 'bg-warning/35' : 'bg-info/30'}>
           {text.slice(offset, offset + findQuery.length)}
         </Text>,
         text.slice(offset + findQuery.length, offsets.at(index + 1)),

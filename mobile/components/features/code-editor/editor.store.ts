@@ -110,6 +110,8 @@ export function createEditorStore(initialSource: string, onChange: (text: string
           ? Math.max(0, nextText.length - (text.length - selection.end))
           : mapOffset(text, nextText, selection.end);
         applyEdit({ text: nextText, caretOffset }, isChanged);
+        // A pasted line is finished.
+        if (nextText.length > text.length + 1) setState({ isTyping: false });
       },
       applyInputSelection({ start, end }) {
         const { text, selection, forcedSelection, isTyping, caret: previousCaret } = getState();

@@ -40,9 +40,19 @@ export function useInputBinding({ store, metrics }: LayerProps, inputRef: RefObj
     const initialState = store.getState();
     updateTextArea(initialState);
     textArea.setSelectionRange(initialState.selection.start, initialState.selection.end);
-    return store.subscribe((state, previous) => {
+    // React reports no selection after an edit without a key, such as a paste by touch. This runs after its handler.
+    const reportSelection = ({ target }: Event): void => {
+      if (target !== textArea) return;
+      store.getState().applyInputSelection({ start: textArea.selectionStart, end: textArea.selectionEnd });
+    };
+    document.addEventListener('input', reportSelection);
+    const unsubscribe = store.subscribe((state, previous) => {
       if (state.text !== previous.text || state.forcedSelection) updateTextArea(state);
     });
+    return () => {
+      document.removeEventListener('input', reportSelection);
+      unsubscribe();
+    };
   }, [store, inputRef]);
 
   useLayoutEffect(() => {

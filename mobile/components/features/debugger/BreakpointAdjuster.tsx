@@ -27,7 +27,7 @@ export function BreakpointAdjuster({ controller, file, line, onLineChange }: Bre
     return () => clearTimeout(timer);
   }, [line, onLineChange]);
 
-  function moveBreakpoint(targetLine: number | null): void {
+  function moveToLine(targetLine: number | null): void {
     moveBreakpoint(controller, { file, line }, targetLine);
     onLineChange(targetLine);
   }
@@ -41,7 +41,7 @@ export function BreakpointAdjuster({ controller, file, line, onLineChange }: Bre
         icon={`arrow-${direction}`}
         label={t(direction)}
         disabled={targetLine === null}
-        onPress={() => moveBreakpoint(targetLine)}
+        onPress={() => moveToLine(targetLine)}
       />
     );
   }
@@ -59,7 +59,7 @@ export function BreakpointAdjuster({ controller, file, line, onLineChange }: Bre
         className="bg-code-raised"
         icon="trash-2"
         label={t('remove')}
-        onPress={() => moveBreakpoint(null)}
+        onPress={() => moveToLine(null)}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import {
   KEEP_FOCUS_PROPS,
 } from '@blinkbench/mobile/components/features/code-editor';
 import { AddFilesButton } from '@blinkbench/mobile/components/features/file-transfer';
-import { Button } from '@blinkbench/mobile/components/ui';
+import { Button, IconButton } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
@@ -82,10 +82,10 @@ export function SketchFileBar({
         <EditorButton icon="search" label={t('find.label')} onPress={onToggleFind} />
         {/* The keyboard takes the place of the action bar. */}
         {isKeyboardVisible && workbench.isCodeInFront && (
-          <Button
-            size="sm"
+          <IconButton
+            variant="primary"
             icon="ion:play"
-            className="m-0.5 mr-1.5 px-3"
+            className="m-0.5 mr-1.5"
             label={t('workbench:actions.run')}
             onPress={workbench.run}
           />
