@@ -99,6 +99,26 @@ it.each([
   expect(fixedKey).toBe(originalKey);
 });
 
+it('fixes several independent faults one by one, each at its own cause', () => {
+  const schematic = buildSchematic(
+    { r: 100, d: 'led', e: 'led', s: 'pushButton' },
+    'uno:8-r:1 r:2-d:cathode d:anode-uno:GND1 uno:5V-e:anode e:cathode-uno:GND2 uno:2-s:1a s:2b-uno:GND3',
+  );
+  let circuit = { ...schematic, program: createExampleContent('blink', String).program };
+  for (const [code, expectedLabel] of [
+    ['led-no-resistor', /^Add a 220\sΩ resistor/],
+    ['led-reversed', /^Turn the LED around/],
+    ['led-overcurrent', /^Change the resistor to 220/],
+    ['pin-not-connected', /^Use pin 8 in the program/],
+  ]) {
+    const diagnostic = collectDiagnostics(circuit).find((finding) => finding.code === code);
+    const [fix] = runTask(findProblemFixes(circuit, diagnostic));
+    expect(translateMessage(fix.label)).toMatch(expectedLabel);
+    expect(fix.isComplete).toBe(code === 'pin-not-connected');
+    circuit = fix.circuit;
+  }
+});
+
 it('does not call a wire to 5V complete when the LED could belong on any pin', () => {
   const schematic = buildSchematic({ r: 220, d: 'led' }, 'r:2-d:anode d:cathode-uno:GND1');
   const circuit = { ...schematic, program: writeSketch('', 'delay(100);') };

@@ -26,7 +26,7 @@ export { estimateLedCurrents } from './checks/led-checks';
 export { findMainPeer, getRequiredDirection, listUsedPins, type PinUse } from './checks/pin-usage';
 export { explainReverseCurrent } from './checks/polarity-checks';
 export { createUnpoweredDiagnostic } from './checks/power-checks';
-export { checkPinUsage } from './checks/usage-checks';
+export { checkPinUsage, isReturnThroughInput } from './checks/usage-checks';
 export { listWiringFaults, type WiringFault } from './fault-injection';
 export { mergeLocations, type FaultLocation } from './fault-path';
 export { findCircuitFixes, getConnectivityKey, type CircuitFix } from './fixes/find-fixes';

@@ -38,10 +38,14 @@ function useProblemHighlight(
 ): CanvasHighlight | undefined {
   const { formatMessage } = useFormatters();
   if (!problem) return undefined;
+  const fixLocations = (fixes ?? []).flatMap(({ location }) => location ?? []);
+  // A short names the whole board, which would take the label and the view away from the wire to change.
+  const isWireAtFault = problem.code === 'short-circuit' && fixLocations.length > 0;
+  const locations = isWireAtFault ? [...fixLocations, { wireIds: problem.wireIds }] : [problem, ...fixLocations];
   return {
     tone: isErrorDiagnostic(problem) ? 'error' : 'warning',
     label: formatMessage(describeDiagnostic(problem, 'labels')),
-    ...mergeLocations([problem, ...(fixes ?? []).flatMap(({ location }) => location ?? [])]),
+    ...mergeLocations(locations),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Diagnostic, DiagnosticCode, MessageParams } from '../../diagnostics';
+import { getDiagnosticCause, type Diagnostic, type DiagnosticCode, type MessageParams } from '../../diagnostics';
 import { findPartInput, SUPPLY_VOLTAGE } from '../../parts';
 import { createMessage } from '../circuit-message';
 import { listBranchPins, locatePins } from '../fault-path';
@@ -205,6 +205,11 @@ const checkEnableLevel: UsageCheck = (context, pin) => {
   }
   return undefined;
 };
+
+/** Whether a part's current would have to pass through an input. It is then the wire that is wrong, not the program. */
+export function isReturnThroughInput(diagnostic: Diagnostic): boolean {
+  return ['returnPin', 'powerPin'].includes(getDiagnosticCause(diagnostic));
+}
 
 /** Compares how the program has used its pins with how they are wired. `pinIds[0]` is the board pin at fault. */
 export function checkPinUsage(network: Network, pins: UsedPin[], isWiringSound: boolean): Diagnostic[] {

@@ -127,12 +127,16 @@ export function listAnomalies(network: Network, pins: UsedPin[]): Anomaly[] {
   ];
 }
 
-/** Counts the LEDs, buzzers and motors that are between two supplies with only resistors in series. */
+/** Counts the LEDs, buzzers and motors that are between two different supplies with only resistors in series. */
 export function countUnswitchedLoads({ branches }: Network): number {
-  const reachesSupply = (start: NetworkNode): boolean =>
-    findRoutes(start, isFixedResistor).some(({ node }) => findFixedVoltage(node) !== undefined);
+  const findSupplyVoltage = (start: NetworkNode): number[] =>
+    findRoutes(start, isFixedResistor)
+      .flatMap(({ node }) => findFixedVoltage(node) ?? [])
+      .slice(0, 1);
   return branches.filter(
     ({ component, fromNode, toNode }) =>
-      isConsumer(component) && !isModule(component) && [fromNode, toNode].every(reachesSupply),
+      isConsumer(component) &&
+      !isModule(component) &&
+      new Set([fromNode, toNode].flatMap(findSupplyVoltage)).size === 2,
   ).length;
 }

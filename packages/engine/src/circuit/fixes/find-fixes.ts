@@ -10,7 +10,7 @@ import type { Task } from '../../task';
 import { runChecks } from '../checks/check-circuit';
 import { getPinRole, listPinRow, listWiredParts, MAX_SMALL_PART_PIN_COUNT } from '../checks/part-queries';
 import { inferPinUses, listUsedPins, type PinUse } from '../checks/pin-usage';
-import { checkPinUsage } from '../checks/usage-checks';
+import { checkPinUsage, isReturnThroughInput } from '../checks/usage-checks';
 import { isLegWired } from '../checks/wiring-queries';
 import type { FaultLocation } from '../fault-path';
 import { getJunctionId, getPinComponent, listTerminalPins, type Netlist } from '../netlist';
@@ -186,13 +186,15 @@ export function* findCircuitFixes(
     const findings = runChecks(network).flat();
     const diagnostics = [...findings, ...cheapSymptoms.diagnostics];
     const weight = weighSymptoms({ diagnostics, anomalies });
-    // An excess current that only a run shows has no symptom here, so its remedy need not remove one.
-    const isImprovement = protections.includes(proposal)
-      ? weight <= weighSymptoms(before)
-      : weight < weighSymptoms(before);
+    // An excess current that only a run shows has no symptom here, and a reversed LED can hide one.
+    const isImprovement =
+      protections.includes(proposal) || proposal.cost === EditCost.Remedy
+        ? weight <= weighSymptoms(before)
+        : weight < weighSymptoms(before);
     const score = weight + proposal.cost;
     if (!isImprovement || score > bestScore || !isResolved(target, before, { diagnostics, anomalies })) continue;
-    if (!isFreeOfNewFaults(target, before, { diagnostics: findings, anomalies })) continue;
+    const pinFaults = cheapSymptoms.diagnostics.filter(isReturnThroughInput);
+    if (!isFreeOfNewFaults(target, before, { diagnostics: [...findings, ...pinFaults], anomalies })) continue;
     if (score < bestScore) bestFixes = new Map();
     bestScore = score;
     const key = getConnectivityKey(network.netlist);

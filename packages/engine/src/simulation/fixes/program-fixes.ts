@@ -1,4 +1,5 @@
 import { addMissingWait, enablePullup, replacePin, type BlockProgram } from '../../blocks';
+import { isReturnThroughInput, PWM_PIN_NUMBERS } from '../../circuit';
 import { getDiagnosticCause, type Diagnostic } from '../../diagnostics';
 import { createProgram, type Program } from '../program';
 import {
@@ -12,8 +13,6 @@ import {
 } from './source-edits';
 
 const VISIBLE_DELAY_MS = 500;
-/** These share a code with a fault of the program, but it is their wire that is wrong. */
-const WIRING_CAUSES = ['returnPin', 'powerPin'];
 
 function fixBlocks(blocks: BlockProgram, { code, blockId, params }: Diagnostic): BlockProgram | null {
   switch (code) {
@@ -62,10 +61,17 @@ function fixSource(source: string, diagnostic: Diagnostic): string | null {
   }
 }
 
+/** A trial run may not reach the `analogWrite` that needs the PWM of the program's pin. */
+function canUseWiredPin({ source, generatedC }: Program, { params }: Diagnostic): boolean {
+  if (params?.wiredPin === undefined) return false;
+  const [hasPwm, keepsPwm] = [params.pin, params.wiredPin].map((pin) => PWM_PIN_NUMBERS.includes(Number(pin)));
+  return !hasPwm || keepsPwm || !(source ?? generatedC).includes('analogWrite');
+}
+
 /** Returns `program` with the edit that `diagnostic` asks for, or null if there is none. */
 export function fixProgram(program: Program, diagnostic: Diagnostic): Program | null {
-  if (WIRING_CAUSES.includes(getDiagnosticCause(diagnostic))) return null;
-  if (diagnostic.code === 'pin-not-connected' && diagnostic.params?.wiredPin === undefined) return null;
+  if (isReturnThroughInput(diagnostic)) return null;
+  if (diagnostic.code === 'pin-not-connected' && !canUseWiredPin(program, diagnostic)) return null;
   if (typeof program.source === 'string') {
     const source = diagnostic.file === undefined ? fixSource(program.source, diagnostic) : null;
     return source === null ? null : { ...program, source };
