@@ -64,14 +64,14 @@ export const IR_REMOTE_LIBRARY: ArduinoLibrary = {
     }),
   ],
   source: `
-${IR_SENDER_SOURCE}
-
 #define VERSION_IRREMOTE "4.7.1"
 #define ENABLE_LED_FEEDBACK true
 #define DISABLE_LED_FEEDBACK false
 #define USE_DEFAULT_FEEDBACK_LED_PIN 0xFF
 #define MICROS_PER_TICK ${TICK_US}
 #define USECPERTICK ${TICK_US}
+#define STR_HELPER(text) #text
+#define STR(text) STR_HELPER(text)
 #define REPEAT 0xFFFFFFFF
 #define IRDATA_FLAGS_EMPTY 0x00
 #define IRDATA_FLAGS_IS_REPEAT 0x01
@@ -80,8 +80,12 @@ ${IR_SENDER_SOURCE}
 #define IRDATA_FLAGS_TOGGLE_BIT 0x08
 #define IRDATA_FLAGS_WAS_OVERFLOW 0x40
 #define IRDATA_FLAGS_IS_MSB_FIRST 0x80
+${IR_SENDER_SOURCE}
 
-typedef uint32_t IRRawDataType;
+typedef uint32_t IRRawDataType, IRDecodedRawDataType;
+
+// These are constants, so that a sketch's macro of the same name takes precedence.
+const int RAW_BUFFER_LENGTH = 100, RECORD_GAP_MICROS = 8000, MARK_EXCESS_MICROS = 20;
 
 enum decode_type_t {
   UNKNOWN, PULSE_WIDTH, PULSE_DISTANCE, APPLE, DENON, JVC, LG, NEC, NEC2, ONKYO, PANASONIC, KASEIKYO, RC5 = 16, RC6,
@@ -115,7 +119,9 @@ class IRrecv {
   IRData decodedIRData;
 
   IRrecv(uint8_t pin = NO_PIN, uint8_t feedbackLedPin = LED_BUILTIN) : receivePin(pin), feedbackPin(feedbackLedPin) {}
-  void begin(uint8_t pin, bool hasFeedback = false, uint8_t feedbackLedPin = USE_DEFAULT_FEEDBACK_LED_PIN) {
+  void begin(uint8_t pin, uint8_t hasFeedback = false, uint8_t feedbackLedPin = USE_DEFAULT_FEEDBACK_LED_PIN) {
+    // Version 5 takes the LED's pin before the flag.
+    if (hasFeedback > 1 && feedbackLedPin <= 1) return begin(pin, feedbackLedPin, hasFeedback);
     receivePin = pin;
     if (feedbackLedPin > 1 && feedbackLedPin != USE_DEFAULT_FEEDBACK_LED_PIN) feedbackPin = feedbackLedPin;
     start();
@@ -218,7 +224,7 @@ class IRrecv {
   enum { NO_PIN = 255, TIMER_TOP = 99 };
   uint8_t receivePin, feedbackPin;
   bool isRecording = false, isFeedbackOn = false;
-  uint16_t ticks[100];
+  uint16_t ticks[RAW_BUFFER_LENGTH];
 
   void setRecording(bool isOn) {
     isRecording = isOn;
@@ -248,5 +254,9 @@ class IRrecv {
   }
 };
 
-IRrecv IrReceiver;`,
+IRrecv IrReceiver;
+
+void setLEDFeedback(bool isEnabled) { IrReceiver.blink13(isEnabled); }
+void enableLEDFeedback() { setLEDFeedback(true); }
+void disableLEDFeedback() { setLEDFeedback(false); }`,
 };

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { KIT_LIBRARIES } from '.';
+import { compileProgram } from '../c';
 import { buildSchematic } from '../circuit/testing';
 import { compileSketch } from '../simulation';
+import { SKETCH_LIBRARIES } from '../simulation/library';
 import { runProgram, writeSketch } from '../simulation/testing/run-sketch';
 import { DEVICES, runDeviceSketch } from './testing/device-sketches';
 
@@ -15,6 +18,15 @@ const countLitPixels = (state: object) =>
     (sum, digit) => sum + Number.parseInt(digit, 16).toString(2).replaceAll('0', '').length,
     0,
   );
+
+// In a library, a body is checked only at its first use.
+it.each(KIT_LIBRARIES.filter(({ source }) => typeof source === 'string'))('compiles all of $headers.0', (library) => {
+  const libraries = SKETCH_LIBRARIES.map((other) => (other === library ? { ...library, source: undefined } : other));
+  const source = `#include <${library.headers[0]}>\n${library.source}\nvoid setup() {}\nvoid loop() {}`;
+  const files = [{ name: 'library.h', text: source }];
+  const { diagnostics } = compileProgram('#include "library.h"', { profile: 'sketch', libraries, files });
+  expect(diagnostics.filter(({ severity }) => severity === 'error')).toEqual([]);
+});
 
 describe('character displays', () => {
   it.each([
@@ -61,9 +73,19 @@ describe('the OLED library', () => {
     ['device.setTextColor(BLACK, WHITE); device.setTextSize(2); device.print("L");', 4 * (48 - 11)],
     ['device.invertDisplay(true); device.dim(true); device.drawPixel(0, 0, WHITE);', 8191],
     ['device.fillRect(0, 0, 5, 5, WHITE); device.startscrolldiagleft(0, 7); device.stopscroll();', 25],
+    [
+      `GFXcanvas1 canvas(12, 5); canvas.setRotation(1); canvas.fillRect(3, 0, 9, 99, 1); canvas.drawPixel(4, 9, 0);
+      device.drawBitmap(0, 0, canvas.getBuffer(), 12, 5, canvas.getPixel(4, 8));`,
+      23,
+    ],
   ])('draws %s', (statements, litCount) => {
     const { frame, codes } = drawPicture(statements);
     expect([countLitPixels(frame.parts.part), codes]).toEqual([litCount, []]);
+  });
+
+  it.each(['128, 64, 9, 10, 11, 13, 12', '128, 64, &SPI, 6, 8, 7', '9, 10, 11, 13, 12'])('refuses SPI pins: %s', (values) => {
+    const { frame } = runProgram(writeSketch('', '', `#include <Adafruit_SSD1306.h>\nAdafruit_SSD1306 oled(${values});`));
+    expect(frame.diagnostics).toMatchObject([{ messageKey: 'simulation:spiOledUnsupported', line: 2 }]);
   });
 
   it('gives a named font the size of the real one', () => {
@@ -179,6 +201,25 @@ describe('IRremote', () => {
     expect([lines.length, codes]).toEqual([keyCount, expectedCodes]);
   });
 
+  it.each([
+    ['ENABLE_LED_FEEDBACK, 7', ['7']],
+    ['7, ENABLE_LED_FEEDBACK', ['7']],
+    ['USE_DEFAULT_FEEDBACK_LED_PIN, DISABLE_LED_FEEDBACK', []],
+  ])('flashes the LED that %s selects', (values, pinNames) => {
+    const setup = `IrReceiver.begin(2, ${values}); Serial.println("pin " STR(LED_BUILTIN));`;
+    const { trace, lines } = runDeviceSketch({ type: 'irReceiver', setup }, { events });
+    expect([[...trace.pinLevels.keys()], lines]).toEqual([pinNames, ['pin 13']]);
+  });
+
+  it.each([
+    ['#define IR_SEND_PIN 4\n#include <IRremote.hpp>', 'IrSender.begin(); IrSender.sendSony(1, 0x15, 1);', '4', 63.6],
+    ['#include <IRremote.hpp>\nconst int IR_SEND_PIN = 5;', 'IrSender.begin(IR_SEND_PIN); IrSender.sendSony(0xA90, 12);', '5', 18.6],
+    ['#include <IRremote.hpp>\nconst byte ticks[] = {180, 90, 10};', 'IrSender.sendRaw_P(ticks, 3, NEC_KHZ);', '3', 14],
+  ])('sends after %s', (globals, setup, pinName, durationMs) => {
+    const { trace } = runProgram(writeSketch(setup, '', globals));
+    expect(Math.abs(trace.pinLevels.get(pinName).at(-1)[0] - durationMs)).toBeLessThan(1.5);
+  });
+
   it('sends a frame of the length of an NEC frame', () => {
     const { lines } = runProgram(
       writeSketch(
@@ -213,6 +254,20 @@ it('starts with the given EEPROM bytes, and takes a write back with its step', (
   expect([...simulation.readEeprom().subarray(0, 2)]).toEqual([8, 255]);
   while (simulation.stepBack());
   expect(simulation.readEeprom()[0]).toBe(7);
+});
+
+it.each([
+  [11, 1, []],
+  [12, 0, ['value-out-of-range']],
+])('of 16 Servo objects, that with index %i drives %i pins', (index, pinCount, expectedCodes) => {
+  const setup = `servos[${index}].attach(9); servos[${index}].write(10);`;
+  const { trace, codes } = runProgram(writeSketch(setup, '', '#include <Servo.h>\nServo servos[16];'));
+  expect([trace.pinWaveforms.size, codes]).toEqual([pinCount, expectedCodes]);
+});
+
+it('sets and clears bits with wiring_private.h', () => {
+  const setup = 'Serial.begin(9600); sbi(DDRB, 5); sbi(DDRB, 0); cbi(DDRB, 0); Serial.println(DDRB);';
+  expect(runProgram(writeSketch(setup, '', '#include <wiring_private.h>')).lines).toEqual(['32']);
 });
 
 it('shows a library object by its class in the debugger', () => {

@@ -1,5 +1,6 @@
 import { reportWarning } from '../simulation/core/run-context';
 import type { ArduinoLibrary } from '../simulation/library/arduino-library';
+import { defineUnsupportedNames } from '../simulation/library/unsupported-names';
 import { DATE_TIME_SOURCE } from './support/date-time';
 import { defineDeviceDeclaration } from './support/device-declaration';
 import { defineRequiredCall } from './support/required-call';
@@ -7,6 +8,7 @@ import { I2C_PINS } from './wire';
 
 export const RTC_LIBRARY: ArduinoLibrary = {
   headers: ['RTClib.h'],
+  macros: defineUnsupportedNames('RTC_PCF8523 RTC_PCF8563 RTC_Micros Ds3231Alarm1Mode Ds3231Alarm2Mode Ds3231SqwPinMode'),
   functions: [
     defineDeviceDeclaration('void __declareClock()', () => ({ partTypes: ['realTimeClock'], pins: I2C_PINS })),
     defineRequiredCall('__requireClockBegin', { methodName: 'RTC_I2C::begin', callText: 'begin()', position: 'setup' }),

@@ -1,10 +1,12 @@
 import type { ArduinoLibrary } from '../../simulation/library/arduino-library';
+import { defineUnsupportedNames } from '../../simulation/library/unsupported-names';
 import { SHAPES_SOURCE } from './shapes';
 import { getScreenGlyph } from './screen-font';
 
 /** Adafruit_GFX: bitmaps and text, on top of the shapes. */
 export const GFX_LIBRARY: ArduinoLibrary = {
   headers: ['Adafruit_GFX.h', 'gfxfont.h'],
+  macros: defineUnsupportedNames('GFXcanvas8 GFXcanvas16 Adafruit_GFX_Button'),
   functions: [
     {
       signature: 'void __readGlyph(uint8_t code, uint8_t *rows)',
@@ -160,5 +162,23 @@ class Adafruit_GFX : public __ShapeCanvas {
       if (runStart < w) fillRect(x + runStart * scaleX, y, (w - runStart) * scaleX, scaleY, color);
     }
   }
+};
+
+// A picture in RAM, in the layout that drawBitmap takes.
+class GFXcanvas1 : public Adafruit_GFX {
+ public:
+  GFXcanvas1(uint16_t w, uint16_t h) : Adafruit_GFX(w, h), buffer(__allocateDisplayBuffer((w + 7) / 8 * h)) {}
+  ~GFXcanvas1() { free(buffer); }
+  void drawPixel(int16_t x, int16_t y, uint16_t color) override {
+    if (locatePixel(x, y)) bitWrite(buffer[(WIDTH + 7) / 8 * y + x / 8], 7 - x % 8, color != 0);
+  }
+  bool getPixel(int16_t x, int16_t y) const { return locatePixel(x, y) && bitRead(buffer[(WIDTH + 7) / 8 * y + x / 8], 7 - x % 8); }
+  uint8_t *getBuffer() const { return buffer; }
+
+ protected:
+  uint8_t *buffer;
+
+ private:
+  bool locatePixel(int16_t &x, int16_t &y) const { return buffer && removeRotation(x, y); }
 };`,
 };

@@ -94,6 +94,15 @@ class __ShapeCanvas : public Print {
   int16_t WIDTH, HEIGHT, _width, _height;
   uint8_t rotation = 0;
 
+  // Converts x and y to a position in the buffer. Returns false if they are off the screen.
+  bool removeRotation(int16_t &x, int16_t &y) const {
+    if (x < 0 || y < 0 || x >= _width || y >= _height) return false;
+    if (rotation & 1) swapCoordinates(x, y);
+    if (rotation == 1 || rotation == 2) x = WIDTH - 1 - x;
+    if (rotation >= 2) y = HEIGHT - 1 - y;
+    return true;
+  }
+
  private:
   static void sortVertices(int16_t &upperX, int16_t &upperY, int16_t &lowerX, int16_t &lowerY) {
     if (upperY <= lowerY) return;

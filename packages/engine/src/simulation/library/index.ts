@@ -44,10 +44,16 @@ const PLATFORM_LIBRARY: ArduinoLibrary = {
   },
 };
 
+const WIRING_PRIVATE_LIBRARY: ArduinoLibrary = {
+  headers: ['wiring_private.h'],
+  macros: { 'cbi(sfr, bit)': '((sfr) &= ~_BV(bit))', 'sbi(sfr, bit)': '((sfr) |= _BV(bit))' },
+};
+
 /** Everything that a sketch can use. */
 export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
   ...AVR_LIBRARIES.map(monitorComparisons),
   PLATFORM_LIBRARY,
+  WIRING_PRIVATE_LIBRARY,
   PIN_NAME_LIBRARY,
   DIGITAL_IO_LIBRARY,
   ANALOG_IO_LIBRARY,

@@ -19,6 +19,8 @@ const LIMIT_STEP_US = 4;
 const MIN_LIMIT = { offset: 1, size: 1, defaultUs: MIN_SERVO_PULSE_US };
 const MAX_LIMIT = { offset: 2, size: 1, defaultUs: MAX_SERVO_PULSE_US };
 const SERVO_OBJECT_SIZE = 3;
+/** An object beyond the last channel drives nothing. */
+const INVALID_CHANNEL = 255;
 
 type LimitField = Field & { defaultUs: number };
 
@@ -41,7 +43,7 @@ function writeLimit(call: NativeCall, board: Board, field: LimitField, value: nu
 
 function writePulseWidth(call: NativeCall, board: Board, requestedUs: number): void {
   const pulseWidthUs = clampNumber(requestedUs, readLimitUs(call, MIN_LIMIT), readLimitUs(call, MAX_LIMIT));
-  if (pulseWidthUs === readPulseWidth(call, board)) return;
+  if (pulseWidthUs === readPulseWidth(call, board) || readField(call, CHANNEL_FIELD) === INVALID_CHANNEL) return;
   call.markChanged();
   board.servos.setPulseWidth(readField(call, CHANNEL_FIELD), pulseWidthUs);
 }
@@ -68,13 +70,16 @@ function readAngle(call: NativeCall, board: Board): number {
 }
 
 function constructServo(call: NativeCall, board: Board): void {
-  const channel = board.servos.allocateChannel() ?? call.fail('simulation:tooManyServos', { limit: MAX_SERVO_COUNT });
-  writeField(call, CHANNEL_FIELD, channel);
+  writeField(call, CHANNEL_FIELD, board.servos.allocateChannel() ?? INVALID_CHANNEL);
 }
 
 function attachServo(call: NativeCall, board: Board): number {
   const pin = call.getNumber(0);
   const channel = readField(call, CHANNEL_FIELD);
+  if (channel === INVALID_CHANNEL) {
+    reportWarning(board.context, 'value-out-of-range', 'tooManyServos', { params: { limit: MAX_SERVO_COUNT } });
+    return channel;
+  }
   if (!validatePin(board, pin)) return channel;
   writeLimit(call, board, MIN_LIMIT, call.getNumber(1));
   writeLimit(call, board, MAX_LIMIT, call.getNumber(2));
@@ -92,7 +97,7 @@ export const SERVO_LIBRARY: ArduinoLibrary = {
     DEFAULT_PULSE_WIDTH: String(DEFAULT_SERVO_PULSE_US),
     REFRESH_INTERVAL: '20000',
     MAX_SERVOS: String(MAX_SERVO_COUNT),
-    INVALID_SERVO: '255',
+    INVALID_SERVO: String(INVALID_CHANNEL),
   },
   classes: [
     {
