@@ -11,8 +11,9 @@ import {
   type DocumentCollection,
 } from './documents.service';
 import { discardDraft, DRAFTS, saveDraft } from './drafts.service';
+import { EEPROMS } from './eeprom.service';
 import { deleteCircuit, getRecord, saveCircuit } from './records.service';
-import { writeDocument } from './records/documents';
+import { readDocument, writeDocument } from './records/documents';
 import type { Partition } from './records/partition';
 
 export const RETENTION_DAYS = 30;
@@ -23,6 +24,7 @@ const deletedCircuitSchema = z.object({
   /** Absent if only a draft was discarded. */
   saved: circuitContentSchema.optional(),
   draft: DRAFTS.schema.optional(),
+  eepromBytes: EEPROMS.schema.optional(),
 });
 type DeletedCircuit = z.infer<typeof deletedCircuitSchema>;
 
@@ -52,6 +54,7 @@ export async function deleteToRecent(
     deletedAt: new Date().toISOString(),
     saved: circuit && getCircuitContent(circuit),
     draft: getDocument(DRAFTS, circuitId),
+    eepromBytes: circuit && getDocument(EEPROMS, circuitId),
   };
   const storeDeletion = (): Promise<boolean> =>
     saveDocument(DELETED_CIRCUITS, id, value).then(
@@ -61,21 +64,35 @@ export async function deleteToRecent(
   const isKept = await storeDeletion();
   if (circuit) await deleteCircuit(circuitId);
   await discardDraft(circuitId);
+  if (value.eepromBytes) await deleteDocument(EEPROMS, circuitId);
   // On a full device, the deletion may have made the space.
   return { id, value, isKept: isKept || (await storeDeletion()) };
 }
 
 /** Keeps a circuit that another device deleted, if there is space. */
 export async function keepDeletedCircuit(partition: Partition, circuit: Circuit): Promise<void> {
-  const value = { circuitId: circuit.id, deletedAt: new Date().toISOString(), saved: getCircuitContent(circuit) };
-  await Promise.allSettled([writeDocument(getDocumentReference(DELETED_CIRCUITS, randomUUID(), partition), value)]);
+  const eeprom = getDocumentReference(EEPROMS, circuit.id, partition);
+  const value = {
+    circuitId: circuit.id,
+    deletedAt: new Date().toISOString(),
+    saved: getCircuitContent(circuit),
+    eepromBytes: readDocument(eeprom),
+  };
+  await Promise.allSettled([
+    writeDocument(getDocumentReference(DELETED_CIRCUITS, randomUUID(), partition), value),
+    writeDocument(eeprom, undefined),
+  ]);
 }
 
 /** A saved circuit returns under the deletion's id, so its tombstone cannot outrank it and a second call adds nothing. */
-export async function restoreDeletion({ id, value: { circuitId, saved, draft } }: Deletion): Promise<void> {
+export async function restoreDeletion({
+  id,
+  value: { circuitId, saved, draft, eepromBytes },
+}: Deletion): Promise<void> {
   const circuit = saved && (await saveCircuit({ ...saved, id }));
   if (draft && (circuit || getDocument(DRAFTS, circuitId))) await saveDraft(id, draft.content, circuit?.updatedAt);
   else if (draft) await saveDocument(DRAFTS, circuitId, draft);
+  if (eepromBytes) await saveDocument(EEPROMS, id, eepromBytes);
   await deleteDocument(DELETED_CIRCUITS, id);
 }
 

@@ -119,6 +119,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
               />
             }
             initialCircuit={initialContent}
+            savedCircuitId={record?.id}
             onChange={({ components, wires, program }) => edit({ components, wires, program })}
             onSave={saveAndConfirm}
             onCopyAsSketch={(source) => sketchCopy.copyAsSketch(session.getState().content, source)}

@@ -12,6 +12,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { EepromSheet } from './EepromSheet';
 import type { Instruments } from './useInstruments';
 
 interface DebugToolsButtonProps {
@@ -22,7 +23,7 @@ interface DebugToolsButtonProps {
 /** Opens the sheet that holds every optional tool of a run. */
 export function DebugToolsButton({ controller, instruments }: DebugToolsButtonProps): ReactElement {
   const { t } = useTranslation('debugger', 'tools');
-  const [isOpen, setIsOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'tools' | 'eeprom' | null>(null);
   const isSlowMotion = useStore(controller.store, (state) => state.isSlowMotion);
   const breakpointCount = useStore(controller.store, (state) => state.breakpoints.length);
 
@@ -53,8 +54,8 @@ export function DebugToolsButton({ controller, instruments }: DebugToolsButtonPr
   );
   return (
     <>
-      <IconButton variant="ghost" icon="ion:bug-outline" label={t('title')} onPress={() => setIsOpen(true)} />
-      <BottomSheet isOpen={isOpen} title={t('title')} onClose={() => setIsOpen(false)}>
+      <IconButton variant="ghost" icon="ion:bug-outline" label={t('title')} onPress={() => setOpenSheet('tools')} />
+      <BottomSheet isOpen={openSheet === 'tools'} title={t('title')} onClose={() => setOpenSheet(null)}>
         <ListGroup>
           {renderSwitchRow('slowMotion', 'clock', isSlowMotion, (isOn) => controller.setSlowMotion(isOn))}
           {renderSwitchRow('current', 'zap', instruments.isCurrentVisible, instruments.setIsCurrentVisible)}
@@ -68,8 +69,15 @@ export function DebugToolsButton({ controller, instruments }: DebugToolsButtonPr
             trailing={clearButton}
           />
           <ListRow icon="crosshair" title={t('probe.title')} subtitle={t('probe.hint')} />
+          <ListRow
+            icon="database"
+            title={t('eeprom.title')}
+            subtitle={t('eeprom.hint')}
+            onPress={() => setOpenSheet('eeprom')}
+          />
         </ListGroup>
       </BottomSheet>
+      {openSheet === 'eeprom' && <EepromSheet controller={controller} onClose={() => setOpenSheet(null)} />}
     </>
   );
 }

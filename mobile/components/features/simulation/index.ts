@@ -21,3 +21,4 @@ export { useBreakpoints } from './run/useBreakpoints';
 export { useProblems, type Problems } from './problems/useProblems';
 export { useRunPreparation } from './run/useRunPreparation';
 export { useSimulationController } from './run/useSimulationController';
+export { useStoredEeprom } from './run/useStoredEeprom';

@@ -7,6 +7,7 @@ import {
   useProblems,
   useRunPreparation,
   useSimulationController,
+  useStoredEeprom,
   type LastRun,
   type Problems,
   type ReplayScript,
@@ -49,6 +50,8 @@ export interface WorkbenchOptions {
   onRun?: () => void;
   /** Replaces the device's setting. */
   isMuted?: boolean;
+  /** The saved circuit whose EEPROM the runs use. Without it, the first run starts erased. */
+  savedCircuitId?: string;
 }
 
 interface EditorState {
@@ -97,11 +100,21 @@ export interface WorkbenchState extends WorkbenchHandle {
 
 /** The state that the workbench's bars and editors share. */
 export function useWorkbench(
-  { initialCircuit, onChange, view, onViewChange, isCodeColumnInitiallyOpen = true, onRun, isMuted }: WorkbenchOptions,
+  {
+    initialCircuit,
+    onChange,
+    view,
+    onViewChange,
+    isCodeColumnInitiallyOpen = true,
+    onRun,
+    isMuted,
+    savedCircuitId,
+  }: WorkbenchOptions,
   editorRef: RefObject<CircuitEditorHandle | null>,
 ): WorkbenchState {
   const isWide = useIsWideLayout();
   const controller = useSimulationController(isMuted);
+  useStoredEeprom(controller, savedCircuitId);
   const instruments = useInstruments(controller);
   const hasPinPlot = instruments.isPlotterVisible && instruments.plottedPinNames.length > 0;
   const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);

@@ -8,7 +8,9 @@ import { I2C_PINS } from './wire';
 
 export const RTC_LIBRARY: ArduinoLibrary = {
   headers: ['RTClib.h'],
-  macros: defineUnsupportedNames('RTC_PCF8523 RTC_PCF8563 RTC_Micros Ds3231Alarm1Mode Ds3231Alarm2Mode Ds3231SqwPinMode'),
+  macros: defineUnsupportedNames(
+    'RTC_PCF8523 RTC_PCF8563 RTC_Micros Ds3231Alarm1Mode Ds3231Alarm2Mode Ds3231SqwPinMode',
+  ),
   functions: [
     defineDeviceDeclaration('void __declareClock()', () => ({ partTypes: ['realTimeClock'], pins: I2C_PINS })),
     defineRequiredCall('__requireClockBegin', { methodName: 'RTC_I2C::begin', callText: 'begin()', position: 'setup' }),

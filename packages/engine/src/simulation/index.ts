@@ -1,3 +1,4 @@
+export { EEPROM_BYTE_COUNT, ERASED_EEPROM_BYTE } from './board/eeprom';
 export { MAX_PWM_DUTY } from './board/waveform';
 export * from './fixes/problem-fixes';
 export { createInputSweep } from './fixes/trial-run';

@@ -144,7 +144,7 @@ export class SimulationRun implements Simulation {
     return this.scheduler.board.pinUsage.listPinUses();
   }
 
-  readEeprom(): Uint8Array {
+  readEeprom(): number[] {
     return this.scheduler.board.eeprom.copyBytes();
   }
 

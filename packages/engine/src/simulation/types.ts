@@ -84,7 +84,8 @@ export interface Simulation {
   readValues(): ProgramValues;
   /** What the program has done with each pin so far, by pin number. */
   listPinUses(): PinUse[];
-  readEeprom(): Uint8Array;
+  /** The EEPROM up to its last byte that is not erased. */
+  readEeprom(): number[];
   /** The parts that the program's library objects have expected so far. */
   listDeviceUses(): readonly DeviceUse[];
   probe(target: ProbeTarget): ProbeReading;

@@ -6,6 +6,7 @@ import {
   type SimulationFrame,
   type SimulationOptions,
 } from '@blinkbench/engine/simulation';
+import isDeepEqual from 'fast-deep-equal';
 
 import { ButtonPresses } from './button-presses';
 import type { SimulationState } from './simulation-state';
@@ -17,6 +18,11 @@ const READOUT_INTERVAL_MS = 100;
 export interface ReplayScript {
   events: readonly SimulationEvent[];
   durationMs: number;
+}
+
+interface RunOptions extends ReplayScript, Pick<SimulationOptions, 'localTimeMs'> {
+  /** Without it, as in a replay, the EEPROM starts erased and is not published. */
+  eepromBytes?: readonly number[];
 }
 
 type Readout = Partial<SimulationState>;
@@ -31,15 +37,17 @@ export class LiveRun {
   /** The frame's serial lines when they were last read, and the index of the first that was not cleared. */
   private lastSerialLines: readonly SerialLine[] = [];
   private firstLineIndex = 0;
+  private eepromBytes?: readonly number[];
   private nextReadoutMs = 0;
   private isOutputNext = false;
 
   constructor(
     startSimulation: (options: SimulationOptions) => Simulation,
-    { events, durationMs, localTimeMs }: ReplayScript & Pick<SimulationOptions, 'localTimeMs'>,
+    { events, durationMs, localTimeMs, eepromBytes }: RunOptions,
   ) {
     const observer = { onPinVoltage: this.pinHistory.recordVoltage };
-    this.simulation = startSimulation({ events, localTimeMs, isReversible: true, observer });
+    this.simulation = startSimulation({ events, localTimeMs, eepromBytes, isReversible: true, observer });
+    this.eepromBytes = eepromBytes;
     this.presses = new ButtonPresses(this.simulation);
     this.endMs = durationMs;
   }
@@ -79,8 +87,15 @@ export class LiveRun {
     return readout;
   }
 
+  private readEepromChange(): Readout {
+    const eepromBytes = this.eepromBytes && this.simulation.readEeprom();
+    if (isDeepEqual(eepromBytes, this.eepromBytes)) return {};
+    this.eepromBytes = eepromBytes;
+    return { eepromBytes };
+  }
+
   private readOutput({ timeMs, serialLines }: SimulationFrame): Readout {
-    const readout: Readout = { outputTimeMs: timeMs };
+    const readout: Readout = { outputTimeMs: timeMs, ...this.readEepromChange() };
     if (serialLines === this.lastSerialLines) return readout;
     this.lastSerialLines = serialLines;
     if (serialLines.at(0)?.index === 0) readout.firstLineText = serialLines[0].text;

@@ -67,7 +67,7 @@ export class RunCache {
   }
 
   /** Creates a run from the cached preparation, which it consumes. */
-  takeRun(circuit: RunnableCircuit, script?: ReplayScript): PreparedRun {
+  takeRun(circuit: RunnableCircuit, script?: ReplayScript, eepromBytes?: readonly number[]): PreparedRun {
     const prepared = this.getPreparation(circuit);
     this.preparation = null;
     if (prepared.status === 'blocked') return { diagnostics: prepared.diagnostics, run: null };
@@ -75,7 +75,10 @@ export class RunCache {
     const events = this.savedInputs.map((change) => ({ ...change, atMs: 0 }));
     return {
       diagnostics: prepared.diagnostics,
-      run: new LiveRun(prepared.start, script ?? { events, durationMs: Infinity, localTimeMs: getLocalTimeMs() }),
+      run: new LiveRun(
+        prepared.start,
+        script ?? { events, durationMs: Infinity, localTimeMs: getLocalTimeMs(), eepromBytes },
+      ),
     };
   }
 

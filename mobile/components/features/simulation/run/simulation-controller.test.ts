@@ -234,3 +234,19 @@ it.each([
 ])('moves line breakpoints to fit the edited source %j', (source, expected) => {
   expect(moveBreakpoints([1, 2, 3], { source: 'a\nb\nc' }, { source })).toEqual(expected);
 });
+
+it('keeps the EEPROM between runs, apart from a replay, until it is erased', () => {
+  const { circuit, controller, listSerialText } = setUpRun('blink');
+  circuit.program.source = `#include <EEPROM.h>
+    void setup() { Serial.begin(9600); Serial.println(++EEPROM[3]); } void loop() {}`;
+  const printCount = (start = () => controller.run(circuit)) => {
+    start();
+    vi.advanceTimersByTime(40);
+    controller.stop();
+    return listSerialText()[0];
+  };
+  const replay = () => controller.replay(circuit, { events: [], durationMs: 1000 });
+  expect([printCount(), printCount(), printCount(replay), printCount()]).toEqual(['0', '1', '0', '2']);
+  controller.setEepromBytes([]);
+  expect(printCount()).toBe('0');
+});

@@ -210,6 +210,12 @@ export class SimulationController {
     this.store.setState({ serialLines: [], outputTimeMs: 0 });
   }
 
+  /** Stops the run, whose variables may hold the previous bytes. */
+  setEepromBytes(eepromBytes: readonly number[]): void {
+    this.stop();
+    this.store.setState({ eepromBytes });
+  }
+
   private applyTextInput(input: SimulationInput): void {
     if (!this.activeRun) return;
     this.activeRun.simulation.setInput(input);
@@ -217,7 +223,7 @@ export class SimulationController {
   }
 
   private startRun(circuit: RunnableCircuit, script?: ReplayScript): LiveRun | null {
-    const { diagnostics, run } = this.runCache.takeRun(circuit, script);
+    const { diagnostics, run } = this.runCache.takeRun(circuit, script, this.store.getState().eepromBytes);
     this.program = circuit.program;
     this.activeRun = run;
     this.pinHistory = run?.pinHistory;

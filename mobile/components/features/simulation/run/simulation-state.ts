@@ -19,6 +19,8 @@ export interface SimulationState {
   /** The rest outlasts a run. */
   serialLines: readonly SerialLine[];
   firstLineText: string;
+  /** The EEPROM with which the next run starts, up to its last byte that is not erased. */
+  eepromBytes: readonly number[];
   /** The program of the run that was last prepared or started. */
   runProgram: Program | null;
   diagnostics: readonly Diagnostic[];
@@ -38,6 +40,7 @@ export const INITIAL_SIMULATION_STATE: SimulationState = {
   outputTimeMs: 0,
   serialLines: [],
   firstLineText: '',
+  eepromBytes: [],
   runProgram: null,
   diagnostics: [],
   isBlocked: false,

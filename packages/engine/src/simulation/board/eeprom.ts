@@ -23,8 +23,12 @@ export class Eeprom {
     return this.state.readyUs;
   }
 
-  copyBytes(): Uint8Array {
-    return this.buffer.bytes.slice();
+  /** Leaves out the erased bytes at the end. */
+  copyBytes(): number[] {
+    const { bytes } = this.buffer;
+    let length = bytes.length;
+    while (length > 0 && bytes[length - 1] === ERASED_EEPROM_BYTE) length--;
+    return Array.from(bytes.subarray(0, length));
   }
 
   readByte(address: number): number {
