@@ -2,6 +2,7 @@ import {
   circuitContentSchema,
   MAX_TITLE_LENGTH,
   componentPropsSchema,
+  sceneSetupSchema,
   type CircuitContent,
 } from '@blinkbench/contracts/records';
 import { BlockNotationError, parseBlockNotation, type BlockProgram } from '@blinkbench/engine/blocks';
@@ -37,6 +38,8 @@ export const circuitSourceSchema = z.strictObject({
   wires: z.array(z.string().regex(/^\S+:\S+ \S+:\S+$/, 'Expected two pins, such as "uno:13 r1:1"')).default([]),
   blocks: z.string().optional(),
   source: z.string().optional(),
+  /** Null removes the scene of the base. */
+  scene: sceneSetupSchema.nullish(),
 });
 export type CircuitSource = z.infer<typeof circuitSourceSchema>;
 
@@ -129,8 +132,13 @@ export function buildCircuit(
   const wires = [...schematic.wires, ...addedWires].map((wire, index) => ({ ...wire, id: `w${index + 1}` }));
 
   const { components } = schematic;
+  const { scene = base.scene } = source;
   const [diagnostic] = validateSchematic({ components, wires });
   if (diagnostic) throw location.createError(translateMessage(diagnostic));
   const program = buildProgram(source, location) ?? base.program;
-  return parseField(circuitContentSchema, refreshGeneratedC({ title, components, wires, program }), location);
+  return parseField(
+    circuitContentSchema,
+    refreshGeneratedC({ title, components, wires, program, ...(scene && { scene }) }),
+    location,
+  );
 }

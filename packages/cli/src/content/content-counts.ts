@@ -1,4 +1,5 @@
 import type { ContentSet, CourseKind, LessonSummary } from '@blinkbench/contracts/content';
+import { SCENE_TYPES } from '@blinkbench/engine/scenes';
 
 export function countContent({ courses, challenges }: ContentSet): Record<string, number> {
   const listLessons = (kind: CourseKind): LessonSummary[] =>
@@ -12,5 +13,6 @@ export function countContent({ courses, challenges }: ContentSet): Record<string
     gameLevelCount: challenges.length - circuitChallenges.length,
     challengeCount: circuitChallenges.filter((challenge) => !challenge.isCompetition).length,
     competitionChallengeCount: circuitChallenges.filter((challenge) => challenge.isCompetition).length,
+    sceneCount: SCENE_TYPES.length,
   };
 }

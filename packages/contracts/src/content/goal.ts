@@ -1,12 +1,15 @@
 import type { Expectation, GoalTest } from '@blinkbench/engine/grading';
+import { findSceneInputError, isSceneType, SCENE_TYPES } from '@blinkbench/engine/scenes';
 import {
   COLOR_NAMES,
   findInputError,
   findSignalError,
   isPartSelector,
   isPinSelector,
+  listTestScenes,
 } from '@blinkbench/engine/validation';
 import { z } from 'zod';
+import { arenaSchema } from '../records';
 
 // The objects are strict: a test with a field that this version does not know must not be graded without it.
 
@@ -40,17 +43,26 @@ const inputSchema = z
       input: z.string().optional(),
       value: z.union([z.number(), z.string()]),
     }),
+    z.strictObject({ atMs: timeSchema, scene: z.enum(SCENE_TYPES), input: z.string(), value: z.number() }),
     z.strictObject({ atMs: timeSchema, serial: z.string() }),
   ])
   .superRefine((input, context) => {
-    const message = 'part' in input && findInputError(input);
+    const message =
+      'scene' in input
+        ? findSceneInputError(input.scene, input.input, input.value)
+        : 'part' in input && findInputError(input);
     if (message) context.addIssue({ code: 'custom', message });
   });
 
 const windowShape = { fromMs: timeSchema.default(0), toMs: timeSchema };
 const signalShape = {
   ...windowShape,
-  of: pinSelectorSchema,
+  of: z
+    .string()
+    .refine((text) => isSceneType(text) || isPinSelector(text), {
+      error: 'Expected PART[:PIN], such as led:anode or uno:GND, or a scene',
+      abort: true,
+    }),
   measure: z.string().optional(),
   row: indexSchema.optional(),
   pixel: indexSchema.optional(),
@@ -92,6 +104,7 @@ export const behaviorTestSchema = z.strictObject({
   title,
   inputs: z.array(inputSchema).optional(),
   expect: z.array(expectationSchema).min(1),
+  arena: arenaSchema.optional(),
   translations: z.array(z.array(expectationSchema).min(1)).optional(),
   roundMs: timeSchema.positive().optional(),
   roundCount: z.int().min(2).max(MAX_ROUND_COUNT).optional(),
@@ -114,7 +127,7 @@ export const goalTestSchema = z.discriminatedUnion('type', [
     through: z.enum(['wire', 'resistor']).optional(),
   }),
   z.strictObject({ type: z.literal('code'), title, ...codeRequirementsShape }),
-  behaviorTestSchema,
+  behaviorTestSchema.refine((test) => listTestScenes(test).length <= 1, 'Expected a test to name at most one scene'),
   z.strictObject({ type: z.literal('safety'), title, inputs: z.array(inputSchema).optional() }),
 ]) satisfies z.ZodType<GoalTest>;
 

@@ -11,17 +11,15 @@ import {
 } from '@blinkbench/engine/circuit';
 import { z } from 'zod';
 import { createEngineIssue } from './engine-issue';
-import { timestampSchema, uuidSchema } from './primitives';
 import { sourceFilesSchema } from './source-files';
+import { elementIdSchema, timestampSchema, uuidSchema } from './primitives';
+import { sceneSetupSchema } from './scene';
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 2000;
-const MAX_ID_LENGTH = 64;
 const MAX_COLOR_LENGTH = 32;
 
 export const circuitTitleSchema = z.string().trim().min(1).max(MAX_TITLE_LENGTH);
-
-const elementIdSchema = z.string().min(1).max(MAX_ID_LENGTH);
 
 /** Accepts the values of every part that has the prop. `checkSchematic` applies the limits of each part. */
 function createPropSchema(name: PropName): z.ZodType {
@@ -84,6 +82,7 @@ export const circuitContentSchema = z
     components: z.array(componentSchema),
     wires: z.array(wireSchema),
     program: programSchema,
+    scene: sceneSetupSchema.optional(),
   })
   .superRefine(checkSchematic);
 export type CircuitContent = z.infer<typeof circuitContentSchema>;

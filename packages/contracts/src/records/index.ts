@@ -5,6 +5,7 @@ export * from './json';
 export * from './primitives';
 export * from './progress';
 export * from './record-kind';
+export * from './scene';
 export * from './sketch-file';
 export * from './source-files';
 export * from './submission';

@@ -17,3 +17,8 @@ export const timestampSchema = z.iso
 /** What remains of a deleted record, so that an older write cannot restore it. */
 export const tombstoneSchema = z.object({ id: uuidSchema, updatedAt: timestampSchema, deleted: z.literal(true) });
 export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+const MAX_ELEMENT_ID_LENGTH = 64;
+
+/** The id of a component or a wire. */
+export const elementIdSchema = z.string().min(1).max(MAX_ELEMENT_ID_LENGTH);

@@ -38,7 +38,7 @@ function formatSample({ value, image }: Sample): Change['value'] {
 
 /** Runs a circuit, and records each output that a goal can test. Equal parts give the channels in an equal order. */
 export function recordBehavior(schematic: Schematic, prepared: PreparedSimulation, replay: Replay): Channel[] {
-  const run = new RecordedRun(prepared, replay.events);
+  const run = new RecordedRun(prepared, replay);
   runTask(run.advanceTo(replay.durationMs));
   const window = { fromMs: 0, toMs: replay.durationMs };
   const source = { schematic, trace: run.trace, fullCurrentsMa: new Map<string, number>() };

@@ -1,4 +1,5 @@
 import { getNet, listTerminalPins, type Component, type Netlist, type Schematic } from '../circuit';
+import { isSceneType } from '../scenes';
 import type { GoalTest, PartSelector } from './goal';
 import { listMatchingComponents, parsePartSelector, splitPinSelector } from './selectors';
 
@@ -17,7 +18,7 @@ export function listTestSelectors(test: GoalTest): PartSelector[] {
           ...(test.inputs ?? []).flatMap((input) => ('part' in input ? input.part : [])),
           ...(test.type === 'behavior' ? test.expect : []).flatMap((item) => ('of' in item ? item.of : [])),
         ];
-  return pinSelectors.map((selector) => splitPinSelector(selector).part);
+  return pinSelectors.flatMap((selector) => (isSceneType(selector) ? [] : splitPinSelector(selector).part));
 }
 
 /** Lists the parts that `selector` matches, the wired ones first. */

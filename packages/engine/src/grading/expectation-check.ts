@@ -1,11 +1,12 @@
 import type { Message } from '../diagnostics';
+import { isSceneType } from '../scenes';
 import { getBoundComponent, type Binding } from './bindings';
 import { createGradingMessage, type Check, type Comparison } from './check';
 import type { Expectation, ScriptedInput } from './goal';
 import { roundForDisplay } from './quantity';
 import { describeInput } from './scripted-input';
 import { getSelectorParams, splitPinSelector } from './selectors';
-import { readSignal, type SignalSource } from './signal';
+import { readSceneSignal, readSignal, type SignalSource } from './signal';
 import { compareSignal } from './signal-comparison';
 import { findSignalTarget } from './signal-target';
 import { compareText, listPrintedLines } from './text-comparison';
@@ -62,6 +63,7 @@ function describeTiming(expectation: Expectation, run: ObservedRun): Message | u
 
 function compareExpectation(expectation: Expectation, run: ObservedRun): Comparison {
   if ('of' in expectation) {
+    if (isSceneType(expectation.of)) return compareSignal(readSceneSignal(expectation, run.trace), expectation);
     const component = getBoundComponent(run.binding, splitPinSelector(expectation.of).part);
     return compareSignal(readSignal(expectation, component, run), expectation);
   }
@@ -71,10 +73,11 @@ function compareExpectation(expectation: Expectation, run: ObservedRun): Compari
 
 function describeSubject(expectation: Expectation): Message {
   if (!('of' in expectation)) return createGradingMessage('subject.program');
+  const target = findSignalTarget(expectation);
+  if (isSceneType(expectation.of)) return createGradingMessage(`sceneSubject.${target?.outputName}`);
   const { part, pinName } = splitPinSelector(expectation.of);
   const { row, pixel, area } = expectation;
   const params = getSelectorParams(part);
-  const target = findSignalTarget(expectation);
   if (target?.kind === 'pin') return createGradingMessage('endpoint.boardPin', { pinName: target.outputName });
   if (target?.ledIndex !== undefined) {
     return createGradingMessage('subject.led', { ...params, number: target.ledIndex + 1, context: pinName ?? '' });

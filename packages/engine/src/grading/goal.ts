@@ -1,4 +1,5 @@
 import type { PartType } from '../circuit';
+import type { SceneSetup, SceneType } from '../scenes';
 import type { ColorName } from './display-image';
 
 /** A value, matched within the tolerance of its quantity, or an inclusive `[min, max]` range. */
@@ -50,7 +51,13 @@ export interface PartInput {
   value: number | string;
 }
 
-export type ScriptedInput = { atMs: number } & (PartInput | { serial: string });
+interface SceneInput {
+  scene: SceneType;
+  input: string;
+  value: number;
+}
+
+export type ScriptedInput = { atMs: number } & (PartInput | SceneInput | { serial: string });
 
 export interface SequenceItem {
   is: Level;
@@ -79,7 +86,7 @@ export interface TimeWindow {
 }
 
 export interface SignalSelection extends TimeWindow {
-  /** A part, one of its LEDs such as `rgbLed:red`, or a board pin such as `uno:13`. */
+  /** A part, one of its LEDs such as `rgbLed:red`, a board pin such as `uno:13`, or a scene such as `rover`. */
   of: PinSelector;
   /** The name of an output. Defaults to the part's first. */
   measure?: string;
@@ -99,6 +106,8 @@ export interface BehaviorTest {
   type: 'behavior';
   inputs?: ScriptedInput[];
   expect: Expectation[];
+  /** Where the rover drives. */
+  arena?: SceneSetup['arena'];
   /** `expect` with the texts of each other language. Meeting any of them passes the test. */
   translations?: Expectation[][];
   /** The inputs and expectations repeat with this period. */

@@ -4,7 +4,7 @@ import { containsPixels, listImageLines, type DisplayImage } from './display-ima
 import type { DisplayLevel, Level } from './goal';
 import { getQuantityParams, matchesQuantity, NO_TOLERANCE, type Tolerance } from './quantity';
 import type { Sample } from './signal';
-import { isImageKind, type SignalKind } from './signal-target';
+import { isImageKind, isScaleKind, type SignalKind } from './signal-target';
 import { containsWholeText, listAllNumbers } from './text-comparison';
 
 const TOLERANCES: Partial<Record<SignalKind, Tolerance>> = {
@@ -13,6 +13,9 @@ const TOLERANCES: Partial<Record<SignalKind, Tolerance>> = {
   angle: { absolute: 3, relative: 0 },
   // Less than half a semitone.
   tone: { absolute: 2, relative: 0.025 },
+  length: { absolute: 2, relative: 0 },
+  temperature: { absolute: 1, relative: 0 },
+  percent: { absolute: 5, relative: 0 },
   speed: { absolute: 100, relative: 0.1 },
 };
 
@@ -62,7 +65,7 @@ export function getObservedLevelParams(
   { value, image = [] }: Sample,
   expectedLevel: Level,
 ): MessageParams {
-  if (kind === 'angle' || kind === 'number') return getLevelParams(kind, Math.round(value));
+  if (isScaleKind(kind)) return getLevelParams(kind, Math.round(value));
   if (value === 0) return getLevelParams(kind, 'off');
   if (kind === 'text' || kind === 'digits') return getLevelParams(kind, { text: listImageLines(image).join(' / ') });
   if (typeof expectedLevel === 'string') return getLevelParams(kind, 'on');

@@ -1,4 +1,5 @@
 import type { Diagnostic } from '../diagnostics';
+import type { SceneSetup } from '../scenes';
 import {
   createTraceRecorder,
   type PreparedSimulation,
@@ -12,6 +13,7 @@ import type { Task } from '../task';
 export interface Replay {
   events: SimulationEvent[];
   durationMs: number;
+  scene?: SceneSetup;
 }
 
 /** A run with scripted inputs, simulated only as far as it has been asked for. A blocked run has an empty trace. */
@@ -20,11 +22,11 @@ export class RecordedRun {
   private readonly prepared: PreparedSimulation;
   private readonly simulation: Simulation | undefined;
 
-  constructor(prepared: PreparedSimulation, events: SimulationEvent[]) {
+  constructor(prepared: PreparedSimulation, { events, scene }: Replay) {
     const { trace, observer } = createTraceRecorder();
     this.trace = trace;
     this.prepared = prepared;
-    this.simulation = prepared.status === 'ready' ? prepared.start({ events, observer }) : undefined;
+    this.simulation = prepared.status === 'ready' ? prepared.start({ events, scene, observer }) : undefined;
   }
 
   get diagnostics(): readonly Diagnostic[] {

@@ -6,6 +6,7 @@ import {
   type InputValue,
 } from '../circuit';
 import type { Message, MessageParams } from '../diagnostics';
+import { getSceneModel } from '../scenes';
 import { createGradingMessage } from './check';
 import type { PartInput, ScriptedInput } from './goal';
 import { getSelectorParams, parsePartSelector } from './selectors';
@@ -47,6 +48,12 @@ function getInputWording(input: InputDefinition, value: InputValue): [key: strin
 /** Its key is under `grading:cause`. The same key under `grading:inputLabel` is a label of a word or two. */
 export function describeInput(scriptedInput: ScriptedInput): Message {
   if ('serial' in scriptedInput) return createGradingMessage('cause.serial', { value: scriptedInput.serial });
+  if ('scene' in scriptedInput) {
+    const { scene, input, value } = scriptedInput;
+    const isReleased = getSceneModel(scene).inputs[input].kind === 'button' && value === 0;
+    const context = isReleased ? 'released' : value < 0 && input === 'carCm' ? 'carEnters' : input;
+    return createGradingMessage('cause.scene', { value, context });
+  }
   const { part, value } = scriptedInput;
   const { type } = parsePartSelector(part);
   const input = findPartInput(type, scriptedInput.input);

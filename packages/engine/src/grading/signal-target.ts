@@ -7,13 +7,26 @@ import {
   type PartType,
   type Unit,
 } from '../circuit';
+import { getSceneModel, isSceneType, type SceneType } from '../scenes';
 import type { Level, SignalExpectation, SignalSelection } from './goal';
 import { parsePartSelector, splitPinSelector } from './selectors';
 
 const IMAGE_KINDS = ['text', 'digits', 'colors', 'pixels'] as const;
 
+/** The kinds for which 0 is a value like any other, and not "off". */
+const SCALE_KINDS = ['angle', 'number', 'length', 'temperature', 'percent'] as const;
+
+/** Each boolean output of a scene is a kind of its own, since each has its own words for on and off. */
 export type SignalKind =
-  'brightness' | 'current' | 'pin' | 'angle' | 'tone' | 'speed' | 'state' | 'number' | (typeof IMAGE_KINDS)[number];
+  | 'brightness'
+  | 'current'
+  | 'pin'
+  | 'tone'
+  | 'speed'
+  | 'state'
+  | `scene.${string}`
+  | (typeof SCALE_KINDS)[number]
+  | (typeof IMAGE_KINDS)[number];
 
 /** The output that a selection stands for. */
 export interface SignalTarget {
@@ -24,7 +37,15 @@ export interface SignalTarget {
   ledIndex?: number;
 }
 
-const KINDS_BY_UNIT: Partial<Record<Unit, SignalKind>> = { mA: 'current', '°': 'angle', Hz: 'tone', rpm: 'speed' };
+const KINDS_BY_UNIT: Partial<Record<Unit, SignalKind>> = {
+  mA: 'current',
+  '°': 'angle',
+  Hz: 'tone',
+  rpm: 'speed',
+  cm: 'length',
+  '°C': 'temperature',
+  '%': 'percent',
+};
 
 const KINDS_BY_OUTPUT_KIND: Record<OutputDefinition['kind'], SignalKind> = {
   number: 'number',
@@ -46,6 +67,10 @@ const KINDS_BY_LEVEL_FIELD: Record<string, SignalKind[]> = {
 
 export function isImageKind(kind: SignalKind): boolean {
   return IMAGE_KINDS.some((imageKind) => imageKind === kind);
+}
+
+export function isScaleKind(kind: SignalKind): boolean {
+  return SCALE_KINDS.some((scaleKind) => scaleKind === kind);
 }
 
 /** Lists the outputs that a goal can test. The first is the default. */
@@ -74,7 +99,16 @@ function findLedTarget(
   return selectedLeds.length === 1 ? { kind, outputName, ledIndex: leds.indexOf(selectedLeds[0]) } : undefined;
 }
 
+function findSceneTarget(type: SceneType, measure: string | undefined): SignalTarget | undefined {
+  const { outputs } = getSceneModel(type);
+  const outputName = Object.keys(outputs).find((name) => name === (measure ?? name));
+  if (!outputName) return undefined;
+  const { kind, unit } = outputs[outputName];
+  return { kind: kind === 'boolean' ? `scene.${outputName}` : ((unit && KINDS_BY_UNIT[unit]) ?? 'number'), outputName };
+}
+
 export function findSignalTarget(selection: Pick<SignalSelection, 'of' | 'measure'>): SignalTarget | undefined {
+  if (isSceneType(selection.of)) return findSceneTarget(selection.of, selection.measure);
   const { part, pinName } = splitPinSelector(selection.of);
   const { type } = parsePartSelector(part);
   if (type === 'uno') {
@@ -101,11 +135,16 @@ export function findSignalError(expectation: SignalExpectation): string | undefi
   const { of, row, pixel, area } = expectation;
   const kind = findSignalTarget(expectation)?.kind;
   if (!kind) {
-    const { type } = parsePartSelector(splitPinSelector(of).part);
-    return `Expected uno:PIN or a part's output, received ${of}, which has the outputs [${listOutputNames(type).join(', ')}]`;
+    const outputNames = isSceneType(of)
+      ? Object.keys(getSceneModel(of).outputs)
+      : listOutputNames(parsePartSelector(splitPinSelector(of).part).type);
+    return `Expected uno:PIN or a part's output, received ${of}, which has the outputs [${outputNames.join(', ')}]`;
   }
   if ((row ?? pixel ?? area) !== undefined && !isImageKind(kind)) {
     return `row, pixel and area need a display, received ${of}`;
+  }
+  if (kind.startsWith('scene.') && listLevels(expectation).some((level) => typeof level !== 'string')) {
+    return `Expected the level on or off for ${of} ${expectation.measure ?? ''}`;
   }
   const unsupportedField = listLevels(expectation)
     .flatMap((level) => (typeof level === 'object' && !Array.isArray(level) ? Object.keys(level) : []))

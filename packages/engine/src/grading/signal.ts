@@ -9,6 +9,7 @@ import {
   type Component,
   type Schematic,
 } from '../circuit';
+import { readSceneValue } from '../scenes';
 import type { PartState, Timeline, Trace } from '../simulation';
 import { countLitCells, cropImage, decodeImage, getColorName, LIT_PIXEL, type DisplayImage } from './display-image';
 import type { SignalSelection, TimeWindow } from './goal';
@@ -118,9 +119,24 @@ function readNumbers(component: Component, target: SignalTarget, source: SignalS
   return states.map(([atMs, state]) => [atMs, Math.fround(scale * listLitCurrentsMa(state, outputName)[ledIndex])]);
 }
 
-export function readSignal(selection: SignalSelection, component: Component, source: SignalSource): Signal {
+function getSignalTarget(selection: SignalSelection): SignalTarget {
   const target = findSignalTarget(selection);
   if (!target) throw new RangeError(`selection must name an output, received ${selection.of} ${selection.measure}`);
+  return target;
+}
+
+export function readSceneSignal(selection: SignalSelection, { sceneStates }: Trace): Signal {
+  const { kind, outputName } = getSignalTarget(selection);
+  const changes: Timeline<number> = [[0, 0]];
+  for (const [atMs, state] of sceneStates) {
+    const value = readSceneValue(state, outputName);
+    if (value !== changes[changes.length - 1][1]) changes.push([atMs, value]);
+  }
+  return { kind, segments: sliceTimeline(removeGlitches(changes), selection, (value) => ({ value })) };
+}
+
+export function readSignal(selection: SignalSelection, component: Component, source: SignalSource): Signal {
+  const target = getSignalTarget(selection);
   const { kind } = target;
   const states = source.trace.partStates.get(component.id);
   if (!isImageKind(kind) || !states) {

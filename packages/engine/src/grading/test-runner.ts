@@ -1,5 +1,6 @@
 import { buildNetlist, type Netlist, type Schematic } from '../circuit';
 import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
+import { bindRoles, type SceneSetup } from '../scenes';
 import { prepareSimulation, type PreparedSimulation, type Program, type SimulationEvent } from '../simulation';
 import { getBoundComponent, listTestSelectors, type Binding } from './bindings';
 import { createGradingMessage, type Check } from './check';
@@ -11,10 +12,12 @@ import type { BehaviorTest, Expectation, GoalTest, SafetyTest, ScriptedInput } f
 import { checkAllowedParts, checkPart, checkPartCount } from './part-check';
 import { RecordedRun, type Replay } from './recorded-run';
 import { repeatExpectations, repeatInputs } from './rounds';
+import { getTestScene } from './test-scene';
 import type { Task } from '../task';
 
 export interface GradedCircuit extends Schematic {
   program: Program;
+  scene?: SceneSetup;
 }
 
 export interface TestResult {
@@ -40,6 +43,7 @@ const RUN_MARGIN_MS = 100;
 
 function createEvent(input: ScriptedInput, binding: Binding): SimulationEvent {
   if ('serial' in input) return { atMs: input.atMs, serial: `${input.serial}\n` };
+  if ('scene' in input) return { atMs: input.atMs, sceneInput: input.input, value: input.value };
   const { part, ...fields } = input;
   return { componentId: getBoundComponent(binding, part).id, ...fields };
 }
@@ -106,10 +110,11 @@ export class TestRunner {
   private *runSafetyTest({ inputs = [] }: SafetyTest, binding: Binding): Task<TestResult> {
     const events = inputs.map((input) => createEvent(input, binding));
     const durationMs = getRunDurationMs({ events, durationMs: Math.max(0, ...inputs.map(({ atMs }) => atMs)) });
-    const run = this.getRun({ events, durationMs });
+    const replay = { events, durationMs, scene: getTestScene({ inputs }, this.circuit.scene) };
+    const run = this.getRun(replay);
     yield* run.advanceTo(durationMs);
     const diagnostic = findProblem(run.diagnostics);
-    return { ...summarizeChecks([checkProblem(diagnostic)]), diagnostic, replay: { events, durationMs } };
+    return { ...summarizeChecks([checkProblem(diagnostic)]), diagnostic, replay };
   }
 
   private *runBehaviorTest(test: BehaviorTest, firstRound: Expectation[], binding: Binding): Task<TestResult> {
@@ -119,6 +124,7 @@ export class TestRunner {
     const replay = {
       events: inputs.map((input) => createEvent(input, binding)),
       durationMs: Math.max(...inputs.map(({ atMs }) => atMs), ...expectations.map(({ toMs }) => toMs)),
+      scene: getTestScene(test, schematic.scene),
     };
     const durationMs = getRunDurationMs(replay);
     const run = this.getRun({ ...replay, durationMs });
@@ -139,8 +145,9 @@ export class TestRunner {
 
     const failedExpectation = expectations[result.checks.findIndex(({ isPassed }) => !isPassed)];
     const selectors = listTestSelectors({ ...test, expect: [failedExpectation] });
+    const sceneParts = replay.scene ? bindRoles(replay.scene, schematic).values() : [];
     const scope = {
-      components: selectors.map((selector) => getBoundComponent(binding, selector)),
+      components: [...selectors.map((selector) => getBoundComponent(binding, selector)), ...sceneParts],
       hasSerial: 'port' in failedExpectation || inputs.some((input) => 'serial' in input),
     };
     return { ...result, diagnostic: findFailureCause(diagnostics, scope, schematic), replay };
@@ -155,7 +162,7 @@ export class TestRunner {
   private getRun(script: Replay): RecordedRun {
     const scriptKey = JSON.stringify(script);
     this.prepared ??= prepareSimulation(this.circuit);
-    const run = this.runsByScript.get(scriptKey) ?? new RecordedRun(this.prepared, script.events);
+    const run = this.runsByScript.get(scriptKey) ?? new RecordedRun(this.prepared, script);
     this.runsByScript.set(scriptKey, run);
     return run;
   }

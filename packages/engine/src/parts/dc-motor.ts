@@ -4,6 +4,8 @@ import { createPinRow, definePart } from './definition';
 const WINDING_OHMS = 25;
 const RPM_PER_VOLT = 1000;
 const STARTING_VOLTAGE = 1;
+/** Setting a bridge's pins one after another switches the motor a few times, which is not yet PWM. */
+const MIN_PWM_PERIOD_COUNT = 3;
 
 export const DC_MOTOR = definePart({
   idPrefix: 'motor',
@@ -21,7 +23,7 @@ export const DC_MOTOR = definePart({
   connections: { '1': { to: 'supply' }, '2': { to: 'pwm', driver: { baseOhms: 1000, flybackPin: '1' } } },
   createBehavior(part) {
     const current = part.getCurrent(0);
-    const filter = createFlickerFilter(part);
+    const filter = createFlickerFilter(part, MIN_PWM_PERIOD_COUNT);
     // The solver's I/O pins are ideal, but a real one cannot supply the current that starts a motor.
     part.watchPins(['1', '2'], () => filter.setCurrent(current.isFedByIoPin() ? 0 : current.getMeanMa()));
     return {

@@ -11,7 +11,7 @@ export const LIGHT_SENSOR = definePart({
     body: { x: 1, y: 0, width: 38, height: 63 },
     pins: createPinRow(10, 70, { vcc: 'supply', out: 'analogOutput', gnd: 'ground' }),
   },
-  inputs: { level: RATIO_INPUT },
+  inputs: { level: { ...RATIO_INPUT, quantity: 'light' } },
   outputs: { outputVoltage: { kind: 'number', unit: 'V', isDetail: true } },
   elements: [
     // A photoresistor in a divider with 10 kΩ, at medium light.

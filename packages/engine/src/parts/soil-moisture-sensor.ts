@@ -15,7 +15,7 @@ export const SOIL_MOISTURE_SENSOR = definePart({
     pins: createPinRow(30, 10, { vcc: 'supply', gnd: 'ground', out: 'analogOutput' }),
     anchors: { probes: { x: 7, y: 76, width: 66, height: 103 } },
   },
-  inputs: { level: RATIO_INPUT },
+  inputs: { level: { ...RATIO_INPUT, quantity: 'moisture' } },
   outputs: { outputVoltage: { kind: 'number', unit: 'V', isDetail: true } },
   elements: [
     createLoad(0.4),

@@ -1,5 +1,6 @@
 import type { Diagnostic, Message } from '../diagnostics';
 import type { PartState } from '../parts';
+import type { SceneState } from '../scenes';
 
 export type { PartState };
 
@@ -80,6 +81,8 @@ export interface SimulationFrame {
   blockId: string | null;
   /** By component id. A passive part with no input or output, such as a resistor, has no state. */
   parts: Readonly<Record<string, PartState>>;
+  /** Absent in a run with no scene. */
+  scene?: SceneState;
   /** The error that stopped the run, if any, then the rest in the order in which they were found. */
   diagnostics: readonly Diagnostic[];
   /** The latest lines printed on `Serial`. */

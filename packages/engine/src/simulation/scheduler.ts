@@ -7,6 +7,7 @@ import { getSourceLocation } from './core/run-context';
 import type { RunPlan } from './core/run-plan';
 import type { StateSnapshot } from './core/state-store';
 import { startPeripherals, type Peripheral } from './peripherals/peripheral';
+import { SceneRunner } from './peripherals/scene-runner';
 import type { SimulationEvent, SimulationInput, SimulationObserver, SimulationOptions } from './types';
 
 export interface Snapshot {
@@ -29,6 +30,7 @@ export function convertToClockTime(timeMs: number): number {
 export class Scheduler {
   readonly board: Board;
   readonly peripherals: readonly Peripheral[];
+  readonly scene: SceneRunner | undefined;
   private readonly events: readonly SimulationEvent[];
   private readonly state: { eventIndex: number; isIdle: boolean };
   private readonly eventTimer: Timer;
@@ -39,6 +41,7 @@ export class Scheduler {
 
     const { states, clock } = this.board.context;
     this.events = [...(options.events ?? [])].sort((left, right) => left.atMs - right.atMs);
+    this.scene = options.scene && new SceneRunner(this.board.context, this.peripherals, options.scene, this.events);
     this.state = states.register({ eventIndex: 0, isIdle: false });
     this.eventTimer = clock.createTimer(states, () => {
       this.applyInput(this.events[this.state.eventIndex++]);
@@ -93,6 +96,9 @@ export class Scheduler {
       const pin = IO_PIN_NAMES.indexOf(input.pin);
       if (pin < 0) throw new RangeError(`input.pin must be 0 to 13 or A0 to A5, received ${input.pin}`);
       electrical.forcePinVoltage(pin, input.voltage);
+    } else if ('sceneInput' in input) {
+      if (!this.scene) throw new RangeError(`input.sceneInput needs a scene, received ${input.sceneInput}`);
+      this.scene.applyInput(input.sceneInput, input.value);
     } else {
       const peripheral = this.peripherals.find(({ componentId }) => componentId === input.componentId);
       if (!peripheral) throw new RangeError(`input.componentId must name an input part, received ${input.componentId}`);

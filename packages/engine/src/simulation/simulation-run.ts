@@ -118,6 +118,7 @@ export class SimulationRun implements Simulation {
 
   getFrame(): SimulationFrame {
     const { context } = this.scheduler.board;
+    const { scene } = this.scheduler;
     const isStopped = context.diagnostics.hasError;
     if (isStopped) this.pause();
     const { file, line = null, blockId = null } = this.scheduler.isIdle ? {} : getSourceLocation(context);
@@ -128,6 +129,7 @@ export class SimulationRun implements Simulation {
       file,
       blockId,
       parts: this.getPartStates(),
+      scene: scene && reuseIfEqual(this.previousFrame?.scene, scene.getState()),
       diagnostics: context.diagnostics.diagnostics,
       serialLines: context.serialLog.getLines(),
       bluetoothLines: context.bluetoothLog.getLines(),

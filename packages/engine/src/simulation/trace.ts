@@ -1,3 +1,4 @@
+import type { SceneState } from '../scenes';
 import type { PartState, PinLevel, PinWaveform } from './frame';
 import type { SimulationObserver } from './types';
 
@@ -11,6 +12,7 @@ export interface Trace {
   pinWaveforms: Map<string, Timeline<PinWaveform | null>>;
   /** By component id, from time 0. */
   partStates: Map<string, Timeline<PartState>>;
+  sceneStates: Timeline<SceneState>;
   serial: Timeline<string>;
   bluetooth: Timeline<string>;
 }
@@ -27,6 +29,7 @@ export function createTraceRecorder(): { trace: Trace; observer: Required<Omit<S
     pinLevels: new Map(),
     pinWaveforms: new Map(),
     partStates: new Map(),
+    sceneStates: [],
     serial: [],
     bluetooth: [],
   };
@@ -36,6 +39,7 @@ export function createTraceRecorder(): { trace: Trace; observer: Required<Omit<S
       onPinLevel: (atMs, pinName, level) => appendChange(trace.pinLevels, pinName, atMs, level),
       onPinWaveform: (atMs, pinName, waveform) => appendChange(trace.pinWaveforms, pinName, atMs, waveform),
       onPartState: (atMs, componentId, state) => appendChange(trace.partStates, componentId, atMs, state),
+      onSceneState: (atMs, state) => trace.sceneStates.push([atMs, state]),
       onSerialText: (atMs, text) => trace.serial.push([atMs, text]),
       onBluetoothText: (atMs, text) => trace.bluetooth.push([atMs, text]),
     },

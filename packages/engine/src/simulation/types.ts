@@ -1,6 +1,7 @@
 import type { FileLine } from '../c';
 import type { InputValue, PinId, PinUse } from '../circuit';
 import type { Diagnostic } from '../diagnostics';
+import type { SceneSetup, SceneState } from '../scenes';
 import type { PartState, PinLevel, PinWaveform, ProgramValues, SimulationFrame } from './frame';
 import type { DeviceUse } from './monitors/device-monitor';
 
@@ -9,6 +10,8 @@ export type SimulationInput =
   | { componentId: string; input?: string; value: InputValue }
   /** An ideal source on a board pin such as `2` or `A0`. It applies while the pin is an input. */
   | { pin: string; voltage: number }
+  /** A value for an input of the run's scene. */
+  | { sceneInput: string; value: number }
   /** Text typed in the serial monitor, with its line ending if it has one. */
   | { serial: string };
 
@@ -23,6 +26,8 @@ export interface SimulationObserver {
   onPinVoltage?: (atMs: number, pinNumber: number, voltage: number) => void;
   /** Also called once per part at time 0. */
   onPartState?: (atMs: number, componentId: string, state: PartState) => void;
+  /** Also called at time 0. */
+  onSceneState?: (atMs: number, state: SceneState) => void;
   onSerialText?: (atMs: number, text: string) => void;
   /** Text that a Bluetooth module received from the board. */
   onBluetoothText?: (atMs: number, text: string) => void;
@@ -32,6 +37,8 @@ export interface SimulationOptions {
   /** Inputs that apply at exact times. Those at 0 apply before `setup` runs. */
   events?: readonly SimulationEvent[];
   observer?: SimulationObserver;
+  /** The world that the circuit drives. */
+  scene?: SceneSetup;
   /** Keeps the history that `stepBack` needs. */
   isReversible?: boolean;
   /** What a real-time clock shows at the start, as that date and time in UTC. Defaults to 2026-01-01 12:00:00. */

@@ -5,5 +5,6 @@ export { COLOR_NAMES } from '../grading/display-image';
 export { findInputError } from '../grading/scripted-input';
 export { findSignalError } from '../grading/signal-target';
 export { isPartSelector, isPinSelector } from '../grading/selectors';
+export { listTestScenes } from '../grading/test-scene';
 export { findBoardError } from '../robot/board';
 export { GAME_BLOCK_TYPES } from '../robot/level';

@@ -7,11 +7,12 @@ const SWEEP_STEP_MS = 2000;
 /** Below 2, so that a value lies between a threshold and its double or half. */
 const MAX_SWEEP_RATIO = 1.8;
 
-function playTwice({ events, durationMs }: Replay): Replay {
+function playTwice({ events, durationMs, scene }: Replay): Replay {
   const roundMs = Math.max(durationMs, MIN_ROUND_MS);
   return {
     events: [...events, ...events.map((event) => ({ ...event, atMs: event.atMs + roundMs }))],
     durationMs: 2 * roundMs,
+    scene,
   };
 }
 

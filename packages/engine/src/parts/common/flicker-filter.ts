@@ -12,14 +12,16 @@ export interface FlickerFilter {
 /**
  * Turns the current of an LED or a motor into the current that a person perceives. Slow changes pass through at their
  * exact time. Fast switching is averaged over whole periods, so that the mean does not beat against the switching rate.
+ * Averaging starts after `minPeriodCount` fast periods in a row.
  */
-export function createFlickerFilter(part: PartContext): FlickerFilter {
+export function createFlickerFilter(part: PartContext, minPeriodCount = 1): FlickerFilter {
   const state = part.createState({
     currentMa: 0,
     perceivedMa: 0,
     isOn: false,
     changeUs: 0,
     turnOnUs: -Infinity,
+    fastPeriodCount: 0,
     isAveraging: false,
     windowStartUs: 0,
     /** In mA × µs, since `windowStartUs`. */
@@ -37,7 +39,8 @@ export function createFlickerFilter(part: PartContext): FlickerFilter {
 
   function startPeriod(timeUs: number): void {
     const windowUs = timeUs - state.windowStartUs;
-    const isFast = timeUs - state.turnOnUs <= FUSION_PERIOD_US;
+    state.fastPeriodCount = timeUs - state.turnOnUs <= FUSION_PERIOD_US ? state.fastPeriodCount + 1 : 0;
+    const isFast = state.fastPeriodCount >= minPeriodCount;
     state.turnOnUs = timeUs;
     if (isFast) {
       steadyTimer.schedule(timeUs + FUSION_PERIOD_US);

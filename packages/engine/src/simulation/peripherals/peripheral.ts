@@ -34,6 +34,10 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
   readonly props: unknown;
   readonly localTimeMs: number;
   readonly getTimeUs: () => number;
+  /** Called when the outputs may have changed. */
+  onOutputsChange: (() => void) | null = null;
+  /** Receives each valid input first, and returns true if it has taken the place of the part. */
+  interceptInput: ((name: string, value: InputValue) => boolean) | null = null;
   private readonly context: RunContext;
   private readonly status;
   /** What a loss of power clears. */
@@ -97,12 +101,16 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
     if (!input || normalizedValue === undefined) {
       throw new RangeError(`${this.componentId} must have an input ${inputName ?? ''} that takes the value ${value}`);
     }
-    if ('defaultValue' in input) {
-      this.context.electrical.setPartInput(this.componentId, normalizedValue, input.name);
-      if (this.status.isOperating) this.behavior.handleInputs?.();
-    } else if (this.status.isOperating) {
-      this.behavior.handleEvent?.(normalizedValue);
-    }
+    if (this.interceptInput?.(input.name, normalizedValue)) return;
+    if ('defaultValue' in input) return this.setInputValue(input.name, normalizedValue);
+    if (this.status.isOperating) this.behavior.handleEvent?.(normalizedValue);
+    this.publishOutputs();
+  }
+
+  /** Sets an input that keeps its value. `value` must be within its range. */
+  setInputValue(name: string, value: InputValue): void {
+    this.context.electrical.setPartInput(this.componentId, value, name);
+    if (this.status.isOperating) this.behavior.handleInputs?.();
     this.publishOutputs();
   }
 
@@ -166,6 +174,7 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
   publishOutputs(): void {
     const { refreshTimer } = this;
     this.status.isStale = true;
+    this.onOutputsChange?.();
     if (!refreshTimer) this.notifyObserver();
     else if (!refreshTimer.isScheduled()) refreshTimer.schedule(this.getTimeUs() + BITMAP_REFRESH_US);
   }
