@@ -2,7 +2,6 @@ export * from './hit-test';
 export { isBoardType } from '../circuit';
 export { getBodyBounds, getOutlineBounds, listPinNames, sortByDrawOrder } from './part-shapes';
 export * from './pin-groups';
-export * from './placement';
 export { findLongestSegment } from './polyline';
 export * from './rects';
 export { isWireAttached, routeMovedWires, type RoutedSchematic, type WireRoute } from './routing/route-wires';

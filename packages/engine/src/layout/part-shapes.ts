@@ -1,6 +1,7 @@
 import {
   getComponentDefinition,
   getDistance,
+  getPartDefinition,
   getPinPosition,
   GRID_SIZE,
   isBoardType,
@@ -29,6 +30,11 @@ export function listPinNames(component: Component): string[] {
 
 function listLeadPositions(component: Component): Point[] {
   return isBoardType(component.type) ? [] : listPinNames(component).map((name) => getPinPosition(component, name));
+}
+
+/** Whether the part lies along its two leads, as a resistor does. */
+export function isAxialPart({ type }: Component): boolean {
+  return getPartDefinition(type).height <= 2 * GRID_SIZE;
 }
 
 export function getBodyBounds(component: Component): Rect {
@@ -60,7 +66,7 @@ export function listObstacleRects(component: Component): Rect[] {
 export function getPinExitPoint(component: Component, pinName: string): Point {
   const { width, height, pins, hasLegs } = getComponentDefinition(component);
   const { x, y } = pins[pinName];
-  if (component.type === 'breadboard' || height <= 2 * GRID_SIZE) return transformPoint(component, { x, y });
+  if (component.type === 'breadboard' || isAxialPart(component)) return transformPoint(component, { x, y });
   // The body of a part without legs can reach the edge of its drawing.
   const margin = hasLegs ? 0 : GRID_SIZE;
   const exitPoints = [
@@ -75,4 +81,11 @@ export function getPinExitPoint(component: Component, pinName: string): Point {
     .slice(isInColumn ? 2 : 0)
     .sort((first, second) => getDistance(first, { x, y }) - getDistance(second, { x, y }));
   return transformPoint(component, exitPoint);
+}
+
+/** Returns the unit vector along which a pin points away from its part. A hole has the zero vector. */
+export function getPinDirection(component: Component, pinName: string): Point {
+  const from = isAxialPart(component) ? getRectCenter(getBodyBounds(component)) : getPinPosition(component, pinName);
+  const to = getPinExitPoint(component, pinName);
+  return { x: Math.sign(to.x - from.x), y: Math.sign(to.y - from.y) };
 }

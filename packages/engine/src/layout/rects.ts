@@ -4,6 +4,10 @@ export function expandRect({ x, y, width, height }: Rect, margin: number): Rect 
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }
 
+export function translateRect({ x, y, width, height }: Rect, offset: Point): Rect {
+  return { x: x + offset.x, y: y + offset.y, width, height };
+}
+
 export function getRectCenter({ x, y, width, height }: Rect): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }

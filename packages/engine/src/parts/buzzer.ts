@@ -68,6 +68,7 @@ export const BUZZER = definePart({
   },
   outputs: { frequencyHz: { kind: 'number', unit: 'Hz', sound: 'tone' } },
   elements: [{ kind: 'resistor', fromPin: 'positive', toPin: 'negative', resistanceOhms: 1000 }],
+  timerPins: [3, 11],
   connections: { positive: { to: 'output' }, negative: { to: 'ground' } },
   createBehavior: createSounder,
 });

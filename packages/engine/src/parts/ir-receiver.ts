@@ -37,6 +37,7 @@ export const IR_RECEIVER = definePart({
   },
   inputs: { command: { kind: 'command', min: 0, max: 255, commands: REMOTE_COMMANDS } },
   outputs: { isReceiving: { kind: 'boolean', isDetail: true } },
+  timerPins: [3, 11],
   elements: [createLoad(0.5), createPullUp('out', 30_000), createOpenDrainOutput('out')],
   createBehavior(part) {
     const pulses = createPulseTrain(part);

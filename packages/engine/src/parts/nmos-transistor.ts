@@ -25,5 +25,9 @@ export const NMOS_TRANSISTOR = definePart({
     },
     createDiode('source', 'drain'),
   ],
-  connections: { gate: { to: 'pwm', seriesOhms: 220, pullDownOhms: 10_000 }, source: { to: 'ground' } },
+  connections: {
+    gate: { to: 'pwm', seriesOhms: 220, pullDownOhms: 10_000 },
+    source: { to: 'ground' },
+    drain: { to: 'supply', seriesOhms: 220, hasSeriesLed: true },
+  },
 });

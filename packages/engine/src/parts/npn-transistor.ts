@@ -27,5 +27,9 @@ export const NPN_TRANSISTOR = definePart({
     },
     createDiode('base', 'emitter'),
   ],
-  connections: { base: { to: 'pwm', seriesOhms: 1000 }, emitter: { to: 'ground' } },
+  connections: {
+    base: { to: 'pwm', seriesOhms: 1000 },
+    emitter: { to: 'ground' },
+    collector: { to: 'supply', seriesOhms: 220, hasSeriesLed: true },
+  },
 });

@@ -50,6 +50,7 @@ export const SERVO = definePart({
     anchors: { horn: { x: 60, y: 60 } },
   },
   outputs: { angleDegrees: { kind: 'number', unit: '°' } },
+  timerPins: [9, 10],
   elements: [createLoad(10, { workingCurrentMa: 200 })],
   createBehavior: createPulseFollower,
 });

@@ -6,7 +6,7 @@ import {
   type PartType,
   type Point,
 } from '@blinkbench/engine/circuit';
-import { findPlacement } from '@blinkbench/engine/layout';
+import { addPlacedPart } from '@blinkbench/engine/wiring';
 import type { CircuitCanvasHandle } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
@@ -49,10 +49,7 @@ export function usePartPlacer(
     if (type === 'uno' && findBoard(schematic)) showToast({ message: t('circuit:board.multiple') });
   }
 
-  const addPart = useLatestCallback((type: PartType) => {
-    const visibleRect = canvasRef.current?.getVisibleRect();
-    commitPart(type, addComponent(schematic, type, visibleRect && findPlacement(schematic, type, visibleRect)));
-  });
+  const addPart = useLatestCallback((type: PartType) => commitPart(type, addPlacedPart(schematic, type)));
   const prepareDrag = useLatestCallback(() => {
     editorViewRef.current?.measureInWindow((x, y) => {
       originRef.current = { x, y };

@@ -23,7 +23,8 @@ import {
   type Schematic,
 } from '../schematic';
 import { hasCollision, resolveCollisions, translateAssembly } from './collisions';
-import { createUniqueId, type EditResult } from './edit-result';
+import { createComponent } from './create-component';
+import type { EditResult } from './edit-result';
 import { updateSocketWires } from './socket-wires';
 
 function checkProps(type: PartType, props: ComponentProps): Refusal | null {
@@ -82,10 +83,8 @@ export function addComponent(
   }
   const refusal = checkPosition(position) ?? checkProps(type, props);
   if (refusal) return refusal;
-  const { idPrefix, defaultProps } = getPartDefinition(type);
-  const id =
-    type === 'uno' && !findComponent(schematic, idPrefix) ? idPrefix : createUniqueId(idPrefix, schematic.components);
-  const component = { id, type, ...snapPointToGrid(position), props: { ...defaultProps, ...props } };
+  const component = createComponent(schematic, type, position, props);
+  const { id } = component;
   const components = [...schematic.components, ...resolveCollisions(schematic, [component])];
   const result = updateSocketWires(schematic, { ...schematic, components }, [id]);
   return result.ok ? { ...result, createdId: id } : result;

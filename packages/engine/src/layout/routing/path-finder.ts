@@ -3,7 +3,7 @@ import { getCellIndex, getCellPoint, type RoutingGrid } from './routing-grid';
 
 const STEP_COST = 10;
 const BEND_COST = 40;
-const CROSSING_COST = 24;
+const CROSSING_COST = 50;
 const OVERLAP_COST = 200;
 /** Wires from one pin may share a trunk for a few cells, as a spliced wire does. */
 const SIBLING_OVERLAP_COST = 14;
@@ -16,6 +16,10 @@ const MAX_PRIORITY = 0x3fff;
 export interface Terminal {
   position: Point;
   exitPoint: Point;
+  /** The unit vector along which the pin points. A hole has the zero vector. */
+  direction: Point;
+  /** From the pin to the nearer side of its part, at right angles to `direction`. */
+  sideDistance: number;
 }
 
 export interface SearchOptions {

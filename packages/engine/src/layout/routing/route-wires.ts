@@ -1,5 +1,6 @@
 import {
   areRectsOverlapping,
+  getComponentBounds,
   getDistance,
   getPinPosition,
   getSchematicBounds,
@@ -12,11 +13,18 @@ import {
   type Schematic,
   type Wire,
 } from '../../circuit';
-import { getOutlineBounds, getPinExitPoint } from '../part-shapes';
+import { getOutlineBounds, getPinDirection, getPinExitPoint } from '../part-shapes';
 import { formatRoundedPath, listSegmentRects, normalizePolyline } from '../polyline';
 import { expandRect, getEnclosingRect } from '../rects';
 import { PathFinder, type SearchOptions, type Terminal } from './path-finder';
-import { createRoutingGrid, reservePolyline, reserveTerminal, WIRE_CLEARANCE } from './routing-grid';
+import {
+  createRoutingGrid,
+  reservePolyline,
+  reserveTerminal,
+  weighLane,
+  WIRE_CLEARANCE,
+  type RoutingGrid,
+} from './routing-grid';
 
 /** Up to this many wires, an edit routes them all again, so the drawing depends on the schematic alone. */
 const MAX_FULL_ROUTE_WIRE_COUNT = 30;
@@ -25,10 +33,12 @@ const MAX_GRID_AREA = 250_000 * GRID_SIZE * GRID_SIZE;
 const MIN_MARGIN_TRACK_COUNT = 4;
 const MAX_MARGIN_TRACK_COUNT = 20;
 
-const MIN_STEP_ESTIMATE = 12;
+const MIN_STEP_ESTIMATE = 10;
 const MAX_STEP_ESTIMATE = 64;
-const STEP_ESTIMATE_PER_WIRE = 0.45;
-const EDIT_SEARCH_LIMITS = { attemptExpansionCount: 2500, totalExpansionCount: 600_000 };
+const STEP_ESTIMATE_PER_WIRE = 0.6;
+/** Up to this many wires, the search finds the cheapest path. */
+const MAX_EXACT_WIRE_COUNT = 60;
+const EDIT_SEARCH_LIMITS = { attemptExpansionCount: 4000, totalExpansionCount: 600_000 };
 const PREVIEW_SEARCH: SearchOptions = { stepEstimate: 32, attemptExpansionCount: 600, totalExpansionCount: 2000 };
 
 export interface WireRoute {
@@ -60,7 +70,12 @@ function getTerminal(component: Component, pinName: string): Terminal {
   const terminals = terminalCache.get(component) ?? new Map<string, Terminal>();
   let terminal = terminals.get(pinName);
   if (!terminal) {
-    terminal = { position: getPinPosition(component, pinName), exitPoint: getPinExitPoint(component, pinName) };
+    const position = getPinPosition(component, pinName);
+    const direction = getPinDirection(component, pinName);
+    const { x, y, width, height } = getComponentBounds(component);
+    const [offset, length] = direction.x === 0 ? [position.x - x, width] : [position.y - y, height];
+    const sideDistance = Math.min(offset, length - offset);
+    terminal = { position, exitPoint: getPinExitPoint(component, pinName), direction, sideDistance };
     terminalCache.set(component, terminals.set(pinName, terminal));
   }
   return terminal;
@@ -90,6 +105,28 @@ function createRoute({ start, end }: Connection, corners: readonly Point[]): Wir
   return { points, pathData: formatRoundedPath(points), bounds: getEnclosingRect(points) };
 }
 
+/** A wire whose pin points away from its other end wraps around that pin's part, outside the wires nearer the side. */
+function estimateLength({ start, end }: Connection): number {
+  const getWrapLength = ({ exitPoint, direction, sideDistance }: Terminal, { x, y }: Point): number =>
+    (x - exitPoint.x) * direction.x + (y - exitPoint.y) * direction.y < 0 ? 2 * sideDistance : 0;
+  return (
+    getDistance(start.exitPoint, end.exitPoint) +
+    getWrapLength(start, end.exitPoint) +
+    getWrapLength(end, start.exitPoint)
+  );
+}
+
+/** The lane of a hole leads up or down, toward the wire's other end. */
+function weighLanes(grid: RoutingGrid, { start, end }: Connection, sign: 1 | -1): void {
+  for (const [{ exitPoint, direction }, other] of [
+    [start, end],
+    [end, start],
+  ]) {
+    const y = direction.x === 0 ? direction.y || Math.sign(other.exitPoint.y - exitPoint.y) : 0;
+    if (direction.x !== 0 || y !== 0) weighLane(grid, exitPoint, { x: direction.x, y }, other.exitPoint, sign);
+  }
+}
+
 /** Adds a route to `routes` for each connection that has none. Short wires go first, and long ones nest around them. */
 function completeRoutes(
   schematic: Schematic,
@@ -97,10 +134,9 @@ function completeRoutes(
   routes: Map<string, WireRoute>,
   options: SearchOptions,
 ): Map<string, WireRoute> {
-  const getLength = ({ start, end }: Connection): number => getDistance(start.exitPoint, end.exitPoint);
   const unrouted = connections
     .filter(({ wire }) => !routes.has(wire.id))
-    .sort((first, second) => getLength(first) - getLength(second));
+    .sort((first, second) => estimateLength(first) - estimateLength(second));
   const partBounds = getSchematicBounds(schematic);
   if (unrouted.length === 0 || !partBounds) return routes;
 
@@ -123,8 +159,10 @@ function completeRoutes(
 
   const pathFinder = new PathFinder(grid, options);
   const siblingFlags = new Uint8Array(connections.length + 1);
+  for (const connection of unrouted) weighLanes(grid, connection, 1);
   for (const connection of unrouted) {
     const { wire, owner, start, end } = connection;
+    weighLanes(grid, connection, -1);
     siblingFlags.fill(0);
     for (const pinId of [wire.fromPin, wire.toPin]) {
       for (const sibling of ownersByPin.get(pinId) ?? []) siblingFlags[sibling] = 1;
@@ -167,7 +205,7 @@ export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Ma
   const connections = listConnections(schematic);
   // The more wires there are, the more the search favours speed over the shortest path.
   const stepEstimate = Math.min(
-    Math.max(Math.round(connections.length * STEP_ESTIMATE_PER_WIRE), MIN_STEP_ESTIMATE),
+    MIN_STEP_ESTIMATE + Math.round(Math.max(connections.length - MAX_EXACT_WIRE_COUNT, 0) * STEP_ESTIMATE_PER_WIRE),
     MAX_STEP_ESTIMATE,
   );
   const options = { stepEstimate, ...EDIT_SEARCH_LIMITS };

@@ -1,21 +1,26 @@
 import { GRID_SIZE, snapToGrid, type Component, type Point, type Rect } from '../../circuit';
+import { clampNumber } from '../../utilities';
 import { listObstacleRects } from '../part-shapes';
 
 /** Half the width of a wire and a small gap. */
-export const WIRE_CLEARANCE = 4;
+export const WIRE_CLEARANCE = 3;
 
 const PART_BODY_COST = 2000;
 /** Entering the cell where another wire starts or ends. */
 const TERMINAL_COST = 160;
 /** Entering the cell where another wire turns, which would look like a junction. */
 const CORNER_COST = 60;
+/** Entering the first cell of the lane in front of an unrouted wire's end. Each further cell costs 2 less. */
+const LANE_COST = 26;
+const MIN_LANE_LENGTH = 5;
+const MAX_LANE_LENGTH = LANE_COST / 2;
 
 /** Costs and occupancy at each grid point. An edge's index is twice the index of its top or left cell, plus its axis. */
 export interface RoutingGrid {
   origin: Point;
   columnCount: number;
   rowCount: number;
-  /** Cost of entering each cell, from parts. */
+  /** Cost of entering each cell, from parts and lanes. */
   partCosts: Uint16Array;
   /** Cost of entering each cell, from the wire in `cellOwners`. */
   wireCosts: Uint16Array;
@@ -91,6 +96,21 @@ function reserveCell(grid: RoutingGrid, cellIndex: number, owner: number, cost: 
 
 export function reserveTerminal(grid: RoutingGrid, exitPoint: Point, owner: number): void {
   reserveCell(grid, getCellIndex(grid, exitPoint), owner, TERMINAL_COST);
+}
+
+/**
+ * Adds (`sign` 1) or removes (-1) the cost of the lane that leads from `start` along `direction`, at most as far as
+ * `end`. Wires that are routed earlier then cross it as far out as they can, so that parallel wires nest.
+ */
+export function weighLane(grid: RoutingGrid, start: Point, direction: Point, end: Point, sign: 1 | -1): void {
+  const { partCosts } = grid;
+  const distance = ((end.x - start.x) * direction.x + (end.y - start.y) * direction.y) / GRID_SIZE;
+  const length = clampNumber(distance, MIN_LANE_LENGTH, MAX_LANE_LENGTH);
+  const stride = direction.x + direction.y * grid.columnCount;
+  let cell = getCellIndex(grid, start) + stride;
+  for (let step = 0; step < length && cell >= 0 && cell < partCosts.length; step++, cell += stride) {
+    partCosts[cell] += sign * (LANE_COST - 2 * step);
+  }
 }
 
 export function reservePolyline(grid: RoutingGrid, points: readonly Point[], owner: number): void {

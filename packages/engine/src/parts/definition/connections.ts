@@ -20,6 +20,8 @@ export interface UsualConnection {
   to: BoardPinKind;
   /** A resistor between the two pins. */
   seriesOhms?: number;
+  /** An LED in series too, with its cathode at the part's pin: the load that a transistor switches. */
+  hasSeriesLed?: boolean;
   /** A resistor from the part's pin to ground: the lower half of a divider, or a pull-down. */
   pullDownOhms?: number;
   /**

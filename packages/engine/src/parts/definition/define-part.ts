@@ -42,6 +42,8 @@ interface PartTraits {
   enablePins: Record<string, EnablePin>;
   /** The text printed beside a pin, where it is not the pin's name in upper case. */
   pinMarkings: Record<string, string>;
+  /** The board pins that lose PWM, because the part's usual library takes over their timer. */
+  timerPins: readonly number[];
   /** Pins that are ideal sources, with their voltage. */
   supplyVoltages: Record<string, number>;
 }
@@ -130,6 +132,7 @@ export function definePart<
       optionalPins: [],
       enablePins: {},
       pinMarkings: {},
+      timerPins: [],
       supplyVoltages: {},
       ...traits,
       ...{ width, height, body, pins, anchors, props, defaultProps, inputs, outputs },

@@ -1,0 +1,148 @@
+import {
+  addComponent,
+  findBoard,
+  findComponent,
+  findLegContacts,
+  getComponentDefinition,
+  isBoardType,
+  isSingleLed,
+  MAX_WIRES_PER_PIN,
+  parsePinId,
+  type Component,
+  type ComponentProps,
+  type EditResult,
+  type PartType,
+  type Schematic,
+} from '../circuit';
+import { createRefusal, type Refusal } from '../circuit/circuit-message';
+import { listPinNames } from '../layout';
+import { isAxialPart } from '../layout/part-shapes';
+import { getHoleColumn } from '../parts/breadboard';
+import { isPluggable } from './placement/plugged-placement';
+import { placeComponents, realizePlan } from './placement/realize-plan';
+import { BoardPinPool, FIXED_BOARD_PINS } from './planning/board-pins';
+import { CircuitPlan } from './planning/circuit-plan';
+import { planConnection, type ConnectOptions, type PinAssignment, type PlanContext } from './planning/plan-connection';
+
+/** How many sockets the board has for each supply. Each keeps its last wire for a breadboard's rail. */
+const SOCKET_COUNTS = { '5V': 1, GND1: 3 };
+
+export interface Connection {
+  ok: true;
+  schematic: Schematic;
+  assignments: PinAssignment[];
+}
+
+export type ConnectResult = Connection | Refusal;
+
+export interface PartRequest extends ConnectOptions {
+  type: PartType;
+  props?: ComponentProps;
+  label?: string;
+}
+
+function createContext(plan: CircuitPlan): PlanContext {
+  const board = findBoard(plan) ?? plan.addComponent('uno');
+  return { plan, board, pool: new BoardPinPool(plan, board) };
+}
+
+function hasBreadboard({ components }: Schematic): boolean {
+  return components.some(({ type }) => type === 'breadboard');
+}
+
+function needsBreadboard({ plan, board }: PlanContext): boolean {
+  const isExhausted = Object.entries(SOCKET_COUNTS).some(([pinName, socketCount]) => {
+    const parts = new Set(plan.findBoardNet(pinName)?.map(({ component }) => component));
+    const loads = [...parts].filter((part) => part !== board && !isAxialPart(part));
+    return loads.length > socketCount * (MAX_WIRES_PER_PIN - 1);
+  });
+  return isExhausted && !hasBreadboard(plan);
+}
+
+/** Whether each leg is in a terminal strip that no other leg of the part shares. */
+function isWellPlugged(plan: CircuitPlan, component: Component): boolean {
+  const { joinedPins } = getComponentDefinition(component);
+  const contacts = findLegContacts(plan).filter(({ legPinId, holePinId }) => {
+    const { componentId, pinName } = parsePinId(legPinId);
+    const joinedCount = joinedPins.find((names) => names.includes(pinName))?.length ?? 1;
+    const isInStrip = getHoleColumn(parsePinId(holePinId).pinName) !== null;
+    return componentId === component.id && isInStrip && plan.getNet(legPinId).length === joinedCount;
+  });
+  return contacts.length === listPinNames(component).length;
+}
+
+/**
+ * Wires the open pins of a part as it declares, and adds what that takes: supporting parts, a board, or a breadboard
+ * once the supply pins run out. A small unconnected part moves into free holes; other parts stay in place.
+ */
+export function connectPart(schematic: Schematic, componentId: string, options?: ConnectOptions): ConnectResult {
+  const component = findComponent(schematic, componentId);
+  if (!component) return createRefusal('componentMissing');
+  const plan = new CircuitPlan(schematic);
+  const unconnected = plan.components.filter((other) => !isBoardType(other.type) && plan.isUnconnected(other));
+  plan.spareComponents = unconnected.filter((other) => other !== component);
+  const canMove = unconnected.includes(component) && isPluggable(component) && !isWellPlugged(plan, component);
+  if (canMove && hasBreadboard(plan)) plan.unplaceComponent(component);
+
+  const context = createContext(plan);
+  const planned = planConnection(context, component, options);
+  if (!planned.ok) return planned;
+  if (needsBreadboard(context)) {
+    const extended = addPlacedPart(schematic, 'breadboard');
+    return extended.ok ? connectPart(extended.schematic, componentId, options) : extended;
+  }
+  const result = realizePlan(plan);
+  return result.ok ? { ...planned, schematic: result.schematic } : result;
+}
+
+/** Parts with the fewest suitable pins are allocated theirs first, then those that need the most adjacent pins. */
+function getAllocationRank(component: Component): number {
+  const kinds = Object.values(getComponentDefinition(component).connections).map(({ to }) => to);
+  const scarceIndex = (['sda', 'analog', 'interrupt', 'pwm'] as const).findIndex((kind) => kinds.includes(kind));
+  if (scarceIndex >= 0 && !isSingleLed(component.type)) return scarceIndex - 100;
+  return -kinds.filter((kind) => !(kind in FIXED_BOARD_PINS)).length;
+}
+
+/**
+ * Adds parts, connects them and lays them out together, which gives a better layout than one at a time. The chosen pins
+ * of all requests are reserved first. `componentIds` follows the order of `requests`.
+ */
+export function addConnectedParts(
+  schematic: Schematic,
+  requests: readonly PartRequest[],
+): (Connection & { componentIds: string[] }) | (Refusal & { requestIndex?: number }) {
+  const plan = new CircuitPlan(schematic);
+  if (!findBoard(plan)) plan.addComponent('uno');
+  const components = requests.map(({ type, props, label }) => plan.addComponent(type, props, label));
+  const context = createContext(plan);
+  context.pool.reservePins(requests.flatMap(({ pins = {} }) => Object.values(pins)));
+  const assignments: PinAssignment[] = [];
+  for (const component of [...components].sort(
+    (first, second) => getAllocationRank(first) - getAllocationRank(second),
+  )) {
+    const requestIndex = components.indexOf(component);
+    const planned = planConnection(context, component, requests[requestIndex]);
+    if (!planned.ok) return { ...planned, requestIndex };
+    assignments.push(...planned.assignments);
+  }
+  if (needsBreadboard(context)) plan.addComponent('breadboard');
+  const result = realizePlan(plan);
+  return result.ok ? { ...result, assignments, componentIds: components.map(({ id }) => id) } : result;
+}
+
+/**
+ * Adds an unwired part in free holes of a breadboard, or else near the board pins that it would be connected to. It
+ * leaves room for the supporting parts that it and the other unconnected parts would get.
+ */
+export function addPlacedPart(schematic: Schematic, type: PartType, props?: ComponentProps): EditResult {
+  const plan = new CircuitPlan(schematic);
+  const { id } = plan.addComponent(type, props);
+  if (findBoard(plan)) {
+    const context = createContext(plan);
+    for (const component of [...plan.components]) {
+      if (!isBoardType(component.type) && plan.isUnconnected(component)) planConnection(context, component);
+    }
+  }
+  const placed = placeComponents(plan).findObstacle(id)?.component;
+  return addComponent(schematic, type, placed, placed?.props);
+}

@@ -1,0 +1,3 @@
+export * from './connect';
+export type { ConnectOptions, PinAssignment } from './planning/plan-connection';
+export { tidySchematic } from './tidy';
