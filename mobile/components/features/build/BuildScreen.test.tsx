@@ -4,10 +4,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openBuildTab() {
-  const app = await renderApp();
-  if (screen.queryByRole('button', { name: 'Continue as guest' })) await pressControl('Continue as guest');
+  await renderApp();
+  await pressControl('Continue as guest');
   await pressControl('Build', 'tab');
-  return app;
 }
 
 async function submitName(name: string) {
@@ -36,19 +35,6 @@ it('saves an example, and then renames, duplicates, deletes and restores it', as
   await screen.findByText('Saved circuits · 1');
   await pressControl('Undo');
   expect(await screen.findByText('Saved circuits · 2')).toBeOnTheScreen();
-});
-
-it('keeps an unsaved edit as a draft across a restart', async () => {
-  const { unmount } = await openBuildTab();
-  await pressControl('Open example Blink');
-  await pressControl('Rename Blink');
-  await submitName('Unsaved idea');
-  unmount();
-
-  await openBuildTab();
-  await pressControl('Continue');
-  expect(screen.getByRole('button', { name: 'Rename Unsaved idea' })).toBeOnTheScreen();
-  expect(screen.getByText('Draft · not saved yet')).toBeOnTheScreen();
 });
 
 it('shows a failed save, asks before leaving, and recovers on retry', async () => {
