@@ -43,6 +43,9 @@ function renderLiveCanvas() {
   return { store, live };
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('names each part with its live state', () => {
   renderLiveCanvas();
   expect(screen.getAllByRole('img').map((part) => part.props['aria-label'])).toEqual(
@@ -71,7 +74,6 @@ function listSpriteStyles(componentId: string) {
 }
 
 it('lights an LED and turns a servo and a motor with view styles, and redraws no Svg', () => {
-  jest.useFakeTimers();
   const { store, live } = renderLiveCanvas();
   const previousShapeProps = new Set(listShapeProps());
   live.getTimeMs.mockReturnValue(125);
@@ -83,7 +85,6 @@ it('lights an LED and turns a servo and a motor with view styles, and redraws no
     }),
   );
   act(() => jest.advanceTimersByTime(1000));
-  jest.useRealTimers();
   expect(screen.getByLabelText('Red LED, on')).toBeOnTheScreen();
   expect(listSpriteStyles('led')[0].opacity).toBe(0.5);
   expect(listSpriteStyles('servo')[0].transform).toContainEqual({ rotate: '-90.00deg' });
