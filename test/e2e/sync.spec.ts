@@ -64,7 +64,7 @@ test('two offline edits of one circuit are both kept, and an answer that met ful
   await fillStorage(page);
   await phone.lesson.codeEditor.fill('// from the phone');
   await expect(page.getByText('Not saved yet').first()).toBeVisible();
-  await phone.app.tapButtons('Back', 'Close lesson');
+  await phone.app.tapButton('Back');
   await phone.account.openTab('Profile');
   await phone.app.tapButton('Sign out');
   await expect(page.getByRole('dialog')).toContainText("1 change isn't saved, because this device is full");
