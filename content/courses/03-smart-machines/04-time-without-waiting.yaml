@@ -93,8 +93,8 @@ steps:
     type: quiz
     title: { en: How long has it been?, es: ¿Cuánto ha pasado? }
     body:
-      en: Time only the short wait. Order the blocks so that the program prints 500.
-      es: Cronometra solo la espera corta. Ordena los bloques para que el programa imprima 500.
+      en: Time only the short wait. Order the blocks so that the program prints about 500.
+      es: Cronometra solo la espera corta. Ordena los bloques para que el programa imprima cerca de 500.
     figure:
       circuit:
         blocks:
@@ -114,7 +114,7 @@ steps:
       start: [2, 4, 1, 3]
       goal:
         - type: behavior
-          title: { en: It prints 500, es: Imprime 500 }
+          title: { en: It prints about 500, es: Imprime cerca de 500 }
           expect: [{ lastNumber: [495, 510], toMs: 2000 }]
       explanation:
         en: 'The time now, less the time that you noted, is how long it took: 500 ms, or half a second.'

@@ -41,10 +41,18 @@ function* gradeOrder(figure: OrderedFigure, { goal = [] }: QuizOrdering, order: 
 }
 
 function CodeFailure({ result: { caseResults, compileDiagnostics } }: { result: ExerciseResult }): ReactElement {
+  const { t } = useTranslation('cExercise');
   const { formatMessage } = useFormatters();
   const caseResult = caseResults.at(0);
   const diagnostic = caseResult ? caseResult.diagnostic : compileDiagnostics.find(isErrorDiagnostic);
-  if (diagnostic) return <Text className="text-muted">{formatMessage(diagnostic)}</Text>;
+  if (diagnostic) {
+    return (
+      <>
+        {diagnostic.line !== undefined && <Text variant="label">{t('result.line', { line: diagnostic.line })}</Text>}
+        <Text className="text-muted">{formatMessage(diagnostic)}</Text>
+      </>
+    );
+  }
   return (
     <OutputBoxes input={caseResult?.input} expected={caseResult?.expectedOutput} actual={caseResult?.actualOutput} />
   );
