@@ -21,6 +21,7 @@ export interface SimulationResult {
   servoAngles: Record<string, number>;
   /** By component id, then by output name. */
   parts: Record<string, Record<string, unknown>>;
+  inferredParts?: { id: string; type: string; pins: string[]; isGuess: boolean }[];
   simulatedMs: number;
   wallMs: number;
   compileMs: number;

@@ -52,6 +52,14 @@ describe('simulateFile', () => {
     expect(formatReport(result)).toContain('error runtime-error in ratio.cpp at line 2');
   });
 
+  it('runs a sketch on the circuit that it implies, whose parts take inputs', () => {
+    const source = 'int potPin = A0;\nvoid setup() {}\nvoid loop() { analogWrite(9, analogRead(potPin) / 4); }';
+    const file = writeCase('dimmer.ino', source, '{ "events": [{ "atMs": 0, "componentId": "pot1", "value": 0.25 }] }');
+    const result = simulateFile(file, { infersCircuit: true });
+    expect(result).toMatchObject({ diagnostics: [], finalPwmDuty: { 9: 64 } });
+    expect(formatReport(result)).toContain('pot1: potentiometer on A0\n    led1: led on 9 (a guess)');
+  });
+
   it('blocks a circuit file that is not JSON', () => {
     expect(simulateFile(writeCase('broken.circuit.json', '{'))).toMatchObject({
       status: 'blocked',
@@ -76,9 +84,9 @@ describe('simulateFile', () => {
 describe('the simulate command', () => {
   it('prints a JSON line for each file that opens, and fails for the rest', () => {
     const file = writeCase('blink.ino', BLINK_SOURCE);
-    const commandArguments = ['run', '-s', 'simulate', '--', '--json', 'missing.ino', file];
+    const commandArguments = ['run', '-s', 'simulate', '--', '--json', '--infer-circuit', 'missing.ino', file];
     const { status, stdout, stderr } = spawnSync('npm', commandArguments, { encoding: 'utf8' });
-    expect(JSON.parse(stdout)).toMatchObject({ file, status: 'completed', simulatedMs: 2000 });
+    expect(JSON.parse(stdout)).toMatchObject({ file, status: 'completed', simulatedMs: 2000, inferredParts: [{ type: 'led' }] });
     expect(stderr).toContain('Cannot open missing.ino');
     expect(status).toBe(1);
   });

@@ -1,4 +1,4 @@
-import { CircuitProbe, type PinUse } from '../circuit';
+import { CircuitProbe } from '../circuit';
 import { US_PER_MS } from './core/clock';
 import { reuseElementsIfEqual, reuseIfDeepEqual, reuseIfEqual, reuseNestedIfEqual } from './core/identity';
 import { ALL_PINS } from './core/pins';
@@ -16,6 +16,7 @@ import { convertToClockTime, Scheduler, type SchedulerStatus } from './scheduler
 import type {
   AdvanceResult,
   Breakpoint,
+  LocatedPinUse,
   ProbeReading,
   ProbeTarget,
   Simulation,
@@ -142,7 +143,7 @@ export class SimulationRun implements Simulation {
     return readProgramValues(this.scheduler.board);
   }
 
-  listPinUses(): PinUse[] {
+  listPinUses(): LocatedPinUse[] {
     return this.scheduler.board.pinUsage.listPinUses();
   }
 

@@ -58,6 +58,9 @@ export type AdvanceResult =
 /** A block id, a 1-based line of a typed sketch's main file, or a line of another of its files. */
 export type Breakpoint = string | number | FileLine;
 
+/** With the statement that first activated the pin, or else first wrote or read it. */
+export type LocatedPinUse = PinUse & Partial<FileLine>;
+
 export type ProbeTarget =
   { kind: 'component'; componentId: string } | { kind: 'pin'; pinId: PinId } | { kind: 'wire'; wireId: string };
 
@@ -90,7 +93,7 @@ export interface Simulation {
   /** Reads the variables and pins without pausing. */
   readValues(): ProgramValues;
   /** What the program has done with each pin so far, by pin number. */
-  listPinUses(): PinUse[];
+  listPinUses(): LocatedPinUse[];
   /** The EEPROM up to its last byte that is not erased. */
   readEeprom(): number[];
   /** The parts that the program's library objects have expected so far. */

@@ -1,10 +1,11 @@
-import { checkPinUsage, createUnpoweredDiagnostic, listUsedPins, type PinUse } from '../../circuit';
+import { checkPinUsage, createUnpoweredDiagnostic, listUsedPins } from '../../circuit';
 import type { Diagnostic } from '../../diagnostics';
 import type { Gpio } from '../board/gpio';
 import { US_PER_MS, type Timer } from '../core/clock';
 import type { SourceLocation } from '../core/diagnostic-log';
 import { createPinMask, hasPin, listPins, PIN_COUNT, type PinMask } from '../core/pins';
 import { getSourceLocation, reportWarning, type RunContext } from '../core/run-context';
+import type { LocatedPinUse } from '../types';
 
 export type ReadKind = 'digital' | 'analog';
 
@@ -95,7 +96,7 @@ export class PinUsageMonitor {
   }
 
   /** By pin number. */
-  listPinUses(): PinUse[] {
+  listPinUses(): LocatedPinUse[] {
     const { state } = this;
     const { source, program, pinWirings } = this.context.plan;
     const { directionBits, portBits } = this.gpio.registers;
@@ -103,6 +104,7 @@ export class PinUsageMonitor {
       [{ text: source }, ...program.files].flatMap(({ text }) => text.match(/\w+/g) ?? []),
     ));
     return pinWirings.map(({ pinNumber: pin, pinName }) => ({
+      ...state.locations[pin],
       isOutput: hasPin(state.outputPins | directionBits, pin),
       isWritten: hasPin(state.writtenPins, pin),
       isActivated: hasPin(state.activatedPins, pin),

@@ -1,0 +1,2 @@
+export * from './part-proposal';
+export { proposeParts } from './propose-parts';
