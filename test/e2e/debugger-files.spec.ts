@@ -101,6 +101,7 @@ test('a refused file changes nothing, and a circuit with no program takes a sket
   await new CircuitEditorPage(page, pointer).addParts('uno');
   await workbench.tapButton('Share');
   await pickFile(page, /^Import a sketch/, 'Lamp.ino', WINDOWS_SKETCH);
+  await workbench.tapButton('Keep only the code');
   await expect(page.getByRole('dialog')).toBeHidden();
   await workbench.tapButton('Code');
   const codeEditor = page.getByRole('textbox', { name: 'Code editor' });

@@ -33,6 +33,7 @@ for (const [deviceName, device] of Object.entries({ phone: SMALL_PHONE_DEVICE, l
       await expect(app.codeEditor).toHaveValue(/void setup\(\)/);
 
       await app.codeEditor.fill(BLINK_SOURCE.replace('500', '1000 * 60'));
+      await app.tapButton('Keep only the code');
       await expect(page.getByRole('img', { name: 'Warning on line 6' })).toBeVisible();
       await expect(app.workbench.getButton(/Line 6: 1000 \* 60 is too big for int/)).toBeVisible();
 

@@ -17,7 +17,7 @@ export type ChallengeParamList = { overview: undefined; editor: NavigatorScreenP
 type ChallengeParams = { challengeId: string } & NavigatorScreenParams<ChallengeParamList>;
 
 /** `example` and `number` (of the default title) apply while nothing is stored under `circuitId`. */
-type CircuitParams = { circuitId: string; example?: string; number?: number };
+type CircuitParams = { circuitId: string; example?: string; number?: number; hasImportedSketch?: boolean };
 
 export type RootStackParamList = {
   Welcome: undefined;

@@ -120,6 +120,8 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
             }
             initialCircuit={initialContent}
             savedCircuitId={record?.id}
+            offersParts
+            hasImportedSketch={params.hasImportedSketch}
             onChange={({ components, wires, program }) => edit({ components, wires, program })}
             onSave={saveAndConfirm}
             onCopyAsSketch={(source) => sketchCopy.copyAsSketch(session.getState().content, source)}
@@ -145,7 +147,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
 export function CircuitScreen(props: CircuitScreenProps): ReactElement {
   const { t } = useTranslation('build');
   const { navigation } = props;
-  const { circuitId, example, number } = props.route.params;
+  const { circuitId, example, number, hasImportedSketch } = props.route.params;
   const isValidId = uuidSchema.safeParse(circuitId).success;
   const isNew = (example ?? number) !== undefined;
   const hasRecord = useRecord('circuits', circuitId) !== undefined;
@@ -154,10 +156,11 @@ export function CircuitScreen(props: CircuitScreenProps): ReactElement {
   const [openId, setOpenId] = useState<string>();
   if (isValidId && (isNew || isStored) && openId !== circuitId) setOpenId(circuitId);
 
-  // Otherwise a copied address would open the unedited example or an empty bench on another device.
+  // Otherwise a copied address would open the unedited example or an empty bench on another device, and a reload
+  // would repeat the offer of an import.
   useEffect(() => {
-    if (isNew && isStored) navigation.dispatch(CommonActions.replaceParams({ circuitId }));
-  }, [circuitId, isNew, isStored, navigation]);
+    if ((isNew || hasImportedSketch) && isStored) navigation.dispatch(CommonActions.replaceParams({ circuitId }));
+  }, [circuitId, hasImportedSketch, isNew, isStored, navigation]);
 
   if (openId === circuitId) return <StoredCircuitWorkbench key={circuitId} {...props} />;
   const faultKey = isValidId ? 'notOnDevice' : 'notFound';

@@ -6,3 +6,4 @@ export { useInstruments, type Instruments } from './useInstruments';
 export { useProbe } from './useProbe';
 export { ValueSections } from './ValueViews';
 export { createPathData, getValueRange, PATH_UNITS_PER_PIXEL } from './plot-geometry';
+export { EepromSheet } from './EepromSheet';

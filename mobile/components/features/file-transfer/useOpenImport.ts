@@ -8,7 +8,8 @@ export function useOpenImport(): (content: CircuitContent, message: string) => P
   const navigation = useNavigation();
   return async (content, message) => {
     const { id } = await saveCircuit(content);
-    navigation.dispatch(StackActions.push('Circuit', { screen: 'circuit', circuitId: id }));
+    const hasImportedSketch = typeof content.program.source === 'string' || undefined;
+    navigation.dispatch(StackActions.push('Circuit', { screen: 'circuit', circuitId: id, hasImportedSketch }));
     showToast({ tone: 'accent', message });
   };
 }

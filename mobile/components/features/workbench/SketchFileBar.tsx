@@ -17,6 +17,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { SketchTools } from './SketchTools';
 import type { WorkbenchState } from './useWorkbench';
 
 interface SketchFileBarProps {
@@ -79,6 +80,7 @@ export function SketchFileBar({
     >
       <EditorButton icon="plus" label={t('files.add.title')} onPress={() => setOpenDialog('add')} />
       <View className="grow flex-row items-center justify-end" {...KEEP_FOCUS_PROPS}>
+        {!(isKeyboardVisible && workbench.isCodeInFront) && <SketchTools workbench={workbench} />}
         <EditorButton icon="search" label={t('find.label')} onPress={onToggleFind} />
         {/* The keyboard takes the place of the action bar. */}
         {isKeyboardVisible && workbench.isCodeInFront && (

@@ -13,6 +13,7 @@ import { ActionBar } from './ActionBar';
 import { CircuitPane, type TaskOptions } from './CircuitPane';
 import { HostHeader } from './HostHeader';
 import { OpenProblemPanel } from './OpenProblemPanel';
+import { PartOffer } from './PartOffer';
 import { ProgramPane } from './ProgramPane';
 import { ProgramTabs } from './ProgramTabs';
 import { RunSidebar } from './RunSidebar';
@@ -87,7 +88,8 @@ export function Workbench({
     workbench.history,
     ({ canUndo, canRedo }) => areToolsFloating && (canUndo || canRedo),
   );
-  const tools = <WorkbenchTools workbench={workbench} onFitView={() => editorRef.current?.fitView()} />;
+  const fitView = (): void => editorRef.current?.fitView();
+  const tools = <WorkbenchTools workbench={workbench} onFitView={fitView} />;
   const actionBar = (
     <ActionBar workbench={workbench} placement={actionBarPlacement} lastButton={lastButton} onSave={onSave} />
   );
@@ -167,7 +169,8 @@ export function Workbench({
         </View>
         {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}
         {actionBarPlacement !== 'bottom' && !isKeyboardVisible && <View style={{ height: insets.bottom }} />}
-      </Screen>
+        {workbench.offersParts && <PartOffer workbench={workbench} onFitView={fitView} />}
+    </Screen>
     </SchematicProvider>
   );
 }

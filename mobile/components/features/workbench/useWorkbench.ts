@@ -52,6 +52,10 @@ export interface WorkbenchOptions {
   isMuted?: boolean;
   /** The saved circuit whose EEPROM the runs use. Without it, the first run starts erased. */
   savedCircuitId?: string;
+  /** Whether to offer to build the parts that a typed sketch uses. */
+  offersParts?: boolean;
+  /** Makes that offer for `initialCircuit`. */
+  hasImportedSketch?: boolean;
 }
 
 interface EditorState {
@@ -62,9 +66,11 @@ interface EditorState {
   openPalette: WorkbenchView | null;
   /** True while the block palette or a slot picker replaces the goal panel. */
   isBlockSheetOpen: boolean;
+  /** Why an offer of the sketch's missing parts is due. */
+  partOffer: 'automatic' | 'requested' | null;
 }
 
-const INITIAL_EDITOR_STATE: EditorState = {
+const INITIAL_EDITOR_STATE: Omit<EditorState, 'partOffer'> = {
   programTab: 'blocks',
   caretTarget: null,
   openPalette: null,
@@ -79,6 +85,7 @@ export interface WorkbenchState extends WorkbenchHandle {
   redo: () => void;
   /** True if the program is a typed sketch, and false if it is blocks. */
   isTyped: boolean;
+  offersParts: boolean;
   controller: SimulationController;
   instruments: Instruments;
   status: RunStatus;
@@ -109,6 +116,8 @@ export function useWorkbench(
     onRun,
     isMuted,
     savedCircuitId,
+    offersParts = false,
+    hasImportedSketch,
   }: WorkbenchOptions,
   editorRef: RefObject<CircuitEditorHandle | null>,
 ): WorkbenchState {
@@ -118,7 +127,7 @@ export function useWorkbench(
   const instruments = useInstruments(controller);
   const hasPinPlot = instruments.isPlotterVisible && instruments.plottedPinNames.length > 0;
   const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);
-  const [editorStore] = useState(() => createStore(() => INITIAL_EDITOR_STATE));
+  const [editorStore] = useState(() => createStore<EditorState>(() => ({ ...INITIAL_EDITOR_STATE, partOffer: hasImportedSketch ? 'automatic' : null })));
 
   const history = useUndoStore(initialCircuit, (changedCircuit) => {
     // The Undo of an earlier toast would now revert a different edit.
@@ -174,6 +183,7 @@ export function useWorkbench(
     undo,
     redo,
     isTyped,
+    offersParts,
     editCircuit,
     getLastRun: () => controller.getLastRun(instruments.plottedPinNames),
     controller,

@@ -11,11 +11,13 @@ interface BottomSheetProps extends Pick<PanelProps, 'subtitle' | 'leading' | 'tr
   title: string;
   /** Fixed above the scrolling content. */
   banner?: ReactNode;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
   onClose: () => void;
 }
 
 /** A modal sheet whose content scrolls. In the wide layout it is centred. */
-export function BottomSheet({ isOpen, banner, children, ...panelProps }: BottomSheetProps): ReactElement | null {
+export function BottomSheet({ isOpen, banner, footer, children, ...panelProps }: BottomSheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   if (!isOpen) return null;
@@ -31,6 +33,7 @@ export function BottomSheet({ isOpen, banner, children, ...panelProps }: BottomS
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4 pt-1">
           {children}
         </ScrollView>
+        {Boolean(footer) && <View className="gap-1 px-4 py-2">{footer}</View>}
       </Panel>
     </ModalFrame>
   );

@@ -5,11 +5,13 @@ import { createPartRequest } from './part-requests';
 import type { PinProfile } from './pin-profiles';
 import type { SketchText } from './sketch-text';
 
+const MAX_LABEL_LENGTH = 24;
+
 type SignalTest = (signal: SignalPattern, profile: PinProfile) => boolean;
 
 const hasRole: SignalTest = ({ role }, { roles }) => role !== undefined && roles.includes(role);
 const hasName: SignalTest = ({ words }, { nameWords }) => words?.test(nameWords) ?? false;
-const hasComment: SignalTest = ({ words }, { commentWords }) => words?.test(commentWords) ?? false;
+const hasHint: SignalTest = ({ words }, { hintWords }) => words?.test(hintWords) ?? false;
 
 function findSinglePinPattern(profile: PinProfile, isMatch: SignalTest): PartPattern | undefined {
   return SINGLE_PIN_PATTERNS.find(({ signals }) =>
@@ -18,14 +20,15 @@ function findSinglePinPattern(profile: PinProfile, isMatch: SignalTest): PartPat
 }
 
 function proposeSinglePart(sketch: SketchText, profile: PinProfile): PartProposal {
-  const { pinName, kinds, identifier, nameWords, commentWords, offset } = profile;
-  const match = [hasRole, hasName, hasComment].map((isMatch) => findSinglePinPattern(profile, isMatch)).find(Boolean);
+  const { pinName, kinds, identifier, nameWords, hintWords, offset } = profile;
+  const match = [hasRole, hasName, hasHint].map((isMatch) => findSinglePinPattern(profile, isMatch)).find(Boolean);
   const patterns = SINGLE_PIN_PATTERNS.filter(({ signals }) => Object.values(signals)[0].kind === kinds[0]);
-  const [color] = [nameWords, commentWords].flatMap((words) => Object.entries(COLOR_WORDS).find(([, pattern]) => pattern.test(words))?.[0] ?? []);
+  const guess = patterns.find(({ context }) => context?.test(sketch.text));
+  const [color] = [nameWords, hintWords].flatMap((words) => Object.entries(COLOR_WORDS).find(([, pattern]) => pattern.test(words))?.[0] ?? []);
   return {
     pinNames: [pinName],
-    choices: [...new Set([match ?? patterns[0], ...patterns])].map(({ type, signals }) => [
-      { ...createPartRequest(type, { [Object.keys(signals)[0]]: profile }, { color }), label: identifier },
+    choices: [...new Set([match ?? guess ?? patterns[0], ...patterns])].map(({ type, signals }) => [
+      { ...createPartRequest(type, { [Object.keys(signals)[0]]: profile }, { color }), label: identifier?.slice(0, MAX_LABEL_LENGTH) },
     ]),
     reference: offset === undefined ? undefined : sketch.createReference(offset),
     guessBasis: match ? undefined : kinds[0],

@@ -17,7 +17,7 @@ export interface PartPattern {
   type: PartType;
   /** By the name of the part's pin. */
   signals: Record<string, SignalPattern>;
-  /** The pattern applies only to a sketch whose text matches. */
+  /** Matches the text of a sketch that may have the part. */
   context?: RegExp;
   /** The part is a guess unless the sketch's text matches. */
   confirmation?: RegExp;
@@ -48,7 +48,7 @@ const POINT = { dp: makeOptional(createOutput(/\b(dp|h|p|dot|point|punto)\b|seg/
 const DIGITS = assignToAll(listNumberedNames('d', 1, 4), createOutput(/dig|\bd [1-4]\b/));
 const SHIFT_DATA = createOutput(/\b(ser|ds|din|sdi)\b|data/, 'shiftData');
 const SHIFT_CLOCK = createOutput(/\b(sr?)?cl?k|clock|sh ?cp/, 'shiftClock');
-const BRIDGE_INPUT = createOutput(/^(?!.*(\ben|speed|pwm|led)).*(\bin(put)? [1-4a-d]\b|mot|\bdir|left|right|forw|back|\bm [1-4ab]\b)/);
+const BRIDGE_INPUT = createOutput(/^(?!.*(\ben|speed|pwm|led)).*(\bin(put)? ?[1-4a-d]\b|mot|\bdir|\bcont|left|right|forw|back|\bm [1-4ab]\b)/);
 const BRIDGE_ENABLE = makeOptional(createOutput(/\ben|speed|pwm|\bvel/));
 const SHAFT_SWITCH = makeOptional(createInput(/\b(sw|s|z|sel)\b|joy|switch/));
 
@@ -85,12 +85,12 @@ export const GROUP_PATTERNS: readonly PartPattern[] = [
   },
   {
     type: 'joystick',
-    signals: { x: createAnalogInput(/(\b|joy|vr|pin)x(\b|pin|axis)|horiz/), y: createAnalogInput(/(\b|joy|vr|pin)y(\b|pin|axis)|vert/), sw: SHAFT_SWITCH },
+    signals: { x: createAnalogInput(/(\br?|joy|vr|pin)x(\b|axis)|horiz/), y: createAnalogInput(/(\br?|joy|vr|pin)y(\b|axis)|vert/), sw: SHAFT_SWITCH },
     confirmation: /joy|stick|vrx/i,
   },
   { type: 'stepperMotor', signals: assignToAll(listNumberedNames('in', 1, 4), createOutput(/\bin [1-4]|step|coil|motor/)), context: /stepper|28byj|uln2003|paso a paso/i },
   ...[{ ...BRIDGE_SIGNALS, in3: BRIDGE_INPUT, in4: BRIDGE_INPUT, enable2: BRIDGE_ENABLE }, BRIDGE_SIGNALS].map(
-    (signals): PartPattern => ({ type: 'motorDriver', signals, context: /motor|l29[38]|\bin_?1|forward|speed/i, confirmation: /l29[38]/i, addLoads: addMotors }),
+    (signals): PartPattern => ({ type: 'motorDriver', signals, context: /motor|l29[38]|\bin_?1|\ben_?[ab]|forward|speed/i, confirmation: /l29[38]/i, addLoads: addMotors }),
   ),
   ...[NAMED_SEGMENTS, LISTED_SEGMENTS].flatMap((segments): PartPattern[] => [
     { type: 'fourDigitDisplay', signals: { ...DIGITS, ...segments, ...POINT } },
@@ -104,9 +104,9 @@ export const GROUP_PATTERNS: readonly PartPattern[] = [
   },
 ];
 
-/** Each has one signal. The first of each kind is the guess for a pin that fits none. */
+/** Each has one signal. For a pin that fits none, the guess is the first whose `context` matches, or else the first of its kind. */
 export const SINGLE_PIN_PATTERNS: readonly PartPattern[] = [
-  { type: 'led', signals: { anode: createOutput(/\bled|leds?\b|^(pin )?(red|green|blue|yellow|white|orange)( ?pin)?$|^(?!.*rel[ae]).*(lamp|light|\bluz)/) } },
+  { type: 'led', signals: { anode: createOutput(/\bled|leds?\b|^(?!.*rel[ae]).*(lamp|light|\b(luz|red|green|blue|yellow|white|orange|rojo|verde|amarillo)\b)/) } },
   { type: 'buzzer', signals: { positive: createOutput(/buz|piezo|speaker|spk|beep|alarm|siren|sound|zumb|bocina/, 'tone') } },
   { type: 'servo', signals: { signal: createOutput(/servo/, 'servo') } },
   { type: 'relayModule', signals: { in: createOutput(/relay|\brele\b/) } },
@@ -116,9 +116,9 @@ export const SINGLE_PIN_PATTERNS: readonly PartPattern[] = [
   { type: 'tiltSwitch', signals: { 1: createInput(/tilt|inclina/) } },
   { type: 'motionSensor', signals: { out: createInput(/\bpir|motion|movim/) } },
   { type: 'potentiometer', signals: { wiper: createAnalogInput(/\bpot|knob|dial/) } },
-  { type: 'photoresistor', signals: { 2: createAnalogInput(/ldr|[fh]oto|light|\blu[xz]|\bcds/) } },
-  { type: 'thermistor', signals: { 2: createAnalogInput(/th?ermist|\bntc/) } },
-  { type: 'temperatureSensor', signals: { out: createAnalogInput(/te?mp|\blm 35/) } },
+  { type: 'photoresistor', signals: { 2: createAnalogInput(/ldr|[fh]oto|light|\blu[xz]|\bcds/) }, context: /\bldr|[fh]otores/i },
+  { type: 'thermistor', signals: { 2: createAnalogInput(/th?ermist|\bntc/) }, context: /th?ermist/i },
+  { type: 'temperatureSensor', signals: { out: createAnalogInput(/te?mp|\blm 35/) }, context: /lm35|tmp36|celsius|temperatur/i },
   { type: 'gasSensor', signals: { analogOut: createAnalogInput(/\bgas|\bmq|smoke|humo/) } },
   { type: 'soilMoistureSensor', signals: { out: createAnalogInput(/soil|moist|water|suelo/) } },
 ];

@@ -25,7 +25,7 @@ export function createPartRequest(
   propValues: Parameters<typeof fitProps>[1],
 ): PartRequest {
   const props = fitProps(type, propValues);
-  const usualConnections = Object.entries(getComponentDefinition({ id: type, type, x: 0, y: 0, props }).connections);
+  const usualConnections = Object.entries(getComponentDefinition({ type, props }).connections);
   const findPinName = (kind: UsualConnection['to']): string | undefined => usualConnections.find(([, { to }]) => to === kind)?.[0];
   const pins: Record<string, string | null> = {};
   const connections: Record<string, UsualConnection> = {};

@@ -19,8 +19,8 @@ const ARGUMENT_ROLES = {
 } as const;
 type FunctionName = keyof typeof ARGUMENT_ROLES;
 
-/** A `trigger` is the last write before a pulse is measured. */
-export type AccessRole = (typeof ARGUMENT_ROLES)[FunctionName][number] | 'trigger';
+/** A `trigger` is the last write before a pulse is measured. A `seed` is a read of noise for `randomSeed`. */
+export type AccessRole = (typeof ARGUMENT_ROLES)[FunctionName][number] | 'trigger' | 'seed';
 
 /** A pin argument of a call. */
 export interface PinAccess {
@@ -49,12 +49,11 @@ export function listPinAccesses(sketch: SketchText): PinAccess[] {
   let lastWrite: PinAccess | undefined;
   for (const match of sketch.code.matchAll(CALL_PATTERN)) {
     const [, seedCall, functionName, ...argumentTexts] = match;
-    if (seedCall) continue;
     for (const [index, role] of ARGUMENT_ROLES[functionName as FunctionName].entries()) {
       const pins = sketch
         .resolveConstants(argumentTexts[index], match.index)
         .map((constant) => ({ ...constant, value: getPinNumber(role, constant.value) }));
-      const access = { role, argumentText: argumentTexts[index], offset: match.index, pins };
+      const access: PinAccess = { role: seedCall ? 'seed' : role, argumentText: argumentTexts[index], offset: match.index, pins };
       accesses.push(access);
       if (role === 'write') lastWrite = access;
       if (role === 'pulse' && lastWrite) accesses.push({ ...lastWrite, role: 'trigger' });
@@ -63,14 +62,18 @@ export function listPinAccesses(sketch: SketchText): PinAccess[] {
   return accesses;
 }
 
+/** Returns the name of the variable that receives what `access` reads. */
+export function findResultName({ code }: SketchText, { offset }: PinAccess): string | undefined {
+  return /\b(\w+)\s*=\s*$/.exec(code.slice(code.lastIndexOf('\n', offset) + 1, offset))?.[1];
+}
+
 /** Whether the code's first test of what `access` reads is for a low level. */
-export function isTestedForLow({ code }: SketchText, { offset }: PinAccess): boolean {
-  const before = code.slice(code.lastIndexOf('\n', offset) + 1, offset).trimEnd();
-  const variableName = /\b(\w+)\s*=$/.exec(before)?.[1];
+export function isTestedForLow(sketch: SketchText, access: PinAccess): boolean {
+  const variableName = findResultName(sketch, access);
   const operand = variableName ? String.raw`\b${variableName}\b` : String.raw`^\w+\s*\([^()]*\)`;
   const testPattern = new RegExp(String.raw`(!\s*)?${operand}\s*(?:([=!])=\s*(LOW|HIGH|0|1|false|true)\b|(?=[)&|]))`, 'g');
-  const test = [...code.slice(offset).matchAll(testPattern)].find(([, negation, operator]) => negation ?? operator);
-  if (!test) return before.endsWith('!');
+  const test = [...sketch.code.slice(access.offset).matchAll(testPattern)].find(([, negation, operator]) => negation ?? operator);
+  if (!test) return sketch.code.slice(0, access.offset).trimEnd().endsWith('!');
   const [, negation, operator, level] = test;
   return negation !== undefined || ['LOW', '0', 'false'].includes(level) === (operator === '=');
 }

@@ -1,7 +1,7 @@
 import { IO_PIN_NAMES } from '../circuit';
 import type { LocatedPinUse } from '../simulation';
 import { FIRST_ANALOG_PIN } from '../simulation/core/pins';
-import { isTestedForLow, listPinAccesses, type AccessRole, type PinAccess } from './pin-accesses';
+import { findResultName, isTestedForLow, listPinAccesses, type AccessRole, type PinAccess } from './pin-accesses';
 import type { SketchText } from './sketch-text';
 
 export type SignalKind = 'output' | 'input' | 'analog';
@@ -16,7 +16,8 @@ export interface PinProfile {
   identifier?: string;
   /** All of its identifiers, as lower case words with spaces between them. */
   nameWords: string;
-  commentWords: string;
+  /** The words of its comments, and of the variables that receive its readings. */
+  hintWords: string;
   /** The resistor that a switch on this pin needs. */
   pullResistor: 'internal' | 'up' | 'down';
   /** Where the sketch writes its number, or else first uses it. */
@@ -27,12 +28,12 @@ const INPUT_ROLES: readonly AccessRole[] = ['read', 'pulse', 'interrupt', 'recei
 const SPI_ROLES: Partial<Record<string, AccessRole>> = { 11: 'shiftData', 13: 'shiftClock' };
 
 function getRoleKind(role: AccessRole): SignalKind | undefined {
-  if (role === 'mode') return undefined;
+  if (role === 'mode' || role === 'seed') return undefined;
   return role === 'analog' ? role : INPUT_ROLES.includes(role) ? 'input' : 'output';
 }
 
 function splitWords(texts: string[]): string {
-  return ([...new Set(texts)].join(' ').match(/[A-Z]{2,}s\b|[A-Z]+(?![a-z])|[A-Z]?[a-z]+|\d+/g) ?? []).join(' ').toLowerCase();
+  return ([...new Set(texts)].join(' ').match(/[A-Z]{2,}s\b|[A-Z]+(?![a-z])|[A-Z]?[a-z]+|\d+/g) ?? []).join(' ').toLowerCase().replace(/\Bpin\b/g, ' pin');
 }
 
 /** Adds `pinNumber` to the unresolved accesses on the line at which the run used it. */
@@ -48,7 +49,7 @@ function resolveByRun(sketch: SketchText, accesses: PinAccess[], use: LocatedPin
 function listKinds(roles: AccessRole[], use: LocatedPinUse, pinNumber: number, mayBeWritten: boolean): SignalKind[] {
   const roleKinds = roles.map(getRoleKind);
   const readKind = (['analog', 'input'] as const).find((kind) => roleKinds.includes(kind));
-  const kinds: SignalKind[] = readKind || use.isRead ? [readKind ?? (pinNumber < FIRST_ANALOG_PIN ? 'input' : 'analog')] : [];
+  const kinds: SignalKind[] = readKind || (use.isRead && !roles.includes('seed')) ? [readKind ?? (pinNumber < FIRST_ANALOG_PIN ? 'input' : 'analog')] : [];
   // A write to an input only switches its pull-up.
   if (kinds.length > 0 && !use.isOutput) return kinds;
   return roleKinds.includes('output') || use.isWritten || (use.isOutput && mayBeWritten) ? ['output', ...kinds] : kinds;
@@ -81,7 +82,7 @@ export function listPinProfiles(sketch: SketchText, uses: readonly LocatedPinUse
       roles,
       identifier: isArray ? undefined : identifier,
       nameWords: splitWords(names),
-      commentWords: splitWords(offsets.map((offset) => sketch.getComment(offset))),
+      hintWords: splitWords([...offsets.map((offset) => sketch.getComment(offset)), ...accesses.flatMap((access) => findResultName(sketch, access) ?? [])]),
       pullResistor: use.hasPullUp ? 'internal' : firstRead && isTestedForLow(sketch, firstRead) ? 'up' : 'down',
       offset: offsets.at(0) ?? (use.line === undefined ? undefined : sketch.getLineRange({ ...use, line: use.line })[0]),
     };

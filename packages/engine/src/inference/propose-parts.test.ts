@@ -25,10 +25,11 @@ it.each([
   [
     'macros, comments and a branch that does not run',
     '#define LDR_PIN 0\nconst int first = 4, second = 8; \nint sensor = 2; // PIR output',
-    'pinMode(first, OUTPUT); // unused',
+    'pinMode(first, OUTPUT);',
     'if (analogRead(LDR_PIN) > 2000 && digitalRead(sensor)) tone(second, 440);',
     ['photoresistor A0', 'buzzer 8', 'motionSensor 2'],
   ],
+  ['sensors that only other words hint at', '// In Celsius', '', 'int light = analogRead(A0), value = analogRead(A1);', ['photoresistor A0', 'temperatureSensor? A1']],
   ['an array', 'byte leds[] = {3, 4};', setOutputs(3, 4), 'digitalWrite(leds[millis() / 60000 % 2], HIGH);', ['led 3', 'led 4']],
   [
     'pins in parameters',

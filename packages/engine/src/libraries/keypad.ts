@@ -156,14 +156,16 @@ class Keypad {
     for (byte column = 0; column < width; column++) {
       pinMode(columns[column], OUTPUT);
       digitalWrite(columns[column], LOW);
-      for (byte row = 0; row < height; row++) if (!digitalRead(rows[row])) addKey(row, column);
+      for (byte row = 0; row < height; row++) if (!digitalRead(rows[row])) bitSet(bitMap[row], column);
       digitalWrite(columns[column], HIGH);
       pinMode(columns[column], INPUT);
+    }
+    for (byte row = 0; row < height; row++) {
+      for (byte column = 0; column < width && bitMap[row] >> column; column++) if (bitRead(bitMap[row], column)) addKey(row, column);
     }
   }
 
   void addKey(byte row, byte column) {
-    bitSet(bitMap[row], column);
     int code = row * width + column, freeIndex = findInList(-1);
     if (freeIndex < 0 || findInList(code) >= 0) return;
     key[freeIndex].kcode = code;

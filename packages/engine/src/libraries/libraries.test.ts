@@ -125,6 +125,12 @@ it('tells a keypad listener of every state of a key', () => {
   expect(lines).toEqual(['81', '1', '82', '83', '80']);
 });
 
+it('lists keys that go down together row by row, as the real keypad library does', () => {
+  const loop = 'if (device.getKeys()) for (int index = 0; index < 8; index++) Serial.print(device.key[index].kchar);';
+  const events = ['9', '8'].map((pin) => ({ atMs: 0, pin, voltage: 0 }));
+  expect(runDeviceSketch({ type: 'keypad', setup: '', loop }, { events, durationMs: 100 }).lines).toEqual(['123A456B']);
+});
+
 it('reads a temperature below zero through the unified interface', () => {
   const { lines } = runDeviceSketch(
     {

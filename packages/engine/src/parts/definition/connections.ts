@@ -20,10 +20,11 @@ export interface UsualConnection {
   to: BoardPinKind;
   /** A resistor between the two pins. */
   seriesOhms?: number;
-  /** An LED in series too, with its cathode at the part's pin: the load that a transistor switches. */
+  /** A forward-biased LED in series too: the load that the part switches. */
   hasSeriesLed?: boolean;
   /** A resistor from the part's pin to ground: the lower half of a divider, or a pull-down. */
   pullDownOhms?: number;
+  pullUpOhms?: number;
   /**
    * An NPN transistor from the part's pin (collector) to ground (emitter), whose base the board pin drives through
    * `baseOhms`, and a flyback diode from the part's pin (anode) to its `flybackPin` (cathode).

@@ -40,7 +40,7 @@ function joinToBoard(
   { plan, board }: PlanContext,
   component: Component,
   pinName: string,
-  { seriesOhms, hasSeriesLed, pullDownOhms, driver }: UsualConnection,
+  { to, seriesOhms, hasSeriesLed, pullDownOhms, pullUpOhms, driver }: UsualConnection,
   boardPin: string,
 ): void {
   const groundPinId = createPinId(board.id, 'GND1');
@@ -54,6 +54,7 @@ function joinToBoard(
 
   let endPinId = createPinId(component.id, pinName);
   if (pullDownOhms) plan.joinPins(groundPinId, appendResistor(endPinId, pullDownOhms));
+  if (pullUpOhms) plan.joinPins(createPinId(board.id, '5V'), appendResistor(endPinId, pullUpOhms));
   if (driver) {
     const cathodePinId = appendPart(endPinId, plan.acquireComponent('diode'), 'anode', 'cathode');
     plan.joinPins(createPinId(component.id, driver.flybackPin), cathodePinId);
@@ -61,7 +62,8 @@ function joinToBoard(
     plan.joinPins(groundPinId, createPinId(transistor.id, 'emitter'));
     endPinId = appendResistor(appendPart(endPinId, transistor, 'collector', 'base'), driver.baseOhms);
   }
-  if (hasSeriesLed) endPinId = appendPart(endPinId, plan.acquireComponent('led'), 'cathode', 'anode');
+  const [nearLeg, farLeg] = to === 'ground' ? ['anode', 'cathode'] : ['cathode', 'anode'];
+  if (hasSeriesLed) endPinId = appendPart(endPinId, plan.acquireComponent('led'), nearLeg, farLeg);
   if (seriesOhms) endPinId = appendResistor(endPinId, seriesOhms);
   plan.joinPins(createPinId(board.id, boardPin), endPinId);
 }

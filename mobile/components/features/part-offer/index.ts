@@ -1,0 +1,2 @@
+export { hasPastedCode } from './paste-detection';
+export { ProposalSheet } from './ProposalSheet';
