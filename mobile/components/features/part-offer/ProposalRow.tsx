@@ -30,7 +30,11 @@ function ChoiceIcon({ choice }: Pick<RowProps, 'choice'>): ReactElement {
   const request = choice.at(0);
   return (
     <View className="h-11 w-12 items-center justify-center rounded-xl bg-canvas">
-      {request ? <PartIcon type={request.type} props={request.props} width={40} height={36} /> : <Icon name="slash" color="muted" />}
+      {request ? (
+        <PartIcon type={request.type} props={request.props} width={40} height={36} />
+      ) : (
+        <Icon name="slash" color="muted" />
+      )}
     </View>
   );
 }
@@ -52,7 +56,12 @@ export function ChoiceRow({ choice, isSelected, onPress }: RowProps & { isSelect
 }
 
 /** A part with its pins, and the code that it was read from. */
-export function ProposalRow({ proposal, choice, isGuess, onPress }: RowProps & { proposal: PartProposal; isGuess: boolean }): ReactElement {
+export function ProposalRow({
+  proposal,
+  choice,
+  isGuess,
+  onPress,
+}: RowProps & { proposal: PartProposal; isGuess: boolean }): ReactElement {
   const { t } = useTranslation('workbench', 'partOffer');
   const { pinNames, reference, guessBasis } = proposal;
   const name = useChoiceName(choice);

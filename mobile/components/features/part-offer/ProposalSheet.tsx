@@ -47,7 +47,12 @@ export function ProposalSheet({ proposals, schematic, onBuild, onClose }: Propos
       <BottomSheet isOpen title={title} onClose={() => setOpenIndex(undefined)}>
         <ListGroup role="radiogroup" aria-label={title}>
           {[...choices, []].map((choice, index) => (
-            <ChoiceRow key={index} choice={choice} isSelected={index === (choiceIndexes[openIndex] ?? 0)} onPress={() => selectChoice(openIndex, index)} />
+            <ChoiceRow
+              key={index}
+              choice={choice}
+              isSelected={index === (choiceIndexes[openIndex] ?? 0)}
+              onPress={() => selectChoice(openIndex, index)}
+            />
           ))}
         </ListGroup>
       </BottomSheet>

@@ -12,5 +12,7 @@ function listLines({ source, generatedC, files = [] }: Program): string[] {
 export function hasPastedCode(previousProgram: Program, program: Program): boolean {
   if (typeof program.source !== 'string') return false;
   const previousLines = new Set(listLines(previousProgram));
-  return listLines(program).filter((line) => /[(=]/.test(line) && !previousLines.has(line)).length >= MIN_PASTED_LINE_COUNT;
+  return (
+    listLines(program).filter((line) => /[(=]/.test(line) && !previousLines.has(line)).length >= MIN_PASTED_LINE_COUNT
+  );
 }

@@ -46,7 +46,12 @@ function PendingOffer({ workbench, onFitView }: PartOfferProps): ReactElement | 
     if (isRequested || proposals) closeOffer();
   });
   useEffect(
-    () => scheduleTask(findProposals(controller, circuit), (result) => handleResult(result), circuit === firstCircuit ? 0 : RETRY_DELAY_MS),
+    () =>
+      scheduleTask(
+        findProposals(controller, circuit),
+        (result) => handleResult(result),
+        circuit === firstCircuit ? 0 : RETRY_DELAY_MS,
+      ),
     [circuit, controller, firstCircuit],
   );
 
@@ -55,11 +60,17 @@ function PendingOffer({ workbench, onFitView }: PartOfferProps): ReactElement | 
     workbench.editCircuit(schematic);
     if (workbench.isCodeInFront) workbench.setCodeVisible(false);
     requestAnimationFrame(onFitView);
-    showToast({ tone: 'accent', message: t('partOffer.built'), action: { label: t('common:actions.undo'), onPress: workbench.undo } });
+    showToast({
+      tone: 'accent',
+      message: t('partOffer.built'),
+      action: { label: t('common:actions.undo'), onPress: workbench.undo },
+    });
   }
 
   if (offer?.circuit !== circuit) return null;
-  return <ProposalSheet proposals={offer.proposals} schematic={circuit} onBuild={applySchematic} onClose={closeOffer} />;
+  return (
+    <ProposalSheet proposals={offer.proposals} schematic={circuit} onBuild={applySchematic} onClose={closeOffer} />
+  );
 }
 
 /** Offers to build the missing parts of a typed sketch after a paste or an import, and on request. */

@@ -14,8 +14,16 @@ export function SketchTools({ workbench }: { workbench: WorkbenchState }): React
   const hasEepromBytes = useStore(controller.store, ({ eepromBytes }) => eepromBytes.length > 0);
   return (
     <>
-      {hasEepromBytes && <EditorButton icon="database" label={t('debugger:tools.eeprom.title')} onPress={() => setIsEepromOpen(true)} />}
-      {workbench.offersParts && <EditorButton icon="tool" label={t('partOffer.request')} onPress={() => editorStore.setState({ partOffer: 'requested' })} />}
+      {hasEepromBytes && (
+        <EditorButton icon="database" label={t('debugger:tools.eeprom.title')} onPress={() => setIsEepromOpen(true)} />
+      )}
+      {workbench.offersParts && (
+        <EditorButton
+          icon="tool"
+          label={t('partOffer.request')}
+          onPress={() => editorStore.setState({ partOffer: 'requested' })}
+        />
+      )}
       {isEepromOpen && <EepromSheet controller={controller} onClose={() => setIsEepromOpen(false)} />}
     </>
   );

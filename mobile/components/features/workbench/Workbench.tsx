@@ -170,7 +170,7 @@ export function Workbench({
         {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}
         {actionBarPlacement !== 'bottom' && !isKeyboardVisible && <View style={{ height: insets.bottom }} />}
         {workbench.offersParts && <PartOffer workbench={workbench} onFitView={fitView} />}
-    </Screen>
+      </Screen>
     </SchematicProvider>
   );
 }

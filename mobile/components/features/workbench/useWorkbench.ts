@@ -127,7 +127,9 @@ export function useWorkbench(
   const instruments = useInstruments(controller);
   const hasPinPlot = instruments.isPlotterVisible && instruments.plottedPinNames.length > 0;
   const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);
-  const [editorStore] = useState(() => createStore<EditorState>(() => ({ ...INITIAL_EDITOR_STATE, partOffer: hasImportedSketch ? 'automatic' : null })));
+  const [editorStore] = useState(() =>
+    createStore<EditorState>(() => ({ ...INITIAL_EDITOR_STATE, partOffer: hasImportedSketch ? 'automatic' : null })),
+  );
 
   const history = useUndoStore(initialCircuit, (changedCircuit) => {
     // The Undo of an earlier toast would now revert a different edit.

@@ -17,7 +17,13 @@ interface BottomSheetProps extends Pick<PanelProps, 'subtitle' | 'leading' | 'tr
 }
 
 /** A modal sheet whose content scrolls. In the wide layout it is centred. */
-export function BottomSheet({ isOpen, banner, footer, children, ...panelProps }: BottomSheetProps): ReactElement | null {
+export function BottomSheet({
+  isOpen,
+  banner,
+  footer,
+  children,
+  ...panelProps
+}: BottomSheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   if (!isOpen) return null;

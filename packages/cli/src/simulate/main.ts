@@ -37,7 +37,9 @@ function runCommand(): number {
     return 0;
   }
   const [unknownOption] = Object.keys(unknownOptions);
-  if (unknownOption === undefined && positionals.length > 0) return simulateFiles(positionals, json !== undefined, inferCircuit !== undefined);
+  if (unknownOption === undefined && positionals.length > 0) {
+    return simulateFiles(positionals, json !== undefined, inferCircuit !== undefined);
+  }
   console.error(unknownOption === undefined ? USAGE : `Unknown option: ${unknownOption}\n${USAGE}`);
   return USAGE_ERROR_EXIT_CODE;
 }

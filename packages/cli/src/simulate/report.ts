@@ -50,7 +50,9 @@ function formatHeadline({ file, status, exitCode, simulatedMs, wallMs, compileMs
 
 export function formatReport(result: SimulationResult): string {
   const sections = {
-    Circuit: (result.inferredParts ?? []).map(({ id, type, pins, isGuess }) => `${id}: ${type} on ${pins.join(', ')}${isGuess ? ' (a guess)' : ''}`),
+    Circuit: (result.inferredParts ?? []).map(
+      ({ id, type, pins, isGuess }) => `${id}: ${type} on ${pins.join(', ')}${isGuess ? ' (a guess)' : ''}`,
+    ),
     Diagnostics: result.diagnostics.map(formatDiagnostic),
     Output: result.serial === '' ? [] : result.serial.replace(/\r?\n$/, '').split(/\r?\n/),
     Pins: [

@@ -12,10 +12,18 @@ export function runInferredCircuit(circuit: Schematic & { program: Program }, in
   const requests = listDefaultRequests(proposals);
   const result = addConnectedParts(circuit, requests);
   if (!result.ok) {
-    return { status: 'blocked', diagnostics: translateDiagnostics([{ code: 'invalid-circuit', severity: 'error', ...result.refusal }]) };
+    return {
+      status: 'blocked',
+      diagnostics: translateDiagnostics([{ code: 'invalid-circuit', severity: 'error', ...result.refusal }]),
+    };
   }
   const inferredParts = proposals.flatMap(({ choices, pinNames, guessBasis }) =>
-    choices[0].map((request) => ({ id: result.componentIds[requests.indexOf(request)], type: request.type, pins: pinNames, isGuess: guessBasis !== undefined })),
+    choices[0].map((request) => ({
+      id: result.componentIds[requests.indexOf(request)],
+      type: request.type,
+      pins: pinNames,
+      isGuess: guessBasis !== undefined,
+    })),
   );
   return { ...runCircuit({ ...circuit, ...result.schematic }, inputText), inferredParts };
 }

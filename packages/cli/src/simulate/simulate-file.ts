@@ -37,6 +37,8 @@ export function simulateFile(file: string, { infersCircuit = false } = {}): Simu
   const inputText = existsSync(inputPath) ? readTextFile(inputPath) : '{}';
   return createResult(
     file,
-    suffix === '.circuit.json' ? runCircuitFile(file, inputText) : runSourceFile(file, inputText, suffix === '.ino', infersCircuit),
+    suffix === '.circuit.json'
+      ? runCircuitFile(file, inputText)
+      : runSourceFile(file, inputText, suffix === '.ino', infersCircuit),
   );
 }

@@ -86,7 +86,12 @@ describe('the simulate command', () => {
     const file = writeCase('blink.ino', BLINK_SOURCE);
     const commandArguments = ['run', '-s', 'simulate', '--', '--json', '--infer-circuit', 'missing.ino', file];
     const { status, stdout, stderr } = spawnSync('npm', commandArguments, { encoding: 'utf8' });
-    expect(JSON.parse(stdout)).toMatchObject({ file, status: 'completed', simulatedMs: 2000, inferredParts: [{ type: 'led' }] });
+    expect(JSON.parse(stdout)).toMatchObject({
+      file,
+      status: 'completed',
+      simulatedMs: 2000,
+      inferredParts: [{ type: 'led' }],
+    });
     expect(stderr).toContain('Cannot open missing.ino');
     expect(status).toBe(1);
   });

@@ -1,5 +1,11 @@
 import type { PartRequest } from '../wiring';
-import { COLOR_WORDS, GROUP_PATTERNS, SINGLE_PIN_PATTERNS, type PartPattern, type SignalPattern } from './part-patterns';
+import {
+  COLOR_WORDS,
+  GROUP_PATTERNS,
+  SINGLE_PIN_PATTERNS,
+  type PartPattern,
+  type SignalPattern,
+} from './part-patterns';
 import type { PartProposal } from './part-proposal';
 import { createPartRequest } from './part-requests';
 import type { PinProfile } from './pin-profiles';
@@ -24,11 +30,16 @@ function proposeSinglePart(sketch: SketchText, profile: PinProfile): PartProposa
   const match = [hasRole, hasName, hasHint].map((isMatch) => findSinglePinPattern(profile, isMatch)).find(Boolean);
   const patterns = SINGLE_PIN_PATTERNS.filter(({ signals }) => Object.values(signals)[0].kind === kinds[0]);
   const guess = patterns.find(({ context }) => context?.test(sketch.text));
-  const [color] = [nameWords, hintWords].flatMap((words) => Object.entries(COLOR_WORDS).find(([, pattern]) => pattern.test(words))?.[0] ?? []);
+  const [color] = [nameWords, hintWords].flatMap(
+    (words) => Object.entries(COLOR_WORDS).find(([, pattern]) => pattern.test(words))?.[0] ?? [],
+  );
   return {
     pinNames: [pinName],
     choices: [...new Set([match ?? guess ?? patterns[0], ...patterns])].map(({ type, signals }) => [
-      { ...createPartRequest(type, { [Object.keys(signals)[0]]: profile }, { color }), label: identifier?.slice(0, MAX_LABEL_LENGTH) },
+      {
+        ...createPartRequest(type, { [Object.keys(signals)[0]]: profile }, { color }),
+        label: identifier?.slice(0, MAX_LABEL_LENGTH),
+      },
     ]),
     reference: offset === undefined ? undefined : sketch.createReference(offset),
     guessBasis: match ? undefined : kinds[0],
@@ -43,7 +54,9 @@ function assignSignals({ signals }: PartPattern, profiles: PinProfile[]): Record
       (candidate) =>
         candidate.kinds.includes(signal.kind) &&
         (hasRole(signal, candidate) || (hasName(signal, candidate) && !findSinglePinPattern(candidate, hasRole))) &&
-        !Object.keys(assignment).some((other) => assignment[other] === candidate && signals[other].kind === signal.kind),
+        !Object.keys(assignment).some(
+          (other) => assignment[other] === candidate && signals[other].kind === signal.kind,
+        ),
     );
     if (profile) assignment[name] = profile;
     else if (!signal.isOptional) return undefined;
@@ -69,7 +82,7 @@ export function matchPatterns(sketch: SketchText, profiles: PinProfile[]): PartP
   const proposals: PartProposal[] = [];
   let freeProfiles = profiles;
   for (const pattern of GROUP_PATTERNS.filter(({ context }) => context?.test(sketch.text) ?? true)) {
-    for (let assignment; (assignment = assignSignals(pattern, freeProfiles)); ) {
+    for (let assignment; (assignment = assignSignals(pattern, freeProfiles));) {
       const takenProfiles = Object.values(assignment);
       proposals.push(proposeGroup(sketch, pattern, assignment));
       freeProfiles = freeProfiles.filter((profile) => !takenProfiles.includes(profile));

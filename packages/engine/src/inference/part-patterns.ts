@@ -42,13 +42,17 @@ export const COLOR_WORDS: Record<NonNullable<ComponentProps['color']>, RegExp> =
 /** Eight LEDs then stay within the 70 mA of a 74HC595. */
 const REGISTER_LED_OHMS = 470;
 const SEGMENT_NAMES = [...'abcdefg'];
-const NAMED_SEGMENTS = Object.fromEntries(SEGMENT_NAMES.map((name) => [name, createOutput(new RegExp(`\\b${name}\\b`))]));
+const NAMED_SEGMENTS = Object.fromEntries(
+  SEGMENT_NAMES.map((name) => [name, createOutput(new RegExp(`\\b${name}\\b`))]),
+);
 const LISTED_SEGMENTS = assignToAll(SEGMENT_NAMES, createOutput(/seg|display/));
 const POINT = { dp: makeOptional(createOutput(/\b(dp|h|p|dot|point|punto)\b|seg/)) };
 const DIGITS = assignToAll(listNumberedNames('d', 1, 4), createOutput(/dig|\bd [1-4]\b/));
 const SHIFT_DATA = createOutput(/\b(ser|ds|din|sdi)\b|data/, 'shiftData');
 const SHIFT_CLOCK = createOutput(/\b(sr?)?cl?k|clock|sh ?cp/, 'shiftClock');
-const BRIDGE_INPUT = createOutput(/^(?!.*(\ben|speed|pwm|led)).*(\bin(put)? ?[1-4a-d]\b|mot|\bdir|\bcont|left|right|forw|back|\bm [1-4ab]\b)/);
+const BRIDGE_INPUT = createOutput(
+  /^(?!.*(\ben|speed|pwm|led)).*(\bin(put)? ?[1-4a-d]\b|mot|\bdir|\bcont|left|right|forw|back|\bm [1-4ab]\b)/,
+);
 const BRIDGE_ENABLE = makeOptional(createOutput(/\ben|speed|pwm|\bvel/));
 const SHAFT_SWITCH = makeOptional(createInput(/\b(sw|s|z|sel)\b|joy|switch/));
 
@@ -63,19 +67,34 @@ const BRIDGE_SIGNALS = { in1: BRIDGE_INPUT, in2: BRIDGE_INPUT, enable1: BRIDGE_E
 
 /** Earlier patterns take their pins first. */
 export const GROUP_PATTERNS: readonly PartPattern[] = [
-  { type: 'ultrasonicSensor', signals: { trig: createOutput(/trig/, 'trigger'), echo: createInput(/\bech?o/, 'pulse') }, confirmation: /trig|ech?o|dist|ping|sonic/i },
+  {
+    type: 'ultrasonicSensor',
+    signals: { trig: createOutput(/trig/, 'trigger'), echo: createInput(/\bech?o/, 'pulse') },
+    confirmation: /trig|ech?o|dist|ping|sonic/i,
+  },
   {
     type: 'bluetoothModule',
     signals: { tx: createInput(undefined, 'receive'), rx: createOutput(undefined, 'transmit') },
     confirmation: /blue|\bbt|hc.?0[56]/i,
   },
-  { type: 'ledMatrix', signals: { din: SHIFT_DATA, clk: SHIFT_CLOCK, cs: createOutput(/load|\b[cs]s\b/) }, context: /max.?72/i },
+  {
+    type: 'ledMatrix',
+    signals: { din: SHIFT_DATA, clk: SHIFT_CLOCK, cs: createOutput(/load|\b[cs]s\b/) },
+    context: /max.?72/i,
+  },
   {
     type: 'shiftRegister',
     signals: { data: SHIFT_DATA, clock: SHIFT_CLOCK, latch: createOutput(/latch|load|\brcl?k|st ?cp|\b[cs]s\b/) },
     confirmation: /595|shift.?reg|latch/i,
     addLoads: (request) => [
-      { ...request, connections: assignToAll(listNumberedNames('q', 0, 7), { to: 'ground', seriesOhms: REGISTER_LED_OHMS, hasSeriesLed: true }) },
+      {
+        ...request,
+        connections: assignToAll(listNumberedNames('q', 0, 7), {
+          to: 'ground',
+          seriesOhms: REGISTER_LED_OHMS,
+          hasSeriesLed: true,
+        }),
+      },
     ],
   },
   {
@@ -85,12 +104,26 @@ export const GROUP_PATTERNS: readonly PartPattern[] = [
   },
   {
     type: 'joystick',
-    signals: { x: createAnalogInput(/(\br?|joy|vr|pin)x(\b|axis)|horiz/), y: createAnalogInput(/(\br?|joy|vr|pin)y(\b|axis)|vert/), sw: SHAFT_SWITCH },
+    signals: {
+      x: createAnalogInput(/(\br?|joy|vr|pin)x(\b|axis)|horiz/),
+      y: createAnalogInput(/(\br?|joy|vr|pin)y(\b|axis)|vert/),
+      sw: SHAFT_SWITCH,
+    },
     confirmation: /joy|stick|vrx/i,
   },
-  { type: 'stepperMotor', signals: assignToAll(listNumberedNames('in', 1, 4), createOutput(/\bin [1-4]|step|coil|motor/)), context: /stepper|28byj|uln2003|paso a paso/i },
+  {
+    type: 'stepperMotor',
+    signals: assignToAll(listNumberedNames('in', 1, 4), createOutput(/\bin [1-4]|step|coil|motor/)),
+    context: /stepper|28byj|uln2003|paso a paso/i,
+  },
   ...[{ ...BRIDGE_SIGNALS, in3: BRIDGE_INPUT, in4: BRIDGE_INPUT, enable2: BRIDGE_ENABLE }, BRIDGE_SIGNALS].map(
-    (signals): PartPattern => ({ type: 'motorDriver', signals, context: /motor|l29[38]|\bin_?1|\ben_?[ab]|forward|speed/i, confirmation: /l29[38]/i, addLoads: addMotors }),
+    (signals): PartPattern => ({
+      type: 'motorDriver',
+      signals,
+      context: /motor|l29[38]|\bin_?1|\ben_?[ab]|forward|speed/i,
+      confirmation: /l29[38]/i,
+      addLoads: addMotors,
+    }),
   ),
   ...[NAMED_SEGMENTS, LISTED_SEGMENTS].flatMap((segments): PartPattern[] => [
     { type: 'fourDigitDisplay', signals: { ...DIGITS, ...segments, ...POINT } },
@@ -98,7 +131,11 @@ export const GROUP_PATTERNS: readonly PartPattern[] = [
   ]),
   {
     type: 'rgbLed',
-    signals: { red: createOutput(COLOR_WORDS.red), green: createOutput(COLOR_WORDS.green), blue: createOutput(COLOR_WORDS.blue) },
+    signals: {
+      red: createOutput(COLOR_WORDS.red),
+      green: createOutput(COLOR_WORDS.green),
+      blue: createOutput(COLOR_WORDS.blue),
+    },
     context: /rgb|colou?r|analogWrite/i,
     confirmation: /rgb/i,
   },
@@ -106,19 +143,40 @@ export const GROUP_PATTERNS: readonly PartPattern[] = [
 
 /** Each has one signal. For a pin that fits none, the guess is the first whose `context` matches, or else the first of its kind. */
 export const SINGLE_PIN_PATTERNS: readonly PartPattern[] = [
-  { type: 'led', signals: { anode: createOutput(/\bled|leds?\b|^(?!.*rel[ae]).*(lamp|light|\b(luz|red|green|blue|yellow|white|orange|rojo|verde|amarillo)\b)/) } },
-  { type: 'buzzer', signals: { positive: createOutput(/buz|piezo|speaker|spk|beep|alarm|siren|sound|zumb|bocina/, 'tone') } },
+  {
+    type: 'led',
+    signals: {
+      anode: createOutput(
+        /\bled|leds?\b|^(?!.*rel[ae]).*(lamp|light|\b(luz|red|green|blue|yellow|white|orange|rojo|verde|amarillo)\b)/,
+      ),
+    },
+  },
+  {
+    type: 'buzzer',
+    signals: { positive: createOutput(/buz|piezo|speaker|spk|beep|alarm|siren|sound|zumb|bocina/, 'tone') },
+  },
   { type: 'servo', signals: { signal: createOutput(/servo/, 'servo') } },
   { type: 'relayModule', signals: { in: createOutput(/relay|\brele\b/) } },
   { type: 'dcMotor', signals: { 2: createOutput(/motor|\bfan|pump|bomba|ventil/) } },
-  { type: 'pushButton', signals: { '1a': createInput(/but|btn|\bbot|pulsador|push|\bkey|\bpb\b|^(?!.*(tilt|slide|toggle)).*\bsw/) } },
+  {
+    type: 'pushButton',
+    signals: { '1a': createInput(/but|btn|\bbot|pulsador|push|\bkey|\bpb\b|^(?!.*(tilt|slide|toggle)).*\bsw/) },
+  },
   { type: 'slideSwitch', signals: { common: createInput(/slide|toggle|\bdip\b|interruptor/) } },
   { type: 'tiltSwitch', signals: { 1: createInput(/tilt|inclina/) } },
   { type: 'motionSensor', signals: { out: createInput(/\bpir|motion|movim/) } },
   { type: 'potentiometer', signals: { wiper: createAnalogInput(/\bpot|knob|dial/) } },
-  { type: 'photoresistor', signals: { 2: createAnalogInput(/ldr|[fh]oto|light|\blu[xz]|\bcds/) }, context: /\bldr|[fh]otores/i },
+  {
+    type: 'photoresistor',
+    signals: { 2: createAnalogInput(/ldr|[fh]oto|light|\blu[xz]|\bcds/) },
+    context: /\bldr|[fh]otores/i,
+  },
   { type: 'thermistor', signals: { 2: createAnalogInput(/th?ermist|\bntc/) }, context: /th?ermist/i },
-  { type: 'temperatureSensor', signals: { out: createAnalogInput(/te?mp|\blm 35/) }, context: /lm35|tmp36|celsius|temperatur/i },
+  {
+    type: 'temperatureSensor',
+    signals: { out: createAnalogInput(/te?mp|\blm 35/) },
+    context: /lm35|tmp36|celsius|temperatur/i,
+  },
   { type: 'gasSensor', signals: { analogOut: createAnalogInput(/\bgas|\bmq|smoke|humo/) } },
   { type: 'soilMoistureSensor', signals: { out: createAnalogInput(/soil|moist|water|suelo/) } },
 ];

@@ -1,4 +1,10 @@
-import { getComponentDefinition, getPartDefinition, type ComponentProps, type PartType, type UsualConnection } from '../circuit';
+import {
+  getComponentDefinition,
+  getPartDefinition,
+  type ComponentProps,
+  type PartType,
+  type UsualConnection,
+} from '../circuit';
 import { clampNumber } from '../utilities';
 import type { PartRequest } from '../wiring';
 import { FIXED_BOARD_PINS } from '../wiring/planning/board-pins';
@@ -26,7 +32,8 @@ export function createPartRequest(
 ): PartRequest {
   const props = fitProps(type, propValues);
   const usualConnections = Object.entries(getComponentDefinition({ type, props }).connections);
-  const findPinName = (kind: UsualConnection['to']): string | undefined => usualConnections.find(([, { to }]) => to === kind)?.[0];
+  const findPinName = (kind: UsualConnection['to']): string | undefined =>
+    usualConnections.find(([, { to }]) => to === kind)?.[0];
   const pins: Record<string, string | null> = {};
   const connections: Record<string, UsualConnection> = {};
   for (const [name, { to }] of usualConnections) {

@@ -53,7 +53,12 @@ export function listPinAccesses(sketch: SketchText): PinAccess[] {
       const pins = sketch
         .resolveConstants(argumentTexts[index], match.index)
         .map((constant) => ({ ...constant, value: getPinNumber(role, constant.value) }));
-      const access: PinAccess = { role: seedCall ? 'seed' : role, argumentText: argumentTexts[index], offset: match.index, pins };
+      const access: PinAccess = {
+        role: seedCall ? 'seed' : role,
+        argumentText: argumentTexts[index],
+        offset: match.index,
+        pins,
+      };
       accesses.push(access);
       if (role === 'write') lastWrite = access;
       if (role === 'pulse' && lastWrite) accesses.push({ ...lastWrite, role: 'trigger' });
@@ -71,8 +76,13 @@ export function findResultName({ code }: SketchText, { offset }: PinAccess): str
 export function isTestedForLow(sketch: SketchText, access: PinAccess): boolean {
   const variableName = findResultName(sketch, access);
   const operand = variableName ? String.raw`\b${variableName}\b` : String.raw`^\w+\s*\([^()]*\)`;
-  const testPattern = new RegExp(String.raw`(!\s*)?${operand}\s*(?:([=!])=\s*(LOW|HIGH|0|1|false|true)\b|(?=[)&|]))`, 'g');
-  const test = [...sketch.code.slice(access.offset).matchAll(testPattern)].find(([, negation, operator]) => negation ?? operator);
+  const testPattern = new RegExp(
+    String.raw`(!\s*)?${operand}\s*(?:([=!])=\s*(LOW|HIGH|0|1|false|true)\b|(?=[)&|]))`,
+    'g',
+  );
+  const test = [...sketch.code.slice(access.offset).matchAll(testPattern)].find(
+    ([, negation, operator]) => negation ?? operator,
+  );
   if (!test) return sketch.code.slice(0, access.offset).trimEnd().endsWith('!');
   const [, negation, operator, level] = test;
   return negation !== undefined || ['LOW', '0', 'false'].includes(level) === (operator === '=');

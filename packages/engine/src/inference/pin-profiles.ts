@@ -33,7 +33,10 @@ function getRoleKind(role: AccessRole): SignalKind | undefined {
 }
 
 function splitWords(texts: string[]): string {
-  return ([...new Set(texts)].join(' ').match(/[A-Z]{2,}s\b|[A-Z]+(?![a-z])|[A-Z]?[a-z]+|\d+/g) ?? []).join(' ').toLowerCase().replace(/\Bpin\b/g, ' pin');
+  return ([...new Set(texts)].join(' ').match(/[A-Z]{2,}s\b|[A-Z]+(?![a-z])|[A-Z]?[a-z]+|\d+/g) ?? [])
+    .join(' ')
+    .toLowerCase()
+    .replace(/\Bpin\b/g, ' pin');
 }
 
 /** Adds `pinNumber` to the unresolved accesses on the line at which the run used it. */
@@ -43,13 +46,19 @@ function resolveByRun(sketch: SketchText, accesses: PinAccess[], use: LocatedPin
   return accesses
     .filter(({ pins, offset }) => pins.length === 0 && offset >= start && offset < end)
     .filter(({ role }) => (getRoleKind(role) === 'output' ? use.isWritten : use.isRead))
-    .map((access) => ({ ...access, pins: [{ value: pinNumber, names: [access.argumentText], offset: access.offset }] }));
+    .map((access) => ({
+      ...access,
+      pins: [{ value: pinNumber, names: [access.argumentText], offset: access.offset }],
+    }));
 }
 
 function listKinds(roles: AccessRole[], use: LocatedPinUse, pinNumber: number, mayBeWritten: boolean): SignalKind[] {
   const roleKinds = roles.map(getRoleKind);
   const readKind = (['analog', 'input'] as const).find((kind) => roleKinds.includes(kind));
-  const kinds: SignalKind[] = readKind || (use.isRead && !roles.includes('seed')) ? [readKind ?? (pinNumber < FIRST_ANALOG_PIN ? 'input' : 'analog')] : [];
+  const kinds: SignalKind[] =
+    readKind || (use.isRead && !roles.includes('seed'))
+      ? [readKind ?? (pinNumber < FIRST_ANALOG_PIN ? 'input' : 'analog')]
+      : [];
   // A write to an input only switches its pull-up.
   if (kinds.length > 0 && !use.isOutput) return kinds;
   return roleKinds.includes('output') || use.isWritten || (use.isOutput && mayBeWritten) ? ['output', ...kinds] : kinds;
@@ -73,7 +82,8 @@ export function listPinProfiles(sketch: SketchText, uses: readonly LocatedPinUse
     if (kinds.length === 0 || names.includes('LED_BUILTIN')) return [];
 
     const identifier = allConstants.find(({ value, names }) => value === pinNumber && names.length > 0)?.names.at(-1);
-    const isArray = new Set(allConstants.filter(({ names }) => names.at(-1) === identifier).map(({ offset }) => offset)).size > 1;
+    const isArray =
+      new Set(allConstants.filter(({ names }) => names.at(-1) === identifier).map(({ offset }) => offset)).size > 1;
     const firstRead = accesses.find(({ role }) => role === 'read');
     const offsets = [...new Set(constants.map(({ offset }) => offset))];
     return {
@@ -82,9 +92,13 @@ export function listPinProfiles(sketch: SketchText, uses: readonly LocatedPinUse
       roles,
       identifier: isArray ? undefined : identifier,
       nameWords: splitWords(names),
-      hintWords: splitWords([...offsets.map((offset) => sketch.getComment(offset)), ...accesses.flatMap((access) => findResultName(sketch, access) ?? [])]),
+      hintWords: splitWords([
+        ...offsets.map((offset) => sketch.getComment(offset)),
+        ...accesses.flatMap((access) => findResultName(sketch, access) ?? []),
+      ]),
       pullResistor: use.hasPullUp ? 'internal' : firstRead && isTestedForLow(sketch, firstRead) ? 'up' : 'down',
-      offset: offsets.at(0) ?? (use.line === undefined ? undefined : sketch.getLineRange({ ...use, line: use.line })[0]),
+      offset:
+        offsets.at(0) ?? (use.line === undefined ? undefined : sketch.getLineRange({ ...use, line: use.line })[0]),
     };
   });
   return profiles.sort((first, second) => (first.offset ?? 0) - (second.offset ?? 0));

@@ -1,5 +1,11 @@
 import { describeBoardPins, IO_PIN_NAMES, type Schematic } from '../circuit';
-import { prepareSimulation, type Program, type ProgramCompilation, type Simulation, type SimulationEvent } from '../simulation';
+import {
+  prepareSimulation,
+  type Program,
+  type ProgramCompilation,
+  type Simulation,
+  type SimulationEvent,
+} from '../simulation';
 import type { DeviceUse } from '../simulation/monitors/device-monitor';
 import type { Task } from '../task';
 import { addConnectedParts } from '../wiring';
@@ -20,7 +26,11 @@ const PROBE_EVENTS = [0, 5, 0].flatMap((voltage, index): SimulationEvent[] => [
 ]);
 
 /** Runs the sketch on a board with only the parts of `proposals`. */
-function* runBriefly(program: Program, compilation: ProgramCompilation, proposals: PartProposal[]): Task<Simulation | undefined> {
+function* runBriefly(
+  program: Program,
+  compilation: ProgramCompilation,
+  proposals: PartProposal[],
+): Task<Simulation | undefined> {
   const result = addConnectedParts({ components: [], wires: [] }, listDefaultRequests(proposals));
   const prepared = result.ok ? prepareSimulation({ ...result.schematic, program }, compilation) : undefined;
   if (prepared?.status !== 'ready') return undefined;
@@ -30,11 +40,15 @@ function* runBriefly(program: Program, compilation: ProgramCompilation, proposal
 }
 
 function proposeDevice(sketch: SketchText, { partTypes, pins, props, likelyProps, location }: DeviceUse): PartProposal {
-  const boardPins = Object.entries(pins).map(([name, pin = 0]) => [name, { pinName: IO_PIN_NAMES[pin], pullResistor: 'internal' }] as const);
+  const boardPins = Object.entries(pins).map(
+    ([name, pin = 0]) => [name, { pinName: IO_PIN_NAMES[pin], pullResistor: 'internal' }] as const,
+  );
   const { file, line } = location ?? {};
   return {
     pinNames: [...new Set(boardPins.map(([, { pinName }]) => pinName))],
-    choices: partTypes.map((type) => [createPartRequest(type, Object.fromEntries(boardPins), { ...likelyProps, ...props })]),
+    choices: partTypes.map((type) => [
+      createPartRequest(type, Object.fromEntries(boardPins), { ...likelyProps, ...props }),
+    ]),
     reference: line === undefined ? undefined : sketch.createReference(sketch.getLineRange({ file, line })[0]),
   };
 }
@@ -50,7 +64,10 @@ function listMissingDevices(uses: readonly DeviceUse[], { components }: Schemati
 }
 
 /** Lists the parts that the circuit's typed sketch uses and the circuit lacks, in the order of the code with guesses last. */
-export function* proposeParts(circuit: Schematic & { program: Program }, compilation: ProgramCompilation): Task<PartProposal[]> {
+export function* proposeParts(
+  circuit: Schematic & { program: Program },
+  compilation: ProgramCompilation,
+): Task<PartProposal[]> {
   const { program } = circuit;
   let simulation = yield* runBriefly(program, compilation, []);
   if (!simulation) return [];
@@ -62,11 +79,15 @@ export function* proposeParts(circuit: Schematic & { program: Program }, compila
 
   const uses = simulation.listDeviceUses();
   const wiredPins = describeBoardPins(circuit).flatMap(({ isWired, pinNumber }) => (isWired ? pinNumber : []));
-  const takenPinNames = [...wiredPins, ...uses.flatMap(({ pins }) => Object.values(pins))].map((pin = 0) => IO_PIN_NAMES[pin]);
+  const takenPinNames = [...wiredPins, ...uses.flatMap(({ pins }) => Object.values(pins))].map(
+    (pin = 0) => IO_PIN_NAMES[pin],
+  );
   const missingDevices = listMissingDevices(uses, circuit).filter(
     ({ pins }) => 'sda' in pins || !Object.values(pins).every((pin = 0) => wiredPins.includes(pin)),
   );
-  const profiles = listPinProfiles(sketch, simulation.listPinUses()).filter(({ pinName }) => !takenPinNames.includes(pinName));
+  const profiles = listPinProfiles(sketch, simulation.listPinUses()).filter(
+    ({ pinName }) => !takenPinNames.includes(pinName),
+  );
   return [...proposeDevices(missingDevices), ...matchPatterns(sketch, profiles)].sort(
     (first, second) =>
       Number(first.guessBasis !== undefined) - Number(second.guessBasis !== undefined) ||

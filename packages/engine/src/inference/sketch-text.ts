@@ -82,7 +82,10 @@ export class SketchText {
     const [after] = this.code.slice(offset, this.code.indexOf('\n', offset)).split(';');
     const declarator = /\b\w+\s*=\s*$/.exec(before)?.[0];
     const statement = declarator ? declarator + after.split(',')[0] : before + after;
-    const code = statement.replace(/\s+/g, ' ').trim().replace(/^#define |^(\w+ )+(?=\w)/, '');
+    const code = statement
+      .replace(/\s+/g, ' ')
+      .trim()
+      .replace(/^#define |^(\w+ )+(?=\w)/, '');
     return { file, line: lines.length, code };
   }
 }

@@ -47,6 +47,19 @@ describe('character displays', () => {
     expect(codes).toEqual([]);
   });
 
+  it('takes a custom character of seven rows', () => {
+    const setup =
+      'byte bar[] = {4, 4, 4, 4, 4, 4, 4}; device.begin(16, 2); device.createChar(1, bar); device.home(); device.write(1);';
+    const { frame, codes } = runDeviceSketch({ type: 'characterLcd', setup });
+    expect([frame.parts.part, codes]).toMatchObject([{ lines: ['\x01'.padEnd(16), ''.padEnd(16)] }, []]);
+  });
+
+  it('reports a missing init once', () => {
+    expect(runDeviceSketch({ type: 'i2cLcd', setup: 'device.backlight();\ndevice.clear();' }).codes).toEqual([
+      'call-missing',
+    ]);
+  });
+
   it('writes from the right on an 8-bit bus with RW', () => {
     const { frame, codes } = runDeviceSketch({
       type: 'characterLcd',
@@ -279,6 +292,15 @@ it.each([
   const setup = `servos[${index}].attach(9); servos[${index}].write(10);`;
   const { trace, codes } = runProgram(writeSketch(setup, '', '#include <Servo.h>\nServo servos[16];'));
   expect([trace.pinWaveforms.size, codes]).toEqual([pinCount, expectedCodes]);
+});
+
+it('restarts the watchdog from assembly', () => {
+  const sketch = writeSketch(
+    'Serial.begin(9600); Serial.println(1); wdt_enable(WDTO_60MS);',
+    'asm volatile("WDR"); delay(10);',
+    '#include <avr/wdt.h>',
+  );
+  expect(runProgram(sketch, { durationMs: 300 }).lines).toEqual(['1']);
 });
 
 it('sets and clears bits with wiring_private.h', () => {

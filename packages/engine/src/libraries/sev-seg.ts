@@ -14,7 +14,6 @@ const SEGMENT_MASKS = Array.from({ length: 128 }, (_, code) =>
 export const SEV_SEG_LIBRARY: ArduinoLibrary = {
   headers: ['SevSeg.h'],
   functions: [
-    { signature: 'size_t __getCapacity(const void *array)', run: (call) => call.memory.getCapacity(call.getNumber(0)) },
     {
       signature: 'uint8_t __getSegments(uint8_t character)',
       costUs: 1,

@@ -149,8 +149,14 @@ export class Machine<Context> {
 
   /** As `run`, but also stops before the next statement. */
   step(untilUs: number): RunStatus {
-    if (!this.control.suspendedState) this.processor.reportedStop = this.processor.instruction;
-    return this.advance(untilUs, true);
+    const { processor } = this;
+    const { workEndCycle } = processor;
+    if (!this.control.suspendedState) processor.reportedStop = processor.instruction;
+    // The work limit is that of the surrounding run.
+    processor.workEndCycle = Infinity;
+    const status = this.advance(untilUs, true);
+    processor.workEndCycle = workEndCycle;
+    return status;
   }
 
   /** From now on, runs also end once they have executed `durationUs` in total. Waits and skipped passes do not count. */

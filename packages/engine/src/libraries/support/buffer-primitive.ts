@@ -3,6 +3,7 @@ import { defineCoreLibrary } from '../../simulation/library/arduino-library';
 
 export const BUFFER_PRIMITIVE = defineCoreLibrary({
   functions: [
+    { signature: 'size_t __getCapacity(const void *array)', run: (call) => call.memory.getCapacity(call.getNumber(0)) },
     {
       // As `calloc`, but it says why a display stays dark.
       signature: 'uint8_t *__allocateDisplayBuffer(size_t byteCount)',

@@ -30,7 +30,8 @@ class __CharacterDisplay : public Print {
   }
   void createChar(uint8_t code, const uint8_t rows[]) {
     command(LCD_SETCGRAMADDR | (code & 7) << 3);
-    Print::write(rows, 8);
+    // Many sketches leave out the eighth row, which is the cursor's.
+    for (uint8_t row = 0; row < 8; row++) write(row < __getCapacity(rows) ? rows[row] : 0);
   }
   void createChar(uint8_t code, const char *rows) { createChar(code, (const uint8_t *)rows); }
 

@@ -28,6 +28,7 @@ export function defineRequiredCall(
         globals.find(({ type, index }) => type.kind === 'record' && index === call.getNumber(0))?.name ??
         libraryObjectName;
       const statement = `${objectName && `${objectName}.`}${callText};`;
+      if (context.diagnostics.diagnostics.some(({ params }) => params?.statement === statement)) return;
       reportWarning(context, 'call-missing', `callMissing.${position}`, { params: { objectName, statement } });
     },
   };

@@ -8,7 +8,7 @@ import { DIGITAL_IO_LIBRARY } from './digital-io';
 import { ATOMIC_LIBRARY, INTERRUPT_LIBRARY } from './interrupts';
 import { MATH_LIBRARY } from './math';
 import { PIN_NAME_LIBRARY } from './pin-names';
-import { POWER_LIBRARY, SLEEP_LIBRARY, WATCHDOG_LIBRARY } from './power';
+import { POWER_LIBRARY, SLEEP_LIBRARY, WATCHDOG_LIBRARY, WATCHDOG_RESET } from './power';
 import { PRINT_LIBRARY } from './print';
 import { PULSE_LIBRARY } from './pulse';
 import { BAUD_RATE_LIBRARY, REGISTER_LIBRARY } from './registers';
@@ -42,6 +42,7 @@ const PLATFORM_LIBRARY: ArduinoLibrary = {
     SERIAL: '0x0',
     DISPLAY: '0x1',
   },
+  functions: [WATCHDOG_RESET],
 };
 
 const WIRING_PRIVATE_LIBRARY: ArduinoLibrary = {

@@ -1,5 +1,5 @@
 import { SleepMode } from '../board/power-manager';
-import type { ArduinoLibrary } from './arduino-library';
+import type { ArduinoFunction, ArduinoLibrary } from './arduino-library';
 
 export const SLEEP_LIBRARY: ArduinoLibrary = {
   headers: ['avr/sleep.h'],
@@ -46,6 +46,12 @@ export const POWER_LIBRARY: ArduinoLibrary = {
 
 const WATCHDOG_TIMEOUT_NAMES = '15MS 30MS 60MS 120MS 250MS 500MS 1S 2S 4S 8S'.split(' ');
 
+export const WATCHDOG_RESET: ArduinoFunction = {
+  signature: 'void __builtin_avr_wdr()',
+  isIdempotent: true,
+  run: (call, board) => call.markValidUntil(board.watchdogTimer.restartCount()),
+};
+
 export const WATCHDOG_LIBRARY: ArduinoLibrary = {
   headers: ['avr/wdt.h'],
   macros: {
@@ -59,10 +65,6 @@ export const WATCHDOG_LIBRARY: ArduinoLibrary = {
       costUs: 0.5,
       run: (call, board) => board.watchdogTimer.configure(call.getNumber(0)),
     },
-    {
-      signature: 'void wdt_reset()',
-      isIdempotent: true,
-      run: (call, board) => call.markValidUntil(board.watchdogTimer.restartCount()),
-    },
+    { ...WATCHDOG_RESET, signature: 'void wdt_reset()' },
   ],
 };

@@ -161,3 +161,8 @@ describe('loop timeout', () => {
     expect(runProgram(program, { durationMs: 12_000 }).codes).toEqual([]);
   });
 });
+
+it('does not stop an idle loop whose pass is longer than a slice of a live run', () => {
+  const sketch = writeSketch('pinMode(13, OUTPUT);', 'for (int i = 0; i < 600; i++) digitalWrite(13, HIGH);');
+  expect(runProgram(sketch, { durationMs: 5100, isReversible: true }).codes).toEqual([]);
+});

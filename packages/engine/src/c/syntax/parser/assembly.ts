@@ -15,7 +15,7 @@ function translateInstruction(instruction: string, position: SourcePosition): Ex
     ...position,
   });
   const callNamed = (name: string): Expression => call({ kind: 'name', scope: EMPTY_SCOPE, name, ...position });
-  if (instruction === 'nop') return callNamed('__builtin_avr_nop');
+  if (instruction === 'nop' || instruction === 'wdr') return callNamed(`__builtin_avr_${instruction}`);
   if (instruction === 'sei' || instruction === 'cli') return callNamed(instruction);
   if (!/^jmp\s+(0x)?0+$/.test(instruction)) throw new ParseError('unsupported.assembly', position);
   const type: TypeNode = {
