@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Point, Pointer } from '../support/pointer';
 
-type Category = 'Control' | 'Pins' | 'Math' | 'Variables' | 'Serial' | 'Servo';
+type Category = 'Control' | 'Pins' | 'Math' | 'Variables' | 'Serial' | 'Servo' | 'Displays' | 'Lights';
 
 const DRAG_HOLD_MS = 600;
 
