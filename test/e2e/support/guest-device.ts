@@ -83,7 +83,9 @@ export async function fillStorage(page: Page) {
 /** Opens the guest's saved circuit with `content` in place of its own. `view` is the rest of the path, such as `/code`. */
 export async function openSeededCircuit(page: Page, content: object, view = '') {
   const { name, value } = GUEST_STORAGE.find((entry) => entry.name.includes('/circuits/'));
-  const seededValue = JSON.stringify(JSON.parse(value, (_key, field) => (field?.components ? { ...field, ...content } : field)));
+  const seededValue = JSON.stringify(
+    JSON.parse(value, (_key, field) => (field?.components ? { ...field, ...content } : field)),
+  );
   await page.addInitScript((entry) => localStorage.setItem(entry.name, entry.seededValue), { name, seededValue });
   await page.goto(name.replace(GUEST_PREFIX, '/') + view);
 }
