@@ -37,6 +37,8 @@ export class DebuggerPage extends AppPage {
     const suggestions = this.page.getByRole('toolbar', { name: 'Suggestions' });
     const taps = [...keys.matchAll(/\[([^\]]+)\]|[^]/g)];
     for (const [key, name] of taps) {
+      // The suggestions follow an edit by a frame, and the previous ones may have the same name elsewhere.
+      if (name) await this.page.evaluate(() => new Promise((resolve) => setTimeout(requestIdleCallback, 20, resolve)));
       if (name) await this.pointer.tap(suggestions.getByRole('button', { name, exact: true }));
       else await this.page.keyboard.type(key);
     }

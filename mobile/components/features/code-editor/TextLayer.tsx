@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { LineChunk } from './editor-lines';
+import type { EditorState } from './editor.store';
 import { EditorRow, WrappedText, type LineMark } from './EditorRow';
 import { getPosition } from './text-edits';
 import type { LayerProps } from './useEditorMetrics';
@@ -31,7 +32,7 @@ function findMark(diagnostics: readonly Diagnostic[], line: number): LineMark | 
   return lineDiagnostics.some(({ severity }) => severity === 'warning') ? 'warning' : undefined;
 }
 
-interface ChunkProps extends LineChunk {
+interface ColoredRowsProps extends Omit<LineChunk, 'id'> {
   layer: TextLayerProps;
 }
 
@@ -39,7 +40,7 @@ function ColoredRows({
   layer: { store, metrics, diagnostics, breakpoints },
   firstLineIndex,
   lines,
-}: Omit<ChunkProps, 'id'>): ReactElement[] {
+}: ColoredRowsProps): ReactElement[] {
   const caretLineId = useStore(
     store,
     ({ isFocused, caret }) => isFocused && lines[caret.lineIndex - firstLineIndex]?.id,
@@ -69,28 +70,37 @@ function ColoredRows({
   });
 }
 
+/** Returns the index of a chunk's first line if the chunk is near the view. */
+function selectDrawnLineIndex({ chunks, drawnRange }: EditorState, chunkIndex: number): number | undefined {
+  const { firstLineIndex = 0, lines = [] } = chunks.at(chunkIndex) ?? {};
+  const isDrawn = firstLineIndex < drawnRange.endLineIndex && firstLineIndex + lines.length > drawnRange.startLineIndex;
+  return isDrawn ? firstLineIndex : undefined;
+}
+
 /** Away from the view, a chunk is one plain text, which gives it the height that its wrapped lines have in the input. */
-function Chunk({ layer, id, firstLineIndex, lines }: ChunkProps): ReactElement {
+function Chunk({ layer, id, index }: { layer: TextLayerProps; id: number; index: number }): ReactElement | null {
   const { store, metrics, onChunkLayout } = layer;
-  const isNearView = useStore(
-    store,
-    ({ drawnRange }) =>
-      firstLineIndex < drawnRange.endLineIndex && firstLineIndex + lines.length > drawnRange.startLineIndex,
-  );
-  const plainText = (
-    <WrappedText metrics={metrics} className="text-code-ink web:invisible">
-      {lines.map(({ text }) => text || ' ').join('\n')}
-    </WrappedText>
-  );
+  const lines = useStore(store, ({ chunks }) => chunks.at(index)?.lines);
+  const firstLineIndex = useStore(store, (state) => selectDrawnLineIndex(state, index));
+  if (!lines) return null;
   return (
     <View className="web:contain-content" onLayout={({ nativeEvent }) => onChunkLayout(id, nativeEvent.layout.height)}>
-      {isNearView ? <ColoredRows layer={layer} firstLineIndex={firstLineIndex} lines={lines} /> : plainText}
+      {firstLineIndex === undefined ? (
+        <WrappedText metrics={metrics} className="text-code-ink web:invisible">
+          {lines.map(({ text }) => text || ' ').join('\n')}
+        </WrappedText>
+      ) : (
+        <ColoredRows layer={layer} firstLineIndex={firstLineIndex} lines={lines} />
+      )}
     </View>
   );
 }
 
-/** Draws the text under the input, and gives the input its height. */
+/** Draws the text under the input, and gives the input its height. Each chunk subscribes to its own lines. */
 export function TextLayer(layer: TextLayerProps): ReactElement[] {
-  const chunks = useStore(layer.store, (state) => state.chunks);
-  return chunks.map((chunk) => <Chunk key={chunk.id} layer={layer} {...chunk} />);
+  const ids = useStore(
+    layer.store,
+    useShallow(({ chunks }) => chunks.map(({ id }) => id)),
+  );
+  return ids.map((id, index) => <Chunk key={id} layer={layer} id={id} index={index} />);
 }

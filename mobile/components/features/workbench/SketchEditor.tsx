@@ -68,10 +68,11 @@ export function SketchEditor({ workbench }: { workbench: WorkbenchState }): Reac
 
   useEffect(() => {
     if (!caretTarget) return;
-    if (caretTarget.file !== fileName) return setFileName(caretTarget.file);
-    editorRef.current?.focusPosition(caretTarget.line ?? 1, caretTarget.column);
+    const hasFile = getFileText(history.getState().value.program, caretTarget.file) !== undefined;
+    if (hasFile && caretTarget.file !== fileName) return setFileName(caretTarget.file);
+    if (hasFile) editorRef.current?.focusPosition(caretTarget.line ?? 1, caretTarget.column);
     setCaretTarget(null);
-  }, [caretTarget, setCaretTarget, fileName, setFileName]);
+  }, [history, caretTarget, setCaretTarget, fileName, setFileName]);
 
   const getProgram = (): Program => history.getState().value.program;
 

@@ -88,7 +88,7 @@ function addEnclosingScopes(outline: Outline, declaration: Declaration, line: nu
   }
   if (declaration.kind !== 'function') return false;
   const { name, scope, type, body } = declaration;
-  if (!body || line < body.line || line > body.endLine) return false;
+  if (!body || line < body.line || line > Math.max(body.line, body.endLine - 1)) return false;
   outline.functionName = name;
   outline.symbols.unshift(
     ...listLocals(body, line).reverse(),

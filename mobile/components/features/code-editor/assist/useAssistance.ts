@@ -26,6 +26,8 @@ interface Assistance {
   hint?: CallHint;
 }
 
+/** One frame, in which the keystroke is drawn. */
+const UPDATE_DELAY_MS = 17;
 const NO_ASSISTANCE: Assistance = { suggestions: [] };
 
 function isOutlineStale({ text, caret, lineCount, isTyping }: EditorState, previous: EditorState): boolean {
@@ -84,7 +86,7 @@ function watchCaret(
       cancelTask?.();
       cancelTask = outline = undefined;
     }
-    cancelTask ??= scheduleTask(computeAssistance(), onChange);
+    cancelTask ??= scheduleTask(computeAssistance(), onChange, UPDATE_DELAY_MS);
   });
   return () => {
     unsubscribe();

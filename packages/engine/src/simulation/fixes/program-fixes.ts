@@ -1,7 +1,7 @@
 import { addMissingWait, enablePullup, replacePin, type BlockProgram } from '../../blocks';
 import { isReturnThroughInput, PWM_PIN_NUMBERS } from '../../circuit';
 import { getDiagnosticCause, type Diagnostic } from '../../diagnostics';
-import { createProgram, type Program } from '../program';
+import { createProgram, getFileText, type Program, setFileText } from '../program';
 import {
   addAfterDrawing,
   addDelayAfterWrite,
@@ -73,8 +73,8 @@ export function fixProgram(program: Program, diagnostic: Diagnostic): Program | 
   if (isReturnThroughInput(diagnostic)) return null;
   if (diagnostic.code === 'pin-not-connected' && !canUseWiredPin(program, diagnostic)) return null;
   if (typeof program.source === 'string') {
-    const source = diagnostic.file === undefined ? fixSource(program.source, diagnostic) : null;
-    return source === null ? null : { ...program, source };
+    const source = fixSource(getFileText(program, diagnostic.file) ?? '', diagnostic);
+    return source === null ? null : setFileText(program, diagnostic.file, source);
   }
   const blocks = program.blocks && fixBlocks(program.blocks, diagnostic);
   return blocks && createProgram(blocks);
