@@ -65,7 +65,7 @@ test('a sketch runs in a copy of a block circuit, whose blocks stay', async ({ p
   await workbench.tapButton('Open example Blink');
   await workbench.tapButton('Share');
   await pickFile(page, /^Import a sketch/, 'photo.png', 'PNG');
-  await expect(page.getByRole('alert')).toContainText('Choose a file that ends in .ino');
+  await expect(page.getByRole('alert')).toContainText('Choose .ino, .h or .cpp files');
 
   await pickFile(page, /^Import a sketch/, 'Lamp.ino', WINDOWS_SKETCH);
   await expect(page).toHaveTitle('Blink in C · Blinkbench');
