@@ -175,7 +175,8 @@ it('puts the symbol toolbar of a typed sketch on the keyboard, and keeps its blo
   await pressControl('C view', 'tab');
   await pressControl('Edit as C');
   expect(screen.getByRole('button', { name: 'Insert ;' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Run' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Step' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Run' })).toBeOnTheScreen();
   const { program } = createCircuit('blink');
   expect(onChange.mock.lastCall[0].program).toEqual({ ...program, source: program.generatedC });
   isKeyboardVisible.mockRestore();
