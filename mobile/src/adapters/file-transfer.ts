@@ -27,6 +27,8 @@ export interface FileTransfer {
   svgPixelRatio: number;
   /** Resolves to no files if the user cancels. */
   pickFiles(): Promise<PickedFile[]>;
+  /** Reports files that are dragged over the window and dropped on it. Returns the unsubscribe function. */
+  watchDrops?(onDragChange: (isDragging: boolean) => void, onDrop: (files: PickedFile[]) => void): () => void;
 }
 
 /** In points. iOS ignores the margins of a CSS page. */

@@ -1,11 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { FileTransfer } from './file-transfer';
+import type { FileTransfer, PickedFile } from './file-transfer';
 
 /** Safari reads the URL only after the user confirms the download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
 /** The frame stays until the next report, since a phone's browser reads it after `print` returns. */
 const PRINT_FRAME_ID = 'print-frame';
+
+function createPickedFile(file: File): PickedFile {
+  return { name: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
+}
 
 export function createFileTransfer(): FileTransfer {
   return {
@@ -39,13 +43,25 @@ export function createFileTransfer(): FileTransfer {
     svgPixelRatio: 1,
     async pickFiles() {
       const { assets } = await getDocumentAsync({ base64: false, multiple: true });
-      return (assets ?? [])
-        .flatMap(({ file }) => file ?? [])
-        .map((file) => ({
-          name: file.name,
-          sizeBytes: file.size,
-          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-        }));
+      return (assets ?? []).flatMap(({ file }) => file ?? []).map(createPickedFile);
+    },
+    watchDrops(onDragChange, onDrop) {
+      const controller = new AbortController();
+      function handleDrag(event: DragEvent): void {
+        if (!event.dataTransfer?.types.includes('Files')) return;
+        // By default, the browser leaves the app to show the file.
+        event.preventDefault();
+        // `relatedTarget` is null when the drag leaves the window.
+        onDragChange(event.type === 'dragover' || (event.type === 'dragleave' && event.relatedTarget !== null));
+        if (event.type === 'drop') onDrop(Array.from(event.dataTransfer.files, createPickedFile));
+      }
+      for (const type of ['dragover', 'dragleave', 'drop'] as const) {
+        window.addEventListener(type, handleDrag, { signal: controller.signal });
+      }
+      return () => {
+        controller.abort();
+        onDragChange(false);
+      };
     },
   };
 }

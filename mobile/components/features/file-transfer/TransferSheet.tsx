@@ -9,6 +9,7 @@ import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
 import type { OutputFile } from '@blinkbench/mobile/src/adapters/file-transfer';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState, type ReactElement } from 'react';
 
@@ -68,7 +69,7 @@ export function TransferSheet({ circuit, lastRun, onProgramChange, onClose }: Tr
     } else {
       const suffix = t(typeof circuit.program.source === 'string' ? 'build:copySuffix' : 'workbench:sketch.copySuffix');
       const copy = { ...getCircuitContent(circuit), title: appendToTitle(title, suffix), program };
-      await openImport(copy, t('importedIntoCopy', { title }));
+      openImport(await saveCircuit(copy), t('importedIntoCopy', { title }));
     }
     onClose();
   }

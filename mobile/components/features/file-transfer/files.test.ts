@@ -1,9 +1,10 @@
+import { createZip } from '@blinkbench/contracts/archives';
 import { LED_CIRCUIT } from '@blinkbench/contracts/testing';
 import { getCircuitContent } from '@blinkbench/contracts/records';
 import { parseBlockNotation } from '@blinkbench/engine/blocks';
 import { expect, it, vi } from 'vitest';
 
-import { addPickedFiles, readCircuitOrSketch, readSketch } from './input-files';
+import { addPickedFiles, readCircuits, readSketch } from './input-files';
 import { createCircuitOutput, createSketchOutput } from './output-files';
 
 const translateKey = (messageKey: string) => messageKey;
@@ -15,6 +16,17 @@ const BLOCK_CIRCUIT = getCircuitContent({
 
 function createPickedFile(name: string, text: string, sizeBytes = text.length) {
   return { name, sizeBytes, readBytes: vi.fn(async () => new TextEncoder().encode(text)) };
+}
+
+async function readCircuitOrSketch(files) {
+  const { circuits, failures } = await readCircuits(files);
+  if (failures.length > 0) throw failures[0];
+  return circuits[0].content;
+}
+
+function createPickedZip(name, textsByPath) {
+  const bytes = createZip(Object.entries(textsByPath).map(([path, text]) => ({ name: path, text })));
+  return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
 }
 
 it.each([
@@ -101,4 +113,50 @@ it('exports a sketch of several files as a zip, which imports unchanged', async 
   expect(name).toBe('Door_bell.zip');
   const file = { name, sizeBytes: content.length, readBytes: async () => content };
   expect(await readCircuitOrSketch([file])).toMatchObject({ title: 'Door bell', program });
+});
+
+const SKETCH = 'void setup() {}\nvoid loop() {}\n';
+const createDiagram = (boardId) => JSON.stringify({ parts: [{ id: boardId, type: 'wokwi-arduino-uno' }] });
+
+it('imports the files of a whole class, and names each failure', async () => {
+  const { content: starter } = createCircuitOutput(BLOCK_CIRCUIT);
+  const { circuits, failures } = await readCircuits([
+    createPickedFile('Desk_1.circuit.json', starter),
+    createPickedFile('Desk_2.circuit.json', starter.slice(0, 40)),
+    createPickedFile('Desk_3.circuit.json', starter),
+    createPickedFile('Desk_4.ino', `#include "pins.h"\n${SKETCH}`),
+    createPickedFile('pins.h', '// Pins'),
+    createPickedFile('Desk_5.ino', SKETCH),
+    { name: 'Desk_6.ino', sizeBytes: 1, readBytes: () => Promise.reject(new Error('Not downloaded')) },
+    createPickedZip('Desk_7.zip', { 'Lamp/Lamp.ino': SKETCH }),
+    createPickedZip('Desk_8.zip', { 'Lamp/Lamp.ino': SKETCH }),
+    createPickedZip('Desk_9.zip', { 'sketch.ino': SKETCH, 'diagram.json': createDiagram('uno') }),
+    createPickedZip('Desk_10.zip', { 'Lamp/Lamp.ino': '' }),
+    createPickedFile('Desk_11.docx', ''),
+    createPickedFile('README.md', ''),
+  ]);
+  expect(circuits.map(({ content }) => content.title)).toEqual([1, 3, 4, 5, 7, 8, 9].map((number) => `Desk ${number}`));
+  expect(circuits.flatMap(({ fileName, content }) => (content.program.files ? fileName : []))).toEqual(['Desk_4.ino']);
+  expect(failures.map(({ fileName, reason }) => `${fileName} ${reason.messageKey}`)).toEqual([
+    'Desk_2.circuit.json circuitFile:invalidJson',
+    'Desk_6.ino fileTransfer:errors.importMessage',
+    'Desk_11.docx fileTransfer:errors.unknownType',
+    'Desk_10.zip/Lamp/Lamp.ino circuitFile:emptySketch',
+  ]);
+});
+
+it('pairs repeated Wokwi downloads by their numbers, and gives a zipped library to the sketch that includes it', async () => {
+  const { circuits, failures } = await readCircuits([
+    createPickedFile('diagram (1).json', createDiagram('second')),
+    createPickedFile('diagram.json', createDiagram('first')),
+    createPickedFile('sketch.ino', SKETCH),
+    createPickedFile('sketch (1).ino', `#include <Fader.h>\n${SKETCH}`),
+    createPickedZip('Fader.zip', { 'Fader/src/Fader.h': '// Fader' }),
+    createPickedFile('libraries.txt', ''),
+  ]);
+  expect(failures).toEqual([]);
+  expect(circuits.map(({ content }) => [content.title, content.components[0].id, content.program.files])).toEqual([
+    ['sketch', 'first', undefined],
+    ['sketch (1)', 'second', [{ name: 'Fader.h', text: '// Fader' }]],
+  ]);
 });

@@ -1,8 +1,7 @@
+import { ImportError } from '@blinkbench/contracts/archives';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { getSaveErrorKey, SaveError } from '@blinkbench/mobile/src/services/records/save-error';
 import { useState } from 'react';
-
-import { ImportError } from './input-files';
 
 type Direction = 'import' | 'export';
 

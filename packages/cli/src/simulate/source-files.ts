@@ -1,21 +1,41 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { basename, dirname, join, parse, posix, resolve } from 'node:path';
-import { INCLUDE_PATTERN, parseSketchFile } from '@blinkbench/contracts/records';
+import { basename, dirname, join, parse, posix, resolve, sep } from 'node:path';
+import { INCLUDE_PATTERN, parseSketchFile, SOURCE_NAME_PATTERN } from '@blinkbench/contracts/records';
 import type { SourceFile } from '@blinkbench/engine/c';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 
+const SOURCE_DIRECTORY_PATTERN = /^(src|include|lib|sketch.*)$/;
 const HEADER_SUFFIX_PATTERN = /\.(h|hpp)$/;
 
 /** The file is missing, unreadable or of a kind that cannot be simulated. */
 export class FileOpenError extends Error {}
 
-export function readTextFile(path: string): string {
+export function readFileBytes(path: string): Uint8Array {
   try {
-    // Unlike readFileSync's own decoding, TextDecoder drops a byte order mark.
-    return new TextDecoder().decode(readFileSync(path));
+    return readFileSync(path);
   } catch (error) {
     throw new FileOpenError(`Cannot open ${path}: ${error instanceof Error ? error.message : error}`, { cause: error });
   }
+}
+
+export function readTextFile(path: string): string {
+  // Unlike readFileSync's own decoding, TextDecoder drops a byte order mark.
+  return new TextDecoder().decode(readFileBytes(path));
+}
+
+/** Reads a Wokwi diagram, and the source files beside it or in the directories of a PlatformIO project. */
+export function readDiagramFiles(diagramPath: string): SourceFile[] {
+  const diagram = { name: basename(diagramPath), text: readTextFile(diagramPath) };
+  const directory = dirname(diagramPath);
+  const sourceNames = readdirSync(directory, { withFileTypes: true })
+    .flatMap((entry) =>
+      entry.isDirectory() && SOURCE_DIRECTORY_PATTERN.test(entry.name)
+        ? readdirSync(join(directory, entry.name), { recursive: true }).map((name) => `${entry.name}/${name}`)
+        : entry.name,
+    )
+    .map((name) => name.replaceAll(sep, '/'))
+    .filter((name) => SOURCE_NAME_PATTERN.test(name) && statSync(join(directory, name)).isFile());
+  return [diagram, ...sourceNames.map((name) => ({ name, text: readTextFile(join(directory, name)) }))];
 }
 
 /** A directory with the name of its `.ino` file is one sketch, as in the Arduino IDE. Any other may hold many. */

@@ -20,7 +20,7 @@ const ENTRY_POINT_PATTERN = /\bvoid\s+setup\s*\(|\bint\s+main\s*\(/;
 const MAX_LISTED_NAME_COUNT = 3;
 
 /** Includes the final slash, and is empty at the top level. */
-function getDirectory({ name }: SourceFile): string {
+export function getDirectory({ name }: SourceFile): string {
   return name.slice(0, name.lastIndexOf('/') + 1);
 }
 
@@ -30,13 +30,21 @@ function listFilesUnder(directory: string, files: readonly SourceFile[]): Source
     .map(({ name, text }) => ({ name: name.slice(directory.length), text }));
 }
 
-function hasEntryPoint({ text }: SourceFile): boolean {
+export function isSketchFile({ name }: SourceFile): boolean {
+  return SKETCH_NAME_PATTERN.test(name);
+}
+
+export function isExample({ name }: SourceFile): boolean {
+  return EXAMPLE_PATH_PATTERN.test(name);
+}
+
+export function hasEntryPoint({ text }: SourceFile): boolean {
   return ENTRY_POINT_PATTERN.test(text);
 }
 
 /** Returns the main file of each directory that has a sketch. A PlatformIO project has a `.cpp` file in its place. */
 function listMainFiles(files: readonly SourceFile[]): SourceFile[] {
-  const sketches = files.filter(({ name }) => SKETCH_NAME_PATTERN.test(name));
+  const sketches = files.filter(isSketchFile);
   if (sketches.length === 0) return files.filter(({ name }) => /(^|\/)main\.cpp$/.test(name)).filter(hasEntryPoint);
   return [...new Set(sketches.map(getDirectory))].map((directory) => {
     const tabs = sketches.filter((file) => getDirectory(file) === directory);
@@ -52,7 +60,7 @@ function groupLibraries(files: readonly SourceFile[]): SourceFile[][] {
     .map((root) => listFilesUnder(root, files));
 }
 
-function listIncludedNames({ text }: SourceFile): string[] {
+export function listIncludedNames({ text }: SourceFile): string[] {
   return Array.from(text.matchAll(INCLUDE_PATTERN), ([, name]) => name);
 }
 
@@ -79,8 +87,7 @@ export function selectSketchFiles(
       },
     };
   }
-  const main =
-    mainFiles.at(0) ?? listMainFiles(sortedFiles.filter(({ name }) => EXAMPLE_PATH_PATTERN.test(name))).at(0);
+  const main = mainFiles.at(0) ?? listMainFiles(sortedFiles.filter(isExample)).at(0);
   const directory = main && getDirectory(main);
   const isInSketch = ({ name }: SourceFile): boolean =>
     directory !== undefined && name.startsWith(directory) && /^(src\/.*|[^/]*)$/.test(name.slice(directory.length));

@@ -35,6 +35,8 @@ export const componentPropsSchema = z.object({
   ...(Object.fromEntries(PROP_NAMES.map((name) => [name, createPropSchema(name)])) as PropsShape),
 });
 
+const INPUT_NAMES = PART_TYPES.flatMap((type) => Object.keys(getPartDefinition(type).defaultInputs));
+
 const componentSchema = z.object({
   id: elementIdSchema,
   type: z.enum(PART_TYPES),
@@ -42,6 +44,7 @@ const componentSchema = z.object({
   x: z.number(),
   y: z.number(),
   props: componentPropsSchema.default({}),
+  inputs: z.partialRecord(z.enum(INPUT_NAMES), z.number()).optional(),
 });
 
 const wireSchema = z.object({

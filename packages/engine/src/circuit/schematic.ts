@@ -23,6 +23,8 @@ export interface Component {
   x: number;
   y: number;
   props: ComponentProps;
+  /** The values that inputs have at the start of a run, where they are not the defaults. */
+  inputs?: Partial<Record<string, number>>;
 }
 
 export interface Wire {

@@ -31,7 +31,10 @@ const DEFAULT_LOCAL_TIME_MS = Date.UTC(2026, 0, 1, 12);
 
 function getInitialInputs({ schematic }: RunPlan, events: readonly SimulationEvent[]): Record<string, PartInputs> {
   const inputs = new Map<string, PartInputs>();
-  for (const event of events) {
+  const storedEvents = schematic.components.flatMap(({ id: componentId, inputs: values = {} }) =>
+    Object.entries(values).map(([input, value = NaN]) => ({ atMs: 0, componentId, input, value })),
+  );
+  for (const event of [...storedEvents, ...events]) {
     if (event.atMs > 0 || !('componentId' in event)) continue;
     const component = findComponent(schematic, event.componentId);
     const input = component && findPartInput(component.type, event.input);

@@ -1,4 +1,4 @@
-import { areRectsOverlapping, getComponentDefinition, type Component, type Point } from '../../circuit';
+import { areRectsOverlapping, getComponentDefinition, getDistance, type Component, type Point } from '../../circuit';
 import { translateRect } from '../../layout';
 import { isAxialPart } from '../../layout/part-shapes';
 import type { PlannedNet } from '../planning/circuit-plan';
@@ -13,6 +13,7 @@ const AXIAL_PART_GAP = 2;
 /** For each unit between a leg and the start of its strip. The holes in front of a part stay free for wires. */
 const ROW_WEIGHT = 0.5;
 const RESERVED_WIDTH_WEIGHT = 20;
+const DISPLACEMENT_WEIGHT = 6;
 
 export function isPluggable(component: Component): boolean {
   const { hasLegs, width, height } = getComponentDefinition(component);
@@ -67,6 +68,7 @@ export function findPluggedPlacement(
   occupancy: Occupancy,
   footprints: readonly Footprint[],
   reservedWidth: number,
+  preferredPosition?: Point,
 ): Placement | undefined {
   const search = new PositionSearch(occupancy);
   const maxX = Math.max(...occupancy.strips.map(({ bounds }) => bounds.x)) - reservedWidth;
@@ -82,7 +84,9 @@ export function findPluggedPlacement(
         if (!strips) continue;
         const rowOffset = strip.kind === 'rail' ? 0 : hole.x - strip.bounds.x + hole.y - strip.bounds.y;
         const excess = reservedWidth > 0 ? Math.max(x + footprint.bounds.x + footprint.bounds.width - maxX, 0) : 0;
-        search.addCandidate(footprint, { x, y }, strips, ROW_WEIGHT * rowOffset + RESERVED_WIDTH_WEIGHT * excess);
+        const displacement = preferredPosition ? getDistance(preferredPosition, { x, y }) : 0;
+        const cost = ROW_WEIGHT * rowOffset + RESERVED_WIDTH_WEIGHT * excess + DISPLACEMENT_WEIGHT * displacement;
+        search.addCandidate(footprint, { x, y }, strips, cost);
       }
     }
   }
