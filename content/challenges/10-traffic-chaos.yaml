@@ -43,6 +43,7 @@ tests:
       - { of: led.red, stays: off, fromMs: 11100, toMs: 11900 }
       - { of: led.green, stays: off, fromMs: 11100, toMs: 11900 }
 starter:
+  scene: { type: crossing }
   parts:
     uno: { type: uno, at: [0, 200] }
     red: { type: led, color: red, at: [110, 30] }

@@ -52,6 +52,7 @@ tests:
       - { of: servo, becomes: 0, fromMs: 2000, toMs: 3000 }
       - { of: servo, stays: 0, fromMs: 3000, toMs: 4000 }
 starter:
+  scene: { type: greenhouse }
   parts:
     uno: { type: uno, at: [0, 200] }
     servo: { type: servo, at: [-30, 20] }

@@ -56,6 +56,7 @@ tests:
     inputs:
       - { atMs: 500, part: bluetoothModule, value: A }
 starter:
+  scene: { type: bedroom }
   parts:
     uno: { type: uno, at: [0, 200] }
   blocks: |

@@ -52,6 +52,7 @@ tests:
       - { of: buzzer, becomes: on, fromMs: 1000, toMs: 2000 }
       - { of: buzzer, stays: off, fromMs: 3000, toMs: 5000 }
 starter:
+  scene: { type: gate }
   parts:
     uno: { type: uno, at: [0, 200] }
 solution:

@@ -53,6 +53,7 @@ tests:
       - { of: servo, stays: 0, fromMs: 6300, toMs: 8000 }
       - { of: led, stays: off, fromMs: 6300, toMs: 8000 }
 starter:
+  scene: { type: gate }
   parts:
     uno: { type: uno, at: [0, 200] }
     servo: { type: servo, at: [-30, 20] }

@@ -21,6 +21,7 @@ steps:
     figure:
       circuit:
         from: traffic-light
+        scene: { type: crossing }
         blocks: &try-it |
           loop:
             digitalWrite(5, HIGH)
@@ -43,6 +44,7 @@ steps:
       es: 'El rojo y el amarillo están listos. Conecta igual el verde: el **pin 5** a su resistencia, y su pata corta al riel **−**.'
     starter:
       from: traffic-light
+      scene: { type: crossing }
       remove: ['uno:5 board:j22', 'board:e21 board:bn17']
       blocks: |
         setup:

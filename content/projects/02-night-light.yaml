@@ -25,6 +25,7 @@ steps:
     figure:
       circuit:
         from: night-light
+        scene: { type: bedroom }
         blocks: &try-it |
           loop:
             set sensor = analogRead(A0)
@@ -42,6 +43,7 @@ steps:
       es: 'Conecta el sensor: **VCC** al riel **+** de abajo, **OUT** a **A0** y **GND** al riel **−** de abajo.'
     starter:
       from: night-light
+      scene: { type: bedroom }
       remove: ['board:j26 board:bp21', 'uno:A0 board:j27', 'board:j28 board:bn23']
       blocks: |
         loop:

@@ -23,6 +23,7 @@ steps:
     figure:
       circuit:
         from: color-lamp
+        scene: { type: bedroom, inputs: { daylightPercent: 10 } }
         blocks: &try-it |
           loop:
             set n = map(analogRead(A0), 0, 1023, 0, 255)
@@ -63,6 +64,7 @@ steps:
       es: Une el **pin 9** a la resistencia del LED azul, y la pata corta del LED al riel **−** de abajo.
     starter:
       from: color-lamp
+      scene: { type: bedroom, inputs: { daylightPercent: 10 } }
       remove: ['uno:9 board:j17', 'board:e16 board:bn13']
       blocks: |
         setup:

@@ -25,6 +25,7 @@ steps:
     figure:
       circuit:
         from: barrier-gate
+        scene: { type: gate }
         blocks: &try-it |
           setup:
             servoWrite(9, 0)
@@ -44,6 +45,7 @@ steps:
       es: Dos piezas necesitan 5V, así que usa el riel. Une **5V** al riel **+** de abajo, y la pata **S** del servo al **pin 9**.
     starter:
       from: barrier-gate
+      scene: { type: gate }
       remove: ['uno:5V board:bp25', 'uno:9 board:j15']
       blocks: |
         setup:

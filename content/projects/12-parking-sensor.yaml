@@ -23,6 +23,7 @@ steps:
     figure:
       circuit:
         from: parking-sensor
+        scene: { type: gate }
         blocks: &try-it |
           loop:
             set cm = distance(6, 5)
@@ -45,6 +46,7 @@ steps:
       es: Alimenta el sensor desde los rieles de abajo. Luego une **TRIG** al **pin 6** y **ECHO** al **pin 5**.
     starter:
       from: parking-sensor
+      scene: { type: gate }
       remove: ['board:j20 board:bp16', 'uno:6 board:j21', 'uno:5 board:j22', 'board:j23 board:bn19']
       blocks: |
         loop:

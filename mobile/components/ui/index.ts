@@ -18,6 +18,7 @@ export { IconBadge } from './graphics/IconBadge';
 export { IconButton } from './controls/IconButton';
 export { KeyboardSafeView } from './containers/KeyboardSafeView';
 export { ListGroup, ListRow } from './containers/List';
+export { LiveAnnouncement } from './feedback/LiveAnnouncement';
 export { ModalFrame } from './overlays/ModalFrame';
 export { FadeIn, Slide, SPRING_EASING } from './motion';
 export { OptionSheet } from './overlays/OptionSheet';

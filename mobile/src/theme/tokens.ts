@@ -50,6 +50,7 @@ const FIXED_COLORS = {
   blockLightsEdge: '#701A75',
   blockMotorsEdge: '#7C2D12',
   blockSensorsEdge: '#1E293B',
+  arenaWall: '#7C3AED',
   padKey: '#3F3F46',
   padAmber: '#FBBF24',
   padRose: '#FB7185',

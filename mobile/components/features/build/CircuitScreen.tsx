@@ -118,11 +118,12 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
                 }
               />
             }
+            isSceneInitiallyInFront
             initialCircuit={initialContent}
             savedCircuitId={record?.id}
             offersParts
             hasImportedSketch={params.hasImportedSketch}
-            onChange={({ components, wires, program }) => edit({ components, wires, program })}
+            onChange={({ components, wires, program, scene }) => edit({ components, wires, program, scene })}
             onSave={saveAndConfirm}
             onCopyAsSketch={(source) => sketchCopy.copyAsSketch(session.getState().content, source)}
             onRename={() => setIsRenaming(true)}

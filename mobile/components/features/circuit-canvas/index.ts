@@ -1,5 +1,7 @@
 export { CircuitCanvas, type CircuitCanvasProps } from './CircuitCanvas';
 export { CircuitDrawing, CircuitThumbnail } from './CircuitThumbnail';
+export { createDragGesture } from './controls/control-gestures';
+export { HoldControl } from './controls/HoldControl';
 export { LED_MATERIALS, WIRE_MATERIALS } from './drawings/materials';
 export { listPartBands } from './drawings/part-drawings';
 export { FocusGroup } from './focus/FocusGroup';

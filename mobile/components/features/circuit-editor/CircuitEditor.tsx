@@ -6,6 +6,7 @@ import {
   type CircuitCanvasHandle,
   type CircuitCanvasProps,
 } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { RetainedView } from '@blinkbench/mobile/components/ui';
 import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
@@ -40,12 +41,17 @@ export interface CircuitEditorProps extends EditorOptions, Pick<CircuitCanvasPro
   panel?: ReactNode;
   /** Stays in view above those panels, while they hide `panel`. */
   instructions?: ReactNode;
+  /** Laid out over the part of the canvas that is above `panel`. */
+  overlay?: ReactNode;
+  /** Set while `overlay` covers the canvas. */
+  isCanvasHidden?: boolean;
   ref?: Ref<CircuitEditorHandle>;
 }
 
 /** A controlled editor for a schematic. It fills its parent. */
 export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const { allowedParts, isReadOnly = false, onPaletteOpenChange, onProbe, live, highlight, panel, ref } = props;
+  const { overlay, isCanvasHidden = false } = props;
   const viewRef = useRef<View>(null);
   const canvasRef = useRef<CircuitCanvasHandle>(null);
   const [previewStore] = useState(createPreviewStore);
@@ -99,12 +105,13 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
 
   const isBoardAllowed = allowedParts?.includes('uno') ?? true;
   return (
-    <View ref={viewRef} collapsable={false} className="flex-1 overflow-hidden web:overflow-clip">
+    <View ref={viewRef} collapsable={false} className="flex-1 overflow-hidden bg-canvas web:overflow-clip">
+<RetainedView isVisible={!isCanvasHidden} className="flex-1">
       <CircuitCanvas
         ref={canvasRef}
         previewStore={previewStore}
         schematic={schematic}
-        live={live}
+        live={isCanvasHidden ? undefined : live}
         highlight={selectionHighlight ?? highlight}
         bottomInset={bottomInset}
         tools={props.tools}
@@ -112,6 +119,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
         onTapTarget={probeTarget}
         onActivatePart={activatePart}
       />
+</RetainedView>
       {!isReadOnly && (
         <CanvasHints
           schematic={schematic}
@@ -121,6 +129,8 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
           onOpenPalette={() => onPaletteOpenChange(true)}
         />
       )}
+      {!panelSubject && (
+<View pointerEvents="box-none" className="absolute inset-x-0 top-0" style={{ bottom: bottomInset }}>{overlay}</View>)}
       <PanelDock
         isHeightLimited={panelSubject !== null && panelSubject !== 'palette'}
         hostPanel={panel}

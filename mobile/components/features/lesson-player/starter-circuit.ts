@@ -27,7 +27,7 @@ export function isContinuation({ starter }: CircuitStep, previousStep: CircuitSt
   return !starter || containsSchematic(starter, previousStep.solution);
 }
 
-/** Gives `circuit` the program of `target`, and the parts and wires that `target` adds to `base` if they fit. */
+/** Gives `circuit` the program and scene of `target`, and the parts and wires that `target` adds to `base` if they fit. */
 export function extendCircuit(circuit: CircuitContent, base: Schematic, target: CircuitContent): CircuitContent {
   const additions = subtractSchematic(target, base);
   const lastWireNumber = Math.max(0, ...circuit.wires.map(({ id }) => Number(/\d*$/.exec(id)?.[0])));
@@ -38,5 +38,6 @@ export function extendCircuit(circuit: CircuitContent, base: Schematic, target: 
       ...additions.wires.map((wire, index) => ({ ...wire, id: `w${lastWireNumber + 1 + index}` })),
     ],
   };
-  return { ...circuit, ...(validateSchematic(schematic).length === 0 && schematic), program: target.program };
+  const scene = target.scene && circuit.scene?.type === target.scene.type ? { ...circuit.scene, ...target.scene } : target.scene;
+  return { ...circuit, ...(validateSchematic(schematic).length === 0 && schematic), program: target.program, scene };
 }

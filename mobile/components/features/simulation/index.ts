@@ -4,7 +4,7 @@ export { hasLinkableModule } from './inputs/module-channel';
 export { ModuleController } from './inputs/ModuleController';
 export { ProblemPanel } from './problems/ProblemPanel';
 export { hasSound } from './run/part-sounds';
-export { hasSensorControls, SensorControls } from './inputs/SensorControls';
+export { hasSensorControls, omitReadOnlySensors, SensorControls } from './inputs/SensorControls';
 export { SerialInput } from './serial/SerialInput';
 export { SerialMonitor } from './serial/SerialMonitor';
 export { SerialOutputPanel } from './serial/SerialOutputPanel';

@@ -15,7 +15,7 @@ import { useStore } from 'zustand';
 
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { RunningProgram } from './RunningProgram';
-import { useSchematic } from './useCircuit';
+import { useOperableSchematic, useSchematic } from './useCircuit';
 import { usePaneTab } from './usePaneTab';
 import type { WorkbenchState } from './useWorkbench';
 
@@ -24,6 +24,8 @@ export interface TaskOptions {
   allowedParts?: PartType[];
   /** Whether a problem offers one-tap fixes. True by default. */
   areFixesEnabled?: boolean;
+  /** Keeps the learner from changing the scene or dragging anything in it. */
+  isSceneLocked?: boolean;
   /** Marks the canvas while no problem does. Keep its identity stable. */
   hint?: CanvasHighlight;
   /** The task in a few lines, shown while an editing panel hides the goal panel. */
@@ -38,6 +40,8 @@ interface CircuitPaneProps extends TaskOptions {
   hasSidebar: boolean;
   /** Buttons that float at the left edge of the canvas. */
   tools?: ReactNode;
+  /** The scene while it is in front, or else what floats over the canvas. */
+  overlay?: ReactNode;
   editorRef: Ref<CircuitEditorHandle>;
 }
 
@@ -46,6 +50,7 @@ export function CircuitPane({
   workbench,
   hasSidebar,
   tools,
+  overlay,
   editorRef,
   allowedParts,
   areFixesEnabled,
@@ -59,7 +64,8 @@ export function CircuitPane({
     Boolean(value.program.source ?? value.program.blocks?.roots.length),
   );
   const isPaletteOpen = useStore(workbench.editorStore, ({ openPalette }) => openPalette === 'circuit');
-  const hasSensors = hasSensorControls(schematic);
+  const operableSchematic = useOperableSchematic(workbench);
+  const hasSensors = hasSensorControls(operableSchematic);
   const [paneTab, setPaneTab] = usePaneTab(workbench, hasSensors);
   const hasPaneContent = hasProgram || hasSensors || instruments.isPlotterVisible;
   const hasPane = !hasSidebar && (!renderGoalPanel || hasPaneContent);
@@ -86,7 +92,7 @@ export function CircuitPane({
     return (
       <SimulationPane
         controller={controller}
-        schematic={schematic}
+        schematic={operableSchematic}
         problems={problems}
         programView={!isProgramBeside && <RunningProgram workbench={workbench} size="compact" />}
         stepPanel={workbench.isStepping && <StepPanel controller={controller} hasValues />}
@@ -130,6 +136,8 @@ export function CircuitPane({
       highlight={(problems.openProblem ? undefined : probe.highlight) ?? problems.highlight ?? hint}
       onProbe={probe.setTarget}
       tools={tools}
+      overlay={overlay}
+      isCanvasHidden={workbench.isSceneInFront}
       instructions={instructions}
       panel={
         <>

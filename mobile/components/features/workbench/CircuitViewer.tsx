@@ -1,4 +1,5 @@
 import { CircuitEditor, type CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
+import { SceneSwitch } from '@blinkbench/mobile/components/features/scenes';
 import {
   hasSensorControls,
   SerialMonitor,
@@ -17,9 +18,10 @@ import { useStore } from 'zustand';
 
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { RunningProgram } from './RunningProgram';
-import { useSchematic } from './useCircuit';
+import { useOperableSchematic, useSchematic } from './useCircuit';
 import { useWorkbench } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
+import { WorkbenchScene } from './WorkbenchScene';
 import { WorkbenchTitle } from './WorkbenchTitle';
 
 const MIN_BOTTOM_PADDING = 12;
@@ -44,10 +46,12 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
   const [isMuted, setIsMuted] = useState(true);
   const [paneTab, setPaneTab] = useState<PaneTab>();
   const workbench = useWorkbench(
-    { initialCircuit: circuit, isMuted, view: 'circuit', onChange: ignoreChange, onViewChange: ignoreChange },
+    { initialCircuit: circuit, isMuted, isSceneInitiallyInFront: true, view: 'circuit', onChange: ignoreChange, onViewChange: ignoreChange },
     editorRef,
   );
-  const { controller, history, problems, status } = workbench;
+  const { controller, history, problems, status, hasScene, isSceneInFront } = workbench;
+  const operableSchematic = useOperableSchematic(workbench);
+  const scene = <WorkbenchScene workbench={workbench} access="drag" />;
   const schematic = useSchematic(workbench);
   const hasOutput = useStore(controller.store, ({ serialLines }) => serialLines.length > 0);
   const isRunning = status === 'running';
@@ -64,7 +68,7 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
       return (
         <SimulationPane
           controller={controller}
-          schematic={schematic}
+          schematic={operableSchematic}
           problems={problems}
           programView={<RunningProgram workbench={workbench} size="compact" />}
           selectedTab={paneTab}
@@ -125,7 +129,7 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
         onBack={onClose}
         trailing={
           <>
-            {hasSensorControls(schematic) && (
+            {hasSensorControls(operableSchematic) && (
               <IconButton
                 variant="ghost"
                 icon="sliders"
@@ -139,7 +143,7 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
               label={t(isMuted ? 'actions.unmute' : 'actions.mute')}
               onPress={() => setIsMuted(!isMuted)}
             />
-            {!workbench.isWide && (
+            {!workbench.isWide && !isSceneInFront && (
               <IconButton
                 variant="ghost"
                 icon="maximize"
@@ -152,6 +156,7 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
       >
         <WorkbenchTitle workbench={workbench} title={title} subtitle={t('sharing:received.stopped')} />
       </ScreenHeader>
+      {hasScene && !workbench.isWide && <SceneSwitch className="mx-4 my-1" isSceneSelected={isSceneInFront} onChange={workbench.setSceneInFront} />}
       <View className="flex-1 flex-row overflow-hidden">
         <View className="flex-1">
           <CircuitEditor
@@ -165,8 +170,10 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
             live={status === 'stopped' ? undefined : controller}
             highlight={problems.highlight}
             panel={hasSidebar ? undefined : panel}
+ overlay={isSceneInFront && scene} isCanvasHidden={isSceneInFront}
           />
         </View>
+{hasScene && workbench.isWide && <View className="flex-1 border-l border-line">{scene}</View>}
         {hasSidebar && (
           <View className="w-[380px] justify-between overflow-hidden border-l border-line bg-card">
             {panel}

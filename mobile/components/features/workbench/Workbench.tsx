@@ -1,4 +1,7 @@
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
+import { DebugToolsButton } from '@blinkbench/mobile/components/features/debugger';
+import { SceneSwitch } from '@blinkbench/mobile/components/features/scenes';
+import { hasSound } from '@blinkbench/mobile/components/features/simulation';
 import { Screen, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { RetainedView } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
@@ -21,8 +24,9 @@ import { SchematicProvider } from './SchematicProvider';
 import { useWorkbench, type WorkbenchHandle, type WorkbenchOptions, type WorkbenchState } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
 import { useWorkbenchShortcuts } from './useWorkbenchShortcuts';
+import { AddSceneButton, WorkbenchScene, WorkbenchSceneSheet } from './WorkbenchScene';
 import { WorkbenchTitle, type TitleProps } from './WorkbenchTitle';
-import { WorkbenchTools } from './WorkbenchTools';
+import { MuteButton, WorkbenchTools } from './WorkbenchTools';
 
 interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   onBack: () => void;
@@ -82,17 +86,47 @@ export function Workbench({
   // A toast's action cannot outlive the editor that it acts on.
   useEffect(() => hideToast, []);
 
-  const areToolsFloating = header !== undefined && !isWide && !hasToolRail;
+  const isSceneBeside = workbench.hasScene && isWide;
+  const hasSceneSwitch = workbench.hasScene && !isWide && !isCodeInFront;
+  const sceneSwitchPlacement = hasSceneSwitch ? (header ? 'tools' : 'titleBar') : undefined;
+  const sceneAccess = task?.isSceneLocked ? 'none' : 'all';
+  const isSceneSheetOpen = useStore(workbench.editorStore, (state) => state.isSceneSheetOpen);
+  const isAudible = useStore(workbench.history, ({ value }) => hasSound(value));
+  const areToolsFloating = (header !== undefined || workbench.hasScene) && !isWide && !hasToolRail;
   const isStopped = workbench.status === 'stopped';
   const hasFloatingUndo = useStore(
     workbench.history,
     ({ canUndo, canRedo }) => areToolsFloating && (canUndo || canRedo),
   );
   const fitView = (): void => editorRef.current?.fitView();
-  const tools = <WorkbenchTools workbench={workbench} onFitView={fitView} />;
+  const tools = <WorkbenchTools workbench={workbench} sceneSwitchPlacement={sceneSwitchPlacement} onFitView={fitView} />;
   const actionBar = (
     <ActionBar workbench={workbench} placement={actionBarPlacement} lastButton={lastButton} onSave={onSave} />
   );
+
+  const sidebar = (!isStopped || workbench.hasLastOutput) && <RunSidebar workbench={workbench} />;
+
+  function renderTitleTools(): ReactNode {
+    if (sceneSwitchPlacement !== 'titleBar') return !isWide && !hasToolRail && tools;
+    return (
+      <>
+        <SceneSwitch className="w-[140px]" isSceneSelected={workbench.isSceneInFront} onChange={workbench.setSceneInFront} />
+        {!isStopped && !hasToolRail && <DebugToolsButton controller={workbench.controller} instruments={workbench.instruments} />}
+      </>
+    );
+  }
+
+  function renderCanvasOverlay(): ReactNode {
+    if (!workbench.isSceneInFront) return !task && <AddSceneButton workbench={workbench} />;
+    return (
+      <WorkbenchScene
+        workbench={workbench}
+        access={sceneAccess}
+        tools={areToolsFloating && sceneSwitchPlacement === 'tools' && tools}
+        runButton={areToolsFloating && sceneSwitchPlacement === 'titleBar' && isAudible && <MuteButton />}
+      />
+    );
+  }
 
   function renderTitleBar(): ReactNode {
     if (header && !isCodeInFront) return null;
@@ -103,7 +137,7 @@ export function Workbench({
         className={isCodeInFront ? 'gap-1.5' : undefined}
         trailing={
           <>
-            {!isWide && !hasToolRail && tools}
+            {renderTitleTools()}
             {!isCodeInFront && (isWide || isStopped) && trailing}
           </>
         }
@@ -150,12 +184,19 @@ export function Workbench({
             <RetainedView isVisible={!isCodeInFront} className={isWide ? 'flex-1' : 'absolute inset-0'}>
               <CircuitPane
                 workbench={workbench}
-                hasSidebar={hasSidebar}
-                tools={areToolsFloating ? (hasFloatingUndo || !isStopped) && tools : undefined}
+                hasSidebar={hasSidebar || isSceneBeside}
+ overlay={renderCanvasOverlay()}
+                tools={areToolsFloating ? (hasFloatingUndo || !isStopped || sceneSwitchPlacement === 'tools') && tools : undefined}
                 editorRef={editorRef}
                 {...task}
               />
             </RetainedView>
+            {isSceneBeside && (
+              <View className="min-w-[300px] flex-1 border-l border-line">
+                <WorkbenchScene workbench={workbench} access={sceneAccess} />
+                {sidebar}
+              </View>
+            )}
             <RetainedView isVisible={workbench.isCodeVisible} className={getProgramClasses(workbench)}>
               {isWide && (
                 <View className="border-b border-line bg-page px-4 py-3">
@@ -165,11 +206,12 @@ export function Workbench({
               <ProgramPane workbench={workbench} panel={renderProgramPanel()} onCopyAsSketch={onCopyAsSketch} />
             </RetainedView>
           </View>
-          {hasSidebar && (!isStopped || workbench.hasLastOutput) && <RunSidebar workbench={workbench} />}
+          {hasSidebar && !isSceneBeside && sidebar}
         </View>
         {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}
         {actionBarPlacement !== 'bottom' && !isKeyboardVisible && <View style={{ height: insets.bottom }} />}
         {workbench.offersParts && <PartOffer workbench={workbench} onFitView={fitView} />}
+        {isSceneSheetOpen && <WorkbenchSceneSheet workbench={workbench} isSceneFixed={task !== undefined} />}
       </Screen>
     </SchematicProvider>
   );

@@ -7,22 +7,31 @@ import { useStore } from 'zustand';
 
 import type { WorkbenchState } from './useWorkbench';
 
-/** Undo and redo while editing; debug tools, mute and fit during a run. The wide layout has fit on its canvas. */
-export function WorkbenchTools({
-  workbench,
-  onFitView,
-}: {
-  workbench: WorkbenchState;
-  onFitView: () => void;
-}): ReactElement {
+export function MuteButton(): ReactElement {
   const { t } = useTranslation('workbench');
   const isMuted = useSettingsStore((settings) => settings.isMuted);
-  const { history, isWide } = workbench;
+  return <IconButton variant="ghost" icon={isMuted ? 'volume-x' : 'volume-2'} label={t(isMuted ? 'actions.unmute' : 'actions.mute')} onPress={() => updateSettings({ isMuted: !isMuted })} />;
+}
+
+interface WorkbenchToolsProps {
+  workbench: WorkbenchState;
+  /** Where the switch between circuit and scene is. A title bar that has it also has the debug tools. */
+  sceneSwitchPlacement?: 'titleBar' | 'tools';
+  onFitView: () => void;
+}
+
+/** Undo and redo while editing; debug tools, mute and fit during a run. The wide layout has fit on its canvas. */
+export function WorkbenchTools({ workbench, sceneSwitchPlacement, onFitView }: WorkbenchToolsProps): ReactElement {
+  const { t } = useTranslation('workbench');
+  const { history, isWide, isSceneInFront } = workbench;
   const canUndo = useStore(history, (state) => state.canUndo);
   const canRedo = useStore(history, (state) => state.canRedo);
   const isStopped = workbench.status === 'stopped';
   return (
     <>
+      {sceneSwitchPlacement === 'tools' && (
+        <IconButton variant="primary" icon={isSceneInFront ? 'cpu' : 'image'} label={t(isSceneInFront ? 'scenes:actions.showCircuit' : 'scenes:actions.showScene')} onPress={() => workbench.setSceneInFront(!isSceneInFront)} />
+      )}
       {(isStopped || isWide) && (
         <>
           <IconButton
@@ -41,16 +50,9 @@ export function WorkbenchTools({
           />
         </>
       )}
-      {!isStopped && <DebugToolsButton controller={workbench.controller} instruments={workbench.instruments} />}
-      {(!isStopped || isWide) && (
-        <IconButton
-          variant="ghost"
-          icon={isMuted ? 'volume-x' : 'volume-2'}
-          label={t(isMuted ? 'actions.unmute' : 'actions.mute')}
-          onPress={() => updateSettings({ isMuted: !isMuted })}
-        />
-      )}
-      {!isStopped && !isWide && !workbench.isCodeInFront && (
+      {!isStopped && sceneSwitchPlacement !== 'titleBar' && <DebugToolsButton controller={workbench.controller} instruments={workbench.instruments} />}
+      {(!isStopped || isWide) && <MuteButton />}
+      {!isStopped && !isWide && !isSceneInFront && !workbench.isCodeInFront && (
         <IconButton variant="ghost" icon="maximize" label={t('actions.fitView')} onPress={onFitView} />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
-import type { RunnableCircuit } from '@blinkbench/mobile/components/features/simulation';
+import type { SceneSetup } from '@blinkbench/engine/scenes';
+import { omitReadOnlySensors, type RunnableCircuit } from '@blinkbench/mobile/components/features/simulation';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -16,4 +17,13 @@ export function useSchematic({ history }: WorkbenchState): Schematic {
     history,
     useShallow(({ value: { components, wires } }) => ({ components, wires })),
   );
+}
+
+export function useSceneSetup({ history }: WorkbenchState): SceneSetup | undefined {
+  return useStore(history, ({ value }) => value.scene);
+}
+
+/** Returns the schematic for the controls of a run. */
+export function useOperableSchematic(workbench: WorkbenchState): Schematic {
+  return omitReadOnlySensors(useSchematic(workbench), useSceneSetup(workbench));
 }

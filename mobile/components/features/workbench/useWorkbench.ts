@@ -1,4 +1,5 @@
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
+import type { SceneState } from '@blinkbench/engine/scenes';
 import { refreshGeneratedC } from '@blinkbench/engine/simulation';
 import type { CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
 import { useInstruments, type Instruments } from '@blinkbench/mobile/components/features/debugger';
@@ -18,7 +19,7 @@ import {
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useUndoStore, type UndoStore } from '@blinkbench/mobile/src/hooks/useUndoHistory';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useState, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 /** The editor that is in front on a phone. The wide layout shows both. */
@@ -48,6 +49,10 @@ export interface WorkbenchOptions {
   isCodeColumnInitiallyOpen?: boolean;
   /** Follows the Run or Step that starts a run, unless a problem blocked it. */
   onRun?: () => void;
+  /** Otherwise a phone shows the scene only during a run, until the learner chooses. */
+  isSceneInitiallyInFront?: boolean;
+  /** Follows each frame of a run in a scene. */
+  onSceneState?: (state: SceneState) => void;
   /** Replaces the device's setting. */
   isMuted?: boolean;
   /** The saved circuit whose EEPROM the runs use. Without it, the first run starts erased. */
@@ -68,6 +73,7 @@ interface EditorState {
   isBlockSheetOpen: boolean;
   /** Why an offer of the sketch's missing parts is due. */
   partOffer: 'automatic' | 'requested' | null;
+  isSceneSheetOpen: boolean;
 }
 
 const INITIAL_EDITOR_STATE: Omit<EditorState, 'partOffer'> = {
@@ -75,6 +81,7 @@ const INITIAL_EDITOR_STATE: Omit<EditorState, 'partOffer'> = {
   caretTarget: null,
   openPalette: null,
   isBlockSheetOpen: false,
+  isSceneSheetOpen: false,
 };
 
 /** What changes while editing is in `history` and `editorStore`, so that only its subscribers render. */
@@ -98,6 +105,10 @@ export interface WorkbenchState extends WorkbenchHandle {
   isCodeVisible: boolean;
   /** True while the program covers the circuit. */
   isCodeInFront: boolean;
+  hasScene: boolean;
+  /** True while the scene covers the circuit. The wide layout shows both. */
+  isSceneInFront: boolean;
+  setSceneInFront: (isInFront: boolean) => void;
   setCodeVisible: (isVisible: boolean) => void;
   setProgramTab: (tab: ProgramTab) => void;
   setCaretTarget: (position: SourcePosition | null) => void;
@@ -112,7 +123,7 @@ export function useWorkbench(
     onChange,
     view,
     onViewChange,
-    isCodeColumnInitiallyOpen = true,
+    isCodeColumnInitiallyOpen = true, isSceneInitiallyInFront, onSceneState,
     onRun,
     isMuted,
     savedCircuitId,
@@ -144,9 +155,21 @@ export function useWorkbench(
   const editCircuit = (changes: Partial<RunnableCircuit>, mergeKey?: string): void =>
     edit((current) => refreshGeneratedC({ ...current, ...changes }), mergeKey);
 
+  const status = useStore(controller.store, (state) => state.status);
+  const problems = useProblems(controller);
+  // A replay of a test that names no scene runs without it.
+  const isRunWithoutScene = useStore(controller.store, ({ frame }) => frame !== null && !frame.scene);
+  const hasScene = useStore(history, ({ value }) => value.scene !== undefined) && !isRunWithoutScene;
+  const [isSceneChosen, setIsSceneChosen] = useState(isSceneInitiallyInFront);
+  useEffect(
+    () => onSceneState && controller.store.subscribe(({ frame }) => frame?.scene && onSceneState(frame.scene)),
+    [controller, onSceneState],
+  );
+
   const setPaletteOpen = (editor: WorkbenchView, isOpen: boolean): void => {
     if (isOpen) {
       controller.stop();
+      if (editor === 'circuit') setIsSceneChosen(undefined);
       editorStore.setState({ openPalette: editor, ...(editor === 'code' && { programTab: 'blocks' }) });
     } else if (editorStore.getState().openPalette === editor) {
       editorStore.setState({ openPalette: null });
@@ -162,6 +185,13 @@ export function useWorkbench(
     clearSelection();
     if (isWide) setIsCodeColumnOpen(isVisible);
     else onViewChange(isVisible ? 'code' : 'circuit');
+  }
+
+  function setSceneInFront(isInFront: boolean): void {
+    editorStore.setState({ openPalette: null });
+    clearSelection();
+    if (isInFront) problems.close();
+    setIsSceneChosen(isInFront);
   }
 
   function revealCanvas(): void {
@@ -189,7 +219,7 @@ export function useWorkbench(
     editCircuit,
     getLastRun: () => controller.getLastRun(instruments.plottedPinNames),
     controller,
-    status: useStore(controller.store, (state) => state.status),
+    status,
     isStepping: useStore(controller.store, selectIsStepping),
     instruments,
     hasLastOutput: useStore(
@@ -197,10 +227,13 @@ export function useWorkbench(
       ({ status, serialLines, outputTimeMs }) =>
         status === 'stopped' && (serialLines.length > 0 || (hasPinPlot && outputTimeMs > 0)),
     ),
-    problems: useProblems(controller),
+    problems,
     isWide,
     isCodeVisible: isWide ? isCodeColumnOpen : view === 'code',
     isCodeInFront: !isWide && view === 'code',
+    hasScene,
+    isSceneInFront: hasScene && !isWide && !problems.openProblem && (isSceneChosen ?? status !== 'stopped'),
+    setSceneInFront,
     setCodeVisible,
     setProgramTab: (programTab) => editorStore.setState({ programTab }),
     setCaretTarget: (caretTarget) => editorStore.setState({ caretTarget }),

@@ -1,5 +1,6 @@
 export { recordBehavior, type Change, type Channel } from './behavior-record';
 export { describeCheck, type AppliedInput, type Check, type PatternBar, type PatternComparison } from './check';
+export { getColorName } from './display-image';
 export {
   gradeExercise,
   runExerciseCase,

@@ -9,13 +9,14 @@ const MIN_UNLOCKED_DEGREES = 45;
 
 interface BedroomState {
   type: 'bedroom';
+  hasMotionSensor: boolean;
   daylightPercent: number;
   /** Where the cat wants to be. */
   catCm: number;
   catPositionCm: number;
   isCatFacingLeft: boolean;
   isCatDetected: boolean;
-  /** The lamp's colour at full brightness, as `0xRRGGBB`. */
+  /** The lamp's latest colour at full brightness, as `0xRRGGBB`. */
   lampColor: number;
   lampPercent: number;
   isLampOn: boolean;
@@ -45,9 +46,10 @@ export const BEDROOM: SceneModel<BedroomState, 'lamp' | 'lightSensor' | 'motionS
     },
     motionSensor: { readValue: ({ isCatDetected }) => Number(isCatDetected) },
   },
-  createState: ({ inputs: { daylightPercent = 90, catCm = 65 } }) => ({
+  createState: ({ inputs: { daylightPercent = 90, catCm = 65 }, hasRole }) => ({
+    hasMotionSensor: hasRole('motionSensor'),
     ...{ type: 'bedroom', daylightPercent, catCm, catPositionCm: catCm, isCatFacingLeft: false, isCatDetected: false },
-    ...{ lampColor: 0, lampPercent: 0, isLampOn: false, boltDegrees: 0, isDoorLocked: true },
+    ...{ lampColor: 0xffffff, lampPercent: 0, isLampOn: false, boltDegrees: 0, isDoorLocked: true },
   }),
   advanceState(state, parts, elapsedSeconds) {
     const catPositionCm = moveTowards(state.catPositionCm, state.catCm, CAT_CM_PER_SECOND * elapsedSeconds);
@@ -61,7 +63,7 @@ export const BEDROOM: SceneModel<BedroomState, 'lamp' | 'lightSensor' | 'motionS
       isCatFacingLeft: isCatMoving ? state.catCm < state.catPositionCm : state.isCatFacingLeft,
       // A passive infrared sensor detects movement, and not a cat that sits still.
       isCatDetected: isCatMoving && catPositionCm >= MOTION_ZONE_CM.start && catPositionCm <= MOTION_ZONE_CM.end,
-      lampColor: light.reduce((color, channel) => (color << 8) | Math.round((255 * channel) / (level || 1)), 0),
+      lampColor: level > 0 ? light.reduce((color, channel) => (color << 8) | Math.round((255 * channel) / level), 0) : state.lampColor,
       lampPercent: 100 * level,
       isLampOn: level > 0,
       boltDegrees,

@@ -55,6 +55,22 @@ export function bindRoles(setup: SceneSetup, schematic: Parts): RoleBinding {
   return binding;
 }
 
+/** Gives `role` the part `component`, or none. A role that had that part takes the other's, and the rest keep theirs. */
+export function assignRole(setup: SceneSetup, binding: RoleBinding, role: string, component?: Component): SceneSetup {
+  const roles = { ...setup.roles };
+  for (const [name, part] of binding) roles[name] = part === component ? (binding.get(role)?.id ?? null) : part.id;
+  return { ...setup, roles: { ...roles, [role]: component?.id ?? null } };
+}
+
+/** Lists the inputs of parts that the scene sets. */
+export function listSceneSensors(setup: SceneSetup, schematic: Parts): { componentId: string; input?: string; isReadOnly?: boolean }[] {
+  const { roles, sensors } = getSceneModel(setup.type);
+  return [...bindRoles(setup, schematic)].flatMap(([role, component]) => {
+    const input = findCapability(roles[role].kind, getComponentDefinition(component))?.name;
+    return sensors[role] ? { componentId: component.id, input, isReadOnly: sensors[role].isReadOnly } : [];
+  });
+}
+
 /** Lists the unbound roles that the scene needs. With no part at all, it needs at least its first two. */
 export function listMissingRoles({ type }: SceneSetup, binding: RoleBinding): string[] {
   return Object.entries(getSceneModel(type).roles).flatMap(([name, { isRequired }], index) =>
@@ -62,6 +78,6 @@ export function listMissingRoles({ type }: SceneSetup, binding: RoleBinding): st
   );
 }
 
-export function createSceneState({ type, arena, inputs = {} }: SceneSetup, binding: RoleBinding): SceneState {
+export function createSceneState({ type, arena, inputs = {} }: SceneSetup, binding: Pick<RoleBinding, 'has'>): SceneState {
   return getSceneModel(type).createState({ arena: resolveArena(arena), inputs, hasRole: (role) => binding.has(role) });
 }

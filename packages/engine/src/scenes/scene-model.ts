@@ -21,6 +21,8 @@ interface SceneSensor<State> {
   readValue(state: State): number;
   /** Returns the state change that makes the part sense `value`. Without it, a value set on the part passes through. */
   applyValue?(value: number): Partial<State>;
+  /** Set if a value that is set on the part has no effect. */
+  isReadOnly?: boolean;
 }
 
 export type SceneInput = Pick<RangeInput | BinaryInput, 'kind' | 'min' | 'max'>;

@@ -1,11 +1,11 @@
 import type { GameLevel } from '@blinkbench/contracts/content';
 import { createStartFrame } from '@blinkbench/engine/robot';
-import { Gradient, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { Gradient, LiveAnnouncement, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { describeFrame } from '../board/board-description';
@@ -50,18 +50,6 @@ function BoardTab({
         <OutcomeBadge outcome={isWon ? 'positive' : 'error'} className="absolute -right-1 -top-1" />
       )}
     </SpringPressable>
-  );
-}
-
-/** Reads `message` to a screen reader whenever it changes. iOS has no live regions. */
-function LiveAnnouncement({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-  return (
-    <Text aria-live="polite" className="absolute h-px w-px overflow-hidden text-transparent">
-      {message}
-    </Text>
   );
 }
 

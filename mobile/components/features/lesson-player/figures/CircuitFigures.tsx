@@ -2,11 +2,13 @@ import type { CircuitContent } from '@blinkbench/contracts/records';
 import { getSchematicBounds } from '@blinkbench/engine/circuit';
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { CircuitCanvas, type LiveCircuit } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { SceneSwitch, SceneView } from '@blinkbench/mobile/components/features/scenes';
 import {
   hasLinkableModule,
   hasSensorControls,
   hasSound,
   ModuleController,
+  omitReadOnlySensors,
   SensorControls,
   SerialMonitor,
   useSimulationController,
@@ -14,7 +16,7 @@ import {
 import { Badge, ConsoleInput, IconButton } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -28,13 +30,14 @@ interface CircuitFigureProps {
   circuit: CircuitContent;
 }
 
-/** A fitted canvas on a card. The children go under it. */
+/** A fitted canvas on a card, or `sceneView` in its place. The children go under it. */
 export function CircuitFigure({
   circuit,
   live,
   hasSliders,
+  sceneView,
   children,
-}: PropsWithChildren<CircuitFigureProps & { live?: LiveCircuit; hasSliders?: boolean }>): ReactElement {
+}: PropsWithChildren<CircuitFigureProps & { live?: LiveCircuit; hasSliders?: boolean; sceneView?: ReactNode }>): ReactElement {
   const window = useWindowDimensions();
   const bounds = getSchematicBounds(circuit);
   const fittedHeight = bounds ? ((window.width - PAGE_MARGINS_WIDTH) * bounds.height) / bounds.width : 0;
@@ -43,7 +46,7 @@ export function CircuitFigure({
   return (
     <View className="overflow-hidden rounded-card border border-line bg-card">
       <View style={{ height }}>
-        <CircuitCanvas isFigure schematic={circuit} live={live} />
+        {sceneView || <CircuitCanvas isFigure schematic={circuit} live={live} />}
       </View>
       {children}
     </View>
@@ -58,6 +61,8 @@ export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<Circu
   const isMuted = useSettingsStore((settings) => settings.isMuted);
   const source = circuit.program.source ?? circuit.program.generatedC;
   const readsSerial = /\bSerial\.(available|read|parse)/.test(source);
+  const [isSceneSelected, setIsSceneSelected] = useState(true);
+  const operableSchematic = omitReadOnlySensors(circuit, circuit.scene);
   const hasModule = hasLinkableModule(circuit);
   const hasMonitor = !hasModule && (readsSerial || /\bSerial\.(print|write)/.test(source));
 
@@ -67,15 +72,15 @@ export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<Circu
   }, [controller, circuit]);
 
   return (
-    <CircuitFigure circuit={circuit} live={controller} hasSliders={Boolean(children) || hasSensorControls(circuit)}>
+    <CircuitFigure circuit={circuit} live={controller} hasSliders={Boolean(children) || hasSensorControls(operableSchematic)} sceneView={circuit.scene && isSceneSelected && <SceneView setup={circuit.scene} schematic={circuit} controller={controller} />}>
       <View className="border-t border-line px-3 py-1">
         <View className="flex-row items-center pl-1">
-          <Badge
+{circuit.scene ? <SceneSwitch className="mr-auto w-[140px]" isSceneSelected={isSceneSelected} onChange={setIsSceneSelected} /> : <Badge
             tone={isRunning ? 'accent' : 'neutral'}
             icon="activity"
             label={t(isRunning ? 'figure.live' : 'figure.paused')}
             className="mr-auto"
-          />
+          />}
           {hasSound(circuit) && (
             <IconButton
               variant="ghost"
@@ -101,9 +106,9 @@ export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<Circu
           />
         </View>
         {children}
-        {hasSensorControls(circuit) && (
+        {hasSensorControls(operableSchematic) && (
           <View className="px-1">
-            <SensorControls controller={controller} schematic={circuit} />
+            <SensorControls controller={controller} schematic={operableSchematic} />
           </View>
         )}
         {hasModule && (

@@ -1,4 +1,5 @@
-import type { Schematic } from '@blinkbench/engine/circuit';
+import { parsePinId, type Schematic } from '@blinkbench/engine/circuit';
+import { listSceneSensors, type SceneSetup } from '@blinkbench/engine/scenes';
 import { InputField, listOperableInputs } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -7,6 +8,16 @@ import { View } from 'react-native';
 
 import type { SimulationController } from '../run/simulation-controller';
 import { useWiredPins } from './useWiredPins';
+
+/** Returns `schematic` without the sensors that only `scene` can set, which need no control. */
+export function omitReadOnlySensors(schematic: Schematic, scene: SceneSetup | undefined): Schematic {
+  const ids = (scene ? listSceneSensors(scene, schematic) : []).flatMap(({ componentId, isReadOnly }) => (isReadOnly ? componentId : []));
+  if (ids.length === 0) return schematic;
+  return {
+    components: schematic.components.filter(({ id }) => !ids.includes(id)),
+    wires: schematic.wires.filter(({ fromPin, toPin }) => ![fromPin, toPin].some((pinId) => ids.includes(parsePinId(pinId).componentId))),
+  };
+}
 
 /** Counts the inputs that call for the pane. Buttons do not, since they are as easy to press on the canvas. */
 export function countSensorControls({ components }: Schematic): number {

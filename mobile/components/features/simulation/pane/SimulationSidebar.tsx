@@ -26,6 +26,8 @@ interface SimulationSidebarProps {
   inspector: ReactNode;
   /** Takes the place of the serial monitor. */
   plotter: ReactNode;
+  /** Whether it has only part of the window's height. */
+  isShort?: boolean;
   className?: string;
 }
 
@@ -37,13 +39,14 @@ export function SimulationSidebar({
   stepPanel,
   inspector,
   plotter,
+  isShort = false,
   className,
 }: SimulationSidebarProps): ReactElement {
   const { t } = useTranslation('run');
   const isActive = useStore(controller.store, (state) => state.status !== 'stopped');
   const hasModule = useHasLinkedModule(controller);
   // The pad shows the latest reply itself.
-  const isPadAlone = useWindowDimensions().height < MIN_HEIGHT_FOR_PAD_AND_MONITOR && hasModule;
+  const isPadAlone = (useWindowDimensions().height < MIN_HEIGHT_FOR_PAD_AND_MONITOR || isShort) && hasModule;
   return (
     <View className={mergeClasses('w-[300px] border-l border-line bg-card px-4 pb-4 pt-2', className)}>
       {isActive && <WarningRow problems={problems} className="my-2" />}

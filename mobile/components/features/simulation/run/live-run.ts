@@ -15,7 +15,7 @@ import type { SimulationState } from './simulation-state';
 const READOUT_INTERVAL_MS = 100;
 
 /** Inputs that replace the learner's own. The run pauses after `durationMs`. */
-export interface ReplayScript {
+export interface ReplayScript extends Pick<SimulationOptions, 'scene'> {
   events: readonly SimulationEvent[];
   durationMs: number;
 }
@@ -43,10 +43,10 @@ export class LiveRun {
 
   constructor(
     startSimulation: (options: SimulationOptions) => Simulation,
-    { events, durationMs, localTimeMs, eepromBytes }: RunOptions,
+    { events, scene, durationMs, localTimeMs, eepromBytes }: RunOptions,
   ) {
     const observer = { onPinVoltage: this.pinHistory.recordVoltage };
-    this.simulation = startSimulation({ events, localTimeMs, eepromBytes, isReversible: true, observer });
+    this.simulation = startSimulation({ events, scene, localTimeMs, eepromBytes, isReversible: true, observer });
     this.eepromBytes = eepromBytes;
     this.presses = new ButtonPresses(this.simulation);
     this.endMs = durationMs;

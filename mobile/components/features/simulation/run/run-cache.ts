@@ -1,6 +1,7 @@
 import { findComponent, type Schematic } from '@blinkbench/engine/circuit';
 import type { Diagnostic } from '@blinkbench/engine/diagnostics';
 import { runTask, type Task } from '@blinkbench/engine/grading';
+import { listSceneSensors, type SceneSetup } from '@blinkbench/engine/scenes';
 import {
   compileCircuitProgram,
   prepareSimulation,
@@ -13,6 +14,7 @@ import { LiveRun, type ReplayScript } from './live-run';
 
 export interface RunnableCircuit extends Schematic {
   program: Program;
+  scene?: SceneSetup;
 }
 
 interface PreparedRun {
@@ -33,6 +35,10 @@ interface SharedCompilation {
 function getLocalTimeMs(): number {
   const now = new Date();
   return now.getTime() - now.getTimezoneOffset() * 60_000;
+}
+
+function isSameInput(first: InputChange, second: Partial<InputChange>): boolean {
+  return first.componentId === second.componentId && first.input === second.input;
 }
 
 /** Keeps the latest compilation and circuit check, so that Run need not wait for either. */
@@ -56,9 +62,7 @@ export class RunCache {
   }
 
   saveInput(change: InputChange): void {
-    const isReplaced = ({ componentId, input }: InputChange): boolean =>
-      componentId === change.componentId && input === change.input;
-    this.savedInputs = [...this.savedInputs.filter((saved) => !isReplaced(saved)), change];
+    this.savedInputs = [...this.savedInputs.filter((saved) => !isSameInput(saved, change)), change];
   }
 
   /** Drops the saved inputs of removed components, whose ids a new component may get. */
@@ -72,12 +76,14 @@ export class RunCache {
     this.preparation = null;
     if (prepared.status === 'blocked') return { diagnostics: prepared.diagnostics, run: null };
     this.pruneInputs(circuit);
-    const events = this.savedInputs.map((change) => ({ ...change, atMs: 0 }));
+    const { scene } = circuit;
+    const sceneSensors = scene ? listSceneSensors(scene, circuit) : [];
+    const events = this.savedInputs.filter((change) => !sceneSensors.some((sensor) => isSameInput(change, sensor))).map((change) => ({ ...change, atMs: 0 }));
     return {
       diagnostics: prepared.diagnostics,
       run: new LiveRun(
         prepared.start,
-        script ?? { events, durationMs: Infinity, localTimeMs: getLocalTimeMs(), eepromBytes },
+        script ?? { events, scene, durationMs: Infinity, localTimeMs: getLocalTimeMs(), eepromBytes },
       ),
     };
   }

@@ -193,11 +193,11 @@ export class SimulationController {
 
   /** `text` includes its line ending, if it has one. */
   sendSerialText(text: string): void {
-    this.applyTextInput({ serial: text });
+    this.applyInput({ serial: text });
   }
 
   sendBluetoothLine(componentId: string, line: string): void {
-    this.applyTextInput({ componentId, value: line });
+    this.applyInput({ componentId, value: line });
   }
 
   clearSerialLines(): void {
@@ -216,7 +216,7 @@ export class SimulationController {
     this.store.setState({ eepromBytes });
   }
 
-  private applyTextInput(input: SimulationInput): void {
+  applyInput(input: SimulationInput): void {
     if (!this.activeRun) return;
     this.activeRun.simulation.setInput(input);
     this.publishFrame(this.activeRun);

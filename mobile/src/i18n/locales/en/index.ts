@@ -21,6 +21,7 @@ export { default as parts } from './parts.json';
 export { default as partsList } from './parts-list.json';
 export { default as profile } from './profile.json';
 export { default as run } from './run.json';
+export { default as scenes } from './scenes.json';
 export { default as sharing } from './sharing.json';
 export { default as welcome } from './welcome.json';
 export { default as workbench } from './workbench.json';

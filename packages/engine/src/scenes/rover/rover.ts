@@ -160,7 +160,7 @@ export const ROVER: SceneModel<RoverState, 'leftMotor' | 'rightMotor' | 'distanc
     headingDegrees: defineNumberOutput('°'),
   },
   sensors: {
-    distanceSensor: { readValue: ({ distanceCm }) => distanceCm, applyValue: () => ({}) },
+    distanceSensor: { readValue: ({ distanceCm }) => distanceCm, isReadOnly: true },
     bumper: { readValue: ({ isBumperPressed }) => Number(isBumperPressed) },
   },
   createState({ arena, inputs, hasRole }) {

@@ -105,9 +105,10 @@ export class SceneRunner implements SceneParts {
 
   /** Changes the scene so that the sensor senses `value`. Returns false if the scene leaves that input to the part. */
   private applySensorValue(role: string, part: BoundPart, value: number): boolean {
-    const change = this.model.sensors[role]?.applyValue?.(part.decodeValue?.(value) ?? value);
+    const sensor = this.model.sensors[role];
+    const change = sensor?.applyValue?.(part.decodeValue?.(value) ?? value);
     if (change) this.changeState(change);
-    return change !== undefined;
+    return Boolean(change ?? sensor?.isReadOnly);
   }
 
   private computeState(timeUs: number): SceneState {

@@ -1,0 +1,3 @@
+export { SceneSheet } from './SceneSheet';
+export { SceneSwitch } from './SceneSwitch';
+export { SceneView } from './SceneView';

@@ -1,0 +1,28 @@
+import type { SceneState, SceneType } from '@blinkbench/engine/scenes';
+import { Text } from '@blinkbench/mobile/components/ui';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Sprite, type SpriteProps } from './Sprite';
+import { useSceneReadout, useStage } from './stage-context';
+
+interface BubbleProps<Type extends SceneType> extends Pick<SpriteProps<Type>, 'getPose'> {
+  getText: (state: SceneState<Type>) => string;
+}
+
+/** A short text, centred on its pose. */
+export function Bubble<Type extends SceneType>({ getPose, getText }: BubbleProps<Type>): ReactElement | null {
+  const text = useSceneReadout(getText);
+  if (useStage().isThumbnail) return null;
+  return (
+    <Sprite getPose={getPose}>
+      <View aria-hidden className="pointer-events-none absolute -left-10 -top-3 w-20 items-center web:will-change-transform">
+        <View className="h-6 justify-center rounded-full bg-black px-2">
+          <Text maxFontSizeMultiplier={1} className="font-bold text-xs text-white">
+            {text}
+          </Text>
+        </View>
+      </View>
+    </Sprite>
+  );
+}

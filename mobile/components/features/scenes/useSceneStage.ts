@@ -1,0 +1,58 @@
+import { createSceneState, type RoleBinding, type SceneSetup, type SceneState } from '@blinkbench/engine/scenes';
+import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
+import { useLayoutEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import throttle from 'throttleit';
+
+import { createStageStore, type StageActions, type StageStore } from './stage/stage-context';
+
+const READOUT_INTERVAL_MS = 150;
+
+export interface SceneSource {
+  setup: SceneSetup;
+  controller: SimulationController;
+  /** Receives the start values that a drag sets while no run is active. */
+  onStartInputsChange?: (inputs: Record<string, number>) => void;
+}
+
+/** Copies each frame's scene to `store`, or `restState` outside a run, until the returned function is called. */
+function followRun(store: StageStore, controller: SimulationController, restState: SceneState, isMotionReduced: boolean): () => void {
+  const publishReadout = throttle(() => store.setState(({ state }) => ({ readout: state })), READOUT_INTERVAL_MS);
+  function publishFrame(): void {
+    const { scene, timeMs = 0 } = controller.store.getState().frame ?? {};
+    const isLive = scene?.type === restState.type;
+    store.setState({ state: isLive ? scene : restState, isLive, animationMs: isLive && !isMotionReduced ? timeMs : 0 });
+    publishReadout();
+  }
+  publishFrame();
+  return controller.subscribe(publishFrame);
+}
+
+/** Connects a stage to a run. `setup.type` must not change. */
+export function useSceneStage({ setup, controller, onStartInputsChange }: SceneSource, binding: RoleBinding): { store: StageStore; actions: StageActions } {
+  const isMotionReduced = useReducedMotion();
+  const [store] = useState(() => createStageStore(createSceneState(setup, binding)));
+  useLayoutEffect(
+    () => followRun(store, controller, createSceneState(setup, binding), isMotionReduced),
+    [store, controller, setup, binding, isMotionReduced],
+  );
+
+  const actions: StageActions = {
+    setInputs: (inputs) => {
+      if (store.getState().isLive) {
+        for (const [sceneInput, value] of Object.entries(inputs)) controller.applyInput({ sceneInput, value });
+      } else {
+        const state = createSceneState({ ...setup, inputs: { ...setup.inputs, ...inputs } }, binding);
+        store.setState({ state, readout: state });
+      }
+    },
+    commitInputs: (inputs) => {
+      if (!store.getState().isLive) onStartInputsChange?.({ ...setup.inputs, ...inputs });
+    },
+    setButtonHeld: (role, isHeld) => {
+      const component = binding.get(role);
+      if (component) controller.setInput(component.id, Number(isHeld), 'pressed');
+    },
+  };
+  return { store, actions };
+}
