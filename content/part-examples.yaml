@@ -98,3 +98,7 @@
 - circuit: example-clock
   title: { en: Clock, es: Reloj }
   partTypes: [realTimeClock]
+# The Control tab opens this one.
+- circuit: example-rover
+  title: { en: Rover, es: Róver }
+  partTypes: []

@@ -54,6 +54,7 @@ tests:
       - { of: led, stays: off, fromMs: 2000, toMs: 2400 }
       - { of: led, stays: on, fromMs: 2700, toMs: 4500 }
 starter:
+  scene: { type: bedroom, inputs: { daylightPercent: 10 } }
   parts:
     uno: { type: uno, at: [0, 200] }
     led: { type: led, color: yellow, at: [110, 30] }

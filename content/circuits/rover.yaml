@@ -2,8 +2,8 @@ scene: { type: rover }
 parts:
   uno: { type: uno, at: [0, 0] }
   battery: { type: battery, voltageVolts: 6, at: [-60, -370] }
-  left: { type: dcMotor, at: [100, -400] }
-  right: { type: dcMotor, at: [210, -400] }
+  left: { type: dcMotor, label: { en: Left, es: Izquierdo }, at: [100, -400] }
+  right: { type: dcMotor, label: { en: Right, es: Derecho }, at: [210, -400] }
   driver: { type: motorDriver, at: [160, -150] }
 wires:
   - uno:5 driver:enable1

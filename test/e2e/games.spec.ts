@@ -36,7 +36,7 @@ test('loses and wins a level, unlocks the next one, and keeps stars and programs
     await expect(game.getButton(name)).toBeVisible();
   }
   await game.tapButtons('Back');
-  await expect(page.getByRole('img', { name: '3 of 90 stars' })).toBeVisible();
+  await expect(page.getByRole('img', { name: '3 of 120 stars' })).toBeVisible();
 });
 
 test('fails a memorised path on a second board, and stops an endless loop', async ({ page, pointer }) => {

@@ -1,6 +1,6 @@
 import { goalTestSchema } from '@blinkbench/contracts/content';
 import { parseCircuitFile, serializeCircuitFile } from '@blinkbench/contracts/records';
-import { bindRoles, listMissingRoles } from '@blinkbench/engine/scenes';
+import { assignRole, bindRoles, listMissingRoles } from '@blinkbench/engine/scenes';
 import { prepareSimulation } from '@blinkbench/engine/simulation';
 import { describe, expect, it } from 'vitest';
 import { buildCircuit, circuitSourceSchema, createEmptyCircuit } from '../../packages/cli/src/content/circuit-source';
@@ -157,6 +157,15 @@ describe('the roles of a scene', () => {
   it('keep a choice, and replace one whose part is gone', () => {
     const setup = { type: 'rover', roles: { leftMotor: 'm2', rightMotor: 'gone', bumper: null } };
     expect(listPartIds(setup, { m1: 'dcMotor', m2: 'dcMotor', x: 'pushButton' })).toEqual({
+      leftMotor: 'm2',
+      rightMotor: 'm1',
+    });
+  });
+
+  it('swap when one takes the part of another', () => {
+    const setup = { type: 'rover' };
+    const binding = bindRoles(setup, buildSchematic({ m1: 'dcMotor', m2: 'dcMotor' }));
+    expect(assignRole(setup, binding, 'leftMotor', binding.get('rightMotor')).roles).toEqual({
       leftMotor: 'm2',
       rightMotor: 'm1',
     });

@@ -32,4 +32,11 @@ export const WORLD_COLORS: Record<GameWorld, WorldColors> = {
     tile: '#C8EBFD',
     tileEdge: '#56B6E8',
   },
+  rover: {
+    cover: ['#FDE68A', '#F59E0B'],
+    ground: ['#B45309', '#92400E'],
+    deep: '#5A2608',
+    tile: '#FEF3C7',
+    tileEdge: '#F5B94A',
+  },
 };

@@ -4,6 +4,8 @@ export { ChallengeScreen } from './ChallengeScreen';
 export { ChallengeSection } from './ChallengeSection';
 export { CoverCard, type Cover } from './CoverCard';
 export { ChallengePlayer } from './player/ChallengePlayer';
+export { runSubmissionTask } from './player/submission-task';
+export { useChallengeWork } from './player/useChallengeWork';
 export { UnavailableChallenge } from './UnavailableChallenge';
 export { UpdatePrompt } from './UpdatePrompt';
 export { useCircuitChallenges } from './useChallengeCatalog';

@@ -106,20 +106,20 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const isBoardAllowed = allowedParts?.includes('uno') ?? true;
   return (
     <View ref={viewRef} collapsable={false} className="flex-1 overflow-hidden bg-canvas web:overflow-clip">
-<RetainedView isVisible={!isCanvasHidden} className="flex-1">
-      <CircuitCanvas
-        ref={canvasRef}
-        previewStore={previewStore}
-        schematic={schematic}
-        live={isCanvasHidden ? undefined : live}
-        highlight={selectionHighlight ?? highlight}
-        bottomInset={bottomInset}
-        tools={props.tools}
-        editGestures={isReadOnly ? undefined : editGestures}
-        onTapTarget={probeTarget}
-        onActivatePart={activatePart}
-      />
-</RetainedView>
+      <RetainedView isVisible={!isCanvasHidden} className="flex-1">
+        <CircuitCanvas
+          ref={canvasRef}
+          previewStore={previewStore}
+          schematic={schematic}
+          live={isCanvasHidden ? undefined : live}
+          highlight={selectionHighlight ?? highlight}
+          bottomInset={bottomInset}
+          tools={props.tools}
+          editGestures={isReadOnly ? undefined : editGestures}
+          onTapTarget={probeTarget}
+          onActivatePart={activatePart}
+        />
+      </RetainedView>
       {!isReadOnly && (
         <CanvasHints
           schematic={schematic}
@@ -130,7 +130,10 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
         />
       )}
       {!panelSubject && (
-<View pointerEvents="box-none" className="absolute inset-x-0 top-0" style={{ bottom: bottomInset }}>{overlay}</View>)}
+        <View pointerEvents="box-none" className="absolute inset-x-0 top-0" style={{ bottom: bottomInset }}>
+          {overlay}
+        </View>
+      )}
       <PanelDock
         isHeightLimited={panelSubject !== null && panelSubject !== 'palette'}
         hostPanel={panel}

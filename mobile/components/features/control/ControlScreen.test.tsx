@@ -53,10 +53,10 @@ it('keeps what was typed in the layout editor, and what another tab saved to the
   expect(getRecord('layouts', layout.id).bindings).toMatchObject({ up: 'GO', down: 'BACK', left: 'L' });
 });
 
-it('offers a simulated circuit where there is no Bluetooth', async () => {
+it('offers a simulated rover where there is no Bluetooth', async () => {
   await openControlTab('unsupported');
-  await pressControl('Try the pad in the simulator');
-  expect(await screen.findByText('Bluetooth pad')).toBeOnTheScreen();
+  await pressControl('Drive a simulated rover');
+  expect(await screen.findByLabelText('Layout: Car')).toBeOnTheScreen();
 });
 
 it('sends press and release commands for a screen reader, until the link is lost', async () => {

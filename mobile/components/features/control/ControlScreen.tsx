@@ -1,6 +1,6 @@
 import { PageHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ConnectedView } from './ConnectedView';
@@ -18,6 +18,10 @@ export function ControlScreen(): ReactElement {
   const accessProblem = useStore(session.store, (state) => state.accessProblem);
   const connection = useStore(session.store, (state) => state.connection);
   const { sheet, openPicker, openEditor } = useLayoutSheets(connection?.device.name);
+  useEffect(
+    () => session.store.subscribe((state) => state.connection && log.selectDevice(state.connection.device.id)),
+    [session, log],
+  );
 
   return (
     <>

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LayoutButton } from './layouts/LayoutButton';
+import { IsRoverPadContext } from './layouts/useLayouts';
 import { useLayoutSheets } from './layouts/useLayoutSheets';
 import type { LineChannel, LineLog } from './log/line-log';
 import { DIRECTIONS, LogLine } from './log/LogLine';
@@ -13,9 +14,16 @@ import { GamePad } from './pad/GamePad';
 import { usePadInput } from './pad/usePadInput';
 
 const ROW_MIN_WIDTH = 520;
+const DENSE_MIN_WIDTH = 316;
 
-/** In a lower window the buttons form two rows, which leaves room for the circuit. */
+/** In a lower window the sliders go beside the D-pad, which leaves room for the circuit. */
 const MIN_HEIGHT_FOR_CLUSTERS = 720;
+
+function selectArrangement(width: number, windowHeight: number): 'row' | 'compact' | 'dense' | 'strip' {
+  if (width >= ROW_MIN_WIDTH) return 'row';
+  if (windowHeight >= MIN_HEIGHT_FOR_CLUSTERS) return 'compact';
+  return width >= DENSE_MIN_WIDTH ? 'dense' : 'strip';
+}
 
 function LatestLines({ log }: { log: LineLog }): ReactElement {
   const { t } = useTranslation('control');
@@ -40,22 +48,38 @@ function LatestLines({ log }: { log: LineLog }): ReactElement {
   );
 }
 
-/** The user's pad at its smallest, with the latest line in each direction. `channel` must keep its identity. */
-export function ControllerPane({ channel }: { channel: LineChannel }): ReactElement {
+interface ControllerPaneProps {
+  /** It must keep its identity. */
+  channel: LineChannel;
+  isRover: boolean;
+}
+
+function PaneContent({ channel, isRover }: ControllerPaneProps): ReactElement {
+  const { t } = useTranslation('control');
   const log = useLineLog(channel);
   const input = usePadInput(log.sendLine);
   const { sheet, openPicker } = useLayoutSheets();
-  const [isRow, setIsRow] = useState(false);
-  const clusterArrangement = isRow ? 'row' : 'compact';
-  const arrangement = useWindowDimensions().height >= MIN_HEIGHT_FOR_CLUSTERS ? clusterArrangement : 'strip';
+  const [width, setWidth] = useState(DENSE_MIN_WIDTH);
+  const arrangement = selectArrangement(width, useWindowDimensions().height);
+  const keyPrefix = isRover ? 'rover' : 'controls';
+  const sliderNames = { slider1: t(`${keyPrefix}.slider1`), slider2: t(`${keyPrefix}.slider2`) };
   return (
-    <View className="gap-1" onLayout={({ nativeEvent }) => setIsRow(nativeEvent.layout.width >= ROW_MIN_WIDTH)}>
+    <View className="gap-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View className="flex-row gap-2">
         <LayoutButton onPress={openPicker} />
         <LatestLines log={log} />
       </View>
-      <GamePad input={input} arrangement={arrangement} />
+      <GamePad input={input} arrangement={arrangement} sliderNames={sliderNames} />
       {sheet}
     </View>
+  );
+}
+
+/** The user's pad at its smallest, with the latest line in each direction. */
+export function ControllerPane(props: ControllerPaneProps): ReactElement {
+  return (
+    <IsRoverPadContext value={props.isRover}>
+      <PaneContent {...props} />
+    </IsRoverPadContext>
   );
 }

@@ -36,7 +36,7 @@ export class ControlSession {
   }));
 
   private scanController: AbortController | null = null;
-  private isVisible = false;
+  isVisible = false;
 
   constructor(
     readonly link: BluetoothLink,

@@ -5,6 +5,8 @@ import { z } from 'zod';
 const preferencesSchema = z.object({
   /** The id of a preset or of a saved layout. */
   layoutId: z.string().optional(),
+  /** The same, for a simulated rover. */
+  roverLayoutId: z.string().optional(),
   lastDevice: z.object({ id: z.string(), name: z.string().nullable() }).optional(),
 });
 type ControlPreferences = z.infer<typeof preferencesSchema>;

@@ -1,6 +1,9 @@
 import { useAdapters } from '@blinkbench/mobile/src/adapters/adapters';
 import type { DiscoveredDevice } from '@blinkbench/mobile/src/adapters/bluetooth';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useFocusEffect } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -8,6 +11,19 @@ import useLatestCallback from 'use-latest-callback';
 import { ControlSession } from './control-session';
 import { useLayouts } from './layouts/useLayouts';
 import { updateControlPreferences, useControlPreferences } from './preferences';
+
+/** While another screen hides the tab's own banner, a toast reports a lost link and the attempt to restore it. */
+function reportLinkChanges(session: ControlSession, t: TFunction): () => void {
+  return session.store.subscribe(({ connection }, { connection: previous }) => {
+    if (session.isVisible || !connection || connection.status === previous?.status) return;
+    const { device, status } = connection;
+    const name = device.name ?? t('scan.unnamed');
+    if (status === 'connected') showToast({ tone: 'accent', message: t('connection.connectedTo', { name }) });
+    if (status !== 'lost') return;
+    const action = { label: t('connection.reconnect'), onPress: () => void session.connect(device) };
+    showToast({ tone: 'danger', message: t('connection.lostWith', { name }), action });
+  });
+}
 
 /** Makes `session` follow its link and the app's state until the returned function is called. */
 function attachSession(session: ControlSession): () => void {
@@ -28,6 +44,7 @@ function attachSession(session: ControlSession): () => void {
 
 /** Returns a session that lasts as long as the calling screen, and so keeps its connection behind other tabs. */
 export function useControlSession(): ControlSession {
+  const { t } = useTranslation('control');
   const { bluetoothLink } = useAdapters();
   const { lastDevice } = useControlPreferences();
   const { layouts } = useLayouts();
@@ -40,6 +57,7 @@ export function useControlSession(): ControlSession {
   const [session] = useState(() => new ControlSession(bluetoothLink, rememberDevice));
 
   useEffect(() => attachSession(session), [session]);
+  useEffect(() => reportLinkChanges(session, t), [session, t]);
   useFocusEffect(() => {
     void session.setVisible(true);
     return () => void session.setVisible(false);

@@ -1,11 +1,12 @@
 import CoverConditions from '@blinkbench/mobile/assets/artwork/cover-conditions.svg';
 import CoverLoops from '@blinkbench/mobile/assets/artwork/cover-loops.svg';
+import CoverRover from '@blinkbench/mobile/assets/artwork/cover-rover.svg';
 import CoverSequencing from '@blinkbench/mobile/assets/artwork/cover-sequencing.svg';
 import type { GameWorld } from '@blinkbench/contracts/content';
 import { Artwork, Card, Gradient, Icon, ProgressBar, SectionHeader, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { MAX_FONT_SCALE, WORLD_COLORS } from '@blinkbench/mobile/src/theme';
+import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +14,7 @@ import { getStarTotal, type WorldProgress } from './game-progress';
 import { StarTotalBadge } from './Stars';
 import { useWorldProgress } from './useWorldProgress';
 
-const WORLD_COVERS = { sequencing: CoverSequencing, loops: CoverLoops, conditions: CoverConditions };
+const WORLD_COVERS = { sequencing: CoverSequencing, loops: CoverLoops, conditions: CoverConditions, rover: CoverRover };
 
 function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => void }): ReactElement {
   const { t } = useTranslation('games');
@@ -23,22 +24,14 @@ function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => 
   return (
     <Card
       aria-label={`${title}, ${t('stars.totalLabel', total)}`}
-      className="flex-1 overflow-hidden rounded-tile p-0"
+      className={`grow overflow-hidden rounded-tile p-0 ${isWide ? 'basis-1/5' : 'basis-2/5'}`}
       onPress={onPress}
     >
       <Gradient colors={WORLD_COLORS[world].cover}>
         <Artwork source={WORLD_COVERS[world]} className={isWide ? 'h-40' : 'h-[88px]'} />
       </Gradient>
-      <View className={isWide ? 'gap-1 p-4' : 'gap-0.5 px-2 pb-3.5 pt-2'}>
-        <Text
-          variant={isWide ? 'heading' : 'label'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={isWide ? MAX_FONT_SCALE : 1}
-          className={isWide ? undefined : '-mr-2 text-caption tracking-[-0.2px]'}
-        >
-          {title}
-        </Text>
+      <View className={isWide ? 'gap-1 p-4' : 'gap-0.5 px-3 pb-3.5 pt-2'}>
+        <Text variant={isWide ? 'heading' : 'label'}>{title}</Text>
         <View className="flex-row items-center gap-1">
           <Icon name="ion:star" size={14} color="warning" />
           <Text variant="caption" className="shrink">
@@ -57,7 +50,7 @@ export function GameWorldsSection({ onOpenWorld }: { onOpenWorld: (world: GameWo
   return (
     <View className="gap-2.5">
       <SectionHeader title={t('title')} subtitle={t('subtitle')} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {worlds.map((progress) => (
           <WorldCard key={progress.world} {...progress} onPress={() => onOpenWorld(progress.world)} />
         ))}

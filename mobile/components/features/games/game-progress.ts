@@ -1,8 +1,16 @@
-import { GAME_WORLDS, type Challenge, type GameLevel, type GameWorld } from '@blinkbench/contracts/content';
+import {
+  GAME_WORLDS,
+  type Challenge,
+  type GameLevel,
+  type GameWorld,
+  type Mission,
+} from '@blinkbench/contracts/content';
 import { MAX_STAR_COUNT, type Submission } from '@blinkbench/contracts/records';
 
-export interface LevelProgress {
-  level: GameLevel;
+export type PlayLevel = GameLevel | Mission;
+
+export interface LevelProgress<Level = PlayLevel> {
+  level: Level;
   /** 1-based, within its world. */
   levelNumber: number;
   /** The best result, or 0 if the level has not been won. */
@@ -24,9 +32,9 @@ export function listWorldProgress(challenges: Challenge[], submissions: Submissi
   for (const { challengeId, starCount } of submissions) {
     starCountsById.set(challengeId, Math.max(starCountsById.get(challengeId) ?? 0, starCount ?? 0));
   }
-  const getBestStarCount = ({ id }: GameLevel): number => starCountsById.get(id) ?? 0;
+  const getBestStarCount = ({ id }: PlayLevel): number => starCountsById.get(id) ?? 0;
   const gameLevels = challenges
-    .filter((challenge) => challenge.kind === 'game')
+    .filter((challenge) => challenge.kind !== 'challenge')
     .sort((first, second) => first.order - second.order);
 
   return GAME_WORLDS.map((world) => ({

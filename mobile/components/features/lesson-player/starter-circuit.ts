@@ -38,6 +38,7 @@ export function extendCircuit(circuit: CircuitContent, base: Schematic, target: 
       ...additions.wires.map((wire, index) => ({ ...wire, id: `w${lastWireNumber + 1 + index}` })),
     ],
   };
-  const scene = target.scene && circuit.scene?.type === target.scene.type ? { ...circuit.scene, ...target.scene } : target.scene;
+  const scene =
+    target.scene && circuit.scene?.type === target.scene.type ? { ...circuit.scene, ...target.scene } : target.scene;
   return { ...circuit, ...(validateSchematic(schematic).length === 0 && schematic), program: target.program, scene };
 }

@@ -13,7 +13,10 @@ const MAX_CHIP_FONT_SCALE = 1.1;
 
 function ReadoutChip({ label, value, isSensor }: { label: string; value: string; isSensor: boolean }): ReactElement {
   return (
-    <View accessible className="h-8 max-w-44 shrink grow flex-row items-center justify-center gap-1 rounded-full border border-line bg-card px-1.5">
+    <View
+      accessible
+      className="h-8 max-w-44 shrink grow flex-row items-center justify-center gap-1 rounded-full border border-line bg-card px-1.5"
+    >
       <View className={`h-2 w-2 rounded-full ${isSensor ? 'bg-accent' : 'bg-info'}`} />
       <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE} className="shrink text-xs">
         {label}
@@ -32,13 +35,23 @@ export function ReadoutChips({ store, binding }: { store: StageStore; binding: R
   const readouts = describeScene(state, t).readouts.filter(({ role }) => binding.has(role));
   return [...new Map(readouts.map((readout) => [readout.name, readout])).values()]
     .slice(0, MAX_CHIP_COUNT)
-    .map(({ role, name, value }) => <ReadoutChip key={name} label={t(`readouts.${name}`)} value={value} isSensor={role in getSceneModel(state.type).sensors} />);
+    .map(({ role, name, value }) => (
+      <ReadoutChip
+        key={name}
+        label={t(`readouts.${name}`)}
+        value={value}
+        isSensor={role in getSceneModel(state.type).sensors}
+      />
+    ));
 }
 
 /** The scene in words, for screen readers. It fills its parent. */
 export function SceneDescription({ store }: { store: StageStore }): ReactElement {
   const { t } = useTranslation('scenes');
-  const { description, status } = describeScene(useStore(store, ({ readout }) => readout), t);
+  const { description, status } = describeScene(
+    useStore(store, ({ readout }) => readout),
+    t,
+  );
   const isLive = useStore(store, (state) => state.isLive);
   return (
     <>

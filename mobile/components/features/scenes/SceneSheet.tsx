@@ -28,11 +28,21 @@ interface SetupProps {
 }
 
 function SceneThumbnail({ type }: { type: SceneType }): ReactElement {
-  const [store] = useState(() => createStageStore(createSceneState({ type }, new Set(Object.keys(getSceneModel(type).roles)))));
+  const [store] = useState(() =>
+    createStageStore(createSceneState({ type }, new Set(Object.keys(getSceneModel(type).roles)))),
+  );
   return <SceneStage isThumbnail store={store} scale={THUMBNAIL_SCALE} />;
 }
 
-function SceneOption({ type, isSelected, onPress }: { type?: SceneType; isSelected: boolean; onPress: () => void }): ReactElement {
+function SceneOption({
+  type,
+  isSelected,
+  onPress,
+}: {
+  type?: SceneType;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation('scenes');
   const name = t(`names.${type ?? 'none'}`);
   return (
@@ -96,7 +106,12 @@ function ArenaField({ setup: { type, roles, arena }, onChange }: SetupProps): Re
       <SectionLabel title={t('sheet.arena')} />
       <View className="flex-row flex-wrap gap-2 pt-1">
         {ARENA_NAMES.map((name) => (
-          <Chip key={name} label={t(`arenas.${name}`)} isSelected={name === (arena ?? ARENA_NAMES[0])} onPress={() => onChange({ type, arena: name, ...(roles && { roles }) })} />
+          <Chip
+            key={name}
+            label={t(`arenas.${name}`)}
+            isSelected={name === (arena ?? ARENA_NAMES[0])}
+            onPress={() => onChange({ type, arena: name, ...(roles && { roles }) })}
+          />
         ))}
       </View>
     </View>
@@ -124,14 +139,27 @@ export function SceneSheet({ setup, isSceneFixed, onClose, ...props }: SceneShee
       {!isSceneFixed && (
         <View role="radiogroup" aria-label={t('views.scene')} className="flex-row flex-wrap justify-center gap-2">
           {[...SCENE_TYPES, undefined].map((type) => (
-            <SceneOption key={type ?? ''} type={type} isSelected={type === setup?.type} onPress={() => type !== setup?.type && onChange(type && { type })} />
+            <SceneOption
+              key={type ?? ''}
+              type={type}
+              isSelected={type === setup?.type}
+              onPress={() => type !== setup?.type && onChange(type && { type })}
+            />
           ))}
         </View>
       )}
       {setup && (
         <>
           {setup.type === 'rover' && !isSceneFixed && <ArenaField setup={setup} {...props} />}
-          {setup.inputs && <Button variant="tint" size="sm" icon="rotate-ccw" label={t('sheet.reset')} onPress={() => resetInputs(setup)} />}
+          {setup.inputs && (
+            <Button
+              variant="tint"
+              size="sm"
+              icon="rotate-ccw"
+              label={t('sheet.reset')}
+              onPress={() => resetInputs(setup)}
+            />
+          )}
           <SectionLabel title={t('sheet.roles')} />
           {Object.keys(getSceneModel(setup.type).roles).map((role) => (
             <RoleField key={role} role={role} setup={setup} {...props} />

@@ -42,12 +42,22 @@ function SceneContent({ schematic, isLocked, tools, trailing, ...source }: Scene
       <MeasuredView className="flex-1">
         {({ width, height }) => {
           const getScale = (usedWidth: number, usedHeight: number): number =>
-            Math.max(0.1, Math.min((width - PADDING - usedWidth) / STAGE_WIDTH, (height - PADDING - usedHeight) / STAGE_HEIGHT));
-          const [stackedScale, sideScale] = [getScale(PADDING, READOUT_ROW_HEIGHT), getScale(READOUT_COLUMN_WIDTH, PADDING)];
+            Math.max(
+              0.1,
+              Math.min((width - PADDING - usedWidth) / STAGE_WIDTH, (height - PADDING - usedHeight) / STAGE_HEIGHT),
+            );
+          const [stackedScale, sideScale] = [
+            getScale(PADDING, READOUT_ROW_HEIGHT),
+            getScale(READOUT_COLUMN_WIDTH, PADDING),
+          ];
           const isStacked = stackedScale >= sideScale || missingRoles.length > 0;
           return (
             <View className={`absolute inset-0 items-center justify-center ${isStacked ? 'pt-2' : 'flex-row pl-1'}`}>
-              <SceneStage store={store} scale={isStacked ? stackedScale : sideScale} actions={isLocked ? undefined : actions}>
+              <SceneStage
+                store={store}
+                scale={isStacked ? stackedScale : sideScale}
+                actions={isLocked ? undefined : actions}
+              >
                 <SceneDescription store={store} />
               </SceneStage>
               <View
@@ -55,7 +65,11 @@ function SceneContent({ schematic, isLocked, tools, trailing, ...source }: Scene
                 style={isStacked ? { minHeight: READOUT_ROW_HEIGHT } : { width: READOUT_COLUMN_WIDTH }}
               >
                 {missingRoles.length > 0 ? (
-                  <Banner tone="warning" className="max-w-[480px] flex-1 py-0.5" message={t('missing', { roles: missingRoles.join(', ') })} />
+                  <Banner
+                    tone="warning"
+                    className="max-w-[480px] flex-1 py-0.5"
+                    message={t('missing', { roles: missingRoles.join(', ') })}
+                  />
                 ) : (
                   <ReadoutChips store={store} binding={binding} />
                 )}

@@ -31,7 +31,11 @@ function describeRover(state: SceneState<'rover'>, t: TFunction): SceneText {
   const { xCm, yCm, headingDegrees, distanceCm, remainingBatteries, arena } = state;
   const [offsetX, offsetY] = [arena.pad[0] - xCm, arena.pad[1] - yCm];
   const formatSpeed = (rpm: number): string => `${Math.round(convertRpmToCmPerSecond(rpm))} cm/s`;
-  const statusName = findActiveName({ onPad: state.isOnPad, touching: state.isTouching, batteries: remainingBatteries.length });
+  const statusName = findActiveName({
+    onPad: state.isOnPad,
+    touching: state.isTouching,
+    batteries: remainingBatteries.length,
+  });
   return {
     readouts: [
       { role: 'leftMotor', name: 'left', value: formatSpeed(state.leftRpm) },
@@ -57,9 +61,15 @@ function describeGate(state: SceneState<'gate'>, t: TFunction): SceneText {
     readouts: [
       { role: 'distanceSensor', name: 'sensor', value: `${state.distanceCm} cm` },
       { role: 'arm', name: 'arm', value: `${Math.round(state.armDegrees)}°` },
-      ...['redLamp', 'greenLamp'].map((role) => ({ role, name: 'lamp', value: formatLights({ red: state.redLevel, green: state.greenLevel }, t) })),
+      ...['redLamp', 'greenLamp'].map((role) => ({
+        role,
+        name: 'lamp',
+        value: formatLights({ red: state.redLevel, green: state.greenLevel }, t),
+      })),
     ],
-    description: t(`descriptions.${hasArm ? (state.positionCm < 0 ? 'gatePassed' : 'gate') : 'parking'}`, { distanceCm: Math.abs(Math.round(state.positionCm)) }),
+    description: t(`descriptions.${hasArm ? (state.positionCm < 0 ? 'gatePassed' : 'gate') : 'parking'}`, {
+      distanceCm: Math.abs(Math.round(state.positionCm)),
+    }),
     status: statusName ? t(`statuses.${statusName}`) : '',
   };
 }
@@ -67,12 +77,19 @@ function describeGate(state: SceneState<'gate'>, t: TFunction): SceneText {
 function describeCrossing(state: SceneState<'crossing'>, t: TFunction): SceneText {
   const { isPedestrianInDanger: danger, isPedestrianCrossing: crossing, isPedestrianWaiting: waiting } = state;
   const statusName = findActiveName({ danger, crossing, waiting });
-  const carLights = formatLights({ red: state.carRedLevel, yellow: state.carYellowLevel, green: state.carGreenLevel }, t);
+  const carLights = formatLights(
+    { red: state.carRedLevel, yellow: state.carYellowLevel, green: state.carGreenLevel },
+    t,
+  );
   return {
     readouts: [
       { role: 'button', name: 'button', value: t(state.pressed ? 'values.on' : 'values.off') },
       { role: 'carRed', name: 'cars', value: carLights },
-      { role: 'walkGreen', name: 'walk', value: formatLights({ red: state.walkRedLevel, green: state.walkGreenLevel }, t) },
+      {
+        role: 'walkGreen',
+        name: 'walk',
+        value: formatLights({ red: state.walkRedLevel, green: state.walkGreenLevel }, t),
+      },
     ],
     description: t(state.isCarWaiting ? 'descriptions.carWaiting' : 'descriptions.carOnRoad'),
     status: statusName ? t(`statuses.${statusName}`) : '',

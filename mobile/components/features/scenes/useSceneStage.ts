@@ -16,7 +16,12 @@ export interface SceneSource {
 }
 
 /** Copies each frame's scene to `store`, or `restState` outside a run, until the returned function is called. */
-function followRun(store: StageStore, controller: SimulationController, restState: SceneState, isMotionReduced: boolean): () => void {
+function followRun(
+  store: StageStore,
+  controller: SimulationController,
+  restState: SceneState,
+  isMotionReduced: boolean,
+): () => void {
   const publishReadout = throttle(() => store.setState(({ state }) => ({ readout: state })), READOUT_INTERVAL_MS);
   function publishFrame(): void {
     const { scene, timeMs = 0 } = controller.store.getState().frame ?? {};
@@ -29,7 +34,10 @@ function followRun(store: StageStore, controller: SimulationController, restStat
 }
 
 /** Connects a stage to a run. `setup.type` must not change. */
-export function useSceneStage({ setup, controller, onStartInputsChange }: SceneSource, binding: RoleBinding): { store: StageStore; actions: StageActions } {
+export function useSceneStage(
+  { setup, controller, onStartInputsChange }: SceneSource,
+  binding: RoleBinding,
+): { store: StageStore; actions: StageActions } {
   const isMotionReduced = useReducedMotion();
   const [store] = useState(() => createStageStore(createSceneState(setup, binding)));
   useLayoutEffect(

@@ -46,7 +46,14 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
   const [isMuted, setIsMuted] = useState(true);
   const [paneTab, setPaneTab] = useState<PaneTab>();
   const workbench = useWorkbench(
-    { initialCircuit: circuit, isMuted, isSceneInitiallyInFront: true, view: 'circuit', onChange: ignoreChange, onViewChange: ignoreChange },
+    {
+      initialCircuit: circuit,
+      isMuted,
+      isSceneInitiallyInFront: true,
+      view: 'circuit',
+      onChange: ignoreChange,
+      onViewChange: ignoreChange,
+    },
     editorRef,
   );
   const { controller, history, problems, status, hasScene, isSceneInFront } = workbench;
@@ -156,7 +163,9 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
       >
         <WorkbenchTitle workbench={workbench} title={title} subtitle={t('sharing:received.stopped')} />
       </ScreenHeader>
-      {hasScene && !workbench.isWide && <SceneSwitch className="mx-4 my-1" isSceneSelected={isSceneInFront} onChange={workbench.setSceneInFront} />}
+      {hasScene && !workbench.isWide && (
+        <SceneSwitch className="mx-4 my-1" isSceneSelected={isSceneInFront} onChange={workbench.setSceneInFront} />
+      )}
       <View className="flex-1 flex-row overflow-hidden">
         <View className="flex-1">
           <CircuitEditor
@@ -170,10 +179,11 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
             live={status === 'stopped' ? undefined : controller}
             highlight={problems.highlight}
             panel={hasSidebar ? undefined : panel}
- overlay={isSceneInFront && scene} isCanvasHidden={isSceneInFront}
+            overlay={isSceneInFront && scene}
+            isCanvasHidden={isSceneInFront}
           />
         </View>
-{hasScene && workbench.isWide && <View className="flex-1 border-l border-line">{scene}</View>}
+        {hasScene && workbench.isWide && <View className="flex-1 border-l border-line">{scene}</View>}
         {hasSidebar && (
           <View className="w-[380px] justify-between overflow-hidden border-l border-line bg-card">
             {panel}

@@ -22,7 +22,10 @@ export function RunSidebar({ workbench }: { workbench: WorkbenchState }): ReactE
   if (isStopped && isSheetOpen && !workbench.isWide) return null;
   return (
     <SimulationSidebar
-      className={mergeClasses(isStopped && hasToolRail && 'w-[250px] px-2', isBelowScene && 'w-auto flex-1 border-l-0 border-t')}
+      className={mergeClasses(
+        isStopped && hasToolRail && 'w-[250px] px-2',
+        isBelowScene && 'w-auto flex-1 border-l-0 border-t px-2',
+      )}
       isShort={isBelowScene}
       controller={controller}
       schematic={schematic}

@@ -45,9 +45,16 @@ interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   ref?: Ref<WorkbenchHandle>;
 }
 
-function getProgramClasses({ isWide, isCodeVisible }: WorkbenchState): string {
+function getProgramClasses(
+  { isWide, isCodeVisible, hasScene }: WorkbenchState,
+  hasRoomForThreeColumns: boolean,
+): string {
   if (!isWide) return 'absolute inset-0 bg-canvas';
-  return mergeClasses('w-[410px] border-l border-line bg-canvas', !isCodeVisible && 'absolute inset-y-0');
+  return mergeClasses(
+    'border-l border-line bg-canvas',
+    hasScene && !hasRoomForThreeColumns ? 'w-[330px]' : 'w-[410px]',
+    !isCodeVisible && 'absolute inset-y-0',
+  );
 }
 
 /** A whole screen that edits and runs one circuit. Its host decides where the circuit is stored. */
@@ -78,6 +85,7 @@ export function Workbench({
   useWorkbenchShortcuts(workbench, onSave);
   useImperativeHandle(ref, () => ({
     run: workbench.run,
+    stop: workbench.stop,
     replay: workbench.replay,
     clearSelection: workbench.clearSelection,
     editCircuit: workbench.editCircuit,
@@ -99,7 +107,9 @@ export function Workbench({
     ({ canUndo, canRedo }) => areToolsFloating && (canUndo || canRedo),
   );
   const fitView = (): void => editorRef.current?.fitView();
-  const tools = <WorkbenchTools workbench={workbench} sceneSwitchPlacement={sceneSwitchPlacement} onFitView={fitView} />;
+  const tools = (
+    <WorkbenchTools workbench={workbench} sceneSwitchPlacement={sceneSwitchPlacement} onFitView={fitView} />
+  );
   const actionBar = (
     <ActionBar workbench={workbench} placement={actionBarPlacement} lastButton={lastButton} onSave={onSave} />
   );
@@ -110,8 +120,14 @@ export function Workbench({
     if (sceneSwitchPlacement !== 'titleBar') return !isWide && !hasToolRail && tools;
     return (
       <>
-        <SceneSwitch className="w-[140px]" isSceneSelected={workbench.isSceneInFront} onChange={workbench.setSceneInFront} />
-        {!isStopped && !hasToolRail && <DebugToolsButton controller={workbench.controller} instruments={workbench.instruments} />}
+        <SceneSwitch
+          className="w-[140px]"
+          isSceneSelected={workbench.isSceneInFront}
+          onChange={workbench.setSceneInFront}
+        />
+        {!isStopped && !hasToolRail && (
+          <DebugToolsButton controller={workbench.controller} instruments={workbench.instruments} />
+        )}
       </>
     );
   }
@@ -134,7 +150,7 @@ export function Workbench({
       <ScreenHeader
         backIcon={header ? 'cpu' : undefined}
         onBack={isCodeInFront ? () => workbench.setCodeVisible(false) : onBack}
-        className={isCodeInFront ? 'gap-1.5' : undefined}
+        className={isCodeInFront || hasSceneSwitch ? 'gap-1.5' : undefined}
         trailing={
           <>
             {renderTitleTools()}
@@ -185,19 +201,23 @@ export function Workbench({
               <CircuitPane
                 workbench={workbench}
                 hasSidebar={hasSidebar || isSceneBeside}
- overlay={renderCanvasOverlay()}
-                tools={areToolsFloating ? (hasFloatingUndo || !isStopped || sceneSwitchPlacement === 'tools') && tools : undefined}
+                overlay={renderCanvasOverlay()}
+                tools={
+                  areToolsFloating
+                    ? (hasFloatingUndo || !isStopped || sceneSwitchPlacement === 'tools') && tools
+                    : undefined
+                }
                 editorRef={editorRef}
                 {...task}
               />
             </RetainedView>
             {isSceneBeside && (
-              <View className="min-w-[300px] flex-1 border-l border-line">
+              <View className="flex-1 border-l border-line">
                 <WorkbenchScene workbench={workbench} access={sceneAccess} />
                 {sidebar}
               </View>
             )}
-            <RetainedView isVisible={workbench.isCodeVisible} className={getProgramClasses(workbench)}>
+            <RetainedView isVisible={workbench.isCodeVisible} className={getProgramClasses(workbench, hasSidebar)}>
               {isWide && (
                 <View className="border-b border-line bg-page px-4 py-3">
                   <ProgramTabs workbench={workbench} />

@@ -21,12 +21,24 @@ function openSceneSheet({ editorStore }: WorkbenchState): void {
   editorStore.setState({ isSceneSheetOpen: true });
 }
 
-export function WorkbenchScene({ workbench, access = 'all', tools, runButton }: WorkbenchSceneProps): ReactElement | null {
+export function WorkbenchScene({
+  workbench,
+  access = 'all',
+  tools,
+  runButton,
+}: WorkbenchSceneProps): ReactElement | null {
   const { t } = useTranslation('scenes');
   const schematic = useSchematic(workbench);
   const setup = useSceneSetup(workbench);
   if (!setup) return null;
-  const sheetButton = access === 'all' && <IconButton variant="outline" icon="settings" label={t('actions.change')} onPress={() => openSceneSheet(workbench)} />;
+  const sheetButton = access === 'all' && (
+    <IconButton
+      variant="outline"
+      icon="settings"
+      label={t('actions.change')}
+      onPress={() => openSceneSheet(workbench)}
+    />
+  );
   return (
     <SceneView
       setup={setup}
@@ -45,10 +57,25 @@ export function AddSceneButton({ workbench }: { workbench: WorkbenchState }): Re
   const { t } = useTranslation('scenes');
   const hasParts = useStore(workbench.history, ({ value }) => value.components.length > 1);
   if (!hasParts || workbench.hasScene || workbench.status !== 'stopped' || workbench.problems.openProblem) return null;
-  return <IconButton variant="outline" icon="image" label={t('actions.add')} className="absolute bottom-3 right-3" style={SHADOWS.soft} onPress={() => openSceneSheet(workbench)} />;
+  return (
+    <IconButton
+      variant="outline"
+      icon="image"
+      label={t('actions.add')}
+      className="absolute bottom-3 right-3"
+      style={SHADOWS.soft}
+      onPress={() => openSceneSheet(workbench)}
+    />
+  );
 }
 
-export function WorkbenchSceneSheet({ workbench, isSceneFixed }: { workbench: WorkbenchState; isSceneFixed: boolean }): ReactElement {
+export function WorkbenchSceneSheet({
+  workbench,
+  isSceneFixed,
+}: {
+  workbench: WorkbenchState;
+  isSceneFixed: boolean;
+}): ReactElement {
   const schematic = useSchematic(workbench);
   return (
     <SceneSheet

@@ -10,7 +10,14 @@ import type { WorkbenchState } from './useWorkbench';
 export function MuteButton(): ReactElement {
   const { t } = useTranslation('workbench');
   const isMuted = useSettingsStore((settings) => settings.isMuted);
-  return <IconButton variant="ghost" icon={isMuted ? 'volume-x' : 'volume-2'} label={t(isMuted ? 'actions.unmute' : 'actions.mute')} onPress={() => updateSettings({ isMuted: !isMuted })} />;
+  return (
+    <IconButton
+      variant="ghost"
+      icon={isMuted ? 'volume-x' : 'volume-2'}
+      label={t(isMuted ? 'actions.unmute' : 'actions.mute')}
+      onPress={() => updateSettings({ isMuted: !isMuted })}
+    />
+  );
 }
 
 interface WorkbenchToolsProps {
@@ -30,7 +37,12 @@ export function WorkbenchTools({ workbench, sceneSwitchPlacement, onFitView }: W
   return (
     <>
       {sceneSwitchPlacement === 'tools' && (
-        <IconButton variant="primary" icon={isSceneInFront ? 'cpu' : 'image'} label={t(isSceneInFront ? 'scenes:actions.showCircuit' : 'scenes:actions.showScene')} onPress={() => workbench.setSceneInFront(!isSceneInFront)} />
+        <IconButton
+          variant="primary"
+          icon={isSceneInFront ? 'cpu' : 'image'}
+          label={t(isSceneInFront ? 'scenes:actions.showCircuit' : 'scenes:actions.showScene')}
+          onPress={() => workbench.setSceneInFront(!isSceneInFront)}
+        />
       )}
       {(isStopped || isWide) && (
         <>
@@ -50,7 +62,9 @@ export function WorkbenchTools({ workbench, sceneSwitchPlacement, onFitView }: W
           />
         </>
       )}
-      {!isStopped && sceneSwitchPlacement !== 'titleBar' && <DebugToolsButton controller={workbench.controller} instruments={workbench.instruments} />}
+      {!isStopped && sceneSwitchPlacement !== 'titleBar' && (
+        <DebugToolsButton controller={workbench.controller} instruments={workbench.instruments} />
+      )}
       {(!isStopped || isWide) && <MuteButton />}
       {!isStopped && !isWide && !isSceneInFront && !workbench.isCodeInFront && (
         <IconButton variant="ghost" icon="maximize" label={t('actions.fitView')} onPress={onFitView} />

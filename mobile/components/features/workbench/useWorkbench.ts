@@ -29,6 +29,7 @@ type SourcePosition = Pick<Diagnostic, 'file' | 'line' | 'column'>;
 
 export interface WorkbenchHandle {
   run: () => void;
+  stop: () => void;
   /** Runs the current circuit with scripted inputs. */
   replay: (script: ReplayScript) => void;
   /** Closes the panel of the selected part or wire, which uncovers the goal panel. */
@@ -123,7 +124,9 @@ export function useWorkbench(
     onChange,
     view,
     onViewChange,
-    isCodeColumnInitiallyOpen = true, isSceneInitiallyInFront, onSceneState,
+    isCodeColumnInitiallyOpen = true,
+    isSceneInitiallyInFront,
+    onSceneState,
     onRun,
     isMuted,
     savedCircuitId,
@@ -240,6 +243,7 @@ export function useWorkbench(
     setPaletteOpen,
     clearSelection,
     run: () => advanceRun('run'),
+    stop: () => controller.stop(),
     step: () => advanceRun('step'),
     replay: (script) => {
       revealCanvas();

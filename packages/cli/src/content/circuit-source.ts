@@ -24,6 +24,7 @@ import { FieldLocation, parseField } from './content-error';
 
 const partSourceSchema = z.strictObject({
   type: z.enum(PART_TYPES).optional(),
+  label: z.string().optional(),
   /** The top left corner, or the breadboard hole of the part's leftmost (then topmost) leg. */
   at: z.union([z.tuple([z.int().multipleOf(10), z.int().multipleOf(10)]), z.string()]).optional(),
   ...componentPropsSchema.shape,
@@ -79,10 +80,22 @@ function plugComponent(component: Component, holeId: string, schematic: Schemati
 /** Adds the part `id`, or changes the given fields if the circuit already has it. */
 function applyPart(schematic: Schematic, id: string, source: PartSource, location: FieldLocation): Schematic {
   const previous = schematic.components.find((component) => component.id === id);
-  const { type = previous?.type, at = previous && [previous.x, previous.y], ...props } = source;
+  const {
+    type = previous?.type,
+    label = previous?.label,
+    at = previous && [previous.x, previous.y],
+    ...props
+  } = source;
   if (!type || !at) throw location.createError('A new part needs "type" and "at"');
   const [x, y] = typeof at === 'string' ? [0, 0] : at;
-  const placed = { id, type, x, y, props: { ...getPartDefinition(type).defaultProps, ...previous?.props, ...props } };
+  const placed = {
+    id,
+    type,
+    ...(label && { label }),
+    x,
+    y,
+    props: { ...getPartDefinition(type).defaultProps, ...previous?.props, ...props },
+  };
   const component = typeof at === 'string' ? plugComponent(placed, at, schematic, location.getChild('at')) : placed;
   const components = previous
     ? schematic.components.map((other) => (other === previous ? component : other))

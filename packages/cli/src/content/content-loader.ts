@@ -6,6 +6,7 @@ import { ContentReader, isProseField } from './content-reader';
 import { readCourseDirectory, readSingleLessonCourse, type BuiltCourse } from './course-source';
 import { readGameLevel } from './game-source';
 import { addGoalTranslations } from './goal-translations';
+import { readMission } from './mission-source';
 import type { MutationTask } from './mutation/mutation-task';
 import { mapCollectingProblems } from './problem-collection';
 
@@ -17,6 +18,7 @@ const ENTRY_READERS: Record<string, EntryReader> = {
   projects: (path, context) => readSingleLessonCourse(path, 'project', context),
   'c-lessons': (path, context) => readSingleLessonCourse(path, 'cLesson', context),
   games: readGameLevel,
+  missions: readMission,
   challenges: (path, context) => readCircuitChallenge(path, false, context),
   competition: (path, context) => readCircuitChallenge(path, true, context),
 };

@@ -13,6 +13,8 @@ const indexSchema = z.array(
 );
 
 interface PartExample {
+  /** Of its file in circuits/. */
+  name: string;
   /** The parts whose About page opens it. */
   partTypes: PartType[];
   circuit: CircuitContent;
@@ -25,6 +27,7 @@ export function loadPartExamples(directories: string[], locale: ContentLocale): 
   return reader.readYaml(location.filePath, indexSchema, locale).map(({ circuit, title, partTypes }, index) => {
     const source = circuitSourceSchema.parse({ from: circuit });
     return {
+      name: circuit,
       partTypes,
       circuit: buildCircuit(source, createEmptyCircuit(title), location.getChild(index), { reader, locale }),
     };

@@ -22,6 +22,8 @@ export interface SimulationResult {
   /** By component id, then by output name. */
   parts: Record<string, Record<string, unknown>>;
   inferredParts?: { id: string; type: string; pins: string[]; isGuess: boolean }[];
+  /** By output name, for a circuit with a scene. */
+  scene?: Record<string, unknown>;
   simulatedMs: number;
   wallMs: number;
   compileMs: number;

@@ -6,11 +6,12 @@ import {
   type PartType,
   type Schematic,
 } from '@blinkbench/engine/circuit';
+import type { GradedCircuit } from '@blinkbench/engine/grading';
+import { getSceneModel, type SceneState } from '@blinkbench/engine/scenes';
 import {
   createTraceRecorder,
   MAX_PWM_DUTY,
   prepareSimulation,
-  type Program,
   type Simulation,
   type Trace,
 } from '@blinkbench/engine/simulation';
@@ -107,7 +108,13 @@ function summarizeParts(simulation: Simulation, { components }: Schematic): Part
   return summary;
 }
 
-export function runCircuit(circuit: Schematic & { program: Program }, inputText: string): RunOutcome {
+function summarizeScene(state: SceneState): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.keys(getSceneModel(state.type).outputs).map((name) => [name, roundOutput(Reflect.get(state, name))]),
+  );
+}
+
+export function runCircuit(circuit: GradedCircuit, inputText: string): RunOutcome {
   const [prepared, compileMs] = measureDuration(() => prepareSimulation(circuit));
   if (prepared.status === 'blocked') {
     return { status: 'blocked', diagnostics: translateDiagnostics(prepared.diagnostics), compileMs };
@@ -118,16 +125,21 @@ export function runCircuit(circuit: Schematic & { program: Program }, inputText:
   const { durationMs, events } = inputResult.input;
   const { trace, observer } = createTraceRecorder();
   const [{ simulation, isWithinLimit }, wallMs] = measureDuration(() => {
-    const simulation = prepared.start({ events, observer: { ...observer, onPartState: undefined } });
+    const simulation = prepared.start({
+      events,
+      scene: circuit.scene,
+      observer: { ...observer, onPartState: undefined, onSceneState: undefined },
+    });
     return { simulation, isWithinLimit: advanceWithinLimit(simulation, trace, durationMs) };
   });
-  const { isStopped, diagnostics, timeMs } = simulation.getFrame();
+  const { isStopped, diagnostics, timeMs, scene } = simulation.getFrame();
   return {
     status: isStopped || !isWithinLimit ? 'stopped' : 'completed',
     diagnostics: [...translateDiagnostics(diagnostics), ...(isWithinLimit ? [] : [TRACE_LIMIT_DIAGNOSTIC])],
     serial: trace.serial.map(([, text]) => text).join(''),
     ...summarizePins(trace),
     ...summarizeParts(simulation, circuit),
+    ...(scene && { scene: summarizeScene(scene) }),
     simulatedMs: roundToDecimals(Math.min(timeMs, durationMs), 3),
     wallMs,
     compileMs,

@@ -33,9 +33,11 @@ export interface Check {
   /** Every input up to the failure. Absent where `causes` already names them all. */
   inputHistory?: AppliedInput[];
   pattern?: PatternComparison;
+  /** When an output first had the level that it should reach. */
+  reachedAtMs?: number;
 }
 
-export interface Comparison extends Pick<Check, 'isPassed' | 'expected' | 'observed' | 'pattern'> {
+export interface Comparison extends Pick<Check, 'isPassed' | 'expected' | 'observed' | 'pattern' | 'reachedAtMs'> {
   /** When the output went wrong, if that is one moment. */
   failedAtMs?: number;
 }

@@ -11,6 +11,7 @@ export {
 } from './exercise-grader';
 export type * from './goal';
 export { gradeGoal, type GoalResult } from './goal-grader';
+export { gradeMission, type MissionResult } from './mission-grader';
 export { areDurationsEqual } from './quantity';
 export type { Replay } from './recorded-run';
 export { runTask, type Task } from '../task';

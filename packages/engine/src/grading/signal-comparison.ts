@@ -28,6 +28,7 @@ function compareBecomes(signal: Signal, level: Level): Comparison {
   const match = segments.find((segment) => matchesLevel(kind, segment, level));
   return {
     isPassed: match !== undefined,
+    reachedAtMs: match?.startMs,
     expected: createGradingMessage('expected.becomes', getLevelParams(kind, level)),
     observed:
       match || segments.length <= MAX_SETTLING_SEGMENT_COUNT

@@ -52,6 +52,13 @@ function getRunDurationMs({ durationMs }: Replay): number {
   return Math.max(MIN_RUN_MS, durationMs + RUN_MARGIN_MS);
 }
 
+/** Checking the start of a long `stays` window first ends most failing runs early. */
+function splitLongWindow(expectation: Expectation): Expectation[] {
+  const { fromMs, toMs } = expectation;
+  if (!('stays' in expectation) || toMs - fromMs < 2 * MIN_RUN_MS) return [expectation];
+  return [...splitLongWindow({ ...expectation, toMs: (fromMs + toMs) / 2 }), expectation];
+}
+
 function findProblem(diagnostics: readonly Diagnostic[]): Diagnostic | undefined {
   return diagnostics.find(isErrorDiagnostic) ?? diagnostics.find(({ severity }) => severity === 'warning');
 }
@@ -129,7 +136,7 @@ export class TestRunner {
     const durationMs = getRunDurationMs(replay);
     const run = this.getRun({ ...replay, durationMs });
     const observedRun = { schematic, binding, inputs, expectations, trace: run.trace, fullCurrentsMa };
-    for (const expectation of this.isFailFast ? expectations : []) {
+    for (const expectation of this.isFailFast ? expectations.flatMap(splitLongWindow) : []) {
       yield* run.advanceTo(expectation.toMs + RUN_MARGIN_MS);
       const check = checkExpectation(expectation, observedRun);
       if (!check.isPassed) return summarizeChecks([check]);

@@ -30,15 +30,15 @@ export function listSlotChoices(slotName: string, blockTypes: readonly BlockType
   return CONDITIONS.filter((condition) => listBlocks([condition]).every(({ type }) => blockTypes.includes(type)));
 }
 
-/** The most statement blocks that earn each rating. The editor accepts no more than `oneStar`. */
-export interface BlockLimits {
+/** The highest cost, in blocks or in time, that earns each rating. */
+export interface StarLimits {
   threeStars: number;
   twoStars: number;
   oneStar: number;
 }
 
-/** Returns the stars of a winning program with `blockCount` statement blocks. */
-export function getStarCount(limits: BlockLimits, blockCount: number): number {
-  if (blockCount <= limits.threeStars) return 3;
-  return blockCount <= limits.twoStars ? 2 : 1;
+/** Returns the stars of a winning program whose `cost` is in the unit of `limits`. */
+export function getStarCount(limits: StarLimits, cost: number): number {
+  if (cost <= limits.threeStars) return 3;
+  return cost <= limits.twoStars ? 2 : 1;
 }

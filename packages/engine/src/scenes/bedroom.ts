@@ -10,6 +10,7 @@ const MIN_UNLOCKED_DEGREES = 45;
 interface BedroomState {
   type: 'bedroom';
   hasMotionSensor: boolean;
+  hasLampSwitch: boolean;
   daylightPercent: number;
   /** Where the cat wants to be. */
   catCm: number;
@@ -24,12 +25,15 @@ interface BedroomState {
   isDoorLocked: boolean;
 }
 
-export const BEDROOM: SceneModel<BedroomState, 'lamp' | 'lightSensor' | 'motionSensor' | 'bolt' | 'secondLamp'> = {
+type BedroomRole = 'lamp' | 'lightSensor' | 'motionSensor' | 'bolt' | 'lampSwitch' | 'secondLamp';
+
+export const BEDROOM: SceneModel<BedroomState, BedroomRole> = {
   roles: {
     lamp: { kind: 'lamp' },
     lightSensor: { kind: 'light' },
     motionSensor: { kind: 'motion' },
     bolt: { kind: 'servo' },
+    lampSwitch: { kind: 'button' },
     secondLamp: { kind: 'lamp' },
   },
   inputs: { daylightPercent: PERCENT_INPUT, catCm: { kind: 'range', min: 0, max: CAT_PATH_CM } },
@@ -48,6 +52,7 @@ export const BEDROOM: SceneModel<BedroomState, 'lamp' | 'lightSensor' | 'motionS
   },
   createState: ({ inputs: { daylightPercent = 90, catCm = 65 }, hasRole }) => ({
     hasMotionSensor: hasRole('motionSensor'),
+    hasLampSwitch: hasRole('lampSwitch'),
     ...{ type: 'bedroom', daylightPercent, catCm, catPositionCm: catCm, isCatFacingLeft: false, isCatDetected: false },
     ...{ lampColor: 0xffffff, lampPercent: 0, isLampOn: false, boltDegrees: 0, isDoorLocked: true },
   }),
@@ -63,7 +68,10 @@ export const BEDROOM: SceneModel<BedroomState, 'lamp' | 'lightSensor' | 'motionS
       isCatFacingLeft: isCatMoving ? state.catCm < state.catPositionCm : state.isCatFacingLeft,
       // A passive infrared sensor detects movement, and not a cat that sits still.
       isCatDetected: isCatMoving && catPositionCm >= MOTION_ZONE_CM.start && catPositionCm <= MOTION_ZONE_CM.end,
-      lampColor: level > 0 ? light.reduce((color, channel) => (color << 8) | Math.round((255 * channel) / level), 0) : state.lampColor,
+      lampColor:
+        level > 0
+          ? light.reduce((color, channel) => (color << 8) | Math.round((255 * channel) / level), 0)
+          : state.lampColor,
       lampPercent: 100 * level,
       isLampOn: level > 0,
       boltDegrees,

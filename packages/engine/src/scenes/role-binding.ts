@@ -63,7 +63,10 @@ export function assignRole(setup: SceneSetup, binding: RoleBinding, role: string
 }
 
 /** Lists the inputs of parts that the scene sets. */
-export function listSceneSensors(setup: SceneSetup, schematic: Parts): { componentId: string; input?: string; isReadOnly?: boolean }[] {
+export function listSceneSensors(
+  setup: SceneSetup,
+  schematic: Parts,
+): { componentId: string; input?: string; isReadOnly?: boolean }[] {
   const { roles, sensors } = getSceneModel(setup.type);
   return [...bindRoles(setup, schematic)].flatMap(([role, component]) => {
     const input = findCapability(roles[role].kind, getComponentDefinition(component))?.name;
@@ -78,6 +81,9 @@ export function listMissingRoles({ type }: SceneSetup, binding: RoleBinding): st
   );
 }
 
-export function createSceneState({ type, arena, inputs = {} }: SceneSetup, binding: Pick<RoleBinding, 'has'>): SceneState {
+export function createSceneState(
+  { type, arena, inputs = {} }: SceneSetup,
+  binding: Pick<RoleBinding, 'has'>,
+): SceneState {
   return getSceneModel(type).createState({ arena: resolveArena(arena), inputs, hasRole: (role) => binding.has(role) });
 }

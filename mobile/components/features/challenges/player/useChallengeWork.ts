@@ -19,7 +19,10 @@ export interface ChallengeWork {
 }
 
 /** Follows and edits the learner's stored circuit. Work from another competition attempt is ignored. */
-export function useChallengeWork({ id, starter }: CircuitChallenge, attemptStartedAt: string | null): ChallengeWork {
+export function useChallengeWork(
+  { id, starter }: Pick<CircuitChallenge, 'id' | 'starter'>,
+  attemptStartedAt: string | null,
+): ChallengeWork {
   const work = useDocument(CHALLENGE_WORK, id);
   const editedCircuit = work?.attemptStartedAt === attemptStartedAt ? work.circuit : undefined;
 

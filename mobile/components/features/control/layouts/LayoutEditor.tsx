@@ -9,7 +9,6 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { updateControlPreferences } from '../preferences';
 import { CommandFields, layoutFormSchema } from './CommandFields';
 import { ACTION_IDS, DIRECTION_IDS } from './controls';
 import { LayoutButton } from './LayoutButton';
@@ -42,6 +41,7 @@ function useEditedLayout(): Layout {
 
 export function LayoutEditor({ isNew, connectedDeviceName, onOpenPicker, onClose }: LayoutEditorProps): ReactElement {
   const { t } = useTranslation('control');
+  const { selectLayout } = useLayouts();
   const layout = useEditedLayout();
   const isCopy = isNew || Boolean(layout.isPreset);
   const unusedName = useUnusedName();
@@ -71,7 +71,7 @@ export function LayoutEditor({ isNew, connectedDeviceName, onOpenPicker, onClose
       id: original?.id,
       deviceName: connectedDeviceName ?? original?.deviceName,
     });
-    updateControlPreferences({ layoutId: id });
+    selectLayout(id);
     onClose();
     showToast({ tone: 'accent', message: t('editor.saved') });
   });

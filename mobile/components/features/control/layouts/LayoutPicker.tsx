@@ -2,7 +2,6 @@ import { BottomSheet, Button, Icon, ListGroup, ListRow } from '@blinkbench/mobil
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 
-import { updateControlPreferences } from '../preferences';
 import { useLayouts } from './useLayouts';
 
 interface LayoutPickerProps {
@@ -15,7 +14,7 @@ interface LayoutPickerProps {
 
 export function LayoutPicker({ onEdit, onCreate, onSelect, onClose }: LayoutPickerProps): ReactElement {
   const { t } = useTranslation('control');
-  const { layouts, selectedLayout } = useLayouts();
+  const { layouts, selectedLayout, selectLayout } = useLayouts();
   return (
     <BottomSheet isOpen title={t('layouts.title')} onClose={onClose}>
       <ListGroup role="radiogroup" aria-label={t('layouts.title')}>
@@ -31,7 +30,7 @@ export function LayoutPicker({ onEdit, onCreate, onSelect, onClose }: LayoutPick
             subtitle={isPreset ? t(`presets.${id}.summary`) : (deviceName ?? t('layouts.custom'))}
             trailing={id === selectedLayout.id ? <Icon name="check" color="accentInk" /> : null}
             onPress={() => {
-              updateControlPreferences({ layoutId: id });
+              selectLayout(id);
               onSelect();
             }}
           />

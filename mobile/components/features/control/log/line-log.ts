@@ -19,7 +19,8 @@ export interface LogEntry {
 /** Sends lines through a channel, and keeps the latest ones that went either way, oldest first. */
 export class LineLog {
   readonly store = createStore<{ entries: readonly LogEntry[] }>(() => ({ entries: [] }));
-  private readonly entries: LogEntry[] = [];
+  private entries: LogEntry[] = [];
+  private readonly entriesByDeviceId = new Map<string, LogEntry[]>();
   private readonly publishEntries = throttle(
     () => this.store.setState({ entries: [...this.entries] }),
     PUBLISH_INTERVAL_MS,
@@ -35,6 +36,13 @@ export class LineLog {
   /** Returns the function that stops the recording. */
   recordReceivedLines(): () => void {
     return this.channel.onLine((line) => this.addEntry('received', line));
+  }
+
+  /** Shows and extends the entries of one device only. */
+  selectDevice(deviceId: string): void {
+    this.entries = this.entriesByDeviceId.get(deviceId) ?? [];
+    this.entriesByDeviceId.set(deviceId, this.entries);
+    this.store.setState({ entries: [...this.entries] });
   }
 
   clearEntries(): void {

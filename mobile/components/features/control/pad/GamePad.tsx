@@ -3,7 +3,7 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ACTION_IDS } from '../layouts/controls';
+import { ACTION_IDS, type SliderId } from '../layouts/controls';
 import { useLayouts } from '../layouts/useLayouts';
 import { ActionCluster, DirectionCluster } from './ButtonClusters';
 import { PadContext, usePad } from './pad-context';
@@ -91,6 +91,23 @@ function CompactArrangement(): ReactElement {
   );
 }
 
+function DenseArrangement(): ReactElement {
+  return (
+    <PadSurface className="flex-row gap-2">
+      <DirectionCluster />
+      <View className="flex-1">
+        <PadSlider id="slider1" />
+        <PadSlider id="slider2" />
+        <View className="flex-row justify-between">
+          {ACTION_IDS.map((id) => (
+            <PadButton key={id} id={id} />
+          ))}
+        </View>
+      </View>
+    </PadSurface>
+  );
+}
+
 const STRIPS = [
   { buttonIds: ACTION_IDS, sliderId: 'slider1', className: '' },
   { buttonIds: ['left', 'up', 'down', 'right'], sliderId: 'slider2', className: 'rounded-panel bg-pad-key' },
@@ -118,6 +135,7 @@ const ARRANGEMENTS = {
   split: SplitArrangement,
   row: RowArrangement,
   compact: CompactArrangement,
+  dense: DenseArrangement,
   strip: StripArrangement,
 };
 
@@ -127,6 +145,7 @@ interface GamePadProps extends PropsWithChildren {
   arrangement: keyof typeof ARRANGEMENTS;
   /** The side of the square that is available to each of the two clusters. */
   clusterSize?: number;
+  sliderNames?: Record<SliderId, string>;
   isDisabled?: boolean;
 }
 
@@ -135,12 +154,13 @@ export function GamePad({
   input,
   arrangement,
   clusterSize = 0,
+  sliderNames,
   isDisabled = false,
   children,
 }: GamePadProps): ReactElement {
   const commands = useLayouts().selectedLayout.bindings;
   const cellSize = clampNumber(Math.floor(clusterSize / 3), MIN_CELL_SIZE, MAX_CELL_SIZE);
-  const pad = { input, commands, cellSize, isDisabled };
+  const pad = { input, commands, sliderNames, cellSize, isDisabled };
   const Arrangement = ARRANGEMENTS[arrangement];
   return (
     <PadContext value={pad}>

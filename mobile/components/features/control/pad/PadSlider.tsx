@@ -20,7 +20,8 @@ function convertOffsetToValue(offsetX: number, trackWidth: number): number {
 /** `Slider` serves the keyboard and screen readers. A gesture above it takes the touches, while others are held too. */
 export function PadSlider({ id, className }: { id: SliderId; className?: string }): ReactElement {
   const { t } = useTranslation('control');
-  const { input, commands, isDisabled } = usePad();
+  const { input, commands, sliderNames, isDisabled } = usePad();
+  const name = sliderNames?.[id];
   const value = useStore(input.store, ({ sliderValues }) => sliderValues[id]);
   const [trackWidth, setTrackWidth] = useState(0);
 
@@ -40,22 +41,41 @@ export function PadSlider({ id, className }: { id: SliderId; className?: string 
 
   return (
     <View className={mergeClasses('flex-row items-center gap-2', className)}>
-      <Text aria-hidden variant="mono" numberOfLines={1} className="max-w-[25%] text-muted">
-        {commands[id]}
-      </Text>
+      {name ? (
+        <View aria-hidden className="-mr-1 w-16">
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1} className="text-xs">
+            {name}
+          </Text>
+          <Text variant="mono" numberOfLines={1} maxFontSizeMultiplier={1} className="text-xs text-muted">
+            {commands[id] ? `${commands[id]}:${value}` : value}
+          </Text>
+        </View>
+      ) : (
+        <Text aria-hidden variant="mono" numberOfLines={1} className="max-w-[25%] text-muted">
+          {commands[id]}
+        </Text>
+      )}
       <View
         aria-disabled={isDisabled}
         className="flex-1"
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
       >
-        <Slider label={t(`controls.${id}`)} value={value} min={0} max={MAX_SLIDER_VALUE} onChange={changeValue} />
+        <Slider
+          label={name ?? t(`controls.${id}`)}
+          value={value}
+          min={0}
+          max={MAX_SLIDER_VALUE}
+          onChange={changeValue}
+        />
         <GestureDetector gesture={gesture}>
           <View collapsable={false} className="absolute inset-0 web:cursor-pointer" />
         </GestureDetector>
       </View>
-      <Text aria-hidden variant="mono" className="min-w-7 text-right font-mono-bold text-body text-ink">
-        {value}
-      </Text>
+      {!name && (
+        <Text aria-hidden variant="mono" className="min-w-7 text-right font-mono-bold text-body text-ink">
+          {value}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,18 +1,26 @@
-import { Button, ConfirmDialog, EmptyState, type IconName } from '@blinkbench/mobile/components/ui';
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  EmptyState,
+  IconBadge,
+  Text,
+  type IconName,
+} from '@blinkbench/mobile/components/ui';
 import type { AccessProblem } from '@blinkbench/mobile/src/adapters/bluetooth';
 import { getPermissionGroup, openSystemSettings } from '@blinkbench/mobile/src/adapters/bluetooth/system-access';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
+import { RoverCard } from '../RoverCard';
 import { StepList } from '../StepList';
-import { useOpenSimulator } from '../useOpenSimulator';
 
 /** In a lower window the button goes above the steps, so that it shows without scrolling. */
 const MIN_HEIGHT_FOR_STEPS_FIRST = 800;
 
 const PROBLEM_ICONS: Record<AccessProblem, IconName> = {
-  unsupported: 'slash',
+  unsupported: 'bluetooth',
   permissionDenied: 'lock',
   poweredOff: 'bluetooth',
   locationOff: 'map-pin',
@@ -33,7 +41,6 @@ interface AccessProblemViewProps {
 /** Explains why no scan runs, and leads to the setting that resolves it. */
 export function AccessProblemView({ problem, onRetry, onEdit }: AccessProblemViewProps): ReactElement {
   const { t } = useTranslation('control');
-  const openSimulator = useOpenSimulator();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const hasStepsFirst = useWindowDimensions().height >= MIN_HEIGHT_FOR_STEPS_FIRST;
   const steps = <StepList stepKeys={listStepKeys(problem)} />;
@@ -43,30 +50,40 @@ export function AccessProblemView({ problem, onRetry, onEdit }: AccessProblemVie
     else openSystemSettings(problem).catch(() => setIsDialogOpen(true));
   }
 
+  const title = t(`problems.${problem}.title`, { context: Platform.OS });
+  const message = t(`problems.${problem}.message`, { context: Platform.OS });
+  const editButton = <Button variant="link" label={t('editor.title')} onPress={onEdit} />;
+  // No setting resolves this one, so what still works comes first.
+  if (problem === 'unsupported') {
+    return (
+      <>
+        <RoverCard />
+        <Card className="flex-row items-center gap-3">
+          <IconBadge icon={PROBLEM_ICONS[problem]} tone="neutral" size={44} />
+          <View className="flex-1">
+            <Text variant="subheading" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            <Text variant="caption">{message}</Text>
+          </View>
+        </Card>
+        {editButton}
+      </>
+    );
+  }
+
   return (
-    <EmptyState
-      mood="puzzled"
-      icon={PROBLEM_ICONS[problem]}
-      title={t(`problems.${problem}.title`, { context: Platform.OS })}
-      message={t(`problems.${problem}.message`, { context: Platform.OS })}
-    >
-      {problem !== 'unsupported' && (
-        <View className={hasStepsFirst ? 'gap-4' : 'flex-col-reverse gap-4'}>
-          {steps}
-          <Button
-            icon={problem === 'permissionDenied' ? 'settings' : 'power'}
-            label={t(`problems.${problem}.action`)}
-            onPress={openSettings}
-          />
-        </View>
-      )}
-      <Button
-        variant={problem === 'unsupported' ? 'primary' : 'tint'}
-        icon="cpu"
-        label={t('simulator.open')}
-        onPress={openSimulator}
-      />
-      <Button variant="link" label={t('editor.title')} onPress={onEdit} />
+    <EmptyState mood="puzzled" icon={PROBLEM_ICONS[problem]} title={title} message={message}>
+      <View className={hasStepsFirst ? 'gap-4' : 'flex-col-reverse gap-4'}>
+        {steps}
+        <Button
+          icon={problem === 'permissionDenied' ? 'settings' : 'power'}
+          label={t(`problems.${problem}.action`)}
+          onPress={openSettings}
+        />
+      </View>
+      <RoverCard />
+      {editButton}
       <ConfirmDialog
         isOpen={isDialogOpen}
         icon="settings"

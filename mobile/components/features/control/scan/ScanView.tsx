@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import type { ControlSession } from '../control-session';
 import { useControlPreferences } from '../preferences';
-import { useOpenSimulator } from '../useOpenSimulator';
+import { RoverCard } from '../RoverCard';
 import { DeviceRow } from './DeviceRow';
 import { ScanCard } from './ScanCard';
 
@@ -13,11 +13,11 @@ export function ScanView({ session, onEdit }: { session: ControlSession; onEdit:
   const { t } = useTranslation('control');
   const { scanStatus, devices } = useStore(session.store);
   const { lastDevice } = useControlPreferences();
-  const openSimulator = useOpenSimulator();
   const nearbyDevices = devices.filter(({ id }) => id !== lastDevice?.id);
 
   return (
     <>
+      <RoverCard />
       <ScanCard session={session} />
       {scanStatus === 'failed' && <Banner tone="danger" message={t('scan.failed')} />}
       {scanStatus === 'finished' && devices.length === 0 && (
@@ -60,13 +60,6 @@ export function ScanView({ session, onEdit }: { session: ControlSession; onEdit:
           title={t('editor.title')}
           subtitle={t('editor.offlineHint')}
           onPress={onEdit}
-        />
-        <ListRow
-          className="py-3"
-          icon="cpu"
-          title={t('simulator.open')}
-          subtitle={t('simulator.hint')}
-          onPress={openSimulator}
         />
       </ListGroup>
     </>

@@ -1,5 +1,6 @@
-import { getCellKey, getCellKind, MAX_BOARD_COLUMN_COUNT, type Board, type Cell } from '@blinkbench/engine/robot';
+import { getCellKey, getCellKind, type Board, type Cell } from '@blinkbench/engine/robot';
 
+const MIN_COLUMN_COUNT = 4;
 const MIN_ROW_COUNT = 3;
 
 export interface GridSize {
@@ -32,8 +33,12 @@ const DECORATION_RULES = [
 /** All boards of a level share one grid, so that nothing resizes between them. */
 export function getGridSize(boards: Board[]): GridSize {
   const rowCount = Math.max(...boards.map(({ rows }) => rows.length));
-  // One row above and one below keep a low board centred.
-  return { columnCount: MAX_BOARD_COLUMN_COUNT, rowCount: rowCount < MIN_ROW_COUNT ? rowCount + 2 : rowCount };
+  const columnCount = Math.max(...boards.map(({ rows }) => rows[0].length));
+  // One more line on each side keeps a small board centred.
+  return {
+    columnCount: columnCount < MIN_COLUMN_COUNT ? columnCount + 2 : columnCount,
+    rowCount: rowCount < MIN_ROW_COUNT ? rowCount + 2 : rowCount,
+  };
 }
 
 function listDecorations(board: Board, cells: Cell[]): Decoration[] {

@@ -17,6 +17,7 @@ import { usePlaybackSpeed, type PlaybackStore } from './playback.store';
 
 const PANEL_PADDING = 8;
 const TAB_COLUMN_WIDTH = 48;
+const MAX_CELL_SIZE = 150;
 
 function BoardTab({
   index,
@@ -76,7 +77,7 @@ export function BoardPanel({ level, playbackStore, maxWidth, maxHeight, classNam
   const hasTabs = boards.length > 1;
   const gridWidth = maxWidth - 2 * PANEL_PADDING - (hasTabs ? TAB_COLUMN_WIDTH : 0);
   const cellSize = Math.floor(
-    Math.min(gridWidth / gridSize.columnCount, (maxHeight - 2 * PANEL_PADDING) / gridSize.rowCount),
+    Math.min(MAX_CELL_SIZE, gridWidth / gridSize.columnCount, (maxHeight - 2 * PANEL_PADDING) / gridSize.rowCount),
   );
   const failure = getFailure(playback);
   const stepText = playback.status === 'paused' ? describeFrame(frames[frameIndex], t) : '';

@@ -1,12 +1,12 @@
-import type { GameLevel } from '@blinkbench/contracts/content';
 import { MAX_STAR_COUNT } from '@blinkbench/contracts/records';
-import { getStarCount } from '@blinkbench/engine/robot';
 import { Button, Confetti, Gradient, Icon, Mascot, ModalFrame, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+
+import type { PlayLevel } from '../game-progress';
 
 const STAR_INTERVAL_MS = 220;
 const MIN_HEIGHT_FOR_MASCOT = 600;
@@ -41,11 +41,12 @@ function ResultStar({ index, isEarned }: { index: number; isEarned: boolean }): 
 }
 
 interface LevelCelebrationProps {
-  level: GameLevel;
+  level: PlayLevel;
   /** Absent after the last level of the last world. */
-  nextLevel: GameLevel | undefined;
-  blockCount: number;
-  onOpenLevel: (level: GameLevel) => void;
+  nextLevel: PlayLevel | undefined;
+  starCount: number;
+  message: string;
+  onOpenLevel: (level: PlayLevel) => void;
   onOpenMap: () => void;
   onClose: () => void;
 }
@@ -53,14 +54,14 @@ interface LevelCelebrationProps {
 export function LevelCelebration({
   level,
   nextLevel,
-  blockCount,
+  starCount,
+  message,
   onOpenLevel,
   onOpenMap,
   onClose,
 }: LevelCelebrationProps): ReactElement {
   const { t } = useTranslation('games');
   const hasMascot = useWindowDimensions().height >= MIN_HEIGHT_FOR_MASCOT;
-  const starCount = getStarCount(level.blockLimits, blockCount);
   const hasAllStars = starCount === MAX_STAR_COUNT;
   const isWorldComplete = nextLevel?.world !== level.world;
   const title = t(isWorldComplete ? 'won.worldTitle' : 'won.title');
@@ -87,9 +88,7 @@ export function LevelCelebration({
             <Text variant="title" role="heading" aria-level={2} className="text-center">
               {title}
             </Text>
-            <Text className="mb-2 text-center text-muted">
-              {t(hasAllStars ? 'won.allStars' : 'won.fewerStars', { blockCount, limit: level.blockLimits.threeStars })}
-            </Text>
+            <Text className="mb-2 text-center text-muted">{message}</Text>
             {nextLevel && (
               <Button
                 trailingIcon="arrow-right"

@@ -1,3 +1,4 @@
+import type { GameLevel } from '@blinkbench/contracts/content';
 import { listCells, type Board } from '@blinkbench/engine/robot';
 import { ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
@@ -17,7 +18,7 @@ function describeObjective(boards: Board[], t: TFunction): string {
 }
 
 interface LevelHeaderProps {
-  progress: LevelProgress;
+  progress: LevelProgress<GameLevel>;
   onBack: () => void;
   onOpenStarRules: () => void;
 }

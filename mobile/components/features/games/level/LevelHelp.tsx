@@ -5,6 +5,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { PlayLevel } from '../game-progress';
 import { StarRow } from '../Stars';
 
 /** The level's new idea, below the program. */
@@ -21,8 +22,8 @@ export function LevelIntroduction({ level, onOpenHint }: { level: GameLevel; onO
   );
 }
 
-interface LevelDialogProps {
-  level: GameLevel;
+interface LevelDialogProps<Level = GameLevel> {
+  level: Level;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -43,7 +44,7 @@ export function HintDialog({
   isOpen,
   onClose,
   onStartOver,
-}: LevelDialogProps & { onStartOver: () => void }): ReactElement {
+}: LevelDialogProps<PlayLevel> & { onStartOver: () => void }): ReactElement {
   const { t } = useTranslation('games');
   return (
     <Dialog isOpen={isOpen} title={t('hint.title')} icon="ion:bulb-outline" tone="warning" onClose={onClose}>

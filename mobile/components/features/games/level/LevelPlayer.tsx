@@ -1,4 +1,6 @@
 import type { GameLevel } from '@blinkbench/contracts/content';
+import { MAX_STAR_COUNT } from '@blinkbench/contracts/records';
+import { getStarCount } from '@blinkbench/engine/robot';
 import { BlockTrayEditor } from '@blinkbench/mobile/components/features/block-editor';
 import { Screen } from '@blinkbench/mobile/components/layout';
 import { Banner, IconButton } from '@blinkbench/mobile/components/ui';
@@ -8,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { LevelProgress } from '../game-progress';
+import type { LevelProgress, PlayLevel } from '../game-progress';
 import { BoardPanel } from './BoardPanel';
 import { LevelCelebration } from './LevelCelebration';
 import { LevelHeader } from './LevelHeader';
@@ -18,10 +20,10 @@ import { getFailure } from './playback';
 import { useLevelLayout } from './useLevelLayout';
 import { useLevelSession } from './useLevelSession';
 
-interface LevelPlayerProps {
-  progress: LevelProgress;
-  nextLevel: GameLevel | undefined;
-  onOpenLevel: (level: GameLevel) => void;
+export interface LevelPlayerProps<Level = GameLevel> {
+  progress: LevelProgress<Level>;
+  nextLevel: PlayLevel | undefined;
+  onOpenLevel: (level: PlayLevel) => void;
   onOpenMap: () => void;
 }
 
@@ -30,10 +32,11 @@ export function LevelPlayer({ progress, nextLevel, onOpenLevel, onOpenMap }: Lev
   const { formatMessage } = useFormatters();
   const { level } = progress;
   const session = useLevelSession(progress);
-  const { history, playbackStore, status } = session;
+  const { history, playbackStore, status, blockCount } = session;
+  const starCount = getStarCount(level.blockLimits, blockCount);
   const failure = useStore(playbackStore, ({ playback }) => getFailure(playback));
   const { isSideBySide, editorWidth, boardBounds } = useLevelLayout();
-  const hasStarterBlocks = history.value === level.starter && session.blockCount > 0;
+  const hasStarterBlocks = history.value === level.starter && blockCount > 0;
   const [openDialog, setOpenDialog] = useState<'hint' | 'starRules' | 'starter' | null>(
     hasStarterBlocks ? 'starter' : null,
   );
@@ -92,7 +95,11 @@ export function LevelPlayer({ progress, nextLevel, onOpenLevel, onOpenMap }: Lev
         <LevelCelebration
           level={level}
           nextLevel={nextLevel}
-          blockCount={session.blockCount}
+          starCount={starCount}
+          message={t(starCount === MAX_STAR_COUNT ? 'won.allStars' : 'won.fewerStars', {
+            blockCount,
+            limit: level.blockLimits.threeStars,
+          })}
           onOpenLevel={onOpenLevel}
           onOpenMap={onOpenMap}
           onClose={() => playbackStore.getState().reset()}

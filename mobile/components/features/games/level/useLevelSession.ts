@@ -1,3 +1,4 @@
+import type { GameLevel } from '@blinkbench/contracts/content';
 import { countStatements, type BlockProgram } from '@blinkbench/engine/blocks';
 import { getStarCount } from '@blinkbench/engine/robot';
 import type { RunningBlockSource } from '@blinkbench/mobile/components/features/block-editor';
@@ -24,7 +25,7 @@ export interface LevelSession {
 }
 
 /** Joins a level's program to its playback: an edit is stored and resets the run, and a result is stored. */
-export function useLevelSession(progress: LevelProgress): LevelSession {
+export function useLevelSession(progress: LevelProgress<GameLevel>): LevelSession {
   const { level } = progress;
   const [playbackStore] = useState(createPlaybackStore);
   const [initialProgram] = useState(() => getLevelProgram(level));

@@ -41,7 +41,8 @@ function SuggestedLevelCard({
   onPlay: () => void;
 }): ReactElement {
   const { t } = useTranslation('games');
-  const limit = level.blockLimits.threeStars;
+  const limit = level.kind === 'game' ? level.blockLimits.threeStars : level.timeLimitsMs.threeStars / 1000;
+  const target = { limit, context: level.kind };
   return (
     <Card className="w-full max-w-[480px] flex-row items-center gap-2 border-0 pl-5" style={SHADOWS.floating}>
       <View className="flex-1 gap-0.5">
@@ -52,12 +53,12 @@ function SuggestedLevelCard({
         <View
           accessible
           role="img"
-          aria-label={t('stars.targetLabel', { limit })}
+          aria-label={t('stars.targetLabel', target)}
           className="flex-row items-center gap-1.5"
         >
           <StarRow />
           <Text variant="caption" className="shrink">
-            {t('stars.target', { limit })}
+            {t('stars.target', target)}
           </Text>
         </View>
       </View>

@@ -37,7 +37,9 @@ export function CircuitFigure({
   hasSliders,
   sceneView,
   children,
-}: PropsWithChildren<CircuitFigureProps & { live?: LiveCircuit; hasSliders?: boolean; sceneView?: ReactNode }>): ReactElement {
+}: PropsWithChildren<
+  CircuitFigureProps & { live?: LiveCircuit; hasSliders?: boolean; sceneView?: ReactNode }
+>): ReactElement {
   const window = useWindowDimensions();
   const bounds = getSchematicBounds(circuit);
   const fittedHeight = bounds ? ((window.width - PAGE_MARGINS_WIDTH) * bounds.height) / bounds.width : 0;
@@ -45,9 +47,7 @@ export function CircuitFigure({
   const height = clampNumber(fittedHeight, MIN_CANVAS_HEIGHT, window.height * maxHeightFraction);
   return (
     <View className="overflow-hidden rounded-card border border-line bg-card">
-      <View style={{ height }}>
-        {sceneView || <CircuitCanvas isFigure schematic={circuit} live={live} />}
-      </View>
+      <View style={{ height }}>{sceneView || <CircuitCanvas isFigure schematic={circuit} live={live} />}</View>
       {children}
     </View>
   );
@@ -72,15 +72,31 @@ export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<Circu
   }, [controller, circuit]);
 
   return (
-    <CircuitFigure circuit={circuit} live={controller} hasSliders={Boolean(children) || hasSensorControls(operableSchematic)} sceneView={circuit.scene && isSceneSelected && <SceneView setup={circuit.scene} schematic={circuit} controller={controller} />}>
+    <CircuitFigure
+      circuit={circuit}
+      live={controller}
+      hasSliders={Boolean(children) || hasSensorControls(operableSchematic)}
+      sceneView={
+        circuit.scene &&
+        isSceneSelected && <SceneView setup={circuit.scene} schematic={circuit} controller={controller} />
+      }
+    >
       <View className="border-t border-line px-3 py-1">
         <View className="flex-row items-center pl-1">
-{circuit.scene ? <SceneSwitch className="mr-auto w-[140px]" isSceneSelected={isSceneSelected} onChange={setIsSceneSelected} /> : <Badge
-            tone={isRunning ? 'accent' : 'neutral'}
-            icon="activity"
-            label={t(isRunning ? 'figure.live' : 'figure.paused')}
-            className="mr-auto"
-          />}
+          {circuit.scene ? (
+            <SceneSwitch
+              className="mr-auto w-[140px]"
+              isSceneSelected={isSceneSelected}
+              onChange={setIsSceneSelected}
+            />
+          ) : (
+            <Badge
+              tone={isRunning ? 'accent' : 'neutral'}
+              icon="activity"
+              label={t(isRunning ? 'figure.live' : 'figure.paused')}
+              className="mr-auto"
+            />
+          )}
           {hasSound(circuit) && (
             <IconButton
               variant="ghost"

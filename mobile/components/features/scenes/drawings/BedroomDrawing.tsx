@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { BEDROOM_IMAGES as IMAGES } from '../artwork/bedroom';
 import { DragHandle, DragIndicator, type DragAxis } from '../stage/DragHandle';
+import { SceneButton } from '../stage/SceneButton';
 import { getLightPose, getOscillation, Picture, Sprite } from '../stage/Sprite';
 import { useSceneReadout } from '../stage/stage-context';
 
@@ -51,13 +52,26 @@ function getDoorPose({ boltDegrees }: State): Record<string, number> {
 
 function Cat(): ReactElement {
   return (
-    <BedroomSprite getPose={({ catPositionCm, isCatFacingLeft }) => ({ x: CAT_PATH_START_X + catPositionCm, y: 284, scaleX: isCatFacingLeft ? -1 : 1 })}>
-      <BedroomSprite image={IMAGES.catTail} getPose={(_state, animationMs) => ({ x: -21, y: -25, angleDegrees: 15 * getOscillation(animationMs, 2400) })} />
+    <BedroomSprite
+      getPose={({ catPositionCm, isCatFacingLeft }) => ({
+        x: CAT_PATH_START_X + catPositionCm,
+        y: 284,
+        scaleX: isCatFacingLeft ? -1 : 1,
+      })}
+    >
+      <BedroomSprite
+        image={IMAGES.catTail}
+        getPose={(_state, animationMs) => ({ x: -21, y: -25, angleDegrees: 15 * getOscillation(animationMs, 2400) })}
+      />
       {CAT_LEGS.map(({ image, x, phase }) => (
         <BedroomSprite
           key={x}
           image={image}
-          getPose={({ catCm, catPositionCm }, animationMs) => ({ x, y: -18, angleDegrees: catCm === catPositionCm ? 0 : 22 * phase * getOscillation(animationMs, 360) })}
+          getPose={({ catCm, catPositionCm }, animationMs) => ({
+            x,
+            y: -18,
+            angleDegrees: catCm === catPositionCm ? 0 : 22 * phase * getOscillation(animationMs, 360),
+          })}
         />
       ))}
       <Picture image={IMAGES.cat} />
@@ -67,6 +81,7 @@ function Cat(): ReactElement {
 
 export function BedroomDrawing(): ReactElement {
   const { t } = useTranslation('scenes');
+  const hasLampSwitch = useSceneReadout<'bedroom', boolean>((state) => state.hasLampSwitch);
   const daylightAxis: DragAxis<'bedroom'> = {
     ...{ input: 'daylightPercent', label: t('handles.daylight'), direction: 'y', min: 0, max: 100 },
     getValue: ({ daylightPercent }) => daylightPercent,
@@ -83,29 +98,51 @@ export function BedroomDrawing(): ReactElement {
       <Picture image={IMAGES.daySky} />
       <BedroomSprite image={IMAGES.duskSky} getPose={(state) => ({ opacity: getDarkness(state, 80, 50) })} />
       <BedroomSprite image={IMAGES.nightSky} getPose={(state) => ({ opacity: getDarkness(state, 50, 15) })} />
-      <BedroomSprite image={IMAGES.sun} getPose={(state) => ({ x: 85, y: SKY_TOP_Y + SKY_TRAVEL * getDarkness(state, 100, 0) })} />
-      <BedroomSprite image={IMAGES.moon} getPose={(state) => ({ x: 116, y: SKY_TOP_Y + SKY_TRAVEL * getDarkness(state, 0, 100) })} />
+      <BedroomSprite
+        image={IMAGES.sun}
+        getPose={(state) => ({ x: 85, y: SKY_TOP_Y + SKY_TRAVEL * getDarkness(state, 100, 0) })}
+      />
+      <BedroomSprite
+        image={IMAGES.moon}
+        getPose={(state) => ({ x: 116, y: SKY_TOP_Y + SKY_TRAVEL * getDarkness(state, 0, 100) })}
+      />
       <Picture image={IMAGES.hills} />
       <BedroomSprite image={IMAGES.nightHills} getPose={(state) => ({ opacity: getDarkness(state, 80, 15) })} />
       <Picture image={IMAGES.backdrop} />
       <BedroomSprite isEased image={IMAGES.door} getPose={getDoorPose} />
       <BedroomSprite image={IMAGES.nightShade} getPose={(state) => ({ opacity: getDarkness(state, 75, 5) })} />
       <BedroomSprite isEased getPose={getDoorPose}>
-        <BedroomSprite isEased image={IMAGES.bolt} getPose={({ boltDegrees }) => ({ x: -72 + 14 * clampNumber(boltDegrees / 45, 0, 1), y: -77 })} />
+        <BedroomSprite
+          isEased
+          image={IMAGES.bolt}
+          getPose={({ boltDegrees }) => ({ x: -72 + 14 * clampNumber(boltDegrees / 45, 0, 1), y: -77 })}
+        />
         <Picture image={IMAGES.lock} />
       </BedroomSprite>
-      <BedroomSprite image={IMAGES.motionZone} getPose={({ hasMotionSensor }) => ({ opacity: Number(hasMotionSensor) })} />
+      <BedroomSprite
+        image={IMAGES.motionZone}
+        getPose={({ hasMotionSensor }) => ({ opacity: Number(hasMotionSensor) })}
+      />
       <LampLayer name="lampGlow" />
       <Picture image={IMAGES.fixtures} />
       <LampLayer name="lampLight" />
-      <BedroomSprite image={IMAGES.motionLight} getPose={({ hasMotionSensor, isCatDetected }) => ({ opacity: Number(hasMotionSensor && isCatDetected) })} />
+      <BedroomSprite
+        image={IMAGES.motionLight}
+        getPose={({ hasMotionSensor, isCatDetected }) => ({ opacity: Number(hasMotionSensor && isCatDetected) })}
+      />
       <Cat />
       <DragHandle axes={[daylightAxis]} width={124} height={104} getCenter={() => ({ x: 100, y: 82 })}>
         <DragIndicator direction="y" className="mt-2 self-end" />
       </DragHandle>
-      <DragHandle axes={[catAxis]} width={90} height={94} getCenter={({ catPositionCm }) => ({ x: CAT_PATH_START_X + catPositionCm, y: 252 })}>
+      <DragHandle
+        axes={[catAxis]}
+        width={90}
+        height={94}
+        getCenter={({ catPositionCm }) => ({ x: CAT_PATH_START_X + catPositionCm, y: 252 })}
+      >
         <DragIndicator direction="x" className="mt-auto self-center" />
       </DragHandle>
+      {hasLampSwitch && <SceneButton roleName="lampSwitch" x={195} y={172} />}
     </>
   );
 }

@@ -23,7 +23,11 @@ export function Car<Type extends SceneType>({ body, roadY, getX, isBraking }: Ca
         <Sprite<Type>
           key={x}
           image={CAR_IMAGES.wheel}
-          getPose={(state, animationMs) => ({ x, y: -WHEEL_RADIUS, angleDegrees: animationMs && (180 * getX(state)) / (Math.PI * WHEEL_RADIUS) })}
+          getPose={(state, animationMs) => ({
+            x,
+            y: -WHEEL_RADIUS,
+            angleDegrees: animationMs && (180 * getX(state)) / (Math.PI * WHEEL_RADIUS),
+          })}
         />
       ))}
     </Sprite>

@@ -45,15 +45,26 @@ export function GateDrawing(): ReactElement {
       <GateSprite image={IMAGES.redLight} getPose={({ redLevel }) => getLightPose(redLevel)} />
       <GateSprite image={IMAGES.greenLight} getPose={({ greenLevel }) => getLightPose(greenLevel)} />
       <Car<'gate'> body="yellowBody" roadY={244} getX={getCarX} isBraking={({ positionCm }) => positionCm === 0} />
-      <GateSprite image={hasArm ? IMAGES.postBeam : IMAGES.wallBeam} getPose={() => (hasArm ? { x: 120, y: 152 } : { x: 329, y: 222 })} />
+      <GateSprite
+        image={hasArm ? IMAGES.postBeam : IMAGES.wallBeam}
+        getPose={() => (hasArm ? { x: 120, y: 152 } : { x: 329, y: 222 })}
+      />
       {hasArm && (
         <>
           <Picture image={IMAGES.barrier} />
           <GateSprite image={IMAGES.arm} getPose={({ armDegrees }) => ({ x: 219, y: 213, angleDegrees: armDegrees })} />
         </>
       )}
-      <Bubble<'gate'> getPose={() => (hasArm ? { x: POST_X, y: 112 } : { x: 312, y: 170 })} getText={({ distanceCm }) => `${distanceCm} cm`} />
-      <DragHandle axes={[carAxis]} width={104} height={96} getCenter={(state) => ({ x: Math.max(22, getCarX(state) - 47), y: 226 })}>
+      <Bubble<'gate'>
+        getPose={() => (hasArm ? { x: POST_X, y: 112 } : { x: 312, y: 170 })}
+        getText={({ distanceCm }) => `${distanceCm} cm`}
+      />
+      <DragHandle
+        axes={[carAxis]}
+        width={104}
+        height={96}
+        getCenter={(state) => ({ x: Math.max(22, getCarX(state) - 47), y: 226 })}
+      >
         <DragIndicator direction="x" className="mt-auto self-center" />
       </DragHandle>
     </>

@@ -41,8 +41,12 @@ function convertToUnits([xCm, yCm]: readonly number[]): Point {
 function Wall({ wall }: { wall: readonly number[] }): ReactElement {
   const pixelsPerCm = useStage().scale * UNITS_PER_CM;
   const { x, y, halfWidth, halfHeight } = createWallShape(wall);
-  const [left, top, width, height] = [x - halfWidth, y - halfHeight, 2 * halfWidth, 2 * halfHeight].map((lengthCm) => lengthCm * pixelsPerCm);
-  return <View className="pointer-events-none absolute rounded-full bg-arena-wall" style={{ left, top, width, height }} />;
+  const [left, top, width, height] = [x - halfWidth, y - halfHeight, 2 * halfWidth, 2 * halfHeight].map(
+    (lengthCm) => lengthCm * pixelsPerCm,
+  );
+  return (
+    <View className="pointer-events-none absolute rounded-full bg-arena-wall" style={{ left, top, width, height }} />
+  );
 }
 
 function Obstacle({ name, position, arena }: { name: ObstacleName; position: number[]; arena: Arena }): ReactElement {
@@ -70,7 +74,9 @@ function Obstacle({ name, position, arena }: { name: ObstacleName; position: num
 
 function Rover(): ReactElement {
   return (
-    <RoverSprite getPose={({ xCm, yCm, headingDegrees }) => ({ ...convertToUnits([xCm, yCm]), angleDegrees: headingDegrees })}>
+    <RoverSprite
+      getPose={({ xCm, yCm, headingDegrees }) => ({ ...convertToUnits([xCm, yCm]), angleDegrees: headingDegrees })}
+    >
       <RoverSprite
         image={IMAGES.beam}
         getPose={({ hasSensor, sensorDegrees, distanceCm }) => {
@@ -94,10 +100,18 @@ function getBubblePose({ hasSensor, xCm, yCm, arena }: SceneState<'rover'>): Rec
 function ArenaContent({ arena }: { arena: Arena }): ReactElement {
   return (
     <>
-      <RoverSprite image={IMAGES.startPad} getPose={() => ({ ...convertToUnits(arena.start), angleDegrees: arena.start[2] })} />
+      <RoverSprite
+        image={IMAGES.startPad}
+        getPose={() => ({ ...convertToUnits(arena.start), angleDegrees: arena.start[2] })}
+      />
       <RoverSprite
         image={IMAGES.goalPad}
-        getPose={({ remainingBatteries }) => ({ ...convertToUnits(arena.pad), scaleX: PAD_SCALE, scaleY: PAD_SCALE, opacity: remainingBatteries.length > 0 ? 0.5 : 1 })}
+        getPose={({ remainingBatteries }) => ({
+          ...convertToUnits(arena.pad),
+          scaleX: PAD_SCALE,
+          scaleY: PAD_SCALE,
+          opacity: remainingBatteries.length > 0 ? 0.5 : 1,
+        })}
       >
         <RoverSprite image={IMAGES.goalLight} getPose={({ isOnPad }) => ({ opacity: Number(isOnPad) })} />
       </RoverSprite>
@@ -107,16 +121,23 @@ function ArenaContent({ arena }: { arena: Arena }): ReactElement {
           key={String(position)}
           isEased
           image={BATTERY_IMAGE}
-          getPose={({ remainingBatteries }) => ({ ...convertToUnits(position), opacity: Number(remainingBatteries.includes(position)) })}
+          getPose={({ remainingBatteries }) => ({
+            ...convertToUnits(position),
+            opacity: Number(remainingBatteries.includes(position)),
+          })}
         />
       ))}
-      {arena.walls?.map((wall, index) => <Wall key={index} wall={wall} />)}
+      {arena.walls?.map((wall, index) => (
+        <Wall key={index} wall={wall} />
+      ))}
       <Rover />
       {OBSTACLE_NAMES.map((name) => {
         const position = arena.obstacles?.[name];
         return position && <Obstacle key={name} name={name} position={position} arena={arena} />;
       })}
-      {arena.widthCm <= MAX_WIDTH_FOR_BUBBLE_CM && <Bubble<'rover'> getPose={getBubblePose} getText={({ distanceCm }) => `${distanceCm} cm`} />}
+      {arena.widthCm <= MAX_WIDTH_FOR_BUBBLE_CM && (
+        <Bubble<'rover'> getPose={getBubblePose} getText={({ distanceCm }) => `${distanceCm} cm`} />
+      )}
     </>
   );
 }

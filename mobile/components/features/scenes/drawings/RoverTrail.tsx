@@ -19,7 +19,12 @@ function updateTrail(trail: Trail, state: SceneState<'rover'>): Trail {
 }
 
 function Dot({ x, y }: { x: number; y: number }): ReactElement {
-  return <View className="absolute rounded-full bg-arena-wall" style={{ left: x - DOT_SIZE / 2, top: y - DOT_SIZE / 2, width: DOT_SIZE, height: DOT_SIZE }} />;
+  return (
+    <View
+      className="absolute rounded-full bg-arena-wall"
+      style={{ left: x - DOT_SIZE / 2, top: y - DOT_SIZE / 2, width: DOT_SIZE, height: DOT_SIZE }}
+    />
+  );
 }
 
 /** The latest part of the rover's path, which stays after the run. Dots are views, since a path would repaint a whole bitmap. */

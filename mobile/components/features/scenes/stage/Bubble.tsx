@@ -16,7 +16,10 @@ export function Bubble<Type extends SceneType>({ getPose, getText }: BubbleProps
   if (useStage().isThumbnail) return null;
   return (
     <Sprite getPose={getPose}>
-      <View aria-hidden className="pointer-events-none absolute -left-10 -top-3 w-20 items-center web:will-change-transform">
+      <View
+        aria-hidden
+        className="pointer-events-none absolute -left-10 -top-3 w-20 items-center web:will-change-transform"
+      >
         <View className="h-6 justify-center rounded-full bg-black px-2">
           <Text maxFontSizeMultiplier={1} className="font-bold text-xs text-white">
             {text}

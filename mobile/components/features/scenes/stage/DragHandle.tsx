@@ -32,7 +32,9 @@ interface DragHandleProps<Type extends SceneType> extends PropsWithChildren, Siz
   getCenter: (state: SceneState<Type>) => Point;
 }
 
-function createHandleGesture<Type extends SceneType>(getProps: () => Stage<Type> & { axes: DragAxis<Type>[] }): LongPressGesture {
+function createHandleGesture<Type extends SceneType>(
+  getProps: () => Stage<Type> & { axes: DragAxis<Type>[] },
+): LongPressGesture {
   const drag: { startState?: SceneState<Type>; inputs: Record<string, number> } = { inputs: {} };
   return createDragGesture({
     onStart() {
@@ -63,11 +65,21 @@ function AxisAdjuster<Type extends SceneType>({ input, label, min, max, getValue
     actions?.setInputs({ [input]: newValue });
     actions?.commitInputs({ [input]: newValue });
   }
-  return <View {...getAdjustableProps({ label, value, min, max, keyStep: 5, onChange: changeValue })} className="absolute inset-0 rounded-panel" />;
+  return (
+    <View
+      {...getAdjustableProps({ label, value, min, max, keyStep: 5, onChange: changeValue })}
+      className="absolute inset-0 rounded-panel"
+    />
+  );
 }
 
 /** An invisible area by which the learner drags something in the scene. */
-export function DragHandle<Type extends SceneType>({ axes, getCenter, children, ...size }: DragHandleProps<Type>): ReactElement | null {
+export function DragHandle<Type extends SceneType>({
+  axes,
+  getCenter,
+  children,
+  ...size
+}: DragHandleProps<Type>): ReactElement | null {
   const stage = useStage<Type>();
   const getProps = useLatestCallback(() => ({ ...stage, axes }));
   const [gesture] = useState(() => createHandleGesture(getProps));
@@ -94,7 +106,10 @@ export function DragHandle<Type extends SceneType>({ axes, getCenter, children, 
 export function DragIndicator({ direction, className }: { direction: keyof Point; className: string }): ReactElement {
   const isHorizontal = direction === 'x';
   return (
-    <View aria-hidden className={`rounded-full border-2 border-accent-deep bg-white p-px ${isHorizontal ? 'flex-row' : ''} ${className}`}>
+    <View
+      aria-hidden
+      className={`rounded-full border-2 border-accent-deep bg-white p-px ${isHorizontal ? 'flex-row' : ''} ${className}`}
+    >
       <Icon name={isHorizontal ? 'chevron-left' : 'chevron-up'} size={15} color="primary" />
       <Icon name={isHorizontal ? 'chevron-right' : 'chevron-down'} size={15} color="primary" />
     </View>

@@ -24,7 +24,10 @@ const DRAWINGS: Record<SceneType, FC> = {
 export function SceneStage({ store, scale, isThumbnail, actions, children }: PropsWithChildren<Stage>): ReactElement {
   const Drawing = DRAWINGS[useStore(store, ({ state }) => state.type)];
   return (
-    <View className="overflow-hidden web:overflow-clip" style={{ width: STAGE_WIDTH * scale, height: STAGE_HEIGHT * scale, borderRadius: CORNER_RADIUS * scale }}>
+    <View
+      className="overflow-hidden web:overflow-clip"
+      style={{ width: STAGE_WIDTH * scale, height: STAGE_HEIGHT * scale, borderRadius: CORNER_RADIUS * scale }}
+    >
       {children}
       <StageContext value={{ store, scale, isThumbnail, actions }}>
         <Drawing />

@@ -19,10 +19,20 @@ type Pose = typeof REST_POSE;
 const styles = StyleSheet.create({ origin: { position: 'absolute', left: 0, top: 0 } });
 
 /** Draws `image` at its place around the parent's origin. Shapes with no colour of their own take `fill`. */
-export function Picture({ image: [Source, x, y, width, height], fill }: { image: SceneImage; fill?: string }): ReactElement {
+export function Picture({
+  image: [Source, x, y, width, height],
+  fill,
+}: {
+  image: SceneImage;
+  fill?: string;
+}): ReactElement {
   const { scale } = useStage();
   return (
-    <View aria-hidden className="pointer-events-none absolute" style={{ left: x * scale, top: y * scale, width: width * scale, height: height * scale }}>
+    <View
+      aria-hidden
+      className="pointer-events-none absolute"
+      style={{ left: x * scale, top: y * scale, width: width * scale, height: height * scale }}
+    >
       <Source width="100%" height="100%" fill={fill} />
     </View>
   );
@@ -37,7 +47,11 @@ export interface SpriteProps<Type extends SceneType> extends PropsWithChildren {
   style?: ViewStyle;
 }
 
-function subscribeToPose<Type extends SceneType>(store: StageStore<Type>, getPose: SpriteProps<Type>['getPose'], onChange: (pose: Pose, isFirst: boolean) => void): () => void {
+function subscribeToPose<Type extends SceneType>(
+  store: StageStore<Type>,
+  getPose: SpriteProps<Type>['getPose'],
+  onChange: (pose: Pose, isFirst: boolean) => void,
+): () => void {
   let previousPose: Pose | undefined;
   function updatePose(): void {
     const { state, animationMs } = store.getState();
@@ -50,7 +64,13 @@ function subscribeToPose<Type extends SceneType>(store: StageStore<Type>, getPos
 }
 
 /** A view that follows the scene by its transform and opacity, which repaints no bitmap and renders no component. */
-export function Sprite<Type extends SceneType>({ getPose, image, isEased, style, children }: SpriteProps<Type>): ReactElement {
+export function Sprite<Type extends SceneType>({
+  getPose,
+  image,
+  isEased,
+  style,
+  children,
+}: SpriteProps<Type>): ReactElement {
   const { store, scale } = useStage<Type>();
   const pose = useSharedValue({ ...REST_POSE, ...getPose(store.getInitialState().state, 0) });
   useLayoutEffect(
@@ -61,7 +81,13 @@ export function Sprite<Type extends SceneType>({ getPose, image, isEased, style,
     const { x, y, angleDegrees, scaleX, scaleY, opacity } = pose.get();
     return {
       opacity: Math.min(opacity, MAX_OPACITY),
-      transform: [{ translateX: x * scale }, { translateY: y * scale }, { rotate: `${angleDegrees.toFixed(2)}deg` }, { scaleX }, { scaleY }],
+      transform: [
+        { translateX: x * scale },
+        { translateY: y * scale },
+        { rotate: `${angleDegrees.toFixed(2)}deg` },
+        { scaleX },
+        { scaleY },
+      ],
     };
   });
   return (

@@ -12,5 +12,6 @@ export function useHasLinkedModule(controller: SimulationController): boolean {
 /** The user's pad, connected to the running circuit's Bluetooth module. */
 export function ModuleController({ controller }: { controller: SimulationController }): ReactElement {
   const channel = createModuleChannel(controller);
-  return <ControllerPane channel={channel} />;
+  const isRover = useStore(controller.store, ({ frame }) => frame?.scene?.type === 'rover');
+  return <ControllerPane channel={channel} isRover={isRover} />;
 }

@@ -11,11 +11,15 @@ import { useWiredPins } from './useWiredPins';
 
 /** Returns `schematic` without the sensors that only `scene` can set, which need no control. */
 export function omitReadOnlySensors(schematic: Schematic, scene: SceneSetup | undefined): Schematic {
-  const ids = (scene ? listSceneSensors(scene, schematic) : []).flatMap(({ componentId, isReadOnly }) => (isReadOnly ? componentId : []));
+  const ids = (scene ? listSceneSensors(scene, schematic) : []).flatMap(({ componentId, isReadOnly }) =>
+    isReadOnly ? componentId : [],
+  );
   if (ids.length === 0) return schematic;
   return {
     components: schematic.components.filter(({ id }) => !ids.includes(id)),
-    wires: schematic.wires.filter(({ fromPin, toPin }) => ![fromPin, toPin].some((pinId) => ids.includes(parsePinId(pinId).componentId))),
+    wires: schematic.wires.filter(
+      ({ fromPin, toPin }) => ![fromPin, toPin].some((pinId) => ids.includes(parsePinId(pinId).componentId)),
+    ),
   };
 }
 

@@ -78,7 +78,9 @@ export class RunCache {
     this.pruneInputs(circuit);
     const { scene } = circuit;
     const sceneSensors = scene ? listSceneSensors(scene, circuit) : [];
-    const events = this.savedInputs.filter((change) => !sceneSensors.some((sensor) => isSameInput(change, sensor))).map((change) => ({ ...change, atMs: 0 }));
+    const events = this.savedInputs
+      .filter((change) => !sceneSensors.some((sensor) => isSameInput(change, sensor)))
+      .map((change) => ({ ...change, atMs: 0 }));
     return {
       diagnostics: prepared.diagnostics,
       run: new LiveRun(

@@ -23,7 +23,8 @@ export function measureSeparation(shape: Shape, x: number, y: number): Separatio
 
 /** Returns the distance from (`x`, `y`) along a unit direction to `shape`, or Infinity if the ray misses it. */
 export function castRay(shape: Shape, x: number, y: number, directionX: number, directionY: number): number {
-  const [offsetX, offsetY] = [shape.x - x, shape.y - y];
+  const offsetX = shape.x - x;
+  const offsetY = shape.y - y;
   if (shape.radius > 0) {
     const projection = offsetX * directionX + offsetY * directionY;
     const discriminant = shape.radius ** 2 - (offsetX * directionY - offsetY * directionX) ** 2;
