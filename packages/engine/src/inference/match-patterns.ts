@@ -21,15 +21,15 @@ const hasHint: SignalTest = ({ words }, { hintWords }) => words?.test(hintWords)
 
 function findSinglePinPattern(profile: PinProfile, isMatch: SignalTest): PartPattern | undefined {
   return SINGLE_PIN_PATTERNS.find(({ signals }) =>
-    Object.values(signals).every((signal) => signal.kind === profile.kinds[0] && isMatch(signal, profile)),
+    Object.values(signals).every((signal) => profile.kinds.includes(signal.kind) && isMatch(signal, profile)),
   );
 }
 
 function proposeSinglePart(sketch: SketchText, profile: PinProfile): PartProposal {
   const { pinName, kinds, identifier, nameWords, hintWords, offset } = profile;
   const match = [hasRole, hasName, hasHint].map((isMatch) => findSinglePinPattern(profile, isMatch)).find(Boolean);
-  const patterns = SINGLE_PIN_PATTERNS.filter(({ signals }) => Object.values(signals)[0].kind === kinds[0]);
-  const guess = patterns.find(({ context }) => context?.test(sketch.text));
+  const patterns = SINGLE_PIN_PATTERNS.filter(({ signals }) => kinds.includes(Object.values(signals)[0].kind));
+  const guess = kinds.length > 1 ? undefined : patterns.find(({ context }) => context?.test(sketch.text));
   const [color] = [nameWords, hintWords].flatMap(
     (words) => Object.entries(COLOR_WORDS).find(([, pattern]) => pattern.test(words))?.[0] ?? [],
   );

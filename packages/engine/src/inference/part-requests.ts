@@ -11,6 +11,8 @@ import { FIXED_BOARD_PINS } from '../wiring/planning/board-pins';
 import type { PinProfile } from './pin-profiles';
 
 const PULL_OHMS = 10_000;
+/** Protects a part's output on a board pin that is at times an output too. */
+const SHARED_PIN_OHMS = 2200;
 
 /** Leaves out the values that the part does not offer, and limits numbers to its range. */
 function fitProps(type: PartType, values: Record<string, string | number | undefined>): ComponentProps {
@@ -38,7 +40,9 @@ export function createPartRequest(
   const connections: Record<string, UsualConnection> = {};
   for (const [name, { to }] of usualConnections) {
     if (!(to in FIXED_BOARD_PINS)) pins[name] = null;
-    const { pullResistor = 'internal' } = boardPins[name] ?? {};
+    const { pinName, pullResistor = 'internal' } = boardPins[name] ?? {};
+    const isShared = Object.values(boardPins).filter((other) => other.pinName === pinName).length > 1;
+    if (to === 'input' && isShared) connections[name] = { to, seriesOhms: SHARED_PIN_OHMS };
     if (to !== 'inputPullup' || pullResistor === 'internal') continue;
     const returnPinName = findPinName('ground');
     // The switch of a module always closes to its ground.

@@ -67,14 +67,9 @@ export function listPinAccesses(sketch: SketchText): PinAccess[] {
   return accesses;
 }
 
-/** Returns the name of the variable that receives what `access` reads. */
-export function findResultName({ code }: SketchText, { offset }: PinAccess): string | undefined {
-  return /\b(\w+)\s*=\s*$/.exec(code.slice(code.lastIndexOf('\n', offset) + 1, offset))?.[1];
-}
-
 /** Whether the code's first test of what `access` reads is for a low level. */
 export function isTestedForLow(sketch: SketchText, access: PinAccess): boolean {
-  const variableName = findResultName(sketch, access);
+  const variableName = sketch.findAssignedName(access.offset);
   const operand = variableName ? String.raw`\b${variableName}\b` : String.raw`^\w+\s*\([^()]*\)`;
   const testPattern = new RegExp(
     String.raw`(!\s*)?${operand}\s*(?:([=!])=\s*(LOW|HIGH|0|1|false|true)\b|(?=[)&|]))`,

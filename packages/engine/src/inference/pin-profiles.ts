@@ -1,7 +1,7 @@
 import { IO_PIN_NAMES } from '../circuit';
 import type { LocatedPinUse } from '../simulation';
 import { FIRST_ANALOG_PIN } from '../simulation/core/pins';
-import { findResultName, isTestedForLow, listPinAccesses, type AccessRole, type PinAccess } from './pin-accesses';
+import { isTestedForLow, listPinAccesses, type AccessRole, type PinAccess } from './pin-accesses';
 import type { SketchText } from './sketch-text';
 
 export type SignalKind = 'output' | 'input' | 'analog';
@@ -60,8 +60,8 @@ function listKinds(roles: AccessRole[], use: LocatedPinUse, pinNumber: number, m
       ? [readKind ?? (pinNumber < FIRST_ANALOG_PIN ? 'input' : 'analog')]
       : [];
   // A write to an input only switches its pull-up.
-  if (kinds.length > 0 && !use.isOutput) return kinds;
-  return roleKinds.includes('output') || use.isWritten || (use.isOutput && mayBeWritten) ? ['output', ...kinds] : kinds;
+  if (kinds.length > 0) return use.isOutput ? ['output', ...kinds] : kinds;
+  return roleKinds.includes('output') || use.isWritten || (use.isOutput && mayBeWritten) ? ['output'] : [];
 }
 
 /** Combines the text of a sketch with the `uses` of a run. Returns the pins in use, in the order of the text. */
@@ -94,7 +94,7 @@ export function listPinProfiles(sketch: SketchText, uses: readonly LocatedPinUse
       nameWords: splitWords(names),
       hintWords: splitWords([
         ...offsets.map((offset) => sketch.getComment(offset)),
-        ...accesses.flatMap((access) => findResultName(sketch, access) ?? []),
+        ...accesses.flatMap(({ offset }) => sketch.findAssignedName(offset) ?? []),
       ]),
       pullResistor: use.hasPullUp ? 'internal' : firstRead && isTestedForLow(sketch, firstRead) ? 'up' : 'down',
       offset:

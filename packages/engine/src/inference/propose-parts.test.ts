@@ -121,6 +121,8 @@ it.each([
     '',
     ['characterLcd 8,7,6,5,4,3,2'],
   ],
+  ['an output that is only read', '', 'pinMode(4, OUTPUT);', 'digitalRead(4);', ['led? 4']],
+  ['a distance sensor on one pin', 'int pingPin = 7;', '', 'pinMode(pingPin, OUTPUT); digitalWrite(pingPin, HIGH); delay(1); digitalWrite(pingPin, LOW); pinMode(pingPin, INPUT); delay(100 / pulseIn(pingPin, HIGH));', ['ultrasonicSensor 7']],
   ['a keypad', DEVICES.keypad[1], '', 'device.getKey();', ['keypad 9,8,7,6,5,4,3,2']],
   [
     'a long strip',
@@ -170,4 +172,19 @@ it('skips a wired pin, and refers to the declaration of another in its file', ()
     [{ type: 'led', props: { color: 'green' } }],
     [{ type: 'buzzer' }],
   ]);
+});
+
+it.each([
+  ['pinMode(9, OUTPUT);', 'digitalWrite(9, HIGH);'],
+  ['', 'digitalRead(2);'],
+  ['pinMode(2, INPUT_PULLUP);', 'digitalRead(2);'],
+  ['', 'analogRead(A0);'],
+])('offers only parts that work with %s %s', (setup, loop) => {
+  const program = writeSketch(setup, `${loop} delay(50);`);
+  const [{ choices }] = listProposals(program);
+  expect(choices.length).toBeGreaterThan(3);
+  for (const choice of choices) {
+    const { schematic } = addConnectedParts(EMPTY_SCHEMATIC, choice);
+    expect(runProgram(program, { schematic, events: createInputSweep(schematic) }).codes, choice[0].type).toEqual([]);
+  }
 });

@@ -24,6 +24,8 @@ const MACRO_PATTERN = /#[ \t]*define[ \t]+(\w+)[ \t]+(\S.*)/g;
 const ASSIGNMENT_PATTERN = /\b(\w+)\s*(?:\[[^\]\n]*\]\s*)*=(?!=)\s*(\{(?:[^{};]|\{[^{};]*\}){0,1000}\}|[^;,)]+)/g;
 const MODIFICATION_PATTERN = /\b(\w+)\s*(?:\+\+|--|[-+*/]=)|(?:\+\+|--)\s*(\w+)/g;
 const MAX_ALIAS_DEPTH = 3;
+/** Bounds the work for each call in a sketch that is one long line. */
+const MAX_CONTEXT_LENGTH = 200;
 
 /** The text of all files of a sketch. It has the macro names and the comments that the compiled program has lost. */
 export class SketchText {
@@ -71,7 +73,12 @@ export class SketchText {
 
   /** Returns the comment between `offset` and the end of its line. */
   getComment(offset: number): string {
-    return /\/[/*](.*)/.exec(this.text.slice(offset, this.text.indexOf('\n', offset)))?.[1] ?? '';
+    return /^.*?\/[/*](.*)/.exec(this.text.slice(offset, offset + MAX_CONTEXT_LENGTH))?.[1] ?? '';
+  }
+
+  /** Returns the name of the variable to which the expression at `offset` is assigned. */
+  findAssignedName(offset: number): string | undefined {
+    return /\b(\w+)\s*=\s*$/.exec(this.code.slice(Math.max(offset - MAX_CONTEXT_LENGTH, 0), offset))?.[1];
   }
 
   /** Refers to the statement or declarator at `offset`, without its type. */

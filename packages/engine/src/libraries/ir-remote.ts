@@ -183,7 +183,7 @@ class IRrecv {
   }
 
   const __FlashStringHelper *getProtocolString() { return ::getProtocolString(decodedIRData.protocol); }
-  bool printIRResultShort(Print *output) {
+  bool printIRResultShort(Print *output, bool checksGap = true) {
     output->print(F("Protocol="));
     output->print(getProtocolString());
     printField(output, F(" Address=0x"), decodedIRData.address, HEX);

@@ -205,7 +205,7 @@ describe('IRremote', () => {
 
   it('prints a frame in each form', () => {
     const { lines } = receiveKeys(
-      'device.printIRResultShort(&Serial); device.printIRSendUsage(&Serial); device.printIRResultRawFormatted(&Serial);',
+      'device.printIRResultShort(&Serial, false); device.printIRSendUsage(&Serial); device.printIRResultRawFormatted(&Serial);',
     );
     expect(lines.slice(0, 6)).toEqual([
       'P=7 A=0x0 C=0x45 Raw=0xBA45FF00',
@@ -252,7 +252,7 @@ describe('IRremote', () => {
   it('sends a frame of the length of an NEC frame', () => {
     const { lines } = runProgram(
       writeSketch(
-        'Serial.begin(9600); IrSender.begin(13); IrSender.sendNEC(0, 0x45, 0); Serial.println(micros());',
+        'Serial.begin(9600); IrSender.sendPin = 13; IrSender.sendNEC(0, 0x45, 0); Serial.println(micros());',
         '',
         '#include <IRremote.hpp>',
       ),

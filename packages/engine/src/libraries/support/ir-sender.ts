@@ -5,6 +5,8 @@ export const IR_SENDER_SOURCE = `
 
 class IRsend {
  public:
+  uint8_t sendPin;
+
   IRsend(uint8_t pin = 3) : sendPin(pin) {}
   void begin() {}
   // The forms without a pin begin with a feedback flag, 0 or 1.
@@ -73,7 +75,7 @@ class IRsend {
  private:
   // The time of one pass of the carrier loop without its delay.
   enum { PASS_US = 15 };
-  uint8_t sendPin, periodUs = 26;
+  uint8_t periodUs = 26;
 
   static uint16_t addComplement(uint16_t field) { return field > 0xFF ? field : word(~field, field); }
   void sendPulse(uint16_t markUs, uint16_t spaceUs) {
