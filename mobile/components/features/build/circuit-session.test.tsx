@@ -1,7 +1,9 @@
 import { getCircuitContent } from '@blinkbench/contracts/records';
 import { flushDeferredWrites } from '@blinkbench/mobile/src/services/deferred-writes';
-import { getDocument } from '@blinkbench/mobile/src/services/documents.service';
+import { deleteToRecent, restoreDeletion } from '@blinkbench/mobile/src/services/deleted-circuits.service';
+import { editDocument, getDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { DRAFTS, renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
+import { EEPROMS } from '@blinkbench/mobile/src/services/eeprom.service';
 import { getRecord } from '@blinkbench/mobile/src/services/records.service';
 import { guestPartition } from '@blinkbench/mobile/src/stores/session.store';
 import { randomUUID } from 'expo-crypto';
@@ -99,4 +101,14 @@ it('keeps an empty circuit only once it has been named', async () => {
   edit({ title: 'Robot' });
   await flushDeferredWrites();
   expect(getDocument(DRAFTS, circuitId).content.title).toBe('Robot');
+});
+
+it('deletes and restores the EEPROM with its circuit', async () => {
+  const circuitId = randomUUID();
+  await openSession(circuitId).save();
+  editDocument(EEPROMS, circuitId, () => [7]);
+  const deletion = await deleteToRecent(circuitId, 'saved');
+  await flushDeferredWrites();
+  await restoreDeletion(deletion);
+  expect([circuitId, deletion.id].map((id) => getDocument(EEPROMS, id))).toEqual([undefined, [7]]);
 });

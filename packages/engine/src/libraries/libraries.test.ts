@@ -47,6 +47,15 @@ describe('character displays', () => {
     expect(codes).toEqual([]);
   });
 
+  it.each([
+    ['device.print("ab"); device.scrollDisplayRight();', { lines: [' ab'.padEnd(16), ''.padEnd(16)] }],
+    ['device.setCursor(4, 0); device.leftToRight(); device.autoscroll(); device.print("ab"); device.noAutoscroll(); device.print("c");', { lines: ['  abc'.padEnd(16), ''.padEnd(16)] }],
+    ['device.cursor_on(); device.blink(); device.blink_off();', { isUnderlineOn: true, isBlinkOn: false }],
+    ['device.cursor(); device.cursor_off(); device.noDisplay();', { isUnderlineOn: false, isDisplayOn: false }],
+  ])('follows the HD44780 datasheet in %s', (statements, expectedState) => {
+    expect(runDeviceSketch({ type: 'i2cLcd', setup: `device.init(); ${statements}` }).frame.parts.part).toMatchObject(expectedState);
+  });
+
   it('takes a custom character of seven rows', () => {
     const setup =
       'byte bar[] = {4, 4, 4, 4, 4, 4, 4}; device.begin(16, 2); device.createChar(1, bar); device.home(); device.write(1);';
@@ -247,6 +256,13 @@ describe('IRremote', () => {
   ])('sends after %s', (globals, setup, pinName, durationMs) => {
     const { trace } = runProgram(writeSketch(setup, '', globals));
     expect(Math.abs(trace.pinLevels.get(pinName).at(-1)[0] - durationMs)).toBeLessThan(1.5);
+  });
+
+  it.each([
+    ['device.disableIRIn();', 1],
+    ['device.stopTimer(); device.restartTimer();', 2],
+  ])('after "%s", receives %i keys', (statements, keyCount) => {
+    expect(receiveKeys(statements).lines).toHaveLength(keyCount);
   });
 
   it('sends a frame of the length of an NEC frame', () => {
