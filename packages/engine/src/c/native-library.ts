@@ -156,6 +156,8 @@ export interface NativeCall {
   getArgumentType(index: number): ArgumentType;
   /** True if the argument is known at compile time, so that gcc would fold a call such as `pow(2, 3)`. */
   isConstantArgument(index: number): boolean;
+  /** Whether the argument is an object that nothing else uses, so that the function may take over its memory. */
+  isTemporaryArgument(index: number): boolean;
   /** The object of a method, constructor or destructor. */
   readonly thisAddress: number;
   /** The zeroed storage in which a function that returns a class by value builds its result. */

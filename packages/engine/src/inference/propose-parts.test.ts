@@ -122,7 +122,13 @@ it.each([
     ['characterLcd 8,7,6,5,4,3,2'],
   ],
   ['an output that is only read', '', 'pinMode(4, OUTPUT);', 'digitalRead(4);', ['led? 4']],
-  ['a distance sensor on one pin', 'int pingPin = 7;', '', 'pinMode(pingPin, OUTPUT); digitalWrite(pingPin, HIGH); delay(1); digitalWrite(pingPin, LOW); pinMode(pingPin, INPUT); delay(100 / pulseIn(pingPin, HIGH));', ['ultrasonicSensor 7']],
+  [
+    'a distance sensor on one pin',
+    'int pingPin = 7;',
+    '',
+    'pinMode(pingPin, OUTPUT); digitalWrite(pingPin, HIGH); delay(1); digitalWrite(pingPin, LOW); pinMode(pingPin, INPUT); delay(100 / pulseIn(pingPin, HIGH));',
+    ['ultrasonicSensor 7'],
+  ],
   ['a keypad', DEVICES.keypad[1], '', 'device.getKey();', ['keypad 9,8,7,6,5,4,3,2']],
   [
     'a long strip',

@@ -1,4 +1,4 @@
-import { type Call, type Expression, hasSideEffects, type NativeImplementation } from '../ir';
+import { type Call, type Expression, hasSideEffects, type NativeImplementation, removeConversions } from '../ir';
 import type { Instruction } from '../machine/instruction';
 import { CYCLES_PER_US, Opcode } from '../machine/opcodes';
 import { isWideKind, NUMBER_CONVERTERS } from '../machine/scalar-kind';
@@ -10,6 +10,7 @@ export interface TypedRegister {
   register: number;
   type: CType;
   isConstant?: boolean;
+  isTemporary?: boolean;
 }
 
 /** Evaluates from right to left, as gcc does on both targets. */
@@ -19,7 +20,9 @@ function emitArguments(builder: FunctionBuilder, args: readonly Expression[]): T
   for (let index = args.length - 1; index >= 0; index--) {
     const precedesEffect = firstEffectIndex >= 0 && index > firstEffectIndex;
     const register = precedesEffect ? emitStableValue(builder, args[index]) : emitValue(builder, args[index]);
-    values.push({ register, type: args[index].type, isConstant: args[index].kind === 'constant' });
+    const argument = removeConversions(args[index]);
+    const isTemporary = argument.kind === 'address' && argument.operand.kind === 'temporary';
+    values.push({ register, type: args[index].type, isConstant: args[index].kind === 'constant', isTemporary });
   }
   return values.reverse();
 }

@@ -123,6 +123,10 @@ export class NativeInvoker<Context> implements NativeCall {
     return this.site.argumentInfos[index].isConstant ?? false;
   }
 
+  isTemporaryArgument(index: number): boolean {
+    return this.site.argumentInfos[index].isTemporary ?? false;
+  }
+
   getStatic(key: string): number | undefined {
     return this.statics.get(key);
   }

@@ -8,7 +8,7 @@ export interface NativeCallSite<Context> {
   run: NativeHandler<Context>;
   isIdempotent: boolean;
   argumentRegisters: number[];
-  argumentInfos: readonly { type: CType; isConstant?: boolean }[];
+  argumentInfos: readonly { type: CType; isConstant?: boolean; isTemporary?: boolean }[];
   thisRegister: number;
   /** Receives a scalar result, or holds the address at which an object result is built. */
   resultRegister: number;

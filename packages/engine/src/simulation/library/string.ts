@@ -58,7 +58,16 @@ function defineAssignments({ type, readText }: TextOperand): ArduinoFunction[] {
 function defineConcatenation(left: TextOperand, right: TextOperand): ArduinoFunction {
   return {
     signature: `String operator+(${left.type} left, ${right.type} right)`,
-    run: (call) => writeStringObject(call, call.resultAddress, left.readText(call, 0) + right.readText(call, 1)),
+    run(call) {
+      const { memory, resultAddress } = call;
+      if (left !== STRING_OPERAND || !call.isTemporaryArgument(0)) {
+        return writeStringObject(call, resultAddress, left.readText(call, 0) + right.readText(call, 1));
+      }
+      // As on the board, a chain of + grows one buffer.
+      memory.copyBytes(resultAddress, call.getNumber(0), STRING_OBJECT_SIZE);
+      memory.fillBytes(call.getNumber(0), STRING_OBJECT_SIZE, 0);
+      return writeStringObject(call, resultAddress, right.readText(call, 1), getStringLength(memory, resultAddress));
+    },
   };
 }
 
