@@ -220,6 +220,7 @@ test.describe('on a laptop', () => {
     await expect(editor.getPart('resistor')).toHaveAccessibleName('4.7 kΩ resistor');
 
     await workbench.getButton('Leg 1, not connected').press('Enter');
+    await expect(page.getByRole('heading', { name: 'Wire from leg 1' })).toBeVisible();
     await editor.getPart('uno').press('Enter');
     await workbench.getButton('Pin A0').press('Enter');
     await editor.selectPart('resistor');

@@ -30,7 +30,7 @@ test('finds a part, sets its props, and runs the example of its About page', asy
   workbench,
   editor,
 }) => {
-  await page.goto(`/circuits/${randomUUID()}`);
+  await page.goto(`/circuits/${randomUUID()}?number=1`);
   await editor.openPalette();
   const tilePoint = await getCenter(editor.getTile('led'));
   await pointer.drag(tilePoint, { x: tilePoint.x, y: tilePoint.y - 250 });
@@ -45,6 +45,7 @@ test('finds a part, sets its props, and runs the example of its About page', asy
   await expect(editor.palette.getByRole('button')).toHaveCount(1);
   await editor.addParts('capacitor');
   await editor.selectPart('capacitor');
+  await workbench.tapButton('Options');
   await workbench.tapButton('Other');
   await page.getByRole('textbox', { name: 'Capacitance' }).fill('4u7');
   await workbench.tapButton('Done');

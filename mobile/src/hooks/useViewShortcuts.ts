@@ -5,8 +5,9 @@ import useLatestCallback from 'use-latest-callback';
 import { getDomElement, TEXT_FIELD_SELECTOR } from '../lib/browser';
 
 /**
- * Handles unmodified keys on web while `viewRef` shows, outside text fields and dialogs. `onKey` returns whether it used
- * the key, and is not called once the user has turned to a control outside the view. `onEscape` always is.
+ * Handles keys on web while `viewRef` shows, outside text fields and dialogs. With Ctrl or Cmd, a key reads `Control+c`.
+ * `onKey` returns whether it used the key, and is not called once the user has turned to a control outside the view.
+ * `onEscape` always is.
  */
 export function useViewShortcuts(
   viewRef: RefObject<View | null>,
@@ -33,9 +34,10 @@ export function useViewShortcuts(
     const handleKeyDown = (event: KeyboardEvent): void => {
       const isInField = getDomElement(event.target)?.closest(`${TEXT_FIELD_SELECTOR}, [aria-modal]`);
       const isHidden = element.closest('[aria-hidden="true"]');
-      if (isInField || isHidden || event.ctrlKey || event.metaKey || event.altKey) return;
-      if (event.key === 'Escape') handleEscape();
-      else if (isActiveRef.current && handleKey(event.key)) event.preventDefault();
+      if (isInField || isHidden || event.altKey) return;
+      const key = event.ctrlKey || event.metaKey ? `Control+${event.key.toLowerCase()}` : event.key;
+      if (key === 'Escape') handleEscape();
+      else if (isActiveRef.current && handleKey(key)) event.preventDefault();
     };
 
     document.addEventListener('pointerdown', trackActivity, options);

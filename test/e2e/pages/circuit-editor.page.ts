@@ -118,7 +118,12 @@ export class CircuitEditorPage {
   }
 
   async selectPart(part: PartReference) {
-    await this.pointer.tap(await this.getBodyPoint(part));
+    const point = await this.getBodyPoint(part);
+    // The shield against a double tap can still cover the part.
+    await expect
+      .poll(() => this.canvas.evaluate((canvas, { x, y }) => canvas.contains(document.elementFromPoint(x, y)), point))
+      .toBe(true);
+    await this.pointer.tap(point);
     await expect(this.page.getByRole('button', { name: 'Rotate' })).toBeVisible();
   }
 

@@ -12,6 +12,7 @@ import { createStore, useStore } from 'zustand';
 
 import { CanvasLayers } from './CanvasLayers';
 import { Bubbles } from './controls/Bubbles';
+import { Magnifier } from './controls/Magnifier';
 import { FocusGroup } from './focus/FocusGroup';
 import { MeasuredView } from './MeasuredView';
 import type {
@@ -38,6 +39,8 @@ export interface CircuitCanvasProps {
   highlight?: CanvasHighlight;
   /** Pixels at the bottom that a panel covers. The circuit is framed above them. */
   bottomInset?: number;
+  /** Pixels at the right that a side panel covers. */
+  rightInset?: number;
   /** Ignores gestures, so that the page scrolls through it. Buttons and knobs still work. */
   isFigure?: boolean;
   /** Icon buttons that join the view buttons at the left edge. Any value but `undefined` reserves their width. */
@@ -57,6 +60,7 @@ function CanvasContent({
   live,
   highlight,
   bottomInset = 0,
+  rightInset = 0,
   isFigure = false,
   tools,
   onTapTarget,
@@ -69,11 +73,11 @@ function CanvasContent({
   const isLive = live !== undefined;
   const isEditable = editGestures !== undefined;
   const hasTools = tools !== undefined;
-  const framing = { layout, size, bottomInset, highlight, isLive, isEditable, isFigure, hasTools };
+  const framing = { layout, size, bottomInset, rightInset, highlight, isLive, isEditable, isFigure, hasTools };
   const controller = useViewportController(framing);
   const animatedViewport = useAnimatedViewport(controller);
-  const bubbleHighlight = useStore(previewStore, ({ preview }) => {
-    if (!preview) return highlight;
+  const bubbleHighlight = useStore(previewStore, ({ preview, hover }) => {
+    if (!preview) return hover ?? highlight;
     return preview.highlight.label ? preview.highlight : undefined;
   });
 
@@ -112,6 +116,7 @@ function CanvasContent({
       />
       <ViewButtons controller={controller} framing={framing} tools={tools} />
       <PanButton controller={controller} framing={framing} />
+      {isEditable && <Magnifier {...{ layout, previewStore, controller }} viewWidth={size.width} />}
     </>
   );
 }

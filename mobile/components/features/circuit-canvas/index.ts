@@ -16,7 +16,7 @@ export type {
   CanvasGestureHandlers,
   CanvasHighlight,
   CanvasInteraction,
-  CanvasPreview,
+  CanvasPreviewState,
   CanvasTouch,
   CircuitCanvasHandle,
   LiveCircuit,

@@ -1,5 +1,5 @@
-import type { InputValue, Point, Rect, Schematic } from '@blinkbench/engine/circuit';
-import type { ElementIds } from '@blinkbench/engine/layout';
+import type { InputValue, PinId, Point, Rect, Schematic } from '@blinkbench/engine/circuit';
+import type { ElementIds, ProposalLayout, WireColor } from '@blinkbench/engine/layout';
 import type { PartState } from '@blinkbench/engine/simulation';
 import type { ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
@@ -24,6 +24,8 @@ export interface CanvasHighlight extends ElementIds {
   tone: HighlightTone;
   /** Shown in a bubble at the first component, or else the first pin, or else the first wire. */
   label?: ReactNode;
+  /** An edit that is on offer. It is drawn over the circuit, and kept in view. */
+  proposal?: ProposalLayout;
 }
 
 export interface CanvasTouch {
@@ -31,6 +33,7 @@ export interface CanvasTouch {
   point: Point;
   /** The reach of a fingertip or a mouse pointer at the current scale, in canvas units. */
   radius: number;
+  isShiftHeld?: boolean;
 }
 
 /** A gesture in progress, which ends with exactly one call to `finish` or `cancel`. */
@@ -46,21 +49,43 @@ export interface CanvasGestureHandlers {
   /** Returns undefined to let the drag pan the view. */
   startDrag?: (touch: CanvasTouch) => CanvasInteraction | undefined;
   startLongPress?: (touch: CanvasTouch) => CanvasInteraction | undefined;
+  /** Follows a mouse with no button down. Null means that it has left or been pressed. */
+  onHover?: (touch: CanvasTouch | null) => void;
 }
 
 export interface CircuitCanvasHandle {
   fitView: () => void;
-  /** Returns the region above the bottom panel, in canvas units. */
+  /** Returns the region that no panel covers, in canvas units. */
   getVisibleRect: () => Rect;
   /** Converts from pixels relative to the canvas's top left corner. Returns null outside the visible region. */
   findCanvasPoint: (viewPoint: Point) => Point | null;
 }
 
 /** The state of a gesture in progress. It is drawn, but never moves the view. */
-export interface CanvasPreview {
+interface CanvasPreview {
   /** The schematic as it would be if the dragged part were dropped now. */
   schematic?: Schematic;
   highlight: CanvasHighlight;
 }
 
-export type CanvasPreviewStore = Omit<StoreApi<{ preview?: CanvasPreview }>, 'setState'>;
+/** A wire whose free end follows the pointer. Points are in canvas units. */
+export interface WireDrag {
+  fixedPinId: PinId;
+  start: Point;
+  end: Point;
+  color: WireColor;
+  /** The pin that `end` has snapped to, and its name. */
+  pinId?: PinId;
+  label?: ReactNode;
+  /** Set if the drag moves an end of this wire. */
+  wireId?: string;
+}
+
+export interface CanvasPreviewState {
+  preview?: CanvasPreview;
+  wireDrag?: WireDrag;
+  /** Drawn together with the canvas's highlight. */
+  hover?: CanvasHighlight;
+}
+
+export type CanvasPreviewStore = Omit<StoreApi<CanvasPreviewState>, 'setState'>;

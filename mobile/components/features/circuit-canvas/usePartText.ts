@@ -19,6 +19,8 @@ const RATE_UNITS: readonly Unit[] = ['Hz', 'rpm'];
 
 export interface PartText {
   /** Such as "Red LED" or "220 Ω resistor". */
+  formatKind: (component: Component) => string;
+  /** The part's label, or else its kind. */
   formatName: (component: Component) => string;
   /** Such as "100 nF" or "Anode (+)". */
   formatProp: (name: string, prop: PropDefinition, value: PropValue) => string;
@@ -54,10 +56,11 @@ export function usePartText(): PartText {
     return formatReadout(state) ?? getPartDrawing(state).describeState?.(state, words);
   }
 
-  const formatName = (component: Component): string => formatMessage(describeComponent(component));
+  const formatKind = (component: Component): string => formatMessage(describeComponent(component));
+  const formatName = (component: Component): string => component.label ?? formatKind(component);
   const formatProp: PartText['formatProp'] = (name, prop, value) =>
     typeof value === 'string' ? t(`parts:props.${name}.${value}`) : formatPropValue(prop, value, language);
-  return { formatName, formatProp, formatValue, formatReadout, formatState };
+  return { formatKind, formatName, formatProp, formatValue, formatReadout, formatState };
 }
 
 export function usePartName(): PartText['formatName'] {

@@ -44,6 +44,7 @@ function EmptyCanvas({ isCompact, onAddBoard, onOpenPalette }: EmptyCanvasProps)
 interface CanvasHintsProps extends Omit<EmptyCanvasProps, 'isCompact'> {
   schematic: Schematic;
   isPaletteOpen: boolean;
+  hasWiringHelp: boolean;
   bottomInset: number;
 }
 
@@ -51,6 +52,7 @@ interface CanvasHintsProps extends Omit<EmptyCanvasProps, 'isCompact'> {
 export function CanvasHints({
   schematic,
   isPaletteOpen,
+  hasWiringHelp,
   bottomInset,
   ...actions
 }: CanvasHintsProps): ReactElement | null {
@@ -74,14 +76,14 @@ export function CanvasHints({
   }
   if (schematic.components.length < 2 || schematic.wires.length > 0 || bottomInset > 0) return null;
   return (
-    <View className="pointer-events-none absolute bottom-3 left-[68px] right-3 items-center">
+    <View className="pointer-events-none absolute bottom-3 left-[64px] right-[64px] items-center">
       <View
         className="min-h-11 max-w-full flex-row items-center gap-2 rounded-tile border border-line bg-card px-3.5 py-1"
         style={SHADOWS.soft}
       >
         <Icon name="git-commit" size={16} color="accentInk" />
         <Text variant="caption" className="shrink text-ink">
-          {t('wiringTip')}
+          {t(hasWiringHelp ? 'connectTip' : 'wiringTip')}
         </Text>
       </View>
     </View>

@@ -1,4 +1,4 @@
-import type { PartType, Schematic } from '@blinkbench/engine/circuit';
+import { describeBoardPins, type PartType, type Schematic } from '@blinkbench/engine/circuit';
 import { measureCanvas } from '@blinkbench/mobile/testing/measure-canvas';
 import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
@@ -155,4 +155,47 @@ it('keeps the instructions in view above the palette and the inspector', () => {
   activatePart('Red LED');
   expect(screen.getByText('Colour: red')).toBeOnTheScreen();
   expect(screen.getByText('Add a buzzer')).toBeOnTheScreen();
+});
+
+it('connects a part to the chosen pin in one edit, and moves on to the next part', async () => {
+  const onChange = renderEditor(createSchematic(['uno', 'led', 'buzzer']), { hasWiringHelp: true });
+  activatePart('Red LED');
+  expect(screen.getByText(/^Also adds: 220.Ω resistor$/)).toBeOnTheScreen();
+  await pressControl('Pin 12');
+  await pressControl('Connect for me');
+  expect(onChange).toHaveBeenCalledTimes(1);
+  expect(describeBoardPins(onChange.mock.calls[0][0])[12].connections[0]).toMatchObject({
+    pinName: 'anode',
+    seriesOhms: 220,
+  });
+  expect(screen.getByRole('heading', { name: 'Buzzer' })).toBeOnTheScreen();
+});
+
+it('offers no wiring help unless the host allows it', () => {
+  renderEditor(createSchematic(['uno', 'led', 'buzzer'], ['p0:13-p2:positive']));
+  expect(screen.queryByText('Tidy')).toBeNull();
+  activatePart('Red LED');
+  expect(screen.queryByText(/Connect for me|Help me wire it/)).toBeNull();
+});
+
+it('names a part by its label, which stays plain text', async () => {
+  renderEditor(BLINK);
+  activatePart('Red LED');
+  await pressControl('Label this part');
+  fireEvent.changeText(screen.getByLabelText('Label'), ' $t(wiringTip) ');
+  await pressControl('Done');
+  activatePart('220 Ω resistor');
+  expect(await screen.findByText('Leg 2 to $t(wiringTip) long leg (+)')).toBeOnTheScreen();
+});
+
+it('copies, pastes and deletes several parts', async () => {
+  const onChange = renderEditor(BLINK);
+  activatePart('Red LED');
+  await pressControl('Select more');
+  activatePart('220 Ω resistor');
+  await pressControl('Copy');
+  await pressControl('Paste 2');
+  expect(onChange.mock.lastCall?.[0].wires).toHaveLength(4);
+  await pressControl('Delete');
+  expect(onChange.mock.lastCall?.[0]).toEqual(BLINK);
 });

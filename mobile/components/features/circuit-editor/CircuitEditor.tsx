@@ -7,23 +7,33 @@ import {
   type CircuitCanvasProps,
 } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { RetainedView } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
-import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
 
 import { CanvasHints } from './CanvasHints';
+import { CanvasTools } from './CanvasTools';
+import { createConnectOffer } from './connect/connect-offer';
+import { useEditGestures } from './gestures/useEditGestures';
+import { WireDragHint } from './gestures/WireDragHint';
+import { useClipboard } from './group/useClipboard';
 import { DraggedPartIcon } from './palette/DraggedPartIcon';
 import { usePartPlacer } from './palette/usePartPlacer';
 import { CloseUpPanel } from './panels/CloseUpPanel';
 import { EditPanels } from './panels/EditPanels';
-import { PanelDock } from './panels/PanelDock';
+import { PanelDock, SIDE_INSET_PX } from './panels/PanelDock';
 import { usePanelSubject } from './panels/usePanelSubject';
 import { createPreviewStore } from './preview.store';
+import { toggleSelectedPart } from './selection';
 import { applyShortcut } from './shortcuts';
-import { useEditGestures } from './useEditGestures';
 import { useEditor, type EditorOptions } from './useEditor';
 import { useSelectionHighlight } from './useSelectionHighlight';
+
+/** What a side panel must leave of the canvas. */
+const MIN_CANVAS_WIDTH_PX = 260;
 
 export interface CircuitEditorHandle {
   fitView: () => void;
@@ -56,10 +66,12 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const canvasRef = useRef<CircuitCanvasHandle>(null);
   const [previewStore] = useState(createPreviewStore);
   const [bottomInset, setBottomInset] = useState(0);
+  const [hasSideRoom, setHasSideRoom] = useState(false);
   const { editor, selection } = useEditor(props);
   const { schematic, setSelection } = editor;
   const placer = usePartPlacer(editor, previewStore, viewRef, canvasRef);
-  const selectionHighlight = useSelectionHighlight(schematic, selection);
+  const clipboard = useClipboard(editor, editor.hasWiringHelp && !allowedParts);
+  const isDraggingWire = useStore(previewStore, ({ wireDrag }) => wireDrag !== undefined);
   const isPaletteOpen = props.isPaletteOpen && !isReadOnly;
 
   // The palette, and the host's panel for a new highlight, take the place of the selection's panel.
@@ -86,6 +98,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const activatePart = useLatestCallback((componentId: string) => {
     if (isReadOnly) return probeTarget({ kind: 'component', componentId });
     closePalette();
+    if (selection?.kind === 'group') return setSelection(toggleSelectedPart(selection, componentId));
     setSelection(
       selection?.kind === 'pin' ? { ...selection, picker: { componentId } } : { kind: 'component', componentId },
     );
@@ -93,19 +106,36 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const editGestures = useEditGestures(editor, selection, previewStore, canvasRef, closePalette);
 
   const panelSubject = usePanelSubject(selection, isPaletteOpen);
+  const isInspecting =
+    panelSubject !== 'palette' && (panelSubject?.kind === 'component' || panelSubject?.kind === 'group');
+  const isPanelAtSide = useIsWideLayout() && hasSideRoom && isInspecting;
+  const offer = editor.hasWiringHelp && isInspecting ? createConnectOffer(editor.layout, panelSubject) : undefined;
+  const isOfferCurrent = selection?.kind === 'component' && selection.componentId === offer?.componentId;
+  const selectionHighlight = useSelectionHighlight(schematic, selection, isOfferCurrent ? offer.proposal : undefined);
+  const fitView = useLatestCallback(() => canvasRef.current?.fitView());
+  // The hovered net is stale after an edit, and no longer tracked during a run.
+  useEffect(() => previewStore.setState({ hover: undefined }), [previewStore, schematic, isReadOnly]);
   const closePanels = (): void => {
     closePalette();
     setSelection(null);
   };
-  useViewShortcuts(viewRef, (key) => applyShortcut(editor, selection, key), closePanels);
+  useViewShortcuts(viewRef, (key) => applyShortcut(editor, selection, clipboard, key), closePanels);
   useImperativeHandle(ref, () => ({
-    fitView: () => canvasRef.current?.fitView(),
+    fitView,
     clearSelection: () => setSelection(null),
   }));
 
   const isBoardAllowed = allowedParts?.includes('uno') ?? true;
+  const isIdle = !isReadOnly && !isCanvasHidden && !panelSubject && !isDraggingWire;
+  const hasTools = editor.hasWiringHelp && isIdle && (schematic.components.length > 1 || clipboard.partCount > 0);
+  const dragHint = isDraggingWire && <WireDragHint schematic={schematic} previewStore={previewStore} />;
   return (
-    <View ref={viewRef} collapsable={false} className="flex-1 overflow-hidden bg-canvas web:overflow-clip">
+    <View
+      ref={viewRef}
+      collapsable={false}
+      className="flex-1 overflow-hidden bg-canvas web:overflow-clip"
+      onLayout={({ nativeEvent }) => setHasSideRoom(nativeEvent.layout.width >= SIDE_INSET_PX + MIN_CANVAS_WIDTH_PX)}
+    >
       <RetainedView isVisible={!isCanvasHidden} className="flex-1">
         <CircuitCanvas
           ref={canvasRef}
@@ -114,6 +144,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
           live={isCanvasHidden ? undefined : live}
           highlight={selectionHighlight ?? highlight}
           bottomInset={bottomInset}
+          rightInset={isPanelAtSide ? SIDE_INSET_PX : 0}
           tools={props.tools}
           editGestures={isReadOnly ? undefined : editGestures}
           onTapTarget={probeTarget}
@@ -124,6 +155,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
         <CanvasHints
           schematic={schematic}
           isPaletteOpen={isPaletteOpen}
+          hasWiringHelp={editor.hasWiringHelp}
           bottomInset={bottomInset}
           onAddBoard={isBoardAllowed ? () => placer.addPart('uno') : undefined}
           onOpenPalette={() => onPaletteOpenChange(true)}
@@ -134,7 +166,9 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
           {overlay}
         </View>
       )}
+      {hasTools && <CanvasTools editor={editor} bottomInset={bottomInset} onFitView={fitView} />}
       <PanelDock
+        isAtSide={isPanelAtSide}
         isHeightLimited={panelSubject !== null && panelSubject !== 'palette'}
         hostPanel={panel}
         instructions={props.instructions}
@@ -144,12 +178,14 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
           <EditPanels
             editor={editor}
             subject={panelSubject}
+            offer={offer}
+            clipboard={clipboard}
             allowedParts={allowedParts}
             placer={placer}
             onClose={closePalette}
           />
         ) : (
-          closeUpPanel
+          dragHint || closeUpPanel
         )}
       </PanelDock>
       <DraggedPartIcon previewStore={previewStore} />

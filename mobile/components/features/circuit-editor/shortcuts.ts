@@ -1,7 +1,8 @@
-import { findComponent, GRID_SIZE, moveComponent, rotateComponent, type Point } from '@blinkbench/engine/circuit';
+import { GRID_SIZE, moveComponents, rotateComponent, type Point } from '@blinkbench/engine/circuit';
 import { isFocusInGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 
-import type { Selection } from './selection';
+import type { Clipboard } from './group/useClipboard';
+import { listSelectedIds, selectParts, type Selection } from './selection';
 import type { Editor } from './useEditor';
 
 const ARROW_OFFSETS: Record<string, Point | undefined> = {
@@ -11,18 +12,24 @@ const ARROW_OFFSETS: Record<string, Point | undefined> = {
   ArrowDown: { x: 0, y: GRID_SIZE },
 };
 
-/** Applies the shortcut for `key` to the selection. Returns false if there is none. */
-export function applyShortcut(editor: Editor, selection: Selection | null, key: string): boolean {
-  if (!selection) return false;
+/** Applies the shortcut for `key`. Returns false if there is none for the selection. */
+export function applyShortcut(editor: Editor, selection: Selection | null, clipboard: Clipboard, key: string): boolean {
   const { schematic } = editor;
-  const component = selection.kind === 'component' && findComponent(schematic, selection.componentId);
+  const componentIds = listSelectedIds(selection);
+  const hasParts = componentIds.length > 0;
   const offset = ARROW_OFFSETS[key];
-  if (key === 'Delete' || key === 'Backspace') {
+  if (key === 'Control+a') {
+    editor.setSelection(selectParts(schematic.components.map(({ id }) => id)));
+  } else if (key === 'Control+v' && clipboard.partCount > 0) {
+    clipboard.pasteParts(false);
+  } else if (key === 'Control+c' && hasParts) {
+    clipboard.copyParts(componentIds);
+  } else if (selection && (key === 'Delete' || key === 'Backspace')) {
     editor.deleteTarget(selection);
-  } else if (component && key.toLowerCase() === 'r') {
-    editor.applyEdit(rotateComponent(schematic, component.id));
-  } else if (component && offset && !isFocusInGroup()) {
-    editor.applyEdit(moveComponent(schematic, component.id, { x: component.x + offset.x, y: component.y + offset.y }));
+  } else if (selection?.kind === 'component' && key.toLowerCase() === 'r') {
+    editor.applyEdit(rotateComponent(schematic, selection.componentId));
+  } else if (hasParts && offset && !isFocusInGroup()) {
+    editor.applyEdit(moveComponents(schematic, componentIds, offset));
   } else {
     return false;
   }

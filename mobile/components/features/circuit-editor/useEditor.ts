@@ -14,7 +14,7 @@ import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { isSelectionValid, type Selection } from './selection';
+import { isSelectionValid, listSelectedIds, type GroupSelection, type Selection } from './selection';
 import { useUndoToast } from './useUndoToast';
 
 export interface EditorOptions {
@@ -24,21 +24,27 @@ export interface EditorOptions {
   /** Reverses the latest edit. */
   onUndo: () => void;
   isReadOnly?: boolean;
+  /** Whether the editor offers to connect parts and to tidy the circuit. */
+  hasWiringHelp?: boolean;
 }
 
 /** The schematic and the actions on it. Its identity changes only with the schematic. */
 export interface Editor {
   schematic: Schematic;
   layout: SchematicLayout;
+  hasWiringHelp: boolean;
   setSelection: (selection: Selection | null) => void;
-  /** Commits an edit, or shows why it was refused. Returns the id of what the edit created, if anything. */
-  applyEdit: (result: EditResult) => string | undefined;
+  /**
+   * Commits an edit, or shows why it was refused. `message` is shown in a toast with Undo. Returns the id of what the
+   * edit created, if anything.
+   */
+  applyEdit: (result: EditResult, message?: string) => string | undefined;
   connectPins: (fromPin: PinId, toPin: PinId) => void;
-  /** Deletes a part or a wire. */
-  deleteTarget: (target: CanvasTarget) => void;
+  /** Deletes parts or a wire. */
+  deleteTarget: (target: CanvasTarget | GroupSelection) => void;
 }
 
-export function useEditor({ onChange, onUndo, isReadOnly = false, ...options }: EditorOptions): {
+export function useEditor({ onChange, onUndo, isReadOnly = false, hasWiringHelp = false, ...options }: EditorOptions): {
   editor: Editor;
   selection: Selection | null;
 } {
@@ -47,18 +53,19 @@ export function useEditor({ onChange, onUndo, isReadOnly = false, ...options }: 
   const formatPartName = usePartName();
   const layout = useSchematicLayout(options.schematic);
   const { schematic } = layout;
-  const announceDeletion = useUndoToast(schematic, !isReadOnly, onUndo);
+  const announceEdit = useUndoToast(schematic, !isReadOnly, onUndo);
   const [storedSelection, setSelection] = useState<Selection | null>(null);
   const selection =
     storedSelection && !isReadOnly && isSelectionValid(storedSelection, schematic) ? storedSelection : null;
   if (selection !== storedSelection) setSelection(null);
 
-  const applyEdit = useLatestCallback((result: EditResult): string | undefined => {
+  const applyEdit = useLatestCallback((result: EditResult, message?: string): string | undefined => {
     if (!result.ok) {
       showToast({ message: formatMessage(result.refusal), tone: 'warning' });
       return undefined;
     }
     onChange(result.schematic);
+    if (message) announceEdit({ message, schematic: result.schematic });
     return result.createdId;
   });
 
@@ -67,19 +74,21 @@ export function useEditor({ onChange, onUndo, isReadOnly = false, ...options }: 
     setSelection(wireId ? { kind: 'wire', wireId, end: 'toPin', isNew: true } : null);
   });
 
-  function applyDeletion(result: EditResult, message: string): void {
-    applyEdit(result);
-    if (result.ok) announceDeletion({ message, schematic: result.schematic });
-  }
-
-  const deleteTarget = useLatestCallback((target: CanvasTarget): void => {
-    if (target.kind === 'wire') applyDeletion(removeWire(schematic, target.wireId), t('wireDeleted'));
-    const component = target.kind === 'component' && findComponent(schematic, target.componentId);
-    if (component) {
-      applyDeletion(removeComponent(schematic, component.id), t('partDeleted', { name: formatPartName(component) }));
+  const deleteTarget = useLatestCallback((target: CanvasTarget | GroupSelection): void => {
+    if (target.kind === 'wire') {
+      applyEdit(removeWire(schematic, target.wireId), t('wireDeleted'));
+      return;
     }
+    const ids = listSelectedIds(target);
+    const component = findComponent(schematic, ids[0]);
+    if (!component) return;
+    const message =
+      ids.length > 1
+        ? t('group.deleted', { partCount: ids.length })
+        : t('partDeleted', { name: formatPartName(component) });
+    applyEdit(removeComponent(schematic, ...ids), message);
   });
 
-  const editor = { schematic, layout, setSelection, applyEdit, connectPins, deleteTarget };
+  const editor = { schematic, layout, hasWiringHelp, setSelection, applyEdit, connectPins, deleteTarget };
   return { editor, selection };
 }

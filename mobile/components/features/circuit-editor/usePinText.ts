@@ -77,7 +77,7 @@ export function usePinText(schematic: Schematic): PinText {
       const pin = formatMessage(describePin(component, pinName));
       return isBoardType(component.type)
         ? pin
-        : t('pinOfPart', { pin, part: t(`circuit:parts.${component.type}.name`) });
+        : t('pinOfPart', { pin, part: component.label ?? t(`circuit:parts.${component.type}.name`) });
     }),
   };
 }

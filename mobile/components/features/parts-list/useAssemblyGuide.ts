@@ -42,7 +42,7 @@ interface AssemblyGuide {
 /** Returns, in the user's language, what is needed to build `schematic` for real. */
 export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
   const { t } = useTranslation('partsList');
-  const { formatName, formatProp } = usePartText();
+  const { formatKind, formatProp } = usePartText();
   const { formatPart, formatPin } = usePinText(schematic);
   const { wireColors } = useSchematicLayout(schematic);
 
@@ -67,7 +67,8 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
   /** Includes the props where they tell the part from another of its type. */
   function formatDistinctPart(component: Component): string {
     const variants = [...groupsByName.values()].filter((group) => group.component.type === component.type);
-    return variants.length > 1 ? appendProps(formatPart(component), component) : formatPart(component);
+    const name = component.label ? `${formatPart(component)} · ${formatKind(component)}` : formatPart(component);
+    return variants.length > 1 ? appendProps(name, component) : name;
   }
 
   function formatWireEnd(pinId: PinId): string {
@@ -77,7 +78,7 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
 
   const groupsByName = new Map<string, PartGroup>();
   for (const component of schematic.components) {
-    const name = appendProps(formatName(component), component);
+    const name = appendProps(formatKind(component), component);
     const group = groupsByName.get(name) ?? { component, name, count: 0, bands: formatBands(component) };
     groupsByName.set(name, { ...group, count: group.count + 1 });
   }

@@ -26,6 +26,8 @@ export interface TaskOptions {
   areFixesEnabled?: boolean;
   /** Keeps the learner from changing the scene or dragging anything in it. */
   isSceneLocked?: boolean;
+  /** Whether the editor offers to connect parts and to tidy the circuit. True by default. */
+  hasWiringHelp?: boolean;
   /** Marks the canvas while no problem does. Keep its identity stable. */
   hint?: CanvasHighlight;
   /** The task in a few lines, shown while an editing panel hides the goal panel. */
@@ -54,6 +56,7 @@ export function CircuitPane({
   editorRef,
   allowedParts,
   areFixesEnabled,
+  hasWiringHelp = true,
   hint,
   instructions,
   renderGoalPanel,
@@ -129,6 +132,7 @@ export function CircuitPane({
       onChange={workbench.editCircuit}
       onUndo={workbench.undo}
       allowedParts={allowedParts}
+      hasWiringHelp={hasWiringHelp}
       isPaletteOpen={isPaletteOpen}
       onPaletteOpenChange={setPartsPaletteOpen}
       isReadOnly={isActive}

@@ -15,6 +15,8 @@ export interface PanelProps extends ViewProps {
   /** Content before and after the title. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A small control right after the title's text. */
+  titleAction?: ReactNode;
   /** Adds a close button beside the title. A downward swipe on the header, Escape and Android's back call it too. */
   onClose?: () => void;
   /** False makes the handle the close button, for a header with no room for one. */
@@ -31,6 +33,7 @@ export function Panel({
   subtitle,
   leading,
   trailing,
+  titleAction,
   onClose,
   hasCloseButton = true,
   onCollapsedChange,
@@ -87,9 +90,12 @@ export function Panel({
           <View className="min-h-11 flex-row items-center gap-2 px-4 pb-2">
             {leading}
             <View className="flex-1">
-              <Text variant="heading" role="heading" aria-level={2}>
-                {title}
-              </Text>
+              <View className="flex-row items-center">
+                <Text variant="heading" role="heading" aria-level={2} className="shrink">
+                  {title}
+                </Text>
+                {titleAction}
+              </View>
               {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
             </View>
             {trailing}

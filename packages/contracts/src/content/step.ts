@@ -59,6 +59,8 @@ export const circuitStepSchema = z.object({
   /** The headline shown when the goal is met. */
   success: z.string().min(1),
   allowedParts: z.array(z.enum(PART_TYPES)).optional(),
+  /** Whether the editor offers to connect parts and to tidy. By default a `blocks` step does, and a `build` step not. */
+  hasWiringHelp: z.boolean().optional(),
   /** When absent, the step continues with the learner's circuit from the previous build or blocks step. */
   starter: circuitContentSchema.optional(),
   solution: circuitContentSchema,

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, validateBlockProgram } from '@blinkbench/engine/blocks';
+import { validateBlockProgram } from '@blinkbench/engine/blocks';
 import {
   getPartDefinition,
   PART_TYPES,
@@ -8,6 +8,7 @@ import {
   type ComponentProps,
   type PropName,
   type Schematic,
+  MAX_LABEL_LENGTH,
 } from '@blinkbench/engine/circuit';
 import { z } from 'zod';
 import { createEngineIssue } from './engine-issue';
@@ -40,7 +41,7 @@ const INPUT_NAMES = PART_TYPES.flatMap((type) => Object.keys(getPartDefinition(t
 const componentSchema = z.object({
   id: elementIdSchema,
   type: z.enum(PART_TYPES),
-  label: z.string().min(1).max(MAX_NAME_LENGTH).optional(),
+  label: z.string().min(1).max(MAX_LABEL_LENGTH).optional(),
   x: z.number(),
   y: z.number(),
   props: componentPropsSchema.default({}),

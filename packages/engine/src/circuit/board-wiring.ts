@@ -48,16 +48,18 @@ function listConnections(netlist: Netlist, ioPin: IoPin): PinConnection[] {
 }
 
 function describeConnection(netlist: Netlist, { componentId, partType, pinName, seriesOhms }: PinConnection): Message {
-  const name = describeComponent(getPinComponent(netlist, createPinId(componentId, pinName)));
+  const component = getPinComponent(netlist, createPinId(componentId, pinName));
+  const { label } = component;
+  const name = describeComponent(component);
   const nameKey = name.messageKey;
   const pin = getPinMarking(pinName);
   const resistance = scaleResistance(seriesOhms);
   if (partType === 'uno') {
     return createMessage(seriesOhms > 0 ? 'wiring.boardPinThroughResistor' : 'wiring.boardPin', { pin, ...resistance });
   }
-  if (getPartDefinition(partType).elements.some((element) => element.kind === 'load')) {
-    return createMessage('wiring.partPin', { nameKey, pin });
-  }
+  const isModule = getPartDefinition(partType).elements.some((element) => element.kind === 'load');
+  if (label) return createMessage(isModule ? 'wiring.labelPin' : 'wiring.label', { label, pin });
+  if (isModule) return createMessage('wiring.partPin', { nameKey, pin });
   return seriesOhms > 0 ? createMessage('wiring.throughResistor', { nameKey, ...resistance }) : name;
 }
 

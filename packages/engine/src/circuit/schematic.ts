@@ -43,6 +43,7 @@ export interface Schematic {
 export const MAX_COMPONENT_COUNT = 60;
 export const MAX_WIRE_COUNT = 500;
 export const MAX_WIRES_PER_PIN = 4;
+export const MAX_LABEL_LENGTH = 30;
 
 export function createPinId(componentId: string, pinName: string): PinId {
   return `${componentId}:${pinName}`;

@@ -1,5 +1,6 @@
 export * from './hit-test';
 export { isBoardType } from '../circuit';
+export { LABEL_FONT_SIZE, type PartLabel } from './labels';
 export { getBodyBounds, getOutlineBounds, listPinNames, sortByDrawOrder } from './part-shapes';
 export * from './pin-groups';
 export { findLongestSegment } from './polyline';

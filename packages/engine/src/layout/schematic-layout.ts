@@ -12,10 +12,12 @@ import {
   type Point,
   type Rect,
   type Schematic,
+  type Wire,
 } from '../circuit';
+import { placeLabels, type PartLabel } from './labels';
 import { getOutlineBounds } from './part-shapes';
 import { getEnclosingRect } from './rects';
-import { routeWires, type RoutedSchematic } from './routing/route-wires';
+import { routeAddedWires, routeWires, type RoutedSchematic } from './routing/route-wires';
 import { assignWireColors, findWirePolarities, type Polarity, type WireColor } from './wire-colors';
 
 /** What depends on the connections alone, and not on positions. */
@@ -29,7 +31,8 @@ interface Connectivity {
 
 /** Everything that is derived from a schematic in order to draw it and to hit-test it. */
 export interface SchematicLayout extends RoutedSchematic, Connectivity {
-  /** Of the parts and wires together. Null for an empty schematic. */
+  labels: PartLabel[];
+  /** Of the parts, wires and labels together. Null for an empty schematic. */
   bounds: Rect | null;
 }
 
@@ -67,12 +70,31 @@ function getConnectivity(schematic: Schematic, previous?: SchematicLayout): Conn
 /** `previous` is the layout before the latest edit. It saves most of the work in a large schematic. */
 export function createLayout(schematic: Schematic, previous?: SchematicLayout): SchematicLayout {
   const routes = routeWires(schematic, previous);
+  const labels = placeLabels({ schematic, routes });
   const rects = [
+    ...labels.map(({ rect }) => rect),
     ...schematic.components.map(getComponentBounds),
     ...Array.from(routes.values(), (route) => route.bounds),
   ];
   const bounds = rects.length > 0 ? getEnclosingRect(rects) : null;
-  return { schematic, routes, bounds, ...getConnectivity(schematic, previous) };
+  return { schematic, routes, labels, bounds, ...getConnectivity(schematic, previous) };
+}
+
+/** What an edit would add or move, laid out over the present drawing. */
+export interface ProposalLayout extends SchematicLayout {
+  changedComponents: Component[];
+  addedWires: Wire[];
+}
+
+export function createProposalLayout(schematic: Schematic, present: SchematicLayout): ProposalLayout {
+  return {
+    ...present,
+    ...getConnectivity(schematic),
+    schematic,
+    routes: routeAddedWires(schematic, present),
+    changedComponents: schematic.components.filter((component) => !present.schematic.components.includes(component)),
+    addedWires: schematic.wires.filter((wire) => !present.schematic.wires.includes(wire)),
+  };
 }
 
 export function locatePin(schematic: Schematic, pinId: PinId): PinLocation | undefined {

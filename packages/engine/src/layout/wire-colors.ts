@@ -58,7 +58,7 @@ export function findWirePolarities(netlist: Netlist): Map<string, Polarity> {
 /**
  * Returns the colour of each wire by id: its own `color` if that is one of `WIRE_COLORS`, or else its net's. A signal
  * net starts from the number in its first wire's id, so that it keeps its colour when other wires come and go, and
- * takes the next colour that the fewest nets use.
+ * takes the next colour that the fewest nets use and that the net before it does not.
  */
 export function assignWireColors(
   schematic: Schematic,
@@ -67,11 +67,13 @@ export function assignWireColors(
 ): Map<string, WireColor> {
   const colorsByNet = new Map<Net, WireColor>();
   const useCounts = SIGNAL_WIRE_COLORS.map(() => 0);
+  let previousIndex = -1;
   const takeSignalColor = (wireId: string): WireColor => {
     const minUseCount = Math.min(...useCounts);
     let index = Math.max(Number(/\d{0,6}$/.exec(wireId)?.[0]) - 1, 0) % useCounts.length;
-    while (useCounts[index] > minUseCount) index = (index + 1) % useCounts.length;
+    while (useCounts[index] > minUseCount || index === previousIndex) index = (index + 1) % useCounts.length;
     useCounts[index]++;
+    previousIndex = index;
     return SIGNAL_WIRE_COLORS[index];
   };
   const entries = schematic.wires.map((wire): [string, WireColor] => {

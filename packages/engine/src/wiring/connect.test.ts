@@ -73,6 +73,19 @@ describe('any set of parts that fits the pins has no warning, overlap or hidden 
     fc.assert(property, { seed: 20, numRuns: 20, endOnFailure: true });
   });
 
+  it('placed first, and connected in the opposite order', () => {
+    const property = fc.property(initialArbitrary, typesArbitrary, (initial, types) => {
+      let schematic = placeParts(types, initial);
+      for (const { id } of schematic.components.slice(initial.components.length).reverse()) {
+        const result = connectPart(schematic, id);
+        fc.pre(result.ok || !CAPACITY_REFUSAL.test(result.refusal.messageKey));
+        schematic = unwrapEdit(result);
+      }
+      expect(listFaults(schematic)).toEqual([]);
+    });
+    fc.assert(property, { seed: 23, numRuns: 10, endOnFailure: true });
+  });
+
   it('connected together', () => {
     const property = fc.property(initialArbitrary, typesArbitrary, (initial, types) => {
       const requests = types.map((type) => ({ type }));
@@ -110,9 +123,24 @@ describe('connectPart', () => {
     expect(mapBoardPins(unwrapEdit(result))['pot1:wiper']).toBe('A3');
   });
 
+  it("takes another part's pin in place of a board pin", () => {
+    const register = buildSchematic({ s: placePart('shiftRegister', 0, -200) });
+    const schematic = unwrapEdit(connectNewPart(register, 'led', { pins: { anode: 's:q0' } }));
+    expect(listNets(schematic)).toEqual(expect.arrayContaining(['r1:2 s:q0', 'led1:anode r1:1']));
+  });
+
   it('keeps PWM off the pins that Servo and tone take over', () => {
     const pins = mapBoardPins(connectParts(['servo', 'buzzer', 'dcMotor', 'dcMotor']));
     expect([pins['q1:base'], pins['q2:base']].sort()).toEqual(['5', '6']);
+  });
+
+  it('leaves adjacent pins for a keypad that is connected later', () => {
+    const placed = placeParts(['keypad', 'led', 'servo']);
+    const schematic = ['servo1', 'led1', 'keypad1'].reduce(
+      (current, id) => unwrapEdit(connectPart(current, id)),
+      placed,
+    );
+    expect(mapBoardPins(schematic)).toMatchObject({ 'keypad1:r1': '9', 'keypad1:c4': '2', 'led1:anode': '11' });
   });
 
   it('shares the I2C bus, and refuses it while a sensor is on A4', () => {
@@ -180,6 +208,11 @@ describe('addPlacedPart', () => {
     const newLegs = ['buzzer1:negative', 'buzzer1:positive', 'led1:anode', 'led1:cathode', 'r1:1', 'r1:2'];
     expect(findLegContacts(schematic).map(({ legPinId }) => legPinId)).toEqual(expect.arrayContaining(newLegs));
     expect(listNets(schematic)).toEqual([...listNets(NIGHT_LIGHT), ...newLegs].sort());
+  });
+
+  it('keeps a leg out of a strip that is wired to its usual pin', () => {
+    const wired = buildSchematic({ b: placePart('breadboard', 0, -260) }, 'uno:2-b:j26');
+    expect(listNets(placeParts(['pushButton'], wired))).toContain('button1:1a button1:1b');
   });
 
   it('puts a keypad by the digital pins and an I2C display by the analog pins', () => {

@@ -71,6 +71,43 @@ function isWellPlugged(plan: CircuitPlan, component: Component): boolean {
   return contacts.length === listPinNames(component).length;
 }
 
+/** Parts with the fewest suitable pins are allocated theirs first, then those that need the most adjacent pins. */
+function getAllocationRank(component: Component): number {
+  const kinds = Object.values(getComponentDefinition(component).connections).map(({ to }) => to);
+  const scarceIndex = (['sda', 'analog', 'interrupt', 'pwm'] as const).findIndex((kind) => kinds.includes(kind));
+  if (scarceIndex >= 0 && !isSingleLed(component.type)) return scarceIndex - 100;
+  return -kinds.filter((kind) => !(kind in FIXED_BOARD_PINS)).length;
+}
+
+function sortForAllocation(components: readonly Component[]): Component[] {
+  return [...components].sort((first, second) => getAllocationRank(first) - getAllocationRank(second));
+}
+
+function listUnconnectedParts(plan: CircuitPlan): Component[] {
+  return plan.components.filter((component) => !isBoardType(component.type) && plan.isUnconnected(component));
+}
+
+/** Plans the connection of every unconnected part that fits the pins, and returns the assignments by part. */
+function planUnconnectedParts(plan: CircuitPlan): Map<Component, PinAssignment[]> {
+  const context = createContext(plan);
+  return new Map(
+    sortForAllocation(listUnconnectedParts(plan)).map((component) => {
+      const planned = planConnection(context, component);
+      return [component, planned.ok ? planned.assignments : []];
+    }),
+  );
+}
+
+/** Returns the pins that leave the other unconnected parts theirs, in whatever order the parts are connected. */
+function findDefaultPins(schematic: Schematic, component: Component): ConnectOptions['pins'] {
+  const assignments = planUnconnectedParts(new CircuitPlan(schematic)).get(component) ?? [];
+  return Object.fromEntries(
+    assignments
+      .filter(({ choices }) => choices.length > 0)
+      .map(({ pinId, boardPin }) => [parsePinId(pinId).pinName, boardPin]),
+  );
+}
+
 /**
  * Wires the open pins of a part as it declares, and adds what that takes: supporting parts, a board, or a breadboard
  * once the supply pins run out. A small unconnected part moves into free holes; other parts stay in place.
@@ -79,13 +116,18 @@ export function connectPart(schematic: Schematic, componentId: string, options?:
   const component = findComponent(schematic, componentId);
   if (!component) return createRefusal('componentMissing');
   const plan = new CircuitPlan(schematic);
-  const unconnected = plan.components.filter((other) => !isBoardType(other.type) && plan.isUnconnected(other));
+  const unconnected = listUnconnectedParts(plan);
   plan.spareComponents = unconnected.filter((other) => other !== component);
   const canMove = unconnected.includes(component) && isPluggable(component) && !isWellPlugged(plan, component);
   if (canMove && hasBreadboard(plan)) plan.unplaceComponent(component);
 
   const context = createContext(plan);
-  const planned = planConnection(context, component, options);
+  const needsDefaultPins = unconnected.length > 1 && !options?.pins && !options?.connections;
+  const planned = planConnection(
+    context,
+    component,
+    needsDefaultPins ? { pins: findDefaultPins(schematic, component) } : options,
+  );
   if (!planned.ok) return planned;
   if (needsBreadboard(context)) {
     const extended = addPlacedPart(schematic, 'breadboard');
@@ -93,14 +135,6 @@ export function connectPart(schematic: Schematic, componentId: string, options?:
   }
   const result = realizePlan(plan);
   return result.ok ? { ...planned, schematic: result.schematic } : result;
-}
-
-/** Parts with the fewest suitable pins are allocated theirs first, then those that need the most adjacent pins. */
-function getAllocationRank(component: Component): number {
-  const kinds = Object.values(getComponentDefinition(component).connections).map(({ to }) => to);
-  const scarceIndex = (['sda', 'analog', 'interrupt', 'pwm'] as const).findIndex((kind) => kinds.includes(kind));
-  if (scarceIndex >= 0 && !isSingleLed(component.type)) return scarceIndex - 100;
-  return -kinds.filter((kind) => !(kind in FIXED_BOARD_PINS)).length;
 }
 
 /**
@@ -117,9 +151,7 @@ export function addConnectedParts(
   const context = createContext(plan);
   context.pool.reservePins(requests.flatMap(({ pins = {} }) => Object.values(pins)));
   const assignments: PinAssignment[] = [];
-  for (const component of [...components].sort(
-    (first, second) => getAllocationRank(first) - getAllocationRank(second),
-  )) {
+  for (const component of sortForAllocation(components)) {
     const requestIndex = components.indexOf(component);
     const planned = planConnection(context, component, requests[requestIndex]);
     if (!planned.ok) return { ...planned, requestIndex };
@@ -136,13 +168,9 @@ export function addConnectedParts(
  */
 export function addPlacedPart(schematic: Schematic, type: PartType, props?: ComponentProps): EditResult {
   const plan = new CircuitPlan(schematic);
+  plan.canShareStrips = false;
   const { id } = plan.addComponent(type, props);
-  if (findBoard(plan)) {
-    const context = createContext(plan);
-    for (const component of [...plan.components]) {
-      if (!isBoardType(component.type) && plan.isUnconnected(component)) planConnection(context, component);
-    }
-  }
+  if (findBoard(plan)) planUnconnectedParts(plan);
   const placed = placeComponents(plan).findObstacle(id)?.component;
   return addComponent(schematic, type, placed, placed?.props);
 }

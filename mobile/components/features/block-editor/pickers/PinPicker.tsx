@@ -35,7 +35,7 @@ function WiredPin({ editing, role, value, onSelect, pin }: PinPickerProps & { pi
   const hasSeriesResistor =
     component && seriesOhms > 0 && Object.keys(getComponentDefinition(component).pins).length === 2;
   const titleMessage = hasSeriesResistor ? describeComponent(component) : pin.label;
-  const title = titleMessage ? formatMessage(titleMessage) : '';
+  const title = (hasSeriesResistor && component.label) || (titleMessage ? formatMessage(titleMessage) : '');
   const resistorNote = hasSeriesResistor
     ? t('pins.through', { resistance: formatResistance(seriesOhms, language) })
     : '';

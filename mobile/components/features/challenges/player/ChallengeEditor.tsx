@@ -59,6 +59,7 @@ export function ChallengeEditor({
           task={{
             allowedParts: challenge.allowedParts,
             areFixesEnabled: false,
+            hasWiringHelp: false,
             instructions: <TaskInstructions source={challenge.body} />,
             renderGoalPanel,
           }}

@@ -45,8 +45,7 @@ function PartTarget({ component, label, onActivate }: PartProps & { label: strin
 
 function LabelledPart({ component, partText, live, onActivate }: PartProps & { partText: PartText }): ReactElement {
   const stateText = usePartState(live, component.id, partText.formatState);
-  const name = partText.formatName(component);
-  const label = stateText ? `${name}, ${stateText}` : name;
+  const label = [component.label, partText.formatKind(component), stateText].filter(Boolean).join(', ');
   const target = <PartTarget component={component} label={label} onActivate={onActivate} />;
   const { control } = getPartDrawing(component);
   if (!live || !control) return target;

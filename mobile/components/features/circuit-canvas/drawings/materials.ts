@@ -12,6 +12,7 @@ export const MATERIALS = {
   plasticLight: '#2B3038',
   plasticRidge: '#4B5260',
   plasticEdge: '#5B6370',
+  tagInk: '#27272A',
   metalDark: '#6B7280',
   metalEdge: '#8A929E',
   metalGroove: '#9AA2AE',

@@ -9,7 +9,7 @@ import { HoldControl } from '../controls/HoldControl';
 import type { LiveCircuit } from '../types';
 import type { FieldProps } from './field-props';
 import { KeyGrid } from './KeyGrid';
-import { isKeysInput, useInputValue, type NamedInput } from './part-inputs';
+import { isKeysInput, listOperableInputs, useInputValue, type NamedInput } from './part-inputs';
 import { RangeField } from './RangeField';
 
 function RowControl({ component, live, input, accessibleName }: FieldProps<NamedInput>): ReactElement {
@@ -75,7 +75,9 @@ export function InputField({
   isHalfWidth = false,
 }: InputFieldProps): ReactElement {
   const { t } = useTranslation('parts');
-  const label = t([`types.${component.type}.inputs.${input.name}`, `inputs.${input.name}`]);
+  const inputName = t([`types.${component.type}.inputs.${input.name}`, `inputs.${input.name}`]);
+  const needsInputName = !component.label || listOperableInputs(component).length > 1;
+  const label = [component.label, needsInputName && inputName].filter(Boolean).join(': ');
   const pinLabels = pinNames.map((pinName) => t('run:sensors.pin', { pinName }));
   const pinText = (isHalfWidth || pinNames.length > 2 ? pinNames : pinLabels).join(' · ');
   const fieldProps = { component, live, label, pinText, accessibleName: [label, ...pinLabels].join(', '), isHalfWidth };

@@ -47,7 +47,8 @@ export function HighlightMarks({
   const color = colors[markColor];
   // A board on a faulty path is not at fault, and its outline would drown the others.
   const components = schematic.components.filter(
-    ({ id, type }) => id === componentIds[0] || (componentIds.includes(id) && !isBoardType(type)),
+    ({ id, type }) =>
+      id === componentIds[0] || (componentIds.includes(id) && (tone === 'selection' || !isBoardType(type))),
   );
   const wires = schematic.wires.filter(({ id }) => wireIds.includes(id));
   const legPinIds = components

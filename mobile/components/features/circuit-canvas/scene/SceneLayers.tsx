@@ -24,6 +24,7 @@ import { SvgRegion } from '../sprites/SvgRegion';
 import type { CanvasHighlight, CanvasPreviewStore, LiveCircuit } from '../types';
 import { HighlightMarks } from './HighlightMarks';
 import { PartArtwork } from './PartShape';
+import { Proposal } from './Proposal';
 import { Scene } from './Scene';
 import { Wires } from './Wires';
 
@@ -50,26 +51,34 @@ function useDraggedIds({ components }: Schematic, previewStore: CanvasPreviewSto
 export function StaticLayer({ layout, previewStore, live }: LayerProps): ReactElement {
   const { schematic } = layout;
   const draggedIds = useDraggedIds(schematic, previewStore);
-  if (draggedIds.size === 0) return <Scene layout={layout} isLive={live !== undefined} />;
+  const draggedWireId = useStore(previewStore, ({ wireDrag }) => wireDrag?.wireId);
+  if (draggedIds.size === 0 && !draggedWireId) return <Scene layout={layout} isLive={live !== undefined} />;
   return (
     <Scene
       layout={layout}
       components={schematic.components.filter(({ id }) => !draggedIds.has(id))}
-      wires={schematic.wires.filter((wire) => !isWireAttached(wire, draggedIds))}
+      wires={schematic.wires.filter((wire) => wire.id !== draggedWireId && !isWireAttached(wire, draggedIds))}
     />
   );
 }
 
-/** Changes only with the highlight. It is empty during a drag. */
+/** Changes only with the highlight and the hovered pin. It is empty during a drag. */
 export function HighlightLayer({
   layout,
   previewStore,
   highlight,
-}: LayerProps & { highlight?: CanvasHighlight }): ReactElement | undefined {
+}: LayerProps & { highlight?: CanvasHighlight }): ReactElement {
   const shownHighlight = useStore(previewStore, ({ preview }) =>
     preview?.schematic ? undefined : (preview?.highlight ?? highlight),
   );
-  return shownHighlight && <HighlightMarks layout={layout} highlight={shownHighlight} />;
+  const hover = useStore(previewStore, (state) => state.hover);
+  return (
+    <>
+      {hover && <HighlightMarks layout={layout} highlight={hover} />}
+      {shownHighlight && <HighlightMarks layout={layout} highlight={shownHighlight} />}
+      {shownHighlight?.proposal && <Proposal layout={shownHighlight.proposal} />}
+    </>
+  );
 }
 
 function DraggedPart({ type, props }: Pick<Component, 'type' | 'props'>): ReactElement {

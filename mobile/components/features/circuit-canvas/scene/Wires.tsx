@@ -13,6 +13,7 @@ import { G, Path } from 'react-native-svg';
 import { MATERIALS, WIRE_MATERIALS } from '../drawings/materials';
 
 const MIN_SLEEVE_SEGMENT_LENGTH = 30;
+const DASH_PATTERN = [7, 8];
 
 function listEnds({ points }: WireRoute): Point[] {
   return [points[0], points[points.length - 1]];
@@ -60,18 +61,25 @@ function WireShape({ route, color, polarity }: WireShapeProps): ReactElement {
   );
 }
 
-export function Wires({ layout, wires }: { layout: SchematicLayout; wires: readonly Wire[] }): ReactElement {
+interface WiresProps {
+  layout: SchematicLayout;
+  wires: readonly Wire[];
+  isDashed?: boolean;
+}
+
+export function Wires({ layout, wires, isDashed = false }: WiresProps): ReactElement {
   const shapes: ReactElement[] = [];
   let contactsPathData = '';
   for (const { id } of wires) {
     const route = layout.routes.get(id);
     const color = layout.wireColors.get(id);
     if (!route || !color) continue;
-    shapes.push(<WireShape key={id} route={route} color={color} polarity={layout.wirePolarities.get(id)} />);
+    const polarity = isDashed ? undefined : layout.wirePolarities.get(id);
+    shapes.push(<WireShape key={id} route={route} color={color} polarity={polarity} />);
     for (const { x, y } of listEnds(route)) contactsPathData += `M${x} ${y}h.01`;
   }
   return (
-    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeDasharray={isDashed ? DASH_PATTERN : undefined}>
       {shapes}
       {shapes.length > 0 && <Path d={contactsPathData} stroke={MATERIALS.metalLight} strokeWidth={2.4} />}
     </G>

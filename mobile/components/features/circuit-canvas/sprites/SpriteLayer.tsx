@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { WireDragLayer } from '../scene/DraggedWire';
 import { DragLayer } from '../scene/SceneLayers';
 import type { CanvasPreviewStore, LiveCircuit } from '../types';
 import type { ViewportController } from '../viewport/viewport-controller';
@@ -30,6 +31,7 @@ export function SpriteLayer({ layout, previewStore, live, controller }: SpriteLa
           ))}
         {live?.getWireCurrentMa && <CurrentFlow layout={layout} live={live} />}
         <DragLayer layout={layout} previewStore={previewStore} />
+        <WireDragLayer layout={layout} previewStore={previewStore} />
       </ResolutionContext>
     </View>
   );

@@ -1,3 +1,4 @@
+import type { Point } from '@blinkbench/engine/circuit';
 import { zoomViewport } from '@blinkbench/engine/layout';
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { getDomElement } from '@blinkbench/mobile/src/lib/browser';
@@ -26,22 +27,34 @@ export function isolatePointers(view: unknown): void {
   getDomElement(view)?.addEventListener('pointerup', stopPropagation);
 }
 
-/** In a browser, zooms `view` with the wheel and prevents the defaults of a touch, until the result is called. */
-export function attachBrowserInput(view: unknown, { controller }: CanvasGestures): (() => void) | undefined {
+/** In a browser, reports the wheel, hovering and Shift, and prevents a touch's defaults, until the result is called. */
+export function attachBrowserInput(view: unknown, gestures: CanvasGestures): (() => void) | undefined {
   const element = getDomElement(view);
   if (!element) return undefined;
   const abortController = new AbortController();
   const options = { passive: false, signal: abortController.signal };
 
+  const getViewPoint = ({ clientX, clientY }: MouseEvent): Point => {
+    const { x, y } = element.getBoundingClientRect();
+    return { x: clientX - x, y: clientY - y };
+  };
+  const handlePointerMove = (event: PointerEvent): void => {
+    if (event.buttons === 0) gestures.hoverPointer(getViewPoint(event));
+  };
+  const handlePointerDown = ({ shiftKey }: PointerEvent): void => {
+    gestures.isShiftHeld = shiftKey;
+    gestures.hoverPointer(null);
+  };
   const handleWheel = (event: WheelEvent): void => {
     event.preventDefault();
     const exponent = -event.deltaY * (event.ctrlKey ? ZOOM_PER_PINCH_PX : ZOOM_PER_WHEEL_PX);
     const factor = Math.exp(clampNumber(exponent, -MAX_ZOOM_EXPONENT, MAX_ZOOM_EXPONENT));
-    const { x, y } = element.getBoundingClientRect();
-    const focalPoint = { x: event.clientX - x, y: event.clientY - y };
-    controller.adjustViewport((viewport) => zoomViewport(viewport, focalPoint, factor));
+    gestures.controller.adjustViewport((viewport) => zoomViewport(viewport, getViewPoint(event), factor));
   };
   element.addEventListener('wheel', handleWheel, options);
+  element.addEventListener('pointermove', handlePointerMove, options);
+  element.addEventListener('pointerdown', handlePointerDown, options);
+  element.addEventListener('pointerleave', () => gestures.hoverPointer(null), options);
   // The click that follows a tap would land on the panel that the tap has just opened.
   element.addEventListener('touchend', preventDefault, options);
   element.addEventListener('contextmenu', preventDefault, options);

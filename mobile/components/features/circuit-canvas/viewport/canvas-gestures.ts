@@ -11,6 +11,8 @@ export const DRAG_THRESHOLD_PX = 8;
 
 /** Recognises taps, long presses, drags, pans and pinches. `points` are all pointers that are down, in the view's pixels. */
 export class CanvasGestures {
+  /** The state of the Shift key at the latest press. */
+  isShiftHeld?: boolean;
   private handlers?: CanvasGestureHandlers;
   private touchDown: CanvasTouch = { point: { x: 0, y: 0 }, radius: 0 };
   /** Where the only pointer went down, until it moves away or another joins it. */
@@ -34,10 +36,8 @@ export class CanvasGestures {
     this.appliedPinch = measurePinch(points);
     this.controller.setTouched(true);
     if (points.length > 1) return;
-    const viewport = this.controller.store.getState();
-    const radius = (isMouse ? MOUSE_RADIUS_PX : FINGER_RADIUS_PX) / viewport.scale;
     this.pressPoint = points[0];
-    this.touchDown = { point: convertToCanvasPoint(viewport, points[0]), radius };
+    this.touchDown = this.createTouch(points[0], isMouse);
     this.longPressTimer = setTimeout(() => {
       this.interaction = this.handlers?.startLongPress?.(this.touchDown);
     }, LONG_PRESS_MS);
@@ -74,6 +74,16 @@ export class CanvasGestures {
   endGesture(): void {
     this.cancelInteraction();
     this.controller.setTouched(false);
+  }
+
+  hoverPointer(point: Point | null): void {
+    this.handlers?.onHover?.(point && this.createTouch(point, true));
+  }
+
+  private createTouch(point: Point, isMouse: boolean): CanvasTouch {
+    const viewport = this.controller.store.getState();
+    const radius = (isMouse ? MOUSE_RADIUS_PX : FINGER_RADIUS_PX) / viewport.scale;
+    return { point: convertToCanvasPoint(viewport, point), radius, isShiftHeld: this.isShiftHeld };
   }
 
   private cancelInteraction(): void {

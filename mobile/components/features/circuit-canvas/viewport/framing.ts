@@ -42,6 +42,8 @@ const ZOOM_BUTTONS_WIDTH_PX = 48;
 const TOOLS_PADDING_PX = { left: 60, right: 4 };
 /** The height of the wiring panel. A fitted circuit stays above it if it can, so wiring does not move the view. */
 const SHORT_PANEL_HEIGHT_PX = 180;
+/** It stays above the floating buttons in any case. */
+const BUTTON_ROW_HEIGHT_PX = 44;
 /** How much smaller a circuit may be drawn to stay above the wiring panel, once it is under `MIN_WIRING_SCALE`. */
 const MIN_RESERVED_SCALE_RATIO = 0.93;
 /** Room for a highlight's outline, and for the bubble above a live part, in canvas units. */
@@ -58,6 +60,8 @@ export interface Framing {
   size: Size;
   /** Pixels covered by a bottom panel. */
   bottomInset: number;
+  /** Pixels covered by a side panel. */
+  rightInset?: number;
   highlight?: CanvasHighlight;
   isLive: boolean;
   isEditable: boolean;
@@ -67,8 +71,8 @@ export interface Framing {
   hasTools?: boolean;
 }
 
-export function getVisibleArea({ size, bottomInset }: Framing): Rect {
-  return { x: 0, y: 0, width: size.width, height: size.height - bottomInset };
+export function getVisibleArea({ size, bottomInset, rightInset = 0 }: Framing): Rect {
+  return { x: 0, y: 0, width: size.width - rightInset, height: size.height - bottomInset };
 }
 
 function getHorizontalPadding({ size, isFigure, hasTools }: Framing): { left: number; right: number } {
@@ -79,7 +83,7 @@ function getHorizontalPadding({ size, isFigure, hasTools }: Framing): { left: nu
 function getPaddedArea(framing: Framing): Rect {
   const { y, height } = expandRect(getVisibleArea(framing), -PADDING_PX);
   const { left, right } = getHorizontalPadding(framing);
-  return { x: left, y, width: framing.size.width - left - right, height: Math.max(height, 4 * PADDING_PX) };
+  return { x: left, y, width: getVisibleArea(framing).width - left - right, height: Math.max(height, 4 * PADDING_PX) };
 }
 
 /** Returns the bounds of the element that carries a highlight's label. */
@@ -91,6 +95,14 @@ export function getHighlightAnchor(layout: RoutedSchematic, highlight: CanvasHig
     getElementBounds(layout, { pinIds: highlight.pinIds?.slice(0, 1) }) ??
     (wirePoints ? getEnclosingRect(wirePoints.slice(middleIndex - 1, middleIndex + 1)) : null)
   );
+}
+
+function getProposalBounds({ proposal, componentIds = [] }: CanvasHighlight): Rect | null {
+  if (!proposal) return null;
+  return getElementBounds(proposal, {
+    componentIds: [...componentIds, ...proposal.changedComponents.map(({ id }) => id)],
+    wireIds: proposal.addedWires.map(({ id }) => id),
+  });
 }
 
 function hasLiveState(type: PartType): boolean {
@@ -138,7 +150,8 @@ export function fitCircuit(framing: Framing): Viewport {
   const { scale } = fitViewport(bounds, area, MAX_FIT_SCALE);
   const reservedHeight = framing.isEditable ? Math.max(SHORT_PANEL_HEIGHT_PX - framing.bottomInset, 0) : 0;
   const minScale = Math.min(scale * MIN_RESERVED_SCALE_RATIO, MIN_WIRING_SCALE);
-  const height = Math.max(area.height - reservedHeight, bounds.height * minScale);
+  const maxHeight = area.height - Math.min(reservedHeight, BUTTON_ROW_HEIGHT_PX);
+  const height = Math.min(Math.max(area.height - reservedHeight, bounds.height * minScale), maxHeight);
   return fitViewport(bounds, { ...area, height }, scale);
 }
 
@@ -168,9 +181,10 @@ function listFocusRects(previous: Framing | null, framing: Framing, shouldShowAl
     previous.isLive === framing.isLive;
   const detailRects = [...addedRects, ...(isSameScene ? [] : listLiveRects(framing))];
   const isPartSelected = highlight?.tone === 'selection' && highlight.componentIds !== undefined;
+  const isPartInFocus = isPartSelected && !framing.rightInset;
   const highlightRects = highlight ? [getElementBounds(layout, highlight), getHighlightAnchor(layout, highlight)] : [];
   return [
-    shouldShowAll && !isPartSelected && !(framing.isLive && isSameScene) ? getContentBounds(framing) : null,
+    shouldShowAll && !isPartInFocus && !(framing.isLive && isSameScene) ? getContentBounds(framing) : null,
     !highlight && detailRects.length > 0 ? getEnclosingRect(detailRects) : null,
     ...highlightRects.map((rect) => rect && expandRect(rect, OUTLINE_MARGIN)),
   ].filter((rect) => rect !== null);
@@ -180,6 +194,12 @@ export function isTallPanelOpen({ bottomInset }: Framing): boolean {
   return bottomInset > SHORT_PANEL_HEIGHT_PX;
 }
 
+/** Zooms in too, since the previous part's proposal may have needed a much smaller scale. */
+function revealProposal(viewport: Viewport, bounds: Rect, area: Rect): Viewport {
+  const fitted = fitViewport(bounds, area, MIN_WIRING_SCALE);
+  return fitted.scale >= viewport.scale * MIN_CROP_GAIN ? fitted : revealBounds(viewport, bounds, area);
+}
+
 /** Returns the least move from `viewport` that keeps what matters from being hidden by the change to `framing`. */
 export function revealFocus(
   viewport: Viewport,
@@ -187,6 +207,8 @@ export function revealFocus(
   framing: Framing,
   isUserAdjusted: boolean,
 ): Viewport {
+  const proposalBounds = framing.highlight && getProposalBounds(framing.highlight);
+  if (proposalBounds) return revealProposal(viewport, proposalBounds, getPaddedArea(framing));
   const previousBounds = previous?.layout.bounds;
   const wasAllVisible =
     previousBounds && containsRect(getVisibleArea(previous), convertToScreenRect(viewport, previousBounds));

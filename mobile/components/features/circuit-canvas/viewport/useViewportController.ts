@@ -21,7 +21,11 @@ export function useViewportController(framing: Framing): ViewportController {
     if (previous === framing) return;
     const { isUserAdjusted, target } = controller;
     const hasPanelShrunk = previous.bottomInset - framing.bottomInset > MIN_PANEL_CHANGE_PX;
-    const canMoveBack = isDisplaced && hasPanelShrunk && (isTallPanelOpen(previous) || framing.bottomInset === 0);
+    const hasPanelClosed =
+      (hasPanelShrunk && (isTallPanelOpen(previous) || framing.bottomInset === 0)) ||
+      (Boolean(previous.rightInset) && !framing.rightInset);
+    const canMoveBack = isDisplaced && hasPanelClosed;
+    const hasPanel = framing.bottomInset > 0 || Boolean(framing.rightInset);
     const hasPaneChanged = framing.isLive && framing.bottomInset !== previous.bottomInset;
     const hasModeChanged = framing.size !== previous.size || framing.isLive !== previous.isLive || framing.isFigure;
     const shouldReframe = !isUserAdjusted && (hasModeChanged || hasPaneChanged || canMoveBack);
@@ -29,7 +33,7 @@ export function useViewportController(framing: Framing): ViewportController {
     const hasNewParts = framing.layout.schematic.components.length > previous.layout.schematic.components.length;
     historyRef.current = {
       previous: framing,
-      isDisplaced: framing.bottomInset > 0 && (isDisplaced || hasNewParts || viewport !== target),
+      isDisplaced: hasPanel && (isDisplaced || hasNewParts || viewport !== target),
     };
     controller.animateTo(viewport);
   }, [controller, framing]);

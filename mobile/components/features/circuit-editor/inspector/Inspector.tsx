@@ -9,18 +9,25 @@ import {
   type Component,
 } from '@blinkbench/engine/circuit';
 import { capitalizeText } from '@blinkbench/engine/utilities';
-import { listPartBands } from '@blinkbench/mobile/components/features/circuit-canvas';
+import { getConnectionState } from '@blinkbench/engine/wiring';
+import { listPartBands, usePartText } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Banner, Button, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AboutSheet } from '../about/AboutSheet';
+import { ConnectButtons, ConnectDetails } from '../connect/ConnectSection';
+import type { ConnectOffer } from '../connect/connect-offer';
+import { selectParts } from '../selection';
 import type { Editor } from '../useEditor';
 import { PinPicker } from '../wiring/PinPicker';
+import { LabelButton } from './LabelButton';
 import { LedCurrentNote } from './LedCurrentNote';
 import { PropField } from './PropField';
 import { WireChips } from './WireChips';
+
+const LINK_PROPS = { size: 'sm', variant: 'link', className: 'px-0' } as const;
 
 interface InspectorProps {
   editor: Editor;
@@ -45,11 +52,55 @@ function PropFields({ editor: { schematic, applyEdit }, component }: InspectorPr
   });
 }
 
-export function Inspector({ editor, component }: InspectorProps): ReactElement {
+/** The pins and wires of a part, for wiring it by hand. */
+function WiringFields({ editor, component }: InspectorProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
-  const [isAboutOpen, setIsAboutOpen] = useState(false);
-  const { schematic, layout, applyEdit, setSelection } = editor;
+  const { schematic, layout, setSelection } = editor;
   const { id, type } = component;
+  const canConnect = editor.hasWiringHelp && getConnectionState(layout.netlist, component) !== 'settled';
+  return (
+    <>
+      {!isBoardType(type) && <LedCurrentNote schematic={schematic} componentId={id} />}
+      {type === 'uno' && component !== findBoard(schematic) && (
+        <Banner tone="info" message={t('circuit:board.multiple')} />
+      )}
+      <Text variant="overline">{t('inspector.pins')}</Text>
+      <PinPicker
+        layout={layout}
+        component={component}
+        onPick={(pinId) => setSelection({ kind: 'pin', pinId, picker: {} })}
+      />
+      <WireChips editor={editor} componentId={id} />
+      <View className="flex-row flex-wrap justify-between">
+        {canConnect && (
+          <Button
+            {...LINK_PROPS}
+            icon="zap"
+            label={t('connect.open')}
+            onPress={() => setSelection({ kind: 'component', componentId: id, isOfferOpen: true })}
+          />
+        )}
+        <Button
+          {...LINK_PROPS}
+          icon="check-square"
+          label={t('group.extend')}
+          onPress={() => setSelection(selectParts([id], true))}
+        />
+      </View>
+    </>
+  );
+}
+
+/** With an `offer`, the props are folded away, so that the canvas has room for its preview. */
+export function Inspector({ editor, component, offer }: InspectorProps & { offer?: ConnectOffer }): ReactElement {
+  const { t } = useTranslation('circuitEditor');
+  const { formatKind } = usePartText();
+  const [isAboutOpen, setIsAboutOpen] = useState(false);
+  const [unfoldedId, setUnfoldedId] = useState<string>();
+  const { schematic, applyEdit, setSelection } = editor;
+  const { id, type, label } = component;
+  const hasProps = Object.keys(getComponentDefinition(component).props).length > 0;
+  const bandNames = listPartBands(component).map((band) => t(`circuit:colors.${band}`));
 
   function duplicatePart(): void {
     const componentId = applyEdit(duplicateComponent(schematic, id));
@@ -58,12 +109,9 @@ export function Inspector({ editor, component }: InspectorProps): ReactElement {
 
   return (
     <Panel
-      title={t(`circuit:parts.${type}.name`)}
-      subtitle={capitalizeText(
-        listPartBands(component)
-          .map((band) => t(`circuit:colors.${band}`))
-          .join(', '),
-      )}
+      title={label ?? t(`circuit:parts.${type}.name`)}
+      titleAction={<LabelButton editor={editor} component={component} />}
+      subtitle={label ? formatKind(component) : capitalizeText(bandNames.join(', '))}
       hasCloseButton={false}
       onClose={() => setSelection(null)}
       trailing={
@@ -88,28 +136,25 @@ export function Inspector({ editor, component }: InspectorProps): ReactElement {
           <Text variant="caption" className="flex-1">
             {t(`circuit:parts.${type}.description`)}
           </Text>
-          <Button
-            size="sm"
-            variant="link"
-            icon="info"
-            className="px-0"
-            label={t('about.open')}
-            onPress={() => setIsAboutOpen(true)}
-          />
+          {offer && hasProps && (
+            <IconButton
+              icon="sliders"
+              variant={unfoldedId === id ? 'tint' : 'link'}
+              label={t('inspector.options')}
+              aria-expanded={unfoldedId === id}
+              onPress={() => setUnfoldedId(unfoldedId === id ? undefined : id)}
+            />
+          )}
+          <Button {...LINK_PROPS} icon="info" label={t('about.open')} onPress={() => setIsAboutOpen(true)} />
         </View>
-        <PropFields editor={editor} component={component} />
-        {!isBoardType(type) && <LedCurrentNote schematic={schematic} componentId={id} />}
-        {type === 'uno' && component !== findBoard(schematic) && (
-          <Banner tone="info" message={t('circuit:board.multiple')} />
+        {(!offer || unfoldedId === id) && <PropFields editor={editor} component={component} />}
+        {offer ? (
+          <ConnectDetails editor={editor} component={component} offer={offer} />
+        ) : (
+          <WiringFields editor={editor} component={component} />
         )}
-        <Text variant="overline">{t('inspector.pins')}</Text>
-        <PinPicker
-          layout={layout}
-          component={component}
-          onPick={(pinId) => setSelection({ kind: 'pin', pinId, picker: {} })}
-        />
-        <WireChips editor={editor} componentId={id} />
       </ScrollView>
+      {offer && <ConnectButtons editor={editor} component={component} offer={offer} />}
       {isAboutOpen && <AboutSheet component={component} onClose={() => setIsAboutOpen(false)} />}
     </Panel>
   );

@@ -1,6 +1,9 @@
 import { findComponent } from '@blinkbench/engine/circuit';
 import type { ReactElement } from 'react';
 
+import type { ConnectOffer } from '../connect/connect-offer';
+import { GroupPanel } from '../group/GroupPanel';
+import type { Clipboard } from '../group/useClipboard';
 import { Inspector } from '../inspector/Inspector';
 import { Palette, type PaletteProps } from '../palette/Palette';
 import type { Editor } from '../useEditor';
@@ -11,13 +14,22 @@ import type { PanelSubject } from './usePanelSubject';
 interface EditPanelsProps extends PaletteProps {
   editor: Editor;
   subject: PanelSubject;
+  offer?: ConnectOffer;
+  clipboard: Clipboard;
 }
 
 /** Shows the panel of `subject`. */
-export function EditPanels({ editor, subject, ...paletteProps }: EditPanelsProps): ReactElement | undefined {
+export function EditPanels({
+  editor,
+  subject,
+  offer,
+  clipboard,
+  ...paletteProps
+}: EditPanelsProps): ReactElement | undefined {
   if (subject === 'palette') return <Palette {...paletteProps} />;
   if (subject?.kind === 'pin') return <WireStartPanel editor={editor} selection={subject} />;
   if (subject?.kind === 'wire') return <WirePanel editor={editor} selection={subject} />;
+  if (subject?.kind === 'group') return <GroupPanel editor={editor} selection={subject} clipboard={clipboard} />;
   const component = subject ? findComponent(editor.schematic, subject.componentId) : undefined;
-  return component && <Inspector editor={editor} component={component} />;
+  return component && <Inspector editor={editor} component={component} offer={offer} />;
 }

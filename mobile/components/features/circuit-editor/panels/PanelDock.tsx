@@ -1,11 +1,19 @@
 import { FadeIn } from '@blinkbench/mobile/components/ui';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+const SIDE_PANEL_WIDTH_PX = 332;
+const SIDE_MARGIN_PX = 8;
+/** How much of the canvas's width the side panel takes. */
+export const SIDE_INSET_PX = SIDE_PANEL_WIDTH_PX + SIDE_MARGIN_PX;
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%', pointerEvents: 'box-none' },
   // A selection's panel scrolls, whereas the palette and a close-up need their whole height.
   selectionDock: { maxHeight: '66%' },
+  sideDock: { top: 0 },
+  sidePanel: { flexShrink: 1, width: SIDE_PANEL_WIDTH_PX, alignSelf: 'flex-end', margin: SIDE_MARGIN_PX },
   hostPanel: { flexShrink: 1, pointerEvents: 'box-none' },
   // It stays mounted, so that it keeps its state.
   hiddenHostPanel: { display: 'none' },
@@ -14,15 +22,18 @@ const styles = StyleSheet.create({
 
 interface PanelDockProps extends PropsWithChildren {
   isHeightLimited: boolean;
+  /** Puts `children` in a card at the top right. */
+  isAtSide: boolean;
   /** `instructions` and `children` take its place, if there are children. */
   hostPanel: ReactNode;
   instructions: ReactNode;
   onHeightChange: (height: number) => void;
 }
 
-/** Holds the panel at the bottom of the canvas. */
+/** Holds the panel at the bottom or the side of the canvas. */
 export function PanelDock({
   isHeightLimited,
+  isAtSide,
   hostPanel,
   instructions,
   onHeightChange,
@@ -31,19 +42,23 @@ export function PanelDock({
   const hasEditPanel = Boolean(children);
   return (
     <View
-      style={[styles.dock, isHeightLimited && styles.selectionDock]}
-      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      style={[styles.dock, isAtSide ? styles.sideDock : isHeightLimited && styles.selectionDock]}
+      onLayout={({ nativeEvent }) => onHeightChange(isAtSide ? 0 : nativeEvent.layout.height)}
     >
       {hasEditPanel && (
-        <FadeIn offsetY={24} style={styles.editPanel}>
-          {instructions && (
-            <View className="-mb-8 shrink-0 rounded-t-card bg-card">
-              <View className="rounded-t-card border border-accent-line bg-accent-tint px-5 pb-9 pt-1.5">
-                {instructions}
+        <FadeIn offsetY={24} style={isAtSide ? styles.sidePanel : styles.editPanel}>
+          <View
+            className={mergeClasses('shrink', isAtSide && 'overflow-hidden rounded-card border border-line bg-card')}
+          >
+            {instructions && (
+              <View className="-mb-8 shrink-0 rounded-t-card bg-card">
+                <View className="rounded-t-card border border-accent-line bg-accent-tint px-5 pb-9 pt-1.5">
+                  {instructions}
+                </View>
               </View>
-            </View>
-          )}
-          {children}
+            )}
+            {children}
+          </View>
         </FadeIn>
       )}
       <View style={hasEditPanel ? styles.hiddenHostPanel : styles.hostPanel}>{hostPanel}</View>

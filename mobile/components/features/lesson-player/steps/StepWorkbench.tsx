@@ -143,6 +143,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
         task={{
           allowedParts: step.allowedParts,
           areFixesEnabled: false,
+          hasWiringHelp: step.hasWiringHelp ?? step.type === 'blocks',
           hint,
           instructions: !isGoalMet && <TaskInstructions source={step.body} />,
           renderGoalPanel,

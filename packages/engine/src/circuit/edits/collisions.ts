@@ -10,7 +10,7 @@ import {
   listLegPositions,
   transformRect,
 } from '../geometry';
-import { findSocketWires } from '../leg-contacts';
+import { findPluggedComponentIds, findSocketWires } from '../leg-contacts';
 import { getComponentDefinition, getPartDefinition, type Point } from '../../parts';
 import { createPinId, findComponent, findWiresAtPin, type Component, type Schematic } from '../schematic';
 
@@ -19,6 +19,15 @@ const NEARBY_OFFSETS: readonly Point[] = [
   ...[1, -1, 2, -2].map((holeCount) => ({ x: 0, y: holeCount * GRID_SIZE })),
   ...[1, -1, 2, -2, 3, -3].map((holeCount) => ({ x: holeCount * GRID_SIZE, y: 0 })),
 ];
+
+/** Lists the components of `componentIds`, followed by the parts that are plugged into them. */
+export function listAssembly(schematic: Schematic, componentIds: readonly string[]): Component[] {
+  const findComponents = (ids: readonly string[]): Component[] =>
+    ids.flatMap((id) => findComponent(schematic, id) ?? []);
+  const boards = findComponents(componentIds).filter(({ type }) => isBoardType(type));
+  const pluggedIds = boards.flatMap(({ id }) => findPluggedComponentIds(schematic, id));
+  return findComponents([...new Set([...componentIds, ...pluggedIds])]);
+}
 
 export function translateAssembly(assembly: readonly Component[], offset: Point): Component[] {
   return assembly.map((member) => ({ ...member, x: member.x + offset.x, y: member.y + offset.y }));

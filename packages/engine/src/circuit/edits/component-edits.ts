@@ -8,13 +8,13 @@ import {
   snapPointToGrid,
   type Rect,
 } from '../geometry';
-import { findPluggedComponentIds } from '../leg-contacts';
 import { findInvalidProp, getComponentDefinition, getPartDefinition, type Point } from '../../parts';
 import { getDistanceToRect, getEnclosingRect } from '../../layout/rects';
 import { refusePropValue } from '../prop-values';
 import {
   findComponent,
   MAX_COMPONENT_COUNT,
+  MAX_LABEL_LENGTH,
   parsePinId,
   ROTATIONS,
   type Component,
@@ -22,7 +22,7 @@ import {
   type PartType,
   type Schematic,
 } from '../schematic';
-import { hasCollision, resolveCollisions, translateAssembly } from './collisions';
+import { hasCollision, listAssembly, resolveCollisions, translateAssembly } from './collisions';
 import { createComponent } from './create-component';
 import type { EditResult } from './edit-result';
 import { updateSocketWires } from './socket-wires';
@@ -43,15 +43,15 @@ function replaceComponents(schematic: Schematic, replacements: readonly Componen
   return { ...schematic, components };
 }
 
-/** Applies `transform` to an assembly: the target component, followed by the parts that are plugged into it. */
+/** Applies `transform` to an assembly: the target components, followed by the parts that are plugged into them. */
 function transformAssembly(
   schematic: Schematic,
-  componentId: string,
+  componentIds: readonly string[],
   transform: (assembly: Component[]) => Component[],
 ): EditResult {
-  if (!findComponent(schematic, componentId)) return createRefusal('componentMissing');
-  const memberIds = [componentId, ...findPluggedComponentIds(schematic, componentId)];
-  const assembly = memberIds.flatMap((id) => findComponent(schematic, id) ?? []);
+  const assembly = listAssembly(schematic, componentIds);
+  if (assembly.length === 0) return createRefusal('componentMissing');
+  const memberIds = assembly.map(({ id }) => id);
   const transformed = replaceComponents(schematic, resolveCollisions(schematic, transform(assembly)));
   return updateSocketWires(schematic, transformed, memberIds);
 }
@@ -94,9 +94,16 @@ export function moveComponent(schematic: Schematic, componentId: string, positio
   const { x, y } = snapPointToGrid(position);
   return (
     checkPosition(position) ??
-    transformAssembly(schematic, componentId, (assembly) =>
+    transformAssembly(schematic, [componentId], (assembly) =>
       translateAssembly(assembly, { x: x - assembly[0].x, y: y - assembly[0].y }),
     )
+  );
+}
+
+export function moveComponents(schematic: Schematic, componentIds: readonly string[], offset: Point): EditResult {
+  return (
+    checkPosition(offset) ??
+    transformAssembly(schematic, componentIds, (assembly) => translateAssembly(assembly, snapPointToGrid(offset)))
   );
 }
 
@@ -105,7 +112,7 @@ export function moveComponent(schematic: Schematic, componentId: string, positio
  * and it skips an orientation that collides.
  */
 export function rotateComponent(schematic: Schematic, componentId: string): EditResult {
-  return transformAssembly(schematic, componentId, (assembly) => {
+  return transformAssembly(schematic, [componentId], (assembly) => {
     const [target] = assembly;
     const boardRects = schematic.components.filter(({ type }) => isBoardType(type)).map(getComponentBounds);
     const isOnBoard = listLegPositions(target).some((leg) =>
@@ -127,14 +134,25 @@ export function duplicateComponent(schematic: Schematic, componentId: string): E
   return addComponent(schematic, original.type, position, original.props);
 }
 
-/** Removes the component and its wires. */
-export function removeComponent(schematic: Schematic, componentId: string): EditResult {
-  if (!findComponent(schematic, componentId)) return createRefusal('componentMissing');
-  const components = schematic.components.filter((component) => component.id !== componentId);
+/** Removes one or more components, and their wires. */
+export function removeComponent(schematic: Schematic, ...componentIds: string[]): EditResult {
+  const components = schematic.components.filter(({ id }) => !componentIds.includes(id));
+  if (components.length === schematic.components.length) return createRefusal('componentMissing');
   const wires = schematic.wires.filter((wire) =>
-    [wire.fromPin, wire.toPin].every((pinId) => parsePinId(pinId).componentId !== componentId),
+    [wire.fromPin, wire.toPin].every((pinId) => !componentIds.includes(parsePinId(pinId).componentId)),
   );
   return { ok: true, schematic: { ...schematic, components, wires } };
+}
+
+/** A blank `text` removes the label. */
+export function setComponentLabel(schematic: Schematic, componentId: string, text: string): EditResult {
+  const component = findComponent(schematic, componentId);
+  if (!component) return createRefusal('componentMissing');
+  const label = text.trim().replace(/\s+/g, ' ');
+  if (label.length > MAX_LABEL_LENGTH) return createRefusal('labelLength', { limit: MAX_LABEL_LENGTH });
+  const updated: Component = { ...component, label };
+  if (label === '') delete updated.label;
+  return { ok: true, schematic: replaceComponents(schematic, [updated]) };
 }
 
 /** Merges `props` into the component's props. */
@@ -147,6 +165,6 @@ export function setComponentProps(schematic: Schematic, componentId: string, pro
   const [previousSize, size] = [component, updated].map(getComponentDefinition);
   const isResized = size.width !== previousSize.width || size.height !== previousSize.height;
   return isResized
-    ? transformAssembly(schematic, componentId, () => [updated])
+    ? transformAssembly(schematic, [componentId], () => [updated])
     : { ok: true, schematic: replaceComponents(schematic, [updated]) };
 }

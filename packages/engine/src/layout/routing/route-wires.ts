@@ -200,15 +200,23 @@ function listChangedComponents(schematic: Schematic, previous: Schematic): Compo
   return schematic.components.filter((component) => !previousComponents.has(component));
 }
 
+/** The more wires there are, the more the search favours speed over the shortest path. */
+function getEditSearchOptions(wireCount: number): SearchOptions {
+  const excess = Math.round(Math.max(wireCount - MAX_EXACT_WIRE_COUNT, 0) * STEP_ESTIMATE_PER_WIRE);
+  return { stepEstimate: Math.min(MIN_STEP_ESTIMATE + excess, MAX_STEP_ESTIMATE), ...EDIT_SEARCH_LIMITS };
+}
+
+/** Routes the wires that `previous` lacks, around the routes that it has. */
+export function routeAddedWires(schematic: Schematic, previous: RoutedSchematic): Map<string, WireRoute> {
+  const connections = listConnections(schematic);
+  const keptRoutes = collectValidRoutes(connections, previous, []);
+  return completeRoutes(schematic, connections, keptRoutes, getEditSearchOptions(connections.length));
+}
+
 /** Routes every wire. In a large schematic, the routes of `previous` that the edit did not affect are kept. */
 export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Map<string, WireRoute> {
   const connections = listConnections(schematic);
-  // The more wires there are, the more the search favours speed over the shortest path.
-  const stepEstimate = Math.min(
-    MIN_STEP_ESTIMATE + Math.round(Math.max(connections.length - MAX_EXACT_WIRE_COUNT, 0) * STEP_ESTIMATE_PER_WIRE),
-    MAX_STEP_ESTIMATE,
-  );
-  const options = { stepEstimate, ...EDIT_SEARCH_LIMITS };
+  const options = getEditSearchOptions(connections.length);
   if (!previous || connections.length <= MAX_FULL_ROUTE_WIRE_COUNT) {
     return completeRoutes(schematic, connections, new Map(), options);
   }
@@ -221,7 +229,8 @@ export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Ma
   ];
   const keptRoutes = collectValidRoutes(connections, previous, obstacles);
   // The kept routes crowd the grid, so that attempts with the plain estimate tend to run into their limit.
-  return completeRoutes(schematic, connections, keptRoutes, { ...options, initialDoublingCount: 1 });
+  const initialDoublingCount = Number(keptRoutes.size > MAX_EXACT_WIRE_COUNT);
+  return completeRoutes(schematic, connections, keptRoutes, { ...options, initialDoublingCount });
 }
 
 /**

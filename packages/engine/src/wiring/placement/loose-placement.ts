@@ -1,4 +1,12 @@
-import { areRectsOverlapping, GRID_SIZE, isBoardType, snapPointToGrid, type Point, type Rect } from '../../circuit';
+import {
+  areRectsOverlapping,
+  findBoard,
+  GRID_SIZE,
+  isBoardType,
+  snapPointToGrid,
+  type Point,
+  type Rect,
+} from '../../circuit';
 import { getRectCenter, translateRect } from '../../layout';
 import { isAxialPart } from '../../layout/part-shapes';
 import type { Footprint } from './footprint';
@@ -19,15 +27,15 @@ function findAlignedOffset({ pins, bounds }: Footprint, anchor: Point): Point {
   return snapPointToGrid({ x: to.x - from.x, y: to.y - from.y });
 }
 
-/** Lists the offsets at which `rect` touches a side of `other`: at either end of that side, and at `aligned`. */
-function listAdjacentOffsets(rect: Rect, other: Rect, aligned: Point): Point[] {
+/** Lists the offsets at which `rect` touches a side of `other`: at either end of that side, at `aligned` and at `rowY`. */
+function listAdjacentOffsets(rect: Rect, other: Rect, aligned: Point, rowY: number): Point[] {
   const left = other.x - rect.x;
   const top = other.y - rect.y;
   const offsets: Point[] = [];
   for (const x of [aligned.x, left, left + other.width - rect.width]) {
     offsets.push({ x, y: top - rect.height }, { x, y: top + other.height });
   }
-  for (const y of [aligned.y, top, top + other.height - rect.height]) {
+  for (const y of [aligned.y, rowY, top, top + other.height - rect.height]) {
     offsets.push({ x: left - rect.width, y }, { x: left + other.width, y });
   }
   return offsets;
@@ -60,10 +68,13 @@ export function findLoosePlacement(occupancy: Occupancy, footprints: readonly Fo
   const { obstacles, plan } = occupancy;
   const search = new PositionSearch(occupancy);
   const isAxial = isAxialPart(footprints[0].members[0]);
+  const boardTop = occupancy.findObstacle(findBoard(plan)?.id)?.keepOut.y ?? 0;
   const keepOuts = footprints.map(({ members }) => getKeepOut(plan, members));
   footprints.forEach((footprint, index) => {
     const aligned = findAlignedOffset(footprint, search.anchor);
-    const offsets = obstacles.flatMap(({ keepOut }) => listAdjacentOffsets(keepOuts[index], keepOut, aligned));
+    const rect = keepOuts[index];
+    const rowY = boardTop - rect.y - rect.height;
+    const offsets = obstacles.flatMap(({ keepOut }) => listAdjacentOffsets(rect, keepOut, aligned, rowY));
     if (isAxial) offsets.push(...listOffsetsNearTargets(footprint));
     for (const offset of offsets) search.addCandidate(footprint, offset);
   });

@@ -26,7 +26,7 @@ function findStrips(occupancy: Occupancy, { pins }: Footprint, x: number, y: num
   for (let index = 0; index < pins.length; index++) {
     const { position, net, component, isAxial, targets } = pins[index];
     const strip = occupancy.findStripAt(position.x + x, position.y + y);
-    if (!strip || (strip.net && strip.net !== net)) return undefined;
+    if (!strip || (strip.net && (strip.net !== net || !occupancy.plan.canShareStrips))) return undefined;
     if (strip.kind === 'rail' && !(isAxial && targets.includes(strip))) return undefined;
     const sharingIndex = strips.indexOf(strip);
     if (sharingIndex >= 0 && (pins[sharingIndex].net !== net || pins[sharingIndex].component === component)) {

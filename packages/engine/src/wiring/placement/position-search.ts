@@ -15,7 +15,8 @@ const POWER_WIRE_WEIGHT = 0.4;
 const ANCHOR_WEIGHT = 0.05;
 /** For each unit by which the circuit outgrows a phone's canvas, where it is drawn smaller. */
 const GROWTH_WEIGHT = 4;
-const PERIMETER_WEIGHT = 0.5;
+/** Keeps the circuit compact along the axis that does not limit its scale. */
+const SIZE_WEIGHTS = { width: 2, height: 0.5 };
 const PHONE_CANVAS = { width: 380, aspectRatio: 0.72 };
 /** Wires pass a smaller part with next to no detour. */
 const MIN_OBSTACLE_AREA = 2000;
@@ -79,7 +80,8 @@ export class PositionSearch {
       extraCost +
       (GROWTH_WEIGHT + footprint.pins.length / 4) *
         Math.max(width, height * PHONE_CANVAS.aspectRatio, PHONE_CANVAS.width) +
-      PERIMETER_WEIGHT * (Math.max(width, PHONE_CANVAS.width) + height) +
+      SIZE_WEIGHTS.width * Math.max(width, PHONE_CANVAS.width) +
+      SIZE_WEIGHTS.height * height +
       (footprint.pins.length > 0 ? ANCHOR_WEIGHT : 1) * getManhattanDistance(getRectCenter(rect), this.anchor);
     for (let index = 0; index < footprint.pins.length; index++) {
       const pin = footprint.pins[index];
@@ -115,7 +117,10 @@ export class PositionSearch {
         // From beside the board, a wire to the digital header still passes above that header's other pins.
         const isAtHeader = end.y === this.anchor.y && start.y >= end.y;
         const line = isAtHeader ? { start: { x: start.x, y: end.y - GRID_SIZE }, end } : airwire;
-        const crossingCount = countCrossings(line, this.occupancy.airwires);
+        // Each wire of a bundle needs its own track above the header, or else it crosses the others.
+        const lacksTrack =
+          end.y === this.anchor.y && pin.exitPoint.y > pin.position.y && end.y - start.y <= GRID_SIZE * airwires.length;
+        const crossingCount = countCrossings(line, this.occupancy.airwires) + (lacksTrack ? airwires.length : 0);
         cost += (pin.isPower ? POWER_WIRE_WEIGHT : 1) * (detour + CROSSING_COST * crossingCount);
         if (!pin.isPower) airwires.push(line);
       }

@@ -72,9 +72,10 @@ function getPluggedWidth(component: Component): number {
 /** Places the unplaced parts of `plan`, one after another. */
 export function placeComponents(plan: CircuitPlan): Occupancy {
   const occupancy = new Occupancy(plan);
-  for (const { fromPin, toPin } of plan.wires) {
-    const { junction, port } = occupancy.getPort(fromPin);
-    if (!isPowerNet(junction.net ?? [])) occupancy.airwires.push({ start: port, end: occupancy.getPort(toPin).port });
+  for (const [net, junctions] of occupancy.junctionsByNet) {
+    const [first, ...others] = junctions.filter(({ kind }) => kind === 'pin');
+    const second = others.find(({ component }) => component !== first.component);
+    if (second && !isPowerNet(net)) occupancy.airwires.push({ start: first.ports[0], end: second.ports[0] });
   }
   const seriesParts = listSeriesParts(plan);
   const components = sortForPlacement(plan, seriesParts);

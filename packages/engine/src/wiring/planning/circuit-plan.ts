@@ -30,6 +30,8 @@ export class CircuitPlan implements Schematic {
   readonly unplacedComponents = new Set<Component>();
   /** Unconnected parts that `acquireComponent` uses before it adds new ones. */
   spareComponents: Component[] = [];
+  /** Whether a placed leg may join its net by taking a strip that already carries it. */
+  canShareStrips = true;
   wires: Wire[];
   private readonly netsByPin = new Map<PinId, PlannedPin[]>();
 

@@ -1,8 +1,8 @@
 import {
   createPinId,
   getComponentDefinition,
-  hasPin,
   isFixedResistor,
+  isKnownPin,
   isSingleLed,
   type Component,
   type PinId,
@@ -13,7 +13,10 @@ import { FIXED_BOARD_PINS, type BoardPinPool } from './board-pins';
 import type { CircuitPlan } from './circuit-plan';
 
 export interface ConnectOptions {
-  /** The board pin (`9`, `A0`, `5V`) by the name of a pin of the part, or of its motor driver. Null leaves a pin open. */
+  /**
+   * By the name of a pin of the part or of its motor driver: a board pin (`9`, `A0`, `5V`), the id of another part's pin
+   * (`register1:q0`), or null to leave the pin open.
+   */
   pins?: Readonly<Record<string, string | null>>;
   /** Replaces the part's usual connections, by pin name. */
   connections?: Readonly<Record<string, UsualConnection>>;
@@ -34,6 +37,10 @@ export interface PlanContext {
 }
 
 type PlanResult = { ok: true; assignments: PinAssignment[] } | Refusal;
+
+function resolvePinId(board: Component, pin: string): PinId {
+  return pin.includes(':') ? pin : createPinId(board.id, pin);
+}
 
 /** Joins a part's pin to `boardPin` through the supporting parts that `connection` declares. */
 function joinToBoard(
@@ -65,7 +72,7 @@ function joinToBoard(
   const [nearLeg, farLeg] = to === 'ground' ? ['anode', 'cathode'] : ['cathode', 'anode'];
   if (hasSeriesLed) endPinId = appendPart(endPinId, plan.acquireComponent('led'), nearLeg, farLeg);
   if (seriesOhms) endPinId = appendResistor(endPinId, seriesOhms);
-  plan.joinPins(createPinId(board.id, boardPin), endPinId);
+  plan.joinPins(resolvePinId(board, boardPin), endPinId);
 }
 
 /** A bus line is shared only with other devices and pull-ups, and VIN with nothing. */
@@ -98,7 +105,9 @@ function planPins(
       return { pinName, kind: connection.to, connection, choices, boardPin };
     });
   for (const { pinName, connection, boardPin } of requests) {
-    if (boardPin !== undefined && !hasPin(board.type, boardPin)) return createRefusal('unknownPin', { pin: boardPin });
+    if (boardPin !== undefined && !isKnownPin(plan, resolvePinId(board, boardPin))) {
+      return createRefusal('unknownPin', { pin: boardPin });
+    }
     const refusal = pinName in chosenPins ? undefined : checkFixedPin(context, connection);
     if (refusal) return refusal;
   }

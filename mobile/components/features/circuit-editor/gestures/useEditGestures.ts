@@ -1,4 +1,4 @@
-import { getDistance, moveComponent, snapPointToGrid, type Point } from '@blinkbench/engine/circuit';
+import { getDistance, getNet, moveComponents, snapPointToGrid, type Point } from '@blinkbench/engine/circuit';
 import {
   findDraggedComponent,
   findLongPressTarget,
@@ -19,11 +19,13 @@ import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
 import type { RefObject } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { clearPreview, previewPlacement, type PreviewStore } from './preview.store';
-import type { Selection } from './selection';
-import type { Editor } from './useEditor';
+import { clearPreview, previewPlacement, type PreviewStore } from '../preview.store';
+import { listSelectedIds, toggleSelectedPart, type Selection } from '../selection';
+import type { Editor } from '../useEditor';
+import { usePinLabel } from '../usePinLabel';
+import { findWireDragOrigin, startWireDrag } from './wire-drag';
 
-/** Returns what a tap, a drag and a long press do to the schematic. `onTap` is called for every tap. */
+/** Returns what each gesture does to the schematic. `onTap` is called for every tap, and when a wire is dragged. */
 export function useEditGestures(
   editor: Editor,
   selection: Selection | null,
@@ -33,6 +35,7 @@ export function useEditGestures(
 ): CanvasGestureHandlers {
   const { t } = useTranslation('circuitEditor');
   const { layout, schematic } = editor;
+  const renderPinLabel = usePinLabel(schematic);
   const cancel = (): void => clearPreview(previewStore);
 
   function findSelection(point: Point, radius: number): Selection | null {
@@ -48,10 +51,14 @@ export function useEditGestures(
     return Boolean(visibleRect && layout.bounds && getFitScale(layout.bounds, visibleRect) < 1);
   }
 
-  const handleTap = useLatestCallback(({ point, radius }: CanvasTouch): void => {
+  const handleTap = useLatestCallback(({ point, radius, isShiftHeld }: CanvasTouch): void => {
     onTap();
     const tapped = findSelection(point, radius);
     if (tapped) playLightHaptic();
+    if (isShiftHeld || (selection?.kind === 'group' && selection.isTapToggling)) {
+      const component = findDraggedComponent(layout, point, radius);
+      return component && editor.setSelection(toggleSelectedPart(selection, component.id));
+    }
     if (selection?.kind !== 'pin') return editor.setSelection(tapped);
     const pinId = findNearestPin(layout, point, radius);
     if (pinId && pinId !== selection.pinId) return editor.connectPins(selection.pinId, pinId);
@@ -59,30 +66,40 @@ export function useEditGestures(
     if (pinId || !tapped) editor.setSelection(null);
   });
 
-  const startDrag = useLatestCallback(({ point, radius }: CanvasTouch): CanvasInteraction | undefined => {
+  function startPartDrag({ point, radius }: CanvasTouch): CanvasInteraction | undefined {
     const component = findDraggedComponent(layout, point, radius);
     if (!component) return undefined;
+    const isSelected = listSelectedIds(selection).includes(component.id);
     // Where the view crops the circuit, its boards leave little background to pan by.
-    const isSelected = selection?.kind === 'component' && selection.componentId === component.id;
     if (!isSelected && isBoardType(component.type) && isLargerThanView()) return undefined;
-    let position: Point = component;
+    const componentIds = isSelected ? listSelectedIds(selection) : [component.id];
+    let gridOffset: Point = { x: 0, y: 0 };
     return {
       update(offset) {
-        position = snapPointToGrid({ x: component.x + offset.x, y: component.y + offset.y });
-        previewPlacement(previewStore, moveComponent(schematic, component.id, position), component.id);
+        gridOffset = snapPointToGrid(offset);
+        previewPlacement(previewStore, moveComponents(schematic, componentIds, gridOffset), componentIds);
       },
       finish() {
-        if (getDistance(position, component) > 0) editor.applyEdit(moveComponent(schematic, component.id, position));
+        if (gridOffset.x !== 0 || gridOffset.y !== 0) {
+          editor.applyEdit(moveComponents(schematic, componentIds, gridOffset));
+        }
         cancel();
       },
       cancel,
     };
+  }
+
+  const startDrag = useLatestCallback((touch: CanvasTouch): CanvasInteraction | undefined => {
+    const origin = findWireDragOrigin(layout, selection, touch);
+    if (!origin) return startPartDrag(touch);
+    onTap();
+    return startWireDrag({ editor, previewStore, renderPinLabel }, origin, touch);
   });
 
   // The deletion waits for the release, so that holding a part and then dragging it is safe.
   const startLongPress = useLatestCallback(({ point, radius }: CanvasTouch): CanvasInteraction | undefined => {
     const target = findLongPressTarget(layout, point, radius);
-    if (!target || selection?.kind === 'pin') return undefined;
+    if (!target || selection?.kind === 'pin' || selection?.kind === 'group') return undefined;
     playLightHaptic();
     previewStore.setState({
       preview: { highlight: { tone: 'error', label: t('releaseToDelete'), ...listTargetIds(target) } },
@@ -96,5 +113,16 @@ export function useEditGestures(
     };
   });
 
-  return { onTap: handleTap, startDrag, startLongPress };
+  const handleHover = useLatestCallback((touch: CanvasTouch | null): void => {
+    const target = touch && findTapTarget(layout, touch.point, touch.radius);
+    const pinId = target?.kind === 'pin' ? target.pinId : undefined;
+    if (pinId === previewStore.getState().hover?.pinIds?.[0]) return;
+    if (!pinId) return previewStore.setState({ hover: undefined });
+    const { pinIds, links } = getNet(layout.netlist, pinId);
+    const wireIds = links.flatMap(({ wireId }) => wireId ?? []);
+    const label = renderPinLabel(pinId);
+    previewStore.setState({ hover: { tone: 'hint', pinIds: [...new Set([pinId, ...pinIds])], wireIds, label } });
+  });
+
+  return { onTap: handleTap, startDrag, startLongPress, onHover: handleHover };
 }

@@ -1,0 +1,15 @@
+import { createPinId, getComponentDefinition, getNet, parsePinId, type Component, type Netlist } from '../circuit';
+
+/** `partial` means that `connectPart` can complete the wiring, and `settled` that it has nothing to offer. */
+export type ConnectionState = 'unconnected' | 'partial' | 'settled';
+
+export function getConnectionState(netlist: Netlist, component: Component): ConnectionState {
+  const { pins, connections, optionalPins } = getComponentDefinition(component);
+  const isOpen = (name: string): boolean =>
+    getNet(netlist, createPinId(component.id, name)).pinIds.every((id) => parsePinId(id).componentId === component.id);
+  const names = Object.keys(connections);
+  if (names.length > 0 && Object.keys(pins).every(isOpen)) return 'unconnected';
+  // Either leg of an unpolarised pair may be the one that is wired, so the declaration does not tell what is missing.
+  const isAmbiguous = names.length <= 2 && names.every((name) => ['contact', 'terminal'].includes(pins[name].role));
+  return !isAmbiguous && names.some((name) => isOpen(name) && !optionalPins.includes(name)) ? 'partial' : 'settled';
+}
