@@ -103,11 +103,11 @@ describe('the curriculum', () => {
     expect(codes).toEqual([...new Set(codes)]);
   });
 
-  it('parses the notation of a blocks figure', () => {
+  it('parses the notation of a figure', () => {
     const step = lessons.flatMap(({ steps }) => steps).find(({ id }) => id === 'inside-or-outside');
     expect(step?.figure).toMatchObject({
-      kind: 'blocks',
-      program: { roots: [{ type: 'setup', body: [{ type: 'repeat' }, { type: 'print' }] }] },
+      kind: 'circuit',
+      circuit: { program: { blocks: { roots: [{ type: 'setup', body: [{ type: 'repeat' }, { type: 'print' }] }] } } },
     });
   });
 });
