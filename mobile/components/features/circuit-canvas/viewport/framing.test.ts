@@ -52,6 +52,17 @@ it('brings the glow of an LED at the edge into view when a run starts', () => {
   expect(isVisible(glowRect, revealFocus(frameCircuit(editing), editing, live, false), live)).toBe(true);
 });
 
+it('magnifies a running display in a small figure, and keeps any other figure whole', () => {
+  const figure = { ...EDITING, size: { width: 320, height: 243 }, isLive: true, isEditable: false, isFigure: true };
+  expect(frameCircuit(figure)).toEqual(fitCircuit(figure));
+  const display = { id: 'oled', type: 'oledDisplay', x: 160, y: 260, props: {} } as const;
+  const displayFigure = { ...figure, layout: createLayout({ components: [BOARD, display], wires: [] }) };
+  const viewport = revealFocus(frameCircuit(displayFigure), null, displayFigure, false);
+  // The screen is 96 units wide, so each of its 128 columns gets a pixel.
+  expect(viewport.scale * 96).toBeGreaterThanOrEqual(128);
+  expect(isVisible(getComponentBounds(display), viewport, displayFigure)).toBe(true);
+});
+
 it('stays still on a small phone when the wiring panel opens over a circuit with no breadboard', () => {
   const smallLayout = createLayout({ components: [BOARD, { ...LED, y: -100 }], wires: [] });
   const editing = { ...EDITING, layout: smallLayout, size: { width: 360, height: 514 } };

@@ -65,7 +65,7 @@ export interface Framing {
   highlight?: CanvasHighlight;
   isLive: boolean;
   isEditable: boolean;
-  /** A figure cannot be panned, so it always shows the whole circuit. */
+  /** A figure cannot be panned, so it shows the whole circuit unless a running display would be too small to read. */
   isFigure: boolean;
   /** Whether the host's tools can float at the left edge. */
   hasTools?: boolean;
@@ -108,6 +108,10 @@ function getProposalBounds({ proposal, componentIds = [] }: CanvasHighlight): Re
 function hasLiveState(type: PartType): boolean {
   const { inputs, outputs } = getPartDefinition(type);
   return Object.keys({ ...inputs, ...outputs }).length > 0;
+}
+
+function hasDisplay({ schematic }: SchematicLayout): boolean {
+  return schematic.components.some(({ type }) => getPartDefinition(type).category === 'displays');
 }
 
 function listLiveRects({ layout, isLive }: Framing): Rect[] {
@@ -161,8 +165,11 @@ export function frameCircuit(framing: Framing): Viewport {
   const bounds = getContentBounds(framing);
   const detailRects = framing.isLive ? listLiveRects(framing) : listWiringRects(framing);
   const minScale = framing.isLive ? MIN_LEGIBLE_SCALE : MIN_WIRING_SCALE;
-  if (!bounds || detailRects.length === 0 || framing.isFigure || fitted.scale >= minScale) return fitted;
   const area = getPaddedArea(framing);
+  if (framing.isFigure && framing.isLive && fitted.scale < 1 && hasDisplay(framing.layout)) {
+    return fitViewport(getEnclosingRect(detailRects), area, MAX_FIT_SCALE);
+  }
+  if (!bounds || detailRects.length === 0 || framing.isFigure || fitted.scale >= minScale) return fitted;
   const scale = Math.min(area.width / bounds.width, MAX_FIT_SCALE);
   const fittedToWidth = fitViewport(bounds, { ...area, height: bounds.height * scale }, scale);
   const framed = revealBounds(fittedToWidth, getEnclosingRect(detailRects), area);
@@ -209,6 +216,7 @@ export function revealFocus(
 ): Viewport {
   const proposalBounds = framing.highlight && getProposalBounds(framing.highlight);
   if (proposalBounds) return revealProposal(viewport, proposalBounds, getPaddedArea(framing));
+  if (framing.isFigure && !framing.highlight) return viewport;
   const previousBounds = previous?.layout.bounds;
   const wasAllVisible =
     previousBounds && containsRect(getVisibleArea(previous), convertToScreenRect(viewport, previousBounds));
