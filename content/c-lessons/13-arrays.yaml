@@ -11,7 +11,7 @@ level: 4
 coverCode: |-
   int v[3] =
    {4, 8, 2};
-teaches: [out-of-memory, runtime-error/indexOutOfBounds, runtime-error/pastObjectEnd, runtime-error/arrayTooLarge]
+teaches: [runtime-error/indexOutOfBounds, runtime-error/pastObjectEnd, runtime-error/arrayTooLarge]
 steps:
   - id: array
     type: info

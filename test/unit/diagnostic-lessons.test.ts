@@ -4,21 +4,12 @@ import { ENGINE_MESSAGES } from '@blinkbench/engine/messages';
 import { expect, it } from 'vitest';
 import { runProgram, writeSketch } from '../../packages/engine/src/simulation/testing/run-sketch';
 
-/** No course uses interrupts or registers. */
-const INTERRUPT_CODES = ['missing-volatile', 'wait-in-interrupt', 'chip-setup'];
-/** No course uses the parts that these concern. */
-const KIT_CODES = ['part-reversed', 'part-disabled', 'overvoltage', 'flyback-missing', 'i2c-wiring'];
-
 const lessons = loadContent(['content']).en.courses.flatMap((course) => course.lessons);
 
 it('has a lesson for every diagnostic that a learner can cause in the editor', () => {
   const taughtCodes = lessons.flatMap(({ teaches }) => teaches.map((topic) => topic.split('/')[0]));
   const codes = Object.keys(ENGINE_MESSAGES.en.diagnostics.titles).filter((key) => !key.includes('_'));
-  expect(codes.filter((code) => !taughtCodes.includes(code))).toEqual([
-    'invalid-circuit',
-    ...INTERRUPT_CODES,
-    ...KIT_CODES,
-  ]);
+  expect(codes.filter((code) => !taughtCodes.includes(code))).toEqual(['invalid-circuit']);
 });
 
 it.each([

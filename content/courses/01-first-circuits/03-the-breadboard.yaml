@@ -3,7 +3,7 @@ title: { en: The breadboard, es: La protoboard }
 outcome:
   en: Now you can build a circuit on a breadboard, and find a bad connection.
   es: Ya sabes montar un circuito en una protoboard y encontrar una mala conexión.
-teaches: [part-bypassed, open-circuit/breadboard]
+teaches: [part-bypassed, open-circuit/breadboard, open-circuit/groundRail, open-circuit/missedStrip]
 steps:
   - id: hidden-strips
     type: info

@@ -3,7 +3,7 @@ title: { en: Taking turns, es: Por turnos }
 outcome:
   en: Now you can control two LEDs, and hunt a bug one block at a time.
   es: Ya sabes controlar dos LED y buscar un error bloque a bloque.
-teaches: [pin-not-connected, library-mismatch, part-missing]
+teaches: [pin-not-connected]
 steps:
   - id: one-pin-each
     type: info

@@ -1,6 +1,7 @@
 id: 02532efc-e82c-4e16-9703-11667687c070
 title: { en: Make some noise, es: Haz ruido }
 outcome: { en: Now you can play notes and tunes on a buzzer., es: Ya sabes tocar notas y melodías con un zumbador. }
+teaches: [part-reversed/buzzer]
 steps:
   - id: vibration
     type: info

@@ -3,7 +3,7 @@ title: { en: From blocks to C, es: De los bloques a C }
 outcome:
   en: Now you can read the C code behind your blocks.
   es: Ya sabes leer el código C que hay detrás de tus bloques.
-teaches: [pin-not-output, serial-not-started, call-missing, compile-warning]
+teaches: [pin-not-output, serial-not-started, compile-warning]
 steps:
   - id: one-line-each
     type: info

@@ -81,8 +81,8 @@ describe('the curriculum', () => {
     return lessons.filter(({ courseId }) => courses.some((course) => course.id === courseId && course.kind === kind));
   }
 
-  it('has 24 course lessons of 5 to 9 steps, at least two of them hands-on', () => {
-    expect(listLessons('course')).toHaveLength(24);
+  it('has 48 course lessons of 5 to 9 steps, at least two of them hands-on', () => {
+    expect(listLessons('course')).toHaveLength(48);
     for (const { title, steps } of listLessons('course')) {
       expect(steps.length, title).toBeGreaterThanOrEqual(5);
       expect(steps.length, title).toBeLessThanOrEqual(9);
