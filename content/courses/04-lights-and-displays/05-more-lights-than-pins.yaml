@@ -125,7 +125,7 @@ steps:
           en: The number is not a count of lights. Which values add up to 5?
           es: El número no dice cuántas luces. ¿Qué valores suman 5?
 
-  - id: secret-number
+  - id: four-bars
     type: blocks
     title: { en: The secret number, es: El número secreto }
     body:
