@@ -4,7 +4,12 @@ import { parseCircuitFile, serializeCircuitFile } from '@blinkbench/contracts/re
 import { prepareSimulation } from '@blinkbench/engine/simulation';
 import { expect, it } from 'vitest';
 
-const FILE_NAMES = ['0.1.0/every-part-and-block', '0.3.0/every-kit-part', '0.3.0/several-files'];
+const FILE_NAMES = [
+  '0.1.0/every-part-and-block',
+  '0.3.0/every-kit-part',
+  '0.3.0/several-files',
+  '0.3.0/initial-inputs',
+];
 
 const readFixture = (path) => readFileSync(new URL(`../fixtures/stored-data/${path}`, import.meta.url), 'utf8');
 

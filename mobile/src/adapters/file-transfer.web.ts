@@ -52,10 +52,10 @@ export function createFileTransfer(): FileTransfer {
         // By default, the browser leaves the app to show the file.
         event.preventDefault();
         // `relatedTarget` is null when the drag leaves the window.
-        onDragChange(event.type === 'dragover' || (event.type === 'dragleave' && event.relatedTarget !== null));
+        onDragChange(event.type === 'dragleave' ? event.relatedTarget !== null : event.type !== 'drop');
         if (event.type === 'drop') onDrop(Array.from(event.dataTransfer.files, createPickedFile));
       }
-      for (const type of ['dragover', 'dragleave', 'drop'] as const) {
+      for (const type of ['dragenter', 'dragover', 'dragleave', 'drop'] as const) {
         window.addEventListener(type, handleDrag, { signal: controller.signal });
       }
       return () => {

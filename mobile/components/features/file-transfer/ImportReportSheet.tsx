@@ -31,7 +31,7 @@ export function ImportReportSheet({
   const title = count === 1 ? t('imported', { title: circuits[0].content.title }) : t('batch.title', { total: count });
   const footer = circuits.some(({ repair }) => repair) ? (
     <>
-      <Text variant="caption" className="text-center">
+      <Text variant="caption" className="pb-1.5 text-center">
         {t('batch.repairHint')}
       </Text>
       <Button icon="tool" label={t('batch.repair')} isLoading={isRepairing} onPress={onRepair} />

@@ -31,7 +31,8 @@ const TEXT_SUFFIX_PATTERN = /\.txt$/i;
 const JSON_NAME_PATTERN = /\.json(\.txt)?$/i;
 const ZIP_NAME_PATTERN = /\.zip$/i;
 /** Files that lie beside a sketch, and hold nothing to import. */
-const COMPANION_NAME_PATTERN = /^(\.|readme|licen[cs]e|wokwi|librar(y|ies)|keywords)/i;
+const COMPANION_NAME_PATTERN =
+  /^\.|^(readme|licen[cs]e)(\.\w+)?$|^(wokwi(-project)?|librar(y|ies)|keywords)\.(txt|toml|properties)$/i;
 
 export interface ImportedCircuit {
   fileName: string;

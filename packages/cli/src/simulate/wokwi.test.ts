@@ -90,6 +90,18 @@ it.each([
   });
 });
 
+it.each([
+  { 'sketch.ino': LAMP_SKETCH, 'attempt.ino': createSketch('') },
+  { 'sketch.ino': '', 'lamp.cpp': `#include <Arduino.h>${LAMP_SKETCH}` },
+  { 'wokwi.toml': 'firmware = "build/b.ino.hex"', 'a/a.ino': createSketch(''), 'b/b.ino': LAMP_SKETCH },
+])('finds the sketch that Wokwi runs (%#)', (textsByPath) => {
+  const files = Object.entries({ 'diagram.json': LAMP_DIAGRAM, ...textsByPath }).map(([name, text]) => ({
+    name,
+    text,
+  }));
+  expect(simulateFiles({ 'Lamp.zip': createZip(files) }).currentsMa.lamp).toBeCloseTo(3, 0);
+});
+
 // The readings of the sensor modules are from Wokwi's documentation.
 it.each([
   ['potentiometer', 'SIG', {}, 0],

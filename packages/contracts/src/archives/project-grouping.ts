@@ -1,11 +1,11 @@
 import { findIncludedFile, type SourceFile } from '@blinkbench/engine/validation';
-import { hasEntryPoint, isExample, isSketchFile, listIncludedNames } from './sketch-import';
+import { hasEntryPoint, isExample, isSketchFile, listIncludedNames, listMainFiles } from './sketch-import';
 
 /** The files of one sketch or Wokwi project. */
 export interface Project {
   /** The name of the picked file that stands for the project in messages. */
   name: string;
-  /** Source files, and Wokwi diagrams as `.json` files. */
+  /** Source files, Wokwi diagrams as `.json` files, and any `wokwi.toml`. */
   files: readonly SourceFile[];
 }
 
@@ -23,9 +23,7 @@ export function areNamesPaired(first: SourceFile, second: SourceFile): boolean {
 
 function isLibrary({ files }: Project): boolean {
   const ownFiles = files.filter((file) => !isExample(file));
-  return (
-    ownFiles.length > 0 && !ownFiles.some((file) => isSketchFile(file) || isDiagramFile(file) || hasEntryPoint(file))
-  );
+  return !ownFiles.some(isDiagramFile) && listMainFiles(ownFiles).length === 0;
 }
 
 /** Returns `sketch` with the headers that it includes, and the `.cpp` or `.c` file of each. */

@@ -18,6 +18,7 @@ import {
   hasEntryPoint,
   isExample,
   isSketchFile,
+  listMainFiles,
   mergeFiles,
   selectSketchFiles,
   type SketchSelection,
@@ -25,7 +26,12 @@ import {
 import { DIAGRAM_NAME_PATTERN, parseWokwiDiagram } from './wokwi-diagram';
 import { readZipFiles } from './zip';
 
-const PROJECT_FILE_PATTERN = new RegExp(`${SOURCE_NAME_PATTERN.source}|${DIAGRAM_NAME_PATTERN.source}`, 'i');
+const PROJECT_FILE_PATTERN = new RegExp(
+  `${SOURCE_NAME_PATTERN.source}|${DIAGRAM_NAME_PATTERN.source}|wokwi\\.toml$`,
+  'i',
+);
+/** Captures the sketch in a path of `wokwi.toml`, such as `build/lamp.ino.hex`. */
+const FIRMWARE_NAME_PATTERN = /[/\\"']([^/\\"']+\.ino)\.(hex|elf)/;
 
 export interface ImportedProject {
   circuit: Omit<CircuitContent, 'title'>;
@@ -37,6 +43,10 @@ export interface ImportedProject {
   notices: Diagnostic[];
 }
 
+function isSourceFile({ name }: SourceFile): boolean {
+  return SOURCE_NAME_PATTERN.test(name);
+}
+
 // Each function below throws `ImportError` for a fault of its input.
 
 export function unpackProject(name: string, zipBytes: Uint8Array): Project {
@@ -46,8 +56,7 @@ export function unpackProject(name: string, zipBytes: Uint8Array): Project {
 }
 
 function selectSketch({ name, files }: Project): SketchSelection {
-  const sourceFiles = files.filter((file) => !isDiagramFile(file));
-  const selection = selectSketchFiles(sourceFiles, isBuiltInHeader);
+  const selection = selectSketchFiles(files.filter(isSourceFile), isBuiltInHeader);
   if ('fault' in selection) throw new ImportError(name, selection.fault);
   return selection;
 }
@@ -94,29 +103,46 @@ function createSketchNotice(cause: string, params?: MessageParams): Diagnostic {
   return { code: 'compile-warning', severity: 'info', messageKey: `circuitFile:wokwi.${cause}`, params };
 }
 
-function importWokwiProject({ name, files }: Project, diagramFile: SourceFile): ImportedProject {
+/** Reads the sketch that Wokwi runs on the diagram, and adds to `notices` if there is none or more than one. */
+function importWokwiSketch(
+  { name, files }: Project,
+  diagramFile: SourceFile,
+  notices: Diagnostic[],
+): { program: Program; mainName?: string } {
+  // A custom chip's source is not compiled for the board. A project of `.cpp` files keeps an empty `sketch.ino`.
+  const sourceFiles = files
+    .filter(isSourceFile)
+    .filter((file) => !/\.chip\.\w+$/i.test(file.name) && !(isSketchFile(file) && file.text.trim() === ''));
+  const directory = getDirectory(diagramFile);
+  const nearbyFiles = sourceFiles.filter((file) => file.name.startsWith(directory));
+  const ownFiles = listMainFiles(nearbyFiles).length > 0 ? nearbyFiles : sourceFiles;
+  if (listMainFiles(ownFiles).length === 0) {
+    notices.push(createSketchNotice('noSketch'));
+    return { program: { blocks: null, generatedC: '' } };
+  }
+  const configText = files.find((file) => file.name === `${directory}wokwi.toml`)?.text ?? '';
+  const builtName = FIRMWARE_NAME_PATTERN.exec(configText)?.[1];
+  const sketches = [...new Set([...listMainFiles(ownFiles), ...ownFiles.filter(isSketchFile)])].filter(hasEntryPoint);
+  const main =
+    sketches.find((file) => file.name === `${getDirectory(file)}${builtName}`) ??
+    sketches.find((file) => areNamesPaired(file, diagramFile)) ??
+    sketches.find((file) => getDirectory(file) === directory);
+  const otherSketches = main ? sketches.filter((file) => file !== main) : [];
+  if (otherSketches.length > 0) {
+    notices.push(createSketchNotice('otherSketches', { names: otherSketches.map((file) => file.name).join(', ') }));
+  }
+  return importSketch({ name, files: ownFiles.filter((file) => !otherSketches.includes(file)) });
+}
+
+function importWokwiProject(project: Project, diagramFile: SourceFile): ImportedProject {
+  const { name } = project;
   const diagram = parseWokwiDiagram(diagramFile.text, name);
   const conversion = convertDiagram(diagram);
   if (!conversion.ok) throw new ImportError(name, conversion.refusal);
   const { schematic, notices, findRepair } = conversion;
   const texts = diagram.parts.flatMap(({ type, attrs }) => (type === 'wokwi-text' && attrs.text) || []);
   const note = [...texts.join('\n')].slice(0, MAX_NOTE_LENGTH).join('');
-
-  // A custom chip's source is compiled for Wokwi's simulator, and not for the board.
-  const sourceFiles = files.filter((file) => !isDiagramFile(file) && !/\.chip\.\w+$/i.test(file.name));
-  const nearbyFiles = sourceFiles.filter((file) => file.name.startsWith(getDirectory(diagramFile)));
-  const ownFiles = nearbyFiles.some(hasEntryPoint) ? nearbyFiles : sourceFiles;
-  const mainFiles = ownFiles.filter(hasEntryPoint);
-  const main = mainFiles.find((file) => areNamesPaired(file, diagramFile));
-  const otherMainFiles = main ? mainFiles.filter((file) => file !== main && isSketchFile(file)) : [];
-  if (otherMainFiles.length > 0) {
-    notices.push(createSketchNotice('otherSketches', { names: otherMainFiles.map((file) => file.name).join(', ') }));
-  }
-  const hasSketch = mainFiles.length > 0 || ownFiles.some(isSketchFile);
-  if (!hasSketch) notices.push(createSketchNotice('noSketch'));
-  const { program, mainName } = hasSketch
-    ? importSketch({ name, files: ownFiles.filter((file) => !otherMainFiles.includes(file)) })
-    : { program: { blocks: null, generatedC: '' }, mainName: undefined };
+  const { program, mainName } = importWokwiSketch(project, diagramFile, notices);
   return { circuit: { ...schematic, ...(note && { note }), program }, mainName, findRepair, notices };
 }
 

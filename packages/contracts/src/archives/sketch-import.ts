@@ -43,9 +43,9 @@ export function hasEntryPoint({ text }: SourceFile): boolean {
 }
 
 /** Returns the main file of each directory that has a sketch. A PlatformIO project has a `.cpp` file in its place. */
-function listMainFiles(files: readonly SourceFile[]): SourceFile[] {
+export function listMainFiles(files: readonly SourceFile[]): SourceFile[] {
   const sketches = files.filter(isSketchFile);
-  if (sketches.length === 0) return files.filter(({ name }) => /(^|\/)main\.cpp$/.test(name)).filter(hasEntryPoint);
+  if (sketches.length === 0) return files.filter(({ name }) => /\.c(pp)?$/.test(name)).filter(hasEntryPoint);
   return [...new Set(sketches.map(getDirectory))].map((directory) => {
     const tabs = sketches.filter((file) => getDirectory(file) === directory);
     return tabs.find(({ name }) => /(^|\/)([^/]+)\/\2\.\w+$/.test(name)) ?? tabs.find(hasEntryPoint) ?? tabs[0];
