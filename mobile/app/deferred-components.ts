@@ -1,3 +1,5 @@
+import '@blinkbench/mobile/src/i18n/deferred-messages';
+
 // One separate download on the web. With several, Metro would load the code that they share before the first screen.
 export { WeeklyChallengeCard } from '@blinkbench/mobile/components/features/challenges';
 export { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';

@@ -1,6 +1,7 @@
 import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import '../src/i18n/deferred-messages';
 import { bleModule } from './phone/ble-module';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));

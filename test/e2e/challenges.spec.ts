@@ -15,8 +15,8 @@ import { LAPTOP_DEVICE } from './support/devices';
 test.use({ timezoneId: 'UTC' });
 
 function findBundledChallenge(title: string) {
-  const path = join(PROJECT_DIRECTORY, 'mobile/src/services/content/bundle/catalog.json');
-  const challenges: Challenge[] = JSON.parse(readFileSync(path, 'utf8')).en.challenges;
+  const path = join(PROJECT_DIRECTORY, 'mobile/src/services/content/bundle/challenges.json');
+  const challenges: Challenge[] = JSON.parse(readFileSync(path, 'utf8')).en;
   return challenges.find((challenge) => challenge.title === title)!;
 }
 

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import type { Page } from '@playwright/test';
 
+import { PROJECT_DIRECTORY } from '../../scripts/lib/expo-export';
 import { writeServiceWorker } from '../../scripts/lib/service-worker';
 import { CircuitEditorPage } from './pages/circuit-editor.page';
 import { WorkbenchPage } from './pages/workbench.page';
@@ -12,6 +13,16 @@ import { getExportDirectory } from './support/web-export';
 import { startWebServer, type WebServer } from './support/web-server';
 
 const EXPORT_DIRECTORY = getExportDirectory('mobile');
+
+function listMatches(projectPath: string, pattern: RegExp) {
+  return readFileSync(join(PROJECT_DIRECTORY, projectPath), 'utf8').match(pattern) ?? [];
+}
+
+function listUsedNamespaces(scriptPath: string) {
+  return JSON.parse(readFileSync(join(EXPORT_DIRECTORY, `${scriptPath}.map`), 'utf8'))
+    .sources.filter((path) => /^\/mobile\/(app|components|src)\/.*\.tsx?$/.test(path))
+    .flatMap((path) => listMatches(path, /(?<=useTranslation\(')\w+|(?<=\bt\(['`])\w+(?=:)/g));
+}
 
 /** Each test has its own copy of the export on its own server, which it may stop or deploy a release to. */
 const test = baseTest.extend<{ site: WebServer & { deployRelease: (name: string) => Promise<void> } }>({
@@ -49,6 +60,10 @@ test('the first screen needs under 1 MB of compressed JavaScript, and a failed d
   );
   const compressedScripts = scriptPaths.map((path) => gzipSync(readFileSync(join(EXPORT_DIRECTORY, path))));
   expect(Buffer.concat(compressedScripts).length).toBeLessThan(1_000_000);
+  for (const language of ['en', 'es']) {
+    const namespaces = listMatches(`mobile/src/i18n/locales/${language}/first-screen.ts`, /(?<=default as )\w+/g);
+    expect(namespaces).toEqual(expect.arrayContaining([...new Set(scriptPaths.flatMap(listUsedNamespaces))]));
+  }
 
   for (const path of scriptPaths) await page.route(`**${path}`, (route) => route.continue());
   await page.reload();

@@ -6,7 +6,9 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 
 import { browserWindow } from '../lib/browser';
-import { LANGUAGES, RESOURCES } from './resources';
+import { LANGUAGES } from './languages';
+import * as englishMessages from './locales/en/first-screen';
+import * as spanishMessages from './locales/es/first-screen';
 
 /** Returns the first of the device's preferred languages that the app supports, or English. */
 export function getDeviceLanguage(): ContentLocale {
@@ -21,7 +23,7 @@ export const i18n = createInstance();
 i18n.on('languageChanged', (language) => browserWindow?.document.documentElement.setAttribute('lang', language));
 
 void i18n.init({
-  resources: RESOURCES,
+  resources: { en: { ...englishMessages }, es: { ...spanishMessages } },
   lng: getDeviceLanguage(),
   fallbackLng: 'en',
   defaultNS: 'common',

@@ -1,4 +1,4 @@
 export { i18n } from './i18n';
-export { LANGUAGE_NAMES, LANGUAGES } from './resources';
+export { LANGUAGE_NAMES, LANGUAGES } from './languages';
 export { useFormatters } from './useFormatters';
 export { useTranslation } from './useTranslation';

@@ -28,7 +28,7 @@ function getTranslation(language: ContentLocale, namespace: string, keyPrefix?: 
 
 /**
  * Returns the translation function of the user's language, with one identity for all callers that pass the same
- * arguments. All messages are bundled, so there is no loading state.
+ * arguments. Messages load with their screens, so there is no loading state.
  */
 export function useTranslation(namespace = 'common', keyPrefix?: string): Translation {
   const language = useSettingsStore((settings) => settings.language);

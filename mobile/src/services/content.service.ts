@@ -10,8 +10,8 @@ import {
   type CatalogName,
   type PublishedItem,
 } from './api/content-api';
-import { BUNDLED_CATALOG, loadBundledLessons } from './content/bundled-content';
-import { selectChangedItems } from './content/catalog-merge';
+import { loadBundledLessons } from './content/bundled-content';
+import { selectChangedItems, type CatalogItem } from './content/catalog-merge';
 import { deleteDocument, getDocument, saveDocument, type DocumentCollection } from './documents.service';
 
 /** What the server publishes beyond the bundled copy. A document's id is `LOCALE.CATALOG` or `LOCALE.LESSON_ID`. */
@@ -40,8 +40,9 @@ export async function downloadCatalog(
   client: AxiosInstance,
   name: CatalogName,
   locale: ContentLocale,
+  bundledItems: CatalogItem[],
 ): Promise<PublishedItem[]> {
-  const changedItems = selectChangedItems(BUNDLED_CATALOG[locale][name], await requestCatalog(client, name, locale));
+  const changedItems = selectChangedItems(bundledItems, await requestCatalog(client, name, locale));
   return cacheItems(client, getContentCacheId(name, locale), changedItems);
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 
 import { getDeviceLanguage, i18n } from '../i18n/i18n';
-import { LANGUAGES } from '../i18n/resources';
+import { LANGUAGES } from '../i18n/languages';
 import { showToast } from './toast.store';
 
 export const SETTINGS_STORAGE_KEY = 'blinkbench.settings';

@@ -30,7 +30,9 @@ export function createGuestDevice(record: { id: string }) {
 
 /** The path of each screen that a guest can open. */
 export function getScreenPaths() {
-  const { courses, challenges } = readJson('../../../mobile/src/services/content/bundle/catalog.json').en;
+  const [courses, challenges] = ['courses', 'challenges'].map(
+    (name) => readJson(`../../../mobile/src/services/content/bundle/${name}.json`).en,
+  );
   const getLessonPath = (kind: string) => `/lessons/${courses.find((course) => course.kind === kind).lessons[0].id}`;
   const getChallengeId = (title: string) => challenges.find((challenge) => challenge.title === title).id;
   const circuitKey = GUEST_STORAGE.find(({ name }) => name.includes('/circuits/')).name;

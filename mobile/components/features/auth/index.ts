@@ -4,6 +4,4 @@ export { SignInScreen } from './SignInScreen';
 export { SignUpScreen } from './SignUpScreen';
 export { SubmitButton } from './SubmitButton';
 export { useAccountForm } from './useAccountForm';
-export { StorageSheet } from './StorageSheet';
-export { useStoredAccounts } from './useStoredAccounts';
 export { GuestNameDialog } from './GuestNameDialog';

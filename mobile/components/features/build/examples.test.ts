@@ -1,6 +1,7 @@
 import { circuitContentSchema } from '@blinkbench/contracts/records';
 import { prepareSimulation } from '@blinkbench/engine/simulation';
-import { LANGUAGES, RESOURCES } from '@blinkbench/mobile/src/i18n/resources';
+import { LANGUAGES } from '@blinkbench/mobile/src/i18n/languages';
+import { RESOURCES } from '@blinkbench/mobile/src/i18n/resources';
 import { createInstance } from 'i18next';
 import { describe, expect, it } from 'vitest';
 

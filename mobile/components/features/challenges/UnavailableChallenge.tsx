@@ -1,6 +1,6 @@
 import { ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Button, EmptyState } from '@blinkbench/mobile/components/ui';
-import { useChallenges } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useChallenges } from '@blinkbench/mobile/src/hooks/useChallenges';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 

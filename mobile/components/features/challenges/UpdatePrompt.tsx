@@ -1,5 +1,5 @@
 import { Banner } from '@blinkbench/mobile/components/ui';
-import { useChallenges } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useChallenges } from '@blinkbench/mobile/src/hooks/useChallenges';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 

@@ -1,5 +1,5 @@
 import type { CircuitChallenge } from '@blinkbench/contracts/content';
-import { useChallenges } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useChallenges } from '@blinkbench/mobile/src/hooks/useChallenges';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 
 import { indexBestScores, type BestScores } from './challenge-scores';

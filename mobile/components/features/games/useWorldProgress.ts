@@ -1,4 +1,4 @@
-import { useChallenges } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useChallenges } from '@blinkbench/mobile/src/hooks/useChallenges';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 
 import { listWorldProgress, type WorldProgress } from './game-progress';

@@ -1,5 +1,5 @@
 import { isCircuitStep, type Lesson } from '@blinkbench/contracts/content';
-import { BUNDLED_CATALOG, loadBundledLessons } from '@blinkbench/mobile/src/services/content/bundled-content';
+import { BUNDLED_COURSES, loadBundledLessons } from '@blinkbench/mobile/src/services/content/bundled-content';
 import { CONTENT_CACHE, getContentCacheId } from '@blinkbench/mobile/src/services/content.service';
 import { saveDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { getRecord } from '@blinkbench/mobile/src/services/records.service';
@@ -73,7 +73,7 @@ it('leads through a quiz and a build step, and saves the finished project to Bui
   const { steps, ...lesson } = await loadLesson('Make it blink');
   const quiz = steps.find((step) => step.type === 'quiz')!;
   const build = steps.filter(isCircuitStep).find(({ id }) => id === 'wire-pin-13')!;
-  const course = { ...BUNDLED_CATALOG.en.courses[0], kind: 'project' as const };
+  const course = { ...BUNDLED_COURSES.en[0], kind: 'project' as const };
   renderWithProviders(<LessonPlayer lesson={{ ...lesson, steps: [quiz, build] }} course={course} {...handlers} />);
 
   await pressControl(quiz.options.find(({ isCorrect }) => !isCorrect)!.text, 'radio');
@@ -135,7 +135,7 @@ it('shows the task while the block palette or a slot picker is open, and names a
   (await startAsGuest()).unmount();
   const { steps, ...lesson } = await loadLesson('Make it blink');
   const [wiring, step] = steps.filter(isCircuitStep);
-  const [course] = BUNDLED_CATALOG.en.courses;
+  const [course] = BUNDLED_COURSES.en;
   const blocksLesson = { ...lesson, steps: [{ ...step, starter: wiring.solution }] };
   renderWithProviders(<LessonPlayer lesson={blocksLesson} course={course} {...handlers} />);
 

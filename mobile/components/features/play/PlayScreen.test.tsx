@@ -1,4 +1,4 @@
-import { BUNDLED_CATALOG } from '@blinkbench/mobile/src/services/content/bundled-content';
+import BUNDLED_CHALLENGES from '@blinkbench/mobile/src/services/content/bundle/challenges.json';
 import { CONTENT_CACHE, getContentCacheId } from '@blinkbench/mobile/src/services/content.service';
 import { saveDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { pressButtons, pressControl, renderApp } from '@blinkbench/mobile/testing/render';
@@ -66,7 +66,7 @@ it('starts each competition attempt from the starters, and keeps the personal be
 
 it('asks for an update for a challenge with an unknown test type, and lists the others', async () => {
   await openPlayTab();
-  const challenge = BUNDLED_CATALOG.en.challenges.find(({ title }) => title === 'Doorbell');
+  const challenge = BUNDLED_CHALLENGES.en.find(({ title }) => title === 'Doorbell');
   const futureChallenge = {
     ...challenge,
     id: '7d0c6a0e-6f0e-4a53-9d0b-0f6f3f1f7a11',

@@ -1,6 +1,7 @@
 import { getRecordId, type RecordKind } from '@blinkbench/contracts/records';
 import { Button, ListGroup, ListRow, type IconName } from '@blinkbench/mobile/components/ui';
-import { useChallenges, useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useChallenges } from '@blinkbench/mobile/src/hooks/useChallenges';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { KindedEntry } from '@blinkbench/mobile/src/services/records/record-reads';
 import { retryFailedRecords } from '@blinkbench/mobile/src/services/sync.service';

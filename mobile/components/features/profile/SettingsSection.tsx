@@ -1,5 +1,5 @@
 import { RECORD_KINDS } from '@blinkbench/contracts/records';
-import { StorageSheet } from '@blinkbench/mobile/components/features/auth';
+import { StorageSheet } from '@blinkbench/mobile/components/features/stored-accounts';
 import { LanguageSheet, ThemeSheet } from '@blinkbench/mobile/components/features/settings';
 import { Banner, ConfirmDialog, ListGroup, ListRow, SectionLabel } from '@blinkbench/mobile/components/ui';
 import { LANGUAGE_NAMES, useTranslation } from '@blinkbench/mobile/src/i18n';

@@ -1,4 +1,5 @@
-import { useChallenges, useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
+import { useChallenges } from '@blinkbench/mobile/src/hooks/useChallenges';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 
 import { computeAchievements, type Achievements } from './achievements';

@@ -1,4 +1,4 @@
-import { StorageSheet, useStoredAccounts } from '@blinkbench/mobile/components/features/auth';
+import { StorageSheet, useStoredAccounts } from '@blinkbench/mobile/components/features/stored-accounts';
 import { Button } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { z } from 'zod';
 
-interface CatalogItem {
+export interface CatalogItem {
   id: string;
   order: number;
 }

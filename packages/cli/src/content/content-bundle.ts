@@ -9,12 +9,12 @@ function writeBundleFile(path: string, selectContent: (locale: ContentLocale) =>
   if (!existsSync(path) || readFileSync(path, 'utf8') !== json) writeFileSync(path, json);
 }
 
-/** Writes the JSON files that the app bundles: the catalog, which its first screen needs, and the lessons by id. */
+/** Writes the JSON files that the app bundles: the courses, which its first screen needs, challenges and lessons. */
 export function writeContentBundle(content: ContentByLocale, outputDirectory: string): void {
-  writeBundleFile(join(outputDirectory, 'catalog.json'), (locale) => ({
-    courses: content[locale].courses.filter((course) => course.published),
-    challenges: content[locale].challenges,
-  }));
+  writeBundleFile(join(outputDirectory, 'courses.json'), (locale) =>
+    content[locale].courses.filter((course) => course.published),
+  );
+  writeBundleFile(join(outputDirectory, 'challenges.json'), (locale) => content[locale].challenges);
   writeBundleFile(join(outputDirectory, 'lessons.json'), (locale) => {
     const { courses, lessons } = content[locale];
     const publishedIds = new Set(courses.filter((course) => course.published).map(({ id }) => id));

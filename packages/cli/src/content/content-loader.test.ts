@@ -116,9 +116,9 @@ describe('the built content', () => {
   it('leaves the solution of a challenge out of the bundle', () => {
     const directory = createContentDirectory(CHALLENGE_YAML);
     writeContentBundle(loadContent([directory]), directory);
-    const catalogJson = readFileSync(join(directory, 'catalog.json'), 'utf8');
-    expect(catalogJson).toContain('Lámpara');
-    expect(catalogJson).not.toContain('digitalWrite');
+    const challengesJson = readFileSync(join(directory, 'challenges.json'), 'utf8');
+    expect(challengesJson).toContain('Lámpara');
+    expect(challengesJson).not.toContain('digitalWrite');
   });
 
   it('passes unchanged through the schemas that the app applies to published content', () => {

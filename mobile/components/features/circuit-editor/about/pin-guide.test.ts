@@ -1,5 +1,6 @@
 import { getPartDefinition, PART_TYPES } from '@blinkbench/engine/circuit';
-import { LANGUAGES, RESOURCES } from '@blinkbench/mobile/src/i18n/resources';
+import { LANGUAGES } from '@blinkbench/mobile/src/i18n/languages';
+import { RESOURCES } from '@blinkbench/mobile/src/i18n/resources';
 import { createInstance } from 'i18next';
 import { expect, it } from 'vitest';
 

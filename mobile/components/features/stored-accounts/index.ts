@@ -1,0 +1,2 @@
+export { StorageSheet } from './StorageSheet';
+export { useStoredAccounts } from './useStoredAccounts';

@@ -1,0 +1,6 @@
+import type { ContentLocale } from '@blinkbench/contracts/content';
+
+export { CONTENT_LOCALES as LANGUAGES } from '@blinkbench/contracts/content';
+
+/** Each language under its own name, which is never translated. */
+export const LANGUAGE_NAMES: Record<ContentLocale, string> = { en: 'English', es: 'Español' };

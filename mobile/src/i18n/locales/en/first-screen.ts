@@ -1,0 +1,11 @@
+export { default as account } from './account.json';
+export { default as auth } from './auth.json';
+export { default as build } from './build.json';
+export { default as challenges } from './challenges.json';
+export { default as codeView } from './code-view.json';
+export { default as common } from './common.json';
+export { default as competition } from './competition.json';
+export { default as games } from './games.json';
+export { default as learn } from './learn.json';
+export { default as lessonPlayer } from './lesson-player.json';
+export { default as welcome } from './welcome.json';
