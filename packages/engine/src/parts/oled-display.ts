@@ -77,7 +77,6 @@ class Ssd1306 {
     if (controlByte & CONTINUATION_BIT) state.controlByte = null;
     if (controlByte & DATA_BIT) this.writeData(value);
     else this.writeCommand(value);
-    this.part.publishOutputs();
   }
 
   readStatus(): number {
@@ -92,7 +91,11 @@ class Ssd1306 {
   private writeData(value: number): void {
     const { state } = this;
     const column = state.isSegmentRemapped ? state.column : COLUMN_COUNT - 1 - state.column;
-    this.ram.writeByte(state.page * COLUMN_COUNT + column, value);
+    const index = state.page * COLUMN_COUNT + column;
+    if (this.ram.bytes[index] !== value) {
+      this.ram.writeByte(index, value);
+      this.part.publishOutputs();
+    }
     if (state.addressingMode === AddressingMode.Vertical) {
       if (this.advancePage()) this.advanceColumn();
     } else if (this.advanceColumn() && state.addressingMode === AddressingMode.Horizontal) {
@@ -123,6 +126,7 @@ class Ssd1306 {
     Object.assign(this.state, this.decodeCommand(bytes));
     if (bytes[0] === 0x2e) this.scrollTimer.cancel();
     if (bytes[0] === 0x2f) this.scheduleScroll(this.part.getTimeUs());
+    this.part.publishOutputs();
   }
 
   private decodeCommand(bytes: number[]): Partial<typeof RESET_STATE> {

@@ -60,13 +60,14 @@ export class Hd44780 {
     }
     const value = state.highNibble === null ? busValue : state.highNibble | (busValue >> 4);
     state.highNibble = null;
+    const isRewrite = isData && !state.shiftsOnWrite && this.getSelectedRam().bytes[state.index] === value;
     if (!isRead) {
       state.busyUntilUs = this.part.getTimeUs() + (!isData && value < 0x04 ? HOME_US : INSTRUCTION_US);
       if (isData) this.writeData(value);
       else this.executeInstruction(value);
     }
     if (isData) this.moveCursor(state.increment);
-    this.part.publishOutputs();
+    if (!isRewrite || this.isCursorShown()) this.part.publishOutputs();
   }
 
   getOutputs(): ControllerOutputs {
@@ -80,13 +81,17 @@ export class Hd44780 {
       for (let column = 0; column < columnCount; column++) {
         // Rows 2 and 3 continue rows 0 and 1. In one-line mode, the odd rows lie beyond the RAM.
         const cellIndex = (row % 2) * lineLength + (((row >> 1) * columnCount + column + shift) % lineLength);
-        if (cellIndex === index && !isCgramSelected) cursorIndex = row * columnCount + column;
+        if (cellIndex === index && !isCgramSelected && this.isCursorShown()) cursorIndex = row * columnCount + column;
         line += String.fromCharCode(cellIndex < DDRAM_SIZE ? this.ddram.bytes[cellIndex] : SPACE);
       }
       lines.push(line);
     }
     const glyphRows = Array.from(this.cgram.bytes, (dots) => dots & 0x1f);
     return { lines, isDisplayOn, glyphRows, cursorIndex, isUnderlineOn, isBlinkOn };
+  }
+
+  private isCursorShown(): boolean {
+    return this.state.isUnderlineOn || this.state.isBlinkOn;
   }
 
   private getSelectedRam(): ByteBuffer {
