@@ -39,23 +39,27 @@ export function verifyLiveCircuit(circuit: CircuitContent, location: FieldLocati
 export function verifyGradedTask(task: GradedTask, location: FieldLocation, context: BuildContext): void {
   const { tests, allowedParts, starter, solution, accept, passingCircuits, failingCircuits } = task;
   context.addMutationTask({ location: location.formatProblem(''), tests, starter, solution, accept });
-  context.addVerification(task, () => {
-    const safetyTests = tests.flatMap((test): GoalTest[] =>
-      test.type === 'behavior' ? [{ type: 'safety', inputs: test.inputs }] : [],
-    );
-    const partsTests: GoalTest[] = allowedParts ? [{ type: 'allowedParts', partTypes: allowedParts }] : [];
-    const solutionProblems = listFailures([...tests, ...partsTests, ...safetyTests, { type: 'safety' }], solution);
-    const passingNames = Object.keys(failingCircuits).filter(
-      (name) => listFailures(tests, failingCircuits[name]).length === 0,
-    );
-    return [
-      ...solutionProblems.map((message) => location.getChild('solution').formatProblem(message)),
-      ...Object.entries(passingCircuits).flatMap(([name, circuit]) =>
-        listFailures([...tests, ...partsTests], circuit).map((message) =>
-          location.formatProblem(`${name} must pass. ${message}`),
-        ),
+  const safetyTests = tests.flatMap((test): GoalTest[] =>
+    test.type === 'behavior' ? [{ type: 'safety', inputs: test.inputs }] : [],
+  );
+  const answerTests: GoalTest[] = allowedParts ? [...tests, { type: 'allowedParts', partTypes: allowedParts }] : tests;
+  // Each circuit is a verification of its own, so that one which is the same in every language is graded once.
+  context.addVerification({ answerTests, solution }, () =>
+    listFailures([...answerTests, ...safetyTests, { type: 'safety' }], solution).map((message) =>
+      location.getChild('solution').formatProblem(message),
+    ),
+  );
+  for (const [name, passingCircuit] of Object.entries(passingCircuits)) {
+    context.addVerification({ answerTests, passingCircuit }, () =>
+      listFailures(answerTests, passingCircuit).map((message) =>
+        location.formatProblem(`${name} must pass. ${message}`),
       ),
-      ...passingNames.map((name) => location.formatProblem(`${name} passes every test, but must fail`)),
-    ];
-  });
+    );
+  }
+  for (const [name, failingCircuit] of Object.entries(failingCircuits)) {
+    context.addVerification({ tests, failingCircuit }, () => {
+      const { isPassed } = runTask(gradeGoal(tests, failingCircuit, { isFailFast: true }));
+      return isPassed ? [location.formatProblem(`${name} passes every test, but must fail`)] : [];
+    });
+  }
 }
