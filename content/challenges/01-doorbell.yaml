@@ -1,5 +1,6 @@
 id: 52ae3382-e1e3-44a8-8cf7-6e3bc4f13322
 title: { en: Doorbell, es: El timbre }
+icon: doorbell
 task: build
 difficulty: easy
 allowedParts: [uno, pushButton, buzzer, breadboard]

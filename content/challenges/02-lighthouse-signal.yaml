@@ -1,5 +1,6 @@
 id: 45542aa9-753b-4e38-bb64-17c6c73212c2
 title: { en: Lighthouse signal, es: La señal del faro }
+icon: lighthouse-signal
 task: code
 difficulty: easy
 allowedParts: [uno, led, resistor]

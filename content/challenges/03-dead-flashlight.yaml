@@ -1,5 +1,6 @@
 id: 75e2b53a-4af6-4edc-af56-a6b37b0909ff
 title: { en: The dead flashlight, es: La linterna averiada }
+icon: dead-flashlight
 task: fault
 difficulty: easy
 allowedParts: [uno, pushButton, led, resistor]

@@ -1,5 +1,6 @@
 id: 273d9f2a-f305-4ee6-b63c-2f01ae948646
 title: { en: Rocket countdown, es: Cuenta atrás }
+icon: rocket-countdown
 task: code
 difficulty: easy
 allowedParts: [uno, led, resistor]

@@ -1,5 +1,6 @@
 id: f922971d-b177-4412-bb97-92a6521f0007
 title: { en: Two-hand switch, es: A dos manos }
+icon: two-hand-switch
 task: build
 difficulty: easy
 allowedParts: [uno, pushButton, led, resistor, breadboard]

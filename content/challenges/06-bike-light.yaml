@@ -1,5 +1,6 @@
 id: deadfcbd-11b0-45b5-8638-de7628ed8441
 title: { en: The stubborn bike light, es: La luz de bici rebelde }
+icon: bike-light
 task: fault
 difficulty: easy
 allowedParts: [uno, led, resistor]

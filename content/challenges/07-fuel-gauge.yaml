@@ -1,5 +1,6 @@
 id: ad3bc266-61a6-4133-a9f8-65432e734e79
 title: { en: Fuel gauge, es: Indicador de combustible }
+icon: fuel-gauge
 task: code
 difficulty: easy
 allowedParts: [uno, potentiometer, servo]

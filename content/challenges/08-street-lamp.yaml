@@ -1,5 +1,6 @@
 id: 831d85bd-a1c8-4fd7-a1bc-5a933841d0a1
 title: { en: Street lamp, es: La farola }
+icon: street-lamp
 task: code
 difficulty: medium
 allowedParts: [uno, lightSensor, led, resistor]

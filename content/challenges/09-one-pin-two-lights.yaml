@@ -1,5 +1,6 @@
 id: 0aaba369-a04f-4077-a9cf-a2451017b8a7
 title: { en: 'One pin, two lights', es: 'Un pin, dos luces' }
+icon: one-pin-two-lights
 task: build
 difficulty: medium
 allowedParts: [uno, led, resistor, breadboard]

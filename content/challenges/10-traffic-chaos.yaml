@@ -1,5 +1,6 @@
 id: 7f98fa6f-85bf-44ec-ac8c-14cbbb298316
 title: { en: Traffic chaos, es: Caos en el cruce }
+icon: traffic-chaos
 task: fault
 difficulty: medium
 allowedParts: [uno, led, resistor]

@@ -1,5 +1,6 @@
 id: 05e8a0e8-bc93-489a-9502-da823fa4e78b
 title: { en: Power budget, es: Cada miliamperio cuenta }
+icon: power-budget
 task: build
 difficulty: medium
 allowedParts: [uno, led, resistor, breadboard]

@@ -1,5 +1,6 @@
 id: 1c9dc1a9-3ce5-4e3c-b548-1dcf0fe269d0
 title: { en: Bedside lamp, es: La lámpara de noche }
+icon: bedside-lamp
 task: code
 difficulty: medium
 allowedParts: [uno, pushButton, led, resistor]

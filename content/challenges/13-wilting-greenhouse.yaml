@@ -1,5 +1,6 @@
 id: db5ac072-c52e-4ef3-bc53-a0251bc10908
 title: { en: The wilting greenhouse, es: El invernadero sofocante }
+icon: wilting-greenhouse
 task: fault
 difficulty: medium
 allowedParts: [uno, temperatureSensor, servo]

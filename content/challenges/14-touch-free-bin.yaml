@@ -1,5 +1,6 @@
 id: 3649683a-dd6a-4c6a-973a-12b344f36d19
 title: { en: Touch-free bin, es: Papelera sin manos }
+icon: touch-free-bin
 task: build
 difficulty: medium
 allowedParts: [uno, ultrasonicSensor, servo, breadboard]

@@ -1,5 +1,6 @@
 id: e9caeb7a-9277-43d7-a563-d75004ad8aff
 title: { en: Egg incubator, es: La incubadora }
+icon: egg-incubator
 task: code
 difficulty: hard
 allowedParts: [uno, temperatureSensor, led, resistor, buzzer]

@@ -1,5 +1,6 @@
 id: c1b5aaa0-038e-4884-ab45-157f2ffd6772
 title: { en: The silent buzzer, es: El zumbador mudo }
+icon: silent-buzzer
 task: fault
 difficulty: hard
 allowedParts: [uno, breadboard, pushButton, buzzer]

@@ -1,5 +1,6 @@
 id: cfec02c1-4402-4057-8de7-fc8801b717a9
 title: { en: Dimmer without code, es: Regulador sin código }
+icon: dimmer-without-code
 task: build
 difficulty: hard
 allowedParts: [uno, potentiometer, led, resistor, breadboard]

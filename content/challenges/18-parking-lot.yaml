@@ -1,5 +1,6 @@
 id: 2736e173-5513-4051-a6be-97a73c968b2c
 title: { en: Room for three, es: Solo caben tres }
+icon: parking-lot
 task: code
 difficulty: hard
 allowedParts: [uno, pushButton, led, resistor]

@@ -1,5 +1,6 @@
 id: bc1d3727-8a94-4b33-ae1b-a947e3057955
 title: { en: Bluetooth lock, es: Cerradura Bluetooth }
+icon: bluetooth-lock
 task: build
 difficulty: hard
 allowedParts: [uno, bluetoothModule, servo, led, resistor, breadboard]

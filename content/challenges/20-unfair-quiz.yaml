@@ -1,5 +1,6 @@
 id: 87f0a84a-e752-4552-a04f-fd55620eb8de
 title: { en: The unfair quiz, es: El concurso amañado }
+icon: unfair-quiz
 task: fault
 difficulty: hard
 allowedParts: [uno, pushButton, led, resistor]

@@ -1,5 +1,6 @@
 id: 4d3f772f-e895-4312-8187-274d7c592864
 title: { en: Stairwell timer, es: La luz de la escalera }
+icon: stairwell-timer
 task: code
 difficulty: hard
 allowedParts: [uno, pushButton, led, resistor]

@@ -1,5 +1,6 @@
 id: 6378914d-4bc3-46b6-aad9-c0f76122ce0e
 title: { en: Binary counter, es: Contador binario }
+icon: binary-counter
 task: code
 difficulty: hard
 allowedParts: [uno, pushButton, led, resistor]

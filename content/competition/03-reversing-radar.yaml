@@ -1,5 +1,6 @@
 id: 39c0ed93-83d7-4c2b-9077-d272192db8e2
 title: { en: Reversing radar, es: Radar de marcha atrás }
+icon: reversing-radar
 task: build
 difficulty: hard
 allowedParts: [uno, ultrasonicSensor, buzzer, breadboard]

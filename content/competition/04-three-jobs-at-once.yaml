@@ -1,5 +1,6 @@
 id: 565c15c8-3ec7-43bf-9700-f8b27f595205
 title: { en: Three jobs at once, es: Tres tareas a la vez }
+icon: three-jobs-at-once
 task: code
 difficulty: hard
 allowedParts: [uno, pushButton, led, resistor]

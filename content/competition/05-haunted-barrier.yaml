@@ -1,5 +1,6 @@
 id: 434294ef-8dfd-42cf-b398-9f3566db24e6
 title: { en: The haunted barrier, es: La barrera embrujada }
+icon: haunted-barrier
 task: fault
 difficulty: hard
 allowedParts: [uno, ultrasonicSensor, servo, led, resistor]

@@ -1,5 +1,6 @@
 id: 59b137de-10c8-464f-822e-e264bc7009bd
 title: { en: Morse decoder, es: Lector de morse }
+icon: morse-decoder
 task: code
 difficulty: hard
 allowedParts: [uno, pushButton]

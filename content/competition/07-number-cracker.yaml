@@ -1,5 +1,6 @@
 id: 3d3cf381-8a02-4187-b9f0-d705ad90536d
 title: { en: Number cracker, es: Rompenúmeros }
+icon: number-cracker
 task: code
 difficulty: hard
 allowedParts: [uno]

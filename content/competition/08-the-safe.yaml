@@ -1,5 +1,6 @@
 id: e66bf21d-db26-417c-99bd-a86cd7f0ede9
 title: { en: The safe, es: La caja fuerte }
+icon: the-safe
 task: code
 difficulty: hard
 allowedParts: [uno, pushButton, servo]

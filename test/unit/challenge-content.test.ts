@@ -31,6 +31,10 @@ it('gives every challenge three to six tests, and no window that could close', (
   }
 });
 
+it('gives every challenge a picture of its own', () => {
+  expect(new Set(challenges.flatMap(({ iconSvg }) => iconSvg ?? [])).size).toBe(challenges.length);
+});
+
 it('leaves solutions out of the bundled and published records', () => {
   expect(JSON.stringify(challenges)).not.toMatch(/"(solution|wrong)":/);
 });

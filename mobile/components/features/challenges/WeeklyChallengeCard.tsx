@@ -3,19 +3,17 @@ import { MAX_SCORE } from '@blinkbench/contracts/records';
 import CoverTaskBuild from '@blinkbench/mobile/assets/artwork/cover-task-build.svg';
 import CoverTaskCode from '@blinkbench/mobile/assets/artwork/cover-task-code.svg';
 import CoverTaskFault from '@blinkbench/mobile/assets/artwork/cover-task-fault.svg';
-import { PartIcon } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Badge, Text } from '@blinkbench/mobile/components/ui';
 import { useClockValue } from '@blinkbench/mobile/src/hooks/useClockValue';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement } from 'react';
 
 import { countWeeklyDaysLeft, findWeeklyChallenge } from './challenge-schedule';
+import { ChallengeIcon } from './ChallengeIcon';
 import { CoverCard, type Cover } from './CoverCard';
-import { findFeaturedPart } from './featured-part';
 import { useBestScores, useCircuitChallenges } from './useChallengeCatalog';
 
 const COVER_SOURCES = { build: CoverTaskBuild, code: CoverTaskCode, fault: CoverTaskFault };
-const PART_ICON_SIZE = 48;
 
 function getCover({ task }: CircuitChallenge): Cover {
   return {
@@ -39,7 +37,7 @@ export function WeeklyChallengeCard({ onOpen }: { onOpen: (challengeId: string) 
   return (
     <CoverCard
       cover={getCover(challenge)}
-      overlay={<PartIcon {...findFeaturedPart(challenge)} width={PART_ICON_SIZE} height={PART_ICON_SIZE} />}
+      overlay={<ChallengeIcon challenge={challenge} />}
       label={`${t('title')}: ${challenge.title}, ${status}`}
       onPress={() => onOpen(challengeId)}
     >

@@ -20,6 +20,8 @@ export const circuitChallengeSchema = z.object({
   task: z.enum(['build', 'code', 'fault']),
   difficulty: z.enum(['easy', 'medium', 'hard']),
   isCompetition: z.boolean(),
+  /** The markup of a square picture. */
+  iconSvg: z.string().optional(),
   allowedParts: z.array(z.enum(PART_TYPES)).min(1),
   tests: goalSchema,
   starter: circuitContentSchema,
