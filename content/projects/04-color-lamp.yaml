@@ -13,17 +13,16 @@ steps:
     title: { en: What you will make, es: Lo que vas a construir }
     body:
       en: |
-        One knob, two LEDs: as one fades up, the other fades down. Under a paper shade, their light blends into one colour.
+        An **RGB LED** is three lights in one: red, green and blue. Their light blends into one colour.
 
         Slide **Knob** to try it.
       es: |
-        Una perilla y dos LED: cuando uno sube, el otro baja. Bajo una pantalla de papel, sus luces se mezclan en un solo color.
+        Un **LED RGB** son tres luces en una: roja, verde y azul. Sus luces se mezclan en un solo color.
 
         Mueve **Perilla** para probarlo.
     figure:
       circuit:
         from: color-lamp
-        scene: { type: bedroom, inputs: { daylightPercent: 10 } }
         blocks: &try-it |
           loop:
             set n = map(analogRead(A0), 0, 1023, 0, 255)
@@ -35,8 +34,8 @@ steps:
     type: quiz
     title: { en: Choose the pin, es: Elige el pin }
     body:
-      en: The blue LED has to fade smoothly. Tap a pin that can do that.
-      es: El LED azul tiene que cambiar de brillo poco a poco. Toca un pin que pueda hacerlo.
+      en: The blue light has to fade smoothly. Tap a pin that can do that.
+      es: La luz azul tiene que cambiar de brillo poco a poco. Toca un pin que pueda hacerlo.
     figure: { circuit: { from: bare-uno }, isLive: false }
     options:
       - at: uno:12
@@ -60,38 +59,38 @@ steps:
     type: build
     title: { en: Add the blue light, es: Añade la luz azul }
     body:
-      en: Wire **pin 9** to the blue LED’s resistor, and the LED’s short leg to the bottom **−** rail.
-      es: Une el **pin 9** a la resistencia del LED azul, y la pata corta del LED al riel **−** de abajo.
+      en: Each colour has its own leg and resistor. Wire **pin 9** to the free resistor, for blue. All three colours share the **common** leg, so wire that to **GND**.
+      es: Cada color tiene su pata y su resistencia. Une el **pin 9** a la resistencia libre, la del azul. Los tres colores comparten la pata **común**, así que únela a **GND**.
     starter:
       from: color-lamp
-      scene: { type: bedroom, inputs: { daylightPercent: 10 } }
-      remove: ['uno:9 board:j17', 'board:e16 board:bn13']
+      remove: ['uno:9 r3:2', 'led:common uno:GND1']
       blocks: |
         setup:
           analogWrite(11, 128)
           analogWrite(9, 128)
     goal:
       - type: behavior
-        title: { en: 'Both LEDs glow, with blue on pin 9', es: 'Brillan los dos LED, con el azul en el pin 9' }
+        title: { en: Red and blue make purple, es: El rojo y el azul dan morado }
         expect:
-          - { of: led.red, stays: on, fromMs: 200, toMs: 1000 }
-          - { of: led.blue@9, stays: on, fromMs: 200, toMs: 1000 }
+          - { of: rgbLed, stays: { color: purple }, fromMs: 200, toMs: 1000 }
       - type: safety
         title: { en: The circuit is safe, es: El circuito es seguro }
     hints:
-      - { en: Copy the two wires of the red LED., es: Copia los dos cables del LED rojo. }
-      - { en: Wire pin 9 to j17. Wire e16 to the − rail., es: Une el pin 9 a j17. Une e16 al riel −. }
+      - en: Wire the bottom leg of the right-hand resistor to pin 9.
+        es: Une la pata de abajo de la resistencia de la derecha al pin 9.
+      - en: The common leg is the LED’s second from the left. Tap the LED to list its legs.
+        es: La pata común es la segunda del LED por la izquierda. Toca el LED para ver sus patas.
     success: { en: 'Two colours, ready to mix.', es: Dos colores listos para mezclar. }
-    solution: { wires: ['uno:9 board:j17', 'board:e16 board:bn13'] }
+    solution: { wires: ['uno:9 r3:2', 'led:common uno:GND1'] }
     wrong:
-      - { remove: ['board:e16 board:bn13'] }
+      - { remove: ['led:common uno:GND1'] }
 
   - id: fade-blue
     type: blocks
     title: { en: Fade in the blue, es: Sube el azul }
     body:
-      en: '**n** goes from 0 to 255 as you turn the knob. Use it as the level of the blue LED, on **pin 9**.'
-      es: '**n** va de 0 a 255 al girar la perilla. Úsala como nivel del LED azul, en el **pin 9**.'
+      en: '**n** goes from 0 to 255 as you turn the knob. Use it as the level of blue, on **pin 9**.'
+      es: '**n** va de 0 a 255 al girar la perilla. Úsala como nivel del azul, en el **pin 9**.'
     starter:
       blocks: |
         loop:
@@ -105,9 +104,9 @@ steps:
           - { atMs: 2000, part: potentiometer, value: 0.5 }
           - { atMs: 4000, part: potentiometer, value: 1 }
         expect:
-          - { of: led.blue, stays: off, fromMs: 1200, toMs: 2000 }
-          - { of: led.blue, stays: 50, fromMs: 3200, toMs: 4000 }
-          - { of: led.blue, stays: 100, fromMs: 5200, toMs: 6000 }
+          - { of: rgbLed:blue, stays: off, fromMs: 1200, toMs: 2000 }
+          - { of: rgbLed:blue, stays: 50, fromMs: 3200, toMs: 4000 }
+          - { of: rgbLed:blue, stays: 100, fromMs: 5200, toMs: 6000 }
     hints:
       - { en: Add **analogWrite** below the set block., es: Añade **analogWrite** debajo del bloque fijar. }
       - en: Choose pin 9. Tap its level, choose **Block**, and pick **n**.
@@ -127,30 +126,47 @@ steps:
             wait(20)
 
   - id: mixing
-    type: info
+    type: quiz
     title: { en: Mixing light, es: Mezclar luz }
     body:
-      en: |
-        Your screen makes every colour from tiny red, green and blue lights. Red and blue together look purple.
+      en: Your screen makes every colour from red, green and blue. Here, red is fully on. Add **green** until the lamp is **yellow**.
+      es: Tu pantalla crea todos los colores con rojo, verde y azul. Aquí el rojo está al máximo. Añade **verde** hasta que la luz sea **amarilla**.
+    figure:
+      circuit:
+        remove: [pot]
+        blocks: |
+          setup:
+            analogWrite(11, 255)
+            analogWrite(10, 0)
+    tuning:
+      line: 3
+      label: { en: green, es: verde }
+      start: 0
+      min: 0
+      max: 255
+      step: 15
+      goal:
+        - type: behavior
+          title: { en: The lamp is yellow, es: La luz es amarilla }
+          expect: [{ of: rgbLed, stays: { color: yellow }, fromMs: 200, toMs: 500 }]
+      right: [210, 255]
+      wrong: [120]
+      explanation:
+        en: Light does not mix like paint. Red and green make yellow, and red and blue make purple.
+        es: La luz no se mezcla como la pintura. Rojo y verde dan amarillo, y rojo y azul dan morado.
 
-        For a smooth blend, red must be the opposite of blue. When blue has **n**, red gets what is left: **255 − n**.
-      es: |
-        Tu pantalla crea todos los colores con lucecitas rojas, verdes y azules. El rojo y el azul juntos se ven morados.
-
-        Para una mezcla suave, el rojo debe ser lo contrario del azul. Si el azul tiene **n**, al rojo le toca lo que queda: **255 − n**.
+  - id: crossfade
+    type: blocks
+    title: { en: Fade out the red, es: Baja el rojo }
+    body:
+      en: 'Make red, on **pin 11**, do the opposite of blue. When blue has **n**, red gets what is left: **255 − n**.'
+      es: 'Haz que el rojo, en el **pin 11**, haga lo contrario. Si el azul tiene **n**, al rojo le queda el resto: **255 − n**.'
     figure:
       diagram: color-mixing
       labels:
         purple: { en: Purple, es: Morado }
         yellow: { en: Yellow, es: Amarillo }
         cyan: { en: Turquoise, es: Turquesa }
-
-  - id: crossfade
-    type: blocks
-    title: { en: Fade out the red, es: Baja el rojo }
-    body:
-      en: 'Make the red LED, on **pin 11**, do the opposite of blue: fully on at 0%, and off at 100%.'
-      es: 'Haz que el LED rojo, en el **pin 11**, haga lo contrario que el azul: al máximo al 0 % y apagado al 100 %.'
     goal:
       - type: behavior
         title: { en: 'Red, then purple, then blue', es: 'Rojo, luego morado y luego azul' }
@@ -159,12 +175,12 @@ steps:
           - { atMs: 2000, part: potentiometer, value: 0.5 }
           - { atMs: 4000, part: potentiometer, value: 1 }
         expect:
-          - { of: led.red, stays: 100, fromMs: 1200, toMs: 2000 }
-          - { of: led.blue, stays: 0, fromMs: 1200, toMs: 2000 }
-          - { of: led.red, stays: 50, fromMs: 3200, toMs: 4000 }
-          - { of: led.blue, stays: 50, fromMs: 3200, toMs: 4000 }
-          - { of: led.red, stays: 0, fromMs: 5200, toMs: 6000 }
-          - { of: led.blue, stays: 100, fromMs: 5200, toMs: 6000 }
+          - { of: rgbLed:red, stays: 100, fromMs: 1200, toMs: 2000 }
+          - { of: rgbLed:blue, stays: 0, fromMs: 1200, toMs: 2000 }
+          - { of: rgbLed:red, stays: 50, fromMs: 3200, toMs: 4000 }
+          - { of: rgbLed:blue, stays: 50, fromMs: 3200, toMs: 4000 }
+          - { of: rgbLed:red, stays: 0, fromMs: 5200, toMs: 6000 }
+          - { of: rgbLed:blue, stays: 100, fromMs: 5200, toMs: 6000 }
     hints:
       - { en: 'Add a second **analogWrite**, for pin 11.', es: 'Añade otro **analogWrite**, para el pin 11.' }
       - en: Put the **+** block in its level, and make it read `255 − n`.
@@ -185,11 +201,13 @@ steps:
     title: { en: Build it for real, es: Constrúyelo de verdad }
     body:
       en: |
-        - Bend the two LEDs towards each other, and cover them with a white paper cup.
+        - Use a **common cathode** RGB LED. Its longest leg is the common one.
+        - Cover it with a white paper cup, so that the colours blend.
         - If one colour is too strong, give it a bigger resistor, such as 470 Ω.
         - If the knob works backwards, swap the wires of its two outer legs.
       es: |
-        - Inclina los dos LED uno hacia el otro y cúbrelos con un vaso de papel blanco.
+        - Usa un LED RGB de **cátodo común**. Su pata más larga es la común.
+        - Cúbrelo con un vaso de papel blanco para que los colores se mezclen.
         - Si un color domina, ponle una resistencia mayor, por ejemplo de 470 Ω.
         - Si la perilla va al revés, intercambia los cables de sus dos patas exteriores.
     figure: { partsList: {} }

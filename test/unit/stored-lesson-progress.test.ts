@@ -1,6 +1,9 @@
 import { loadContent } from '@blinkbench/cli/content';
-import { expect, it } from 'vitest';
+import { gradeGoal, runTask } from '@blinkbench/engine/grading';
+import { describe, expect, it } from 'vitest';
 import { findResumeIndex } from '../../mobile/components/features/lesson-player/lesson-work';
+import { isProvidedPartMissing } from '../../mobile/components/features/lesson-player/starter-circuit';
+import storedLampCircuit from '../fixtures/stored-data/0.2.0/color-lamp-circuit.json';
 import { values } from '../fixtures/stored-data/0.2.0/device-storage.json';
 import releasedStepIds from '../fixtures/stored-data/0.2.0/lesson-step-ids.json';
 
@@ -34,4 +37,18 @@ it('has a step for all the work on a 0.2.0 device', () => {
     const [lessonId, stepId] = workId.split('.');
     expect(stepsByLessonId.get(lessonId).map(({ id }) => id)).toContain(stepId);
   }
+});
+
+describe('the two-LED circuit that 0.2.0 stored for Colour lamp', () => {
+  const step = stepsByLessonId.get('4c31591b-7dc2-4775-a981-f44cf5c9ece6').find(({ id }) => id === 'wire-blue');
+
+  it('is offered the wiring of the lesson, unlike work on the current starter', () => {
+    expect(isProvidedPartMissing(step, step.starter, storedLampCircuit)).toBe(true);
+    expect(isProvidedPartMissing(step, step.starter, { ...step.starter, wires: [] })).toBe(false);
+  });
+
+  it('has a program that passes on the wiring of the lesson', () => {
+    const circuit = { ...step.solution, program: storedLampCircuit.program };
+    expect(runTask(gradeGoal(step.goal, circuit)).isPassed).toBe(true);
+  });
 });

@@ -1,6 +1,6 @@
 import type { CircuitStep } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
-import { validateSchematic, type Schematic, type Wire } from '@blinkbench/engine/circuit';
+import { validateSchematic, type PartType, type Schematic, type Wire } from '@blinkbench/engine/circuit';
 import isEqual from 'fast-deep-equal';
 
 /** Lists the parts and wires of `schematic` that `other` lacks. The ids of wires do not count. */
@@ -25,6 +25,12 @@ export function hasSameSchematic(first: Schematic, second: Schematic): boolean {
 /** Returns whether `step` goes on with the circuit of `previousStep`, to which it may add parts, wires and a program. */
 export function isContinuation({ starter }: CircuitStep, previousStep: CircuitStep): boolean {
   return !starter || containsSchematic(starter, previousStep.solution);
+}
+
+/** Returns whether `circuit` lacks a type of part that both `openingCircuit` and the solution of `step` have. */
+export function isProvidedPartMissing(step: CircuitStep, openingCircuit: Schematic, circuit: Schematic): boolean {
+  const hasType = ({ components }: Schematic, type: PartType): boolean => components.some((part) => part.type === type);
+  return openingCircuit.components.some(({ type }) => hasType(step.solution, type) && !hasType(circuit, type));
 }
 
 /** Gives `circuit` the program and scene of `target`, and the parts and wires that `target` adds to `base` if they fit. */

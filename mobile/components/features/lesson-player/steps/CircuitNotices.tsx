@@ -5,7 +5,8 @@ import { Banner, Button, Card, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
 
-import { isContinuation } from '../starter-circuit';
+import { isContinuation, isProvidedPartMissing } from '../starter-circuit';
+import { getOpeningCircuit } from '../useStepWork';
 
 /** Says so when a step does not go on with the circuit of the one before. */
 export function OwnCircuitNotice({ lesson, step }: { lesson: Lesson; step: CircuitStep }): ReactElement | null {
@@ -13,6 +14,42 @@ export function OwnCircuitNotice({ lesson, step }: { lesson: Lesson; step: Circu
   const previousStep = lesson.steps.slice(0, lesson.steps.indexOf(step)).findLast(isCircuitStep);
   if (!previousStep || isContinuation(step, previousStep)) return null;
   return <Banner tone="info" message={t('circuit.ownCircuit', { number: lesson.steps.indexOf(previousStep) + 1 })} />;
+}
+
+interface LessonWiringCardProps {
+  message: string;
+  onUseLessonWiring: () => void;
+}
+
+function LessonWiringCard({ message, onUseLessonWiring }: LessonWiringCardProps): ReactElement {
+  const { t } = useTranslation('lessonPlayer');
+  return (
+    <Card tone="warning" className="gap-2 rounded-panel p-3">
+      <Text className="font-semibold text-sm text-warning-ink">{message}</Text>
+      <Button
+        variant="outline"
+        size="sm"
+        className="bg-card"
+        label={t('circuit.useLessonWiring')}
+        onPress={onUseLessonWiring}
+      />
+    </Card>
+  );
+}
+
+interface MissingPartNoticeProps {
+  lesson: Lesson;
+  step: CircuitStep;
+  schematic: Schematic;
+  onReplaceSchematic: (schematic: Schematic) => void;
+}
+
+/** Offers the opening wiring of a build step if one of its parts was deleted, or the stored work predates that part. */
+export function MissingPartNotice({ lesson, step, schematic, onReplaceSchematic }: MissingPartNoticeProps): ReactElement | null {
+  const { t } = useTranslation('lessonPlayer');
+  const { components, wires } = getOpeningCircuit(lesson, step);
+  if (!isProvidedPartMissing(step, { components, wires }, schematic)) return null;
+  return <LessonWiringCard message={t('circuit.missingPart')} onUseLessonWiring={() => onReplaceSchematic({ components, wires })} />;
 }
 
 interface WiringNoticeProps {
@@ -28,16 +65,5 @@ export function WiringNotice({ step, initialSchematic, onUseLessonWiring }: Wiri
   const [circuit] = useState({ ...initialSchematic, program: step.solution.program });
   const { result } = useGoalResult(step.goal, circuit);
   if (!result || result.isPassed) return null;
-  return (
-    <Card tone="warning" className="gap-2 rounded-panel p-3">
-      <Text className="font-semibold text-sm text-warning-ink">{t('circuit.otherWiring')}</Text>
-      <Button
-        variant="outline"
-        size="sm"
-        className="bg-card"
-        label={t('circuit.useLessonWiring')}
-        onPress={onUseLessonWiring}
-      />
-    </Card>
-  );
+  return <LessonWiringCard message={t('circuit.otherWiring')} onUseLessonWiring={onUseLessonWiring} />;
 }

@@ -18,7 +18,7 @@ import { View } from 'react-native';
 import { hasSameSchematic } from '../starter-circuit';
 import { getStepSolution, type StepSolution } from '../step-solution';
 import { useExternalCircuitRevision } from '../useStepWork';
-import { OwnCircuitNotice, WiringNotice } from './CircuitNotices';
+import { MissingPartNotice, OwnCircuitNotice, WiringNotice } from './CircuitNotices';
 import { CircuitSolution } from './CircuitSolution';
 import { GoalPanel, type GoalPanelSize } from './GoalPanel';
 import type { StepViewProps } from './step-props';
@@ -74,6 +74,14 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
     return (
       <>
         {work.circuit === undefined && <OwnCircuitNotice lesson={lesson} step={step} />}
+        {step.type === 'build' && !isGoalMet && (
+          <MissingPartNotice
+            lesson={lesson}
+            step={step}
+            schematic={circuit}
+            onReplaceSchematic={(schematic) => applySolution({ schematic })}
+          />
+        )}
         {step.type === 'blocks' && !isGoalMet && !hasSameSchematic(circuit, step.solution) && (
           <WiringNotice
             key={JSON.stringify([circuit.components, circuit.wires])}
