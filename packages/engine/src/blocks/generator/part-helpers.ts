@@ -1,5 +1,11 @@
 /** The helper functions of the blocks for parts. */
 export const PART_HELPER_FUNCTIONS = {
+  replaceText: `// A screen has its own codes for accented letters and signs.
+String replaceText(String text, String from, String to) {
+  text.replace(from, to);
+  return text;
+}`,
+
   fitText: `// Cuts or pads a text to one row, so that it covers the old one.
 String fitText(String text, unsigned int width) {
   while (text.length() < width) {

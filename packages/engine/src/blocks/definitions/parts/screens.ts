@@ -2,7 +2,8 @@ import { getPartProps } from '../../../circuit';
 import { listNumberedNames } from '../../../parts/definition';
 import { convertToString } from '../../generator/conversions';
 import { getValueType, type Expression } from '../../generator/expression';
-import { getTextSlot } from '../../tree';
+import type { Block } from '../../block-program';
+import { getTextSlot, listBlocks } from '../../tree';
 import { defineAnySlot, defineNumberSlot, defineOptionSlot, type CategoryDefinitions } from '../block-definition';
 import { definePartStatement, formatPins, type PartContext } from './part-block';
 
@@ -13,8 +14,15 @@ const OLED_TYPES = ['oledDisplay'] as const;
 const LCD_CODES = { '°': 0xdf, ñ: 0xee, ü: 0xf5 };
 const OLED_CODES = { '°': 247, á: 160, é: 130, í: 161, ó: 162, ú: 163, ü: 129, ñ: 164, Ñ: 165, '¿': 168, '¡': 173 };
 
-/** Only the text literals of an expression can hold such characters. */
-function encodeForScreen({ code }: Expression, codes: Partial<Record<string, number>>): string {
+type ScreenCodes = Partial<Record<string, number>>;
+
+/** The blocks that keep or pass on a value, and those that give such a value back. */
+const STORING_BLOCK_TYPES = ['set', 'listAdd', 'listSet', 'call', 'result', 'return'];
+const LOADING_BLOCK_TYPES = ['variable', 'listItem', 'result'];
+const NAME_SLOT_NAMES = ['variable', 'list', 'function', 'part'];
+
+/** Only the text literals of `code` can hold such characters. */
+function encodeLiterals(code: string, codes: ScreenCodes): string {
   return code.replace(/[^ -~]/gu, (character) => {
     const screenCode = codes[character];
     return screenCode
@@ -24,6 +32,23 @@ function encodeForScreen({ code }: Expression, codes: Partial<Record<string, num
           .replace(/[‘’“”]/, "'")
           .replace(/[^\w']/gu, '');
   });
+}
+
+/** Lists the characters beyond ASCII in the texts that `blocks` store. */
+function listStoredCharacters(blocks: readonly Block[]): string[] {
+  const texts = listBlocks(blocks.filter(({ type }) => STORING_BLOCK_TYPES.includes(type))).flatMap(({ slots = {} }) =>
+    Object.entries(slots).flatMap(([slotName, value]) => (typeof value === 'string' && !NAME_SLOT_NAMES.includes(slotName) ? value : [])),
+  );
+  return [...new Set(texts.join(''))].filter((character) => character > '\x7f');
+}
+
+/** Encodes the block's own texts now, and stored texts when they are shown. */
+function encodeForScreen({ block, writer }: PartContext, value: Expression, codes: ScreenCodes): string {
+  const hasStoredText = getValueType(value) === 'text' && listBlocks([block]).some(({ type }) => LOADING_BLOCK_TYPES.includes(type));
+  return (hasStoredText ? listStoredCharacters(writer.blocks) : []).reduce(
+    (code, character) => `${writer.requireHelper('replaceText')}(${code}, "${character}", "${encodeLiterals(character, codes)}")`,
+    encodeLiterals(value.code, codes),
+  );
 }
 
 function formatAddress(address: number): string {
@@ -102,7 +127,7 @@ export const SCREEN_BLOCKS: CategoryDefinitions<ScreenBlockType> = {
     const { block, writer } = context;
     const lcd = requireLcd(context);
     const value = writer.getValue(block, 'value');
-    const text = encodeForScreen(getValueType(value) === 'text' ? value : convertToString(value), LCD_CODES);
+    const text = encodeForScreen(context, getValueType(value) === 'text' ? value : convertToString(value), LCD_CODES);
     return [
       `${lcd}.setCursor(0, ${formatIntegers(context, 'row')});`,
       `${lcd}.print(${writer.requireHelper('fitText')}(${text}, ${getLcdSize(context)[0]}));`,
@@ -113,7 +138,7 @@ export const SCREEN_BLOCKS: CategoryDefinitions<ScreenBlockType> = {
     { value: defineAnySlot('Hello'), column: defineNumberSlot(0, [0, 4, 8, 12, 15]), row: ROW_SLOT },
     (context) => [
       `${requireLcd(context)}.setCursor(${formatIntegers(context, 'column', 'row')});`,
-      `${requireLcd(context)}.print(${encodeForScreen(context.writer.getValue(context.block, 'value'), LCD_CODES)});`,
+      `${requireLcd(context)}.print(${encodeForScreen(context, context.writer.getValue(context.block, 'value'), LCD_CODES)});`,
     ],
   ),
   lcdClear: definePartStatement(LCD_TYPES, {}, (context) => `${requireLcd(context)}.clear();`),
@@ -128,7 +153,7 @@ export const SCREEN_BLOCKS: CategoryDefinitions<ScreenBlockType> = {
     (context) => [
       `${requireOled(context)}.setCursor(${formatIntegers(context, 'x', 'y')});`,
       `${requireOled(context)}.setTextSize(${formatIntegers(context, 'size')});`,
-      `${requireOled(context)}.print(${encodeForScreen(context.writer.getValue(context.block, 'value'), OLED_CODES)});`,
+      `${requireOled(context)}.print(${encodeForScreen(context, context.writer.getValue(context.block, 'value'), OLED_CODES)});`,
     ],
   ),
   oledRectangle: defineShape('Rect', { x: 10, y: 20, width: 40, height: 20 }, true),
