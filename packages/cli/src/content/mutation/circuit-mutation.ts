@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { getPartDefinition, type PartType } from '@blinkbench/engine/circuit';
 import { gradeGoal, recordBehavior, runTask, type Channel, type GradedCircuit } from '@blinkbench/engine/grading';
 import {
@@ -20,7 +21,9 @@ const PROP_FACTORS = [10, 0.1];
 /** A program that the starter already has is not part of the answer. */
 function listProgramMutants({ starter, solution: { program } }: CircuitMutationTask): Mutant<Program>[] {
   const { source, blocks, generatedC } = program;
-  if (source === starter.program.source && generatedC === starter.program.generatedC) return [];
+  // The C of equal blocks differs when the answer wires a part that they use.
+  const hasSameBlocks = generatedC === starter.program.generatedC || isDeepStrictEqual(blocks, starter.program.blocks);
+  if (source === starter.program.source && hasSameBlocks) return [];
   if (source) {
     return listSourceMutants(source).map(({ name, answer }) => ({ name, answer: { ...program, source: answer } }));
   }
