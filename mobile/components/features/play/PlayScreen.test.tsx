@@ -74,5 +74,5 @@ it('asks for an update for a challenge with an unknown test type, and lists the 
   };
   await act(() => saveDocument(CONTENT_CACHE, getContentCacheId('challenges', 'en'), [futureChallenge]));
   expect(await screen.findByText('Update Blinkbench to play them.')).toBeOnTheScreen();
-  expect(screen.getByText('0 of 20 passed')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 32 passed')).toBeOnTheScreen();
 });
