@@ -28,7 +28,11 @@ const createReadTwice = (value: string) => `print(${value}); wait(300); print(${
 export const PART_BLOCK_CASES: PartBlockCase[] = [
   { type: 'characterLcd', statements: LCD_STATEMENTS, state: LCD_STATE },
   { type: 'i2cLcd', statements: LCD_STATEMENTS, state: LCD_STATE },
-  { type: 'i2cLcd', statements: 'set label = join("Frío ", join(5, "°")); lcdShow($, label, 0); lcdPrint($, 7, 15, 1)', state: LCD_STATE },
+  {
+    type: 'i2cLcd',
+    statements: 'set label = join("Frío ", join(5, "°")); lcdShow($, label, 0); lcdPrint($, 7, 15, 1)',
+    state: LCD_STATE,
+  },
   {
     type: 'oledDisplay',
     statements:

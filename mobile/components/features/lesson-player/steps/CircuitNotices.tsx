@@ -45,11 +45,21 @@ interface MissingPartNoticeProps {
 }
 
 /** Offers the opening wiring of a build step if one of its parts was deleted, or the stored work predates that part. */
-export function MissingPartNotice({ lesson, step, schematic, onReplaceSchematic }: MissingPartNoticeProps): ReactElement | null {
+export function MissingPartNotice({
+  lesson,
+  step,
+  schematic,
+  onReplaceSchematic,
+}: MissingPartNoticeProps): ReactElement | null {
   const { t } = useTranslation('lessonPlayer');
   const { components, wires } = getOpeningCircuit(lesson, step);
   if (!isProvidedPartMissing(step, { components, wires }, schematic)) return null;
-  return <LessonWiringCard message={t('circuit.missingPart')} onUseLessonWiring={() => onReplaceSchematic({ components, wires })} />;
+  return (
+    <LessonWiringCard
+      message={t('circuit.missingPart')}
+      onUseLessonWiring={() => onReplaceSchematic({ components, wires })}
+    />
+  );
 }
 
 interface WiringNoticeProps {

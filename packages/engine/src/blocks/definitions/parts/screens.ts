@@ -37,16 +37,20 @@ function encodeLiterals(code: string, codes: ScreenCodes): string {
 /** Lists the characters beyond ASCII in the texts that `blocks` store. */
 function listStoredCharacters(blocks: readonly Block[]): string[] {
   const texts = listBlocks(blocks.filter(({ type }) => STORING_BLOCK_TYPES.includes(type))).flatMap(({ slots = {} }) =>
-    Object.entries(slots).flatMap(([slotName, value]) => (typeof value === 'string' && !NAME_SLOT_NAMES.includes(slotName) ? value : [])),
+    Object.entries(slots).flatMap(([slotName, value]) =>
+      typeof value === 'string' && !NAME_SLOT_NAMES.includes(slotName) ? value : [],
+    ),
   );
   return [...new Set(texts.join(''))].filter((character) => character > '\x7f');
 }
 
 /** Encodes the block's own texts now, and stored texts when they are shown. */
 function encodeForScreen({ block, writer }: PartContext, value: Expression, codes: ScreenCodes): string {
-  const hasStoredText = getValueType(value) === 'text' && listBlocks([block]).some(({ type }) => LOADING_BLOCK_TYPES.includes(type));
+  const hasStoredText =
+    getValueType(value) === 'text' && listBlocks([block]).some(({ type }) => LOADING_BLOCK_TYPES.includes(type));
   return (hasStoredText ? listStoredCharacters(writer.blocks) : []).reduce(
-    (code, character) => `${writer.requireHelper('replaceText')}(${code}, "${character}", "${encodeLiterals(character, codes)}")`,
+    (code, character) =>
+      `${writer.requireHelper('replaceText')}(${code}, "${character}", "${encodeLiterals(character, codes)}")`,
     encodeLiterals(value.code, codes),
   );
 }
