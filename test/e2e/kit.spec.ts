@@ -30,7 +30,8 @@ test('finds a part, sets its props, and runs the example of its About page', asy
   workbench,
   editor,
 }) => {
-  await page.goto(`/circuits/${randomUUID()}?number=1`);
+  await page.goto('/build');
+  await workbench.tapButton('New circuit');
   await editor.openPalette();
   const tilePoint = await getCenter(editor.getTile('led'));
   await pointer.drag(tilePoint, { x: tilePoint.x, y: tilePoint.y - 250 });
