@@ -64,6 +64,13 @@ describe('checkCircuit', () => {
     expect(getFirstDiagnostic('one reversed LED of a series pair').componentIds).toEqual(['e']);
   });
 
+  it.each([
+    ['capacitor', 'uno:5V-p:positive p:negative-uno:AREF', 'circuit:open.reference'],
+    ['joystick', 'uno:5V-p:vcc uno:GND1-p:gnd p:x-uno:A0 p:y-uno:A0 p:sw-uno:2', 'circuit:unused.joinedPins'],
+  ] as const)('finds a wire of a %s that is one pin off', (type, wires, expectedKey) => {
+    expect(checkCircuit(buildSchematic({ p: type }, wires))).toMatchObject([{ messageKey: expectedKey }]);
+  });
+
   it('formats the current for the locale', () => {
     expect(translateMessage(getFirstDiagnostic('149 Ω'), 'es')).toContain('El LED rojo recibe 20,1 mA');
   });

@@ -4,17 +4,19 @@ import { listBranchPins, mergeLocations } from '../fault-path';
 import { getNode, isSourceNode, isSupplyNode, type Branch, type Network, type NetworkNode } from '../network';
 import type { Component } from '../schematic';
 import { findClosedBranches } from './closed-branches';
-import { findDriveVoltage } from './conduction';
+import { findDriveVoltage, findFixedVoltage } from './conduction';
 import { createOpenDiagnostic, explainBypass, explainOpenBranches, isBypassed } from './open-causes';
 import { getBoardPinId, getPinRole, isConsumer, isLed, isModule, listWiredParts } from './part-queries';
 import { listSignalPins } from './signal-checks';
 import { isLegWired } from './wiring-queries';
 
-/** Lists the nodes where a closed path can end. AREF is one only for the resistors that set its voltage. */
+/** Lists the nodes where a closed path can end. AREF is one only for resistors, and a capacitor to ground. */
 function listEndpoints(network: Network, parts: Component[]): NetworkNode[] {
   const referenceNode = getNode(network, getBoardPinId(network, 'AREF'));
-  const setsReference = referenceNode.branches.every(
-    ({ element, component }) => ['resistor', 'capacitor'].includes(element.kind) && !isConsumer(component),
+  const setsReference = referenceNode.branches.every(({ element, component, fromNode, toNode }) =>
+    element.kind === 'capacitor'
+      ? [fromNode, toNode].some((node) => findFixedVoltage(node) === 0)
+      : element.kind === 'resistor' && !isConsumer(component),
   );
   return [
     ...network.nodes.filter((node) => findDriveVoltage('source', node) !== undefined),

@@ -75,6 +75,14 @@ const checkJoinedPins: PinCheck = (network, part, pinId) => {
   return createNote(network, 'joinedPins', [pinId, otherPinId]);
 };
 
+/** Notes two analog outputs of a part that are wired together. */
+const checkJoinedOutputs: PinCheck = (network, part, pinId) => {
+  const outputPinIds = listPinsWithRole(network.netlist, part, ['analogOutput']).filter(
+    (outputPinId) => getNode(network, outputPinId) === getNode(network, pinId),
+  );
+  return outputPinIds.length > 1 ? createNote(network, 'joinedPins', outputPinIds) : undefined;
+};
+
 /** Whether `pinId` is the input or the output of a driver's channel whose other end is wired. */
 function isChannelInUse(network: Network, part: Component, pinId: PinId): boolean {
   return network.branches.some(({ component, element, toPinId }) => {
@@ -136,7 +144,7 @@ function checkStackedLed(network: Network, node: NetworkNode): Diagnostic[] {
 export function checkUnusedPins(network: Network): Diagnostic[] {
   return [
     ...listWiredParts(network.netlist).flatMap((part) =>
-      [checkRowGap, checkJoinedPins, checkOpenPin, checkTiedPin]
+      [checkRowGap, checkJoinedPins, checkJoinedOutputs, checkOpenPin, checkTiedPin]
         .flatMap((checkPin) => listTerminalPins(part).flatMap((pinId) => checkPin(network, part, pinId) ?? []))
         .slice(0, 1),
     ),
