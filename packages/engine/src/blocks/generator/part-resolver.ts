@@ -3,9 +3,9 @@ import {
   createPinId,
   describeBoardPins,
   describeComponent,
+  describePin,
   findComponent,
   getPartDefinition,
-  getPinMarking,
   listConnectedPins,
   parsePinId,
   type BoardPinWiring,
@@ -57,7 +57,7 @@ export class PartResolver {
   getPinName(part: BlockPart, ...pinNames: string[]): string {
     return (
       this.findBoardPin(part, ...pinNames)?.pinName ??
-      this.reportError(part, 'unwired', { signal: getPinMarking(pinNames[0]) })
+      this.reportError(part, 'unwired', { pinKey: describePin(part, pinNames[0]).messageKey })
     );
   }
 
