@@ -23,8 +23,8 @@ import { useStore } from 'zustand';
 const MIN_CANVAS_HEIGHT = 160;
 const PAGE_MARGINS_WIDTH = 40;
 const MAX_CANVAS_HEIGHT_FRACTION = 0.5;
-/** Leaves room to see the circuit react while a slider under it moves. */
-const MAX_CANVAS_HEIGHT_FRACTION_WITH_SLIDERS = 0.38;
+/** Leaves room for the controls or the answers under the circuit. */
+const MAX_COMPACT_CANVAS_HEIGHT_FRACTION = 0.38;
 
 interface CircuitFigureProps {
   circuit: CircuitContent;
@@ -34,16 +34,16 @@ interface CircuitFigureProps {
 export function CircuitFigure({
   circuit,
   live,
-  hasSliders,
+  isCompact,
   sceneView,
   children,
 }: PropsWithChildren<
-  CircuitFigureProps & { live?: LiveCircuit; hasSliders?: boolean; sceneView?: ReactNode }
+  CircuitFigureProps & { live?: LiveCircuit; isCompact?: boolean; sceneView?: ReactNode }
 >): ReactElement {
   const window = useWindowDimensions();
   const bounds = getSchematicBounds(circuit);
   const fittedHeight = bounds ? ((window.width - PAGE_MARGINS_WIDTH) * bounds.height) / bounds.width : 0;
-  const maxHeightFraction = hasSliders ? MAX_CANVAS_HEIGHT_FRACTION_WITH_SLIDERS : MAX_CANVAS_HEIGHT_FRACTION;
+  const maxHeightFraction = isCompact ? MAX_COMPACT_CANVAS_HEIGHT_FRACTION : MAX_CANVAS_HEIGHT_FRACTION;
   const height = clampNumber(fittedHeight, MIN_CANVAS_HEIGHT, window.height * maxHeightFraction);
   return (
     <View className="overflow-hidden rounded-card border border-line bg-card">
@@ -75,7 +75,7 @@ export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<Circu
     <CircuitFigure
       circuit={circuit}
       live={controller}
-      hasSliders={Boolean(children) || hasSensorControls(operableSchematic)}
+      isCompact={Boolean(children) || hasModule || hasSensorControls(operableSchematic)}
       sceneView={
         circuit.scene &&
         isSceneSelected && <SceneView setup={circuit.scene} schematic={circuit} controller={controller} />

@@ -18,11 +18,11 @@ interface FigureProps {
 function FigureContent({ figure, isBeforeRun }: FigureProps): ReactElement {
   switch (figure.kind) {
     case 'circuit': {
-      const Circuit = figure.isLive && !isBeforeRun ? LiveCircuitFigure : CircuitFigure;
+      const circuitView = figure.isLive && !isBeforeRun ? <LiveCircuitFigure circuit={figure.circuit} /> : <CircuitFigure circuit={figure.circuit} isCompact={isBeforeRun} />;
       return (
         <>
           {figure.showsProgram && <ProgramFigure listing={getFigureListing(figure)} />}
-          {!(figure.showsProgram && isBeforeRun) && <Circuit circuit={figure.circuit} />}
+          {!(figure.showsProgram && isBeforeRun) && circuitView}
         </>
       );
     }

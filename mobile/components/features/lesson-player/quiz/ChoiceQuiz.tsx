@@ -48,8 +48,8 @@ export function ChoiceQuiz({ step, options, work, updateWork, navigation }: Choi
     resultKey: [work.optionIndex, tappedLine, isMarked].join(),
     result: selectedOption && isMarked && (
       <>
-        {isPrediction && figure && <FigureRun figure={figure} />}
         <Explanation {...selectedOption} />
+        {isPrediction && figure && <FigureRun figure={figure} />}
       </>
     ),
   };

@@ -114,8 +114,8 @@ export function OrderingQuiz({
     if (isSolved) {
       return (
         <>
-          <FigureRun figure={orderedFigure} />
           <Explanation isCorrect explanation={ordering.explanation} />
+          <FigureRun figure={orderedFigure} />
         </>
       );
     }

@@ -9,6 +9,8 @@ import { View, type ScrollView } from 'react-native';
 
 import { StepFooter, StepHeader, type StepAction, type StepNavigation } from '../steps/StepBars';
 
+const RESULT_MARGIN_PX = 8;
+
 export function Explanation({ explanation, isCorrect }: { explanation: string; isCorrect: boolean }): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   return (
@@ -56,11 +58,15 @@ export function QuizFrame({
   const hasColumns = useIsWideLayout() && Boolean(figure);
   const columnClass = hasColumns ? 'flex-1' : '';
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const resultRef = useRef<View>(null);
   const [storedResultKey, setStoredResultKey] = useState<string | undefined>(resultKey);
   if (storedResultKey !== undefined && storedResultKey !== resultKey) setStoredResultKey(undefined);
 
   function revealResult(): void {
-    if (storedResultKey === undefined) scrollViewRef.current?.scrollToEnd();
+    if (storedResultKey !== undefined || !contentRef.current) return;
+    // A result with a live figure can be taller than the screen, so its top is what must show.
+    resultRef.current?.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y: y - RESULT_MARGIN_PX }));
   }
 
   return (
@@ -69,6 +75,8 @@ export function QuizFrame({
       <OverflowScrollView ref={scrollViewRef} className="flex-1">
         <FadeIn>
           <View
+            ref={contentRef}
+            collapsable={false}
             className={`w-full self-center px-5 ${hasColumns ? 'max-w-[1040px] flex-row items-start gap-8 py-8' : 'max-w-[720px] gap-3.5 py-4'}`}
           >
             <View className={`gap-3.5 ${columnClass}`}>
@@ -83,7 +91,7 @@ export function QuizFrame({
             <View className={`gap-3.5 ${columnClass}`}>
               {children}
               {result && (
-                <View key={resultKey} className="gap-3.5" onLayout={revealResult}>
+                <View key={resultKey} ref={resultRef} className="gap-3.5" onLayout={revealResult}>
                   {result}
                 </View>
               )}

@@ -101,8 +101,9 @@ export function GoalPanel({
         />
       </View>
       {size === 'summary' && (
-        <View className="-mt-1 px-4 pb-2">
+        <View className="-mt-1 gap-2 px-4 pb-2">
           <TaskInstructions source={step.body} />
+          {notices}
         </View>
       )}
       {isExpanded && (
