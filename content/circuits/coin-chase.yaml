@@ -9,5 +9,6 @@ wires:
   - oled:sda uno:A4
   - stick:gnd uno:GND2
   - stick:vcc uno:5V
+  - stick:sw uno:A2
   - stick:x uno:A0
   - stick:y uno:A1

@@ -5,8 +5,8 @@ parts:
   diode: { type: diode, rotation: 180, at: [100, -150] }
   transistor: { type: npnTransistor, at: [170, -170] }
   r1: { type: resistor, resistanceOhms: 1000, rotation: 90, at: [180, -80] }
-  sensor: { type: thermistor, at: [310, 60] }
-  r2: { type: resistor, resistanceOhms: 10000, rotation: 90, at: [320, 140] }
+  sensor: { type: thermistor, at: [330, 50] }
+  r2: { type: resistor, resistanceOhms: 10000, rotation: 90, at: [340, 140] }
   lcd: { type: i2cLcd, at: [10, 270] }
 wires:
   - uno:9 r1:2

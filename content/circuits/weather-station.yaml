@@ -1,6 +1,6 @@
 parts:
   uno: { type: uno, at: [0, 0] }
-  dht: { type: humiditySensor, at: [220, -160] }
+  dht: { type: humiditySensor, at: [310, -100] }
   lcd: { type: i2cLcd, at: [10, 270] }
 wires:
   - lcd:gnd uno:GND2

@@ -12,14 +12,8 @@ steps:
     type: info
     title: { en: What you will make, es: Lo que vas a construir }
     body:
-      en: |
-        An **RGB LED** is three lights in one: red, green and blue. Their light blends into one colour.
-
-        Slide **Knob** to try it.
-      es: |
-        Un **LED RGB** son tres luces en una: roja, verde y azul. Sus luces se mezclan en un solo color.
-
-        Mueve **Perilla** para probarlo.
+      en: 'An **RGB LED** is three lights in one: red, green and blue. Slide **Knob** to mix them.'
+      es: 'Un **LED RGB** son tres luces en una: roja, verde y azul. Mueve **Perilla** para mezclarlas.'
     figure:
       circuit:
         from: color-lamp
@@ -129,8 +123,8 @@ steps:
     type: quiz
     title: { en: Mixing light, es: Mezclar luz }
     body:
-      en: Your screen makes every colour from red, green and blue. Here, red is fully on. Add **green** until the lamp is **yellow**.
-      es: Tu pantalla crea todos los colores con rojo, verde y azul. Aquí el rojo está al máximo. Añade **verde** hasta que la luz sea **amarilla**.
+      en: Red is fully on. Add **green** until the lamp is **yellow**.
+      es: El rojo está al máximo. Añade **verde** hasta que la luz sea **amarilla**.
     figure:
       circuit:
         remove: [pot]
@@ -152,8 +146,8 @@ steps:
       right: [210, 255]
       wrong: [120]
       explanation:
-        en: Light does not mix like paint. Red and green make yellow, and red and blue make purple.
-        es: La luz no se mezcla como la pintura. Rojo y verde dan amarillo, y rojo y azul dan morado.
+        en: Light does not mix like paint. Red and green make yellow, and red and blue make purple. Your screen makes all its colours this way!
+        es: La luz no se mezcla como la pintura. Rojo y verde dan amarillo, y rojo y azul dan morado. ¡Tu pantalla crea así todos sus colores!
 
   - id: crossfade
     type: blocks
@@ -161,12 +155,6 @@ steps:
     body:
       en: 'Make red, on **pin 11**, do the opposite of blue. When blue has **n**, red gets what is left: **255 − n**.'
       es: 'Haz que el rojo, en el **pin 11**, haga lo contrario. Si el azul tiene **n**, al rojo le queda el resto: **255 − n**.'
-    figure:
-      diagram: color-mixing
-      labels:
-        purple: { en: Purple, es: Morado }
-        yellow: { en: Yellow, es: Amarillo }
-        cyan: { en: Turquoise, es: Turquesa }
     goal:
       - type: behavior
         title: { en: 'Red, then purple, then blue', es: 'Rojo, luego morado y luego azul' }

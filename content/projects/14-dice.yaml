@@ -16,7 +16,9 @@ steps:
     figure:
       circuit:
         from: dice
-        blocks: &finished |
+        blocks: |
+          setup:
+            digitShow(display, 1)
           loop:
             if tilted(tilt):
               digitShow(display, random(1, 6))
@@ -206,7 +208,14 @@ steps:
         es: Selecciona el bloque **si** y añade **si no**. Pon ahí **parar tono**.
     success: { en: Ready for game night!, es: ¡Listo para la partida! }
     solution:
-      blocks: *finished
+      blocks: |
+        loop:
+          if tilted(tilt):
+            digitShow(display, random(1, 6))
+            tone(12, 220)
+          else:
+            noTone(12)
+          wait(100)
     right:
       - blocks: |
           loop:

@@ -15,13 +15,15 @@ steps:
     type: info
     title: { en: Paint the room, es: Pinta el cuarto }
     body:
-      en: Press **1** or **2** on the remote. Then press **3** again and again. **0** is lights out.
-      es: Pulsa **1** o **2** en el mando. Luego pulsa **3** varias veces. El **0** apaga la luz.
+      en: Press **0**, **1** and **2** on the remote. Then press **3** again and again.
+      es: Pulsa **0**, **1** y **2** en el mando. Luego pulsa **3** varias veces.
     figure:
       circuit:
         from: mood-lamp
-        blocks: &finished
+        blocks:
           en: |
+            setup:
+              pixelFill(pixels, "#ff8000")
             loop:
               if remotePressed(remote):
                 if remoteIs(remote, digit1):
@@ -35,6 +37,8 @@ steps:
                   pixelFill(pixels, hueColor(hue))
               wait(20)
           es: |
+            setup:
+              pixelFill(pixels, "#ff8000")
             loop:
               if remotePressed(remote):
                 if remoteIs(remote, digit1):
@@ -52,8 +56,8 @@ steps:
     type: quiz
     title: { en: Invisible flashes, es: Destellos invisibles }
     body:
-      en: A remote flashes **infrared** light, which you cannot see. This board prints the code that the flashes spell. Key 1 sends **12**. What does key 2 send?
-      es: Un mando lanza destellos de luz **infrarroja**, que no puedes ver. Esta placa imprime el código que forman. La tecla 1 envía **12**. ¿Qué envía la 2?
+      en: A remote sends codes as flashes of invisible **infrared** light. Key 1 sends **12**. What does key 2 send?
+      es: Un mando envía códigos con destellos invisibles de luz **infrarroja**. La tecla 1 envía **12**. ¿Qué envía la 2?
     isPrediction: true
     figure:
       circuit:
@@ -283,7 +287,33 @@ steps:
         es: Va dentro del si de la tecla 3, encima de **llenar**.
     success: { en: A colour for every mood., es: Un color para cada momento. }
     solution:
-      blocks: *finished
+      blocks:
+        en: |
+          loop:
+            if remotePressed(remote):
+              if remoteIs(remote, digit1):
+                pixelFill(pixels, "#ff0000")
+              if remoteIs(remote, digit2):
+                pixelFill(pixels, "#0000ff")
+              if remoteIs(remote, digit0):
+                pixelFill(pixels, "#000000")
+              if remoteIs(remote, digit3):
+                change hue by 60
+                pixelFill(pixels, hueColor(hue))
+            wait(20)
+        es: |
+          loop:
+            if remotePressed(remote):
+              if remoteIs(remote, digit1):
+                pixelFill(pixels, "#ff0000")
+              if remoteIs(remote, digit2):
+                pixelFill(pixels, "#0000ff")
+              if remoteIs(remote, digit0):
+                pixelFill(pixels, "#000000")
+              if remoteIs(remote, digit3):
+                change matiz by 60
+                pixelFill(pixels, hueColor(matiz))
+            wait(20)
     wrong:
       - blocks: |
           loop:

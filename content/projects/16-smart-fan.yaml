@@ -60,7 +60,7 @@ steps:
       es: Une una pata del **termistor** a **5V** y la otra a la pata de arriba de la resistencia que tiene debajo. Une ese mismo punto a **A0**.
     starter:
       from: smart-fan
-      remove: ['sensor:1 uno:5V', 'sensor:2 r2:1', 'r2:1 uno:A0']
+      remove: [lcd, fan, diode, transistor, r1, 'sensor:1 uno:5V', 'sensor:2 r2:1', 'r2:1 uno:A0']
       blocks: |
         loop:
           print(airTemperature(sensor))
@@ -92,9 +92,10 @@ steps:
     type: blocks
     title: { en: A thermometer, es: Un termómetro }
     body:
-      en: '**temp** holds the temperature. **Show** it on the LCD’s top row, which is **row 0**.'
-      es: '**temp** guarda la temperatura. Usa **mostrar** para verla en la fila de arriba del LCD, la **fila 0**.'
+      en: 'The LCD and the fan are wired for you. **temp** holds the temperature: **show** it on the LCD’s top row, **row 0**.'
+      es: El LCD y el ventilador ya están conectados. **temp** guarda la temperatura. Usa **mostrar** para verla en la fila de arriba del LCD, la **fila 0**.
     starter:
+      from: smart-fan
       blocks: |
         loop:
           set temp = round(airTemperature(sensor))

@@ -44,7 +44,7 @@ steps:
       es: La tierra mojada lleva más corriente entre las dos puntas del **sensor de suelo**. Une su **VCC** a **5V**, **GND** a **GND** y **OUT** a **A0**.
     starter:
       from: plant-waterer
-      remove: ['soil:vcc uno:5V', 'soil:gnd uno:GND3', 'soil:out uno:A0']
+      remove: [relay, battery, pump, 'soil:vcc uno:5V', 'soil:gnd uno:GND3', 'soil:out uno:A0']
       blocks: |
         loop:
           print(sensorLevel(soil))
@@ -73,9 +73,9 @@ steps:
     type: quiz
     title: { en: Who switches the pump?, es: ¿Quién enciende la bomba? }
     body:
-      en: A pump needs far more current than a pin can give. Tap the part that pin 12 uses as a switch.
-      es: Una bomba necesita mucha más corriente de la que da un pin. Toca la pieza que el pin 12 usa como interruptor.
-    figure: { circuit: { scene: null }, isLive: false }
+      en: A pump needs far more current than a pin can give. Tap the part that the board uses as a switch.
+      es: Una bomba necesita mucha más corriente de la que da un pin. Toca la pieza que la placa usa como interruptor.
+    figure: { circuit: { from: plant-waterer }, isLive: false }
     options:
       - at: battery
         text: { en: The battery, es: La pila }
@@ -101,6 +101,7 @@ steps:
       en: When **water** is below **40**, switch the relay **on**. Otherwise, switch it **off**.
       es: Cuando **agua** baje de **40**, pon el relé **encendido**. Si no, ponlo **apagado**.
     starter:
+      from: plant-waterer
       blocks:
         en: |
           loop:

@@ -21,7 +21,7 @@ steps:
       circuit:
         from: burglar-alarm
         parts:
-          gas: &gas { type: gasSensor, at: [50, 230] }
+          gas: &gas { type: gasSensor, at: [340, 50] }
         wires: ['gas:vcc uno:5V', 'gas:gnd uno:GND2', 'gas:analogOut uno:A0']
         blocks: &finished
           en: |
@@ -128,8 +128,8 @@ steps:
           - { of: buzzer, becomes: on, toMs: 1500 }
           - { of: buzzer, stays: off, fromMs: 3500, toMs: 5000 }
         explanation:
-          en: The sensor sees only heat that **moves**. Two seconds later, your else calls silence. A clever burglar would love that!
-          es: El sensor solo ve el calor que **se mueve**. Dos segundos después, tu «si no» llama a silencio. ¡A un ladrón listo le encantaría!
+          en: The sensor sees only heat that **moves**. Two seconds later, the program silences the alarm. A clever burglar would love that!
+          es: El sensor solo ve el calor que **se mueve**. Dos segundos después, el programa calla la alarma. ¡A un ladrón listo le encantaría!
       - text: { en: It rings until the cat leaves, es: Suena hasta que el gato se va }
         explanation:
           en: The cat is still warm, but this sensor notices only changes.
@@ -270,8 +270,8 @@ steps:
           - { of: led, stays: on, fromMs: 1100, toMs: 1500 }
           - { of: buzzer, stays: off, fromMs: 2100, toMs: 3000 }
     hints:
-      - en: The gas sensor is below the Uno. From the left, its pins are VCC, GND, DO and AO.
-        es: El sensor de gas está debajo de la Uno. Desde la izquierda, sus pines son VCC, GND, DO y AO.
+      - en: The gas sensor is to the right of the Uno. From the left, its pins are VCC, GND, DO and AO.
+        es: El sensor de gas está a la derecha de la Uno. Desde la izquierda, sus pines son VCC, GND, DO y AO.
       - { en: Leave DO empty. It says only yes or no., es: Deja DO sin conectar. Solo dice sí o no. }
     success: { en: 'Sniff, sniff. Now for its code.', es: 'Snif, snif. Falta su código.' }
     solution: { wires: ['gas:vcc uno:5V', 'gas:gnd uno:GND2', 'gas:analogOut uno:A0'] }

@@ -19,14 +19,14 @@ steps:
     type: info
     title: { en: You make the weather, es: Tú decides el tiempo }
     body:
-      en: Slide **Light** until the screen says Sunny. Then make it a freezing night.
-      es: Mueve **Luz** hasta que la pantalla diga Soleado. Luego haz que sea una noche helada.
+      en: Use the three sliders to make a freezing night. Then make it Sunny!
+      es: Crea una noche helada con los tres controles. ¡Luego haz que diga Soleado!
     figure:
       circuit:
         from: weather-station
         parts: &lightParts
-          light: { type: photoresistor, at: [310, 60] }
-          r1: { type: resistor, resistanceOhms: 10000, rotation: 90, at: [320, 140] }
+          light: { type: photoresistor, at: [380, 60] }
+          r1: { type: resistor, resistanceOhms: 10000, rotation: 90, at: [390, 150] }
         wires: ['light:1 uno:5V', 'light:2 r1:1', 'r1:1 uno:A0', 'r1:2 uno:GND3']
         blocks: &finished
           en: |
@@ -77,8 +77,8 @@ steps:
         expect: [{ of: i2cLcd, row: 0, stays: { number: 31 }, fromMs: 3500, toMs: 4000 }]
       - { type: safety, title: { en: The circuit is safe, es: El circuito es seguro } }
     hints:
-      - en: It is the white box with holes, above the Uno. Tap it to list its pins.
-        es: Es la cajita blanca con agujeros, encima de la Uno. Tócala para ver sus pines.
+      - en: It is the white box with holes, beside the Uno. Tap it to list its pins.
+        es: Es la cajita blanca con agujeros, junto a la Uno. Tócala para ver sus pines.
       - en: From the left, they are VCC, DATA and GND. 5V is on the Uno’s bottom edge.
         es: Desde la izquierda son VCC, DATA y GND. 5V está en el borde de abajo de la Uno.
     success: { en: Your first reading is in., es: Ya tienes tu primera medida. }
@@ -218,7 +218,7 @@ steps:
     wrong:
       - { remove: ['r1:2 uno:GND3'] }
 
-  - id: weather-report
+  - id: name-the-sky
     type: blocks
     title: { en: Say it in words, es: Dilo con palabras }
     body:

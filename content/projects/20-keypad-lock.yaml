@@ -11,10 +11,10 @@ teaches: [open-circuit/keypad, pin-not-connected/keypad, library-mismatch/keypad
 steps:
   - id: try-it
     type: info
-    title: { en: 'Psst, the code is 258', es: 'Psst, la clave es 258' }
+    title: { en: 'Psst, the code is 426', es: 'Psst, la clave es 426' }
     body:
-      en: Type **2 5 8** to unlock the door. **C** locks it, and lets you try again.
-      es: Teclea **2 5 8** para abrir la puerta. La **C** la cierra y te deja probar otra vez.
+      en: Type **4 2 6** to unlock the door. **A** locks it, and lets you try again.
+      es: Teclea **4 2 6** para abrir la puerta. La **A** la cierra y te deja probar otra vez.
     figure:
       circuit:
         from: keypad-lock
@@ -25,9 +25,9 @@ steps:
             loop:
               if keypadPressed(keypad):
                 set code = join(code, keypadKey(keypad))
-              if code == "258":
+              if code == "426":
                 servoWrite(11, 90)
-              if keypadKey(keypad) == "C":
+              if keypadKey(keypad) == "A":
                 set code = ""
                 servoWrite(11, 0)
               wait(20)
@@ -37,9 +37,9 @@ steps:
             loop:
               if keypadPressed(keypad):
                 set clave = join(clave, keypadKey(keypad))
-              if clave == "258":
+              if clave == "426":
                 servoWrite(11, 90)
-              if keypadKey(keypad) == "C":
+              if keypadKey(keypad) == "A":
                 set clave = ""
                 servoWrite(11, 0)
               wait(20)
@@ -129,20 +129,20 @@ steps:
     type: blocks
     title: { en: Remember the keys, es: Recuerda las teclas }
     body:
-      en: '**code** forgets each key when the next one comes. **Join** the new key onto the end of code, so that it grows: 2, 25, 258.'
-      es: '**clave** olvida cada tecla cuando llega la siguiente. Usa **unir** para añadir la tecla nueva al final de clave: 2, 25, 258.'
+      en: '**code** forgets each key when the next one comes. **Join** the new key onto the end of code, so that it grows: 4, 42, 426.'
+      es: '**clave** olvida cada tecla cuando llega la siguiente. Usa **unir** para añadir la tecla nueva al final de clave: 4, 42, 426.'
     goal:
       - type: behavior
-        title: { en: 'It prints 4, 42, then 427', es: 'Imprime 4, 42 y luego 427' }
+        title: { en: 'It prints 7, 71, then 715', es: 'Imprime 7, 71 y luego 715' }
         inputs:
-          - { atMs: 300, part: keypad, value: '4' }
+          - { atMs: 300, part: keypad, value: '7' }
           - { atMs: 550, part: keypad, value: '' }
-          - { atMs: 800, part: keypad, value: '2' }
+          - { atMs: 800, part: keypad, value: '1' }
           - { atMs: 1050, part: keypad, value: '' }
-          - { atMs: 1300, part: keypad, value: '7' }
+          - { atMs: 1300, part: keypad, value: '5' }
           - { atMs: 1550, part: keypad, value: '' }
         expect:
-          - { printsNumbers: [4, 42, 427], toMs: 2000 }
+          - { printsNumbers: [7, 71, 715], toMs: 2000 }
           - { of: servo, stays: 0, fromMs: 200, toMs: 2000 }
       - type: behavior
         title: { en: It works for any keys, es: Funciona con cualquier tecla }
@@ -192,17 +192,17 @@ steps:
     type: blocks
     title: { en: Open sesame, es: 'Ábrete, sésamo' }
     body:
-      en: The servo on **pin 11** is the bolt. When **code** equals **258**, turn it to **90°**.
-      es: El servo del **pin 11** es el cerrojo. Cuando **clave** sea igual a **258**, gíralo a **90°**.
+      en: The servo on **pin 11** is the bolt. When **code** equals **426**, turn it to **90°**.
+      es: El servo del **pin 11** es el cerrojo. Cuando **clave** sea igual a **426**, gíralo a **90°**.
     goal:
       - type: behavior
-        title: { en: 2 5 8 opens the door, es: 2 5 8 abre la puerta }
+        title: { en: 4 2 6 opens the door, es: 4 2 6 abre la puerta }
         inputs:
-          - { atMs: 300, part: keypad, value: '2' }
+          - { atMs: 300, part: keypad, value: '4' }
           - { atMs: 550, part: keypad, value: '' }
-          - { atMs: 800, part: keypad, value: '5' }
+          - { atMs: 800, part: keypad, value: '2' }
           - { atMs: 1050, part: keypad, value: '' }
-          - { atMs: 1300, part: keypad, value: '8' }
+          - { atMs: 1300, part: keypad, value: '6' }
           - { atMs: 1550, part: keypad, value: '' }
         expect:
           - { of: servo, stays: 0, fromMs: 200, toMs: 1300 }
@@ -210,16 +210,16 @@ steps:
       - type: behavior
         title: { en: A wrong code does not, es: Una clave equivocada no la abre }
         inputs:
-          - { atMs: 300, part: keypad, value: '8' }
+          - { atMs: 300, part: keypad, value: '6' }
           - { atMs: 550, part: keypad, value: '' }
-          - { atMs: 800, part: keypad, value: '5' }
+          - { atMs: 800, part: keypad, value: '2' }
           - { atMs: 1050, part: keypad, value: '' }
-          - { atMs: 1300, part: keypad, value: '2' }
+          - { atMs: 1300, part: keypad, value: '4' }
           - { atMs: 1550, part: keypad, value: '' }
         expect: [{ of: servo, stays: 0, fromMs: 200, toMs: 2500 }]
     hints:
-      - en: Add an **if** above the wait. Make its condition `code = 258`.
-        es: Añade un **si** encima de la espera. Haz que su condición sea `clave = 258`.
+      - en: Add an **if** above the wait. Make its condition `code = 426`.
+        es: Añade un **si** encima de la espera. Haz que su condición sea `clave = 426`.
       - en: Put **Servo write** inside it, with pin 11 and 90°.
         es: Pon dentro **girar servo**, con el pin 11 y 90°.
     success: { en: Click! You are in., es: ¡Clic! Ya estás dentro. }
@@ -232,7 +232,7 @@ steps:
             if keypadPressed(keypad):
               set code = join(code, keypadKey(keypad))
               print(code)
-            if code == "258":
+            if code == "426":
               servoWrite(11, 90)
             wait(20)
         es: |
@@ -242,7 +242,7 @@ steps:
             if keypadPressed(keypad):
               set clave = join(clave, keypadKey(keypad))
               print(clave)
-            if clave == "258":
+            if clave == "426":
               servoWrite(11, 90)
             wait(20)
     right:
@@ -253,7 +253,7 @@ steps:
             if keypadPressed(keypad):
               set code = join(code, keypadKey(keypad))
               print(code)
-              if code == 258:
+              if code == 426:
                 servoWrite(11, 90)
             wait(20)
     wrong:
@@ -264,7 +264,7 @@ steps:
             if keypadPressed(keypad):
               set code = join(code, keypadKey(keypad))
               print(code)
-            if code > 257:
+            if code > 425:
               servoWrite(11, 90)
             wait(20)
     accept:
@@ -274,20 +274,20 @@ steps:
     type: quiz
     title: { en: 'Oops, wrong key', es: 'Uy, otra tecla' }
     body:
-      en: You press **1** by mistake. Then you type **2 5 8**. Does the door open?
-      es: Pulsas el **1** sin querer. Luego tecleas **2 5 8**. ¿Se abre la puerta?
+      en: You press **1** by mistake. Then you type **4 2 6**. Does the door open?
+      es: Pulsas el **1** sin querer. Luego tecleas **4 2 6**. ¿Se abre la puerta?
     isPrediction: true
     figure:
       circuit: {}
-      caption: { en: 'Type 1 2 5 8, and read what it prints.', es: Teclea 1 2 5 8 y lee lo que imprime. }
+      caption: { en: 'Type 1 4 2 6, and read what it prints.', es: Teclea 1 4 2 6 y lee lo que imprime. }
     inputs:
       - { atMs: 300, part: keypad, value: '1' }
       - { atMs: 550, part: keypad, value: '' }
-      - { atMs: 800, part: keypad, value: '2' }
+      - { atMs: 800, part: keypad, value: '4' }
       - { atMs: 1050, part: keypad, value: '' }
-      - { atMs: 1300, part: keypad, value: '5' }
+      - { atMs: 1300, part: keypad, value: '2' }
       - { atMs: 1550, part: keypad, value: '' }
-      - { atMs: 1800, part: keypad, value: '8' }
+      - { atMs: 1800, part: keypad, value: '6' }
       - { atMs: 2050, part: keypad, value: '' }
     options:
       - text: { en: 'Yes, it opens', es: 'Sí, se abre' }
@@ -296,51 +296,51 @@ steps:
         isCorrect: true
         expect:
           - { of: servo, stays: 0, fromMs: 200, toMs: 3000 }
-          - { lastNumber: 1258, toMs: 3000 }
+          - { lastNumber: 1426, toMs: 3000 }
         explanation:
-          en: Code is now 1258, and it only gets longer. You are locked out! The lock needs a way to start again.
-          es: Ahora clave es 1258, y solo puede crecer. ¡Te quedaste fuera! Hace falta una forma de volver a empezar.
+          en: Code is now 1426, and it only gets longer. You are locked out! The lock needs a way to start again.
+          es: Ahora clave es 1426, y solo puede crecer. ¡Te quedaste fuera! Hace falta una forma de volver a empezar.
 
   - id: clear-and-lock
     type: blocks
-    title: { en: C for clear, es: C de cerrar }
+    title: { en: A for again, es: A de anular }
     body:
-      en: When the **last key** is **C**, set **code** to an empty text, and turn the servo back to **0°**.
-      es: Cuando la **última tecla** sea **C**, fija **clave** a un texto vacío y devuelve el servo a **0°**.
+      en: When the **last key** is **A**, set **code** to an empty text, and turn the servo back to **0°**.
+      es: Cuando la **última tecla** sea **A**, fija **clave** a un texto vacío y devuelve el servo a **0°**.
     goal:
       - type: behavior
-        title: { en: C lets you try again, es: La C te deja probar otra vez }
+        title: { en: Key A lets you try again, es: La A te deja probar otra vez }
         inputs:
           - { atMs: 300, part: keypad, value: '9' }
           - { atMs: 550, part: keypad, value: '' }
-          - { atMs: 800, part: keypad, value: C }
+          - { atMs: 800, part: keypad, value: A }
           - { atMs: 1050, part: keypad, value: '' }
-          - { atMs: 1300, part: keypad, value: '2' }
+          - { atMs: 1300, part: keypad, value: '4' }
           - { atMs: 1550, part: keypad, value: '' }
-          - { atMs: 1800, part: keypad, value: '5' }
+          - { atMs: 1800, part: keypad, value: '2' }
           - { atMs: 2050, part: keypad, value: '' }
-          - { atMs: 2300, part: keypad, value: '8' }
+          - { atMs: 2300, part: keypad, value: '6' }
           - { atMs: 2550, part: keypad, value: '' }
         expect:
           - { of: servo, stays: 0, fromMs: 200, toMs: 2300 }
           - { of: servo, stays: 90, fromMs: 2800, toMs: 3500 }
       - type: behavior
-        title: { en: C locks the door, es: La C cierra la puerta }
+        title: { en: Key A locks the door, es: La A cierra la puerta }
         inputs:
-          - { atMs: 300, part: keypad, value: '2' }
+          - { atMs: 300, part: keypad, value: '4' }
           - { atMs: 550, part: keypad, value: '' }
-          - { atMs: 800, part: keypad, value: '5' }
+          - { atMs: 800, part: keypad, value: '2' }
           - { atMs: 1050, part: keypad, value: '' }
-          - { atMs: 1300, part: keypad, value: '8' }
+          - { atMs: 1300, part: keypad, value: '6' }
           - { atMs: 1550, part: keypad, value: '' }
-          - { atMs: 2500, part: keypad, value: C }
+          - { atMs: 2500, part: keypad, value: A }
           - { atMs: 2750, part: keypad, value: '' }
         expect:
           - { of: servo, stays: 90, fromMs: 1800, toMs: 2500 }
           - { of: servo, stays: 0, fromMs: 3000, toMs: 4000 }
     hints:
-      - en: Add another **if**. Compare **last key of keypad** with the text `C`, a capital.
-        es: Añade otro **si**. Compara **última tecla de teclado** con el texto `C`, en mayúscula.
+      - en: Add another **if**. Compare **last key of keypad** with the text `A`, a capital.
+        es: Añade otro **si**. Compara **última tecla de teclado** con el texto `A`, en mayúscula.
       - en: Inside go **Servo write** and **set code**. Tap the value of set, choose **Text**, and leave it empty.
         es: Dentro van **girar servo** y **fijar clave**. Toca el valor de fijar, elige **Texto** y déjalo vacío.
     success: { en: Your room is top secret., es: Tu cuarto es alto secreto. }
@@ -353,9 +353,9 @@ steps:
             if keypadPressed(keypad):
               set code = join(code, keypadKey(keypad))
               print(code)
-            if code == "258":
+            if code == "426":
               servoWrite(11, 90)
-            if keypadKey(keypad) == "C":
+            if keypadKey(keypad) == "A":
               set code = ""
               servoWrite(11, 0)
             wait(20)
@@ -366,9 +366,9 @@ steps:
             if keypadPressed(keypad):
               set clave = join(clave, keypadKey(keypad))
               print(clave)
-            if clave == "258":
+            if clave == "426":
               servoWrite(11, 90)
-            if keypadKey(keypad) == "C":
+            if keypadKey(keypad) == "A":
               set clave = ""
               servoWrite(11, 0)
             wait(20)
@@ -379,9 +379,9 @@ steps:
           loop:
             if keypadPressed(keypad):
               set code = join(code, keypadKey(keypad))
-              if code == 258:
+              if code == 426:
                 servoWrite(11, 90)
-              if keypadKey(keypad) == "C":
+              if keypadKey(keypad) == "A":
                 servoWrite(11, 0)
                 set code = ""
             wait(20)
@@ -393,10 +393,10 @@ steps:
             if keypadPressed(keypad):
               set code = join(code, keypadKey(keypad))
               print(code)
-            if code == "258":
+            if code == "426":
               servoWrite(11, 90)
-            if keypadKey(keypad) == "C":
-              set code = "C"
+            if keypadKey(keypad) == "A":
+              set code = "A"
               servoWrite(11, 0)
             wait(20)
     accept:

@@ -33,8 +33,8 @@ steps:
     type: quiz
     title: { en: Two wires for everyone, es: Dos cables para todos }
     body:
-      en: The clock talks over two wires, **SDA** and **SCL**. The LCD already uses them, at A4 and A5. But the Uno has a second socket for each! Tap the one for SDA.
-      es: El reloj habla por dos cables, **SDA** y **SCL**. El LCD ya los usa, en A4 y A5. ¡Pero la Uno tiene otro conector para cada uno! Toca el de SDA.
+      en: The clock and the LCD both talk over two wires, **SDA** and **SCL**. The LCD has A4 and A5. Tap the Uno’s spare SDA socket.
+      es: El reloj y el LCD hablan por dos cables, **SDA** y **SCL**. El LCD ocupa A4 y A5. Toca el otro conector SDA de la Uno.
     figure: { circuit: { from: bare-uno }, isLive: false }
     options:
       - at: uno:SCL

@@ -116,8 +116,8 @@ steps:
     hints:
       - en: It has power already. Tap the joystick to list its pins.
         es: Ya tiene energía. Toca el joystick para ver sus pines.
-      - en: VRx and VRy are the third and fourth pins. SW, its push button, stays empty.
-        es: VRx y VRy son el tercer y el cuarto pin. SW, su pulsador, queda libre.
+      - en: VRx and VRy are the two free pins. VRx is the left one.
+        es: VRx y VRy son los dos pines libres. VRx es el de la izquierda.
     success: { en: Player one is ready., es: 'Jugador uno, listo.' }
     solution: { wires: ['stick:x uno:A0', 'stick:y uno:A1'] }
     wrong:
@@ -199,8 +199,8 @@ steps:
     type: quiz
     title: { en: Easy money, es: Dinero fácil }
     body:
-      en: Here is a coin! In every frame, **if** the ball touches it, the score goes up by 1. You park the ball on the coin. What is your score?
-      es: ¡Una moneda! En cada fotograma, **si** la bola la toca, ganas 1 punto. Dejas la bola sobre la moneda. ¿Cuántos puntos tienes?
+      en: Now you score 1 in every frame where the ball touches the coin. You park on the coin. What is your score?
+      es: Ahora ganas 1 punto en cada fotograma en que la bola toca la moneda. Te quedas encima. ¿Cuántos puntos tienes?
     isPrediction: true
     figure:
       circuit:
@@ -374,9 +374,9 @@ steps:
       en: |
         - Use a **128 × 64 I2C** OLED. Some have VCC and GND the other way round, so read the labels.
         - If the ball goes the wrong way, turn the joystick round, or change a + to a −.
-        - The joystick is a button too. Wire **SW** to a pin, and make a press set the score to 0.
+        - The joystick is a button too. Can you make a press set the score back to 0?
       es: |
         - Usa una OLED **I2C de 128 × 64**. Algunas llevan VCC y GND al revés, así que lee las etiquetas.
         - Si la bola va al revés, gira el joystick o cambia un + por un −.
-        - El joystick también es un pulsador. Une **SW** a un pin y haz que al pulsarlo los puntos vuelvan a 0.
+        - El joystick también es un pulsador. ¿Sabrías hacer que al pulsarlo los puntos vuelvan a 0?
     figure: { partsList: {} }

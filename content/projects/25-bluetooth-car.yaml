@@ -14,8 +14,8 @@ steps:
     type: info
     title: { en: Take it for a spin, es: Date una vuelta }
     body:
-      en: Each tap on an arrow moves the car a little. Can you reach the pad in the corner?
-      es: Cada toque en una flecha mueve un poco el coche. ¿Llegas a la meta de la esquina?
+      en: Tap the arrows below the room to drive to the chequered pad.
+      es: Toca las flechas que hay bajo el cuarto y conduce hasta la meta.
     figure:
       circuit:
         from: bluetooth-car
@@ -31,11 +31,12 @@ steps:
                 call drive(-50, 50)
               if command() == "R":
                 call drive(50, -50)
-              wait(500)
-              call drive(0, 0)
             function drive(leftSpeed, rightSpeed):
               motorSpeed(left, leftSpeed)
               motorSpeed(right, rightSpeed)
+              wait(500)
+              motorSpeed(left, 0)
+              motorSpeed(right, 0)
           es: |
             loop:
               readCommand()
@@ -47,11 +48,12 @@ steps:
                 call conducir(-50, 50)
               if command() == "R":
                 call conducir(50, -50)
-              wait(500)
-              call conducir(0, 0)
             function conducir(izquierda, derecha):
               motorSpeed(left, izquierda)
               motorSpeed(right, derecha)
+              wait(500)
+              motorSpeed(left, 0)
+              motorSpeed(right, 0)
 
   - id: wire-the-car-radio
     type: build
@@ -103,7 +105,7 @@ steps:
         es: El módulo es la placa azul alargada de la derecha. Tócalo para ver sus pines.
       - en: Pins 0 and 1 are at the right end of the Uno’s top row.
         es: Los pines 0 y 1 están en el extremo derecho de la fila de arriba de la Uno.
-    success: { en: Up drives. Any other key stops., es: Arriba avanza. Cualquier otra tecla para. }
+    success: { en: Hold the up arrow to drive., es: Mantén la flecha arriba para avanzar. }
     solution: { wires: ['module:tx uno:0', 'module:rx uno:1'] }
     wrong:
       - { remove: ['module:tx uno:0', 'module:rx uno:1'], wires: ['module:tx uno:1', 'module:rx uno:0'] }
@@ -112,8 +114,8 @@ steps:
     type: quiz
     title: { en: Out of range, es: Fuera de alcance }
     body:
-      en: The up arrow sends `F`, and off it goes. Then your phone loses the signal, so no more commands arrive. What does the car do?
-      es: La flecha arriba envía `F` y el coche arranca. Luego tu teléfono pierde la señal y no llegan más comandos. ¿Qué hace el coche?
+      en: The car is driving forwards when your phone loses the signal. No more commands arrive. What does the car do?
+      es: El coche va hacia delante y tu teléfono pierde la señal. No llegan más comandos. ¿Qué hace el coche?
     isPrediction: true
     figure: { circuit: {}, caption: { en: Press and hold the up arrow., es: Mantén pulsada la flecha arriba. } }
     inputs: [{ atMs: 100, part: bluetoothModule, value: F }]
@@ -133,8 +135,26 @@ steps:
     type: blocks
     title: { en: No runaways, es: Que no se escape }
     body:
-      en: Make each tap a short hop. At the end of the loop, **wait 500 ms**, then call **drive** with **0** and **0**.
-      es: Haz que cada toque sea un saltito. Al final del loop, **espera 500 ms** y llama a **conducir** con **0** y **0**.
+      en: Make each tap a short hop. At the end of the **drive** function, **wait 500 ms**, then run **both** motors at **0%**.
+      es: Haz que cada toque sea un saltito. Al final de la función **conducir**, **espera 500 ms** y pon los **dos** motores al **0 %**.
+    starter:
+      blocks:
+        en: |
+          loop:
+            readCommand()
+            if command() == "F":
+              call drive(100, 100)
+          function drive(leftSpeed, rightSpeed):
+            motorSpeed(left, leftSpeed)
+            motorSpeed(right, rightSpeed)
+        es: |
+          loop:
+            readCommand()
+            if command() == "F":
+              call conducir(100, 100)
+          function conducir(izquierda, derecha):
+            motorSpeed(left, izquierda)
+            motorSpeed(right, derecha)
     goal:
       - &hopsForwards
         type: behavior
@@ -148,54 +168,42 @@ steps:
           - { of: dcMotor#1, stays: off, fromMs: 1150, toMs: 2000 }
           - { of: dcMotor#2, stays: off, fromMs: 1150, toMs: 2000 }
     hints:
-      - en: The two numbers of **drive** are the speeds of the left and right wheels.
-        es: Los dos números de **conducir** son las velocidades de las ruedas izquierda y derecha.
-      - en: Add **wait** and **call**, from **Control**, below the whole if.
-        es: Añade **esperar** y **llamar a**, de **Control**, debajo de todo el si.
+      - en: The function is below the loop. It needs three more blocks.
+        es: La función está debajo del loop. Necesita tres bloques más.
+      - en: Add **wait 500**, **run Left at 0** and **run Right at 0**.
+        es: Añade **esperar 500**, **mover Izquierdo al 0** y **mover Derecho al 0**.
     success: { en: 'No signal, no driving.', es: 'Sin señal, no se mueve.' }
     solution:
-      blocks: &program
+      blocks:
         en: |
           loop:
             readCommand()
             if command() == "F":
               call drive(100, 100)
-            wait(500)
-            call drive(0, 0)
           function drive(leftSpeed, rightSpeed):
             motorSpeed(left, leftSpeed)
             motorSpeed(right, rightSpeed)
+            wait(500)
+            motorSpeed(left, 0)
+            motorSpeed(right, 0)
         es: |
           loop:
             readCommand()
             if command() == "F":
               call conducir(100, 100)
-            wait(500)
-            call conducir(0, 0)
           function conducir(izquierda, derecha):
             motorSpeed(left, izquierda)
             motorSpeed(right, derecha)
+            wait(500)
+            motorSpeed(left, 0)
+            motorSpeed(right, 0)
     right:
       - blocks: |
           loop:
             readCommand()
             if command() == "F":
               call drive(100, 100)
-            else:
-              call drive(0, 0)
-            wait(500)
-            call drive(0, 0)
-          function drive(leftSpeed, rightSpeed):
-            motorSpeed(left, leftSpeed)
-            motorSpeed(right, rightSpeed)
-      - blocks: |
-          loop:
-            readCommand()
-            if command() == "F":
-              call drive(100, 100)
               wait(500)
-              call drive(0, 0)
-            else:
               call drive(0, 0)
           function drive(leftSpeed, rightSpeed):
             motorSpeed(left, leftSpeed)
@@ -206,19 +214,18 @@ steps:
             readCommand()
             if command() == "F":
               call drive(100, 100)
-            call drive(0, 0)
           function drive(leftSpeed, rightSpeed):
             motorSpeed(left, leftSpeed)
             motorSpeed(right, rightSpeed)
+            motorSpeed(left, 0)
+            motorSpeed(right, 0)
 
   - id: reverse-gear
     type: blocks
     title: { en: Reverse gear, es: Marcha atrás }
     body:
-      en: The down arrow sends a capital `B`. For that command, drive both wheels at **−100**.
-      es: La flecha abajo envía una `B` mayúscula. Con ese comando, mueve las dos ruedas a **−100**.
-    starter:
-      blocks: *program
+      en: The up arrow sends `F`, and the down arrow sends `B`. For `B`, drive both wheels at **−100**.
+      es: La flecha arriba envía `F` y la flecha abajo, `B`. Con `B`, mueve las dos ruedas a **−100**.
     goal:
       - &hopsBackwards
         type: behavior
@@ -231,8 +238,8 @@ steps:
           - { of: dcMotor#2, stays: off, fromMs: 1150, toMs: 2000 }
       - *hopsForwards
     hints:
-      - en: Duplicate the **if**, and change the copy’s `F` to `B`. Keep it above the wait.
-        es: Duplica el **si** y cambia la `F` de la copia por `B`. Déjalo encima de la espera.
+      - en: Duplicate the **if**, and change the copy’s `F` to `B`.
+        es: Duplica el **si** y cambia la `F` de la copia por `B`.
       - en: Tap each 100, and use the ± key to make it −100.
         es: Toca cada 100 y usa la tecla ± para que sea −100.
     success: { en: 'Beep, beep, backing up.', es: 'Pi, pi, marcha atrás.' }
@@ -245,11 +252,12 @@ steps:
               call drive(100, 100)
             if command() == "B":
               call drive(-100, -100)
-            wait(500)
-            call drive(0, 0)
           function drive(leftSpeed, rightSpeed):
             motorSpeed(left, leftSpeed)
             motorSpeed(right, rightSpeed)
+            wait(500)
+            motorSpeed(left, 0)
+            motorSpeed(right, 0)
         es: |
           loop:
             readCommand()
@@ -257,11 +265,12 @@ steps:
               call conducir(100, 100)
             if command() == "B":
               call conducir(-100, -100)
-            wait(500)
-            call conducir(0, 0)
           function conducir(izquierda, derecha):
             motorSpeed(left, izquierda)
             motorSpeed(right, derecha)
+            wait(500)
+            motorSpeed(left, 0)
+            motorSpeed(right, 0)
     right:
       - blocks: |
           loop:
@@ -270,11 +279,12 @@ steps:
               call drive(100, 100)
             else if command() == "B":
               call drive(-100, -100)
-            wait(500)
-            call drive(0, 0)
           function drive(leftSpeed, rightSpeed):
             motorSpeed(left, leftSpeed)
             motorSpeed(right, rightSpeed)
+            wait(500)
+            motorSpeed(left, 0)
+            motorSpeed(right, 0)
     wrong:
       - blocks: |
           loop:
@@ -283,11 +293,12 @@ steps:
               call drive(100, 100)
             if command() == "b":
               call drive(-100, -100)
-            wait(500)
-            call drive(0, 0)
           function drive(leftSpeed, rightSpeed):
             motorSpeed(left, leftSpeed)
             motorSpeed(right, rightSpeed)
+            wait(500)
+            motorSpeed(left, 0)
+            motorSpeed(right, 0)
 
   - id: which-turns-left
     type: quiz
@@ -368,11 +379,12 @@ steps:
               call drive(-50, 50)
             if command() == "L":
               call drive(50, -50)
-            wait(500)
-            call drive(0, 0)
           function drive(leftSpeed, rightSpeed):
             motorSpeed(left, leftSpeed)
             motorSpeed(right, rightSpeed)
+            wait(500)
+            motorSpeed(left, 0)
+            motorSpeed(right, 0)
 
   - id: build-it-for-real
     type: info

@@ -2,6 +2,7 @@ import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { challengeSchema, courseSchema, isCircuitStep, lessonSchema } from '@blinkbench/contracts/content';
+import { PART_TYPES } from '@blinkbench/engine/circuit';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { writeContentBundle } from './content-bundle';
 import { checkContent, loadContent } from './content-loader';
@@ -90,8 +91,15 @@ describe('the curriculum', () => {
     }
   });
 
+  it('has every part in the circuit of a hands-on step', () => {
+    const components = lessons.flatMap(({ steps }) =>
+      steps.filter(isCircuitStep).flatMap(({ solution }) => solution.components),
+    );
+    expect(PART_TYPES.filter((partType) => !components.some(({ type }) => type === partType))).toEqual([]);
+  });
+
   it('gives every project a parts list', () => {
-    expect(listLessons('project').length).toBeGreaterThanOrEqual(12);
+    expect(listLessons('project').length).toBeGreaterThanOrEqual(25);
     for (const { title, steps } of listLessons('project')) {
       const figureKinds = steps.map(({ figure }) => figure?.kind);
       expect(figureKinds, title).toContain('partsList');

@@ -18,7 +18,12 @@ interface FigureProps {
 function FigureContent({ figure, isBeforeRun }: FigureProps): ReactElement {
   switch (figure.kind) {
     case 'circuit': {
-      const circuitView = figure.isLive && !isBeforeRun ? <LiveCircuitFigure circuit={figure.circuit} /> : <CircuitFigure circuit={figure.circuit} isCompact={isBeforeRun} />;
+      const circuitView =
+        figure.isLive && !isBeforeRun ? (
+          <LiveCircuitFigure circuit={figure.circuit} />
+        ) : (
+          <CircuitFigure circuit={figure.circuit} isCompact={isBeforeRun} />
+        );
       return (
         <>
           {figure.showsProgram && <ProgramFigure listing={getFigureListing(figure)} />}

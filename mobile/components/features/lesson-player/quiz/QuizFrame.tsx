@@ -66,7 +66,9 @@ export function QuizFrame({
   function revealResult(): void {
     if (storedResultKey !== undefined || !contentRef.current) return;
     // A result with a live figure can be taller than the screen, so its top is what must show.
-    resultRef.current?.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y: y - RESULT_MARGIN_PX }));
+    resultRef.current?.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y: y - RESULT_MARGIN_PX }),
+    );
   }
 
   return (
