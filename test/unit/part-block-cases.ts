@@ -41,6 +41,7 @@ export const PART_BLOCK_CASES: PartBlockCase[] = [
   },
   { type: 'sevenSegment', statements: 'digitShow($, 4)', state: { digits: [0x66] } },
   { type: 'fourDigitDisplay', statements: 'numberShow($, -41); wait(5000)', state: { digits: [0x40, 0, 0x66, 0x06] } },
+  { type: 'fourDigitDisplay', statements: 'numberShow($, 1111.2); wait(5000)', state: { digits: [6, 6, 6, 0x86] } },
   {
     type: 'ledMatrix',
     statements: 'matrixClear($); matrixShow($, "ff00000000000081"); matrixDot($, 1, 0, off)',

@@ -8,6 +8,7 @@ import {
 } from '@blinkbench/engine/blocks';
 import { createProgram, prepareSimulation, refreshGeneratedC } from '@blinkbench/engine/simulation';
 import { expect, it } from 'vitest';
+import { buildSchematic } from '../../packages/engine/src/circuit/testing';
 import { buildPartCircuit, PART_BLOCK_CASES } from './part-block-cases';
 
 it.each(PART_BLOCK_CASES)('runs blocks for $type', (blockCase) => {
@@ -72,7 +73,18 @@ it('follows a wire to another pin', () => {
 it.each([
   ['unwired', { ...strip, wires: [] }],
   ['missing', { ...strip, program: createProgram(parseBlockNotation('setup:\n  motorSpeed(fan, 50)')) }],
-])('stops at the block of a part that is %s', (cause, circuit) => {
+  ...[
+    ['joystick', 'x', 'joystickRead(p, x)'],
+    ['soilMoistureSensor', 'out', 'sensorLevel(p)'],
+  ].map(([type, pinName, value]) => [
+    'notAnalog',
+    {
+      ...buildSchematic({ p: type }, `uno:5V-p:vcc uno:GND1-p:gnd uno:2-p:${pinName}`),
+      program: createProgram(parseBlockNotation(`setup:\n  print(${value})`)),
+    },
+    'b3',
+  ]),
+])('stops at the block of a part that is %s', (cause, circuit, blockId = 'b2') => {
   const { status, diagnostics } = prepareSimulation(circuit);
-  expect([status, diagnostics[0]]).toMatchObject(['blocked', { messageKey: `blocks:parts.${cause}`, blockId: 'b2' }]);
+  expect([status, diagnostics[0]]).toMatchObject(['blocked', { messageKey: `blocks:parts.${cause}`, blockId }]);
 });

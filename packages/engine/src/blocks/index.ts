@@ -23,6 +23,7 @@ export * from './edits';
 export * from './fixes';
 export { generateSketch } from './generator/generate-sketch';
 export { translateHelperComments } from './generator/helper-functions';
+export { explainListFault } from './list-faults';
 export * from './names';
 export { formatBlockNotation } from './notation/format-notation';
 export { BlockNotationError } from './notation/line-scanner';

@@ -62,7 +62,9 @@ it('shows only the items of a list in the debugger', () => {
 
 it('stops at the block that overfills a list', () => {
   const { frame } = runNotation('setup:\n  repeat 41:\n    listAdd(notes, 1)');
-  expect(frame.diagnostics).toMatchObject([{ code: 'runtime-error', blockId: 'b3' }]);
+  expect(frame.diagnostics).toMatchObject([
+    { messageKey: 'runtime:listFull', params: { name: 'notes' }, blockId: 'b3' },
+  ]);
 });
 
 it.each([

@@ -24,7 +24,7 @@ export { PinDrive } from './solver/pin-drive';
 export { checkCircuit } from './checks/check-circuit';
 export { estimateLedCurrents } from './checks/led-checks';
 export { findMainPeer, getRequiredDirection, listUsedPins, type PinUse } from './checks/pin-usage';
-export { explainReverseCurrent } from './checks/polarity-checks';
+export { explainInvertedScan, explainReverseCurrent } from './checks/polarity-checks';
 export { createUnpoweredDiagnostic } from './checks/power-checks';
 export { checkPinUsage, isReturnThroughInput } from './checks/usage-checks';
 export { listWiringFaults, type WiringFault } from './fault-injection';

@@ -21,6 +21,7 @@ export const BATTERY = definePart({
       pins: createPinRow(width - 20, 120, { positive: 'positive', negative: 'negative' }),
     };
   },
+  pinMarkings: { positive: '+', negative: '−' },
   elements: ({ voltageVolts }) => [{ kind: 'source', fromPin: 'positive', toPin: 'negative', voltage: voltageVolts }],
   connections: { positive: { to: 'vin' }, negative: { to: 'ground' } },
 });

@@ -15,6 +15,7 @@ const DIGIT_PINS = listNumberedNames('d', 1, 4);
 /** Eight segments then draw 35 mA from a digit's pin, which is within its limit. */
 const SERIES_OHMS = 680;
 
+const ALL_DIGITS_MASK = 2 ** DIGIT_PINS.length - 1;
 const LED_COUNT = DIGIT_PINS.length * SEGMENT_NAMES.length;
 const INTERVAL_US = 5000;
 const WINDOW_INTERVAL_COUNT = 8;
@@ -85,6 +86,20 @@ function createPersistence(part: PartContext): PartBehavior<{ digits: number[]; 
   };
 }
 
+/** A program for the other kind of display deselects each digit in turn, while it selects the other three. */
+function watchScanPolarity(part: PartContext, isSelectedHigh: boolean): void {
+  const pins = DIGIT_PINS.map((name) => part.getPin(name));
+  const state = part.createState({ selectedAloneMask: 0, deselectedAloneMask: 0 });
+  part.watchPins(DIGIT_PINS, () => {
+    if (state.selectedAloneMask === ALL_DIGITS_MASK || state.deselectedAloneMask === ALL_DIGITS_MASK) return;
+    const selectedPins = pins.filter((pin) => (isSelectedHigh ? pin.isHigh() : pin.isLow()));
+    if (selectedPins.length === 1) state.selectedAloneMask |= 1 << pins.indexOf(selectedPins[0]);
+    if (selectedPins.length !== pins.length - 1) return;
+    state.deselectedAloneMask |= 1 << pins.findIndex((pin) => !selectedPins.includes(pin));
+    if (state.deselectedAloneMask === ALL_DIGITS_MASK) part.reportInvertedScan();
+  });
+}
+
 export const FOUR_DIGIT_DISPLAY = definePart({
   idPrefix: 'digits',
   category: 'displays',
@@ -110,5 +125,8 @@ export const FOUR_DIGIT_DISPLAY = definePart({
     ...assignToAll(SEGMENT_NAMES, { to: 'output', seriesOhms: SERIES_OHMS }),
     ...assignToAll(DIGIT_PINS, { to: 'output' }),
   },
-  createBehavior: createPersistence,
+  createBehavior(part) {
+    watchScanPolarity(part, part.props.common === 'anode');
+    return createPersistence(part);
+  },
 });

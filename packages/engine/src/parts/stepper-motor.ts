@@ -17,10 +17,21 @@ const FIELD_PHASES = [null, 0, 2, 1, 4, null, 3, 2, 6, 7, null, 0, 5, 6, 4, null
 const PHASE_COUNT = 8;
 /** The rotor does not follow the patterns that pass while a program sets the four pins one by one. */
 const RESPONSE_US = 100;
+/** The datasheet's pull-out rate is 1,000 steps a second. */
+const MIN_HALF_STEP_US = 500;
+const RATE_WINDOW_HALF_STEP_COUNT = 64;
 
 function createRotor(part: PartContext): PartBehavior<{ angleDegrees: number; coilMask: number }> {
   const pins = COIL_PINS.map((name) => part.getPin(name));
   const state = part.createState({ coilMask: 0, phase: null as number | null, halfStepCount: 0 });
+  const rateWindow = part.createState({ startUs: 0, startHalfStepCount: 0 });
+
+  function checkStepRate(timeUs: number): void {
+    const halfStepCount = Math.abs(state.halfStepCount - rateWindow.startHalfStepCount);
+    if (halfStepCount < RATE_WINDOW_HALF_STEP_COUNT) return;
+    if (timeUs - rateWindow.startUs < halfStepCount * MIN_HALF_STEP_US) part.reportLimit('stepRate');
+    Object.assign(rateWindow, { startUs: timeUs, startHalfStepCount: state.halfStepCount });
+  }
 
   /** Returns the shortest turn to the field. A field opposite the rotor exerts no torque. */
   function getTurnHalfSteps(): number {
@@ -30,8 +41,9 @@ function createRotor(part: PartContext): PartBehavior<{ angleDegrees: number; co
     return turn === -PHASE_COUNT / 2 ? 0 : turn;
   }
 
-  const responseTimer = part.createTimer(() => {
+  const responseTimer = part.createTimer((dueUs) => {
     state.halfStepCount += getTurnHalfSteps();
+    checkStepRate(dueUs);
     state.phase =
       state.phase === null
         ? FIELD_PHASES[state.coilMask]

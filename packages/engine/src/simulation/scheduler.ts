@@ -1,3 +1,4 @@
+import { explainListFault } from '../blocks';
 import { encodeByteString, type MachineSnapshot, type RunStatus } from '../c';
 import { IO_PIN_NAMES } from '../circuit';
 import { Board } from './board/board';
@@ -77,7 +78,9 @@ export class Scheduler {
       const untilUs = Math.min(targetUs, clock.nextDueUs, watchdog.deadlineUs, limitUs);
       status = this.runMachine(untilUs, isStepping);
       ({ timeUs } = machine);
-      if (status === 'failed' && machine.error) diagnostics.report({ ...getSourceLocation(context), ...machine.error });
+      if (status === 'failed' && machine.error) {
+        diagnostics.report(explainListFault(context.plan.blocks, { ...getSourceLocation(context), ...machine.error }));
+      }
       this.state.isIdle = status === 'idle' && !context.plan.generatedSketch?.hasLoopBlock;
       watchdog.checkDeadline(timeUs, this.state.isIdle, this);
       if (!diagnostics.hasError) clock.fireDueTimers();

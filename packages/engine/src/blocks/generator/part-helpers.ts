@@ -26,6 +26,12 @@ void showDigit(const byte pins[], long digit, bool onLevel) {
   }
 }`,
 
+  showDecimal: `// Shows one decimal place, if the four digits have room for it.
+void showDecimal(SevSeg &digits, float value) {
+  bool hasRoom = value > -99.95 && value < 999.95;
+  digits.setNumberF(value, hasRoom ? 1 : 0);
+}`,
+
   showPicture: `// Sends a picture to the matrix, row by row.
 void showPicture(LedControl &matrix, const byte rows[]) {
   for (int row = 0; row < 8; row++) {

@@ -61,6 +61,12 @@ export class PartResolver {
     );
   }
 
+  /** `analogRead(2)` would read A2, so a part on a digital pin is an error. */
+  getAnalogPinName(part: BlockPart, ...pinNames: string[]): string {
+    const pin = this.getPinName(part, ...pinNames);
+    return pin.startsWith('A') ? pin : this.reportError(part, 'notAnalog', { pin });
+  }
+
   /** Lists the pins of other components that are joined to a pin of `component`. */
   listPeers(component: Component, pinName: string): { component: Component; pinName: string }[] {
     if (findComponent(this.schematic, component.id)?.type !== component.type) return [];

@@ -2,9 +2,9 @@ import type { Diagnostic } from '../../diagnostics';
 import { createNoResistorDiagnostic, describeBranch } from '../fault-diagnostics';
 import { listBranchPins } from '../fault-path';
 import type { Netlist } from '../netlist';
-import { isSupplyNode, type Branch, type Network } from '../network';
+import { getNode, isSupplyNode, type Branch, type Network } from '../network';
 import { listRouteBranches } from '../routes';
-import { canDrive, findFixedVoltage, findPowerRoutes } from './conduction';
+import { canDrive, findFixedVoltage, findPowerRoutes, isDrivenOnlyByIoPin } from './conduction';
 import {
   createCurrentPath,
   findBranchRoutes,
@@ -46,6 +46,14 @@ export function createReversedDiagnostic(netlist: Netlist, branch: Branch): Diag
     pinIds,
     describeBranch(branch),
   );
+}
+
+/** Returns undefined unless an I/O pin drives the common pin of `segment`, since a transistor would invert the level. */
+export function explainInvertedScan(network: Network, segment: Branch): Diagnostic | undefined {
+  const [common, pinId] =
+    findCommonEnd(segment) === 'anode' ? ['anode', segment.fromPinId] : ['cathode', segment.toPinId];
+  if (!isDrivenOnlyByIoPin(getNode(network, pinId))) return undefined;
+  return createPinWarning(network.netlist, 'led-reversed', 'invertedScan', [pinId], { common });
 }
 
 /** Whether `path`, on which the reversed `branch` would conduct, shows that the part is meant to be turned around. */

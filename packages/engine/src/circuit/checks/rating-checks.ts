@@ -5,7 +5,7 @@ import { listBranchPins, locatePins } from '../fault-path';
 import { getPinComponent } from '../netlist';
 import type { Branch, Network, NetworkNode } from '../network';
 import type { Route } from '../routes';
-import type { PinId } from '../schematic';
+import { parsePinId, type PinId } from '../schematic';
 import { findFixedVoltage, findPowerRoutes, isDrivenOnlyByIoPin } from './conduction';
 import { findBranchRoutes, findDrivePath, getPathResistanceOhms, listPathBranches } from './current-paths';
 import { createPinWarning, getPinRole, isModule, isRectifier } from './part-queries';
@@ -13,6 +13,7 @@ import type { DrivePath } from './static-analysis';
 
 /** The absolute maximum of an ATmega328P pin at a 5 V supply. */
 const MAX_IO_PIN_VOLTAGE = 5.5;
+const CHIP_PIN_NAMES = [...IO_PIN_NAMES, 'AREF', 'RESET'];
 /** Typical of 5 V modules and of 74HC logic. */
 const MAX_MODULE_VOLTAGE = 6;
 
@@ -97,8 +98,13 @@ function checkCurrent(network: Network, branch: Branch): Diagnostic[] {
   return path && getPathResistanceOhms(path) === 0 ? checkPinLoad(network, branch, path, 'base') : [];
 }
 
-function getMaxVoltage({ netlist }: Network, node: NetworkNode, pinId: PinId): number {
-  if (node.ioPins.some((ioPin) => ioPin.pinId === pinId)) return MAX_IO_PIN_VOLTAGE;
+function isChipPin({ netlist }: Network, pinId: PinId): boolean {
+  return getPinComponent(netlist, pinId).type === 'uno' && CHIP_PIN_NAMES.includes(parsePinId(pinId).pinName);
+}
+
+function getMaxVoltage(network: Network, node: NetworkNode, pinId: PinId): number {
+  const { netlist } = network;
+  if (isChipPin(network, pinId)) return MAX_IO_PIN_VOLTAGE;
   if (!isModule(getPinComponent(netlist, pinId)) || getPinRole(netlist, pinId) === 'contact') return Infinity;
   for (const { element, fromPinId } of node.branches) {
     if (element.kind === 'load' && fromPinId === pinId && element.maxVoltage) return element.maxVoltage;
@@ -121,13 +127,13 @@ function checkVoltage(network: Network, supplyNode: NetworkNode): Diagnostic[] {
     node.net.pinIds.flatMap((pinId): Diagnostic[] => {
       const maxVoltage = getMaxVoltage(network, node, pinId);
       if (voltage <= maxVoltage) return [];
-      const ioPin = node.ioPins.find((candidate) => candidate.pinId === pinId);
-      const params = { voltage, maxVoltage, ...(ioPin && { pin: IO_PIN_NAMES[ioPin.pinNumber] }) };
+      const isOnChip = isChipPin(network, pinId);
+      const params = { voltage, maxVoltage, ...(isOnChip && { pin: parsePinId(pinId).pinName }) };
       const pinIds = [pinId, ...batteryPinIds];
       const warning = createPinWarning(
         netlist,
         'overvoltage',
-        `overvoltage.${ioPin ? 'ioPin' : 'module'}`,
+        `overvoltage.${isOnChip ? 'ioPin' : 'module'}`,
         pinIds,
         params,
       );

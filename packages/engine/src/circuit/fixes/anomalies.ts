@@ -27,7 +27,7 @@ import { parsePinId, type PinId } from '../schematic';
  */
 export type Anomaly = PinId[];
 
-const RARELY_WIRED_PIN_NAMES = ['AREF', 'RESET', 'IOREF', 'VIN', '3V3'];
+const RARELY_WIRED_PIN_NAMES = ['AREF', 'RESET', 'IOREF', '3V3'];
 
 /** Finds wires that lead nowhere, that duplicate a connection, or that end on a board pin which few circuits use. */
 function listWireAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
@@ -35,7 +35,8 @@ function listWireAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
   const isOnBattery = node.branches.some(({ element, fromNode }) => element.kind === 'source' && fromNode === node);
   const endPinIds = links.flatMap(({ wireId, fromPin, toPin }) => (wireId === undefined ? [] : [fromPin, toPin]));
   const isAnomalous = (pinId: PinId): boolean => {
-    if (!isHole(netlist, pinId)) return !isOnBattery && RARELY_WIRED_PIN_NAMES.includes(parsePinId(pinId).pinName);
+    const { pinName } = parsePinId(pinId);
+    if (!isHole(netlist, pinId)) return pinName === 'VIN' ? !isOnBattery : RARELY_WIRED_PIN_NAMES.includes(pinName);
     const isFedRail = getRailPolarity(netlist, pinId) !== undefined && findFixedVoltage(node) !== undefined;
     return !isFedRail && listJunctionLinks(netlist, pinId).length === 1;
   };

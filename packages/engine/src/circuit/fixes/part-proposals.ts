@@ -30,6 +30,11 @@ import { createConnectStep, proposeSwap, type SearchScope } from './wire-proposa
 
 /** Common values that protect an LED from 5 V and from 9 V, and a pin from several LEDs. */
 const SAFE_RESISTANCES_OHMS = [220, 470, 1000];
+/** By the cause of the diagnostic. */
+const SET_COMMON_COSTS: Partial<Record<string, number>> = {
+  wrongCommon: EditCost.Rewiring,
+  invertedScan: EditCost.Remedy,
+};
 const HOLE_OFFSETS = [
   [1, 0],
   [-1, 0],
@@ -85,11 +90,12 @@ function proposePlacements({ network }: SearchScope, part: Component, diagnostic
   );
   const proposeReversal = (cost: number): FixProposal =>
     createProposal('reversePart', { ...fields, cost }, (current) => reversePart(current, part));
-  if (getDiagnosticCause(diagnostic) === 'wrongCommon') {
+  const cost = SET_COMMON_COSTS[getDiagnosticCause(diagnostic)];
+  if (cost) {
     const common = diagnostic.params?.common === 'anode' ? 'cathode' : 'anode';
     return [
       proposeReversal(fields.cost),
-      createProposal('setCommon', { ...fields, cost: EditCost.Rewiring, params: { common } }, (current) =>
+      createProposal('setCommon', { ...fields, cost, params: { common } }, (current) =>
         setComponentProps(current, part.id, { common }),
       ),
     ];
@@ -232,6 +238,20 @@ function proposeFlybackDiode({ schematic, network }: SearchScope, part: Componen
   });
 }
 
+/** Moves a module that alone is on a battery to 5V, and lets the battery feed the board. */
+function proposeRegulatedSupply({ network }: SearchScope, pinIds: PinId[]): FixProposal[] {
+  const [legPinId, batteryPinId] = pinIds;
+  if (getPinRole(network.netlist, legPinId) !== 'supply' || getNode(network, legPinId).net.pinIds.length > 2) return [];
+  return [
+    createProposal(
+      'regulateSupply',
+      { cost: EditCost.NewPart, pinIds },
+      createRewireStep(new Map([[batteryPinId, getBoardPinId(network, '5V')]])),
+      createConnectStep(getBoardPinId(network, 'VIN'), batteryPinId),
+    ),
+  ];
+}
+
 export function listMarkedParts(
   { network }: Pick<SearchScope, 'network'>,
   { componentIds = [] }: Pick<Diagnostic, 'componentIds'>,
@@ -246,6 +266,7 @@ export function proposeProtection(scope: SearchScope, diagnostic: Diagnostic): F
   const parts = listMarkedParts(scope, diagnostic);
   if (parts.length === 0) return [];
   if (diagnostic.code === 'flyback-missing') return [proposeFlybackDiode(scope, parts[0], diagnostic.pinIds ?? [])];
+  if (diagnostic.code === 'overvoltage') return proposeRegulatedSupply(scope, diagnostic.pinIds ?? []);
   if (!isExcessCurrent(diagnostic)) return [];
   const resistors = parts.filter((part) =>
     scope.network.branches.some((branch) => branch.component === part && isFixedResistor(branch)),

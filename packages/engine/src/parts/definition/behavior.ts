@@ -56,6 +56,10 @@ export interface PartContext<Props = unknown, Inputs = unknown> {
   getCurrent(elementIndex: number): ElementCurrent;
   /** Warns the learner that the part fails because the element's current flows backwards. */
   reportReverseCurrent(elementIndex: number): void;
+  /** Warns the learner that the program scans the part's digits with the levels of the other `common` prop. */
+  reportInvertedScan(): void;
+  /** Warns the learner that a real part could not follow the program. `cause` is a key of `simulation:partLimits`. */
+  reportLimit(cause: string): void;
   /** The fields must be immutable values, or arrays of them. */
   createState<State extends object>(state: State): State;
   createBuffer(byteCount: number, initialValue?: number): ByteBuffer;

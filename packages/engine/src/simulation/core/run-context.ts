@@ -58,6 +58,14 @@ export function getSourceLocation({ machine, plan }: Pick<RunContext, 'machine' 
   return plan.generatedSketch && !location.blockId ? locateLine(plan, machine.stepLine) : location;
 }
 
+/** A part between two pins overloads both, and the circuit's checks have explained it once. */
+function isKnownOverload({ diagnostics }: RunPlan, { code, componentIds = [] }: Diagnostic): boolean {
+  return (
+    code === 'pin-overcurrent' &&
+    diagnostics.some((known) => known.code === code && componentIds.includes(known.componentIds?.[0] ?? ''))
+  );
+}
+
 export function createRunContext(plan: RunPlan, machine: Processor, options: SimulationOptions): RunContext {
   const { events = [], localTimeMs = DEFAULT_LOCAL_TIME_MS } = options;
   const observer = { ...options.observer };
@@ -68,8 +76,10 @@ export function createRunContext(plan: RunPlan, machine: Processor, options: Sim
     { states, clock },
     plan.schematic,
     getInitialInputs(plan, events),
-    (fault, isCausedByProgram) =>
-      diagnostics.report(isCausedByProgram ? { ...fault, ...getSourceLocation({ machine, plan }) } : fault),
+    (fault, isCausedByProgram) => {
+      if (isKnownOverload(plan, fault)) return;
+      diagnostics.report(isCausedByProgram ? { ...fault, ...getSourceLocation({ machine, plan }) } : fault);
+    },
   );
   const serialLog = new SerialLog(states, clock, () => observer.onSerialText);
   const bluetoothLog = new SerialLog(states, clock, () => observer.onBluetoothText);

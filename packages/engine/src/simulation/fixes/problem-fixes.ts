@@ -3,6 +3,7 @@ import { isErrorDiagnostic, isSameFault, type Diagnostic, type Message } from '.
 import type { Task } from '../../task';
 import { compileCircuitProgram } from '../prepare-simulation';
 import type { Program } from '../program';
+import { addDriver } from './add-driver';
 import { fixProgram } from './program-fixes';
 import { rewireForCode } from './rewire-for-code';
 import { runTrial } from './trial-run';
@@ -64,6 +65,7 @@ export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<Pr
     target.code === 'library-mismatch'
       ? rewireForCode(circuit, target)
       : yield* findCircuitFixes(circuit, target, pinUses);
+  if (circuitFixes.length === 0) circuitFixes.push(...addDriver(circuit, target));
   const wiringFixes: ProblemFix[] = [];
   for (const { schematic, isCertain, ...fix } of circuitFixes) {
     const fixedCircuit = { ...circuit, ...schematic };

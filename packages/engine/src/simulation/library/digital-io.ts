@@ -47,6 +47,7 @@ function writePinWithCost(call: NativeCall, board: Board, pin: number, value: nu
 
 function shiftByteOut(call: NativeCall, board: Board): void {
   const clockPin = call.getNumber(1);
+  board.devices.recordShiftOut(call.getNumber(0), clockPin);
   for (let index = 0; index < BYTE_BIT_COUNT; index++) {
     const bit = (call.getNumber(3) >> getBitPosition(call.getNumber(2), index)) & 1;
     writePinWithCost(call, board, call.getNumber(0), bit);

@@ -59,13 +59,21 @@ function createMismatch(use: DeviceUse, component: Component, cause: string, par
   };
 }
 
-function explainDifference(
-  { pinWirings }: RunPlan,
-  { use, component, wiredPins, movedSignals, wrongProps }: Comparison,
-): Diagnostic[] {
-  // The code does not choose the I2C pins, so a wrong one is for the circuit's own checks.
-  const isI2c = getPartDefinition(component.type).pins.sda !== undefined;
-  const cause = movedSignals.length === 0 || isI2c ? null : use.classifyWiring ? use.classifyWiring(wiredPins) : 'pin';
+function findWiringCause(
+  { diagnostics }: RunPlan,
+  { use, component, wiredPins, movedSignals }: Comparison,
+): string | null {
+  if (movedSignals.length === 0) return null;
+  if (use.classifyWiring) return use.classifyWiring(wiredPins);
+  if (getPartDefinition(component.type).pins.sda === undefined) return 'pin';
+  // The circuit's own checks accept both lines on other pins, where a sketch may speak the protocol itself.
+  return diagnostics.some(({ componentIds }) => componentIds?.[0] === component.id) ? null : 'i2cPins';
+}
+
+function explainDifference(plan: RunPlan, comparison: Comparison): Diagnostic[] {
+  const { pinWirings } = plan;
+  const { use, component, movedSignals, wrongProps } = comparison;
+  const cause = findWiringCause(plan, comparison);
   if (cause === null) return wrongProps.map(({ name, ...params }) => createMismatch(use, component, name, params));
   const [{ signal, pin, wiredPin }] = movedSignals;
   const params = {

@@ -32,6 +32,17 @@ it.each<[string, object, DeviceSketch]>([
     { pin: '2', wiredPin: '7' },
     { type: 'irReceiver', wiring: '5V-vcc GND1-gnd 7-out', setup: 'device.enableIRIn();' },
   ],
+  ['libraryMismatch.i2cPins', { wiredPin: '4' }, { ...I2C_LCD, wiring: '5V-vcc GND1-gnd 4-sda 5-scl' }],
+  [
+    'libraryMismatch.i2cPins',
+    { wiredPin: 'A2' },
+    { type: 'oledDisplay', wiring: '5V-vcc GND1-gnd A2-sda A3-scl', setup: OLED_START },
+  ],
+  [
+    'libraryMismatch.i2cPins',
+    { wiredPin: 'A0' },
+    { type: 'realTimeClock', wiring: '5V-vcc GND1-gnd A0-sda A1-scl', setup: 'device.begin();' },
+  ],
   ['libraryMismatch.address', { codeText: '0x27', partText: '0x3F' }, { ...I2C_LCD, props: { address: 0x3f } }],
   [
     'libraryMismatch.address',
@@ -118,4 +129,9 @@ it.each<[string, DeviceSketch]>([
   ['partMissing', { ...I2C_LCD, type: 'realTimeClock', globals: DEVICES.i2cLcd[1] }],
 ])('reports %s', (messageName, sketch) => {
   expect(runDeviceSketch(sketch).frame.diagnostics[0]).toMatchObject({ messageKey: `simulation:${messageName}` });
+});
+
+it('does not call the pin floating that a library reads in place of the wired one', () => {
+  const sketch = { type: 'irReceiver', wiring: '5V-vcc GND1-gnd 7-out', setup: 'device.enableIRIn();' } as const;
+  expect(runDeviceSketch({ ...sketch, loop: 'device.decode();' }).codes).toEqual(['library-mismatch']);
 });

@@ -1,7 +1,7 @@
 import type { PartType } from '../../circuit';
 import type { Diagnostic } from '../../diagnostics';
 import type { SourceLocation } from '../core/diagnostic-log';
-import { PIN_COUNT } from '../core/pins';
+import { hasPin, PIN_COUNT, type PinMask } from '../core/pins';
 import { getSourceLocation, type RunContext } from '../core/run-context';
 import { checkDeviceUses } from './device-checks';
 
@@ -30,14 +30,24 @@ function getDeviceKey({ partTypes, pins, props }: DeviceUse): string {
 
 /** Compares the parts that the program's library objects expect with those in the circuit. */
 export class DeviceMonitor {
-  private readonly state: { uses: readonly DeviceUse[]; findings: readonly Diagnostic[] };
+  private readonly state: { uses: readonly DeviceUse[]; findings: readonly Diagnostic[]; shiftDataPins: PinMask };
 
   constructor(private readonly context: RunContext) {
-    this.state = context.states.register({ uses: [], findings: [] });
+    this.state = context.states.register({ uses: [], findings: [], shiftDataPins: 0 });
   }
 
   get uses(): readonly DeviceUse[] {
     return this.state.uses;
+  }
+
+  /** `shiftOut` names no part, so it stands for a shift register only if its data pin leads to one. */
+  recordShiftOut(data: number, clock: number): void {
+    if (hasPin(this.state.shiftDataPins, data)) return;
+    this.state.shiftDataPins |= 1 << data;
+    const isOnRegister = this.context.plan.pinWirings
+      .at(data)
+      ?.connections.some(({ partType }) => partType === 'shiftRegister');
+    if (isOnRegister) this.recordUse({ partTypes: ['shiftRegister'], pins: { data, clock } });
   }
 
   /** A pin number that the board lacks stands for a signal that the code does not use. */

@@ -129,7 +129,11 @@ export class PinUsageMonitor {
     this.state.reportedFloatingPins |= 1 << pin;
     const { plan, diagnostics, electrical } = this.context;
     const { network } = electrical.solver;
-    const { node } = network.ioPins[pin];
+    const { node, pinId } = network.ioPins[pin];
+    const isExplained = diagnostics.diagnostics.some(
+      ({ code, pinIds }) => code === 'library-mismatch' && pinIds?.includes(pinId),
+    );
+    if (isExplained) return;
     const sensor = node.branches.find(({ element, toNode }) => element.kind === 'output' && toNode === node)?.component;
     const isUnpowered = sensor !== undefined && !electrical.solver.isPartPowered(sensor.id);
     if (isUnpowered) diagnostics.report(createUnpoweredDiagnostic(network, sensor));

@@ -1,5 +1,6 @@
 import {
   createPinId,
+  explainInvertedScan,
   explainReverseCurrent,
   findPartInput,
   getComponentDefinition,
@@ -135,6 +136,22 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
     const { solver } = this.context.electrical;
     const diagnostic = explainReverseCurrent(solver.network, solver.listBranches(this.componentId)[elementIndex]);
     if (diagnostic) this.context.diagnostics.report(diagnostic);
+  }
+
+  reportInvertedScan(): void {
+    const {
+      diagnostics,
+      electrical: { solver },
+    } = this.context;
+    // A library that knows its kind of display has reported the mismatch itself.
+    if (diagnostics.diagnostics.some(({ componentIds }) => componentIds?.[0] === this.componentId)) return;
+    const diagnostic = explainInvertedScan(solver.network, solver.listBranches(this.componentId)[0]);
+    if (diagnostic) diagnostics.report(diagnostic);
+  }
+
+  reportLimit(cause: string): void {
+    const fault = { messageKey: `simulation:partLimits.${cause}`, componentIds: [this.componentId] };
+    this.context.diagnostics.report({ code: 'value-out-of-range', severity: 'warning', ...fault });
   }
 
   createState<State extends object>(state: State): State {

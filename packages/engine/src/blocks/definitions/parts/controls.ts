@@ -110,7 +110,8 @@ export const PART_CONTROL_BLOCKS: CategoryDefinitions<PartControlBlockType> = {
     createVolatile(formatLastKey(context, requireRemote(context), 'remotePressed'), 'int', { min: -1, max: 255 }),
   ),
   joystickRead: definePartValue(['joystick'], 'number', { axis: defineOptionSlot('x', 'y') }, (context) => {
-    const pin = requirePin(context, getTextSlot(context.block, 'axis'));
+    const axis = getTextSlot(context.block, 'axis');
+    const pin = requireBoardPin(context, axis, context.writer.parts.getAnalogPinName(context.part, axis));
     return createVolatile(`map(analogRead(${pin}), 0, 1023, -100, 100)`, 'long', { min: -100, max: 100 });
   }),
   encoderPosition: definePartValue(['rotaryEncoder'], 'number', {}, (context) => {

@@ -65,7 +65,10 @@ export const LED_DISPLAY_BLOCKS: CategoryDefinitions<LedDisplayBlockType> = {
   ),
   numberShow: definePartStatement(['fourDigitDisplay'], { value: defineNumberSlot(1234) }, (context) => {
     const { code, cType } = context.writer.getNumber(context.block, 'value');
-    return `${requireDigits(context)}.${cType === 'float' ? `setNumberF(${code}, 1)` : `setNumber(${code})`};`;
+    const digits = requireDigits(context);
+    return cType === 'float'
+      ? `${context.writer.requireHelper('showDecimal')}(${digits}, ${code});`
+      : `${digits}.setNumber(${code});`;
   }),
   matrixShow: definePartStatement(
     ['ledMatrix'],

@@ -27,7 +27,7 @@ function formatAnalogRead(context: PartContext, pinNames: string[]): string {
     writer: { parts },
     part,
   } = context;
-  const reading = `analogRead(${requireBoardPin(context, '', parts.getPinName(part, ...pinNames))})`;
+  const reading = `analogRead(${requireBoardPin(context, '', parts.getAnalogPinName(part, ...pinNames))})`;
   return parts.findRail(part, ...pinNames) === 'ground' ? `1023 - ${reading}` : reading;
 }
 

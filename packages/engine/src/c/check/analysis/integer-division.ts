@@ -19,6 +19,12 @@ function reportDivision(context: CheckContext, { node }: IntegerDivision): void 
   reportWarning(context, node, 'integerDivision', { text, suggestion });
 }
 
+/** `reading / 1023 * 5.0` multiplies a fraction of a full scale, which is 0. `size / 1024 * 1024` rounds on purpose. */
+function isScaledFraction({ node: { left, right } }: IntegerDivision, product: Expression): boolean {
+  const fullScales = product.type.kind === 'float' ? ['255', '1023', '1024'] : ['1023'];
+  return left.kind !== 'binary' && fullScales.includes(describeExpression(right));
+}
+
 /** Follows integer divisions through sums and products, and warns about a constant one that scales a value wrongly. */
 export function trackIntegerDivision(
   context: CheckContext,
@@ -35,6 +41,7 @@ export function trackIntegerDivision(
     const isZeroFactor = operator === '*' && division.quotient === 0 && division.node.left.kind === 'integer';
     if (result.type.kind === 'float' || (isZeroFactor && result.kind !== 'constant')) reportDivision(context, division);
   }
+  if (division && operator === '*' && isScaledFraction(division, result)) reportDivision(context, division);
   if (result.type.kind !== 'integer') return;
   if (operator === '/') {
     const [left, right] = [decayValue(context, leftOperand), decayValue(context, rightOperand)];
