@@ -107,6 +107,7 @@ test('types on an enlarged keypad and on the keys in the pane', async ({
   runExample,
 }) => {
   await runExample('keypad');
+  await expect(workbench.getButton('#')).toBeInViewport({ ratio: 1 });
   await pointer.tap(page.getByRole('group', { name: 'Keys' }).getByRole('button', { name: '2' }));
   await expect(workbench.serialMonitor).toContainText('2');
   await pointer.tap(await editor.getBodyPoint('keypad'));
@@ -134,6 +135,7 @@ test('sends a command from the remote of a receiver that is tapped', async ({
   await runExample('irReceiver');
   await pointer.tap(await editor.getBodyPoint('irReceiver'));
   await workbench.tapButton('5');
+  expect((await editor.canvas.boundingBox())?.height).toBeGreaterThan(250);
   await editor.closePanel();
   await expect(workbench.serialMonitor).toContainText('28');
 });
@@ -152,7 +154,6 @@ test.describe('east of Greenwich', () => {
   test("starts a real-time clock at the device's time", async ({ page, workbench, runExample }) => {
     await page.clock.setSystemTime('2027-03-04T02:00:00Z');
     await runExample('realTimeClock');
-    await workbench.selectTab('Serial');
     await expect(workbench.serialMonitor).toContainText('07:30:');
   });
 });

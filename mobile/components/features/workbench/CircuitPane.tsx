@@ -15,7 +15,7 @@ import { useStore } from 'zustand';
 
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { RunningProgram } from './RunningProgram';
-import { useOperableSchematic, useSchematic } from './useCircuit';
+import { useHasSerialCalls, useOperableSchematic, useSchematic } from './useCircuit';
 import { usePaneTab } from './usePaneTab';
 import type { WorkbenchState } from './useWorkbench';
 
@@ -66,6 +66,7 @@ export function CircuitPane({
   const hasProgram = useStore(workbench.history, ({ value }) =>
     Boolean(value.program.source ?? value.program.blocks?.roots.length),
   );
+  const usesSerial = useHasSerialCalls(workbench);
   const isPaletteOpen = useStore(workbench.editorStore, ({ openPalette }) => openPalette === 'circuit');
   const operableSchematic = useOperableSchematic(workbench);
   const hasSensors = hasSensorControls(operableSchematic);
@@ -100,6 +101,7 @@ export function CircuitPane({
         programView={!isProgramBeside && <RunningProgram workbench={workbench} size="compact" />}
         stepPanel={workbench.isStepping && <StepPanel controller={controller} hasValues />}
         plotter={plotter}
+        usesSerial={usesSerial}
         selectedTab={paneTab}
         onSelectTab={setPaneTab}
       />

@@ -18,7 +18,7 @@ import { useStore } from 'zustand';
 
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { RunningProgram } from './RunningProgram';
-import { useOperableSchematic, useSchematic } from './useCircuit';
+import { useHasSerialCalls, useOperableSchematic, useSchematic } from './useCircuit';
 import { useWorkbench } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
 import { WorkbenchScene } from './WorkbenchScene';
@@ -58,6 +58,7 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
   );
   const { controller, history, problems, status, hasScene, isSceneInFront } = workbench;
   const operableSchematic = useOperableSchematic(workbench);
+  const usesSerial = useHasSerialCalls(workbench);
   const scene = <WorkbenchScene workbench={workbench} access="drag" />;
   const schematic = useSchematic(workbench);
   const hasOutput = useStore(controller.store, ({ serialLines }) => serialLines.length > 0);
@@ -78,6 +79,7 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
           schematic={operableSchematic}
           problems={problems}
           programView={<RunningProgram workbench={workbench} size="compact" />}
+          usesSerial={usesSerial}
           selectedTab={paneTab}
           onSelectTab={setPaneTab}
         />

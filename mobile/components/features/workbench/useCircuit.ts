@@ -23,6 +23,14 @@ export function useSceneSetup({ history }: WorkbenchState): SceneSetup | undefin
   return useStore(history, ({ value }) => value.scene);
 }
 
+export function useHasSerialCalls({ history }: WorkbenchState): boolean {
+  return useStore(history, ({ value: { program } }) =>
+    [{ text: program.source ?? program.generatedC }, ...(program.files ?? [])].some(({ text }) =>
+      text.includes('Serial.'),
+    ),
+  );
+}
+
 /** Returns the schematic for the controls of a run. */
 export function useOperableSchematic(workbench: WorkbenchState): Schematic {
   return omitReadOnlySensors(useSchematic(workbench), useSceneSetup(workbench));

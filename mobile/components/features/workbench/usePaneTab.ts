@@ -8,7 +8,7 @@ export function usePaneTab(
   { isStepping, instruments: { isPlotterVisible } }: WorkbenchState,
   hasSensors: boolean,
 ): [PaneTab | undefined, (tab: PaneTab) => void] {
-  const [tab, setTab] = useState<PaneTab>();
+  const [tab, setTab] = useState<PaneTab | undefined>(isStepping ? 'program' : undefined);
   const [previous, setPrevious] = useState({ isStepping, isPlotterVisible });
   if (previous.isStepping !== isStepping || previous.isPlotterVisible !== isPlotterVisible) {
     setPrevious({ isStepping, isPlotterVisible });

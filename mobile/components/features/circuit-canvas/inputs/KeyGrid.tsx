@@ -7,6 +7,10 @@ import { View } from 'react-native';
 import type { FieldProps } from './field-props';
 import { listKeyNames, setKeyHeld, useInputValue, type KeysInput } from './part-inputs';
 
+const COLUMN_COUNTS = { key: 4, command: 7 };
+const ROW_HEIGHT = 44;
+const BOTTOM_PADDING = 4;
+
 const KEY_ICONS: Partial<Record<string, IconName>> = {
   power: 'power',
   volumeUp: 'volume-2',
@@ -27,6 +31,10 @@ export function useKeyLabel(): (keyName: string) => string {
   return (keyName) => (keyName in KEY_ICONS ? t(`keys.${keyName}`) : keyName.slice(-1));
 }
 
+export function getKeyGridHeight(input: KeysInput): number {
+  return Math.ceil(listKeyNames(input).length / COLUMN_COUNTS[input.kind]) * ROW_HEIGHT + BOTTOM_PADDING;
+}
+
 /** The keys of a keypad or a remote. They act on release, because the grid is in a view that scrolls. */
 export function KeyGrid({ component, live, input, label }: FieldProps<KeysInput>): ReactElement {
   const formatKeyLabel = useKeyLabel();
@@ -39,7 +47,7 @@ export function KeyGrid({ component, live, input, label }: FieldProps<KeysInput>
       {keyNames.map((keyName) => {
         const icon = KEY_ICONS[keyName];
         return (
-          <View key={keyName} className={input.kind === 'key' ? 'w-1/4' : 'w-[14.28%]'}>
+          <View key={keyName} style={{ width: `${Math.floor(10_000 / COLUMN_COUNTS[input.kind]) / 100}%` }}>
             <SpringPressable
               aria-label={formatKeyLabel(keyName)}
               className="h-11 rounded-panel p-0.5"

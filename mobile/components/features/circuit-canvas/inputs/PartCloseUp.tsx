@@ -2,7 +2,7 @@ import type { Component, Size } from '@blinkbench/engine/circuit';
 import { convertToScreenRect, expandRect, fitViewport } from '@blinkbench/engine/layout';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { getRectStyle } from '../controls/control-props';
 import { HoldControl } from '../controls/HoldControl';
@@ -24,6 +24,8 @@ const KEY_SIZE_PX = 45;
 /** Half the gap between two keys, in canvas units. */
 const KEY_MARGIN = 2;
 const MAX_DISPLAY_HEIGHT_PX = 220;
+/** Taller keys would cover the circuit, so they are shown as a compact grid. */
+const MAX_KEYS_HEIGHT_FRACTION = 0.45;
 
 interface PartCloseUpProps {
   component: Component;
@@ -111,25 +113,31 @@ function EnlargedDrawing({
   );
 }
 
-function getCloseUpStyle({ rect, keyRects }: CloseUp): ViewStyle {
-  if (!keyRects) {
-    return { aspectRatio: rect.width / rect.height, maxWidth: (MAX_DISPLAY_HEIGHT_PX * rect.width) / rect.height };
-  }
-  return { height: (rect.height * KEY_SIZE_PX) / (keyRects[0].height + 2 * KEY_MARGIN) };
+/** Returns 0 for a drawing with no keys. */
+function getKeysHeightPx({ rect, keyRects }: CloseUp): number {
+  return keyRects ? (rect.height * KEY_SIZE_PX) / (keyRects[0].height + 2 * KEY_MARGIN) : 0;
+}
+
+function getCloseUpStyle(closeUp: CloseUp): ViewStyle {
+  if (closeUp.keyRects) return { height: getKeysHeightPx(closeUp) };
+  const aspectRatio = closeUp.rect.width / closeUp.rect.height;
+  return { aspectRatio, maxWidth: MAX_DISPLAY_HEIGHT_PX * aspectRatio };
 }
 
 /** A running part at a size that can be read and operated, and a field for each of its other inputs. */
 export function PartCloseUp({ component, live }: PartCloseUpProps): ReactElement {
   const { closeUp } = getPartDrawing(component);
+  const { height } = useWindowDimensions();
+  const isDrawn = closeUp !== undefined && getKeysHeightPx(closeUp) <= height * MAX_KEYS_HEIGHT_FRACTION;
   return (
     <>
-      {closeUp && (
+      {isDrawn && (
         <MeasuredView className="w-full shrink self-center" style={getCloseUpStyle(closeUp)}>
           {(size) => <EnlargedDrawing component={component} live={live} closeUp={closeUp} size={size} />}
         </MeasuredView>
       )}
       {listOperableInputs(component)
-        .filter((input) => !isKeysInput(input))
+        .filter((input) => !isDrawn || !isKeysInput(input))
         .map((input) => (
           <InputField key={input.name} component={component} live={live} input={input} />
         ))}

@@ -1,4 +1,9 @@
-import type { Schematic } from '@blinkbench/engine/circuit';
+import { getPartDefinition, type Schematic } from '@blinkbench/engine/circuit';
+import {
+  getKeyGridHeight,
+  isKeysInput,
+  listOperableInputs,
+} from '@blinkbench/mobile/components/features/circuit-canvas';
 import { IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -27,6 +32,14 @@ const INSTRUMENT_EXTRA_HEIGHT = 52;
 const MAX_FULL_WIDTH_SLIDER_COUNT = 2;
 /** Fits two rows of sliders, the labels of a third as a cue to scroll, and one serial line. */
 const MIN_HEIGHT_FOR_SLIDER_ROWS = 216;
+/** The serial monitor under the sensors, with its margin. */
+const MIN_MONITOR_HEIGHT = 80;
+
+function hasOutputParts({ components }: Schematic): boolean {
+  return components.some(({ type }) =>
+    Object.values(getPartDefinition(type).outputs).some(({ isDetail }) => !isDetail),
+  );
+}
 
 function SerialConsole({ controller }: { controller: SimulationController }): ReactElement {
   const { t } = useTranslation('run');
@@ -57,7 +70,8 @@ interface SimulationPaneProps {
   stepPanel?: ReactNode;
   /** Takes the place of the serial monitor. */
   plotter?: ReactNode;
-  /** Until the learner picks one, the pane opens on Controller or Sensors if the circuit has a use for it. */
+  usesSerial: boolean;
+  /** Until the learner picks one, the pane opens on Controller, Sensors or Serial if the circuit has a use for it. */
   selectedTab: PaneTab | undefined;
   onSelectTab: (tab: PaneTab) => void;
 }
@@ -70,6 +84,7 @@ export function SimulationPane({
   programView,
   stepPanel,
   plotter,
+  usesSerial,
   selectedTab,
   onSelectTab,
 }: SimulationPaneProps): ReactElement {
@@ -85,14 +100,20 @@ export function SimulationPane({
     sensors: hasSensors || !hasModule,
     controller: hasModule,
   };
-  const preferredTab = selectedTab ?? (hasModule ? 'controller' : hasSensors ? 'sensors' : 'program');
+  const outputTab = usesSerial && !hasOutputParts(schematic) ? 'serial' : 'program';
+  const preferredTab = selectedTab ?? (hasModule ? 'controller' : hasSensors ? 'sensors' : outputTab);
   const options = TABS.filter(({ value }) => isOffered[value]).map((option) => ({
     ...option,
     label: t(`tabs.${option.value}`),
   }));
   const tab = (options.find(({ value }) => value === preferredTab) ?? options[0]).value;
-  const height =
-    tab === 'sensors' && sliderCount > 1 ? Math.max(contentHeight, MIN_HEIGHT_FOR_SLIDER_ROWS) : contentHeight;
+  const keysInput = schematic.components.flatMap(listOperableInputs).find(isKeysInput);
+  const hasMonitor = usesSerial || !keysInput;
+  const sensorsHeight = Math.max(
+    sliderCount > 1 ? MIN_HEIGHT_FOR_SLIDER_ROWS : 0,
+    keysInput ? getKeyGridHeight(keysInput) + (hasMonitor ? MIN_MONITOR_HEIGHT : 0) : 0,
+  );
+  const height = Math.max(contentHeight, tab === 'sensors' ? sensorsHeight : 0);
   const hasInstrument = Boolean(tab === 'program' ? stepPanel : plotter);
   const visibleTab = isCollapsed ? undefined : tab;
   const plotterView = <View className="mx-4 mb-3 min-h-32 flex-1">{plotter}</View>;
@@ -135,15 +156,15 @@ export function SimulationPane({
                 columnCount={sliderCount > (plotter ? 1 : MAX_FULL_WIDTH_SLIDER_COUNT) ? 2 : 1}
               />
             </ScrollView>
-            {plotter ? (
-              plotterView
-            ) : (
-              <SerialMonitor
-                controller={controller}
-                hasTitle={contentHeight >= MIN_HEIGHT_FOR_MONITOR_TITLE}
-                className="mx-4 mb-3 min-h-[68px]"
-              />
-            )}
+            {plotter
+              ? plotterView
+              : hasMonitor && (
+                  <SerialMonitor
+                    controller={controller}
+                    hasTitle={contentHeight >= MIN_HEIGHT_FOR_MONITOR_TITLE}
+                    className="mx-4 mb-3 min-h-[68px]"
+                  />
+                )}
           </>
         )}
       </View>

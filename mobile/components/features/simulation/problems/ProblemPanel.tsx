@@ -2,10 +2,10 @@ import { findComponent, parsePinId } from '@blinkbench/engine/circuit';
 import { describeDiagnostic, formatFileLine, type Diagnostic } from '@blinkbench/engine/diagnostics';
 import type { ProblemFix } from '@blinkbench/engine/simulation';
 import { usePartName } from '@blinkbench/mobile/components/features/circuit-canvas';
-import { Button, Chip, IconBadge, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
+import { Button, Chip, IconBadge, IconButton, OverflowScrollView, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LessonLink } from './LessonLink';
 import type { RunnableCircuit } from '../run/run-cache';
@@ -102,20 +102,20 @@ export function ProblemPanel({
       style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
       contentClassName="gap-1.5 pb-1"
     >
-      <ScrollView className="mb-1">
+      <OverflowScrollView className="shrink" contentContainerClassName="gap-1.5">
         {notice}
         <Text className="font-medium">{formatMessage(diagnostic)}</Text>
-      </ScrollView>
-      <View className="flex-row gap-2">
-        {isInProgram && (
-          <Chip
-            icon="code"
-            label={t(isTyped ? 'problems.showLine' : 'problems.showBlock', { line: formatFileLine(diagnostic) })}
-            onPress={showCode}
-          />
-        )}
-        <LessonLink diagnostic={diagnostic} partType={markedComponent?.type} isCompact={isInProgram} />
-      </View>
+        <View className="flex-row gap-2">
+          {isInProgram && (
+            <Chip
+              icon="code"
+              label={t(isTyped ? 'problems.showLine' : 'problems.showBlock', { line: formatFileLine(diagnostic) })}
+              onPress={showCode}
+            />
+          )}
+          <LessonLink diagnostic={diagnostic} partType={markedComponent?.type} isCompact={isInProgram} />
+        </View>
+      </OverflowScrollView>
       {!fixes && <Button variant="tint" isLoading label={t('problems.findingFix')} />}
       {fixes?.map((fix, index) => (
         <Button
