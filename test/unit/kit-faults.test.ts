@@ -295,6 +295,14 @@ const FAULTS = [
     fix: 'Change the resistor to 470 Ω',
   },
   {
+    name: 'a transistor with no load',
+    parts: { q: 'npnTransistor', r: 1000 },
+    wiring: `${BASE_WIRING} uno:5V-q:collector q:emitter-uno:GND1`,
+    code: 'short-circuit',
+    text: 'joins 5V straight to GND',
+    fix: 'Add a 220 Ω resistor',
+  },
+  {
     name: 'an open emitter',
     parts: { ...FAN, r: 1000, d: 'diode' },
     wiring: `uno:5V-m:1 m:2-q:collector ${BASE_WIRING} ${DIODE_WIRING}`,

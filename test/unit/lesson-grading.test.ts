@@ -90,6 +90,10 @@ describe('the reason for an untouched step', () => {
     expect(testResults.map(({ diagnostic }) => diagnostic)).toMatchObject(expectedDiagnostics);
   });
 
+  it('blames the length of a right note that never ends, and not its pitch', () => {
+    expect(explainFailure(findStep('victory-tune')).text).toMatch(/262 Hz for 0.3 s.*, but that went on until the check ended/);
+  });
+
   it('quotes the allowed times, and draws the pattern beside what happened', () => {
     const { text, pattern } = explainFailure(findStep('flash-and-rest'));
     expect(text).toBe('The LED should be off for 2 to 2.5 s, starting 1 s into the run, but that lasted 0.2 s.');

@@ -84,7 +84,7 @@ function describeMismatch(
         maxSeconds,
       }),
       observed: isFinal
-        ? createGradingMessage('observed.stayed', observedParams)
+        ? createGradingMessage('observed.neverEnded')
         : createGradingMessage('observed.duration', getSecondsParams(endMs - startMs)),
     };
   }

@@ -5,6 +5,8 @@ import type { Period, Solution } from './solution';
 
 /** Below one step of the ADC. */
 const STEP_VOLTAGE = 0.004;
+/** For a subcircuit with no I/O pin, which the ADC cannot read. */
+const UNMEASURED_STEP_VOLTAGE = 0.02;
 /** Within one phase of a PWM period. It keeps the ripple small, so that the mean over the phases is valid. */
 const PHASE_STEP_VOLTAGE = 0.05;
 const SETTLED_VOLTAGE = 1e-5;
@@ -43,19 +45,21 @@ interface PeriodSolver extends Period {
 }
 
 /**
- * Charges a subcircuit's capacitors by backward Euler steps, each as long as a change of about 4 mV takes. Within a step,
+ * Charges a subcircuit's capacitors by backward Euler steps, each as long as a change of about `stepVoltage` takes. Within a step,
  * a capacitor is its start voltage behind a conductance of its capacitance divided by the step's duration.
  */
 export class CapacitorIntegrator {
   step: CapacitorStep;
   private readonly capacitors: IndexedElement<'capacitor'>[];
+  private readonly stepVoltage: number;
   private trialDurationUs = SETTLED_STEP_US;
 
   constructor(
     private readonly analysis: NodalAnalysis,
     private readonly period: PeriodSolver,
   ) {
-    this.capacitors = analysis.listElements('capacitor');
+    this.capacitors = analysis.capacitors;
+    this.stepVoltage = analysis.subcircuit.ioPins.length > 0 ? STEP_VOLTAGE : UNMEASURED_STEP_VOLTAGE;
     const zeros = this.capacitors.map(() => 0);
     this.step = { startUs: 0, durationUs: SETTLED_STEP_US, dueUs: Infinity, voltages: zeros, changes: zeros };
     this.restoreStep(this.step);
@@ -135,7 +139,7 @@ export class CapacitorIntegrator {
       changes.push(meanChange);
       largestChange = Math.max(largestChange, Math.abs(meanChange));
     }
-    const ratio = Math.max(largestChange / STEP_VOLTAGE, largestPhaseChange / PHASE_STEP_VOLTAGE);
+    const ratio = Math.max(largestChange / this.stepVoltage, largestPhaseChange / PHASE_STEP_VOLTAGE);
     return { durationUs: this.trialDurationUs, changes, largestChange, ratio };
   }
 

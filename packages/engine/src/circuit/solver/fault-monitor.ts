@@ -10,7 +10,7 @@ import {
 } from '../fault-diagnostics';
 import { listBranchPins, locatePins, type CurrentPath } from '../fault-path';
 import type { Netlist } from '../netlist';
-import type { Branch, IoPin, Network } from '../network';
+import { isSupplyNode, type Branch, type IoPin, type Network } from '../network';
 import { IO_PIN_NAMES, MAX_LED_CURRENT_MA } from '../../parts';
 import { MAX_PIN_CURRENT_MA, MAX_SUPPLY_CURRENT_MA, SUPPLY_VOLTAGE } from '../../parts/uno';
 import { findDrivingPinId, findLargestCurrentIndex, traceCurrentPath } from './current-tracing';
@@ -22,6 +22,8 @@ import type { Overload, Solution } from './solution';
 const UNLIMITED_LED_CURRENT_MA = 25_000;
 /** Far above what a motor or the smallest resistor draws through a diode or transistor. */
 const UNLIMITED_SEMICONDUCTOR_CURRENT_MA = 10_000;
+/** With the whole supply across it, a TO-92 transistor reaches its 0.5 W at this current. */
+const MAX_UNLOADED_TRANSISTOR_CURRENT_MA = 100;
 /** A display's segments are rated for pulses of 100 mA, and the chip's supply pins for 200 mA: five times each limit. */
 const MAX_PULSE_RATIO = 5;
 const NO_OVERLOADS: readonly Overload[] = [];
@@ -38,8 +40,7 @@ export interface OperatingPoint {
 }
 
 function sumCapacitorCurrentsMa(analysis: NodalAnalysis, solution: Solution, maxMicrofarads: number): number {
-  return analysis
-    .listElements('capacitor')
+  return analysis.capacitors
     .filter(({ element }) => element.capacitanceMicrofarads <= maxMicrofarads)
     .reduce((sumMa, { index }) => sumMa + Math.abs(solution.branchCurrentsMa[index]), 0);
 }
@@ -150,7 +151,10 @@ export class FaultMonitor {
     const { branchCurrentsMa } = solution;
     const branchIndex = findLargestCurrentIndex(branchCurrentsMa);
     const currentMa = Math.abs(branchCurrentsMa[branchIndex]);
-    if (currentMa - sumCapacitorCurrentsMa(analysis, solution, Infinity) < UNLIMITED_SEMICONDUCTOR_CURRENT_MA) return;
+    const { element, fromNode, toNode } = analysis.subcircuit.branches[branchIndex];
+    const isUnloaded = element.kind === 'transistor' && isSupplyNode(fromNode) && isSupplyNode(toNode);
+    const limitMa = isUnloaded ? MAX_UNLOADED_TRANSISTOR_CURRENT_MA : UNLIMITED_SEMICONDUCTOR_CURRENT_MA;
+    if (currentMa < limitMa || currentMa - sumCapacitorCurrentsMa(analysis, solution, Infinity) < limitMa) return;
     const path = traceCurrentPath(analysis, solution, branchIndex);
     // A real pin limits the current of a base to about 80 mA, so the transistor works while the pin is overloaded.
     const isBaseOnPin = path.branches.some(

@@ -39,6 +39,7 @@ export class NodalAnalysis extends LinearModel {
   /** The last operating point without diodes, transistors, capacitors and motors, which defines a short circuit. */
   readonly resistiveSolution: Solution;
   readonly ledIndices: number[];
+  readonly capacitors: IndexedElement<'capacitor'>[];
   /** By branch, the conductance of the motors and capacitors, which is 0 until a capacitor is integrated. */
   readonly reactiveConductances: Float64Array;
   /** Whether a diode or transistor can carry a short circuit that `resistiveSolution` does not show. */
@@ -68,6 +69,7 @@ export class NodalAnalysis extends LinearModel {
     const leds = this.listElements('led');
     this.resistiveSolution = createSolution(subcircuit);
     this.ledIndices = leds.map(({ index }) => index);
+    this.capacitors = this.listElements('capacitor');
     this.ledFlags = new Uint8Array(branches.map(({ element }) => Number(element.kind === 'led')));
     this.hasMultiplexedLed = leds.some(({ element }) => element.isMultiplexed);
     this.hasSemiconductor = this.listElements('diode', 'transistor').length > 0;

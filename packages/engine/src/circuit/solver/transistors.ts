@@ -9,6 +9,8 @@ const VOLTAGE_TOLERANCE = 1e-6;
 /** An active transistor is a current source. This parallel conductance gives an open collector a defined voltage. */
 const LEAKAGE_SIEMENS = 1e-9;
 const TEST_CURRENT_AMPS = 1e-3;
+/** After more pivots than this, one in three assumes that the search is in a cycle. */
+const MAX_DIRECT_PIVOT_COUNT = 16;
 
 type Region = 'off' | 'active' | 'saturated';
 
@@ -89,12 +91,15 @@ export class Transistors {
   pivotRegion(isConducting: boolean, pivotCount: number): boolean {
     const { transistors } = this;
     const startIndex = Math.floor(pivotCount * pivotCount * Math.SQRT2);
+    const isCycling = pivotCount > MAX_DIRECT_PIVOT_COUNT && startIndex % 3 === 0;
     for (let offset = 0; offset < transistors.length; offset++) {
       const transistor = transistors[(startIndex + offset) % transistors.length];
       if ((transistor.region !== 'off') !== isConducting) continue;
       const region = this.findRegion(transistor);
       if (region === transistor.region) continue;
-      this.setRegion(transistor, region);
+      // Positive feedback has no active operating point, so the transistor snaps from saturated to off.
+      const snapsOff = isCycling && region === 'active' && this.getLimitAmps(transistor) < 0;
+      this.setRegion(transistor, snapsOff ? 'off' : region);
       return true;
     }
     return false;
