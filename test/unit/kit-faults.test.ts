@@ -291,7 +291,7 @@ const FAULTS = [
     wiring: 'b:positive-r:1 r:2-l:anode l:cathode-b:negative',
     pins: [],
     code: 'led-overcurrent',
-    text: '470 Ω for 9 V',
+    text: '470 Ω suits 9 V',
     fix: 'Change the resistor to 470 Ω',
   },
   {

@@ -91,7 +91,9 @@ describe('the reason for an untouched step', () => {
   });
 
   it('blames the length of a right note that never ends, and not its pitch', () => {
-    expect(explainFailure(findStep('victory-tune')).text).toMatch(/262 Hz for 0.3 s.*, but that went on until the check ended/);
+    expect(explainFailure(findStep('victory-tune')).text).toMatch(
+      /262 Hz for 0.3 s.*, but that went on until the check ended/,
+    );
   });
 
   it('quotes the allowed times, and draws the pattern beside what happened', () => {

@@ -76,8 +76,7 @@ export class SubcircuitState implements Period {
     this.solution = createSolution(subcircuit);
     this.solutionPool = [this.solution];
     this.ledTracker = analysis.ledIndices.length > 0 ? new LedCurrentTracker(subcircuit.branches.length) : null;
-    this.integrator =
-      hasClock && analysis.capacitors.length > 0 ? new CapacitorIntegrator(analysis, this) : null;
+    this.integrator = hasClock && analysis.capacitors.length > 0 ? new CapacitorIntegrator(analysis, this) : null;
     this.overloadMeter = hasClock && analysis.hasMultiplexedLed ? new OverloadMeter(monitor.onDiagnostic) : null;
     this.latch = hasClock && analysis.transistors?.canLatch ? analysis.transistors : null;
     this.isTimed = this.integrator !== null || this.overloadMeter !== null;

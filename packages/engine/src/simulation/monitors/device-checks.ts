@@ -70,11 +70,23 @@ function findWiringCause(
   return diagnostics.some(({ componentIds }) => componentIds?.[0] === component.id) ? null : 'i2cPins';
 }
 
+function isAddressShared({ schematic }: RunPlan, component: Component): boolean {
+  const getAddress = ({ type, props }: Component): unknown =>
+    props.address ?? getPartDefinition(type).defaultProps.address;
+  return schematic.components.some((other) => other !== component && getAddress(other) === getAddress(component));
+}
+
 function explainDifference(plan: RunPlan, comparison: Comparison): Diagnostic[] {
   const { pinWirings } = plan;
   const { use, component, movedSignals, wrongProps } = comparison;
   const cause = findWiringCause(plan, comparison);
-  if (cause === null) return wrongProps.map(({ name, ...params }) => createMismatch(use, component, name, params));
+  if (cause === null) {
+    return wrongProps.map(({ name, codeText, partText }) =>
+      name === 'address' && isAddressShared(plan, component)
+        ? createMismatch(use, component, 'sharedAddress', { address: partText, expectedAddress: codeText })
+        : createMismatch(use, component, name, { codeText, partText }),
+    );
+  }
   const [{ signal, pin, wiredPin }] = movedSignals;
   const params = {
     signal: getPinMarking(signal),

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { buildSchematic } from '../../circuit/testing';
 import {
   buildDeviceCircuit,
   DEVICES,
@@ -7,7 +8,7 @@ import {
 } from '../../libraries/testing/device-sketches';
 import { runTask } from '../../task';
 import { findProblemFixes } from '../fixes/problem-fixes';
-import { runProgram } from '../testing/run-sketch';
+import { runProgram, writeSketch } from '../testing/run-sketch';
 
 const LCD = { type: 'characterLcd', setup: 'device.begin(16, 2); device.print(1);' } as const;
 const I2C_LCD = { type: 'i2cLcd', setup: 'device.init(); device.print(1);' } as const;
@@ -134,4 +135,29 @@ it.each<[string, DeviceSketch]>([
 it('does not call the pin floating that a library reads in place of the wired one', () => {
   const sketch = { type: 'irReceiver', wiring: '5V-vcc GND1-gnd 7-out', setup: 'device.enableIRIn();' } as const;
   expect(runDeviceSketch({ ...sketch, loop: 'device.decode();' }).codes).toEqual(['library-mismatch']);
+});
+
+it('asks for another address on the part, and not in the code, when two parts share one', () => {
+  const schematic = buildSchematic(
+    { a: 'i2cLcd', b: 'i2cLcd' },
+    'uno:5V-a:vcc uno:GND1-a:gnd uno:A4-a:sda uno:A5-a:scl a:vcc-b:vcc a:gnd-b:gnd a:sda-b:sda a:scl-b:scl',
+  );
+  const program = writeSketch(
+    'device.init(); other.init();',
+    '',
+    `${DEVICES.i2cLcd[1]} LiquidCrystal_I2C other(0x3F, 16, 2);`,
+  );
+  const { diagnostics } = runProgram(program, { schematic, durationMs: 3000 }).frame;
+  expect(diagnostics).toMatchObject([{ messageKey: 'simulation:libraryMismatch.sharedAddress' }]);
+  expect(runTask(findProblemFixes({ ...schematic, program }, diagnostics[0]))).toEqual([]);
+});
+
+it('accepts a shiftOut to another part on the data line of a shift register', () => {
+  const schematic = buildSchematic(
+    { s: 'shiftRegister', m: 'ledMatrix' },
+    'uno:2-s:data uno:2-m:din uno:3-s:clock uno:5-m:clk',
+  );
+  expect(runProgram(writeSketch('shiftOut(2, 5, MSBFIRST, 1);'), { schematic }).codes).not.toContain(
+    'library-mismatch',
+  );
 });

@@ -40,14 +40,13 @@ export class DeviceMonitor {
     return this.state.uses;
   }
 
-  /** `shiftOut` names no part, so it stands for a shift register only if its data pin leads to one. */
+  /** `shiftOut` names no part, so it stands for a shift register only if its pins lead to nothing else. */
   recordShiftOut(data: number, clock: number): void {
     if (hasPin(this.state.shiftDataPins, data)) return;
     this.state.shiftDataPins |= 1 << data;
-    const isOnRegister = this.context.plan.pinWirings
-      .at(data)
-      ?.connections.some(({ partType }) => partType === 'shiftRegister');
-    if (isOnRegister) this.recordUse({ partTypes: ['shiftRegister'], pins: { data, clock } });
+    const connections = [data, clock].flatMap((pin) => this.context.plan.pinWirings.at(pin)?.connections ?? []);
+    if (connections.length === 0 || connections.some(({ partType }) => partType !== 'shiftRegister')) return;
+    this.recordUse({ partTypes: ['shiftRegister'], pins: { data, clock } });
   }
 
   /** A pin number that the board lacks stands for a signal that the code does not use. */
