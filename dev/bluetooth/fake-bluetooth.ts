@@ -55,7 +55,7 @@ export function createFakeBluetooth(storage: StateStorage): FakeBluetooth {
   async function checkAccess(): Promise<AccessProblem | null> {
     if (!store.persist.hasHydrated()) await store.persist.rehydrate();
     const { mode } = store.getState();
-    // As on Android, only a scan finds out that Location is off.
+    // As on Android, only a scan detects that Location is off.
     return mode === 'ready' || mode === 'emptyScan' || mode === 'locationOff' ? null : mode;
   }
 

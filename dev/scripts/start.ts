@@ -7,7 +7,7 @@ const DEFAULT_API_PORT = 3000;
 const DEFAULT_WEB_PORT = 8081;
 
 await runCommand(async () => {
-  // A port that is taken is replaced by a free one.
+  // A port that is in use is replaced by a free one.
   const apiPort = await getPort({ port: Number(process.env.PORT) || DEFAULT_API_PORT });
   const webPort = await getPort({ port: Number(process.env.WEB_PORT) || DEFAULT_WEB_PORT });
   const webUrl = `http://localhost:${webPort}`;

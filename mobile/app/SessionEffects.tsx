@@ -15,7 +15,7 @@ import { useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import { hideToast, showToast, useToastStore } from '@blinkbench/mobile/src/stores/toast.store';
 import { useEffect } from 'react';
 
-/** Keeps local data in step with the server and with other browser tabs, and reports unreadable records. */
+/** Keeps local data synchronized with the server and with other browser tabs, and reports unreadable records. */
 export function SessionEffects(): null {
   const adapters = useAdapters();
   const partition = useSessionStore((session) => session.partition);

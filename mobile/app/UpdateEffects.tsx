@@ -3,7 +3,10 @@ import { i18n } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useEffect } from 'react';
 
-/** Offers a downloaded release. The app never restarts by itself, since a run or a Bluetooth link would be lost. */
+/**
+ * Prompts to apply a downloaded release. The app never restarts by itself, since a run or a Bluetooth link would be
+ * lost.
+ */
 export function UpdateEffects(): null {
   const { appUpdates } = useAdapters();
 

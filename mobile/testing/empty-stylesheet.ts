@@ -1,2 +1,2 @@
-// Stands in for global.css, which only Metro can compile.
+// Substitutes for global.css, which only Metro can compile.
 export {};

@@ -5,7 +5,7 @@ import { Component, type PropsWithChildren, type ReactElement, type ReactNode } 
 import { ScrollScreen } from './Screen';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
-  /** Offers a way out of a screen that fails again on every retry. */
+  /** Navigates away from a screen that fails again on every retry. */
   onBack?: () => void;
 }
 

@@ -10,7 +10,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
   subtitle?: ReactNode;
   trailing?: ReactNode;
-  /** Tells the back button apart from another one on the same screen. */
+  /** Distinguishes the back button from another one on the same screen. */
   backIcon?: IconName;
   onBack: () => void;
   className?: string;

@@ -7,7 +7,7 @@ import type { FileTransfer } from './file-transfer';
 import type { SoundPlayer } from './sound-player';
 import type { TokenStorage } from './token-storage';
 
-/** The device capabilities that an entry point hands to `createApp`. */
+/** The device capabilities that an entry point passes to `createApp`. */
 export interface Adapters {
   apiUrl: string;
   /** Only the production web app has it. */

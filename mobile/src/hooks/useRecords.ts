@@ -6,7 +6,7 @@ import { listLiveRecords } from '@blinkbench/mobile/src/services/records/record-
 import { getLiveRecord } from '@blinkbench/mobile/src/services/records/stored-formats';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 
-/** A change does not render an unfocused screen, which catches up when it regains the focus. */
+/** A change does not render an unfocused screen, which updates when it regains the focus. */
 export function usePartitionState<Selection>(selector: (state: PartitionState) => Selection): Selection {
   const { store } = useSessionStore((session) => session.partition);
   const navigation = useContext(NavigationContext);

@@ -5,9 +5,9 @@ import useLatestCallback from 'use-latest-callback';
 import { getDomElement, TEXT_FIELD_SELECTOR } from '../lib/browser';
 
 /**
- * Handles keys on web while `viewRef` shows, outside text fields and dialogs. With Ctrl or Cmd, a key reads `Control+c`.
- * `onKey` returns whether it used the key, and is not called once the user has turned to a control outside the view.
- * `onEscape` always is.
+ * Handles keys on web while `viewRef` shows, outside text fields and dialogs. With Ctrl or Cmd, a key reads
+ * `Control+c`. `onKey` returns whether it used the key, and is not called once the focus has moved to a control outside
+ * the view. `onEscape` always is.
  */
 export function useViewShortcuts(
   viewRef: RefObject<View | null>,

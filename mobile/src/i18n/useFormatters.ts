@@ -21,7 +21,7 @@ function getNumberFormat(language: string, fractionDigits: number | undefined): 
 }
 
 interface Formatters {
-  /** Words an engine `Message` or `Diagnostic`. */
+  /** Formats an engine `Message` or `Diagnostic`. */
   formatMessage: (message: Message) => string;
   /** Formats `value` with exactly `fractionDigits` decimals, or with up to three when that is omitted. */
   formatNumber: (value: number, fractionDigits?: number) => string;

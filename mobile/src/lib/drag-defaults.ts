@@ -6,7 +6,7 @@ const MAX_TAP_DISTANCE_PX = 10;
 /**
  * A ref callback for a `view` that handles its own drags. It prevents two things that a browser does after one: a click
  * on the element that the mouse dragged, and Chromium's fling, which starts even under `touch-action: none` and
- * consumes the next tap. In a view that scrolls, `isDragging` tells a drag from a scroll.
+ * consumes the next tap. In a view that scrolls, `isDragging` distinguishes a drag from a scroll.
  */
 export function suppressDragDefaults(view: unknown, isDragging = (): boolean => true): (() => void) | undefined {
   const element = getDomElement(view);

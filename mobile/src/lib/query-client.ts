@@ -9,7 +9,7 @@ export const queryClient = new QueryClient({
     queries: {
       staleTime: STALE_TIME_MS,
       gcTime: Infinity,
-      // An offline request fails at once, so that the screen can say so, instead of waiting for a connection.
+      // An offline request fails at once, so that the screen can report it, instead of waiting for a connection.
       networkMode: 'always',
       retry: (failureCount, error) =>
         failureCount < MAX_RETRY_COUNT && error instanceof RequestError && error.reason === 'unavailable',

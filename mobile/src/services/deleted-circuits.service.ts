@@ -42,7 +42,10 @@ export function countRemainingDays({ value }: Deletion, nowMs: number): number {
   return RETENTION_DAYS - Math.max(0, Math.floor((nowMs - Date.parse(value.deletedAt)) / millisecondsInDay));
 }
 
-/** Moves the draft, and the saved circuit if `scope` says so, to `DELETED_CIRCUITS`. `isKept` is false if they did not fit. */
+/**
+ * Moves the draft, and the saved circuit if `scope` is `saved`, to `DELETED_CIRCUITS`. `isKept` is false if they did
+ * not fit.
+ */
 export async function deleteToRecent(
   circuitId: string,
   scope: 'draft' | 'saved',

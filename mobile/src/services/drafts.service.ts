@@ -40,7 +40,7 @@ export function saveDraft(
   return saveDocument(DRAFTS, circuitId, { content, baseUpdatedAt, editedAt: new Date().toISOString() });
 }
 
-/** Keeps `content` as the draft of a new circuit, and tells the user. */
+/** Keeps `content` as the draft of a new circuit, and notifies the user. */
 export async function saveConflictDraft(content: CircuitContent): Promise<void> {
   const { createId, formatCopyTitle, onConflictCopy } = createWriteContext();
   const copy = { ...content, title: formatCopyTitle(content.title) };

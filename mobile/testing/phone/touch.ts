@@ -39,7 +39,7 @@ function getPanState(config, { x, y }: Point): State {
 }
 
 /**
- * Fingers on the screen. It stands in for the native side: it sends Gesture Handler's events to the pans under the first
+ * Fingers on the screen. It simulates the native side: it sends Gesture Handler's events to the pans under the first
  * finger, and responder events to the Pressable there. A pan that activates cancels the others and the press.
  */
 export class Touch {

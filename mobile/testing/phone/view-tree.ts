@@ -42,7 +42,7 @@ function getText(hostNode): string {
   return hostNode.text ?? hostNode.props.value ?? hostNode.children.map(getText).join('');
 }
 
-/** Adds the styles that the real ScrollView applies, and that its mock leaves out. */
+/** Adds the styles that the real ScrollView applies, and that its mock omits. */
 function getStyle(view: NativeView) {
   const { props, parent } = view;
   const getDirectionStyle = ({ horizontal }) => ({ flexDirection: horizontal ? 'row' : 'column' });

@@ -5,7 +5,7 @@ import { decrementAttemptCount, incrementAttemptCount } from '../repositories/ra
 
 const WINDOW_SECONDS = 15 * 60;
 
-/** Attempts per window. The address limits leave room for a class of 40 in which everyone uses up their own. */
+/** Attempts per window. The address limits leave space for a class of 40 in which everyone uses up their own. */
 const ATTEMPT_LIMITS = {
   passwordByAccountAndAddress: 10,
   passwordByAddress: 1000,

@@ -84,7 +84,10 @@ async function readPage(
   };
 }
 
-/** Returns the version that won. The user's row is locked first, so racing writes are resolved one after the other. */
+/**
+ * Returns the version that is stored after conflict resolution. The user's row is locked first, so racing writes are
+ * resolved one after the other.
+ */
 export async function writeRecord(
   database: Database,
   { user }: Session,

@@ -40,7 +40,7 @@ export function resolveWrite(
 
   const [winner, loser] = isNewer ? [incoming, stored] : [stored, incoming];
   const record = { ...winner, versionVector: mergeVersionVectors([winner, loser]) };
-  // Clients that state no base are taken to have seen each other's versions, and whatever they delete.
+  // Clients that state no base are assumed to have read each other's versions, and whatever they delete.
   const isPresumedSeen = !hasKnownBase(incoming) && (isTombstone(incoming) || !hasKnownBase(stored));
   const hasOwnContent = !isTombstone(loser) && !isDeepStrictEqual(getRecordContent(loser), getRecordContent(winner));
   if (kind === 'work' || isPresumedSeen || !hasOwnContent) return { record };

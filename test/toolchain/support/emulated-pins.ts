@@ -35,7 +35,7 @@ interface Pin {
   hasCarriedTone?: boolean;
 }
 
-/** By pin name. A key with no pins is left out. */
+/** By pin name. A key with no pins is omitted. */
 export interface PinTrace {
   pinChanges?: Record<string, Pin['changes']>;
   finalPwmDuty?: Record<string, number>;

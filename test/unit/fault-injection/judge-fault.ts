@@ -52,7 +52,9 @@ function marksFault({ schematic, location }: WiringFault, diagnostic: Diagnostic
   );
 }
 
-/** Returns a function that runs the subject with one fault, and judges the diagnostics and every fix that they offer. */
+/**
+ * Returns a function that runs the subject with one fault, and evaluates the diagnostics and every fix that they offer.
+ */
 export function createFaultJudge(subject: Subject): (fault: WiringFault) => Verdict {
   const { name, circuit } = subject;
   const scripts = listScripts(subject);

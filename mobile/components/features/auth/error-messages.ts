@@ -3,7 +3,7 @@ import { RequestError } from '@blinkbench/mobile/src/services/api/request-error'
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { z } from 'zod';
 
-/** A zod error map that words the account schemas' rules for the user. */
+/** A zod error map that translates violations of the account schemas. */
 export function describeFieldIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.input === '') return i18n.t('account:fieldErrors.required');
   if (issue.code === 'too_small') return i18n.t('account:fieldErrors.tooShort', { count: Number(issue.minimum) });

@@ -6,7 +6,7 @@ export function countGuestWork({ entries }: PartitionState): Record<string, numb
   return {
     progress: entries.progress.size,
     circuits: entries.circuits.size,
-    // A learner sees one score for each level or challenge, however many submissions it took.
+    // The UI shows one score for each level or challenge, however many submissions it took.
     submissions: new Set(Array.from(entries.submissions.values(), (entry) => getLiveRecord(entry)?.challengeId)).size,
     layouts: entries.layouts.size,
     answers: entries.work.size,

@@ -10,7 +10,7 @@ interface BlockProgramViewProps {
   program: BlockProgram;
   size?: 'compact' | 'regular';
   runningBlock?: RunningBlockSource;
-  /** Says that the program is not paused. The list then follows it at reading speed. */
+  /** True unless the program is paused. Auto-scroll is then throttled. */
   isRunning?: boolean;
   /** Replaces "Now" beside the running block. */
   runningLabel?: string;
@@ -19,7 +19,7 @@ interface BlockProgramViewProps {
   onPressBlock?: (blockId: string) => void;
 }
 
-/** A read-only program, with the running block ringed and kept in view. */
+/** A read-only program, with the running block outlined and kept in view. */
 export function BlockProgramView({
   program,
   size = 'compact',

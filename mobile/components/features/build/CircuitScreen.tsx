@@ -157,8 +157,8 @@ export function CircuitScreen(props: CircuitScreenProps): ReactElement {
   const [openId, setOpenId] = useState<string>();
   if (isValidId && (isNew || isStored) && openId !== circuitId) setOpenId(circuitId);
 
-  // Otherwise a copied address would open the unedited example or an empty bench on another device, and a reload
-  // would repeat the offer of an import.
+  // Otherwise a copied address would open the unedited example or an empty circuit on another device, and a reload
+  // would repeat the part proposal of an import.
   useEffect(() => {
     if ((isNew || hasImportedSketch) && isStored) navigation.dispatch(CommonActions.replaceParams({ circuitId }));
   }, [circuitId, hasImportedSketch, isNew, isStored, navigation]);

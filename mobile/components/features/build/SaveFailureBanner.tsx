@@ -3,7 +3,10 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-/** Says that the latest changes are not stored, and asks before the user leaves the screen without them. */
+/**
+ * Reports that the latest changes are not stored, and asks for confirmation before the user leaves the screen without
+ * them.
+ */
 export function SaveFailureBanner({ errorKey, onRetry }: { errorKey: string; onRetry: () => void }): ReactElement {
   const { t } = useTranslation('build');
   const navigation = useNavigation();

@@ -201,7 +201,7 @@ export function isExampleId(value: string | undefined): value is ExampleId {
 
 export const EXAMPLE_IDS = Object.keys(EXAMPLES).filter(isExampleId);
 
-/** Returns what the example's card shows, which spares the list from generating its program. */
+/** Returns what the example's card shows, so that the list need not generate its program. */
 export function createExamplePreview(exampleId: ExampleId, translate: Translate): Omit<CircuitContent, 'program'> {
   const { components, wires }: Example = EXAMPLES[exampleId];
   return {

@@ -54,7 +54,7 @@ export function Exercise({ figure, ...workspaceProps }: ExerciseProps): ReactEle
           </OverflowScrollView>
         </View>
       )}
-      {/* Hidden, not unmounted, so that the result and the caret survive a look at the example. */}
+      {/* Hidden, not unmounted, so that the result and the caret persist while the example is shown. */}
       <View className={isWide || tab === 'code' ? 'flex-1 gap-2.5' : 'hidden'}>
         <ExerciseWorkspace {...workspaceProps} />
       </View>

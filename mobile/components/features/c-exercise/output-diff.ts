@@ -26,7 +26,7 @@ function classifyDifference(expected: string, actual: string): DifferenceKind {
   if (actual.includes('/n') && !expected.includes('/n')) return 'slash';
   if (isEqualWithout(/[ \t]/g)) return 'spaces';
   if (isEqualWithout(/\s/g)) return 'lineBreaks';
-  // Comparing whole words keeps 1 for 10 from being called incomplete.
+  // Comparing whole words keeps 1 for 10 from being classified as incomplete.
   if (expected.startsWith(actual) && /\W/.test(expected[actual.length])) return 'missing';
   if (actual.startsWith(expected) && /\W/.test(actual[expected.length])) return 'extra';
   return 'characters';

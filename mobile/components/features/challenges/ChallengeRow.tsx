@@ -10,7 +10,7 @@ import { getWindowStatus } from './challenge-schedule';
 import { ChallengeIcon } from './ChallengeIcon';
 import { ScoreBadge } from './ScoreBadge';
 
-/** In a narrower window, the score takes the place of the chevron. */
+/** In a narrower window, the score replaces the chevron. */
 const MIN_FULL_ROW_WIDTH = 380;
 
 interface ChallengeRowProps {

@@ -7,7 +7,7 @@ import { getPartDrawing } from './drawings/part-drawings';
 import { PartShape } from './scene/PartShape';
 import { SvgLayer } from './scene/SvgLayer';
 
-/** Room for the strokes at a drawing's edge, in canvas units. */
+/** Space for the strokes at a drawing's edge, in canvas units. */
 const STROKE_MARGIN = 2;
 
 interface PartIconProps extends Size {

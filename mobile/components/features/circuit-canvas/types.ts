@@ -24,7 +24,7 @@ export interface CanvasHighlight extends ElementIds {
   tone: HighlightTone;
   /** Shown in a bubble at the first component, or else the first pin, or else the first wire. */
   label?: ReactNode;
-  /** An edit that is on offer. It is drawn over the circuit, and kept in view. */
+  /** A proposed edit. It is drawn over the circuit, and kept in view. */
   proposal?: ProposalLayout;
 }
 

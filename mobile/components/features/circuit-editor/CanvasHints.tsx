@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 interface EmptyCanvasProps {
-  /** Leaves out the picture, where a panel takes part of the room. */
+  /** Omits the picture, where a panel takes part of the space. */
   isCompact: boolean;
   /** Undefined when the board is not among the allowed parts. */
   onAddBoard?: () => void;
@@ -48,7 +48,7 @@ interface CanvasHintsProps extends Omit<EmptyCanvasProps, 'isCompact'> {
   bottomInset: number;
 }
 
-/** Says what to do next on a canvas that has no parts, or parts and no wires. */
+/** Shows the next action on a canvas that has no parts, or parts and no wires. */
 export function CanvasHints({
   schematic,
   isPaletteOpen,

@@ -47,7 +47,7 @@ export interface CircuitEditorProps extends EditorOptions, Pick<CircuitCanvasPro
   onPaletteOpenChange: (isOpen: boolean) => void;
   /** Called for a tap while `isReadOnly` is set. */
   onProbe?: (target: CanvasTarget | null) => void;
-  /** The host's bottom panel. The palette, the inspector and the wiring panels take its place while they are open. */
+  /** The host's bottom panel. The palette, the inspector and the wiring panels replace it while they are open. */
   panel?: ReactNode;
   /** Stays in view above those panels, while they hide `panel`. */
   instructions?: ReactNode;
@@ -74,7 +74,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const isDraggingWire = useStore(previewStore, ({ wireDrag }) => wireDrag !== undefined);
   const isPaletteOpen = props.isPaletteOpen && !isReadOnly;
 
-  // The palette, and the host's panel for a new highlight, take the place of the selection's panel.
+  // The palette, and the host's panel for a new highlight, replace the selection's panel.
   const [shown, setShown] = useState({ isPaletteOpen, highlight });
   if (shown.isPaletteOpen !== isPaletteOpen || shown.highlight !== highlight) {
     setShown({ isPaletteOpen, highlight });

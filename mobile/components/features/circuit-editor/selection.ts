@@ -5,9 +5,9 @@ export type WireEnd = 'fromPin' | 'toPin';
 export interface ComponentSelection {
   kind: 'component';
   componentId: string;
-  /** Whether the inspector offers to connect the part. By default it does if the part is connected to nothing. */
+  /** Whether the inspector suggests a connection for the part. By default it does if the part is connected to nothing. */
   isOfferOpen?: boolean;
-  /** The board pins that the user chose for that offer, by pin name. */
+  /** The board pins that the user chose for that suggestion, by pin name. */
   pins?: Record<string, string>;
 }
 

@@ -24,7 +24,7 @@ const LEG_SYMBOLS: Record<string, string | undefined> = {
 /** By the second letter of a rail hole's name. */
 const RAIL_SYMBOLS: Record<string, string | undefined> = { p: '+', n: '−' };
 
-/** Returns the few characters that stand for a pin on a chip, such as `~11`, `e5`, `+12` or `VCC`. */
+/** Returns the few characters that represent a pin on a chip, such as `~11`, `e5`, `+12` or `VCC`. */
 export function getPinSymbol({ type }: Component, pinName: string): string {
   if (type === 'uno') return getBoardPinLabel(pinName);
   if (type === 'breadboard') return `${RAIL_SYMBOLS[pinName[1]] ?? pinName[0]}${getPrintedColumn(pinName)}`;

@@ -9,7 +9,7 @@ import { listMatchOffsets } from './text-edits';
 import type { EditorMetrics } from './useEditorMetrics';
 
 const NUMBER_FONT_SIZE = 12;
-/** A wrapped row holds more characters than this, so a line never lacks a marker. Its row clips those to spare. */
+/** A wrapped row holds more characters than this, so a line never lacks a marker. Its row clips the surplus. */
 const MIN_ROW_LENGTH = 14;
 
 const MARK_STYLES = {

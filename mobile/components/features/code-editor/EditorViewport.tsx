@@ -8,7 +8,7 @@ import { TextLayer, type LineMarks } from './TextLayer';
 import { useEditorMetrics, VERTICAL_PADDING } from './useEditorMetrics';
 import { useViewport } from './useViewport';
 
-/** Room for what is typed before the next render, so that the input never scrolls by itself. */
+/** Space for what is typed before the next render, so that the input never scrolls by itself. */
 const SPARE_ROW_COUNT = 2;
 
 interface EditorViewportProps extends LineMarks {

@@ -14,7 +14,7 @@ interface ProblemRowProps {
   onApplyFix: () => void;
 }
 
-/** One problem of the source with its correction, and a button that goes on to the next. */
+/** One problem of the source with its correction, and a button that shows the next. */
 export function ProblemRow({ diagnostics, diagnostic, fix, onSelect, onApplyFix }: ProblemRowProps): ReactElement {
   const { t } = useTranslation('codeEditor', 'problems');
   const { formatMessage } = useFormatters();

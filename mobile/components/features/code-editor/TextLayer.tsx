@@ -25,7 +25,7 @@ interface TextLayerProps extends LayerProps, LineMarks {
   onChunkLayout: (chunkId: number, height: number) => void;
 }
 
-/** An error takes the place of a warning on its line. */
+/** An error replaces a warning on its line. */
 function findMark(diagnostics: readonly Diagnostic[], line: number): LineMark | undefined {
   const lineDiagnostics = diagnostics.filter((diagnostic) => diagnostic.line === line);
   if (lineDiagnostics.some(isErrorDiagnostic)) return 'error';

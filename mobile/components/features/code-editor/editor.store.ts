@@ -105,7 +105,7 @@ export function createEditorStore(initialSource: string, onChange: (text: string
         if (deletion) return applyEdit(deletion);
         const nextText = normalizeWhitespace(inputText);
         const isChanged = nextText !== inputText;
-        // An input that keeps its text goes on to report its caret, if that has moved.
+        // An input that keeps its text still reports its caret, if that has moved.
         const caretOffset = isChanged
           ? Math.max(0, nextText.length - (text.length - selection.end))
           : mapOffset(text, nextText, selection.end);

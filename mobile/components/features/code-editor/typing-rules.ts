@@ -66,7 +66,7 @@ function closeBlock({ prefix, suffix, linePrefix }: Surroundings): TextEdit {
   return joinAtCaret(closedPrefix, suffix.slice(existing.length));
 }
 
-/** Returns how many characters after the caret the typed `character` stands for, or 0. */
+/** Returns how many characters after the caret the typed `character` overtypes, or 0. */
 function countOvertyped({ linePrefix, lineSuffix }: Surroundings, character: string): number {
   if (character === ';') {
     const pattern = /\bfor\b/.test(linePrefix) ? /^;/ : /^[)\]]*;/;
@@ -76,7 +76,7 @@ function countOvertyped({ linePrefix, lineSuffix }: Surroundings, character: str
   return pair && lineSuffix.startsWith(character) && countUnclosed(linePrefix + lineSuffix, pair) <= 0 ? 1 : 0;
 }
 
-/** Returns the partner of a typed bracket or quote, unless that would be in the way or is there already. */
+/** Returns the closing delimiter of a typed bracket or quote, unless it would precede text or already exists. */
 function findPartner({ prefix, suffix, linePrefix, lineSuffix }: Surroundings, character: string): string {
   const pair = PAIRS.find(([opening]) => opening === character);
   if (!pair || !/^\s*($|[)\]};,]|\/\/)/.test(lineSuffix)) return '';

@@ -9,7 +9,8 @@ export function useInputBinding({ store }: LayerProps, _inputRef: RefObject<Text
   const text = useStore(store, (state) => state.text);
   const forcedSelection = useStore(store, (state) => state.forcedSelection);
 
-  // A permanently controlled `selection` fights the native caret, so it is passed only for the frame after an edit.
+  // A permanently controlled `selection` conflicts with the native caret, so it is passed only for the frame after an
+  // edit.
   useEffect(() => {
     if (!forcedSelection) return undefined;
     const frameId = requestAnimationFrame(() => store.setState({ forcedSelection: undefined }));

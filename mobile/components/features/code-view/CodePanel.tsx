@@ -59,7 +59,7 @@ function MarkableLine({ markStore, ...lineProps }: CodeLineProps & { markStore: 
 interface CodePanelProps {
   source: string;
   markedLines?: LineRange;
-  /** Says that the mark moves faster than anyone reads. The panel then follows it at reading speed. */
+  /** True if the mark moves too fast to read. Auto-scroll is then throttled. */
   isRunning?: boolean;
   breakpointLines?: readonly number[];
   /** Makes each line a toggle.  */

@@ -5,7 +5,10 @@ export interface SourceLine {
   startsInComment: boolean;
 }
 
-/** Tokenizes only the lines that can open or close a comment, so that a view pays only for the lines that it draws. */
+/**
+ * Tokenizes only the lines that can open or close a comment, so that a view fully tokenizes only the lines that it
+ * draws.
+ */
 export function splitSourceLines(source: string): SourceLine[] {
   let isInComment = false;
   return source.split(/\r?\n/).map((text) => {

@@ -27,7 +27,7 @@ export interface Competition {
   attempt: Attempt | undefined;
   result: AttemptResult | undefined;
   isRunning: boolean;
-  /** From the submissions of every device, leaving out the attempt that is running. */
+  /** From the submissions of every device, omitting the attempt that is running. */
   personalBest: AttemptResult | undefined;
   startAttempt: () => void;
   finishAttempt: () => void;

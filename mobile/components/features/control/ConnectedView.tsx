@@ -28,7 +28,7 @@ const CLUSTER_FRACTIONS = {
 const PORTRAIT_MIN_HEIGHT = 505;
 const COMPACT_MIN_HEIGHT = 440;
 
-/** Returns the largest pad that leaves room for the log in a narrow column of `contentHeight`. */
+/** Returns the largest pad that leaves space for the log in a narrow column of `contentHeight`. */
 function selectNarrowArrangement(contentHeight: number): 'portrait' | 'compact' | 'strip' {
   if (contentHeight >= PORTRAIT_MIN_HEIGHT) return 'portrait';
   return contentHeight >= COMPACT_MIN_HEIGHT ? 'compact' : 'strip';

@@ -16,7 +16,7 @@ import { usePadInput } from './pad/usePadInput';
 const ROW_MIN_WIDTH = 520;
 const DENSE_MIN_WIDTH = 316;
 
-/** In a lower window the sliders go beside the D-pad, which leaves room for the circuit. */
+/** In a lower window the sliders go beside the D-pad, which leaves space for the circuit. */
 const MIN_HEIGHT_FOR_CLUSTERS = 720;
 
 function selectArrangement(width: number, windowHeight: number): 'row' | 'compact' | 'dense' | 'strip' {

@@ -7,7 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Opens and runs a copy of the example rover that obeys the pad. */
+/** Opens and runs a copy of the example rover that the pad controls. */
 export function RoverCard(): ReactElement {
   const { t } = useTranslation('control');
   const navigation = useNavigation();

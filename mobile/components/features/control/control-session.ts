@@ -85,7 +85,7 @@ export class ControlSession {
 
   /**
    * Timers stop in the background, so a scan would outlast its timeout. A permission prompt or a browser's chooser can
-   * also send the app there, and those must go on.
+   * also send the app there, and those must not be cancelled.
    */
   handleBackground(): void {
     if (this.store.getState().scanStatus === 'scanning' && !this.link.hasDeviceChooser) this.stopScan();

@@ -18,7 +18,7 @@ const BYTE_FORMATTERS = {
 type ByteFormat = keyof typeof BYTE_FORMATTERS;
 const BYTE_FORMATS = Object.keys(BYTE_FORMATTERS) as ByteFormat[];
 
-/** Leaves out the rows that are erased. */
+/** Omits the rows that are erased. */
 function listRows(bytes: readonly number[]): { address: number; values: number[] }[] {
   return Array.from({ length: Math.ceil(bytes.length / ROW_BYTE_COUNT) }, (_, rowIndex) => {
     const address = rowIndex * ROW_BYTE_COUNT;

@@ -27,7 +27,7 @@ interface Plot {
 
 const PlotContext = createContext<Plot>({ series: [], timeRange: EMPTY_RANGE, valueRange: EMPTY_RANGE });
 
-/** Hands `plot` to the lines one animation frame late, so that no frame renders both them and the labels. */
+/** Passes `plot` to the lines one animation frame late, so that no frame renders both them and the labels. */
 export function PlotProvider({ plot, children }: PropsWithChildren<{ plot: Plot }>): ReactElement {
   const [drawnPlot, setDrawnPlot] = useState(plot);
   useEffect(() => {

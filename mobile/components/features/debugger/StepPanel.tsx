@@ -14,7 +14,7 @@ interface StepPanelProps {
   hasValues: boolean;
 }
 
-/** Says what the last step did, and undoes it. */
+/** Describes the last step, with a button that reverts it. */
 export function StepPanel({ controller, hasValues }: StepPanelProps): ReactElement {
   const { t } = useTranslation('debugger');
   const { formatMessage } = useFormatters();

@@ -24,7 +24,7 @@ export interface PlotArea extends Size {
   valueRange: Range;
 }
 
-/** `isTruncated` says that earlier samples were dropped, so the window starts no earlier than the first kept one. */
+/** `isTruncated` indicates that earlier samples were dropped, so the window starts no earlier than the first kept one. */
 export function getTimeRange(series: readonly PlotSeries[], clockMs: number, isTruncated: boolean): Range {
   const points = series.reduce<PlotPoint[]>(
     (longest, next) => (next.points.length > longest.length ? next.points : longest),
@@ -81,7 +81,7 @@ export function createPathData(points: readonly PlotPoint[], area: PlotArea): st
       continue;
     }
     const position = `${Math.round(getX(atMs, area) * PATH_UNITS_PER_PIXEL)} ${getPathY(value)}`;
-    // The empty segment draws a lone sample as a dot.
+    // The empty segment draws an isolated sample as a dot.
     pathData += isLineOpen ? `L${position}` : `M${position}h0`;
     isLineOpen = true;
 

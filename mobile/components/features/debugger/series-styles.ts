@@ -6,7 +6,7 @@ const TRIANGLE = '0,-7 7,5 -7,5';
 const DIAMOND = '0,-7 7,0 0,7 -7,0';
 const HOURGLASS = '-6,-6 6,-6 -6,6 6,6';
 
-/** The marker tells series apart where their colours do not. */
+/** The marker distinguishes series where their colours do not. */
 interface SeriesStyle {
   color: ColorName;
   markerPoints: string;

@@ -38,7 +38,7 @@ export interface ImportedCircuit {
   fileName: string;
   content: CircuitContent;
   isFromWokwi: boolean;
-  /** What was left out or changed. */
+  /** What was omitted or changed. */
   notices: readonly Message[];
   repair?: SchematicRepair;
 }

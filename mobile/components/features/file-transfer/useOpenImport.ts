@@ -2,7 +2,7 @@ import type { Circuit } from '@blinkbench/contracts/records';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-/** Returns a function that opens a saved import and shows `message`. A typed sketch can get an offer of its parts. */
+/** Returns a function that opens a saved import and shows `message`. A typed sketch can get a proposal of its parts. */
 export function useOpenImport(): (circuit: Circuit, message: string, offersParts?: boolean) => void {
   const navigation = useNavigation();
   return ({ id, program }, message, offersParts = true) => {

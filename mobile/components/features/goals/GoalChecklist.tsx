@@ -18,7 +18,7 @@ interface FailureExplanationProps {
 /** What a failed test expected, what happened, and the diagnostic that explains it. */
 function FailureExplanation({ testResult, diagnostic }: FailureExplanationProps): ReactElement {
   const { formatMessage } = useFormatters();
-  // The only check of a run that an error aborted says no more than that there was an error.
+  // The only check of a run that an error aborted reports only that there was an error.
   const isRunAborted = testResult.diagnostic !== undefined && isErrorDiagnostic(testResult.diagnostic);
   const failedCheck = isRunAborted ? undefined : testResult.checks.find((check) => !check.isPassed);
   return (

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 const SIDES = ['expected', 'observed'] as const;
-/** A narrower bar has no room for its label. */
+/** A narrower bar has no space for its label. */
 const MIN_LABELED_FRACTION = 0.11;
 
 function sumDurationsMs(bars: PatternBar[]): number {
@@ -23,7 +23,7 @@ function fitBars(bars: PatternBar[], totalMs: number): (PatternBar & { fraction:
     .filter(({ fraction }) => fraction > 0);
 }
 
-/** Draws a sequence as it should go above how it went, on one time scale, with the first difference marked. */
+/** Draws the expected sequence above the observed one, on one time scale, with the first difference marked. */
 export function PatternChart({ pattern }: { pattern: PatternComparison }): ReactElement {
   const { t } = useTranslation('goals');
   const { formatMessage } = useFormatters();

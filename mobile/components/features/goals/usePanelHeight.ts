@@ -7,7 +7,7 @@ const TYPED_CODE_CHROME_HEIGHT = 120;
 const MIN_CONTENT_HEIGHT = 72;
 
 interface PanelHeight {
-  /** True where the editor has no height to spare for a goal panel. */
+  /** True where the editor leaves no height for a goal panel. */
   isShortWindow: boolean;
   /** The limit on the scrolling content of an expanded goal panel. */
   maxContentHeight: number;

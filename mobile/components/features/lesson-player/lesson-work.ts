@@ -22,7 +22,7 @@ export const lessonPositionSchema = z.object({
   stepId: z.string(),
   /** The furthest step reached when `stepId` was opened. */
   reachedIndex: z.int(),
-  /** Set after a fresh start, in which stored progress unlocks no step. */
+  /** Set after a restart of the lesson, in which stored progress unlocks no step. */
   isReplay: z.boolean().optional(),
 });
 export type LessonPosition = z.infer<typeof lessonPositionSchema>;
@@ -56,8 +56,8 @@ export function findOpeningCircuit(
 }
 
 /**
- * Returns the circuit that `steps` end with, which is the learner's own whether or not it passes. The reference solution
- * stands in for a step that has no work. Undefined when none of them has a circuit.
+ * Returns the circuit that `steps` end with, which is the learner's own whether or not it passes. The reference
+ * solution substitutes for a step that has no work. Undefined when none of them has a circuit.
  */
 export function findCarriedCircuit(steps: Step[], getWork: WorkLookup): CircuitContent | undefined {
   const step = steps.findLast(isCircuitStep);

@@ -22,7 +22,7 @@ export function hasSameSchematic(first: Schematic, second: Schematic): boolean {
   return containsSchematic(first, second) && containsSchematic(second, first);
 }
 
-/** Returns whether `step` goes on with the circuit of `previousStep`, to which it may add parts, wires and a program. */
+/** Returns whether `step` continues the circuit of `previousStep`, to which it may add parts, wires and a program. */
 export function isContinuation({ starter }: CircuitStep, previousStep: CircuitStep): boolean {
   return !starter || containsSchematic(starter, previousStep.solution);
 }

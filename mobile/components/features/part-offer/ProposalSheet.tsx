@@ -17,11 +17,11 @@ interface ProposalSheetProps {
   onClose: () => void;
 }
 
-/** Offers to build the parts that a sketch uses, each of which can be changed or left out. */
+/** Proposes the parts that a sketch uses, each of which can be changed or omitted. */
 export function ProposalSheet({ proposals, schematic, onBuild, onClose }: ProposalSheetProps): ReactElement {
   const { t } = useTranslation('workbench', 'partOffer');
   const { formatMessage } = useFormatters();
-  // By proposal index. The index after the last choice stands for no part.
+  // By proposal index. The index after the last choice represents no part.
   const [choiceIndexes, setChoiceIndexes] = useState<Partial<Record<number, number>>>({});
   const [openIndex, setOpenIndex] = useState<number>();
   const [refusal, setRefusal] = useState<Message>();

@@ -64,7 +64,7 @@ export function useAssemblyGuide(schematic: Schematic): AssemblyGuide {
     return texts.length === 0 ? name : `${name} (${texts.join(', ')})`;
   }
 
-  /** Includes the props where they tell the part from another of its type. */
+  /** Includes the props where they distinguish the part from another of its type. */
   function formatDistinctPart(component: Component): string {
     const variants = [...groupsByName.values()].filter((group) => group.component.type === component.type);
     const name = component.label ? `${formatPart(component)} · ${formatKind(component)}` : formatPart(component);

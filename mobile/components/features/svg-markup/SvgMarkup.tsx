@@ -13,7 +13,7 @@ function parseMarkup(markup: string, idPrefix: string): JsxAST | null {
   try {
     return parseSvg(markup, (root) => adaptSvgTree(root, idPrefix));
   } catch {
-    // A malformed published picture is left out, so that the lesson or list around it still opens.
+    // A malformed published picture is omitted, so that the lesson or list around it still opens.
     return null;
   }
 }

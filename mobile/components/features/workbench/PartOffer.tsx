@@ -13,7 +13,7 @@ import { useStore } from 'zustand';
 import { useCircuit } from './useCircuit';
 import type { WorkbenchState } from './useWorkbench';
 
-/** A pasted sketch with an error gets its offer at the first such pause in typing at which it compiles. */
+/** A pasted sketch with an error gets its proposal at the first such pause in typing at which it compiles. */
 const RETRY_DELAY_MS = 1500;
 
 interface PartOfferProps {
@@ -73,7 +73,7 @@ function PendingOffer({ workbench, onFitView }: PartOfferProps): ReactElement | 
   );
 }
 
-/** Offers to build the missing parts of a typed sketch after a paste or an import, and on request. */
+/** Proposes the missing parts of a typed sketch after a paste or an import, and on request. */
 export function PartOffer(props: PartOfferProps): ReactElement | null {
   const { history, editorStore } = props.workbench;
   const partOffer = useStore(editorStore, (state) => state.partOffer);

@@ -82,7 +82,7 @@ export function SketchFileBar({
       <View className="grow flex-row items-center justify-end" {...KEEP_FOCUS_PROPS}>
         {!(isKeyboardVisible && workbench.isCodeInFront) && <SketchTools workbench={workbench} />}
         <EditorButton icon="search" label={t('find.label')} onPress={onToggleFind} />
-        {/* The keyboard takes the place of the action bar. */}
+        {/* The keyboard replaces the action bar. */}
         {isKeyboardVisible && workbench.isCodeInFront && (
           <IconButton
             variant="primary"

@@ -35,7 +35,7 @@ interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   onCopyAsSketch?: (source: string) => void;
   /** Replaces the back button and title. On a phone, the tools then float over the canvas. */
   header?: ReactNode;
-  /** A button at the end of the title bar. On a phone, a run's tools take its place. */
+  /** A button at the end of the title bar. On a phone, a run's tools replace it. */
   trailing?: ReactNode;
   /** Shown between the top bar and the editors. */
   banner?: ReactNode;
@@ -79,7 +79,7 @@ export function Workbench({
   const { actionBarPlacement, hasSidebar, hasToolRail } = useWorkbenchLayout();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  // The code editor's symbol toolbar takes the place of everything between it and the keyboard.
+  // The code editor's symbol toolbar replaces everything between it and the keyboard.
   const isTypingSketch = isKeyboardVisible && isCodeInFront && workbench.isTyped;
 
   useWorkbenchShortcuts(workbench, onSave);

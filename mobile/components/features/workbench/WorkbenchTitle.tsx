@@ -13,7 +13,7 @@ const MAX_TITLE_FONT_SCALE = 1.1;
 
 export interface TitleProps {
   title: string;
-  /** Text that is shown while no run and no error takes its place. */
+  /** Text that is shown while no run and no error replaces it. */
   subtitle: ReactNode;
   onRename?: () => void;
 }

@@ -21,7 +21,7 @@ export function useWorkbenchLayout(): WorkbenchLayout {
   const isWide = useIsWideLayout();
   if (width >= THREE_COLUMN_MIN_WIDTH) return { actionBarPlacement: 'header', hasSidebar: true };
   if (isWide) return { actionBarPlacement: 'compactHeader', hasSidebar: false };
-  // A phone on its side has no height to spare.
+  // A phone in landscape has no spare height.
   if (width >= LANDSCAPE_MIN_WIDTH && width > height) {
     return { actionBarPlacement: 'compactHeader', hasSidebar: true, hasToolRail: width < HEADER_TOOLS_MIN_WIDTH };
   }

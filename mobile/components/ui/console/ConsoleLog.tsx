@@ -9,7 +9,7 @@ const FOLLOW_DISTANCE = 12;
 const MIN_LINE_HEIGHT = 20;
 /** A page overflows the view by this many lines, so that a scroll can start. */
 const OVERFLOW_LINE_COUNT = 2;
-/** Stands in for the view's size until that is measured. No log is narrower. */
+/** Substitutes for the view's size until that is measured. No log is narrower. */
 const INITIAL_SIZE = { width: 240, height: 140 };
 const HORIZONTAL_PADDING = 14;
 

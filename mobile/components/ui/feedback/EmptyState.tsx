@@ -6,7 +6,7 @@ import { Mascot, type MascotMood } from '../graphics/Artwork';
 import { Icon, type IconName } from '../graphics/Icon';
 import { Text } from '../Text';
 
-/** On a phone on its side, the illustration would push the explanation and the actions out of view. */
+/** On a phone in landscape, the illustration would push the explanation and the actions out of view. */
 const MIN_HEIGHT_FOR_ILLUSTRATION = 480;
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -15,7 +15,7 @@ interface EmptyStateProps extends PropsWithChildren {
   mood?: MascotMood;
   /** Shown on a disc at the illustration's edge. */
   icon?: IconName;
-  /** The illustration is left out in a shorter window. */
+  /** The illustration is omitted in a shorter window. */
   minHeightForIllustration?: number;
   className?: string;
 }

@@ -14,7 +14,7 @@ const styles = css.create({
   },
 });
 
-/** A pulsing shape that stands where content is loading. `className` gives its size. */
+/** A pulsing placeholder for content that is loading. `className` gives its size. */
 export function Skeleton({ className }: { className: string }): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();

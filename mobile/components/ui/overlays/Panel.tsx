@@ -19,7 +19,7 @@ export interface PanelProps extends ViewProps {
   titleAction?: ReactNode;
   /** Adds a close button beside the title. A downward swipe on the header, Escape and Android's back call it too. */
   onClose?: () => void;
-  /** False makes the handle the close button, for a header with no room for one. */
+  /** False makes the handle the close button, for a header with no space for one. */
   hasCloseButton?: boolean;
   /** Makes the handle a toggle, by tap or swipe. The caller hides its own content while `isCollapsed`. */
   onCollapsedChange?: (isCollapsed: boolean) => void;
@@ -27,7 +27,7 @@ export interface PanelProps extends ViewProps {
   contentClassName?: string;
 }
 
-/** A non-modal sheet that takes its place in the layout, above a bottom bar. */
+/** A non-modal sheet in the layout flow, above a bottom bar. */
 export function Panel({
   title,
   subtitle,

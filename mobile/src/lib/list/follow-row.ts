@@ -4,7 +4,7 @@ import type { ListViewport } from './list-viewport';
 const SUSPENSION_DURATIONS_MS = { scroll: 120, jump: 1000, touch: 4000 };
 
 export interface FollowOptions {
-  /** The target may move faster than anyone reads, so jumps and touches suspend auto-scroll. */
+  /** The target may move too fast to read, so jumps and touches suspend auto-scroll. */
   isRunning: boolean;
   isAnimated: boolean;
 }

@@ -29,6 +29,6 @@ export async function requestAccountUpdate(client: AxiosInstance, update: Accoun
 }
 
 export async function requestAccountDeletion(client: AxiosInstance): Promise<void> {
-  // A captive portal answers 200 to anything, which must not pass for a deletion.
+  // A captive portal answers 200 to anything, which must not count as a deletion.
   await client.delete('/account', { validateStatus: (status) => status === 204 });
 }

@@ -26,7 +26,7 @@ export async function pullRecords(
   return pageSchema.parse((await client.get(`/${kind}`, { params: { cursor, include: 'versions' } })).data);
 }
 
-/** Returns the version that won. */
+/** Returns the version that is stored after conflict resolution. */
 export async function pushRecord(
   client: AxiosInstance,
   kind: RecordKind,

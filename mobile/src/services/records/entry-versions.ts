@@ -34,7 +34,7 @@ export function createRootEntry(record: VersionedRecord): Entry {
   return { record: { ...record, versionVector: { [writerId]: timestamp } }, sync: PENDING };
 }
 
-/** Returns the pending entry of `record`, with a version vector that says it was made from `previous`. */
+/** Returns the pending entry of `record`, with a version vector that descends from `previous`. */
 export function createEditedEntry<Value extends RecordHeader>(
   context: VersionContext,
   record: Value,

@@ -14,7 +14,7 @@ export interface PartitionState {
   unreadablePaths: ReadonlySet<string>;
 }
 
-/** Maps a document to its next value. Undefined stands for a document that does not exist. */
+/** Maps a document to its next value. Undefined represents a document that does not exist. */
 export type DocumentUpdate<Value> = (value: Value | undefined) => Value | undefined;
 
 /** A document as this instance of the app has edited it: `value` is `baseText` with `updates` applied. */

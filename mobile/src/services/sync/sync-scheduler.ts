@@ -76,7 +76,7 @@ export class SyncScheduler {
 
   private scheduleRetry(retryAfterMs: number): void {
     const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount++, MAX_RETRY_DELAY_MS);
-    // Jitter keeps a classroom from retrying in step after an outage.
+    // Jitter keeps a classroom from retrying simultaneously after an outage.
     const jitteredMs = backoffMs * (0.5 + Math.random() / 2);
     this.isThrottled = retryAfterMs > 0;
     this.retryTimer = setTimeout(

@@ -14,7 +14,7 @@ const challengeSourceSchema = z.strictObject({
   icon: z.string().optional(),
 });
 
-/** Reads a challenge. The result leaves out its solution and other answers, which only `content:check` uses. */
+/** Reads a challenge. The result omits its solution and other answers, which only `content:check` uses. */
 export function readCircuitChallenge(path: string, isCompetition: boolean, context: BuildContext): CircuitChallenge {
   const location = new FieldLocation(path);
   const source = context.reader.readYaml(path, challengeSourceSchema, context.locale);

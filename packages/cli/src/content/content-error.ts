@@ -37,7 +37,7 @@ export class FieldLocation {
   }
 }
 
-/** Reports the issues of the union option that came closest, which says more than "Invalid input". */
+/** Reports the issues of the union option that came closest, which is more specific than "Invalid input". */
 function formatIssue(issue: z.core.$ZodIssue, parentLocation: FieldLocation): string[] {
   const location = parentLocation.getChild(...issue.path);
   if (issue.code !== 'invalid_union' || issue.errors.length === 0) return [location.formatProblem(issue.message)];

@@ -39,7 +39,7 @@ function parseGameProgram(notation: string, blockTypes: BlockType[], location: F
   return program;
 }
 
-/** Reads a game level. The result leaves out its solution, which only `content:check` uses. */
+/** Reads a game level. The result omits its solution, which only `content:check` uses. */
 export function readGameLevel(path: string, context: BuildContext): GameLevel {
   const location = new FieldLocation(path);
   const { blocks, boards, starter, solution, ...fields } = context.reader.readYaml(

@@ -37,7 +37,7 @@ function listExpectations({
   ];
 }
 
-/** Reads a rover mission. The result leaves out its solution and other answers, which only `content:check` uses. */
+/** Reads a rover mission. The result omits its solution and other answers, which only `content:check` uses. */
 export function readMission(path: string, context: BuildContext): Mission {
   const location = new FieldLocation(path);
   const source = context.reader.readYaml(path, missionSourceSchema, context.locale);

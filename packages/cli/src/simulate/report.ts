@@ -19,7 +19,7 @@ function formatEntries<Value>(values: Record<string, Value>, formatValue: (value
   return Object.entries(values).map(([name, value]) => `${name}: ${formatValue(value)}`);
 }
 
-/** Lists the pins of each voltage on one line, leaving out those that float or are at ground. */
+/** Lists the pins of each voltage on one line, omitting those that float or are at ground. */
 function formatVoltages(voltages: SimulationResult['voltages']): string[] {
   const pinIdsByVoltage: Record<string, string[]> = {};
   for (const [pinId, voltage] of Object.entries(voltages)) {

@@ -16,7 +16,7 @@ export const contentQuerySchema = z.object({
 
 export const lessonParamsSchema = z.object({ id: uuidSchema });
 
-/** Judges by `submittedAt`, so that work done offline inside the window is accepted after it has closed. */
+/** Compares `submittedAt`, so that work done offline inside the window is accepted after it has closed. */
 export function assertSubmittedInWindow({ submittedAt }: Submission, challenge: Challenge): void {
   const submittedAtMs = Date.parse(submittedAt);
   // The second test refuses a timestamp from the future in a window that has yet to open.

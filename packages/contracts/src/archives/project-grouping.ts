@@ -3,7 +3,7 @@ import { hasEntryPoint, isExample, isSketchFile, listIncludedNames, listMainFile
 
 /** The files of one sketch or Wokwi project. */
 export interface Project {
-  /** The name of the picked file that stands for the project in messages. */
+  /** The name of the picked file that represents the project in messages. */
   name: string;
   /** Source files, Wokwi diagrams as `.json` files, and any `wokwi.toml`. */
   files: readonly SourceFile[];

@@ -39,7 +39,7 @@ export interface ImportedProject {
   mainName?: string;
   /** Only a Wokwi project has it. */
   findRepair?: Conversion['findRepair'];
-  /** What was left out or changed. */
+  /** What was omitted or changed. */
   notices: Diagnostic[];
 }
 

@@ -18,7 +18,9 @@ function getRelativePath(fromName: string, toName: string): string {
   return '../'.repeat(directories.length) + segments.join('/');
 }
 
-/** The IDE finds a sketch's own header only by a quoted, relative path, where our compiler finds it as a library's too. */
+/**
+ * The IDE finds a sketch's own header only by a quoted, relative path, whereas the engine finds it as a library's too.
+ */
 function rewriteIncludes({ name, text }: SourceFile, files: readonly SourceFile[]): string {
   return text.replace(INCLUDE_PATTERN, (directive, includedName: string) => {
     const header = findIncludedFile(files, includedName, name);

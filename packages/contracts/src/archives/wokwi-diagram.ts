@@ -46,7 +46,7 @@ const diagramSchema = z.object({
   connections: z.array(connectionSchema).max(MAX_ENTRY_COUNT).default([]),
 });
 
-/** Tells a Wokwi diagram, also a renamed or damaged one, from a circuit file. */
+/** Distinguishes a Wokwi diagram, also a renamed or damaged one, from a circuit file. */
 export function isWokwiDiagram({ name, text }: SourceFile): boolean {
   const json = parseJson(text.trim());
   if (typeof json !== 'object' || json === null) return DIAGRAM_NAME_PATTERN.test(name);
@@ -57,7 +57,7 @@ export function isWokwiDiagram({ name, text }: SourceFile): boolean {
 export function parseWokwiDiagram(text: string, originName: string): WokwiDiagram {
   const json = parseJson(text.trim());
   const { data, error } = diagramSchema.safeParse(json);
-  // A character that was lost from a field that we do not read, such as the author's name, does no harm.
+  // A character that was lost from an unused field, such as the author's name, has no effect.
   if (!data || checkDecodedText(JSON.stringify(data))) rejectFault({ name: originName }, checkDecodedText(text));
   if (data) return data;
   const [{ path, code }] = error.issues;

@@ -50,7 +50,7 @@ export const gameLevelSchema = z.object({
   kind: z.literal('game'),
   world: z.enum(GAME_WORLDS).exclude(['rover']),
   hints: z.array(z.string().min(1)).min(1),
-  /** The block types on offer, in the order of the tray. */
+  /** The available block types, in the order of the tray. */
   allowedParts: z.array(z.enum(GAME_BLOCK_TYPES)).min(1),
   /** The boards that one program must win. */
   tests: z.array(boardSchema).min(1).max(MAX_BOARD_COUNT),

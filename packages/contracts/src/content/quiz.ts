@@ -8,7 +8,7 @@ export const quizOptionSchema = z.object({
   isCorrect: z.boolean().default(false),
   /** Where the option is tapped on the figure, in canvas units or those of the diagram's viewBox. */
   point: z.tuple([z.number(), z.number()]).optional(),
-  /** The line of the figure's program that is tapped. Beside such options, one with no line stands for all others. */
+  /** The line of the figure's program that is tapped. Beside such options, one with no line represents all others. */
   line: z.int().min(1).optional(),
 });
 export type QuizOption = z.infer<typeof quizOptionSchema>;

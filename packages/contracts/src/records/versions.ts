@@ -3,7 +3,7 @@ import { timestampSchema, uuidSchema } from './primitives';
 import { getRecordId, getRecordTimestamp, type RecordHeader } from './record-kind';
 
 const MAX_WRITER_COUNT = 100;
-/** Stands for every client that sends no vector, so the versions of those clients are ordered by timestamp alone. */
+/** Represents every client that sends no vector, so the versions of those clients are ordered by timestamp alone. */
 const ANONYMOUS_WRITER_ID = 'anonymous';
 
 /** By writer id, the `updatedAt` of that writer's latest edit that a version accounts for. */

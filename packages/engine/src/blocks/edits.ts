@@ -104,7 +104,10 @@ export function findParentSlot(program: BlockProgram, blockId: string): SlotRefe
   return slotName === undefined ? null : { blockId: parent.id, slotName };
 }
 
-/** Deletes a block with all that it holds. A value leaves its slot's default, and a function takes its calls along. */
+/**
+ * Deletes a block with all that it holds. A value leaves its slot's default, and a function's calls are deleted with
+ * it.
+ */
 export function deleteBlock(program: BlockProgram, blockId: string): BlockProgram {
   const [block, parent] = findBlockPath(program, blockId).reverse();
   if (block?.type === 'function') return deleteName(program, 'function', getTextSlot(block, 'function'));

@@ -49,7 +49,7 @@ export function listBlocks(blocks: Block[]): Block[] {
   return result;
 }
 
-/** Counts what a learner stacks: roots, branches and values are free. */
+/** Counts the statements, without roots, branches and values. */
 export function countStatements(program: BlockProgram): number {
   return listBlocks(program.roots).reduce((count, block) => count + (block.body?.length ?? 0), 0);
 }

@@ -88,7 +88,7 @@ export interface InterruptVector {
   isOwnedByCoreMain: boolean;
 }
 
-/** After each `loop()` pass, calls the sketch's `functionName`, if it has one and the idempotent `isDue` is true. */
+/** After each `loop()` iteration, calls the sketch's `functionName`, if it has one and the idempotent `isDue` is true. */
 export interface LoopHook<Context> {
   functionName: string;
   isDue: NativeHandler<Context>;
@@ -193,7 +193,7 @@ export interface NativeCall {
    */
   markClockReading(startUs: number, unitUs: number, nextTickUs: number): void;
 
-  /** Reports a warning on the calling line. The program goes on. */
+  /** Reports a warning on the calling line. The program continues. */
   warn(warning: RuntimeWarning): void;
   /** Stops the program with a `runtime-error` on the calling line. */
   fail(messageKey: string, params?: MessageParams): never;

@@ -45,7 +45,7 @@ function listInterpretations(numberText: string): string[] {
   const literals: string[] = [];
   const groupedMatch = GROUPED_NUMBER_PATTERN.exec(numberText);
   if (groupedMatch) literals.push(`${groupedMatch[1].replace(/\D/g, '')}.${groupedMatch[3] ?? ''}`);
-  // Three zero decimals are a thousands group in any locale: nobody writes 10 Ω as `10,000`.
+  // Three zero decimals are a thousands group in any locale: `10,000` is never 10 Ω.
   const isRoundThousand = groupedMatch !== null && numberText.endsWith('000');
   if (PLAIN_NUMBER_PATTERN.test(numberText) && !isRoundThousand) literals.push(numberText.replace(',', '.'));
   return literals;

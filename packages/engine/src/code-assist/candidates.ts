@@ -15,7 +15,7 @@ export interface Suggestion {
   insertion: string;
   /** The header that it needs and the program does not include yet. */
   header?: string;
-  /** The board pin that it stands for. */
+  /** The board pin that it represents. */
   pinNumber?: number;
   /** It is the last argument, so the caret moves past the closing parenthesis. */
   endsCall?: boolean;

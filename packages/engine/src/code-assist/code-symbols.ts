@@ -5,7 +5,7 @@ export interface Signature {
   isVoid: boolean;
 }
 
-/** A declared name, with what an editor needs to know of it. */
+/** A declared name, with the metadata for completion. */
 export interface CodeSymbol {
   name: string;
   kind: 'variable' | 'constant' | 'function' | 'type';

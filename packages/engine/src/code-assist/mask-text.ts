@@ -7,7 +7,7 @@ export function maskText(text: string): string {
   );
 }
 
-/** Tells whether a character that is appended to `text` would be in a comment or a literal. */
+/** Returns whether a character that is appended to `text` would be in a comment or a literal. */
 export function endsInCommentOrLiteral(text: string): boolean {
   const commentStart = text.lastIndexOf('/*');
   const mayBeInBlockComment = commentStart >= 0 && !text.includes('*/', commentStart + 2);

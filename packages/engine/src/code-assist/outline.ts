@@ -35,7 +35,7 @@ export function findSymbols({ symbols, catalog }: Outline, name: string): CodeSy
   return ownSymbols.length > 0 ? ownSymbols : catalog.findSymbols(name);
 }
 
-/** Returns `typeName`, then the types that it derives from or stands for. */
+/** Returns `typeName`, then the types that it derives from or represents. */
 export function listTypeChain(outline: Outline, typeName: string | undefined): string[] {
   const names: string[] = [];
   for (let name = typeName; name !== undefined && names.length < MAX_BASE_TYPE_COUNT;) {

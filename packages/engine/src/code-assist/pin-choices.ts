@@ -15,7 +15,7 @@ function supportsFunction(pinNumber: number, functionName: string | undefined): 
   return functionName !== 'analogWrite' || PWM_PIN_NUMBERS.includes(pinNumber);
 }
 
-/** Returns the wired pins that fit after the code `before`, or none if it does not call for a pin. */
+/** Returns the wired pins that fit after the code `before`, or none if no pin is expected there. */
 export function listPinChoices(
   { symbols, profile }: Outline,
   wiredPinNumbers: readonly number[],

@@ -45,7 +45,7 @@ export type DiagnosticCode =
 
 export type MessageParams = Record<string, string | number>;
 
-/** Text for a learner, which the app or the command line words in the user's language. */
+/** Text for a learner, which the app or the command line formats in the user's language. */
 export interface Message {
   /** An i18next key with its namespace, such as `compiler:missingSemicolon`. */
   messageKey: string;
@@ -80,7 +80,7 @@ export function isSameFault(first: Diagnostic, second: Diagnostic): boolean {
   return getFaultKey(first) === getFaultKey(second);
 }
 
-/** Returns the last segment of the message key, which tells apart the causes that share a code. */
+/** Returns the last segment of the message key, which distinguishes the causes that share a code. */
 export function getDiagnosticCause({ messageKey }: Message): string {
   return messageKey.replace(/.*[:.]/, '');
 }

@@ -10,7 +10,7 @@ export interface PatternBar {
   label?: number | string;
 }
 
-/** A sequence as it should have gone and as it went, from the same moment. */
+/** The expected and the observed sequence, from the same moment. */
 export interface PatternComparison {
   expected: PatternBar[];
   observed: PatternBar[];
@@ -47,7 +47,7 @@ export interface CheckDescription {
   cause: string;
   expected: string;
   observed: string;
-  /** The whole sentence, worded as a failure. */
+  /** The complete failure message. */
   failure: string;
 }
 

@@ -8,7 +8,7 @@ const CONCEPT_NAMES = ['loop', 'variable', 'function'];
 const ENTRY_FUNCTION_NAMES = ['setup', 'loop', 'main'];
 const ASSIGNMENT_PATTERN = /(^|[^=!<>])=($|[^=])|\+\+|--/;
 
-/** Returns the lines that the learner wrote. For blocks, that leaves out the generator's inferred code. */
+/** Returns the lines that the learner wrote. For blocks, that omits the generator's inferred code. */
 export function listAuthoredLines(program: Program): string[] {
   if (typeof program.source === 'string') {
     return [{ text: program.source }, ...(program.files ?? [])].flatMap(({ text }) => text.split('\n'));

@@ -37,7 +37,7 @@ export function matchesLevel(kind: SignalKind, { value, image = [] }: Sample, le
   return matchesQuantity(value, level, TOLERANCES[kind] ?? NO_TOLERANCE);
 }
 
-/** `context` selects the wording for something that is shown. */
+/** `context` selects the translation for a display's content. */
 function createLevelParams(kind: SignalKind, formName: string, params?: MessageParams): MessageParams {
   const isShown = isImageKind(kind) && formName !== 'off';
   return { levelForm: `${kind}.${formName}`, ...(isShown && { context: 'shown' }), ...params };

@@ -59,7 +59,7 @@ export function describeInput(scriptedInput: ScriptedInput): Message {
   const input = findPartInput(type, scriptedInput.input);
   if (!input) throw new RangeError(`input must be an input of ${type}, received ${scriptedInput.input}`);
   const [key, params] = getInputWording(input, value);
-  // The translation for this context is optional, so a new part is worded by the kind of its input.
+  // The translation for this context is optional, so a new part's message is selected by the kind of its input.
   const context = Object.keys(getPartDefinition(type).inputs).length > 1 || key === 'range' ? input.name : type;
   return createGradingMessage(`cause.${key}`, { ...getSelectorParams(part), value, context, ...params });
 }

@@ -24,13 +24,13 @@ interface ParsedPartSelector {
   variant?: Variant;
   /** The board pin that the part is wired to, directly or through resistors. */
   boardPinName?: string;
-  /** Selectors of one type with different ordinals stand for different parts, in any order. */
+  /** Selectors of one type with different ordinals represent different parts, in any order. */
   ordinal?: number;
 }
 
 const PART_SELECTOR_PATTERN = /^(\w+)(?:\.(\w+))?(?:@(\w+))?(?:#(\d+))?$/;
 
-/** Names that stand for any one of several board pins. */
+/** Names that represent any one of several board pins. */
 export const BOARD_PIN_GROUPS = new Map<string, readonly string[]>([
   ['GND', ['GND1', 'GND2', 'GND3']],
   ['5V', ['5V', 'VIN', 'IOREF']],

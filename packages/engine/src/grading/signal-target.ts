@@ -28,7 +28,7 @@ export type SignalKind =
   | (typeof SCALE_KINDS)[number]
   | (typeof IMAGE_KINDS)[number];
 
-/** The output that a selection stands for. */
+/** The output that a selection represents. */
 export interface SignalTarget {
   kind: SignalKind;
   /** For a board pin, its name. */

@@ -144,7 +144,7 @@ export class TestRunner {
 
     yield* run.advanceTo(durationMs);
     const { diagnostics } = run;
-    // A loop may pause only because of the inputs, and then a live run that is left alone stops.
+    // A loop may pause only because of the inputs, and then a live run with no input stops.
     const error = diagnostics.find(isDisqualifying) ?? (inputs.length > 0 && (yield* this.findIdleError()));
     if (error) return { ...summarizeChecks([checkProblem(error)]), diagnostic: error, replay };
     const result = summarizeChecks(expectations.map((expectation) => checkExpectation(expectation, observedRun)));

@@ -8,7 +8,7 @@ export interface PartProposal {
   /** Each is a set of parts that fits the pins. The most likely is first. */
   choices: PartRequest[][];
   reference?: SourceReference;
-  /** Set if the sketch does not say which part it is: all that it tells is the kind of a pin, or the names of several. */
+  /** Set if the sketch does not identify the part, and gives only the kind of a pin, or the names of several. */
   guessBasis?: SignalKind | 'names';
 }
 

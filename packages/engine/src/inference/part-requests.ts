@@ -14,7 +14,7 @@ const PULL_OHMS = 10_000;
 /** Protects a part's output on a board pin that is at times an output too. */
 const SHARED_PIN_OHMS = 2200;
 
-/** Leaves out the values that the part does not offer, and limits numbers to its range. */
+/** Omits the values that the part does not offer, and limits numbers to its range. */
 function fitProps(type: PartType, values: Record<string, string | number | undefined>): ComponentProps {
   return Object.fromEntries(
     Object.entries(getPartDefinition(type).props).flatMap(([name, prop]) => {

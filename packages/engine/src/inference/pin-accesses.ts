@@ -27,7 +27,7 @@ export interface PinAccess {
   role: AccessRole;
   argumentText: string;
   offset: number;
-  /** Empty if only a run can tell the pin. */
+  /** Empty if the pin is known only at run time. */
   pins: PinConstant[];
 }
 

@@ -6,13 +6,13 @@ import type { SketchText } from './sketch-text';
 
 export type SignalKind = 'output' | 'input' | 'analog';
 
-/** What a sketch tells about one board pin. */
+/** What is inferred from a sketch about one board pin. */
 export interface PinProfile {
   pinName: string;
   /** The main one is first. */
   kinds: SignalKind[];
   roles: AccessRole[];
-  /** The identifier that stands for this pin alone. */
+  /** The identifier that represents this pin alone. */
   identifier?: string;
   /** All of its identifiers, as lower case words with spaces between them. */
   nameWords: string;

@@ -53,7 +53,7 @@ function proposeDevice(sketch: SketchText, { partTypes, pins, props, likelyProps
   };
 }
 
-/** Each part of the circuit stands for one use of its type, even on other pins: a run explains that difference. */
+/** Each part of the circuit represents one use of its type, even on other pins: a run explains that difference. */
 function listMissingDevices(uses: readonly DeviceUse[], { components }: Schematic): DeviceUse[] {
   const spareTypes = components.map(({ type }) => type);
   return uses.filter(({ partTypes }) => {
@@ -73,7 +73,7 @@ export function* proposeParts(
   if (!simulation) return [];
   const sketch = new SketchText(program);
   const proposeDevices = (uses: readonly DeviceUse[]): PartProposal[] => uses.map((use) => proposeDevice(sketch, use));
-  // Many sketches halt in `setup` unless their I2C part answers.
+  // Many sketches halt in `setup` unless their I2C part acknowledges.
   const busUses = simulation.listDeviceUses().filter(({ pins }) => 'sda' in pins);
   if (busUses.length > 0) simulation = (yield* runBriefly(program, compilation, proposeDevices(busUses))) ?? simulation;
 

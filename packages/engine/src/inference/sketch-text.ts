@@ -51,7 +51,9 @@ export class SketchText {
     for (const match of this.code.matchAll(MODIFICATION_PATTERN)) this.definitions.set(match[1] ?? match[2], null);
   }
 
-  /** Lists the constants for which `expression` can stand. An array with a computed index stands for all its elements. */
+  /**
+   * Lists the constants that `expression` can evaluate to. An array with a computed index represents all its elements.
+   */
   resolveConstants(expression: string, offset: number, names: string[] = []): PinConstant[] {
     const [, name = '', subscript] = /^(\w+)(?:\[(.*)\])?$/.exec(expression.replace(/[\s(){}]/g, '')) ?? [];
     const value = /^\d+$/.test(name) ? Number(name) : IO_PIN_NAMES.indexOf(name === 'LED_BUILTIN' ? '13' : name);

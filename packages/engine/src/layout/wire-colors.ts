@@ -44,7 +44,7 @@ function findPolarity(netlist: Netlist, net: Net): Polarity | undefined {
   return hasIoPin ? undefined : intendedPolarity;
 }
 
-/** Returns the polarity of each power wire by id. Signal wires are left out. */
+/** Returns the polarity of each power wire by id. Signal wires are omitted. */
 export function findWirePolarities(netlist: Netlist): Map<string, Polarity> {
   const polarities = new Map<string, Polarity>();
   for (const net of netlist.nets) {
@@ -57,8 +57,8 @@ export function findWirePolarities(netlist: Netlist): Map<string, Polarity> {
 
 /**
  * Returns the colour of each wire by id: its own `color` if that is one of `WIRE_COLORS`, or else its net's. A signal
- * net starts from the number in its first wire's id, so that it keeps its colour when other wires come and go, and
- * takes the next colour that the fewest nets use and that the net before it does not.
+ * net starts from the number in its first wire's id, so that it keeps its colour when other wires are added or removed,
+ * and takes the next colour that the fewest nets use and that the net before it does not.
  */
 export function assignWireColors(
   schematic: Schematic,

@@ -231,7 +231,7 @@ class IRrecv {
     __restartPulseRecorder(isOn ? receivePin : -1, isFeedbackOn ? feedbackPin : NO_PIN);
   }
   static bool isNear(uint16_t tickCount, long durationUs) { return abs((long)tickCount * MICROS_PER_TICK - durationUs) <= durationUs / 4; }
-  // After the header, the pause that follows each pulse is a bit. A byte and its complement stand for eight bits.
+  // After the header, the pause that follows each pulse is a bit. A byte and its complement represent eight bits.
   void decodeNecBits() {
     uint32_t bits = 0;
     for (uint8_t index = 66; index >= 4; index -= 2) bits = bits << 1 | (ticks[index] > 1125 / MICROS_PER_TICK);

@@ -9,7 +9,7 @@ const COLUMN_NAMES = listNumberedNames('c', 1, 4);
 /** The keys that identify each row and column of the part. A telephone keypad lacks the last column. */
 const LINE_KEYS = ['123', '456', '789', '*0#', '147', '258', '369', 'ABC'];
 
-/** A keymap may be mirrored or transposed to suit the wiring, so its keys say which pin is which, where they can. */
+/** A keymap may be mirrored or transposed to suit the wiring, so its keys identify the pins, where they can. */
 function findKeypadPins(call: NativeCall): DeviceUse['pins'] {
   const rowPins = readArrayArgument(call, 1);
   const columnPins = readArrayArgument(call, 3);
@@ -119,7 +119,7 @@ class Keypad {
   unsigned long scanMs = 0;
   void (*listener)(char) = NULL;
 
-  // The listener hears of the first reportedCount entries. Returns whether an entry has changed.
+  // The listener is notified of the first reportedCount entries. Returns whether an entry has changed.
   bool pollKeys(byte reportedCount) {
     if (millis() - scanMs <= debounceMs) return false;
     for (byte index = 0; index < entryCount; index++) if (key[index].kstate == IDLE) key[index] = Key();

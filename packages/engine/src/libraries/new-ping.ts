@@ -36,7 +36,7 @@ class NewPing {
   }
   unsigned long ping_cm(unsigned int maxCm = 0) { return convert_cm(ping(maxCm)); }
   unsigned long ping_in(unsigned int maxCm = 0) { return convert_in(ping(maxCm)); }
-  // Leaves out the pings that have no echo.
+  // Omits the pings that have no echo.
   unsigned long ping_median(uint8_t pingCount = 5, unsigned int maxCm = 0) {
     unsigned int sortedUs[pingCount + 1];
     uint8_t echoCount = 0;

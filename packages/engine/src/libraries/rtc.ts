@@ -59,7 +59,7 @@ class RTC_I2C {
     bus->write(values, count);
     bus->endTransmission();
   }
-  // A clock that does not answer reads as all ones.
+  // A clock that does not acknowledge reads as all ones.
   void readRegisters(uint8_t address, uint8_t *values, uint8_t count) {
     writeRegisters(address, NULL, 0);
     if (bus) bus->requestFrom(BUS_ADDRESS, count);

@@ -51,7 +51,7 @@ export function getHoleColumn(holeName: string): number | null {
   return holeName.slice(0, 2) in RAIL_Y ? null : Number(holeName.slice(1));
 }
 
-/** Returns the board pin that the marking of a rail stands for. */
+/** Returns the board pin that the marking of a rail represents. */
 export function getRailSupplyPinName(railHoleName: string): string {
   return railHoleName[1] === 'p' ? '5V' : 'GND1';
 }

@@ -4,7 +4,7 @@ import { createPinRow, definePart, type PartBehavior, type PartContext } from '.
 export const STEADY_PITCH_HZ = 2300;
 /** Above the 0.14 mA that a pull-up drives through the buzzer. */
 const MIN_AUDIBLE_CURRENT_MA = 0.2;
-/** Slower switching is heard as separate beeps. */
+/** Slower switching sounds as separate beeps. */
 const MIN_TONE_HZ = 30;
 /** A smaller relative change of period is jitter of the program's loop. */
 const PITCH_TOLERANCE = 0.01;

@@ -14,7 +14,7 @@ export const REMOTE_COMMANDS = {
 
 const NEC_UNIT_US = 562.5;
 const NEC_ADDRESS = 0;
-/** Long enough for a decoder to tell two frames apart. */
+/** Long enough for a decoder to distinguish two frames. */
 const FRAME_GAP_UNITS = 48;
 const MAX_QUEUED_FRAME_COUNT = 8;
 

@@ -25,7 +25,7 @@ function createRegisters(part: PartContext): PartBehavior<{ value: number }> {
     updateLevels();
   }
 
-  // With both clocks on one net, the latch is one pulse behind, so it is the first to see the edge.
+  // With both clocks on one net, the latch is one pulse behind, so it handles the edge first.
   watchEdges(part, 'latch', (isHigh) => {
     if (!isHigh) return;
     state.latched = state.shifted;

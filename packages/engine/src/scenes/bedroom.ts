@@ -12,7 +12,7 @@ interface BedroomState {
   hasMotionSensor: boolean;
   hasLampSwitch: boolean;
   daylightPercent: number;
-  /** Where the cat wants to be. */
+  /** The cat's target position. */
   catCm: number;
   catPositionCm: number;
   isCatFacingLeft: boolean;

@@ -72,7 +72,7 @@ export const CROSSING: SceneModel<CrossingState, CrossingRole> = {
     const mayDrive = isGreen && !isRed;
     const mayWalk = state.hasWalkLight ? state.walkGreenLevel > 0 && state.walkRedLevel === 0 : isRed && !isGreen;
 
-    // Whatever the lights say, a driver waits for a pedestrian on the road, and a pedestrian for a passing car.
+    // Regardless of the lights, a driver waits for a pedestrian on the road, and a pedestrian for a passing car.
     const mustStop = state.carX <= STOP_LINE_X && (!mayDrive || state.isPedestrianCrossing);
     const carX = Math.min(state.carX + CAR_UNITS_PER_SECOND * elapsedSeconds, mustStop ? STOP_LINE_X : Infinity);
     const isRoadClear = carX <= STOP_LINE_X || carX >= CROSSING_END_X;

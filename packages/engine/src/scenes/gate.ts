@@ -17,7 +17,7 @@ const CAR_ROOF_DEGREES = 40;
 interface GateState {
   type: 'gate';
   hasArm: boolean;
-  /** Where the driver wants to be. */
+  /** The car's target position. */
   carCm: number;
   positionCm: number;
   distanceCm: number;

@@ -64,7 +64,7 @@ function matchPercent(quantity: string): Capability {
 const CAPABILITIES = {
   /** rpm. */
   motor: [matchOutput('rpm')],
-  /** 0 to 1. A relay stands for the appliance that it switches. */
+  /** 0 to 1. A relay represents the appliance that it switches. */
   appliance: [
     { ...matchOutput('rpm'), decodeValue: (rpm) => Math.min(1, Math.abs(rpm) / FULL_SPEED_RPM) },
     matchOutput('isEnergized'),

@@ -164,7 +164,7 @@ export function addConnectedParts(
 
 /**
  * Adds an unwired part in free holes of a breadboard, or else near the board pins that it would be connected to. It
- * leaves room for the supporting parts that it and the other unconnected parts would get.
+ * leaves space for the supporting parts that it and the other unconnected parts would get.
  */
 export function addPlacedPart(schematic: Schematic, type: PartType, props?: ComponentProps): EditResult {
   const plan = new CircuitPlan(schematic);

@@ -1,6 +1,6 @@
 import { createPinId, getComponentDefinition, getNet, parsePinId, type Component, type Netlist } from '../circuit';
 
-/** `partial` means that `connectPart` can complete the wiring, and `settled` that it has nothing to offer. */
+/** `partial` means that `connectPart` can complete the wiring, and `settled` that it has nothing to add. */
 export type ConnectionState = 'unconnected' | 'partial' | 'settled';
 
 export function getConnectionState(netlist: Netlist, component: Component): ConnectionState {
@@ -9,7 +9,8 @@ export function getConnectionState(netlist: Netlist, component: Component): Conn
     getNet(netlist, createPinId(component.id, name)).pinIds.every((id) => parsePinId(id).componentId === component.id);
   const names = Object.keys(connections);
   if (names.length > 0 && Object.keys(pins).every(isOpen)) return 'unconnected';
-  // Either leg of an unpolarised pair may be the one that is wired, so the declaration does not tell what is missing.
+  // Either leg of an unpolarised pair may be the one that is wired, so the declaration does not determine what is
+  // missing.
   const isAmbiguous = names.length <= 2 && names.every((name) => ['contact', 'terminal'].includes(pins[name].role));
   return !isAmbiguous && names.some((name) => isOpen(name) && !optionalPins.includes(name)) ? 'partial' : 'settled';
 }

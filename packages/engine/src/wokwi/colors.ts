@@ -1,4 +1,4 @@
-/** The colours of Wokwi's editor and of ours, as they look on a wire or an LED. */
+/** The colours of Wokwi and of the engine, as they look on a wire or an LED. */
 const HEX_BY_NAME = new Map(
   Object.entries({
     black: '000000',

@@ -5,7 +5,7 @@ import { findNearestColor } from './colors';
 import type { ConvertedPart } from './convert-parts';
 import type { NoticeLog, WokwiDiagram } from './diagram';
 
-/** A pin of ours, or the key of a junction, a breadboard strip or a pin that we lack. */
+/** An engine pin id, or the key of a junction, a breadboard strip or an unsupported pin. */
 type NodeKey = string;
 
 interface Link {
@@ -33,7 +33,7 @@ const HOLE_PATTERN = /^(\d+[TB]|[TB][PN])\.\w+$/;
 /** `GND.2` is a second pin on the net of `GND`. */
 const PIN_INDEX_PATTERN = /\.\d+$/;
 
-/** Returns our pin by Wokwi endpoint, with the pin's name in upper case, and joins the pieces of each module. */
+/** Returns the engine's pin by Wokwi endpoint, with the pin's name in upper case, and joins the pieces of each module. */
 function mapEndpoints(parts: readonly ConvertedPart[], nets: Connectivity['nets']): Map<string, PinId | null> {
   const pinsByEndpoint = new Map<string, PinId | null>();
   for (const { component, source, mapping } of parts) {
@@ -52,7 +52,7 @@ function mapEndpoints(parts: readonly ConvertedPart[], nets: Connectivity['nets'
   return pinsByEndpoint;
 }
 
-/** Follows the connections through power symbols, junctions, breadboards and the pins of parts that we lack. */
+/** Follows the connections through power symbols, junctions, breadboards and the pins of unsupported parts. */
 export function convertConnections(
   diagram: WokwiDiagram,
   parts: readonly ConvertedPart[],

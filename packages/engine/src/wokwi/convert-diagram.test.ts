@@ -5,7 +5,7 @@ import { DisjointSets } from '../circuit/disjoint-sets';
 import { runTask } from '../task';
 import { convertDiagram } from './convert-diagram';
 
-/** Wokwi's type, and our pin by Wokwi's name. */
+/** Wokwi's type, and the engine's pin by Wokwi's name. */
 const PARTS = [
   ['arduino-uno', { 2: '2', 9: '9', A0: 'A0', '5V': '5V', 'GND.1': 'GND1' }],
   ['led', { A: 'anode', C: 'cathode' }],

@@ -33,7 +33,7 @@ import { repairSchematic, type SchematicRepair } from './repair-schematic';
 export interface Conversion {
   ok: true;
   schematic: Schematic;
-  /** What was left out or changed. */
+  /** What was omitted or changed. */
   notices: Diagnostic[];
   /** Repairs each fault of `schematic` that Wokwi ignores. The result is undefined if there is none. */
   findRepair: () => Task<SchematicRepair | undefined>;
@@ -59,7 +59,9 @@ function createPlan(components: readonly Component[], { nets }: Connectivity): C
   return plan;
 }
 
-/** Our legs are spaced differently from Wokwi's, so a plugged part takes the nearest holes that keep its nets. */
+/**
+ * The engine's legs are spaced differently from Wokwi's, so a plugged part takes the nearest holes that keep its nets.
+ */
 function plugComponent(occupancy: Occupancy, component: Component): Component | undefined {
   const rotationGroups = isAxialPart(component) ? [ROTATIONS] : ([[0], [270]] as const);
   for (const rotations of rotationGroups) {
@@ -70,7 +72,7 @@ function plugComponent(occupancy: Occupancy, component: Component): Component | 
   return undefined;
 }
 
-/** Boards keep their positions. Smaller parts give way to larger ones. */
+/** Boards keep their positions. Larger parts are placed before smaller ones. */
 function placeNearOrigins(occupancy: Occupancy, components: readonly Component[], { pluggedIds }: Connectivity): void {
   const getRank = (component: Component): number => {
     const { width, height } = getComponentBounds(component);
@@ -85,7 +87,7 @@ function placeNearOrigins(occupancy: Occupancy, components: readonly Component[]
   }
 }
 
-/** Adds the wires that run from pin to pin in Wokwi. Each pin keeps room for one more, to complete its net. */
+/** Adds the wires that run from pin to pin in Wokwi. Each pin keeps space for one more, to complete its net. */
 function addDirectWires(occupancy: Occupancy, { links }: Connectivity): void {
   const pinIds = new Set(listPinIds(occupancy.plan.components));
   for (const { nodes, color } of links) {

@@ -21,7 +21,7 @@ import { findBoardName, findPartMappings, type PartMapping } from './part-mappin
 /** Wokwi's hole pitch is 9.6 pixels. */
 const UNITS_PER_PIXEL = GRID_SIZE / 9.6;
 
-/** A component with the Wokwi part that it stands for. */
+/** A component with the Wokwi part that it represents. */
 export interface ConvertedPart {
   component: Component;
   source: WokwiPart;
@@ -76,7 +76,7 @@ function positionPieces(pieces: readonly Component[], { left, top, rotate }: Wok
   });
 }
 
-/** Converts the parts that we have, at their Wokwi positions, and logs the others. Only `board` runs in Wokwi too. */
+/** Converts the supported parts, at their Wokwi positions, and logs the others. Only `board` runs in Wokwi too. */
 export function convertParts(parts: readonly WokwiPart[], board: WokwiPart, log: NoticeLog): ConvertedPart[] {
   const usedIds: { id: string }[] = [...parts];
   return parts.flatMap((source) => {

@@ -47,7 +47,7 @@ const NOTICE_KINDS = {
 
 export type NoticeKind = keyof typeof NOTICE_KINDS;
 
-/** Collects what a conversion leaves out or changes, as one diagnostic for each kind. */
+/** Collects what a conversion omits or changes, as one diagnostic for each kind. */
 export class NoticeLog {
   private readonly namesByKind = new Map<NoticeKind, string[]>();
 

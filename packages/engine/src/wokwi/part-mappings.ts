@@ -1,19 +1,19 @@
 import type { PartType, PropName } from '../circuit';
 import type { NoticeKind, WokwiAttributes, WokwiPart } from './diagram';
 
-/** One of our parts that stands for a Wokwi part, or for a piece of a Wokwi module. */
+/** An engine part that represents a Wokwi part, or for a piece of a Wokwi module. */
 export interface PartMapping {
   type: PartType;
   /**
-   * Our pin by Wokwi's name in upper case, where the two differ by more than case. Null is a pin without a function.
-   * The pieces of a module are joined where they list the same name.
+   * The engine's pin by Wokwi's name in upper case, where the two differ by more than case. Null is a pin without a
+   * function. The pieces of a module are joined where they list the same name.
    */
   pins?: Record<string, string | null>;
   /** As text, which is parsed like a typed value. */
   props?: Partial<Record<PropName, string>>;
   /** The value of each input at the start of a run. */
   inputs?: Record<string, number>;
-  /** The rotation at which our drawing looks like Wokwi's. */
+  /** The rotation at which the app's drawing looks like Wokwi's. */
   rotationDegrees?: number;
   /** The Wokwi name of the output, if the part is a voltage divider between its VCC and GND pins. */
   dividerPin?: string;
@@ -21,7 +21,7 @@ export interface PartMapping {
 }
 
 const MAX_ADC_CODE = 1023;
-/** Our photoresistor's resistance at 10 lx. */
+/** The resistance of the engine's photoresistor at 10 lx. */
 const LDR_KILOHMS = 15;
 const MODULE_RESISTOR_OHMS = 10_000;
 const DIP_SWITCH_COUNT = 8;
@@ -112,7 +112,7 @@ const MAPPERS: Record<string, Mapper> = {
   'wokwi-analog-joystick': () => ({ type: 'joystick', pins: { HORZ: 'x', VERT: 'y', SEL: 'sw' } }),
   'wokwi-ky-040': () => ({ type: 'rotaryEncoder' }),
   'wokwi-ir-receiver': () => ({ type: 'irReceiver', pins: { DAT: 'out' }, notice: 'remoteCodes' }),
-  // Our receiver comes with its remote.
+  // The engine's receiver includes its remote.
   'wokwi-ir-remote': () => [],
   'wokwi-hc-sr04': ({ distance = '400' }) => ({ type: 'ultrasonicSensor', inputs: { distanceCm: Number(distance) } }),
   'wokwi-dht22': ({ temperature = '24', humidity = '40' }) => ({
@@ -173,7 +173,7 @@ const MAPPERS: Record<string, Mapper> = {
   'wokwi-ds1307': () => ({ type: 'realTimeClock', pins: { '5V': 'vcc' } }),
 };
 
-/** Returns undefined for a part that we lack, and no mappings for a symbol that is not a part. */
+/** Returns undefined for an unsupported part, and no mappings for a symbol that is not a part. */
 export function findPartMappings({ type, attrs }: WokwiPart): PartMapping[] | undefined {
   return Object.hasOwn(MAPPERS, type) ? [MAPPERS[type](attrs)].flat() : undefined;
 }

@@ -17,7 +17,7 @@ import { BLOCK_STYLES, TONE_STYLES } from './block-styles';
 
 const NOTCH_OFFSET = 13;
 
-/** Returns the outline of a statement, or of the top arm of a C-shape, which stays square where its spine joins. */
+/** Returns the outline of a statement, or of the top arm of a C-shape, which stays square where its indent bar joins. */
 export function getFaceStyle(type: BlockType, size: BlockSize, hasSpine: boolean): StyleProp<ViewStyle> {
   const { shape } = BLOCK_DEFINITIONS[type];
   return [
@@ -36,7 +36,7 @@ interface ShapeProps {
   depth: number;
 }
 
-/** The tab with which the block above reaches down. With the background as its `fill`, it is an empty notch. */
+/** The connector tab of the block above. With the background as its `fill`, it is an empty notch. */
 export function Notch({ tone, depth, fill }: ShapeProps & { fill?: ColorName }): ReactElement {
   const { colors } = useTheme();
   return (
@@ -56,7 +56,7 @@ export function Spine({ tone, depth }: ShapeProps): ReactElement {
   return <View style={[frame, BLOCK_STYLES.spine, TONE_STYLES[tone].surface]} />;
 }
 
-/** Hides the top border of an arm where the spine above enters it. */
+/** Hides the top border of an arm where the indent bar above enters it. */
 export function SpineJoint({ tone, depth }: ShapeProps): ReactElement {
   return <View style={[{ width: getSpineWidth(depth) - 1 }, BLOCK_STYLES.spineJoint, TONE_STYLES[tone].surface]} />;
 }

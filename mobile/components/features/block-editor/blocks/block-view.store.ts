@@ -42,7 +42,7 @@ export function useBlockView<Value>(select: (state: BlockViewState) => Value): V
   return useStore(use(BlockViewContext), select);
 }
 
-/** Creates a view's store, and keeps it in step with `state`. */
+/** Creates a view's store, and synchronizes it with `state`. */
 export function useBlockViewStore(state: BlockViewState): BlockViewStore {
   const [store] = useState(() => createStore(() => state));
   useLayoutEffect(() => store.setState(state), [store, state]);

@@ -37,7 +37,7 @@ interface BlockActionsProps {
   block: Block;
   hasBreakpoint?: boolean;
   onToggleBreakpoint?: (blockId: string) => void;
-  /** Absent beside a tray, which is always open and leaves room only for a row of icons. */
+  /** Absent beside a tray, which is always open and leaves space only for a row of icons. */
   onOpenPalette?: () => void;
 }
 

@@ -19,7 +19,7 @@ interface EditorSurfaceProps {
   /** Draws the blocks with no "Add block" rows between them. */
   areGapsHidden?: boolean;
   isInsertionPointShown: boolean;
-  /** Called when the learner points at a gap (true) or at anything else (false). */
+  /** Called when the learner selects a gap (true) or anything else (false). */
   onInsertionRequest?: (isRequested: boolean) => void;
   errorBlockId?: string | null;
   breakpointBlockIds?: readonly string[];

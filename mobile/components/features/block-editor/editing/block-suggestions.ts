@@ -20,14 +20,14 @@ import type { BoardPinWiring, Schematic } from '@blinkbench/engine/circuit';
 
 import { hasPartForRole, suggestPin } from './pin-suggestions';
 
-/** What decides the starting values of the blocks on offer. */
+/** The context that determines the initial slot values of palette blocks. */
 export interface SuggestionContext {
   program: BlockProgram;
   blockTypes: readonly BlockType[];
   schematic?: Schematic;
   boardPins: BoardPinWiring[];
   insertionPoint: InsertionPoint | null;
-  /** Translated names for a first variable, and for the function on offer. */
+  /** Translated names for a first variable, and for the palette's function block. */
   defaultNames: { variable: string; function: string };
   /** By block type, the translation of the text that a new block starts with. */
   defaultTexts?: Partial<Record<BlockType, string>>;
@@ -70,7 +70,7 @@ function suggestCondition(type: BlockType, context: SuggestionContext): SlotValu
     const definition = BLOCK_DEFINITIONS[candidate];
     return definition.partTypes && definition.shape === 'value' && definition.output === 'condition';
   });
-  // After a test for a new key, the next question is which key it was.
+  // A test for a new key is usually followed by a comparison of that key.
   if (isAllowed('keypadKey') && findPrecedingBlock('keypadPressed', context)) {
     return createBlock('compare', { left: suggestBlock('keypadKey', context), operator: '==', right: '1' });
   }
@@ -157,7 +157,10 @@ function listVariants(type: BlockType, context: SuggestionContext): Block[] {
     : [block];
 }
 
-/** Returns the blocks on offer among `types`. A missing `setup` or `loop` comes last, as the program offers it too. */
+/**
+ * Returns the palette blocks among `types`. A missing `setup` or `loop` comes last, since the program list shows it
+ * too.
+ */
 export function listBlockSuggestions(context: SuggestionContext, types = context.blockTypes): Block[] {
   const blocks = types.flatMap((type) => listVariants(type, context));
   const isFixedRoot = ({ type }: Block): boolean => type === 'setup' || type === 'loop';

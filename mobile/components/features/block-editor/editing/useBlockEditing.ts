@@ -57,7 +57,7 @@ export interface BlockEditing extends SuggestionContext {
   activeSlotOwner?: Block;
   /** A value block that waits for the learner to tap a slot. */
   pendingValue: Block | null;
-  /** Applies an edited program, or says why a limit refuses it. Returns whether it was applied. */
+  /** Applies an edited program, or reports the limit that it exceeds. Returns whether it was applied. */
   commitProgram(program: BlockProgram, mergeKey?: string): boolean;
   selectBlock(blockId: string | null): void;
   /** Opens the slot's picker, or fills the slot with `pendingValue`. */

@@ -15,7 +15,7 @@ function describeOffer(block: Block, t: TFunction): string {
   return t('blockEditor:actions.add', { name });
 }
 
-/** A statement's suggested condition would make its offer too wide to scan. */
+/** A statement's suggested condition would make its palette item too wide. */
 function abbreviateCondition(block: Block): Block {
   const hasCondition = BLOCK_DEFINITIONS[block.type].shape === 'statement' && block.slots?.condition !== undefined;
   return hasCondition ? { ...block, slots: { condition: '…' } } : block;

@@ -9,12 +9,12 @@ import { BLOCK_TONES, CATEGORY_ICONS } from '../blocks/block-appearance';
 
 /** Larger text needs the icon's width. */
 const MAX_FONT_SCALE_WITH_ICON = 1.1;
-/** In a shorter window, a second row of tabs would leave room for only one block. */
+/** In a shorter window, a second row of tabs would leave space for only one block. */
 const MIN_HEIGHT_FOR_TWO_ROWS = 480;
 
 interface CategoryTabProps {
   category: BlockCategory;
-  /** Leaves out the icon, so that more tabs fit a row. */
+  /** Omits the icon, so that more tabs fit a row. */
   isCompact: boolean;
   isSelected: boolean;
   onPress: () => void;

@@ -33,7 +33,7 @@ export function BreakpointMark(): ReactElement {
   );
 }
 
-/** An arrow in the list's margin, which every block leaves room for, and a badge where it fits. */
+/** An arrow in the list's margin, which every block leaves space for, and a badge where it fits. */
 export function RunningMark({ label }: { label: string }): ReactElement {
   return (
     <>

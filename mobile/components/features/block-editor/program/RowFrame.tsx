@@ -20,7 +20,7 @@ function renderNotch(row: ProgramRow): ReactElement | null {
   return 'block' in row && row.point ? <Notch tone={getToneName(row.block.type)} depth={depth} fill="canvas" /> : null;
 }
 
-/** Indents a row's content, and draws the spines of the C-shapes around it and the tab from the block above. */
+/** Indents a row's content, and draws the indent bars of the C-shapes around it and the tab from the block above. */
 export function RowFrame({ row, size, layout, style, children, ...viewProps }: RowProps & ViewProps): ReactElement {
   return (
     <View

@@ -35,7 +35,7 @@ export function ChallengeOverview(props: ChallengeOverviewProps): ReactElement {
   const result = submission.isResultCurrent ? submission.result : undefined;
   const columnClass = isWide ? 'flex-1 gap-4' : 'gap-4';
 
-  // The banner at the top says why the challenge has become read-only.
+  // The banner at the top explains why the challenge has become read-only.
   useEffect(() => {
     if (isReadOnly) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [isReadOnly]);

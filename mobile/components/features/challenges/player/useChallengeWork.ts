@@ -12,7 +12,7 @@ const CHALLENGE_WORK: DocumentCollection<z.infer<typeof workSchema>> = { name: '
 export interface ChallengeWork {
   circuit: CircuitContent;
   isEdited: boolean;
-  /** Rises when another browser tab changes `circuit`. */
+  /** Increments when another browser tab changes `circuit`. */
   externalRevision: number;
   editCircuit: (changes: Partial<CircuitContent>) => void;
   resetCircuit: () => void;

@@ -61,7 +61,7 @@ function Row({ name, children }: PropsWithChildren<{ name: 'input' | 'expected' 
   );
 }
 
-/** Sets what a failed test expected against what it observed. */
+/** Compares the expected and the observed values of a failed test. */
 export function ComparisonTable({ checks }: { checks: Check[] }): ReactElement {
   const { t } = useTranslation('challenges');
   const { formatMessage } = useFormatters();

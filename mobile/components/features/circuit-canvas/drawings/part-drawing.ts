@@ -44,7 +44,7 @@ export interface PartControl {
 /** What a tap enlarges during a run. */
 export interface CloseUp {
   rect: Rect;
-  /** Takes the place of the part's own drawing. */
+  /** Replaces the part's own drawing. */
   content?: ReactElement;
   /** In the order of the keys of the part's first input. */
   keyRects?: readonly Rect[];

@@ -78,7 +78,7 @@ interface LabelsProps {
 
 const CAP_CENTER_RATIO = 0.36;
 
-/** False where labels would be specks. Text is the costliest part of a drawing to lay out. */
+/** False where labels would be too small to read. Text is the costliest part of a drawing to lay out. */
 export const LabelVisibilityContext = createContext(true);
 
 export function Labels({

@@ -11,7 +11,10 @@ interface FocusGroupProps extends ViewProps {
   hintClassName?: string;
 }
 
-/** Makes its controls one Tab stop in a browser. The arrow keys move among them, as a hint tells keyboard users. */
+/**
+ * Makes its controls one Tab stop in a browser. The arrow keys move among them, which a hint explains to keyboard
+ * users.
+ */
 export function FocusGroup({
   hintClassName = '-top-6 right-0',
   children,

@@ -61,12 +61,12 @@ interface InputFieldProps {
   component: Component;
   live: LiveCircuit;
   input: NamedInput;
-  /** The board pins that the part is wired to, which tell equal parts apart. */
+  /** The board pins that the part is wired to, which distinguish equal parts. */
   pinNames?: readonly string[];
   isHalfWidth?: boolean;
 }
 
-/** Operates one input of a running part, with the control that its kind calls for. */
+/** Operates one input of a running part, with the control for its kind. */
 export function InputField({
   component,
   live,

@@ -15,7 +15,7 @@ export type NamedInput<Kind = Exclude<InputDefinition['kind'], 'text'>> = InputD
   kind: Kind;
 };
 
-/** Text is left out, because the controller pad sends it. */
+/** Text is omitted, because the controller pad sends it. */
 export function listOperableInputs({ type }: Component): NamedInput[] {
   return Object.entries(getPartDefinition(type).inputs).flatMap(([name, input]) =>
     input.kind === 'text' ? [] : { ...input, name },

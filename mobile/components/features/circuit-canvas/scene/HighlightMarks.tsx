@@ -20,7 +20,7 @@ import { Wires } from './Wires';
 const STRIP_RADIUS = 4.5;
 const OUTLINE_MARGIN = 6;
 
-/** A warning triangle, which tells a problem's outline from a selection's without its colour. */
+/** A warning triangle, which distinguishes a problem's outline from a selection's without its colour. */
 function ProblemBadge({ x, y, tone }: Point & { tone: HighlightTone }): ReactElement {
   const { colors } = useTheme();
   const { bubbleColor, inkColor } = HIGHLIGHT_STYLES[tone];
@@ -45,7 +45,7 @@ export function HighlightMarks({
   const { tone, componentIds = [], pinIds = [], wireIds = [] } = highlight;
   const { markColor, isProblem } = HIGHLIGHT_STYLES[tone];
   const color = colors[markColor];
-  // A board on a faulty path is not at fault, and its outline would drown the others.
+  // A board on a faulty path is not at fault, and its outline would obscure the others.
   const components = schematic.components.filter(
     ({ id, type }) =>
       id === componentIds[0] || (componentIds.includes(id) && (tone === 'selection' || !isBoardType(type))),

@@ -5,7 +5,7 @@ import { Fragment, type ReactElement } from 'react';
 import { getPartDrawing } from '../drawings/part-drawings';
 
 interface LiveProps {
-  /** Leaves out the sprites, which `PartSprites` draws during a run. */
+  /** Omits the sprites, which `PartSprites` draws during a run. */
   isLive?: boolean;
 }
 

@@ -19,7 +19,7 @@ function listEnds({ points }: WireRoute): Point[] {
   return [points[0], points[points.length - 1]];
 }
 
-/** A sleeve printed with + or −, which tells power wires apart without their colour. */
+/** A sleeve printed with + or −, which distinguishes power wires without their colour. */
 function PolaritySleeve({
   segment,
   polarity,

@@ -13,10 +13,13 @@ const MIN_OVERSCAN_PX = 16;
 const MAX_MAGNIFICATION = 2;
 const SETTLE_DELAY_MS = 150;
 
-/** A browser then lays out and composites each layer on its own, so a change in one leaves the rest of the page alone. */
+/**
+ * A browser then lays out and composites each layer on its own, so a change in one does not invalidate the rest of the
+ * page.
+ */
 const LAYER_CLASSES = 'absolute web:will-change-transform web:contain-strict';
 
-/** A browser then hands a new transform to its compositor, without painting. NativeWind skips animated views. */
+/** A browser then passes a new transform to its compositor, without painting. NativeWind skips animated views. */
 const COMPOSITED_STYLE = Platform.select<object>({ web: { willChange: 'transform' } });
 
 const styles = StyleSheet.create({
@@ -24,7 +27,7 @@ const styles = StyleSheet.create({
 });
 
 /**
- * Returns the viewport at which the layers are drawn. It trails the live one, and catches up when the view rests,
+ * Returns the viewport at which the layers are drawn. It lags behind the live one, and is updated when the view stops,
  * nears the edge of the drawn region, or is magnified enough to blur.
  */
 function useDrawnViewport({ store }: ViewportController, size: Size): Viewport {

@@ -29,7 +29,7 @@ import type { CanvasHighlight } from '../types';
 
 const PADDING_PX = 16;
 const MAX_FIT_SCALE = 1.6;
-/** Below this scale, the view shows the parts that matter now instead of the whole circuit. */
+/** Below this scale, the view shows the relevant parts instead of the whole circuit. */
 const MIN_LEGIBLE_SCALE = 0.62;
 /** Below this scale, pins and holes are too close together to tap. */
 const MIN_WIRING_SCALE = 0.9;
@@ -46,12 +46,12 @@ const SHORT_PANEL_HEIGHT_PX = 180;
 const BUTTON_ROW_HEIGHT_PX = 44;
 /** How much smaller a circuit may be drawn to stay above the wiring panel, once it is under `MIN_WIRING_SCALE`. */
 const MIN_RESERVED_SCALE_RATIO = 0.93;
-/** Room for a highlight's outline, and for the bubble above a live part, in canvas units. */
+/** Space for a highlight's outline, and for the bubble above a live part, in canvas units. */
 const OUTLINE_MARGIN = 10;
 const READOUT_HEIGHT = 36;
 /** How far an LED's light is visible beyond its outline, in canvas units. */
 const GLOW_MARGIN = 36;
-/** Takes in the rest of a strip on each side of a part, in canvas units. */
+/** Includes the rest of a strip on each side of a part, in canvas units. */
 const STRIP_MARGIN = 40;
 
 /** What the automatic moves of the view depend on. */
@@ -207,7 +207,7 @@ function revealProposal(viewport: Viewport, bounds: Rect, area: Rect): Viewport 
   return fitted.scale >= viewport.scale * MIN_CROP_GAIN ? fitted : revealBounds(viewport, bounds, area);
 }
 
-/** Returns the least move from `viewport` that keeps what matters from being hidden by the change to `framing`. */
+/** Returns the least move from `viewport` that keeps the relevant parts from being hidden by the change to `framing`. */
 export function revealFocus(
   viewport: Viewport,
   previous: Framing | null,

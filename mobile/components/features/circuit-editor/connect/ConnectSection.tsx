@@ -11,7 +11,7 @@ import type { Editor } from '../useEditor';
 import { PinAssignments } from './PinAssignments';
 import type { ConnectOffer } from './connect-offer';
 
-/** In a lower window the two buttons share a row, which leaves the preview more room. */
+/** In a lower window the two buttons share a row, which leaves the preview more space. */
 const MIN_STACKED_HEIGHT_PX = 760;
 
 interface ConnectProps {
@@ -51,7 +51,7 @@ export function ConnectDetails({ editor, component, offer: { result, proposal } 
   );
 }
 
-/** Accepts or declines the offer. Accepting moves on to the next part that is not connected. */
+/** Accepts or declines the suggestion. Accepting selects the next part that is not connected. */
 export function ConnectButtons({ editor, component, offer: { result, proposal } }: ConnectProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const formatPartName = usePartName();
@@ -64,7 +64,7 @@ export function ConnectButtons({ editor, component, offer: { result, proposal } 
       (part) => getConnectionState(proposal.netlist, part) === 'unconnected',
     );
     blockRepeatTap();
-    // A toast would cover the next part's offer.
+    // A toast would cover the next part's suggestion.
     if (nextPart) AccessibilityInfo.announceForAccessibility(message);
     editor.applyEdit(result, nextPart ? undefined : message);
     editor.setSelection(nextPart ? { kind: 'component', componentId: nextPart.id } : null);

@@ -11,7 +11,7 @@ export interface ConnectOffer {
   proposal?: ProposalLayout;
 }
 
-/** Returns how the selected part would be connected, while that is on offer. */
+/** Returns how the selected part would be connected, while that suggestion is open. */
 export function createConnectOffer(layout: SchematicLayout, selection: Selection | null): ConnectOffer | undefined {
   if (selection?.kind !== 'component') return undefined;
   const { componentId, isOfferOpen, pins } = selection;

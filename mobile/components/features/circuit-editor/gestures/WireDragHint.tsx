@@ -12,7 +12,7 @@ interface WireDragHintProps {
   previewStore: PreviewStore;
 }
 
-/** Says what letting go of a dragged wire does. */
+/** Describes the effect of releasing a dragged wire. */
 export function WireDragHint({ schematic, previewStore }: WireDragHintProps): ReactElement | null {
   const { t } = useTranslation('circuitEditor');
   const { formatPinWithPart } = usePinText(schematic);

@@ -62,7 +62,7 @@ export function useEditGestures(
     if (selection?.kind !== 'pin') return editor.setSelection(tapped);
     const pinId = findNearestPin(layout, point, radius);
     if (pinId && pinId !== selection.pinId) return editor.connectPins(selection.pinId, pinId);
-    // A tap on the first pin or on empty canvas cancels the wire. A near miss does not.
+    // A tap on the first pin or on empty canvas cancels the wire. A tap near another pin does not.
     if (pinId || !tapped) editor.setSelection(null);
   });
 

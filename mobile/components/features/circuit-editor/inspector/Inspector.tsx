@@ -91,7 +91,7 @@ function WiringFields({ editor, component }: InspectorProps): ReactElement {
   );
 }
 
-/** With an `offer`, the props are folded away, so that the canvas has room for its preview. */
+/** With a `suggestion`, the props are collapsed, so that the canvas has space for its preview. */
 export function Inspector({ editor, component, offer }: InspectorProps & { offer?: ConnectOffer }): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const { formatKind } = usePartText();

@@ -5,7 +5,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 
 const DIM_CURRENT_MA = 1;
 
-/** Says what current flows through an LED, or through the LED that a resistor protects. */
+/** Shows the current through an LED, or through the LED that a resistor protects. */
 export function LedCurrentNote({
   schematic,
   componentId,

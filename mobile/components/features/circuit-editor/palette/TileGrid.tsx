@@ -13,7 +13,7 @@ const SHORT_WINDOW_HEIGHT = 720;
 const SIX_COLUMN_WINDOW_WIDTH = 560;
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.05;
 
-/** Large text takes three columns on a phone, and smaller pictures make room for the extra row. */
+/** Large text takes three columns on a phone, and smaller pictures make space for the extra row. */
 function useTileLayout(): { height: number; className: string } {
   const window = useWindowDimensions();
   const isTextLarge = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE;

@@ -24,7 +24,7 @@ interface PanelDockProps extends PropsWithChildren {
   isHeightLimited: boolean;
   /** Puts `children` in a card at the top right. */
   isAtSide: boolean;
-  /** `instructions` and `children` take its place, if there are children. */
+  /** `instructions` and `children` replace it, if there are children. */
   hostPanel: ReactNode;
   instructions: ReactNode;
   onHeightChange: (height: number) => void;

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 
 import { getPinSymbol, usePinText } from '../usePinText';
 
-/** Up to this many chips have room for a pin's whole name. */
+/** Up to this many chips have space for a pin's whole name. */
 const MAX_NAMED_CHIP_COUNT = 3;
 
 interface NeighborChipsProps {

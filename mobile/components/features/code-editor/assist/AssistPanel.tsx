@@ -30,7 +30,7 @@ function useWiredPins(schematic: Schematic | undefined): WiredPin[] {
   return describeBoardPins(schematic).flatMap(({ pinNumber, label, connections: [connection] }) => {
     if (!label) return [];
     const component = findComponent(schematic, connection.componentId);
-    // A chip has no room for the series resistor.
+    // A chip has no space for the series resistor.
     const description = component && connection.seriesOhms > 0 ? formatPartName(component) : formatMessage(label);
     return { pinNumber, component, description };
   });

@@ -141,7 +141,7 @@ const ARRANGEMENTS = {
 
 interface GamePadProps extends PropsWithChildren {
   input: PadInput;
-  /** `split` puts the children between the two halves, for a phone on its side. */
+  /** `split` puts the children between the two halves, for a phone in landscape. */
   arrangement: keyof typeof ARRANGEMENTS;
   /** The side of the square that is available to each of the two clusters. */
   clusterSize?: number;

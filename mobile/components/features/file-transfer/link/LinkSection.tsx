@@ -20,7 +20,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { MAX_QR_BYTE_COUNT, QrCode } from './QrCode';
 
 const TILE_CLASS = 'min-h-40 flex-1 basis-0 items-center justify-center gap-1 rounded-tile border border-line p-2.5';
-/** Leaves room for the sheet's header, so that the whole code is in view. */
+/** Leaves space for the sheet's header, so that the whole code is in view. */
 const MAX_QR_HEIGHT_FRACTION = 0.6;
 
 function QrTile({ title, link }: { title: string; link: string }): ReactElement {

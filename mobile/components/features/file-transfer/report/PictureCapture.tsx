@@ -20,7 +20,7 @@ function fitSize({ width, height }: Size, pixelRatio: number): Size {
   return { width: Math.round(width * scale), height: Math.round(height * scale) };
 }
 
-/** Draws `pictures` out of sight, and rasterizes them once. */
+/** Draws `pictures` off screen, and rasterizes them once. */
 export function PictureCapture({ pictures, onCapture }: PictureCaptureProps): ReactElement {
   const { svgPixelRatio } = useAdapters().fileTransfer;
   const svgsRef = useRef<(Svg | null)[]>([]);

@@ -15,7 +15,7 @@ export function listRunSeries({ serialLines, firstLineText, pinSeries }: LastRun
   ];
 }
 
-/** Says how many lines there are, and whether earlier ones were dropped. */
+/** States the line count, and whether earlier ones were dropped. */
 export function describeLineCount({ serialLines }: LastRun, t: TFunction): string {
   return t(serialLines.at(0)?.index ? 'sharing:run.lastLines' : 'sharing:run.lines', { count: serialLines.length });
 }

@@ -2,7 +2,7 @@ const ROW_PITCH = 124;
 const BEND_RADIUS = ROW_PITCH / 2;
 const MAX_HALF_WIDTH = 260;
 const SIDE_MARGIN = 72;
-/** Leaves room for the mascot above a level on the top row. */
+/** Leaves space for the mascot above a level on the top row. */
 const TOP_MARGIN = 124;
 const BOTTOM_MARGIN = 64;
 

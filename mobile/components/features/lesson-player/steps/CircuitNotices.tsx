@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { isContinuation, isProvidedPartMissing } from '../starter-circuit';
 import { getOpeningCircuit } from '../useStepWork';
 
-/** Says so when a step does not go on with the circuit of the one before. */
+/** Shows a notice when a step does not continue the previous step's circuit. */
 export function OwnCircuitNotice({ lesson, step }: { lesson: Lesson; step: CircuitStep }): ReactElement | null {
   const { t } = useTranslation('lessonPlayer');
   const previousStep = lesson.steps.slice(0, lesson.steps.indexOf(step)).findLast(isCircuitStep);

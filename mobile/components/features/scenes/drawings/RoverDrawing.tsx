@@ -91,7 +91,7 @@ function Rover(): ReactElement {
   );
 }
 
-/** Keeps to the side of the rover that has more room. */
+/** Keeps to the side of the rover that has more space. */
 function getBubblePose({ hasSensor, xCm, yCm, arena }: SceneState<'rover'>): Record<string, number> {
   const position = [clampNumber(xCm, 14, arena.widthCm - 14), yCm + (yCm > getArenaHeightCm(arena) - 24 ? -17 : 17)];
   return hasSensor ? { ...convertToUnits(position) } : { opacity: 0 };

@@ -8,7 +8,7 @@ export const STAGE_HEIGHT = 300;
 
 interface StageState<Type extends SceneType> {
   state: SceneState<Type>;
-  /** Follows `state` at reading speed. */
+  /** A throttled copy of `state`. */
   readout: SceneState<Type>;
   isLive: boolean;
   /** The virtual time that drives decorative motion. It stays 0 outside a run and with reduced motion. */

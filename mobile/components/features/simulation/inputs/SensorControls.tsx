@@ -23,7 +23,7 @@ export function omitReadOnlySensors(schematic: Schematic, scene: SceneSetup | un
   };
 }
 
-/** Counts the inputs that call for the pane. Buttons do not, since they are as easy to press on the canvas. */
+/** Counts the inputs that require the pane. Buttons do not, since they are as easy to press on the canvas. */
 export function countSensorControls({ components }: Schematic): number {
   return components.flatMap(listOperableInputs).filter(({ kind }) => kind !== 'button').length;
 }

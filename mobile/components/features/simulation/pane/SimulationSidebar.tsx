@@ -24,14 +24,14 @@ interface SimulationSidebarProps {
   stepPanel: ReactNode;
   /** Goes below the sensors during a run. */
   inspector: ReactNode;
-  /** Takes the place of the serial monitor. */
+  /** Replaces the serial monitor. */
   plotter: ReactNode;
   /** Whether it has only part of the window's height. */
   isShort?: boolean;
   className?: string;
 }
 
-/** Warnings, sensors and the serial monitor in one column, for windows with room for it. */
+/** Warnings, sensors and the serial monitor in one column, for windows with space for it. */
 export function SimulationSidebar({
   controller,
   schematic,

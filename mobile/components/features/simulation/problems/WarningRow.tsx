@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import type { Problems } from './useProblems';
 
-/** Names the first warning of a run that goes on, and opens its explanation. */
+/** Names the first warning of an active run, and opens its explanation. */
 export function WarningRow({ problems, className }: { problems: Problems; className?: string }): ReactElement | null {
   const { t } = useTranslation('run');
   const { formatMessage } = useFormatters();

@@ -41,7 +41,7 @@ function findNewName(
   return index >= 0 && files.length === previousFiles.length ? files[index].name : name;
 }
 
-/** Carries breakpoints across an edit: they move with their lines, and go with a removed line, file or block. */
+/** Carries breakpoints across an edit: they move with their lines, and are deleted with a removed line, file or block. */
 export function moveBreakpoints(breakpoints: readonly Breakpoint[], previous: Program, program: Program): Breakpoint[] {
   const { blocks, source } = program;
   if (typeof source !== 'string') {

@@ -1,7 +1,7 @@
 import { getPartDefinition, readStateValue, type InputDefinition, type InputValue } from '@blinkbench/engine/circuit';
 import type { Simulation } from '@blinkbench/engine/simulation';
 
-/** A tap on glass is shorter than a press of a real button, and a debouncing program would miss it. */
+/** A touchscreen tap is shorter than a press of a real button, and a debouncing program would miss it. */
 const MIN_PRESS_DURATION_MS = 150;
 
 export interface InputChange {
@@ -48,7 +48,7 @@ export class ButtonPresses {
     });
   }
 
-  /** Adopts the presses that a step back restored, which no finger would release. */
+  /** Tracks the presses that a step back restored, which no finger would release. */
   adoptRestoredPresses(): void {
     const { parts, timeMs } = this.simulation.getFrame();
     this.presses.clear();

@@ -11,7 +11,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { ButtonPresses } from './button-presses';
 import type { SimulationState } from './simulation-state';
 
-/** Text changes no faster than this at full speed: nobody reads faster, and laying text out is slow. */
+/** Text changes no faster than this at full speed: faster changes are unreadable, and text layout is slow. */
 const READOUT_INTERVAL_MS = 100;
 
 /** Inputs that replace the learner's own. The run pauses after `durationMs`. */
@@ -76,7 +76,7 @@ export class LiveRun {
     return { ...readPosition(frame), ...this.readOutput(frame) };
   }
 
-  /** The position and the output take turns, so that no frame has to render both. */
+  /** The position and the output update alternately, so that no frame has to render both. */
   takeDueReadout(frame: SimulationFrame): Readout | undefined {
     const nowMs = performance.now();
     if (nowMs < this.nextReadoutMs) return undefined;

@@ -13,8 +13,8 @@ const LATE_FRAME_INTERVAL_MS = 20;
 const MAX_FRAME_INTERVAL_MS = 1000;
 
 /**
- * Advances `simulation` in step with the real clock, and calls `onFrame` after each animation frame. Ends by itself at
- * a breakpoint, an error or `endMs` of virtual time. Returns a function that cancels it.
+ * Advances `simulation` at the rate of the real clock, and calls `onFrame` after each animation frame. Ends by itself
+ * at a breakpoint, an error or `endMs` of virtual time. Returns a function that cancels it.
  */
 export function startRunLoop(
   simulation: Pick<Simulation, 'timeMs' | 'advanceSlice'>,

@@ -185,7 +185,7 @@ export class SimulationController {
     if (this.store.getState().diagnostics.length > 0) this.store.setState({ diagnostics: [] });
   }
 
-  /** Holds virtual time while the run is not visible. */
+  /** Suspends virtual time while the run is not visible. */
   setSuspended(isSuspended: boolean): void {
     this.isSuspended = isSuspended;
     this.updateLoop();

@@ -10,7 +10,7 @@ export interface SimulationState {
   /** The statement that has just run. Null at full speed, at a breakpoint, and in a pause within a statement. */
   steppedStatement: StepReport | null;
   isAtBreakpoint: boolean;
-  /** These three follow the frame at reading speed. */
+  /** These three are throttled copies of the frame's values. */
   clockMs: number;
   file?: string;
   line: number | null;

@@ -29,7 +29,7 @@ interface SerialMonitorProps extends PropsWithChildren {
   className?: string;
 }
 
-/** The printed lines, newest at the bottom. Scrolling back holds them still. Children go below them. */
+/** The printed lines, newest at the bottom. Scrolling back suspends auto-scroll. Children go below them. */
 export function SerialMonitor({
   controller,
   hasTitle = false,

@@ -7,12 +7,12 @@ import { SerialMonitor } from './SerialMonitor';
 import type { SimulationController } from '../run/simulation-controller';
 import { usePaneContentHeight } from '../pane/usePaneContentHeight';
 
-/** Room for the plotter's legend and time axis, and for the panel's title. */
+/** Space for the plotter's legend and time axis, and for the panel's title. */
 const PLOTTER_EXTRA_HEIGHT = 132;
 
 export interface LastOutputProps {
   controller: SimulationController;
-  /** Takes the place of the serial monitor. */
+  /** Replaces the serial monitor. */
   plotter: ReactNode;
 }
 

@@ -2,7 +2,7 @@ import { areDurationsEqual, type Change, type Channel, type Replay } from '@blin
 import type { SimulationEvent } from '@blinkbench/engine/simulation';
 import { formatInline } from './yaml-snippet';
 
-/** Two programs that answer the start or an input this close together look alike. */
+/** Responses to the start or to an input that differ by less than this count as equal. */
 const REACTION_TOLERANCE_MS = 250;
 const MAX_STARTUP_LEVEL_COUNT = 3;
 const MAX_QUOTED_LENGTH = 60;
@@ -62,7 +62,7 @@ function formatEvent({ atMs, ...fields }: SimulationEvent): string {
   return `${Object.values(fields).join(' ').trim()} at ${atMs} ms`;
 }
 
-/** Says where `actual` first departs from `expected` in the run `probe`. Undefined if they behave the same. */
+/** Describes where `actual` first differs from `expected` in the run `probe`. Undefined if they behave the same. */
 export function describeDifference(expected: Channel[], actual: Channel[], probe: Replay): string | undefined {
   for (const [channelIndex, channel] of expected.entries()) {
     const changes = findDivergence(channel, actual[channelIndex], probe);

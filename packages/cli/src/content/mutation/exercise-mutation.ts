@@ -7,7 +7,7 @@ import type { MutantVerdict } from './mutation-task';
 import { listSourceMutants } from './source-mutants';
 import { formatInline } from './yaml-snippet';
 
-/** An answer that avoids the task. It is wrong even where its output is right, so it has its `advice` already. */
+/** A mutant that bypasses the task. It is wrong even where its output is right, so it has its `advice` already. */
 type Cheat = Mutant<string> & Pick<MutantVerdict, 'advice'>;
 
 const INTEGER_PATTERN = /(?<![\w.])-?\d+(?![\w.])/g;
@@ -80,7 +80,7 @@ export function judgeExerciseMutants(exercise: ExerciseStep): MutantVerdict[] {
   ]);
   return mutants.flatMap(({ name, answer, advice }) => {
     const { isPassed, caseResults } = runTask(gradeExercise(exercise, answer));
-    // One that does not compile says nothing about the cases, and is not counted.
+    // A mutant that does not compile tests no case, and is not counted.
     if (caseResults.length === 0) return [];
     return { name, isPassed, advice: isPassed ? (advice ?? findMissingCase(exercise, answer)) : undefined };
   });

@@ -12,7 +12,7 @@ export interface MutationReport {
 /** Starting a worker costs about as much as this many tasks. */
 const MIN_TASKS_PER_WORKER = 10;
 
-/** Judges the tasks of `queue`, which other workers share, in one child process. */
+/** Evaluates the tasks of `queue`, which other workers share, in one child process. */
 async function drainQueue(queue: Iterable<[number, MutationTask]>, verdicts: MutantVerdict[][]): Promise<void> {
   const worker = fork(new URL('worker.ts', import.meta.url));
   const exit = new AbortController();

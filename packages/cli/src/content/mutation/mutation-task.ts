@@ -28,6 +28,6 @@ export type MutationTask = CircuitMutationTask | ExerciseMutationTask;
 export interface MutantVerdict {
   name: string;
   isPassed: boolean;
-  /** Set if the mutant passes although it behaves differently: how it differs, and which test would tell. */
+  /** Set if the mutant passes although it behaves differently: how it differs, and which test would detect it. */
   advice?: string;
 }

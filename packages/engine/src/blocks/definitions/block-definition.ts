@@ -79,7 +79,7 @@ interface CommonDefinition {
   /** In the order of the notation's arguments. */
   slots?: Record<string, SlotDefinition>;
   hasBody?: boolean;
-  /** The block is on offer while the circuit has one of these. */
+  /** The block is in the palette while the circuit has one of these. */
   partTypes?: readonly PartType[];
   /** Whether running it lets time pass. */
   isWait?: boolean;

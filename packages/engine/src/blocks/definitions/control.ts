@@ -4,7 +4,7 @@ import { writeCountLoop, writeRepeatLoop } from '../generator/loops';
 import { listBlocks } from '../tree';
 import { CONDITION_SLOT, defineNumberSlot, VARIABLE_SLOT, type CategoryDefinitions } from './block-definition';
 
-/** Time for the previous ping's echoes to die away, which a real sensor would otherwise measure. */
+/** Time for the previous ping's echoes to decay, which a real sensor would otherwise measure. */
 const PING_INTERVAL_MS = 60;
 
 export type BranchBlockType = 'elseIf' | 'else';

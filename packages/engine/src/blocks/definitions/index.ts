@@ -74,7 +74,7 @@ export function listSlotDefinitions(type: BlockType): readonly SlotEntry[] {
   return SLOT_ENTRIES_BY_TYPE.get(type) ?? [];
 }
 
-/** Leaves out the optional slots that `block` lacks. */
+/** Omits the optional slots that `block` lacks. */
 export function listBlockSlots(block: Block): SlotEntry[] {
   return listSlotDefinitions(block.type).filter(([slotName]) => block.slots?.[slotName] !== undefined);
 }

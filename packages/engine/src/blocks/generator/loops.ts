@@ -36,7 +36,7 @@ interface CountPlan {
   start: string;
   condition: string;
   update: string;
-  /** The direction of the count: 1, -1, or 0 if only the run decides. */
+  /** The direction of the count: 1, -1, or 0 if it is known only at run time. */
   direction: number;
 }
 

@@ -41,8 +41,9 @@ function mergeAssignments(previous: VariableType, assignedValues: Expression[]):
 }
 
 /**
- * Finds each variable's type and range as a fixed point. Types start narrowest and only widen, until they settle. Ranges
- * start unbounded and only narrow, so they are sound after any pass, and a variable that feeds itself stays unbounded.
+ * Finds each variable's type and range as a fixed point. Types start narrowest and only widen, until they settle.
+ * Ranges start unbounded and only narrow, so they are sound after any iteration, and a variable that depends on itself
+ * stays unbounded.
  */
 export function inferVariableTypes(
   names: string[],

@@ -1,8 +1,9 @@
 import type { BlockType } from '../block-program';
 
 /**
- * Blocks that are written as a phrase. `$slot` stands for a slot, and what follows `?` may be left out. Parameters
- * and arguments follow in parentheses. Every other statement or value is written as a call, `type(slot, ...)`, or with an operator.
+ * Blocks that are written as a phrase. `$slot` represents a slot, and what follows `?` may be omitted. Parameters and
+ * arguments follow in parentheses. Every other statement or value is written as a call, `type(slot, ...)`, or with an
+ * operator.
  */
 export const PHRASES: Partial<Record<BlockType, string[]>> = {
   setup: ['setup'],

@@ -86,7 +86,7 @@ export function createGuardedEffect(condition: Expression, effect: Expression): 
   return { kind: 'conditional', type: VOID_TYPE, condition, consequent: effect, alternate: createSequence([]) };
 }
 
-/** Evaluates the scalar `value` once, and hands `buildBody` an expression that it may use many times. */
+/** Evaluates the scalar `value` once, and passes `buildBody` an expression that it may use many times. */
 export function bindValue(value: Expression, buildBody: (boundValue: Expression) => Expression): Expression {
   if (value.kind === 'constant') return buildBody(value);
   const variable = createVariable(value.type);

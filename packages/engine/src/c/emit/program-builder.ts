@@ -64,7 +64,7 @@ export class ProgramBuilder {
   }
 
   getConstantRegister(value: number | bigint, isWide = false): number {
-    // A Map does not tell -0 from 0.
+    // A Map does not distinguish -0 from 0.
     const key = isWide ? `${value}L` : Object.is(value, -0) ? '-0' : Number(value);
     let register = this.constantRegisters.get(key);
     if (register === undefined) {

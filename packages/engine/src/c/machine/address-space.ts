@@ -62,7 +62,7 @@ export class AddressSpace {
     const frameByteCount = program.functions.reduce((sum, info) => sum + info.frameSize, 0);
     const stackSize = frameByteCount === 0 ? 0 : Math.min(frameByteCount, stackByteLimit) + stackSegmentSize;
     this.stackStart = this.stackTop = program.staticBytes.length;
-    // Aligned, with room for the 32-bit access to a bit-field in the last byte.
+    // Aligned, with space for the 32-bit access to a bit-field in the last byte.
     this.heapStart = (this.stackStart + stackSize + 15) & ~7;
     this.heap = { top: this.heapStart, usedByteCount: 0, freeLists: new Array<FreeBlock | null>(32).fill(null) };
     this.bytes = new Uint8Array(this.heapStart);

@@ -476,7 +476,7 @@ function executeInstructions<Context>(
               let top = processor.savedValueCount;
               for (let index = 0, count = saved.length; index < count; index++) savedValues[top++] = saved[index].value;
               processor.savedValueCount = top;
-              // The sign tells `Return` to restore them.
+              // The sign makes `Return` restore them.
               returnAddress.value = -instruction.g;
             }
             for (let move = instruction.argumentMoves; move !== null; move = move.nextMove) {

@@ -9,10 +9,10 @@ const TOLERATED_MISS_COUNT = 3;
 
 /**
  * Fast-forwards polling loops. A pass that ends in the state in which it began, having had no effect, repeats until one
- * of its inputs changes. The clock jumps by whole passes, so the program cannot tell that they were skipped.
+ * of its inputs changes. The clock jumps by whole passes, so the skip is not observable by the program.
  */
 export class IdleDetector {
-  /** How many of the following checks the dispatch loop leaves out. */
+  /** How many of the following checks the dispatch loop omits. */
   skippedCheckCount = 0;
   private readonly processor: Processor;
   private readonly recordedRegisters: Float64Array;

@@ -15,7 +15,7 @@ export interface Instruction {
   g: number;
   nextAddress: number;
   jumpAddress: number;
-  /** Where a `RepeatCountedLoop` leads after the last pass. */
+  /** Where a `RepeatCountedLoop` leads after the last iteration. */
   exitAddress: number;
   access: MemoryAccess;
   /** Whether it begins a statement at which the debugger can stop. */

@@ -25,7 +25,7 @@ export interface LoadedInstruction extends Pick<Instruction, CopiedField> {
   readonly source: Instruction;
 }
 
-/** Stands for a successor until the loader sets it. */
+/** Represents a successor until the loader sets it. */
 const UNLINKED = {} as LoadedInstruction;
 const NO_REGISTERS: readonly Register[] = [];
 

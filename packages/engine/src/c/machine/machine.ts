@@ -28,7 +28,7 @@ export interface InterruptHandler {
 export interface MachineListener {
   /** Called each time that the program makes the mistake. */
   onWarning?(warning: Diagnostic): void;
-  /** Gives the handler once the time of `scheduleInterrupt` has come, and is told when it returns. */
+  /** Supplies the handler at the time set by `scheduleInterrupt`, and is notified when it returns. */
   interruptSource?: { enterHandler(): InterruptHandler; leaveHandler(): void };
   /** The program called a null function pointer. Without this listener, that is a runtime error. */
   onNullCall?(): void;
@@ -115,7 +115,7 @@ export class Machine<Context> {
     return this.processor.instruction.address;
   }
 
-  /** The statements that have begun, including those of fast-forwarded passes. */
+  /** The statements that have begun, including those of fast-forwarded iterations. */
   get stepCount(): number {
     return this.processor.stepCount;
   }
@@ -159,7 +159,10 @@ export class Machine<Context> {
     return status;
   }
 
-  /** From now on, runs also end once they have executed `durationUs` in total. Waits and skipped passes do not count. */
+  /**
+   * From now on, runs also end once they have executed `durationUs` in total. Waits and skipped iterations do not
+   * count.
+   */
   setWorkLimit(durationUs: number): void {
     this.processor.workEndCycle = this.processor.getCycle() + convertToCycles(durationUs);
   }
@@ -255,7 +258,7 @@ export class Machine<Context> {
     }
   }
 
-  /** Returns null if the run goes on. */
+  /** Returns null if the run continues. */
   private runSlice(): RunStatus | null {
     const { processor, control } = this;
     // The host or an interrupt may have changed what the program polls.
@@ -315,7 +318,7 @@ export class Machine<Context> {
     return null;
   }
 
-  /** Lets time pass. Returns true if the wait ends, or an interrupt breaks into it, within the current run. */
+  /** Advances the clock. Returns true if the wait ends, or an interrupt preempts it, within the current run. */
   private waitUntil(wakeCycle: number): boolean {
     if (this.isInterruptDue()) return true;
     const { processor } = this;

@@ -80,7 +80,7 @@ export enum Opcode {
   /** value, #firstValue, #count. One `Jump` for each value follows; `jumpAddress` is the default. */
   JumpTable,
   /**
-   * counter, limit, subtrahend, #step, #extremeLimit, #limitOffset, #conditionCycles. It stands for a loop's update and
+   * counter, limit, subtrahend, #step, #extremeLimit, #limitOffset, #conditionCycles. It replaces a loop's update and
    * condition until the counter reaches the limit (see `counted-loops.ts`), and otherwise does nothing.
    */
   RepeatCountedLoop,

@@ -49,7 +49,7 @@ export class Processor {
   isStepping = false;
   hasBreakpoints = false;
   breakpointLines: ReadonlySet<number> = new Set();
-  /** A stop that the host has already seen, which is passed once. */
+  /** A stop that was already reported to the host, which is skipped once. */
   reportedStop: Instruction | null = null;
   /** The cycle until which every native result since the last idle check stays the same; 0 after any effect. */
   stableUntilCycle = 0;

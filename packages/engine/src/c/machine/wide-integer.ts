@@ -1,6 +1,6 @@
 /**
  * A 64-bit integer takes two registers: the nearest double, then the remainder. The remainder is 0 below 2 ** 53, so
- * everyday values need no BigInt, and the first register alone serves as an index, a condition or a float.
+ * typical values need no BigInt, and the first register alone serves as an index, a condition or a float.
  */
 import type { ArithmeticOperator } from '../syntax';
 import type { Register } from './register';

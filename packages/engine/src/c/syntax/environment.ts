@@ -3,7 +3,7 @@ export type Dialect = 'c' | 'c++';
 
 export type TemplateKind = 'type' | 'function';
 
-/** The names that the parser must know. Macros are tokenised once per `macros` object, so keep it constant. */
+/** The predeclared names that parsing depends on. Macros are tokenised once per `macros` object, so keep it constant. */
 export interface HeaderSymbols {
   /** Replacement text by macro head: `{ HIGH: '0x1', 'sq(x)': '((x)*(x))' }`. */
   macros: Readonly<Record<string, string>>;

@@ -12,7 +12,7 @@ export interface FileLine {
   line: number;
 }
 
-// Inside the compiler and the machine, a `line` also tells its file: each file has its own range of numbers. The main
+// Inside the compiler and the machine, a `line` also encodes its file: each file has its own range of numbers. The main
 // file has the first range, the program's other files the next ones, and the libraries' sources the rest.
 const LINES_PER_FILE = 2 * MAX_SOURCE_BYTES;
 export const FIRST_LIBRARY_FILE_INDEX = MAX_FILE_COUNT;

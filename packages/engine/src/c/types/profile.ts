@@ -28,7 +28,7 @@ export interface Profile {
   ramByteCount: number;
   stackByteLimit: number;
   heapByteLimit: number;
-  /** The machine's room for the frames of recursive calls, beyond one frame of each function. */
+  /** The machine's space for the frames of recursive calls, beyond one frame of each function. */
   stackSegmentSize: number;
   /** The end of the machine's address space. */
   addressLimit: number;

@@ -60,7 +60,7 @@ export function explainDeadEnd(network: Network, legPinId: PinId): OpenCause[] {
   return gap ? [{ key: 'open.centerGap', legPinId, pinIds: gap.holePinIds, params: { column: gap.column } }] : [];
 }
 
-/** Explains a loose leg by a loose leg of another part in the next breadboard strip. */
+/** Explains an unconnected leg by an unconnected leg of another part in the next breadboard strip. */
 function explainMissedStrip(netlist: Netlist, legPinId: PinId): OpenCause[] {
   const holePinId = findLegHole(netlist, legPinId);
   return (holePinId ? listNeighborPins(netlist, holePinId) : []).flatMap((neighbor) => {
@@ -82,7 +82,7 @@ export function explainOpenBranches(network: Network, branches: Branch[]): OpenC
   const { netlist } = network;
   const pinIds = listBranchPins(branches).filter((pinId) => !isSourceNode(getNode(network, pinId)));
   const countBranches = (pinId: PinId): number => getNode(network, pinId).branches.length;
-  // The pin that most elements share, such as a switch's common, is the one that the part cannot do without.
+  // The pin that most elements share, such as a switch's common, is the one that the part requires.
   const loosePinIds = pinIds
     .filter((pinId) =>
       getNode(network, pinId).net.pinIds.every((peer) => {

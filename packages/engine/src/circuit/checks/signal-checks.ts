@@ -86,7 +86,7 @@ function checkOpenSignals(network: Network, part: Component): Diagnostic[] {
     });
 }
 
-/** With neither line on the board's I2C pins, a sketch may speak the protocol itself. */
+/** With neither line on the board's I2C pins, a sketch may implement the protocol itself. */
 function checkI2cPins(network: Network, part: Component): Diagnostic[] {
   const pinIds = (['i2cData', 'i2cClock'] as const).flatMap((role) => listPinsWithRole(network.netlist, part, [role]));
   if (pinIds.length === 0 || !pinIds.every((pinId) => isSignalConnected(network, pinId))) return [];

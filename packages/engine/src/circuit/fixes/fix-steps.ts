@@ -6,9 +6,9 @@ import type { PinId, Schematic } from '../schematic';
 
 export type FixStep = (schematic: Schematic) => EditResult;
 
-/** How unlikely the mistake is that an edit would undo. Of two edits that explain the same, the cheaper is offered. */
+/** How unlikely the mistake is that an edit would undo. Of two edits that explain the same, the cheaper is proposed. */
 export const EditCost = {
-  /** The edit that the diagnostic's own message asks for. */
+  /** The edit that the diagnostic's own message recommends. */
   Remedy: 1,
   /** A wire or part that is one hole off or turned around, or two wires that are exchanged. */
   Displacement: 2,

@@ -46,7 +46,7 @@ export function findUnsharedHole(netlist: Netlist, legPinId: PinId): PinId | und
   return legLinks.length === 1 ? holePinId : undefined;
 }
 
-/** Prefers a rail that carries the supply, then an unused pin of its source, then any pin of the net with room. */
+/** Prefers a rail that carries the supply, then an unused pin of its source, then any pin of the net with space. */
 function findSupplyPin(network: Network, pinId: PinId, targetPinId: PinId): PinId {
   const { netlist } = network;
   const { junctionIds, pinIds, links } = getNode(network, pinId).net;

@@ -5,7 +5,7 @@ import { ConductanceMatrix } from './conductance-matrix';
 import { PinDrive } from './pin-drive';
 import type { Subcircuit } from './subcircuit';
 
-/** Stands for a closed switch, a potentiometer at its end, and an ideal output. */
+/** Represents a closed switch, a potentiometer at its end, and an ideal output. */
 export const MAX_CONDUCTANCE = 1e6;
 
 export interface IndexedElement<Kind extends Element['kind']> {

@@ -78,11 +78,11 @@ export class PathFinder {
 
   /**
    * Returns the corners of a cheap path between two exit points, or null once `totalExpansionCount` is spent.
-   * `siblingFlags` is 1 at each owner index whose wire shares a pin with this one.
+   * `siblingFlags` is 1 at the index of each wire that shares a pin with this one.
    */
   findPath(start: Terminal, end: Terminal, siblingFlags: Uint8Array): Point[] | null {
     const firstAttempt = 2 * (this.options.initialDoublingCount ?? 0);
-    // A search toward a crowded end floods the grid, whereas one that starts there soon leaves it.
+    // A search toward a congested end expands most of the grid, whereas one that starts there soon leaves it.
     for (let attempt = firstAttempt; attempt < MAX_ATTEMPT_COUNT && this.remainingExpansionCount > 0; attempt++) {
       const isReversed = attempt % 2 === 1;
       const endState = this.searchGrid(isReversed ? end : start, isReversed ? start : end, siblingFlags, attempt >> 1);

@@ -228,14 +228,14 @@ export function routeWires(schematic: Schematic, previous?: RoutedSchematic): Ma
       .flatMap(({ start, end }) => [getEnclosingRect([start.exitPoint]), getEnclosingRect([end.exitPoint])]),
   ];
   const keptRoutes = collectValidRoutes(connections, previous, obstacles);
-  // The kept routes crowd the grid, so that attempts with the plain estimate tend to run into their limit.
+  // The kept routes congest the grid, so that attempts with the plain estimate tend to reach their limit.
   const initialDoublingCount = Number(keptRoutes.size > MAX_EXACT_WIRE_COUNT);
   return completeRoutes(schematic, connections, keptRoutes, { ...options, initialDoublingCount });
 }
 
 /**
  * Routes only `movedWires`, with a work limit that fits one frame of a drag. In a large schematic they avoid the parts
- * and each other, but not the wires that stay, which the result leaves out.
+ * and each other, but not the wires that stay, which the result omits.
  */
 export function routeMovedWires(
   schematic: Schematic,

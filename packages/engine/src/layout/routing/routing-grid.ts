@@ -53,7 +53,7 @@ function fillObstacle({ origin, columnCount }: RoutingGrid, cells: Uint16Array, 
   const lastColumn = Math.floor((left + rect.width + WIRE_CLEARANCE) / GRID_SIZE);
   const lastRow = Math.floor((top + rect.height + WIRE_CLEARANCE) / GRID_SIZE);
   for (let row = Math.ceil((top - WIRE_CLEARANCE) / GRID_SIZE); row <= lastRow; row++) {
-    // Most rows are too short to repay a call to `fill`.
+    // Most rows are too short to amortize a call to `fill`.
     const lastCell = row * columnCount + lastColumn;
     for (let cell = row * columnCount + firstColumn; cell <= lastCell; cell++) cells[cell] = value;
   }

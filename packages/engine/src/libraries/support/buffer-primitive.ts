@@ -5,7 +5,7 @@ export const BUFFER_PRIMITIVE = defineCoreLibrary({
   functions: [
     { signature: 'size_t __getCapacity(const void *array)', run: (call) => call.memory.getCapacity(call.getNumber(0)) },
     {
-      // As `calloc`, but it says why a display stays dark.
+      // As `calloc`, but it reports a failed allocation.
       signature: 'uint8_t *__allocateDisplayBuffer(size_t byteCount)',
       costUs: 20,
       run(call, { context }) {

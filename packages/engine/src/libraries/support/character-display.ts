@@ -30,7 +30,7 @@ class __CharacterDisplay : public Print {
   }
   void createChar(uint8_t code, const uint8_t rows[]) {
     command(LCD_SETCGRAMADDR | (code & 7) << 3);
-    // Many sketches leave out the eighth row, which is the cursor's.
+    // Many sketches omit the eighth row, which is the cursor's.
     for (uint8_t row = 0; row < 8; row++) write(row < __getCapacity(rows) ? rows[row] : 0);
   }
   void createChar(uint8_t code, const char *rows) { createChar(code, (const uint8_t *)rows); }
@@ -50,7 +50,7 @@ class __CharacterDisplay : public Print {
 
  protected:
   uint8_t rowAddresses[4] = {0x00, 0x40, 0x14, 0x54};
-  // A row above maxRow stands for the last row.
+  // A row above maxRow represents the last row.
   uint8_t rowCount = 1, maxRow = 0;
   bool isEightBit = false;
 

@@ -2,7 +2,7 @@ import type { NativeCall } from '../../c';
 import type { ArduinoFunction } from '../../simulation/library/arduino-library';
 import type { DeviceUse } from '../../simulation/monitors/device-monitor';
 
-/** Defines a primitive with which library code tells the device monitor which part it expects on which pins. */
+/** Defines a primitive with which library code declares to the device monitor which part it expects on which pins. */
 export function defineDeviceDeclaration(signature: string, getUse: (call: NativeCall) => DeviceUse): ArduinoFunction {
   return { signature, isIdempotent: true, run: (call, board) => board.devices.recordUse(getUse(call)) };
 }

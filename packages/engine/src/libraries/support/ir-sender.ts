@@ -73,7 +73,7 @@ class IRsend {
   void space(uint16_t durationUs) { __waitMicroseconds(durationUs); }
 
  private:
-  // The time of one pass of the carrier loop without its delay.
+  // The time of one iteration of the carrier loop without its delay.
   enum { PASS_US = 15 };
   uint8_t periodUs = 26;
 

@@ -3,7 +3,7 @@ import type { Board } from '../../simulation/board/board';
 import { blockUntil, defineCoreLibrary, validatePin } from '../../simulation/library/arduino-library';
 import { readSteadyLevel } from '../../simulation/library/pulse';
 
-/** The machine resumes a waiting call after every event, so each edge is seen at its own time. */
+/** The machine resumes a waiting call after every event, so each edge is detected at its own time. */
 function awaitLevel(call: NativeCall, board: Board): number {
   const pin = call.getNumber(0);
   if (!call.isResumed) call.state.push(call.timeUs);

@@ -4,7 +4,7 @@ import { watchEdges } from './edges';
 const PULL_UP_OHMS = 4700;
 const BYTE_BIT_COUNT = 8;
 
-/** A module's pull-ups, and the transistor with which it answers. */
+/** A module's pull-ups, and its open-drain output. */
 export const I2C_ELEMENTS = [
   createPullUp('sda', PULL_UP_OHMS),
   createPullUp('scl', PULL_UP_OHMS),

@@ -48,7 +48,7 @@ interface NumericInput {
 export interface RangeInput extends NumericInput {
   kind: 'range';
   unit: Unit;
-  /** What a sensor measures, where the unit does not say it. */
+  /** What a sensor measures, where the unit does not imply it. */
   quantity?: 'light' | 'moisture';
   isLogarithmic?: boolean;
   /** Whether a spring returns the control to `defaultValue`. */

@@ -5,7 +5,7 @@ export const EEPROM_BYTE_COUNT = 1024;
 export const ERASED_EEPROM_BYTE = 0xff;
 const WRITE_US = 3400;
 
-/** The bytes that outlast a reset. A write goes on in the background, and the next access waits for it. */
+/** The bytes that outlast a reset. A write continues in the background, and the next access waits for it. */
 export class Eeprom {
   private readonly buffer: ByteBuffer;
   private readonly state;
@@ -23,7 +23,7 @@ export class Eeprom {
     return this.state.readyUs;
   }
 
-  /** Leaves out the erased bytes at the end. */
+  /** Omits the erased bytes at the end. */
   copyBytes(): number[] {
     const { bytes } = this.buffer;
     let length = bytes.length;

@@ -21,7 +21,7 @@ interface GpioRegisters {
 export class Gpio {
   readonly registers: Readonly<GpioRegisters>;
   private readonly state;
-  /** What the observer was last told. */
+  /** The levels last reported to the observer. */
   private readonly reported;
 
   /** `persistentStates` outlive a reset. */
@@ -110,7 +110,7 @@ export class Gpio {
     this.drivePin(pin);
   }
 
-  /** An enabled receiver owns pin 0 and an enabled transmitter pin 1, whatever their registers say. */
+  /** An enabled receiver owns pin 0 and an enabled transmitter pin 1, regardless of their registers. */
   setUartPins(pins: PinMask): void {
     this.state.uartPins = pins;
     this.drivePin(SERIAL_RECEIVE_PIN);
@@ -123,7 +123,7 @@ export class Gpio {
     }
   }
 
-  /** Tells the observer of an output level, without applying it to the circuit. */
+  /** Notifies the observer of an output level, without applying it to the circuit. */
   reportLevel(pin: number, level: PinLevel, timeUs: number): void {
     const { reported } = this;
     if (((reported.levels >> pin) & 1) === level) return;

@@ -81,7 +81,7 @@ export class HardwareSerial implements SerialPort {
     return this.state.transmitEndUs;
   }
 
-  /** When the last written byte has found room in the queue. */
+  /** When the last written byte has found space in the queue. */
   get queueEndUs(): number {
     return this.state.transmitEndUs - TRANSMIT_QUEUE_LENGTH * this.state.byteUs;
   }
@@ -162,7 +162,7 @@ export class HardwareSerial implements SerialPort {
     return byte;
   }
 
-  /** The transmitter ignores a byte for which it has no room. */
+  /** The transmitter ignores a byte for which it has no space. */
   writeData(byte: number): void {
     if (this.readStatus() & UDRE) this.transmitBytes(String.fromCharCode(byte));
   }

@@ -10,7 +10,7 @@ const VECTOR_COST_CYCLES = 24;
 const ATTACHED_COST_CYCLES = 80;
 /** The chip runs one instruction between two handlers. The machine runs one statement after this many. */
 const MAX_CONSECUTIVE_HANDLER_COUNT = 32;
-/** More handlers in a row than a timer's backlog explains leave no turn to a vector of lower priority. */
+/** More handlers in a row than a timer's backlog explains starve the vectors of lower priority. */
 const MIN_STARVING_HANDLER_COUNT = 320;
 /** Covers the cost of the statement that follows `sei()`. */
 const NEXT_STATEMENT_US = 1;
@@ -29,7 +29,7 @@ function getFirstVector(vectorMask: number): number {
   return 31 - Math.clz32(vectorMask & -vectorMask);
 }
 
-/** The global interrupt flag and the request lines of all units. It tells the machine when to run which handler. */
+/** The global interrupt flag and the request lines of all units. It schedules the handlers on the machine. */
 export class InterruptController {
   readonly status: Readonly<InterruptStatus>;
   onRequest?: () => void;

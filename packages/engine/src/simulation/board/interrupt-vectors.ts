@@ -1,6 +1,6 @@
 /** The ATmega328P's interrupt vectors. A lower number has the higher priority. */
 export const Vector = {
-  /** Takes the interrupts that have no handler. It stands in the place of the reset vector. */
+  /** Takes the interrupts that have no handler. It has the index of the reset vector. */
   BADISR: 0,
   INT0: 1,
   INT1: 2,

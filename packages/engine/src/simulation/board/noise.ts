@@ -7,7 +7,7 @@ const MIN_NOISE_VOLTAGE = 1;
 const NOISE_VOLTAGE_RANGE = 3;
 const UINT32_RANGE = 2 ** 32;
 
-/** Returns the voltage that a floating `pin` picks up. It is a hash of the pin and the time, so every run repeats it. */
+/** Returns the voltage of a floating `pin`. It is a hash of the pin and the time, so every run repeats it. */
 export function getNoiseVoltage(pin: number, timeUs: number): number {
   let hash = Math.imul(Math.floor(timeUs / NOISE_PERIOD_US) * 32 + pin + 1, 0x9e3779b1);
   hash = Math.imul(hash ^ (hash >>> 16), 0x85ebca6b);

@@ -13,7 +13,7 @@ export const PORTS: readonly Port[] = [
   { letter: 'D', firstPin: 0, pinCount: 8 },
 ];
 
-/** Returns the pins that the bits of a port's register stand for. */
+/** Returns the pins that the bits of a port's register represent. */
 export function convertBitsToPins({ firstPin, pinCount }: Port, bits: number): PinMask {
   return (bits & ((1 << pinCount) - 1)) << firstPin;
 }

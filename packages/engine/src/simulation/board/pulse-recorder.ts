@@ -7,7 +7,7 @@ import type { Gpio } from './gpio';
 const FRAME_GAP_US = 8000;
 const MAX_DURATION_COUNT = 100;
 
-/** Times one frame of low pulses on a pin. It stands for the interrupt with which IRremote samples its pin every 50 µs. */
+/** Times one frame of low pulses on a pin. It replaces the interrupt with which IRremote samples its pin every 50 µs. */
 export class PulseRecorder {
   private readonly state;
   private readonly feedbackTimer: Timer;
@@ -39,7 +39,7 @@ export class PulseRecorder {
     return this.state.durationsUs;
   }
 
-  /** Discards the frame and waits for the next on `pin`. `feedbackPin` is high during a pulse. -1 stands for no pin. */
+  /** Discards the frame and waits for the next on `pin`. `feedbackPin` is high during a pulse. -1 represents no pin. */
   restart(pin: number, feedbackPin: number): void {
     Object.assign(this.state, { feedbackPin, durationsUs: [], isComplete: false });
     this.watcher.setPins(pin < 0 ? 0 : 1 << pin);

@@ -68,7 +68,7 @@ export class UartReceiver {
     if (!this.arrivalTimer.isScheduled()) this.arrivalTimer.schedule(this.context.clock.timeUs + state.byteUs);
   }
 
-  /** Stores at once as many of the incoming bytes as the buffer has room for. */
+  /** Stores at once as many of the incoming bytes as the buffer has space for. */
   fillBuffer(): void {
     while (this.arrivalTimer.isScheduled() && this.availableCount < this.state.capacity) {
       this.arrivalTimer.cancel();

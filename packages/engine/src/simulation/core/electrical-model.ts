@@ -18,7 +18,10 @@ const MAX_PROPAGATION_COUNT = 1000;
 /** Connects the solver to a run: its clock, its snapshots, and the parts that react to one another. */
 export class ElectricalModel {
   readonly solver: CircuitSolver;
-  /** Reactions wait here until every part has seen their cause, as a propagation delay makes them on a real board. */
+  /**
+   * Reactions wait here until every part has been notified of their cause, as a propagation delay makes them on a real
+   * board.
+   */
   private readonly pendingLevels: [componentId: string, levels: number][] = [];
   /** Null between changes, which includes the restoring of a snapshot. */
   private changeSource: 'program' | 'input' | null = 'input';

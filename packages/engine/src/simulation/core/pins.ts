@@ -7,7 +7,7 @@ export const SERIAL_TRANSMIT_PIN = 1;
 export const BUILT_IN_LED_PIN = 13;
 export const FIRST_ANALOG_PIN = 14;
 
-/** A set of I/O pins: bit N stands for pin number N. */
+/** A set of I/O pins: bit N represents pin number N. */
 export type PinMask = number;
 
 export const ALL_PINS: PinMask = (1 << PIN_COUNT) - 1;

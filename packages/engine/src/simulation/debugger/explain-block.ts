@@ -23,7 +23,7 @@ function explainCountedLoop(block: Block, { after }: StepTransition): Message {
   return createStepMessage('count', { name, value: findVariableText(after, name) });
 }
 
-/** Says in one sentence what the statement `block` did. */
+/** Describes in one sentence what the statement `block` did. */
 export function explainBlock(block: Block, transition: StepTransition): Message {
   const { board, before } = transition;
   switch (block.type) {

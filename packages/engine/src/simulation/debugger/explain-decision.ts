@@ -66,7 +66,7 @@ function getOutcome(block: Block, isTrue: boolean, { board }: StepTransition): s
   return branches.at(branches.indexOf(block) + 1)?.type ?? 'bodySkipped';
 }
 
-/** Explains a block with a condition. The block that runs next tells the result, so nothing is evaluated twice. */
+/** Explains a block with a condition. The block that runs next determines the result, so nothing is evaluated twice. */
 export function explainDecision(block: Block, transition: StepTransition): Message {
   const nextBlockId = transition.after.blockId;
   const isWait = block.type === 'waitUntil';

@@ -16,7 +16,7 @@ interface StepEntry {
   stepCount: 1;
 }
 
-/** A stretch that ran at full speed with no live input. Its steps are found by running it again. */
+/** An interval that ran at full speed with no live input. Its steps are found by running it again. */
 interface SpanEntry {
   kind: 'span';
   snapshot: Snapshot;
@@ -42,7 +42,7 @@ export class StepHistory {
     this.pushEntry({ kind: 'step', snapshot: this.scheduler.takeSnapshot(), stepCount: 1 });
   }
 
-  /** Call before each stretch that runs at full speed. */
+  /** Call before each interval that runs at full speed. */
   continueSpan(): void {
     const { openSpan, scheduler } = this;
     const { stepCount } = scheduler.board.machine;
@@ -69,7 +69,7 @@ export class StepHistory {
     });
   }
 
-  /** Restores the latest recorded step and forgets it. Call with no open span. */
+  /** Restores the latest recorded step and removes it. Call with no open span. */
   restorePreviousStep(): boolean {
     const entry = this.expandLastSpans() && this.popEntry();
     if (entry) this.scheduler.restoreSnapshot(entry.snapshot);

@@ -129,7 +129,10 @@ function findBlockEnd(code: string, start: number): number {
   return -1;
 }
 
-/** Adds a delay at the end of `loop()`, if the run stopped on `stoppedLine` in its body and every pass reaches that end. */
+/**
+ * Adds a delay at the end of `loop()`, if the run stopped on `stoppedLine` in its body and every iteration reaches that
+ * end.
+ */
 export function appendDelayToLoop(source: string, stoppedLine: number, durationMs: number): string | null {
   const code = maskNonCode(source);
   const loopStart = LOOP_START_PATTERN.exec(code);

@@ -95,7 +95,7 @@ function defineGuardedBlock(isEnabledInside: boolean): string {
   return `for (__InterruptGuard __guard(${isEnabledInside}, isEnabledAfter); __guard.isPending; __guard.isPending = false)`;
 }
 
-/** Each block is a loop of one pass, whose variable sets the interrupt flag on every way out. */
+/** Each block is a loop of one iteration, whose variable sets the interrupt flag on every exit path. */
 export const ATOMIC_LIBRARY: ArduinoLibrary = {
   headers: ['util/atomic.h'],
   macros: {

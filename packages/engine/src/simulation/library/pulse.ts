@@ -5,8 +5,8 @@ import { blockUntil, defineCoreLibrary, validatePin } from './arduino-library';
 import { readPin } from './digital-io';
 
 /**
- * The time that one unit of the timeout lasts before the pulse starts. `pulseIn` counts loop passes and takes each for
- * 16 cycles, but its waiting loops take 11, so with no pulse it gives up after 69% of the timeout.
+ * The time that one unit of the timeout lasts before the pulse starts. `pulseIn` counts loop iterations and takes each
+ * for 16 cycles, but its waiting loops take 11, so with no pulse it returns after 69% of the timeout.
  */
 const WAITING_UNIT_US = { pulseIn: 11 / CYCLES_PER_US, pulseInLong: 1 };
 
@@ -22,7 +22,7 @@ export function readSteadyLevel(call: NativeCall, board: Board, pin: number): nu
   return readPin(call, board, pin) && !Number.isNaN(board.context.electrical.solver.readPinVoltage(pin)) ? 1 : 0;
 }
 
-/** The machine resumes a waiting call after every event, so each edge is seen at its own time. */
+/** The machine resumes a waiting call after every event, so each edge is detected at its own time. */
 function measurePulse(call: NativeCall, board: Board, waitingUnitUs: number): number {
   const { state, timeUs } = call;
   const pin = call.getNumber(0);

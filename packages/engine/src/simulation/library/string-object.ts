@@ -23,7 +23,7 @@ export function readStringObject(memory: NativeMemory, address: number): string 
   return length === 0 ? '' : createByteString(memory.readBytes(getStringBuffer(memory, address), length));
 }
 
-/** Returns false if the heap has no room for `capacity` characters. */
+/** Returns false if the heap has no space for `capacity` characters. */
 export function reserveStringCapacity(call: NativeCall, address: number, capacity: number): boolean {
   const { memory } = call;
   const buffer = getStringBuffer(memory, address);

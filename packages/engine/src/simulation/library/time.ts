@@ -6,11 +6,11 @@ import { US_PER_MS } from '../core/clock';
 import { reportWarning } from '../core/run-context';
 import { type ArduinoLibrary, blockUntil, defineCoreLibrary } from './arduino-library';
 
-/** One pass of the loop in which `delay()` counts its milliseconds down. */
+/** One iteration of the loop in which `delay()` counts its milliseconds down. */
 const DELAY_COUNTDOWN_US = 4.5;
 /** `delayMicroseconds` counts quarter microseconds in 16 bits. */
 const DELAY_MICROSECONDS_RANGE = 16_384;
-/** Stands for a `delay()` that never ends: it is the longest that the function can wait. */
+/** Represents a `delay()` that never ends: it is the longest that the function can wait. */
 const ENDLESS_DELAY_US = 2 ** 32 * US_PER_MS;
 
 function reportStoppedClock({ context, timers }: Board): void {
@@ -77,7 +77,7 @@ function pauseProgram(
   blockUntil(call, call.state[0] + handlerUs);
 }
 
-/** A wait that counts processor cycles, and so stands still during an interrupt. */
+/** A wait that counts processor cycles, and so is suspended during an interrupt. */
 function countCycles(call: NativeCall, board: Board, durationUs: number, isLongWait: boolean): void {
   pauseProgram(call, board, durationUs, isLongWait, board.interrupts.status.handlerUs);
 }

@@ -3,7 +3,7 @@ import type { Board } from '../board/board';
 import { US_PER_SECOND } from '../core/clock';
 
 const MAX_STEP_COUNT = 5000;
-/** Temporary Strings take turns in a few heap blocks, so equal iterations can differ in their addresses. */
+/** Temporary Strings rotate through a few heap blocks, so equal iterations can differ in their addresses. */
 const MAX_PERIOD_ITERATION_COUNT = 6;
 
 function haveEqualElements<Element>(left: ArrayLike<Element>, right: ArrayLike<Element>): boolean {

@@ -54,7 +54,7 @@ export class LoopWatchdog {
   /** In a block program the loop is at fault, not the block that happens to be running. */
   private locateLoop(): SourceLocation {
     const { plan, machine } = this.context;
-    // The code between two passes of `loop` has no line.
+    // The code between two iterations of `loop` has no line.
     const location = machine.line === 0 ? locateLine(plan, machine.stepLine) : getSourceLocation(this.context);
     const loop = plan.blocks && findEndlessLoop(plan.blocks, location.blockId ?? '');
     if (!loop || !plan.generatedSketch) return location;

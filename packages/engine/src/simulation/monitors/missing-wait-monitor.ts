@@ -46,7 +46,7 @@ export class MissingWaitMonitor {
     state.lastWriteLines[pin] = this.context.machine.line;
   }
 
-  /** Records that the program obtained a value that can differ between passes. */
+  /** Records that the program obtained a value that can differ between iterations. */
   recordExternalValue(): void {
     this.state.hasExternalValue = true;
   }

@@ -75,7 +75,7 @@ export class BoardSerialLink implements SerialLink, SerialDevice {
     this.context.bluetoothLog.appendBytes(bytes);
   }
 
-  /** A real module can be set to another rate, so the bytes get through, with a note. */
+  /** A real module can be set to another rate, so the bytes are delivered, with a note. */
   private checkBaudRate(bitUs: number): void {
     if (Math.abs((bitUs * MODULE_BAUD_RATE) / US_PER_SECOND - 1) <= MAX_RATE_ERROR) return;
     reportWarning(this.context, 'board-difference', 'boardDifference.moduleBaudRate', {

@@ -40,7 +40,7 @@ export function listMemberPins(plan: CircuitPlan, members: readonly Component[])
     );
 }
 
-/** Returns the outline of `members` with room on each side for the wires that leave there, on the grid. */
+/** Returns the outline of `members` with space on each side for the wires that leave there, on the grid. */
 export function getKeepOut(plan: CircuitPlan, members: readonly Component[]): Rect {
   const pins = listMemberPins(plan, members).filter(({ isExternal }) => isExternal);
   const directions = pins.map(({ component, name }) => getPinDirection(component, name));

@@ -39,14 +39,14 @@ export interface Junction {
   bounds: Rect;
   /** Undefined for an unused strip or rail. */
   net?: PlannedNet;
-  /** The net that the marking of a rail stands for. */
+  /** The net that the marking of a rail represents. */
   markedNet?: PlannedNet;
 }
 
 interface Obstacle {
   component: Component;
   outline: Rect;
-  /** The outline with room for the part's wires. */
+  /** The outline with space for the part's wires. */
   keepOut: Rect;
 }
 

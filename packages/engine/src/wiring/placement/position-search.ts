@@ -9,7 +9,7 @@ import { countCrossings, estimateWireLength, getManhattanDistance, type Airwire 
 // Costs are in canvas units of wire length.
 const WIRE_COST = 40;
 const CROSSING_COST = 120;
-/** Power wires are told by their colour, so their length matters less. */
+/** Power wires are identified by their colour, so their length matters less. */
 const POWER_WIRE_WEIGHT = 0.4;
 /** Breaks ties between the positions of a part with pins. */
 const ANCHOR_WEIGHT = 0.05;

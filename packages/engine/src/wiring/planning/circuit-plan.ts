@@ -21,7 +21,7 @@ export interface PlannedPin {
   component: Component;
 }
 
-/** All pins of a net share one array, whose identity stands for the net. */
+/** All pins of a net share one array, whose identity represents the net. */
 export type PlannedNet = readonly PlannedPin[];
 
 /** A circuit as parts and nets. `realizePlan` gives the unplaced parts positions, and the nets their missing wires. */

@@ -11,7 +11,7 @@ import {
   type Switch,
 } from '../../ir';
 
-/** What is known at a point of a function. Null stands for a point that no path reaches. */
+/** What is known at a point of a function. Null represents a point that no path reaches. */
 export type FlowState<Facts> = Facts | null;
 
 export interface FlowAnalysis<Facts> {

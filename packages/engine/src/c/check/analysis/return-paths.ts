@@ -13,7 +13,7 @@ import { analyzeFlow } from './control-flow';
 const MAX_CONDITION_COUNT = 16;
 const MAX_UNKNOWN_COUNT = 2;
 
-/** Stands for a value that conditions test. Calls of one function count as the same value. */
+/** Represents a value that conditions test. Calls of one function count as the same value. */
 type Unknown = Variable | Callable | Expression;
 
 function identifyUnknown(expression: Expression): Unknown {

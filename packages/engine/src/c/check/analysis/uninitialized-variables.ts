@@ -27,7 +27,7 @@ import { analyzeFlow } from './control-flow';
 /** How a function uses a local that is declared without a value. An array or a struct counts as one variable. */
 interface VariableUses {
   declaration: Declaration;
-  /** The expressions that assign to it or hand out its address. */
+  /** The expressions that assign to it or take its address. */
   writes: Expression[];
   /** The reads that some path reaches before any write. */
   earlyReads: { expression: Expression; line: number }[];
@@ -67,7 +67,7 @@ function collectUses(body: Block, locals: ReadonlyMap<Variable, unknown>): Map<V
       case 'variable':
       case 'member':
       case 'element':
-        // Copying a struct that has no values yet does no harm.
+        // Copying a struct that is uninitialized is not reported.
         return isCompositeType(expression.type) ? undefined : visitAccess(expression, expression, false);
       case 'address':
       case 'clear':
@@ -146,8 +146,8 @@ function insertRuntimeChecks(
 }
 
 /**
- * Warns about a local that is read and never assigned. Where it depends on the path whether a read comes first, the run
- * decides, so that a correct program gets no warning.
+ * Warns about a local that is read and never assigned. Where it depends on the path whether a read comes first, it is
+ * checked at run time, so that a correct program gets no warning.
  */
 export function checkUninitializedReads(
   context: CheckContext,

@@ -23,7 +23,7 @@ import { listMethodCandidates } from '../templates/function-templates';
 /** A checked expression, or a braced list, which has no type until it initializes something. */
 export type Argument = Expression | InitializerList;
 
-/** How well a value fits a type; lower is better. The gaps leave room for tie-breakers. */
+/** How well a value fits a type; lower is better. The gaps leave space for tie-breakers. */
 export enum Rank {
   Exact = 0,
   Promotion = 100,

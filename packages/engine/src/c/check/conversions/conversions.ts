@@ -44,7 +44,7 @@ export function decayValue(context: CheckContext, expression: Expression): Expre
   return createConstant(expression.variable.constantValue, type);
 }
 
-/** Returns the operand of a built-in operator: an object stands for the result of its conversion operator. */
+/** Returns the operand of a built-in operator: an object represents the result of its conversion operator. */
 export function convertToOperand(context: CheckContext, expression: Expression, position: SourcePosition): Expression {
   if (expression.type.kind === 'void') throwCompileError(position, 'voidValue');
   const { int } = context.types;

@@ -77,7 +77,7 @@ export function declareFunction(
   if (isAddressOperator || UNSUPPORTED_OPERATOR_PATTERN.test(name)) {
     throwCompileError(node, 'unsupportedOperator', { name });
   }
-  // In C, `void swap();` says nothing of the parameters, so they come from another declaration.
+  // In C, `void swap();` leaves the parameters unspecified, so they come from another declaration.
   if (isOldStylePrototype(node)) {
     declareLaterFunctions(context, name);
     if (context.globalScope.symbols.has(name) || isVisibleLibraryName(context, name)) return;
@@ -104,7 +104,7 @@ export function declareFunction(
   else checkBody();
 }
 
-/** Records that the program needs the code of `symbol`, and checks its body if that has been put off. */
+/** Records that the program needs the code of `symbol`, and checks its body if that was deferred. */
 export function markFunctionUsed(context: CheckContext, symbol: FunctionSymbol): void {
   const { pendingCheck, membership } = symbol;
   symbol.isUsed = true;

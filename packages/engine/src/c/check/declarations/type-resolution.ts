@@ -32,7 +32,7 @@ interface ResolvedTypeNode extends ast.NamedTypeNode {
   resolvedType: CType;
 }
 
-/** Returns syntax that stands for `type`, for a declaration that the checker writes itself. */
+/** Returns syntax that represents `type`, for a declaration that the checker writes itself. */
 export function createResolvedTypeNode(type: CType, { line, column }: ast.SourcePosition): ResolvedTypeNode {
   return {
     kind: 'named',
@@ -55,7 +55,7 @@ export function requireSimpleType(type: CType, position: ast.SourcePosition): vo
   if (measureComplexity(type) > MAX_TYPE_COMPLEXITY) throwCompileError(position, 'programTooComplex');
 }
 
-/** `autoType` is the type that `auto` stands for. */
+/** `autoType` is the type that `auto` represents. */
 export function resolveType(context: CheckContext, node: ast.TypeNode, autoType?: CType): CType {
   const type = resolveUnqualifiedType(context, node, autoType);
   if (node.kind !== 'builtin' && node.kind !== 'named') requireSimpleType(type, node);

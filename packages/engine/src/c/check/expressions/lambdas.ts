@@ -25,9 +25,9 @@ export interface Closure {
   info: ClassInfo;
   layout: RecordLayout;
   outerFunction: FunctionContext | null;
-  /** The closure as the lambda's body sees it. */
+  /** The closure's expression in the lambda's body. */
   object: Expression | null;
-  /** What each field captures, as the enclosing function sees it. */
+  /** What each field captures, as an expression of the enclosing function. */
   sources: Map<Field, Expression>;
 }
 
@@ -58,7 +58,7 @@ export function enterClosure(context: CheckContext, current: FunctionContext, cl
       : null;
 }
 
-/** Returns the local `variable` of `owner` as the function `current` sees it, through each lambda in between. */
+/** Returns the local `variable` of `owner` as an expression of the function `current`, through each lambda in between. */
 export function accessLocal(
   context: CheckContext,
   current: FunctionContext | null,

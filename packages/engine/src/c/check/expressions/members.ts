@@ -23,7 +23,7 @@ export function findImplicitObject(context: CheckContext, owner: ClassInfo): Exp
   return object?.type.kind === 'record' && getInheritanceDepth(object.type.record, owner.record) >= 0 ? object : null;
 }
 
-/** Returns what a name stands for. `object` is the expression before the dot, if there is one. */
+/** Returns what a name represents. `object` is the expression before the dot, if there is one. */
 export function accessSymbol(
   context: CheckContext,
   symbol: NameSymbol,

@@ -95,7 +95,7 @@ export class LibraryIndex {
   }
 
   findDeclaringLibrary(name: string): AnyLibrary | undefined {
-    // Parsing every source would be slow, and a top-level name stands on a line without indentation.
+    // Parsing every source would be slow, and a top-level name is on a line without indentation.
     const declarationPattern = new RegExp(`^\\S.*\\b${name.replace(/\W/g, '.')}\\b`, 'm');
     for (const library of this.libraries) {
       const { source = '', headers } = library;
@@ -170,7 +170,7 @@ export class LibraryIndex {
     };
   }
 
-  /** The source sees its own library, what that includes, and the implicit libraries with their sources so far. */
+  /** The source's scope has its own library, what that includes, and the implicit libraries with their sources so far. */
   private parseSource(library: AnyLibrary): void {
     const { source, headers, includes = [] } = library;
     if (source === undefined || this.parsedSources.has(library)) return;

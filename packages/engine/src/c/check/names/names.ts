@@ -84,7 +84,7 @@ function findTagInScope(scope: Scope, name: string): CType | undefined {
   const type = scope.tags?.get(name) ?? scope.importedScopes?.find(({ tags }) => tags?.has(name))?.tags?.get(name);
   const base = scope.owner?.base;
   if (type || !base) return type;
-  // A class knows its base by its plain name, even if that is in a namespace or has template arguments.
+  // In a class, its base is in scope by its plain name, even if that is in a namespace or has template arguments.
   return getPlainName(base) === name ? createRecordType(base.record) : findTagInScope(base.scope, name);
 }
 

@@ -187,7 +187,7 @@ class AggregateInitializer {
     this.levels.push({ object, index: 0, filledIndexes: new Set() });
   }
 
-  /** The parts that the list leaves out are already zero, but may have constructors to run. */
+  /** The parts that the list omits are already zero, but may have constructors to run. */
   private leaveLevel(): void {
     const { object, filledIndexes } = this.getLevel();
     this.levels.pop();

@@ -104,7 +104,7 @@ function countFixedParts(pattern: ast.TemplateArgument, deduction: Deduction): n
   return (pattern.kind === 'name' || pattern.kind === 'named') && deduction.delete(pattern.name) ? 0 : 1;
 }
 
-/** Stands for C++'s partial ordering of templates: from 0 to 1, and higher for `patterns` that match more types. */
+/** Approximates C++'s partial ordering of templates: from 0 to 1, and higher for `patterns` that match more types. */
 export function measureGenerality(
   parameters: readonly ast.TemplateParameter[],
   patterns: readonly ast.TemplateArgument[],

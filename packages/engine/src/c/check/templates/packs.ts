@@ -21,7 +21,7 @@ export function getPackLength(context: CheckContext, names: readonly string[], p
   return pack?.elementNames.length ?? throwCompileError(position, 'misplacedPack');
 }
 
-/** Runs `check` where each pack among `names` stands for its element at `index`. */
+/** Runs `check` where each pack among `names` represents its element at `index`. */
 function runForElement<Result>(
   context: CheckContext,
   names: readonly string[],

@@ -11,10 +11,10 @@ import { checkExpression } from '../expressions/expressions';
 import { createScope, type NameSymbol, type Scope } from '../names/scope';
 import { declarePack } from './packs';
 
-/** What a template parameter stands for. */
+/** What a template parameter represents. */
 export type TemplateValue = Extract<NameSymbol, { kind: 'type' | 'value' }> | { kind: 'types'; types: CType[] };
 
-/** Unlike `isSameType`, tells `const char *` from `char *`. */
+/** Unlike `isSameType`, distinguishes `const char *` from `char *`. */
 function isIdenticalType(left: CType, right: CType): boolean {
   return isSameType(left, right) && formatType(left) === formatType(right);
 }

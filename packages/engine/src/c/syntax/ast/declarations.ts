@@ -128,7 +128,7 @@ export interface UsingDeclaration extends SourcePosition {
 
 export interface TemplateParameter {
   name: string;
-  /** Null for a parameter that stands for a type. */
+  /** Null for a parameter that represents a type. */
   valueType: TypeNode | null;
   defaultArgument: TemplateArgument | null;
   isPack: boolean;

@@ -81,7 +81,7 @@ export interface AssignmentExpression extends SourcePosition {
   operator: ArithmeticOperator | null;
   target: Expression;
   value: Expression;
-  /** True in `if ((a = b))`, the conventional way to say that the assignment is meant. */
+  /** True in `if ((a = b))`, the convention for an intentional assignment. */
   isParenthesized: boolean;
 }
 

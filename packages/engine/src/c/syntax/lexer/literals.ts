@@ -82,7 +82,7 @@ function appendEscape(bytes: number[], token: Token, start: number): number {
   const sequence = NUMERIC_ESCAPE_PATTERN.exec(token.text)?.[0];
   if (sequence === undefined) {
     if ('xuU'.includes(character)) throw new ParseError('invalidEscape', token, { text: `\\${character}` });
-    // Any other escaped character stands for itself.
+    // Any other escaped character represents itself.
     return start;
   }
   if (character === 'x') bytes.push(parseInt(sequence.slice(1).slice(-2), 16));

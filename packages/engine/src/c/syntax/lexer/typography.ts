@@ -4,7 +4,10 @@ const DASHES = /[\u2010-\u2015\u2212]/g;
 const EM_DASH = '—';
 const LOOKAHEAD_LENGTH = 8;
 
-/** Phones turn `--` into an em dash, and blogs turn both `-` and `--` into an en dash: the neighbours tell which. */
+/**
+ * Phones turn `--` into an em dash, and blogs turn both `-` and `--` into an en dash: the adjacent characters determine
+ * which.
+ */
 function isDecrementDash(source: string, index: number): boolean {
   const followingText = source.slice(index + 1, index + LOOKAHEAD_LENGTH);
   if (/^\s*[);,\]]|^\s+[<>=!]/.test(followingText)) return true;
@@ -12,7 +15,7 @@ function isDecrementDash(source: string, index: number): boolean {
   return /[\w)\]]/.test(source.charAt(index - 1)) !== /^[\w(*]/.test(followingText);
 }
 
-/** Returns the punctuator for which a typographic dash or ellipsis stands, and its length in `source`. */
+/** Returns the punctuator that a typographic dash or ellipsis represents, and its length in `source`. */
 export function matchTypographicPunctuator(
   source: string,
   index: number,

@@ -42,7 +42,7 @@ function pairBraces(tokens: readonly Token[]): { closedBlocks: Block[]; openBloc
   return { closedBlocks, openBlock };
 }
 
-/** The likely culprit is the first block that is closed by a brace indented like an outer block. */
+/** The likely cause is the first block that is closed by a brace indented like an outer block. */
 function findMissingClosingBrace(error: ParseError, tokensBefore: readonly Token[]): ParseError | undefined {
   const { closedBlocks, openBlock } = pairBraces(tokensBefore);
   const block =
@@ -62,7 +62,7 @@ function findBracelessHeader(tokens: readonly Token[], closing: Token): Token | 
   return [';', '{', '}', ',', ':'].includes(tokens[index].text) ? undefined : tokens[index];
 }
 
-/** The brace without a partner is the first that is indented deeper than the block it closes, or that closes none. */
+/** The unmatched brace is the first that is indented deeper than the block it closes, or that closes none. */
 function findMissingOpeningBrace(tokens: readonly Token[]): ParseError | undefined {
   const indentations = new Map(
     pairBraces(tokens).closedBlocks.map(({ closing, indentation }) => [closing, indentation]),

@@ -71,7 +71,7 @@ function parseDeclarators(
       output.push(parseVariable(parser, declarator, specifiers, context === 'member'));
     }
   } while (acceptToken(parser, ','));
-  // In C, gcc lets the last field of a record go without its semicolon.
+  // In C, gcc accepts the last field of a record without its semicolon.
   if (parser.isCpp || context !== 'member' || parser.token.text !== '}') expectSemicolon(parser);
 }
 

@@ -180,7 +180,7 @@ function parseSuffixes(parser: Parser, type: TypeNode, allowsArguments: boolean)
   return allowsArguments && isAtConstructorArguments(parser, type) ? type : parseFunctionType(parser, type);
 }
 
-/** Tells `Led led(13)` from `int add(int a)`. */
+/** Distinguishes `Led led(13)` from `int add(int a)`. */
 function isAtConstructorArguments(parser: Parser, type: TypeNode): boolean {
   if (!parser.isCpp || parser.recordName !== null || (type.kind === 'builtin' && type.name === 'void')) return false;
   const start = parser.index + 1;

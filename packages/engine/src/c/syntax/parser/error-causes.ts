@@ -5,7 +5,7 @@ import { countUnclosed, findBraceCause } from './brace-errors';
 
 const SPECIFIC_PARENTHESIS_ERRORS: readonly SyntaxMessageKey[] = ['conditionNeedsParentheses', 'invalidForHeader'];
 
-/** Blames a `#define` that ends in `;` or starts with `=`, if the line of the error uses one. */
+/** Attributes the error to a `#define` that ends in `;` or starts with `=`, if the line of the error uses one. */
 function findMacroCause(error: ParseError, tokens: readonly Token[], errorIndex: number): ParseError | undefined {
   for (let index = errorIndex; index >= 0 && tokens[index].line >= error.position.line; index--) {
     const { macro, text, line: useLine } = tokens[index];
@@ -13,7 +13,7 @@ function findMacroCause(error: ParseError, tokens: readonly Token[], errorIndex:
     const { name, body } = macro;
     const lastToken = body[body.length - 1];
     if (text === '=' && body[0].text === '=') return new ParseError('macroWithEquals', body[0], { name, useLine });
-    // A macro that stands as a whole statement may well end in a semicolon.
+    // A macro that forms a whole statement may end in a semicolon.
     const isStatement = [';', '{', '}'].includes(tokens[index - body.length]?.text);
     if (text === ';' && lastToken.text === ';' && !isStatement) {
       return new ParseError('macroWithSemicolon', lastToken, { name, useLine });
@@ -22,7 +22,7 @@ function findMacroCause(error: ParseError, tokens: readonly Token[], errorIndex:
   return undefined;
 }
 
-/** Blames the unmatched `)` on the line of the error, which shows that a `(` before it is missing. */
+/** Attributes the error to the unmatched `)` on its line, which shows that a `(` before it is missing. */
 function findParenthesisCause(error: ParseError, tokens: readonly Token[]): ParseError | undefined {
   if (SPECIFIC_PARENTHESIS_ERRORS.includes(error.key) || countUnclosed(tokens, '(', ')') >= 0) return undefined;
   let depth = 0;
@@ -40,7 +40,7 @@ function findKeywordCause(error: ParseError, tokens: readonly Token[]): ParseErr
   return new ParseError('misspelledWord', token, { name: token.text, suggestion: 'for' });
 }
 
-/** Blames a type or an attribute of another board, at or just before the error. */
+/** Attributes the error to a type or an attribute of another board, at or just before it. */
 function findBoardCause(tokens: readonly Token[], errorIndex: number): ParseError | undefined {
   for (const token of tokens.slice(Math.max(0, errorIndex - 1), errorIndex + 1)) {
     const board = token.text.includes('_') && findOtherBoard(token.text);

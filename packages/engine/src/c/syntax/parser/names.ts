@@ -58,8 +58,8 @@ export function findTypeNameEnd(parser: Parser, start: number): number {
 }
 
 /**
- * Tells a type at `start` from an expression, which in C++ can also start with one, as `int(x) + 1` does. `isNamed`
- * says whether a declared name may follow, as it may not in a cast.
+ * Distinguishes a type at `start` from an expression, which in C++ can also start with one, as `int(x) + 1` does.
+ * `isNamed` is true if a declared name may follow, as it may not in a cast.
  */
 export function isTypeStart(parser: Parser, start: number, isNamed: boolean): boolean {
   const token = parser.tokens[start];

@@ -117,7 +117,7 @@ function acceptPackedAttribute(parser: Parser): boolean {
   return isPacked;
 }
 
-/** After the closing brace of a type, tells a new declaration from the type's own declarators. */
+/** After the closing brace of a type, distinguishes a new declaration from the type's own declarators. */
 function isAtNextDeclaration(parser: Parser): boolean {
   let offset = 0;
   while (MODIFIER_KEYWORDS.has(peekToken(parser, offset).text)) offset++;

@@ -87,7 +87,7 @@ export class MacroTable {
     this.addedSources = new Set(sourcesList);
   }
 
-  /** Does nothing for `sources` that it has seen, as an include guard would. */
+  /** Does nothing for `sources` that were already added, as an include guard would. */
   addSources(sources: MacroSources): void {
     if (this.addedSources.has(sources)) return;
     this.addedSources.add(sources);

@@ -28,7 +28,7 @@ const ALTERNATIVE_PATTERNS = {
   'SPI.h': /^(soft)?spi$/i,
 };
 
-/** Real headers often differ by one letter, so only a slip that no real header has counts as a misspelling. */
+/** Real headers often differ by one letter, so only a spelling that no real header has counts as a misspelling. */
 export function createHeaderError(environment: SyntaxEnvironment, name: string, position: Token): ParseError {
   const isAvailable = (header: string): boolean => environment.resolveHeader(header) !== undefined;
   const stem = name.replace(/\s/g, '').replace(/\.h(pp)?$/i, '');

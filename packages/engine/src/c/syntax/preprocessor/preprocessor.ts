@@ -44,7 +44,7 @@ class Preprocessor {
   private readonly macros: MacroTable;
   private readonly expander: MacroExpander;
   private readonly conditionals: Conditional[] = [];
-  /** Where reading goes on in each file that is waiting for one that it includes. */
+  /** Where reading resumes in each file that is waiting for one that it includes. */
   private readonly includers: { sourceTokens: readonly Token[]; index: number; conditionalCount: number }[] = [];
   /** The files with `#pragma once`. */
   private readonly onceFileIndexes = new Set<number>();

@@ -12,7 +12,7 @@ import {
   OutputMode,
 } from './counter';
 
-/** A slower output is seen to blink, so its pin follows each edge. */
+/** A slower output blinks visibly, so its pin follows each edge. */
 const MIN_WAVEFORM_FREQUENCY_HZ = 30;
 
 /** Returns the waveform or constant level of a connected compare output, or null if its pin has to follow its edges. */

@@ -15,7 +15,7 @@ export class InputCapture {
     });
   }
 
-  /** The chip always captures. Watching the pin has a cost, so it starts when the program could first see a result. */
+  /** The chip always captures. Watching the pin has a cost, so it starts when the program could first read a result. */
   startWatching(): void {
     this.watcher.setPins(1 << CAPTURE_PIN);
   }

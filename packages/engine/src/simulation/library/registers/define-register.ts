@@ -2,7 +2,7 @@ import type { NativeCall, NativeRegister } from '../../../c';
 import type { Board } from '../../board/board';
 
 export interface ChipRegister extends NativeRegister<Board> {
-  /** From the highest named bit down to bit 0. `-` stands for a bit with no name. */
+  /** From the highest named bit down to bit 0. `-` represents a bit with no name. */
   bitNames: string;
 }
 

@@ -49,7 +49,7 @@ function createCompareAccess(index: number, channel: Channel): RegisterAccess {
   };
 }
 
-/** Returns TCCRnA, TCCRnB, TIMSKn and TIFRn. `#` in a name stands for `index`. */
+/** Returns TCCRnA, TCCRnB, TIMSKn and TIFRn. `#` in a name represents `index`. */
 function defineControlRegisters(index: number, address: number): ChipRegister[] {
   const isWide = index === 1;
   return [
