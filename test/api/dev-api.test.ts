@@ -26,7 +26,7 @@ it('creates a missing database with a test login and one more lesson than the ap
   expect((await sendRequest('GET', `/lessons/${extraCourses[0].lessons[0].id}`)).body.steps).toHaveLength(3);
 });
 
-it('says what to set when PostgreSQL cannot be reached', async () => {
+it('names the variable to set when PostgreSQL cannot be reached', async () => {
   vi.stubEnv('DATABASE_URL', `postgres://blinkbench@localhost:${await getPort()}/blinkbench`);
   expect(await startDevApi(await getPort())).toEqual({
     statusText: expect.stringMatching(/Only guests.*ECONNREFUSED.*set DATABASE_URL/s),

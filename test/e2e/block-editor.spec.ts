@@ -102,7 +102,7 @@ test.describe('with a mouse and keyboard', () => {
     await page.keyboard.type('1,500\n');
     await editor.openPalette();
     await pointer.drag(
-      editor.getOffer(editor.palette, 'digitalRead').getByText('digitalRead'),
+      editor.getPaletteItem(editor.palette, 'digitalRead').getByText('digitalRead'),
       workbench.getButton('Level: HIGH'),
     );
     await expect(editor.getBlock('digitalWrite 13 digitalRead 2')).toBeVisible();

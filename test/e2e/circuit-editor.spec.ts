@@ -190,9 +190,9 @@ test.describe('on a laptop', () => {
     await keyboard.activate(workbench.getButton('Add block to loop'));
     for (let index = 0; index < 2; index++) {
       await keyboard.activate(blocks.palette.getByRole('tab', { name: 'Pins' }));
-      await keyboard.activate(blocks.getOffer(blocks.palette, 'digitalWrite'));
+      await keyboard.activate(blocks.getPaletteItem(blocks.palette, 'digitalWrite'));
       await keyboard.activate(blocks.palette.getByRole('tab', { name: 'Control' }));
-      await keyboard.activate(blocks.getOffer(blocks.palette, 'wait 500 ms'));
+      await keyboard.activate(blocks.getPaletteItem(blocks.palette, 'wait 500 ms'));
     }
     await page.keyboard.press('Control+Enter');
     await expect(editor.getPart('led')).toHaveAccessibleName('Red LED, on');

@@ -203,7 +203,10 @@ test('edits commands with no device, and keeps the layout and the last device ov
   await expect(control.getButton('Layout: Rover')).toBeVisible();
 });
 
-test('keeps every control at thumb size and above the tab bar, upright and on its side', async ({ page, control }) => {
+test('keeps every control at thumb size and above the tab bar, in portrait and in landscape', async ({
+  page,
+  control,
+}) => {
   await connectToModule(control);
   const padControls = control.getButton(/^(Up|Down|Left|Right|Button .)$/).or(page.getByRole('slider'));
   for (const [width, height] of [

@@ -173,8 +173,8 @@ export class FakeBackend {
       if (conflictCopy && !this.findChange(account, kind, conflictCopy)) this.storeRecord(account, kind, conflictCopy);
       this.storeRecord(account, kind, record);
     }
-    const winner = this.findChange(account, kind, write).record;
-    return write.versionVector ? winner : omitTombstoneVector(winner);
+    const resolvedRecord = this.findChange(account, kind, write).record;
+    return write.versionVector ? resolvedRecord : omitTombstoneVector(resolvedRecord);
   }
 
   private findChange(account: Account, kind: RecordKind, record: VersionedRecord) {

@@ -68,7 +68,7 @@ describe('mutated source', () => {
   it.each([
     ['sketches', '.ino', runSketch],
     ['programs', '.c', runHostedProgram],
-  ])('from the %s always runs or gets a worded diagnostic', (directoryName, extension, runSource) => {
+  ])('from the %s always runs or gets a diagnostic with a message', (directoryName, extension, runSource) => {
     const sources = readdirSync(join(CASES_DIRECTORY, directoryName))
       .filter((fileName) => fileName.endsWith(extension))
       .map((fileName) => readFileSync(join(CASES_DIRECTORY, directoryName, fileName), 'utf8'));

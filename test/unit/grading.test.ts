@@ -81,7 +81,7 @@ describe('a failed test', () => {
   const lightTest = createBehavior({ of: 'led', becomes: 'on', toMs: 2000 });
   const wrongPinCircuit = createBlockCircuit(createLedSchematic(), createBlink(12, 500, 500));
 
-  it('says what was expected and what happened, in both languages', () => {
+  it('reports the expected and the observed behaviour, in both languages', () => {
     expect(getFailure(lightTest, wrongPinCircuit)).toBe('The LED should be on within 2 s, but it stayed off.');
     expect(getFailure(lightTest, wrongPinCircuit, 'es')).toBe(
       'El LED debería estar encendido en 2 s como mucho, pero se quedó apagado.',
@@ -193,7 +193,7 @@ describe('scripted inputs', () => {
       'The program should print nothing for 4 s, but it printed one line.',
       'El programa debería quedarse sin imprimir nada durante 4 s, pero imprimió una línea.',
     ],
-  ])("words a failure in the learner's terms (%#)", (test, expectedEnglish, expectedSpanish) => {
+  ])("formats a failure in the learner's terms (%#)", (test, expectedEnglish, expectedSpanish) => {
     const circuit = createBlockCircuit(schematic, createRoot('setup', 'print(7)'));
     expect(getFailure(test, circuit)).toBe(expectedEnglish);
     expect(getFailure(test, circuit, 'es')).toBe(expectedSpanish);
@@ -221,7 +221,7 @@ describe('signals', () => {
     expect(getFailure(createBehavior({ of: 'led', becomes: 25 }), circuit)).toContain('at 50% brightness');
   });
 
-  it('tells a fade from a blink', () => {
+  it('distinguishes a fade from a blink', () => {
     const test = createBehavior({ of: 'led', ramps: 'up' });
     const fade = createRoot('loop', 'count level from 0 to 255 by 5:', '  analogWrite(9, level)', '  wait(20)');
     expect(getFailure(test, createBlockCircuit(createLedSchematic(9), fade))).toBeUndefined();
@@ -297,11 +297,12 @@ describe('structure', () => {
     const tests = [{ type: 'code', uses: ['loop', 'variable', 'function'] }];
     const notation = `${createRoot('setup', 'set n = 2', 'repeat n:', '  call flash')}\n${createRoot('function flash', 'wait(1)')}`;
     const source = 'void flash() {}\nvoid setup() { int n = 2; while (n--) flash(); }\nvoid loop() {}';
-    const decoySource = '// for (;;) n = 1;\nvoid setup() { Serial.println("while n = 1"); }\nvoid loop() {}';
+    const sourceWithQuotedKeywords =
+      '// for (;;) n = 1;\nvoid setup() { Serial.println("while n = 1"); }\nvoid loop() {}';
     expect(gradeCircuit(tests, createBlockCircuit(circuit, notation)).isPassed).toBe(true);
     expect(gradeCircuit(tests, createTypedCircuit(circuit, source)).isPassed).toBe(true);
     expect(
-      gradeCircuit(tests, createTypedCircuit(circuit, decoySource)).testResults[0].checks.some(
+      gradeCircuit(tests, createTypedCircuit(circuit, sourceWithQuotedKeywords)).testResults[0].checks.some(
         (check) => check.isPassed,
       ),
     ).toBe(false);

@@ -94,11 +94,11 @@ describe('an input of a kit part', () => {
     [{ part: 'humiditySensor.DHT11', input: 'humidityPercent', value: 70 }, 'the humidity is set to 70%'],
     [{ part: 'irReceiver', value: 0x0c }, '1 is pressed on the remote'],
     [{ part: 'motionSensor', value: 1 }, 'something moves'],
-  ])('words %j', (input, expectedText) => {
+  ])('formats %j', (input, expectedText) => {
     expect(translateMessage(describeInput(input))).toBe(expectedText);
   });
 
-  it('can be set and worded in both languages, for every part', () => {
+  it('can be set and formatted in both languages, for every part', () => {
     const inputs = PART_TYPES.flatMap((part) =>
       Object.entries(getPartDefinition(part).inputs).flatMap(([input, { min = '', max = '1' }]) =>
         [min, max].map((value) => ({ atMs: 0, part, input, value })),
@@ -119,6 +119,6 @@ it.each([
   [{ of: 'servo', stays: { color: 'red' } }, [], 'servo has no level with'],
   [{ of: 'led', stays: 'on' }, [{ atMs: 0, part: 'joystick', input: 'z', value: 1 }], 'x, y, pressed'],
   [{ of: 'led', stays: 'on' }, [{ atMs: 0, part: 'potentiometer', value: 50 }], 'position cannot be 50'],
-])('tells the author what is wrong with %j and %j', (expectation, inputs, expectedError) => {
+])('reports the authoring error in %j and %j', (expectation, inputs, expectedError) => {
   expect(() => parseTest(expectation, inputs)).toThrow(expectedError);
 });

@@ -119,7 +119,7 @@ it('fixes several independent faults one by one, each at its own cause', () => {
   }
 });
 
-it('does not call a wire to 5V complete when the LED could belong on any pin', () => {
+it('does not mark a wire to 5V as complete when the LED could belong on any pin', () => {
   const schematic = buildSchematic({ r: 220, d: 'led' }, 'r:2-d:anode d:cathode-uno:GND1');
   const circuit = { ...schematic, program: writeSketch('', 'delay(100);') };
   const fixes = runTask(findProblemFixes(circuit, collectDiagnostics(circuit)[0]));

@@ -10,7 +10,7 @@ import { generateToken, hashPassword, verifyPassword } from '../core/secrets';
 import { runTransaction, type Database, type Queryable } from '../db/database';
 import { deleteUserSessions } from '../repositories/session.repository';
 import { deleteUser, findCredentials, insertUser, updateUser } from '../repositories/user.repository';
-import { consumeAttempt, refundAttempt, type Counter } from './rate-limit.service';
+import { consumeAttempt, revertAttempt, type Counter } from './rate-limit.service';
 import { createSession, createUnauthorizedError, type Session } from './session.service';
 
 const TEMPORARY_PASSWORD_BYTE_COUNT = 9;
@@ -89,6 +89,6 @@ async function verifyCredentials(
   ];
   await consumeAttempt(database, counters);
   if (!(await verifyPassword(credentials?.passwordHash, password))) return undefined;
-  await refundAttempt(database, counters);
+  await revertAttempt(database, counters);
   return credentials?.user;
 }

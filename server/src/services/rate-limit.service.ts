@@ -36,6 +36,6 @@ export async function consumeAttempt(database: Queryable, counters: Counter[]): 
   }
 }
 
-export async function refundAttempt(database: Queryable, counters: Counter[]): Promise<void> {
+export async function revertAttempt(database: Queryable, counters: Counter[]): Promise<void> {
   for (const counter of counters) await decrementAttemptCount(database, hashCounterKey(counter));
 }

@@ -95,7 +95,7 @@ export async function writeRecord(
   record: VersionedRecord,
 ): Promise<VersionedRecord> {
   const scope = { kind, userId: user.id };
-  const winner = await runTransaction(database, async (transaction) => {
+  const resolvedRecord = await runTransaction(database, async (transaction) => {
     let changeSequence = await takeChangeSequence(transaction, scope);
     const stored = await findStoredVersion(transaction, scope, getRecordId(record));
     const resolution = resolveWrite(kind, stored, record, user.locale);
@@ -108,7 +108,7 @@ export async function writeRecord(
     }
     return replaceVersion(transaction, scope, stored, resolution.record, changeSequence);
   });
-  return record.versionVector ? winner : omitTombstoneVector(winner);
+  return record.versionVector ? resolvedRecord : omitTombstoneVector(resolvedRecord);
 }
 
 async function takeChangeSequence(transaction: Queryable, { userId }: RecordScope): Promise<number> {

@@ -38,22 +38,26 @@ export function resolveWrite(
   // Only the app can interpret work, so it merges the two versions and writes again.
   if (kind === 'work' && hasKnownBase(incoming)) return undefined;
 
-  const [winner, loser] = isNewer ? [incoming, stored] : [stored, incoming];
-  const record = { ...winner, versionVector: mergeVersionVectors([winner, loser]) };
+  const [retained, superseded] = isNewer ? [incoming, stored] : [stored, incoming];
+  const record = { ...retained, versionVector: mergeVersionVectors([retained, superseded]) };
   // Clients that state no base are assumed to have read each other's versions, and whatever they delete.
-  const isPresumedSeen = !hasKnownBase(incoming) && (isTombstone(incoming) || !hasKnownBase(stored));
-  const hasOwnContent = !isTombstone(loser) && !isDeepStrictEqual(getRecordContent(loser), getRecordContent(winner));
-  if (kind === 'work' || isPresumedSeen || !hasOwnContent) return { record };
-  return { record, conflictCopy: createConflictCopy(kind, loser, locale) };
+  const isPresumedSuperseded = !hasKnownBase(incoming) && (isTombstone(incoming) || !hasKnownBase(stored));
+  const hasOwnContent =
+    !isTombstone(superseded) && !isDeepStrictEqual(getRecordContent(superseded), getRecordContent(retained));
+  if (kind === 'work' || isPresumedSuperseded || !hasOwnContent) return { record };
+  return { record, conflictCopy: createConflictCopy(kind, superseded, locale) };
 }
 
 /** The id is a UUID of version 8 derived from the losing version, so that one version never gets two copies. */
-function createConflictCopy(kind: RecordKind, loser: VersionedRecord, locale: string): VersionedRecord {
-  const id = hash('sha256', getVersionKey(loser)).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+function createConflictCopy(kind: RecordKind, superseded: VersionedRecord, locale: string): VersionedRecord {
+  const id = hash('sha256', getVersionKey(superseded)).replace(
+    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );
   const titleKey = kind === 'circuits' ? 'title' : 'name';
   const suffix = locale.startsWith('es') ? ' (copia)' : ' (copy)';
-  const title = appendToTitle(String(getRecordContent(loser)[titleKey]), suffix);
-  return { ...loser, id, [titleKey]: title, conflictOf: getRecordId(loser) };
+  const title = appendToTitle(String(getRecordContent(superseded)[titleKey]), suffix);
+  return { ...superseded, id, [titleKey]: title, conflictOf: getRecordId(superseded) };
 }
 
 /** Returns a tombstone as `{ id, updatedAt, deleted }`, for a client that does not use version vectors. */

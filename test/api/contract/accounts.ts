@@ -23,7 +23,7 @@ export function defineAccountTests(server: { url: string }) {
     });
   });
 
-  it('gives one answer for a wrong password and an unknown e-mail', async () => {
+  it('gives the same response for a wrong password and an unknown e-mail', async () => {
     const account = await signUpAccount(server.url);
     const wrongPassword = await account.logIn(account.user.email, 'wrong');
     const unknownEmail = await account.logIn('nobody@example.com');

@@ -131,7 +131,7 @@ export function defineRecordTests(server: { url: string }) {
     expect((await account.pullAll('submissions')).records).toEqual([stored]);
   });
 
-  it('judges a challenge window by submittedAt', async () => {
+  it('checks a challenge window by submittedAt', async () => {
     const cases = [
       [PAST_CHALLENGE.id, createTestTimestamp(-1), 'challenge-closed'],
       [PAST_CHALLENGE.id, PAST_CHALLENGE.startsAt, undefined],

@@ -137,7 +137,7 @@ async function drainQueues(devices: SyncDevice[]) {
   for (const device of [...devices, ...devices, ...devices]) await runSyncPass(device);
 }
 
-function assertProgressNeverFalls({ partition }: SyncDevice) {
+function assertProgressIsMonotonic({ partition }: SyncDevice) {
   partition.store.subscribe(({ entries }, previous) => {
     for (const [id, { record }] of previous.entries.progress) {
       expect(isFurtherProgress(record, entries.progress.get(id).record)).toBe(false);
@@ -159,7 +159,7 @@ describeEachServer((server) => {
     const getTrueTimeMs = () => Date.UTC(2026, 0, 1) + Math.floor(history.editCount / 2) * 1000;
     async function openDevice(options: Parameters<typeof openSyncDevice>[2]) {
       const device = await openSyncDevice(server.url, account.token, options);
-      assertProgressNeverFalls(device);
+      assertProgressIsMonotonic(device);
       return device;
     }
     const devices = await Promise.all(
@@ -168,7 +168,7 @@ describeEachServer((server) => {
     return { account, history, devices, openDevice };
   }
 
-  async function checkNothingIsLost(clockSkewsMs: number[], actions: Generated<typeof actionArbitrary>[]) {
+  async function assertNoDataLoss(clockSkewsMs: number[], actions: Generated<typeof actionArbitrary>[]) {
     const { account, history, devices, openDevice } = await openDevices(clockSkewsMs);
     let restoreBackup = await server.backUpRecords(account.user.id);
     for (const action of actions) {
@@ -234,7 +234,7 @@ describeEachServer((server) => {
   it('loses no saved version on three devices, under races, lost messages, full storage and restored backups', async () => {
     const actions = fc.array(actionArbitrary, { minLength: 20, maxLength: 50, size: 'max' });
     const numRuns = Number(process.env.RUNS ?? (server.name === 'fake' ? 30 : 6));
-    await fc.assert(fc.asyncProperty(clockSkews, actions, checkNothingIsLost), {
+    await fc.assert(fc.asyncProperty(clockSkews, actions, assertNoDataLoss), {
       seed: 20260101,
       numRuns,
       endOnFailure: true,

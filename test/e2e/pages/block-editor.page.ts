@@ -37,7 +37,7 @@ export class BlockEditorPage {
     return this.program.getByRole('button', { name, exact: true });
   }
 
-  getOffer(panel: Locator, namePrefix: string) {
+  getPaletteItem(panel: Locator, namePrefix: string) {
     return panel.getByRole('button', { name: matchPrefix(`Add ${namePrefix}`) }).first();
   }
 
@@ -65,7 +65,7 @@ export class BlockEditorPage {
   /** A value block goes into the statement that was added just before it. */
   async addBlock(category: Category, namePrefix: string) {
     await this.selectCategory(category);
-    await this.pointer.tap(this.getOffer(this.palette, namePrefix));
+    await this.pointer.tap(this.getPaletteItem(this.palette, namePrefix));
   }
 
   /** In an empty program, builds loop { HIGH; wait 500; LOW; wait 500 } on the LED's pin. */

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { listWiringFaults } from '@blinkbench/engine/circuit';
 import { expect, it } from 'vitest';
-import { createFaultJudge, MIN_LOCATED_RATIO, summarizeVerdicts } from './judge-fault';
+import { createFaultEvaluator, MIN_LOCATED_RATIO, summarizeVerdicts } from './evaluate-fault';
 import { listSubjects } from './subjects';
 
 const SEED = 1;
@@ -18,10 +18,10 @@ function sampleItems<Item>(items: Item[], count: number, getKey: (item: Item) =>
   return [...items].sort((first, second) => getRank(first) - getRank(second)).slice(0, count);
 }
 
-it('locates injected faults, calls no correct part reversed, and completes only fixes that restore the behaviour', () => {
+it('locates injected faults, reports no correct part as reversed, and completes only fixes that restore the behaviour', () => {
   const verdicts = sampleItems(listSubjects(), SUBJECT_COUNT, ({ name }) => name).flatMap((subject) =>
     sampleItems(listWiringFaults(subject.circuit), FAULTS_PER_SUBJECT, ({ location }) => location).map(
-      createFaultJudge(subject),
+      createFaultEvaluator(subject),
     ),
   );
   const { locatedRatio, misses, falseReversals, wrongFixes } = summarizeVerdicts(verdicts);

@@ -1,12 +1,12 @@
 import { listWiringFaults } from '@blinkbench/engine/circuit';
-import { createFaultJudge, MIN_LOCATED_RATIO, summarizeVerdicts } from './judge-fault';
+import { createFaultEvaluator, MIN_LOCATED_RATIO, summarizeVerdicts } from './evaluate-fault';
 import { listSubjects } from './subjects';
 
 const nameFilters = process.argv.length > 2 ? process.argv.slice(2) : [''];
 const subjects = listSubjects().filter(({ name }) => nameFilters.some((filter) => name.includes(filter)));
 
 const verdicts = subjects.flatMap((subject) => {
-  const subjectVerdicts = listWiringFaults(subject.circuit).map(createFaultJudge(subject));
+  const subjectVerdicts = listWiringFaults(subject.circuit).map(createFaultEvaluator(subject));
   const { misses, falseReversals, wrongFixes } = summarizeVerdicts(subjectVerdicts);
   for (const description of misses) console.log(`Not located: ${description}`);
   for (const description of falseReversals) console.log(`Correct part called reversed: ${description}`);

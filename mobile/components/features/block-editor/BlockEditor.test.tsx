@@ -53,7 +53,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('block editor', () => {
-  it('adds blocks on the wired pin, and says what is wired to it', async () => {
+  it('adds blocks on the wired pin, and shows what is wired to it', async () => {
     const onChange = await renderEditor('');
     await pressButtons('Add loop', 'Add block to loop', 'Add digitalWrite 8 HIGH', 'Pin: 8');
     expect(screen.getByRole('button', { name: 'Pin 8, Red LED, through 220 Ω' })).toBeSelected();
@@ -146,7 +146,7 @@ describe('block editor', () => {
     expect(onEditAsC).toHaveBeenCalledTimes(1);
   });
 
-  it.each(['en', 'es'])('words every block, slot and option in %s', (language) => {
+  it.each(['en', 'es'])('translates every block, slot and option in %s', (language) => {
     const t = i18n.getFixedT(language);
     for (const type of BLOCK_TYPES) {
       const slots = listSlotDefinitions(type);

@@ -64,7 +64,7 @@ it('drops the draft when edits return to the saved circuit', async () => {
   expect(getDocument(DRAFTS, circuitId)).toBeUndefined();
 });
 
-it('does not take a rename for a conflicting edit', async () => {
+it('does not treat a rename as a conflicting edit', async () => {
   const circuitId = randomUUID();
   const session = openSession(circuitId);
   await session.save();

@@ -16,7 +16,7 @@ import { useStore } from 'zustand';
 
 import { CanvasHints } from './CanvasHints';
 import { CanvasTools } from './CanvasTools';
-import { createConnectOffer } from './connect/connect-offer';
+import { createConnectionSuggestion } from './connect/connection-suggestion';
 import { useEditGestures } from './gestures/useEditGestures';
 import { WireDragHint } from './gestures/WireDragHint';
 import { useClipboard } from './group/useClipboard';
@@ -109,9 +109,14 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const isInspecting =
     panelSubject !== 'palette' && (panelSubject?.kind === 'component' || panelSubject?.kind === 'group');
   const isPanelAtSide = useIsWideLayout() && hasSideRoom && isInspecting;
-  const offer = editor.hasWiringHelp && isInspecting ? createConnectOffer(editor.layout, panelSubject) : undefined;
-  const isOfferCurrent = selection?.kind === 'component' && selection.componentId === offer?.componentId;
-  const selectionHighlight = useSelectionHighlight(schematic, selection, isOfferCurrent ? offer.proposal : undefined);
+  const suggestion =
+    editor.hasWiringHelp && isInspecting ? createConnectionSuggestion(editor.layout, panelSubject) : undefined;
+  const isSuggestionCurrent = selection?.kind === 'component' && selection.componentId === suggestion?.componentId;
+  const selectionHighlight = useSelectionHighlight(
+    schematic,
+    selection,
+    isSuggestionCurrent ? suggestion.proposal : undefined,
+  );
   const fitView = useLatestCallback(() => canvasRef.current?.fitView());
   // The hovered net is stale after an edit, and no longer tracked during a run.
   useEffect(() => previewStore.setState({ hover: undefined }), [previewStore, schematic, isReadOnly]);
@@ -178,7 +183,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
           <EditPanels
             editor={editor}
             subject={panelSubject}
-            offer={offer}
+            suggestion={suggestion}
             clipboard={clipboard}
             allowedParts={allowedParts}
             placer={placer}

@@ -6,7 +6,7 @@ export interface ComponentSelection {
   kind: 'component';
   componentId: string;
   /** Whether the inspector suggests a connection for the part. By default it does if the part is connected to nothing. */
-  isOfferOpen?: boolean;
+  isSuggestionOpen?: boolean;
   /** The board pins that the user chose for that suggestion, by pin name. */
   pins?: Record<string, string>;
 }

@@ -77,7 +77,7 @@ function countOvertyped({ linePrefix, lineSuffix }: Surroundings, character: str
 }
 
 /** Returns the closing delimiter of a typed bracket or quote, unless it would precede text or already exists. */
-function findPartner({ prefix, suffix, linePrefix, lineSuffix }: Surroundings, character: string): string {
+function findClosingDelimiter({ prefix, suffix, linePrefix, lineSuffix }: Surroundings, character: string): string {
   const pair = PAIRS.find(([opening]) => opening === character);
   if (!pair || !/^\s*($|[)\]};,]|\/\/)/.test(lineSuffix)) return '';
   if (pair[0] === pair[1]) return /\w$/.test(linePrefix) ? '' : character;
@@ -105,7 +105,7 @@ export function insertText(text: string, selection: TextSelection, typedText: st
   }
   const overtypedCount = countOvertyped(surroundings, insertion);
   if (overtypedCount > 0) return joinAtCaret(prefix + suffix.slice(0, overtypedCount), suffix.slice(overtypedCount));
-  return joinAtCaret(prefix + insertion, findPartner(surroundings, insertion) + suffix);
+  return joinAtCaret(prefix + insertion, findClosingDelimiter(surroundings, insertion) + suffix);
 }
 
 /** If `inputText` is `text` after a backspace inside an empty pair, returns the edit that removes both halves. */

@@ -49,12 +49,12 @@ export function useControlSession(): ControlSession {
   const { lastDevice } = useControlPreferences();
   const { layouts } = useLayouts();
 
-  const rememberDevice = useLatestCallback(({ id, name }: DiscoveredDevice) => {
+  const saveLastDevice = useLatestCallback(({ id, name }: DiscoveredDevice) => {
     const isOtherDevice = name !== null && name !== lastDevice?.name;
     const deviceLayout = isOtherDevice && layouts.find(({ deviceName }) => deviceName === name);
     updateControlPreferences({ lastDevice: { id, name }, ...(deviceLayout && { layoutId: deviceLayout.id }) });
   });
-  const [session] = useState(() => new ControlSession(bluetoothLink, rememberDevice));
+  const [session] = useState(() => new ControlSession(bluetoothLink, saveLastDevice));
 
   useEffect(() => attachSession(session), [session]);
   useEffect(() => reportLinkChanges(session, t), [session, t]);

@@ -39,7 +39,7 @@ function startSketch(source: string, soundPlayer = { setTones: jest.fn() }) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('follows a run once a second, and holds still after a touch', () => {
+it('follows a run once a second, and suspends auto-scroll after a touch', () => {
   // Jest's scroll view reports no scroll, so the list mounts no other lines.
   const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
   const isLineInView = (line: number) => {
@@ -75,7 +75,7 @@ it('moves a new breakpoint between statements, and removes it', async () => {
   expect(listBreakpoints()).toEqual([]);
 });
 
-it.each(['inactive', 'background'] as const)('holds the clock and the buzzer while the app is %s', (hiddenState) => {
+it.each(['inactive', 'background'] as const)('suspends the clock and the buzzer while the app is %s', (hiddenState) => {
   const addListener = jest.spyOn(AppState, 'addEventListener');
   function setAppState(state: AppStateStatus) {
     AppState.currentState = state;

@@ -31,7 +31,7 @@ const TEXT_SUFFIX_PATTERN = /\.txt$/i;
 const JSON_NAME_PATTERN = /\.json(\.txt)?$/i;
 const ZIP_NAME_PATTERN = /\.zip$/i;
 /** Files that lie beside a sketch, and hold nothing to import. */
-const COMPANION_NAME_PATTERN =
+const AUXILIARY_NAME_PATTERN =
   /^\.|^(readme|licen[cs]e)(\.\w+)?$|^(wokwi(-project)?|librar(y|ies)|keywords)\.(txt|toml|properties)$/i;
 
 export interface ImportedCircuit {
@@ -120,7 +120,7 @@ export async function readCircuits(
 ): Promise<{ circuits: ImportedCircuit[]; failures: ImportError[] }> {
   const circuits: ImportedCircuit[] = [];
   const failures: ImportError[] = [];
-  const looseFiles: SourceFile[] = [];
+  const unarchivedFiles: SourceFile[] = [];
   const archives: Project[] = [];
   const isSupported = (file: PickedFile): boolean => hasCode(file) || JSON_NAME_PATTERN.test(file.name);
 
@@ -129,9 +129,9 @@ export async function readCircuits(
       archives.push(await unpackFile(file));
     } else if (isSupported(file)) {
       const textFile = await readTextFile(file);
-      if (hasCode(file) || isWokwiDiagram(textFile)) looseFiles.push(textFile);
+      if (hasCode(file) || isWokwiDiagram(textFile)) unarchivedFiles.push(textFile);
       else circuits.push(importCircuitFile(textFile));
-    } else if (!COMPANION_NAME_PATTERN.test(file.name) || !pickedFiles.some(isSupported)) {
+    } else if (!AUXILIARY_NAME_PATTERN.test(file.name) || !pickedFiles.some(isSupported)) {
       throw new ImportError(file.name, { messageKey: 'fileTransfer:errors.unknownType' });
     }
   }
@@ -142,7 +142,7 @@ export async function readCircuits(
   }
 
   for (const file of pickedFiles) await classifyFile(file).catch((error: unknown) => recordFailure(file.name, error));
-  for (const project of groupProjects(looseFiles, archives)) {
+  for (const project of groupProjects(unarchivedFiles, archives)) {
     try {
       circuits.push(await convertProject(project));
     } catch (error) {

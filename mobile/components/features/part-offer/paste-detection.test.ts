@@ -11,6 +11,6 @@ it.each([
   ['a line break', createSketch(SOURCE.replace(' delay', '\ndelay')), false],
   ['a snippet', createSketch(`${SOURCE}\nswitch (n) {\n  case 1:\n    break;\n  default:\n}`), false],
   ['new indentation', createSketch(SOURCE.replace(/^/gm, '\t')), false],
-])('tells whether %s is a paste', (_, program, expected) => {
+])('detects whether %s is a paste', (_, program, expected) => {
   expect(hasPastedCode(createSketch(SOURCE), program)).toBe(expected);
 });

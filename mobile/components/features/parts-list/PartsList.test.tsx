@@ -28,7 +28,7 @@ it('groups equal parts, names resistor bands and lists each wire', () => {
   }
 });
 
-it('tells parts of one type apart by their props', () => {
+it('distinguishes parts of one type by their props', () => {
   const components: Schematic['components'] = [
     { id: 'c1', type: 'capacitor', x: 0, y: 0, props: { capacitanceMicrofarads: 0.1 } },
     { id: 'c2', type: 'capacitor', x: 100, y: 0, props: {} },

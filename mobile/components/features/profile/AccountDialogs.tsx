@@ -18,7 +18,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   const draftCount = usePartitionState(countDrafts);
   const [shouldRemoveData, setShouldRemoveData] = useState(false);
   const localCount = unsyncedCount + draftCount;
-  const isLosingWork = shouldRemoveData && localCount > 0;
+  const willDiscardWork = shouldRemoveData && localCount > 0;
   const sentences = [
     unsyncedCount === 0 ? t('message') : [],
     unwrittenCount > 0 ? t('unwrittenMessage', { count: unwrittenCount }) : [],
@@ -30,9 +30,9 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
     <ConfirmDialog
       isOpen
       icon="log-out"
-      tone={isLosingWork ? 'danger' : tone}
+      tone={willDiscardWork ? 'danger' : tone}
       title={t('title')}
-      message={isLosingWork ? tAuth('storage.lossWarning', { count: localCount }) : sentences.flat().join(' ')}
+      message={willDiscardWork ? tAuth('storage.lossWarning', { count: localCount }) : sentences.flat().join(' ')}
       confirmLabel={t('action')}
       onConfirm={() => void signOut(adapters, shouldRemoveData)}
       onClose={onClose}

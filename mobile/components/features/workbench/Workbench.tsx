@@ -45,14 +45,11 @@ interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   ref?: Ref<WorkbenchHandle>;
 }
 
-function getProgramClasses(
-  { isWide, isCodeVisible, hasScene }: WorkbenchState,
-  hasRoomForThreeColumns: boolean,
-): string {
+function getProgramClasses({ isWide, isCodeVisible, hasScene }: WorkbenchState, canFitThreeColumns: boolean): string {
   if (!isWide) return 'absolute inset-0 bg-canvas';
   return mergeClasses(
     'border-l border-line bg-canvas',
-    hasScene && !hasRoomForThreeColumns ? 'w-[330px]' : 'w-[410px]',
+    hasScene && !canFitThreeColumns ? 'w-[330px]' : 'w-[410px]',
     !isCodeVisible && 'absolute inset-y-0',
   );
 }

@@ -29,7 +29,7 @@ interface TabProps extends Omit<SelectOption<string>, 'value'> {
 
 function Tab({ label, icon, variant, isSelected, onPress }: TabProps): ReactElement {
   const { colors } = useTheme();
-  const hasRoomForIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON;
+  const canShowIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON;
   const selectedStyle = SELECTED_STYLES[variant];
   const inkColor = isSelected ? selectedStyle.inkColor : 'muted';
   return (
@@ -46,7 +46,7 @@ function Tab({ label, icon, variant, isSelected, onPress }: TabProps): ReactElem
           style={SHADOWS.soft}
         />
       )}
-      {icon && hasRoomForIcon && <Icon name={icon} size={15} color={inkColor} />}
+      {icon && canShowIcon && <Icon name={icon} size={15} color={inkColor} />}
       <Text variant="label" numberOfLines={1} className="shrink text-caption" style={{ color: colors[inkColor] }}>
         {label}
       </Text>

@@ -84,7 +84,7 @@ describe.each([
     expect(PermissionsAndroid.requestMultiple.mock.calls).toEqual([[permissions]]);
   });
 
-  it('reports a refusal of any permission, and sees a later grant without a prompt', async () => {
+  it('reports a refusal of any permission, and detects a later grant without a prompt', async () => {
     grantPermissions(permissions.slice(1));
     expect(await link.requestAccess()).toBe('permissionDenied');
     expect(await link.checkAccess()).toBe('permissionDenied');
@@ -174,7 +174,7 @@ describe('connect', () => {
     expect(onDisconnect).not.toHaveBeenCalled();
   });
 
-  it('times out when the device never answers', async () => {
+  it('times out when the device never responds', async () => {
     manager.connectToDevice.mockReturnValue(new Promise(() => undefined));
     await Promise.all([expect(link.connect('id')).rejects.toThrow('aborted'), vi.advanceTimersByTimeAsync(15_000)]);
     expect(manager.connectToDevice).toHaveBeenCalledWith('id', { timeout: 15_000 });

@@ -64,7 +64,7 @@ function mergeEntry(context: WriteContext, kind: RecordKind, local: Entry, remot
     return local.sync.status === 'synced' ? local : { ...local, sync: SYNCED };
   }
   if (kind === 'submissions') return remoteEntry;
-  if (kind === 'progress') return keepFurtherProgress(context, local, remote) ?? remoteEntry;
+  if (kind === 'progress') return mergeProgress(context, local, remote) ?? remoteEntry;
 
   if (!hasUnknownBase(local)) {
     if (includesVersion(remote, local.record)) return remoteEntry;
@@ -80,7 +80,7 @@ function enqueueEntry(entry: Entry): Entry {
   return entry.sync.status === 'synced' ? { ...entry, sync: PENDING } : entry;
 }
 
-function keepFurtherProgress(context: WriteContext, local: Entry, remote: VersionedRecord): Entry | undefined {
+function mergeProgress(context: WriteContext, local: Entry, remote: VersionedRecord): Entry | undefined {
   const progress = progressSchema.parse(local.record);
   const remoteProgress = progressSchema.safeParse(remote).data;
   if (!remoteProgress || !isFurtherProgress(progress, remoteProgress)) return undefined;

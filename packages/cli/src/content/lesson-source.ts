@@ -65,7 +65,7 @@ function isReadingStep(step: Step): boolean {
   return !step.isPrediction && step.options?.every(({ point, line }) => !point && !line) === true;
 }
 
-function listPacingProblems(steps: Step[], location: FieldLocation): string[] {
+function listStepSequenceProblems(steps: Step[], location: FieldLocation): string[] {
   const message = 'Two reading steps follow each other. Put a task between them, or a quiz to tap, order or run';
   return steps.flatMap((step, index) =>
     index > 0 && isReadingStep(step) && isReadingStep(steps[index - 1])
@@ -91,7 +91,7 @@ export function buildLesson(
     }
     steps.push(step);
   }
-  context.addVerification(id, () => listPacingProblems(steps, location));
+  context.addVerification(id, () => listStepSequenceProblems(steps, location));
   const exerciseCount = steps.filter(({ type }) => type === 'cExercise').length;
   return {
     lesson: { id, courseId, order, title, outcome, steps },

@@ -213,7 +213,7 @@ it.each([
   ['relay-module', 'VCC GND IN NC COM NO'],
   ['74hc595', 'DS SHCP STCP OE Q0 Q7 Q7S MR GND VCC'],
   ['ds1307', 'GND 5V SDA SCL'],
-])('knows the pins of a %s', (type, pinNames) => {
+])('maps the pins of a %s', (type, pinNames) => {
   const connections = pinNames.split(' ').map((name, index) => `part:${name} uno:${index}`);
   const { notices } = importDiagram(createDiagram([['part', type]], connections.join()));
   expect(notices.filter(({ severity }) => severity !== 'info')).toEqual([]);

@@ -40,7 +40,7 @@ function collectIncludes(sketch: SourceFile, files: readonly SourceFile[]): Sour
   return [...collectedFiles];
 }
 
-function splitLooseFiles(files: readonly SourceFile[]): Project[] {
+function splitUnarchivedFiles(files: readonly SourceFile[]): Project[] {
   const sketches = files.filter(isSketchFile);
   const diagrams = files.filter(isDiagramFile);
   if (sketches.filter(hasEntryPoint).length <= 1 && diagrams.length <= 1) {
@@ -60,9 +60,9 @@ function splitLooseFiles(files: readonly SourceFile[]): Project[] {
  * Sorts what was picked together into projects. Loose files are one project unless they hold several sketches or
  * diagrams. Each archive is one too, except a library that a loose sketch includes.
  */
-export function groupProjects(looseFiles: readonly SourceFile[], archives: readonly Project[]): Project[] {
+export function groupProjects(unarchivedFiles: readonly SourceFile[], archives: readonly Project[]): Project[] {
   const usedLibraries = new Set<Project>();
-  const projects = splitLooseFiles(looseFiles).map(({ name, files }) => {
+  const projects = splitUnarchivedFiles(unarchivedFiles).map(({ name, files }) => {
     const includedNames = files.flatMap(listIncludedNames);
     const isIncluded = (file: SourceFile): boolean => includedNames.some((end) => `/${file.name}`.endsWith(`/${end}`));
     const libraries = archives.filter((archive) => isLibrary(archive) && archive.files.some(isIncluded));

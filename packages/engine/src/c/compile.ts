@@ -51,7 +51,7 @@ function createCostModel({ profile, fixedCost }: Omit<CompileOptions<never>, 'li
 }
 
 /** The machine charges less stack than the board needs, and bounds the stack and the heap separately. */
-function noteLowMemory({ profile, globalByteCount }: Program<never>): Diagnostic[] {
+function checkLowMemory({ profile, globalByteCount }: Program<never>): Diagnostic[] {
   const params = { freeByteCount: profile.ramByteCount - globalByteCount, limit: profile.ramByteCount };
   if (profile.name !== 'sketch' || params.freeByteCount >= MIN_SAFE_FREE_BYTE_COUNT) return [];
   return [{ code: 'board-difference', severity: 'info', messageKey: 'compiler:lowMemory', params }];
@@ -78,7 +78,7 @@ export function* compileProgramInSteps<Context>(
     const emitted = { ...(yield* emitProgram(program, profile, createCostModel(options))), files } as Program<Context>;
     return {
       program: emitted,
-      diagnostics: warnings.map((warning) => assignFile(files, warning)).concat(noteLowMemory(emitted)),
+      diagnostics: warnings.map((warning) => assignFile(files, warning)).concat(checkLowMemory(emitted)),
     };
   } catch (error) {
     if (error instanceof ParseError) return { program: null, diagnostics: [assignFile(files, error.toDiagnostic())] };

@@ -107,7 +107,7 @@ function addBranch(network: Network, component: Component, element: Element): vo
 }
 
 /** Whether a battery's positive terminal reaches `start` through wires, switches and diodes. */
-function isFedByBattery(start: NetworkNode): boolean {
+function isPoweredByBattery(start: NetworkNode): boolean {
   const nodes = new Set([start]);
   for (const node of nodes) {
     for (const branch of node.branches) {
@@ -123,7 +123,7 @@ function addBoardSupplies(network: Network, component: Component): void {
   for (const [pinName, voltage] of Object.entries(getComponentDefinition(component).supplyVoltages)) {
     const pinId = createPinId(component.id, pinName);
     const node = getNode(network, pinId);
-    if (pinName === REGULATOR_LOAD.fromPin && isFedByBattery(node)) addBranch(network, component, REGULATOR_LOAD);
+    if (pinName === REGULATOR_LOAD.fromPin && isPoweredByBattery(node)) addBranch(network, component, REGULATOR_LOAD);
     else node.supplies.push({ pinId, voltage });
   }
 }

@@ -46,8 +46,13 @@ export function listSnippets(snippets: Record<string, string>, kind: Suggestion[
 /** A value that is a whole argument moves the caret on to the next argument, or out of the call. */
 function createValue({ call, before, after }: CaretContext, label: string, kind: Suggestion['kind']): Suggestion {
   if (!call || !/[(,]\s*$/.test(before) || !after.startsWith(')')) return { label, kind, insertion: label };
-  const needsMore = call.signature.parameters.at(call.argumentIndex + 1)?.isOptional === false;
-  return { label, kind, insertion: needsMore ? `${label}, ` : label, endsCall: !needsMore };
+  const hasNextRequiredParameter = call.signature.parameters.at(call.argumentIndex + 1)?.isOptional === false;
+  return {
+    label,
+    kind,
+    insertion: hasNextRequiredParameter ? `${label}, ` : label,
+    endsCall: !hasNextRequiredParameter,
+  };
 }
 
 function formatCall({ before, after }: CaretContext, overloads: readonly CodeSymbol[]): string {

@@ -21,7 +21,7 @@ export function findInputError({ part, input: inputName, value }: PartInput): st
   return normalizeInputValue(input, value) === value ? undefined : `${input.name} cannot be ${JSON.stringify(value)}`;
 }
 
-function getInputWording(input: InputDefinition, value: InputValue): [key: string, params?: MessageParams] {
+function getInputMessage(input: InputDefinition, value: InputValue): [key: string, params?: MessageParams] {
   switch (input.kind) {
     case 'range':
       return input.unit === 'ratio' || input.unit === '%'
@@ -58,7 +58,7 @@ export function describeInput(scriptedInput: ScriptedInput): Message {
   const { type } = parsePartSelector(part);
   const input = findPartInput(type, scriptedInput.input);
   if (!input) throw new RangeError(`input must be an input of ${type}, received ${scriptedInput.input}`);
-  const [key, params] = getInputWording(input, value);
+  const [key, params] = getInputMessage(input, value);
   // The translation for this context is optional, so a new part's message is selected by the kind of its input.
   const context = Object.keys(getPartDefinition(type).inputs).length > 1 || key === 'range' ? input.name : type;
   return createGradingMessage(`cause.${key}`, { ...getSelectorParams(part), value, context, ...params });

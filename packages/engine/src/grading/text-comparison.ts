@@ -32,8 +32,10 @@ export function listPrintedLines(timeline: Timeline<string>, { fromMs, toMs }: T
 function describeLines(lines: string[]): Message {
   if (lines.length === 0) return createGradingMessage('observed.printedNothing');
   const text = lines.slice(0, MAX_QUOTED_LENGTH).join(' / ');
-  const isCut = text.length > MAX_QUOTED_LENGTH;
-  return createGradingMessage('observed.printed', { text: isCut ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text });
+  const isTruncated = text.length > MAX_QUOTED_LENGTH;
+  return createGradingMessage('observed.printed', {
+    text: isTruncated ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text,
+  });
 }
 
 /** Letter case and spacing do not count: the goal is what the program does, not how the learner types a label. */

@@ -26,7 +26,7 @@ const PROBE_EVENTS = [0, 5, 0].flatMap((voltage, index): SimulationEvent[] => [
 ]);
 
 /** Runs the sketch on a board with only the parts of `proposals`. */
-function* runBriefly(
+function* runTrialSimulation(
   program: Program,
   compilation: ProgramCompilation,
   proposals: PartProposal[],
@@ -69,13 +69,15 @@ export function* proposeParts(
   compilation: ProgramCompilation,
 ): Task<PartProposal[]> {
   const { program } = circuit;
-  let simulation = yield* runBriefly(program, compilation, []);
+  let simulation = yield* runTrialSimulation(program, compilation, []);
   if (!simulation) return [];
   const sketch = new SketchText(program);
   const proposeDevices = (uses: readonly DeviceUse[]): PartProposal[] => uses.map((use) => proposeDevice(sketch, use));
   // Many sketches halt in `setup` unless their I2C part acknowledges.
   const busUses = simulation.listDeviceUses().filter(({ pins }) => 'sda' in pins);
-  if (busUses.length > 0) simulation = (yield* runBriefly(program, compilation, proposeDevices(busUses))) ?? simulation;
+  if (busUses.length > 0) {
+    simulation = (yield* runTrialSimulation(program, compilation, proposeDevices(busUses))) ?? simulation;
+  }
 
   const uses = simulation.listDeviceUses();
   const wiredPins = describeBoardPins(circuit).flatMap(({ isWired, pinNumber }) => (isWired ? pinNumber : []));

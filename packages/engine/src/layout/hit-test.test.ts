@@ -12,27 +12,30 @@ const RADIUS = 20;
 const layout = createLayout(NIGHT_LIGHT);
 
 describe('findTapTarget', () => {
-  it.each(PART_TYPES.filter((type) => !isBoardType(type)))('tells the body of a plugged %s from each leg', (type) => {
-    for (const rotation of ROTATIONS) {
-      const schematic = buildSchematic({
-        p: placePart(type, 1050, 30, { rotation }),
-        b: placePart('breadboard', 1000, 0),
-      });
-      const partLayout = createLayout(schematic);
-      const part = schematic.components[1];
-      const center = getRectCenter(getBodyBounds(part));
-      for (const offset of [-7, 0, 7]) {
-        const point = { x: center.x + offset, y: center.y + offset };
-        expect(findTapTarget(partLayout, point, RADIUS)).toEqual({ kind: 'component', componentId: 'p' });
-      }
-      for (const pinName of listPinNames(part)) {
-        expect(findTapTarget(partLayout, getPinPosition(part, pinName), RADIUS)).toEqual({
-          kind: 'pin',
-          pinId: `p:${pinName}`,
+  it.each(PART_TYPES.filter((type) => !isBoardType(type)))(
+    'distinguishes the body of a plugged %s from each leg',
+    (type) => {
+      for (const rotation of ROTATIONS) {
+        const schematic = buildSchematic({
+          p: placePart(type, 1050, 30, { rotation }),
+          b: placePart('breadboard', 1000, 0),
         });
+        const partLayout = createLayout(schematic);
+        const part = schematic.components[1];
+        const center = getRectCenter(getBodyBounds(part));
+        for (const offset of [-7, 0, 7]) {
+          const point = { x: center.x + offset, y: center.y + offset };
+          expect(findTapTarget(partLayout, point, RADIUS)).toEqual({ kind: 'component', componentId: 'p' });
+        }
+        for (const pinName of listPinNames(part)) {
+          expect(findTapTarget(partLayout, getPinPosition(part, pinName), RADIUS)).toEqual({
+            kind: 'pin',
+            pinId: `p:${pinName}`,
+          });
+        }
       }
-    }
-  });
+    },
+  );
 
   it.each([
     ["a pin's label", { x: 152, y: 26 }, { kind: 'pin', pinId: 'uno:11' }],

@@ -27,7 +27,7 @@ const DIRECT_HIT_RADIUS = 3;
 /** A wire that spans no more than this has too little length left to tap, so it keeps the direct hits. */
 const MAX_SHORT_WIRE_SPAN = 40;
 /** With a pin in reach, a tap means a wire only if it is on that wire. */
-const MAX_CONTESTED_WIRE_DISTANCE = 5;
+const MAX_WIRE_DISTANCE_NEAR_PIN = 5;
 /** Inside a small part's body, only a pin nearer than this wins. */
 const BODY_PENALTY = 7;
 /** Half the diagonal of a grid cell. Farther than this from every hole, a tap is on the breadboard itself. */
@@ -95,7 +95,7 @@ export function findTapTarget(layout: SchematicLayout, point: Point, radius: num
       return isCovered ? [] : listPinCandidates(component, point, MAX_HOLE_DISTANCE);
     })
     .map(({ target: pinId, score }) => ({ target: { kind: 'pin', pinId } as const, score }));
-  const wireRadius = pinCandidates.length > 0 ? Math.min(radius, MAX_CONTESTED_WIRE_DISTANCE) : radius;
+  const wireRadius = pinCandidates.length > 0 ? Math.min(radius, MAX_WIRE_DISTANCE_NEAR_PIN) : radius;
   const isDirectHit = components.some((component) => listPinCandidates(component, point, DIRECT_HIT_RADIUS).length > 0);
   const wireCandidates = listWireCandidates(layout, point, wireRadius).filter(({ target: wireId }) => {
     const points = layout.routes.get(wireId)?.points ?? [];

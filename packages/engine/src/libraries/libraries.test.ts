@@ -139,7 +139,7 @@ describe('the OLED library', () => {
   });
 });
 
-it('tells a keypad listener of every state of a key', () => {
+it('notifies a keypad listener of every state of a key', () => {
   const { lines } = runDeviceSketch(
     {
       type: 'keypad',
@@ -223,7 +223,7 @@ it.each(['SPI_MODE0', 'SPI_MODE1', 'SPI_MODE2', 'SPI_MODE3'])(
   },
 );
 
-it('starts with the given EEPROM bytes, and takes a write back with its step', () => {
+it('starts with the given EEPROM bytes, and reverts a write on step back', () => {
   const sketch = writeSketch('EEPROM[0]++;\ndelay(5000);', '', '#include <EEPROM.h>');
   const { simulation } = runProgram(sketch, { eepromBytes: [7], isReversible: true });
   expect(simulation.readEeprom()).toEqual([8]);

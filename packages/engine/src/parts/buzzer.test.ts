@@ -20,7 +20,7 @@ describe('buzzer', () => {
     ['steady HIGH', 'pinMode(9, OUTPUT); digitalWrite(9, HIGH);', '', ['part-reversed']],
     ['a tone', 'tone(9, 440);', '', []],
     ['a toggled pin', 'pinMode(9, OUTPUT);', createPulseCode(9, 1995, 1995), []],
-  ])('is called reversed only if that silences it: %s', (_name, setup, loop, expectedCodes) => {
+  ])('is reported as reversed only if that silences it: %s', (_name, setup, loop, expectedCodes) => {
     const reversed = buildSchematic({ z1: 'buzzer' }, 'uno:9-z1:negative z1:positive-uno:GND1');
     expect(runProgram(writeSketch(setup, loop), { schematic: reversed }).codes).toEqual(expectedCodes);
   });

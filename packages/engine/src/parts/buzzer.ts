@@ -11,7 +11,7 @@ const PITCH_TOLERANCE = 0.01;
 const STEADY_CURRENT_RATIO = 0.999;
 
 /** Sounds a changing current of either polarity at its frequency, and a steady one only if it is positive. */
-function createSounder(part: PartContext): PartBehavior<{ frequencyHz: number }> {
+function createBuzzerBehavior(part: PartContext): PartBehavior<{ frequencyHz: number }> {
   const current = part.getCurrent(0);
   const [positive, negative] = [part.getPin('positive'), part.getPin('negative')];
   const state = part.createState({ frequencyHz: 0, isOn: false, turnOnUs: -Infinity });
@@ -70,5 +70,5 @@ export const BUZZER = definePart({
   elements: [{ kind: 'resistor', fromPin: 'positive', toPin: 'negative', resistanceOhms: 1000 }],
   timerPins: [3, 11],
   connections: { positive: { to: 'output' }, negative: { to: 'ground' } },
-  createBehavior: createSounder,
+  createBehavior: createBuzzerBehavior,
 });

@@ -33,7 +33,7 @@ function decodeTimeMs(registers: Readonly<Uint8Array>): number {
   return Date.UTC(2000 + year, month - 1, day, hourOfDay, minute, second);
 }
 
-function createTimekeeper(part: PartContext): PartBehavior<object> {
+function createClockBehavior(part: PartContext): PartBehavior<object> {
   const registers = part.createBuffer(REGISTER_COUNT);
   const state = part.createState({ pointer: 0, isPointerExpected: false, lastTickUs: 0 });
   const startTime = new Date(part.localTimeMs);
@@ -93,5 +93,5 @@ export const REAL_TIME_CLOCK = definePart({
     pins: createPinRow(40, 100, { gnd: 'ground', vcc: 'supply', sda: 'i2cData', scl: 'i2cClock' }),
   },
   elements: [createLoad(1.5, { minVoltage: 4 }), ...I2C_ELEMENTS],
-  createBehavior: createTimekeeper,
+  createBehavior: createClockBehavior,
 });

@@ -26,7 +26,7 @@ describe('runRobotProgram', () => {
     ]);
   });
 
-  it('returns to a loop block before each pass and before leaving it', () => {
+  it('returns to a loop block before each iteration and before leaving it', () => {
     const { frames, getBlockType } = runLines('>#G', ['repeat 2:', '  forward()']);
     expect(
       frames

@@ -81,7 +81,7 @@ export const CROSSING: SceneModel<CrossingState, CrossingRole> = {
     const isWalking = startsWalking || state.isPedestrianCrossing || state.pedestrianProgress > 0;
     const progress = isWalking ? state.pedestrianProgress + elapsedSeconds / WALK_SECONDS : 0;
     const isPedestrianCrossing = isWalking && progress < 1;
-    const wantsToCross = state.hasButton ? state.isPedestrianWaiting || state.pressed > 0 : !isWalking;
+    const isCrossingRequested = state.hasButton ? state.isPedestrianWaiting || state.pressed > 0 : !isWalking;
     return {
       ...state,
       carRedLevel: parts.readValue('carRed'),
@@ -95,7 +95,7 @@ export const CROSSING: SceneModel<CrossingState, CrossingRole> = {
       pedestrianCount: state.pedestrianCount + Number(state.isPedestrianCrossing && !isPedestrianCrossing),
       isWalkPhaseUsed: mayWalk && (state.isWalkPhaseUsed || startsWalking),
       isCarWaiting: carX === STOP_LINE_X,
-      isPedestrianWaiting: wantsToCross && !isPedestrianCrossing,
+      isPedestrianWaiting: isCrossingRequested && !isPedestrianCrossing,
       isPedestrianCrossing,
       isPedestrianInDanger: isPedestrianCrossing && mayDrive,
     };

@@ -46,7 +46,7 @@ describe.each(Object.entries(PROGRAMS))('fast-forward of %s', (_name, program) =
     return { edges: trace.pinLevels.get('13'), callCount };
   }
 
-  it('gives the edges of a run in steps too short to skip a pass, in a few slices', () => {
+  it('gives the edges of a run in steps too short to skip an iteration, in a few slices', () => {
     const sliced = recordEdges((simulation) => simulation.advanceSlice(DURATION_MS));
     expect(sliced.edges).toHaveLength(4);
     expect(sliced.edges).toEqual(recordEdges((simulation) => simulation.advanceTo(simulation.timeMs + 0.05)).edges);

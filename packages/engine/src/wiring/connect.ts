@@ -19,7 +19,7 @@ import { listPinNames } from '../layout';
 import { isAxialPart } from '../layout/part-shapes';
 import { getHoleColumn } from '../parts/breadboard';
 import { isPluggable } from './placement/plugged-placement';
-import { placeComponents, realizePlan } from './placement/realize-plan';
+import { placeComponents, buildPlannedSchematic } from './placement/planned-schematic';
 import { BoardPinPool, FIXED_BOARD_PINS } from './planning/board-pins';
 import { CircuitPlan } from './planning/circuit-plan';
 import { planConnection, type ConnectOptions, type PinAssignment, type PlanContext } from './planning/plan-connection';
@@ -60,7 +60,7 @@ function needsBreadboard({ plan, board }: PlanContext): boolean {
 }
 
 /** Whether each leg is in a terminal strip that no other leg of the part shares. */
-function isWellPlugged(plan: CircuitPlan, component: Component): boolean {
+function hasLegsInSeparateStrips(plan: CircuitPlan, component: Component): boolean {
   const { joinedPins } = getComponentDefinition(component);
   const contacts = findLegContacts(plan).filter(({ legPinId, holePinId }) => {
     const { componentId, pinName } = parsePinId(legPinId);
@@ -74,8 +74,8 @@ function isWellPlugged(plan: CircuitPlan, component: Component): boolean {
 /** Parts with the fewest suitable pins are allocated theirs first, then those that need the most adjacent pins. */
 function getAllocationRank(component: Component): number {
   const kinds = Object.values(getComponentDefinition(component).connections).map(({ to }) => to);
-  const scarceIndex = (['sda', 'analog', 'interrupt', 'pwm'] as const).findIndex((kind) => kinds.includes(kind));
-  if (scarceIndex >= 0 && !isSingleLed(component.type)) return scarceIndex - 100;
+  const priorityIndex = (['sda', 'analog', 'interrupt', 'pwm'] as const).findIndex((kind) => kinds.includes(kind));
+  if (priorityIndex >= 0 && !isSingleLed(component.type)) return priorityIndex - 100;
   return -kinds.filter((kind) => !(kind in FIXED_BOARD_PINS)).length;
 }
 
@@ -118,7 +118,8 @@ export function connectPart(schematic: Schematic, componentId: string, options?:
   const plan = new CircuitPlan(schematic);
   const unconnected = listUnconnectedParts(plan);
   plan.spareComponents = unconnected.filter((other) => other !== component);
-  const canMove = unconnected.includes(component) && isPluggable(component) && !isWellPlugged(plan, component);
+  const canMove =
+    unconnected.includes(component) && isPluggable(component) && !hasLegsInSeparateStrips(plan, component);
   if (canMove && hasBreadboard(plan)) plan.unplaceComponent(component);
 
   const context = createContext(plan);
@@ -133,7 +134,7 @@ export function connectPart(schematic: Schematic, componentId: string, options?:
     const extended = addPlacedPart(schematic, 'breadboard');
     return extended.ok ? connectPart(extended.schematic, componentId, options) : extended;
   }
-  const result = realizePlan(plan);
+  const result = buildPlannedSchematic(plan);
   return result.ok ? { ...planned, schematic: result.schematic } : result;
 }
 
@@ -158,7 +159,7 @@ export function addConnectedParts(
     assignments.push(...planned.assignments);
   }
   if (needsBreadboard(context)) plan.addComponent('breadboard');
-  const result = realizePlan(plan);
+  const result = buildPlannedSchematic(plan);
   return result.ok ? { ...result, assignments, componentIds: components.map(({ id }) => id) } : result;
 }
 

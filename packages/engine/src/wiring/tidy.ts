@@ -1,6 +1,6 @@
 import { buildNetlist, findBoard, getNet, snapPointToGrid, type EditResult, type Schematic } from '../circuit';
 import { translateAssembly } from '../circuit/edits/collisions';
-import { realizePlan } from './placement/realize-plan';
+import { buildPlannedSchematic } from './placement/planned-schematic';
 import { CircuitPlan } from './planning/circuit-plan';
 
 /** Gives the wires of each net the colour that a wire of that net was given in `original`. */
@@ -23,7 +23,7 @@ export function tidySchematic(schematic: Schematic): EditResult {
   const plan = new CircuitPlan(schematic);
   plan.wires = [];
   for (const component of plan.components) plan.unplacedComponents.add(component);
-  const result = realizePlan(plan);
+  const result = buildPlannedSchematic(plan);
   if (!result.ok) return result;
   const origin = snapPointToGrid(findBoard(schematic) ?? { x: 0, y: 0 });
   const components = translateAssembly(result.schematic.components, origin);

@@ -1,7 +1,7 @@
 import type { PartType, PropName } from '../circuit';
 import type { NoticeKind, WokwiAttributes, WokwiPart } from './diagram';
 
-/** An engine part that represents a Wokwi part, or for a piece of a Wokwi module. */
+/** An engine part that represents a Wokwi part, or a piece of a Wokwi module. */
 export interface PartMapping {
   type: PartType;
   /**

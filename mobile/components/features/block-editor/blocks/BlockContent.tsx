@@ -216,8 +216,8 @@ function Words({ type, size, text }: { type: BlockType; size: BlockSize; text: s
 function BlockName({ block, size, t, button, shortLabel, text }: BlockContentProps & { text: string }): ReactElement {
   const tone = getToneName(block.type);
   // Beside a tray, a condition needs the icon's width to stay on one line.
-  const isCrowded = size === 'tray' && block.slots?.condition !== undefined && !shortLabel;
-  const icon = isCrowded ? null : getBlockIcon(block.type);
+  const shouldHideIcon = size === 'tray' && block.slots?.condition !== undefined && !shortLabel;
+  const icon = shouldHideIcon ? null : getBlockIcon(block.type);
   const content = (
     <>
       {icon && <Icon name={icon} size={16} color={BLOCK_TONES[tone].ink} />}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { getToneName, type BlockSize } from './block-appearance';
 import { BlockContent, ValueBlock } from './BlockContent';
-import { Footer, getFaceStyle, Notch, Spine, SpineJoint } from './BlockShapes';
+import { Footer, getFaceStyle, Notch, IndentBar, IndentBarJoint } from './BlockShapes';
 
 interface BlockPreviewProps {
   block: Block;
@@ -23,29 +23,29 @@ export function BlockPreview({ block, size = 'regular', background, shortLabel }
   const { shape } = BLOCK_DEFINITIONS[block.type];
   if (shape === 'value') return <ValueBlock block={block} size={size} t={t} />;
   const tone = getToneName(block.type);
-  const hasSpine = block.body !== undefined && shortLabel === undefined;
-  const arms = hasSpine ? [block, ...(block.branches ?? [])] : [block];
+  const hasIndentBar = block.body !== undefined && shortLabel === undefined;
+  const arms = hasIndentBar ? [block, ...(block.branches ?? [])] : [block];
 
   return (
     <>
       {arms.map((arm, index) => (
         <Fragment key={index}>
           <View
-            className={hasSpine ? 'self-start' : undefined}
-            style={[getFaceStyle(arm.type, size, hasSpine), index > 0 && { minHeight: 0 }]}
+            className={hasIndentBar ? 'self-start' : undefined}
+            style={[getFaceStyle(arm.type, size, hasIndentBar), index > 0 && { minHeight: 0 }]}
           >
-            {index > 0 && <SpineJoint tone={tone} depth={0} />}
+            {index > 0 && <IndentBarJoint tone={tone} depth={0} />}
             <BlockContent block={arm} size={size} t={t} shortLabel={shortLabel} />
           </View>
-          {hasSpine && (
+          {hasIndentBar && (
             <View className="h-3">
-              <Spine tone={tone} depth={0} />
+              <IndentBar tone={tone} depth={0} />
               <Notch tone={tone} depth={1} />
             </View>
           )}
         </Fragment>
       ))}
-      {hasSpine && <Footer tone={tone} depth={0} />}
+      {hasIndentBar && <Footer tone={tone} depth={0} />}
       {shape === 'statement' && (
         <>
           <Notch tone={tone} depth={0} fill={background} />

@@ -8,7 +8,7 @@ import {
   BLOCK_TONES,
   getIndent,
   getMinBlockHeight,
-  getSpineWidth,
+  getIndentBarWidth,
   getToneName,
   type BlockSize,
   type ToneName,
@@ -18,7 +18,7 @@ import { BLOCK_STYLES, TONE_STYLES } from './block-styles';
 const NOTCH_OFFSET = 13;
 
 /** Returns the outline of a statement, or of the top arm of a C-shape, which stays square where its indent bar joins. */
-export function getFaceStyle(type: BlockType, size: BlockSize, hasSpine: boolean): StyleProp<ViewStyle> {
+export function getFaceStyle(type: BlockType, size: BlockSize, hasIndentBar: boolean): StyleProp<ViewStyle> {
   const { shape } = BLOCK_DEFINITIONS[type];
   return [
     BLOCK_STYLES.face,
@@ -26,7 +26,7 @@ export function getFaceStyle(type: BlockType, size: BlockSize, hasSpine: boolean
     shape === 'root' && BLOCK_STYLES.rootFace,
     shape === 'branch' && BLOCK_STYLES.branchFace,
     type === 'else' && BLOCK_STYLES.elseFace,
-    hasSpine && BLOCK_STYLES.armFace,
+    hasIndentBar && BLOCK_STYLES.armFace,
     { minHeight: getMinBlockHeight(type, size) },
   ];
 }
@@ -51,21 +51,23 @@ export function Notch({ tone, depth, fill }: ShapeProps & { fill?: ColorName }):
 }
 
 /** One row's part of a C-shape's left side. It overlaps the row above, to hide the border of the top arm. */
-export function Spine({ tone, depth }: ShapeProps): ReactElement {
-  const frame = { left: getIndent(depth), width: getSpineWidth(depth) + 1 };
-  return <View style={[frame, BLOCK_STYLES.spine, TONE_STYLES[tone].surface]} />;
+export function IndentBar({ tone, depth }: ShapeProps): ReactElement {
+  const frame = { left: getIndent(depth), width: getIndentBarWidth(depth) + 1 };
+  return <View style={[frame, BLOCK_STYLES.indentBar, TONE_STYLES[tone].surface]} />;
 }
 
 /** Hides the top border of an arm where the indent bar above enters it. */
-export function SpineJoint({ tone, depth }: ShapeProps): ReactElement {
-  return <View style={[{ width: getSpineWidth(depth) - 1 }, BLOCK_STYLES.spineJoint, TONE_STYLES[tone].surface]} />;
+export function IndentBarJoint({ tone, depth }: ShapeProps): ReactElement {
+  return (
+    <View style={[{ width: getIndentBarWidth(depth) - 1 }, BLOCK_STYLES.indentBarJoint, TONE_STYLES[tone].surface]} />
+  );
 }
 
 /** The bottom arm of a C-shape. */
 export function Footer({ tone, depth }: ShapeProps): ReactElement {
   return (
     <View style={[BLOCK_STYLES.footer, TONE_STYLES[tone].surface]}>
-      <SpineJoint tone={tone} depth={depth} />
+      <IndentBarJoint tone={tone} depth={depth} />
     </View>
   );
 }

@@ -94,17 +94,17 @@ export type BlockMetrics = (typeof BLOCK_METRICS)[BlockSize];
 
 export const FOOTER_HEIGHT = 14;
 
-const SPINE_WIDTH = 14;
-const NARROW_SPINE_WIDTH = 4;
-const MAX_WIDE_SPINE_COUNT = 6;
+const INDENT_BAR_WIDTH = 14;
+const NARROW_INDENT_BAR_WIDTH = 4;
+const MAX_WIDE_INDENT_BAR_COUNT = 6;
 
 /** Returns the left edge of a block at `depth`. Deep levels are narrower, so that nothing scrolls sideways. */
 export function getIndent(depth: number): number {
-  const wideCount = Math.min(depth, MAX_WIDE_SPINE_COUNT);
-  return wideCount * SPINE_WIDTH + (depth - wideCount) * NARROW_SPINE_WIDTH;
+  const wideCount = Math.min(depth, MAX_WIDE_INDENT_BAR_COUNT);
+  return wideCount * INDENT_BAR_WIDTH + (depth - wideCount) * NARROW_INDENT_BAR_WIDTH;
 }
 
-export function getSpineWidth(depth: number): number {
+export function getIndentBarWidth(depth: number): number {
   return getIndent(depth + 1) - getIndent(depth);
 }
 

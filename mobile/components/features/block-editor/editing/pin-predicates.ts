@@ -25,7 +25,7 @@ const isTrigger: PinPredicate = (part, pinName) => hasUnit(part.inputs, 'cm') &&
 const isEcho: PinPredicate = ({ inputs, pins }, pinName) =>
   hasUnit(inputs, 'cm') && pins[pinName].role === 'digitalOutput';
 
-const isSilentOutput: PinPredicate = (part, pinName) =>
+const isNonToneOutput: PinPredicate = (part, pinName) =>
   (isLoad(part, pinName) || isDriven(part, pinName)) &&
   ![isToneOutput, isServoSignal, isTrigger].some((predicate) => predicate(part, pinName));
 
@@ -45,8 +45,8 @@ const isLinearThermometer: PinPredicate = ({ inputs, pins }, pinName) =>
 
 /** The pins of parts that each role of a block's slot works with, best first. */
 export const PIN_PREDICATES_BY_ROLE: Record<PinRole, PinPredicate[]> = {
-  digitalOutput: [isSilentOutput, isToneOutput],
-  pwmOutput: [isSilentOutput, isToneOutput],
+  digitalOutput: [isNonToneOutput, isToneOutput],
+  pwmOutput: [isNonToneOutput, isToneOutput],
   tone: [isToneOutput],
   servo: [isServoSignal],
   trigger: [isTrigger],

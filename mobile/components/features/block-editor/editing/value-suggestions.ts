@@ -20,7 +20,7 @@ function getOutput(type: BlockType): string | undefined {
   return definition.shape === 'value' ? definition.output : undefined;
 }
 
-function isUsefulOperand(value: SlotValue, { type }: Block): boolean {
+function isMeaningfulOperand(value: SlotValue, { type }: Block): boolean {
   if (getOutput(type) === 'color' || BLOCK_DEFINITIONS[type].slots?.list) return false;
   if (type === 'join' || type === 'arithmetic') return true;
   if (!isBlock(value)) return type !== 'compare' || typeof value === 'number';
@@ -30,7 +30,7 @@ function isUsefulOperand(value: SlotValue, { type }: Block): boolean {
 }
 
 function wrapOperand(operand: SlotValue, wrapper: Block): Block | null {
-  return isUsefulOperand(operand, wrapper) ? wrapValue(operand, wrapper) : null;
+  return isMeaningfulOperand(operand, wrapper) ? wrapValue(operand, wrapper) : null;
 }
 
 /** A fixed pin or a colour is stored as text, and an expression needs its number. */

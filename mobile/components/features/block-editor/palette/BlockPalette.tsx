@@ -6,7 +6,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { BlockEditing } from '../editing/useBlockEditing';
-import { CategoryOffers } from './CategoryOffers';
+import { CategoryItems } from './CategoryItems';
 import { CategoryTab } from './CategoryTab';
 
 const GENERAL_CATEGORY_COUNT = 6;
@@ -55,7 +55,7 @@ export function BlockPalette({ editing, onClose }: BlockPaletteProps): ReactElem
             />
           ))}
         </View>
-        <CategoryOffers key={category} editing={editing} category={category} onClose={onClose} />
+        <CategoryItems key={category} editing={editing} category={category} onClose={onClose} />
       </View>
     </Panel>
   );

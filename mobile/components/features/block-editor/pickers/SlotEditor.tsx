@@ -16,7 +16,7 @@ import { View } from 'react-native';
 
 import { listValueSuggestions } from '../editing/value-suggestions';
 import type { BlockEditing } from '../editing/useBlockEditing';
-import { BlockOffer } from '../palette/BlockOffer';
+import { PaletteItem } from '../palette/PaletteItem';
 import { ColorPicker } from './ColorPicker';
 import { NameDialog } from './NameDialog';
 import { NameList } from './NameList';
@@ -57,7 +57,7 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
     return (
       <View>
         {listValueSuggestions(editing, slot, value).map((suggestion, index) => (
-          <BlockOffer key={index} block={suggestion} onPress={() => selectValue(suggestion)} />
+          <PaletteItem key={index} block={suggestion} onPress={() => selectValue(suggestion)} />
         ))}
       </View>
     );

@@ -9,7 +9,7 @@ import { describeBlock } from '../blocks/block-labels';
 import { BLOCK_STYLES } from '../blocks/block-styles';
 import { BlockViewContext, useBlockView, type BlockViewState } from '../blocks/block-view.store';
 import { BlockContent, type SlotControls } from '../blocks/BlockContent';
-import { getFaceStyle, SpineJoint } from '../blocks/BlockShapes';
+import { getFaceStyle, IndentBarJoint } from '../blocks/BlockShapes';
 import { DragSource } from '../drag/DragSource';
 import { BlockRing, BreakpointMark, ErrorMark, RunningMark } from './BlockMarks';
 import { RowFrame, type RowProps } from './RowFrame';
@@ -80,7 +80,7 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
     style: [getFaceStyle(block.type, size, block.body !== undefined), state.isDragged && BLOCK_STYLES.dragged],
     children: (
       <>
-        {shape === 'branch' && <SpineJoint tone={getToneName(block.type)} depth={depth} />}
+        {shape === 'branch' && <IndentBarJoint tone={getToneName(block.type)} depth={depth} />}
         {content}
         {isRinged && <BlockRing isRoot={shape === 'root'} hasError={hasError} />}
         {hasError && <ErrorMark />}

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { getIndent, getToneName, type BlockSize } from '../blocks/block-appearance';
 import { BLOCK_STYLES } from '../blocks/block-styles';
-import { Notch, Spine } from '../blocks/BlockShapes';
+import { Notch, IndentBar } from '../blocks/BlockShapes';
 import { getTopEdgeDepth, type ProgramRow } from './program-rows';
 import { getMinRowHeight, type RowLayout } from './row-layout';
 
@@ -29,7 +29,7 @@ export function RowFrame({ row, size, layout, style, children, ...viewProps }: R
       onLayout={layout && (({ nativeEvent }) => layout.setRowHeight(row.key, nativeEvent.layout.height))}
     >
       {Array.from({ length: row.depth }, (_, depth) => (
-        <Spine key={depth} depth={depth} tone={depth === 0 && size !== 'tray' ? 'root' : 'control'} />
+        <IndentBar key={depth} depth={depth} tone={depth === 0 && size !== 'tray' ? 'root' : 'control'} />
       ))}
       {children}
       {renderNotch(row)}

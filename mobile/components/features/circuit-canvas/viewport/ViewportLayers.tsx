@@ -39,8 +39,8 @@ function useDrawnViewport({ store }: ViewportController, size: Size): Viewport {
     let settleTimer = setTimeout(redraw, SETTLE_DELAY_MS);
     const unsubscribe = store.subscribe((viewport) => {
       clearTimeout(settleTimer);
-      const isSharp = viewport.scale < drawnViewport.scale * MAX_MAGNIFICATION;
-      if (isSharp && containsRect(drawnRect, convertToCanvasRect(viewport, view))) {
+      const isWithinMagnificationLimit = viewport.scale < drawnViewport.scale * MAX_MAGNIFICATION;
+      if (isWithinMagnificationLimit && containsRect(drawnRect, convertToCanvasRect(viewport, view))) {
         settleTimer = setTimeout(redraw, SETTLE_DELAY_MS);
       } else {
         redraw();

@@ -9,7 +9,7 @@ import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 
 import type { Editor } from '../useEditor';
 import { PinAssignments } from './PinAssignments';
-import type { ConnectOffer } from './connect-offer';
+import type { ConnectionSuggestion } from './connection-suggestion';
 
 /** In a lower window the two buttons share a row, which leaves the preview more space. */
 const MIN_STACKED_HEIGHT_PX = 760;
@@ -17,11 +17,15 @@ const MIN_STACKED_HEIGHT_PX = 760;
 interface ConnectProps {
   editor: Editor;
   component: Component;
-  offer: ConnectOffer;
+  suggestion: ConnectionSuggestion;
 }
 
 /** The pins and the parts that connecting would use, or why the part cannot be connected. */
-export function ConnectDetails({ editor, component, offer: { result, proposal } }: ConnectProps): ReactElement | null {
+export function ConnectDetails({
+  editor,
+  component,
+  suggestion: { result, proposal },
+}: ConnectProps): ReactElement | null {
   const { t } = useTranslation('circuitEditor');
   const { formatMessage } = useFormatters();
   const formatPartName = usePartName();
@@ -41,7 +45,7 @@ export function ConnectDetails({ editor, component, offer: { result, proposal } 
         proposal={proposal}
         assignments={result.assignments}
         onChange={(pins) =>
-          editor.setSelection({ kind: 'component', componentId: component.id, isOfferOpen: true, pins })
+          editor.setSelection({ kind: 'component', componentId: component.id, isSuggestionOpen: true, pins })
         }
       />
       {countedNames.length > 0 && (
@@ -52,13 +56,13 @@ export function ConnectDetails({ editor, component, offer: { result, proposal } 
 }
 
 /** Accepts or declines the suggestion. Accepting selects the next part that is not connected. */
-export function ConnectButtons({ editor, component, offer: { result, proposal } }: ConnectProps): ReactElement {
+export function ConnectButtons({ editor, component, suggestion: { result, proposal } }: ConnectProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const formatPartName = usePartName();
   const isWideLayout = useIsWideLayout();
   const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT_PX || isWideLayout;
 
-  function acceptOffer(): void {
+  function acceptSuggestion(): void {
     const message = t('connect.done', { name: formatPartName(component) });
     const nextPart = proposal?.schematic.components.find(
       (part) => getConnectionState(proposal.netlist, part) === 'unconnected',
@@ -78,7 +82,7 @@ export function ConnectButtons({ editor, component, offer: { result, proposal } 
           icon="zap"
           className="grow"
           label={t('connect.accept')}
-          onPress={acceptOffer}
+          onPress={acceptSuggestion}
         />
       )}
       <Button
@@ -86,7 +90,7 @@ export function ConnectButtons({ editor, component, offer: { result, proposal } 
         variant="link"
         className="grow px-2"
         label={t('connect.decline')}
-        onPress={() => editor.setSelection({ kind: 'component', componentId: component.id, isOfferOpen: false })}
+        onPress={() => editor.setSelection({ kind: 'component', componentId: component.id, isSuggestionOpen: false })}
       />
     </View>
   );

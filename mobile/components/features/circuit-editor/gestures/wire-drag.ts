@@ -41,8 +41,8 @@ export function findWireDragOrigin(
     ({ id }) => selection?.kind === 'wire' && !selection.isNew && selection.wireId === id,
   );
   // A leg or a power pin often takes a second wire, whereas a hole or an I/O pin rarely does.
-  const takesOneWire = isHole || (location.component.type === 'uno' && IO_PIN_NAMES.includes(location.pinName));
-  return { pinId, wire: selectedWire ?? (takesOneWire ? wires.at(-1) : undefined) };
+  const isSingleWirePin = isHole || (location.component.type === 'uno' && IO_PIN_NAMES.includes(location.pinName));
+  return { pinId, wire: selectedWire ?? (isSingleWirePin ? wires.at(-1) : undefined) };
 }
 
 /** Released away from any pin, a moved end returns, and a new wire waits for a tap on its second pin. */

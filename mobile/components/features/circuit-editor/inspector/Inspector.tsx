@@ -18,7 +18,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AboutSheet } from '../about/AboutSheet';
 import { ConnectButtons, ConnectDetails } from '../connect/ConnectSection';
-import type { ConnectOffer } from '../connect/connect-offer';
+import type { ConnectionSuggestion } from '../connect/connection-suggestion';
 import { selectParts } from '../selection';
 import type { Editor } from '../useEditor';
 import { PinPicker } from '../wiring/PinPicker';
@@ -77,7 +77,7 @@ function WiringFields({ editor, component }: InspectorProps): ReactElement {
             {...LINK_PROPS}
             icon="zap"
             label={t('connect.open')}
-            onPress={() => setSelection({ kind: 'component', componentId: id, isOfferOpen: true })}
+            onPress={() => setSelection({ kind: 'component', componentId: id, isSuggestionOpen: true })}
           />
         )}
         <Button
@@ -92,7 +92,11 @@ function WiringFields({ editor, component }: InspectorProps): ReactElement {
 }
 
 /** With a `suggestion`, the props are collapsed, so that the canvas has space for its preview. */
-export function Inspector({ editor, component, offer }: InspectorProps & { offer?: ConnectOffer }): ReactElement {
+export function Inspector({
+  editor,
+  component,
+  suggestion,
+}: InspectorProps & { suggestion?: ConnectionSuggestion }): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const { formatKind } = usePartText();
   const [isAboutOpen, setIsAboutOpen] = useState(false);
@@ -136,7 +140,7 @@ export function Inspector({ editor, component, offer }: InspectorProps & { offer
           <Text variant="caption" className="flex-1">
             {t(`circuit:parts.${type}.description`)}
           </Text>
-          {offer && hasProps && (
+          {suggestion && hasProps && (
             <IconButton
               icon="sliders"
               variant={unfoldedId === id ? 'tint' : 'link'}
@@ -147,14 +151,14 @@ export function Inspector({ editor, component, offer }: InspectorProps & { offer
           )}
           <Button {...LINK_PROPS} icon="info" label={t('about.open')} onPress={() => setIsAboutOpen(true)} />
         </View>
-        {(!offer || unfoldedId === id) && <PropFields editor={editor} component={component} />}
-        {offer ? (
-          <ConnectDetails editor={editor} component={component} offer={offer} />
+        {(!suggestion || unfoldedId === id) && <PropFields editor={editor} component={component} />}
+        {suggestion ? (
+          <ConnectDetails editor={editor} component={component} suggestion={suggestion} />
         ) : (
           <WiringFields editor={editor} component={component} />
         )}
       </ScrollView>
-      {offer && <ConnectButtons editor={editor} component={component} offer={offer} />}
+      {suggestion && <ConnectButtons editor={editor} component={component} suggestion={suggestion} />}
       {isAboutOpen && <AboutSheet component={component} onClose={() => setIsAboutOpen(false)} />}
     </Panel>
   );

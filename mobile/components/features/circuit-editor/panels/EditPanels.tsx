@@ -1,7 +1,7 @@
 import { findComponent } from '@blinkbench/engine/circuit';
 import type { ReactElement } from 'react';
 
-import type { ConnectOffer } from '../connect/connect-offer';
+import type { ConnectionSuggestion } from '../connect/connection-suggestion';
 import { GroupPanel } from '../group/GroupPanel';
 import type { Clipboard } from '../group/useClipboard';
 import { Inspector } from '../inspector/Inspector';
@@ -14,7 +14,7 @@ import type { PanelSubject } from './usePanelSubject';
 interface EditPanelsProps extends PaletteProps {
   editor: Editor;
   subject: PanelSubject;
-  offer?: ConnectOffer;
+  suggestion?: ConnectionSuggestion;
   clipboard: Clipboard;
 }
 
@@ -22,7 +22,7 @@ interface EditPanelsProps extends PaletteProps {
 export function EditPanels({
   editor,
   subject,
-  offer,
+  suggestion,
   clipboard,
   ...paletteProps
 }: EditPanelsProps): ReactElement | undefined {
@@ -31,5 +31,5 @@ export function EditPanels({
   if (subject?.kind === 'wire') return <WirePanel editor={editor} selection={subject} />;
   if (subject?.kind === 'group') return <GroupPanel editor={editor} selection={subject} clipboard={clipboard} />;
   const component = subject ? findComponent(editor.schematic, subject.componentId) : undefined;
-  return component && <Inspector editor={editor} component={component} offer={offer} />;
+  return component && <Inspector editor={editor} component={component} suggestion={suggestion} />;
 }

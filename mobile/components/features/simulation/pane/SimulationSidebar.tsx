@@ -46,7 +46,7 @@ export function SimulationSidebar({
   const isActive = useStore(controller.store, (state) => state.status !== 'stopped');
   const hasModule = useHasLinkedModule(controller);
   // The pad shows the latest reply itself.
-  const isPadAlone = (useWindowDimensions().height < MIN_HEIGHT_FOR_PAD_AND_MONITOR || isShort) && hasModule;
+  const shouldHideMonitor = (useWindowDimensions().height < MIN_HEIGHT_FOR_PAD_AND_MONITOR || isShort) && hasModule;
   return (
     <View className={mergeClasses('w-[300px] border-l border-line bg-card px-4 pb-4 pt-2', className)}>
       {isActive && <WarningRow problems={problems} className="my-2" />}
@@ -71,7 +71,7 @@ export function SimulationSidebar({
       {plotter ? (
         <View className="mt-3 min-h-32 flex-1">{plotter}</View>
       ) : (
-        !isPadAlone && (
+        !shouldHideMonitor && (
           <>
             <SectionLabel
               title={t('serial.title')}

@@ -49,7 +49,7 @@ export class ButtonPresses {
   }
 
   /** Tracks the presses that a step back restored, which no finger would release. */
-  adoptRestoredPresses(): void {
+  trackRestoredPresses(): void {
     const { parts, timeMs } = this.simulation.getFrame();
     this.presses.clear();
     for (const [componentId, state] of Object.entries(parts)) {

@@ -60,7 +60,7 @@ export class LiveRun {
   }
 
   stepBack(): void {
-    if (this.simulation.stepBack()) this.presses.adoptRestoredPresses();
+    if (this.simulation.stepBack()) this.presses.trackRestoredPresses();
     // A cleared line that is printed again shows again.
     const lineCount = (this.simulation.getFrame().serialLines.at(-1)?.index ?? -1) + 1;
     this.firstLineIndex = Math.min(this.firstLineIndex, lineCount);

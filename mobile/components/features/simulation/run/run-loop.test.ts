@@ -5,7 +5,7 @@ import { FRAME_INTERVAL_MS, installFakeFrames } from '../testing/fake-frames';
 
 installFakeFrames();
 
-it('gives up the frame when the simulation is too slow, and does not catch up later', () => {
+it('yields the frame when the simulation is too slow, and does not catch up later', () => {
   const getFakeTimeMs = performance.now.bind(performance);
   let busyMs = 0;
   let isSlow = true;
@@ -50,7 +50,7 @@ function listBudgetsMs(refreshIntervalMs: number, renderMs: number) {
 it.each([
   { refreshIntervalMs: 1000 / 60, renderMs: 11 },
   { refreshIntervalMs: 1000 / 120, renderMs: 3 },
-])('leaves room to render 95% of frames in time: %j', ({ refreshIntervalMs, renderMs }) => {
+])('leaves enough time to render 95% of frames in time: %j', ({ refreshIntervalMs, renderMs }) => {
   const budgetsMs = listBudgetsMs(refreshIntervalMs, renderMs);
   const lateFrameCount = budgetsMs.filter((budgetMs) => budgetMs + renderMs > refreshIntervalMs).length;
   expect(lateFrameCount / budgetsMs.length).toBeLessThan(0.05);

@@ -18,7 +18,7 @@ function setUpRun(exampleId: Parameters<typeof createExampleContent>[0], notatio
   return { circuit, controller, getState, listSerialText: () => getState().serialLines.map((line) => line.text) };
 }
 
-it('keeps virtual time to the clock, and holds it while suspended', () => {
+it('keeps virtual time to the clock, and stops it while suspended', () => {
   const { circuit, controller, getState } = setUpRun('blink');
   controller.run(circuit);
   vi.advanceTimersByTime(3200);
@@ -87,7 +87,7 @@ it('releases a held button between runs', () => {
   expect(controller.getPartState('pushButton1')).toMatchObject({ pressed: 0 });
 });
 
-it('lets the program see a button tap that is shorter than a frame', () => {
+it('lets the program read a button tap that is shorter than a frame', () => {
   const { circuit, controller } = setUpRun('doorbell');
   controller.run(circuit);
   vi.advanceTimersByTime(100);

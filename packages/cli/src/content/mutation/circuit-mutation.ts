@@ -63,7 +63,7 @@ function listCircuitMutants(task: CircuitMutationTask): Mutant<GradedCircuit>[] 
   ]);
 }
 
-export function judgeCircuitMutants(task: CircuitMutationTask): MutantVerdict[] {
+export function evaluateCircuitMutants(task: CircuitMutationTask): MutantVerdict[] {
   const { tests, solution } = task;
   const compilation = runTask(compileCircuitProgram(solution.program, solution));
   const preparedSolution = prepareSimulation(solution, compilation);

@@ -8,14 +8,14 @@ import { listSourceMutants } from './source-mutants';
 import { formatInline } from './yaml-snippet';
 
 /** A mutant that bypasses the task. It is wrong even where its output is right, so it has its `advice` already. */
-type Cheat = Mutant<string> & Pick<MutantVerdict, 'advice'>;
+type ExerciseMutant = Mutant<string> & Pick<MutantVerdict, 'advice'>;
 
 const INTEGER_PATTERN = /(?<![\w.])-?\d+(?![\w.])/g;
 const PRINTF_PATTERN = /\bprintf\(.*\);/g;
 const FUNCTION_PATTERN = /^\w[\w *]*?(\w+)\([^)]*\)\s*\{[^]*?^\}/gm;
 
 /** Keeps the solution's declarations and keywords, so that only a further case can fail it. */
-function listLiteralOutputCheats({ solution, expectedOutput, input }: ExerciseStep): Cheat[] {
+function listLiteralOutputMutants({ solution, expectedOutput, input }: ExerciseStep): ExerciseMutant[] {
   if (input === undefined && !/",/.test(solution)) return [];
   const answer = solution
     .replace(PRINTF_PATTERN, ';')
@@ -25,7 +25,7 @@ function listLiteralOutputCheats({ solution, expectedOutput, input }: ExerciseSt
 }
 
 /** Leaves a function that the task is about as the starter has it, or empty, and does its work elsewhere. */
-function listBypassCheats({ solution, starter }: ExerciseStep): Cheat[] {
+function listBypassMutants({ solution, starter }: ExerciseStep): ExerciseMutant[] {
   return [...solution.matchAll(FUNCTION_PATTERN)]
     .filter(([definition, name]) => name !== 'main' && !starter.includes(definition))
     .map(([definition, name]) => ({
@@ -72,11 +72,11 @@ function findMissingCase(exercise: ExerciseStep, source: string): string | undef
   return undefined;
 }
 
-export function judgeExerciseMutants(exercise: ExerciseStep): MutantVerdict[] {
-  const mutants = disambiguateNames<Cheat>([
+export function evaluateExerciseMutants(exercise: ExerciseStep): MutantVerdict[] {
+  const mutants = disambiguateNames<ExerciseMutant>([
     ...listSourceMutants(exercise.solution, { isExact: true }),
-    ...listLiteralOutputCheats(exercise),
-    ...listBypassCheats(exercise),
+    ...listLiteralOutputMutants(exercise),
+    ...listBypassMutants(exercise),
   ]);
   return mutants.flatMap(({ name, answer, advice }) => {
     const { isPassed, caseResults } = runTask(gradeExercise(exercise, answer));

@@ -34,7 +34,7 @@ it.each([
   ['04-arithmetic', 1, '[literal output] passes. Add to moreCases a case with other values'],
   ['07-if-and-else', 1, '[if 180 to 90] passes. Add to moreCases { input: "179", expectedOutput: "179" }'],
   ['15-pointers', 5, '[bypass swap] passes. Add to moreCases a case whose main calls swap'],
-])('says which case the exercise of %s needs', async (path, stepIndex, expectedProblem) => {
+])('reports which case the exercise of %s needs', async (path, stepIndex, expectedProblem) => {
   const task = findTask(path, stepIndex);
   const exercise = { ...task.exercise, moreCases: task.exercise.moreCases.slice(0, -1) };
   expect((await checkMutants([{ ...task, exercise }])).problems[0]).toContain(expectedProblem);

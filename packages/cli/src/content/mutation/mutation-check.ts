@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { judgeMutants } from './mutant-judge';
+import { evaluateMutants } from './mutant-evaluation';
 import type { MutantVerdict, MutationTask } from './mutation-task';
 
 export interface MutationReport {
@@ -24,9 +24,9 @@ async function drainQueue(queue: Iterable<[number, MutationTask]>, verdicts: Mut
   worker.disconnect();
 }
 
-async function judgeTasks(tasks: MutationTask[]): Promise<MutantVerdict[][]> {
+async function evaluateTasks(tasks: MutationTask[]): Promise<MutantVerdict[][]> {
   const workerCount = Math.min(availableParallelism(), Math.floor(tasks.length / MIN_TASKS_PER_WORKER));
-  if (workerCount < 2) return tasks.map(judgeMutants);
+  if (workerCount < 2) return tasks.map(evaluateMutants);
   const queue = tasks.entries();
   const verdicts: MutantVerdict[][] = [];
   await Promise.all(Array.from({ length: workerCount }, () => drainQueue(queue, verdicts)));
@@ -36,7 +36,7 @@ async function judgeTasks(tasks: MutationTask[]): Promise<MutantVerdict[][]> {
 /** Proves that each mutant of each solution fails, behaves the same, or is accepted by the content. */
 export async function checkMutants(tasks: MutationTask[]): Promise<MutationReport> {
   const counts = { mutantCount: 0, acceptedMutantCount: 0, survivingMutantCount: 0 };
-  const problems = (await judgeTasks(tasks)).flatMap((verdicts, index) => {
+  const problems = (await evaluateTasks(tasks)).flatMap((verdicts, index) => {
     const { location, accept = {} } = tasks[index];
     const acceptedNames = Object.values(accept).flat();
     const passingMutants = verdicts.filter(({ advice }) => advice !== undefined);

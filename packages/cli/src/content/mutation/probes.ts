@@ -7,7 +7,7 @@ const SWEEP_STEP_MS = 2000;
 /** Below 2, so that a value lies between a threshold and its double or half. */
 const MAX_SWEEP_RATIO = 1.8;
 
-function playTwice({ events, durationMs, scene }: Replay): Replay {
+function repeatReplay({ events, durationMs, scene }: Replay): Replay {
   const roundMs = Math.max(durationMs, MIN_ROUND_MS);
   return {
     events: [...events, ...events.map((event) => ({ ...event, atMs: event.atMs + roundMs }))],
@@ -49,6 +49,6 @@ function listSweeps({ id: componentId, type }: Component, replays: Replay[]): Re
 
 /** Lists the runs that compare a mutant with the solution: each test twice in a row, and each input over its range. */
 export function listProbes(schematic: Schematic, replays: Replay[]): Replay[] {
-  const probes = [...replays.map(playTwice), ...schematic.components.flatMap((part) => listSweeps(part, replays))];
+  const probes = [...replays.map(repeatReplay), ...schematic.components.flatMap((part) => listSweeps(part, replays))];
   return [...new Map(probes.map((probe) => [JSON.stringify(probe), probe])).values()];
 }

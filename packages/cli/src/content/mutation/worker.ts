@@ -1,4 +1,4 @@
-import { judgeMutants } from './mutant-judge';
+import { evaluateMutants } from './mutant-evaluation';
 import type { MutationTask } from './mutation-task';
 
-process.on('message', (task: MutationTask) => process.send?.(judgeMutants(task)));
+process.on('message', (task: MutationTask) => process.send?.(evaluateMutants(task)));

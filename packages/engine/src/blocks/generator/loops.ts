@@ -104,9 +104,9 @@ export function writeCountLoop(block: Block, writer: SketchWriter): void {
   const cType = getCounterType(operands);
 
   // A variable that holds text elsewhere in the program cannot count, so it follows a numeric counter.
-  const holdsText = variable.cType === 'String';
-  const counter = holdsText ? declareLocal(block, writer, cType, 'counter', '0') : variable.code;
-  const copy = holdsText ? `, ${variable.code} = String(${counter})` : '';
+  const isStringVariable = variable.cType === 'String';
+  const counter = isStringVariable ? declareLocal(block, writer, cType, 'counter', '0') : variable.code;
+  const copy = isStringVariable ? `, ${variable.code} = String(${counter})` : '';
   const plan = planFixedCount(counter, operands) ?? planComputedCount(block, writer, counter, operands);
 
   // The counter ends one step past its last value.

@@ -20,7 +20,7 @@ export type VariableTypes = Map<string, VariableType>;
 /** Each type holds the values of those before it. */
 const VALUE_TYPES_BY_WIDTH: ValueType[] = ['boolean', 'integer', 'decimal', 'text'];
 const INITIAL_RANGE: ValueRange = { min: 0, max: 0 };
-const MAX_NARROWING_PASS_COUNT = 4;
+const MAX_NARROWING_ITERATION_COUNT = 4;
 
 export const UNKNOWN_VARIABLE_TYPE: VariableType = { valueType: 'boolean', range: UNBOUNDED_RANGE };
 
@@ -50,8 +50,8 @@ export function inferVariableTypes(
   collectAssignments: (types: VariableTypes) => Map<string, Expression[]>,
 ): VariableTypes {
   const types: VariableTypes = new Map(names.map((name) => [name, UNKNOWN_VARIABLE_TYPE]));
-  let remainingPassCount = names.length > 0 ? MAX_NARROWING_PASS_COUNT : 0;
-  while (remainingPassCount > 0) {
+  let remainingIterationCount = names.length > 0 ? MAX_NARROWING_ITERATION_COUNT : 0;
+  while (remainingIterationCount > 0) {
     const assignments = collectAssignments(types);
     let hasWidenedType = false;
     let hasNarrowedRange = false;
@@ -61,8 +61,8 @@ export function inferVariableTypes(
       hasNarrowedRange ||= !isWithinRange(previous.range, next.range);
       types.set(name, next);
     });
-    if (hasWidenedType) remainingPassCount = MAX_NARROWING_PASS_COUNT;
-    else remainingPassCount = hasNarrowedRange ? remainingPassCount - 1 : 0;
+    if (hasWidenedType) remainingIterationCount = MAX_NARROWING_ITERATION_COUNT;
+    else remainingIterationCount = hasNarrowedRange ? remainingIterationCount - 1 : 0;
   }
   return types;
 }

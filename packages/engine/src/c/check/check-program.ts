@@ -165,16 +165,16 @@ function buildSketchDriver(context: CheckContext): Statement[] {
     (name) => findParameterless(context, name) ?? throwMissingEntryPoint(context, name),
   );
 
-  const passEffects = loop.definition && isEmptyStatement(loop.definition.body) ? [] : [callFunction(loop)];
+  const iterationEffects = loop.definition && isEmptyStatement(loop.definition.body) ? [] : [callFunction(loop)];
   for (const { functionName, isDue } of Array.from(context.visibleLibraries).flatMap(
     (library) => library.loopHooks ?? [],
   )) {
     const hook = findParameterless(context, functionName);
     if (!hook) continue;
     const condition = buildIntrinsicCall({ run: isDue, isIdempotent: true }, context.types.bool, [], hook.position);
-    passEffects.push(createGuardedEffect(condition, callFunction(hook)));
+    iterationEffects.push(createGuardedEffect(condition, callFunction(hook)));
   }
-  const body: Statement = { kind: 'block', statements: passEffects.map(evaluate) };
+  const body: Statement = { kind: 'block', statements: iterationEffects.map(evaluate) };
   const condition = createConstant(1, context.types.int);
   return [
     evaluate(callFunction(setup)),

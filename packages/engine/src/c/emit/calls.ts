@@ -58,10 +58,11 @@ export function emitCall(builder: FunctionBuilder, call: Call, preferredTarget?:
   if (callee.kind === 'callable') {
     pointer = program.getConstantRegister(program.getFunctionPointer(callee, call.position));
   } else assembler.emit(Opcode.CheckFunction, [pointer, 0, 0, registers.length]);
-  const callsItself = program.constantsByRegister.get(pointer) === builder.functionIndex + 1;
+  const isSelfRecursive = program.constantsByRegister.get(pointer) === builder.functionIndex + 1;
   builder.callCount++;
   builder.liveRegisterCount = Math.max(builder.liveRegisterCount, liveRegisterCount);
-  assembler.emit(Opcode.Call, [target, pointer, 0, callsItself ? liveRegisterCount : 0]).argumentRegisters = registers;
+  assembler.emit(Opcode.Call, [target, pointer, 0, isSelfRecursive ? liveRegisterCount : 0]).argumentRegisters =
+    registers;
   if (isWideType(type)) assembler.emitFreeMove(target + 1, program.wideResultRegister);
   return target;
 }

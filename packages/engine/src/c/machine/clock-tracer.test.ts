@@ -39,7 +39,7 @@ const OTHER_STATEMENTS = [
   'if (readInput() != phase) { phase = readInput(); writeOutput(now); }',
 ];
 
-/** Stepping executes every pass. The input changes halfway. */
+/** Stepping executes every iteration. The input changes halfway. */
 function runSketch(loop: string, startUs: number, method: 'run' | 'step') {
   const { machine, host } = startSketch(GLOBALS, 'last = times[0] = micros();', loop);
   machine.timeUs = startUs;
@@ -53,7 +53,7 @@ function runSketch(loop: string, startUs: number, method: 'run' | 'step') {
 }
 
 describe('fast-forward to a deadline', () => {
-  it.each(DEADLINE_STATEMENTS)('skips most passes, with the results of running them all: %s', (loop) => {
+  it.each(DEADLINE_STATEMENTS)('skips most iterations, with the results of running them all: %s', (loop) => {
     for (const startUs of [0, WRAP_US / 2 - 5000, WRAP_US - 5000]) {
       const [fast, stepped] = [runSketch(loop, startUs, 'run'), runSketch(loop, startUs, 'step')];
       expect(fast.result).toEqual(stepped.result);
@@ -62,7 +62,7 @@ describe('fast-forward to a deadline', () => {
     }
   });
 
-  it('gives the results of running every pass, for any mix of clock uses', () => {
+  it('gives the results of running every iteration, for any mix of clock uses', () => {
     const statements = fc.array(fc.constantFrom(...DEADLINE_STATEMENTS, ...OTHER_STATEMENTS), {
       minLength: 1,
       maxLength: 4,

@@ -20,17 +20,17 @@ function getHeadroom(value: number, interval: number): number {
 }
 
 /**
- * Follows clock readings through one loop pass, to find how long later passes take the same path. In
- * `micros() - start >= interval` that is until the deadline, though the reading differs on every pass. Any use other
+ * Follows clock readings through one loop iteration, to find how long later iterations take the same path. In
+ * `micros() - start >= interval` that is until the deadline, though the reading differs on every iteration. Any use other
  * than an offset, a division or a comparison holds only until the clock's next tick.
  */
 export class ClockTracer {
   isActive = false;
   hasReadClock = false;
   private readonly processor: Processor;
-  /** The registers that the pass wrote. One that counts up with a clock has that clock's reading. */
+  /** The registers that the iteration wrote. One that counts up with a clock has that clock's reading. */
   private readonly readings = new Map<number, ClockReading | null>();
-  /** The registers that the pass read before it wrote them. */
+  /** The registers that the iteration read before it wrote them. */
   private readonly inputRegisters = new Set<number>();
   private instructionCount = 0;
   private lastNextTickUs = 0;
@@ -46,7 +46,7 @@ export class ClockTracer {
     this.inputRegisters.clear();
   }
 
-  /** Copies to `recordedRegisters` the readings that the next pass does not use, so that they count as unchanged. */
+  /** Copies to `recordedRegisters` the readings that the next iteration does not use, so that they count as unchanged. */
   finishTrace(recordedRegisters: Float64Array): void {
     this.isActive = false;
     this.readings.forEach((reading, register) => {
@@ -67,7 +67,7 @@ export class ClockTracer {
     else this.processor.limitStableTime(nextTickUs);
   }
 
-  /** Call before `instruction` executes. Returns false if the trace has ended because the pass cannot be skipped. */
+  /** Call before `instruction` executes. Returns false if the trace has ended because the iteration cannot be skipped. */
   traceInstruction(instruction: Instruction): boolean {
     const { processor } = this;
     const isTooLong = ++this.instructionCount > MAX_TRACED_INSTRUCTION_COUNT;

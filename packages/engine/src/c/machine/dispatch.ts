@@ -447,7 +447,7 @@ function executeInstructions<Context>(
               processor.budgetCycles = budgetCycles;
               processor.stepCount += stepCount;
               stepCount = 0;
-              idleDetector.checkPass();
+              idleDetector.checkIteration();
               budgetCycles = processor.budgetCycles | 0;
               instruction = instruction.next;
               if (minCostCycles === 0 || tracer.isActive) return 'restart';

@@ -1,15 +1,15 @@
 import { MAX_BUDGET_CYCLES, type Processor } from './processor';
 
-/** A check compares all memory in use, which can take as long as hundreds of short passes. */
+/** A check compares all memory in use, which can take as long as hundreds of short iterations. */
 const MAX_SKIPPED_CHECK_COUNT = 4095;
 const MAX_TRACE_INTERVAL = 64;
 
-/** Passes that may differ in a row before checks become rarer. A polling loop needs two after each clock tick. */
+/** Iterations that may differ in a row before checks become rarer. A polling loop needs two after each clock tick. */
 const TOLERATED_MISS_COUNT = 3;
 
 /**
- * Fast-forwards polling loops. A pass that ends in the state in which it began, having had no effect, repeats until one
- * of its inputs changes. The clock jumps by whole passes, so the skip is not observable by the program.
+ * Fast-forwards polling loops. An iteration that ends in the state in which it began, having had no effect, repeats until one
+ * of its inputs changes. The clock jumps by whole iterations, so the skip is not observable by the program.
  */
 export class IdleDetector {
   /** How many of the following checks the dispatch loop omits. */
@@ -24,9 +24,9 @@ export class IdleDetector {
   private recordedCycle = 0;
   private recordedStepCount = 0;
   private missCount = 0;
-  /** In passes that only read a clock. It doubles after each trace that gains nothing. */
+  /** In iterations that only read a clock. It doubles after each trace that gains nothing. */
   private traceInterval = 1;
-  private untracedPassCount = 0;
+  private untracedIterationCount = 0;
 
   constructor(processor: Processor) {
     this.processor = processor;
@@ -36,8 +36,8 @@ export class IdleDetector {
     );
   }
 
-  /** Runs at the end of a loop pass. */
-  checkPass(): void {
+  /** Runs at the end of a loop iteration. */
+  checkIteration(): void {
     const { processor } = this;
     const { tracer } = processor;
     const wasTraced = tracer.isActive;
@@ -51,12 +51,12 @@ export class IdleDetector {
     if (wasTraced) {
       const hasGain = isRepeat && tracer.isStableBeyondTick();
       this.traceInterval = hasGain ? 1 : Math.min(2 * this.traceInterval, MAX_TRACE_INTERVAL);
-      this.untracedPassCount = 0;
+      this.untracedIterationCount = 0;
     }
 
     // A requested interrupt has emptied the budget.
     if (isRepeat && processor.budgetCycles > 0) {
-      this.skipPasses(wasTraced ? 1 : 0);
+      this.skipIterations(wasTraced ? 1 : 0);
       this.missCount = 0;
     } else if (++this.missCount % (TOLERATED_MISS_COUNT + 1) === 0) {
       this.recordedAddress = -1;
@@ -64,7 +64,7 @@ export class IdleDetector {
       return;
     }
     const isTraceable = isEffectFree && tracer.hasReadClock && !wasTraced;
-    if (isTraceable && ++this.untracedPassCount >= this.traceInterval) tracer.startTrace();
+    if (isTraceable && ++this.untracedIterationCount >= this.traceInterval) tracer.startTrace();
     tracer.hasReadClock = false;
     this.recordedAddress = processor.instruction.address;
     this.recordedCycle = processor.getCycle();
@@ -72,17 +72,17 @@ export class IdleDetector {
     processor.stableUntilCycle = Infinity;
   }
 
-  /** Leaves `keptPassCount` equal passes to run within the slice. They renew the variables that hold clock readings. */
-  private skipPasses(keptPassCount: number): void {
+  /** Leaves `keptIterationCount` equal iterations to run within the slice. They renew the variables that hold clock readings. */
+  private skipIterations(keptIterationCount: number): void {
     const { processor } = this;
     const cycle = processor.getCycle();
     const periodCycles = cycle - this.recordedCycle;
     const endCycle = Math.min(processor.stableUntilCycle, processor.runEndCycle, cycle + MAX_BUDGET_CYCLES);
-    const passCount = Math.floor((endCycle - 1 - cycle) / periodCycles) - keptPassCount;
-    if (passCount <= 0) return;
-    processor.stepCount += passCount * (processor.stepCount - this.recordedStepCount);
-    processor.skipTo(cycle + passCount * periodCycles);
-    processor.workEndCycle += keptPassCount * periodCycles;
+    const iterationCount = Math.floor((endCycle - 1 - cycle) / periodCycles) - keptIterationCount;
+    if (iterationCount <= 0) return;
+    processor.stepCount += iterationCount * (processor.stepCount - this.recordedStepCount);
+    processor.skipTo(cycle + iterationCount * periodCycles);
+    processor.workEndCycle += keptIterationCount * periodCycles;
     processor.startSlice();
   }
 

@@ -48,7 +48,7 @@ describe('fast-forward', () => {
       'timer.poll();',
     ],
     ['', 'unsigned long startMs = millis(); while (millis() - startMs < 7) {} writeOutput(startMs);'],
-  ])('skips polling passes without changing any time: %s %s', (globals, loop) => {
+  ])('skips polling iterations without changing any time: %s %s', (globals, loop) => {
     const fast = startSketch(globals, '', loop);
     const stepped = startSketch(globals, '', loop);
     fast.machine.run(100_000);
@@ -58,12 +58,18 @@ describe('fast-forward', () => {
     expect(fast.host.pollCount).toBeLessThan(stepped.host.pollCount / 20);
   });
 
-  it.each(['long count[1];', 'long *count = new long();'])('runs every pass that changes memory: %s', (globals) => {
-    const { machine, host, getValues } = startSketch(globals, 'while (millis() < 5) count[0]++; writeOutput(*count);');
-    machine.run(10_000);
-    expect(getValues()).toEqual([host.pollCount - 1]);
-    expect(host.pollCount).toBeGreaterThan(1000);
-  });
+  it.each(['long count[1];', 'long *count = new long();'])(
+    'runs every iteration that changes memory: %s',
+    (globals) => {
+      const { machine, host, getValues } = startSketch(
+        globals,
+        'while (millis() < 5) count[0]++; writeOutput(*count);',
+      );
+      machine.run(10_000);
+      expect(getValues()).toEqual([host.pollCount - 1]);
+      expect(host.pollCount).toBeGreaterThan(1000);
+    },
+  );
 });
 
 describe('interrupts', () => {
@@ -119,7 +125,7 @@ describe('debugging', () => {
     expect(Math.round(sketch.machine.timeUs / 100)).toBe(3);
   });
 
-  it('stops before a breakpoint on every pass', () => {
+  it('stops before a breakpoint on every iteration', () => {
     const { machine, getValues } = startSketch('int n;', '', 'writeOutput(++n);');
     machine.setBreakpoints([3]);
     expect([1, 2, 3].map(() => machine.run(1000))).toEqual(['breakpoint', 'breakpoint', 'breakpoint']);

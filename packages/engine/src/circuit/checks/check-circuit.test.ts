@@ -52,7 +52,7 @@ describe('checkCircuit', () => {
     expect(diagnostic.pinIds?.sort()).toEqual(['b:tn1', 'b:tn2', 'd:anode', 'd:cathode', 'uno:13', 'uno:GND3']);
   });
 
-  it('points at the loose leg, the unbridged column and the reversed LED', () => {
+  it('marks the unconnected leg, the unbridged column and the reversed LED', () => {
     expect(getFirstDiagnostic('missing ground wire')).toMatchObject({
       componentIds: ['d', 'r'],
       pinIds: ['d:cathode'],

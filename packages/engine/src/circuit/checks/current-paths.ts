@@ -55,8 +55,8 @@ export function listConductingPaths(branch: Branch, routes: BranchRoutes): Drive
 
 /** Whether `route` ends at an I/O pin that is fed through a resistor, and so is taken to be an input. */
 function isMeasuringPin(side: Side, route: Route, oppositeNode: NetworkNode): boolean {
-  const isBehindButtonOnly = route.resistanceOhms === 0 && route.lastStep?.branch.element.kind === 'switch';
-  if (isSupplyNode(route.node) || isBehindButtonOnly) return false;
+  const isConnectedBySwitchOnly = route.resistanceOhms === 0 && route.lastStep?.branch.element.kind === 'switch';
+  if (isSupplyNode(route.node) || isConnectedBySwitchOnly) return false;
   const feeds = findRoutes(route.node, (branch, node) => canConduct(side, branch, node), [
     ...listRouteNodes(route),
     oppositeNode,

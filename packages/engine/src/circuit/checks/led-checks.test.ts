@@ -34,13 +34,13 @@ function findMaxCurrentMa(schematic, ledId, inputLimit) {
   );
 }
 
-it('does not call an LED reversed that is lit by current running backwards through a sensor', () => {
+it('does not report an LED as reversed that is lit by current running backwards through a sensor', () => {
   const schematic = buildSchematic({ s: 'lightSensor', d: 'led' }, 'uno:2-s:gnd s:vcc-d:anode d:cathode-uno:3');
   expect(findMaxCurrentMa(schematic, 'd', 'min')).toBeCloseTo(3000 / 20_000, 3);
   expect(listReversedLedIds(schematic)).toEqual([]);
 });
 
-it('calls an LED of a runnable circuit reversed only if no state lights it', () => {
+it('reports an LED of a runnable circuit as reversed only if no state lights it', () => {
   const runnableArbitrary = schematicArbitrary.filter((schematic) => !checkCircuit(schematic).some(isErrorDiagnostic));
   fc.assert(
     fc.property(runnableArbitrary, fc.constantFrom('min', 'max'), (schematic, inputLimit) =>

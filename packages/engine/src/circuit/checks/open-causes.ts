@@ -83,7 +83,7 @@ export function explainOpenBranches(network: Network, branches: Branch[]): OpenC
   const pinIds = listBranchPins(branches).filter((pinId) => !isSourceNode(getNode(network, pinId)));
   const countBranches = (pinId: PinId): number => getNode(network, pinId).branches.length;
   // The pin that most elements share, such as a switch's common, is the one that the part requires.
-  const loosePinIds = pinIds
+  const unconnectedPinIds = pinIds
     .filter((pinId) =>
       getNode(network, pinId).net.pinIds.every((peer) => {
         const component = getPinComponent(netlist, peer);
@@ -94,9 +94,9 @@ export function explainOpenBranches(network: Network, branches: Branch[]): OpenC
   const causes: OpenCause[] = [
     ...branches.flatMap((branch) => explainJoinedLegs(netlist, branch)),
     ...branches.filter((branch) => isBypassed(network, branch)).map((branch) => explainBypass(netlist, branch)),
-    ...(loosePinIds.length > 0 ? loosePinIds : pinIds).flatMap((pinId) => explainDeadEnd(network, pinId)),
-    ...loosePinIds.flatMap((pinId) => explainMissedStrip(netlist, pinId)),
-    ...loosePinIds.map((legPinId) => ({ key: 'open.looseEnd', legPinId, pinIds: [legPinId] })),
+    ...(unconnectedPinIds.length > 0 ? unconnectedPinIds : pinIds).flatMap((pinId) => explainDeadEnd(network, pinId)),
+    ...unconnectedPinIds.flatMap((pinId) => explainMissedStrip(netlist, pinId)),
+    ...unconnectedPinIds.map((legPinId) => ({ key: 'open.looseEnd', legPinId, pinIds: [legPinId] })),
   ];
   return causes[0] ?? { key: 'open.noLoop', legPinId: branches[0].fromPinId, pinIds: listBranchPins([branches[0]]) };
 }

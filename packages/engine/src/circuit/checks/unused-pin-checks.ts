@@ -117,16 +117,16 @@ const checkTiedPin: PinCheck = (network, part, pinId) => {
 };
 
 /** Notes a resistor to a supply that is the only part on an I/O pin or an output, in a circuit with other parts. */
-function checkLoneResistor(network: Network, node: NetworkNode): Diagnostic[] {
+function checkIsolatedResistor(network: Network, node: NetworkNode): Diagnostic[] {
   const [resistor, ...otherBranches] = node.branches.filter(({ element }) => element.kind !== 'output');
   if (!resistor || otherBranches.length > 0 || !isFixedResistor(resistor)) return [];
   const pinIds = listBranchPins([resistor]);
   const [legPinId, farPinId] = resistor.fromNode === node ? pinIds : pinIds.reverse();
-  const isLone =
+  const isIsolated =
     node.ioPins.length + Number(hasPartOutput(node)) === 1 &&
     listPeers(network, legPinId).length === 1 &&
     findFixedVoltage(getNode(network, farPinId)) !== undefined;
-  if (!isLone || network.branches.every(isFixedResistor)) return [];
+  if (!isIsolated || network.branches.every(isFixedResistor)) return [];
   return [createNote(network, 'loneResistor', [...new Set([legPinId, farPinId, ...node.net.pinIds])])];
 }
 
@@ -148,6 +148,6 @@ export function checkUnusedPins(network: Network): Diagnostic[] {
         .flatMap((checkPin) => listTerminalPins(part).flatMap((pinId) => checkPin(network, part, pinId) ?? []))
         .slice(0, 1),
     ),
-    ...network.nodes.flatMap((node) => [...checkLoneResistor(network, node), ...checkStackedLed(network, node)]),
+    ...network.nodes.flatMap((node) => [...checkIsolatedResistor(network, node), ...checkStackedLed(network, node)]),
   ];
 }

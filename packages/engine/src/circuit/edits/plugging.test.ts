@@ -101,8 +101,8 @@ describe('on a breadboard', () => {
   });
 
   it('skips a rotation that would take an occupied hole', () => {
-    const crowded = unwrapEdit(moveComponent(schematic, 'e', { x: 50, y: -230 }));
-    expect(listHoles(rotatePart(crowded, 'd'))).toMatchObject({ 'd:cathode': 'b:c6', 'd:anode': 'b:c5' });
+    const obstructed = unwrapEdit(moveComponent(schematic, 'e', { x: 50, y: -230 }));
+    expect(listHoles(rotatePart(obstructed, 'd'))).toMatchObject({ 'd:cathode': 'b:c6', 'd:anode': 'b:c5' });
   });
 
   it.each([

@@ -37,13 +37,13 @@ export interface CircuitFix {
   isCertain: boolean;
 }
 
-interface Symptoms {
+interface Findings {
   diagnostics: Diagnostic[];
   anomalies: Anomaly[];
 }
 
 /** Each outweighs any difference in `EditCost`. */
-const SYMPTOM_WEIGHTS: Record<DiagnosticSeverity | 'anomaly', number> = {
+const FINDING_WEIGHTS: Record<DiagnosticSeverity | 'anomaly', number> = {
   error: 1000,
   warning: 100,
   info: 10,
@@ -72,14 +72,14 @@ export function getConnectivityKey(netlist: Netlist): string {
     .join(' ');
 }
 
-function weighSymptoms({ diagnostics, anomalies }: Symptoms): number {
+function sumFindingWeights({ diagnostics, anomalies }: Findings): number {
   return diagnostics.reduce(
-    (sum, { severity }) => sum + SYMPTOM_WEIGHTS[severity],
-    anomalies.length * SYMPTOM_WEIGHTS.anomaly,
+    (sum, { severity }) => sum + FINDING_WEIGHTS[severity],
+    anomalies.length * FINDING_WEIGHTS.anomaly,
   );
 }
 
-function createScope(schematic: Schematic, network: Network, target: Diagnostic, symptoms: Symptoms): SearchScope {
+function createScope(schematic: Schematic, network: Network, target: Diagnostic, symptoms: Findings): SearchScope {
   const listPins = (diagnostic: Diagnostic): PinId[] => [
     ...(diagnostic.pinIds ?? []),
     ...listMarkedParts({ network }, diagnostic)
@@ -103,7 +103,7 @@ function createScope(schematic: Schematic, network: Network, target: Diagnostic,
 }
 
 /** Whether every finding in `after` was there before, or can have been hidden by `target`. */
-function isFreeOfNewFaults(target: Diagnostic, before: Symptoms, after: Symptoms): boolean {
+function isFreeOfNewFaults(target: Diagnostic, before: Findings, after: Findings): boolean {
   // An error hides other faults, and an edit that also removes an anomaly is likely to be its cause.
   if (isErrorDiagnostic(target) && after.anomalies.length < before.anomalies.length) return true;
   return after.diagnostics.every(
@@ -113,7 +113,7 @@ function isFreeOfNewFaults(target: Diagnostic, before: Symptoms, after: Symptoms
 }
 
 /** A module can have several open pins, and a fix need only connect one. */
-function isResolved(target: Diagnostic, before: Symptoms, after: Symptoms): boolean {
+function isResolved(target: Diagnostic, before: Findings, after: Findings): boolean {
   const [earlierFindings, remainingFindings] = [before, after].map(({ diagnostics }) =>
     diagnostics.filter((finding) => isSameFault(finding, target)),
   );
@@ -152,12 +152,12 @@ export function* findCircuitFixes(
 
   const originalNetwork = buildNetwork(schematic);
   const uses = inferPinUses(originalNetwork, pinUses);
-  const listCheapSymptoms = (network: Network): Symptoms => {
+  const listPreliminaryFindings = (network: Network): Findings => {
     const pins = listUsedPins(network, uses);
     return { diagnostics: checkPinUsage(network, pins, true), anomalies: listAnomalies(network, pins) };
   };
   const wiredPartCount = listWiredParts(originalNetwork.netlist).length;
-  const before = listCheapSymptoms(originalNetwork);
+  const before = listPreliminaryFindings(originalNetwork);
   before.diagnostics.push(...runChecks(originalNetwork).flat());
   const scope = createScope(schematic, originalNetwork, target, before);
   const protections = proposeProtection(scope, target);
@@ -176,24 +176,27 @@ export function* findCircuitFixes(
     const [fix] = applyProposal(schematic, proposal);
     if (!fix) continue;
     const network = buildNetwork(fix.schematic);
-    const cheapSymptoms = listCheapSymptoms(network);
-    const { anomalies } = cheapSymptoms;
-    if (anomalies.length > before.anomalies.length || weighSymptoms(cheapSymptoms) + proposal.cost > bestScore) {
+    const preliminaryFindings = listPreliminaryFindings(network);
+    const { anomalies } = preliminaryFindings;
+    if (
+      anomalies.length > before.anomalies.length ||
+      sumFindingWeights(preliminaryFindings) + proposal.cost > bestScore
+    ) {
       continue;
     }
     // A part that has lost all its wires has no symptoms.
     if (listWiredParts(network.netlist).length < wiredPartCount) continue;
     const findings = runChecks(network).flat();
-    const diagnostics = [...findings, ...cheapSymptoms.diagnostics];
-    const weight = weighSymptoms({ diagnostics, anomalies });
+    const diagnostics = [...findings, ...preliminaryFindings.diagnostics];
+    const weight = sumFindingWeights({ diagnostics, anomalies });
     // An excess current that only a run shows has no symptom here, and a reversed LED can hide one.
     const isImprovement =
       protections.includes(proposal) || proposal.cost === EditCost.Remedy
-        ? weight <= weighSymptoms(before)
-        : weight < weighSymptoms(before);
+        ? weight <= sumFindingWeights(before)
+        : weight < sumFindingWeights(before);
     const score = weight + proposal.cost;
     if (!isImprovement || score > bestScore || !isResolved(target, before, { diagnostics, anomalies })) continue;
-    const pinFaults = cheapSymptoms.diagnostics.filter(isReturnThroughInput);
+    const pinFaults = preliminaryFindings.diagnostics.filter(isReturnThroughInput);
     if (!isFreeOfNewFaults(target, before, { diagnostics: [...findings, ...pinFaults], anomalies })) continue;
     if (score < bestScore) bestFixes = new Map();
     bestScore = score;

@@ -72,7 +72,7 @@ export class PathFinder {
     private readonly options: SearchOptions,
   ) {
     // An expansion adds at most four entries. Entry 0 ends a list, and the start cell takes two.
-    growSearchMemory(Math.max(grid.edgeOwners.length, 4 * options.attemptExpansionCount + 3));
+    growSearchMemory(Math.max(grid.edgeWireIndexes.length, 4 * options.attemptExpansionCount + 3));
     this.remainingExpansionCount = options.totalExpansionCount;
   }
 
@@ -106,7 +106,7 @@ export class PathFinder {
   private searchGrid(start: Terminal, end: Terminal, siblingFlags: Uint8Array, doublingCount: number): number {
     const stepEstimate = this.options.stepEstimate << doublingCount;
     const { costs, parents, marks, bucketHeads, entryStates, entryLinks } = searchMemory;
-    const { columnCount, rowCount, partCosts, wireCosts, surfaces, cellOwners, edgeOwners } = this.grid;
+    const { columnCount, rowCount, partCosts, wireCosts, surfaces, cellWireIndexes, edgeWireIndexes } = this.grid;
     const startCell = getCellIndex(this.grid, start.exitPoint);
     const endCell = getCellIndex(this.grid, end.exitPoint);
     const endColumn = endCell % columnCount;
@@ -162,15 +162,15 @@ export class PathFinder {
         if (nextMark === expandedMark) continue;
 
         let cost = axis === (state & 1) ? baseCost : baseCost + BEND_COST;
-        const edgeOwner = edgeOwners[sign > 0 ? 2 * cell + axis : nextState];
-        if (edgeOwner !== 0) cost += siblingFlags[edgeOwner] === 1 ? SIBLING_OVERLAP_COST : OVERLAP_COST;
+        const edgeWireIndex = edgeWireIndexes[sign > 0 ? 2 * cell + axis : nextState];
+        if (edgeWireIndex !== 0) cost += siblingFlags[edgeWireIndex] === 1 ? SIBLING_OVERLAP_COST : OVERLAP_COST;
         if (nextCell === endCell) {
           if (endAxis === 1 - axis) cost += BEND_COST;
         } else {
           cost += partCosts[nextCell];
-          const cellOwner = cellOwners[nextCell];
-          if (cellOwner !== 0 && siblingFlags[cellOwner] === 0) cost += wireCosts[nextCell];
-          if (edgeOwners[nextState ^ 1] !== 0) cost += CROSSING_COST;
+          const cellWireIndex = cellWireIndexes[nextCell];
+          if (cellWireIndex !== 0 && siblingFlags[cellWireIndex] === 0) cost += wireCosts[nextCell];
+          if (edgeWireIndexes[nextState ^ 1] !== 0) cost += CROSSING_COST;
           const surface = surfaces[nextCell];
           if (surface !== 0) {
             cost += surface === startSurface || surface === endSurface ? OWN_BREADBOARD_COST : FOREIGN_BREADBOARD_COST;

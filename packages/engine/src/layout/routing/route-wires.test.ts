@@ -124,7 +124,7 @@ describe('with 60 parts and 150 wires', () => {
     expectPinsJoined(moved, new Map([...layout.routes, ...routeMovedWires(moved, listAttachedWires('b'), layout)]));
   });
 
-  it('leaves distant wires alone when a wire is added', () => {
+  it('keeps the routes of distant wires when a wire is added', () => {
     const wired = unwrapEdit(addWire(layout.schematic, 'uno:A0', 'd0:anode'));
     const routes = routeWires(wired, layout);
     expectPinsJoined(wired, routes);

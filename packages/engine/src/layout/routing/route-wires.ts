@@ -21,7 +21,7 @@ import {
   createRoutingGrid,
   reservePolyline,
   reserveTerminal,
-  weighLane,
+  applyLaneCost,
   WIRE_CLEARANCE,
   type RoutingGrid,
 } from './routing-grid';
@@ -58,7 +58,7 @@ export interface RoutedSchematic {
 interface Connection {
   wire: Wire;
   /** 1-based index of the wire, as the routing grid stores it. */
-  owner: number;
+  wireIndex: number;
   start: Terminal;
   end: Terminal;
 }
@@ -91,7 +91,7 @@ function listConnections({ components, wires }: Schematic): Connection[] {
   };
   return wires.map((wire, index) => ({
     wire,
-    owner: index + 1,
+    wireIndex: index + 1,
     start: findTerminal(wire.fromPin),
     end: findTerminal(wire.toPin),
   }));
@@ -117,13 +117,13 @@ function estimateLength({ start, end }: Connection): number {
 }
 
 /** The lane of a hole leads up or down, toward the wire's other end. */
-function weighLanes(grid: RoutingGrid, { start, end }: Connection, sign: 1 | -1): void {
+function applyLaneCosts(grid: RoutingGrid, { start, end }: Connection, sign: 1 | -1): void {
   for (const [{ exitPoint, direction }, other] of [
     [start, end],
     [end, start],
   ]) {
     const y = direction.x === 0 ? direction.y || Math.sign(other.exitPoint.y - exitPoint.y) : 0;
-    if (direction.x !== 0 || y !== 0) weighLane(grid, exitPoint, { x: direction.x, y }, other.exitPoint, sign);
+    if (direction.x !== 0 || y !== 0) applyLaneCost(grid, exitPoint, { x: direction.x, y }, other.exitPoint, sign);
   }
 }
 
@@ -149,26 +149,28 @@ function completeRoutes(
   }
 
   const grid = createRoutingGrid(schematic.components, bounds);
-  const ownersByPin = new Map<PinId, number[]>();
-  for (const { wire, owner, start, end } of connections) {
-    reserveTerminal(grid, start.exitPoint, owner);
-    reserveTerminal(grid, end.exitPoint, owner);
-    reservePolyline(grid, routes.get(wire.id)?.points ?? [], owner);
-    for (const pinId of [wire.fromPin, wire.toPin]) ownersByPin.set(pinId, [...(ownersByPin.get(pinId) ?? []), owner]);
+  const wireIndexesByPin = new Map<PinId, number[]>();
+  for (const { wire, wireIndex, start, end } of connections) {
+    reserveTerminal(grid, start.exitPoint, wireIndex);
+    reserveTerminal(grid, end.exitPoint, wireIndex);
+    reservePolyline(grid, routes.get(wire.id)?.points ?? [], wireIndex);
+    for (const pinId of [wire.fromPin, wire.toPin]) {
+      wireIndexesByPin.set(pinId, [...(wireIndexesByPin.get(pinId) ?? []), wireIndex]);
+    }
   }
 
   const pathFinder = new PathFinder(grid, options);
   const siblingFlags = new Uint8Array(connections.length + 1);
-  for (const connection of unrouted) weighLanes(grid, connection, 1);
+  for (const connection of unrouted) applyLaneCosts(grid, connection, 1);
   for (const connection of unrouted) {
-    const { wire, owner, start, end } = connection;
-    weighLanes(grid, connection, -1);
+    const { wire, wireIndex, start, end } = connection;
+    applyLaneCosts(grid, connection, -1);
     siblingFlags.fill(0);
     for (const pinId of [wire.fromPin, wire.toPin]) {
-      for (const sibling of ownersByPin.get(pinId) ?? []) siblingFlags[sibling] = 1;
+      for (const sibling of wireIndexesByPin.get(pinId) ?? []) siblingFlags[sibling] = 1;
     }
     const route = createRoute(connection, pathFinder.findPath(start, end, siblingFlags) ?? []);
-    reservePolyline(grid, route.points, owner);
+    reservePolyline(grid, route.points, wireIndex);
     routes.set(wire.id, route);
   }
   return routes;

@@ -22,14 +22,14 @@ export interface RoutingGrid {
   rowCount: number;
   /** Cost of entering each cell, from parts and lanes. */
   partCosts: Uint16Array;
-  /** Cost of entering each cell, from the wire in `cellOwners`. */
+  /** Cost of entering each cell, from the wire in `cellWireIndexes`. */
   wireCosts: Uint16Array;
   /** 1-based index of the breadboard under each cell, or 0. */
   surfaces: Uint16Array;
   /** 1-based index of the wire that ends or turns in each cell, or 0. */
-  cellOwners: Uint16Array;
+  cellWireIndexes: Uint16Array;
   /** 1-based index of the wire on each edge, or 0. Axis 0 is horizontal. */
-  edgeOwners: Uint16Array;
+  edgeWireIndexes: Uint16Array;
 }
 
 export function getCellIndex(grid: RoutingGrid, point: Point): number {
@@ -76,8 +76,8 @@ export function createRoutingGrid(components: readonly Component[], bounds: Rect
     partCosts: gridMemory.subarray(0, cellCount),
     wireCosts: gridMemory.subarray(cellCount, 2 * cellCount),
     surfaces: gridMemory.subarray(2 * cellCount, 3 * cellCount),
-    cellOwners: gridMemory.subarray(3 * cellCount, 4 * cellCount),
-    edgeOwners: gridMemory.subarray(4 * cellCount, length),
+    cellWireIndexes: gridMemory.subarray(3 * cellCount, 4 * cellCount),
+    edgeWireIndexes: gridMemory.subarray(4 * cellCount, length),
   };
   components.forEach((component, index) => {
     for (const obstacle of listObstacleRects(component)) {
@@ -88,21 +88,21 @@ export function createRoutingGrid(components: readonly Component[], bounds: Rect
   return grid;
 }
 
-function reserveCell(grid: RoutingGrid, cellIndex: number, owner: number, cost: number): void {
+function reserveCell(grid: RoutingGrid, cellIndex: number, wireIndex: number, cost: number): void {
   if (grid.wireCosts[cellIndex] >= cost) return;
   grid.wireCosts[cellIndex] = cost;
-  grid.cellOwners[cellIndex] = owner;
+  grid.cellWireIndexes[cellIndex] = wireIndex;
 }
 
-export function reserveTerminal(grid: RoutingGrid, exitPoint: Point, owner: number): void {
-  reserveCell(grid, getCellIndex(grid, exitPoint), owner, TERMINAL_COST);
+export function reserveTerminal(grid: RoutingGrid, exitPoint: Point, wireIndex: number): void {
+  reserveCell(grid, getCellIndex(grid, exitPoint), wireIndex, TERMINAL_COST);
 }
 
 /**
  * Adds (`sign` 1) or removes (-1) the cost of the lane that leads from `start` along `direction`, at most as far as
  * `end`. Wires that are routed earlier then cross it as far out as they can, so that parallel wires nest.
  */
-export function weighLane(grid: RoutingGrid, start: Point, direction: Point, end: Point, sign: 1 | -1): void {
+export function applyLaneCost(grid: RoutingGrid, start: Point, direction: Point, end: Point, sign: 1 | -1): void {
   const { partCosts } = grid;
   const distance = ((end.x - start.x) * direction.x + (end.y - start.y) * direction.y) / GRID_SIZE;
   const length = clampNumber(distance, MIN_LANE_LENGTH, MAX_LANE_LENGTH);
@@ -113,7 +113,7 @@ export function weighLane(grid: RoutingGrid, start: Point, direction: Point, end
   }
 }
 
-export function reservePolyline(grid: RoutingGrid, points: readonly Point[], owner: number): void {
+export function reservePolyline(grid: RoutingGrid, points: readonly Point[], wireIndex: number): void {
   for (let index = 1; index < points.length; index++) {
     const fromCell = getCellIndex(grid, points[index - 1]);
     const toCell = getCellIndex(grid, points[index]);
@@ -121,8 +121,8 @@ export function reservePolyline(grid: RoutingGrid, points: readonly Point[], own
     const stride = axis === 0 ? 1 : grid.columnCount;
     const endCell = Math.max(fromCell, toCell);
     for (let cell = Math.min(fromCell, toCell); cell < endCell; cell += stride) {
-      grid.edgeOwners[2 * cell + axis] = owner;
+      grid.edgeWireIndexes[2 * cell + axis] = wireIndex;
     }
-    reserveCell(grid, toCell, owner, CORNER_COST);
+    reserveCell(grid, toCell, wireIndex, CORNER_COST);
   }
 }

@@ -98,7 +98,7 @@ describe('the rover', () => {
     expect(runRover(3500, code, { ...OPEN_ARENA, batteries: [[150, 90]] }).isParked).toBe(false);
   });
 
-  it('sees an obstacle that is moved during the run', () => {
+  it('detects an obstacle that is moved during the run', () => {
     const simulation = startProgram(...createRun('', { ...OPEN_ARENA, obstacles: { crate: [200, 74.75] } }));
     simulation.advanceTo(100);
     simulation.setInput({ sceneInput: 'crateX', value: 100 });

@@ -25,7 +25,7 @@ const MIN_BUMPER_COSINE = 0.26;
 const MAX_OVERLAP_CM = 0.05;
 /** Less than a wall's thickness, so that an obstacle that is dropped on the rover cannot push it through one. */
 const MAX_PUSH_CM = 2;
-const PUSH_PASS_COUNT = 4;
+const COLLISION_ITERATION_COUNT = 4;
 /** An HC-SR04 measures 2 to 400 cm in a cone of 15°. */
 const BEAM_OFFSETS_DEGREES = [-7.5, 0, 7.5];
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -98,7 +98,7 @@ function drivePose({ xCm, yCm, headingDegrees, leftRpm, rightRpm }: RoverState, 
 /** Pushes `pose` out of `shapes`, so that the rover slides along them. Where it does not fit, it stays at `previous`. */
 function resolveCollisions(pose: Pose, previous: Pose, shapes: readonly Shape[]): Pose {
   let { xCm, yCm } = pose;
-  for (let pass = 0; pass < PUSH_PASS_COUNT; pass++) {
+  for (let pass = 0; pass < COLLISION_ITERATION_COUNT; pass++) {
     let maxPushCm = 0;
     for (const shape of shapes) {
       const { distance, normalX, normalY } = measureSeparation(shape, xCm, yCm);

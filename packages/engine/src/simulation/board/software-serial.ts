@@ -30,13 +30,13 @@ export class SoftwareSerial implements SerialPort {
 
   /** Returns whether the port took over from another, which discards the received bytes. */
   startListening(pins: SerialPins, bitUs: number): boolean {
-    const isTakingOver = pins.receivePin !== this.state.receivePin;
-    if (isTakingOver) this.receiver.close();
+    const isPortChange = pins.receivePin !== this.state.receivePin;
+    if (isPortChange) this.receiver.close();
     this.state.receivePin = pins.receivePin;
     this.state.bitUs = bitUs;
     this.receiver.open(bitUs * UART_FRAME_BIT_COUNT);
     for (const device of this.devices) device.onPortOpened(pins);
-    return isTakingOver;
+    return isPortChange;
   }
 
   stopListening(): void {

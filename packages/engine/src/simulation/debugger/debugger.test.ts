@@ -129,7 +129,7 @@ describe('stepping back', () => {
     expect(simulation.getFrame()).toMatchObject({ line: 3, parts: { s1: { pressed: 0 } } });
   });
 
-  it('tells the observer nothing of the replay that finds the steps', () => {
+  it('does not notify the observer of the replay that finds the steps', () => {
     const { trace, observer } = createTraceRecorder();
     const simulation = startProgram(BUSY_SKETCH, { ...BUSY_SETUP, observer });
     simulation.advanceTo(100);

@@ -44,8 +44,8 @@ function explainComparison(comparison: Block, isTrue: boolean, transition: StepT
   const limit = isBlock(right) ? readOperand(right, transition)?.value : JSON.stringify(right);
   if (!left || limit === undefined) return undefined;
   const relation = RELATIONS[getTextSlot(comparison, 'operator')][Number(isTrue)];
-  const isRelationObvious = typeof right === 'boolean' || (relation === 'equal' && !isBlock(right));
-  return { messageName: isRelationObvious ? left.kind : `${left.kind}Compared`, params: { ...left, relation, limit } };
+  const shouldOmitRelation = typeof right === 'boolean' || (relation === 'equal' && !isBlock(right));
+  return { messageName: shouldOmitRelation ? left.kind : `${left.kind}Compared`, params: { ...left, relation, limit } };
 }
 
 function findReason(condition: SlotValue, isTrue: boolean, transition: StepTransition): Reason | undefined {

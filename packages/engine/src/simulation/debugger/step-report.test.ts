@@ -133,7 +133,7 @@ it.each(CASES)('explains each step of $name', ({ schematic, lines, expected }) =
   expect(reports.map(({ explanation }) => translateMessage(explanation))).toEqual(expected);
 });
 
-it('words and formats a step in Spanish', () => {
+it('translates and formats a step in Spanish', () => {
   const { reports } = collectReports(writeBlocks('setup:', '  digitalWrite(13, HIGH)'), 1, {
     schematic: buildLedCircuit(13),
   });
@@ -163,7 +163,7 @@ it.each([
   ['for (i = 1; i < 3; i *= 2)', ['2: 7', '3: 1', '4: 1', '3: 2', '4: 2', '3: 4']],
   ['for (int i = 1; i <= 2; i++)', ['2: 7', '3: 1', '4: 1', '3: 2', '4: 2', '3: 7']],
   ['for (; i <= 8; i++)', ['2: 7', '3: 7', '4: 7', '3: 8', '4: 8', '3: 9']],
-])('credits the initializer and the update of %s to the header', (header, expected) => {
+])('attributes the initializer and the update of %s to the header', (header, expected) => {
   const { simulation } = collectReports(writeSketch(`i = 7;\n${header}\ndelay(i);`, 'delay(1);', 'int i;'), 0);
   const steps = expected.map(() => {
     simulation.step();
@@ -216,7 +216,7 @@ it.each([
     writeSketch('Serial.begin(9600);', 'if (Serial.parseInt() == 42) Serial.println(42);'),
     'Line 3 looks for serial input',
   ],
-])('says that %s waits for input, and steps on once it is sent', (_name, program, expected) => {
+])('reports that %s waits for input, and steps on once it is sent', (_name, program, expected) => {
   const { simulation, reports } = collectReports(program, 2);
   expect(reports.map(({ isWaitingForInput }) => isWaitingForInput)).toEqual([false, true]);
   expect(translateMessage(reports[1].explanation)).toContain(expected);

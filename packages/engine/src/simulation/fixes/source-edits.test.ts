@@ -43,6 +43,6 @@ it.each([
   ['void loop() {\n  if (n++) return;\n}', null],
   ['#define FOREVER for (;;)\nvoid loop() { FOREVER n++; }', null],
   ['void spin() {\n  for (;;) n++;\n}\nvoid loop() { spin(); }', null],
-])('adds a delay to loop() only if every pass reaches its end: %j', (source, expected) => {
+])('adds a delay to loop() only if every iteration reaches its end: %j', (source, expected) => {
   expect(appendDelayToLoop(source, 2, 500)).toBe(expected);
 });

@@ -36,7 +36,7 @@ describe('time while interrupts are off', () => {
       { events: PRESS },
     );
 
-  it('ends a delay early, with millis standing still', () => {
+  it('ends a delay early, with millis stopped', () => {
     const { codes, frame } = runHandler('delay(1000);');
     expect(codes).toEqual(['wait-in-interrupt']);
     expect(frame.serialLines).toMatchObject([{ text: '0', atMs: expect.closeTo(106, 0) }]);

@@ -75,19 +75,19 @@ export class MissingWaitMonitor {
     return (state.suspectPins & steadyPins) | pulsedPins;
   }
 
-  private reportPulse(pin: number, isRestingHigh: boolean): void {
+  private reportPulse(pin: number, isIdleHigh: boolean): void {
     const { plan, electrical } = this.context;
     const { connections, isWired } = plan.pinWirings[pin];
     const connection = connections.find((candidate) => electrical.findLed(candidate));
     const led = connection && electrical.findLed(connection);
     const isBuiltInLedOnly = !isWired && this.gpio.registers.directionBits === 1 << BUILT_IN_LED_PIN;
     if (!led && !isBuiltInLedOnly) return;
-    const isRestingLit = led ? led.currentMa > 0 : isRestingHigh;
-    if (isRestingLit && this.state.hasRedundantWrite) return;
-    reportWarning(this.context, 'wait-missing', isRestingLit ? 'waitMissing.alwaysOn' : 'waitMissing.alwaysOff', {
+    const isIdleLit = led ? led.currentMa > 0 : isIdleHigh;
+    if (isIdleLit && this.state.hasRedundantWrite) return;
+    reportWarning(this.context, 'wait-missing', isIdleLit ? 'waitMissing.alwaysOn' : 'waitMissing.alwaysOff', {
       pins: [pin],
       componentIds: [connection?.componentId ?? plan.boardId],
-      params: { briefLevel: isRestingHigh ? 'LOW' : 'HIGH', restingLevel: isRestingHigh ? 'HIGH' : 'LOW' },
+      params: { briefLevel: isIdleHigh ? 'LOW' : 'HIGH', restingLevel: isIdleHigh ? 'HIGH' : 'LOW' },
       location: locateLine(plan, this.state.previousWriteLines[pin]),
     });
   }

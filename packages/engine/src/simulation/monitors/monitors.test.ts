@@ -162,7 +162,7 @@ describe('loop timeout', () => {
   });
 });
 
-it('does not stop an idle loop whose pass is longer than a slice of a live run', () => {
+it('does not stop an idle loop whose iteration is longer than a slice of a live run', () => {
   const sketch = writeSketch('pinMode(13, OUTPUT);', 'for (int i = 0; i < 600; i++) digitalWrite(13, HIGH);');
   expect(runProgram(sketch, { durationMs: 5100, isReversible: true }).codes).toEqual([]);
 });

@@ -50,7 +50,7 @@ describe('pin voltage history', () => {
     expect(points.filter(({ atMs, value }) => atMs > 50_000 && value === 5).length).toBeGreaterThan(300);
   });
 
-  it('forgets a change that was stepped back', () => {
+  it('discards a change that was stepped back', () => {
     const { history, simulation } = startRecording('delay(100); digitalWrite(13, HIGH); delay(100);');
     const listVoltages = () => history.listPoints('13', 50, simulation.timeMs).map(({ value }) => value);
     simulation.advanceTo(150);

@@ -65,10 +65,10 @@ export class BoardPinPool {
   allocatePins(component: Component, requests: readonly PinRequest[]): Record<string, string> | null {
     const pinsByName: Record<string, string> = {};
     const sortedRequests = sortCounterclockwise(component, requests);
-    const scarceKinds: BoardPinKind[] = ['analog', 'pwm', 'interrupt'];
+    const priorityKinds: BoardPinKind[] = ['analog', 'pwm', 'interrupt'];
     const groups = [
-      ...scarceKinds.map((scarceKind) => sortedRequests.filter(({ kind }) => kind === scarceKind)),
-      sortedRequests.filter(({ kind }) => !scarceKinds.includes(kind)),
+      ...priorityKinds.map((priorityKind) => sortedRequests.filter(({ kind }) => kind === priorityKind)),
+      sortedRequests.filter(({ kind }) => !priorityKinds.includes(kind)),
     ];
     for (const group of groups.filter(({ length }) => length > 0)) {
       const pins = this.findAdjacentPins(component, group, Object.values(pinsByName).at(-1));

@@ -24,7 +24,7 @@ export interface PlannedPin {
 /** All pins of a net share one array, whose identity represents the net. */
 export type PlannedNet = readonly PlannedPin[];
 
-/** A circuit as parts and nets. `realizePlan` gives the unplaced parts positions, and the nets their missing wires. */
+/** A circuit as parts and nets. `buildPlannedSchematic` gives the unplaced parts positions, and the nets their missing wires. */
 export class CircuitPlan implements Schematic {
   readonly components: Component[] = [];
   readonly unplacedComponents = new Set<Component>();

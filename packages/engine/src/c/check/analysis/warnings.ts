@@ -179,11 +179,11 @@ export function warnAboutConversion(
     reportWarning(context, position, 'clockTruncated', { name: value.callee.name, typeName: getTypeName(), max });
   }
   // `char c = 0xFF` and `byte mask = ~0x80` are meant as bit patterns.
-  const maxMeantValue = target.size === 1 ? max - min : max;
+  const maxBitPatternValue = target.size === 1 ? max - min : max;
   if (
     value.kind === 'constant' &&
     converted.kind === 'constant' &&
-    (value.value > maxMeantValue || value.value < min - max - 1)
+    (value.value > maxBitPatternValue || value.value < min - max - 1)
   ) {
     const params = { text: String(value.value), typeName: getTypeName(), min, max, value: String(converted.value) };
     reportWarning(context, position, 'constantTruncated', params);

@@ -43,8 +43,8 @@ function resolveDeclaration(
   if (!value && !valueNode && node.storage !== 'extern') throwCompileError(node, 'uninitializedReference');
   // A const reference keeps a temporary alive, and so behaves as the object itself.
   const acceptsTemporary = type.target.isConst || (node.type.kind === 'reference' && node.type.isForwarding);
-  const holdsTemporary = acceptsTemporary && (value ? !canBindDirectly(value, type.target) : Boolean(valueNode));
-  return { type: holdsTemporary ? type.target : type, value };
+  const isBoundToTemporary = acceptsTemporary && (value ? !canBindDirectly(value, type.target) : Boolean(valueNode));
+  return { type: isBoundToTemporary ? type.target : type, value };
 }
 
 /** Returns an empty sequence if the variable needs no initialization. */

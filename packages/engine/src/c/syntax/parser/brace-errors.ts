@@ -2,7 +2,7 @@ import { getEndPosition, type Token } from '../lexer/token';
 import { ParseError, type SyntaxMessageKey } from '../parse-error';
 
 /** The errors that an unclosed block causes, often many lines after it. */
-const UNCLOSED_BLOCK_SYMPTOMS: readonly SyntaxMessageKey[] = [
+const UNCLOSED_BLOCK_ERROR_KEYS: readonly SyntaxMessageKey[] = [
   'unexpectedEnd',
   'nestedFunction',
   'unsupported.nestedFunctions',
@@ -49,7 +49,7 @@ function findMissingClosingBrace(error: ParseError, tokensBefore: readonly Token
     closedBlocks.find(
       ({ closing, indentation, parent }) =>
         parent && closing?.isLineStart && closing.column < indentation && closing.column <= parent.indentation,
-    ) ?? (UNCLOSED_BLOCK_SYMPTOMS.includes(error.key) ? openBlock : undefined);
+    ) ?? (UNCLOSED_BLOCK_ERROR_KEYS.includes(error.key) ? openBlock : undefined);
   return block && new ParseError('missingClosingBrace', block.opening);
 }
 

@@ -137,7 +137,7 @@ describe('statements', () => {
     expect(listKinds(body.statements)).toEqual(['case', 'expression', 'empty', 'default', 'label', 'break']);
   });
 
-  it('tells the kinds of for apart', () => {
+  it('distinguishes the kinds of for statement', () => {
     expect(listKinds(parseStatements('for (auto &a : b) ; for (int i = c ? 0 : 1;;) ;'))).toEqual(['rangeFor', 'for']);
   });
 

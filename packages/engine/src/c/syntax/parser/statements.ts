@@ -40,7 +40,7 @@ export function parseBlock(parser: Parser): BlockStatement {
   enterNesting(parser);
   parser.typeNames.enterScope();
   parseItems(parser, '}', () => {
-    if (parser.token.text === 'else') throw createStrayElseError(parser, statements);
+    if (parser.token.text === 'else') throw createUnmatchedElseError(parser, statements);
     statements.push(parseLabel(parser) ?? parseStatement(parser));
   });
   parser.typeNames.leaveScope();
@@ -58,7 +58,7 @@ export function createBlock(parser: Parser, statements: Statement[], { line, col
   return { kind: 'block', statements, endLine: peekToken(parser, -1).line, line, column };
 }
 
-function createStrayElseError(parser: Parser, statements: readonly Statement[]): ParseError {
+function createUnmatchedElseError(parser: Parser, statements: readonly Statement[]): ParseError {
   const lastIf = [...statements].reverse().find((statement) => statement.kind === 'if');
   let branch: Statement | undefined = lastIf;
   while (branch?.kind === 'if' && branch.alternate) branch = branch.alternate;

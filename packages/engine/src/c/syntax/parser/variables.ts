@@ -42,8 +42,8 @@ export function parseVariable(
   isField: boolean,
 ): VariableDeclaration {
   const { name, type } = declarator;
-  const isFunctionMeant = name === 'main' || (type.kind === 'builtin' && type.name === 'void');
-  if (isFunctionMeant && parser.token.text === '{') throw new ParseError('missingParameterList', declarator, { name });
+  const isLikelyFunction = name === 'main' || (type.kind === 'builtin' && type.name === 'void');
+  if (isLikelyFunction && parser.token.text === '{') throw new ParseError('missingParameterList', declarator, { name });
   const variable = createVariable(parser, declarator, specifiers);
   if (isField && acceptToken(parser, ':')) variable.bitWidth = parseConditional(parser);
   const initializer = parseInitializer(parser);

@@ -16,11 +16,11 @@ import { listBlockSuggestions } from '../editing/block-suggestions';
 import type { BlockEditing } from '../editing/useBlockEditing';
 import { NameDialog } from '../pickers/NameDialog';
 import { NameList } from '../pickers/NameList';
-import { BlockOffer } from './BlockOffer';
+import { PaletteItem } from './PaletteItem';
 
 const STORAGE_KINDS = ['variable', 'list'] as const;
 
-interface CategoryOffersProps {
+interface CategoryItemsProps {
   editing: BlockEditing;
   category: BlockCategory;
   /** Absent while the palette is closed. */
@@ -28,7 +28,7 @@ interface CategoryOffersProps {
 }
 
 /** The blocks of one category. They take a keyboard user's focus when they appear. */
-export function CategoryOffers({ editing, category, onClose }: CategoryOffersProps): ReactElement {
+export function CategoryItems({ editing, category, onClose }: CategoryItemsProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const viewRef = useRef<View>(null);
   const [newNameKind, setNewNameKind] = useState<NameKind | null>(null);
@@ -56,7 +56,7 @@ export function CategoryOffers({ editing, category, onClose }: CategoryOffersPro
             </View>
           )}
           {blocks.map((block, index) => (
-            <BlockOffer
+            <PaletteItem
               key={`${block.type}:${index}`}
               block={block}
               isDraggable={BLOCK_DEFINITIONS[block.type].shape !== 'root'}

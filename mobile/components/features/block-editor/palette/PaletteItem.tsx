@@ -10,7 +10,7 @@ import { BlockPreview } from '../blocks/BlockPreview';
 import { DragSource } from '../drag/DragSource';
 
 /** Returns the accessible name of the button that adds `block`. */
-function describeOffer(block: Block, t: TFunction): string {
+function describePaletteItem(block: Block, t: TFunction): string {
   const name = [block, ...(block.branches ?? [])].map((arm) => describeBlock(arm, t)).join(' ');
   return t('blockEditor:actions.add', { name });
 }
@@ -21,14 +21,14 @@ function abbreviateCondition(block: Block): Block {
   return hasCondition ? { ...block, slots: { condition: '…' } } : block;
 }
 
-interface BlockOfferProps {
+interface PaletteItemProps {
   block: Block;
   isDraggable?: boolean;
   onPress: () => void;
 }
 
 /** A block that can be added, with a line on what it does. */
-export function BlockOffer({ block, isDraggable = false, onPress }: BlockOfferProps): ReactElement {
+export function PaletteItem({ block, isDraggable = false, onPress }: PaletteItemProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const hint = t(`hints.${block.branches ? 'ifElse' : block.type}`);
   const shownBlock = abbreviateCondition(block);
@@ -39,7 +39,7 @@ export function BlockOffer({ block, isDraggable = false, onPress }: BlockOfferPr
   );
   return (
     <SpringPressable
-      aria-label={describeOffer(shownBlock, t)}
+      aria-label={describePaletteItem(shownBlock, t)}
       accessibilityHint={hint}
       pressedScale={0.98}
       className="min-h-12 flex-row flex-wrap items-center gap-x-2 py-1"

@@ -20,7 +20,7 @@ import {
   orientComponent,
   type SeriesPart,
 } from './footprint';
-import { canPlaceAxialPart, findLoosePlacement } from './loose-placement';
+import { canPlaceAxialPart, findUnpluggedPlacement } from './unplugged-placement';
 import { Occupancy } from './occupancy';
 import { sortForPlacement } from './placement-order';
 import { findPluggedPlacement, isPluggable, PLUGGED_PART_GAP } from './plugged-placement';
@@ -37,7 +37,7 @@ function findAxialPlacement(occupancy: Occupancy, component: Component, seriesPa
   if (aligned) return { footprint: createFootprint(occupancy, [aligned]), offset: { x: 0, y: 0 }, airwires: [] };
   const rotations = ROTATIONS.slice(0, occupancy.plan.isUnconnected(component) ? 1 : undefined);
   const footprints = rotations.map((rotation) => createFootprint(occupancy, [orientComponent(component, rotation)]));
-  return findPluggedPlacement(occupancy, footprints, 0) ?? findLoosePlacement(occupancy, footprints);
+  return findPluggedPlacement(occupancy, footprints, 0) ?? findUnpluggedPlacement(occupancy, footprints);
 }
 
 function findPartPlacement(
@@ -60,7 +60,7 @@ function findPartPlacement(
   }
   const owner = orientComponent(component, 0);
   const { near, far } = alignSeriesParts(owner, seriesParts);
-  return findLoosePlacement(occupancy, [createFootprint(occupancy, [owner, ...near, ...far])]);
+  return findUnpluggedPlacement(occupancy, [createFootprint(occupancy, [owner, ...near, ...far])]);
 }
 
 function getPluggedWidth(component: Component): number {
@@ -95,7 +95,7 @@ export function placeComponents(plan: CircuitPlan): Occupancy {
 }
 
 /** Returns the schematic that has the parts and nets of `plan`. */
-export function realizePlan(plan: CircuitPlan): EditResult {
+export function buildPlannedSchematic(plan: CircuitPlan): EditResult {
   if (plan.components.length > MAX_COMPONENT_COUNT) {
     return createRefusal('componentLimit', { limit: MAX_COMPONENT_COUNT });
   }

@@ -24,7 +24,7 @@ interface Verdict {
   description: string;
   changesBehavior: boolean;
   isLocated: boolean;
-  blamesCorrectPart: boolean;
+  hasFalsePositive: boolean;
   hasCompleteFix: boolean;
   hasWrongCompleteFix: boolean;
 }
@@ -33,7 +33,7 @@ interface Verdict {
  * Whether `diagnostic` marks the faulty wire or part, the pin, strip or rail at an end of that wire, or a part with a
  * leg there. Marking a board as a whole does not count.
  */
-function marksFault({ schematic, location }: WiringFault, diagnostic: Diagnostic): boolean {
+function isFaultMarked({ schematic, location }: WiringFault, diagnostic: Diagnostic): boolean {
   const netlist = buildNetlist(schematic);
   const junctionIds = location.pinIds.map((pinId) => getJunctionId(netlist, pinId));
   const isAtFault = (pinId: string): boolean => junctionIds.includes(getJunctionId(netlist, pinId));
@@ -55,7 +55,7 @@ function marksFault({ schematic, location }: WiringFault, diagnostic: Diagnostic
 /**
  * Returns a function that runs the subject with one fault, and evaluates the diagnostics and every fix that they offer.
  */
-export function createFaultJudge(subject: Subject): (fault: WiringFault) => Verdict {
+export function createFaultEvaluator(subject: Subject): (fault: WiringFault) => Verdict {
   const { name, circuit } = subject;
   const scripts = listScripts(subject);
   const compilation = runTask(compileCircuitProgram(circuit.program, circuit));
@@ -108,8 +108,8 @@ export function createFaultJudge(subject: Subject): (fault: WiringFault) => Verd
     return {
       description: `${name}: ${fault.kind} ${[...componentIds, ...pinIds].join(' ')} gives [${findings.join(' ')}], fixes [${labels.join('; ')}]`,
       changesBehavior: deviation !== null,
-      isLocated: diagnostics.some((diagnostic) => marksFault(fault, diagnostic)),
-      blamesCorrectPart: diagnostics.some(
+      isLocated: diagnostics.some((diagnostic) => isFaultMarked(fault, diagnostic)),
+      hasFalsePositive: diagnostics.some(
         ({ code, messageKey, componentIds: ids = [] }) =>
           `${code} ${messageKey}`.includes('reversed') && !ids.some((id) => componentIds.includes(id)),
       ),
@@ -130,7 +130,7 @@ export function summarizeVerdicts(verdicts: Verdict[]) {
     completeFixCount: effectiveVerdicts.filter(({ hasCompleteFix }) => hasCompleteFix).length,
     locatedRatio: 1 - misses.length / effectiveVerdicts.length,
     misses,
-    falseReversals: listDescriptions(({ blamesCorrectPart }) => blamesCorrectPart),
+    falseReversals: listDescriptions(({ hasFalsePositive }) => hasFalsePositive),
     wrongFixes: listDescriptions(({ hasWrongCompleteFix }) => hasWrongCompleteFix),
   };
 }

@@ -64,7 +64,7 @@ export function canPlaceAxialPart({ obstacles }: Occupancy, rect: Rect): boolean
 }
 
 /** Finds a position beside the placed parts for one of `footprints`. */
-export function findLoosePlacement(occupancy: Occupancy, footprints: readonly Footprint[]): Placement {
+export function findUnpluggedPlacement(occupancy: Occupancy, footprints: readonly Footprint[]): Placement {
   const { obstacles, plan } = occupancy;
   const search = new PositionSearch(occupancy);
   const isAxial = isAxialPart(footprints[0].members[0]);
