@@ -91,7 +91,8 @@ describe('the reason for an untouched step', () => {
   });
 
   it('blames the length of a right note that never ends, and not its pitch', () => {
-    expect(explainFailure(findStep('victory-tune')).text).toMatch(
+    const { steps } = content.en.lessons.find(({ title }) => title === 'Make some noise');
+    expect(explainFailure(steps.find(({ id }) => id === 'victory-tune')).text).toMatch(
       /262 Hz for 0.3 s.*, but that went on until the check ended/,
     );
   });

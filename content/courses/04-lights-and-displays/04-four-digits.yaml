@@ -3,7 +3,7 @@ title: { en: 'Four digits, one trick', es: Cuatro dígitos y un truco }
 outcome:
   en: Now you can show scores and times on a four-digit display.
   es: Ya sabes mostrar puntos y tiempos en un display de 4 dígitos.
-teaches: [library-mismatch/common]
+teaches: [library-mismatch/common, led-reversed/invertedScan]
 steps:
   - id: fool-your-eyes
     type: quiz

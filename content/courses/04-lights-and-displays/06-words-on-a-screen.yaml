@@ -5,6 +5,8 @@ outcome:
   es: Ya sabes conectar los dos tipos de LCD y mostrar palabras y medidas.
 teaches:
   - i2c-wiring
+  - library-mismatch/i2cPins
+  - library-mismatch/sharedAddress
   - open-circuit/lcdContrast
   - open-circuit/lcdReadMode
   - part-disabled/lcdContrast

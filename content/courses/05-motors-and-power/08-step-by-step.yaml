@@ -3,7 +3,8 @@ title: { en: Step by step, es: Paso a paso }
 outcome:
   en: Now you can turn a stepper motor exactly, and steer it with a rotary encoder.
   es: Ya sabes girar con precisión un motor paso a paso y dirigirlo con un codificador.
-teaches: [library-mismatch/coilOrder, open-circuit/stepperMotor, open-circuit/rotaryEncoder]
+teaches:
+  [library-mismatch/coilOrder, value-out-of-range/stepRate, open-circuit/stepperMotor, open-circuit/rotaryEncoder]
 steps:
   - id: quarter-turn
     type: quiz
