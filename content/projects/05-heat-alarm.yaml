@@ -23,6 +23,7 @@ steps:
     figure:
       circuit:
         from: heat-alarm
+        scene: { type: greenhouse, inputs: { sunPercent: 25 } }
         blocks: &try-it |
           loop:
             set temp = temperature(A0)
@@ -45,6 +46,7 @@ steps:
     allowedParts: [buzzer, led, resistor, temperatureSensor, breadboard, uno]
     starter:
       from: heat-alarm
+      scene: { type: greenhouse, inputs: { sunPercent: 25 } }
       remove: [buzzer, 'uno:8 board:j18', 'board:j19 board:bn15']
       blocks: |
         setup:

@@ -191,6 +191,19 @@ describe('the scene of a circuit', () => {
     });
   });
 
+  it('holds a set temperature that nothing controls, until the sun changes', () => {
+    const simulation = prepareSimulation(createCircuit({ from: 'heat-alarm' })).start({
+      scene: { type: 'greenhouse' },
+    });
+    simulation.setInput({ componentId: 'sensor', value: 58 });
+    simulation.advanceTo(5000);
+    expect(simulation.getFrame().parts.sensor.temperatureC).toBe(58);
+    simulation.setInput({ sceneInput: 'sunPercent', value: 0 });
+    simulation.advanceTo(15_000);
+    // One time constant towards the outside temperature.
+    expect(simulation.getFrame().scene.temperatureC).toBeCloseTo(18 + 40 / Math.E);
+  });
+
   it('is kept in a circuit file', () => {
     const scene = { type: 'rover', arena: 'hall', roles: { bumper: null, leftMotor: 'right' }, inputs: { crateX: 40 } };
     expect(parseCircuitFile(serializeCircuitFile(createCircuit({ from: 'rover', scene }))).circuit.scene).toEqual(

@@ -57,6 +57,15 @@ it('offers a simulated rover where there is no Bluetooth', async () => {
   await openControlTab('unsupported');
   await pressControl('Drive a simulated rover');
   expect(await screen.findByLabelText('Layout: Car')).toBeOnTheScreen();
+
+  await pressControl('Stop');
+  await fireEventAsync(screen.getByLabelText('Rover'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 400 } },
+  });
+  expect(await screen.findByLabelText(/^The rover is 15 cm from the left/)).toBeOnTheScreen();
+  await pressControl('Set up the scene');
+  await pressControl('Greenhouse', 'radio');
+  expect(await screen.findByText('Optional: add a soil moisture sensor to use it.')).toBeOnTheScreen();
 });
 
 it('sends press and release commands for a screen reader, until the link is lost', async () => {
@@ -76,4 +85,10 @@ it('sends press and release commands for a screen reader, until the link is lost
   await activateUp();
   expect(screen.getByRole('button', { name: 'Reconnect' })).toBeOnTheScreen();
   expect(fake.store.getState().receivedText).toBe('F\nS\n');
+
+  await pressControl('Reconnect');
+  await screen.findByText('Connected');
+  await pressControl('Build', 'tab');
+  await act(async () => fake.dropLink());
+  expect(await screen.findByText('Connection to HM-10 lost')).toBeOnTheScreen();
 });

@@ -33,13 +33,13 @@ function SceneContent({ schematic, isLocked, tools, trailing, ...source }: Scene
   const missingRoles = listMissingRoles(setup, binding).map((role) => t(`roles.${role}`));
   const { store, actions } = useSceneStage(source, binding);
   return (
-    <View role="group" aria-label={t(`names.${setup.type}`)} className="flex-1 flex-row bg-canvas">
+    <View className="flex-1 flex-row bg-canvas">
       {tools && (
         <View className="mb-3 ml-3 self-end rounded-full border border-line bg-card" style={SHADOWS.soft}>
           {tools}
         </View>
       )}
-      <MeasuredView className="flex-1">
+      <MeasuredView role="group" aria-label={t(`names.${setup.type}`)} className="flex-1">
         {({ width, height }) => {
           const getScale = (usedWidth: number, usedHeight: number): number =>
             Math.max(

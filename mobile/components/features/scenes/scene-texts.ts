@@ -40,7 +40,7 @@ function describeRover(state: SceneState<'rover'>, t: TFunction): SceneText {
     readouts: [
       { role: 'leftMotor', name: 'left', value: formatSpeed(state.leftRpm) },
       { role: 'rightMotor', name: 'right', value: formatSpeed(state.rightRpm) },
-      { role: 'distanceSensor', name: 'sensor', value: `${distanceCm} cm` },
+      { role: 'distanceSensor', name: 'clearance', value: `${distanceCm} cm` },
       { role: 'bumper', name: 'bumper', value: t(state.isBumperPressed ? 'values.on' : 'values.off') },
     ],
     description: t('descriptions.rover', {
@@ -59,7 +59,7 @@ function describeGate(state: SceneState<'gate'>, t: TFunction): SceneText {
   const statusName = findActiveName({ armOnCar, carInside, carWaiting, armOpen, armClosed: hasArm });
   return {
     readouts: [
-      { role: 'distanceSensor', name: 'sensor', value: `${state.distanceCm} cm` },
+      { role: 'distanceSensor', name: 'distance', value: `${state.distanceCm} cm` },
       { role: 'arm', name: 'arm', value: `${Math.round(state.armDegrees)}°` },
       ...['redLamp', 'greenLamp'].map((role) => ({
         role,

@@ -2,6 +2,7 @@ import type { PartType } from '@blinkbench/engine/circuit';
 import type { CanvasHighlight } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { CircuitEditor, type CircuitEditorHandle } from '@blinkbench/mobile/components/features/circuit-editor';
 import { Plotter, StepPanel, useProbe } from '@blinkbench/mobile/components/features/debugger';
+import { usePanelHeight } from '@blinkbench/mobile/components/features/goals';
 import {
   hasSensorControls,
   LastOutputSwitch,
@@ -73,6 +74,7 @@ export function CircuitPane({
   const [paneTab, setPaneTab] = usePaneTab(workbench, hasSensors);
   const hasPaneContent = hasProgram || hasSensors || instruments.isPlotterVisible;
   const hasPane = !hasSidebar && (!renderGoalPanel || hasPaneContent);
+  const { isShortWindow } = usePanelHeight();
   const isActive = status !== 'stopped';
   const isPaneVisible = hasPane && isActive && !workbench.isCodeInFront && !problems.openProblem;
   const isProgramBeside = workbench.isWide && workbench.isCodeVisible;
@@ -102,6 +104,7 @@ export function CircuitPane({
         stepPanel={workbench.isStepping && <StepPanel controller={controller} hasValues />}
         plotter={plotter}
         usesSerial={usesSerial}
+        isCollapsePreferred={workbench.isSceneInFront && isShortWindow && Boolean(renderGoalPanel?.(status, true))}
         selectedTab={paneTab}
         onSelectTab={setPaneTab}
       />

@@ -1,4 +1,4 @@
-export const MAX_BOARD_COLUMN_COUNT = 8;
+const MAX_BOARD_COLUMN_COUNT = 8;
 const MAX_BOARD_ROW_COUNT = 5;
 /** Bounds the state space of `findShortestSequence`, which doubles with each item. */
 const MAX_BOARD_ITEM_COUNT = 12;

@@ -18,7 +18,10 @@ interface GreenhouseState {
   /** A quantity that the circuit neither senses nor controls stays constant, so that it cannot wilt the plant. */
   hasClimate: boolean;
   hasWatering: boolean;
+  hasCooling: boolean;
   hasVent: boolean;
+  /** With nothing to cool the air, a temperature that is set on the sensor lasts while `sunPercent` has this value. */
+  heldSunPercent: number | null;
   sunPercent: number;
   temperatureC: number;
   soilPercent: number;
@@ -67,19 +70,28 @@ export const GREENHOUSE: SceneModel<GreenhouseState, 'thermometer' | 'fan' | 'so
     soilPercent: defineNumberOutput('%'),
   },
   sensors: {
-    thermometer: { readValue: ({ temperatureC }) => temperatureC, applyValue: (temperatureC) => ({ temperatureC }) },
+    thermometer: {
+      readValue: ({ temperatureC }) => temperatureC,
+      applyValue: (temperatureC, { hasCooling, sunPercent }) => ({
+        temperatureC,
+        heldSunPercent: hasCooling ? null : sunPercent,
+      }),
+    },
     soilSensor: { readValue: ({ soilPercent }) => soilPercent, applyValue: (soilPercent) => ({ soilPercent }) },
   },
   createState: ({ inputs: { sunPercent = 80, temperatureC = 24, soilPercent = 50 }, hasRole }) => ({
     type: 'greenhouse',
     hasClimate: hasRole('thermometer') || hasRole('fan') || hasRole('vent'),
     hasWatering: hasRole('soilSensor') || hasRole('pump'),
+    hasCooling: hasRole('fan') || hasRole('vent'),
     hasVent: hasRole('vent'),
+    heldSunPercent: null,
     ...{ sunPercent, temperatureC, soilPercent, fanLevel: 0, pumpLevel: 0, ventLevel: 0 },
     ...{ healthPercent: 100, stress: null, isPlantHealthy: true },
   }),
   advanceState(state, parts, elapsedSeconds) {
-    const temperatureC = state.hasClimate ? advanceTemperatureC(state, elapsedSeconds) : state.temperatureC;
+    const isHeld = state.heldSunPercent === state.sunPercent;
+    const temperatureC = state.hasClimate && !isHeld ? advanceTemperatureC(state, elapsedSeconds) : state.temperatureC;
     const soilRate = PUMP_PERCENT * state.pumpLevel - DRYING_PERCENT_PER_DEGREE * Math.max(0, temperatureC);
     const soilPercent = clampNumber(state.soilPercent + (state.hasWatering ? soilRate * elapsedSeconds : 0), 0, 100);
     const stress = findStress(temperatureC, soilPercent);
@@ -87,6 +99,7 @@ export const GREENHOUSE: SceneModel<GreenhouseState, 'thermometer' | 'fan' | 'so
     const healthPercent = clampNumber(state.healthPercent + healthChange, 0, 100);
     return {
       ...state,
+      heldSunPercent: isHeld ? state.sunPercent : null,
       temperatureC,
       soilPercent,
       healthPercent,

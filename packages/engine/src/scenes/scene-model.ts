@@ -20,7 +20,7 @@ interface SceneSensor<State> {
   /** Returns what the part senses, in the unit of the role's kind. */
   readValue(state: State): number;
   /** Returns the state change that makes the part sense `value`. Without it, a value set on the part passes through. */
-  applyValue?(value: number): Partial<State>;
+  applyValue?(value: number, state: State): Partial<State>;
   /** Set if a value that is set on the part has no effect. */
   isReadOnly?: boolean;
 }

@@ -25,3 +25,15 @@ it('keeps the latest 200 lines of a burst, and publishes it in two updates', () 
   expect([entries.length, entries[0].text, entries[199].text]).toEqual([200, '4801', '5000']);
   expect(onUpdate).toHaveBeenCalledTimes(2);
 });
+
+it('keeps the lines of each device apart', async () => {
+  const log = new LineLog({ send: async () => true, onLine: vi.fn() });
+  log.selectDevice('first');
+  await log.sendLine('F');
+  log.selectDevice('second');
+  expect(log.store.getState().entries).toEqual([]);
+  await log.sendLine('B');
+  log.selectDevice('first');
+  vi.runAllTimers();
+  expect(log.store.getState().entries).toMatchObject([{ text: 'F' }]);
+});

@@ -71,6 +71,8 @@ interface SimulationPaneProps {
   /** Takes the place of the serial monitor. */
   plotter?: ReactNode;
   usesSerial: boolean;
+  /** Collapses the pane until the learner opens it, unless it holds a pad, a step or a plot. */
+  isCollapsePreferred?: boolean;
   /** Until the learner picks one, the pane opens on Controller, Sensors or Serial if the circuit has a use for it. */
   selectedTab: PaneTab | undefined;
   onSelectTab: (tab: PaneTab) => void;
@@ -85,14 +87,16 @@ export function SimulationPane({
   stepPanel,
   plotter,
   usesSerial,
+  isCollapsePreferred = false,
   selectedTab,
   onSelectTab,
 }: SimulationPaneProps): ReactElement {
   const { t } = useTranslation('run');
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isCollapseChosen, setIsCollapsed] = useState<boolean>();
   const sliderCount = countSensorControls(schematic);
   const contentHeight = usePaneContentHeight();
   const hasModule = useHasLinkedModule(controller);
+  const isCollapsed = isCollapseChosen ?? (isCollapsePreferred && !hasModule && !stepPanel && !plotter);
   const hasSensors = sliderCount > 0;
   const isOffered = {
     program: Boolean(programView),

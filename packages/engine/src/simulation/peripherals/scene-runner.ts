@@ -106,7 +106,7 @@ export class SceneRunner implements SceneParts {
   /** Changes the scene so that the sensor senses `value`. Returns false if the scene leaves that input to the part. */
   private applySensorValue(role: string, part: BoundPart, value: number): boolean {
     const sensor = this.model.sensors[role];
-    const change = sensor?.applyValue?.(part.decodeValue?.(value) ?? value);
+    const change = sensor?.applyValue?.(part.decodeValue?.(value) ?? value, this.status.state);
     if (change) this.changeState(change);
     return Boolean(change ?? sensor?.isReadOnly);
   }
