@@ -341,8 +341,8 @@ steps:
     hints:
       - en: Add another **if**. Compare **last key of keypad** with the text `A`, a capital.
         es: Añade otro **si**. Compara **última tecla de teclado** con el texto `A`, en mayúscula.
-      - en: Inside go **Servo write** and **set code**. Tap the value of set, choose **Text**, and leave it empty.
-        es: Dentro van **girar servo** y **fijar clave**. Toca el valor de fijar, elige **Texto** y déjalo vacío.
+      - en: Inside go **Servo write** and **set code**. Tap the value of set, choose **Text**, and delete what is there.
+        es: Dentro van **girar servo** y **fijar clave**. Toca el valor de fijar, elige **Texto** y borra lo que haya.
     success: { en: Your room is top secret., es: Tu cuarto es alto secreto. }
     solution:
       blocks:

@@ -273,6 +273,7 @@ steps:
           - { of: oledDisplay, area: [96, 16, 8, 8], stays: on, fromMs: 300, toMs: 900 }
           - { of: oledDisplay, area: [96, 16, 8, 8], stays: off, fromMs: 1600, toMs: 2000 }
           - { of: oledDisplay, area: [24, 0, 104, 64], stays: on, fromMs: 1600, toMs: 2000 }
+          - { of: oledDisplay, area: [12, 52, 4, 4], stays: on, fromMs: 1600, toMs: 2000 }
           - { of: oledDisplay, area: [12, 58, 4, 4], stays: on, fromMs: 1600, toMs: 2000 }
       - type: behavior
         title: { en: One catch scores one point, es: Cada captura da un punto }
@@ -356,6 +357,7 @@ steps:
         - delete set (5)
         - swap set (4)
         - set 30 to 60
+        - set 30 to 15
         - set 30 to 110
         - set 110 to 55
         - set 110 to 30

@@ -75,7 +75,7 @@ export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<Circu
     <CircuitFigure
       circuit={circuit}
       live={controller}
-      isCompact={Boolean(children) || hasModule || hasSensorControls(operableSchematic)}
+      isCompact={Boolean(children) || hasModule || hasMonitor || hasSensorControls(operableSchematic)}
       sceneView={
         circuit.scene &&
         isSceneSelected && <SceneView setup={circuit.scene} schematic={circuit} controller={controller} />
