@@ -3,7 +3,9 @@ import { useState } from 'react';
 
 import type { WorkbenchState } from './useWorkbench';
 
-/** Holds the simulation pane's tab. It turns to the program when stepping starts, and to the plotter when that opens. */
+/**
+ * Holds the simulation pane's tab. It switches to the program when stepping starts, and to the plotter when that opens.
+ */
 export function usePaneTab(
   { isStepping, instruments: { isPlotterVisible } }: WorkbenchState,
   hasSensors: boolean,

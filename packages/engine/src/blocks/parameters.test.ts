@@ -72,7 +72,7 @@ it.each([
   ['call greet(2)', deleteName(program, 'variable', 'name')],
   ['function greet(who, times):', replaceName(program, 'variable', 'name', 'who')],
   ['call factorial("Ana")', setSlot(program, { blockId: 'b2', slotName: 'function' }, 'factorial')],
-])('keeps calls in step with their function: %s', (line, edited) => {
+])('keeps calls consistent with their function: %s', (line, edited) => {
   expect(
     formatBlockNotation(edited)
       .split('\n')

@@ -55,7 +55,7 @@ function createPattern(kind: SignalKind, match: SequenceMatch, items: SequenceIt
   const observed = [...matched, ...remaining].map((segment) =>
     createBar(getObservedLevelParams(kind, segment, detailedLevel), segment.endMs - segment.startMs),
   );
-  // The last observed bar lasts until the window ends, which says nothing about its intended length.
+  // The last observed bar lasts until the window ends, so its full duration is unknown.
   const alignedCount = Math.min(matched.length, observed.length - 1);
   const expected = items.map(({ is: level, forMs = defaultMs }, index) =>
     createBar(getLevelParams(kind, level), index < alignedCount ? observed[index].durationMs : [forMs].flat()[0]),

@@ -20,7 +20,7 @@ export interface Snapshot {
 /** `busy` and `waiting` both mean that the time or the work limit was reached; the latter, inside a wait. */
 export type SchedulerStatus = 'busy' | 'waiting' | 'step' | 'breakpoint' | 'stopped';
 
-/** Fast-forward skips the polls that the watchdog counts, but each run of the machine executes at least one pass. */
+/** Fast-forward skips the polls that the watchdog counts, but each run of the machine executes at least one iteration. */
 const MAX_MACHINE_RUN_US = US_PER_SECOND;
 
 export function convertToClockTime(timeMs: number): number {
@@ -148,7 +148,7 @@ export class Scheduler {
     // A run that ends for an event can end exactly where a step would.
     if (isStepping && status === 'running' && board.machine.isAtStep) return 'step';
     if (status !== 'finished') return status;
-    // After `exit` the processor halts and the circuit goes on.
+    // After `exit` the processor halts and the circuit continues.
     board.machine.timeUs = Math.max(untilUs, board.machine.timeUs);
     return 'idle';
   }

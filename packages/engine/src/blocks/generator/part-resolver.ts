@@ -23,10 +23,10 @@ export interface BlockPart extends Component {
   blockId: string;
 }
 
-/** Stands in the generated C for a pin that the wiring does not give. Such a program does not run. */
+/** The placeholder in the generated C for a pin that the wiring does not give. Such a program does not run. */
 const UNKNOWN_PIN = '-1';
 
-/** Answers the blocks' questions about the wiring, and collects those that it cannot answer. */
+/** Resolves the blocks' parts and pins from the wiring, and collects the resolution errors. */
 export class PartResolver {
   private readonly errorsByPartId = new Map<string, Diagnostic>();
   private wiring?: { netlist: Netlist; boardPins: BoardPinWiring[] };

@@ -27,7 +27,7 @@ interface UsageContext {
   /** By pin number. */
   pins: UsedPin[];
   /** False if the wiring has a fault of its own, which can account for a pin that seems unwired or idle. */
-  isWiringSound: boolean;
+  isWiringValid: boolean;
 }
 
 type UsageCheck = (context: UsageContext, pin: UsedPin) => Diagnostic | undefined;
@@ -66,7 +66,7 @@ function findIdlePin(context: UsageContext, pin: UsedPin, direction: PinDirectio
     Math.abs(idlePin.pinNumber - pin.pinNumber) + (mayBeUsedLater(idlePin) ? context.pins.length : 0);
   return context.pins
     .filter(({ mainPeer, isWritten, isRead }) => mainPeer?.direction === direction && !isWritten && !isRead)
-    .filter((candidate) => !mayBeUsedLater(candidate) || (context.isWiringSound && !drivesBuiltInLed(pin, direction)))
+    .filter((candidate) => !mayBeUsedLater(candidate) || (context.isWiringValid && !drivesBuiltInLed(pin, direction)))
     .sort((first, second) => getRank(first) - getRank(second))
     .at(0);
 }
@@ -91,7 +91,7 @@ const checkUnwiredPin: UsageCheck = (context, pin) => {
     const [key, params] = [`otherPin.${direction}`, { wiredPin: idlePin.name }];
     return createWarning(context, 'pin-not-connected', key, [pin, idlePin], [idlePin.mainPeer.pinId], params);
   }
-  if (!context.isWiringSound) return undefined;
+  if (!context.isWiringValid) return undefined;
   if (sharedPin) {
     const note = createNote('pin-not-connected', 'sharedPin', pin, { sharedPin: sharedPin.name });
     return { ...note, severity: idlePin ? 'warning' : 'info', pinIds: [pin.pinId, sharedPin.pinId] };
@@ -212,8 +212,8 @@ export function isReturnThroughInput(diagnostic: Diagnostic): boolean {
 }
 
 /** Compares how the program has used its pins with how they are wired. `pinIds[0]` is the board pin at fault. */
-export function checkPinUsage(network: Network, pins: UsedPin[], isWiringSound: boolean): Diagnostic[] {
-  const context = { network, pins, isWiringSound };
+export function checkPinUsage(network: Network, pins: UsedPin[], isWiringValid: boolean): Diagnostic[] {
+  const context = { network, pins, isWiringValid };
   const checks = [
     checkOutputMode,
     checkUnwiredPin,
@@ -223,7 +223,7 @@ export function checkPinUsage(network: Network, pins: UsedPin[], isWiringSound: 
     checkReadingRange,
     checkEnableLevel,
   ];
-  const diagnostics = (isWiringSound ? checks : [checkOutputMode, checkUnwiredPin]).flatMap((checkPin) =>
+  const diagnostics = (isWiringValid ? checks : [checkOutputMode, checkUnwiredPin]).flatMap((checkPin) =>
     pins.flatMap((pin) => checkPin(context, pin) ?? []),
   );
   const warnings = diagnostics.filter(({ severity }) => severity === 'warning');

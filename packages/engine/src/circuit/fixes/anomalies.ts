@@ -37,8 +37,8 @@ function listWireAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
   const isAnomalous = (pinId: PinId): boolean => {
     const { pinName } = parsePinId(pinId);
     if (!isHole(netlist, pinId)) return pinName === 'VIN' ? !isOnBattery : RARELY_WIRED_PIN_NAMES.includes(pinName);
-    const isFedRail = getRailPolarity(netlist, pinId) !== undefined && findFixedVoltage(node) !== undefined;
-    return !isFedRail && listJunctionLinks(netlist, pinId).length === 1;
+    const isPoweredRail = getRailPolarity(netlist, pinId) !== undefined && findFixedVoltage(node) !== undefined;
+    return !isPoweredRail && listJunctionLinks(netlist, pinId).length === 1;
   };
   const cycleCount = links.length - junctionIds.length + 1;
   return [...endPinIds.filter(isAnomalous).map((pinId) => [pinId]), ...Array.from({ length: cycleCount }, () => [])];

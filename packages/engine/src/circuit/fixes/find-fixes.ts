@@ -79,7 +79,7 @@ function sumFindingWeights({ diagnostics, anomalies }: Findings): number {
   );
 }
 
-function createScope(schematic: Schematic, network: Network, target: Diagnostic, symptoms: Findings): SearchScope {
+function createScope(schematic: Schematic, network: Network, target: Diagnostic, findings: Findings): SearchScope {
   const listPins = (diagnostic: Diagnostic): PinId[] => [
     ...(diagnostic.pinIds ?? []),
     ...listMarkedParts({ network }, diagnostic)
@@ -94,8 +94,8 @@ function createScope(schematic: Schematic, network: Network, target: Diagnostic,
   const suspectPinIds = [
     ...new Set([
       ...focusPinIds,
-      ...symptoms.anomalies.flat(),
-      ...symptoms.diagnostics.flatMap(listPins),
+      ...findings.anomalies.flat(),
+      ...findings.diagnostics.flatMap(listPins),
       ...sparePinIds,
     ]),
   ];
@@ -135,7 +135,7 @@ function applyProposal(schematic: Schematic, { label, location, steps }: FixProp
 }
 
 /**
- * Searches the small edits around `target` for the one that removes it and leaves the fewest symptoms of any kind.
+ * Searches the small edits around `target` for the one that removes it and leaves the fewest findings of any kind.
  * Returns one fix if it is better than all others, two if they are equally good and differ in label, or none.
  */
 export function* findCircuitFixes(
@@ -184,12 +184,12 @@ export function* findCircuitFixes(
     ) {
       continue;
     }
-    // A part that has lost all its wires has no symptoms.
+    // A part that has lost all its wires has no findings.
     if (listWiredParts(network.netlist).length < wiredPartCount) continue;
     const findings = runChecks(network).flat();
     const diagnostics = [...findings, ...preliminaryFindings.diagnostics];
     const weight = sumFindingWeights({ diagnostics, anomalies });
-    // An excess current that only a run shows has no symptom here, and a reversed LED can hide one.
+    // An excess current that only a run shows has no finding here, and a reversed LED can hide one.
     const isImprovement =
       protections.includes(proposal) || proposal.cost === EditCost.Remedy
         ? weight <= sumFindingWeights(before)

@@ -53,7 +53,7 @@ export function proposeBoard(schematic: Schematic): FixProposal {
   return createProposal('addBoard', { cost: EditCost.NewPart }, (current) => addComponent(current, 'uno', position));
 }
 
-/** Exchanges each pair of a small part's pins, or of the pins of a larger part that a symptom names. */
+/** Exchanges each pair of a small part's pins, or of the pins of a larger part that a finding names. */
 function proposeSwaps(scope: SearchScope, part: Component): FixProposal[] {
   const allPinIds = listTerminalPins(part);
   if (allPinIds.length === 2) return [];

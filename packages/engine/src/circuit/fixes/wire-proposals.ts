@@ -35,7 +35,7 @@ export interface SearchScope {
   network: Network;
   /** The pins of the diagnostic to fix. */
   focusPinIds: PinId[];
-  /** The pins of all symptoms, since a cause can show in several places. */
+  /** The pins of all findings, since a cause can show in several places. */
   suspectPinIds: PinId[];
 }
 
@@ -193,7 +193,7 @@ export function proposeSwap(scope: SearchScope, key: string, pinIds: PinId[], co
   );
 }
 
-/** Proposes the single edits of wires around the symptoms. A missing wire is never the cause of an excess current. */
+/** Proposes the single edits of wires around the findings. A missing wire is never the cause of an excess current. */
 export function proposeWireEdits(scope: SearchScope, diagnostic: Diagnostic): FixProposal[] {
   return [
     ...proposeAdjacentMoves(scope),

@@ -31,8 +31,8 @@ const NO_OVERLOADS: readonly Overload[] = [];
 const CURRENT_TOLERANCE_MA = 1e-6;
 export const SUPPLY_OVERLOAD_MA = MAX_SUPPLY_CURRENT_MA + CURRENT_TOLERANCE_MA;
 const PIN_OVERLOAD_MA = MAX_PIN_CURRENT_MA + CURRENT_TOLERANCE_MA;
-/** A pin charges a capacitor up to this size within microseconds, which does it no harm. */
-const MAX_HARMLESS_MICROFARADS = 1;
+/** A pin charges a capacitor up to this size within microseconds, which is within its rating. */
+const MAX_NEGLIGIBLE_MICROFARADS = 1;
 
 export interface OperatingPoint {
   analysis: NodalAnalysis;
@@ -168,7 +168,7 @@ export class FaultMonitor {
     for (let index = 0; index < ioPins.length; index++) {
       const currentMa = Math.abs(solution.pinCurrentsMa[index]);
       if (currentMa <= PIN_OVERLOAD_MA) continue;
-      if (currentMa - sumCapacitorCurrentsMa(analysis, solution, MAX_HARMLESS_MICROFARADS) <= PIN_OVERLOAD_MA) continue;
+      if (currentMa - sumCapacitorCurrentsMa(analysis, solution, MAX_NEGLIGIBLE_MICROFARADS) <= PIN_OVERLOAD_MA) continue;
       this.reportExcess({ analysis, solution }, branches.length + index, currentMa / MAX_PIN_CURRENT_MA, () =>
         this.createPinWarning({ analysis, solution }, ioPins[index], currentMa),
       );

@@ -75,7 +75,7 @@ export class Ammeter {
   }
 
   /** Whether the I/O pins around the branch source or sink at least half as much current as it carries. */
-  isFedByIoPin(): boolean {
+  isDrivenByIoPin(): boolean {
     const { state, index } = this.branch;
     return state.phaseSolutions.slice(0, state.phaseCount).some(({ branchCurrentsMa, pinCurrentsMa }) => {
       const sumCurrents = (sign: number): number =>

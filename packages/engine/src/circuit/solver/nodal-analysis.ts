@@ -145,7 +145,7 @@ export class NodalAnalysis extends LinearModel {
     }
   }
 
-  /** Turns off every element that `resistiveSolution` leaves out. */
+  /** Turns off every element that `resistiveSolution` omits. */
   private resetConductances(): void {
     const { conductances, variableElements } = this;
     conductances.set(this.constantConductances);

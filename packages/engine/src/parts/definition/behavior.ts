@@ -18,7 +18,7 @@ export interface ElementCurrent {
   /** From the element's `fromPin` to its `toPin`. */
   getMeanMa(): number;
   getPeakMa(): number;
-  isFedByIoPin(): boolean;
+  isDrivenByIoPin(): boolean;
 }
 
 export interface Timer {
@@ -43,7 +43,7 @@ export interface SerialLink {
   sendText(text: string): void;
 }
 
-/** What a part's behaviour can see and do. All its mutable state must come from the `create` methods, for step back. */
+/** The API of a part's behaviour. All its mutable state must come from the `create` methods, for step back. */
 export interface PartContext<Props = unknown, Inputs = unknown> {
   readonly props: Props;
   /** The local date and time at virtual time 0, as the milliseconds of the same date and time in UTC. */
@@ -69,9 +69,12 @@ export interface PartContext<Props = unknown, Inputs = unknown> {
   watchPins(names: readonly string[], listener: () => void): void;
   /** Calls `listener` at the start, and when the mean current of a `led` or `diode` element may have changed. */
   watchLed(elementIndex: number, listener: (currentMa: number) => void): void;
-  /** Sets up to 16 bits that elements select by `levelMask`. Other parts first see the change that caused the call. */
+  /**
+   * Sets up to 16 bits that elements select by `levelMask`. Other parts are first notified of the change that caused
+   * the call.
+   */
   setLevels(levels: number): void;
-  /** Announces that `getOutputs` may return other values. */
+  /** Signals that `getOutputs` may return other values. */
   publishOutputs(): void;
   /** Lets library primitives exchange whole bytes with the part. */
   connectBus(device: BusDevice): void;

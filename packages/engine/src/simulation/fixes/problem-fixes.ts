@@ -19,8 +19,8 @@ export interface ProblemFix {
   isComplete: boolean;
 }
 
-/** A note about a pin's wiring is no reason for a warning, but it is a reason not to call the circuit sound. */
-function isSound(diagnostics: readonly Diagnostic[]): boolean {
+/** A note about a pin's wiring is not a warning, but it makes a fix incomplete. */
+function isFaultFree(diagnostics: readonly Diagnostic[]): boolean {
   return diagnostics.every(
     ({ severity, code }) => severity === 'info' && !['pin-not-connected', 'input-stuck'].includes(code),
   );
@@ -44,7 +44,7 @@ function* findProgramFixes(
       !knownDiagnostics.some((known) => isSameFault(known, finding)),
   );
   const label = { messageKey: `simulation:fixes.${target.code}`, params: target.params };
-  return hasNewPinFault ? [] : [{ label, circuit: fixedCircuit, isComplete: isSound(diagnostics) }];
+  return hasNewPinFault ? [] : [{ label, circuit: fixedCircuit, isComplete: isFaultFree(diagnostics) }];
 }
 
 /** A quick test that rules out the problems for which `findProblemFixes` has no edit to try. */
@@ -73,7 +73,7 @@ export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<Pr
     const isUnchanged = (finding: Diagnostic): boolean =>
       isSameFault(finding, target) && finding.pinIds?.join() === target.pinIds?.join();
     if (!diagnostics.some(isUnchanged)) {
-      wiringFixes.push({ ...fix, circuit: fixedCircuit, isComplete: isCertain && isSound(diagnostics) });
+      wiringFixes.push({ ...fix, circuit: fixedCircuit, isComplete: isCertain && isFaultFree(diagnostics) });
     }
   }
   const fixes = [...(yield* findProgramFixes(circuit, target, trial.diagnostics)), ...wiringFixes];

@@ -7,7 +7,7 @@ interface Comparison {
   use: DeviceUse;
   component: Component;
   wiredPins: DeviceUse['pins'];
-  /** The signals that are wired to another board pin than the code says. */
+  /** The signals that are wired to another board pin than the code names. */
   movedSignals: { signal: string; pin: number; wiredPin: number }[];
   wrongProps: { name: string; codeText: string; partText: string }[];
   score: number;
@@ -66,7 +66,7 @@ function findWiringCause(
   if (movedSignals.length === 0) return null;
   if (use.classifyWiring) return use.classifyWiring(wiredPins);
   if (getPartDefinition(component.type).pins.sda === undefined) return 'pin';
-  // The circuit's own checks accept both lines on other pins, where a sketch may speak the protocol itself.
+  // The circuit's own checks accept both lines on other pins, where a sketch may implement the protocol itself.
   return diagnostics.some(({ componentIds }) => componentIds?.[0] === component.id) ? null : 'i2cPins';
 }
 
@@ -97,12 +97,12 @@ function explainDifference(plan: RunPlan, comparison: Comparison): Diagnostic[] 
   return [{ ...createMismatch(use, component, cause, params), pinIds }];
 }
 
-function explainAbsence({ pinWirings }: RunPlan, use: DeviceUse, unusedComponents: Component[]): Diagnostic[] {
+function explainMissingPart({ pinWirings }: RunPlan, use: DeviceUse, unusedComponents: Component[]): Diagnostic[] {
   const similarComponent = unusedComponents.find(({ type }) => type === use.similarPartType);
   if (similarComponent) return [createMismatch(use, similarComponent, similarComponent.type)];
   // Such as a keypad that is built from buttons.
-  const isImitated = use.pins.sda === undefined && Object.values(use.pins).every((pin = 0) => pinWirings[pin].isWired);
-  if (isImitated) return [];
+  const hasDiscreteEquivalent = use.pins.sda === undefined && Object.values(use.pins).every((pin = 0) => pinWirings[pin].isWired);
+  if (hasDiscreteEquivalent) return [];
   const params = { nameKey: `circuit:parts.${use.partTypes[0]}.name` };
   return [{ code: 'part-missing', severity: 'info', messageKey: 'simulation:partMissing', params, ...use.location }];
 }
@@ -127,6 +127,6 @@ export function checkDeviceUses(plan: RunPlan, uses: readonly DeviceUse[]): Diag
   const unusedComponents = components.filter((part) => !pairs.some(({ component }) => component === part));
   return uses.flatMap((use) => {
     const pair = pairs.find((comparison) => comparison.use === use);
-    return pair ? explainDifference(plan, pair) : explainAbsence(plan, use, unusedComponents);
+    return pair ? explainDifference(plan, pair) : explainMissingPart(plan, use, unusedComponents);
   });
 }

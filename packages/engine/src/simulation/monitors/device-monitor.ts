@@ -40,7 +40,7 @@ export class DeviceMonitor {
     return this.state.uses;
   }
 
-  /** `shiftOut` names no part, so it stands for a shift register only if its pins lead to nothing else. */
+  /** `shiftOut` names no part, so it represents a shift register only if its pins lead to nothing else. */
   recordShiftOut(data: number, clock: number): void {
     if (hasPin(this.state.shiftDataPins, data)) return;
     this.state.shiftDataPins |= 1 << data;
@@ -49,7 +49,7 @@ export class DeviceMonitor {
     this.recordUse({ partTypes: ['shiftRegister'], pins: { data, clock } });
   }
 
-  /** A pin number that the board lacks stands for a signal that the code does not use. */
+  /** A pin number that the board lacks represents a signal that the code does not use. */
   recordUse(declaredUse: DeviceUse): void {
     const { state, context } = this;
     const pins = Object.fromEntries(Object.entries(declaredUse.pins).filter(([, pin = PIN_COUNT]) => pin < PIN_COUNT));

@@ -9,7 +9,7 @@ import type { LocatedPinUse } from '../types';
 
 export type ReadKind = 'digital' | 'analog';
 
-/** Sketches set up their pins in any order, so a suspicious use is judged only after this long. */
+/** Sketches set up their pins in any order, so a suspicious use is evaluated only after this long. */
 const GRACE_PERIOD_US = 100 * US_PER_MS;
 
 function getFindingKey({ messageKey, pinIds }: Diagnostic): string {
@@ -65,7 +65,7 @@ export class PinUsageMonitor {
     this.scheduleCheck();
   }
 
-  /** A register write covers every pin of its port, so it says nothing about which of them the program means. */
+  /** A register write covers every pin of its port, so it does not identify the pins that the program uses. */
   recordPortWrite(portPins: PinMask): void {
     this.state.writtenPins |= portPins & this.gpio.registers.directionBits;
     this.recordModeChange();
@@ -146,12 +146,12 @@ export class PinUsageMonitor {
     const { state } = this;
     const { plan, diagnostics, electrical } = this.context;
     const { network } = electrical.solver;
-    const isWiringSound = plan.diagnostics.every(({ severity, pinIds }) => severity === 'info' || !pinIds);
+    const isWiringValid = plan.diagnostics.every(({ severity, pinIds }) => severity === 'info' || !pinIds);
     // A part on other pins than its library object names explains every pin that seems unwired or idle.
     const hasMismatch = diagnostics.diagnostics.some(({ code }) => code === 'library-mismatch');
     const findings = hasMismatch
       ? []
-      : checkPinUsage(network, listUsedPins(network, this.listPinUses()), isWiringSound);
+      : checkPinUsage(network, listUsedPins(network, this.listPinUses()), isWiringValid);
     const findingKeys = findings.map(getFindingKey);
     const disprovedKeys = state.findingKeys.filter((key) => !findingKeys.includes(key));
     state.findingKeys = findingKeys;

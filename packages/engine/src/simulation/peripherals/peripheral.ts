@@ -37,7 +37,7 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
   readonly getTimeUs: () => number;
   /** Called when the outputs may have changed. */
   onOutputsChange: (() => void) | null = null;
-  /** Receives each valid input first, and returns true if it has taken the place of the part. */
+  /** Receives each valid input first, and returns true if it consumes the input. */
   interceptInput: ((name: string, value: InputValue) => boolean) | null = null;
   private readonly context: RunContext;
   private readonly status;
