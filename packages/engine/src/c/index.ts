@@ -1,9 +1,10 @@
 export * from './byte-string';
 export { decodeLine, type FileLine, getFileIndex, getFirstLine, normalizeTypography, type SourceFile } from './syntax';
 export { type CompileOptions, compileProgram, compileProgramInSteps, type CompileResult } from './compile';
-export { type InterruptHandler, Machine, type MachineSnapshot, type RunStatus } from './machine/machine';
+export { type InterruptHandler, Machine, type RunStatus } from './machine/machine';
 export { CYCLES_PER_US } from './machine/opcodes';
 export type { Program } from './machine/program';
+export type { MachineSnapshot } from './machine/snapshot';
 export type * from './native-library';
 export { type HighlightKind, type HighlightSpan, tokenizeLines } from './syntax';
 export { compileHosted, HostedRun } from './hosted-run';

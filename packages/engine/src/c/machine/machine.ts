@@ -1,16 +1,15 @@
 import type { Diagnostic } from '../../diagnostics';
 import { assignFile } from '../file-diagnostics';
 import type { NativeMemory } from '../native-library';
-import type { AddressSpaceSnapshot } from './address-space';
 import { dispatchInstructions } from './dispatch';
 import { describeFault } from './fault-report';
 import { IdleDetector } from './idle-detector';
-import type { Instruction } from './instruction';
 import { NativeInvoker } from './native-invoker';
 import { Opcode } from './opcodes';
 import { convertToCycles, Processor } from './processor';
 import type { Program } from './program';
 import { RuntimeFault } from './runtime-fault';
+import { restoreMachineSnapshot, takeMachineSnapshot, type ControlState, type MachineSnapshot } from './snapshot';
 import { listVariables, type VariableView } from './variables';
 
 /**
@@ -32,38 +31,6 @@ export interface MachineListener {
   interruptSource?: { enterHandler(): InterruptHandler; leaveHandler(): void };
   /** The program called a null function pointer. Without this listener, that is a runtime error. */
   onNullCall?(): void;
-}
-
-/** Where execution continues when a function that the host called returns. */
-interface Continuation {
-  readonly instruction: Instruction;
-  readonly suspendedState: readonly number[] | null;
-  readonly isInterrupt: boolean;
-}
-
-/** Its arrays are replaced and never changed, so that a shallow copy is a snapshot. */
-interface ControlState {
-  /** The state of the native call at the program counter, if that call is suspended. */
-  suspendedState: readonly number[] | null;
-  continuations: readonly Continuation[];
-  interruptCycle: number;
-  exitCode: number | null;
-  error: Diagnostic | null;
-}
-
-/** Only the machine that took a snapshot can restore it. */
-export interface MachineSnapshot {
-  readonly control: ControlState;
-  readonly instruction: Instruction;
-  readonly reportedStop: Instruction | null;
-  readonly cycle: number;
-  readonly stepCount: number;
-  readonly lastStep: Instruction;
-  readonly freeStackByteCount: number;
-  readonly registerValues: readonly number[];
-  readonly savedValues: readonly number[];
-  readonly statics: ReadonlyMap<string, number>;
-  readonly space: AddressSpaceSnapshot;
 }
 
 /** Entering a slice takes the host about as long as executing this many cycles. */
@@ -196,37 +163,11 @@ export class Machine<Context> {
   }
 
   takeSnapshot(): MachineSnapshot {
-    const { processor } = this;
-    return {
-      control: { ...this.control },
-      instruction: processor.instruction,
-      reportedStop: processor.reportedStop,
-      cycle: processor.getCycle(),
-      stepCount: processor.stepCount,
-      lastStep: processor.lastStep,
-      freeStackByteCount: processor.freeStackByteCount,
-      registerValues: processor.registers.map(({ value }) => value),
-      savedValues: processor.savedValues.slice(0, processor.savedValueCount),
-      statics: new Map(this.invoker.statics),
-      space: processor.space.takeSnapshot(),
-    };
+    return takeMachineSnapshot(this.processor, this.invoker, this.control);
   }
 
   restoreSnapshot(snapshot: MachineSnapshot): void {
-    const { processor } = this;
-    this.control = { ...snapshot.control };
-    processor.instruction = snapshot.instruction;
-    processor.reportedStop = snapshot.reportedStop;
-    processor.sliceEndCycle = snapshot.cycle;
-    processor.budgetCycles = 0;
-    processor.stepCount = snapshot.stepCount;
-    processor.lastStep = snapshot.lastStep;
-    processor.freeStackByteCount = snapshot.freeStackByteCount;
-    snapshot.registerValues.forEach((value, index) => (processor.registers[index].value = value));
-    processor.savedValues = snapshot.savedValues.slice();
-    processor.savedValueCount = snapshot.savedValues.length;
-    processor.space.restoreSnapshot(snapshot.space);
-    this.invoker.statics = new Map(snapshot.statics);
+    this.control = restoreMachineSnapshot(this.processor, this.invoker, snapshot);
   }
 
   private advance(untilUs: number, isStepping: boolean): RunStatus {
