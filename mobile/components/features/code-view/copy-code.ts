@@ -1,12 +1,6 @@
 import { i18n } from '@blinkbench/mobile/src/i18n';
-import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from '@blinkbench/mobile/src/lib/text-sharing';
 
-/** Copies `source` to the clipboard, and reports the outcome in a toast. */
-export async function copyCode(source: string): Promise<void> {
-  const isCopied = await setStringAsync(source).catch(() => false);
-  showToast({
-    message: i18n.t(isCopied ? 'codeView:copied' : 'codeView:copyFailed'),
-    tone: isCopied ? 'accent' : 'danger',
-  });
+export function copyCode(source: string): Promise<void> {
+  return copyText(source, i18n.t('codeView:copied'), i18n.t('codeView:copyFailed'));
 }

@@ -1,5 +1,5 @@
-import { findIncludedFile, type SourceFile } from '@blinkbench/engine/validation';
-import { hasEntryPoint, isExample, isSketchFile, listIncludedNames, listMainFiles } from './sketch-import';
+import { findIncludedFile, isSketchFile, type SourceFile } from '@blinkbench/engine/validation';
+import { hasEntryPoint, isExample, listIncludedNames, listMainFiles } from './sketch-import';
 
 /** The files of one sketch or Wokwi project. */
 export interface Project {

@@ -1,7 +1,7 @@
 import { isBuiltInHeader } from '@blinkbench/engine/code-assist';
 import type { Diagnostic, MessageParams } from '@blinkbench/engine/diagnostics';
 import type { Program } from '@blinkbench/engine/simulation';
-import type { SourceFile } from '@blinkbench/engine/validation';
+import { isSketchFile, type SourceFile } from '@blinkbench/engine/validation';
 import { convertDiagram, type Conversion } from '@blinkbench/engine/wokwi';
 import {
   checkFileNames,
@@ -17,7 +17,6 @@ import {
   getDirectory,
   hasEntryPoint,
   isExample,
-  isSketchFile,
   listMainFiles,
   mergeFiles,
   selectSketchFiles,

@@ -1,5 +1,5 @@
 import type { Message } from '@blinkbench/engine/diagnostics';
-import { findIncludedFile, type SourceFile } from '@blinkbench/engine/validation';
+import { findIncludedFile, isSketchFile, type SourceFile } from '@blinkbench/engine/validation';
 import { INCLUDE_PATTERN } from '../records';
 
 /** What a set of imported files holds. */
@@ -12,7 +12,6 @@ export interface SketchSelection {
   supportFiles: SourceFile[];
 }
 
-const SKETCH_NAME_PATTERN = /\.(ino|pde)$/i;
 const EXAMPLE_PATH_PATTERN = /(^|\/)examples?\//i;
 const UNCOMPILED_PATH_PATTERN = /(^|\/)(examples?|extras|tests?|docs?|build)\//i;
 const LIBRARY_ROOT_PATTERN = /^(.*\/)?src\/|^(.*\/)?(libraries|lib)\/[^/]+\//;
@@ -28,10 +27,6 @@ function listFilesUnder(directory: string, files: readonly SourceFile[]): Source
   return files
     .filter(({ name }) => name.startsWith(directory))
     .map(({ name, text }) => ({ name: name.slice(directory.length), text }));
-}
-
-export function isSketchFile({ name }: SourceFile): boolean {
-  return SKETCH_NAME_PATTERN.test(name);
 }
 
 export function isExample({ name }: SourceFile): boolean {

@@ -1,4 +1,4 @@
-import { tokenizeLines } from '../c';
+import { maskNonCode } from '../c/syntax';
 
 /** Changes to the learner's source, with which a case checks that an answer is computed. */
 export interface ExerciseVariant {
@@ -9,17 +9,6 @@ export interface ExerciseVariant {
 }
 
 const ASSIGNED_VALUE_PATTERN = String.raw`(?:\([^;]*?\)|[^;,])+`;
-
-/** Returns `source` with its comments and strings blanked, so that offsets still match. */
-function maskNonCode(source: string): string {
-  return tokenizeLines(source.split('\n'))
-    .map((spans) =>
-      spans
-        .map(({ kind, text }) => (kind === 'comment' || kind === 'string' ? ' '.repeat(text.length) : text))
-        .join(''),
-    )
-    .join('\n');
-}
 
 /** Replaces what `pattern` matches after its first group. Undefined if the code has no match. */
 function replaceCode(source: string, pattern: RegExp, replacement: string): string | undefined {

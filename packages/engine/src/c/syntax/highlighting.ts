@@ -89,3 +89,14 @@ export function tokenizeLines(lines: readonly string[]): HighlightSpan[][] {
     return spans;
   });
 }
+
+/** Replaces comments and quoted text with spaces, so that offsets stay valid. */
+export function maskNonCode(source: string): string {
+  return tokenizeLines(source.split('\n'))
+    .map((spans) =>
+      spans
+        .map(({ kind, text }) => (kind === 'comment' || kind === 'string' ? text.replace(/[^\r]/g, ' ') : text))
+        .join(''),
+    )
+    .join('\n');
+}

@@ -9,7 +9,7 @@ import { createParser } from './parser/parser-state';
 import { parseFile } from './parser/translation-unit';
 import { IncludedFiles } from './preprocessor/included-files';
 import { preprocessTokens } from './preprocessor/preprocessor';
-import { getFirstLine, type SourceFile } from './source-files';
+import { getFirstLine, type SourceFile, isSketchFile } from './source-files';
 
 export interface ParsedHeader {
   unit: TranslationUnit;
@@ -25,10 +25,6 @@ const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 function isSourceTooLarge(source: string): boolean {
   if (source.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_SOURCE_BYTES) return false;
   return source.length > MAX_SOURCE_BYTES || new TextEncoder().encode(source).length > MAX_SOURCE_BYTES;
-}
-
-export function isSketchFile({ name }: SourceFile): boolean {
-  return /\.(ino|pde)$/i.test(name);
 }
 
 /** Preprocesses and parses one self-contained file. Throws a `ParseError` at its first error. */

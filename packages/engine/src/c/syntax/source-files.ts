@@ -56,3 +56,7 @@ export function findIncludedFile(
     files.find((file) => file.name.endsWith(`/${name}`))
   );
 }
+
+export function isSketchFile({ name }: SourceFile): boolean {
+  return /\.(ino|pde)$/i.test(name);
+}

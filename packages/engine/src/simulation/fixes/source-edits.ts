@@ -1,4 +1,4 @@
-import { tokenizeLines } from '../../c/syntax';
+import { maskNonCode } from '../../c/syntax';
 
 const PIN_CALL_PATTERN =
   /\b(pinMode|digitalWrite|digitalRead|analogWrite|tone|noTone|attach)\s*\(\s*([^,()]*?)(?=\s*[,()])/g;
@@ -22,17 +22,6 @@ interface PinReference {
   argumentEnd: number;
   /** The literal that gives the argument its value: the argument itself, or the value of the constant that it names. */
   literal: (SourceRange & { text: string }) | undefined;
-}
-
-/** Replaces comments and quoted text with spaces, so that offsets stay valid. */
-function maskNonCode(source: string): string {
-  return tokenizeLines(source.split('\n'))
-    .map((spans) =>
-      spans
-        .map(({ kind, text }) => (kind === 'comment' || kind === 'string' ? text.replace(/[^\r]/g, ' ') : text))
-        .join(''),
-    )
-    .join('\n');
 }
 
 function replaceRange(source: string, { start, end }: SourceRange, text: string): string {
