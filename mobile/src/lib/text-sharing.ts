@@ -13,11 +13,11 @@ export function shareText(title: string, message: string): void {
 }
 
 /** Copies `text` to the clipboard, and reports the outcome in a toast. */
-export async function copyText(text: string, successMessage: string, failureMessage: string = i18n.t('common:errors.notCopied')): Promise<void> {
+export async function copyText(
+  text: string,
+  successMessage: string,
+  failureMessage: string = i18n.t('common:errors.notCopied'),
+): Promise<void> {
   const isCopied = await setStringAsync(text).catch(() => false);
-  showToast(
-    isCopied
-      ? { tone: 'accent', message: successMessage }
-      : { tone: 'danger', message: failureMessage },
-  );
+  showToast(isCopied ? { tone: 'accent', message: successMessage } : { tone: 'danger', message: failureMessage });
 }

@@ -38,35 +38,43 @@ export interface MachineSnapshot {
   readonly space: AddressSpaceSnapshot;
 }
 
-export function takeMachineSnapshot(processor: Processor, invoker: NativeState, control: ControlState): MachineSnapshot {
-    return {
-      control: { ...control },
-      instruction: processor.instruction,
-      reportedStop: processor.reportedStop,
-      cycle: processor.getCycle(),
-      stepCount: processor.stepCount,
-      lastStep: processor.lastStep,
-      freeStackByteCount: processor.freeStackByteCount,
-      registerValues: processor.registers.map(({ value }) => value),
-      savedValues: processor.savedValues.slice(0, processor.savedValueCount),
-      statics: new Map(invoker.statics),
-      space: processor.space.takeSnapshot(),
-    };
+export function takeMachineSnapshot(
+  processor: Processor,
+  invoker: NativeState,
+  control: ControlState,
+): MachineSnapshot {
+  return {
+    control: { ...control },
+    instruction: processor.instruction,
+    reportedStop: processor.reportedStop,
+    cycle: processor.getCycle(),
+    stepCount: processor.stepCount,
+    lastStep: processor.lastStep,
+    freeStackByteCount: processor.freeStackByteCount,
+    registerValues: processor.registers.map(({ value }) => value),
+    savedValues: processor.savedValues.slice(0, processor.savedValueCount),
+    statics: new Map(invoker.statics),
+    space: processor.space.takeSnapshot(),
+  };
 }
 
 /** Restores `processor` and `invoker`, and returns the control state. */
-export function restoreMachineSnapshot(processor: Processor, invoker: NativeState, snapshot: MachineSnapshot): ControlState {
-    processor.instruction = snapshot.instruction;
-    processor.reportedStop = snapshot.reportedStop;
-    processor.sliceEndCycle = snapshot.cycle;
-    processor.budgetCycles = 0;
-    processor.stepCount = snapshot.stepCount;
-    processor.lastStep = snapshot.lastStep;
-    processor.freeStackByteCount = snapshot.freeStackByteCount;
-    snapshot.registerValues.forEach((value, index) => (processor.registers[index].value = value));
-    processor.savedValues = snapshot.savedValues.slice();
-    processor.savedValueCount = snapshot.savedValues.length;
-    processor.space.restoreSnapshot(snapshot.space);
-    invoker.statics = new Map(snapshot.statics);
+export function restoreMachineSnapshot(
+  processor: Processor,
+  invoker: NativeState,
+  snapshot: MachineSnapshot,
+): ControlState {
+  processor.instruction = snapshot.instruction;
+  processor.reportedStop = snapshot.reportedStop;
+  processor.sliceEndCycle = snapshot.cycle;
+  processor.budgetCycles = 0;
+  processor.stepCount = snapshot.stepCount;
+  processor.lastStep = snapshot.lastStep;
+  processor.freeStackByteCount = snapshot.freeStackByteCount;
+  snapshot.registerValues.forEach((value, index) => (processor.registers[index].value = value));
+  processor.savedValues = snapshot.savedValues.slice();
+  processor.savedValueCount = snapshot.savedValues.length;
+  processor.space.restoreSnapshot(snapshot.space);
+  invoker.statics = new Map(snapshot.statics);
   return { ...snapshot.control };
 }

@@ -168,7 +168,9 @@ export class FaultMonitor {
     for (let index = 0; index < ioPins.length; index++) {
       const currentMa = Math.abs(solution.pinCurrentsMa[index]);
       if (currentMa <= PIN_OVERLOAD_MA) continue;
-      if (currentMa - sumCapacitorCurrentsMa(analysis, solution, MAX_NEGLIGIBLE_MICROFARADS) <= PIN_OVERLOAD_MA) continue;
+      if (currentMa - sumCapacitorCurrentsMa(analysis, solution, MAX_NEGLIGIBLE_MICROFARADS) <= PIN_OVERLOAD_MA) {
+        continue;
+      }
       this.reportExcess({ analysis, solution }, branches.length + index, currentMa / MAX_PIN_CURRENT_MA, () =>
         this.createPinWarning({ analysis, solution }, ioPins[index], currentMa),
       );

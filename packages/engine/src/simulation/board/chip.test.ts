@@ -151,6 +151,11 @@ it.each([
   expect(diagnostics).toMatchObject([{ messageKey: 'compiler:interruptVectorTaken', params: { name, ownerName } }]);
 });
 
+it('compiles the attributes of ISR() without a warning', () => {
+  const handlers = 'ISR(INT0_vect, ISR_NOBLOCK) {}\nISR(INT1_vect, ISR_ALIASOF(INT0_vect));';
+  expect(compileSketch(`${handlers} void setup() {} void loop() {}`).diagnostics).toEqual([]);
+});
+
 it('steps back through timer, pin change and ADC handlers, and forward again', () => {
   const program = writeSketch(
     'DDRB = 1; PCMSK0 = 1; PCICR = 1; TIMSK2 = _BV(TOIE2); ADMUX = 0x4e;',

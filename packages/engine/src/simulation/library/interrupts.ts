@@ -32,8 +32,9 @@ const HANDLER_MACROS = {
   'ISR(vector, ...)': 'void vector(void) __APPLY_##__VA_ARGS__(vector)',
   '__APPLY_(vector)': '',
   '__APPLY_ISR_BLOCK(vector)': '',
-  '__APPLY_ISR_NOBLOCK(vector)': '{ void vector##_body(void); sei(); vector##_body(); } void vector##_body(void)',
-  '__APPLY_ISR_ALIASOF(target)': '{ void target(void); target(); } __APPLY_',
+  '__APPLY_ISR_NOBLOCK(vector)':
+    '{ extern void vector##_body(void); sei(); vector##_body(); } void vector##_body(void)',
+  '__APPLY_ISR_ALIASOF(target)': '{ extern void target(void); target(); } __APPLY_',
   'SIGNAL(vector)': 'ISR(vector)',
   'EMPTY_INTERRUPT(vector)': 'ISR(vector) {}',
 };

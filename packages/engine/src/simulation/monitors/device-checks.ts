@@ -101,7 +101,8 @@ function explainMissingPart({ pinWirings }: RunPlan, use: DeviceUse, unusedCompo
   const similarComponent = unusedComponents.find(({ type }) => type === use.similarPartType);
   if (similarComponent) return [createMismatch(use, similarComponent, similarComponent.type)];
   // Such as a keypad that is built from buttons.
-  const hasDiscreteEquivalent = use.pins.sda === undefined && Object.values(use.pins).every((pin = 0) => pinWirings[pin].isWired);
+  const hasDiscreteEquivalent =
+    use.pins.sda === undefined && Object.values(use.pins).every((pin = 0) => pinWirings[pin].isWired);
   if (hasDiscreteEquivalent) return [];
   const params = { nameKey: `circuit:parts.${use.partTypes[0]}.name` };
   return [{ code: 'part-missing', severity: 'info', messageKey: 'simulation:partMissing', params, ...use.location }];

@@ -38,10 +38,10 @@ function warnAboutUncalledFunction(context: CheckContext, value: Expression, pos
   }
 }
 
-/** Inside a function, `void blink();` declares and does not call. A sketch never needs that declaration. */
+/** Inside a function, `void blink();` declares and does not call. With `extern`, the declaration is intentional. */
 export function warnAboutLocalPrototype(context: CheckContext, node: ast.FunctionDeclaration): void {
   const { returnType } = node.type;
-  if (context.isCpp && returnType.kind === 'builtin' && returnType.name === 'void') {
+  if (context.isCpp && node.storage !== 'extern' && returnType.kind === 'builtin' && returnType.name === 'void') {
     reportWarning(context, node, 'declarationForCall', { name: node.name });
   }
 }
