@@ -34,6 +34,8 @@ interface QuizFrameProps {
   step: QuizStep;
   navigation: StepNavigation;
   kind: 'choice' | 'point' | 'line' | 'prediction' | 'ordering' | 'tuning';
+  /** Markdown that covers the question, whose height is kept so that the controls under it stay in position. */
+  inlineExplanation?: string;
   /** Shown with the question. */
   figure?: ReactNode;
   /** What the learner answers with. */
@@ -48,6 +50,7 @@ export function QuizFrame({
   step,
   navigation,
   kind,
+  inlineExplanation,
   figure,
   children,
   result,
@@ -84,9 +87,21 @@ export function QuizFrame({
             <View className={`gap-3.5 ${columnClass}`}>
               <Card className="gap-1.5 rounded-panel bg-inset/50">
                 <Text variant="overline" role="heading" aria-level={2} className="text-accent-ink">
-                  {t(`quiz.kinds.${kind}`)}
+                  {t(inlineExplanation ? 'quiz.correct' : `quiz.kinds.${kind}`)}
                 </Text>
-                <Markdown source={step.body} textClassName="font-bold text-lg leading-[26px]" />
+                <View className="flex-row">
+                  <View
+                    aria-hidden={Boolean(inlineExplanation)}
+                    className={`w-full ${inlineExplanation ? 'opacity-0' : 'opacity-100'}`}
+                  >
+                    <Markdown source={step.body} textClassName="font-bold text-lg leading-[26px]" />
+                  </View>
+                  {inlineExplanation !== undefined && (
+                    <View role="alert" className="ml-[-100%] w-full">
+                      <Markdown source={inlineExplanation} textClassName="text-sm leading-5" />
+                    </View>
+                  )}
+                </View>
               </Card>
               {figure}
             </View>

@@ -3,13 +3,17 @@ import type { CircuitContent } from '@blinkbench/contracts/records';
 import { setLineValue } from '@blinkbench/engine/grading';
 import { GoalMark, useGoalResult } from '@blinkbench/mobile/components/features/goals';
 import { Slider, Text } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LiveCircuitFigure } from '../figures/CircuitFigures';
 import { ProgramFigure } from '../figures/ProgramFigure';
 import type { StepViewProps } from '../steps/step-props';
 import { Explanation, QuizFrame } from './QuizFrame';
+
+/** In a lower window, a card under the figure would be out of view. */
+const MIN_HEIGHT_FOR_CARD_PX = 800;
 
 interface TuningQuizProps extends StepViewProps<QuizStep> {
   tuning: QuizTuning;
@@ -18,6 +22,8 @@ interface TuningQuizProps extends StepViewProps<QuizStep> {
 
 function TunedCircuit({ step, tuning, circuit, work, updateWork, navigation }: TuningQuizProps): ReactElement {
   const value = work.value ?? tuning.start;
+  const { height } = useWindowDimensions();
+  const hasRoomForCard = useIsWideLayout() || height >= MIN_HEIGHT_FOR_CARD_PX;
   useGoalResult(tuning.goal, circuit, ({ isPassed }) => {
     if (isPassed !== work.isPassed) updateWork({ isPassed });
   });
@@ -42,8 +48,14 @@ function TunedCircuit({ step, tuning, circuit, work, updateWork, navigation }: T
   );
   // The explanation is not a `result`, whose scrolling would move the slider from under the finger.
   return (
-    <QuizFrame kind="tuning" step={step} navigation={navigation} figure={figure}>
-      {work.isPassed && <Explanation isCorrect explanation={tuning.explanation} />}
+    <QuizFrame
+      kind="tuning"
+      step={step}
+      navigation={navigation}
+      figure={figure}
+      inlineExplanation={work.isPassed && !hasRoomForCard ? tuning.explanation : undefined}
+    >
+      {work.isPassed && hasRoomForCard && <Explanation isCorrect explanation={tuning.explanation} />}
       <ProgramFigure listing={circuit.program.blocks ?? ''} />
     </QuizFrame>
   );
