@@ -127,3 +127,7 @@ it.each(['tick-tock', 'weather-report', 'your-own'])('keeps %s passed after a ch
   expect(explainFailure(spanish, english.solution)).toBeUndefined();
   expect(explainFailure(english, spanish.solution)).toBeUndefined();
 });
+
+it('blames a disabled shift register for the dark bar graph that it drives', () => {
+  expect(explainFailure(findStep('outputs-off'))?.diagnostic?.code).toBe('part-disabled');
+});

@@ -1,4 +1,11 @@
-import { describeBoardPins, findPartInput, parsePinId, type Component, type Schematic } from '../circuit';
+import {
+  describeBoardPins,
+  findPartInput,
+  getComponentDefinition,
+  parsePinId,
+  type Component,
+  type Schematic,
+} from '../circuit';
 import { isErrorDiagnostic, type Diagnostic } from '../diagnostics';
 import { listOutputNames } from './signal-target';
 
@@ -22,13 +29,17 @@ function listAffectedParts({ componentIds = [], pinIds = [] }: Diagnostic, schem
   return schematic.components.filter(({ id, type }) => type !== 'uno' && ids.includes(id));
 }
 
+function canAffectOtherParts(part: Component): boolean {
+  const isDriver = getComponentDefinition(part).elements.some(({ kind }) => kind === 'output' || kind === 'switch');
+  return isDriver || findPartInput(part.type) !== undefined;
+}
+
 function rateRelevance(warning: Diagnostic, scope: TestScope, schematic: Schematic): 'direct' | 'possible' | 'none' {
   const parts = listAffectedParts(warning, schematic);
   if (parts.some((part) => scope.components.includes(part))) return 'direct';
   if (warning.code.startsWith('serial-')) return scope.hasSerial ? 'direct' : 'none';
-  // A fault of an input can affect any output, but a fault of one output affects no other.
-  const isOtherOutput =
-    parts.some(({ type }) => listOutputNames(type).length > 0) && !parts.some(({ type }) => findPartInput(type));
+  // A fault of an input or a driver can affect any output, but a fault of one output affects no other.
+  const isOtherOutput = parts.some(({ type }) => listOutputNames(type).length > 0) && !parts.some(canAffectOtherParts);
   return isOtherOutput ? 'none' : 'possible';
 }
 
