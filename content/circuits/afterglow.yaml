@@ -4,7 +4,7 @@ parts:
   button: { type: pushButton, at: [60, 250] }
   capacitor: { type: capacitor, capacitanceMicrofarads: 1000, at: [170, 270] }
   r2: { type: resistor, resistanceOhms: 470, at: [200, 340] }
-  led: { type: led, color: blue, at: [250, 240] }
+  led: { type: led, color: red, at: [250, 240] }
 wires:
   - uno:5V r1:2
   - r1:1 button:2a

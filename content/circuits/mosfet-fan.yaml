@@ -5,6 +5,3 @@ parts:
   transistor: { at: [200, -140] }
   motor: { at: [290, -200] }
   diode: { at: [310, -10] }
-blocks: |
-  setup:
-    digitalWrite(9, HIGH)

@@ -20,7 +20,7 @@ steps:
             rgbColor(led, hueColor(n))
     tuning:
       line: set n
-      label: n
+      label: { en: colour, es: color }
       start: 0
       min: 0
       max: 360

@@ -43,8 +43,8 @@ steps:
     type: quiz
     title: { en: From 5 to 6, es: Del 5 al 6 }
     body:
-      en: The segments are named a to g. Tap the one that turns this 5 into a 6.
-      es: Los segmentos se llaman de la a a la g. Toca el que convierte este 5 en un 6.
+      en: Each segment has a letter. Tap the one that turns this 5 into a 6.
+      es: Cada segmento tiene una letra. Toca el que convierte este 5 en un 6.
     figure: { diagram: segment-names }
     options:
       - point: [200, 62]
@@ -68,8 +68,8 @@ steps:
     type: blocks
     title: { en: Lucky seven, es: El siete de la suerte }
     body:
-      en: Segments **a** to **g** are on pins **2** to **8**, and **a** is the top bar. Turn this 1 into a **7**.
-      es: Los segmentos **a** a **g** van en los pines **2** a **8**, y **a** es la barra de arriba. Convierte este 1 en un **7**.
+      en: Each segment has its own pin. Add a block that turns this 1 into a **7**.
+      es: Cada segmento tiene su pin. Añade un bloque que convierta este 1 en un **7**.
     figure: { diagram: segment-pins }
     starter:
       from: example-digit-counter
@@ -142,8 +142,8 @@ steps:
         to: uno:8
         through: resistor
     hints:
-      - en: The middle bar is **g**. Look for a resistor with a free leg.
-        es: La barra central es la **g**. Busca una resistencia con una pata libre.
+      - en: The middle bar is **g**. Pinch to zoom in, and look for a resistor with a free leg.
+        es: La barra central es la **g**. Acércate con dos dedos y busca una resistencia con una pata libre.
       - en: Wire the top of the leftmost resistor to **g**, the display’s top left leg.
         es: Une la pata de arriba de la resistencia de la izquierda con **g**, la pata superior izquierda del display.
     success: { en: One loose wire can change a number!, es: ¡Un cable suelto puede cambiar un número! }

@@ -159,8 +159,8 @@ steps:
     type: build
     title: { en: The sleeping chip, es: El chip dormido }
     body:
-      en: This chip only lights its outputs while **CLEAR** is at 5V and **OE** is at GND. One of them is wrong!
-      es: Este chip solo enciende sus salidas con **CLEAR** a 5V y **OE** a GND. ¡Una de las dos está mal!
+      en: This chip only lights its outputs while **CLEAR** is at 5V and **OE** is at GND. Tap the chip to see which is wrong, and rewire it.
+      es: Este chip solo enciende sus salidas con **CLEAR** a 5V y **OE** a GND. Toca el chip para ver cuál está mal y conéctala bien.
     starter:
       from: register-and-bar
       remove: ['uno:GND1 chip:outputEnable']
@@ -175,7 +175,7 @@ steps:
         title: { en: The bars count in binary, es: Las barras cuentan en binario }
         expect: [{ of: ledBarGraph, becomes: 3, toMs: 2500 }]
       - type: safety
-        title: { en: No leg of the chip is left loose, es: El chip no tiene patas sueltas }
+        title: { en: CLEAR and OE are both right, es: CLEAR y OE están bien conectadas }
     hints:
       - en: Tap the chip to see where each leg goes. OE means “output enable”.
         es: Toca el chip para ver adónde va cada pata. OE significa «activar salidas».

@@ -61,15 +61,15 @@ steps:
         from: characterLcd:v0
         to: uno:GND
       - type: behavior
-        title: { en: The message appears, es: Aparece el mensaje }
+        title: { en: The LCD gets power and the message, es: Al LCD le llegan la energía y el mensaje }
         expect:
           - { of: characterLcd, becomes: on, toMs: 1000 }
           - { of: characterLcd, measure: isBacklightOn, becomes: on, toMs: 1000 }
       - type: safety
         title: { en: The wiring is safe, es: Las conexiones son seguras }
     hints:
-      - en: RW is wired already. V0 is the third leg from the left.
-        es: RW ya está conectada. V0 es la tercera pata por la izquierda.
+      - en: 'RW is wired already. Pinch to zoom in: V0 is the third leg from the left.'
+        es: 'RW ya está conectada. Acércate con dos dedos: V0 es la tercera pata por la izquierda.'
       - en: Wire **V0** to the free leg of the resistor just above it.
         es: Une **V0** con la pata libre de la resistencia que tiene encima.
     success: { en: The words were there all along!, es: ¡Las letras siempre estuvieron ahí! }

@@ -15,7 +15,7 @@ steps:
         from: example-heart
         blocks: |
           setup:
-            matrixShow(matrix, "0020000081423c00")
+            matrixShow(matrix, "00200081423c0000")
             matrixDot(matrix, 5, 7, on)
     tuning:
       line: matrixDot

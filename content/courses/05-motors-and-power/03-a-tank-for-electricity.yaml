@@ -21,8 +21,8 @@ steps:
     options:
       - text: { en: The LED goes off at once, es: El LED se apaga de golpe }
         explanation:
-          en: Without the blue part it would. Try it and watch closely.
-          es: Sin la pieza azul, sí. Pruébalo y fíjate bien.
+          en: Without the little blue can it would. Try it and watch closely.
+          es: Sin la latita azul, sí. Pruébalo y fíjate bien.
       - text: { en: The LED fades slowly, es: El LED se apaga poco a poco }
         isCorrect: true
         expect: [{ of: led, ramps: down, fromMs: 1000, toMs: 2500 }]

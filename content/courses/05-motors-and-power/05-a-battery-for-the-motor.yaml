@@ -52,13 +52,25 @@ steps:
     type: build
     title: { en: The forgotten wire, es: El cable olvidado }
     body:
-      en: Pin 9 is HIGH and the battery is full, but nothing moves. Add the wire that everyone forgets.
-      es: El pin 9 está en HIGH y la pila está llena, pero nada se mueve. Añade el cable que todos olvidan.
-    starter: { from: mosfet-fan, remove: ['battery:negative uno:GND1'] }
+      en: The program is fine and the battery is full, but nothing moves. Add the wire that everyone forgets.
+      es: El programa está bien y la pila está llena, pero nada se mueve. Añade el cable que todos olvidan.
+    starter:
+      from: mosfet-fan
+      remove: ['battery:negative uno:GND1']
+      blocks: |
+        loop:
+          motorSpeed(motor, 100)
+          wait(2000)
+          motorSpeed(motor, 0)
+          wait(1000)
     goal:
       - type: behavior
-        title: { en: The fan runs on the battery, es: El ventilador gira con la pila }
-        expect: [{ of: dcMotor, stays: [5500, 9000], fromMs: 200, toMs: 1000 }]
+        title:
+          en: The fan runs on the battery, and stops when told
+          es: El ventilador gira con la pila y para cuando toca
+        expect:
+          - { of: dcMotor, stays: [5500, 9000], fromMs: 200, toMs: 1900 }
+          - { of: dcMotor, stays: off, fromMs: 2200, toMs: 2900 }
       - type: safety
         title: { en: The wiring is safe, es: Las conexiones son seguras }
     hints:
@@ -68,7 +80,7 @@ steps:
     success: { en: Always join the grounds., es: Une siempre las tierras. }
     solution: { wires: ['battery:negative uno:GND1'] }
     wrong:
-      - { remove: ['battery:negative uno:GND1'], wires: ['battery:negative uno:5V'] }
+      - { remove: ['battery:negative uno:GND1'], wires: ['battery:negative motor:2'] }
     right:
       - { remove: ['battery:negative uno:GND1'], wires: ['battery:negative transistor:source'] }
 
@@ -78,22 +90,20 @@ steps:
     body:
       en: The + wire of this 9 V battery came off. Tap the only one of these places where it is safe.
       es: Se soltó el cable + de esta pila de 9 V. Toca el único de estos sitios donde no hace daño.
-    figure:
-      circuit: { from: mosfet-fan, remove: ['battery:positive diode:cathode'], parts: { battery: { voltageVolts: 9 } } }
-      isLive: false
+    figure: { diagram: battery-destinations, labels: { supply: { en: 5V pin, es: Pin 5V } } }
     options:
-      - at: uno:7
+      - point: [196, 34]
         text: { en: Pin 7, es: El pin 7 }
         explanation:
           en: A pin is made for 5 V at most. 9 V would destroy the chip.
           es: Un pin aguanta 5 V como mucho. 9 V destruirían el chip.
-      - at: uno:5V
+      - point: [196, 88]
         text: { en: The 5V pin, es: El pin 5V }
         explanation:
           en: That pin has its own 5 V. The two supplies would fight, and the board would lose.
           es: Ese pin ya tiene sus 5 V. Las dos fuentes pelearían, y perdería la placa.
-      - at: motor:1
-        text: { en: The motor’s leg 1, es: La pata 1 del motor }
+      - point: [196, 152]
+        text: { en: The motor, es: El motor }
         isCorrect: true
         explanation:
           en: The battery’s + feeds only the motor. Only its − is shared with the board.

@@ -102,8 +102,8 @@ steps:
     type: quiz
     title: { en: The endless knob, es: La perilla sin fin }
     body:
-      en: This knob is a rotary encoder. Turn it both ways. What does its number tell you?
-      es: Esta perilla es un codificador rotatorio. Gírala a los dos lados. ¿Qué indica su número?
+      en: This knob is a rotary encoder. Turn it both ways. What does the printed number tell you?
+      es: Esta perilla es un codificador rotatorio. Gírala a los dos lados. ¿Qué indica el número impreso?
     figure:
       circuit:
         from: example-click-counter

@@ -31,12 +31,12 @@ steps:
           - { of: led, pulseCount: 1, toMs: 4000 }
           - { of: led, stays: off, fromMs: 1600, toMs: 4000 }
         explanation:
-          en: The lines are between the `{ }` of **setup**, which runs once. You just read a sketch!
-          es: Las líneas están entre las `{ }` de **setup**, que se ejecuta una vez. ¡Acabas de leer un sketch!
+          en: The lines are between the braces of **setup**, which runs once. You just read a sketch!
+          es: Las líneas están entre las llaves de **setup**, que se ejecuta una vez. ¡Acabas de leer un sketch!
       - text: { en: Again and again, es: Una y otra vez }
         explanation:
-          en: Only **loop** repeats, and its `{ }` are empty.
-          es: Solo **loop** se repite, y sus `{ }` están vacías.
+          en: Only **loop** repeats, and its braces are empty.
+          es: Solo **loop** se repite, y sus llaves están vacías.
 
   - id: finish-the-blink
     type: blocks

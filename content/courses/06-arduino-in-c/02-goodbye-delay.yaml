@@ -205,8 +205,8 @@ steps:
     type: quiz
     title: { en: The 33-second bug, es: El fallo de los 33 segundos }
     body:
-      en: This beeps once a second. After 33 seconds it goes wild! An int only counts to 32,767. Tap the line to blame.
-      es: Esto pita una vez por segundo. ¡A los 33 segundos enloquece! Un int solo llega a 32 767. Toca la línea culpable.
+      en: This beeps once a second. After 33 seconds it goes wild! An `int` only counts to 32,767. Tap the line to blame.
+      es: Esto pita una vez por segundo. ¡A los 33 segundos enloquece! Un `int` solo llega a 32 767. Toca la línea culpable.
     figure:
       code:
         en: |

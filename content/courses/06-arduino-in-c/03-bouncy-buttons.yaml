@@ -8,8 +8,8 @@ steps:
     type: quiz
     title: { en: The cheating counter, es: El contador tramposo }
     body:
-      en: total++ adds 1. You press once, and hold for a second. What does this count up to?
-      es: total++ suma 1. Presionas una vez y mantienes un segundo. ¿Hasta cuánto cuenta esto?
+      en: '`total++` adds 1. You press once, and hold for a second. What does this count up to?'
+      es: '`total++` suma 1. Presionas una vez y mantienes un segundo. ¿Hasta cuánto cuenta esto?'
     figure:
       circuit:
         from: button-on-pin-2
@@ -49,8 +49,8 @@ steps:
     type: blocks
     title: { en: Count the change, es: Cuenta el cambio }
     body:
-      en: Count only if the button is `down` **and** was **not** down a lap ago. In C, “and” is `&&`, and “not” is `!`.
-      es: Cuenta solo si está presionado `ahora` **y** **no** lo estaba `antes`. En C, «y» es `&&`, y «no» es `!`.
+      en: 'Change the `if`: count only when `down` **and not** `wasDown`. In C, “and” is `&&`, and “not” is `!`.'
+      es: 'Cambia el `if`: cuenta solo si está presionado `ahora` **y no** `antes`. En C, «y» es `&&`, y «no» es `!`.'
     starter:
       from: button-on-pin-2
       source:
@@ -188,11 +188,11 @@ steps:
       en: |
         In a real button, two bits of metal hit each other and **bounce** for a few milliseconds. The Uno is so fast that it sees several presses.
 
-        The button on your screen is perfect. From now on, **Check my work** uses a bouncy one!
+        The button on your screen is perfect. For the rest of this lesson, **Check my work** uses a bouncy one!
       es: |
         En un pulsador real, dos piezas de metal chocan y **rebotan** unos milisegundos. La Uno es tan rápida que ve varias pulsaciones.
 
-        El pulsador de tu pantalla es perfecto. ¡Desde ahora, tu trabajo se comprueba con uno que rebota!
+        El pulsador de tu pantalla es perfecto. ¡En lo que queda de lección, tu trabajo se comprueba con uno que rebota!
     figure:
       diagram: contact-bounce
       labels:

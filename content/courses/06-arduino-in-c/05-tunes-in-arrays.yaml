@@ -303,8 +303,8 @@ steps:
     type: quiz
     title: { en: Out of room, es: No cabe }
     body:
-      en: An Uno has only 2,048 bytes for variables. A byte takes 1, an int 2 and a long 4. Tap the array that cannot fit.
-      es: Una Uno solo tiene 2048 bytes para variables. Un byte ocupa 1, un int 2 y un long 4. Toca el array que no cabe.
+      en: An Uno has only 2,048 bytes for variables. A `byte` takes 1, an `int` 2 and a `long` 4. Tap the array that cannot fit.
+      es: Una Uno solo tiene 2048 bytes para variables. Un `byte` ocupa 1, un `int` 2 y un `long` 4. Toca el array que no cabe.
     figure:
       code:
         en: |

@@ -9,8 +9,8 @@ steps:
     type: quiz
     title: { en: Somebody else’s code, es: Código de otra persona }
     body:
-      en: fill takes a colour, the first pixel and how many. What will this ring of 12 show?
-      es: fill recibe un color, el primer píxel y cuántos. ¿Qué mostrará este anillo de 12?
+      en: '`fill` takes a colour, the first pixel and how many. What will this ring of 12 show?'
+      es: '`fill` recibe un color, el primer píxel y cuántos. ¿Qué mostrará este anillo de 12?'
     figure:
       circuit:
         from: example-pixel-ring
@@ -161,8 +161,8 @@ steps:
     type: quiz
     title: { en: First things first, es: Cada cosa a su tiempo }
     body:
-      en: setCursor takes a column and a row. Order the lines to put 1 on the top row and 2 below it.
-      es: setCursor recibe columna y fila. Ordena las líneas para poner 1 en la fila de arriba y 2 debajo.
+      en: '`setCursor` takes a column and a row. Order the lines to put 1 on the top row and 2 below it.'
+      es: '`setCursor` recibe columna y fila. Ordena las líneas para poner 1 en la fila de arriba y 2 debajo.'
     figure:
       circuit:
         from: example-greeting

@@ -9,8 +9,8 @@ steps:
     type: quiz
     title: { en: Fast asleep, es: Dormido del todo }
     body:
-      en: loop sleeps for a whole minute and never reads the button. You press it. When does the LED light?
-      es: loop duerme un minuto entero y nunca lee el pulsador. Lo presionas. ¿Cuándo se enciende el LED?
+      en: '`loop` sleeps for a whole minute and never reads the button. You press it. When does the LED light?'
+      es: '`loop` duerme un minuto entero y nunca lee el pulsador. Lo presionas. ¿Cuándo se enciende el LED?'
     figure:
       circuit:
         from: button-and-led
