@@ -181,7 +181,7 @@ steps:
           - { of: i2cLcd, row: 1, becomes: { number: [7, 9] }, fromMs: 3000, toMs: 5000 }
       - type: behavior
         title: { en: The title stays on top, es: El título sigue arriba }
-        expect: [{ of: i2cLcd, row: 0, becomes: { text: Temp }, fromMs: 3000, toMs: 4000 }]
+        expect: [{ of: i2cLcd, row: 0, becomes: { text: Temp }, fromMs: 6000, toMs: 7000 }]
     hints:
       - en: Add **show** from the **LCD** category to the loop. The bottom row is row **1**.
         es: Añade al loop **mostrar**, de la categoría **LCD**. La fila de abajo es la **1**.
