@@ -50,7 +50,7 @@ describe('wrong work fails', () => {
     expect(explainFailure(step, editSolution(step, original, replacement))?.text).toContain(expectedReason);
   });
 
-  it('does not call an LED behind 10 kΩ bright', () => {
+  it('does not grade an LED behind 10 kΩ as bright', () => {
     const step = findStep('add-a-resistor');
     const components = step.solution.components.map((part) =>
       part.type === 'resistor' ? { ...part, props: { resistanceOhms: 10_000 } } : part,

@@ -114,7 +114,7 @@ describe('a goal in a scene', () => {
       mistake: ['<', '>'],
       failure: 'the soil moisture should stay at 40% from 4 s to 10 s into the run, but it was at 2% at 4 s.',
     },
-  ])('passes a right program, and says: $failure', ({ source, blocks, test, mistake, failure }) => {
+  ])('passes a right program, and reports: $failure', ({ source, blocks, test, mistake, failure }) => {
     const gradeBlocks = (notation) => listFailures([parseTest(test)], createCircuit({ ...source, blocks: notation }));
     expect(gradeBlocks(blocks)).toEqual([]);
     expect(gradeBlocks(blocks.replace(...mistake))[0]).toContain(failure);
@@ -171,7 +171,7 @@ describe('the roles of a scene', () => {
     });
   });
 
-  it('say what is missing', () => {
+  it('report what is missing', () => {
     const setup = { type: 'rover' };
     expect(listMissingRoles(setup, bindRoles(setup, buildSchematic({ m: 'dcMotor' })))).toEqual(['rightMotor']);
   });

@@ -68,7 +68,7 @@ interface SimulationPaneProps {
   programView?: ReactNode;
   /** Goes under the program while the run is stepped. */
   stepPanel?: ReactNode;
-  /** Takes the place of the serial monitor. */
+  /** Replaces the serial monitor. */
   plotter?: ReactNode;
   usesSerial: boolean;
   /** Collapses the pane until the learner opens it, unless it holds a pad, a step or a plot. */
@@ -98,7 +98,7 @@ export function SimulationPane({
   const hasModule = useHasLinkedModule(controller);
   const isCollapsed = isCollapseChosen ?? (isCollapsePreferred && !hasModule && !stepPanel && !plotter);
   const hasSensors = sliderCount > 0;
-  const isOffered = {
+  const isAvailable = {
     program: Boolean(programView),
     serial: true,
     sensors: hasSensors || !hasModule,
@@ -106,7 +106,7 @@ export function SimulationPane({
   };
   const outputTab = usesSerial && !hasOutputParts(schematic) ? 'serial' : 'program';
   const preferredTab = selectedTab ?? (hasModule ? 'controller' : hasSensors ? 'sensors' : outputTab);
-  const options = TABS.filter(({ value }) => isOffered[value]).map((option) => ({
+  const options = TABS.filter(({ value }) => isAvailable[value]).map((option) => ({
     ...option,
     label: t(`tabs.${option.value}`),
   }));
