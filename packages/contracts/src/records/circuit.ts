@@ -62,7 +62,7 @@ export const blockProgramSchema = z.unknown().transform((json, context) => {
   return z.NEVER;
 });
 
-export const programSchema = z.object({
+const programSchema = z.object({
   blocks: blockProgramSchema.nullable().default(null),
   generatedC: z.string().default(''),
   source: z.string().nullish(),
@@ -70,7 +70,7 @@ export const programSchema = z.object({
 });
 
 /** A refinement for the rules that a shape cannot state: limits, unique ids and wires that end on real pins. */
-export function checkSchematic(schematic: Schematic, context: z.RefinementCtx): void {
+function checkSchematic(schematic: Schematic, context: z.RefinementCtx): void {
   const [violation] = validateSchematic(schematic);
   if (!violation) return;
   const areComponentsValid = validateSchematic({ ...schematic, wires: [] }).length === 0;

@@ -1,7 +1,7 @@
 import { createPinRow, definePart, type PartBehavior, type PartContext } from './definition';
 
 /** The pitch of a typical self-oscillating buzzer. */
-export const STEADY_PITCH_HZ = 2300;
+const STEADY_PITCH_HZ = 2300;
 /** Above the 0.14 mA that a pull-up drives through the buzzer. */
 const MIN_AUDIBLE_CURRENT_MA = 0.2;
 /** Slower switching sounds as separate beeps. */

@@ -6,7 +6,6 @@ export {
   LED_ON_CURRENT_MA,
   MAX_LED_CURRENT_MA,
   PART_CATEGORIES,
-  RESISTANCE_RANGE,
   scaleResistance,
 } from './definition';
 export * from './queries';

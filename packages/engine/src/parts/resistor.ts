@@ -1,7 +1,5 @@
 import { definePart, LED_SERIES_OHMS, RESISTANCE_RANGE, scaleResistance } from './definition';
 
-export const DEFAULT_RESISTANCE_OHMS = LED_SERIES_OHMS;
-
 export const RESISTOR = definePart({
   idPrefix: 'r',
   category: 'basics',
@@ -9,7 +7,7 @@ export const RESISTOR = definePart({
   props: {
     resistanceOhms: {
       ...RESISTANCE_RANGE,
-      defaultValue: DEFAULT_RESISTANCE_OHMS,
+      defaultValue: LED_SERIES_OHMS,
       commonValues: [220, 330, 1000, 10_000],
     },
   },

@@ -29,7 +29,7 @@ export function formatStringFloat(call: NativeCall, value: number, decimalCount 
   return formatAvrFixed(value, precision + 2, precision);
 }
 
-export const CHARACTER_ARRAY_OPERAND: TextOperand = {
+const CHARACTER_ARRAY_OPERAND: TextOperand = {
   type: 'const char *',
   readText: (call, index) => (call.getNumber(index) === 0 ? '' : call.getString(index)),
 };
