@@ -14,8 +14,10 @@ const FILE_NAMES = [
 
 const readFixture = (path) => readFileSync(new URL(`../fixtures/stored-data/${path}`, import.meta.url), 'utf8');
 
-it.each(FILE_NAMES)('imports the circuit file %s whole, can run it, and exports it whole', (fileName) => {
-  const text = readFixture(`${fileName}.circuit.json`);
+it.each([
+  ...FILE_NAMES.map((fileName) => [fileName, readFixture(`${fileName}.circuit.json`)]),
+  ...JSON.parse(readFixture('0.3.0/block-circuits.json')).map((file) => [file.title, JSON.stringify(file)]),
+])('imports the circuit file %s whole, can run it, and exports it whole', (_name, text) => {
   const { formatVersion, ...content } = JSON.parse(text);
   const result = parseCircuitFile(text);
 
