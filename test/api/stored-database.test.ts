@@ -82,8 +82,8 @@ it('syncs every record of a 0.3.0 device and its database whole, with no new cop
     const records = RECORD_KINDS.flatMap((kind) => device.listRecords(kind));
     expect(records).toHaveLength(expectedRecords.length);
     for (const { ownerId, userId, ...record } of expectedRecords) {
- expect(records).toContainEqual(expect.objectContaining(record));
- }
+      expect(records).toContainEqual(expect.objectContaining(record));
+    }
     expect(device.listEntries('pending')).toEqual([]);
   }
 });
