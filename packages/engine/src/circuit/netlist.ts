@@ -1,6 +1,6 @@
 import { DisjointSets } from './disjoint-sets';
-import { findLegContacts } from './leg-contacts';
-import { getPartDefinition, PART_TYPES } from '../parts';
+import { findLegContacts, type LegContact } from './leg-contacts';
+import { getComponentDefinition, getPartDefinition, PART_TYPES, type PartDefinition } from '../parts';
 import { createPinId, parsePinId, type Component, type PinId, type Schematic } from './schematic';
 
 /** Pins that are joined inside one part, such as a breadboard strip, identified by the first of them. */
@@ -24,8 +24,25 @@ export interface Net {
   links: Link[];
 }
 
-export interface Netlist {
+interface PinInfo {
+  component: Component;
+  definition: PartDefinition;
+  pinName: string;
+  junctionId: JunctionId;
+}
+
+/** The part of a netlist that does not depend on the wires. */
+interface ComponentIndex {
+  components: readonly Component[];
   componentsById: Map<string, Component>;
+  legContacts: LegContact[];
+  terminalPins: PinId[];
+  /** Filled by `getPinInfo`. */
+  pinInfos: Map<PinId, PinInfo>;
+  junctionIds: JunctionId[];
+}
+
+export interface Netlist extends ComponentIndex {
   nets: Net[];
   netsByJunction: Map<JunctionId, Net>;
 }
@@ -37,10 +54,20 @@ const JOINED_PINS_BY_TYPE = new Map(
   }),
 );
 
-export function getPinComponent(netlist: Netlist, pinId: PinId): Component {
-  const component = netlist.componentsById.get(parsePinId(pinId).componentId);
+export function getPinInfo({ pinInfos, componentsById }: ComponentIndex, pinId: PinId): PinInfo {
+  const knownInfo = pinInfos.get(pinId);
+  if (knownInfo) return knownInfo;
+  const { componentId, pinName } = parsePinId(pinId);
+  const component = componentsById.get(componentId);
   if (!component) throw new RangeError(`pinId must belong to a component of the netlist, received ${pinId}`);
-  return component;
+  const junctionId = createPinId(componentId, getJoinedPinNames(component, pinName)[0]);
+  const info = { component, definition: getComponentDefinition(component), pinName, junctionId };
+  pinInfos.set(pinId, info);
+  return info;
+}
+
+export function getPinComponent(netlist: Netlist, pinId: PinId): Component {
+  return getPinInfo(netlist, pinId).component;
 }
 
 function getJoinedPinNames(component: Component, pinName: string): string[] {
@@ -49,13 +76,12 @@ function getJoinedPinNames(component: Component, pinName: string): string[] {
 
 /** Lists the pins that are joined to `pinId` inside its part, itself included. */
 export function listJoinedPins(netlist: Netlist, pinId: PinId): PinId[] {
-  const component = getPinComponent(netlist, pinId);
-  return getJoinedPinNames(component, parsePinId(pinId).pinName).map((name) => createPinId(component.id, name));
+  const { component, pinName } = getPinInfo(netlist, pinId);
+  return getJoinedPinNames(component, pinName).map((name) => createPinId(component.id, name));
 }
 
 export function getJunctionId(netlist: Netlist, pinId: PinId): JunctionId {
-  const component = getPinComponent(netlist, pinId);
-  return createPinId(component.id, getJoinedPinNames(component, parsePinId(pinId).pinName)[0]);
+  return getPinInfo(netlist, pinId).junctionId;
 }
 
 export function getNet(netlist: Netlist, pinId: PinId): Net {
@@ -79,10 +105,29 @@ export function listTerminalPins({ id, type }: Component): PinId[] {
   return type === 'breadboard' ? [] : Object.keys(getPartDefinition(type).pins).map((name) => createPinId(id, name));
 }
 
-export function buildNetlist(schematic: Schematic): Netlist {
-  const { components, wires } = schematic;
-  const componentsById = new Map(components.map((component) => [component.id, component]));
-  const netlist: Netlist = { componentsById, nets: [], netsByJunction: new Map() };
+function indexComponents(schematic: Schematic): ComponentIndex {
+  const { components } = schematic;
+  const index: ComponentIndex = {
+    components,
+    componentsById: new Map(components.map((component) => [component.id, component])),
+    legContacts: findLegContacts(schematic),
+    terminalPins: components.flatMap(listTerminalPins),
+    pinInfos: new Map(),
+    junctionIds: [],
+  };
+  const junctionIds = new Set([
+    ...index.terminalPins.map((pinId) => getPinInfo(index, pinId).junctionId),
+    ...components.flatMap(({ id, type }) =>
+      getPartDefinition(type).joinedPins.map((group) => createPinId(id, group[0])),
+    ),
+  ]);
+  return { ...index, junctionIds: [...junctionIds] };
+}
+
+/** Reuses the index of `previous` if only the wires differ. */
+export function buildNetlist(schematic: Schematic, previous?: Netlist): Netlist {
+  const index = previous?.components === schematic.components ? previous : indexComponents(schematic);
+  const netlist: Netlist = { ...index, nets: [], netsByJunction: new Map() };
   const createLink = (fromPin: PinId, toPin: PinId, wireId?: string): Link => ({
     fromPin,
     toPin,
@@ -91,25 +136,18 @@ export function buildNetlist(schematic: Schematic): Netlist {
     wireId,
   });
   const links = [
-    ...findLegContacts(schematic).map((contact) => createLink(contact.legPinId, contact.holePinId)),
-    ...wires.map((wire) => createLink(wire.fromPin, wire.toPin, wire.id)),
+    ...index.legContacts.map((contact) => createLink(contact.legPinId, contact.holePinId)),
+    ...schematic.wires.map((wire) => createLink(wire.fromPin, wire.toPin, wire.id)),
   ];
-  const terminalPins = components.flatMap(listTerminalPins);
-  const allJunctionIds = new Set([
-    ...terminalPins.map((pinId) => getJunctionId(netlist, pinId)),
-    ...components.flatMap(({ id, type }) =>
-      getPartDefinition(type).joinedPins.map((group) => createPinId(id, group[0])),
-    ),
-  ]);
 
   const junctionSets = new DisjointSets<JunctionId>();
   for (const link of links) junctionSets.mergeSets(link.fromJunction, link.toJunction);
-  for (const junctionIds of junctionSets.groupKeys([...allJunctionIds])) {
+  for (const junctionIds of junctionSets.groupKeys(index.junctionIds)) {
     const net: Net = { index: netlist.nets.length, pinIds: [], junctionIds, links: [] };
     netlist.nets.push(net);
     for (const junctionId of junctionIds) netlist.netsByJunction.set(junctionId, net);
   }
-  for (const pinId of terminalPins) getNet(netlist, pinId).pinIds.push(pinId);
+  for (const pinId of index.terminalPins) getNet(netlist, pinId).pinIds.push(pinId);
   for (const link of links) getNet(netlist, link.fromJunction).links.push(link);
   return netlist;
 }

@@ -146,8 +146,8 @@ function addBatterySupplies(network: Network): void {
   }
 }
 
-export function buildNetwork(schematic: Schematic): Network {
-  const netlist = buildNetlist(schematic);
+export function buildNetwork(schematic: Schematic, previous?: Network): Network {
+  const netlist = buildNetlist(schematic, previous?.netlist);
   const nodes = netlist.nets.map((net): NetworkNode => ({ net, supplies: [], ioPins: [], branches: [] }));
   const network: Network = { netlist, nodes, branches: [], ioPins: [] };
   for (const component of schematic.components) {

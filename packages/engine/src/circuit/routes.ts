@@ -17,7 +17,8 @@ export type BranchFilter = (branch: Branch, node: NetworkNode) => boolean;
 export function findRoutes(start: NetworkNode, canTraverse: BranchFilter, excludedNodes: NetworkNode[] = []): Route[] {
   const routes: Route[] = [];
   const queue: Route[] = [{ node: start, resistanceOhms: 0 }];
-  const lowestOhms = new Map([start, ...excludedNodes].map((node) => [node, 0]));
+  const lowestOhms = new Map<NetworkNode, number>().set(start, 0);
+  for (const node of excludedNodes) lowestOhms.set(node, 0);
   for (let route = queue.shift(); route; route = queue.shift()) {
     if (route.resistanceOhms !== lowestOhms.get(route.node)) continue;
     routes.push(route);
@@ -25,7 +26,7 @@ export function findRoutes(start: NetworkNode, canTraverse: BranchFilter, exclud
     for (const branch of route.node.branches) {
       const node = getOppositeNode(branch, route.node);
       const resistanceOhms = route.resistanceOhms + branch.resistanceOhms;
-      if (!canTraverse(branch, route.node) || resistanceOhms >= (lowestOhms.get(node) ?? Infinity)) continue;
+      if (resistanceOhms >= (lowestOhms.get(node) ?? Infinity) || !canTraverse(branch, route.node)) continue;
       lowestOhms.set(node, resistanceOhms);
       let index = queue.length;
       while (index > 0 && queue[index - 1].resistanceOhms > resistanceOhms) index--;

@@ -7,7 +7,7 @@ import { CircuitPlan } from './planning/circuit-plan';
 function copyWireColors(original: Schematic, tidied: Schematic): Schematic {
   const coloredWires = original.wires.filter(({ color }) => color);
   if (coloredWires.length === 0) return tidied;
-  const [originalNetlist, netlist] = [original, tidied].map(buildNetlist);
+  const [originalNetlist, netlist] = [original, tidied].map((each) => buildNetlist(each));
   const colorsByPin = new Map(
     coloredWires.map((wire) => [getNet(originalNetlist, wire.fromPin).pinIds[0], wire.color]),
   );

@@ -14,22 +14,21 @@ import { checkSignals } from './signal-checks';
 import { StaticAnalysis, WIPER_SETTINGS } from './static-analysis';
 import { checkUnusedPins } from './unused-pin-checks';
 
-/** Returns every finding, in stages. A finding can be the consequence of one from an earlier stage on the same part. */
-export function runChecks(network: Network): Diagnostic[][] {
+/** Yields every finding, in stages. A finding can be the consequence of one from an earlier stage on the same part. */
+export function* runChecks(network: Network): Generator<Diagnostic[]> {
   const analysis = new StaticAnalysis(network);
   // With two supplies joined, no node has a meaningful voltage for the other checks.
   if (WIPER_SETTINGS.every((setting) => analysis.findShorts(setting).length > 0)) {
-    return [analysis.findShorts('defaultValue')];
+    yield analysis.findShorts('defaultValue');
+    return;
   }
   const groundFindings = checkGrounds(network);
   // Every part that a reversed battery feeds would seem reversed.
   const hasReversedBattery = groundFindings.some(({ code }) => code === 'part-reversed');
-  return [
-    [...groundFindings, ...checkPower(analysis)],
-    [...checkOpenPaths(network), ...checkSignals(network)],
-    [...(hasReversedBattery ? [] : checkPolarity(network)), ...checkLedCurrents(analysis), ...checkRatings(network)],
-    checkUnusedPins(network),
-  ];
+  yield [...groundFindings, ...checkPower(analysis)];
+  yield [...checkOpenPaths(network), ...checkSignals(network)];
+  yield [...(hasReversedBattery ? [] : checkPolarity(network)), ...checkLedCurrents(analysis), ...checkRatings(network)];
+  yield checkUnusedPins(network);
 }
 
 /** Drops consequences, puts errors first, and merges the findings that one part has for the same reason. */
@@ -58,7 +57,7 @@ export function checkCircuit(schematic: Schematic): Diagnostic[] {
   if (violations.length > 0) return violations;
   const boardIds = schematic.components.filter((component) => component.type === 'uno').map((board) => board.id);
   if (boardIds.length === 0) return [{ code: 'board-missing', severity: 'error', ...createMessage('board.missing') }];
-  const diagnostics = selectCauses(runChecks(buildNetwork(schematic)));
+  const diagnostics = selectCauses([...runChecks(buildNetwork(schematic))]);
   if (boardIds.length > 1) {
     diagnostics.push({
       code: 'multiple-boards',

@@ -8,7 +8,7 @@ import {
 import { createMessage } from '../circuit-message';
 import { describePin } from '../descriptions';
 import { isBoardType } from '../geometry';
-import { getJunctionId, getPinComponent, listTerminalPins, type Netlist } from '../netlist';
+import { getJunctionId, getPinComponent, getPinInfo, listTerminalPins, type Netlist } from '../netlist';
 import type { Branch, Network } from '../network';
 import { createPinId, parsePinId, type Component, type PinId } from '../schematic';
 import { isComponentWired } from './wiring-queries';
@@ -27,19 +27,23 @@ export const SIGNAL_ROLES: readonly PinRole[] = [
 export const MAX_SMALL_PART_PIN_COUNT = 5;
 
 export function getPinRole(netlist: Netlist, pinId: PinId): PinRole {
-  return getComponentDefinition(getPinComponent(netlist, pinId)).pins[parsePinId(pinId).pinName].role;
+  const { definition, pinName } = getPinInfo(netlist, pinId);
+  return definition.pins[pinName].role;
 }
 
 export function getUsualConnection(netlist: Netlist, pinId: PinId): UsualConnection | undefined {
-  return getComponentDefinition(getPinComponent(netlist, pinId)).connections[parsePinId(pinId).pinName];
+  const { definition, pinName } = getPinInfo(netlist, pinId);
+  return definition.connections[pinName];
 }
 
 export function isOptionalPin(netlist: Netlist, pinId: PinId): boolean {
-  return getComponentDefinition(getPinComponent(netlist, pinId)).optionalPins.includes(parsePinId(pinId).pinName);
+  const { definition, pinName } = getPinInfo(netlist, pinId);
+  return definition.optionalPins.includes(pinName);
 }
 
 export function isEnablePin(netlist: Netlist, pinId: PinId): boolean {
-  return parsePinId(pinId).pinName in getComponentDefinition(getPinComponent(netlist, pinId)).enablePins;
+  const { definition, pinName } = getPinInfo(netlist, pinId);
+  return pinName in definition.enablePins;
 }
 
 /** Of pins that are joined inside the part, only the first is listed. */

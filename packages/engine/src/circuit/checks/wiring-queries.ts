@@ -3,6 +3,7 @@ import {
   getJunctionId,
   getNet,
   getPinComponent,
+  getPinInfo,
   listTerminalPins,
   type JunctionId,
   type Link,
@@ -49,20 +50,20 @@ export function isHole(netlist: Netlist, pinId: PinId): boolean {
 }
 
 export function isRailHole(netlist: Netlist, pinId: PinId): boolean {
-  return isHole(netlist, pinId) && getHoleColumn(parsePinId(pinId).pinName) === null;
+  return isHole(netlist, pinId) && getHoleColumn(getPinInfo(netlist, pinId).pinName) === null;
 }
 
 /** Returns the marking of the rail that `pinId` is a hole of. */
 export function getRailPolarity(netlist: Netlist, pinId: PinId): 'positive' | 'negative' | undefined {
   if (!isRailHole(netlist, pinId)) return undefined;
-  return parsePinId(pinId).pinName[1] === 'p' ? 'positive' : 'negative';
+  return getPinInfo(netlist, pinId).pinName[1] === 'p' ? 'positive' : 'negative';
 }
 
 /** Lists the nearest pin or hole of the same component in each of the four directions. */
 export function listNeighborPins(netlist: Netlist, pinId: PinId): PinId[] {
   const component = getPinComponent(netlist, pinId);
   const { pins } = getComponentDefinition(component);
-  const origin = pins[parsePinId(pinId).pinName];
+  const origin = pins[getPinInfo(netlist, pinId).pinName];
   const nearestByDirection = new Map<number, { pinName: string; distance: number }>();
   for (const pinName in pins) {
     const offsetX = pins[pinName].x - origin.x;

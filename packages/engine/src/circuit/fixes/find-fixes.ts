@@ -79,6 +79,16 @@ function sumFindingWeights({ diagnostics, anomalies }: Findings): number {
   );
 }
 
+/** Omits the stages that follow the one with which the diagnostics exceed `maxWeight`. */
+function runChecksUpTo(network: Network, maxWeight: number): Diagnostic[] {
+  const diagnostics: Diagnostic[] = [];
+  for (const stage of runChecks(network)) {
+    diagnostics.push(...stage);
+    if (sumFindingWeights({ diagnostics, anomalies: [] }) > maxWeight) break;
+  }
+  return diagnostics;
+}
+
 function createScope(schematic: Schematic, network: Network, target: Diagnostic, findings: Findings): SearchScope {
   const listPins = (diagnostic: Diagnostic): PinId[] => [
     ...(diagnostic.pinIds ?? []),
@@ -158,7 +168,7 @@ export function* findCircuitFixes(
   };
   const wiredPartCount = listWiredParts(originalNetwork.netlist).length;
   const before = listPreliminaryFindings(originalNetwork);
-  before.diagnostics.push(...runChecks(originalNetwork).flat());
+  before.diagnostics.push(...runChecksUpTo(originalNetwork, Infinity));
   const scope = createScope(schematic, originalNetwork, target, before);
   const protections = proposeProtection(scope, target);
   const proposals = [
@@ -175,7 +185,7 @@ export function* findCircuitFixes(
     yield;
     const [fix] = applyProposal(schematic, proposal);
     if (!fix) continue;
-    const network = buildNetwork(fix.schematic);
+    const network = buildNetwork(fix.schematic, originalNetwork);
     const preliminaryFindings = listPreliminaryFindings(network);
     const { anomalies } = preliminaryFindings;
     if (
@@ -186,7 +196,8 @@ export function* findCircuitFixes(
     }
     // A part that has lost all its wires has no findings.
     if (listWiredParts(network.netlist).length < wiredPartCount) continue;
-    const findings = runChecks(network).flat();
+    const maxWeight = Math.min(sumFindingWeights(before), bestScore - proposal.cost);
+    const findings = runChecksUpTo(network, maxWeight - sumFindingWeights(preliminaryFindings));
     const diagnostics = [...findings, ...preliminaryFindings.diagnostics];
     const weight = sumFindingWeights({ diagnostics, anomalies });
     // An excess current that only a run shows has no finding here, and a reversed LED can hide one.
