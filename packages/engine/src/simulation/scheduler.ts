@@ -72,12 +72,12 @@ export class Scheduler {
     const { clock, diagnostics } = context;
     let status: RunStatus = 'waiting';
     machine.setWorkLimit(workLimitUs);
-    let { timeUs } = machine;
+    let timeUs = machine.clock.getTimeUs();
     while (timeUs < targetUs && !diagnostics.hasError && status !== 'step' && status !== 'breakpoint') {
       const limitUs = Math.max(timeUs, watchdog.pauseEndUs) + MAX_MACHINE_RUN_US;
       const untilUs = Math.min(targetUs, clock.nextDueUs, watchdog.deadlineUs, limitUs);
       status = this.runMachine(untilUs, isStepping);
-      ({ timeUs } = machine);
+      timeUs = machine.clock.getTimeUs();
       if (status === 'failed' && machine.error) {
         diagnostics.report(explainListFault(context.plan.blocks, { ...getSourceLocation(context), ...machine.error }));
       }

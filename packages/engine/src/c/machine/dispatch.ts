@@ -640,6 +640,25 @@ function executeInstructions<Context>(
             halfWords[instruction.g + index] = instruction.a.value;
             continue;
           }
+          case 109 satisfies Opcode.LoadStaticInt8: {
+            const index = instruction.c.value;
+            if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
+            instruction.a.value = signedBytes[instruction.g + index] | 0;
+            continue;
+          }
+          case 110 satisfies Opcode.LoadArrayInt8: {
+            const index = instruction.c.value;
+            if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
+            instruction.a.value = signedBytes[instruction.b.value + index + instruction.g] | 0;
+            continue;
+          }
+          case 111 satisfies Opcode.LoadPointerInt8: {
+            const base = instruction.b.value;
+            address = base + instruction.c.value + instruction.g;
+            if (!(address < objectEnds[base] && address >= base)) processor.checkElement(instruction);
+            instruction.a.value = signedBytes[address] | 0;
+            continue;
+          }
         }
 
         switch (instruction.access) {

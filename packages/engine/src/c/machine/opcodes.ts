@@ -154,6 +154,10 @@ export enum Opcode {
   StoreStatic8,
   LoadStaticInt16,
   StoreStatic16,
+  // The three forms of indexing for `char`.
+  LoadStaticInt8,
+  LoadArrayInt8,
+  LoadPointerInt8,
 }
 
 export enum MemoryAccess {

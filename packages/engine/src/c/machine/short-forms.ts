@@ -25,6 +25,8 @@ const MAX_MULTIPLIED_SHIFT_COUNT = 15;
 const INDEX_FORMS: Partial<Record<MemoryAccess, { size: number; static: Opcode; array: Opcode; pointer: Opcode }>> = {
   [MemoryAccess.LoadUint8]:
     { size: 1, static: Opcode.LoadStaticUint8, array: Opcode.LoadArrayUint8, pointer: Opcode.LoadPointerUint8 },
+  [MemoryAccess.LoadInt8]:
+    { size: 1, static: Opcode.LoadStaticInt8, array: Opcode.LoadArrayInt8, pointer: Opcode.LoadPointerInt8 },
   [MemoryAccess.Store8]:
     { size: 1, static: Opcode.StoreStatic8, array: Opcode.StoreArray8, pointer: Opcode.StorePointer8 },
   [MemoryAccess.LoadInt16]:

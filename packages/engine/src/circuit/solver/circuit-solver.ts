@@ -159,7 +159,7 @@ export class CircuitSolver extends CircuitReadings {
   /** Updates the subcircuits that are due at `timeUs`, the time that the clock's `schedule` last received. */
   advanceTime(timeUs: number): void {
     for (const state of this.timedStates) {
-      if (state.dueUs > timeUs) continue;
+      if (state.getDueUs() > timeUs) continue;
       this.updateSubcircuit(state, timeUs);
       state.notifyListeners();
     }
@@ -232,7 +232,12 @@ export class CircuitSolver extends CircuitReadings {
   private updateSubcircuit(state: SubcircuitState, timeUs?: number): void {
     if (state.isTimed && this.clock) {
       state.updatePhases(timeUs ?? this.clock.getTimeUs());
-      this.clock.schedule(this.timedStates.reduce((earliestUs, { dueUs }) => Math.min(earliestUs, dueUs), Infinity));
+      let earliestUs = Infinity;
+      for (let index = 0; index < this.timedStates.length; index++) {
+        const dueUs = this.timedStates[index].getDueUs();
+        if (dueUs < earliestUs) earliestUs = dueUs;
+      }
+      this.clock.schedule(earliestUs);
     } else {
       state.updatePhases(0);
     }

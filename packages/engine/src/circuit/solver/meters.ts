@@ -24,8 +24,10 @@ export class Voltmeter {
 
   /** Returns the mean over a PWM period, or NaN if no conducting path joins the nodes. */
   getVoltage(): number {
-    const voltage = getNodeVoltage(this.node) - getNodeVoltage(this.reference);
-    return Number.isNaN(voltage) ? this.getIslandVoltage() : voltage;
+    const { node, reference } = this;
+    const voltage = getNodeVoltage(node) - (typeof reference === 'number' ? reference : getNodeVoltage(reference));
+    // NaN fails the comparison, which is faster than `Number.isNaN` on Hermes.
+    return voltage < Infinity ? voltage : this.getIslandVoltage();
   }
 
   /** Returns the fraction of a PWM period for which the voltage is at least `threshold`. */

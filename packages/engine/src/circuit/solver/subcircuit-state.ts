@@ -83,7 +83,7 @@ export class SubcircuitState implements Period {
   }
 
   /** The time at which `updatePhases` must be called even if nothing changes. */
-  get dueUs(): number {
+  getDueUs(): number {
     return Math.min(this.integrator?.step.dueUs ?? Infinity, this.overloadMeter?.window.dueUs ?? Infinity);
   }
 

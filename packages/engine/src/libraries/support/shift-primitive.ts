@@ -11,6 +11,10 @@ const LSB_FIRST_BIT = 0x20;
 const POLARITY_BIT = 0x08;
 const PHASE_BIT = 0x04;
 
+function isMisoHigh({ context }: Board): boolean {
+  return isHighVoltage(context.electrical.solver.readPinVoltage(MISO_PIN));
+}
+
 function transferByte(call: NativeCall, board: Board): number {
   const { context, gpio, pinUsage } = board;
   const dataPin = call.getNumber(0);
@@ -21,7 +25,6 @@ function transferByte(call: NativeCall, board: Board): number {
   if (!validatePin(board, dataPin) || !validatePin(board, clockPin)) return 0;
   pinUsage.recordWrite(dataPin, true);
   pinUsage.recordWrite(clockPin, true);
-  const isMisoHigh = (): boolean => isHighVoltage(context.electrical.solver.readPinVoltage(MISO_PIN));
 
   const areOutputs = gpio.getMode(dataPin) === 'output' && gpio.getMode(clockPin) === 'output';
   const idleLevel = control & POLARITY_BIT ? 1 : 0;
@@ -30,7 +33,7 @@ function transferByte(call: NativeCall, board: Board): number {
   if (bus) {
     call.chargeTime(BIT_COUNT * bitUs);
     bus.shiftByte(value);
-    return isMisoHigh() ? 0xff : 0;
+    return isMisoHigh(board) ? 0xff : 0;
   }
 
   const samplingLevel = (control & PHASE_BIT ? 1 : 0) === idleLevel ? 1 : 0;
@@ -40,7 +43,7 @@ function transferByte(call: NativeCall, board: Board): number {
     gpio.writePortBit(clockPin, samplingLevel ? 0 : 1);
     gpio.writePortBit(dataPin, value & mask ? 1 : 0);
     call.chargeTime(bitUs / 2);
-    if (isMisoHigh()) receivedValue |= mask;
+    if (isMisoHigh(board)) receivedValue |= mask;
     gpio.writePortBit(clockPin, samplingLevel);
     call.chargeTime(bitUs / 2);
   }

@@ -11,7 +11,7 @@ import {
 } from '../../circuit';
 import { getNode, type NetworkNode } from '../../circuit/network';
 import { findRoutes } from '../../circuit/routes';
-import { isHighVoltage } from './pins';
+import { isHighVoltage, PIN_COUNT } from './pins';
 
 /** A signal passes a protective series resistor, but not a pull-up. */
 const MAX_SERIES_OHMS = 2200;
@@ -103,14 +103,16 @@ export class Buses {
       isExclusive(dataNode, 'data') &&
       stages.every(({ data, output }, index) => (data === dataNode || sources[index]) && isExclusive(output, 'data'));
     if (!isClosedChain) return null;
+    const inputs = stages.map(() => 0);
     return {
       shiftByte(value) {
-        const inputs = sources.map((source) =>
-          source ? Number(source.isReachable()) * source.device.peekByte() : value,
-        );
-        stages.forEach(({ device, isReachable }, index) => {
-          if (isReachable()) device.shiftByte(inputs[index]);
-        });
+        for (let index = 0; index < stages.length; index++) {
+          const source = sources[index];
+          inputs[index] = source ? Number(source.isReachable()) * source.device.peekByte() : value;
+        }
+        for (let index = 0; index < stages.length; index++) {
+          if (stages[index].isReachable()) stages[index].device.shiftByte(inputs[index]);
+        }
       },
     };
   }
@@ -146,12 +148,12 @@ function getRolePinId({ id, type }: Component, role: 'ground' | 'i2cData' | 'i2c
   return createPinId(id, findPinByRole(type, role) ?? role);
 }
 
-function cacheByPins<Pins extends number[], Bus>(createBus: (...pins: Pins) => Bus): (...pins: Pins) => Bus {
+function cacheByPins<Bus>(createBus: (pin: number, clockPin: number) => Bus): (pin: number, clockPin?: number) => Bus {
   const entries = new Map<number, { bus: Bus }>();
-  return (...pins) => {
-    const key = pins.reduce((sum, pin) => (sum << 5) | pin, 0);
+  return (pin, clockPin = 0) => {
+    const key = pin * PIN_COUNT + clockPin;
     let entry = entries.get(key);
-    if (!entry) entries.set(key, (entry = { bus: createBus(...pins) }));
+    if (!entry) entries.set(key, (entry = { bus: createBus(pin, clockPin) }));
     return entry.bus;
   };
 }

@@ -6,7 +6,7 @@ export const US_PER_SECOND = 1_000_000;
 
 /** The part of the virtual machine that keeps virtual time. */
 export interface TimeSource {
-  readonly timeUs: number;
+  readonly clock: { getTimeUs(): number };
   shortenRun(timeUs: number): void;
 }
 
@@ -26,11 +26,11 @@ export class Clock {
   constructor(private readonly source: TimeSource) {}
 
   get timeUs(): number {
-    return this.source.timeUs;
+    return this.source.clock.getTimeUs();
   }
 
   get timeMs(): number {
-    return this.source.timeUs / US_PER_MS;
+    return this.source.clock.getTimeUs() / US_PER_MS;
   }
 
   /** `callback` receives the due time, which the clock may have passed by the cost of one statement. */
@@ -53,7 +53,7 @@ export class Clock {
 
   /** Fires the timers that are due, earliest first. */
   fireDueTimers(): void {
-    const { timeUs } = this.source;
+    const timeUs = this.source.clock.getTimeUs();
     while (this.nextDueUs <= timeUs) {
       const entry = this.findEarliestEntry();
       if (!entry || this.nextDueUs > timeUs) return;

@@ -31,7 +31,7 @@ export class DiagnosticLog {
     state.hasError = isErrorDiagnostic(diagnostic);
     state.diagnostics = state.hasError ? [diagnostic, ...state.diagnostics] : [...state.diagnostics, diagnostic];
     state.faultKeys = [...state.faultKeys, faultKey];
-    if (state.hasError) this.timeSource.shortenRun(this.timeSource.timeUs);
+    if (state.hasError) this.timeSource.shortenRun(this.timeSource.clock.getTimeUs());
   }
 
   /** Removes warnings that the program's later behaviour has disproved. */
