@@ -54,7 +54,7 @@ function validateWires(schematic: Schematic): Diagnostic[] {
     wireIds.add(id);
     if (fromPin === toPin) reportViolation('samePin');
     else if (neighborsByPin.get(fromPin)?.includes(toPin)) reportViolation('duplicateWire', { fromPin, toPin });
-    for (const pinId of new Set([fromPin, toPin])) {
+    for (const pinId of fromPin === toPin ? [fromPin] : [fromPin, toPin]) {
       const neighbors = [...(neighborsByPin.get(pinId) ?? []), pinId === fromPin ? toPin : fromPin];
       neighborsByPin.set(pinId, neighbors);
       if (!isKnownPin(schematic, pinId)) reportViolation('unknownPin', { pinId });

@@ -35,6 +35,8 @@ const NARROWING_OPCODES: Partial<Record<ArithmeticOperator, Partial<Record<Scala
   '-': { uint8: Opcode.SubtractUint8, int16: Opcode.SubtractInt16, uint16: Opcode.SubtractUint16 },
   '*': { uint8: Opcode.MultiplyUint8, int16: Opcode.MultiplyInt16, uint16: Opcode.MultiplyUint16 },
   '<<': { uint8: Opcode.ShiftLeftUint8, int16: Opcode.ShiftLeftInt16, uint16: Opcode.ShiftLeftUint16 },
+  '|': { uint8: Opcode.OrUint8 },
+  '^': { uint8: Opcode.XorUint8 },
 };
 
 /** Returns the instruction that both computes the integer `expression` and converts its result to `targetKind`. */

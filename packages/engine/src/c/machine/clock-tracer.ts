@@ -10,6 +10,16 @@ interface ClockReading {
   nextTickUs: number;
 }
 
+interface RegisterUse {
+  readonly register: number;
+  /** The other fields are valid only in the trace of this number. */
+  traceNumber: number;
+  /** Whether the iteration read the register before it wrote it. */
+  isInput: boolean;
+  /** Set while the register counts up with a clock. */
+  reading: ClockReading | null;
+}
+
 const MAX_TRACED_INSTRUCTION_COUNT = 2000;
 /** Signed and unsigned 32-bit values both wrap around only at multiples of this. */
 const WRAP_INTERVAL = 2 ** 31;
@@ -28,30 +38,32 @@ export class ClockTracer {
   isActive = false;
   hasReadClock = false;
   private readonly processor: Processor;
-  /** The registers that the iteration wrote. One that counts up with a clock has that clock's reading. */
-  private readonly readings = new Map<number, ClockReading | null>();
-  /** The registers that the iteration read before it wrote them. */
-  private readonly inputRegisters = new Set<number>();
+  /** By register. */
+  private readonly uses: readonly RegisterUse[];
+  /** The registers that have held a reading in this trace. */
+  private clockUses: RegisterUse[] = [];
+  private traceNumber = 0;
   private instructionCount = 0;
   private lastNextTickUs = 0;
 
   constructor(processor: Processor) {
     this.processor = processor;
+    this.uses = processor.registers.map((_, register) => ({ register, traceNumber: 0, isInput: false, reading: null }));
   }
 
   startTrace(): void {
     this.isActive = true;
     this.instructionCount = 0;
-    this.readings.clear();
-    this.inputRegisters.clear();
+    this.traceNumber++;
+    this.clockUses = [];
   }
 
   /** Copies to `recordedRegisters` the readings that the next iteration does not use, so that they count as unchanged. */
   finishTrace(recordedRegisters: Float64Array): void {
     this.isActive = false;
-    this.readings.forEach((reading, register) => {
+    this.clockUses.forEach(({ register, isInput, reading }) => {
       if (!reading) return;
-      if (this.inputRegisters.has(register)) this.requireConstant(register);
+      if (isInput) this.requireConstant(register);
       else recordedRegisters[register] = this.processor.registers[register].value;
     });
   }
@@ -63,7 +75,7 @@ export class ClockTracer {
   recordReading(register: number, startUs: number, unitUs: number, nextTickUs: number): void {
     this.hasReadClock = true;
     this.lastNextTickUs = nextTickUs;
-    if (this.isActive) this.readings.set(register, { startUs, unitUs, nextTickUs });
+    if (this.isActive) this.writeRegister(register, { startUs, unitUs, nextTickUs });
     else this.processor.limitStableTime(nextTickUs);
   }
 
@@ -182,17 +194,23 @@ export class ClockTracer {
   }
 
   private readRegister(register: number): ClockReading | null {
-    const reading = this.readings.get(register);
-    if (reading === undefined) this.inputRegisters.add(register);
-    return reading ?? null;
+    const use = this.uses[register];
+    if (use.traceNumber === this.traceNumber) return use.reading;
+    use.traceNumber = this.traceNumber;
+    use.isInput = true;
+    return (use.reading = null);
   }
 
   private writeRegister(register: number, reading: ClockReading | null): void {
-    this.readings.set(register, reading);
+    const use = this.uses[register];
+    use.isInput &&= use.traceNumber === this.traceNumber;
+    use.traceNumber = this.traceNumber;
+    use.reading = reading;
+    if (reading) this.clockUses.push(use);
   }
 
   private requireConstant(register: number): void {
-    this.limitGrowth(register, 0);
+    if (this.readRegister(register)) this.limitGrowth(register, 0);
   }
 
   /** Ends the stable time before a reading in `register` wraps around or has grown by more than `headroom`. */

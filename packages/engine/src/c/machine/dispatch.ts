@@ -267,24 +267,30 @@ function executeInstructions<Context>(
           case 45 satisfies Opcode.AndUint32:
             instruction.a.value = (instruction.b.value & instruction.c.value) >>> 0;
             continue;
-          case 46 satisfies Opcode.OrInt32:
+          case 46 satisfies Opcode.OrUint8:
+            instruction.a.value = (instruction.b.value | instruction.c.value) & 0xff;
+            continue;
+          case 47 satisfies Opcode.OrInt32:
             instruction.a.value = instruction.b.value | instruction.c.value;
             continue;
-          case 47 satisfies Opcode.OrUint32:
+          case 48 satisfies Opcode.OrUint32:
             instruction.a.value = (instruction.b.value | instruction.c.value) >>> 0;
             continue;
-          case 48 satisfies Opcode.XorInt32:
+          case 49 satisfies Opcode.XorUint8:
+            instruction.a.value = (instruction.b.value ^ instruction.c.value) & 0xff;
+            continue;
+          case 50 satisfies Opcode.XorInt32:
             instruction.a.value = instruction.b.value ^ instruction.c.value;
             continue;
-          case 49 satisfies Opcode.XorUint32:
+          case 51 satisfies Opcode.XorUint32:
             instruction.a.value = (instruction.b.value ^ instruction.c.value) >>> 0;
             continue;
-          case 50 satisfies Opcode.CompareWide:
+          case 52 satisfies Opcode.CompareWide:
             instruction.a.value =
               instruction.b.value - instruction.c.value ||
               instruction.b.successor.value - instruction.c.successor.value;
             continue;
-          case 51 satisfies Opcode.ComputeWide: {
+          case 53 satisfies Opcode.ComputeWide: {
             const operator = WIDE_OPERATORS[instruction.d];
             if (instruction.c.value === 0 && (operator === '/' || operator === '%')) {
               throw createDivisionFault();
@@ -293,51 +299,51 @@ function executeInstructions<Context>(
             writeWide(instruction.a, result, instruction.e === 1);
             continue;
           }
-          case 52 satisfies Opcode.Widen:
+          case 54 satisfies Opcode.Widen:
             writeWide(instruction.a, instruction.b.value, instruction.d === 1);
             continue;
 
-          case 53 satisfies Opcode.Jump:
+          case 55 satisfies Opcode.Jump:
             instruction = instruction.jumpTarget;
             continue blocks;
-          case 54 satisfies Opcode.JumpIfZero:
+          case 56 satisfies Opcode.JumpIfZero:
             instruction = instruction.a.value === 0 ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 55 satisfies Opcode.JumpIfNotZero:
+          case 57 satisfies Opcode.JumpIfNotZero:
             instruction = instruction.a.value !== 0 ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 56 satisfies Opcode.JumpIfEqual:
+          case 58 satisfies Opcode.JumpIfEqual:
             instruction = instruction.a.value === instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 57 satisfies Opcode.JumpIfNotEqual:
+          case 59 satisfies Opcode.JumpIfNotEqual:
             instruction = instruction.a.value !== instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 58 satisfies Opcode.JumpIfLess:
+          case 60 satisfies Opcode.JumpIfLess:
             instruction = instruction.a.value < instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 59 satisfies Opcode.JumpIfNotLess:
+          case 61 satisfies Opcode.JumpIfNotLess:
             instruction = instruction.a.value < instruction.b.value ? instruction.next : instruction.jumpTarget;
             continue blocks;
-          case 60 satisfies Opcode.JumpIfLessOrEqual:
+          case 62 satisfies Opcode.JumpIfLessOrEqual:
             instruction = instruction.a.value <= instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 61 satisfies Opcode.JumpIfNotLessOrEqual:
+          case 63 satisfies Opcode.JumpIfNotLessOrEqual:
             instruction = instruction.a.value <= instruction.b.value ? instruction.next : instruction.jumpTarget;
             continue blocks;
-          case 62 satisfies Opcode.JumpIfAnyBit:
+          case 64 satisfies Opcode.JumpIfAnyBit:
             instruction = instruction.a.value & instruction.b.value ? instruction.jumpTarget : instruction.next;
             continue blocks;
-          case 63 satisfies Opcode.JumpIfNoBit:
+          case 65 satisfies Opcode.JumpIfNoBit:
             instruction = instruction.a.value & instruction.b.value ? instruction.next : instruction.jumpTarget;
             continue blocks;
-          case 64 satisfies Opcode.JumpTable: {
+          case 66 satisfies Opcode.JumpTable: {
             const index = instruction.a.value - instruction.d;
             const isInTable = index >= 0 && index < instruction.e;
             instruction = (isInTable ? instructions[instruction.source.address + 1 + (index | 0)] : instruction)
               .jumpTarget;
             continue blocks;
           }
-          case 65 satisfies Opcode.RepeatCountedLoop: {
+          case 67 satisfies Opcode.RepeatCountedLoop: {
             const { a: counter, d: step } = instruction;
             const count = counter.value + step;
             const limit = instruction.b.value - instruction.c.value + instruction.f;
@@ -355,22 +361,22 @@ function executeInstructions<Context>(
             continue blocks;
           }
 
-          case 66 satisfies Opcode.AccessMemory:
+          case 68 satisfies Opcode.AccessMemory:
             address = (instruction.b.value | 0) + instruction.g;
             break;
-          case 67 satisfies Opcode.Dereference: {
+          case 69 satisfies Opcode.Dereference: {
             const pointer = instruction.b.value | 0;
             address = pointer + instruction.g;
             if (pointer + instruction.d <= objectEnds[pointer]) break;
             throw space.createAccessFault(pointer, instruction.d);
           }
-          case 68 satisfies Opcode.IndexArray: {
+          case 70 satisfies Opcode.IndexArray: {
             const index = instruction.c.value;
             address = (instruction.b.value + index * instruction.d + instruction.g) | 0;
             if (index >= instruction.e && index < instruction.f) break;
             throw createArrayFault(instruction, index);
           }
-          case 69 satisfies Opcode.IndexPointer: {
+          case 71 satisfies Opcode.IndexPointer: {
             const base = instruction.b.value;
             const elementAddress = base + instruction.c.value * instruction.d + instruction.g;
             address = elementAddress | 0;
@@ -380,10 +386,10 @@ function executeInstructions<Context>(
             break;
           }
 
-          case 70 satisfies Opcode.CheckWritable:
+          case 72 satisfies Opcode.CheckWritable:
             if (instruction.a.value < program.literalEndAddress) throw new RuntimeFault('runtime:writeToLiteral');
             continue;
-          case 71 satisfies Opcode.CopyBytes: {
+          case 73 satisfies Opcode.CopyBytes: {
             const size = instruction.d;
             const sourceAddress = instruction.b.value;
             address = instruction.a.value;
@@ -392,7 +398,7 @@ function executeInstructions<Context>(
             else for (let index = 0; index < size; index++) bytes[address + index] = bytes[sourceAddress + index];
             continue;
           }
-          case 72 satisfies Opcode.ClearBytes: {
+          case 74 satisfies Opcode.ClearBytes: {
             const size = instruction.d;
             address = instruction.a.value;
             budgetCycles -= size >> BLOCK_COST_SHIFT;
@@ -401,13 +407,13 @@ function executeInstructions<Context>(
             continue;
           }
 
-          case 73 satisfies Opcode.Call:
+          case 75 satisfies Opcode.Call:
             instruction = code.resolveCall(instruction);
             continue blocks;
-          case 74 satisfies Opcode.CheckFunction:
+          case 76 satisfies Opcode.CheckFunction:
             processor.checkFunctionPointer(instruction.a.value, instruction.d);
             continue;
-          case 75 satisfies Opcode.CallNative: {
+          case 77 satisfies Opcode.CallNative: {
             processor.instruction = instruction.source;
             processor.budgetCycles = budgetCycles;
             processor.lastStep = lastStep.source;
@@ -419,7 +425,7 @@ function executeInstructions<Context>(
             if (bytes !== space.bytes) ({ bytes, signedBytes, halfWords, view, objectEnds } = space);
             continue;
           }
-          case 76 satisfies Opcode.Return: {
+          case 78 satisfies Opcode.Return: {
             const { value } = instruction.a;
             const returnAddress = instruction.b;
             address = returnAddress.value;
@@ -439,9 +445,9 @@ function executeInstructions<Context>(
             continue;
           }
 
-          case 77 satisfies Opcode.NoOperation:
+          case 79 satisfies Opcode.NoOperation:
             continue;
-          case 78 satisfies Opcode.CheckIdle:
+          case 80 satisfies Opcode.CheckIdle:
             if (--idleDetector.skippedCheckCount < 0) {
               processor.instruction = instruction.source;
               processor.budgetCycles = budgetCycles;
@@ -454,16 +460,16 @@ function executeInstructions<Context>(
               continue blocks;
             }
             continue;
-          case 79 satisfies Opcode.Idle:
+          case 81 satisfies Opcode.Idle:
             return 'idle';
 
-          case 80 satisfies Opcode.ResumeHost:
+          case 82 satisfies Opcode.ResumeHost:
             return 'returned';
 
-          case 81 satisfies Opcode.Finish:
+          case 83 satisfies Opcode.Finish:
             return 'finished';
 
-          case 82 satisfies Opcode.CallKnown: {
+          case 84 satisfies Opcode.CallKnown: {
             const returnAddress = instruction.b;
             freeStackByteCount -= instruction.e;
             if (freeStackByteCount < 0) {
@@ -489,7 +495,7 @@ function executeInstructions<Context>(
             instruction = instruction.jumpTarget;
             continue blocks;
           }
-          case 83 satisfies Opcode.RepeatUpToConstant: {
+          case 85 satisfies Opcode.RepeatUpToConstant: {
             const { a: counter, f: limit } = instruction;
             const count = counter.value + instruction.d;
             if (count > limit || budgetCycles <= checkedBudgetCycles) continue;
@@ -500,42 +506,42 @@ function executeInstructions<Context>(
             instruction = count < limit ? instruction.jumpTarget : instruction.exitTarget;
             continue blocks;
           }
-          case 84 satisfies Opcode.AddImmediateInt16:
+          case 86 satisfies Opcode.AddImmediateInt16:
             instruction.a.value = ((instruction.b.value + instruction.d) << 16) >> 16;
             continue;
-          case 85 satisfies Opcode.SubtractImmediateInt16:
+          case 87 satisfies Opcode.SubtractImmediateInt16:
             instruction.a.value = ((instruction.b.value - instruction.d) << 16) >> 16;
             continue;
-          case 86 satisfies Opcode.RemainderImmediateInt32:
+          case 88 satisfies Opcode.RemainderImmediateInt32:
             instruction.a.value = ((instruction.b.value | 0) % instruction.d) | 0;
             continue;
-          case 87 satisfies Opcode.ShiftRightImmediateInt32:
+          case 89 satisfies Opcode.ShiftRightImmediateInt32:
             instruction.a.value = instruction.b.value >> instruction.d;
             continue;
-          case 88 satisfies Opcode.AndImmediateInt32:
+          case 90 satisfies Opcode.AndImmediateInt32:
             instruction.a.value = instruction.b.value & instruction.d;
             continue;
 
-          case 89 satisfies Opcode.LoadUint8:
+          case 91 satisfies Opcode.LoadUint8:
             instruction.a.value = bytes[instruction.b.value + instruction.g] | 0;
             continue;
-          case 90 satisfies Opcode.LoadInt16:
+          case 92 satisfies Opcode.LoadInt16:
             address = instruction.b.value + instruction.g;
             instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
             continue;
-          case 91 satisfies Opcode.LoadUint16:
+          case 93 satisfies Opcode.LoadUint16:
             address = instruction.b.value + instruction.g;
             instruction.a.value = bytes[address] + bytes[address + 1] * 0x100;
             continue;
-          case 92 satisfies Opcode.Store8:
+          case 94 satisfies Opcode.Store8:
             bytes[instruction.b.value + instruction.g] = instruction.a.value;
             continue;
-          case 93 satisfies Opcode.Store16:
+          case 95 satisfies Opcode.Store16:
             address = instruction.b.value + instruction.g;
             if (address & 1) view.setInt16(address, instruction.a.value, true);
             else halfWords[address >> 1] = instruction.a.value;
             continue;
-          case 94 satisfies Opcode.LoadFieldInt16: {
+          case 96 satisfies Opcode.LoadFieldInt16: {
             const pointer = instruction.b.value;
             if (!(pointer + instruction.d <= objectEnds[pointer])) {
               throw space.createAccessFault(pointer, instruction.d);
@@ -544,7 +550,7 @@ function executeInstructions<Context>(
             instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
             continue;
           }
-          case 95 satisfies Opcode.LoadFieldUint16: {
+          case 97 satisfies Opcode.LoadFieldUint16: {
             const pointer = instruction.b.value;
             if (!(pointer + instruction.d <= objectEnds[pointer])) {
               throw space.createAccessFault(pointer, instruction.d);
@@ -554,53 +560,53 @@ function executeInstructions<Context>(
             continue;
           }
 
-          case 96 satisfies Opcode.GetArrayElementAddress: {
+          case 98 satisfies Opcode.GetArrayElementAddress: {
             const index = instruction.c.value;
             if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
             instruction.a.value = instruction.b.value + index * instruction.d + instruction.g;
             continue;
           }
-          case 97 satisfies Opcode.LoadArrayUint8: {
+          case 99 satisfies Opcode.LoadArrayUint8: {
             const index = instruction.c.value;
             if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
             instruction.a.value = bytes[instruction.b.value + index + instruction.g] | 0;
             continue;
           }
-          case 98 satisfies Opcode.LoadPointerUint8: {
+          case 100 satisfies Opcode.LoadPointerUint8: {
             const base = instruction.b.value;
             address = base + instruction.c.value + instruction.g;
             if (!(address < objectEnds[base] && address >= base)) processor.checkElement(instruction);
             instruction.a.value = bytes[address] | 0;
             continue;
           }
-          case 99 satisfies Opcode.StoreArray8: {
+          case 101 satisfies Opcode.StoreArray8: {
             const index = instruction.c.value;
             if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
             bytes[instruction.b.value + index + instruction.g] = instruction.a.value;
             continue;
           }
-          case 100 satisfies Opcode.StorePointer8: {
+          case 102 satisfies Opcode.StorePointer8: {
             const base = instruction.b.value;
             address = base + instruction.c.value + instruction.g;
             if (!(address < objectEnds[base] && address >= base)) processor.checkElement(instruction);
             bytes[address] = instruction.a.value;
             continue;
           }
-          case 101 satisfies Opcode.LoadArrayInt16: {
+          case 103 satisfies Opcode.LoadArrayInt16: {
             const index = instruction.c.value;
             if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
             address = instruction.b.value + index * 2 + instruction.g;
             instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
             continue;
           }
-          case 102 satisfies Opcode.LoadPointerInt16: {
+          case 104 satisfies Opcode.LoadPointerInt16: {
             const base = instruction.b.value;
             address = base + instruction.c.value * 2 + instruction.g;
             if (!(address + 1 < objectEnds[base] && address >= base)) processor.checkElement(instruction);
             instruction.a.value = bytes[address] + signedBytes[address + 1] * 0x100;
             continue;
           }
-          case 103 satisfies Opcode.StoreArray16: {
+          case 105 satisfies Opcode.StoreArray16: {
             const index = instruction.c.value;
             if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
             address = instruction.b.value + index * 2 + instruction.g;
@@ -608,7 +614,7 @@ function executeInstructions<Context>(
             else halfWords[address >> 1] = instruction.a.value;
             continue;
           }
-          case 104 satisfies Opcode.StorePointer16: {
+          case 106 satisfies Opcode.StorePointer16: {
             const base = instruction.b.value;
             address = base + instruction.c.value * 2 + instruction.g;
             if (!(address + 1 < objectEnds[base] && address >= base)) processor.checkElement(instruction);
@@ -616,43 +622,43 @@ function executeInstructions<Context>(
             else halfWords[address >> 1] = instruction.a.value;
             continue;
           }
-          case 105 satisfies Opcode.LoadStaticUint8: {
+          case 107 satisfies Opcode.LoadStaticUint8: {
             const index = instruction.c.value;
             if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
             instruction.a.value = bytes[instruction.g + index] | 0;
             continue;
           }
-          case 106 satisfies Opcode.StoreStatic8: {
+          case 108 satisfies Opcode.StoreStatic8: {
             const index = instruction.c.value;
             if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
             bytes[instruction.g + index] = instruction.a.value;
             continue;
           }
-          case 107 satisfies Opcode.LoadStaticInt16: {
+          case 109 satisfies Opcode.LoadStaticInt16: {
             const index = instruction.c.value;
             if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
             instruction.a.value = halfWords[instruction.g + index] | 0;
             continue;
           }
-          case 108 satisfies Opcode.StoreStatic16: {
+          case 110 satisfies Opcode.StoreStatic16: {
             const index = instruction.c.value;
             if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
             halfWords[instruction.g + index] = instruction.a.value;
             continue;
           }
-          case 109 satisfies Opcode.LoadStaticInt8: {
+          case 111 satisfies Opcode.LoadStaticInt8: {
             const index = instruction.c.value;
             if (index < 0 || index >= instruction.f) throw createArrayFault(instruction, index);
             instruction.a.value = signedBytes[instruction.g + index] | 0;
             continue;
           }
-          case 110 satisfies Opcode.LoadArrayInt8: {
+          case 112 satisfies Opcode.LoadArrayInt8: {
             const index = instruction.c.value;
             if (index < instruction.e || index >= instruction.f) throw createArrayFault(instruction, index);
             instruction.a.value = signedBytes[instruction.b.value + index + instruction.g] | 0;
             continue;
           }
-          case 111 satisfies Opcode.LoadPointerInt8: {
+          case 113 satisfies Opcode.LoadPointerInt8: {
             const base = instruction.b.value;
             address = base + instruction.c.value + instruction.g;
             if (!(address < objectEnds[base] && address >= base)) processor.checkElement(instruction);

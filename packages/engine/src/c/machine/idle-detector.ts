@@ -58,6 +58,8 @@ export class IdleDetector {
     if (isRepeat && processor.budgetCycles > 0) {
       this.skipIterations(wasTraced ? 1 : 0);
       this.missCount = 0;
+      // The next iteration is the last before an input changes, so its check could skip nothing.
+      if (wasTraced || !tracer.hasReadClock) this.skippedCheckCount = 1;
     } else if (++this.missCount % (TOLERATED_MISS_COUNT + 1) === 0) {
       this.recordedAddress = -1;
       this.skippedCheckCount = Math.min(this.missCount * 2, MAX_SKIPPED_CHECK_COUNT);

@@ -101,6 +101,6 @@ export function checkGrounds(network: Network): Diagnostic[] {
     ...network.branches.flatMap((branch) =>
       branch.element.kind === 'source' ? checkCommonGround(network, branch) : [],
     ),
-    ...network.nodes.flatMap((node) => checkSharedReturn(network, node)),
+    ...network.nodes.filter(({ branches }) => branches.length > 1).flatMap((node) => checkSharedReturn(network, node)),
   ];
 }
