@@ -45,7 +45,7 @@ export class Machine<Context> {
   private readonly idleDetector: IdleDetector;
   private control: ControlState = {
     suspendedState: null,
-    continuations: [],
+    continuation: null,
     interruptCycle: Infinity,
     exitCode: null,
     error: null,
@@ -214,7 +214,7 @@ export class Machine<Context> {
     }
     if (control.suspendedState && !this.resumeNativeCall(control.suspendedState)) return this.handleSuspension();
 
-    switch (dispatchInstructions(processor, this.invoker, this.idleDetector, control.continuations.length > 0)) {
+    switch (dispatchInstructions(processor, this.invoker, this.idleDetector, control.continuation !== null)) {
       case 'sliceEnd':
         return processor.getCycle() >= processor.runEndCycle || this.isWorkLimitReached() ? 'running' : null;
       case 'stop':
@@ -288,19 +288,21 @@ export class Machine<Context> {
     const { trampoline } = processor.program;
     processor.checkFunctionPointer(functionPointer, trampoline.argumentRegisters.length);
     processor.registers[trampoline.b].value = functionPointer;
-    trampoline.argumentRegisters.forEach((register, index) => {
-      processor.registers[register].value = argumentValues[index] ?? 0;
-    });
-    const continuation = { instruction: processor.instruction, suspendedState: control.suspendedState, isInterrupt };
-    control.continuations = [...control.continuations, continuation];
+    for (let index = 0; index < trampoline.argumentRegisters.length; index++) {
+      processor.registers[trampoline.argumentRegisters[index]].value =
+        index < argumentValues.length ? argumentValues[index] : 0;
+    }
+    const { suspendedState, continuation: outer } = control;
+    control.continuation = { instruction: processor.instruction, suspendedState, isInterrupt, outer };
     control.suspendedState = null;
     processor.instruction = trampoline;
   }
 
   private leaveFunction(): RunStatus | null {
     const { processor, control } = this;
-    const { instruction, suspendedState, isInterrupt } = control.continuations[control.continuations.length - 1];
-    control.continuations = control.continuations.slice(0, -1);
+    if (!control.continuation) throw new TypeError('ResumeHost requires a continuation');
+    const { instruction, suspendedState, isInterrupt, outer } = control.continuation;
+    control.continuation = outer;
     control.suspendedState = suspendedState;
     processor.instruction = instruction;
     if (isInterrupt) this.listener.interruptSource?.leaveHandler();

@@ -11,13 +11,14 @@ interface Continuation {
   readonly instruction: Instruction;
   readonly suspendedState: readonly number[] | null;
   readonly isInterrupt: boolean;
+  readonly outer: Continuation | null;
 }
 
 /** Its arrays are replaced and never changed, so that a shallow copy is a snapshot. */
 export interface ControlState {
   /** The state of the native call at the program counter, if that call is suspended. */
   suspendedState: readonly number[] | null;
-  continuations: readonly Continuation[];
+  continuation: Continuation | null;
   interruptCycle: number;
   exitCode: number | null;
   error: Diagnostic | null;

@@ -27,7 +27,11 @@ export function* runChecks(network: Network): Generator<Diagnostic[]> {
   const hasReversedBattery = groundFindings.some(({ code }) => code === 'part-reversed');
   yield [...groundFindings, ...checkPower(analysis)];
   yield [...checkOpenPaths(network), ...checkSignals(network)];
-  yield [...(hasReversedBattery ? [] : checkPolarity(network)), ...checkLedCurrents(analysis), ...checkRatings(network)];
+  yield [
+    ...(hasReversedBattery ? [] : checkPolarity(network)),
+    ...checkLedCurrents(analysis),
+    ...checkRatings(network),
+  ];
   yield checkUnusedPins(network);
 }
 

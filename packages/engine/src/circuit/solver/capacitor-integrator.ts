@@ -40,7 +40,7 @@ interface Trial {
 }
 
 interface PeriodSolver extends Period {
-  invalidateCache(): void;
+  discardSolutions(): void;
   solvePeriod(): void;
 }
 
@@ -156,6 +156,6 @@ export class CapacitorIntegrator {
       reactiveConductances[index] = Math.max(MIN_CONDUCTANCE, element.capacitanceMicrofarads / durationUs);
       voltageDrops[index] = voltages[order];
     });
-    this.period.invalidateCache();
+    this.period.discardSolutions();
   }
 }

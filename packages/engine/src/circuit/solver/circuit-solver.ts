@@ -40,6 +40,8 @@ export interface SolverSnapshot {
 interface PinState extends StateIndex, PwmChannel {
   drive: PinDrive;
   nodeIndex: number;
+  /** The pin's bit in a pin mask, or 0 if it shares its node with another I/O pin. */
+  exclusiveBit: number;
 }
 
 /**
@@ -58,6 +60,8 @@ export class CircuitSolver extends CircuitReadings {
   /** The parts that have inputs or levels, with the subcircuits that hold their elements. */
   private readonly statesByPart = new Map<PartSettings, SubcircuitState[]>();
   private supplyCurrentMa = 0;
+  /** The outputs whose voltage no other pin can change. */
+  private fixedPins = 0;
 
   constructor(schematic: Schematic, { onDiagnostic, inputs: initialInputs, clock }: CircuitSolverOptions = {}) {
     const network = buildNetwork(schematic);
@@ -77,7 +81,7 @@ export class CircuitSolver extends CircuitReadings {
     }
     for (const state of states) {
       const { subcircuit, pinNodes } = state.analysis;
-      subcircuit.ioPins.forEach(({ pinNumber }, index) => {
+      subcircuit.ioPins.forEach(({ pinNumber, node }, index) => {
         const keyWeight = getDriveKeyWeight(index);
         this.pins[pinNumber] = {
           state,
@@ -86,6 +90,7 @@ export class CircuitSolver extends CircuitReadings {
           drive: PinDrive.Floating,
           duty: 0,
           nodeIndex: pinNodes[index],
+          exclusiveBit: node.ioPins.length === 1 ? 1 << pinNumber : 0,
         };
       });
       this.updateSubcircuit(state);
@@ -98,7 +103,7 @@ export class CircuitSolver extends CircuitReadings {
     if (pin.drive === drive && pin.duty === 0) return;
     this.storePin(pin, drive, 0);
     this.updateSubcircuit(pin.state);
-    pin.state.notifyListeners();
+    pin.state.notifyListeners(this.fixedPins & ~pin.exclusiveBit);
   }
 
   /** Drives the pin high for the fraction `duty` of each period. Listeners are always called: the frequency may be new. */
@@ -217,6 +222,7 @@ export class CircuitSolver extends CircuitReadings {
 
   private storePin(pin: PinState, drive: PinDrive, duty: number): void {
     pin.state.driveKey += (drive - pin.drive) * pin.keyWeight;
+    if (drive >= PinDrive.Low !== pin.drive >= PinDrive.Low) this.fixedPins ^= pin.exclusiveBit;
     pin.drive = drive;
     if (pin.duty !== duty) pin.state.setChannelDuty(pin, duty);
   }

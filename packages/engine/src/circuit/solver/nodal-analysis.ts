@@ -37,7 +37,7 @@ function getVariableConductance({ element, part: { inputs, levels } }: VariableE
 /** Finds DC operating points of one subcircuit. The fields of the linear model describe the last one. */
 export class NodalAnalysis extends LinearModel {
   /** The last operating point without diodes, transistors, capacitors and motors, which defines a short circuit. */
-  readonly resistiveSolution: Solution;
+  resistiveSolution: Solution;
   readonly ledIndices: number[];
   readonly capacitors: IndexedElement<'capacitor'>[];
   /** By branch, the conductance of the motors and capacitors, which is 0 until a capacitor is integrated. */
@@ -85,13 +85,20 @@ export class NodalAnalysis extends LinearModel {
     this.indexElements();
   }
 
-  /** Writes the operating point for `driveKey` into `solution`. The result does not depend on earlier calls. */
-  solveOperatingPoint(driveKey: number, solution: Solution): void {
+  /**
+   * Writes the operating point for `driveKey` into `solution`. The result does not depend on earlier calls. A subcircuit
+   * with a capacitor can pass `resistiveCache`, which must be cleared when anything but a capacitor changes.
+   */
+  solveOperatingPoint(driveKey: number, solution: Solution, resistiveCache?: Map<number, Solution>): void {
     const { reactiveIndices, conductances, reactiveConductances } = this;
     this.applyPinDrives(driveKey);
     this.resetConductances();
-    this.iterateOutputs(false);
-    this.storeSolution(this.resistiveSolution);
+    const cachedSolution = resistiveCache?.get(driveKey);
+    resistiveCache?.set(driveKey, (this.resistiveSolution = cachedSolution ?? createSolution(this.subcircuit)));
+    if (!cachedSolution) {
+      this.iterateOutputs(false);
+      this.storeSolution(this.resistiveSolution);
+    }
     for (let index = 0; index < reactiveIndices.length; index++) {
       conductances[reactiveIndices[index]] = reactiveConductances[reactiveIndices[index]];
     }

@@ -57,6 +57,8 @@ export class SubcircuitState implements Period {
   /** The first `cachedCount` entries are in the cache; the others are reused after an invalidation. */
   private readonly solutionPool: Solution[];
   private cachedCount = 0;
+  /** By drive key. These solutions omit the capacitors, so they stay valid from one integration step to the next. */
+  private readonly resistiveCache: Map<number, Solution> | undefined;
 
   /** Without `hasClock`, capacitors are open circuits and transistors hold no state. */
   constructor(
@@ -77,6 +79,7 @@ export class SubcircuitState implements Period {
     this.solutionPool = [this.solution];
     this.ledTracker = analysis.ledIndices.length > 0 ? new LedCurrentTracker(subcircuit.branches.length) : null;
     this.integrator = hasClock && analysis.capacitors.length > 0 ? new CapacitorIntegrator(analysis, this) : null;
+    this.resistiveCache = this.integrator ? new Map() : undefined;
     this.overloadMeter = hasClock && analysis.hasMultiplexedLed ? new OverloadMeter(monitor.onDiagnostic) : null;
     this.latch = hasClock && analysis.transistors?.canLatch ? analysis.transistors : null;
     this.isTimed = this.integrator !== null || this.overloadMeter !== null;
@@ -113,10 +116,18 @@ export class SubcircuitState implements Period {
     let cache = this.cachesByLevelKey.get(levelKey);
     if (!cache) this.cachesByLevelKey.set(levelKey, (cache = new Map<number, Solution>()));
     this.cache = cache;
+    this.resistiveCache?.clear();
   }
 
   /** Discards the cached operating points. `updatePhases` must follow. */
   invalidateCache(): void {
+    this.resistiveCache?.clear();
+    this.discardSolutions();
+  }
+
+  /** As `invalidateCache`, where only the capacitors have changed. */
+  discardSolutions(): void {
+    if (this.resistiveCache && this.resistiveCache.size >= MAX_CACHED_SOLUTION_COUNT) this.resistiveCache.clear();
     this.cachesByLevelKey.clear();
     this.cache.clear();
     this.cachedCount = 0;
@@ -137,8 +148,9 @@ export class SubcircuitState implements Period {
     else this.phaseSolutions[0] = this.solution = this.cache.get(this.driveKey) ?? this.computeSolution(this.driveKey);
   }
 
-  notifyListeners(): void {
-    const { listeners, pinMask } = this;
+  notifyListeners(unchangedPins = 0): void {
+    const { listeners } = this;
+    const pinMask = this.pinMask & ~unchangedPins;
     for (let index = 0, count = listeners.length; index < count; index++) listeners[index](pinMask);
   }
 
@@ -175,7 +187,7 @@ export class SubcircuitState implements Period {
   private computeSolution(driveKey: number): Solution {
     const solution = (this.solutionPool[this.cachedCount] ??= createSolution(this.analysis.subcircuit));
     this.cachedCount++;
-    this.analysis.solveOperatingPoint(driveKey, solution);
+    this.analysis.solveOperatingPoint(driveKey, solution, this.resistiveCache);
     this.cache.set(driveKey, solution);
     if (!this.integrator?.isSpeculative(solution)) this.monitor.inspectSolution(this.analysis, solution);
     return solution;
