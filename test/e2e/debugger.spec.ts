@@ -87,7 +87,7 @@ test.describe('small phone', () => {
     await app.tapButtons('Send', 'Step', 'Step', 'Step');
 
     await app.toggleTool('Plotter');
-    await app.tapButtons('Stop');
+    await app.tapButtons('Stop', 'Code');
     await expect(app.plotter).toContainText('Raw: 123,456Volts: 2.5');
     const axisLabel = app.plotter.getByText('130,000');
     expect(await axisLabel.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);

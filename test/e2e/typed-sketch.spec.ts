@@ -56,7 +56,6 @@ for (const [deviceName, device] of Object.entries({ phone: SMALL_PHONE_DEVICE, l
       await expect(app.currentLine).toContainText('delay(500);');
 
       await app.tapButtons('Stop');
-      if (device.isMobile) await app.tapButtons('Code');
       const { x, y } = (await app.codeEditor.boundingBox())!;
       await pointer.tap({ x: x - 12, y: y + LINE_7_CENTER_Y });
       await expect(page.getByRole('img', { name: 'Breakpoint on line 7' })).toBeVisible();

@@ -74,7 +74,7 @@ export function ActionBar({ workbench, placement, onSave, lastButton }: ActionBa
         label={t('actions.stop')}
         variant={isStopped ? 'ghost' : 'dangerTint'}
         disabled={isStopped}
-        onPress={() => workbench.controller.stop()}
+        onPress={workbench.stopAndRestoreView}
       />
       {lastButton ?? (
         <ToolbarButton isInline={isInline} icon="save" label={t('common:actions.save')} onPress={onSave} />

@@ -85,6 +85,16 @@ it('offers no fix in a task that turns fixes off', async () => {
   expect(screen.queryByRole('button', { name: /Add a 220/ })).toBeNull();
 });
 
+it('returns after Stop to the view in which Run was pressed', async () => {
+  renderWithProviders(<WorkbenchHost />);
+  for (const name of ['Code', 'Run']) await pressControl(name);
+  expect(screen.queryByRole('button', { name: 'Add block to loop' })).toBeNull();
+  await pressControl('Stop');
+  expect(screen.getByRole('tab', { name: 'C view' })).toBeOnTheScreen();
+  for (const name of ['Code', 'Run', 'Stop']) await pressControl(name);
+  expect(screen.queryByRole('tab', { name: 'C view' })).toBeNull();
+});
+
 it('expands a collapsed run pane when a tab is selected', async () => {
   renderWithProviders(<WorkbenchHost />);
   await pressControl('Run');

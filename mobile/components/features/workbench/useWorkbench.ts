@@ -19,7 +19,7 @@ import {
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useUndoStore, type UndoStore } from '@blinkbench/mobile/src/hooks/useUndoHistory';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 /** The editor that is in front on a phone. The wide layout shows both. */
@@ -115,6 +115,8 @@ export interface WorkbenchState extends WorkbenchHandle {
   setCaretTarget: (position: SourcePosition | null) => void;
   setPaletteOpen: (editor: WorkbenchView, isOpen: boolean) => void;
   step: () => void;
+  /** Stops the run, and returns to the code if the run was started there. */
+  stopAndRestoreView: () => void;
 }
 
 /** The state that the workbench's bars and editors share. */
@@ -141,6 +143,7 @@ export function useWorkbench(
   const instruments = useInstruments(controller);
   const hasPinPlot = instruments.isPlotterVisible && instruments.plottedPinNames.length > 0;
   const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);
+  const viewBeforeRunRef = useRef(view);
   const [editorStore] = useState(() =>
     createStore<EditorState>(() => ({ ...INITIAL_EDITOR_STATE, partOffer: hasImportedSketch ? 'automatic' : null })),
   );
@@ -198,6 +201,7 @@ export function useWorkbench(
   }
 
   function revealCanvas(): void {
+    viewBeforeRunRef.current = view;
     hideToast();
     editorStore.setState({ openPalette: null });
     if (view === 'code') onViewChange('circuit');
@@ -244,6 +248,10 @@ export function useWorkbench(
     clearSelection,
     run: () => advanceRun('run'),
     stop: () => controller.stop(),
+    stopAndRestoreView: () => {
+      controller.stop();
+      if (!isWide && viewBeforeRunRef.current === 'code') setCodeVisible(true);
+    },
     step: () => advanceRun('step'),
     replay: (script) => {
       revealCanvas();

@@ -12,7 +12,7 @@ export function useWorkbenchShortcuts(workbench: WorkbenchState, onSave: () => v
 
   useEditorShortcuts(workbench, {
     s: onSave,
-    enter: workbench.status === 'running' ? () => workbench.controller.stop() : workbench.run,
+    enter: workbench.status === 'running' ? workbench.stopAndRestoreView : workbench.run,
   });
 
   /** Closes the topmost layer. Returns false if there is none, which lets the navigator go back. */
