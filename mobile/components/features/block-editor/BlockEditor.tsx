@@ -12,6 +12,9 @@ import { useBlockEditing, type ProgramChangeHandler } from './editing/useBlockEd
 import { BlockPalette } from './palette/BlockPalette';
 import { SlotPicker } from './pickers/SlotPicker';
 
+/** In a shorter window, the illustration would push the empty program's explanation out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
+
 interface BlockEditorProps {
   program: BlockProgram;
   onChange: ProgramChangeHandler;
@@ -30,6 +33,8 @@ interface BlockEditorProps {
   onToggleBreakpoint?: (blockId: string) => void;
   /** Shown at the bottom while the editor has no panel of its own open. */
   panel?: ReactNode;
+  /** Shown above `panel` while the program has no blocks. */
+  emptyProgramAction?: ReactNode;
 }
 
 export function BlockEditor({
@@ -41,6 +46,7 @@ export function BlockEditor({
   breakpointBlockIds,
   onToggleBreakpoint,
   panel,
+  emptyProgramAction,
   ...editingOptions
 }: BlockEditorProps): ReactElement {
   const { t } = useTranslation('blockEditor');
@@ -57,6 +63,7 @@ export function BlockEditor({
   }
   if (isHidden && (editing.activeSlot || editing.pendingValue)) editing.closePicker();
 
+  const hasBlocks = editing.program.roots.length > 0;
   const isSheetOpen = !isHidden && (isPaletteOpen || Boolean(editing.activeSlot));
   useEffect(() => onSheetOpenChange?.(isSheetOpen), [onSheetOpenChange, isSheetOpen]);
 
@@ -76,7 +83,14 @@ export function BlockEditor({
       );
     }
     if (isSheetOpen) return null;
-    if (!editing.selectedBlock) return panel;
+    if (!editing.selectedBlock) {
+      return (
+        <>
+          {!hasBlocks && emptyProgramAction}
+          {panel}
+        </>
+      );
+    }
     return (
       <BlockActions
         editing={editing}
@@ -89,7 +103,7 @@ export function BlockEditor({
   }
 
   const isPaletteShown = isPaletteOpen && !isHidden && !editing.activeSlot && !editing.pendingValue;
-  const isEmpty = editing.program.roots.length === 0 && !isPaletteOpen && !panel;
+  const isEmpty = !hasBlocks && !isPaletteOpen && !panel;
   return (
     <EditorSurface
       editing={editing}
@@ -100,7 +114,13 @@ export function BlockEditor({
       breakpointBlockIds={breakpointBlockIds}
       listFooter={
         isEmpty && (
-          <EmptyState className="my-auto px-4" icon="layers" title={t('start.title')} message={t('start.message')} />
+          <EmptyState
+            minHeightForIllustration={MIN_HEIGHT_FOR_ILLUSTRATION}
+            className="my-auto px-4"
+            icon="layers"
+            title={t('start.title')}
+            message={t('start.message')}
+          />
         )
       }
     >

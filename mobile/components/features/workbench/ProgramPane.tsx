@@ -83,19 +83,6 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
         </>
       );
     }
-    const emptyProgramPanel = (
-      <>
-        <Button
-          variant="link"
-          size="sm"
-          icon="code"
-          className="mb-2 self-center"
-          label={t('sketch.create')}
-          onPress={editAsC}
-        />
-        {visiblePanel}
-      </>
-    );
     return (
       <BlockEditor
         isHidden={!isEditorVisible}
@@ -110,7 +97,17 @@ export function ProgramPane({ workbench, panel, onCopyAsSketch }: ProgramPanePro
         errorBlockId={workbench.problems.markedProblem?.blockId}
         breakpointBlockIds={breakpoints.blockIds}
         onToggleBreakpoint={breakpoints.toggle}
-        panel={hasBlocks ? visiblePanel : emptyProgramPanel}
+        panel={visiblePanel}
+        emptyProgramAction={
+          <Button
+            variant="link"
+            size="sm"
+            icon="code"
+            className="mb-2 self-center"
+            label={t('sketch.create')}
+            onPress={editAsC}
+          />
+        }
       />
     );
   }
