@@ -37,10 +37,10 @@ export function CircuitCard({ entry, index, onOpen, onOpenMenu }: CircuitCardPro
           <CircuitThumbnail schematic={entry.content} />
         </View>
         <View className={mergeClasses('px-2.5 py-2', !isExample && 'pr-7')}>
-          <Text variant="subheading" numberOfLines={2} className="leading-5">
+          <Text variant="subheading" className="leading-5">
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={3}>
+          <Text variant="caption">
             {isExample ? t(`examples.${entry.id}.description`) : formatTimeAgo(entry.changedAt)}
           </Text>
           {!isExample && (entry.hasDraft || entry.isConflictCopy) && (

@@ -2,6 +2,7 @@ import { useBottomClearance } from '@blinkbench/mobile/components/layout';
 import { SectionLabel } from '@blinkbench/mobile/components/ui';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
@@ -33,7 +34,8 @@ export function CircuitList({ header, drafts, savedCircuits, ...handlers }: Circ
   const refreshControl = useSyncRefreshControl();
   const paddingBottom = useBottomClearance();
   const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / PREFERRED_CARD_WIDTH));
+  const unscaledColumnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / PREFERRED_CARD_WIDTH));
+  const columnCount = Math.round(unscaledColumnCount / Math.max(1, useFontScale()));
   const [order, setOrder] = useState<SortOrder>('newest');
 
   const examples = EXAMPLE_IDS.map((id): ListEntry => ({ kind: 'example', id, content: createExamplePreview(id, t) }));

@@ -1,5 +1,6 @@
 import { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, GradientFill, IconButton, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayout';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { RADII } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
@@ -12,11 +13,12 @@ import type { StoredEntry } from './list-entries';
 export function DraftHero({ entry, onOpen, onOpenMenu }: EntryHandlers & { entry: StoredEntry }): ReactElement {
   const { t } = useTranslation('build');
   const { formatTimeAgo } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const { title, components } = entry.content;
   return (
-    <View className="min-h-[186px] flex-row rounded-hero bg-primary p-2">
+    <View className={`min-h-[186px] rounded-hero bg-primary p-2 ${isNarrow ? 'flex-col' : 'flex-row'}`}>
       <GradientFill radius={RADII.hero} />
-      <View className="flex-1 justify-center gap-0.5 py-3 pl-3.5 pr-2">
+      <View className={`justify-center gap-0.5 py-3 pl-3.5 pr-2 ${isNarrow ? '' : 'flex-1'}`}>
         <Text variant="overline" className="text-white/90">
           {t('yourDraft')}
         </Text>
@@ -45,7 +47,7 @@ export function DraftHero({ entry, onOpen, onOpenMenu }: EntryHandlers & { entry
       </View>
       <SpringPressable
         aria-label={t('open.draft', { title })}
-        className="w-[45%] max-w-72 overflow-hidden rounded-sheet bg-accent-wash"
+        className={`overflow-hidden rounded-sheet bg-accent-wash ${isNarrow ? 'h-36' : 'w-[45%] max-w-72'}`}
         onPress={() => onOpen(entry)}
       >
         <CircuitThumbnail schematic={entry.content} />

@@ -4,6 +4,7 @@ import CoverRover from '@blinkbench/mobile/assets/artwork/cover-rover.svg';
 import CoverSequencing from '@blinkbench/mobile/assets/artwork/cover-sequencing.svg';
 import type { GameWorld } from '@blinkbench/contracts/content';
 import { Artwork, Card, Gradient, Icon, ProgressBar, SectionHeader, Text } from '@blinkbench/mobile/components/ui';
+import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayout';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
@@ -14,17 +15,20 @@ import { getStarTotal, type WorldProgress } from './game-progress';
 import { StarTotalBadge } from './Stars';
 import { useWorldProgress } from './useWorldProgress';
 
+const MIN_TWO_COLUMN_WIDTH = 270;
+
 const WORLD_COVERS = { sequencing: CoverSequencing, loops: CoverLoops, conditions: CoverConditions, rover: CoverRover };
 
 function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => void }): ReactElement {
   const { t } = useTranslation('games');
   const isWide = useIsWideLayout();
+  const phoneBasisClass = useIsNarrowLayout(MIN_TWO_COLUMN_WIDTH) ? 'basis-full' : 'basis-2/5';
   const title = t(`worlds.${world}`);
   const total = getStarTotal(levels);
   return (
     <Card
       aria-label={`${title}, ${t('stars.totalLabel', total)}`}
-      className={`grow overflow-hidden rounded-tile p-0 ${isWide ? 'basis-1/5' : 'basis-2/5'}`}
+      className={`grow overflow-hidden rounded-tile p-0 ${isWide ? 'basis-1/5' : phoneBasisClass}`}
       onPress={onPress}
     >
       <Gradient colors={WORLD_COLORS[world].cover}>

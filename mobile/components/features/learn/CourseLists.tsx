@@ -1,11 +1,12 @@
 import type { Course, CourseKind } from '@blinkbench/contracts/content';
 import { clampNumber } from '@blinkbench/engine/utilities';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { CourseCard } from './CourseCard';
 
-/** Each includes the gap between two cards. */
+/** Each includes the gap between two cards, and grows with the font scale. */
 const CAROUSEL_CELL_WIDTHS: Record<CourseKind, number> = { course: 292, project: 168, cLesson: 308 };
 const MIN_GRID_CELL_WIDTHS: Record<CourseKind, number> = { course: 292, project: 160, cLesson: 320 };
 const MAX_GRID_COLUMN_COUNTS: Record<CourseKind, number> = { course: 3, project: 4, cLesson: 3 };
@@ -19,8 +20,9 @@ interface CourseListProps {
 
 /** Scrolls from edge to edge of a page with 20 px margins. */
 export function CourseCarousel({ kind, courses, onOpenLesson }: CourseListProps): ReactElement {
-  const width = CAROUSEL_CELL_WIDTHS[kind];
-  const visibleCount = Math.ceil(useWindowDimensions().width / width);
+  const windowWidth = useWindowDimensions().width;
+  const width = Math.min(Math.round(CAROUSEL_CELL_WIDTHS[kind] * useFontScale()), windowWidth - GRID_MARGIN_WIDTH);
+  const visibleCount = Math.ceil(windowWidth / width);
   return (
     <View className="-mx-5">
       <FlatList
@@ -50,7 +52,8 @@ export function CourseGrid({
   maxRowCount = Infinity,
   onOpenLesson,
 }: CourseListProps & { maxRowCount?: number }): ReactElement {
-  const fittingCount = Math.floor((useWindowDimensions().width - GRID_MARGIN_WIDTH) / MIN_GRID_CELL_WIDTHS[kind]);
+  const minCellWidth = MIN_GRID_CELL_WIDTHS[kind] * useFontScale();
+  const fittingCount = Math.floor((useWindowDimensions().width - GRID_MARGIN_WIDTH) / minCellWidth);
   const columnCount = clampNumber(fittingCount, 1, MAX_GRID_COLUMN_COUNTS[kind]);
   return (
     <View className="-m-1.5 flex-row flex-wrap">

@@ -2,6 +2,7 @@ import type { Schematic } from '@blinkbench/engine/circuit';
 import { Card, IconBadge, SectionHeader, SeeAllButton, Text } from '@blinkbench/mobile/components/ui';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -15,11 +16,12 @@ interface CircuitTileProps {
 }
 
 function CircuitTile({ title, subtitle, thumbnail, onPress }: CircuitTileProps): ReactElement {
+  const basisClass = useFontScale() > 1 ? 'basis-full' : 'basis-2/5';
   return (
-    <Card className="flex-1 flex-row items-center gap-2 rounded-tile p-1.5" onPress={onPress}>
+    <Card className={`grow flex-row items-center gap-2 rounded-tile p-1.5 ${basisClass}`} onPress={onPress}>
       <View className="h-14 w-14 overflow-hidden rounded-[18px] bg-inset">{thumbnail}</View>
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={3}>
           {title}
         </Text>
         <Text variant="caption" className="text-xs">
@@ -52,7 +54,7 @@ export function RecentCircuits({
         className="min-h-11"
         trailing={circuits.length > 0 && <SeeAllButton sectionTitle={title} onPress={onOpenCircuitList} />}
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {circuits.map((circuit) => (
           <CircuitTile
             key={circuit.id}

@@ -1,3 +1,4 @@
+import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayout';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
@@ -8,6 +9,9 @@ import { IconBadge } from '../graphics/IconBadge';
 import { SpringPressable } from '../controls/SpringPressable';
 import { Text } from '../Text';
 import type { Tone } from '../variants';
+
+/** In a narrower window, or with larger text, a long word needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 260;
 
 interface ListRowProps extends Omit<ViewProps, 'children'> {
   title: string;
@@ -35,10 +39,11 @@ export function ListRow({
   className,
   ...viewProps
 }: ListRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_ICON);
   const rowClass = mergeClasses('min-h-14 flex-row items-center gap-3 py-2.5', className);
   const content = (
     <>
-      {leading ?? (icon && <IconBadge icon={icon} tone={tone} size={subtitle ? 44 : 36} />)}
+      {leading ?? (icon && !isNarrow && <IconBadge icon={icon} tone={tone} size={subtitle ? 44 : 36} />)}
       <View className="flex-1">
         <Text variant="subheading" className={tone === 'danger' ? 'text-danger-ink' : undefined}>
           {title}
@@ -46,7 +51,7 @@ export function ListRow({
         {typeof subtitle === 'string' ? <Text variant="caption">{subtitle}</Text> : subtitle}
       </View>
       {value !== undefined && (
-        <Text variant="caption" numberOfLines={1} className="max-w-[45%] text-sm">
+        <Text variant="caption" className="max-w-[45%] text-right text-sm">
           {value}
         </Text>
       )}
