@@ -20,9 +20,11 @@ const ChallengeRoute = deferRoute((components) => components.ChallengeRoute);
 const CircuitRoute = deferRoute((components) => components.CircuitRoute);
 const CompetitionRoute = deferRoute((components) => components.CompetitionRoute);
 const CompetitionTaskRoute = deferRoute((components) => components.CompetitionTaskRoute);
+const DailyFixRoute = deferRoute((components) => components.DailyFixRoute);
 const GameLevelRoute = deferRoute((components) => components.GameLevelRoute);
 const GameWorldRoute = deferRoute((components) => components.GameWorldRoute);
 const LessonRoute = deferRoute((components) => components.LessonRoute);
+const SearchRoute = deferRoute((components) => components.SearchRoute);
 const SharedRoute = deferRoute((components) => components.SharedRoute);
 const SignInRoute = deferRoute((components) => components.SignInRoute);
 const SignUpRoute = deferRoute((components) => components.SignUpRoute);
@@ -59,6 +61,7 @@ export function RootNavigator(): ReactElement {
           // A change of user removes the previous user's screens.
           <Stack.Group navigationKey={userId ?? 'guest'}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Search" component={SearchRoute} options={{ title: t('search:title') }} />
             <Stack.Screen name="Catalog" component={CatalogRoute} options={{ title: t('tabs.learn') }} />
             <Stack.Screen
               name="ChallengeList"
@@ -74,6 +77,11 @@ export function RootNavigator(): ReactElement {
               name="Lesson"
               component={LessonRoute}
               options={{ gestureEnabled: false, title: t('lessonPlayer:title') }}
+            />
+            <Stack.Screen
+              name="DailyFix"
+              component={DailyFixRoute}
+              options={{ gestureEnabled: false, title: t('dailyFix:title') }}
             />
             <Stack.Screen name="GameWorld" component={GameWorldRoute} options={{ title: t('games:title') }} />
             <Stack.Screen

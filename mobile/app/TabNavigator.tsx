@@ -9,6 +9,7 @@ import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { deferRoute } from './defer-route';
 import { LearnRoute } from './routes/LearnRoute';
+import { useDeferredComponents } from './useDeferredComponents';
 
 const BuildRoute = deferRoute((components) => components.BuildRoute);
 const ControlRoute = deferRoute((components) => components.ControlRoute);
@@ -30,23 +31,27 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
+  const { components } = useDeferredComponents();
   return (
-    <Tab.Navigator
-      backBehavior="fullHistory"
-      screenListeners={{ focus: syncIfStale }}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => (
-        <IsInsideTabsContext value>
-          <ErrorBoundary>{children}</ErrorBoundary>
-        </IsInsideTabsContext>
-      )}
-      tabBar={(props) => <FloatingTabBar {...props} iconsByRouteName={TAB_ICONS} />}
-    >
-      <Tab.Screen name="Learn" component={LearnRoute} options={{ title: t('tabs.learn') }} />
-      <Tab.Screen name="Build" component={BuildRoute} options={{ title: t('tabs.build') }} />
-      <Tab.Screen name="Play" component={PlayRoute} options={{ title: t('tabs.play') }} />
-      <Tab.Screen name="Control" component={ControlRoute} options={{ title: t('tabs.control') }} />
-      <Tab.Screen name="Profile" component={ProfileRoute} options={{ title: t('tabs.profile') }} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        backBehavior="fullHistory"
+        screenListeners={{ focus: syncIfStale }}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <IsInsideTabsContext value>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </IsInsideTabsContext>
+        )}
+        tabBar={(props) => <FloatingTabBar {...props} iconsByRouteName={TAB_ICONS} />}
+      >
+        <Tab.Screen name="Learn" component={LearnRoute} options={{ title: t('tabs.learn') }} />
+        <Tab.Screen name="Build" component={BuildRoute} options={{ title: t('tabs.build') }} />
+        <Tab.Screen name="Play" component={PlayRoute} options={{ title: t('tabs.play') }} />
+        <Tab.Screen name="Control" component={ControlRoute} options={{ title: t('tabs.control') }} />
+        <Tab.Screen name="Profile" component={ProfileRoute} options={{ title: t('tabs.profile') }} />
+      </Tab.Navigator>
+      {components && <components.BadgeCelebration />}
+    </>
   );
 }

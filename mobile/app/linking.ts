@@ -34,6 +34,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
         initialRouteName: 'circuit',
         screens: { circuit: '', code: 'code' },
       },
+      Search: 'search',
+      DailyFix: 'daily-fix',
       Catalog: 'catalog/:kind',
       GameWorld: 'games/:world',
       GameLevel: 'levels/:levelId',

@@ -73,6 +73,10 @@ test('a guest fails, watches, fixes and passes a challenge, and Profile follows'
   await workbench.tapButton('Next challenge');
   await expect(page.getByRole('heading', { name: 'Fuel gauge' })).toBeVisible();
   await workbench.tapButton('Back');
+  for (const name of ['Fault finder', 'Comeback']) {
+    await expect(page.getByRole('dialog', { name: `Badge earned: ${name}` })).toBeVisible();
+    await workbench.tapButton('Keep going');
+  }
   await workbench.selectTab('Profile');
   await expect(page.getByRole('group', { name: 'Challenges: 1' })).toBeVisible();
   await expect(page.getByLabel('Fault finder, earned')).toBeVisible();

@@ -69,7 +69,9 @@ test('two offline edits of one circuit are both kept, and an answer that met ful
   await phone.app.tapButton('Sign out');
   await expect(page.getByRole('dialog')).toContainText(/(isn't|aren't) saved, because this device is full/);
   await page.evaluate(() => localStorage.removeItem('filler'));
-  await expect.poll(async () => (await pullAll('work')).records).toHaveLength(1);
+  await expect
+    .poll(async () => (await pullAll('work')).records.map(({ id }) => id.split('/')[0]).sort())
+    .toEqual(['active-days', 'lesson-work']);
   await laptop.page.goto(exercisePath);
   await expect(laptop.lesson.codeEditor).toHaveValue('// from the phone');
 });

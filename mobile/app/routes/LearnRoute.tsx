@@ -10,17 +10,19 @@ export function LearnRoute(): ReactElement {
   const { components, retry } = useDeferredComponents();
   return (
     <LearnScreen
+      dailyFix={components && <components.DailyFixCard onOpen={() => navigation.navigate('DailyFix')} />}
       weeklyChallenge={
         components ? (
-          <components.WeeklyChallengeCard
+          <components.WeeklyChallengeRow
             onOpen={(challengeId) => navigation.navigate('Challenge', { screen: 'overview', challengeId })}
           />
         ) : (
-          !retry && <Skeleton className="h-28 rounded-card" />
+          !retry && <Skeleton className="h-[82px] rounded-card" />
         )
       }
       renderThumbnail={(schematic) => components && <components.CircuitThumbnail schematic={schematic} />}
       onSignIn={() => navigation.navigate('SignIn')}
+      onOpenSearch={() => navigation.navigate('Search')}
       onOpenLesson={(lessonId) => navigation.navigate('Lesson', { lessonId })}
       onOpenCatalog={(kind) => navigation.navigate('Catalog', { kind })}
       onOpenCircuit={(circuitId) => navigation.navigate('Circuit', { screen: 'circuit', circuitId })}

@@ -28,6 +28,12 @@ export function refreshContent(): void {
   void refreshPublishedContent();
 }
 
+/** Returns the bundled lessons by id, in the user's language, once they are loaded. */
+export function useBundledLessons(): Partial<Record<string, Lesson>> | undefined {
+  const locale = useSettingsStore((settings) => settings.language);
+  return useQuery(BUNDLED_LESSONS_QUERY, queryClient).data?.[locale];
+}
+
 export function useLesson(lessonId: string): LessonState {
   const locale = useSettingsStore((settings) => settings.language);
   const { items, isDownloading } = usePublishedItems(lessonId, locale, downloadLesson);

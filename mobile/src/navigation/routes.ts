@@ -26,6 +26,8 @@ export type RootStackParamList = {
   Circuit: CircuitParams & NavigatorScreenParams<WorkbenchParamList>;
   /** Without `fragment`, the screen reads that of the browser's address. */
   Shared: { fragment?: string } | undefined;
+  Search: undefined;
+  DailyFix: undefined;
   Catalog: { kind: CourseKind };
   GameWorld: { world: string };
   GameLevel: { levelId: string };

@@ -1,4 +1,5 @@
 import type { AccountUpdate, LoginRequest, SignupRequest } from '@blinkbench/contracts/api';
+import { useAchievementsStore } from '@blinkbench/mobile/src/stores/achievements.store';
 import type { AxiosInstance } from 'axios';
 import { guestPartition, useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { applyAccountLanguage, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
@@ -60,6 +61,7 @@ export async function deleteAccount(adapters: SessionAdapters): Promise<void> {
 }
 
 export function clearGuestData(): Promise<void> {
+  useAchievementsStore.setState({ baseline: undefined });
   return guestPartition.clear();
 }
 

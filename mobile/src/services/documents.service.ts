@@ -35,6 +35,13 @@ export function getDocument<Value>(collection: DocumentCollection<Value>, id: st
   return readDocument(getDocumentReference(collection, id));
 }
 
+export function listDocuments<Value>(collection: DocumentCollection<Value>): Value[] {
+  const { partition, path: prefix } = getDocumentReference(collection, '');
+  return [...partition.store.getState().documents.keys()]
+    .filter((path) => path.startsWith(prefix))
+    .flatMap((path) => getDocument(collection, path.slice(prefix.length)) ?? []);
+}
+
 /**
  * Changes a document that is open in an editor. `getDocument` and `useDocument` return the result at once, the write is
  * deferred, and a failure shows a toast and is retried. `update` must be pure, since it runs again if another browser

@@ -9,6 +9,7 @@ import {
 } from '@blinkbench/contracts/records';
 import { i18n } from '@blinkbench/mobile/src/i18n';
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
+import { recordPass } from './activity.service';
 import type { Partition } from './records/partition';
 import {
   writeCircuit,
@@ -55,11 +56,13 @@ export function deleteCircuit(id: string): Promise<void> {
 }
 
 export function saveProgress(input: ProgressInput): Promise<Progress> {
+  recordPass();
   const context = createWriteContext();
   return writeWithRetry(`${context.partition.ownerId}/${JSON.stringify(input)}`, () => writeProgress(context, input));
 }
 
 export function saveSubmission(input: SubmissionInput): Promise<Submission> {
+  if (input.passed) recordPass();
   const context = createWriteContext();
   const submission = { ...input, submittedAt: input.submittedAt ?? new Date().toISOString() };
   const key = `${context.partition.ownerId}/${input.challengeId}/${input.score}`;

@@ -39,6 +39,8 @@ export function getScreenPaths() {
   const circuitPath = circuitKey.replace(GUEST_PREFIX, '/');
   return {
     learn: '/learn',
+    search: '/search',
+    dailyFix: '/daily-fix',
     catalog: '/catalog/project',
     lesson: getLessonPath('course'),
     project: getLessonPath('project'),
@@ -90,4 +92,17 @@ export async function openSeededCircuit(page: Page, content: object, view = '') 
   );
   await page.addInitScript((entry) => localStorage.setItem(entry.name, entry.seededValue), { name, seededValue });
   await page.goto(name.replace(GUEST_PREFIX, '/') + view);
+}
+
+/** Makes the device a guest's who has finished `lessonIds`, and done nothing else. */
+export async function seedFinishedLessons(page: Page, lessonIds: string[]) {
+  const entry = JSON.parse(GUEST_STORAGE.find(({ name }) => name.includes('/circuits/')).value);
+  const progressItems = lessonIds.map((lessonId) => [
+    `${GUEST_PREFIX}progress/${lessonId}`,
+    { ...entry, record: { lessonId, stepIndex: 0, status: 'done', updatedAt: entry.record.updatedAt } },
+  ]);
+  await page.addInitScript(
+    (items) => items.forEach(([name, value]) => localStorage.setItem(name, JSON.stringify(value))),
+    [['blinkbench/session', { formatVersion: 1, user: null }], ...progressItems],
+  );
 }

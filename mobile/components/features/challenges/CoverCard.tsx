@@ -1,6 +1,6 @@
 import { Artwork, GradientFill, SpringPressable } from '@blinkbench/mobile/components/ui';
 import type { ColorName } from '@blinkbench/mobile/src/theme';
-import type { FC, PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { FC, PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SvgProps } from 'react-native-svg';
 
@@ -13,8 +13,6 @@ export interface Cover {
 
 interface CoverCardProps extends PropsWithChildren {
   cover: Cover;
-  /** Drawn over the middle of the cover's right third. */
-  overlay?: ReactNode;
   label: string;
   onPress: () => void;
 }
@@ -22,7 +20,6 @@ interface CoverCardProps extends PropsWithChildren {
 /** A button with its text on a cover, which keeps its right edge and is cropped on its left. */
 export function CoverCard({
   cover: { source, aspectRatio, gradient },
-  overlay,
   label,
   onPress,
   children,
@@ -37,7 +34,6 @@ export function CoverCard({
       <GradientFill {...gradient} radius={0} />
       <View className="absolute bottom-0 right-0 h-full max-h-[120px]" style={{ aspectRatio }}>
         <Artwork source={source} className="flex-1" />
-        <View className="absolute inset-y-0 right-0 w-1/3 items-center justify-center">{overlay}</View>
       </View>
       <View className="w-[66%] items-start py-3 pl-5">{children}</View>
     </SpringPressable>

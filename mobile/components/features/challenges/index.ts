@@ -9,4 +9,4 @@ export { useChallengeWork } from './player/useChallengeWork';
 export { UnavailableChallenge } from './UnavailableChallenge';
 export { UpdatePrompt } from './UpdatePrompt';
 export { useCircuitChallenges } from './useChallengeCatalog';
-export { WeeklyChallengeCard } from './WeeklyChallengeCard';
+export { WeeklyChallengeRow } from './WeeklyChallengeRow';

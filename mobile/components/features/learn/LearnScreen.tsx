@@ -17,16 +17,19 @@ import { UpNextCard } from './UpNextCard';
 const INITIAL_KINDS = COURSE_KINDS.slice(0, 1);
 
 interface LearnScreenProps extends RecentCircuitsProps {
-  /** The card of the challenge of the week. */
+  dailyFix?: ReactNode;
   weeklyChallenge?: ReactNode;
   onSignIn: () => void;
+  onOpenSearch: () => void;
   onOpenLesson: (lessonId: string) => void;
   onOpenCatalog: (kind: CourseKind) => void;
 }
 
 export function LearnScreen({
+  dailyFix,
   weeklyChallenge,
   onSignIn,
+  onOpenSearch,
   onOpenLesson,
   onOpenCatalog,
   ...circuitProps
@@ -36,18 +39,21 @@ export function LearnScreen({
   const isWide = useIsWideLayout();
   const refreshControl = useSyncRefreshControl();
   const kinds = useDeferredValue<readonly CourseKind[]>(COURSE_KINDS, INITIAL_KINDS);
+  const columnClass = isWide ? 'flex-1 gap-3' : 'gap-3';
 
   return (
     <ScrollScreen refreshControl={refreshControl}>
-      <GreetingHeader onSignIn={onSignIn} />
+      <GreetingHeader onSignIn={onSignIn} onOpenSearch={onOpenSearch} />
       <FadeIn>
-        <View className={isWide ? 'flex-row gap-6' : 'gap-2'}>
-          <View className={isWide ? 'flex-1' : undefined}>
+        <View className={isWide ? 'flex-row gap-6' : 'gap-3'}>
+          <View className={columnClass}>
             <UpNextCard courses={courses} onOpenLesson={onOpenLesson} />
+            {isWide && weeklyChallenge}
           </View>
-          <View className={isWide ? 'flex-1 justify-center gap-4' : 'gap-4'}>
+          <View className={columnClass}>
+            {dailyFix}
+            {!isWide && weeklyChallenge}
             <RecentCircuits {...circuitProps} />
-            {weeklyChallenge}
           </View>
         </View>
       </FadeIn>

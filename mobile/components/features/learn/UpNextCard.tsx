@@ -1,14 +1,15 @@
 import type { Course } from '@blinkbench/contracts/content';
 import AppIcon from '@blinkbench/mobile/assets/artwork/app-icon.svg';
 import { Artwork, Button, GradientFill, Mascot, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
+import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayout';
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { findNextLesson, getCourseProgress } from '@blinkbench/mobile/src/lib/course-progress';
+import { findCourseLesson, findNextLesson, getCourseProgress } from '@blinkbench/mobile/src/lib/course-progress';
 import { RADII } from '@blinkbench/mobile/src/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useLastEditedLessonId } from './last-edit';
+import { useLastLessonEdit } from './last-edit';
 
 function HeroSurface({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation('learn');
@@ -32,8 +33,10 @@ interface UpNextCardProps {
 export function UpNextCard({ courses, onOpenLesson }: UpNextCardProps): ReactElement {
   const { t } = useTranslation('learn');
   const progressByLessonId = useProgressByLessonId();
-  const lastEditedLessonId = useLastEditedLessonId();
-  const next = findNextLesson(courses, progressByLessonId, lastEditedLessonId);
+  const isNarrow = useIsNarrowLayout();
+  const lastEdit = useLastLessonEdit();
+  const replay = lastEdit?.isReplay ? findCourseLesson(courses, lastEdit.lessonId) : undefined;
+  const next = replay ?? findNextLesson(courses, progressByLessonId, lastEdit?.lessonId);
 
   if (!next) {
     return (
@@ -56,7 +59,7 @@ export function UpNextCard({ courses, onOpenLesson }: UpNextCardProps): ReactEle
   return (
     <HeroSurface>
       <View className="flex-row items-center gap-3">
-        <Artwork source={AppIcon} className="h-14 w-14 rounded-full" />
+        {!isNarrow && <Artwork source={AppIcon} className="h-14 w-14 rounded-full" />}
         <View className="flex-1">
           <Text variant="overline" className="text-accent-ink">
             {t('upNext.title')}
@@ -65,16 +68,17 @@ export function UpNextCard({ courses, onOpenLesson }: UpNextCardProps): ReactEle
             {lesson.title}
           </Text>
         </View>
-        <Text variant="title" className="text-accent-ink">{`${percentage}%`}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1} className="text-accent-ink">{`${percentage}%`}</Text>
       </View>
       <ProgressBar label={course.title} value={percentage / 100} className="h-2.5 bg-card" />
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className={isNarrow ? 'gap-3' : 'flex-row items-center gap-3'}>
+        <View className={isNarrow ? undefined : 'flex-1'}>
           <Text variant="label">{hasSeveralLessons ? course.title : t(`kinds.${course.kind}.title`)}</Text>
           <Text variant="caption">
             {hasSeveralLessons
               ? t('upNext.lessonPosition', { number: course.lessons.indexOf(lesson) + 1, total: course.lessons.length })
-              : t('lessonPlayer:stepPosition', {
+              : !replay &&
+                t('lessonPlayer:stepPosition', {
                   number: Math.min((progress?.stepIndex ?? 0) + 1, lesson.stepCount),
                   total: lesson.stepCount,
                 })}
@@ -84,7 +88,7 @@ export function UpNextCard({ courses, onOpenLesson }: UpNextCardProps): ReactEle
           size="sm"
           icon="ion:play"
           label={t(
-            progress || percentage > 0 || lesson.id === lastEditedLessonId ? 'common:actions.continue' : 'upNext.start',
+            progress || percentage > 0 || lesson.id === lastEdit?.lessonId ? 'common:actions.continue' : 'upNext.start',
           )}
           onPress={() => onOpenLesson(lesson.id)}
         />

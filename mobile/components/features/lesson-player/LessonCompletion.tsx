@@ -1,5 +1,6 @@
 import type { Course, Lesson } from '@blinkbench/contracts/content';
 import Sunburst from '@blinkbench/mobile/assets/artwork/sunburst.svg';
+import { NewBadgeList } from '@blinkbench/mobile/components/features/achievements';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Artwork, Button, Confetti, FadeIn, Mascot, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
@@ -80,6 +81,7 @@ export function LessonCompletion({
               </Text>
               <Text className="text-center text-base text-muted">{lesson.outcome}</Text>
             </View>
+            <NewBadgeList />
             {course && <CourseProgressCard course={course} />}
             {isProject && (
               <Button

@@ -1,1 +1,2 @@
 export { LessonScreen } from './LessonScreen';
+export { GoalPanel, type GoalPanelSize } from './steps/GoalPanel';

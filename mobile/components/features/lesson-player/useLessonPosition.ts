@@ -1,19 +1,13 @@
 import type { Lesson } from '@blinkbench/contracts/content';
+import { recordLessonEdit } from '@blinkbench/mobile/components/features/learn';
 import { useRecord } from '@blinkbench/mobile/src/hooks/useRecords';
-import {
-  deleteDocument,
-  getDocument,
-  saveDocument,
-  type DocumentCollection,
-} from '@blinkbench/mobile/src/services/documents.service';
+import { deleteDocument, getDocument, saveDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { saveProgress } from '@blinkbench/mobile/src/services/records.service';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { useState } from 'react';
 
-import { findResumeIndex, lessonPositionSchema, type LessonPosition } from './lesson-work';
-import { deleteLessonWork } from './useStepWork';
-
-const LESSON_POSITIONS: DocumentCollection<LessonPosition> = { name: 'lesson-positions', schema: lessonPositionSchema };
+import { findResumeIndex, type LessonPosition } from './lesson-work';
+import { deleteLessonWork, LESSON_POSITIONS } from './useStepWork';
 
 interface LessonNavigation {
   stepIndex: number;
@@ -59,6 +53,7 @@ export function useLessonPosition(lesson: Lesson): LessonNavigation {
   async function saveCompletion(): Promise<void> {
     await saveProgress({ lessonId, stepIndex: steps.length - 1, status: 'done' });
     setIsCompleted(true);
+    if (position.isReplay) recordLessonEdit(lessonId, false);
     await deleteDocument(LESSON_POSITIONS, lessonId);
   }
 

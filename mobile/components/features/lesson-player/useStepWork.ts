@@ -4,6 +4,7 @@ import { EMPTY_BLOCK_PROGRAM } from '@blinkbench/engine/blocks';
 import { createProgram } from '@blinkbench/engine/simulation';
 import { recordLessonEdit } from '@blinkbench/mobile/components/features/learn';
 import { useDocument, useExternalRevision } from '@blinkbench/mobile/src/hooks/useDocuments';
+import { recordPass } from '@blinkbench/mobile/src/services/activity.service';
 import {
   deleteDocument,
   editDocument,
@@ -11,8 +12,19 @@ import {
   type DocumentCollection,
 } from '@blinkbench/mobile/src/services/documents.service';
 
-import { findCarriedCircuit, findOpeningCircuit, stepWorkSchema, type StepWork } from './lesson-work';
+import {
+  findCarriedCircuit,
+  findOpeningCircuit,
+  lessonPositionSchema,
+  stepWorkSchema,
+  type LessonPosition,
+  type StepWork,
+} from './lesson-work';
 
+export const LESSON_POSITIONS: DocumentCollection<LessonPosition> = {
+  name: 'lesson-positions',
+  schema: lessonPositionSchema,
+};
 const STEP_WORK: DocumentCollection<StepWork> = { name: 'lesson-work', schema: stepWorkSchema };
 const ANSWER_FIELD_NAMES: (keyof StepWork)[] = ['optionIndex', 'order', 'value', 'source', 'circuit'];
 const EMPTY_WORK = stepWorkSchema.parse({});
@@ -56,7 +68,10 @@ export function useStepWork(lessonId: string, stepId: string): StepWorkState {
   const id = getStepWorkId(lessonId, stepId);
   function updateWork(changes: Partial<StepWork>): void {
     editDocument(STEP_WORK, id, (work = EMPTY_WORK) => ({ ...work, ...changes }));
-    if (ANSWER_FIELD_NAMES.some((name) => name in changes)) recordLessonEdit(lessonId);
+    if (changes.isPassed) recordPass();
+    if (ANSWER_FIELD_NAMES.some((name) => name in changes)) {
+      recordLessonEdit(lessonId, getDocument(LESSON_POSITIONS, lessonId)?.isReplay);
+    }
   }
   return { work: useDocument(STEP_WORK, id) ?? EMPTY_WORK, updateWork };
 }

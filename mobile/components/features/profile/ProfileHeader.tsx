@@ -1,7 +1,9 @@
 import type { User } from '@blinkbench/contracts/records';
 import CoverArtwork from '@blinkbench/mobile/assets/artwork/cover-profile.svg';
 import { GuestNameDialog } from '@blinkbench/mobile/components/features/auth';
+import { StreakChip } from '@blinkbench/mobile/components/features/learn';
 import { Artwork, GradientFill, IconButton, Mascot, Text } from '@blinkbench/mobile/components/ui';
+import { useActivity } from '@blinkbench/mobile/src/hooks/useActivity';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
@@ -35,6 +37,7 @@ export function ProfileHeader({ user, displayName }: { user: User | null; displa
   const { t } = useTranslation('profile');
   const isWide = useIsWideLayout();
   const [isEditing, setIsEditing] = useState(false);
+  const { streakDayCount } = useActivity();
   return (
     <View>
       <Cover />
@@ -47,9 +50,10 @@ export function ProfileHeader({ user, displayName }: { user: User | null; displa
         {displayName}
       </Text>
       <View className="-mb-3 -mt-1.5 min-h-11 flex-row flex-wrap content-center items-center justify-center gap-x-1">
-        <Text variant="caption" numberOfLines={1} className="shrink py-1.5">
+        <Text variant="caption" className="shrink py-1.5 text-center">
           {user?.email ?? t('guest.caption')}
         </Text>
+        {streakDayCount > 0 && <StreakChip dayCount={streakDayCount} className="px-1.5" />}
         {user && <SyncIndicator />}
       </View>
       <View className={mergeClasses('absolute top-2.5', isWide ? 'right-3' : '-right-2')}>

@@ -1,3 +1,4 @@
+import { BadgeSection, useAchievements } from '@blinkbench/mobile/components/features/achievements';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Banner, GradientFill } from '@blinkbench/mobile/components/ui';
 import { useAuthorName } from '@blinkbench/mobile/src/hooks/useAuthorName';
@@ -13,13 +14,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AccountSection } from './AccountSection';
-import { BadgeSection } from './BadgeSection';
 import { GuestCard } from './GuestCard';
 import { ProfileHeader } from './ProfileHeader';
 import { ReportSection } from './ReportSection';
 import { SettingsSection } from './SettingsSection';
 import { TotalTiles } from './TotalTiles';
-import { useAchievements } from './useAchievements';
 
 /** Continues the cover under the status bar. */
 function StatusBarBackdrop(): ReactElement {

@@ -1,11 +1,10 @@
+import { listBadges, type Achievements } from '@blinkbench/mobile/components/features/achievements';
 import { BottomSheet, Button, ListGroup, ListRow, SectionLabel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { CAN_SHARE_TEXT, copyText, shareText } from '@blinkbench/mobile/src/lib/text-sharing';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Achievements } from './achievements';
-import { listBadges } from './badges';
 import { buildReportGroups, formatReportText } from './progress-report';
 
 interface ReportProps {

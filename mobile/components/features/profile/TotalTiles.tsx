@@ -1,11 +1,10 @@
+import type { Totals } from '@blinkbench/mobile/components/features/achievements';
 import { Card, IconBadge, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useRecords } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
-import type { Totals } from './achievements';
 
 /** About the width of the longest label, so that the tiles grow from the same size. */
 const MIN_CONTENT_WIDTH = 64;

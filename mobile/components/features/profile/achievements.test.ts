@@ -5,14 +5,14 @@ import { createInstance } from 'i18next';
 import { expect, it } from 'vitest';
 import profile from '@blinkbench/mobile/src/i18n/locales/en/profile.json';
 
-import { computeAchievements } from './achievements';
+import { computeAchievements } from '../achievements/achievements';
 import { buildReportGroups, formatReportText } from './progress-report';
 
 const createCourse = (kind: string, title: string, lessonIds: string[]) =>
   ({ kind, title, lessons: lessonIds.map((id) => ({ id })) }) as Course;
 
 const courses = [
-  createCourse('course', 'First circuits', ['a', 'b']),
+  { ...createCourse('course', 'First circuits', ['a', 'b']), order: 5 },
   createCourse('project', 'Night light', ['c']),
   createCourse('project', 'Piano', ['d']),
   createCourse('cLesson', 'Say hello', ['e']),
@@ -20,6 +20,7 @@ const courses = [
 const challenges = [
   { id: 'fault', kind: 'challenge', title: 'Dark LED', task: 'fault', isCompetition: false },
   { id: 'final', kind: 'challenge', title: 'Lighthouse', task: 'code', isCompetition: true },
+  { id: 'level-2', kind: 'mission' },
 ] as Challenge[];
 const progress = Object.entries({ a: 'done', b: 'inProgress', c: 'done', e: 'done' }).map(
   ([lessonId, status]) => ({ lessonId, status }) as Progress,
@@ -36,7 +37,14 @@ const submissions = [
   .map((fields, index) => ({ ...fields, submittedAt: createTestTimestamp(index) }) as Submission)
   .reverse();
 
-const achievements = computeAchievements({ progress, submissions }, { courses, challenges });
+const activeDays = [
+  { date: '2027-03-01', utcOffsetMinutes: 0, fixDates: ['2027-03-01'] },
+  { date: '2027-03-02', utcOffsetMinutes: 0, fixDates: ['2027-03-01', '2027-03-02'] },
+  { date: '2027-03-03', utcOffsetMinutes: 0, fixDates: [] },
+];
+const today = { date: '2027-04-01', utcOffsetMinutes: 0 };
+
+const achievements = computeAchievements({ progress, submissions, activeDays }, { courses, challenges }, today);
 
 it('counts each lesson, level and challenge once, at its best result', () => {
   expect(achievements.totals).toEqual({
@@ -48,15 +56,25 @@ it('counts each lesson, level and challenge once, at its best result', () => {
     levels: 2,
     threeStarLevels: 1,
     challenges: 1,
-    faultChallenges: 1,
+    fixedFaults: 3,
+    dailyFixes: 2,
+    longestStreakDays: 3,
+    missions: 1,
+    displayLessons: 0,
+    motorLessons: 1,
+    sketchLessons: 0,
     competitionChallenges: 0,
     retriedPasses: 1,
   });
 });
 
 it('counts a passed competition task apart from the challenges, as Play does', () => {
-  const records = { progress, submissions: submissions.map((submission) => ({ ...submission, passed: true })) };
-  expect(computeAchievements(records, { courses, challenges }).totals).toMatchObject({
+  const records = {
+    progress,
+    activeDays,
+    submissions: submissions.map((submission) => ({ ...submission, passed: true })),
+  };
+  expect(computeAchievements(records, { courses, challenges }, today).totals).toMatchObject({
     challenges: 1,
     competitionChallenges: 1,
   });

@@ -1,7 +1,6 @@
 import { COURSE_KINDS } from '@blinkbench/contracts/content';
+import type { Achievements } from '@blinkbench/mobile/components/features/achievements';
 import type { TFunction } from 'i18next';
-
-import type { Achievements } from './achievements';
 
 const REPORTED_TOTALS = ['lessons', 'levels', 'stars', 'challenges'] as const;
 

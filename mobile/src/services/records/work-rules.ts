@@ -12,6 +12,7 @@ const RANKERS_BY_COLLECTION: Partial<Record<string, (fields: Record<string, unkn
   'lesson-work': ({ optionIndex, order, value, source, circuit, isPassed }) =>
     (optionIndex ?? order ?? value ?? source ?? circuit) === undefined ? 0 : 1 + Number(isPassed === true),
   'challenge-work': ({ circuit }) => Number(circuit !== undefined),
+  'active-days': ({ fixDates }) => (Array.isArray(fixDates) ? fixDates.length : 0),
   'game-programs': () => 0,
   'competition-attempts': ({ startedAt, isFinished }) =>
     2 * Date.parse(String(startedAt)) + Number(isFinished === true),

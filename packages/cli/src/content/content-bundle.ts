@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CONTENT_LOCALES, type ContentByLocale, type ContentLocale } from '@blinkbench/contracts/content';
+import { loadDailyFixTemplates } from './daily-fix-source';
 import { loadPartExamples } from './part-examples';
 
 function writeBundleFile(path: string, selectContent: (locale: ContentLocale) => unknown): void {
@@ -24,6 +25,8 @@ export function writeContentBundle(content: ContentByLocale, outputDirectory: st
   });
 }
 
-export function writePartExamples(directories: string[], outputDirectory: string): void {
+/** Writes the circuits that the app bundles and the server does not publish. */
+export function writeBundledCircuits(directories: string[], outputDirectory: string): void {
   writeBundleFile(join(outputDirectory, 'part-examples.json'), (locale) => loadPartExamples(directories, locale));
+  writeBundleFile(join(outputDirectory, 'daily-fixes.json'), (locale) => loadDailyFixTemplates(directories, locale));
 }

@@ -1,7 +1,7 @@
 // Usage: npm run content:check -- [--mutants] [--json] [--only TEXT]... [DIRECTORY...]
 //        npm run content:build
 import { parseArgs } from 'node:util';
-import { writeContentBundle, writePartExamples } from './content-bundle';
+import { writeBundledCircuits, writeContentBundle } from './content-bundle';
 import { countContent } from './content-counts';
 import { ContentError } from './content-error';
 import { checkContent, listMutationTasks, loadContent } from './content-loader';
@@ -24,7 +24,7 @@ const directories = positionals.length > 0 ? positionals : ['content'];
 async function runCommand(): Promise<void> {
   const outputDirectory = options['output-directory'];
   if (outputDirectory) {
-    writePartExamples(directories, outputDirectory);
+    writeBundledCircuits(directories, outputDirectory);
     return writeContentBundle(loadContent(directories), outputDirectory);
   }
 

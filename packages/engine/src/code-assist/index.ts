@@ -3,6 +3,7 @@ export * from './call-hint';
 export type { Suggestion } from './candidates';
 export * from './independent-errors';
 export { isBuiltInHeader } from './library-catalog';
+export * from './library-function';
 export * from './mask-text';
 export { createOutline, type Outline } from './outline';
 export * from './source-fixes';

@@ -1,3 +1,4 @@
+import { NewBadgeList } from '@blinkbench/mobile/components/features/achievements';
 import { InputHistory, PatternChart } from '@blinkbench/mobile/components/features/goals';
 import { Button, Card, Icon, SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -79,6 +80,7 @@ export function ResultView({ result, onWatch }: WatchProps & { result: Challenge
   return (
     <View className="gap-3">
       <ScoreCard result={result} />
+      {result.isPassed && <NewBadgeList />}
       {result.testResults
         .filter(({ isPassed }) => !isPassed)
         .map((testResult) => (

@@ -2,11 +2,11 @@ import { getPartDefinition, PART_CATEGORIES, type PartCategory, type PartType } 
 import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Chip, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { searchParts } from '@blinkbench/mobile/src/lib/part-search';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
 
 import { ChipRow } from '../ChipRow';
-import { searchParts } from './part-search';
 import { SearchField } from './SearchField';
 import { TileGrid } from './TileGrid';
 import type { PartPlacer } from './usePartPlacer';

@@ -9,10 +9,11 @@ const MAX_QUERY_LENGTH = 60;
 interface SearchFieldProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, autoFocus, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const { colors } = useTheme();
   return (
@@ -24,6 +25,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholder={label}
         placeholderTextColor={colors.muted}
         autoCapitalize="none"
+        autoFocus={autoFocus}
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}

@@ -1,22 +1,8 @@
-import type { CallHint } from '@blinkbench/engine/code-assist';
+import { listParameterLabels, type CallHint } from '@blinkbench/engine/code-assist';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import englishReference from '@blinkbench/mobile/src/i18n/locales/en/reference.json';
-import spanishReference from '@blinkbench/mobile/src/i18n/locales/es/reference.json';
+import { FUNCTION_DESCRIPTIONS } from '@blinkbench/mobile/src/i18n/function-descriptions';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-
-/** A key of `reference` lists the functions that share its text. */
-function indexDescriptions(reference: Record<string, string>): Map<string, string> {
-  return new Map(
-    Object.entries(reference).flatMap(([names, text]) => names.split(' ').map((name) => [name, text] as const)),
-  );
-}
-
-// The reference loads with the editor, where the other texts are part of the first screen.
-const DESCRIPTIONS = {
-  en: indexDescriptions(englishReference),
-  es: indexDescriptions(spanishReference satisfies typeof englishReference),
-};
 
 /** Names the parameter at the caret, and says what a library's function does. */
 export function CallHintRow({
@@ -25,10 +11,10 @@ export function CallHintRow({
   hint: CallHint;
 }): ReactElement {
   const { language } = useTranslation();
-  const description = referenceNames.map((referenceName) => DESCRIPTIONS[language].get(referenceName)).find(Boolean);
-  const labels = signature.parameters.map((parameter) =>
-    parameter.isOptional ? `[${parameter.name}]` : parameter.name,
-  );
+  const description = referenceNames
+    .map((referenceName) => FUNCTION_DESCRIPTIONS[language].get(referenceName))
+    .find(Boolean);
+  const labels = listParameterLabels(signature);
   const before =
     labels.slice(0, argumentIndex).join(', ') + (argumentIndex > 0 && argumentIndex < labels.length ? ', ' : '');
   const after = ['', ...labels.slice(argumentIndex + 1)].join(', ');

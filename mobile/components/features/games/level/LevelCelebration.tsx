@@ -1,4 +1,5 @@
 import { MAX_STAR_COUNT } from '@blinkbench/contracts/records';
+import { NewBadgeList } from '@blinkbench/mobile/components/features/achievements';
 import { Button, Confetti, Gradient, Icon, Mascot, ModalFrame, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { WORLD_COLORS } from '@blinkbench/mobile/src/theme';
@@ -89,6 +90,7 @@ export function LevelCelebration({
               {title}
             </Text>
             <Text className="mb-2 text-center text-muted">{message}</Text>
+            <NewBadgeList />
             {nextLevel && (
               <Button
                 trailingIcon="arrow-right"

@@ -19,7 +19,7 @@ import { FigureView } from '../figures/FigureView';
 export type GoalPanelSize = 'collapsed' | 'summary' | 'expanded';
 
 interface GoalPanelProps {
-  step: CircuitStep;
+  step: Pick<CircuitStep, 'title' | 'body' | 'figure' | 'goal' | 'success'>;
   result: GoalResult | undefined;
   /** The stored verdict until `result` arrives. */
   isPassed: boolean;

@@ -1,5 +1,10 @@
 import type { Challenge, Course, CourseKind } from '@blinkbench/contracts/content';
-import { MAX_STAR_COUNT, type Progress, type Submission } from '@blinkbench/contracts/records';
+import { MAX_STAR_COUNT, type Submission } from '@blinkbench/contracts/records';
+import { computeStreaks, type LocalDay } from '@blinkbench/mobile/src/lib/streak';
+import type { AchievementRecords } from '@blinkbench/mobile/src/stores/achievements.store';
+
+/** The `order` of each course that has a badge of its own. */
+const COURSE_ORDERS = { displays: 4, motors: 5, sketches: 6 };
 
 interface CourseResult {
   course: Course;
@@ -16,21 +21,26 @@ interface LessonTotals {
   cLessons: number;
   projects: number;
   courses: number;
+  displayLessons: number;
+  motorLessons: number;
+  sketchLessons: number;
 }
 
 interface PlayTotals {
   stars: number;
   levels: number;
   threeStarLevels: number;
+  missions: number;
   /** As in Play, competition tasks are counted apart. */
   challenges: number;
-  faultChallenges: number;
+  /** Find-the-fault challenges and daily fixes. */
+  fixedFaults: number;
   competitionChallenges: number;
   /** Challenges and levels that were passed after a failed attempt. */
   retriedPasses: number;
 }
 
-export type Totals = LessonTotals & PlayTotals;
+export type Totals = LessonTotals & PlayTotals & { dailyFixes: number; longestStreakDays: number };
 
 export interface Achievements {
   totals: Totals;
@@ -47,8 +57,9 @@ interface BestResult {
 }
 
 export function computeAchievements(
-  records: { progress: Progress[]; submissions: Submission[] },
+  records: AchievementRecords,
   catalog: { courses: Course[]; challenges: Challenge[] },
+  today: LocalDay,
 ): Achievements {
   const doneLessonIds = new Set(
     records.progress.filter(({ status }) => status === 'done').map(({ lessonId }) => lessonId),
@@ -63,9 +74,12 @@ export function computeAchievements(
     return result && challenge.kind === 'challenge' ? [{ challenge, bestScore: result.score }] : [];
   });
 
+  const dailyFixes = new Set(records.activeDays.flatMap(({ fixDates }) => fixDates)).size;
   const totals = {
+    dailyFixes,
+    longestStreakDays: computeStreaks(records.activeDays, today).longestDayCount,
     ...countLessons(doneLessonIds, courseResults),
-    ...countPlayResults(bestResults, catalog.challenges),
+    ...countPlayResults(bestResults, catalog.challenges, dailyFixes),
   };
   return { totals, courseResults, challengeResults };
 }
@@ -77,11 +91,16 @@ function sumNumbers(values: number[]): number {
 function countLessons(doneLessonIds: Set<string>, courseResults: CourseResult[]): LessonTotals {
   const listResults = (kind: CourseKind): CourseResult[] => courseResults.filter(({ course }) => course.kind === kind);
   const isFinished = ({ course, doneCount }: CourseResult): boolean => doneCount === course.lessons.length;
+  const countDone = (order: number): number =>
+    listResults('course').find(({ course }) => course.order === order)?.doneCount ?? 0;
   return {
     lessons: doneLessonIds.size,
     cLessons: sumNumbers(listResults('cLesson').map(({ doneCount }) => doneCount)),
     projects: listResults('project').filter(isFinished).length,
     courses: listResults('course').filter(isFinished).length,
+    displayLessons: countDone(COURSE_ORDERS.displays),
+    motorLessons: countDone(COURSE_ORDERS.motors),
+    sketchLessons: countDone(COURSE_ORDERS.sketches),
   };
 }
 
@@ -101,7 +120,11 @@ function indexBestResults(submissions: Submission[]): Map<string, BestResult> {
   return results;
 }
 
-function countPlayResults(bestResults: Map<string, BestResult>, challenges: Challenge[]): PlayTotals {
+function countPlayResults(
+  bestResults: Map<string, BestResult>,
+  challenges: Challenge[],
+  dailyFixCount: number,
+): PlayTotals {
   const passedResults = [...bestResults.values()].filter(({ isPassed }) => isPassed);
   const starCounts = passedResults.flatMap(({ starCount }) => starCount ?? []);
   const passedChallenges = challenges
@@ -111,8 +134,9 @@ function countPlayResults(bestResults: Map<string, BestResult>, challenges: Chal
     stars: sumNumbers(starCounts),
     levels: starCounts.length,
     threeStarLevels: starCounts.filter((starCount) => starCount === MAX_STAR_COUNT).length,
+    missions: challenges.filter(({ id, kind }) => kind === 'mission' && bestResults.get(id)?.isPassed).length,
     challenges: passedChallenges.filter(({ isCompetition }) => !isCompetition).length,
-    faultChallenges: passedChallenges.filter(({ task }) => task === 'fault').length,
+    fixedFaults: dailyFixCount + passedChallenges.filter(({ task }) => task === 'fault').length,
     competitionChallenges: passedChallenges.filter(({ isCompetition }) => isCompetition).length,
     retriedPasses: passedResults.filter(({ hasFailedFirst }) => hasFailedFirst).length,
   };

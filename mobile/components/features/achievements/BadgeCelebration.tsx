@@ -1,0 +1,42 @@
+import { Text } from '@blinkbench/mobile/components/ui';
+import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { useAchievementsStore } from '@blinkbench/mobile/src/stores/achievements.store';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BadgeDialog } from './BadgeDialog';
+import type { BadgeState } from './badges';
+import { BadgePicture } from './BadgeViews';
+import { useNewBadges } from './useAchievements';
+
+function usePendingBadges(): BadgeState[] {
+  const celebratedIds = useAchievementsStore((state) => state.celebratedBadgeIds);
+  return useNewBadges().filter(({ id }) => !celebratedIds.includes(id));
+}
+
+function markCelebrated(badgeId: string): void {
+  useAchievementsStore.setState((state) => ({ celebratedBadgeIds: [...state.celebratedBadgeIds, badgeId] }));
+}
+
+/** Celebrates the new badges one at a time, while the screen that renders it has the focus. */
+export function BadgeCelebration(): ReactElement | null {
+  const badge = usePendingBadges().at(0);
+  if (!useIsFocused() || !badge) return null;
+  return <BadgeDialog key={badge.id} hasConfetti badge={badge} onClose={() => markCelebrated(badge.id)} />;
+}
+
+/** Announces the new badges inside a result, which has a celebration of its own. */
+export function NewBadgeList(): ReactElement | null {
+  const { t } = useTranslation('profile', 'badges');
+  const badges = usePendingBadges();
+  if (badges.length === 0) return null;
+  return (
+    <View className="flex-row items-center gap-2.5 rounded-input border border-warning-line bg-warning-tint px-3 py-1.5">
+      <BadgePicture badge={badges[badges.length - 1]} className="h-8 w-8" />
+      <Text variant="label" className="flex-1 text-warning-ink">
+        {t('announcement', { count: badges.length, names: badges.map(({ id }) => t(`${id}.name`)).join(' · ') })}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { DailyFixCard } from './DailyFixCard';
+export { DailyFixScreen } from './DailyFixScreen';
