@@ -1,12 +1,36 @@
-import { getTextSlot, type Block } from '../../blocks';
+import { findBlockPath, getSlot, getTextSlot, isBlock, listBlocks, type Block } from '../../blocks';
 import type { Message } from '../../diagnostics';
 import { US_PER_MS } from '../core/clock';
 import { explainDecision } from './explain-decision';
+import { explainPartBlock, isPartBlock } from './explain-part-block';
 import { explainPinOutput } from './explain-pin-output';
-import { createStepMessage, findVariableText, type StepTransition } from './step-transition';
+import { createStepMessage, findSlotText, findVariableText, type StepTransition } from './step-transition';
 
-function explainAssignment(block: Block, { before, after }: StepTransition): Message {
-  const name = getTextSlot(block, 'variable');
+function findRootBlock({ board }: StepTransition, blockId = ''): Block | undefined {
+  const { blocks } = board.context.plan;
+  return blocks ? findBlockPath(blocks, blockId).at(0) : undefined;
+}
+
+/** Returns the name of the function that the step entered to get a value for `block`, which is then still in progress. */
+function findEnteredFunction(block: Block, transition: StepTransition): string | undefined {
+  const { blockId } = transition.after;
+  const root = findRootBlock(transition, blockId);
+  if (root?.type !== 'function' || root.body?.at(0)?.id !== blockId) return undefined;
+  const name = getTextSlot(root, 'function');
+  const valueBlocks = listBlocks(Object.values(block.slots ?? {}).filter(isBlock));
+  const isCalled = valueBlocks.some((value) => value.type === 'result' && getTextSlot(value, 'function') === name);
+  return isCalled ? name : undefined;
+}
+
+function explainReturn(block: Block, transition: StepTransition): Message {
+  const root = findRootBlock(transition, block.id);
+  if (root?.type !== 'function') return createStepMessage('return.root');
+  const name = getTextSlot(root, 'function');
+  const value = findSlotText(transition.before, getSlot(block, 'value'));
+  return value ? createStepMessage('return.value', { name, value }) : createStepMessage('return.result', { name });
+}
+
+function explainAssignment(name: string, { before, after }: StepTransition): Message {
   const [previousValue, value] = [before, after].map((observation) => findVariableText(observation, name));
   return createStepMessage(value === previousValue ? 'variableKept' : 'variableChanged', {
     name,
@@ -24,8 +48,11 @@ function explainCountedLoop(block: Block, { after }: StepTransition): Message {
 }
 
 /** Describes in one sentence what the statement `block` did. */
-export function explainBlock(block: Block, transition: StepTransition): Message {
+export function explainBlock(block: Block, transition: StepTransition): Message | null {
   const { board, before } = transition;
+  const functionName = findEnteredFunction(block, transition);
+  if (functionName !== undefined) return createStepMessage('result', { name: functionName });
+  if (isPartBlock(block)) return explainPartBlock(block, transition);
   switch (block.type) {
     case 'digitalWrite':
     case 'analogWrite':
@@ -40,7 +67,13 @@ export function explainBlock(block: Block, transition: StepTransition): Message 
       return explainDecision(block, transition);
     case 'set':
     case 'change':
-      return explainAssignment(block, transition);
+      return explainAssignment(getTextSlot(block, 'variable'), transition);
+    case 'listAdd':
+    case 'listSet':
+    case 'listClear':
+      return explainAssignment(getTextSlot(block, 'list'), transition);
+    case 'return':
+      return explainReturn(block, transition);
     case 'repeat':
     case 'count':
       return explainCountedLoop(block, transition);

@@ -1,6 +1,7 @@
 import { translateMessage } from '@blinkbench/cli/messages';
 import { expect, it } from 'vitest';
 import { buildSchematic } from '../../circuit/testing';
+import { addConnectedParts } from '../../wiring';
 import { buildLedCircuit, startProgram, writeBlocks, writeSketch } from '../testing/run-sketch';
 
 function collectReports(program, stepCount: number, setup = {}) {
@@ -15,7 +16,47 @@ function collectReports(program, stepCount: number, setup = {}) {
 
 const SENSOR_CIRCUIT = buildSchematic({ s: 'lightSensor' }, 'uno:5V-s:vcc uno:GND1-s:gnd s:out-uno:A0');
 
+const KIT = addConnectedParts(buildSchematic(), [
+  { type: 'i2cLcd' },
+  { type: 'dcMotor', label: 'Fan' },
+  { type: 'relayModule' },
+  { type: 'pixelStrip' },
+  { type: 'sevenSegment' },
+]);
+const [LCD, MOTOR, RELAY, PIXELS, DIGIT] = KIT.componentIds;
+
 const CASES = [
+  {
+    name: 'kit parts',
+    schematic: KIT.schematic,
+    lines: [
+      'set n = 7',
+      `lcdShow(${LCD}, "Temp", 0)`,
+      `lcdShow(${LCD}, n, 1)`,
+      `lcdClear(${LCD})`,
+      `motorSpeed(${MOTOR}, 60)`,
+      `motorSpeed(${MOTOR}, n + 1)`,
+      `relaySet(${RELAY}, on)`,
+      `digitShow(${DIGIT}, n)`,
+      `pixelFill(${PIXELS}, "#ff0000")`,
+    ],
+    expected: [
+      'n changed from 0 to 7.',
+      'The screen now has the text “Temp”.',
+      'The screen now has the text “Temp / 7”.',
+      'The screen is blank now.',
+      'The program set the motor (Fan) to speed 60%.',
+      'The program updated the motor (Fan).',
+      'The program switched the relay on.',
+      'The program wrote 7 to the 7-segment display.',
+      'The program picked colours for the pixel strip. They appear after the last pixel block.',
+    ],
+  },
+  {
+    name: 'a list',
+    lines: ['listAdd(notes, 4)', 'listSet(notes, 0, 5)', 'listClear(notes)'],
+    expected: ['notes changed from {} to {4}.', 'notes changed from {4} to {5}.', 'notes changed from {5} to {}.'],
+  },
   {
     name: 'an LED',
     schematic: buildLedCircuit(9),
@@ -131,6 +172,23 @@ it.each(CASES)('explains each step of $name', ({ schematic, lines, expected }) =
   const program = writeBlocks('setup:', ...lines.map((line) => `  ${line}`));
   const { reports } = collectReports(program, expected.length, { schematic });
   expect(reports.map(({ explanation }) => translateMessage(explanation))).toEqual(expected);
+});
+
+it('explains a block that waits for the result of a function, and the return', () => {
+  const program = writeBlocks(
+    'setup:',
+    '  set x = result(same, 3)',
+    '  if result(same, x) > 1:',
+    '    wait(1)',
+    'function same(n):',
+    '  return(n)',
+  );
+  expect(collectReports(program, 4).reports.map(({ explanation }) => translateMessage(explanation))).toEqual([
+    'This block needs the result of same, so those blocks run first.',
+    'same gives back 3.',
+    'This block needs the result of same, so those blocks run first.',
+    'same gives back 3.',
+  ]);
 });
 
 it('translates and formats a step in Spanish', () => {

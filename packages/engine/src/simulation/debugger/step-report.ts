@@ -9,12 +9,13 @@ import { readProgramValues } from './inspection';
 import { isInputMissing, listReceivers } from './serial-input';
 import { createStepMessage, listChangedPins, type Observation, type StepTransition } from './step-transition';
 
-export function observeBoard({ board, timeUs, isIdle }: Scheduler): Observation {
+export function observeBoard({ board, peripherals, timeUs, isIdle }: Scheduler): Observation {
   const receiverActivities = listReceivers(board).map(({ activity }) => ({ ...activity }));
   return {
     ...readProgramValues(board),
     ...(isIdle ? {} : getSourceLocation(board.context)),
     timeUs,
+    parts: Object.fromEntries(peripherals.map((peripheral) => [peripheral.componentId, peripheral.getState(true)])),
     receiverActivities,
   };
 }
