@@ -22,9 +22,10 @@ export interface SchematicRepair {
   schematic: Schematic;
   /** One for each kind of fault, with the parts that have it. */
   faults: Message[];
+  componentIds: string[];
 }
 
-function getRepairKind({ code, messageKey, params }: Diagnostic): RepairKind | undefined {
+export function getRepairKind({ code, messageKey, params }: Diagnostic): RepairKind | undefined {
   if (code === 'led-no-resistor') return 'resistor';
   if (code === 'part-unpowered') return 'power';
   const isOpenEnablePin = messageKey.startsWith('circuit:enable.') && params?.state === 'open';
@@ -97,5 +98,6 @@ export function* repairSchematic(original: Schematic, dividers: readonly Divider
   const faults = Object.entries(idsByKind).flatMap(([kind, ids]) =>
     ids.length > 0 ? { messageKey: `circuitFile:wokwi.faults.${kind}`, params: createListParams(ids) } : [],
   );
-  return faults.length > 0 ? { schematic, faults } : undefined;
+  const componentIds = [...new Set(Object.values(idsByKind).flat())];
+  return faults.length > 0 ? { schematic, faults, componentIds } : undefined;
 }

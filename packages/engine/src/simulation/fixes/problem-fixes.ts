@@ -1,7 +1,8 @@
 import { findCircuitFixes, type FaultLocation, type Schematic } from '../../circuit';
 import { isErrorDiagnostic, isSameFault, type Diagnostic, type Message } from '../../diagnostics';
 import type { Task } from '../../task';
-import { compileCircuitProgram } from '../prepare-simulation';
+import { getRepairKind, repairSchematic } from '../../wokwi/repair-schematic';
+import { compileCircuitProgram, type ProgramCompilation } from '../prepare-simulation';
 import type { Program } from '../program';
 import { addDriver } from './add-driver';
 import { fixProgram } from './program-fixes';
@@ -47,6 +48,23 @@ function* findProgramFixes(
   return hasNewPinFault ? [] : [{ label, circuit: fixedCircuit, isComplete: isFaultFree(diagnostics) }];
 }
 
+/** Adds every missing resistor and power wire at once, if `target` is one of several parts that lack them. */
+function* findBulkFixes(circuit: Circuit, target: Diagnostic, compilation: ProgramCompilation): Task<ProblemFix[]> {
+  const repair = getRepairKind(target) && (yield* repairSchematic(circuit, []));
+  if (!repair || repair.componentIds.length < 2) return [];
+  const { schematic, componentIds } = repair;
+  const fixedCircuit = { ...circuit, ...schematic };
+  const { diagnostics } = yield* runTrial(fixedCircuit, compilation);
+  return [
+    {
+      label: { messageKey: 'simulation:fixes.repairAll', params: { partCount: componentIds.length } },
+      location: { componentIds, pinIds: [], wireIds: [] },
+      circuit: fixedCircuit,
+      isComplete: isFaultFree(diagnostics),
+    },
+  ];
+}
+
 /** A quick test that rules out the problems for which `findProblemFixes` has no edit to try. */
 export function canHaveFix({ program }: Circuit, target: Diagnostic): boolean {
   return target.code === 'board-missing' || target.pinIds !== undefined || fixProgram(program, target) !== null;
@@ -77,5 +95,6 @@ export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<Pr
     }
   }
   const fixes = [...(yield* findProgramFixes(circuit, target, trial.diagnostics)), ...wiringFixes];
-  return fixes.some(({ isComplete }) => isComplete) ? fixes.filter(({ isComplete }) => isComplete) : fixes;
+  const completeFixes = fixes.filter(({ isComplete }) => isComplete);
+  return completeFixes.length > 0 ? completeFixes : [...fixes, ...(yield* findBulkFixes(circuit, target, compilation))];
 }
