@@ -4,7 +4,7 @@ import { DEVICES } from '../libraries/testing/device-sketches';
 import { compileCircuitProgram, createInputSweep } from '../simulation';
 import { buildLedCircuit, runProgram, writeSketch } from '../simulation/testing/run-sketch';
 import { runTask } from '../task';
-import { addConnectedParts } from '../wiring';
+import { addConnectedParts, addPlacedPart } from '../wiring';
 
 const EMPTY_SCHEMATIC = { components: [], wires: [] };
 
@@ -193,4 +193,21 @@ it.each([
     const { schematic } = addConnectedParts(EMPTY_SCHEMATIC, choice);
     expect(runProgram(program, { schematic, events: createInputSweep(schematic) }).codes, choice[0].type).toEqual([]);
   }
+});
+
+it('wires the unconnected parts of the circuit instead of adding others', () => {
+  const program = writeSketch(
+    `arm.attach(9); ${setOutputs(5, 6)}`,
+    'digitalWrite(redLed, HIGH); digitalWrite(greenLed, HIGH); delay(9);',
+    '#include <Servo.h>\nServo arm; const int redLed = 5, greenLed = 6;',
+  );
+  const unwired = [['uno'], ['led', { color: 'blue' }], ['led', { color: 'red' }], ['servo'], ['resistor']].reduce(
+    (circuit, [type, props]) => addPlacedPart(circuit, type, props).schematic,
+    EMPTY_SCHEMATIC,
+  );
+  const { schematic } = addConnectedParts(unwired, listDefaultRequests(listProposals(program, unwired)));
+  expect(schematic.components.map(({ type, props }) => props.color ?? type).join(' ')).toBe(
+    'uno green red servo resistor resistor',
+  );
+  expect(runProgram(program, { schematic }).codes).toEqual([]);
 });

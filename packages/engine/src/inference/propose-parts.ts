@@ -1,4 +1,4 @@
-import { describeBoardPins, IO_PIN_NAMES, type Schematic } from '../circuit';
+import { buildNetlist, describeBoardPins, IO_PIN_NAMES, type Schematic } from '../circuit';
 import {
   prepareSimulation,
   type Program,
@@ -8,7 +8,7 @@ import {
 } from '../simulation';
 import type { DeviceUse } from '../simulation/monitors/device-monitor';
 import type { Task } from '../task';
-import { addConnectedParts } from '../wiring';
+import { addConnectedParts, getConnectionState } from '../wiring';
 import { matchPatterns } from './match-patterns';
 import { listDefaultRequests, type PartProposal } from './part-proposal';
 import { createPartRequest } from './part-requests';
@@ -53,9 +53,12 @@ function proposeDevice(sketch: SketchText, { partTypes, pins, props, likelyProps
   };
 }
 
-/** Each part of the circuit represents one use of its type, even on other pins: a run explains that difference. */
-function listMissingDevices(uses: readonly DeviceUse[], { components }: Schematic): DeviceUse[] {
-  const spareTypes = components.map(({ type }) => type);
+/** Each connected part represents one use of its type, even on other pins: a run explains that difference. */
+function listMissingDevices(uses: readonly DeviceUse[], schematic: Schematic): DeviceUse[] {
+  const netlist = buildNetlist(schematic);
+  const spareTypes = schematic.components
+    .filter((component) => getConnectionState(netlist, component) !== 'unconnected')
+    .map(({ type }) => type);
   return uses.filter(({ partTypes }) => {
     const index = spareTypes.findIndex((type) => partTypes.includes(type));
     if (index >= 0) spareTypes.splice(index, 1);

@@ -8,6 +8,7 @@ import {
   isSingleLed,
   MAX_WIRES_PER_PIN,
   parsePinId,
+  PROP_NAMES,
   type Component,
   type ComponentProps,
   type EditResult,
@@ -138,17 +139,46 @@ export function connectPart(schematic: Schematic, componentId: string, options?:
   return result.ok ? { ...planned, schematic: result.schematic } : result;
 }
 
+/** Pairs each request with an unconnected part of its type, if one is left. Parts with the requested props are paired first. */
+function matchSpareParts(schematic: Schematic, requests: readonly PartRequest[]): (Component | undefined)[] {
+  const spareParts = listUnconnectedParts(new CircuitPlan(schematic));
+  const matches: (Component | undefined)[] = [];
+  for (const isExact of [true, false]) {
+    requests.forEach(({ type, props }, index) => {
+      matches[index] ??= spareParts.find(
+        (part) =>
+          part.type === type &&
+          !matches.includes(part) &&
+          (!isExact || PROP_NAMES.every((name) => (props?.[name] ?? part.props[name]) === part.props[name])),
+      );
+    });
+  }
+  return requests.map(({ props, label }, index) => {
+    const part = matches[index];
+    return part && { ...(label && { label }), ...part, props: { ...part.props, ...props } };
+  });
+}
+
 /**
  * Adds parts, connects them and lays them out together, which gives a better layout than one at a time. The chosen pins
- * of all requests are reserved first. `componentIds` follows the order of `requests`.
+ * of all requests are reserved first, and unconnected parts of `schematic` are used before new ones. `componentIds`
+ * follows the order of `requests`.
  */
 export function addConnectedParts(
   schematic: Schematic,
   requests: readonly PartRequest[],
 ): (Connection & { componentIds: string[] }) | (Refusal & { requestIndex?: number }) {
-  const plan = new CircuitPlan(schematic);
+  const matches = matchSpareParts(schematic, requests);
+  const plan = new CircuitPlan({
+    components: schematic.components.map((part) => matches.find((match) => match?.id === part.id) ?? part),
+    wires: schematic.wires,
+  });
+  plan.spareComponents = listUnconnectedParts(plan).filter((part) => !matches.includes(part));
+  for (const match of matches) if (match) plan.unplaceComponent(match);
   if (!findBoard(plan)) plan.addComponent('uno');
-  const components = requests.map(({ type, props, label }) => plan.addComponent(type, props, label));
+  const components = requests.map(
+    ({ type, props, label }, index) => matches[index] ?? plan.addComponent(type, props, label),
+  );
   const context = createContext(plan);
   context.pool.reservePins(requests.flatMap(({ pins = {} }) => Object.values(pins)));
   const assignments: PinAssignment[] = [];
