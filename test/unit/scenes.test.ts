@@ -149,6 +149,16 @@ describe('the roles of a scene', () => {
     expect(listPartIds({ type: 'crossing' }, parts)).toEqual({ carRed: 'c', carGreen: 'a', walkGreen: 'd' });
   });
 
+  it.each([
+    ['crossing', 'led', 'pedRed', 'walkRed'],
+    ['rover', 'dcMotor', 'Rueda derecha', 'rightMotor'],
+    ['greenhouse', 'dcMotor', 'Water pump', 'pump'],
+  ])('bind in the %s the first %s, labelled %s, as %s', (type, partType, label, role) => {
+    const { components } = buildSchematic({ a: partType, b: partType });
+    const labelled = components.map((part) => (part.id === 'a' ? { ...part, label } : part));
+    expect(bindRoles({ type }, { components: labelled }).get(role).id).toBe('a');
+  });
+
   it('bind a relay only where it switches no motor', () => {
     expect(listPartIds({ type: 'greenhouse' }, { k: 'relayModule' })).toEqual({ fan: 'k' });
     expect(listPartIds({ type: 'greenhouse' }, { k: 'relayModule', m: 'dcMotor' })).toEqual({ fan: 'm' });

@@ -1,4 +1,4 @@
-import type { Component, Schematic } from '@blinkbench/engine/circuit';
+import { describeBoardPins, type Component, type Schematic } from '@blinkbench/engine/circuit';
 import {
   ARENA_NAMES,
   assignRole,
@@ -72,7 +72,12 @@ function RoleField({ role, setup, schematic, onChange }: SetupProps & { role: st
 
   function formatLabel(part: Component): string {
     const equalParts = parts.filter((other) => formatName(other) === formatName(part));
-    return part.label ?? formatName(part) + (equalParts.length > 1 ? ` ${equalParts.indexOf(part) + 1}` : '');
+    const partName = formatName(part);
+    if (equalParts.length === 1) return partName;
+    const pinName = describeBoardPins(schematic).find(({ connections }) =>
+      connections.some(({ componentId }) => componentId === part.id),
+    )?.pinName;
+    return pinName ? t('run:problems.partOnPin', { partName, pinName }) : `${partName} ${equalParts.indexOf(part) + 1}`;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { BOOLEAN_OUTPUT, defineNumberOutput, type SceneModel } from './scene-model';
 
+const PEDESTRIAN_LABEL_PATTERN = /walk|ped|people|peat/i;
 // The car's position is that of its front, in the units of the drawing.
 const ROAD_START_X = -4;
 const STOP_LINE_X = 160;
@@ -40,8 +41,8 @@ export const CROSSING: SceneModel<CrossingState, CrossingRole> = {
     carRed: { kind: 'led', color: 'red', isRequired: true },
     carGreen: { kind: 'led', color: 'green', isRequired: true },
     carYellow: { kind: 'led', color: 'yellow' },
-    walkRed: { kind: 'led', color: 'red' },
-    walkGreen: { kind: 'led', color: 'green' },
+    walkRed: { kind: 'led', color: 'red', labelPattern: PEDESTRIAN_LABEL_PATTERN },
+    walkGreen: { kind: 'led', color: 'green', labelPattern: PEDESTRIAN_LABEL_PATTERN },
     button: { kind: 'button' },
   },
   inputs: { pressed: { kind: 'button', min: 0, max: 1 } },

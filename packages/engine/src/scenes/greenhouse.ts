@@ -54,9 +54,9 @@ function advanceTemperatureC(
 export const GREENHOUSE: SceneModel<GreenhouseState, 'thermometer' | 'fan' | 'soilSensor' | 'pump' | 'vent'> = {
   roles: {
     thermometer: { kind: 'temperature' },
-    fan: { kind: 'appliance', sensorKind: 'temperature' },
+    fan: { kind: 'appliance', labelPattern: /fan|ventilador/i, sensorKind: 'temperature' },
     soilSensor: { kind: 'moisture' },
-    pump: { kind: 'appliance', sensorKind: 'moisture' },
+    pump: { kind: 'appliance', labelPattern: /pump|bomba/i, sensorKind: 'moisture' },
     vent: { kind: 'servo' },
   },
   inputs: {

@@ -22,11 +22,13 @@ function listUsualParts(kind: RoleKind, schematic: Parts): Component[] {
 
 /** A pair with a higher score binds first, and one with a negative score never. */
 function scorePair(roleName: string, role: SceneRole, component: Component, schematic: Parts): number {
+  const isLabelled = role.labelPattern?.test(component.label ?? '');
   if (role.color) {
-    if (listLedColors(getComponentDefinition(component)).includes(role.color)) return 1;
+    if (listLedColors(getComponentDefinition(component)).includes(role.color)) return isLabelled ? 2 : 1;
     return role.isRequired ? 0 : -1;
   }
-  if (roleName.toLowerCase().startsWith(component.id.toLowerCase())) return 2;
+  if (roleName.toLowerCase().startsWith(component.id.toLowerCase())) return 3;
+  if (isLabelled) return 2;
   return role.sensorKind && listFittingParts(role.sensorKind, schematic).length > 0 ? 1 : 0;
 }
 

@@ -97,6 +97,8 @@ export interface SceneRole {
   isRequired?: boolean;
   /** An LED of another colour binds by itself only to a required role. */
   color?: LedColor;
+  /** The role gets the first choice of the parts whose label matches. */
+  labelPattern?: RegExp;
   /** The role gets the first choice of parts if the circuit has a sensor of this kind. */
   sensorKind?: RoleKind;
 }

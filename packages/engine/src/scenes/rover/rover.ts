@@ -137,8 +137,8 @@ function listContactCosines({ xCm, yCm, headingDegrees }: Pose, shapes: readonly
 
 export const ROVER: SceneModel<RoverState, 'leftMotor' | 'rightMotor' | 'distanceSensor' | 'sensorServo' | 'bumper'> = {
   roles: {
-    leftMotor: { kind: 'motor', isRequired: true },
-    rightMotor: { kind: 'motor', isRequired: true },
+    leftMotor: { kind: 'motor', labelPattern: /left|izq/i, isRequired: true },
+    rightMotor: { kind: 'motor', labelPattern: /right|derech/i, isRequired: true },
     distanceSensor: { kind: 'distance' },
     sensorServo: { kind: 'servo' },
     bumper: { kind: 'button' },
