@@ -8,6 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { LessonLink } from './LessonLink';
+import { insertPartLabel } from './part-labels';
 import type { RunnableCircuit } from '../run/run-cache';
 import { useProblemFixes } from './useProblemFixes';
 import type { Problems } from './useProblems';
@@ -104,7 +105,7 @@ export function ProblemPanel({
     >
       <OverflowScrollView className="shrink" contentContainerClassName="gap-1.5">
         {notice}
-        <Text className="font-medium">{formatMessage(diagnostic)}</Text>
+        <Text className="font-medium">{insertPartLabel(formatMessage(diagnostic), diagnostic, circuit, t)}</Text>
         <View className="flex-row gap-2">
           {isInProgram && (
             <Chip
