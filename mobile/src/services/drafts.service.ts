@@ -48,14 +48,17 @@ export async function saveConflictDraft(content: CircuitContent): Promise<void> 
   onConflictCopy({ kind: 'circuits', title: copy.title });
 }
 
-/** Renames the saved circuit and its draft, whichever exist. The draft's other changes stay unsaved. */
-export async function renameCircuit(circuitId: string, title: string): Promise<void> {
+export type CircuitDetails = Partial<Pick<CircuitContent, 'title' | 'note'>>;
+
+/** Updates the saved circuit and its draft, whichever exist. The draft's other changes stay unsaved. */
+export async function updateCircuitDetails(circuitId: string, details: CircuitDetails): Promise<void> {
   const circuit = getRecord('circuits', circuitId);
-  const renamedCircuit = circuit && (await saveCircuit({ ...circuit, title }, { baseUpdatedAt: circuit.updatedAt }));
+  const updatedCircuit =
+    circuit && (await saveCircuit({ ...circuit, ...details }, { baseUpdatedAt: circuit.updatedAt }));
   const draft = getDocument(DRAFTS, circuitId);
   if (!draft) return;
-  const baseUpdatedAt = draft.baseUpdatedAt === circuit?.updatedAt ? renamedCircuit?.updatedAt : draft.baseUpdatedAt;
-  await saveDocument(DRAFTS, circuitId, { ...draft, content: { ...draft.content, title }, baseUpdatedAt });
+  const baseUpdatedAt = draft.baseUpdatedAt === circuit?.updatedAt ? updatedCircuit?.updatedAt : draft.baseUpdatedAt;
+  await saveDocument(DRAFTS, circuitId, { ...draft, content: { ...draft.content, ...details }, baseUpdatedAt });
 }
 
 export function discardDraft(circuitId: string): Promise<void> {

@@ -3,7 +3,7 @@ import { TransferSheet } from '@blinkbench/mobile/components/features/file-trans
 import { BottomSheet, ListGroup, ListRow } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { deleteToRecent, restoreDeletion } from '@blinkbench/mobile/src/services/deleted-circuits.service';
-import { renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
+import { updateCircuitDetails, type CircuitDetails } from '@blinkbench/mobile/src/services/drafts.service';
 import { saveCircuit } from '@blinkbench/mobile/src/services/records.service';
 import { showSaveError } from '@blinkbench/mobile/src/services/records/show-save-error';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
@@ -41,15 +41,15 @@ export function CircuitMenu({ entry, onClose }: { entry: StoredEntry; onClose: (
     });
   }
 
-  if (page === 'transfer') return <TransferSheet circuit={entry.content} onClose={onClose} />;
+  function changeDetails(details: CircuitDetails): void {
+    updateCircuitDetails(entry.id, details).catch(showSaveError);
+  }
+
+  if (page === 'transfer') {
+    return <TransferSheet circuit={entry.content} onNoteChange={(note) => changeDetails({ note })} onClose={onClose} />;
+  }
   if (page === 'rename') {
-    return (
-      <RenameDialog
-        title={title}
-        onRename={(newTitle) => void renameCircuit(entry.id, newTitle).catch(showSaveError)}
-        onClose={onClose}
-      />
-    );
+    return <RenameDialog title={title} onRename={(newTitle) => changeDetails({ title: newTitle })} onClose={onClose} />;
   }
   return (
     <BottomSheet isOpen title={title} onClose={onClose}>

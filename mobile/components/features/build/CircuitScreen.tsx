@@ -10,7 +10,7 @@ import { useDocument } from '@blinkbench/mobile/src/hooks/useDocuments';
 import { useRecord } from '@blinkbench/mobile/src/hooks/useRecords';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { flushDeferredWrites } from '@blinkbench/mobile/src/services/deferred-writes';
-import { DRAFTS } from '@blinkbench/mobile/src/services/drafts.service';
+import { DRAFTS, type CircuitDetails } from '@blinkbench/mobile/src/services/drafts.service';
 import type { RootRouteProps } from '@blinkbench/mobile/src/navigation/routes';
 import { hasSameContent } from '@blinkbench/mobile/src/services/records/record-writes';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
@@ -87,9 +87,9 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
     showToast({ tone: 'accent', message: t('toasts.saved'), action: record ? undefined : renameAction });
   }
 
-  function changeTitle(newTitle: string): void {
+  function changeDetails(details: CircuitDetails): void {
     const isSaved = getSaveStatus(session.getState().content, record) === 'saved';
-    edit({ title: newTitle });
+    edit(details);
     if (isSaved) void save();
   }
 
@@ -134,12 +134,19 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
       {shared && (
         <TransferSheet
           {...shared}
+          onNoteChange={(newNote) => changeDetails({ note: newNote })}
           onProgramChange={(program) => workbenchRef.current?.editCircuit({ program })}
           onClose={() => setShared(null)}
         />
       )}
       {sketchCopy.dialog}
-      {isRenaming && <RenameDialog title={title} onRename={changeTitle} onClose={() => setIsRenaming(false)} />}
+      {isRenaming && (
+        <RenameDialog
+          title={title}
+          onRename={(newTitle) => changeDetails({ title: newTitle })}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
     </>
   );
 }

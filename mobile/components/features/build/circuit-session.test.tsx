@@ -2,7 +2,7 @@ import { getCircuitContent } from '@blinkbench/contracts/records';
 import { flushDeferredWrites } from '@blinkbench/mobile/src/services/deferred-writes';
 import { deleteToRecent, restoreDeletion } from '@blinkbench/mobile/src/services/deleted-circuits.service';
 import { editDocument, getDocument } from '@blinkbench/mobile/src/services/documents.service';
-import { DRAFTS, renameCircuit } from '@blinkbench/mobile/src/services/drafts.service';
+import { DRAFTS, updateCircuitDetails } from '@blinkbench/mobile/src/services/drafts.service';
 import { EEPROMS } from '@blinkbench/mobile/src/services/eeprom.service';
 import { getRecord } from '@blinkbench/mobile/src/services/records.service';
 import { guestPartition } from '@blinkbench/mobile/src/stores/session.store';
@@ -70,7 +70,7 @@ it('does not treat a rename as a conflicting edit', async () => {
   await session.save();
   session.edit({ wires: [] });
   await flushDeferredWrites();
-  await renameCircuit(circuitId, 'Beacon');
+  await updateCircuitDetails(circuitId, { title: 'Beacon' });
   await openSession(circuitId).save();
   expect(getRecord('circuits', circuitId)).toMatchObject({ title: 'Beacon', wires: [] });
   expect(countCircuits()).toBe(1);

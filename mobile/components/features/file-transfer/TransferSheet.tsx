@@ -26,11 +26,18 @@ interface TransferSheetProps {
   lastRun?: LastRun;
   /** Receives an imported sketch if `circuit` has no program. Otherwise the sketch opens in a copy of `circuit`. */
   onProgramChange?: (program: Program) => void;
+  onNoteChange: (note: string | undefined) => void;
   onClose: () => void;
 }
 
 /** Shares a circuit as a link or a file, and imports a sketch into it. */
-export function TransferSheet({ circuit, lastRun, onProgramChange, onClose }: TransferSheetProps): ReactElement {
+export function TransferSheet({
+  circuit,
+  lastRun,
+  onProgramChange,
+  onNoteChange,
+  onClose,
+}: TransferSheetProps): ReactElement {
   const { t } = useTranslation('fileTransfer');
   const { fileTransfer } = useAdapters();
   const { failure, runTask } = useTransferTask();
@@ -47,6 +54,11 @@ export function TransferSheet({ circuit, lastRun, onProgramChange, onClose }: Tr
 
   function exportFile(file: OutputFile): void {
     runTask('export', () => fileTransfer.exportFile(file));
+  }
+
+  function changeNote(newNote: string | undefined): void {
+    setNote(newNote);
+    onNoteChange(newNote);
   }
 
   function exportCircuit(): void {
@@ -122,7 +134,7 @@ export function TransferSheet({ circuit, lastRun, onProgramChange, onClose }: Tr
           }}
         />
       )}
-      <LinkSection circuit={sharedCircuit} onNoteChange={setNote} onExportFile={exportCircuit} />
+      <LinkSection circuit={sharedCircuit} onNoteChange={changeNote} onExportFile={exportCircuit} />
       <SectionLabel title={t('sections.files')} />
       <ListGroup>
         <ListRow

@@ -69,3 +69,9 @@ it('creates no link that the receiver would refuse', () => {
   expect(createWithSource(createHash('shake256', { outputLength: 30_000 }).digest('hex'))).toBeUndefined();
   expect(createWithSource(' '.repeat(1_000_000))).toBeUndefined();
 });
+
+it("carries a sketch's other files and the scene", () => {
+  const files = [{ name: 'src/pins.h', text: 'const int lamp = 9;\n' }];
+  const circuit = { ...CIRCUIT, program: { ...CIRCUIT.program, files }, scene: { type: 'bedroom' } };
+  expect(parseLinkFragment(findLinkFragment(createCircuitLink(SITE_URL, circuit)))).toEqual({ circuit });
+});
