@@ -104,5 +104,13 @@ test.describe('on a laptop', () => {
     await expect(editor.getParts('buzzer')).toHaveCount(2);
     await page.keyboard.press('Control+z');
     await expect(editor.getParts('led')).toHaveCount(1);
+
+    await page.setViewportSize({ width: 900, height: 700 });
+    await page.keyboard.press('Escape');
+    await editor.getPart('led').press('Enter');
+    const offer = page.getByRole('button', { name: 'Connect for me' });
+    expect((await offer.boundingBox())!.x).toBeGreaterThan((await editor.canvas.boundingBox())!.width);
+    await pointer.tap(offer);
+    await expect(page.getByRole('heading', { name: 'Buzzer' })).toBeVisible();
   });
 });

@@ -9,6 +9,7 @@ import {
 import { RetainedView } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
+import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -66,7 +67,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const canvasRef = useRef<CircuitCanvasHandle>(null);
   const [previewStore] = useState(createPreviewStore);
   const [bottomInset, setBottomInset] = useState(0);
-  const [hasSideRoom, setHasSideRoom] = useState(false);
+  const [hasSideRoom, setHasSideRoom] = useState(true);
   const { editor, selection } = useEditor(props);
   const { schematic, setSelection } = editor;
   const placer = usePartPlacer(editor, previewStore, viewRef, canvasRef);
@@ -108,7 +109,9 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const panelSubject = usePanelSubject(selection, isPaletteOpen);
   const isInspecting =
     panelSubject !== 'palette' && (panelSubject?.kind === 'component' || panelSubject?.kind === 'group');
-  const isPanelAtSide = useIsWideLayout() && hasSideRoom && isInspecting;
+  const isPanelAtSide = useIsWideLayout() && isInspecting;
+  // In a wide layout, only a column at its right makes the canvas narrow.
+  const isPanelOutside = isPanelAtSide && !hasSideRoom;
   const suggestion =
     editor.hasWiringHelp && isInspecting ? createConnectionSuggestion(editor.layout, panelSubject) : undefined;
   const isSuggestionCurrent = selection?.kind === 'component' && selection.componentId === suggestion?.componentId;
@@ -138,10 +141,10 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
     <View
       ref={viewRef}
       collapsable={false}
-      className="flex-1 overflow-hidden bg-canvas web:overflow-clip"
+      className={mergeClasses('flex-1 bg-canvas', !isPanelOutside && 'overflow-hidden web:overflow-clip')}
       onLayout={({ nativeEvent }) => setHasSideRoom(nativeEvent.layout.width >= SIDE_INSET_PX + MIN_CANVAS_WIDTH_PX)}
     >
-      <RetainedView isVisible={!isCanvasHidden} className="flex-1">
+      <RetainedView isVisible={!isCanvasHidden} className="flex-1 overflow-hidden web:overflow-clip">
         <CircuitCanvas
           ref={canvasRef}
           previewStore={previewStore}
@@ -149,7 +152,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
           live={isCanvasHidden ? undefined : live}
           highlight={selectionHighlight ?? highlight}
           bottomInset={bottomInset}
-          rightInset={isPanelAtSide ? SIDE_INSET_PX : 0}
+          rightInset={isPanelAtSide && hasSideRoom ? SIDE_INSET_PX : 0}
           tools={props.tools}
           editGestures={isReadOnly ? undefined : editGestures}
           onTapTarget={probeTarget}
@@ -174,6 +177,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
       {hasTools && <CanvasTools editor={editor} bottomInset={bottomInset} onFitView={fitView} />}
       <PanelDock
         isAtSide={isPanelAtSide}
+        isOutside={isPanelOutside}
         isHeightLimited={panelSubject !== null && panelSubject !== 'palette'}
         hostPanel={panel}
         instructions={props.instructions}

@@ -5,6 +5,7 @@ import { hasSound } from '@blinkbench/mobile/components/features/simulation';
 import { Screen, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { RetainedView } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import { useIsNarrowLayout } from '@blinkbench/mobile/src/hooks/useIsNarrowLayout';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
@@ -27,6 +28,10 @@ import { useWorkbenchShortcuts } from './useWorkbenchShortcuts';
 import { AddSceneButton, WorkbenchScene, WorkbenchSceneSheet } from './WorkbenchScene';
 import { WorkbenchTitle, type TitleProps } from './WorkbenchTitle';
 import { MuteButton, WorkbenchTools } from './WorkbenchTools';
+
+/** The width of a title bar's buttons and padding, with the labelled scene switch. */
+const TITLE_BAR_CONTROLS_PX = 282;
+const TITLE_CHARACTER_PX = 9;
 
 interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   onBack: () => void;
@@ -74,6 +79,7 @@ export function Workbench({
   const workbench = useWorkbench(options, editorRef);
   const { isWide, isCodeInFront } = workbench;
   const { actionBarPlacement, hasSidebar, hasToolRail } = useWorkbenchLayout();
+  const isTitleCrowded = useIsNarrowLayout(TITLE_BAR_CONTROLS_PX + title.length * TITLE_CHARACTER_PX);
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   // The code editor's symbol toolbar replaces everything between it and the keyboard.
@@ -118,7 +124,8 @@ export function Workbench({
     return (
       <>
         <SceneSwitch
-          className="w-[140px]"
+          className={isTitleCrowded ? 'w-[88px]' : 'w-[140px]'}
+          isIconOnly={isTitleCrowded}
           isSceneSelected={workbench.isSceneInFront}
           onChange={workbench.setSceneInFront}
         />
@@ -194,7 +201,7 @@ export function Workbench({
         <View className="flex-1 flex-row overflow-hidden">
           {hasToolRail && <View className="border-r border-line px-0.5 pt-1">{tools}</View>}
           <View className="flex-1 flex-row">
-            <RetainedView isVisible={!isCodeInFront} className={isWide ? 'flex-1' : 'absolute inset-0'}>
+            <RetainedView isVisible={!isCodeInFront} className={isWide ? 'z-10 flex-1' : 'absolute inset-0'}>
               <CircuitPane
                 workbench={workbench}
                 hasSidebar={hasSidebar || isSceneBeside}

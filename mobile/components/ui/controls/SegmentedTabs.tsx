@@ -24,10 +24,11 @@ export interface SelectOption<Value extends string> {
 interface TabProps extends Omit<SelectOption<string>, 'value'> {
   variant: keyof typeof SELECTED_STYLES;
   isSelected: boolean;
+  isIconOnly?: boolean;
   onPress: () => void;
 }
 
-function Tab({ label, icon, variant, isSelected, onPress }: TabProps): ReactElement {
+function Tab({ label, icon, variant, isSelected, isIconOnly, onPress }: TabProps): ReactElement {
   const { colors } = useTheme();
   const canShowIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON;
   const selectedStyle = SELECTED_STYLES[variant];
@@ -46,10 +47,12 @@ function Tab({ label, icon, variant, isSelected, onPress }: TabProps): ReactElem
           style={SHADOWS.soft}
         />
       )}
-      {icon && canShowIcon && <Icon name={icon} size={15} color={inkColor} />}
-      <Text variant="label" numberOfLines={1} className="shrink text-caption" style={{ color: colors[inkColor] }}>
-        {label}
-      </Text>
+      {icon && (canShowIcon || isIconOnly) && <Icon name={icon} size={isIconOnly ? 18 : 15} color={inkColor} />}
+      {!isIconOnly && (
+        <Text variant="label" numberOfLines={1} className="shrink text-caption" style={{ color: colors[inkColor] }}>
+          {label}
+        </Text>
+      )}
     </SpringPressable>
   );
 }
@@ -59,6 +62,8 @@ interface SegmentedTabsProps<Value extends string> {
   value: Value;
   onChange: (value: Value) => void;
   variant?: keyof typeof SELECTED_STYLES;
+  /** Leaves the labels to screen readers. */
+  isIconOnly?: boolean;
   className?: string;
 }
 
@@ -67,6 +72,7 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
   variant = 'raised',
+  isIconOnly,
   className,
 }: SegmentedTabsProps<Value>): ReactElement {
   return (
@@ -77,6 +83,7 @@ export function SegmentedTabs<Value extends string>({
           label={option.label}
           icon={option.icon}
           variant={variant}
+          isIconOnly={isIconOnly}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

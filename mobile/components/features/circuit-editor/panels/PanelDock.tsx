@@ -13,6 +13,7 @@ const styles = StyleSheet.create({
   // A selection's panel scrolls, whereas the palette and a close-up need their whole height.
   selectionDock: { maxHeight: '66%' },
   sideDock: { top: 0 },
+  outerDock: { right: -SIDE_INSET_PX - SIDE_MARGIN_PX },
   sidePanel: { flexShrink: 1, width: SIDE_PANEL_WIDTH_PX, alignSelf: 'flex-end', margin: SIDE_MARGIN_PX },
   hostPanel: { flexShrink: 1, pointerEvents: 'box-none' },
   // It stays mounted, so that it keeps its state.
@@ -24,6 +25,8 @@ interface PanelDockProps extends PropsWithChildren {
   isHeightLimited: boolean;
   /** Puts `children` in a card at the top right. */
   isAtSide: boolean;
+  /** Moves that card past the right edge, over the neighbouring column. */
+  isOutside: boolean;
   /** `instructions` and `children` replace it, if there are children. */
   hostPanel: ReactNode;
   instructions: ReactNode;
@@ -34,6 +37,7 @@ interface PanelDockProps extends PropsWithChildren {
 export function PanelDock({
   isHeightLimited,
   isAtSide,
+  isOutside,
   hostPanel,
   instructions,
   onHeightChange,
@@ -42,7 +46,11 @@ export function PanelDock({
   const hasEditPanel = Boolean(children);
   return (
     <View
-      style={[styles.dock, isAtSide ? styles.sideDock : isHeightLimited && styles.selectionDock]}
+      style={[
+        styles.dock,
+        isAtSide ? styles.sideDock : isHeightLimited && styles.selectionDock,
+        isOutside && styles.outerDock,
+      ]}
       onLayout={({ nativeEvent }) => onHeightChange(isAtSide ? 0 : nativeEvent.layout.height)}
     >
       {hasEditPanel && (
