@@ -11,9 +11,9 @@ const CHALLENGE_PATHS: PathConfig<ChallengeParamList> = {
 };
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
-  // A phone hands the app only the https links that app.config.js claims.
+  // The system passes the app only the https links that app.config.js claims.
   prefixes: ['blinkbench://', 'https://*'],
-  // React Navigation knows no fragments, and a query would send a link's circuit to the web server.
+  // React Navigation does not parse fragments, and a query would send a link's circuit to the web server.
   getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/?shared\b[^#]*#/, 'shared?fragment='), config),
   getPathFromState: (state, config) =>
     getPathFromState(state, config).replace(/\?fragment=(.*)/, (_, fragment: string) => {

@@ -22,7 +22,7 @@ const createProgress = (lessonCount: number) =>
     .slice(0, lessonCount)
     .map(({ id }) => ({ lessonId: id, stepIndex: 0, status: 'done' as const, updatedAt: '' }));
 
-/** Makes the one edit that the last hint asks for. */
+/** Makes the one edit that the last hint recommends. */
 function applyRepair({ kind, schematic, location: { componentIds, wireIds, pinIds } }: WiringFault) {
   if (kind === 'removedWire') return addWire(schematic, pinIds[0], pinIds[1]);
   if (kind === 'reversedPart') {

@@ -90,7 +90,7 @@ describe('the reason for an untouched step', () => {
     expect(testResults.map(({ diagnostic }) => diagnostic)).toMatchObject(expectedDiagnostics);
   });
 
-  it('blames the length of a right note that never ends, and not its pitch', () => {
+  it('reports the length of a correct note that never ends, and not its pitch', () => {
     const { steps } = content.en.lessons.find(({ title }) => title === 'Make some noise');
     expect(explainFailure(steps.find(({ id }) => id === 'victory-tune')).text).toMatch(
       /262 Hz for 0.3 s.*, but that went on until the check ended/,
@@ -128,6 +128,6 @@ it.each(['tick-tock', 'weather-report', 'your-own'])('keeps %s passed after a ch
   expect(explainFailure(english, spanish.solution)).toBeUndefined();
 });
 
-it('blames a disabled shift register for the dark bar graph that it drives', () => {
+it('reports a disabled shift register as the cause of the dark bar graph that it drives', () => {
   expect(explainFailure(findStep('outputs-off'))?.diagnostic?.code).toBe('part-disabled');
 });

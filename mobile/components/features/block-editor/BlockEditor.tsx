@@ -18,9 +18,9 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 interface BlockEditorProps {
   program: BlockProgram;
   onChange: ProgramChangeHandler;
-  /** Tells the pin picker what is wired where, and gives new blocks their pins. */
+  /** Supplies the wiring for the pin picker, and for the initial pins of new blocks. */
   schematic?: Schematic;
-  /** True while the host keeps the editor mounted out of sight. */
+  /** True while the host keeps the editor mounted but hidden. */
   isHidden?: boolean;
   selectedBlockId: string | null;
   onSelectBlock: (blockId: string | null) => void;

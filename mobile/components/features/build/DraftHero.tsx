@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import type { EntryHandlers } from './CircuitCard';
 import type { StoredEntry } from './list-entries';
 
-/** The latest draft, one tap from where the learner left off. */
+/** A card that opens the latest draft. */
 export function DraftHero({ entry, onOpen, onOpenMenu }: EntryHandlers & { entry: StoredEntry }): ReactElement {
   const { t } = useTranslation('build');
   const { formatTimeAgo } = useFormatters();

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { useDailyFix } from './useDailyFix';
 
-/** Today's broken circuit. It shrinks to a row once solved, and is absent for a newcomer. */
+/** Today's broken circuit. It shrinks to a row once solved, and is absent while locked. */
 export function DailyFixCard({ onOpen }: { onOpen: () => void }): ReactElement | null {
   const { t } = useTranslation('dailyFix');
   const fix = useDailyFix(useActivity().today.date);

@@ -18,7 +18,7 @@ const LEVELS: { minLessonCount: number; faultKinds: WiringFault['kind'][] }[] = 
   { minLessonCount: 8, faultKinds: ['removedWire', 'reversedPart', 'movedWireEnd'] },
   { minLessonCount: 20, faultKinds: ['reversedPart', 'movedWireEnd'] },
 ];
-/** The days rotate through the most advanced templates whose parts the learner has met. */
+/** The days rotate through the most advanced templates whose parts occur in passed lesson steps. */
 const MAX_TEMPLATE_COUNT = 9;
 const MAX_CHANGED_WIRE_COUNT = 2;
 /** The fractions of its multiples spread evenly over 0 to 1, at any stride. */
@@ -43,7 +43,7 @@ export function listPartTypes({ components }: Schematic): PartType[] {
 }
 
 /** Lists the parts of the build and blocks steps that `progress` has passed. */
-function listMetPartTypes(progress: Progress[], lessons: LessonsById): PartType[] {
+function listIntroducedPartTypes(progress: Progress[], lessons: LessonsById): PartType[] {
   return progress
     .flatMap(
       ({ lessonId, status, stepIndex }) =>
@@ -53,15 +53,15 @@ function listMetPartTypes(progress: Progress[], lessons: LessonsById): PartType[
     .flatMap(({ solution }) => listPartTypes(solution));
 }
 
-/** Returns undefined until the learner has met all parts of some template. */
+/** Returns undefined until passed lesson steps cover all parts of some template. */
 export function selectDailyFixSeed(
   date: string,
   progress: Progress[],
   content: { templates: DailyFixTemplate[]; lessons: LessonsById },
 ): DailyFixSeed | undefined {
-  const metTypes = new Set(listMetPartTypes(progress, content.lessons));
+  const introducedTypes = new Set(listIntroducedPartTypes(progress, content.lessons));
   const templates = content.templates
-    .filter(({ circuit }) => listPartTypes(circuit).every((type) => metTypes.has(type)))
+    .filter(({ circuit }) => listPartTypes(circuit).every((type) => introducedTypes.has(type)))
     .slice(-MAX_TEMPLATE_COUNT);
   if (templates.length === 0) return undefined;
   const lessonCount = progress.filter(({ status }) => status === 'done').length;

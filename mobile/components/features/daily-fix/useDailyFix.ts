@@ -31,12 +31,12 @@ export interface DailyFixState extends DailyFix {
   work: DailyFixWork;
   /** Whether the date's fix was solved on any device. */
   isSolved: boolean;
-  /** Rises when another browser tab changes the circuit. */
+  /** Increments when another browser tab changes the circuit. */
   externalRevision: number;
   storeCircuit: (circuit: DailyFixWork['circuit']) => void;
 }
 
-/** Returns the fix of `date`. It is `locked` until the learner has met the parts of one. */
+/** Returns the fix of `date`. It is `locked` until passed lesson steps cover the parts of one. */
 export function useDailyFix(date: string): DailyFixState | 'loading' | 'locked' {
   const language = useSettingsStore((settings) => settings.language);
   const templates = TEMPLATES[language];

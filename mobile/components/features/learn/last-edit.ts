@@ -12,7 +12,7 @@ const LESSON_ACTIVITY: DocumentCollection<LessonEdit> = {
 };
 const LAST_EDIT_ID = 'last-edit';
 
-/** `isReplay` is true from a lesson's fresh start until it is finished again. */
+/** `isReplay` is true from a lesson's restart until it is finished again. */
 export function recordLessonEdit(lessonId: string, isReplay?: boolean): void {
   const lastEdit = { lessonId, isReplay, editedAtMs: Date.now() };
   editDocument(LESSON_ACTIVITY, LAST_EDIT_ID, () => lastEdit);

@@ -13,7 +13,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getCarriedCircuit } from './useStepWork';
+import { getInheritedCircuit } from './useStepWork';
 
 const MIN_HEIGHT_FOR_LARGE_MASCOT = 760;
 
@@ -62,7 +62,7 @@ export function LessonCompletion({
   const isFocused = useIsFocused();
   const hasLargeMascot = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_MASCOT;
   const next = findNextLesson(useCourses().items, useProgressByLessonId(), lesson.id);
-  const { savedCircuitId, saveToBuild } = useSaveToBuild(lesson.title, getCarriedCircuit(lesson, lesson.steps.length));
+  const { savedCircuitId, saveToBuild } = useSaveToBuild(lesson.title, getInheritedCircuit(lesson, lesson.steps.length));
   const isProject = course?.kind === 'project';
 
   return (

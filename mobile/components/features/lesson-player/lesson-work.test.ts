@@ -2,7 +2,7 @@ import type { CircuitStep, Step } from '@blinkbench/contracts/content';
 import type { CircuitContent, Progress } from '@blinkbench/contracts/records';
 import { describe, expect, it } from 'vitest';
 
-import { findCarriedCircuit, findOpeningCircuit, findResumeIndex, type StepWork } from './lesson-work';
+import { findInheritedCircuit, findOpeningCircuit, findResumeIndex, type StepWork } from './lesson-work';
 import { getStepSolution } from './step-solution';
 
 function createCircuit(title: string): CircuitContent {
@@ -60,7 +60,7 @@ describe('findResumeIndex', () => {
   });
 });
 
-describe('findCarriedCircuit', () => {
+describe('findInheritedCircuit', () => {
   const createWork = (isPassed: boolean, title?: string): StepWork => ({
     isPassed,
     hintCount: 0,
@@ -78,7 +78,7 @@ describe('findCarriedCircuit', () => {
     ['uses the solution for work done on another device', {}, 'extend solution'],
     ['keeps a circuit that was edited after it passed', { extend: createWork(false, 'own') }, 'own'],
   ])('%s', (_name, workByStepId, expectedTitle) => {
-    expect(findCarriedCircuit(steps, (stepId) => workByStepId[stepId])?.program.source).toBe(expectedTitle);
+    expect(findInheritedCircuit(steps, (stepId) => workByStepId[stepId])?.program.source).toBe(expectedTitle);
   });
 });
 

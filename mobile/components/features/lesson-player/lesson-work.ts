@@ -51,7 +51,7 @@ export function findOpeningCircuit(
 ): CircuitContent | undefined {
   const previousStep = previousSteps.findLast(isCircuitStep);
   if (!previousStep || !isContinuation(step, previousStep)) return step.starter;
-  const circuit = findCarriedCircuit(previousSteps, getWork);
+  const circuit = findInheritedCircuit(previousSteps, getWork);
   return circuit && step.starter ? extendCircuit(circuit, previousStep.solution, step.starter) : circuit;
 }
 
@@ -59,7 +59,7 @@ export function findOpeningCircuit(
  * Returns the circuit that `steps` end with, which is the learner's own whether or not it passes. The reference
  * solution substitutes for a step that has no work. Undefined when none of them has a circuit.
  */
-export function findCarriedCircuit(steps: Step[], getWork: WorkLookup): CircuitContent | undefined {
+export function findInheritedCircuit(steps: Step[], getWork: WorkLookup): CircuitContent | undefined {
   const step = steps.findLast(isCircuitStep);
   if (!step) return undefined;
   const work = getWork(step.id);

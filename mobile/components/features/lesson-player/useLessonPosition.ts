@@ -16,7 +16,7 @@ interface LessonNavigation {
   isCompleted: boolean;
   openStep: (index: number) => void;
   completeLesson: () => void;
-  /** Rises with each fresh start. */
+  /** Increments with each restart. */
   restartCount: number;
   /** Removes the learner's work and locks the steps again. Stored progress stays. */
   restartLesson: () => void;

@@ -13,7 +13,7 @@ import {
 } from '@blinkbench/mobile/src/services/documents.service';
 
 import {
-  findCarriedCircuit,
+  findInheritedCircuit,
   findOpeningCircuit,
   lessonPositionSchema,
   stepWorkSchema,
@@ -47,8 +47,8 @@ function createEmptyCircuit({ id }: Lesson): CircuitContent {
 }
 
 /** Returns the circuit that the steps before `stepIndex` end with. */
-export function getCarriedCircuit(lesson: Lesson, stepIndex: number): CircuitContent {
-  const circuit = findCarriedCircuit(lesson.steps.slice(0, stepIndex), (stepId) => getStepWork(lesson.id, stepId));
+export function getInheritedCircuit(lesson: Lesson, stepIndex: number): CircuitContent {
+  const circuit = findInheritedCircuit(lesson.steps.slice(0, stepIndex), (stepId) => getStepWork(lesson.id, stepId));
   return circuit ?? createEmptyCircuit(lesson);
 }
 
@@ -76,7 +76,7 @@ export function useStepWork(lessonId: string, stepId: string): StepWorkState {
   return { work: useDocument(STEP_WORK, id) ?? EMPTY_WORK, updateWork };
 }
 
-/** Returns a number that rises when another browser tab changes the step's circuit. */
+/** Returns a number that increments when another browser tab changes the step's circuit. */
 export function useExternalCircuitRevision(lessonId: string, stepId: string): number {
   return useExternalRevision(STEP_WORK, getStepWorkId(lessonId, stepId), 'circuit');
 }

@@ -20,7 +20,7 @@ interface ActionBarProps {
   workbench: WorkbenchState;
   placement: ActionBarPlacement;
   onSave: () => void;
-  /** Takes the place of Save. */
+  /** Replaces Save. */
   lastButton?: ReactElement;
 }
 

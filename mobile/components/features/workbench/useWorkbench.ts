@@ -58,9 +58,9 @@ export interface WorkbenchOptions {
   isMuted?: boolean;
   /** The saved circuit whose EEPROM the runs use. Without it, the first run starts erased. */
   savedCircuitId?: string;
-  /** Whether to offer to build the parts that a typed sketch uses. */
+  /** Whether to propose the parts that a typed sketch uses. */
   offersParts?: boolean;
-  /** Makes that offer for `initialCircuit`. */
+  /** Proposes them for `initialCircuit`. */
   hasImportedSketch?: boolean;
 }
 
@@ -72,7 +72,7 @@ interface EditorState {
   openPalette: WorkbenchView | null;
   /** True while the block palette or a slot picker replaces the goal panel. */
   isBlockSheetOpen: boolean;
-  /** Why an offer of the sketch's missing parts is due. */
+  /** What triggered the pending proposal of the sketch's missing parts. */
   partOffer: 'automatic' | 'requested' | null;
   isSceneSheetOpen: boolean;
 }

@@ -10,7 +10,7 @@ import { SpringPressable } from '../controls/SpringPressable';
 import { Text } from '../Text';
 import type { Tone } from '../variants';
 
-/** In a narrower window, or with larger text, a long word needs the icon's room. */
+/** In a narrower window, or with larger text, a long word needs the icon's space. */
 const MIN_WIDTH_FOR_ICON = 260;
 
 interface ListRowProps extends Omit<ViewProps, 'children'> {

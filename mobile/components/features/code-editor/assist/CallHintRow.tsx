@@ -4,7 +4,7 @@ import { FUNCTION_DESCRIPTIONS } from '@blinkbench/mobile/src/i18n/function-desc
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
-/** Names the parameter at the caret, and says what a library's function does. */
+/** Names the parameter at the caret, and describes a library's function. */
 export function CallHintRow({
   hint: { name, signature, argumentIndex, referenceNames },
 }: {

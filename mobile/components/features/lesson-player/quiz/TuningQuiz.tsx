@@ -23,7 +23,7 @@ interface TuningQuizProps extends StepViewProps<QuizStep> {
 function TunedCircuit({ step, tuning, circuit, work, updateWork, navigation }: TuningQuizProps): ReactElement {
   const value = work.value ?? tuning.start;
   const { height } = useWindowDimensions();
-  const hasRoomForCard = useIsWideLayout() || height >= MIN_HEIGHT_FOR_CARD_PX;
+  const canFitCard = useIsWideLayout() || height >= MIN_HEIGHT_FOR_CARD_PX;
   useGoalResult(tuning.goal, circuit, ({ isPassed }) => {
     if (isPassed !== work.isPassed) updateWork({ isPassed });
   });
@@ -53,9 +53,9 @@ function TunedCircuit({ step, tuning, circuit, work, updateWork, navigation }: T
       step={step}
       navigation={navigation}
       figure={figure}
-      inlineExplanation={work.isPassed && !hasRoomForCard ? tuning.explanation : undefined}
+      inlineExplanation={work.isPassed && !canFitCard ? tuning.explanation : undefined}
     >
-      {work.isPassed && hasRoomForCard && <Explanation isCorrect explanation={tuning.explanation} />}
+      {work.isPassed && canFitCard && <Explanation isCorrect explanation={tuning.explanation} />}
       <ProgramFigure listing={circuit.program.blocks ?? ''} />
     </QuizFrame>
   );

@@ -56,7 +56,7 @@ export function GoalPanel({
   const isExpanded = size === 'expanded';
   const unmetTests = isPassed ? [] : step.goal.filter((_test, index) => !result?.testResults.at(index)?.isPassed);
   const counts = { metCount: step.goal.length - unmetTests.length, count: step.goal.length };
-  // A behaviour test ticks without a run, while the LED on the canvas is still dark.
+  // A behaviour test passes without a run, while the LED on the canvas is still dark.
   const shouldPromptRun = !hasRun && step.goal.some(({ type }) => type === 'behavior' || type === 'safety');
 
   return (

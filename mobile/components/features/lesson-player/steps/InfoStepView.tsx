@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { FigureView } from '../figures/FigureView';
 import { hasSameSchematic } from '../starter-circuit';
-import { getCarriedCircuit } from '../useStepWork';
+import { getInheritedCircuit } from '../useStepWork';
 import type { StepViewProps } from './step-props';
 import { StepFooter, StepHeader, type StepNavigation } from './StepBars';
 
@@ -18,7 +18,7 @@ function resolveFigure(figure: Figure, { lesson, stepIndex }: StepNavigation): F
   const previousStep = lesson.steps.slice(0, stepIndex).findLast(isCircuitStep);
   if (figure.kind !== 'partsList' || !previousStep) return figure;
   const isOfSolution = hasSameSchematic(figure.circuit, previousStep.solution);
-  return isOfSolution ? { ...figure, circuit: getCarriedCircuit(lesson, stepIndex) } : figure;
+  return isOfSolution ? { ...figure, circuit: getInheritedCircuit(lesson, stepIndex) } : figure;
 }
 
 export function InfoStepView({ step, navigation }: StepViewProps<InfoStep>): ReactElement {

@@ -97,9 +97,9 @@ export class Transistors {
       if ((transistor.region !== 'off') !== isConducting) continue;
       const region = this.findRegion(transistor);
       if (region === transistor.region) continue;
-      // Positive feedback has no active operating point, so the transistor snaps from saturated to off.
-      const snapsOff = isCycling && region === 'active' && this.getLimitAmps(transistor) < 0;
-      this.setRegion(transistor, snapsOff ? 'off' : region);
+      // Positive feedback has no active operating point, so the transistor switches directly from saturated to off.
+      const shouldSwitchOff = isCycling && region === 'active' && this.getLimitAmps(transistor) < 0;
+      this.setRegion(transistor, shouldSwitchOff ? 'off' : region);
       return true;
     }
     return false;

@@ -132,7 +132,7 @@ it.each<[string, DeviceSketch]>([
   expect(runDeviceSketch(sketch).frame.diagnostics[0]).toMatchObject({ messageKey: `simulation:${messageName}` });
 });
 
-it('does not call the pin floating that a library reads in place of the wired one', () => {
+it('does not report the pin as floating that a library reads in place of the wired one', () => {
   const sketch = { type: 'irReceiver', wiring: '5V-vcc GND1-gnd 7-out', setup: 'device.enableIRIn();' } as const;
   expect(runDeviceSketch({ ...sketch, loop: 'device.decode();' }).codes).toEqual(['library-mismatch']);
 });

@@ -143,7 +143,7 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
       diagnostics,
       electrical: { solver },
     } = this.context;
-    // A library that knows its kind of display has reported the mismatch itself.
+    // A library that declares its kind of display has reported the mismatch itself.
     if (diagnostics.diagnostics.some(({ componentIds }) => componentIds?.[0] === this.componentId)) return;
     const diagnostic = explainInvertedScan(solver.network, solver.listBranches(this.componentId)[0]);
     if (diagnostic) diagnostics.report(diagnostic);
