@@ -62,7 +62,10 @@ export function LessonCompletion({
   const isFocused = useIsFocused();
   const hasLargeMascot = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_MASCOT;
   const next = findNextLesson(useCourses().items, useProgressByLessonId(), lesson.id);
-  const { savedCircuitId, saveToBuild } = useSaveToBuild(lesson.title, getInheritedCircuit(lesson, lesson.steps.length));
+  const { savedCircuitId, saveToBuild } = useSaveToBuild(
+    lesson.title,
+    getInheritedCircuit(lesson, lesson.steps.length),
+  );
   const isProject = course?.kind === 'project';
 
   return (
