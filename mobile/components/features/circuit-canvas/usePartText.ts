@@ -8,7 +8,7 @@ import {
   type PropValue,
   type Unit,
 } from '@blinkbench/engine/circuit';
-import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
+import { i18n, useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 
 import { findReadoutValue } from './controls/readouts';
 import type { StateWords } from './drawings/part-drawing';
@@ -34,8 +34,8 @@ export interface PartText {
 export function usePartText(): PartText {
   const { t, language } = useTranslation('circuitCanvas');
   const { formatMessage, formatNumber } = useFormatters();
-  // A run formats states on every frame, so the translations are looked up once.
-  const words = t('states', { returnObjects: true }) as StateWords;
+  // A run formats states on every frame, and `t` would copy and translate all the words for each caller.
+  const words: StateWords = i18n.getResource(language, 'circuitCanvas', 'states');
 
   function formatValue(value: number, unit: Unit): string {
     if (unit === 'ratio') return `${Math.round(value * 100)}%`;

@@ -2,8 +2,9 @@ import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
 import { CodeTokens, type SourceLine } from '@blinkbench/mobile/components/features/code-view';
 import { Icon } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { listMatchOffsets } from './text-edits';
 import type { EditorMetrics } from './useEditorMetrics';
@@ -18,6 +19,13 @@ const MARK_STYLES = {
 } as const;
 
 export type LineMark = keyof typeof MARK_STYLES;
+
+/** Carries a row's line number past its views, which therefore do not render when a line is added above. */
+const LineContext = createContext(1);
+
+function LineNumber(): string {
+  return String(use(LineContext));
+}
 
 /** Text that wraps exactly as the input over it does. */
 export function WrappedText({
@@ -38,7 +46,8 @@ export function WrappedText({
   );
 }
 
-function MarkBand({ line, mark }: { line: number; mark: LineMark }): ReactElement {
+function MarkBand({ mark }: { mark: LineMark }): ReactElement {
+  const line = use(LineContext);
   const { t } = useTranslation('codeEditor');
   const { bandClass, icon } = MARK_STYLES[mark];
   return (
@@ -53,7 +62,8 @@ function MarkBand({ line, mark }: { line: number; mark: LineMark }): ReactElemen
   );
 }
 
-function BreakpointDot({ line }: { line: number }): ReactElement {
+function BreakpointDot(): ReactElement {
+  const line = use(LineContext);
   const { t } = useTranslation('codeView');
   return (
     <View
@@ -119,24 +129,28 @@ export function EditorRow({
   matchColumnIndex,
   onToggleBreakpoint,
 }: EditorRowProps): ReactElement {
+  const toggleBreakpoint = useLatestCallback(() => onToggleBreakpoint?.(line));
   return (
-    <View className={`overflow-hidden web:contain-content ${hasCaret ? 'bg-code-raised' : ''}`}>
-      {hasBreakpoint && <BreakpointDot line={line} />}
-      {mark && <MarkBand line={line} mark={mark} />}
-      {findQuery !== '' && (
-        <MatchHighlights metrics={metrics} text={text} findQuery={findQuery} matchColumnIndex={matchColumnIndex} />
-      )}
-      <ColoredText metrics={metrics} text={text} startsInComment={startsInComment} />
-      <Text
-        aria-hidden
-        allowFontScaling={false}
-        suppressHighlighting
-        className="absolute pr-2 text-right text-code-muted"
-        style={[metrics.textStyle, { fontSize: NUMBER_FONT_SIZE, width: metrics.gutterWidth }]}
-        onPress={onToggleBreakpoint && (() => onToggleBreakpoint(line))}
-      >
-        {line + '\n↳'.repeat(text.length / MIN_ROW_LENGTH)}
-      </Text>
-    </View>
+    <LineContext value={line}>
+      <View className={`overflow-hidden web:contain-content ${hasCaret ? 'bg-code-raised' : ''}`}>
+        {hasBreakpoint && <BreakpointDot />}
+        {mark && <MarkBand mark={mark} />}
+        {findQuery !== '' && (
+          <MatchHighlights metrics={metrics} text={text} findQuery={findQuery} matchColumnIndex={matchColumnIndex} />
+        )}
+        <ColoredText metrics={metrics} text={text} startsInComment={startsInComment} />
+        <Text
+          aria-hidden
+          allowFontScaling={false}
+          suppressHighlighting
+          className="absolute pr-2 text-right text-code-muted"
+          style={[metrics.textStyle, { fontSize: NUMBER_FONT_SIZE, width: metrics.gutterWidth }]}
+          onPress={onToggleBreakpoint && toggleBreakpoint}
+        >
+          <LineNumber />
+          {'\n↳'.repeat(text.length / MIN_ROW_LENGTH)}
+        </Text>
+      </View>
+    </LineContext>
   );
 }

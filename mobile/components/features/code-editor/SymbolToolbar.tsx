@@ -1,7 +1,7 @@
 import { getToggleProps, Icon, SpringPressable, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement, RefObject } from 'react';
+import { useDeferredValue, type ReactElement, type RefObject } from 'react';
 import { Keyboard, ScrollView, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,6 +12,8 @@ import type { LineBreakpoints } from './TextLayer';
 
 /** In order of how often a beginner needs them. */
 const SYMBOLS = [...';,(){}="', '\\n', ..."%&+-*/<>[]!|#'_.:\\"];
+/** These fill a phone's width. The others mount after the editor's first paint. */
+const INITIAL_SYMBOLS = SYMBOLS.slice(0, 9);
 
 const KEY_CLASSES = 'h-11 w-11 items-center justify-center rounded-xl bg-code-key';
 
@@ -62,6 +64,7 @@ interface SymbolToolbarProps {
 export function SymbolToolbar({ store, inputRef, breakpoints }: SymbolToolbarProps): ReactElement {
   const { t } = useTranslation('codeEditor');
   const isKeyboardVisible = useIsKeyboardVisible();
+  const symbols = useDeferredValue(SYMBOLS, INITIAL_SYMBOLS);
 
   function insertSymbol(symbol: string): void {
     inputRef.current?.focus();
@@ -82,7 +85,7 @@ export function SymbolToolbar({ store, inputRef, breakpoints }: SymbolToolbarPro
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-1 p-1.5"
       >
-        {SYMBOLS.map((symbol) => (
+        {symbols.map((symbol) => (
           <SymbolKey
             key={symbol}
             label={t('insert', { symbol })}

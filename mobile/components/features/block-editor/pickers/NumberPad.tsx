@@ -5,6 +5,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, TextInput, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { applyNumberKey, createTypedEntry, parseNumberEntry, type NumberEntry } from './number-entry';
 import { NumberKeys, NumberPresets } from './NumberKeys';
@@ -44,16 +45,15 @@ export function NumberPad({ label, initialValue, isShown, presets, onChange, onD
     if ('value' in newResult) onChange(newResult.value);
   }
 
-  function submitNumber(): void {
+  // With stable callbacks, a digit renders neither the keys nor the presets.
+  const submitNumber = useLatestCallback(() => {
     setWasSubmitted(true);
     if ('value' in result) onDone(result.value);
-  }
+  });
+  const pressKey = useLatestCallback((key: string) => changeEntry(applyNumberKey(entry, key)));
+  const selectPreset = useLatestCallback(onDone);
 
-  function pressKey(key: string): void {
-    changeEntry(applyNumberKey(entry, key));
-  }
-
-  const presetChips = presets && <NumberPresets presets={presets} onSelect={onDone} />;
+  const presetChips = presets && <NumberPresets presets={presets} onSelect={selectPreset} />;
 
   return (
     <View className="gap-1.5">

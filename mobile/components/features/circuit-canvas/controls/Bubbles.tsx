@@ -21,13 +21,8 @@ interface ReadoutProps {
   live: LiveCircuit;
 }
 
-function ReadoutText({ component, live }: ReadoutProps): ReactElement {
-  const readout = usePartState(live, component.id, usePartText().formatReadout);
-  return (
-    <Text variant="mono" aria-hidden className="px-2.5 py-1 font-mono-bold text-caption text-white">
-      {readout}
-    </Text>
-  );
+function ReadoutText({ component, live }: ReadoutProps): string | undefined {
+  return usePartState(live, component.id, usePartText().formatReadout);
 }
 
 function ReadoutBubble({
@@ -40,7 +35,9 @@ function ReadoutBubble({
   if (!isShown) return null;
   return (
     <CanvasBubble anchor={getOutlineBounds(component)} color="codeRaised" isSecondary {...bubbleProps}>
-      <ReadoutText component={component} live={live} />
+      <Text variant="mono" aria-hidden className="px-2.5 py-1 font-mono-bold text-caption text-white">
+        <ReadoutText component={component} live={live} />
+      </Text>
     </CanvasBubble>
   );
 }

@@ -1,5 +1,7 @@
 import type { Point } from '@blinkbench/engine/circuit';
 
+const DIGIT_BITS = Array.from({ length: 16 }, (_, value) => value.toString(2).padStart(4, '0'));
+
 /** Lists the set bits of `rowMasks` as points on a grid that starts at `first`. The highest bit is the left column. */
 export function listLitDots(rowMasks: readonly number[], columnCount: number, first: Point, pitch: Point): Point[] {
   const dots: Point[] = [];
@@ -17,8 +19,13 @@ export function listLitDots(rowMasks: readonly number[], columnCount: number, fi
 export function formatBitmapPath(hexRows: readonly string[]): string {
   let pathData = '';
   hexRows.forEach((hexRow, y) => {
-    const bits = hexRow.replace(/./g, (digit) => Number.parseInt(digit, 16).toString(2).padStart(4, '0'));
-    for (const run of bits.matchAll(/1+/g)) pathData += `M${run.index} ${y}h${run[0].length}v1H${run.index}z`;
+    for (const digits of hexRow.matchAll(/[^0]+/g)) {
+      const bits = Array.from(digits[0], (digit) => DIGIT_BITS[Number.parseInt(digit, 16)]).join('');
+      for (const run of bits.matchAll(/1+/g)) {
+        const x = 4 * digits.index + run.index;
+        pathData += `M${x} ${y}h${run[0].length}v1H${x}z`;
+      }
+    }
   });
   return pathData;
 }

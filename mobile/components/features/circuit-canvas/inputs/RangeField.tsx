@@ -17,6 +17,28 @@ const ICONS_BY_UNIT: Partial<Record<Unit, [IconName, IconName]>> = {
   '%': ['sun', 'droplet'],
 };
 
+type ValueProps = Pick<FieldProps<NamedInput<'range'>>, 'component' | 'live' | 'input'>;
+
+function ValueText({ component, live, input }: ValueProps): string {
+  return usePartText().formatValue(Number(useInputValue(live, component.id, input)), input.unit);
+}
+
+function ValueSlider({ component, live, input, label }: ValueProps & { label: string }): ReactElement {
+  const { formatValue } = usePartText();
+  const value = Number(useInputValue(live, component.id, input));
+  return (
+    <Slider
+      label={label}
+      valueText={formatValue(value, input.unit)}
+      value={convertToSliderPosition(input, value)}
+      min={convertToSliderPosition(input, input.min)}
+      max={convertToSliderPosition(input, input.max)}
+      onChange={(position) => live.setInput(component.id, convertToInputValue(input, position), input.name)}
+    />
+  );
+}
+
+/** A drag renders only the value's text and the slider. */
 export function RangeField({
   component,
   live,
@@ -26,9 +48,6 @@ export function RangeField({
   accessibleName,
   isHalfWidth,
 }: FieldProps<NamedInput<'range'>>): ReactElement {
-  const { formatValue } = usePartText();
-  const value = Number(useInputValue(live, component.id, input));
-  const valueText = formatValue(value, input.unit);
   const icons = isHalfWidth ? undefined : (ICONS_BY_UNIT[input.unit] ?? getPartDrawing(component).sliderIcons);
   return (
     <>
@@ -43,19 +62,12 @@ export function RangeField({
           variant="subheading"
           className={mergeClasses('text-accent-ink', isHalfWidth ? 'text-caption' : 'text-base')}
         >
-          {valueText}
+          <ValueText component={component} live={live} input={input} />
         </Text>
       </View>
       <View className="flex-row items-center gap-3">
         {icons && <Icon name={icons[0]} size={18} color="muted" />}
-        <Slider
-          label={accessibleName}
-          valueText={valueText}
-          value={convertToSliderPosition(input, value)}
-          min={convertToSliderPosition(input, input.min)}
-          max={convertToSliderPosition(input, input.max)}
-          onChange={(position) => live.setInput(component.id, convertToInputValue(input, position), input.name)}
-        />
+        <ValueSlider component={component} live={live} input={input} label={accessibleName} />
         {icons && <Icon name={icons[1]} color="muted" />}
       </View>
     </>

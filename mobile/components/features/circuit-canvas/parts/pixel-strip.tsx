@@ -1,5 +1,5 @@
 import type { Anchor, PartDefinition, Point } from '@blinkbench/engine/circuit';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 import type { ReactElement } from 'react';
 
 import { getLightOpacity, mixLight } from '../drawings/lights';
@@ -53,19 +53,29 @@ function Packages({ pixels, pads }: { pixels: Point[]; pads: Point[] }): ReactEl
   );
 }
 
+/** The stroke is the halo, so that a new hue changes one node. */
+function LitPixel({ center: { x, y }, color }: { center: Point; color: string }): ReactElement {
+  const levels = [0, 2, 4].map((start) => Number.parseInt(color.slice(start, start + 2), 16) / 255);
+  const maxLevel = Math.max(...levels);
+  const fill = mixLight(levels);
+  const fillOpacity = getLightOpacity(2 * maxLevel);
+  const strokeOpacity = 0.5 * getLightOpacity(maxLevel);
+  return (
+    <>
+      <Circle cx={x} cy={y} r={7.4} stroke={fill} strokeWidth={9.2} {...{ fill, fillOpacity, strokeOpacity }} />
+      <PixelCore x={x} y={y} opacity={fillOpacity} />
+    </>
+  );
+}
+
+function PixelCore({ x, y, opacity }: Point & { opacity: number }): ReactElement {
+  return <Circle cx={x} cy={y} r={2.4} fill={MATERIALS.white} fillOpacity={opacity} />;
+}
+
 function LitPixels({ pixels, colors }: { pixels: Point[]; colors: readonly string[] }): ReactElement[] {
-  return colors.flatMap((color, index) => {
-    if (color === OFF_COLOR) return [];
-    const levels = [0, 2, 4].map((start) => Number.parseInt(color.slice(start, start + 2), 16) / 255);
-    const center = { cx: pixels[index].x, cy: pixels[index].y };
-    return (
-      <G key={index} fill={mixLight(levels)} fillOpacity={getLightOpacity(2 * Math.max(...levels))}>
-        <Circle {...center} r={12} fillOpacity={0.5 * getLightOpacity(Math.max(...levels))} />
-        <Circle {...center} r={7.4} />
-        <Circle {...center} r={2.4} fill={MATERIALS.white} />
-      </G>
-    );
-  });
+  return colors.flatMap((color, index) =>
+    color === OFF_COLOR ? [] : <LitPixel key={index} center={pixels[index]} color={color} />,
+  );
 }
 
 export const drawPixelStrip: DrawingFactory<'pixelStrip'> = (definition) => {

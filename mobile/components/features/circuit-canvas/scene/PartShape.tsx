@@ -23,9 +23,13 @@ export function PartArtwork({ type, props, isLive }: Pick<Component, 'type' | 'p
 
 export function PartShape({ component, isLive }: { component: Component } & LiveProps): ReactElement {
   const origin = transformPoint(component, { x: 0, y: 0 });
+  // Most parts look the same during a run, so Run and Stop do not render their artwork.
+  const omitsSprites = Boolean(
+    isLive && getPartDrawing(component).sprites?.some(({ isLiveOnly, content }) => content && !isLiveOnly),
+  );
   return (
     <G transform={`translate(${origin.x} ${origin.y}) rotate(${component.props.rotation ?? 0})`}>
-      <PartArtwork type={component.type} props={component.props} isLive={isLive} />
+      <PartArtwork type={component.type} props={component.props} isLive={omitsSprites} />
     </G>
   );
 }

@@ -1,8 +1,8 @@
 import type { Component } from '@blinkbench/engine/circuit';
 import { getRectCenter } from '@blinkbench/engine/layout';
+import isEqual from 'fast-deep-equal';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { shallow } from 'zustand/shallow';
 
 import type { Pose, Sprite } from '../drawings/part-drawing';
 import { getPartDrawing } from '../drawings/part-drawings';
@@ -41,7 +41,7 @@ function subscribeToPose(props: SpriteProps, onChange: (pose: typeof REST_POSE) 
     previousTimeMs = live.getTimeMs();
     const pose = readPose(props);
     pose.angleDegrees += turnedDegrees;
-    if (!shallow(pose, previousPose)) onChange(pose);
+    if (!isEqual(pose, previousPose)) onChange(pose);
     previousPose = pose;
   }
   updatePose();

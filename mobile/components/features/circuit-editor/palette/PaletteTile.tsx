@@ -13,13 +13,12 @@ const MAX_LABEL_FONT_SCALE = 1.25;
 
 interface PaletteTileProps {
   type: PartType;
-  hasIcon: boolean;
   height: number;
   className: string;
   gestures: TileGestures;
 }
 
-export function PaletteTile({ type, hasIcon, height, className, gestures }: PaletteTileProps): ReactElement {
+export function PaletteTile({ type, height, className, gestures }: PaletteTileProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const reportTouch = (): void => gestures.handleTouch(type);
   return (
@@ -31,7 +30,7 @@ export function PaletteTile({ type, hasIcon, height, className, gestures }: Pale
         onPress={() => gestures.handlePress(type)}
       >
         <View className="mx-1 items-center justify-center rounded-panel bg-inset" style={{ height }}>
-          {hasIcon && <PartIcon type={type} width={ICON_WIDTH} height={height - 2 * ICON_PADDING} />}
+          <PartIcon type={type} width={ICON_WIDTH} height={height - 2 * ICON_PADDING} />
         </View>
         <Text
           variant="label"

@@ -14,7 +14,7 @@ import type { PartPlacer } from './usePartPlacer';
 const WINDOW_HEIGHT_FRACTION = 0.45;
 /** The chip for displays also stands for the actuators that follow them. */
 const CHIP_CATEGORIES = PART_CATEGORIES.filter((category) => category !== 'actuators');
-const INITIALLY_VISIBLE_SECTION_COUNT = 2;
+const INITIALLY_VISIBLE_SECTION_COUNT = 1;
 /** A section is current once its heading is this near to the top of the list. */
 const HEADING_REACH_PX = 24;
 

@@ -27,13 +27,13 @@ interface TileGridProps {
   placer: PartPlacer;
   /** In a list that scrolls, a finger drags a tile only after holding it. */
   isScrollable?: boolean;
-  /** Draws the pictures after the first paint, for a grid that starts out of view. */
+  /** Mounts the tiles after the first paint, for a grid that starts out of view. */
   isDeferred?: boolean;
 }
 
 export function TileGrid({ types, placer, isScrollable = false, isDeferred = false }: TileGridProps): ReactElement {
   const tileLayout = useTileLayout();
-  const hasIcons = useDeferredValue(true, !isDeferred);
+  const hasTiles = useDeferredValue(true, !isDeferred);
   const [isMouse, setIsMouse] = useState(false);
   const gestures = createTileGestures(placer, isScrollable && !isMouse);
   return (
@@ -44,9 +44,7 @@ export function TileGrid({ types, placer, isScrollable = false, isDeferred = fal
         className="-mx-1 flex-row flex-wrap gap-y-1.5"
         onPointerEnter={({ nativeEvent }) => setIsMouse(nativeEvent.pointerType === 'mouse')}
       >
-        {types.map((type) => (
-          <PaletteTile key={type} type={type} hasIcon={hasIcons} {...tileLayout} gestures={gestures} />
-        ))}
+        {hasTiles && types.map((type) => <PaletteTile key={type} type={type} {...tileLayout} gestures={gestures} />)}
       </View>
     </GestureDetector>
   );

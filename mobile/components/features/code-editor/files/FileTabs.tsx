@@ -35,6 +35,8 @@ export function FileTabs({
   const names = [undefined, ...fileNames];
 
   const revealActiveTab = useLatestCallback(() => {
+    // Scrolling forces a layout.
+    if (fileNames.length === 0) return;
     const left = names
       .slice(0, names.indexOf(activeName))
       .reduce((sum, name) => sum + (widthsRef.current.get(name) ?? 0), 0);

@@ -15,6 +15,7 @@ import {
 } from '@blinkbench/mobile/components/features/simulation';
 import { Badge, ConsoleInput, IconButton } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
 import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
 import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -67,8 +68,11 @@ export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<Circu
   const hasMonitor = !hasModule && (readsSerial || /\bSerial\.(print|write)/.test(source));
 
   useEffect(() => {
-    controller.run(circuit);
-    return () => controller.stop();
+    const cancelTask = scheduleTask(controller.prepareInSteps(circuit), () => controller.run(circuit));
+    return () => {
+      cancelTask();
+      controller.stop();
+    };
   }, [controller, circuit]);
 
   return (

@@ -64,8 +64,8 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
   }
 
   /** Makes one edit, which the workbench's Undo reverts. */
-  function applySolution({ schematic, program = circuit.program }: StepSolution): void {
-    const changes = { ...schematic, program };
+  function applySolution({ schematic, program }: StepSolution): void {
+    const changes = { ...schematic, program: program ?? circuit.program };
     if (!isEqual({ ...circuit, ...changes }, circuit)) workbenchRef.current?.editCircuit(changes);
   }
 

@@ -1,9 +1,9 @@
 import type { SceneState, SceneType } from '@blinkbench/engine/scenes';
+import isEqual from 'fast-deep-equal';
 import { useLayoutEffect, type FC, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { SvgProps } from 'react-native-svg';
-import { shallow } from 'zustand/shallow';
 
 import { useStage, type StageStore } from './stage-context';
 
@@ -56,7 +56,7 @@ function subscribeToPose<Type extends SceneType>(
   function updatePose(): void {
     const { state, animationMs } = store.getState();
     const pose = { ...REST_POSE, ...getPose(state, animationMs) };
-    if (!shallow(pose, previousPose)) onChange(pose, !previousPose);
+    if (!isEqual(pose, previousPose)) onChange(pose, !previousPose);
     previousPose = pose;
   }
   updatePose();

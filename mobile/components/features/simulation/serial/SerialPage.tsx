@@ -38,9 +38,13 @@ export function SerialPage({ lines, isNewest, width }: ConsolePageProps<SerialLi
           .slice(0, -1)
           .map(({ text }) => `${text}\n`)
           .join('')}
-        <Text variant="span" className={isNewest && index === groups.length - 1 ? 'text-code-string' : 'text-code-ink'}>
-          {group[group.length - 1].text}
-        </Text>
+        {isNewest && index === groups.length - 1 ? (
+          <Text variant="span" className="text-code-string">
+            {group[group.length - 1].text}
+          </Text>
+        ) : (
+          group[group.length - 1].text
+        )}
       </CodeText>
     </View>
   ));
