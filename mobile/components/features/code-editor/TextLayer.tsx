@@ -85,13 +85,13 @@ function Chunk({ layer, id, index }: { layer: TextLayerProps; id: number; index:
   if (!lines) return null;
   return (
     <View className="web:contain-content" onLayout={({ nativeEvent }) => onChunkLayout(id, nativeEvent.layout.height)}>
-      {firstLineIndex === undefined ? (
+      {/* As two children, so that a change of `layer` does not render the chunks that are out of view. */}
+      {firstLineIndex === undefined && (
         <WrappedText metrics={metrics} className="text-code-ink web:invisible">
           {lines.map(({ text }) => text || ' ').join('\n')}
         </WrappedText>
-      ) : (
-        <ColoredRows layer={layer} firstLineIndex={firstLineIndex} lines={lines} />
       )}
+      {firstLineIndex !== undefined && <ColoredRows layer={layer} firstLineIndex={firstLineIndex} lines={lines} />}
     </View>
   );
 }
