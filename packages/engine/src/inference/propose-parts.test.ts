@@ -115,6 +115,13 @@ it.each([
     ['realTimeClock A4,A5', 'i2cLcd A4,A5'],
   ],
   [
+    'a display that starts only after two other I2C parts acknowledge',
+    '#include <RTClib.h>\n#include <LiquidCrystal_I2C.h>\nRTC_DS1307 rtc; LiquidCrystal_I2C lcd(0x3F, 20, 4);',
+    'if (!rtc.begin()) for (;;) {}\nWire.beginTransmission(0x3C); Wire.write(0); if (Wire.endTransmission()) for (;;) {}\nlcd.init();',
+    '',
+    ['realTimeClock A4,A5', 'oledDisplay A4,A5', 'i2cLcd A4,A5'],
+  ],
+  [
     'an LCD with RW',
     '#include <LiquidCrystal.h>\nLiquidCrystal lcd(8, 7, 6, 5, 4, 3, 2);',
     'lcd.begin(16, 2);',

@@ -25,17 +25,32 @@ const PROBE_EVENTS = [0, 5, 0].flatMap((voltage, index): SimulationEvent[] => [
   ...IO_PIN_NAMES.slice(0, -2).map((pin) => ({ atMs: 100 * index, pin, voltage })),
 ]);
 
-/** Runs the sketch on a board with only the parts of `proposals`. */
-function* runTrialSimulation(
+/** Starts the sketch on a board with only the parts of `proposals`. */
+function startTrialSimulation(
   program: Program,
   compilation: ProgramCompilation,
   proposals: PartProposal[],
-): Task<Simulation | undefined> {
+): Simulation | undefined {
   const result = addConnectedParts({ components: [], wires: [] }, listDefaultRequests(proposals));
   const prepared = result.ok ? prepareSimulation({ ...result.schematic, program }, compilation) : undefined;
-  if (prepared?.status !== 'ready') return undefined;
-  const simulation = prepared.start({ events: PROBE_EVENTS });
-  for (let count = 0; count < MAX_SLICE_COUNT && simulation.advanceSlice(RUN_DURATION_MS) === 'yielded'; count++) yield;
+  return prepared?.status === 'ready' ? prepared.start({ events: PROBE_EVENTS }) : undefined;
+}
+
+/** Many sketches halt in `setup` unless their I2C parts acknowledge, so the run restarts with each one that it finds. */
+function* runTrialSimulation(
+  startSimulation: (busUses: DeviceUse[]) => Simulation | undefined,
+  knownUses: DeviceUse[] = [],
+): Task<Simulation | undefined> {
+  const simulation = startSimulation(knownUses);
+  let busUseCount = knownUses.length;
+  for (let count = 0, isRunning = true; simulation && isRunning && count < MAX_SLICE_COUNT; count++) {
+    yield;
+    isRunning = simulation.advanceSlice(RUN_DURATION_MS) === 'yielded';
+    const busUses = simulation.listDeviceUses().filter(({ pins }) => 'sda' in pins);
+    const restarted = busUses.length > busUseCount && (yield* runTrialSimulation(startSimulation, busUses));
+    if (restarted) return restarted;
+    busUseCount = Math.max(busUseCount, busUses.length);
+  }
   return simulation;
 }
 
@@ -72,15 +87,12 @@ export function* proposeParts(
   compilation: ProgramCompilation,
 ): Task<PartProposal[]> {
   const { program } = circuit;
-  let simulation = yield* runTrialSimulation(program, compilation, []);
-  if (!simulation) return [];
   const sketch = new SketchText(program);
   const proposeDevices = (uses: readonly DeviceUse[]): PartProposal[] => uses.map((use) => proposeDevice(sketch, use));
-  // Many sketches halt in `setup` unless their I2C part acknowledges.
-  const busUses = simulation.listDeviceUses().filter(({ pins }) => 'sda' in pins);
-  if (busUses.length > 0) {
-    simulation = (yield* runTrialSimulation(program, compilation, proposeDevices(busUses))) ?? simulation;
-  }
+  const simulation = yield* runTrialSimulation((busUses) =>
+    startTrialSimulation(program, compilation, proposeDevices(busUses)),
+  );
+  if (!simulation) return [];
 
   const uses = simulation.listDeviceUses();
   const wiredPins = describeBoardPins(circuit).flatMap(({ isWired, pinNumber }) => (isWired ? pinNumber : []));
