@@ -48,7 +48,7 @@ function writeBytes(call: NativeCall, devices: I2cDevice[]): void {
   const bytes = call.memory.readBytes(call.getNumber(1), call.getNumber(2));
   for (const device of devices) {
     device.startTransfer?.(false);
-    for (let index = 0; index < bytes.length; index++) device.writeByte(bytes[index]);
+    for (let index = 0, count = bytes.length; index < count; index++) device.writeByte(bytes[index]);
   }
 }
 

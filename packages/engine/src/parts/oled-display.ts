@@ -6,7 +6,10 @@ const ROW_COUNT = 64;
 
 const PAGE_COUNT = ROW_COUNT / 8;
 const FRAME_US = 10_000;
-const HEX_DIGITS = '0123456789abcdef';
+const HEX_BYTES = Array.from({ length: 256 }, (_, value) => value.toString(16).padStart(2, '0'));
+/** Moves bit N of a byte to bit 4N. */
+const SPREAD_BYTES = Array.from({ length: 256 }, (_, value) => parseInt(value.toString(2), 16));
+const PAGE_WORD_COUNT = COLUMN_COUNT / 4;
 const DARK_ROW = '0'.repeat(COLUMN_COUNT / 4);
 const LIT_ROW = 'f'.repeat(COLUMN_COUNT / 4);
 // The bits of a control byte.
@@ -51,6 +54,15 @@ const RESET_STATE = {
   scrolledRowCount: 0,
 };
 
+/** Returns a word for each four columns of a page. Its nibble N holds their pixels in row N of the page. */
+function transposeColumns(bytes: Uint8Array): number[] {
+  const words = new Array<number>(bytes.length / 4);
+  for (let index = 0, count = bytes.length; index < count; index += 4) {
+    words[index >> 2] = (SPREAD_BYTES[bytes[index]] << 3) | (SPREAD_BYTES[bytes[index + 1]] << 2) | (SPREAD_BYTES[bytes[index + 2]] << 1) | SPREAD_BYTES[bytes[index + 3]];
+  }
+  return words;
+}
+
 class Ssd1306 {
   /** By page, then by column as the viewer sees it. */
   private readonly ram: ByteBuffer;
@@ -84,7 +96,8 @@ class Ssd1306 {
   }
 
   getOutputs(): { rows: string[]; brightness: number } {
-    const rows = Array.from({ length: ROW_COUNT }, (_, row) => this.renderRow(row));
+    const words = transposeColumns(this.ram.bytes);
+    const rows = Array.from({ length: ROW_COUNT }, (_, row) => this.renderRow(row, words));
     return { rows, brightness: (this.state.contrast + 1) / 256 };
   }
 
@@ -174,7 +187,7 @@ class Ssd1306 {
   }
 
   /** The module's glass is mounted upside down, and its rows alternate between the two halves of the COM pins. */
-  private renderRow(viewerRow: number): string {
+  private renderRow(viewerRow: number, words: readonly number[]): string {
     const { state } = this;
     const panelRow = ROW_COUNT - 1 - viewerRow;
     const scanIndex = state.areComPinsAlternating ? panelRow : (panelRow >> 1) + (panelRow & 1) * (ROW_COUNT / 2);
@@ -183,17 +196,11 @@ class Ssd1306 {
     if (!state.isOn || !state.isChargePumpOn || displayRow >= state.multiplexRatio) return DARK_ROW;
     if (state.isAllLit) return LIT_ROW;
     const ramRow = (displayRow + state.startLine + state.scrolledRowCount) % ROW_COUNT;
-    const { bytes } = this.ram;
-    const mask = 1 << (ramRow & 7);
-    const inversion = state.isInverted ? 0x0f : 0;
+    const shift = 4 * (ramRow & 7);
+    const inversion = state.isInverted ? 0xff : 0;
     let text = '';
-    for (let index = (ramRow >> 3) * COLUMN_COUNT, end = index + COLUMN_COUNT; index < end; index += 4) {
-      const bits =
-        ((bytes[index] & mask) << 3) |
-        ((bytes[index + 1] & mask) << 2) |
-        ((bytes[index + 2] & mask) << 1) |
-        (bytes[index + 3] & mask);
-      text += HEX_DIGITS[(bits >> (ramRow & 7)) ^ inversion];
+    for (let index = (ramRow >> 3) * PAGE_WORD_COUNT, end = index + PAGE_WORD_COUNT; index < end; index += 2) {
+      text += HEX_BYTES[((((words[index] >> shift) & 0x0f) << 4) | ((words[index + 1] >> shift) & 0x0f)) ^ inversion];
     }
     return text;
   }

@@ -1,6 +1,9 @@
 /** Compares the fields of two flat objects of one shape, or the elements of two arrays. */
 export function isShallowEqual<Value extends object>(left: Value, right: Value): boolean {
   if (left === right) return true;
+  if (Array.isArray(left) && Array.isArray(right)) {
+    return left.length === right.length && left.every((element, index) => element === right[index]);
+  }
   let keyCount = 0;
   for (const key in left) {
     if (left[key] !== right[key]) return false;
