@@ -120,6 +120,8 @@ export interface NativeMemory {
   writeString(address: number, text: string): void;
   /** Returns a view for reading, valid until the next allocation. */
   readBytes(address: number, length: number): Uint8Array;
+  /** As `readBytes`, for a view that may be changed. */
+  getWritableBytes(address: number, length: number): Uint8Array;
   writeBytes(address: number, bytes: ArrayLike<number>): void;
   /** The ranges may overlap. */
   copyBytes(targetAddress: number, sourceAddress: number, length: number): void;

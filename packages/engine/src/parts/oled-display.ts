@@ -58,7 +58,11 @@ const RESET_STATE = {
 function transposeColumns(bytes: Uint8Array): number[] {
   const words = new Array<number>(bytes.length / 4);
   for (let index = 0, count = bytes.length; index < count; index += 4) {
-    words[index >> 2] = (SPREAD_BYTES[bytes[index]] << 3) | (SPREAD_BYTES[bytes[index + 1]] << 2) | (SPREAD_BYTES[bytes[index + 2]] << 1) | SPREAD_BYTES[bytes[index + 3]];
+    words[index >> 2] =
+      (SPREAD_BYTES[bytes[index]] << 3) |
+      (SPREAD_BYTES[bytes[index + 1]] << 2) |
+      (SPREAD_BYTES[bytes[index + 2]] << 1) |
+      SPREAD_BYTES[bytes[index + 3]];
   }
   return words;
 }

@@ -100,6 +100,11 @@ export class CheckedMemory implements NativeMemory {
     return this.space.bytes.subarray(address, address + length);
   }
 
+  getWritableBytes(address: number, length: number): Uint8Array {
+    this.checkWritable(address, length);
+    return this.space.bytes.subarray(address, address + length);
+  }
+
   writeBytes(address: number, bytes: ArrayLike<number>): void {
     this.checkWritable(address, bytes.length);
     if (bytes.length > 0) this.space.bytes.set(bytes, address);

@@ -29,14 +29,10 @@ function fillPages(call: NativeCall): void {
   if (left >= right || color > Color.Inverse) return;
   for (let row = Math.max(y, 0); row < bottom; row = (row | (PAGE_HEIGHT - 1)) + 1) {
     const mask = ((1 << Math.min(bottom - row, PAGE_HEIGHT)) - 1) << (row % PAGE_HEIGHT);
-    const pageAddress = call.getNumber(0) + (row >> 3) * screenWidth;
-    for (let address = pageAddress + left; address < pageAddress + right; address++) {
-      const value = memory.readInteger(address, 1, false);
-      memory.writeInteger(
-        address,
-        1,
-        color === Color.White ? value | mask : color === Color.Black ? value & ~mask : value ^ mask,
-      );
+    const bytes = memory.getWritableBytes(call.getNumber(0) + (row >> 3) * screenWidth + left, right - left);
+    for (let index = 0; index < right - left; index++) {
+      const value = bytes[index];
+      bytes[index] = color === Color.White ? value | mask : color === Color.Black ? value & ~mask : value ^ mask;
     }
     call.chargeTime((right - left) * FILL_US_PER_BYTE);
   }

@@ -31,6 +31,7 @@ export function reuseElementsIfEqual<Element extends object>(
 /** Like `reuseIfEqual`, for an object whose fields may be nested arrays. `next` takes over the unchanged ones. */
 export function reuseNestedIfEqual<Value extends object>(previous: Value | null | undefined, next: Value): Value {
   if (!previous || previous === next) return next;
+  if (Array.isArray(next) && !next.some(Array.isArray)) return reuseIfEqual(previous, next);
   for (const key in next) {
     const previousField = previous[key];
     const field = next[key];
