@@ -121,7 +121,7 @@ function StoredCircuitWorkbench({ navigation, route: { params } }: CircuitScreen
             isSceneInitiallyInFront
             initialCircuit={initialContent}
             savedCircuitId={record?.id}
-            offersParts
+            shouldProposeParts
             hasImportedSketch={params.hasImportedSketch}
             onChange={({ components, wires, program, scene }) => edit({ components, wires, program, scene })}
             onSave={saveAndConfirm}

@@ -3,10 +3,10 @@ import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 /** Returns a function that opens a saved import and shows `message`. A typed sketch can get a proposal of its parts. */
-export function useOpenImport(): (circuit: Circuit, message: string, offersParts?: boolean) => void {
+export function useOpenImport(): (circuit: Circuit, message: string, shouldProposeParts?: boolean) => void {
   const navigation = useNavigation();
-  return ({ id, program }, message, offersParts = true) => {
-    const hasImportedSketch = (offersParts && typeof program.source === 'string') || undefined;
+  return ({ id, program }, message, shouldProposeParts = true) => {
+    const hasImportedSketch = (shouldProposeParts && typeof program.source === 'string') || undefined;
     navigation.dispatch(StackActions.push('Circuit', { screen: 'circuit', circuitId: id, hasImportedSketch }));
     showToast({ tone: 'accent', message });
   };

@@ -17,11 +17,11 @@ export function SketchTools({ workbench }: { workbench: WorkbenchState }): React
       {hasEepromBytes && (
         <EditorButton icon="database" label={t('debugger:tools.eeprom.title')} onPress={() => setIsEepromOpen(true)} />
       )}
-      {workbench.offersParts && (
+      {workbench.shouldProposeParts && (
         <EditorButton
           icon="tool"
-          label={t('partOffer.request')}
-          onPress={() => editorStore.setState({ partOffer: 'requested' })}
+          label={t('partProposal.request')}
+          onPress={() => editorStore.setState({ proposalTrigger: 'requested' })}
         />
       )}
       {isEepromOpen && <EepromSheet controller={controller} onClose={() => setIsEepromOpen(false)} />}

@@ -17,7 +17,7 @@ import { ActionBar } from './ActionBar';
 import { CircuitPane, type TaskOptions } from './CircuitPane';
 import { HostHeader } from './HostHeader';
 import { OpenProblemPanel } from './OpenProblemPanel';
-import { PartOffer } from './PartOffer';
+import { PartProposalPrompt } from './PartProposalPrompt';
 import { ProgramPane } from './ProgramPane';
 import { ProgramTabs } from './ProgramTabs';
 import { RunSidebar } from './RunSidebar';
@@ -79,7 +79,7 @@ export function Workbench({
   const workbench = useWorkbench(options, editorRef);
   const { isWide, isCodeInFront } = workbench;
   const { actionBarPlacement, hasSidebar, hasToolRail } = useWorkbenchLayout();
-  const isTitleCrowded = useIsNarrowLayout(TITLE_BAR_CONTROLS_PX + title.length * TITLE_CHARACTER_PX);
+  const isTitleTruncated = useIsNarrowLayout(TITLE_BAR_CONTROLS_PX + title.length * TITLE_CHARACTER_PX);
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   // The code editor's symbol toolbar replaces everything between it and the keyboard.
@@ -124,8 +124,8 @@ export function Workbench({
     return (
       <>
         <SceneSwitch
-          className={isTitleCrowded ? 'w-[88px]' : 'w-[140px]'}
-          isIconOnly={isTitleCrowded}
+          className={isTitleTruncated ? 'w-[88px]' : 'w-[140px]'}
+          isIconOnly={isTitleTruncated}
           isSceneSelected={workbench.isSceneInFront}
           onChange={workbench.setSceneInFront}
         />
@@ -234,7 +234,7 @@ export function Workbench({
         </View>
         {actionBarPlacement === 'bottom' && !isTypingSketch && actionBar}
         {actionBarPlacement !== 'bottom' && !isKeyboardVisible && <View style={{ height: insets.bottom }} />}
-        {workbench.offersParts && <PartOffer workbench={workbench} onFitView={fitView} />}
+        {workbench.shouldProposeParts && <PartProposalPrompt workbench={workbench} onFitView={fitView} />}
         {isSceneSheetOpen && <WorkbenchSceneSheet workbench={workbench} isSceneFixed={task !== undefined} />}
       </Screen>
     </SchematicProvider>

@@ -59,7 +59,7 @@ export interface WorkbenchOptions {
   /** The saved circuit whose EEPROM the runs use. Without it, the first run starts erased. */
   savedCircuitId?: string;
   /** Whether to propose the parts that a typed sketch uses. */
-  offersParts?: boolean;
+  shouldProposeParts?: boolean;
   /** Proposes them for `initialCircuit`. */
   hasImportedSketch?: boolean;
 }
@@ -73,11 +73,11 @@ interface EditorState {
   /** True while the block palette or a slot picker replaces the goal panel. */
   isBlockSheetOpen: boolean;
   /** What triggered the pending proposal of the sketch's missing parts. */
-  partOffer: 'automatic' | 'requested' | null;
+  proposalTrigger: 'automatic' | 'requested' | null;
   isSceneSheetOpen: boolean;
 }
 
-const INITIAL_EDITOR_STATE: Omit<EditorState, 'partOffer'> = {
+const INITIAL_EDITOR_STATE: Omit<EditorState, 'proposalTrigger'> = {
   programTab: 'blocks',
   caretTarget: null,
   openPalette: null,
@@ -93,7 +93,7 @@ export interface WorkbenchState extends WorkbenchHandle {
   redo: () => void;
   /** True if the program is a typed sketch, and false if it is blocks. */
   isTyped: boolean;
-  offersParts: boolean;
+  shouldProposeParts: boolean;
   controller: SimulationController;
   instruments: Instruments;
   status: RunStatus;
@@ -132,7 +132,7 @@ export function useWorkbench(
     onRun,
     isMuted,
     savedCircuitId,
-    offersParts = false,
+    shouldProposeParts = false,
     hasImportedSketch,
   }: WorkbenchOptions,
   editorRef: RefObject<CircuitEditorHandle | null>,
@@ -145,7 +145,10 @@ export function useWorkbench(
   const [isCodeColumnOpen, setIsCodeColumnOpen] = useState(isCodeColumnInitiallyOpen);
   const viewBeforeRunRef = useRef(view);
   const [editorStore] = useState(() =>
-    createStore<EditorState>(() => ({ ...INITIAL_EDITOR_STATE, partOffer: hasImportedSketch ? 'automatic' : null })),
+    createStore<EditorState>(() => ({
+      ...INITIAL_EDITOR_STATE,
+      proposalTrigger: hasImportedSketch ? 'automatic' : null,
+    })),
   );
 
   const history = useUndoStore(initialCircuit, (changedCircuit) => {
@@ -222,7 +225,7 @@ export function useWorkbench(
     undo,
     redo,
     isTyped,
-    offersParts,
+    shouldProposeParts,
     editCircuit,
     getLastRun: () => controller.getLastRun(instruments.plottedPinNames),
     controller,

@@ -12,11 +12,11 @@ import { TileGrid } from './TileGrid';
 import type { PartPlacer } from './usePartPlacer';
 
 const WINDOW_HEIGHT_FRACTION = 0.45;
-/** The chip for displays also stands for the actuators that follow them. */
+/** The chip for displays also covers the actuators that follow them. */
 const CHIP_CATEGORIES = PART_CATEGORIES.filter((category) => category !== 'actuators');
 const INITIALLY_VISIBLE_SECTION_COUNT = 1;
 /** A section is current once its heading is this near to the top of the list. */
-const HEADING_REACH_PX = 24;
+const HEADING_THRESHOLD_PX = 24;
 
 interface PartCatalogProps {
   types: readonly PartType[];
@@ -31,7 +31,7 @@ function CategoryList({ types, placer }: PartCatalogProps): ReactElement {
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
-    const maxOffset = isAtEnd ? Infinity : contentOffset.y + HEADING_REACH_PX;
+    const maxOffset = isAtEnd ? Infinity : contentOffset.y + HEADING_THRESHOLD_PX;
     setCurrentCategory(CHIP_CATEGORIES.findLast((category) => (offsetsRef.current.get(category) ?? 0) <= maxOffset));
   }
 

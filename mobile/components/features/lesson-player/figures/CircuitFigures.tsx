@@ -24,7 +24,7 @@ import { useStore } from 'zustand';
 const MIN_CANVAS_HEIGHT = 160;
 const PAGE_MARGINS_WIDTH = 40;
 const MAX_CANVAS_HEIGHT_FRACTION = 0.5;
-/** Leaves room for the controls or the answers under the circuit. */
+/** Leaves space for the controls or the answers under the circuit. */
 const MAX_COMPACT_CANVAS_HEIGHT_FRACTION = 0.38;
 
 interface CircuitFigureProps {

@@ -16,7 +16,7 @@ interface RowProps {
 
 /** Such as "2 × DC motor + Motor driver". */
 function useChoiceName(choice: RowProps['choice']): string {
-  const { t } = useTranslation('workbench', 'partOffer');
+  const { t } = useTranslation('workbench', 'partProposal');
   const formatName = usePartName();
   const names = choice.map(({ type, props = {} }) => formatName({ id: type, type, x: 0, y: 0, props }));
   const terms = [...new Set(names)].map((name) => {
@@ -62,7 +62,7 @@ export function ProposalRow({
   isGuess,
   onPress,
 }: RowProps & { proposal: PartProposal; isGuess: boolean }): ReactElement {
-  const { t } = useTranslation('workbench', 'partOffer');
+  const { t } = useTranslation('workbench', 'partProposal');
   const { pinNames, reference, guessBasis } = proposal;
   const name = useChoiceName(choice);
   const pinText = t('pins', { count: pinNames.length, pins: pinNames.join(', ') });

@@ -19,7 +19,7 @@ interface ProposalSheetProps {
 
 /** Proposes the parts that a sketch uses, each of which can be changed or omitted. */
 export function ProposalSheet({ proposals, schematic, onBuild, onClose }: ProposalSheetProps): ReactElement {
-  const { t } = useTranslation('workbench', 'partOffer');
+  const { t } = useTranslation('workbench', 'partProposal');
   const { formatMessage } = useFormatters();
   // By proposal index. The index after the last choice represents no part.
   const [choiceIndexes, setChoiceIndexes] = useState<Partial<Record<number, number>>>({});

@@ -1,7 +1,7 @@
 import type { Schematic } from '@blinkbench/engine/circuit';
 import type { Task } from '@blinkbench/engine/grading';
 import { proposeParts, type PartProposal } from '@blinkbench/engine/inference';
-import { hasPastedCode, ProposalSheet } from '@blinkbench/mobile/components/features/part-offer';
+import { hasPastedCode, ProposalSheet } from '@blinkbench/mobile/components/features/part-proposal';
 import type { RunnableCircuit, SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
@@ -16,7 +16,7 @@ import type { WorkbenchState } from './useWorkbench';
 /** A pasted sketch with an error gets its proposal at the first such pause in typing at which it compiles. */
 const RETRY_DELAY_MS = 1500;
 
-interface PartOfferProps {
+interface PartProposalPromptProps {
   workbench: WorkbenchState;
   onFitView: () => void;
 }
@@ -27,23 +27,23 @@ function* findProposals({ runCache }: SimulationController, circuit: RunnableCir
   return compilation.program && (yield* proposeParts(circuit, compilation));
 }
 
-function PendingOffer({ workbench, onFitView }: PartOfferProps): ReactElement | null {
+function PendingProposal({ workbench, onFitView }: PartProposalPromptProps): ReactElement | null {
   const { t } = useTranslation('workbench');
   const { controller, editorStore } = workbench;
   const circuit = useCircuit(workbench);
   const [firstCircuit] = useState(circuit);
-  const [offer, setOffer] = useState<{ circuit: RunnableCircuit; proposals: PartProposal[] }>();
-  const closeOffer = (): void => editorStore.setState({ partOffer: null });
+  const [inference, setInference] = useState<{ circuit: RunnableCircuit; proposals: PartProposal[] }>();
+  const closeProposal = (): void => editorStore.setState({ proposalTrigger: null });
 
   const handleResult = useEffectEvent((proposals: PartProposal[] | null) => {
     if (proposals?.length) {
       Keyboard.dismiss();
       hideToast();
-      return setOffer({ circuit, proposals });
+      return setInference({ circuit, proposals });
     }
-    const isRequested = editorStore.getState().partOffer === 'requested';
-    if (isRequested) showToast({ message: t(proposals ? 'partOffer.nothingMissing' : 'partOffer.hasErrors') });
-    if (isRequested || proposals) closeOffer();
+    const isRequested = editorStore.getState().proposalTrigger === 'requested';
+    if (isRequested) showToast({ message: t(proposals ? 'partProposal.nothingMissing' : 'partProposal.hasErrors') });
+    if (isRequested || proposals) closeProposal();
   });
   useEffect(
     () =>
@@ -56,38 +56,43 @@ function PendingOffer({ workbench, onFitView }: PartOfferProps): ReactElement | 
   );
 
   function applySchematic(schematic: Schematic): void {
-    closeOffer();
+    closeProposal();
     workbench.editCircuit(schematic);
     if (workbench.isCodeInFront) workbench.setCodeVisible(false);
     requestAnimationFrame(onFitView);
     showToast({
       tone: 'accent',
-      message: t('partOffer.built'),
+      message: t('partProposal.built'),
       action: { label: t('common:actions.undo'), onPress: workbench.undo },
     });
   }
 
-  if (offer?.circuit !== circuit) return null;
+  if (inference?.circuit !== circuit) return null;
   return (
-    <ProposalSheet proposals={offer.proposals} schematic={circuit} onBuild={applySchematic} onClose={closeOffer} />
+    <ProposalSheet
+      proposals={inference.proposals}
+      schematic={circuit}
+      onBuild={applySchematic}
+      onClose={closeProposal}
+    />
   );
 }
 
 /** Proposes the missing parts of a typed sketch after a paste or an import, and on request. */
-export function PartOffer(props: PartOfferProps): ReactElement | null {
+export function PartProposalPrompt(props: PartProposalPromptProps): ReactElement | null {
   const { history, editorStore } = props.workbench;
-  const partOffer = useStore(editorStore, (state) => state.partOffer);
+  const proposalTrigger = useStore(editorStore, (state) => state.proposalTrigger);
 
   useEffect(() => {
     // Undo and redo restore one of these.
     const seenPrograms = new WeakSet([history.getState().value.program]);
     return history.subscribe(({ value: { program } }, previousState) => {
-      if (typeof program.source !== 'string') editorStore.setState({ partOffer: null });
+      if (typeof program.source !== 'string') editorStore.setState({ proposalTrigger: null });
       if (seenPrograms.has(program)) return;
       seenPrograms.add(program);
-      if (hasPastedCode(previousState.value.program, program)) editorStore.setState({ partOffer: 'automatic' });
+      if (hasPastedCode(previousState.value.program, program)) editorStore.setState({ proposalTrigger: 'automatic' });
     });
   }, [editorStore, history]);
 
-  return partOffer && <PendingOffer key={partOffer} {...props} />;
+  return proposalTrigger && <PendingProposal key={proposalTrigger} {...props} />;
 }
