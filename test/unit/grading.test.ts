@@ -92,6 +92,7 @@ describe('a failed test', () => {
     ['pin-not-connected', wrongPinCircuit],
     ['led-no-resistor', createBlockCircuit(buildSchematic({ d1: 'led' }, 'uno:5V-d1:anode d1:cathode-uno:GND1'), '')],
     ['loop-timeout', createBlockCircuit(createLedSchematic(), createRoot('loop', 'digitalWrite(13, HIGH)'))],
+    ['loop-timeout', createBlockCircuit(createLedSchematic(), 'setup:\n  wait(1500)\nloop:\n  digitalWrite(13, HIGH)')],
   ])('carries the diagnostic %s', (code, circuit) => {
     expect(gradeCircuit([lightTest], circuit).testResults[0]).toMatchObject({ isPassed: false, diagnostic: { code } });
   });

@@ -33,6 +33,10 @@ describe('an output of a kit part', () => {
       { of: 'characterLcd', stays: 'off' },
       { ...LCD, isDisplayOn: false },
     ],
+    [
+      { of: 'characterLcd', stays: 'off' },
+      { ...LCD, contrast: 0 },
+    ],
     [{ of: 'fourDigitDisplay', stays: { number: 12.5 } }, { digits: [0, 0x06, 0xdb, 0x6d] }],
     [{ of: 'pixelStrip', pixel: 0, stays: { color: 'red' } }, STRIP],
     [{ of: 'pixelStrip', stays: 2 }, STRIP],

@@ -9,6 +9,9 @@ import {
 } from '../simulation';
 import type { Task } from '../task';
 
+/** Half a second below the loop limit, so that a program which pauses regularly runs no longer. */
+const MAX_EXTENSION_MS = 4500;
+
 /** The inputs of a test, applied to the learner's own parts. */
 export interface Replay {
   events: SimulationEvent[];
@@ -36,5 +39,12 @@ export class RecordedRun {
   *advanceTo(targetMs: number): Task<void> {
     if (!this.simulation || this.simulation.timeMs >= targetMs) return;
     while (this.simulation.advanceSlice(targetMs) === 'yielded') yield;
+  }
+
+  /** Also runs to the loop timeout of a program that has stopped pausing, as it may after a wait in `setup`. */
+  *finishAt(targetMs: number): Task<void> {
+    yield* this.advanceTo(targetMs);
+    const deadlineMs = this.simulation?.loopDeadlineMs ?? Infinity;
+    if (deadlineMs < targetMs + MAX_EXTENSION_MS) yield* this.advanceTo(deadlineMs + 1);
   }
 }

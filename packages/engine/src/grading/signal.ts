@@ -74,7 +74,7 @@ function readImage(state: PartState, { kind, outputName }: SignalTarget): Displa
     const currentsMa = listLitCurrentsMa(state, outputName);
     return [kind === 'colors' ? [getColorName(currentsMa)] : currentsMa.map((value) => (value ? LIT_PIXEL : ''))];
   }
-  const isHidden = readStateValue(state, 'isDisplayOn') === false;
+  const isHidden = readStateValue(state, 'isDisplayOn') === false || readStateValue(state, 'contrast') === 0;
   return isHidden ? [] : decodeImage(output.kind, readStateValue(state, outputName));
 }
 

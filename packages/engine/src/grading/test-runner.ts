@@ -119,7 +119,7 @@ export class TestRunner {
     const durationMs = getRunDurationMs({ events, durationMs: Math.max(0, ...inputs.map(({ atMs }) => atMs)) });
     const replay = { events, durationMs, scene: getTestScene({ inputs }, this.circuit.scene) };
     const run = this.getRun(replay);
-    yield* run.advanceTo(durationMs);
+    yield* run.finishAt(durationMs);
     const diagnostic = findProblem(run.diagnostics);
     return { ...summarizeChecks([checkProblem(diagnostic)]), diagnostic, replay };
   }
@@ -142,7 +142,7 @@ export class TestRunner {
       if (!check.isPassed) return summarizeChecks([check]);
     }
 
-    yield* run.advanceTo(durationMs);
+    yield* run.finishAt(durationMs);
     const { diagnostics } = run;
     // A loop may pause only because of the inputs, and then a live run with no input stops.
     const error = diagnostics.find(isDisqualifying) ?? (inputs.length > 0 && (yield* this.findIdleError()));

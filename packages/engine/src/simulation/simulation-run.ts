@@ -51,6 +51,10 @@ export class SimulationRun implements Simulation {
     reportPinVoltages(context, ALL_PINS);
   }
 
+  get loopDeadlineMs(): number {
+    return this.scheduler.board.watchdog.deadlineUs / US_PER_MS;
+  }
+
   get timeMs(): number {
     return this.scheduler.timeUs / US_PER_MS;
   }

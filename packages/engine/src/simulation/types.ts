@@ -75,6 +75,8 @@ export interface ProbeReading {
 /** One run of a circuit. It has no real-time clock: the caller paces it, and stops it by no longer calling it. */
 export interface Simulation {
   readonly timeMs: number;
+  /** When the run stops as an endless loop, unless the program pauses before. */
+  readonly loopDeadlineMs: number;
   /** Runs one slice of bounded work towards `targetMs`. */
   advanceSlice(targetMs: number): AdvanceResult;
   /** Runs slices until `targetMs`, a breakpoint or an error. */
