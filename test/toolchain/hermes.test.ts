@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { runWorkload } from '../../bench/support/run-workload';
-import { nestText } from '../../bench/workloads/generated-inputs';
+import { generateDiagram, generateSource, nestText } from '../../bench/workloads/generated-inputs';
 
 const DEPTH = 190;
 
@@ -29,4 +29,9 @@ it('runs expressions nested almost to the limit on Hermes, whose native stack is
   const { output } = await runWorkload('Hermes', 'measureSketch', { source, input: { durationMs: 100 } });
   const [serial] = JSON.parse(output);
   expect(serial.map(([, text]) => Number(text))).toEqual(NESTED_EXPRESSIONS.map(([, , expected]) => expected));
+});
+
+it('imports a Wokwi project on Hermes', async () => {
+  const durationMs = await runWorkload('Hermes', 'measureWokwiImport', generateDiagram(6), generateSource(20));
+  expect(durationMs).toBeGreaterThan(0);
 });

@@ -34,8 +34,10 @@ const partSchema = z.object({
   attrs: attributesSchema.default({}),
 });
 
+// Zod detects a rest argument of `tuple` through `Symbol.hasInstance`, which Hermes ignores on a function.
 const connectionSchema = z
-  .tuple([z.string(), z.string()], z.unknown())
+  .tuple([z.string(), z.string()])
+  .rest(z.unknown())
   .transform(([from, to, color]): WokwiDiagram['connections'][number] => ({
     endpoints: [from, to],
     color: typeof color === 'string' ? color : '',
