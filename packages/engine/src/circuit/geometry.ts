@@ -87,6 +87,10 @@ export function areRectsOverlapping(first: Rect, second: Rect, margin = 0): bool
 export function findFreePosition(schematic: Schematic, size: Size, preferredPosition: Point): Point {
   const { width, height } = size;
   const obstacles = schematic.components.map(getComponentBounds);
+  const isFree = ({ x, y }: Point): boolean =>
+    !obstacles.some((obstacle) => areRectsOverlapping({ x, y, width, height }, obstacle, GRID_SIZE));
+  const nearestPosition = snapPointToGrid(preferredPosition);
+  if (isFree(nearestPosition)) return nearestPosition;
   const adjacentPositions = obstacles.flatMap((obstacle) =>
     [preferredPosition, obstacle].flatMap(({ x, y }) => [
       { x: obstacle.x + obstacle.width + PART_SPACING, y },
@@ -95,11 +99,9 @@ export function findFreePosition(schematic: Schematic, size: Size, preferredPosi
       { x: obstacle.x - width - PART_SPACING, y },
     ]),
   );
-  const candidates = [preferredPosition, ...adjacentPositions]
+  const candidates = adjacentPositions
     .map(snapPointToGrid)
     .sort((first, second) => getDistance(first, preferredPosition) - getDistance(second, preferredPosition));
-  const isFree = ({ x, y }: Point): boolean =>
-    !obstacles.some((obstacle) => areRectsOverlapping({ x, y, width, height }, obstacle, GRID_SIZE));
   // The candidate beside the rightmost obstacle is always free.
   return candidates.find(isFree)!;
 }

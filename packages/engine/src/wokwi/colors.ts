@@ -34,5 +34,6 @@ export function findNearestColor<Choice extends string>(color: string, choices: 
   }
   const getDistance = (choice: Choice): number =>
     Math.hypot(...(parseColor(choice) ?? [Infinity]).map((value, index) => value - channels[index]));
-  return [...choices].sort((first, second) => getDistance(first) - getDistance(second))[0];
+  const distances = choices.map(getDistance);
+  return choices[distances.indexOf(Math.min(...distances))];
 }
