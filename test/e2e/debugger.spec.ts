@@ -101,7 +101,7 @@ test.describe('small phone', () => {
 
 test('probes a part, a pin and a wire, and moves dots only while current flows', async ({ page, pointer }) => {
   const app = new DebuggerPage(page, pointer);
-  const flowDots = app.circuit.canvas.locator('path[stroke-dasharray^="0.01"]');
+  const flowDots = app.circuit.canvas.locator('path[stroke-dasharray$="13.99"]');
   await app.openExample('Blink');
   await app.tapButtons('Step');
   await pointer.tap(await app.circuit.getBodyPoint('led'));
