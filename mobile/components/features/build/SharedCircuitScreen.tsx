@@ -2,7 +2,8 @@ import { parseLinkFragment } from '@blinkbench/contracts/links';
 import type { CircuitContent } from '@blinkbench/contracts/records';
 import { CircuitViewer } from '@blinkbench/mobile/components/features/workbench';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { Button, EmptyState, IconBadge, Text } from '@blinkbench/mobile/components/ui';
+import { Button, EmptyState, IconBadge, OverflowScrollView, Text } from '@blinkbench/mobile/components/ui';
+import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { browserWindow } from '@blinkbench/mobile/src/lib/browser';
 import type { RootRouteProps } from '@blinkbench/mobile/src/navigation/routes';
@@ -12,9 +13,10 @@ import { continueAsGuest } from '@blinkbench/mobile/src/services/session.service
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-const MAX_NOTE_HEIGHT_FRACTION = 0.14;
+/** A wide layout has more height for the note. */
+const MAX_NOTE_HEIGHT_FRACTIONS = { phone: 0.14, wide: 0.27 };
 
 type Navigation = RootRouteProps<'Shared'>['navigation'];
 
@@ -32,6 +34,7 @@ function SharedCircuit({ circuit, navigation }: { circuit: CircuitContent; navig
   const { t } = useTranslation('sharing');
   const [isSaving, setIsSaving] = useState(false);
   const { height } = useWindowDimensions();
+  const maxNoteHeight = height * MAX_NOTE_HEIGHT_FRACTIONS[useIsWideLayout() ? 'wide' : 'phone'];
   const { title, note } = circuit;
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -76,11 +79,11 @@ function SharedCircuit({ circuit, navigation }: { circuit: CircuitContent; navig
             {t('received.title')}
           </Text>
           {note ? (
-            <ScrollView tabIndex={0} style={{ maxHeight: height * MAX_NOTE_HEIGHT_FRACTION }}>
+            <OverflowScrollView minHiddenHeight={4} style={{ maxHeight: maxNoteHeight }}>
               <Text selectable className="text-sm">
                 {note}
               </Text>
-            </ScrollView>
+            </OverflowScrollView>
           ) : (
             <Text variant="caption">{t('received.hint')}</Text>
           )}

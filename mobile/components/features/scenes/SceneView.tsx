@@ -71,7 +71,11 @@ function SceneContent({ schematic, isLocked, tools, trailing, ...source }: Scene
                     message={t('missing', { roles: missingRoles.join(', ') })}
                   />
                 ) : (
-                  <ReadoutChips store={store} binding={binding} />
+                  <ReadoutChips
+                    store={store}
+                    binding={binding}
+                    rowWidth={isStacked ? width - 2 * PADDING - (trailing ? READOUT_ROW_HEIGHT : 0) : undefined}
+                  />
                 )}
                 {trailing}
               </View>
