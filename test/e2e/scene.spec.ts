@@ -1,4 +1,5 @@
 import { ControlPage } from './pages/control.page';
+import { WorkbenchPage } from './pages/workbench.page';
 import { SMALL_PHONE_DEVICE } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { GUEST_DEVICE } from './support/guest-device';
@@ -43,4 +44,16 @@ test('steers the rover to its pad with the D-pad, and keeps a moved obstacle', a
   await expect(page.getByText('Saved', { exact: true }).first()).toBeVisible();
   await page.reload();
   await expect(ball).toHaveAttribute('aria-valuenow', '5');
+});
+
+test('gives a circuit in Build a scene by touch, which outlasts a reload', async ({ page, pointer }) => {
+  const workbench = new WorkbenchPage(page, pointer);
+  await page.goto('/build');
+  await workbench.tapButtons('Open example Traffic light', 'Add a scene');
+  await pointer.tap(page.getByRole('radio', { name: 'Crossing' }));
+  await page.keyboard.press('Escape');
+  await workbench.tapButton('Save');
+  await expect(page.getByText('Saved', { exact: true }).first()).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('img', { name: /crossing with traffic lights/ })).toBeVisible();
 });

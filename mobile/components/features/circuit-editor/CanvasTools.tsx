@@ -4,21 +4,21 @@ import { Button, IconButton } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { selectParts } from './selection';
 import type { Editor } from './useEditor';
 
-interface CanvasToolsProps {
+interface CanvasToolsProps extends PropsWithChildren {
   editor: Editor;
   bottomInset: number;
   /** Its identity must be stable. */
   onFitView: () => void;
 }
 
-/** The actions on the whole circuit, which float at the right edge. */
-export function CanvasTools({ editor, bottomInset, onFitView }: CanvasToolsProps): ReactElement {
+/** The actions on the whole circuit, which float at the right edge, after the host's `children`. */
+export function CanvasTools({ editor, bottomInset, onFitView, children }: CanvasToolsProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const { schematic } = editor;
   const [tidiedComponents, setTidiedComponents] = useState<Component[]>();
@@ -37,27 +37,33 @@ export function CanvasTools({ editor, bottomInset, onFitView }: CanvasToolsProps
     if (result.ok) setTidiedComponents(result.schematic.components);
   }
 
+  // Without wires, a tip takes the rest of the row.
+  const hasWires = schematic.wires.length > 0;
   return (
     <View
-      className="absolute right-3 mb-3 flex-row rounded-full border border-line bg-card"
-      style={[SHADOWS.soft, { bottom: bottomInset }]}
+      pointerEvents="box-none"
+      className={`absolute right-3 mb-3 items-center gap-2 ${hasWires ? 'flex-row' : 'flex-col'}`}
+      style={{ bottom: bottomInset }}
     >
-      {schematic.wires.length > 0 && (
-        <Button
-          size="sm"
+      {children}
+      <View className="flex-row rounded-full border border-line bg-card" style={SHADOWS.soft}>
+        {hasWires && (
+          <Button
+            size="sm"
+            variant="ghost"
+            icon="grid"
+            className="gap-1.5 pl-3.5 pr-2"
+            label={t('tidy.start')}
+            onPress={tidyCircuit}
+          />
+        )}
+        <IconButton
           variant="ghost"
-          icon="grid"
-          className="gap-1.5 pl-3.5 pr-2"
-          label={t('tidy.start')}
-          onPress={tidyCircuit}
+          icon="check-square"
+          label={t('group.start')}
+          onPress={() => editor.setSelection(selectParts([], true))}
         />
-      )}
-      <IconButton
-        variant="ghost"
-        icon="check-square"
-        label={t('group.start')}
-        onPress={() => editor.setSelection(selectParts([], true))}
-      />
+      </View>
     </View>
   );
 }

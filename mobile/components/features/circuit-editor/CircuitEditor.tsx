@@ -54,6 +54,8 @@ export interface CircuitEditorProps extends EditorOptions, Pick<CircuitCanvasPro
   instructions?: ReactNode;
   /** Laid out over the part of the canvas that is above `panel`. */
   overlay?: ReactNode;
+  /** A button that floats with the editor's own actions on the whole circuit. */
+  canvasAction?: ReactNode;
   /** Set while `overlay` covers the canvas. */
   isCanvasHidden?: boolean;
   ref?: Ref<CircuitEditorHandle>;
@@ -174,7 +176,11 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
           {overlay}
         </View>
       )}
-      {hasTools && <CanvasTools editor={editor} bottomInset={bottomInset} onFitView={fitView} />}
+      {hasTools && (
+        <CanvasTools editor={editor} bottomInset={bottomInset} onFitView={fitView}>
+          {props.canvasAction}
+        </CanvasTools>
+      )}
       <PanelDock
         isAtSide={isPanelAtSide}
         isOutside={isPanelOutside}

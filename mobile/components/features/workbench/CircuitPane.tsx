@@ -43,8 +43,9 @@ interface CircuitPaneProps extends TaskOptions {
   hasSidebar: boolean;
   /** Buttons that float at the left edge of the canvas. */
   tools?: ReactNode;
-  /** The scene while it is in front, or else what floats over the canvas. */
+  /** The scene while it is in front. */
   overlay?: ReactNode;
+  canvasAction?: ReactNode;
   editorRef: Ref<CircuitEditorHandle>;
 }
 
@@ -54,6 +55,7 @@ export function CircuitPane({
   hasSidebar,
   tools,
   overlay,
+  canvasAction,
   editorRef,
   allowedParts,
   areFixesEnabled,
@@ -146,6 +148,7 @@ export function CircuitPane({
       onProbe={probe.setTarget}
       tools={tools}
       overlay={overlay}
+      canvasAction={canvasAction}
       isCanvasHidden={workbench.isSceneInFront}
       instructions={instructions}
       panel={

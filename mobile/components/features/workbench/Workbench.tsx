@@ -32,6 +32,7 @@ import { MuteButton, WorkbenchTools } from './WorkbenchTools';
 /** The width of a title bar's buttons and padding, with the labelled scene switch. */
 const TITLE_BAR_CONTROLS_PX = 282;
 const TITLE_CHARACTER_PX = 9;
+const RUN_STATUS_PX = 100;
 
 interface WorkbenchProps extends WorkbenchOptions, TitleProps {
   onBack: () => void;
@@ -79,7 +80,9 @@ export function Workbench({
   const workbench = useWorkbench(options, editorRef);
   const { isWide, isCodeInFront } = workbench;
   const { actionBarPlacement, hasSidebar, hasToolRail } = useWorkbenchLayout();
-  const isTitleTruncated = useIsNarrowLayout(TITLE_BAR_CONTROLS_PX + title.length * TITLE_CHARACTER_PX);
+  const isTitleTruncated = useIsNarrowLayout(
+    TITLE_BAR_CONTROLS_PX + Math.max(RUN_STATUS_PX, title.length * TITLE_CHARACTER_PX),
+  );
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   // The code editor's symbol toolbar replaces everything between it and the keyboard.
@@ -137,7 +140,7 @@ export function Workbench({
   }
 
   function renderCanvasOverlay(): ReactNode {
-    if (!workbench.isSceneInFront) return !task && <AddSceneButton workbench={workbench} />;
+    if (!workbench.isSceneInFront) return null;
     return (
       <WorkbenchScene
         workbench={workbench}
@@ -206,6 +209,7 @@ export function Workbench({
                 workbench={workbench}
                 hasSidebar={hasSidebar || isSceneBeside}
                 overlay={renderCanvasOverlay()}
+                canvasAction={!task && <AddSceneButton workbench={workbench} />}
                 tools={
                   areToolsFloating
                     ? (hasFloatingUndo || !isStopped || sceneSwitchPlacement === 'tools') && tools

@@ -52,7 +52,7 @@ export function WorkbenchScene({
   );
 }
 
-/** Floats in a corner of the canvas, once the circuit has more than its board. */
+/** Rendered once the circuit has more than its board. */
 export function AddSceneButton({ workbench }: { workbench: WorkbenchState }): ReactElement | null {
   const { t } = useTranslation('scenes');
   const hasParts = useStore(workbench.history, ({ value }) => value.components.length > 1);
@@ -62,7 +62,6 @@ export function AddSceneButton({ workbench }: { workbench: WorkbenchState }): Re
       variant="outline"
       icon="image"
       label={t('actions.add')}
-      className="absolute bottom-3 right-3"
       style={SHADOWS.soft}
       onPress={() => openSceneSheet(workbench)}
     />
