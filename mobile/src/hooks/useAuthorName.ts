@@ -3,7 +3,7 @@ import { editDocument } from '@blinkbench/mobile/src/services/documents.service'
 import { useSessionStore } from '@blinkbench/mobile/src/stores/session.store';
 import { z } from 'zod';
 
-const GUEST_PROFILE = { name: 'guest-profile', schema: z.string() };
+export const GUEST_PROFILE = { name: 'guest-profile', schema: z.string() };
 const DOCUMENT_ID = 'name';
 
 /** The name on reports: the account's, or the one that a guest has set. */

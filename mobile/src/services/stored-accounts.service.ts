@@ -11,7 +11,7 @@ import type { PartitionState } from './records/partition-state';
 import { listEntriesByStatus } from './records/record-reads';
 import { GUEST_OWNER_ID, listOwnerIds } from './records/storage-keys';
 
-const ACCOUNT_LABELS: DocumentCollection<string> = { name: 'account', schema: z.string() };
+export const ACCOUNT_LABELS: DocumentCollection<string> = { name: 'account', schema: z.string() };
 const LABEL_ID = 'label';
 
 /** What anyone at this device may know of a signed-out user's partition. */

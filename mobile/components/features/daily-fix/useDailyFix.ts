@@ -23,7 +23,7 @@ const workSchema = z.object({
 type DailyFixWork = z.infer<typeof workSchema>;
 
 /** It holds the seed, so that a lesson finished later in the day does not replace a fix that was begun. */
-const DAILY_FIX_WORK: DocumentCollection<DailyFixWork> = { name: 'daily-fix', schema: workSchema };
+export const DAILY_FIX_WORK: DocumentCollection<DailyFixWork> = { name: 'daily-fix', schema: workSchema };
 const WORK_ID = 'latest';
 
 export interface DailyFixState extends DailyFix {

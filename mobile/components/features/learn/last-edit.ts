@@ -6,7 +6,7 @@ import { z } from 'zod';
 const lastEditSchema = z.object({ lessonId: z.string(), editedAtMs: z.number(), isReplay: z.boolean().optional() });
 type LessonEdit = z.infer<typeof lastEditSchema>;
 
-const LESSON_ACTIVITY: DocumentCollection<LessonEdit> = {
+export const LESSON_ACTIVITY: DocumentCollection<LessonEdit> = {
   name: 'lesson-activity',
   schema: lastEditSchema,
 };
