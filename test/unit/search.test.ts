@@ -19,6 +19,12 @@ it.each([
   ['en', 'millis()', 'function', 'millis'],
   ['en', 'Serial.println', 'function', 'Serial.println'],
   ['en', 'lcd.setCursor', 'function', 'LiquidCrystal.setCursor'],
+  ['en', 'how do I blink an LED?', 'lesson', 'Make it blink'],
+  ['en', 'what’s a breadboard', 'part', 'Breadboard'],
+  ['en', 'What is a circuit?', 'lesson', 'What is a circuit?'],
+  ['es', '¿qué es una resistencia?', 'part', 'Resistencia'],
+  ['en', 'blinking', 'lesson', 'Make it blink'],
+  ['es', '¿cómo hago parpadear un LED?', 'lesson', 'Haz que parpadee'],
   ['es', 'SEMAFORO', 'project', 'Semáforo'],
   ['es', 'sema\u0301foro', 'project', 'Semáforo'],
   ['es', 'potenciometro', 'part', 'Potenciómetro'],
@@ -31,6 +37,15 @@ it.each([
 it('finds a part with the lessons, projects and functions that use it', () => {
   const kinds = searchIndex(indexes.en, 'servo').map(({ kind }) => kind);
   expect(kinds.sort()).toEqual(['function', 'lesson', 'part', 'project']);
+});
+
+it.each([
+  ['en', 'neopixel', 'A ring of pixels'],
+  ['es', 'botón', 'Usa un pulsador'],
+  ['es', 'LDR', 'Detecta la luz'],
+])('in %s, finds by the synonym "%s" the lesson %s', (locale, query, title) => {
+  const lessonGroup = searchIndex(indexes[locale], query).find(({ kind }) => kind === 'lesson');
+  expect(lessonGroup.entries.slice(0, 3).map((entry) => entry.title)).toContain(title);
 });
 
 it.each(['', ' ', '(*', 'led xyzzy'])('finds nothing for "%s"', (query) => {

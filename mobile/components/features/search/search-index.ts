@@ -16,6 +16,8 @@ const OBJECT_NAMES: Partial<Record<string, string>> = {
   TimerOne: 'Timer1',
 };
 const LCD_CLASS_PATTERN = /^(LiquidCrystal|Print\b)/;
+const VERB_ENDING_PATTERN = /^([a-z]{5,})(ing|ar|er|ir)$/;
+const STOP_WORDS = new Set(Object.values(RESOURCES).flatMap(({ search }) => listWords(search.stopWords)));
 
 export type SearchEntry = ({ kind: 'lesson' | 'project' | 'function'; id: string } | { kind: 'part'; id: PartType }) & {
   title: string;
@@ -33,8 +35,8 @@ function createWordTiers(...texts: string[]): string[][] {
   return texts.map((_text, index) => indexWords(texts.slice(0, index + 1).join(' ')));
 }
 
-/** Returns the steps' text, and the parts and calls of their solutions. */
-function getLessonText({ steps }: Lesson, locale: ContentLocale): string {
+/** Returns the steps' text, and the calls and the parts, with their synonyms, of their solutions. */
+function getLessonText({ steps }: Lesson): string {
   const solutions = steps.filter(isCircuitStep).map(({ solution }) => solution);
   const sources = [
     ...solutions.map(({ program }) => program.source ?? program.generatedC),
@@ -44,7 +46,7 @@ function getLessonText({ steps }: Lesson, locale: ContentLocale): string {
   return [
     ...steps.map(({ body }) => body),
     ...new Set(sources.join(' ').match(/\w+(?=\()/g)),
-    ...[...partTypes].map((type) => RESOURCES[locale].circuit.parts[type].name),
+    ...[...partTypes].flatMap((type) => listPartSearchTexts(type).slice(-1)),
   ].join(' ');
 }
 
@@ -67,7 +69,7 @@ export function createSearchIndex(
       const lesson = lessons[id];
       const subtitle = course.kind === 'course' ? course.title : course.summary;
       const outline = [subtitle, lesson?.outcome, ...(lesson?.steps.map((step) => step.title) ?? [])].join(' ');
-      const wordTiers = createWordTiers(title, outline, lesson ? getLessonText(lesson, locale) : '');
+      const wordTiers = createWordTiers(title, outline, lesson ? getLessonText(lesson) : '');
       return { kind: course.kind === 'project' ? 'project' : 'lesson', id, title, subtitle, wordTiers };
     }),
   );
@@ -79,15 +81,22 @@ export function createSearchIndex(
   return [...partEntries, ...lessonEntries, ...[...FUNCTION_DESCRIPTIONS[locale]].map(createFunctionEntry)];
 }
 
-/** Returns the entries that have every word of `query`. The groups and their entries start with the best match. */
+/** Returns the words of `text` without verb endings. Stop words are dropped, unless it has no others. */
+function listKeywords(text: string): string[] {
+  const words = listWords(text);
+  const keywords = words.filter((word) => !STOP_WORDS.has(word));
+  return (keywords.length > 0 ? keywords : words).map((word) => word.replace(VERB_ENDING_PATTERN, '$1'));
+}
+
+/** Returns the entries that have every keyword of `query`. The groups and their entries start with the best match. */
 export function searchIndex(index: SearchEntry[], query: string): SearchGroup[] {
-  const queryWords = listWords(query);
+  const queryWords = listKeywords(query);
   if (queryWords.length === 0) return [];
   const entries = index
     .flatMap((entry) => {
       const tierIndex = entry.wordTiers.findIndex((words) => countMatches(words, queryWords) === queryWords.length);
       if (tierIndex < 0) return [];
-      const isWholeTitle = listWords(entry.title).join('') === queryWords.join('');
+      const isWholeTitle = listKeywords(entry.title).join('') === queryWords.join('');
       return { entry, rank: isWholeTitle ? -1 : tierIndex };
     })
     .sort((first, second) => first.rank - second.rank)
