@@ -6,7 +6,7 @@ import { seedFinishedLessons } from './support/guest-device';
 
 test.use({ timezoneId: 'America/Lima' });
 
-test('a repaired daily fix starts a streak and earns a badge, and midnight brings another', async ({
+test('a repaired daily fix starts a streak and earns a badge that outlasts a restart, and midnight brings another', async ({
   page,
   pointer,
 }) => {
@@ -20,9 +20,14 @@ test('a repaired daily fix starts a streak and earns a badge, and midnight bring
   await editor.startWire(['uno', '5V']);
   await editor.tapPin(['resistor', '1']);
   await app.tapButton('Done');
-  await expect(page.getByRole('dialog', { name: 'Badge earned: Fault finder' })).toBeVisible();
+  const badgeDialog = page.getByRole('dialog', { name: 'Badge earned: Fault finder' });
+  await expect(badgeDialog).toBeVisible();
+  await page.reload();
+  await expect(badgeDialog).toBeVisible();
   await app.tapButton('Keep going');
+  await page.reload();
   await expect(page.getByText("Today's fix is done")).toBeVisible();
+  await expect(badgeDialog).toBeHidden();
 
   await page.clock.setSystemTime('2027-03-05T00:01:00-05:00');
   await expect(app.getButton(/^Daily fix/)).toBeVisible();

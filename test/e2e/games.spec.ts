@@ -10,7 +10,10 @@ test.beforeEach(async ({ page, pointer }) => {
   await game.selectTab('Play');
 });
 
-test('loses and wins a level, unlocks the next one, and keeps stars and programs', async ({ page, pointer }) => {
+test('loses and wins a level, unlocks the next one, and keeps stars, programs and badge dialogs', async ({
+  page,
+  pointer,
+}) => {
   const game = new GamePage(page, pointer);
   await game.tapButtons('Sequencing, 0 of 30 stars', 'Level 2: The corner, locked');
   await expect(page.getByText('Win the level before this one')).toBeVisible();
@@ -36,6 +39,10 @@ test('loses and wins a level, unlocks the next one, and keeps stars and programs
     await expect(game.getButton(name)).toBeVisible();
   }
   await game.tapButtons('Back');
+  for (const name of ['Robot pilot', 'Comeback']) {
+    await expect(page.getByRole('dialog', { name: `Badge earned: ${name}` })).toBeVisible();
+    await game.tapButtons('Keep going');
+  }
   await expect(page.getByRole('img', { name: '3 of 120 stars' })).toBeVisible();
 });
 

@@ -1,23 +1,12 @@
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useAchievementsStore } from '@blinkbench/mobile/src/stores/achievements.store';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BadgeDialog } from './BadgeDialog';
-import type { BadgeState } from './badges';
 import { BadgePicture } from './BadgeViews';
-import { useNewBadges } from './useAchievements';
-
-function usePendingBadges(): BadgeState[] {
-  const celebratedIds = useAchievementsStore((state) => state.celebratedBadgeIds);
-  return useNewBadges().filter(({ id }) => !celebratedIds.includes(id));
-}
-
-function markCelebrated(badgeId: string): void {
-  useAchievementsStore.setState((state) => ({ celebratedBadgeIds: [...state.celebratedBadgeIds, badgeId] }));
-}
+import { markCelebrated, usePendingBadges } from './usePendingBadges';
 
 /** Celebrates the new badges one at a time, while the screen that renders it has the focus. */
 export function BadgeCelebration(): ReactElement | null {
