@@ -162,7 +162,7 @@ export class TestRunner {
 
   private *findIdleError(): Task<Diagnostic | undefined> {
     const run = this.getRun({ events: [], durationMs: MIN_RUN_MS });
-    yield* run.advanceTo(MIN_RUN_MS);
+    yield* run.finishAt(MIN_RUN_MS);
     return run.diagnostics.find(isErrorDiagnostic);
   }
 
