@@ -120,8 +120,12 @@ function measureDistanceCm(
   let nearestCm = Infinity;
   for (const offsetDegrees of BEAM_OFFSETS_DEGREES) {
     const angle = (headingDegrees + sensorDegrees + offsetDegrees) * RADIANS_PER_DEGREE;
-    const [directionX, directionY] = [Math.sin(angle), -Math.cos(angle)];
-    for (const shape of shapes) nearestCm = Math.min(nearestCm, castRay(shape, xCm, yCm, directionX, directionY));
+    const directionX = Math.sin(angle);
+    const directionY = -Math.cos(angle);
+    for (const shape of shapes) {
+      const distanceCm = castRay(shape, xCm, yCm, directionX, directionY);
+      if (distanceCm < nearestCm) nearestCm = distanceCm;
+    }
   }
   return clampNumber(Math.round(nearestCm - ROVER_RADIUS_CM), 2, 400);
 }

@@ -1,3 +1,5 @@
+import { clampNumber } from '../../utilities';
+
 /** An axis-aligned box around (`x`, `y`), or a circle if it has a `radius`. Lengths are in cm, and y points down. */
 export interface Shape {
   x: number;
@@ -15,8 +17,8 @@ export interface Separation {
 }
 
 export function measureSeparation(shape: Shape, x: number, y: number): Separation {
-  const offsetX = Math.sign(x - shape.x) * Math.max(0, Math.abs(x - shape.x) - shape.halfWidth);
-  const offsetY = Math.sign(y - shape.y) * Math.max(0, Math.abs(y - shape.y) - shape.halfHeight);
+  const offsetX = x - shape.x - clampNumber(x - shape.x, -shape.halfWidth, shape.halfWidth);
+  const offsetY = y - shape.y - clampNumber(y - shape.y, -shape.halfHeight, shape.halfHeight);
   const length = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
   return { distance: length - shape.radius, normalX: offsetX / (length || 1), normalY: offsetY / (length || 1) };
 }
@@ -35,6 +37,7 @@ export function castRay(shape: Shape, x: number, y: number, directionX: number, 
   const right = (offsetX + shape.halfWidth) / directionX;
   const top = (offsetY - shape.halfHeight) / directionY;
   const bottom = (offsetY + shape.halfHeight) / directionY;
+  if ((left <= 0 && right <= 0) || (top <= 0 && bottom <= 0)) return Infinity;
   const entry = Math.max(Math.min(left, right), Math.min(top, bottom));
   const exit = Math.min(Math.max(left, right), Math.max(top, bottom));
   return exit >= entry && exit > 0 ? entry : Infinity;
