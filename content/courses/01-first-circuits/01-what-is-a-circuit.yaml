@@ -35,8 +35,8 @@ steps:
       right: [40, 180]
       wrong: [200]
       explanation:
-        en: You just changed a **program**! The board follows the blocks below. Now let’s see what makes one light shine.
-        es: ¡Acabas de cambiar un **programa**! La placa sigue los bloques de abajo. Ahora veamos por qué brilla una luz.
+        en: You just changed a **program**! Its blocks are further down. Now let’s see what makes one light shine.
+        es: ¡Acabas de cambiar un **programa**! Más abajo puedes ver sus bloques. Ahora veamos por qué brilla una luz.
 
   - id: predict-the-gap
     type: quiz
