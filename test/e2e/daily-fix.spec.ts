@@ -15,7 +15,9 @@ test('a repaired daily fix starts a streak and earns a badge that outlasts a res
   await page.clock.install({ time: '2027-03-04T23:50:00-05:00' });
   await seedFinishedLessons(page, [findLesson('What is a circuit?').id]);
   await page.goto('/learn');
-  await app.tapButtons(/^Daily fix/, 'Hint', 'Hint');
+  await app.tapButton(/^Daily fix/);
+  await app.getButton('Hint').dblclick();
+  await app.tapButton('Answer');
   await expect(page.getByText(/^Add a wire/)).toContainText('5V');
   await editor.startWire(['uno', '5V']);
   await editor.tapPin(['resistor', '1']);

@@ -5,7 +5,14 @@ import { GoalPanel, type GoalPanelSize } from '@blinkbench/mobile/components/fea
 import type { RunStatus } from '@blinkbench/mobile/components/features/simulation';
 import { Workbench, type WorkbenchHandle, type WorkbenchView } from '@blinkbench/mobile/components/features/workbench';
 import { ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { Button, Confetti, EmptyState, Skeleton, ToolbarButton } from '@blinkbench/mobile/components/ui';
+import {
+  blockRepeatTap,
+  Button,
+  Confetti,
+  EmptyState,
+  Skeleton,
+  ToolbarButton,
+} from '@blinkbench/mobile/components/ui';
 import { useSaveToBuild } from '@blinkbench/mobile/src/hooks/useSaveToBuild';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { getLocalDay } from '@blinkbench/mobile/src/lib/streak';
@@ -68,8 +75,11 @@ function DailyFixWorkbench({ fix, onBack }: { fix: DailyFixState; onBack: () => 
             size="sm"
             icon="help-circle"
             className="px-3"
-            label={t('lessonPlayer:help.hint')}
-            onPress={() => setHintCount(hintCount + 1)}
+            label={t(hintCount === 0 ? 'lessonPlayer:help.hint' : 'answer')}
+            onPress={() => {
+              blockRepeatTap();
+              setHintCount(hintCount + 1);
+            }}
           />
         )
       }

@@ -1,5 +1,14 @@
 import { Markdown } from '@blinkbench/mobile/components/features/markdown';
-import { BottomSheet, Button, Card, ConfirmDialog, FadeIn, IconButton, Text } from '@blinkbench/mobile/components/ui';
+import {
+  blockRepeatTap,
+  BottomSheet,
+  Button,
+  Card,
+  ConfirmDialog,
+  FadeIn,
+  IconButton,
+  Text,
+} from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
@@ -80,7 +89,13 @@ export function StepHelp({
               </FadeIn>
             ))}
             {hintCount < hints.length && (
-              <Button label={t('help.nextHint')} onPress={() => updateWork({ hintCount: hintCount + 1 })} />
+              <Button
+                label={t('help.nextHint')}
+                onPress={() => {
+                  blockRepeatTap();
+                  updateWork({ hintCount: hintCount + 1 });
+                }}
+              />
             )}
             <Button
               variant="tint"
