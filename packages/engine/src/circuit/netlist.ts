@@ -33,12 +33,9 @@ interface PinInfo {
 
 /** The part of a netlist that does not depend on the wires. */
 interface ComponentIndex {
-  components: readonly Component[];
   componentsById: Map<string, Component>;
   legContacts: LegContact[];
   terminalPins: PinId[];
-  /** Filled by `getPinInfo`. */
-  pinInfos: Map<PinId, PinInfo>;
   junctionIds: JunctionId[];
 }
 
@@ -54,7 +51,11 @@ const JOINED_PINS_BY_TYPE = new Map(
   }),
 );
 
-export function getPinInfo({ pinInfos, componentsById }: ComponentIndex, pinId: PinId): PinInfo {
+const pinInfoCache = new WeakMap<Netlist['componentsById'], Map<PinId, PinInfo>>();
+
+export function getPinInfo({ componentsById }: ComponentIndex, pinId: PinId): PinInfo {
+  let pinInfos = pinInfoCache.get(componentsById);
+  if (!pinInfos) pinInfoCache.set(componentsById, (pinInfos = new Map<PinId, PinInfo>()));
   const knownInfo = pinInfos.get(pinId);
   if (knownInfo) return knownInfo;
   const { componentId, pinName } = parsePinId(pinId);
@@ -108,11 +109,9 @@ export function listTerminalPins({ id, type }: Component): PinId[] {
 function indexComponents(schematic: Schematic): ComponentIndex {
   const { components } = schematic;
   const index: ComponentIndex = {
-    components,
     componentsById: new Map(components.map((component) => [component.id, component])),
     legContacts: findLegContacts(schematic),
     terminalPins: components.flatMap(listTerminalPins),
-    pinInfos: new Map(),
     junctionIds: [],
   };
   const junctionIds = new Set([
@@ -124,9 +123,14 @@ function indexComponents(schematic: Schematic): ComponentIndex {
   return { ...index, junctionIds: [...junctionIds] };
 }
 
+function hasSameComponents({ componentsById }: Netlist, { components }: Schematic): boolean {
+  const indexed = [...componentsById.values()];
+  return indexed.length === components.length && indexed.every((component, index) => component === components[index]);
+}
+
 /** Reuses the index of `previous` if only the wires differ. */
 export function buildNetlist(schematic: Schematic, previous?: Netlist): Netlist {
-  const index = previous?.components === schematic.components ? previous : indexComponents(schematic);
+  const index = previous && hasSameComponents(previous, schematic) ? previous : indexComponents(schematic);
   const netlist: Netlist = { ...index, nets: [], netsByJunction: new Map() };
   const createLink = (fromPin: PinId, toPin: PinId, wireId?: string): Link => ({
     fromPin,
