@@ -7,7 +7,7 @@ import { createSearchIndex, searchIndex } from '../../mobile/components/features
 const indexes = Object.fromEntries(
   Object.entries(loadContent(['content'])).map(([locale, { courses, lessons }]) => [
     locale,
-    createSearchIndex(courses, Object.fromEntries(lessons.map((lesson) => [lesson.id, lesson])), locale),
+    runTask(createSearchIndex(courses, Object.fromEntries(lessons.map((lesson) => [lesson.id, lesson])), locale)),
   ]),
 );
 

@@ -15,14 +15,15 @@ export function indexWords(text: string): string[] {
   return [...new Set(listWords(`${text} ${text.replace(/-|([a-z])(?=[A-Z])/g, '$1 ')}`))];
 }
 
-function matchesWord(word: string, queryWord: string): boolean {
+function createWordMatcher(queryWord: string): (word: string) => boolean {
   // A part number is often typed without its prefix, as in "595", or as it is printed, as in "SN74HC595N".
   return /\d\d/.test(queryWord)
-    ? word.includes(queryWord) || (/[a-z]\d\d/.test(word) && queryWord.includes(word))
-    : word.startsWith(queryWord) || (queryWord.startsWith(word) && /^e?s$/.test(queryWord.slice(word.length)));
+    ? (word) => word.includes(queryWord) || (/[a-z]\d\d/.test(word) && queryWord.includes(word))
+    : (word) =>
+        word.startsWith(queryWord) || (queryWord.startsWith(word) && /^e?s$/.test(queryWord.slice(word.length)));
 }
 
 /** Counts the `queryWords` that match one of `words`. */
 export function countMatches(words: string[], queryWords: string[]): number {
-  return queryWords.filter((queryWord) => words.some((word) => matchesWord(word, queryWord))).length;
+  return queryWords.filter((queryWord) => words.some(createWordMatcher(queryWord))).length;
 }

@@ -5,7 +5,8 @@ import { Button, EmptyState } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useBundledLessons } from '@blinkbench/mobile/src/hooks/useLesson';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { FunctionSheet } from './FunctionSheet';
@@ -27,14 +28,14 @@ export function SearchScreen({ onOpenLesson, onBack }: SearchScreenProps): React
   const lessons = useBundledLessons();
   const [query, setQuery] = useState('');
   const [sheetEntry, setSheetEntry] = useState<SearchEntry>();
-  const deferredQuery = useDeferredValue(query.trim());
-  // The field appears before the lessons' text is indexed.
-  const isMounted = useDeferredValue(true, false);
-  const index = useMemo(
-    () => (isMounted ? createSearchIndex(courses, lessons ?? {}, language) : []),
-    [isMounted, courses, lessons, language],
+  const [index, setIndex] = useState<SearchEntry[]>();
+  useEffect(
+    () => scheduleTask(createSearchIndex(courses, lessons ?? {}, language), setIndex),
+    [courses, lessons, language],
   );
-  const groups = searchIndex(index, deferredQuery);
+  // Without the index, a query would show "Nothing found".
+  const deferredQuery = useDeferredValue(index ? query.trim() : '');
+  const groups = searchIndex(index ?? [], deferredQuery);
   const closeSheet = (): void => setSheetEntry(undefined);
 
   function openEntry(entry: SearchEntry): void {

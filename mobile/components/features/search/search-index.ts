@@ -1,5 +1,6 @@
 import { isCircuitStep, type ContentLocale, type Course, type Lesson } from '@blinkbench/contracts/content';
 import { PART_TYPES, type PartType } from '@blinkbench/engine/circuit';
+import type { Task } from '@blinkbench/engine/grading';
 import { FUNCTION_DESCRIPTIONS } from '@blinkbench/mobile/src/i18n/function-descriptions';
 import { RESOURCES } from '@blinkbench/mobile/src/i18n/resources';
 import { listPartSearchTexts } from '@blinkbench/mobile/src/lib/part-search';
@@ -58,27 +59,34 @@ function createFunctionEntry([referenceName, description]: [string, string]): Se
   return { kind: 'function', id: referenceName, title, subtitle: description, wordTiers };
 }
 
-/** A lesson that `lessons` lacks is found by its title and its course. */
-export function createSearchIndex(
+/** Yields after each entry. A lesson that `lessons` lacks is found by its title and its course. */
+export function* createSearchIndex(
   courses: Course[],
   lessons: Partial<Record<string, Lesson>>,
   locale: ContentLocale,
-): SearchEntry[] {
-  const lessonEntries = courses.flatMap((course) =>
-    course.lessons.map(({ id, title }): SearchEntry => {
+): Task<SearchEntry[]> {
+  const entries: SearchEntry[] = [];
+  for (const type of PART_TYPES) {
+    const { name, description } = RESOURCES[locale].circuit.parts[type];
+    const wordTiers = createWordTiers(...listPartSearchTexts(type), description);
+    entries.push({ kind: 'part', id: type, title: name, subtitle: description, wordTiers });
+    yield;
+  }
+  for (const course of courses) {
+    for (const { id, title } of course.lessons) {
       const lesson = lessons[id];
       const subtitle = course.kind === 'course' ? course.title : course.summary;
       const outline = [subtitle, lesson?.outcome, ...(lesson?.steps.map((step) => step.title) ?? [])].join(' ');
       const wordTiers = createWordTiers(title, outline, lesson ? getLessonText(lesson) : '');
-      return { kind: course.kind === 'project' ? 'project' : 'lesson', id, title, subtitle, wordTiers };
-    }),
-  );
-  const partEntries = PART_TYPES.map((type): SearchEntry => {
-    const { name, description } = RESOURCES[locale].circuit.parts[type];
-    const wordTiers = createWordTiers(...listPartSearchTexts(type), description);
-    return { kind: 'part', id: type, title: name, subtitle: description, wordTiers };
-  });
-  return [...partEntries, ...lessonEntries, ...[...FUNCTION_DESCRIPTIONS[locale]].map(createFunctionEntry)];
+      entries.push({ kind: course.kind === 'project' ? 'project' : 'lesson', id, title, subtitle, wordTiers });
+      yield;
+    }
+  }
+  for (const description of FUNCTION_DESCRIPTIONS[locale]) {
+    entries.push(createFunctionEntry(description));
+    yield;
+  }
+  return entries;
 }
 
 /** Returns the words of `text` without verb endings. Stop words are dropped, unless it has no others. */
