@@ -10,6 +10,19 @@ const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 20;
 const KIND_ICONS = { lesson: 'book-open', project: 'tool', function: 'code', part: 'cpu' } as const;
 
+function ResultRow({ entry, onOpen }: { entry: SearchEntry; onOpen: (entry: SearchEntry) => void }): ReactElement {
+  return (
+    <ListRow
+      title={entry.title}
+      subtitle={entry.subtitle}
+      icon={KIND_ICONS[entry.kind]}
+      leading={entry.kind === 'part' ? <PartIcon type={entry.id} width={44} height={44} /> : undefined}
+      trailing={null}
+      onPress={() => onOpen(entry)}
+    />
+  );
+}
+
 export function ResultGroup({
   kind,
   entries,
@@ -23,15 +36,7 @@ export function ResultGroup({
       <SectionLabel hasMarker title={title} />
       <ListGroup>
         {entries.slice(0, rowCount).map((entry) => (
-          <ListRow
-            key={entry.id}
-            title={entry.title}
-            subtitle={entry.subtitle}
-            icon={KIND_ICONS[kind]}
-            leading={entry.kind === 'part' ? <PartIcon type={entry.id} width={44} height={44} /> : undefined}
-            trailing={null}
-            onPress={() => onOpen(entry)}
-          />
+          <ResultRow key={entry.id} entry={entry} onOpen={onOpen} />
         ))}
         {entries.length > rowCount && (
           <Button

@@ -19,6 +19,7 @@ export { selectIsActive, selectIsStepping, type RunStatus } from './run/simulati
 export { findAdjacentStatement, findStatementLine, moveBreakpoint } from './run/statement-lines';
 export { useBreakpoints } from './run/useBreakpoints';
 export { useProblems, type Problems } from './problems/useProblems';
+export { useAutomaticRun } from './run/useAutomaticRun';
 export { useRunPreparation } from './run/useRunPreparation';
 export { useSimulationController } from './run/useSimulationController';
 export { useStoredEeprom } from './run/useStoredEeprom';

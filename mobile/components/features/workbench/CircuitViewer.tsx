@@ -4,6 +4,7 @@ import {
   hasSensorControls,
   SerialMonitor,
   SimulationPane,
+  useAutomaticRun,
   WarningRow,
   type PaneTab,
   type RunnableCircuit,
@@ -11,14 +12,14 @@ import {
 import { Screen, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import { IconButton, Panel, ToolbarButton } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { OpenProblemPanel } from './OpenProblemPanel';
 import { RunningProgram } from './RunningProgram';
-import { useHasSerialCalls, useOperableSchematic, useSchematic } from './useCircuit';
+import { useCircuit, useHasSerialCalls, useOperableSchematic, useSchematic } from './useCircuit';
 import { useWorkbench } from './useWorkbench';
 import { useWorkbenchLayout } from './useWorkbenchLayout';
 import { WorkbenchScene } from './WorkbenchScene';
@@ -56,7 +57,7 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
     },
     editorRef,
   );
-  const { controller, history, problems, status, hasScene, isSceneInFront } = workbench;
+  const { controller, problems, status, hasScene, isSceneInFront } = workbench;
   const operableSchematic = useOperableSchematic(workbench);
   const usesSerial = useHasSerialCalls(workbench);
   const scene = <WorkbenchScene workbench={workbench} access="drag" />;
@@ -64,7 +65,7 @@ export function CircuitViewer({ title, circuit, action, onClose, children }: Cir
   const hasOutput = useStore(controller.store, ({ serialLines }) => serialLines.length > 0);
   const isRunning = status === 'running';
 
-  useEffect(() => controller.run(history.getState().value), [controller, history]);
+  useAutomaticRun(controller, useCircuit(workbench));
 
   function setCodeVisible(isVisible: boolean): void {
     problems.close();

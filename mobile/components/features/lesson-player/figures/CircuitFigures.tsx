@@ -11,13 +11,13 @@ import {
   omitReadOnlySensors,
   SensorControls,
   SerialMonitor,
+  useAutomaticRun,
   useSimulationController,
 } from '@blinkbench/mobile/components/features/simulation';
 import { Badge, ConsoleInput, IconButton } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
 import { updateSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
-import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -67,13 +67,7 @@ export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<Circu
   const hasModule = hasLinkableModule(circuit);
   const hasMonitor = !hasModule && (readsSerial || /\bSerial\.(print|write)/.test(source));
 
-  useEffect(() => {
-    const cancelTask = scheduleTask(controller.prepareInSteps(circuit), () => controller.run(circuit));
-    return () => {
-      cancelTask();
-      controller.stop();
-    };
-  }, [controller, circuit]);
+  useAutomaticRun(controller, circuit);
 
   return (
     <CircuitFigure
