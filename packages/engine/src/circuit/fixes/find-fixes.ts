@@ -1,4 +1,5 @@
 import {
+  getDiagnosticCause,
   isErrorDiagnostic,
   isSameFault,
   type Diagnostic,
@@ -137,6 +138,14 @@ function isResolved(target: Diagnostic, before: Findings, after: Findings): bool
   );
 }
 
+/** Another load on an LED's pin keeps the static check from proving its current, but does not limit that current. */
+function isUnlimitedPathIntact(target: Diagnostic, before: Schematic, after: Schematic): boolean {
+  if (target.code !== 'led-no-resistor' || getDiagnosticCause(target) !== 'missing') return false;
+  const getPathKey = ({ components, wires }: Schematic): string =>
+    JSON.stringify([components, wires.filter(({ id }) => target.wireIds?.includes(id))]);
+  return getPathKey(before) === getPathKey(after);
+}
+
 function applyProposal(schematic: Schematic, { label, location, steps }: FixProposal): CircuitFix[] {
   const result = applySteps(schematic, steps);
   return result.ok && validateSchematic(result.schematic).length === 0
@@ -184,7 +193,7 @@ export function* findCircuitFixes(
     if (proposal.cost > bestScore) break;
     yield;
     const [fix] = applyProposal(schematic, proposal);
-    if (!fix) continue;
+    if (!fix || isUnlimitedPathIntact(target, schematic, fix.schematic)) continue;
     const network = buildNetwork(fix.schematic, originalNetwork);
     const preliminaryFindings = listPreliminaryFindings(network);
     const { anomalies } = preliminaryFindings;

@@ -16,3 +16,16 @@ it('offers to repair all LEDs that lack a resistor, after the fix for the first'
   expect([translateMessage(bulkFix.label), bulkFix.isComplete]).toEqual(['Repair all 2 parts', true]);
   expect(runProgram(program, { schematic: bulkFix.circuit }).codes).toEqual([]);
 });
+
+it('offers an LED a resistor, and no edit of another part that only hides its fault', () => {
+  const schematic = buildSchematic(
+    { d1: 'led', d2: 'led', b: 'buzzer' },
+    'uno:11-b:positive b:negative-uno:GND1 uno:12-d1:anode uno:13-d2:anode d1:cathode-uno:GND1 d2:cathode-d1:cathode',
+  );
+  const program = writeBlocks('setup:', ...[11, 12, 13].map((pin) => `  digitalWrite(${pin}, HIGH)`));
+  const fixes = runTask(findProblemFixes({ ...schematic, program }, checkCircuit(schematic)[0]));
+  expect(fixes.map(({ label }) => label.messageKey)).toEqual([
+    'circuit:fixes.insertResistor',
+    'simulation:fixes.repairAll',
+  ]);
+});
