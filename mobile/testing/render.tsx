@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { AppProviders } from '../app/AppProviders';
 import { createApp } from '../app/create-app';
+import { DISMISSAL_DURATION_MS } from '../components/ui/overlays/useModalPresentation';
 import type { Adapters } from '../src/adapters/adapters';
 import { createDeviceAdapters } from '../src/adapters/device-adapters';
 import { i18n } from '../src/i18n';
@@ -20,6 +22,8 @@ i18n.options.missingKeyHandler = (_languages, namespace, key) => {
 beforeEach(async () => {
   hideToast();
   await AsyncStorage.clear();
+  // A modal that the previous test unmounted would delay this test's first modal.
+  await sleep(DISMISSAL_DURATION_MS);
 });
 
 /** Renders one component inside the app's providers. */

@@ -1,5 +1,5 @@
 import { loadSettings, useSettingsStore } from '@blinkbench/mobile/src/stores/settings.store';
-import { pressButtons, renderWithProviders } from '@blinkbench/mobile/testing/render';
+import { pressButtons, pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { SimulationController } from '../run/simulation-controller';
@@ -15,7 +15,7 @@ it.each([
   const sendSerialText = jest.spyOn(controller, 'sendSerialText');
   renderWithProviders(<SerialInput controller={controller} />);
   await pressButtons(/^Line ending: /);
-  await fireEventAsync.press(screen.getByRole('radio', { name }));
+  await pressControl(name, 'radio');
   await act(() => {
     useSettingsStore.setState(useSettingsStore.getInitialState());
     return loadSettings();
