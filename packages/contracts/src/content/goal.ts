@@ -57,12 +57,10 @@ const inputSchema = z
 const windowShape = { fromMs: timeSchema.default(0), toMs: timeSchema };
 const signalShape = {
   ...windowShape,
-  of: z
-    .string()
-    .refine((text) => isSceneType(text) || isPinSelector(text), {
-      error: 'Expected PART[:PIN], such as led:anode or uno:GND, or a scene',
-      abort: true,
-    }),
+  of: z.string().refine((text) => isSceneType(text) || isPinSelector(text), {
+    error: 'Expected PART[:PIN], such as led:anode or uno:GND, or a scene',
+    abort: true,
+  }),
   measure: z.string().optional(),
   row: indexSchema.optional(),
   pixel: indexSchema.optional(),
