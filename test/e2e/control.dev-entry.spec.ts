@@ -28,8 +28,9 @@ test('check 10: a refused permission shows the explanation and Settings, and no 
   control,
   fake,
 }) => {
-  // Profile mounts in the background after Control, which must not scan until it is opened.
-  await expect(page.getByText('Saved on this device only')).toBeAttached();
+  // Control loads together with Profile, and must not scan until it is opened.
+  await control.selectTab('Profile');
+  await expect(page.getByText('Saved on this device only')).toBeVisible();
   await expect(fake.panel).toContainText('Scans started: 0.');
 
   await fake.selectMode('Permission refused');
