@@ -20,7 +20,7 @@ await runCommand(async () => {
     process.exit(exitCode ?? 0);
   });
 
-  console.log('Building the app. The first build can take a minute or two.');
+  console.log('Building the app. The first build can take a few minutes.');
   const headline = (await waitForBundle(webUrl)) ? 'Blinkbench is ready at' : 'Fix the bundling error above, then open';
   console.log(`\n${headline} ${webUrl}\n${api.statusText}\n`);
 });
