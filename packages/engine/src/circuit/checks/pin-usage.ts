@@ -1,6 +1,6 @@
 import { getPartDefinition, IO_PIN_NAMES, type PartType, type PinRole } from '../../parts';
-import { getPinComponent } from '../netlist';
-import type { IoPin, Network } from '../network';
+import { getPinComponent, type Netlist } from '../netlist';
+import type { IoPin, Network, NetworkNode } from '../network';
 import { findRoutes } from '../routes';
 import { parsePinId, type Component, type PinId } from '../schematic';
 import { findFixedVoltage } from './conduction';
@@ -76,17 +76,21 @@ export function inferPinUses({ ioPins }: Network, uses: readonly PinUse[] = []):
   return uses.some(isPinUsed) ? uses : ioPins.map(({ node }) => ({ ...idleUse, isNamed: node.net.links.length > 0 }));
 }
 
+export function listNodePeers(netlist: Netlist, node: NetworkNode): Peer[] {
+  return (node.net.links.length > 0 ? findRoutes(node, isFixedResistor) : [])
+    .flatMap((route) => (findFixedVoltage(route.node) === undefined ? route.node.net.pinIds : []))
+    .flatMap((pinId): Peer[] => {
+      const component = getPinComponent(netlist, pinId);
+      const direction = getRequiredDirection(component.type, parsePinId(pinId).pinName);
+      return component.type === 'uno' ? [] : [{ pinId, component, role: getPinRole(netlist, pinId), direction }];
+    });
+}
+
 /** `uses` is indexed by pin number. */
 export function listUsedPins({ netlist, ioPins }: Network, uses: readonly PinUse[]): UsedPin[] {
   return ioPins.map((ioPin) => {
     const { node, pinNumber } = ioPin;
-    const peers = (node.net.links.length > 0 ? findRoutes(node, isFixedResistor) : [])
-      .flatMap((route) => (findFixedVoltage(route.node) === undefined ? route.node.net.pinIds : []))
-      .flatMap((pinId): Peer[] => {
-        const component = getPinComponent(netlist, pinId);
-        const direction = getRequiredDirection(component.type, parsePinId(pinId).pinName);
-        return component.type === 'uno' ? [] : [{ pinId, component, role: getPinRole(netlist, pinId), direction }];
-      });
+    const peers = listNodePeers(netlist, node);
     const use = uses[pinNumber];
     const name = IO_PIN_NAMES[pinNumber];
     const isWired = peers.length > 0 || node.ioPins.length > 1 || findFixedVoltage(node) !== undefined;

@@ -1,7 +1,7 @@
 import type { Diagnostic, MessageParams } from '../../diagnostics';
 import { listBranchPins } from '../fault-path';
 import { getJunctionId, getPinComponent, listTerminalPins } from '../netlist';
-import { getNode, isSourceNode, type Network, type NetworkNode } from '../network';
+import { getNode, isSourceNode, type IoPin, type Network, type NetworkNode } from '../network';
 import { createPinId, type Component, type PinId } from '../schematic';
 import { findFixedVoltage, hasPartOutput } from './conduction';
 import {
@@ -18,6 +18,7 @@ import {
   listWiredParts,
   MAX_SMALL_PART_PIN_COUNT,
 } from './part-queries';
+import { listNodePeers } from './pin-usage';
 import { listJunctionLinks, listNeighborPins } from './wiring-queries';
 
 type PinCheck = (network: Network, part: Component, pinId: PinId) => Diagnostic | undefined;
@@ -116,6 +117,24 @@ const checkTiedPin: PinCheck = (network, part, pinId) => {
   return isUsual ? undefined : createNote(network, 'tiedPin', [pinId]);
 };
 
+/** Notes two inputs or outputs of one part that each have a wire to the same I/O pin. Enable pins may share one. */
+function checkSharedIoPin(network: Network, { pinId, node }: IoPin): Diagnostic[] {
+  const { netlist } = network;
+  if (listJunctionLinks(netlist, pinId).length < 2) return [];
+  const peers = listNodePeers(netlist, node).filter(({ direction }) => direction !== undefined);
+  return peers.flatMap((peer) => {
+    const otherPeer = peers.find(
+      (other) =>
+        other.component === peer.component &&
+        other.direction === peer.direction &&
+        getJunctionId(netlist, other.pinId) !== getJunctionId(netlist, peer.pinId),
+    );
+    return otherPeer && !isEnablePin(netlist, peer.pinId)
+      ? createNote(network, 'joinedPins', [peer.pinId, otherPeer.pinId, pinId])
+      : [];
+  });
+}
+
 /** Notes a resistor to a supply that is the only part on an I/O pin or an output, in a circuit with other parts. */
 function checkIsolatedResistor(network: Network, node: NetworkNode): Diagnostic[] {
   const [resistor, ...otherBranches] = node.branches.filter(({ element }) => element.kind !== 'output');
@@ -142,10 +161,12 @@ function checkStackedLed(network: Network, node: NetworkNode): Diagnostic[] {
 
 /** Notes wiring that works, but that looks as if a wire is missing or one pin off. Each part gets at most one note. */
 export function checkUnusedPins(network: Network): Diagnostic[] {
+  const ioPinNotes = network.ioPins.flatMap((ioPin) => checkSharedIoPin(network, ioPin));
   return [
     ...listWiredParts(network.netlist).flatMap((part) =>
       [checkRowGap, checkJoinedPins, checkJoinedOutputs, checkOpenPin, checkTiedPin]
         .flatMap((checkPin) => listTerminalPins(part).flatMap((pinId) => checkPin(network, part, pinId) ?? []))
+        .concat(ioPinNotes.filter(({ componentIds }) => componentIds?.includes(part.id)))
         .slice(0, 1),
     ),
     ...network.nodes.flatMap((node) => [...checkIsolatedResistor(network, node), ...checkStackedLed(network, node)]),

@@ -1,4 +1,5 @@
-import { findCircuitFixes, type FaultLocation, type Schematic } from '../../circuit';
+import { hasPartBlocks } from '../../blocks';
+import { describeBoardPins, findCircuitFixes, type FaultLocation, type Schematic } from '../../circuit';
 import { isErrorDiagnostic, isSameFault, type Diagnostic, type Message } from '../../diagnostics';
 import type { Task } from '../../task';
 import { getRepairKind, repairSchematic } from '../../wokwi/repair-schematic';
@@ -25,6 +26,17 @@ function isFaultFree(diagnostics: readonly Diagnostic[]): boolean {
   return diagnostics.every(
     ({ severity, code }) => severity === 'info' && !['pin-not-connected', 'input-stuck'].includes(code),
   );
+}
+
+function countWiredPins(schematic: Schematic): number {
+  return describeBoardPins(schematic).filter(({ isWired }) => isWired).length;
+}
+
+/** Blocks for parts take their pins from the wiring, so a trial run cannot show that an edit has removed a signal. */
+function removesBlockSignal(circuit: Circuit, editedSchematic: Schematic): boolean {
+  const { blocks, source } = circuit.program;
+  if (typeof source === 'string' || !blocks || !hasPartBlocks(blocks)) return false;
+  return countWiredPins(editedSchematic) < countWiredPins(circuit);
 }
 
 function* findProgramFixes(
@@ -86,6 +98,7 @@ export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<Pr
   if (circuitFixes.length === 0) circuitFixes.push(...addDriver(circuit, target));
   const wiringFixes: ProblemFix[] = [];
   for (const { schematic, isCertain, ...fix } of circuitFixes) {
+    if (target.severity === 'info' && removesBlockSignal(circuit, schematic)) continue;
     const fixedCircuit = { ...circuit, ...schematic };
     const { diagnostics } = yield* runTrial(fixedCircuit, compilation);
     const isUnchanged = (finding: Diagnostic): boolean =>
