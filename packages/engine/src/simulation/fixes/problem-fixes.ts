@@ -33,10 +33,8 @@ function countWiredPins(schematic: Schematic): number {
 }
 
 /** Blocks for parts take their pins from the wiring, so a trial run cannot show that an edit has removed a signal. */
-function removesBlockSignal(circuit: Circuit, editedSchematic: Schematic): boolean {
-  const { blocks, source } = circuit.program;
-  if (typeof source === 'string' || !blocks || !hasPartBlocks(blocks)) return false;
-  return countWiredPins(editedSchematic) < countWiredPins(circuit);
+function removesBlockSignal({ blocks }: ProgramCompilation, schematic: Schematic, editedSchematic: Schematic): boolean {
+  return blocks !== null && hasPartBlocks(blocks) && countWiredPins(editedSchematic) < countWiredPins(schematic);
 }
 
 function* findProgramFixes(
@@ -98,7 +96,7 @@ export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<Pr
   if (circuitFixes.length === 0) circuitFixes.push(...addDriver(circuit, target));
   const wiringFixes: ProblemFix[] = [];
   for (const { schematic, isCertain, ...fix } of circuitFixes) {
-    if (target.severity === 'info' && removesBlockSignal(circuit, schematic)) continue;
+    if (target.severity === 'info' && removesBlockSignal(compilation, circuit, schematic)) continue;
     const fixedCircuit = { ...circuit, ...schematic };
     const { diagnostics } = yield* runTrial(fixedCircuit, compilation);
     const isUnchanged = (finding: Diagnostic): boolean =>
