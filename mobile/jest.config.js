@@ -19,6 +19,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>', '<rootDir>/../dev'],
     testMatch: ['**/*.test.tsx'],
+    // No result may depend on the machine's speed or on the date.
+    fakeTimers: { enableGlobally: true, now: Date.UTC(2027, 0, 10, 12), doNotFake: ['nextTick', 'queueMicrotask'] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/jest-setup.ts'],
     moduleNameMapper: { '\\.svg$': 'react-native-svg', '\\.css$': '<rootDir>/testing/empty-stylesheet.ts' },

@@ -1,18 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
-import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { act, configure, fireEventAsync, render, screen } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { AppProviders } from '../app/AppProviders';
 import { createApp } from '../app/create-app';
-import { DISMISSAL_DURATION_MS } from '../components/ui/overlays/useModalPresentation';
 import type { Adapters } from '../src/adapters/adapters';
 import { createDeviceAdapters } from '../src/adapters/device-adapters';
 import { i18n } from '../src/i18n';
+import { flushDeferredWrites } from '../src/services/deferred-writes';
 import { hideToast } from '../src/stores/toast.store';
 
-configure({ asyncUtilTimeout: 60_000 });
+/** Longer than a double tap, and than the app's transitions and debounce delays. */
+export const TAP_INTERVAL_MS = 400;
+
+configure({ asyncUtilTimeout: 10_000 });
 
 i18n.options.saveMissing = true;
 i18n.options.missingKeyHandler = (_languages, namespace, key) => {
@@ -21,9 +23,10 @@ i18n.options.missingKeyHandler = (_languages, namespace, key) => {
 
 beforeEach(async () => {
   hideToast();
+  // The previous test's last edit and modal dismissal must end before this test starts.
+  await flushDeferredWrites();
+  await jest.advanceTimersByTimeAsync(TAP_INTERVAL_MS);
   await AsyncStorage.clear();
-  // A modal that the previous test unmounted would delay this test's first modal.
-  await sleep(DISMISSAL_DURATION_MS);
 });
 
 /** Renders one component inside the app's providers. */
@@ -47,9 +50,10 @@ export async function renderApp(adapterOverrides: Partial<Adapters> = {}) {
   return result;
 }
 
-/** Waits for the control with the accessible `name` and `role`, and presses it. */
+/** Waits for the control with the accessible `name` and `role`, presses it, and pauses as a user does. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
+  await act(() => jest.advanceTimersByTimeAsync(TAP_INTERVAL_MS));
 }
 
 export async function pressButtons(...names: (string | RegExp)[]) {

@@ -1,13 +1,12 @@
 import { getComponentBounds, getPinPosition, type PartType, type Point } from '@blinkbench/engine/circuit';
 import { getRectCenter } from '@blinkbench/engine/layout';
 
+import { TAP_INTERVAL_MS } from '../render';
 import { advanceTime, dispatchEvents, waitUntil } from './clock';
 import { findTouchTarget, getFrame, scrollIntoView } from './layout';
 import { Touch } from './touch';
 import { listAncestors, views, type NativeView } from './view-tree';
 
-/** Longer than a double tap, and than the app's transitions. */
-const TAP_INTERVAL_MS = 400;
 const PART_NAMES = {
   uno: 'Uno board',
   breadboard: 'Breadboard',

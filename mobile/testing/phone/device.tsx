@@ -40,7 +40,7 @@ function compileStylesheet() {
   });
 }
 
-/** Gives each test of the calling file a phone with a fake clock, and fails it on any console warning. */
+/** Gives each test of the calling file a phone, and fails it on any console warning. */
 export function setUpPhone() {
   let stylesheet: string;
   const warnings: string[] = [];
@@ -53,7 +53,6 @@ export function setUpPhone() {
     const metrics = { ...WINDOW_SIZE, scale: 3, fontScale: 1 };
     Dimensions.set({ window: metrics, screen: metrics });
     Object.assign(initialWindowMetrics, { frame: { x: 0, y: 0, ...WINDOW_SIZE }, insets: SAFE_AREA_INSETS });
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
     jest
       .mocked(AppState.addEventListener)
       .mockImplementation((type, listener) => DeviceEventEmitter.addListener(`appState.${type}`, listener));

@@ -49,9 +49,6 @@ async function renderEditor(notation: string, hasTray = false) {
   return onChange;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('block editor', () => {
   it('adds blocks on the wired pin, and shows what is wired to it', async () => {
     const onChange = await renderEditor('');

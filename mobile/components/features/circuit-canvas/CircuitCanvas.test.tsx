@@ -43,9 +43,6 @@ function renderLiveCanvas() {
   return { store, live };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('names each part with its live state', () => {
   renderLiveCanvas();
   expect(screen.getAllByRole('img').map((part) => part.props['aria-label'])).toEqual(

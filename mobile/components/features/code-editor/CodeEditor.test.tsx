@@ -16,9 +16,6 @@ function moveCaret(offset: number) {
   fireEvent(getInput(), 'selectionChange', { nativeEvent: { selection: { start: offset, end: offset } } });
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('indents a new line and inserts a symbol at the caret, despite a stale native selection event', async () => {
   renderWithProviders(<EditorHost source={'if (a) {\n}'} />);
   moveCaret(8);

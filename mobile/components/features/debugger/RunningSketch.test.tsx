@@ -36,9 +36,6 @@ function startSketch(source: string, soundPlayer = { setTones: jest.fn() }) {
   return controllerRef.current;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('follows a run once a second, and suspends auto-scroll after a touch', () => {
   // Jest's scroll view reports no scroll, so the list mounts no other lines.
   const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');

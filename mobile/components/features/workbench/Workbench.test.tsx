@@ -39,9 +39,6 @@ function WorkbenchHost(props: Partial<ComponentProps<typeof Workbench>>) {
 
 const advanceClock = (durationMs: number) => act(() => jest.advanceTimersByTime(durationMs));
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('blocks an LED with no resistor, fixes it in one tap, and runs', async () => {
   const onChange = jest.fn();
   renderWithProviders(<WorkbenchHost initialCircuit={LED_WITHOUT_RESISTOR} onChange={onChange} />);

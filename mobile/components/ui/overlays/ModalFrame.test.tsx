@@ -8,7 +8,6 @@ import { blockRepeatTap } from '../controls/tap-guard';
 import { BottomSheet } from './BottomSheet';
 import { Dialog } from './Dialog';
 
-beforeAll(() => void jest.useFakeTimers());
 beforeEach(() => advanceClock(2000));
 
 function advanceClock(durationMs: number) {

@@ -3,7 +3,7 @@ import { useLayoutEffect, useState } from 'react';
 import { blockRepeatTap } from '../controls/tap-guard';
 
 /** UIKit needs about a frame to dismiss a modal with no animation. An unmounted Modal gets no `onDismiss`. */
-export const DISMISSAL_DURATION_MS = 80;
+const DISMISSAL_DURATION_MS = 80;
 
 let latestDismissalTimeMs = -Infinity;
 

@@ -11,7 +11,6 @@ it.each([
   ['before any timer fires when the app goes to the background', 'background', [[75]]],
   ['in time slices while the app is only inactive', 'inactive', []],
 ] as const)('grades a submission once, %s', (_name, appState, expectedEarlyCalls) => {
-  jest.useFakeTimers();
   const subscription = { remove: jest.fn() };
   const addEventListener = jest.spyOn(AppState, 'addEventListener').mockReturnValue(subscription);
   const onResult = jest.fn();
