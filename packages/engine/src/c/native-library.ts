@@ -174,8 +174,9 @@ export interface NativeCall {
   /**
    * Blocks the program; the handler must return at once. It is invoked again with `isResumed` at `wakeTimeUs` (which may
    * be `Infinity`), and earlier after an interrupt or when a new run starts, so it must test its condition again.
+   * With `ignoresEvents`, only an interrupt invokes it earlier.
    */
-  waitUntil(wakeTimeUs: number): void;
+  waitUntil(wakeTimeUs: number, ignoresEvents?: boolean): void;
   /** Moves the clock to `timeUs` without blocking. Returns false, and does nothing, if anything could happen first. */
   skipUntil(timeUs: number): boolean;
   /** Calls user code; the handler must return at once. It is invoked again with `isResumed` and `callbackResult`. */

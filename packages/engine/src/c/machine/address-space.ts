@@ -79,12 +79,25 @@ export class AddressSpace {
     this.objectEnds.fill(address + size, address, address + size + GUARD_SIZE);
   }
 
-  /** Returns the address of a new, zeroed frame. */
+  /** For the commonest sizes, one access is faster than a call of `copyWithin`, or of `fill` in `clearBytes`. */
+  copyBytes(address: number, sourceAddress: number, size: number): void {
+    const { view } = this;
+    if (size === 4) view.setInt32(address, view.getInt32(sourceAddress));
+    else if (size === 2) view.setInt16(address, view.getInt16(sourceAddress));
+    else this.bytes.copyWithin(address, sourceAddress, sourceAddress + size);
+  }
+
+  clearBytes(address: number, size: number): void {
+    if (size === 4) this.view.setInt32(address, 0);
+    else if (size === 2) this.view.setInt16(address, 0);
+    else this.bytes.fill(0, address, address + size);
+  }
+
+  /** Returns the address of a new, zeroed frame, which must end before `heapStart`. */
   pushFrame(info: FunctionInfo): number {
     const address = this.stackTop;
-    if (address + info.frameSize > this.heapStart) throw new RuntimeFault('runtime:stackOverflow', { name: info.name });
     this.stackTop += info.frameSize;
-    this.bytes.fill(0, address, this.stackTop);
+    this.clearBytes(address, info.frameSize);
     this.markObjects(address, info.frameObjects);
     return address;
   }

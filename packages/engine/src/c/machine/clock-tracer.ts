@@ -83,7 +83,7 @@ export class ClockTracer {
   traceInstruction(instruction: Instruction): boolean {
     const { processor } = this;
     const isTooLong = ++this.instructionCount > MAX_TRACED_INSTRUCTION_COUNT;
-    if (isTooLong || processor.stableUntilCycle === 0 || processor.hasSavedWindows()) this.abortTrace();
+    if (isTooLong || processor.stableUntilCycle === 0 || !processor.savedValues.isEmpty()) this.abortTrace();
     else this.traceOperands(instruction);
     return this.isActive;
   }

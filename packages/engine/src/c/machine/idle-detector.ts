@@ -47,7 +47,7 @@ export class IdleDetector {
       this.recordState() &&
       isEffectFree &&
       processor.stableUntilCycle > processor.getCycle() &&
-      !processor.hasSavedWindows();
+      processor.savedValues.isEmpty();
     if (wasTraced) {
       const hasGain = isRepeat && tracer.isStableBeyondTick();
       this.traceInterval = hasGain ? 1 : Math.min(2 * this.traceInterval, MAX_TRACE_INTERVAL);

@@ -1,5 +1,6 @@
 import type { Instruction } from './instruction';
 import type { Register } from './register';
+import type { RegisterList } from './value-stack';
 
 /** A linked list, which Hermes walks faster than an array. */
 export interface ArgumentMove {
@@ -17,22 +18,29 @@ export interface LoadedInstruction extends Pick<Instruction, CopiedField> {
   c: Register;
   next: LoadedInstruction;
   jumpTarget: LoadedInstruction;
+  /** Where a repetition leads after the last iteration, and where a `CallKnown` returns to. */
   exitTarget: LoadedInstruction;
-  /** Of a `CallKnown`: the moves that pass its arguments, and the registers that it saves if the callee is active. */
+  /** The totals of the run that starts here. */
+  runCycles: number;
+  runStepCount: number;
+  runLastStep: Instruction | null;
+  /** The same instruction as a run of its own, once that has been needed. */
+  isolated: LoadedInstruction | null;
+  /** Of a `CallKnown`: the moves that pass its arguments, and the registers that it has saved for an active callee. */
   argumentMoves: ArgumentMove | null;
-  savedRegisters: readonly Register[];
+  savedRegisters: RegisterList | null;
   /** The instruction as it was compiled, with register indexes and no short form. */
   readonly source: Instruction;
 }
 
 /** Represents a successor until the loader sets it. */
 const UNLINKED = {} as LoadedInstruction;
-const NO_REGISTERS: readonly Register[] = [];
+export const UNSUMMED_CYCLES = -1;
 
 export function loadInstruction(source: Instruction, registers: readonly Register[]): LoadedInstruction {
+  // Hermes reads the first five properties fastest.
   return {
     opcode: source.opcode,
-    costCycles: source.costCycles,
     next: UNLINKED,
     a: registers[source.a],
     b: registers[source.b],
@@ -43,10 +51,15 @@ export function loadInstruction(source: Instruction, registers: readonly Registe
     g: source.g,
     jumpTarget: UNLINKED,
     exitTarget: UNLINKED,
+    runCycles: UNSUMMED_CYCLES,
+    runStepCount: 0,
+    runLastStep: null,
     access: source.access,
+    costCycles: source.costCycles,
     isStep: source.isStep,
+    isolated: null,
     argumentMoves: null,
-    savedRegisters: NO_REGISTERS,
+    savedRegisters: null,
     source,
   };
 }

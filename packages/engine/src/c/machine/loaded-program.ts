@@ -3,47 +3,92 @@ import { type ArgumentMove, type LoadedInstruction, loadInstruction } from './lo
 import { Opcode } from './opcodes';
 import type { FunctionInfo, Program } from './program';
 import { createRegisters, Register } from './register';
+import { isolateRun, isRepetition, isRunEnd, sumRun } from './runs';
 import { selectShortForm } from './short-forms';
+import { createRegisterList, type RegisterList } from './value-stack';
 
 /** One machine's registers, and the program's instructions linked to them. */
 export class LoadedProgram {
   readonly registers: readonly Register[];
   /** The program's instructions by address, then the resolved calls. */
   readonly instructions: LoadedInstruction[];
-  /** The registers of each function. */
-  readonly windows: readonly (readonly Register[])[];
   private readonly program: Program<never>;
-  /** The registers of each function that are live across any of its calls. */
-  private readonly liveRegisters: readonly (readonly Register[])[];
+  /** By function index, all of its registers. */
+  private readonly windows: RegisterList[] = [];
   /** By the address of a call through a pointer, and then by the index of each function that it has called. */
   private readonly resolvedCalls: (LoadedInstruction[] | null)[];
 
   constructor(program: Program<never>) {
     this.program = program;
     const registers = (this.registers = createRegisters(program.registerValues));
-    this.windows = program.functions.map(({ windowStart, windowSize }) =>
-      registers.slice(windowStart, windowStart + windowSize),
-    );
-    this.liveRegisters = program.functions.map((info) => this.listLiveRegisters(info, info.liveRegisterCount));
     const instructions = (this.instructions = program.instructions.map((source) => loadInstruction(source, registers)));
     this.resolvedCalls = new Array<null>(instructions.length).fill(null);
     for (let address = 0; address < instructions.length; address++) {
       const instruction = instructions[address];
-      const { opcode, b, nextAddress, jumpAddress, exitAddress } = instruction.source;
-      instruction.next = instructions[nextAddress] ?? instruction;
+      const { opcode, b, jumpAddress, exitAddress } = instruction.source;
+      instruction.next = this.getSuccessor(instruction);
       instruction.jumpTarget = instructions[jumpAddress];
       instruction.exitTarget = instructions[exitAddress];
       const functionPointer = opcode === Opcode.Call ? program.constantsByRegister.get(b) : undefined;
       if (functionPointer && program.functions[functionPointer - 1]) this.bindCall(address, functionPointer - 1);
+      else if (opcode === Opcode.Jump) instruction.opcode = Opcode.NoOperation;
       else selectShortForm(instruction, program.constantsByRegister);
     }
+    for (let address = instructions.length - 1; address >= 0; address--) sumRun(instructions[address], registers);
   }
 
-  /** Returns the `CallKnown` that is equivalent to the `Call` instruction `call` with its current function pointer. */
+  /**
+   * Returns the `CallKnown` that is equivalent to the `Call` instruction `call` with its current function pointer, and
+   * caches the two in its `jumpTarget` and `g`.
+   */
   resolveCall(call: LoadedInstruction): LoadedInstruction {
     const functionIndex = call.b.value - 1;
     const callsByFunction = (this.resolvedCalls[call.source.address] ??= []);
-    return (callsByFunction[functionIndex] ??= this.createResolvedCall(call, functionIndex));
+    call.g = call.b.value | 0;
+    return (call.jumpTarget = callsByFunction[functionIndex] ??= this.createResolvedCall(call, functionIndex));
+  }
+
+  /** Sets and returns `instruction.isolated`. */
+  isolateInstruction(instruction: LoadedInstruction): LoadedInstruction {
+    if (isRunEnd(instruction)) return (instruction.isolated = instruction);
+    const copy = Object.assign(loadInstruction(instruction.source, this.registers), instruction);
+    copy.next = this.getSuccessor(instruction);
+    isolateRun(copy, this.registers);
+    return (instruction.isolated = copy);
+  }
+
+  /** Whether a step in the run from `first` is on one of `lines`. */
+  hasRunStepOn(first: LoadedInstruction, lines: ReadonlySet<number>): boolean {
+    for (let instruction = first, count = first.runStepCount; count > 0; instruction = this.getSuccessor(instruction)) {
+      if (!instruction.isStep && !isRepetition(instruction)) continue;
+      if (lines.has(instruction.source.line)) return true;
+      count--;
+    }
+    return false;
+  }
+
+  /** Returns the registers that the `CallKnown` instruction `call` saves if its callee is active. */
+  getSavedRegisters(call: LoadedInstruction, savesWindow: boolean): RegisterList {
+    const { registers } = this;
+    const { windowStart, windowSize, liveRegisterCount, frameRegister, frameSize } = this.program.functions[call.d];
+    if (savesWindow) {
+      return (this.windows[call.d] ??= createRegisterList(registers.slice(windowStart, windowStart + windowSize)));
+    }
+    // Where a function calls itself, the live registers are those of this call, and the result replaces its target.
+    const ownLiveRegisterCount = call.source.d;
+    const liveRegisters = registers
+      .slice(windowStart, windowStart + (ownLiveRegisterCount || liveRegisterCount))
+      .filter((register) => frameSize > 0 || register !== registers[frameRegister])
+      .filter((register) => ownLiveRegisterCount === 0 || register !== call.a);
+    return (call.savedRegisters = createRegisterList(liveRegisters));
+  }
+
+  private getSuccessor(instruction: LoadedInstruction): LoadedInstruction {
+    const { opcode, jumpAddress, nextAddress } = instruction.source;
+    if (instruction.opcode === Opcode.CallKnown) {
+      return this.instructions[this.program.functions[instruction.d].entry.address];
+    }
+    return this.instructions[opcode === Opcode.Jump ? jumpAddress : nextAddress] ?? instruction;
   }
 
   /** The new instruction runs after `call`, which has already been charged. */
@@ -51,8 +96,8 @@ export class LoadedProgram {
     const resolvedCall = loadInstruction(call.source, this.registers);
     resolvedCall.costCycles = 0;
     resolvedCall.isStep = false;
-    resolvedCall.next = call.next;
     this.bindCall(this.instructions.push(resolvedCall) - 1, functionIndex);
+    sumRun(resolvedCall, this.registers);
     return resolvedCall;
   }
 
@@ -60,7 +105,6 @@ export class LoadedProgram {
     const call = this.instructions[address];
     const { registers } = this;
     const callee = this.program.functions[functionIndex];
-    const ownLiveRegisterCount = call.source.d;
     call.opcode = Opcode.CallKnown;
     call.b = registers[callee.windowStart];
     call.c = registers[callee.frameRegister];
@@ -68,20 +112,9 @@ export class LoadedProgram {
     call.e = callee.stackByteCount | 0;
     call.f = callee.frameSize | 0;
     call.g = address + 1;
-    call.jumpTarget = this.instructions[callee.entry.address];
+    call.next = this.getSuccessor(call);
+    call.exitTarget = this.instructions[call.source.nextAddress];
     call.argumentMoves = this.createArgumentMoves(call.source, callee);
-    // Where a function calls itself, the live registers are those of this call, and the result replaces its target.
-    call.savedRegisters =
-      ownLiveRegisterCount > 0
-        ? this.listLiveRegisters(callee, ownLiveRegisterCount).filter((register) => register !== call.a)
-        : this.liveRegisters[functionIndex];
-  }
-
-  /** Returns the first `count` registers of a function's window, without an unused frame register. */
-  private listLiveRegisters({ windowStart, frameRegister, frameSize }: FunctionInfo, count: number): Register[] {
-    return this.registers
-      .slice(windowStart, windowStart + count)
-      .filter((register) => frameSize > 0 || register !== this.registers[frameRegister]);
   }
 
   private createArgumentMoves({ argumentRegisters }: Instruction, callee: FunctionInfo): ArgumentMove | null {

@@ -1,7 +1,7 @@
 import type { Diagnostic } from '../../diagnostics';
 import { assignFile } from '../file-diagnostics';
 import type { NativeMemory } from '../native-library';
-import { dispatchInstructions } from './dispatch';
+import { executeInstructions } from './dispatch';
 import { describeFault } from './fault-report';
 import { IdleDetector } from './idle-detector';
 import { NativeInvoker } from './native-invoker';
@@ -45,6 +45,7 @@ export class Machine<Context> {
   private readonly idleDetector: IdleDetector;
   private control: ControlState = {
     suspendedState: null,
+    resumeCycle: 0,
     continuation: null,
     interruptCycle: Infinity,
     exitCode: null,
@@ -153,8 +154,7 @@ export class Machine<Context> {
   }
 
   setBreakpoints(lines: Iterable<number>): void {
-    this.processor.breakpointLines = new Set(lines);
-    this.processor.hasBreakpoints = this.processor.breakpointLines.size > 0;
+    this.processor.setBreakpoints(lines);
   }
 
   /** Returns the globals and the locals in scope, with their values as text. */
@@ -212,9 +212,13 @@ export class Machine<Context> {
         Math.min(processor.sliceEndCycle, Math.max(control.interruptCycle, processor.getCycle() + 1)),
       );
     }
+    if (processor.getCycle() < control.resumeCycle) return this.waitUntil(control.resumeCycle) ? null : 'waiting';
     if (control.suspendedState && !this.resumeNativeCall(control.suspendedState)) return this.handleSuspension();
 
-    switch (dispatchInstructions(processor, this.invoker, this.idleDetector, control.continuation !== null)) {
+    let exit;
+    do exit = executeInstructions(processor, this.invoker, this.idleDetector, control.continuation !== null);
+    while (exit === 'restart');
+    switch (exit) {
       case 'sliceEnd':
         return processor.getCycle() >= processor.runEndCycle || this.isWorkLimitReached() ? 'running' : null;
       case 'stop':
@@ -254,7 +258,10 @@ export class Machine<Context> {
       control.exitCode = suspension.exitCode;
       return 'finished';
     }
-    if (suspension?.kind === 'wait') return this.waitUntil(suspension.wakeCycle) ? null : 'waiting';
+    if (suspension?.kind === 'wait') {
+      if (suspension.ignoresEvents) control.resumeCycle = suspension.wakeCycle;
+      return this.waitUntil(suspension.wakeCycle) ? null : 'waiting';
+    }
     if (suspension) this.enterFunction(suspension.functionPointer, suspension.argumentValues, false);
     return null;
   }
@@ -277,6 +284,7 @@ export class Machine<Context> {
 
   private enterInterrupt(): void {
     this.control.interruptCycle = Infinity;
+    this.control.resumeCycle = 0;
     const handler = this.listener.interruptSource?.enterHandler();
     if (!handler) throw new TypeError('scheduleInterrupt requires listener.interruptSource');
     this.processor.advanceTo(this.processor.getCycle() + handler.costCycles);
@@ -286,7 +294,9 @@ export class Machine<Context> {
   private enterFunction(functionPointer: number, argumentValues: readonly number[], isInterrupt: boolean): void {
     const { processor, control } = this;
     const { trampoline } = processor.program;
-    processor.checkFunctionPointer(functionPointer, trampoline.argumentRegisters.length);
+    if (!processor.isCallable(functionPointer, trampoline.argumentRegisters.length)) {
+      throw new RuntimeFault('runtime:badFunctionPointer');
+    }
     processor.registers[trampoline.b].value = functionPointer;
     for (let index = 0; index < trampoline.argumentRegisters.length; index++) {
       processor.registers[trampoline.argumentRegisters[index]].value =

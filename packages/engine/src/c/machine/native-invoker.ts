@@ -11,7 +11,7 @@ import { readWide, writeWide } from './wide-integer';
 
 /** What a native function asked for in place of returning. */
 export type Suspension =
-  | { kind: 'wait'; wakeCycle: number }
+  | { kind: 'wait'; wakeCycle: number; ignoresEvents: boolean }
   | { kind: 'callback'; functionPointer: number; argumentValues: readonly number[] }
   | { kind: 'exit'; exitCode: number };
 
@@ -137,12 +137,13 @@ export class NativeInvoker<Context> implements NativeCall {
   }
 
   chargeTime(durationUs: number): void {
-    this.processor.advanceTo(this.processor.getCycle() + Math.round(durationUs * CYCLES_PER_US));
-    this.timeUs = this.processor.getTimeUs();
+    const { processor } = this;
+    processor.advanceTo(processor.sliceEndCycle - processor.budgetCycles + Math.round(durationUs * CYCLES_PER_US));
+    this.timeUs = processor.getTimeUs();
   }
 
-  waitUntil(wakeTimeUs: number): void {
-    this.suspension = { kind: 'wait', wakeCycle: convertToCycles(wakeTimeUs) };
+  waitUntil(wakeTimeUs: number, ignoresEvents = false): void {
+    this.suspension = { kind: 'wait', wakeCycle: convertToCycles(wakeTimeUs), ignoresEvents };
   }
 
   skipUntil(timeUs: number): boolean {

@@ -122,7 +122,7 @@ export enum Opcode {
   Finish,
 
   // The rest are short forms, which exist only in a `LoadedProgram`.
-  /** target, returnAddress, frame, #functionIndex, #stackByteCount, #frameSize, #returnAddress */
+  /** target, returnAddress, frame, #functionIndex, #stackByteCount, #frameSize, #returnAddress. Its successor is the callee. */
   CallKnown,
   /** As `RepeatCountedLoop` with a positive step, where #limitOffset is the whole limit. */
   RepeatUpToConstant,
@@ -160,6 +160,8 @@ export enum Opcode {
   LoadStaticInt8,
   LoadArrayInt8,
   LoadPointerInt8,
+  /** #cycleCount, #stepCount */
+  ChargeAndJump,
 }
 
 export enum MemoryAccess {

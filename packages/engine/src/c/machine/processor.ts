@@ -7,7 +7,7 @@ import { LoadedProgram } from './loaded-program';
 import { CYCLES_PER_US } from './opcodes';
 import type { Program } from './program';
 import type { Register } from './register';
-import { RuntimeFault } from './runtime-fault';
+import { ValueStack } from './value-stack';
 
 /** Keeps the budget a small integer, which JavaScript engines hold unboxed. */
 export const MAX_BUDGET_CYCLES = 1 << 29;
@@ -27,9 +27,7 @@ export class Processor {
   readonly program: Program<never>;
   readonly code: LoadedProgram;
   readonly registers: readonly Register[];
-  /** The stack on which recursive calls save registers. Its first `savedValueCount` elements are in use. */
-  savedValues: number[] = [];
-  savedValueCount = 0;
+  readonly savedValues = new ValueStack();
   readonly space: AddressSpace;
   readonly tracer: ClockTracer;
   /** The instruction that is about to run or in progress. */
@@ -48,7 +46,9 @@ export class Processor {
   workEndCycle = Infinity;
   isStepping = false;
   hasBreakpoints = false;
-  breakpointLines: ReadonlySet<number> = new Set();
+  private breakpointLines: ReadonlySet<number> = new Set();
+  /** By the first instruction of each run that has been entered, whether the run has a breakpoint. */
+  private readonly breakpointRuns = new Map<LoadedInstruction, boolean>();
   /** A stop that was already reported to the host, which is skipped once. */
   reportedStop: Instruction | null = null;
   /** The cycle until which every native result since the last idle check stays the same; 0 after any effect. */
@@ -75,17 +75,19 @@ export class Processor {
 
   /** Moves the clock forward to `cycle`, unless it is already past it. */
   advanceTo(cycle: number): void {
-    if (cycle > this.sliceEndCycle) {
-      this.sliceEndCycle = Math.max(cycle, this.getCycle());
+    const { sliceEndCycle } = this;
+    if (cycle > sliceEndCycle) {
+      this.sliceEndCycle = Math.max(cycle, sliceEndCycle - this.budgetCycles);
       this.budgetCycles = 0;
-    } else {
-      this.budgetCycles = Math.min(this.budgetCycles, this.sliceEndCycle - cycle);
+    } else if (sliceEndCycle - cycle < this.budgetCycles) {
+      this.budgetCycles = sliceEndCycle - cycle;
     }
   }
 
   /** As `advanceTo`, for time that takes no work. */
   skipTo(cycle: number): void {
-    this.workEndCycle += Math.max(0, cycle - this.getCycle());
+    const cycleCount = cycle - this.getCycle();
+    if (cycleCount > 0) this.workEndCycle += cycleCount;
     this.advanceTo(cycle);
   }
 
@@ -98,19 +100,38 @@ export class Processor {
 
   startSlice(): void {
     const endCycle = this.workEndCycle < Infinity ? this.workEndCycle : 2 * this.getCycle() + FIRST_SLICE_CYCLES;
-    this.setSliceEnd(Math.min(this.runEndCycle, endCycle));
+    this.setSliceEnd(endCycle < this.runEndCycle ? endCycle : this.runEndCycle);
   }
 
   /** Makes the dispatch loop return at the first statement at or after `endCycle`. */
   setSliceEnd(endCycle: number): void {
-    const cycle = this.getCycle();
-    this.budgetCycles = Math.max(0, Math.min(endCycle - cycle, MAX_BUDGET_CYCLES));
+    const cycle = this.sliceEndCycle - this.budgetCycles;
+    const cycleCount = endCycle > cycle ? endCycle - cycle : 0;
+    this.budgetCycles = cycleCount < MAX_BUDGET_CYCLES ? cycleCount : MAX_BUDGET_CYCLES;
     this.sliceEndCycle = cycle + this.budgetCycles;
   }
 
   limitStableTime(timeUs: number): void {
     const cycle = timeUs * CYCLES_PER_US;
     if (cycle < this.stableUntilCycle) this.stableUntilCycle = cycle;
+  }
+
+  setBreakpoints(lines: Iterable<number>): void {
+    this.breakpointLines = new Set(lines);
+    this.hasBreakpoints = this.breakpointLines.size > 0;
+    this.breakpointRuns.clear();
+  }
+
+  /** Whether the debugger may stop after `first`, within its run. */
+  canStopWithinRun(first: LoadedInstruction): boolean {
+    if (first.runStepCount === (first.isStep ? 1 : 0)) return false;
+    if (this.isStepping) return true;
+    let hasBreakpoint = this.breakpointRuns.get(first);
+    if (hasBreakpoint === undefined) {
+      hasBreakpoint = this.code.hasRunStepOn(first, this.breakpointLines);
+      this.breakpointRuns.set(first, hasBreakpoint);
+    }
+    return hasBreakpoint;
   }
 
   /** Decides whether the debugger stops before the step `instruction`. `canRun` is false once the slice is over. */
@@ -120,19 +141,18 @@ export class Processor {
     return false;
   }
 
-  checkFunctionPointer(functionPointer: number, argumentCount: number): void {
+  isCallable(functionPointer: number, argumentCount: number): boolean {
     // The first function is the startup code.
     const callee = functionPointer > 1 ? this.program.functions[functionPointer - 1] : undefined;
-    if (!callee || callee.parameterCount > argumentCount) throw new RuntimeFault('runtime:badFunctionPointer');
+    return callee !== undefined && callee.parameterCount <= argumentCount;
   }
 
-  /** Throws unless the element that an `IndexPointer` instruction designates lies in the object that it points into. */
-  checkElement({ b, c, d: elementSize, e: checkedSize, f: indexOffset, g: byteOffset }: LoadedInstruction): void {
-    const { space } = this;
-    const objectEnd = space.objectEnds[b.value];
+  /** Whether the element that an `IndexPointer` instruction designates lies in the object that it points into. */
+  isElementInBounds({ b, c, d: elementSize, e: checkedSize, g: byteOffset }: LoadedInstruction): boolean {
+    const { objectEnds } = this.space;
+    const objectEnd = objectEnds[b.value];
     const address = b.value + c.value * elementSize + byteOffset;
-    if (objectEnd && address + checkedSize <= objectEnd && space.objectEnds[address] === objectEnd) return;
-    throw space.createIndexFault(b.value, c.value + indexOffset, elementSize);
+    return objectEnd > 0 && address + checkedSize <= objectEnd && objectEnds[address] === objectEnd;
   }
 
   /** Returns the current instruction or, inside library code, the program's own call that led there. */
@@ -147,9 +167,5 @@ export class Processor {
       if (depth > functions.length || instruction.line === 0) return this.lastStep;
     }
     return instruction;
-  }
-
-  hasSavedWindows(): boolean {
-    return this.savedValueCount > 0;
   }
 }

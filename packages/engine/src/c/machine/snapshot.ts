@@ -18,6 +18,8 @@ interface Continuation {
 export interface ControlState {
   /** The state of the native call at the program counter, if that call is suspended. */
   suspendedState: readonly number[] | null;
+  /** The suspended call is not resumed before this cycle. */
+  resumeCycle: number;
   continuation: Continuation | null;
   interruptCycle: number;
   exitCode: number | null;
@@ -53,7 +55,7 @@ export function takeMachineSnapshot(
     lastStep: processor.lastStep,
     freeStackByteCount: processor.freeStackByteCount,
     registerValues: processor.registers.map(({ value }) => value),
-    savedValues: processor.savedValues.slice(0, processor.savedValueCount),
+    savedValues: processor.savedValues.takeSnapshot(),
     statics: new Map(invoker.statics),
     space: processor.space.takeSnapshot(),
   };
@@ -73,8 +75,7 @@ export function restoreMachineSnapshot(
   processor.lastStep = snapshot.lastStep;
   processor.freeStackByteCount = snapshot.freeStackByteCount;
   snapshot.registerValues.forEach((value, index) => (processor.registers[index].value = value));
-  processor.savedValues = snapshot.savedValues.slice();
-  processor.savedValueCount = snapshot.savedValues.length;
+  processor.savedValues.restoreSnapshot(snapshot.savedValues);
   processor.space.restoreSnapshot(snapshot.space);
   invoker.statics = new Map(snapshot.statics);
   return { ...snapshot.control };

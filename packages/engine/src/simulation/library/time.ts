@@ -4,7 +4,7 @@ import { CPU_CLOCK_HZ, roundToCycles } from '../board/cpu';
 import { TIMER0_OVERFLOW_US, TIMER0_TICK_US } from '../board/uptime-clock';
 import { US_PER_MS } from '../core/clock';
 import { reportWarning } from '../core/run-context';
-import { type ArduinoLibrary, blockUntil, defineCoreLibrary } from './arduino-library';
+import { type ArduinoLibrary, defineCoreLibrary } from './arduino-library';
 
 /** One iteration of the loop in which `delay()` counts its milliseconds down. */
 const DELAY_COUNTDOWN_US = 4.5;
@@ -74,7 +74,8 @@ function pauseProgram(
     if (call.skipUntil(endUs)) return;
     call.state.push(endUs - handlerUs);
   }
-  blockUntil(call, call.state[0] + handlerUs);
+  const wakeTimeUs = call.state[0] + handlerUs;
+  if (call.timeUs < wakeTimeUs) call.waitUntil(wakeTimeUs, true);
 }
 
 /** A wait that counts processor cycles, and so is suspended during an interrupt. */
