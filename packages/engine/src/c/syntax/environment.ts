@@ -17,6 +17,8 @@ export interface SyntaxEnvironment {
   dialect: Dialect;
   /** What is in scope before the first line. */
   predefined: readonly HeaderSymbols[];
+  /** A subset of `predefined` that other environments also have. Its macros are indexed once per array. */
+  shared?: readonly HeaderSymbols[];
   /** Returns the symbols of `headerName` and of the headers that it includes, or undefined if it is unavailable. */
   resolveHeader(headerName: string): readonly HeaderSymbols[] | undefined;
   /** Returns the header that declares the type or macro `name`, so that an error can suggest the `#include`. */

@@ -59,6 +59,8 @@ export class LibraryIndex {
   private readonly headerSymbols = new Map<AnyLibrary, HeaderSymbols>();
   /** Null while the source is being parsed. */
   private readonly parsedSources = new Map<AnyLibrary, ParsedHeader | null>();
+  /** The native symbols of the implicit libraries and of the headers that they include. */
+  private readonly coreSymbols: readonly HeaderSymbols[];
   private readonly allTypeNames: string[];
   private readonly signatureEnvironment: SyntaxEnvironment;
   private readonly declarationsBySource = new Map<string, readonly Declaration[]>();
@@ -75,7 +77,14 @@ export class LibraryIndex {
       predefined: [{ macros: {}, typeNames: this.allTypeNames }],
       resolveHeader: () => undefined,
     };
+    const coreHeaders = this.libraries.flatMap(({ isImplicit, includes = [] }) => (isImplicit ? includes : []));
+    this.coreSymbols = this.listHeaderSymbols(
+      this.libraries.filter(
+        ({ isImplicit, headers }) => isImplicit || headers.some((name) => coreHeaders.includes(name)),
+      ),
+    );
     const main = this.createEnvironment(profile.dialect, this.getVisibleLibraries([], true));
+    main.shared = this.coreSymbols;
     const [c, cpp] = (['c', 'c++'] as const).map((dialect) =>
       this.createEnvironment(dialect, this.getVisibleLibraries([], false)),
     );
@@ -161,6 +170,7 @@ export class LibraryIndex {
     return {
       dialect,
       predefined: this.listHeaderSymbols(predefined),
+      shared: isLibrarySource ? this.coreSymbols : undefined,
       resolveHeader: (headerName) => {
         const included = this.includeHeaders(new Set(), [headerName]);
         if (included.size === 0) return undefined;

@@ -5,6 +5,8 @@ export const ASTERISK = 0x2a;
 export const PERIOD = 0x2e;
 export const SLASH = 0x2f;
 export const BACKSLASH = 0x5c;
+export const LOWERCASE_A = 0x61;
+export const LOWERCASE_Z = 0x7a;
 export const FIRST_NON_ASCII = 0x80;
 
 export type CharacterClass = 'space' | 'newline' | 'letter' | 'digit' | 'doubleQuote' | 'singleQuote' | 'other';

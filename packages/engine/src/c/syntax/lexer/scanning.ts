@@ -5,6 +5,8 @@ import {
   DOUBLE_QUOTE,
   FIRST_NON_ASCII,
   LINE_FEED,
+  LOWERCASE_A,
+  LOWERCASE_Z,
   PERIOD,
   SINGLE_QUOTE,
 } from './characters';
@@ -31,8 +33,10 @@ export function matchPunctuator(source: string, start: number): string | undefin
 
 export function findAsciiWordEnd(source: string, start: number): number {
   let end = start;
-  for (; end < source.length; end++) {
-    const characterClass = ASCII_CLASSES[source.charCodeAt(end)];
+  for (const { length } = source; end < length; end++) {
+    const code = source.charCodeAt(end);
+    if (code >= LOWERCASE_A && code <= LOWERCASE_Z) continue;
+    const characterClass = ASCII_CLASSES[code];
     if (characterClass !== 'letter' && characterClass !== 'digit') break;
   }
   return end;

@@ -161,7 +161,10 @@ export class MacroExpander {
         const tokens = isVerbatim ? argument : (expandedArgs[parameterIndex] ??= this.expandTokens(argument, use));
         checkCopyLimit(this.copiedCharacterCount + tokens.length * MIN_TOKEN_COST, use);
         for (let offset = 0; offset < tokens.length; offset++) {
-          this.appendCopy(output, tokens[offset], tokens[offset], use);
+          const token = tokens[offset];
+          // Only an identifier and the first token are changed later, so the others are shared.
+          if (offset === 0 || token.kind === 'identifier') this.appendCopy(output, token, token, use);
+          else this.chargeCopy((output[start + offset] = token), use);
         }
       }
 

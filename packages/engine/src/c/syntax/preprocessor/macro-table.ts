@@ -63,12 +63,9 @@ export function getMacroName(head: string): string {
   return parametersStart < 0 ? head : head.slice(0, parametersStart);
 }
 
-const entriesByOwner = new WeakMap<MacroSources | SyntaxEnvironment, Map<string, MacroEntry>>();
+const entriesByOwner = new WeakMap<object, Map<string, MacroEntry>>();
 
-function getEntries(
-  owner: MacroSources | SyntaxEnvironment,
-  sourcesList: readonly MacroSources[],
-): Map<string, MacroEntry> {
+function getEntries(owner: object, sourcesList: readonly MacroSources[]): Map<string, MacroEntry> {
   const entries = entriesByOwner.get(owner) ?? indexMacros(sourcesList);
   entriesByOwner.set(owner, entries);
   return entries;
@@ -81,10 +78,12 @@ export class MacroTable {
   private readonly changes = new Map<string, MacroEntry | null>();
   private readonly addedSources: Set<MacroSources>;
 
-  constructor(environment: SyntaxEnvironment) {
-    const sourcesList = environment.predefined.map(({ macros }) => macros);
-    this.predefined = getEntries(environment, [LANGUAGE_MACROS[environment.dialect], ...sourcesList]);
+  /** The caller adds the rest of `predefined`. */
+  constructor({ dialect, predefined, shared = predefined }: SyntaxEnvironment) {
+    const sourcesList = shared.map(({ macros }) => macros);
+    this.predefined = getEntries(shared, sourcesList);
     this.addedSources = new Set(sourcesList);
+    this.addSources(LANGUAGE_MACROS[dialect]);
   }
 
   /** Does nothing for `sources` that were already added, as an include guard would. */
