@@ -1,4 +1,4 @@
-import type { Point } from '../../circuit';
+import { getDistance, GRID_SIZE, type Point } from '../../circuit';
 import { getCellIndex, getCellPoint, type RoutingGrid } from './routing-grid';
 
 const STEP_COST = 10;
@@ -10,6 +10,8 @@ const SIBLING_OVERLAP_COST = 14;
 const OWN_BREADBOARD_COST = 2;
 const FOREIGN_BREADBOARD_COST = 40;
 const MAX_ATTEMPT_COUNT = 10;
+/** From this distance on, attempts fail because of the area between the ends, and not because of congestion. */
+const MIN_LONG_DISTANCE = 120 * GRID_SIZE;
 /** Priorities above this share the last bucket of the queue. */
 const MAX_PRIORITY = 0x3fff;
 
@@ -66,6 +68,8 @@ function getExitAxis({ position, exitPoint }: Terminal): number {
  */
 export class PathFinder {
   private remainingExpansionCount: number;
+  /** How many times the last path had to double the estimate. */
+  private lastDoublingCount = 0;
 
   constructor(
     private readonly grid: RoutingGrid,
@@ -81,12 +85,16 @@ export class PathFinder {
    * `siblingFlags` is 1 at the index of each wire that shares a pin with this one.
    */
   findPath(start: Terminal, end: Terminal, siblingFlags: Uint8Array): Point[] | null {
-    const firstAttempt = 2 * (this.options.initialDoublingCount ?? 0);
+    // Paths come in order of length, so a long one skips the estimates that were too low for the last.
+    const isLong = getDistance(start.exitPoint, end.exitPoint) >= MIN_LONG_DISTANCE;
+    const firstAttempt = 2 * Math.max(this.options.initialDoublingCount ?? 0, isLong ? this.lastDoublingCount : 0);
     // A search toward a congested end expands most of the grid, whereas one that starts there soon leaves it.
     for (let attempt = firstAttempt; attempt < MAX_ATTEMPT_COUNT && this.remainingExpansionCount > 0; attempt++) {
       const isReversed = attempt % 2 === 1;
       const endState = this.searchGrid(isReversed ? end : start, isReversed ? start : end, siblingFlags, attempt >> 1);
-      if (endState >= 0) return isReversed ? this.traceCorners(endState) : this.traceCorners(endState).reverse();
+      if (endState < 0) continue;
+      this.lastDoublingCount = attempt >> 1;
+      return isReversed ? this.traceCorners(endState) : this.traceCorners(endState).reverse();
     }
     return null;
   }
@@ -95,10 +103,11 @@ export class PathFinder {
   private traceCorners(endState: number): Point[] {
     const { parents } = searchMemory;
     const points = [getCellPoint(this.grid, endState >> 1)];
-    for (let state = endState; parents[state] >= 0; state = parents[state]) {
-      const parent = parents[state];
-      const isCorner = (parent & 1) !== (state & 1) || parents[parent] < 0;
-      if (isCorner) points.push(getCellPoint(this.grid, parent >> 1));
+    for (let state = endState, parent = parents[state]; parent >= 0;) {
+      const grandparent = parents[parent];
+      if ((parent ^ state) & 1 || grandparent < 0) points.push(getCellPoint(this.grid, parent >> 1));
+      state = parent;
+      parent = grandparent;
     }
     return points;
   }
@@ -146,8 +155,9 @@ export class PathFinder {
         break;
       }
       remainingCount--;
-      const column = cell % columnCount;
       const row = (cell / columnCount) | 0;
+      const column = cell - row * columnCount;
+      const parentCell = parents[state] >> 1;
       const baseCost = costs[state] + STEP_COST;
 
       for (let direction = 0; direction < 4; direction++) {
@@ -157,6 +167,7 @@ export class PathFinder {
         const nextRow = axis === 0 ? row : row + sign;
         if (nextColumn < 0 || nextRow < 0 || nextColumn >= columnCount || nextRow >= rowCount) continue;
         const nextCell = nextRow * columnCount + nextColumn;
+        if (nextCell === parentCell) continue;
         const nextState = 2 * nextCell + axis;
         const nextMark = marks[nextState];
         if (nextMark === expandedMark) continue;
