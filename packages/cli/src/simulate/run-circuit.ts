@@ -53,15 +53,15 @@ type PinSummary = Pick<SimulationResult, 'pinChanges' | 'finalPwmDuty' | 'finalT
 
 function summarizePins({ pinLevels, pinWaveforms }: Trace): PinSummary {
   const summary: PinSummary = { pinChanges: {}, finalPwmDuty: {}, finalToneHz: {} };
-  for (const [pinName, changes] of pinLevels) {
+  for (const [pinName, log] of pinLevels) {
     if (pinWaveforms.has(pinName)) continue;
-    summary.pinChanges[pinName] = changes.map(([atMs, level]) => [roundToDecimals(atMs, 3), level]);
+    summary.pinChanges[pinName] = log.listChanges().map(([atMs, level]) => [roundToDecimals(atMs, 3), level]);
   }
   for (const [pinName, changes] of pinWaveforms) {
     const finalWaveform = changes.at(-1)?.[1];
     if (finalWaveform?.kind === 'tone') summary.finalToneHz[pinName] = Math.round(finalWaveform.frequencyHz);
     if (!changes.some(([, waveform]) => waveform?.kind === 'pwm')) continue;
-    const finalLevel = pinLevels.get(pinName)?.at(-1)?.[1] ?? 0;
+    const finalLevel = pinLevels.get(pinName)?.listChanges().at(-1)?.[1] ?? 0;
     summary.finalPwmDuty[pinName] =
       finalWaveform?.kind === 'pwm' ? Math.round(finalWaveform.duty) : finalLevel * MAX_PWM_DUTY;
   }

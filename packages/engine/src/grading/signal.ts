@@ -109,7 +109,7 @@ function sliceTimeline<Value>(
 
 function readNumbers(component: Component, target: SignalTarget, source: SignalSource): Timeline<number> {
   const { kind, outputName, ledIndex = 0 } = target;
-  if (kind === 'pin') return source.trace.pinLevels.get(outputName) ?? [];
+  if (kind === 'pin') return source.trace.pinLevels.get(outputName)?.listChanges() ?? [];
   const states = source.trace.partStates.get(component.id) ?? [];
   if (kind !== 'brightness' && kind !== 'current') {
     return states.map(([atMs, state]) => [atMs, Number(readStateValue(state, outputName))]);
@@ -128,9 +128,9 @@ function getSignalTarget(selection: SignalSelection): SignalTarget {
 export function readSceneSignal(selection: SignalSelection, { sceneStates }: Trace): Signal {
   const { kind, outputName } = getSignalTarget(selection);
   const changes: Timeline<number> = [[0, 0]];
-  for (const [atMs, state] of sceneStates) {
-    const value = readSceneValue(state, outputName);
-    if (value !== changes[changes.length - 1][1]) changes.push([atMs, value]);
+  for (let index = 0, lastValue = 0; index < sceneStates.length; index++) {
+    const value = readSceneValue(sceneStates[index][1], outputName);
+    if (value !== lastValue) changes.push([sceneStates[index][0], (lastValue = value)]);
   }
   return { kind, segments: sliceTimeline(removeGlitches(changes), selection, (value) => ({ value })) };
 }

@@ -55,7 +55,7 @@ describe('IRremote', () => {
     ['#include <IRremote.hpp>\nconst byte ticks[] = {180, 90, 10};', 'IrSender.sendRaw_P(ticks, 3, NEC_KHZ);', '3', 14],
   ])('sends after %s', (globals, setup, pinName, durationMs) => {
     const { trace } = runProgram(writeSketch(setup, '', globals));
-    expect(Math.abs(trace.pinLevels.get(pinName).at(-1)[0] - durationMs)).toBeLessThan(1.5);
+    expect(Math.abs(trace.pinLevels.get(pinName).listChanges().at(-1)[0] - durationMs)).toBeLessThan(1.5);
   });
 
   it.each([

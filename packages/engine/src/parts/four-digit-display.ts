@@ -42,14 +42,18 @@ function createPersistence(part: PartContext): PartBehavior<{ digits: number[]; 
     unchangedCount: 0,
   });
   const timer = part.createTimer((dueUs) => {
-    const { litUs, peakMa, window, windowLitUs } = state;
+    const { currentsMa, litUs, peakMa, window, windowLitUs } = state;
+    const oldestLitUs = window[0].litUs;
+    state.peakMa = 0;
     for (let index = 0; index < LED_COUNT; index++) {
-      accumulateLitTime(index, dueUs);
-      windowLitUs[index] += litUs[index] - window[0].litUs[index];
+      if (currentsMa[index] > 0) {
+        accumulateLitTime(index, dueUs);
+        state.peakMa = Math.max(state.peakMa, currentsMa[index]);
+      }
+      windowLitUs[index] += litUs[index] - oldestLitUs[index];
     }
     state.window = [...window.slice(1), { litUs, peakMa }];
     state.litUs = createZeros();
-    state.peakMa = Math.max(...state.currentsMa);
     if (state.unchangedCount++ < WINDOW_INTERVAL_COUNT) timer.schedule(dueUs + INTERVAL_US);
     part.publishOutputs();
   });

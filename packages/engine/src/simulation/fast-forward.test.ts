@@ -43,7 +43,7 @@ describe.each(Object.entries(PROGRAMS))('fast-forward of %s', (_name, program) =
     const simulation = startProgram(program, { events: EVENTS, observer });
     let callCount = 0;
     for (; simulation.timeMs < DURATION_MS; callCount++) advanceSimulation(simulation);
-    return { edges: trace.pinLevels.get('13'), callCount };
+    return { edges: trace.pinLevels.get('13')?.listChanges(), callCount };
   }
 
   it('gives the edges of a run in steps too short to skip an iteration, in a few slices', () => {

@@ -60,7 +60,7 @@ describe('a live run', () => {
 
   it('charges 100 µs for a statement block', () => {
     const program = writeBlocks('loop:', '  digitalWrite(7, HIGH)', '  digitalWrite(7, LOW)');
-    const [[riseMs], [fallMs]] = runProgram(program, { durationMs: 1 }).trace.pinLevels.get('7')!;
+    const [[riseMs], [fallMs]] = runProgram(program, { durationMs: 1 }).trace.pinLevels.get('7')!.listChanges();
     expect(fallMs - riseMs).toBeCloseTo(0.1, 3);
   });
 

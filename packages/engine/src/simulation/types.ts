@@ -20,7 +20,7 @@ export type SimulationEvent = SimulationInput & { atMs: number };
 /** Receives every change at its exact virtual time. After a step back, the changes from that time on come again. */
 export interface SimulationObserver {
   /** The output level of a pin changed. Every pin starts at level 0. */
-  onPinLevel?: (atMs: number, pinName: string, level: PinLevel) => void;
+  onPinLevel?: (atMs: number, pinNumber: number, level: PinLevel) => void;
   onPinWaveform?: (atMs: number, pinName: string, waveform: PinWaveform | null) => void;
   /** The mean voltage of a pin may have changed; NaN while it floats. Also called at time 0 and after a step back. */
   onPinVoltage?: (atMs: number, pinNumber: number, voltage: number) => void;

@@ -168,6 +168,8 @@ describe('generated sketches', () => {
 
   it('drive a computed pin as an output', () => {
     const { trace } = runBody('setup', 'count pin from 2 to 4:|  digitalWrite(pin, HIGH)');
-    expect(['2', '3', '4'].map((pinName) => trace.pinLevels.get(pinName)?.at(-1)?.[1])).toEqual([1, 1, 1]);
+    expect(['2', '3', '4'].map((pinName) => trace.pinLevels.get(pinName)?.listChanges().at(-1)?.[1])).toEqual([
+      1, 1, 1,
+    ]);
   });
 });

@@ -94,6 +94,17 @@ describe('operating points', () => {
     expect([solver.isPartPowered('s'), solver.readPinVoltage(A0)]).toEqual([true, expectedVoltage]);
   });
 
+  it.each([
+    ['lightSensor', 'out', 0.9, 1],
+    ['ultrasonicSensor', 'echo', 30, 0],
+  ] as const)('solves a %s after an input only if its %s depends on inputs', (type, pinName, value, expectedCount) => {
+    const { solver } = startRun(buildSchematic({ s: type }, `${POWER} uno:A0-s:${pinName}`));
+    let changeCount = 0;
+    solver.watchIoPins(1 << A0, () => changeCount++);
+    solver.setPartInput('s', value);
+    expect([changeCount, Object.values(solver.getPartInputs('s'))]).toEqual([expectedCount, [value]]);
+  });
+
   it('drives an echo through a divider', () => {
     const { solver } = startRun(
       buildSchematic(

@@ -37,6 +37,9 @@ export interface SolverSnapshot {
   latchStates: (readonly number[])[];
 }
 
+/** Only a change between these two drives has this sum. */
+const TOGGLE_DRIVE_SUM = PinDrive.Low + PinDrive.High;
+
 interface PinState extends StateIndex, PwmChannel {
   drive: PinDrive;
   nodeIndex: number;
@@ -49,7 +52,7 @@ interface PinState extends StateIndex, PwmChannel {
  * then calls their listeners, which must not call a setter.
  */
 export class CircuitSolver extends CircuitReadings {
-  /** Increases with every change. */
+  /** Increases with every change that can affect a current. */
   revision = 0;
   private readonly inputs: AnalysisInputs;
   private readonly monitor: FaultMonitor;
@@ -67,7 +70,7 @@ export class CircuitSolver extends CircuitReadings {
     const network = buildNetwork(schematic);
     const inputs = new AnalysisInputs(network, initialInputs);
     const monitor = new FaultMonitor(network, (diagnostic) => onDiagnostic?.(diagnostic));
-    const states = splitNetwork(network).map((subcircuit) => new SubcircuitState(subcircuit, inputs, monitor, !!clock));
+    const states = splitNetwork(network).map((subcircuit) => new SubcircuitState(subcircuit, inputs, monitor, clock));
     super(network, states);
     this.inputs = inputs;
     this.monitor = monitor;
@@ -101,9 +104,17 @@ export class CircuitSolver extends CircuitReadings {
   setPinDrive(pinNumber: number, drive: PinDrive): void {
     const pin = this.pins[pinNumber];
     if (pin.drive === drive && pin.duty === 0) return;
-    this.storePin(pin, drive, 0);
-    this.updateSubcircuit(pin.state);
-    pin.state.notifyListeners(this.fixedPins & ~pin.exclusiveBit);
+    const { state } = pin;
+    if (state.isUnloaded && pin.drive + drive === TOGGLE_DRIVE_SUM && pin.duty === 0) {
+      // The fastest signals, such as a clock, reach only logic inputs. No current then changes.
+      state.driveKey += (drive - pin.drive) * pin.keyWeight;
+      pin.drive = drive;
+      state.solvePeriod();
+    } else {
+      this.storePin(pin, drive, 0);
+      this.updateSubcircuit(state);
+    }
+    state.notifyListeners(this.fixedPins & ~pin.exclusiveBit);
   }
 
   /** Drives the pin high for the fraction `duty` of each period. Listeners are always called: the frequency may be new. */
@@ -138,7 +149,7 @@ export class CircuitSolver extends CircuitReadings {
     const part = this.inputs.getPart(componentId);
     if (part.inputs[input.name] === normalizedValue) return;
     part.inputs = { ...part.inputs, [input.name]: normalizedValue };
-    this.recomputeSubcircuits(this.statesByPart.get(part) ?? []);
+    this.recomputeSubcircuits(this.statesByPart.get(part)?.filter(({ analysis }) => analysis.hasReadInputs()) ?? []);
   }
 
   getPartInputs(componentId: string): PartInputs {
@@ -236,19 +247,19 @@ export class CircuitSolver extends CircuitReadings {
   }
 
   private updateSubcircuit(state: SubcircuitState, timeUs?: number): void {
-    if (state.isTimed && this.clock) {
-      state.updatePhases(timeUs ?? this.clock.getTimeUs());
-      let earliestUs = Infinity;
-      for (let index = 0; index < this.timedStates.length; index++) {
-        const dueUs = this.timedStates[index].getDueUs();
-        if (dueUs < earliestUs) earliestUs = dueUs;
-      }
-      this.clock.schedule(earliestUs);
-    } else {
-      state.updatePhases(0);
-    }
+    if (state.updatePhases(timeUs)) this.scheduleUpdate();
     this.revision++;
     if (state.solution.resistiveSupplyCurrentMa !== state.supplyCurrentMa) this.recordSupplyCurrent(state);
+  }
+
+  private scheduleUpdate(): void {
+    const { timedStates } = this;
+    let earliestUs = Infinity;
+    for (let index = 0; index < timedStates.length; index++) {
+      const dueUs = timedStates[index].getDueUs();
+      if (dueUs < earliestUs) earliestUs = dueUs;
+    }
+    this.clock?.schedule(earliestUs);
   }
 
   private recordSupplyCurrent(state: SubcircuitState): void {

@@ -32,10 +32,15 @@ export class Voltmeter {
 
   /** Returns the fraction of a PWM period for which the voltage is at least `threshold`. */
   getFractionAbove(threshold: number): number {
-    const { node } = this;
-    if (typeof node === 'number' || node.state.phaseCount === 1) return this.getVoltage() >= threshold ? 1 : 0;
+    const { node, reference } = this;
+    if (typeof node === 'number') return this.getVoltage() >= threshold ? 1 : 0;
+    if (node.state.phaseCount === 1) {
+      const voltage =
+        typeof reference === 'number' ? node.state.solution.voltages[node.index] - reference : this.getVoltage();
+      return voltage >= threshold ? 1 : 0;
+    }
     const { phaseCount, phaseSolutions, phaseWeights } = node.state;
-    const minVoltage = getNodeVoltage(this.reference) + threshold;
+    const minVoltage = getNodeVoltage(reference) + threshold;
     let fraction = 0;
     for (let phase = 0; phase < phaseCount; phase++) {
       if (phaseSolutions[phase].voltages[node.index] >= minVoltage) fraction += phaseWeights[phase];

@@ -108,6 +108,11 @@ export class NodalAnalysis extends LinearModel {
     solution.resistiveSupplyCurrentMa = this.hasForcedPin ? 0 : this.resistiveSolution.resistiveSupplyCurrentMa;
   }
 
+  /** Whether any operating point so far has depended on the inputs of a part. */
+  hasReadInputs(): boolean {
+    return this.variableElements.length > 0 || (this.outputs?.hasReadInputs ?? false);
+  }
+
   private indexElements(): void {
     this.subcircuit.branches.forEach((branch, index) => {
       const { element, component } = branch;

@@ -34,6 +34,11 @@ export class OverloadMeter {
 
   constructor(private readonly onDiagnostic: (diagnostic: Diagnostic) => void) {}
 
+  /** False if no window is open and `period` cannot open one. */
+  shouldRecord({ phaseCount, phaseSolutions }: Period): boolean {
+    return phaseCount > 1 || phaseSolutions[0].overloads.length > 0 || this.window.dueUs !== Infinity;
+  }
+
   /** Call after each change of `period`, and when the window is due. */
   recordPeriod(period: Period, timeUs: number): void {
     const { window } = this;

@@ -1,4 +1,4 @@
-import type { OutputElement } from '../../parts';
+import type { OutputElement, PartInputs } from '../../parts';
 import { clampNumber } from '../../utilities';
 import type { AnalysisInputs, PartSettings } from './analysis-inputs';
 import { MAX_CONDUCTANCE, type LinearModel } from './linear-model';
@@ -25,11 +25,30 @@ interface Output {
   railVoltage: number;
 }
 
+/** `OutputConditions` that record whether the output reads its part's inputs. */
+class RecordingConditions {
+  hasReadInputs = false;
+
+  constructor(
+    readonly supplyVoltage: number,
+    readonly levels: number,
+    readonly senseLevels: number,
+    private readonly part: PartSettings,
+  ) {}
+
+  get inputs(): PartInputs {
+    this.hasReadInputs = true;
+    return this.part.inputs;
+  }
+}
+
 /**
  * The outputs of a subcircuit's active parts. An output is a voltage drop from its supply pin while it sources current,
  * and to its ground pin while it sinks current, so that it never generates power.
  */
 export class PartOutputs {
+  /** Whether an output has ever depended on its part's inputs. */
+  hasReadInputs = false;
   private readonly outputs: Output[];
 
   constructor(
@@ -124,7 +143,9 @@ export class PartOutputs {
       if (!isLow) senseLevels |= 1 << bit;
     }
     const levels = part.levels & (element.levelMask ?? 0);
-    const voltage = element.getVoltage({ supplyVoltage, inputs: part.inputs, levels, senseLevels });
+    const conditions = new RecordingConditions(supplyVoltage, levels, senseLevels, part);
+    const voltage = element.getVoltage(conditions);
+    if (conditions.hasReadInputs) this.hasReadInputs = true;
     return voltage === null ? null : clampNumber(voltage, 0, supplyVoltage);
   }
 

@@ -6,5 +6,6 @@ export const PIN_DRIVE_COUNT = 4;
 
 /** A drive key has one base-4 digit, a `PinDrive`, for each I/O pin of a subcircuit. 20 digits fit a double exactly. */
 export function getDriveKeyWeight(pinIndex: number): number {
-  return PIN_DRIVE_COUNT ** pinIndex;
+  // V8 holds the result of `**` as a double, which it would box for each look-up of a key.
+  return Math.round(PIN_DRIVE_COUNT ** pinIndex);
 }

@@ -40,8 +40,10 @@ export class SubcircuitState implements Period {
   readonly overloadMeter: OverloadMeter | null;
   /** Null unless the subcircuit's transistors can hold a state. */
   readonly latch: Transistors | null;
-  /** Whether `updatePhases` needs the time. */
+  /** Whether `getDueUs` can be finite. */
   readonly isTimed: boolean;
+  /** Whether the subcircuit is one I/O pin and no branch. */
+  readonly isUnloaded: boolean;
   /** PWM pins count as high. */
   driveKey = 0;
   /** The first phase. */
@@ -60,12 +62,12 @@ export class SubcircuitState implements Period {
   /** By drive key. These solutions omit the capacitors, so they stay valid from one integration step to the next. */
   private readonly resistiveCache: Map<number, Solution> | undefined;
 
-  /** Without `hasClock`, capacitors are open circuits and transistors hold no state. */
+  /** Without `clock`, capacitors are open circuits and transistors hold no state. */
   constructor(
     subcircuit: Subcircuit,
     inputs: AnalysisInputs,
     private readonly monitor: FaultMonitor,
-    hasClock: boolean,
+    private readonly clock: { getTimeUs(): number } | undefined,
   ) {
     const analysis = new NodalAnalysis(subcircuit, inputs);
     this.analysis = analysis;
@@ -78,11 +80,12 @@ export class SubcircuitState implements Period {
     this.solution = createSolution(subcircuit);
     this.solutionPool = [this.solution];
     this.ledTracker = analysis.ledIndices.length > 0 ? new LedCurrentTracker(subcircuit.branches.length) : null;
-    this.integrator = hasClock && analysis.capacitors.length > 0 ? new CapacitorIntegrator(analysis, this) : null;
+    this.integrator = clock && analysis.capacitors.length > 0 ? new CapacitorIntegrator(analysis, this) : null;
     this.resistiveCache = this.integrator ? new Map() : undefined;
-    this.overloadMeter = hasClock && analysis.hasMultiplexedLed ? new OverloadMeter(monitor.onDiagnostic) : null;
-    this.latch = hasClock && analysis.transistors?.canLatch ? analysis.transistors : null;
+    this.overloadMeter = clock && analysis.hasMultiplexedLed ? new OverloadMeter(monitor.onDiagnostic) : null;
+    this.latch = clock && analysis.transistors?.canLatch ? analysis.transistors : null;
     this.isTimed = this.integrator !== null || this.overloadMeter !== null;
+    this.isUnloaded = subcircuit.branches.length === 0 && subcircuit.ioPins.length === 1;
   }
 
   /** The time at which `updatePhases` must be called even if nothing changes. */
@@ -133,12 +136,16 @@ export class SubcircuitState implements Period {
     this.cachedCount = 0;
   }
 
-  updatePhases(timeUs: number): void {
-    if (this.integrator) this.integrator.startStep(timeUs);
+  /** `timeUs` defaults to the present. Returns whether `getDueUs` may have changed. */
+  updatePhases(timeUs?: number): boolean {
+    const { integrator, overloadMeter, ledTracker } = this;
+    if (integrator) integrator.startStep(timeUs ?? this.clock?.getTimeUs() ?? 0);
     else this.solvePeriod();
     if (this.latch?.recordLatchState(this.solution)) this.invalidateCache();
-    if (this.overloadMeter) this.overloadMeter.recordPeriod(this, timeUs);
-    if (this.ledTracker) this.ledTracker.reportChanges(this, true);
+    const isMetered = overloadMeter !== null && overloadMeter.shouldRecord(this);
+    if (isMetered) overloadMeter.recordPeriod(this, timeUs ?? this.clock?.getTimeUs() ?? 0);
+    if (ledTracker) ledTracker.reportChanges(this, true);
+    return isMetered || integrator !== null;
   }
 
   solvePeriod(): void {

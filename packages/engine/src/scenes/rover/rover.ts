@@ -8,7 +8,7 @@ import {
   type Arena,
   type ObstacleName,
 } from './arenas';
-import { castRay, measureSeparation, type Shape } from './shapes';
+import { castRay, isNearShape, measureSeparation, type Shape } from './shapes';
 
 // An L293D on 6 V turns a motor at 3,600 rpm. That gives 20 cm/s, or a quarter turn on the spot in 0.5 s.
 const GEAR_RATIO = 60;
@@ -60,10 +60,11 @@ interface RoverState extends Pose, Partial<Record<`${ObstacleName}${'X' | 'Y'}`,
   hasCrashed: boolean;
 }
 
-function listShapes(state: RoverState): Shape[] {
+function listShapes(state: RoverState): readonly Shape[] {
+  if (!state.arena.obstacles) return state.wallShapes;
   const shapes: Shape[] = [];
   for (const name of OBSTACLE_NAMES) {
-    const position = state.arena.obstacles?.[name];
+    const position = state.arena.obstacles[name];
     if (!position) continue;
     const { halfWidth, halfHeight, radius } = OBSTACLE_SIZES[name];
     shapes.push({
@@ -120,12 +121,7 @@ function measureDistanceCm(
   let nearestCm = Infinity;
   for (const offsetDegrees of BEAM_OFFSETS_DEGREES) {
     const angle = (headingDegrees + sensorDegrees + offsetDegrees) * RADIANS_PER_DEGREE;
-    const directionX = Math.sin(angle);
-    const directionY = -Math.cos(angle);
-    for (const shape of shapes) {
-      const distanceCm = castRay(shape, xCm, yCm, directionX, directionY);
-      if (distanceCm < nearestCm) nearestCm = distanceCm;
-    }
+    nearestCm = Math.min(nearestCm, castRay(shapes, xCm, yCm, Math.sin(angle), -Math.cos(angle)));
   }
   return clampNumber(Math.round(nearestCm - ROVER_RADIUS_CM), 2, 400);
 }
@@ -181,13 +177,16 @@ export const ROVER: SceneModel<RoverState, 'leftMotor' | 'rightMotor' | 'distanc
   },
   advanceState(state, parts, elapsedSeconds) {
     const shapes = listShapes(state);
-    const pose = resolveCollisions(drivePose(state, elapsedSeconds), state, shapes);
+    const drivenPose = drivePose(state, elapsedSeconds);
+    const canTouch = isNearShape(shapes, drivenPose.xCm, drivenPose.yCm, ROVER_RADIUS_CM + BUMPER_TRAVEL_CM);
+    const pose = canTouch ? resolveCollisions(drivenPose, state, shapes) : drivenPose;
     const isWithin = ([x, y]: readonly number[], radiusCm: number): boolean =>
       Math.hypot(x - pose.xCm, y - pose.yCm) <= radiusCm;
-    const [leftRpm, rightRpm] = [parts.readValue('leftMotor'), parts.readValue('rightMotor')];
+    const leftRpm = parts.readValue('leftMotor');
+    const rightRpm = parts.readValue('rightMotor');
     // A servo at 0° points the sensor to the right, and at 180° to the left.
     const sensorDegrees = state.hasServo ? 90 - parts.readValue('sensorServo') : 0;
-    const contactCosines = listContactCosines(pose, shapes);
+    const contactCosines = canTouch ? listContactCosines(pose, shapes) : [];
     const batteries = state.remainingBatteries.filter((position) => !isWithin(position, PICKUP_RADIUS_CM));
     const isMoving = leftRpm !== 0 || rightRpm !== 0;
     const isTouching = contactCosines.length > 0;
@@ -205,7 +204,7 @@ export const ROVER: SceneModel<RoverState, 'leftMotor' | 'rightMotor' | 'distanc
       remainingBatteries: batteries.length < state.remainingBatteries.length ? batteries : state.remainingBatteries,
       isMoving,
       isTouching,
-      isBumperPressed: contactCosines.some((cosine) => cosine > MIN_BUMPER_COSINE),
+      isBumperPressed: isTouching && contactCosines.some((cosine) => cosine > MIN_BUMPER_COSINE),
       isOnPad,
       isParked: isOnPad && !isMoving,
       hasReachedPad: state.hasReachedPad || isOnPad,

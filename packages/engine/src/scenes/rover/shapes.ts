@@ -23,22 +23,51 @@ export function measureSeparation(shape: Shape, x: number, y: number): Separatio
   return { distance: length - shape.radius, normalX: offsetX / (length || 1), normalY: offsetY / (length || 1) };
 }
 
-/** Returns the distance from (`x`, `y`) along a unit direction to `shape`, or Infinity if the ray misses it. */
-export function castRay(shape: Shape, x: number, y: number, directionX: number, directionY: number): number {
-  const offsetX = shape.x - x;
-  const offsetY = shape.y - y;
-  if (shape.radius > 0) {
-    const projection = offsetX * directionX + offsetY * directionY;
-    const discriminant = shape.radius ** 2 - (offsetX * directionY - offsetY * directionX) ** 2;
-    return projection > 0 && discriminant >= 0 ? projection - Math.sqrt(discriminant) : Infinity;
+/** Whether (`x`, `y`) is within `distance` of the bounding box of one of `shapes`, along both axes. */
+export function isNearShape(shapes: readonly Shape[], x: number, y: number, distance: number): boolean {
+  for (let index = 0, count = shapes.length; index < count; index++) {
+    const shape = shapes[index];
+    const reach = distance + shape.radius;
+    const offsetX = x - shape.x;
+    if ((offsetX < 0 ? -offsetX : offsetX) > reach + shape.halfWidth) continue;
+    if (Math.abs(y - shape.y) <= reach + shape.halfHeight) return true;
   }
-  // The slab method. A direction of 0 gives infinite bounds, which compare correctly.
-  const left = (offsetX - shape.halfWidth) / directionX;
-  const right = (offsetX + shape.halfWidth) / directionX;
-  const top = (offsetY - shape.halfHeight) / directionY;
-  const bottom = (offsetY + shape.halfHeight) / directionY;
-  if ((left <= 0 && right <= 0) || (top <= 0 && bottom <= 0)) return Infinity;
-  const entry = Math.max(Math.min(left, right), Math.min(top, bottom));
-  const exit = Math.min(Math.max(left, right), Math.max(top, bottom));
-  return exit >= entry && exit > 0 ? entry : Infinity;
+  return false;
+}
+
+/** Returns the distance from (`x`, `y`) along a unit direction to the first of `shapes`, or Infinity if the ray hits none. */
+export function castRay(
+  shapes: readonly Shape[],
+  x: number,
+  y: number,
+  directionX: number,
+  directionY: number,
+): number {
+  // A direction of 0 or -0 gives infinite bounds with that sign, which compare correctly.
+  const signX = 1 / directionX < 0 ? -1 : 1;
+  const signY = 1 / directionY < 0 ? -1 : 1;
+  let nearest = Infinity;
+  for (let index = 0, count = shapes.length; index < count; index++) {
+    const shape = shapes[index];
+    const offsetX = shape.x - x;
+    const offsetY = shape.y - y;
+    if (shape.radius > 0) {
+      const projection = offsetX * directionX + offsetY * directionY;
+      const discriminant = shape.radius ** 2 - (offsetX * directionY - offsetY * directionX) ** 2;
+      if (projection > 0 && discriminant >= 0) nearest = Math.min(nearest, projection - Math.sqrt(discriminant));
+      continue;
+    }
+    // The slab method.
+    const halfWidth = signX * shape.halfWidth;
+    const halfHeight = signY * shape.halfHeight;
+    const exitX = (offsetX + halfWidth) / directionX;
+    const exitY = (offsetY + halfHeight) / directionY;
+    if (exitX <= 0 || exitY <= 0) continue;
+    const entryX = (offsetX - halfWidth) / directionX;
+    const entryY = (offsetY - halfHeight) / directionY;
+    if (entryX <= exitY && entryY <= exitX && entryX < nearest && entryY < nearest) {
+      nearest = entryX > entryY ? entryX : entryY;
+    }
+  }
+  return nearest;
 }

@@ -35,7 +35,12 @@ describe('timers', () => {
     const { trace, getWaveform } = runSetup(
       'DDRB = 0x0a; TCCR1A = _BV(COM1A0); OCR1A = 37499; TCCR1B = 0x0c; OCR2A = 124; TCCR2A = 0x42; TCCR2B = 5;',
     );
-    expect(trace.pinLevels.get('9')?.map(([atMs]) => Math.round(atMs))).toEqual([600, 1200, 1800]);
+    expect(
+      trace.pinLevels
+        .get('9')
+        ?.listChanges()
+        .map(([atMs]) => Math.round(atMs)),
+    ).toEqual([600, 1200, 1800]);
     expect(getWaveform('11')).toEqual({ kind: 'tone', frequencyHz: 500 });
   });
 

@@ -129,7 +129,7 @@ export class Gpio {
     if (((reported.levels >> pin) & 1) === level) return;
     reported.levels ^= 1 << pin;
     const { onPinLevel } = this.context.observer;
-    if (onPinLevel) onPinLevel(timeUs / US_PER_MS, IO_PIN_NAMES[pin], level);
+    if (onPinLevel) onPinLevel(timeUs / US_PER_MS, pin, level);
   }
 
   private drivePin(pin: number): void {

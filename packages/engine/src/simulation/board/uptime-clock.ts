@@ -51,7 +51,7 @@ export class UptimeClock {
   setMasked(isMasked: boolean): boolean {
     if (isMasked === this.isMasked()) return false;
     const state = this.mutableState;
-    const stalledUs = this.getStalledUs();
+    const stalledUs = isMasked ? 0 : this.getStalledUs();
     state.lostUs += stalledUs;
     state.stalledPollCount = 0;
     state.pendingOverflowUs = isMasked

@@ -13,6 +13,8 @@ export interface TimeSource {
 interface TimerEntry {
   state: { dueUs: number };
   callback: (dueUs: number) => void;
+  /** Of timers that are due together, the one that was created first fires first. */
+  creationIndex: number;
 }
 
 export type { Timer };
@@ -21,7 +23,9 @@ export type { Timer };
 export class Clock {
   /** No timer is due before this time. It can be early, because a postponed timer does not raise it. */
   nextDueUs = Infinity;
+  /** The timers that have ever been scheduled, which most never are. */
   private readonly entries: TimerEntry[] = [];
+  private timerCount = 0;
 
   constructor(private readonly source: TimeSource) {}
 
@@ -36,10 +40,16 @@ export class Clock {
   /** `callback` receives the due time, which the clock may have passed by the cost of one statement. */
   createTimer(states: StateStore, callback: (dueUs: number) => void): Timer {
     const state = states.register({ dueUs: Infinity });
-    this.entries.push({ state, callback });
+    const creationIndex = this.timerCount++;
+    let isListed = false;
     return {
       schedule: (dueUs) => {
         state.dueUs = dueUs;
+        if (!isListed && dueUs < Infinity) {
+          isListed = true;
+          this.entries.push({ state, callback, creationIndex });
+          this.entries.sort((left, right) => left.creationIndex - right.creationIndex);
+        }
         if (dueUs >= this.nextDueUs) return;
         this.nextDueUs = dueUs;
         this.source.shortenRun(dueUs);

@@ -46,11 +46,13 @@ function writePinWithCost(call: NativeCall, board: Board, pin: number, value: nu
 }
 
 function shiftByteOut(call: NativeCall, board: Board): void {
+  const dataPin = call.getNumber(0);
   const clockPin = call.getNumber(1);
-  board.devices.recordShiftOut(call.getNumber(0), clockPin);
+  const bitOrder = call.getNumber(2);
+  const value = call.getNumber(3);
+  board.devices.recordShiftOut(dataPin, clockPin);
   for (let index = 0; index < BYTE_BIT_COUNT; index++) {
-    const bit = (call.getNumber(3) >> getBitPosition(call.getNumber(2), index)) & 1;
-    writePinWithCost(call, board, call.getNumber(0), bit);
+    writePinWithCost(call, board, dataPin, (value >> getBitPosition(bitOrder, index)) & 1);
     writePinWithCost(call, board, clockPin, 1);
     writePinWithCost(call, board, clockPin, 0);
   }

@@ -127,7 +127,12 @@ it('keeps the pin levels through a restart by a null function pointer', () => {
     'void (*restart)();',
   );
   const { trace, codes } = runProgram(program);
-  expect(trace.pinLevels.get('13')?.map(([, level]) => level)).toEqual([1, 0, 1]);
+  expect(
+    trace.pinLevels
+      .get('13')
+      ?.listChanges()
+      .map(([, level]) => level),
+  ).toEqual([1, 0, 1]);
   expect(codes).toEqual(['board-difference']);
 });
 

@@ -32,7 +32,7 @@ export function createPartPin({ context, gpio }: Board, { id, type }: Component,
       const voltage = signal.getVoltage();
       return voltage <= 0 || (voltage < MAX_LOGIC_THRESHOLD && voltage < getThreshold());
     },
-    getDutyCycle: () => signal.getFractionAbove(getThreshold()),
+    getDutyCycle: () => signal.getFractionAbove(supply ? getThreshold() : MAX_LOGIC_THRESHOLD),
     getWaveform() {
       for (let index = 0; index < sourcePins.length; index++) {
         const waveform = gpio.getWaveform(sourcePins[index]);

@@ -34,12 +34,12 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
   readonly componentId: string;
   readonly props: unknown;
   readonly localTimeMs: number;
-  readonly getTimeUs: () => number;
   /** Called when the outputs may have changed. */
   onOutputsChange: (() => void) | null = null;
   /** Receives each valid input first, and returns true if it consumes the input. */
   interceptInput: ((name: string, value: InputValue) => boolean) | null = null;
   private readonly context: RunContext;
+  private readonly machineClock: RunContext['machine']['clock'];
   private readonly status;
   /** What a loss of power clears. */
   private readonly volatileStates: StateStore;
@@ -61,7 +61,7 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
     this.componentId = component.id;
     this.props = getPartProps(component.type, component.props);
     this.localTimeMs = localTimeMs;
-    this.getTimeUs = machine.clock.getTimeUs.bind(machine.clock);
+    this.machineClock = machine.clock;
     this.testPower = electrical.solver.createPowerTest(component.id);
     this.status = states.register({
       isOperating: this.testPower?.() ?? true,
@@ -113,6 +113,10 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
     this.context.electrical.setPartInput(this.componentId, value, name);
     if (this.status.isOperating) this.behavior.handleInputs?.();
     this.publishOutputs();
+  }
+
+  getTimeUs(): number {
+    return this.machineClock.getTimeUs();
   }
 
   getInputs(): PartInputs {

@@ -25,16 +25,21 @@ interface BoundPart extends Capability {
   peripheral: Peripheral;
   /** Of the input or output. */
   name: string;
-  /** Null unless the role is a sensor. */
-  range: { min: number; max: number; step: number } | null;
   /** Null unless the role is a light. */
   ledColors: LedColor[] | null;
+}
+
+interface BoundSensor {
+  part: BoundPart;
+  range: { min: number; max: number; step: number };
+  readValue(state: SceneState): number;
 }
 
 /** Runs a scene on virtual time: it reads the outputs of the bound parts, and sets their inputs. */
 export class SceneRunner implements SceneParts {
   private readonly model: SceneModel<SceneState>;
   private readonly partsByRole = new Map<string, BoundPart>();
+  private readonly sensors: BoundSensor[] = [];
   private readonly status;
   private readonly timer: Timer;
 
@@ -52,8 +57,8 @@ export class SceneRunner implements SceneParts {
     this.status = states.register({
       state: createSceneState({ ...setup, inputs }, binding),
       timeUs: 0,
-      /** By role, what the scene last set on each sensor. */
-      sensorValues: {} as Readonly<Record<string, number>>,
+      /** What the scene last set on each of `sensors`. */
+      sensorValues: new Array<number>(),
     });
     this.timer = clock.createTimer(states, (dueUs) => this.stepTo(dueUs));
 
@@ -65,8 +70,10 @@ export class SceneRunner implements SceneParts {
       if (!capability || !peripheral) continue;
       const input = findPartInput(component.type, capability.name);
       const ledColors = kind === 'led' || kind === 'lamp' ? listLedColors(definition) : null;
-      const part = { ...capability, peripheral, range: input && 'step' in input ? input : null, ledColors };
+      const part = { ...capability, peripheral, ledColors };
       this.partsByRole.set(role, part);
+      const readValue = this.model.sensors[role]?.readValue;
+      if (readValue && input && 'step' in input) this.sensors.push({ part, range: input, readValue });
       if (input) {
         peripheral.interceptInput = (name, value) =>
           name === part.name && this.applySensorValue(role, part, Number(value));
@@ -125,21 +132,21 @@ export class SceneRunner implements SceneParts {
   }
 
   private stepTo(timeUs: number): void {
-    const { status } = this;
+    const { status, sensors } = this;
     const state = this.computeState(timeUs);
     if (state !== status.state) this.context.observer.onSceneState?.(timeUs / US_PER_MS, state);
     status.state = state;
     status.timeUs = timeUs;
     this.timer.schedule(timeUs + MAX_STEP_US);
-    for (const [role, part] of this.partsByRole) {
-      const sensedValue = this.model.sensors[role]?.readValue(state);
-      if (sensedValue === undefined || !part.range) continue;
-      const { min, max, step } = part.range;
+    for (let index = 0; index < sensors.length; index++) {
+      const { part, range, readValue } = sensors[index];
+      const { min, max, step } = range;
+      const sensedValue = readValue(state);
       const stepCount = Math.round((part.encodeValue?.(sensedValue) ?? sensedValue) / step);
       // Dividing gives 0.35 for 35 steps of 0.01, where multiplying gives 0.35000000000000003.
       const value = clampNumber(stepCount / (1 / step), min, max);
-      if (value === status.sensorValues[role]) continue;
-      status.sensorValues = { ...status.sensorValues, [role]: value };
+      if (value === status.sensorValues[index]) continue;
+      status.sensorValues[index] = value;
       part.peripheral.setInputValue(part.name, value);
     }
   }

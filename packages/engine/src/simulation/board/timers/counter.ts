@@ -160,8 +160,43 @@ function countPlainTicks(counter: Counter): number {
   return (top < count ? nextMatch : Math.min(top, nextMatch)) - count;
 }
 
+/** Whether the counter only cycles from 0 to its maximum and raises its flags, as Timer0 does for `millis`. */
+function isFreeRunning(counter: Counter): boolean {
+  const { mode } = counter;
+  return (
+    mode.top === counter.maxCount &&
+    !isDualSlope(mode) &&
+    (counter.outputModeA | counter.outputModeB) === OutputMode.Off &&
+    counter.compareA === counter.bufferA &&
+    counter.compareB === counter.bufferB
+  );
+}
+
+/** As `countTicksUntil`, for a free-running counter. */
+function countFreeTicksUntil({ count, compareA, compareB, maxCount }: Counter, flags: number): number {
+  const distanceA = (compareA - count) & maxCount;
+  const distanceB = (compareB - count) & maxCount;
+  let distance = flags & TimerFlag.Overflow ? maxCount - count : Infinity;
+  if (flags & TimerFlag.CompareA && distanceA < distance) distance = distanceA;
+  if (flags & TimerFlag.CompareB && distanceB < distance) distance = distanceB;
+  return distance + 1;
+}
+
+/** As `advanceCounter`, for a free-running counter. */
+function advanceFreeCounter(counter: Counter, tickCount: number, stopFlags: number): number {
+  const { count, maxCount } = counter;
+  const passedCount = Math.min(tickCount, countFreeTicksUntil(counter, stopFlags));
+  counter.raisedFlags =
+    (maxCount - count < passedCount ? TimerFlag.Overflow : 0) |
+    (((counter.compareA - count) & maxCount) < passedCount ? TimerFlag.CompareA : 0) |
+    (((counter.compareB - count) & maxCount) < passedCount ? TimerFlag.CompareB : 0);
+  counter.count = (count + passedCount) & maxCount;
+  return tickCount - passedCount;
+}
+
 /** Counts `tickCount` ticks in bounded time, or until one raises any of `stopFlags`. Returns the ticks that are left. */
 export function advanceCounter(counter: Counter, tickCount: number, stopFlags: number): number {
+  if (isFreeRunning(counter)) return advanceFreeCounter(counter, tickCount, stopFlags);
   let remainingCount = tickCount;
   let bottomCount = 0;
   counter.raisedFlags = 0;
@@ -179,6 +214,7 @@ export function advanceCounter(counter: Counter, tickCount: number, stopFlags: n
 
 /** Returns the number of ticks after which one of `flags` is next raised, or Infinity. */
 export function countTicksUntil(counter: Counter, flags: number): number {
+  if (isFreeRunning(counter)) return countFreeTicksUntil(counter, flags);
   const copy = { ...counter };
   const remainingCount = advanceCounter(copy, SEARCH_TICK_COUNT, flags);
   return copy.raisedFlags & flags ? SEARCH_TICK_COUNT - remainingCount : Infinity;

@@ -30,6 +30,9 @@ export class TimerFlags {
       libraryFlags: 0,
       triggerFlags: 0,
       flags: 0,
+      /** What the interrupt controller has been notified of. */
+      handledFlags: 0,
+      requestedFlags: 0,
       /** The chip interrupts a long statement many times. The machine cannot, so it runs those handlers after it. */
       backlog: new Array<number>(),
     });
@@ -76,12 +79,20 @@ export class TimerFlags {
   }
 
   updateRequests(): void {
-    const { enabledFlags, libraryFlags, flags, backlog } = this.state;
-    const pendingFlags = backlog.length > 0 ? flags | backlog[backlog.length - 1] : flags;
+    const { state } = this;
+    const { flags, backlog } = state;
+    const handledFlags = state.enabledFlags & ~state.libraryFlags;
+    const requestedFlags = handledFlags & (backlog.length > 0 ? flags | backlog[backlog.length - 1] : flags);
+    let changedFlags = (handledFlags ^ state.handledFlags) | (requestedFlags ^ state.requestedFlags);
     const { interrupts } = this.config;
-    for (let index = 0; index < interrupts.length; index++) {
+    for (let index = 0; changedFlags !== 0 && index < interrupts.length; index++) {
       const { flag, vector } = interrupts[index];
-      this.interrupts.setLine(vector, enabledFlags & ~libraryFlags & flag, pendingFlags & flag);
+      if ((changedFlags & flag) === 0) continue;
+      changedFlags &= ~flag;
+      // A request can end a sleep, which calls this method again.
+      state.handledFlags = (state.handledFlags & ~flag) | (handledFlags & flag);
+      state.requestedFlags = (state.requestedFlags & ~flag) | (requestedFlags & flag);
+      this.interrupts.setLine(vector, handledFlags & flag, requestedFlags & flag);
     }
   }
 }
