@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { ControlPage } from './pages/control.page';
 import { WorkbenchPage } from './pages/workbench.page';
 import { SMALL_PHONE_DEVICE } from './support/devices';
@@ -56,4 +58,16 @@ test('gives a circuit in Build a scene by touch, which outlasts a reload', async
   await expect(page.getByText('Saved', { exact: true }).first()).toBeVisible();
   await page.reload();
   await expect(page.getByRole('img', { name: /crossing with traffic lights/ })).toBeVisible();
+});
+
+test('shows the LCD of a circuit next to its running scene', async ({ page, pointer }) => {
+  const workbench = new WorkbenchPage(page, pointer);
+  await page.goto(`/circuits/${randomUUID()}/i2cLcd`);
+  await expect(workbench.getButton('Stop')).toBeEnabled();
+  await workbench.tapButtons('Stop', 'Add a scene');
+  await pointer.tap(page.getByRole('radio', { name: 'Bedroom' }));
+  await page.keyboard.press('Escape');
+  await workbench.tapButton('Run');
+  const scene = page.getByRole('group', { name: 'Bedroom' });
+  await expect(scene.getByRole('group', { name: /LCD/ }).getByRole('img', { name: /\d/ })).toBeInViewport();
 });

@@ -3,7 +3,7 @@ import { expandRect, getRectCenter, type SchematicLayout } from '@blinkbench/eng
 import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
-import { getPartDrawing } from './drawings/part-drawings';
+import { findDisplayRect, getPartDrawing } from './drawings/part-drawings';
 import { PartArtwork } from './scene/PartShape';
 import { Scene } from './scene/Scene';
 
@@ -59,10 +59,10 @@ export function drawCircuitPicture(layout: SchematicLayout, states: PartStates =
 
 /** Returns undefined unless `component` is a display. */
 export function drawDisplayPicture(component: Component, state: PartState | undefined): StillPicture | undefined {
-  const { closeUp } = getPartDrawing(component);
-  if (!closeUp || closeUp.keyRects) return undefined;
+  const rect = findDisplayRect(component);
+  if (!rect) return undefined;
   return {
-    rect: closeUp.rect,
+    rect,
     content: (
       <>
         <PartArtwork isLive type={component.type} props={component.props} />

@@ -9,8 +9,6 @@ import { describeScene } from './scene-texts';
 import type { StageStore } from './stage/stage-context';
 
 const MAX_CHIP_COUNT = 3;
-/** A narrower chip truncates its label. */
-const MIN_CHIP_WIDTH = 112;
 const MAX_CHIP_FONT_SCALE = 1.1;
 
 function ReadoutChip({ label, value, isSensor }: { label: string; value: string; isSensor: boolean }): ReactElement {
@@ -33,17 +31,16 @@ function ReadoutChip({ label, value, isSensor }: { label: string; value: string;
 interface ReadoutChipsProps {
   store: StageStore;
   binding: RoleBinding;
-  /** Limits the count of chips that share one row. */
-  rowWidth?: number;
+  maxCount: number;
 }
 
 /** A chip for each of the first values that the circuit senses or controls. */
-export function ReadoutChips({ store, binding, rowWidth = Infinity }: ReadoutChipsProps): ReactElement[] {
+export function ReadoutChips({ store, binding, maxCount }: ReadoutChipsProps): ReactElement[] {
   const { t } = useTranslation('scenes');
   const state = useStore(store, ({ readout }) => readout);
   const readouts = describeScene(state, t).readouts.filter(({ role }) => binding.has(role));
   return [...new Map(readouts.map((readout) => [readout.name, readout])).values()]
-    .slice(0, Math.min(MAX_CHIP_COUNT, Math.floor(rowWidth / MIN_CHIP_WIDTH)))
+    .slice(0, Math.min(MAX_CHIP_COUNT, maxCount))
     .map(({ role, name, value }) => (
       <ReadoutChip
         key={name}

@@ -44,6 +44,7 @@ export function WorkbenchScene({
       setup={setup}
       schematic={schematic}
       controller={workbench.controller}
+      isCircuitVisible={workbench.isWide}
       isLocked={access === 'none'}
       tools={tools}
       trailing={workbench.status === 'stopped' ? sheetButton : runButton}

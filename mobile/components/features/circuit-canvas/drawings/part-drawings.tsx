@@ -5,6 +5,7 @@ import {
   type ComponentProps,
   type PartDefinition,
   type PartType,
+  type Rect,
 } from '@blinkbench/engine/circuit';
 import Diode from '@blinkbench/mobile/assets/parts/diode.svg';
 import MotorDriver from '@blinkbench/mobile/assets/parts/motor-driver.svg';
@@ -116,6 +117,12 @@ export function getPartDrawing<Type extends PartType>({ type, props }: DrawnPart
     drawingCache.set(definition, drawing);
   }
   return drawing;
+}
+
+/** Returns the region that shows a display's output, or undefined for any other part. */
+export function findDisplayRect(part: DrawnPart): Rect | undefined {
+  const { closeUp } = getPartDrawing(part);
+  return closeUp?.keyRects ? undefined : closeUp?.rect;
 }
 
 export function listPartBands(part: DrawnPart): readonly BandColor[] {

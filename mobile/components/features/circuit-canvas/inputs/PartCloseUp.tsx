@@ -61,7 +61,8 @@ function Key({
   );
 }
 
-function EnlargedDrawing({
+/** Draws the region `closeUp.rect` of a running part, fitted to a parent of `size`. */
+export function EnlargedDrawing({
   component,
   live,
   closeUp,
