@@ -1,6 +1,7 @@
 import type { Schematic, Size } from '@blinkbench/engine/circuit';
 import { expandRect, fitViewport, type Viewport } from '@blinkbench/engine/layout';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MeasuredView } from './MeasuredView';
@@ -30,9 +31,14 @@ export function CircuitDrawing({ schematic, size, viewport }: CircuitDrawingProp
   );
 }
 
-/** A list of circuits appears before its pictures are routed and drawn. */
+/**
+ * A list of circuits appears before its pictures are routed and drawn. Those still pending when its screen is covered
+ * wait until it returns, since each frame of a run would restart their render.
+ */
 function DeferredDrawing(props: CircuitDrawingProps): ReactElement | null {
-  const isReady = useDeferredValue(true, false);
+  const isDue = useDeferredValue(useIsFocused(), false);
+  const [isReady, setIsReady] = useState(false);
+  if (isDue && !isReady) setIsReady(true);
   return isReady ? <CircuitDrawing {...props} /> : null;
 }
 

@@ -20,7 +20,7 @@ export function PartIcon({ type, props = {}, ...size }: PartIconProps): ReactEle
   const component = { id: type, type, x: 0, y: 0, props };
   const bounds = expandRect(getOutlineBounds(component), STROKE_MARGIN);
   return (
-    <View aria-hidden className="pointer-events-none">
+    <View aria-hidden className="pointer-events-none web:[content-visibility:auto]" style={size}>
       <SvgLayer size={size} viewport={fitViewport(bounds, { x: 0, y: 0, ...size }, Infinity)}>
         <PartShape component={component} />
         {getPartDrawing(component).sample}

@@ -3,7 +3,7 @@ import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canva
 import { Chip, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { searchParts } from '@blinkbench/mobile/src/lib/part-search';
-import { useRef, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
 
 import { ChipRow } from '../ChipRow';
@@ -14,7 +14,6 @@ import type { PartPlacer } from './usePartPlacer';
 const WINDOW_HEIGHT_FRACTION = 0.45;
 /** The chip for displays also covers the actuators that follow them. */
 const CHIP_CATEGORIES = PART_CATEGORIES.filter((category) => category !== 'actuators');
-const INITIALLY_VISIBLE_SECTION_COUNT = 1;
 /** A section is current once its heading is this near to the top of the list. */
 const HEADING_THRESHOLD_PX = 24;
 
@@ -23,11 +22,29 @@ interface PartCatalogProps {
   placer: PartPlacer;
 }
 
+function CategorySection({ category, types, placer }: PartCatalogProps & { category: PartCategory }): ReactElement {
+  const { t } = useTranslation('circuitEditor');
+  const sectionTypes = types.filter((type) => getPartDefinition(type).category === category);
+  return (
+    <>
+      <Text variant="overline" role="heading" aria-level={3}>
+        {t(`palette.sections.${category}`)} · {sectionTypes.length}
+      </Text>
+      <TileGrid isScrollable types={sectionTypes} placer={placer} />
+    </>
+  );
+}
+
 function CategoryList({ types, placer }: PartCatalogProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
   const scrollRef = useRef<ScrollView>(null);
   const offsetsRef = useRef(new Map<PartCategory, number>());
   const [currentCategory, setCurrentCategory] = useState<PartCategory | undefined>(CHIP_CATEGORIES[0]);
+  // The sections mount one after another while the panel fades in, so that no commit holds all the pictures.
+  const [sectionCount, setSectionCount] = useState(0);
+  useEffect(() => {
+    if (sectionCount < PART_CATEGORIES.length) startTransition(() => setSectionCount(sectionCount + 1));
+  }, [sectionCount]);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
@@ -58,26 +75,15 @@ function CategoryList({ types, placer }: PartCatalogProps): ReactElement {
           scrollEventThrottle={50}
           onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         >
-          {PART_CATEGORIES.map((category, index) => {
-            const sectionTypes = types.filter((type) => getPartDefinition(type).category === category);
-            return (
-              <View
-                key={category}
-                className="gap-1.5 pb-2.5"
-                onLayout={({ nativeEvent }) => offsetsRef.current.set(category, nativeEvent.layout.y)}
-              >
-                <Text variant="overline" role="heading" aria-level={3}>
-                  {t(`palette.sections.${category}`)} · {sectionTypes.length}
-                </Text>
-                <TileGrid
-                  isScrollable
-                  isDeferred={index >= INITIALLY_VISIBLE_SECTION_COUNT}
-                  types={sectionTypes}
-                  placer={placer}
-                />
-              </View>
-            );
-          })}
+          {PART_CATEGORIES.slice(0, sectionCount).map((category) => (
+            <View
+              key={category}
+              className="gap-1.5 pb-2.5"
+              onLayout={({ nativeEvent }) => offsetsRef.current.set(category, nativeEvent.layout.y)}
+            >
+              <CategorySection category={category} types={types} placer={placer} />
+            </View>
+          ))}
         </ScrollView>
       </FocusGroup>
     </>

@@ -1,7 +1,7 @@
 import type { PartType } from '@blinkbench/engine/circuit';
 import { suppressDragDefaults } from '@blinkbench/mobile/src/lib/drag-defaults';
 import { useFontScale } from '@blinkbench/mobile/src/theme';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -27,13 +27,10 @@ interface TileGridProps {
   placer: PartPlacer;
   /** In a list that scrolls, a finger drags a tile only after holding it. */
   isScrollable?: boolean;
-  /** Mounts the tiles after the first paint, for a grid that starts out of view. */
-  isDeferred?: boolean;
 }
 
-export function TileGrid({ types, placer, isScrollable = false, isDeferred = false }: TileGridProps): ReactElement {
+export function TileGrid({ types, placer, isScrollable = false }: TileGridProps): ReactElement {
   const tileLayout = useTileLayout();
-  const hasTiles = useDeferredValue(true, !isDeferred);
   const [isMouse, setIsMouse] = useState(false);
   const gestures = createTileGestures(placer, isScrollable && !isMouse);
   return (
@@ -44,7 +41,9 @@ export function TileGrid({ types, placer, isScrollable = false, isDeferred = fal
         className="-mx-1 flex-row flex-wrap gap-y-1.5"
         onPointerEnter={({ nativeEvent }) => setIsMouse(nativeEvent.pointerType === 'mouse')}
       >
-        {hasTiles && types.map((type) => <PaletteTile key={type} type={type} {...tileLayout} gestures={gestures} />)}
+        {types.map((type) => (
+          <PaletteTile key={type} type={type} {...tileLayout} gestures={gestures} />
+        ))}
       </View>
     </GestureDetector>
   );
