@@ -35,6 +35,7 @@ function renderLiveCanvas() {
   const live = {
     subscribe: store.subscribe,
     getPartState: (id: string) => store.getState()[id],
+    getPartReadout: (id: string) => store.getState()[id],
     getTimeMs: jest.fn(() => 0),
     setInput: jest.fn(),
   };
@@ -66,12 +67,26 @@ function listShapeProps(root: ReactTestInstance = screen.UNSAFE_root) {
 }
 
 function listSpriteStyles(componentId: string) {
-  const sprites = screen.UNSAFE_getAllByType(PartSprites).find(({ props }) => props.component.id === componentId);
-  return sprites.findAll(({ type, props }) => type === 'View' && props.jestAnimatedStyle).map(getAnimatedStyle);
+  return screen
+    .UNSAFE_getByType(PartSprites)
+    .findAll(({ props }) => props.component?.id === componentId, { deep: false })
+    .flatMap((sprite) => sprite.findAll(({ type, props }) => type === 'View' && props.jestAnimatedStyle))
+    .map(getAnimatedStyle);
 }
+
+it('mounts the light of an LED when it is first lit, and keeps it', () => {
+  const { store } = renderLiveCanvas();
+  expect(listSpriteStyles('led')).toEqual([]);
+  act(() => store.setState({ led: { type: 'led', brightness: 0.25, currentMa: 5 } }));
+  expect(listSpriteStyles('led')).toMatchObject([{ opacity: 0.5 }]);
+  act(() => store.setState({ led: { type: 'led', brightness: 0, currentMa: 0 } }));
+  act(() => jest.advanceTimersByTime(100));
+  expect(listSpriteStyles('led')).toMatchObject([{ opacity: 0 }]);
+});
 
 it('lights an LED and turns a servo and a motor with view styles, and redraws no Svg', () => {
   const { store, live } = renderLiveCanvas();
+  act(() => store.setState({ led: { type: 'led', brightness: 1, currentMa: 20 } }));
   const previousShapeProps = new Set(listShapeProps());
   live.getTimeMs.mockReturnValue(125);
   act(() =>

@@ -10,6 +10,8 @@ export interface LiveCircuit {
   subscribe: (listener: () => void) => () => void;
   /** Must return the same object while the part's state is unchanged. */
   getPartState: (componentId: string) => PartState | undefined;
+  /** A throttled copy of that state, for text and accessible names. */
+  getPartReadout: (componentId: string) => PartState | undefined;
   getTimeMs: () => number;
   /** Without `inputName`, it sets the part's first input. */
   setInput: (componentId: string, value: InputValue, inputName?: string) => void;

@@ -3,10 +3,17 @@ import { useSyncExternalStore } from 'react';
 
 import type { LiveCircuit } from './types';
 
-function subscribeToPart(live: LiveCircuit | undefined, componentId: string, onChange: () => void): () => void {
-  let previousState = live?.getPartState(componentId);
+type Getter = 'getPartState' | 'getPartReadout';
+
+function subscribeToPart(
+  live: LiveCircuit | undefined,
+  getter: Getter,
+  componentId: string,
+  onChange: () => void,
+): () => void {
+  let previousState = live?.[getter](componentId);
   const unsubscribe = live?.subscribe(() => {
-    const state = live.getPartState(componentId);
+    const state = live[getter](componentId);
     if (state === previousState) return;
     previousState = state;
     onChange();
@@ -19,10 +26,20 @@ export function usePartState<Selected>(
   live: LiveCircuit | undefined,
   componentId: string,
   select: (state: PartState) => Selected,
+  getter: Getter = 'getPartState',
 ): Selected | undefined {
-  const subscribe = (onChange: () => void): (() => void) => subscribeToPart(live, componentId, onChange);
+  const subscribe = (onChange: () => void): (() => void) => subscribeToPart(live, getter, componentId, onChange);
   return useSyncExternalStore(subscribe, () => {
-    const state = live?.getPartState(componentId);
+    const state = live?.[getter](componentId);
     return state && select(state);
   });
+}
+
+/** Like `usePartState`, for text: at full speed it changes at most ten times a second. */
+export function usePartReadout<Selected>(
+  live: LiveCircuit | undefined,
+  componentId: string,
+  select: (state: PartState) => Selected,
+): Selected | undefined {
+  return usePartState(live, componentId, select, 'getPartReadout');
 }

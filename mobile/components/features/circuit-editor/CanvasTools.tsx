@@ -6,6 +6,7 @@ import { showToast } from '@blinkbench/mobile/src/stores/toast.store';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { selectParts } from './selection';
 import type { Editor } from './useEditor';
@@ -20,14 +21,14 @@ interface CanvasToolsProps extends PropsWithChildren {
 /** The actions on the whole circuit, which float at the right edge, after the host's `children`. */
 export function CanvasTools({ editor, bottomInset, onFitView, children }: CanvasToolsProps): ReactElement {
   const { t } = useTranslation('circuitEditor');
-  const { schematic } = editor;
+  const { schematic, setSelection } = editor;
   const [tidiedComponents, setTidiedComponents] = useState<Component[]>();
   const isTidied = tidiedComponents === schematic.components;
   useEffect(() => {
     if (isTidied) onFitView();
   }, [isTidied, onFitView]);
 
-  function tidyCircuit(): void {
+  const tidyCircuit = useLatestCallback((): void => {
     const result = tidySchematic(schematic);
     if (result.ok && JSON.stringify(result.schematic) === JSON.stringify(schematic)) {
       showToast({ message: t('tidy.unchanged') });
@@ -35,7 +36,7 @@ export function CanvasTools({ editor, bottomInset, onFitView, children }: Canvas
     }
     editor.applyEdit(result, t('tidy.done'));
     if (result.ok) setTidiedComponents(result.schematic.components);
-  }
+  });
 
   // Without wires, a tip takes the rest of the row.
   const hasWires = schematic.wires.length > 0;
@@ -61,7 +62,7 @@ export function CanvasTools({ editor, bottomInset, onFitView, children }: Canvas
           variant="ghost"
           icon="check-square"
           label={t('group.start')}
-          onPress={() => editor.setSelection(selectParts([], true))}
+          onPress={() => setSelection(selectParts([], true))}
         />
       </View>
     </View>

@@ -3,21 +3,25 @@ import { MeasuredView } from '@blinkbench/mobile/components/features/circuit-can
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { getAxisWidth, type Range } from './plot-geometry';
-import { PinLine, SeriesLines } from './PlotLines';
+import { PinLine, PlotContext, SeriesLines } from './PlotLines';
 
 const PIN_AXIS_LABELS = [`${SUPPLY_VOLTAGE} V`, '0 V'];
 
-function AxisLabel({ text }: { text: string }): ReactElement {
+function AxisLabel({ text }: { text: ReactNode }): ReactElement {
   return (
     <Text variant="mono" numberOfLines={1} allowFontScaling={false} className="text-xs leading-3 text-code-muted">
       {text}
     </Text>
   );
+}
+
+function TimeText({ edge }: { edge: keyof Range }): string {
+  return useFormatters().formatSeconds(use(PlotContext).timeRange[edge]);
 }
 
 interface PlotLaneProps {
@@ -58,22 +62,29 @@ function PlotLane({ label, title, axisLabels, axisWidth, flex, children }: PlotL
 interface PlotLanesProps {
   controller: SimulationController;
   plottedPinNames: readonly string[];
-  timeRange: Range;
-  /** The limits of the printed values, or null if there are none. */
-  valueRange: Range | null;
+  hasSeries: boolean;
+  /** The limits of the printed values. */
+  minValue: number;
+  maxValue: number;
 }
 
 /** One lane for the printed series and one for each pin, above their time axis. */
-export function PlotLanes({ controller, plottedPinNames, timeRange, valueRange }: PlotLanesProps): ReactElement {
+export function PlotLanes({
+  controller,
+  plottedPinNames,
+  hasSeries,
+  minValue,
+  maxValue,
+}: PlotLanesProps): ReactElement {
   const { t } = useTranslation('debugger');
-  const { formatNumber, formatSeconds } = useFormatters();
-  const valueLabels = valueRange ? [formatNumber(valueRange.max), formatNumber(valueRange.min)] : [];
+  const { formatNumber } = useFormatters();
+  const valueLabels = hasSeries ? [formatNumber(maxValue), formatNumber(minValue)] : [];
   const [max, min] = valueLabels;
   const pinTitles = plottedPinNames.map((pinName) => t('values.pin', { pinName }));
   const axisWidth = getAxisWidth([...valueLabels, ...pinTitles.map((title) => `${title} ${PIN_AXIS_LABELS[0]}`)]);
   return (
     <View className="flex-1 gap-1 pb-2 pl-2.5 pr-3">
-      {valueRange && (
+      {hasSeries && (
         <PlotLane
           label={t('plotter.printedLane', { min, max })}
           axisLabels={valueLabels}
@@ -96,8 +107,8 @@ export function PlotLanes({ controller, plottedPinNames, timeRange, valueRange }
         </PlotLane>
       ))}
       <View className="flex-row justify-between" style={{ paddingLeft: axisWidth }}>
-        <AxisLabel text={formatSeconds(timeRange.min)} />
-        <AxisLabel text={formatSeconds(timeRange.max)} />
+        <AxisLabel text={<TimeText edge="min" />} />
+        <AxisLabel text={<TimeText edge="max" />} />
       </View>
     </View>
   );

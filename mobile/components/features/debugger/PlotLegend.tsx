@@ -1,11 +1,11 @@
-import type { PlotSeries } from '@blinkbench/engine/simulation';
 import { Text } from '@blinkbench/mobile/components/ui';
 import { useFormatters, useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useTheme } from '@blinkbench/mobile/src/theme';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { PlotContext } from './PlotLines';
 import { SERIES_STYLES } from './series-styles';
 import { SeriesMarker } from './SeriesMarker';
 
@@ -20,32 +20,29 @@ function Swatch({ seriesIndex }: { seriesIndex: number }): ReactElement {
   );
 }
 
-interface LegendItemProps {
-  seriesIndex: number;
-  label: PlotSeries['label'];
-  value: number;
-}
-
-function LegendItem({ seriesIndex, label, value }: LegendItemProps): ReactElement {
+function LegendText({ seriesIndex }: { seriesIndex: number }): string {
   const { t } = useTranslation('debugger');
   const { formatNumber } = useFormatters();
-  const color = useTheme().colors[SERIES_STYLES[seriesIndex].color];
+  const { label, points } = use(PlotContext).series[seriesIndex];
   const name = typeof label === 'number' ? t('plotter.column', { column: label }) : label;
+  return `${name}: ${formatNumber(points[points.length - 1].value)}`;
+}
+
+function LegendItem({ seriesIndex }: { seriesIndex: number }): ReactElement {
+  const color = useTheme().colors[SERIES_STYLES[seriesIndex].color];
   return (
     <View className="flex-row items-center">
       <Swatch seriesIndex={seriesIndex} />
       <Text variant="mono" className="ml-1 mr-3 font-mono-bold text-caption" style={{ color }}>
-        {`${name}: ${formatNumber(value)}`}
+        <LegendText seriesIndex={seriesIndex} />
       </Text>
     </View>
   );
 }
 
 /** The marker, name and latest value of each series. */
-export function PlotLegend({ series }: { series: readonly PlotSeries[] }): ReactElement {
-  const items = series.map(({ label, points }, index) => (
-    <LegendItem key={index} seriesIndex={index} label={label} value={points[points.length - 1].value} />
-  ));
+export function PlotLegend({ seriesCount }: { seriesCount: number }): ReactElement {
+  const items = Array.from({ length: seriesCount }, (_, index) => <LegendItem key={index} seriesIndex={index} />);
   return (
     <ScrollView
       horizontal

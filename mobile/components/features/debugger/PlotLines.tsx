@@ -1,8 +1,9 @@
 import { SUPPLY_VOLTAGE, type Size } from '@blinkbench/engine/circuit';
 import type { PlotPoint, PlotSeries } from '@blinkbench/engine/simulation';
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
+import { useNextFrameValue } from '@blinkbench/mobile/src/hooks/useNextFrameValue';
 import { useTheme, type ColorName } from '@blinkbench/mobile/src/theme';
-import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import {
@@ -25,16 +26,19 @@ interface Plot {
   valueRange: Range;
 }
 
-const PlotContext = createContext<Plot>({ series: [], timeRange: EMPTY_RANGE, valueRange: EMPTY_RANGE });
+const EMPTY_PLOT: Plot = { series: [], timeRange: EMPTY_RANGE, valueRange: EMPTY_RANGE };
+
+/** Only the texts that change with each sample read it, so that the views around them do not render. */
+export const PlotContext = createContext(EMPTY_PLOT);
+const DrawnPlotContext = createContext(EMPTY_PLOT);
 
 /** Passes `plot` to the lines one animation frame late, so that no frame renders both them and the labels. */
 export function PlotProvider({ plot, children }: PropsWithChildren<{ plot: Plot }>): ReactElement {
-  const [drawnPlot, setDrawnPlot] = useState(plot);
-  useEffect(() => {
-    const requestId = requestAnimationFrame(() => setDrawnPlot(plot));
-    return () => cancelAnimationFrame(requestId);
-  }, [plot]);
-  return <PlotContext value={drawnPlot}>{children}</PlotContext>;
+  return (
+    <PlotContext value={plot}>
+      <DrawnPlotContext value={useNextFrameValue(plot, plot)}>{children}</DrawnPlotContext>
+    </PlotContext>
+  );
 }
 
 interface PlotLineProps {
@@ -59,7 +63,7 @@ function PlotLine({ points, area, color }: PlotLineProps): ReactElement {
 }
 
 export function SeriesLines(size: Size): ReactElement {
-  const { series, ...ranges } = use(PlotContext);
+  const { series, ...ranges } = use(DrawnPlotContext);
   const area = { ...size, ...ranges };
   return (
     <>
@@ -80,7 +84,7 @@ interface PinLineProps extends Size {
 }
 
 export function PinLine({ controller, pinName, ...size }: PinLineProps): ReactElement {
-  const { timeRange } = use(PlotContext);
+  const { timeRange } = use(DrawnPlotContext);
   const points = controller.listPinVoltages(pinName, timeRange.min, timeRange.max);
   return <PlotLine points={points} area={{ ...size, timeRange, valueRange: PIN_VOLTAGE_RANGE }} color="codeFunction" />;
 }

@@ -35,17 +35,18 @@ function PlotterContent({ controller, instruments: { plottedPinNames } }: Plotte
     );
   }
   return (
-    <View className="absolute inset-0 web:contain-strict">
-      <PlotLegend series={plot.series} />
-      <PlotProvider plot={plot}>
+    <PlotProvider plot={plot}>
+      <View className="absolute inset-0 web:contain-strict">
+        <PlotLegend seriesCount={series.length} />
         <PlotLanes
           controller={controller}
           plottedPinNames={plottedPinNames}
-          timeRange={timeRange}
-          valueRange={series.length > 0 ? plot.valueRange : null}
+          hasSeries={series.length > 0}
+          minValue={plot.valueRange.min}
+          maxValue={plot.valueRange.max}
         />
-      </PlotProvider>
-    </View>
+      </View>
+    </PlotProvider>
   );
 }
 

@@ -19,10 +19,11 @@ export interface Instruments {
 }
 
 function addWireCurrents(controller: SimulationController): LiveCircuit {
-  const { subscribe, getPartState, getTimeMs, setInput } = controller;
+  const { subscribe, getPartState, getPartReadout, getTimeMs, setInput } = controller;
   return {
     subscribe,
     getPartState,
+    getPartReadout,
     getTimeMs,
     setInput,
     getWireCurrentMa: (wireId) => controller.readProbe({ kind: 'wire', wireId })?.currentMa ?? 0,

@@ -2,11 +2,8 @@ import { createSceneState, type RoleBinding, type SceneSetup, type SceneState } 
 import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { useLayoutEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import throttle from 'throttleit';
 
 import { createStageStore, type StageActions, type StageStore } from './stage/stage-context';
-
-const READOUT_INTERVAL_MS = 150;
 
 export interface SceneSource {
   setup: SceneSetup;
@@ -22,12 +19,13 @@ function followRun(
   restState: SceneState,
   isMotionReduced: boolean,
 ): () => void {
-  const publishReadout = throttle(() => store.setState(({ state }) => ({ readout: state })), READOUT_INTERVAL_MS);
   function publishFrame(): void {
-    const { scene, timeMs = 0 } = controller.store.getState().frame ?? {};
-    const isLive = scene?.type === restState.type;
-    store.setState({ state: isLive ? scene : restState, isLive, animationMs: isLive && !isMotionReduced ? timeMs : 0 });
-    publishReadout();
+    const { frame, sceneReadout } = controller.store.getState();
+    if (frame?.scene?.type !== restState.type) {
+      return store.setState({ state: restState, readout: restState, isLive: false, animationMs: 0 });
+    }
+    const animationMs = isMotionReduced ? 0 : frame.timeMs;
+    store.setState({ state: frame.scene, readout: sceneReadout ?? restState, isLive: true, animationMs });
   }
   publishFrame();
   return controller.subscribe(publishFrame);

@@ -28,15 +28,15 @@ interface ActionBarProps {
 export function ActionBar({ workbench, placement, onSave, lastButton }: ActionBarProps): ReactElement {
   const { t } = useTranslation('workbench');
   const insets = useSafeAreaInsets();
-  const { isCodeInFront, isCodeVisible, isTyped, status } = workbench;
+  const { isCodeInFront, isCodeVisible, isTyped, status, setCodeVisible, setPaletteOpen } = workbench;
   const editor = isCodeInFront && !isTyped ? 'code' : 'circuit';
   const isPaletteOpen = useStore(workbench.editorStore, ({ openPalette }) => openPalette === editor);
   const isInline = placement === 'header';
   const isStopped = status === 'stopped';
 
   function togglePalette(): void {
-    if (isCodeInFront && isTyped) workbench.setCodeVisible(false);
-    workbench.setPaletteOpen(editor, !isPaletteOpen);
+    if (isCodeInFront && isTyped) setCodeVisible(false);
+    setPaletteOpen(editor, !isPaletteOpen);
   }
 
   return (
@@ -57,7 +57,7 @@ export function ActionBar({ workbench, placement, onSave, lastButton }: ActionBa
         icon="code"
         label={t('actions.code')}
         isOn={isCodeVisible}
-        onPress={() => workbench.setCodeVisible(!isCodeVisible)}
+        onPress={() => setCodeVisible(!isCodeVisible)}
       />
       <ToolbarButton
         isInline={isInline}

@@ -24,7 +24,7 @@ function NewestPage(): ReactNode {
 const FOLLOWING_PAGES = [<NewestPage key="newest" />];
 
 function PageList(
-  props: Pick<FlatListProps<ReactElement>, 'data' | 'onScroll' | 'onLayout' | 'scrollEnabled'>,
+  props: Pick<FlatListProps<ReactElement>, 'data' | 'onScroll' | 'onLayout' | 'onContentSizeChange' | 'scrollEnabled'>,
 ): ReactElement {
   return (
     <View className="absolute inset-x-0 inset-y-2 web:contain-strict">
@@ -79,7 +79,9 @@ export function ConsoleLog<Line>({
   PageComponent,
   isScrollable = true,
 }: ConsoleLogProps<Line>): ReactElement {
-  const [size, setSize] = useState(INITIAL_SIZE);
+  const [height, setHeight] = useState(INITIAL_SIZE.height);
+  // Unlike the view's width, it excludes a browser's scroll bar.
+  const [contentWidth, setContentWidth] = useState(INITIAL_SIZE.width);
   const [frozenLines, setFrozenLines] = useState<readonly Line[] | null>(null);
   const [listKey, setListKey] = useState(0);
   const isEmpty = lines.length === 0;
@@ -88,8 +90,8 @@ export function ConsoleLog<Line>({
     // A new list starts at the newest line. A browser would keep the scroll offset of a hidden one.
     setListKey(listKey + 1);
   }
-  const pageLength = Math.ceil(size.height / MIN_LINE_HEIGHT) + OVERFLOW_LINE_COUNT;
-  const width = size.width - 2 * HORIZONTAL_PADDING;
+  const pageLength = Math.ceil(height / MIN_LINE_HEIGHT) + OVERFLOW_LINE_COUNT;
+  const width = contentWidth - 2 * HORIZONTAL_PADDING;
 
   const olderPages = frozenLines && splitOlderPages(frozenLines, pageLength);
   const pages = olderPages
@@ -101,7 +103,8 @@ export function ConsoleLog<Line>({
       ]
     : FOLLOWING_PAGES;
 
-  const recordSize = ({ nativeEvent }: LayoutChangeEvent): void => setSize(nativeEvent.layout);
+  const recordHeight = ({ nativeEvent }: LayoutChangeEvent): void => setHeight(nativeEvent.layout.height);
+  const recordContentWidth = (measuredWidth: number): void => setContentWidth(measuredWidth);
   const updateFrozenLines = useLatestCallback<NonNullable<FlatListProps<ReactElement>['onScroll']>>(({ nativeEvent }) =>
     setFrozenLines(nativeEvent.contentOffset.y > FOLLOW_DISTANCE ? (frozenLines ?? lines) : null),
   );
@@ -120,7 +123,8 @@ export function ConsoleLog<Line>({
           key={listKey}
           data={pages}
           scrollEnabled={isScrollable}
-          onLayout={recordSize}
+          onLayout={recordHeight}
+          onContentSizeChange={recordContentWidth}
           onScroll={updateFrozenLines}
         />
       </NewestPageContext>

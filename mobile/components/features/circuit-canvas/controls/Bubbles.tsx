@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { HIGHLIGHT_STYLES } from '../highlight-styles';
 import type { CanvasHighlight, LiveCircuit } from '../types';
-import { usePartState } from '../usePartState';
+import { usePartReadout } from '../usePartState';
 import { usePartText } from '../usePartText';
 import { getHighlightAnchor } from '../viewport/framing';
 import { CanvasBubble, type BubbleViewProps } from './CanvasBubble';
@@ -22,7 +22,7 @@ interface ReadoutProps {
 }
 
 function ReadoutText({ component, live }: ReadoutProps): string | undefined {
-  return usePartState(live, component.id, usePartText().formatReadout);
+  return usePartReadout(live, component.id, usePartText().formatReadout);
 }
 
 function ReadoutBubble({
@@ -31,7 +31,7 @@ function ReadoutBubble({
   ...bubbleProps
 }: BubbleViewProps & ReadoutProps & { isBelow: boolean }): ReactElement | null {
   const { formatReadout } = usePartText();
-  const isShown = usePartState(live, component.id, (state) => formatReadout(state) !== undefined);
+  const isShown = usePartReadout(live, component.id, (state) => formatReadout(state) !== undefined);
   if (!isShown) return null;
   return (
     <CanvasBubble anchor={getOutlineBounds(component)} color="codeRaised" isSecondary {...bubbleProps}>

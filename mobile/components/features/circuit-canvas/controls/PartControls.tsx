@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { getPartDrawing } from '../drawings/part-drawings';
 import { listOperableInputs } from '../inputs/part-inputs';
 import type { LiveCircuit } from '../types';
-import { usePartState } from '../usePartState';
+import { usePartReadout } from '../usePartState';
 import { usePartText, type PartText } from '../usePartText';
 import { isolatePointers } from '../viewport/browser-input';
 import { ButtonControl } from './ButtonControl';
@@ -44,7 +44,7 @@ function PartTarget({ component, label, onActivate }: PartProps & { label: strin
 }
 
 function LabelledPart({ component, partText, live, onActivate }: PartProps & { partText: PartText }): ReactElement {
-  const stateText = usePartState(live, component.id, partText.formatState);
+  const stateText = usePartReadout(live, component.id, partText.formatState);
   const label = [component.label, partText.formatKind(component), stateText].filter(Boolean).join(', ');
   const target = <PartTarget component={component} label={label} onActivate={onActivate} />;
   const { control } = getPartDrawing(component);

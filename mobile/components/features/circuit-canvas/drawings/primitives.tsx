@@ -34,7 +34,8 @@ export function useGradient(
 
 /** Returns path data for one rectangle around each of `centers`, so that hundreds of holes are a single node. */
 export function formatRectsPath(centers: readonly Point[], width: number, height = width): string {
-  return centers.map(({ x, y }) => `M${x - width / 2} ${y - height / 2}h${width}v${height}h${-width}z`).join('');
+  const outline = `h${width}v${height}h${-width}z`;
+  return centers.map(({ x, y }) => `M${x - width / 2} ${y - height / 2}${outline}`).join('');
 }
 
 /** Returns path data that a round stroke draws as one dot at each of `centers`. */

@@ -14,7 +14,7 @@ import { PartArtwork } from '../scene/PartShape';
 import { PartSprites } from '../sprites/PartSprites';
 import { ResolutionContext, SvgRegion } from '../sprites/SvgRegion';
 import type { LiveCircuit } from '../types';
-import { usePartState } from '../usePartState';
+import { usePartReadout } from '../usePartState';
 import { usePartText } from '../usePartText';
 import { InputField } from './InputField';
 import { useKeyLabel } from './KeyGrid';
@@ -70,7 +70,7 @@ export function EnlargedDrawing({
 }: PartCloseUpProps & { closeUp: CloseUp; size: Size }): ReactElement {
   const formatKeyLabel = useKeyLabel();
   const { formatName, formatState } = usePartText();
-  const stateText = usePartState(live, component.id, formatState);
+  const stateText = usePartReadout(live, component.id, formatState);
   const { rect, content, keyRects } = closeUp;
   const viewport = fitViewport(rect, { x: 0, y: 0, ...size }, Infinity);
   const transform = [{ scale: viewport.scale }, { translateX: -rect.x }, { translateY: -rect.y }];
@@ -91,7 +91,7 @@ export function EnlargedDrawing({
             </SvgRegion>
             {!content && (
               <PartSprites
-                component={{ ...component, x: 0, y: 0, props: { ...component.props, rotation: 0 } }}
+                components={[{ ...component, x: 0, y: 0, props: { ...component.props, rotation: 0 } }]}
                 live={live}
               />
             )}

@@ -1,5 +1,5 @@
 import type { Anchor, PartDefinition, Point } from '@blinkbench/engine/circuit';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { ReactElement } from 'react';
 
 import { getLightOpacity, mixLight } from '../drawings/lights';
@@ -10,6 +10,9 @@ import { formatDotsPath, formatRectsPath, Labels, ShadedRect, Stroke } from '../
 const OFF_COLOR = '000000';
 const SAMPLE_COLORS = ['ff0000', 'ff8000', 'ffff00', '00ff00', '00ffff', '0060ff', '8000ff', 'ff00c0'];
 const PIN_LABELS = ['GND', 'DIN', '5V', 'DOUT'];
+const DISC_RADIUS = 7.4;
+const CORE_RADIUS = 2.4;
+const HALO_WIDTH = 9.2;
 
 function StripBoard({ body, width }: PartDefinition): ReactElement {
   return (
@@ -53,34 +56,63 @@ function Packages({ pixels, pads }: { pixels: Point[]; pads: Point[] }): ReactEl
   );
 }
 
-/** The stroke is the halo, so that a new hue changes one node. */
-function LitPixel({ center: { x, y }, color }: { center: Point; color: string }): ReactElement {
-  const levels = [0, 2, 4].map((start) => Number.parseInt(color.slice(start, start + 2), 16) / 255);
-  const maxLevel = Math.max(...levels);
-  const fill = mixLight(levels);
-  const fillOpacity = getLightOpacity(2 * maxLevel);
-  const strokeOpacity = 0.5 * getLightOpacity(maxLevel);
+/** The path data of one pixel. */
+interface PixelPaths {
+  disc: string;
+  core: string;
+}
+
+function formatPixelPaths({ x, y }: Point): PixelPaths {
+  const [disc, core] = [DISC_RADIUS, CORE_RADIUS].map((radius) => {
+    const arc = `a${radius} ${radius} 0 0 0 `;
+    return `M${(x - radius).toFixed(2)} ${y.toFixed(2)}${arc}${2 * radius} 0${arc}${-2 * radius} 0z`;
+  });
+  return { disc, core };
+}
+
+/** Pixels of one colour share a path, whose stroke is their halo. So do the white cores of one brightness. */
+function LitPixels({ paths, colors }: { paths: PixelPaths[]; colors: readonly string[] }): ReactElement {
+  const pathsByColor = new Map<string, PixelPaths>();
+  colors.forEach((color, index) => {
+    const { disc = '', core = '' } = pathsByColor.get(color) ?? {};
+    if (color !== OFF_COLOR) {
+      pathsByColor.set(color, { disc: disc + paths[index].disc, core: core + paths[index].core });
+    }
+  });
+  const discs: ReactElement[] = [];
+  const coresByOpacity = new Map<number, string>();
+  for (const [color, { disc, core }] of pathsByColor) {
+    const levels = [0, 2, 4].map((start) => Number.parseInt(color.slice(start, start + 2), 16) / 255);
+    const maxLevel = Math.max(...levels);
+    const fill = mixLight(levels);
+    const fillOpacity = getLightOpacity(2 * maxLevel);
+    const strokeOpacity = 0.5 * getLightOpacity(maxLevel);
+    discs.push(
+      <Path
+        key={discs.length}
+        d={disc}
+        fill={fill}
+        fillOpacity={fillOpacity}
+        stroke={fill}
+        strokeOpacity={strokeOpacity}
+      />,
+    );
+    coresByOpacity.set(fillOpacity, (coresByOpacity.get(fillOpacity) ?? '') + core);
+  }
   return (
-    <>
-      <Circle cx={x} cy={y} r={7.4} stroke={fill} strokeWidth={9.2} {...{ fill, fillOpacity, strokeOpacity }} />
-      <PixelCore x={x} y={y} opacity={fillOpacity} />
-    </>
-  );
-}
-
-function PixelCore({ x, y, opacity }: Point & { opacity: number }): ReactElement {
-  return <Circle cx={x} cy={y} r={2.4} fill={MATERIALS.white} fillOpacity={opacity} />;
-}
-
-function LitPixels({ pixels, colors }: { pixels: Point[]; colors: readonly string[] }): ReactElement[] {
-  return colors.flatMap((color, index) =>
-    color === OFF_COLOR ? [] : <LitPixel key={index} center={pixels[index]} color={color} />,
+    <G strokeWidth={HALO_WIDTH} fill={MATERIALS.white}>
+      {discs}
+      {Array.from(coresByOpacity, ([opacity, pathData], index) => (
+        <Path key={index} d={pathData} fillOpacity={opacity} />
+      ))}
+    </G>
   );
 }
 
 export const drawPixelStrip: DrawingFactory<'pixelStrip'> = (definition) => {
   const { center, ...pixelAnchors } = definition.anchors;
   const pixels = Object.values(pixelAnchors);
+  const paths = pixels.map(formatPixelPaths);
   return {
     body: (
       <>
@@ -88,10 +120,8 @@ export const drawPixelStrip: DrawingFactory<'pixelStrip'> = (definition) => {
         <Packages pixels={pixels} pads={Object.values(definition.pins)} />
       </>
     ),
-    sprites: [{ rect: definition.body, renderContent: ({ colors }) => <LitPixels pixels={pixels} colors={colors} /> }],
-    sample: (
-      <LitPixels pixels={pixels} colors={pixels.map((_, index) => SAMPLE_COLORS[index % SAMPLE_COLORS.length])} />
-    ),
+    sprites: [{ rect: definition.body, renderContent: ({ colors }) => <LitPixels paths={paths} colors={colors} /> }],
+    sample: <LitPixels paths={paths} colors={pixels.map((_, index) => SAMPLE_COLORS[index % SAMPLE_COLORS.length])} />,
     closeUp: { rect: definition.body },
     describeState: ({ colors }, words) => `${words.litCount} ${colors.filter((color) => color !== OFF_COLOR).length}`,
   };

@@ -25,10 +25,7 @@ export function SpriteLayer({ layout, previewStore, live, controller }: SpriteLa
   return (
     <View aria-hidden className="pointer-events-none absolute">
       <ResolutionContext value={resolution}>
-        {live &&
-          sortByDrawOrder(layout.schematic.components).map((component) => (
-            <PartSprites key={component.id} component={component} live={live} />
-          ))}
+        {live && <PartSprites components={sortByDrawOrder(layout.schematic.components)} live={live} />}
         {live?.getWireCurrentMa && <CurrentFlow layout={layout} live={live} />}
         <DragLayer layout={layout} previewStore={previewStore} />
         <WireDragLayer layout={layout} previewStore={previewStore} />

@@ -5,6 +5,7 @@ import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { getVisibleArea, type Framing } from './framing';
 import type { ViewportController } from './viewport-controller';
@@ -23,12 +24,13 @@ export function ViewButtons({
 }): ReactElement | null {
   const { t } = useTranslation('circuitCanvas');
   const isWideLayout = useIsWideLayout();
+  const fitView = useLatestCallback(() => controller.fitView(framing));
+  const zoomView = useLatestCallback((factor: number) =>
+    controller.animateTo(zoomViewport(controller.target, getRectCenter(getVisibleArea(framing)), factor), true),
+  );
   // On a phone, the host's tools include the fit button during a run.
   const hasFitButton = !framing.isLive || isWideLayout;
   if (framing.isFigure || !(tools || (framing.layout.bounds && hasFitButton))) return null;
-
-  const zoomView = (factor: number): void =>
-    controller.animateTo(zoomViewport(controller.target, getRectCenter(getVisibleArea(framing)), factor), true);
   return (
     <View
       className="absolute rounded-full border border-line bg-card"
@@ -41,9 +43,7 @@ export function ViewButtons({
           <IconButton variant="ghost" icon="minus" label={t('zoomOut')} onPress={() => zoomView(1 / ZOOM_STEP)} />
         </>
       )}
-      {hasFitButton && (
-        <IconButton variant="ghost" icon="maximize" label={t('fitView')} onPress={() => controller.fitView(framing)} />
-      )}
+      {hasFitButton && <IconButton variant="ghost" icon="maximize" label={t('fitView')} onPress={fitView} />}
     </View>
   );
 }

@@ -26,31 +26,34 @@ const styles = StyleSheet.create({
   transformed: { position: 'absolute', inset: 0, transformOrigin: 'top left', pointerEvents: 'box-none' },
 });
 
+/** Returns whether layers that are drawn at `drawn` fill a view of `size` at `shown`, without blurring. */
+function canShowViewport(drawn: Viewport, shown: Viewport, size: Size): boolean {
+  const view = { x: 0, y: 0, ...size };
+  const drawnRect = convertToCanvasRect(drawn, expandRect(view, OVERSCAN_PX - MIN_OVERSCAN_PX));
+  return shown.scale < drawn.scale * MAX_MAGNIFICATION && containsRect(drawnRect, convertToCanvasRect(shown, view));
+}
+
 /**
  * Returns the viewport at which the layers are drawn. It lags behind the live one, and is updated when the view stops,
- * nears the edge of the drawn region, or is magnified enough to blur.
+ * nears the edge of the drawn region, or is magnified enough to blur. A transition is drawn at its target if possible,
+ * so that it needs no further redraw.
  */
-function useDrawnViewport({ store }: ViewportController, size: Size): Viewport {
+function useDrawnViewport(controller: ViewportController, size: Size): Viewport {
+  const { store } = controller;
   const [drawnViewport, setDrawnViewport] = useState(store.getState);
   useEffect(() => {
-    const view = { x: 0, y: 0, ...size };
-    const drawnRect = convertToCanvasRect(drawnViewport, expandRect(view, OVERSCAN_PX - MIN_OVERSCAN_PX));
     const redraw = (): void => setDrawnViewport(store.getState());
     let settleTimer = setTimeout(redraw, SETTLE_DELAY_MS);
     const unsubscribe = store.subscribe((viewport) => {
       clearTimeout(settleTimer);
-      const isWithinMagnificationLimit = viewport.scale < drawnViewport.scale * MAX_MAGNIFICATION;
-      if (isWithinMagnificationLimit && containsRect(drawnRect, convertToCanvasRect(viewport, view))) {
-        settleTimer = setTimeout(redraw, SETTLE_DELAY_MS);
-      } else {
-        redraw();
-      }
+      if (canShowViewport(drawnViewport, viewport, size)) settleTimer = setTimeout(redraw, SETTLE_DELAY_MS);
+      else setDrawnViewport(canShowViewport(controller.target, viewport, size) ? controller.target : viewport);
     });
     return () => {
       clearTimeout(settleTimer);
       unsubscribe();
     };
-  }, [store, size, drawnViewport]);
+  }, [controller, store, size, drawnViewport]);
   return drawnViewport;
 }
 

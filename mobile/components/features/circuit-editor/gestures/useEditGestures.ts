@@ -73,14 +73,16 @@ export function useEditGestures(
     // Where the view crops the circuit, its boards leave little background to pan by.
     if (!isSelected && isBoardType(component.type) && isLargerThanView()) return undefined;
     const componentIds = isSelected ? listSelectedIds(selection) : [component.id];
-    let gridOffset: Point = { x: 0, y: 0 };
+    let gridOffset: Point | undefined;
     return {
       update(offset) {
-        gridOffset = snapPointToGrid(offset);
+        const nextOffset = snapPointToGrid(offset);
+        if (gridOffset && getDistance(gridOffset, nextOffset) === 0) return;
+        gridOffset = nextOffset;
         previewPlacement(previewStore, moveComponents(schematic, componentIds, gridOffset), componentIds);
       },
       finish() {
-        if (gridOffset.x !== 0 || gridOffset.y !== 0) {
+        if (gridOffset && (gridOffset.x !== 0 || gridOffset.y !== 0)) {
           editor.applyEdit(moveComponents(schematic, componentIds, gridOffset));
         }
         cancel();

@@ -5,6 +5,7 @@ import {
   listOperableInputs,
 } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { IconButton, Panel, SegmentedTabs } from '@blinkbench/mobile/components/ui';
+import { useNextFrameValue } from '@blinkbench/mobile/src/hooks/useNextFrameValue';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -71,7 +72,7 @@ interface SimulationPaneProps {
   /** Replaces the serial monitor. */
   plotter?: ReactNode;
   usesSerial: boolean;
-  /** Collapses the pane until the learner opens it, unless it holds a pad, a step or a plot. */
+  /** Collapses the pane until the learner opens it, unless it holds a pad, keys, a step or a plot. */
   isCollapsePreferred?: boolean;
   /** Until the learner picks one, the pane opens on Controller, Sensors or Serial if the circuit has a use for it. */
   selectedTab: PaneTab | undefined;
@@ -96,7 +97,8 @@ export function SimulationPane({
   const sliderCount = countSensorControls(schematic);
   const contentHeight = usePaneContentHeight();
   const hasModule = useHasLinkedModule(controller);
-  const isCollapsed = isCollapseChosen ?? (isCollapsePreferred && !hasModule && !stepPanel && !plotter);
+  const keysInput = schematic.components.flatMap(listOperableInputs).find(isKeysInput);
+  const isCollapsed = isCollapseChosen ?? (isCollapsePreferred && !hasModule && !keysInput && !stepPanel && !plotter);
   const hasSensors = sliderCount > 0;
   const isAvailable = {
     program: Boolean(programView),
@@ -111,7 +113,6 @@ export function SimulationPane({
     label: t(`tabs.${option.value}`),
   }));
   const tab = (options.find(({ value }) => value === preferredTab) ?? options[0]).value;
-  const keysInput = schematic.components.flatMap(listOperableInputs).find(isKeysInput);
   const hasMonitor = usesSerial || !keysInput;
   const sensorsHeight = Math.max(
     sliderCount > 1 ? MIN_HEIGHT_FOR_SLIDER_ROWS : 0,
@@ -119,7 +120,9 @@ export function SimulationPane({
   );
   const height = Math.max(contentHeight, tab === 'sensors' ? sensorsHeight : 0);
   const hasInstrument = Boolean(tab === 'program' ? stepPanel : plotter);
-  const visibleTab = isCollapsed ? undefined : tab;
+  // The first frame of a run shows the circuit and the tabs. The pad cannot follow later, since it sets the pane's height.
+  const hasContent = useNextFrameValue(true, tab === 'controller');
+  const visibleTab = hasContent && !isCollapsed ? tab : undefined;
   const plotterView = <View className="mx-4 mb-3 min-h-32 flex-1">{plotter}</View>;
 
   function selectTab(nextTab: PaneTab): void {

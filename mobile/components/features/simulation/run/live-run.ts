@@ -20,7 +20,7 @@ export interface ReplayScript extends Pick<SimulationOptions, 'scene'> {
   durationMs: number;
 }
 
-interface RunOptions extends ReplayScript, Pick<SimulationOptions, 'localTimeMs'> {
+export interface RunOptions extends ReplayScript, Pick<SimulationOptions, 'localTimeMs'> {
   /** Without it, as in a replay, the EEPROM starts erased and is not published. */
   eepromBytes?: readonly number[];
 }
@@ -39,7 +39,8 @@ export class LiveRun {
   private firstLineIndex = 0;
   private eepromBytes?: readonly number[];
   private nextReadoutMs = 0;
-  private isOutputNext = false;
+  private readonly readers = [readPosition, readParts, (frame: SimulationFrame) => this.readOutput(frame)];
+  private readerIndex = 0;
 
   constructor(
     startSimulation: (options: SimulationOptions) => Simulation,
@@ -73,17 +74,17 @@ export class LiveRun {
   }
 
   takeFullReadout(frame: SimulationFrame): Readout {
-    return { ...readPosition(frame), ...this.readOutput(frame) };
+    return { ...readPosition(frame), ...readParts(frame), ...this.readOutput(frame) };
   }
 
-  /** The position and the output update alternately, so that no frame has to render both. */
+  /** The position, the parts and the output update in rotation, so that a frame renders only one of them. */
   takeDueReadout(frame: SimulationFrame): Readout | undefined {
     const nowMs = performance.now();
     if (nowMs < this.nextReadoutMs) return undefined;
-    const turnMs = READOUT_INTERVAL_MS / 2;
+    const turnMs = READOUT_INTERVAL_MS / this.readers.length;
     this.nextReadoutMs = nowMs + turnMs - (nowMs % turnMs);
-    const readout = this.isOutputNext ? this.readOutput(frame) : readPosition(frame);
-    this.isOutputNext = !this.isOutputNext;
+    const readout = this.readers[this.readerIndex](frame);
+    this.readerIndex = (this.readerIndex + 1) % this.readers.length;
     return readout;
   }
 
@@ -101,6 +102,10 @@ export class LiveRun {
     if (serialLines.at(0)?.index === 0) readout.firstLineText = serialLines[0].text;
     return { ...readout, serialLines: serialLines.filter(({ index }) => index >= this.firstLineIndex) };
   }
+}
+
+function readParts({ parts, scene }: SimulationFrame): Readout {
+  return { partReadouts: parts, sceneReadout: scene };
 }
 
 function readPosition({ timeMs, file, line }: SimulationFrame): Readout {

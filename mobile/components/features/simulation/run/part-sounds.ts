@@ -37,7 +37,10 @@ export function playPartSounds(store: StoreApi<SimulationState>, player: SoundPl
     }
   }
   updateSounds(store.getState(), store.getState());
-  const unsubscribe = store.subscribe(updateSounds);
+  const unsubscribe = store.subscribe((state, previousState) => {
+    const hasChanged = state.frame?.parts !== previousState.frame?.parts || state.status !== previousState.status;
+    if (hasChanged) updateSounds(state, previousState);
+  });
   return () => {
     unsubscribe();
     player.setTones([]);

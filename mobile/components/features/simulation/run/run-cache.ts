@@ -8,9 +8,10 @@ import {
   type Program,
   type ProgramCompilation,
 } from '@blinkbench/engine/simulation';
+import isDeepEqual from 'fast-deep-equal';
 
 import type { InputChange } from './button-presses';
-import { LiveRun, type ReplayScript } from './live-run';
+import { LiveRun, type ReplayScript, type RunOptions } from './live-run';
 
 export interface RunnableCircuit extends Schematic {
   program: Program;
@@ -23,7 +24,12 @@ interface PreparedRun {
   run: LiveRun | null;
 }
 
-type Preparation = ReturnType<typeof prepareSimulation>;
+interface Preparation {
+  circuit: RunnableCircuit;
+  prepared: ReturnType<typeof prepareSimulation>;
+  /** A run that has not started, and the options with which it was built. */
+  prebuilt?: { run: LiveRun; options: RunOptions };
+}
 
 interface SharedCompilation {
   program: Program;
@@ -41,12 +47,12 @@ function isSameInput(first: InputChange, second: Partial<InputChange>): boolean 
   return first.componentId === second.componentId && first.input === second.input;
 }
 
-/** Keeps the latest compilation and circuit check, so that Run need not wait for either. */
+/** Keeps the latest compilation, circuit check and unstarted run, so that Run waits for none of them. */
 export class RunCache {
   /** The positions of sliders, knobs and switches, which carry over to the next run. */
   private savedInputs: InputChange[] = [];
   private compilation: SharedCompilation | null = null;
-  private preparation: { circuit: RunnableCircuit; prepared: Preparation } | null = null;
+  private preparation: Preparation | null = null;
 
   /** Callers with the same `program` advance one shared task. */
   *compileInSteps(program: Program, circuit?: RunnableCircuit): Task<ProgramCompilation> {
@@ -72,27 +78,33 @@ export class RunCache {
 
   /** Creates a run from the cached preparation, which it consumes. */
   takeRun(circuit: RunnableCircuit, script?: ReplayScript, eepromBytes?: readonly number[]): PreparedRun {
-    const prepared = this.getPreparation(circuit);
+    const { prepared, prebuilt } = this.getPreparation(circuit);
     this.preparation = null;
     if (prepared.status === 'blocked') return { diagnostics: prepared.diagnostics, run: null };
+    const options = script ?? this.createRunOptions(circuit, eepromBytes);
+    const isPrebuilt = prebuilt && isDeepEqual(prebuilt.options, options);
+    return { diagnostics: prepared.diagnostics, run: isPrebuilt ? prebuilt.run : new LiveRun(prepared.start, options) };
+  }
+
+  *prepareInSteps(circuit: RunnableCircuit, eepromBytes: readonly number[]): Task<void> {
+    yield* this.compileInSteps(circuit.program, circuit);
+    const preparation = this.getPreparation(circuit);
+    yield;
+    if (preparation.prepared.status === 'blocked' || preparation !== this.preparation) return;
+    const options = this.createRunOptions(circuit, eepromBytes);
+    preparation.prebuilt = { run: new LiveRun(preparation.prepared.start, options), options };
+  }
+
+  private createRunOptions(circuit: RunnableCircuit, eepromBytes?: readonly number[]): RunOptions {
     this.pruneInputs(circuit);
-    const { scene } = circuit;
+    const { scene, components } = circuit;
     const sceneSensors = scene ? listSceneSensors(scene, circuit) : [];
     const events = this.savedInputs
       .filter((change) => !sceneSensors.some((sensor) => isSameInput(change, sensor)))
       .map((change) => ({ ...change, atMs: 0 }));
-    return {
-      diagnostics: prepared.diagnostics,
-      run: new LiveRun(
-        prepared.start,
-        script ?? { events, scene, durationMs: Infinity, localTimeMs: getLocalTimeMs(), eepromBytes },
-      ),
-    };
-  }
-
-  *prepareInSteps(circuit: RunnableCircuit): Task<void> {
-    yield* this.compileInSteps(circuit.program, circuit);
-    this.getPreparation(circuit);
+    // Only a clock module reads the time, which outdates a prebuilt run.
+    const localTimeMs = components.some(({ type }) => type === 'realTimeClock') ? getLocalTimeMs() : undefined;
+    return { events, scene, durationMs: Infinity, localTimeMs, eepromBytes };
   }
 
   private getPreparation(circuit: RunnableCircuit): Preparation {
@@ -102,6 +114,6 @@ export class RunCache {
       const diagnostics = compilation.diagnostics.map((diagnostic) => ({ ...diagnostic }));
       this.preparation = { circuit, prepared: prepareSimulation(circuit, { ...compilation, diagnostics }) };
     }
-    return this.preparation.prepared;
+    return this.preparation;
   }
 }

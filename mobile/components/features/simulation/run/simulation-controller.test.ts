@@ -34,6 +34,26 @@ it('keeps virtual time to the clock, and stops it while suspended', () => {
   expect(vi.getTimerCount()).toBe(0);
 });
 
+it('changes the readout of a part ten times a second at most, and makes it exact in a pause', () => {
+  const notation = 'loop:\n  count level from 1 to 255:\n    analogWrite(9, level)\n    wait(10)';
+  const { circuit, controller } = setUpRun('blink', notation);
+  circuit.wires[0].fromPin = 'uno:9';
+  const [states, readouts] = [new Set(), new Set()];
+  controller.run(circuit);
+  vi.advanceTimersByTime(200);
+  controller.subscribe(() => {
+    states.add(controller.getPartState('led1'));
+    readouts.add(controller.getPartReadout('led1'));
+  });
+  vi.advanceTimersByTime(1000);
+  expect(states.size).toBeGreaterThan(40);
+  expect(readouts.size).toBeGreaterThanOrEqual(10);
+  expect(readouts.size).toBeLessThanOrEqual(11);
+
+  controller.step(circuit);
+  expect(controller.getPartReadout('led1')).toBe(controller.getPartState('led1'));
+});
+
 it('runs one block per step from a stop, and shows its effect', () => {
   const { circuit, controller } = setUpRun('blink');
   const steps = Array.from({ length: 5 }, () => {
@@ -181,6 +201,17 @@ it('starts a prepared run once, and only for the circuit that it was prepared fo
     return listSerialText();
   });
   expect(outputs).toEqual([['2'], ['1'], ['1']]);
+});
+
+it('does not start a prepared run with the EEPROM bytes of its preparation', () => {
+  const { circuit, controller, listSerialText } = setUpRun('blink');
+  circuit.program.source =
+    '#include <EEPROM.h>\nvoid setup() { Serial.begin(9600); Serial.println(EEPROM.read(0)); }\nvoid loop() {}';
+  Array.from(controller.prepareInSteps(circuit));
+  controller.setEepromBytes([7]);
+  controller.run(circuit);
+  vi.advanceTimersByTime(300);
+  expect(listSerialText()).toEqual(['7']);
 });
 
 it('reports a compile error as a new diagnostic on each run, so that its panel opens again', () => {

@@ -63,6 +63,9 @@ export class SimulationController {
   readonly getPartState = (componentId: string): PartState | undefined =>
     this.store.getState().frame?.parts[componentId];
 
+  readonly getPartReadout = (componentId: string): PartState | undefined =>
+    this.store.getState().partReadouts[componentId];
+
   readonly getBlockId = (): string | null => {
     const { steppedStatement, frame } = this.store.getState();
     return (steppedStatement ?? frame)?.blockId ?? null;
@@ -114,7 +117,7 @@ export class SimulationController {
 
   /** Builds a run of `circuit` without starting it. */
   *prepareInSteps(circuit: RunnableCircuit): Task<void> {
-    yield* this.runCache.prepareInSteps(circuit);
+    yield* this.runCache.prepareInSteps(circuit, this.store.getState().eepromBytes);
   }
 
   /** Starts `circuit` unless a problem blocks it, or resumes a paused run. */
@@ -232,6 +235,8 @@ export class SimulationController {
       diagnostics,
       isBlocked: !run,
       runProgram: circuit.program,
+      partReadouts: {},
+      sceneReadout: undefined,
       outputTimeMs: 0,
       serialLines: [],
       firstLineText: '',

@@ -10,10 +10,12 @@ export interface SimulationState {
   /** The statement that has just run. Null at full speed, at a breakpoint, and in a pause within a statement. */
   steppedStatement: StepReport | null;
   isAtBreakpoint: boolean;
-  /** These three are throttled copies of the frame's values. */
+  /** These five are throttled copies of the frame's values. */
   clockMs: number;
   file?: string;
   line: number | null;
+  partReadouts: SimulationFrame['parts'];
+  sceneReadout?: SimulationFrame['scene'];
   /** The virtual time up to which `serialLines` is complete. */
   outputTimeMs: number;
   /** The rest outlasts a run. */
@@ -37,6 +39,7 @@ export const INITIAL_SIMULATION_STATE: SimulationState = {
   isAtBreakpoint: false,
   clockMs: 0,
   line: null,
+  partReadouts: {},
   outputTimeMs: 0,
   serialLines: [],
   firstLineText: '',

@@ -9,8 +9,7 @@ import { View } from 'react-native';
 /** The font's advances are 8.4 and 7.2, which hinting can round up. */
 const MAX_CHARACTER_WIDTH = 8.7;
 const MAX_TIME_CHARACTER_WIDTH = 7.5;
-/** The gap after the time, and a browser's scroll bar. */
-const RESERVED_WIDTH = 12 + 15;
+const TIME_GAP = 12;
 
 /** A line that may not fit `columnCount` ends its group, since wrapping would shift later lines away from their times. */
 function groupLines(lines: readonly SerialLine[], columnCount: number): SerialLine[][] {
@@ -26,7 +25,7 @@ function groupLines(lines: readonly SerialLine[], columnCount: number): SerialLi
 export function SerialPage({ lines, isNewest, width }: ConsolePageProps<SerialLine>): ReactElement[] {
   const { formatSeconds } = useFormatters();
   const timeWidth = formatSeconds(lines[lines.length - 1].atMs).length * MAX_TIME_CHARACTER_WIDTH;
-  const columnCount = ((width - RESERVED_WIDTH) / useFontScale() - timeWidth) / MAX_CHARACTER_WIDTH;
+  const columnCount = ((width - TIME_GAP) / useFontScale() - timeWidth) / MAX_CHARACTER_WIDTH;
   return groupLines(lines, columnCount).map((group, index, groups) => (
     // Keyed by position, so that a burst of output updates the text and mounts nothing.
     <View key={index} className="flex-row gap-3">
