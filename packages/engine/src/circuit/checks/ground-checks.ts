@@ -1,4 +1,4 @@
-import type { Diagnostic } from '../../diagnostics';
+import { getDiagnosticCause, type Diagnostic } from '../../diagnostics';
 import { listBranchPins, locatePins, mergeLocations } from '../fault-path';
 import { getPinComponent, listTerminalPins } from '../netlist';
 import { getNode, type Branch, type Network, type NetworkNode } from '../network';
@@ -29,6 +29,16 @@ function returnsThrough({ netlist }: Network, branch: Branch, node: NetworkNode)
   return isReturnPin && branch.fromNode !== node && findPowerRoutes(branch.fromNode, node).source !== undefined;
 }
 
+/** Lists the routes on which current can leave `node`. */
+export function findSinkRoutes(node: NetworkNode): Route[] {
+  return findRoutes(node, (branch, from) => canConduct('sink', branch, from));
+}
+
+/** Whether `diagnostic` is about a ground that several parts lack. Its `pinIds` are then in the net that needs it. */
+export function isSharedGroundFault(diagnostic: Diagnostic): boolean {
+  return ['groundRail', 'sharedReturn'].includes(getDiagnosticCause(diagnostic));
+}
+
 /** Reports a − rail, or a net of several parts' return pins, from which no current reaches ground. */
 function checkSharedReturn(network: Network, node: NetworkNode): Diagnostic[] {
   const { netlist } = network;
@@ -36,7 +46,7 @@ function checkSharedReturn(network: Network, node: NetworkNode): Diagnostic[] {
   if (countParts(node.branches) < 2 || findDriveVoltage('sink', node) !== undefined) return [];
   const railPinId = node.net.junctionIds.find((pinId) => getRailPolarity(netlist, pinId) === 'negative');
   if (!railPinId && countParts(node.branches.filter((branch) => returnsThrough(network, branch, node))) < 2) return [];
-  if (findRoutes(node, (branch, from) => canConduct('sink', branch, from)).some(isReturnRoute)) return [];
+  if (findSinkRoutes(node).some(isReturnRoute)) return [];
   // The power check explains the modules.
   const legPinIds = findRoutes(node, isFixedResistor)
     .flatMap((route) => (findDriveVoltage('sink', route.node) === undefined ? route.node.net.pinIds : []))

@@ -88,14 +88,15 @@ export function listNodePeers(netlist: Netlist, node: NetworkNode): Peer[] {
 
 /** `uses` is indexed by pin number. */
 export function listUsedPins({ netlist, ioPins }: Network, uses: readonly PinUse[]): UsedPin[] {
-  return ioPins.map((ioPin) => {
-    const { node, pinNumber } = ioPin;
+  return ioPins.map(({ pinNumber, pinId, node }) => {
     const peers = listNodePeers(netlist, node);
     const use = uses[pinNumber];
     const name = IO_PIN_NAMES[pinNumber];
     const isWired = peers.length > 0 || node.ioPins.length > 1 || findFixedVoltage(node) !== undefined;
     const isOnBus = peers.some(({ role }) => BUS_PIN_NAMES[role] === name);
     const isUsed = isPinUsed(use) || isOnBus;
-    return { ...ioPin, ...use, name, isWired, isUsed, peers, mainPeer: findMainPeer(peers) };
+    const { isOutput, isWritten, isActivated, isRead, hasPullUp, isNamed } = use;
+    // A spread is several times slower, and the fix search calls this for every edit.
+    return { pinNumber, pinId, node, name, isOutput, isWritten, isActivated, isRead, hasPullUp, isNamed, isWired, isUsed, peers, mainPeer: findMainPeer(peers) };
   });
 }

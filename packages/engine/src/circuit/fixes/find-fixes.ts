@@ -1,24 +1,17 @@
-import {
-  getDiagnosticCause,
-  isErrorDiagnostic,
-  isSameFault,
-  type Diagnostic,
-  type DiagnosticSeverity,
-  type Message,
-} from '../../diagnostics';
+import { getDiagnosticCause, type Diagnostic, type Message } from '../../diagnostics';
 import { getComponentDefinition } from '../../parts';
 import type { Task } from '../../task';
-import { runChecks } from '../checks/check-circuit';
 import { getPinRole, listPinRow, listWiredParts, MAX_SMALL_PART_PIN_COUNT } from '../checks/part-queries';
-import { inferPinUses, listUsedPins, type PinUse } from '../checks/pin-usage';
-import { checkPinUsage, isReturnThroughInput } from '../checks/usage-checks';
+import { inferPinUses, type PinUse } from '../checks/pin-usage';
+import { isReturnThroughInput } from '../checks/usage-checks';
 import { isLegWired } from '../checks/wiring-queries';
 import type { FaultLocation } from '../fault-path';
 import { getJunctionId, getPinComponent, listTerminalPins, type Netlist } from '../netlist';
 import { buildNetwork, type Network } from '../network';
 import { findBoard, type PinId, type Schematic } from '../schematic';
 import { isKnownPin, validateSchematic } from '../validation';
-import { countUnswitchedLoads, listAnomalies, type Anomaly } from './anomalies';
+import { countUnswitchedLoads } from './anomalies';
+import { isFreeOfNewFaults, isResolved, listPreliminaryFindings, runChecksUpTo, sumFindingWeights, type Findings } from './findings';
 import { applySteps, EditCost, type FixProposal } from './fix-steps';
 import {
   listMarkedParts,
@@ -38,18 +31,26 @@ export interface CircuitFix {
   isCertain: boolean;
 }
 
-interface Findings {
-  diagnostics: Diagnostic[];
-  anomalies: Anomaly[];
+interface Search extends SearchScope {
+  target: Diagnostic;
+  uses: readonly PinUse[];
+  before: Findings;
+  protections: FixProposal[];
 }
 
-/** Each outweighs any difference in `EditCost`. */
-const FINDING_WEIGHTS: Record<DiagnosticSeverity | 'anomaly', number> = {
-  error: 1000,
-  warning: 100,
-  info: 10,
-  anomaly: 10,
-};
+/** An edited circuit, with its preliminary findings. */
+interface Candidate {
+  schematic: Schematic;
+  network: Network;
+  findings: Findings;
+}
+
+interface QueueEntry {
+  proposal: FixProposal;
+  minScore: number;
+  candidate?: Candidate;
+}
+
 /** With more equally good edits than this, none is likely to be the intended one. */
 const MAX_FIX_COUNT = 2;
 const MAX_PROPOSAL_COUNT = 500;
@@ -71,23 +72,6 @@ export function getConnectivityKey(netlist: Netlist): string {
     .filter((key) => key !== '')
     .sort()
     .join(' ');
-}
-
-function sumFindingWeights({ diagnostics, anomalies }: Findings): number {
-  return diagnostics.reduce(
-    (sum, { severity }) => sum + FINDING_WEIGHTS[severity],
-    anomalies.length * FINDING_WEIGHTS.anomaly,
-  );
-}
-
-/** Omits the stages that follow the one with which the diagnostics exceed `maxWeight`. */
-function runChecksUpTo(network: Network, maxWeight: number): Diagnostic[] {
-  const diagnostics: Diagnostic[] = [];
-  for (const stage of runChecks(network)) {
-    diagnostics.push(...stage);
-    if (sumFindingWeights({ diagnostics, anomalies: [] }) > maxWeight) break;
-  }
-  return diagnostics;
 }
 
 function createScope(schematic: Schematic, network: Network, target: Diagnostic, findings: Findings): SearchScope {
@@ -113,31 +97,6 @@ function createScope(schematic: Schematic, network: Network, target: Diagnostic,
   return { schematic, network, focusPinIds, suspectPinIds: suspectPinIds.slice(0, MAX_SUSPECT_PIN_COUNT) };
 }
 
-/** Whether every finding in `after` was there before, or can have been hidden by `target`. */
-function isFreeOfNewFaults(target: Diagnostic, before: Findings, after: Findings): boolean {
-  // An error hides other faults, and an edit that also removes an anomaly is likely to be its cause.
-  if (isErrorDiagnostic(target) && after.anomalies.length < before.anomalies.length) return true;
-  return after.diagnostics.every(
-    (finding) =>
-      finding.code === 'led-overcurrent' || before.diagnostics.some((earlier) => isSameFault(earlier, finding)),
-  );
-}
-
-/** A module can have several open pins, and a fix need only connect one. */
-function isResolved(target: Diagnostic, before: Findings, after: Findings): boolean {
-  const [earlierFindings, remainingFindings] = [before, after].map(({ diagnostics }) =>
-    diagnostics.filter((finding) => isSameFault(finding, target)),
-  );
-  if (remainingFindings.length === 0) return true;
-  const countCauses = (findings: Diagnostic[]): number =>
-    findings.filter(({ messageKey }) => messageKey === target.messageKey).length;
-  return (
-    target.code === 'open-circuit' &&
-    remainingFindings.length < earlierFindings.length &&
-    countCauses(remainingFindings) < countCauses(earlierFindings)
-  );
-}
-
 /** Another load on an LED's pin keeps the static check from proving its current, but does not limit that current. */
 function isUnlimitedPathIntact(target: Diagnostic, before: Schematic, after: Schematic): boolean {
   if (target.code !== 'led-no-resistor' || getDiagnosticCause(target) !== 'missing') return false;
@@ -146,11 +105,45 @@ function isUnlimitedPathIntact(target: Diagnostic, before: Schematic, after: Sch
   return getPathKey(before) === getPathKey(after);
 }
 
-function applyProposal(schematic: Schematic, { label, location, steps }: FixProposal): CircuitFix[] {
-  const result = applySteps(schematic, steps);
-  return result.ok && validateSchematic(result.schematic).length === 0
-    ? [{ label, location, schematic: result.schematic, isCertain: true }]
-    : [];
+function createFix({ label, location }: FixProposal, schematic: Schematic, isCertain: boolean): CircuitFix {
+  return { label, location, schematic, isCertain };
+}
+
+/** Applies `proposal`. Returns null if the edit is refused, or if its preliminary findings rule it out. */
+function createCandidate(search: Search, proposal: FixProposal): Candidate | null {
+  const result = applySteps(search.schematic, proposal.steps);
+  if (!result.ok || isUnlimitedPathIntact(search.target, search.schematic, result.schematic)) return null;
+  const network = buildNetwork(result.schematic, search.network);
+  const findings = listPreliminaryFindings(network, search.uses);
+  const hasMoreAnomalies = findings.anomalies.length > search.before.anomalies.length;
+  return hasMoreAnomalies ? null : { schematic: result.schematic, network, findings };
+}
+
+/** Returns the cost of `proposal` plus the weight of all its findings, or null if it is no fix or exceeds `maxScore`. */
+function scoreCandidate(search: Search, proposal: FixProposal, candidate: Candidate, maxScore: number): number | null {
+  const { target, before } = search;
+  const { schematic, network, findings } = candidate;
+  const { anomalies } = findings;
+  // A part that has lost all its wires has no findings.
+  if (listWiredParts(network.netlist).length < listWiredParts(search.network.netlist).length) return null;
+  // An excess current that only a run shows has no finding here, and a reversed LED can hide one.
+  const minImprovement = search.protections.includes(proposal) || proposal.cost === EditCost.Remedy ? 0 : 1;
+  const maxWeight = Math.min(sumFindingWeights(before) - minImprovement, maxScore - proposal.cost);
+  if (sumFindingWeights(findings) > maxWeight || validateSchematic(schematic).length > 0) return null;
+  const staticFaults = runChecksUpTo(network, maxWeight - sumFindingWeights(findings));
+  const after = { diagnostics: [...staticFaults, ...findings.diagnostics], anomalies };
+  const pinFaults = findings.diagnostics.filter(isReturnThroughInput);
+  const isFix =
+    sumFindingWeights(after) <= maxWeight &&
+    isResolved(target, before, after) &&
+    isFreeOfNewFaults(target, before, { diagnostics: [...staticFaults, ...pinFaults], anomalies });
+  return isFix ? sumFindingWeights(after) + proposal.cost : null;
+}
+
+function addMissingBoard(schematic: Schematic): CircuitFix[] {
+  const proposal = proposeBoard(schematic);
+  const result = applySteps(schematic, proposal.steps);
+  return result.ok ? [createFix(proposal, result.schematic, true)] : [];
 }
 
 /**
@@ -163,68 +156,50 @@ export function* findCircuitFixes(
   pinUses?: readonly PinUse[],
 ): Task<CircuitFix[]> {
   if (validateSchematic(schematic).length > 0) return [];
-  if (!findBoard(schematic)) {
-    return target.code === 'board-missing' ? applyProposal(schematic, proposeBoard(schematic)) : [];
-  }
+  if (!findBoard(schematic)) return target.code === 'board-missing' ? addMissingBoard(schematic) : [];
   // The diagnostic can predate an edit that removed what it names.
   if (!target.pinIds?.every((pinId) => isKnownPin(schematic, pinId))) return [];
 
   const originalNetwork = buildNetwork(schematic);
   const uses = inferPinUses(originalNetwork, pinUses);
-  const listPreliminaryFindings = (network: Network): Findings => {
-    const pins = listUsedPins(network, uses);
-    return { diagnostics: checkPinUsage(network, pins, true), anomalies: listAnomalies(network, pins) };
-  };
-  const wiredPartCount = listWiredParts(originalNetwork.netlist).length;
-  const before = listPreliminaryFindings(originalNetwork);
+  const before = listPreliminaryFindings(originalNetwork, uses);
   before.diagnostics.push(...runChecksUpTo(originalNetwork, Infinity));
   const scope = createScope(schematic, originalNetwork, target, before);
   const protections = proposeProtection(scope, target);
-  const proposals = [
+  const search = { ...scope, target, uses, before, protections };
+  const queue = [
     ...protections,
     ...proposeWireEdits(scope, target),
     ...proposePartEdits(scope, target),
     ...proposeGroupReversal(scope, target, before.diagnostics),
-  ];
+  ]
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, MAX_PROPOSAL_COUNT)
+    .map((proposal): QueueEntry => ({ proposal, minScore: proposal.cost }));
 
+  // Best-first search: an edit with preliminary findings returns to the queue, so most never reach the solver.
   let bestScore = Infinity;
   let bestFixes = new Map<string, CircuitFix>();
-  for (const proposal of proposals.sort((first, second) => first.cost - second.cost).slice(0, MAX_PROPOSAL_COUNT)) {
-    if (proposal.cost > bestScore) break;
+  for (let entry = queue.shift(); entry && entry.minScore <= bestScore; entry = queue.shift()) {
     yield;
-    const [fix] = applyProposal(schematic, proposal);
-    if (!fix || isUnlimitedPathIntact(target, schematic, fix.schematic)) continue;
-    const network = buildNetwork(fix.schematic, originalNetwork);
-    const preliminaryFindings = listPreliminaryFindings(network);
-    const { anomalies } = preliminaryFindings;
-    if (
-      anomalies.length > before.anomalies.length ||
-      sumFindingWeights(preliminaryFindings) + proposal.cost > bestScore
-    ) {
+    const { proposal, candidate = createCandidate(search, proposal) } = entry;
+    if (!candidate) continue;
+    const minScore = proposal.cost + sumFindingWeights(candidate.findings);
+    if (minScore > entry.minScore) {
+      const index = queue.findLastIndex((other) => other.minScore <= minScore) + 1;
+      queue.splice(index, 0, { proposal, minScore, candidate });
       continue;
     }
-    // A part that has lost all its wires has no findings.
-    if (listWiredParts(network.netlist).length < wiredPartCount) continue;
-    const maxWeight = Math.min(sumFindingWeights(before), bestScore - proposal.cost);
-    const findings = runChecksUpTo(network, maxWeight - sumFindingWeights(preliminaryFindings));
-    const diagnostics = [...findings, ...preliminaryFindings.diagnostics];
-    const weight = sumFindingWeights({ diagnostics, anomalies });
-    // An excess current that only a run shows has no finding here, and a reversed LED can hide one.
-    const isImprovement =
-      protections.includes(proposal) || proposal.cost === EditCost.Remedy
-        ? weight <= sumFindingWeights(before)
-        : weight < sumFindingWeights(before);
-    const score = weight + proposal.cost;
-    if (!isImprovement || score > bestScore || !isResolved(target, before, { diagnostics, anomalies })) continue;
-    const pinFaults = preliminaryFindings.diagnostics.filter(isReturnThroughInput);
-    if (!isFreeOfNewFaults(target, before, { diagnostics: [...findings, ...pinFaults], anomalies })) continue;
+    const score = scoreCandidate(search, proposal, candidate, bestScore);
+    if (score === null) continue;
     if (score < bestScore) bestFixes = new Map();
     bestScore = score;
+    const { network } = candidate;
     const key = getConnectivityKey(network.netlist);
     // An I/O pin could close the path of a load as well as a supply does.
     const isGuess =
       proposal.cost === EditCost.Rewiring && countUnswitchedLoads(network) > countUnswitchedLoads(originalNetwork);
-    if (!bestFixes.has(key)) bestFixes.set(key, { ...fix, isCertain: !isGuess });
+    if (!bestFixes.has(key)) bestFixes.set(key, createFix(proposal, candidate.schematic, !isGuess));
   }
   const fixes = [...bestFixes.values()];
   const labelCount = new Set(fixes.map(({ label }) => JSON.stringify(label))).size;

@@ -1,5 +1,6 @@
 import { getDiagnosticCause, type Diagnostic } from '../../diagnostics';
 import { getPartDefinition, getResistanceOhms, GRID_SIZE, scaleResistance } from '../../parts';
+import { isSharedGroundFault } from '../checks/ground-checks';
 import {
   describePartPin,
   getBoardPinId,
@@ -280,7 +281,7 @@ export function proposeProtection(scope: SearchScope, diagnostic: Diagnostic): F
 /** Proposes the single edits of how the marked parts are connected. */
 export function proposePartEdits(scope: SearchScope, diagnostic: Diagnostic): FixProposal[] {
   // No single part explains a ground that several of them lack.
-  if (['groundRail', 'sharedReturn'].includes(getDiagnosticCause(diagnostic))) return [];
+  if (isSharedGroundFault(diagnostic)) return [];
   const { componentIds } = mergeLocations([
     diagnostic,
     { componentIds: diagnostic.pinIds?.map((pinId) => parsePinId(pinId).componentId) },

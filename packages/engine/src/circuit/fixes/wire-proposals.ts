@@ -1,6 +1,7 @@
 import type { Diagnostic, MessageParams } from '../../diagnostics';
 import { IO_PIN_NAMES } from '../../parts';
-import { findFixedVoltage } from '../checks/conduction';
+import { canDrive, findFixedVoltage } from '../checks/conduction';
+import { findSinkRoutes, isSharedGroundFault } from '../checks/ground-checks';
 import { describePartPin, getBoardPinId, isEnablePin } from '../checks/part-queries';
 import {
   getRailPolarity,
@@ -193,11 +194,25 @@ export function proposeSwap(scope: SearchScope, key: string, pinIds: PinId[], co
   );
 }
 
+/** Keeps the edits that lead out of the ungrounded net, other than to another leg of a part that lacks the ground. */
+function selectGroundingEdits({ schematic, network, focusPinIds }: SearchScope, proposals: FixProposal[]): FixProposal[] {
+  const focusNodes = new Set(focusPinIds.map((pinId) => getNode(network, pinId)));
+  const returnNodes = new Set(findSinkRoutes(getNode(network, focusPinIds[0])).map(({ node }) => node));
+  const canBeGround = (node: NetworkNode): boolean => canDrive('sink', node) || !focusNodes.has(node);
+  const pinIdsByWire = new Map(schematic.wires.map(({ id, fromPin }) => [id, fromPin]));
+  return proposals.filter(({ location: { pinIds, wireIds } }) => {
+    const editedPinIds = [...pinIds, ...wireIds.flatMap((wireId) => pinIdsByWire.get(wireId) ?? [])];
+    const nodes = editedPinIds.map((pinId) => getNode(network, pinId));
+    return nodes.some((node) => returnNodes.has(node) && nodes.some((other) => other !== node && canBeGround(other)));
+  });
+}
+
 /** Proposes the single edits of wires around the findings. A missing wire is never the cause of an excess current. */
 export function proposeWireEdits(scope: SearchScope, diagnostic: Diagnostic): FixProposal[] {
-  return [
+  const proposals = [
     ...proposeAdjacentMoves(scope),
     ...(isExcessCurrent(diagnostic) ? proposeMovesToOpenLegs(scope) : proposeNewWires(scope)),
     ...proposeRewiring(scope),
   ];
+  return isSharedGroundFault(diagnostic) ? selectGroundingEdits(scope, proposals) : proposals;
 }
