@@ -68,6 +68,27 @@ it('stops at the block that overfills a list', () => {
 });
 
 it.each([
+  ['print(listItem(notes, 2))', 'listIndex', { name: 'notes', index: 2, lastIndex: 1 }],
+  ['print(listItem(notes, -1))', 'listIndex', { index: -1 }],
+  ['print(listItem(notes, 65536))', 'listIndex', { index: 65536 }],
+  ['listSet(notes, listLength(notes), 9)', 'listIndex', { index: 2 }],
+  ['print(listItem(other, 0))', 'listEmpty', { name: 'other', index: 0 }],
+])('stops at %s when the list has no such item', (line, messageName, params) => {
+  const { frame, lines } = runNotation(`lists notes, other\nsetup:\n  listAdd(notes, 7)\n  listAdd(notes, 8)\n  ${line}`);
+  expect(frame.diagnostics).toMatchObject([{ messageKey: `runtime:${messageName}`, params, blockId: 'b4' }]);
+  expect(lines).toEqual([]);
+});
+
+it('accepts the index of an item that the index expression adds', () => {
+  const notation = 'setup:\n  print(listItem(notes, result(grow)))\nfunction grow:\n  listAdd(notes, 7)\n  return 0';
+  expect(runNotation(notation)).toMatchObject({ lines: ['7'], codes: [] });
+});
+
+it('keeps the check of a list index out of the C that learners see', () => {
+  expect(generateSketch(parseBlockNotation(LISTS)).source).toContain('notes[0] + notes[2]');
+});
+
+it.each([
   ['call greet(2, 0)', setParameters(program, program.roots[1], ['times', 'pause'])],
   ['call greet(2)', deleteName(program, 'variable', 'name')],
   ['function greet(who, times):', replaceName(program, 'variable', 'name', 'who')],

@@ -20,6 +20,11 @@ export const LIQUID_CRYSTAL_I2C_LIBRARY: ArduinoLibrary = {
       callText: 'init()',
       position: 'setup',
     }),
+    defineRequiredCall('__requireLcdBacklight', {
+      methodName: 'LiquidCrystal_I2C::setBacklight',
+      callText: 'backlight()',
+      position: 'afterStart',
+    }),
   ],
   source: `
 #include <__CharacterDisplay.h>
@@ -81,6 +86,7 @@ class LiquidCrystal_I2C : public __CharacterDisplay {
 
  protected:
   void strobeBus(uint8_t value, bool isData) override {
+    if (!isLit && isData && isStarted) __requireLcdBacklight(this);
     uint8_t levels = value >> 4 << dataShift | (isData ? rsMask : 0);
     writePort(levels);
     writePort(levels | enableMask);

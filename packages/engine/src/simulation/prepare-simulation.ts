@@ -1,4 +1,4 @@
-import { EMPTY_BLOCK_PROGRAM, type GeneratedSketch, generateSketch, getStepLines, hasPartBlocks } from '../blocks';
+import { type BlockProgram, EMPTY_BLOCK_PROGRAM, type GeneratedSketch, generateSketch, getStepLines, hasPartBlocks } from '../blocks';
 import { compileProgram, compileProgramInSteps, type CompileResult, type SourceFile } from '../c';
 import { checkCircuit, describeBoardPins, findBoard, type Schematic } from '../circuit';
 import { type Diagnostic, isErrorDiagnostic } from '../diagnostics';
@@ -20,6 +20,10 @@ export function compileSketch(source: string, files?: readonly SourceFile[]): Co
 
 function compileSketchInSteps(source: string, files?: readonly SourceFile[]): Task<CompileResult<Board>> {
   return compileProgramInSteps(source, { profile: 'sketch', libraries: SKETCH_LIBRARIES, files });
+}
+
+function generateCheckedSketch(blocks: BlockProgram, schematic?: Schematic): GeneratedSketch {
+  return generateSketch(blocks, schematic, { hasIndexChecks: true });
 }
 
 function compileGeneratedSketch({ source, sourceMap, errors }: GeneratedSketch): CompileResult<Board> {
@@ -47,7 +51,7 @@ export function* compileCircuitProgram(
     return { ...(yield* compileSketchInSteps(source, files)), source, blocks: null, generatedSketch: null };
   }
   const blockProgram = blocks ?? EMPTY_BLOCK_PROGRAM;
-  const generatedSketch = generateSketch(blockProgram, schematic);
+  const generatedSketch = generateCheckedSketch(blockProgram, schematic);
   return {
     ...compileGeneratedSketch(generatedSketch),
     source: generatedSketch.source,
@@ -58,7 +62,7 @@ export function* compileCircuitProgram(
 
 /** Blocks for parts take their pins from the wiring, so their C changes with it. */
 function fitsWiring({ blocks, source, program }: ProgramCompilation, schematic: Schematic): boolean {
-  return !blocks || !hasPartBlocks(blocks) || (program !== null && generateSketch(blocks, schematic).source === source);
+  return !blocks || !hasPartBlocks(blocks) || (program !== null && generateCheckedSketch(blocks, schematic).source === source);
 }
 
 /** Checks the circuit, and compiles its program unless `knownCompilation` fits. */

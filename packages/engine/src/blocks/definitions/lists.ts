@@ -1,7 +1,7 @@
 import { MAX_LIST_LENGTH, type Block } from '../block-program';
 import { createPrimary, type Expression } from '../generator/expression';
 import type { SketchWriter } from '../generator/sketch-writer';
-import { getTextSlot } from '../tree';
+import { getTextSlot, listNames } from '../tree';
 import { defineAnySlot, defineNumberSlot, type CategoryDefinitions, type NameSlotDefinition } from './block-definition';
 
 const LIST_SLOT: NameSlotDefinition = { kind: 'list', defaultValue: '' };
@@ -11,6 +11,15 @@ export function requireListLength(name: string, writer: SketchWriter): string {
   return writer.requireDeclaration({ id: `list ${name}`, label: name }, 'length', (identifier) => ({
     globals: [`int ${identifier} = 0;`],
   }));
+}
+
+/** A list's array is longer than the list, so the bounds check of the array is not enough. */
+function getItemIndex(block: Block, writer: SketchWriter): Expression {
+  const index = writer.getInteger(block, 'index');
+  if (!writer.options.hasIndexChecks) return index;
+  const name = getTextSlot(block, 'list');
+  const listIndex = listNames(writer.program, 'list').indexOf(name);
+  return { ...index, code: `__checkListIndex(${listIndex}, ${requireListLength(name, writer)}, ${index.code})` };
 }
 
 function createItem(block: Block, writer: SketchWriter, index: Expression): Expression {
@@ -39,7 +48,7 @@ export const LIST_BLOCKS: CategoryDefinitions<ListBlockType> = {
     shape: 'value',
     output: 'any',
     slots: { list: LIST_SLOT, index: INDEX_SLOT },
-    generate: (block, writer) => createItem(block, writer, writer.getInteger(block, 'index')),
+    generate: (block, writer) => createItem(block, writer, getItemIndex(block, writer)),
   },
   listLength: {
     shape: 'value',
@@ -51,7 +60,7 @@ export const LIST_BLOCKS: CategoryDefinitions<ListBlockType> = {
   listSet: {
     shape: 'statement',
     slots: { list: LIST_SLOT, index: INDEX_SLOT, value: defineAnySlot(0) },
-    generate: (block, writer) => writeItem(block, writer, writer.getInteger(block, 'index')),
+    generate: (block, writer) => writeItem(block, writer, getItemIndex(block, writer)),
   },
   listClear: {
     shape: 'statement',

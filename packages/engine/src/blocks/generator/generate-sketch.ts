@@ -5,7 +5,7 @@ import { findRoot, getTextSlot, listBlocks, listNames, listParameters, listSlotB
 import { getValueType, type Expression } from './expression';
 import { HELPER_FUNCTIONS } from './helper-functions';
 import { PartResolver } from './part-resolver';
-import { INDENT, listStorageKeys, SketchWriter, type SourceLine } from './sketch-writer';
+import { INDENT, listStorageKeys, SketchWriter, type GeneratorOptions, type SourceLine } from './sketch-writer';
 import { requireListLength } from '../definitions/lists';
 import { inferVariableTypes } from './variable-types';
 
@@ -103,6 +103,7 @@ function createSourceMap(lines: SourceLine[]): BlockSourceMap {
 export function generateSketch(
   program: BlockProgram,
   schematic: Schematic = { components: [], wires: [] },
+  options?: GeneratorOptions,
 ): GeneratedSketch {
   const parts = new PartResolver(schematic);
   const variableTypes = inferVariableTypes(listStorageKeys(program), (types) => {
@@ -110,7 +111,7 @@ export function generateSketch(
     program.roots.forEach((root) => trialWriter.generateBody(root));
     return trialWriter.assignments;
   });
-  const writer = new SketchWriter(program, variableTypes, parts);
+  const writer = new SketchWriter(program, variableTypes, parts, options);
   const setupRoot = findRoot(program, 'setup');
   const loopRoot = findRoot(program, 'loop');
   const functionRoots = program.roots.filter((root) => root.type === 'function');

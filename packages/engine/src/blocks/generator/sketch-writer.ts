@@ -39,6 +39,11 @@ export interface Declaration {
   tick?: string;
 }
 
+export interface GeneratorOptions {
+  /** Passes each list index through `__checkListIndex`, which only the simulator has. No line number changes. */
+  hasIndexChecks?: boolean;
+}
+
 /** Before these, as before a wait, whatever has been drawn must be visible. */
 const PAUSING_TYPES: readonly BlockType[] = ['while', 'call', 'result', 'return', 'readLine'];
 
@@ -75,9 +80,10 @@ export class SketchWriter {
   private depth = 0;
 
   constructor(
-    private readonly program: BlockProgram,
+    readonly program: BlockProgram,
     private readonly variableTypes: VariableTypes,
     readonly parts: PartResolver,
+    readonly options: GeneratorOptions = {},
   ) {
     this.blocks = listBlocks(program.roots);
     for (const kind of NAME_KINDS) {

@@ -9,7 +9,7 @@ interface RequiredCall {
   /** The instance that the library itself defines. */
   libraryObjectName?: string;
   /** Where the call belongs, which selects the message and the fix. */
-  position: 'setup' | 'loop' | 'afterDrawing' | 'afterReading';
+  position: 'setup' | 'loop' | 'afterStart' | 'afterDrawing' | 'afterReading';
 }
 
 /** Defines the primitive `name(this)`, which warns if the program calls a method nowhere. */

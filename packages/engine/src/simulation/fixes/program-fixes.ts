@@ -4,6 +4,7 @@ import { getDiagnosticCause, type Diagnostic } from '../../diagnostics';
 import { createProgram, getFileText, type Program, setFileText } from '../program';
 import {
   addAfterDrawing,
+  addAfterStart,
   addDelayAfterWrite,
   appendDelayToLoop,
   prependToFunction,
@@ -34,6 +35,7 @@ function addMissingCall(source: string, diagnostic: Diagnostic): string | null {
   const position = getDiagnosticCause(diagnostic);
   if (objectName === '' || statement.includes('…')) return null;
   if (position === 'setup' || position === 'loop') return prependToFunction(source, position, statement);
+  if (position === 'afterStart') return addAfterStart(source, objectName, statement);
   return position === 'afterDrawing' ? addAfterDrawing(source, objectName, statement) : null;
 }
 

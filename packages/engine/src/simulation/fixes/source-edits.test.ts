@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { addDelayAfterWrite, appendDelayToLoop, replacePinInSource, setPinModeInSource } from './source-edits';
+import { addAfterStart, addDelayAfterWrite, appendDelayToLoop, replacePinInSource, setPinModeInSource } from './source-edits';
 
 it.each([
   ['pinMode(12, OUTPUT); delay(12); // digitalWrite(12, 1)', 'pinMode(13, OUTPUT); delay(12); // digitalWrite(12, 1)'],
@@ -45,4 +45,12 @@ it.each([
   ['void spin() {\n  for (;;) n++;\n}\nvoid loop() { spin(); }', null],
 ])('adds a delay to loop() only if every iteration reaches its end: %j', (source, expected) => {
   expect(appendDelayToLoop(source, 2, 500)).toBe(expected);
+});
+
+it.each([
+  ['{\r\n\tlcd.init(); // start\r\n}', '{\r\n\tlcd.init(); // start\r\n\tlcd.backlight();\r\n}'],
+  ['{\n  mylcd.init();\n  lcd.begin(16, 2);\n}', '{\n  mylcd.init();\n  lcd.begin(16, 2);\n  lcd.backlight();\n}'],
+  ['{ if (isReady) lcd.init(); else wait(); }', null],
+])('adds a call after an unconditional start of its object: %j', (source, expected) => {
+  expect(addAfterStart(source, 'lcd', 'lcd.backlight();')).toBe(expected);
 });

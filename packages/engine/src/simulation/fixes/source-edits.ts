@@ -154,3 +154,11 @@ export function addAfterDrawing(source: string, objectName: string, statement: s
   if (runs.length === 0) return null;
   return runs.reduceRight((edited, run) => insertLine(edited, getMatchEnd(run), run[1] + statement), source);
 }
+
+/** Adds `statement` after the first unconditional call of `init` or `begin` on `objectName`. */
+export function addAfterStart(source: string, objectName: string, statement: string): string | null {
+  const call = new RegExp(`[;{}]\\s*?([ \\t]*)${objectName}\\.(?:init|begin)\\([^;{}]*;`).exec(maskNonCode(source));
+  if (!call) return null;
+  const trailingComment = /^[ \t]*\/\/.*/.exec(source.slice(getMatchEnd(call)));
+  return insertLine(source, getMatchEnd(call) + (trailingComment?.[0].length ?? 0), call[1] + statement);
+}

@@ -6,6 +6,7 @@ import { BITS_LIBRARY } from './bits';
 import { CHARACTER_LIBRARY } from './characters';
 import { DIGITAL_IO_LIBRARY } from './digital-io';
 import { ATOMIC_LIBRARY, INTERRUPT_LIBRARY } from './interrupts';
+import { LIST_CHECK_LIBRARY } from './list-checks';
 import { MATH_LIBRARY } from './math';
 import { PIN_NAME_LIBRARY } from './pin-names';
 import { POWER_LIBRARY, SLEEP_LIBRARY, WATCHDOG_LIBRARY, WATCHDOG_RESET } from './power';
@@ -79,6 +80,7 @@ export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
   SERIAL_LIBRARY,
   SERVO_LIBRARY,
   SOFTWARE_SERIAL_LIBRARY,
+  LIST_CHECK_LIBRARY,
   ...KIT_LIBRARIES,
   UNSUPPORTED_NAME_LIBRARY,
 ];

@@ -97,6 +97,13 @@ function explainDifference(plan: RunPlan, comparison: Comparison): Diagnostic[] 
   return [{ ...createMismatch(use, component, cause, params), pinIds }];
 }
 
+/** It is a note, because the library's own example declares 20 by 4 and works on any panel that its text fits. */
+function explainSmallPanel({ use, component }: Comparison): Diagnostic[] {
+  const { size }: Record<string, unknown> = getPartProps(component.type, component.props);
+  const isTooSmall = use.likelyProps?.size === '20x4' && size === '16x2';
+  return isTooSmall ? [{ ...createMismatch(use, component, 'lcdSize'), severity: 'info' }] : [];
+}
+
 function explainMissingPart({ pinWirings }: RunPlan, use: DeviceUse, unusedComponents: Component[]): Diagnostic[] {
   const similarComponent = unusedComponents.find(({ type }) => type === use.similarPartType);
   if (similarComponent) return [createMismatch(use, similarComponent, similarComponent.type)];
@@ -128,6 +135,6 @@ export function checkDeviceUses(plan: RunPlan, uses: readonly DeviceUse[]): Diag
   const unusedComponents = components.filter((part) => !pairs.some(({ component }) => component === part));
   return uses.flatMap((use) => {
     const pair = pairs.find((comparison) => comparison.use === use);
-    return pair ? explainDifference(plan, pair) : explainMissingPart(plan, use, unusedComponents);
+    return pair ? [...explainDifference(plan, pair), ...explainSmallPanel(pair)] : explainMissingPart(plan, use, unusedComponents);
   });
 }

@@ -11,7 +11,7 @@ import { findProblemFixes } from '../fixes/problem-fixes';
 import { runProgram, writeSketch } from '../testing/run-sketch';
 
 const LCD = { type: 'characterLcd', setup: 'device.begin(16, 2); device.print(1);' } as const;
-const I2C_LCD = { type: 'i2cLcd', setup: 'device.init(); device.print(1);' } as const;
+const I2C_LCD = { type: 'i2cLcd', setup: 'device.init(); device.backlight(); device.print(1);' } as const;
 const KEYPAD = { type: 'keypad', setup: '', loop: 'device.getKey();' } as const;
 const STEPPER = { type: 'stepperMotor', setup: 'device.setSpeed(10); device.step(20);' } as const;
 const OLED_START = 'device.begin(SSD1306_SWITCHCAPVCC, 0x3C);\n';
@@ -66,7 +66,8 @@ it.each<[string, object, DeviceSketch]>([
     { ...STEPPER, globals: '#include <Stepper.h>\nStepper device(2048, 8, 9, 10, 11);' },
   ],
   ['callMissing.setup', { statement: 'device.begin(16, 2);' }, { ...LCD, setup: 'device.print(1);' }],
-  ['callMissing.setup', { statement: 'device.init();' }, { ...I2C_LCD, setup: 'device.print(1);' }],
+  ['callMissing.setup', { statement: 'device.init();' }, { ...I2C_LCD, setup: 'device.backlight(); device.print(1);' }],
+  ['callMissing.afterStart', { statement: 'device.backlight();' }, { ...I2C_LCD, setup: 'device.init(); device.print(1);' }],
   ['callMissing.setup', { statement: 'device.begin();' }, { type: 'realTimeClock', setup: 'device.now();' }],
   ['callMissing.setup', { statement: 'device.begin();' }, { type: 'humiditySensor', setup: 'device.readHumidity();' }],
   [
@@ -119,7 +120,10 @@ it.each<[string, DeviceSketch]>([
     'a stepper that is wired to turn the other way',
     { ...STEPPER, wiring: '5V-vcc GND1-gnd 11-in1 10-in2 9-in3 8-in4' },
   ],
-  ['a backlight that is switched on before init', { ...I2C_LCD, setup: `device.backlight(); ${I2C_LCD.setup}` }],
+  ['a backlight that is switched on before init', { ...I2C_LCD, setup: 'device.backlight(); device.init(); device.print(1);' }],
+  ['a backlight that is switched on after the text', { ...I2C_LCD, setup: 'device.init(); device.print(1); device.backlight();' }],
+  ['a backlight that is off on purpose', { ...I2C_LCD, setup: 'device.init(); device.noBacklight(); device.print(1);' }],
+  ['a begin() that switches the backlight on', { ...I2C_LCD, setup: 'device.begin(); device.print(1);' }],
   ['an object that is never used', { type: 'pixelStrip', setup: '' }],
 ])('accepts %s', (_title, sketch) => {
   expect(runDeviceSketch(sketch).frame.diagnostics.filter(({ severity }) => severity !== 'info')).toEqual([]);
@@ -130,6 +134,19 @@ it.each<[string, DeviceSketch]>([
   ['partMissing', { ...I2C_LCD, type: 'realTimeClock', globals: DEVICES.i2cLcd[1] }],
 ])('reports %s', (messageName, sketch) => {
   expect(runDeviceSketch(sketch).frame.diagnostics[0]).toMatchObject({ messageKey: `simulation:${messageName}` });
+});
+
+const LARGE_LCD = { ...LCD, setup: 'device.begin(20, 4); device.setCursor(0, 3); device.print(1);' };
+const LARGE_I2C_LCD = { ...I2C_LCD, globals: DEVICES.i2cLcd[1].replace('16, 2', '20, 4') };
+
+it.each([LARGE_LCD, LARGE_I2C_LCD])('notes code for 20 by 4 characters on a $type with 16 by 2', (sketch) => {
+  expect(runDeviceSketch(sketch).frame.diagnostics).toMatchObject([
+    { messageKey: 'simulation:libraryMismatch.lcdSize', severity: 'info' },
+  ]);
+});
+
+it.each([LARGE_LCD, LARGE_I2C_LCD, LCD])('accepts a $type with 20 by 4 characters for: $setup', (sketch) => {
+  expect(runDeviceSketch({ ...sketch, props: { size: '20x4' } }).codes).toEqual([]);
 });
 
 it('does not report the pin as floating that a library reads in place of the wired one', () => {

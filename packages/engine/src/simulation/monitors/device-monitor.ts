@@ -56,12 +56,14 @@ export class DeviceMonitor {
     const use = { ...declaredUse, pins, location: getSourceLocation(context) };
     const knownUse = state.uses.find((other) => getDeviceKey(other) === getDeviceKey(use));
     if (knownUse) {
+      if (JSON.stringify(knownUse.likelyProps) === JSON.stringify(use.likelyProps)) return;
       state.uses = state.uses.map((other) => (other === knownUse ? { ...other, likelyProps: use.likelyProps } : other));
-    } else if (state.uses.length < MAX_USE_COUNT) {
+    } else {
+      if (state.uses.length >= MAX_USE_COUNT) return;
       state.uses = [...state.uses, use];
-      context.diagnostics.retract((diagnostic) => state.findings.includes(diagnostic));
-      state.findings = checkDeviceUses(context.plan, state.uses);
-      for (const finding of state.findings) context.diagnostics.report(finding);
     }
+    context.diagnostics.retract((diagnostic) => state.findings.includes(diagnostic));
+    state.findings = checkDeviceUses(context.plan, state.uses);
+    for (const finding of state.findings) context.diagnostics.report(finding);
   }
 }
