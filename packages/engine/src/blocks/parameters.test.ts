@@ -74,7 +74,9 @@ it.each([
   ['listSet(notes, listLength(notes), 9)', 'listIndex', { index: 2 }],
   ['print(listItem(other, 0))', 'listEmpty', { name: 'other', index: 0 }],
 ])('stops at %s when the list has no such item', (line, messageName, params) => {
-  const { frame, lines } = runNotation(`lists notes, other\nsetup:\n  listAdd(notes, 7)\n  listAdd(notes, 8)\n  ${line}`);
+  const { frame, lines } = runNotation(
+    `lists notes, other\nsetup:\n  listAdd(notes, 7)\n  listAdd(notes, 8)\n  ${line}`,
+  );
   expect(frame.diagnostics).toMatchObject([{ messageKey: `runtime:${messageName}`, params, blockId: 'b4' }]);
   expect(lines).toEqual([]);
 });

@@ -1,4 +1,11 @@
-import { type BlockProgram, EMPTY_BLOCK_PROGRAM, type GeneratedSketch, generateSketch, getStepLines, hasPartBlocks } from '../blocks';
+import {
+  type BlockProgram,
+  EMPTY_BLOCK_PROGRAM,
+  type GeneratedSketch,
+  generateSketch,
+  getStepLines,
+  hasPartBlocks,
+} from '../blocks';
 import { compileProgram, compileProgramInSteps, type CompileResult, type SourceFile } from '../c';
 import { checkCircuit, describeBoardPins, findBoard, type Schematic } from '../circuit';
 import { type Diagnostic, isErrorDiagnostic } from '../diagnostics';
@@ -62,7 +69,11 @@ export function* compileCircuitProgram(
 
 /** Blocks for parts take their pins from the wiring, so their C changes with it. */
 function fitsWiring({ blocks, source, program }: ProgramCompilation, schematic: Schematic): boolean {
-  return !blocks || !hasPartBlocks(blocks) || (program !== null && generateCheckedSketch(blocks, schematic).source === source);
+  return (
+    !blocks ||
+    !hasPartBlocks(blocks) ||
+    (program !== null && generateCheckedSketch(blocks, schematic).source === source)
+  );
 }
 
 /** Checks the circuit, and compiles its program unless `knownCompilation` fits. */

@@ -11,7 +11,7 @@ import { listSignalPins } from './signal-checks';
 import { isLegWired } from './wiring-queries';
 
 /** Lists the nodes where a closed path can end. AREF is one only for resistors, and a capacitor to ground. */
-function listEndpoints(network: Network, parts: Component[]): NetworkNode[] {
+function listEndpoints(network: Network, parts: readonly Component[]): NetworkNode[] {
   const referenceNode = getNode(network, getBoardPinId(network, 'AREF'));
   const setsReference = referenceNode.branches.every(({ element, component, fromNode, toNode }) =>
     element.kind === 'capacitor'

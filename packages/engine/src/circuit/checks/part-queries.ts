@@ -64,11 +64,17 @@ export function getBoardPinId({ ioPins }: Network, pinName: string): PinId {
   return createPinId(parsePinId(ioPins[0].pinId).componentId, pinName);
 }
 
+const wiredPartsCache = new WeakMap<Netlist, readonly Component[]>();
+
 /** Lists the components, other than boards, that have a connection. */
-export function listWiredParts(netlist: Netlist): Component[] {
-  return [...netlist.componentsById.values()].filter(
-    (component) => !isBoardType(component.type) && isComponentWired(netlist, component),
-  );
+export function listWiredParts(netlist: Netlist): readonly Component[] {
+  const parts =
+    wiredPartsCache.get(netlist) ??
+    [...netlist.componentsById.values()].filter(
+      (component) => !isBoardType(component.type) && isComponentWired(netlist, component),
+    );
+  wiredPartsCache.set(netlist, parts);
+  return parts;
 }
 
 /** A module is a part with its own supply and ground pins. */

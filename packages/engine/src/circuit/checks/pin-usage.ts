@@ -97,6 +97,21 @@ export function listUsedPins({ netlist, ioPins }: Network, uses: readonly PinUse
     const isUsed = isPinUsed(use) || isOnBus;
     const { isOutput, isWritten, isActivated, isRead, hasPullUp, isNamed } = use;
     // A spread is several times slower, and the fix search calls this for every edit.
-    return { pinNumber, pinId, node, name, isOutput, isWritten, isActivated, isRead, hasPullUp, isNamed, isWired, isUsed, peers, mainPeer: findMainPeer(peers) };
+    return {
+      pinNumber,
+      pinId,
+      node,
+      name,
+      isOutput,
+      isWritten,
+      isActivated,
+      isRead,
+      hasPullUp,
+      isNamed,
+      isWired,
+      isUsed,
+      peers,
+      mainPeer: findMainPeer(peers),
+    };
   });
 }

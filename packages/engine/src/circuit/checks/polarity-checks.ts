@@ -96,10 +96,10 @@ function explainReversePath(network: Network, branch: Branch, path: DrivePath): 
     const code = isLed(branch) ? 'led-reversed' : 'part-reversed';
     return createPinWarning(network.netlist, code, 'reversed.againstBattery', listBranchPins([branch, battery]));
   }
-  const hasSource = canDrive('source', path.sink.node);
-  const misplacedReturn = hasSource ? checkMisplacedReturn(network, branch, path.source) : undefined;
   return (
-    misplacedReturn ?? checkMisplacedFeed(network, branch, path) ?? createReversedDiagnostic(network.netlist, branch)
+    checkMisplacedReturn(network, branch, path) ??
+    checkMisplacedFeed(network, branch, path) ??
+    createReversedDiagnostic(network.netlist, branch)
   );
 }
 

@@ -19,7 +19,7 @@ import {
   MAX_SMALL_PART_PIN_COUNT,
 } from './part-queries';
 import { listNodePeers } from './pin-usage';
-import { listJunctionLinks, listNeighborPins } from './wiring-queries';
+import { hasPeer, listJunctionLinks, listNeighborPins } from './wiring-queries';
 
 type PinCheck = (network: Network, part: Component, pinId: PinId) => Diagnostic | undefined;
 
@@ -41,7 +41,7 @@ function listPeers(network: Network, pinId: PinId): Component[] {
 
 /** Notes an open pin whose neighbour has two I/O pins, or a surplus part of the type that its row has one each of. */
 const checkRowGap: PinCheck = (network, _part, pinId) => {
-  if (listPeers(network, pinId).length > 0) return undefined;
+  if (hasPeer(network.netlist, pinId)) return undefined;
   const sharedPinId = listNeighborPins(network.netlist, pinId).find((neighbor) => {
     if (getNode(network, neighbor).ioPins.length > 1) return true;
     const peers = listPeers(network, neighbor);
@@ -61,6 +61,7 @@ const checkRowGap: PinCheck = (network, _part, pinId) => {
 const checkJoinedPins: PinCheck = (network, part, pinId) => {
   const { netlist } = network;
   const node = getNode(network, pinId);
+  if (listTerminalPins(part).length <= MAX_SMALL_PART_PIN_COUNT) return undefined;
   if (node.net.links.length === 0 || findFixedVoltage(node) !== undefined) return undefined;
   const isSignal = (candidate: PinId): boolean => !['supply', 'ground'].includes(getPinRole(netlist, candidate));
   const ownPinIds = node.net.pinIds.filter((other) => getPinComponent(netlist, other) === part);
@@ -70,10 +71,7 @@ const checkJoinedPins: PinCheck = (network, part, pinId) => {
       ? getJunctionId(netlist, other) !== getJunctionId(netlist, pinId)
       : getPinRole(netlist, other) !== role,
   );
-  if (!otherPinId || !ownPinIds.every(isSignal) || listTerminalPins(part).length <= MAX_SMALL_PART_PIN_COUNT) {
-    return undefined;
-  }
-  return createNote(network, 'joinedPins', [pinId, otherPinId]);
+  return otherPinId && ownPinIds.every(isSignal) ? createNote(network, 'joinedPins', [pinId, otherPinId]) : undefined;
 };
 
 /** Notes two analog outputs of a part that are wired together. */
@@ -90,14 +88,14 @@ function isChannelInUse(network: Network, part: Component, pinId: PinId): boolea
     if (component !== part || element.kind !== 'output') return false;
     const inputPinIds = (element.sensePins ?? []).map((pinName) => createPinId(part.id, pinName));
     const pinIds = [toPinId, ...inputPinIds.filter((inputPinId) => !isEnablePin(network.netlist, inputPinId))];
-    return pinIds.includes(pinId) && pinIds.some((other) => listPeers(network, other).length > 0);
+    return pinIds.includes(pinId) && pinIds.some((other) => hasPeer(network.netlist, other));
   });
 }
 
 /** Notes an open pin of a part with several LEDs, switches or channels. */
 const checkOpenPin: PinCheck = (network, part, pinId) => {
   const { netlist } = network;
-  if (listPeers(network, pinId).length > 0) return undefined;
+  if (hasPeer(network.netlist, pinId)) return undefined;
   const isNeeded = isOptionalPin(netlist, pinId)
     ? isChannelInUse(network, part, pinId)
     : isLedArray(part) || getPinRole(netlist, pinId) === 'contact';

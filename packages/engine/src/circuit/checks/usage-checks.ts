@@ -176,12 +176,13 @@ const checkStuckInput: UsageCheck = (context, pin) => {
 
 /** Notes a knob or sensor whose output is a fraction of a supply that is below the 5 V reference. */
 const checkReadingRange: UsageCheck = (context, pin) => {
+  if (!pin.isRead) return undefined;
   const { network } = context;
   const [supplyPinId, referencePinId] = ['3V3', 'AREF'].map((pinName) => getBoardPinId(network, pinName));
   const sensor = pin.peers.find(
     ({ role, direction }) => role === 'analogOutput' || (role === 'terminal' && direction === 'input'),
   )?.component;
-  if (!pin.isRead || !sensor || isLegWired(network.netlist, referencePinId)) return undefined;
+  if (!sensor || isLegWired(network.netlist, referencePinId)) return undefined;
   const input = findPartInput(sensor.type);
   const legPinId = listTerminalPins(sensor).find((pinId) => getNode(network, pinId) === getNode(network, supplyPinId));
   if (!legPinId || input?.kind !== 'range' || (isModule(sensor) && input.unit !== 'ratio')) return undefined;
@@ -223,8 +224,9 @@ export function checkPinUsage(network: Network, pins: UsedPin[], isWiringValid: 
     checkReadingRange,
     checkEnableLevel,
   ];
+  const activePins = pins.filter(({ isUsed, isWired }) => isUsed || isWired);
   const diagnostics = (isWiringValid ? checks : [checkOutputMode, checkUnwiredPin]).flatMap((checkPin) =>
-    pins.flatMap((pin) => checkPin(context, pin) ?? []),
+    activePins.flatMap((pin) => checkPin(context, pin) ?? []),
   );
   const warnings = diagnostics.filter(({ severity }) => severity === 'warning');
   return warnings.length > 0 ? warnings : diagnostics;

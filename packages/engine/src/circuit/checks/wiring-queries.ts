@@ -41,6 +41,12 @@ export function isLegWired(netlist: Netlist, legPinId: PinId): boolean {
   );
 }
 
+/** Whether the net of `pinId` holds a pin of another component. */
+export function hasPeer(netlist: Netlist, pinId: PinId): boolean {
+  const component = getPinComponent(netlist, pinId);
+  return getNet(netlist, pinId).pinIds.some((peer) => getPinComponent(netlist, peer) !== component);
+}
+
 export function isComponentWired(netlist: Netlist, component: Component): boolean {
   return listTerminalPins(component).some((pinId) => isLegWired(netlist, pinId));
 }

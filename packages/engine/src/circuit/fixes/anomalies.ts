@@ -2,9 +2,7 @@ import { findFixedVoltage, isDrivenOnlyByIoPin } from '../checks/conduction';
 import {
   getPinRole,
   getUsualConnection,
-  isConsumer,
   isEnablePin,
-  isFixedResistor,
   isLedArray,
   isModule,
   isOptionalPin,
@@ -17,8 +15,7 @@ import type { UsedPin } from '../checks/pin-usage';
 import { getRailPolarity, isHole, isLegWired, listJunctionLinks } from '../checks/wiring-queries';
 import { listBranchPins } from '../fault-path';
 import { getJunctionId, getPinComponent, listJoinedPins, listTerminalPins } from '../netlist';
-import { getNode, getOppositeNode, type Network, type NetworkNode } from '../network';
-import { findRoutes } from '../routes';
+import { getNode, getOppositeNode, type Branch, type Network, type NetworkNode } from '../network';
 import { parsePinId, type PinId } from '../schematic';
 
 /**
@@ -101,11 +98,14 @@ function isRheostatEnd(node: NetworkNode): boolean {
   );
 }
 
+/** A switch seldom joins two supplies, and a capacitor usually has a leg on one. */
+function isBranchAnomalous({ element, fromNode, toNode }: Branch): boolean {
+  const isFixed = (node: NetworkNode): boolean => findFixedVoltage(node) !== undefined;
+  if (element.kind === 'switch') return isFixed(fromNode) && isFixed(toNode);
+  return element.kind === 'capacitor' && !isFixed(fromNode) && !isFixed(toNode);
+}
+
 export function listAnomalies(network: Network, pins: UsedPin[]): Anomaly[] {
-  const switchesAcrossSupplies = network.branches.filter(
-    ({ element, fromNode, toNode }) =>
-      element.kind === 'switch' && [fromNode, toNode].every((node) => findFixedVoltage(node) !== undefined),
-  );
   // An open signal pin has a diagnostic, and tying it to a supply must count as one more anomaly.
   const openPinIds = listWiredParts(network.netlist)
     .flatMap(listTerminalPins)
@@ -124,20 +124,6 @@ export function listAnomalies(network: Network, pins: UsedPin[]): Anomaly[] {
     ...network.nodes
       .filter(({ net }) => net.links.length > 0)
       .flatMap((node) => [...listWireAnomalies(network, node), ...listNetAnomalies(network, node)]),
-    ...switchesAcrossSupplies.map(({ fromPinId, toPinId }) => [fromPinId, toPinId]),
+    ...network.branches.filter(isBranchAnomalous).map(({ fromPinId, toPinId }) => [fromPinId, toPinId]),
   ];
-}
-
-/** Counts the LEDs, buzzers and motors that are between two different supplies with only resistors in series. */
-export function countUnswitchedLoads({ branches }: Network): number {
-  const findSupplyVoltage = (start: NetworkNode): number[] =>
-    findRoutes(start, isFixedResistor)
-      .flatMap(({ node }) => findFixedVoltage(node) ?? [])
-      .slice(0, 1);
-  return branches.filter(
-    ({ component, fromNode, toNode }) =>
-      isConsumer(component) &&
-      !isModule(component) &&
-      new Set([fromNode, toNode].flatMap(findSupplyVoltage)).size === 2,
-  ).length;
 }

@@ -101,6 +101,18 @@ describe('findCircuitFixes', () => {
     ]);
   });
 
+  it('tries no more edits for a missing ground when more parts share it', () => {
+    const countSteps = (ledCount: number): number => {
+      const indexes = Array.from({ length: ledCount }, (_, index) => index);
+      const parts = indexes.flatMap((index) => [[`r${index}`, 1000] as const, [`d${index}`, 'led'] as const]);
+      const wires = indexes.map((index) => `uno:${index + 2}-r${index}:1 r${index}:2-d${index}:anode`);
+      wires.push(...indexes.slice(1).map((index) => `d${index}:cathode-d${index - 1}:cathode`));
+      const schematic = buildSchematic(Object.fromEntries(parts), wires.join(' '));
+      return [...findCircuitFixes(schematic, checkCircuit(schematic)[0])].length;
+    };
+    expect(countSteps(10)).toBe(countSteps(2));
+  });
+
   it('adds a board clear of the other parts', () => {
     const { components } = applyFirstFix({
       components: buildSchematic({ b: 'breadboard' }).components.slice(1),

@@ -2,7 +2,7 @@ import { getDiagnosticCause, type Diagnostic, type Message } from '../../diagnos
 import { getComponentDefinition } from '../../parts';
 import type { Task } from '../../task';
 import { getPinRole, listPinRow, listWiredParts, MAX_SMALL_PART_PIN_COUNT } from '../checks/part-queries';
-import { inferPinUses, type PinUse } from '../checks/pin-usage';
+import { inferPinUses, listUsedPins, type PinUse } from '../checks/pin-usage';
 import { isReturnThroughInput } from '../checks/usage-checks';
 import { isLegWired } from '../checks/wiring-queries';
 import type { FaultLocation } from '../fault-path';
@@ -10,8 +10,14 @@ import { getJunctionId, getPinComponent, listTerminalPins, type Netlist } from '
 import { buildNetwork, type Network } from '../network';
 import { findBoard, type PinId, type Schematic } from '../schematic';
 import { isKnownPin, validateSchematic } from '../validation';
-import { countUnswitchedLoads } from './anomalies';
-import { isFreeOfNewFaults, isResolved, listPreliminaryFindings, runChecksUpTo, sumFindingWeights, type Findings } from './findings';
+import {
+  isFreeOfNewFaults,
+  isResolved,
+  listPreliminaryFindings,
+  runChecksUpTo,
+  sumFindingWeights,
+  type Findings,
+} from './findings';
 import { applySteps, EditCost, type FixProposal } from './fix-steps';
 import {
   listMarkedParts,
@@ -20,6 +26,7 @@ import {
   proposePartEdits,
   proposeProtection,
 } from './part-proposals';
+import { isExcessiveEdit, isSpeculativeEdit, type Wiring } from './side-effects';
 import { proposeWireEdits, type SearchScope } from './wire-proposals';
 
 export interface CircuitFix {
@@ -31,7 +38,7 @@ export interface CircuitFix {
   isCertain: boolean;
 }
 
-interface Search extends SearchScope {
+interface Search extends SearchScope, Wiring {
   target: Diagnostic;
   uses: readonly PinUse[];
   before: Findings;
@@ -39,9 +46,8 @@ interface Search extends SearchScope {
 }
 
 /** An edited circuit, with its preliminary findings. */
-interface Candidate {
+interface Candidate extends Wiring {
   schematic: Schematic;
-  network: Network;
   findings: Findings;
 }
 
@@ -114,9 +120,10 @@ function createCandidate(search: Search, proposal: FixProposal): Candidate | nul
   const result = applySteps(search.schematic, proposal.steps);
   if (!result.ok || isUnlimitedPathIntact(search.target, search.schematic, result.schematic)) return null;
   const network = buildNetwork(result.schematic, search.network);
-  const findings = listPreliminaryFindings(network, search.uses);
+  const pins = listUsedPins(network, search.uses);
+  const findings = listPreliminaryFindings(network, pins);
   const hasMoreAnomalies = findings.anomalies.length > search.before.anomalies.length;
-  return hasMoreAnomalies ? null : { schematic: result.schematic, network, findings };
+  return hasMoreAnomalies ? null : { schematic: result.schematic, network, pins, findings };
 }
 
 /** Returns the cost of `proposal` plus the weight of all its findings, or null if it is no fix or exceeds `maxScore`. */
@@ -130,6 +137,7 @@ function scoreCandidate(search: Search, proposal: FixProposal, candidate: Candid
   const minImprovement = search.protections.includes(proposal) || proposal.cost === EditCost.Remedy ? 0 : 1;
   const maxWeight = Math.min(sumFindingWeights(before) - minImprovement, maxScore - proposal.cost);
   if (sumFindingWeights(findings) > maxWeight || validateSchematic(schematic).length > 0) return null;
+  if (isExcessiveEdit(proposal, target, search, candidate)) return null;
   const staticFaults = runChecksUpTo(network, maxWeight - sumFindingWeights(findings));
   const after = { diagnostics: [...staticFaults, ...findings.diagnostics], anomalies };
   const pinFaults = findings.diagnostics.filter(isReturnThroughInput);
@@ -162,11 +170,12 @@ export function* findCircuitFixes(
 
   const originalNetwork = buildNetwork(schematic);
   const uses = inferPinUses(originalNetwork, pinUses);
-  const before = listPreliminaryFindings(originalNetwork, uses);
+  const pins = listUsedPins(originalNetwork, uses);
+  const before = listPreliminaryFindings(originalNetwork, pins);
   before.diagnostics.push(...runChecksUpTo(originalNetwork, Infinity));
   const scope = createScope(schematic, originalNetwork, target, before);
   const protections = proposeProtection(scope, target);
-  const search = { ...scope, target, uses, before, protections };
+  const search = { ...scope, pins, target, uses, before, protections };
   const queue = [
     ...protections,
     ...proposeWireEdits(scope, target),
@@ -186,7 +195,7 @@ export function* findCircuitFixes(
     if (!candidate) continue;
     const minScore = proposal.cost + sumFindingWeights(candidate.findings);
     if (minScore > entry.minScore) {
-      const index = queue.findLastIndex((other) => other.minScore <= minScore) + 1;
+      const index = queue.filter((other) => other.minScore <= minScore).length;
       queue.splice(index, 0, { proposal, minScore, candidate });
       continue;
     }
@@ -194,12 +203,9 @@ export function* findCircuitFixes(
     if (score === null) continue;
     if (score < bestScore) bestFixes = new Map();
     bestScore = score;
-    const { network } = candidate;
-    const key = getConnectivityKey(network.netlist);
-    // An I/O pin could close the path of a load as well as a supply does.
-    const isGuess =
-      proposal.cost === EditCost.Rewiring && countUnswitchedLoads(network) > countUnswitchedLoads(originalNetwork);
-    if (!bestFixes.has(key)) bestFixes.set(key, createFix(proposal, candidate.schematic, !isGuess));
+    const key = getConnectivityKey(candidate.network.netlist);
+    if (bestFixes.has(key)) continue;
+    bestFixes.set(key, createFix(proposal, candidate.schematic, !isSpeculativeEdit(proposal, search, candidate)));
   }
   const fixes = [...bestFixes.values()];
   const labelCount = new Set(fixes.map(({ label }) => JSON.stringify(label))).size;

@@ -1,6 +1,6 @@
 import { isErrorDiagnostic, isSameFault, type Diagnostic, type DiagnosticSeverity } from '../../diagnostics';
 import { runChecks } from '../checks/check-circuit';
-import { listUsedPins, type PinUse } from '../checks/pin-usage';
+import type { UsedPin } from '../checks/pin-usage';
 import { checkPinUsage } from '../checks/usage-checks';
 import type { Network } from '../network';
 import { listAnomalies, type Anomaly } from './anomalies';
@@ -19,8 +19,7 @@ const FINDING_WEIGHTS: Record<DiagnosticSeverity | 'anomaly', number> = {
 };
 
 /** Lists the findings that need no solver, and whose weight is therefore a cheap lower bound. */
-export function listPreliminaryFindings(network: Network, uses: readonly PinUse[]): Findings {
-  const pins = listUsedPins(network, uses);
+export function listPreliminaryFindings(network: Network, pins: UsedPin[]): Findings {
   return { diagnostics: checkPinUsage(network, pins, true), anomalies: listAnomalies(network, pins) };
 }
 

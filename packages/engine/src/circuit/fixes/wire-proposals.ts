@@ -15,7 +15,7 @@ import { getPinMarking } from '../descriptions';
 import { addWire, moveWireEnd, removeWire } from '../edits';
 import { isBoardType } from '../geometry';
 import { findLegHole, getPinComponent, listJoinedPins, listTerminalPins, type Netlist } from '../netlist';
-import { buildNetwork, getNode, isSourceNode, type Network } from '../network';
+import { buildNetwork, getNode, isSourceNode, type Network, type NetworkNode } from '../network';
 import { parsePinId, type PinId, type Schematic, type Wire } from '../schematic';
 import {
   createProposal,
@@ -195,7 +195,10 @@ export function proposeSwap(scope: SearchScope, key: string, pinIds: PinId[], co
 }
 
 /** Keeps the edits that lead out of the ungrounded net, other than to another leg of a part that lacks the ground. */
-function selectGroundingEdits({ schematic, network, focusPinIds }: SearchScope, proposals: FixProposal[]): FixProposal[] {
+function selectGroundingEdits(
+  { schematic, network, focusPinIds }: SearchScope,
+  proposals: FixProposal[],
+): FixProposal[] {
   const focusNodes = new Set(focusPinIds.map((pinId) => getNode(network, pinId)));
   const returnNodes = new Set(findSinkRoutes(getNode(network, focusPinIds[0])).map(({ node }) => node));
   const canBeGround = (node: NetworkNode): boolean => canDrive('sink', node) || !focusNodes.has(node);

@@ -1,5 +1,4 @@
-import { hasPartBlocks } from '../../blocks';
-import { describeBoardPins, findCircuitFixes, type FaultLocation, type Schematic } from '../../circuit';
+import { findCircuitFixes, IO_PIN_NAMES, type FaultLocation, type Schematic } from '../../circuit';
 import { isErrorDiagnostic, isSameFault, type Diagnostic, type Message } from '../../diagnostics';
 import type { Task } from '../../task';
 import { getRepairKind, repairSchematic } from '../../wokwi/repair-schematic';
@@ -8,7 +7,7 @@ import type { Program } from '../program';
 import { addDriver } from './add-driver';
 import { fixProgram } from './program-fixes';
 import { rewireForCode } from './rewire-for-code';
-import { runTrial } from './trial-run';
+import { runTrial, type TrialResult } from './trial-run';
 
 type Circuit = Schematic & { program: Program };
 
@@ -28,20 +27,13 @@ function isFaultFree(diagnostics: readonly Diagnostic[]): boolean {
   );
 }
 
-function countWiredPins(schematic: Schematic): number {
-  return describeBoardPins(schematic).filter(({ isWired }) => isWired).length;
+/** Whether the program has set up both its unwired pin and the wired one, so that each can be a signal of its own. */
+function mergesSignals({ params }: Diagnostic, { pinUses = [] }: TrialResult): boolean {
+  const configuredNames = IO_PIN_NAMES.filter((_name, pin) => pinUses.at(pin)?.isOutput || pinUses.at(pin)?.hasPullUp);
+  return [params?.pin, params?.wiredPin].every((pinName) => configuredNames.includes(String(pinName)));
 }
 
-/** Blocks for parts take their pins from the wiring, so a trial run cannot show that an edit has removed a signal. */
-function removesBlockSignal({ blocks }: ProgramCompilation, schematic: Schematic, editedSchematic: Schematic): boolean {
-  return blocks !== null && hasPartBlocks(blocks) && countWiredPins(editedSchematic) < countWiredPins(schematic);
-}
-
-function* findProgramFixes(
-  circuit: Circuit,
-  target: Diagnostic,
-  knownDiagnostics: readonly Diagnostic[],
-): Task<ProblemFix[]> {
+function* findProgramFixes(circuit: Circuit, target: Diagnostic, trial: TrialResult): Task<ProblemFix[]> {
   const program = fixProgram(circuit.program, target);
   if (!program) return [];
   const fixedCircuit = { ...circuit, program };
@@ -52,10 +44,11 @@ function* findProgramFixes(
     (finding) =>
       editedPinIds.includes(finding.pinIds?.[0]) &&
       finding.code !== 'wait-missing' &&
-      !knownDiagnostics.some((known) => isSameFault(known, finding)),
+      !trial.diagnostics.some((known) => isSameFault(known, finding)),
   );
   const label = { messageKey: `simulation:fixes.${target.code}`, params: target.params };
-  return hasNewPinFault ? [] : [{ label, circuit: fixedCircuit, isComplete: isFaultFree(diagnostics) }];
+  const isComplete = isFaultFree(diagnostics) && !mergesSignals(target, trial);
+  return hasNewPinFault ? [] : [{ label, circuit: fixedCircuit, isComplete }];
 }
 
 /** Adds every missing resistor and power wire at once, if `target` is one of several parts that lack them. */
@@ -96,7 +89,6 @@ export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<Pr
   if (circuitFixes.length === 0) circuitFixes.push(...addDriver(circuit, target));
   const wiringFixes: ProblemFix[] = [];
   for (const { schematic, isCertain, ...fix } of circuitFixes) {
-    if (target.severity === 'info' && removesBlockSignal(compilation, circuit, schematic)) continue;
     const fixedCircuit = { ...circuit, ...schematic };
     const { diagnostics } = yield* runTrial(fixedCircuit, compilation);
     const isUnchanged = (finding: Diagnostic): boolean =>
@@ -105,7 +97,7 @@ export function* findProblemFixes(circuit: Circuit, target: Diagnostic): Task<Pr
       wiringFixes.push({ ...fix, circuit: fixedCircuit, isComplete: isCertain && isFaultFree(diagnostics) });
     }
   }
-  const fixes = [...(yield* findProgramFixes(circuit, target, trial.diagnostics)), ...wiringFixes];
+  const fixes = [...(yield* findProgramFixes(circuit, target, trial)), ...wiringFixes];
   const completeFixes = fixes.filter(({ isComplete }) => isComplete);
   return completeFixes.length > 0 ? completeFixes : [...fixes, ...(yield* findBulkFixes(circuit, target, compilation))];
 }

@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { addAfterStart, addDelayAfterWrite, appendDelayToLoop, replacePinInSource, setPinModeInSource } from './source-edits';
+import {
+  addAfterStart,
+  addDelayAfterWrite,
+  appendDelayToLoop,
+  replacePinInSource,
+  setPinModeInSource,
+} from './source-edits';
 
 it.each([
   ['pinMode(12, OUTPUT); delay(12); // digitalWrite(12, 1)', 'pinMode(13, OUTPUT); delay(12); // digitalWrite(12, 1)'],

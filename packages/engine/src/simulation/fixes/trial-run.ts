@@ -16,7 +16,7 @@ const TRIAL_DURATION_MS = 4900;
 /** Bounds the work for a program that never waits, whose trial then ends early. */
 const MAX_SLICE_COUNT = 150;
 
-interface TrialResult {
+export interface TrialResult {
   diagnostics: readonly Diagnostic[];
   /** Undefined if the run is blocked. */
   pinUses?: PinUse[];

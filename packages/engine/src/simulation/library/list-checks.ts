@@ -13,7 +13,11 @@ export const LIST_CHECK_LIBRARY = defineCoreLibrary({
         const index = call.getNumber(2);
         if (index >= 0 && index < length) return index;
         const name = listNames(context.plan.blocks ?? EMPTY_BLOCK_PROGRAM, 'list').at(call.getNumber(0)) ?? '';
-        return call.fail(length === 0 ? 'runtime:listEmpty' : 'runtime:listIndex', { name, index, lastIndex: length - 1 });
+        return call.fail(length === 0 ? 'runtime:listEmpty' : 'runtime:listIndex', {
+          name,
+          index,
+          lastIndex: length - 1,
+        });
       },
     },
   ],

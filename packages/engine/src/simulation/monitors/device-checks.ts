@@ -135,6 +135,8 @@ export function checkDeviceUses(plan: RunPlan, uses: readonly DeviceUse[]): Diag
   const unusedComponents = components.filter((part) => !pairs.some(({ component }) => component === part));
   return uses.flatMap((use) => {
     const pair = pairs.find((comparison) => comparison.use === use);
-    return pair ? [...explainDifference(plan, pair), ...explainSmallPanel(pair)] : explainMissingPart(plan, use, unusedComponents);
+    return pair
+      ? [...explainDifference(plan, pair), ...explainSmallPanel(pair)]
+      : explainMissingPart(plan, use, unusedComponents);
   });
 }

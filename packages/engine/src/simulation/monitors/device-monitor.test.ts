@@ -67,7 +67,11 @@ it.each<[string, object, DeviceSketch]>([
   ],
   ['callMissing.setup', { statement: 'device.begin(16, 2);' }, { ...LCD, setup: 'device.print(1);' }],
   ['callMissing.setup', { statement: 'device.init();' }, { ...I2C_LCD, setup: 'device.backlight(); device.print(1);' }],
-  ['callMissing.afterStart', { statement: 'device.backlight();' }, { ...I2C_LCD, setup: 'device.init(); device.print(1);' }],
+  [
+    'callMissing.afterStart',
+    { statement: 'device.backlight();' },
+    { ...I2C_LCD, setup: 'device.init(); device.print(1);' },
+  ],
   ['callMissing.setup', { statement: 'device.begin();' }, { type: 'realTimeClock', setup: 'device.now();' }],
   ['callMissing.setup', { statement: 'device.begin();' }, { type: 'humiditySensor', setup: 'device.readHumidity();' }],
   [
@@ -120,9 +124,18 @@ it.each<[string, DeviceSketch]>([
     'a stepper that is wired to turn the other way',
     { ...STEPPER, wiring: '5V-vcc GND1-gnd 11-in1 10-in2 9-in3 8-in4' },
   ],
-  ['a backlight that is switched on before init', { ...I2C_LCD, setup: 'device.backlight(); device.init(); device.print(1);' }],
-  ['a backlight that is switched on after the text', { ...I2C_LCD, setup: 'device.init(); device.print(1); device.backlight();' }],
-  ['a backlight that is off on purpose', { ...I2C_LCD, setup: 'device.init(); device.noBacklight(); device.print(1);' }],
+  [
+    'a backlight that is switched on before init',
+    { ...I2C_LCD, setup: 'device.backlight(); device.init(); device.print(1);' },
+  ],
+  [
+    'a backlight that is switched on after the text',
+    { ...I2C_LCD, setup: 'device.init(); device.print(1); device.backlight();' },
+  ],
+  [
+    'a backlight that is off on purpose',
+    { ...I2C_LCD, setup: 'device.init(); device.noBacklight(); device.print(1);' },
+  ],
   ['a begin() that switches the backlight on', { ...I2C_LCD, setup: 'device.begin(); device.print(1);' }],
   ['an object that is never used', { type: 'pixelStrip', setup: '' }],
 ])('accepts %s', (_title, sketch) => {

@@ -148,7 +148,9 @@ export class PinUsageMonitor {
     const { network } = electrical.solver;
     const isWiringValid = plan.diagnostics.every(({ severity, pinIds }) => severity === 'info' || !pinIds);
     // A part on other pins than its library object names explains every pin that seems unwired or idle.
-    const hasMismatch = diagnostics.diagnostics.some(({ code, severity }) => code === 'library-mismatch' && severity !== 'info');
+    const hasMismatch = diagnostics.diagnostics.some(
+      ({ code, severity }) => code === 'library-mismatch' && severity !== 'info',
+    );
     const findings = hasMismatch
       ? []
       : checkPinUsage(network, listUsedPins(network, this.listPinUses()), isWiringValid);
