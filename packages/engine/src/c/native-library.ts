@@ -76,7 +76,8 @@ export interface NativeRegister<Context> {
   /** A written 1 toggles or clears a bit, so `name |= bit` writes only that bit, as the `sbi` instruction does. */
   hasStrobeBits?: boolean;
   read: NativeHandler<Context>;
-  write: NativeHandler<Context>;
+  /** Without `value`, it writes the first argument of the call. */
+  write: (call: NativeCall, context: Context, value?: number) => NativeResult;
 }
 
 export interface InterruptVector {

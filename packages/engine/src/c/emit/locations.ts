@@ -120,7 +120,7 @@ export function emitLocation(builder: FunctionBuilder, expression: Expression, i
 /** Returns the pointer through which `expression` may designate a hardware register, or null. */
 export function findRegisterPointer({ program }: FunctionBuilder, expression: Expression): Expression | null {
   const { type } = expression;
-  if (program.addressableRegisters.length === 0 || type.kind !== 'integer' || getByteSize(type) > 2) return null;
+  if (program.addressableRegisters.length === 0 || type.kind !== 'integer' || getByteSize(type) > 4) return null;
   if (expression.kind === 'dereference') return expression.pointer;
   return expression.kind === 'element' && expression.base.type.kind !== 'array' ? expression.base : null;
 }

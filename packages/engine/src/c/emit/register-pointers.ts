@@ -16,11 +16,15 @@ export function createPointerAccess(
   size: number,
   name: string,
 ): PointerAccess {
-  const registersByAddress = new Map(
-    registers
-      .filter((register) => register.type === `uint${8 * size}_t`)
-      .map((register) => [register.address, register]),
-  );
+  const mapRegisters = (byteCount: number): Map<number | undefined, NativeRegister<never>> =>
+    new Map(
+      registers.filter(({ type }) => type === `uint${8 * byteCount}_t`).map((register) => [register.address, register]),
+    );
+  const registersByAddress = mapRegisters(size);
+  // A wider access reaches the 8-bit registers at each of its addresses. avr-gcc writes a word's high byte first.
+  const byteRegistersByAddress = mapRegisters(1);
+  const readOffsets = Array.from({ length: size }, (_, offset) => offset);
+  const writeOffsets = size === 2 ? [1, 0] : readOffsets;
   const getAddress = (call: NativeCall): number => {
     const base = call.getNumber(call.argumentCount - 2);
     const address = base + call.getNumber(call.argumentCount - 1) * size;
@@ -28,7 +32,7 @@ export function createPointerAccess(
     const capacity = call.memory.getCapacity(address);
     const isValid =
       base < FIRST_ADDRESS
-        ? registersByAddress.has(address)
+        ? byteRegistersByAddress.has(address)
         : capacity >= size && address + capacity === base + call.memory.getCapacity(base);
     return isValid ? address : call.fail('runtime:badPointer', { name });
   };
@@ -39,7 +43,11 @@ export function createPointerAccess(
       run(call, context) {
         const address = getAddress(call);
         const register = registersByAddress.get(address);
-        return register ? register.read(call, context) : call.memory.readInteger(address, size, false);
+        if (register) return register.read(call, context);
+        if (address >= FIRST_ADDRESS) return call.memory.readInteger(address, size, false);
+        const readByte = (offset: number): number =>
+          Number(byteRegistersByAddress.get(address + offset)?.read(call, context) ?? 0);
+        return readOffsets.reduce((value, offset) => value + readByte(offset) * 256 ** offset, 0);
       },
     },
     write: {
@@ -47,7 +55,11 @@ export function createPointerAccess(
       run(call, context) {
         const address = getAddress(call);
         const register = registersByAddress.get(address);
-        return register ? register.write(call, context) : call.memory.writeInteger(address, size, call.getNumber(0));
+        if (register) return register.write(call, context);
+        const value = call.getNumber(0);
+        if (address >= FIRST_ADDRESS) return call.memory.writeInteger(address, size, value);
+        for (const offset of writeOffsets)
+          byteRegistersByAddress.get(address + offset)?.write(call, context, value >> (8 * offset));
       },
     },
   };

@@ -82,9 +82,21 @@ export function convertImplicitly(
   if (rank === Rank.None) return applyUserConversion(context, argument, target, position, false);
   if (target.kind === 'record') return rank === Rank.Exact ? argument : accessMember(argument, target, 0);
   const value = decayValue(context, argument);
+  recordRegisterPointer(context, value, target, false);
   const converted = createConversion(value, target);
   warnAboutConversion(context, value, converted, position);
   return converted;
+}
+
+/** Records a conversion of an integer to a pointer that may lead to a register. A variable counts if `isVolatile`. */
+export function recordRegisterPointer(
+  context: CheckContext,
+  value: Expression,
+  target: CType,
+  isVolatile: boolean,
+): void {
+  if (target.kind !== 'pointer' || value.type.kind !== 'integer') return;
+  context.hasRegisterPointers ||= value.kind === 'constant' ? value.value !== 0 : isVolatile;
 }
 
 function applyUserConversion(

@@ -9,7 +9,13 @@ import { checkCall } from '../calls/calls';
 import { createConstant } from '../constants/constants';
 import { type CheckContext, countWork } from '../context';
 import type { Argument } from '../conversions/conversion-ranks';
-import { convertExplicitly, convertImplicitly, convertToCondition, convertToOperand } from '../conversions/conversions';
+import {
+  convertExplicitly,
+  recordRegisterPointer,
+  convertImplicitly,
+  convertToCondition,
+  convertToOperand,
+} from '../conversions/conversions';
 import { requireCompleteType, resolveType } from '../declarations/type-resolution';
 import { resolveName } from '../names/names';
 import { checkDelete, checkNew } from '../objects/allocation';
@@ -130,10 +136,9 @@ function checkCast(context: CheckContext, node: ast.CastExpression): Expression 
     node.operand.kind === 'string'
       ? createStringLiteral(context, node.operand.bytes, node, true)
       : checkExpression(context, node.operand);
-  if (node.type.kind === 'pointer' && operand.type.kind === 'integer') {
-    context.hasRegisterPointers ||= operand.kind === 'constant' ? operand.value !== 0 : node.type.target.isVolatile;
-  }
-  return convertExplicitly(context, operand, resolveType(context, node.type), node);
+  const type = resolveType(context, node.type);
+  recordRegisterPointer(context, operand, type, node.type.kind === 'pointer' && node.type.target.isVolatile);
+  return convertExplicitly(context, operand, type, node);
 }
 
 function checkConstruct(context: CheckContext, node: ast.ConstructExpression): Expression {

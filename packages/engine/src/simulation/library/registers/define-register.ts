@@ -27,8 +27,8 @@ export function defineRegister(
     bitNames,
     hasStrobeBits,
     read: (call, board) => read(board, call),
-    write(call, board) {
-      if (write(board, call.getNumber(0) & (size === 1 ? 0xff : 0xffff), call) !== false) call.markChanged();
+    write(call, board, value = call.getNumber(0)) {
+      if (write(board, value & (size === 1 ? 0xff : 0xffff), call) !== false) call.markChanged();
     },
   };
 }
