@@ -31,6 +31,8 @@ const PROJECT_FILE_PATTERN = new RegExp(
 );
 /** Captures the sketch in a path of `wokwi.toml`, such as `build/lamp.ino.hex`. */
 const FIRMWARE_NAME_PATTERN = /[/\\"']([^/\\"']+\.ino)\.(hex|elf)/;
+/** The directories that PlatformIO builds. */
+const PLATFORM_IO_PATH_PATTERN = /^(src|include|lib)\//;
 
 export interface ImportedProject {
   circuit: Omit<CircuitContent, 'title'>;
@@ -114,12 +116,15 @@ function importWokwiSketch(
     .filter((file) => !/\.chip\.\w+$/i.test(file.name) && !(isSketchFile(file) && file.text.trim() === ''));
   const directory = getDirectory(diagramFile);
   const nearbyFiles = sourceFiles.filter((file) => file.name.startsWith(directory));
-  const ownFiles = listMainFiles(nearbyFiles).length > 0 ? nearbyFiles : sourceFiles;
+  const configText = files.find((file) => file.name === `${directory}wokwi.toml`)?.text ?? '';
+  const platformIoFiles = nearbyFiles.filter(
+    (file) => configText.includes('.pio') && PLATFORM_IO_PATH_PATTERN.test(file.name.slice(directory.length)),
+  );
+  const ownFiles = [platformIoFiles, nearbyFiles].find((group) => listMainFiles(group).length > 0) ?? sourceFiles;
   if (listMainFiles(ownFiles).length === 0) {
     notices.push(createSketchNotice('noSketch'));
     return { program: { blocks: null, generatedC: '' } };
   }
-  const configText = files.find((file) => file.name === `${directory}wokwi.toml`)?.text ?? '';
   const builtName = FIRMWARE_NAME_PATTERN.exec(configText)?.[1];
   const sketches = [...new Set([...listMainFiles(ownFiles), ...ownFiles.filter(isSketchFile)])].filter(hasEntryPoint);
   const main =

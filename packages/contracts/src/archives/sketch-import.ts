@@ -23,6 +23,10 @@ export function getDirectory({ name }: SourceFile): string {
   return name.slice(0, name.lastIndexOf('/') + 1);
 }
 
+function getParentDirectory(directory: string): string {
+  return directory.replace(/[^/]*\/$/, '');
+}
+
 function listFilesUnder(directory: string, files: readonly SourceFile[]): SourceFile[] {
   return files
     .filter(({ name }) => name.startsWith(directory))
@@ -70,7 +74,7 @@ export function selectSketchFiles(
   const sortedFiles = [...allFiles].sort((left, right) => (left.name < right.name ? -1 : 1));
   // A directory that holds every file may have any name, such as "test".
   let root = sortedFiles.length > 0 ? getDirectory(sortedFiles[0]) : '';
-  while (listFilesUnder(root, sortedFiles).length < sortedFiles.length) root = root.replace(/[^/]*\/$/, '');
+  while (listFilesUnder(root, sortedFiles).length < sortedFiles.length) root = getParentDirectory(root);
   const compiledFiles = sortedFiles.filter(({ name }) => !UNCOMPILED_PATH_PATTERN.test(name.slice(root.length)));
   const mainFiles = listMainFiles(compiledFiles);
   if (mainFiles.length > 1) {
@@ -101,7 +105,11 @@ export function selectSketchFiles(
   for (const file of selectedFiles) {
     for (const name of listIncludedNames(file)) {
       if (findIncludedFile(selectedFiles, name, file.name) || isBuiltInHeader(name)) continue;
-      const ownHeader = findIncludedFile(listFilesUnder(directory ?? '', sortedFiles), name, file.name);
+      const findHeader = (root: string): SourceFile | undefined =>
+        findIncludedFile(listFilesUnder(root, sortedFiles), name, file.name);
+      const ownHeader =
+        findHeader(directory ?? '') ??
+        (name.startsWith('../') ? findHeader(getParentDirectory(directory ?? '')) : undefined);
       selectedFiles.push(
         ...(libraries.find((library) => findIncludedFile(library, name)) ?? (ownHeader ? [ownHeader] : [])),
       );

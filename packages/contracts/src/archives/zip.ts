@@ -2,7 +2,7 @@ import type { Message } from '@blinkbench/engine/diagnostics';
 import type { SourceFile } from '@blinkbench/engine/validation';
 import { unzipSync, type UnzipFileInfo, zipSync } from 'fflate';
 
-const MAX_ZIP_MEGABYTES = 20;
+const MAX_ZIP_MEGABYTES = 100;
 const MAX_TEXT_MEGABYTES = 2;
 const MAX_ENTRY_COUNT = 20_000;
 /** macOS metadata, hidden directories such as `.git`, and paths that leave the archive. */

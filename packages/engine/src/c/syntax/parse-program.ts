@@ -76,7 +76,8 @@ export function* parseProgram(
 
   const units = [yield* parseUnit(tokenizeMainUnit(source, files, environments.main.dialect), environments.main)];
   for (const [index, { name, text }] of files.entries()) {
-    if (!/\.(c|cc|cpp|cxx)$/i.test(name)) continue;
+    // Neither the Arduino IDE nor PlatformIO compiles the files in `include`.
+    if (!/\.(c|cc|cpp|cxx)$/i.test(name) || name.startsWith('include/')) continue;
     const dialect = name.endsWith('.c') ? 'c' : environments.main.dialect;
     units.push(yield* parseUnit(tokenizeSource(text, dialect, getFirstLine(index + 1)), environments[dialect]));
   }

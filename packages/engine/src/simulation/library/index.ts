@@ -24,7 +24,21 @@ import { BUSY_WAIT_LIBRARY, TIME_LIBRARY } from './time';
 import { TONE_LIBRARY } from './tone';
 import { UNSUPPORTED_NAME_LIBRARY } from './unsupported-names';
 
-/** What the Arduino IDE defines and includes for an Uno. */
+/** The compiler and its command line define these, also for a file that includes nothing. */
+const TARGET_LIBRARY: ArduinoLibrary = {
+  headers: [],
+  isImplicit: true,
+  macros: {
+    ARDUINO: '10819',
+    ARDUINO_AVR_UNO: '1',
+    ARDUINO_ARCH_AVR: '1',
+    AVR: '1',
+    __AVR__: '1',
+    __AVR_ATmega328P__: '1',
+  },
+};
+
+/** What the Arduino IDE includes for an Uno. */
 const PLATFORM_LIBRARY: ArduinoLibrary = {
   headers:
     'Arduino.h HardwareSerial.h Print.h Printable.h Stream.h WCharacter.h WString.h binary.h pins_arduino.h'.split(' '),
@@ -33,16 +47,7 @@ const PLATFORM_LIBRARY: ArduinoLibrary = {
     'stdlib.h string.h math.h ctype.h stdio.h stddef.h stdint.h inttypes.h stdbool.h stdarg.h avr/pgmspace.h'.split(
       ' ',
     ),
-  macros: {
-    ARDUINO: '10819',
-    ARDUINO_AVR_UNO: '1',
-    ARDUINO_ARCH_AVR: '1',
-    AVR: '1',
-    __AVR__: '1',
-    __AVR_ATmega328P__: '1',
-    SERIAL: '0x0',
-    DISPLAY: '0x1',
-  },
+  macros: { SERIAL: '0x0', DISPLAY: '0x1' },
   functions: [WATCHDOG_RESET],
 };
 
@@ -54,6 +59,7 @@ const WIRING_PRIVATE_LIBRARY: ArduinoLibrary = {
 /** Everything that a sketch can use. */
 export const SKETCH_LIBRARIES: readonly ArduinoLibrary[] = [
   ...AVR_LIBRARIES.map(monitorComparisons),
+  TARGET_LIBRARY,
   PLATFORM_LIBRARY,
   WIRING_PRIVATE_LIBRARY,
   PIN_NAME_LIBRARY,
