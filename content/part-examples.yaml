@@ -98,6 +98,30 @@
 - circuit: example-clock
   title: { en: Clock, es: Reloj }
   partTypes: [realTimeClock]
+- circuit: example-digital-thermometer
+  title: { en: Heat probe, es: Sonda de calor }
+  partTypes: [digitalThermometer]
+- circuit: example-scale
+  title: { en: Scale, es: Báscula }
+  partTypes: [loadCell]
+- circuit: example-smooth-stepper
+  title: { en: Smooth turns, es: Giros suaves }
+  partTypes: [bipolarStepper]
+- circuit: example-truth-table
+  title: { en: Truth table, es: Tabla de verdad }
+  partTypes: [logicGate]
+- circuit: example-countdown
+  title: { en: Countdown, es: Cuenta atrás }
+  partTypes: [clockDisplay]
+- circuit: example-color-picture
+  title: { en: Colour picture, es: Dibujo a color }
+  partTypes: [colorDisplay]
+- circuit: example-card-reader
+  title: { en: Card reader, es: Lector de tarjetas }
+  partTypes: [rfidReader]
+- circuit: example-spirit-level
+  title: { en: Spirit level, es: Nivel }
+  partTypes: [accelerometer]
 # The Control tab opens this one.
 - circuit: example-rover
   title: { en: Rover, es: Róver }

@@ -42,7 +42,7 @@ test('finds a part, sets its props, and runs the example of its About page', asy
     await expect(editor.getTile('oledDisplay')).toBeInViewport({ timeout: 500 });
   }).toPass();
 
-  await page.getByRole('searchbox', { name: 'Search 44 parts' }).fill('condensador');
+  await page.getByRole('searchbox', { name: 'Search 52 parts' }).fill('condensador');
   await expect(editor.palette.getByRole('button')).toHaveCount(1);
   await editor.addParts('capacitor');
   await editor.selectPart('capacitor');
@@ -170,6 +170,8 @@ const DISPLAY_STATES: [PartType, RegExp][] = [
   ['dcMotor', /, 4\d{3} rpm$/],
   ['stepperMotor', /, [1-9]\d+°$/],
   ['relayModule', /, on$/],
+  ['colorDisplay', /shows a picture$/],
+  ['clockDisplay', /, \d+$/],
 ];
 
 for (const [type, expectedName] of DISPLAY_STATES) {

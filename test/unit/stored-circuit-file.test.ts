@@ -7,6 +7,7 @@ import { expect, it } from 'vitest';
 const FILE_NAMES = [
   '0.1.0/every-part-and-block',
   '0.3.0/every-kit-part',
+  '0.3.0/parts-beyond-kit',
   '0.3.0/scene',
   '0.3.0/several-files',
   '0.3.0/initial-inputs',

@@ -16,6 +16,7 @@ import { getPartDrawing } from './drawings/part-drawings';
 
 /** A rate of zero shows no bubble. */
 const RATE_UNITS: readonly Unit[] = ['Hz', 'rpm'];
+const FRACTIONAL_UNITS: readonly Unit[] = ['lx', '°C', 'kg', 'g'];
 
 export interface PartText {
   /** Such as "Red LED" or "220 Ω resistor". */
@@ -41,7 +42,7 @@ export function usePartText(): PartText {
     if (unit === 'ratio') return `${Math.round(value * 100)}%`;
     if (unit === '%' || unit === '°') return `${Math.round(value)}${unit}`;
     if (unit === 'V') return `${formatNumber(value, 2)} V`;
-    return `${unit === 'lx' || unit === '°C' ? formatNumber(value) : Math.round(value)} ${unit}`;
+    return `${FRACTIONAL_UNITS.includes(unit) ? formatNumber(value) : Math.round(value)} ${unit}`;
   }
 
   function formatReadout(state: PartState): string | undefined {

@@ -7,6 +7,10 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { writeContentBundle } from './content-bundle';
 import { checkContent, loadContent } from './content-loader';
 
+/** For imported projects. Each has an example, and no lesson. */
+const PART_TYPES_BEYOND_KIT =
+  'accelerometer bipolarStepper clockDisplay colorDisplay digitalThermometer loadCell logicGate rfidReader'.split(' ');
+
 const CHALLENGE_YAML = `id: 0b0e3a52-0d0c-4a55-9d7e-5b1d1c7f0a01
 title: { en: Lamp, es: Lámpara }
 body: { en: Light the LED., es: Enciende el LED. }
@@ -91,11 +95,13 @@ describe('the curriculum', () => {
     }
   });
 
-  it('has every part in the circuit of a hands-on step', () => {
+  it('has every part of the starter kit in the circuit of a hands-on step', () => {
     const components = lessons.flatMap(({ steps }) =>
       steps.filter(isCircuitStep).flatMap(({ solution }) => solution.components),
     );
-    expect(PART_TYPES.filter((partType) => !components.some(({ type }) => type === partType))).toEqual([]);
+    expect(PART_TYPES.filter((partType) => !components.some(({ type }) => type === partType)).sort()).toEqual(
+      PART_TYPES_BEYOND_KIT,
+    );
   });
 
   it('gives every project a parts list', () => {

@@ -171,7 +171,7 @@ it('blocks LEDs without resistors, and repairs them together with power and cont
 it('names an unknown part, pin and value, and keeps a wire that passes through the unknown part', () => {
   const diagram = createDiagram(
     [
-      ['imu1', 'mpu6050'],
+      ['imu1', 'unknown-sensor'],
       ['lamp', 'led'],
       ['r1', 'resistor', { value: 'big' }],
     ],
@@ -179,7 +179,7 @@ it('names an unknown part, pin and value, and keeps a wire that passes through t
   );
   const { diagnostics, currentsMa } = simulateProject(diagram, LAMP_SKETCH);
   expect(diagnostics.map(({ message }) => message.split(': ')[1])).toEqual([
-    'imu1 (wokwi-mpu6050).',
+    'imu1 (wokwi-unknown-sensor).',
     'r1 (big → 220).',
     'uno:20.',
   ]);
@@ -192,7 +192,82 @@ it("turns a stepper motor forward in the wiring of Wokwi's documentation", () =>
   expect(simulateProject(diagram, sketch, { appliesRepairs: true }).parts.m.angleDegrees).toBeCloseTo(45, 0);
 });
 
+it("gives a resistor to each LED and display segment on a shift register's outputs", () => {
+  const diagram = createDiagram(
+    [
+      ['sr', '74hc595'],
+      ['led1', 'led'],
+      ['digit', '7segment', { common: 'cathode' }],
+    ],
+    'sr:DS uno:2, sr:SHCP uno:3, sr:STCP uno:4, sr:Q0 led1:A, led1:C uno:GND.1, sr:Q1 digit:B, sr:Q2 digit:C, digit:COM.1 uno:GND.2',
+  );
+  const sketch = createSketch('DDRD |= 0x1C; shiftOut(2, 3, MSBFIRST, 7); digitalWrite(4, HIGH);');
+  expect(simulateProject(diagram, sketch, { appliesRepairs: true })).toMatchObject({
+    status: 'completed',
+    parts: { led1: { currentMa: expect.closeTo(12, -1) }, digit: { digits: [0x06] } },
+  });
+});
+
+it('joins an A4988 with its motor, and leaves out a logic analyzer with a note', () => {
+  const diagram = createDiagram(
+    [
+      ['m', 'stepper-motor'],
+      ['drv', 'a4988'],
+      ['logic1', 'logic-analyzer'],
+    ],
+    'drv:STEP uno:3, drv:DIR uno:5V, drv:RESET drv:SLEEP, drv:1A m:B+, drv:2B m:A-, logic1:D0 uno:3',
+  );
+  const sketch = createSketch(
+    'pinMode(3, OUTPUT); for (int i = 1; i <= 100; i++) { digitalWrite(3, i % 2); delay(2); }',
+  );
+  const { parts, diagnostics } = simulateProject(diagram, sketch, { appliesRepairs: true });
+  expect(parts).toEqual({ drv: { angleDegrees: 90 } });
+  expect(diagnostics.filter(({ severity }) => severity !== 'info')).toMatchObject([
+    { message: expect.stringContaining('VMOT') },
+  ]);
+  expect(diagnostics.map(({ message }) => message)).toContainEqual(expect.stringContaining('logic analyzer (logic1)'));
+});
+
+it('powers a NOT gate and two thermometers, which keep their temperatures and get distinct addresses', () => {
+  const diagram = createDiagram(
+    [
+      ['not1', 'gate-not'],
+      ['t1', 'ds18b20', { deviceID: '111111111111' }],
+      ['t2', 'ds18b20', { deviceID: '222222222222', temperature: '30' }],
+    ],
+    'not1:IN uno:GND.1, not1:OUT uno:4, t1:DQ uno:2, t2:DQ t1:DQ',
+  );
+  const sketch = createSketch(
+    'Serial.println(digitalRead(4)); t.requestTemperatures(); Serial.print(t.getTempCByIndex(0) + t.getTempCByIndex(1));',
+    '#include <DallasTemperature.h>\nOneWire bus(2); DallasTemperature t(&bus);',
+  );
+  expect(simulateProject(diagram, sketch, { appliesRepairs: true }).serial).toBe('1\r\n52.00');
+});
+
+it('builds a PlatformIO project from its src, include and lib directories, whatever sketches lie beside them', () => {
+  const files = {
+    'diagram.json': createDiagram([]),
+    'wokwi.toml': "firmware = '.pio/build/uno/firmware.hex'",
+    'old/old.ino': createSketch('Serial.print("old");'),
+    'src/main.cpp': createSketch(
+      'Serial.print(getA() + getB());',
+      '#include <Arduino.h>\n#include <b.h>\n#include "../include/a.cpp"',
+    ),
+    'include/a.cpp': 'int getA() { return 40; }',
+    'lib/b/b.h': 'int getB();',
+    'lib/b/b.cpp': '#if ARDUINO >= 100 && defined(__AVR__)\nint getB() { return 2; }\n#endif',
+  };
+  const zip = createZip(Object.entries(files).map(([name, text]) => ({ name, text })));
+  expect(simulateFiles({ 'project.zip': zip })).toMatchObject({ serial: '42', diagnostics: [] });
+});
+
 it.each([
+  ['hx711', 'VCC DT SCK GND'],
+  ['mpu6050', 'VCC GND SCL SDA XDA XCL AD0'],
+  ['ili9341', 'VCC GND CS RST D/C MOSI SCK LED MISO'],
+  ['tm1637-7segment', 'CLK DIO VCC GND'],
+  ['a4988', 'ENABLE MS1 MS3 RESET SLEEP STEP DIR GND.2 VDD VMOT 1A 2B'],
+  ['gate-xor-2', 'A B OUT'],
   ['pushbutton', '1.l 1.r 2.l 2.r'],
   ['slide-switch', '1 2 3'],
   ['dip-switch-8', '1a 1b 8a 8b'],

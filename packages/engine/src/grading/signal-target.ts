@@ -54,6 +54,7 @@ const KINDS_BY_OUTPUT_KIND: Record<OutputDefinition['kind'], SignalKind> = {
   text: 'text',
   segments: 'digits',
   bitmap: 'pixels',
+  picture: 'pixels',
   matrix: 'pixels',
   colors: 'colors',
 };

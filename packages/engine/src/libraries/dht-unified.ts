@@ -3,12 +3,23 @@ import type { ArduinoLibrary } from '../simulation/library/arduino-library';
 export const UNIFIED_SENSOR_LIBRARY: ArduinoLibrary = {
   headers: ['Adafruit_Sensor.h'],
   source: `
-enum sensors_type_t { SENSOR_TYPE_RELATIVE_HUMIDITY = 12, SENSOR_TYPE_AMBIENT_TEMPERATURE = 13 };
+#define SENSORS_GRAVITY_STANDARD 9.80665F
+#define SENSORS_GRAVITY_EARTH SENSORS_GRAVITY_STANDARD
+#define SENSORS_DPS_TO_RADS 0.017453293F
+#define SENSORS_RADS_TO_DPS 57.29577793F
+
+struct sensors_vec_t {
+  float x, y, z;
+};
+
+enum sensors_type_t { SENSOR_TYPE_ACCELEROMETER = 1, SENSOR_TYPE_GYROSCOPE = 4, SENSOR_TYPE_RELATIVE_HUMIDITY = 12, SENSOR_TYPE_AMBIENT_TEMPERATURE = 13 };
 
 struct sensors_event_t {
   int32_t version, sensor_id, type, reserved0, timestamp;
   union {
     float data[4];
+    sensors_vec_t acceleration;
+    sensors_vec_t gyro;
     float temperature;
     float relative_humidity;
   };
@@ -20,6 +31,14 @@ struct sensor_t {
   float max_value, min_value, resolution;
   int32_t min_delay;
 };
+
+void __startSensorEvent(sensors_event_t *event, int32_t id, sensors_type_t type) {
+  memset(event, 0, sizeof *event);
+  event->version = sizeof *event;
+  event->sensor_id = id;
+  event->type = type;
+  event->timestamp = millis();
+}
 
 class Adafruit_Sensor {
  public:
@@ -39,11 +58,7 @@ class __DhtChannel : public Adafruit_Sensor {
   __DhtChannel(DHT *dht, uint8_t model, sensors_type_t type, int32_t id) : dht(dht), model(model), type(type), id(id) {}
 
   bool getEvent(sensors_event_t *event) override {
-    memset(event, 0, sizeof *event);
-    event->version = sizeof *event;
-    event->sensor_id = id;
-    event->type = type;
-    event->timestamp = millis();
+    __startSensorEvent(event, id, type);
     event->data[0] = type == SENSOR_TYPE_RELATIVE_HUMIDITY ? dht->readHumidity() : dht->readTemperature();
     return true;
   }

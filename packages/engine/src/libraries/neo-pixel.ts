@@ -1,6 +1,7 @@
 import type { NativeCall } from '../c';
 import type { Board } from '../simulation/board/board';
 import { type ArduinoLibrary, validatePin } from '../simulation/library/arduino-library';
+import type { DeviceUse } from '../simulation/monitors/device-monitor';
 import { clampNumber } from '../utilities';
 import { defineDeviceDeclaration } from './support/device-declaration';
 import { defineRequiredCall } from './support/required-call';
@@ -43,21 +44,33 @@ function convertHsv(call: NativeCall): number {
   return color;
 }
 
-function sendPixels(call: NativeCall, board: Board): void {
+/** Sends `frame` on the pin in the first argument of `call`. */
+export function sendPixelFrame(call: NativeCall, board: Board, frame: Uint8Array): void {
   const pin = call.getNumber(0);
-  const byteCount = call.getNumber(2);
-  call.chargeTime(byteCount * BYTE_US);
+  call.chargeTime(frame.length * BYTE_US);
   board.watchdog.recordPoll();
   if (!validatePin(board, pin) || board.gpio.getMode(pin) !== 'output') return;
   board.pinUsage.recordWrite(pin, true);
-  board.context.buses.getPixelBus(pin).showFrame(call.memory.readBytes(call.getNumber(1), byteCount));
+  board.context.buses.getPixelBus(pin).showFrame(frame);
+}
+
+/** The arguments of `call` are the pin and the pixel count. */
+export function createPixelStripUse(call: NativeCall): DeviceUse {
+  return {
+    partTypes: ['pixelStrip'],
+    pins: { din: call.getNumber(0) },
+    likelyProps: { pixelCount: call.getNumber(1) },
+  };
 }
 
 export const NEO_PIXEL_LIBRARY: ArduinoLibrary = {
   headers: ['Adafruit_NeoPixel.h'],
   macros: { ...Object.fromEntries(ORDER_MACROS), NEO_KHZ800: '0x0000', NEO_KHZ400: '0x0100' },
   functions: [
-    { signature: 'void __sendPixels(uint8_t pin, const uint8_t *bytes, uint16_t byteCount)', run: sendPixels },
+    {
+      signature: 'void __sendPixels(uint8_t pin, const uint8_t *bytes, uint16_t byteCount)',
+      run: (call, board) => sendPixelFrame(call, board, call.memory.readBytes(call.getNumber(1), call.getNumber(2))),
+    },
     { signature: 'uint32_t __applyGamma(uint32_t color)', costUs: 3, isIdempotent: true, run: applyGamma },
     {
       signature: 'uint32_t __convertHsv(uint16_t hue, uint8_t saturation, uint8_t value)',
@@ -70,11 +83,7 @@ export const NEO_PIXEL_LIBRARY: ArduinoLibrary = {
       isIdempotent: true,
       run: (call) => Math.round(127.5 * (1 + Math.sin((call.getNumber(0) * Math.PI) / 128))),
     },
-    defineDeviceDeclaration('void __declarePixelStrip(uint8_t pin, uint16_t pixelCount)', (call) => ({
-      partTypes: ['pixelStrip'],
-      pins: { din: call.getNumber(0) },
-      likelyProps: { pixelCount: call.getNumber(1) },
-    })),
+    defineDeviceDeclaration('void __declarePixelStrip(uint8_t pin, uint16_t pixelCount)', createPixelStripUse),
     defineRequiredCall('__requirePixelBegin', {
       methodName: 'Adafruit_NeoPixel::begin',
       callText: 'begin()',

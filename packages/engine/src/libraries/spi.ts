@@ -1,6 +1,8 @@
 import type { ArduinoLibrary } from '../simulation/library/arduino-library';
 import { defineRequiredCall } from './support/required-call';
 
+export const SPI_PINS = { mosi: 11, miso: 12, sck: 13 };
+
 export const SPI_LIBRARY: ArduinoLibrary = {
   headers: ['SPI.h'],
   functions: [

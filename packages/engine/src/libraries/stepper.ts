@@ -1,23 +1,27 @@
 import type { ArduinoLibrary } from '../simulation/library/arduino-library';
+import type { DeviceUse } from '../simulation/monitors/device-monitor';
 import { assignPins, defineDeviceDeclaration, readArrayArgument } from './support/device-declaration';
 import { defineRequiredCall } from './support/required-call';
+
+export function createFourWireUse(pinNumbers: number[]): DeviceUse {
+  const getCoil = (pin = -1): number => pinNumbers.indexOf(pin) >> 1;
+  return {
+    partTypes: ['stepperMotor'],
+    pins: assignPins(['in1', 'in3', 'in2', 'in4'], pinNumbers),
+    // The motor turns, one way or the other, if each pair of the constructor's pins drives opposite coils.
+    classifyWiring({ in1, in2, in3, in4 }) {
+      if ([in1, in2, in3, in4].some((pin) => getCoil(pin) < 0)) return 'pin';
+      return getCoil(in1) === getCoil(in3) ? null : 'coilOrder';
+    },
+  };
+}
 
 export const STEPPER_LIBRARY: ArduinoLibrary = {
   headers: ['Stepper.h'],
   functions: [
-    defineDeviceDeclaration('void __declareStepper(const uint8_t *pins, uint8_t pinCount)', (call) => {
-      const pinNumbers = readArrayArgument(call, 0);
-      const getCoil = (pin = -1): number => pinNumbers.indexOf(pin) >> 1;
-      return {
-        partTypes: ['stepperMotor'],
-        pins: assignPins(['in1', 'in3', 'in2', 'in4'], pinNumbers),
-        // The motor turns, one way or the other, if each pair of the constructor's pins drives opposite coils.
-        classifyWiring({ in1, in2, in3, in4 }) {
-          if ([in1, in2, in3, in4].some((pin) => getCoil(pin) < 0)) return 'pin';
-          return getCoil(in1) === getCoil(in3) ? null : 'coilOrder';
-        },
-      };
-    }),
+    defineDeviceDeclaration('void __declareStepper(const uint8_t *pins, uint8_t pinCount)', (call) =>
+      createFourWireUse(readArrayArgument(call, 0)),
+    ),
     defineRequiredCall('__requireSpeed', {
       methodName: 'Stepper::setSpeed',
       callText: 'setSpeed(10)',

@@ -1,4 +1,5 @@
 import { watchEdges } from './common/edges';
+import { listBits } from './common/pulse-train';
 import {
   assignToAll,
   createAnchors,
@@ -19,6 +20,10 @@ const Register = { NoOp: 0, Digit0: 1, DecodeMode: 9, Intensity: 10, ScanLimit: 
 /** The segments of 0 to 9, -, E, H, L, P and blank, with A in bit 6. */
 const CODE_B_FONT = [0x7e, 0x30, 0x6d, 0x79, 0x33, 0x5b, 0x5f, 0x70, 0x7f, 0x7b, 0x01, 0x4f, 0x37, 0x0e, 0x67, 0x00];
 
+function reverseBits(value: number): number {
+  return listBits([value], 'lsbFirst').reduce((result, bit) => (result << 1) | bit);
+}
+
 function readModule(registers: number[]): { digits: number[]; litRows: number[]; brightness: number } {
   const isAwake = (registers[Register.Shutdown] & 1) === 1;
   const isTesting = (registers[Register.DisplayTest] & 1) === 1;
@@ -33,9 +38,9 @@ function readModule(registers: number[]): { digits: number[]; litRows: number[];
 }
 
 function createDriverChain(
-  part: PartContext<{ moduleCount: number }>,
+  part: PartContext<{ moduleCount: number; layout: string }>,
 ): PartBehavior<{ modules: number[][]; litRows: number[][]; brightnesses: number[] }> {
-  const { moduleCount } = part.props;
+  const { moduleCount, layout } = part.props;
   const din = part.getPin('din');
   const registers = part.createBuffer(moduleCount * REGISTER_COUNT);
   // The 16-bit shift register of each module.
@@ -77,7 +82,7 @@ function createDriverChain(
       const modules = state.words.map((_, index) => readModule(values.slice(index * REGISTER_COUNT)));
       return {
         modules: modules.map(({ digits }) => digits),
-        litRows: modules.map(({ litRows }) => litRows),
+        litRows: modules.map(({ litRows }) => (layout === 'parola' ? litRows.map(reverseBits) : litRows)),
         brightnesses: modules.map(({ brightness }) => brightness),
       };
     },
@@ -89,7 +94,10 @@ export const LED_MATRIX = definePart({
   idPrefix: 'matrix',
   category: 'displays',
   searchTerms: ['MAX7219', '8x8', 'FC-16', 'LedControl', 'SPI'],
-  props: { moduleCount: { kind: 'number', min: 1, max: 4, defaultValue: 1, commonValues: [1, 2, 3, 4] } },
+  props: {
+    moduleCount: { kind: 'number', min: 1, max: 4, defaultValue: 1, commonValues: [1, 2, 3, 4] },
+    layout: { kind: 'choice', choices: ['fc16', 'parola'] },
+  },
   geometry: ({ moduleCount }) => {
     const width = 80 + MODULE_WIDTH * moduleCount;
     const dots = { y: 11.5, radius: 4.1, pitchX: 11, pitchY: 11, columnCount: 8, rowCount: 8 };

@@ -1,11 +1,16 @@
 import type { InputValues, OutputDefinitions, OutputValues, Part, PartDefinition, PropValues } from './definition';
+import { ACCELEROMETER } from './accelerometer';
 import { BATTERY } from './battery';
+import { BIPOLAR_STEPPER } from './bipolar-stepper';
 import { BLUETOOTH_MODULE } from './bluetooth-module';
 import { BREADBOARD } from './breadboard';
 import { BUZZER } from './buzzer';
 import { CAPACITOR } from './capacitor';
 import { CHARACTER_LCD } from './character-lcd';
+import { CLOCK_DISPLAY } from './clock-display';
+import { COLOR_DISPLAY } from './color-display';
 import { DC_MOTOR } from './dc-motor';
+import { DIGITAL_THERMOMETER } from './digital-thermometer';
 import { DIODE } from './diode';
 import { FOUR_DIGIT_DISPLAY } from './four-digit-display';
 import { GAS_SENSOR } from './gas-sensor';
@@ -18,6 +23,8 @@ import { LED } from './led';
 import { LED_BAR_GRAPH } from './led-bar-graph';
 import { LED_MATRIX } from './led-matrix';
 import { LIGHT_SENSOR } from './light-sensor';
+import { LOAD_CELL } from './load-cell';
+import { LOGIC_GATE } from './logic-gate';
 import { MOTION_SENSOR } from './motion-sensor';
 import { MOTOR_DRIVER } from './motor-driver';
 import { NMOS_TRANSISTOR } from './nmos-transistor';
@@ -30,6 +37,7 @@ import { PUSH_BUTTON } from './push-button';
 import { REAL_TIME_CLOCK } from './real-time-clock';
 import { RELAY_MODULE } from './relay-module';
 import { RESISTOR } from './resistor';
+import { RFID_READER } from './rfid-reader';
 import { RGB_LED } from './rgb-led';
 import { ROTARY_ENCODER } from './rotary-encoder';
 import { SERVO } from './servo';
@@ -70,25 +78,33 @@ const PARTS = {
   joystick: JOYSTICK,
   rotaryEncoder: ROTARY_ENCODER,
   irReceiver: IR_RECEIVER,
+  rfidReader: RFID_READER,
   photoresistor: PHOTORESISTOR,
   thermistor: THERMISTOR,
   humiditySensor: HUMIDITY_SENSOR,
+  digitalThermometer: DIGITAL_THERMOMETER,
   motionSensor: MOTION_SENSOR,
   gasSensor: GAS_SENSOR,
   soilMoistureSensor: SOIL_MOISTURE_SENSOR,
+  loadCell: LOAD_CELL,
+  accelerometer: ACCELEROMETER,
   i2cLcd: I2C_LCD,
   characterLcd: CHARACTER_LCD,
   oledDisplay: OLED_DISPLAY,
+  colorDisplay: COLOR_DISPLAY,
   ledMatrix: LED_MATRIX,
   sevenSegment: SEVEN_SEGMENT,
   fourDigitDisplay: FOUR_DIGIT_DISPLAY,
+  clockDisplay: CLOCK_DISPLAY,
   ledBarGraph: LED_BAR_GRAPH,
   pixelStrip: PIXEL_STRIP,
   dcMotor: DC_MOTOR,
   stepperMotor: STEPPER_MOTOR,
+  bipolarStepper: BIPOLAR_STEPPER,
   relayModule: RELAY_MODULE,
   motorDriver: MOTOR_DRIVER,
   shiftRegister: SHIFT_REGISTER,
+  logicGate: LOGIC_GATE,
   realTimeClock: REAL_TIME_CLOCK,
 };
 

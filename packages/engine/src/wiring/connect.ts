@@ -75,7 +75,9 @@ function hasLegsInSeparateStrips(plan: CircuitPlan, component: Component): boole
 /** Parts with the fewest suitable pins are allocated theirs first, then those that need the most adjacent pins. */
 function getAllocationRank(component: Component): number {
   const kinds = Object.values(getComponentDefinition(component).connections).map(({ to }) => to);
-  const priorityIndex = (['sda', 'analog', 'interrupt', 'pwm'] as const).findIndex((kind) => kinds.includes(kind));
+  const priorityIndex = (['sda', 'sck', 'analog', 'interrupt', 'pwm'] as const).findIndex((kind) =>
+    kinds.includes(kind),
+  );
   if (priorityIndex >= 0 && !isSingleLed(component.type)) return priorityIndex - 100;
   return -kinds.filter((kind) => !(kind in FIXED_BOARD_PINS)).length;
 }

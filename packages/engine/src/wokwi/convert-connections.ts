@@ -41,7 +41,10 @@ function mapEndpoints(parts: readonly ConvertedPart[], nets: Connectivity['nets'
     if (component.type === 'breadboard' || firstPiece.source !== source) continue;
     const ownNames = component === firstPiece.component ? Object.keys(getPartDefinition(component.type).pins) : [];
     const names = { ...Object.fromEntries(ownNames.map((name) => [name.toUpperCase(), name])), ...mapping.pins };
-    for (const [wokwiName, name] of Object.entries(names)) {
+    const namePairs = Object.entries(names).flatMap(([wokwiName, value]) =>
+      [value].flat().map((name) => ({ wokwiName, name })),
+    );
+    for (const { wokwiName, name } of namePairs) {
       const endpoint = createPinId(source.id, wokwiName);
       const pinId = name === null ? null : createPinId(component.id, name);
       const sharedPinId = pinsByEndpoint.get(endpoint);

@@ -27,7 +27,7 @@ import { CircuitPlan } from '../wiring/planning/circuit-plan';
 import { convertConnections, type Connectivity } from './convert-connections';
 import { convertParts } from './convert-parts';
 import { NoticeLog, type WokwiDiagram } from './diagram';
-import { findBoardName } from './part-mappings';
+import { findBoardName, listSeparateParts } from './part-mappings';
 import { repairSchematic, type SchematicRepair } from './repair-schematic';
 
 export interface Conversion {
@@ -125,7 +125,7 @@ export function convertDiagram(diagram: WokwiDiagram): Conversion | Refusal {
     return { ok: false, refusal: { messageKey: 'circuitFile:wokwi.otherBoard', params } };
   }
   const log = new NoticeLog();
-  const parts = convertParts(diagram.parts, board, log);
+  const parts = convertParts(listSeparateParts(diagram), board, log);
   const components = parts.map(({ component }) => component);
   if (components.length > MAX_COMPONENT_COUNT) {
     return { ok: false, refusal: validateSchematic({ components, wires: [] })[0] };

@@ -82,7 +82,8 @@ export function convertParts(parts: readonly WokwiPart[], board: WokwiPart, log:
   return parts.flatMap((source) => {
     const mappings = source !== board && findBoardName(source) ? undefined : findPartMappings(source);
     if (!mappings) {
-      log.addNotice('unknownParts', `${source.id} (${source.type})`);
+      if (source.type === 'wokwi-logic-analyzer') log.addNotice('logicAnalyzer', source.id);
+      else log.addNotice('unknownParts', `${source.id} (${source.type})`);
       return [];
     }
     const isDuplicate = parts.find(({ id }) => id === source.id) !== source;

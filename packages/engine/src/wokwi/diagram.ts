@@ -42,6 +42,8 @@ const NOTICE_KINDS = {
   unknownPins: { code: 'open-circuit', severity: 'warning' },
   changedAttributes: { code: 'value-out-of-range', severity: 'warning' },
   stepperModel: { code: 'board-difference', severity: 'info' },
+  stepperDriver: { code: 'board-difference', severity: 'info' },
+  logicAnalyzer: { code: 'board-difference', severity: 'info' },
   remoteCodes: { code: 'board-difference', severity: 'info' },
 } as const satisfies Record<string, Partial<Diagnostic>>;
 

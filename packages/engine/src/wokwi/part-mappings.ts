@@ -1,14 +1,14 @@
 import type { PartType, PropName } from '../circuit';
-import type { NoticeKind, WokwiAttributes, WokwiPart } from './diagram';
+import type { NoticeKind, WokwiAttributes, WokwiConnection, WokwiDiagram, WokwiPart } from './diagram';
 
 /** An engine part that represents a Wokwi part, or a piece of a Wokwi module. */
 export interface PartMapping {
   type: PartType;
   /**
    * The engine's pin by Wokwi's name in upper case, where the two differ by more than case. Null is a pin without a
-   * function. The pieces of a module are joined where they list the same name.
+   * function. The pins of an array are joined, as are the pieces of a module where they list the same name.
    */
-  pins?: Record<string, string | null>;
+  pins?: Record<string, string | string[] | null>;
   /** As text, which is parsed like a typed value. */
   props?: Partial<Record<PropName, string>>;
   /** The value of each input at the start of a run. */
@@ -61,6 +61,27 @@ function mapPixelGrid({ rows = '8', cols = '8' }: WokwiAttributes): PartMapping 
 function mapPullUp(outputPin: string, resistanceOhms: number): PartMapping {
   const props = { resistanceOhms: resistanceOhms.toFixed(0) };
   return { type: 'resistor', pins: { [outputPin]: '1', VCC: '2' }, props };
+}
+
+function mapThermometer({ temperature = '22', deviceID }: WokwiAttributes): PartMapping {
+  // The sensors on one pin need distinct addresses.
+  const serialNumber = deviceID
+    ?.match(/../g)
+    ?.reduce((hash, digits) => (hash * 31 + Number.parseInt(digits, 16)) % 255, 0);
+  return {
+    type: 'digitalThermometer',
+    pins: { DQ: 'data' },
+    props: { serialNumber: String((serialNumber || 0) + 1) },
+    inputs: { temperatureC: Number(temperature) },
+  };
+}
+
+function mapGate(logic: string): PartMapping {
+  return { type: 'logicGate', props: { logic } };
+}
+
+function mapUnaryGate(logic: string): PartMapping {
+  return { ...mapGate(logic), pins: { IN: ['a', 'b'] } };
 }
 
 type Mapper = (attributes: WokwiAttributes) => PartMapping | PartMapping[];
@@ -120,6 +141,21 @@ const MAPPERS: Record<string, Mapper> = {
     pins: { SDA: 'data', NC: null },
     inputs: { temperatureC: Number(temperature), humidityPercent: Number(humidity) },
   }),
+  'wokwi-ds18b20': mapThermometer,
+  'board-ds18b20': mapThermometer,
+  'wokwi-mpu6050': ({ accelX = '0', accelY = '0', accelZ = '1', temperature = '24', ...rates }) => ({
+    type: 'accelerometer',
+    pins: { XDA: null, XCL: null },
+    inputs: {
+      accelerationX: Number(accelX),
+      accelerationY: Number(accelY),
+      accelerationZ: Number(accelZ),
+      ...Object.fromEntries([...'XYZ'].map((axis) => [`rotation${axis}`, Number(rates[`rotation${axis}`] ?? 0)])),
+      temperatureC: Number(temperature),
+    },
+  }),
+  'wokwi-hx711': () => ({ type: 'loadCell', props: { countsPerKg: '420' } }),
+  'board-mfrc522': () => ({ type: 'rfidReader', pins: { '3.3V': 'vcc', SDA: 'ss' } }),
   'wokwi-pir-motion-sensor': () => ({ type: 'motionSensor' }),
   'wokwi-gas-sensor': () => ({
     type: 'gasSensor',
@@ -143,7 +179,13 @@ const MAPPERS: Record<string, Mapper> = {
   'wokwi-lcd2004': (attributes) => mapLcd('20x4', attributes),
   'wokwi-ssd1306': mapOled,
   'board-ssd1306': mapOled,
-  'wokwi-max7219-matrix': ({ chain }) => ({ type: 'ledMatrix', pins: { 'V+': 'vcc' }, props: { moduleCount: chain } }),
+  'wokwi-max7219-matrix': ({ chain, layout = 'parola' }) => ({
+    type: 'ledMatrix',
+    pins: { 'V+': 'vcc' },
+    props: { moduleCount: chain, layout },
+  }),
+  'wokwi-ili9341': () => ({ type: 'colorDisplay', pins: { 'D/C': 'dc' } }),
+  'wokwi-tm1637-7segment': () => ({ type: 'clockDisplay' }),
   'wokwi-7segment': ({ common = 'anode', digits = '1' }): PartMapping =>
     digits === '1'
       ? { type: 'sevenSegment', pins: { COM: 'common1', 'COM.2': 'common2' }, props: { common } }
@@ -162,6 +204,19 @@ const MAPPERS: Record<string, Mapper> = {
     pins: { 'B-': 'in1', 'A+': 'in2', 'B+': 'in3', 'A-': 'in4' },
     notice: 'stepperModel',
   }),
+  'wokwi-a4988': () => ({
+    type: 'bipolarStepper',
+    pins: { ENABLE: 'en', RESET: 'rst', SLEEP: 'slp', VDD: 'vcc', '1A': null, '1B': null, '2A': null, '2B': null },
+    notice: 'stepperDriver',
+  }),
+  'wokwi-gate-and-2': () => mapGate('AND'),
+  'wokwi-gate-or-2': () => mapGate('OR'),
+  'wokwi-gate-xor-2': () => mapGate('XOR'),
+  'wokwi-gate-nand-2': () => mapGate('NAND'),
+  'wokwi-gate-nor-2': () => mapGate('NOR'),
+  'wokwi-gate-xnor-2': () => mapGate('XNOR'),
+  'wokwi-gate-not': () => mapUnaryGate('NAND'),
+  'wokwi-gate-buffer': () => mapUnaryGate('AND'),
   'wokwi-relay-module': ({ transistor }) => ({
     type: 'relayModule',
     props: { trigger: transistor === 'pnp' ? 'low' : 'high' },
@@ -176,6 +231,23 @@ const MAPPERS: Record<string, Mapper> = {
 /** Returns undefined for an unsupported part, and no mappings for a symbol that is not a part. */
 export function findPartMappings({ type, attrs }: WokwiPart): PartMapping[] | undefined {
   return Object.hasOwn(MAPPERS, type) ? [MAPPERS[type](attrs)].flat() : undefined;
+}
+
+/** Lists the parts of a diagram without the motor of each A4988, which the engine's driver includes. */
+export function listSeparateParts({ parts, connections }: WokwiDiagram): WokwiPart[] {
+  const drivers = parts.filter(({ type }) => type === 'wokwi-a4988');
+  const hasEndOn = ({ endpoints }: WokwiConnection, { id }: WokwiPart): boolean =>
+    endpoints.some((endpoint) => endpoint.startsWith(`${id}:`));
+  const isDriven = (motor: WokwiPart): boolean =>
+    connections.some(
+      (connection) => hasEndOn(connection, motor) && drivers.some((driver) => hasEndOn(connection, driver)),
+    );
+  // A motor may also reach its driver through a breadboard.
+  const drivenMotors = parts
+    .filter(({ type }) => type === 'wokwi-stepper-motor')
+    .sort((first, second) => Number(isDriven(second)) - Number(isDriven(first)))
+    .slice(0, drivers.length);
+  return parts.filter((part) => !drivenMotors.includes(part));
 }
 
 const BOARD_NAMES: [typePattern: RegExp, name: string][] = [

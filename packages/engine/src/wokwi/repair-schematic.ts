@@ -1,5 +1,14 @@
 import { checkCircuit, findCircuitFixes, parsePinId, validateSchematic, type Schematic } from '../circuit';
-import { getBoardPinId, getUsualConnection } from '../circuit/checks/part-queries';
+import { hasPartOutput } from '../circuit/checks/conduction';
+import {
+  findBranchRoutes,
+  getPathResistanceOhms,
+  listConductingPaths,
+  listPathBranches,
+} from '../circuit/checks/current-paths';
+import { getBoardPinId, getUsualConnection, isLed } from '../circuit/checks/part-queries';
+import { createNoResistorDiagnostic } from '../circuit/fault-diagnostics';
+import { mergeLocations } from '../circuit/fault-path';
 import { applySteps, type FixStep } from '../circuit/fixes/fix-steps';
 import { proposeProtection } from '../circuit/fixes/part-proposals';
 import { createConnectStep } from '../circuit/fixes/wire-proposals';
@@ -36,6 +45,30 @@ function getFindingKey({ messageKey, componentIds }: Diagnostic): string {
   return `${messageKey} ${componentIds?.[0]}`;
 }
 
+/** Adds each LED without a resistor on a chip's output, which the checks leave to a run. */
+function listFindings(schematic: Schematic): Diagnostic[] {
+  const network = buildNetwork(schematic);
+  const ledFindings = network.branches.filter(isLed).flatMap((led) => {
+    const path = listConductingPaths(led, findBranchRoutes(led)).find(
+      (candidate) =>
+        getPathResistanceOhms(candidate) === 0 &&
+        [candidate.source, candidate.sink].some(({ node }) => hasPartOutput(node)),
+    );
+    if (!path) return [];
+    const [sourcePinId, sinkPinId] = [path.source, path.sink].map(({ node }) => node.net.pinIds[0]);
+    return createNoResistorDiagnostic(network.netlist, {
+      sourcePinId,
+      sinkPinId,
+      branches: [led, ...listPathBranches(path)],
+    });
+  });
+  const findings = [...checkCircuit(schematic), ...ledFindings];
+  return findings.map((finding) => ({
+    ...finding,
+    ...mergeLocations(findings.filter((other) => getFindingKey(other) === getFindingKey(finding))),
+  }));
+}
+
 /** Returns the steps that add the missing resistors or wires, and none if a wire must move instead. */
 function planAdditions(schematic: Schematic, target: Diagnostic): FixStep[] {
   const network = buildNetwork(schematic);
@@ -55,7 +88,7 @@ function* repairFault(schematic: Schematic, target: Diagnostic): Task<Schematic 
   const isUnresolved = (finding: Diagnostic): boolean =>
     finding.code === 'short-circuit' || getFindingKey(finding) === getFindingKey(target);
   const isValid = result.ok && validateSchematic(result.schematic).length === 0;
-  if (isValid && !checkCircuit(result.schematic).some(isUnresolved)) return result.schematic;
+  if (isValid && !listFindings(result.schematic).some(isUnresolved)) return result.schematic;
   return (yield* findCircuitFixes(schematic, target)).at(0)?.schematic;
 }
 
@@ -76,7 +109,7 @@ export function* repairSchematic(original: Schematic, dividers: readonly Divider
   const attemptedKeys = new Set<string>();
   // A fault can hide another on the same part, so the checks run again after each repair.
   for (;;) {
-    const target = checkCircuit(schematic).find(
+    const target = listFindings(schematic).find(
       (finding) => getRepairKind(finding) && !attemptedKeys.has(getFindingKey(finding)),
     );
     const kind = target && getRepairKind(target);

@@ -29,3 +29,29 @@ export function formatBitmapPath(hexRows: readonly string[]): string {
   });
   return pathData;
 }
+
+/** A photograph has thousands of colours, and each needs a path. */
+const MAX_EXACT_COLOR_COUNT = 256;
+/** Keeps three bits of red and of green, and two of blue. */
+const COARSE_COLOR_MASK = 0xe718;
+
+function formatRgb565(color: number, mask: number): string {
+  const levels = [0xf800, 0x07e0, 0x001f].map((channel) => Math.round((255 * (color & channel)) / (mask & channel)));
+  return `rgb(${levels.join()})`;
+}
+
+/** Returns path data, in pixels, for each colour but black. A row holds pairs of an RGB565 colour and a run length. */
+export function listColorPaths(
+  rows: readonly (readonly number[])[],
+  mask = 0xffff,
+): { fill: string; pathData: string }[] {
+  const pathsByColor = new Map<number, string>();
+  rows.forEach((runs, y) => {
+    for (let index = 0, x = 0; index < runs.length; x += runs[index + 1], index += 2) {
+      const color = runs[index] & mask;
+      if (color !== 0) pathsByColor.set(color, `${pathsByColor.get(color) ?? ''}M${x} ${y}h${runs[index + 1]}v1H${x}z`);
+    }
+  });
+  if (pathsByColor.size > MAX_EXACT_COLOR_COUNT) return listColorPaths(rows, COARSE_COLOR_MASK);
+  return Array.from(pathsByColor, ([color, pathData]) => ({ fill: formatRgb565(color, mask), pathData }));
+}

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { formatBitmapPath, listLitDots } from './bitmap';
+import { formatBitmapPath, listColorPaths, listLitDots } from './bitmap';
 import { getGlyphRows } from './lcd-font';
 
 function drawGlyph(code: number): string[] {
@@ -26,4 +26,18 @@ it('puts the highest bit on the left', () => {
     { x: 15, y: 25 },
   ]);
   expect(formatBitmapPath(['80', '00', '3c'])).toBe('M0 0h1v1H0zM2 2h4v1H2z');
+});
+
+it('draws one path for each colour of a picture, and at most 256', () => {
+  expect(
+    listColorPaths([
+      [0, 2, 0xf800, 3],
+      [0xffff, 1, 0xf800, 4],
+    ]),
+  ).toEqual([
+    { fill: 'rgb(255,0,0)', pathData: 'M2 0h3v1H2zM1 1h4v1H1z' },
+    { fill: 'rgb(255,255,255)', pathData: 'M0 1h1v1H0z' },
+  ]);
+  const gradient = Array.from({ length: 8192 }, (_, index) => [8 * index, 1]);
+  expect(listColorPaths(gradient)).toHaveLength(255);
 });

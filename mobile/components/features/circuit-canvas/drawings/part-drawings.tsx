@@ -7,12 +7,16 @@ import {
   type PartType,
   type Rect,
 } from '@blinkbench/engine/circuit';
+import Accelerometer from '@blinkbench/mobile/assets/parts/accelerometer.svg';
+import DigitalThermometer from '@blinkbench/mobile/assets/parts/digital-thermometer.svg';
 import Diode from '@blinkbench/mobile/assets/parts/diode.svg';
+import LoadCell from '@blinkbench/mobile/assets/parts/load-cell.svg';
 import MotorDriver from '@blinkbench/mobile/assets/parts/motor-driver.svg';
 import NmosTransistor from '@blinkbench/mobile/assets/parts/nmos-transistor.svg';
 import NpnTransistor from '@blinkbench/mobile/assets/parts/npn-transistor.svg';
 import Photoresistor from '@blinkbench/mobile/assets/parts/photoresistor.svg';
 import RealTimeClock from '@blinkbench/mobile/assets/parts/real-time-clock.svg';
+import RfidReader from '@blinkbench/mobile/assets/parts/rfid-reader.svg';
 import ShiftRegister from '@blinkbench/mobile/assets/parts/shift-register.svg';
 import TemperatureSensor from '@blinkbench/mobile/assets/parts/temperature-sensor.svg';
 import Thermistor from '@blinkbench/mobile/assets/parts/thermistor.svg';
@@ -20,11 +24,14 @@ import UltrasonicSensor from '@blinkbench/mobile/assets/parts/ultrasonic-sensor.
 
 import type { DrawingFactory, PartDrawing } from './part-drawing';
 import { drawBattery } from '../parts/battery';
+import { drawBipolarStepper } from '../parts/bipolar-stepper';
 import { drawBluetoothModule } from '../parts/bluetooth-module';
 import { drawBreadboard } from '../parts/breadboard';
 import { drawBuzzer } from '../parts/buzzer';
 import { drawCapacitor } from '../parts/capacitor';
 import { drawCharacterLcd } from '../parts/character-lcd';
+import { drawClockDisplay } from '../parts/clock-display';
+import { drawColorDisplay } from '../parts/color-display';
 import { drawDcMotor } from '../parts/dc-motor';
 import { drawFourDigitDisplay } from '../parts/four-digit-display';
 import { drawGasSensor } from '../parts/gas-sensor';
@@ -37,6 +44,7 @@ import { drawLed } from '../parts/led';
 import { drawLedBarGraph } from '../parts/led-bar-graph';
 import { drawLedMatrix } from '../parts/led-matrix';
 import { drawLightSensor } from '../parts/light-sensor';
+import { drawLogicGate } from '../parts/logic-gate';
 import { drawMotionSensor } from '../parts/motion-sensor';
 import { drawOledDisplay } from '../parts/oled-display';
 import { drawPixelStrip } from '../parts/pixel-strip';
@@ -55,13 +63,18 @@ import { drawTiltSwitch } from '../parts/tilt-switch';
 import { drawUno } from '../parts/uno';
 
 const DRAWING_FACTORIES: { [Type in PartType]: DrawingFactory<Type> } = {
+  accelerometer: () => ({ body: <Accelerometer /> }),
   battery: drawBattery,
+  bipolarStepper: drawBipolarStepper,
   bluetoothModule: drawBluetoothModule,
   breadboard: drawBreadboard,
   buzzer: drawBuzzer,
   capacitor: drawCapacitor,
   characterLcd: drawCharacterLcd,
+  clockDisplay: drawClockDisplay,
+  colorDisplay: drawColorDisplay,
   dcMotor: drawDcMotor,
+  digitalThermometer: () => ({ body: <DigitalThermometer /> }),
   diode: () => ({ body: <Diode /> }),
   fourDigitDisplay: drawFourDigitDisplay,
   gasSensor: drawGasSensor,
@@ -74,6 +87,8 @@ const DRAWING_FACTORIES: { [Type in PartType]: DrawingFactory<Type> } = {
   ledBarGraph: drawLedBarGraph,
   ledMatrix: drawLedMatrix,
   lightSensor: drawLightSensor,
+  loadCell: () => ({ body: <LoadCell /> }),
+  logicGate: drawLogicGate,
   motionSensor: drawMotionSensor,
   motorDriver: () => ({ body: <MotorDriver /> }),
   nmosTransistor: () => ({ body: <NmosTransistor /> }),
@@ -86,6 +101,7 @@ const DRAWING_FACTORIES: { [Type in PartType]: DrawingFactory<Type> } = {
   realTimeClock: () => ({ body: <RealTimeClock /> }),
   relayModule: drawRelayModule,
   resistor: drawResistor,
+  rfidReader: () => ({ body: <RfidReader /> }),
   rgbLed: drawRgbLed,
   rotaryEncoder: drawRotaryEncoder,
   servo: drawServo,

@@ -6,7 +6,7 @@ import { getLightOpacity } from './lights';
 import { LED_MATERIALS, MATERIALS } from './materials';
 import type { PartDrawing } from './part-drawing';
 
-type DigitsState = PartState<'sevenSegment' | 'fourDigitDisplay'>;
+type DigitsState = PartState<'sevenSegment' | 'fourDigitDisplay' | 'clockDisplay'>;
 
 const HORIZONTAL_BAR = 'l3.02-2.7h14.2l2.38 2.7l-3.02 2.7h-14.2z';
 const VERTICAL_BAR = 'l2.37 2.7l-1.7 14.2l-3.03 2.7l-2.37-2.7l1.7-14.2z';

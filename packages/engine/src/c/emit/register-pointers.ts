@@ -59,7 +59,7 @@ export function createPointerAccess(
         const value = call.getNumber(0);
         if (address >= FIRST_ADDRESS) return call.memory.writeInteger(address, size, value);
         for (const offset of writeOffsets)
-          byteRegistersByAddress.get(address + offset)?.write(call, context, value >> (8 * offset));
+          {byteRegistersByAddress.get(address + offset)?.write(call, context, value >> (8 * offset));}
       },
     },
   };

@@ -36,6 +36,11 @@ export function getUsualConnection(netlist: Netlist, pinId: PinId): UsualConnect
   return definition.connections[pinName];
 }
 
+/** Returns the name of the board pin that feeds the supply pin `pinId`. */
+export function getBoardSupplyName(netlist: Netlist, pinId: PinId): string {
+  return getUsualConnection(netlist, pinId)?.to === 'lowSupply' ? '3V3' : '5V';
+}
+
 export function isOptionalPin(netlist: Netlist, pinId: PinId): boolean {
   const { definition, pinName } = getPinInfo(netlist, pinId);
   return definition.optionalPins.includes(pinName);

@@ -5,7 +5,14 @@ import { getNode, getSourcePinId, isSourceNode, isSupplyNode, type Branch, type 
 import { parsePinId, type Component, type PinId } from '../schematic';
 import { canDrive, findPowerRoutes } from './conduction';
 import { getPathVoltage, listPathBranches } from './current-paths';
-import { createPinWarning, isModule, listPinsWithRole, listWiredParts, OUTPUT_ROLES } from './part-queries';
+import {
+  createPinWarning,
+  getBoardSupplyName,
+  isModule,
+  listPinsWithRole,
+  listWiredParts,
+  OUTPUT_ROLES,
+} from './part-queries';
 import { WIPER_SETTINGS, type StaticAnalysis } from './static-analysis';
 import { findRail } from './wiring-queries';
 
@@ -42,8 +49,9 @@ function findUnpoweredCause(analysis: StaticAnalysis, input: PowerInput): Unpowe
   if (source && sink) {
     if (source.node === sink.node) return 'both';
     // An output on a supply beside a power pin on an I/O pin means that the two wires are exchanged.
-    const hasOutputOnSupply = listPinsWithRole(network.netlist, input.component, [...OUTPUT_ROLES, 'i2cData']).some(
-      (pinId) => isSupplyNode(getNode(network, pinId)),
+    const outputRoles = [...OUTPUT_ROLES, 'i2cData', 'bidirectional'] as const;
+    const hasOutputOnSupply = listPinsWithRole(network.netlist, input.component, outputRoles).some((pinId) =>
+      isSupplyNode(getNode(network, pinId)),
     );
     if (hasOutputOnSupply && !isSupplyNode(source.node)) return 'supply';
     if (hasOutputOnSupply && !isSupplyNode(sink.node)) return 'ground';
@@ -67,6 +75,7 @@ function createPowerDiagnostic(network: Network, input: PowerInput, cause: Unpow
   const pinIds = [...(cause === 'ground' ? [] : [supplyPinId]), ...(cause === 'supply' ? [] : [groundPinId])];
   const warning = createPinWarning(network.netlist, 'part-unpowered', `unpowered.${cause}`, pinIds, {
     supplyPin: getPinMarking(parsePinId(supplyPinId).pinName),
+    boardSupply: getPinMarking(getBoardSupplyName(network.netlist, supplyPinId)),
     groundPin: getPinMarking(parsePinId(groundPinId).pinName),
     minVoltage: findLoad(network, input)?.minVoltage ?? 0,
   });

@@ -16,6 +16,8 @@ const MAX_IO_PIN_VOLTAGE = 5.5;
 const CHIP_PIN_NAMES = [...IO_PIN_NAMES, 'AREF', 'RESET'];
 /** Typical of 5 V modules and of 74HC logic. */
 const MAX_MODULE_VOLTAGE = 6;
+/** Of a module for the 3.3 V pin. No pin has a lower rating. */
+const MAX_LOW_SUPPLY_VOLTAGE = 3.6;
 
 function listIoPinRoutes({ source, sink }: DrivePath): Route[] {
   return [source, sink].filter(({ node }) => isDrivenOnlyByIoPin(node));
@@ -116,7 +118,7 @@ function getMaxVoltage(network: Network, node: NetworkNode, pinId: PinId): numbe
 function checkVoltage(network: Network, supplyNode: NetworkNode): Diagnostic[] {
   const { netlist } = network;
   const voltage = findFixedVoltage(supplyNode) ?? 0;
-  if (voltage <= MAX_IO_PIN_VOLTAGE) return [];
+  if (voltage <= MAX_LOW_SUPPLY_VOLTAGE) return [];
   const batteryPinIds = supplyNode.branches.flatMap(({ element, fromPinId }) =>
     element.kind === 'source' ? fromPinId : [],
   );
@@ -133,7 +135,7 @@ function checkVoltage(network: Network, supplyNode: NetworkNode): Diagnostic[] {
       const warning = createPinWarning(
         netlist,
         'overvoltage',
-        `overvoltage.${isOnChip ? 'ioPin' : 'module'}`,
+        `overvoltage.${isOnChip ? 'ioPin' : maxVoltage > MAX_LOW_SUPPLY_VOLTAGE ? 'module' : 'lowVoltageModule'}`,
         pinIds,
         params,
       );

@@ -36,7 +36,12 @@ function isSignalConnected(network: Network, pinId: PinId): boolean {
   const peerPinIds = node.net.pinIds.filter(
     (peer) => peer !== referencePinId && getPinComponent(netlist, peer) !== getPinComponent(netlist, pinId),
   );
-  return isSourceNode(node) || peerPinIds.some((peer) => !needsDriver(pinId) || !needsDriver(peer));
+  // Two optional inputs of a module can share the pull-up that one of them has.
+  const optionalPinIds = node.net.pinIds.filter((peer) => !peerPinIds.includes(peer) && isOptionalPin(netlist, peer));
+  const sharesPullUp =
+    optionalPinIds.length > 1 &&
+    node.branches.some(({ element, toPinId }) => element.kind === 'resistor' && optionalPinIds.includes(toPinId));
+  return isSourceNode(node) || sharesPullUp || peerPinIds.some((peer) => !needsDriver(pinId) || !needsDriver(peer));
 }
 
 /** Lists the enable pins that the part needs, given the outputs that are wired. */

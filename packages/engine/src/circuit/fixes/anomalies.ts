@@ -24,7 +24,7 @@ import { parsePinId, type PinId } from '../schematic';
  */
 export type Anomaly = PinId[];
 
-const RARELY_WIRED_PIN_NAMES = ['AREF', 'RESET', 'IOREF', '3V3'];
+const RARELY_WIRED_PIN_NAMES = ['AREF', 'RESET', 'IOREF'];
 
 /** Finds wires that lead nowhere, that duplicate a connection, or that end on a board pin which few circuits use. */
 function listWireAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
@@ -33,6 +33,8 @@ function listWireAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
   const endPinIds = links.flatMap(({ wireId, fromPin, toPin }) => (wireId === undefined ? [] : [fromPin, toPin]));
   const isAnomalous = (pinId: PinId): boolean => {
     const { pinName } = parsePinId(pinId);
+    if (pinName === '3V3')
+      {return !node.net.pinIds.some((peer) => getUsualConnection(netlist, peer)?.to === 'lowSupply');}
     if (!isHole(netlist, pinId)) return pinName === 'VIN' ? !isOnBattery : RARELY_WIRED_PIN_NAMES.includes(pinName);
     const isPoweredRail = getRailPolarity(netlist, pinId) !== undefined && findFixedVoltage(node) !== undefined;
     return !isPoweredRail && listJunctionLinks(netlist, pinId).length === 1;

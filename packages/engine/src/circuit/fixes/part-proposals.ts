@@ -4,6 +4,7 @@ import { isSharedGroundFault } from '../checks/ground-checks';
 import {
   describePartPin,
   getBoardPinId,
+  getBoardSupplyName,
   getPinRole,
   getUsualConnection,
   isFixedResistor,
@@ -124,8 +125,9 @@ export function proposeGroupReversal(scope: SearchScope, target: Diagnostic, fin
 
 /** Wires all open supply and ground pins of a module at once. */
 function proposePower({ network }: SearchScope, part: Component): FixProposal[] {
-  const boardPinNames: Record<string, string | undefined> = { supply: '5V', ground: 'GND1' };
   const connections = listTerminalPins(part).flatMap((pinId) => {
+    const supply = getBoardSupplyName(network.netlist, pinId);
+    const boardPinNames: Record<string, string | undefined> = { supply, ground: 'GND1' };
     const boardPinName =
       getUsualConnection(network.netlist, pinId) && boardPinNames[getPinRole(network.netlist, pinId)];
     return boardPinName && !isSourceNode(getNode(network, pinId))
@@ -242,6 +244,7 @@ function proposeFlybackDiode({ schematic, network }: SearchScope, part: Componen
 /** Moves a module that alone is on a battery to 5V, and lets the battery feed the board. */
 function proposeRegulatedSupply({ network }: SearchScope, pinIds: PinId[]): FixProposal[] {
   const [legPinId, batteryPinId] = pinIds;
+  if (!batteryPinId) return [];
   if (getPinRole(network.netlist, legPinId) !== 'supply' || getNode(network, legPinId).net.pinIds.length > 2) return [];
   return [
     createProposal(

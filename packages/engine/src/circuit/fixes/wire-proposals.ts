@@ -2,7 +2,7 @@ import type { Diagnostic, MessageParams } from '../../diagnostics';
 import { IO_PIN_NAMES } from '../../parts';
 import { canDrive, findFixedVoltage } from '../checks/conduction';
 import { findSinkRoutes, isSharedGroundFault } from '../checks/ground-checks';
-import { describePartPin, getBoardPinId, isEnablePin } from '../checks/part-queries';
+import { describePartPin, getBoardPinId, getBoardSupplyName, isEnablePin } from '../checks/part-queries';
 import {
   getRailPolarity,
   isHole,
@@ -82,7 +82,10 @@ function listSupplyPins(network: Network): PinId[] {
   const batteryPinIds = network.branches.flatMap(({ element, fromPinId, toPinId }) =>
     element.kind === 'source' ? [fromPinId, toPinId] : [],
   );
-  const pinNames = ['GND1', '5V', ...(batteryPinIds.length > 0 ? ['VIN'] : [])];
+  const supplyNames = network.branches.flatMap(({ element, fromPinId }) =>
+    element.kind === 'load' ? getBoardSupplyName(network.netlist, fromPinId) : [],
+  );
+  const pinNames = ['GND1', ...new Set(['5V', ...supplyNames]), ...(batteryPinIds.length > 0 ? ['VIN'] : [])];
   return [...pinNames.map((pinName) => getBoardPinId(network, pinName)), ...batteryPinIds];
 }
 

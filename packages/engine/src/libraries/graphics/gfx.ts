@@ -41,6 +41,11 @@ class Adafruit_GFX : public __ShapeCanvas {
     drawBitmap(x, y, bitmap, w, h, color);
     drawBits(x, y, bitmap, w, h, -w & 7, 0xFF, 1, 1, background);
   }
+  void drawRGBBitmap(int16_t x, int16_t y, const uint16_t *colors, int16_t w, int16_t h) {
+    for (int16_t row = 0; row < h; row++) {
+      for (int16_t column = 0; column < w; column++) drawPixel(x + column, y + row, *colors++);
+    }
+  }
   // The lowest bit of a byte is its left pixel.
   void drawXBitmap(int16_t x, int16_t y, const uint8_t *bitmap, int16_t w, int16_t h, uint16_t color) {
     for (int16_t row = 0; row < h; row++, bitmap += (w + 7) >> 3) {

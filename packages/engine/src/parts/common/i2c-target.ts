@@ -63,5 +63,6 @@ export function connectI2cTarget(part: PartContext, device: Omit<I2cDevice, 'kin
     state.phase = isHigh ? 'idle' : 'address';
     state.clockCount = 0;
   });
-  part.connectBus({ kind: 'i2c', ...device });
+  // `address` may be a getter, which a copy would read only once.
+  part.connectBus(Object.assign(device, { kind: 'i2c' as const }));
 }

@@ -14,7 +14,7 @@ export interface ShiftDevice {
   kind: 'shift';
   dataPin: string;
   clockPin: string;
-  outputPin: string;
+  outputPin?: string;
   /** Returns the next eight bits that `outputPin` presents, the first in bit 7. */
   peekByte(): number;
   /** Equals eight clock pulses, with bit 7 first. */

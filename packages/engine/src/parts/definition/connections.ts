@@ -3,6 +3,8 @@ import type { PinDefinition, PinRole } from './geometry';
 /** A kind of board pin, with the mode that a program gives it. */
 export type BoardPinKind =
   | 'supply'
+  /** The 3.3 V pin. */
+  | 'lowSupply'
   | 'ground'
   | 'vin'
   | 'output'
@@ -13,7 +15,10 @@ export type BoardPinKind =
   | 'interrupt'
   | 'analog'
   | 'sda'
-  | 'scl';
+  | 'scl'
+  | 'mosi'
+  | 'miso'
+  | 'sck';
 
 /** How one pin of a part is usually connected to the board. */
 export interface UsualConnection {

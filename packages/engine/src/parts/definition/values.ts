@@ -1,5 +1,6 @@
 /** `ratio` is 0 to 1, and is shown as a percentage. */
-export type Unit = 'Ω' | 'µF' | 'V' | 'mA' | 'Hz' | '°' | '°C' | 'cm' | 'lx' | '%' | 'rpm' | 'ratio';
+export type Unit =
+  'Ω' | 'µF' | 'V' | 'mA' | 'Hz' | '°' | '°C' | 'cm' | 'lx' | 'kg' | 'g' | '°/s' | '%' | 'rpm' | 'ratio';
 
 export type PropValue = number | string;
 
@@ -113,6 +114,8 @@ interface OutputTypes {
   text: readonly string[];
   /** One string of hex digits for each row. The highest bit of the first digit is the left pixel. */
   bitmap: readonly string[];
+  /** For each row, pairs of an RGB565 colour and the number of pixels in a run of it. */
+  picture: readonly (readonly number[])[];
   /** Eight row bytes for each module. */
   matrix: readonly (readonly number[])[];
   /** `rrggbb` for each pixel. */

@@ -90,13 +90,13 @@ export class Buses {
       .map((attachment) => {
         const { component, device } = attachment;
         const [clock, data, output] = [device.clockPin, device.dataPin, device.outputPin].map((name) =>
-          getNode(this.solver.network, createPinId(component.id, name)),
+          name === undefined ? undefined : getNode(this.solver.network, createPinId(component.id, name)),
         );
         return { ...attachment, clock, data, output };
       })
       .filter(({ clock }) => clock === clockNode);
-    const isExclusive = (node: NetworkNode, input: 'clock' | 'data'): boolean =>
-      node.net.pinIds.length === 1 + stages.filter((stage) => stage[input] === node).length;
+    const isExclusive = (node: NetworkNode | undefined, input: 'clock' | 'data'): boolean =>
+      !node || node.net.pinIds.length === 1 + stages.filter((stage) => stage[input] === node).length;
     const sources = stages.map(({ data }) => stages.find(({ output }) => output === data));
     const isClosedChain =
       isExclusive(clockNode, 'clock') &&

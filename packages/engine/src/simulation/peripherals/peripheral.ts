@@ -70,7 +70,7 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
       state: null as PartState | null,
       reportedState: null as PartState | null,
     });
-    const hasBitmap = Object.values(outputs).some(({ kind }) => kind === 'bitmap');
+    const hasBitmap = Object.values(outputs).some(({ kind }) => kind === 'bitmap' || kind === 'picture');
     this.refreshTimer = hasBitmap ? clock.createTimer(states, () => this.notifyObserver()) : null;
     this.volatileStates = new StateStore(states);
     this.behavior = createBehavior?.(this) ?? {};

@@ -11,10 +11,14 @@ import type { CircuitPlan } from './circuit-plan';
 /** The kinds that leave no choice of pin. */
 export const FIXED_BOARD_PINS: Partial<Record<BoardPinKind, string>> = {
   supply: '5V',
+  lowSupply: '3V3',
   ground: 'GND1',
   vin: 'VIN',
   sda: 'A4',
   scl: 'A5',
+  mosi: '11',
+  miso: '12',
+  sck: '13',
 };
 
 /** The digital header from left to right without the serial pins 0 and 1, and then the analog header. */

@@ -78,11 +78,17 @@ function joinToBoard(
 /** A bus line is shared only with other devices and pull-ups, and VIN with nothing. */
 function checkFixedPin({ plan, board }: PlanContext, { to }: UsualConnection): Refusal | undefined {
   const boardPin = FIXED_BOARD_PINS[to];
-  if (!boardPin || to === 'supply' || to === 'ground') return undefined;
+  if (!boardPin || to === 'supply' || to === 'lowSupply' || to === 'ground') return undefined;
   const peers = plan.getNet(createPinId(board.id, boardPin)).filter(({ component }) => component !== board);
   if (peers.length === 0) return undefined;
   if (to === 'vin') return createRefusal('vinInUse');
   const devices = peers.filter(({ component }) => !isFixedResistor(component.type));
+  if (to === 'mosi' || to === 'miso' || to === 'sck') {
+    const kinds = devices.map(({ component, name }) => getComponentDefinition(component).connections[name]?.to);
+    return kinds.length > 0 && kinds.every((kind) => kind === to)
+      ? undefined
+      : createRefusal('spiPinInUse', { pin: boardPin });
+  }
   const roles = devices.map(({ component, name }) => getComponentDefinition(component).pins[name].role);
   const isBus = roles.length > 0 && roles.every((role) => role === 'i2cData' || role === 'i2cClock');
   return isBus ? undefined : createRefusal('busPinInUse', { pin: boardPin });
