@@ -175,7 +175,7 @@ it('names an unknown part, pin and value, and keeps a wire that passes through t
       ['lamp', 'led'],
       ['r1', 'resistor', { value: 'big' }],
     ],
-    'uno:9 r1:1, r1:2 lamp:A, lamp:C imu1:GND, imu1:GND uno:GND.3, uno:20 imu1:SDA',
+    'uno:9 r1:1, r1:2 lamp:A, lamp:C imu1:GND, imu1:GND uno:GND.3, uno:20 imu1:SDA, uno:1 $serialMonitor:RX',
   );
   const { diagnostics, currentsMa } = simulateProject(diagram, LAMP_SKETCH);
   expect(diagnostics.map(({ message }) => message.split(': ')[1])).toEqual([

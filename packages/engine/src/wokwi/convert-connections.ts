@@ -80,7 +80,8 @@ export function convertConnections(
     const pinId = [name, name.replace(PIN_INDEX_PATTERN, '')]
       .map((candidate) => pinsByEndpoint.get(createPinId(partId, candidate)))
       .find((candidate) => candidate !== undefined);
-    if (pinId === undefined && !stripName && (type || !source)) log.addNotice('unknownPins', endpoint);
+    const isUnknownPart = !source && partId !== '$serialMonitor';
+    if (pinId === undefined && !stripName && (type || isUnknownPart)) log.addNotice('unknownPins', endpoint);
     return pinId ?? ownKey;
   }
 
