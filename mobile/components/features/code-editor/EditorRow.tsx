@@ -2,14 +2,14 @@ import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
 import { CodeTokens, type SourceLine } from '@blinkbench/mobile/components/features/code-view';
 import { Icon } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { FONT_FAMILIES, THEME_COLORS } from '@blinkbench/mobile/src/theme';
 import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { listMatchOffsets } from './text-edits';
-import type { EditorMetrics } from './useEditorMetrics';
+import { INVISIBLE_TEXT_COLOR, type EditorMetrics } from './useEditorMetrics';
 
-const NUMBER_FONT_SIZE = 12;
 /** A wrapped row holds more characters than this, so a line never lacks a marker. Its row clips the surplus. */
 const MIN_ROW_LENGTH = 14;
 
@@ -17,6 +17,20 @@ const MARK_STYLES = {
   warning: { bandClass: 'bg-warning/20', icon: { name: 'alert-triangle', color: 'warning' } },
   error: { bandClass: 'bg-danger/25', icon: { name: 'x-circle', color: 'danger' } },
 } as const;
+
+/** The texts of a line are many, so they take compiled styles and skip NativeWind's wrapper. */
+const STYLES = StyleSheet.create({
+  source: { fontFamily: FONT_FAMILIES.mono, color: THEME_COLORS.light.codeInk },
+  number: {
+    position: 'absolute',
+    paddingRight: 8,
+    fontFamily: FONT_FAMILIES.mono,
+    fontSize: 12,
+    textAlign: 'right',
+    color: THEME_COLORS.light.codeMuted,
+  },
+  matches: { position: 'absolute', left: 0, right: 0, color: INVISIBLE_TEXT_COLOR },
+});
 
 export type LineMark = keyof typeof MARK_STYLES;
 
@@ -30,16 +44,16 @@ function LineNumber(): string {
 /** Text that wraps exactly as the input over it does. */
 export function WrappedText({
   metrics,
-  className,
+  style,
   children,
-}: PropsWithChildren<{ metrics: EditorMetrics; className: string }>): ReactElement {
+}: PropsWithChildren<{ metrics: EditorMetrics; style?: TextStyle }>): ReactElement {
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       textBreakStrategy="simple"
-      className={className}
-      style={metrics.sourceStyle}
+      cssInterop={false}
+      style={[STYLES.source, metrics.sourceStyle, style]}
     >
       {children}
     </Text>
@@ -87,7 +101,7 @@ function MatchHighlights({ metrics, text, findQuery, matchColumnIndex }: MatchPr
   const offsets = listMatchOffsets(text, findQuery);
   if (offsets.length === 0) return null;
   return (
-    <WrappedText metrics={metrics} className="absolute inset-x-0 text-white/0">
+    <WrappedText metrics={metrics} style={STYLES.matches}>
       {text.slice(0, offsets[0])}
       {offsets.map((offset, index) => [
         <Text key={offset} className={offset === matchColumnIndex ? 'bg-warning/35' : 'bg-info/30'}>
@@ -110,7 +124,7 @@ interface EditorRowProps extends MatchProps, SourceLine {
 
 function ColoredText({ metrics, text, startsInComment }: SourceLine & { metrics: EditorMetrics }): ReactElement {
   return (
-    <WrappedText metrics={metrics} className="text-code-ink">
+    <WrappedText metrics={metrics}>
       <CodeTokens spans={tokenizeForHighlighting(text || ' ', startsInComment).spans} />
     </WrappedText>
   );
@@ -143,8 +157,8 @@ export function EditorRow({
           aria-hidden
           allowFontScaling={false}
           suppressHighlighting
-          className="absolute pr-2 text-right text-code-muted"
-          style={[metrics.textStyle, { fontSize: NUMBER_FONT_SIZE, width: metrics.gutterWidth }]}
+          cssInterop={false}
+          style={[STYLES.number, metrics.numberStyle]}
           onPress={onToggleBreakpoint && toggleBreakpoint}
         >
           <LineNumber />

@@ -4,11 +4,8 @@ import type { ReactElement, RefObject } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 
 import { INDENT } from './text-edits';
-import { HORIZONTAL_PADDING, VERTICAL_PADDING, type LayerProps } from './useEditorMetrics';
+import { HORIZONTAL_PADDING, INVISIBLE_TEXT_COLOR, VERTICAL_PADDING, type LayerProps } from './useEditorMetrics';
 import { useInputBinding } from './useInputBinding';
-
-/** Android reads the colour `transparent`, whose value is 0, as unset. */
-const INVISIBLE_TEXT_COLOR = '#FFFFFF00';
 
 interface SourceInputProps extends LayerProps {
   inputRef: RefObject<TextInput | null>;
@@ -18,7 +15,7 @@ interface SourceInputProps extends LayerProps {
 export function SourceInput({ store, metrics, inputRef }: SourceInputProps): ReactElement {
   const { t } = useTranslation('codeEditor');
   const { colors } = useTheme();
-  const bindingProps = useInputBinding({ store, metrics }, inputRef);
+  const bindingProps = useInputBinding(store, inputRef);
   const { applyInputText, applyInputSelection, insertAtCaret } = store.getState();
 
   /** In a browser Tab indents. Escape and Shift+Tab leave the editor. */
@@ -49,7 +46,7 @@ export function SourceInput({ store, metrics, inputRef }: SourceInputProps): Rea
       textBreakStrategy="simple"
       cursorColor={colors.codeInk}
       selectionColor={Platform.OS === 'ios' ? colors.codeFunction : undefined}
-      className="absolute inset-y-0 right-0 pb-0 web:overflow-hidden web:caret-code-ink web:outline-none web:selection:bg-info/40"
+      className="absolute inset-y-0 right-0 pb-0 font-mono web:overflow-hidden web:caret-code-ink web:outline-none web:selection:bg-info/40"
       style={[
         metrics.textStyle,
         {

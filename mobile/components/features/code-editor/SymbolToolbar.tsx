@@ -1,7 +1,8 @@
 import { getToggleProps, Icon, SpringPressable, Text, type IconName } from '@blinkbench/mobile/components/ui';
 import { useIsKeyboardVisible } from '@blinkbench/mobile/src/hooks/useIsKeyboardVisible';
+import { useMountedCount } from '@blinkbench/mobile/src/hooks/useMountedCount';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { useDeferredValue, type ReactElement, type RefObject } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { Keyboard, ScrollView, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,28 +13,31 @@ import type { LineBreakpoints } from './TextLayer';
 
 /** In order of how often a beginner needs them. */
 const SYMBOLS = [...';,(){}="', '\\n', ..."%&+-*/<>[]!|#'_.:\\"];
-/** These fill a phone's width. The others mount after the editor's first paint. */
-const INITIAL_SYMBOLS = SYMBOLS.slice(0, 9);
+/** As many as a phone shows. */
+const KEY_COUNT_PER_FRAME = 7;
 
 const KEY_CLASSES = 'h-11 w-11 items-center justify-center rounded-xl bg-code-key';
 
-interface SymbolKeyProps {
-  label: string;
-  symbol?: string;
-  icon?: IconName;
-  onPress: () => void;
+function SymbolKey({ symbol, onInsert }: { symbol: string; onInsert: (symbol: string) => void }): ReactElement {
+  const { t } = useTranslation('codeEditor');
+  return (
+    <SpringPressable
+      aria-label={t('insert', { symbol })}
+      tabIndex={-1}
+      className={KEY_CLASSES}
+      onPress={() => onInsert(symbol)}
+    >
+      <Text variant="mono" className="font-mono-bold text-base text-code-ink">
+        {symbol}
+      </Text>
+    </SpringPressable>
+  );
 }
 
-function SymbolKey({ label, symbol, icon, onPress }: SymbolKeyProps): ReactElement {
+function IconKey({ label, icon, onPress }: { label: string; icon: IconName; onPress: () => void }): ReactElement {
   return (
-    <SpringPressable aria-label={label} tabIndex={icon ? 0 : -1} className={KEY_CLASSES} onPress={onPress}>
-      {icon ? (
-        <Icon name={icon} color="codeInk" />
-      ) : (
-        <Text variant="mono" className="font-mono-bold text-base text-code-ink">
-          {symbol}
-        </Text>
-      )}
+    <SpringPressable aria-label={label} className={KEY_CLASSES} onPress={onPress}>
+      <Icon name={icon} color="codeInk" />
     </SpringPressable>
   );
 }
@@ -64,7 +68,7 @@ interface SymbolToolbarProps {
 export function SymbolToolbar({ store, inputRef, breakpoints }: SymbolToolbarProps): ReactElement {
   const { t } = useTranslation('codeEditor');
   const isKeyboardVisible = useIsKeyboardVisible();
-  const symbols = useDeferredValue(SYMBOLS, INITIAL_SYMBOLS);
+  const mountedCount = useMountedCount(SYMBOLS.length, KEY_COUNT_PER_FRAME);
 
   function insertSymbol(symbol: string): void {
     inputRef.current?.focus();
@@ -85,23 +89,22 @@ export function SymbolToolbar({ store, inputRef, breakpoints }: SymbolToolbarPro
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-1 p-1.5"
       >
-        {symbols.map((symbol) => (
-          <SymbolKey
-            key={symbol}
-            label={t('insert', { symbol })}
-            symbol={symbol}
-            onPress={() => insertSymbol(symbol)}
-          />
+        {SYMBOLS.slice(0, mountedCount).map((symbol) => (
+          <SymbolKey key={symbol} symbol={symbol} onInsert={insertSymbol} />
         ))}
-        <SymbolKey label={t('indent')} icon="chevrons-right" onPress={() => insertSymbol(INDENT)} />
-        <SymbolKey label={t('reindent')} icon="align-left" onPress={reindentSource} />
+        {mountedCount > SYMBOLS.length && (
+          <>
+            <IconKey label={t('indent')} icon="chevrons-right" onPress={() => insertSymbol(INDENT)} />
+            <IconKey label={t('reindent')} icon="align-left" onPress={reindentSource} />
+          </>
+        )}
       </ScrollView>
       {(breakpoints || isKeyboardVisible) && (
         <View className="flex-row gap-1 border-l border-code p-1.5">
           {breakpoints && <BreakpointKey store={store} breakpoints={breakpoints} />}
           {/* A multiline field has no other way to close the keyboard on iOS. */}
           {isKeyboardVisible && (
-            <SymbolKey label={t('hideKeyboard')} icon="chevron-down" onPress={() => Keyboard.dismiss()} />
+            <IconKey label={t('hideKeyboard')} icon="chevron-down" onPress={() => Keyboard.dismiss()} />
           )}
         </View>
       )}

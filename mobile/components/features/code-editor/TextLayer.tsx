@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { LineRange } from './drawn-range';
 import type { LineChunk } from './editor-lines';
 import type { EditorState } from './editor.store';
 import { EditorRow, WrappedText, type LineMark } from './EditorRow';
@@ -32,14 +33,17 @@ function findMark(diagnostics: readonly Diagnostic[], line: number): LineMark | 
   return lineDiagnostics.some(({ severity }) => severity === 'warning') ? 'warning' : undefined;
 }
 
-interface ColoredRowsProps extends Omit<LineChunk, 'id'> {
+interface ColoredRowsProps extends Omit<LineChunk, 'id'>, LineRange {
   layer: TextLayerProps;
 }
 
+/** Draws a chunk's `lines` from `start` to `end`. */
 function ColoredRows({
   layer: { store, metrics, diagnostics, breakpoints },
   firstLineIndex,
   lines,
+  start,
+  end,
 }: ColoredRowsProps): ReactElement[] {
   const caretLineId = useStore(
     store,
@@ -50,8 +54,8 @@ function ColoredRows({
     store,
     useShallow(({ text, findOffset }) => (findOffset === undefined ? undefined : getPosition(text, findOffset))),
   );
-  return lines.map(({ id, text, startsInComment }, index) => {
-    const line = firstLineIndex + index + 1;
+  return lines.slice(start, end).map(({ id, text, startsInComment }, index) => {
+    const line = firstLineIndex + start + index + 1;
     return (
       <EditorRow
         key={id}
@@ -70,28 +74,37 @@ function ColoredRows({
   });
 }
 
-/** Returns the index of a chunk's first line if the chunk is near the view. */
-function selectDrawnLineIndex({ chunks, drawnRange }: EditorState, chunkIndex: number): number | undefined {
+/** Returns the drawn lines of a chunk as indexes within it, if it has any. */
+function selectDrawnLines(
+  { chunks, drawnRange }: EditorState,
+  chunkIndex: number,
+): Omit<ColoredRowsProps, 'layer' | 'lines'> | undefined {
   const { firstLineIndex = 0, lines = [] } = chunks.at(chunkIndex) ?? {};
-  const isDrawn = firstLineIndex < drawnRange.endLineIndex && firstLineIndex + lines.length > drawnRange.startLineIndex;
-  return isDrawn ? firstLineIndex : undefined;
+  const start = Math.max(0, drawnRange.start - firstLineIndex);
+  const end = Math.min(lines.length, drawnRange.end - firstLineIndex);
+  return start < end ? { firstLineIndex, start, end } : undefined;
 }
 
-/** Away from the view, a chunk is one plain text, which gives it the height that its wrapped lines have in the input. */
+function joinLines(lines: LineChunk['lines']): string {
+  return lines.map(({ text }) => text || ' ').join('\n');
+}
+
+/** The lines above and below the drawn ones are one plain text each, which is as tall as they are in the input. */
 function Chunk({ layer, id, index }: { layer: TextLayerProps; id: number; index: number }): ReactElement | null {
   const { store, metrics, onChunkLayout } = layer;
   const lines = useStore(store, ({ chunks }) => chunks.at(index)?.lines);
-  const firstLineIndex = useStore(store, (state) => selectDrawnLineIndex(state, index));
+  const drawnLines = useStore(
+    store,
+    useShallow((state) => selectDrawnLines(state, index)),
+  );
   if (!lines) return null;
+  const start = drawnLines?.start ?? 0;
+  const end = drawnLines?.end ?? 0;
   return (
     <View className="web:contain-content" onLayout={({ nativeEvent }) => onChunkLayout(id, nativeEvent.layout.height)}>
-      {/* As two children, so that a change of `layer` does not render the chunks that are out of view. */}
-      {firstLineIndex === undefined && (
-        <WrappedText metrics={metrics} className="text-code-ink web:invisible">
-          {lines.map(({ text }) => text || ' ').join('\n')}
-        </WrappedText>
-      )}
-      {firstLineIndex !== undefined && <ColoredRows layer={layer} firstLineIndex={firstLineIndex} lines={lines} />}
+      {start > 0 && <WrappedText metrics={metrics}>{joinLines(lines.slice(0, start))}</WrappedText>}
+      {drawnLines && <ColoredRows layer={layer} lines={lines} {...drawnLines} />}
+      {end < lines.length && <WrappedText metrics={metrics}>{joinLines(lines.slice(end))}</WrappedText>}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { splitSourceLines, type SourceLine } from '@blinkbench/mobile/components/features/code-view';
 
-const MEAN_CHUNK_LINE_COUNT = 6;
+const MEAN_CHUNK_LINE_COUNT = 16;
 
 export interface EditorLine extends SourceLine {
   /** Stays with the line when it is edited, or moved by an edit above it. */

@@ -1,6 +1,7 @@
 import type { TextEdit } from '@blinkbench/engine/code-assist';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { MAX_LINE_COUNT_PER_FRAME, type LineRange } from './drawn-range';
 import { updateChunks, type LineChunk } from './editor-lines';
 import {
   findInitialCaretOffset,
@@ -14,7 +15,7 @@ import {
 import { deleteEmptyPair, insertText } from './typing-rules';
 
 /** Fills a phone, until the view has been measured. */
-const INITIAL_ROW_COUNT = 36;
+const INITIAL_VIEW_HEIGHT = 700;
 
 interface TextState {
   text: string;
@@ -34,8 +35,10 @@ export interface EditorState extends TextState, SelectionState {
   isFocused: boolean;
   /** True from an edit until the caret leaves its line or the editor. */
   isTyping: boolean;
-  /** The rows and the lines that are coloured. The ends are exclusive, and may be past the text. */
-  drawnRange: { startRow: number; endRow: number; startLineIndex: number; endLineIndex: number };
+  /** The lines that are coloured and numbered. */
+  drawnRange: LineRange;
+  /** The edges of the scroll view within its content. */
+  viewBounds: { top: number; bottom: number };
   /** Null while the find bar is closed. */
   findQuery: string | null;
   /** The offset of the current match of `findQuery`. */
@@ -83,7 +86,8 @@ export function createEditorStore(initialSource: string, onChange: (text: string
       ...createCaretState(initialText, findInitialCaretOffset(initialText), false),
       isFocused: false,
       isTyping: false,
-      drawnRange: { startRow: 0, endRow: INITIAL_ROW_COUNT, startLineIndex: 0, endLineIndex: INITIAL_ROW_COUNT },
+      drawnRange: { start: 0, end: MAX_LINE_COUNT_PER_FRAME },
+      viewBounds: { top: 0, bottom: INITIAL_VIEW_HEIGHT },
       findQuery: null,
       findOffset: undefined,
       setSource(source) {

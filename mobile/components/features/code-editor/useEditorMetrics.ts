@@ -1,4 +1,4 @@
-import { FONT_FAMILIES, useFontScale } from '@blinkbench/mobile/src/theme';
+import { useFontScale } from '@blinkbench/mobile/src/theme';
 import { PixelRatio, Platform, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,6 +6,8 @@ import type { EditorStore } from './editor.store';
 
 export const VERTICAL_PADDING = 12;
 export const HORIZONTAL_PADDING = 4;
+/** Android reads the colour `transparent`, whose value is 0, as unset. */
+export const INVISIBLE_TEXT_COLOR = '#FFFFFF00';
 
 const BASE_FONT_SIZE = 14;
 const LINE_HEIGHT_EM = 1.6;
@@ -21,6 +23,8 @@ export interface EditorMetrics {
   textStyle: TextStyle;
   /** `textStyle` with the margins at which the input wraps. */
   sourceStyle: TextStyle;
+  /** The line height and width of a line's number. */
+  numberStyle: TextStyle;
   gutterWidth: number;
 }
 
@@ -30,7 +34,7 @@ export interface LayerProps {
   metrics: EditorMetrics;
 }
 
-function createFontMetrics(fontScale: number): Omit<EditorMetrics, 'sourceStyle' | 'gutterWidth'> {
+function createFontMetrics(fontScale: number): Pick<EditorMetrics, 'lineHeight' | 'characterWidth' | 'textStyle'> {
   const fontSize = Math.round(BASE_FONT_SIZE * fontScale);
   // Android rounds each line up to whole pixels, which would shift the input against the coloured lines.
   const lineHeight = PixelRatio.roundToNearestPixel(Math.round(fontSize * LINE_HEIGHT_EM));
@@ -38,7 +42,6 @@ function createFontMetrics(fontScale: number): Omit<EditorMetrics, 'sourceStyle'
     lineHeight,
     characterWidth: fontSize * CHARACTER_WIDTH_EM,
     textStyle: {
-      fontFamily: FONT_FAMILIES.mono,
       fontSize,
       lineHeight: lineHeight - LINE_HEIGHT_TOLERANCE,
       includeFontPadding: false,
@@ -55,7 +58,8 @@ export function useEditorMetrics(store: EditorStore): EditorMetrics {
     marginLeft: gutterWidth + HORIZONTAL_PADDING,
     marginRight: HORIZONTAL_PADDING,
   };
-  return { ...fontMetrics, sourceStyle, gutterWidth };
+  const numberStyle = { lineHeight: fontMetrics.textStyle.lineHeight, includeFontPadding: false, width: gutterWidth };
+  return { ...fontMetrics, sourceStyle, numberStyle, gutterWidth };
 }
 
 export function getRowTop(row: number, { lineHeight }: EditorMetrics): number {

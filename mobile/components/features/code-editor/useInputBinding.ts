@@ -2,10 +2,10 @@ import { useEffect, type RefObject } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { LayerProps } from './useEditorMetrics';
+import type { EditorStore } from './editor.store';
 
 /** Returns the props that keep the input's text and selection equal to those in `store`. */
-export function useInputBinding({ store }: LayerProps, _inputRef: RefObject<TextInput | null>): TextInputProps {
+export function useInputBinding(store: EditorStore, _inputRef: RefObject<TextInput | null>): TextInputProps {
   const text = useStore(store, (state) => state.text);
   const forcedSelection = useStore(store, (state) => state.forcedSelection);
 

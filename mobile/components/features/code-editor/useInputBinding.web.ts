@@ -1,12 +1,15 @@
 import { useLayoutEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
-import type { EditorState } from './editor.store';
+import type { EditorState, EditorStore } from './editor.store';
 import { findReplacement } from './text-edits';
-import { getRowTop, type EditorMetrics, type LayerProps } from './useEditorMetrics';
 
 /** Chromium lays the text out again for each line that the `insertText` command adds. */
 const MAX_COMMAND_TEXT_LENGTH = 200;
+/** Covers a scroll that runs ahead of its event. */
+const CLIP_MARGIN = 50;
+/** Each move of the clip styles and paints the text area again. */
+const CLIP_STEP = 300;
 
 /** Unlike an assignment to `value`, this keeps the browser's undo history and the layout of the other lines. */
 function typeDifference(textArea: HTMLTextAreaElement, text: string): void {
@@ -17,8 +20,9 @@ function typeDifference(textArea: HTMLTextAreaElement, text: string): void {
 }
 
 /** Browsers would otherwise paint the invisible text for thousands of pixels around the view. */
-function formatClip({ drawnRange: { startRow, endRow } }: EditorState, metrics: EditorMetrics): string {
-  return `rect(${getRowTop(startRow - 1, metrics)}px, auto, ${getRowTop(endRow, metrics)}px, auto)`;
+function formatClip({ viewBounds: { top, bottom } }: EditorState): string {
+  const remainder = top % CLIP_STEP;
+  return `rect(${top - remainder - CLIP_MARGIN}px, auto, ${bottom - remainder + CLIP_STEP + CLIP_MARGIN}px, auto)`;
 }
 
 function getTextArea({ current }: RefObject<unknown>): HTMLTextAreaElement | undefined {
@@ -26,7 +30,7 @@ function getTextArea({ current }: RefObject<unknown>): HTMLTextAreaElement | und
 }
 
 /** Leaves the text area uncontrolled: React would write the whole text into it on each keystroke. */
-export function useInputBinding({ store, metrics }: LayerProps, inputRef: RefObject<TextInput | null>): { dir: 'ltr' } {
+export function useInputBinding(store: EditorStore, inputRef: RefObject<TextInput | null>): { dir: 'ltr' } {
   useLayoutEffect(() => {
     const textArea = getTextArea(inputRef);
     if (!textArea) return undefined;
@@ -57,10 +61,10 @@ export function useInputBinding({ store, metrics }: LayerProps, inputRef: RefObj
 
   useLayoutEffect(() => {
     const updateClip = (state: EditorState): void =>
-      getTextArea(inputRef)?.style.setProperty('clip', formatClip(state, metrics));
+      getTextArea(inputRef)?.style.setProperty('clip', formatClip(state));
     updateClip(store.getState());
     return store.subscribe(updateClip);
-  }, [store, metrics, inputRef]);
+  }, [store, inputRef]);
 
   return { dir: 'ltr' };
 }

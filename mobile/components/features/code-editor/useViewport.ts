@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { shallow } from 'zustand/shallow';
 
+import { advanceDrawnRange } from './drawn-range';
 import { EditorLayout } from './editor-layout';
 import type { EditorState } from './editor.store';
 import { getPosition, type TextPosition } from './text-edits';
@@ -30,28 +32,25 @@ export function useViewport({ store, metrics }: LayerProps, errorLine: number | 
   const [layout] = useState(() => new EditorLayout());
   const scrollViewRef = useRef<ScrollView>(null);
   const viewRef = useRef({ offset: 0, height: 0 });
+  const frameRequestRef = useRef(0);
 
-  function updateDrawnRange(): void {
-    const { offset, height } = viewRef.current;
-    const { chunks, drawnRange } = store.getState();
-    const topRow = Math.floor(offset / metrics.lineHeight) - 1;
-    const bottomRow = Math.ceil((offset + height) / metrics.lineHeight);
-    const findLineIndex = (row: number): number => layout.findChunk(chunks, row).firstLineIndex;
-    const coversRows = Math.max(0, topRow) >= drawnRange.startRow && bottomRow <= drawnRange.endRow;
-    if (
-      coversRows &&
-      findLineIndex(topRow) >= drawnRange.startLineIndex &&
-      findLineIndex(bottomRow) < drawnRange.endLineIndex
-    ) {
-      return;
-    }
-    const startRow = Math.max(0, topRow - OVERSCAN_ROW_COUNT);
-    const endRow = bottomRow + OVERSCAN_ROW_COUNT;
-    const lastChunk = layout.findChunk(chunks, endRow);
-    // Lines that are added at the end of a short text are drawn before they are measured.
-    const endLineIndex =
-      lastChunk.firstLineIndex + (lastChunk === chunks.at(-1) ? endRow - startRow : lastChunk.lines.length);
-    store.setState({ drawnRange: { startRow, endRow, startLineIndex: findLineIndex(startRow), endLineIndex } });
+  /** Moves the drawn lines towards the view in the next frame, and in each further one until they cover it. */
+  function scheduleDrawing(): void {
+    cancelAnimationFrame(frameRequestRef.current);
+    frameRequestRef.current = requestAnimationFrame(() => {
+      const { offset, height } = viewRef.current;
+      if (height === 0) return;
+      const { chunks, drawnRange: previousRange } = store.getState();
+      const findLineIndex = (y: number, rowOffset: number): number =>
+        layout.findLineIndex(chunks, y / metrics.lineHeight + rowOffset);
+      const target = {
+        start: findLineIndex(offset, -OVERSCAN_ROW_COUNT),
+        end: findLineIndex(offset + height, OVERSCAN_ROW_COUNT) + 1,
+      };
+      const drawnRange = advanceDrawnRange(previousRange, target, findLineIndex(offset, 0));
+      store.setState({ drawnRange, viewBounds: { top: offset, bottom: offset + height } });
+      if (!shallow(drawnRange, target)) scheduleDrawing();
+    });
   }
 
   const revealTarget = useLatestCallback(() => {
@@ -74,6 +73,7 @@ export function useViewport({ store, metrics }: LayerProps, errorLine: number | 
       }),
     [store, revealTarget],
   );
+  useEffect(() => () => cancelAnimationFrame(frameRequestRef.current), []);
   useEffect(() => {
     if (errorLine !== undefined && !store.getState().isFocused) revealTarget();
   }, [store, errorLine, revealTarget]);
@@ -81,7 +81,7 @@ export function useViewport({ store, metrics }: LayerProps, errorLine: number | 
   return {
     recordChunkHeight: useLatestCallback((chunkId: number, height: number) => {
       layout.setRowCount(chunkId, height / metrics.lineHeight);
-      updateDrawnRange();
+      scheduleDrawing();
     }),
     scrollViewProps: {
       ref: scrollViewRef,
@@ -91,16 +91,16 @@ export function useViewport({ store, metrics }: LayerProps, errorLine: number | 
       onLayout({ nativeEvent }) {
         viewRef.current.height = nativeEvent.layout.height;
         layout.setColumnCount(countFittingColumns(nativeEvent.layout.width, metrics));
-        updateDrawnRange();
+        scheduleDrawing();
         revealTarget();
       },
       onContentSizeChange() {
-        updateDrawnRange();
+        scheduleDrawing();
         if (store.getState().isTyping) revealTarget();
       },
       onScroll({ nativeEvent }) {
         viewRef.current.offset = nativeEvent.contentOffset.y;
-        updateDrawnRange();
+        scheduleDrawing();
       },
     },
   };

@@ -16,6 +16,7 @@ const NO_LINES: LineRange = { firstLine: 0, lastLine: 0 };
 /** The height of a line that does not wrap, at the default font scale. */
 const MIN_LINE_HEIGHT = 26;
 const DEFAULT_INITIAL_HEIGHT = 240;
+const LINE_COUNT_PER_FRAME = 5;
 
 interface LineRow extends SourceLine {
   /** The line number. */
@@ -50,10 +51,16 @@ function useFollowedLines(
   return markStore;
 }
 
-function MarkableLine({ markStore, ...lineProps }: CodeLineProps & { markStore: StoreApi<LineRange> }): ReactElement {
-  const { line } = lineProps;
+/** Names each prop, since a rest object would render every line again whenever the list renders. */
+function MarkableLine(props: CodeLineProps & { markStore: StoreApi<LineRange> }): ReactElement {
+  const { markStore, line, lineCount, text, startsInComment, hasBreakpoint, onToggleBreakpoint, onHeightChange } =
+    props;
   const isMarked = useStore(markStore, ({ firstLine, lastLine }) => line >= firstLine && line <= lastLine);
-  return <CodeLine {...lineProps} isMarked={isMarked} />;
+  return (
+    <CodeLine
+      {...{ line, lineCount, text, startsInComment, isMarked, hasBreakpoint, onToggleBreakpoint, onHeightChange }}
+    />
+  );
 }
 
 interface CodePanelProps {
@@ -92,7 +99,9 @@ export function CodePanel({
         viewport={viewport}
         aria-label={t('title')}
         tabIndex={0}
-        initialNumToRender={Math.ceil(initialHeight / MIN_LINE_HEIGHT)}
+        initialRowCount={Math.ceil(initialHeight / MIN_LINE_HEIGHT)}
+        isRunning={isRunning}
+        rowCountPerFrame={LINE_COUNT_PER_FRAME}
         renderItem={({ item, index }) => (
           <MarkableLine
             markStore={markStore}

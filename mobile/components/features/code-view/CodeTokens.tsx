@@ -1,40 +1,59 @@
-import type { HighlightKind, HighlightSpan } from '@blinkbench/engine/c';
+import type { HighlightSpan } from '@blinkbench/engine/c';
+import { THEME_COLORS } from '@blinkbench/mobile/src/theme';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 
-const SPAN_CLASSES: Record<Exclude<HighlightKind, 'plain' | 'operator'>, string> = {
-  keyword: 'text-code-keyword',
-  type: 'text-code-keyword',
-  directive: 'text-code-keyword',
-  function: 'text-code-function',
-  constant: 'text-code-number',
-  number: 'text-code-number',
-  string: 'text-code-string',
-  comment: 'text-code-muted',
-};
+/** Code colours are equal in both themes. */
+const COLORS = THEME_COLORS.light;
 
-/** A plain span holds variable names among punctuation and spaces. */
-function colorVariables(text: string): ReactNode[] {
-  return text.split(/(\w+)/).map((segment, index) =>
-    index % 2 === 0 ? (
-      segment
-    ) : (
-      <Text key={index} className="text-code-variable">
-        {segment}
-      </Text>
-    ),
-  );
+/** A browser would paint and hit-test each relatively positioned span as a layer of its own. */
+function createSpanStyle(color: string): TextStyle {
+  return { color, position: 'static' };
+}
+
+const SPAN_STYLES = StyleSheet.create({
+  keyword: createSpanStyle(COLORS.codeKeyword),
+  type: createSpanStyle(COLORS.codeKeyword),
+  directive: createSpanStyle(COLORS.codeKeyword),
+  function: createSpanStyle(COLORS.codeFunction),
+  constant: createSpanStyle(COLORS.codeNumber),
+  number: createSpanStyle(COLORS.codeNumber),
+  string: createSpanStyle(COLORS.codeString),
+  comment: createSpanStyle(COLORS.codeMuted),
+  variable: createSpanStyle(COLORS.codeVariable),
+});
+
+interface TextRun {
+  text: string;
+  style?: TextStyle;
+}
+
+/** Joins neighbouring texts of one colour. Spaces have no colour, and join the run before them. */
+function listTextRuns(spans: HighlightSpan[]): TextRun[] {
+  const runs: TextRun[] = [];
+  function appendText(text: string, style?: TextStyle): void {
+    const lastRun = runs.at(-1);
+    if (lastRun && (lastRun.style === style || text.trim() === '')) lastRun.text += text;
+    else if (text !== '') runs.push({ text, style });
+  }
+  for (const { kind, text } of spans) {
+    if (kind === 'operator') appendText(text);
+    else if (kind !== 'plain') appendText(text, SPAN_STYLES[kind]);
+    // A plain span holds variable names among punctuation and spaces.
+    else text.split(/(\w+)/).forEach((part, index) => appendText(part, index % 2 ? SPAN_STYLES.variable : undefined));
+  }
+  return runs;
 }
 
 /** Coloured spans for the inside of a `text-code-ink` Text. They inherit its font, and punctuation its colour. */
 export function CodeTokens({ spans }: { spans: HighlightSpan[] }): ReactNode[] {
-  return spans.map(({ kind, text }, index) => {
-    if (kind === 'operator') return text;
-    if (kind === 'plain') return colorVariables(text);
-    return (
-      <Text key={index} className={SPAN_CLASSES[kind]}>
+  return listTextRuns(spans).map(({ text, style }, index) =>
+    style ? (
+      <Text key={index} cssInterop={false} style={style}>
         {text}
       </Text>
-    );
-  });
+    ) : (
+      text
+    ),
+  );
 }

@@ -2,6 +2,9 @@ import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+/** Without `content-visibility`, a browser would restyle every descendant for the inherited properties. */
+const HIDDEN_CLASSES = 'pointer-events-none opacity-0 web:invisible web:[content-visibility:hidden]';
+
 interface RetainedViewProps extends PropsWithChildren {
   isVisible: boolean;
   className: string;
@@ -19,7 +22,7 @@ export function RetainedView({ isVisible, className, children }: RetainedViewPro
     <View
       aria-hidden={!isVisible}
       collapsable={false}
-      className={mergeClasses(className, !isVisible && 'pointer-events-none opacity-0 web:invisible')}
+      className={mergeClasses(className, !isVisible && HIDDEN_CLASSES)}
     >
       {wasVisible && children}
     </View>

@@ -42,6 +42,10 @@ export class ListLayout<Row extends KeyedRow> {
     return this.offsets[index];
   }
 
+  sumMinHeights(rows: readonly Row[]): number {
+    return rows.reduce((height, row) => height + this.options.getMinRowHeight(row), 0);
+  }
+
   /** Returns the scroll offset at which the row `key` is in view, which is `scrollOffset` if it already is. */
   getRevealOffset(key: string, scrollOffset: number, viewHeight: number): number {
     const index = this.rows.findIndex((row) => row.key === key);

@@ -100,6 +100,7 @@ function LiteralPill({
   return (
     <View
       ref={ref}
+      cssInterop={false}
       style={[
         styles.pill,
         isOption ? optionStyle : BLOCK_STYLES.literalPill,
@@ -144,6 +145,7 @@ export function ValueBlock({ button, ref, outline, ...drawing }: BlockContentPro
   const pill = (
     <View
       ref={ref}
+      cssInterop={false}
       style={[
         TONE_STYLES[getToneName(block.type)].surface,
         SIZE_STYLES[size].value,
@@ -230,7 +232,13 @@ function BlockName({ block, size, t, button, shortLabel, text }: BlockContentPro
     </>
   );
   if (button) return renderButton(button, size, content, BLOCK_STYLES.name);
-  return icon ? <View style={BLOCK_STYLES.name}>{content}</View> : content;
+  return icon ? (
+    <View cssInterop={false} style={BLOCK_STYLES.name}>
+      {content}
+    </View>
+  ) : (
+    content
+  );
 }
 
 /** A block's icon, words and slots, for a parent that wraps them when they do not fit. */
@@ -254,6 +262,7 @@ export function BlockContent({ button, shortLabel, ...drawing }: BlockContentPro
   return phrases.map((parts, index) => (
     <View
       key={index}
+      cssInterop={false}
       style={[
         BLOCK_STYLES.phrase,
         isStatement && BLOCK_STYLES.statementPhrase,

@@ -53,20 +53,23 @@ export function Notch({ tone, depth, fill }: ShapeProps & { fill?: ColorName }):
 /** One row's part of a C-shape's left side. It overlaps the row above, to hide the border of the top arm. */
 export function IndentBar({ tone, depth }: ShapeProps): ReactElement {
   const frame = { left: getIndent(depth), width: getIndentBarWidth(depth) + 1 };
-  return <View style={[frame, BLOCK_STYLES.indentBar, TONE_STYLES[tone].surface]} />;
+  return <View cssInterop={false} style={[frame, BLOCK_STYLES.indentBar, TONE_STYLES[tone].surface]} />;
 }
 
 /** Hides the top border of an arm where the indent bar above enters it. */
 export function IndentBarJoint({ tone, depth }: ShapeProps): ReactElement {
   return (
-    <View style={[{ width: getIndentBarWidth(depth) - 1 }, BLOCK_STYLES.indentBarJoint, TONE_STYLES[tone].surface]} />
+    <View
+      cssInterop={false}
+      style={[{ width: getIndentBarWidth(depth) - 1 }, BLOCK_STYLES.indentBarJoint, TONE_STYLES[tone].surface]}
+    />
   );
 }
 
 /** The bottom arm of a C-shape. */
 export function Footer({ tone, depth }: ShapeProps): ReactElement {
   return (
-    <View style={[BLOCK_STYLES.footer, TONE_STYLES[tone].surface]}>
+    <View cssInterop={false} style={[BLOCK_STYLES.footer, TONE_STYLES[tone].surface]}>
       <IndentBarJoint tone={tone} depth={depth} />
     </View>
   );

@@ -51,7 +51,7 @@ export function BlockPalette({ editing, onClose }: BlockPaletteProps): ReactElem
               category={candidate}
               isCompact={categories.length > GENERAL_CATEGORY_COUNT}
               isSelected={candidate === category}
-              onPress={() => setCategory(candidate)}
+              onSelect={setCategory}
             />
           ))}
         </View>

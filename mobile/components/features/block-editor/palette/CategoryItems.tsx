@@ -8,6 +8,7 @@ import {
 } from '@blinkbench/engine/blocks';
 import { Button, OverflowScrollView } from '@blinkbench/mobile/components/ui';
 import { useDismissibleView } from '@blinkbench/mobile/src/hooks/useDismissibleView';
+import { useMountedCount } from '@blinkbench/mobile/src/hooks/useMountedCount';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,6 +20,8 @@ import { NameList } from '../pickers/NameList';
 import { PaletteItem } from './PaletteItem';
 
 const STORAGE_KINDS = ['variable', 'list'] as const;
+/** About as many as a phone shows. */
+const ITEM_COUNT_PER_FRAME = 3;
 
 interface CategoryItemsProps {
   editing: BlockEditing;
@@ -34,6 +37,7 @@ export function CategoryItems({ editing, category, onClose }: CategoryItemsProps
   const [newNameKind, setNewNameKind] = useState<NameKind | null>(null);
   const types = editing.blockTypes.filter((type) => BLOCK_DEFINITIONS[type].category === category);
   const blocks = listBlockSuggestions(editing, types);
+  const mountedCount = useMountedCount(blocks.length, ITEM_COUNT_PER_FRAME);
   useDismissibleView(viewRef, onClose);
 
   return (
@@ -55,7 +59,7 @@ export function CategoryItems({ editing, category, onClose }: CategoryItemsProps
               ))}
             </View>
           )}
-          {blocks.map((block, index) => (
+          {blocks.slice(0, mountedCount).map((block, index) => (
             <PaletteItem
               key={`${block.type}:${index}`}
               block={block}

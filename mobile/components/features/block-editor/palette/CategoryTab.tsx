@@ -17,10 +17,10 @@ interface CategoryTabProps {
   /** Omits the icon, so that more tabs fit a row. */
   isCompact: boolean;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (category: BlockCategory) => void;
 }
 
-export function CategoryTab({ category, isCompact, isSelected, onPress }: CategoryTabProps): ReactElement {
+export function CategoryTab({ category, isCompact, isSelected, onSelect }: CategoryTabProps): ReactElement {
   const { t } = useTranslation('blockEditor');
   const { colors } = useTheme();
   const { fill, ink } = BLOCK_TONES[category];
@@ -34,7 +34,7 @@ export function CategoryTab({ category, isCompact, isSelected, onPress }: Catego
       aria-selected={isSelected}
       className={`min-h-11 grow flex-row items-center gap-1 rounded-full pl-1.5 pr-1 ${isNarrow ? 'basis-auto' : 'basis-[30%]'}`}
       style={{ backgroundColor: colors[isSelected ? fill : 'inset'] }}
-      onPress={onPress}
+      onPress={() => onSelect(category)}
     >
       {hasIcon && (
         <View

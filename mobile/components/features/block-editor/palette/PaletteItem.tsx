@@ -1,9 +1,11 @@
 import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
 import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
+import { useDeepStableValue } from '@blinkbench/mobile/src/hooks/useDeepStableValue';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { describeBlock } from '../blocks/block-labels';
 import { BlockPreview } from '../blocks/BlockPreview';
@@ -28,7 +30,10 @@ interface PaletteItemProps {
 }
 
 /** A block that can be added, with a line on what it does. */
-export function PaletteItem({ block, isDraggable = false, onPress }: PaletteItemProps): ReactElement {
+export function PaletteItem({ block: suggestedBlock, isDraggable = false, onPress }: PaletteItemProps): ReactElement {
+  // Every edit suggests the blocks anew, and changes few of them.
+  const block = useDeepStableValue(suggestedBlock);
+  const pressItem = useLatestCallback(onPress);
   const { t } = useTranslation('blockEditor');
   const hint = t(`hints.${block.branches ? 'ifElse' : block.type}`);
   const shownBlock = abbreviateCondition(block);
@@ -43,10 +48,10 @@ export function PaletteItem({ block, isDraggable = false, onPress }: PaletteItem
       accessibilityHint={hint}
       pressedScale={0.98}
       className="min-h-12 flex-row flex-wrap items-center gap-x-2 py-1"
-      onPress={onPress}
+      onPress={pressItem}
     >
       {isDraggable ? (
-        <DragSource block={block} competesWithScroll onTap={onPress}>
+        <DragSource block={block} competesWithScroll onTap={pressItem}>
           {preview}
         </DragSource>
       ) : (

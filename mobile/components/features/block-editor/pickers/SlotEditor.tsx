@@ -10,6 +10,7 @@ import {
   type SlotValue,
 } from '@blinkbench/engine/blocks';
 import { Button, TextField } from '@blinkbench/mobile/components/ui';
+import { useMountedCount } from '@blinkbench/mobile/src/hooks/useMountedCount';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useId, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -26,6 +27,9 @@ import { ParameterEditor } from './ParameterEditor';
 import { PartPicker } from './PartPicker';
 import { PinPicker } from './PinPicker';
 
+/** More than the picker shows, so that it opens at its full height. */
+const VALUE_COUNT_PER_FRAME = 8;
+
 /** What a slot is being filled with. `fixed` is the slot's own list: pins, options or names. */
 export type EntryMode = 'fixed' | 'number' | 'text' | 'boolean' | 'color' | 'block';
 
@@ -33,6 +37,17 @@ export interface SlotEditorProps {
   editing: BlockEditing;
   block: Block;
   slotName: string;
+}
+
+function ValueBlockList({ blocks, onSelect }: { blocks: Block[]; onSelect: (block: Block) => void }): ReactElement {
+  const mountedCount = useMountedCount(blocks.length, VALUE_COUNT_PER_FRAME);
+  return (
+    <View>
+      {blocks.slice(0, mountedCount).map((block, index) => (
+        <PaletteItem key={index} block={block} onPress={() => onSelect(block)} />
+      ))}
+    </View>
+  );
 }
 
 export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps & { mode: EntryMode }): ReactElement {
@@ -53,15 +68,8 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
     if (changeValue(newValue, program)) editing.closePicker();
   }
 
-  if (mode === 'block') {
-    return (
-      <View>
-        {listValueSuggestions(editing, slot, value).map((suggestion, index) => (
-          <PaletteItem key={index} block={suggestion} onPress={() => selectValue(suggestion)} />
-        ))}
-      </View>
-    );
-  }
+  if (mode === 'block')
+    {return <ValueBlockList blocks={listValueSuggestions(editing, slot, value)} onSelect={selectValue} />;}
   if (block.type === 'function') return <ParameterEditor editing={editing} root={block} name={String(value)} />;
   switch (slot.kind) {
     case 'part':

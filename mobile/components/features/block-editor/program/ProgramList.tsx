@@ -15,6 +15,7 @@ import type { ProgramViewport } from './useProgramViewport';
 
 /** The rows that fill a phone's list. They are mounted before the list is measured. */
 const INITIAL_ROW_COUNTS: Record<BlockSize, number> = { regular: 12, tray: 10, compact: 6 };
+const ROW_COUNT_PER_FRAME = 3;
 
 /** The list's scroll view. A press beside the blocks reaches its background. */
 function ProgramScrollView({
@@ -89,7 +90,9 @@ export function ProgramList({
         viewport={viewport}
         aria-label={t('program')}
         tabIndex={isEditable ? undefined : 0}
-        initialNumToRender={INITIAL_ROW_COUNTS[size]}
+        initialRowCount={INITIAL_ROW_COUNTS[size]}
+        isRunning={isRunning}
+        rowCountPerFrame={ROW_COUNT_PER_FRAME}
         renderItem={({ item }) => <ProgramRowView row={item} size={size} layout={viewport.layout} />}
         renderScrollComponent={(scrollViewProps) => <ProgramScrollView {...scrollViewProps} footer={footer} />}
       />

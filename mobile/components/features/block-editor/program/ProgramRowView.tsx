@@ -69,7 +69,7 @@ function MissingRootButton({ row: { rootType } }: RowProps<'missingRoot'>): Reac
   );
 }
 
-export function ProgramRowView({ row, size, layout }: RowProps): ReactElement {
+function RowView({ row, size, layout }: RowProps): ReactElement {
   if (row.kind === 'block') return <BlockRow row={row} size={size} layout={layout} />;
   return (
     <RowFrame row={row} size={size} layout={layout}>
@@ -78,4 +78,11 @@ export function ProgramRowView({ row, size, layout }: RowProps): ReactElement {
       {row.kind === 'missingRoot' && <MissingRootButton row={row} size={size} />}
     </RowFrame>
   );
+}
+
+/** A block's row is rebuilt without its point, so that it keeps its identity through edits of other blocks. */
+export function ProgramRowView({ row, size, layout }: RowProps): ReactElement {
+  if (!('block' in row)) return <RowView row={row} size={size} layout={layout} />;
+  const { key, kind, block, depth, typeAbove } = row;
+  return <RowView row={{ key, kind, block, depth, typeAbove }} size={size} layout={layout} />;
 }

@@ -1,3 +1,4 @@
+import { BLOCK_DEFINITIONS } from '@blinkbench/engine/blocks';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
@@ -17,7 +18,9 @@ export interface RowProps<Kind extends ProgramRow['kind'] = ProgramRow['kind']> 
 function renderNotch(row: ProgramRow): ReactElement | null {
   const depth = getTopEdgeDepth(row);
   if (row.typeAbove) return <Notch tone={getToneName(row.typeAbove)} depth={depth} />;
-  return 'block' in row && row.point ? <Notch tone={getToneName(row.block.type)} depth={depth} fill="canvas" /> : null;
+  const hasNotch =
+    row.kind === 'footer' || (row.kind === 'block' && BLOCK_DEFINITIONS[row.block.type].shape !== 'root');
+  return hasNotch ? <Notch tone={getToneName(row.block.type)} depth={depth} fill="canvas" /> : null;
 }
 
 /** Indents a row's content, and draws the indent bars of the C-shapes around it and the tab from the block above. */
@@ -25,6 +28,7 @@ export function RowFrame({ row, size, layout, style, children, ...viewProps }: R
   return (
     <View
       {...viewProps}
+      cssInterop={false}
       style={[{ minHeight: getMinRowHeight(row, size), paddingLeft: getIndent(row.depth) }, BLOCK_STYLES.row, style]}
       onLayout={layout && (({ nativeEvent }) => layout.setRowHeight(row.key, nativeEvent.layout.height))}
     >

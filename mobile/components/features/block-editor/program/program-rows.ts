@@ -8,7 +8,6 @@ import {
   type BlockType,
   type InsertionPoint,
 } from '@blinkbench/engine/blocks';
-import isEqual from 'fast-deep-equal';
 
 type RowContent =
   /** A statement, or the top or middle arm of a C-shape. */
@@ -45,17 +44,6 @@ export function getTopEdgeDepth(row: ProgramRow): number {
   return row.kind === 'footer' || isBranch ? row.depth + 1 : row.depth;
 }
 
-const rowCache = new WeakMap<Block, ProgramRow>();
-
-/** Returns the block's previous row if that is equal, so that an edit renders only the rows that it changes. */
-function reuseRow(row: ProgramRow): ProgramRow {
-  if (row.kind !== 'block') return row;
-  const previousRow = rowCache.get(row.block);
-  if (previousRow && isEqual(previousRow, row)) return previousRow;
-  rowCache.set(row.block, row);
-  return row;
-}
-
 /** Flattens a program into rows, so that a list can virtualise it and a drag can be resolved from its height alone. */
 export function listProgramRows(program: BlockProgram, options: RowOptions): ProgramRow[] {
   const { isEditable = false, areRootsHidden = false, insertionPoint } = options;
@@ -67,7 +55,7 @@ export function listProgramRows(program: BlockProgram, options: RowOptions): Pro
     const above = rows[rows.length - 1];
     const hasTab = above?.kind === 'block' || (above?.kind === 'footer' && (above.depth > 0 || areRootsHidden));
     if (hasTab) row.typeAbove = above.block.type;
-    rows.push(reuseRow(row));
+    rows.push(row);
   }
 
   function appendBody(parent: Block, depth: number, isRoot: boolean): void {
