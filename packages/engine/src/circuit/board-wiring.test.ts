@@ -42,3 +42,8 @@ it('joins a strip up to the centre gap, and keeps the rails separate', () => {
   expect(listConnectedPins(netlist, 'b:c1').sort()).toEqual(['b:a1', 'b:b1', 'b:c1', 'b:d1', 'b:e1', 'r:1', 'uno:13']);
   expect(listConnectedPins(netlist, 'b:tp25')).toHaveLength(25);
 });
+
+it('names the legs of a part that is wired to several board pins', () => {
+  const pins = describeBoardPins(buildSchematic({ d: 'rgbLed', r: 220, q: 220 }, 'uno:9-r:1 r:2-d:red uno:10-q:1 q:2-d:green'));
+  expect([9, 10].map((pinNumber) => translateMessage(pins[pinNumber].label!))).toEqual(['RGB LED, RED', 'RGB LED, GREEN']);
+});

@@ -47,7 +47,8 @@ function listConnections(netlist: Netlist, ioPin: IoPin): PinConnection[] {
   return [0, 1, 2].flatMap((rank) => connections.filter((connection) => getConnectionRank(connection) === rank));
 }
 
-function describeConnection(netlist: Netlist, { componentId, partType, pinName, seriesOhms }: PinConnection): Message {
+/** Names the part's pin if the part is a module, or if `isShared` with other board pins. */
+function describeConnection(netlist: Netlist, { componentId, partType, pinName, seriesOhms }: PinConnection, isShared: boolean): Message {
   const component = getPinComponent(netlist, createPinId(componentId, pinName));
   const { label } = component;
   const name = describeComponent(component);
@@ -57,20 +58,22 @@ function describeConnection(netlist: Netlist, { componentId, partType, pinName, 
   if (partType === 'uno') {
     return createMessage(seriesOhms > 0 ? 'wiring.boardPinThroughResistor' : 'wiring.boardPin', { pin, ...resistance });
   }
-  const isModule = getPartDefinition(partType).elements.some((element) => element.kind === 'load');
-  if (label) return createMessage(isModule ? 'wiring.labelPin' : 'wiring.label', { label, pin });
-  if (isModule) return createMessage('wiring.partPin', { nameKey, pin });
+  const shouldNamePin = isShared || getPartDefinition(partType).elements.some((element) => element.kind === 'load');
+  if (label) return createMessage(shouldNamePin ? 'wiring.labelPin' : 'wiring.label', { label, pin });
+  if (shouldNamePin) return createMessage('wiring.partPin', { nameKey, pin });
   return seriesOhms > 0 ? createMessage('wiring.throughResistor', { nameKey, ...resistance }) : name;
 }
 
 /** Describes what is wired to each I/O pin, by pin number. Empty when the schematic has no board. */
 export function describeBoardPins(schematic: Schematic): BoardPinWiring[] {
   const { netlist, ioPins } = buildNetwork(schematic);
-  return ioPins.map((ioPin) => {
-    const { pinNumber, pinId } = ioPin;
-    const connections = listConnections(netlist, ioPin);
+  const connectionsByPin = ioPins.map((ioPin) => listConnections(netlist, ioPin));
+  const isShared = ({ componentId, pinName }: PinConnection): boolean =>
+    connectionsByPin.some((connections) => connections[0]?.componentId === componentId && connections[0].pinName !== pinName);
+  return ioPins.map(({ pinNumber, pinId }, index) => {
+    const connections = connectionsByPin[index];
     const isWired = connections.length > 0;
-    const label = isWired ? describeConnection(netlist, connections[0]) : null;
+    const label = isWired ? describeConnection(netlist, connections[0], isShared(connections[0])) : null;
     return { pinNumber, pinName: IO_PIN_NAMES[pinNumber], pinId, isWired, connections, label };
   });
 }

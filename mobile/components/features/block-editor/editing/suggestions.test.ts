@@ -13,7 +13,7 @@ import { describe, expect, it } from 'vitest';
 import { listBlockSuggestions, suggestBlock } from './block-suggestions';
 import { addStatement, resolveInsertionPoint } from './editor-edits';
 import { findPinMismatch, hasPartForRole } from './pin-suggestions';
-import { adaptValueToSlot, combineValueWithSlot } from './value-suggestions';
+import { adaptValueToSlot, combineValueWithSlot, listValueSuggestions } from './value-suggestions';
 
 const boardPins = describeBoardPins(
   buildSchematic(
@@ -123,6 +123,18 @@ describe('suggested blocks', () => {
       combineValueWithSlot(millis, slot, createBlock('arithmetic', { left }), createContext('loop:')).slots;
     expect(addMillis(250)).toMatchObject({ left: 250, right: millis });
     expect(addMillis(500)).toMatchObject({ left: millis, right: 1 });
+  });
+
+  it('come after the maths blocks if the circuit lacks their sensor', () => {
+    const blockTypes: BlockType[] = ['distance', 'analogRead', 'arithmetic'];
+    const blocks = listValueSuggestions(createContext('loop:', blockTypes), getSlotDefinition('wait', 'duration'), 500);
+    expect(blocks.map(({ type }) => type)).toEqual(['analogRead', 'arithmetic', 'distance']);
+  });
+
+  it('include no maths for a colour', () => {
+    const context = createContext('loop:\n  set tint = 0', ['compare', 'arithmetic', 'variable']);
+    const blocks = listValueSuggestions(context, { kind: 'color', defaultValue: '#ff0000' }, '#ff0000');
+    expect(blocks.map(({ type }) => type)).toEqual(['variable']);
   });
 
   it('map to the range of the slot', () => {
