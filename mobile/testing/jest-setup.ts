@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { NativeModules, View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import '../src/i18n/deferred-messages';
@@ -22,4 +22,6 @@ jest.mock('expo-secure-store', () => {
 });
 
 NativeModules.BlePlx = bleModule;
+// The mocked View lacks this method. Only the journeys have a layout to measure.
+Object.assign(View.prototype, { getBoundingClientRect: () => ({ width: 0, height: 0 }) });
 setUpTests();

@@ -14,6 +14,7 @@ const listWindows = () => views.filter(({ parent }) => !parent);
 export function updateLayout() {
   updateViews();
   for (const { node } of listWindows()) node.calculateLayout(WINDOW_SIZE.width, WINDOW_SIZE.height);
+  const changedViews: NativeView[] = [];
   for (const view of views) {
     if (!view.node.hasNewLayout()) continue;
     view.node.markLayoutSeen();
@@ -21,8 +22,11 @@ export function updateLayout() {
     const layout = { x, y, width, height };
     if (isDeepEqual(layout, view.layout)) continue;
     view.layout = layout;
-    view.props.onLayout?.({ nativeEvent: { layout }, persist: () => undefined });
-    if (isScrollView(view.parent)) view.parent.props.onContentSizeChange?.(width, height);
+    changedViews.push(view);
+  }
+  for (const { props, layout, parent } of changedViews) {
+    props.onLayout?.({ nativeEvent: { layout }, persist: () => undefined });
+    if (isScrollView(parent)) parent.props.onContentSizeChange?.(layout.width, layout.height);
   }
 }
 

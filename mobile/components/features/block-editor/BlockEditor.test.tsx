@@ -126,7 +126,7 @@ describe('block editor', () => {
     expect(within(await screen.findByLabelText('wait 1 ms')).getByText('Now')).toBeOnTheScreen();
     act(() => run.setState('b3'));
     expect(within(screen.getByLabelText('wait 2 ms')).getByText('Now')).toBe(screen.getByText('Now'));
-    expect(screen.getByLabelText('wait 3 ms, Problem')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('wait 3 ms, Problem')).toBeOnTheScreen();
     expect(screen.queryAllByRole('button')).toEqual([]);
   });
 

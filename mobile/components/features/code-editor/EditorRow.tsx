@@ -3,10 +3,10 @@ import { CodeTokens, type SourceLine } from '@blinkbench/mobile/components/featu
 import { Icon } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { FONT_FAMILIES, THEME_COLORS } from '@blinkbench/mobile/src/theme';
-import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, use, useDeferredValue, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
+import type { EditorLine } from './editor-lines';
 import { listMatchOffsets } from './text-edits';
 import { INVISIBLE_TEXT_COLOR, type EditorMetrics } from './useEditorMetrics';
 
@@ -37,8 +37,9 @@ export type LineMark = keyof typeof MARK_STYLES;
 /** Carries a row's line number past its views, which therefore do not render when a line is added above. */
 const LineContext = createContext(1);
 
+/** A new line is drawn before the lines below it are numbered again. */
 function LineNumber(): string {
-  return String(use(LineContext));
+  return String(useDeferredValue(use(LineContext)));
 }
 
 /** Text that wraps exactly as the input over it does. */
@@ -113,13 +114,13 @@ function MatchHighlights({ metrics, text, findQuery, matchColumnIndex }: MatchPr
   );
 }
 
-interface EditorRowProps extends MatchProps, SourceLine {
+interface EditorRowProps extends MatchProps, EditorLine {
   /** Starts at 1. */
   line: number;
   hasCaret: boolean;
   hasBreakpoint: boolean;
   mark?: LineMark;
-  onToggleBreakpoint?: (line: number) => void;
+  onToggleBreakpoint?: (lineId: number) => void;
 }
 
 function ColoredText({ metrics, text, startsInComment }: SourceLine & { metrics: EditorMetrics }): ReactElement {
@@ -133,6 +134,7 @@ function ColoredText({ metrics, text, startsInComment }: SourceLine & { metrics:
 /** One line with its number and its marks. A tap on the number toggles a breakpoint. */
 export function EditorRow({
   metrics,
+  id,
   line,
   text,
   startsInComment,
@@ -143,7 +145,6 @@ export function EditorRow({
   matchColumnIndex,
   onToggleBreakpoint,
 }: EditorRowProps): ReactElement {
-  const toggleBreakpoint = useLatestCallback(() => onToggleBreakpoint?.(line));
   return (
     <LineContext value={line}>
       <View className={`overflow-hidden web:contain-content ${hasCaret ? 'bg-code-raised' : ''}`}>
@@ -159,7 +160,7 @@ export function EditorRow({
           suppressHighlighting
           cssInterop={false}
           style={[STYLES.number, metrics.numberStyle]}
-          onPress={onToggleBreakpoint && toggleBreakpoint}
+          onPress={onToggleBreakpoint && (() => onToggleBreakpoint(id))}
         >
           <LineNumber />
           {'\n↳'.repeat(text.length / MIN_ROW_LENGTH)}

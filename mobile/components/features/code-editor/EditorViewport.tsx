@@ -19,10 +19,7 @@ interface EditorViewportProps extends LineMarks {
 /** Scrolls the editor's layers. Each subscribes to what it draws, so a keystroke does not render the scroll view. */
 export function EditorViewport({ store, inputRef, diagnostics, breakpoints }: EditorViewportProps): ReactElement {
   const metrics = useEditorMetrics(store);
-  const { scrollViewProps, recordChunkHeight } = useViewport(
-    { store, metrics },
-    diagnostics.find(isErrorDiagnostic)?.line,
-  );
+  const { scrollViewProps, chunkViews } = useViewport({ store, metrics }, diagnostics.find(isErrorDiagnostic)?.line);
   return (
     <ScrollView {...scrollViewProps} indicatorStyle="white" className="flex-1" contentContainerClassName="grow">
       <View
@@ -34,7 +31,7 @@ export function EditorViewport({ store, inputRef, diagnostics, breakpoints }: Ed
           metrics={metrics}
           diagnostics={diagnostics}
           breakpoints={breakpoints}
-          onChunkLayout={recordChunkHeight}
+          chunkViews={chunkViews}
         />
       </View>
       <SourceInput store={store} metrics={metrics} inputRef={inputRef} />

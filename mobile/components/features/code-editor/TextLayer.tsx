@@ -1,6 +1,8 @@
 import { isErrorDiagnostic, type Diagnostic } from '@blinkbench/engine/diagnostics';
+import type { ViewRegistry } from '@blinkbench/mobile/src/lib/view-registry';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -23,7 +25,7 @@ export interface LineMarks {
 }
 
 interface TextLayerProps extends LayerProps, LineMarks {
-  onChunkLayout: (chunkId: number, height: number) => void;
+  chunkViews: ViewRegistry<number>;
 }
 
 /** An error replaces a warning on its line. */
@@ -54,12 +56,16 @@ function ColoredRows({
     store,
     useShallow(({ text, findOffset }) => (findOffset === undefined ? undefined : getPosition(text, findOffset))),
   );
+  const toggleBreakpoint = useLatestCallback((lineId: number) =>
+    breakpoints?.toggle(firstLineIndex + lines.findIndex(({ id }) => id === lineId) + 1),
+  );
   return lines.slice(start, end).map(({ id, text, startsInComment }, index) => {
     const line = firstLineIndex + start + index + 1;
     return (
       <EditorRow
         key={id}
         metrics={metrics}
+        id={id}
         line={line}
         text={text}
         startsInComment={startsInComment}
@@ -68,7 +74,7 @@ function ColoredRows({
         mark={findMark(diagnostics, line)}
         findQuery={findQuery}
         matchColumnIndex={match?.lineIndex === line - 1 ? match.columnIndex : undefined}
-        onToggleBreakpoint={breakpoints?.toggle}
+        onToggleBreakpoint={breakpoints && toggleBreakpoint}
       />
     );
   });
@@ -91,7 +97,7 @@ function joinLines(lines: LineChunk['lines']): string {
 
 /** The lines above and below the drawn ones are one plain text each, which is as tall as they are in the input. */
 function Chunk({ layer, id, index }: { layer: TextLayerProps; id: number; index: number }): ReactElement | null {
-  const { store, metrics, onChunkLayout } = layer;
+  const { store, metrics, chunkViews } = layer;
   const lines = useStore(store, ({ chunks }) => chunks.at(index)?.lines);
   const drawnLines = useStore(
     store,
@@ -101,7 +107,7 @@ function Chunk({ layer, id, index }: { layer: TextLayerProps; id: number; index:
   const start = drawnLines?.start ?? 0;
   const end = drawnLines?.end ?? 0;
   return (
-    <View className="web:contain-content" onLayout={({ nativeEvent }) => onChunkLayout(id, nativeEvent.layout.height)}>
+    <View className="web:contain-content" ref={(view) => chunkViews.attachView(id, view)}>
       {start > 0 && <WrappedText metrics={metrics}>{joinLines(lines.slice(0, start))}</WrappedText>}
       {drawnLines && <ColoredRows layer={layer} lines={lines} {...drawnLines} />}
       {end < lines.length && <WrappedText metrics={metrics}>{joinLines(lines.slice(end))}</WrappedText>}

@@ -1,3 +1,4 @@
+import { ViewRegistry } from '@blinkbench/mobile/src/lib/view-registry';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -14,7 +15,8 @@ const OVERSCAN_ROW_COUNT = 6;
 
 interface Viewport {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
-  recordChunkHeight: (chunkId: number, height: number) => void;
+  /** By chunk id. */
+  chunkViews: ViewRegistry<number>;
 }
 
 /** Returns what to keep in view: the caret, or else the current match, or else `errorLine` (from 1). */
@@ -30,6 +32,7 @@ function findTarget(
 /** Publishes the range of lines to draw, and scrolls to what the user is working on. */
 export function useViewport({ store, metrics }: LayerProps, errorLine: number | undefined): Viewport {
   const [layout] = useState(() => new EditorLayout());
+  const [chunkViews] = useState(() => new ViewRegistry<number>());
   const scrollViewRef = useRef<ScrollView>(null);
   const viewRef = useRef({ offset: 0, height: 0 });
   const frameRequestRef = useRef(0);
@@ -51,6 +54,12 @@ export function useViewport({ store, metrics }: LayerProps, errorLine: number | 
       store.setState({ drawnRange, viewBounds: { top: offset, bottom: offset + height } });
       if (!shallow(drawnRange, target)) scheduleDrawing();
     });
+  }
+
+  function measureChunks(): void {
+    for (const { key, bounds } of chunkViews.measureViews())
+      {layout.setRowCount(key, bounds.height / metrics.lineHeight);}
+    scheduleDrawing();
   }
 
   const revealTarget = useLatestCallback(() => {
@@ -79,10 +88,7 @@ export function useViewport({ store, metrics }: LayerProps, errorLine: number | 
   }, [store, errorLine, revealTarget]);
 
   return {
-    recordChunkHeight: useLatestCallback((chunkId: number, height: number) => {
-      layout.setRowCount(chunkId, height / metrics.lineHeight);
-      scheduleDrawing();
-    }),
+    chunkViews,
     scrollViewProps: {
       ref: scrollViewRef,
       nestedScrollEnabled: true,
@@ -91,11 +97,11 @@ export function useViewport({ store, metrics }: LayerProps, errorLine: number | 
       onLayout({ nativeEvent }) {
         viewRef.current.height = nativeEvent.layout.height;
         layout.setColumnCount(countFittingColumns(nativeEvent.layout.width, metrics));
-        scheduleDrawing();
+        measureChunks();
         revealTarget();
       },
       onContentSizeChange() {
-        scheduleDrawing();
+        measureChunks();
         if (store.getState().isTyping) revealTarget();
       },
       onScroll({ nativeEvent }) {

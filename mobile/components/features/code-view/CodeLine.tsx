@@ -2,6 +2,7 @@ import { tokenizeForHighlighting } from '@blinkbench/engine/c/highlighting';
 import { getToggleProps } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
+import type { ViewRegistry } from '@blinkbench/mobile/src/lib/view-registry';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -55,7 +56,8 @@ export interface CodeLineProps extends SourceLine {
   isMarked?: boolean;
   hasBreakpoint?: boolean;
   onToggleBreakpoint?: (line: number) => void;
-  onHeightChange?: (line: number, height: number) => void;
+  /** Receives the line's view, under its number. */
+  rowViews?: ViewRegistry<string>;
 }
 
 export function CodeLine({
@@ -66,16 +68,16 @@ export function CodeLine({
   isMarked = false,
   hasBreakpoint = false,
   onToggleBreakpoint,
-  onHeightChange,
+  rowViews,
 }: CodeLineProps): ReactElement {
   return (
     <View
+      ref={rowViews && ((view) => rowViews.attachView(String(line), view))}
       aria-current={isMarked || undefined}
       className={mergeClasses(
         'flex-row border-l-4 py-[3px] pl-2 pr-3',
         isMarked ? 'border-code-function bg-code-mark' : 'border-code',
       )}
-      onLayout={onHeightChange && (({ nativeEvent }) => onHeightChange(line, nativeEvent.layout.height))}
     >
       <CodeText aria-hidden className={`text-caption leading-5 ${isMarked ? 'text-code-ink' : 'text-code-muted'}`}>
         {formatLinePrefix(text, line, lineCount)}

@@ -53,13 +53,10 @@ function useFollowedLines(
 
 /** Names each prop, since a rest object would render every line again whenever the list renders. */
 function MarkableLine(props: CodeLineProps & { markStore: StoreApi<LineRange> }): ReactElement {
-  const { markStore, line, lineCount, text, startsInComment, hasBreakpoint, onToggleBreakpoint, onHeightChange } =
-    props;
+  const { markStore, line, lineCount, text, startsInComment, hasBreakpoint, onToggleBreakpoint, rowViews } = props;
   const isMarked = useStore(markStore, ({ firstLine, lastLine }) => line >= firstLine && line <= lastLine);
   return (
-    <CodeLine
-      {...{ line, lineCount, text, startsInComment, isMarked, hasBreakpoint, onToggleBreakpoint, onHeightChange }}
-    />
+    <CodeLine {...{ line, lineCount, text, startsInComment, isMarked, hasBreakpoint, onToggleBreakpoint, rowViews }} />
   );
 }
 
@@ -90,7 +87,6 @@ export function CodePanel({
   const [viewport] = useState(createLineViewport);
   const markStore = useFollowedLines(viewport, markedLines, isRunning);
   const rows = listLineRows(source);
-  const recordLineHeight = (line: number, height: number): void => viewport.layout.setRowHeight(String(line), height);
 
   return (
     <View className={mergeClasses('flex-1 overflow-hidden rounded-panel border border-code-raised bg-code', className)}>
@@ -111,7 +107,7 @@ export function CodePanel({
             startsInComment={item.startsInComment}
             hasBreakpoint={breakpointLines?.includes(index + 1)}
             onToggleBreakpoint={onToggleBreakpoint}
-            onHeightChange={recordLineHeight}
+            rowViews={viewport.layout.rowViews}
           />
         )}
       />

@@ -28,7 +28,7 @@ interface ViewportListProps<Row extends KeyedRow> extends Pick<
   rowCountPerFrame: number;
   /** True while a run makes the list jump. Until it is touched, a long list then mounts only the rows in view. */
   isRunning: boolean;
-  /** A row that can exceed its minimum height reports it to `viewport.layout.setRowHeight`. */
+  /** A row that can exceed its minimum height attaches its view to `viewport.layout.rowViews`. */
   renderItem: FlatListProps<Row>['renderItem'];
 }
 

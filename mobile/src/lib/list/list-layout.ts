@@ -1,5 +1,7 @@
 import { clampNumber } from '@blinkbench/engine/utilities';
 
+import { ViewRegistry } from '../view-registry';
+
 /** The space above the first row and below the last. */
 export const LIST_PADDING = 12;
 /** The space that is kept between a revealed row and the edge of the view. */
@@ -15,9 +17,10 @@ export interface ListLayoutOptions<Row> {
   revealFraction?: number;
 }
 
-/** The vertical geometry of a list. A row has its minimum height until it reports another one. */
+/** The vertical geometry of a list. A row has its minimum height until its view has been measured. */
 export class ListLayout<Row extends KeyedRow> {
   rows: readonly Row[] = [];
+  readonly rowViews = new ViewRegistry<string>();
   private readonly measuredHeights = new Map<string, number>();
   private offsets: number[] | null = null;
 
@@ -27,6 +30,10 @@ export class ListLayout<Row extends KeyedRow> {
     if (rows === this.rows) return;
     this.rows = rows;
     this.offsets = null;
+  }
+
+  measureRows(): void {
+    for (const { key, bounds } of this.rowViews.measureViews()) this.setRowHeight(key, bounds.height);
   }
 
   setRowHeight(key: string, height: number): void {

@@ -44,6 +44,7 @@ export class ListViewport<Row extends KeyedRow = KeyedRow> {
 
   recordViewHeight(viewHeight: number): void {
     this.viewHeight = viewHeight;
+    this.layout.measureRows();
     this.events.emit('resize');
     this.focusRow(this.focusedKey);
   }
@@ -51,6 +52,7 @@ export class ListViewport<Row extends KeyedRow = KeyedRow> {
   /** Rows that are measured after a jump can push its target out of view. */
   recordContentHeight(contentHeight: number): void {
     this.contentHeight = contentHeight;
+    this.layout.measureRows();
     this.events.emit('contentResize');
     if (this.latestJump && Date.now() < this.latestJump.expiresAtMs) this.scrollToRow(this.latestJump.key, false);
   }

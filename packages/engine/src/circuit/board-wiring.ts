@@ -48,7 +48,11 @@ function listConnections(netlist: Netlist, ioPin: IoPin): PinConnection[] {
 }
 
 /** Names the part's pin if the part is a module, or if `isShared` with other board pins. */
-function describeConnection(netlist: Netlist, { componentId, partType, pinName, seriesOhms }: PinConnection, isShared: boolean): Message {
+function describeConnection(
+  netlist: Netlist,
+  { componentId, partType, pinName, seriesOhms }: PinConnection,
+  isShared: boolean,
+): Message {
   const component = getPinComponent(netlist, createPinId(componentId, pinName));
   const { label } = component;
   const name = describeComponent(component);
@@ -69,7 +73,9 @@ export function describeBoardPins(schematic: Schematic): BoardPinWiring[] {
   const { netlist, ioPins } = buildNetwork(schematic);
   const connectionsByPin = ioPins.map((ioPin) => listConnections(netlist, ioPin));
   const isShared = ({ componentId, pinName }: PinConnection): boolean =>
-    connectionsByPin.some((connections) => connections[0]?.componentId === componentId && connections[0].pinName !== pinName);
+    connectionsByPin.some(
+      (connections) => connections[0]?.componentId === componentId && connections[0].pinName !== pinName,
+    );
   return ioPins.map(({ pinNumber, pinId }, index) => {
     const connections = connectionsByPin[index];
     const isWired = connections.length > 0;

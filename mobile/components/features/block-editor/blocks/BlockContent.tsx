@@ -187,7 +187,7 @@ function Slot({ slotName, valueText, ...drawing }: SlotProps): ReactElement {
   const isDropTarget = slotControls !== undefined && acceptsValueBlock(getSlotDefinition(block.type, slotName));
   const isActive = slotControls?.activeSlot?.blockId === block.id && slotControls.activeSlot.slotName === slotName;
   const pillProps: PillProps = {
-    ref: isDropTarget ? (view) => (view ? slotControls.drag.registerSlot(view, reference) : undefined) : undefined,
+    ref: isDropTarget ? (view) => slotControls.drag.slotViews.attachView(reference, view) : undefined,
     outline: (isActive || (isDropTarget && slotControls.isPlacingValue)) && <SlotOutline isActive={isActive} />,
   };
   const button = slotControls && {

@@ -22,14 +22,14 @@ interface DragOverlayProps {
 
 function ActiveOverlay({ drag, size, block }: DragOverlayProps & { block: Block }): ReactElement {
   const { previewPosition, indicatorPosition } = drag;
-  const hasIndicator = useStore(drag.overlay, (state) => state.hasIndicator);
   const previewStyle = useAnimatedStyle(() => {
     const { x, y } = previewPosition.get();
     return { transform: [{ translateX: x }, { translateY: y }, { rotate: '-2deg' }] };
   });
   const indicatorStyle = useAnimatedStyle(() => {
-    const { x, y } = indicatorPosition.get();
-    return { opacity: hasIndicator ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
+    const position = indicatorPosition.get();
+    const { x, y } = position ?? { x: 0, y: 0 };
+    return { opacity: position ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
   });
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
@@ -48,6 +48,6 @@ function ActiveOverlay({ drag, size, block }: DragOverlayProps & { block: Block 
 
 /** The dragged block, and the line that shows where it would go. */
 export function DragOverlay({ drag, size }: DragOverlayProps): ReactElement | null {
-  const block = useStore(drag.overlay, (state) => state.block);
+  const block = useStore(drag.draggedBlock);
   return block && <ActiveOverlay drag={drag} size={size} block={block} />;
 }

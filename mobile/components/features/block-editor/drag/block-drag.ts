@@ -10,6 +10,7 @@ import { getDistanceToRect } from '@blinkbench/engine/layout';
 import { clampNumber } from '@blinkbench/engine/utilities';
 import { playLightHaptic } from '@blinkbench/mobile/src/lib/haptics';
 import { LIST_PADDING } from '@blinkbench/mobile/src/lib/list/list-layout';
+import { ViewRegistry } from '@blinkbench/mobile/src/lib/view-registry';
 import type { View } from 'react-native';
 import { makeMutable } from 'react-native-reanimated';
 import { createStore } from 'zustand';
@@ -54,13 +55,12 @@ function isPointerOverList({ block, pointer, listBounds }: DragSession): boolean
 /** Tracks one block from the palette or the program to where it is dropped. Points are in window coordinates. */
 export class BlockDrag {
   readonly previewPosition = makeMutable<Point>({ x: 0, y: 0 });
-  readonly indicatorPosition = makeMutable<Point>({ x: 0, y: 0 });
-  readonly overlay = createStore<{ block: Block | null; hasIndicator: boolean }>(() => ({
-    block: null,
-    hasIndicator: false,
-  }));
+  /** Null while the block is not over a gap. */
+  readonly indicatorPosition = makeMutable<Point | null>(null);
+  readonly draggedBlock = createStore<Block | null>(() => null);
+  /** The slots that take a value block. */
+  readonly slotViews = new ViewRegistry<SlotReference>();
 
-  private readonly slotViews = new Map<View, SlotReference>();
   private editorView: View | null = null;
   private session: DragSession | null = null;
   private frameRequest = 0;
@@ -71,12 +71,6 @@ export class BlockDrag {
     this.editorView = view;
   }
 
-  /** Makes a slot a drop target until the returned function is called. */
-  registerSlot(view: View, slot: SlotReference): () => void {
-    this.slotViews.set(view, slot);
-    return () => void this.slotViews.delete(view);
-  }
-
   isActive(): boolean {
     return this.session !== null;
   }
@@ -85,6 +79,8 @@ export class BlockDrag {
     const editorBounds = this.editorView?.getBoundingClientRect();
     const listBounds = this.viewport.getBounds();
     if (!editorBounds || !listBounds) return;
+    // A list that is shorter than its view is not measured after an edit.
+    this.viewport.layout.measureRows();
     const blockIds = new Set(listBlocks([block]).map(({ id }) => id));
     this.session = {
       block,
@@ -101,7 +97,7 @@ export class BlockDrag {
     // Unmounting the dragged row would end its gesture.
     this.viewport.retainRows(true);
     this.movePointer(startPoint);
-    this.overlay.setState({ block });
+    this.draggedBlock.setState(block, true);
     store.setState({ draggedBlockIds: blockIds });
     playLightHaptic();
   }
@@ -132,7 +128,8 @@ export class BlockDrag {
   cancelDrag(): void {
     cancelAnimationFrame(this.frameRequest);
     this.session?.store.setState({ draggedBlockIds: undefined, dropSlot: undefined });
-    this.overlay.setState({ block: null, hasIndicator: false });
+    this.draggedBlock.setState(null);
+    this.indicatorPosition.set(null);
     this.viewport.retainRows(false);
     this.session = null;
   }
@@ -152,18 +149,17 @@ export class BlockDrag {
     session.target = isOverList ? { point: gap?.point ?? null } : null;
     if (gap?.point === session.indicatedPoint) return;
     session.indicatedPoint = gap?.point;
-    this.overlay.setState({ hasIndicator: gap !== null });
-    if (!gap) return;
+    if (!gap) return this.indicatorPosition.set(null);
     const x = listBounds.left + LIST_PADDING + getIndent(gap.depth);
     this.indicatorPosition.set({ x: x - editorBounds.left, y: contentTop + gap.offset - editorBounds.top });
   }
 
   /** Of nested slots under `pointer`, the innermost wins. */
   private findNearestSlot(pointer: Point): SlotReference | undefined {
-    const candidates = Array.from(this.slotViews, ([view, slot]) => {
-      const rect = view.getBoundingClientRect();
-      return { slot, distance: getDistanceToRect(pointer, rect), width: rect.width };
-    }).filter(({ distance }) => distance <= SLOT_SNAP_DISTANCE);
+    const candidates = this.slotViews
+      .measureViews()
+      .map(({ key, bounds }) => ({ slot: key, distance: getDistanceToRect(pointer, bounds), width: bounds.width }))
+      .filter(({ distance }) => distance <= SLOT_SNAP_DISTANCE);
     return candidates.sort((first, second) => first.distance - second.distance || first.width - second.width)[0]?.slot;
   }
 

@@ -94,12 +94,19 @@ export function combineValueWithSlot(
 /** Returns 0 for a block that fits `slot`, 1 if the circuit lacks the part that it reads, and 2 if it does not fit. */
 function getSuggestionRank(type: BlockType, slot: SlotDefinition, { boardPins }: SuggestionContext): number {
   if (!fitsSlot(type, slot)) return 2;
-  return Number(listSlotDefinitions(type).some(([, input]) => input.kind === 'pin' && !hasPartForRole(input.role, boardPins)));
+  return Number(
+    listSlotDefinitions(type).some(([, input]) => input.kind === 'pin' && !hasPartForRole(input.role, boardPins)),
+  );
 }
 
 /** A colour is a number in C, but only a variable or a function is likely to hold one. */
 function isOffered(type: BlockType, slot: SlotDefinition): boolean {
-  return slot.kind !== 'color' || fitsSlot(type, slot) || BLOCK_DEFINITIONS[type].category === 'variables' || type === 'result';
+  return (
+    slot.kind !== 'color' ||
+    fitsSlot(type, slot) ||
+    BLOCK_DEFINITIONS[type].category === 'variables' ||
+    type === 'result'
+  );
 }
 
 /** Returns the value blocks for a slot that holds `current`, the best fits first. */
@@ -109,7 +116,9 @@ export function listValueSuggestions(context: SuggestionContext, slot: SlotDefin
       (type) => BLOCK_DEFINITIONS[type].shape === 'value' && BLOCK_DEFINITIONS[type].category === category,
     ),
   );
-  const rankedTypes = [0, 1, 2].flatMap((rank) => valueTypes.filter((type) => isOffered(type, slot) && getSuggestionRank(type, slot, context) === rank));
+  const rankedTypes = [0, 1, 2].flatMap((rank) =>
+    valueTypes.filter((type) => isOffered(type, slot) && getSuggestionRank(type, slot, context) === rank),
+  );
   const currentVariable = isBlock(current) ? current.slots?.variable : undefined;
   return listBlockSuggestions(context, rankedTypes)
     .filter((block) => block.type !== 'variable' || block.slots?.variable !== currentVariable)

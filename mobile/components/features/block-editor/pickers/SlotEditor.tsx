@@ -68,8 +68,9 @@ export function SlotEditor({ editing, block, slotName, mode }: SlotEditorProps &
     if (changeValue(newValue, program)) editing.closePicker();
   }
 
-  if (mode === 'block')
-    {return <ValueBlockList blocks={listValueSuggestions(editing, slot, value)} onSelect={selectValue} />;}
+  if (mode === 'block') {
+    return <ValueBlockList blocks={listValueSuggestions(editing, slot, value)} onSelect={selectValue} />;
+  }
   if (block.type === 'function') return <ParameterEditor editing={editing} root={block} name={String(value)} />;
   switch (slot.kind) {
     case 'part':

@@ -11,7 +11,7 @@ import { getMinRowHeight, type RowLayout } from './row-layout';
 export interface RowProps<Kind extends ProgramRow['kind'] = ProgramRow['kind']> {
   row: ProgramRow & { kind: Kind };
   size: BlockSize;
-  /** Receives the row's height. */
+  /** Measures the row. */
   layout?: RowLayout;
 }
 
@@ -28,9 +28,9 @@ export function RowFrame({ row, size, layout, style, children, ...viewProps }: R
   return (
     <View
       {...viewProps}
+      ref={layout && ((view) => layout.rowViews.attachView(row.key, view))}
       cssInterop={false}
       style={[{ minHeight: getMinRowHeight(row, size), paddingLeft: getIndent(row.depth) }, BLOCK_STYLES.row, style]}
-      onLayout={layout && (({ nativeEvent }) => layout.setRowHeight(row.key, nativeEvent.layout.height))}
     >
       {Array.from({ length: row.depth }, (_, depth) => (
         <IndentBar key={depth} depth={depth} tone={depth === 0 && size !== 'tray' ? 'root' : 'control'} />
