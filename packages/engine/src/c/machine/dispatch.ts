@@ -79,10 +79,8 @@ export function executeInstructions<Context>(
       budgetCycles -= instruction.runCycles;
     }
     const { runStepCount } = instruction;
-    if (runStepCount > 0) {
-      stepCount += runStepCount;
-      lastRun = instruction;
-    }
+    stepCount += runStepCount;
+    if (runStepCount > 0) lastRun = instruction;
 
     run: for (; ; instruction = instruction.next) {
       // Hermes 0.12 would copy a local that only one case declares on every iteration.

@@ -24,6 +24,16 @@ it.each([
   expect(getValues()).toEqual([expectedValue]);
 });
 
+it('shows the variables of a recursive function after their last use', () => {
+  const { machine } = startSketch(
+    'int total; void f(long long n) { if (n & 3) f(n - 1);\ntotal++; }',
+    'f((1LL << 60) + 2);',
+  );
+  const texts = [];
+  while (machine.step(1000) === 'step') texts.push(machine.listVariables().find(({ name }) => name === 'n')?.value);
+  expect(texts.slice(-3)).toEqual([0n, 1n, 2n].map((offset) => String(2n ** 60n + offset)));
+});
+
 it('keeps the partial result of an expression while a handler calls the same function', () => {
   const { machine, host, getValues } = startSketch(
     'int f(int n) { return n * 3 - (n > 5 ? n * 5 : n * 7); } void onEdge() { f(1); }',

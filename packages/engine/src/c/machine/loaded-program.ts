@@ -4,6 +4,7 @@ import { Opcode } from './opcodes';
 import type { FunctionInfo, Program } from './program';
 import { createRegisters, Register } from './register';
 import { isolateRun, isRepetition, isRunEnd, sumRun } from './runs';
+import { listSavedRegisters } from './saved-registers';
 import { selectShortForm } from './short-forms';
 import { createRegisterList, type RegisterList } from './value-stack';
 
@@ -69,18 +70,14 @@ export class LoadedProgram {
 
   /** Returns the registers that the `CallKnown` instruction `call` saves if its callee is active. */
   getSavedRegisters(call: LoadedInstruction, savesWindow: boolean): RegisterList {
-    const { registers } = this;
-    const { windowStart, windowSize, liveRegisterCount, frameRegister, frameSize } = this.program.functions[call.d];
+    const { registers, program } = this;
+    const callee = program.functions[call.d];
+    const { windowStart, windowSize } = callee;
     if (savesWindow) {
       return (this.windows[call.d] ??= createRegisterList(registers.slice(windowStart, windowStart + windowSize)));
     }
-    // Where a function calls itself, the live registers are those of this call, and the result replaces its target.
-    const ownLiveRegisterCount = call.source.d;
-    const liveRegisters = registers
-      .slice(windowStart, windowStart + (ownLiveRegisterCount || liveRegisterCount))
-      .filter((register) => frameSize > 0 || register !== registers[frameRegister])
-      .filter((register) => ownLiveRegisterCount === 0 || register !== call.a);
-    return (call.savedRegisters = createRegisterList(liveRegisters));
+    const indexes = listSavedRegisters(program.instructions, call.source, callee);
+    return (call.savedRegisters = createRegisterList(indexes.map((index) => registers[index])));
   }
 
   private getSuccessor(instruction: LoadedInstruction): LoadedInstruction {

@@ -27,7 +27,7 @@ export function createRegisterList(registers: readonly Register[]): RegisterList
   return { pushOrder: registers.reduceRight(prependLink, null), popOrder: registers.reduce(prependLink, null) };
 }
 
-/** The stack on which recursive calls save registers. Hermes follows a link several times faster than it indexes an array. */
+/** The stack on which recursive calls save registers. Hermes follows a link faster than it indexes an array. */
 export class ValueStack {
   private readonly bottom = new Cell(null);
   private top = this.bottom;
