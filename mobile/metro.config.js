@@ -9,6 +9,8 @@ config.cacheVersion = [
   ...['./svgr.config', './assets/parts/svgr.config'].map((name) => readFileSync(require.resolve(name), 'utf8')),
 ].join();
 config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
+// V8 compiles a parenthesized function while it downloads, off the main thread. Each module is such an argument.
+config.transformer.minifierConfig.output.wrap_func_args = true;
 config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');
 config.resolver.sourceExts.push('svg');
 // The C compiler's passes are mutually recursive functions, and none of them runs while modules load.
