@@ -1,7 +1,7 @@
 import { getPartDefinition, type PartType } from '@blinkbench/engine/circuit';
 import { RESOURCES } from '@blinkbench/mobile/src/i18n/resources';
 
-import { countMatches, indexWords, listWords } from './word-search';
+import { createWordMatcher, indexWords, listWords } from './word-search';
 
 /** Lists the texts that identify a part in any language, from the most specific to the least. */
 export function listPartSearchTexts(type: PartType): string[] {
@@ -18,11 +18,11 @@ export function listPartSearchTexts(type: PartType): string[] {
  * colour in the query excludes nothing. Matches by name come first.
  */
 export function searchParts(types: readonly PartType[], query: string): PartType[] {
-  const queryWords = listWords(query);
+  const matchers = listWords(query).map(createWordMatcher);
   const results = types.map((type) => {
-    const [nameMatchCount, matchCount] = listPartSearchTexts(type).map((text) =>
-      countMatches(indexWords(text), queryWords),
-    );
+    const [nameMatchCount, matchCount] = listPartSearchTexts(type)
+      .map(indexWords)
+      .map((words) => matchers.filter((isMatch) => isMatch(words)).length);
     return { type, nameMatchCount, matchCount };
   });
   const requiredCount = Math.max(1, ...results.map(({ matchCount }) => matchCount));

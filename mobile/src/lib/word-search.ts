@@ -10,20 +10,25 @@ export function listWords(text: string): string[] {
   );
 }
 
-/** Returns the distinct words by which `text` is found. A hyphenated or camel-case word counts whole and in parts. */
-export function indexWords(text: string): string[] {
-  return [...new Set(listWords(`${text} ${text.replace(/-|([a-z])(?=[A-Z])/g, '$1 ')}`))];
+/**
+ * Returns the distinct words by which `text` is found, each between two spaces, so that one substring search covers
+ * them all. A hyphenated or camel-case word counts whole and in parts.
+ */
+export function indexWords(text: string): string {
+  const words = new Set(listWords(`${text} ${text.replace(/-|([a-z])(?=[A-Z])/g, '$1 ')}`));
+  return ` ${[...words].join(' ')} `;
 }
 
-function createWordMatcher(queryWord: string): (word: string) => boolean {
+/** Returns a test of whether `queryWord` matches a word in a result of `indexWords`. */
+export function createWordMatcher(queryWord: string): (indexedWords: string) => boolean {
   // A part number is often typed without its prefix, as in "595", or as it is printed, as in "SN74HC595N".
-  return /\d\d/.test(queryWord)
-    ? (word) => word.includes(queryWord) || (/[a-z]\d\d/.test(word) && queryWord.includes(word))
-    : (word) =>
-        word.startsWith(queryWord) || (queryWord.startsWith(word) && /^e?s$/.test(queryWord.slice(word.length)));
-}
-
-/** Counts the `queryWords` that match one of `words`. */
-export function countMatches(words: string[], queryWords: string[]): number {
-  return queryWords.filter((queryWord) => words.some(createWordMatcher(queryWord))).length;
+  if (/\d\d/.test(queryWord)) {
+    const isInQuery = (word: string): boolean => queryWord.includes(word) && /[a-z]\d\d/.test(word);
+    return (indexedWords) => indexedWords.includes(queryWord) || indexedWords.split(' ').some(isInQuery);
+  }
+  const singulars = ['s', 'es'].flatMap((ending) =>
+    queryWord.endsWith(ending) ? queryWord.slice(0, -ending.length) : [],
+  );
+  const substrings = [` ${queryWord}`, ...singulars.filter(Boolean).map((singular) => ` ${singular} `)];
+  return (indexedWords) => substrings.some((substring) => indexedWords.includes(substring));
 }

@@ -1,21 +1,16 @@
 import { getPartDefinition } from '@blinkbench/engine/circuit';
 import { AboutSheet, SearchField } from '@blinkbench/mobile/components/features/circuit-editor';
 import { ScreenHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { Button, EmptyState } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';
 import { useBundledLessons } from '@blinkbench/mobile/src/hooks/useLesson';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { scheduleTask } from '@blinkbench/mobile/src/lib/task-scheduler';
 import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { FunctionSheet } from './FunctionSheet';
-import { ResultGroup } from './ResultGroup';
-import { createSearchIndex, searchIndex, type SearchEntry } from './search-index';
-
-const EXAMPLE_QUERIES = ['LED', 'servo', 'sensor', 'millis'];
-/** In a shorter window, the keyboard would cover the examples. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 800;
+import { createSearchIndex, type SearchEntry } from './search-index';
+import { SearchResults } from './SearchResults';
 
 interface SearchScreenProps {
   onOpenLesson: (lessonId: string) => void;
@@ -35,7 +30,6 @@ export function SearchScreen({ onOpenLesson, onBack }: SearchScreenProps): React
   );
   // Without the index, a query would show "Nothing found".
   const deferredQuery = useDeferredValue(index ? query.trim() : '');
-  const groups = searchIndex(index ?? [], deferredQuery);
   const closeSheet = (): void => setSheetEntry(undefined);
 
   function openEntry(entry: SearchEntry): void {
@@ -53,24 +47,7 @@ export function SearchScreen({ onOpenLesson, onBack }: SearchScreenProps): React
         </ScreenHeader>
       }
     >
-      {groups.map((group) => (
-        <ResultGroup key={group.kind} {...group} onOpen={openEntry} />
-      ))}
-      {groups.length === 0 && (
-        <EmptyState
-          mood={deferredQuery ? 'puzzled' : 'happy'}
-          icon="search"
-          minHeightForIllustration={MIN_HEIGHT_FOR_ILLUSTRATION}
-          title={t(deferredQuery ? 'noResult.title' : 'start.title')}
-          message={t(deferredQuery ? 'noResult.message' : 'start.message')}
-        >
-          <View className="flex-row flex-wrap justify-center gap-2">
-            {EXAMPLE_QUERIES.map((example) => (
-              <Button key={example} variant="secondary" size="sm" label={example} onPress={() => setQuery(example)} />
-            ))}
-          </View>
-        </EmptyState>
-      )}
+      <SearchResults index={index} query={deferredQuery} onOpen={openEntry} onSelectExample={setQuery} />
       {sheetEntry?.kind === 'function' && <FunctionSheet entry={sheetEntry} onClose={closeSheet} />}
       {sheetEntry?.kind === 'part' && (
         <AboutSheet

@@ -4,7 +4,7 @@ import type { Task } from '@blinkbench/engine/grading';
 import { FUNCTION_DESCRIPTIONS } from '@blinkbench/mobile/src/i18n/function-descriptions';
 import { RESOURCES } from '@blinkbench/mobile/src/i18n/resources';
 import { listPartSearchTexts } from '@blinkbench/mobile/src/lib/part-search';
-import { countMatches, indexWords, listWords } from '@blinkbench/mobile/src/lib/word-search';
+import { createWordMatcher, indexWords, listWords } from '@blinkbench/mobile/src/lib/word-search';
 
 /** The name by which a sketch calls the members of a class, where that differs from the class's. */
 const OBJECT_NAMES: Partial<Record<string, string>> = {
@@ -24,7 +24,9 @@ export type SearchEntry = ({ kind: 'lesson' | 'project' | 'function'; id: string
   title: string;
   subtitle: string;
   /** The words of the title, and then of ever more of the entry's text. An earlier tier ranks higher. */
-  wordTiers: string[][];
+  wordTiers: string[];
+  /** The title's keywords, joined. A query with the same ones ranks the entry first. */
+  titleKey: string;
 };
 
 export interface SearchGroup {
@@ -32,8 +34,12 @@ export interface SearchGroup {
   entries: SearchEntry[];
 }
 
-function createWordTiers(...texts: string[]): string[][] {
+function createWordTiers(...texts: string[]): string[] {
   return texts.map((_text, index) => indexWords(texts.slice(0, index + 1).join(' ')));
+}
+
+function getTitleKey(title: string): string {
+  return listKeywords(title).join('');
 }
 
 /** Returns the steps' text, and the calls and the parts, with their synonyms, of their solutions. */
@@ -56,7 +62,7 @@ function createFunctionEntry([referenceName, description]: [string, string]): Se
   const title = memberName === globalName ? globalName : `${OBJECT_NAMES[globalName] ?? globalName}.${memberName}`;
   const alias = LCD_CLASS_PATTERN.test(globalName) ? 'lcd' : '';
   const wordTiers = createWordTiers(memberName, `${title} ${alias}`, description);
-  return { kind: 'function', id: referenceName, title, subtitle: description, wordTiers };
+  return { kind: 'function', id: referenceName, title, subtitle: description, wordTiers, titleKey: getTitleKey(title) };
 }
 
 /** Yields after each entry. A lesson that `lessons` lacks is found by its title and its course. */
@@ -69,7 +75,14 @@ export function* createSearchIndex(
   for (const type of PART_TYPES) {
     const { name, description } = RESOURCES[locale].circuit.parts[type];
     const wordTiers = createWordTiers(...listPartSearchTexts(type), description);
-    entries.push({ kind: 'part', id: type, title: name, subtitle: description, wordTiers });
+    entries.push({
+      kind: 'part',
+      id: type,
+      title: name,
+      subtitle: description,
+      wordTiers,
+      titleKey: getTitleKey(name),
+    });
     yield;
   }
   for (const course of courses) {
@@ -78,7 +91,14 @@ export function* createSearchIndex(
       const subtitle = course.kind === 'course' ? course.title : course.summary;
       const outline = [subtitle, lesson?.outcome, ...(lesson?.steps.map((step) => step.title) ?? [])].join(' ');
       const wordTiers = createWordTiers(title, outline, lesson ? getLessonText(lesson) : '');
-      entries.push({ kind: course.kind === 'project' ? 'project' : 'lesson', id, title, subtitle, wordTiers });
+      entries.push({
+        kind: course.kind === 'project' ? 'project' : 'lesson',
+        id,
+        title,
+        subtitle,
+        wordTiers,
+        titleKey: getTitleKey(title),
+      });
       yield;
     }
   }
@@ -100,12 +120,13 @@ function listKeywords(text: string): string[] {
 export function searchIndex(index: SearchEntry[], query: string): SearchGroup[] {
   const queryWords = listKeywords(query);
   if (queryWords.length === 0) return [];
+  const queryKey = getTitleKey(query);
+  const matchers = queryWords.map(createWordMatcher);
   const entries = index
     .flatMap((entry) => {
-      const tierIndex = entry.wordTiers.findIndex((words) => countMatches(words, queryWords) === queryWords.length);
+      const tierIndex = entry.wordTiers.findIndex((words) => matchers.every((isMatch) => isMatch(words)));
       if (tierIndex < 0) return [];
-      const isWholeTitle = listKeywords(entry.title).join('') === queryWords.join('');
-      return { entry, rank: isWholeTitle ? -1 : tierIndex };
+      return { entry, rank: entry.titleKey === queryKey ? -1 : tierIndex };
     })
     .sort((first, second) => first.rank - second.rank)
     .map(({ entry }) => entry);
