@@ -13,7 +13,6 @@ import { LINKING } from './linking';
 import { CatalogRoute } from './routes/CatalogRoute';
 import { WelcomeRoute } from './routes/WelcomeRoute';
 import { TabNavigator } from './TabNavigator';
-import { useDeferredComponents } from './useDeferredComponents';
 
 const ChallengeListRoute = deferRoute((components) => components.ChallengeListRoute);
 const ChallengeRoute = deferRoute((components) => components.ChallengeRoute);
@@ -37,8 +36,6 @@ export function RootNavigator(): ReactElement {
   const hasSession = useSessionStore((session) => session.status !== 'signedOut');
   const userId = useSessionStore((session) => session.user?.id);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
-  // Downloads the other screens right after the first, so that going offline breaks none of them.
-  useDeferredComponents();
 
   return (
     <NavigationContainer

@@ -5,6 +5,7 @@ export { BadgeCelebration } from '@blinkbench/mobile/components/features/achieve
 export { WeeklyChallengeRow } from '@blinkbench/mobile/components/features/challenges';
 export { CircuitThumbnail } from '@blinkbench/mobile/components/features/circuit-canvas';
 export { DailyFixCard } from '@blinkbench/mobile/components/features/daily-fix';
+export { ContentEffects } from './ContentEffects';
 export { BuildRoute } from './routes/BuildRoute';
 export { ChallengeListRoute } from './routes/ChallengeListRoute';
 export { ChallengeRoute } from './routes/ChallengeRoute';

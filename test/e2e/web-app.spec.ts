@@ -13,14 +13,19 @@ import { getExportDirectory } from './support/web-export';
 import { startWebServer, type WebServer } from './support/web-server';
 
 const EXPORT_DIRECTORY = getExportDirectory('mobile');
+const DEFERRED_INDEX_PATTERN = /^\/packages\/\w+\/src\/(blocks|c|circuit|content|simulation)\/index\.ts$/;
 
 function listMatches(projectPath: string, pattern: RegExp) {
   return readFileSync(join(PROJECT_DIRECTORY, projectPath), 'utf8').match(pattern) ?? [];
 }
 
+function listSources(scriptPath: string): string[] {
+  return JSON.parse(readFileSync(join(EXPORT_DIRECTORY, `${scriptPath}.map`), 'utf8')).sources;
+}
+
 function listUsedNamespaces(scriptPath: string) {
-  return JSON.parse(readFileSync(join(EXPORT_DIRECTORY, `${scriptPath}.map`), 'utf8'))
-    .sources.filter((path) => /^\/mobile\/(app|components|src)\/.*\.tsx?$/.test(path))
+  return listSources(scriptPath)
+    .filter((path) => /^\/mobile\/(app|components|src)\/.*\.tsx?$/.test(path))
     .flatMap((path) => listMatches(path, /(?<=useTranslation\(')\w+|(?<=\bt\(['`])\w+(?=:)/g));
 }
 
@@ -60,6 +65,7 @@ test('the first screen needs under 1 MB of compressed JavaScript, and a failed d
   );
   const compressedScripts = scriptPaths.map((path) => gzipSync(readFileSync(join(EXPORT_DIRECTORY, path))));
   expect(Buffer.concat(compressedScripts).length).toBeLessThan(1_000_000);
+  expect(scriptPaths.flatMap(listSources).filter((path) => DEFERRED_INDEX_PATTERN.test(path))).toEqual([]);
   for (const language of ['en', 'es']) {
     const namespaces = listMatches(`mobile/src/i18n/locales/${language}/first-screen.ts`, /(?<=default as )\w+/g);
     expect(namespaces).toEqual(expect.arrayContaining([...new Set(scriptPaths.flatMap(listUsedNamespaces))]));

@@ -1,4 +1,4 @@
-import { COURSE_KINDS } from '@blinkbench/contracts/content';
+import { COURSE_KINDS } from '@blinkbench/contracts/catalog';
 import { CatalogScreen } from '@blinkbench/mobile/components/features/learn';
 import type { RootRouteProps } from '@blinkbench/mobile/src/navigation/routes';
 import type { ReactElement } from 'react';

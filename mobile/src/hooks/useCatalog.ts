@@ -1,4 +1,4 @@
-import { courseSchema, type ContentLocale, type Course } from '@blinkbench/contracts/content';
+import { courseSchema, type ContentLocale, type Course } from '@blinkbench/contracts/catalog';
 import type { z } from 'zod';
 import type { CatalogName } from '@blinkbench/mobile/src/services/api/content-api';
 import { downloadCatalog } from '@blinkbench/mobile/src/services/content.service';

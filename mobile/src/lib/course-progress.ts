@@ -1,4 +1,4 @@
-import { COURSE_KINDS, type Course, type LessonSummary } from '@blinkbench/contracts/content';
+import { COURSE_KINDS, type Course, type LessonSummary } from '@blinkbench/contracts/catalog';
 import type { Progress } from '@blinkbench/contracts/records';
 
 /** In insertion order from the most recently updated record. */

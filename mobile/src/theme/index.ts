@@ -1,5 +1,4 @@
 export { getFontScaleStyle, useFontScale } from './font-scale';
-export { FONT_ASSETS } from './fonts';
 export { ThemeProvider, ThemeScope, useTheme } from './ThemeProvider';
 export { FONT_FAMILIES, MAX_FONT_SCALE, RADII, SHADOWS, THEME_COLORS } from './tokens';
 export type { ColorName } from './tokens';

@@ -1,4 +1,4 @@
-import { COURSE_KINDS, type CourseKind } from '@blinkbench/contracts/content';
+import { COURSE_KINDS, type CourseKind } from '@blinkbench/contracts/catalog';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
 import { Banner, FadeIn, SectionHeader, SeeAllButton } from '@blinkbench/mobile/components/ui';
 import { useCourses } from '@blinkbench/mobile/src/hooks/useCatalog';

@@ -1,4 +1,4 @@
-import { getDistance, type Point } from '@blinkbench/engine/circuit';
+import type { Point } from '@blinkbench/engine/circuit';
 import { useLayoutEffect, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
@@ -59,7 +59,9 @@ export function useTapGuard(): TapGuard {
     acceptTap: () => {
       const blockedPoint = useBlockedTapStore.getState().point;
       const point = pointRef.current;
-      if (point && blockedPoint && getDistance(point, blockedPoint) < DOUBLE_TAP_RADIUS) return false;
+      const distance =
+        point && blockedPoint ? Math.hypot(point.x - blockedPoint.x, point.y - blockedPoint.y) : Infinity;
+      if (distance < DOUBLE_TAP_RADIUS) return false;
       recordTap(point);
       return true;
     },

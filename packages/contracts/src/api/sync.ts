@@ -1,4 +1,4 @@
-import { MAX_COMPONENT_COUNT } from '@blinkbench/engine/circuit';
+import { MAX_COMPONENT_COUNT } from '@blinkbench/engine/validation';
 import { z } from 'zod';
 import {
   circuitSchema,

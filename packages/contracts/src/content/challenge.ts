@@ -1,5 +1,4 @@
-import { PART_TYPES } from '@blinkbench/engine/circuit';
-import { findBoardError, GAME_BLOCK_TYPES } from '@blinkbench/engine/validation';
+import { findBoardError, GAME_BLOCK_TYPES, PART_TYPES } from '@blinkbench/engine/validation';
 import { z } from 'zod';
 import { blockProgramSchema, circuitContentSchema, timestampSchema, uuidSchema } from '../records';
 import { behaviorTestSchema, goalSchema } from './goal';

@@ -1,6 +1,6 @@
+import type { ContentLocale, Course } from '../catalog';
 import type { Challenge } from './challenge';
-import type { Course, Lesson } from './course';
-import type { ContentLocale } from './locale';
+import type { Lesson } from './lesson';
 
 /** All content in one language. Ids and structure are equal in every language. */
 export interface ContentSet {

@@ -1,8 +1,8 @@
+export * from '../catalog';
 export * from './challenge';
 export * from './content-set';
-export * from './course';
 export type * from './daily-fix';
 export * from './goal';
-export * from './locale';
+export * from './lesson';
 export * from './step';
 export * from './quiz';

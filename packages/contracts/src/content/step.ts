@@ -1,5 +1,5 @@
 import type { BlockProgram } from '@blinkbench/engine/blocks';
-import { PART_TYPES } from '@blinkbench/engine/circuit';
+import { PART_TYPES } from '@blinkbench/engine/validation';
 import { z } from 'zod';
 import { blockProgramSchema, circuitContentSchema } from '../records';
 import { codeRequirementsShape, goalSchema } from './goal';

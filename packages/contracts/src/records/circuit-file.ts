@@ -1,4 +1,4 @@
-import { CIRCUIT_FORMAT_VERSION } from '@blinkbench/engine/circuit';
+import { CIRCUIT_FORMAT_VERSION } from '@blinkbench/engine/validation';
 import type { Diagnostic, Message } from '@blinkbench/engine/diagnostics';
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH, circuitContentSchema, getCircuitContent, type CircuitContent } from './circuit';

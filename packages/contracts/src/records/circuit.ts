@@ -1,15 +1,13 @@
-import { validateBlockProgram } from '@blinkbench/engine/blocks';
+import type { ComponentProps, PropName, Schematic } from '@blinkbench/engine/circuit';
 import {
   getPartDefinition,
+  MAX_LABEL_LENGTH,
   PART_TYPES,
   PROP_NAMES,
   ROTATIONS,
+  validateBlockProgram,
   validateSchematic,
-  type ComponentProps,
-  type PropName,
-  type Schematic,
-  MAX_LABEL_LENGTH,
-} from '@blinkbench/engine/circuit';
+} from '@blinkbench/engine/validation';
 import { z } from 'zod';
 import { createEngineIssue } from './engine-issue';
 import { sourceFilesSchema } from './source-files';

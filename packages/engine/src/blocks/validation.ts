@@ -1,4 +1,4 @@
-import { IO_PIN_NAMES } from '../circuit';
+import { IO_PIN_NAMES } from '../parts';
 import type { Message, MessageParams } from '../diagnostics';
 import {
   BLOCKS_FORMAT_VERSION,

@@ -1,10 +1,4 @@
-import {
-  findPartInput,
-  getPartDefinition,
-  normalizeInputValue,
-  type InputDefinition,
-  type InputValue,
-} from '../circuit';
+import { findPartInput, getPartDefinition, normalizeInputValue, type InputDefinition, type InputValue } from '../parts';
 import type { Message, MessageParams } from '../diagnostics';
 import { getSceneModel } from '../scenes';
 import { createGradingMessage } from './check';

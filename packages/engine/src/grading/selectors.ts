@@ -1,16 +1,15 @@
+import type { Component, Schematic } from '../circuit';
+import { describeBoardPins } from '../circuit/board-wiring';
+import type { MessageParams } from '../diagnostics';
 import {
-  describeBoardPins,
-  getPartProps,
   getPartDefinition,
+  getPartProps,
   IO_PIN_NAMES,
+  isSingleLed,
   PART_TYPES,
   PWM_PIN_NUMBERS,
-  isSingleLed,
-  type Component,
   type PartType,
-  type Schematic,
-} from '../circuit';
-import type { MessageParams } from '../diagnostics';
+} from '../parts';
 import type { PartSelector, PinSelector } from './goal';
 
 interface Variant {

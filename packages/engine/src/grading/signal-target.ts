@@ -6,7 +6,7 @@ import {
   type PartDefinition,
   type PartType,
   type Unit,
-} from '../circuit';
+} from '../parts';
 import { getSceneModel, isSceneType, type SceneType } from '../scenes';
 import type { Level, SignalExpectation, SignalSelection } from './goal';
 import { parsePartSelector, splitPinSelector } from './selectors';

@@ -1,4 +1,6 @@
-import { createBlock, listBlocks, type BlockType, type SlotValue } from '../blocks';
+import type { BlockType, SlotValue } from '../blocks';
+import { createBlock } from '../blocks/create-block';
+import { listBlocks } from '../blocks/tree';
 
 /** The blocks that a level may offer. They have no variables, which the detection of endless loops relies on. */
 export const GAME_BLOCK_TYPES = [

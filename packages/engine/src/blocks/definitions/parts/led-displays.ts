@@ -1,4 +1,4 @@
-import { getPartProps } from '../../../circuit';
+import { getPartProps } from '../../../parts';
 import { listNumberedNames } from '../../../parts/definition';
 import { getTextSlot } from '../../tree';
 import { defineNumberSlot, defineOptionSlot, type CategoryDefinitions } from '../block-definition';

@@ -1,4 +1,4 @@
-import { getPartProps } from '../../../circuit';
+import { getPartProps } from '../../../parts';
 import { listNumberedNames } from '../../../parts/definition';
 import { clampInteger } from '../../generator/arithmetic';
 import { createCall, type ValueRange } from '../../generator/expression';

@@ -1,4 +1,4 @@
-import { getPartProps } from '../../../circuit';
+import { getPartProps } from '../../../parts';
 import { clampInteger } from '../../generator/arithmetic';
 import { INT_RANGE } from '../../generator/expression';
 import { getTextSlot } from '../../tree';

@@ -1,4 +1,4 @@
-import { getPartProps } from '../../../circuit';
+import { getPartProps } from '../../../parts';
 import { listNumberedNames } from '../../../parts/definition';
 import { convertToString } from '../../generator/conversions';
 import { getValueType, type Expression } from '../../generator/expression';

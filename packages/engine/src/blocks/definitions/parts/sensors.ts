@@ -1,4 +1,4 @@
-import { getResistanceOhms, type PartType } from '../../../circuit';
+import { getResistanceOhms, type PartType } from '../../../parts';
 import { clampInteger } from '../../generator/arithmetic';
 import { BOOLEAN_RANGE, createVolatile, type ValueRange } from '../../generator/expression';
 import { getTextSlot } from '../../tree';

@@ -7,8 +7,9 @@ import { SourceCodePro_500Medium } from '@expo-google-fonts/source-code-pro/500M
 import { SourceCodePro_700Bold } from '@expo-google-fonts/source-code-pro/700Bold';
 import Feather from '@expo/vector-icons/Feather';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
 
-export const FONT_ASSETS = {
+const FONT_ASSETS = {
   BeVietnamPro_400Regular,
   BeVietnamPro_500Medium,
   BeVietnamPro_600SemiBold,
@@ -19,3 +20,6 @@ export const FONT_ASSETS = {
   ...Feather.font,
   ...Ionicons.font,
 };
+
+/** Starts on import. A font that fails to load does not block the app. */
+export const FONT_LOADING = Promise.allSettled([loadAsync(FONT_ASSETS)]);

@@ -1,23 +1,13 @@
 import { z } from 'zod';
 import { uuidSchema } from '../records';
-import { stepSchema } from './step';
 
 export const COURSE_KINDS = ['course', 'project', 'cLesson'] as const;
 export type CourseKind = (typeof COURSE_KINDS)[number];
 
-const lessonShape = { id: uuidSchema, order: z.int(), title: z.string().min(1) };
-
-export const lessonSchema = z.object({
-  ...lessonShape,
-  courseId: uuidSchema,
-  /** What the learner can do afterwards, shown on completion. */
-  outcome: z.string().min(1),
-  steps: z.array(stepSchema).min(1),
-});
-export type Lesson = z.infer<typeof lessonSchema>;
-
 export const lessonSummarySchema = z.object({
-  ...lessonShape,
+  id: uuidSchema,
+  order: z.int(),
+  title: z.string().min(1),
   stepCount: z.int().min(1),
   exerciseCount: z.int().min(0),
   /** The diagnostic codes that the lesson explains. */
