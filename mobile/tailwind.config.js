@@ -42,8 +42,17 @@ module.exports = {
   // Without this, and with preflight, a browser resolves 50 variables and two pseudo-elements for every element.
   // It changes no computed style, and Tailwind warns about it at each start, so only exports use it.
   experimental: { optimizeUniversalDefaults: isWeb && process.env.NODE_ENV === 'production' },
-  // Each bundled weight is a font family of its own, so `font-bold` selects a family.
-  corePlugins: { preflight: false, fontWeight: false, fontSize: false, lineHeight: false },
+  corePlugins: {
+    preflight: false,
+    // Each bundled weight is a font family of its own, so `font-bold` selects a family.
+    fontWeight: false,
+    fontSize: false,
+    lineHeight: false,
+    // With these, every colour class declares a variable, and its element gets a copy of all inherited variables.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
   plugins: [scaledTextPlugin],
   theme: {
     colors: {

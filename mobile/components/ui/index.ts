@@ -8,6 +8,7 @@ export { Chip } from './controls/Chip';
 export { Confetti } from './feedback/Confetti';
 export { ConsoleInput } from './console/ConsoleInput';
 export { ConsoleLog, type ConsolePageProps } from './console/ConsoleLog';
+export { Deferred } from './containers/Deferred';
 export { OverflowScrollView } from './containers/OverflowScrollView';
 export { ConfirmDialog, Dialog } from './overlays/Dialog';
 export { EmptyState } from './feedback/EmptyState';

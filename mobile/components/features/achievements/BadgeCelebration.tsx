@@ -5,14 +5,20 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BadgeDialog } from './BadgeDialog';
+import type { BadgeState } from './badges';
 import { BadgePicture } from './BadgeViews';
 import { markCelebrated, usePendingBadges } from './usePendingBadges';
 
+/** Reads the focus apart from the badges, so that a navigation does not count the achievements again. */
+function CelebrationDialog({ badge }: { badge: BadgeState }): ReactElement | null {
+  if (!useIsFocused()) return null;
+  return <BadgeDialog hasConfetti badge={badge} onClose={() => markCelebrated(badge.id)} />;
+}
+
 /** Celebrates the new badges one at a time, while the screen that renders it has the focus. */
-export function BadgeCelebration(): ReactElement | null {
+export function BadgeCelebration(): ReactElement | undefined {
   const badge = usePendingBadges().at(0);
-  if (!useIsFocused() || !badge) return null;
-  return <BadgeDialog key={badge.id} hasConfetti badge={badge} onClose={() => markCelebrated(badge.id)} />;
+  return badge && <CelebrationDialog key={badge.id} badge={badge} />;
 }
 
 /** Announces the new badges inside a result, which has a celebration of its own. */

@@ -11,7 +11,7 @@ const LOCKED_STYLE: ViewStyle = { filter: 'grayscale(1)', opacity: 0.5 };
 export function BadgePicture({ badge, className }: { badge: BadgeState; className: string }): ReactElement {
   return (
     <View style={!badge.isEarned && LOCKED_STYLE}>
-      <Artwork source={badge.artwork} className={className} />
+      <Artwork isDeferred source={badge.artwork} className={className} />
     </View>
   );
 }

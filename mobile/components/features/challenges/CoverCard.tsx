@@ -33,7 +33,7 @@ export function CoverCard({
     >
       <GradientFill {...gradient} radius={0} />
       <View className="absolute bottom-0 right-0 h-full max-h-[120px]" style={{ aspectRatio }}>
-        <Artwork source={source} className="flex-1" />
+        <Artwork isDeferred source={source} className="flex-1" />
       </View>
       <View className="w-[66%] items-start py-3 pl-5">{children}</View>
     </SpringPressable>

@@ -21,7 +21,7 @@ export function RoverCard(): ReactElement {
     >
       <View className="justify-center self-stretch">
         <Gradient colors={WORLD_COLORS.rover.cover} style={StyleSheet.absoluteFill} />
-        <Artwork source={CoverRover} className="h-24 w-28" />
+        <Artwork isDeferred source={CoverRover} className="h-24 w-28" />
       </View>
       <View className="flex-1 py-2">
         <Text variant="subheading">{t('rover.open')}</Text>

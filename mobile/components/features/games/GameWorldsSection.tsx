@@ -32,7 +32,7 @@ function WorldCard({ world, levels, onPress }: WorldProgress & { onPress: () => 
       onPress={onPress}
     >
       <Gradient colors={WORLD_COLORS[world].cover}>
-        <Artwork source={WORLD_COVERS[world]} className={isWide ? 'h-40' : 'h-[88px]'} />
+        <Artwork isDeferred source={WORLD_COVERS[world]} className={isWide ? 'h-40' : 'h-[88px]'} />
       </Gradient>
       <View className={isWide ? 'gap-1 p-4' : 'gap-0.5 px-3 pb-3.5 pt-2'}>
         <Text variant={isWide ? 'heading' : 'label'}>{title}</Text>

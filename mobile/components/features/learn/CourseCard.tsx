@@ -1,11 +1,11 @@
 import type { Course } from '@blinkbench/contracts/content';
 import { CodeTokens, highlightSource } from '@blinkbench/mobile/components/features/code-view';
 import { SvgMarkup } from '@blinkbench/mobile/components/features/svg-markup';
-import { Badge, Card, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
+import { Badge, Card, Deferred, ProgressBar, Text } from '@blinkbench/mobile/components/ui';
 import { useProgressByLessonId } from '@blinkbench/mobile/src/hooks/useProgressByLessonId';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { getCourseProgress } from '@blinkbench/mobile/src/lib/course-progress';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CourseLessonsButton } from './CourseLessonsButton';
@@ -30,12 +30,6 @@ function CodeCover({ source }: { source: string }): ReactElement {
       ))}
     </View>
   );
-}
-
-/** Renders after its card, as an image would load, since it has ten times the card's elements. */
-function SvgCover({ markup }: { markup: string }): ReactElement | null {
-  const isReady = useDeferredValue(true, false);
-  return isReady ? <SvgMarkup markup={markup} fit="cover" /> : null;
 }
 
 interface CourseCardProps {
@@ -66,7 +60,11 @@ export function CourseCard({ course, hasSummary = false, onOpenLesson }: CourseC
       >
         {coverCode === undefined ? (
           <View className="w-full bg-accent-deep" style={{ aspectRatio: COVER_ASPECT_RATIOS[kind] }}>
-            {coverSvg !== undefined && <SvgCover markup={coverSvg} />}
+            {coverSvg !== undefined && (
+              <Deferred>
+                <SvgMarkup markup={coverSvg} fit="cover" />
+              </Deferred>
+            )}
             <Badge tone="overlay" label={level} className="absolute left-3 top-2.5" />
           </View>
         ) : (

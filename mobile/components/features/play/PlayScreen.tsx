@@ -1,7 +1,7 @@
 import { ChallengeSection, UpdatePrompt } from '@blinkbench/mobile/components/features/challenges';
 import { CompetitionCard } from '@blinkbench/mobile/components/features/competition';
 import { PageHeader, ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { FadeIn } from '@blinkbench/mobile/components/ui';
+import { Deferred, FadeIn } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -34,14 +34,16 @@ export function PlayScreen({
       <FadeIn>
         <View className="gap-4">
           {children}
-          <View className={isWide ? 'flex-row items-end gap-6' : 'gap-3.5'}>
-            <View className={isWide ? 'flex-1' : undefined}>
-              <ChallengeSection onOpenChallenge={onOpenChallenge} onOpenList={onOpenChallengeList} />
+          <Deferred>
+            <View className={isWide ? 'flex-row items-end gap-6' : 'gap-3.5'}>
+              <View className={isWide ? 'flex-1' : undefined}>
+                <ChallengeSection onOpenChallenge={onOpenChallenge} onOpenList={onOpenChallengeList} />
+              </View>
+              <View className={isWide ? 'min-h-[190px] flex-1' : undefined}>
+                <CompetitionCard onPress={onOpenCompetition} />
+              </View>
             </View>
-            <View className={isWide ? 'min-h-[190px] flex-1' : undefined}>
-              <CompetitionCard onPress={onOpenCompetition} />
-            </View>
-          </View>
+          </Deferred>
         </View>
       </FadeIn>
     </ScrollScreen>

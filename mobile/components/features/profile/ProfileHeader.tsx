@@ -22,7 +22,7 @@ function Cover(): ReactElement {
     <View aria-hidden className={mergeClasses('h-[108px]', !isWide && '-mx-5')}>
       <View className={mergeClasses('mb-px flex-1 overflow-hidden', isWide && 'rounded-t-card')}>
         <GradientFill direction="horizontal" radius={0} />
-        <Artwork source={CoverArtwork} fit="cover" className="absolute inset-x-0 bottom-0 h-[140px]" />
+        <Artwork isDeferred source={CoverArtwork} fit="cover" className="absolute inset-x-0 bottom-0 h-[140px]" />
       </View>
       <View className="absolute inset-x-0 bottom-0 h-5">
         <Svg width="100%" height="100%" viewBox="0 0 390 20" preserveAspectRatio="none">
@@ -43,7 +43,7 @@ export function ProfileHeader({ user, displayName }: { user: User | null; displa
       <Cover />
       <View className="-mt-[72px] self-center rounded-full bg-page p-1" style={SHADOWS.soft}>
         <View className="h-[84px] w-[84px] items-center overflow-hidden rounded-full bg-accent-wash">
-          <Mascot className="mt-0.5 h-[106px] w-[91px]" />
+          <Mascot isDeferred className="mt-0.5 h-[106px] w-[91px]" />
         </View>
       </View>
       <Text variant="title" role="heading" className="mt-1 text-center">

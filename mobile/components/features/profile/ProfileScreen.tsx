@@ -1,6 +1,6 @@
 import { BadgeSection, useAchievements } from '@blinkbench/mobile/components/features/achievements';
 import { ScrollScreen } from '@blinkbench/mobile/components/layout';
-import { Banner, GradientFill } from '@blinkbench/mobile/components/ui';
+import { Banner, Deferred, GradientFill } from '@blinkbench/mobile/components/ui';
 import { useAuthorName } from '@blinkbench/mobile/src/hooks/useAuthorName';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useSyncRefreshControl } from '@blinkbench/mobile/src/hooks/useSyncRefreshControl';
@@ -52,13 +52,15 @@ export function ProfileScreen(): ReactElement {
         <BadgeSection totals={achievements.totals} />
       </View>
       <View className={columnClass}>
-        {unreadableCount > 0 && (
-          <Banner tone="warning" message={t('account:unreadableNotice', { count: unreadableCount })} />
-        )}
-        {!user && <GuestCard />}
-        <ReportSection displayName={displayName} achievements={achievements} />
-        <SettingsSection />
-        {user && <AccountSection user={user} />}
+        <Deferred>
+          {unreadableCount > 0 && (
+            <Banner tone="warning" message={t('account:unreadableNotice', { count: unreadableCount })} />
+          )}
+          {!user && <GuestCard />}
+          <ReportSection displayName={displayName} achievements={achievements} />
+          <SettingsSection />
+          {user && <AccountSection user={user} />}
+        </Deferred>
       </View>
     </ScrollScreen>
   );

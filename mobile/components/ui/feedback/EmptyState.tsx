@@ -40,7 +40,7 @@ export function EmptyState({
         )}
       >
         <View className="h-40 w-40 items-center justify-center rounded-full bg-accent-wash">
-          <Mascot mood={mood} className="h-36 w-32" />
+          <Mascot isDeferred mood={mood} className="h-36 w-32" />
         </View>
         {icon && (
           <View className="absolute -right-1 top-4 h-14 w-14 items-center justify-center rounded-full border-4 border-page bg-ink">

@@ -31,18 +31,18 @@ export function ProgressBar({ label, value, segmentCount, className }: ProgressB
       aria-valuenow={percentage}
       className={mergeClasses('h-1.5 flex-row gap-[3px] rounded-full', !segmentCount && 'bg-track/60', className)}
     >
-      {segmentCount ? (
-        Array.from({ length: segmentCount }, (_, index) => (
-          <View
-            key={index}
-            className={mergeClasses('flex-1 rounded-full', getSegmentClass(index, Math.round(value * segmentCount)))}
-          />
-        ))
-      ) : (
-        <View style={{ width: `${percentage}%` }}>
-          <GradientFill from="accent" to="accentDeep" direction="horizontal" />
-        </View>
-      )}
+      {segmentCount
+        ? Array.from({ length: segmentCount }, (_, index) => (
+            <View
+              key={index}
+              className={mergeClasses('flex-1 rounded-full', getSegmentClass(index, Math.round(value * segmentCount)))}
+            />
+          ))
+        : percentage > 0 && (
+            <View style={{ width: `${percentage}%` }}>
+              <GradientFill from="accent" to="accentDeep" direction="horizontal" />
+            </View>
+          )}
     </View>
   );
 }

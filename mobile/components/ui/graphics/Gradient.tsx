@@ -1,17 +1,17 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-const START_POINT = { x: 0, y: 0 };
-const END_POINTS = { diagonal: { x: 1, y: 1 }, horizontal: { x: 1, y: 0 }, vertical: { x: 0, y: 1 } };
+const ANGLES_DEG = { diagonal: 135, horizontal: 90, vertical: 180 };
 
 export interface GradientProps extends PropsWithChildren {
   colors: readonly [string, string, ...string[]];
-  direction?: keyof typeof END_POINTS;
+  direction?: keyof typeof ANGLES_DEG;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A view whose background is a linear gradient. */
-export function Gradient({ direction = 'vertical', ...gradientProps }: GradientProps): ReactElement {
-  return <LinearGradient start={START_POINT} end={END_POINTS[direction]} {...gradientProps} />;
+export function Gradient({ colors, direction = 'vertical', style, children }: GradientProps): ReactElement {
+  const image = `linear-gradient(${ANGLES_DEG[direction]}deg, ${colors.join(', ')})`;
+  // Browsers read the first property, and phones the second.
+  return <View style={[style, { backgroundImage: image, experimental_backgroundImage: image }]}>{children}</View>;
 }
