@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { CONTENT_LOCALES, isChallengeOpen, type Challenge } from '../content';
+import { CONTENT_LOCALES } from '../catalog';
+import type { Challenge } from '../content';
+import { isChallengeOpen } from '../content/challenge-window';
 import { uuidSchema, type Submission } from '../records';
 import { languageTagSchema } from './account';
 import { ApiError } from './errors';

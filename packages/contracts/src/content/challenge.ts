@@ -74,7 +74,3 @@ export type Mission = z.infer<typeof missionSchema>;
 
 export const challengeSchema = z.discriminatedUnion('kind', [circuitChallengeSchema, gameLevelSchema, missionSchema]);
 export type Challenge = z.infer<typeof challengeSchema>;
-
-export function isChallengeOpen({ startsAt, endsAt }: Pick<Challenge, 'startsAt' | 'endsAt'>, atMs: number): boolean {
-  return (startsAt === null || Date.parse(startsAt) <= atMs) && (endsAt === null || atMs <= Date.parse(endsAt));
-}

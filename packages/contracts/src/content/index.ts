@@ -1,5 +1,6 @@
 export * from '../catalog';
 export * from './challenge';
+export * from './challenge-window';
 export * from './content-set';
 export type * from './daily-fix';
 export * from './goal';
