@@ -20,20 +20,23 @@ export function useBottomClearance(): number {
 }
 
 interface TabButtonProps {
+  routeName: string;
   title?: string;
   icon: IconName;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (routeName: string) => void;
 }
 
-function TabButton({ title, icon, isSelected, onPress }: TabButtonProps): ReactElement {
+function TabButton({ routeName, title, icon, isSelected, onSelect }: TabButtonProps): ReactElement {
   return (
     <SpringPressable
       role="tab"
       aria-label={title}
       aria-selected={isSelected}
       className="flex-1 items-center justify-center gap-0.5 rounded-full"
-      onPress={onPress}
+      onPress={() => {
+        if (!isSelected) onSelect(routeName);
+      }}
     >
       <Icon name={icon} size={22} color={isSelected ? 'white' : 'muted'} />
       <Text
@@ -59,10 +62,7 @@ export function FloatingTabBar({
 }: FloatingTabBarProps): ReactElement {
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
-
-  function selectTab(index: number): void {
-    if (index !== state.index) navigation.navigate(state.routes[index].name);
-  }
+  const selectTab = (routeName: string): void => navigation.navigate(routeName);
 
   return (
     <View
@@ -89,10 +89,11 @@ export function FloatingTabBar({
             {state.routes.map((route, index) => (
               <TabButton
                 key={route.key}
+                routeName={route.name}
                 title={descriptors[route.key].options.title}
                 icon={iconsByRouteName[route.name]}
                 isSelected={index === state.index}
-                onPress={() => selectTab(index)}
+                onSelect={selectTab}
               />
             ))}
           </View>

@@ -7,6 +7,7 @@ import { ConnectedView } from './ConnectedView';
 import { HelpButton } from './help/HelpButton';
 import { useLayoutSheets } from './layouts/useLayoutSheets';
 import { useLineLog } from './log/useLineLog';
+import { RoverCard } from './RoverCard';
 import { AccessProblemView } from './scan/AccessProblemView';
 import { ScanView } from './scan/ScanView';
 import { useControlSession } from './useControlSession';
@@ -36,6 +37,7 @@ export function ControlScreen(): ReactElement {
       ) : (
         <ScrollScreen contentClassName="max-w-[640px]">
           <PageHeader title={t('tabs.control')} trailing={<HelpButton />} />
+          {(!accessProblem || accessProblem === 'unsupported') && <RoverCard />}
           {accessProblem ? (
             <AccessProblemView problem={accessProblem} onRetry={() => void session.startScan()} onEdit={openEditor} />
           ) : (

@@ -49,7 +49,9 @@ export function ProfileScreen(): ReactElement {
       <View className={columnClass}>
         <ProfileHeader user={user} displayName={displayName} />
         <TotalTiles totals={achievements.totals} />
-        <BadgeSection totals={achievements.totals} />
+        <Deferred>
+          <BadgeSection totals={achievements.totals} />
+        </Deferred>
       </View>
       <View className={columnClass}>
         <Deferred>

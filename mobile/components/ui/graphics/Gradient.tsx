@@ -13,5 +13,9 @@ export interface GradientProps extends PropsWithChildren {
 export function Gradient({ colors, direction = 'vertical', style, children }: GradientProps): ReactElement {
   const image = `linear-gradient(${ANGLES_DEG[direction]}deg, ${colors.join(', ')})`;
   // Browsers read the first property, and phones the second.
-  return <View style={[style, { backgroundImage: image, experimental_backgroundImage: image }]}>{children}</View>;
+  return (
+    <View cssInterop={false} style={[style, { backgroundImage: image, experimental_backgroundImage: image }]}>
+      {children}
+    </View>
+  );
 }

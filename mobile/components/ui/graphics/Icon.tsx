@@ -31,6 +31,7 @@ export function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactElemen
   return (
     <Text
       aria-hidden
+      cssInterop={false}
       allowFontScaling={false}
       selectable={false}
       style={{ fontFamily: iconSet.getFontFamily(), fontSize: size, color: colors[color] }}

@@ -53,11 +53,10 @@ export function AccessProblemView({ problem, onRetry, onEdit }: AccessProblemVie
   const title = t(`problems.${problem}.title`, { context: Platform.OS });
   const message = t(`problems.${problem}.message`, { context: Platform.OS });
   const editButton = <Button variant="link" label={t('editor.title')} onPress={onEdit} />;
-  // No setting resolves this one, so what still works comes first.
+  // No setting resolves this one, so it is only a note below the screen's simulated rover.
   if (problem === 'unsupported') {
     return (
       <>
-        <RoverCard />
         <Card className="flex-row items-center gap-3">
           <IconBadge icon={PROBLEM_ICONS[problem]} tone="neutral" size={44} />
           <View className="flex-1">

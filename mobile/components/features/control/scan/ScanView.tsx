@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 
 import type { ControlSession } from '../control-session';
 import { useControlPreferences } from '../preferences';
-import { RoverCard } from '../RoverCard';
 import { DeviceRow } from './DeviceRow';
 import { ScanCard } from './ScanCard';
 
@@ -17,7 +16,6 @@ export function ScanView({ session, onEdit }: { session: ControlSession; onEdit:
 
   return (
     <>
-      <RoverCard />
       <ScanCard session={session} />
       {scanStatus === 'failed' && <Banner tone="danger" message={t('scan.failed')} />}
       {scanStatus === 'finished' && devices.length === 0 && (
