@@ -94,10 +94,11 @@ function createController(part: PartContext<{ model: keyof typeof MODELS }>): Pa
     const word = parameters & 0xffff;
     if (command === Command.RAMWR && byteCount % 2 === 0) writePixel(word);
     else if (command === Command.MADCTL && byteCount === 1) settings.control = value;
-    else if (command === Command.CASET && byteCount === 4)
-      {Object.assign(settings, { left: parameters >>> 16, right: word });}
-    else if (command === Command.PASET && byteCount === 4)
-      {Object.assign(settings, { top: parameters >>> 16, bottom: word });}
+    else if (command === Command.CASET && byteCount === 4) {
+      Object.assign(settings, { left: parameters >>> 16, right: word });
+    } else if (command === Command.PASET && byteCount === 4) {
+      Object.assign(settings, { top: parameters >>> 16, bottom: word });
+    }
   }
 
   const [select, dataMode, reset, data, backlight] = ['cs', 'dc', 'rst', 'mosi', 'led'].map((name) =>

@@ -60,8 +60,9 @@ function createThermometer(part: PartContext<{ serialNumber: number }, { tempera
     const searchBits = romBits.flatMap((bit) => [bit, 1 - bit, 1]);
     if (command === RomCommand.Search) startPhase('address', searchBits);
     else if (command === RomCommand.Read) startPhase('address', romBits);
-    else
-      {startPhase(command === RomCommand.Match ? 'address' : command === RomCommand.Skip ? 'functionCommand' : 'idle');}
+    else {
+      startPhase(command === RomCommand.Match ? 'address' : command === RomCommand.Skip ? 'functionCommand' : 'idle');
+    }
   }
 
   function runFunctionCommand(command: number): void {

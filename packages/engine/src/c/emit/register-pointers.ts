@@ -58,8 +58,9 @@ export function createPointerAccess(
         if (register) return register.write(call, context);
         const value = call.getNumber(0);
         if (address >= FIRST_ADDRESS) return call.memory.writeInteger(address, size, value);
-        for (const offset of writeOffsets)
-          {byteRegistersByAddress.get(address + offset)?.write(call, context, value >> (8 * offset));}
+        for (const offset of writeOffsets) {
+          byteRegistersByAddress.get(address + offset)?.write(call, context, value >> (8 * offset));
+        }
       },
     },
   };

@@ -33,8 +33,9 @@ function listWireAnomalies({ netlist }: Network, node: NetworkNode): Anomaly[] {
   const endPinIds = links.flatMap(({ wireId, fromPin, toPin }) => (wireId === undefined ? [] : [fromPin, toPin]));
   const isAnomalous = (pinId: PinId): boolean => {
     const { pinName } = parsePinId(pinId);
-    if (pinName === '3V3')
-      {return !node.net.pinIds.some((peer) => getUsualConnection(netlist, peer)?.to === 'lowSupply');}
+    if (pinName === '3V3') {
+      return !node.net.pinIds.some((peer) => getUsualConnection(netlist, peer)?.to === 'lowSupply');
+    }
     if (!isHole(netlist, pinId)) return pinName === 'VIN' ? !isOnBattery : RARELY_WIRED_PIN_NAMES.includes(pinName);
     const isPoweredRail = getRailPolarity(netlist, pinId) !== undefined && findFixedVoltage(node) !== undefined;
     return !isPoweredRail && listJunctionLinks(netlist, pinId).length === 1;
