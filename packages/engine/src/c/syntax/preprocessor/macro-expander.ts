@@ -58,17 +58,20 @@ export class MacroExpander {
     }
   }
 
-  /** Expands `tokens` in isolation from what follows them, and leaves them unchanged. */
-  expandTokens(tokens: readonly Token[], origin: Token): Token[] {
+  /**
+   * Expands `tokens` in isolation from what follows them, and leaves them unchanged. `replaceToken` maps each resulting
+   * token, and may consume the next ones unexpanded with `readToken`.
+   */
+  expandTokens(tokens: readonly Token[], origin: Token, replaceToken?: (token: Token) => Token): Token[] {
     this.pushContext([...tokens, deriveToken(origin, 'end', '')], null, origin);
     const output: Token[] = [];
     for (let token = this.readExpandedToken(); token.kind !== 'end'; token = this.readExpandedToken()) {
-      output.push(token);
+      output.push(replaceToken ? replaceToken(token) : token);
     }
     return output;
   }
 
-  private readToken(): Token {
+  readToken(): Token {
     const { contexts } = this;
     while (contexts.length > 0) {
       const context = contexts[contexts.length - 1];

@@ -36,6 +36,11 @@ describe('preprocessTokens', () => {
     ['skips any text', "#if 0\ndon't @\n#if 1\na\n#else\nb\n#endif\n#nonsense\n#endif\nc", 'c'],
     ['reads an unknown name as 0', "#if MISSING or (true and 'a' == 97 ? 1 << 40 : 0)\na\n#endif", 'a'],
     ['tests for a header', '#if __has_include(<Servo.h>) && !__has_include("Wire.h")\na\n#endif', 'a'],
+    [
+      'evaluates defined from a macro',
+      '#define A 0\n#define HAS_A (defined(A) && !defined B)\n#if HAS_A\na\n#endif',
+      'a',
+    ],
     ['defines the macros of a header', 'MAX_SERVOS\n#include <Servo.h>\nMAX_SERVOS', 'MAX_SERVOS 12'],
   ])('%s', (_, source, expected) => {
     expect(preprocessSource(source)).toBe(expected);

@@ -220,34 +220,37 @@ class Preprocessor {
     if (directive.text === 'ifdef' || directive.text === 'ifndef') {
       return this.macros.hasMacro(readMacroName(directive, operands[0])) === (directive.text === 'ifdef');
     }
-    const expandedTokens = this.expander.expandTokens(this.replaceQueryOperators(directive, operands), directive);
+    const expandedTokens = this.expander.expandTokens(operands, directive, (token) =>
+      this.replaceQueryOperator(directive, token),
+    );
     const tokens = [...expandedTokens.map((token) => this.convertToken(token)), deriveToken(directive, 'end', '')];
     const expression = parseDirectiveCondition(createParser(tokens, this.environment, []));
     if (!expression) throw new ParseError('invalidCondition', directive);
     return evaluateCondition(expression);
   }
 
-  private replaceQueryOperators(directive: Token, operands: Token[]): Token[] {
+  /** As in GCC, the operator may come from a macro. */
+  private replaceQueryOperator(directive: Token, token: Token): Token {
+    if (token.text !== 'defined' && token.text !== '__has_include') return token;
+    const operand = this.readQueryOperand(directive);
+    if (token.text === 'defined') {
+      const isDefined = this.macros.hasMacro(readMacroName(directive, operand[0]));
+      if (operand.length > 1) throw new ParseError('invalidCondition', directive);
+      return deriveToken(token, 'number', isDefined ? '1' : '0');
+    }
+    const name = this.readHeaderName(directive, operand);
+    const header = this.files.findFile(name, directive) ?? this.environment.resolveHeader(name);
+    return deriveToken(token, 'number', header ? '1' : '0');
+  }
+
+  /** Reads one unexpanded token, or those in a pair of parentheses. */
+  private readQueryOperand(directive: Token): Token[] {
+    const firstToken = this.expander.readToken();
+    if (firstToken.text !== '(') return [firstToken];
     const tokens: Token[] = [];
-    for (let index = 0; index < operands.length; index++) {
-      const token = operands[index];
-      if (token.text === '__has_include') {
-        const start = index + 2;
-        while (index < operands.length && operands[index].text !== ')') index++;
-        const name = this.readHeaderName(directive, operands.slice(start, index));
-        const header = this.files.findFile(name, directive) ?? this.environment.resolveHeader(name);
-        tokens.push(deriveToken(token, 'number', header ? '1' : '0'));
-        continue;
-      }
-      if (token.text !== 'defined') {
-        tokens.push(token);
-        continue;
-      }
-      const hasParentheses = operands[index + 1]?.text === '(';
-      index += hasParentheses ? 2 : 1;
-      const isDefined = this.macros.hasMacro(readMacroName(directive, operands[index]));
-      if (hasParentheses && operands[++index]?.text !== ')') throw new ParseError('invalidCondition', directive);
-      tokens.push(deriveToken(token, 'number', isDefined ? '1' : '0'));
+    for (let token = this.expander.readToken(); token.text !== ')'; token = this.expander.readToken()) {
+      if (token.kind === 'end') throw new ParseError('invalidCondition', directive);
+      tokens.push(token);
     }
     return tokens;
   }
