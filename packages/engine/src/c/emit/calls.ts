@@ -52,9 +52,11 @@ export function emitCall(builder: FunctionBuilder, call: Call, preferredTarget?:
     return target;
   }
 
-  const registers = values.flatMap((value) =>
-    isWideType(value.type) ? [value.register, value.register + 1] : value.register,
-  );
+  const registers: number[] = [];
+  for (const value of values) {
+    registers.push(value.register);
+    if (isWideType(value.type)) registers.push(value.register + 1);
+  }
   if (callee.kind === 'callable') {
     pointer = program.getConstantRegister(program.getFunctionPointer(callee, call.position));
   } else assembler.emit(Opcode.CheckFunction, [pointer, 0, 0, registers.length]);

@@ -76,7 +76,7 @@ function createLibrarySymbol(
   const [entry] = entries;
   switch (entry.kind) {
     case 'function': {
-      const natives = entries.flatMap((overload) => (overload.kind === 'function' ? overload.native : []));
+      const natives = entries.filter((overload) => overload.kind === 'function').map(({ native }) => native);
       const declarations = context.libraryIndex.parseDeclarations(joinSignatures(natives));
       const overloads = natives.map((native, index) => createNativeSymbol(context, declarations[index], native, null));
       return { kind: 'functions', overloads };
