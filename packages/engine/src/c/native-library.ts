@@ -117,6 +117,8 @@ export interface NativeMemory {
   writeFloat(address: number, size: number, value: number): void;
   /** Reads up to the terminating zero, or `maxLength` bytes. */
   readString(address: number, maxLength?: number): string;
+  /** Returns the difference of the first bytes that differ within `maxLength`, as `strncmp` does. */
+  compareStrings(leftAddress: number, rightAddress: number, maxLength?: number): number;
   /** Writes `text` and a terminating zero. */
   writeString(address: number, text: string): void;
   /** Returns a view for reading, valid until the next allocation. */

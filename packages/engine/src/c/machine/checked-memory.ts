@@ -71,20 +71,21 @@ export class CheckedMemory implements NativeMemory {
 
   readString(address: number, maxLength = Infinity): string {
     const { bytes } = this.space;
-    const capacity = this.getCapacity(address);
+    const endAddress = address + this.measureString(address, maxLength);
     let text = '';
-    for (let index = 0; index < maxLength; index++) {
-      if (index === capacity) {
-        throw index === 0
-          ? this.space.createAccessFault(address, 1)
-          : new RuntimeFault('runtime:unterminatedString', {}, address);
-      }
-      const byte = bytes[address + index];
-      if (byte === 0) break;
-      text += String.fromCharCode(byte);
-    }
-    this.workCount += text.length / SCANNED_BYTES_PER_STATEMENT;
+    for (let index = address; index < endAddress; index++) text += String.fromCharCode(bytes[index]);
     return text;
+  }
+
+  compareStrings(leftAddress: number, rightAddress: number, maxLength = Infinity): number {
+    const { bytes } = this.space;
+    const length = this.measureString(leftAddress, maxLength);
+    this.measureString(rightAddress, maxLength);
+    for (let index = 0; index <= length && index < maxLength; index++) {
+      const difference = bytes[leftAddress + index] - bytes[rightAddress + index];
+      if (difference !== 0) return difference;
+    }
+    return 0;
   }
 
   writeString(address: number, text: string): void {
@@ -185,6 +186,22 @@ export class CheckedMemory implements NativeMemory {
       throw new RuntimeFault('runtime:invalidFree');
     }
     return objectEnds[address] - address;
+  }
+
+  /** Throws unless the string ends, or reaches `maxLength`, within its object. */
+  private measureString(address: number, maxLength: number): number {
+    const { bytes } = this.space;
+    const capacity = this.getCapacity(address);
+    const limit = capacity < maxLength ? capacity : maxLength;
+    let length = 0;
+    while (length < limit && bytes[address + length] !== 0) length++;
+    if (length === capacity && length < maxLength) {
+      throw length === 0
+        ? this.space.createAccessFault(address, 1)
+        : new RuntimeFault('runtime:unterminatedString', {}, address);
+    }
+    this.workCount += length / SCANNED_BYTES_PER_STATEMENT;
+    return length;
   }
 
   private checkRange(address: number, size: number): void {

@@ -99,9 +99,9 @@ const READING_FUNCTIONS = declareFunctions(
     'size_t strlen(const char *text)': measureString,
     'size_t strnlen(const char *text, size_t maxLength)': (call) => readLimitedString(call, 0).length,
     'int strcmp(const char *left, const char *right)': (call) =>
-      compareByteStrings(call.getString(0), call.getString(1)),
+      call.memory.compareStrings(call.getNumber(0), call.getNumber(1)),
     'int strncmp(const char *left, const char *right, size_t maxLength)': (call) =>
-      compareByteStrings(readLimitedString(call, 0), readLimitedString(call, 1)),
+      call.memory.compareStrings(call.getNumber(0), call.getNumber(1), call.getNumber(2)),
     'int strcasecmp(const char *left, const char *right)': (call) =>
       compareByteStrings(convertToLowerCase(call.getString(0)), convertToLowerCase(call.getString(1))),
     'int strncasecmp(const char *left, const char *right, size_t maxLength)': (call) =>
