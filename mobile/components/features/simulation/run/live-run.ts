@@ -38,7 +38,7 @@ export class LiveRun {
   private lastSerialLines: readonly SerialLine[] = [];
   private firstLineIndex = 0;
   private eepromBytes?: readonly number[];
-  private nextReadoutMs = 0;
+  private lastTurnNumber = -1;
   private readonly readers = [readPosition, readParts, (frame: SimulationFrame) => this.readOutput(frame)];
   private readerIndex = 0;
 
@@ -79,10 +79,9 @@ export class LiveRun {
 
   /** The position, the parts and the output update in rotation, so that a frame renders only one of them. */
   takeDueReadout(frame: SimulationFrame): Readout | undefined {
-    const nowMs = performance.now();
-    if (nowMs < this.nextReadoutMs) return undefined;
-    const turnMs = READOUT_INTERVAL_MS / this.readers.length;
-    this.nextReadoutMs = nowMs + turnMs - (nowMs % turnMs);
+    const turnNumber = Math.floor((performance.now() * this.readers.length) / READOUT_INTERVAL_MS);
+    if (turnNumber === this.lastTurnNumber) return undefined;
+    this.lastTurnNumber = turnNumber;
     const readout = this.readers[this.readerIndex](frame);
     this.readerIndex = (this.readerIndex + 1) % this.readers.length;
     return readout;
