@@ -83,13 +83,8 @@ export function ConsoleLog<Line>({
   // Unlike the view's width, it excludes a browser's scroll bar.
   const [contentWidth, setContentWidth] = useState(INITIAL_SIZE.width);
   const [frozenLines, setFrozenLines] = useState<readonly Line[] | null>(null);
-  const [listKey, setListKey] = useState(0);
   const isEmpty = lines.length === 0;
-  if (frozenLines && isEmpty) {
-    setFrozenLines(null);
-    // A new list starts at the newest line. A browser would keep the scroll offset of a hidden one.
-    setListKey(listKey + 1);
-  }
+  if (frozenLines && isEmpty) setFrozenLines(null);
   const pageLength = Math.ceil(height / MIN_LINE_HEIGHT) + OVERFLOW_LINE_COUNT;
   const width = contentWidth - 2 * HORIZONTAL_PADDING;
 
@@ -111,23 +106,23 @@ export function ConsoleLog<Line>({
 
   return (
     <View role="log" aria-label={label} aria-live="off" className="flex-1 py-2">
-      {isEmpty && (
+      {isEmpty ? (
         <Text variant="caption" className="px-3.5 text-code-muted">
           {emptyText}
         </Text>
+      ) : (
+        <NewestPageContext
+          value={<PageComponent lines={(frozenLines ?? lines).slice(-pageLength)} isNewest width={width} />}
+        >
+          <PageList
+            data={pages}
+            scrollEnabled={isScrollable}
+            onLayout={recordHeight}
+            onContentSizeChange={recordContentWidth}
+            onScroll={updateFrozenLines}
+          />
+        </NewestPageContext>
       )}
-      <NewestPageContext
-        value={!isEmpty && <PageComponent lines={(frozenLines ?? lines).slice(-pageLength)} isNewest width={width} />}
-      >
-        <PageList
-          key={listKey}
-          data={pages}
-          scrollEnabled={isScrollable}
-          onLayout={recordHeight}
-          onContentSizeChange={recordContentWidth}
-          onScroll={updateFrozenLines}
-        />
-      </NewestPageContext>
     </View>
   );
 }

@@ -113,15 +113,17 @@ export function SimulationPane({
     label: t(`tabs.${option.value}`),
   }));
   const tab = (options.find(({ value }) => value === preferredTab) ?? options[0]).value;
-  const hasMonitor = usesSerial || !keysInput;
+  const hasMonitor = usesSerial || !hasSensors;
   const sensorsHeight = Math.max(
     sliderCount > 1 ? MIN_HEIGHT_FOR_SLIDER_ROWS : 0,
     keysInput ? getKeyGridHeight(keysInput) + (hasMonitor ? MIN_MONITOR_HEIGHT : 0) : 0,
   );
-  const height = Math.max(contentHeight, tab === 'sensors' ? sensorsHeight : 0);
   const hasInstrument = Boolean(tab === 'program' ? stepPanel : plotter);
-  // The first frame of a run shows the circuit and the tabs. The pad cannot follow later, since it sets the pane's height.
-  const hasContent = useNextFrameValue(true, tab === 'controller');
+  const height =
+    Math.max(contentHeight, tab === 'sensors' ? sensorsHeight : 0) + (hasInstrument ? INSTRUMENT_EXTRA_HEIGHT : 0);
+  const isSizedByContent = tab === 'controller' || (tab === 'sensors' && !hasMonitor && !plotter);
+  // The first frame of a run shows the circuit and the tabs. Content that sets the pane's height cannot follow later.
+  const hasContent = useNextFrameValue(true, isSizedByContent);
   const visibleTab = hasContent && !isCollapsed ? tab : undefined;
   const plotterView = <View className="mx-4 mb-3 min-h-32 flex-1">{plotter}</View>;
 
@@ -140,7 +142,7 @@ export function SimulationPane({
       <SegmentedTabs className="mx-4" options={options} value={tab} onChange={selectTab} />
       <View
         className={isCollapsed ? 'hidden' : 'shrink'}
-        style={tab !== 'controller' && { height: hasInstrument ? height + INSTRUMENT_EXTRA_HEIGHT : height }}
+        style={tab !== 'controller' && (isSizedByContent ? { maxHeight: height } : { height })}
       >
         {visibleTab === 'controller' && (
           <ScrollView contentContainerClassName="px-4 pb-2">
