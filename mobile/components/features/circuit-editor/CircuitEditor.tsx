@@ -10,7 +10,16 @@ import { RetainedView } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
@@ -138,6 +147,8 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const isBoardAllowed = allowedParts?.includes('uno') ?? true;
   const isIdle = !isReadOnly && !isCanvasHidden && !panelSubject && !isDraggingWire;
   const hasTools = editor.hasWiringHelp && isIdle && (schematic.components.length > 1 || clipboard.partCount > 0);
+  // The tools return after the result of Stop or of an edit has been drawn.
+  const areToolsDue = useDeferredValue(hasTools);
   const dragHint = isDraggingWire && <WireDragHint schematic={schematic} previewStore={previewStore} />;
   return (
     <View
@@ -176,7 +187,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
           {overlay}
         </View>
       )}
-      {hasTools && (
+      {hasTools && areToolsDue && (
         <CanvasTools editor={editor} bottomInset={bottomInset} onFitView={fitView}>
           {props.canvasAction}
         </CanvasTools>
