@@ -54,14 +54,14 @@ export function ReadoutChips({ store, binding, maxCount }: ReadoutChipsProps): R
 /** The scene in words, for screen readers. It fills its parent. */
 export function SceneDescription({ store }: { store: StageStore }): ReactElement {
   const { t } = useTranslation('scenes');
-  const { description, status } = describeScene(
-    useStore(store, ({ readout }) => readout),
+  const { formatDescription, status } = describeScene(
+    useStore(store, ({ described }) => described),
     t,
   );
   const isLive = useStore(store, (state) => state.isLive);
   return (
     <>
-      <View accessible role="img" aria-label={`${description} ${status}`.trim()} className="absolute inset-0" />
+      <View accessible role="img" aria-label={`${formatDescription()} ${status}`.trim()} className="absolute inset-0" />
       <LiveAnnouncement message={isLive ? status : ''} />
     </>
   );

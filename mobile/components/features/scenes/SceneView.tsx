@@ -91,7 +91,9 @@ function SceneContent({
             </View>
           );
           return (
-            <View className={`absolute inset-0 items-center justify-center ${isStacked ? 'pt-2' : 'flex-row pl-1'}`}>
+            <View
+              className={`absolute inset-0 items-center justify-center web:contain-strict ${isStacked ? 'pt-2' : 'flex-row pl-1'}`}
+            >
               {isStacked && displayViews}
               <SceneStage store={store} scale={stageScale} actions={isLocked ? undefined : actions}>
                 <SceneDescription store={store} />

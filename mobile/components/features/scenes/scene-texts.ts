@@ -5,8 +5,8 @@ import type { TFunction } from 'i18next';
 interface SceneText {
   /** The values of the roles, in the order of their chips. A label is the key `readouts.NAME`. */
   readouts: { role: string; name: string; value: string }[];
-  /** The picture in words. */
-  description: string;
+  /** Returns the picture in words, which the chips do not need. */
+  formatDescription: () => string;
   /** What a screen reader announces when it changes. It may be empty. */
   status: string;
 }
@@ -22,9 +22,10 @@ function findActiveName(conditions: Record<string, boolean | number>): string | 
   return Object.keys(conditions).find((name) => conditions[name]);
 }
 
-function formatLights(levels: Record<string, number>, t: TFunction): string {
+/** In Spanish, the colours under the default `keyPrefix` are nouns, and those of `grading:colorName` agree with a lamp. */
+function formatLights(levels: Record<string, number>, t: TFunction, keyPrefix = 'circuit:colors'): string {
   const names = Object.keys(levels).filter((name) => levels[name] > 0);
-  return names.map((name) => t(`grading:colorName.${name}`)).join('+') || t('values.off');
+  return names.map((name) => t(`${keyPrefix}.${name}`)).join('+') || t('values.off');
 }
 
 function describeRover(state: SceneState<'rover'>, t: TFunction): SceneText {
@@ -43,13 +44,14 @@ function describeRover(state: SceneState<'rover'>, t: TFunction): SceneText {
       { role: 'distanceSensor', name: 'clearance', value: `${distanceCm} cm` },
       { role: 'bumper', name: 'bumper', value: t(state.isBumperPressed ? 'values.on' : 'values.off') },
     ],
-    description: t('descriptions.rover', {
-      x: Math.round(xCm),
-      y: Math.round(yCm),
-      heading: t(`headings.${getDirectionIndex(headingDegrees)}`),
-      padCm: Math.round(Math.hypot(offsetX, offsetY)),
-      bearing: t(`bearings.${getDirectionIndex((Math.atan2(offsetX, -offsetY) * 180) / Math.PI - headingDegrees)}`),
-    }),
+    formatDescription: () =>
+      t('descriptions.rover', {
+        x: Math.round(xCm),
+        y: Math.round(yCm),
+        heading: t(`headings.${getDirectionIndex(headingDegrees)}`),
+        padCm: Math.round(Math.hypot(offsetX, offsetY)),
+        bearing: t(`bearings.${getDirectionIndex((Math.atan2(offsetX, -offsetY) * 180) / Math.PI - headingDegrees)}`),
+      }),
     status: statusName ? t(`statuses.${statusName}`, { count: remainingBatteries.length }) : '',
   };
 }
@@ -64,12 +66,13 @@ function describeGate(state: SceneState<'gate'>, t: TFunction): SceneText {
       ...['redLamp', 'greenLamp'].map((role) => ({
         role,
         name: 'lamp',
-        value: formatLights({ red: state.redLevel, green: state.greenLevel }, t),
+        value: formatLights({ red: state.redLevel, green: state.greenLevel }, t, 'grading:colorName'),
       })),
     ],
-    description: t(`descriptions.${hasArm ? (state.positionCm < 0 ? 'gatePassed' : 'gate') : 'parking'}`, {
-      distanceCm: Math.abs(Math.round(state.positionCm)),
-    }),
+    formatDescription: () =>
+      t(`descriptions.${hasArm ? (state.positionCm < 0 ? 'gatePassed' : 'gate') : 'parking'}`, {
+        distanceCm: Math.abs(Math.round(state.positionCm)),
+      }),
     status: statusName ? t(`statuses.${statusName}`) : '',
   };
 }
@@ -91,7 +94,7 @@ function describeCrossing(state: SceneState<'crossing'>, t: TFunction): SceneTex
         value: formatLights({ red: state.walkRedLevel, green: state.walkGreenLevel }, t),
       },
     ],
-    description: t(state.isCarWaiting ? 'descriptions.carWaiting' : 'descriptions.carOnRoad'),
+    formatDescription: () => t(state.isCarWaiting ? 'descriptions.carWaiting' : 'descriptions.carOnRoad'),
     status: statusName ? t(`statuses.${statusName}`) : '',
   };
 }
@@ -106,7 +109,7 @@ function describeBedroom(state: SceneState<'bedroom'>, t: TFunction): SceneText 
       { role: 'bolt', name: 'door', value: t(state.isDoorLocked ? 'values.locked' : 'values.open') },
       { role: 'motionSensor', name: 'cat', value: t(state.isCatDetected ? 'values.seen' : 'values.unseen') },
     ],
-    description: t('descriptions.bedroom', { daylightPercent, catCm: Math.round(state.catPositionCm) }),
+    formatDescription: () => t('descriptions.bedroom', { daylightPercent, catCm: Math.round(state.catPositionCm) }),
     status: `${t(state.isLampOn ? 'statuses.lampOn' : 'statuses.lampOff')} ${t(state.isDoorLocked ? 'statuses.locked' : 'statuses.unlocked')}`,
   };
 }
@@ -122,7 +125,7 @@ function describeGreenhouse(state: SceneState<'greenhouse'>, t: TFunction): Scen
       { role: 'vent', name: 'vent', value: `${Math.round(100 * state.ventLevel)}%` },
       { role: 'thermometer', name: 'air', value: `${temperatureC} °C` },
     ],
-    description: t('descriptions.greenhouse', { temperatureC, soilPercent }),
+    formatDescription: () => t('descriptions.greenhouse', { temperatureC, soilPercent }),
     status: state.stress ? `${health} ${t(`statuses.${state.stress}`)}` : health,
   };
 }

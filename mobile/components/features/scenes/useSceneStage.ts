@@ -1,9 +1,12 @@
 import { createSceneState, type RoleBinding, type SceneSetup, type SceneState } from '@blinkbench/engine/scenes';
-import type { SimulationController } from '@blinkbench/mobile/components/features/simulation';
+import { selectIsStepping, type SimulationController } from '@blinkbench/mobile/components/features/simulation';
 import { useLayoutEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createStageStore, type StageActions, type StageStore } from './stage/stage-context';
+
+/** In virtual time. */
+const DESCRIPTION_INTERVAL_MS = 500;
 
 export interface SceneSource {
   setup: SceneSetup;
@@ -19,13 +22,25 @@ function followRun(
   restState: SceneState,
   isMotionReduced: boolean,
 ): () => void {
+  let describedAtMs = -Infinity;
   function publishFrame(): void {
-    const { frame, sceneReadout } = controller.store.getState();
+    const runState = controller.store.getState();
+    const { frame, sceneReadout: readout = restState } = runState;
     if (frame?.scene?.type !== restState.type) {
-      return store.setState({ state: restState, readout: restState, isLive: false, animationMs: 0 });
+      return store.setState({
+        state: restState,
+        readout: restState,
+        described: restState,
+        isLive: false,
+        animationMs: 0,
+      });
     }
+    const isDescriptionDue =
+      selectIsStepping(runState) || Math.abs(frame.timeMs - describedAtMs) >= DESCRIPTION_INTERVAL_MS;
+    if (isDescriptionDue) describedAtMs = frame.timeMs;
+    const described = isDescriptionDue ? frame.scene : store.getState().described;
     const animationMs = isMotionReduced ? 0 : frame.timeMs;
-    store.setState({ state: frame.scene, readout: sceneReadout ?? restState, isLive: true, animationMs });
+    store.setState({ state: frame.scene, readout, described, isLive: true, animationMs });
   }
   publishFrame();
   return controller.subscribe(publishFrame);
@@ -49,7 +64,7 @@ export function useSceneStage(
         for (const [sceneInput, value] of Object.entries(inputs)) controller.applyInput({ sceneInput, value });
       } else {
         const state = createSceneState({ ...setup, inputs: { ...setup.inputs, ...inputs } }, binding);
-        store.setState({ state, readout: state });
+        store.setState({ state, readout: state, described: state });
       }
     },
     commitInputs: (inputs) => {

@@ -66,7 +66,9 @@ function Obstacle({ name, position, arena }: { name: ObstacleName; position: num
   const halfSize = convertToUnits(halfSizesCm);
   return (
     <>
-      <RoverSprite image={IMAGES[name]} getPose={getCenter} />
+      <RoverSprite getPose={getCenter}>
+        <Picture image={IMAGES[name]} />
+      </RoverSprite>
       <DragHandle axes={axes} width={2 * halfSize.x} height={2 * halfSize.y} getCenter={getCenter} />
     </>
   );
@@ -100,12 +102,10 @@ function getBubblePose({ hasSensor, xCm, yCm, arena }: SceneState<'rover'>): Rec
 function ArenaContent({ arena }: { arena: Arena }): ReactElement {
   return (
     <>
+      <RoverSprite getPose={() => ({ ...convertToUnits(arena.start), angleDegrees: arena.start[2] })}>
+        <Picture image={IMAGES.startPad} />
+      </RoverSprite>
       <RoverSprite
-        image={IMAGES.startPad}
-        getPose={() => ({ ...convertToUnits(arena.start), angleDegrees: arena.start[2] })}
-      />
-      <RoverSprite
-        image={IMAGES.goalPad}
         getPose={({ remainingBatteries }) => ({
           ...convertToUnits(arena.pad),
           scaleX: PAD_SCALE,
@@ -113,7 +113,10 @@ function ArenaContent({ arena }: { arena: Arena }): ReactElement {
           opacity: remainingBatteries.length > 0 ? 0.5 : 1,
         })}
       >
-        <RoverSprite image={IMAGES.goalLight} getPose={({ isOnPad }) => ({ opacity: Number(isOnPad) })} />
+        <Picture image={IMAGES.goalPad} />
+        <RoverSprite getPose={({ isOnPad }) => ({ opacity: Number(isOnPad) })}>
+          <Picture image={IMAGES.goalLight} />
+        </RoverSprite>
       </RoverSprite>
       <RoverTrail unitsPerCm={UNITS_PER_CM} />
       {arena.batteries?.map((position) => (

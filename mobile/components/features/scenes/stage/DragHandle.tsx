@@ -90,7 +90,7 @@ export function DragHandle<Type extends SceneType>({
     <Sprite getPose={getCenter} style={{ left: -width / 2, top: -height / 2, width, height }}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="flex-1">
-          <View ref={suppressDragDefaults} className="flex-1 web:cursor-grab web:will-change-transform">
+          <View ref={suppressDragDefaults} className="flex-1 web:cursor-grab">
             {children}
             {axes.map((axis) => (
               <AxisAdjuster key={axis.input} {...axis} />
@@ -108,7 +108,7 @@ export function DragIndicator({ direction, className }: { direction: keyof Point
   return (
     <View
       aria-hidden
-      className={`rounded-full border-2 border-accent-deep bg-white p-px ${isHorizontal ? 'flex-row' : ''} ${className}`}
+      className={`rounded-full border-2 border-accent-deep bg-white p-px web:will-change-transform ${isHorizontal ? 'flex-row' : ''} ${className}`}
     >
       <Icon name={isHorizontal ? 'chevron-left' : 'chevron-up'} size={15} color="primary" />
       <Icon name={isHorizontal ? 'chevron-right' : 'chevron-down'} size={15} color="primary" />

@@ -40,7 +40,7 @@ export function Picture({
 
 export interface SpriteProps<Type extends SceneType> extends PropsWithChildren {
   getPose: (state: SceneState<Type>, animationMs: number) => Partial<Pose>;
-  /** Drawn under the children. */
+  /** Drawn under the children. A browser gives it a layer of its own, which a picture that stays in place does not need. */
   image?: SceneImage;
   /** Eases each change, for a pose that jumps in the model. */
   isEased?: boolean;

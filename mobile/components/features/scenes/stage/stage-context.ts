@@ -10,6 +10,8 @@ interface StageState<Type extends SceneType> {
   state: SceneState<Type>;
   /** A throttled copy of `state`. */
   readout: SceneState<Type>;
+  /** A copy for screen readers, which changes more slowly still. */
+  described: SceneState<Type>;
   isLive: boolean;
   /** The virtual time that drives decorative motion. It stays 0 outside a run and with reduced motion. */
   animationMs: number;
@@ -37,7 +39,13 @@ export interface Stage<Type extends SceneType = SceneType> {
 export const StageContext = createContext<Stage | null>(null);
 
 export function createStageStore(state: SceneState): StageStore {
-  return createStore<StageState<SceneType>>(() => ({ state, readout: state, isLive: false, animationMs: 0 }));
+  return createStore<StageState<SceneType>>(() => ({
+    state,
+    readout: state,
+    described: state,
+    isLive: false,
+    animationMs: 0,
+  }));
 }
 
 /** `Type` must be that of the enclosing stage. */
