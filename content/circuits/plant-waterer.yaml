@@ -4,7 +4,7 @@ parts:
   relay: { type: relayModule, at: [40, -120] }
   battery: { type: battery, voltageVolts: 4.5, at: [50, -290] }
   pump: { type: dcMotor, at: [220, -330] }
-  soil: { type: soilMoistureSensor, at: [150, 260] }
+  soil: { type: soilMoistureSensor, at: [320, 60] }
 wires:
   - uno:5V relay:vcc
   - uno:GND1 relay:gnd

@@ -31,8 +31,8 @@ steps:
     type: quiz
     title: { en: A ball in a can, es: Una bola en un tubo }
     body:
-      en: A **tilt switch** has a loose metal ball inside. Tap the one that lets current go from leg to leg.
-      es: Un **sensor de inclinación** lleva dentro una bola de metal suelta. Toca el que deja pasar la corriente de una pata a la otra.
+      en: A **tilt switch** has a loose metal ball inside. Which one lets current go from leg to leg?
+      es: Un **sensor de inclinación** lleva dentro una bola de metal suelta. ¿Cuál deja pasar la corriente de una pata a la otra?
     figure: { diagram: tilt-switch }
     options:
       - point: [56, 140]
@@ -125,8 +125,8 @@ steps:
     hints:
       - en: Tap the 6 in the **show** block, and choose **Block**.
         es: Toca el 6 del bloque **mostrar** y elige **Bloque**.
-      - en: Pick **random** under **Math**. It already goes from 1 to 6.
-        es: Elige **al azar** en **Cálculo**. Ya va de 1 a 6.
+      - en: Scroll down to **random**, and pick it. It already goes from 1 to 6.
+        es: Baja hasta **al azar** y elígelo. Ya va de 1 a 6.
     success: { en: Now it plays fair., es: Ahora juega limpio. }
     solution:
       blocks: |
@@ -187,7 +187,7 @@ steps:
     title: { en: Make it buzz, es: Haz que zumbe }
     body:
       en: Play a **tone** on **pin 12** while the dice is tilted. Stop it when the dice is upright.
-      es: Toca un **tono** en el **pin 12** mientras el dado esté inclinado. Páralo cuando esté derecho.
+      es: Haz sonar un **tono** en el **pin 12** mientras el dado esté inclinado. Páralo cuando esté derecho.
     goal:
       - type: behavior
         title: { en: It buzzes only while tilted, es: Solo zumba mientras está inclinado }

@@ -119,7 +119,7 @@ steps:
         es: El receptor es la pieza pequeña de tres patas. Tócalo para verlas.
       - en: From the left, its legs are OUT, GND and VCC. 5V is on the Uno’s bottom edge.
         es: Desde la izquierda, sus patas son OUT, GND y VCC. 5V está en el borde de abajo de la Uno.
-    success: { en: It can see the remote. Try key 1!, es: Ya ve el mando. ¡Prueba la tecla 1! }
+    success: { en: The remote is under Sensors. Try key 1!, es: El mando está en Sensores. ¡Prueba el 1! }
     solution: { wires: ['remote:out uno:2', 'remote:gnd uno:GND3', 'remote:vcc uno:5V'] }
     wrong:
       - { remove: ['remote:vcc uno:5V'] }
@@ -197,8 +197,8 @@ steps:
     type: quiz
     title: { en: Around the rainbow, es: La vuelta al arcoíris }
     body:
-      en: One number, the **hue**, picks any colour of the rainbow. Slide it until the room is **purple**.
-      es: Un solo número, el **matiz**, elige cualquier color del arcoíris. Muévelo hasta que el cuarto quede **morado**.
+      en: One number, the **hue**, picks any colour. Slide it until the room is **purple**.
+      es: Un número, el **matiz**, elige el color. Muévelo hasta que el cuarto quede **morado**.
     figure:
       circuit:
         remove: [remote]
@@ -235,10 +235,10 @@ steps:
 
   - id: next-color
     type: blocks
-    title: { en: 'One key, many colours', es: 'Una tecla, muchos colores' }
+    title: { en: 'One key, many colours', es: La tecla arcoíris }
     body:
-      en: Key **3** now shows the rainbow colour of **hue**, but hue never changes. Add **60** to it at each press, before the ring is filled.
-      es: La tecla **3** ya muestra el color de **matiz**, pero matiz nunca cambia. Súmale **60** en cada pulsación, antes de llenar el anillo.
+      en: In the last **if**, key **3** shows the colour of **hue**, which never changes. Add **60** to it at each press, before the ring is filled.
+      es: En el último **si**, la tecla **3** muestra el color de **matiz**, que nunca cambia. Súmale **60** en cada pulsación, antes de llenar el anillo.
     starter:
       blocks:
         en: |

@@ -113,8 +113,8 @@ steps:
     hints:
       - en: Add **show**, from **Displays**, below the set block.
         es: Añade **mostrar**, de **Pantallas**, debajo del bloque fijar.
-      - en: Tap its text, choose **Block**, and pick **temp** under **Variables**.
-        es: Toca su texto, elige **Bloque** y luego **temp**, en **Variables**.
+      - en: Tap its text, choose **Block**, and pick the variable **temp**.
+        es: Toca su texto, elige **Bloque** y luego la variable **temp**.
     success: { en: 'Phew, it is getting hot in there!', es: '¡Uf, qué calor hace ahí dentro!' }
     solution:
       blocks: |
@@ -225,8 +225,8 @@ steps:
     type: blocks
     title: { en: Hotter means faster, es: 'Más calor, más rápido' }
     body:
-      en: The if is gone. For the motor’s speed, **map** temp from **20–35** to **0–100**.
-      es: Ya no hay si. Como velocidad del motor, usa **convertir** para pasar temp de **20–35** a **0–100**.
+      en: Let the heat choose the speed. In place of the **40**, use **map** to turn **temp** from **20–35** into **0–100**.
+      es: Que el calor elija la velocidad. En vez del **40**, usa **convertir** para pasar **temp** de **20–35** a **0–100**.
     starter:
       blocks: |
         loop:
@@ -247,8 +247,8 @@ steps:
           - { of: dcMotor, stays: 4800, fromMs: 5200, toMs: 5500 }
       - *showsTemperature
     hints:
-      - en: Tap the speed, choose **Block**, and pick **map** under **Math**.
-        es: Toca la velocidad, elige **Bloque** y luego **convertir**, en **Cálculo**.
+      - en: Tap the speed, choose **Block**, and pick **map**. Then change the 40 inside it to **temp**.
+        es: Toca la velocidad, elige **Bloque** y luego **convertir**. Después cambia el 40 de dentro por **temp**.
       - en: 'Make it read: map **temp** from 20 – 35 to 0 – 100.'
         es: 'Haz que diga: convertir **temp** de 20 – 35 a 0 – 100.'
     success: { en: A laptop’s fan works just like this., es: Así funciona el ventilador de un portátil. }

@@ -38,7 +38,7 @@ steps:
 
   - id: wire-the-soil-sensor
     type: build
-    title: { en: Feel the soil, es: Toca la tierra }
+    title: { en: Feel the soil, es: Mide la humedad }
     body:
       en: Wet soil carries more current between the two prongs of the **soil sensor**. Wire its **VCC** to **5V**, **GND** to **GND** and **OUT** to **A0**.
       es: La tierra mojada lleva más corriente entre las dos puntas del **sensor de suelo**. Une su **VCC** a **5V**, **GND** a **GND** y **OUT** a **A0**.
@@ -60,8 +60,8 @@ steps:
           - { lastNumber: [78, 82], fromMs: 1000, toMs: 2000 }
       - { type: safety, title: { en: The circuit is safe, es: El circuito es seguro } }
     hints:
-      - en: The sensor is the fork below the Uno. Tap it to list its pins.
-        es: El sensor es el tenedor debajo de la Uno. Tócalo para ver sus pines.
+      - en: The sensor is the fork beside the Uno. Tap it to list its pins.
+        es: El sensor es el tenedor junto a la Uno. Tócalo para ver sus pines.
       - en: From the left, its pins are VCC, GND and OUT. All three go to the Uno’s bottom edge.
         es: Desde la izquierda, sus pines son VCC, GND y OUT. Los tres van al borde de abajo de la Uno.
     success: { en: '0 is a desert, and 100 is a swamp.', es: 0 es un desierto y 100 es un pantano. }
@@ -73,8 +73,8 @@ steps:
     type: quiz
     title: { en: Who switches the pump?, es: ¿Quién enciende la bomba? }
     body:
-      en: A pump needs far more current than a pin can give. Tap the part that the board uses as a switch.
-      es: Una bomba necesita mucha más corriente de la que da un pin. Toca la pieza que la placa usa como interruptor.
+      en: The motor is your pump, and a pin is too weak for it. Tap the part that switches it.
+      es: El motor es tu bomba, y un pin no puede con él. Toca la pieza que hace de interruptor.
     figure: { circuit: { from: plant-waterer }, isLive: false }
     options:
       - at: battery
@@ -196,8 +196,8 @@ steps:
     type: blocks
     title: { en: 'A good, long drink', es: Un buen trago }
     body:
-      en: Still start the pump below 40. But stop it only when **water** is above **70**.
-      es: La bomba sigue arrancando por debajo de 40. Pero párala solo cuando **agua** pase de **70**.
+      en: The pump should still start below 40. Use **else if** to stop it only when **water** is above **70**.
+      es: La bomba debe seguir arrancando por debajo de 40. Usa **si no, si** para pararla solo cuando **agua** pase de **70**.
     goal:
       - type: behavior
         title: { en: It keeps pumping until 70%, es: Sigue regando hasta el 70 % }

@@ -107,8 +107,8 @@ steps:
               - { is: { color: blue }, forMs: 500 }
             toMs: 4000
     hints:
-      - en: Tap **Add block**. The **RGB LED** has a category of its own, after the usual ones.
-        es: Toca **Añadir bloque**. El **LED RGB** tiene su propia categoría, después de las de siempre.
+      - en: Tap **Add block**. The **light** block is under **Lights**, and **wait** is under **Control**.
+        es: Toca **Añadir bloque**. El bloque **encender** está en **Luces**, y **esperar** en **Control**.
       - en: At the end, add **light RGB LED**, tap its colour and pick blue. Then add **wait 500**.
         es: Al final, añade **encender LED RGB**, toca su color y elige azul. Luego añade **esperar 500**.
     success: { en: Make way!, es: ¡Abran paso! }
@@ -218,7 +218,7 @@ steps:
         es: Toca el color rojo, luego **Bloque**, y elige **color arcoíris**.
       - en: Tap the number in **rainbow colour**, then **Block**, and choose the variable **n**.
         es: Toca el número de **color arcoíris**, luego **Bloque**, y elige la variable **n**.
-    success: { en: Run it and dial your favourite colour., es: Ejecútalo y busca tu color favorito. }
+    success: { en: Dial your favourite colour!, es: ¡Busca tu color favorito! }
     solution:
       blocks: |
         loop:

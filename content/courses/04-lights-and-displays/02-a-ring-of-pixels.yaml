@@ -108,7 +108,7 @@ steps:
 
   - id: loading-ring
     type: blocks
-    title: { en: Loading…, es: Cargando… }
+    title: { en: Fill the ring, es: Llena el anillo }
     body:
       en: The ring should fill up one pixel at a time, but it gets stuck on the first. Fix it.
       es: El anillo debería llenarse píxel a píxel, pero se atasca en el primero. Arréglalo.

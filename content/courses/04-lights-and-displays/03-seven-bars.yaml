@@ -68,8 +68,8 @@ steps:
     type: blocks
     title: { en: Lucky seven, es: El siete de la suerte }
     body:
-      en: Each segment has its own pin. Add a block that turns this 1 into a **7**.
-      es: Cada segmento tiene su pin. Añade un bloque que convierta este 1 en un **7**.
+      en: Segment **a** is on pin 2, **b** on pin 3, and so on. Add a **digitalWrite**, from **Pins**, to turn this 1 into a **7**.
+      es: El segmento **a** va al pin 2, el **b** al 3… Añade un **digitalWrite**, de **Pines**, que convierta este 1 en un **7**.
     figure: { diagram: segment-pins }
     starter:
       from: example-digit-counter
@@ -84,7 +84,8 @@ steps:
     hints:
       - en: A 7 is a 1 with a roof. Which pin lights the roof?
         es: Un 7 es un 1 con techo. ¿Qué pin enciende el techo?
-      - { en: Add **digitalWrite 2 HIGH**., es: Añade **digitalWrite 2 HIGH**. }
+      - en: In the new block, set the pin to **2** and the level to **HIGH**.
+        es: En el bloque nuevo, elige el pin **2** y el nivel **HIGH**.
     success: { en: 'Three LEDs, one number.', es: 'Tres LED, un número.' }
     solution:
       blocks: |
@@ -123,8 +124,8 @@ steps:
     type: build
     title: { en: The broken 8, es: El 8 roto }
     body:
-      en: All seven pins are HIGH, yet the display shows **0**. Add the missing wire to get an **8**.
-      es: Los siete pines están en HIGH, pero el display muestra un **0**. Añade el cable que falta para ver un **8**.
+      en: Segment **g** is loose, so this 8 looks like a 0. Tap the display to find **G**, and wire it to the resistor with a free leg.
+      es: Sin el segmento **g**, este 8 parece un 0. Toca el display para encontrar **G** y únela a la resistencia que tiene una pata libre.
     starter:
       from: example-digit-counter
       remove: ['rg:1 display:g']
@@ -142,8 +143,8 @@ steps:
         to: uno:8
         through: resistor
     hints:
-      - en: The middle bar is **g**. Pinch to zoom in, and look for a resistor with a free leg.
-        es: La barra central es la **g**. Acércate con dos dedos y busca una resistencia con una pata libre.
+      - en: Pinch to zoom in. The resistor from pin 8 leads nowhere.
+        es: Acércate con dos dedos. La resistencia del pin 8 no lleva a ninguna parte.
       - en: Wire the top of the leftmost resistor to **g**, the display’s top left leg.
         es: Une la pata de arriba de la resistencia de la izquierda con **g**, la pata superior izquierda del display.
     success: { en: One loose wire can change a number!, es: ¡Un cable suelto puede cambiar un número! }

@@ -153,8 +153,8 @@ steps:
           es: El bloque divide primero y muestra el resultado.
       - text: '2'
         explanation:
-          en: Blocks keep the half, and the dot can show it.
-          es: Los bloques conservan la mitad, y el punto permite mostrarla.
+          en: Blocks keep the decimals, and the dot can show them.
+          es: Los bloques conservan los decimales, y el punto permite mostrarlos.
       - text: '2.5'
         isCorrect: true
         expect: [{ of: fourDigitDisplay, becomes: { number: 2.5 }, toMs: 500 }]

@@ -159,12 +159,11 @@ steps:
     type: build
     title: { en: The sleeping chip, es: El chip dormido }
     body:
-      en: This chip only lights its outputs while **CLEAR** is at 5V and **OE** is at GND. Tap the chip to see which is wrong, and rewire it.
-      es: Este chip solo enciende sus salidas con **CLEAR** a 5V y **OE** a GND. Toca el chip para ver cuál está mal y conéctala bien.
+      en: This chip only lights its outputs while **CLEAR** is at 5V and **OE** is at GND. Tap the chip to see which has no wire, and add it.
+      es: Este chip solo enciende sus salidas con **CLEAR** a 5V y **OE** a GND. Toca el chip para ver cuál no tiene cable y añádelo.
     starter:
       from: register-and-bar
       remove: ['uno:GND1 chip:outputEnable']
-      wires: ['uno:5V chip:outputEnable']
       blocks: |
         loop:
           count n from 1 to 255:
@@ -177,11 +176,11 @@ steps:
       - type: safety
         title: { en: CLEAR and OE are both right, es: CLEAR y OE están bien conectadas }
     hints:
-      - en: Tap the chip to see where each leg goes. OE means “output enable”.
-        es: Toca el chip para ver adónde va cada pata. OE significa «activar salidas».
-      - en: Delete the wire from **OE** to 5V. Then wire **OE** to **GND**.
-        es: Elimina el cable de **OE** a 5V. Luego une **OE** con **GND**.
-    success: { en: 'Run it: this is how computers count.', es: 'Ejecútalo: así cuentan las computadoras.' }
-    solution: { remove: ['uno:5V chip:outputEnable'], wires: ['uno:GND1 chip:outputEnable'] }
+      - en: The chip is the black part under the resistors. OE means “output enable”.
+        es: El chip es la pieza negra bajo las resistencias. OE significa «activar salidas».
+      - en: Tap the chip, then **OE** in its list of pins, then a **GND** pin of the Uno.
+        es: Toca el chip, luego **OE** en su lista de pines y luego un pin **GND** de la Uno.
+    success: { en: This is how computers count., es: Así cuentan las computadoras. }
+    solution: { wires: ['uno:GND1 chip:outputEnable'] }
     wrong:
-      - { remove: ['uno:GND1 chip:outputEnable'] }
+      - { remove: ['uno:GND1 chip:outputEnable'], wires: ['uno:5V chip:outputEnable'] }

@@ -16,8 +16,8 @@ steps:
     type: quiz
     title: { en: Score a goal, es: Mete un gol }
     body:
-      en: This screen shows letters, and the o is your ball. Slide it into the goal!
-      es: Esta pantalla muestra letras, y la o es tu balón. ¡Llévalo a la portería!
+      en: This screen shows letters, and the “o” is your ball. Slide it into the goal!
+      es: Esta pantalla muestra letras, y la «o» es tu balón. ¡Llévalo a la portería!
     figure:
       circuit:
         from: example-greeting
@@ -47,11 +47,11 @@ steps:
     type: build
     title: { en: Invisible ink, es: Tinta invisible }
     body:
-      en: It glows, but shows no words! **V0** sets the contrast, and **RW** makes it listen. Both need a path to GND.
-      es: ¡Brilla, pero sin letras! **V0** da el contraste y **RW** hace que escuche. Las dos necesitan un camino a GND.
+      en: It glows, but shows no words! **RW** is at GND, so it listens. Tap the LCD, and wire its contrast leg, **V0**, to **GND** too.
+      es: ¡Brilla, pero sin letras! **RW** va a GND para que escuche. Toca el LCD y une también a **GND** su pata de contraste, **V0**.
     starter:
       from: example-greeting
-      remove: ['lcd:v0 r1:2']
+      remove: [r1]
       blocks: |
         setup:
           lcdShow(lcd, "Eureka!", 0)
@@ -68,16 +68,16 @@ steps:
       - type: safety
         title: { en: The wiring is safe, es: Las conexiones son seguras }
     hints:
-      - en: 'RW is wired already. Pinch to zoom in: V0 is the third leg from the left.'
-        es: 'RW ya está conectada. Acércate con dos dedos: V0 es la tercera pata por la izquierda.'
-      - en: Wire **V0** to the free leg of the resistor just above it.
-        es: Une **V0** con la pata libre de la resistencia que tiene encima.
+      - en: V0 is the third leg from the left, and the third in the LCD’s list of pins.
+        es: V0 es la tercera pata por la izquierda, y la tercera en la lista de pines del LCD.
+      - en: Tap **V0** in that list, then any **GND** pin of the Uno.
+        es: Toca **V0** en esa lista y luego cualquier pin **GND** de la Uno.
     success: { en: The words were there all along!, es: ¡Las letras siempre estuvieron ahí! }
-    solution: { wires: ['lcd:v0 r1:2'] }
+    solution: { wires: ['lcd:v0 uno:GND2'] }
     wrong:
-      - { remove: ['lcd:v0 r1:2'], wires: ['lcd:v0 uno:5V'] }
+      - { remove: ['lcd:v0 uno:GND2'], wires: ['lcd:v0 uno:5V'] }
     right:
-      - { remove: [r1], wires: ['lcd:v0 uno:GND3'] }
+      - { remove: ['lcd:v0 uno:GND2'], wires: ['lcd:v0 lcd:rw'] }
 
   - id: i2c
     type: info
@@ -99,8 +99,8 @@ steps:
     type: build
     title: { en: Crossed wires, es: Cables cruzados }
     body:
-      en: All four wires are in, but this LCD never answers. Find the mix-up and fix it.
-      es: Los cuatro cables están puestos, pero este LCD no responde. Busca la confusión y arréglala.
+      en: All four wires are in, but this LCD never answers. Tap it to find the mix-up, and fix it.
+      es: Los cuatro cables están puestos, pero este LCD no responde. Tócalo para ver qué cables están cambiados, y arréglalos.
     starter:
       from: example-stopwatch
       remove: ['lcd:sda uno:A4', 'lcd:scl uno:A5']
@@ -113,7 +113,7 @@ steps:
         title: { en: The message appears, es: Aparece el mensaje }
         expect: [{ of: i2cLcd, becomes: on, toMs: 2000 }]
     hints:
-      - { en: Tap the LCD to see where SDA and SCL go., es: Toca el LCD para ver adónde van SDA y SCL. }
+      - { en: The power is fine. Where do SDA and SCL go?, es: La energía llega bien. ¿Adónde van SDA y SCL? }
       - en: Delete both wires. Then wire **SDA** to **A4**, and **SCL** to **A5**.
         es: Elimina los dos cables. Luego une **SDA** con **A4** y **SCL** con **A5**.
     success: { en: 'It takes a second to wake up, then it talks.', es: 'Tarda un segundo en despertar, y luego habla.' }
@@ -159,8 +159,8 @@ steps:
     type: blocks
     title: { en: Room thermometer, es: Termómetro de pared }
     body:
-      en: Keep the title on top. On the **bottom row**, show the **temperature** from the sensor on **A0**.
-      es: Deja el título arriba. En la **fila de abajo**, muestra la **temperatura** del sensor de **A0**.
+      en: In **loop**, show the **temperature** from **A0** on the **bottom row**. Keep the title on top.
+      es: En **loop**, muestra la **temperatura** de **A0** en la **fila de abajo**. Deja el título arriba.
     starter:
       from: example-stopwatch
       parts: { sensor: { type: temperatureSensor, at: [310, 140] } }
@@ -183,11 +183,11 @@ steps:
         title: { en: The title stays on top, es: El título sigue arriba }
         expect: [{ of: i2cLcd, row: 0, becomes: { text: Temp }, fromMs: 6000, toMs: 7000 }]
     hints:
-      - en: Add **show** from the **LCD** category to the loop. The bottom row is row **1**.
-        es: Añade al loop **mostrar**, de la categoría **LCD**. La fila de abajo es la **1**.
+      - en: Add **show**, from **Displays**, to the loop. The bottom row is row **1**.
+        es: Añade al loop **mostrar**, de **Pantallas**. La fila de abajo es la **1**.
       - en: Tap its text, then **Block**, and choose **temperature °C** on A0.
         es: Toca su texto, luego **Bloque**, y elige **temperatura °C** en A0.
-    success: { en: Run it and warm up the sensor., es: Ejecútalo y calienta el sensor. }
+    success: { en: Now warm up the sensor!, es: ¡Ahora calienta el sensor! }
     solution:
       blocks: |
         setup:

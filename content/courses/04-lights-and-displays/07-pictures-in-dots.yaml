@@ -63,8 +63,8 @@ steps:
     type: blocks
     title: { en: Your own picture, es: Tu propio dibujo }
     body:
-      en: 'Tap the empty picture and draw anything with **10 dots or more**: a monster, a rocket, your initial…'
-      es: 'Toca el dibujo vacío y crea algo con **10 puntos o más**: un monstruo, un cohete, tu inicial…'
+      en: Tap the empty picture. Then tap **10 dots or more** to make a monster, a rocket, your initial…
+      es: Toca el dibujo vacío. Luego toca **10 puntos o más** para crear un monstruo, un cohete, tu inicial…
     starter:
       from: example-heart
       blocks: |

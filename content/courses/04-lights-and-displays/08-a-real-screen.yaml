@@ -38,8 +38,8 @@ steps:
     type: build
     title: { en: Wire the OLED, es: Conecta la OLED }
     body:
-      en: 'The OLED talks I2C, like the LCD. Add its two missing wires. Read the labels: their order is different!'
-      es: 'La OLED habla I2C, como el LCD. Añade los dos cables que faltan. Lee las etiquetas: ¡el orden cambia!'
+      en: 'The OLED talks I2C, like the LCD. Tap it to see which leg is which, then wire **SDA** to **A4** and **SCL** to **A5**.'
+      es: 'La OLED habla I2C, como el LCD. Tócala para ver cuál es cada pata, y une **SDA** con **A4** y **SCL** con **A5**.'
     starter:
       from: example-screen-picture
       remove: ['oled:scl uno:A5', 'oled:sda uno:A4']
@@ -51,9 +51,10 @@ steps:
         title: { en: The screen lights up, es: La pantalla se enciende }
         expect: [{ of: oledDisplay, becomes: on, toMs: 1000 }]
     hints:
-      - { en: I2C always uses A4 and A5., es: I2C siempre usa A4 y A5. }
-      - en: Wire **SDA** to **A4**, and **SCL** to **A5**. The two wires cross.
-        es: Une **SDA** con **A4** y **SCL** con **A5**. Los dos cables se cruzan.
+      - en: A4 and A5 are the last two pins on the Uno’s bottom edge.
+        es: A4 y A5 son los dos últimos pines del borde de abajo de la Uno.
+      - en: From the left, the legs are GND, VCC, **SCL** and **SDA**. So your two wires cross.
+        es: Desde la izquierda, las patas son GND, VCC, **SCL** y **SDA**. Así que tus dos cables se cruzan.
     success: { en: Thousands of pixels through two wires., es: Miles de píxeles por dos cables. }
     solution: { wires: ['oled:scl uno:A5', 'oled:sda uno:A4'] }
     wrong:
@@ -108,7 +109,7 @@ steps:
           oledCircle(oled, 40, 20, 12, filled)
     goal:
       - type: behavior
-        title: { en: Two matching eyes, es: Dos ojos iguales }
+        title: { en: 'Matching eyes, at x 40 and x 88', es: 'Dos ojos iguales, en x 40 y x 88' }
         expect:
           - { of: oledDisplay, area: [76, 8, 25, 25], stays: [480, 500], fromMs: 1500, toMs: 2000 }
           - { of: oledDisplay, area: [28, 8, 25, 25], stays: [480, 500], fromMs: 1500, toMs: 2000 }
@@ -116,7 +117,7 @@ steps:
         title: { en: 'The mouth stays, and nothing else is drawn', es: 'La boca sigue ahí, y no hay nada más' }
         expect:
           - { of: oledDisplay, area: [40, 48, 49, 6], stays: 294, fromMs: 1500, toMs: 2000 }
-          - { of: oledDisplay, stays: [1254, 1294], fromMs: 1500, toMs: 2000 }
+          - { of: oledDisplay, stays: [294, 1294], fromMs: 1500, toMs: 2000 }
     hints:
       - { en: Select the **circle** block and duplicate it., es: Selecciona el bloque **círculo** y duplícalo. }
       - en: In the copy, change x to 88. Keep y 20, radius 12 and filled.
@@ -139,8 +140,8 @@ steps:
     type: blocks
     title: { en: Game paddle, es: La paleta del juego }
     body:
-      en: Turn the knob to move the paddle. It paints the whole floor! Make it move without leaving a trail.
-      es: Gira la perilla para mover la paleta. ¡Va pintando todo el suelo! Haz que se mueva sin dejar rastro.
+      en: Press **Run** and turn the knob. The paddle paints the whole floor! Make it move without a trail.
+      es: Pulsa **Ejecutar** y gira la perilla. ¡La paleta pinta todo el suelo! Haz que no deje rastro.
     starter:
       parts: { pot: { type: potentiometer, at: [300, 120] } }
       wires: ['pot:1 uno:GND3', 'pot:wiper uno:A0', 'pot:2 uno:5V']

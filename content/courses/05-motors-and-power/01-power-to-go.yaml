@@ -31,11 +31,11 @@ steps:
     title: { en: A switch that stays put, es: Un interruptor que se queda }
     body:
       en: |
-        A button springs back, but a **slide switch** stays where you leave it. It joins its **middle** leg to leg 1 or to leg 2.
+        A button springs back, but a **slide switch** stays where you leave it. It joins its middle leg, the **common** one, to leg 1 or to leg 2.
 
         Never let a switch or a wire join a battery’s + straight to its −. A real one gets dangerously hot.
       es: |
-        Un pulsador vuelve solo, pero un **interruptor deslizante** se queda donde lo dejas. Une su pata **central** con la 1 o con la 2.
+        Un pulsador vuelve solo, pero un **interruptor deslizante** se queda donde lo dejas. Une su pata central, la **común**, con la 1 o con la 2.
 
         Nunca unas el + de una pila directo con su −. Una de verdad se calienta y es peligrosa.
     figure: { diagram: slide-switch, labels: { position: { en: Position, es: Posición } } }
@@ -60,8 +60,8 @@ steps:
     hints:
       - en: Legs 1 and 2 are never joined to each other. Which leg has no wire?
         es: Las patas 1 y 2 nunca se unen entre sí. ¿Qué pata no tiene cable?
-      - en: Delete the wire on leg 1. Wire the battery’s **+** to the **middle** leg.
-        es: Elimina el cable de la pata 1. Une el **+** de la pila con la pata **central**.
+      - en: Tap the red wire close to the switch, and choose **Common leg**.
+        es: Toca el cable rojo cerca del interruptor y elige **Pata común**.
     success: { en: Click! Let there be light., es: ¡Clic! Y se hizo la luz. }
     solution: { remove: ['battery:positive switch:1'], wires: ['battery:positive switch:common'] }
     wrong:
@@ -71,8 +71,8 @@ steps:
     type: quiz
     title: { en: Count the cells, es: Cuenta las pilas }
     body:
-      en: Volts measure the push. One AA cell gives 1.5 V, and cells in a chain add up. Tap the 6 V pack.
-      es: Los voltios miden el empuje. Una pila AA da 1,5 V, y en cadena se suman. Toca el grupo de 6 V.
+      en: Volts measure the push. One AA cell gives 1.5 V, and cells in a chain add up. Which pack gives 6 V?
+      es: Los voltios miden el empuje. Una pila AA da 1,5 V, y en cadena se suman. ¿Qué grupo da 6 V?
     figure: { diagram: battery-packs, labels: { volts: { en: 1.5 V, es: '1,5 V' } } }
     options:
       - point: [42, 132]
@@ -148,8 +148,8 @@ steps:
     type: blocks
     title: { en: Battery saver, es: Ahorro de batería }
     body:
-      en: 'Add a saver mode: level **50** while the switch is **on**, and full brightness while it is off.'
-      es: 'Añade un modo de ahorro: nivel **50** con el interruptor **activado**, y brillo máximo si no lo está.'
+      en: 'Add a saver mode with **if / else**: level **50** while the switch is **on**, and **255** while it is off.'
+      es: 'Ahorra con un **si / si no**: nivel **50** con el interruptor **activado**, y **255** si no lo está.'
     starter:
       from: switch-and-led
       blocks: |
@@ -167,10 +167,10 @@ steps:
           - { of: led, stays: 20, fromMs: 1600, toMs: 2000 }
           - { of: led, stays: 100, fromMs: 600, toMs: 1000 }
     hints:
-      - en: You need an **if / else**. Its condition is in the **switch** category.
-        es: Necesitas un **si / si no**. Su condición está en la categoría **interruptor**.
-      - en: 'If **is switch on**: **analogWrite 9 50**. Else: **analogWrite 9 255**.'
-        es: 'Si **está activado interruptor**: **analogWrite 9 50**. Si no: **analogWrite 9 255**.'
+      - en: Add **if / else** from **Control**. Its condition, **is switch on**, is under **Sensors**.
+        es: Añade **si / si no**, de **Control**. Su condición, **está activado interruptor**, está en **Sensores**.
+      - en: Add **analogWrite 9 50** inside the **if**. Move the old **analogWrite 9 255** into the **else**.
+        es: Añade **analogWrite 9 50** dentro del **si**. Mueve al **si no** el **analogWrite 9 255** que ya tenías.
     success: { en: The LED now uses a fifth of the energy., es: Ahora el LED gasta la quinta parte. }
     solution:
       blocks: |

@@ -101,8 +101,8 @@ steps:
     type: build
     title: { en: The stubborn fan, es: El ventilador terco }
     body:
-      en: The battery is the right way round, yet the fan stands still. Get it spinning, **through the diode**.
-      es: La pila está bien puesta, pero el ventilador no se mueve. Haz que gire, **pasando por el diodo**.
+      en: The battery is the right way round, yet the fan stands still. **Move two wires** to get it spinning, through the diode.
+      es: La pila está bien puesta, pero el ventilador no se mueve. **Mueve dos cables** para que gire, pasando por el diodo.
     starter:
       from: motor-on-battery
       remove: ['battery:positive motor:1']
@@ -115,8 +115,8 @@ steps:
           es: El motor gira hacia delante, a través del diodo
         expect: [{ of: dcMotor, stays: [5100, 5500], fromMs: 200, toMs: 1000 }]
     hints:
-      - en: Look at the stripe. Current must come **out** at that end.
-        es: Mira la franja. La corriente debe **salir** por ese lado.
+      - en: Current must come **out** at the stripe. Rotating the diode does not help, because its wires turn with it.
+        es: La corriente debe **salir** por la franja. Girar el diodo no sirve, porque sus cables giran con él.
       - en: Delete the diode’s two wires. Wire **+** to its plain end, and its stripe to the motor’s leg **1**.
         es: Elimina los dos cables del diodo. Une el **+** con su lado liso, y su franja con la pata **1** del motor.
     success: { en: It spins! The diode keeps 0.7 V as its toll., es: '¡Gira! El diodo se queda 0,7 V de peaje.' }

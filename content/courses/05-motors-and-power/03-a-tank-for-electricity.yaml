@@ -99,8 +99,8 @@ steps:
     type: build
     title: { en: About to pop, es: A punto de reventar }
     body:
-      en: Pin 2 fills this capacitor through a resistor. It seems to work, but a real one could burst. Fix it!
-      es: El pin 2 llena este condensador por una resistencia. Parece funcionar, pero uno real podría reventar. ¡Arréglalo!
+      en: Pin 2 fills this capacitor through a resistor. It seems to work, but a real one could burst. Move two wires to fix it!
+      es: El pin 2 llena este condensador por una resistencia. Parece funcionar, pero uno real podría reventar. ¡Mueve dos cables para arreglarlo!
     starter:
       from: capacitor-timer
       remove: ['r1:2 capacitor:positive', 'capacitor:negative uno:GND3']
@@ -116,7 +116,7 @@ steps:
         es: ¿Qué pata está bajo la franja, y adónde va su cable?
       - en: Delete the capacitor’s two wires. Wire **+** to the resistor’s right leg, and **−** to **GND**.
         es: Elimina los dos cables del condensador. Une el **+** con la pata derecha de la resistencia, y el **−** con **GND**.
-    success: { en: Phew! Run it and watch the tank fill., es: ¡Uf! Ejecútalo y mira cómo se llena. }
+    success: { en: Phew! Now the tank fills safely., es: ¡Uf! Ahora se llena sin peligro. }
     solution:
       remove: ['r1:2 capacitor:negative', 'capacitor:positive uno:GND3']
       wires: ['r1:2 capacitor:positive', 'capacitor:negative uno:GND3']
@@ -147,7 +147,7 @@ steps:
           - { of: led, stays: off, toMs: 2000 }
           - { of: led, stays: on, fromMs: 2700, toMs: 4000 }
       - type: code
-        title: { en: The program measures the charge, es: El programa mide la carga }
+        title: { en: The program uses analogRead, es: El programa usa analogRead }
         uses: [analogRead]
     hints:
       - { en: Put **digitalWrite 9 HIGH** inside an **if**., es: Mete **digitalWrite 9 HIGH** dentro de un **si**. }

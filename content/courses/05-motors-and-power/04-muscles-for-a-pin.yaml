@@ -39,8 +39,8 @@ steps:
       right: [30]
       wrong: [20, 40]
       explanation:
-        en: 'With less, the motor is too weak to start. And the pin is not doing the work: the little black part is.'
-        es: Con menos, el motor no tiene fuerza para arrancar. Y el trabajo no lo hace el pin, sino esa piecita negra.
+        en: 'With less, the motor is too weak to start. And the pin is not doing the work: the part with three legs is.'
+        es: Con menos, el motor no tiene fuerza para arrancar. Y el trabajo no lo hace el pin, sino la pieza de tres patas.
 
   - id: straight-on-a-pin
     type: quiz
@@ -84,8 +84,8 @@ steps:
     type: build
     title: { en: Protect the pin, es: Protege el pin }
     body:
-      en: Pin 9 goes straight to the base, and that overloads it. Put the loose **resistor** between them.
-      es: El pin 9 va directo a la base, y eso lo sobrecarga. Pon entre los dos la **resistencia** suelta.
+      en: Pin 9 goes straight to the base, and that overloads it. **Delete** that wire, and join them through the loose **resistor**.
+      es: El pin 9 va directo a la base, y eso lo sobrecarga. **Elimina** ese cable y únelos a través de la **resistencia** suelta.
     starter:
       from: transistor-fan
       remove: ['uno:9 r1:1', 'r1:2 transistor:base']
@@ -119,11 +119,11 @@ steps:
       en: |
         When you switch a motor off, its coil gives one last kick of high voltage. That can kill the transistor.
 
-        A **flyback diode** across the motor gives the kick a safe loop. Its stripe faces **+**, so the rest of the time it does nothing.
+        A **flyback diode** across the motor gives the kick a safe loop. Its stripe goes on the **5V** side, so the rest of the time it does nothing.
       es: |
         Al apagar un motor, su bobina da una última patada de alto voltaje. Eso puede romper el transistor.
 
-        Un **diodo de protección** entre las patas del motor le da un camino seguro. Su franja mira al **+**, así que el resto del tiempo no hace nada.
+        Un **diodo de protección** entre las patas del motor le da un camino seguro. Su franja va del lado de **5V**, así que el resto del tiempo no hace nada.
     figure:
       diagram: flyback-diode
       labels: { without: { en: No diode, es: Sin diodo }, guarded: { en: With a diode, es: Con diodo } }

@@ -38,8 +38,8 @@ steps:
     type: quiz
     title: { en: Four switches, es: Cuatro interruptores }
     body:
-      en: The chip holds four switches, and one is closed. Tap the one that sends current through the motor.
-      es: El chip tiene cuatro interruptores, y uno está cerrado. Toca el que hace pasar corriente por el motor.
+      en: The chip holds four switches, and one is closed. Which other one must close to run the motor?
+      es: El chip tiene cuatro interruptores, y uno está cerrado. ¿Qué otro debe cerrarse para mover el motor?
     figure: { diagram: h-bridge }
     options:
       - point: [240, 62]
@@ -114,8 +114,8 @@ steps:
     type: blocks
     title: { en: Why won’t it go?, es: ¿Por qué no arranca? }
     body:
-      en: IN1 (pin 9) and IN2 (pin 5) say “forwards”, but the motor stands still. Find the wrong block.
-      es: IN1 (pin 9) e IN2 (pin 5) dicen «adelante», pero el motor no se mueve. Busca el bloque equivocado.
+      en: IN1 (pin 9) and IN2 (pin 5) say “forwards”, but the motor stands still. Fix the wrong block.
+      es: IN1 (pin 9) e IN2 (pin 5) dicen «adelante», pero el motor no se mueve. Corrige el bloque equivocado.
     starter:
       from: motor-driver
       blocks: |

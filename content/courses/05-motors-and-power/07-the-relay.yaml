@@ -87,8 +87,8 @@ steps:
     type: quiz
     title: { en: Power cut!, es: ¡Apagón! }
     body:
-      en: An emergency lamp must light when the Uno loses power. The battery is on COM. Tap the screw for the lamp.
-      es: Una luz de emergencia debe brillar si la Uno se queda sin energía. La pila va a COM. Toca el tornillo para la luz.
+      en: An emergency lamp must light when the Uno loses power. The battery is on COM. Where does the lamp go?
+      es: Una luz de emergencia debe brillar si la Uno se queda sin energía. La pila va a COM. ¿Adónde va la luz?
     figure: { diagram: relay-screws }
     options:
       - point: [286, 30]

@@ -72,6 +72,7 @@ steps:
       - type: behavior
         title: { en: It closes again, es: Se vuelve a cerrar }
         expect:
+          - { of: stepperMotor, becomes: 0, fromMs: 4000, toMs: 10000 }
           - of: stepperMotor
             sequence: [{ is: [177, 183] }, { is: [3, 177] }, { is: [-3, 3], forMs: [500, 10000] }]
             toMs: 10000
@@ -102,8 +103,8 @@ steps:
     type: quiz
     title: { en: The endless knob, es: La perilla sin fin }
     body:
-      en: This knob is a rotary encoder. Turn it both ways. What does the printed number tell you?
-      es: Esta perilla es un codificador rotatorio. Gírala a los dos lados. ¿Qué indica el número impreso?
+      en: This knob is a **rotary encoder**. It reads 0 now. What will it read after one click to the left?
+      es: Este **codificador rotatorio** marca 0. ¿Qué marcará si lo giras un clic a la izquierda?
     figure:
       circuit:
         from: example-click-counter
@@ -111,16 +112,20 @@ steps:
           loop:
             print(encoderPosition(knob))
             wait(300)
+      caption: { en: 'Turn it both ways, and watch the number below.', es: Gíralo a los dos lados y mira el número de abajo. }
+    isPrediction: true
+    inputs: [{ atMs: 200, part: rotaryEncoder, input: turn, value: -1 }]
     options:
-      - text: { en: A level from 0 to 1023, es: Un nivel de 0 a 1023 }
+      - text: { en: 'Still 0: it cannot go lower', es: 'Sigue en 0: no puede bajar más' }
         explanation:
-          en: 'That is a potentiometer. Turn this one left: it goes below zero!'
-          es: 'Eso es un potenciómetro. Gira esta a la izquierda: ¡baja de cero!'
-      - text: { en: Clicks since the start, es: Los clics desde el inicio }
+          en: 'A potentiometer stops at 0. Turn this one left: it goes below zero!'
+          es: 'Un potenciómetro se para en 0. Gira este a la izquierda: ¡baja de cero!'
+      - text: −1
         isCorrect: true
+        expect: [{ lastNumber: -1, toMs: 1000 }]
         explanation:
-          en: Right adds one and left takes one away. It has no end stop, just like the stepper.
-          es: A la derecha suma uno y a la izquierda resta uno. No tiene tope, igual que el motor.
+          en: It counts clicks. Right adds one and left takes one away. It has no end stop, just like the stepper.
+          es: Cuenta clics. A la derecha suma uno y a la izquierda resta uno. No tiene tope, igual que el motor.
 
   - id: steps-add-up
     type: quiz
@@ -154,8 +159,8 @@ steps:
     type: blocks
     title: { en: The runaway crane, es: La grúa desbocada }
     body:
-      en: Each click should turn the crane a little, but one click and it never stops! **total** should remember the clicks so far.
-      es: Cada clic debería girar un poco la grúa, ¡pero con uno ya no para! **total** debe recordar los clics que lleva.
+      en: One click, and this crane never stops! It turns by **n − total**, the new clicks. After each turn, make **total** catch up with **n**.
+      es: ¡Un clic, y esta grúa ya no para! Gira **n − total**, los clics nuevos. Después de cada giro, haz que **total** valga lo mismo que **n**.
     starter:
       from: example-stepper
       parts: { knob: { type: rotaryEncoder, at: [260, -160] } }
