@@ -10,6 +10,7 @@ import { LessonPage } from './pages/lesson.page';
 import { expect, test } from './support/api-fixtures';
 import { findLesson } from './support/content';
 import { LAPTOP_DEVICE, SMALL_PHONE_DEVICE } from './support/devices';
+import { seedLessonPosition } from './support/guest-device';
 import { getCenter } from './support/pointer';
 
 const SERVER_ONLY_TITLE = 'Published later';
@@ -97,15 +98,9 @@ test('the first lesson starts by changing a light show, and a double tap on Next
 
 test('a task in Spanish leaves three lines of typed code visible on a small phone', async ({ page }) => {
   await page.setViewportSize(SMALL_PHONE_DEVICE.viewport);
-  const positionKey = `blinkbench/users/guest/documents/lesson-positions/${findLesson('From blocks to C').id}`;
-  const storedValues = {
-    'blinkbench/session': { user: null },
+  await seedLessonPosition(page, findLesson('From blocks to C'), 'type-the-setup', {
     'blinkbench.settings': { theme: 'dark', language: 'es', isMuted: true },
-    [positionKey]: { value: { stepId: 'type-the-setup', reachedIndex: 4 } },
-  };
-  await page.addInitScript((entries) => {
-    for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify({ formatVersion: 1, ...value }));
-  }, Object.entries(storedValues));
+  });
   await page.goto(`/lessons/${findLesson('From blocks to C').id}`);
   await expect(page.getByRole('button', { name: 'Ocultar la tarea' })).toBeVisible();
   const editorBox = (await page.getByRole('textbox').boundingBox())!;

@@ -35,8 +35,8 @@ steps:
       right: [40, 180]
       wrong: [200]
       explanation:
-        en: You just changed a **program**! Its blocks are further down. Now let’s see what makes one light shine.
-        es: ¡Acabas de cambiar un **programa**! Más abajo puedes ver sus bloques. Ahora veamos por qué brilla una luz.
+        en: You just changed a block of a **program**! Now let’s see what makes one light shine.
+        es: ¡Acabas de cambiar un bloque de un **programa**! Ahora veamos por qué brilla una luz.
 
   - id: predict-the-gap
     type: quiz

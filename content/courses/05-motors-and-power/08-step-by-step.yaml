@@ -112,7 +112,8 @@ steps:
           loop:
             print(encoderPosition(knob))
             wait(300)
-      caption: { en: 'Turn it both ways, and watch the number below.', es: Gíralo a los dos lados y mira el número de abajo. }
+      caption:
+        { en: 'Turn it both ways, and watch the number below.', es: Gíralo a los dos lados y mira el número de abajo. }
     isPrediction: true
     inputs: [{ atMs: 200, part: rotaryEncoder, input: turn, value: -1 }]
     options:

@@ -27,6 +27,7 @@ function captureBaseline(): void {
       submissions: listLiveRecords(entries.submissions),
       activeDays: listDocuments(ACTIVE_DAYS),
     },
+    announcedBadgeIds: [],
     celebratedBadgeIds: [],
   });
 }

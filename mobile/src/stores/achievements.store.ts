@@ -12,7 +12,12 @@ export interface AchievementRecords {
 interface AchievementsState {
   /** The records before the user's first pass since launch or sign-in. A badge that they do not earn is new. */
   baseline?: AchievementRecords & { partition: Partition };
+  /** The badges that a result has already named. */
+  announcedBadgeIds: string[];
   celebratedBadgeIds: string[];
 }
 
-export const useAchievementsStore = create<AchievementsState>(() => ({ celebratedBadgeIds: [] }));
+export const useAchievementsStore = create<AchievementsState>(() => ({
+  announcedBadgeIds: [],
+  celebratedBadgeIds: [],
+}));

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import type { Lesson } from '@blinkbench/contracts/content';
 import { expect, type Page } from '@playwright/test';
 
 const readJson = (path: string) => JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'));
@@ -67,6 +68,19 @@ export async function openScreen(page: Page, path: string) {
   await expect(page.getByRole('button').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await expect(page).toHaveURL(path);
+}
+
+/** Makes the device a guest's who has reached the step `stepId` of `lesson`. `otherValues` are stored too. */
+export async function seedLessonPosition(page: Page, lesson: Lesson, stepId: string, otherValues: object = {}) {
+  const reachedIndex = lesson.steps.findIndex(({ id }) => id === stepId);
+  const storedValues = {
+    'blinkbench/session': { user: null },
+    [`${GUEST_PREFIX}documents/lesson-positions/${lesson.id}`]: { value: { stepId, reachedIndex } },
+    ...otherValues,
+  };
+  await page.addInitScript((entries) => {
+    for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify({ formatVersion: 1, ...value }));
+  }, Object.entries(storedValues));
 }
 
 /** Takes all free space in localStorage with the key `filler`. */

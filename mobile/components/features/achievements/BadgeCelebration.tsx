@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { BadgeDialog } from './BadgeDialog';
 import type { BadgeState } from './badges';
 import { BadgePicture } from './BadgeViews';
-import { markCelebrated, usePendingBadges } from './usePendingBadges';
+import { markCelebrated, usePendingBadges, useUnannouncedBadges } from './usePendingBadges';
 
 /** Reads the focus apart from the badges, so that a navigation does not count the achievements again. */
 function CelebrationDialog({ badge }: { badge: BadgeState }): ReactElement | null {
@@ -24,7 +24,7 @@ export function BadgeCelebration(): ReactElement | undefined {
 /** Announces the new badges inside a result, which has a celebration of its own. */
 export function NewBadgeList(): ReactElement | null {
   const { t } = useTranslation('profile', 'badges');
-  const badges = usePendingBadges();
+  const badges = useUnannouncedBadges();
   if (badges.length === 0) return null;
   return (
     <View className="flex-row items-center gap-2.5 rounded-input border border-warning-line bg-warning-tint px-3 py-1.5">

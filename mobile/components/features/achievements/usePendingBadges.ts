@@ -1,7 +1,7 @@
 import { useDocument } from '@blinkbench/mobile/src/hooks/useDocuments';
 import { editDocument, type DocumentCollection } from '@blinkbench/mobile/src/services/documents.service';
 import { useAchievementsStore } from '@blinkbench/mobile/src/stores/achievements.store';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import { listBadges, type BadgeState } from './badges';
@@ -23,6 +23,22 @@ export function usePendingBadges(): BadgeState[] {
   return listBadges(useAchievements().totals).filter(
     ({ id, isEarned }) => isEarned && (storedIds.includes(id) || newIds.includes(id)),
   );
+}
+
+function getAnnouncedIds(): string[] {
+  return useAchievementsStore.getState().announcedBadgeIds;
+}
+
+function markAnnounced(badges: BadgeState[]): void {
+  useAchievementsStore.setState({ announcedBadgeIds: badges.map(({ id }) => id) });
+}
+
+/** Returns the pending badges that no earlier result has named, and marks them as announced. */
+export function useUnannouncedBadges(): BadgeState[] {
+  const badges = usePendingBadges();
+  const [earlierIds] = useState(getAnnouncedIds);
+  useEffect(() => markAnnounced(badges), [badges]);
+  return badges.filter(({ id }) => !earlierIds.includes(id));
 }
 
 export function markCelebrated(badgeId: string): void {

@@ -2,6 +2,7 @@ export { BlockEditor } from './BlockEditor';
 export { BlockListing } from './BlockListing';
 export { BlockProgramView } from './BlockProgramView';
 export { BlockSchematicContext } from './blocks/block-parts';
+export { BlockPreview } from './blocks/BlockPreview';
 export { BlockTrayEditor } from './BlockTrayEditor';
 export { GeneratedCodeView } from './GeneratedCodeView';
 export type { RunningBlockSource } from './program/follow-running-block';

@@ -3,6 +3,7 @@ import { BUNDLED_COURSES, loadBundledLessons } from '@blinkbench/mobile/src/serv
 import { CONTENT_CACHE, getContentCacheId } from '@blinkbench/mobile/src/services/content.service';
 import { saveDocument } from '@blinkbench/mobile/src/services/documents.service';
 import { getRecord } from '@blinkbench/mobile/src/services/records.service';
+import { useAchievementsStore } from '@blinkbench/mobile/src/stores/achievements.store';
 import { pressButtons, pressControl, renderApp, renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
@@ -125,7 +126,9 @@ it('answers quizzes on a picture, on a program, by predicting and by ordering', 
   await pressControl('Run it');
   expect(screen.getByLabelText('It prints')).toHaveTextContent('4');
 
-  await pressButtons('Next', 'int b = a;', /^printf/, 'Run it');
+  await pressButtons('Next', /^int main/);
+  expect(screen.getByText('That line stays put. Tap another.')).toBeOnTheScreen();
+  await pressButtons('int b = a;', /^printf/, 'Run it');
   expect(await screen.findByLabelText('Your output')).toHaveTextContent('7 7');
   await pressButtons('int b = a;', 'a = 7;', 'Run it');
   await waitFor(() => expect(getButton('Finish')).toBeEnabled());
@@ -149,6 +152,40 @@ it('shows the task while the block palette or a slot picker is open, and names a
   await pressButtons('Close', 'Show the task', 'Check my work');
   expect(await screen.findByText('Your loop never pauses')).toBeOnTheScreen();
   expect(screen.queryByText(/a problem stopped it/)).toBeNull();
+});
+
+it('shows the success message while the block palette covers the goals', async () => {
+  (await startAsGuest()).unmount();
+  const { steps, ...lesson } = await loadLesson('A real screen');
+  const step = steps.filter(isCircuitStep).find(({ id }) => id === 'game-paddle')!;
+  renderWithProviders(<LessonPlayer lesson={{ ...lesson, steps: [step] }} course={undefined} {...handlers} />);
+
+  await pressButtons('Add', 'Add clear OLED');
+  expect(await screen.findByText(step.success)).toBeOnTheScreen();
+  expect(screen.getByText('Press Run to see it work')).toBeOnTheScreen();
+  expect(getButton('Add clear OLED')).toBeOnTheScreen();
+});
+
+it('announces a badge only with the lesson that earned it', async () => {
+  (await startAsGuest()).unmount();
+  useAchievementsStore.setState(useAchievementsStore.getInitialState(), true);
+  const quiz = (await loadLesson('Make it blink')).steps.find((step) => step.type === 'quiz')!;
+  async function finishLesson(title: string) {
+    const lesson = await loadLesson(title);
+    const player = renderWithProviders(
+      <LessonPlayer lesson={{ ...lesson, steps: [quiz] }} course={undefined} {...handlers} />,
+    );
+    await pressControl(quiz.options!.find(({ isCorrect }) => isCorrect)!.text, 'radio');
+    await pressControl('Finish');
+    await screen.findByText('Lesson complete!');
+    return player;
+  }
+
+  const { unmount } = await finishLesson('Mix any colour');
+  expect(await screen.findByText(/^New badge/)).toBeOnTheScreen();
+  unmount();
+  await finishLesson('A ring of pixels');
+  expect(screen.queryByText(/^New badge/)).toBeNull();
 });
 
 it("keeps the learner's wiring through a solution and into the parts list, and starts afresh", async () => {

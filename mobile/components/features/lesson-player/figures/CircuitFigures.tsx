@@ -29,11 +29,14 @@ const MAX_COMPACT_CANVAS_HEIGHT_FRACTION = 0.38;
 
 interface CircuitFigureProps {
   circuit: CircuitContent;
+  /** The part of the window's height that the canvas leaves to other content. */
+  reservedHeight?: number;
 }
 
 /** A fitted canvas on a card, or `sceneView` in its place. The children go under it. */
 export function CircuitFigure({
   circuit,
+  reservedHeight = 0,
   live,
   isCompact,
   sceneView,
@@ -45,7 +48,11 @@ export function CircuitFigure({
   const bounds = getSchematicBounds(circuit);
   const fittedHeight = bounds ? ((window.width - PAGE_MARGINS_WIDTH) * bounds.height) / bounds.width : 0;
   const maxHeightFraction = isCompact ? MAX_COMPACT_CANVAS_HEIGHT_FRACTION : MAX_CANVAS_HEIGHT_FRACTION;
-  const height = clampNumber(fittedHeight, MIN_CANVAS_HEIGHT, window.height * maxHeightFraction);
+  const height = clampNumber(
+    Math.min(fittedHeight, window.height - reservedHeight),
+    MIN_CANVAS_HEIGHT,
+    window.height * maxHeightFraction,
+  );
   return (
     <View className="overflow-hidden rounded-card border border-line bg-card">
       <View style={{ height }}>{sceneView || <CircuitCanvas isFigure schematic={circuit} live={live} />}</View>
@@ -55,7 +62,11 @@ export function CircuitFigure({
 }
 
 /** Runs `circuit`, with sliders for its sensors, and a pad for its Bluetooth module or a monitor for its serial text. */
-export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<CircuitFigureProps>): ReactElement {
+export function LiveCircuitFigure({
+  circuit,
+  reservedHeight,
+  children,
+}: PropsWithChildren<CircuitFigureProps>): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   const controller = useSimulationController();
   const isRunning = useStore(controller.store, ({ status }) => status === 'running');
@@ -72,6 +83,7 @@ export function LiveCircuitFigure({ circuit, children }: PropsWithChildren<Circu
   return (
     <CircuitFigure
       circuit={circuit}
+      reservedHeight={reservedHeight}
       live={controller}
       isCompact={Boolean(children) || hasModule || hasMonitor || hasSensorControls(operableSchematic)}
       sceneView={

@@ -1,10 +1,10 @@
 import { getFigureListing, type QuizOption, type QuizStep } from '@blinkbench/contracts/content';
-import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
 
 import { FigureView } from '../figures/FigureView';
 import { ProgramFigure } from '../figures/ProgramFigure';
 import type { StepViewProps } from '../steps/step-props';
+import type { StepAction } from '../steps/StepBars';
 import { FigureRun } from './FigureRun';
 import { OptionList } from './OptionList';
 import { PointPicker } from './PointPicker';
@@ -16,7 +16,6 @@ interface ChoiceQuizProps extends StepViewProps<QuizStep> {
 
 /** A quiz with one correct option, which is a row of a list, a point of a picture or a line of a program. */
 export function ChoiceQuiz({ step, options, work, updateWork, navigation }: ChoiceQuizProps): ReactElement {
-  const { t } = useTranslation('lessonPlayer');
   const { figure, isPrediction } = step;
   const [hasRun, setHasRun] = useState(work.isPassed);
   const [tappedLine, setTappedLine] = useState<number>();
@@ -39,6 +38,13 @@ export function ChoiceQuiz({ step, options, work, updateWork, navigation }: Choi
   function runFigure(): void {
     setHasRun(true);
     updateWork({ isPassed: selectedOption?.isCorrect === true });
+  }
+
+  function getAction(): StepAction | undefined {
+    if (!isPrediction || !selectedOption || work.isPassed) return undefined;
+    if (!hasRun) return { kind: 'run', onPress: runFigure };
+    // The run can scroll the options out of view. They return when it is removed.
+    return { kind: 'retry', onPress: () => updateWork({ optionIndex: undefined }) };
   }
 
   const pickerProps = { label: step.title, options, selectedOption, onSelect: selectOption };
@@ -75,7 +81,7 @@ export function ChoiceQuiz({ step, options, work, updateWork, navigation }: Choi
     <QuizFrame
       kind={isPrediction ? 'prediction' : 'choice'}
       figure={figure && <FigureView figure={figure} isBeforeRun={isPrediction} />}
-      action={selectedOption && !isMarked ? { label: t('quiz.run'), onPress: runFigure } : undefined}
+      action={getAction()}
       {...frameProps}
     >
       <OptionList isMarked={isMarked} {...pickerProps} />

@@ -20,6 +20,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { ProgramFigure } from '../figures/ProgramFigure';
 import type { StepViewProps } from '../steps/step-props';
+import type { StepAction } from '../steps/StepBars';
 import { FigureRun } from './FigureRun';
 import { Explanation, QuizFrame } from './QuizFrame';
 
@@ -74,11 +75,13 @@ export function OrderingQuiz({
 }: OrderingQuizProps): ReactElement {
   const { t } = useTranslation('lessonPlayer');
   const [selectedLine, setSelectedLine] = useState<number>();
+  const [isFixedLineTapped, setIsFixedLineTapped] = useState(false);
   const [attempt, setAttempt] = useState<{ order: number[] }>();
   const [result, setResult] = useState<OrderResult>();
   const order = work.order?.length === ordering.start.length ? work.order : ordering.start;
   const orderedFigure = reorderFigure(figure, order);
   const listing = getFigureListing(orderedFigure);
+  const swapPhase = selectedLine ? 'second' : 'first';
   const isSolved = work.isPassed && order === work.order;
 
   const storeResult = useEffectEvent((orderResult: OrderResult) => {
@@ -90,8 +93,14 @@ export function OrderingQuiz({
     [attempt, figure, ordering],
   );
 
+  function clearAttempt(): void {
+    setAttempt(undefined);
+    setResult(undefined);
+  }
+
   function selectLine(line: number): void {
     const lines = listMovableLines(listing);
+    setIsFixedLineTapped(!lines.includes(line));
     if (!lines.includes(line)) return;
     setSelectedLine(selectedLine ? undefined : line);
     if (!selectedLine || selectedLine === line) return;
@@ -99,8 +108,7 @@ export function OrderingQuiz({
     const swappedOrder = [...order];
     swappedOrder[first] = order[second];
     swappedOrder[second] = order[first];
-    setAttempt(undefined);
-    setResult(undefined);
+    clearAttempt();
     updateWork({ order: swappedOrder, isPassed: false });
   }
 
@@ -108,6 +116,11 @@ export function OrderingQuiz({
     setSelectedLine(undefined);
     setResult(undefined);
     setAttempt({ order });
+  }
+
+  function getAction(): StepAction | undefined {
+    if (isSolved) return undefined;
+    return result?.isPassed === false ? { kind: 'retry', onPress: clearAttempt } : { kind: 'run', onPress: runProgram };
   }
 
   function renderResult(): ReactElement | undefined {
@@ -120,21 +133,27 @@ export function OrderingQuiz({
       );
     }
     if (!result || result.isPassed) return undefined;
+    const canRun =
+      'testResults' in result &&
+      !result.testResults.some(({ diagnostic }) => diagnostic && isErrorDiagnostic(diagnostic));
     return (
-      <Card role="alert" className="gap-2 rounded-panel p-3">
-        <Text variant="subheading" className="text-warning-ink">
-          {t('quiz.wrong')}
-        </Text>
-        {'testResults' in result ? (
-          <GoalChecklist
-            hasExplanation
-            titles={ordering.goal?.map(({ title }) => title) ?? []}
-            testResults={result.testResults}
-          />
-        ) : (
-          <CodeFailure result={result} />
-        )}
-      </Card>
+      <>
+        <Card role="alert" className="gap-2 rounded-panel p-3">
+          <Text variant="subheading" className="text-warning-ink">
+            {t('quiz.wrong')}
+          </Text>
+          {'testResults' in result ? (
+            <GoalChecklist
+              hasExplanation
+              titles={ordering.goal?.map(({ title }) => title) ?? []}
+              testResults={result.testResults}
+            />
+          ) : (
+            <CodeFailure result={result} />
+          )}
+        </Card>
+        {canRun && <FigureRun figure={orderedFigure} />}
+      </>
     );
   }
 
@@ -145,10 +164,10 @@ export function OrderingQuiz({
       navigation={navigation}
       result={renderResult()}
       resultKey={String(result?.isPassed)}
-      action={isSolved ? undefined : { label: t('quiz.run'), onPress: runProgram }}
+      action={getAction()}
     >
       <Text variant="caption" aria-live="polite" className="text-center">
-        {t(`quiz.swap.${typeof listing === 'string' ? 'line' : 'block'}.${selectedLine ? 'second' : 'first'}`)}
+        {t(`quiz.swap.${typeof listing === 'string' ? 'line' : 'block'}.${isFixedLineTapped ? 'fixed' : swapPhase}`)}
       </Text>
       <ProgramFigure listing={listing} selection={{ line: selectedLine, onSelect: selectLine }} />
     </QuizFrame>

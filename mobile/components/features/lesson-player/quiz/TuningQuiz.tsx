@@ -1,6 +1,7 @@
 import type { QuizStep, QuizTuning } from '@blinkbench/contracts/content';
 import type { CircuitContent } from '@blinkbench/contracts/records';
-import { setLineValue } from '@blinkbench/engine/grading';
+import { listLineBlocks, setLineValue } from '@blinkbench/engine/grading';
+import { BlockPreview } from '@blinkbench/mobile/components/features/block-editor';
 import { GoalMark, useGoalResult } from '@blinkbench/mobile/components/features/goals';
 import { Slider, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
@@ -12,8 +13,10 @@ import { ProgramFigure } from '../figures/ProgramFigure';
 import type { StepViewProps } from '../steps/step-props';
 import { Explanation, QuizFrame } from './QuizFrame';
 
-/** In a lower window, a card under the figure would be out of view. */
+/** In a lower window, a card and the program under the figure would be out of view. */
 const MIN_HEIGHT_FOR_CARD_PX = 800;
+/** The step's bars, a question of three lines, the figure's controls and the tuned block. */
+const RESERVED_HEIGHT_PX = 440;
 
 interface TuningQuizProps extends StepViewProps<QuizStep> {
   tuning: QuizTuning;
@@ -27,8 +30,9 @@ function TunedCircuit({ step, tuning, circuit, work, updateWork, navigation }: T
   useGoalResult(tuning.goal, circuit, ({ isPassed }) => {
     if (isPassed !== work.isPassed) updateWork({ isPassed });
   });
+  const { blocks } = circuit.program;
   const figure = (
-    <LiveCircuitFigure circuit={circuit}>
+    <LiveCircuitFigure circuit={circuit} reservedHeight={canFitCard ? 0 : RESERVED_HEIGHT_PX}>
       <View className="flex-row items-center gap-3 px-1 pb-1">
         <Text variant="label">{tuning.label}</Text>
         <Slider
@@ -44,6 +48,11 @@ function TunedCircuit({ step, tuning, circuit, work, updateWork, navigation }: T
         </Text>
         <GoalMark isMet={work.isPassed} />
       </View>
+      {!canFitCard && blocks && (
+        <View aria-hidden className="max-w-full self-start mb-1">
+          <BlockPreview block={listLineBlocks(blocks)[tuning.line - 1]} size="compact" background="card" />
+        </View>
+      )}
     </LiveCircuitFigure>
   );
   // The explanation is not a `result`, whose scrolling would move the slider from under the finger.
@@ -56,7 +65,7 @@ function TunedCircuit({ step, tuning, circuit, work, updateWork, navigation }: T
       inlineExplanation={work.isPassed && !canFitCard ? tuning.explanation : undefined}
     >
       {work.isPassed && canFitCard && <Explanation isCorrect explanation={tuning.explanation} />}
-      <ProgramFigure listing={circuit.program.blocks ?? ''} />
+      <ProgramFigure listing={blocks ?? ''} />
     </QuizFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { isCircuitStep, type CircuitStep, type Lesson } from '@blinkbench/contracts/content';
 import type { Schematic } from '@blinkbench/engine/circuit';
 import { useGoalResult } from '@blinkbench/mobile/components/features/goals';
-import { Banner, Button, Card, Text } from '@blinkbench/mobile/components/ui';
+import { Button, Card, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
 import { useState, type ReactElement } from 'react';
 
@@ -13,7 +13,11 @@ export function OwnCircuitNotice({ lesson, step }: { lesson: Lesson; step: Circu
   const { t } = useTranslation('lessonPlayer');
   const previousStep = lesson.steps.slice(0, lesson.steps.indexOf(step)).findLast(isCircuitStep);
   if (!previousStep || isContinuation(step, previousStep)) return null;
-  return <Banner tone="info" message={t('circuit.ownCircuit', { number: lesson.steps.indexOf(previousStep) + 1 })} />;
+  return (
+    <Text variant="caption" className="font-semibold text-info-ink">
+      {t('circuit.ownCircuit', { number: lesson.steps.indexOf(previousStep) + 1 })}
+    </Text>
+  );
 }
 
 interface LessonWiringCardProps {

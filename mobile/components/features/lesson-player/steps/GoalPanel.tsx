@@ -10,10 +10,12 @@ import { Markdown } from '@blinkbench/mobile/components/features/markdown';
 import { Button, OverflowScrollView, Icon, IconButton, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
+import { joinUnits } from '@blinkbench/mobile/src/lib/typography';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 
 import { FigureView } from '../figures/FigureView';
+import { SuccessMessage } from './SuccessMessage';
 
 /** `collapsed` is one row with the next goal, `summary` adds the task's text, and `expanded` shows everything. */
 export type GoalPanelSize = 'collapsed' | 'summary' | 'expanded';
@@ -56,8 +58,6 @@ export function GoalPanel({
   const isExpanded = size === 'expanded';
   const unmetTests = isPassed ? [] : step.goal.filter((_test, index) => !result?.testResults.at(index)?.isPassed);
   const counts = { metCount: step.goal.length - unmetTests.length, count: step.goal.length };
-  // A behaviour test passes without a run, while the LED on the canvas is still dark.
-  const shouldPromptRun = !hasRun && step.goal.some(({ type }) => type === 'behavior' || type === 'safety');
 
   return (
     <Panel
@@ -75,19 +75,14 @@ export function GoalPanel({
         {!isPassed && !isExpanded && <GoalMark isMet={false} />}
         <View aria-live="polite" className="flex-1">
           {isPassed ? (
-            <>
-              <Text variant="heading" className="text-base leading-5">
-                {step.success}
-              </Text>
-              <Text variant="caption">{shouldPromptRun ? t('runPrompt') : t('allMet', counts)}</Text>
-            </>
+            <SuccessMessage step={step} hasRun={hasRun} />
           ) : (
             <>
               <Text
                 variant={isExpanded ? 'heading' : 'label'}
                 className={isExpanded ? 'text-base leading-5' : 'leading-5'}
               >
-                {isExpanded ? step.title : unmetTests.at(0)?.title}
+                {joinUnits(isExpanded ? step.title : (unmetTests.at(0)?.title ?? ''))}
               </Text>
               <Text variant="caption">{t('metCount', counts)}</Text>
             </>

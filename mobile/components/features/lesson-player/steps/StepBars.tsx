@@ -1,6 +1,7 @@
 import type { Lesson } from '@blinkbench/contracts/content';
 import { HeaderTitle, ScreenFooter, ScreenHeader } from '@blinkbench/mobile/components/layout';
 import {
+  blockRepeatTap,
   Button,
   IconButton,
   ProgressBar,
@@ -74,7 +75,7 @@ export function StepHeader({ lesson, stepIndex, onOpenOutline, onClose }: StepNa
 
 /** What the learner does before Next unlocks. */
 export interface StepAction {
-  label: string;
+  kind: 'run' | 'retry';
   onPress: () => void;
 }
 
@@ -93,7 +94,16 @@ export function StepFooter({ action, ...navigation }: StepNavigation & { action?
       {action ? (
         <>
           <IconButton {...previousProps} className="self-center" />
-          <Button className="flex-1 px-2" icon="play" {...action} />
+          <Button
+            className="flex-1 px-2"
+            icon={action.kind === 'run' ? 'play' : 'rotate-ccw'}
+            label={t(`quiz.${action.kind}`)}
+            onPress={() => {
+              // The other action can take this position.
+              blockRepeatTap();
+              action.onPress();
+            }}
+          />
         </>
       ) : (
         <Button variant="outline" {...previousProps} />

@@ -24,6 +24,7 @@ import { GoalPanel, type GoalPanelSize } from './GoalPanel';
 import type { StepViewProps } from './step-props';
 import { CompactStepHeader, NextToolbarButton, StepFooter, StepHeader } from './StepBars';
 import { StepHelp } from './StepHelp';
+import { SuccessMessage } from './SuccessMessage';
 
 interface StepWorkbenchProps extends StepViewProps<CircuitStep> {
   /** The learner's circuit, or the starter until they edit it. */
@@ -53,7 +54,8 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
     if (isGoalMet) workbenchRef.current?.clearSelection();
   }, [isGoalMet]);
 
-  const hasExplanation = checkedCircuit === circuit && !isGrading;
+  const hasRun = checkedCircuit === circuit;
+  const hasExplanation = hasRun && !isGrading;
   const diagnostic = hasExplanation && result ? findFailureDiagnostic(result.testResults) : undefined;
   const hint: CanvasHighlight | undefined = diagnostic && { ...diagnostic, tone: 'warning' };
 
@@ -115,7 +117,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
         isPassed={isGoalMet}
         size={panelChoice?.phase === phase ? panelChoice.size : getDefaultPanelSize(status, isCompact)}
         hasExplanation={hasExplanation}
-        hasRun={checkedCircuit === circuit}
+        hasRun={hasRun}
         isAboveTypedCode={isCompact && typeof circuit.program.source === 'string'}
         notices={renderNotices()}
         helpButton={
@@ -153,7 +155,11 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
           areFixesEnabled: false,
           hasWiringHelp: step.hasWiringHelp ?? step.type === 'blocks',
           hint,
-          instructions: !isGoalMet && <TaskInstructions source={step.body} />,
+          instructions: isGoalMet ? (
+            <SuccessMessage step={step} hasRun={hasRun} />
+          ) : (
+            <TaskInstructions source={step.body} />
+          ),
           renderGoalPanel,
         }}
         onViewChange={setView}
