@@ -129,5 +129,13 @@ it.each(['tick-tock', 'weather-report', 'your-own'])('keeps %s passed after a ch
 });
 
 it('reports a disabled shift register as the cause of the dark bar graph that it drives', () => {
-  expect(explainFailure(findStep('outputs-off'))?.diagnostic?.code).toBe('part-disabled');
+  const step = findStep('outputs-off');
+  const wires = [...step.starter.wires, { id: 'w99', fromPin: 'uno:5V', toPin: 'chip:outputEnable' }];
+  expect(explainFailure(step)?.diagnostic?.messageKey).toMatch(/outputsDisabled$/);
+  expect(explainFailure(step, { ...step.starter, wires })?.diagnostic?.code).toBe('part-disabled');
+});
+
+it('names the closed angle when the pet feeder stays open', () => {
+  const step = findStep('pet-feeder');
+  expect(explainFailure(step, editSolution(step, '-1024', '0'))?.text).toContain('should be at 0°');
 });
