@@ -15,7 +15,7 @@ import { useState } from 'react';
 import { BackHandler } from 'react-native';
 import { createStore } from 'zustand';
 
-import { BlockEditor, BlockProgramView, BlockTrayEditor, GeneratedCodeView } from '.';
+import { BlockEditor, BlockProgramView, BlockSchematicContext, BlockTrayEditor, GeneratedCodeView } from '.';
 import { getLabelPhrases } from './blocks/block-labels';
 
 const schematic = buildSchematic({ r1: 220, d1: 'led' }, 'uno:8-r1:1 r1:2-d1:anode d1:cathode-uno:GND1');
@@ -128,6 +128,16 @@ describe('block editor', () => {
     expect(within(screen.getByLabelText('wait 2 ms')).getByText('Now')).toBe(screen.getByText('Now'));
     expect(await screen.findByLabelText('wait 3 ms, Problem')).toBeOnTheScreen();
     expect(screen.queryAllByRole('button')).toEqual([]);
+  });
+
+  it('names the chosen part in the accessible name of a block', async () => {
+    const sensors = buildSchematic({ light: 'lightSensor', soil: 'soilMoistureSensor' }, '');
+    renderWithProviders(
+      <BlockSchematicContext value={sensors}>
+        <BlockProgramView program={parseBlockNotation('loop:\n  print(sensorLevel(soil))')} />
+      </BlockSchematicContext>,
+    );
+    expect(await screen.findByLabelText('Serial print level % soil')).toBeOnTheScreen();
   });
 
   it('shows the generated C', async () => {

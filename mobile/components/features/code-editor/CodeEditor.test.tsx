@@ -1,6 +1,7 @@
 import { pressControl, renderWithProviders } from '@blinkbench/mobile/testing/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState, type ComponentProps } from 'react';
+import { ScrollView } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { CodeEditor } from './CodeEditor';
@@ -75,4 +76,16 @@ it('shows a new source without reporting a change', () => {
 it('renders only the lines near the view of a long source', () => {
   renderWithProviders(<EditorHost source={Array.from({ length: 500 }, (_, index) => `line${index}`).join('\n')} />);
   expect(screen.getAllByText(/^line\d+$/, { includeHiddenElements: true }).length).toBeLessThan(100);
+});
+
+it('scrolls to the placeholder of a lesson, and numbers the lines there', () => {
+  renderWithProviders(<EditorHost source={`${'a\n'.repeat(100)}// Type below\n  \n${'b\n'.repeat(100)}`} />);
+  const [scrollView] = screen.UNSAFE_getAllByType(ScrollView);
+  const scrollTo = jest.spyOn(scrollView.instance, 'scrollTo');
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { width: 360, height: 220 } } });
+  const [{ y }] = scrollTo.mock.lastCall;
+  fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y } } });
+  act(() => jest.advanceTimersByTime(500));
+  expect(screen.getByText('102', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.queryByText(/^(80|120)$/, { includeHiddenElements: true })).toBeNull();
 });

@@ -42,6 +42,8 @@ it.each([
   ['before the final return of main', '#include <stdio.h>\nint main(void) {\n  puts("}");|\n  return 0;\n}\n'],
   ['on the blank line of an exercise', 'int main(void) {\n  int a;\n  |\n  a++;\n  return 0;\n}\n'],
   ['after a nested block of loop', 'void setup() {\n}\nvoid loop()\n{\n  if (a) {\n  }|\n}\nvoid blink() {\n}'],
+  ['below the comment of a lesson', 'void setup() {\n  // Type below\n  |\n}\nvoid loop() {\n  \n}'],
+  ['below the comment of a Spanish lesson', 'void beep() {\n  // Escribe aquí\n  |\n}\nvoid loop() {\n}'],
   ['inside an empty loop', 'void loop() {|\n}\n'],
   ['inside a one-line loop', 'void loop() {|}\nvoid setup() {\n}'],
   ['at the end of a text with neither function', '#include <Servo.h>\n|'],

@@ -83,11 +83,22 @@ export function getOffset(text: string, { lineIndex, columnIndex }: TextPosition
 /** Captures the header of `main` or `loop`, and its body, which ends on the same line or at a brace in column 1. */
 const ENTRY_FUNCTION_PATTERN = /^((?:int|void) +(?:main|loop) *\([^()]*\)\s*\{)(.*(?=\} *$)|[\s\S]*?(?=\n\}))/m;
 
+/** The comment with which a lesson marks where to type, and the blank line below it. */
+const PLACEHOLDER_PATTERN = /\/\/ (?:Type (?:here|below)|Escribe (?:aquí|debajo))\n *$/m;
+
+/** Returns the end of the first line that a lesson has left blank for the learner. */
+export function findPlaceholderOffset(text: string): number | undefined {
+  const match = PLACEHOLDER_PATTERN.exec(text);
+  return match ? match.index + match[0].length : undefined;
+}
+
 /**
- * Returns the caret offset for an untouched `text`: in `main` or `loop`, the first indented blank line, or else the end
- * of the body before a final `return`. Without either function, it is the end of `text`.
+ * Returns the caret offset for an untouched `text`: its placeholder, or in `main` or `loop` the first indented blank line,
+ * or else the end of the body before a final `return`. Without either function, it is the end of `text`.
  */
 export function findInitialCaretOffset(text: string): number {
+  const placeholderOffset = findPlaceholderOffset(text);
+  if (placeholderOffset !== undefined) return placeholderOffset;
   const match = ENTRY_FUNCTION_PATTERN.exec(text);
   if (!match) return text.length;
   const [, header, body] = match;

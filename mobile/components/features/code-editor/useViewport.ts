@@ -7,7 +7,7 @@ import { shallow } from 'zustand/shallow';
 import { advanceDrawnRange } from './drawn-range';
 import { EditorLayout } from './editor-layout';
 import type { EditorState } from './editor.store';
-import { getPosition, type TextPosition } from './text-edits';
+import { findPlaceholderOffset, getPosition, type TextPosition } from './text-edits';
 import { countFittingColumns, getRowTop, type LayerProps } from './useEditorMetrics';
 
 /** Rows drawn past each edge of the view, for a scroll that runs ahead of the rendering. */
@@ -19,14 +19,15 @@ interface Viewport {
   chunkViews: ViewRegistry<number>;
 }
 
-/** Returns what to keep in view: the caret, or else the current match, or else `errorLine` (from 1). */
+/** Returns what to keep in view: the caret, or else the current match, `errorLine` (from 1) or a lesson's placeholder. */
 function findTarget(
   { text, isFocused, selection, caret, findOffset }: EditorState,
   errorLine?: number,
 ): TextPosition | undefined {
   if (isFocused) return selection.start === selection.end ? caret : undefined;
   if (findOffset !== undefined) return getPosition(text, findOffset);
-  return errorLine === undefined ? undefined : { lineIndex: errorLine - 1, columnIndex: 0 };
+  if (errorLine !== undefined) return { lineIndex: errorLine - 1, columnIndex: 0 };
+  return selection.end === findPlaceholderOffset(text) ? caret : undefined;
 }
 
 /** Publishes the range of lines to draw, and scrolls to what the user is working on. */
@@ -57,8 +58,9 @@ export function useViewport({ store, metrics }: LayerProps, errorLine: number | 
   }
 
   function measureChunks(): void {
-    for (const { key, bounds } of chunkViews.measureViews())
-      {layout.setRowCount(key, bounds.height / metrics.lineHeight);}
+    for (const { key, bounds } of chunkViews.measureViews()) {
+      layout.setRowCount(key, bounds.height / metrics.lineHeight);
+    }
     scheduleDrawing();
   }
 

@@ -115,18 +115,22 @@ export function deleteBlock(program: BlockProgram, blockId: string): BlockProgra
   return replaceBlock(program, blockId, () => (slot ? getSlotDefinition(parent.type, slot.slotName).defaultValue : []));
 }
 
-function getComparisonSlots(left: SlotValue): Record<string, SlotValue> {
+function getComparisonSlots(left: SlotValue, right: SlotValue): Record<string, SlotValue> {
   if (!isBlock(left)) return { left };
   const definition = BLOCK_DEFINITIONS[left.type];
   // A pressed button pulls a pull-up input LOW.
   if (isDigitalRead(left)) return { left, operator: '==', right: left.type !== 'digitalReadPullup' };
   if (left.type === 'keypadKey') return { left, operator: '==', right: '1' };
-  return definition.shape === 'value' && definition.output === 'text' ? { left, operator: '==', right: 'F' } : { left };
+  const output = definition.shape === 'value' ? definition.output : undefined;
+  if (output === 'text') return { left, operator: '==', right: 'F' };
+  // The HIGH or LOW of a digital read is no operand for the number that replaces it.
+  return output === 'number' && typeof right === 'boolean' ? { ...createBlock('compare').slots, left } : { left };
 }
 
 /** Returns `wrapper` with `value` as its operand, such as `light + 1` for `light`, or null if it takes no such operand. */
 export function wrapValue(value: SlotValue, wrapper: Block): Block | null {
-  if (wrapper.type === 'compare') return { ...wrapper, slots: { ...wrapper.slots, ...getComparisonSlots(value) } };
+  if (wrapper.type === 'compare')
+    {return { ...wrapper, slots: { ...wrapper.slots, ...getComparisonSlots(value, getSlot(wrapper, 'right')) } };}
   const operandNames = listBlockSlots(wrapper)
     .filter(([, slot]) => slot.kind === 'number' || slot.kind === 'condition' || slot.kind === 'any')
     .map(([slotName]) => slotName);

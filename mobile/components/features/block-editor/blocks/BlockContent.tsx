@@ -11,13 +11,13 @@ import {
 import { getToggleProps, Icon, Text } from '@blinkbench/mobile/components/ui';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
 import type { TFunction } from 'i18next';
-import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
 import type { BlockDrag } from '../drag/block-drag';
 import { BLOCK_METRICS, BLOCK_TONES, getBlockIcon, getToneName, type BlockSize } from './block-appearance';
 import { describeBlock, describeSlotValue, getLabelPhrases, type LabelPart } from './block-labels';
-import { BlockSchematicContext, describeBlockPart } from './block-parts';
+import { useBlockSchematic } from './block-parts';
 import { BLOCK_STYLES, SIZE_STYLES, TONE_STYLES } from './block-styles';
 import { ColorSwatch, PictureSwatch } from './SlotSwatch';
 
@@ -52,8 +52,6 @@ interface BlockContentProps extends DrawingProps {
 
 interface SlotProps extends DrawingProps {
   slotName: string;
-  /** Replaces the text of the slot's value. */
-  valueText?: string;
 }
 
 interface PillProps {
@@ -79,17 +77,15 @@ function renderButton(button: BlockButton, size: BlockSize, children: ReactNode,
 function LiteralPill({
   block,
   slotName,
-  valueText,
+  text,
   size,
-  t,
   slotControls,
   ref,
   outline,
-}: SlotProps & PillProps): ReactElement {
+}: SlotProps & PillProps & { text: string }): ReactElement {
   const styles = SIZE_STYLES[size];
   const { kind } = getSlotDefinition(block.type, slotName);
   const value = getSlot(block, slotName);
-  const text = valueText ?? describeSlotValue(block, slotName, t);
   const isSensor = isBlock(value);
   const swatchSize = BLOCK_METRICS[size].slotHeight - 8;
   const isOption = isSensor || kind === 'option';
@@ -170,19 +166,11 @@ function SlotOutline({ isActive }: { isActive: boolean }): ReactElement {
   );
 }
 
-function PartSlot(props: SlotProps): ReactElement {
-  const { block, slotName, t } = props;
-  return (
-    <Slot
-      {...props}
-      valueText={describeBlockPart(block, String(getSlot(block, slotName)), t, use(BlockSchematicContext))}
-    />
-  );
-}
-
-function Slot({ slotName, valueText, ...drawing }: SlotProps): ReactElement {
+function Slot({ slotName, ...drawing }: SlotProps): ReactElement {
   const { block, size, t, slotControls } = drawing;
+  const schematic = useBlockSchematic(block);
   const value = getSlot(block, slotName);
+  const text = describeSlotValue(block, slotName, t, value, schematic);
   const reference = { blockId: block.id, slotName };
   const isDropTarget = slotControls !== undefined && acceptsValueBlock(getSlotDefinition(block.type, slotName));
   const isActive = slotControls?.activeSlot?.blockId === block.id && slotControls.activeSlot.slotName === slotName;
@@ -191,7 +179,7 @@ function Slot({ slotName, valueText, ...drawing }: SlotProps): ReactElement {
     outline: (isActive || (isDropTarget && slotControls.isPlacingValue)) && <SlotOutline isActive={isActive} />,
   };
   const button = slotControls && {
-    label: `${t(`slots.${slotName}`)}: ${valueText ?? describeSlotValue(block, slotName, t)}`,
+    label: `${t(`slots.${slotName}`)}: ${text}`,
     isSelected: isActive,
     onPress: () => slotControls.onPress(reference),
   };
@@ -199,7 +187,7 @@ function Slot({ slotName, valueText, ...drawing }: SlotProps): ReactElement {
   if (isBlock(value) && size !== 'tray') {
     return <ValueBlock {...drawing} {...pillProps} block={value} button={button} />;
   }
-  const pill = <LiteralPill {...drawing} {...pillProps} slotName={slotName} valueText={valueText} />;
+  const pill = <LiteralPill {...drawing} {...pillProps} slotName={slotName} text={text} />;
   return button ? renderButton(button, size, pill) : pill;
 }
 
@@ -248,10 +236,7 @@ export function BlockContent({ button, shortLabel, ...drawing }: BlockContentPro
   const phrases = onlyText === undefined ? getLabelPhrases(block, t) : [[{ text: onlyText }]];
 
   function renderPart(part: LabelPart, index: number): ReactElement {
-    if ('slotName' in part) {
-      const SlotView = part.slotName === 'part' ? PartSlot : Slot;
-      return <SlotView key={index} {...drawing} slotName={part.slotName} />;
-    }
+    if ('slotName' in part) return <Slot key={index} {...drawing} slotName={part.slotName} />;
     if (part !== phrases[0][0]) return <Words key={index} type={block.type} size={size} text={part.text} />;
     return <BlockName key={index} {...drawing} button={button} shortLabel={shortLabel} text={part.text} />;
   }

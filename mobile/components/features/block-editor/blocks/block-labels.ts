@@ -8,6 +8,7 @@ import {
   type BlockType,
   type SlotValue,
 } from '@blinkbench/engine/blocks';
+import type { Schematic } from '@blinkbench/engine/circuit';
 import type { TFunction } from 'i18next';
 
 import { formatPwmPin } from '../editing/pin-suggestions';
@@ -85,15 +86,16 @@ export function describeSlotValue(
   slotName: string,
   t: TFunction,
   value: SlotValue = getSlot(block, slotName),
+  schematic?: Schematic,
 ): string {
-  if (isBlock(value)) return describeBlock(value, t);
+  if (isBlock(value)) return describeBlock(value, t, schematic);
   if (typeof value === 'number') return String(value);
   if (typeof value === 'boolean') {
     if (isLevelSlot(block, slotName)) return value ? 'HIGH' : 'LOW';
     return t(`blockEditor:options.${value}`);
   }
   const slot = getSlotDefinition(block.type, slotName);
-  if (slot.kind === 'part') return describeBlockPart(block, value, t);
+  if (slot.kind === 'part') return describeBlockPart(block, value, t, schematic);
   if (slot.kind === 'color') return describeColor(value, t);
   if (slot.kind === 'picture') return t(`blockEditor:pictures.${NAMED_PICTURES[value] ?? 'drawn'}`);
   if (slot.kind === 'option' && slot.group) return t(`parts:${slot.group}.${value}`);
@@ -102,10 +104,12 @@ export function describeSlotValue(
   return slot.kind === 'any' ? `"${value}"` : value;
 }
 
-/** Returns a block as it reads, such as "digitalWrite 13 HIGH". */
-export function describeBlock(block: Block, t: TFunction): string {
+/** Returns a block as it reads, such as "digitalWrite 13 HIGH". Without `schematic`, a part has its default name. */
+export function describeBlock(block: Block, t: TFunction, schematic?: Schematic): string {
   return getLabelPhrases(block, t)
     .flat()
-    .map((part) => ('text' in part ? part.text : describeSlotValue(block, part.slotName, t)))
+    .map((part) =>
+      'text' in part ? part.text : describeSlotValue(block, part.slotName, t, getSlot(block, part.slotName), schematic),
+    )
     .join(' ');
 }

@@ -1,10 +1,19 @@
-import { BLOCK_DEFINITIONS, listBlockParts, type Block } from '@blinkbench/engine/blocks';
+import { BLOCK_DEFINITIONS, isBlock, listBlockParts, type Block } from '@blinkbench/engine/blocks';
 import type { Schematic } from '@blinkbench/engine/circuit';
 import type { TFunction } from 'i18next';
-import { createContext } from 'react';
+import { createContext, use } from 'react';
 
 /** The circuit whose parts the blocks name. */
 export const BlockSchematicContext = createContext<Schematic | undefined>(undefined);
+
+function hasPartSlot({ slots = {} }: Block): boolean {
+  return 'part' in slots || Object.values(slots).some((value) => isBlock(value) && hasPartSlot(value));
+}
+
+/** Returns the circuit only if `block` names a part, so that an edit of the circuit renders no other block. */
+export function useBlockSchematic(block: Block): Schematic | undefined {
+  return hasPartSlot(block) ? use(BlockSchematicContext) : undefined;
+}
 
 /** Returns the part's label, or else its kind, numbered if the block could name several. */
 export function describeBlockPart(block: Block, partId: string, t: TFunction, schematic?: Schematic): string {

@@ -137,6 +137,18 @@ describe('suggested blocks', () => {
     expect(blocks.map(({ type }) => type)).toEqual(['variable']);
   });
 
+  it('compare with a number once a measurement replaces a digital read', () => {
+    const [isHigh, millis] = [suggestBlock('if', createContext('loop:')).slots!.condition, createBlock('millis')];
+    expect(isHigh).toMatchObject({ slots: { right: true } });
+    const { slots } = combineValueWithSlot(
+      millis,
+      getSlotDefinition('if', 'condition'),
+      isHigh,
+      createContext('loop:'),
+    );
+    expect(slots).toEqual({ left: millis, operator: '<', right: 100 });
+  });
+
   it('map to the range of the slot', () => {
     const getUpperBound = (slot: ReturnType<typeof getSlotDefinition>) =>
       adaptValueToSlot(createBlock('map'), slot, 0, createContext('loop:')).slots?.toHigh;

@@ -1,4 +1,5 @@
 import { BLOCK_DEFINITIONS, type Block } from '@blinkbench/engine/blocks';
+import type { Schematic } from '@blinkbench/engine/circuit';
 import { SpringPressable, Text } from '@blinkbench/mobile/components/ui';
 import { useDeepStableValue } from '@blinkbench/mobile/src/hooks/useDeepStableValue';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -8,12 +9,13 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { describeBlock } from '../blocks/block-labels';
+import { useBlockSchematic } from '../blocks/block-parts';
 import { BlockPreview } from '../blocks/BlockPreview';
 import { DragSource } from '../drag/DragSource';
 
 /** Returns the accessible name of the button that adds `block`. */
-function describePaletteItem(block: Block, t: TFunction): string {
-  const name = [block, ...(block.branches ?? [])].map((arm) => describeBlock(arm, t)).join(' ');
+function describePaletteItem(block: Block, t: TFunction, schematic?: Schematic): string {
+  const name = [block, ...(block.branches ?? [])].map((arm) => describeBlock(arm, t, schematic)).join(' ');
   return t('blockEditor:actions.add', { name });
 }
 
@@ -35,6 +37,7 @@ export function PaletteItem({ block: suggestedBlock, isDraggable = false, onPres
   const block = useDeepStableValue(suggestedBlock);
   const pressItem = useLatestCallback(onPress);
   const { t } = useTranslation('blockEditor');
+  const schematic = useBlockSchematic(block);
   const hint = t(`hints.${block.branches ? 'ifElse' : block.type}`);
   const shownBlock = abbreviateCondition(block);
   const preview = (
@@ -44,7 +47,7 @@ export function PaletteItem({ block: suggestedBlock, isDraggable = false, onPres
   );
   return (
     <SpringPressable
-      aria-label={describePaletteItem(shownBlock, t)}
+      aria-label={describePaletteItem(shownBlock, t, schematic)}
       accessibilityHint={hint}
       pressedScale={0.98}
       className="min-h-12 flex-row flex-wrap items-center gap-x-2 py-1"

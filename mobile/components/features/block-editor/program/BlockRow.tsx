@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { getToneName } from '../blocks/block-appearance';
 import { describeBlock } from '../blocks/block-labels';
+import { useBlockSchematic } from '../blocks/block-parts';
 import { BLOCK_STYLES } from '../blocks/block-styles';
 import { BlockViewContext, useBlockView, type BlockViewState } from '../blocks/block-view.store';
 import { BlockContent, type SlotControls } from '../blocks/BlockContent';
@@ -64,7 +65,7 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
   const { isSelected = false, hasError = false, isPlacingValue = false, isRunning, hasBreakpoint, activeSlot } = state;
   const isPressable = handlers.onPressBlock !== undefined;
   const isRinged = isSelected || isRunning || hasError;
-  const label = describeBlock(block, t);
+  const label = describeBlock(block, t, useBlockSchematic(block));
   const pressBlock = (): void => store.getState().handlers.onPressBlock?.(block.id);
 
   const slotControls: SlotControls | undefined = drag && {

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { getToneName } from '../blocks/block-appearance';
 import { describeBlock } from '../blocks/block-labels';
+import { useBlockSchematic } from '../blocks/block-parts';
 import { BLOCK_STYLES } from '../blocks/block-styles';
 import { BlockViewContext, useBlockView } from '../blocks/block-view.store';
 import { Footer } from '../blocks/BlockShapes';
@@ -31,12 +32,13 @@ function FooterButton({ row: { block, depth } }: RowProps<'footer'>): ReactEleme
 function GapButton({ row, size }: RowProps<'gap'>): ReactElement {
   const { t } = useTranslation('blockEditor');
   const store = use(BlockViewContext);
+  const parentName = describeBlock(row.parent, t, useBlockSchematic(row.parent));
   const activeLabelKey = size === 'tray' ? 'nextBlock' : 'insertionPoint';
   const label = t(row.isActive ? activeLabelKey : 'addBlock');
   const isParentHidden = size === 'tray' && row.depth === 0;
   return (
     <SpringPressable
-      aria-label={row.isActive || isParentHidden ? label : t('addBlockTo', { parent: describeBlock(row.parent, t) })}
+      aria-label={row.isActive || isParentHidden ? label : t('addBlockTo', { parent: parentName })}
       className={mergeClasses(
         'mb-[5px] ml-1.5 mt-[7px] min-h-11 shrink flex-row items-center gap-2 rounded-xl border-dashed px-3.5',
         row.isActive ? 'border-2 border-accent-deep bg-accent-tint' : 'border border-faint bg-card/60',

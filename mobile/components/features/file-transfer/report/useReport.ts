@@ -49,7 +49,7 @@ export function useReport(circuit: CircuitContent, lastRun: LastRun | undefined)
     },
     parts: partLines,
     wiring: instructions.map(({ title, details, wireColor }) => `${title} · ${details.join(wireColor ? ' → ' : '; ')}`),
-    blockLines: blocks && typeof source !== 'string' ? listBlockLines(blocks, t) : [],
+    blockLines: blocks && typeof source !== 'string' ? listBlockLines(blocks, t, circuit) : [],
     files: hasProgram(circuit) ? [getMainFile(circuit, t), ...files] : [],
     run: lastRun && {
       caption: t(lastRun.isOutdated ? 'run.outdated' : 'run.duration', { duration: formatSeconds(lastRun.durationMs) }),
