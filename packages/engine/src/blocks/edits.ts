@@ -129,8 +129,9 @@ function getComparisonSlots(left: SlotValue, right: SlotValue): Record<string, S
 
 /** Returns `wrapper` with `value` as its operand, such as `light + 1` for `light`, or null if it takes no such operand. */
 export function wrapValue(value: SlotValue, wrapper: Block): Block | null {
-  if (wrapper.type === 'compare')
-    {return { ...wrapper, slots: { ...wrapper.slots, ...getComparisonSlots(value, getSlot(wrapper, 'right')) } };}
+  if (wrapper.type === 'compare') {
+    return { ...wrapper, slots: { ...wrapper.slots, ...getComparisonSlots(value, getSlot(wrapper, 'right')) } };
+  }
   const operandNames = listBlockSlots(wrapper)
     .filter(([, slot]) => slot.kind === 'number' || slot.kind === 'condition' || slot.kind === 'any')
     .map(([slotName]) => slotName);

@@ -12,23 +12,31 @@ import { BlockViewContext, useBlockView, type BlockViewState } from '../blocks/b
 import { BlockContent, type SlotControls } from '../blocks/BlockContent';
 import { getFaceStyle, IndentBarJoint } from '../blocks/BlockShapes';
 import { DragSource } from '../drag/DragSource';
-import { BlockRing, BreakpointMark, ErrorMark, RunningMark } from './BlockMarks';
+import { BlockRing, BreakpointMark, ErrorMark, RunningBadge, RunningRing } from './BlockMarks';
 import { RowFrame, type RowProps } from './RowFrame';
 
 interface RowState {
-  isSelected?: boolean;
-  isRunning?: boolean;
-  isDragged?: boolean;
-  hasError?: boolean;
-  hasBreakpoint?: boolean;
-  preemptsScroll?: boolean;
+  isSelected: boolean;
+  isRunning: boolean;
+  isDragged: boolean;
+  hasError: boolean;
+  hasBreakpoint: boolean;
+  preemptsScroll: boolean;
+  isPlacingValue: boolean;
   runningLabel?: string;
   activeSlot?: SlotReference;
-  isPlacingValue?: boolean;
 }
 
 /** The state of nearly every row. With one identity, a change of the store compares none of its fields. */
-const IDLE_ROW_STATE: RowState = {};
+const IDLE_ROW_STATE: RowState = {
+  isSelected: false,
+  isRunning: false,
+  isDragged: false,
+  hasError: false,
+  hasBreakpoint: false,
+  preemptsScroll: false,
+  isPlacingValue: false,
+};
 
 /** Whether `blockId` is `block` or a value in its slots. */
 function isOnRow(block: Block, blockId: string): boolean {
@@ -50,7 +58,7 @@ function selectRowState(state: BlockViewState, block: Block): RowState {
     preemptsScroll: state.isScrollable === false || isSelected,
     runningLabel: isRunning ? state.runningLabel : undefined,
     activeSlot: slot && isOnRow(block, slot.blockId) ? slot : undefined,
-    isPlacingValue: state.isPlacingValue,
+    isPlacingValue: state.isPlacingValue ?? false,
   };
   return Object.values(rowState).some(Boolean) ? rowState : IDLE_ROW_STATE;
 }
@@ -62,9 +70,9 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
   const store = use(BlockViewContext);
   const { drag, handlers } = store.getState();
   const state = useBlockView(useShallow((viewState) => selectRowState(viewState, block)));
-  const { isSelected = false, hasError = false, isPlacingValue = false, isRunning, hasBreakpoint, activeSlot } = state;
+  const { isSelected, hasError, isPlacingValue, isRunning, hasBreakpoint, activeSlot } = state;
   const isPressable = handlers.onPressBlock !== undefined;
-  const isRinged = isSelected || isRunning || hasError;
+  const isRinged = isSelected || hasError;
   const label = describeBlock(block, t, useBlockSchematic(block));
   const pressBlock = (): void => store.getState().handlers.onPressBlock?.(block.id);
 
@@ -83,6 +91,7 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
       <>
         {shape === 'branch' && <IndentBarJoint tone={getToneName(block.type)} depth={depth} />}
         {content}
+        <RunningRing blockId={block.id} isRoot={shape === 'root'} depth={depth} />
         {isRinged && <BlockRing isRoot={shape === 'root'} hasError={hasError} />}
         {hasError && <ErrorMark />}
         {hasBreakpoint && <BreakpointMark />}
@@ -104,7 +113,7 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
       role="group"
       aria-label={[label, hasError && t('problem'), hasBreakpoint && t('breakpoint')].filter(Boolean).join(', ')}
       aria-current={isRunning ? 'step' : undefined}
-      style={isRinged && BLOCK_STYLES.raisedRow}
+      style={(isRinged || isRunning) && BLOCK_STYLES.raisedRow}
     >
       {drag && shape === 'statement' ? (
         <DragSource block={block} competesWithScroll={!state.preemptsScroll} onTap={pressBlock}>
@@ -113,7 +122,7 @@ export function BlockRow({ row, size, layout }: RowProps<'block'>): ReactElement
       ) : (
         face
       )}
-      {isRunning && <RunningMark label={state.runningLabel ?? t('now')} />}
+      <RunningBadge blockId={block.id} label={state.runningLabel ?? t('now')} />
     </RowFrame>
   );
 }
