@@ -49,8 +49,8 @@ steps:
     type: blocks
     title: { en: Count the change, es: Cuenta el cambio }
     body:
-      en: 'Change the `if`: count only when `down` **and not** `wasDown`. In C, “and” is `&&`, and “not” is `!`.'
-      es: 'Cambia el `if`: cuenta solo si está presionado `ahora` **y no** `antes`. En C, «y» es `&&`, y «no» es `!`.'
+      en: '`wasDown` remembers the lap before. Make the `if` count only when `down` **and not** `wasDown`. In C, “and” is `&&`, and “not” is `!`.'
+      es: '`antes` recuerda la vuelta anterior. Haz que el `if` cuente solo si `ahora` **y no** `antes`. En C, «y» es `&&`, y «no» es `!`.'
     starter:
       from: button-on-pin-2
       source:
@@ -102,9 +102,10 @@ steps:
           - { printsNumbers: [1, 2], toMs: 1500 }
           - { lineCount: 2, toMs: 1500 }
     hints:
-      - en: '`wasDown` remembers the lap before. Add it to the condition of the `if`.'
-        es: '`antes` recuerda la vuelta anterior. Añádelo a la condición del `if`.'
-      - { en: Write `if (down && !wasDown)`., es: Escribe `if (ahora && !antes)`. }
+      - en: A new press is down now, and was not down a lap ago. Both go between the brackets of the `if`.
+        es: En una pulsación nueva, está presionado ahora y antes no. Las dos cosas van entre los paréntesis del `if`.
+      - en: Write `if (down && !wasDown)`.
+        es: Escribe `if (ahora && !antes)`.
     success:
       en: One press, one count. On a perfect button…
       es: Una pulsación, una cuenta. Con un pulsador perfecto…
@@ -228,8 +229,8 @@ steps:
     type: blocks
     title: { en: Debounce it, es: Quita el rebote }
     body:
-      en: With a bouncy button, this counts too many. Add a **short pause** between readings. Quick taps must still count!
-      es: Con un pulsador que rebota, esto cuenta de más. Añade una **pausa corta** entre lecturas. ¡Los toques rápidos deben contar!
+      en: 'This counts too many: a button bounces when you press, and again when you let go. Add a **short pause** at the end of `loop`. Quick taps must still count!'
+      es: 'Esto cuenta de más: el pulsador rebota al presionar y al soltar. Añade una **pausa corta** al final de `loop`. ¡Los toques rápidos deben contar!'
     starter:
       source:
         en: |
@@ -248,7 +249,7 @@ steps:
               Serial.println(total);
             }
             wasDown = down;
-            // Type here
+            // Type below
             
           }
         es: |
@@ -267,7 +268,7 @@ steps:
               Serial.println(total);
             }
             antes = ahora;
-            // Escribe aquí
+            // Escribe debajo
             
           }
     goal:
@@ -418,8 +419,8 @@ steps:
     type: blocks
     title: { en: No pause at all, es: Sin ninguna pausa }
     body:
-      en: 'This lamp debounces with `millis`: after a change, it ignores the button for a while. But it misses quick taps. Fix it.'
-      es: 'Esta lámpara quita el rebote con `millis`: tras un cambio, ignora el pulsador un rato. Pero pierde los toques rápidos. Arréglala.'
+      en: 'This lamp debounces with `millis`: for a while after a change, `return` skips the rest of `loop`. But it misses quick taps. Fix it.'
+      es: 'Esta lámpara quita el rebote con `millis`: tras un cambio, `return` se salta el resto de `loop` un rato. Pero pierde los toques rápidos. Arréglala.'
     starter:
       from: button-and-led
       source:
