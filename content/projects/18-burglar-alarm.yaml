@@ -114,11 +114,12 @@ steps:
     type: quiz
     title: { en: Freeze!, es: ¡Quieto! }
     body:
-      en: The cat walks in and sets off the alarm. Then it sits very still, right under the sensor. What happens?
-      es: El gato entra y dispara la alarma. Luego se queda muy quieto, justo bajo el sensor. ¿Qué pasa?
+      en: Your alarm does not use its switch yet. The cat sets it off, and then sits very still under the sensor. What happens?
+      es: Tu alarma aún no usa el interruptor. El gato la dispara, y luego se queda muy quieto bajo el sensor. ¿Qué pasa?
     isPrediction: true
     figure:
       circuit: {}
+      showsProgram: true
       caption: { en: 'Drag the cat under the sensor, and let go.', es: Arrastra el gato bajo el sensor y suéltalo. }
     inputs: [{ atMs: 200, scene: bedroom, input: catCm, value: 200 }]
     options:
@@ -143,8 +144,8 @@ steps:
     type: blocks
     title: { en: The secret switch, es: El interruptor secreto }
     body:
-      en: Sitting still must not stop the alarm. Call **silence** only when the **switch is on**. While it is on, ignore all movement.
-      es: Quedarse quieto no debe parar la alarma. Llama a **silencio** solo si el **interruptor está activado**. Mientras lo esté, ignora el movimiento.
+      en: 'Sitting still must not stop the alarm. Call **silence** only when the **switch is on**: on its right, side 2. While it is on, ignore all movement.'
+      es: 'Quedarse quieto no debe parar la alarma. Llama a **silencio** solo con el **interruptor activado**: a la derecha, en el lado 2. Mientras lo esté, ignora el movimiento.'
     goal:
       - &keepsRinging
         type: behavior
@@ -247,8 +248,8 @@ steps:
     type: build
     title: { en: Give it a nose, es: Ponle nariz }
     body:
-      en: 'The new **gas sensor** sniffs smoke. Wire its **VCC** to **5V** and **GND** to **GND**. Its **AO** pin tells how much smoke there is: wire it to **A0**.'
-      es: 'El nuevo **sensor de gas** huele el humo. Une su **VCC** a **5V** y **GND** a **GND**. Su pin **AO** dice cuánto humo hay: únelo a **A0**.'
+      en: 'The new **gas sensor** sniffs smoke. Wire its **VCC** to **5V** and **GND** to **GND**. Its last pin, **AO**, tells how much smoke there is: wire it to the Uno’s **A0**.'
+      es: 'El nuevo **sensor de gas** huele el humo. Une su **VCC** a **5V** y **GND** a **GND**. Su último pin, **AO**, dice cuánto humo hay: únelo al **A0** de la Uno.'
     starter:
       parts:
         gas: *gas
@@ -301,10 +302,10 @@ steps:
       - *keepsRinging
       - *switchSilences
     hints:
-      - en: The first condition that is true wins. So ask about smoke before the switch.
-        es: Gana la primera condición que se cumple. Así que pregunta por el humo antes que por el interruptor.
-      - en: '**If** level % gas `> 40`, call siren. **Else if** the switch is on, call silence. **Else if** there is motion, call siren.'
-        es: '**Si** nivel % gas `> 40`, llama a sirena. **Si no, si** el interruptor está activado, a silencio. **Si no, si** hay movimiento, a sirena.'
+      - en: Of siren and silence, the one that is called last before the wait wins. Which must that be when there is smoke?
+        es: Entre sirena y silencio, gana la última a la que llamas antes de esperar. ¿Cuál debe ser cuando hay humo?
+      - en: Just above the wait, add a new **if** with level % gas `> 40`. Inside it, call siren.
+        es: Justo encima de esperar, añade otro **si** con nivel % gas `> 40`. Dentro, llama a sirena.
     success: { en: Safe from cats and burnt toast., es: A salvo de gatos y tostadas quemadas. }
     solution:
       blocks: *finished

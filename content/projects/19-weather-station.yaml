@@ -58,8 +58,8 @@ steps:
     type: build
     title: { en: Two sensors in one, es: Dos sensores en uno }
     body:
-      en: The **humidity sensor** sends temperature and humidity down one wire. Wire its **VCC** to **5V**, **DATA** to **pin 2** and **GND** to **GND**.
-      es: El **sensor de humedad** envía temperatura y humedad por un solo cable. Une su **VCC** a **5V**, **DATA** al **pin 2** y **GND** a **GND**.
+      en: The white **humidity sensor** sends temperature and humidity down one wire. Wire its **+** (VCC) to **5V**, **OUT** (DATA) to **pin 2** and **−** to **GND**.
+      es: El **sensor de humedad**, el blanco, envía temperatura y humedad por un cable. Une su **+** (VCC) a **5V**, **OUT** (DATA) al **pin 2** y **−** a **GND**.
     starter:
       from: weather-station
       remove: ['dht:vcc uno:5V', 'dht:data uno:2', 'dht:gnd uno:GND3']
@@ -151,7 +151,7 @@ steps:
         explanation:
           en: The board asks that often, but it mostly gets the old answer again.
           es: La placa pregunta así de rápido, pero casi siempre recibe la respuesta de antes.
-      - text: { en: Only as often as the sensor measures, es: Solo cuando el sensor vuelve a medir }
+      - text: { en: About every 2 seconds, es: Más o menos cada 2 segundos }
         isCorrect: true
         expect:
           - { of: i2cLcd, row: 1, stays: { number: 40 }, fromMs: 1500, toMs: 3000 }
@@ -222,8 +222,8 @@ steps:
     type: blocks
     title: { en: Say it in words, es: Dilo con palabras }
     body:
-      en: This report says Cloudy even at midnight! Show **Cloudy** only if **sky** is above **30**. When it is darker, show **Night**.
-      es: ¡Este parte dice Nublado hasta a medianoche! Muestra **Nublado** solo si **cielo** pasa de **30**. Con menos luz, muestra **Noche**.
+      en: This report says Cloudy even at midnight! Give the **if** at the bottom an **else if**, so that row 1 shows **Night** when **sky** is **30** or less.
+      es: ¡Este parte dice Nublado hasta a medianoche! Añade un **si no, si** al **si** de abajo, para que la fila 1 muestre **Noche** si **cielo** es **30** o menos.
     starter:
       blocks:
         en: |
@@ -261,10 +261,10 @@ steps:
           - { of: i2cLcd, row: 1, stays: { text: { en: Sunny, es: Soleado } }, fromMs: 6700, toMs: 7000 }
       - *showsAir
     hints:
-      - en: Select the if and add **else if**. Make its condition `sky > 30`.
-        es: Selecciona el si y añade **si no, si**. Haz que su condición sea `cielo > 30`.
-      - en: Show Cloudy in the else if, and Night in the else. Both go on row 1.
-        es: Muestra Nublado en el «si no, si» y Noche en el «si no». Los dos van en la fila 1.
+      - en: Tap the word **if**, and then **else if**. Make its condition `sky ≤ 30`.
+        es: Toca la palabra **si** y luego **si no, si**. Ponle la condición `cielo ≤ 30`.
+      - en: Inside the else if, **show** the text Night. Change its row from 0 to 1.
+        es: Dentro, pon **mostrar** con el texto Noche. Cambia su fila de 0 a 1.
     success: { en: And that was today’s weather., es: Y hasta aquí el tiempo de hoy. }
     solution:
       blocks: *finished

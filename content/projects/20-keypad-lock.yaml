@@ -129,8 +129,8 @@ steps:
     type: blocks
     title: { en: Remember the keys, es: Recuerda las teclas }
     body:
-      en: '**code** forgets each key when the next one comes. **Join** the new key onto the end of code, so that it grows: 4, 42, 426.'
-      es: '**clave** olvida cada tecla cuando llega la siguiente. Usa **unir** para añadir la tecla nueva al final de clave: 4, 42, 426.'
+      en: 'The variable **code** forgets each key when the next one comes. Set it to a **join** of itself and the last key, so that it grows: 7, 71, 715.'
+      es: 'La variable **clave** olvida cada tecla al llegar otra. Fíjala con **unir**: ella misma y la última tecla. Así crece: 7, 71, 715.'
     goal:
       - type: behavior
         title: { en: 'It prints 7, 71, then 715', es: 'Imprime 7, 71 y luego 715' }
@@ -155,10 +155,10 @@ steps:
           - { atMs: 1550, part: keypad, value: '' }
         expect: [{ prints: [30B], toMs: 2000 }]
     hints:
-      - en: Put **join**, from **Serial**, in the set block. It sticks two texts together.
-        es: Pon **unir**, de **Serie**, en el bloque fijar. Pega dos textos.
-      - en: 'Make it read: set code to join **code** **last key of keypad**.'
-        es: 'Haz que diga: fijar clave a unir **clave** **última tecla de teclado**.'
+      - en: In the set block, tap **last key of**. Far down the list is **join**, which sticks two texts together.
+        es: En el bloque fijar, toca **última tecla de**. Casi al final de la lista está **unir**, que pega dos textos.
+      - en: Tap the first value of join. Under **Block**, choose **code**.
+        es: Toca el primer valor de unir. En **Bloque**, elige **clave**.
     success: { en: It remembers every key., es: Recuerda todas las teclas. }
     solution:
       blocks:
@@ -305,8 +305,8 @@ steps:
     type: blocks
     title: { en: A for again, es: A de anular }
     body:
-      en: When the **last key** is **A**, set **code** to an empty text, and turn the servo back to **0°**.
-      es: Cuando la **última tecla** sea **A**, fija **clave** a un texto vacío y devuelve el servo a **0°**.
+      en: When the **last key** is a capital **A**, set **code** to an empty text, and turn the servo back to **0°**.
+      es: Cuando la **última tecla** sea una **A** mayúscula, fija **clave** a un texto vacío y devuelve el servo a **0°**.
     goal:
       - type: behavior
         title: { en: Key A lets you try again, es: La A te deja probar otra vez }

@@ -3,7 +3,7 @@ lessonId: 5db00477-d52b-4696-8878-ffea94e1b585
 title: { en: Crossing with countdown, es: Cruce con cuenta atrás }
 summary:
   en: Stop the cars, and show how many seconds are left to cross.
-  es: Para los coches y muestra cuántos segundos quedan para cruzar.
+  es: Para los autos y muestra cuántos segundos quedan para cruzar.
 outcome:
   en: You built a crossing that tells people how long they have.
   es: Construiste un cruce que avisa de cuánto tiempo queda.
@@ -15,7 +15,7 @@ steps:
     title: { en: Help her cross, es: Ayúdala a cruzar }
     body:
       en: Tap the button on the pole to stop the cars. Then switch to **Circuit** to see the seconds count down.
-      es: Toca el botón del poste para parar los coches. Luego cambia a **Circuito** para ver la cuenta atrás.
+      es: Toca el botón del poste para parar los autos. Luego cambia a **Circuito** para ver la cuenta atrás.
     figure:
       circuit:
         from: crossing
@@ -44,14 +44,14 @@ steps:
               digitalWrite(9, HIGH)
           es: |
             loop:
-              call coches
+              call autos
               waitUntil(not digitalReadPullup(A0))
               call peatones
               count n from 5 to 1:
                 digitShow(display, n)
                 wait(1000)
               digitShow(display, -1)
-            function coches:
+            function autos:
               digitalWrite(9, LOW)
               digitalWrite(10, HIGH)
               digitalWrite(13, LOW)
@@ -94,8 +94,8 @@ steps:
     type: build
     title: { en: Push to cross, es: Pulsa para cruzar }
     body:
-      en: The button is below the Uno. Wire its **left** side to **GND**, and its **right** side to **A0**.
-      es: El pulsador está debajo de la Uno. Une su lado **izquierdo** a **GND** y su lado **derecho** a **A0**.
+      en: Tap the small **push button** below the Uno to list its legs. Wire **leg 1a** to **GND**, and **leg 2a** to **A0**.
+      es: Toca el pequeño **pulsador**, debajo de la Uno, para ver sus patas. Une la **pata 1a** a **GND** y la **pata 2a** a **A0**.
     starter:
       from: crossing
       remove: ['button:1a uno:GND3', 'button:2a uno:A0']
@@ -121,11 +121,11 @@ steps:
             digitalWrite(9, HIGH)
         es: |
           loop:
-            call coches
+            call autos
             waitUntil(not digitalReadPullup(A0))
             call peatones
             wait(5000)
-          function coches:
+          function autos:
             digitalWrite(9, LOW)
             digitalWrite(10, HIGH)
             digitalWrite(13, LOW)
@@ -159,9 +159,10 @@ steps:
           - { of: led@10, stays: on, fromMs: 6900, toMs: 8000 }
           - { of: led@11, stays: on, fromMs: 6900, toMs: 8000 }
     hints:
-      - en: The two legs on one side are always joined, so use one leg from each side.
-        es: Las dos patas de un mismo lado siempre están unidas, así que usa una de cada lado.
-      - { en: 'Wire leg 1a to GND, and leg 2a to A0.', es: Une la pata 1a a GND y la pata 2a a A0. }
+      - en: GND and A0 are on the Uno’s bottom edge. Spread two fingers to zoom in.
+        es: GND y A0 están en el borde de abajo de la Uno. Separa dos dedos para acercarte.
+      - en: Legs 1a and 1b are always joined, so the second wire must go to side 2.
+        es: Las patas 1a y 1b siempre están unidas, así que el segundo cable debe ir al lado 2.
     success: { en: You can stop the traffic., es: Ya puedes parar el tráfico. }
     solution: { wires: ['button:1a uno:GND3', 'button:2a uno:A0'] }
     wrong:
@@ -172,7 +173,7 @@ steps:
     title: { en: Too quick!, es: ¡Demasiado rápido! }
     body:
       en: The cars get green while she is still on the road! Slide the wait until she has time to cross.
-      es: ¡Los coches tienen verde y ella sigue en la calle! Mueve la espera hasta que le dé tiempo a cruzar.
+      es: ¡Los autos tienen verde y ella sigue en la calle! Mueve la espera hasta que le dé tiempo a cruzar.
     figure:
       circuit:
         remove: [button]
@@ -198,11 +199,11 @@ steps:
               digitalWrite(9, HIGH)
           es: |
             loop:
-              call coches
+              call autos
               wait(1500)
               call peatones
               wait(1000)
-            function coches:
+            function autos:
               digitalWrite(9, LOW)
               digitalWrite(10, HIGH)
               digitalWrite(13, LOW)
@@ -286,13 +287,13 @@ steps:
             digitalWrite(9, HIGH)
         es: |
           loop:
-            call coches
+            call autos
             waitUntil(not digitalReadPullup(A0))
             call peatones
             count n from 5 to 1:
               digitShow(display, n)
               wait(1000)
-          function coches:
+          function autos:
             digitalWrite(9, LOW)
             digitalWrite(10, HIGH)
             digitalWrite(13, LOW)
@@ -359,7 +360,7 @@ steps:
     title: { en: And then?, es: ¿Y después? }
     body:
       en: The count ends with 1, and the cars drive off. What does the digit show now?
-      es: La cuenta termina en 1 y los coches arrancan. ¿Qué muestra ahora el dígito?
+      es: La cuenta termina en 1 y los autos arrancan. ¿Qué muestra ahora el dígito?
     isPrediction: true
     figure:
       circuit: { scene: null }
@@ -389,7 +390,7 @@ steps:
       es: '**Apaga** el dígito al terminar la cuenta. Se apaga si muestras un número que no cabe, como **−1**.'
     goal:
       - type: behavior
-        title: { en: The digit is dark while cars go, es: El dígito se apaga cuando pasan coches }
+        title: { en: The digit is dark while cars go, es: El dígito se apaga cuando pasan autos }
         inputs: *press
         expect: [{ of: sevenSegment, stays: off, fromMs: 6900, toMs: 8000 }]
       - *countsDown

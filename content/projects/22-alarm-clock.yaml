@@ -33,8 +33,8 @@ steps:
     type: quiz
     title: { en: Two wires for everyone, es: Dos cables para todos }
     body:
-      en: The clock and the LCD both talk over two wires, **SDA** and **SCL**. The LCD has A4 and A5. Tap the Uno’s spare SDA socket.
-      es: El reloj y el LCD hablan por dos cables, **SDA** y **SCL**. El LCD ocupa A4 y A5. Toca el otro conector SDA de la Uno.
+      en: The LCD’s **data** wire is on A4, and the clock needs A4 too. Luckily, that pin has a twin. Tap the one whose name means “serial data”.
+      es: El cable de **datos** del LCD va a A4, y el reloj también lo necesita. Por suerte, A4 tiene un gemelo. Toca el que abrevia «serie, datos».
     figure: { circuit: { from: bare-uno }, isLive: false }
     options:
       - at: uno:SCL
@@ -181,8 +181,8 @@ steps:
     type: blocks
     title: { en: Just one moment, es: Solo un instante }
     body:
-      en: Start the tone only at the very moment when the **time** is **07:00:00**. Then the button can stop it for good.
-      es: Empieza el tono solo en el instante en que sean las **07:00:00**. Así el pulsador podrá pararlo del todo.
+      en: 'Start the tone only at one moment: when **time of clock** equals the **text** `07:00:00`. Then the button can stop it for good.'
+      es: 'Empieza el tono solo en un instante: cuando la **hora de reloj** sea igual al **texto** `07:00:00`. Así el pulsador lo para del todo.'
     starter:
       blocks: *withButton
     goal:

@@ -113,6 +113,10 @@ steps:
         title: { en: VRy goes to an analog pin, es: VRy va a un pin analógico }
         from: joystick:y
         to: uno:analog
+      - type: behavior
+        title: { en: VRx and VRy have a pin each, es: VRx y VRy tienen un pin cada uno }
+        inputs: [{ atMs: 0, part: joystick, input: y, value: 1 }]
+        expect: [{ of: oledDisplay, area: [62, 0, 4, 64], stays: on, fromMs: 600, toMs: 1000 }]
     hints:
       - en: It has power already. Tap the joystick to list its pins.
         es: Ya tiene energía. Toca el joystick para ver sus pines.
@@ -122,6 +126,7 @@ steps:
     solution: { wires: ['stick:x uno:A0', 'stick:y uno:A1'] }
     wrong:
       - { remove: ['stick:y uno:A1'], wires: ['stick:y uno:7'] }
+      - { remove: ['stick:y uno:A1'], wires: ['stick:y uno:A0'] }
 
   - id: draw-a-frame
     type: quiz
@@ -253,8 +258,8 @@ steps:
     type: blocks
     title: { en: Make the coin jump, es: Haz saltar la moneda }
     body:
-      en: After each point, send the coin to a **random** spot. Try setting **coinX** to 30–110, and **coinY** to 20–55.
-      es: Tras cada punto, manda la moneda a un sitio **al azar**. Prueba a fijar **monedaX** entre 30 y 110, y **monedaY** entre 20 y 55.
+      en: The **if** at the bottom is true when the ball is near the coin. Inside it, set **coinX** to **random** 30 to 110, and **coinY** to random 20 to 55.
+      es: El **si** de abajo se cumple con la bola cerca de la moneda. Dentro, fija **monedaX** **al azar** de 30 a 110, y **monedaY** de 20 a 55.
     starter:
       blocks: *withCoin
     goal:

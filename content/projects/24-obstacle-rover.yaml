@@ -74,7 +74,7 @@ steps:
           wait(60)
     goal:
       - type: behavior
-        title: { en: It stops before the wall, es: Se para antes de la pared }
+        title: { en: It stops before it crashes, es: Se para antes de chocar }
         arena: runway
         expect:
           - { of: rover, measure: isTouching, stays: off, toMs: 5500 }
@@ -215,8 +215,8 @@ steps:
     type: blocks
     title: { en: The blind spot, es: El punto ciego }
     body:
-      en: The sensor looks only straight ahead, so corners can catch the rover. Its bumper is a button on **pin 2**. Spin when a wall is near **or** the bumper is pressed.
-      es: El sensor solo mira al frente, así que el róver puede engancharse en una esquina. Su parachoques es un pulsador en el **pin 2**. Gira si hay una pared cerca **o** si se presiona.
+      en: 'Corners can hide from the sensor, so there is a bumper: a pull-up button on **pin 2**, LOW when pressed. Spin when a wall is near **or** it is pressed.'
+      es: 'El sensor no ve las esquinas, así que hay un parachoques: un pulsador con pull-up en el **pin 2**, LOW al presionarlo. Gira si hay una pared cerca **o** si se presiona.'
     goal:
       - type: behavior
         title: { en: A bump makes it spin, es: Un golpe lo hace girar }
@@ -230,8 +230,8 @@ steps:
           - { of: dcMotor#2, stays: -3600, fromMs: 1250, toMs: 1480 }
       - *spinsAway
     hints:
-      - en: Tap the if’s condition, and extend it with **and / or**, from **Math**. Choose **or**.
-        es: Toca la condición del si y amplíala con **y / o**, de **Cálculo**. Elige **o**.
+      - en: Tap the `<`, then **Replace or extend this block**. Choose the one with **and**, and change that word to **or**.
+        es: Toca el `<` y luego **Cambiar o ampliar este bloque**. Elige el que lleva **y**, y cambia esa palabra por **o**.
       - en: A pressed button reads LOW. So the second half is **not**, with **read with pull-up 2** inside.
         es: Un pulsador presionado lee LOW. Así que la segunda mitad es **no**, con **leer con pull-up 2** dentro.
     success: { en: 'Eyes and whiskers, like a robot vacuum.', es: 'Ojos y bigotes, como un robot aspirador.' }

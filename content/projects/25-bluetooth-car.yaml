@@ -87,10 +87,10 @@ steps:
             motorSpeed(right, derecha)
     goal:
       - type: behavior
-        title: { en: 'Up drives, and button A stops', es: Arriba avanza y el botón A para }
+        title: { en: 'Up drives, and letting go stops', es: 'Arriba avanza, y al soltar se para' }
         inputs:
           - { atMs: 300, part: bluetoothModule, value: F }
-          - { atMs: 1000, part: bluetoothModule, value: a }
+          - { atMs: 1000, part: bluetoothModule, value: S }
         expect:
           - { of: dcMotor#1, stays: 3600, fromMs: 600, toMs: 1000 }
           - { of: dcMotor#2, stays: 3600, fromMs: 600, toMs: 1000 }
@@ -117,7 +117,17 @@ steps:
       en: The car is driving forwards when your phone loses the signal. No more commands arrive. What does the car do?
       es: El coche va hacia delante y tu teléfono pierde la señal. No llegan más comandos. ¿Qué hace el coche?
     isPrediction: true
-    figure: { circuit: {}, caption: { en: Press and hold the up arrow., es: Mantén pulsada la flecha arriba. } }
+    figure:
+      circuit:
+        blocks: |
+          loop:
+            readCommand()
+            if command() == "F":
+              motorSpeed(left, 100)
+              motorSpeed(right, 100)
+      caption:
+        en: Tap the up arrow. The command to stop will get lost.
+        es: Toca la flecha arriba. El comando de parar se perderá.
     inputs: [{ atMs: 100, part: bluetoothModule, value: F }]
     options:
       - text: { en: It stops and waits, es: Se para y espera }
@@ -340,8 +350,8 @@ steps:
     type: blocks
     title: { en: Left and right, es: Izquierda y derecha }
     body:
-      en: The side arrows send `L` and `R`. Spin the car on the spot for each, with one wheel at **50** and the other at **−50**.
-      es: 'Las flechas de los lados envían `L` (izquierda) y `R` (derecha). Haz girar el coche en el sitio con cada una: una rueda a **50** y la otra a **−50**.'
+      en: The side arrows send `L` and `R`. Spin the car on the spot for each. The wheel on that side goes back at **−50**, and the other forward at **50**.
+      es: 'Las flechas de los lados envían `L` (izquierda) y `R` (derecha). Haz girar el coche en el sitio con cada una: la rueda de ese lado a **−50** y la otra a **50**.'
     goal:
       - type: behavior
         title: { en: Left spins it to the left, es: Izquierda lo gira a la izquierda }
