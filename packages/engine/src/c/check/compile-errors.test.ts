@@ -16,6 +16,7 @@ const ERRORS: Record<string, Case[]> = {
     ['misspelledName', '', 'writeoutput(1);', { suggestion: 'writeOutput' }],
     ['misspelledName', 'int counter;', 'conuter++;', { suggestion: 'counter' }],
     ['misspelledName', 'enum class Mode { Idle };', 'Mode mode = Idle;', { suggestion: 'Mode::Idle' }],
+    ['waitAsDelay', '', 'wait(500);'],
     ['outOfScope', 'void f() { int level; }', 'level = 1;', { declarationLine: 1 }],
     ['functionDeclaredLater', 'void f() { g(); } void g(int a = 1) {}', ''],
     ['redeclaredName', '', 'for (int i = 0; i < 2; i++) { int i; }'],
@@ -123,6 +124,8 @@ const WARNINGS: Case[] = [
   ['bareAlternative', 'char key;', "if (key == 'y' || 'Y') {}", { name: 'key', comparison: '==', operator: '||' }],
   ['declarationForCall', 'void blink() {}', 'void blink();', { name: 'blink' }],
   ['textAsNumber', '', 'char c = "A";'],
+  ['arrayAsNumber', 'int durationsMs[2];', 'delay(durationsMs);'],
+  ['shadowedGlobal', 'int best;', 'int best = readInput();', { name: 'best', declarationLine: 1 }],
   ['textTooLong', 'char text[3] = "abc";', '', { neededLength: 4 }],
   ['multiCharacterConstant', "int c = 'on';", ''],
   ['missingReturnValue', 'int f() {}', ''],
@@ -157,6 +160,11 @@ describe('warnings', () => {
     'char *p = NULL; char c = NULL; if (p == NULL) {}',
   ])('reports nothing for %s', (setup) => {
     expect(compileSketch('', setup).diagnostics).toEqual([]);
+  });
+
+  it('allows a loop counter, or a local of another function, to shadow a global', () => {
+    const { diagnostics } = compileSketch('int i; void f() { int i = 1; }', 'for (int i = 0; i < 2; i++) delay(i);');
+    expect(diagnostics).toEqual([]);
   });
 });
 

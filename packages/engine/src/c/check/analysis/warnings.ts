@@ -1,6 +1,6 @@
-import type { Expression } from '../../ir';
+import type { Expression, Variable } from '../../ir';
 import type * as ast from '../../syntax';
-import { formatType, getByteSize, getIntegerRange, isBoolType, setConst } from '../../types';
+import { formatType, getByteSize, getIntegerRange, isBoolType, isSameType, setConst } from '../../types';
 import { computeUnwrapped, createConstant } from '../constants/constants';
 import { type CheckContext, reportWarning } from '../context';
 import { isNullPointerConstant } from '../conversions/conversion-ranks';
@@ -43,6 +43,16 @@ export function warnAboutLocalPrototype(context: CheckContext, node: ast.Functio
   const { returnType } = node.type;
   if (context.isCpp && node.storage !== 'extern' && returnType.kind === 'builtin' && returnType.name === 'void') {
     reportWarning(context, node, 'declarationForCall', { name: node.name });
+  }
+}
+
+/** In `setup`, `int best = EEPROM.read(0);` is meant as an assignment to the global, which `loop` reads. */
+export function warnAboutShadowedGlobal(context: CheckContext, { name, type, position }: Variable): void {
+  const { globalScope } = context;
+  if (context.function?.symbol.name !== 'setup' || context.scope.parent !== globalScope || type.isConst) return;
+  const symbol = globalScope.symbols.get(name);
+  if (symbol?.kind === 'variable' && isSameType(symbol.variable.type, type)) {
+    reportWarning(context, position, 'shadowedGlobal', { name, declarationLine: symbol.variable.position.line });
   }
 }
 
@@ -168,7 +178,8 @@ export function warnAboutConversion(
   if ((source.kind === 'pointer') !== (target.kind === 'pointer')) {
     warnAboutUncalledFunction(context, value, position);
     const isText = value.kind === 'address' && getLiteralBytes(value.operand) !== null;
-    reportWarning(context, position, isText ? 'textAsNumber' : 'pointerNumberMix', {
+    const isArray = value.kind === 'address' && value.operand.type.kind === 'array';
+    reportWarning(context, position, isText ? 'textAsNumber' : isArray ? 'arrayAsNumber' : 'pointerNumberMix', {
       sourceType: formatType(source),
       targetType: getTypeName(),
     });

@@ -3,6 +3,7 @@ import type { Expression, Statement, Variable } from '../../ir';
 import type * as ast from '../../syntax';
 import { getSegmentName, isLibraryLine } from '../../syntax';
 import { type CType, hasDynamicSize, isCompositeType, isSameType } from '../../types';
+import { warnAboutShadowedGlobal } from '../analysis/warnings';
 import { accessVariable, createAssignment, createGuardedEffect, createSequence, createVariable } from '../builders';
 import { collectConstantParts, evaluateConstant, isLoadTimeConstant } from '../constants/constant-evaluation';
 import { createComparison, createConstant } from '../constants/constants';
@@ -103,6 +104,7 @@ export function declareLocalVariable(
   if (!isLibraryLine(line)) context.localLines.set(name, line);
 
   const isEmpty = initializer.kind === 'sequence' && initializer.effects.length === 0;
+  if (!isEmpty && !isCompositeType(variable.type)) warnAboutShadowedGlobal(context, variable);
   if (variable.storage === 'static') {
     initializer = initializeOnce(context, variable, initializer);
   } else {

@@ -242,6 +242,8 @@ function throwUndeclaredName(context: CheckContext, node: PositionedName): never
     if (!enumeration.isScoped || !scope.symbols.has(name)) return;
     throwCompileError(node, 'misspelledName', { name, suggestion: `${enumeration.name}::${name}` });
   });
+  // The block that generates `delay` is named "wait".
+  if (name === 'wait' && isVisibleLibraryName(context, 'delay')) throwCompileError(node, 'waitAsDelay');
 
   let candidates: string[] = [];
   for (let scope: Scope | null = context.scope; scope; scope = scope.parent) {
