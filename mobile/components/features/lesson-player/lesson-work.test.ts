@@ -98,16 +98,21 @@ describe("the learner's wiring", () => {
 
   const ownCircuit = createWiredCircuit('8', 50);
   const starter = createWiredCircuit('9', 0, '// starter');
-  const openStep = (stepStarter: CircuitContent) =>
+  const openStep = (stepStarter: CircuitContent, circuit = ownCircuit) =>
     findOpeningCircuit([previousStep], createBuildStep('next', stepStarter), () => ({
       isPassed: true,
       hintCount: 0,
       failureCount: 0,
-      circuit: ownCircuit,
+      circuit,
     }));
 
   it('stays when a step brings a new program, even on another pin', () => {
     expect(openStep(starter)).toEqual(createWiredCircuit('8', 50, '// starter'));
+  });
+
+  it('keeps its program when a step brings no new one', () => {
+    const circuit = createWiredCircuit('8', 50, '// own');
+    expect(openStep(previousStep.solution, circuit)).toEqual(circuit);
   });
 
   it('gains the parts and wires that a step adds', () => {

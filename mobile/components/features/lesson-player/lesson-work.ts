@@ -1,5 +1,6 @@
 import { isCircuitStep, type CircuitStep, type Step } from '@blinkbench/contracts/content';
 import { circuitContentSchema, type CircuitContent, type Progress } from '@blinkbench/contracts/records';
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { extendCircuit, isContinuation } from './starter-circuit';
@@ -52,7 +53,10 @@ export function findOpeningCircuit(
   const previousStep = previousSteps.findLast(isCircuitStep);
   if (!previousStep || !isContinuation(step, previousStep)) return step.starter;
   const circuit = findInheritedCircuit(previousSteps, getWork);
-  return circuit && step.starter ? extendCircuit(circuit, previousStep.solution, step.starter) : circuit;
+  if (!circuit || !step.starter) return circuit;
+  const { solution } = previousStep;
+  const { program } = isEqual(step.starter.program, solution.program) ? circuit : step.starter;
+  return extendCircuit(circuit, solution, { ...step.starter, program });
 }
 
 /**
