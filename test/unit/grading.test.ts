@@ -162,7 +162,7 @@ describe('scripted inputs', () => {
     [[createLevel(440, 0, 3000)], [], 'The buzzer should stay at 440 Hz for 3 s'],
     [[createLevel(440, 200, 1000)], [press], 'The buzzer should stay at 440 Hz at first'],
     [[createLevel(440, 2200, 3000)], [press], 'When the push button is pressed, the buzzer should stay at 440 Hz'],
-    [[createLevel(440, 3000, 4000)], [], 'The buzzer should stay at 440 Hz from 3 s to 4 s into the run'],
+    [[createLevel(440, 3000, 4000)], [], 'The buzzer should be at 440 Hz within 3 s'],
     [
       [createLevel('off', 100, 400), createLevel(440, 600, 900)],
       [],

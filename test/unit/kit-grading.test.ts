@@ -60,7 +60,7 @@ describe('an output of a kit part', () => {
     [{ of: 'pixelStrip', pixel: 1, stays: { color: 'green' } }, STRIP, /^Pixel 1 .* shining green, .* shining orange/],
     [{ of: 'pixelStrip', stays: { color: 'red' } }, STRIP, /shining in several colours/],
     [{ of: 'rgbLed:green', measure: 'currentsMa', stays: 'on' }, { currentsMa: [9, 0, 9] }, /^The green light of/],
-    [{ of: 'oledDisplay', area: [8, 0, 8, 3], stays: 'on' }, OLED, /from \(8, 0\) to \(15, 2\), .* stayed dark/],
+    [{ of: 'oledDisplay', area: [8, 0, 8, 3], stays: 'on' }, OLED, /at x 8–15 and y 0–2, .* stayed dark/],
     [{ of: 'dcMotor', stays: 2600 }, { rpm: -2600 }, /at 2,600 rpm, but it stayed at 2,600 rpm in reverse/],
     [{ of: 'relayModule', stays: 'on' }, { isEnergized: false }, /^The relay should stay on, but it stayed off/],
     [{ of: 'stepperMotor', stays: 360 }, { angleDegrees: -90 }, /at 360°, but it stayed at -90°/],
@@ -94,7 +94,7 @@ describe('an input of a kit part', () => {
   it.each([
     [{ part: 'keypad', value: '#' }, 'the # key is pressed'],
     [{ part: 'rotaryEncoder', value: -3 }, 'the rotary encoder is turned 3 clicks to the left'],
-    [{ part: 'joystick', input: 'y', value: 1 }, 'the joystick is moved to 100% on Y'],
+    [{ part: 'joystick', input: 'y', value: 1 }, 'the joystick is 100% from the top'],
     [{ part: 'humiditySensor.DHT11', input: 'humidityPercent', value: 70 }, 'the humidity is set to 70%'],
     [{ part: 'irReceiver', value: 0x0c }, '1 is pressed on the remote'],
     [{ part: 'motionSensor', value: 1 }, 'something moves'],

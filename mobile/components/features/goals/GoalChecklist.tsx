@@ -28,7 +28,6 @@ function FailureExplanation({ testResult, diagnostic }: FailureExplanationProps)
           {describeCheck(failedCheck, formatMessage).failure}
         </Text>
       )}
-      {failedCheck?.pattern && <PatternChart pattern={failedCheck.pattern} />}
       {diagnostic && (
         <View>
           <Text variant="label" className={failedCheck ? 'text-caption' : 'text-warning-ink'}>
@@ -37,6 +36,7 @@ function FailureExplanation({ testResult, diagnostic }: FailureExplanationProps)
           <Text className="text-caption text-muted">{formatMessage(diagnostic)}</Text>
         </View>
       )}
+      {failedCheck?.pattern && <PatternChart pattern={failedCheck.pattern} />}
       {failedCheck?.inputHistory && <InputHistory inputs={failedCheck.inputHistory} />}
     </View>
   );

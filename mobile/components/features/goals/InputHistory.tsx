@@ -16,9 +16,12 @@ export function InputHistory({ inputs }: { inputs: AppliedInput[] }): ReactEleme
         {t('history.title')}
       </Text>
       {inputs.length > MAX_ENTRY_COUNT && <Text className="text-caption text-muted">…</Text>}
-      {inputs.slice(-MAX_ENTRY_COUNT).map(({ atMs, cause }, index) => (
+      {inputs.slice(-MAX_ENTRY_COUNT).map(({ atMs, cause, hasBounce }, index) => (
         <Text key={index} className="text-caption text-muted">
-          {t('history.entry', { seconds: atMs / 1000, cause: formatMessage(cause) })}
+          {t(hasBounce ? 'history.bouncingEntry' : 'history.entry', {
+            seconds: atMs / 1000,
+            cause: formatMessage(cause),
+          })}
         </Text>
       ))}
     </View>

@@ -19,7 +19,10 @@ export interface PatternComparison {
 
 export interface AppliedInput {
   atMs: number;
+  /** Later than `atMs` where the entry includes a release or bounces. */
+  endMs: number;
   cause: Message;
+  hasBounce: boolean;
 }
 
 /** One comparison made by a test, as the clauses of "When CAUSES, SUBJECT should EXPECTED TIMING, but OBSERVED." */

@@ -3,8 +3,8 @@ import { isSceneType } from '../scenes';
 import { getBoundComponent, type Binding } from './bindings';
 import { createGradingMessage, type Check, type Comparison } from './check';
 import type { Expectation, ScriptedInput } from './goal';
+import { listAppliedInputs } from './input-history';
 import { roundForDisplay } from './quantity';
-import { describeInput } from './scripted-input';
 import { getSelectorParams, splitPinSelector } from './selectors';
 import { readSceneSignal, readSignal, type SignalSource } from './signal';
 import { compareSignal } from './signal-comparison';
@@ -29,12 +29,20 @@ function findCauseMs({ fromMs }: Expectation, inputs: ScriptedInput[]): number {
   return Math.max(0, ...inputs.map(({ atMs }) => atMs).filter((atMs) => atMs <= fromMs));
 }
 
-/** Returns whether `expectation` asks for the only level that its part should have after its cause. */
-function isSteadyState(expectation: Expectation, { expectations, inputs }: ObservedRun): boolean {
+function getOutputKey(expectation: Expectation): string {
+  return JSON.stringify(expectation, ['of', 'measure', 'row', 'pixel', 'area']);
+}
+
+function isWindowDelayed(expectation: Expectation, { inputs }: ObservedRun): boolean {
+  return expectation.fromMs - findCauseMs(expectation, inputs) > MAX_SETTLING_MS;
+}
+
+/** Returns whether `expectation` asks for the only level that its output should have after its cause. */
+function isOnlyLevel(expectation: Expectation, { expectations, inputs }: ObservedRun): boolean {
+  if (!('stays' in expectation)) return false;
   const causeMs = findCauseMs(expectation, inputs);
-  if (!('stays' in expectation) || expectation.fromMs - causeMs > MAX_SETTLING_MS) return false;
   return expectations
-    .filter((other) => 'of' in other && other.of === expectation.of && findCauseMs(other, inputs) === causeMs)
+    .filter((other) => getOutputKey(other) === getOutputKey(expectation) && findCauseMs(other, inputs) === causeMs)
     .map((other) => ('stays' in other ? other.stays : 'becomes' in other && other.becomes))
     .every((level) => JSON.stringify(level) === JSON.stringify(expectation.stays));
 }
@@ -50,7 +58,7 @@ function describeWindow(expectation: Expectation): Message {
 function describeTiming(expectation: Expectation, run: ObservedRun): Message | undefined {
   if (!TIMED_CONDITIONS.some((condition) => condition in expectation)) return undefined;
   const { fromMs, toMs } = expectation;
-  const isSteady = isSteadyState(expectation, run);
+  const isSteady = !isWindowDelayed(expectation, run) && isOnlyLevel(expectation, run);
   const precedesInputs = run.inputs.length > 0 && run.inputs.every(({ atMs }) => atMs >= toMs);
   if (isSteady && precedesInputs) return createGradingMessage('timing.initially');
   if (fromMs === findCauseMs(expectation, run.inputs)) {
@@ -71,13 +79,13 @@ function compareExpectation(expectation: Expectation, run: ObservedRun): Compari
   return compareText(lines, expectation);
 }
 
-function describeSubject(expectation: Expectation): Message {
+function describeSubject(expectation: Expectation, { binding }: ObservedRun): Message {
   if (!('of' in expectation)) return createGradingMessage('subject.program');
   const target = findSignalTarget(expectation);
   if (isSceneType(expectation.of)) return createGradingMessage(`sceneSubject.${target?.outputName}`);
   const { part, pinName } = splitPinSelector(expectation.of);
   const { row, pixel, area } = expectation;
-  const params = getSelectorParams(part);
+  const params = getSelectorParams(part, getBoundComponent(binding, part).label);
   if (target?.kind === 'pin') return createGradingMessage('endpoint.boardPin', { pinName: target.outputName });
   if (target?.ledIndex !== undefined) {
     return createGradingMessage('subject.led', { ...params, number: target.ledIndex + 1, context: pinName ?? '' });
@@ -95,20 +103,45 @@ function describeSubject(expectation: Expectation): Message {
   });
 }
 
+/** Restates a delayed `stays` as a deadline, which is simpler. Undefined if the output met that deadline. */
+function findMissedDeadline(expectation: Expectation, run: ObservedRun): Check | undefined {
+  if (!('stays' in expectation) || !isWindowDelayed(expectation, run) || !isOnlyLevel(expectation, run)) {
+    return undefined;
+  }
+  const { stays, ...selection } = expectation;
+  const window = { fromMs: findCauseMs(expectation, run.inputs), toMs: expectation.fromMs };
+  const check = checkExpectation({ ...selection, ...window, becomes: stays }, run);
+  return check.isPassed ? undefined : check;
+}
+
+/** Counts the time of a mismatch from its cause, as the expected duration is. */
+function describeDelay({ params }: Message, delayMs: number): Message {
+  const seconds = roundForDisplay(delayMs / 1000);
+  return createGradingMessage(seconds > 0 ? 'observed.wasLater' : 'observed.was', { ...params, seconds });
+}
+
 export function checkExpectation(expectation: Expectation, run: ObservedRun): Check {
-  const { failedAtMs, ...comparison } = compareExpectation(expectation, run);
+  const { failedAtMs, observed, ...comparison } = compareExpectation(expectation, run);
+  const missedDeadline = comparison.isPassed ? undefined : findMissedDeadline(expectation, run);
+  if (missedDeadline) return missedDeadline;
+
   const causeMs = findCauseMs(expectation, run.inputs);
-  const history = run.inputs
-    .filter(({ atMs }) => atMs < expectation.toMs && atMs <= (failedAtMs ?? Infinity))
-    .map((input) => ({ atMs: input.atMs, cause: describeInput(input) }));
+  const history = comparison.isPassed
+    ? []
+    : listAppliedInputs(run.inputs.filter(({ atMs }) => atMs < expectation.toMs && atMs <= (failedAtMs ?? Infinity)));
   // After a further input, the one that opened the window is no longer what the output reacted to.
-  const isCauseOutdated = failedAtMs !== undefined && history.some(({ atMs }) => atMs > causeMs);
-  const causes = isCauseOutdated ? [] : history.filter(({ atMs }) => atMs === causeMs).map(({ cause }) => cause);
+  const isCauseOutdated = failedAtMs !== undefined && history.some(({ endMs }) => endMs > causeMs);
+  const precedingInputs = isCauseOutdated ? [] : run.inputs.filter(({ atMs }) => atMs <= causeMs);
+  const causes = listAppliedInputs(precedingInputs).flatMap(({ endMs, cause }) => (endMs === causeMs ? cause : []));
+  const timing = isCauseOutdated ? describeWindow(expectation) : describeTiming(expectation, run);
+  const isTimeRelative =
+    causeMs > 0 && observed.messageKey === 'grading:observed.wasAt' && timing?.messageKey !== 'grading:timing.between';
   return {
     ...comparison,
-    subject: describeSubject(expectation),
+    subject: describeSubject(expectation, run),
     causes,
-    timing: isCauseOutdated ? describeWindow(expectation) : describeTiming(expectation, run),
-    inputHistory: history.length > causes.length ? history : undefined,
+    timing,
+    observed: isTimeRelative && failedAtMs !== undefined ? describeDelay(observed, failedAtMs - causeMs) : observed,
+    inputHistory: history.some(({ endMs, hasBounce }) => hasBounce || endMs !== causeMs) ? history : undefined,
   };
 }

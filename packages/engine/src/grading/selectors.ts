@@ -103,11 +103,12 @@ export function listMatchingComponents(schematic: Schematic, selector: PartSelec
   return components.filter(({ id }) => connections.some(({ componentId }) => componentId === id));
 }
 
-/** Returns the params of `$t(grading:part.{{partForm}})`. */
-export function getSelectorParams(selector: PartSelector): MessageParams & { partType: PartType } {
+/** Returns the params of `$t(grading:part.{{partForm}})`. The bound part's `label` replaces the selector's ordinal. */
+export function getSelectorParams(selector: PartSelector, label?: string): MessageParams & { partType: PartType } {
   const { type, variant, boardPinName, ordinal } = parsePartSelector(selector);
   if (boardPinName) return { partForm: 'onPin', partType: type, boardPinName };
   if (variant?.isColor && isSingleLed(type)) return { partForm: 'colored', partType: type, color: variant.name };
+  if (ordinal && label) return { partForm: 'labeled', partType: type, label };
   return ordinal
     ? { partForm: 'numbered', partType: type, partNumber: ordinal }
     : { partForm: 'plain', partType: type };

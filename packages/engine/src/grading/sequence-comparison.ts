@@ -52,9 +52,13 @@ function createPattern(kind: SignalKind, match: SequenceMatch, items: SequenceIt
   const statedDurationsMs = items.flatMap(({ forMs }) => forMs ?? []);
   const defaultMs = statedDurationsMs.length > 0 ? Math.min(...statedDurationsMs) : DEFAULT_BAR_MS;
   const detailedLevel = items.find((item) => typeof item.is !== 'string')?.is ?? 'on';
-  const observed = [...matched, ...remaining].map((segment) =>
-    createBar(getObservedLevelParams(kind, segment, detailedLevel), segment.endMs - segment.startMs),
-  );
+  const exactLevels = items.map((item) => item.is).filter((level) => typeof level === 'number');
+  const observed = [...matched, ...remaining].map((segment) => {
+    // A deviation within the tolerance, as of the timer's 263 Hz for tone(262), would read as a mistake.
+    const value = exactLevels.find((level) => matchesLevel(kind, segment, level)) ?? segment.value;
+    const params = getObservedLevelParams(kind, { ...segment, value }, detailedLevel);
+    return createBar(params, segment.endMs - segment.startMs);
+  });
   // The last observed bar lasts until the window ends, so its full duration is unknown.
   const alignedCount = Math.min(matched.length, observed.length - 1);
   const expected = items.map(({ is: level, forMs = defaultMs }, index) =>

@@ -17,10 +17,20 @@ const MIN_RAMP_STEP_COUNT = 5;
 /** With more segments than this, the last one is not the level that the signal settled at. */
 const MAX_SETTLING_SEGMENT_COUNT = 3;
 
-function describeSegment({ kind, segments }: Signal, segment: Segment, expectedLevel: Level): Message {
+function describeSegment({ kind, segments, hasGlitch }: Signal, segment: Segment, expectedLevel: Level): Message {
   const params = getObservedLevelParams(kind, segment, expectedLevel);
-  if (segments.length === 1) return createGradingMessage('observed.stayed', params);
+  if (segments.length === 1) return createGradingMessage(hasGlitch ? 'observed.glitched' : 'observed.stayed', params);
   return createGradingMessage('observed.wasAt', { ...params, seconds: roundForDisplay(segment.startMs / 1000) });
+}
+
+function describeFinalLevel(signal: Signal, expectedLevel: Level): Message {
+  const { kind, segments } = signal;
+  if (segments.length === 1) return describeSegment(signal, segments[0], expectedLevel);
+  const isDrifting = new Set(segments.map(({ value }) => value)).size === segments.length;
+  return createGradingMessage(
+    isDrifting || segments.length <= MAX_SETTLING_SEGMENT_COUNT ? 'observed.ended' : 'observed.never',
+    getObservedLevelParams(kind, segments[segments.length - 1], expectedLevel),
+  );
 }
 
 function compareBecomes(signal: Signal, level: Level): Comparison {
@@ -30,10 +40,7 @@ function compareBecomes(signal: Signal, level: Level): Comparison {
     isPassed: match !== undefined,
     reachedAtMs: match?.startMs,
     expected: createGradingMessage('expected.becomes', getLevelParams(kind, level)),
-    observed:
-      match || segments.length <= MAX_SETTLING_SEGMENT_COUNT
-        ? describeSegment(signal, match ?? segments[segments.length - 1], level)
-        : createGradingMessage('observed.never'),
+    observed: match ? describeSegment(signal, match, level) : describeFinalLevel(signal, level),
   };
 }
 

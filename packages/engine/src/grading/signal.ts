@@ -30,6 +30,8 @@ export interface Signal {
   kind: SignalKind;
   /** Consecutive, and together covering the expectation's window. */
   segments: Segment[];
+  /** Whether the output was switched on or off inside its only segment, too briefly to count. */
+  hasGlitch?: boolean;
 }
 
 export interface SignalSource {
@@ -88,6 +90,12 @@ function removeGlitches(timeline: Timeline<number>): Timeline<number> {
   return changes;
 }
 
+function hasGlitch(timeline: Timeline<number>, { startMs, endMs, value: steadyValue }: Segment): boolean {
+  return timeline.some(
+    ([atMs, value]) => atMs > startMs + MAX_GLITCH_MS && atMs < endMs && (value === 0) !== (steadyValue === 0),
+  );
+}
+
 /** Reads only the entries that reach into `window`, and joins equal neighbours. The first holds from time 0. */
 function sliceTimeline<Value>(
   timeline: Timeline<Value>,
@@ -140,8 +148,9 @@ export function readSignal(selection: SignalSelection, component: Component, sou
   const { kind } = target;
   const states = source.trace.partStates.get(component.id);
   if (!isImageKind(kind) || !states) {
-    const changes = removeGlitches([[0, 0], ...readNumbers(component, target, source)]);
-    return { kind, segments: sliceTimeline(changes, selection, (value) => ({ value })) };
+    const changes = readNumbers(component, target, source);
+    const segments = sliceTimeline(removeGlitches([[0, 0], ...changes]), selection, (value) => ({ value }));
+    return { kind, segments, hasGlitch: segments.length === 1 && hasGlitch(changes, segments[0]) };
   }
   const settledStates = states.filter(([atMs], index) => (states[index + 1]?.[0] ?? Infinity) - atMs >= MIN_IMAGE_MS);
   const segments = sliceTimeline(settledStates, selection, (state) => {

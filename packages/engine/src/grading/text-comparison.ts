@@ -90,7 +90,7 @@ export function compareText(lines: string[], condition: TextCondition): Comparis
     };
   }
   if ('printsNumbers' in condition) {
-    const numbers = condition.printsNumbers.map((quantity) => [quantity].flat().join('–')).join(', ');
+    const numbers = condition.printsNumbers.map((quantity) => [quantity].flat().join('–')).join(' / ');
     return {
       isPassed: startsWithNumbers(listNumbers(lines), condition.printsNumbers),
       expected: createGradingMessage('expected.printsNumbers', { numbers }),

@@ -53,7 +53,7 @@ export function GoalPanel({
 }: GoalPanelProps): ReactElement {
   const { t } = useTranslation('goals');
   const isWide = useIsWideLayout();
-  const { maxContentHeight } = usePanelHeight(isAboveTypedCode);
+  const { maxContentHeight } = usePanelHeight(isAboveTypedCode, hasExplanation);
   const scrollViewRef = useRef<ScrollView>(null);
   const isExpanded = size === 'expanded';
   const unmetTests = isPassed ? [] : step.goal.filter((_test, index) => !result?.testResults.at(index)?.isPassed);
