@@ -114,12 +114,11 @@ steps:
     type: quiz
     title: { en: Freeze!, es: ¡Quieto! }
     body:
-      en: Your alarm does not use its switch yet. The cat sets it off, and then sits very still under the sensor. What happens?
-      es: Tu alarma aún no usa el interruptor. El gato la dispara, y luego se queda muy quieto bajo el sensor. ¿Qué pasa?
+      en: For now, your alarm rings only while the sensor notices something. The cat sets it off, then sits very still under it. What happens?
+      es: Por ahora, tu alarma solo suena mientras el sensor nota algo. El gato la dispara y se queda muy quieto debajo. ¿Qué pasa?
     isPrediction: true
     figure:
       circuit: {}
-      showsProgram: true
       caption: { en: 'Drag the cat under the sensor, and let go.', es: Arrastra el gato bajo el sensor y suéltalo. }
     inputs: [{ atMs: 200, scene: bedroom, input: catCm, value: 200 }]
     options:

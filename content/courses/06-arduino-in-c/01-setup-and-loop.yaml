@@ -135,7 +135,7 @@ steps:
     title: { en: Two typos, es: Dos erratas }
     body:
       en: 'This sketch will not even start: it has **two** tiny typing mistakes. Read the clue under the code. Can you correct both without **Fix**?'
-      es: 'Este sketch ni arranca: tiene **dos** erratas diminutas. Lee el aviso bajo el código. ¿Puedes corregir las dos sin **Corregir**?'
+      es: 'Este sketch ni arranca: tiene **dos** erratas diminutas. Lee el aviso bajo el código. ¿Las arreglas sin pulsar **Corregir**?'
     starter:
       source: |
         const int LED = 9;
