@@ -162,6 +162,10 @@ test('check 8: a lesson opened and completed offline appears on a second device'
   const player = new LessonPage(page, pointer);
   await page.goto('/');
   await new AccountPage(page).signIn(user.email);
+  // The bundled lessons are the web app's last download.
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => /\/lessons-\w+\.js$/.test(name)),
+  );
 
   await context.setOffline(true);
   await player.openCard(lesson.title);
