@@ -10,16 +10,7 @@ import { RetainedView } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useViewShortcuts } from '@blinkbench/mobile/src/hooks/useViewShortcuts';
 import { mergeClasses } from '@blinkbench/mobile/src/lib/class-names';
-import {
-  useDeferredValue,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
@@ -147,8 +138,6 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
   const isBoardAllowed = allowedParts?.includes('uno') ?? true;
   const isIdle = !isReadOnly && !isCanvasHidden && !panelSubject && !isDraggingWire;
   const hasTools = editor.hasWiringHelp && isIdle && (schematic.components.length > 1 || clipboard.partCount > 0);
-  // The tools return after the result of Stop or of an edit has been drawn.
-  const areToolsDue = useDeferredValue(hasTools);
   const dragHint = isDraggingWire && <WireDragHint schematic={schematic} previewStore={previewStore} />;
   return (
     <View
@@ -187,7 +176,7 @@ export function CircuitEditor(props: CircuitEditorProps): ReactElement {
           {overlay}
         </View>
       )}
-      {hasTools && areToolsDue && (
+      {hasTools && (
         <CanvasTools editor={editor} bottomInset={bottomInset} onFitView={fitView}>
           {props.canvasAction}
         </CanvasTools>
