@@ -98,6 +98,13 @@ describe('the Servo library', () => {
     expect(lines).toEqual(['93', '1502']);
   });
 
+  it('names a missing attach, but accepts a write before it', () => {
+    expect(runServo('arm.write(45);').frame.diagnostics).toMatchObject([
+      { code: 'call-missing', params: { statement: 'arm.attach(…);' } },
+    ]);
+    expect(runServo('arm.write(45); delay(500); arm.attach(5);').codes).toEqual([]);
+  });
+
   it('leaves pins 9 and 10 without PWM after detach', () => {
     expect(runServo('arm.attach(5); arm.detach(); analogWrite(10, 100);').codes).toEqual(['pin-not-pwm']);
   });

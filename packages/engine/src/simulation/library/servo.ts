@@ -12,6 +12,7 @@ import { reportWarning } from '../core/run-context';
 import { validatePin, type ArduinoLibrary } from './arduino-library';
 import { readField, writeField, type Field } from './instance-fields';
 import { mapRange } from './math';
+import { reportMissingCall } from './missing-call';
 
 const CHANNEL_FIELD: Field = { offset: 0, size: 1 };
 /** The library stores each pulse limit in a signed byte, as a count of steps below its default. */
@@ -41,7 +42,15 @@ function writeLimit(call: NativeCall, board: Board, field: LimitField, value: nu
   reportWarning(board.context, 'value-out-of-range', 'outOfRange.servoLimit', { params });
 }
 
+/** A write before `attach` sets the starting angle, so only a program with no `attach` at all is wrong. */
+function checkAttachCall(call: NativeCall, { context, servos }: Board): void {
+  if (servos.isAttached(readField(call, CHANNEL_FIELD))) return;
+  if (context.plan.program.nativeCallSites.some(({ run }) => run === attachServo)) return;
+  reportMissingCall(context, call.thisAddress, { callText: 'attach(…)', position: 'setup' });
+}
+
 function writePulseWidth(call: NativeCall, board: Board, requestedUs: number): void {
+  checkAttachCall(call, board);
   const pulseWidthUs = clampNumber(requestedUs, readLimitUs(call, MIN_LIMIT), readLimitUs(call, MAX_LIMIT));
   if (pulseWidthUs === readPulseWidth(call, board) || readField(call, CHANNEL_FIELD) === INVALID_CHANNEL) return;
   call.markChanged();
