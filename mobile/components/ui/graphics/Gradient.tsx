@@ -1,21 +1,17 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
-const ANGLES_DEG = { diagonal: 135, horizontal: 90, vertical: 180 };
+const START_POINT = { x: 0, y: 0 };
+const END_POINTS = { diagonal: { x: 1, y: 1 }, horizontal: { x: 1, y: 0 }, vertical: { x: 0, y: 1 } };
 
 export interface GradientProps extends PropsWithChildren {
   colors: readonly [string, string, ...string[]];
-  direction?: keyof typeof ANGLES_DEG;
+  direction?: keyof typeof END_POINTS;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A view whose background is a linear gradient. */
-export function Gradient({ colors, direction = 'vertical', style, children }: GradientProps): ReactElement {
-  const image = `linear-gradient(${ANGLES_DEG[direction]}deg, ${colors.join(', ')})`;
-  // Browsers read the first property, and phones the second.
-  return (
-    <View cssInterop={false} style={[style, { backgroundImage: image, experimental_backgroundImage: image }]}>
-      {children}
-    </View>
-  );
+export function Gradient({ direction = 'vertical', ...gradientProps }: GradientProps): ReactElement {
+  return <LinearGradient start={START_POINT} end={END_POINTS[direction]} {...gradientProps} />;
 }
