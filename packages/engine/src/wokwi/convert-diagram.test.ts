@@ -53,3 +53,17 @@ it('keeps every net wherever the parts lie, and repairs to a valid circuit', () 
   );
   fc.assert(property, { seed: 1, numRuns: 15 });
 });
+
+it.each([
+  [0, undefined],
+  [90, 270],
+  [180, 180],
+  [270, 90],
+])('keeps the picture of a colour display at %d° upright', (rotate, expectedRotation) => {
+  const parts = [
+    { id: 'uno', type: 'wokwi-arduino-uno', attrs: {}, left: 0, top: 0, rotate: 0 },
+    { id: 'tft', type: 'wokwi-ili9341', attrs: {}, left: 400, top: 0, rotate },
+  ];
+  const { components } = convertDiagram({ parts, connections: [] }).schematic;
+  expect(components.find(({ id }) => id === 'tft').props.rotation).toBe(expectedRotation);
+});

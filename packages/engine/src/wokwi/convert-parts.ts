@@ -89,11 +89,12 @@ export function convertParts(parts: readonly WokwiPart[], board: WokwiPart, log:
     const isDuplicate = parts.find(({ id }) => id === source.id) !== source;
     const label = [...(source.attrs.label ?? '').replace(/\s+/g, ' ')].slice(0, MAX_NAME_LENGTH).join('').trim();
     const pieces = mappings.map((mapping, index): Component => {
-      const { type, notice, rotationDegrees = 0 } = mapping;
+      const { type, notice, rotationDegrees = 0, isRotationReversed } = mapping;
       const id = index > 0 || isDuplicate ? createUniqueId(getPartDefinition(type).idPrefix, usedIds) : source.id;
       usedIds.push({ id });
       if (notice) log.addNotice(notice, id);
-      const rotation = ROTATIONS[Math.round((source.rotate + rotationDegrees) / 90) & 3];
+      const sourceDegrees = isRotationReversed ? -source.rotate : source.rotate;
+      const rotation = ROTATIONS[Math.round((sourceDegrees + rotationDegrees) / 90) & 3];
       const props = { ...convertProps(mapping, id, log), ...(rotation !== 0 && { rotation }) };
       return {
         id,

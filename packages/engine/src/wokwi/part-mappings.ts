@@ -15,6 +15,8 @@ export interface PartMapping {
   inputs?: Record<string, number>;
   /** The rotation at which the app's drawing looks like Wokwi's. */
   rotationDegrees?: number;
+  /** Negates Wokwi's `rotate`, for a display whose two landscape orientations are swapped there. */
+  isRotationReversed?: boolean;
   /** The Wokwi name of the output, if the part is a voltage divider between its VCC and GND pins. */
   dividerPin?: string;
   notice?: NoticeKind;
@@ -184,7 +186,7 @@ const MAPPERS: Record<string, Mapper> = {
     pins: { 'V+': 'vcc' },
     props: { moduleCount: chain, layout },
   }),
-  'wokwi-ili9341': () => ({ type: 'colorDisplay', pins: { 'D/C': 'dc' } }),
+  'wokwi-ili9341': () => ({ type: 'colorDisplay', pins: { 'D/C': 'dc' }, isRotationReversed: true }),
   'wokwi-tm1637-7segment': () => ({ type: 'clockDisplay' }),
   'wokwi-7segment': ({ common = 'anode', digits = '1' }): PartMapping =>
     digits === '1'

@@ -9,6 +9,7 @@ const SYMBOL_GLYPHS: Partial<Record<number, string>> = {
   ...{
     164: 'e0uhhhh',
     165: 'e0hpljh',
+    167: 'ciic0u',
     168: '4048ghe',
     173: '4044444',
     176: 'h4h4h4h4',
