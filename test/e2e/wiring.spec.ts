@@ -114,3 +114,12 @@ test.describe('on a laptop', () => {
     await expect(page.getByRole('heading', { name: 'Buzzer' })).toBeVisible();
   });
 });
+
+test('starting a wire hides the toast, which can cover its second pin', async ({ page, workbench, editor }) => {
+  await editor.addParts('uno', 'led');
+  await editor.selectPart('led');
+  await workbench.tapButton('Delete');
+  await expect(page.getByRole('alert')).toContainText('Undo');
+  await editor.startWire(['uno', 'A0']);
+  expect(await page.getByRole('alert').count()).toBe(0);
+});

@@ -2,7 +2,8 @@ import { findComponent } from '@blinkbench/engine/circuit';
 import { FocusGroup } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Button, Chip, Panel, Text } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import type { ReactElement } from 'react';
+import { hideToast } from '@blinkbench/mobile/src/stores/toast.store';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ChipRow } from '../ChipRow';
@@ -55,6 +56,8 @@ export function WireStartPanel({ editor, selection }: WireStartPanelProps): Reac
   const { t } = useTranslation('circuitEditor');
   const { formatPin } = usePinText(editor.schematic);
   const cancelWire = (): void => editor.setSelection(null);
+  // A toast can cover the second pin, and its Undo button would take the tap.
+  useLayoutEffect(hideToast, []);
   return (
     <Panel
       title={t('wiring.title', { pin: formatPin(selection.pinId) })}
