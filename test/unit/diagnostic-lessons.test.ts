@@ -21,3 +21,12 @@ it.each([
   const linkedLessons = lessons.filter(({ teaches }) => teaches.some((topic) => topics.includes(topic)));
   expect(linkedLessons.map(({ title }) => title)).toEqual([expectedTitle]);
 });
+
+it.each(['openPin', 'joinedPins', 'tiedPin'])("links the cause %s to the lesson on the pin's part", (cause) => {
+  const diagnostic = { code: 'pin-not-connected', severity: 'info', messageKey: `circuit:${cause}` } as const;
+  for (const partType of ['keypad', 'sevenSegment']) {
+    const topics = listDiagnosticTopics(diagnostic, partType);
+    const linkedTopic = topics.find((topic) => lessons.some(({ teaches }) => teaches.includes(topic)));
+    expect(linkedTopic).toBe(`pin-not-connected/${partType}`);
+  }
+});

@@ -6,9 +6,9 @@ outcome:
 teaches:
   - led-no-resistor/ledArray
   - led-reversed/ledArray
-  - pin-not-connected/openPin
-  - pin-not-connected/joinedPins
-  - pin-not-connected/tiedPin
+  - pin-not-connected/sevenSegment
+  - pin-not-connected/fourDigitDisplay
+  - pin-not-connected/ledBarGraph
 steps:
   - id: all-seven
     type: quiz
