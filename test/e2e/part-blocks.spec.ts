@@ -33,3 +33,18 @@ test('draws a picture and picks a colour, with the pins from the wiring', async 
   await workbench.selectTab('Blocks');
   await expect(editor.getBlock('fill pixels with cyan')).toBeVisible();
 });
+
+test('says that the RFID reader has no blocks, and names its cards in a run', async ({ page, pointer }) => {
+  const [workbench, editor] = [new WorkbenchPage(page, pointer), new BlockEditorPage(page, pointer)];
+  const schematic = buildSchematic(
+    { rfid: 'rfidReader' },
+    'uno:3V3-rfid:vcc uno:GND1-rfid:gnd uno:10-rfid:ss uno:11-rfid:mosi uno:12-rfid:miso uno:13-rfid:sck',
+  );
+  await openSeededCircuit(page, { ...schematic, program: { blocks: null, generatedC: '' } }, '/code');
+  await editor.addRoot('loop');
+  await editor.openPalette();
+  await expect(page.getByText('There are no blocks for the RFID reader.')).toBeVisible();
+  await editor.closePalette();
+  await workbench.tapButton('Run');
+  await expect(workbench.getButton('Card 2')).toHaveText('Card 2');
+});

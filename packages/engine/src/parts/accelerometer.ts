@@ -25,6 +25,7 @@ const ROTATION: RangeInput = { kind: 'range', unit: '°/s', min: -250, max: 250,
 export const ACCELEROMETER = definePart({
   idPrefix: 'imu',
   category: 'sensors',
+  requiresC: true,
   searchTerms: ['MPU6050', 'GY-521', 'IMU', 'I2C'],
   geometry: {
     width: 80,

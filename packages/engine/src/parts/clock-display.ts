@@ -21,6 +21,7 @@ const PULSE_WIDTHS = [1, 2, 4, 10, 11, 12, 13, 14];
 export const CLOCK_DISPLAY = definePart({
   idPrefix: 'digits',
   category: 'displays',
+  requiresC: true,
   searchTerms: ['TM1637'],
   geometry: {
     width: 170,

@@ -133,6 +133,7 @@ function createController(part: PartContext<{ model: keyof typeof MODELS }>): Pa
 export const COLOR_DISPLAY = definePart({
   idPrefix: 'tft',
   category: 'displays',
+  requiresC: true,
   searchTerms: ['ILI9341', 'ST7735', 'TFT', 'SPI'],
   props: { model: { kind: 'choice', choices: ['ILI9341', 'ST7735'] } },
   geometry: ({ model }) => {

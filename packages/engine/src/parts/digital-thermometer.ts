@@ -119,6 +119,7 @@ function createThermometer(part: PartContext<{ serialNumber: number }, { tempera
 export const DIGITAL_THERMOMETER = definePart({
   idPrefix: 'thermometer',
   category: 'sensors',
+  requiresC: true,
   searchTerms: ['DS18B20', 'KY-001', 'OneWire', 'DallasTemperature'],
   props: { serialNumber: { kind: 'number', min: 1, max: 255, defaultValue: 1, commonValues: [1, 2, 3, 4] } },
   geometry: {

@@ -15,6 +15,7 @@ const RELATIVE_GAINS = [1, 1, 0, 0.5];
 export const LOAD_CELL = definePart({
   idPrefix: 'scale',
   category: 'sensors',
+  requiresC: true,
   searchTerms: ['HX711'],
   props: {
     countsPerKg: { kind: 'number', min: 1, max: 2_000_000, defaultValue: 42_000, commonValues: [420, 42_000, 420_000] },

@@ -146,6 +146,7 @@ function createReader(part: Context): PartBehavior {
 export const RFID_READER = definePart({
   idPrefix: 'rfid',
   category: 'inputs',
+  requiresC: true,
   searchTerms: ['MFRC522', 'RC522', 'RFID', 'NFC', 'SPI'],
   geometry: {
     width: 110,

@@ -6,7 +6,8 @@ import {
   type BlockCategory,
   type NameKind,
 } from '@blinkbench/engine/blocks';
-import { Button, OverflowScrollView } from '@blinkbench/mobile/components/ui';
+import { getPartDefinition } from '@blinkbench/engine/circuit';
+import { Button, OverflowScrollView, Text } from '@blinkbench/mobile/components/ui';
 import { useDismissibleView } from '@blinkbench/mobile/src/hooks/useDismissibleView';
 import { useMountedCount } from '@blinkbench/mobile/src/hooks/useMountedCount';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
@@ -38,12 +39,18 @@ export function CategoryItems({ editing, category, onClose }: CategoryItemsProps
   const types = editing.blockTypes.filter((type) => BLOCK_DEFINITIONS[type].category === category);
   const blocks = listBlockSuggestions(editing, types);
   const mountedCount = useMountedCount(blocks.length, ITEM_COUNT_PER_FRAME);
+  const cOnlyPart = editing.schematic?.components.find(({ type }) => getPartDefinition(type).requiresC);
   useDismissibleView(viewRef, onClose);
 
   return (
     <>
       <OverflowScrollView className="flex-1" contentContainerClassName="px-4 pb-3">
         <View ref={viewRef} className="web:outline-none">
+          {cOnlyPart && (
+            <Text variant="caption" className="my-1">
+              {t('palette.requiresC', { partName: t(`circuit:parts.${cOnlyPart.type}.definite`) })}
+            </Text>
+          )}
           {category === 'variables' && (
             <View className="my-1 flex-row gap-1.5">
               {STORAGE_KINDS.map((kind) => (

@@ -35,8 +35,9 @@ export function getKeyGridHeight(input: KeysInput): number {
   return Math.ceil(listKeyNames(input).length / COLUMN_COUNTS[input.kind]) * ROW_HEIGHT + BOTTOM_PADDING;
 }
 
-/** The keys of a keypad or a remote. They act on release, because the grid is in a view that scrolls. */
+/** A keypad's or a remote's keys, or a reader's cards. They act on release, because the grid is in a view that scrolls. */
 export function KeyGrid({ component, live, input, label }: FieldProps<KeysInput>): ReactElement {
+  const { t } = useTranslation('parts');
   const formatKeyLabel = useKeyLabel();
   const heldKeyName = useInputValue(live, component.id, input);
   const keyNames = [...listKeyNames(input)].sort(
@@ -46,10 +47,11 @@ export function KeyGrid({ component, live, input, label }: FieldProps<KeysInput>
     <View role="group" aria-label={label} className="w-full flex-row flex-wrap pb-1">
       {keyNames.map((keyName) => {
         const icon = KEY_ICONS[keyName];
+        const keyLabel = t('keyLabel', { context: input.name, name: formatKeyLabel(keyName) });
         return (
           <View key={keyName} style={{ width: `${Math.floor(10_000 / COLUMN_COUNTS[input.kind]) / 100}%` }}>
             <SpringPressable
-              aria-label={formatKeyLabel(keyName)}
+              aria-label={keyLabel}
               className="h-11 rounded-panel p-0.5"
               onPress={() => [true, false].forEach((isHeld) => setKeyHeld(live, component.id, input, keyName, isHeld))}
             >
@@ -61,9 +63,13 @@ export function KeyGrid({ component, live, input, label }: FieldProps<KeysInput>
               >
                 {icon ? (
                   <Icon name={icon} size={18} />
+                ) : keyLabel.length > 1 ? (
+                  <Text variant="subheading" className="text-caption">
+                    {keyLabel}
+                  </Text>
                 ) : (
                   <Text variant="mono" className="font-mono-bold text-base">
-                    {formatKeyLabel(keyName)}
+                    {keyLabel}
                   </Text>
                 )}
               </View>

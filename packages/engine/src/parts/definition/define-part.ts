@@ -34,6 +34,8 @@ interface PartTraits {
   searchTerms: readonly string[];
   /** Whether the pins plug into a breadboard. */
   hasLegs: boolean;
+  /** Whether the part needs a library that no block calls. */
+  requiresC: boolean;
   /** Groups of pins that are always connected inside the part. Elements name the first of a group. */
   joinedPins: string[][];
   /** Signal pins that a working circuit may leave open. */
@@ -128,6 +130,7 @@ export function definePart<
     return {
       searchTerms: [],
       hasLegs: true,
+      requiresC: false,
       joinedPins: [],
       optionalPins: [],
       enablePins: {},
