@@ -2,6 +2,7 @@ import type { NativeCall } from '../c';
 import { getPartDefinition, PART_TYPES, type I2cDevice } from '../circuit';
 import type { Board } from '../simulation/board/board';
 import { US_PER_SECOND } from '../simulation/core/clock';
+import { reportWarning } from '../simulation/core/run-context';
 import { type ArduinoLibrary, blockUntil } from '../simulation/library/arduino-library';
 import { INTEGER_WRITE_OVERLOADS } from '../simulation/library/print';
 import { defineRequiredCall } from './support/required-call';
@@ -29,10 +30,13 @@ function recordAddress({ devices }: Board, address: number): void {
 function runTransfer(call: NativeCall, board: Board, exchangeBytes: (devices: I2cDevice[]) => void): boolean {
   const address = call.getNumber(0) & 0x7f;
   const clockHz = call.getNumber(3);
-  const devices = clockHz > 0 ? board.context.buses.getI2cBus(I2C_PINS.sda, I2C_PINS.scl).findDevices(address) : [];
+  const bus = board.context.buses.getI2cBus(I2C_PINS.sda, I2C_PINS.scl);
+  const devices = clockHz > 0 ? bus.findDevices(address) : [];
   if (!call.isResumed) {
     board.recordPoll();
     if (call.getNumber(2) > 0) recordAddress(board, address);
+    const lowPin = clockHz > 0 && devices.length === 0 ? bus.findLowPin(address) : undefined;
+    if (lowPin !== undefined) reportWarning(board.context, 'i2c-wiring', 'i2cLineLow', { pins: [lowPin] });
     const byteCount = 1 + (devices.length > 0 ? call.getNumber(2) : 0);
     const clockCount = byteCount * BYTE_CLOCK_COUNT + START_STOP_CLOCK_COUNT;
     const busUs = (clockCount * US_PER_SECOND) / (clockHz || UNCONFIGURED_CLOCK_HZ);

@@ -37,13 +37,17 @@ describe('bipolar stepper', () => {
   });
 
   it.each([
-    [{}, 180, 0],
-    [{ vmot: 'VCC' }, 180, 1],
-    [{ rst: 7 }, 0, 1],
-  ])('with %j turns %d° and reports %d limits of a real driver', (pins, angleDegrees, warningCount) => {
+    [{}, 180, []],
+    [{ vmot: 'VCC' }, 180, ['board-difference']],
+    [{ vmot: '3V3' }, 0, ['board-difference']],
+    [{ en: '5V' }, 0, ['part-disabled']],
+    [{ rst: 'GND' }, 0, ['part-disabled']],
+    [{ rst: '5V', slp: 'GND' }, 0, ['part-disabled']],
+    [{ rst: 7 }, 0, ['part-disabled']],
+  ])('with %j turns %d° and reports %j', (pins, angleDegrees, expectedCodes) => {
     const run = startRun(pins);
     expect(run.readState(300)).toMatchObject({ angleDegrees });
-    expect(run.listDiagnosticCodes().filter((code) => code === 'value-out-of-range')).toHaveLength(warningCount);
+    expect(run.listDiagnosticCodes()).toEqual(expectedCodes);
   });
 
   it('keeps its angle without power', () => {

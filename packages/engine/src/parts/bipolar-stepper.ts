@@ -29,6 +29,11 @@ export const BIPOLAR_STEPPER = definePart({
   },
   hasLegs: false,
   optionalPins: CONTROL_PINS,
+  enablePins: {
+    en: { level: 0, cause: 'driverDisabled' },
+    rst: { level: 1, cause: 'driverHalted' },
+    slp: { level: 1, cause: 'driverHalted' },
+  },
   outputs: { angleDegrees: { kind: 'number', unit: '°' } },
   elements: [
     createLoad(5),
@@ -44,10 +49,10 @@ export const BIPOLAR_STEPPER = definePart({
     const state = part.createState({ microstepCount: 0 });
     watchEdges(part, 'step', (isHigh) => {
       if (!isHigh || enable.isHigh() || sleep.isLow() || reset.isLow()) return;
-      if (!reset.isHigh()) return part.reportLimit('openReset');
+      if (!reset.isHigh()) return part.reportLimit('part-disabled', 'openReset');
       const motorVoltage = motorSupply.getVoltage();
+      if (motorVoltage > 0 && motorVoltage < MIN_MOTOR_VOLTAGE) part.reportLimit('board-difference', 'motorVoltage');
       if (!(motorVoltage >= MIN_TURNING_VOLTAGE)) return;
-      if (motorVoltage < MIN_MOTOR_VOLTAGE) part.reportLimit('motorVoltage');
       const mode = modePins.reduce((mask, pin, index) => mask | (Number(pin.isHigh()) << index), 0);
       state.microstepCount += (direction.isHigh() ? 1 : -1) * MICROSTEP_COUNTS[mode];
       part.publishOutputs();

@@ -32,6 +32,22 @@ describe('I2C LCD', () => {
     expect(new PartRun({ ...SETUP, ...overrides }).readState(50)).toMatchObject({ isDisplayOn: false });
   });
 
+  it.each([
+    ['A3', []],
+    ['A4', ['i2c-wiring']],
+    ['A5', ['i2c-wiring']],
+  ])('with an LED on %s reports %j', (pinName, expectedCodes) => {
+    const run = new PartRun({
+      part: 'i2cLcd',
+      otherParts: { led: 'led', resistor: 'resistor' },
+      pins: { ...I2C_PINS, 'resistor:1': pinName, 'resistor:2': 'led:anode', 'led:cathode': 'GND' },
+      globals: '#include <LiquidCrystal_I2C.h>\nLiquidCrystal_I2C lcd(0x27, 16, 2);',
+      setup: `pinMode(${pinName}, OUTPUT); lcd.init();`,
+    });
+    expect(run.readState(1500)).toMatchObject({ isDisplayOn: expectedCodes.length === 0 });
+    expect(run.listDiagnosticCodes()).toEqual(expectedCodes);
+  });
+
   it('loses its text and settings with its power', () => {
     const run = new PartRun(SETUP);
     expect(run.readState(50)).toMatchObject({ isDisplayOn: true });

@@ -57,7 +57,7 @@ describe('logic gate', () => {
       setup: 'Serial.begin(9600); delay(5); Serial.println(1);',
     });
     expect(run.readSerialLines(20)).toEqual(['1']);
-    expect(run.listDiagnosticCodes()).toContain('value-out-of-range');
+    expect(run.listDiagnosticCodes()).toContain('board-difference');
   });
 
   it('inverts PWM', () => {

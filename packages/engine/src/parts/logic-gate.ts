@@ -43,7 +43,7 @@ export const LOGIC_GATE = definePart({
     const state = part.createState({ timeUs: -1, changeCount: 0 });
     part.watchPins(INPUT_PINS, () => {
       if (part.getTimeUs() > state.timeUs) Object.assign(state, { timeUs: part.getTimeUs(), changeCount: 0 });
-      if (++state.changeCount > MAX_CHANGE_COUNT) return part.reportLimit('oscillation');
+      if (++state.changeCount > MAX_CHANGE_COUNT) return part.reportLimit('board-difference', 'oscillation');
       const inputLevels = Number(!pins[0].isLow()) | (Number(!pins[1].isLow()) << 1);
       const isPulsed = pins.some((pin) => pin.getDutyCycle() % 1 > 0);
       part.setLevels(isPulsed ? Level.Pulsed : (TRUTH_TABLES[part.props.logic] >> inputLevels) & 1);

@@ -7,10 +7,10 @@ import { PartRun } from './testing/run-part';
 const PRINT_CARD = `if (!reader.PICC_IsNewCardPresent() || !reader.PICC_ReadCardSerial()) return;
   for (int i = 0; i < reader.uid.size; i++) Serial.print(reader.uid.uidByte[i], HEX);
   Serial.println();`;
-const startRun = (code, loop = '', events = []) =>
+const startRun = (code, loop = '', events = [], pins = {}) =>
   new PartRun({
     part: 'rfidReader',
-    pins: { vcc: '3V3', gnd: 'GND', ss: 10, rst: 9, mosi: 11, miso: 12, sck: 13 },
+    pins: { vcc: '3V3', gnd: 'GND', ss: 10, rst: 9, mosi: 11, miso: 12, sck: 13, ...pins },
     globals: '#include <MFRC522.h>\nMFRC522 reader(10, 9);',
     setup: `Serial.begin(115200); SPI.begin(); reader.PCD_Init(); ${code}`,
     loop,
@@ -25,6 +25,15 @@ describe('RFID reader', () => {
       reader.PCD_WriteRegister(MFRC522::CommandReg, 3); ${printRegister('CRCResultRegL')} ${printRegister('CRCResultRegH')}`);
     expect(run.readSerialLines(100)).toEqual(['92', '26', 'CF']);
     expect(run.listDiagnosticCodes()).toEqual([]);
+  });
+
+  it.each([
+    [{ sck: 7 }, 'spiPins'],
+    [{ ss: 7 }, 'pin'],
+  ])('explains the wiring %j with the cause %s', (pins, cause) => {
+    const run = startRun('', '', [], pins);
+    run.readState(100);
+    expect(run.listDiagnosticCauses()).toEqual([cause]);
   });
 
   it('reads a halted card once each time that it is presented', () => {

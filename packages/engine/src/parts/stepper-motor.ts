@@ -29,7 +29,9 @@ function createRotor(part: PartContext): PartBehavior<{ angleDegrees: number; co
   function checkStepRate(timeUs: number): void {
     const halfStepCount = Math.abs(state.halfStepCount - rateWindow.startHalfStepCount);
     if (halfStepCount < RATE_WINDOW_HALF_STEP_COUNT) return;
-    if (timeUs - rateWindow.startUs < halfStepCount * MIN_HALF_STEP_US) part.reportLimit('stepRate');
+    if (timeUs - rateWindow.startUs < halfStepCount * MIN_HALF_STEP_US) {
+      part.reportLimit('value-out-of-range', 'stepRate');
+    }
     Object.assign(rateWindow, { startUs: timeUs, startHalfStepCount: state.halfStepCount });
   }
 

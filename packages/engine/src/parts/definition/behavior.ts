@@ -1,3 +1,4 @@
+import type { DiagnosticCode } from '../../diagnostics';
 import type { BusDevice } from './buses';
 import type { InputValue, PartInputs, PartOutputs } from './values';
 
@@ -59,7 +60,7 @@ export interface PartContext<Props = unknown, Inputs = unknown> {
   /** Warns the learner that the program scans the part's digits with the levels of the other `common` prop. */
   reportInvertedScan(): void;
   /** Warns the learner that a real part could not follow the program. `cause` is a key of `simulation:partLimits`. */
-  reportLimit(cause: string): void;
+  reportLimit(code: DiagnosticCode, cause: string): void;
   /** The fields must be immutable values, or arrays of them. */
   createState<State extends object>(state: State): State;
   createBuffer(byteCount: number, initialValue?: number): ByteBuffer;

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { buildSchematic, type PartSpec } from '../../circuit/testing/build-schematic';
 import type { Schematic } from '../../circuit';
+import { getDiagnosticCause } from '../../diagnostics';
 import type { Simulation, SimulationEvent, SimulationOptions } from '../../simulation';
 import { startProgram, writeSketch } from '../../simulation/testing/run-sketch';
 import type { InputValue, PartState } from '..';
@@ -78,6 +79,10 @@ export class PartRun {
 
   listDiagnosticCodes(): string[] {
     return this.simulation.getFrame().diagnostics.map(({ code }) => code);
+  }
+
+  listDiagnosticCauses(): string[] {
+    return this.simulation.getFrame().diagnostics.map(getDiagnosticCause);
   }
 
   setPowered(isPowered: boolean): void {

@@ -28,6 +28,8 @@ interface Attachment<Device = BusDevice> {
 export interface I2cBus {
   /** Returns the devices that acknowledge `address` now. Call `startTransfer` on each, and combine their reads with AND. */
   findDevices(address: number): I2cDevice[];
+  /** Returns the board pin of a line that idles low, if that alone keeps a device at `address` from acknowledging. */
+  findLowPin(address: number): number | undefined;
 }
 
 export interface ShiftBus {
@@ -71,15 +73,18 @@ export class Buses {
         this.isWired(this.getBoardNode(sclPin), getRolePinId(component, 'i2cClock')) &&
         !this.isWired(this.getBoardNode(sdaPin), getRolePinId(component, 'i2cClock')),
     );
+    const isListening = ({ device, isReachable }: Attachment<I2cDevice>, address: number): boolean =>
+      device.address === address && isReachable();
     const isIdle = (pin: number): boolean => isHighVoltage(this.solver.readPinVoltage(pin));
     return {
       findDevices: (address) =>
         attachments
-          .filter(
-            ({ device, isReachable }) =>
-              device.address === address && isReachable() && isIdle(sdaPin) && isIdle(sclPin),
-          )
+          .filter((attachment) => isListening(attachment, address) && isIdle(sdaPin) && isIdle(sclPin))
           .map(({ device }) => device),
+      findLowPin: (address) =>
+        attachments.some((attachment) => isListening(attachment, address))
+          ? [sdaPin, sclPin].find((pin) => !isIdle(pin))
+          : undefined,
     };
   }
 

@@ -1,5 +1,6 @@
 import { describeComponent, getPartDefinition, getPartProps, getPinMarking, type Component } from '../../circuit';
 import type { Diagnostic, MessageParams } from '../../diagnostics';
+import { FIXED_BOARD_PINS } from '../../wiring/planning/board-pins';
 import type { RunPlan } from '../core/run-plan';
 import type { DeviceUse } from './device-monitor';
 
@@ -65,7 +66,9 @@ function findWiringCause(
 ): string | null {
   if (movedSignals.length === 0) return null;
   if (use.classifyWiring) return use.classifyWiring(wiredPins);
-  if (getPartDefinition(component.type).pins.sda === undefined) return 'pin';
+  const { pins, connections } = getPartDefinition(component.type);
+  const [{ signal, pin }] = movedSignals;
+  if (pins.sda === undefined) return FIXED_BOARD_PINS[connections[signal]?.to] === String(pin) ? 'spiPins' : 'pin';
   // The circuit's own checks accept both lines on other pins, where a sketch may implement the protocol itself.
   return diagnostics.some(({ componentIds }) => componentIds?.[0] === component.id) ? null : 'i2cPins';
 }

@@ -18,6 +18,7 @@ import {
   type PartState,
   type SerialLink,
 } from '../../circuit';
+import type { DiagnosticCode } from '../../diagnostics';
 import type { Board } from '../board/board';
 import { US_PER_MS, type Timer } from '../core/clock';
 import { reuseNestedIfEqual } from '../core/identity';
@@ -153,9 +154,9 @@ export class Peripheral implements PartContext<unknown, PartInputs> {
     if (diagnostic) diagnostics.report(diagnostic);
   }
 
-  reportLimit(cause: string): void {
+  reportLimit(code: DiagnosticCode, cause: string): void {
     const fault = { messageKey: `simulation:partLimits.${cause}`, componentIds: [this.componentId] };
-    this.context.diagnostics.report({ code: 'value-out-of-range', severity: 'warning', ...fault });
+    this.context.diagnostics.report({ code, severity: 'warning', ...fault });
   }
 
   createState<State extends object>(state: State): State {
