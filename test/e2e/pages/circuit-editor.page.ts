@@ -34,6 +34,8 @@ function waitForStableBox(locator: Locator) {
     let box = element.getBoundingClientRect();
     for (let frameCount = 0; frameCount < stableFrameCount;) {
       await new Promise(requestAnimationFrame);
+      // Layout events come from timers, which Chromium can postpone for several frames after a touch.
+      await new Promise((resolve) => setTimeout(resolve));
       const nextBox = element.getBoundingClientRect();
       frameCount = JSON.stringify(nextBox) === JSON.stringify(box) ? frameCount + 1 : 0;
       box = nextBox;
@@ -118,17 +120,12 @@ export class CircuitEditorPage {
   }
 
   async selectPart(part: PartReference) {
-    const point = await this.getBodyPoint(part);
-    // The shield against a double tap can still cover the part.
-    await expect
-      .poll(() => this.canvas.evaluate((canvas, { x, y }) => canvas.contains(document.elementFromPoint(x, y)), point))
-      .toBe(true);
-    await this.pointer.tap(point);
+    await this.tapCanvas(await this.getBodyPoint(part));
     await expect(this.page.getByRole('button', { name: 'Rotate' })).toBeVisible();
   }
 
   async tapPin(pin: PinReference) {
-    await this.pointer.tap(await this.getPinPoint(pin));
+    await this.tapCanvas(await this.getPinPoint(pin));
   }
 
   async startWire(pin: PinReference) {
@@ -145,6 +142,14 @@ export class CircuitEditorPage {
 
   getTile(type: PartType) {
     return this.palette.getByRole('button', { name: PART_TEXTS[type].name, exact: true });
+  }
+
+  /** Waits for the shield against a double tap to uncover `point`. */
+  private async tapCanvas(point: Point) {
+    await expect
+      .poll(() => this.canvas.evaluate((canvas, { x, y }) => canvas.contains(document.elementFromPoint(x, y)), point))
+      .toBe(true);
+    await this.pointer.tap(point);
   }
 
   private async convertToScreenPoint(part: PartReference, localPoint: Point): Promise<Point> {
