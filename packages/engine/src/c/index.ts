@@ -6,6 +6,6 @@ export { CYCLES_PER_US } from './machine/opcodes';
 export type { Program } from './machine/program';
 export type { MachineSnapshot } from './machine/snapshot';
 export type * from './native-library';
-export { type HighlightKind, type HighlightSpan, tokenizeLines } from './syntax';
+export { type HighlightSpan, tokenizeLines } from './syntax';
 export { compileHosted, HostedRun } from './hosted-run';
 export * from './library';

@@ -2,7 +2,7 @@ import { classifyCharacter } from './lexer/characters';
 import { BUILTIN_TYPE_KEYWORDS, RESERVED_WORDS } from './lexer/keywords';
 import { findNumberEnd, findQuotedEnd, findWordEnd, isNumberStart } from './lexer/scanning';
 
-export type HighlightKind =
+type HighlightKind =
   'plain' | 'keyword' | 'type' | 'function' | 'constant' | 'number' | 'string' | 'comment' | 'directive' | 'operator';
 
 export interface HighlightSpan {
