@@ -47,6 +47,15 @@ function mapBoardPins(schematic: Schematic) {
 
 const listTypes = ({ components }: Schematic) => components.map(({ type }) => type);
 
+it('feeds a bipolar stepper from a battery', () => {
+  const schematic = connectParts(['bipolarStepper']);
+  expect(listTypes(schematic)).toContain('battery');
+  expect(schematic.wires.map(({ fromPin, toPin }) => [fromPin, toPin].sort())).toContainEqual([
+    'battery1:positive',
+    'stepper1:vmot',
+  ]);
+});
+
 describe('any set of parts that fits the pins has no warning, overlap or hidden pin', () => {
   const connectableTypes = PART_TYPES.filter((type) => Object.keys(getPartDefinition(type).connections).length > 0);
   const typesArbitrary = fc.array(fc.constantFrom(...connectableTypes), { minLength: 1, maxLength: 10, size: 'max' });

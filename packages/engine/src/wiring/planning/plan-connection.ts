@@ -101,6 +101,12 @@ function planPins(
   chosenPins: NonNullable<ConnectOptions['pins']>,
 ): PlanResult {
   const { plan, board, pool } = context;
+  for (const [name, { batteryVolts }] of Object.entries(connections)) {
+    if (!batteryVolts || name in chosenPins || !plan.isPinOpen(component, name)) continue;
+    const battery = plan.acquireComponent('battery', { voltageVolts: batteryVolts });
+    plan.joinPins(createPinId(component.id, name), createPinId(battery.id, 'positive'));
+    plan.joinPins(createPinId(board.id, 'GND1'), createPinId(battery.id, 'negative'));
+  }
   const requests = Object.keys(getComponentDefinition(component).pins)
     .filter((name) => chosenPins[name] !== null && (name in connections || name in chosenPins))
     .filter((name) => plan.isPinOpen(component, name))
