@@ -13,6 +13,7 @@ export { EnlargedDrawing, hasCloseUp, PartCloseUp } from './inputs/PartCloseUp';
 export { MeasuredView } from './MeasuredView';
 export { PartIcon } from './PartIcon';
 export { getBoardPinLabel } from './pin-labels';
+export { ToolColumn } from './ToolColumn';
 export type {
   CanvasGestureHandlers,
   CanvasHighlight,

@@ -4,11 +4,11 @@ import {
   EnlargedDrawing,
   findDisplayRect,
   MeasuredView,
+  ToolColumn,
   usePartName,
 } from '@blinkbench/mobile/components/features/circuit-canvas';
 import { Banner } from '@blinkbench/mobile/components/ui';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -61,11 +61,7 @@ function SceneContent({
   const displays = isLive && !isCircuitVisible ? listDisplays(schematic, binding) : [];
   return (
     <View className="flex-1 flex-row bg-canvas">
-      {tools && (
-        <View className="mb-3 ml-3 self-end rounded-full border border-line bg-card" style={SHADOWS.soft}>
-          {tools}
-        </View>
-      )}
+      {tools && <ToolColumn>{tools}</ToolColumn>}
       <MeasuredView role="group" aria-label={t(`names.${setup.type}`)} className="flex-1">
         {(size) => {
           const hasBanner = missingRoles.length > 0;

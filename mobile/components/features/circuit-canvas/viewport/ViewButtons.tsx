@@ -2,16 +2,14 @@ import { getRectCenter, zoomViewport } from '@blinkbench/engine/layout';
 import { IconButton } from '@blinkbench/mobile/components/ui';
 import { useIsWideLayout } from '@blinkbench/mobile/src/hooks/useIsWideLayout';
 import { useTranslation } from '@blinkbench/mobile/src/i18n';
-import { SHADOWS } from '@blinkbench/mobile/src/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { ToolColumn } from '../ToolColumn';
 import { getVisibleArea, type Framing } from './framing';
 import type { ViewportController } from './viewport-controller';
 
 const ZOOM_STEP = 1.3;
-const MARGIN_PX = 12;
 
 export function ViewButtons({
   controller,
@@ -32,10 +30,7 @@ export function ViewButtons({
   const hasFitButton = !framing.isLive || isWideLayout;
   if (framing.isFigure || !(tools || (framing.layout.bounds && hasFitButton))) return null;
   return (
-    <View
-      className="absolute rounded-full border border-line bg-card"
-      style={[SHADOWS.soft, { left: MARGIN_PX, bottom: framing.bottomInset + MARGIN_PX }]}
-    >
+    <ToolColumn style={{ position: 'absolute', left: 0, top: 0, bottom: framing.bottomInset }}>
       {tools}
       {isWideLayout && (
         <>
@@ -44,6 +39,6 @@ export function ViewButtons({
         </>
       )}
       {hasFitButton && <IconButton variant="ghost" icon="maximize" label={t('fitView')} onPress={fitView} />}
-    </View>
+    </ToolColumn>
   );
 }
