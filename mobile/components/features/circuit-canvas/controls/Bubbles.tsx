@@ -11,6 +11,7 @@ import { usePartReadout } from '../usePartState';
 import { usePartText } from '../usePartText';
 import { getHighlightAnchor } from '../viewport/framing';
 import { CanvasBubble, type BubbleViewProps } from './CanvasBubble';
+import { shouldPlaceBubbleBelow } from './pin-bubble';
 import { listReadouts } from './readouts';
 
 /** Clears the highlight's outline, in canvas units. */
@@ -51,8 +52,10 @@ function HighlightBubble({
   const anchor = getHighlightAnchor(layout, highlight);
   const { bubbleColor, inkColor, isProblem } = HIGHLIGHT_STYLES[highlight.tone];
   if (!anchor || !highlight.label) return null;
+  // A selection has a label only at a pin.
+  const isBelow = highlight.tone === 'selection' && shouldPlaceBubbleBelow(layout.schematic.components, anchor);
   return (
-    <CanvasBubble anchor={expandRect(anchor, ANCHOR_MARGIN)} color={bubbleColor} {...viewProps}>
+    <CanvasBubble anchor={expandRect(anchor, ANCHOR_MARGIN)} color={bubbleColor} isBelow={isBelow} {...viewProps}>
       <View className="flex-row items-center gap-1.5 px-3 py-1.5">
         {isProblem && <Icon name="alert-triangle" size={15} color={inkColor} />}
         <Text variant="label" className="shrink" style={{ color: colors[inkColor] }}>
