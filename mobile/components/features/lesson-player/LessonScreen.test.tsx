@@ -166,6 +166,18 @@ it('shows the success message while the block palette covers the goals', async (
   expect(getButton('Add clear OLED')).toBeOnTheScreen();
 });
 
+it('collapses the task at the start of each run, even if it was expanded during the previous one', async () => {
+  (await startAsGuest()).unmount();
+  const { steps, ...lesson } = await loadLesson('Words on a screen');
+  const ownLesson = { ...lesson, steps: steps.filter(isCircuitStep) };
+  renderWithProviders(<LessonPlayer lesson={ownLesson} course={undefined} {...handlers} />);
+
+  await pressButtons('Run', 'Show the task');
+  expect(getButton('Hide the task')).toBeOnTheScreen();
+  await pressButtons('Stop', 'Run');
+  expect(await screen.findByRole('button', { name: 'Show the task' })).toBeOnTheScreen();
+});
+
 it('announces a badge only with the lesson that earned it', async () => {
   (await startAsGuest()).unmount();
   useAchievementsStore.setState(useAchievementsStore.getInitialState(), true);

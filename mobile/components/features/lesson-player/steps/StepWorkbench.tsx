@@ -101,6 +101,12 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
     if (!work.isPassed) updateWork({ failureCount: work.failureCount + 1 });
   }
 
+  function handleRun(): void {
+    // Phases recur, and a panel that was expanded during the previous run would cover the circuit in this one.
+    setPanelChoice(undefined);
+    recordAttempt();
+  }
+
   function getDefaultPanelSize(status: RunStatus, isCompact: boolean): GoalPanelSize {
     if (status !== 'stopped' || isGoalMet) return 'collapsed';
     const hasUnreadText = work.circuit === undefined || hasExplanation;
@@ -164,7 +170,7 @@ export function StepWorkbench({ step, circuit, work, updateWork, navigation }: S
         }}
         onViewChange={setView}
         onChange={(changes) => updateWork({ circuit: { ...circuit, ...changes }, isPassed: false })}
-        onRun={recordAttempt}
+        onRun={handleRun}
         onSave={saveToBuild}
         onBack={navigation.onClose}
       />

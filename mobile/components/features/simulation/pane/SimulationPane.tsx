@@ -30,6 +30,8 @@ export type PaneTab = (typeof TABS)[number]['value'];
 
 const MIN_HEIGHT_FOR_MONITOR_TITLE = 200;
 const INSTRUMENT_EXTRA_HEIGHT = 52;
+/** A warning row of one line, with the gap under it. */
+const WARNING_ROW_HEIGHT = 52;
 const MAX_FULL_WIDTH_SLIDER_COUNT = 2;
 /** Fits two rows of sliders, the labels of a third as a cue to scroll, and one serial line. */
 const MIN_HEIGHT_FOR_SLIDER_ROWS = 216;
@@ -119,8 +121,11 @@ export function SimulationPane({
     keysInput ? getKeyGridHeight(keysInput) + (hasMonitor ? MIN_MONITOR_HEIGHT : 0) : 0,
   );
   const hasInstrument = Boolean(tab === 'program' ? stepPanel : plotter);
+  // The program scrolls, so a warning row takes its height from the program instead of the canvas.
+  const warningHeight = tab === 'program' && !stepPanel && problems.diagnostics.length > 0 ? WARNING_ROW_HEIGHT : 0;
   const height =
-    Math.max(contentHeight, tab === 'sensors' ? sensorsHeight : 0) + (hasInstrument ? INSTRUMENT_EXTRA_HEIGHT : 0);
+    Math.max(contentHeight - warningHeight, tab === 'sensors' ? sensorsHeight : 0) +
+    (hasInstrument ? INSTRUMENT_EXTRA_HEIGHT : 0);
   const isSizedByContent = tab === 'controller' || (tab === 'sensors' && !hasMonitor && !plotter);
   // The first frame of a run shows the circuit and the tabs. Content that sets the pane's height cannot follow later.
   const hasContent = useNextFrameValue(true, isSizedByContent);
