@@ -58,8 +58,8 @@ steps:
     type: build
     title: { en: Two sensors in one, es: Dos sensores en uno }
     body:
-      en: The white **humidity sensor** sends temperature and humidity down one wire. Wire its **+** (VCC) to **5V**, **OUT** (DATA) to **pin 2** and **−** to **GND**.
-      es: El **sensor de humedad**, el blanco, envía temperatura y humedad por un cable. Une su **+** (VCC) a **5V**, **OUT** (DATA) al **pin 2** y **−** a **GND**.
+      en: The white **humidity sensor** sends temperature and humidity down one wire. Wire its **+** (VCC) to **5V**, **DATA** to **pin 2** and **−** to **GND**.
+      es: El **sensor de humedad**, el blanco, envía temperatura y humedad por un cable. Une su **+** (VCC) a **5V**, **DATA** al **pin 2** y **−** a **GND**.
     starter:
       from: weather-station
       remove: ['dht:vcc uno:5V', 'dht:data uno:2', 'dht:gnd uno:GND3']
