@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { PaletteTile } from './PaletteTile';
-import { createTileGestures } from './tile-gestures';
+import { createTileGestures, type TileDragState } from './tile-gestures';
 import type { PartPlacer } from './usePartPlacer';
 
 const SHORT_WINDOW_HEIGHT = 720;
@@ -32,7 +32,8 @@ interface TileGridProps {
 export function TileGrid({ types, placer, isScrollable = false }: TileGridProps): ReactElement {
   const tileLayout = useTileLayout();
   const [isMouse, setIsMouse] = useState(false);
-  const gestures = createTileGestures(placer, isScrollable && !isMouse);
+  const [dragState] = useState<TileDragState>({});
+  const gestures = createTileGestures(placer, dragState, isScrollable && !isMouse);
   return (
     <GestureDetector gesture={gestures.dragGesture} touchAction={isScrollable ? 'pan-y' : 'none'}>
       <View

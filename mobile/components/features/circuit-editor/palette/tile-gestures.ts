@@ -15,9 +15,14 @@ export interface TileGestures {
   handlePress: (type: PartType) => void;
 }
 
-export function createTileGestures(placer: PartPlacer, needsHold: boolean): TileGestures {
-  // The worklets plugin copies the variables that a gesture callback captures, so what changes is kept in an object.
-  const state: { touchedType?: PartType; isDragging?: boolean } = {};
+/** The worklets plugin copies the variables that a gesture callback captures, so what changes is kept in an object. */
+export interface TileDragState {
+  touchedType?: PartType;
+  isDragging?: boolean;
+}
+
+/** `state` must outlive the result: `needsHold` can change after a mouse has pressed a tile. */
+export function createTileGestures(placer: PartPlacer, state: TileDragState, needsHold: boolean): TileGestures {
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
