@@ -76,9 +76,7 @@ export function useEditor({ onChange, onUndo, isReadOnly = false, hasWiringHelp 
 
   const deleteTarget = useLatestCallback((target: CanvasTarget | GroupSelection): void => {
     if (target.kind === 'wire') {
-      applyEdit(removeWire(schematic, target.wireId));
-      // Rewiring starts with a tap on a pin, which an Undo button in the toast could intercept.
-      showToast({ message: t('wireDeleted') });
+      applyEdit(removeWire(schematic, target.wireId), t('wireDeleted'));
       return;
     }
     const ids = listSelectedIds(target);
