@@ -40,7 +40,7 @@ export const BIPOLAR_STEPPER = definePart({
     createLoad(2, { fromPin: 'vmot', workingCurrentMa: 400, maxVoltage: 35 }),
     createPullUp('slp', 100_000),
   ],
-  connections: { ...assignToAll(CONTROL_PINS, null), rst: { to: 'supply' }, vmot: { to: 'supply', batteryVolts: 9 } },
+  connections: { ...assignToAll(CONTROL_PINS, null), rst: { to: 'supply' }, vmot: { to: 'supply', hasBattery: true } },
   createBehavior(part) {
     const [enable, reset, sleep, direction, motorSupply] = ['en', 'rst', 'slp', 'dir', 'vmot'].map((name) =>
       part.getPin(name),

@@ -30,8 +30,8 @@ export interface UsualConnection {
   /** A resistor from the part's pin to ground: the lower half of a divider, or a pull-down. */
   pullDownOhms?: number;
   pullUpOhms?: number;
-  /** A battery from ground feeds this supply pin, unless a board pin is chosen for it. */
-  batteryVolts?: number;
+  /** A 9 V battery from ground feeds this supply pin, unless a board pin is chosen for it. */
+  hasBattery?: boolean;
   /**
    * An NPN transistor from the part's pin (collector) to ground (emitter), whose base the board pin drives through
    * `baseOhms`, and a flyback diode from the part's pin (anode) to its `flybackPin` (cathode).

@@ -101,9 +101,9 @@ function planPins(
   chosenPins: NonNullable<ConnectOptions['pins']>,
 ): PlanResult {
   const { plan, board, pool } = context;
-  for (const [name, { batteryVolts }] of Object.entries(connections)) {
-    if (!batteryVolts || name in chosenPins || !plan.isPinOpen(component, name)) continue;
-    const battery = plan.acquireComponent('battery', { voltageVolts: batteryVolts });
+  for (const [name, { hasBattery }] of Object.entries(connections)) {
+    if (!hasBattery || name in chosenPins || !plan.isPinOpen(component, name)) continue;
+    const battery = plan.acquireComponent('battery', { voltageVolts: 9 });
     plan.joinPins(createPinId(component.id, name), createPinId(battery.id, 'positive'));
     plan.joinPins(createPinId(board.id, 'GND1'), createPinId(battery.id, 'negative'));
   }
