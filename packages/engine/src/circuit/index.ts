@@ -27,6 +27,7 @@ export { findMainPeer, getRequiredDirection, listUsedPins, type PinUse } from '.
 export { explainInvertedScan, explainReverseCurrent } from './checks/polarity-checks';
 export { createUnpoweredDiagnostic } from './checks/power-checks';
 export { checkPinUsage, isReturnThroughInput } from './checks/usage-checks';
+export { hasPeer } from './checks/wiring-queries';
 export { listWiringFaults, type WiringFault } from './fault-injection';
 export { mergeLocations, type FaultLocation } from './fault-path';
 export { findCircuitFixes, getConnectivityKey, type CircuitFix } from './fixes/find-fixes';
